@@ -39,18 +39,18 @@ pt:
 fr:
   title: Alfajores
   dough: "Crémez {le butter} avec {le sugar} et ajoutez {le yolk+zest}. Tamisez dessus {le starch+flour+baking-powder} et rassemblez sans pétrir."
-  bake: "Étalez sur {6 mm} et découpez des disques de {5 cm}. Enfournez {time2} sur une plaque chemisée : ils doivent rester pâles."
-  fill: "Laissez refroidir, puis assemblez deux par deux avec {le dulce}.[ Roulez la tranche dans {le coconut}.]"
+  bake: "Étalez la pâte sur {6 mm} et découpez des disques de {5 cm}. Enfournez {time2} sur une plaque chemisée : ils doivent rester pâles."
+  fill: "Laissez refroidir, puis assemblez-les deux par deux avec {le dulce}.[ Roulez la tranche dans {le coconut}.]"
   tips: "Ils sont plus fondants après une nuit en boîte hermétique."
 de:
   title: Alfajores
-  dough: "{Den butter} mit {dem sugar} cremig schlagen, {den yolk+zest} einrühren. {Den starch+flour+baking-powder} darübersieben und nur kurz zusammendrücken."
+  dough: "{Den butter} mit {dem sugar} cremig schlagen, {den yolk+zest} einrühren. {Den starch+flour+baking-powder} darübersieben und alles nur kurz zu einem Teig zusammendrücken."
   bake: "Den Teig {6 mm} dick ausrollen und Kreise von {5 cm} ausstechen. Auf Backpapier {time2} backen; sie sollen hell bleiben."
   fill: "Auskühlen lassen und je zwei mit {dem dulce} zusammensetzen.[ Die Ränder {im coconut} rollen.]"
   tips: "Nach einer Nacht in der Dose sind sie noch zarter."
 it:
   title: Alfajores
   dough: "Montate {il butter} con {il sugar} e unite {il yolk+zest}. Setacciate sopra {il starch+flour+baking-powder} e compattate senza impastare."
-  bake: "Stendete a {6 mm} e ritagliate dischi di {5 cm}. Infornate su carta forno per {time2}: devono restare chiari."
+  bake: "Stendete a {6 mm} e ritagliate dischi di {5 cm}. Infornateli su carta forno per {time2}: devono restare chiari."
   fill: "Fateli raffreddare e accoppiateli con {il dulce}.[ Rotolate i bordi {nel coconut}.]"
   tips: "Dopo una notte in una scatola chiusa sono più teneri."

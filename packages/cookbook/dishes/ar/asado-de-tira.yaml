@@ -42,7 +42,7 @@ fr:
 de:
   title: Argentinisches Asado
   fire: "Holz oder Kohle durchglühen lassen. Eine dünne Schicht Glut {15 cm} unter dem Rost verteilen, den Rest daneben halten. {Den ribs}, quer zum Knochen in Streifen gesägt, mit {dem salt} einreiben."
-  bone: "Auf der Knochenseite {time} sanft grillen und Glut nachlegen, bis oben Saft austritt."
+  bone: "Das Fleisch auf der Knochenseite {time} sanft grillen und Glut nachlegen, bis oben Saft austritt."
   turn: "Einmal wenden und {time} bräunen. {time2} ruhen lassen und zwischen den Knochen teilen.[ Mit {dem chimichurri} servieren.]"
   tips: "Die Hitze stimmt, wenn man die Hand über den Rost halten und bis zehn zählen kann."
 it:

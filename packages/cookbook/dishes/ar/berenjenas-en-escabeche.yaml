@@ -48,5 +48,5 @@ it:
   title: Melanzane in escabeche
   drain: "Fate spurgare {il eggplant} con {il salt} in uno scolapasta, sotto un peso, per {time}. Sciacquate e strizzate."
   simmer: "Portate a bollore {il vinegar+water+bay-leaf} e scottatevi le fette poche alla volta per {time}, finché sono traslucide ma sode. Scolate e fate raffreddare."
-  pack: "Sistematele in un vaso pulito con {il garlic+oregano+chilli-flakes}, coprite con {il oil} e tenete in frigorifero {time}."
+  pack: "Sistematele in un vaso pulito con {il garlic+oregano+chilli-flakes}, coprite con {il oil} e tenete in frigorifero per {time}."
   tips: "Non è una conserva da dispensa: va tenuta al freddo e consumata entro quattro giorni."

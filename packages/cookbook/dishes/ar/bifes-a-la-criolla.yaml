@@ -20,7 +20,7 @@ en:
   title: "Bifes a la criolla"
   sear: "Sear {the beef} quickly in {the oil} in a wide, heavy pan and lift out."
   layer: "Layer {the onion+red-pepper} in the pan, then the meat, then {the potato+tomato}, seasoning with {the garlic+oregano+salt} as you go."
-  simmer: "Add {the stock}, cover and simmer for {time}, until all is tender[, adding {the pea} near the end]."
+  simmer: "Add {the stock}, cover and simmer for {time}, until everything is tender[, adding {the pea} near the end]."
   tips: "Shake the pan instead of stirring, to keep the layers."
 es:
   title: "Bifes a la criolla"
@@ -45,7 +45,7 @@ de:
   sear: "{Den beef} in einem weiten Topf {im oil} kurz anbraten und herausnehmen."
   layer: "Erst {den onion+red-pepper}, dann das Fleisch, dann {den potato+tomato} einschichten und dabei mit {garlic+oregano+salt} würzen."
   simmer: "{Den stock} angießen und alles zugedeckt {time} weich schmoren[, gegen Ende {den pea} zugeben]."
-  tips: "Den Topf rütteln statt umrühren, so bleiben die Schichten erhalten."
+  tips: "Den Topf nur rütteln und nicht umrühren, so bleiben die Schichten erhalten."
 it:
   title: "Bifes a la criolla"
   sear: "Scottate {il beef} {nel oil} in un tegame largo e tenete da parte."

@@ -32,7 +32,7 @@ es:
 pt:
   title: Pudim de pão argentino
   steep: "Deixe {o bread} de molho {no milk} por {time}. Amasse bem e bata com {o egg+sugar+vanilla+zest}.[ Junte {o raisin}.]"
-  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e espalhe com cuidado em uma forma de furo de {pan 24}."
+  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e espalhe com cuidado em uma forma com furo no meio de {pan 24}."
   bake: "Despeje a mistura e asse em banho-maria por {time}, até a faca sair limpa."
   set: "Deixe esfriar, leve à geladeira por {time} e desenforme."
   serve: "Com uma colherada de {dulce-de-leche}."
@@ -55,5 +55,5 @@ it:
   steep: "Ammollate {il bread} {nel milk} per {time}. Schiacciate il tutto e sbattetelo con {il egg+sugar+vanilla+zest}.[ Unite {il raisin}.]"
   melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e usatelo, con cautela, per rivestire uno stampo a ciambella da {pan 24}."
   bake: "Versate il composto e infornate a bagnomaria per {time}, finché una lama esce pulita."
-  set: "Fate intiepidire, tenete in frigorifero {time} e sformate."
+  set: "Fate intiepidire, tenete in frigorifero per {time} e sformate."
   serve: "Con un cucchiaio di {dulce-de-leche}."

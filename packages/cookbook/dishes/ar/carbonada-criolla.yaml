@@ -22,7 +22,7 @@ en:
   aka: [Argentine beef and pumpkin stew]
   brown: "Brown {the beef} in {the oil} over a high heat for {time}. Add {the onion+tomato+paprika} and cook for {time2}."
   simmer: "Pour in {the stock}, cover and simmer for {time}."
-  finish: "Add {the pumpkin+potato+sweet+corn+peach}. Cook for {time}, until all is tender and the broth thickens, and season with {salt}."
+  finish: "Add {the pumpkin+potato+sweet+corn+peach}. Cook for {time}, until everything is tender and the broth thickens, and season with {salt}."
   tips: "For a feast, serve it inside a whole baked {pumpkin.sg}."
 es:
   title: "Carbonada criolla"

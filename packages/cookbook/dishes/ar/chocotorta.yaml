@@ -26,7 +26,7 @@ pt:
   title: Chocotorta
   mix: "Bata {o dulce} com {o cheese} só até a cor ficar uniforme."
   layer: "Molhe rapidamente {o biscuit} {no coffee} e forre uma travessa de {pan 20x20}. Espalhe uma camada fina de recheio e repita, terminando com recheio."
-  set: "Leve à geladeira por pelo menos {time}.[ Polvilhe {o cocoa} antes de cortar.]"
+  set: "Leve à geladeira por pelo menos {time}.[ Polvilhe com {o cocoa} antes de cortar.]"
   tips: "Molhe só por um segundo, ou as camadas desmancham."
 fr:
   title: Chocotorta
@@ -39,7 +39,7 @@ de:
   mix: "{Den dulce} mit {dem cheese} nur kurz glatt rühren."
   layer: "{Den biscuit} kurz in {den coffee} tauchen und eine Form ({pan 20x20}) damit auslegen. Dünn mit Creme bestreichen und so weiterschichten, mit Creme abschließen."
   set: "Mindestens {time} kalt stellen.[ Vor dem Anschneiden mit {dem cocoa} bestäuben.]"
-  tips: "Nur eine Sekunde eintauchen, sonst zerfallen die Schichten."
+  tips: "Jedes Stück nur eine Sekunde eintauchen, sonst zerfallen die Schichten."
 it:
   title: Chocotorta
   mix: "Lavorate {il dulce} con {il cheese} solo finché il colore è uniforme."

@@ -24,13 +24,13 @@ es:
 pt:
   title: Choripán
   grill: "Asse {o sausage} na grelha ou na chapa, em fogo moderado, por {time}, virando sempre, até cozinhar por completo, sem partes rosadas."
-  split: "Corte ao meio, ao comprido, e doure o lado do corte por {time}. Abra {o roll} e toste ao lado."
+  split: "Corte ao meio, ao comprido, e doure o lado do corte por {time}. Abra {o roll} e ponha a tostar ao lado."
   fill: "Recheie, regue com {o chimichurri} e sirva na hora."
   tips: "Não fure a pele, para não ressecar."
 fr:
   title: Choripán
-  grill: "Faites griller {le sausage} {time} à feu modéré, en retournant souvent les pièces, jusqu'à ce qu'elles soient cuites à cœur, sans trace rosée."
-  split: "Fendez-les en portefeuille et saisissez-les {time} côté chair. Ouvrez {le roll} et faites griller la mie à côté."
+  grill: "Faites griller {le sausage} {time} à feu modéré, en retournant souvent, jusqu'à cuisson à cœur, sans trace rosée."
+  split: "Fendez en portefeuille et saisissez {time} côté chair. Ouvrez {le roll} et faites griller la mie à côté."
   fill: "Garnissez, arrosez avec {le chimichurri} et servez aussitôt."
   tips: "Ne piquez pas la peau : le jus s'échapperait."
 de:

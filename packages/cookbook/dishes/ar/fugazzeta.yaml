@@ -15,8 +15,8 @@ en:
   title: Fugazzeta
   aka: [Argentine stuffed onion pizza]
   steep: "Cover {the onion} with hot water and {the salt} for {time}. Drain, dry and toss with {the oregano} and half {the oil}."
-  fill: "Grease a {pan 30} tin with the remaining oil. Stretch two thirds of {the dough} over it, pile on {the mozzarella}, cover with the remainder, rolled thin, and seal well."
-  bake: "Prick the top, spread with {the onion} and bake low in the oven for {time}, until the base is crisp and the tips are charred. Wait {time2} before slicing."
+  fill: "Grease a {pan 30} tin with the remaining oil. Stretch two thirds of {the dough} over it, pile on {the mozzarella}, cover with the rest of the dough, rolled thin, and seal well."
+  bake: "Prick the top, spread with {the onion} and bake low in the oven for {time}, until the base is crisp and the topping is charred at the tips. Wait {time2} before slicing."
 es:
   title: Fugazzeta rellena
   aka: [fugazeta]
@@ -32,12 +32,12 @@ fr:
   title: Fugazzeta
   steep: "Couvrez {le onion} d'eau chaude avec {le salt} pendant {time}. Égouttez, séchez et mélangez avec {le oregano} et la moitié {du oil}."
   fill: "Graissez un moule de {pan 30} avec le reste {de oil}. Étalez-y les deux tiers {du dough}, répartissez {le mozzarella}, couvrez du reste de pâte étalé finement et soudez."
-  bake: "Piquez, garnissez avec {le onion} et cuisez {time} en bas du four, jusqu'à ce que le fond croustille et que les pointes grillent. Attendez {time2} avant de couper."
+  bake: "Piquez, garnissez avec {le onion} et cuisez {time} en bas du four, jusqu'à ce que le fond croustille et que le dessus soit légèrement grillé. Attendez {time2} avant de couper."
 de:
   title: Fugazzeta
   steep: "{Den onion} mit {dem salt} {time} in heißes Wasser legen. Abtropfen lassen, trocknen, mit {dem oregano} und der Hälfte {vom oil} mischen."
   fill: "Ein Blech ({pan 30}) mit dem übrigen Öl fetten. Zwei Drittel {vom dough} darauf ausziehen, mit {dem mozzarella} belegen und mit dem übrigen, dünn ausgerollten Teig verschließen."
-  bake: "Einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Zwiebelspitzen bräunen. {time2} ruhen lassen."
+  bake: "Den Teigdeckel einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Zwiebelspitzen bräunen. {time2} ruhen lassen."
 it:
   title: Fugazzeta
   steep: "Coprite {il onion} di acqua calda con {il salt} per {time}. Scolate, asciugate e condite con {il oregano} e metà {del oil}."

@@ -22,7 +22,7 @@ en:
   steep: "Soak {the corn+beans} in plenty of cold water for {time}, then drain."
   boil: "Put in a large pot with {the water}, boil hard for {time} and skim.[ Add {the pork+bacon}.] Simmer for {time2}."
   stew: "Add {the pumpkin+chorizo} and simmer for {time}, stirring often, until everything is cooked through and tender and the stew is thick and creamy. Season with {the salt}."
-  sauce: "Soften {the scallion} in {the oil} for {time}, stir in {the paprika+chilli-flakes} off the heat and spoon over each bowl."
+  sauce: "Soften {the scallion} in {the oil} for {time}, stir in {the paprika+chilli-flakes} off the heat and spoon some over each serving."
   tips: "It catches easily near the end: scrape the bottom and add hot water as needed."
 es:
   title: Locro criollo
@@ -50,7 +50,7 @@ de:
   title: Argentinischer Locro
   steep: "{Den corn+beans} {time} in reichlich kaltem Wasser einweichen und abgießen."
   boil: "Mit {dem water} in einem großen Topf {time} sprudelnd kochen und abschäumen.[ {Den pork+bacon} zugeben.] {time2} köcheln lassen."
-  stew: "{Den pumpkin+chorizo} zugeben und unter häufigem Rühren {time} köcheln, bis alles durchgegart und der Eintopf sämig ist. Mit {dem salt} würzen."
+  stew: "{Den pumpkin+chorizo} zugeben und unter häufigem Rühren {time} köcheln lassen, bis alles durchgegart und der Eintopf sämig ist. Mit {dem salt} würzen."
   sauce: "{Den scallion} {im oil} {time} dünsten, abseits der Hitze {den paprika+chilli-flakes} einrühren und etwas davon auf jede Portion geben."
   tips: "Gegen Ende setzt der Eintopf leicht an: am Boden rühren und bei Bedarf heißes Wasser zugießen."
 it:

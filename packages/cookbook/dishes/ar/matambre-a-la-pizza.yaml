@@ -49,4 +49,4 @@ it:
   simmer: "Mettete {il beef} in una pentola larga con {il milk+salt}, poi aggiungete acqua a coprire. Fate sobbollire {time}, finché la carne è tenera."
   brown: "Scolatela, asciugatela e infornatela per {time} con il grasso verso l'alto."
   top: "Girate, spalmate {il sauce} e coprite con {cheese+oregano+olive}. Gratinate per {time}."
-  tips: "Tagliate contro fibra."
+  tips: "Tagliate controfibra."

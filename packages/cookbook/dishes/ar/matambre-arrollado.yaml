@@ -18,7 +18,7 @@ items:
 steps: { roll: 15, simmer: 150, press: 45 + 8h }
 en:
   title: "Matambre arrollado (stuffed rolled flank)"
-  roll: "Butterfly {the beef} into a thin sheet. Cover with {the salt+oregano+garlic+parsley+gelatine}, then {the carrot+roasted}, and line up {the egg} at one end. Roll tightly and tie all along."
+  roll: "Butterfly {the beef} into a thin sheet. Cover with {the salt+oregano+garlic+parsley+gelatine}, then {the carrot+roasted}, and line up {the egg} at one end. Roll tightly and tie at intervals along its length."
   simmer: "Simmer in salted water to cover for {time}, until a skewer slides in."
   press: "Drain and cool for {time}, then chill under a weighted board for {time2}. Untie and slice thinly."
   tips: "Roll with the grain running lengthways, so that the slices cut across it."
@@ -44,12 +44,12 @@ fr:
 de:
   title: "Matambre (argentinischer Rollbraten)"
   roll: "{Den beef} zu einer dünnen Platte aufschneiden. Mit {salt+oregano+garlic+parsley+gelatine} bestreuen, dann mit {carrot+roasted} belegen und {den egg} an einem Ende aufreihen. Fest aufrollen und binden."
-  simmer: "Mit Salzwasser bedeckt {time} köcheln, bis ein Spieß leicht hineingleitet."
+  simmer: "Die Rolle mit Salzwasser bedeckt {time} köcheln lassen, bis ein Spieß leicht hineingleitet."
   press: "{time} abkühlen lassen, dann unter einem beschwerten Brett {time2} kühlen. Das Garn entfernen und den Braten dünn aufschneiden."
   tips: "So rollen, dass die Faser längs läuft und quer geschnitten wird."
 it:
   title: "Matambre arrotolato"
   roll: "Aprite {il beef} a libro in uno strato sottile. Coprite con {salt+oregano+garlic+parsley+gelatine}, poi con {carrot+roasted}, e allineate {il egg} a un'estremità. Arrotolate stretto e legate."
   simmer: "Coprite d'acqua salata e fate sobbollire {time}, finché uno spiedo entra facilmente."
-  press: "Scolate, fate intiepidire {time} e tenete in frigo {time2} sotto un peso. Slegate il rotolo e tagliatelo a fette sottili."
-  tips: "Arrotolate con le fibre per il lungo, così taglierete contro fibra."
+  press: "Scolate, fate intiepidire per {time} e tenete in frigo per {time2} sotto un peso. Slegate il rotolo e tagliatelo a fette sottili."
+  tips: "Arrotolate con le fibre per il lungo, così taglierete controfibra."

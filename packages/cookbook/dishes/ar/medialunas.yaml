@@ -19,9 +19,9 @@ steps: { knead: 10 + 2h, fold: 100, shape: 15, rise: 90, heat-oven: 200C, bake: 
 en:
   title: "Medialunas (Argentine croissants)"
   knead: "Knead {the flour+milk+yeast+sugar+honey+egg+salt} for {time}, until smooth. Cover and chill for {time2}."
-  fold: "Beat {the butter} into a flat square and wrap it in the dough. Roll out long and fold like a letter, three times in all, chilling for half an hour after each fold."
+  fold: "Beat {the butter} into a flat square and wrap it in the dough. Roll out into a long rectangle and fold like a letter, three times in all, chilling for half an hour after each fold."
   shape: "Roll out {5 mm} thick and cut into long triangles. Roll up, curve the tips and set close together on a lined tray."
-  bake: "Bake for {time}, until golden. Meanwhile boil {the syrup} briefly with an equal volume of water, and brush over them straight from the oven."
+  bake: "Bake for {time}, until golden. Meanwhile boil {the syrup} briefly with an equal volume of water, and brush it over the pastries as soon as they leave the oven."
   tips: "Let them rise somewhere mild, or the layers will melt."
 es:
   title: "Medialunas de {butter}"
@@ -48,12 +48,12 @@ de:
   title: "Medialunas (argentinische Hörnchen)"
   knead: "{Den flour+milk+yeast+sugar+honey+egg+salt} {time} glatt kneten. Zugedeckt {time2} kühlen."
   fold: "{Den butter} zu einer Platte klopfen und in den Teig einschlagen. Dreimal lang ausrollen und wie einen Brief falten, danach jeweils eine halbe Stunde kühlen."
-  shape: "{5 mm} dick ausrollen und in lange Dreiecke schneiden. Aufrollen, biegen und dicht auf ein Blech mit Backpapier setzen."
+  shape: "Den Teig {5 mm} dick ausrollen und in lange Dreiecke schneiden. Aufrollen, biegen und dicht auf ein Blech mit Backpapier setzen."
   bake: "{time} goldbraun backen. {Den syrup} mit gleich viel Wasser aufkochen und die heißen Hörnchen damit bestreichen."
   tips: "Nur mäßig warm gehen lassen, sonst schmelzen die Schichten."
 it:
   title: "Medialunas (cornetti argentini)"
-  knead: "Impastate {il flour+milk+yeast+sugar+honey+egg+salt} per {time}, finché l'impasto è liscio. Coprite e tenete in frigo {time2}."
+  knead: "Impastate {il flour+milk+yeast+sugar+honey+egg+salt} per {time}, finché l'impasto è liscio. Coprite e tenete in frigo per {time2}."
   fold: "Appiattite {il butter} in un quadrato e chiudetelo nell'impasto. Date tre pieghe a tre, con mezz'ora di frigo dopo ciascuna."
   shape: "Stendete a {5 mm} e tagliate triangoli lunghi. Arrotolateli, curvate le punte e disponeteli vicini su una teglia foderata."
   bake: "Infornate per {time}, fino a doratura. Fate bollire {il syrup} con pari volume d'acqua e spennellate le medialunas appena sfornate."

@@ -54,7 +54,7 @@ de:
   tips: "Die schlichte Milanesa kommt direkt aus der Pfanne mit {lemon.sg} auf den Tisch."
 it:
   title: Milanesa napolitana
-  marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero {time}."
+  marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero per {time}."
   coat: "Passate ogni fetta {nel breadcrumbs}, premendo forte con il palmo."
   fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate le fette {time} per lato e scolatele."
   top: "Disponetele su una teglia e copritele con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate {time}."

@@ -33,7 +33,7 @@ pt:
   dip: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e deixe por {time}."
   coat: "Passe cada peça {no crumbs}, apertando bem com a palma da mão."
   fry: "Aqueça {o oil} em duas frigideiras em fogo médio-alto e frite por {time}, virando uma vez, até dourar bem. Escorra em papel."
-  tips: "Faça pequenos cortes nas bordas, para não encurvarem."
+  tips: "Faça pequenos cortes nas bordas, para a carne não encolher."
   serve: "Com {lemon.sg} e {mashed-potato}."
 fr:
   title: "Milanesas argentines"
@@ -68,7 +68,7 @@ variants:
       sweat: "Sprinkle {the eggplant} with {the salt}, leave for {time} and pat dry."
       dip: "Beat {the egg} with {the garlic+parsley}. Dip each slice and press into {the crumbs}."
       sizzle: "Fry in {the oil} over a medium heat for {time}, turning once, until golden and soft inside."
-      tips: "Keep the slices thin, so that they soften in time."
+      tips: "Keep the slices thin, so that they soften before the coating burns."
     es:
       title: "Milanesas de berenjena"
       sweat: "Espolvorea {el eggplant} con {el salt}, deja reposar {time} y seca las rodajas."
@@ -90,7 +90,7 @@ variants:
     de:
       title: "Milanesas aus {eggplant.pl}"
       sweat: "{Den eggplant} mit {dem salt} bestreuen, {time} ziehen lassen und trocken tupfen."
-      dip: "{Den egg} mit {garlic+parsley} verquirlen. Jede Scheibe durchziehen und in {dem crumbs} wenden."
+      dip: "{Den egg} mit {garlic+parsley} verquirlen. Jede Scheibe durch die Mischung ziehen und in {dem crumbs} wenden."
       sizzle: "{Im oil} bei mittlerer Hitze {time} goldbraun und weich braten, einmal wenden."
       tips: "Dünn schneiden, damit die Scheiben rechtzeitig weich werden."
     it:

@@ -15,7 +15,7 @@ en:
   title: Dulce de leche pancakes
   aka: [Argentine pancakes]
   batter: "Whisk {the egg+flour+salt}, adding {the milk} little by little, then half {the butter}. Rest for {time}."
-  cook: "Grease a {pan 22} frying pan with the rest over a medium heat. Swirl in a small ladleful of batter and cook for about {time} a side, until freckled. Repeat."
+  cook: "Grease a {pan 22} frying pan with the remaining butter over a medium heat. Swirl in a small ladleful of batter and cook for about {time} a side, until freckled. Repeat."
   roll: "Spread with {the dulce} while warm and roll up."
   tips: "Restaurants sprinkle them with {sugar} and scorch it with a blowtorch."
 es:
@@ -35,7 +35,7 @@ fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]
   batter: "Fouettez {le egg+flour+salt} en versant {le milk} peu à peu, puis la moitié {du butter}. Laissez reposer {time}."
-  cook: "Graissez avec le reste une poêle de {pan 22} sur feu moyen. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
+  cook: "Chauffez une poêle de {pan 22} à feu moyen et graissez-la avec le reste. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
   roll: "Tartinez les crêpes encore tièdes avec {le dulce} et roulez-les."
   tips: "Au restaurant, on les saupoudre {de sugar} avant de les passer au chalumeau."
 de:

@@ -19,7 +19,7 @@ en:
   aka: [Argentine quince tart]
   dough: "Beat {the butter+sugar+zest} until pale and mix in {the egg}. Add {the flour+baking-powder} and bring together without kneading."
   fill: "Mash {the quince} with {the water} until spreadable. Line a greased {pan 26} tart tin with two thirds of the dough and fill."
-  bake: "Roll the rest into thin strips and lay on top in a lattice. Bake for {time}, until lightly golden.[ Sprinkle the rim with {the coconut}.]"
+  bake: "Roll out the remaining dough, cut it into thin strips and lay them on top in a lattice. Bake for {time}, until lightly golden.[ Sprinkle the rim with {the coconut}.]"
   tips: "If the strips break, chill the dough again and cut them on baking paper."
 es:
   title: Pastafrola
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Pastafrola
   dough: "Crémez {le butter+sugar+zest} et ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."
-  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers du pâton et garnissez."
+  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers de la pâte et garnissez."
   bake: "Découpez le reste en bandes et disposez-les en croisillons. Enfournez {time}, jusqu'à légère coloration.[ Parsemez le bord {de coconut}.]"
   tips: "Si les bandes cassent, remettez la pâte au frais."
 de:
@@ -51,5 +51,5 @@ it:
   title: Pastafrola argentina
   dough: "Montate {il butter+sugar+zest} e unite {il egg}. Incorporate {il flour+baking-powder} senza lavorare troppo."
   fill: "Schiacciate {il quince} con {il water}. Foderate uno stampo unto da {pan 26} con due terzi dell'impasto e farcite."
-  bake: "Stendete l'impasto rimasto, tagliatelo a strisce e disponetele a griglia sul ripieno. Infornate {time}, fino a leggera doratura.[ Cospargete il bordo con {il coconut}.]"
+  bake: "Stendete l'impasto rimasto, tagliatelo a strisce e disponetele a griglia sul ripieno. Infornate per {time}, fino a leggera doratura.[ Cospargete il bordo con {il coconut}.]"
   tips: "Se le strisce si spezzano, rimettete l'impasto al freddo."

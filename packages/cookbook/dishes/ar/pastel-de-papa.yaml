@@ -36,7 +36,7 @@ pt:
   title: Pastel de papa argentino
   fry: "Enquanto isso, refogue {o onion+bell} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o olive}.]"
   mash: "Amasse {o potato} com {o butter+milk}. Tempere com o resto do sal."
-  bake: "Espalhe o recheio em uma travessa de {pan 20x30}, cubra com o purê e risque com um garfo.[ Polvilhe {o cheese}.] Gratine por {time} e espere {time2} para servir."
+  bake: "Espalhe o recheio em uma travessa de {pan 20x30}, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Gratine por {time} e espere {time2} para servir."
   tips: "No noroeste argentino, polvilha-se {sugar} antes de assar."
 fr:
   title: Pastel de papa argentin

@@ -21,8 +21,8 @@ steps: { brown: 15, fry: 8, simmer: 40 }
 en:
   title: "Pollo al disco (Argentine plough-disc chicken)"
   brown: "Brown {the chicken} well in {the oil} in a plough disc or your widest pan, over a high heat. Push to the edge."
-  fry: "Fry {the onion+red-pepper+carrot+garlic} in the middle for {time}. Add {the wine} and let it boil up."
-  simmer: "Add {the tomato+potato+paprika+salt} with a glass of water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
+  fry: "Fry {the onion+red-pepper+carrot+garlic} in the middle for {time}. Add {the wine} and let it come to the boil."
+  simmer: "Add {the tomato+potato+paprika+salt} with a little water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
   tips: "Serve from the pan, with {bread} for the sauce."
 en-US: { title: "Pollo al disco (Argentine plow-disc chicken)" }
 es:
@@ -34,13 +34,13 @@ es:
 pt:
   title: "Frango no disco argentino"
   aka: [frango no disco de arado]
-  brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou na panela mais larga. Afaste para a borda."
+  brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou em uma panela bem larga. Afaste para a borda."
   fry: "Refogue no centro {o onion+red-pepper+carrot+garlic} por {time}. Regue com {o wine} e deixe ferver."
   simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, juntando {o pea} no fim]."
   tips: "Sirva no próprio disco, com {bread} para o molho."
 fr:
   title: "Pollo al disco"
-  brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre plus large sauteuse. Poussez les morceaux vers le bord."
+  brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre sauteuse la plus large. Poussez les morceaux vers le bord."
   fry: "Faites revenir au centre {le onion+red-pepper+carrot+garlic} {time}. Versez {le wine} et portez à ébullition."
   simmer: "Ajoutez {le tomato+potato+paprika+salt} avec un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur[, avec {le pea} vers la fin]."
   tips: "Servez dans la sauteuse, avec {du bread} pour la sauce."

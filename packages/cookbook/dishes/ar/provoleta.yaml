@@ -46,4 +46,4 @@ it:
   dust: "Asciugate {il provolone} e spolverate i due lati con {il flour}. Scaldate molto bene una padella di ghisa."
   sear: "Rosolate {time} senza toccare, finché si forma la crosta. Girate, condite con {il oregano+chilli-flakes+oil} e cuocete {time2}, finché il cuore è morbido."
   tips: "Le fette di {2 cm}, lasciate scoperte una notte in frigorifero, tengono meglio la forma."
-  serve: "Direttamente nella padella, con {bread}."
+  serve: "Direttamente in padella, con {bread}."

@@ -19,9 +19,9 @@ steps: { simmer: 100, veg: 15 + 25 }
 en:
   title: "Puchero (Argentine boiled dinner)"
   simmer: "Bring {the water+salt} to the boil, add {the beef} and skim. Add {the onion+leek} and simmer half covered for {time}."
-  veg: "Add {the carrot+corn+potato} and cook for {time}, then {the sweet+pumpkin} for {time2} more, until all is tender. Lift onto a platter."
+  veg: "Add {the carrot+corn+potato} and cook for {time}, then {the sweet+pumpkin} for {time2} more, until everything is tender. Lift onto a platter."
   tips: "Strain the liquid and cook {soup-pasta} in it for a first course."
-  serve: "With {mustard} and a thread of oil."
+  serve: "With {mustard} and a drizzle of oil."
 es:
   title: "Puchero criollo"
   simmer: "Hierve {el water+salt}, añade {el beef} y retira la espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
@@ -32,7 +32,7 @@ pt:
   title: "Puchero argentino"
   simmer: "Ferva {o water+salt}, junte {o beef} e retire a espuma. Acrescente {o onion+leek} e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
   veg: "Junte {o carrot+corn+potato} e cozinhe por {time}; ponha {o sweet+pumpkin} e cozinhe por mais {time2}, até tudo amaciar. Passe para uma travessa."
-  tips: "Coe o líquido e cozinhe nele {soup-pasta} para a entrada."
+  tips: "Coe o caldo e cozinhe nele {soup-pasta} para a entrada."
   serve: "Com {mustard} e um fio de óleo."
 fr:
   title: "Puchero (pot-au-feu argentin)"
@@ -42,7 +42,7 @@ fr:
   serve: "Avec {du mustard} et un filet d'huile."
 de:
   title: "Puchero (argentinischer Suppentopf)"
-  simmer: "{Den water} mit {dem salt} aufkochen, {den beef} einlegen und abschäumen. {Den onion+leek} zugeben und halb zugedeckt {time} köcheln."
+  simmer: "{Den water} mit {dem salt} aufkochen, {den beef} einlegen und abschäumen. {Den onion+leek} zugeben und halb zugedeckt {time} köcheln lassen."
   veg: "{Den carrot+corn+potato} {time} mitkochen, dann {den sweet+pumpkin} weitere {time2}, bis alles weich ist. Auf einer Platte anrichten."
   tips: "Den Sud abseihen und mit {soup-pasta} vorweg servieren."
   serve: "Mit {mustard} und etwas Öl."

@@ -15,7 +15,7 @@ steps: { fry: 10, soften: 5, set: 2 }
 en:
   title: "Revuelto Gramajo"
   fry: "Rinse and dry {the potato}. Fry in {the oil} over a high heat for {time}, until crisp, and drain."
-  soften: "Leave a spoonful of oil in the pan and cook {the onion+ham+pea} over a medium heat for {time}."
+  soften: "Leave a little oil in the pan and cook {the onion+ham+pea} over a medium heat for {time}."
   set: "Add {the egg} and stir for {time}, until just set. Fold in {the potato} and season with {salt}."
   tips: "Serve at once, while there is still some crunch."
 es:
@@ -28,7 +28,7 @@ pt:
   title: "Revuelto Gramajo"
   fry: "Lave e seque {o potato}. Frite {no oil} em fogo alto por {time}, até dourar bem, e escorra."
   soften: "Deixe uma colher de óleo na frigideira e refogue {o onion+ham+pea} por {time} em fogo médio."
-  set: "Junte {o egg} e mexa por {time}, só até firmar. Envolva {o potato} e tempere com {salt}."
+  set: "Junte {o egg} e mexa por {time}, só até firmar. Incorpore {o potato} e tempere com {salt}."
   tips: "Sirva na hora, ainda crocante."
 fr:
   title: "Revuelto Gramajo"
@@ -44,7 +44,7 @@ de:
   tips: "Sofort servieren, solange alles knusprig ist."
 it:
   title: "Revuelto Gramajo"
-  fry: "Sciacquate e asciugate {il potato}. {potato=Friggetelo} {nel oil} per {time} a fuoco vivo, fino a doratura, e scolate."
+  fry: "Sciacquate e asciugate {il potato}. {potato=Friggetelo} {nel oil} per {time} a fuoco vivo, fino a doratura, e {potato=scolatelo}."
   soften: "Lasciate un cucchiaio d'olio in padella e rosolate {il onion+ham+pea} per {time} a fuoco medio."
   set: "Versate {il egg} e mescolate {time}, finché tutto si rapprende appena. Unite {il potato} e regolate di {salt}."
   tips: "Servite subito, finché è croccante."

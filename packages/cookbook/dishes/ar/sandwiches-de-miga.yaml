@@ -25,7 +25,7 @@ pt:
   title: "Sanduíches de miga"
   spread: "Tire a casca {do bread} e afine cada fatia com o rolo. Passe {o mayo+butter} até as bordas."
   stack: "Monte em três camadas, com {o ham} entre as duas primeiras e {o cheese} sob a última. Aperte, apare e corte ao meio."
-  tips: "Guarde no frio sob um pano levemente úmido."
+  tips: "Guarde na geladeira, sob um pano levemente úmido."
 fr:
   title: "Sandwichs de miga"
   spread: "Écroûtez {le bread} et affinez chaque tranche au rouleau. Tartinez jusqu'aux bords avec {le mayo+butter}."

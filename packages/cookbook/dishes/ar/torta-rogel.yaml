@@ -18,7 +18,7 @@ en:
   knead: "Knead {the flour+yolk+butter+water} to a smooth, firm dough."
   bake: "Divide into eight and roll paper thin. Cut {pan 22} discs, prick all over and bake in batches for a few minutes each, until pale gold and crisp. Cool."
   stack: "Stack the discs with {the filling} between them."
-  top: "Whisk {the white} with {the sugar} over simmering water until very hot, then off the heat until stiff and cool. Pile on top in peaks."
+  top: "Whisk {the white} with {the sugar} over simmering water until very hot, then whisk off the heat until stiff and cool. Pile on top in peaks."
   tips: "Use the thick, baker's kind of filling, which does not run."
 es:
   title: "Rogel"
@@ -44,14 +44,14 @@ fr:
 de:
   title: "Rogel (argentinische Schichttorte)"
   knead: "{Den flour+yolk+butter+water} zu einem glatten, festen Teig kneten."
-  bake: "Achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je einige Minuten hell und knusprig backen. Auskühlen lassen."
+  bake: "Den Teig achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je einige Minuten hell und knusprig backen. Auskühlen lassen."
   stack: "Die Böden mit {dem filling} bestreichen und stapeln."
   top: "{Den white} mit {dem sugar} über dem Wasserbad schlagen, bis die Masse sehr heiß ist. Vom Herd nehmen und weiterschlagen, bis sie steif und kalt ist. In Spitzen auf die Torte setzen."
   tips: "Für die Füllung die feste Konditorsorte nehmen, sie läuft nicht heraus."
 it:
   title: "Torta rogel"
   knead: "Impastate {il flour+yolk+butter+water} fino a ottenere un impasto liscio e sodo."
-  bake: "Dividetelo in otto parti e stendetele sottilissime. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli a turno per pochi minuti, finché sono biondi e croccanti. Fate raffreddare."
+  bake: "Dividetelo in otto parti e stendetele sottilissime. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli pochi alla volta per pochi minuti, finché sono biondi e croccanti. Fate raffreddare."
   stack: "Impilate i dischi spalmando {il filling} tra l'uno e l'altro."
   top: "Montate {il white} con {il sugar} a bagnomaria finché il composto è molto caldo, poi fuori dal fuoco finché è sodo e freddo. Ricoprite la torta formando dei ciuffi."
   tips: "Usate una farcia densa, da pasticceria, che non cola."

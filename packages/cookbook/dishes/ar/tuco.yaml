@@ -19,7 +19,7 @@ steps: { fry: 12, simmer: 90 }
 en:
   title: "Tuco (Argentine tomato sauce)"
   fry: "Heat {the oil} in a heavy pan[ and brown {the beef}]. Add {the onion+red-pepper+carrot} and soften over a medium heat for {time}."
-  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} with a glass of water. Simmer half covered for {time}, until thick[ and {the beef} {beef=falls/fall} apart]."
+  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} with a little water. Simmer half covered for {time}, until thick[ and {the beef} {beef=falls/fall} apart]."
   tips: "Add hot water whenever it starts to catch."
   serve: "Over {gnocchi} or {tagliatelle}."
 es:
@@ -51,7 +51,7 @@ it:
   title: "Tuco (sugo argentino)"
   fry: "Scaldate {il oil} in una casseruola[ e rosolate {il beef}]. Unite {il onion+red-pepper+carrot} e fate appassire {time} a fuoco medio."
   simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} con il coperchio socchiuso, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
-  tips: "Aggiungete acqua calda se tende ad attaccare."
+  tips: "Aggiungete acqua calda se tende ad attaccarsi."
   serve: "Su {gnocchi} o {tagliatelle}."
 variants:
   quick:

@@ -16,7 +16,7 @@ en:
   title: Zapallitos salteados (Argentine sautéed squash)
   soften: "Soften {the onion+pepper+garlic} in {the oil} in a wide pan over a medium heat for {time}."
   fry: "Raise the heat, add {the squash} and toss for {time}, until tender and the juices have cooked away. Season with {the oregano+salt}."
-  tips: "Salt only at the end, or the pan fills with water."
+  tips: "Add salt only at the end, or the pan fills with water."
 es:
   title: Zapallitos salteados
   soften: "Rehoga {el onion+pepper+garlic} en {el oil} {time} a fuego medio, en una sartén amplia."

@@ -55,7 +55,7 @@ de:
   filling: "{Den crumbs} in der halben Menge {butter} goldgelb rösten. {Den apple} mit {dem sugar+cinnamon+raisin} mischen."
   stretch: "Den Teig auf einem bemehlten Tuch ausrollen und über die Handrücken ausziehen, bis er durchscheint. Dicke Ränder abschneiden."
   roll: "Mit etwas {butter} bestreichen. An einem Ende {den crumbs} und darauf die Füllung verteilen, die Seiten einschlagen und mithilfe des Tuchs aufrollen."
-  bake: "Mit der Naht nach unten auf ein Blech mit Backpapier legen, mit dem Rest {butter} bestreichen und {time} goldbraun backen."
+  bake: "Den Strudel mit der Naht nach unten auf ein Blech mit Backpapier legen, mit dem Rest {butter} bestreichen und {time} goldbraun backen."
   serve: "Lauwarm, mit {icing-sugar} bestäubt."
 it:
   title: Strudel di mele

@@ -18,7 +18,7 @@ en:
   title: Viennese fried chicken
   aka: [Austrian fried chicken]
   season: "Slash the thickest parts of {the chicken} to the bone, rub with {the salt} and leave for {time}."
-  coat: "Turn each piece in {the flour}, then in {the egg} and last in {the crumbs}."
+  coat: "Turn each piece in {the flour}, then in {the egg} and finally in {the crumbs}."
   fry: "Fry in two batches for {time} each, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack.[ Serve with {the lemon}.]"
   tips: "Keep the heat moderate, or the crust browns before the inside is done."
 es:
@@ -47,11 +47,11 @@ de:
   aka: [steirisches Backhendl, Backhähnchen]
   season: "{Den chicken} an den dicksten Stellen bis zum Knochen einschneiden, mit {dem salt} einreiben und {time} ziehen lassen."
   coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und mit {dem crumbs} panieren."
-  fry: "In zwei Durchgängen je {time} goldbraun backen und einmal wenden, bis das Fleisch durchgegart und am Knochen nicht mehr rosa ist. Auf einem Gitter abtropfen lassen.[ Mit {dem lemon} servieren.]"
+  fry: "Die Stücke in zwei Durchgängen je {time} goldbraun ausbacken und einmal wenden, bis das Fleisch durchgegart und am Knochen nicht mehr rosa ist. Auf einem Gitter abtropfen lassen.[ Mit {dem lemon} servieren.]"
   tips: "Nicht zu heiß backen, sonst ist die Panade braun, bevor das Innere gar ist."
 it:
   title: Pollo fritto alla viennese
-  season: "Incidete fino all'osso le parti spesse {del chicken}, strofinate con {il salt} e fate riposare {time}."
+  season: "Incidete fino all'osso le parti spesse {del chicken}, strofinate la carne con {il salt} e fate riposare {time}."
   coat: "Passate ogni pezzo {nel flour}, poi {nel egg} e infine {nel crumbs}."
   fry: "Friggete in due riprese da {time}, girando una volta, finché la carne è dorata e ben cotta, non più rosa all'osso. Scolate su una gratella.[ Servite con {il lemon}.]"
   tips: "Tenete il fuoco moderato, o la crosta scurisce prima che l'interno sia cotto."

@@ -41,7 +41,7 @@ pt:
 fr:
   title: Buchteln
   aka: [brioche Buchty]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, en une pâte souple et brillante."
+  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, jusqu'à obtenir une pâte souple et brillante."
   fill: "Abaissez-la à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
   pack: "Roulez-les dans {le dip} {dip=fondu} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
   bake: "Faites dorer {time} au four."
@@ -51,7 +51,7 @@ de:
   aka: [Wuchteln, Ofennudeln]
   knead: "{Den flour+milk+yeast+sugar+egg+butter+salt} {time} zu einem weichen, glänzenden Teig kneten."
   fill: "Den Teig {1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
-  pack: "In der geschmolzenen {dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
+  pack: "Die Buchteln in der geschmolzenen {dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
   bake: "In {time} goldbraun backen."
   serve: "Lauwarm, mit {custard}."
 it:

@@ -15,7 +15,7 @@ items:
 steps: { mix: 3, boil: 3, toss: 12, set: 2 }
 en:
   title: Viennese egg dumplings
-  mix: "Stir {the flour+milk+egg+salt} briefly into a soft, sticky dough."
+  mix: "Stir {the flour+milk+egg+salt} together briefly to make a soft, sticky dough."
   boil: "Scrape small pieces from a wet board into boiling salted water, in batches. Cook for {time}, until they float, then drain and rinse."
   toss: "Toss them in {the butter} in a large frying pan until hot."
   set: "Pour over {the more} and stir over a medium heat for {time}, until softly set. Finish with {the pepper+chives}."
@@ -40,7 +40,7 @@ fr:
   title: Nockerl viennois aux œufs
   mix: "Mélangez brièvement {le flour+milk+egg+salt} en une pâte molle et collante."
   boil: "Posez-la sur une planche mouillée et faites-en tomber de petits morceaux dans l'eau bouillante salée. Cuisez {time} par fournée, égouttez et rincez."
-  toss: "Faites-les sauter dans {le butter}, dans une grande poêle."
+  toss: "Faites sauter les nockerl dans {le butter}, dans une grande poêle."
   set: "Versez {le more} et remuez {time} à feu moyen, jusqu'à ce que tout soit juste pris. Terminez avec {le pepper+chives}."
   serve: "Avec une salade {de lettuce.sg}."
 de:
@@ -54,7 +54,7 @@ de:
 it:
   title: Gnocchetti viennesi alle uova
   mix: "Mescolate brevemente {il flour+milk+egg+salt} fino a ottenere un impasto morbido e appiccicoso."
-  boil: "Da un tagliere bagnato fatene cadere pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
-  toss: "Saltateli {nel butter} in una padella larga."
+  boil: "Da un tagliere bagnato fatelo cadere a pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
+  toss: "Saltate gli gnocchetti {nel butter} in una padella larga."
   set: "Versate {il more} e mescolate {time} a fuoco medio, finché tutto si rapprende. Completate con {il pepper+chives}."
   serve: "Con un'insalata di {lettuce.sg}."

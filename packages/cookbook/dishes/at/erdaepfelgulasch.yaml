@@ -20,7 +20,7 @@ en:
   title: Austrian potato goulash
   aka: [potato goulash]
   fry: "Fry {the onion} in {the oil} over a medium heat for {time}, until golden."
-  spice: "Off the heat, stir in {the paprika}, then at once {the vinegar+stock}."
+  spice: "Off the heat, stir in {the paprika}, then immediately add {the vinegar+stock}."
   simmer: "Add {the potato+garlic+marjoram+caraway} and simmer with the lid ajar for {time}, until soft."
   finish: "Crush a few pieces to thicken the sauce[, add {the sausage}] and simmer for {time}. Season with {salt}."
   serve: "With {rye-bread} and {gherkin.pl}."

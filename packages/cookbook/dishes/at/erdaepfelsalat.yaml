@@ -48,7 +48,7 @@ de:
   tips: "Der Salat soll deutlich süßsauer schmecken."
 it:
   title: Insalata di patate viennese
-  slice: "Pelate {il potato} a caldo, {potato=affettatelo} e unite {il onion}."
+  slice: "Pelate {il potato} ancora {potato=caldo}, {potato=affettatelo} e unite {il onion}."
   dress: "Sbattete {il stock+vinegar+sugar+mustard+salt}, versate il tutto sull'insalata e mescolate per {time}, finché il condimento lega. Fate riposare {time2}."
-  finish: "Incorporate {il oil} e servite tiepida[, {sul leaves}]."
+  finish: "Incorporate {il oil} e servite l'insalata tiepida[, {sul leaves}]."
   tips: "Deve risultare decisamente agrodolce."

@@ -33,7 +33,7 @@ pt:
   title: Sopa austríaca de tiras de panqueca
   aka: [sopa de panqueca]
   batter: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time2}."
-  fry: "Unte uma frigideira com um pouco {do butter}, em fogo médio-alto, e doure discos finos de massa dos dois lados, um por vez."
+  fry: "Unte uma frigideira com um pouco {do butter}, em fogo médio-alto, e doure discos finos de massa dos dois lados, um de cada vez."
   slice: "Deixe amornar, enrole e corte em tiras de {5 mm}. Distribua nos pratos."
   ladle: "Ferva {o stock} e despeje por cima.[ Polvilhe com {o chives}.]"
   tips: "Junte as tiras só no prato, ou elas amolecem."
@@ -50,7 +50,7 @@ de:
   aka: [Flädlisuppe, Eierkuchensuppe, Frittaten]
   batter: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time2} quellen lassen."
   fry: "Eine Pfanne mit etwas {butter} gut erhitzen und den Teig nach und nach hauchdünn von beiden Seiten goldgelb backen."
-  slice: "Etwas abkühlen lassen, aufrollen und in {5 mm} breite Streifen schneiden. Auf Teller verteilen."
+  slice: "Die Palatschinken etwas abkühlen lassen, aufrollen und in {5 mm} breite Streifen schneiden. Auf Teller verteilen."
   ladle: "{Den stock} aufkochen und darüberschöpfen.[ Mit {dem chives} bestreuen.]"
   tips: "Die Streifen erst im Teller übergießen, sonst weichen sie auf."
 it:

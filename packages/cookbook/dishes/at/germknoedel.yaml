@@ -19,7 +19,7 @@ en:
   title: Germknödel
   aka: [Austrian yeast dumplings]
   knead: "Knead {the flour+milk+yeast+salt} with a quarter of {the butter+sugar} for {time}, until smooth."
-  fill: "Flatten a piece for each person, put a spoonful of {the jam} in the middle and pinch shut. Leave seam down on squares of baking paper, covered, for {time2}."
+  fill: "Flatten a piece of dough for each person, put a spoonful of {the jam} in the middle and pinch shut. Leave seam down on squares of baking paper, covered, for {time2}."
   steam: "Steam well apart on their papers, tightly covered, for {time}, until doubled and springy. Prick at once with a skewer, so that they do not collapse."
   top: "Pour over the rest of {the butter}. Mix {the poppy} with the rest of {the sugar} and scatter on thickly."
   tips: "Wrap the lid in a cloth, so that no water drips on them."
@@ -42,7 +42,7 @@ pt:
 fr:
   title: Germknödel
   aka: [brioches vapeur au pavot]
-  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec un quart {du butter+sugar}, en une pâte lisse."
+  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec un quart {du butter+sugar}, jusqu'à obtenir une pâte lisse."
   fill: "Aplatissez un pâton par personne, garnissez-le d'une cuillerée {de jam} et refermez-le. Laissez lever {time2} à couvert sur des carrés de papier cuisson, soudure dessous."
   steam: "Cuisez les knödel {time} à la vapeur sur le papier, à couvert et en les espaçant, jusqu'à ce qu'ils soient gonflés et souples. Piquez-les aussitôt pour qu'ils ne retombent pas."
   top: "Arrosez du reste {du butter}. Mêlez {le poppy} au reste {du sugar} et saupoudrez-en les knödel."
@@ -53,7 +53,7 @@ de:
   knead: "{Den flour+milk+yeast+salt} mit je einem Viertel von {butter+sugar} {time} glatt kneten."
   fill: "Pro Person ein Stück Teig flach drücken, einen Löffel {jam} daraufsetzen und zu einem Knödel verschließen. Mit der Naht nach unten auf Backpapierstücken zugedeckt {time2} gehen lassen."
   steam: "Die Knödel samt Papier mit Abstand in einen Dämpfeinsatz setzen und zugedeckt {time} dämpfen, bis sie prall sind und federn. Sofort mit einem Spieß einstechen, damit sie nicht zusammenfallen."
-  top: "Mit dem Rest {butter} übergießen. {Den poppy} mit dem Rest {sugar} mischen und dick darüberstreuen."
+  top: "Die Knödel mit dem Rest {butter} übergießen. {Den poppy} mit dem Rest {sugar} mischen und dick darüberstreuen."
   tips: "Den Deckel in ein Tuch wickeln, damit nichts herabtropft."
 it:
   title: Germknödel

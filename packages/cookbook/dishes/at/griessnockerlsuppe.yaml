@@ -45,7 +45,7 @@ de:
   aka: [Grießklößchensuppe, Grießklößchen]
   mix: "{Den butter} schaumig rühren, {den egg+semolina+salt+nutmeg} untermischen und {time2} quellen lassen."
   shape: "Mit zwei nassen Teelöffeln kleine Nockerl formen."
-  poach: "In Salzwasser {time} leise köcheln, dann zugedeckt neben dem Herd {time2} ziehen lassen."
+  poach: "Die Nockerl in Salzwasser {time} leise köcheln, dann zugedeckt neben dem Herd {time2} ziehen lassen."
   ladle: "{Den stock} erhitzen und über die Nockerl schöpfen.[ Mit {dem chives} bestreuen.]"
   tips: "Ein Nockerl zur Probe teilen: Es darf keinen harten Kern haben."
 it:

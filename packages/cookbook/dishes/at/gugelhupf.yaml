@@ -21,7 +21,7 @@ en:
   title: Viennese gugelhupf
   aka: [Austrian bundt cake]
   beat: "Beat {the butter+sugar+zest+salt} for {time}, until pale and fluffy, then beat in {the egg} one by one."
-  fold: "Stir in {the flour+baking} in turns with {the milk}.[ Fold in {the raisin}.] Spoon into a well greased and floured {pan 22} fluted ring tin."
+  fold: "Stir in {the flour+baking} alternately with {the milk}.[ Fold in {the raisin}.] Spoon into a well greased and floured {pan 22} fluted ring tin."
   bake: "Bake low in the oven for {time}, until a skewer comes out clean."
   dust: "Leave to cool for {time} more.[ Dust with {the icing}.]"
   tips: "If it sticks, wrap the upturned tin in a cold wet cloth."
@@ -43,7 +43,7 @@ pt:
   tips: "Se não soltar, envolva a forma virada em um pano frio e molhado."
 fr:
   title: Gugelhupf viennois
-  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   fold: "Incorporez {le flour+baking} en alternant avec {le milk}.[ Ajoutez {le raisin}.] Versez dans un moule à kouglof de {pan 22}, soigneusement graissé."
   bake: "Enfournez {time} en bas du four, jusqu'à ce qu'une lame ressorte sèche."
   dust: "Laissez refroidir encore {time}.[ Saupoudrez {de icing}.]"

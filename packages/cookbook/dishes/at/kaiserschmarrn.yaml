@@ -19,7 +19,7 @@ en:
   aka: [Austrian shredded pancake]
   mix: "Whisk {the flour+milk} with the yolks until smooth."
   fold: "Beat the {egg.sg} whites with {the salt} and half of {the sugar} to firm peaks, and fold in."
-  cook: "Melt half of {the butter} in a large frying pan and pour in the batter[, scattering over {the raisin}]. Cover and cook over a medium-low heat for {time}, then quarter, turn and cook for {time2}."
+  cook: "Melt half of {the butter} in a large frying pan and pour in the batter[, scattering over {the raisin}]. Cover and cook over a medium-low heat for {time}, then cut into quarters, turn and cook for {time2}."
   tear: "Tear into pieces with forks. Add the rest of {the butter+sugar} and toss over a high heat for {time} to caramelise.[ Dust with {the icing-sugar}.]"
   tips: "Keep the heat gentle at first, or the base burns before the middle sets."
 es:
@@ -37,7 +37,7 @@ pt:
   fold: "Bata as claras em neve com {o salt} e metade {do sugar} e incorpore com delicadeza."
   cook: "Derreta metade {do butter} em uma frigideira grande e despeje a massa[, com {o raisin} por cima]. Tampe e cozinhe por {time} em fogo baixo; corte em quartos, vire e deixe mais {time2}."
   tear: "Rasgue em pedaços com garfos. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
-  tips: "Comece com pouco calor, ou a base queima antes de o centro firmar."
+  tips: "Comece em fogo baixo, senão a base queima antes de o centro firmar."
 fr:
   title: Kaiserschmarrn
   aka: [crêpe de l'empereur]

@@ -18,7 +18,7 @@ en:
   title: Tyrolean cheese dumplings
   aka: [pressed cheese dumplings]
   moisten: "Soften {the onion} in a third of {the butter} for {time}. Warm {the milk} in the pan, pour over {the bread} and leave for {time2}."
-  shape: "Knead in {the cheese+egg+parsley+salt+pepper}. With wet hands, shape balls and flatten them to {2 cm}."
+  shape: "Knead in {the cheese+egg+parsley+salt+pepper}. With wet hands, shape into balls and flatten them to {2 cm}."
   fry: "Fry in the rest of {the butter} over a medium heat for {time}, turn and fry for {time2}, until crusty and firm."
   serve: "In hot {vegetable-stock} with {chives}, or with {sauerkraut}."
 es:
@@ -43,13 +43,13 @@ de:
   title: Tiroler Kaspressknödel
   aka: [Käseknödel, Kasknödel]
   moisten: "{Den onion} in einem Drittel {vom butter} {time} glasig dünsten. {Den milk} darin erwärmen, über {den bread} gießen und {time2} ziehen lassen."
-  shape: "{Den cheese+egg+parsley+salt+pepper} unterkneten. Mit nassen Händen Knödel formen und {2 cm} flach drücken."
+  shape: "{Den cheese+egg+parsley+salt+pepper} unterkneten. Mit nassen Händen Knödel formen und auf {2 cm} Dicke flach drücken."
   fry: "Im Rest {butter} bei mittlerer Hitze {time} braten, wenden und in {time2} knusprig fertig braten."
   serve: "In heißer {vegetable-stock} mit {chives} oder zu {sauerkraut}."
 it:
   title: Canederli pressati al formaggio
   aka: [canederli pressati, canederli al formaggio]
   moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldate {il milk} nella stessa padella, versate tutto {sul bread} e fate riposare {time2}."
-  shape: "Impastate con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate palline e schiacciatele a {2 cm}."
+  shape: "Impastate con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate palline e schiacciatele a uno spessore di {2 cm}."
   fry: "Doratele nel resto {del butter} per {time} a fuoco medio e {time2} sull'altro lato, finché hanno una bella crosta."
   serve: "In {vegetable-stock} caldo con {chives}, oppure con {sauerkraut}."

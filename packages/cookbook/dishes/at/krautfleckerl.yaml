@@ -19,7 +19,7 @@ en:
   caramel: "Melt {the sugar} in {the fat} in a wide pot until light brown, then fry {the onion} in it until golden."
   braise: "Add {the cabbage+salt+caraway} and cook over a medium heat for {time}, stirring often, until soft and brown. Add a splash of water if it catches."
   toss: "Toss with {the pasta} over the heat for {time} and season with plenty of {pepper}."
-  tips: "Small squares are the traditional shape; broken wide ribbons come close."
+  tips: "Small pasta squares are the traditional shape; broken wide ribbons come close."
 es:
   title: Krautfleckerl
   aka: [pasta con col a la vienesa]
@@ -52,6 +52,6 @@ it:
   title: Krautfleckerl
   aka: [pasta al cavolo viennese]
   caramel: "Fate caramellare {il sugar} {nel fat} in un tegame largo e doratevi {il onion}."
-  braise: "Unite {il cabbage+salt+caraway} e fate appassire e brunire {time} a fuoco medio, mescolando. Bagnate appena se attacca."
+  braise: "Unite {il cabbage+salt+caraway} e fate appassire e brunire {time} a fuoco medio, mescolando. Bagnate con poca acqua se si attacca."
   toss: "Saltate con {il pasta} per {time} e completate con abbondante {pepper}."
   tips: "Il formato tradizionale è a quadretti; vanno bene anche nastri larghi spezzati."

@@ -18,8 +18,8 @@ en:
   title: Linzer torte
   aka: [Linzer tart]
   knead: "Knead {the flour+nuts+butter+sugar+egg+cinnamon+clove} quickly into a dough."
-  fill: "Press two thirds into a lined {pan 26} springform tin and spread with {the jam}, leaving a narrow border."
-  lattice: "Roll the rest into thin ropes and lay them on as a lattice and a rim.[ Scatter {the flakes} around the edge.]"
+  fill: "Press two thirds of the dough into a lined {pan 26} springform tin and spread with {the jam}, leaving a narrow border."
+  lattice: "Roll the rest into thin ropes and lay them on top to form a lattice and a rim.[ Scatter {the flakes} around the edge.]"
   bake: "Bake for {time}, until browned, and cool in the tin for {time2}."
   tips: "Wrap it and wait a couple of days: it softens and the spices come out."
 es:
@@ -47,7 +47,7 @@ fr:
 de:
   title: Linzer Torte
   knead: "{Den flour+nuts+butter+sugar+egg+cinnamon+clove} rasch verkneten."
-  fill: "Zwei Drittel in eine ausgelegte Springform ({pan 26}) drücken und mit {dem jam} bestreichen, dabei einen schmalen Rand frei lassen."
+  fill: "Zwei Drittel des Teigs in eine ausgelegte Springform ({pan 26}) drücken und mit {dem jam} bestreichen, dabei einen schmalen Rand frei lassen."
   lattice: "Den Rest zu dünnen Rollen formen und als Gitter und Rand auflegen.[ Den Rand mit {dem flakes} bestreuen.]"
   bake: "{time} braun backen und {time2} in der Form auskühlen lassen."
   tips: "Eingepackt ein paar Tage durchziehen lassen, dann wird sie mürb."
@@ -55,7 +55,7 @@ it:
   title: Torta Linzer
   aka: [torta di Linz]
   knead: "Impastate in fretta {il flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Premetene due terzi in uno stampo foderato da {pan 26} e spalmate {il jam}, lasciando libero il bordo."
+  fill: "Premete due terzi dell'impasto in uno stampo foderato da {pan 26} e spalmate {il jam}, lasciando libero il bordo."
   lattice: "Con il resto formate cordoncini e disponeteli a griglia e tutto intorno.[ Cospargete il bordo con {il flakes}.]"
   bake: "Dorate in forno {time} e fate raffreddare {time2} nello stampo."
   tips: "Avvolgetela e aspettate un paio di giorni: sarà più morbida e profumata."

@@ -47,5 +47,5 @@ de:
 it:
   title: Liptauer
   beat: "Montate {il butter}, poi incorporate {il quark+paprika+mustard+caraway}."
-  mix: "Unite {il onion+gherkin+caper}, regolate di {salt} e tenete in frigorifero {time}."
+  mix: "Unite {il onion+gherkin+caper}, regolate di {salt} e tenete in frigorifero per {time}."
   serve: "Su {rye-bread}, con {chives}."

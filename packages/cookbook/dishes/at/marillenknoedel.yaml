@@ -22,7 +22,7 @@ en:
   dough: "Work {the quark+butter+egg+flour+semolina+salt} into a soft dough."
   wrap: "Slit {the apricot} just enough to remove the stones. Wrap each fruit in a thin layer of dough and seal without gaps."
   poach: "Poach in gently simmering water for {time}, until they float and turn over."
-  toast: "Toast {the crumbs+sugar} in {the fat} for frying for {time}, until golden, and roll the drained dumplings in the pan."
+  toast: "Toast {the crumbs+sugar} in {the fat} set aside for frying. Stir for {time}, until golden, and roll the drained dumplings in the pan."
   tips: "If the fruit is tart, put a lump of {sugar} in place of each stone."
 es:
   title: "Knödel de {apricot.sg}"

@@ -18,7 +18,7 @@ en:
   aka: [poppy seed noodles]
   dough: "Mash {the potato} finely and cool for {time}. Knead briefly with {the flour+semolina+yolk+salt}, and roll small pieces into tapered fingers."
   poach: "Simmer in lightly salted water for {time}, until they float. Lift out."
-  toss: "Melt {the butter}, stir in {the poppy} and half of {the sugar}, and toss the dumplings in it. Dust with the rest."
+  toss: "Melt {the butter}, stir in {the poppy} and half of {the sugar}, and toss the dumplings in it. Dust with the remaining sugar."
   tips: "Cook them straight away, since the dough softens as it stands."
 es:
   title: Mohnnudeln
@@ -30,11 +30,11 @@ pt:
   title: Mohnnudeln
   dough: "Esprema {o potato} e deixe esfriar por {time}. Amasse rapidamente com {o flour+semolina+yolk+salt} e faça rolinhos do tamanho de um dedo, com as pontas finas."
   poach: "Cozinhe em água com pouco sal por {time}, até subirem. Retire."
-  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e envolva os rolinhos. Polvilhe o restante."
-  tips: "Cozinhe logo, pois a massa amolece se esperar."
+  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e envolva os rolinhos. Polvilhe com o restante."
+  tips: "Cozinhe-os sem demora, pois a massa amolece se esperar."
 fr:
   title: Mohnnudeln
-  dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement avec {le flour+semolina+yolk+salt}, puis roulez de petits fuseaux."
+  dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement avec {le flour+semolina+yolk+salt}, puis façonnez de petits fuseaux."
   poach: "Pochez-les {time} à l'eau peu salée, jusqu'à ce qu'ils remontent. Égouttez."
   toss: "Faites fondre {le butter}, ajoutez {le poppy} et la moitié {du sugar}, et roulez-y les fuseaux. Saupoudrez du reste."
   tips: "Pochez-les sans attendre : la pâte ramollit vite."

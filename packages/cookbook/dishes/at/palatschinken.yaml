@@ -18,7 +18,7 @@ en:
   aka: [Austrian jam pancakes]
   mix: "Whisk {the flour+milk+salt} until smooth, beat in {the egg} and rest for {time}."
   fry: "Heat a little of {the butter} in a frying pan over a medium-high heat and swirl in a very thin layer of batter. Cook for {time}, flip and cook for {time2}."
-  fill: "Cook the rest, then spread each with {the jam} and roll up.[ Dust with {the icing}.]"
+  fill: "Repeat with the remaining batter, then spread each pancake with {the jam} and roll up.[ Dust with {the icing}.]"
   tips: "Slice unfilled leftovers into ribbons for a clear soup."
 es:
   title: Palatschinken
@@ -46,7 +46,7 @@ de:
   aka: [Marmeladepalatschinken]
   mix: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time} rasten lassen."
   fry: "Etwas {butter} in einer Pfanne gut erhitzen und eine Kelle Teig hauchdünn darin verlaufen lassen. {time} backen, wenden und noch {time2} backen."
-  fill: "Den übrigen Teig ebenso backen, alles mit {dem jam} bestreichen und einrollen.[ Mit {icing} bestäuben.]"
+  fill: "Den übrigen Teig ebenso backen, die Palatschinken mit {dem jam} bestreichen und einrollen.[ Mit {icing} bestäuben.]"
   tips: "Ungefüllte Reste in Streifen schneiden und als Frittaten in die Suppe geben."
 it:
   title: Palatschinken

@@ -20,7 +20,7 @@ steps: { heat-oven: 170C, batter: 15, bake: 50-55 + 90, fill: 30, ice: 5 + 3h }
 en:
   title: Sachertorte
   aka: [Sacher cake]
-  batter: "Beat {the butter} with half of {the sugar}, then beat in the melted {chocolate} and the yolks of {the egg}. Whisk the whites stiff with the other half and fold in with {the flour}."
+  batter: "Beat {the butter} with half of {the sugar}, then beat in the melted {chocolate} and the yolks of {the egg}. Whisk the whites with the remaining sugar until stiff and fold in with {the flour}."
   bake: "Bake in a lined {pan 24} springform tin for {time}, until a skewer comes out clean. Cool upside down for {time2}."
   fill: "Split the cake. Warm and sieve {the jam}, use it to fill and coat the cake, and let it dry for {time}."
   ice: "Boil {the syrup+water} for {time}, cool slightly and stir gradually into {the glaze} until thick and glossy. Pour over in one go, smooth the sides and leave to set for {time2}."
@@ -46,14 +46,14 @@ fr:
   aka: [gâteau Sacher]
   batter: "Battez {le butter} avec la moitié {du sugar}, puis ajoutez {le chocolate} {chocolate=fondu} et les jaunes {du egg}. Montez les blancs avec l'autre moitié et incorporez-les avec {le flour}."
   bake: "Cuisez {time} dans un moule chemisé de {pan 24}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir à l'envers {time2}."
-  fill: "Coupez le gâteau en deux disques. Chauffez et tamisez {le jam}, fourrez-en et nappez-en le gâteau, puis laissez sécher {time}."
+  fill: "Coupez le gâteau en deux disques. Chauffez et tamisez {le jam}, fourrez-en le gâteau et nappez-le, puis laissez sécher {time}."
   ice: "Faites bouillir {le syrup+water} {time}, laissez tiédir et mêlez peu à peu {au glaze}, jusqu'à ce que le glaçage brille. Versez d'un coup, lissez le tour et laissez prendre {time2}."
   serve: "Avec {du whipped-cream} sans sucre."
 de:
   title: Sachertorte
   batter: "{Den egg} trennen. {Den butter} mit der halben Menge {sugar} schaumig rühren, die Dotter und die geschmolzene {chocolate} einrühren. Das Eiweiß mit dem übrigen Zucker zu Schnee schlagen und mit {dem flour} unterheben."
   bake: "In einer ausgelegten Springform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Gestürzt {time2} auskühlen lassen."
-  fill: "Waagerecht halbieren. {Den jam} erwärmen und passieren, die Torte damit füllen und rundum bestreichen. {time} antrocknen lassen."
+  fill: "Den Boden waagerecht halbieren. {Den jam} erwärmen und passieren, die Torte damit füllen und rundum bestreichen. {time} antrocknen lassen."
   ice: "{Den syrup+water} {time} sprudelnd kochen, überkühlen lassen und nach und nach mit {dem glaze} glänzend rühren. Die Torte in einem Zug damit übergießen, den Rand glätten und {time2} fest werden lassen."
   serve: "Dazu {whipped-cream} ohne Zucker."
 it:
@@ -61,5 +61,5 @@ it:
   batter: "Montate {il butter} con metà {del sugar}, poi unite {il chocolate} {chocolate=fuso} e i tuorli {del egg}. Montate gli albumi con l'altra metà e incorporateli con {il flour}."
   bake: "Cuocete {time} in uno stampo foderato da {pan 24}, finché uno stecchino esce asciutto. Fate raffreddare la torta capovolta per {time2}."
   fill: "Tagliatela in due dischi. Scaldate e setacciate {il jam}, farcite e rivestite la torta e lasciate asciugare {time}."
-  ice: "Bollite {il syrup+water} per {time}, fate intiepidire e unite a filo {al glaze}, finché la glassa è lucida. Versatela sulla torta in una sola volta, lisciate i lati e fate rapprendere {time2}."
+  ice: "Bollite {il syrup+water} per {time}, fate intiepidire e unite lo sciroppo a filo {al glaze}, finché la glassa è lucida. Versatela sulla torta in una sola volta, lisciate i lati e fate rapprendere {time2}."
   serve: "Con {whipped-cream} senza zucchero."

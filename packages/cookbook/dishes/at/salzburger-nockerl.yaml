@@ -47,13 +47,13 @@ fr:
 de:
   title: Salzburger Nockerl
   whisk: "Eine Auflaufform ({pan 18x26}) mit {dem butter} fetten und den Boden mit {dem milk+jam} bedecken. {Den white} steif schlagen, dabei {den sugar} einrieseln lassen."
-  fold: "{Den yolk+vanilla} verrühren und mit {dem flour} in wenigen Zügen unterheben. Als drei hohe Gipfel in die Form setzen."
-  bake: "{time} backen, bis sie außen goldbraun und innen cremig sind.[ Mit {icing} bestäuben.] Sofort servieren."
+  fold: "{Den yolk+vanilla} verrühren und mit {dem flour} in wenigen Zügen unterheben. Die Masse in drei hohen Gipfeln in die Form setzen."
+  bake: "{time} backen, bis die Nockerl außen goldbraun und innen cremig sind.[ Mit {icing} bestäuben.] Sofort servieren."
   tips: "Die Ofentür geschlossen halten und alle vorher an den Tisch holen, denn die Nockerl fallen schnell zusammen."
 it:
   title: Salzburger Nockerl
   aka: [soufflé di Salisburgo]
   whisk: "Ungete una pirofila da {pan 18x26} con {il butter} e coprite il fondo con {il milk+jam}. Montate a neve ferma {il white}, unendo poco per volta {il sugar}."
-  fold: "Mescolate {il yolk+vanilla} e incorporate con {il flour} in pochi gesti. Formate nella pirofila tre alte cime."
+  fold: "Mescolate {il yolk+vanilla} e incorporate il composto agli albumi con {il flour}, in pochi gesti. Formate nella pirofila tre montagnette alte."
   bake: "Cuocete {time}, finché sono dorate fuori e cremose dentro.[ Spolverate con {il icing}.] Servite subito."
   tips: "Non aprite il forno e chiamate tutti a tavola: si sgonfia in pochi minuti."

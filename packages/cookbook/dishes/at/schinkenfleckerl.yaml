@@ -21,7 +21,7 @@ en:
   fry: "Meanwhile soften {the onion+ham} in {the butter} for {time}."
   mix: "Whisk {the egg+cream+nutmeg+salt+pepper}, fold in {the pasta} and the contents of the pan, and spread in a greased {pan 20x30} dish."
   bake: "[Scatter with {the cheese}. ]Bake for {time}, until set and golden."
-  tips: "Small flat squares are the traditional shape."
+  tips: "Small, flat pasta squares are the traditional shape."
   serve: "With {lettuce} in a sharp dressing."
 es:
   title: Pasta con jamón al horno a la vienesa
@@ -34,7 +34,7 @@ pt:
   title: Massa de forno com presunto à vienense
   fry: "Enquanto isso, refogue {o onion+ham} {no butter} por {time}."
   mix: "Bata {o egg+cream+nutmeg+salt+pepper}, misture com {o pasta} e o refogado e espalhe em uma travessa untada de {pan 20x30}."
-  bake: "[Polvilhe {o cheese}. ]Asse por {time}, até firmar e dourar."
+  bake: "[Polvilhe com {o cheese}. ]Asse por {time}, até firmar e dourar."
   tips: "O formato tradicional é em quadradinhos."
   serve: "Com salada de {lettuce}."
 fr:
@@ -48,7 +48,7 @@ de:
   title: Überbackene Schinkenfleckerl
   aka: [Schinkennudeln, Nudelauflauf mit Schinken, Nudel-Schinken-Auflauf, Nudelauflauf]
   fry: "Inzwischen {den onion+ham} {im butter} {time} andünsten."
-  mix: "{Den egg+cream+nutmeg+salt+pepper} verquirlen, {den pasta} und den Pfanneninhalt untermischen und in eine gefettete Form ({pan 20x30}) füllen."
+  mix: "{Den egg+cream+nutmeg+salt+pepper} verquirlen, {den pasta} und den Pfanneninhalt untermischen und alles in eine gefettete Form ({pan 20x30}) füllen."
   bake: "[Mit {dem cheese} bestreuen. ]{time} backen, bis der Guss gestockt und goldbraun ist."
   tips: "Klassisch sind Fleckerl, also kleine flache Quadrate."
   serve: "Dazu {lettuce}."
@@ -56,6 +56,6 @@ it:
   title: Pasta al forno con prosciutto alla viennese
   fry: "Intanto fate appassire {il onion+ham} {nel butter} per {time}."
   mix: "Sbattete {il egg+cream+nutmeg+salt+pepper}, unite {il pasta} e il soffritto e versate in una pirofila unta da {pan 20x30}."
-  bake: "[Cospargete con {il cheese}. ]Infornate {time}, finché tutto è rappreso e dorato."
+  bake: "[Cospargete con {il cheese}. ]Infornate per {time}, finché tutto è rappreso e dorato."
   tips: "Il formato tradizionale è a quadretti."
   serve: "Con un'insalata di {lettuce}."

@@ -19,9 +19,9 @@ en:
   aka: [spinach dumplings]
   wilt: "Soften {the onion} in a little of {the butter}. Wilt {the spinach} in it, then squeeze dry and blend with {the milk+egg}."
   mix: "Knead with {the bread+flour+salt} and leave for {time}."
-  poach: "With wet hands, shape firm balls of {5 cm}. Poach in barely simmering salted water for {time}."
+  poach: "With wet hands, shape into firm {5 cm} balls. Poach in barely simmering salted water for {time}."
   finish: "Brown the rest of {the butter} and spoon it over the drained dumplings.[ Sprinkle with {the cheese}.]"
-  tips: "Poach a test one first; if it falls apart, work in some {breadcrumbs}."
+  tips: "Poach one first as a test; if it falls apart, work in some {breadcrumbs}."
 es:
   title: Spinatknödel tiroleses
   wilt: "Pocha {el onion} con un poco {del butter}. Rehoga ahí {el spinach}, exprime bien y tritura con {el milk+egg}."
@@ -34,7 +34,7 @@ pt:
   wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} e deixe murchar; esprema bem e triture com {o milk+egg}."
   mix: "Amasse com {o bread+flour+salt} e deixe descansar por {time}."
   poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Cozinhe por {time} em água com sal, sem deixar borbulhar."
-  finish: "Doure o resto {do butter} e regue as bolas escorridas.[ Polvilhe {o cheese}.]"
+  finish: "Doure o resto {do butter} e regue as bolas escorridas.[ Polvilhe com {o cheese}.]"
   tips: "Cozinhe primeiro uma bola, para testar; se desmanchar, junte um pouco de {breadcrumbs}."
 fr:
   title: Knödel aux épinards
@@ -42,7 +42,7 @@ fr:
   mix: "Malaxez avec {le bread+flour+salt} et laissez reposer {time}."
   poach: "Les mains mouillées, formez des boules fermes de {5 cm}. Pochez-les {time} à l'eau salée à peine frémissante."
   finish: "Faites blondir le reste {du butter} et arrosez-en les knödel égouttés.[ Parsemez {de cheese}.]"
-  tips: "Pochez-en un pour essayer ; s'il se défait, ajoutez un peu {de breadcrumbs}."
+  tips: "Pochez d'abord un knödel pour tester ; s'il se défait, ajoutez un peu {de breadcrumbs}."
 de:
   title: Tiroler Spinatknödel
   wilt: "{Den onion} in etwas {butter} glasig dünsten. {Den spinach} darin zusammenfallen lassen, gut ausdrücken und mit {dem milk+egg} pürieren."
@@ -52,7 +52,7 @@ de:
   tips: "Erst einen Probeknödel garen; zerfällt er, noch {breadcrumbs} einarbeiten."
 it:
   title: Canederli agli spinaci
-  wilt: "Fate appassire {il onion} in una parte {del butter}. Saltatevi {il spinach}, strizzate bene e frullate con {il milk+egg}."
+  wilt: "Fate appassire {il onion} in una parte {del butter}. Saltatevi {il spinach}, {spinach=strizzatelo} bene e {spinach=frullatelo} con {il milk+egg}."
   mix: "Impastate con {il bread+flour+salt} e lasciate riposare {time}."
   poach: "Con le mani bagnate formate palline compatte di {5 cm}. Cuocetele {time} in acqua salata che freme appena."
   finish: "Fate dorare il resto {del butter} e condite i canederli scolati.[ Cospargete con {il cheese}.]"

@@ -61,6 +61,6 @@ it:
   aka: [gulasch con crauti]
   fry: "Dorate {il onion} in casseruola {nel fat} per {time} a fuoco medio. Unite {il pork} e mescolate {time2}."
   stew: "Fuori dal fuoco aggiungete {il paprika+garlic+caraway+salt}. Versate {il water}, coprite e stufate {time}."
-  cabbage: "Unite {il kraut} e proseguite {time}, finché la carne è tenera e ben cotta."
+  cabbage: "Unite {il kraut} e proseguite la cottura per {time}, finché la carne è tenera e ben cotta."
   bind: "Stemperate {il cream+flour} con un mestolo di sugo, versate in pentola e fate sobbollire {time}."
   serve: "Con {potato.pl} lesse o {bread-dumpling}."

@@ -22,7 +22,7 @@ steps: { char: 5, simmer: 2h, veg: 45, relish: "5, during", carve: 5 }
 en:
   title: Tafelspitz
   aka: [Viennese boiled beef]
-  char: "Brown {the onion} almost black, cut side down, in a large dry pot. Add {the water+bone+peppercorn} and bring to the boil."
+  char: "Brown {the onion} until almost black, cut side down, in a large dry pot. Add {the water+bone+peppercorn} and bring to the boil."
   simmer: "Add {the beef} and keep at a bare simmer, uncovered, for {time}, skimming often."
   veg: "Add {the carrot+celeriac+leek+salt} and cook for {time}, until a fork slides easily out of the meat."
   relish: "Mix {the apple+kren+lemon}."
@@ -40,7 +40,7 @@ es:
 pt:
   title: Tafelspitz
   aka: [carne cozida à vienense]
-  char: "Toste bem {o onion} pelo lado cortado em uma panela seca. Junte {o water+bone+peppercorn} e deixe ferver."
+  char: "Toste bem {o onion} com o lado cortado para baixo, em uma panela seca. Junte {o water+bone+peppercorn} e deixe ferver."
   simmer: "Acrescente {o beef} e cozinhe sem tampa por {time}, no fogo mínimo, retirando a espuma."
   veg: "Junte {o carrot+celeriac+leek+salt} e cozinhe por {time}, até a carne ficar bem macia."
   relish: "Misture {o apple+kren+lemon}."

@@ -51,5 +51,5 @@ it:
   title: Gröstl tirolese
   fry: "Rosolate {il potato} in gran parte {del oil} per {time} a fuoco medio-alto, girando di rado."
   add: "Unite {il onion+meat} e saltate {time}, finché tutto è dorato e ben cotto. Condite con {il marjoram+caraway+salt+pepper}."
-  top: "[Cuocete {il egg} al tegamino nell'olio rimasto per {time} e adagiate sopra. ]Servite nella padella."
+  top: "[Cuocete {il egg} al tegamino nell'olio rimasto per {time} e {egg=adagiatelo} sopra. ]Servite nella padella."
   tips: "Va bene qualsiasi avanzo di arrosto."

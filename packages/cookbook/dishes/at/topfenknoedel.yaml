@@ -17,7 +17,7 @@ steps: { mix: 4, chill: 45, poach: 12-15, toast: "6, during" }
 en:
   title: Austrian quark dumplings
   mix: "Stir {the quark+egg+semolina+zest+salt} with half of {the sugar} until smooth."
-  poach: "Shape {5 cm} balls with wet hands and poach in barely simmering water for {time}, until they float."
+  poach: "Shape into {5 cm} balls with wet hands and poach in barely simmering water for {time}, until they float."
   toast: "Toast {the crumbs} in {the butter} for {time}, until golden. Add the rest of {the sugar}[ and {the cinnamon}] and roll the drained dumplings in the pan."
   serve: "With stewed {plum.pl}."
 es:

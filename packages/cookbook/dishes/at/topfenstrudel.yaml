@@ -17,10 +17,10 @@ steps: { heat-oven: 180C, mix: 8, roll: 8, bake: 40-45 + 20 }
 en:
   title: Austrian quark strudel
   aka: [cheese strudel]
-  mix: "Separate {the egg}. Stir the yolks with {the quark+cream+semolina+raisin+zest}. Whisk the whites stiff with {the sugar} and fold in."
+  mix: "Separate {the egg}. Stir the yolks with {the quark+cream+semolina+raisin+zest}. Whisk the whites with {the sugar} until stiff and fold in."
   roll: "Stack {the filo} on a cloth, brushing each layer with {the butter}. Spread the filling over the near third, fold in the sides and roll up loosely."
   bake: "Lay seam down in a greased baking dish, brush again and bake for {time}, until golden and set. Rest for {time2} before slicing."
-  tips: "Leave the roll some slack: the filling swells."
+  tips: "Do not roll it tightly, as the filling swells."
   serve: "Lukewarm, with {custard}."
 es:
   title: Strudel de queso austriaco

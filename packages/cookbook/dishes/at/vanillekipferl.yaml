@@ -34,7 +34,7 @@ pt:
   knead: "Amasse rapidamente {o flour+butter+nuts+sugar+salt} até a massa ficar lisa."
   shape: "Faça rolinhos de {6 cm} com pontas finas e curve-os sobre assadeiras forradas."
   bake: "Asse por {time}, até só as pontas corarem."
-  toss: "Espere {time} e passe com cuidado por uma mistura de {coat+vanilla}."
+  toss: "Espere {time} e passe-os com cuidado por uma mistura de {coat+vanilla}."
   tips: "Ficam melhores depois de uma semana em lata fechada."
 fr:
   title: Vanillekipferl
@@ -48,7 +48,7 @@ de:
   title: Vanillekipferl
   aka: [Vanillegipfeli]
   knead: "{Den flour+butter+nuts+sugar+salt} rasch zu einem glatten Teig verkneten."
-  shape: "Zu {6 cm} langen Röllchen mit spitzen Enden formen und gebogen auf Bleche mit Backpapier legen."
+  shape: "Den Teig zu {6 cm} langen Röllchen mit spitzen Enden formen und gebogen auf Bleche mit Backpapier legen."
   bake: "{time} backen, bis nur die Spitzen Farbe annehmen."
   toss: "{time} abkühlen lassen. {Den coat+vanilla} mischen und das warme Gebäck vorsichtig darin wenden."
   tips: "Nach einer Woche in der Dose sind sie am mürbsten."
@@ -58,5 +58,5 @@ it:
   knead: "Impastate in fretta {il flour+butter+nuts+sugar+salt} fino a ottenere un panetto liscio."
   shape: "Formate rotolini di {6 cm} con le punte sottili e curvateli su teglie foderate."
   bake: "Cuocete {time}: solo le punte devono colorire."
-  toss: "Aspettate {time}, poi passateli con delicatezza in un misto di {coat+vanilla}."
+  toss: "Aspettate {time}, poi passate i biscotti con delicatezza in un misto di {coat+vanilla}."
   tips: "Dopo una settimana in una scatola di latta sono più friabili."

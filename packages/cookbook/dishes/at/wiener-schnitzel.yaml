@@ -40,10 +40,10 @@ pt:
 fr:
   title: Escalope viennoise
   pound: "Aplatissez {le meat} à {4 mm} entre deux feuilles de papier cuisson et assaisonnez avec {le salt}."
-  coat: "Passez chaque pièce dans {le flour}, puis {le egg} et enfin {le breadcrumbs}, sans appuyer."
+  coat: "Passez chaque escalope dans {le flour}, puis {le egg} et enfin {le breadcrumbs}, sans appuyer."
   fry: "Chauffez {le fat} dans une sauteuse jusqu'à ce qu'une miette y grésille. Faites frire une escalope {time} en agitant la sauteuse pour la napper de gras, puis {time2} sur l'autre face : elle doit être dorée et cuite à cœur."
   drain: "Égouttez sur du papier absorbant et faites frire les suivantes. Servez aussitôt[ avec {le lemon}]."
-  tips: "Panez au dernier moment et laissez-les flotter : la croûte gonflera en vagues."
+  tips: "Panez les escalopes au dernier moment et laissez-les flotter dans la friture : la croûte gonflera en vagues."
 de:
   title: Wiener Schnitzel
   aka: [paniertes Kalbsschnitzel]
@@ -55,8 +55,8 @@ de:
 it:
   title: Wiener Schnitzel
   aka: [cotoletta viennese]
-  pound: "Battete {il meat} tra due fogli di carta forno fino a {4 mm} e condite con {il salt}."
+  pound: "Battete {il meat} tra due fogli di carta forno fino a uno spessore di {4 mm} e condite con {il salt}."
   coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel breadcrumbs}, senza premere."
-  fry: "Scaldate {il fat} in una padella alta finché una briciola sfrigola. Friggete una fetta {time}, muovendo la padella perché il grasso la ricopra, e {time2} sull'altro lato, finché è dorata e ben cotta."
+  fry: "Scaldate {il fat} in una padella alta finché una briciola sfrigola. Friggete una fetta per {time}, muovendo la padella perché il grasso la ricopra, e {time2} sull'altro lato, finché è dorata e ben cotta."
   drain: "Scolate su carta da cucina e friggete le altre. Servite subito[ con {il lemon}]."
   tips: "Impanate le fette all'ultimo e fatele galleggiare nel grasso: così la crosta si gonfia a onde."

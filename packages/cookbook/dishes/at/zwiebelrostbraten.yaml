@@ -22,7 +22,7 @@ en:
   aka: [onion roast beef]
   onions: "Toss two thirds of {the onion} in {the flour} and fry in batches in {the oil} over a medium-high heat until golden and crisp. Drain, and pour off all but a film of fat."
   sear: "Flatten {the beef} lightly, nick the edges, season with {the salt+pepper} and spread with {the mustard}. Sear over a high heat for {time} a side and lift out."
-  sauce: "Brown the rest of {the onion} in the pan for {time}. Add {the wine+stock} and boil down by half for {time2}."
+  sauce: "Brown the rest of {the onion} in the pan for {time}. Add {the wine+stock} and boil for {time2}, until reduced by half."
   finish: "Swirl in {the butter} and warm the meat in the sauce for {time}. Heap the crisp topping on at the last moment."
   serve: "With fried {potato.pl} and {gherkin.pl}."
 es:
@@ -38,7 +38,7 @@ pt:
   aka: [bife acebolado austríaco]
   onions: "Passe dois terços {do onion} {no flour} e frite aos poucos {no oil}, em fogo médio-alto, até dourar. Escorra e deixe só um fio de gordura na frigideira."
   sear: "Bata de leve {o beef}, faça cortes na borda, tempere com {o salt+pepper} e espalhe {o mustard}. Sele por {time} de cada lado, em fogo alto, e reserve."
-  sauce: "Doure ali o resto {do onion} por {time}. Junte {o wine+stock} e reduza à metade por {time2}."
+  sauce: "Doure ali o resto {do onion} por {time}. Junte {o wine+stock} e ferva por {time2}, até reduzir à metade."
   finish: "Misture {o butter} e aqueça a carne no molho por {time}. Cubra com a parte crocante na hora de servir."
   serve: "Com {potato.pl} salteadas e {gherkin.pl}."
 fr:
@@ -62,5 +62,5 @@ it:
   onions: "Passate due terzi {del onion} {nel flour} e friggete in più riprese {nel oil} a fuoco medio-alto, fino a doratura. Scolate e lasciate in padella solo un velo di grasso."
   sear: "Battete appena {il beef}, incidete il bordo, {beef=conditelo} con {il salt+pepper} e {beef=spalmatelo} con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
   sauce: "Dorate nella stessa padella il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
-  finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con il fritto solo all'ultimo."
+  finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con {il onion} {onion=fritto} solo all'ultimo."
   serve: "Con {potato.pl} saltate e {gherkin.pl}."

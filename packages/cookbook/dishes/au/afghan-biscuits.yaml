@@ -27,7 +27,7 @@ pt:
   title: Biscoitos Afghan da Nova Zelândia
   mix: "Bata {o butter+sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Disponha montinhos bem apertados em uma assadeira forrada e achate um pouco."
   bake: "Asse por {time}, até firmar, e deixe esfriar na assadeira por {time2}.[ Cubra com {o chocolate}[ e enfeite com {o walnut}].]"
-  tips: "Quentes, são frágeis: não mexa antes da hora."
+  tips: "Enquanto quentes, são frágeis: não mexa neles antes de esfriarem."
 fr:
   title: Biscuits Afghan de Nouvelle-Zélande
   mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez-les un peu."
@@ -37,9 +37,9 @@ de:
   title: Neuseeländische Afghan-Kekse
   mix: "{Den butter+sugar} hell schlagen, {den flour+cocoa} einrühren und {den cornflakes} unterheben. Feste Häufchen auf Backpapier setzen und etwas flach drücken."
   bake: "{time} backen und {time2} auf dem Blech abkühlen lassen.[ {Den chocolate} daraufgeben[ und mit {dem walnut} verzieren].]"
-  tips: "Warm sind sie zerbrechlich, also nicht zu früh bewegen."
+  tips: "Warm sind die Kekse zerbrechlich, also nicht zu früh bewegen."
 it:
   title: Biscotti Afghan neozelandesi
-  mix: "Montate {il butter+sugar}, unite {il flour+cocoa} e incorporate {il cornflakes}. Formate mucchietti compatti su una teglia foderata e appiattite un poco."
+  mix: "Montate {il butter+sugar}, unite {il flour+cocoa} e incorporate {il cornflakes}. Formate mucchietti compatti su una teglia foderata e appiattiteli un poco."
   bake: "Infornate per {time} e fate raffreddare {time2} sulla teglia.[ Coprite con {il chocolate}[ e decorate con {il walnut}].]"
   tips: "Da caldi sono fragili: non spostateli troppo presto."

@@ -20,7 +20,7 @@ en:
   melt: "Melt {the butter+syrup} over a low heat. Dissolve {the soda} in {the water} and stir in: it will froth."
   shape: "Mix with {the oats+flour+coconut+sugar}. Space spoonfuls {5 cm} apart on lined trays and flatten slightly."
   bake: "Bake for {time}, until deep golden, and leave to firm up on the trays."
-  tips: "Bake a little less for chewy, a little more for crunchy."
+  tips: "Bake for a little less time if you like them chewy, or a little longer if you like them crunchy."
 es:
   title: Galletas Anzac
   melt: "Derrite {el butter+syrup} a fuego suave. Disuelve {el soda} en {el water} y añade la mezcla: hará espuma."
@@ -42,12 +42,12 @@ fr:
 de:
   title: Anzac-Kekse
   melt: "{Den butter+syrup} sanft schmelzen. {Den soda} {im water} auflösen und einrühren, es schäumt auf."
-  shape: "Mit {dem oats+flour+coconut+sugar} mischen. Löffelweise mit {5 cm} Abstand auf Backpapier setzen und etwas flach drücken."
+  shape: "Mit {dem oats+flour+coconut+sugar} mischen. Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und etwas flach drücken."
   bake: "{time} goldbraun backen und auf dem Blech fest werden lassen."
-  tips: "Kürzer gebacken bleiben sie weich, länger gebacken werden sie knusprig."
+  tips: "Kürzer gebacken bleiben die Kekse weich, länger gebacken werden sie knusprig."
 it:
   title: Biscotti Anzac
   melt: "Sciogliete {il butter+syrup} a fuoco dolce. Stemperate {il soda} {nel water} e unite al composto: farà la schiuma."
-  shape: "Mescolate con {il oats+flour+coconut+sugar}. Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e appiattite un poco."
+  shape: "Mescolate con {il oats+flour+coconut+sugar}. Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e appiattitele un poco."
   bake: "Fate dorare in forno per {time} e lasciate rassodare sulla teglia."
-  tips: "Con meno cottura restano morbidi, con più diventano croccanti."
+  tips: "Con una cottura più breve restano morbidi, con una più lunga diventano croccanti."

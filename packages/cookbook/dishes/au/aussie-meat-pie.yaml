@@ -24,7 +24,7 @@ en:
   aka: [meat pie, beef mince pie, Australian meat pie]
   brown: "Brown {the onion+meat} in {the oil} over a high heat for {time}, then stir in {the flour}."
   simmer: "Add {the stock+paste+worcester+extract+pepper}. Simmer for {time}, until thick and cooked through, and cool for {time2}."
-  fill: "Line greased individual pie tins with {the base} and fill. Top with {the lid}, seal with a fork and slit[, then brush with {the egg}]."
+  fill: "Line greased individual pie tins with {the base} and fill. Top with {the lid}, seal with a fork and cut a slit in each pie[, then brush with {the egg}]."
   bake: "Bake low in the oven for {time}, until puffed and deep golden."
   tips: "Stand the tins on a preheated tray for crisp bases."
   serve: "With {ketchup}."
@@ -48,7 +48,7 @@ pt-PT: { title: Empada de carne australiana }
 fr:
   title: Tourte à la viande australienne
   brown: "Faites dorer {le onion+meat} {time} dans {le oil} à feu vif, puis ajoutez {le flour}."
-  simmer: "Ajoutez {le stock+paste+worcester+extract+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit épais et bien cuit, puis refroidir {time2}."
+  simmer: "Ajoutez {le stock+paste+worcester+extract+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit épais et bien cuit, puis laissez refroidir {time2}."
   fill: "Foncez des moules individuels graissés avec {le base} et garnissez. Couvrez avec {le lid}, soudez à la fourchette et entaillez[, puis dorez avec {le egg}]."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que le dessus soit gonflé et doré."
   tips: "Posez les moules sur une plaque préchauffée pour un fond croustillant."

@@ -47,6 +47,6 @@ de:
 it:
   title: Rissoles australiane di manzo
   shape: "Mescolate {il onion+carrot+breadcrumbs} e incorporate {il meat+egg+ketchup+worcester+salt}. Formate dischetti spessi {2 cm}."
-  fry: "Rosolateli {nel oil} a fuoco medio {time} per lato, finché sono dorati e ben cotti."
+  fry: "Rosolateli {nel oil} a fuoco medio, {time} per lato, finché sono dorati e ben cotti."
   tips: "Incavate il centro perché restino piatti."
   serve: "Con {mashed-potato} e {pea}."

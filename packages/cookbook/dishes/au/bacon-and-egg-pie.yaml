@@ -15,8 +15,8 @@ steps: { heat-oven: 200C, fill: 8, close: 4, bake: 35-40 + 10 }
 en:
   title: "Bacon and egg pie"
   aka: [egg and bacon pie]
-  fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg}, prick each yolk without stirring and season with {pepper}."
-  close: "Cover with the remaining {pastry}, seal, slit and brush with {the milk}."
+  fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg}, prick each yolk, without stirring, and season with {pepper}."
+  close: "Cover with the remaining {pastry}, seal, cut a few slits in the top and brush with {the milk}."
   bake: "Bake low in the oven for {time}, until deep golden and set. Rest for {time2}."
   tips: "It travels well, and is traditionally eaten cold at picnics."
 es:
@@ -28,7 +28,7 @@ es:
 pt:
   title: Torta neozelandesa de bacon e ovos
   fill: "Forre uma forma de {pan 20x30} com pouco mais da metade {do pastry} e espalhe {o bacon+onion+pea}. Quebre {o egg} por cima, fure as gemas sem mexer e tempere com {pepper}."
-  close: "Cubra com o restante {do pastry}, feche, faça uns cortes e pincele {o milk}."
+  close: "Cubra com o restante {do pastry}, feche, faça uns cortes e pincele com {o milk}."
   bake: "Asse na parte baixa do forno por {time}, até dourar e firmar. Espere {time2}."
   tips: "É fácil de levar e costuma ser comida fria, em piqueniques."
 fr:
@@ -39,7 +39,7 @@ fr:
   tips: "Elle se transporte bien et se mange volontiers froide."
 de:
   title: Neuseeländischer Bacon and Egg Pie
-  fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, nur anstechen und mit {pepper} würzen."
+  fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, die Dotter nur anstechen und mit {pepper} würzen."
   close: "Mit dem Rest {vom pastry} bedecken, andrücken, einschneiden und mit {dem milk} bestreichen."
   bake: "Unten im Ofen {time} backen, bis der Pie goldbraun und die Füllung gestockt ist. {time2} ruhen lassen."
   tips: "Er wird gern kalt beim Picknick gegessen."

@@ -23,8 +23,8 @@ es:
   tips: "Guárdalos en frío: se ablandan con el calor."
 pt:
   title: Crocantes australianos de cacau
-  mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo e envolva bem."
-  spoon: "Distribua em forminhas de papel, mexendo desde o fundo."
+  mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo, junte e misture bem."
+  spoon: "Distribua em forminhas de papel, mexendo bem a mistura do fundo da tigela."
   tips: "Guarde na geladeira: amolecem no calor."
 fr:
   title: Croustillants australiens au cacao
@@ -39,5 +39,5 @@ de:
 it:
   title: Croccantini australiani al cacao
   mix: "Mescolate {il puffed+cocoa+sugar+coconut} in una ciotola grande. Sciogliete {il fat} a fuoco dolce e amalgamate bene."
-  spoon: "Distribuite nei pirottini, mescolando dal fondo."
+  spoon: "Distribuite il composto nei pirottini, mescolando dal fondo."
   tips: "Teneteli in frigorifero: al caldo si ammorbidiscono."

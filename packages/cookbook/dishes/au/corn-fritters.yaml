@@ -30,13 +30,13 @@ es:
 pt:
   title: Panquequinhas australianas de milho
   mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa e junte {o corn+spring-onion+cilantro}."
-  fry: "Aqueça {o oil} em fogo médio, ponha colheradas cheias e achate um pouco. Frite aos poucos, {time} de cada lado, até dourar."
-  tips: "Seque bem os grãos para não espirrarem."
+  fry: "Aqueça {o oil} em fogo médio, ponha colheradas cheias e achate um pouco. Frite aos poucos, por {time} de cada lado, até dourar."
+  tips: "Seque bem os grãos para não saltarem ao fritar."
   serve: "Com {avocado} e {sweet-chilli-sauce}."
 fr:
   title: Galettes de maïs australiennes
   aka: [beignets de maïs]
-  mix: "Fouettez {le flour+baking-powder+salt+egg+milk} en pâte épaisse et incorporez {le corn+spring-onion+cilantro}."
+  mix: "Fouettez {le flour+baking-powder+salt+egg+milk} en une pâte épaisse et incorporez {le corn+spring-onion+cilantro}."
   fry: "Chauffez {le oil} à feu moyen, déposez de grosses cuillerées et aplatissez-les un peu. Faites dorer par fournées, {time} par face."
   tips: "Séchez bien les grains pour éviter les projections."
   serve: "Avec {du avocado} et {du sweet-chilli-sauce}."

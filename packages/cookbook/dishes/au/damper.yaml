@@ -37,12 +37,12 @@ fr:
 de:
   title: Damper (australisches Buschbrot)
   mix: "{Den flour+baking-powder+salt} mischen, mit {dem butter} verreiben und {den milk} einrühren. Kurz kneten und auf Backpapier einen {5 cm} hohen Laib formen."
-  bake: "Sternförmig einschneiden und {time} backen, bis er goldbraun ist und hohl klingt."
+  bake: "Den Laib sternförmig einschneiden und {time} backen, bis er goldbraun ist und hohl klingt."
   tips: "Am besten warm und am selben Tag essen."
   serve: "Mit {golden-syrup}."
 it:
   title: Damper (pane australiano)
   mix: "Mescolate {il flour+baking-powder+salt}, sabbiate con {il butter} e unite {il milk}. Impastate appena e formate una pagnotta alta {5 cm} su una teglia foderata."
-  bake: "Incidetela a spicchi e infornatela per {time}, finché è dorata e suona vuota."
+  bake: "Incidetela a spicchi e infornatela per {time}, finché è dorata e suona a vuoto."
   tips: "Mangiatelo tiepido, in giornata."
   serve: "Con {golden-syrup}."

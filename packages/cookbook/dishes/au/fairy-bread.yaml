@@ -23,7 +23,7 @@ pt:
   title: Pão de fada australiano
   spread: "Passe {o butter} {no bread} até as bordas."
   press: "Espalhe {o sprinkles} em um prato, pressione cada fatia virada para baixo e corte em triângulos."
-  tips: "Use as bolinhas miúdas e prepare na última hora, antes que soltem a cor."
+  tips: "Use as bolinhas miúdas e prepare pouco antes de servir, antes que soltem a cor."
 fr:
   title: Pain des fées australien
   spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."

@@ -17,7 +17,7 @@ en:
   title: Ginger crunch
   base: "Beat {the butter+sugar} until pale. Work in {the flour+powder} with a quarter of {the ginger}. Press into a lined {pan 20x30} tin and bake for {time2}, until light brown."
   top: "Melt {the fat+syrup} with {the icing} and the rest of {the ginger}. Pour over the hot base, cut into bars while warm and leave to set for {time2}."
-  tips: "Make the topping while the base bakes: they only bond if both are hot."
+  tips: "Make the topping while the base bakes: the layers only stick together if both are hot."
 es:
   title: Ginger crunch neozelandés
   base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta que se dore."
@@ -27,7 +27,7 @@ pt:
   title: Ginger crunch neozelandês
   base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Aperte em uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
   top: "Derreta {o fat+syrup} com {o icing} e o restante {do ginger}. Despeje sobre a base quente, corte em barrinhas e deixe firmar por {time2}."
-  tips: "Faça a cobertura enquanto a base assa: só aderem se ambas estiverem quentes."
+  tips: "Faça a cobertura enquanto a base assa: para aderirem, ambas devem estar quentes."
 fr:
   title: Ginger crunch néo-zélandais
   base: "Battez {le butter+sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez dans un moule chemisé de {pan 20x30} et faites dorer {time2} au four."
@@ -36,10 +36,10 @@ fr:
 de:
   title: Neuseeländische Ingwerschnitten
   base: "{Den butter+sugar} hell schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. In eine ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
-  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Auf den heißen Boden gießen, den Kuchen noch warm in Riegel schneiden und {time2} fest werden lassen."
+  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Den Guss auf den heißen Boden gießen, den Kuchen noch warm in Riegel schneiden und {time2} fest werden lassen."
   tips: "Den Guss kochen, während der Boden backt: Beide verbinden sich nur heiß."
 it:
   title: Ginger crunch neozelandese
-  base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate in uno stampo foderato da {pan 20x30} e dorate in forno {time2}."
+  base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate in uno stampo foderato da {pan 20x30} e dorate in forno per {time2}."
   top: "Sciogliete {il fat+syrup} con {il icing} e il resto {del ginger}. Versate sulla base calda, tagliate a barrette e fate rassodare {time2}."
   tips: "Preparate la glassa mentre la base cuoce: aderiscono solo se sono entrambe calde."

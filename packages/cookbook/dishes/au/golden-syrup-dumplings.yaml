@@ -15,7 +15,7 @@ en:
   title: Golden syrup dumplings
   dough: "Rub half of {the butter} into {the flour}, stir in {the milk} and roll lightly into {3 cm} balls."
   sauce: "Bring {the syrup+sugar+water} with the rest of {the butter} to the boil in a wide pan."
-  poach: "Add the balls, cover and simmer gently for {time}, until doubled and a skewer comes out clean. Serve in the sauce."
+  poach: "Add the balls, cover and simmer gently for {time}, until they have doubled in size and a skewer comes out clean. Serve in the sauce."
   tips: "Leave room between the balls and keep the lid on: the steam cooks their tops."
 es:
   title: Bolitas australianas en almíbar
@@ -39,7 +39,7 @@ de:
   title: Australische Sirupklößchen
   dough: "Die Hälfte {vom butter} mit {dem flour} verreiben, {den milk} einrühren und lockere Kugeln von {3 cm} rollen."
   sauce: "{Den syrup+sugar+water} mit dem Rest {vom butter} in einem weiten Topf aufkochen."
-  poach: "Die Kugeln darin zugedeckt {time} leise köcheln, bis sie doppelt so groß sind und ein Stäbchen sauber bleibt. In der Sauce servieren."
+  poach: "Die Kugeln darin zugedeckt {time} leise köcheln lassen, bis sie doppelt so groß sind und ein Stäbchen sauber bleibt. In der Sauce servieren."
   tips: "Die Kugeln mit Abstand einlegen und den Deckel nicht heben: Der Dampf gart die Oberseite."
 it:
   title: Gnocchi dolci australiani allo sciroppo

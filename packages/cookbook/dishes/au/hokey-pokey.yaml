@@ -13,7 +13,7 @@ en:
   title: Hokey pokey
   boil: "Line a tray with baking paper. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
   foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Tip out without spreading, leave for {time} and break up."
-  tips: "Store airtight, or it turns sticky."
+  tips: "Store in an airtight container, or it turns sticky."
 es:
   title: Hokey pokey
   boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta alcanzar {temp} o hasta que una gota se quiebre en agua fría."
@@ -23,7 +23,7 @@ pt:
   title: Hokey pokey
   boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota ficar quebradiça em água fria."
   foam: "Fora do fogo, misture rapidamente {o soda}: cuidado, a calda sobe e está muito quente. Despeje sem espalhar, espere {time} e quebre."
-  tips: "Guarde bem fechado, ou fica pegajoso."
+  tips: "Guarde em um recipiente bem fechado, senão fica pegajoso."
 fr:
   title: Hokey pokey
   boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir jusqu'à {temp} : une goutte doit devenir cassante dans l'eau froide."
@@ -37,5 +37,5 @@ de:
 it:
   title: Hokey pokey
   boil: "Foderate una teglia. Sciogliete {il sugar+syrup} a fuoco basso in una pentola alta e portate a {temp}, quando una goccia si spezza in acqua fredda."
-  foam: "Fuori dal fuoco unite in fretta {il soda}: si gonfia e scotta molto. Versate senza stendere, fate indurire {time} e spezzate."
+  foam: "Fuori dal fuoco unite in fretta {il soda}: il composto si gonfia e scotta molto. Versatelo senza stenderlo, fatelo indurire per {time} e spezzatelo."
   tips: "Conservatelo ben chiuso, o diventa appiccicoso."

@@ -34,7 +34,7 @@ pt:
   batter: "Bata {o butter+sugar} até clarear e junte {o egg} aos poucos. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Asse em uma forma forrada de {pan 20x30} por {time}, até um palito sair limpo. Deixe esfriar por {time2} e corte quadrados de {5 cm}."
   dip: "Misture {o icing+cocoa+water}. Banhe cada quadrado com garfos, escorra, passe {no coconut} e deixe secar em uma grade por {time2}."
-  tips: "Congele os quadrados um pouco e eles não esfarelam na cobertura."
+  tips: "Congele um pouco os quadrados, para não se desfazerem na cobertura."
 fr:
   title: "Lamingtons"
   batter: "Battez {le butter+sugar} en crème et ajoutez peu à peu {le egg}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."

@@ -35,7 +35,7 @@ pt:
   whisk: "Bata {o white} em neve. Junte {o sugar} às colheradas e bata até ficar firme, brilhante e sem grãos. Incorpore {o cornstarch+vinegar}."
   shape: "Forme um disco alto de {pan 20} em uma assadeira forrada e alise o topo."
   bake: "Asse por {time}, até secar por fora, e deixe {time2} no forno desligado."
-  top: "Na hora de servir, bata {o cream} em picos macios, espalhe por cima e cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
+  top: "Na hora de servir, bata {o cream} até formar picos suaves, espalhe por cima e cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
   tips: "Esfregue um pouco da mistura entre os dedos: se sentir açúcar, bata mais."
 fr:
   title: Pavlova
@@ -49,9 +49,9 @@ de:
   title: Pavlova
   aka: [Pawlowa, Baisertorte]
   whisk: "{Den white} halbsteif schlagen. {Den sugar} löffelweise zugeben und schlagen, bis die Masse fest ist, glänzt und nicht mehr knirscht. {Den cornstarch+vinegar} unterheben."
-  shape: "Auf Backpapier zu einem hohen Kreis ({pan 20}) häufen und oben glatt streichen."
+  shape: "Die Masse auf Backpapier zu einem hohen Kreis ({pan 20}) häufen und oben glatt streichen."
   bake: "{time} backen, bis die Oberfläche trocken ist, und {time2} im ausgeschalteten Ofen lassen."
-  top: "Erst zum Servieren {den cream} steif schlagen, daraufgeben und mit {dem berry+kiwi}[ sowie dem Fruchtmark {vom passion-fruit}] belegen."
+  top: "Erst zum Servieren {den cream} steif schlagen und daraufgeben. Die Pavlova mit {dem berry+kiwi}[ sowie dem Fruchtmark {vom passion-fruit}] belegen."
   tips: "Etwas Masse zwischen den Fingern reiben: Spürt man noch Zucker, weiterschlagen."
 it:
   title: Pavlova

@@ -26,7 +26,7 @@ pt:
   title: Pikelets
   mix: "Bata {o egg+milk+flour+sugar} até obter uma massa grossa e lisa."
   fry: "Unte uma frigideira com {o butter} em fogo médio e ponha colheradas de massa. Vire quando as bolhas estourarem e doure o outro lado."
-  tips: "Deixe a massa cair da ponta da colher para saírem redondos e cubra os prontos com um pano, para não secarem."
+  tips: "Para ficarem redondos, deixe a massa cair da ponta da colher. Cubra os que estiverem prontos com um pano, para não secarem."
   serve: "Com {strawberry-jam} e {whipped-cream}."
 fr:
   title: Pikelets
@@ -44,5 +44,5 @@ it:
   title: Pikelets
   mix: "Sbattete {il egg+milk+flour+sugar} fino a ottenere una pastella densa e liscia."
   fry: "Ungete una padella con {il butter} a fuoco medio e versate la pastella a cucchiaiate. Girate quando le bolle scoppiano e dorate l'altro lato."
-  tips: "Fate cadere la pastella dalla punta del cucchiaio perché vengano tondi, e teneteli morbidi sotto un telo."
+  tips: "Fate cadere la pastella dalla punta del cucchiaio perché i pikelets vengano tondi, e teneteli morbidi sotto un telo."
   serve: "Con {strawberry-jam} e {whipped-cream}."

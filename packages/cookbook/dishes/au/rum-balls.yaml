@@ -25,7 +25,7 @@ es:
 pt:
   title: Bolinhas de rum australianas
   mix: "Misture {o biscuit+cocoa+milk+rum} com metade {do coconut}. Deixe firmar na geladeira por {time2}."
-  roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe no restante {do coconut}."
+  roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe-as no restante {do coconut}."
   tips: "Ficam melhores no dia seguinte e duram uma semana na geladeira. O álcool não evapora, por isso são para adultos."
 fr:
   title: Boules au rhum australiennes

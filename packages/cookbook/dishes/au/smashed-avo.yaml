@@ -30,13 +30,13 @@ pt:
   aka: [tosta de abacate]
   toast: "Toste {o bread} e regue com {o oil}."
   smash: "Amasse a polpa {do avocado} com {o lemon+salt}, espalhe por cima e finalize com {o feta+chilli-flakes+pepper}."
-  tips: "Deixe pedaços e prepare na hora, para não escurecer."
+  tips: "Deixe alguns pedaços inteiros e prepare na hora, para não escurecer."
 fr:
   title: Avocado toast
   aka: [tartine à l'avocat, toast à l'avocat]
   toast: "Faites griller {le bread} et arrosez {de oil}."
   smash: "Écrasez grossièrement la chair {du avocado} avec {le lemon+salt}, répartissez-la sur les tartines et terminez par {le feta+chilli-flakes+pepper}."
-  tips: "Gardez des morceaux et préparez-le au dernier moment, pour qu'il reste vert."
+  tips: "Gardez des morceaux et préparez la garniture au dernier moment, pour qu'elle reste verte."
 de:
   title: Avocado-Toast
   aka: [Avocadobrot]
@@ -45,6 +45,6 @@ de:
   tips: "Das Mus stückig lassen und erst kurz vor dem Essen zubereiten, damit es grün bleibt."
 it:
   title: Avocado toast
-  toast: "Tostate {il bread} e irrorate con {il oil}."
-  smash: "Schiacciate grossolanamente la polpa {del avocado} con {il lemon+salt}, distribuite sopra e completate con {il feta+chilli-flakes+pepper}."
-  tips: "Lasciate qualche pezzo e preparatelo all'ultimo, perché resti verde."
+  toast: "Tostate {il bread} e {bread=irroratelo} con {il oil}."
+  smash: "Schiacciate grossolanamente la polpa {del avocado} con {il lemon+salt}, distribuitela sulle fette e completate con {il feta+chilli-flakes+pepper}."
+  tips: "Lasciate qualche pezzetto intero e preparate il composto all'ultimo, perché resti verde."

@@ -20,7 +20,7 @@ steps: { heat-oven: 200C, bake: 25, thicken: 10, set: 5h, glaze: 20 }
 en:
   title: Vanilla slice
   bake: "Cut {the pastry} into two sheets to fit a {pan 22x22} tin. Prick and bake between two trays for {time}, until deep gold."
-  thicken: "Whisk {the yolk+sugar+starch} smooth with {the cream}, then add {the milk+vanilla}. Whisk over a medium heat for {time}, until very thick and bubbling."
+  thicken: "Whisk {the yolk+sugar+starch} with {the cream} until smooth, then add {the milk+vanilla}. Whisk over a medium heat for {time}, until very thick and bubbling."
   set: "Lay one sheet in the lined tin, spread with the hot filling and press the other on top. Cool, then chill for {time}."
   glaze: "Mix {the icing} with [the pulp of {the passion}//a little water] and spread on top. Once set, cut with a serrated knife."
   tips: "Cut the top sheet into portions before laying it on, and the filling will not squeeze out when you slice."
@@ -37,7 +37,7 @@ pt:
   thicken: "Bata {o yolk+sugar+starch} com {o cream} e junte {o milk+vanilla}. Mexa em fogo médio por {time}, até engrossar bem e borbulhar."
   set: "Ponha uma placa na forma forrada, espalhe o recheio quente e cubra com a outra. Deixe esfriar e leve à geladeira por {time}."
   glaze: "Misture {o icing} com [a polpa {do passion}//um pouco de água] e espalhe por cima. Quando secar, corte com faca de serra."
-  tips: "Corte a placa de cima em porções antes de a colocar, e o recheio não escapa ao servir."
+  tips: "Corte a placa de cima em porções antes de a colocar, para o recheio não escapar ao servir."
 fr:
   title: Millefeuille australien à la vanille
   bake: "Taillez {le pastry} en deux abaisses pour un moule de {pan 22x22}. Piquez-les et faites-les bien dorer {time} entre deux plaques."

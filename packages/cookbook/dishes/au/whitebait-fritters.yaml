@@ -23,7 +23,7 @@ es:
 pt:
   title: Bolinhos neozelandeses de peixinhos
   mix: "Bata {o egg+flour+salt} e envolva {o whitebait}."
-  fry: "Frite às colheradas {no butter} em fogo médio, {time} de cada lado, até firmar e o peixe ficar branco."
+  fry: "Frite às colheradas {no butter} em fogo médio, por {time} de cada lado, até firmar e o peixe ficar branco."
   tips: "Use peixinhos minúsculos e translúcidos."
 fr:
   title: Galettes de blanchaille néo-zélandaises
@@ -33,7 +33,7 @@ fr:
 de:
   title: Neuseeländische Whitebait-Puffer
   mix: "{Den egg+flour+salt} verquirlen und {den whitebait} unterheben."
-  fry: "Löffelweise in {dem butter} bei mittlerer Hitze {time} pro Seite braten, bis die Masse fest und der Fisch weiß ist."
+  fry: "Den Teig löffelweise in {dem butter} bei mittlerer Hitze {time} pro Seite braten, bis die Masse fest und der Fisch weiß ist."
   tips: "Nur winzige, durchscheinende Fischchen verwenden."
 it:
   title: Frittelle neozelandesi di pesciolini

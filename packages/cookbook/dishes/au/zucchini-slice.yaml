@@ -19,7 +19,7 @@ en:
   title: "Australian {zucchini.sg} slice"
   mix: "Whisk {the egg+flour+baking-powder+oil+salt} until smooth. Squeeze {the zucchini} dry and stir in with {the onion+bacon+cheese}."
   bake: "Pour into a lined {pan 20x30} tin and bake for {time}, until golden and firm in the middle. Wait {time2} before cutting into squares."
-  tips: "It is as good cold, and freezes well for lunchboxes."
+  tips: "It is just as good cold, and freezes well for lunchboxes."
 es:
   title: "Pastel australiano de {zucchini.sg}"
   mix: "Bate {el egg+flour+baking-powder+oil+salt}. Escurre {el zucchini} apretando e {zucchini=incorpóralo} junto con {el onion+bacon+cheese}."

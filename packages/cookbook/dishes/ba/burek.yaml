@@ -34,7 +34,7 @@ pt:
 fr:
   title: Burek bosniaque
   filling: "Mélangez {le meat+onion+salt+pepper}. À part, fouettez {le oil+water}."
-  roll: "Étalez {le filo} en double épaisseur, en badigeonnant chaque feuille. Déposez un cordon de farce sur un grand côté, roulez sans serrer et lovez dans un moule graissé de {pan 30}."
+  roll: "Étalez {le filo} en double épaisseur, en badigeonnant chaque feuille. Déposez un cordon de farce sur un grand côté, roulez sans serrer et disposez en spirale dans un moule graissé de {pan 30}."
   bake: "Badigeonnez le burek et enfournez-le {time}, jusqu'à belle coloration et cuisson à cœur. Aspergez-le d'eau chaude et couvrez-le {time2} d'un torchon."
   serve: "Avec {du yogurt} à boire."
 de:
@@ -47,5 +47,5 @@ it:
   title: Burek bosniaco
   filling: "Mescolate {il meat+onion+salt+pepper}. A parte emulsionate {il oil+water}."
   roll: "Stendete {il filo} in doppio strato, spennellando ogni foglio. Mettete un cordone di ripieno sul lato lungo, arrotolate senza stringere e avvolgete a chiocciola in una teglia unta da {pan 30}."
-  bake: "Spennellate e infornate {time}, finché il burek è dorato e ben cotto. Spruzzatelo di acqua calda e copritelo con un telo per {time2}."
+  bake: "Spennellate e infornate per {time}, finché il burek è dorato e ben cotto. Spruzzatelo di acqua calda e copritelo con un telo per {time2}."
   serve: "Con {yogurt} da bere."

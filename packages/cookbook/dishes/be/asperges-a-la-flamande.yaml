@@ -39,5 +39,5 @@ de:
 it:
   title: "Asparagi alla fiamminga"
   boil: "Spuntate alla base {il asparagus} e {asparagus=lessatelo} per {time} in acqua salata, finché la lama entra nel gambo. Scolate su un telo."
-  sauce: "Sciogliete {il butter} a fuoco dolce e schiacciatevi {il egg} con la forchetta. Unite {il parsley+nutmeg+salt} e distribuite sopra, lasciando libere le punte."
+  sauce: "Sciogliete {il butter} a fuoco dolce e schiacciatevi {il egg} con la forchetta. Unite {il parsley+nutmeg+salt} e distribuite il composto sui gambi, lasciando libere le punte."
   tips: "Pelate generosamente i gambi, partendo da sotto la punta."

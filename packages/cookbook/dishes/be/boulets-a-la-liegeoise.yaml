@@ -22,7 +22,7 @@ en:
   title: "Liège meatballs"
   shape: "Soak {the bread} in {the milk} and knead with {the meat+egg+salt}. Shape two large balls per person and roll in {the flour}."
   brown: "Brown all over in {the butter} over a medium heat and lift out."
-  sauce: "Brown {the onion} in the pan, then stir in {the vinegar+beer+syrup+raisin} with a glass of water."
+  sauce: "Brown {the onion} in the pan, then stir in {the vinegar+beer+syrup+raisin} with a little water."
   simmer: "Return the meatballs and simmer half covered for {time}, until cooked through and the sauce is glossy."
   tips: "Balance the sauce at the end: it should be both sweet and sharp."
   serve: "With {fries}."
@@ -36,7 +36,7 @@ es:
   serve: "Con {fries}."
 pt:
   title: "Almôndegas de Liège"
-  shape: "Demolhe {o bread} {no milk} e amasse com {o meat+egg+salt}. Faça duas bolas grandes por pessoa e passe {no flour}."
+  shape: "Demolhe {o bread} {no milk} e amasse com {o meat+egg+salt}. Faça duas bolas grandes por pessoa e passe-as {no flour}."
   brown: "Doure {no butter} em fogo médio e retire."
   sauce: "Doure {o onion} na mesma panela e junte {o vinegar+beer+syrup+raisin} com um copo de água."
   simmer: "Junte de novo as almôndegas e cozinhe por {time} com a tampa entreaberta, até ficarem bem cozidas e o molho brilhar."
@@ -54,7 +54,7 @@ fr:
 de:
   title: "Lütticher Bouletten"
   shape: "{Den bread} in {dem milk} einweichen und mit {meat+egg+salt} verkneten. Pro Person zwei große Kugeln formen und in {dem flour} wenden."
-  brown: "In {dem butter} bei mittlerer Hitze rundum bräunen und herausnehmen."
+  brown: "Die Kugeln in {dem butter} bei mittlerer Hitze rundum bräunen und herausnehmen."
   sauce: "{Den onion} im Topf bräunen, dann {den vinegar+beer+syrup+raisin} sowie ein Glas Wasser einrühren."
   simmer: "Die Kugeln darin halb zugedeckt {time} schmoren, bis sie durchgegart sind und die Sauce glänzt."
   tips: "Die Sauce zum Schluss süßsauer abschmecken."

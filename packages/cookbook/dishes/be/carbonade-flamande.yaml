@@ -20,7 +20,7 @@ en:
   title: Carbonnade flamande
   aka: [Flemish beef stew, Belgian beef and beer stew]
   brown: "Brown {the beef} in batches in {the butter} in a heavy pot, then lift out."
-  onions: "Cook {the onion} with {the sugar} in the pot for {time}, until golden. Return the meat with {the beer+herbs+salt}."
+  onions: "Cook {the onion} with {the sugar} in the pot for {time}, until golden. Return the meat to the pot with {the beer+herbs+salt}."
   stew: "Spread {the bread} with {the mustard} and lay on top. Cover and simmer very gently for {time}, stirring now and then, until the meat is tender."
   finish: "Simmer uncovered for {time}, until thick.[ Sharpen with {the vinegar}.]"
   tips: "Choose a malty Belgian brown ale: hoppy ones turn bitter."
@@ -44,7 +44,7 @@ fr:
   title: Carbonade flamande
   aka: [carbonnades à la flamande, bœuf à la bière]
   brown: "Dans une cocotte, saisissez {le beef} dans {le butter}, en plusieurs fois, puis réservez."
-  onions: "Faites-y blondir {le onion} {time} avec {le sugar}. Remettez la viande avec {le beer+herbs+salt}."
+  onions: "Dans la même cocotte, faites blondir {le onion} {time} avec {le sugar}. Remettez la viande avec {le beer+herbs+salt}."
   stew: "Tartinez {le bread} avec {le mustard} et déposez le tout sur la viande. Couvrez et laissez mijoter {time} à tout petit feu en remuant de temps en temps, jusqu'à ce que la viande soit fondante."
   finish: "Laissez épaissir {time} à découvert.[ Relevez avec {le vinegar}.]"
   tips: "Choisissez une brune d'abbaye : trop de houblon rend la sauce amère."
@@ -59,7 +59,7 @@ de:
 it:
   title: Carbonade fiamminga
   aka: [spezzatino alla birra]
-  brown: "In una casseruola rosolate {il beef} {nel butter}, in più riprese, e tenete da parte."
+  brown: "In una casseruola rosolate {il beef} {nel butter}, in più riprese, e {beef=tenetelo} da parte."
   onions: "Nella stessa casseruola dorate {il onion} con {il sugar} per {time}. Rimettete la carne con {il beer+herbs+salt}."
   stew: "Spalmate {il bread} con {il mustard} e {bread=adagiatelo} sulla carne. Coprite e cuocete {time} al minimo, mescolando ogni tanto, finché la carne è tenera."
   finish: "Fate addensare {time} senza coperchio.[ Ravvivate con {il vinegar}.]"

@@ -14,7 +14,7 @@ en:
   aka: [French fries, chips, homemade fries, twice-cooked chips]
   cut: "Cut {the potato} into sticks {1 cm} thick, rinse briefly and dry very well in a cloth."
   blanch: "Fry in batches until soft but still pale. Spread out and cool for {time2}."
-  crisp: "Raise the heat to {temp} and fry again in small batches, until golden and rustling. Drain and toss with {salt}."
+  crisp: "Raise the heat to {temp} and fry again in small batches, until golden and crisp. Drain and toss with {salt}."
   tips: "Use a floury variety such as Bintje, Maris Piper or russet."
 es:
   title: "{potato} fritas belgas"
@@ -41,13 +41,13 @@ de:
   title: Belgische Fritten
   aka: [Pommes, Pommes frites, Fritten]
   cut: "{Den potato} in {1 cm} dicke Stäbe schneiden, kurz abspülen und sehr gut trocknen."
-  blanch: "Portionsweise vorfrittieren, bis sie weich, aber noch blass sind. Ausbreiten und {time2} abkühlen lassen."
+  blanch: "Die Stäbe portionsweise vorfrittieren, bis sie weich, aber noch blass sind. Ausbreiten und {time2} abkühlen lassen."
   crisp: "Das Fett auf {temp} erhitzen und die Fritten in kleinen Portionen goldbraun und knusprig frittieren. Abtropfen lassen und mit {salt} bestreuen."
   tips: "Eine mehligkochende Sorte wie Bintje oder Agria nehmen."
 it:
   title: Patate fritte alla belga
   aka: [patatine fritte, patate fritte]
-  cut: "Tagliate {il potato} a bastoncini di {1 cm}, sciacquateli e asciugateli benissimo con un canovaccio."
-  blanch: "Friggete i bastoncini in più riprese, finché sono teneri ma ancora chiari. Allargateli su un vassoio e fateli raffreddare per {time2}."
+  cut: "Tagliate {il potato} a bastoncini di {1 cm}, poi sciacquate i bastoncini e asciugateli benissimo con un canovaccio."
+  blanch: "Friggeteli in più riprese, finché sono teneri ma ancora chiari. Allargateli su un vassoio e fateli raffreddare per {time2}."
   crisp: "Portate la temperatura a {temp} e friggeteli di nuovo, pochi alla volta, finché sono dorati e croccanti. Scolateli e conditeli con {salt}."
   tips: "Usate una varietà farinosa, come Bintje o Agria."

@@ -16,9 +16,9 @@ items:
 steps: { mix: 10, rise: 45, cook: 25 }
 en:
   title: "Brussels waffles"
-  mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then {the butter}. Whisk the whites stiff with {the salt} and fold in."
-  cook: "Ladle into a very hot, greased, deep waffle iron and cook each for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
-  tips: "Rest them on a rack: stacked, they go soft."
+  mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then {the butter}. Whisk the whites with {the salt} until stiff and fold in."
+  cook: "Ladle into a very hot, greased, deep waffle iron and cook each waffle for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
+  tips: "Rest them on a rack: they go soft if stacked."
 es:
   title: "Gofres de Bruselas"
   aka: [waffles de Bruselas]
@@ -30,8 +30,8 @@ es-419:
 pt:
   title: "Waffles de Bruxelas"
   mix: "Separe {o egg}. Bata as gemas com {o flour+yeast+milk+water} e junte {o butter}. Bata as claras em neve com {o salt} e envolva."
-  cook: "Despeje na máquina de waffles untada e bem quente e asse cada um por alguns minutos, até ficar dourado e crocante.[ Polvilhe {o icing}.]"
-  tips: "Deixe sobre uma grade: empilhados, amolecem."
+  cook: "Despeje na máquina de waffles untada e bem quente e asse cada um por alguns minutos, até ficar dourado e crocante.[ Polvilhe com {o icing}.]"
+  tips: "Deixe-os sobre uma grade: empilhados, amolecem."
 fr:
   title: "Gaufres de Bruxelles"
   aka: [gaufre bruxelloise]
@@ -42,7 +42,7 @@ de:
   title: "Brüsseler Waffeln"
   mix: "{Den egg} trennen. Das Eigelb mit {flour+yeast+milk+water} verrühren, dann {den butter} zugeben. Das Eiweiß mit {dem salt} steif schlagen und unterheben."
   cook: "Ein tiefes Waffeleisen stark erhitzen und fetten. Die Waffeln darin je einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
-  tips: "Auf ein Gitter legen, gestapelt werden sie weich."
+  tips: "Die Waffeln auf ein Gitter legen, denn gestapelt werden sie weich."
 it:
   title: "Gaufre di Bruxelles"
   mix: "Separate {il egg}. Sbattete i tuorli con {flour+yeast+milk+water}, poi unite {il butter}. Montate gli albumi con {il salt} e incorporateli."

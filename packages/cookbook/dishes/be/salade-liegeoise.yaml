@@ -17,7 +17,7 @@ en:
   boil: "Boil {the potato+bean} in salted water for {time}, until tender, and drain."
   fry: "Brown {the lardons} in {the oil}, add {the onion} and fry until soft. Tip over the vegetables."
   toss: "Swirl {the vinegar} in the hot pan, pour over and toss with {pepper}. Serve warm."
-  tips: "Dress while everything is hot, so that it soaks in."
+  tips: "Dress while everything is hot, so that the dressing soaks in."
 es:
   title: "Ensalada de Lieja"
   boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
@@ -28,8 +28,8 @@ pt:
   title: "Salada de Liège"
   boil: "Cozinhe {o potato+bean} em água com sal por {time}, até amaciar, e escorra."
   fry: "Doure {o lardons} {no oil}, junte {o onion} e refogue até murchar. Despeje sobre os legumes."
-  toss: "Solte o fundo da frigideira com {o vinegar}, regue e misture com {pepper}. Sirva morna."
-  tips: "Tempere ainda quente, para absorver bem."
+  toss: "Solte o fundo da frigideira com {o vinegar}, regue a salada e tempere com {pepper}. Sirva morna."
+  tips: "Tempere a salada ainda quente, para absorver bem o molho."
 fr:
   title: "Salade liégeoise"
   boil: "Cuisez {le potato+bean} {time} à l'eau bouillante salée, jusqu'à ce que tout soit tendre, puis égouttez."
@@ -41,10 +41,10 @@ de:
   boil: "{Den potato+bean} in Salzwasser {time} weich kochen und abgießen."
   fry: "{Den lardons} {im oil} bräunen und {den onion} darin weich dünsten. Über das Gemüse geben."
   toss: "Den Bratensatz mit {dem vinegar} ablöschen und über den Salat gießen. Mit {pepper} würzen und mischen. Warm servieren."
-  tips: "Heiß anmachen, dann zieht alles gut ein."
+  tips: "Den Salat heiß anmachen, dann zieht alles gut ein."
 it:
   title: "Insalata di Liegi"
   boil: "Lessate {il potato+bean} in acqua salata per {time}, finché tutto è tenero, e scolate."
   fry: "Rosolate {il lardons} {nel oil}, unite {il onion} e fate appassire. Versate sulle verdure."
   toss: "Deglassate la padella con {il vinegar}, versate il fondo sull'insalata e condite con {pepper}. Servitela tiepida."
-  tips: "Condite a caldo, così si insaporisce bene."
+  tips: "Condite l'insalata ancora calda, così si insaporisce bene."

@@ -15,10 +15,10 @@ items:
 steps: { mix: 8, chill: 8h, heat-oven: 170C, cut: 12, bake: 14 }
 en:
   title: "Belgian speculoos"
-  mix: "Beat {the butter+sugar}, add {the milk}, then work in {the flour+cinnamon+spice+soda} just until it holds together."
+  mix: "Beat {the butter+sugar}, add {the milk}, then work in {the flour+cinnamon+spice+soda} just until the dough holds together."
   cut: "Roll out {4 mm} thick and cut into rectangles, or press into floured wooden moulds. Space out on lined trays."
   bake: "Bake for {time}, until evenly brown, and cool on a rack."
-  tips: "They come out soft and crisp up as they cool."
+  tips: "They come out of the oven soft but crisp up as they cool."
 es:
   title: "Speculoos caseros"
   mix: "Bate {el butter+sugar}, añade {el milk} e integra {el flour+cinnamon+spice+soda} solo hasta que se una la masa."
@@ -47,5 +47,5 @@ it:
   title: "Speculoos fatti in casa"
   mix: "Lavorate {il butter+sugar}, unite {il milk} e incorporate {il flour+cinnamon+spice+soda} senza impastare troppo."
   cut: "Stendete a {4 mm} e tagliate rettangoli, o usate stampi di legno infarinati. Distanziateli su teglie foderate."
-  bake: "Infornate per {time}, finché sono uniformemente bruniti, e fateli raffreddare su una griglia."
+  bake: "Infornate per {time}, finché sono dorati in modo uniforme, e fateli raffreddare su una griglia."
   tips: "Escono morbidi e diventano croccanti raffreddandosi."

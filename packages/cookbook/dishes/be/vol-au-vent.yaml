@@ -19,11 +19,11 @@ items:
 steps: { heat-oven: 200C, cases: 8 + 20, poach: "25, during", sauce: 15, fill: 3 }
 en:
   title: "Chicken vol-au-vent"
-  cases: "Cut {10 cm} rounds from {the pastry}, two per person. Cut half into rings, stick on the rest with water and bake for {time2}, until risen and golden."
-  poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add halfway, until all is cooked through. Strain, keeping the liquid, and shred {the chicken}."
-  sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then the liquid gradually, and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
+  cases: "Cut {10 cm} rounds from {the pastry}, two per person. Cut half of them into rings, stick these onto the other rounds with water and bake for {time2}, until risen and golden."
+  poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add them halfway through, simmering until everything is cooked through. Strain, keeping the liquid, and shred {the chicken}."
+  sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then gradually add the liquid and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
   fill: "Spoon generously into and over the hot cases."
-  tips: "Fill at the last moment, to keep them crisp."
+  tips: "Fill the cases at the last moment, to keep them crisp."
 es:
   title: "Volovanes de pollo"
   aka: [volovanes]
@@ -54,11 +54,11 @@ de:
   poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und nach der Hälfte der Zeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und {den chicken} zerpflücken."
   sauce: "{Den mushroom} in {dem butter} anbraten. {Den flour} einrühren, nach und nach den Sud zugießen und dicklich einkochen. Fleisch, Kügelchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
   fill: "Das Ragout großzügig in die heißen Pastetchen füllen."
-  tips: "Erst zuletzt füllen, damit sie knusprig bleiben."
+  tips: "Die Pastetchen erst zuletzt füllen, damit sie knusprig bleiben."
 it:
   title: "Vol-au-vent di pollo"
-  cases: "Ritagliate {dal pastry} dischi di {10 cm}, due a testa. Svuotatene metà ad anello, incollateli con acqua sugli altri e infornate per {time2}, fino a doratura."
-  poach: "Lessate {il chicken} {nel stock} per {time}. Formate polpettine con {il mince} e unitele a metà cottura, finché tutto è ben cotto. Filtrate tenendo il liquido e sfilacciate {il chicken}."
+  cases: "Ritagliate {dal pastry} dischi di {10 cm}, due a testa. Ricavate degli anelli da metà dei dischi, incollateli con acqua sugli altri e infornate per {time2}, fino a doratura."
+  poach: "Lessate {il chicken} {nel stock} per {time}. Formate polpettine con {il mince} e unitele a metà cottura, proseguendo finché tutto è ben cotto. Filtrate tenendo il liquido e sfilacciate {il chicken}."
   sauce: "Rosolate {il mushroom} {nel butter}. Unite {il flour}, poi il liquido poco alla volta, e fate addensare. Aggiungete le carni e {il cream} e regolate con {salt}[ e il succo {del lemon}]."
   fill: "Riempite generosamente i gusci caldi."
   tips: "Farciteli all'ultimo, perché restino croccanti."

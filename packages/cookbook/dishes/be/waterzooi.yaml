@@ -21,7 +21,7 @@ en:
   aka: [Ghent waterzooi]
   sweat: "Soften {the leek+carrot+celery} in {the butter} over a low heat for {time}, without browning."
   poach: "Add {the stock+potato+chicken} and simmer gently, covered, for {time}, until cooked through. Lift out the meat and cut into large pieces."
-  enrich: "Whisk {the cream+yolk} with a ladle of broth, stir into the pot and heat without boiling. Return the meat and season with {salt+parsley}."
+  enrich: "Whisk {the cream+yolk} with a ladle of broth, stir into the pot and heat without boiling. Return the meat to the pot and season with {salt+parsley}."
   serve: "In deep plates, with {bread}."
 es:
   title: Waterzooi de pollo
@@ -46,7 +46,7 @@ de:
   title: Genter Waterzooi
   sweat: "{Den leek+carrot+celery} {im butter} bei milder Hitze {time} farblos dünsten."
   poach: "{Den stock+potato+chicken} zugeben und zugedeckt {time} sanft durchgaren. Das Fleisch herausnehmen und grob zerteilen."
-  enrich: "{Den cream+yolk} mit einer Kelle Sud verquirlen, einrühren und erhitzen, aber nicht kochen. Das Fleisch zurückgeben und mit {salt+parsley} abschmecken."
+  enrich: "{Den cream+yolk} mit einer Kelle Sud verquirlen, einrühren und erhitzen, aber nicht kochen. Das Fleisch wieder in den Topf geben und alles mit {salt+parsley} abschmecken."
   serve: "In tiefen Tellern mit {bread}."
 it:
   title: Waterzooi di pollo

@@ -18,7 +18,7 @@ en:
   title: Shopska salad
   aka: [Bulgarian salad]
   toss: "Toss {the tomato+cucumber+bell+onion} with {the oil+vinegar}, plus a little {salt}, and heap into bowls."
-  top: "Grate {the feta} over in a thick white cap, and do not stir.[ Top with {the parsley}.]"
+  top: "Grate {the feta} over the top in a thick white layer, and do not stir.[ Top with {the parsley}.]"
   tips: "Dress it at the last moment, or it turns watery."
 es:
   title: Ensalada shopska
@@ -49,4 +49,4 @@ it:
   aka: [insalata bulgara]
   toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar}, aggiungete poco {salt} e distribuite nelle ciotole."
   top: "Grattugiate sopra {il feta} in uno strato spesso, senza mescolare.[ Completate con {il parsley}.]"
-  tips: "Condite all'ultimo, o farà acqua."
+  tips: "Condite l'insalata all'ultimo, o farà acqua."

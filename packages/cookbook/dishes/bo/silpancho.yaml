@@ -18,7 +18,7 @@ steps: { boil-until-tender: "15, of potato", cook-rice: "15 + 5, of rice, during
 en:
   title: Silpancho
   pound: "Season {the beef} with most of {the salt}. Pound on a bed of {the breadcrumbs}, turning often, until very thin and nearly as wide as a plate."
-  fry: "Slice {the potato} and brown in some of {the oil}. Fry the meat in more of it over a high heat for {time} a side, then fry {the egg}."
+  fry: "Slice {the potato} and brown in some of {the oil}. Fry the meat in a little more oil over a high heat for {time} a side, then fry {the egg}."
   plate: "Mix {the tomato+onion+rocoto} with the remaining salt. Lay the meat over {the rice+potato} and top with {the egg} and the relish."
   tips: "Stuffed into a roll, it becomes a trancapecho."
 es:
@@ -36,8 +36,8 @@ pt:
 fr:
   title: Silpancho
   pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez la viande sur {le breadcrumbs} en la retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
-  fry: "Tranchez {le potato} et faites dorer les tranches dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
-  plate: "Mélangez {le tomato+onion+rocoto} avec le reste du sel. Posez la viande sur {le rice+potato}, puis {le egg} et les crudités."
+  fry: "Coupez {le potato} en rondelles et faites-les dorer dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
+  plate: "Mélangez {le tomato+onion+rocoto} avec le reste du sel. Posez la viande sur {le rice+potato}, puis ajoutez {le egg} et les crudités."
   tips: "Glissé dans un pain, il devient un trancapecho."
 de:
   title: Silpancho

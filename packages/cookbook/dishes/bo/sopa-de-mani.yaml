@@ -25,7 +25,7 @@ en:
   base: "Fry {the beef+onion+carrot+garlic+cumin} in a third of {the oil} for {time}. Blend {the peanut}, raw and unsalted, with a little of {the water} until milky."
   simmer: "Add the purée, the remaining water and {the salt}. Simmer for {time}, stirring often, as it foams and catches."
   finish: "Cut two thirds of {the potato} into wedges and add with {the pasta+pea}. Cook for {time}, until everything is tender."
-  straws: "Cut the rest into matchsticks and fry in the remaining oil until crisp. Scatter over each bowl[ with {the parsley}]."
+  straws: "Cut the remaining potato into matchsticks and fry in the remaining oil until crisp. Scatter over each bowl[ with {the parsley}]."
   tips: "Toast {the macaroni} in a little oil first, as in Cochabamba."
 es:
   title: Sopa de maní
@@ -37,8 +37,8 @@ es:
   tips: "Dora antes {el macaroni} en un poco de aceite, como en Cochabamba."
 pt:
   title: Sopa de amendoim boliviana
-  base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Triture {o peanut}, sem torrar nem salgar, com um pouco {do water}."
-  simmer: "Junte o purê, o resto da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, pois sobe e gruda."
+  base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Triture {o peanut}, ao natural e sem sal, com um pouco {do water}."
+  simmer: "Junte o purê, o resto da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, pois a sopa tende a subir e a grudar."
   finish: "Corte dois terços {do potato} em gomos e junte com {o pasta+pea}. Cozinhe por {time}, até tudo amaciar."
   straws: "Corte o resto em palitos finos e frite no óleo restante até ficarem crocantes. Espalhe sobre cada prato[ com {o parsley}]."
   tips: "Doure antes {o macaroni} em um pouco de óleo, como em Cochabamba."

@@ -14,7 +14,7 @@ en:
   title: Açaí bowl
   blend: "Break up {the acai} and blend, still frozen, with {the honey} and half of {the banana}, pushing it down between pulses, until as thick as sorbet."
   top: "Spoon into cold bowls. Slice the rest of {the banana} on top[, add {the granola+strawberry}] and eat at once."
-  tips: "If the blades stick, add water by the spoonful, and no more than you must."
+  tips: "If the blades stick, add water by the spoonful, and no more than you need."
 es:
   title: Bol de açaí
   aka: [tazón de açaí]
@@ -26,7 +26,7 @@ pt:
   aka: [creme de açaí, açaí com banana]
   blend: "Quebre {o acai} em pedaços e triture, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
   top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva na hora."
-  tips: "Se as lâminas travarem, junte água às colheradas, o mínimo possível."
+  tips: "Se as lâminas não rodarem, junte água às colheradas, o mínimo possível."
 fr:
   title: Bol d'açaï
   blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."

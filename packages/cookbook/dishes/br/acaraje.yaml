@@ -20,7 +20,7 @@ en:
   aka: [black-eyed pea fritters]
   peel: "Crack {the beans} in a food processor and soak in plenty of water for {time} in the fridge. Rub off the skins, float them away and drain well."
   beat: "Grind to a smooth paste with {the salt} and half of {the onion}, then beat hard until light and fluffy."
-  filling: "[Fry {the shrimp} briefly in a spoonful of {the palm}. ]Mix the remaining {onion} with {the tomato+cilantro}."
+  filling: "[Fry {the shrimp} briefly in a little of {the palm}. ]Mix the remaining {onion} with {the tomato+cilantro}."
   fry: "Heat {the palm} to {temp}. Shape the batter into ovals with a large spoon and fry in batches for about {time}, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
   tips: "Beat the batter again before each batch to keep it airy."
 es:
@@ -36,13 +36,13 @@ pt:
   peel: "Quebre {o beans} no processador e deixe de molho por {time} na geladeira. Esfregue para soltar as cascas, retire-as e escorra bem."
   beat: "Triture com {o salt} e metade {do onion} até obter uma pasta lisa e bata com força até ficar bem aerada."
   filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Misture o restante {do onion} com {o tomato+cilantro}."
-  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas por vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."
+  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas de cada vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."
   tips: "Bata a massa de novo antes de cada fritura. Para o acarajé completo, recheie também com vatapá."
 fr:
   title: "Acarajé"
   aka: [beignets de Bahia]
   peel: "Concassez {le beans} au robot et laissez tremper {time} au réfrigérateur. Frottez pour détacher les peaux, retirez-les et égouttez bien."
-  beat: "Mixez en pâte lisse avec {le salt} et la moitié {du onion}, puis battez vivement pour l'aérer."
+  beat: "Mixez en une pâte lisse avec {le salt} et la moitié {du onion}, puis battez vivement pour l'aérer."
   filling: "[Faites revenir {le shrimp} dans une cuillerée {de palm}. ]Mélangez le reste {du onion} avec {le tomato+cilantro}."
   fry: "Chauffez {le palm} à {temp}. Faites frire des quenelles de pâte par fournées, environ {time}, en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Fendez-les et garnissez-les avec la salade[ et {le shrimp}]."
   tips: "Rebattez la pâte avant chaque fournée."
@@ -51,11 +51,11 @@ de:
   peel: "{Den beans} im Mixer grob schroten und {time} im Kühlschrank einweichen. Die Häutchen abreiben und abschwemmen, gut abtropfen lassen."
   beat: "Mit {dem salt} und der Hälfte {vom onion} glatt pürieren, dann kräftig schlagen, bis die Masse luftig ist."
   filling: "[{Den shrimp} in etwas {palm} anbraten. ]Den Rest {vom onion} mit {dem tomato+cilantro} mischen."
-  fry: "{Den palm} auf {temp} erhitzen. Teignocken portionsweise etwa {time} unter Wenden ausbacken, bis sie goldbraun und durchgegart sind. Aufschneiden und den Salat[ und {den shrimp}] hineinfüllen."
+  fry: "{Den palm} auf {temp} erhitzen. Teignocken portionsweise etwa {time} unter Wenden ausbacken, bis sie goldbraun und durchgegart sind. Die Bällchen aufschneiden und den Salat[ und {den shrimp}] hineinfüllen."
   tips: "Den Teig vor jeder Portion erneut aufschlagen."
 it:
   title: "Acarajé"
-  peel: "Spezzate {il beans} nel mixer e lasciate in ammollo {time} in frigorifero. Strofinate per staccare le bucce, eliminatele e scolate bene."
+  peel: "Spezzate {il beans} nel mixer e {beans=lasciatelo} in ammollo per {time} in frigorifero. Strofinate per staccare le bucce, eliminatele e scolate bene."
   beat: "Frullate con {il salt} e metà {del onion} fino a ottenere una pasta liscia, poi sbattete finché è soffice."
   filling: "[Saltate {il shrimp} in un cucchiaio di {palm}. ]Mescolate il resto {del onion} con {il tomato+cilantro}."
   fry: "Scaldate {il palm} a {temp}. Friggete poche cucchiaiate alla volta per circa {time}, girandole, finché sono dorate e cotte all'interno. Apritele e farcitele con l'insalata[ e {il shrimp}]."

@@ -18,7 +18,7 @@ steps: { fry: 3, simmer: 14 + 5, saute: "5, during" }
 en:
   title: Arroz à grega
   fry: "Soften {the onion} in half of {the butter} for {time}, then stir in {the rice+carrot}."
-  simmer: "Add {the water+salt}, cover and cook over a low heat for {time}, until dry. Rest for {time2}."
+  simmer: "Add {the water+salt}, cover and cook over a low heat for {time}, until the water has been absorbed. Rest for {time2}."
   saute: "Fry {the pepper+pea+raisin} in the rest of {the butter} for {time}, and fork through {the rice}."
 es:
   title: Arroz a la griega brasileño

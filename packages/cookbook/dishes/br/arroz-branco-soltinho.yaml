@@ -30,7 +30,7 @@ pt:
   title: Arroz soltinho
   aka: [arroz branco, arroz simples, arroz refogado]
   fry: "Refogue {o onion+garlic} {no oil} em fogo médio. Junte {o rice} e mexa até os grãos ficarem brilhantes e esbranquiçados."
-  cook: "Acrescente {o water+salt} e mexa uma vez. Cozinhe em fogo baixo por {time}, com a panela semitampada, até não haver líquido no fundo."
+  cook: "Acrescente {o water+salt} e mexa uma vez. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até não haver líquido no fundo."
   rest: "Tampe, deixe descansar por {time} fora do fogo e solte os grãos com um garfo."
   tips: "Mexer durante o cozimento é o que deixa o arroz empapado."
 fr:

@@ -34,7 +34,7 @@ pt:
   aka: [carreteiro gaúcho, carreteiro de churrasco, carreteiro de charque]
   brown: "Doure {o meat+sausage} {no oil} em fogo alto por {time}, em uma panela pesada."
   soften: "Junte {o onion+garlic+tomato} e refogue por {time}, raspando o fundo. Misture {o rice}."
-  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e molhadinho. Deixe descansar com tampa por {time2}.[ Misture {o parsley}.]"
+  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e ainda úmido. Deixe descansar com tampa por {time2}.[ Misture {o parsley}.]"
   tips: "Use as sobras do churrasco ou {carne-seca}, depois de dessalgar de véspera e cozinhar até amaciar."
 fr:
   title: Arroz carreteiro
@@ -53,7 +53,7 @@ de:
 it:
   title: Arroz carreteiro
   aka: [riso del carrettiere]
-  brown: "Rosolate {il meat+sausage} {nel oil} {time} a fuoco vivo, in una pentola pesante."
+  brown: "Rosolate {il meat+sausage} {nel oil} per {time} a fuoco vivo, in una pentola pesante."
   soften: "Soffriggete {il onion+garlic+tomato} per {time}, staccando il fondo, poi unite {il rice}."
   cook: "Versate {il water}, assaggiate e regolate di {salt}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e umidi. Fate riposare {time2}.[ Unite {il parsley}.]"
   tips: "Sono ideali gli avanzi di grigliata, o {il carne-seca} dopo una notte di ammollo e una lunga bollitura."

@@ -12,10 +12,10 @@ steps: { cook: 10, cool: 60, roll: 15 }
 en:
   title: Beijinhos
   aka: [Brazilian coconut truffles, coconut kisses]
-  cook: "Stir {the milk+butter} with half of {the coconut} over a medium-low heat for {time}, until the mixture comes away from the base in one piece."
+  cook: "Stir {the milk+butter} with half of {the coconut} over a medium-low heat for {time}, until the mixture comes away from the base of the pan in one piece."
   cool: "Spread on a greased plate, cover and leave to cool for {time}."
   roll: "With greased hands, roll into {3 cm} balls and coat in the rest of {the coconut}."
-  tips: "Each one is traditionally topped with a {clove.sg}, to remove before eating."
+  tips: "Each one is traditionally topped with a {clove.sg}, which is removed before eating."
 es:
   title: Beijinhos
   aka: [besitos de coco brasileños]
@@ -26,9 +26,9 @@ es:
 pt:
   title: Beijinho de coco
   aka: [branquinho, docinho de coco]
-  cook: "Mexa {o milk+butter} com metade {do coconut} em fogo médio-baixo por {time}, até a massa desgrudar do fundo da panela."
+  cook: "Mexa {o milk+butter} com metade {do coconut} em fogo médio-baixo por {time}, até a massa se soltar do fundo da panela."
   cool: "Espalhe em um prato untado, cubra e deixe esfriar por {time}."
-  roll: "Com as mãos untadas, enrole bolinhas de {3 cm} e passe no resto {do coconut}."
+  roll: "Com as mãos untadas, enrole bolinhas de {3 cm} e passe-as no resto {do coconut}."
   tips: "O enfeite tradicional é um {clove.sg}, que se tira antes de comer."
 fr:
   title: Beijinhos

@@ -18,10 +18,10 @@ steps: { sauce: 12, coat: "10, during", heat-oven: 220C, fry: 3 + 8, bake: 10 }
 en:
   title: Bife à parmegiana
   aka: [Brazilian steak parmigiana]
-  sauce: "Fry {the garlic} in a spoonful of {the oil}, add {the sauce} and a pinch of {the salt}, and simmer for {time}."
+  sauce: "Fry {the garlic} in a little of {the oil}, add {the sauce} and a pinch of {the salt}, and simmer for {time}."
   coat: "Beat {the meat} to {1 cm} thick and season with the rest of {the salt}. Coat in {the flour}, then {the egg}, then {the crumbs}."
   fry: "Fry in batches in the rest of {the oil} over a medium-high heat for {time} a side, until golden and cooked through. Drain."
-  bake: "Lay in an ovenproof dish on a little of the sauce. Top with the rest, then {the cheese+oregano}, and bake for {time}, until bubbling."
+  bake: "Lay in an ovenproof dish on a little of the sauce. Top with the remaining sauce, then {the cheese+oregano}, and bake for {time}, until bubbling."
   serve: "With {rice} and {fries}."
 es:
   title: Bife a la parmegiana
@@ -37,7 +37,7 @@ pt:
   sauce: "Refogue {o garlic} em uma colher {do oil}, junte {o sauce} e uma pitada {do salt} e apure por {time}."
   coat: "Bata {o meat} até a espessura de {1 cm} e tempere com o resto {do salt}. Passe {no flour}, {no egg} e {no crumbs}."
   fry: "Frite aos poucos no resto {do oil}, em fogo médio-alto, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra."
-  bake: "Arrume em um refratário, sobre um pouco do molho. Cubra com o restante, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
+  bake: "Disponha em uma travessa de forno, sobre um pouco do molho. Cubra com o restante, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
   serve: "Com {rice} e {fries}."
 fr:
   title: Steak à la parmegiana
@@ -58,7 +58,7 @@ it:
   title: Bife à parmegiana
   aka: [cotoletta alla parmigiana brasiliana]
   sauce: "Soffriggete {il garlic} in un cucchiaio {del oil}, unite {il sauce} e un pizzico {del salt} e cuocete {time}."
-  coat: "Battete {il meat} a {1 cm} e condite con il resto {del salt}. Passate le fette {nel flour}, {nel egg} e {nel crumbs}."
+  coat: "Battete {il meat} fino a uno spessore di {1 cm} e condite con il resto {del salt}. Passate le fette {nel flour}, {nel egg} e {nel crumbs}."
   fry: "Friggete in più riprese nel resto {del oil}, {time} per lato, fino a doratura e cottura completa. Scolate."
   bake: "Disponete le fette in una pirofila su poco sugo. Coprite con il resto, distribuite {il cheese+oregano} e gratinate {time}."
   serve: "Con {rice} e {fries}."

@@ -18,7 +18,7 @@ steps: { boil-until-tender: "30, of cassava", blend: 4, sear: 3 + 7, finish: 6 }
 en:
   title: Bobó de camarão
   aka: [Brazilian shrimp and cassava stew, shrimp bobó]
-  blend: "Remove the woody cores from {the cassava} and blend with {the coconut} and a glass of hot water to a thick purée."
+  blend: "Remove the woody cores from {the cassava} and blend with {the coconut} and enough hot water to make a thick purée."
   sear: "Sear {the main} in {the oil} over a high heat for {time} and lift out. Add {the onion+garlic+pepper+tomato} and cook for {time2}, until collapsed."
   finish: "Add the purée and {the salt} and stir until bubbling. Return {the main} to the pan and simmer gently until cooked through.[ Finish with {the cilantro}.]"
   tips: "It thickens as it stands, so loosen it with hot water."
@@ -58,7 +58,7 @@ de:
 it:
   title: Bobó di gamberi
   blend: "Togliete la fibra centrale {al cassava} e {cassava=frullatelo} con {il coconut} e un bicchiere d'acqua calda fino a ottenere una crema densa."
-  sear: "Scottate {il main} {nel oil} {time} a fuoco vivo e tenete da parte. Stufate {il onion+garlic+pepper+tomato} per {time2}."
+  sear: "Scottate {il main} {nel oil} per {time} a fuoco vivo e {main=tenetelo} da parte. Stufate {il onion+garlic+pepper+tomato} per {time2}."
   finish: "Unite la crema e {il salt} e mescolate fino al bollore. Rimettete {il main} e finite la cottura a fuoco basso.[ Completate con {il cilantro}.]"
   tips: "Riposando si addensa: allungatelo con acqua calda."
   serve: "Con {rice}."

@@ -16,7 +16,7 @@ steps: { mix: 5, heat-frying-oil: "5, 180C, of oil", fry: 4 + 6 }
 en:
   title: Brazilian rice fritters
   aka: [leftover rice fritters]
-  mix: "Roughly mash {the rice} with {the egg}. Stir in {the flour+salt+cheese+parsley+powder}, to a mixture that holds on a spoon."
+  mix: "Roughly mash {the rice} with {the egg}. Stir in {the flour+salt+cheese+parsley+powder} to make a mixture that holds its shape on a spoon."
   fry: "Shape with two spoons and fry a few at a time for {time}, turning, until golden and hot right through. Drain on kitchen paper."
   tips: "Fry one as a test: if it breaks up, add another spoonful of {flour}."
 es:
@@ -29,7 +29,7 @@ pt:
   title: Bolinho de arroz
   aka: [bolinho de arroz frito, bolinho de sobra de arroz]
   mix: "Amasse de leve {o rice} com {o egg}. Misture {o flour+salt+cheese+parsley+powder}, até a massa ficar firme na colher."
-  fry: "Modele com duas colheres e frite poucos de cada vez por {time}, virando, até dourarem e aquecerem por dentro. Escorra em papel-toalha."
+  fry: "Molde bolinhos com duas colheres e frite poucos de cada vez por {time}, virando, até dourarem e aquecerem por dentro. Escorra em papel absorvente."
   tips: "Frite um para testar: se desmanchar, junte mais uma colher de {flour}."
 fr:
   title: Beignets de riz brésiliens

@@ -16,8 +16,8 @@ steps: { batter: 5, heat-frying-oil: "5, 170C, of oil, during", fry: 4 + 10, rol
 en:
   title: Bolinhos de chuva
   aka: [Brazilian raindrop doughnuts, Brazilian rain cakes]
-  batter: "Whisk {the egg+milk+salt} with half of {the sugar}. Stir in {the flour+powder} to a thick batter that falls slowly from the spoon."
-  fry: "Push in teaspoonfuls with a second spoon and fry in batches for {time}, turning, until golden and cooked in the middle."
+  batter: "Whisk {the egg+milk+salt} with half of {the sugar}. Stir in {the flour+powder} to make a thick batter that falls slowly from the spoon."
+  fry: "Push teaspoonfuls into the hot oil with a second spoon and fry in batches for {time}, turning, until golden and cooked in the middle."
   roll: "Drain on kitchen paper and roll, while warm, in the rest of {the sugar} mixed with {the cinnamon}."
   tips: "Keep them small and the heat moderate, or they brown while still raw inside."
 es:
@@ -32,26 +32,26 @@ pt:
   aka: [bolinho de chuva simples]
   batter: "Bata {o egg+milk+salt} com metade {do sugar}. Misture {o flour+powder}, até a massa cair devagar da colher."
   fry: "Forme pequenas porções com duas colheres e frite aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
-  roll: "Escorra em papel-toalha e passe, ainda quentes, no resto {do sugar} com {o cinnamon}."
+  roll: "Escorra em papel absorvente e passe-os, ainda quentes, no resto {do sugar} com {o cinnamon}."
   tips: "Faça-os pequenos e em fogo moderado, senão douram por fora e ficam crus por dentro."
 fr:
   title: Bolinhos de chuva
   aka: [beignets de pluie, beignets brésiliens]
   batter: "Fouettez {le egg+milk+salt} avec la moitié {du sugar}. Incorporez {le flour+powder} : la pâte doit tomber lentement de la cuillère."
-  fry: "Faites frire de petites cuillerées {time}, en plusieurs fois et en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur."
-  roll: "Égouttez et roulez-les encore chaudes dans le reste {du sugar} avec {le cinnamon}."
-  tips: "Faites-les petits et à feu modéré, sinon le centre reste cru."
+  fry: "Faites frire de petites cuillerées de pâte {time}, en plusieurs fois et en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur."
+  roll: "Égouttez-les et roulez-les encore chaudes dans le reste {du sugar} avec {le cinnamon}."
+  tips: "Faites de petits beignets et cuisez-les à feu modéré, sinon le centre reste cru."
 de:
   title: Bolinhos de chuva
   aka: [brasilianische Regenkrapfen]
   batter: "{Den egg+milk+salt} mit der Hälfte {vom sugar} verquirlen. {Den flour+powder} einrühren, bis der Teig schwer vom Löffel fällt."
-  fry: "Teelöffelgroße Teigportionen nach und nach {time} frittieren und wenden, bis sie goldbraun und innen gar sind."
+  fry: "Mit einem Teelöffel Teig abstechen und die Bällchen portionsweise {time} unter Wenden frittieren, bis sie goldbraun und innen gar sind."
   roll: "Abtropfen lassen und noch warm im Rest {vom sugar} mit {dem cinnamon} wälzen."
-  tips: "Klein formen und nicht zu heiß backen, sonst bleiben sie innen roh."
+  tips: "Die Bällchen klein halten und nicht zu heiß backen, sonst bleiben sie innen roh."
 it:
   title: Bolinhos de chuva
   aka: [frittelle dolci brasiliane]
   batter: "Sbattete {il egg+milk+salt} con metà {del sugar}. Unite {il flour+powder}: la pastella deve cadere lenta dal cucchiaio."
-  fry: "Friggetela a cucchiaini, in più riprese, per {time}, finché le frittelle sono dorate e cotte dentro."
+  fry: "Friggetela a piccole cucchiaiate, in più riprese, per {time}, finché le frittelle sono dorate e cotte dentro."
   roll: "Scolatele e passatele calde nel resto {del sugar} con {il cinnamon}."
   tips: "Fatele piccole e a fuoco moderato, o restano crude dentro."

@@ -41,7 +41,7 @@ pt:
   mix: "Passe para uma tigela, misture {o flour} à mão, sem bater demais, e por último {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
   top: "Deixe amornar por {time}.[ Derreta {o chocolate+cream} em fogo bem baixo e espalhe sobre o bolo.]"
-  tips: "Pese {o carrot}: com excesso, o bolo fica pesado e não cresce."
+  tips: "Pese {o carrot}: em excesso, o bolo fica pesado e não cresce."
 fr:
   title: Gâteau à la carotte brésilien
   blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."
@@ -61,6 +61,6 @@ it:
   title: Torta di carote brasiliana
   blend: "Frullate {il carrot+egg+oil+sugar} per {time}, fino ad avere una crema liscissima."
   mix: "Versate in una ciotola, incorporate {il flour} senza lavorare troppo e infine {il powder}."
-  bake: "Infornate {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
+  bake: "Infornate per {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
   top: "Fate intiepidire {time}.[ Sciogliete {il chocolate+cream} a fuoco bassissimo e spalmate sulla torta.]"
   tips: "Pesate {il carrot}: un eccesso fa afflosciare la torta."

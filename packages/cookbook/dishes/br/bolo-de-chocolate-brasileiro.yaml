@@ -18,7 +18,7 @@ steps: { heat-oven: 180C, mix: 6, bake: 35, top: 7 + 20 }
 en:
   title: Brazilian chocolate cake
   aka: [brigadeiro cake]
-  mix: "Whisk {the egg+sugar+oil} with three quarters of {the cocoa}. Add {the flour} and {the water} by turns, then {the powder}."
+  mix: "Whisk {the egg+sugar+oil} with three quarters of {the cocoa}. Add {the flour} and {the water} alternately, then {the powder}."
   bake: "Bake in a greased {pan 20x30} tin for {time}, until a skewer comes out clean."
   top: "Stir {the condensed+butter} with the rest of {the cocoa} over a low heat for {time}, until thick but pourable. Spread over the warm cake[, add {the sprinkles}] and leave for {time2}."
   tips: "Prick the cake with a fork first, so that some of the topping sinks in."
@@ -41,7 +41,7 @@ fr:
   aka: [gâteau brigadeiro]
   mix: "Fouettez {le egg+sugar+oil} avec les trois quarts {du cocoa}. Ajoutez {le flour} et {le water} en alternant, puis {le powder}."
   bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
-  top: "Remuez {le condensed+butter} avec le reste {du cocoa} {time} à feu doux, jusqu'à consistance nappante. Étalez sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
+  top: "Remuez {le condensed+butter} avec le reste {du cocoa} {time} à feu doux, jusqu'à obtenir une consistance nappante. Étalez sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
   tips: "Piquez d'abord le gâteau à la fourchette, pour que le glaçage y pénètre."
 de:
   title: Brasilianischer Schokoladenkuchen
@@ -54,6 +54,6 @@ it:
   title: Torta al cioccolato brasiliana
   aka: [torta brigadeiro]
   mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour} alternando con {il water}, e infine {il powder}."
-  bake: "Infornate {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
+  bake: "Infornate per {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
   top: "Mescolate {il condensed+butter} con il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmatela sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
   tips: "Bucherellate prima la torta, perché assorba un po' di glassa."

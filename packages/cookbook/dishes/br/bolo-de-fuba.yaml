@@ -49,11 +49,11 @@ de:
   blend: "{Den egg+sugar+milk+oil+cornmeal+salt} im Mixer {time} glatt mixen."
   mix: "In eine Schüssel gießen, {den flour} und zuletzt {den powder+aniseed} unterrühren. Der Teig ist dünnflüssig."
   bake: "In einer gut gefetteten Kranzform ({pan 24}) {time} goldbraun backen, bis ein Holzstäbchen sauber bleibt."
-  tips: "Vor dem Backen bemehlte Würfel {guava-paste} auf den Teig streuen."
+  tips: "Vor dem Backen {guava-paste} in bemehlten Würfeln auf den Teig streuen."
 it:
   title: Bolo de fubá
   aka: [ciambella di mais brasiliana]
   blend: "Frullate {il egg+sugar+milk+oil+cornmeal+salt} per {time}, finché il composto è liscio."
   mix: "Versate in una ciotola, incorporate {il flour} e infine {il powder+aniseed}. L'impasto resta liquido."
-  bake: "Infornate {time} in uno stampo a ciambella da {pan 24} ben unto, finché uno stecchino esce asciutto."
+  bake: "Infornate per {time} in uno stampo a ciambella da {pan 24} ben unto, finché uno stecchino esce asciutto."
   tips: "Prima di infornare distribuite cubetti infarinati di {guava-paste}."

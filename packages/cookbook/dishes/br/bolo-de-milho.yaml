@@ -33,7 +33,7 @@ pt:
   blend: "Triture {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até não se notarem as casquinhas."
   mix: "Junte {o cornmeal}, triture de novo e misture {o powder+coconut} com uma colher. A massa fica bem líquida."
   bake: "Asse em uma forma com furo no meio de {pan 22}, bem untada, por {time}, até dourar e o palito sair úmido, mas limpo."
-  tips: "Quente, ele quebra: não tenha pressa de desenformar."
+  tips: "Enquanto está quente, o bolo é frágil: não tenha pressa de desenformar."
 fr:
   title: Bolo de milho
   aka: [gâteau de maïs brésilien]
@@ -53,5 +53,5 @@ it:
   aka: [torta di mais brasiliana]
   blend: "Frullate {il corn+egg+milk+oil+sugar} per {time}, finché non si vedono più bucce."
   mix: "Unite {il cornmeal}, frullate ancora e incorporate {il powder+coconut}. L'impasto è molto liquido."
-  bake: "Infornate {time} in uno stampo a ciambella da {pan 22} ben unto, finché uno stecchino esce umido ma pulito."
+  bake: "Infornate per {time} in uno stampo a ciambella da {pan 22} ben unto, finché uno stecchino esce umido ma pulito."
   tips: "Da calda è fragile: non sformatela troppo presto."

@@ -28,10 +28,10 @@ es:
 pt:
   title: Brigadeiro
   aka: [negrinho, brigadeiro de panela, brigadeiro de colher]
-  cook: "Leve {o milk+cocoa+butter} ao fogo médio-baixo em uma panela de fundo grosso. Mexa sem parar por cerca de {time}, até a massa desgrudar do fundo ao inclinar a panela."
+  cook: "Leve {o milk+cocoa+butter} ao fogo médio-baixo em uma panela de fundo grosso. Mexa sem parar por cerca de {time}, até a massa se soltar do fundo ao inclinar a panela."
   cool: "Espalhe em um prato untado, cubra com filme plástico rente ao doce e deixe esfriar por {time}."
   roll: "Com as mãos untadas, enrole bolinhas de {3 cm}[, passe {no sprinkles}] e coloque em forminhas."
-  tips: "Para comer de colher, desligue assim que a espátula abrir um caminho no fundo."
+  tips: "Para comer com colher, retire do fogo assim que a espátula abrir um caminho no fundo."
 fr:
   title: Brigadeiros
   aka: [truffes brésiliennes]
@@ -49,7 +49,7 @@ de:
 it:
   title: Brigadeiros
   aka: [tartufini brasiliani]
-  cook: "Cuocete {il milk+cocoa+butter} circa {time} a fuoco medio-basso in un pentolino spesso, mescolando sempre, finché il composto si stacca in blocco dal fondo."
+  cook: "Cuocete {il milk+cocoa+butter} per circa {time} a fuoco medio-basso in un pentolino dal fondo spesso, mescolando sempre, finché il composto si stacca in blocco dal fondo."
   cool: "Stendete su un piatto unto, coprite con pellicola a contatto e fate raffreddare {time}."
   roll: "Con le mani unte formate palline di {3 cm}[, passatele {nel sprinkles}] e mettetele nei pirottini."
-  tips: "Per gustarlo al cucchiaio, spegnete appena la spatola lascia un solco."
+  tips: "Per gustare il brigadeiro al cucchiaio, spegnete appena la spatola lascia un solco."

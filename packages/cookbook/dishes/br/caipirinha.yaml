@@ -23,9 +23,9 @@ es:
 pt:
   title: "Caipirinha"
   aka: [caipirinha de limão, caipiroska]
-  muddle: "Retire o miolo branco {do lime}. Distribua em copos baixos com {o sugar} e pressione com um socador, só até soltar o suco."
+  muddle: "Retire o miolo branco {do lime}. Distribua em copos baixos com {o sugar} e pressione com um pilão, só até soltar o suco."
   stir: "Complete com {ice}, junte {o cachaca} e mexa bem."
-  tips: "Socar demais a casca deixa a bebida amarga."
+  tips: "Esmagar demais a casca deixa a bebida amarga."
 fr:
   title: "Caïpirinha"
   muddle: "Retirez le cœur blanc {du lime}. Répartissez dans des verres bas avec {le sugar} et pilez juste assez pour extraire le jus."

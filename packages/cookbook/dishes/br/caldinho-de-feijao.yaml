@@ -17,7 +17,7 @@ en:
   title: "Caldinho de feijão"
   aka: [Brazilian bean soup]
   fry: "Heat {the oil}[, crisp {the bacon} in it and lift out]. Fry {the onion+garlic} until golden."
-  simmer: "Blend {the beans+stock} until smooth, pour in and simmer for {time}. Season with {salt} and serve in cups[ with {the bacon+green}]."
+  simmer: "Blend {the beans+stock} until smooth, pour into the pan and simmer for {time}. Season with {salt} and serve in cups[ with {the bacon+green}]."
   tips: "Sieve it for the silky texture served in bars."
 es:
   title: "Caldinho de feijão"
@@ -28,16 +28,16 @@ pt:
   title: "Caldinho de feijão"
   fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."
   simmer: "Triture {o beans+stock} até ficar liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
-  tips: "Peneire para ficar lisinho como o de boteco."
+  tips: "Passe pela peneira para ficar bem liso, como o dos bares brasileiros."
 fr:
   title: "Caldinho de feijão"
   fry: "Chauffez {le oil}[, faites-y dorer {le bacon} et réservez]. Faites blondir {le onion+garlic}."
-  simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez en {salt} et servez en tasses[ avec {le bacon+green}]."
+  simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez en {salt} et servez dans des tasses[ avec {le bacon+green}]."
   tips: "Passez-le au tamis pour une texture soyeuse."
 de:
   title: "Caldinho de feijão"
   fry: "{Den oil} erhitzen[, {den bacon} darin knusprig braten und herausnehmen]. {Den onion+garlic} im Topf goldgelb braten."
-  simmer: "{Den beans+stock} fein pürieren, zugießen und {time} köcheln. Mit {salt} abschmecken und in Tassen[ mit {dem bacon+green}] servieren."
+  simmer: "{Den beans+stock} fein pürieren, zugießen und {time} köcheln lassen. Mit {salt} abschmecken und in Tassen[ mit {dem bacon+green}] servieren."
   tips: "Durch ein Sieb gestrichen wird die Suppe samtig."
 it:
   title: "Caldinho de feijão"

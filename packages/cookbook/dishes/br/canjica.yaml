@@ -16,7 +16,7 @@ steps: { soak: "10h, of corn", boil: 75, simmer: 25, finish: 1 }
 en:
   title: Canjica
   aka: [Brazilian sweet hominy pudding]
-  boil: "Simmer {the corn+stick+clove} in {the water}, half covered, for {time}, until the grains are soft and most of the liquid has gone. Top up if it dries too soon."
+  boil: "Simmer {the corn+stick+clove} in {the water}, half covered, for {time}, until the grains are soft and most of the liquid has gone. Top up with water if the pan dries out too soon."
   simmer: "Add {the milk+coconut+sugar} and simmer uncovered for {time}, stirring often, until creamy."
   finish: "Remove the spices and serve warm or chilled[, scattered with {the peanut}]."
   tips: "For a richer pudding, sweeten with {condensed-milk} instead."
@@ -30,9 +30,9 @@ es:
 pt:
   title: Canjica
   aka: [canjica cremosa, canjica com amendoim, canjica de festa junina]
-  boil: "Cozinhe {o corn+stick+clove} {no water} por {time}, com a panela semitampada, até os grãos ficarem macios e sobrar pouco líquido. Complete se secar antes."
+  boil: "Cozinhe {o corn+stick+clove} {no water} por {time}, com a tampa entreaberta, até os grãos ficarem macios e sobrar pouco líquido. Junte mais água se secar antes."
   simmer: "Junte {o milk+coconut+sugar} e cozinhe sem tampa por {time}, mexendo sempre, até ficar cremoso."
-  finish: "Retire as especiarias e sirva morna ou gelada[, com {o peanut}]."
+  finish: "Retire as especiarias e sirva morna ou bem fria[, com {o peanut}]."
   tips: "Fica ainda mais cremosa adoçada com {condensed-milk}."
 fr:
   title: Canjica
@@ -46,12 +46,12 @@ de:
   aka: [brasilianischer süßer Maisbrei]
   boil: "{Den corn+stick+clove} {im water} halb zugedeckt {time} köcheln lassen, bis die Körner weich sind. Bei Bedarf Wasser nachgießen."
   simmer: "{Den milk+coconut+sugar} zugeben und offen {time} unter häufigem Rühren cremig kochen."
-  finish: "Die Gewürze entfernen und warm oder kalt servieren.[ Mit {dem peanut} bestreuen.]"
-  tips: "Noch cremiger wird es, wenn man stattdessen mit {condensed-milk} süßt."
+  finish: "Die Gewürze entfernen und die Canjica warm oder kalt servieren.[ Mit {dem peanut} bestreuen.]"
+  tips: "Noch cremiger wird die Canjica, wenn man sie mit {condensed-milk} süßt."
 it:
   title: Canjica
   aka: [dolce di mais bianco brasiliano]
   boil: "Fate sobbollire {il corn+stick+clove} {nel water} per {time}, finché i chicchi sono teneri e resta poco liquido. Aggiungete acqua se si asciuga troppo presto."
   simmer: "Unite {il milk+coconut+sugar} e cuocete {time} senza coperchio, mescolando spesso, finché la canjica è cremosa."
-  finish: "Togliete le spezie e servite tiepida o fredda[, con {il peanut}]."
+  finish: "Togliete le spezie e servitela tiepida o fredda[, con {il peanut}]."
   tips: "È più ricca se la dolcificate con {condensed-milk}."

@@ -38,7 +38,7 @@ pt:
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, em fogo alto, por {time}."
   base: "Junte {o onion+garlic}, depois {o tomato+annatto+bay}, e refogue por {time}, raspando o fundo."
   simmer: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne estar quase macia."
-  finish: "Junte {o potato+carrot} e cozinhe por {time}, com a panela semitampada, até tudo amaciar e o molho encorpar."
+  finish: "Junte {o potato+carrot} e cozinhe por {time}, com a tampa entreaberta, até tudo amaciar e o molho encorpar."
   tips: "Na panela de pressão, a carne leva cerca de meia hora."
 fr:
   title: Carne de panela
@@ -59,7 +59,7 @@ de:
 it:
   title: Carne de panela
   aka: [spezzatino brasiliano]
-  brown: "Condite {il beef} con {il salt} e rosolate {nel oil} {time} a fuoco vivo, in più riprese."
+  brown: "Condite {il beef} con {il salt} e {beef=rosolatelo} {nel oil} per {time} a fuoco vivo, in più riprese."
   base: "Unite {il onion+garlic}, poi {il tomato+annatto+bay}, e cuocete {time} staccando il fondo."
   simmer: "Versate {il water}, coprite e fate sobbollire {time}, finché la carne è quasi tenera."
   finish: "Unite {il potato+carrot} e cuocete {time} con il coperchio socchiuso, finché tutto è tenero e il sugo denso."

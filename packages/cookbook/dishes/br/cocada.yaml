@@ -30,7 +30,7 @@ pt:
   syrup: "Dissolva {o sugar} {no water}[, com {o clove},] e ferva sem mexer por {time}, até o ponto de fio."
   cook: "Junte {o coconut} e mexa em fogo médio por {time}, até aparecer o fundo da panela e as bordas açucararem."
   set: "Fora do fogo, bata por um minuto, até perder o brilho. Ponha colheradas em uma assadeira untada com {o oil} e deixe endurecer por {time}."
-  tips: "A calda queima e endurece depressa: deixe tudo pronto e use duas colheres."
+  tips: "A calda fica muito quente e endurece depressa: deixe tudo pronto e use duas colheres."
 fr:
   title: Cocada brésilienne
   syrup: "Faites dissoudre {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."
@@ -42,11 +42,11 @@ de:
   aka: [brasilianisches Kokoskonfekt]
   syrup: "{Den sugar} {im water} auflösen[, {den clove} zugeben] und ohne Rühren {time} kochen, bis der Sirup Fäden zieht."
   cook: "{Den coconut} zugeben und bei mittlerer Hitze {time} rühren, bis der Topfboden sichtbar und der Rand weiß wird."
-  set: "Neben dem Herd eine Minute schlagen, bis die Masse matt ist. Häufchen auf ein mit {dem oil} gefettetes Blech setzen und {time} fest werden lassen."
+  set: "Die Masse neben dem Herd eine Minute schlagen, bis sie matt ist. Häufchen auf ein mit {dem oil} gefettetes Blech setzen und {time} fest werden lassen."
   tips: "Der Sirup ist sehr heiß und erstarrt schnell: Blech und zwei Löffel bereitlegen."
 it:
   title: Cocada brasiliana
-  syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e bollite {time} senza mescolare, finché lo sciroppo fa il filo."
+  syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e fate bollire per {time} senza mescolare, finché lo sciroppo fa il filo."
   cook: "Unite {il coconut} e mescolate {time} a fuoco medio, finché si vede il fondo e i bordi sbiancano."
   set: "Fuori dal fuoco sbattete un minuto, finché il composto diventa opaco. Mettetelo a cucchiaiate su una teglia unta con {il oil} e fate indurire {time}."
   tips: "Lo sciroppo scotta e indurisce in fretta: tenete pronti teglia e due cucchiai."

@@ -32,7 +32,7 @@ en:
   poach: "Simmer {the chicken} in {the stock}, covered, for {time}, until cooked through. Shred finely and keep the liquid."
   filling: "Soften {the onion} in half of {the butter}. Stir in the meat with {the salt+cheese+parsley}, moisten with a little of the liquid and leave to cool."
   dough: "Boil the remaining poaching liquid with the rest of {the butter}. Add {the flour} all at once and beat over a low heat for {time}, until the dough leaves the pan. Cool for {time2} and knead until smooth."
-  shape: "Flatten golf-ball pieces, fill them and pinch shut into teardrops. Coat in {the egg}, then in {the crumbs}."
+  shape: "Flatten pieces the size of a golf ball, fill them and pinch shut into teardrops. Coat in {the egg}, then in {the crumbs}."
   fry: "Fry a few at a time for {time}, until deep golden, and drain on kitchen paper."
   tips: "Seal every crack, or they will burst in the pan."
 es:
@@ -49,10 +49,10 @@ pt:
   aka: [coxinha de galinha, coxinha com catupiry]
   poach: "Cozinhe {o chicken} {no stock} por {time}, com tampa, até não estar mais rosado. Desfie bem e guarde o líquido."
   filling: "Refogue {o onion} em metade {do butter}. Junte a carne com {o salt+cheese+parsley}, umedeça com um pouco do líquido e deixe esfriar."
-  dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até a massa ficar lisa."
+  dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até a massa se soltar da panela. Deixe amornar por {time2} e sove até a massa ficar lisa."
   shape: "Achate porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
-  fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel-toalha."
-  tips: "Feche bem qualquer rachadura, ou elas estouram na fritura."
+  fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel absorvente."
+  tips: "Feche bem qualquer fenda, senão as coxinhas abrem ao fritar."
 fr:
   title: Coxinhas au poulet
   aka: [croquettes de poulet brésiliennes]
@@ -68,15 +68,15 @@ de:
   poach: "{Den chicken} {im stock} zugedeckt {time} durchgaren. Fein zerzupfen und den Sud aufheben."
   filling: "{Den onion} in der Hälfte {vom butter} dünsten. Das Fleisch, {den salt+cheese+parsley} sowie etwas Sud unterrühren und abkühlen lassen."
   dough: "Den übrigen Sud mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig vom Topfboden löst. {time2} abkühlen lassen und glatt kneten."
-  shape: "Golfballgroße Stücke flach drücken, füllen und zu Tropfen verschließen. In {dem egg} und dann in {dem crumbs} wenden."
+  shape: "Golfballgroße Teigstücke flach drücken, füllen und zu Tropfen verschließen. In {dem egg} und dann in {dem crumbs} wenden."
   fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
-  tips: "Alle Risse gut verschließen, sonst platzen sie auf."
+  tips: "Alle Risse gut verschließen, sonst platzen die Coxinhas auf."
 it:
   title: Coxinhas di pollo
   aka: [crocchette di pollo brasiliane]
   poach: "Lessate {il chicken} {nel stock} per {time} con il coperchio, fino a completa cottura. Sfilacciate la carne e tenete da parte il liquido."
   filling: "Fate appassire {il onion} in metà {del butter}. Unite la carne con {il salt+cheese+parsley}, bagnate con poco liquido, poi fate raffreddare."
-  dough: "Bollite il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
+  dough: "Bollite il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo solo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
   shape: "Appiattite porzioni di impasto grandi come una grossa noce, farcitele e chiudetele a goccia. Passatele {nel egg} e poi {nel crumbs}."
   fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
   tips: "Sigillate ogni crepa, o si apriranno in frittura."

@@ -29,7 +29,7 @@ pt:
   title: Crepioca
   aka: [crepioca de queijo, crepioca simples]
   mix: "Bata {o egg+starch+water+salt} com um garfo até não haver grumos."
-  cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje uma porção de massa por vez e cozinhe em fogo médio-baixo por {time}, até firmar."
+  cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje uma porção de massa de cada vez e cozinhe em fogo médio-baixo por {time}, até firmar."
   fold: "Vire[, recheie com {o cheese}] e dobre ao meio. Tampe e deixe por mais {time}."
   tips: "Mexa de novo antes de despejar, pois a massa assenta no fundo."
 fr:

@@ -30,7 +30,7 @@ pt:
   aka: [mingau de milho verde, canjica nordestina]
   blend: "Triture muito bem {o corn} com {o milk} no liquidificador. Passe pela peneira para uma panela, apertando o bagaço."
   cook: "Junte {o sugar+salt+butter} e mexa em fogo médio-baixo por {time}, até engrossar e perder o gosto de cru."
-  pour: "Distribua em tigelinhas[ e polvilhe {o cinnamon}]. Sirva morno ou gelado."
+  pour: "Distribua em tigelinhas[ e polvilhe com {o cinnamon}]. Sirva morno ou bem frio."
   tips: "Grãos muito novos ou de lata engrossam pouco: ajude com duas colheres de {cornstarch} em um pouco de água fria."
 fr:
   title: Curau

@@ -35,7 +35,7 @@ fr:
   title: Cuscuz nordestino
   aka: [couscous de maïs brésilien]
   wet: "Mélangez {le corn+salt} avec {le water} pour obtenir un sable humide. Laissez gonfler {time}."
-  steam: "Versez sans tasser dans un couscoussier, ou une passoire garnie d'un linge au-dessus d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que ce soit moelleux."
+  steam: "Versez sans tasser dans un couscoussier, ou dans une passoire garnie d'un linge au-dessus d'une casserole d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que ce soit moelleux."
   finish: "Démoulez et ajoutez {le butter} aussitôt."
   serve: "Le matin, avec {du egg} ou {du coalho-cheese} à la poêle."
 de:
@@ -49,6 +49,6 @@ it:
   title: Cuscuz nordestino
   aka: [cuscus di mais brasiliano]
   wet: "Mescolate {il corn+salt} con {il water} fino a ottenere la consistenza della sabbia umida. Fate gonfiare {time}."
-  steam: "Versate senza premere in una couscoussiera, o in un colino foderato con un telo sopra acqua bollente. Coprite e cuocete a vapore {time}, finché è soffice."
+  steam: "Versate senza premere in una couscoussiera, o in un colino foderato con un telo sopra acqua bollente. Coprite e cuocete a vapore {time}, finché il cuscuz è soffice."
   finish: "Sformate e condite subito con {il butter}."
   serve: "A colazione, con {egg} o {coalho-cheese} alla piastra."

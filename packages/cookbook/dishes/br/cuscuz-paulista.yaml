@@ -34,9 +34,9 @@ pt:
   title: "Cuscuz paulista"
   aka: [cuscuz de sardinha]
   base: "Refogue {o onion} {no oil} por {time}. Junte {o sauce+stock+pea+salt}, depois a maior parte {do palm+sardine}, e cozinhe por {time2}."
-  thicken: "Acrescente {o meal} aos poucos e mexa por {time}, até soltar da panela."
-  mould: "Decore uma forma de furo untada com rodelas de {tomato.sg}[ e {egg.sg}] e com o restante {do palm+sardine}. Aperte a massa, deixe esfriar por {time2} e desenforme."
-  tips: "Enforme a massa ainda quente, para a decoração aderir."
+  thicken: "Acrescente {o meal} aos poucos e mexa por {time}, até a massa se soltar da panela."
+  mould: "Decore uma forma com furo no meio untada com rodelas de {tomato.sg}[ e {egg.sg}] e com o restante {do palm+sardine}. Aperte a massa, deixe esfriar por {time2} e desenforme."
+  tips: "Ponha na forma a massa ainda quente, para a decoração aderir."
 fr:
   title: "Cuscuz paulista"
   base: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le sauce+stock+pea+salt}, puis l'essentiel {du palm+sardine}, et laissez cuire {time2}."
@@ -48,7 +48,7 @@ de:
   base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} sowie den Großteil {vom palm+sardine} zugeben und {time2} köcheln lassen."
   thicken: "{Den meal} einrieseln lassen und {time} rühren, bis sich die Masse vom Topf löst."
   mould: "Eine gefettete Kranzform mit {dem tomato+egg} in Scheiben und dem Rest {vom palm+sardine} auslegen. Die Masse hineindrücken, {time2} abkühlen lassen und stürzen."
-  tips: "Heiß einfüllen, damit die Verzierung haftet."
+  tips: "Die Masse heiß einfüllen, damit die Verzierung haftet."
 it:
   title: "Cuscuz paulista"
   base: "Fate appassire {il onion} {nel oil} per {time}. Unite {il sauce+stock+pea+salt}, poi gran parte {del palm+sardine}, e cuocete {time2}."

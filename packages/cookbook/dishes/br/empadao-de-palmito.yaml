@@ -21,9 +21,9 @@ steps: { dough: 8 + 30, fry: "12 + 25, during", heat-oven: 180C, line: 12, bake:
 en:
   title: Empadão de palmito
   aka: [Brazilian heart of palm pie]
-  dough: "Rub {the butter} into {the flour} with two thirds of {the salt}. Beat {the egg}, save a spoonful for glazing and press the rest in to make a dough, without kneading. Chill for {time2}."
+  dough: "Rub {the butter} into {the flour} with two thirds of {the salt}. Beat {the egg}, save a little for glazing and press the rest in to make a dough, without kneading. Chill for {time2}."
   fry: "Soften {the onion+tomato} in {the oil} and add {the filling+olive}. Stir {the starch} into {the milk}, pour in and simmer until thick. Add the rest of {the salt} and cool."
-  line: "Press two thirds of the dough over the base and sides of a {pan 24} springform tin, and fill. Roll the rest between sheets of cling film, lay on top, seal and glaze."
+  line: "Press two thirds of the dough over the base and sides of a {pan 24} springform tin, and fill. Roll out the remaining dough between sheets of cling film, lay on top, seal and glaze."
   bake: "Bake for {time}, until deep golden. Wait {time2} before removing the tin."
   tips: "The dough should be crumbly: patch any cracks with your fingers."
 es:
@@ -46,7 +46,7 @@ fr:
   aka: [tourte aux cœurs de palmier]
   dough: "Sablez {le butter} avec {le flour} et les deux tiers {du salt}. Battez {le egg}, gardez-en une cuillerée pour dorer et liez la pâte avec le reste, sans pétrir. Réfrigérez {time2}."
   fry: "Faites fondre {le onion+tomato} dans {le oil} et ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez sur la garniture et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
-  line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et garnissez. Étalez le reste entre deux films, couvrez, soudez et dorez."
+  line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et garnissez. Étalez le reste entre deux feuilles de film alimentaire, couvrez, soudez et dorez."
   bake: "Enfournez {time}, jusqu'à belle coloration. Attendez {time2} avant de démouler."
   tips: "La pâte est friable : réparez les fissures du bout des doigts."
 de:
@@ -63,7 +63,7 @@ it:
   dough: "Sabbiate {il butter} con {il flour} e due terzi {del salt}. Sbattete {il egg}, tenetene un cucchiaio per spennellare e legate l'impasto con il resto, senza lavorarlo. Tenete in frigorifero {time2}."
   fry: "Fate appassire {il onion+tomato} {nel oil} e unite {il filling+olive}. Stemperate {il starch} {nel milk}, versate sul ripieno e fate addensare. Unite il resto {del salt} e fate raffreddare."
   line: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto e farcite. Stendete il resto tra due pellicole, coprite, sigillate e spennellate."
-  bake: "Infornate {time}, finché è ben dorato. Aspettate {time2} prima di sformare."
+  bake: "Infornate per {time}, finché l'empadão è ben dorato. Aspettate {time2} prima di sformare."
   tips: "L'impasto è friabile: chiudete le crepe con le dita."
 variants:
   chicken:

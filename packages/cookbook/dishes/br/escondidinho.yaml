@@ -20,7 +20,7 @@ en:
   aka: [Brazilian shepherd's pie, cassava shepherd's pie]
   filling: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+tomato}, plus half of {the salt}, and cook until thick and cooked through."
   mash: "Mash {the root} while hot, removing any tough fibres. Beat in {the butter+milk}, plus the rest of {the salt}."
-  bake: "Spread half of the mash in an ovenproof dish, add the filling and hide it under the rest.[ Scatter with {the cheese}.] Bake for {time}, until golden."
+  bake: "Spread half of the mash in an ovenproof dish, add the filling and cover with the remaining mash.[ Scatter with {the cheese}.] Bake for {time}, until golden."
   tips: "Keep the mash soft, as it firms up in the oven."
 es:
   title: Escondidinho
@@ -34,8 +34,8 @@ pt:
   aka: [escondidinho de macaxeira, escondidinho de aipim, escondidinho de batata]
   filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato} com metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
   mash: "Amasse {o root} ainda quente, retirando as fibras duras. Misture {o butter+milk}, mais o resto {do salt}."
-  bake: "Espalhe metade do purê em um refratário, ponha o recheio e esconda com o restante.[ Cubra com {o cheese}.] Asse por {time}, até dourar."
-  tips: "Deixe o purê bem cremoso, pois ele firma no forno."
+  bake: "Espalhe metade do purê em uma travessa de forno, ponha o recheio e cubra com o restante.[ Cubra com {o cheese}.] Asse por {time}, até dourar."
+  tips: "Deixe o purê bem cremoso, pois fica mais firme no forno."
 fr:
   title: Escondidinho
   aka: [parmentier brésilien, parmentier de manioc]
@@ -54,8 +54,8 @@ it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]
   filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} con metà {del salt} e fate restringere fino a completa cottura."
-  mash: "Schiacciate {il root} a caldo, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
-  bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo sotto il purè rimasto.[ Cospargete con {il cheese}.] Infornate {time}, fino a doratura."
+  mash: "Schiacciate {il root} ancora {root=caldo}, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
+  bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo sotto il purè rimasto.[ Cospargete con {il cheese}.] Infornate per {time}, fino a doratura."
   tips: "Tenete il purè morbido, perché in forno si rassoda."
 variants:
   vegan:

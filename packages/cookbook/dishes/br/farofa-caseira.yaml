@@ -32,7 +32,7 @@ pt:
   title: Farofa caseira
   aka: [farofa de bacon, farofa de ovo, farofa simples, farofa de cebola]
   fry: "Derreta {o butter} em uma frigideira larga, em fogo médio[, e frite {o bacon}]. Junte {o onion+garlic} e deixe dourar.[ Acrescente {o egg} e mexa até firmar.]"
-  toast: "Abaixe o fogo, junte {o flour} aos poucos e mexa por {time}, até a farofa ficar solta, crocante e com cheiro de torrada."
+  toast: "Reduza o fogo, junte {o flour} aos poucos e mexa por {time}, até a farofa ficar solta, crocante e com aroma tostado."
   finish: "Misture {o salt+parsley} e passe logo para uma tigela, para não queimar no calor da frigideira."
   serve: "Com {rice} e {beans}."
 fr:

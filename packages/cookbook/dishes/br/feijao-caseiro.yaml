@@ -18,8 +18,8 @@ en:
   aka: [Brazilian beans, Brazilian rice and beans]
   boil: "Put {the beans+bay} in a pot with {the water}. Boil hard for {time}, then simmer half covered for about {time2}, until soft enough to crush between two fingers."
   fry: "Fry {the onion} in {the oil} over a medium heat for {time}, until golden, adding {the garlic} for the last minute."
-  finish: "Mash a ladleful of {the beans} into the frying pan, then add it all to the pot with {the salt}. Simmer uncovered for {time}, until the broth is creamy."
-  tips: "A pressure cooker cuts the simmering to a third."
+  finish: "Mash a few of {the beans} into the frying pan, then add it all to the pot with {the salt}. Simmer uncovered for {time}, until the broth is creamy."
+  tips: "A pressure cooker cuts the simmering time to a third."
   serve: "Ladled over {rice}."
 es:
   title: "{beans} a la brasileña"
@@ -57,7 +57,7 @@ it:
   title: Fagioli alla brasiliana
   aka: [riso e fagioli brasiliano]
   boil: "Mettete {il beans+bay} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}, finché un chicco si schiaccia tra le dita."
-  fry: "Dorate {il onion} {nel oil} {time} a fuoco medio, unendo {il garlic} all'ultimo minuto."
+  fry: "Dorate {il onion} {nel oil} per {time} a fuoco medio, unendo {il garlic} all'ultimo minuto."
   finish: "Schiacciate un mestolo di {beans} nel soffritto e versate in pentola con {il salt}. Cuocete {time} senza coperchio, finché il brodo è cremoso."
   tips: "In pentola a pressione basta un terzo del tempo."
   serve: "Con {rice}."

@@ -19,7 +19,7 @@ en:
   title: Feijão tropeiro
   aka: [Brazilian cattle drover's beans]
   meats: "Fry {the bacon+sausage} in {the oil} in a wide pan for {time}, until well browned."
-  soften: "Add {the onion+garlic} and cook until golden. Push aside, crack in {the egg} and scramble into large, firm curds."
+  soften: "Add {the onion+garlic} and cook until golden. Push to one side, crack in {the egg} and scramble into large, firm curds."
   beans: "Fold in {the beans+greens} and heat for {time}, without crushing."
   finish: "Sprinkle in {the flour}, tossing over a low heat for {time}, until loose but still moist. Season with {salt}."
   serve: "With {rice} and {pork-crackling}."

@@ -21,9 +21,9 @@ steps: { steep: 12h, boil: 10 + 75, meats: 45, fry: 4 + 6, finish: 15 }
 en:
   title: Brazilian feijoada
   aka: [black bean and pork stew]
-  steep: "Soak {the beans}[ and {the cured} in separate bowls] in plenty of cold water in the fridge for {time}[, changing the water of {the cured} three times]. Drain."
+  steep: "Soak {the beans}[ and {the cured} in separate bowls] in plenty of cold water in the fridge for {time}[, changing the water for {the cured} three times]. Drain."
   boil: "Put {the beans+cured+ribs+bay} in a large pot with {the water}. Boil hard for {time}, skim, then simmer half covered for {time2}."
-  meats: "Add {the sausage} and simmer for {time} more, until the beans and meat are tender. Top up with hot water whenever they stand clear of the liquid."
+  meats: "Add {the sausage} and simmer for {time} more, until the beans and meat are tender. Top up with hot water whenever they are no longer covered."
   fry: "Fry {the bacon} for {time}, until the fat runs. Add {the onion+garlic} and cook for {time2}, until golden."
   finish: "Mash a ladleful of the beans into the frying pan and scrape it all into the pot. Simmer uncovered for {time}, until thick, and only then season with {salt}."
   tips: "It is even better the next day."
@@ -41,7 +41,7 @@ pt:
   title: Feijoada
   aka: [feijoada brasileira, feijoada à brasileira]
   steep: "Deixe {o beans}[ e {o cured}, em tigelas separadas,] de molho em bastante água fria por {time}, na geladeira[, trocando a água {do cured} três vezes]. Escorra."
-  boil: "Coloque {o beans+cured+ribs+bay} em uma panela grande com {o water}. Ferva em fogo alto por {time}, retire a espuma e cozinhe em fogo baixo por {time2}, com a panela semitampada."
+  boil: "Coloque {o beans+cured+ribs+bay} em uma panela grande com {o water}. Ferva em fogo alto por {time}, retire a espuma e cozinhe em fogo baixo por {time2}, com a tampa entreaberta."
   meats: "Junte {o sausage} e cozinhe por mais {time}, até o feijão e as carnes ficarem macios. Complete com água quente sempre que o caldo baixar."
   fry: "Frite {o bacon} por {time}, até soltar a gordura. Junte {o onion+garlic} e refogue por {time2}, até dourar."
   finish: "Amasse uma concha de feijão no refogado e despeje tudo na panela. Cozinhe sem tampa por {time}, até o caldo engrossar, e só então acerte {o salt}."

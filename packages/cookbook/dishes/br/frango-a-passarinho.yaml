@@ -18,7 +18,7 @@ en:
   aka: [Brazilian garlic fried chicken]
   marinate: "Mix {the chicken} with {the lime+salt}, plus half of {the garlic}. Chill for {time}, then pat dry[ and dust with {the starch}]."
   fry: "Fry in batches for about {time}, until deep golden and cooked through at the bone. Drain on a rack."
-  top: "In a small pan, fry the remaining {garlic} in a spoonful of the oil until golden and scatter over[ with {the parsley}]."
+  top: "In a small pan, fry the remaining {garlic} in a little of the oil until golden and scatter over[ with {the parsley}]."
   tips: "Small, even pieces cook through as they crisp."
 es:
   title: "Pollo a passarinho"
@@ -37,16 +37,16 @@ fr:
   marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Réservez {time} au froid, puis épongez[ et poudrez {de starch}]."
   fry: "Faites frire par fournées environ {time}, jusqu'à ce que la viande soit dorée et cuite à cœur. Égouttez."
   top: "Dorez à part le reste {du garlic} dans une cuillerée d'huile et parsemez-en le plat[ avec {le parsley}]."
-  tips: "Coupez de petits morceaux réguliers : ils seront cuits dès qu'ils seront dorés."
+  tips: "Coupez de petits morceaux réguliers : ils cuiront à cœur le temps de dorer."
 de:
   title: "Frango a passarinho"
   marinate: "{Den chicken} mit {dem lime+salt} sowie der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."
   fry: "Portionsweise etwa {time} frittieren, bis das Fleisch goldbraun und am Knochen durchgegart ist. Abtropfen lassen."
   top: "Den Rest {vom garlic} separat in einem Löffel Öl goldgelb braten und[ mit {dem parsley}] darüberstreuen."
-  tips: "Kleine, gleich große Stücke garen durch, während sie bräunen."
+  tips: "Die Stücke klein und gleich groß schneiden, dann sind sie gar, sobald sie braun sind."
 it:
   title: "Pollo fritto all'aglio brasiliano"
   marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."
   fry: "Friggete pochi pezzi alla volta per circa {time}, finché la carne è dorata e ben cotta vicino all'osso. Scolate."
-  top: "Dorate a parte il resto {del garlic} in un cucchiaio d'olio e distribuite sopra[ con {il parsley}]."
+  top: "Dorate a parte il resto {del garlic} in un cucchiaio d'olio e distribuite il tutto sulla carne[ con {il parsley}]."
   tips: "Se sono piccoli e regolari, i pezzi cuociono nel tempo che serve a dorarli."

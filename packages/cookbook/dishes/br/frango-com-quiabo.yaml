@@ -17,7 +17,7 @@ steps: { pods: 10, brown: 12, simmer: 4 + 25, finish: 6 }
 en:
   title: Frango com quiabo
   aka: [Brazilian chicken with okra, chicken and okra stew]
-  pods: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, stirring little, until browned and no longer sticky. Set aside."
+  pods: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, stirring only occasionally, until browned and no longer sticky. Set aside."
   brown: "Season {the chicken} with {the salt} and brown well in the rest of {the oil} for {time}."
   simmer: "Add {the onion+garlic+annatto} and fry for {time}. Add {the water}, cover and simmer for {time2}, until tender and cooked through."
   finish: "Add {the okra} and simmer uncovered for {time}, without stirring.[ Scatter with {the parsley}.]"
@@ -63,7 +63,7 @@ it:
   title: Frango com quiabo
   aka: [pollo con okra, pollo con gombo]
   pods: "Rosolate {il okra} in metà {del oil} per {time} a fuoco medio-alto, mescolando poco, finché non ci sono più fili. Tenete da parte."
-  brown: "Condite {il chicken} con {il salt} e rosolate bene nel resto {del oil} per {time}."
+  brown: "Condite {il chicken} con {il salt} e {chicken=rosolatelo} bene nel resto {del oil} per {time}."
   simmer: "Soffriggete {il onion+garlic+annatto} per {time}. Versate {il water}, coprite e cuocete {time2}, finché la carne è tenera e ben cotta."
   finish: "Unite {il okra} e cuocete {time} senza coperchio e senza mescolare.[ Completate con {il parsley}.]"
   tips: "Asciugate bene i baccelli prima di tagliarli: è l'acqua a renderli viscidi."

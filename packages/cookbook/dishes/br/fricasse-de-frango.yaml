@@ -32,7 +32,7 @@ pt:
   aka: [fricassê, fricassé de frango cremoso]
   blend: "Triture no liquidificador dois terços {do corn} com {o cream+spread+salt}, até ficar liso."
   fry: "Refogue {o onion} {no oil} por {time}. Junte {o chicken}, o resto {do corn} e o creme e mexa em fogo médio por {time2}, até engrossar."
-  bake: "Passe para um refratário[, cubra com {o cheese}] e asse por {time}, até borbulhar.[ Espalhe {o sticks} só na hora de servir, para não murchar.]"
+  bake: "Passe para uma travessa de forno[, cubra com {o cheese}] e asse por {time}, até borbulhar.[ Espalhe {o sticks} só na hora de servir, para não murchar.]"
   serve: "Com {rice}."
 fr:
   title: Fricassée de poulet brésilienne
@@ -51,5 +51,5 @@ it:
   title: Fricassea di pollo brasiliana
   blend: "Frullate due terzi {del corn} con {il cream+spread+salt}."
   fry: "Fate appassire {il onion} {nel oil} per {time}. Unite {il chicken}, il resto {del corn} e la salsa e fate addensare per {time2} a fuoco medio, mescolando."
-  bake: "Versate in una pirofila[, coprite con {il cheese}] e infornate {time}, finché sobbolle.[ Aggiungete {il sticks} solo al momento di servire.]"
+  bake: "Versate in una pirofila[, coprite con {il cheese}] e infornate per {time}, finché la salsa sobbolle.[ Aggiungete {il sticks} solo al momento di servire.]"
   serve: "Con {rice}."

@@ -20,7 +20,7 @@ en:
   title: Galinhada
   aka: [Brazilian chicken and rice]
   brown: "Season {the chicken} with {the salt} and brown deeply in {the oil} over a medium-high heat for {time}."
-  braise: "Stir in {the onion+garlic+turmeric+tomato} for {time}. Add a quarter of {the water}, scrape the base, cover and simmer for {time2}."
+  braise: "Stir in {the onion+garlic+turmeric+tomato} and cook for {time}. Add a quarter of {the water}, scrape the base, cover and simmer for {time2}."
   rice: "Stir in {the rice+corn}, plus the rest of {the water}. Cover and cook over a low heat for {time}, until the grains are tender and the meat is cooked through. Rest for {time2}.[ Scatter with {the parsley}.]"
   tips: "The brown crust on the base of the pot is where the flavour comes from."
 es:
@@ -35,7 +35,7 @@ pt:
   aka: [arroz com galinha, galinhada caipira]
   brown: "Tempere {o chicken} com {o salt} e doure muito bem {no oil}, em fogo médio-alto, por {time}."
   braise: "Refogue na mesma panela {o onion+garlic+turmeric+tomato} por {time}. Regue com um quarto {do water}, raspe o fundo, tampe e cozinhe por {time2}."
-  rice: "Junte {o rice+corn}, mais o resto {do water}. Tampe e cozinhe em fogo baixo por {time}, até o grão amaciar e a carne estar bem cozida. Deixe descansar com tampa por {time2}.[ Finalize com {o parsley}.]"
+  rice: "Junte {o rice+corn}, mais o resto {do water}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e a carne estar bem cozida. Deixe descansar com tampa por {time2}.[ Finalize com {o parsley}.]"
   tips: "É a crostinha do fundo da panela que dá cor e sabor."
 fr:
   title: Galinhada
@@ -54,7 +54,7 @@ de:
 it:
   title: Galinhada
   aka: [riso con pollo brasiliano]
-  brown: "Condite {il chicken} con {il salt} e rosolate a fondo {nel oil} per {time} a fuoco medio-alto."
+  brown: "Condite {il chicken} con {il salt} e {chicken=rosolatelo} bene {nel oil} per {time} a fuoco medio-alto."
   braise: "Fate insaporire {il onion+garlic+turmeric+tomato} per {time}. Versate un quarto {del water}, staccate il fondo, coprite e cuocete {time2}."
   rice: "Unite {il rice+corn}, più il resto {del water}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e la carne ben cotta. Fate riposare {time2}.[ Completate con {il parsley}.]"
   tips: "Il sapore viene dalla crosticina sul fondo della pentola."

@@ -35,4 +35,4 @@ de:
 it:
   title: Limonata brasiliana
   trim: "Tagliate {il lime} in quarti, con la buccia. Eliminate le estremità e il cuore bianco, che sono amari."
-  blend: "Frullate i quarti solo per pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando diventa amara."
+  blend: "Frullate i quarti solo per pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando la limonata diventa amara."

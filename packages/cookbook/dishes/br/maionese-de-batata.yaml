@@ -51,4 +51,4 @@ it:
   boil: "Lessate {il potato+carrot+egg} in acqua con {il salt} per {time}, finché i dadini sono teneri ma interi."
   cool: "Scolate, spruzzate con {il vinegar} e allargate il tutto su un vassoio a raffreddare per {time}.[ Sgusciate e tritate {il egg}.]"
   mix: "Schiacciate qualche cucchiaiata di verdure con {il mayo} e incorporate il resto.[ Unite {il egg+corn+onion+parsley}.]"
-  tips: "Condite solo a freddo, o la salsa si separa."
+  tips: "Condite le verdure solo quando sono fredde, o la salsa si separa."

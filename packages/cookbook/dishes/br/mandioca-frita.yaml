@@ -23,7 +23,7 @@ pt:
   title: Mandioca frita
   aka: [mandioca frita crocante]
   cut: "Deixe os pedaços secarem por {time}. Abra ao comprido, retire o fio central e corte em palitos grossos."
-  fry: "Frite aos poucos por {time}, até ficarem dourados e crocantes. Escorra em papel-toalha e salpique {o salt}."
+  fry: "Frite aos poucos por {time}, até ficarem dourados e crocantes. Escorra em papel absorvente e tempere com {o salt}."
   tips: "Cozinhe até os pedaços começarem a rachar: as fendas são a parte mais crocante."
 fr:
   title: Manioc frit à la brésilienne

@@ -15,7 +15,7 @@ steps: { cook: 12, syrup: 15, chill: 4h, turn: 2 }
 en:
   title: "Brazilian coconut manjar"
   aka: [coconut blancmange]
-  cook: "Whisk {the milk+coconut+starch} cold with just over half of {the sugar}. Stir over a medium heat until thick, let it bubble for a few minutes and pour into a wet ring mould."
+  cook: "Off the heat, whisk {the milk+coconut+starch} with just over half of {the sugar}. Stir over a medium heat until thick, let it bubble for a few minutes and pour into a wet ring mould."
   syrup: "Melt the remaining {sugar} until amber. Stand back, add {the water+prune} and simmer to a thin syrup."
   turn: "Turn out and spoon the cold syrup over."
   tips: "Do not cut the boiling short, or it will not set."
@@ -41,9 +41,9 @@ fr:
 de:
   title: "Brasilianischer Kokospudding"
   cook: "{Den milk+coconut+starch} kalt mit gut der Hälfte {vom sugar} verrühren. Unter Rühren einige Minuten dick kochen und in eine nasse Kranzform gießen."
-  syrup: "Den Rest {vom sugar} goldbraun schmelzen. {Den water+prune} vorsichtig zugeben, es spritzt, und zu dünnem Sirup kochen."
+  syrup: "Den Rest {vom sugar} goldbraun schmelzen. {Den water+prune} vorsichtig zugeben (es spritzt) und alles zu dünnem Sirup kochen."
   turn: "Den Pudding stürzen und mit dem kalten Sirup übergießen."
-  tips: "Lange genug kochen, sonst wird er nicht fest."
+  tips: "Den Pudding lange genug kochen, sonst wird er nicht fest."
 it:
   title: "Biancomangiare brasiliano al cocco"
   cook: "Stemperate a freddo {il milk+coconut+starch} con poco più di metà {del sugar}. Fate addensare a fuoco medio, fate bollire qualche minuto e versate in uno stampo a ciambella bagnato."

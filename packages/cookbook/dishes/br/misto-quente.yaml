@@ -37,10 +37,10 @@ de:
   title: "Schinken-Käse-Toast"
   build: "{Den bread} mit {dem ham+cheese} belegen, zuklappen und außen mit {dem butter} bestreichen."
   toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten, dabei andrücken."
-  tips: "Mit Deckel schmilzt die Mitte schneller."
+  tips: "Mit Deckel schmilzt die Füllung schneller."
 it:
   title: "Toast prosciutto e formaggio"
   build: "Farcite {il bread} con {il ham+cheese} e spalmate {il butter} all'esterno."
-  toast: "Dorate il toast in padella a fuoco medio-basso {time} per lato, premendo."
+  toast: "Dorate il toast in padella a fuoco medio-basso, {time} per lato, premendo."
   tips: "Con il coperchio il centro fonde prima."
 pt-PT: { title: Tosta mista }

@@ -20,10 +20,10 @@ en:
   title: Moqueca baiana
   aka: [Brazilian fish stew, Bahian fish stew]
   season: "Rub {the fish} with {the garlic+salt}, plus the juice of {the lime}. Leave for {time}."
-  layer: "Put half of {the oil} in a wide pot and layer in half of {the onion+pepper+tomato}. Lay {the fish} on top and cover with the other half."
+  layer: "Put half of {the oil} in a wide pot and layer in half of {the onion+pepper+tomato}. Lay {the fish} on top and cover with the remaining vegetables."
   simmer: "Pour in {the coconut}, cover and simmer over a medium-low heat for {time}, until everything is tender. Shake the pot instead of stirring, to keep the pieces whole."
   finish: "Add the rest of {the oil} and let it bubble for {time}.[ Scatter with {the cilantro}.]"
-  serve: "In the pot, with {rice} and {farofa}."
+  serve: "Straight from the pot, with {rice} and {farofa}."
 es:
   title: Moqueca de pescado
   aka: [moqueca bahiana, guiso de pescado brasileño]
@@ -44,7 +44,7 @@ fr:
   title: Moqueca de poisson
   aka: [ragoût de poisson brésilien, moqueca de Bahia]
   season: "Frottez {le fish} avec {le garlic+salt} ainsi que le jus {du lime}. Laissez mariner {time}."
-  layer: "Versez la moitié {du oil} dans une cocotte et étalez la moitié des légumes : {onion+pepper+tomato}. Posez {le fish} et couvrez du reste."
+  layer: "Versez la moitié {du oil} dans une cocotte et étalez la moitié des légumes : {onion+pepper+tomato}. Posez {le fish} dessus et couvrez du reste des légumes."
   simmer: "Versez {le coconut}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Secouez la cocotte sans remuer, pour garder les morceaux entiers."
   finish: "Ajoutez le reste {du oil} et laissez frémir {time}.[ Parsemez {de cilantro}.]"
   serve: "Avec {du rice} et {du farofa}."

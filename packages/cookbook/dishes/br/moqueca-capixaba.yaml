@@ -17,7 +17,7 @@ steps: { season: 15, layer: 5, simmer: 20 }
 en:
   title: "Moqueca capixaba"
   season: "Season {the fish} with {the lime+garlic+salt} and leave for {time}."
-  layer: "Warm {the oil+annatto} in a wide clay or heavy pot. Add half of {the onion+tomato+cilantro}, the fish in one layer, then the rest."
+  layer: "Warm {the oil+annatto} in a wide clay pot or heavy pan. Add half of {the onion+tomato+cilantro}, the fish in one layer, then the rest."
   simmer: "Cover and simmer for {time}, with no added water, until the fish flakes."
   tips: "Shake the pot instead of stirring, so that the pieces stay whole."
 es:
@@ -35,15 +35,15 @@ pt:
 fr:
   title: "Moqueca capixaba"
   season: "Assaisonnez {le fish} avec {le lime+garlic+salt} et laissez mariner {time}."
-  layer: "Chauffez {le oil+annatto} dans une large cocotte. Étalez la moitié {du onion+tomato+cilantro}, le poisson, puis le reste."
+  layer: "Chauffez {le oil+annatto} dans une large cocotte. Étalez la moitié {du onion+tomato+cilantro}, posez le poisson dessus, puis couvrez du reste."
   simmer: "Couvrez et laissez mijoter {time} sans eau, jusqu'à ce que la chair s'effeuille."
   tips: "Secouez la cocotte au lieu de remuer."
 de:
   title: "Moqueca capixaba"
   season: "{Den fish} mit {dem lime+garlic+salt} würzen und {time} ziehen lassen."
   layer: "{Den oil+annatto} in einem weiten Topf erwärmen. Jeweils die Hälfte von {onion+tomato+cilantro} einschichten, den Fisch darauflegen und mit dem übrigen Gemüse bedecken."
-  simmer: "Zugedeckt ohne Wasser {time} köcheln, bis der Fisch gar ist."
-  tips: "Den Topf rütteln statt rühren, so bleiben die Stücke ganz."
+  simmer: "Zugedeckt ohne Wasser {time} köcheln lassen, bis der Fisch gar ist."
+  tips: "Den Topf nur rütteln und nicht umrühren, so bleiben die Stücke ganz."
 it:
   title: "Moqueca capixaba"
   season: "Condite {il fish} con {il lime+garlic+salt} e lasciate insaporire per {time}."

@@ -11,7 +11,7 @@ steps: { juice: 5, blend: 4, chill: 4h }
 en:
   title: "Brazilian {fruit.sg} mousse"
   aka: [passion fruit mousse]
-  juice: "Scoop out the pulp of {the fruit} and set two spoonfuls aside for the top. Pulse the rest just enough to free the seeds, then press through a sieve."
+  juice: "Scoop out the pulp of {the fruit} and set a little aside for the top. Pulse the rest just enough to free the seeds, then press through a sieve."
   blend: "Blend {the condensed+cream} with the juice for {time}, until thick and airy. Pour into glasses and spoon on the reserved pulp."
   tips: "It is the acid that sets it, so never dilute the juice."
 es:

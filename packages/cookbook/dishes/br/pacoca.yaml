@@ -14,7 +14,7 @@ en:
   title: Paçoca
   aka: [Brazilian peanut candy]
   grind: "Grind {the peanut+sugar+salt+flour} in a food processor for about {time}, scraping down, until the oil starts to come out and a pinch holds together."
-  press: "Press very firmly into a small cutter to make corks, or into a lined tin, {2 cm} deep, and cut into squares."
+  press: "Press very firmly into a small cutter to make cork shapes, or into a lined tin, {2 cm} deep, and cut into squares."
   tips: "If it crumbles, grind a little longer, but stop before it turns into a paste."
 es:
   title: Paçoca
@@ -25,21 +25,21 @@ es:
 pt:
   title: Paçoca de amendoim
   aka: [paçoca caseira, paçoca rolha]
-  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e a mistura ficar unida quando apertada."
-  press: "Aperte com força em um aro pequeno, para fazer rolhas, ou em uma forma forrada, com {2 cm} de altura, e corte em quadrados."
+  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e a mistura ficar ligada ao ser apertada."
+  press: "Aperte com força em um aro pequeno, para dar a forma de rolha, ou em uma forma forrada, com {2 cm} de altura, e corte em quadrados."
   tips: "Se esfarelar, triture um pouco mais, mas pare antes de se formar uma pasta."
 fr:
   title: Paçoca
   aka: [confiserie brésilienne aux cacahuètes]
-  grind: "Broyez {le peanut+sugar+salt+flour} au robot environ {time}, jusqu'à ce que l'huile commence à sortir et qu'une pincée se tienne."
+  grind: "Broyez {le peanut+sugar+salt+flour} au robot environ {time}, jusqu'à ce que l'huile commence à sortir et que le mélange s'agglomère entre les doigts."
   press: "Tassez fortement dans un petit emporte-pièce, ou sur {2 cm} dans un moule chemisé, puis coupez en carrés."
   tips: "Si tout s'effrite, mixez encore un peu, sans aller jusqu'à la purée."
 de:
   title: Paçoca
   aka: [brasilianisches Erdnusskonfekt]
   grind: "{Den peanut+sugar+salt+flour} im Blitzhacker etwa {time} mahlen, bis Öl austritt und die Masse beim Drücken zusammenhält."
-  press: "Sehr fest in einen kleinen Ausstecher pressen oder {2 cm} hoch in eine ausgelegte Form drücken und in Würfel schneiden."
-  tips: "Bröselt es, etwas länger mahlen, aber nicht bis zum Mus."
+  press: "Die Masse sehr fest in einen kleinen Ausstecher pressen oder {2 cm} hoch in eine ausgelegte Form drücken und in Würfel schneiden."
+  tips: "Bröselt die Masse, etwas länger mahlen, aber nicht bis zum Mus."
 it:
   title: Paçoca
   aka: [dolcetti di arachidi brasiliani]

@@ -22,9 +22,9 @@ es:
   cut: "Corta en cuadrados y pásalos por {el sugar}."
 pt:
   title: Palha italiana
-  cook: "Mexa {o condensed+cocoa+butter} em fogo baixo por {time}, até desgrudar do fundo da panela."
+  cook: "Mexa {o condensed+cocoa+butter} em fogo baixo por {time}, até a massa se soltar do fundo da panela."
   press: "Fora do fogo, misture {o biscuit}. Espalhe em uma forma forrada, com {2 cm} de altura."
-  cut: "Corte em quadrados e passe {no sugar}."
+  cut: "Corte em quadrados e passe-os {no sugar}."
 fr:
   title: Palha italiana
   cook: "Remuez {le condensed+cocoa+butter} {time} à feu assez doux, jusqu'à ce que le mélange se détache du fond."
@@ -38,5 +38,5 @@ de:
 it:
   title: Palha italiana
   cook: "Mescolate {il condensed+cocoa+butter} per {time} a fuoco medio-basso, finché il composto si stacca dal fondo."
-  press: "Fuori dal fuoco unite {il biscuit}. Livellate a {2 cm} in uno stampo foderato."
+  press: "Fuori dal fuoco unite {il biscuit}. Livellate il composto a uno spessore di {2 cm} in uno stampo foderato."
   cut: "Tagliate a quadretti e passateli {nel sugar}."

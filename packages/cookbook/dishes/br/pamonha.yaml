@@ -34,7 +34,7 @@ pt:
 fr:
   title: "Pamonha"
   blend: "Épluchez {le corn} et ébouillantez les enveloppes les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt} en une pâte épaisse."
-  wrap: "Roulez une enveloppe en gobelet, repliez la base et remplissez-la. Fermez-la avec une autre et ficelez."
+  wrap: "Roulez une enveloppe en forme de gobelet, repliez la base et remplissez-la. Fermez-la avec une autre et ficelez."
   boil: "Cuisez {time} à l'eau bouillante, jusqu'à ce que les paquets soient fermes et jaunes."
   tips: "Prenez des épis mûrs et farineux : trop juteux, ils ne prennent pas."
 de:
@@ -46,6 +46,6 @@ de:
 it:
   title: "Pamonha"
   blend: "Sfogliate {il corn} e sbollentate le foglie più larghe. Staccate i chicchi e frullateli con {il milk+sugar+butter+salt} fino a ottenere un composto denso."
-  wrap: "Arrotolate una foglia a bicchiere, piegate la base e riempitela. Chiudete con un'altra foglia e legate stretto."
+  wrap: "Arrotolate una foglia a forma di bicchiere, piegatene la base e riempitela. Chiudete con un'altra foglia e legate stretto."
   boil: "Lessate gli involtini per {time}, finché sono sodi e le foglie ingialliscono."
   tips: "Usate chicchi maturi e farinosi: se sono acquosi, il composto non si rassoda."

@@ -19,9 +19,9 @@ en:
   title: Brazilian meat pancakes
   aka: [panquecas, Brazilian savoury pancakes]
   batter: "Blend {the milk+egg+flour} with a third each of {the oil+salt}, until smooth."
-  filling: "Brown {the meat} in a spoonful of {the oil}. Add {the onion+garlic}, the rest of {the salt} and a quarter of {the sauce}, and simmer until thick and cooked through."
+  filling: "Brown {the meat} in a little of {the oil}. Add {the onion+garlic}, the rest of {the salt} and a quarter of {the sauce}, and simmer until thick and cooked through."
   fry: "Grease a {20 cm} frying pan and swirl in a small ladleful of batter. Cook over a medium heat for a minute a side, and repeat."
-  bake: "Fill, roll up and line up in an ovenproof dish. Cover with the rest of {the sauce}[ and {the cheese}] and bake for {time}, until bubbling."
+  bake: "Fill the pancakes, roll them up and arrange in an ovenproof dish. Cover with the rest of {the sauce}[ and {the cheese}] and bake for {time}, until bubbling."
   serve: "With {rice}."
 es:
   title: Panqueques de carne brasileños
@@ -37,7 +37,7 @@ pt:
   batter: "Triture no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
   filling: "Doure {o meat} em uma colher {do oil}. Junte {o onion+garlic}, o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozido e sequinho."
   fry: "Unte uma frigideira de {20 cm} e espalhe uma concha pequena de massa. Doure em fogo médio, um minuto de cada lado, e repita."
-  bake: "Recheie, enrole e arrume em um refratário. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
+  bake: "Recheie, enrole e disponha em uma travessa de forno. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
   serve: "Com {rice}."
 fr:
   title: Panquecas à la viande
@@ -61,5 +61,5 @@ it:
   batter: "Frullate {il milk+egg+flour} con un terzo {del oil+salt}."
   filling: "Rosolate {il meat} in un cucchiaio {del oil}. Unite {il onion+garlic}, il resto {del salt} e un quarto {del sauce} e fate restringere fino a completa cottura."
   fry: "Ungete una padella da {20 cm} e stendete un mestolino di pastella. Cuocete un minuto per lato a fuoco medio e ripetete."
-  bake: "Farcite le crespelle, arrotolatele e allineatele in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate {time}."
+  bake: "Farcite le crespelle, arrotolatele e allineatele in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate per {time}."
   serve: "Con {rice}."

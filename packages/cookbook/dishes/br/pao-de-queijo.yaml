@@ -17,7 +17,7 @@ en:
   aka: [Brazilian cheese bread, Brazilian cheese balls, cheese bread]
   scald: "Bring {the milk+oil+salt} to the boil, pour over {the starch} and stir until damp and lumpy. Leave to cool for {time2}."
   knead: "Beat {the egg} and knead in a little at a time, stopping when the dough is soft and slightly sticky. Work in {the cheese}."
-  bake: "With oiled hands, roll {4 cm} balls and space them out on a baking tray. Bake for {time}, until puffed and speckled with gold."
+  bake: "With oiled hands, roll into {4 cm} balls and space them out on a baking tray. Bake for {time}, until puffed and speckled with gold."
   tips: "Freeze the balls raw and bake them straight from the freezer, for a few minutes longer."
 es:
   title: Pão de queijo
@@ -29,7 +29,7 @@ es:
 pt:
   title: Pão de queijo
   aka: [pãozinho de queijo, pão de queijo caseiro]
-  scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até obter uma farofa úmida. Deixe amornar por {time2}."
+  scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até obter uma mistura úmida e granulosa. Deixe amornar por {time2}."
   knead: "Bata {o egg} e junte aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
   bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha em uma assadeira, com espaço entre elas. Asse por {time}, até crescerem e ganharem pintinhas douradas."
   tips: "Congele as bolinhas cruas e asse sem descongelar, por alguns minutos a mais."
@@ -38,12 +38,12 @@ fr:
   aka: [petits pains au fromage brésiliens, pain au fromage brésilien]
   scald: "Portez à ébullition {le milk+oil+salt}, versez sur {le starch} et remuez pour former des grumeaux humides. Laissez tiédir {time2}."
   knead: "Battez {le egg} et incorporez peu à peu en pétrissant, juste assez pour obtenir une pâte souple et un peu collante. Ajoutez {le cheese}."
-  bake: "Les mains huilées, roulez des boules de {4 cm} et espacez-les sur une plaque. Enfournez {time}, jusqu'à ce qu'elles soient gonflées et tachetées d'or."
+  bake: "Les mains huilées, roulez des boules de {4 cm} et espacez-les sur une plaque. Enfournez {time}, jusqu'à ce qu'elles soient gonflées et légèrement dorées."
   tips: "Congelez les boules crues et enfournez-les telles quelles, quelques minutes de plus."
 de:
   title: Pão de queijo
   aka: [brasilianische Käsebällchen, brasilianische Käsebrötchen]
-  scald: "{Den milk+oil+salt} aufkochen, über {den starch} gießen und zu feuchten Krümeln verrühren. {time2} abkühlen lassen."
+  scald: "{Den milk+oil+salt} aufkochen, über {den starch} gießen und alles zu feuchten Krümeln verrühren. {time2} abkühlen lassen."
   knead: "{Den egg} verquirlen und nach und nach nur so viel unterkneten, dass der Teig weich und leicht klebrig ist. {Den cheese} einarbeiten."
   bake: "Mit geölten Händen Kugeln von {4 cm} rollen und mit Abstand auf ein Blech setzen. {time} backen, bis sie aufgegangen und goldgelb gesprenkelt sind."
   tips: "Die Kugeln roh einfrieren und gefroren ein paar Minuten länger backen."
@@ -52,5 +52,5 @@ it:
   aka: [panini al formaggio brasiliani, pane al formaggio brasiliano]
   scald: "Portate a bollore {il milk+oil+salt}, versate {sul starch} e mescolate fino ad avere grumi umidi. Fate intiepidire {time2}."
   knead: "Sbattete {il egg} e {egg=incorporatelo} poco alla volta, quanto basta per ottenere un impasto morbido e un po' appiccicoso. Unite {il cheese}."
-  bake: "Con le mani unte formate palline di {4 cm} e distanziatele su una teglia. Infornate {time}, finché sono gonfie e punteggiate d'oro."
-  tips: "Congelate le palline crude e infornatele senza scongelarle, qualche minuto in più."
+  bake: "Con le mani unte formate palline di {4 cm} e distanziatele su una teglia. Infornate per {time}, finché sono gonfie e punteggiate d'oro."
+  tips: "Congelate le palline crude e infornatele senza scongelarle, cuocendole qualche minuto in più."

@@ -17,7 +17,7 @@ steps: { dough: 10 + 30, shape: 20, heat-frying-oil: "5, 190C, of oil", fry: 2 +
 en:
   title: Pastel de feira
   aka: [Brazilian pastel, Brazilian fried pastries]
-  dough: "Knead {the flour+salt+fat+spirit+water} for {time} into a firm, smooth dough. Cover and rest for {time2}."
+  dough: "Knead {the flour+salt+fat+spirit+water} for {time} to make a firm, smooth dough. Cover and rest for {time2}."
   shape: "Roll out to {1 mm} and cut into {15 cm} squares. Put {the cheese+oregano} on one half of each, wet the edges, fold and seal with a fork."
   fry: "Fry one or two at a time for {time}, spooning hot oil over the top, until blistered and golden. Drain upright."
   tips: "Any filling will do, provided that it is cooked, dry and cold."
@@ -34,12 +34,12 @@ pt:
   dough: "Sove {o flour+salt+fat+spirit+water} por {time}, até a massa ficar firme e lisa. Cubra e deixe descansar por {time2}."
   shape: "Estenda com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade, molhe as bordas, dobre e feche com um garfo."
   fry: "Frite um ou dois de cada vez por {time}, regando com o óleo quente, até dourar e formar bolhas. Escorra em pé."
-  tips: "Vale qualquer recheio, desde que cozido, sequinho e frio."
+  tips: "Serve qualquer recheio, desde que esteja cozido, sem líquido e frio."
 fr:
   title: Pastel de feira
   aka: [chaussons frits brésiliens]
   dough: "Pétrissez {le flour+salt+fat+spirit+water} {time}, jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
-  shape: "Abaissez à {1 mm} et coupez des carrés de {15 cm}. Posez {le cheese+oregano} sur une moitié, mouillez les bords, pliez et soudez à la fourchette."
+  shape: "Abaissez la pâte à {1 mm} et coupez des carrés de {15 cm}. Posez {le cheese+oregano} sur une moitié, mouillez les bords, pliez et soudez à la fourchette."
   fry: "Faites frire les chaussons un à un {time}, en les arrosant d'huile, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez-les debout."
   tips: "Toute garniture convient, pourvu qu'elle soit cuite, sèche et froide."
 de:

@@ -36,7 +36,7 @@ pt:
 fr:
   title: Pavê brésilien
   thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."
-  layer: "Trempez vite {le biscuit} dans le reste {du milk} et alternez les couches avec la crème cuite dans un plat de {pan 20x20}, en finissant par celle-ci."
+  layer: "Trempez rapidement {le biscuit} dans le reste {du milk} et alternez les couches avec la crème cuite dans un plat de {pan 20x20}, en finissant par celle-ci."
   top: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Étalez sur le dessus."
   tips: "Il se coupe mieux après une nuit au frais."
 de:
@@ -44,8 +44,8 @@ de:
   aka: [brasilianisches Schichtdessert]
   thicken: "{Den starch} mit zwei Dritteln {vom milk} anrühren, {den condensed+yolk} zugeben und bei mittlerer Hitze {time} unter Rühren dick kochen. {time2} abkühlen lassen."
   layer: "{Den biscuit} kurz in den Rest {vom milk} tauchen und abwechselnd mit der Creme in eine Form ({pan 20x20}) schichten, mit Creme abschließen."
-  top: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. Obenauf verstreichen."
-  tips: "Nach einer Nacht im Kühlschrank lässt es sich am besten schneiden."
+  top: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. Den Guss auf der Creme verstreichen."
+  tips: "Nach einer Nacht im Kühlschrank lässt sich das Dessert am besten schneiden."
 it:
   title: Pavê brasiliano
   thicken: "Stemperate {il starch} in due terzi {del milk}, unite {il condensed+yolk} e fate addensare per {time} a fuoco medio, mescolando. Fate intiepidire {time2}."

@@ -16,7 +16,7 @@ en:
   aka: [peanut brittle]
   melt: "Grease a tray with {the oil}. Boil {the sugar+water} without stirring until amber."
   spread: "Off the heat, stir in {the peanut+soda} and spread {1 cm} thick on the tray. Cut while warm and leave to harden for {time2}."
-  tips: "The mixture burns badly: spread it with a spatula, never your hands."
+  tips: "The hot mixture can burn you badly: spread it with a spatula, never your hands."
 es:
   title: "Pé de moleque"
   aka: [palanqueta, crocante de maní]
@@ -27,7 +27,7 @@ pt:
   title: "Pé de moleque"
   melt: "Unte uma assadeira com {o oil}. Ferva {o sugar+water} sem mexer até ficar cor de âmbar."
   spread: "Fora do fogo, misture {o peanut+soda} e espalhe com {1 cm} de espessura. Corte ainda morno e deixe endurecer por {time2}."
-  tips: "A calda queima muito: espalhe com espátula, nunca com as mãos."
+  tips: "A calda fica muito quente: espalhe com espátula, nunca com as mãos."
 fr:
   title: "Pé de moleque"
   aka: [nougatine aux cacahuètes]
@@ -38,11 +38,11 @@ de:
   title: "Pé de moleque"
   aka: [Erdnusskrokant]
   melt: "Ein Blech mit {dem oil} fetten. {Den sugar+water} ohne Rühren bernsteinfarben kochen."
-  spread: "Vom Herd nehmen, {den peanut+soda} einrühren und die Masse {1 cm} dick auf dem Blech verstreichen. Warm schneiden und {time2} aushärten lassen."
+  spread: "Vom Herd nehmen, {den peanut+soda} einrühren und die Masse {1 cm} dick auf dem Blech verstreichen. Noch warm in Stücke schneiden und {time2} aushärten lassen."
   tips: "Die Masse ist extrem heiß, nur mit dem Spatel verstreichen."
 it:
   title: "Pé de moleque"
   aka: [croccante di arachidi]
   melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} senza mescolare fino a ottenere un colore ambrato."
-  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete a {1 cm}. Tagliate il croccante ancora tiepido e fatelo indurire per {time2}."
+  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete il composto a {1 cm} di spessore. Tagliate il croccante ancora tiepido e fatelo indurire per {time2}."
   tips: "Il composto ustiona: stendetelo con la spatola, mai con le mani."

@@ -31,7 +31,7 @@ pt:
   title: Picanha na brasa
   aka: [churrasco, picanha na churrasqueira, picanha grelhada, picanha assada]
   fire: "Acenda a churrasqueira e espere cerca de {time}, até a brasa se cobrir de cinza. Deixe um lado com menos calor."
-  cut: "Risque a gordura {do meat} sem atingir a carne. Corte postas de {4 cm} no sentido da fibra e tempere com {o salt}, de preferência grosso."
+  cut: "Faça cortes na gordura {do meat} sem atingir a carne. Corte postas de {4 cm} no sentido da fibra e tempere com {o salt}, de preferência grosso."
   grill: "Doure a borda de gordura por {time} no lado mais fraco. Depois grelhe sobre a brasa por {time2} de cada lado, até formar crosta, com o centro rosado."
   rest: "Deixe descansar por {time}, sacuda o excesso de sal e fatie fino, contra a fibra."
   tips: "A gordura levanta labaredas: afaste a carne até baixarem."
@@ -39,7 +39,7 @@ pt:
 fr:
   title: Picanha au barbecue
   aka: [picanha grillée, barbecue brésilien]
-  fire: "Allumez le barbecue et attendez environ {time} que les braises blanchissent. Gardez une zone moins chaude."
+  fire: "Allumez le barbecue et attendez environ {time}, jusqu'à ce que les braises blanchissent. Gardez une zone moins chaude."
   cut: "Quadrillez le gras {du meat} sans entamer la chair. Coupez des pavés de {4 cm} dans le sens des fibres et ajoutez {le salt}, gros de préférence."
   grill: "Dorez le côté gras {time} sur la zone douce, puis grillez {time2} par face sur les braises, pour un cœur rosé."
   rest: "Laissez reposer {time}, ôtez l'excès de sel et tranchez finement en travers des fibres."
@@ -51,15 +51,15 @@ de:
   fire: "Den Grill anzünden und etwa {time} warten, bis die Glut weiß ist. Eine kühlere Zone frei lassen."
   cut: "Die Fettschicht {vom meat} einritzen. Das Fleisch längs zur Faser in Stücke von {4 cm} schneiden und mit {dem salt} bestreuen, am besten mit grobem."
   grill: "Den Fettrand in der kühleren Zone {time} bräunen. Dann über der Glut pro Seite {time2} grillen, innen soll das Fleisch rosa bleiben."
-  rest: "{time} ruhen lassen, überschüssiges Salz abklopfen und quer zur Faser dünn aufschneiden."
+  rest: "{time} ruhen lassen, überschüssiges Salz abklopfen und das Fleisch quer zur Faser dünn aufschneiden."
   tips: "Tropfendes Fett flammt auf: Das Fleisch dann kurz zur Seite ziehen."
   serve: "Mit {farofa} und {rice}."
 it:
   title: Picanha alla brace
   aka: [picanha alla griglia, churrasco]
   fire: "Accendete il barbecue e aspettate circa {time}, finché la brace si vela di cenere. Lasciate una zona meno calda."
-  cut: "Incidete il grasso {del meat} senza toccare la polpa. Tagliate tranci di {4 cm} lungo la fibra e cospargete con {il salt}, meglio se grosso."
+  cut: "Incidete il grasso {del meat} senza toccare la polpa. Tagliate tranci di {4 cm} lungo la fibra e cospargeteli con {il salt}, meglio se grosso."
   grill: "Dorate il bordo di grasso per {time} nella zona meno calda, poi grigliate sulla brace {time2} per lato, lasciando il cuore rosato."
-  rest: "Fate riposare {time}, scuotete via il sale in eccesso e tagliate a fette sottili, contro fibra."
+  rest: "Fate riposare {time}, scuotete via il sale in eccesso e tagliate a fette sottili, controfibra."
   tips: "Il grasso che cola alza la fiamma: spostate la carne finché si calma."
   serve: "Con {farofa} e {rice}."

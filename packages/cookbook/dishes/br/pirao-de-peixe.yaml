@@ -16,7 +16,7 @@ items:
 steps: { fry: 6, thicken: 10 }
 en:
   title: "Pirão"
-  fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. Moisten {the flour} with a glass of {the stock}, add the rest to the pan and bring to the boil."
+  fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. Moisten {the flour} with some of {the stock}, add the rest to the pan and bring to the boil."
   thicken: "Whisk in the paste and stir over a low heat for {time}, until glossy and soft. Finish with {salt+cilantro}."
   tips: "It thickens as it cools, so leave it loose."
 es:
@@ -28,7 +28,7 @@ pt:
   title: "Pirão de peixe"
   fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. Umedeça {o flour} com um copo {do stock}; junte o restante à panela e ferva."
   thicken: "Acrescente a mistura, batendo bem, e mexa em fogo baixo por {time}, até ficar brilhante. Finalize com {salt+cilantro}."
-  tips: "Ele engrossa ao esfriar: deixe mais mole."
+  tips: "Deixe o pirão um pouco mais mole, pois engrossa ao esfriar."
 fr:
   title: "Pirão"
   fry: "Faites fondre {le onion+tomato+garlic+annatto} {time} dans {le oil}. Délayez {le flour} dans un verre {de stock} ; versez le reste dans la casserole et faites bouillir."
@@ -37,8 +37,8 @@ fr:
 de:
   title: "Pirão"
   fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren, den Rest im Topf aufkochen."
-  thicken: "Die Paste zugeben und bei schwacher Hitze {time} rühren, bis der Brei glänzt. Mit {salt+cilantro} abschmecken."
-  tips: "Der Pirão dickt nach, deshalb lieber etwas flüssiger lassen."
+  thicken: "Die angerührte Masse zugeben und bei schwacher Hitze {time} rühren, bis der Brei glänzt. Mit {salt+cilantro} abschmecken."
+  tips: "Der Pirão dickt nach, deshalb lieber etwas flüssiger halten."
 it:
   title: "Pirão"
   fry: "Fate appassire {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate il resto in pentola e portate a bollore."

@@ -31,7 +31,7 @@ es:
 pt:
   title: Pudim de leite condensado
   aka: [pudim de leite moça, pudim sem furinhos]
-  caramel: "Derreta {o sugar} em fogo médio-baixo até ficar cor de âmbar. Junte {o water} com cuidado, pois espirra, e mexa até dissolver. Espalhe a calda em uma forma de pudim de {pan 20}."
+  caramel: "Derreta {o sugar} em fogo médio-baixo até ficar cor de âmbar. Junte {o water} com cuidado, pois pode salpicar, e mexa até dissolver. Espalhe a calda em uma forma de pudim de {pan 20}."
   mix: "Bata rapidamente {o condensed+milk+egg} e passe pela peneira para a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar, com o centro ainda tremendo de leve."
   set: "Deixe esfriar e leve à geladeira por {time}. Mergulhe o fundo em água quente, solte a borda e desenforme em um prato fundo."
@@ -47,7 +47,7 @@ fr:
 de:
   title: Brasilianischer Karamellpudding
   aka: [brasilianischer Flan, Kondensmilchpudding]
-  caramel: "{Den sugar} bei mäßiger Hitze bernsteinfarben schmelzen. {Den water} vorsichtig zugießen, es spritzt, und glatt rühren. Eine Ringform ({pan 20}) damit ausschwenken."
+  caramel: "{Den sugar} bei mäßiger Hitze bernsteinfarben schmelzen. {Den water} vorsichtig zugießen (es spritzt) und den Karamell glatt rühren. Eine Ringform ({pan 20}) damit ausschwenken."
   mix: "{Den condensed+milk+egg} kurz mixen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im Wasserbad {time} backen, bis die Masse gestockt ist und nur noch leicht wackelt."
   set: "Abkühlen lassen und {time} kalt stellen. Die Form in heißes Wasser tauchen, den Rand lösen und den Pudding auf einen tiefen Teller stürzen."
@@ -57,6 +57,6 @@ it:
   aka: [budino al latte condensato]
   caramel: "Sciogliete {il sugar} a fuoco medio-basso fino a ottenere un colore ambrato. Unite {il water}, facendo attenzione agli schizzi, e mescolate. Caramellate uno stampo a ciambella da {pan 20}."
   mix: "Frullate brevemente {il condensed+milk+egg} e filtrate nello stampo."
-  bake: "Coprite con alluminio e infornate a bagnomaria {time}, finché il budino è rappreso e trema appena."
-  set: "Fate raffreddare e tenete in frigorifero {time}. Immergete il fondo in acqua calda, staccate il bordo e sformate su un piatto fondo."
+  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché il budino è rappreso e trema appena."
+  set: "Fate raffreddare e tenete in frigorifero per {time}. Immergete il fondo in acqua calda, staccate il bordo e sformate su un piatto fondo."
   tips: "Per un budino senza buchi, l'acqua non deve bollire."

@@ -35,7 +35,7 @@ fr:
 de:
   title: "Quentão"
   melt: "{Den sugar} goldbraun schmelzen, {den ginger+cinnamon+clove+orange} einrühren."
-  simmer: "Vorsichtig {den water} zugießen und {time} köcheln. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen und abseihen."
+  simmer: "Vorsichtig {den water} zugießen und {time} köcheln lassen. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen und abseihen."
   tips: "Hochprozentiges nie neben offener Flamme eingießen."
 it:
   title: "Quentão"

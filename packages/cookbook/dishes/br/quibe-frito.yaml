@@ -17,8 +17,8 @@ items:
 steps: { swell: 30, shape: 15, heat-frying-oil: "5, 175C, of oil", fry: 5 + 10 }
 en:
   title: "Fried kibbeh"
-  swell: "Cover {the bulgur} with {the water} for {time}, then squeeze dry in a cloth."
-  shape: "Knead with {the meat+onion+garlic+mint+allspice+salt} until sticky. With wet hands, shape small, firm ovals with pointed ends."
+  swell: "Soak {the bulgur} in {the water} for {time}, then squeeze dry in a cloth."
+  shape: "Knead with {the meat+onion+garlic+mint+allspice+salt} until sticky. With wet hands, shape into small, firm ovals with pointed ends."
   fry: "Fry a few at a time for about {time}, until dark brown and cooked through, with no pink inside. Drain on a rack."
   tips: "Smooth over any cracks, or they will burst in the pan."
 es:
@@ -32,9 +32,9 @@ pt:
   title: "Quibe frito"
   aka: [kibe frito]
   swell: "Cubra {o bulgur} com {o water} por {time} e esprema bem em um pano."
-  shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogênea. Com as mãos molhadas, modele quibes pequenos e firmes, com as pontas afinadas."
-  fry: "Frite poucos por vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
-  tips: "Alise qualquer rachadura para não se abrirem na fritura."
+  shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogênea. Com as mãos molhadas, molde quibes pequenos e firmes, com as pontas afinadas."
+  fry: "Frite poucos de cada vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
+  tips: "Alise qualquer fenda, para os quibes não se abrirem ao fritar."
 fr:
   title: "Kebbés frits"
   aka: [kebbé, kibbé]
@@ -46,11 +46,11 @@ de:
   title: "Frittierte Kibbeh"
   swell: "{Den bulgur} mit {dem water} {time} quellen lassen und in einem Tuch ausdrücken."
   shape: "Mit {dem meat+onion+garlic+mint+allspice+salt} kneten, bis die Masse bindet. Mit nassen Händen kleine, feste Spindeln formen."
-  fry: "Portionsweise etwa {time} frittieren, bis sie dunkelbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
+  fry: "Die Kibbeh portionsweise etwa {time} frittieren, bis sie dunkelbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
   tips: "Risse glatt streichen, sonst platzen die Kibbeh auf."
 it:
   title: "Kibbeh fritti"
-  swell: "Coprite {il bulgur} con {il water} per {time}, poi strizzate in un canovaccio."
+  swell: "Coprite {il bulgur} con {il water} per {time}, poi {bulgur=strizzatelo} in un canovaccio."
   shape: "Impastate con {il meat+onion+garlic+mint+allspice+salt} finché il composto lega. Con le mani bagnate formate piccoli ovali compatti e appuntiti."
   fry: "Friggetene pochi alla volta per circa {time}, finché sono bruni e ben cotti, senza parti rosa. Scolate su una gratella."
   tips: "Lisciate ogni crepa, o si apriranno in cottura."

@@ -15,7 +15,7 @@ en:
   title: Quindim
   aka: [Brazilian coconut custard]
   mix: "Pass {the yolk} through a sieve without scraping. Stir in {the coconut+liquid}, nearly all of {the sugar} and half of {the butter}, and rest for {time2}."
-  fill: "Brush small moulds thickly with the rest of {the butter} and coat with the rest of {the sugar}. Stir the mixture and fill them."
+  fill: "Brush small moulds thickly with the rest of {the butter} and coat with the rest of {the sugar}. Stir the mixture and pour it into the moulds."
   bake: "Bake in a roasting tin half full of hot water for {time}, until firm and golden on top."
   turn: "Cool until just warm, loosen the edges and turn out. Chill for {time}."
   tips: "Stir rather than whisk: air bubbles spoil the shine."
@@ -31,7 +31,7 @@ pt:
   title: Quindim
   aka: [quindim de coco]
   mix: "Passe {o yolk} pela peneira, sem raspar. Misture {o coconut+liquid}, quase todo {o sugar} e metade {do butter} e deixe descansar por {time2}."
-  fill: "Unte bem as forminhas com o resto {do butter} e polvilhe o resto {do sugar}. Mexa a mistura e distribua."
+  fill: "Unte bem as forminhas com o resto {do butter} e polvilhe com o resto {do sugar}. Mexa a mistura e distribua."
   bake: "Asse em banho-maria por {time}, até firmar e dourar por cima."
   turn: "Deixe amornar, solte as bordas e desenforme. Leve à geladeira por {time}."
   tips: "Misture sem bater: as bolhas de ar tiram o brilho."
@@ -56,6 +56,6 @@ it:
   aka: [budino al cocco brasiliano]
   mix: "Passate {il yolk} al colino senza raschiarne il fondo. Unite {il coconut+liquid}, quasi tutto {il sugar} e metà {del butter} e fate riposare {time2}."
   fill: "Ungete degli stampini con il resto {del butter} e spolverateli con il resto {del sugar}. Mescolate il composto e riempiteli."
-  bake: "Infornate a bagnomaria {time}, finché sono sodi e dorati."
-  turn: "Fate intiepidire, staccate i bordi e sformate. Tenete in frigorifero {time}."
+  bake: "Infornate a bagnomaria per {time}, finché i dolcetti sono sodi e dorati."
+  turn: "Fate intiepidire, staccate i bordi e sformate. Tenete in frigorifero per {time}."
   tips: "Mescolate senza montare: le bolle tolgono lucentezza."

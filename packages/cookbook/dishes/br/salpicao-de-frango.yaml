@@ -42,14 +42,14 @@ fr:
   dress: "Mélangez {le mayo} et le jus {du lime}, puis assaisonnez {de salt+pepper}."
   mix: "Pressez {le carrot} entre vos mains et mélangez à la sauce avec {le chicken+corn+apple+raisin}."
   top: "Réfrigérez au moins {time} et couvrez {de sticks} juste avant de servir."
-  tips: "Préparez la salade la veille si vous voulez, mais ajoutez le croustillant à table."
+  tips: "Préparez la salade la veille si vous voulez, mais ajoutez la garniture croustillante à table."
 de:
   title: Salpicão
   aka: [brasilianischer Geflügelsalat]
   dress: "{Den mayo} mit dem Saft {vom lime} verrühren und mit {salt+pepper} würzen."
   mix: "{Den carrot} ausdrücken und mit {dem chicken+corn+apple+raisin} unter die Sauce heben."
   top: "Mindestens {time} kalt stellen und erst zum Servieren mit {dem sticks} bedecken."
-  tips: "Der Salat lässt sich am Vortag machen, nur das Knusprige kommt zuletzt darauf."
+  tips: "Der Salat lässt sich am Vortag machen, nur der knusprige Belag kommt zuletzt darauf."
 it:
   title: Salpicão
   aka: [insalata di pollo brasiliana]

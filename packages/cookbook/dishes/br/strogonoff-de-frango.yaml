@@ -23,7 +23,7 @@ en:
   soften: "In the same pan, fry {the onion+garlic+mushroom} over a medium heat for {time}, until soft."
   simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a splash of water. Simmer for {time}, until cooked through."
   finish: "Lower the heat, stir in {the cream} and warm for {time} without boiling.[ Serve with {the sticks}.]"
-  tips: "A crowded pan stews instead of browning, and leaves the sauce watery."
+  tips: "In a crowded pan the pieces stew instead of browning, which makes the sauce watery."
   serve: "With {rice}."
 es:
   title: Strogonoff de pollo brasileño
@@ -40,7 +40,7 @@ pt:
   brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas vezes. Reserve."
   soften: "Na mesma panela, refogue {o onion+garlic+mushroom} em fogo médio por {time}, até murchar."
   simmer: "Junte {o meat+ketchup+mustard}, mais um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
-  finish: "Abaixe o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
+  finish: "Reduza o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
   tips: "Com a panela cheia demais, acumula-se água: nada doura e o molho fica ralo."
   serve: "Com {rice} bem soltinho."
 fr:
@@ -64,8 +64,8 @@ de:
 it:
   title: Stroganoff di pollo brasiliano
   aka: [pollo alla Stroganoff, stroganoff brasiliano]
-  brown: "Condite {il meat} con {il salt} e rosolate {nel oil} {time} a fuoco vivo, in due riprese. Tenete da parte."
-  soften: "Nella stessa padella fate appassire {il onion+garlic+mushroom} {time} a fuoco medio."
+  brown: "Condite {il meat} con {il salt} e {meat=rosolatelo} {nel oil} per {time} a fuoco vivo, in due riprese. Tenete da parte."
+  soften: "Nella stessa padella fate appassire {il onion+garlic+mushroom} per {time} a fuoco medio."
   simmer: "Unite {il meat+ketchup+mustard}, più un goccio d'acqua. Cuocete {time}, finché la carne è cotta all'interno."
   finish: "Abbassate la fiamma, incorporate {il cream} e scaldate {time} senza far bollire.[ Servite con {il sticks}.]"
   tips: "In una padella troppo piena gli ingredienti non rosolano e la salsa resta acquosa."
@@ -93,7 +93,7 @@ variants:
       mushroom: 300 g, sliced
     en:
       title: Brazilian chickpea stroganoff
-      simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a glass of water. Simmer for {time}."
+      simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a little water. Simmer for {time}."
     es:
       title: Strogonoff de garbanzos
       simmer: "Añade {el meat+ketchup+mustard}, más un vaso de agua. Cuece {time}."

@@ -31,12 +31,12 @@ pt:
   wet: "Junte {o water} aos poucos {ao starch+salt}, esfregando com os dedos, até a mistura formar um torrão quando apertada e se esfarelar ao toque."
   set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire uma camada de {4 mm} e espere {time}, até os grãos se unirem e a borda soltar."
   fill: "Vire[, recheie com {o cheese+coconut}] e dobre ao meio. Aqueça por {time}, passe {o butter} e repita com o restante."
-  tips: "Ela deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
+  tips: "A tapioca deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
 fr:
   title: Crêpes de tapioca brésiliennes
   aka: [crêpe de tapioca]
   wet: "Sablez {le starch+salt} avec {le water}, versée peu à peu : le mélange doit s'agglomérer dans le poing et s'émietter au toucher."
-  set: "Chauffez une poêle antiadhésive à sec, à feu moyen. Tamisez-y une couche de {4 mm} et attendez {time} qu'elle se tienne et que le bord se soulève."
+  set: "Chauffez une poêle antiadhésive à sec, à feu moyen. Tamisez-y une couche de {4 mm} et laissez cuire {time}, jusqu'à ce qu'elle se tienne et que le bord se soulève."
   fill: "Retournez la crêpe[, garnissez {de cheese+coconut}] et pliez-la en deux. Chauffez {time}, badigeonnez {de butter} et recommencez."
   tips: "Elle doit rester blanche : dorée, elle durcit. Avec {du hydrated-tapioca}, l'eau est inutile."
 de:
@@ -44,7 +44,7 @@ de:
   aka: [Tapioka-Fladen]
   wet: "{Den starch+salt} nach und nach mit {dem water} verreiben, bis die Masse in der Faust klumpt, aber leicht zerkrümelt."
   set: "Eine beschichtete Pfanne ohne Fett mittelstark erhitzen. Die Masse {4 mm} hoch hineinsieben und {time} warten, bis sie zusammenhält und sich der Rand hebt."
-  fill: "Wenden[, mit {dem cheese+coconut} bestreuen] und zusammenklappen. {time} erwärmen, mit {dem butter} bestreichen und den Rest ebenso backen."
+  fill: "Wenden[, mit {dem cheese+coconut} bestreuen] und zusammenklappen. {time} erwärmen, mit {dem butter} bestreichen und die übrigen Fladen ebenso backen."
   tips: "Der Fladen soll weiß bleiben, sonst wird er hart. Mit {hydrated-tapioca} entfällt das Wasser."
 it:
   title: Crêpe di tapioca brasiliane

@@ -24,18 +24,18 @@ pt:
   aka: [torresmo mineiro]
   render: "Tempere {o pork}, com a pele, com {o salt}. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo às vezes, até a carne cozinhar por dentro e começar a dourar."
   cool: "Retire os pedaços e deixe esfriar e secar por {time}."
-  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. Espirra muito: use uma tampa de rede e mantenha distância. Escorra."
+  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. A gordura salpica muito: use uma tampa de rede e mantenha distância. Escorra."
 pt-PT: { title: Torresmos estaladiços }
 fr:
   title: Torresmo (grattons brésiliens)
   render: "Frottez {le pork} avec {le salt}, sans retirer la couenne. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."
   cool: "Sortez les morceaux et laissez-les refroidir et sécher {time}."
-  crisp: "Chauffez la graisse à {temp} et faites-les frire {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
+  crisp: "Chauffez la graisse à {temp} et faites frire les morceaux {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
 de:
   title: Brasilianischer Torresmo
   render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke goldgelb und durchgegart sind."
   cool: "Herausheben und {time} abkühlen und trocknen lassen."
-  crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
+  crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Einen Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
 it:
   title: Torresmo (ciccioli brasiliani)
   render: "Strofinate {il pork} con {il salt}, senza togliere la cotenna. Cuocete i pezzi con {il fat} in una pentola alta per {time} a fuoco medio-basso, mescolando ogni tanto, finché la carne è ben cotta e appena dorata."

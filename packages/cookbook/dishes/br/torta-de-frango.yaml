@@ -19,9 +19,9 @@ steps: { heat-oven: 180C, fry: 10, batter: 3, bake: 40 + 10 }
 en:
   title: Brazilian blender pie
   aka: [Brazilian chicken pie, blender chicken pie]
-  fry: "Soften {the onion+tomato} in a spoonful of {the oil}. Shred in {the filling}, add a pinch of {the salt}[ and {the corn}] and cook until almost dry."
+  fry: "Soften {the onion+tomato} in a little of {the oil}. Shred {the filling} into the pan, add a pinch of {the salt}[ and {the corn}] and cook until almost dry."
   batter: "Blend {the egg+milk+flour} with the rest of {the oil+salt} until smooth, then pulse in {the powder}."
-  bake: "Pour half into a greased {pan 20x30} tin, spread with the filling and cover with the rest[ and {the cheese}]. Bake for {time}, until golden and set, and wait {time2} before cutting."
+  bake: "Pour half of the batter into a greased {pan 20x30} tin, spread with the filling and cover with the rest[ and {the cheese}]. Bake for {time}, until golden and set, and wait {time2} before cutting."
   tips: "A wet filling leaves the middle doughy."
 es:
   title: Torta de frango
@@ -36,7 +36,7 @@ pt:
   fry: "Refogue {o onion+tomato} em uma colher {do oil}. Desfie {o filling}, junte com uma pitada {do salt}[ e {o corn}] e cozinhe até quase secar."
   batter: "Triture no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
   bake: "Despeje metade em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
-  tips: "Recheio com muito caldo deixa o meio cru."
+  tips: "Recheio com muito caldo deixa a massa crua no centro."
 fr:
   title: Torta de frango
   aka: [tourte brésilienne au poulet]
@@ -49,12 +49,12 @@ de:
   aka: [brasilianischer Hähnchenkuchen]
   fry: "{Den onion+tomato} in einem Löffel {vom oil} dünsten. {Den filling} hineinzupfen, eine Prise {vom salt}[ und {den corn}] zugeben und fast trocken einkochen."
   batter: "{Den egg+milk+flour} mit dem Rest {vom oil+salt} glatt mixen, zuletzt {den powder} untermischen."
-  bake: "Die Hälfte des Teigs in eine gefettete Form ({pan 20x30}) gießen, die Füllung darauf verteilen und mit dem übrigen Teig[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} warten."
+  bake: "Die Hälfte des Teigs in eine gefettete Form ({pan 20x30}) gießen, die Füllung darauf verteilen und mit dem übrigen Teig[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
   tips: "Mit nasser Füllung bleibt die Mitte teigig."
 it:
   title: Torta de frango
   aka: [torta salata di pollo brasiliana]
   fry: "Fate appassire {il onion+tomato} in un cucchiaio {del oil}. Aggiungete {il filling} a sfilacci, unite un pizzico {del salt}[ e {il corn}] e fate quasi asciugare."
   batter: "Frullate {il egg+milk+flour} con il resto {del oil+salt}, poi unite {il powder}."
-  bake: "Versate metà della pastella in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate {time}, fino a doratura, e aspettate {time2} prima di tagliare."
+  bake: "Versate metà della pastella in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate per {time}, fino a doratura, e aspettate {time2} prima di tagliare."
   tips: "Un ripieno umido lascia il centro crudo."

@@ -19,7 +19,7 @@ en:
   aka: [Brazilian bean purée]
   blend: "Blend {the beans} with {the water} until almost smooth."
   fry: "Fry {the bacon+onion+garlic} in {the oil} over a medium heat for {time}, until golden. Add the purée and bring to a simmer."
-  thicken: "Sprinkle in {the flour}, stirring constantly, and cook over a low heat for {time}, until it drops softly from the spoon. Season with {salt}.[ Scatter with {the parsley}.]"
+  thicken: "Sprinkle in {the flour}, stirring constantly, and cook over a low heat for {time}, until the mixture drops softly from the spoon. Season with {salt}.[ Scatter with {the parsley}.]"
   tips: "Stop while it is a little loose, as it firms up on the plate."
   serve: "With {rice} and shredded {collard-greens}."
 es:
@@ -36,7 +36,7 @@ pt:
   blend: "Triture {o beans} com {o water} no liquidificador até ficar quase liso."
   fry: "Doure {o bacon+onion+garlic} {no oil} em fogo médio por {time}. Junte o creme e deixe ferver."
   thicken: "Acrescente {o flour} em chuva, mexendo sem parar, e cozinhe em fogo baixo por {time}, até cair devagar da colher. Acerte {o salt}.[ Finalize com {o parsley}.]"
-  tips: "Retire do fogo ainda um pouco mole, pois o tutu firma no prato."
+  tips: "Retire do fogo ainda um pouco mole, pois o tutu engrossa no prato."
   serve: "Com {rice} e {collard-greens} refogada."
 fr:
   title: Tutu de feijão
@@ -52,7 +52,7 @@ de:
   blend: "{Den beans} mit {dem water} fast glatt pürieren."
   fry: "{Den bacon+onion+garlic} {im oil} bei mittlerer Hitze {time} goldgelb braten. Das Püree zugeben und aufkochen."
   thicken: "{Den flour} unter ständigem Rühren einrieseln lassen und {time} sanft kochen, bis die Masse schwer vom Löffel fällt. Mit {salt} abschmecken.[ Mit {dem parsley} bestreuen.]"
-  tips: "Lieber etwas weich lassen, das Püree zieht auf dem Teller an."
+  tips: "Das Püree lieber etwas weicher halten, es zieht auf dem Teller an."
   serve: "Mit {rice} und {collard-greens} in feinen Streifen."
 it:
   title: Tutu de feijão

@@ -20,7 +20,7 @@ en:
   aka: [Bahian shrimp and peanut purée]
   steep: "Tear {the bread} into {the coconut+water} and leave for {time}."
   blend: "Grind {the peanut+cashew+dried} finely, add {the onion+ginger} with the soaked mixture, and blend until smooth."
-  cook: "Cook in a heavy pan over a medium-low heat for {time}, stirring constantly and adding {the palm} gradually, until glossy and pulling from the base. Taste before adding {salt}."
+  cook: "Cook in a heavy pan over a medium-low heat for {time}, stirring constantly and adding {the palm} gradually, until glossy and pulling away from the base of the pan. Taste before adding {salt}."
   tips: "It spits as it thickens, so use a long spoon."
   serve: "With {rice}, or inside acarajé."
 es:
@@ -35,14 +35,14 @@ pt:
   aka: [vatapá de camarão, vatapá de pão]
   steep: "Pique {o bread} e deixe de molho {no coconut}, com {o water}, por {time}."
   blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} com a mistura que ficou de molho e continue a triturar até ficar liso."
-  cook: "Cozinhe em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e soltar do fundo. Prove antes de pôr {salt}."
-  tips: "Ele espirra ao engrossar: use uma colher de cabo longo."
+  cook: "Cozinhe em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e se soltar do fundo. Prove antes de pôr {salt}."
+  tips: "O vatapá salpica ao engrossar: use uma colher de cabo longo."
   serve: "Com {rice} ou no acarajé."
 fr:
   title: Vatapá
   steep: "Déchirez {le bread} et laissez tremper {time} dans {le coconut+water}."
   blend: "Broyez {le peanut+cashew+dried}, ajoutez {le onion+ginger} avec le mélange trempé, puis mixez finement."
-  cook: "Faites cuire {time} à feu moyen-doux en remuant sans cesse et en versant {le palm} peu à peu, jusqu'à ce que la masse brille et se détache. Goûtez avant d'ajouter {du salt}."
+  cook: "Faites cuire {time} à feu moyen-doux en remuant sans cesse et en versant {le palm} peu à peu, jusqu'à ce que la masse brille et se détache des parois. Goûtez avant d'ajouter {du salt}."
   tips: "Il éclabousse en épaississant : prenez une longue cuillère."
   serve: "Avec {du rice} ou dans un acarajé."
 de:

@@ -15,7 +15,7 @@ steps: { rinse: 5, mix: 2, rest: 10 }
 en:
   title: Brazilian vinagrete salsa
   aka: [Brazilian salsa, vinagrete]
-  rinse: "Cover {the onion} with cold water for {time} to soften the bite, then drain well."
+  rinse: "Soak {the onion} in cold water for {time} to soften the bite, then drain well."
   mix: "Dissolve {the salt} in {the vinegar}, whisk in {the oil} and stir in {the tomato+onion+pepper+parsley}."
   rest: "Leave for {time}, until juicy, and stir again."
   serve: "With anything from the barbecue, or with {rice} and {farofa}."
@@ -50,7 +50,7 @@ de:
 it:
   title: Vinagrete brasiliano
   aka: [salsa vinagrete]
-  rinse: "Lasciate {il onion} in acqua fredda per {time} per addolcirne il sapore e scolate bene."
+  rinse: "Lasciate {il onion} in acqua fredda per {time} per addolcirne il sapore e {onion=scolatelo} bene."
   mix: "Sciogliete {il salt} {nel vinegar}, emulsionate con {il oil} e unite {il tomato+onion+pepper+parsley}."
   rest: "Fate riposare {time}, finché si forma un sughetto, e mescolate di nuovo."
   serve: "Con le grigliate, o con {rice} e {farofa}."

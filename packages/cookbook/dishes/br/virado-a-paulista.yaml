@@ -19,7 +19,7 @@ steps: { chops: 12, mash: 5 + 5, sides: 8 }
 en:
   title: Virado à paulista
   chops: "Season {the pork} with half of {the salt} and fry in a little of {the oil} over a medium-high heat for {time}, turning once, until cooked through. Keep warm."
-  mash: "Soften {the onion+garlic} in the same pan for {time}. Add {the beans+water} and the remaining salt, mash roughly and bring to the boil. Rain in {the meal} and stir for {time2}, until thick but moist."
+  mash: "Soften {the onion+garlic} in the same pan for {time}. Add {the beans+water} and the remaining salt, mash roughly and bring to the boil. Sprinkle in {the meal} and stir for {time2}, until thick but moist."
   sides: "In another pan, with the remaining oil, wilt {the greens}, then fry {the banana+egg}. Put some of everything on each plate."
   serve: "With {rice}."
 es:
@@ -48,7 +48,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: Virado à paulista
-  chops: "Condite {il pork} con metà {del salt} e rosolate sui due lati in parte {del oil} per {time}, finché la carne è ben cotta. Tenete in caldo."
+  chops: "Condite {il pork} con metà {del salt} e {pork=rosolatelo} sui due lati in parte {del oil} per {time}, finché la carne è ben cotta. Tenete in caldo."
   mash: "Soffriggete {il onion+garlic} nella stessa padella per {time}. Unite {il beans+water} e il sale rimasto, schiacciate un po' e portate a bollore. Versate {il meal} a pioggia e mescolate {time2}, senza far asciugare."
   sides: "In un'altra padella, con l'olio rimasto, saltate {il greens}, poi friggete {il banana+egg}. Mettete un po' di tutto in ogni piatto."
   serve: "Con {rice}."

@@ -38,12 +38,12 @@ fr:
 de:
   title: Kanadisches Bannock
   mix: "{Den flour+baking-powder+salt} mischen. {Den water} und die Hälfte {vom oil} kurz unterkneten und einen {2 cm} dicken Fladen formen."
-  fry: "Einstechen und in einer schweren Pfanne im Rest {vom oil} bei mäßiger Hitze pro Seite {time} backen, bis er goldbraun ist und hohl klingt."
-  tips: "Je weniger geknetet wird, desto lockerer wird es."
+  fry: "Den Fladen einstechen und in einer schweren Pfanne im Rest {vom oil} bei mäßiger Hitze pro Seite {time} backen, bis er goldbraun ist und hohl klingt."
+  tips: "Je weniger geknetet wird, desto lockerer wird das Brot."
   serve: "Warm mit {jam}."
 it:
   title: Bannock canadese
   mix: "Mescolate {il flour+baking-powder+salt}. Unite {il water} e metà {del oil}, impastate appena e formate un disco alto {2 cm}."
-  fry: "Bucherellatelo e cuocetelo in una padella pesante con il resto {del oil}, {time} per lato a fuoco medio-basso, finché è dorato e suona vuoto."
+  fry: "Bucherellatelo e cuocetelo in una padella pesante con il resto {del oil}, {time} per lato a fuoco medio-basso, finché è dorato e suona a vuoto."
   tips: "Meno lavorate l'impasto, più resta morbido."
   serve: "Tiepido, con {jam}."

@@ -17,7 +17,7 @@ steps: { line: 10 + 20, heat-oven: "200C, during", fill: 5, bake: 15-18 + 20 }
 en:
   title: Canadian butter tarts
   line: "Cut {10 cm} rounds from {the pastry}, press into a greased muffin tin and chill for {time2}."
-  fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the cases. ]Fill each to a little over halfway."
+  fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the cases. ]Fill each case to a little over halfway."
   bake: "Bake low in the oven for {time}, until domed and bubbling. Loosen the edges and cool in the tin for {time2}."
   tips: "The shorter time gives a runny centre, the longer a set one."
 es:
@@ -46,7 +46,7 @@ de:
   tips: "Kürzer gebacken bleibt der Kern flüssig, länger gebacken wird er fest."
 it:
   title: Butter tarts canadesi
-  line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero {time2}."
+  line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero per {time2}."
   fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite i gusci fino a poco oltre la metà."
   bake: "Cuocete {time} nella parte bassa del forno, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
-  tips: "Con meno cottura il cuore resta fluido, con più si rassoda."
+  tips: "Con una cottura più breve il cuore resta fluido, con una più lunga si rassoda."

@@ -26,9 +26,9 @@ es:
   tips: "Mézclalo con cuchara: en coctelera queda espumoso y aguado."
 pt:
   title: Bloody Caesar
-  edge: "Molhe a borda de copos altos com {o lime}, passe {no rim} e encha com {o ice}."
+  edge: "Molhe a borda de copos altos com {o lime}, passe-a {no rim} e encha os copos com {o ice}."
   stir: "Junte {o vodka+juice+sauce+hot}, depois só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
-  tips: "Misture com colher: na coqueteleira fica espumoso e aguado."
+  tips: "Misture com colher: se for agitado, fica espumoso e aguado."
 fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
@@ -36,11 +36,11 @@ fr:
   tips: "Mélangez à la cuillère : au shaker, il devient mousseux et aqueux."
 de:
   title: Bloody Caesar
-  edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} einfüllen."
+  edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} in die Gläser geben."
   stir: "{Den vodka+juice+sauce+hot} zugießen. {Den clam} abseihen und nur den Sud zugeben. Gut umrühren[ und mit {dem celery} garnieren]."
   tips: "Rühren statt schütteln, sonst wird der Drink schaumig und wässrig."
 it:
   title: Bloody Caesar
   edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite i bicchieri con {il ice}."
   stir: "Versate {il vodka+juice+sauce+hot}, poi solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
-  tips: "Mescolate con il cucchiaio: nello shaker diventa schiumoso e acquoso."
+  tips: "Mescolate con il cucchiaio: nello shaker il cocktail diventa schiumoso e acquoso."

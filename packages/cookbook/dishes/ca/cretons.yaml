@@ -18,7 +18,7 @@ en:
   title: Cretons (Quebec pork spread)
   simmer: "Mash {the pork+onion+cinnamon+allspice+salt+pepper} into {the milk} in a cold pan. Cover and simmer very gently for {time}, stirring often, until cooked through but not browned."
   thicken: "Stir in {the breadcrumbs} and cook uncovered for {time}. Mash well, pack into pots and cool."
-  tips: "Season well, as cold dulls the taste. Eat within four days, or freeze in small pots."
+  tips: "Season well, as chilling dulls the flavour. Eat within four days, or freeze in small pots."
   serve: "For breakfast, on toasted {bread} with {mustard}."
 es:
   title: Cretons de Quebec
@@ -29,7 +29,7 @@ es:
 pt:
   title: Cretons do Quebec
   simmer: "Desmanche {o pork+onion+cinnamon+allspice+salt+pepper} {no milk}, a frio. Tampe e deixe em fogo mínimo por {time}, mexendo sempre, até cozinhar por completo sem dourar."
-  thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, aperte em potinhos e deixe esfriar."
+  thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, distribua em tigelinhas, apertando, e deixe esfriar."
   tips: "Tempere bem, pois o frio atenua o sabor. Consuma em quatro dias ou congele em porções."
   serve: "De manhã, sobre {bread} com {mustard}."
 fr:
@@ -40,7 +40,7 @@ fr:
   serve: "Le matin, sur des rôties, avec {du mustard}."
 de:
   title: Cretons aus Québec
-  simmer: "{Den pork+onion+cinnamon+allspice+salt+pepper} im kalten Topf mit {dem milk} verrühren. Zugedeckt {time} ganz leise köcheln und oft rühren, bis das Fleisch durchgegart, aber nicht gebräunt ist."
+  simmer: "{Den pork+onion+cinnamon+allspice+salt+pepper} im kalten Topf mit {dem milk} verrühren. Zugedeckt {time} ganz leise köcheln lassen und oft rühren, bis das Fleisch durchgegart, aber nicht gebräunt ist."
   thicken: "{Den breadcrumbs} einrühren und offen {time} kochen. Gut zerdrücken, in Töpfchen füllen und abkühlen lassen."
   tips: "Kräftig würzen, Kälte dämpft den Geschmack. Binnen vier Tagen essen oder portionsweise einfrieren."
   serve: "Zum Frühstück auf {bread} mit {mustard}."

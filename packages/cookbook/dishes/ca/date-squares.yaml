@@ -31,19 +31,19 @@ pt:
   stew: "Cozinhe {o date+water+lemon} por {time}, amassando até formar uma pasta."
   layer: "Esfarele {o butter} com {o oats+flour+sugar+soda}. Aperte pouco mais da metade em uma forma forrada de {pan 20x20}, cubra com a pasta e esfarele o restante por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
-  tips: "Gelados, ficam mais fáceis de cortar."
+  tips: "Bem frios, ficam mais fáceis de cortar."
 fr:
   title: Carrés aux dattes
-  stew: "Faites compoter {le date+water+lemon} {time}, en écrasant en purée épaisse."
+  stew: "Faites compoter {le date+water+lemon} {time}, en écrasant pour obtenir une purée épaisse."
   layer: "Sablez {le butter} avec {le oats+flour+sugar+soda}. Tassez-en une bonne moitié dans un moule chemisé de {pan 20x20}, étalez la purée et émiettez le reste dessus."
   bake: "Faites dorer {time} au four. Laissez refroidir {time2} et coupez en carrés."
   tips: "Bien froids, ils se coupent plus nettement."
 de:
   title: Kanadische Dattelschnitten
-  stew: "{Den date+water+lemon} {time} köcheln und zu einem dicken Mus zerdrücken."
+  stew: "{Den date+water+lemon} {time} köcheln lassen und zu einem dicken Mus zerdrücken."
   layer: "{Den butter} mit {dem oats+flour+sugar+soda} verreiben. Gut die Hälfte in eine ausgelegte Form ({pan 20x20}) drücken, das Mus daraufstreichen und den Rest darüberstreuen."
   bake: "{time} goldbraun backen. {time2} auskühlen lassen und in Quadrate schneiden."
-  tips: "Gekühlt lassen sie sich am saubersten schneiden."
+  tips: "Gekühlt lassen sich die Schnitten am saubersten schneiden."
 it:
   title: Quadrotti ai datteri
   stew: "Cuocete {il date+water+lemon} per {time}, schiacciando fino a ottenere una purea densa."

@@ -18,8 +18,8 @@ en:
   title: Maple baked beans
   aka: [Boston baked beans, homemade baked beans]
   boil: "Put {the beans+water} in an ovenproof pot and boil hard for {time}, then simmer covered for {time2}, until nearly tender."
-  bake: "Stir in {the pork+onion+syrup+mustard+salt+pepper}. Cover and bake for {time}, adding hot water to keep everything just submerged, then uncovered for {time2}, until dark and thick."
-  tips: "Sweeten only once they are nearly tender, or they stay firm."
+  bake: "Stir in {the pork+onion+syrup+mustard+salt+pepper}. Cover and bake for {time}, adding hot water to keep everything just submerged, then bake uncovered for {time2}, until dark and thick."
+  tips: "Sweeten only once the beans are nearly tender, or they stay firm."
 es:
   title: "{white-bean} al horno con {maple-syrup}"
   boil: "Hierve {el beans} a fuego fuerte en {el water} {time}, en una olla para horno. Tapa y cuece {time2} a fuego suave."
@@ -39,10 +39,10 @@ fr:
 de:
   title: Gebackene Bohnen mit Ahornsirup
   boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} fast weich köcheln."
-  bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
+  bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und die Bohnen dabei mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
   tips: "Erst süßen, wenn die Bohnen fast weich sind, sonst bleiben sie hart."
 it:
   title: Fagioli al forno all'acero
-  boil: "Fate bollire {il beans} a fuoco vivo {nel water} per {time}, in una casseruola da forno, poi sobbollire {time2} con il coperchio."
+  boil: "Fate bollire {il beans} a fuoco vivo {nel water} per {time}, in una casseruola da forno, poi lasciate sobbollire per {time2} con il coperchio."
   bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate con il coperchio per {time}, mantenendo il liquido a filo con acqua calda, poi senza coperchio per {time2}, finché il sugo si addensa."
   tips: "Dolcificate i fagioli solo quando sono quasi teneri, o restano duri."

@@ -21,7 +21,7 @@ en:
   title: Calgary ginger beef
   aka: [ginger beef]
   fry: "Beat {the egg+starch} to a batter and stir in {the beef}. Fry in batches for {time}, separating the strips, until very crisp. Drain."
-  glaze: "Stir-fry {the ginger+garlic+carrot+capsicum} in a spoonful of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
+  glaze: "Stir-fry {the ginger+garlic+carrot+capsicum} in a little of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
   tips: "Cut the meat across the grain while half frozen, and fry it a second time for a crust that survives the sauce."
 es:
   title: "Carne con {ginger} de Calgary"
@@ -36,8 +36,8 @@ pt:
 fr:
   title: Bœuf au gingembre de Calgary
   fry: "Battez {le egg+starch} et enrobez-en {le beef}. Faites frire {time} par fournée en séparant les lanières, jusqu'à ce qu'elles croustillent. Égouttez."
-  glaze: "Faites sauter {le ginger+garlic+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, réduisez en sirop et enrobez-en la viande."
-  tips: "Tranchez la viande à demi congelée, contre le fil, et repassez-la dans la friture pour qu'elle reste croustillante en sauce."
+  glaze: "Faites sauter {le ginger+garlic+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, faites réduire en sirop et enrobez-en la viande."
+  tips: "Tranchez la viande à demi congelée, à contre-fil, et repassez-la dans la friture pour qu'elle reste croustillante en sauce."
 de:
   title: Ginger Beef aus Calgary
   fry: "{Den egg+starch} verquirlen und {den beef} darin wenden. Die Streifen einzeln ins Öl geben und portionsweise {time} kross frittieren. Abtropfen lassen."
@@ -47,4 +47,4 @@ it:
   title: Manzo allo zenzero di Calgary
   fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."
   glaze: "Saltate {il ginger+garlic+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, fate restringere fino a una consistenza sciropposa e rigiratevi la carne."
-  tips: "Tagliate la carne semicongelata, contro fibra, e friggetela una seconda volta perché resti croccante nella salsa."
+  tips: "Tagliate la carne semicongelata, controfibra, e friggetela una seconda volta perché resti croccante nella salsa."

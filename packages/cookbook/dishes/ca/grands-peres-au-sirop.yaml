@@ -16,7 +16,7 @@ en:
   aka: [maple dumplings]
   dough: "Rub {the butter} into {the flour+powder} and stir in {the milk} to make a sticky dough."
   poach: "Bring {the syrup+water} to the boil in a wide, deep pan and drop in spoonfuls of dough. Cover and simmer for {time2} without lifting the lid, until puffed and dry inside. Serve in the syrup."
-  tips: "Stir the dough only until it holds together, or they turn heavy. Keep the heat low, as the liquid boils over easily."
+  tips: "Stir the dough only until it holds together, or the dumplings will be heavy. Keep the heat low, as the liquid boils over easily."
 es:
   title: Grands-pères en almíbar
   dough: "Frota {el butter} con {el flour+powder} y añade {el milk} hasta obtener una masa pegajosa."
@@ -35,7 +35,7 @@ fr:
 de:
   title: Grands-pères in Ahornsirup
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} zu einem klebrigen Teig rühren."
-  poach: "{Den syrup+water} in einem weiten, hohen Topf aufkochen und den Teig löffelweise hineinsetzen. Zugedeckt {time2} leise köcheln, ohne den Deckel zu heben. Im Sirup servieren."
+  poach: "{Den syrup+water} in einem weiten, hohen Topf aufkochen und den Teig löffelweise hineinsetzen. Zugedeckt {time2} leise köcheln lassen, ohne den Deckel zu heben. Die Klößchen im Sirup servieren."
   tips: "Den Teig nur kurz rühren, sonst werden die Klößchen fest. Die Hitze klein halten, der Sirup kocht leicht über."
 it:
   title: Grands-pères allo sciroppo d'acero

@@ -20,7 +20,7 @@ items:
 steps: { heat-oven: 160C, loaf: 8 + 75, sauce: 3 + 2h, sear: 6, build: 4 }
 en:
   title: Halifax donair
-  loaf: "Knead {the beef+breadcrumbs+oregano+paprika+cayenne+salt} with most of {the garlic} for {time}, until sticky. Shape a tight loaf and bake for {time2}, until cooked through."
+  loaf: "Knead {the beef+breadcrumbs+oregano+paprika+cayenne+salt} with most of {the garlic} for {time}, until sticky. Shape into a tight loaf and bake for {time2}, until cooked through."
   sauce: "Fold {the vinegar} and the rest of {the garlic} gently into {the milk} until thick. Chill the sauce and the cooled loaf for {time2}."
   sear: "Slice the cold loaf as thinly as you can and sear the slices in a hot pan until the edges are crisp."
   build: "Dampen and warm {the pitta}, fill with the meat, top with {the tomato+onion}, spoon on the sauce and roll up."
@@ -34,7 +34,7 @@ es:
   tips: "Hornea la carne la víspera: bien fría se corta más fina. No batas la salsa, o se volverá líquida."
 pt:
   title: Donair de Halifax
-  loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+cayenne+salt} com três quartos {do garlic} por {time}. Modele um rolo firme e asse por {time2}, até cozinhar por completo."
+  loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+cayenne+salt} com três quartos {do garlic} por {time}. Molde um rolo firme e asse por {time2}, até cozinhar por completo."
   sauce: "Misture de leve {o vinegar}, o restante {do garlic} e {o milk} até engrossar. Leve o molho e a carne já morna à geladeira por {time2}."
   sear: "Fatie a carne fria o mais fino que puder e doure em uma frigideira bem quente, até as bordas ficarem crocantes."
   build: "Umedeça e aqueça {o pitta}, recheie com a carne, junte {o tomato+onion}, regue com o molho e enrole."
@@ -45,7 +45,7 @@ fr:
   sauce: "Incorporez doucement {le vinegar} et le reste {du garlic} {au milk}, jusqu'à épaississement. Réfrigérez {time2} la sauce et la viande tiédie."
   sear: "Tranchez la viande froide le plus finement possible et saisissez-la dans une poêle bien chaude, jusqu'à ce que les bords croustillent."
   build: "Humectez et chauffez {le pitta}, garnissez de viande, ajoutez {le tomato+onion}, nappez de sauce et roulez."
-  tips: "Cuisez la viande la veille : bien froide, elle se tranche plus fin. Ne fouettez pas la sauce, elle se liquéfierait."
+  tips: "Cuisez la viande la veille : bien froide, elle se tranche plus finement. Ne fouettez pas la sauce, elle se liquéfierait."
 de:
   title: Halifax Donair
   loaf: "{Den beef+breadcrumbs+oregano+paprika+cayenne+salt} mit drei Vierteln {vom garlic} {time} kneten, bis die Masse klebt. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
@@ -55,8 +55,8 @@ de:
   tips: "Das Fleisch am Vortag backen, ganz kalt lässt es sich am dünnsten schneiden. Die Sauce nicht schlagen, sonst wird sie dünn."
 it:
   title: Donair di Halifax
-  loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+cayenne+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."
-  sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché la salsa si addensa. Lasciate {time2} in frigorifero la salsa e la carne intiepidita."
+  loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+cayenne+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornatelo per {time2}, finché è ben cotto."
+  sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché la salsa si addensa. Lasciate la salsa e la carne intiepidita in frigorifero per {time2}."
   sear: "Affettate la carne fredda il più sottile possibile e rosolatela in una padella ben calda, finché i bordi sono croccanti."
   build: "Inumidite e scaldate {il pitta}, farcite con la carne, aggiungete {il tomato+onion}, condite con la salsa e arrotolate."
   tips: "Cuocete la carne il giorno prima: ben fredda si affetta più sottile. Non sbattete la salsa, o diventa liquida."

@@ -15,7 +15,7 @@ steps: { heat-oven: 240C, top: 6, bake: 10-12 }
 en:
   title: Hawaiian pizza
   aka: [ham and pineapple pizza, pineapple pizza]
-  top: "Stretch {the dough} thin on a lined tray and spread with {the sauce}. Pat {the pineapple} dry, then top the base with {the cheese+ham+pineapple+oregano}."
+  top: "Stretch {the dough} thinly on a lined tray and spread with {the sauce}. Pat {the pineapple} dry, then top the base with {the cheese+ham+pineapple+oregano}."
   bake: "Bake on the lowest shelf for {time}, until the crust is brown and the top bubbles."
   tips: "Sear the fruit in a dry pan first for a sweeter, crisper pizza."
 es:
@@ -46,5 +46,5 @@ it:
   title: Pizza hawaiana
   aka: [pizza all'ananas]
   top: "Stendete {il dough} su una teglia foderata e distribuite {il sauce}. Asciugate {il pineapple} e farcite con {il cheese+ham+pineapple+oregano}."
-  bake: "Infornate {time} sul ripiano più basso, finché il bordo è dorato e la superficie sobbolle."
+  bake: "Infornate per {time} sul ripiano più basso, finché il bordo è dorato e la superficie sobbolle."
   tips: "Scottate prima la frutta in padella: la pizza resta più croccante."

@@ -29,7 +29,7 @@ es:
   serve: "Con tourtière o pâté chinois."
 pt:
   title: Ketchup de frutas do Quebec
-  simmer: "Ferva {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cozinhe sem tampa por {time}, mexendo mais no fim, até não sobrar líquido solto."
+  simmer: "Ferva {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cozinhe sem tampa por {time}, mexendo mais no fim, até o líquido evaporar."
   pot: "Passe para potes escaldados e deixe esfriar. Guarde na geladeira por até um mês."
   tips: "Espere alguns dias antes de provar: a acidez suaviza."
   serve: "Com tourtière ou pâté chinois."
@@ -41,13 +41,13 @@ fr:
   serve: "Avec la tourtière ou le pâté chinois."
 de:
   title: Früchteketchup aus Québec
-  simmer: "{Den tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} aufkochen. Offen {time} dick einköcheln, gegen Ende öfter rühren."
+  simmer: "{Den tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} aufkochen. Offen {time} dick einkochen, gegen Ende öfter rühren."
   pot: "In ausgekochte Gläser füllen und abkühlen lassen. Im Kühlschrank höchstens einen Monat aufbewahren."
   tips: "Vor dem Öffnen einige Tage ziehen lassen, dann wird die Säure milder."
   serve: "Zu Tourtière oder Pâté chinois."
 it:
   title: Ketchup di frutta del Québec
   simmer: "Portate a bollore {il tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Fate addensare {time} senza coperchio, mescolando più spesso alla fine."
-  pot: "Versate in vasetti sbollentati e fate raffreddare. Conservate in frigorifero al massimo un mese."
+  pot: "Versate in vasetti sbollentati e fate raffreddare. Conservate in frigorifero al massimo per un mese."
   tips: "Aspettate qualche giorno prima di aprire un vasetto: l'acidità si attenua."
   serve: "Con tourtière o pâté chinois."

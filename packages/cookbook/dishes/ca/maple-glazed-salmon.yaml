@@ -24,8 +24,8 @@ es:
   tips: "Seca bien el pescado para que el glaseado se adhiera."
 pt:
   title: "Salmão com {maple-syrup}"
-  glaze: "Reduza {o syrup+soy+mustard+garlic} em fogo baixo por {time}. Ponha {o salmon} em uma assadeira forrada, tempere com {pepper} e pincele metade do molho."
-  bake: "Asse por {time}, até soltar em lascas, e regue com o restante."
+  glaze: "Reduza {o syrup+soy+mustard+garlic} em fogo baixo por {time}. Ponha {o salmon} em uma assadeira forrada, tempere com {pepper} e pincele com metade do molho."
+  bake: "Asse por {time}, até o peixe se separar em lascas, e regue com o restante."
   tips: "Seque bem o peixe para o molho aderir."
 fr:
   title: Saumon laqué à l'érable

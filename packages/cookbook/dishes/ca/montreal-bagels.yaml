@@ -18,11 +18,11 @@ items:
 steps: { knead: 12 + 40, shape: 15, heat-oven: 240C, poach: 45s + 10, bake: 16-18 }
 en:
   title: Montreal bagels
-  knead: "Knead {the flour+yeast+sugar+egg+oil+warm+salt} for {time} to a firm dough. Cover and rest for {time2}."
+  knead: "Knead {the flour+yeast+sugar+egg+oil+warm+salt} for {time} to make a firm dough. Cover and rest for {time2}."
   shape: "Roll pieces into ropes {23 cm} long and {2 cm} thick. Loop each round your hand and roll the ends together, leaving a large hole."
   poach: "Boil {the water+honey}. Poach the rings for {time} a side, drain and press both sides into {the sesame}."
   bake: "Bake on a lined tray for {time}, turning halfway, until well browned."
-  tips: "They go stale within a day. Slice and freeze the rest, then toast from frozen."
+  tips: "They go stale within a day. Slice and freeze any left over, then toast from frozen."
 es:
   title: Bagels de Montreal
   knead: "Amasa {el flour+yeast+sugar+egg+oil+warm+salt} {time}, hasta obtener una masa firme. Tapa y deja reposar {time2}."
@@ -35,11 +35,11 @@ pt:
   knead: "Sove {o flour+yeast+sugar+egg+oil+warm+salt} por {time}, até obter uma massa firme. Cubra e deixe descansar por {time2}."
   shape: "Faça cordões de {23 cm} de comprimento e {2 cm} de espessura. Una as pontas, rolando, e deixe um furo grande."
   poach: "Ferva {o water+honey}. Escalde as argolas por {time} de cada lado, escorra e passe {no sesame}."
-  bake: "Asse em assadeira forrada por {time}, virando na metade, até dourar bem."
+  bake: "Asse em assadeira forrada por {time}, virando na metade do tempo, até dourar bem."
   tips: "Endurecem em um dia. Congele os que sobrarem já abertos e toste sem descongelar."
 fr:
   title: Bagels de Montréal
-  knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time} en une pâte ferme. Couvrez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time}, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
   shape: "Roulez des cordons de {23 cm} de long et {2 cm} d'épaisseur. Soudez les bouts en les roulant et laissez un grand trou."
   poach: "Faites bouillir {le water+honey}. Pochez les anneaux {time} par face, égouttez-les et passez-les dans {le sesame}."
   bake: "Enfournez {time} sur une plaque chemisée, en les retournant à mi-cuisson, jusqu'à belle coloration."

@@ -22,7 +22,7 @@ en:
   title: Nanaimo bars
   base: "Melt {the butter+cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press into a lined {pan 20x20} tin and chill for {time2}."
   fill: "Beat {the soft+icing+custard+milk} until fluffy, spread over the base and chill for {time2}."
-  top: "Melt {the chocolate} with {the oil}, let cool until barely warm and spread quickly on top."
+  top: "Melt {the chocolate} with {the oil}, leave to cool until barely warm and spread quickly on top."
   tips: "Cut with a hot, dry knife, so that the top does not crack."
 es:
   title: Barritas de Nanaimo
@@ -52,6 +52,6 @@ de:
 it:
   title: Barrette Nanaimo
   base: "Sciogliete {il butter+cocoa+sugar} a fuoco dolce. Unite {il egg} e cuocete finché il composto si addensa. Incorporate {il biscuit+coconut}, pressate in uno stampo foderato da {pan 20x20} e fate raffreddare per {time2}."
-  fill: "Montate {il soft+icing+custard+milk}, spalmate sulla base e tenete in frigorifero {time2}."
+  fill: "Montate {il soft+icing+custard+milk}, spalmate sulla base e tenete in frigorifero per {time2}."
   top: "Fondete {il chocolate} con {il oil}, fate intiepidire e stendete rapidamente in superficie."
-  tips: "Tagliate con una lama calda e asciutta per non crepare la copertura."
+  tips: "Tagliate con una lama calda e asciutta per non rompere la copertura."

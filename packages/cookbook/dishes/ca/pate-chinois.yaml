@@ -19,7 +19,7 @@ en:
   title: Pâté chinois (Quebec shepherd's pie)
   aka: [Quebec shepherd's pie]
   brown: "Fry {the onion+meat} in a third of {the butter} over a high heat for {time}, until browned and cooked through. Season with {pepper} and half of {the salt} and press into a {pan 20x30} dish."
-  mash: "Blend half of {the corn} with half of {the milk}, stir in the whole kernels and spread on top. Mash {the potato} with the remaining {milk+butter+salt} and cover."
+  mash: "Blend half of {the corn} with half of {the milk}, stir in the whole kernels and spread on top. Mash {the potato} with the remaining {milk+butter+salt} and spread over the top."
   bake: "[Dust with {the paprika}. ]Bake for {time}, until golden and bubbling, and rest for {time2}."
   tips: "Resting keeps the layers distinct when you cut it."
   serve: "With {ketchup}."
@@ -34,7 +34,7 @@ pt:
   title: Pâté chinois do Quebec
   brown: "Doure {o onion+meat} em um terço {do butter} por {time}, em fogo alto, até estar tudo bem cozido. Tempere com {pepper} e metade {do salt} e espalhe em uma travessa de {pan 20x30}."
   mash: "Triture metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe por cima. Amasse {o potato} com o que resta de {milk+butter+salt} e cubra."
-  bake: "[Polvilhe {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
+  bake: "[Polvilhe com {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "O descanso mantém as camadas no lugar ao cortar."
   serve: "Com {ketchup}."
 fr:
@@ -55,7 +55,7 @@ it:
   title: Pâté chinois del Québec
   brown: "Rosolate {il onion+meat} in un terzo {del butter} per {time} a fuoco vivo, finché tutto è ben cotto. Condite con {pepper} e metà {del salt} e pressate in una pirofila da {pan 20x30}."
   mash: "Frullate metà {del corn} con metà {del milk}, unite i chicchi interi e distribuite il tutto sul primo strato. Schiacciate {il potato} con quel che resta di {milk+butter+salt} e stendete il purè in superficie."
-  bake: "[Spolverate con {il paprika}. ]Fate dorare in forno {time} e lasciate riposare {time2}."
+  bake: "[Spolverate con {il paprika}. ]Fate dorare in forno per {time} e lasciate riposare {time2}."
   tips: "Il riposo mantiene netti gli strati al taglio."
   serve: "Con {ketchup}."
 variants:

@@ -27,7 +27,7 @@ en:
   title: Poutine
   rinse: "Soak {the potato} in cold water for {time}, then dry thoroughly."
   gravy: "Cook {the butter+flour} over a medium heat for {time}, stirring, until nut-brown. Whisk in {the stock+soy}, simmer for {time2} and season with {pepper}."
-  fry: "Fry {the potato} in batches for {time}, until soft but pale. Raise the oil to {temp}, fry again for {time2}, until crisp, and sprinkle with {salt}."
+  fry: "Fry {the potato} in batches for {time}, until soft but pale. Heat the oil to {temp}, fry again for {time2}, until crisp, and sprinkle with {salt}."
   build: "Pile into bowls, scatter with {the curd} in rough pieces and ladle the boiling-hot sauce over."
   tips: "The cheese should soften but keep its shape, so never grate it."
 es:
@@ -41,9 +41,9 @@ pt:
   title: "Poutine"
   rinse: "Deixe {o potato} de molho em água fria por {time} e seque muito bem."
   gravy: "Toste {o butter+flour} em fogo médio por {time}, mexendo, até escurecer. Junte {o stock+soy} aos poucos, ferva por {time2} e tempere com {pepper}."
-  fry: "Frite {o potato} aos poucos, {time} por vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe {salt}."
+  fry: "Frite {o potato} aos poucos, por {time} de cada vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe com {salt}."
   build: "Distribua em pratos fundos, espalhe {o curd} em pedaços e regue com o molho fervente."
-  tips: "O queijo deve amolecer sem perder a forma: não rale."
+  tips: "O queijo deve amolecer sem perder a forma: não o rale."
 pt-PT: { title: Poutine canadiana }
 fr:
   title: "Poutine"
@@ -56,13 +56,13 @@ fr:
 de:
   title: "Poutine"
   rinse: "{Den potato} {time} in kaltes Wasser legen und gründlich abtrocknen."
-  gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln und mit {pepper} würzen."
+  gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln lassen und mit {pepper} würzen."
   fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, die Stifte nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
   build: "In Schalen häufen, {den curd} in groben Stücken darauf verteilen und die kochend heiße Sauce darübergießen."
   tips: "Der Käse soll weich werden, aber stückig bleiben, also nicht reiben."
 it:
   title: "Poutine"
-  rinse: "Lasciate {il potato} in acqua fredda per {time} e asciugate con cura."
+  rinse: "Lasciate {il potato} in acqua fredda per {time} e {potato=asciugatelo} con cura."
   gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a ottenere un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
   fry: "Friggete {il potato} a più riprese per {time}, senza far dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."
   build: "Distribuite nelle ciotole, unite {il curd} a pezzetti e irrorate con la salsa bollente."

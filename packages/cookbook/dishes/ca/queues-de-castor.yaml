@@ -16,8 +16,8 @@ steps: { knead: 8, rise: 60, heat-frying-oil: "5, 180C, of oil", fry: 1 + 17 }
 en:
   title: Canadian beaver tail pastries
   knead: "Knead {the flour+yeast+milk+butter+salt} with a quarter of {the sugar} for {time}, until smooth."
-  fry: "Stretch pieces into thin ovals {18 cm} long and fry singly for {time} a side, until golden. Drain and toss while hot in {the cinnamon} mixed with the rest of {the sugar}."
-  tips: "Hold each one under with tongs, so that it stays flat and browns evenly."
+  fry: "Stretch pieces of dough into thin ovals {18 cm} long and fry one at a time for {time} a side, until golden. Drain and toss while hot in {the cinnamon} mixed with the rest of {the sugar}."
+  tips: "Hold each one under the oil with tongs, so that it stays flat and browns evenly."
   serve: "With a squeeze of {lemon.sg}."
 es:
   title: Colas de castor canadienses
@@ -28,14 +28,14 @@ es:
 pt:
   title: Caudas de castor canadenses
   knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até a massa ficar lisa."
-  fry: "Estique porções de massa em ovais finas de {18 cm} e frite uma de cada vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
+  fry: "Estique porções de massa em ovais finas de {18 cm} e frite uma de cada vez, por {time} de cada lado. Escorra e passe-as ainda quentes {no cinnamon} com o restante {do sugar}."
   tips: "Mantenha a massa submersa com uma pinça, para ficar plana e dourar por igual."
   serve: "Com gotas de {lemon.sg}."
 fr:
   title: Queues de castor
-  knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec un quart {du sugar}, en une pâte lisse."
-  fry: "Étirez des pâtons en ovales minces de {18 cm} et dorez-les un à un, {time} par face. Égouttez et passez à chaud dans un mélange {de cinnamon} et du reste {du sugar}."
-  tips: "Maintenez-les immergées avec une pince pour qu'elles restent plates et dorent uniformément."
+  knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec un quart {du sugar}, jusqu'à obtenir une pâte lisse."
+  fry: "Étirez des pâtons en ovales minces de {18 cm} et dorez-les un à un, {time} par face. Égouttez-les et passez-les encore chauds dans un mélange {de cinnamon} et du reste {du sugar}."
+  tips: "Maintenez les queues de castor immergées avec une pince pour qu'elles restent plates et dorent uniformément."
   serve: "Avec un filet de {lemon.sg}."
 de:
   title: Kanadische Biberschwänze
@@ -47,7 +47,7 @@ it:
   title: Code di castoro canadesi
   knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
   fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolateli e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
-  tips: "Tenete le frittelle immerse con una pinza, perché restino piatte e dorino in modo uniforme."
+  tips: "Tenete le frittelle immerse con una pinza, perché restino piatte e si dorino in modo uniforme."
   serve: "Con qualche goccia di {lemon.sg}."
 pt-PT:
   title: Caudas de castor canadianas

@@ -19,7 +19,7 @@ en:
   title: Quebec meatball ragoût
   toast: "Stir {the flour} in a dry pan over a medium heat for {time}, until nut brown. Cool."
   brown: "Mix {the pork+onion+cinnamon+allspice+nutmeg+salt}, roll into {3 cm} balls and brown in {the butter} in a flameproof casserole for {time2}."
-  simmer: "Whisk {the stock} gradually into {the flour} and pour in. Simmer for {time}, stirring now and then, until thick and the meat is cooked through."
+  simmer: "Whisk {the stock} gradually into {the flour} and pour into the casserole. Simmer for {time}, stirring now and then, until the sauce is thick and the meat is cooked through."
   tips: "The deeper the toasting, the richer and thinner the sauce. If black specks appear, start again: they taste bitter."
   serve: "With boiled {potato} and {pickled-beetroot}."
 es:

@@ -20,7 +20,7 @@ en:
   title: Quebec split pea soup
   aka: [French Canadian pea soup, split pea soup, yellow pea soup]
   soften: "Soften {the pork+onion+carrot+celery} in {the butter} over a medium heat for {time}."
-  simmer: "Add {the peas+savory+bay+water}. Boil hard for {time}, skim, then half cover and simmer for {time2}, stirring now and then, until falling apart."
+  simmer: "Add {the peas+savory+bay+water}. Boil hard for {time}, skim, then half cover and simmer for {time2}, stirring now and then, until the peas are falling apart."
   finish: "[Remove {the bay}. ]Stir vigorously to thicken and season with {salt+pepper}."
   tips: "It sets firm overnight: thin it with water to reheat."
 es:
@@ -34,7 +34,7 @@ pt:
   soften: "Refogue {o pork+onion+carrot+celery} {no butter} por {time}, em fogo médio."
   simmer: "Junte {o peas+savory+bay+water}. Ferva em fogo alto por {time}, retire a espuma e cozinhe em fogo baixo por {time2}, mexendo às vezes, até os grãos desmancharem."
   finish: "[Retire {o bay}. ]Mexa com vigor para engrossar e tempere com {salt+pepper}."
-  tips: "Ela engrossa muito ao esfriar: reaqueça com água."
+  tips: "A sopa engrossa muito ao esfriar: junte água ao reaquecer."
 fr:
   title: "Soupe aux pois"
   soften: "Faites suer {le pork+onion+carrot+celery} {time} dans {le butter}, à feu moyen."
@@ -44,7 +44,7 @@ fr:
 de:
   title: Erbsensuppe aus Québec
   soften: "{Den pork+onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
-  simmer: "{Den peas+savory+bay+water} zugeben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln, bis alles zerfällt. Ab und zu umrühren."
+  simmer: "{Den peas+savory+bay+water} zugeben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln lassen, bis alles zerfällt. Ab und zu umrühren."
   finish: "[{Den bay} entfernen. ]Die Suppe kräftig durchrühren, bis sie sämig ist, und mit {salt+pepper} abschmecken."
   tips: "Über Nacht wird sie fest, also mit etwas Wasser aufwärmen."
 it:

@@ -41,8 +41,8 @@ de:
   title: Sucre à la crème aus Québec
   boil: "{Den brown+sugar+cream} in einem hohen Topf unter Rühren auflösen. Ohne Rühren auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser eine weiche Kugel bildet."
   cool: "{Den butter+vanilla} zugeben und {time} ohne Rühren abkühlen lassen."
-  beat: "Schlagen, bis die Masse dick und matt wird. Sofort in eine ausgelegte Form ({pan 10x20}) streichen und nach {time2} in Würfel schneiden."
-  tips: "Wird die Masse körnig oder nicht fest, mit einem Schuss {cream} schmelzen und erneut kochen."
+  beat: "Die Masse schlagen, bis sie dick und matt wird. Sofort in eine ausgelegte Form ({pan 10x20}) streichen und nach {time2} in Würfel schneiden."
+  tips: "Wird die Masse körnig oder nicht fest, sie mit einem Schuss {cream} schmelzen und erneut kochen."
 it:
   title: Sucre à la crème del Québec
   boil: "Sciogliete sul fuoco {il brown+sugar+cream} in una pentola alta. Fate bollire senza mescolare fino a {temp}, quando una goccia forma una pallina morbida in acqua fredda."

@@ -39,7 +39,7 @@ pt:
   aka: [torta de carne canadense]
   brown: "Refogue {o onion+meat} {no oil} por {time}, em fogo alto, desfazendo os grumos."
   simmer: "Junte {o potato+stock+cinnamon+clove+salt+pepper}. Deixe em fogo baixo por {time}, até estar bem cozido e quase seco, e espere esfriar por {time2}."
-  fill: "Forre uma forma de {pan 23} com metade {do pastry}, recheie e cubra com o restante. Aperte a borda e faça um furo[; pincele {o egg}]."
+  fill: "Forre uma forma de {pan 23} com metade {do pastry}, recheie e cubra com o restante. Aperte a borda e faça um furo[; pincele com {o egg}]."
   bake: "Asse na parte baixa do forno por {time}, até dourar bem."
   tips: "Congela bem antes de assar."
   serve: "Com {ketchup} e {pickled-beetroot}."
@@ -47,7 +47,7 @@ fr:
   title: "Tourtière"
   aka: [pâté à la viande]
   brown: "Faites revenir {le onion+meat} {time} dans {le oil} à feu assez vif, en égrenant."
-  simmer: "Ajoutez {le potato+stock+cinnamon+clove+salt+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et presque sec, puis refroidir {time2}."
+  simmer: "Ajoutez {le potato+stock+cinnamon+clove+salt+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et presque sec, puis laissez refroidir {time2}."
   fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}, garnissez et couvrez du reste. Pincez le bord et percez une cheminée[, puis dorez avec {le egg}]."
   bake: "Faites cuire {time} en bas du four, jusqu'à belle coloration."
   tips: "Elle se congèle très bien avant cuisson."
@@ -56,7 +56,7 @@ de:
   title: Tourtière aus Québec
   aka: [kanadische Fleischpastete]
   brown: "{Den onion+meat} {im oil} bei kräftiger Hitze {time} krümelig braten."
-  simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln, bis alles durchgegart und fast trocken ist, und {time2} abkühlen lassen."
+  simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln lassen, bis alles durchgegart und fast trocken ist, und {time2} abkühlen lassen."
   fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, füllen und mit dem übrigen Teig bedecken. Den Rand andrücken und ein Loch einschneiden[, dann mit {dem egg} bestreichen]."
   bake: "Unten im Ofen {time} goldbraun backen."
   tips: "Ungebacken lässt sie sich gut einfrieren."

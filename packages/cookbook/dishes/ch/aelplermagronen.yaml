@@ -34,20 +34,20 @@ pt:
   onions: "Frite {o onion} {no butter} por {time} em fogo médio, mexendo de vez em quando, até dourar bem."
   boil: "Enquanto isso, ferva {o potato} por alguns minutos em água com sal, junte {o pasta} e cozinhe até tudo ficar no ponto. Escorra."
   melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte os ingredientes escorridos, envolva {o cheese} e tampe até derreter. Cubra com {o onion}[ e sirva com {o apple}]."
-  tips: "Guarde um pouco da água do cozimento para soltar o molho."
+  tips: "Guarde um pouco da água do cozimento para diluir o molho."
 fr:
   title: "Macaronis de l'alpage"
   aka: [macaronis du chalet, macaronis de l'armailli]
   onions: "Faites bien brunir {le onion} dans {le butter}, {time} à feu moyen, en remuant de temps en temps."
   boil: "Pendant ce temps, faites bouillir {le potato} quelques minutes à l'eau salée, ajoutez {le pasta} et cuisez jusqu'à ce que tout soit juste tendre. Égouttez."
-  melt: "Faites frémir {le cream} dans la même casserole avec {le pepper+nutmeg}. Remettez le tout avec {le cheese} et couvrez et laissez fondre. Garnissez avec {le onion}[ et servez avec {le apple}]."
+  melt: "Faites frémir {le cream} dans la même casserole avec {le pepper+nutmeg}. Remettez le tout avec {le cheese} dans la casserole, couvrez et laissez fondre. Garnissez avec {le onion}[ et servez avec {le apple}]."
   tips: "Gardez un peu d'eau de cuisson pour détendre la sauce."
 de:
   title: "Älplermagronen"
   aka: [Älplermakronen, Hörnli mit Kartoffeln und Käse]
   onions: "{Den onion} {im butter} bei mittlerer Hitze in {time} kräftig braun braten, ab und zu rühren."
   boil: "Inzwischen {den potato} einige Minuten in Salzwasser kochen, {den pasta} zugeben und beides knapp weich garen. Abgießen."
-  melt: "{Den cream} im selben Topf mit {dem pepper+nutmeg} aufkochen. Alles mit {dem cheese} unterheben und zugedeckt schmelzen lassen. {Den onion} daraufgeben[ und mit {dem apple} servieren]."
+  melt: "{Den cream} im selben Topf mit {dem pepper+nutmeg} aufkochen. Die abgegossenen Zutaten mit {dem cheese} unterheben und zugedeckt schmelzen lassen. {Den onion} daraufgeben[ und mit {dem apple} servieren]."
   tips: "Etwas Kochwasser aufheben, um die Sauce zu verdünnen."
 it:
   title: "Maccheroni dell'alpigiano"

@@ -39,7 +39,7 @@ fr:
   aka: [gâteau aux pommes suisse]
   line: "Foncez un moule de {pan 28} avec {le pastry} et piquez le fond.[ Parsemez {de nuts}.] Rangez {le apple} en rosace serrée."
   custard: "Fouettez {le egg+cream+sugar+cinnamon} et versez sur les fruits."
-  bake: "Enfournez {time} tout en bas, jusqu'à ce que la liaison soit prise et dorée. Faites glisser la tarte sur une grille et laissez-la tiédir {time2}."
+  bake: "Enfournez {time} tout en bas, jusqu'à ce que l'appareil soit pris et doré. Faites glisser la tarte sur une grille et laissez-la tiédir {time2}."
   tips: "En été, faites-la avec {du apricot.pl} ou {du plum.pl}, face coupée dessus."
 de:
   title: "Apfelwähe"
@@ -50,7 +50,7 @@ de:
   tips: "Im Sommer mit {apricot.pl} oder {plum.pl} backen, die Schnittfläche nach oben."
 it:
   title: "Crostata svizzera di mele (Apfelwähe)"
-  line: "Foderate una tortiera da {pan 28} con {il pastry} e bucherellate il fondo.[ Cospargete con {il nuts}.] Disponete {il apple} a cerchi fitti."
+  line: "Foderate una tortiera da {pan 28} con {il pastry} e bucherellate il fondo.[ Cospargete con {il nuts}.] Disponete {il apple} in cerchi concentrici ben fitti."
   custard: "Sbattete {il egg+cream+sugar+cinnamon} e versate sulla frutta."
   bake: "Cuocete {time} sul ripiano più basso, finché la crema è rappresa e dorata. Fate intiepidire {time2} su una gratella."
   tips: "D'estate preparatela con {apricot.pl} o {plum.pl}, con il taglio verso l'alto."

@@ -34,7 +34,7 @@ pt:
 fr:
   title: "Bruns de Bâle"
   mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et {white=incorporez-le} avec {le chocolate+kirsch}."
-  cut: "Abaissez la pâte à {1 cm} entre deux papiers cuisson et découpez à l'emporte-pièce. Laissez sécher {time2} sur des plaques chemisées."
+  cut: "Abaissez la pâte à {1 cm} entre deux feuilles de papier cuisson et découpez des biscuits à l'emporte-pièce. Laissez sécher {time2} sur des plaques chemisées."
   bake: "Enfournez {time} seulement, pour garder le cœur moelleux, et laissez refroidir sur la plaque."
   tips: "Trempez l'emporte-pièce dans du sucre pour qu'il ne colle pas."
 de:
@@ -49,4 +49,4 @@ it:
   mix: "Mescolate {il almond+sugar+cocoa+cinnamon}. Sbattete {il white} fino a ottenere una schiuma e incorporatela insieme con {il chocolate+kirsch}."
   cut: "Stendete a {1 cm} tra due fogli di carta forno e ritagliate le forme. Fatele asciugare per {time2} su teglie foderate."
   bake: "Infornate solo per {time}, così i biscotti restano umidi dentro, e fateli raffreddare sulla teglia."
-  tips: "Passate lo stampino nello zucchero perché non attacchi."
+  tips: "Passate lo stampino nello zucchero perché l'impasto non si attacchi."

@@ -34,7 +34,7 @@ pt:
   steep: "Misture {o oats} com {o milk} e deixe hidratar por {time}, ou de um dia para o outro na geladeira."
   grate: "Junte {o yogurt+lemon+honey}. Rale por cima {o apple} com casca, mexendo logo para não escurecer."
   finish: "Distribua em tigelas[ e finalize com {o nuts+berries}]."
-  tips: "Engrossa com o tempo: solte com mais um pouco de líquido."
+  tips: "Engrossa com o tempo: dilua com mais um pouco de líquido."
 fr:
   title: "Bircher muesli"
   aka: [muesli suisse]
@@ -48,7 +48,7 @@ de:
   steep: "{Den oats} mit {dem milk} verrühren und {time} quellen lassen, oder über Nacht im Kühlschrank."
   grate: "{Den yogurt+lemon+honey} einrühren. {Den apple} samt Schale grob dazuraffeln und sofort untermischen, damit nichts braun wird."
   finish: "Auf Schalen verteilen[ und mit {dem nuts+berries} bestreuen]."
-  tips: "Es dickt beim Stehen nach, dann noch etwas Flüssigkeit einrühren."
+  tips: "Das Müesli dickt beim Stehen nach, dann noch etwas Flüssigkeit einrühren."
 it:
   title: "Bircher muesli"
   aka: [muesli svizzero]

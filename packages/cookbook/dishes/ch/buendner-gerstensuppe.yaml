@@ -35,7 +35,7 @@ pt:
   title: "Sopa de cevada dos Grisões"
   aka: [sopa suíça de cevadinha]
   sweat: "Refogue {o onion+carrot+leek+celeriac+cured} {no butter} por {time}, em fogo médio. Junte {o barley}."
-  simmer: "Acrescente {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o grão amaciar e a sopa encorpar."
+  simmer: "Acrescente {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os grãos ficarem macios e a sopa encorpar."
   finish: "Misture {o cream}, aqueça e acerte {o salt}.[ Polvilhe com {o chives}.]"
   tips: "Engrossa ao esfriar: junte água quando for aquecer."
 fr:

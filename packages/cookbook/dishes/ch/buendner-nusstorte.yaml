@@ -19,7 +19,7 @@ en:
   title: "Engadine walnut tart"
   dough: "Rub {the butter} into {the flour+sugar}, bind with {the egg} and chill for {time2}."
   filling: "Melt {the caramel} until amber. Carefully add {the cream}, simmer until smooth, stir in {the walnut+honey} and cool."
-  fill: "Line a {pan 24} springform tin with two thirds of the dough, {4 cm} up the sides. Fill, fold the edge in, moisten it and cover with the rest. Seal and prick with a fork."
+  fill: "Line a {pan 24} springform tin with two thirds of the dough, bringing it {4 cm} up the sides. Fill, fold the edge in, moisten it and cover with the remaining dough. Seal and prick with a fork."
   bake: "Bake for {time}, until golden, and cool completely in the tin."
   tips: "It is best after a couple of days, well wrapped."
 es:
@@ -47,15 +47,15 @@ fr:
 de:
   title: "Bündner Nusstorte"
   aka: [Nusstorte]
-  dough: "{Den butter} mit {flour+sugar} verreiben, mit {dem egg} zusammenfügen und {time2} kühlen."
+  dough: "{Den butter} mit {flour+sugar} verreiben, mit {dem egg} zu einem Teig zusammenfügen und {time2} kühlen."
   filling: "{Den caramel} bernsteinfarben schmelzen. Vorsichtig {den cream} zugießen, glatt köcheln, {den walnut+honey} einrühren und abkühlen lassen."
-  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Füllen, den Rand einklappen, befeuchten und den übrigen Teig als Deckel auflegen. Andrücken und einstechen."
+  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Die Füllung hineingeben, den Rand einklappen, befeuchten und den übrigen Teig als Deckel auflegen. Andrücken und einstechen."
   bake: "{time} goldgelb backen und in der Form ganz auskühlen lassen."
   tips: "Gut verpackt schmeckt sie nach zwei Tagen am besten."
 it:
   title: "Torta di noci engadinese"
   aka: [torta di noci grigionese]
-  dough: "Sabbiate {il butter} con {il flour+sugar}, legate con {il egg} e tenete in frigo {time2}."
+  dough: "Sabbiate {il butter} con {il flour+sugar}, legate con {il egg} e tenete in frigo per {time2}."
   filling: "Sciogliete {il caramel} fino a ottenere un colore ambrato. Versate con cautela {il cream}, fate bollire finché il composto è liscio, unite {il walnut+honey} e fate raffreddare."
   fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, formando un bordo di {4 cm}. Farcite, ripiegate il bordo, inumiditelo e coprite con il resto. Sigillate e bucherellate."
   bake: "Infornate per {time}, fino a doratura, e fate raffreddare nello stampo."

@@ -32,12 +32,12 @@ pt:
   fry: "Frite em {1 cm} de {oil} em fogo médio, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra e tire os palitos."
 fr:
   title: Cordon bleu
-  fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham}, posez un paquet sur chaque pièce, repliez et fermez avec des piques."
+  fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham}, posez un paquet sur chaque escalope, repliez et fermez avec des piques."
   coat: "Passez les cordons bleus dans {le flour+egg+crumbs}, dans cet ordre, en soignant les bords."
   fry: "Faites-les dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
 de:
   title: Cordon bleu
-  fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln, auf das Fleisch legen, zuklappen und mit Holzspießchen feststecken."
+  fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln, auf das Fleisch legen, dieses zuklappen und mit Holzspießchen feststecken."
   coat: "Nacheinander in {flour+egg+crumbs} wenden, auch die Ränder."
   fry: "{Oil} {1 cm} hoch erhitzen und das Fleisch bei mittlerer Hitze pro Seite {time} goldbraun backen, bis es durchgegart ist. Abtropfen lassen und die Spießchen entfernen."
 it:

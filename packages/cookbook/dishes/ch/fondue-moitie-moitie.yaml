@@ -33,7 +33,7 @@ pt:
   title: "Fondue suíço de queijo"
   aka: [fondue de queijo]
   warm: "Esfregue a panela de fondue com {o garlic}. Dissolva {o starch} {no wine}, despeje e deixe levantar fervura."
-  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Abaixe o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até ficar liso, sem ferver."
+  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Reduza o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até ficar liso, sem ferver."
   finish: "Tempere com {pepper}[ e {o kirsch}]. Mantenha sobre o réchaud e mergulhe {o bread}, mexendo até o fundo."
   tips: "No verdadeiro moitié-moitié, o segundo queijo é o Vacherin Fribourgeois."
 fr:
@@ -48,7 +48,7 @@ de:
   aka: [Chäsfondue, Schweizer Käsefondue]
   warm: "Das Caquelon mit {dem garlic} ausreiben. {Den starch} {im wine} anrühren, hineingießen und aufkochen."
   melt: "{Den gruyere} bei mittlerer Hitze unter ständigem Rühren darin schmelzen. Die Hitze reduzieren, {den soft} zugeben und glatt rühren, nicht mehr kochen."
-  finish: "Mit {pepper}[ und {dem kirsch}] würzen. Auf das Rechaud stellen, {den bread} eintauchen und dabei bis zum Boden rühren."
+  finish: "Mit {pepper}[ und {dem kirsch}] würzen. Das Caquelon auf das Rechaud stellen, {den bread} eintauchen und dabei bis zum Boden rühren."
   tips: "Für ein echtes Moitié-moitié als zweite Sorte Freiburger Vacherin nehmen."
 it:
   title: "Fondue svizzera al formaggio"

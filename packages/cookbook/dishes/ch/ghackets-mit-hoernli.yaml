@@ -21,7 +21,7 @@ en:
   brown: "Brown {the beef} in {the oil} over a high heat until no longer pink. Add {the onion+paste+paprika} and fry briefly."
   simmer: "Add {the wine+stock} and simmer for {time}, until the sauce thickens a little."
   plate: "Spoon over {the pasta}[ and sprinkle with {the cheese}].[ Serve {the apple} on the side.]"
-  tips: "Let it brown before you stir, for a darker gravy."
+  tips: "Let the meat brown before you stir, for a darker gravy."
 es:
   title: "Hörnli suizos con carne"
   brown: "Dora {el beef} en {el oil} a fuego fuerte, hasta que todo esté bien cocido. Añade {el onion+paste+paprika} y sofríe un momento."
@@ -32,7 +32,7 @@ pt:
   title: "Hörnli suíço com carne"
   brown: "Doure {o beef} {no oil} em fogo alto, até tudo ficar bem cozido. Junte {o onion+paste+paprika} e refogue um pouco."
   simmer: "Regue com {o wine+stock} e cozinhe em fogo baixo por {time}, até o molho encorpar."
-  plate: "Sirva sobre {o pasta}[ e polvilhe {o cheese}].[ Acompanhe com {o apple}.]"
+  plate: "Sirva sobre {o pasta}[ e polvilhe com {o cheese}].[ Acompanhe com {o apple}.]"
   tips: "Deixe dourar antes de mexer: o molho fica mais escuro."
 fr:
   title: "Cornettes à la viande hachée"
@@ -43,7 +43,7 @@ fr:
 de:
   title: "Ghackets mit Hörnli"
   brown: "{Den beef} {im oil} scharf anbraten, bis alles durchgegart ist. {Den onion+paste+paprika} kurz mitbraten."
-  simmer: "Mit {wine+stock} ablöschen und {time} köcheln, bis die Sauce leicht bindet."
+  simmer: "Mit {wine+stock} ablöschen und {time} köcheln lassen, bis die Sauce leicht bindet."
   plate: "Auf {dem pasta} anrichten[ und mit {cheese} bestreuen].[ {Den apple} dazu reichen.]"
   tips: "Erst bräunen lassen, dann rühren: So wird die Sauce dunkler."
 it:

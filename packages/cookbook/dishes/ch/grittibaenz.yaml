@@ -18,7 +18,7 @@ steps: { knead: 10, rise: 90, shape: 15 + 20, heat-oven: 180C, bake: 25 }
 en:
   title: "Grittibänz (St Nicholas bread men)"
   knead: "Knead {the flour+milk+yeast+butter+sugar+salt} for {time}, until smooth and elastic."
-  shape: "Roll into one thick log per person and pinch off a neck. Snip arms and legs and spread them on a lined tray.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
+  shape: "Roll into one thick log per person and pinch in a neck. Place on a lined tray, snip to make arms and legs and spread these apart.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
   bake: "Brush with {the egg}[, sprinkle with {the pearl}] and bake for {time}, until golden."
   tips: "Shape them slim: they fatten in the oven."
 es:
@@ -30,8 +30,8 @@ es:
 pt:
   title: "Grittibänz (bonecos de São Nicolau)"
   knead: "Sove {o flour+milk+yeast+butter+sugar+salt} por {time}, até a massa ficar lisa e elástica."
-  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e afaste-os sobre uma assadeira forrada.[ Afunde {o raisin} como olhos e botões.] Deixe por {time2}."
-  bake: "Pincele com {o egg}[, salpique {o pearl}] e asse por {time}, até dourar."
+  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e afaste-os sobre uma assadeira forrada.[ Faça os olhos e os botões com {o raisin}.] Deixe por {time2}."
+  bake: "Pincele com {o egg}[, polvilhe com {o pearl}] e asse por {time}, até dourar."
   tips: "Faça os bonecos finos: crescem no forno."
 fr:
   title: "Bonshommes de Saint-Nicolas"
@@ -46,10 +46,10 @@ de:
   knead: "{Den flour+milk+yeast+butter+sugar+salt} {time} glatt und elastisch kneten."
   shape: "Pro Person eine dicke Rolle formen und den Kopf abdrehen. Arme und Beine einschneiden und auf Backpapier abspreizen.[ {Den raisin} als Augen und Knöpfe eindrücken.] {time2} gehen lassen."
   bake: "Mit {dem egg} bestreichen[, mit {pearl} bestreuen] und {time} goldbraun backen."
-  tips: "Schlank formen, im Ofen legen sie zu."
+  tips: "Die Figuren schlank formen, im Ofen legen sie zu."
 it:
   title: "Grittibänz (omini di San Nicolao)"
   knead: "Impastate {il flour+milk+yeast+butter+sugar+salt} per {time}, finché l'impasto è liscio ed elastico."
-  shape: "Formate un filone a testa e stringete il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate lievitare per {time2}."
+  shape: "Formate un filone a testa e strozzatelo in alto per formare il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate lievitare per {time2}."
   bake: "Spennellate con {il egg}[, cospargete di {pearl}] e infornate per {time}, fino a doratura."
   tips: "Fateli snelli: in forno ingrassano."

@@ -31,7 +31,7 @@ pt:
   mix: "Bata {o butter+sugar+salt} e junte {o egg}, batendo até clarear. Incorpore, sem sovar, {o flour} e as raspas {do lemon}."
   cut: "Estenda com {7 mm} de espessura, recorte figuras e ponha em assadeiras forradas. Leve um pouco à geladeira e pincele com {o yolk}."
   bake: "Asse por {time}, até dourar de leve, e deixe esfriar em uma grade."
-  tips: "Estenda a massa aos poucos e mantenha o resto no frio."
+  tips: "Estenda a massa aos poucos e mantenha o resto na geladeira."
 fr:
   title: "Milanais de Noël"
   aka: [milanais]
@@ -44,7 +44,7 @@ de:
   mix: "{Den butter+sugar+salt} verrühren, {den egg} zugeben und hell rühren. {Den flour} und den Abrieb {vom lemon} zugeben und alles ohne Kneten zu einem Teig zusammenfügen."
   cut: "Den Teig {7 mm} dick ausrollen, Plätzchen ausstechen und auf Bleche mit Backpapier legen. Kurz kühlen und mit {dem yolk} bestreichen."
   bake: "{time} goldgelb backen und auf einem Gitter auskühlen lassen."
-  tips: "Portionsweise ausrollen und den übrigen Teig kühl halten."
+  tips: "Den Teig portionsweise ausrollen und den Rest kühl halten."
 it:
   title: "Milanesini di Natale"
   aka: [milanesini]

@@ -18,7 +18,7 @@ en:
   aka: [Swiss raclette]
   table: "Heat the raclette machine at the table and set out {the cheese+gherkin+onion+ham}. Keep {the potato} hot in a basket lined with a cloth."
   melt: "Melt a slice at a time in the little pans for {time}, until bubbling. Scrape over {the potato} and season with {pepper+paprika}."
-  tips: "With no machine, melt the slices in a small ovenproof dish under a hot grill."
+  tips: "If you have no machine, melt the slices in a small ovenproof dish under a hot grill."
 es:
   title: "Raclette"
   aka: [raclette suiza]

@@ -32,14 +32,14 @@ pt:
   grate: "Descasque, rale grosso e misture de leve com {o salt}."
   fry: "Aqueça metade {do butter} em uma frigideira antiaderente de {pan 28}. Salteie a batata por {time}, forme um disco e deixe em fogo médio por {time2}, até dourar por baixo."
   flip: "Vire com um prato, derreta o resto {do butter} e deslize o disco para a frigideira. Doure por {time}, até ficar crocante."
-  tips: "Depois de formar o disco, não mexa mais: é assim que nasce a crosta."
+  tips: "Depois de formar o disco, não mexa mais: é assim que se forma a crosta."
 fr:
   title: "Rösti"
   aka: [röstis, rösti de pommes de terre]
   boil: "Faites bouillir {le potato} {time}, en gardant le cœur ferme. Égouttez et placez au frais au moins {time2}, ou toute la nuit."
   grate: "Pelez, râpez à la grosse grille et mélangez délicatement avec {le salt}."
   fry: "Chauffez la moitié {du butter} dans une poêle antiadhésive de {pan 28}. Faites sauter le tout {time}, tassez en galette et laissez dorer {time2} à feu moyen."
-  flip: "Retournez la galette sur une assiette, faites fondre le reste {du butter} et faites-la glisser dans la poêle. Laissez croustiller {time}."
+  flip: "Retournez la galette sur une assiette, faites fondre le reste {du butter} dans la poêle et faites-y glisser la galette. Laissez croustiller {time}."
   tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que se forme la croûte."
 de:
   title: "Rösti"
@@ -47,14 +47,14 @@ de:
   boil: "{Den potato} {time} kochen, der Kern soll fest bleiben. Abgießen und mindestens {time2} kalt stellen, besser über Nacht."
   grate: "Schälen, grob raffeln und locker mit {dem salt} mischen."
   fry: "Die Hälfte {vom butter} in einer beschichteten Pfanne ({pan 28}) erhitzen. Die Raspel {time} unter Wenden anbraten, zu einem Kuchen formen und bei mittlerer Hitze in {time2} goldbraun braten."
-  flip: "Auf einen Teller stürzen, den Rest {vom butter} schmelzen und die Rösti zurückgleiten lassen. In {time} knusprig braten."
+  flip: "Auf einen Teller stürzen, den Rest {vom butter} in der Pfanne schmelzen und die Rösti zurückgleiten lassen. In {time} knusprig braten."
   tips: "Nach dem Formen nicht mehr rühren, nur so entsteht die Kruste."
 it:
   title: "Rösti"
   aka: [rösti di patate]
   boil: "Lessate {il potato} per {time}, lasciando sodo il cuore. Scolate e tenete in frigorifero almeno {time2}, o tutta la notte."
   grate: "{potato=Pelatelo}, {potato=grattugiatelo} a fori larghi e {potato=mescolatelo} delicatamente con {il salt}."
-  fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate il tutto {time}, compattate a tortino e fate dorare {time2} a fuoco medio."
+  fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate il tutto {time}, compattatelo in un tortino e fate dorare {time2} a fuoco medio."
   flip: "Capovolgete su un piatto, sciogliete il resto {del butter} e fate scivolare il rösti in padella. Cuocete {time}, finché è croccante."
   tips: "Una volta formato, non mescolatelo più: così nasce la crosta."
 variants:
@@ -80,4 +80,4 @@ variants:
       grate: "{Den potato} in einem Küchentuch gut ausdrücken und mit {dem salt} mischen."
     it:
       title: "Rösti di patate crude"
-      grate: "Strizzate bene {il potato} in un canovaccio e mescolate con {il salt}."
+      grate: "Strizzate bene {il potato} in un canovaccio e {potato=mescolatelo} con {il salt}."

@@ -23,8 +23,8 @@ en:
   sear: "Dust {the meat} with {the flour+salt}. Brown quickly in batches in half of {the butter} over a high heat, and set aside."
   soften: "Fry {the onion+mushroom} in the rest of {the butter} over a medium heat for {time}."
   reduce: "Add {the wine} and boil down by half. Add {the stock+cream} and simmer until the sauce coats a spoon."
-  finish: "Return the meat with its juices and heat gently for {time}, until just cooked through. Finish with {pepper+parsley}."
-  tips: "Do not let the sauce boil once the meat is back, or it will toughen."
+  finish: "Return the meat to the pan with its juices and heat gently for {time}, until just cooked through. Finish with {pepper+parsley}."
+  tips: "Do not let the sauce boil once the meat is back in the pan, or the meat will toughen."
   serve: "With rösti."
 es:
   title: "Zürcher Geschnetzeltes"
@@ -60,12 +60,12 @@ de:
   soften: "{Den onion+mushroom} im Rest {vom butter} bei mittlerer Hitze {time} dünsten."
   reduce: "Mit {dem wine} ablöschen und auf die Hälfte einkochen. {Den stock+cream} zugießen und sämig köcheln lassen."
   finish: "Das Fleisch samt Saft zugeben und bei kleiner Hitze {time} ziehen lassen, bis es gerade durchgegart ist. Mit {pepper+parsley} abschmecken."
-  tips: "Mit dem Fleisch darf die Sauce nicht mehr kochen, sonst wird es zäh."
+  tips: "Sobald das Fleisch in der Sauce liegt, darf sie nicht mehr kochen, sonst wird es zäh."
   serve: "Mit Rösti."
 it:
   title: "Sminuzzato alla zurighese"
   aka: [spezzatino alla zurighese, vitello alla zurighese]
-  sear: "Spolverate {il meat} con {il flour+salt}. Rosolate in fretta, in più riprese e a fuoco vivo, in metà {del butter}, e tenete da parte."
+  sear: "Spolverate {il meat} con {il flour+salt}. Rosolate in fretta la carne, in più riprese e a fuoco vivo, in metà {del butter}, e tenetela da parte."
   soften: "Fate appassire {il onion+mushroom} nel resto {del butter} per {time} a fuoco medio."
   reduce: "Sfumate con {il wine} e riducete della metà. Unite {il stock+cream} e cuocete finché la salsa vela il cucchiaio."
   finish: "Rimettete la carne con il suo succo e scaldate {time} a fuoco dolce, finché è cotta al cuore. Completate con {pepper+parsley}."

@@ -40,11 +40,11 @@ de:
   title: "Barros Luco"
   toast: "{Den roll} aufschneiden[, mit {dem butter} bestreichen] und in der Pfanne anrösten."
   sear: "{Den beef} {im oil} {time} scharf braten, einmal wenden und mit {salt} würzen."
-  melt: "Pro Sandwich einen Stapel Fleisch bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Zwischen die Brötchenhälften legen."
+  melt: "Pro Sandwich einen Stapel Fleisch bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Die Stapel zwischen die Brötchenhälften legen."
   tips: "Ein Löffel Wasser unter dem Deckel beschleunigt das Schmelzen."
 it:
   title: "Barros Luco"
   toast: "Aprite {il roll}[, spalmate con {il butter}] e tostate in padella dal lato della mollica."
   sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, girando una volta, e condite con {salt}."
-  melt: "Formate un mucchietto di carne per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite nel pane."
+  melt: "Formate un mucchietto di carne per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite il tutto nel pane."
   tips: "Un cucchiaio d'acqua sotto il coperchio aiuta il formaggio a fondere."

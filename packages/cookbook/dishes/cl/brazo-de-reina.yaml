@@ -14,7 +14,7 @@ steps: { heat-oven: 180C, whisk: 10, bake: 10 + 20, fill: 6 }
 en:
   title: "Brazo de reina (dulce de leche roll)"
   whisk: "Whisk {the egg} with {the sugar} until tripled in volume. Sift over {the flour} and fold in gently."
-  bake: "Spread in a lined {pan 30x40} tray and bake for {time}, until springy. Turn onto a damp cloth, peel off the paper, roll up and cool for {time2}."
+  bake: "Spread in a lined {pan 30x40} tray and bake for {time}, until springy. Turn out onto a damp cloth, peel off the paper, roll up and cool for {time2}."
   fill: "Unroll, spread with {the filling} and roll up again. Trim the ends[ and dust with {the icing}]."
   tips: "Do not overbake, or it will crack as you roll."
 es:
@@ -27,8 +27,8 @@ pt:
   title: "Rocambole de doce de leite"
   whisk: "Bata {o egg} com {o sugar} até triplicar de volume. Peneire {o flour} e envolva com delicadeza."
   bake: "Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire sobre um pano úmido, tire o papel, enrole e deixe esfriar por {time2}."
-  fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe {o icing}]."
-  tips: "Não asse demais, ou racha ao enrolar."
+  fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe com {o icing}]."
+  tips: "Não asse demais, senão a massa racha ao enrolar."
 pt-PT: { title: "Torta enrolada de doce de leite" }
 fr:
   title: "Brazo de reina (roulé chilien)"
@@ -39,8 +39,8 @@ fr:
 de:
   title: "Brazo de reina (chilenische Biskuitrolle)"
   whisk: "{Den egg} mit {dem sugar} auf das dreifache Volumen aufschlagen. {Den flour} darübersieben und unterheben."
-  bake: "Auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time} hell backen. Auf ein feuchtes Tuch stürzen, das Papier abziehen, aufrollen und {time2} abkühlen lassen."
-  fill: "Entrollen, mit {dem filling} bestreichen und wieder aufrollen. Die Enden abschneiden[ und mit {icing} bestäuben]."
+  bake: "Die Masse auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time} hell backen. Auf ein feuchtes Tuch stürzen, das Papier abziehen, den Biskuit aufrollen und {time2} abkühlen lassen."
+  fill: "Entrollen, mit {dem filling} bestreichen und wieder aufrollen. Die Enden abschneiden[ und die Rolle mit {icing} bestäuben]."
   tips: "Zu lange gebacken bricht der Biskuit beim Rollen."
 it:
   title: "Brazo de reina (rotolo cileno)"

@@ -47,7 +47,7 @@ de:
   title: Caldillo de congrio
   base: "{Den onion+carrot+garlic} {im oil} {time} dünsten. {Den tomato+paprika+wine} zugeben und {time2} kochen."
   simmer: "{Den potato+stock} zufügen und in {time} fast weich köcheln."
-  poach: "{Den fish} mit {salt} würzen und {time} in der Suppe gar ziehen lassen.[ Mit {dem cream+cilantro} vollenden.]"
+  poach: "{Den fish} mit {salt} würzen und {time} in der Suppe gar ziehen lassen.[ Mit {dem cream+cilantro} verfeinern.]"
   tips: "Sich beim Kauf Kopf und Gräten mitgeben lassen: Sie ergeben den besten Fond."
 it:
   title: Caldillo de congrio

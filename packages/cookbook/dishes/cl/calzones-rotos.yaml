@@ -17,9 +17,9 @@ steps: { dough: 6 + 15, shape: 10, heat-frying-oil: "5, 170C, of oil", fry: 1-2 
 en:
   title: Calzones rotos
   dough: "Knead {the flour+baking-powder+sugar+zest+butter+egg} with enough of {the milk} to make a smooth, firm dough. Cover and rest for {time2}."
-  shape: "Roll out {5 mm} thick and cut strips of {5 cm} by {10 cm}. Slit each down the middle and pull one end through."
+  shape: "Roll out {5 mm} thick and cut into strips measuring {5 cm} by {10 cm}. Slit each down the middle and pull one end through."
   fry: "Fry in batches for {time} a side, until golden. Drain and dust with {the icing}."
-  tips: "Do not let the oil run hotter, or the knots stay raw."
+  tips: "Do not let the oil get any hotter, or the knots will stay raw."
 es:
   title: Calzones rotos
   dough: "Amasa {el flour+baking-powder+sugar+zest+butter+egg}, agregando {el milk} de a poco hasta tener una masa lisa y firme. Tapa y deja reposar {time2}."
@@ -30,13 +30,13 @@ pt:
   title: Calzones rotos
   dough: "Amasse {o flour+baking-powder+sugar+zest+butter+egg}, juntando {o milk} aos poucos até a massa ficar lisa e firme. Cubra e espere {time2}."
   shape: "Estenda com {5 mm} de espessura e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro e passe uma ponta por ele."
-  fry: "Frite aos poucos, {time} de cada lado, até dourar. Escorra e polvilhe {o icing}."
-  tips: "Não aqueça mais o óleo, ou o nó fica cru."
+  fry: "Frite aos poucos, por {time} de cada lado, até dourar. Escorra e polvilhe com {o icing}."
+  tips: "Não aqueça demais o óleo, senão o nó fica cru."
 fr:
   title: Calzones rotos
   dough: "Pétrissez {le flour+baking-powder+sugar+zest+butter+egg} en ajoutant {le milk} peu à peu, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
-  shape: "Étalez sur {5 mm} et taillez des bandes de {5 cm} sur {10 cm}. Fendez-les au centre et passez une extrémité dans la fente."
-  fry: "Faites-les dorer par petites quantités, {time} par face. Égouttez et saupoudrez avec {le icing}."
+  shape: "Étalez la pâte sur {5 mm} et taillez des bandes de {5 cm} sur {10 cm}. Fendez-les au centre et passez une extrémité dans la fente."
+  fry: "Faites dorer les beignets par petites quantités, {time} par face. Égouttez et saupoudrez avec {le icing}."
   tips: "Dans une huile plus chaude, le nœud resterait cru."
 de:
   title: Calzones rotos

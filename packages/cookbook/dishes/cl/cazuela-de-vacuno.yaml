@@ -61,5 +61,5 @@ it:
   brown: "Rosolate {il beef} {nel oil} per {time} in una pentola capiente, poi unite {il onion+carrot+oregano}."
   simmer: "Aggiungete {il water+salt}, portate a bollore e schiumate. Coprite e fate sobbollire {time}."
   veg: "Unite {il potato+pumpkin+corn} e cuocete {time}."
-  finish: "Aggiungete {il rice+green} e proseguite {time}, finché tutto è tenero. Servite un pezzo di ogni cosa per piatto, con molto brodo.[ Completate con {il cilantro}.]"
+  finish: "Aggiungete {il rice+green} e proseguite la cottura per {time}, finché tutto è tenero. Servite un pezzo di ogni cosa per piatto, con molto brodo.[ Completate con {il cilantro}.]"
   tips: "Un bollore leggero mantiene limpido il brodo."

@@ -27,7 +27,7 @@ es:
   tips: "Seca bien las verduras para no mojar el pan."
 pt:
   title: "Chacarero"
-  boil: "Cozinhe {o bean} em água com sal até amaciar, passe em água fria e escorra."
+  boil: "Cozinhe {o bean} em água com sal até amaciar, passe por água fria e escorra."
   sear: "Sele {o beef} {no oil} em fogo alto por {time}, virando uma vez, e tempere com {salt}."
   build: "Abra e aqueça {o roll}. Recheie com a carne e depois com {o tomato+bean+chilli+mayo}."
   tips: "Seque bem os legumes para não molhar o pão."
@@ -35,7 +35,7 @@ fr:
   title: "Chacarero"
   boil: "Cuisez {le bean} à l'eau bouillante salée, rafraîchissez et égouttez."
   sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant les tranches une fois, et assaisonnez {de salt}."
-  build: "Ouvrez et réchauffez {le roll}. Garnissez de viande, puis ajoutez {le tomato+bean+chilli+mayo}."
+  build: "Ouvrez et réchauffez {le roll}. Garnissez avec la viande, puis ajoutez {le tomato+bean+chilli+mayo}."
   tips: "Séchez bien les légumes pour ne pas détremper le pain."
 de:
   title: "Chacarero"

@@ -16,7 +16,7 @@ en:
   pound: "Pound {the garlic+chilli+salt} to a paste in a large mortar."
   crush: "Peel and chop {the tomato}, add gradually and crush to a rough sauce. Stir in {the oil+oregano}."
   tips: "A blender makes it pale and frothy, so keep to the mortar."
-  serve: "From the mortar, with warm {bread}."
+  serve: "Straight from the mortar, with warm {bread}."
 es:
   title: "Chancho en piedra"
   pound: "Machaca {el garlic+chilli+salt} en un mortero grande hasta tener una pasta."
@@ -42,7 +42,7 @@ fr:
   serve: "Dans le mortier, avec {du bread}."
 de:
   title: "Chancho en piedra"
-  pound: "{Den garlic+chilli+salt} in einem großen Mörser zu einer Paste stoßen."
+  pound: "{Den garlic+chilli+salt} in einem großen Mörser zu einer Paste zerstoßen."
   crush: "{Den tomato} häuten, hacken, nach und nach zugeben und grob zerstoßen. {Den oil+oregano} einrühren."
   tips: "Im Mixer wird die Sauce blass und schaumig."
   serve: "Direkt aus dem Mörser, mit {bread}."

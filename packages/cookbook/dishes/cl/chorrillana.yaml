@@ -14,7 +14,7 @@ steps: { heat-oven: 220C, crisp: 25, soften: "15 + 4, during", pile: 4 }
 en:
   title: Chorrillana
   crisp: "Bake {the fries} in a single layer for {time}, until crisp."
-  soften: "Meanwhile, cook {the onion} in half {the oil} over a medium heat for {time}, until golden, and set aside. Sear {the beef} in the rest over a high heat for {time2}. Season both with {the salt}."
+  soften: "Meanwhile, cook {the onion} in half {the oil} over a medium heat for {time}, until golden, and set aside. Sear {the beef} in the remaining oil over a high heat for {time2}. Season both with {the salt}."
   pile: "Fry {the egg}. Heap {the fries} on one platter and top with {the onion}, the meat and finally {the egg}."
   tips: "In Valparaíso {the egg.pl} are scrambled into {the onion} instead."
 es:

@@ -17,7 +17,7 @@ en:
   title: "Cola de mono"
   heat: "Heat {the milk+sugar+cinnamon+clove} gently for {time}, without boiling. Dissolve {the coffee} in it and leave to go cold."
   mix: "Strain, stir in {the pisco+vanilla} and bottle."
-  tips: "Add the spirit only once it is cold, or it may curdle."
+  tips: "Add the spirit only once the mixture is cold, or it may curdle."
 es:
   title: "Cola de mono"
   heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin que llegue a hervir. Disuelve {el coffee} y deja enfriar del todo."

@@ -15,9 +15,9 @@ en:
   title: Completo italiano
   aka: [Chilean hot dog]
   heat: "Heat {the sausage} in barely simmering water for {time}, until piping hot, and warm {the bun}."
-  mash: "Mash {the avocado} with half {the salt} until smooth. Season {the tomato} with the rest and drain."
+  mash: "Mash {the avocado} with half {the salt} until smooth. Season {the tomato} with the remaining salt and drain."
   build: "Put {the sausage} in {the bun} and top with {the tomato}, a thick layer of {avocado.sg} and a stripe of {mayonnaise}."
-  tips: "For the classic completo, swap the green layer for {sauerkraut}."
+  tips: "For the classic completo, swap the avocado for {sauerkraut}."
 es:
   title: Completo italiano
   heat: "Calienta {el sausage} {time} en agua a punto de hervir y entibia {el bun}."
@@ -41,14 +41,14 @@ fr:
 de:
   title: Completo italiano
   aka: [chilenischer Hotdog]
-  heat: "{Den sausage} {time} in siedendem Wasser erhitzen und {den bun} anwärmen."
+  heat: "{Den sausage} {time} in siedendem Wasser erhitzen und {den bun} erwärmen."
   mash: "{Den avocado} mit der Hälfte {vom salt} zerdrücken. {Den tomato} mit dem Rest würzen und abtropfen lassen."
   build: "Jedes Brötchen mit {dem sausage.sg} füllen, darauf {den tomato}, reichlich {avocado.sg} und einen Streifen {mayonnaise} geben."
   tips: "Beim klassischen Completo ersetzt {sauerkraut} die grüne Schicht."
 it:
   title: Completo italiano
   aka: [hot dog cileno]
-  heat: "Scaldate {il sausage} per {time} in acqua che freme e intiepidite {il bun}."
+  heat: "Scaldate {il sausage} per {time} in acqua che sobbolle appena e intiepidite {il bun}."
   mash: "Schiacciate {il avocado} con metà {del salt}. Condite {il tomato} con il resto e scolate."
   build: "Farcite ogni panino con {il sausage.sg}, poi {il tomato}, uno strato generoso di {avocado.sg} e una striscia di {mayonnaise}."
   tips: "Nel completo classico lo strato verde lascia il posto {al sauerkraut}."

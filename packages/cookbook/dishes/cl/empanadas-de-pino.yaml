@@ -38,7 +38,7 @@ pt:
   title: Empanadas de pino
   pino: "Doure {o beef} {no oil} por {time}. Junte {o onion+paprika+cumin}, metade {do salt} e um pouco de água e cozinhe por {time2}, até o recheio estar bem cozido e úmido."
   dough: "Sove {o flour+fat+water} com o resto do sal por {time}. Faça duas bolas por pessoa e estenda-as em discos de {20 cm}."
-  bake: "Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele {o glaze} e asse por {time2}, até dourar."
+  bake: "Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele com {o glaze} e asse por {time2}, até dourar."
   tips: "O recheio fica melhor feito na véspera."
 fr:
   title: Empanadas de pino
@@ -52,12 +52,12 @@ de:
   aka: [chilenische Empanadas]
   pino: "{Den beef} {im oil} {time} anbraten. {Den onion+paprika+cumin}, die Hälfte {vom salt} und einen Schuss Wasser zugeben und {time2} schmoren, bis alles durchgegart ist."
   dough: "{Den flour+fat+water} mit dem übrigen Salz {time} kneten. Pro Person zwei Kugeln zu Kreisen von {20 cm} ausrollen."
-  bake: "Die kalte Füllung daraufgeben[ und {den egg+olive+raisin} verteilen]. Die Ränder anfeuchten, zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
+  bake: "Die kalte Füllung daraufgeben[ und {den egg+olive+raisin} verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
   tips: "Die Füllung am besten schon am Vortag kochen."
 it:
   title: Empanadas de pino
   aka: [empanadas cilene]
   pino: "Rosolate {il beef} {nel oil} per {time}. Unite {il onion+paprika+cumin}, metà {del salt} e un goccio d'acqua e stufate {time2}, finché il ripieno è ben cotto."
   dough: "Impastate {il flour+fat+water} con il sale rimasto per {time}. Formate due palline a testa e stendetele in dischi di {20 cm}."
-  bake: "Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate {time2}, fino a doratura."
+  bake: "Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate per {time2}, fino a doratura."
   tips: "Il ripieno è più buono preparato il giorno prima."

@@ -14,7 +14,7 @@ steps: { mellow: 10, toss: 3 }
 en:
   title: Ensalada chilena
   aka: [Chilean tomato and onion salad]
-  mellow: "Rub {the onion} with half {the salt}, cover with hot water for {time}, then rinse cold and squeeze."
+  mellow: "Rub {the onion} with half {the salt}, soak in hot water for {time}, then rinse in cold water and squeeze dry."
   toss: "Peel and slice {the tomato}. Toss with {the onion+cilantro+chilli+oil}, then season with the remaining salt just before serving."
   serve: "With humitas or anything from the barbecue."
 es:
@@ -29,7 +29,7 @@ pt:
   serve: "Com humitas ou churrasco."
 fr:
   title: Salade chilienne
-  mellow: "Frottez {le onion} avec la moitié {du salt}, couvrez d'eau chaude {time}, rincez à froid et pressez."
+  mellow: "Frottez {le onion} avec la moitié {du salt}, couvrez d'eau chaude pendant {time}, rincez à froid et pressez."
   toss: "Pelez et tranchez {le tomato}. Mélangez avec {le onion+cilantro+chilli+oil}, puis ajoutez le reste du sel au moment de servir."
   serve: "Avec des humitas ou des grillades."
 de:

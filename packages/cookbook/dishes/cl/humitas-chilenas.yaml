@@ -39,13 +39,13 @@ pt:
 fr:
   title: "Humitas chiliennes"
   fry: "Faites fondre {le onion} {time} dans {le fat} et ajoutez {le paprika}. Ébouillantez {le husk} pour les assouplir."
-  grind: "Égrenez {le corn} et mixez les grains avec {le basil} en pâte épaisse. Mélangez avec l'oignon et {le salt}."
+  grind: "Égrenez {le corn} et mixez les grains avec {le basil} en une pâte épaisse. Mélangez avec l'oignon et {le salt}."
   wrap: "Superposez les enveloppes par deux, garnissez, repliez côtés et pointes, puis ficelez au milieu."
   boil: "Cuisez les humitas {time} à l'eau bouillante salée, jusqu'à ce qu'elles soient fermes, et égouttez."
   tips: "Des grains mûrs et farineux prennent mieux ; épaississez au besoin avec {du polenta}."
 de:
   title: "Chilenische Humitas"
-  fry: "{Den onion} {im fat} {time} dünsten und {den paprika} einrühren. {Den husk} mit kochendem Wasser weich brühen."
+  fry: "{Den onion} {im fat} {time} dünsten und {den paprika} einrühren. {Den husk} mit kochendem Wasser überbrühen."
   grind: "Die Körner {vom corn} abschneiden und mit {dem basil} dick pürieren. Mit der Zwiebelmischung und {dem salt} verrühren."
   wrap: "Je zwei Blätter überlappend auslegen, die Masse daraufgeben, Seiten und Enden einschlagen und mittig zubinden."
   boil: "Die Päckchen in Salzwasser {time} kochen, bis sie fest sind, und gut abtropfen lassen."

@@ -38,12 +38,12 @@ fr:
 de:
   title: Leche asada
   melt: "Für den Karamell {den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und in eine Form ({pan 20x30}) gießen."
-  mix: "{Den egg+sugar+vanilla} verrühren, nicht schaumig schlagen. {Den milk} zugeben und durch ein Sieb in die Form gießen."
+  mix: "{Den egg+sugar+vanilla} verrühren, nicht schaumig schlagen. {Den milk} zugeben und die Mischung durch ein Sieb in die Form gießen."
   bake: "Offen und ohne Wasserbad {time} backen, bis die Oberfläche braun gefleckt ist und die Mitte kaum noch wackelt. Abkühlen lassen."
   tips: "Kleine Löcher und die gebräunte Haut gehören dazu."
 it:
   title: Leche asada
   melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e versatelo in una pirofila da {pan 20x30}."
   mix: "Sbattete {il egg+sugar+vanilla} senza fare schiuma, unite {il milk} e filtrate nella pirofila."
-  bake: "Infornate {time}, senza bagnomaria, finché la superficie è chiazzata di bruno e il centro trema appena. Fate raffreddare."
+  bake: "Infornate per {time}, senza bagnomaria, finché la superficie è chiazzata di bruno e il centro trema appena. Fate raffreddare."
   tips: "I forellini e la pellicina tostata sono il suo tratto distintivo."

@@ -15,9 +15,9 @@ steps: { knead: 12, rise: 75, shape: 10 + 35, heat-oven: 230C, bake: 20 }
 en:
   title: "Marraquetas (Chilean rolls)"
   knead: "Knead {the flour+water+yeast+salt} for {time}, until smooth and elastic."
-  shape: "Shape into balls of {6 cm} and join in pairs. Brush with {the oil} and press a wooden spoon handle along each pair, almost through. Rest groove down on a cloth for {time2}."
+  shape: "Shape into {6 cm} balls and join in pairs. Brush with {the oil} and press a wooden spoon handle along each pair, almost cutting through. Rest groove down on a cloth for {time2}."
   bake: "Turn groove up onto a tray. Bake for {time} above a dish of boiling water, until golden and crackling."
-  tips: "Take the water out halfway for a crisper crust."
+  tips: "Take the water out halfway through for a crisper crust."
 es:
   title: "Marraquetas"
   knead: "Amasa {el flour+water+yeast+salt} {time}, hasta tener una masa lisa y elástica."
@@ -27,7 +27,7 @@ es:
 pt:
   title: "Marraquetas (pães chilenos)"
   knead: "Sove {o flour+water+yeast+salt} por {time}, até a massa ficar lisa e elástica."
-  shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele {o oil} e afunde o cabo de uma colher ao comprido, quase até o fundo. Deixe por {time2} sobre um pano, com o sulco para baixo."
+  shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele com {o oil} e afunde o cabo de uma colher ao comprido, quase até o fundo. Deixe por {time2} sobre um pano, com o sulco para baixo."
   bake: "Vire sobre uma assadeira. Asse por {time} com uma forma de água fervente por baixo, até dourar bem."
   tips: "Tire a água na metade do tempo para a casca ficar mais crocante."
 fr:

@@ -14,7 +14,7 @@ en:
   title: Mote con huesillo
   steep: "Rinse {the peach} and soak in {the water} in the fridge for {time}."
   simmer: "Simmer in the soaking water with {the panela+stick} for {time}, until plump and soft."
-  grain: "Separately, boil {the wheat} in plenty of water for about {time}, until tender. Drain and rinse cold."
+  grain: "Separately, boil {the wheat} in plenty of water for about {time}, until tender. Drain and rinse in cold water."
   cool: "Refrigerate both for {time}. Spoon the grains into tall glasses, add the fruit and fill with the cold syrup."
   tips: "Serve with a spoon: it is half drink, half dessert."
 es:
@@ -28,7 +28,7 @@ pt:
   title: Mote con huesillo
   steep: "Lave {o peach} e deixe de molho {no water} por {time}, na geladeira."
   simmer: "Cozinhe nessa mesma água com {o panela+stick} por {time}, até a fruta inchar e amaciar."
-  grain: "À parte, ferva {o wheat} em bastante água por cerca de {time}, até amaciar. Escorra e passe em água fria."
+  grain: "À parte, ferva {o wheat} em bastante água por cerca de {time}, até amaciar. Escorra e passe por água fria."
   cool: "Leve tudo à geladeira por {time}. Ponha os grãos em copos altos, junte a fruta e complete com a calda gelada."
   tips: "Sirva com colher: é meio bebida, meio sobremesa."
 fr:
@@ -44,11 +44,11 @@ de:
   simmer: "Im Einweichwasser mit {dem panela+stick} {time} köcheln lassen, bis die Früchte prall und weich sind."
   grain: "{Den wheat} separat in reichlich Wasser etwa {time} weich kochen. Abgießen und kalt abspülen."
   cool: "Beides {time} kalt stellen. Körner und Früchte in hohe Gläser geben und mit dem kalten Sirup auffüllen."
-  tips: "Mit Löffel servieren: halb Getränk, halb Dessert."
+  tips: "Mit einem Löffel servieren, denn es ist halb Getränk, halb Dessert."
 it:
   title: Mote con huesillo
   steep: "Sciacquate {il peach} e {peach=lasciatelo} in ammollo {nel water} per {time} in frigorifero."
   simmer: "Fate sobbollire nella stessa acqua con {il panela+stick} per {time}, finché la frutta è gonfia e tenera."
   grain: "A parte lessate {il wheat} in abbondante acqua per circa {time}. Scolate e sciacquate."
-  cool: "Tenete tutto in frigorifero {time}. Mettete i chicchi in bicchieri alti, unite la frutta e riempite con lo sciroppo freddo."
+  cool: "Tenete tutto in frigorifero per {time}. Mettete i chicchi in bicchieri alti, unite la frutta e riempite con lo sciroppo freddo."
   tips: "Servite con il cucchiaio: è metà bibita e metà dolce."

@@ -14,7 +14,7 @@ steps: { knead: 12, rise: 60, shape: 5 + 20, heat-oven: 200C, bake: 20-25 }
 en:
   title: Pan amasado
   aka: [Chilean country rolls]
-  knead: "Mix {the flour+yeast+sugar+salt}, add {the water+fat} and knead for {time}, to a firm, smooth dough."
+  knead: "Mix {the flour+yeast+sugar+salt}, add {the water+fat} and knead for {time} to make a firm, smooth dough."
   shape: "Shape into {6 cm} balls, flatten to {2 cm} and prick with a fork. Leave covered on a baking tray for {time2}."
   bake: "Bake for {time}, until lightly golden and hollow-sounding. Wrap in a cloth to keep soft."
   serve: "Warm, with pebre or mashed {avocado.sg}."
@@ -45,7 +45,7 @@ de:
   serve: "Warm, mit Pebre oder {avocado.sg}."
 it:
   title: Pan amasado
-  knead: "Mescolate {il flour+yeast+sugar+salt}, unite {il water+fat} e lavorate {time}, finché l'impasto è sodo e liscio."
+  knead: "Mescolate {il flour+yeast+sugar+salt}, unite {il water+fat} e lavorate per {time}, finché l'impasto è sodo e liscio."
   shape: "Formate palline di {6 cm}, schiacciatele a {2 cm} e bucherellatele. Lasciatele riposare coperte sulla teglia per {time2}."
-  bake: "Infornate {time}, finché i panini sono appena dorati e suonano vuoti. Avvolgeteli in un telo perché restino morbidi."
+  bake: "Infornate per {time}, finché i panini sono appena dorati e suonano a vuoto. Avvolgeteli in un telo perché restino morbidi."
   serve: "Caldo, con pebre o {avocado.sg}."

@@ -21,7 +21,7 @@ steps: { heat-oven: 160C, cream: 7, fold: 5, bake: 75-85, cool-in-tin: 30 }
 en:
   title: "Pan de Pascua (Chilean Christmas cake)"
   cream: "Beat {the butter+sugar+honey} until fluffy, then beat in {the egg} gradually."
-  fold: "Fold in {the flour+powder+spice} by turns with {the milk+rum}, then {the fruit+raisin+walnut}."
+  fold: "Fold in {the flour+powder+spice} alternately with {the milk+rum}, then {the fruit+raisin+walnut}."
   bake: "Spread in a deep, lined {pan 22} tin and bake for {time}, until a skewer comes out clean. Cover if it darkens early."
   tips: "Wrap it and wait two days before cutting."
 es:
@@ -34,7 +34,7 @@ pt:
   title: "Pan de Pascua (bolo de Natal chileno)"
   cream: "Bata {o butter+sugar+honey} até ficar fofo e junte {o egg} aos poucos."
   fold: "Incorpore {o flour+powder+spice} alternando com {o milk+rum}, e depois {o fruit+raisin+walnut}."
-  bake: "Passe para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Cubra se escurecer cedo."
+  bake: "Passe para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Cubra se escurecer depressa demais."
   tips: "Embrulhe e espere dois dias para cortar."
 fr:
   title: "Pan de Pascua (gâteau de Noël chilien)"

@@ -21,7 +21,7 @@ en:
   knead: "Knead {the flour+water+salt} to a smooth dough and leave covered."
   fry: "Fry {the onion+carrot+beef+oregano} in {the oil} for {time}, until browned and cooked through. Add {the stock+potato} and simmer for {time2}."
   cook: "Roll the dough {2 mm} thick, cut into {3 cm} squares and drop in one by one. Simmer for {time2}, until tender[, and add {the parsley}]."
-  tips: "Serve at once, before the dough drinks up the soup."
+  tips: "Serve at once, before the dough soaks up the soup."
 es:
   title: "Pantrucas"
   knead: "Amasa {el flour+water+salt} hasta tener una masa lisa y déjala reposar tapada."
@@ -32,18 +32,18 @@ pt:
   title: "Pantrucas"
   knead: "Sove {o flour+water+salt} até a massa ficar lisa e deixe-a coberta."
   fry: "Refogue {o onion+carrot+beef+oregano} {no oil} por {time}, até tudo ficar dourado e bem cozido. Junte {o stock+potato} e cozinhe por {time2}."
-  cook: "Estenda a massa com {2 mm} de espessura, corte quadrados de {3 cm} e junte um a um. Cozinhe por {time2}, até amaciar[, e salpique {o parsley}]."
+  cook: "Estenda a massa com {2 mm} de espessura, corte quadrados de {3 cm} e junte um a um. Cozinhe por {time2}, até amaciar[, e polvilhe com {o parsley}]."
   tips: "Sirva logo, antes que a massa absorva a sopa."
 fr:
   title: "Pantrucas"
-  knead: "Pétrissez {le flour+water+salt} en pâte lisse et couvrez."
+  knead: "Pétrissez {le flour+water+salt} en une pâte lisse et couvrez."
   fry: "Faites revenir {le onion+carrot+beef+oregano} {time} dans {le oil}, jusqu'à ce que tout soit doré et cuit à cœur. Ajoutez {le stock+potato} et laissez frémir {time2}."
   cook: "Abaissez la pâte à {2 mm}, taillez des carrés de {3 cm} et plongez-les un à un dans la soupe. Cuisez {time2}[ et ajoutez {le parsley}]."
   tips: "Servez aussitôt, avant que la pâte ne boive la soupe."
 de:
   title: "Pantrucas"
   knead: "{Den flour+water+salt} glatt kneten und zudecken."
-  fry: "{Den onion+carrot+beef+oregano} {im oil} {time} braten, bis alles gebräunt und durchgegart ist. {Den stock+potato} zugeben und {time2} köcheln."
+  fry: "{Den onion+carrot+beef+oregano} {im oil} {time} braten, bis alles gebräunt und durchgegart ist. {Den stock+potato} zugeben und {time2} köcheln lassen."
   cook: "Den Teig {2 mm} dünn ausrollen, in Quadrate von {3 cm} schneiden und diese einzeln in die Suppe geben. {time2} gar köcheln[ und mit {parsley} bestreuen]."
   tips: "Sofort servieren, bevor der Teig die Suppe aufsaugt."
 it:

@@ -27,7 +27,7 @@ en:
   pino: "Soften {the onion} in {the oil} for {time}. Add {the beef+paprika+cumin} with half {the salt} and fry for {time2}, until cooked through."
   paste: "Blend {the corn+basil+milk} to a coarse purée. Stir in a pan with {the butter} and the remaining salt over a medium heat for {time}, until thick."
   bake: "Spread the filling in a {pan 20x30} dish[ and dot with {the chicken+egg+olive+raisin}]. Cover with the purée, sprinkle with {the sugar} and bake for {time}, until well browned."
-  tips: "Sweet varieties make a runny topping: thicken it with a few spoonfuls of {polenta}."
+  tips: "Sweet varieties of corn make a runny topping: thicken it with a few spoonfuls of {polenta}."
 es:
   title: Pastel de choclo
   aka: [pastel de choclo chileno]
@@ -40,7 +40,7 @@ pt:
   aka: [torta de milho chilena]
   pino: "Refogue {o onion} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo."
   paste: "Triture {o corn+basil+milk} grosseiramente. Cozinhe com {o butter} e o resto do sal em fogo médio por {time}, mexendo, até engrossar."
-  bake: "Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua {o chicken+egg+olive+raisin}]. Cubra com o purê, polvilhe {o sugar} e asse por {time}, até dourar bem."
+  bake: "Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua {o chicken+egg+olive+raisin}]. Cubra com o purê, polvilhe com {o sugar} e asse por {time}, até dourar bem."
   tips: "Se a cobertura ficar rala, engrosse com algumas colheres de {polenta}."
 fr:
   title: Pastel de choclo
@@ -61,7 +61,7 @@ it:
   aka: [pasticcio di mais cileno]
   pino: "Fate appassire {il onion} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto."
   paste: "Frullate grossolanamente {il corn+basil+milk}. Fate addensare {time} a fuoco medio con {il butter} e il sale rimasto, mescolando."
-  bake: "Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuite {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate {time}, fino a doratura intensa."
+  bake: "Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuite {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate per {time}, fino a doratura intensa."
   tips: "Se la purea resta liquida, addensatela con qualche cucchiaio di {polenta}."
 variants:
   vegan:

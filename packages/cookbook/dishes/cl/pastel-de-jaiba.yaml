@@ -44,7 +44,7 @@ fr:
 de:
   title: "Pastel de jaiba (Krebsgratin aus Chile)"
   fry: "{Den bread} in {dem milk} einweichen. {Den onion+garlic+merken} in {dem butter} {time} dünsten[ und mit {dem wine} ablöschen]."
-  simmer: "Die Krume zerdrücken und mit {crab+cream} zugeben. Bei milder Hitze {time} dicklich rühren und mit {salt} abschmecken."
+  simmer: "Das eingeweichte Brot zerdrücken und mit {crab+cream} zugeben. Bei milder Hitze {time} dicklich rühren und mit {salt} abschmecken."
   bake: "In Förmchen füllen, mit {dem cheese} bestreuen und {time} goldbraun überbacken."
   tips: "Das Fleisch vorher auf Schalenreste abtasten."
 it:

@@ -17,7 +17,7 @@ steps: { rinse: 5, mix: 10 }
 en:
   title: Chilean pebre
   aka: [Chilean salsa]
-  rinse: "Cover {the onion} with hot water for {time} to take away the sting, then rinse cold and drain well."
+  rinse: "Soak {the onion} in hot water for {time} to take away the sting, then rinse in cold water and drain well."
   mix: "Mix with {the tomato+cilantro+chilli+garlic}, dress with {the salt+vinegar+oil} and leave for {time}."
   serve: "With warm {bread}, or over sopaipillas."
 es:
@@ -27,12 +27,12 @@ es:
   serve: "Con {bread} o sobre unas sopaipillas."
 pt:
   title: Pebre chileno
-  rinse: "Cubra {o onion} com água quente por {time} para tirar o ardor, passe em água fria e escorra bem."
+  rinse: "Cubra {o onion} com água quente por {time} para tirar o ardor, passe por água fria e escorra bem."
   mix: "Misture com {o tomato+cilantro+chilli+garlic}, tempere com {o salt+vinegar+oil} e deixe descansar por {time}."
   serve: "Com {bread} ou sobre sopaipillas."
 fr:
   title: Pebre chilien
-  rinse: "Couvrez {le onion} d'eau chaude {time} pour en ôter le piquant, rincez à froid et égouttez bien."
+  rinse: "Couvrez {le onion} d'eau chaude pendant {time} pour en ôter le piquant, rincez à froid et égouttez bien."
   mix: "Mélangez avec {le tomato+cilantro+chilli+garlic}, assaisonnez avec {le salt+vinegar+oil} et laissez reposer {time}."
   serve: "Avec {du bread} ou sur des sopaipillas."
 de:

@@ -49,12 +49,12 @@ de:
   title: Porotos con riendas
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann {time2} köcheln lassen."
   fry: "Inzwischen {den onion+garlic+sausage} {im oil} {time} braten und {den paprika+oregano} einrühren."
-  stew: "Mit {dem pumpkin+salt} in den Topf geben. {time} köcheln und einen Teil {vom pumpkin} zum Binden zerdrücken."
+  stew: "Die Mischung mit {dem pumpkin+salt} in den Topf geben. {time} köcheln lassen und einen Teil {vom pumpkin} zum Binden zerdrücken."
   finish: "{Den pasta} in der Mitte durchbrechen und unter Rühren {time} mitkochen; bei Bedarf heißes Wasser zugießen."
   serve: "Mit Pebre."
 it:
   title: Porotos con riendas
-  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}."
+  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi lasciate sobbollire per {time2}."
   fry: "Intanto rosolate {il onion+garlic+sausage} {nel oil} per {time} e unite {il paprika+oregano}."
   stew: "Versate il soffritto in pentola con {il pumpkin+salt}. Cuocete {time}, schiacciando parte {del pumpkin} per addensare."
   finish: "Spezzate {il pasta} a metà, {pasta=unitelo} alla zuppa e cuocete per {time} mescolando; allungate con acqua calda se si attacca."

@@ -49,7 +49,7 @@ de:
   base: "{Den onion+garlic} {im oil} {time} dünsten und {den paprika} einrühren."
   simmer: "{Den pumpkin+beans+water+salt} zugeben und in {time} weich köcheln."
   thicken: "{Den corn+basil} mit einer Kelle Sud pürieren und einrühren. Unter häufigem Rühren {time} sanft cremig kochen."
-  tips: "Im Sommer frisch gepalte Kerne nehmen und vorher weich kochen."
+  tips: "Im Sommer frisch gepalte Bohnenkerne nehmen und vorher weich kochen."
   serve: "Mit Ensalada chilena."
 it:
   title: Porotos granados

@@ -14,7 +14,7 @@ items:
 steps: { boil-until-tender: "18, of pumpkin", dough: 12, heat-frying-oil: "5, 180C, of oil", fry: 1-2 + 10 }
 en:
   title: Chilean sopaipillas
-  dough: "Mash {the pumpkin} and work in {the fat+flour+baking-powder+salt} to a soft dough, adding warm water only if it is dry. Roll out {5 mm} thick, cut {9 cm} rounds and prick with a fork."
+  dough: "Mash {the pumpkin} and work in {the fat+flour+baking-powder+salt} to make a soft dough, adding warm water only if it is dry. Roll out {5 mm} thick, cut {9 cm} rounds and prick with a fork."
   fry: "Fry a few at a time for {time} a side, until puffed and golden. Drain on kitchen paper."
   serve: "Hot, with pebre or {mustard}."
 es:
@@ -25,11 +25,11 @@ es:
 pt:
   title: Sopaipillas chilenas
   dough: "Amasse {o pumpkin} e misture {o fat+flour+baking-powder+salt} até obter uma massa macia; junte água morna só se estiver seca. Estenda com {5 mm} de espessura, corte discos de {9 cm} e fure com um garfo."
-  fry: "Frite aos poucos, {time} de cada lado, até inchar e dourar. Escorra em papel-toalha."
+  fry: "Frite aos poucos, por {time} de cada lado, até inchar e dourar. Escorra em papel absorvente."
   serve: "Quentes, com pebre ou {mustard}."
 fr:
   title: Sopaipillas chiliennes
-  dough: "Écrasez {le pumpkin} et incorporez {le fat+flour+baking-powder+salt} pour obtenir une pâte souple, avec un peu d'eau tiède si elle est sèche. Étalez sur {5 mm}, découpez des disques de {9 cm} et piquez-les."
+  dough: "Écrasez {le pumpkin} et incorporez {le fat+flour+baking-powder+salt} pour obtenir une pâte souple, avec un peu d'eau tiède si elle est sèche. Étalez-la sur {5 mm}, découpez des disques de {9 cm} et piquez-les."
   fry: "Faites-les frire par petites quantités, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
   serve: "Bien chaudes, avec du pebre ou {du mustard}."
 de:

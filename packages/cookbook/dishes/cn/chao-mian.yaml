@@ -23,7 +23,7 @@ en:
   aka: [chicken chow mein, vegetable chow mein, Chinese fried noodles]
   fry: "Heat half of {the oil} in a wok over a high heat.[ Stir-fry {the chicken} until cooked through.] Add {the garlic+carrot+cabbage}, toss until just wilted and tip everything out."
   crisp: "Add the remaining oil, spread {the noodles} over the wok and fry for {time}, turning once, until crisp in places."
-  toss: "Return everything with {the sprout+green+soy+oyster+sugar+sesame} and toss for {time}, until evenly coloured and piping hot."
+  toss: "Return everything to the wok with {the sprout+green+soy+oyster+sugar+sesame} and toss for {time}, until evenly coloured and piping hot."
   tips: "Let the noodles steam dry before frying, so that they do not clump."
 es:
   title: "Chow mein"
@@ -51,7 +51,7 @@ de:
   aka: [chinesische Bratnudeln, gebratene Nudeln, Chinanudeln]
   fry: "{Den oil} zur Hälfte im Wok stark erhitzen.[ {Den chicken} darin unter Rühren durchgaren.] {Den garlic+carrot+cabbage} knackig anbraten und alles herausnehmen."
   crisp: "Das übrige Öl zugeben, {den noodles} im Wok verteilen und {time} stellenweise knusprig braten, einmal wenden."
-  toss: "Alles zurück in den Wok geben, {den sprout+green+soy+oyster+sugar+sesame} zufügen und {time} schwenken, bis es gleichmäßig gefärbt ist."
+  toss: "Alles zurück in den Wok geben, {den sprout+green+soy+oyster+sugar+sesame} zufügen und {time} schwenken, bis die Nudeln gleichmäßig gefärbt sind."
   tips: "Die Nudeln vor dem Braten ausdampfen lassen, dann klumpen sie nicht."
 it:
   title: "Chow mein"

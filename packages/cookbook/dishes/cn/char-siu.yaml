@@ -34,10 +34,10 @@ pt:
   title: "Char siu"
   aka: [porco assado cantonês]
   marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic}, mais metade {do honey}, e leve à geladeira por {time}."
-  roast: "Asse por {time} em uma grade, sobre uma assadeira com um pouco de água, virando na metade. Enquanto isso, ferva bem a marinada com o resto {do honey} até engrossar."
+  roast: "Asse por {time} em uma grade, sobre uma assadeira com um pouco de água, virando na metade do tempo. Enquanto isso, ferva bem a marinada com o resto {do honey} até engrossar."
   glaze: "Aumente o forno para {temp} e asse por mais {time}, pincelando várias vezes, até tostar nas bordas e cozinhar por completo."
   rest: "Deixe descansar por {time} e fatie contra as fibras."
-  tips: "As sobras, em cubinhos, rendem um ótimo salteado."
+  tips: "As sobras, em cubinhos, dão um ótimo salteado."
   serve: "Sobre {rice}."
 fr:
   title: "Porc laqué char siu"
@@ -52,8 +52,8 @@ de:
   title: "Char Siu"
   aka: [kantonesisches Grillfleisch]
   marinate: "{Den pork} in lange, {4 cm} dicke Streifen schneiden. Mit {dem hoisin+soy+wine+spice+garlic} sowie der Hälfte {vom honey} mischen und {time} kalt stellen."
-  roast: "Auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd kochen, bis sie dicklich ist."
-  glaze: "Den Ofen auf {temp} stellen. Noch {time} braten und oft mit der Marinade bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
+  roast: "Das Fleisch auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd kochen, bis sie dicklich ist."
+  glaze: "Den Ofen auf {temp} stellen. Das Fleisch noch {time} braten und oft mit der Marinade bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
   rest: "{time} ruhen lassen und quer zur Faser aufschneiden."
   tips: "Reste gewürfelt im Wok mitbraten."
   serve: "Auf {rice}."
@@ -62,7 +62,7 @@ it:
   aka: [maiale laccato cantonese]
   marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey}, e lasciate marinare per {time} in frigorifero."
   roast: "Arrostite la carne per {time} su una griglia, sopra una teglia con poca acqua, girandola a metà cottura. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
-  glaze: "Alzate il forno a {temp} e proseguite {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
+  glaze: "Alzate il forno a {temp} e proseguite la cottura per {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
   rest: "Fate riposare {time} e affettate controfibra."
   tips: "Gli avanzi, a dadini, sono ottimi saltati nel wok."
   serve: "Con {rice}."

@@ -19,7 +19,7 @@ steps: { fill: 8 + 15, roll: 15, heat-frying-oil: "5, 175C, of oil, during", fry
 en:
   title: "Spring rolls"
   aka: [vegetable spring rolls, egg rolls, Chinese spring rolls]
-  fill: "Stir-fry {the pork+mushroom+ginger} in a spoonful of {the oil} over a high heat, then add {the cabbage+carrot+soy}. Allow {time} in all, until cooked through and dry. Cool in a colander for {time2}."
+  fill: "Stir-fry {the pork+mushroom+ginger} in a little of {the oil} over a high heat, then add {the cabbage+carrot+soy}. Allow {time} in all, until cooked through and dry. Cool in a colander for {time2}."
   roll: "Mix {the starch} with a little water. Put a line of filling near one corner of each of {the wrapper}, roll halfway, fold in the sides and roll up tightly, sealing with the paste."
   fry: "Fry in batches for {time}, turning, until golden and crisp. Drain upright."
   tips: "A warm or wet filling makes the rolls burst."
@@ -38,7 +38,7 @@ pt:
   fill: "Salteie {o pork+mushroom+ginger} em fogo alto com uma colher {do oil} e junte {o cabbage+carrot+soy}. Deixe por {time} ao todo, até cozinhar e secar. Espere {time2}, em um escorredor."
   roll: "Dissolva {o starch} em um pouco de água. Distribua o recheio sobre {o wrapper}, perto de uma ponta; enrole até o meio, dobre os lados, termine de enrolar e cole com essa mistura."
   fry: "Frite aos poucos por {time}, virando, até dourar. Escorra em pé."
-  tips: "Recheio quente ou molhado faz os rolinhos estourarem."
+  tips: "Recheio quente ou molhado faz os rolinhos abrirem ao fritar."
   serve: "Com {sweet-and-sour-sauce}."
 fr:
   title: "Pâtés impériaux chinois"
@@ -53,7 +53,7 @@ de:
   aka: [chinesische Frühlingsrollen]
   fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und trocken ist. {time2} im Sieb abkühlen lassen."
   roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und mit der angerührten Stärke zukleben."
-  fry: "Portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
+  fry: "Die Rollen portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
   tips: "Eine warme oder nasse Füllung lässt die Rollen platzen."
   serve: "Dazu passt {sweet-and-sour-sauce}."
 it:

@@ -15,7 +15,7 @@ en:
   title: "Chinese {green.sg} pancakes"
   aka: [scallion pancakes, spring onion pancakes]
   dough: "Stir {the water} into {the flour}. When cool enough to touch, knead for {time}, until smooth, then cover and rest for {time2}."
-  coil: "Divide into a piece for each person and roll very thin. Brush with half of {the oil}, scatter with {the salt+green}, roll up into a rope and coil it into a spiral."
+  coil: "Divide into one piece per person and roll very thin. Brush with half of {the oil}, scatter with {the salt+green}, roll up into a rope and coil it into a spiral."
   flatten: "Rest the coils for {time}, then roll out to {5 mm} thick."
   fry: "Fry one at a time in the remaining oil over a medium heat for {time} each, turning once, until crisp and golden."
   tips: "Scrunch each one between your hands, in a cloth, to loosen the layers."
@@ -33,8 +33,8 @@ pt:
   dough: "Misture {o water} com {o flour}. Quando amornar, sove por {time}, cubra e deixe descansar por {time2}."
   coil: "Faça uma porção por pessoa e estenda-a até ficar bem fina. Pincele com metade {do oil}, espalhe {o salt+green}, enrole e feche em espiral."
   flatten: "Deixe descansar por {time} e estenda com {5 mm} de espessura."
-  fry: "Frite uma por vez no resto do óleo por {time} em fogo médio, virando uma vez, até dourar."
-  tips: "Amasse de leve dentro de um pano para soltar as camadas."
+  fry: "Frite uma de cada vez no resto do óleo por {time} em fogo médio, virando uma vez, até dourar."
+  tips: "Aperte de leve as panquecas prontas dentro de um pano, para soltar as camadas."
 fr:
   title: "Galettes chinoises à la ciboule"
   aka: [crêpes chinoises aux oignons verts]
@@ -47,9 +47,9 @@ de:
   title: "Chinesische {green~fladen}"
   aka: [Frühlingszwiebelpfannkuchen]
   dough: "{Den water} unter {den flour} rühren. Den Teig etwas abkühlen lassen, {time} glatt kneten und zugedeckt {time2} ruhen lassen."
-  coil: "Pro Person ein Stück sehr dünn ausrollen. Mit der Hälfte {vom oil} bestreichen, mit {dem salt+green} bestreuen, aufrollen und zur Spirale legen."
+  coil: "Pro Person ein Stück Teig sehr dünn ausrollen. Mit der Hälfte {vom oil} bestreichen, mit {dem salt+green} bestreuen, aufrollen und zur Spirale legen."
   flatten: "{time} ruhen lassen, dann {5 mm} dick ausrollen."
-  fry: "Nacheinander im übrigen Öl bei mittlerer Hitze je {time} goldbraun braten, einmal wenden."
+  fry: "Die Fladen nacheinander im übrigen Öl bei mittlerer Hitze je {time} goldbraun braten, einmal wenden."
   tips: "Die fertigen Fladen in einem Tuch kurz zusammenknautschen, damit sich die Schichten lösen."
 it:
   title: "Focaccine cinesi al cipollotto"

@@ -19,7 +19,7 @@ en:
   aka: [Chinese fried rice, Cantonese rice, Yangzhou fried rice]
   scramble: "Heat half of {the oil} in a wok over a high heat. Scramble {the egg} for {time}, until barely set, and lift out."
   fry: "Add the remaining oil, then {the rice+pea+ham}. Stir-fry for {time}, pressing out lumps, until the grains are separate and piping hot."
-  finish: "Return {the egg}, add {the salt} and pour {the soy} around the side of the wok. Toss with {the green} for {time}."
+  finish: "Return {the egg} to the wok, add {the salt} and pour {the soy} around the side of the wok. Toss with {the green} for {time}."
   tips: "Rice that was cooled quickly and chilled overnight fries best."
 es:
   title: "Arroz frito tres delicias"
@@ -39,16 +39,16 @@ fr:
   title: "Riz cantonais"
   aka: [riz sauté aux œufs, riz frit chinois]
   scramble: "Chauffez la moitié {du oil} au wok, à feu vif. Brouillez-y {le egg} {time}, sans trop cuire, et réservez."
-  fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en écrasant les blocs, jusqu'à ce que les grains soient détachés et brûlants."
+  fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en défaisant les paquets, jusqu'à ce que les grains soient détachés et brûlants."
   finish: "Remettez {le egg}, ajoutez {le salt} et versez {le soy} sur la paroi du wok. Remuez {time} avec {le green}."
   tips: "Le riz de la veille, vite refroidi et gardé au frais, est celui qui convient le mieux."
 de:
   title: "Gebratener Eierreis"
   aka: [Eierreis, gebratener Reis mit Ei, chinesischer Bratreis]
   scramble: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den egg} darin {time} unter Rühren knapp stocken lassen und herausnehmen."
-  fry: "Das übrige Öl erhitzen und {den rice+pea+ham} zugeben. {time} pfannenrühren und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
+  fry: "Das übrige Öl erhitzen und {den rice+pea+ham} zugeben. {time} unter Rühren braten und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
   finish: "{Den egg+salt} zufügen und {den soy} am Wokrand angießen. {time} mit {dem green} schwenken."
-  tips: "Am besten gelingt es mit rasch gekühltem Reis vom Vortag."
+  tips: "Am besten gelingt das Gericht mit rasch gekühltem Reis vom Vortag."
 it:
   title: "Riso alla cantonese"
   aka: [riso cantonese, riso saltato con uova]

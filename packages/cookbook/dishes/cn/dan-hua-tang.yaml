@@ -30,7 +30,7 @@ pt:
   title: "Sopa chinesa de ovo"
   aka: [sopa de flor de ovo]
   thicken: "Aqueça {o stock} até ferver de leve. Dissolva {o starch} em um pouco de água fria e junte, mexendo até encorpar."
-  drop: "Abaixe o fogo, mexa em círculo e despeje {o egg} em fio. Deixe firmar por {time}."
+  drop: "Reduza o fogo, mexa em círculo e despeje {o egg} em fio. Deixe firmar por {time}."
   finish: "Tempere com {o salt+white+sesame}.[ Finalize com {o green}.]"
   tips: "Mexa devagar para ter fitas largas, e depressa para fios finos."
 fr:
@@ -51,6 +51,6 @@ it:
   title: "Zuppa cinese all'uovo"
   aka: [zuppa di fiori d'uovo]
   thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda e versate in pentola mescolando, finché la zuppa si addensa appena."
-  drop: "Abbassate il fuoco, girate in tondo e versate {il egg} a filo. Lasciate rapprendere {time}."
+  drop: "Abbassate il fuoco, mescolate in tondo e versate {il egg} a filo. Lasciate rapprendere {time}."
   finish: "Condite con {il salt+white+sesame}.[ Completate con {il green}.]"
-  tips: "Girate piano per avere nastri larghi, in fretta per fili sottili."
+  tips: "Mescolate piano per avere nastri larghi, in fretta per fili sottili."

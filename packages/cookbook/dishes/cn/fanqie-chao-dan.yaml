@@ -49,7 +49,7 @@ de:
   aka: [Tomaten mit Ei chinesisch]
   scramble: "{Den egg} mit der Hälfte {vom salt} verquirlen. Den Großteil {vom oil} im Wok stark erhitzen und die Masse {time} zu großen, weichen Stücken stocken lassen. Herausnehmen."
   soften: "{Den tomato} im übrigen Öl mit {dem sugar} und dem restlichen Salz {time} weich und saftig braten."
-  finish: "{Den egg} zurückgeben und {time} unterheben.[ Mit {dem green} bestreuen.]"
+  finish: "{Den egg} wieder in den Wok geben und {time} unterheben.[ Mit {dem green} bestreuen.]"
   tips: "Wirkt das Gericht trocken, einen Schuss Wasser zugeben: Der Saft ist das Beste."
   serve: "Auf {rice}."
 it:

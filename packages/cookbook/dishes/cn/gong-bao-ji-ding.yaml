@@ -39,7 +39,7 @@ es:
 pt:
   title: "Frango kung pao"
   aka: [frango apimentado com amendoim, frango xadrez]
-  marinate: "Misture {o chicken} com metade {do soy+starch} e deixe por {time}. Junte a outra metade com {o vinegar+sugar+water} para o molho."
+  marinate: "Misture {o chicken} com metade {do soy+starch} e deixe por {time}. Misture a outra metade com {o vinegar+sugar+water} para o molho."
   sizzle: "Frite {o chilli+sichuan} {no oil} por {time} em uma wok quente, sem queimar."
   fry: "Junte {o chicken} e salteie por {time} em fogo alto, até cozinhar por completo; na metade do tempo, acrescente {o garlic+ginger+green}."
   finish: "Despeje o molho, mexa até brilhar e misture {o peanut}."
@@ -69,6 +69,6 @@ it:
   marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate marinare per {time}. Stemperate il resto con {il vinegar+sugar+water} per la salsa."
   sizzle: "Fate sfrigolare {il chilli+sichuan} {nel oil} per {time} nel wok caldo, senza far bruciare."
   fry: "Unite {il chicken} e saltate {time} a fuoco vivo, fino a cottura completa; a metà aggiungete {il garlic+ginger+green}."
-  finish: "Versate la salsa, saltate finché è lucida e unite {il peanut}."
+  finish: "Versate la salsa, saltate finché diventa lucida e unite {il peanut}."
   tips: "Tenete tutto a portata di mano prima di scaldare il wok."
   serve: "Con {rice}."

@@ -37,7 +37,7 @@ pt:
   title: "Porco caramelizado à chinesa"
   aka: [porco vermelho chinês]
   blanch: "Cubra {o pork} com água fria, ferva e retire a espuma. Escorra, lave e seque."
-  caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar âmbar. Junte a carne, com cuidado porque espirra, e doure por {time2}."
+  caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar âmbar. Junte a carne, com cuidado porque salpica, e doure por {time2}."
   braise: "Acrescente {o wine+soy+ginger+anise+green+water}. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
   reduce: "Retire os aromáticos e reduza sem tampa por {time}, virando os pedaços, até o molho ficar como uma calda."
   tips: "Mantenha a pele: ela dá corpo ao molho."

@@ -34,7 +34,7 @@ pt:
   title: "Sopa de wonton"
   aka: [sopa wantan]
   fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até a mistura ficar homogênea."
-  fold: "Distribua o recheio sobre {o wrapper}, uma colherinha por vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
+  fold: "Distribua o recheio sobre {o wrapper}, uma colherinha de cada vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
   broth: "Ferva {o stock} por {time} com o resto {do ginger+soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
   tips: "Cozidos à parte, eles não turvam o caldo."
@@ -61,4 +61,4 @@ it:
   fold: "Distribuitelo {sul wrapper}, un cucchiaino alla volta. Inumidite i bordi, piegate facendo uscire l'aria e unite le punte."
   broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger+soy}.[ Unite {il greens} verso la fine.]"
   boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Serviteli nel brodo con il resto {del green}."
-  tips: "Lessati a parte non intorbidiscono il brodo."
+  tips: "Lessati a parte non intorbidano il brodo."

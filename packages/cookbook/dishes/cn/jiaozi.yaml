@@ -19,11 +19,11 @@ steps: { dough: 8 + 30, fill: "15, during", shape: 35, boil: 6-7 }
 en:
   title: "Jiaozi"
   aka: [Chinese dumplings, pork dumplings]
-  dough: "Knead {the flour} with {the water} for {time} to a firm, smooth dough. Cover and rest for {time2}."
+  dough: "Knead {the flour} with {the water} for {time} to make a firm, smooth dough. Cover and rest for {time2}."
   fill: "Toss {the cabbage} with {the salt}, let it wilt and squeeze dry. Stir {the pork+soy+ginger+sesame} in one direction until sticky, then add {the cabbage+green}."
-  shape: "Roll the dough into ropes, cut cherry-sized pieces and roll each to a round of {8 cm}, thinner at the rim. Fill, fold and pinch firmly shut."
+  shape: "Roll the dough into ropes, cut into cherry-sized pieces and roll each into a round {8 cm} across, thinner at the rim. Fill, fold and pinch firmly shut."
   boil: "Boil in batches in plenty of water for {time}, stirring at first, until puffed and cooked through."
-  tips: "Add a splash of cold water when the pot boils up, so that the skins do not tear."
+  tips: "Add a splash of cold water when the pot comes back to the boil, so that the skins do not tear."
   serve: "With {black-vinegar} for dipping."
 es:
   title: "Jiaozi"
@@ -46,7 +46,7 @@ pt:
 fr:
   title: "Jiaozi"
   aka: [raviolis chinois]
-  dough: "Pétrissez {le flour} et {le water} {time} en une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
+  dough: "Pétrissez {le flour} et {le water} {time}, jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
   fill: "Faites dégorger {le cabbage} avec {le salt} et pressez. Mélangez {le pork+soy+ginger+sesame} en tournant toujours dans le même sens, jusqu'à ce que la farce colle, puis ajoutez {le cabbage+green}."
   shape: "Roulez la pâte en boudins, coupez de petits tronçons et étalez-les en disques de {8 cm}, plus fins au bord. Garnissez, pliez et pincez fort."
   boil: "Pochez {time} par fournées dans beaucoup d'eau bouillante, en remuant au début, jusqu'à ce qu'ils gonflent et soient cuits à cœur."
@@ -56,16 +56,16 @@ de:
   title: "Jiaozi"
   aka: [chinesische Teigtaschen, chinesische Dumplings]
   dough: "{Den flour} mit {dem water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
-  fill: "{Den cabbage} mit {dem salt} Wasser ziehen lassen und ausdrücken. {Den pork+soy+ginger+sesame} in eine Richtung rühren, bis die Masse klebt, dann {den cabbage+green} zugeben."
+  fill: "{Den cabbage} mit {dem salt} mischen, Wasser ziehen lassen und ausdrücken. {Den pork+soy+ginger+sesame} in eine Richtung rühren, bis die Masse klebt, dann {den cabbage+green} zugeben."
   shape: "Den Teig zu Rollen formen, kirschgroße Stücke abschneiden und zu Kreisen von {8 cm} ausrollen, am Rand dünner. Füllen, zuklappen und fest zudrücken."
-  boil: "Portionsweise in reichlich Wasser {time} kochen und anfangs umrühren, bis sie prall und durchgegart sind."
+  boil: "Die Teigtaschen portionsweise in reichlich Wasser {time} kochen und anfangs umrühren, bis sie prall und durchgegart sind."
   tips: "Beim Aufwallen etwas kaltes Wasser zugießen, damit der Teig nicht reißt."
   serve: "Mit {black-vinegar} zum Dippen."
 it:
   title: "Jiaozi"
   aka: [ravioli cinesi]
   dough: "Impastate {il flour} con {il water} per {time}, fino a ottenere una pasta soda e liscia. Coprite e fate riposare {time2}."
-  fill: "Fate spurgare {il cabbage} con {il salt} e strizzate. Mescolate {il pork+soy+ginger+sesame} in un solo verso finché il composto lega, poi unite {il cabbage+green}."
+  fill: "Fate spurgare {il cabbage} con {il salt} e {cabbage=strizzatelo}. Mescolate {il pork+soy+ginger+sesame} in un solo verso finché il composto lega, poi unite {il cabbage+green}."
   shape: "Formate dei filoncini, tagliateli a tocchetti e stendete dischi di {8 cm}, più sottili al bordo. Farcite, piegate e sigillate bene."
   boil: "Lessate poco per volta in abbondante acqua per {time}, mescolando all'inizio, finché sono gonfi e ben cotti."
   tips: "Unite un goccio d'acqua fredda quando il bollore sale, perché non si rompano."

@@ -38,10 +38,10 @@ pt:
   title: "Mapo tofu"
   aka: [tofu mapo]
   steep: "Deixe {o tofu} em água bem quente por {time} e escorra com cuidado."
-  fry: "Doure {o meat} {no oil} por {time} em fogo alto, até cozinhar por completo. Abaixe o fogo, junte {o paste+garlic+ginger} e mexa por {time2}, até o óleo ficar vermelho."
+  fry: "Doure {o meat} {no oil} por {time} em fogo alto, até cozinhar por completo. Reduza o fogo, junte {o paste+garlic+ginger} e mexa por {time2}, até o óleo ficar vermelho."
   simmer: "Acrescente {o stock+soy+tofu} e cozinhe por {time}, mexendo o mínimo."
   thicken: "Dissolva {o starch} em um pouco de água fria e junte aos poucos, até engrossar. Polvilhe com {o sichuan+green}."
-  tips: "O banho quente ajuda os cubos a ficarem inteiros."
+  tips: "A água quente ajuda os cubos a ficarem inteiros."
   serve: "Com {rice}."
 fr:
   title: "Mapo tofu"
@@ -58,12 +58,12 @@ de:
   fry: "{Den meat} {im oil} bei starker Hitze {time} bräunen und durchgaren. Bei milder Hitze {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
   simmer: "{Den stock+soy+tofu} zugeben und {time} köcheln lassen, dabei kaum rühren."
   thicken: "{Den starch} kalt anrühren und nach und nach zugeben, bis die Sauce bindet. Mit {dem sichuan+green} bestreuen."
-  tips: "Durch das heiße Bad bleiben die Würfel ganz."
+  tips: "Durch das Ziehen im heißen Wasser bleiben die Würfel ganz."
   serve: "Mit {rice}."
 it:
   title: "Mapo tofu"
   aka: [tofu piccante del Sichuan]
-  steep: "Lasciate {il tofu} per {time} in acqua molto calda e scolate con delicatezza."
+  steep: "Lasciate {il tofu} per {time} in acqua molto calda e {tofu=scolatelo} con delicatezza."
   fry: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, fino a cottura completa. Abbassate il fuoco, unite {il paste+garlic+ginger} e mescolate {time2}, finché l'olio è rosso."
   simmer: "Aggiungete {il stock+soy+tofu} e fate sobbollire {time}, mescolando il meno possibile."
   thicken: "Stemperate {il starch} in poca acqua fredda e versate a poco a poco, finché la salsa vela il cucchiaio. Cospargete con {il sichuan+green}."

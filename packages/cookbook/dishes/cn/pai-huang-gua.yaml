@@ -32,8 +32,8 @@ pt:
   aka: [pepino esmagado]
   smash: "Bata {no cucumber} com um rolo até rachar e corte em pedaços irregulares."
   drain: "Misture com {o salt}, deixe por {time} e descarte o líquido."
-  dress: "Junte {o garlic+vinegar+soy+sugar+sesame+chilli} e tempere na hora de servir."
-  tips: "As bordas quebradas seguram muito mais molho que as rodelas."
+  dress: "Misture {o garlic+vinegar+soy+sugar+sesame+chilli} e tempere a salada na hora de servir."
+  tips: "Os pedaços irregulares absorvem muito mais molho que as rodelas."
 fr:
   title: "Salade chinoise de concombre"
   aka: [concombre écrasé, concombre frappé]
@@ -46,7 +46,7 @@ de:
   aka: [geschlagene Gurken]
   smash: "{Den cucumber} mit einem Teigroller der Länge nach klopfen, bis die Schale aufplatzt, und in grobe Stücke schneiden."
   drain: "Mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
-  dress: "{Den garlic+vinegar+soy+sugar+sesame+chilli} verrühren und erst vor dem Servieren untermischen."
+  dress: "{Den garlic+vinegar+soy+sugar+sesame+chilli} verrühren und erst kurz vor dem Servieren untermischen."
   tips: "An den Bruchkanten haftet die Sauce viel besser als an Scheiben."
 it:
   title: "Insalata cinese di cetrioli"

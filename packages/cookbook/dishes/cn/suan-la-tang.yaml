@@ -46,7 +46,7 @@ de:
   title: "Sauer-scharf-Suppe"
   aka: [Pekingsuppe]
   simmer: "{Den stock} aufkochen. {Den mushroom+bamboo+tofu+soy} zugeben und {time2} köcheln lassen."
-  thicken: "{Den starch} kalt anrühren, einrühren und sämig kochen.[ {Den egg} in dünnem Strahl einlaufen und vor dem Umrühren stocken lassen.]"
+  thicken: "{Den starch} kalt anrühren, zugeben und die Suppe sämig kochen.[ {Den egg} in dünnem Strahl einlaufen lassen und vor dem Umrühren stocken lassen.]"
   finish: "Vom Herd nehmen und mit {dem vinegar+white} kräftig sauer und scharf abschmecken.[ Mit {dem green} bestreuen.]"
   tips: "Erst ganz zum Schluss würzen: Kochen nimmt Säure und Schärfe."
 it:

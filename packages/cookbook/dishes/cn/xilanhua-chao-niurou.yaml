@@ -18,7 +18,7 @@ steps: { marinate: 12, blanch: "2, during", sear: 4, finish: 2 }
 en:
   title: "Beef and broccoli"
   aka: [beef in oyster sauce]
-  marinate: "Mix {the beef} with {the soy} and half of {the starch} and leave for {time}. Stir the rest with {the oyster+sugar+water}."
+  marinate: "Mix {the beef} with {the soy} and half of {the starch} and leave for {time}. Mix the rest with {the oyster+sugar+water}."
   blanch: "Blanch {the broccoli} in boiling water for {time} and drain well."
   sear: "Heat {the oil} in a wok until almost smoking. Sear the meat in batches, in a single layer, until browned."
   finish: "Return it all to the wok with {the garlic+ginger}, then add {the broccoli} and the sauce. Toss for {time}, until glossy."
@@ -66,6 +66,6 @@ it:
   marinate: "Mescolate {il beef} con {il soy} e metà {del starch} e lasciate marinare per {time}. Stemperate il resto con {il oyster+sugar+water}."
   blanch: "Sbollentate {il broccoli} per {time} e scolate bene."
   sear: "Scaldate molto bene {il oil} nel wok. Rosolate la carne poco per volta, in un solo strato."
-  finish: "Rimettetela tutta con {il garlic+ginger}, poi unite {il broccoli} e la salsa. Saltate {time}, finché è lucida."
+  finish: "Rimettetela tutta con {il garlic+ginger}, poi unite {il broccoli} e la salsa. Saltate per {time}, finché la salsa è lucida."
   tips: "Tagliate la carne controfibra perché resti tenera."
   serve: "Con {rice}."

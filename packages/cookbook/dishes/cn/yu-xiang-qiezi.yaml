@@ -22,7 +22,7 @@ en:
   mix: "Stir together {the soy+vinegar+sugar+starch+water}."
   fry: "Fry {the eggplant} in batches in most of {the oil} over a medium-high heat, until golden and soft right through. Lift out."
   base: "Add the remaining oil and stir {the paste+garlic+ginger} over a medium heat for {time}, until the oil is red."
-  simmer: "Pour in the sauce, return {the eggplant} and simmer for {time}, until glossy.[ Fold in {the green}.]"
+  simmer: "Pour in the sauce, return {the eggplant} to the pan and simmer for {time}, until glossy.[ Fold in {the green}.]"
   tips: "Get the oil properly hot first, so that less is soaked up."
   serve: "With {rice}."
 es:
@@ -58,7 +58,7 @@ de:
   mix: "{Den soy+vinegar+sugar+starch+water} verrühren."
   fry: "{Den eggplant} portionsweise im Großteil {vom oil} bei kräftiger Hitze goldbraun und ganz weich braten. Herausnehmen."
   base: "{Den paste+garlic+ginger} im übrigen Öl bei mittlerer Hitze {time} anbraten, bis das Öl rot ist."
-  simmer: "Die Sauce angießen, {den eggplant} zurückgeben und {time} köcheln, bis alles glänzt.[ {Den green} unterheben.]"
+  simmer: "Die Sauce angießen, {den eggplant} wieder zugeben und {time} köcheln lassen, bis alles glänzt.[ {Den green} unterheben.]"
   tips: "Das Öl gut vorheizen, dann saugt das Gemüse weniger davon auf."
   serve: "Mit {rice}."
 it:

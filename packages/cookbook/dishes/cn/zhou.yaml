@@ -30,7 +30,7 @@ es:
 pt:
   title: "Congee"
   aka: [mingau de arroz chinês, canja chinesa]
-  simmer: "Ferva {o water} com {o rice} e metade {do ginger}. Cozinhe em fogo baixo por {time}, com a panela semitampada e mexendo às vezes, até os grãos se abrirem."
+  simmer: "Ferva {o water} com {o rice} e metade {do ginger}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta e mexendo às vezes, até os grãos se abrirem."
   whisk: "Bata com força até ficar cremoso e junte {o salt}.[ Acrescente {o chicken} fatia por fatia e deixe cozinhar por completo.]"
   bowl: "Sirva em tigelas com o resto {do ginger} e finalize com {o soy+sesame+green}."
   tips: "Engrossa ao descansar: dilua com água fervente."
@@ -39,12 +39,12 @@ fr:
   aka: [bouillie de riz chinoise, porridge de riz]
   simmer: "Portez {le water} à ébullition avec {le rice} et la moitié {du ginger}. Laissez frémir {time} à demi couvert, en remuant parfois, jusqu'à ce que les grains éclatent."
   whisk: "Fouettez vivement pour rendre le congee onctueux et ajoutez {le salt}.[ Plongez-y {le chicken} tranche par tranche et laissez cuire à cœur.]"
-  bowl: "Servez en bols avec le reste {du ginger}, puis ajoutez {le soy+sesame+green}."
+  bowl: "Servez dans des bols avec le reste {du ginger}, puis ajoutez {le soy+sesame+green}."
   tips: "Il épaissit en reposant : détendez-le à l'eau bouillante."
 de:
   title: "Congee"
   aka: [chinesischer Reisbrei]
-  simmer: "{Den water} mit {dem rice} und der Hälfte {vom ginger} aufkochen. Halb zugedeckt {time} köcheln und ab und zu rühren, bis die Körner aufplatzen."
+  simmer: "{Den water} mit {dem rice} und der Hälfte {vom ginger} aufkochen. Halb zugedeckt {time} köcheln lassen und ab und zu rühren, bis die Körner aufplatzen."
   whisk: "Den Brei mit dem Schneebesen cremig schlagen und mit {dem salt} würzen.[ {Den chicken} scheibenweise zugeben und durchgaren.]"
   bowl: "In Schalen füllen und den Rest {ginger} sowie {den soy+sesame+green} daraufgeben."
   tips: "Der Brei dickt nach und lässt sich mit kochendem Wasser verdünnen."

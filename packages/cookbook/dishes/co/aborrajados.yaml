@@ -16,8 +16,8 @@ en:
   title: "Aborrajados"
   fry: "Peel {the plantain}, cut into thick pieces and fry for {time}, until golden and soft."
   fill: "Flatten between sheets of baking paper. Sandwich in pairs around {the cheese} and pinch the edges shut."
-  coat: "Whisk {the flour+egg+milk+sugar} to a thick batter. Dip and fry for {time}, turning once, until golden."
-  tips: "The skins should be nearly black."
+  coat: "Whisk {the flour+egg+milk+sugar} to a thick batter. Dip the pieces in the batter and fry for {time}, turning once, until golden."
+  tips: "The plantain skins should be nearly black."
 es:
   title: "Aborrajados"
   fry: "Pela {el plantain}, {plantain=córtalo} en trozos gruesos y fríelos {time}, hasta que estén dorados y blandos."
@@ -27,15 +27,15 @@ es:
 pt:
   title: "Aborrajados"
   fry: "Descasque {o plantain}, corte em pedaços grossos e frite por {time}, até dourar e amaciar."
-  fill: "Achate entre duas folhas de papel. Una os pedaços aos pares, com {o cheese} no meio e feche as bordas."
+  fill: "Achate entre duas folhas de papel. Una os pedaços aos pares, com {o cheese} no meio, e feche as bordas."
   coat: "Bata {o flour+egg+milk+sugar} até obter uma massa grossa. Mergulhe nela os pedaços e frite por {time}, virando uma vez, até dourar."
   tips: "A casca deve estar quase preta."
 fr:
   title: "Aborrajados"
   fry: "Pelez {le plantain}, coupez en gros tronçons et faites dorer {time} dans la friture."
   fill: "Aplatissez les tronçons entre deux feuilles de papier cuisson. Assemblez-les par deux autour {du cheese} et pincez les bords."
-  coat: "Fouettez {le flour+egg+milk+sugar} en pâte épaisse. Trempez-y les beignets et faites-les dorer {time} dans la friture, en les retournant une fois."
-  tips: "La peau doit être presque noire."
+  coat: "Fouettez {le flour+egg+milk+sugar} en une pâte épaisse. Trempez-y les beignets et faites-les dorer {time} dans la friture, en les retournant une fois."
+  tips: "La peau des fruits doit être presque noire."
 de:
   title: "Aborrajados"
   fry: "{Den plantain} schälen, in dicke Stücke schneiden und {time} goldgelb und weich frittieren."
@@ -44,7 +44,7 @@ de:
   tips: "Die Schale sollte fast schwarz sein."
 it:
   title: "Aborrajados"
-  fry: "Sbucciate {il plantain}, {plantain=tagliatelo} a tocchi e friggete questi ultimi per {time}, fino a doratura."
+  fry: "Sbucciate {il plantain}, {plantain=tagliatelo} a tocchi e friggete i pezzi per {time}, fino a doratura."
   fill: "Schiacciateli tra due fogli di carta forno. Accoppiateli con {il cheese} in mezzo e sigillate i bordi."
   coat: "Sbattete {il flour+egg+milk+sugar} fino a ottenere una pastella densa. Immergetevi gli aborrajados e friggeteli per {time}, girandoli una volta, fino a doratura."
   tips: "La buccia deve essere quasi nera."

@@ -32,11 +32,11 @@ fr:
   tips: "Concassez d'abord le bloc : il fond deux fois plus vite."
 de:
   title: "Aguapanela"
-  boil: "{Den panela+water+cinnamon} {time} unter Rühren köcheln, bis sich der Zucker gelöst hat."
+  boil: "{Den panela+water+cinnamon} {time} unter Rühren köcheln lassen, bis sich der Zucker gelöst hat."
   finish: "Abseihen[, den Saft {vom lime} einrühren] und heiß oder gut gekühlt servieren."
   tips: "Zerkleinert löst sich der Block doppelt so schnell."
 it:
   title: "Aguapanela"
   boil: "Fate sobbollire {il panela+water+cinnamon} per {time}, mescolando, finché lo zucchero è sciolto."
-  finish: "Filtrate[, unite il succo {del lime}] e servite calda o ben fredda."
-  tips: "Spezzate prima il blocco: si scioglie in metà tempo."
+  finish: "Filtrate[, unite il succo {del lime}] e servite la bevanda calda o ben fredda."
+  tips: "Spezzate prima il blocco: si scioglie in metà del tempo."

@@ -22,7 +22,7 @@ en:
   title: Ajiaco santafereño
   aka: [Colombian chicken and potato soup]
   poach: "Simmer {the chicken+corn+scallion+garlic+salt} in {the water} for {time}, until the meat is cooked through. Lift it out and shred it; discard {the scallion}."
-  thicken: "Add {the potato+criolla} and simmer uncovered for {time}, stirring often, until many of the pieces have melted and thickened the soup."
+  thicken: "Add {the potato+criolla} and simmer uncovered for {time}, stirring often, until many of the pieces have broken down and thickened the soup."
   finish: "Add {the guascas} for the last {time}. Ladle into bowls and top with the meat.[ Pass {the cream+caper+avocado} at the table.]"
   tips: "If the soup stays thin, mash a ladleful and stir it back in."
 es:
@@ -37,7 +37,7 @@ pt:
   poach: "Cozinhe {o chicken+corn+scallion+garlic+salt} {no water} por {time}, até a carne estar bem cozida. Retire-a e desfie; descarte {o scallion}."
   thicken: "Junte {o potato+criolla} e cozinhe sem tampa por {time}, mexendo sempre, até boa parte desmanchar e engrossar a sopa."
   finish: "Acrescente {o guascas} e ferva mais {time}. Sirva com a carne por cima.[ Leve à mesa {o cream+caper+avocado}.]"
-  tips: "Se ficar rala, amasse uma concha da sopa e devolva à panela."
+  tips: "Se ficar rala, amasse uma concha da sopa e junte de novo à panela."
 fr:
   title: Ajiaco de Bogota
   poach: "Faites frémir {le chicken+corn+scallion+garlic+salt} dans {le water} {time}, jusqu'à ce que la viande soit cuite à cœur. Sortez-la et effilochez-la ; jetez {le scallion}."
@@ -49,10 +49,10 @@ de:
   poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Das Fleisch herausnehmen und zerzupfen, {den scallion} entfernen."
   thicken: "{Den potato+criolla} zugeben und offen {time} kochen, dabei oft rühren, bis ein guter Teil zerfällt und die Suppe bindet."
   finish: "{Den guascas} noch {time} mitkochen. Mit dem Fleisch anrichten.[ {Den cream+caper+avocado} dazu reichen.]"
-  tips: "Bleibt die Suppe dünn, eine Kelle davon zerstampfen und zurückgeben."
+  tips: "Bleibt die Suppe dünn, eine Kelle davon zerstampfen und wieder einrühren."
 it:
   title: Ajiaco colombiano
   poach: "Fate sobbollire {il chicken+corn+scallion+garlic+salt} {nel water} per {time}, finché la carne è ben cotta. Toglietela e sfilacciatela; eliminate {il scallion}."
   thicken: "Unite {il potato+criolla} e cuocete {time} senza coperchio, mescolando spesso, finché buona parte si disfa e addensa la zuppa."
   finish: "Aggiungete {il guascas} e cuocete altri {time}. Servite con la carne sopra.[ Portate in tavola {il cream+caper+avocado}.]"
-  tips: "Se resta liquida, schiacciatene un mestolo e rimettetelo in pentola."
+  tips: "Se la zuppa resta liquida, schiacciatene un mestolo e rimettetelo in pentola."

@@ -16,7 +16,7 @@ steps: { heat-oven: 200C, knead: 5, bake: 20 }
 en:
   title: "Almojábanas"
   knead: "Grind {the cheese} finely and knead with {the flour+egg+butter+sugar+powder+salt} into a soft, smooth dough."
-  bake: "Roll into balls of {5 cm}, flatten slightly on a lined tray and bake for {time}, until puffed and speckled brown."
+  bake: "Roll into {5 cm} balls, flatten slightly on a lined tray and bake for {time}, until puffed and speckled brown."
   tips: "If the dough cracks, work in a spoonful of water."
 es:
   title: "Almojábanas"

@@ -14,7 +14,7 @@ steps: { mix: 5, shape: 6, cook: 6-7 + 10 }
 en:
   title: Colombian arepas
   aka: [cheese arepas]
-  mix: "Stir {the salt} into {the water}, rain in {the meal} and leave to swell for {time}."
+  mix: "Stir {the salt} into {the water}, sprinkle in {the meal} and leave to swell for {time}."
   shape: "Knead in {the butter+cheese} until smooth. Roll into balls, two per person, and press to {1 cm} thick."
   cook: "Cook on a lightly greased griddle over a medium heat for {time} a side, until crusty with toasted patches."
   tips: "If the edges crack, wet your hands and knead again."
@@ -40,9 +40,9 @@ fr:
 de:
   title: Kolumbianische Arepas
   mix: "{Den salt} {im water} auflösen, {den meal} einrühren und {time} quellen lassen."
-  shape: "Mit {dem butter+cheese} glatt kneten. Pro Person zwei Kugeln formen und {1 cm} dick flach drücken."
+  shape: "Mit {dem butter+cheese} glatt kneten. Pro Person zwei Kugeln formen und zu {1 cm} dicken Fladen drücken."
   cook: "In einer leicht gefetteten Pfanne bei mittlerer Hitze je Seite {time} backen, bis sich eine gefleckte Kruste bildet."
-  tips: "Reißen die Ränder, mit nassen Händen nachkneten."
+  tips: "Reißen die Ränder, den Teig mit nassen Händen nachkneten."
 it:
   title: Arepas colombiane
   mix: "Sciogliete {il salt} {nel water}, versate {il meal} a pioggia e lasciate gonfiare {time}."

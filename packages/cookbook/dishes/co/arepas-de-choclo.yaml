@@ -26,7 +26,7 @@ es:
 pt:
   title: "Arepas de choclo"
   blend: "Triture {o corn+milk+sugar+salt} grosseiramente. Junte {o flour} e deixe engrossar alguns minutos."
-  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas de massa com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra ainda quentes com {o cheese}.]"
+  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas de massa com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra as arepas ainda quentes com {o cheese}.]"
   tips: "Só vire quando a superfície estiver seca."
 fr:
   title: "Arepas de choclo"

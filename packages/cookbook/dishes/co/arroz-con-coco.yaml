@@ -13,7 +13,7 @@ items:
 steps: { reduce: 20-25, boil: 8, steam: 15 + 5 }
 en:
   title: Colombian coconut rice
-  reduce: "Boil {the coconut} in a heavy pot for {time}, stirring more as it reduces, until it splits into oil and nut-brown crumbs."
+  reduce: "Boil {the coconut} in a heavy pot for {time}, stirring more often as it reduces, until it splits into oil and nut-brown crumbs."
   boil: "Stir in {the sugar+raisin}, then carefully add {the water+salt+rice}. Boil uncovered for {time}, until holes appear on the surface."
   steam: "Cover and cook over the lowest heat for {time}. Rest for {time2} and fluff."
   tips: "Use full-fat {coconut-milk} without thickeners, or it will not split."

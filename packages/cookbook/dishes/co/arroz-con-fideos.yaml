@@ -13,7 +13,7 @@ items:
 steps: { toast: 3, boil: 5, steam: 15 }
 en:
   title: Colombian rice with toasted vermicelli
-  toast: "Break {the noodles} into short pieces and stir in {the oil} over a medium heat for {time}, until nut brown."
+  toast: "Break {the noodles} into short pieces and fry in {the oil} over a medium heat for {time}, stirring, until nut brown."
   boil: "Stir in {the rice+onion}, add {the water+salt} and boil uncovered until holes appear on the surface."
   steam: "Cover and cook over the lowest heat for {time}, until tender, then fluff with a fork."
   tips: "The strands go from brown to burnt in seconds, so keep stirring."

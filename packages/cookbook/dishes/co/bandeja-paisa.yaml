@@ -23,10 +23,10 @@ items:
 steps: { crackling: 40, cook-rice: "15 + 5, of rice, during", stew: 10 + 15, meats: "15, during", plate: 10 }
 en:
   title: Bandeja paisa
-  crackling: "Score {the belly} down to the rind, rub with a third of {the salt} and barely cover with water in a pan. Boil dry, then let it fry in its own fat until crisp and cooked through, about {time} in all."
-  stew: "Cook {the scallion+tomato+cumin} with the remaining salt in half {the oil} for {time}. Set half aside; add {the beans} and a glass of water to the rest and simmer for {time2}."
+  crackling: "Score {the belly} down to the rind, rub with a third of {the salt} and barely cover with water in a pan. Boil until the water has gone, then let the meat fry in its own fat until crisp and cooked through, about {time} in all."
+  stew: "Cook {the scallion+tomato+cumin} with the remaining salt in half {the oil} for {time}. Set half aside; add {the beans} and a little water to the rest and simmer for {time2}."
   meats: "Brown {the chorizo} in a frying pan, then {the beef} with the reserved sauce, for {time} in all, until no pink remains."
-  plate: "Fry {the plantain} in the remaining oil until golden, then {the egg}. Arrange everything side by side on large plates[, with {the avocado+arepa}]."
+  plate: "Fry {the plantain} in the remaining oil until golden, then fry {the egg}. Arrange everything side by side on large plates[, with {the avocado+arepa}]."
   tips: "The rind spits as it crisps, so keep a lid ajar over the pan."
 es:
   title: Bandeja paisa
@@ -37,11 +37,11 @@ es:
   tips: "La piel salpica al tostarse: deja la olla medio tapada."
 pt:
   title: Bandeja paisa
-  crackling: "Faça cortes {no belly} até a pele, esfregue um terço {do salt} e cubra com pouca água. Deixe secar e fritar na própria gordura, cerca de {time} ao todo, até a carne ficar crocante e bem cozida."
+  crackling: "Faça cortes {no belly} até a pele, esfregue um terço {do salt} e cubra com pouca água. Deixe secar e fritar na própria gordura, por cerca de {time} ao todo, até a carne ficar crocante e bem cozida."
   stew: "Refogue {o scallion+tomato+cumin} com o resto do sal em metade {do oil} por {time}. Reserve metade; ao restante junte {o beans} e um copo de água e cozinhe por {time2}."
-  meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, {time} ao todo, até não restar parte rosada."
+  meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, por {time} ao todo, até não restar parte rosada."
   plate: "Doure {o plantain} no óleo restante e frite {o egg}. Arrume tudo lado a lado em pratos grandes[, com {o avocado+arepa}]."
-  tips: "A pele espirra ao fritar: deixe a panela meio tampada."
+  tips: "A pele salpica ao fritar: deixe a panela meio tampada."
 fr:
   title: Bandeja paisa
   crackling: "Entaillez {le belly} jusqu'à la peau, frottez avec un tiers {du salt} et couvrez à peine d'eau. Laissez évaporer puis rissoler, {time} en tout, jusqu'à ce que la viande soit croustillante et cuite à cœur."
@@ -52,13 +52,13 @@ fr:
 de:
   title: Bandeja paisa
   crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und knapp mit Wasser bedecken. Das Wasser verkochen lassen und das Fleisch im eigenen Fett braten, insgesamt {time}, bis es knusprig und durchgegart ist."
-  stew: "{Den scallion+tomato+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} schmoren. Die Hälfte beiseitestellen, den Rest mit {dem beans} und einem Glas Wasser {time2} köcheln."
+  stew: "{Den scallion+tomato+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} schmoren. Die Hälfte beiseitestellen, den Rest mit {dem beans} und einem Glas Wasser {time2} köcheln lassen."
   meats: "Erst {den chorizo}, dann {den beef} mit der übrigen Sauce braten, insgesamt {time}, bis nichts mehr rosa ist."
   plate: "{Den plantain} im restlichen Öl bräunen, danach {den egg} darin braten. Alles nebeneinander auf großen Tellern anrichten[, dazu {den avocado+arepa} reichen]."
   tips: "Die Schwarte spritzt: den Deckel schräg auflegen."
 it:
   title: Bandeja paisa
-  crackling: "Incidete {il belly} fino alla cotenna, strofinate con un terzo {del salt} e coprite a filo d'acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
+  crackling: "Incidete {il belly} fino alla cotenna, {belly=strofinatelo} con un terzo {del salt} e {belly=copritelo} a filo con acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
   stew: "Stufate {il scallion+tomato+cumin} con il sale rimasto in metà {del oil} per {time}. Tenetene da parte metà; al resto unite {il beans} e un bicchiere d'acqua e cuocete {time2}."
   meats: "Rosolate {il chorizo}, poi {il beef} con il sugo tenuto da parte, {time} in tutto, finché non restano parti rosa."
   plate: "Dorate {il plantain} nell'olio rimasto, poi friggete {il egg}. Disponete tutto in piatti grandi[, con {il avocado+arepa}]."

@@ -29,13 +29,13 @@ es:
   tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar hasta diez."
 pt:
   title: Buñuelos colombianos
-  dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem rachaduras, e faça bolas de {3 cm}."
-  fry: "Frite poucos por vez por {time}, até dourarem; eles viram sozinhos. Escorra."
+  dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem fendas, e faça bolas de {3 cm}."
+  fry: "Frite poucos de cada vez por {time}, até dourarem; os bolinhos giram sozinhos no óleo. Escorra."
   tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir enquanto conta até dez."
 fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."
-  fry: "Faites-les dorer {time} par petites quantités ; elles se retournent seules. Égouttez."
+  fry: "Faites dorer les beignets {time} par petites quantités ; ils se retournent tout seuls. Égouttez."
   tips: "Surveillez la température et gardez vos distances : dans une huile trop chaude, ils éclatent. Une boule test doit couler, puis remonter quand vous avez compté jusqu'à dix."
 de:
   title: Kolumbianische Buñuelos

@@ -44,7 +44,7 @@ fr:
   serve: "Avec {du arepa}."
 de:
   title: "Caldo de costilla"
-  simmer: "{Den rib} {im water} aufkochen und abschäumen. {Den garlic+salt} sowie die Hälfte {vom onion} zugeben und zugedeckt {time} köcheln."
+  simmer: "{Den rib} {im water} aufkochen und abschäumen. {Den garlic+salt} sowie die Hälfte {vom onion} zugeben und zugedeckt {time} köcheln lassen."
   cook: "Das Grün entfernen, {den potato} zugeben und {time} sehr weich garen."
   finish: "Den Rest {vom onion} fein hacken, mit {dem cilantro} in Schalen geben und die Suppe darüberschöpfen."
   tips: "Das Fleisch am Vorabend kochen, dann ist die Suppe zum Frühstück fertig."
@@ -53,6 +53,6 @@ it:
   title: "Caldo de costilla"
   simmer: "Portate a bollore {il rib+water} e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire con il coperchio per {time}."
   cook: "Togliete i gambi, aggiungete {il potato} e cuocete {time}, finché tutto è tenerissimo."
-  finish: "Tritate il resto {del onion}, distribuite nelle scodelle con {il cilantro} e versate sopra la zuppa."
-  tips: "Cuocete la carne la sera prima: sarà pronto per colazione."
+  finish: "Tritate il resto {del onion}, {onion=distribuitelo} nelle scodelle con {il cilantro} e versate sopra la zuppa."
+  tips: "Cuocete la carne la sera prima: il brodo sarà pronto per colazione."
   serve: "Con {arepa}."

@@ -16,7 +16,7 @@ steps: { boil-until-tender: "25, of cassava", filling: "15, during", shape: 20, 
 en:
   title: "Carimañolas"
   filling: "Brown {the beef} in a pan, add {the onion+tomato+garlic+cumin} and cook for {time}, until dry and no longer pink."
-  shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Hollow out egg-sized balls, fill and close into pointed ovals."
+  shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Shape into egg-sized balls, hollow them out, fill and close into pointed ovals."
   fry: "Fry in batches, turning, until golden and crisp."
   tips: "Let {the cassava} steam dry well: a wet dough bursts in the oil."
 es:
@@ -46,6 +46,6 @@ de:
 it:
   title: "Carimañolas"
   filling: "Rosolate {il beef} in padella, unite {il onion+tomato+garlic+cumin} e cuocete {time}, finché la carne è asciutta e ben cotta."
-  shape: "Togliete la fibra centrale {del cassava}, schiacciate la polpa a caldo e impastatela con {il salt}. Formate delle palline, incavatele, farcitele e chiudetele a fuso."
+  shape: "Togliete la fibra centrale {del cassava}, schiacciate la polpa ancora calda e impastatela con {il salt}. Formate delle palline, incavatele, farcitele e chiudetele a fuso."
   fry: "Friggetene poche alla volta, finché sono dorate e croccanti."
   tips: "Fate evaporare bene l'acqua: l'impasto umido scoppia nell'olio."

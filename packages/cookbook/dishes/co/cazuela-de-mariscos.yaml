@@ -21,7 +21,7 @@ en:
   title: "Cazuela de mariscos"
   aka: [Colombian seafood stew]
   fry: "Soften {the onion+red-pepper+carrot+garlic} in {the oil} over a medium heat for {time}."
-  simmer: "Add {the paste+stock+coconut} and simmer for {time}. Blend half and return it to thicken the pan."
+  simmer: "Add {the paste+stock+coconut} and simmer for {time}. Blend half and return it to the pan to thicken the broth."
   finish: "Add {the seafood+fish} and simmer gently for {time}, until opaque and cooked through. Season with {salt}[ and scatter with {the cilantro}]."
   tips: "Do not let it boil hard, or the seafood will toughen."
 es:
@@ -33,8 +33,8 @@ es:
 pt:
   title: "Cazuela de mariscos colombiana"
   fry: "Refogue {o onion+red-pepper+carrot+garlic} {no oil} por {time} em fogo médio."
-  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Triture metade e devolva à panela para engrossar."
-  finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e salpique {o cilantro}]."
+  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Triture metade e junte de novo à panela para engrossar."
+  finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e polvilhe com {o cilantro}]."
   tips: "Não deixe ferver com força, ou tudo endurece."
 fr:
   title: "Cazuela de mariscos"
@@ -46,7 +46,7 @@ fr:
 de:
   title: "Cazuela de mariscos"
   fry: "{Den onion+red-pepper+carrot+garlic} {im oil} bei mittlerer Hitze {time} dünsten."
-  simmer: "{Den paste+stock+coconut} zugeben und {time} köcheln. Die Hälfte pürieren und zum Binden zurückgeben."
+  simmer: "{Den paste+stock+coconut} zugeben und {time} köcheln lassen. Die Hälfte pürieren und zum Binden wieder einrühren."
   finish: "{Den seafood+fish} darin {time} sanft ziehen lassen, bis alles durchgegart ist. Mit {salt} abschmecken[ und mit {cilantro} bestreuen]."
   tips: "Nicht sprudelnd kochen, sonst werden die Meeresfrüchte zäh."
 it:

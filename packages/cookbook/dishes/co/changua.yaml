@@ -17,7 +17,7 @@ en:
   aka: [Colombian milk and egg soup]
   simmer: "Bring {the milk+water+scallion+salt} to a simmer and cook gently for {time}, watching that it does not boil over."
   poach: "Crack in {the egg} and poach without stirring for {time}, until the whites are set. Ladle into bowls[ over {the bread}] and scatter with {the cilantro}."
-  tips: "Cubes of {fresh-cheese} in the bowl soften in the hot soup."
+  tips: "Put cubes of {fresh-cheese} in the bowls: they soften in the hot soup."
 es:
   title: Changua
   aka: [changua con huevo]
@@ -36,7 +36,7 @@ fr:
   tips: "Des dés {de fresh-cheese} ajoutés dans le bol y ramolliront agréablement."
 de:
   title: Changua
-  simmer: "{Den milk+water+scallion+salt} erhitzen und {time} leise köcheln lassen, ohne dass es überkocht."
+  simmer: "{Den milk+water+scallion+salt} erhitzen und {time} leise köcheln lassen, ohne dass die Suppe überkocht."
   poach: "{Den egg} hineinschlagen und ohne Rühren {time} stocken lassen. In Schalen[ über {den bread}] schöpfen und mit {dem cilantro} bestreuen."
   tips: "Ein paar Würfel {fresh-cheese} werden in der heißen Suppe schön weich."
 it:

@@ -35,19 +35,19 @@ pt:
   title: Empanadas colombianas
   filling: "Refogue {o scallion+tomato} {no fat} com {o cumin} e metade {do salt}.[ Junte {o beef} e frite até cozinhar por completo.] Misture {o potato}, amassando um pouco, e deixe esfriar."
   dough: "Amasse {o meal+water+annatto} com o resto do sal e deixe descansar por {time}."
-  shape: "Achate bolinhas de massa até {3 mm} entre dois plásticos. Recheie, dobre com o plástico e corte e feche com a borda de uma xícara."
+  shape: "Achate bolinhas de massa até {3 mm} entre dois plásticos. Recheie, dobre com a ajuda do plástico e, depois, corte e feche com a borda de uma xícara."
   fry: "Frite aos poucos por {time}, até ficarem douradas e crocantes, e escorra."
   serve: "Com ají colombiano e {lime.sg}."
 fr:
   title: Empanadas colombiennes
   filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et cuisez à cœur.] Écrasez-y grossièrement {le potato} et laissez refroidir."
   dough: "Pétrissez {le meal+water+annatto} avec le reste du sel et laissez reposer {time}."
-  shape: "Aplatissez des boulettes de pâte à {3 mm} entre deux films. Garnissez, repliez à l'aide du film et soudez avec le bord d'une tasse."
+  shape: "Aplatissez des boulettes de pâte à {3 mm} entre deux feuilles de film alimentaire. Garnissez, repliez à l'aide du film et soudez avec le bord d'une tasse."
   fry: "Faites frire les empanadas {time} par petites quantités, jusqu'à ce qu'elles soient dorées, et égouttez."
   serve: "Avec de l'ají colombien et {du lime.sg}."
 de:
   title: Kolumbianische Empanadas
-  filling: "{Den scallion+tomato} mit {dem cumin} und der Hälfte {vom salt} {im fat} weich dünsten.[ {Den beef} mitbraten, bis alles durchgegart ist.] {Den potato} grob hineindrücken und abkühlen lassen."
+  filling: "{Den scallion+tomato} mit {dem cumin} und der Hälfte {vom salt} {im fat} weich dünsten.[ {Den beef} mitbraten, bis alles durchgegart ist.] {Den potato} grob zerdrücken, untermischen und die Füllung abkühlen lassen."
   dough: "{Den meal+water+annatto} mit dem übrigen Salz verkneten und {time} ruhen lassen."
   shape: "Kleine Teigkugeln zwischen Folie auf {3 mm} flach drücken. Füllen, mithilfe der Folie zuklappen und mit einem Tassenrand abstechen."
   fry: "Portionsweise {time} knusprig frittieren und abtropfen lassen."

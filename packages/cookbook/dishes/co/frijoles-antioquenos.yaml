@@ -20,7 +20,7 @@ en:
   title: Antioquian beans
   aka: [Colombian beans]
   boil: "Put {the beans+pork+carrot} in a pot with {the water}. Boil hard for {time}, then simmer half covered for {time2}, until nearly tender."
-  hogao: "Meanwhile, cook {the scallion+garlic+tomato+cumin} gently in {the oil} for {time}, to a thick sauce."
+  hogao: "Meanwhile, cook {the scallion+garlic+tomato+cumin} gently in {the oil} for {time} to make a thick sauce."
   finish: "Add the sauce to the pot with {the plantain+salt}. Simmer uncovered for {time}, until everything is tender and the broth is thick."
   serve: "With {rice}, {avocado.sg} and an arepa."
 es:
@@ -47,11 +47,11 @@ de:
   title: Kolumbianischer Bohnentopf
   boil: "{Den beans+pork+carrot} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt {time2} köcheln lassen."
   hogao: "Inzwischen {den scallion+garlic+tomato+cumin} {im oil} {time} zu einer dicken Sauce schmoren."
-  finish: "Mit {dem plantain+salt} in den Topf geben. Offen {time} köcheln, bis alles weich und sämig ist."
+  finish: "Die Sauce mit {dem plantain+salt} in den Topf geben. Offen {time} köcheln lassen, bis alles weich und sämig ist."
   serve: "Mit {rice}, {avocado.sg} und einer Arepa."
 it:
   title: Fagioli alla colombiana
-  boil: "Mettete {il beans+pork+carrot} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2} con il coperchio socchiuso."
+  boil: "Mettete {il beans+pork+carrot} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi lasciate sobbollire per {time2} con il coperchio socchiuso."
   hogao: "Intanto stufate {il scallion+garlic+tomato+cumin} {nel oil} per {time}."
   finish: "Versate il soffritto in pentola con {il plantain+salt}. Cuocete {time} senza coperchio, finché tutto è tenero e il brodo denso."
   serve: "Con {rice}, {avocado.sg} e un'arepa."

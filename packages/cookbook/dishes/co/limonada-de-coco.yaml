@@ -34,7 +34,7 @@ de:
   title: Kolumbianische Kokoslimonade
   squeeze: "{Den lime} in den Mixer pressen und {den coconut+sugar+ice} zugeben."
   blend: "{time} schaumig mixen und sofort servieren."
-  tips: "Erst im letzten Moment auspressen, sonst wird der Saft bitter."
+  tips: "Den Saft erst im letzten Moment auspressen, sonst wird er bitter."
 it:
   title: Limonata al cocco colombiana
   squeeze: "Spremete {il lime} nel frullatore e unite {il coconut+sugar+ice}."

@@ -12,9 +12,9 @@ items:
 steps: { crush: 5, stir: 2 }
 en:
   title: "Lulada"
-  crush: "Halve {the lulo}, scoop the pulp into a jug and crush with a fork, leaving pieces."
+  crush: "Halve {the lulo}, scoop the pulp into a jug and crush with a fork, leaving some chunks."
   stir: "Stir in {the water+sugar} with the juice of {the lime} until dissolved. Add {the ice} and serve with spoons."
-  tips: "Do not blend it: the pieces are the point."
+  tips: "Do not blend it: it is meant to be chunky."
 es:
   title: "Lulada"
   crush: "Parte {el lulo}, saca la pulpa a una jarra y machácala con un tenedor, dejando trozos."

@@ -16,7 +16,7 @@ en:
   title: Colombian natilla
   aka: [Colombian Christmas custard]
   infuse: "Stir {the cornstarch} into a quarter of {the milk}. Heat the rest gently with {the panela+stick} for {time}, until dissolved, and remove the spice."
-  thicken: "Pour in the cold mixture and stir over a medium-low heat for {time}, until very thick and the spoon shows the bottom of the pan. Beat in {the butter+coconut}."
+  thicken: "Pour in the cold mixture and stir over a medium-low heat for {time}, until very thick and you can see the bottom of the pan as you stir. Beat in {the butter+coconut}."
   set: "Pour into a wetted dish, cool and refrigerate for {time}.[ Dust with {the cinnamon}.]"
   serve: "In squares, with buñuelos."
 es:
@@ -30,7 +30,7 @@ pt:
   title: Natilla colombiana
   infuse: "Dissolva {o cornstarch} em um quarto {do milk}. Aqueça o resto com {o panela+stick} por {time}, até dissolver, e retire a especiaria."
   thicken: "Despeje a mistura fria e mexa em fogo baixo por {time}, até engrossar e aparecer o fundo da panela. Junte {o butter+coconut}."
-  set: "Passe para uma travessa molhada, deixe esfriar e leve à geladeira por {time}.[ Polvilhe {o cinnamon}.]"
+  set: "Passe para uma travessa molhada, deixe esfriar e leve à geladeira por {time}.[ Polvilhe com {o cinnamon}.]"
   serve: "Em quadrados, com buñuelos."
 fr:
   title: Natilla colombienne
@@ -40,7 +40,7 @@ fr:
   serve: "En carrés, avec des buñuelos."
 de:
   title: Kolumbianische Natilla
-  infuse: "{Den milk} zu einem Viertel mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und das Gewürz entfernen."
+  infuse: "{Den milk} abmessen und ein Viertel davon mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und das Gewürz entfernen."
   thicken: "Die kalte Mischung zugießen und bei mäßiger Hitze {time} rühren, bis der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
   set: "In eine kalt ausgespülte Form gießen, abkühlen lassen und {time} kalt stellen.[ Mit {dem cinnamon} bestäuben.]"
   serve: "In Würfeln, mit Buñuelos."
@@ -48,5 +48,5 @@ it:
   title: Natilla colombiana
   infuse: "Stemperate {il cornstarch} in un quarto {del milk}. Scaldate il resto con {il panela+stick} per {time} a fuoco dolce, poi togliete la spezia."
   thicken: "Versate il composto freddo e mescolate {time} a fuoco medio-basso, finché si vede il fondo della pentola. Incorporate {il butter+coconut}."
-  set: "Versate in uno stampo inumidito, fate intiepidire e tenete in frigorifero {time}.[ Spolverate con {il cinnamon}.]"
+  set: "Versate in uno stampo inumidito, fate intiepidire e tenete in frigorifero per {time}.[ Spolverate con {il cinnamon}.]"
   serve: "A quadrotti, con i buñuelos."

@@ -28,7 +28,7 @@ pt:
   tips: "Em dia quente, leve à geladeira antes de assar para manter a forma."
 fr:
   title: "Pan de yuca"
-  knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en pâte lisse, avec une cuillerée d'eau si elle s'effrite."
+  knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en une pâte lisse, avec une cuillerée d'eau si elle s'effrite."
   bake: "Roulez des cordons épais d'un doigt et courbez-les en fer à cheval sur une plaque chemisée. Enfournez {time}, jusqu'à ce qu'ils gonflent et dorent."
   tips: "S'il fait chaud, passez-les au frais avant la cuisson."
 de:

@@ -26,7 +26,7 @@ es:
   tips: "Esconde un cubo de {guava-paste} en cada bola."
 pt:
   title: Pandebono
-  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Modele bolas de {4 cm} ou roscas pequenas."
+  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Molde bolas de {4 cm} ou roscas pequenas."
   bake: "Asse-as bem espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
   tips: "Esconda um cubo de {guava-paste} em cada bola."
 fr:
@@ -42,5 +42,5 @@ de:
 it:
   title: Pandebono
   dough: "Impastate {il starch+meal+cheese+sugar+butter+egg}, unendo {il milk} a cucchiaiate finché l'impasto è morbido. Formate palline di {4 cm} o ciambelline."
-  bake: "Distanziatele su carta forno e infornate {time}, finché sono gonfie e dorate a chiazze. Servitele calde."
+  bake: "Distanziatele su carta forno e infornatele per {time}, finché sono gonfie e dorate a chiazze. Servitele calde."
   tips: "Nascondete un cubetto di {guava-paste} in ogni pallina."

@@ -17,7 +17,7 @@ en:
   title: Papas chorreadas
   base: "Meanwhile, cook {the scallion+tomato+cumin+salt} gently in {the butter} for {time}, until soft."
   sauce: "Add {the cream+cheese} and stir for {time} without boiling, until half melted. Pour over {the potato}."
-  tips: "In Bogotá the skins are only partly peeled, in stripes."
+  tips: "In Bogotá the potatoes are only partly peeled, in stripes."
 es:
   title: Papas chorreadas
   base: "Mientras tanto, sofríe {el scallion+tomato+cumin+salt} en {el butter} {time} a fuego bajo."
@@ -27,7 +27,7 @@ pt:
   title: Papas chorreadas
   base: "Enquanto isso, refogue {o scallion+tomato+cumin+salt} {no butter} em fogo baixo por {time}."
   sauce: "Junte {o cream+cheese} e mexa por {time} sem ferver, até começar a derreter. Despeje sobre {o potato}."
-  tips: "Em Bogotá, tira-se só parte da casca, em listras."
+  tips: "Em Bogotá, tira-se só parte da casca, em faixas."
 fr:
   title: Papas chorreadas
   base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."
@@ -42,4 +42,4 @@ it:
   title: Papas chorreadas
   base: "Intanto stufate {il scallion+tomato+cumin+salt} {nel butter} per {time} a fuoco dolce."
   sauce: "Unite {il cream+cheese} e mescolate {time} senza far bollire. Versate {sul potato}."
-  tips: "A Bogotà si sbucciano solo in parte, a strisce."
+  tips: "A Bogotà le patate si sbucciano solo in parte, a strisce."

@@ -15,7 +15,7 @@ en:
   aka: [twice-fried plantains, fried green plantains]
   soften: "Cut {the plantain} into {4 cm} lengths and fry for {time}, until tender and yellow but not browned. Drain."
   smash: "While hot, flatten each piece to {5 mm} between two oiled boards.[ Rub with {the garlic}.]"
-  crisp: "Raise the oil to {temp} and fry again for {time}, until crisp and golden. Drain and sprinkle with {the salt}."
+  crisp: "Heat the oil to {temp} and fry again for {time}, until crisp and golden. Drain and sprinkle with {the salt}."
   tips: "To peel, cut off the ends, score the skin lengthways and prise it off with a spoon."
 es:
   title: Patacones
@@ -27,13 +27,13 @@ es:
 pt:
   title: Patacones
   soften: "Corte {o plantain} em pedaços de {4 cm} e frite por {time}, até amaciar sem dourar. Escorra."
-  smash: "Ainda quentes, achate-os até {5 mm} entre duas tábuas untadas.[ Esfregue {o garlic}.]"
-  crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes. Escorra e polvilhe {o salt}."
-  tips: "Para descascar, corte as pontas, risque a casca ao comprido e solte-a com uma colher."
+  smash: "Ainda quentes, achate-os até {5 mm} entre duas tábuas untadas.[ Esfregue com {o garlic}.]"
+  crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes. Escorra e polvilhe com {o salt}."
+  tips: "Para descascar, corte as pontas, faça um corte na casca ao comprido e solte-a com uma colher."
 fr:
   title: Patacones
   aka: [bananes pesées]
-  soften: "Coupez {le plantain} en tronçons de {4 cm} et faites-les frire {time}, sans coloration, pour les attendrir. Égouttez."
+  soften: "Coupez {le plantain} en tronçons de {4 cm} et faites frire ceux-ci {time}, sans coloration, pour les attendrir. Égouttez."
   smash: "Écrasez-les encore chauds à {5 mm} entre deux planches huilées.[ Frottez-les avec {le garlic}.]"
   crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent. Égouttez et saupoudrez avec {le salt}."
   tips: "Pour peler les fruits, ôtez les bouts, fendez la peau et soulevez-la à la cuillère."
@@ -47,7 +47,7 @@ de:
 it:
   title: Patacones
   aka: [platano fritto]
-  soften: "Tagliate {il plantain} a tronchetti di {4 cm} e friggeteli {time}, finché sono teneri ma non dorati. Scolate."
+  soften: "Tagliate {il plantain} a tronchetti di {4 cm} e friggete i pezzi per {time}, finché sono teneri ma non dorati. Scolate."
   smash: "Ancora caldi, schiacciateli a {5 mm} tra due taglieri unti.[ Strofinateli con {il garlic}.]"
-  crisp: "Portate l'olio a {temp} e friggeteli di nuovo {time}, finché sono croccanti. Scolate e cospargete con {il salt}."
+  crisp: "Portate l'olio a {temp} e friggeteli di nuovo per {time}, finché sono croccanti. Scolate e cospargete con {il salt}."
   tips: "Per sbucciare il platano, togliete le punte, incidete la buccia e sollevatela con un cucchiaio."

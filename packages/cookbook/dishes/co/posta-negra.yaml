@@ -20,7 +20,7 @@ en:
   title: "Posta negra (Cartagena pot roast)"
   marinate: "Rub {the beef} with {the garlic+worcester+salt} and chill for {time}."
   brown: "Melt {the panela} in {the oil} over a medium heat. Pat the meat dry and turn it in the caramel for {time}, until very dark all over."
-  braise: "Add {the onion+tomato+cola+clove}, with the marinade and water to come halfway up. Cover and simmer for {time}, turning now and then, until tender."
+  braise: "Add {the onion+tomato+cola+clove}, with the marinade and enough water to come halfway up. Cover and simmer for {time}, turning now and then, until tender."
   reduce: "Slice the meat. Strain the sauce, boil for {time} until glossy and pour over."
   tips: "Aim for dark brown: burnt sugar makes the sauce bitter."
 es:
@@ -53,7 +53,7 @@ de:
   tips: "Dunkelbraun genügt, verbrannter Zucker macht die Sauce bitter."
 it:
   title: "Posta negra di Cartagena"
-  marinate: "Strofinate {il beef} con {garlic+worcester+salt} e tenete in frigo {time}."
+  marinate: "Strofinate {il beef} con {garlic+worcester+salt} e tenete in frigo per {time}."
   brown: "Sciogliete {il panela} {nel oil} a fuoco medio. Asciugate la carne e rosolatela {time} nel caramello, finché è molto scura."
   braise: "Unite {il onion+tomato+cola+clove}, con la marinata e acqua fino a metà altezza. Coprite e stufate {time}, girando ogni tanto, finché la carne è tenera."
   reduce: "Affettate la carne. Filtrate il sugo, fatelo restringere per {time} e versatelo sopra."

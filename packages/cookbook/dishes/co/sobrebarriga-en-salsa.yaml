@@ -17,8 +17,8 @@ steps: { simmer: 120, fry: "12, during", finish: 25 }
 en:
   title: "Sobrebarriga (Colombian braised flank)"
   simmer: "Cut {the beef} into portions and simmer covered with {the water+garlic+salt} for {time}, until a fork twists easily."
-  fry: "Soften {the onion} in {the oil}, add {the tomato+cumin+annatto} and cook for {time}, to a thick sauce."
-  finish: "Add the meat and two ladles of its cooking liquid. Simmer for {time}, basting often."
+  fry: "Soften {the onion} in {the oil}, add {the tomato+cumin+annatto} and cook for {time} to make a thick sauce."
+  finish: "Add the meat and some of its cooking liquid. Simmer for {time}, basting often."
   tips: "Leave a thin layer of fat on, to keep it juicy."
   serve: "With {rice}, {potato} and {avocado.sg}."
 es:
@@ -54,5 +54,5 @@ it:
   simmer: "Tagliate {il beef} in porzioni e fatele sobbollire, a pentola coperta, con {water+garlic+salt} per {time}, finché la carne cede alla forchetta."
   fry: "Fate appassire {il onion} {nel oil}, unite {il tomato+cumin+annatto} e fate restringere per {time}."
   finish: "Aggiungete la carne e due mestoli del suo liquido. Stufate {time}, irrorando spesso."
-  tips: "Lasciate un velo di grasso perché resti succosa."
+  tips: "Lasciate un velo di grasso perché la carne resti succosa."
   serve: "Con {rice}, {potato} e {avocado.sg}."

@@ -20,10 +20,10 @@ items:
 steps: { boil: 120, fry: "10, during", simmer: 45 }
 en:
   title: "Mondongo (Colombian tripe soup)"
-  boil: "Rub {the tripe} with the juice of {the lime} and rinse. Simmer covered in {the water} for {time}, until tender, then dice small and return to the pan."
+  boil: "Rub {the tripe} with the juice of {the lime} and rinse. Simmer covered in {the water} for {time}, until tender, then dice finely and return to the pan."
   fry: "Soften {the onion+tomato+cumin} in {the oil} for {time} and add to the pan."
   simmer: "Add {the pork+potato+carrot+salt}. Simmer for {time}, until the meat is cooked through and the soup thickens.[ Finish with {the cilantro}.]"
-  tips: "A pressure cooker cuts the first stage to a third."
+  tips: "A pressure cooker cuts the time for the first stage to a third."
   serve: "With {rice}, {avocado.sg} and {banana.sg}."
 es:
   title: "Sopa de mondongo"
@@ -50,7 +50,7 @@ de:
   title: "Mondongo (kolumbianische Kuttelsuppe)"
   boil: "{Den tripe} mit {lime~saft} abreiben und abspülen. {Im water} zugedeckt {time} weich köcheln, klein würfeln und zurück in den Topf geben."
   fry: "{Den onion+tomato+cumin} {im oil} {time} dünsten und in den Topf rühren."
-  simmer: "{Den pork+potato+carrot+salt} zugeben. {time} köcheln, bis das Fleisch durchgegart und die Suppe sämig ist.[ Mit {cilantro} bestreuen.]"
+  simmer: "{Den pork+potato+carrot+salt} zugeben. {time} köcheln lassen, bis das Fleisch durchgegart und die Suppe sämig ist.[ Mit {cilantro} bestreuen.]"
   tips: "Im Schnellkochtopf dauert der erste Schritt nur ein Drittel der Zeit."
   serve: "Mit {rice}, {avocado.sg} und {banana.sg}."
 it:

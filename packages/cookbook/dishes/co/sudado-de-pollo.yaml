@@ -41,7 +41,7 @@ fr:
   title: Sudado de pollo
   aka: [ragoût de poulet colombien]
   base: "Faites compoter {le onion+garlic+tomato+cumin+annatto} dans {le oil} {time} à feu moyen."
-  turn: "Ajoutez {le chicken+salt} et enrobez de sauce pendant {time}."
+  turn: "Ajoutez {le chicken+salt} et remuez pendant {time} pour bien enrober de sauce."
   simmer: "Ajoutez {le potato+cassava+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et le reste tendre.[ Parsemez {de cilantro}.]"
   serve: "Avec {du rice} et {du avocado.sg}."
 de:

@@ -27,13 +27,13 @@ pt:
 fr:
   title: Tajadas (plantains mûrs frits)
   cut: "Pelez {le plantain} et coupez en biais, en longues tranches de {1 cm}."
-  fry: "Chauffez {le oil} à feu moyen et faites-les frire en plusieurs fois, en les retournant, jusqu'à ce que les bords caramélisent. Égouttez sur du papier."
+  fry: "Chauffez {le oil} à feu moyen et faites frire les tranches en plusieurs fois, en les retournant, jusqu'à ce que les bords caramélisent. Égouttez sur du papier."
   tips: "Attendez que la peau soit presque noire."
 de:
   title: Tajadas (gebratene reife Kochbananen)
   cut: "{Den plantain} schälen und schräg in lange, {1 cm} dicke Scheiben schneiden."
   fry: "{Den oil} auf mittlerer Stufe erhitzen und die Scheiben portionsweise beidseitig weich und goldbraun braten. Auf Küchenpapier abtropfen lassen."
-  tips: "Warten, bis die Schale fast schwarz ist."
+  tips: "Die Früchte reifen lassen, bis die Schale fast schwarz ist."
 it:
   title: Tajadas (platano maturo fritto)
   cut: "Sbucciate {il plantain} e {plantain=tagliatelo} di sbieco a fette lunghe, spesse {1 cm}."

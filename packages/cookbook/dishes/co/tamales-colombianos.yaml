@@ -23,9 +23,9 @@ items:
 steps: { marinate: 8h, dough: 5, wrap: 30, steam: 120 }
 en:
   title: "Colombian tamales"
-  marinate: "Blend {the onion+garlic+cumin+annatto+salt} with a little water. Coat {the pork+chicken} in two thirds of it and chill for {time}."
-  dough: "Stir {the flour} into {the stock} with the remaining marinade, to a soft, spreadable dough."
-  wrap: "Pass {the leaf} over a flame until supple. Spread dough on each, add meat with {the potato+carrot+pea}, cover with more dough, fold into a tight parcel and tie."
+  marinate: "Blend {the onion+garlic+cumin+annatto+salt} with a little water. Coat {the pork+chicken} in two thirds of this marinade and chill for {time}."
+  dough: "Stir {the flour} into {the stock} with the remaining marinade to make a soft, spreadable dough."
+  wrap: "Pass {the leaf} over a flame until supple. Spread some dough on each piece, add some meat with {the potato+carrot+pea}, cover with more dough, fold into a tight parcel and tie."
   steam: "Steam, covered, for {time}, topping up the water, until the dough is firm and the meat cooked through."
   tips: "A layer of foil saves any parcel that splits."
 es:
@@ -54,12 +54,12 @@ de:
   marinate: "{Den onion+garlic+cumin+annatto+salt} mit etwas Wasser pürieren. {Den pork+chicken} in zwei Dritteln davon {time} im Kühlschrank marinieren."
   dough: "{Den flour} mit {dem stock} und der zurückbehaltenen Marinade zu einem weichen Teig rühren."
   wrap: "{Den leaf} über einer Flamme geschmeidig machen. Jeweils Teig und Fleisch sowie {potato+carrot+pea} daraufgeben, mit Teig bedecken, fest einschlagen und verschnüren."
-  steam: "Zugedeckt {time} dämpfen, bis der Teig fest und das Fleisch durchgegart ist. Zwischendurch Wasser nachfüllen."
+  steam: "Die Päckchen zugedeckt {time} dämpfen, bis der Teig fest und das Fleisch durchgegart ist. Zwischendurch Wasser nachfüllen."
   tips: "Eingerissene Päckchen zusätzlich in Alufolie wickeln."
 it:
   title: "Tamales colombiani"
-  marinate: "Frullate {il onion+garlic+cumin+annatto+salt} con poca acqua. Condite {il pork+chicken} con due terzi di questa marinata e tenete in frigo {time}."
+  marinate: "Frullate {il onion+garlic+cumin+annatto+salt} con poca acqua. Condite {il pork+chicken} con due terzi di questa marinata e tenete in frigo per {time}."
   dough: "Mescolate {il flour} con {il stock} e la marinata tenuta da parte, fino a ottenere un impasto morbido."
   wrap: "Ammorbidite {il leaf} sulla fiamma. Stendete un po' di impasto su ogni foglia, unite la carne con {potato+carrot+pea}, coprite con altro impasto, chiudete bene e legate."
-  steam: "Cuocete a vapore per {time}, con il coperchio e rabboccando l'acqua, finché l'impasto è sodo e la carne ben cotta."
+  steam: "Cuocete i tamales a vapore per {time}, con il coperchio e rabboccando l'acqua, finché l'impasto è sodo e la carne ben cotta."
   tips: "Se un fagotto si rompe, avvolgetelo nell'alluminio."

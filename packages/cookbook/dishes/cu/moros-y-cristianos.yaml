@@ -46,7 +46,7 @@ fr:
   title: "Moros y cristianos"
   aka: [riz cubain aux haricots noirs]
   sofrito: "Faites revenir {le bacon+onion+bell} dans {le oil} {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}, puis {le rice}."
-  boil: "Ajoutez {le beans+bay+salt+water}, en remplaçant une partie de l'eau par le jus de la conserve. Faites bouillir jusqu'à ce que le liquide affleure le riz."
+  boil: "Ajoutez {le beans+bay+salt+water}, en remplaçant une partie de l'eau par le jus de la conserve. Faites bouillir jusqu'à ce que le liquide arrive au niveau du riz."
   cook: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrenez."
   tips: "Ne jetez pas le jus des haricots : il donne sa couleur au plat."
   serve: "Avec {du plantain} à la poêle."

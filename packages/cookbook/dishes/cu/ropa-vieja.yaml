@@ -24,7 +24,7 @@ en:
   boil: "Cover {the beef} with water, add {the bay} and half of {the salt+onion}, and simmer, covered, for {time}, until tender enough to pull apart."
   shred: "Cool a little and shred along the grain. Keep the broth."
   sofrito: "Soften {the bell} and the remaining {onion} in {the oil} over a medium heat for {time}. Stir in {the garlic+cumin+oregano}."
-  simmer: "Add the meat with {the tomato+wine+olive}, then the remaining salt and a ladleful or so of broth. Simmer for {time}, until juicy but not soupy."
+  simmer: "Add the meat with {the tomato+wine+olive}, then the remaining salt and a little of the broth. Simmer for {time}, until juicy but not soupy."
   tips: "The leftover broth makes a good soup."
   serve: "With {rice} and {black-bean}."
 es:
@@ -56,10 +56,10 @@ fr:
 de:
   title: "Kubanische Ropa Vieja"
   aka: [kubanisches Rindfleisch]
-  boil: "{Den beef} mit Wasser bedecken, {den bay} und jeweils die Hälfte von {salt+onion} zugeben. Zugedeckt {time} köcheln, bis das Fleisch zerfällt."
+  boil: "{Den beef} mit Wasser bedecken, {den bay} und jeweils die Hälfte von {salt+onion} zugeben. Zugedeckt {time} köcheln lassen, bis das Fleisch zerfällt."
   shred: "Etwas abkühlen lassen und in Fasern zupfen. Den Sud aufheben."
   sofrito: "{Den bell} und den Rest {onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den garlic+cumin+oregano} einrühren."
-  simmer: "Das Fleisch mit {dem tomato+wine+olive} zugeben, dann das übrige Salz und eine große Kelle Sud. {time} saftig einköcheln lassen."
+  simmer: "Das Fleisch mit {dem tomato+wine+olive} zugeben, dann das übrige Salz und eine große Kelle Sud. {time} einkochen lassen, das Fleisch soll saftig bleiben."
   tips: "Der übrige Sud ergibt eine gute Suppe."
   serve: "Dazu passen {rice} und {black-bean}."
 it:

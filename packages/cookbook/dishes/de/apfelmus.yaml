@@ -44,5 +44,5 @@ it:
   title: Purea di mele fatta in casa
   aka: [purea di mele, mousse di mele]
   stew: "Portate a bollore {il apple+water+lemon+cinnamon}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché la frutta si disfa."
-  mash: "[Eliminate {il cinnamon}. ]Schiacciate o frullate.[ Addolcite a piacere con {il sugar}.] Servite tiepida o fredda."
+  mash: "[Eliminate {il cinnamon}. ]Schiacciate o frullate.[ Addolcite a piacere con {il sugar}.] Servite la purea tiepida o fredda."
   tips: "Viene più profumata mescolando varietà acidule e dolci."

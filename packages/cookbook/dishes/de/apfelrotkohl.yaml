@@ -58,7 +58,7 @@ de:
   tips: "Schmeckt aufgewärmt am besten und lässt sich gut einfrieren."
 it:
   title: Cavolo rosso stufato alle mele
-  knead: "Massaggiate {il cabbage} con {il vinegar+salt} finché diventa lucido."
+  knead: "Massaggiate {il cabbage} con {il vinegar+salt} finché le foglie diventano lucide."
   fry: "Fate appassire {il onion+apple} con {il sugar} {nel fat} per {time}."
   braise: "Unite {il cabbage+juice+bay+clove}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché tutto è tenero."
   finish: "Fate evaporare il liquido ed eliminate le spezie.[ Incorporate {il jelly}.]"

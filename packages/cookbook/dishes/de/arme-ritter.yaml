@@ -19,7 +19,7 @@ en:
   dip: "Whisk {the milk+egg+salt} with a third of {the sugar} in a shallow dish. Soak {the bread} on both sides, until moist right through."
   fry: "Fry in batches in {the butter} over a medium heat for {time} a side, until golden and set."
   finish: "Mix the rest of {the sugar} with {the cinnamon} and sprinkle over while hot."
-  tips: "The drier the slices, the more they take up without tearing."
+  tips: "The drier the slices, the more they soak up without tearing."
   serve: "With {apple-sauce} or {custard}."
 es:
   title: Arme Ritter
@@ -49,7 +49,7 @@ de:
   title: Arme Ritter
   aka: [Fotzelschnitten]
   dip: "{Den milk+egg+salt} mit einem Drittel {vom sugar} in einem tiefen Teller verquirlen. {Den bread} darin von beiden Seiten gut einweichen."
-  fry: "Portionsweise {im butter} bei mittlerer Hitze pro Seite {time} goldbraun braten, bis das Innere gestockt ist."
+  fry: "Die Scheiben portionsweise {im butter} bei mittlerer Hitze pro Seite {time} goldbraun braten, bis das Innere gestockt ist."
   finish: "Den Rest {sugar} mit {dem cinnamon} mischen und über die heißen Scheiben streuen."
   tips: "Je trockener die Scheiben, desto mehr nehmen sie auf, ohne zu reißen."
   serve: "Mit {apple-sauce} oder {custard}."
@@ -57,7 +57,7 @@ it:
   title: Arme Ritter
   aka: [poveri cavalieri]
   dip: "Sbattete {il milk+egg+salt} con un terzo {del sugar} in un piatto fondo. Inzuppate bene {il bread} sui due lati."
-  fry: "Dorate in più riprese {nel butter}, {time} per lato a fuoco medio, finché il centro è rappreso."
-  finish: "Mescolate il resto {del sugar} con {il cinnamon} e spolverate a caldo."
+  fry: "Dorate le fette in più riprese {nel butter}, {time} per lato a fuoco medio, finché il centro è rappreso."
+  finish: "Mescolate il resto {del sugar} con {il cinnamon} e spolverate le fette ancora calde."
   tips: "Più le fette sono secche, più assorbono senza rompersi."
   serve: "Con {apple-sauce} o {custard}."

@@ -50,15 +50,15 @@ de:
   title: Bauernbrot
   aka: [Weizenmischbrot, Roggenmischbrot, Graubrot, Krustenbrot, Topfbrot]
   knead: "{Den flour+rye+yeast+water+vinegar+caraway+salt} {time} kneten. Der Teig bleibt klebrig."
-  shape: "Zu einer straffen Kugel wirken und mit dem Schluss nach unten in einer Schüssel mit bemehltem Tuch {time2} gehen lassen. Einen Gusstopf mit Deckel in den Ofen stellen."
-  bake: "In den heißen Topf stürzen und zugedeckt {time} backen. Offen bei {temp} noch {time2} backen, bis der Laib dunkel ist und beim Klopfen hohl klingt."
+  shape: "Den Teig zu einer straffen Kugel wirken und mit dem Schluss nach unten in einer Schüssel mit bemehltem Tuch {time2} gehen lassen. Einen Gusstopf mit Deckel in den Ofen stellen."
+  bake: "Den Teigling in den heißen Topf stürzen und zugedeckt {time} backen. Offen bei {temp} noch {time2} backen, bis der Laib dunkel ist und beim Klopfen hohl klingt."
   cool: "Vor dem Anschneiden {time} auf einem Gitter auskühlen lassen."
   tips: "Lieber mit nassen Händen arbeiten als mehr {flour} unterkneten."
 it:
   title: Pane contadino tedesco
   aka: [pane di segale tedesco]
   knead: "Impastate {il flour+rye+yeast+water+vinegar+caraway+salt} per {time}. L'impasto resta appiccicoso."
-  shape: "Formate una palla ben tesa e lasciatela {time2}, con la chiusura sotto, in una ciotola con un telo infarinato. Mettete in forno una pentola di ghisa con il coperchio."
-  bake: "Rovesciate la pagnotta nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché il pane è scuro e suona vuoto."
+  shape: "Formate una palla ben tesa e lasciatela lievitare per {time2}, con la chiusura sotto, in una ciotola con un telo infarinato. Mettete in forno una pentola di ghisa con il coperchio."
+  bake: "Rovesciate la pagnotta nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché il pane è scuro e suona a vuoto."
   cool: "Fate raffreddare {time} su una gratella prima di affettare."
   tips: "Lavorate con le mani bagnate invece di aggiungere {flour}."

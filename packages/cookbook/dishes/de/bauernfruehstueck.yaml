@@ -29,7 +29,7 @@ es:
 pt:
   title: Omelete camponesa alemã
   fry: "Doure {o potato} {no oil} por {time}, em fogo médio-alto. Junte {o onion+bacon} e frite por {time2}."
-  set: "Bata {o egg+salt+pepper} e despeje por cima. Cozinhe em fogo baixo por {time}, empurrando das bordas, até firmar."
+  set: "Bata {o egg+salt+pepper} e despeje por cima. Cozinhe em fogo baixo por {time}, empurrando das bordas para o centro, até firmar."
   fold: "Dobre e passe para um prato.[ Sirva com {o chives+gherkin}.]"
   serve: "Com {rye-bread}."
 fr:
@@ -42,8 +42,8 @@ de:
   title: Bauernfrühstück
   aka: [Bauernomelett, Hoppelpoppel, Bratkartoffeln mit Ei]
   fry: "{Den potato} {im oil} bei kräftiger Hitze {time} knusprig braten. {Den onion+bacon} {time2} mitbraten."
-  set: "{Den egg} mit {salt+pepper} verquirlen und darübergießen. Bei milder Hitze {time} stocken lassen, dabei vom Rand zur Mitte schieben."
-  fold: "Zusammenklappen und auf einen Teller gleiten lassen.[ Mit {dem chives+gherkin} servieren.]"
+  set: "{Den egg} mit {salt+pepper} verquirlen und darübergießen. Bei milder Hitze {time} stocken lassen, dabei die Masse vom Rand zur Mitte schieben."
+  fold: "Das Omelett zusammenklappen und auf einen Teller gleiten lassen.[ Mit {dem chives+gherkin} servieren.]"
   serve: "Mit {rye-bread}."
 it:
   title: Frittata contadina tedesca

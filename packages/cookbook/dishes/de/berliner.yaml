@@ -20,7 +20,7 @@ en:
   title: Berliner doughnuts
   aka: [jam doughnuts, jelly donuts]
   knead: "Knead {the flour+milk+yeast+sugar+egg+salt} with {the butter} for {time}, until soft and glossy."
-  shape: "Shape smooth {6 cm} balls, flatten slightly and leave under a cloth for {time2}, until very puffy."
+  shape: "Shape into smooth {6 cm} balls, flatten slightly and leave under a cloth for {time2}, until very puffy."
   fry: "Fry a few at a time, top side down first, for {time} a side, until golden with a pale band. Drain."
   fill: "Pipe {the jam} into the side through a long nozzle and dust with {the icing}."
   tips: "The pale band shows that they rose for long enough to float high."
@@ -43,7 +43,7 @@ pt:
 fr:
   title: Boules de Berlin
   aka: [beignets à la confiture]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} {time}, en une pâte souple et brillante."
+  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} {time}, jusqu'à obtenir une pâte souple et brillante."
   shape: "Formez des boules lisses de {6 cm}, aplatissez-les un peu et laissez bien gonfler {time2} sous un torchon."
   fry: "Faites-les frire par petites fournées, {time} par face, jusqu'à ce qu'elles soient dorées et ceinturées de blanc. Égouttez."
   fill: "Fourrez-les par le côté avec {le jam}, à la douille longue, et saupoudrez {de icing}."
@@ -53,7 +53,7 @@ de:
   aka: [Berliner Pfannkuchen, Kreppel, Faschingskrapfen, Berliner Ballen]
   knead: "{Den flour+milk+yeast+sugar+egg+salt} mit {dem butter} {time} zu einem weichen, glänzenden Teig kneten."
   shape: "Glatte Kugeln von {6 cm} formen, etwas flach drücken und unter einem Tuch {time2} gut aufgehen lassen."
-  fry: "Portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen."
+  fry: "Die Kugeln portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen."
   fill: "{Den jam} mit einer langen Tülle seitlich einspritzen und die Berliner mit {dem icing} bestäuben."
   tips: "Der helle Kragen zeigt, dass der Teig lange genug gegangen ist."
 it:

@@ -24,8 +24,8 @@ steps: { knead: 8, rise: 60, top: 4 + 20, heat-oven: 180C, bake: 25-30 + 60, cus
 en:
   title: Bee sting cake
   aka: [German bee sting cake]
-  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for the dough for {time}, until smooth."
-  top: "Press into a lined {pan 26} springform tin. Boil {the fat+honey} for the topping briefly, stir in {the almond}, cool until lukewarm and spread over the dough. Leave for {time2}."
+  knead: "For the dough, knead {the flour+milk+yeast+sugar+butter+salt} for {time}, until smooth."
+  top: "Press into a lined {pan 26} springform tin. For the topping, boil {the fat+honey} briefly, stir in {the almond}, cool until lukewarm and spread over the dough. Leave for {time2}."
   bake: "Bake for {time}, until the top is amber. Cool for {time2}."
   custard: "Meanwhile whisk {the base+powder+sweet} for the filling over a medium heat until boiling and thick. Cover the surface and leave until cold."
   fill: "Beat the cold filling until smooth. Whip {the cream} until stiff and fold it in. Split the cake and spread the filling over the bottom half. Cut the top half into wedges and lay them on the filling."
@@ -42,8 +42,8 @@ es:
 pt:
   title: Bienenstich
   aka: [bolo picada de abelha]
-  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até ficar lisa."
-  top: "Estenda em uma forma forrada de {pan 26}. Ferva rapidamente {o fat+honey} para a cobertura, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
+  knead: "Para a massa, sove {o flour+milk+yeast+sugar+butter+salt} por {time}, até ficar lisa."
+  top: "Estenda em uma forma forrada de {pan 26}. Para a cobertura, ferva rapidamente {o fat+honey}, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
   bake: "Asse por {time}, até a cobertura ficar cor de âmbar. Deixe esfriar por {time2}."
   custard: "Enquanto isso, mexa em fogo médio {o base+powder+sweet} para o recheio, até ferver e engrossar. Cubra a superfície e deixe esfriar."
   fill: "Bata {o cream} em ponto firme e incorpore ao recheio batido. Corte o bolo ao meio, recheie, divida a tampa em fatias e ponha por cima."
@@ -51,7 +51,7 @@ pt:
 fr:
   title: Nid d'abeille
   aka: [gâteau nid d'abeille]
-  knead: "Pétrissez {time} {le flour+milk+yeast+sugar+butter+salt} pour la pâte, jusqu'à ce qu'elle soit lisse."
+  knead: "Pour la pâte, pétrissez {le flour+milk+yeast+sugar+butter+salt} {time}, jusqu'à ce qu'elle soit lisse."
   top: "Étalez-la dans un moule chemisé de {pan 26}. Faites bouillir un instant {le fat+honey} pour le dessus, ajoutez {le almond} et répartissez ce mélange tiède sur la pâte. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à obtenir une couleur ambrée. Laissez refroidir {time2}."
   custard: "Pendant ce temps, fouettez à feu moyen {le base+powder+sweet} pour la garniture, jusqu'à ébullition. Filmez au contact et laissez refroidir."
@@ -61,7 +61,7 @@ de:
   title: Bienenstich
   aka: [Bienenstichkuchen, Bienenstich mit Hefeteig]
   knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
-  top: "In eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und die Masse lauwarm aufstreichen. {time2} gehen lassen."
+  top: "Den Teig in eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und die Masse lauwarm aufstreichen. {time2} gehen lassen."
   bake: "{time} backen, bis der Belag bernsteinfarben ist. {time2} auskühlen lassen."
   custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren dick aufkochen. Folie direkt auflegen und kalt werden lassen."
   fill: "{Den cream} steif schlagen und unter die glatt gerührte Creme heben. Den Kuchen waagerecht teilen und füllen. Den Deckel in Stücke schneiden und auflegen."
@@ -70,7 +70,7 @@ it:
   title: Bienenstich
   aka: [torta puntura d'ape]
   knead: "Per l'impasto, lavorate {il flour+milk+yeast+sugar+butter+salt} per {time}, finché il composto è liscio."
-  top: "Stendetelo in uno stampo foderato da {pan 26}. Bollite un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite sopra. Fate lievitare {time2}."
+  top: "Stendetelo in uno stampo foderato da {pan 26}. Fate bollire per un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite il composto sull'impasto. Fate lievitare {time2}."
   bake: "Cuocete {time}, finché la superficie è ambrata. Fate raffreddare {time2}."
   custard: "Intanto mescolate a fuoco medio {il base+powder+sweet} per il ripieno, finché il composto bolle e si addensa. Coprite con pellicola a contatto e fate raffreddare."
   fill: "Montate {il cream} e {cream=incorporatelo} al ripieno ben lavorato. Tagliate la torta in due dischi, farcite e appoggiate il disco superiore già diviso a fette."

@@ -32,7 +32,7 @@ pt:
   aka: [maçã assada recheada]
   fill: "Corte uma tampa {do apple} e retire o miolo sem furar a base. Misture {o almond+raisin+marzipan+honey+cinnamon} e recheie."
   bake: "Ponha em uma travessa pequena, distribua {o butter}, recoloque as tampas e despeje {o juice}. Asse por {time}, até a fruta amaciar."
-  tips: "Risque a casca ao redor, para não estourar."
+  tips: "Faça um corte leve em volta da casca, para não rachar no forno."
   serve: "Ainda quentes, com {custard}."
 fr:
   title: Pommes au four à l'allemande
@@ -45,13 +45,13 @@ de:
   title: Bratäpfel
   aka: [gefüllter Bratapfel, Bratapfel mit Marzipan]
   fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse herauslösen, den Boden ganz lassen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und hineindrücken."
-  bake: "In eine kleine Form setzen, {den butter} in Flöckchen daraufgeben, die Deckel auflegen und {den juice} angießen. {time} backen, bis das Fruchtfleisch weich ist."
+  bake: "Die Früchte in eine kleine Form setzen, {den butter} in Flöckchen daraufgeben, die Deckel auflegen und {den juice} angießen. {time} backen, bis das Fruchtfleisch weich ist."
   tips: "Die Schale rundum einritzen, dann platzt sie nicht."
   serve: "Heiß, mit {custard}."
 it:
   title: Mele al forno ripiene alla tedesca
   aka: [mele ripiene al forno]
-  fill: "Tagliate una calotta {dal apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite."
+  fill: "Tagliate una calotta {dal apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite i frutti."
   bake: "Mettete la frutta in una piccola pirofila, distribuite {il butter}, rimettete le calotte e versate {il juice}. Cuocete {time}, finché la polpa è morbida."
   tips: "Incidete la buccia tutto intorno, così non scoppia."
   serve: "Calde, con {custard}."

@@ -18,7 +18,7 @@ en:
   aka: [pan-fried potatoes]
   slice: "Let {the potato} cool for {time}, then peel and cut into {5 mm} slices."
   fry: "Heat {the oil} in your widest frying pan over a medium-high heat and spread out the slices. Leave untouched for {time}, then turn and fry for {time2} more, until crisp."
-  finish: "Add {the onion+bacon} and fry for {time}, until golden. Season only now, with {the salt+pepper+marjoram}."
+  finish: "Add {the onion+bacon} and fry for {time}, until golden. Only then season with {the salt+pepper+marjoram}."
   tips: "They are crispest when boiled the day before. Never cover the pan."
 es:
   title: Bratkartoffeln
@@ -38,14 +38,14 @@ fr:
   slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles de {5 mm}."
   fry: "Chauffez {le oil} dans une très grande poêle à feu assez vif et étalez les rondelles. N'y touchez pas pendant {time}, puis retournez-les et laissez-les dorer {time2}."
   finish: "Ajoutez {le onion+bacon} et faites revenir {time}. Assaisonnez seulement à la fin avec {le salt+pepper+marjoram}."
-  tips: "Cuites la veille, elles seront plus croustillantes. Ne couvrez jamais la poêle."
+  tips: "Cuites la veille, les pommes de terre seront plus croustillantes. Ne couvrez jamais la poêle."
 de:
   title: Bratkartoffeln
   aka: [Röstkartoffeln, geröstete Erdäpfel, Braterdäpfel]
   slice: "{Den potato} {time} abkühlen lassen, pellen und in {5 mm} dicke Scheiben schneiden."
   fry: "{Den oil} in einer weiten Pfanne gut erhitzen und die Scheiben darin verteilen. {time} braten, ohne zu rühren, dann wenden und in {time2} knusprig bräunen."
   finish: "{Den onion+bacon} zugeben und {time} goldgelb mitbraten. Erst jetzt mit {salt+pepper+marjoram} würzen."
-  tips: "Am Vortag gekocht werden sie am knusprigsten. Keinen Deckel auflegen."
+  tips: "Am Vortag gekocht werden die Knollen am knusprigsten. Keinen Deckel auflegen."
 it:
   title: Patate saltate alla tedesca
   slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=tagliatelo} a fette di {5 mm}."

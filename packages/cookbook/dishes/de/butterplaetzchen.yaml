@@ -18,8 +18,8 @@ en:
   aka: [German butter cookies]
   knead: "Knead {the flour+butter+sugar+yolk+vanilla+salt} quickly into a smooth dough."
   cut: "Roll out {4 mm} thick, a portion at a time, cut out shapes and lay them on lined trays."
-  bake: "Bake for {time}, until pale gold at the edges, and cool for {time2}.[ Stir {the icing} with {the lemon} and paint on.]"
-  tips: "Keep the dough that you are not rolling in the fridge."
+  bake: "Bake for {time}, until pale gold at the edges, and cool for {time2}.[ Stir {the icing} with {the lemon} and brush over the biscuits.]"
+  tips: "Keep the rest of the dough in the fridge while you roll each portion."
 es:
   title: Galletas alemanas de Navidad
   knead: "Amasa rápido {el flour+butter+sugar+yolk+vanilla+salt} hasta obtener una masa lisa."
@@ -44,7 +44,7 @@ de:
   title: Butterplätzchen zum Ausstechen
   aka: [Weihnachtsplätzchen, Mürbeteigplätzchen, Plätzchenteig, Ausstecherle]
   knead: "{Den flour+butter+sugar+yolk+vanilla+salt} rasch zu einem glatten Teig verkneten."
-  cut: "Portionsweise {4 mm} dünn ausrollen, Formen ausstechen und auf Bleche mit Backpapier legen."
+  cut: "Den Teig portionsweise {4 mm} dünn ausrollen, Formen ausstechen und auf Bleche mit Backpapier legen."
   bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} abkühlen lassen.[ {Den icing} mit {dem lemon} verrühren und aufpinseln.]"
   tips: "Den Teig, der gerade nicht ausgerollt wird, im Kühlschrank lassen."
 it:

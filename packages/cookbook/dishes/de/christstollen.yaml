@@ -23,7 +23,7 @@ en:
   title: Christmas stollen
   steep: "Steep {the raisin} in {the rum} for {time}."
   knead: "Knead {the flour+yeast+milk+sugar+cardamom+salt} with {the butter} for {time}. Cover and let rise for {time2}."
-  shape: "Briefly work in {the raisin+peel+almond}. Roll a thick oval, fold one long side just past the middle and leave on a lined tray for {time2}."
+  shape: "Briefly work in {the raisin+peel+almond}. Roll out into a thick oval, fold one long side just past the middle and leave on a lined tray for {time2}."
   bake: "Bake for {time}, until a skewer comes out clean, covering it if it darkens."
   coat: "Soak the hot loaf with the melted {brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
   tips: "Wrap it well and let it mature somewhere cool for a couple of weeks."
@@ -42,7 +42,7 @@ pt:
   knead: "Sove {o flour+yeast+milk+sugar+cardamom+salt} com {o butter} por {time}. Cubra e deixe crescer por {time2}."
   shape: "Incorpore {o raisin+peel+almond}. Estenda a massa em uma oval grossa, dobre um lado até passar do meio e deixe {time2} em uma assadeira forrada."
   bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
-  coat: "Pincele ainda quente com {o brush} {brush=derretido} e polvilhe metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
+  coat: "Pincele ainda quente com {o brush} {brush=derretido} e polvilhe com metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
   tips: "Embrulhe bem e deixe maturar por algumas semanas em lugar fresco."
 fr:
   title: Stollen de Noël
@@ -57,8 +57,8 @@ de:
   aka: [Weihnachtsstollen, Butterstollen, Dresdner Stollen]
   steep: "{Den raisin} {time} {im rum} ziehen lassen."
   knead: "{Den flour+yeast+milk+sugar+cardamom+salt} mit {dem butter} {time} kneten. Zugedeckt {time2} gehen lassen."
-  shape: "{Den raisin+peel+almond} kurz unterkneten. Zu einem dicken Oval ausrollen, eine Längsseite bis über die Mitte klappen und auf Backpapier {time2} gehen lassen."
-  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird der Stollen zu dunkel, abdecken."
+  shape: "{Den raisin+peel+almond} kurz unterkneten. Den Teig zu einem dicken Oval ausrollen, eine Längsseite bis über die Mitte klappen und auf Backpapier {time2} gehen lassen."
+  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird der Stollen zu dunkel, ihn abdecken."
   coat: "Noch heiß mit der geschmolzenen {brush} tränken und mit der halben Menge {icing} bestäuben. {time} auskühlen lassen und den Rest darübersieben."
   tips: "Gut verpackt ein paar Wochen kühl reifen lassen."
 it:
@@ -67,5 +67,5 @@ it:
   knead: "Impastate {il flour+yeast+milk+sugar+cardamom+salt} con {il butter} per {time}. Coprite e fate lievitare {time2}."
   shape: "Incorporate {il raisin+peel+almond}. Stendete un ovale spesso, ripiegate un lato lungo oltre la metà e lasciate lievitare per {time2} su una teglia foderata."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto; coprite se scurisce."
-  coat: "Spennellate a caldo con {il brush} {brush=fuso} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
+  coat: "Spennellate il dolce ancora caldo con {il brush} {brush=fuso} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
   tips: "Avvolgetelo bene e fatelo maturare un paio di settimane al fresco."

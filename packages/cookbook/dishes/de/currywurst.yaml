@@ -18,7 +18,7 @@ en:
   title: Currywurst
   aka: [curry sausage]
   soften: "Soften {the onion} in half of {the oil} for {time}, then stir in most of {the curry} until fragrant."
-  simmer: "Add {the passata+ketchup+sugar+vinegar}, simmer for {time} until thick and blend smooth."
+  simmer: "Add {the passata+ketchup+sugar+vinegar}, simmer for {time} until thick and blend until smooth."
   fry: "Meanwhile fry {the sausage} in the remaining oil over a medium heat for {time}, until browned and cooked through."
   dish: "Slice thickly, cover with the sauce and dust with the rest of {the curry}."
   serve: "With {fries}."
@@ -36,7 +36,7 @@ pt:
   soften: "Refogue {o onion} em metade {do oil} por {time} e junte a maior parte {do curry}, até soltar o aroma."
   simmer: "Acrescente {o passata+ketchup+sugar+vinegar}, cozinhe por {time} até engrossar e triture até ficar liso."
   fry: "Enquanto isso, doure {o sausage} na gordura restante por {time} em fogo médio, até cozinhar por completo."
-  dish: "Corte em rodelas grossas, cubra com o molho e polvilhe o resto {do curry}."
+  dish: "Corte em rodelas grossas, cubra com o molho e polvilhe com o resto {do curry}."
   serve: "Com {fries}."
 fr:
   title: Currywurst
@@ -57,8 +57,8 @@ de:
 it:
   title: Currywurst
   aka: [salsiccia al curry]
-  soften: "Fate appassire {il onion} {time} in metà {del oil}, poi tostatevi un attimo gran parte {del curry}."
+  soften: "Fate appassire {il onion} per {time} in metà {del oil}, poi tostatevi un attimo gran parte {del curry}."
   simmer: "Unite {il passata+ketchup+sugar+vinegar}, fate addensare {time} e frullate."
   fry: "Intanto rosolate {il sausage} nell'olio rimasto per {time} a fuoco medio, fino a completa cottura."
-  dish: "{sausage=Tagliatelo} a rondelle spesse, copritele di salsa e spolveratele con il resto {del curry}."
+  dish: "{sausage=Tagliatelo} a rondelle spesse, coprite di salsa e spolverate con il resto {del curry}."
   serve: "Con {fries}."

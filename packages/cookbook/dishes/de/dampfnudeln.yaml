@@ -17,8 +17,8 @@ en:
   title: Dampfnudeln
   aka: [German steamed buns]
   knead: "Knead {the flour+milk+yeast+salt} with half of {the butter+sugar} for {time}, until smooth and elastic."
-  shape: "Shape smooth {5 cm} balls and leave under a cloth for {time2}."
-  steam: "Bring {the water} to a simmer with the rest of {the butter+sugar} in a wide, heavy pan and set the balls in. Cover tightly and cook over a low heat for {time}, until you hear the base crackle. Leave covered off the heat for {time2}."
+  shape: "Shape into smooth {5 cm} balls and leave under a cloth for {time2}."
+  steam: "Bring {the water} to a simmer with the rest of {the butter+sugar} in a wide, heavy pan and place the balls in it. Cover tightly and cook over a low heat for {time}, until you hear the base crackle. Leave covered off the heat for {time2}."
   tips: "Do not lift the lid while they cook, or they collapse."
   serve: "Crust up, with warm {custard}."
 es:
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Dampfnudeln
   aka: [dampfnudle]
-  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec la moitié {du butter+sugar}, en une pâte lisse et élastique."
+  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec la moitié {du butter+sugar}, jusqu'à obtenir une pâte lisse et élastique."
   shape: "Formez des boules lisses de {5 cm} et laissez gonfler {time2} sous un torchon."
   steam: "Faites frémir {le water} avec le reste {du butter+sugar} dans une large cocotte et rangez-y les boules. Couvrez bien et cuisez {time} à feu doux, jusqu'à ce que le fond grésille. Attendez {time2} hors du feu, sans ouvrir."
   tips: "Ne soulevez pas le couvercle pendant la cuisson : elles retomberaient."
@@ -51,13 +51,13 @@ de:
   knead: "{Den flour+milk+yeast+salt} mit der Hälfte von {butter+sugar} {time} zu einem glatten, elastischen Teig kneten."
   shape: "Glatte Kugeln von {5 cm} formen und unter einem Tuch {time2} gehen lassen."
   steam: "{Den water} mit dem Rest von {butter+sugar} in einem weiten, schweren Topf aufkochen und die Kugeln hineinsetzen. Dicht verschlossen bei kleiner Hitze {time} garen, bis es am Boden knistert. Neben dem Herd {time2} zugedeckt ruhen lassen."
-  tips: "Den Deckel beim Garen nicht anheben, sonst fallen sie zusammen."
+  tips: "Den Deckel beim Garen nicht anheben, sonst fallen die Dampfnudeln zusammen."
   serve: "Mit der Kruste nach oben, dazu {custard}."
 it:
   title: Dampfnudeln
   aka: [panini dolci al vapore bavaresi]
   knead: "Impastate {il flour+milk+yeast+salt} con metà {del butter+sugar} per {time}, finché l'impasto è liscio ed elastico."
   shape: "Formate palline lisce di {5 cm} e fatele gonfiare {time2} sotto un telo."
-  steam: "Fate fremere {il water} con il resto {del butter+sugar} in un tegame largo e spesso e sistematevi le palline. Coprite bene e cuocete {time} a fuoco dolce, finché il fondo sfrigola. Aspettate {time2} a fuoco spento, senza aprire."
+  steam: "Portate a leggero bollore {il water} con il resto {del butter+sugar} in un tegame largo dal fondo spesso e sistematevi le palline. Coprite bene e cuocete {time} a fuoco dolce, finché il fondo sfrigola. Aspettate {time2} a fuoco spento, senza aprire."
   tips: "Non sollevate il coperchio in cottura, o si sgonfiano."
   serve: "Con la crosticina verso l'alto e {custard}."

@@ -27,8 +27,8 @@ en:
   layer: "Spread half in a lined {pan 20x30} tin. Stir {the cocoa} and a splash of {the milk} into the rest, spread on top and press in {the cherry}."
   bake: "Bake for {time}, until a skewer comes out clean. Cool in the tin for {time2}."
   custard: "Meanwhile whisk {the powder} with the rest of {the milk+sugar} and boil until thick. Cover the surface and cool to room temperature."
-  spread: "Beat {the fat} for the filling until pale, then beat in the cooled mixture by spoonfuls. Spread on the cake and chill for {time2}."
-  glaze: "Melt {the chocolate} with {the oil}, spread on lukewarm and draw waves with a fork. Leave to set for {time2}."
+  spread: "Beat {the fat} for the filling until pale, then beat in the cooled mixture a spoonful at a time. Spread on the cake and chill for {time2}."
+  glaze: "Melt {the chocolate} with {the oil}, spread over the cake while lukewarm and draw waves with a fork. Leave to set for {time2}."
   tips: "Both parts of the filling must be at room temperature, or it curdles."
 es:
   title: Donauwelle
@@ -66,17 +66,17 @@ de:
   batter: "Die weiche {butter} mit drei Vierteln {vom sugar} schaumig schlagen. {Den egg} unterrühren, dann {den flour+baking}."
   layer: "Die Hälfte des Teigs in eine ausgelegte Form ({pan 20x30}) streichen. Den Rest mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
   bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. {time2} in der Form auskühlen lassen."
-  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Folie direkt auflegen und auf Zimmertemperatur abkühlen lassen."
-  spread: "{Den fat} für die Füllung hell aufschlagen und die Creme löffelweise unterrühren. Aufstreichen und {time2} kalt stellen."
+  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Folie direkt auflegen und die Creme auf Zimmertemperatur abkühlen lassen."
+  spread: "{Den fat} für die Füllung hell aufschlagen und die Creme löffelweise unterrühren. Die Füllung auf den Kuchen streichen und {time2} kalt stellen."
   glaze: "{Den chocolate} mit {dem oil} schmelzen, lauwarm aufstreichen und mit einer Gabel Wellen ziehen. {time2} fest werden lassen."
   tips: "Beide Teile der Füllung müssen zimmerwarm sein, sonst gerinnt sie."
 it:
   title: Donauwelle
   aka: [torta onde del Danubio]
   batter: "Montate {il butter} {butter=ammorbidito} con tre quarti {del sugar}. Unite {il egg}, poi {il flour+baking}."
-  layer: "Stendetene metà in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuitelo sopra e affondatevi {il cherry}."
+  layer: "Stendete metà dell'impasto in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuitelo sopra e affondatevi {il cherry}."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} nella teglia."
   custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare mescolando. Coprite con pellicola a contatto e portate a temperatura ambiente."
-  spread: "Montate {il fat} per il ripieno e incorporate il composto a cucchiaiate. Spalmate sulla torta e tenete in frigorifero {time2}."
+  spread: "Montate {il fat} per il ripieno e incorporate il composto a cucchiaiate. Spalmate sulla torta e tenete in frigorifero per {time2}."
   glaze: "Sciogliete {il chocolate} con {il oil}, fate intiepidire, stendete e disegnate onde con una forchetta. Fate rapprendere {time2}."
   tips: "Le due parti del ripieno devono avere la stessa temperatura, o la crema si separa."

@@ -14,7 +14,7 @@ items:
 steps: { simmer: 150, kraut: "30, during" }
 en:
   title: Eisbein with sauerkraut
-  simmer: "Cover {the hock} with cold water, bring to the boil and skim. Add {the onion+bay+allspice} and simmer very gently, covered, for {time}, until the meat is tender and leaves the bone. Cured meat needs no seasoning."
+  simmer: "Cover {the hock} with cold water, bring to the boil and skim. Add {the onion+bay+allspice} and simmer very gently, covered, for {time}, until the meat is tender and comes away from the bone. Cured meat needs no seasoning."
   kraut: "Towards the end, stew {the kraut} for {time} with a ladleful of the cooking liquid. Serve the meat on top."
   serve: "With {boiled-potato} and {mustard}."
 es:
@@ -25,7 +25,7 @@ es:
   serve: "Con {boiled-potato} y {mustard}."
 pt:
   title: Eisbein com chucrute
-  simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e cozinhe com tampa por {time} em fogo baixo, até a carne se soltar do osso. Por ser curada, dispensa mais tempero."
+  simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e cozinhe com tampa por {time} em fogo baixo, até a carne se soltar do osso. Por ser curada, a carne dispensa mais tempero."
   kraut: "Perto do fim, cozinhe {o kraut} por {time} com uma concha do líquido da panela. Sirva a carne por cima."
   serve: "Com {boiled-potato} e {mustard}."
 fr:

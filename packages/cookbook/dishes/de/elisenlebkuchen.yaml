@@ -49,8 +49,8 @@ de:
   title: Elisenlebkuchen
   aka: [Lebkuchen ohne Mehl, Oblatenlebkuchen, Pfefferkuchen]
   whisk: "{Den egg+sugar+salt} {time} hell und dickschaumig schlagen. {Den hazelnut+almond+peel+spice} unterheben."
-  shape: "Löffelweise auf Bleche mit Backpapier setzen und mit einem nassen Messer zu {7 cm} breiten, {1 cm} hohen Kuppeln streichen. {time2} antrocknen lassen."
-  bake: "{time} backen, bis sie oben trocken und innen noch weich sind. {time2} auf dem Papier auskühlen lassen."
+  shape: "Die Masse löffelweise auf Bleche mit Backpapier setzen und mit einem nassen Messer zu {7 cm} breiten, {1 cm} hohen Kuppeln streichen. {time2} antrocknen lassen."
+  bake: "{time} backen, bis die Lebkuchen oben trocken und innen noch weich sind. {time2} auf dem Papier auskühlen lassen."
   glaze: "[Mit {dem chocolate} überziehen und fest werden lassen. ]In einer dicht schließenden Dose aufbewahren."
   tips: "Nach einer Woche schmecken sie am besten."
 it:

@@ -35,7 +35,7 @@ pt:
   title: Pato assado à alemã
   aka: [pato assado]
   stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. Recheie com {o apple+onion}, feche com palitos e fure a pele sob as coxas."
-  roast: "Coloque de peito para baixo em uma assadeira com {o stock}. Asse por {time}, virando na metade e regando, até as coxas amaciarem e o líquido sair claro."
+  roast: "Coloque de peito para baixo em uma assadeira com {o stock}. Asse por {time}, virando na metade do tempo e regando, até as coxas amaciarem e o líquido sair claro."
   crisp: "Passe o líquido para uma panela. Asse {o duck} a {temp} por {time}, até a pele ficar crocante, e deixe descansar."
   gravy: "Tire a gordura do líquido, ferva e engrosse com {o starch} {starch=dissolvido} em água fria. Corte e sirva com o molho."
   serve: "Com {red-cabbage} e {potato-dumpling}."
@@ -51,7 +51,7 @@ de:
   title: Entenbraten
   aka: [Weihnachtsente, gebratene Ente, Ente im Ofen]
   stuff: "{Den duck} innen und außen mit {dem salt+marjoram} einreiben. Mit {dem apple+onion} füllen, zustecken und die Haut unter den Keulen einstechen."
-  roast: "Mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte der Zeit wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
+  roast: "Den Braten mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte der Zeit wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
   crisp: "Den Bratensaft in einen Topf abgießen. Den Braten bei {temp} {time} knusprig bräunen, dann ruhen lassen."
   gravy: "Den Bratensaft entfetten und aufkochen. {Den starch} kalt anrühren und die Sauce damit binden. Den Braten tranchieren."
   serve: "Dazu passen {red-cabbage} und {potato-dumpling}."
@@ -61,5 +61,5 @@ it:
   stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. Farcite con {il apple+onion}, chiudete con stecchini e bucate la pelle sotto le cosce."
   roast: "{duck=Adagiatelo} con il petto verso il basso in una teglia con {il stock}. Infornate per {time}, girando a metà cottura e bagnando con il fondo, finché le cosce sono tenere e i succhi limpidi."
   crisp: "Versate il fondo in un pentolino. Rosolate {il duck} a {temp} per {time}, finché la pelle è croccante, poi lasciate riposare."
-  gravy: "Sgrassate il fondo, portate a bollore e legate con {il starch} {starch=sciolto} in acqua fredda. Tagliate e servite con la salsa."
+  gravy: "Sgrassate il fondo, portate a bollore e legate con {il starch} {starch=sciolto} in acqua fredda. Tagliate la carne e servitela con la salsa."
   serve: "Con {red-cabbage} e {potato-dumpling}."

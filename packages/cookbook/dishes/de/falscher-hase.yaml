@@ -21,9 +21,9 @@ steps: { heat-oven: 180C, mix: 10, shape: 5, bake: 20 + 40, sauce: 10 }
 en:
   title: German meatloaf
   mix: "Soak {the roll} in water and squeeze dry. Knead with {the meat+onion+egg+mustard+paprika+salt+pepper} until sticky."
-  shape: "With wet hands, shape a smooth loaf in a roasting tin.[ Peel the hard-boiled {boiled} and bury in a row down the middle, sealing well.]"
-  bake: "Bake for {time}, pour {the stock} around and bake for {time2}, basting, until cooked through with no pink inside."
-  sauce: "Rest the loaf for {time}. Boil the juices[ and {the cream}] with {the starch} mixed with cold water, and serve with thick slices."
+  shape: "With wet hands, shape into a smooth loaf in a roasting tin.[ Peel the hard-boiled {boiled} and bury in a row down the middle, sealing well.]"
+  bake: "Bake for {time}, pour {the stock} around it and bake for {time2}, basting, until cooked through with no pink inside."
+  sauce: "Rest the loaf for {time}. Boil the juices[ and {the cream}] with {the starch} mixed with cold water, and serve with thick slices of the loaf."
   serve: "With {mashed-potato}, {pea} and {carrot.pl}."
 es:
   title: Pastel de carne alemán
@@ -36,7 +36,7 @@ es:
 pt:
   title: Bolo de carne alemão
   mix: "Deixe {o roll} de molho em água e esprema. Amasse com {o meat+onion+egg+mustard+paprika+salt+pepper} até a mistura ficar homogênea."
-  shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, esconda em fila no centro e feche bem.]"
+  shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, disponha em fila no centro e feche bem.]"
   bake: "Asse por {time}, despeje {o stock} ao redor e asse por mais {time2}, regando, até cozinhar por completo, sem partes rosadas."
   sauce: "Deixe descansar por {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva com a carne fatiada."
   serve: "Com {mashed-potato}, {pea} e {carrot.pl}."
@@ -51,14 +51,14 @@ de:
   title: Falscher Hase
   aka: [Hackbraten mit Ei, faschierter Braten]
   mix: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+mustard+paprika+salt+pepper} verkneten, bis die Masse bindet."
-  shape: "Mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, der Länge nach hineindrücken und gut umschließen.]"
+  shape: "Die Masse mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, der Länge nach hineindrücken und gut umschließen.]"
   bake: "{time} backen, {den stock} angießen und weitere {time2} braten, bis der Hackbraten durchgegart und innen nicht mehr rosa ist. Ab und zu begießen."
-  sauce: "{time} ruhen lassen. {Den starch} kalt anrühren, mit dem Bratensaft[ und {dem cream}] aufkochen und zu den dicken Scheiben reichen."
+  sauce: "Den Braten {time} ruhen lassen. {Den starch} kalt anrühren, mit dem Bratensaft[ und {dem cream}] aufkochen und zu den dicken Scheiben reichen."
   serve: "Dazu {mashed-potato}, {pea} und {carrot.pl}."
 it:
   title: Polpettone alla tedesca
   mix: "Ammollate {il roll} in acqua e {roll=strizzatelo}. {roll=Impastatelo} con {il meat+onion+egg+mustard+paprika+salt+pepper} finché il composto lega."
   shape: "Con le mani bagnate formate un filone liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, {boiled=disponetelo} in fila al centro e richiudete bene.]"
-  bake: "Infornate {time}, versate intorno {il stock} e proseguite {time2}, bagnando con il fondo, finché il polpettone è ben cotto e non più rosa all'interno."
-  sauce: "Fate riposare {time}. Bollite il fondo[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda e servite con le fette."
+  bake: "Infornate per {time}, versate intorno {il stock} e proseguite per {time2}, bagnando con il fondo, finché il polpettone è ben cotto e non più rosa all'interno."
+  sauce: "Fate riposare {time}. Fate bollire il fondo[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda e servite con le fette."
   serve: "Con {mashed-potato}, {pea} e {carrot.pl}."

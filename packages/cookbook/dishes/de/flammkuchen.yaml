@@ -19,8 +19,8 @@ en:
   title: Flammkuchen
   aka: [Alsatian tarte flambée]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}, with a baking tray in the oven."
-  top: "Halve the dough and roll out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, spread thinly and scatter with {the onion+bacon}."
-  bake: "Slide one onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through. Bake the other in the same way."
+  top: "Halve the dough and roll out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread thinly and scatter with {the onion+bacon}."
+  bake: "Slide one base onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through. Bake the other in the same way."
   tips: "Keep the topping sparse, so that the base turns crisp."
 es:
   title: Flammkuchen
@@ -47,7 +47,7 @@ de:
   title: Elsässer Flammkuchen
   aka: [Flammkuchen mit Speck und Zwiebeln, Flammenkuchen]
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen. Ein Blech in den Ofen schieben."
-  top: "Den Teig halbieren und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und mit {dem onion+bacon} belegen."
+  top: "Den Teig halbieren und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und die Fladen mit {dem onion+bacon} belegen."
   bake: "Einen Fladen auf das heiße Blech ziehen und unten im Ofen {time} backen, bis der Rand dunkel und der Belag durchgegart ist. Den anderen ebenso backen."
   tips: "Sparsam belegen, damit der Boden knusprig wird."
 it:
@@ -56,4 +56,4 @@ it:
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}. Mettete una teglia nel forno."
   top: "Dividete l'impasto in due e stendetelo a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmatene un velo sulle basi e distribuite {il onion+bacon}."
   bake: "Fatene scivolare una sulla teglia calda e cuocete per {time} nella parte bassa del forno, finché il bordo è bruno e il condimento ben cotto. Ripetete con l'altra."
-  tips: "Condite poco, così la base diventa croccante."
+  tips: "Usate poco condimento, così la base diventa croccante."

@@ -45,7 +45,7 @@ de:
   aka: [gebratene Forelle, Forelle nach Müllerinart]
   dust: "{Den trout} trocken tupfen, innen und außen mit {salt+pepper} würzen und {im flour} wenden."
   fry: "In einer großen Pfanne {im oil} bei mittlerer Hitze {time} braten. Vorsichtig wenden und noch {time2} braten, bis die Haut knusprig und der Fisch an der Gräte nicht mehr glasig ist."
-  sauce: "Auf warme Teller legen und die Pfanne auswischen. {Den butter} darin nussbraun aufschäumen, {den lemon+parsley} zugeben und alles über den Fisch geben."
+  sauce: "Den Fisch auf warme Teller legen und die Pfanne auswischen. {Den butter} darin nussbraun aufschäumen, {den lemon+parsley} zugeben und alles über den Fisch geben."
   tips: "Der Fisch ist gar, wenn sich die Rückenflosse leicht herausziehen lässt."
 it:
   title: Trota alla mugnaia

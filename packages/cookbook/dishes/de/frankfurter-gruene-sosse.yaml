@@ -50,6 +50,6 @@ de:
 it:
   title: Salsa verde di Francoforte
   blend: "Tritate {il parsley+chives+chervil+sorrel+cress} e frullate brevemente il trito con {il yogurt}."
-  stir: "Incorporate a mano {il cream+mustard+vinegar}, regolate di {salt} e tenete in frigorifero {time}."
+  stir: "Incorporate a mano {il cream+mustard+vinegar}, regolate di {salt} e tenete in frigorifero per {time}."
   finish: "Servite la salsa fredda[, con {il egg} {egg=tagliato} a metà]."
   serve: "Con {potato.pl} lesse."

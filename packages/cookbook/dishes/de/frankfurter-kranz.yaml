@@ -21,7 +21,7 @@ en:
   bake: "Beat half each of {the butter+sugar} until fluffy. Mix in {the egg}, then {the flour+powder}. Bake in a greased {pan 24} ring tin for {time}, until a skewer comes out clean. Turn out and cool."
   cook: "Whisk {the custard} and half of the remaining sugar into {the milk} and boil, stirring, until thick. Cover the surface and cool to room temperature."
   brittle: "Melt the last of the sugar until amber and stir in {the nuts}. Cool on baking paper and crush."
-  whip: "Beat the rest of {the butter} until pale, then add the cooled mixture by spoonfuls. Both must be equally warm, or it curdles."
+  whip: "Beat the rest of {the butter} until pale, then add the cooled mixture a spoonful at a time. Both must be at the same temperature, or the filling will curdle."
   fill: "Cut the ring into three layers and sandwich with {the jelly} and half of the filling. Coat with the rest and press on the brittle."
   tips: "It slices best the next day."
 es:
@@ -36,8 +36,8 @@ pt:
   title: Coroa de Frankfurt
   bake: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e depois {o flour+powder}. Asse por {time} em forma de anel de {pan 24} untada, até o palito sair limpo. Desenforme e deixe esfriar."
   cook: "Dissolva {o custard} e metade do açúcar restante {no milk} e ferva, mexendo, até engrossar. Cubra a superfície do creme e deixe chegar à temperatura ambiente."
-  brittle: "Derreta o açúcar que sobrou até dourar e junte {o nuts}. Deixe esfriar sobre um tapete de silicone e quebre bem."
-  whip: "Bata o resto {do butter} até clarear e junte a mistura cozida às colheradas. Tudo deve estar à mesma temperatura, ou talha."
+  brittle: "Derreta o açúcar que sobrou até dourar e junte {o nuts}. Deixe esfriar sobre um tapete de silicone e parta em pedacinhos."
+  whip: "Bata o resto {do butter} até clarear e junte a mistura cozida às colheradas. Tudo deve estar à mesma temperatura, senão o creme talha."
   fill: "Corte o bolo em três camadas e recheie com {o jelly} e metade do recheio. Cubra com o resto e aplique o crocante."
   tips: "No dia seguinte, é mais fácil de cortar."
 fr:

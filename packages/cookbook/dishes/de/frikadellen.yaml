@@ -19,7 +19,7 @@ en:
   title: Frikadellen
   aka: [German meatballs, German meat patties]
   soften: "Soak {the roll} in warm water. Meanwhile soften {the onion} in a little of {the oil} for {time}."
-  shape: "Squeeze out the bread and knead with {the meat+onion+egg+mustard+marjoram+salt+pepper} until sticky. With wet hands, shape patties {2 cm} thick."
+  shape: "Squeeze out the bread and knead with {the meat+onion+egg+mustard+marjoram+salt+pepper} until sticky. With wet hands, shape into patties {2 cm} thick."
   fry: "Fry in the remaining oil over a medium heat for {time}, turn and fry for {time2} more, until well browned and cooked through, with no pink inside."
   tips: "Turn them only once a crust has formed, and they will hold together."
 es:
@@ -35,7 +35,7 @@ pt:
   soften: "Deixe {o roll} de molho em água morna. Enquanto isso, refogue {o onion} em um pouco {do oil} por {time}."
   shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até a mistura ficar homogênea. Com as mãos molhadas, molde discos de {2 cm} de altura."
   fry: "Frite na gordura restante por {time} em fogo médio, vire e deixe mais {time2}, até cozinharem por completo, sem partes rosadas."
-  tips: "Só vire depois de formar crosta, para não quebrarem."
+  tips: "Só vire depois de formar crosta, para não se desfazerem."
 fr:
   title: Frikadellen
   aka: [boulettes allemandes, fricadelles allemandes]
@@ -53,7 +53,7 @@ de:
 it:
   title: Frikadellen
   aka: [polpette tedesche]
-  soften: "Ammollate {il roll} in acqua tiepida. Intanto fate appassire {il onion} {time} con un po' di {oil}."
+  soften: "Ammollate {il roll} in acqua tiepida. Intanto fate appassire {il onion} per {time} con un po' di {oil}."
   shape: "Strizzate il pane e impastatelo con {il meat+onion+egg+mustard+marjoram+salt+pepper}. Con le mani bagnate formate polpette schiacciate, alte {2 cm}."
-  fry: "Rosolatele nell'olio rimasto {time} a fuoco medio e {time2} sull'altro lato, finché sono ben cotte e non più rosa all'interno."
+  fry: "Rosolatele nell'olio rimasto per {time} a fuoco medio e {time2} sull'altro lato, finché sono ben cotte e non più rosa all'interno."
   tips: "Giratele solo quando hanno fatto la crosta, così non si rompono."

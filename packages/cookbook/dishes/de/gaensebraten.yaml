@@ -56,8 +56,8 @@ de:
   title: Gänsebraten
   aka: [Martinigansl, gefüllte Gans, Gans im Ofen]
   stuff: "{Den goose} von Innereien und losem Fett befreien. Innen und außen mit {salt+pepper} einreiben, mit {dem apple+onion+marjoram} füllen und zustecken. Die Haut unter den Keulen einstechen."
-  roast: "Mit der Brust nach unten mit {dem stock} im Bräter {time} garen. Wenden und {time2} braten, bis das Fleisch durchgegart ist und klarer Saft austritt. Ab und zu Fett abschöpfen."
-  crisp: "Auf einen Rost über einem Blech setzen und bei {temp} in {time} knusprig braten."
+  roast: "Mit der Brust nach unten in einen Bräter legen, mit {dem stock} übergießen und {time} garen. Wenden und {time2} braten, bis das Fleisch durchgegart ist und klarer Saft austritt. Ab und zu Fett abschöpfen."
+  crisp: "Den Braten auf einen Rost über einem Blech setzen und bei {temp} in {time} knusprig braten."
   sauce: "Vor dem Tranchieren {time} ruhen lassen. Den Bratensaft entfetten und durchsieben, {den starch} kalt anrühren und darin aufkochen."
   tips: "Das Fett im Glas aufheben und {potato.pl} darin braten."
   serve: "Dazu {red-cabbage} und {potato-dumpling}."
@@ -65,8 +65,8 @@ it:
   title: Oca arrosto alla tedesca
   aka: [oca di San Martino, oca di Natale]
   stuff: "Togliete le frattaglie e il grasso in eccesso {dal goose}. {goose=Strofinatelo} dentro e fuori con {il salt+pepper}, {goose=farcitelo} con {il apple+onion+marjoram} e chiudete con stecchini. Bucate la pelle sotto le cosce."
-  roast: "Infornate {time} con il dorso verso l'alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
+  roast: "{goose=Infornatelo} per {time} con il dorso verso l'alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
   crisp: "Trasferite su una griglia sopra una leccarda e rendete croccante la pelle a {temp} per {time}."
-  sauce: "Fate riposare {time} prima di tagliare. Sgrassate e filtrate il fondo e bollitelo con {il starch} {starch=sciolto} in acqua fredda."
+  sauce: "Fate riposare {time} prima di tagliare. Sgrassate e filtrate il fondo e fatelo bollire con {il starch} {starch=sciolto} in acqua fredda."
   tips: "Conservate il grasso per rosolare {il potato.pl}."
   serve: "Con {red-cabbage} e {potato-dumpling}."

@@ -27,8 +27,8 @@ es:
 pt:
   title: Amêndoas caramelizadas
   boil: "Ferva {o water+sugar+cinnamon} em uma frigideira. Junte {o almond} e mexa por {time} em fogo médio-alto, até a calda secar e ficar arenosa."
-  glaze: "Abaixe o fogo e mexa por {time}, até voltar a derreter em parte e brilhar."
-  cool: "Despeje sobre um tapete de silicone e separe com garfos, pois queima muito. Deixe esfriar por {time}."
+  glaze: "Reduza o fogo e mexa por {time}, até voltar a derreter em parte e brilhar."
+  cool: "Despeje sobre um tapete de silicone e separe com garfos, pois o caramelo fica muito quente. Deixe esfriar por {time}."
   tips: "Para limpar a frigideira, ferva água nela."
 fr:
   title: Amandes caramélisées
@@ -41,7 +41,7 @@ de:
   title: Gebrannte Mandeln
   boil: "{Den water+sugar+cinnamon} in einer Pfanne aufkochen. {Den almond} zugeben und bei kräftiger Hitze {time} rühren, bis der Überzug trocken und krümelig wird."
   glaze: "Die Hitze senken und {time} weiterrühren, bis er wieder leicht schmilzt und glänzt."
-  cool: "Auf Backpapier geben und mit Gabeln trennen, die Masse ist sehr heiß. {time} abkühlen lassen."
+  cool: "Die Mandeln auf Backpapier geben und mit Gabeln trennen, die Masse ist sehr heiß. {time} abkühlen lassen."
   tips: "Zum Reinigen der Pfanne etwas Wasser darin aufkochen."
 it:
   title: Mandorle pralinate

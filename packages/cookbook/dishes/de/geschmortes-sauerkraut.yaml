@@ -19,7 +19,7 @@ en:
   title: German braised sauerkraut
   fry: "Fry {the onion+bacon} in {the fat} over a medium heat for {time}, until pale gold."
   braise: "Loosen {the kraut} with a fork and add with {the apple+stock+bay+juniper+caraway}. Cover and simmer for {time}, until tender with a little bite."
-  finish: "Boil off most of the liquid, round off with {the sugar} and remove {the bay}."
+  finish: "Boil off most of the liquid, balance the flavour with {the sugar} and remove {the bay}."
   serve: "With {sausage.pl} and {mashed-potato}."
 es:
   title: Chucrut estofado a la alemana

@@ -17,7 +17,7 @@ en:
   heat: "Warm {the wine} with {the orange+sugar+cinnamon+clove+anise} over a low heat for {time}, until steaming. Do not let it boil."
   steep: "Cover and infuse off the heat for {time}."
   strain: "Warm through again and strain into mugs."
-  tips: "Without alcohol, make it with {grape-juice} and leave out the sweetening."
+  tips: "For an alcohol-free version, use {grape-juice} and do not sweeten it."
 es:
   title: Vino caliente alemán
   aka: [vino caliente, vino especiado]

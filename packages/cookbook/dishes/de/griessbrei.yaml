@@ -15,7 +15,7 @@ en:
   title: German semolina pudding
   aka: [semolina porridge]
   boil: "Bring {the milk+sugar+salt} just to the boil."
-  cook: "Rain in {the semolina}, whisking, and stir over a low heat for {time}. Cover and leave off the heat for {time2}."
+  cook: "Sprinkle in {the semolina}, whisking, and stir over a low heat for {time}. Cover and leave off the heat for {time2}."
   finish: "Beat until creamy[ with {the butter}] and spoon into bowls.[ Dust with {the cinnamon}.]"
   serve: "With {apple-sauce} or stewed fruit."
 es:

@@ -16,7 +16,7 @@ items:
 steps: { wilt: 5 + 5, stew: 45, meats: 30, finish: 5 }
 en:
   title: North German kale stew
-  wilt: "Soften {the onion} in {the fat} in a large pot for {time}. Add {the kale} by handfuls and wilt for {time2}."
+  wilt: "Soften {the onion} in {the fat} in a large pot for {time}. Add {the kale} a handful at a time and wilt for {time2}."
   stew: "Pour in {the stock}, cover and stew gently for {time}."
   meats: "Lay {the sausage+pork} on top, cover and cook for {time}, until cooked through. Lift out and slice."
   finish: "Stir in {the mustard+oats}, simmer for {time} until thick and season with {salt}. Serve with the slices on top."

@@ -20,7 +20,7 @@ en:
   title: German sweet plaited loaf
   aka: [German Easter bread]
   knead: "Knead {the flour+milk+yeast+sugar+salt} for {time}, adding {the butter} halfway through, until smooth and elastic.[ Work in {the raisin}.]"
-  plait: "Roll into three {40 cm} ropes and plait loosely, tucking the ends under. Cover on a lined tray and leave for {time2}."
+  plait: "Roll into three {40 cm} ropes and plait loosely, tucking the ends under. Place on a lined tray, cover and leave for {time2}."
   bake: "[Brush with {the egg}. ][Sprinkle with {the pearl}. ]Bake for {time}, until golden and hollow-sounding. Cool on a rack for {time2}."
   tips: "Plait it loosely, or it tears as it rises."
 es:
@@ -33,14 +33,14 @@ es:
 pt:
   title: Trança doce alemã
   aka: [trança de Páscoa alemã]
-  knead: "Sove {o flour+milk+yeast+sugar+salt} por {time}, juntando {o butter} na metade, até a massa ficar lisa e elástica.[ Incorpore {o raisin}.]"
+  knead: "Sove {o flour+milk+yeast+sugar+salt} por {time}, juntando {o butter} na metade do tempo, até a massa ficar lisa e elástica.[ Incorpore {o raisin}.]"
   plait: "Faça três cordões de {40 cm}, trance sem apertar e esconda as pontas. Ponha em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar e soar oca. Deixe esfriar sobre uma grade por {time2}."
   tips: "Se a trança ficar apertada, rasga ao crescer."
 fr:
   title: Tresse briochée allemande
   aka: [tresse de Pâques]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+salt} {time}, en ajoutant {le butter} à mi-parcours, en une pâte lisse et élastique.[ Incorporez {le raisin}.]"
+  knead: "Pétrissez {le flour+milk+yeast+sugar+salt} {time}, en ajoutant {le butter} à mi-parcours, jusqu'à obtenir une pâte lisse et élastique.[ Incorporez {le raisin}.]"
   plait: "Roulez trois cordons de {40 cm}, tressez-les sans serrer et rentrez les bouts. Laissez lever {time2} à couvert sur une plaque chemisée."
   bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce que la tresse soit dorée et sonne creux. Laissez refroidir {time2} sur une grille."
   tips: "Trop serrée, la tresse se déchire en gonflant."
@@ -50,11 +50,11 @@ de:
   knead: "{Den flour+milk+yeast+sugar+salt} {time} zu einem glatten, elastischen Teig kneten, nach der halben Zeit {den butter} zugeben.[ {Den raisin} unterkneten.]"
   plait: "Drei Stränge von {40 cm} rollen, locker flechten und die Enden unterschlagen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
   bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]{time} backen, bis der Zopf goldbraun ist und hohl klingt. {time2} auf einem Gitter abkühlen lassen."
-  tips: "Locker flechten, sonst reißt er beim Aufgehen."
+  tips: "Den Zopf locker flechten, sonst reißt er beim Aufgehen."
 it:
   title: Treccia dolce tedesca
   aka: [treccia di Pasqua tedesca]
   knead: "Impastate {il flour+milk+yeast+sugar+salt} per {time}, unendo a metà lavorazione {il butter}, finché l'impasto è liscio ed elastico.[ Incorporate {il raisin}.]"
   plait: "Formate tre cordoni di {40 cm}, intrecciateli senza stringere e ripiegate sotto le punte. Mettete la treccia su una teglia foderata, copritela e fatela lievitare per {time2}."
-  bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, finché è dorata e suona vuota. Fate raffreddare {time2} su una gratella."
+  bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, finché la treccia è dorata e suona a vuoto. Fate raffreddare {time2} su una gratella."
   tips: "Se è troppo stretta, si strappa lievitando."

@@ -18,8 +18,8 @@ en:
   title: German heart waffles
   aka: [German waffles]
   beat: "Beat {the butter+sugar+vanilla+salt} until fluffy, then beat in {the egg} one by one."
-  mix: "Stir in {the flour+powder} in turns with {the milk}, to make a thick batter."
-  bake: "Brush a hot waffle iron with {the oil}, add a small ladleful and cook for {time}, until golden."
+  mix: "Stir in {the flour+powder} alternately with {the milk}, to make a thick batter."
+  bake: "Brush a hot waffle iron with {the oil}, add a small ladleful of batter and cook for {time}, until golden."
   repeat: "Cook the rest, laying them side by side on a rack so that they stay crisp."
   serve: "With {icing-sugar}, or hot {sour-cherry.pl} and {whipped-cream}."
 es:
@@ -39,7 +39,7 @@ pt:
   serve: "Com {icing-sugar}, ou com {sour-cherry.pl} quentes e {whipped-cream}."
 fr:
   title: Gaufres cœur allemandes
-  beat: "Battez {le butter+sugar+vanilla+salt} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+vanilla+salt} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   mix: "Incorporez {le flour+powder} en alternant avec {le milk}, pour obtenir une pâte épaisse."
   bake: "Graissez le gaufrier chaud avec {le oil}, versez une petite louche et faites dorer {time}."
   repeat: "Cuisez le reste de la pâte et posez les gaufres côte à côte sur une grille pour qu'elles restent croustillantes."

@@ -19,7 +19,7 @@ en:
   stew: "Meanwhile stew {the apple} with {the sugar} and a splash of water, covered, for {time}, until soft but still chunky."
   fry: "Fry {the onion} in half of {the butter} over a medium heat for {time}, until brown.[ Push aside and crisp {the pudding} on both sides, until cooked through.]"
   mash: "Mash {the potato} with {the milk+salt}, plus the rest of {the butter}. Swirl in the fruit and top with everything from the pan."
-  tips: "A tart variety of {apple.sg} keeps it from turning sweet."
+  tips: "A tart variety of {apple.sg} keeps the dish from being too sweet."
 es:
   title: Himmel und Erde
   aka: [cielo y tierra]
@@ -54,4 +54,4 @@ it:
   stew: "Intanto stufate {il apple} con {il sugar} e un goccio d'acqua per {time}, con il coperchio, lasciando qualche pezzo."
   fry: "Fate brunire {il onion} in metà {del butter} per {time} a fuoco medio.[ Spostate tutto di lato e rosolate {il pudding} sui due lati, fino a completa cottura.]"
   mash: "Schiacciate {il potato} con {il milk+salt}, più il resto {del butter}. Amalgamate appena con la frutta e completate con il contenuto della padella."
-  tips: "Con una varietà di {apple.sg} acidula non risulta troppo dolce."
+  tips: "Con una varietà di {apple.sg} acidula il piatto non risulta troppo dolce."

@@ -19,8 +19,8 @@ steps: { poach: 20, roux: 4 + 6, finish: 4 }
 en:
   title: German chicken fricassee
   poach: "Poach {the chicken+carrot+asparagus} gently in {the stock} for {time}, until the meat is cooked through. Strain, keeping the liquid, and pull the meat into pieces."
-  roux: "Soften {the mushroom} in {the butter} for {time}. Stir in {the flour}, then the liquid by degrees, and simmer for {time2}."
-  finish: "Return the meat and vegetables with {the pea+cream} and heat for {time}. Season with {the lemon+salt}."
+  roux: "Soften {the mushroom} in {the butter} for {time}. Stir in {the flour}, then gradually add the liquid and simmer for {time2}."
+  finish: "Return the meat and vegetables to the pan with {the pea+cream} and heat for {time}. Season with {the lemon+salt}."
   serve: "With {rice}."
 es:
   title: Fricasé de pollo alemán

@@ -23,8 +23,8 @@ en:
   simmer: "Bring {the chicken+onion+bay+water+salt} slowly to the boil and skim. Simmer very gently with the lid ajar for {time2}, until cooked through and falling from the bone."
   pick: "Lift out the meat and strain the broth. Discard the skin and bones and cut the meat into small pieces."
   veg: "Simmer {the carrot+celeriac+leek} in the broth for {time}, until tender.[ Add {the pasta} halfway through.]"
-  finish: "Return the meat, heat through and finish with {the pepper+parsley}."
-  tips: "Start cold and never let it boil hard, and the broth stays clear."
+  finish: "Return the meat to the pot, heat through and finish with {the pepper+parsley}."
+  tips: "Start with cold water and never let it boil hard, and the broth stays clear."
 es:
   title: Sopa de pollo alemana
   simmer: "Lleva despacio a ebullición {el chicken+onion+bay+water+salt} y retira la espuma. Cuece {time2} a fuego mínimo y a medio tapar, hasta que la carne esté bien hecha y se suelte del hueso."
@@ -34,7 +34,7 @@ es:
   tips: "Empieza en frío y evita el hervor fuerte: el caldo quedará claro."
 pt:
   title: Sopa de galinha alemã
-  simmer: "Leve {o chicken+onion+bay+water+salt} ao fogo até ferver e retire a espuma. Deixe {time2} em fogo baixo, com a tampa entreaberta, até a carne cozinhar por completo e soltar do osso."
+  simmer: "Leve {o chicken+onion+bay+water+salt} ao fogo até ferver e retire a espuma. Deixe {time2} em fogo baixo, com a tampa entreaberta, até a carne cozinhar por completo e se soltar do osso."
   pick: "Retire a carne e coe o caldo. Descarte a pele e os ossos e desfie a carne."
   veg: "Cozinhe {o carrot+celeriac+leek} no caldo por {time}, até amaciar.[ Na metade do tempo, junte {o pasta}.]"
   finish: "Junte de novo a carne, aqueça bem e finalize com {o pepper+parsley}."
@@ -53,10 +53,10 @@ de:
   pick: "Das Fleisch herausheben und den Sud durchsieben. Das Fleisch von Haut und Knochen lösen und klein schneiden."
   veg: "{Den carrot+celeriac+leek} im Sud {time} weich garen.[ Nach der halben Zeit {den pasta} zugeben.]"
   finish: "Das Fleisch darin erhitzen und die Suppe mit {pepper+parsley} bestreuen."
-  tips: "Kalt aufsetzen und nie sprudelnd kochen, dann bleibt der Sud klar."
+  tips: "Die Suppe kalt aufsetzen und nie sprudelnd kochen, dann bleibt der Sud klar."
 it:
   title: Minestra di pollo alla tedesca
-  simmer: "Portate lentamente a bollore {il chicken+onion+bay+water+salt} e schiumate. Fate appena fremere {time2} con il coperchio socchiuso, finché la carne è ben cotta e si stacca dall'osso."
+  simmer: "Portate lentamente a bollore {il chicken+onion+bay+water+salt} e schiumate. Fate sobbollire piano per {time2} con il coperchio socchiuso, finché la carne è ben cotta e si stacca dall'osso."
   pick: "Togliete la carne e filtrate il brodo. Eliminate pelle e ossa e spezzettate la polpa."
   veg: "Cuocete {il carrot+celeriac+leek} nel brodo per {time}, finché tutto è tenero.[ A metà cottura unite {il pasta}.]"
   finish: "Rimettete la carne, scaldate e completate con {il pepper+parsley}."

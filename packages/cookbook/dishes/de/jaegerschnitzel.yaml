@@ -21,7 +21,7 @@ en:
   aka: [hunter's schnitzel, schnitzel with mushroom sauce]
   sear: "Season {the pork} with {the salt+pepper} and dust with {the flour}. Fry in half of {the oil} over a medium-high heat for {time} a side, until cooked through. Keep warm."
   brown: "Brown {the mushroom+onion} in the remaining oil over a high heat for {time}.[ Stir in {the paste}.]"
-  sauce: "Add {the stock+cream}, scrape up the base and boil for {time}, until it coats a spoon."
+  sauce: "Add {the stock+cream}, scrape up the browned bits and boil for {time}, until the sauce coats a spoon."
   finish: "Warm the meat and its juices in the sauce.[ Scatter with {the parsley}.]"
   serve: "With {spaetzle} or {fries}."
 es:
@@ -44,7 +44,7 @@ fr:
   title: Escalope chasseur à l'allemande
   sear: "Assaisonnez {le pork} avec {le salt+pepper} et passez dans {le flour}. Poêlez {time} par face dans la moitié {du oil}, à feu assez vif, jusqu'à cuisson à cœur. Réservez."
   brown: "Faites dorer {le mushroom+onion} {time} à feu vif dans le reste d'huile.[ Ajoutez {le paste}.]"
-  sauce: "Déglacez avec {le stock+cream} et faites réduire {time}, jusqu'à consistance nappante."
+  sauce: "Déglacez avec {le stock+cream} et faites réduire {time}, jusqu'à ce que la sauce nappe la cuillère."
   finish: "Réchauffez-y la viande avec son jus.[ Parsemez {de parsley}.]"
   serve: "Avec {du spaetzle} ou {du fries}."
 de:
@@ -58,7 +58,7 @@ de:
 it:
   title: Jägerschnitzel
   aka: [scaloppina del cacciatore]
-  sear: "Condite {il pork} con {il salt+pepper} e {pork=passatelo} {nel flour}. Rosolate in metà {del oil} {time} per lato a fuoco medio-alto, finché la carne è ben cotta. Tenete in caldo."
+  sear: "Condite {il pork} con {il salt+pepper} e {pork=passatelo} {nel flour}. Rosolate in metà {del oil}, {time} per lato a fuoco medio-alto, finché la carne è ben cotta. Tenete in caldo."
   brown: "Dorate {il mushroom+onion} nell'olio rimasto per {time} a fuoco vivo.[ Unite {il paste}.]"
   sauce: "Versate {il stock+cream}, staccate il fondo e fate restringere {time}."
   finish: "Scaldate nella salsa la carne con il suo succo.[ Cospargete con {il parsley}.]"

@@ -63,4 +63,4 @@ it:
   fill: "Mescolate {il quark+egg+sweet+cream+starch+zest} senza montare e versate nello stampo."
   bake: "Cuocete {time} nella parte bassa del forno, finché il bordo è dorato e il centro trema appena."
   cool: "Lasciate la torta per {time} nel forno spento e socchiuso, poi fate raffreddare {time2} prima di sformare."
-  tips: "A metà cottura passate una lama lungo il bordo: non si creperà."
+  tips: "A metà cottura passate una lama lungo il bordo: la superficie non si creperà."

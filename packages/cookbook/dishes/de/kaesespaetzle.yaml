@@ -20,7 +20,7 @@ en:
   beat: "Beat {the flour+egg+water+salt} with a wooden spoon for {time}, until the batter blisters. Rest for {time2}."
   brown: "Meanwhile fry {the onion} in {the butter} over a medium heat for {time}, until deep brown."
   boil: "Press the batter in batches through a spätzle maker or a large-holed colander into boiling salted water. Lift out each batch when it floats."
-  layer: "Layer at once in a hot dish with {the cheese+pepper}, cover for {time} to melt and top with {the onion}."
+  layer: "Layer at once in a hot dish with {the cheese+pepper}, cover for {time} to melt the cheese and top with {the onion}."
   tips: "A spoonful of the cooking water between the layers makes it creamier."
 es:
   title: Käsespätzle
@@ -36,14 +36,14 @@ pt:
   beat: "Bata {o flour+egg+water+salt} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
   brown: "Enquanto isso, doure bem {o onion} {no butter} por {time}, em fogo médio."
   boil: "Passe a massa aos poucos por um escorredor de furos grandes sobre água fervente com sal. Retire cada porção quando boiar."
-  layer: "Alterne logo em uma travessa quente com {o cheese+pepper}, tampe por {time} para derreter e cubra com {o onion}."
+  layer: "Disponha logo em uma travessa quente, em camadas alternadas com {o cheese+pepper}, tampe por {time} para derreter e cubra com {o onion}."
   tips: "Uma colher da água do cozimento entre as camadas dá mais cremosidade."
 fr:
   title: Spätzle au fromage
   beat: "Battez {le flour+egg+water+salt} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
   brown: "Pendant ce temps, faites brunir {le onion} {time} dans {le butter}, à feu moyen."
-  boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'eau bouillante salée. Retirez chaque fournée dès qu'elle remonte."
-  layer: "Alternez aussitôt les spätzle dans un plat chaud avec {le cheese+pepper}, laissez fondre {time} à couvert et garnissez avec {le onion}."
+  boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'une casserole d'eau bouillante salée. Retirez chaque fournée dès qu'elle remonte."
+  layer: "Dans un plat chaud, disposez aussitôt les spätzle en couches, en alternant avec {le cheese+pepper}, laissez fondre {time} à couvert et garnissez avec {le onion}."
   tips: "Une cuillerée d'eau de cuisson entre les couches apporte du crémeux."
 de:
   title: Käsespätzle

@@ -15,9 +15,9 @@ en:
   title: German potato dumplings
   aka: [potato dumplings]
   press: "Peel {the potato} while hot, press through a ricer and spread out to steam dry for {time}."
-  shape: "Knead briefly with {the starch+yolk+butter+nutmeg+salt} and shape smooth {6 cm} balls without cracks."
+  shape: "Knead briefly with {the starch+yolk+butter+nutmeg+salt} and shape into smooth {6 cm} balls without cracks."
   poach: "Slide into boiling salted water, turn the heat right down and poach uncovered for {time}, until they float."
-  tips: "Use a floury variety, and never let the water boil once they are in."
+  tips: "Use a floury variety, and never let the water boil once the dumplings are in."
 es:
   title: "Knödel de {potato}"
   press: "Pela {el potato} en caliente, haz un puré fino y extiéndelo {time} para que suelte el vapor."
@@ -43,11 +43,11 @@ de:
   aka: [Klöße, Erdäpfelknödel]
   press: "{Den potato} heiß pellen, durch die Presse drücken und ausgebreitet {time} ausdampfen lassen."
   shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten und glatte Klöße von {6 cm} ohne Risse formen."
-  poach: "In kochendes Salzwasser legen, die Hitze stark reduzieren und offen {time} ziehen lassen, bis sie aufsteigen."
+  poach: "Die Klöße in kochendes Salzwasser legen und bei stark reduzierter Hitze offen {time} ziehen lassen, bis sie aufsteigen."
   tips: "Eine mehligkochende Sorte nehmen und das Wasser nicht mehr kochen lassen."
 it:
   title: Canederli di patate
-  press: "Pelate {il potato} a caldo, {potato=passatelo} allo schiacciapatate e lasciate la purea ben allargata per {time}, così il vapore esce."
+  press: "Pelate {il potato} ancora {potato=caldo}, {potato=passatelo} allo schiacciapatate e lasciate la purea ben allargata per {time}, così il vapore esce."
   shape: "Impastate brevemente con {il starch+yolk+butter+nutmeg+salt} e formate palle di {6 cm}, ben lisce."
   poach: "Tuffatele in acqua bollente salata, abbassate al minimo e cuocete {time} senza coperchio, finché galleggiano."
   tips: "Usate una varietà farinosa e non fate più bollire l'acqua."

@@ -19,7 +19,7 @@ en:
   mix: "Wring out {the potato} in a cloth, then mix with {the onion+egg+flour+salt+nutmeg}."
   fry: "Heat half of {the oil} in a large frying pan over a medium-high heat. Drop in heaped spoonfuls, flatten and fry for {time} a side, until crisp and golden."
   drain: "Drain on kitchen paper and fry the rest, topping up the oil as needed."
-  tips: "Catch the liquid, pour it off, and stir the starch that settles back into the mixture."
+  tips: "Save the liquid you wring out and let it settle, then pour it off and stir the starch left behind back into the mixture."
   serve: "With {apple-sauce}."
 es:
   title: Kartoffelpuffer
@@ -34,7 +34,7 @@ pt:
   mix: "Esprema {o potato} em um pano e misture com {o onion+egg+flour+salt+nutmeg}."
   fry: "Aqueça metade {do oil} em uma frigideira grande, em fogo médio-alto. Coloque colheradas cheias, achate e frite por {time} de cada lado, até ficarem douradas e crocantes."
   drain: "Escorra em papel absorvente e frite o restante, repondo a gordura."
-  tips: "Recolha o líquido, escorra-o e devolva à massa o amido que ficar no fundo."
+  tips: "Deixe assentar o líquido espremido, escorra-o e junte à massa o amido que ficar no fundo."
   serve: "Com {apple-sauce}."
 fr:
   title: Galettes de pommes de terre allemandes
@@ -55,8 +55,8 @@ de:
 it:
   title: Frittelle di patate tedesche
   aka: [frittelle di patate]
-  mix: "Strizzate {il potato} in un canovaccio e mescolate con {il onion+egg+flour+salt+nutmeg}."
+  mix: "Strizzate {il potato} in un canovaccio e {potato=mescolatelo} con {il onion+egg+flour+salt+nutmeg}."
   fry: "Scaldate metà {del oil} in una padella larga a fuoco medio-alto. Versate cucchiaiate colme di impasto, appiattitele e friggetele {time} per lato, finché sono dorate e croccanti."
   drain: "Scolate su carta da cucina e friggete il resto, rabboccando l'olio."
-  tips: "Raccogliete il liquido, fatelo decantare e rimettete nell'impasto l'amido sul fondo."
+  tips: "Raccogliete il liquido, fatelo decantare e rimettete nell'impasto l'amido rimasto sul fondo."
   serve: "Con {apple-sauce}."

@@ -21,7 +21,7 @@ en:
   title: German potato soup
   sweat: "Soften {the leek+carrot+celeriac} in {the butter} in a large pot over a medium heat for {time}."
   simmer: "Add {the potato+stock+marjoram}, cover and simmer for {time}, until everything is soft."
-  finish: "Mash about half in the pot and season with {salt+pepper+nutmeg}.[ Warm {the sausage} through in the soup.]"
+  finish: "Mash about half of the vegetables in the pot and season with {salt+pepper+nutmeg}.[ Warm {the sausage} through in the soup.]"
   tips: "Use a masher: a blender makes it gluey."
 es:
   title: "Sopa alemana de {potato}"
@@ -53,4 +53,4 @@ it:
   sweat: "Fate appassire {il leek+carrot+celeriac} {nel butter} per {time} a fuoco medio."
   simmer: "Unite {il potato+stock+marjoram}, coprite e fate sobbollire {time}, finché tutto è tenero."
   finish: "Schiacciatene circa metà nella pentola e regolate di {salt+pepper+nutmeg}.[ Scaldate {il sausage} nella zuppa.]"
-  tips: "Schiacciate a mano: frullata diventa collosa."
+  tips: "Schiacciate a mano: se frullata, la zuppa diventa collosa."

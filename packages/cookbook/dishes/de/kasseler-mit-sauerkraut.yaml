@@ -39,7 +39,7 @@ pt:
 fr:
   title: Kassler à la choucroute
   brown: "Faites blondir {le pork} {time} en cocotte dans {le fat} et réservez."
-  kraut: "Faites-y fondre {le onion+apple} {time}. Ajoutez {le kraut+juice+bay+juniper}, couvrez et laissez mijoter {time2}."
+  kraut: "Dans la même cocotte, faites fondre {le onion+apple} {time}. Ajoutez {le kraut+juice+bay+juniper}, couvrez et laissez mijoter {time2}."
   braise: "Posez la viande dessus, couvrez et poursuivez {time} à feu doux, jusqu'à cuisson à cœur. Retirez les épices."
   tips: "La viande est saumurée : goûtez avant d'ajouter {du salt}."
   serve: "Avec {du mashed-potato} et {du mustard}."
@@ -54,8 +54,8 @@ de:
 it:
   title: Kassler con crauti
   aka: [carré affumicato con crauti]
-  brown: "Rosolate appena {il pork} in un tegame largo {nel fat} per {time} e tenete da parte."
+  brown: "Rosolate appena {il pork} in un tegame largo {nel fat} per {time} e {pork=tenetelo} da parte."
   kraut: "Nello stesso tegame fate appassire {il onion+apple} per {time}. Unite {il kraut+juice+bay+juniper}, coprite e stufate {time2}."
-  braise: "Adagiate sopra la carne, coprite e proseguite {time} a fuoco dolce, finché è ben cotta. Eliminate le spezie."
+  braise: "Adagiate sopra la carne, coprite e proseguite per {time} a fuoco dolce, finché è ben cotta. Eliminate le spezie."
   tips: "La carne è già sapida: assaggiate prima di aggiungere {salt}."
   serve: "Con {mashed-potato} e {mustard}."

@@ -54,7 +54,7 @@ de:
   title: Königsberger Klopse
   aka: [Kochklopse, Kapernklopse]
   shape: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+anchovy+salt} verkneten und {5 cm} große Klopse formen."
-  poach: "{Im stock} knapp unter dem Siedepunkt {time} ziehen lassen, bis sie durchgegart sind. Herausheben."
+  poach: "Die Klopse {im stock} knapp unter dem Siedepunkt {time} ziehen lassen, bis sie durchgegart sind. Herausheben."
   sauce: "{Den flour} {im butter} hell anschwitzen, gut die Hälfte des Suds einrühren und {time} köcheln lassen."
   finish: "{Den cream+caper+lemon} zugeben und die Klopse in der Sauce erwärmen."
   tips: "Ein Löffel Lake aus dem Glas macht die Sauce pikanter."

@@ -21,7 +21,7 @@ en:
   title: German cabbage rolls
   aka: [stuffed cabbage rolls]
   blanch: "Blanch the largest leaves of {the cabbage} for {time}, until pliable, and pare down the ribs. Chop the rest."
-  roll: "Knead {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions in overlapping leaves, tucking in the sides, and tie."
+  roll: "Knead {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions of the mixture in overlapping leaves, tucking in the sides, and tie."
   braise: "Brown well in {the oil} in a wide pot for {time}. Add the chopped leaves and {the stock}, cover and braise for {time2}, until cooked through."
   sauce: "Lift out the rolls. Thicken the sauce with {the starch} mixed with cold water, boiling for {time}."
   tips: "Let the leaves go dark brown in places, for a richer gravy."
@@ -34,7 +34,7 @@ es:
   sauce: "Saca los rollos. Liga la salsa con {el starch} {starch=disuelto} en agua fría y déjala hervir {time}."
   tips: "Deja que las hojas se tuesten: la salsa gana sabor."
 pt:
-  title: "Charutos de {cabbage.sg} alemães"
+  title: "Rolinhos alemães de {cabbage.sg}"
   blanch: "Escalde as folhas maiores {do cabbage} por {time} e apare os talos. Pique o resto."
   roll: "Amasse {o meat+crumbs+egg+onion+mustard+caraway+salt}. Enrole porções em folhas sobrepostas, dobrando as laterais, e amarre."
   braise: "Doure bem {no oil} por {time}. Junte as folhas picadas e {o stock}, tampe e deixe {time2} em fogo baixo, até o recheio cozinhar por completo."
@@ -53,7 +53,7 @@ de:
   aka: [Krautrouladen, Wirsingrouladen]
   blanch: "Die größten Blätter {vom cabbage} {time} blanchieren und die Rippen flach schneiden. Den Rest hacken."
   roll: "{Den meat+crumbs+egg+onion+mustard+caraway+salt} verkneten. Portionen auf überlappende Blätter setzen, die Seiten einschlagen, aufrollen und binden."
-  braise: "Im Bräter {im oil} {time} kräftig anbraten. Die gehackten Blätter und {den stock} zugeben und zugedeckt {time2} schmoren, bis die Füllung durchgegart ist."
+  braise: "Die Rouladen im Bräter {im oil} {time} kräftig anbraten. Die gehackten Blätter und {den stock} zugeben und zugedeckt {time2} schmoren, bis die Füllung durchgegart ist."
   sauce: "Die Rouladen herausheben. {Den starch} kalt anrühren, in den Sud geben und {time} kochen."
   tips: "Die Blätter stellenweise dunkel werden lassen, das gibt die beste Sauce."
 it:

@@ -32,17 +32,17 @@ pt:
 fr:
   title: Beurre aux herbes maison
   aka: [beurre maître d'hôtel, beurre persillé]
-  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Incorporez {le parsley+chives}, après un séchage soigneux."
+  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Séchez soigneusement puis incorporez {le parsley+chives}."
   roll: "Roulez en cylindre dans du papier cuisson et torsadez les bouts."
-  tips: "Congelez-le en rondelles, à sortir au besoin."
+  tips: "Congelez-le en rondelles, à sortir selon vos besoins."
 de:
   title: Selbst gemachte Kräuterbutter
   mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken tupfen und untermischen."
-  roll: "In Backpapier zu einer Rolle formen und die Enden eindrehen."
+  roll: "Die Masse in Backpapier zu einer Rolle formen und die Enden eindrehen."
   tips: "In Scheiben einfrieren und nach Bedarf entnehmen."
 it:
   title: Burro alle erbe fatto in casa
   aka: [burro aromatizzato]
-  mix: "Lavorate {il butter} a crema con {il salt+garlic+lemon}. Incorporate {il parsley+chives}, senza tracce di umidità."
+  mix: "Lavorate {il butter} a crema con {il salt+garlic+lemon}. Asciugate bene {il parsley+chives} e incorporate il tutto."
   roll: "Formate un cilindro nella carta forno e chiudete le estremità."
   tips: "Congelatelo a rondelle, da usare all'occorrenza."

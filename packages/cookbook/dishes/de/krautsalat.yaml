@@ -19,7 +19,7 @@ en:
   aka: [German coleslaw]
   knead: "Knead {the cabbage} hard with {the salt} for {time}, until limp and juicy."
   dress: "Fry {the onion+bacon} in {the oil} for {time}. Add {the vinegar+water+sugar+caraway} and bring to the boil."
-  steep: "Pour hot over the salad, toss and leave for at least {time}."
+  steep: "Pour the hot dressing over the salad, toss and leave for at least {time}."
   tips: "It is milder and better after a night in the fridge."
 es:
   title: "Ensalada bávara de {cabbage.sg}"
@@ -48,7 +48,7 @@ de:
   tips: "Nach einer Nacht im Kühlschrank schmeckt er noch runder."
 it:
   title: Insalata di cavolo alla bavarese
-  knead: "Massaggiate con forza {il cabbage} con {il salt} per {time}, finché si ammorbidisce."
+  knead: "Massaggiate con forza {il cabbage} con {il salt} per {time}, finché le foglie si ammorbidiscono."
   dress: "Rosolate {il onion+bacon} {nel oil} per {time}. Unite {il vinegar+water+sugar+caraway} e portate a bollore."
   steep: "Versate il condimento bollente sull'insalata, mescolate e fate riposare almeno {time}."
   tips: "Dopo una notte in frigorifero è ancora più buona."

@@ -18,7 +18,7 @@ en:
   title: Hamburg labskaus
   aka: [German sailor's hash]
   fry: "Meanwhile soften {the onion} in half of {the butter} for {time}. Add {the beef} and stir for {time2}, until it falls apart and is cooked through."
-  mash: "Mash {the potato} coarsely and stir in the meat with {the beet+pepper}. Loosen with brine from {the gherkin} and heat through."
+  mash: "Mash {the potato} coarsely and stir in the meat with {the beet+pepper}. Loosen with a little brine from {the gherkin} and heat through."
   eggs: "Fry {the egg} in the rest of {the butter} for {time} and set on top. Serve with {the gherkin+herring}."
   tips: "Taste before seasoning further: the meat and the brine are salty."
 es:

@@ -18,11 +18,11 @@ steps: { knead: 10, rise: 45, shape: 15 + 30, heat-oven: 220C, dip: 30s, bake: 1
 en:
   title: German soft pretzels
   aka: [pretzels, soft pretzels]
-  knead: "Knead {the flour+water+yeast+butter+sugar} with most of {the salt} for {time}, to a firm, smooth dough."
+  knead: "Knead {the flour+water+yeast+butter+sugar} with most of {the salt} for {time} to make a firm, smooth dough."
   shape: "Roll portions into {55 cm} ropes, thick in the middle. Twist the ends together and press them onto the loop. Refrigerate uncovered for {time2}, until a skin forms."
   dip: "Add {the soda} gradually to the boiling {bath} in a tall pot, as it foams. Simmer each piece for {time} and lift onto a lined tray."
   bake: "Slash the thick part, sprinkle with the remaining salt and bake for {time}, until deep brown."
-  tips: "Do not use an aluminium pot or a bare tray: the bath corrodes them."
+  tips: "Do not use an aluminium pot or a bare tray: the soda solution corrodes them."
 es:
   title: Pretzels alemanes
   aka: [bretzel, pretzel]
@@ -37,29 +37,29 @@ pt:
   knead: "Sove {o flour+water+yeast+butter+sugar} com a maior parte {do salt} por {time}, até a massa ficar firme e lisa."
   shape: "Faça cordões de {55 cm}, mais grossos no meio. Cruze as pontas e prenda no laço. Leve à geladeira sem cobrir por {time2}."
   dip: "Junte {o soda} aos poucos {ao bath} fervente em uma panela alta, pois faz espuma. Escalde cada peça por {time} e passe para uma assadeira forrada."
-  bake: "Faça um corte na parte grossa, polvilhe o sal restante e asse por {time}, até dourar bem."
+  bake: "Faça um corte na parte grossa, polvilhe com o sal restante e asse por {time}, até dourar bem."
   tips: "Não use panela de alumínio: este banho corrói o metal."
 fr:
   title: Bretzels maison
   aka: [bretzel]
-  knead: "Pétrissez {le flour+water+yeast+butter+sugar} {time} avec l'essentiel {du salt}, en une pâte ferme et lisse."
+  knead: "Pétrissez {le flour+water+yeast+butter+sugar} {time} avec l'essentiel {du salt}, jusqu'à obtenir une pâte ferme et lisse."
   shape: "Roulez des cordons de {55 cm}, renflés au centre. Croisez les bouts et soudez-les sur la boucle. Réfrigérez {time2} à découvert."
-  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque pièce {time} et posez-la sur une plaque chemisée."
+  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque bretzel {time} et posez-la sur une plaque chemisée."
   bake: "Incisez la partie épaisse, parsemez du reste de sel et enfournez {time}, jusqu'à obtenir une belle couleur brune."
   tips: "Évitez l'aluminium : le bain l'attaque."
 de:
   title: Laugenbrezeln
   aka: [Laugenbrezel, Brezen, Laugengebäck]
   knead: "{Den flour+water+yeast+butter+sugar} mit dem Großteil {vom salt} {time} zu einem festen, glatten Teig kneten."
-  shape: "Zu {55 cm} langen Strängen mit dickem Bauch rollen. Die Enden verschlingen und andrücken. Offen {time2} kalt stellen, bis sich eine Haut bildet."
+  shape: "Den Teig zu {55 cm} langen Strängen mit dickem Bauch rollen. Die Enden verschlingen und andrücken. Offen {time2} kalt stellen, bis sich eine Haut bildet."
   dip: "{Den soda} in einem hohen Topf nach und nach in das kochende {bath} geben, es schäumt. Jeden Teigling {time} darin sieden und auf Backpapier legen."
-  bake: "Den Bauch einschneiden, mit dem übrigen Salz bestreuen und in {time} kräftig braun backen."
+  bake: "Den Bauch einschneiden, die Brezeln mit dem übrigen Salz bestreuen und in {time} kräftig braun backen."
   tips: "Keinen Topf und kein blankes Blech aus Aluminium verwenden, die Lauge greift es an."
 it:
   title: Brezel bavaresi
   aka: [pretzel, bretzel]
   knead: "Impastate {il flour+water+yeast+butter+sugar} con gran parte {del salt} per {time}, finché l'impasto è sodo e liscio."
-  shape: "Formate cordoni di {55 cm}, più spessi al centro. Incrociate le punte e fissatele sull'anello. Tenete in frigorifero {time2}, senza coprire."
-  dip: "Versate {il soda} poco per volta {nel bath} bollente, in una pentola alta perché fa schiuma. Scottate ogni pezzo {time} e mettetelo su una teglia foderata."
-  bake: "Incidete la parte spessa, cospargete con il sale rimasto e cuocete {time}, finché sono ben bruniti."
+  shape: "Formate cordoni di {55 cm}, più spessi al centro. Incrociate le punte e fissatele sull'anello. Tenete in frigorifero per {time2}, senza coprire."
+  dip: "Versate {il soda} poco per volta {nel bath} bollente, in una pentola alta perché fa schiuma. Scottate ogni pezzo per {time} e mettetelo su una teglia foderata."
+  bake: "Incidete la parte spessa, cospargete con il sale rimasto e cuocete {time}, finché i brezel sono di un bel colore bruno."
   tips: "Evitate l'alluminio: il bagno lo corrode."

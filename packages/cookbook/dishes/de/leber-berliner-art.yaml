@@ -19,7 +19,7 @@ en:
   onions: "Fry {the onion} in half of {the butter} over a medium heat for {time}, until golden brown. Keep warm."
   apples: "Fry {the apple} in the rest of {the butter} for {time}, turning once, until just soft. Keep warm too."
   fry: "Pat {the liver} dry, dust with {the flour} and fry in {the oil} over a medium heat for {time} a side, until just cooked through."
-  finish: "Season only now with {the salt+pepper}, and top with {the apple+onion}."
+  finish: "Only then season with {the salt+pepper}, and top with {the apple+onion}."
   serve: "With {mashed-potato}."
 es:
   title: Hígado a la berlinesa
@@ -58,6 +58,6 @@ it:
   aka: [fegato con mele e cipolle]
   onions: "Dorate {il onion} in metà {del butter} per {time} a fuoco medio. Tenete in caldo."
   apples: "Rosolate {il apple} nel resto {del butter} per {time}, girando una volta, e tenete da parte."
-  fry: "Asciugate {il liver}, {liver=passatelo} {nel flour} e {liver=rosolatelo} {nel oil} per {time} per lato a fuoco medio, finché è ben cotto ma morbido."
+  fry: "Asciugate {il liver}, {liver=passatelo} {nel flour} e {liver=rosolatelo} {nel oil}, {time} per lato a fuoco medio, finché la carne è ben cotta ma morbida."
   finish: "Condite solo ora con {il salt+pepper} e coprite con {il apple+onion}."
   serve: "Con {mashed-potato}."

@@ -19,7 +19,7 @@ es:
   eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara, {egg=colócalo} encima y sirve con {el mustard}."
 pt:
   title: Leberkäse com ovo
-  brown: "Faça pequenos cortes na borda {do loaf} para não enrolar. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."
+  brown: "Faça pequenos cortes na borda {do loaf} para as fatias não encurvarem. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."
   eggs: "Frite {o egg} na mesma frigideira por {time}, até a clara firmar. Coloque sobre as fatias e sirva com {o mustard}."
 fr:
   title: Leberkäse et œuf au plat
@@ -31,5 +31,5 @@ de:
   eggs: "{Den egg} in die Pfanne schlagen und {time} braten, bis das Weiße fest ist. Auf die Scheiben setzen und mit {dem mustard} servieren."
 it:
   title: Leberkäse con uovo al tegamino
-  brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolatele {nel oil} a fuoco medio {time} per lato e tenete in caldo."
+  brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolatele {nel oil} a fuoco medio, {time} per lato, e tenetele in caldo."
   eggs: "Rompete {il egg} nella padella e cuocete {time}, finché il bianco è rappreso. {egg=Adagiatelo} sulle fette e servite con {il mustard}."

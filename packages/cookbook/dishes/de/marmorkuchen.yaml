@@ -35,13 +35,13 @@ pt:
   aka: [bolo mesclado]
   beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até ficar fofo, e junte {o egg} aos poucos."
   mix: "Misture rapidamente {o flour+powder} com dois terços {do milk}."
-  swirl: "Ponha dois terços da massa em uma forma de furo de {pan 24} untada. Misture o resto com {o cocoa} e o resto {do milk}, espalhe por cima e faça movimentos circulares com um garfo."
+  swirl: "Ponha dois terços da massa em uma forma untada de {pan 24}, com furo no meio. Misture o resto com {o cocoa} e o resto {do milk}, espalhe por cima e faça movimentos circulares com um garfo."
   bake: "Asse por {time}, até um palito sair limpo."
-  tips: "Use tudo em temperatura ambiente, para a massa não talhar."
+  tips: "Use tudo à temperatura ambiente, para a massa não talhar."
 fr:
   title: Marbré allemand
   aka: [gâteau marbré]
-  beat: "Battez {le butter+sugar+vanilla+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+vanilla+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   mix: "Incorporez rapidement {le flour+powder}, ainsi que les deux tiers {du milk}."
   swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le reste avec {le cocoa} et le reste {du milk}, étalez dessus et tracez des spirales à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."

@@ -33,7 +33,7 @@ pt:
   aka: [salada de arenque alemã]
   dress: "Misture {o cream+yogurt+sugar+pepper} com um pouco do líquido {do gherkin}."
   fold: "Envolva nesse molho {o herring+apple+onion+gherkin+dill}."
-  tips: "Se o peixe estiver muito salgado, deixe antes de molho em água fria."
+  tips: "Se o peixe estiver muito salgado, deixe-o antes de molho em água fria."
   serve: "Com {potato.pl} cozidas quentes."
 fr:
   title: Harengs à la crème et aux pommes

@@ -20,7 +20,7 @@ steps: { knead: 8 + 30, filling: "12, during", shape: 25, poach: 12-15 }
 en:
   title: Swabian Maultaschen
   aka: [German ravioli]
-  knead: "Knead {the flour+egg} for {time}, adding a spoonful of water if dry. Wrap and rest for {time2}."
+  knead: "Knead {the flour+egg} for {time}, adding a spoonful of water if the dough is dry. Wrap and rest for {time2}."
   filling: "Fry {the onion} in {the butter} for {time}, until golden. Cool half and mix with {the meat+spinach+crumbs+bind+nutmeg+salt}."
   shape: "Roll the dough into thin strips {15 cm} wide. Spread with the filling, wet the edge and fold over lengthwise in three. Press down every {6 cm} with a spoon handle and cut there."
   poach: "Poach in {the stock} for {time}, until cooked through. Serve in the broth, topped with the rest of {the onion}."
@@ -55,7 +55,7 @@ de:
   knead: "{Den flour+egg} {time} kneten, bei Bedarf einen Löffel Wasser zugeben. Eingewickelt {time2} ruhen lassen."
   filling: "{Den onion} {im butter} {time} goldbraun braten. Die Hälfte abgekühlt mit {dem meat+spinach+crumbs+bind+nutmeg+salt} vermengen."
   shape: "Den Teig zu dünnen, {15 cm} breiten Bahnen ausrollen. Die Füllung aufstreichen, den Rand befeuchten und die Bahnen längs dreilagig falten. Alle {6 cm} mit einem Kochlöffelstiel abdrücken und durchschneiden."
-  poach: "{Im stock} {time} ziehen lassen, bis die Füllung durchgegart ist. Darin mit dem Rest {onion} servieren."
+  poach: "Die Maultaschen {im stock} {time} ziehen lassen, bis die Füllung durchgegart ist. Im Sud mit dem Rest {onion} servieren."
   tips: "Reste in Streifen schneiden und mit {egg.sg} braten."
 it:
   title: Maultaschen

@@ -17,7 +17,7 @@ items:
 steps: { boil: 8 + 3, dress: 3, toss: 3, chill: 60 }
 en:
   title: German pasta salad
-  boil: "Boil {the pasta} in salted water for {time}, add {the pea} and cook for {time2} more. Drain and rinse cold."
+  boil: "Boil {the pasta} in salted water for {time}, add {the pea} and cook for {time2} more. Drain and rinse in cold water."
   dress: "Stir {the mayo+yogurt+mustard} with a good splash of the brine from {the gherkin}, and season with {salt+pepper}."
   toss: "Toss everything with {the gherkin+sausage}.[ Chop and fold in {the egg}.]"
   tips: "It soaks up the dressing, so loosen it with more brine before serving."
@@ -30,7 +30,7 @@ es:
 pt:
   title: "Salada de {pasta} alemã"
   aka: [macarronese alemã]
-  boil: "Cozinhe {o pasta} em água com sal por {time}, junte {o pea} e deixe mais {time2}. Escorra e passe em água fria."
+  boil: "Cozinhe {o pasta} em água com sal por {time}, junte {o pea} e deixe mais {time2}. Escorra e passe por água fria."
   dress: "Misture {o mayo+yogurt+mustard} com um pouco do líquido {do gherkin} e tempere com {salt+pepper}."
   toss: "Misture tudo com {o gherkin+sausage}.[ Pique e junte {o egg}.]"
   tips: "A salada absorve o molho: junte mais líquido da conserva antes de servir."

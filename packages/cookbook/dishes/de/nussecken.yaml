@@ -21,7 +21,7 @@ en:
   top: "Boil the rest of {the butter+sugar} briefly with {the water}, stir in {the hazelnut} and spread evenly on top."
   bake: "Bake for {time}, until golden brown. Cool for {time2}, then cut into squares and halve these into triangles."
   dip: "Once cold, dip the sharp corners in {the chocolate} and leave on baking paper for {time2}."
-  tips: "Cut them lukewarm: when cold, the topping splinters."
+  tips: "Cut them while lukewarm: when cold, the topping splinters."
 es:
   title: Nussecken
   aka: [triángulos alemanes de avellana]
@@ -37,27 +37,27 @@ pt:
   top: "Ferva rapidamente o resto {do butter+sugar} com {o water}, junte {o hazelnut} e espalhe por cima."
   bake: "Asse por {time}, até dourar. Deixe amornar por {time2}, corte em quadrados e depois em triângulos."
   dip: "Depois de frios, mergulhe as pontas {no chocolate} e deixe sobre o papel por {time2}."
-  tips: "Corte ainda mornos: fria, a cobertura quebra."
+  tips: "Corte com a massa ainda morna: depois de fria, a cobertura racha."
 fr:
   title: Nussecken
   aka: [triangles aux noisettes]
   base: "Pétrissez {le flour+baking+milk} avec la moitié {du butter} et un tiers {du sugar}. Tassez dans un moule chemisé de {pan 20x30} et tartinez {de jam}."
-  top: "Faites bouillir un instant le reste {du butter+sugar} avec {le water}, ajoutez {le hazelnut} et étalez dessus."
+  top: "Faites bouillir un instant le reste {du butter+sugar} avec {le water}, ajoutez {le hazelnut} et étalez le mélange sur la pâte."
   bake: "Faites dorer {time} au four. Laissez tiédir {time2}, puis coupez en carrés et recoupez-les en triangles."
   dip: "Quand ils sont froids, trempez-en les pointes dans {le chocolate} et laissez prendre {time2} sur du papier cuisson."
   tips: "Découpez-les tièdes : à froid, le dessus se brise."
 de:
   title: Nussecken
   base: "{Den flour+baking+milk} mit der halben Menge {butter} und einem Drittel {vom sugar} verkneten. In eine ausgelegte Form ({pan 20x30}) drücken und mit {dem jam} bestreichen."
-  top: "Den Rest von {butter+sugar} mit {dem water} kurz aufkochen, {den hazelnut} einrühren und gleichmäßig aufstreichen."
+  top: "Den Rest von {butter+sugar} mit {dem water} kurz aufkochen, {den hazelnut} einrühren und die Masse gleichmäßig aufstreichen."
   bake: "In {time} goldbraun backen. {time2} abkühlen lassen, in Quadrate und diese in Dreiecke schneiden."
   dip: "Nach dem Erkalten die spitzen Ecken in {den chocolate} tauchen und auf Backpapier {time2} fest werden lassen."
   tips: "Lauwarm schneiden, kalt splittert der Belag."
 it:
   title: Nussecken
   aka: [triangoli alle nocciole]
-  base: "Impastate {il flour+baking+milk} con metà {del butter} e un terzo {del sugar}. Premete in una teglia foderata da {pan 20x30} e spalmate con {il jam}."
-  top: "Bollite un attimo il resto {del butter+sugar} con {il water}, unite {il hazelnut} e livellate il composto sulla base."
+  base: "Impastate {il flour+baking+milk} con metà {del butter} e un terzo {del sugar}. Premete l'impasto in una teglia foderata da {pan 20x30} e spalmate con {il jam}."
+  top: "Fate bollire per un attimo il resto {del butter+sugar} con {il water}, unite {il hazelnut} e livellate il composto sulla base."
   bake: "Dorate in forno per {time}. Fate intiepidire {time2} e tagliate a quadrati, poi a triangoli."
-  dip: "Una volta freddi, tuffate le punte {nel chocolate} e lasciate {time2} su carta forno."
+  dip: "Quando sono freddi, tuffatene le punte {nel chocolate} e lasciateli asciugare per {time2} su carta forno."
   tips: "Tagliateli tiepidi: da fredda la copertura si spezza."

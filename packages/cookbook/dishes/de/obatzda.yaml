@@ -20,7 +20,7 @@ en:
   mash: "Mash {the camembert}, rind and all, with a fork, then work in {the butter+soft}, keeping some texture."
   season: "Stir in {the paprika+caraway+beer}, season with {salt} and leave for {time}."
   finish: "Top with {the onion+chives} just before serving."
-  tips: "Raw {onion} turns bitter if mixed in ahead."
+  tips: "Raw {onion} turns bitter if mixed in too far ahead."
 es:
   title: Obatzda
   aka: [crema de queso bávara]

@@ -17,8 +17,8 @@ en:
   title: Boiled potatoes with herb quark
   boil: "Boil {the potato} unpeeled in salted water for {time}, until tender."
   stir: "Meanwhile beat {the quark+milk} until creamy and stir in {the onion+chives+salt+pepper}."
-  peel: "Drain, let the steam escape and peel at the table. Serve with the dip[ and a drizzle of {the oil}]."
-  tips: "Choose {potato.pl} of the same size, so that they are done together."
+  peel: "Drain the potatoes, let them steam dry and peel at the table. Serve with the dip[ and a drizzle of {the oil}]."
+  tips: "Choose {potato.pl} of the same size, so that they cook in the same time."
 es:
   title: "{Potato.pl} con quark a las hierbas"
   boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
@@ -50,4 +50,4 @@ it:
   boil: "Lessate {il potato} con la buccia in acqua salata per {time}, finché una lama entra facilmente."
   stir: "Intanto lavorate {il quark+milk} e unite {il onion+chives+salt+pepper}."
   peel: "Scolate, fate uscire il vapore e pelate a tavola. Servite con la salsa[ e un filo di {oil}]."
-  tips: "Sceglietele della stessa misura, così cuociono insieme."
+  tips: "Scegliete patate della stessa misura, così cuociono insieme."

@@ -16,8 +16,8 @@ steps: { mix: 5, heat-frying-oil: "5, 165C, of oil, during", fry: 5-6 + 12, coat
 en:
   title: Quarkbällchen
   aka: [quark doughnuts]
-  mix: "Whisk {the egg+sugar} until frothy. Stir in {the quark}, then {the flour+powder}, to a sticky dough."
-  fry: "Drop in heaped teaspoonfuls, a few at a time, and fry for {time}, turning, until deep golden. Split one to check that the middle is dry."
+  mix: "Whisk {the egg+sugar} until frothy. Stir in {the quark}, then {the flour+powder}, to make a sticky dough."
+  fry: "Drop heaped teaspoonfuls into the hot oil, a few at a time, and fry for {time}, turning, until deep golden. Split one to check that the middle is dry."
   coat: "Drain and roll in {the coat+cinnamon} while warm."
 es:
   title: Quarkbällchen (buñuelos alemanes)
@@ -27,8 +27,8 @@ es:
 pt:
   title: Quarkbällchen (bolinhos fritos alemães)
   mix: "Bata {o egg+sugar} até espumar. Junte {o quark} e depois {o flour+powder}; a massa fica pegajosa."
-  fry: "Coloque pequenas colheradas, poucas por vez, e frite por {time}, virando, até dourar bem. Abra um bolinho para ver se o centro está cozido."
-  coat: "Escorra e, ainda quentes, envolva com {o coat+cinnamon}."
+  fry: "Coloque pequenas colheradas, poucas de cada vez, e frite por {time}, virando, até dourar bem. Abra um bolinho para ver se o centro está cozido."
+  coat: "Escorra e passe os bolinhos ainda quentes por uma mistura feita com {o coat+cinnamon}."
 fr:
   title: Quarkbällchen (beignets allemands)
   mix: "Fouettez {le egg+sugar} en mousse. Ajoutez {le quark}, puis {le flour+powder} : la pâte reste collante."

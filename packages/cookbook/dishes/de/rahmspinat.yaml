@@ -17,7 +17,7 @@ steps: { wilt: 6, sauce: 4 + 3, finish: 3 }
 en:
   title: German creamed spinach
   wilt: "Wilt {the spinach} in a large covered pot over a high heat. Cool under the tap, squeeze out and chop finely."
-  sauce: "Soften {the onion+garlic} in {the butter} for {time}. Stir in {the flour}, then {the cream} and a ladleful of water, and simmer for {time2}."
+  sauce: "Soften {the onion+garlic} in {the butter} for {time}. Stir in {the flour}, then {the cream} and a little water, and simmer for {time2}."
   finish: "Add the leaves, heat for {time} and season with {the salt+pepper+nutmeg}. Blend briefly for a smoother finish."
   serve: "With boiled {potato.pl} and fried {egg.pl}."
 es:
@@ -28,7 +28,7 @@ es:
   serve: "Con {potato.pl} cocidas y {egg.pl} fritos."
 pt:
   title: Creme de espinafre à alemã
-  wilt: "Deixe murchar {o spinach} em uma panela grande tampada, em fogo alto. Passe em água fria, esprema e pique bem."
+  wilt: "Deixe murchar {o spinach} em uma panela grande tampada, em fogo alto. Passe por água fria, esprema e pique bem."
   sauce: "Refogue {o onion+garlic} {no butter} por {time}. Junte {o flour}, depois {o cream} e uma concha de água, e cozinhe por {time2}."
   finish: "Acrescente a verdura, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Triture um pouco se quiser um creme mais liso."
   serve: "Com {potato.pl} cozidas e {egg.pl} fritos."

@@ -25,9 +25,9 @@ en:
   aka: [beef olives, beef roulades]
   roll: "Flatten {the beef} into long slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, roll up tightly and tie."
   sear: "Brown the rolls in {the oil} in a heavy pot over a high heat for {time} and lift out. Fry the rest of {the onion} with {the carrot+paste} for {time2}."
-  braise: "Pour in {the wine+stock} and scrape up the browned bits. Return the rolls, cover and braise gently for {time}, until a fork slides in easily."
+  braise: "Pour in {the wine+stock} and scrape up the browned bits. Return the rolls to the pot, cover and braise gently for {time}, until a fork slides in easily."
   sauce: "Lift out and untie. Strain the sauce, whisk in {the starch} mixed with cold water and boil until glossy."
-  tips: "Brown them really dark: that is where the gravy gets its flavour."
+  tips: "Brown the rolls really well: that is where the gravy gets its flavour."
 es:
   title: Rouladen alemanes
   aka: [rollos de carne alemanes]
@@ -41,7 +41,7 @@ pt:
   aka: [bife à rolê alemão]
   roll: "Bata {o beef} para afinar e alongar, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
   sear: "Doure os rolos {no oil} por {time} em fogo alto e retire. Refogue o resto {do onion} com {o carrot+paste} por {time2}."
-  braise: "Solte o fundo com {o wine+stock}, junte de novo os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
+  braise: "Regue com {o wine+stock}, raspe o fundo, junte de novo os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
   sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar."
   tips: "Doure muito bem: é daí que vem o sabor do molho."
 fr:
@@ -57,8 +57,8 @@ de:
   roll: "{Den beef} flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
   sear: "Im Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {onion} mit {dem carrot+paste} {time2} rösten."
   braise: "Mit {dem wine+stock} ablöschen, das Fleisch einlegen und zugedeckt bei milder Hitze {time} schmoren, bis eine Gabel leicht hineingleitet."
-  sauce: "Die Rouladen herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, einrühren und aufkochen."
-  tips: "Richtig dunkel anbraten, davon lebt die Sauce."
+  sauce: "Die Rouladen herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, zugeben und alles aufkochen."
+  tips: "Die Rouladen richtig dunkel anbraten, davon lebt die Sauce."
 it:
   title: Involtini di manzo alla tedesca
   roll: "Battete {il beef} per allungare e assottigliare la carne, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."

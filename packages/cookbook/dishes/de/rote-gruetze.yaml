@@ -18,7 +18,7 @@ en:
   thicken: "Whisk in the cold mixture and boil for {time}, until clear and thick."
   fruit: "Fold in {the berries}, bring just back to the boil and pour into a bowl."
   pour: "Serve cold[, with {the cream} poured over]."
-  tips: "Frozen fruit can go in without thawing; boil it through briefly."
+  tips: "Frozen fruit can go in without thawing; just boil it briefly."
 es:
   title: Rote Grütze
   aka: [compota alemana de frutos rojos]
@@ -46,7 +46,7 @@ fr:
 de:
   title: Rote Grütze
   aka: [Beerengrütze]
-  mix: "{Den starch} mit etwas {juice} glatt rühren. Den Rest mit {dem sugar+vanilla} aufkochen."
+  mix: "{Den starch} mit etwas {juice} glatt rühren. Den übrigen Saft mit {dem sugar+vanilla} aufkochen."
   thicken: "Die kalte Mischung einrühren und {time} kochen, bis alles klar und dick ist."
   fruit: "{Den berries} unterheben, einmal aufwallen lassen und in eine Schüssel füllen."
   pour: "Kalt servieren[ und {den cream} darübergießen]."
@@ -57,5 +57,5 @@ it:
   mix: "Sciogliete {il starch} in un po' di {juice}. Portate a bollore il resto con {il sugar+vanilla}."
   thicken: "Unite con la frusta il composto freddo e fate addensare {time}."
   fruit: "Aggiungete {il berries}, fate riprendere il bollore e versate in una ciotola."
-  pour: "Servite ben fredda[, con {il cream}]."
+  pour: "Servite la composta ben fredda[, con {il cream}]."
   tips: "La frutta surgelata si usa senza scongelarla; fatela bollire un momento."

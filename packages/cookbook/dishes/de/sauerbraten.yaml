@@ -27,7 +27,7 @@ en:
   aka: [German pot roast]
   marinate: "Boil {the wine+vinegar+water} with {the onion+carrot+bay+clove+juniper} and cool completely. Pour over {the beef} and refrigerate for {time}, turning daily."
   sear: "Strain, keeping the marinade. Dry the meat, rub with {the salt} and brown in {the oil} in a heavy pot for {time}. Add the vegetables and fry for {time2}."
-  braise: "Pour in marinade to come halfway up, cover and braise gently for {time}, turning once, until tender."
+  braise: "Pour in enough marinade to come halfway up, cover and braise gently for {time}, turning once, until tender."
   sauce: "Lift out the meat. Strain the liquid and simmer with {the cake+sugar+raisin} for {time}, whisking until thick. Slice the meat and serve in the sauce."
   serve: "With {potato-dumpling.pl} and {red-cabbage}."
 es:
@@ -58,14 +58,14 @@ de:
   title: Rheinischer Sauerbraten
   marinate: "{Den wine+vinegar+water} mit {dem onion+carrot+bay+clove+juniper} aufkochen und ganz abkühlen lassen. {Den beef} darin {time} im Kühlschrank beizen, täglich wenden."
   sear: "Abgießen und die Beize auffangen. Das Fleisch trocken tupfen, mit {dem salt} einreiben und im Bräter {im oil} {time} anbraten. Das Gemüse {time2} mitrösten."
-  braise: "Bis zur halben Höhe Beize angießen und zugedeckt bei milder Hitze {time} weich schmoren, einmal wenden."
+  braise: "So viel Beize angießen, dass das Fleisch halb bedeckt ist, und es zugedeckt bei milder Hitze {time} weich schmoren, einmal wenden."
   sauce: "Das Fleisch herausnehmen. Den Sud durchsieben und mit {dem cake+sugar+raisin} unter Rühren {time} sämig kochen. Das Fleisch aufschneiden und in der Sauce servieren."
   serve: "Mit {potato-dumpling.pl} und {red-cabbage}."
 it:
   title: Sauerbraten
   aka: [brasato agrodolce tedesco]
-  marinate: "Bollite {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e fate raffreddare. Versate {sul beef} e tenete in frigorifero {time}, girando ogni giorno."
+  marinate: "Fate bollire {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e fate raffreddare. Versate {sul beef} e tenete in frigorifero per {time}, girando ogni giorno."
   sear: "Scolate conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure e cuocete per {time2}."
   braise: "Bagnate fino a metà altezza con la marinata, coprite e stufate {time} a fuoco dolce, girando una volta, finché la carne è tenera."
-  sauce: "Togliete la carne. Filtrate il fondo e addensatelo {time} con {il cake+sugar+raisin}, mescolando. Servite la carne a fette con la salsa."
+  sauce: "Togliete la carne. Filtrate il fondo e fatelo addensare per {time} con {il cake+sugar+raisin}, mescolando. Servite la carne a fette con la salsa."
   serve: "Con {potato-dumpling.pl} e {red-cabbage}."

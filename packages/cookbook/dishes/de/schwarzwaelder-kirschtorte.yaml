@@ -25,9 +25,9 @@ en:
   aka: [Black Forest cake]
   sponge: "Whisk {the egg+sugar} for {time}, until pale and very thick. Sift over {the flour+cocoa+powder} and fold in."
   bake: "Bake in a base-lined {pan 26} springform tin for {time}, until springy. Cool for {time2} and cut into three layers."
-  fruit: "Set aside a handful of {the cherry}. Simmer the rest with {the starch} stirred into {the juice} for {time}, until thick, and cool."
-  layer: "Whip {the cream+icing} stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of {the cream}, the second with another quarter, and top with the third."
-  coat: "Coat the cake with most of what is left and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
+  fruit: "Set aside a few of {the cherry}. Simmer the rest with {the starch} stirred into {the juice} for {time}, until thick, and cool."
+  layer: "Whip {the cream+icing} until stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of {the cream}, the second with another quarter, and top with the third."
+  coat: "Coat the cake with most of the remaining cream and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
   tips: "Fruit from a jar works well: use its juice for the filling."
 es:
   title: Tarta Selva Negra

@@ -20,7 +20,7 @@ en:
   title: Bavarian roast pork
   aka: [German roast pork with crackling]
   start: "Rub {the pork} with {the garlic+caraway}, plus half of {the salt}. Lay rind down in a roasting tin with {the onion+carrot+stock} and roast for {time}."
-  roast: "Turn, score the softened rind in diamonds and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin by degrees]."
+  roast: "Turn, score the softened rind in diamonds and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin a little at a time]."
   crisp: "Raise the heat to {temp} and roast for {time}, until the rind crackles."
   gravy: "Rest the meat uncovered for {time}. Strain and skim the juices, and boil them down for gravy."
   tips: "Ask for a joint with its rind, and never baste the top."
@@ -34,7 +34,7 @@ es:
 pt:
   title: Assado de porco bávaro
   start: "Esfregue {o pork} com {o garlic+caraway}, mais metade {do salt}. Ponha com a pele para baixo em uma assadeira com {o onion+carrot+stock} e asse por {time}."
-  roast: "Vire, risque a pele em losangos e esfregue o sal restante. Asse por {time}, até amaciar e cozinhar por completo[, juntando {o beer} à assadeira aos poucos]."
+  roast: "Vire, faça cortes em losango na pele e esfregue o sal restante. Asse por {time}, até amaciar e cozinhar por completo[, juntando {o beer} à assadeira aos poucos]."
   crisp: "Aumente para {temp} e asse por {time}, até a pele estalar."
   gravy: "Deixe descansar por {time} sem cobrir. Coe o molho, tire a gordura e reduza."
   tips: "Compre a peça com pele e não a regue por cima."
@@ -47,15 +47,15 @@ fr:
   tips: "Demandez un morceau avec sa couenne, et ne l'arrosez pas."
 de:
   title: Bayerischer Schweinebraten
-  start: "{Den pork} mit {dem garlic+caraway} sowie der halben Menge {salt} einreiben. Mit der Schwarte nach unten mit {dem onion+carrot+stock} in einen Bräter geben und {time} garen."
+  start: "{Den pork} mit {dem garlic+caraway} sowie der halben Menge {salt} einreiben. Das Fleisch mit der Schwarte nach unten zusammen mit {dem onion+carrot+stock} in einen Bräter geben und {time} garen."
   roast: "Wenden, die weiche Schwarte rautenförmig einschneiden und mit dem übrigen Salz einreiben. {time} braten, bis das Fleisch weich und durchgegart ist[, dabei nach und nach {den beer} angießen]."
   crisp: "Auf {temp} hochschalten und {time} braten, bis die Kruste aufplatzt."
   gravy: "Offen {time} ruhen lassen. Den Bratensaft durchsieben, entfetten und einkochen."
   tips: "Ein Stück mit Schwarte kaufen und die Kruste nicht begießen."
 it:
   title: Arrosto di maiale alla bavarese
-  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete la carne in teglia con la cotenna verso il basso, insieme {al onion+carrot+stock}, e infornate {time}."
-  roast: "Girate, incidete la cotenna a rombi e cospargetela del sale rimasto. Arrostite {time}, finché la carne è tenera e ben cotta[, versando man mano {il beer} nella teglia]."
+  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete la carne in teglia con la cotenna verso il basso, insieme {al onion+carrot+stock}, e infornate per {time}."
+  roast: "Girate, incidete la cotenna a rombi e cospargetela con il sale rimasto. Arrostite {time}, finché la carne è tenera e ben cotta[, versando man mano {il beer} nella teglia]."
   crisp: "Alzate il forno a {temp} per {time}, finché la cotenna è croccante."
   gravy: "Fate riposare {time} senza coprire. Filtrate il fondo, sgrassatelo e fatelo restringere."
   tips: "Chiedete un pezzo con la cotenna e non bagnatela mai."

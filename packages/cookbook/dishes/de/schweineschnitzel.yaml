@@ -18,7 +18,7 @@ en:
   title: German pork schnitzel
   aka: [pork schnitzel]
   pound: "Pound {the pork} under baking paper to {5 mm} thick and season with {the salt+pepper}."
-  coat: "Turn each piece in {the flour}, then in {the egg} and last in {the crumbs}, shaking off what is loose."
+  coat: "Turn each piece in {the flour}, then in {the egg} and finally in {the crumbs}, shaking off any excess."
   fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Fry half of the schnitzels for {time}, turn and fry for {time2}, until golden and cooked through."
   finish: "Drain on kitchen paper and fry the rest.[ Serve with {the lemon}.]"
   tips: "Do not press the coating on, and rock the pan so that the fat washes over it."
@@ -45,10 +45,10 @@ fr:
   title: Schnitzel de porc
   aka: [escalope de porc panée]
   pound: "Aplatissez {le pork} à {5 mm} sous du papier cuisson et assaisonnez avec {le salt+pepper}."
-  coat: "Passez chaque pièce dans {le flour}, puis {le egg} et enfin {le crumbs}, en secouant l'excédent."
-  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Faites dorer la moitié des pièces {time}, puis {time2} sur l'autre face, jusqu'à cuisson à cœur."
+  coat: "Passez chaque escalope dans {le flour}, puis {le egg} et enfin {le crumbs}, en secouant l'excédent."
+  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Faites dorer la moitié des escalopes {time}, puis {time2} sur l'autre face, jusqu'à cuisson à cœur."
   finish: "Égouttez sur du papier absorbant et faites frire le reste.[ Servez avec {le lemon}.]"
-  tips: "N'appuyez pas sur la panure et agitez la poêle pour la napper de gras."
+  tips: "N'appuyez pas sur la panure et agitez la poêle pour napper les escalopes de gras."
   serve: "Avec {du potato.pl} sautées ou {du fries}."
 de:
   title: Schnitzel Wiener Art
@@ -62,7 +62,7 @@ de:
 it:
   title: Schnitzel di maiale
   aka: [cotoletta di maiale alla tedesca]
-  pound: "Battete {il pork} sotto la carta forno fino a {5 mm} e condite con {il salt+pepper}."
+  pound: "Battete {il pork} sotto la carta forno fino a uno spessore di {5 mm} e condite con {il salt+pepper}."
   coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel crumbs}, scuotendo via l'eccesso."
   fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Friggete metà delle fette {time} da un lato e {time2} dall'altro, finché sono dorate e ben cotte."
   finish: "Scolate su carta da cucina e friggete le altre.[ Servite con {il lemon}.]"

@@ -20,7 +20,7 @@ en:
   title: Bavarian pork knuckle
   aka: [German pork knuckle, roast pork hock]
   rub: "Score the rind of {the pork} in diamonds and rub in {the salt}. Rub the bare meat with {the garlic+caraway}."
-  roast: "Stand bone up in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin by degrees, until cooked through and loose on the bone."
+  roast: "Stand bone up in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin a little at a time, until cooked through and loose on the bone."
   crisp: "Move to a rack over a tray and roast at {temp} for {time}, until the rind blisters all over."
   sauce: "Meanwhile strain and skim the juices and boil them down for gravy."
   tips: "Keep the rind dry: basting makes it leathery."
@@ -35,8 +35,8 @@ es:
 pt:
   title: "{pork-knuckle.sg} à bávara"
   aka: [joelho de porco assado, joelho de porco alemão]
-  rub: "Risque a pele {do pork} em losangos e esfregue {o salt}. Tempere a carne exposta com {o garlic+caraway}."
-  roast: "Ponha com o osso para cima em uma assadeira com {o onion+carrot+water}. Asse por {time}, juntando {o beer} ao fundo aos poucos, até cozinhar por completo e soltar do osso."
+  rub: "Faça cortes em losango na pele {do pork} e esfregue {o salt}. Tempere a carne exposta com {o garlic+caraway}."
+  roast: "Ponha com o osso para cima em uma assadeira com {o onion+carrot+water}. Asse por {time}, juntando {o beer} ao fundo aos poucos, até cozinhar por completo e se soltar do osso."
   crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele estalar."
   sauce: "Enquanto isso, coe o molho, tire a gordura e reduza."
   tips: "Não regue a pele, ou ela fica dura."
@@ -45,7 +45,7 @@ fr:
   aka: [jarret de porc à la bière, jambonneau grillé]
   rub: "Quadrillez la couenne {du pork} et frottez-la avec {le salt}. Enduisez la chair avec {le garlic+caraway}."
   roast: "Placez la viande debout, os vers le haut, dans un plat avec {le onion+carrot+water}. Rôtissez {time} en versant peu à peu {le beer} au fond, jusqu'à cuisson à cœur : la viande se détache de l'os."
-  crisp: "Posez sur une grille au-dessus d'une plaque et enfournez {time} à {temp}, jusqu'à ce que la couenne souffle."
+  crisp: "Posez la viande sur une grille au-dessus d'une plaque et enfournez {time} à {temp}, jusqu'à ce que la couenne souffle."
   sauce: "Pendant ce temps, filtrez le jus, dégraissez-le et faites-le réduire."
   tips: "N'arrosez pas la couenne : elle deviendrait coriace."
 de:
@@ -53,7 +53,7 @@ de:
   aka: [Schweinehaxe, Grillhaxe, Schweinshaxn, Schweinsstelze]
   rub: "Die Schwarte {vom pork} rautenförmig einritzen und mit {dem salt} einreiben. Das Fleisch an den Stellen ohne Schwarte mit {dem garlic+caraway} würzen."
   roast: "Mit dem Knochen nach oben in einen Bräter stellen und {den onion+carrot+water} zugeben. {time} braten und nach und nach {den beer} angießen, bis das Fleisch durchgegart ist und sich vom Knochen löst."
-  crisp: "Auf einen Rost über einem Blech setzen und bei {temp} {time} braten, bis die Schwarte rundum Blasen wirft."
+  crisp: "Das Fleisch auf einen Rost über einem Blech setzen und bei {temp} {time} braten, bis die Schwarte rundum Blasen wirft."
   sauce: "Inzwischen den Bratensaft durchsieben, entfetten und einkochen."
   tips: "Die Schwarte nicht begießen, sonst wird sie ledrig."
 it:

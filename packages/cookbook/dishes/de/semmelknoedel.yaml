@@ -16,8 +16,8 @@ steps: { steep: 4 + 15, shape: 6, poach: 18-20 }
 en:
   title: Bavarian bread dumplings
   aka: [bread dumplings]
-  steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over {the roll}. Cover for {time2}."
-  shape: "Work in {the egg+parsley+nutmeg+salt} lightly, and shape firm {6 cm} balls with wet hands."
+  steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over {the roll}. Cover and leave for {time2}."
+  shape: "Work in {the egg+parsley+nutmeg+salt} lightly, and shape into firm {6 cm} balls with wet hands."
   poach: "Slide into barely simmering salted water and poach uncovered for {time}, until they float and feel springy."
   tips: "Test a small one first; if it falls apart, add some {breadcrumbs}."
 es:
@@ -40,7 +40,7 @@ fr:
   steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, chauffez sans faire bouillir et versez sur {le roll}. Laissez gonfler {time2} à couvert."
   shape: "Incorporez légèrement {le egg+parsley+nutmeg+salt} et façonnez des boules fermes de {6 cm}, les mains mouillées."
   poach: "Pochez-les {time} à découvert dans l'eau salée à peine frémissante : elles doivent flotter et être souples."
-  tips: "Testez-en d'abord une petite ; si elle se défait, ajoutez {du breadcrumbs}."
+  tips: "Faites d'abord un essai avec une petite boule ; si elle se défait, ajoutez {du breadcrumbs}."
 de:
   title: Semmelknödel
   aka: [Semmelklöße, Brotknödel, Knödel]
@@ -51,7 +51,7 @@ de:
 it:
   title: Canederli di pane
   aka: [canederli]
-  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza far bollire e versate {sul roll}. Coprite per {time2}."
+  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza far bollire e versate {sul roll}. Coprite e fate riposare per {time2}."
   shape: "Amalgamate con {il egg+parsley+nutmeg+salt} e formate palle compatte di {6 cm} con le mani bagnate."
   poach: "Cuocetele {time} senza coperchio in acqua salata che freme appena, finché galleggiano e sono elastiche."
   tips: "Provatene prima una piccola: se si sfalda, aggiungete {breadcrumbs}."

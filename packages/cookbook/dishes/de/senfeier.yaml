@@ -30,7 +30,7 @@ es:
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Ovos ao molho de mostarda
-  boil: "Cozinhe {o egg} por {time} e passe em água fria."
+  boil: "Cozinhe {o egg} por {time} e passe por água fria."
   roux: "Enquanto isso, cozinhe {o flour} {no butter} sem dourar, junte {o stock+milk} mexendo sempre e ferva por {time}."
   season: "Fora do fogo, misture {o mustard+sugar} e acerte {o salt}."
   finish: "Descasque {o egg} e aqueça no molho.[ Polvilhe com {o chives}.]"
@@ -52,7 +52,7 @@ de:
   serve: "Mit gekochten {potato.pl}."
 it:
   title: Uova in salsa di senape
-  boil: "Lessate {il egg} per {time} e raffreddate sotto l'acqua."
+  boil: "Lessate {il egg} per {time} e {egg=raffreddatelo} sotto l'acqua."
   roux: "Intanto cuocete {il flour} {nel butter} senza far colorire, stemperate con {il stock+milk} e fate sobbollire {time}."
   season: "Fuori dal fuoco unite {il mustard+sugar} e regolate di {salt}."
   finish: "Sgusciate {il egg} e {egg=scaldatelo} nella salsa.[ Cospargete con {il chives}.]"

@@ -21,8 +21,8 @@ en:
   title: East German solyanka
   brown: "Brown {the sausage+salami} in {the oil} in a large pot over a medium-high heat for {time}."
   fry: "Add {the onion+bell} and fry for {time}, stirring in {the paste+paprika} towards the end."
-  simmer: "Add {the stock+gherkin} with a ladleful of the brine, cover and simmer for {time}."
-  finish: "Season with {sugar+salt}, adding more brine until sweet and sour.[ Top with {the cream}.]"
+  simmer: "Add {the stock+gherkin} with some of the brine, cover and simmer for {time}."
+  finish: "Season with {sugar+salt}, adding more brine until the soup tastes sweet and sour.[ Top with {the cream}.]"
   tips: "Any leftover cold cuts can go in, and it is better the next day."
 es:
   title: Solianka alemana
@@ -55,7 +55,7 @@ de:
   fry: "{Den onion+bell} {time} mitbraten, gegen Ende {den paste+paprika} einrühren."
   simmer: "{Den stock+gherkin} mit einer Kelle Lake zugeben und zugedeckt {time} köcheln lassen."
   finish: "Mit {sugar+salt} sowie mehr Lake süßsauer abschmecken.[ {Den cream} daraufgeben.]"
-  tips: "Jeder Aufschnittrest darf hinein, und aufgewärmt schmeckt sie noch besser."
+  tips: "Jeder Aufschnittrest darf hinein, und aufgewärmt schmeckt die Suppe noch besser."
 it:
   title: Solianka alla tedesca
   aka: [solianka]

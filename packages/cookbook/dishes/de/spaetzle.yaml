@@ -18,7 +18,7 @@ en:
   beat: "Beat {the flour+egg+water+salt+nutmeg} with a wooden spoon for {time}, until the batter blisters and drops slowly. Rest for {time2}."
   boil: "In batches, scrape thin strips from a wet board into boiling salted water, or use a press. Lift out as soon as they float."
   toss: "Drain well and toss in {the butter} over a medium heat for {time}."
-  tips: "Rinse the board and tools in cold water: hot water cooks the batter on."
+  tips: "Rinse the board and tools in cold water: hot water cooks the batter onto them."
 es:
   title: Spätzle caseros
   beat: "Bate {el flour+egg+water+salt+nutmeg} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
@@ -28,7 +28,7 @@ es:
 pt:
   title: Spätzle caseiro
   beat: "Bata {o flour+egg+water+salt+nutmeg} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
-  boil: "Aos poucos, raspe tiras finas de uma tábua molhada para água fervente com sal. Retire assim que boiarem."
+  boil: "Aos poucos, ponha a massa em uma tábua molhada e, com uma faca, deixe cair tiras finas em água fervente com sal. Retire assim que boiarem."
   toss: "Escorra bem e salteie {no butter} por {time}, em fogo médio."
   tips: "Lave os utensílios com água fria: a quente faz a massa colar."
 fr:
@@ -42,7 +42,7 @@ de:
   title: "Schwäbische {spaetzle}"
   aka: [Spätzleteig, Spätzli, Knöpfli, Spatzen]
   beat: "{Den flour+egg+water+salt+nutmeg} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt. {time2} ruhen lassen."
-  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
+  boil: "Den Teig portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
   toss: "Gut abtropfen lassen und {im butter} bei mittlerer Hitze {time} schwenken."
   tips: "Brett und Presse kalt abspülen, mit heißem Wasser klebt der Teig fest."
 it:

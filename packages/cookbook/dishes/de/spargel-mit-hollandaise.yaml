@@ -17,7 +17,7 @@ en:
   title: White asparagus with hollandaise
   cook: "Trim the woody ends from {the asparagus}. Simmer in water with {the sugar} and most of {the salt} for {time}, until a knife slides in."
   whisk: "Meanwhile whisk {the yolk+wine} in a bowl over barely simmering water for {time}, until thick and foamy."
-  mount: "Off the heat, whisk in {the butter}, first in drops, then in a thin stream. Season with {the lemon} and the remaining salt, and spoon over the drained spears."
+  mount: "Off the heat, whisk in {the butter}, first drop by drop, then in a thin stream. Season with {the lemon} and the remaining salt, and spoon over the drained spears."
   tips: "If the sauce splits, whisk in a spoonful of ice-cold water."
 es:
   title: Espárragos blancos con salsa holandesa
@@ -40,9 +40,9 @@ fr:
 de:
   title: Spargel mit Sauce hollandaise
   aka: [weißer Spargel mit Hollandaise, Spargel kochen]
-  cook: "Die holzigen Enden {vom asparagus} abschneiden. Die Stangen in Wasser mit {dem sugar} und dem Großteil {vom salt} {time} sieden, bis ein Messer leicht hineingleitet."
+  cook: "Die holzigen Enden {vom asparagus} abschneiden. Die Stangen in Wasser mit {dem sugar} und dem Großteil {vom salt} {time} sieden lassen, bis ein Messer leicht hineingleitet."
   whisk: "Inzwischen {den yolk} mit {dem wine} über dem heißen Wasserbad {time} dickschaumig schlagen."
-  mount: "Vom Wasserbad nehmen und {den butter} erst tropfenweise, dann in dünnem Strahl unterschlagen. Mit {lemon} und dem übrigen Salz würzen und über die abgetropften Stangen geben."
+  mount: "Vom Wasserbad nehmen und {den butter} erst tropfenweise, dann in dünnem Strahl unterschlagen. Die Sauce mit {lemon} und dem übrigen Salz würzen und über die abgetropften Stangen geben."
   tips: "Gerinnt die Sauce, einen Löffel eiskaltes Wasser unterschlagen."
 it:
   title: Asparagi bianchi con salsa olandese

@@ -36,5 +36,5 @@ de:
 it:
   title: Uova al tegamino
   aka: [uovo al tegamino, uova all'occhio di bue, uovo fritto]
-  heat: "Scaldate {il fat} a fuoco medio in una padella antiaderente. Rompetevi {il egg} tenendovi vicini al fondo."
+  heat: "Scaldate {il fat} a fuoco medio in una padella antiaderente. Sgusciatevi {il egg} vicino al fondo."
   fry: "Cuocete {time}, finché il bianco è rappreso; coprite alla fine per un tuorlo più sodo. Condite con {salt+pepper}."

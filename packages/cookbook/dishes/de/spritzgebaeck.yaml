@@ -19,7 +19,7 @@ en:
   beat: "Beat {the butter+sugar+vanilla+salt} for {time}, until very pale. Briefly stir in {the flour+almond+milk}."
   pipe: "Pipe {6 cm} sticks, rings and S shapes through a large star nozzle onto lined trays. Refrigerate for {time2}."
   bake: "Bake for {time}, until golden at the edges, and cool on a rack for {time2}.[ Dip the ends in {the chocolate} and leave to set.]"
-  tips: "Fill the bag only a little at a time: it is much easier to squeeze."
+  tips: "Put only a little dough in the bag at a time: it is much easier to squeeze."
 es:
   title: Pastas rizadas alemanas
   aka: [galletas spritz]
@@ -45,13 +45,13 @@ de:
   title: Spritzgebäck
   aka: [Omas Spritzgebäck]
   beat: "{Den butter+sugar+vanilla+salt} {time} hellcremig schlagen. {Den flour+almond+milk} nur kurz unterrühren."
-  pipe: "Mit großer Sterntülle Stangen, Kränze und S-Formen von {6 cm} auf Bleche mit Backpapier spritzen. {time2} kalt stellen."
+  pipe: "Aus dem Teig mit großer Sterntülle Stangen, Kränze und S-Formen von {6 cm} auf Bleche mit Backpapier spritzen. {time2} kalt stellen."
   bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} auf einem Gitter auskühlen lassen.[ Die Enden in {den chocolate} tauchen und fest werden lassen.]"
   tips: "Immer nur wenig Teig in den Beutel füllen, dann spritzt es sich leichter."
 it:
   title: Frollini montati tedeschi
   aka: [biscotti spritz]
   beat: "Montate {il butter+sugar+vanilla+salt} per {time}, finché il composto è chiarissimo. Incorporate brevemente {il flour+almond+milk}."
-  pipe: "Con una grossa bocchetta a stella formate bastoncini, anelli ed esse di {6 cm} su teglie foderate. Tenete in frigorifero {time2}."
+  pipe: "Con una grossa bocchetta a stella formate bastoncini, anelli ed esse di {6 cm} su teglie foderate. Tenete in frigorifero per {time2}."
   bake: "Cuocete {time}, finché i bordi sono dorati, e fate raffreddare {time2} su una gratella.[ Tuffate le punte {nel chocolate} e fate rapprendere.]"
   tips: "Riempite poco la tasca: si preme molto più facilmente."

@@ -18,8 +18,8 @@ steps: { knead: 8, rise: 45, crumbs: 5, spread: 5 + 15, heat-oven: 180C, bake: 2
 en:
   title: German crumb cake
   aka: [streusel cake]
-  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for the dough for {time}, until smooth."
-  crumbs: "Rub {the top+fat+sweet+cinnamon} for the topping together and squeeze into fat crumbs."
+  knead: "For the dough, knead {the flour+milk+yeast+sugar+butter+salt} for {time}, until smooth."
+  crumbs: "For the topping, rub {the top+fat+sweet+cinnamon} together and squeeze into large crumbs."
   spread: "Roll the dough to fit a lined {pan 25x35} tin, brush with water and cover with the crumbs. Leave for {time2}."
   bake: "Bake for {time}, until pale gold."
   tips: "Put a layer of {apple.pl} or {sour-cherry.pl} under the crumbs for a juicier cake."
@@ -34,8 +34,8 @@ es:
 pt:
   title: Cuca alemã
   aka: [cuca]
-  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até ficar lisa."
-  crumbs: "Esfregue com os dedos {o top+fat+sweet+cinnamon} para a cobertura e aperte para formar grumos grandes."
+  knead: "Para a massa, sove {o flour+milk+yeast+sugar+butter+salt} por {time}, até ficar lisa."
+  crumbs: "Para a cobertura, esfarele com os dedos {o top+fat+sweet+cinnamon} e aperte para formar grumos grandes."
   spread: "Estenda a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar de leve."
   tips: "Fica mais úmida com uma camada de {apple.pl} sob a cobertura."

@@ -35,12 +35,12 @@ pt:
   title: Bolo de maçã alemão
   beat: "Bata {o butter+sugar+zest+salt} por {time}, até clarear, e junte {o egg} aos poucos."
   mix: "Misture {o flour+powder+milk} e espalhe em uma forma untada de {pan 26}."
-  top: "Tire o miolo {do apple}, faça cortes finos no lado curvo e afunde de leve na massa, com os cortes para cima."
+  top: "Tire o miolo {do apple}, faça cortes finos no lado curvo e afunde de leve os pedaços na massa, com os cortes para cima."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
   tips: "Pincele com {apricot-jam} quente para dar brilho."
 fr:
   title: Gâteau aux pommes allemand
-  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   mix: "Incorporez {le flour+powder+milk} et étalez dans un moule graissé de {pan 26}."
   top: "Épépinez {le apple}, striez le côté bombé et enfoncez légèrement les morceaux dans la pâte, stries vers le haut."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."

@@ -20,7 +20,7 @@ es:
 pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
-  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele estoura. Corte ao comprido, tire a pele e sirva com {o mustard+pretzel}."
+  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele se rompe. Corte ao comprido, tire a pele e sirva com {o mustard+pretzel}."
 fr:
   title: Weisswurst et bretzels
   boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."
@@ -29,7 +29,7 @@ de:
   title: Weißwurstfrühstück
   aka: [Weißwürste, Münchner Weißwurst]
   boil: "Reichlich leicht gesalzenes Wasser aufkochen, vom Herd nehmen und warten, bis es nicht mehr sprudelt."
-  steep: "{Den wurst} darin zugedeckt {time} ziehen lassen, bis alles durch und durch heiß ist. Nicht kochen, sonst platzt die Haut. Längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
+  steep: "{Den wurst} darin zugedeckt {time} ziehen lassen, bis alles durch und durch heiß ist. Nicht kochen, sonst platzt die Haut. Jede Wurst längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
 it:
   title: Weisswurst con brezel
   boil: "Portate a bollore abbondante acqua poco salata, togliete dal fuoco e aspettate che smetta di bollire."

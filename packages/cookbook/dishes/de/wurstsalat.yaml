@@ -20,7 +20,7 @@ en:
   aka: [Swiss sausage salad]
   dress: "Whisk {the vinegar+oil+mustard} with a good splash of the brine from {the gherkin} and season with {salt+pepper}."
   toss: "Toss with {the sausage+cheese+gherkin+onion} and leave for at least {time}.[ Scatter with {the chives}.]"
-  tips: "Cut the strips as thin as you can, so that they take up the dressing."
+  tips: "Cut the strips as thin as you can, so that they soak up the dressing."
   serve: "With {rye-bread}."
 es:
   title: Wurstsalat

@@ -14,9 +14,9 @@ steps: { whisk: 6, mix: 4, chill: 60, heat-oven: 140C, cut: 30, bake: 15-18 }
 en:
   title: Zimtsterne
   aka: [cinnamon stars]
-  whisk: "Whisk {the white+salt} stiff, then gradually whisk in {the icing} until glossy. Set a quarter aside for the glaze."
+  whisk: "Whisk {the white+salt} until stiff, then gradually whisk in {the icing} until glossy. Set a quarter aside for the glaze."
   mix: "Fold {the almond+cinnamon} into the rest to make a firm dough."
-  cut: "Roll out {1 cm} thick between sheets of baking paper. Cut stars with a wet cutter, set on lined trays and paint with the glaze."
+  cut: "Roll out {1 cm} thick between sheets of baking paper. Cut out stars with a wet cutter, set on lined trays and paint with the glaze."
   bake: "Bake low in the oven for {time}: the tops should stay white and the middles soft."
   tips: "If the dough is too sticky to roll, work in a little more {almond}."
 es:
@@ -30,21 +30,21 @@ pt:
   title: Estrelas de canela
   whisk: "Bata {o white+salt} em neve e junte aos poucos {o icing}, até brilhar. Reserve um quarto para a cobertura."
   mix: "Misture o resto com {o almond+cinnamon}, até obter uma massa firme."
-  cut: "Estenda com {1 cm} de espessura entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele a cobertura."
+  cut: "Estenda com {1 cm} de espessura entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele com a cobertura."
   bake: "Asse na parte baixa do forno por {time}: devem ficar brancas por cima e macias por dentro."
   tips: "Se a massa colar demais, junte mais {almond}."
 fr:
   title: Étoiles à la cannelle
   whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."
   mix: "Mêlez au reste {le almond+cinnamon} pour obtenir une pâte ferme."
-  cut: "Abaissez à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez-les sur des plaques chemisées et glacez-les au pinceau."
+  cut: "Abaissez-la à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez-les sur des plaques chemisées et glacez-les au pinceau."
   bake: "Enfournez {time} en bas du four : le dessus doit rester blanc et le cœur moelleux."
   tips: "Si la pâte colle trop, ajoutez un peu {de almond}."
 de:
   title: Zimtsterne
   whisk: "{Den white.sg} mit {dem salt} steif schlagen und {den icing} nach und nach unterschlagen, bis die Masse glänzt. Ein Viertel für den Guss abnehmen."
   mix: "{Den almond+cinnamon} unter den Rest arbeiten, bis ein fester Teig entsteht."
-  cut: "Zwischen Backpapier {1 cm} dick ausrollen. Mit einem nassen Förmchen Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
+  cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen. Mit einem nassen Förmchen Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
   bake: "Auf der unteren Schiene {time} backen. Der Guss soll weiß und das Innere weich bleiben."
   tips: "Klebt der Teig zu sehr, noch etwas {almond} unterkneten."
 it:

@@ -30,8 +30,8 @@ es:
 pt:
   title: Bolo de ameixa alemão
   knead: "Sove {o flour+yeast+milk+butter+salt} com metade {do sugar} por {time}."
-  top: "Estenda em uma assadeira forrada de {pan 30x40}[ e polvilhe {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
-  bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe ainda quente."
+  top: "Estenda em uma assadeira forrada de {pan 30x40}[ e polvilhe com {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
+  bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe o bolo ainda quente."
   tips: "Prefira frutas ovais e firmes: as redondas encharcam a massa."
 fr:
   title: Gâteau aux quetsches à l'allemande
@@ -43,12 +43,12 @@ de:
   title: Zwetschgendatschi
   aka: [Zwetschkenfleck, Quetschekuchen, Pflaumenkuchen mit Hefeteig]
   knead: "{Den flour+yeast+milk+butter+salt} mit der halben Menge {sugar} {time} glatt kneten."
-  top: "Auf einem Blech ({pan 30x40}) mit Backpapier ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dicht wie Dachziegel auflegen."
+  top: "Den Teig auf einem Blech ({pan 30x40}) mit Backpapier ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dicht wie Dachziegel auflegen."
   bake: "{time} backen, bis der Rand braun ist. Den Rest {sugar} mit {dem cinnamon} mischen und auf den heißen Kuchen streuen."
   tips: "Feste, längliche Spätsorten nehmen, runde Früchte weichen den Boden auf."
 it:
   title: Torta di prugne tedesca
   knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."
   top: "Stendete in una teglia foderata da {pan 30x40}[ e cospargete con {il crumbs}]. Aprite {il plum} e {plum=disponetelo} in file fitte, con il taglio verso l'alto."
-  bake: "Cuocete {time}, finché il bordo è dorato. Mescolate il resto {del sugar} con {il cinnamon} e spolverate a caldo."
+  bake: "Cuocete {time}, finché il bordo è dorato. Mescolate il resto {del sugar} con {il cinnamon} e spolverate la torta ancora calda."
   tips: "Scegliete frutti ovali e sodi: quelli tondi bagnano la base."

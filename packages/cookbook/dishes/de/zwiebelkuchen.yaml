@@ -20,7 +20,7 @@ en:
   aka: [German onion pie]
   knead: "Knead {the flour+yeast+milk} with half of {the butter+salt} for {time}. Cover and let rise for {time2}."
   soften: "Meanwhile cook {the onion+bacon} gently in the rest of {the butter} for {time}, until soft but pale. Cool a little."
-  fill: "Line a {pan 28} springform tin with the dough. Stir {the cream+egg+caraway}, plus the remaining salt into the filling and spread it inside."
+  fill: "Line a {pan 28} springform tin with the dough. Stir {the cream+egg+caraway}, plus the remaining salt, into the filling and spread it over the dough."
   bake: "Bake for {time}, until set and golden."
   serve: "Warm, with a glass of young {white-wine}."
 es:

@@ -17,7 +17,7 @@ en:
   title: Danish smørrebrød
   aka: [Danish open sandwiches]
   spread: "Spread {the bread} with {the butter}, right to the edges."
-  pile: "[Slice {the egg} and lay on in overlapping rows. ]Arrange {the top} generously, so that the base is hidden."
+  pile: "[Slice {the egg} and lay on top in overlapping rows. ]Arrange {the top} generously, so that the base is hidden."
   finish: "Dot with {the mayo} and finish with {the onion+dill+pepper}."
   tips: "Build them just before serving, and eat with a knife and fork."
 es:

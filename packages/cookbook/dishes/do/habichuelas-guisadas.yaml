@@ -22,7 +22,7 @@ en:
   aka: [Dominican stewed beans, Puerto Rican beans]
   sofrito: "Soften {the onion+bell+garlic} in {the oil} over a medium heat for {time}, then stir in {the paste+oregano}."
   simmer: "Add {the beans+pumpkin+water+salt} and simmer for {time}, until everything is tender."
-  finish: "Mash a ladleful against the pot and simmer until creamy. Stir in {the cilantro+vinegar}."
+  finish: "Mash some of the beans against the side of the pot and simmer until creamy. Stir in {the cilantro+vinegar}."
   tips: "Keep them saucy, since they are meant to soak into the rice."
   serve: "Over {rice}, with {avocado.sg}."
 es:
@@ -53,9 +53,9 @@ de:
   title: "Habichuelas guisadas"
   aka: [dominikanische Bohnen]
   sofrito: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten, dann {den paste+oregano} einrühren."
-  simmer: "{Den beans+pumpkin+water+salt} zugeben und {time} köcheln, bis alles weich ist."
+  simmer: "{Den beans+pumpkin+water+salt} zugeben und {time} köcheln lassen, bis alles weich ist."
   finish: "Eine Kelle davon am Topfrand zerdrücken und alles sämig kochen. {Den cilantro+vinegar} einrühren."
-  tips: "Reichlich Sauce lassen, sie soll in den Reis ziehen."
+  tips: "Die Sauce nicht zu stark einkochen, sie soll in den Reis ziehen."
   serve: "Auf {rice}, mit {avocado.sg}."
 it:
   title: "Habichuelas guisadas"

@@ -52,6 +52,6 @@ it:
   title: "Mangú"
   aka: [purè di platano dominicano]
   onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi {onion=stufatelo} {nel oil} a fuoco dolce, unendo il liquido alla fine."
-  mash: "Schiacciate {il plantain} a caldo con {il butter}, versando poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il fondo."
+  mash: "Schiacciate {il plantain} ancora {plantain=caldo} con {il butter}, versando a poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il fondo."
   tips: "L'acqua fredda lo mantiene morbido mentre si raffredda."
   serve: "A colazione, con {egg} al tegamino e {salami}."

@@ -20,7 +20,7 @@ en:
   title: "Ecuadorian {shrimp.sg} ceviche"
   aka: [prawn ceviche, shrimp ceviche]
   pickle: "Rinse {the onion}, toss with {the salt} and the juice of {the lime} and leave for {time}."
-  poach: "Meanwhile, simmer {the shrimp} in a little water for {time}, until pink and opaque. Cool quickly, keeping a ladleful of the liquid."
+  poach: "Meanwhile, simmer {the shrimp} in a little water for {time}, until pink and opaque. Cool quickly, keeping a little of the cooking liquid."
   mix: "Mix everything with {the tomato+orange+ketchup+mustard+cilantro+oil}, then stir in the cooled liquid. Refrigerate for at least {time}."
   serve: "In bowls, with patacones or {popcorn}."
 es:
@@ -34,7 +34,7 @@ pt:
   title: Ceviche equatoriano de camarão
   pickle: "Lave {o onion}, junte {o salt}, esprema {o lime} por cima e espere {time}."
   poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até a carne ficar opaca. Deixe esfriar rapidamente e guarde uma concha do líquido."
-  mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte o líquido frio. Leve à geladeira por ao menos {time}."
+  mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte o líquido frio. Leve à geladeira por pelo menos {time}."
   serve: "Em tigelas, com patacones ou {popcorn}."
 fr:
   title: Ceviche de crevettes équatorien
@@ -50,7 +50,7 @@ de:
   serve: "In Schalen, mit Patacones oder {popcorn}."
 it:
   title: Ceviche di gamberi ecuadoriano
-  pickle: "Sciacquate {il onion}, condite con {il salt} e il succo {del lime} e lasciate marinare {time}."
+  pickle: "Sciacquate {il onion}, {onion=conditelo} con {il salt} e il succo {del lime} e lasciate marinare per {time}."
   poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. Raffreddate subito e tenete da parte un mestolo del liquido."
   mix: "Mescolate tutto con {il tomato+orange+ketchup+mustard+cilantro+oil}, poi unite il liquido freddo. Tenete in frigorifero almeno {time}."
   serve: "In ciotole, con patacones o {popcorn}."

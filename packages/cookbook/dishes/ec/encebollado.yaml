@@ -49,10 +49,10 @@ fr:
   plate: "Répartissez {le cassava+fish} dans des bols, couvrez de bouillon brûlant et couronnez de la marinade."
 de:
   title: Encebollado
-  base: "{Den onion} zu einem Viertel mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."
+  base: "{Den onion} aufteilen und ein Viertel davon mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."
   poach: "{Den water} und den Großteil {vom salt} zugeben. {Den fish} darin {time} gar ziehen lassen, herausheben und grob zerteilen."
   roots: "{Den cassava} im Sud {time} weich kochen. Herausheben, vom holzigen Strang befreien und würfeln. Einige Stücke mit dem Sud pürieren."
-  pickle: "Inzwischen den Rest {vom onion} abspülen, {den lime} darüber auspressen und mit {dem cilantro} und dem übrigen Salz mischen."
+  pickle: "Inzwischen den Rest {vom onion} abspülen, {den lime} darüber auspressen und alles mit {dem cilantro} und dem übrigen Salz mischen."
   plate: "{Den cassava+fish} auf Schalen verteilen, mit kochendem Sud übergießen und die marinierten Zwiebeln daraufhäufen."
 it:
   title: Encebollado

@@ -16,7 +16,7 @@ steps: { boil-until-tender: "20, of potato", base: "5 + 5, during", shape: 30 + 
 en:
   title: Llapingachos
   aka: [Ecuadorian potato cakes]
-  base: "Soften {the scallion+annatto} in half {the oil} for {time} and set half aside. Add {the peanut+milk} to the pan and stir for {time2}, to a pouring sauce."
+  base: "Soften {the scallion+annatto} in half {the oil} for {time} and set half aside. Add {the peanut+milk} to the pan and stir for {time2} to make a pouring sauce."
   shape: "Mash {the potato} with the reserved mixture and {the salt}, and cool for {time}. Shape into balls, stuff with {the cheese} and flatten."
   cook: "Cook in the remaining oil over a medium-high heat for {time} a side, until crusty. Serve with the warm sauce."
   tips: "They are fragile: turn them only once."
@@ -33,7 +33,7 @@ pt:
   base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e separe metade. Junte à frigideira {o peanut+milk} e mexa por {time2}, até formar um molho."
   shape: "Amasse {o potato} com o refogado reservado e {o salt} e deixe esfriar por {time}. Faça bolas, recheie com {o cheese} e achate."
   cook: "Doure no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
-  tips: "São frágeis: vire uma só vez."
+  tips: "São frágeis: vire-os uma só vez."
   serve: "Com {egg.sg} frito e {avocado.sg}."
 fr:
   title: Llapingachos
@@ -46,13 +46,13 @@ de:
   title: Llapingachos
   base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten und die Hälfte der Mischung abnehmen. {Den peanut+milk} in die Pfanne geben und {time2} zu einer Sauce rühren."
   shape: "{Den potato} mit der abgenommenen Mischung und {dem salt} stampfen und {time} abkühlen lassen. Kugeln formen, mit {dem cheese} füllen und flach drücken."
-  cook: "Im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
+  cook: "Die Taler im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
   tips: "Die Taler zerbrechen leicht, daher nur einmal wenden."
   serve: "Mit Spiegelei und {avocado.sg}."
 it:
   title: Llapingachos
   base: "Fate appassire {il scallion+annatto} in metà {del oil} per {time} e toglietene metà. Unite in padella {il peanut+milk} e mescolate {time2}, fino ad avere una salsa."
   shape: "Schiacciate {il potato} con il soffritto tenuto da parte e {il salt} e fate raffreddare {time}. Formate delle palline, farcitele con {il cheese} e appiattitele."
-  cook: "Dorate i tortini nell'olio rimasto {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
+  cook: "Dorate i tortini nell'olio rimasto, {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
   tips: "Sono fragili: girateli una volta sola."
   serve: "Con un {egg.sg} fritto e {avocado.sg}."

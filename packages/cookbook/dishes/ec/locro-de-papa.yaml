@@ -20,7 +20,7 @@ en:
   title: Locro de papa
   aka: [Ecuadorian potato soup]
   base: "Soften {the onion+garlic+annatto+cumin} in {the oil} for {time}. Add {the potato} and stir for {time2}."
-  simmer: "Add {the water+salt} and simmer for {time}, until falling apart. Mash about half in the pot."
+  simmer: "Add {the water+salt} and simmer for {time}, until the potato is falling apart. Mash about half in the pot."
   finish: "Stir in {the milk+cheese} and heat gently for {time}.[ Serve topped with {the avocado}.]"
   tips: "Cut some pieces small to melt into the soup, and some large to stay whole."
 es:
@@ -47,7 +47,7 @@ de:
   base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} unter Rühren mitdünsten."
   simmer: "{Den water+salt} zugeben und {time} köcheln lassen, bis die Stücke zerfallen. Etwa die Hälfte zerstampfen."
   finish: "{Den milk+cheese} einrühren und {time} sanft erhitzen.[ Mit {dem avocado} servieren.]"
-  tips: "Kleine Stücke binden die Suppe, große bleiben ganz: am besten beides schneiden."
+  tips: "Kleine Stücke binden die Suppe, große bleiben ganz: am besten also unterschiedlich groß schneiden."
 it:
   title: Locro de papa
   base: "Fate appassire {il onion+garlic+annatto+cumin} {nel oil} per {time}. Unite {il potato} e mescolate {time2}."

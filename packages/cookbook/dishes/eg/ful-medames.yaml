@@ -45,11 +45,11 @@ de:
   title: Ful medames
   simmer: "{Den beans} mit {water+cumin+salt} {time} sehr weich köcheln."
   mash: "Vom Herd nehmen und mit {garlic+lemon} grob zerdrücken. In Schalen füllen und {den oil+tomato+parsley} darübergeben."
-  tips: "Das Mus dickt nach, also eher flüssig lassen."
+  tips: "Das Mus dickt nach, deshalb lieber etwas flüssiger halten."
   serve: "Zum Frühstück, mit {pitta.sg}."
 it:
   title: Ful medames
   simmer: "Fate sobbollire {il beans} con {il water+cumin+salt} per {time}, finché tutto è morbidissimo."
   mash: "Fuori dal fuoco schiacciate grossolanamente con {il garlic+lemon}. Dividete nelle ciotole e completate con {il oil+tomato+parsley}."
-  tips: "Riposando si addensa: tenetelo morbido."
+  tips: "Riposando il composto si addensa: tenetelo morbido."
   serve: "A colazione, con {pitta.sg}."

@@ -22,9 +22,9 @@ steps: { boil: 20, fry: "20, during", steam: 20, sauce: "15, during", boil-pasta
 en:
   title: "Koshari"
   boil: "Boil {the lentil} in plenty of water for {time}, until nearly tender, and drain."
-  fry: "Fry {the onion} in {the oil} over a medium heat until deep brown. Drain on paper, keeping the oil."
-  steam: "Put {the rice+lentil+water} in a pan with a spoonful of that oil and half of {the cumin+salt}. Cover and cook gently for {time}."
-  sauce: "Fry {the garlic} in another spoonful. Add {the vinegar+tomato+chilli} with the remaining seasoning and simmer for {time}."
+  fry: "Fry {the onion} in {the oil} over a medium heat until deep brown. Drain on kitchen paper, keeping the oil."
+  steam: "Put {the rice+lentil+water} in a pan with a little of that oil and half of {the cumin+salt}. Cover and cook gently for {time}."
+  sauce: "Fry {the garlic} in a little more of the oil. Add {the vinegar+tomato+chilli} with the remaining seasoning and simmer for {time}."
   plate: "Warm {the chickpea}. Layer on the rice with {the pasta}, and top with the sauce and {the onion}."
   tips: "Spread the onions out, and they crisp as they cool."
 es:
@@ -40,7 +40,7 @@ pt:
   boil: "Ferva {o lentil} em bastante água por {time}, até quase amaciar, e escorra."
   fry: "Frite {o onion} {no oil} em fogo médio até escurecer. Escorra em papel e guarde o óleo."
   steam: "Ponha {o rice+lentil+water} em uma panela com uma colher desse óleo e metade {do cumin+salt}. Tampe e cozinhe em fogo baixo por {time}."
-  sauce: "Refogue {o garlic} em outra colher. Junte {o vinegar+tomato+chilli} com o resto do tempero e cozinhe por {time}."
+  sauce: "Refogue {o garlic} em outra colher do óleo. Junte {o vinegar+tomato+chilli} com o resto do tempero e cozinhe por {time}."
   plate: "Aqueça {o chickpea}. Sirva sobre o arroz com {o pasta} e cubra com o molho e {o onion}."
   tips: "Espalhe bem a cebola: fica crocante ao esfriar."
 fr:
@@ -49,7 +49,7 @@ fr:
   boil: "Cuisez {le lentil} {time} à grande eau, en gardant un peu de fermeté, et égouttez."
   fry: "Faites brunir {le onion} dans {le oil} à feu moyen. Égouttez sur du papier et gardez l'huile."
   steam: "Réunissez {le rice+lentil+water} avec une cuillerée de cette huile et la moitié {du cumin+salt}. Couvrez et cuisez {time} à feu doux."
-  sauce: "Faites revenir {le garlic} dans une autre cuillerée. Ajoutez {le vinegar+tomato+chilli} avec le reste de l'assaisonnement et laissez mijoter {time}."
+  sauce: "Faites revenir {le garlic} dans une autre cuillerée d'huile. Ajoutez {le vinegar+tomato+chilli} avec le reste de l'assaisonnement et laissez mijoter {time}."
   plate: "Réchauffez {le chickpea}. Dressez sur le riz avec {le pasta}, nappez de sauce et ajoutez {le onion}."
   tips: "Étalez bien les oignons : ils croustillent en refroidissant."
 de:
@@ -58,7 +58,7 @@ de:
   boil: "{Den lentil} in reichlich Wasser {time} knapp gar kochen und abgießen."
   fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Küchenpapier abtropfen lassen, das Öl aufheben."
   steam: "{Den rice+lentil+water} mit einem Löffel des Öls und der Hälfte von {cumin+salt} zugedeckt {time} sanft garen."
-  sauce: "{Den garlic} in einem weiteren Löffel Öl anbraten. {Den vinegar+tomato+chilli} mit den übrigen Gewürzen zugeben und {time} köcheln."
+  sauce: "{Den garlic} in einem weiteren Löffel Öl anbraten. {Den vinegar+tomato+chilli} mit den übrigen Gewürzen zugeben und {time} köcheln lassen."
   plate: "{Den chickpea} erwärmen. Mit {dem pasta} auf den Reis schichten, die Sauce und {den onion} daraufgeben."
   tips: "Die Zwiebeln gut ausbreiten, sie werden beim Abkühlen knusprig."
 it:

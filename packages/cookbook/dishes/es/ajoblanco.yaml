@@ -57,7 +57,7 @@ it:
   title: Ajoblanco
   aka: [gazpacho bianco, zuppa fredda di mandorle]
   steep: "Ammollate {il bread}, senza crosta, e {il almond} in metà {del water} per {time}."
-  blend: "Frullate finemente {time} con {il garlic+vinegar+salt}, poi versate {il oil} a filo."
+  blend: "Frullate finemente per {time} con {il garlic+vinegar+salt}, poi versate {il oil} a filo."
   thin: "Unite l'acqua rimasta e setacciate."
-  cool: "Tenete in frigo {time} e servite ben freddo[, con {il grape}]."
+  cool: "Tenete in frigo per {time} e servite ben freddo[, con {il grape}]."
   tips: "Togliete l'anima {al garlic} per un gusto più delicato."

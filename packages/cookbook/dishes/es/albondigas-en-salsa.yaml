@@ -22,8 +22,8 @@ en:
   title: Spanish meatballs
   shape: "Mix {the meat+breadcrumbs+egg+garlic+parsley+salt}. Shape into walnut-sized balls and roll in {the flour}."
   brown: "Brown all over in {the oil} for {time}, then lift out."
-  sauce: "Soften {the onion+carrot} in the same pan for {time}. Add {the wine}, boil for {time2}, pour in {the stock} and blend smooth."
-  simmer: "Return the meatballs and simmer, covered, for {time}, until cooked through."
+  sauce: "Soften {the onion+carrot} in the same pan for {time}. Add {the wine}, boil for {time2}, pour in {the stock} and blend until smooth."
+  simmer: "Return the meatballs to the pan and simmer, covered, for {time}, until cooked through."
   serve: "With {fries} or {rice}."
 es:
   title: Albóndigas en salsa española
@@ -35,10 +35,10 @@ es:
   serve: "Con {fries} o {rice}."
 pt:
   title: Almôndegas à espanhola
-  shape: "Misture {o meat+breadcrumbs+egg+garlic+parsley+salt}. Faça bolas do tamanho de uma noz e passe {no flour}."
+  shape: "Misture {o meat+breadcrumbs+egg+garlic+parsley+salt}. Faça bolas do tamanho de uma noz e passe-as {no flour}."
   brown: "Doure {no oil} por {time} e reserve."
   sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine}, ferva por {time2}, acrescente {o stock} e triture."
-  simmer: "Devolva as almôndegas ao molho, tampe e cozinhe por {time}, até ficarem bem cozidas por dentro."
+  simmer: "Junte as almôndegas ao molho, tampe e cozinhe por {time}, até ficarem bem cozidas por dentro."
   serve: "Com {fries} ou {rice}."
 fr:
   title: Albóndigas à l'espagnole
@@ -52,7 +52,7 @@ de:
   title: Spanische Albóndigas
   aka: [spanische Hackbällchen]
   shape: "{Den meat+breadcrumbs+egg+garlic+parsley+salt} verkneten. Walnussgroße Bällchen formen und {im flour} wenden."
-  brown: "{Im oil} {time} rundum anbraten und herausnehmen."
+  brown: "Die Bällchen {im oil} {time} rundum anbraten und herausnehmen."
   sauce: "{Den onion+carrot} im Bratfett {time} dünsten. Mit {dem wine} ablöschen, {time2} einkochen, {den stock} zugießen und die Sauce pürieren."
   simmer: "Die Bällchen einlegen und zugedeckt {time} köcheln lassen, bis sie durchgegart sind."
   serve: "Mit {fries} oder {rice}."

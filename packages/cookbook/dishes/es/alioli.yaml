@@ -15,7 +15,7 @@ en:
   title: Spanish alioli
   aka: [garlic mayonnaise]
   load: "Put {the egg+garlic+lemon+salt} in a tall, narrow beaker and pour {the oil} on top."
-  blend: "Stand a hand blender on the bottom and run it without moving for {time}, until the base turns white."
+  blend: "Stand a hand blender on the bottom and run it without moving it for {time}, until the mixture at the bottom turns white."
   lift: "Raise it slowly to draw in the rest of the oil. Keep chilled and use within a day."
   tips: "It is not cooked, so use pasteurised {egg.pl} for children and anyone pregnant or frail."
 es:
@@ -44,12 +44,12 @@ de:
   aka: [Knoblauchmayonnaise]
   load: "{Den egg+garlic+lemon+salt} in einen hohen, schmalen Becher geben und {den oil} daraufgießen."
   blend: "Den Stabmixer auf den Boden stellen und {time} laufen lassen, ohne ihn zu bewegen."
-  lift: "Langsam hochziehen, bis alles Öl gebunden ist. Kalt stellen und am selben Tag verbrauchen."
+  lift: "Den Mixer langsam hochziehen, bis alles Öl gebunden ist. Die Sauce kalt stellen und am selben Tag verbrauchen."
   tips: "Die Sauce bleibt roh: Für Kinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
 it:
   title: Alioli spagnola
   aka: [maionese all'aglio]
   load: "Mettete {il egg+garlic+lemon+salt} in un bicchiere alto e stretto e versate sopra {il oil}."
-  blend: "Appoggiate il frullatore a immersione sul fondo e azionatelo {time} senza muoverlo."
+  blend: "Appoggiate il frullatore a immersione sul fondo e azionatelo per {time} senza muoverlo."
   lift: "Sollevatelo piano per legare il resto dell'olio. Tenete in frigo e consumate in giornata."
-  tips: "Non si cuoce: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."
+  tips: "La salsa non viene cotta: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."

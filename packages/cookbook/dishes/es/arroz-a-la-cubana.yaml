@@ -17,10 +17,10 @@ steps: { cook: 15 + 5, fry: "10, during", plate: 2 }
 en:
   title: "Arroz a la cubana"
   aka: [Cuban-style rice]
-  cook: "Fry {the garlic} in a spoonful of {the oil}. Stir in {the rice}, add {the water+salt}, cover and cook gently for {time}. Rest for {time2}."
+  cook: "Fry {the garlic} in a little of {the oil}. Stir in {the rice}, add {the water+salt}, cover and cook gently for {time}. Rest for {time2}."
   fry: "Warm {the sauce}. In the remaining {oil},[ brown {the banana}, then] fry {the egg} until the whites are set and lacy."
   plate: "Turn out cupfuls of {the rice}, spoon over {the sauce} and add {the egg+banana}."
-  tips: "Wet the cup so that it releases cleanly."
+  tips: "Wet the cup so that the rice turns out cleanly."
 es:
   title: "Arroz a la cubana"
   cook: "Dora {el garlic} en una cucharada {del oil}. Rehoga {el rice}, añade {el water+salt}, tapa y cuece {time} a fuego suave. Deja reposar {time2}."

@@ -31,9 +31,9 @@ pt:
   title: Arroz con leche
   aka: [arroz-doce espanhol]
   infuse: "Aqueça {o milk} com {o stick}[ e umas tiras da casca {do lemon}] até levantar fervura."
-  simmer: "Junte {o rice} e cozinhe em fogo baixo por {time}, mexendo com frequência, até o grão ficar bem macio."
+  simmer: "Junte {o rice} e cozinhe em fogo baixo por {time}, mexendo com frequência, até os grãos ficarem bem macios."
   sweeten: "Acrescente {o sugar} e cozinhe por mais {time}. Deve ficar mole, pois engrossa ao esfriar."
-  cool: "Retire os aromáticos e distribua em tigelas[; polvilhe {o cinnamon}]. Sirva morno ou leve logo à geladeira."
+  cool: "Retire os aromáticos e distribua em tigelas[; polvilhe com {o cinnamon}]. Sirva morno ou leve logo à geladeira."
   tips: "Adoce só no fim, para não pegar no fundo."
 fr:
   title: Arroz con leche

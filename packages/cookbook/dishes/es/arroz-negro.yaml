@@ -35,7 +35,7 @@ pt:
   fry: "Doure {o cuttlefish} {no oil} por {time} em uma paellera. Junte {o onion+garlic+tomato} e refogue em fogo baixo por {time2}."
   cook: "Misture {o rice} e despeje {o stock} com {o ink+salt}. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, sem mexer."
   rest: "Cubra com um pano e deixe descansar por {time}."
-  tips: "A cor esconde o queimado: guie-se por um leve estalar."
+  tips: "A cor não deixa ver se está queimado: retire do fogo ao ouvir o fundo estalar de leve."
   serve: "Com {aioli}."
 fr:
   title: "Arroz negro"

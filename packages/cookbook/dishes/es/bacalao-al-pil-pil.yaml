@@ -16,9 +16,9 @@ en:
   aka: [cod pil pil]
   infuse: "Fry {the garlic+chilli} gently in {the oil} for {time}, until pale gold, and lift out. Let the oil cool for {time2}."
   confit: "Add {the cod}, skin up, and poach over the lowest heat for {time}, until the flakes part. Move to a plate and pour the oil into a jug, leaving the white juices in the pan."
-  emulsify: "Off the heat, circle the base of a small sieve in the juices, trickling in the lukewarm oil until thick. Return the fish and top with {the garlic+chilli}."
+  emulsify: "Off the heat, move the base of a small sieve in circles through the juices, trickling in the lukewarm oil until thick. Return the fish to the pan and top with {the garlic+chilli}."
   tips:
-    - "Buy it with the skin on, which binds the sauce. If it is still salted, soak it in the fridge for two days first, changing the water often."
+    - "Buy the fish with the skin on, which binds the sauce. If it is still salted, soak it in the fridge for two days first, changing the water often."
     - "If the sauce splits, work in a spoonful of cold water."
 es:
   title: "Bacalao al pil pil"
@@ -34,12 +34,12 @@ pt:
   confit: "Cozinhe {o cod} com a pele para cima no fogo mínimo por {time}, até as lascas se soltarem. Retire e passe o azeite para uma jarra, deixando o líquido branco na panela."
   emulsify: "Fora do fogo, gire o fundo de uma peneira sobre o líquido, juntando o azeite morno em fio até engrossar. Junte de novo o peixe e cubra com {o garlic+chilli}."
   tips:
-    - "Compre com pele, que é o que liga o molho. Se não vier dessalgado, deixe antes de molho na geladeira por dois dias, trocando a água várias vezes."
+    - "Compre o peixe com pele, que é o que liga o molho. Se não vier dessalgado, deixe antes de molho na geladeira por dois dias, trocando a água várias vezes."
     - "Se o molho talhar, misture uma colher de água fria."
 fr:
   title: "Morue au pil-pil"
   infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux et réservez. Laissez tiédir l'huile {time2}."
-  confit: "Faites-y confire {le cod} {time} à feu minimal, peau dessus, jusqu'à ce que la chair s'effeuille. Réservez et transvasez l'huile, en laissant le jus blanc au fond."
+  confit: "Faites confire {le cod} dans cette huile {time} à feu minimal, peau dessus, jusqu'à ce que la chair s'effeuille. Réservez et transvasez l'huile, en laissant le jus blanc au fond."
   emulsify: "Hors du feu, faites tourner le dos d'une passoire dans ce jus en versant l'huile tiède en filet, jusqu'à épaississement. Remettez le poisson et ajoutez {le garlic+chilli}."
   tips:
     - "Gardez la peau : c'est elle qui lie la sauce. Si le poisson n'est pas dessalé, faites-le d'abord tremper deux jours au frais en changeant souvent l'eau."
@@ -47,7 +47,7 @@ fr:
 de:
   title: "Bacalao al pil pil"
   infuse: "{Den garlic+chilli} {im oil} {time} sanft goldgelb braten und herausnehmen. Das Öl {time2} abkühlen lassen."
-  confit: "{Den cod} mit der Haut nach oben ins Öl legen und bei kleinster Hitze {time} ziehen lassen, bis er blättrig wird. Herausheben und das Öl in eine Kanne abgießen, den weißen Saft im Topf lassen."
+  confit: "{Den cod} mit der Haut nach oben ins Öl legen und bei kleinster Hitze {time} ziehen lassen, bis sich der Fisch leicht zerteilen lässt. Herausheben und das Öl in ein Kännchen abgießen, den weißen Saft im Topf lassen."
   emulsify: "Vom Herd nehmen, ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
   tips:
     - "Stücke mit Haut kaufen, sie bindet die Sauce. Noch gesalzene Ware vorher zwei Tage im Kühlschrank wässern und das Wasser oft wechseln."
@@ -55,7 +55,7 @@ de:
 it:
   title: "Baccalà al pil pil"
   infuse: "Imbiondite {il garlic+chilli} {nel oil} per {time} a fuoco dolce e tenete da parte. Fate intiepidire l'olio {time2}."
-  confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché la polpa si sfalda. Toglietelo e travasate l'olio, lasciando il liquido bianco nel tegame."
+  confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché la polpa si sfalda. Togliete il pesce e travasate l'olio, lasciando il liquido bianco nel tegame."
   emulsify: "Fuori dal fuoco, ruotate il fondo di un colino nel liquido versando l'olio tiepido a filo, finché la salsa si addensa. Rimettete il pesce e completate con {il garlic+chilli}."
   tips:
     - "Compratelo con la pelle, che lega la salsa. Se non è già dissalato, tenetelo prima in ammollo in frigo per due giorni, cambiando spesso l'acqua."

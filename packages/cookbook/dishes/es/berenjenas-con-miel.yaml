@@ -22,7 +22,7 @@ es:
 pt:
   title: Berenjenas con miel
   steep: "Deixe {o eggplant} em água fria com {o salt} por {time}, para não encharcar na fritura. Seque, passe {no flour} e sacuda o excesso."
-  fry: "Frite poucas fatias por vez, até ficarem douradas e crocantes. Escorra, regue com {o syrup} e sirva na hora."
+  fry: "Frite poucas fatias de cada vez, até ficarem douradas e crocantes. Escorra, regue com {o syrup} e sirva na hora."
 fr:
   title: Aubergines frites à l'andalouse
   aka: [aubergines au miel]

@@ -26,7 +26,7 @@ pt:
   title: "Peixinho frito à andaluza"
   aka: [manjubinha frita]
   coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda na peneira para deixar uma camada fina."
-  fry: "Frite um punhado por vez até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
+  fry: "Frite um punhado de cada vez, até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
   tips: "Deixe a gordura voltar a aquecer entre uma fritura e outra."
 fr:
   title: "Friture d'anchois à l'andalouse"

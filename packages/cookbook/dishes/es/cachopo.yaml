@@ -28,7 +28,7 @@ pt:
   title: "Cachopo asturiano"
   fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem. Cubra com o restante e aperte as bordas."
   coat: "Passe {no flour}, {no egg} e {no breadcrumbs}."
-  fry: "Aqueça {2 cm} de {oil} a {temp} e frite um por vez, dos dois lados, até dourar e derreter por dentro. Escorra."
+  fry: "Aqueça {2 cm} de {oil} a {temp} e frite um de cada vez, dos dois lados, até dourar e derreter por dentro. Escorra."
   tips: "Empane as bordas de novo para o recheio não escapar."
 fr:
   title: "Cachopo asturien"
@@ -39,7 +39,7 @@ fr:
 de:
   title: "Asturischer Cachopo"
   fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."
-  coat: "{Im flour}, {im egg} und {im breadcrumbs} wenden."
+  coat: "Die Cachopos {im flour}, {im egg} und {im breadcrumbs} wenden."
   fry: "{Den oil} {2 cm} hoch auf {temp} erhitzen. Die Cachopos einzeln von beiden Seiten goldbraun ausbacken und abtropfen lassen."
   tips: "Die Ränder doppelt panieren, damit nichts ausläuft."
 it:

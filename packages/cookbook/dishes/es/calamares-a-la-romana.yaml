@@ -15,7 +15,7 @@ steps: { batter: 3, heat-frying-oil: "5, 185C, of oil", fry: 2 + 7, drain: 1 }
 en:
   title: Calamares a la romana
   aka: [fried calamari, battered squid rings, calamari]
-  batter: "Toss {the squid} in a spoonful of {the flour}. Whisk the rest with {the powder+salt+fizz} to a coating batter."
+  batter: "Toss {the squid} in a little of {the flour}. Whisk the rest with {the powder+salt+fizz} to make a batter thick enough to coat."
   fry: "Dip the rings in the batter and fry a few at a time for {time}, until puffed and golden."
   drain: "Drain on a rack and serve at once[, with {the lemon}]."
   tips: "Dry the rings very well, or they spit and shed their coating."

@@ -17,7 +17,7 @@ en:
   title: "Caldo gallego"
   aka: [Galician broth]
   boil: "Boil {the beans+hock+fat} hard in {the water} for {time}. Skim and simmer for {time2}, until tender and cooked through."
-  finish: "Add {the potato+chorizo+greens} and simmer uncovered for {time}. Cut up the meat, crush a few pieces of {potato.sg} to thicken and season with {salt}."
+  finish: "Add {the potato+chorizo+greens} and simmer uncovered for {time}. Cut up the meat, crush a few pieces of {potato.sg} to thicken the broth and season with {salt}."
   tips: "Blanch the leaves first if they are very bitter."
 es:
   title: "Caldo gallego"
@@ -36,8 +36,8 @@ fr:
   tips: "Blanchissez d'abord la verdure si elle est très amère."
 de:
   title: "Galicischer Eintopf"
-  boil: "{Den beans+hock+fat} {im water} {time} sprudelnd kochen. Abschäumen und {time2} köcheln, bis alles weich und durchgegart ist."
-  finish: "{Den potato+chorizo+greens} zugeben und offen {time} köcheln. Das Fleisch klein schneiden, etwas Einlage zum Binden zerdrücken und mit {salt} abschmecken."
+  boil: "{Den beans+hock+fat} {im water} {time} sprudelnd kochen. Abschäumen und {time2} köcheln lassen, bis alles weich und durchgegart ist."
+  finish: "{Den potato+chorizo+greens} zugeben und offen {time} köcheln lassen. Das Fleisch klein schneiden, etwas Einlage zum Binden zerdrücken und mit {salt} abschmecken."
   tips: "Sehr bittere Blätter vorher blanchieren."
 it:
   title: "Zuppa galiziana"

@@ -44,9 +44,9 @@ fr:
   tips: "Elles sont meilleures le lendemain."
 de:
   title: "Kutteln nach Madrider Art"
-  blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."
+  blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln lassen, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."
   fry: "{Den onion+garlic+ham} {im oil} {time} dünsten. {Den paprika} abseits der Hitze einrühren."
-  finish: "Mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und den Eintopf mit {salt} abschmecken."
+  finish: "Die Mischung mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und den Eintopf mit {salt} abschmecken."
   tips: "Am nächsten Tag schmecken die Kutteln noch besser."
 it:
   title: "Trippa alla madrilena"

@@ -20,7 +20,7 @@ en:
   aka: [braised pork cheeks]
   brown: "Toss {the cheek} in {the flour+salt}, brown in {the oil} for {time} and lift out."
   fry: "Soften {the onion+carrot+garlic} in the same pot for {time}. Add {the wine} and boil for {time2}."
-  braise: "Return the meat with {the stock+bay}. Cover and simmer gently for {time}, until cooked through and tender enough to cut with a spoon."
+  braise: "Return the meat to the pot with {the stock+bay}. Cover and simmer gently for {time}, until cooked through and tender enough to cut with a spoon."
   sauce: "Lift out {the cheek+bay}, blend the sauce and reduce until glossy. Warm the meat in it."
   serve: "With {mashed-potato}."
 es:

@@ -18,7 +18,7 @@ en:
   fry: "Fry {the garlic} gently in {the oil} for {time}, until pale gold, and lift out."
   brown: "Fry {the mushroom} over a high heat for {time}, until the juices have gone and the edges brown."
   finish: "Add {the garlic+chilli+wine+salt}, toss for {time} and scatter with {the parsley}."
-  tips: "Salt only at the end, or they stew."
+  tips: "Add salt only at the end, or the mushrooms will stew."
 es:
   title: "{mushroom} al ajillo"
   fry: "Dora ligeramente {el garlic} {time} en {el oil} y reserva."
@@ -30,7 +30,7 @@ pt:
   aka: [cogumelos ao alho]
   fry: "Doure de leve {o garlic} {no oil} por {time} e reserve."
   brown: "Salteie {o mushroom} em fogo alto por {time}, até a água secar e dourarem."
-  finish: "Junte {o garlic+chilli+wine+salt}, mexa por {time} e salpique {o parsley}."
+  finish: "Junte {o garlic+chilli+wine+salt}, mexa por {time} e polvilhe com {o parsley}."
   tips: "Salgue só no fim, senão cozinham na própria água."
 fr:
   title: Champignons à l'ail à l'espagnole
@@ -44,7 +44,7 @@ de:
   fry: "{Den garlic} {im oil} in {time} hellgelb braten und herausnehmen."
   brown: "{Den mushroom} bei starker Hitze {time} braten, bis der Saft verdampft ist und die Pilze bräunen."
   finish: "{Den garlic+chilli+wine+salt} zugeben, {time} schwenken und mit {dem parsley} bestreuen."
-  tips: "Erst am Ende salzen, sonst ziehen sie Wasser."
+  tips: "Erst am Ende salzen, sonst ziehen die Pilze Wasser."
 it:
   title: Funghi all'aglio alla spagnola
   fry: "Fate imbiondire {il garlic} {nel oil} per {time} e tenete da parte."

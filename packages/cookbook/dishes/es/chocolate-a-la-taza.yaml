@@ -27,19 +27,19 @@ pt:
   aka: [chocolate quente]
   warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
   thicken: "Derreta ali {o chocolate}, junte a mistura fria e mexa em fogo baixo por {time}, até cobrir a colher."
-  tips: "Ele engrossa ao descansar: retire-o do fogo ainda fluido."
+  tips: "O chocolate engrossa ao descansar: retire-o do fogo ainda fluido."
 fr:
   title: "Chocolat chaud à l'espagnole"
   aka: [chocolat chaud]
   warm: "Délayez {le starch} dans un peu {de milk}. Faites frémir le reste avec {le sugar}."
-  thicken: "Faites-y fondre {le chocolate}, ajoutez le mélange froid et remuez {time} à feu doux, jusqu'à ce qu'il nappe la cuillère."
+  thicken: "Faites-y fondre {le chocolate}, ajoutez le mélange froid et remuez {time} à feu doux, jusqu'à ce que la préparation nappe la cuillère."
   tips: "Il épaissit en reposant : arrêtez quand il est encore fluide."
 de:
   title: "Spanische heiße Schokolade"
   aka: [heiße Schokolade]
   warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest mit {dem sugar} erhitzen, bis Dampf aufsteigt."
   thicken: "{Den chocolate} darin schmelzen, die kalte Mischung zugeben und bei schwacher Hitze {time} dicklich rühren."
-  tips: "Die Schokolade dickt nach, also vom Herd nehmen, solange sie noch gut fließt."
+  tips: "Die Schokolade vom Herd nehmen, solange sie noch gut fließt, denn sie dickt nach."
 it:
   title: "Cioccolata calda densa"
   aka: [cioccolata calda, cioccolata in tazza]

@@ -33,21 +33,21 @@ pt:
   dough: "Ferva {o water} com {o salt}. Fora do fogo, junte {o flour} de uma vez e mexa até ter uma massa firme e lisa. Deixe amornar por {time2}."
   pipe: "Encha com a massa um saco de confeitar resistente com bico estrela, tirando todo o ar. Forme tiras de {12 cm} sobre uma tábua."
   fry: "Frite aos poucos por {time}, mantendo distância e virando uma vez, até ficarem dourados e crocantes."
-  coat: "Escorra em papel-toalha e passe {no sugar+cinnamon}."
-  tips: "Use sempre o bico estrela: churros lisos prendem vapor e podem estourar."
+  coat: "Escorra em papel absorvente e passe-os {no sugar+cinnamon}."
+  tips: "Use sempre o bico estrela: churros lisos retêm o vapor e podem estourar."
 fr:
   title: Churros
   aka: [chichis]
   dough: "Faites bouillir {le water} avec {le salt}. Hors du feu, versez {le flour} d'un coup et travaillez en une pâte ferme et lisse. Laissez tiédir {time2}."
   pipe: "Tassez la pâte dans une poche solide à douille cannelée, en chassant tout l'air. Formez des bâtons de {12 cm} sur une planche."
   fry: "Faites-les frire {time} par petites fournées, en gardant vos distances, jusqu'à ce qu'ils soient dorés et croustillants."
-  coat: "Égouttez sur du papier absorbant et roulez dans {le sugar+cinnamon}."
+  coat: "Égouttez-les sur du papier absorbant et roulez-les dans {le sugar+cinnamon}."
   tips: "La douille cannelée est indispensable : un churro lisse peut éclater dans l'huile."
 de:
   title: Churros
   dough: "{Den water} mit {dem salt} aufkochen. Vom Herd nehmen, {den flour} auf einmal zugeben und zu einem festen, glatten Teig rühren. {time2} abkühlen lassen."
   pipe: "Den Teig ohne Luftblasen in einen stabilen Spritzbeutel mit Sterntülle füllen. Streifen von {12 cm} auf ein Brett spritzen."
-  fry: "Portionsweise {time} goldbraun und knusprig frittieren, einmal wenden und Abstand halten."
+  fry: "Die Churros portionsweise {time} goldbraun und knusprig frittieren, einmal wenden und Abstand halten."
   coat: "Auf Küchenpapier abtropfen lassen und in {sugar+cinnamon} wälzen."
   tips: "Immer eine Sterntülle nehmen: Glatte Churros können im Öl platzen."
 it:

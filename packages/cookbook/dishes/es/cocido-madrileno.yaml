@@ -48,7 +48,7 @@ fr:
   boil: "Portez à ébullition {le beef+bone+pork} dans {le water} et écumez. Ajoutez {le chickpeas}, faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
   roots: "Ajoutez {le chicken+potato+carrot} et poursuivez {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Rectifiez en {salt}."
   greens: "Pendant ce temps, cuisez {le cabbage+chorizo} {time} dans une autre casserole d'eau et égouttez."
-  soup: "Filtrez le bouillon[ et cuisez-y {le vermicelli} {time}]. Servez-le d'abord, puis les légumes et les viandes tranchées."
+  soup: "Filtrez le bouillon[ et cuisez-y {le vermicelli} {time}]. Servez-le d'abord, puis apportez les légumes et les viandes tranchées."
   tips: "Ne complétez qu'à l'eau bouillante : l'eau froide durcit les légumes secs."
 de:
   title: Cocido madrileño
@@ -61,7 +61,7 @@ de:
 it:
   title: Cocido madrileno
   aka: [cocido, bollito spagnolo]
-  boil: "Portate a bollore {il beef+bone+pork} {nel water} e schiumate. Unite {il chickpeas}, fate bollire {time} a fuoco vivo e sobbollire {time2}."
+  boil: "Portate a bollore {il beef+bone+pork} {nel water} e schiumate. Unite {il chickpeas}, fate bollire {time} a fuoco vivo e poi lasciate sobbollire per {time2}."
   roots: "Aggiungete {il chicken+potato+carrot} e cuocete {time}, finché tutto è tenero e ben cotto. Regolate di {salt}."
   greens: "Intanto lessate a parte {il cabbage+chorizo} per {time} e scolate."
   soup: "Filtrate il brodo[ e cuocetevi {il vermicelli} per {time}]. Servite prima la minestra, poi le verdure e le carni affettate."

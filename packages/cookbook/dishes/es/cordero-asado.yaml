@@ -16,8 +16,8 @@ steps: { heat-oven: 160C, roast: 75 + 75, crisp: "15, 220C" }
 en:
   title: "Castilian roast lamb"
   aka: [Spanish roast lamb]
-  roast: "Rub {the lamb} with {the lard+salt+garlic} and lay skin down in a roasting dish with {the water+wine}. Roast for {time}, turn and roast for {time2}, basting, until it pulls from the bone."
-  crisp: "Raise the oven to {temp} for {time}, until the skin is crisp. Serve with the juices."
+  roast: "Rub {the lamb} with {the lard+salt+garlic} and lay skin down in a roasting dish with {the water+wine}. Roast for {time}, turn and roast for {time2}, basting, until the meat pulls away from the bone."
+  crisp: "Raise the oven to {temp} and roast for {time}, until the skin is crisp. Serve with the juices."
   tips: "Add water whenever the dish looks dry."
 es:
   title: "Cordero asado a la castellana"
@@ -28,8 +28,8 @@ es:
 pt:
   title: "{lamb} assado à castelhana"
   aka: [cordeiro assado]
-  roast: "Esfregue {o lamb} com {o lard+salt+garlic} e ponha com a pele para baixo em assadeira com {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando, até soltar do osso."
-  crisp: "Aumente o forno para {temp} por {time}, até a pele tostar. Sirva com o molho."
+  roast: "Esfregue {o lamb} com {o lard+salt+garlic} e ponha com a pele para baixo em assadeira com {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando, até a carne se soltar do osso."
+  crisp: "Aumente o forno para {temp} e asse por {time}, até a pele tostar. Sirva com o molho."
   tips: "Junte água sempre que a assadeira secar."
 fr:
   title: "Agneau rôti à la castillane"

@@ -17,7 +17,7 @@ en:
   infuse: "Bring {the milk} to a simmer with {the stick} and strips of peel from {the lemon}. Cover and leave off the heat for {time2}."
   whisk: "Whisk {the yolk+cornstarch} with two thirds of {the sugar}, then strain in the warm liquid."
   thicken: "Stir over a low heat for {time}, until thick, without letting it boil. Pour into shallow dishes."
-  burn: "Just before serving, sprinkle with the rest of {the sugar} and burn with a blowtorch."
+  burn: "Just before serving, sprinkle with the rest of {the sugar} and caramelise with a blowtorch."
   tips: "Blot the surface dry first for a crisper crust."
 es:
   title: Crema catalana
@@ -32,7 +32,7 @@ pt:
   infuse: "Aqueça {o milk} com {o stick} e tiras da casca {do lemon}. Quando estiver quase a ponto de ferver, desligue, tampe e espere {time2}."
   whisk: "Bata {o yolk+cornstarch} com dois terços {do sugar} e junte a infusão coada."
   thicken: "Mexa em fogo baixo por {time}, sem ferver, até engrossar. Distribua em tigelas rasas."
-  burn: "Na hora de servir, polvilhe o restante {do sugar} e queime com um maçarico."
+  burn: "Na hora de servir, polvilhe com o restante {do sugar} e queime com um maçarico."
   tips: "Seque antes a superfície, para a crosta ficar mais crocante."
 fr:
   title: Crème catalane
@@ -46,7 +46,7 @@ de:
   aka: [katalanische Creme]
   infuse: "{Den milk} mit {dem stick} und Schalenstreifen {vom lemon} aufkochen. Zugedeckt {time2} ziehen lassen."
   whisk: "{Den yolk+cornstarch} mit zwei Dritteln {vom sugar} verquirlen und die warme Flüssigkeit durch ein Sieb zugießen."
-  thicken: "Bei schwacher Hitze {time} dicklich rühren, nicht kochen. In flache Schälchen füllen."
+  thicken: "Die Creme bei schwacher Hitze {time} dicklich rühren, nicht kochen. In flache Schälchen füllen."
   burn: "Kurz vor dem Servieren mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."
   tips: "Die Oberfläche vorher trocken tupfen, dann wird die Kruste knackiger."
 it:

@@ -37,10 +37,10 @@ pt:
   title: Croquetes espanhóis
   aka: [croquete de jamón]
   roux: "Derreta {o butter} em fogo baixo[ e refogue {o onion} por {time}]. Junte {o ham+flour} e mexa por {time2}."
-  sauce: "Acrescente {o milk} aos poucos e mexa por {time}, até a massa soltar da panela. Tempere com {salt+nutmeg} e espalhe em uma travessa."
-  shape: "Modele os croquetes e passe {no egg} e depois {no breadcrumbs}, sem deixar falhas."
-  fry: "Frite poucos de cada vez por {time}, até dourar, e escorra em papel-toalha."
-  tips: "Com muitos de uma vez, o óleo esfria e eles estouram."
+  sauce: "Acrescente {o milk} aos poucos e mexa por {time}, até a massa se soltar da panela. Tempere com {salt+nutmeg} e espalhe em uma travessa."
+  shape: "Molde os croquetes e passe-os {no egg} e depois {no breadcrumbs}, sem deixar falhas."
+  fry: "Frite poucos de cada vez por {time}, até dourar, e escorra em papel absorvente."
+  tips: "Com muitos de uma vez, o óleo esfria e os croquetes abrem."
 fr:
   title: Croquetas espagnoles
   aka: [croquettes au jambon, croquettes espagnoles]
@@ -48,15 +48,15 @@ fr:
   sauce: "Versez {le milk} peu à peu et remuez {time}, jusqu'à ce que la pâte se détache des parois. Assaisonnez avec {du salt+nutmeg} et étalez dans un plat."
   shape: "Façonnez de petits boudins. Passez-les dans {le egg}, puis dans {le breadcrumbs}, sans laisser de trou."
   fry: "Faites-les dorer {time} par petites fournées et égouttez sur du papier absorbant."
-  tips: "Trop nombreuses, elles refroidissent l'huile et éclatent."
+  tips: "Trop nombreuses, les croquettes refroidissent l'huile et éclatent."
 de:
   title: Spanische Croquetas
   aka: [Schinkenkroketten, spanische Kroketten]
   roux: "{Den butter} bei milder Hitze zerlassen[ und {den onion} {time} andünsten]. {Den ham+flour} zugeben und {time2} anschwitzen."
   sauce: "Nach und nach {den milk} zugießen und {time} rühren, bis sich die Masse vom Topf löst. Mit {salt+nutmeg} würzen und in eine Form streichen."
-  shape: "Kurze Röllchen formen. Erst {im egg}, dann lückenlos {im breadcrumbs} wenden."
+  shape: "Aus der Masse kurze Röllchen formen. Erst {im egg}, dann lückenlos {im breadcrumbs} wenden."
   fry: "In kleinen Portionen {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
-  tips: "Zu viele auf einmal kühlen das Öl ab und platzen."
+  tips: "Nicht zu viele auf einmal frittieren, sonst kühlt das Öl ab und die Croquetas platzen."
 it:
   title: Croquetas spagnole
   aka: [crocchette al prosciutto]

@@ -58,5 +58,5 @@ it:
   fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate tenendo l'olio e cuocete {time2} con {il passata}. Unite {il tuna} e fate raffreddare."
   knead: "Impastate {il flour+yeast+paprika+salt+water} con due terzi dell'olio intiepidito, fino a ottenere una pasta liscia."
   fill: "Stendete due sfoglie sottili da {pan 30x35}. Mettetene una su una teglia foderata, farcite, coprite con l'altra e arrotolate i bordi."
-  bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate {time}, fino a doratura. Servite tiepida o fredda."
+  bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate per {time}, fino a doratura. Servitela tiepida o fredda."
   tips: "Il ripieno caldo inumidisce il fondo."

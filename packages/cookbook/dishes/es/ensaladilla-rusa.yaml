@@ -18,7 +18,7 @@ en:
   title: Ensaladilla rusa
   aka: [Spanish potato salad]
   boil: "Simmer {the potato+carrot} whole in water for {time}, until tender[, adding {the pea} for the last {time2}]."
-  dice: "Drain and cool, then peel and dice small, crushing a little with a fork."
+  dice: "Drain and cool, then peel and dice finely, crushing a little with a fork."
   mix: "Fold in {the egg+tuna+green-olive+mayonnaise} and season with {salt}."
   tips: "Dress the vegetables only when cold, or the sauce will split."
 es:
@@ -54,4 +54,4 @@ it:
   boil: "Lessate {il potato+carrot} senza tagliare le verdure, per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
   dice: "Scolate, fate raffreddare, pelate e tagliate a dadini, schiacciando un poco con la forchetta."
   mix: "Incorporate {il egg+tuna+green-olive+mayonnaise} e regolate di {salt}."
-  tips: "Condite solo a verdure fredde, o la salsa si separa."
+  tips: "Condite solo quando le verdure sono fredde, o la salsa si separa."

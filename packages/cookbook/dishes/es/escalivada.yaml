@@ -15,7 +15,7 @@ en:
   title: Escalivada
   aka: [Catalan roasted vegetables]
   roast: "Prick {the eggplant}. Rub with a little of {the oil}, along with {the red-pepper+onion}, and roast whole for {time}, turning once, until charred and soft."
-  sweat: "Cover in a bowl for {time} to loosen the skins."
+  sweat: "Put in a bowl, cover and leave for {time} to loosen the skins."
   dress: "Peel, seed and tear into strips. Dress with {the salt}[, {the garlic}], the remaining oil and the roasting juices."
   tips: "Never peel under the tap, which washes off the flavour."
 es:
@@ -32,7 +32,7 @@ pt:
   tips: "Não tire a pele em água corrente, para não perder sabor."
 fr:
   title: Escalivade
-  roast: "Piquez {le eggplant}. Enduisez d'un peu {de oil}, de même que {le red-pepper+onion}, et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."
+  roast: "Piquez {le eggplant}. Ajoutez {le red-pepper+onion}, enduisez le tout d'un peu {de oil} et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."
   sweat: "Laissez reposer les légumes {time} dans un saladier couvert."
   dress: "Pelez-les, épépinez-les et déchirez-les en lanières. Assaisonnez avec {le salt}[, {le garlic}], le reste d'huile et le jus de cuisson."
   tips: "Ne les pelez pas sous le robinet, le goût partirait avec l'eau."
@@ -41,11 +41,11 @@ de:
   aka: [katalanisches Ofengemüse]
   roast: "{Den eggplant} einstechen und wie {den red-pepper+onion} mit etwas {vom oil} einreiben. Im Ganzen {time} dunkel und weich rösten, einmal wenden."
   sweat: "In einer Schüssel zugedeckt {time} schwitzen lassen."
-  dress: "Häuten, entkernen und in Streifen zupfen. Mit {dem salt}[, {dem garlic}], dem übrigen Öl und dem Röstsaft anmachen."
+  dress: "Das Gemüse häuten, entkernen und in Streifen zupfen. Mit {dem salt}[, {dem garlic}], dem übrigen Öl und dem Röstsaft anmachen."
   tips: "Nicht unter Wasser häuten, das spült den Geschmack weg."
 it:
   title: Escalivada
-  roast: "Bucherellate {il eggplant}. {eggplant=Ungetelo} con poco {oil}, fate lo stesso con {il red-pepper+onion}, e infornate {time} girando una volta, finché tutto è morbido e abbrustolito."
+  roast: "Bucherellate {il eggplant}. {eggplant=Ungetelo} con poco {oil}, fate lo stesso con {il red-pepper+onion}, e infornate per {time}, girando una volta, finché tutto è morbido e abbrustolito."
   sweat: "Lasciate riposare le verdure per {time} in una ciotola coperta."
   dress: "Spellate, togliete i semi e dividete a falde. Condite con {il salt}[, {il garlic}], l'olio rimasto e il succo di cottura."
   tips: "Non spellate le verdure sotto l'acqua, che porta via il sapore."

@@ -36,7 +36,7 @@ fr:
   title: Fabada asturienne
   boil: "Mettez {le beans} dans une cocotte avec {le water}. Faites bouillir {time} à gros bouillons et écumez."
   simmer: "Ajoutez {le chorizo+black-pudding+pork+saffron} et laissez à peine frémir {time}, jusqu'à ce que tout soit tendre. Mouillez deux ou trois fois d'un peu d'eau froide."
-  rest: "Rectifiez en {salt} et laissez reposer {time}. Tranchez les viandes et servez-les dessus."
+  rest: "Rectifiez en {salt} et laissez reposer {time}. Tranchez les viandes et disposez-les sur le dessus pour servir."
   tips: "Secouez la cocotte au lieu de remuer, pour ne rien écraser."
 de:
   title: Fabada asturiana
@@ -44,10 +44,10 @@ de:
   boil: "{Den beans} mit {dem water} in einem weiten Topf {time} sprudelnd kochen und abschäumen."
   simmer: "{Den chorizo+black-pudding+pork+saffron} zugeben und {time} ganz leise köcheln lassen, bis alles weich ist. Ab und zu einen Schuss kaltes Wasser zugießen."
   rest: "Mit {salt} abschmecken und {time} ruhen lassen. Fleisch und Wurst aufschneiden und auf den Bohnen anrichten."
-  tips: "Den Topf rütteln statt rühren, dann zerfällt nichts."
+  tips: "Den Topf nur rütteln und nicht umrühren, dann zerfällt nichts."
 it:
   title: Fabada asturiana
   boil: "Mettete {il beans} in una pentola larga con {il water}. Fate bollire {time} a fuoco vivo e schiumate."
-  simmer: "Unite {il chorizo+black-pudding+pork+saffron} e fate appena fremere {time}, finché tutto è tenero. Aggiungete due o tre volte un goccio di acqua fredda."
+  simmer: "Unite {il chorizo+black-pudding+pork+saffron} e fate sobbollire piano per {time}, finché tutto è tenero. Aggiungete due o tre volte un goccio di acqua fredda."
   rest: "Regolate di {salt} e fate riposare {time}. Affettate le carni e servitele sopra."
   tips: "Scuotete la pentola invece di mescolare, così non si rompe nulla."

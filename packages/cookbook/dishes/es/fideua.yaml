@@ -21,7 +21,7 @@ en:
   aka: [noodle paella]
   toast: "Sear {the shrimp} in half of {the oil} in a paella pan for {time} and lift out. Toast {the noodles} for {time2}, until golden, and lift out too."
   fry: "Fry {the squid} in the remaining oil for {time}. Add {the garlic+paprika+tomato} and cook for {time2}."
-  cook: "Return {the noodles}, add {the stock+saffron} and season with {salt}. Boil without stirring for {time}, until dry, laying {the shrimp} on top halfway."
+  cook: "Return {the noodles} to the pan, add {the stock+saffron} and season with {salt}. Boil without stirring for {time}, until dry, laying {the shrimp} on top halfway through."
   rest: "Rest under a cloth for {time}, while the strands stand up."
   serve: "With {aioli}."
 es:

@@ -15,7 +15,7 @@ en:
   title: Spanish flan
   aka: [flan, caramel flan]
   caramel: "Melt {the burnt} for the caramel over a medium heat, swirling rather than stirring, until amber. Pour carefully into a {pan 18} mould and tilt to coat the base."
-  mix: "Warm {the milk+vanilla}. Stir {the egg} with the remaining {sugar} without making froth, whisk in the warm liquid and strain into the mould."
+  mix: "Warm {the milk+vanilla}. Stir {the egg} with the remaining {sugar} without frothing, whisk in the warm liquid and strain into the mould."
   bake: "Cover with foil, stand in a roasting tin of hot water and bake for {time}, until a knife comes out clean."
   cool: "Cool, then chill for {time}. Run a knife round the edge and turn out onto a deep plate."
   tips: "The water must never boil, or the flan will be full of holes."
@@ -30,7 +30,7 @@ es:
 pt:
   title: Flan de ovos
   aka: [flan, pudim flan]
-  caramel: "Derreta {o burnt} do caramelo em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
+  caramel: "Para o caramelo, derreta {o burnt} em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
   mix: "Aqueça ligeiramente {o milk+vanilla}. Misture {o egg} com o restante {do sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até uma faca sair limpa."
   cool: "Deixe esfriar e leve à geladeira por {time}. Passe uma faca pela borda e desenforme em um prato fundo."
@@ -46,7 +46,7 @@ fr:
 de:
   title: Spanischer Flan
   aka: [Flan, Karamellflan]
-  caramel: "{Den burnt} für den Karamell bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vorsichtig in eine Form ({pan 18}) gießen und schwenken."
+  caramel: "{Den burnt} für den Karamell bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vorsichtig in eine Form ({pan 18}) gießen und diese damit ausschwenken."
   mix: "{Den milk+vanilla} erwärmen. {Den egg} mit dem Rest {vom sugar} verrühren, nicht schaumig schlagen. Beides mischen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im heißen Wasserbad {time} im Ofen garen, bis ein Messer sauber herauskommt."
   cool: "Abkühlen lassen und {time} kalt stellen. Den Rand lösen und den Flan auf einen tiefen Teller stürzen."
@@ -57,5 +57,5 @@ it:
   caramel: "Per il caramello, sciogliete {il burnt} a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
   mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con il resto {del sugar} senza montare, unite il liquido e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché una lama esce pulita."
-  cool: "Fate raffreddare e tenete in frigo {time}. Staccate il bordo e sformate su un piatto fondo."
+  cool: "Fate raffreddare e tenete in frigo per {time}. Staccate il bordo e sformate su un piatto fondo."
   tips: "L'acqua del bagnomaria non deve bollire, o il flan si riempie di buchi."

@@ -31,7 +31,7 @@ pt:
   aka: [camarão al ajillo, camarão ao alho espanhol]
   infuse: "Ponha {o garlic+chilli} em uma frigideira com {o oil} e aqueça em fogo baixo por {time}, até começar a dourar."
   cook: "Aumente o fogo, junte {o shrimp+salt} e cozinhe por {time}, virando uma vez, até perder a transparência."
-  finish: "[Salpique {o parsley}. ]Leve à mesa ainda borbulhando."
+  finish: "[Polvilhe com {o parsley}. ]Leve à mesa enquanto ainda borbulha."
   serve: "Com {bread} para molhar no azeite."
 fr:
   title: Gambas al ajillo

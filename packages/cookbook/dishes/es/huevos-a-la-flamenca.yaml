@@ -17,7 +17,7 @@ en:
   title: Huevos a la flamenca
   aka: [flamenco eggs]
   sauce: "Fry {the onion+ham} in {the oil} for {time}. Add {the tomato+pea}, simmer for {time2}, until thick, and season with {salt}."
-  bake: "Divide between small baking dishes, make hollows and crack in {the egg}.[ Tuck {the chorizo} around.] Bake for {time}, until the whites are set."
+  bake: "Divide between small baking dishes, make hollows and crack in {the egg}.[ Tuck {the chorizo} around the edges.] Bake for {time}, until the whites are set."
 es:
   title: Huevos a la flamenca
   sauce: "Sofríe {el onion+ham} en {el oil} {time}. Añade {el tomato+pea}, cocina {time2}, hasta que espese, y ajusta de {salt}."
@@ -25,7 +25,7 @@ es:
 pt:
   title: Ovos à flamenca
   sauce: "Refogue {o onion+ham} {no oil} por {time}. Junte {o tomato+pea}, cozinhe por {time2}, até engrossar, e acerte {o salt}."
-  bake: "Divida em refratários pequenos, abra covas e quebre nelas {o egg}.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
+  bake: "Distribua em travessas de forno individuais, abra covas e quebre nelas {o egg}.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
 fr:
   title: Œufs à la flamenca
   sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, laissez réduire {time2} et rectifiez en {salt}."
@@ -34,7 +34,7 @@ de:
   title: Huevos a la flamenca
   aka: [Flamenco-Eier]
   sauce: "{Den onion+ham} {im oil} {time} anbraten. {Den tomato+pea} zugeben, {time2} dicklich einkochen und mit {salt} abschmecken."
-  bake: "Auf Förmchen verteilen, Mulden eindrücken und {den egg} hineinschlagen.[ {Den chorizo} darum verteilen.] {time} backen, bis das Weiße gestockt ist."
+  bake: "Die Sauce auf Förmchen verteilen, Mulden eindrücken und {den egg} hineinschlagen.[ {Den chorizo} darum verteilen.] {time} backen, bis das Weiße gestockt ist."
 it:
   title: Uova alla flamenca
   sauce: "Soffriggete {il onion+ham} {nel oil} per {time}. Unite {il tomato+pea}, fate restringere {time2} e regolate di {salt}."

@@ -12,8 +12,8 @@ items:
 steps: { hard-boil: "10, of egg", fill: 10 }
 en:
   title: "Spanish tuna-stuffed eggs"
-  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna}, {sauce} and a spoonful of {the mayonnaise}. Fill the whites, coat with the remaining {mayonnaise} and grate the last yolks on top.[ Finish with {the olive}.]"
-  tips: "Shave a sliver off each base so that they sit still."
+  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna}, {sauce} and a little of {the mayonnaise}. Fill the whites, coat with the remaining {mayonnaise} and grate the last yolks on top.[ Finish with {the olive}.]"
+  tips: "Shave a sliver off each base so that the halves sit flat."
 es:
   title: "Huevos rellenos de atún"
   fill: "Parte {el egg} a lo largo y aplasta casi todas las yemas con {el tuna}, {el sauce} y una cucharada {del mayonnaise}. Rellena las claras, cubre con el resto {del mayonnaise} y ralla encima las yemas reservadas.[ Decora con {el olive}.]"

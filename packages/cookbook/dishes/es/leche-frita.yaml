@@ -18,7 +18,7 @@ en:
   aka: [Spanish fried milk]
   cook: "Dissolve {the starch} in a quarter of {the milk}. Heat the rest with {the zest} and most of {the sugar}, whisk in the mixture and stir over a low heat until very thick. Spread {2 cm} deep in a greased dish."
   fry: "Cut into squares and dip in {the flour}, then {the egg}. Fry in {the oil} at {temp} until golden, drain and roll in {the cinnamon} mixed with the remaining {sugar}."
-  tips: "Fry the squares cold so that they hold their shape."
+  tips: "Fry the squares while cold so that they hold their shape."
 es:
   title: "Leche frita"
   cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve a fuego suave hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
@@ -28,7 +28,7 @@ pt:
   title: "Leite frito"
   cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
   fry: "Corte em quadrados e passe {no flour} e {no egg}. Doure {no oil} a {temp}, escorra e passe {no cinnamon} com o restante {do sugar}."
-  tips: "Frite os quadrados bem gelados para não quebrarem."
+  tips: "Frite os quadrados bem frios, para não se desfazerem."
 fr:
   title: "Leche frita"
   aka: [lait frit]

@@ -47,7 +47,7 @@ pt:
   fry: "Refogue {o onion+green-pepper+garlic+carrot} {no oil} por {time}. Junte {o paprika} fora do fogo."
   start: "Acrescente {o lentil+chorizo+bay+water}. Deixe ferver, retire a espuma e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
   simmer: "Junte {o potato+salt} e cozinhe por mais {time}, até tudo ficar macio. Ponha mais água se secar."
-  rest: "Amasse uma concha das lentilhas, devolva à panela para engrossar o caldo e deixe descansar por {time}."
+  rest: "Amasse uma concha das lentilhas, junte de novo à panela para engrossar o caldo e deixe descansar por {time}."
   tips: "Umas gotas de {vinegar} no prato realçam o sabor."
 fr:
   title: Lentilles à l'espagnole
@@ -105,7 +105,7 @@ variants:
     de:
       {
         title: Schneller spanischer Linseneintopf,
-        warm: "{Den lentil+chorizo+bay+water} zugeben und {time} köcheln lassen. Eine Kelle zum Binden zerdrücken und mit {dem salt} würzen.",
+        warm: "{Den lentil+chorizo+bay+water} zugeben und {time} köcheln lassen. Eine Kelle Eintopf zum Binden zerdrücken und mit {dem salt} würzen.",
       }
     it:
       {

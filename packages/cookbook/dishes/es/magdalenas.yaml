@@ -15,7 +15,7 @@ steps: { whisk: 6, mix: 3, chill: 1h, heat-oven: "210C, during", bake: 14-16 }
 en:
   title: Magdalenas
   aka: [Spanish muffins]
-  whisk: "Set aside a spoonful of {the sugar}. Whisk the rest with {the egg} for {time}, until pale and tripled in volume."
+  whisk: "Set aside a little of {the sugar}. Whisk the rest with {the egg} for {time}, until pale and tripled in volume."
   mix: "Whisk in {the oil+milk+zest}, then sift in {the flour+powder} and fold until smooth."
   bake: "Fill paper cases in a muffin tin three quarters full and sprinkle with the reserved {sugar}. Bake for {time}, until domed and golden."
   tips: "Cold batter in a hot oven is what makes the peak."
@@ -29,7 +29,7 @@ pt:
   title: Magdalenas espanholas
   whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} por {time}, até clarear e triplicar de volume."
   mix: "Junte {o oil+milk+zest}, peneire {o flour+powder} por cima e misture com delicadeza."
-  bake: "Encha três quartos de cada forminha e polvilhe {o sugar} que reservou. Asse por {time}, até crescerem e dourarem."
+  bake: "Encha três quartos de cada forminha e polvilhe com {o sugar} que reservou. Asse por {time}, até crescerem e dourarem."
   tips: "É a massa bem fria no forno quente que as faz crescer em bico."
 fr:
   title: Magdalenas espagnoles
@@ -49,5 +49,5 @@ it:
   title: Magdalenas spagnole
   whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché il composto triplica di volume."
   mix: "Unite {il oil+milk+zest}, setacciate sopra {il flour+powder} e amalgamate con delicatezza."
-  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate {time}, finché le magdalenas sono gonfie e dorate."
+  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate per {time}, finché le magdalenas sono gonfie e dorate."
   tips: "La cupola nasce dall'impasto freddo nel forno ben caldo."

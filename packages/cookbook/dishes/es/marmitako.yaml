@@ -38,12 +38,12 @@ pt:
   crack: "Parta {o potato} em pedaços irregulares, para soltar amido, e misture."
   simmer: "Cubra com {o stock} e cozinhe por {time}, até amaciar. Amasse alguns pedaços para engrossar."
   finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta."
-  tips: "Ao reaquecer, não deixe ferver, senão o peixe resseca."
+  tips: "Ao reaquecer, não deixe ferver, senão o peixe fica seco."
 fr:
   title: Marmitako
   aka: [ragoût de thon basque]
   fry: "Faites fondre {le onion+green-pepper+garlic} {time} dans {le oil}. Ajoutez {le paprika+tomato} et cuisez {time2}."
-  crack: "Entaillez {le potato}, cassez-en des morceaux et ajoutez-les."
+  crack: "Entaillez {le potato} et détachez des morceaux en cassant la chair, puis ajoutez-les."
   simmer: "Mouillez avec {le stock} et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Écrasez quelques morceaux pour lier."
   finish: "Ajoutez {le fish+salt}, couvrez et coupez le feu. Laissez pocher {time}."
   tips: "Réchauffez sans faire bouillir, sinon le poisson sèche."

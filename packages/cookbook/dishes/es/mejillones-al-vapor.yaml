@@ -21,7 +21,7 @@ es:
   steam: "Pon a hervir {el wine+bay} en una olla ancha, añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo una vez. Desecha las piezas que no se abran y sirve en media valva con {el lemon}."
 pt:
   title: Mexilhões ao vapor
-  sort: "Retire as barbas {do mussel}. Descarte as conchas quebradas e as que não fecharem com uma batidinha."
+  sort: "Retire as barbas {do mussel}. Descarte as conchas quebradas e as que não fecharem com um leve toque."
   steam: "Ferva {o wine+bay} em uma panela larga, junte as conchas, tampe e cozinhe por {time} em fogo alto, sacudindo uma vez. Descarte as que não abrirem e sirva com {o lemon}."
 fr:
   title: Moules à la vapeur

@@ -17,7 +17,7 @@ items:
 steps: { fry: 2 + 1, sauce: 4, poach: 6-8, finish: 1 }
 en:
   title: Basque hake in green sauce
-  fry: "Warm {the garlic} in {the oil} in a wide pan for {time}, without browning. Stir in {the flour} for {time2}."
+  fry: "Warm {the garlic} in {the oil} in a wide pan for {time}, without browning. Stir in {the flour} and cook for {time2}."
   sauce: "Stir in {the wine}, {stock}[, {pea}] and half of {the parsley}. Simmer for {time}."
   poach: "Add {the fish+clam+salt}, cover and cook gently for {time}, turning once, until the flesh flakes.[ Discard any shells that stay shut{?clam}.]"
   finish: "Add the rest of {the parsley} and swirl the pan until the sauce binds."

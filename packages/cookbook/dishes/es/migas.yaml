@@ -34,12 +34,12 @@ pt:
   title: Migas espanholas
   damp: "Dissolva {o salt} {no water} e borrife {o bread}, só para umedecer. Deixe sob um pano por {time}."
   fry: "Doure {o garlic+pancetta+chorizo} {no oil} por {time}, em uma frigideira funda. Retire, deixando a gordura."
-  stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Mexa e pique em fogo baixo por {time}, até as migas ficarem soltas e douradas."
+  stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Mexa, desfazendo os pedaços, em fogo baixo por {time}, até as migas ficarem soltas e douradas."
   finish: "Misture de novo {o garlic+pancetta+chorizo} e sirva bem quente[, com {o grape}]."
   tips: "Prefira um pão rústico de miolo denso, de dois ou três dias."
 fr:
   title: Migas espagnoles
-  damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans détremper. Laissez {time} sous un linge."
+  damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans détremper. Laissez reposer {time} sous un linge."
   fry: "Faites dorer {le garlic+pancetta+chorizo} {time} dans {le oil}, en sauteuse. Réservez en laissant le gras."
   stir: "Hors du feu, ajoutez {le paprika}, puis {le bread}. Remuez et émiettez {time} à feu moyen-doux, jusqu'à ce que les miettes se détachent et dorent."
   finish: "Remettez {le garlic+pancetta+chorizo} et servez bien chaud[, avec {le grape}]."
@@ -47,7 +47,7 @@ fr:
 de:
   title: Spanische Migas
   damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."
-  fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben, das Fett bleibt in der Pfanne."
+  fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben und das Fett in der Pfanne lassen."
   stir: "Vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und dabei zerteilen, bis die Krumen locker und goldbraun sind."
   finish: "{Den garlic+pancetta+chorizo} wieder untermischen und heiß[ mit {dem grape}] servieren."
   tips: "Am besten eignet sich ein festes Landbrot, zwei bis drei Tage alt."
@@ -55,6 +55,6 @@ it:
   title: Migas spagnole
   damp: "Sciogliete {il salt} {nel water} e spruzzate {il bread}, senza {bread=inzupparlo}. Lasciate riposare per {time} sotto un telo."
   fry: "Rosolate {il garlic+pancetta+chorizo} {nel oil} per {time}, in una padella alta. Togliete il tutto, lasciando il grasso sul fondo."
-  stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Girate e sminuzzate {time} a fuoco medio-basso, finché le briciole sono sgranate e dorate."
+  stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Girate e sminuzzate per {time} a fuoco medio-basso, finché le briciole sono sgranate e dorate."
   finish: "Rimettete {il garlic+pancetta+chorizo} e servite ben caldo[, con {il grape}]."
   tips: "Usate una pagnotta a mollica fitta, di due o tre giorni."

@@ -32,7 +32,7 @@ pt:
   warm: "Aqueça {o milk+vanilla} até soltar vapor."
   whisk: "Bata {o yolk+sugar+cornstarch} e junte o líquido quente aos poucos, sem parar de mexer."
   thicken: "Mexa em fogo baixo por {time}, sem ferver, até cobrir bem a colher."
-  top: "Distribua em tigelas[, ponha {o biscuit} por cima] e polvilhe {o cinnamon}."
+  top: "Distribua em tigelas[, ponha {o biscuit} por cima] e polvilhe com {o cinnamon}."
   tips: "Se formar grumos, passe por uma peneira."
 fr:
   title: Natillas
@@ -44,7 +44,7 @@ fr:
 de:
   title: Natillas
   aka: [spanische Vanillecreme]
-  warm: "{Den milk+vanilla} bis kurz vor dem Kochen erhitzen."
+  warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
   whisk: "{Den yolk+sugar+cornstarch} glatt rühren und die heiße Flüssigkeit nach und nach unterschlagen."
   thicken: "Bei schwacher Hitze {time} rühren, bis die Creme den Löffel dick überzieht. Nicht kochen."
   top: "In Schälchen füllen[, {den biscuit} auflegen] und mit {dem cinnamon} bestäuben."

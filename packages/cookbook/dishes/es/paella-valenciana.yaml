@@ -23,9 +23,9 @@ en:
   title: Paella valenciana
   aka: [Valencian paella, chicken paella]
   brown: "Heat {the oil} in a wide paella pan. Season {the chicken+rabbit} with {the salt} and brown deeply over a medium heat for {time}."
-  fry: "Push the meat to the edge and fry {the green} for {time}. Stir in {the paprika}, then straight away {the tomato}, and cook for {time2}."
+  fry: "Push the meat to the edge and fry {the green} for {time}. Stir in {the paprika}, then immediately add {the tomato} and cook for {time2}."
   broth: "Add {the water+saffron+butter-bean} and simmer for {time}, until the meat is cooked through and a third of the liquid has gone."
-  cook: "Spread {the rice} evenly and stir no more. Cook over a high heat for {time}, then over a low heat for {time2}, until dry and crackling underneath."
+  cook: "Spread {the rice} evenly and do not stir again. Cook over a high heat for {time}, then over a low heat for {time2}, until dry and crackling underneath."
   rest: "Rest off the heat for {time}."
   tips: "The layer of rice should be no deeper than a finger, so use two pans if need be."
 es:
@@ -67,7 +67,7 @@ de:
 it:
   title: Paella valenciana
   aka: [paella di carne, paella di pollo]
-  brown: "Scaldate {il oil} in un'ampia paellera. Condite {il chicken+rabbit} con {il salt} e rosolate bene {time} a fuoco medio."
+  brown: "Scaldate {il oil} in un'ampia paellera. Condite {il chicken+rabbit} con {il salt} e rosolate bene la carne per {time} a fuoco medio."
   fry: "Spostate la carne sul bordo e saltate {il green} per {time}. Unite {il paprika} e, subito dopo, {il tomato}; cuocete per {time2}."
   broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire {time}, finché la carne è ben cotta e il brodo si è ridotto di un terzo."
   cook: "Distribuite {il rice} e non mescolate più. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, finché il fondo è asciutto e sfrigola."

@@ -28,8 +28,8 @@ pt:
   title: Pão com tomate à catalã
   toast: "Toste {o bread} até ficar crocante por fora[ e esfregue de leve {o garlic}]."
   rub: "Esfregue {o tomato} pelo lado cortado, apertando até sobrar só a pele."
-  dress: "Salpique {o salt}, regue com {o oil} e sirva em seguida."
-  serve: "Puro ou com {serrano-ham}."
+  dress: "Tempere com {o salt}, regue com {o oil} e sirva em seguida."
+  serve: "Simples ou com {serrano-ham}."
 fr:
   title: Pan con tomate
   aka: [pain à la tomate]
@@ -47,7 +47,7 @@ de:
 it:
   title: Pan con tomate
   aka: [pane e pomodoro alla catalana]
-  toast: "Tostate {il bread} finché è croccante fuori[ e strofinate appena con {il garlic}]."
+  toast: "Tostate {il bread} finché la superficie è croccante[ e strofinate appena con {il garlic}]."
   rub: "Sfregatevi sopra {il tomato} dal lato del taglio, premendo finché resta solo la buccia."
   dress: "Condite con {il salt+oil} e servite subito."
   serve: "Così com'è o con {serrano-ham}."

@@ -19,7 +19,7 @@ en:
   boil: "Barely cover {the potato} with water, add a big handful of {salt} and boil for {time}, until tender."
   mojo: "Pound {the garlic+chilli+cumin} with a pinch of {salt}. Work in {the paprika+vinegar}, then {the oil}."
   dry: "Drain the pan and shake it over a low heat for {time}, until the skins wrinkle and turn white. Serve with the sauce."
-  tips: "Choose small ones of equal size, with unbroken skins."
+  tips: "Choose small potatoes of equal size, with unbroken skins."
 es:
   title: "{potato} arrugadas con mojo picón"
   boil: "Cubre apenas {el potato} con agua, añade un buen puñado de {salt} y cuece {time}, hasta que estén tiernas."
@@ -39,7 +39,7 @@ fr:
   boil: "Couvrez {le potato} d'eau à hauteur, ajoutez une bonne poignée {de salt} et cuisez {time}, jusqu'à ce que la chair soit tendre."
   mojo: "Pilez {le garlic+chilli+cumin} avec une pincée {de salt}. Ajoutez {le paprika+vinegar} et montez avec {le oil}."
   dry: "Égouttez et secouez la casserole {time} à feu doux, jusqu'à ce que la peau se ride et blanchisse. Servez avec la sauce."
-  tips: "Choisissez-les petites, de même taille, à la peau intacte."
+  tips: "Choisissez de petites pommes de terre, de même taille, à la peau intacte."
 de:
   title: Papas arrugadas mit Mojo picón
   aka: [Runzelkartoffeln, kanarische Kartoffeln]
@@ -50,7 +50,7 @@ de:
 it:
   title: Papas arrugadas con mojo picón
   aka: [patate delle Canarie]
-  boil: "Coprite a filo d'acqua {il potato}, unite una bella manciata di {salt} e lessate {time}, finché sono tenere."
+  boil: "Coprite a filo d'acqua {il potato}, unite una bella manciata di {salt} e lessate per {time}, finché sono tenere."
   mojo: "Pestate {il garlic+chilli+cumin} con un pizzico di {salt}. Unite {il paprika+vinegar} e legate con {il oil}."
-  dry: "Scolate e scuotete la pentola {time} a fuoco basso, finché la buccia raggrinzisce e imbianca. Servite con la salsa."
+  dry: "Scolate e scuotete la pentola per {time} a fuoco basso, finché la buccia raggrinzisce e diventa bianca. Servite con la salsa."
   tips: "Sceglietele piccole, uguali e con la buccia intatta."

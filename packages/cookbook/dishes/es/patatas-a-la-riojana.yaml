@@ -32,7 +32,7 @@ es:
 pt:
   title: Batatas à riojana
   fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o chorizo} e frite por {time2}."
-  crack: "Parta {o potato} em lascas: enfie a faca e quebre cada pedaço, para soltar amido. Misture na panela com {o paprika}."
+  crack: "Parta {o potato} em lascas: enfie a faca e parta cada pedaço, para soltar amido. Misture na panela com {o paprika}."
   simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até ficar bem macio."
   rest: "Amasse alguns pedaços no caldo e deixe descansar por {time}."
   serve: "Com {pickled-chilli}."
@@ -40,7 +40,7 @@ fr:
   title: Pommes de terre à la riojana
   aka: [ragoût de pommes de terre au chorizo]
   fry: "Faites fondre {le onion+green-pepper+garlic} {time} dans {le oil}. Ajoutez {le chorizo} et faites revenir {time2}."
-  crack: "Entaillez {le potato} et cassez-en des morceaux : leur amidon liera la sauce. Ajoutez-les avec {le paprika}."
+  crack: "Entaillez {le potato} et détachez des morceaux en cassant la chair : leur amidon liera la sauce. Ajoutez-les avec {le paprika}."
   simmer: "Ajoutez {le water+bay+salt} et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit fondant."
   rest: "Écrasez quelques morceaux dans le jus et laissez reposer {time}."
   serve: "Avec {du pickled-chilli}."
@@ -49,7 +49,7 @@ de:
   fry: "{Den onion+green-pepper+garlic} {im oil} {time} dünsten. {Den chorizo} {time2} mitbraten."
   crack: "{Den potato} nur einschneiden und Stücke abbrechen, so bindet der Eintopf besser. Mit {dem paprika} unterrühren."
   simmer: "{Den water+bay+salt} zugeben und halb zugedeckt {time} ganz weich köcheln."
-  rest: "Einige Stücke im Sud zerdrücken und {time} ziehen lassen."
+  rest: "Einige Stücke im Sud zerdrücken und den Eintopf {time} ziehen lassen."
   serve: "Dazu {pickled-chilli} reichen."
 it:
   title: Patate alla riojana

@@ -43,7 +43,7 @@ de:
   aka: [Arme-Leute-Kartoffeln]
   start: "{Den oil} in einer großen Pfanne erwärmen und {den potato+green-pepper+onion+garlic+salt} hineingeben."
   cook: "Zugedeckt bei mäßiger Hitze {time} ganz weich garen, ab und zu behutsam wenden."
-  brown: "Das Öl größtenteils abschöpfen und offen bei starker Hitze {time} bräunen.[ Mit {dem vinegar} beträufeln.]"
+  brown: "Das Öl größtenteils abschöpfen und das Gemüse offen bei starker Hitze {time} bräunen.[ Mit {dem vinegar} beträufeln.]"
   serve: "Mit einem gebratenen {egg.sg}."
 it:
   title: Patatas a lo pobre

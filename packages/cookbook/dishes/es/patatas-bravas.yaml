@@ -19,7 +19,7 @@ en:
   title: Patatas bravas
   poach: "Fry {the potato} gently for {time}, until tender but pale. Lift out."
   sauce: "Meanwhile, soften {the onion} in {the olive} for {time}. Stir in {the flour+paprika+cayenne}, then {the stock}, simmer for {time2} and blend."
-  crisp: "Raise the frying oil to {temp} and fry {the potato} again for {time}, until crisp and golden."
+  crisp: "Heat the frying oil to {temp} and fry {the potato} again for {time}, until crisp and golden."
   dress: "Drain, sprinkle with {salt} and spoon the sauce over."
   tips: "Add the spices off the heat, as they turn bitter in seconds."
 es:

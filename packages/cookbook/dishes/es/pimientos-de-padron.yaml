@@ -24,7 +24,7 @@ pt:
   title: "{padron} na frigideira"
   heat: "Aqueça bem {o oil} em uma frigideira larga."
   fry: "Frite {o padron} por {time}, mexendo, até a pele formar bolhas e murchar."
-  finish: "Escorra, salpique {o salt} e sirva quente."
+  finish: "Escorra, tempere com {o salt} e sirva quente."
   tips: "Quase todos são suaves, mas um ou outro é picante."
 fr:
   title: Piments de Padrón poêlés

@@ -39,10 +39,10 @@ de:
   title: "Pinchos morunos"
   aka: [maurische Spieße]
   marinate: "{Den pork} mit {dem paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} mischen und {time} kalt stellen."
-  grill: "Aufspießen und in der heißen Grillpfanne {time} rundum braten, bis das Fleisch gebräunt und durchgegart ist."
+  grill: "Die Würfel auf Spieße stecken und in der heißen Grillpfanne {time} rundum braten, bis das Fleisch gebräunt und durchgegart ist."
   tips: "Kleine Würfel sind gar, bevor die Gewürze verbrennen."
 it:
   title: "Pinchos morunos"
-  marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero {time}."
+  marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero per {time}."
   grill: "Infilzate i cubetti sugli spiedini e cuoceteli sulla piastra calda per {time}, girando, finché la carne è dorata e ben cotta."
   tips: "I cubetti piccoli cuociono prima che le spezie brucino."

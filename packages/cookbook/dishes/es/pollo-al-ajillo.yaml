@@ -18,7 +18,7 @@ en:
   infuse: "Fry {the garlic} gently in {the oil} for {time}, until golden, and lift out."
   brown: "Season {the chicken} with {the salt} and fry over a medium-high heat for {time}, until deeply browned."
   simmer: "Add {the garlic+wine+bay}, cover and simmer for {time}, until cooked through to the bone."
-  reduce: "Uncover and boil for {time}, shaking the pan, to a glossy sauce.[ Scatter with {the parsley}.]"
+  reduce: "Uncover and boil for {time}, shaking the pan, until the sauce is glossy.[ Scatter with {the parsley}.]"
   tips: "Small pieces brown better and take up more sauce."
 es:
   title: Pollo al ajillo
@@ -33,7 +33,7 @@ pt:
   infuse: "Doure {o garlic} {no oil} em fogo baixo por {time} e reserve."
   brown: "Tempere {o chicken} com {o salt} e frite em fogo alto por {time}, até dourar bem."
   simmer: "Junte {o garlic+wine+bay}, tampe e cozinhe por {time}, até a carne estar bem cozida junto ao osso."
-  reduce: "Destampe e reduza por {time}, balançando a panela para ligar o molho.[ Salpique {o parsley}.]"
+  reduce: "Destampe e reduza por {time}, balançando a panela para ligar o molho.[ Polvilhe com {o parsley}.]"
   tips: "Pedaços pequenos douram melhor e ganham mais sabor."
 fr:
   title: Poulet à l'ail à l'espagnole
@@ -54,7 +54,7 @@ it:
   title: Pollo al ajillo
   aka: [pollo all'aglio spagnolo]
   infuse: "Dorate {il garlic} {nel oil} per {time} a fuoco dolce e tenete da parte."
-  brown: "Condite {il chicken} con {il salt} e rosolate bene {time} a fuoco vivace."
+  brown: "Condite {il chicken} con {il salt} e {chicken=rosolatelo} bene per {time} a fuoco vivace."
   simmer: "Unite {il garlic+wine+bay}, coprite e cuocete {time}, finché la carne è ben cotta fino all'osso."
   reduce: "Scoprite e fate restringere {time}, scuotendo la padella per legare il fondo.[ Cospargete con {il parsley}.]"
   tips: "I pezzi piccoli si rosolano meglio e prendono più sapore."

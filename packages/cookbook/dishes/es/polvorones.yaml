@@ -14,7 +14,7 @@ steps: { heat-oven: 150C, toast: 30 + 30, shape: 12 + 30, bake: "10, 190C", cool
 en:
   title: "Spanish polvorones"
   toast: "Toast {the flour+almond} on a tray for {time}, stirring often, until ivory. Cool for {time2}."
-  shape: "Press together with {the lard}, {cinnamon} and most of {the sugar}. Pat {1.5 cm} thick, cut {4 cm} rounds and chill on a lined tray for {time2}."
+  shape: "Press together with {the lard}, {cinnamon} and most of {the sugar}. Pat {1.5 cm} thick, cut out {4 cm} rounds and chill on a lined tray for {time2}."
   bake: "Bake at {temp} for {time}, until barely coloured."
   cool: "Cool completely on the tray and dust with the remaining {sugar}."
   tips: "Do not touch them while warm, or they will fall apart."
@@ -30,7 +30,7 @@ pt:
   toast: "Toste {o flour+almond} em assadeira por {time}, mexendo sempre, até ficar cor de marfim. Deixe esfriar por {time2}."
   shape: "Misture com {o lard}, {o cinnamon} e a maior parte {do sugar}. Estenda com {1.5 cm} de espessura, corte discos de {4 cm} e leve à geladeira, em assadeira forrada, por {time2}."
   bake: "Asse a {temp} por {time}, até corarem de leve."
-  cool: "Deixe esfriar por completo na assadeira e polvilhe o restante {do sugar}."
+  cool: "Deixe esfriar por completo na assadeira e polvilhe com o restante {do sugar}."
   tips: "Não mexa neles enquanto estiverem quentes, pois se desfazem."
 fr:
   title: "Polvorones espagnols"
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Spanische Polvorones"
   toast: "{Den flour+almond} auf einem Blech {time} hell rösten, oft wenden. {time2} abkühlen lassen."
-  shape: "Mit {dem lard}, {dem cinnamon} und dem Großteil {vom sugar} verkneten. {1.5 cm} dick flach drücken, Taler von {4 cm} ausstechen und auf einem Blech {time2} kühlen."
+  shape: "Mit {dem lard}, {dem cinnamon} und dem Großteil {vom sugar} verkneten. Den Teig auf {1.5 cm} Dicke flach drücken, Taler von {4 cm} ausstechen und auf einem Blech {time2} kühlen."
   bake: "Bei {temp} {time} hell backen."
   cool: "Auf dem Blech ganz auskühlen lassen und mit dem Rest {vom sugar} bestäuben."
   tips: "Die Plätzchen nicht anfassen, solange sie warm sind, sie zerfallen sonst."

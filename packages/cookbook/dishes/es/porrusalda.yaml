@@ -15,7 +15,7 @@ steps: { sweat: 7, simmer: 25, finish: 4 }
 en:
   title: Porrusalda
   sweat: "Soften {the leek+carrot} in {the oil} over a low heat for {time}, without browning."
-  simmer: "Half cut and half snap {the potato} into chunks; the rough edges thicken the soup. Add with {the stock} and simmer for {time}, until tender."
+  simmer: "Cut partway into {the potato} and snap off chunks; the rough edges thicken the soup. Add with {the stock} and simmer for {time}, until tender."
   finish: "[Add {the cod}. ]Crush a few chunks, simmer for {time} more and season with {salt}."
 es:
   title: Porrusalda

@@ -53,6 +53,6 @@ de:
 it:
   title: Potaje de vigilia
   fry: "Dorate {il bread+garlic} in una pentola con {il oil}. Prelevate il tutto e pestatelo nel mortaio."
-  simmer: "Fate appassire {il onion} nella pentola per {time}. Unite {il paprika} e subito dopo {il water+chickpea}, insieme al trito. Fate sobbollire {time2}."
+  simmer: "Fate appassire {il onion} nella pentola per {time}. Unite {il paprika} e subito dopo {il water+chickpea}, insieme al composto pestato. Fate sobbollire {time2}."
   finish: "Aggiungete {il spinach+cod} e cuocete {time}, finché il pesce si sfalda. Solo ora regolate di {salt}[ e servite con {il egg}]."
   tips: "Il giorno dopo è ancora più buono."

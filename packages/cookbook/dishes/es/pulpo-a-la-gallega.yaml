@@ -15,10 +15,10 @@ en:
   title: Galician-style octopus
   aka: [Galician octopus]
   dip: "Bring a large pan of unsalted water to the boil. Using tongs, dip {the octopus} in three times, so that the tentacles curl."
-  simmer: "Lower it in and simmer for {time}, until a skewer slides into the thickest part[, adding {the potato} halfway]. Leave in the water for {time2}."
+  simmer: "Lower it in and simmer for {time}, until a skewer slides into the thickest part[, adding {the potato} halfway through]. Leave in the water for {time2}."
   slice: "Snip into {1 cm} slices and lay on a warm plate[, over thick slices of {the potato}]."
   dress: "Sprinkle with {the salt+paprika} and pour {the oil} over."
-  tips: "Freezing tenderises it, so freeze a fresh one for two days first."
+  tips: "Freezing tenderises octopus, so freeze a fresh one for two days first."
 es:
   title: Pulpo a la gallega
   dip: "Hierve agua sin sal en una olla grande. Con unas pinzas, mete y saca {el octopus} tres veces, para que se ricen los tentáculos."
@@ -31,7 +31,7 @@ pt:
   dip: "Ferva água sem sal em uma panela grande. Com uma pinça, mergulhe e retire {o octopus} três vezes, para os tentáculos enrolarem."
   simmer: "Cozinhe por {time}, até um palito entrar com facilidade na parte mais grossa[; junte {o potato} na metade do tempo]. Deixe na água por {time2}."
   slice: "Corte com tesoura em rodelas de {1 cm} e ponha em um prato quente[, sobre {o potato} em fatias]."
-  dress: "Polvilhe {o salt+paprika} e regue com {o oil}."
+  dress: "Polvilhe com {o salt+paprika} e regue com {o oil}."
   tips: "Se for fresco, congele por dois dias antes, para amaciar."
 fr:
   title: Poulpe à la galicienne
@@ -47,7 +47,7 @@ de:
   simmer: "Dann ganz hineinlegen und {time} köcheln lassen, bis ein Spieß leicht hineingleitet[; {den potato} nach der halben Zeit zugeben]. {time2} im Wasser ruhen lassen."
   slice: "Mit der Schere in Scheiben von {1 cm} schneiden und warm anrichten[, darunter {den potato} in Scheiben]."
   dress: "Mit {dem salt+paprika} bestreuen und mit {dem oil} beträufeln."
-  tips: "Frische Ware vorher zwei Tage einfrieren, das macht sie zart."
+  tips: "Frischen Oktopus vorher zwei Tage einfrieren, das macht ihn zart."
 it:
   title: Polpo alla gallega
   aka: [polpo alla galiziana]
@@ -55,4 +55,4 @@ it:
   simmer: "{octopus=Calatelo} in pentola e fate sobbollire per {time}, finché uno stecchino entra facilmente[; unite {il potato} a metà cottura]. Lasciate riposare per {time2} nell'acqua."
   slice: "Tagliate con le forbici rondelle di {1 cm} e disponetele su un piatto caldo[, sopra {il potato} a fette]."
   dress: "Cospargete con {il salt+paprika} e irrorate con {il oil}."
-  tips: "Se è fresco, congelatelo due giorni per intenerirlo."
+  tips: "Se è fresco, congelatelo per due giorni per intenerirlo."

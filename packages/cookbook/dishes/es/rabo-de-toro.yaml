@@ -22,7 +22,7 @@ en:
   aka: [Spanish oxtail stew]
   brown: "Dust {the oxtail} with {the flour+salt}, brown well in {the oil} and lift out."
   soften: "Soften {the onion+carrot+garlic+tomato} in the same pot for {time}."
-  braise: "Return the meat with {the wine} and boil for {time}. Add {the water+bay}, cover and simmer for {time2}, until it falls from the bone."
+  braise: "Return the meat to the pot with {the wine} and boil for {time}. Add {the water+bay}, cover and simmer for {time2}, until the meat falls from the bone."
   sauce: "Lift out the meat and skim the fat. Sieve the sauce, reduce until glossy and pour over."
   tips: "Chill it overnight and the fat lifts off easily."
 es:
@@ -37,8 +37,8 @@ pt:
   title: "Rabo de toro à espanhola"
   brown: "Passe {o oxtail} {no flour+salt}, doure bem {no oil} e retire."
   soften: "Refogue {o onion+carrot+garlic+tomato} na mesma panela por {time}."
-  braise: "Ponha a carne de novo na panela com {o wine} e ferva por {time}. Junte {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até soltar do osso."
-  sauce: "Retire a carne e a gordura. Peneire o molho, reduza e despeje por cima."
+  braise: "Ponha a carne de novo na panela com {o wine} e ferva por {time}. Junte {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até se soltar do osso."
+  sauce: "Retire a carne e a gordura. Coe o molho, reduza e despeje por cima."
   tips: "Depois de uma noite na geladeira, a gordura sai com facilidade."
 fr:
   title: "Queue de taureau à la cordouane"

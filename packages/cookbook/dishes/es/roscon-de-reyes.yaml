@@ -20,8 +20,8 @@ steps: { knead: 10 + 10, rise: 3h, shape: 90, heat-oven: "180C, during", bake: 2
 en:
   title: Roscón de Reyes
   aka: [Three Kings bread, Spanish kings cake]
-  knead: "Beat {the egg} and save a little for glazing, with a spoonful of {the sugar}. Knead the rest of both with {the flour+yeast+milk+zest+blossom+salt} for {time}, then work in {the butter} for {time2}, until elastic."
-  shape: "Shape into a ball, push a hole through and stretch into a wide ring on a lined baking tray. Cover and leave for {time}, until doubled."
+  knead: "Beat {the egg} and save a little for glazing, along with a little of {the sugar}. Knead the rest of both with {the flour+yeast+milk+zest+blossom+salt} for {time}, then work in {the butter} for {time2}, until elastic."
+  shape: "Shape into a ball, push a hole through the middle and stretch into a wide ring on a lined baking tray. Cover and leave for {time}, until doubled."
   bake: "Glaze[, decorate with {the fruit+almond}] and scatter with the saved {sugar}, slightly dampened. Bake for {time}, until golden."
   tips: "Make the hole far bigger than looks right, as it closes up."
 es:
@@ -41,7 +41,7 @@ pt:
 fr:
   title: Roscón de Reyes
   aka: [couronne des rois espagnole]
-  knead: "Battez {le egg} et gardez-en un peu pour dorer, ainsi qu'une cuillerée {de sugar}. Pétrissez le reste des deux {time} avec {le flour+yeast+milk+zest+blossom+salt}, puis {time2} avec {le butter}, jusqu'à ce que la pâte soit élastique."
+  knead: "Battez {le egg} et gardez-en un peu pour dorer, ainsi qu'une cuillerée {de sugar}. Pétrissez tout le reste {time} avec {le flour+yeast+milk+zest+blossom+salt}, puis {time2} avec {le butter}, jusqu'à ce que la pâte soit élastique."
   shape: "Formez une boule, percez-la et étirez-la en large couronne sur une plaque chemisée. Couvrez et laissez doubler de volume pendant {time}."
   bake: "Dorez[, décorez avec {le fruit+almond}] et parsemez du reste {de sugar} à peine humecté. Enfournez {time}."
   tips: "Faites un très grand trou, car il se referme à la pousse."
@@ -50,12 +50,12 @@ de:
   aka: [spanischer Dreikönigskranz]
   knead: "{Den egg} verquirlen, etwas davon und einen Löffel {vom sugar} aufheben. Den Rest von beidem mit {dem flour+yeast+milk+zest+blossom+salt} {time} kneten, dann {den butter} {time2} einarbeiten."
   shape: "Eine Kugel formen, durchstechen und auf Backpapier zu einem weiten Ring ziehen. Zugedeckt {time} auf doppelte Größe gehen lassen."
-  bake: "Mit dem übrigen Ei bestreichen[, mit {dem fruit+almond} belegen] und den Rest {vom sugar} angefeuchtet darüberstreuen. {time} goldbraun backen."
+  bake: "Den Ring mit dem übrigen Ei bestreichen[, mit {dem fruit+almond} belegen] und den Rest {vom sugar} angefeuchtet darüberstreuen. {time} goldbraun backen."
   tips: "Das Loch sehr groß ziehen, es schließt sich beim Gehen."
 it:
   title: Roscón de Reyes
   aka: [ciambella dei Re Magi]
   knead: "Sbattete {il egg} e tenetene un po' per spennellare, con un cucchiaio di {sugar}. Impastate il resto di entrambi con {il flour+yeast+milk+zest+blossom+salt} per {time}, poi con {il butter} per {time2}, finché la pasta è elastica."
   shape: "Formate una palla, bucatela e allargatela ad anello su una teglia foderata. Coprite e fate lievitare per {time}, fino al raddoppio."
-  bake: "Spennellate[, decorate con {il fruit+almond}] e cospargete con il resto {del sugar} appena inumidito. Infornate {time}, fino a doratura."
+  bake: "Spennellate[, decorate con {il fruit+almond}] e cospargete con il resto {del sugar} appena inumidito. Infornate per {time}, fino a doratura."
   tips: "Fate un buco molto largo, perché lievitando si chiude."

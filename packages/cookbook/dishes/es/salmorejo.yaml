@@ -15,7 +15,7 @@ steps: { puree: 4 + 10, blend: 4, cool: 2h }
 en:
   title: Salmorejo
   puree: "Blend {the tomato}, sieve over {the bread} and leave to soak for {time2}."
-  blend: "Blend again with {the garlic+salt} for {time}, trickling in {the oil}, until silky and thick enough to hold a spoon trail."
+  blend: "Blend again with {the garlic+salt} for {time}, trickling in {the oil}, until silky and thick enough for a spoon to leave a trail."
   cool: "Chill for {time} and serve in bowls[, topped with {the egg+ham}]."
   tips: "Add no water: if it is too thick, blend in more {tomato}."
 es:
@@ -45,6 +45,6 @@ de:
 it:
   title: Salmorejo
   puree: "Frullate {il tomato}, {tomato=passatelo} al setaccio {sul bread} e lasciate ammorbidire {time2}."
-  blend: "Frullate di nuovo {time} con {il garlic+salt}, versando {il oil} a filo, fino a ottenere una crema liscia e densa."
-  cool: "Tenete in frigo {time} e servite in ciotole[, guarnendo con {il egg+ham}]."
+  blend: "Frullate di nuovo per {time} con {il garlic+salt}, versando {il oil} a filo, fino a ottenere una crema liscia e densa."
+  cool: "Tenete in frigo per {time} e servite in ciotole[, guarnendo con {il egg+ham}]."
   tips: "Niente acqua: se è troppo denso, aggiungete altro {tomato.sg}."

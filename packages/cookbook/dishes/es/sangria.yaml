@@ -19,7 +19,7 @@ en:
   dissolve: "Slice a third of {the orange}. Squeeze the rest into a jug and dissolve {the sugar} in the juice."
   mix: "Add the slices with {the wine+lemon+peach+brandy+stick}."
   pour: "Stir in {the soda+ice} just before serving."
-  tips: "A young, fruity bottle works better than an oaked one."
+  tips: "A young, fruity wine works better than an oaked one."
 es:
   title: Sangría
   dissolve: "Corta en rodajas un tercio {del orange}. Exprime el resto en una jarra y disuelve ahí {el sugar}."
@@ -43,7 +43,7 @@ de:
   dissolve: "Ein Drittel {vom orange} in Scheiben schneiden. Den Rest in einen Krug pressen und {den sugar} darin auflösen."
   mix: "Die Scheiben sowie {den wine+lemon+peach+brandy+stick} zugeben."
   pour: "Erst zum Servieren {den soda+ice} unterrühren."
-  tips: "Ein junger, fruchtiger Tropfen passt besser als einer aus dem Holzfass."
+  tips: "Ein junger, fruchtiger Wein passt besser als einer aus dem Holzfass."
 it:
   title: Sangria
   dissolve: "Affettate un terzo {del orange}. Spremete il resto in una caraffa e scioglietevi {il sugar}."

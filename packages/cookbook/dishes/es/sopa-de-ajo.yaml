@@ -20,7 +20,7 @@ en:
   toast: "Add {the bread} and turn for {time} to soak up the oil. Stir in {the paprika} off the heat."
   simmer: "Pour in {the stock} and simmer for {time}, breaking up the slices with a spoon."
   finish: "[Trickle in {the egg}, stirring until set in threads. ]Season with {salt} and serve very hot."
-  tips: "A dense loaf turns silky, where a soft one dissolves."
+  tips: "A dense loaf turns silky, whereas a soft one dissolves."
 es:
   title: Sopa de ajo castellana
   fry: "Dora ligeramente {el garlic+ham} {time} en {el oil}, a fuego suave."
@@ -48,7 +48,7 @@ de:
   fry: "{Den garlic+ham} {im oil} bei milder Hitze {time} hell anbraten."
   toast: "{Den bread} {time} mitrösten. {Den paprika} neben dem Herd einrühren."
   simmer: "{Den stock} zugießen und {time} köcheln lassen, dabei die Scheiben zerteilen."
-  finish: "[{Den egg} einlaufen und unter Rühren stocken lassen. ]Mit {salt} abschmecken und sehr heiß servieren."
+  finish: "[{Den egg} einlaufen lassen und unter Rühren stocken lassen. ]Mit {salt} abschmecken und sehr heiß servieren."
   tips: "Brot mit fester Krume wird seidig, lockeres zerfällt."
 it:
   title: Zuppa d'aglio castigliana

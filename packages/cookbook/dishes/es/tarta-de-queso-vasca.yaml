@@ -15,7 +15,7 @@ en:
   aka: [Basque cheesecake, burnt cheesecake]
   line: "Wet and crumple a sheet of baking paper and press it into a {pan 20} springform tin, letting it stand above the rim."
   mix: "Beat {the cheese+sugar} until smooth. Mix in {the egg} one by one, then {the cream+flour}."
-  bake: "Pour in and bake for {time}, until dark brown on top and still wobbly in the middle."
+  bake: "Pour into the tin and bake for {time}, until dark brown on top and still wobbly in the middle."
   cool: "Cool in the tin for {time}, then chill for {time2}. It will sink as it sets."
   tips: "It is creamiest if taken out of the fridge an hour before serving."
 es:
@@ -29,7 +29,7 @@ es:
 pt:
   title: Cheesecake basco
   aka: [torta basca, tarte de queijo basca]
-  line: "Molhe e amasse uma folha de papel-manteiga e forre uma forma de fundo removível de {pan 20}, deixando sobrar nas bordas."
+  line: "Molhe e amarrote uma folha de papel-manteiga e forre uma forma de fundo removível de {pan 20}, deixando sobrar nas bordas."
   mix: "Bata {o cheese+sugar} até ficar liso. Junte {o egg} aos poucos e depois {o cream+flour}."
   bake: "Despeje na forma e asse por {time}, até ficar bem tostado, com o centro ainda mole."
   cool: "Deixe esfriar na forma por {time} e leve à geladeira por {time2}. É normal afundar."
@@ -37,9 +37,9 @@ pt:
 fr:
   title: Cheesecake basque
   line: "Mouillez et froissez du papier cuisson, puis chemisez-en un moule à charnière de {pan 20} en le laissant dépasser."
-  mix: "Lissez {le cheese+sugar} au fouet. Ajoutez {le egg} un à un, puis {le cream+flour}."
+  mix: "Lissez {le cheese+sugar} au fouet. Ajoutez {le egg} petit à petit, puis {le cream+flour}."
   bake: "Versez dans le moule et enfournez {time} : le dessus doit être brun foncé et le centre tremblotant."
-  cool: "Laissez refroidir {time} dans le moule, puis réfrigérez {time2}. Il est normal qu'il retombe."
+  cool: "Laissez refroidir {time} dans le moule, puis réfrigérez {time2}. Il est normal que le gâteau retombe."
   tips: "Sortez-le une heure avant de servir, il sera plus crémeux."
 de:
   title: Baskischer Käsekuchen
@@ -51,7 +51,7 @@ de:
 it:
   title: Cheesecake basca
   line: "Bagnate e strizzate un foglio di carta forno e foderate uno stampo a cerniera da {pan 20}, lasciandolo sporgere."
-  mix: "Lavorate {il cheese+sugar} fino a ottenere un composto liscio. Unite {il egg} uno alla volta, poi {il cream+flour}."
+  mix: "Lavorate {il cheese+sugar} fino a ottenere un composto liscio. Unite {il egg} poco alla volta, poi {il cream+flour}."
   bake: "Versate nello stampo e infornate per {time}, finché la superficie è scura e il centro trema ancora."
-  cool: "Fate raffreddare {time} nello stampo e tenete in frigo {time2}. È normale che si abbassi."
+  cool: "Fate raffreddare {time} nello stampo e tenete in frigo per {time2}. È normale che si abbassi."
   tips: "Toglietela dal frigo un'ora prima: sarà più cremosa."

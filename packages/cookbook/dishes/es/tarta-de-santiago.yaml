@@ -17,7 +17,7 @@ en:
   mix: "Whisk {the egg} with {the sugar} just until blended, without beating in air."
   fold: "Fold in {the almond+zest+cinnamon} and scrape into a lined {pan 24} tin."
   bake: "Bake for {time}, until golden and a skewer comes out moist but clean."
-  cool: "Cool in the tin and unmould.[ Lay a paper cross in the centre, dust with {the icing} and lift it off.]"
+  cool: "Cool in the tin and unmould.[ Lay a paper cross in the centre, dust with {the icing} and lift the cross off.]"
   tips: "Wrapped, it stays moist for four days."
 es:
   title: Tarta de Santiago
@@ -33,7 +33,7 @@ pt:
   mix: "Bata {o egg} com {o sugar} só até misturar, sem incorporar ar."
   fold: "Envolva {o almond+zest+cinnamon} e despeje em uma forma forrada de {pan 24}."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
-  cool: "Deixe esfriar e desenforme.[ Ponha uma cruz de papel no centro, polvilhe {o icing} e retire-a.]"
+  cool: "Deixe esfriar e desenforme.[ Ponha uma cruz de papel no centro, polvilhe com {o icing} e retire-a.]"
   tips: "Bem embrulhada, continua macia por quatro dias."
 fr:
   title: Tarte de Santiago
@@ -49,12 +49,12 @@ de:
   mix: "{Den egg} mit {dem sugar} nur verrühren, nicht schaumig schlagen."
   fold: "{Den almond+zest+cinnamon} unterheben und den Teig in eine ausgelegte Form ({pan 24}) füllen."
   bake: "{time} goldbraun backen, bis an einem Stäbchen kein Teig mehr klebt."
-  cool: "Auskühlen lassen und aus der Form lösen.[ Ein Papierkreuz auflegen, mit {dem icing} bestäuben und das Kreuz abheben.]"
+  cool: "Auskühlen lassen und aus der Form lösen.[ Ein Papierkreuz auflegen, den Kuchen mit {dem icing} bestäuben und das Kreuz abheben.]"
   tips: "Eingepackt bleibt der Kuchen vier Tage saftig."
 it:
   title: Torta di Santiago
   mix: "Sbattete {il egg} con {il sugar} quanto basta ad amalgamare, senza montare."
   fold: "Incorporate {il almond+zest+cinnamon} e versate in uno stampo foderato da {pan 24}."
-  bake: "Infornate {time}, finché la torta è dorata e uno stecchino esce umido ma pulito."
+  bake: "Infornate per {time}, finché la torta è dorata e uno stecchino esce umido ma pulito."
   cool: "Fate raffreddare e sformate.[ Appoggiate al centro una croce di carta, spolverate con {il icing} e sollevatela.]"
   tips: "Ben avvolta, resta morbida quattro giorni."

@@ -16,7 +16,7 @@ steps: { batter: 5, fry: "15, 180C" }
 en:
   title: "Tortillitas de camarones"
   aka: [Spanish shrimp fritters]
-  batter: "Whisk {the gram+flour+salt} with {the water} to a thin batter. Stir in {the shrimp+onion+parsley}."
+  batter: "Whisk {the gram+flour+salt} with {the water} to make a thin batter. Stir in {the shrimp+onion+parsley}."
   fry: "Heat {1 cm} of {the oil} to {temp}. Pour in spoonfuls, spreading them thin, and fry on both sides until lacy and golden. Drain on a rack."
   tips: "If no holes form, thin the batter with more water."
 es:

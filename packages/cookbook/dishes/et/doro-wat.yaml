@@ -20,7 +20,7 @@ en:
   title: Doro wat
   aka: [Ethiopian chicken stew]
   sweat: "Cook {the onion} in a dry heavy pot over a medium-low heat for {time}, stirring often, until collapsed and light brown."
-  fry: "Add {the fat+spice+garlic+ginger} and cook gently for {time}, with splashes of water, until dark red."
+  fry: "Add {the fat+spice+garlic+ginger} and cook gently for {time}, adding a splash of water now and then, until dark red."
   simmer: "Slash {the chicken} and add with {the water+salt}. Cover and simmer for {time}, until tender."
   finish: "[Score {the egg} and add to the pot. ]Simmer uncovered for {time}, until thick and glossy.[ Stir in {the cardamom}.]"
   serve: "On injera, or with {rice}."
@@ -44,7 +44,7 @@ fr:
   title: Doro wat
   aka: [poulet à l'éthiopienne]
   sweat: "Dans une cocotte, faites fondre {le onion} à sec {time} à feu moyen-doux, en remuant souvent, jusqu'à obtenir une compotée blonde."
-  fry: "Ajoutez {le fat+spice+garlic+ginger} et laissez cuire {time} à feu doux, avec quelques traits d'eau, jusqu'à obtenir une couleur rouge sombre."
+  fry: "Ajoutez {le fat+spice+garlic+ginger} et laissez cuire {time} à feu doux, avec un peu d'eau, jusqu'à obtenir une couleur rouge sombre."
   simmer: "Entaillez {le chicken} et {chicken=ajoutez-le} avec {le water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
   finish: "[Incisez {le egg} et {egg=plongez-le} dans la sauce. ]Faites réduire {time} à découvert, jusqu'à ce que la sauce soit épaisse.[ Ajoutez {le cardamom}.]"
   serve: "Sur une injera ou avec {du rice}."

@@ -19,7 +19,7 @@ en:
   title: Finnish salmon soup
   soften: "Soften {the leek} in {the butter} over a medium heat for {time}."
   simmer: "Add {the potato+carrot+stock} and simmer for {time}, until just tender."
-  poach: "Add {the cream+salmon} and poach below the boil for {time}, until the fish flakes. Gently stir in {the dill} and season with {salt+pepper}."
+  poach: "Add {the cream+salmon} and poach without boiling for {time}, until the fish flakes. Gently stir in {the dill} and season with {salt+pepper}."
   serve: "With {rye-bread}."
 es:
   title: Sopa finlandesa de salmón

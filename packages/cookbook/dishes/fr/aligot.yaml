@@ -14,8 +14,8 @@ steps: { boil-until-tender: "20, of potato", mash: 4, stretch: 6 }
 en:
   title: "Aligot"
   mash: "Pass {the potato} through a ricer into the pan. Beat in {the butter+cream+garlic} and season with {salt}."
-  stretch: "Over a low heat, add {the cheese} by the handful. Beat and lift with a wooden spoon for {time}, until it stretches in long ribbons."
-  tips: "Use the youngest cheese you can find, and stop as soon as it stretches."
+  stretch: "Over a low heat, add {the cheese} by the handful. Beat and lift with a wooden spoon for {time}, until the mash stretches in long ribbons."
+  tips: "Use the youngest cheese you can find, and stop as soon as the mash stretches."
 es:
   title: "Aligot"
   mash: "Pasa {el potato} por el pasapurés sobre la olla. Incorpora {el butter+cream+garlic} y sazona con {salt}."
@@ -34,11 +34,11 @@ fr:
   tips: "Prenez de la tome fraîche et arrêtez dès qu'il file, sinon il casse."
 de:
   title: "Aligot"
-  mash: "{Den potato} in den Topf pressen. {Den butter+cream+garlic} einrühren und mit {salt} würzen."
-  stretch: "Bei milder Hitze {den cheese} nach und nach zugeben. Mit dem Holzlöffel {time} schlagen und hochziehen, bis lange Fäden entstehen."
+  mash: "{Den potato} durch die Presse in den Topf drücken. {Den butter+cream+garlic} einrühren und mit {salt} würzen."
+  stretch: "Bei milder Hitze {den cheese} nach und nach zugeben. Das Püree mit dem Holzlöffel {time} schlagen und hochziehen, bis lange Fäden entstehen."
   tips: "Möglichst jungen Käse nehmen und aufhören, sobald er Fäden zieht."
 it:
   title: "Aligot"
   mash: "Passate {il potato} allo schiacciapatate nella pentola. Incorporate {il butter+cream+garlic} e regolate di {salt}."
-  stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate {time} con un cucchiaio di legno, sollevando il composto, finché fila in lunghi nastri."
+  stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate per {time} con un cucchiaio di legno, sollevando il composto, finché fila in lunghi nastri."
   tips: "Usate un formaggio giovanissimo e fermatevi appena fila."

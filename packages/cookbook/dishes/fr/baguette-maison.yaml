@@ -13,8 +13,8 @@ steps: { mix: 5 + 60, rise: 90, shape: 20 + 45, heat-oven: 250C, bake: 20-24 }
 en:
   title: Homemade baguettes
   aka: [French bread, French stick]
-  mix: "Mix {the flour+yeast+salt+water} to a sticky dough and cover. Over the next {time2}, stretch and fold it over itself three times."
-  shape: "Divide into one piece for every two servings and rest for {time}. Flatten, roll up tightly and roll out to the length of your tray. Prove in the folds of a floured cloth for {time2}."
+  mix: "Mix {the flour+yeast+salt+water} to make a sticky dough and cover. Over the next {time2}, stretch and fold it over itself three times."
+  shape: "Divide into one piece for every two servings and rest for {time}. Flatten each piece, roll it up tightly, then roll it under your hands to the length of your tray. Prove in the folds of a floured cloth for {time2}."
   bake: "Move to a hot baking tray and slash. Pour a cup of hot water into a metal tin on the oven floor, minding the steam, and bake for {time}, until deep golden. Cool on a rack."
   tips: "For more flavour, let the first rise happen overnight in the fridge."
 es:
@@ -43,7 +43,7 @@ de:
   aka: [Stangenbrot]
   mix: "{Den flour+yeast+salt+water} zu einem klebrigen Teig mischen und abdecken. Im Lauf von {time2} dreimal dehnen und falten."
   shape: "Für je zwei Portionen ein Stück abstechen und {time} ruhen lassen. Flach drücken, straff aufrollen und auf Blechlänge rollen. In den Falten eines bemehlten Tuchs {time2} gehen lassen."
-  bake: "Auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform auf dem Ofenboden gießen (Vorsicht, heißer Dampf) und die Baguettes {time} goldbraun backen."
+  bake: "Die Teiglinge auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform auf dem Ofenboden gießen (Vorsicht, heißer Dampf) und die Baguettes {time} goldbraun backen."
   tips: "Mehr Aroma gibt es, wenn der Teig über Nacht im Kühlschrank geht."
 it:
   title: Baguette fatte in casa

@@ -23,7 +23,7 @@ en:
   title: Beef bourguignon
   aka: [beef Burgundy, beef stew in red wine]
   brown: "Brown {the beef} in batches in {the oil} in a heavy pot over a high heat, then lift out."
-  soften: "Fry {the onion+carrot+garlic} in the pot for {time}. Return the meat and stir in {the flour}."
+  soften: "Fry {the onion+carrot+garlic} in the pot for {time}. Return the meat to the pot and stir in {the flour}."
   stew: "Add {the wine+water+herbs+salt}. Cover and simmer very gently for {time}, until the meat is tender."
   garnish: "Fry {the lardons+mushroom} in a frying pan for {time}, until golden and cooked through, and add to the pot."
   finish: "Simmer uncovered for {time}, until the sauce coats a spoon. Season with {pepper}."
@@ -50,7 +50,7 @@ fr:
   title: Bœuf bourguignon
   aka: [bœuf à la bourguignonne, bœuf au vin rouge]
   brown: "Dans une cocotte, saisissez {le beef} à feu vif dans {le oil}, en plusieurs fois, puis réservez."
-  soften: "Faites-y revenir {le onion+carrot+garlic} {time}. Remettez la viande et singez avec {le flour}."
+  soften: "Dans la même cocotte, faites revenir {le onion+carrot+garlic} {time}. Remettez la viande et singez avec {le flour}."
   stew: "Ajoutez {le wine+water+herbs+salt}. Couvrez et laissez mijoter {time} à tout petit feu, jusqu'à ce que la viande soit fondante."
   garnish: "Faites dorer {le lardons+mushroom} {time} à la poêle, puis versez dans la cocotte."
   finish: "Laissez réduire {time} à découvert : la sauce doit napper la cuillère. Ajoutez {du pepper}."
@@ -59,7 +59,7 @@ de:
   title: Boeuf bourguignon
   aka: [Burgundergulasch, Rindfleisch in Burgunder]
   brown: "{Den beef} im Schmortopf portionsweise {im oil} scharf anbraten und herausnehmen."
-  soften: "{Den onion+carrot+garlic} darin {time} andünsten. Das Fleisch zurückgeben und {den flour} unterrühren."
+  soften: "{Den onion+carrot+garlic} darin {time} andünsten. Das Fleisch wieder in den Topf geben und {den flour} unterrühren."
   stew: "{Den wine+water+herbs+salt} zugeben. Zugedeckt bei kleinster Hitze {time} weich schmoren."
   garnish: "{Den lardons+mushroom} in einer Pfanne {time} goldbraun braten und in den Topf geben."
   finish: "Offen {time} sämig einkochen und mit {pepper} abschmecken."
@@ -67,7 +67,7 @@ de:
 it:
   title: Boeuf bourguignon
   aka: [manzo alla borgognona]
-  brown: "In una casseruola rosolate {il beef} {nel oil} a fuoco vivo, in più riprese, e tenete da parte."
+  brown: "In una casseruola rosolate {il beef} {nel oil} a fuoco vivo, in più riprese, e {beef=tenetelo} da parte."
   soften: "Nella stessa casseruola soffriggete {il onion+carrot+garlic} per {time}. Rimettete la carne e incorporate {il flour}."
   stew: "Unite {il wine+water+herbs+salt}. Coprite e cuocete {time} al minimo, finché la carne è tenera."
   garnish: "Dorate {il lardons+mushroom} in padella per {time} e versate nella casseruola."

@@ -32,7 +32,7 @@ pt:
   desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água várias vezes."
   poach: "Escalde o peixe com {o garlic} {no milk} por {time}, sem ferver. Guarde o líquido e desfie, sem pele nem espinhas."
   beat: "Amasse o peixe e o alho em fogo baixo, juntando {o oil} em fio. Incorpore {o potato}, amassando, amacie com o líquido e tempere com {pepper}."
-  bake: "Espalhe em um refratário[, polvilhe {o crumbs}] e asse por {time}, até dourar."
+  bake: "Espalhe em uma travessa de forno[, polvilhe com {o crumbs}] e asse por {time}, até dourar."
   tips: "Prove antes de salgar."
 fr:
   title: "Brandade de morue"
@@ -47,7 +47,7 @@ de:
   desalt: "{Den cod} {time} im Kühlschrank wässern, das Wasser mehrmals wechseln."
   poach: "Den Fisch mit {dem garlic} in {dem milk} {time} sanft ziehen lassen. Den Sud aufheben, den Fisch ohne Haut und Gräten zerpflücken."
   beat: "Fisch und Knoblauch bei milder Hitze zerstampfen und {den oil} einlaufen lassen. {Den potato} unterstampfen, mit Sud cremig rühren und mit {pepper} würzen."
-  bake: "In eine Form streichen[, mit {crumbs} bestreuen] und {time} goldbraun backen."
+  bake: "Das Püree in eine Form streichen[, mit {crumbs} bestreuen] und {time} goldbraun backen."
   tips: "Vor dem Salzen probieren."
 it:
   title: "Brandade di baccalà"

@@ -17,11 +17,11 @@ items:
 steps: { knead: 10 + 12, rise: 90, cold: 3h, shape: 10 + 90, heat-oven: 175C, bake: 28-32, cool-in-tin: 10 }
 en:
   title: Homemade brioche
-  knead: "Knead {the flour+sugar+yeast+salt+egg+milk} for {time}, ideally in a mixer. Add {the butter} bit by bit and knead for {time2}, until the dough leaves the bowl."
+  knead: "Knead {the flour+sugar+yeast+salt+egg+milk} for {time}, ideally in a mixer. Add {the butter} bit by bit and knead for {time2}, until the dough comes away from the sides of the bowl."
   cold: "Knock back, cover and chill for at least {time}."
   shape: "Shape into tight balls and set side by side in a greased {pan 25} loaf tin. Cover and leave for {time2}, until level with the rim."
   bake: "Brush with {the yolk} and bake for {time}, until deep golden and a skewer comes out dry."
-  tips: "The dough is very sticky at first. Keep kneading rather than adding anything."
+  tips: "The dough is very sticky at first. Keep kneading rather than adding more flour."
 es:
   title: Brioche casero
   aka: [pan brioche]
@@ -33,10 +33,10 @@ es:
 pt:
   title: Brioche caseiro
   aka: [pão brioche]
-  knead: "Sove {o flour+sugar+yeast+salt+egg+milk} por {time}, de preferência na batedeira. Junte {o butter} aos poucos e sove por {time2}, até soltar da tigela."
+  knead: "Sove {o flour+sugar+yeast+salt+egg+milk} por {time}, de preferência na batedeira. Junte {o butter} aos poucos e sove por {time2}, até a massa se soltar da tigela."
   cold: "Pressione a massa para tirar o ar, cubra e leve à geladeira por pelo menos {time}."
   shape: "Forme bolas firmes e arrume lado a lado em uma forma retangular untada de {pan 25}. Cubra e deixe crescer por {time2}, até a borda."
-  bake: "Pincele {o yolk} e asse por {time}, até dourar bem e um palito sair seco."
+  bake: "Pincele com {o yolk} e asse por {time}, até dourar bem e um palito sair seco."
   tips: "No início a massa é muito pegajosa: continue a sovar sem juntar nada."
 fr:
   title: Brioche maison
@@ -49,7 +49,7 @@ fr:
 de:
   title: Selbst gebackene Brioche
   knead: "{Den flour+sugar+yeast+salt+egg+milk} {time} kneten, am besten mit der Maschine. {Den butter} stückweise zugeben und {time2} weiterkneten, bis sich der Teig von der Schüssel löst."
-  cold: "Zusammendrücken und zugedeckt mindestens {time} kalt stellen."
+  cold: "Den Teig zusammendrücken und zugedeckt mindestens {time} kalt stellen."
   shape: "Straffe Kugeln formen und in eine gefettete Kastenform ({pan 25}) setzen. Zugedeckt {time2} bis zum Rand gehen lassen."
   bake: "Mit {dem yolk} bestreichen und {time} goldbraun backen, bis ein Stäbchen trocken bleibt."
   tips: "Anfangs klebt der Teig stark: weiterkneten und kein Mehl zugeben."

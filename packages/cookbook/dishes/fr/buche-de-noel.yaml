@@ -16,10 +16,10 @@ steps: { ganache: 5 + 90, heat-oven: 180C, bake: 8 + 10, roll: 20, fill: 15, chi
 en:
   title: "Yule log"
   aka: [chocolate log]
-  ganache: "Heat {the cream}, pour over {the chocolate} and stir smooth. Chill for {time2}, until spreadable."
-  bake: "Separate {the egg}. Whisk the whites stiff with {the sugar}, then fold in the yolks and {the flour}. Spread in a lined {pan 30x40} tray and bake for {time2}, until springy."
-  roll: "Turn onto a damp cloth, peel off the paper, roll up in the cloth and leave to cool."
-  fill: "Whisk the ganache briefly. Unroll, spread with half and roll up again. Coat with the rest and draw bark with a fork[, then dust with {the icing}]."
+  ganache: "Heat {the cream}, pour over {the chocolate} and stir until smooth. Chill for {time2}, until spreadable."
+  bake: "Separate {the egg}. Whisk the whites with {the sugar} until stiff, then fold in the yolks and {the flour}. Spread in a lined {pan 30x40} tray and bake for {time2}, until springy."
+  roll: "Turn out onto a damp cloth, peel off the paper, roll up in the cloth and leave to cool."
+  fill: "Whisk the ganache briefly. Unroll the sponge, spread with half of the ganache and roll up again. Coat with the rest and mark a bark pattern with a fork[, then dust with {the icing}]."
   tips: "Cut one end on the slant and set it against the side as a branch."
 es:
   title: "Tronco de Navidad"
@@ -33,7 +33,7 @@ pt:
   ganache: "Aqueça {o cream}, despeje sobre {o chocolate} e misture. Leve à geladeira por {time2}, até dar para espalhar."
   bake: "Separe {o egg}. Bata as claras em neve com {o sugar} e envolva as gemas e {o flour}. Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time2}, até firmar."
   roll: "Vire sobre um pano úmido, tire o papel, enrole com o pano e deixe esfriar."
-  fill: "Bata um pouco a ganache. Desenrole, espalhe metade e enrole de novo. Cubra com o resto e risque com um garfo[; polvilhe {o icing}]."
+  fill: "Bata um pouco a ganache. Desenrole, espalhe metade e enrole de novo. Cubra com o resto e risque com um garfo[; polvilhe com {o icing}]."
   tips: "Corte uma ponta na diagonal e cole ao lado, como um ramo."
 fr:
   title: "Bûche de Noël au chocolat"
@@ -47,13 +47,13 @@ de:
   title: "Bûche de Noël"
   aka: [Weihnachtsbaumstamm]
   ganache: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. {time2} kühlen, bis die Masse streichfähig ist."
-  bake: "{Den egg} trennen. Das Eiweiß mit {dem sugar} steif schlagen, das Eigelb und {den flour} unterheben. Auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time2} hell backen."
+  bake: "{Den egg} trennen. Das Eiweiß mit {dem sugar} steif schlagen, das Eigelb und {den flour} unterheben. Die Masse auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time2} hell backen."
   roll: "Auf ein feuchtes Tuch stürzen, das Papier abziehen, mit dem Tuch aufrollen und auskühlen lassen."
   fill: "Die Ganache kurz aufschlagen. Den Biskuit entrollen, mit der Hälfte bestreichen und aufrollen. Mit dem Rest überziehen und mit einer Gabel Rinde einritzen[, dann mit {icing} bestäuben]."
   tips: "Ein Ende schräg abschneiden und als Ast ansetzen."
 it:
   title: "Tronchetto di Natale"
-  ganache: "Scaldate {il cream}, {cream=versatelo} {sul chocolate} e mescolate. Tenete in frigo {time2}, finché la ganache è spalmabile."
+  ganache: "Scaldate {il cream}, {cream=versatelo} {sul chocolate} e mescolate. Tenete in frigo per {time2}, finché la ganache è spalmabile."
   bake: "Separate {il egg}. Montate gli albumi con {il sugar}, poi incorporate i tuorli e {il flour}. Stendete in una teglia foderata da {pan 30x40} e infornate per {time2}: la base deve restare soffice."
   roll: "Capovolgete su un telo umido, togliete la carta, arrotolate nel telo e fate raffreddare."
   fill: "Montate brevemente la ganache. Srotolate la base, spalmatevi metà della ganache e riarrotolatela. Coprite con il resto e rigate con una forchetta[, poi spolverate con {il icing}]."

@@ -42,4 +42,4 @@ it:
   title: Insalata di carote alla francese
   dress: "Sbattete {il lemon+mustard+salt} in un'insalatiera ed emulsionate con {il oil}."
   toss: "Mescolate con {il carrot+parsley} e lasciate riposare {time}."
-  tips: "Più fine è la grattugia, più succosa è l'insalata."
+  tips: "Più finemente grattugiate, più succosa è l'insalata."

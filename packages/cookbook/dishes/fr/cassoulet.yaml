@@ -21,7 +21,7 @@ steps: { soak: "12h, of beans", simmer: 10 + 60, brown: "20, during", heat-oven:
 en:
   title: Cassoulet
   simmer: "Boil {the beans} hard in {the water} for {time}. Add {the carrot+herbs} and simmer for {time2}, until almost tender. Drain, keeping the liquid."
-  brown: "Warm {the duck} in a frying pan to release the fat and lift out. Brown {the pork+sausage} in the fat, set aside, then soften {the onion+garlic+paste}."
+  brown: "Warm {the duck} in a frying pan to release the fat and lift out. Brown {the pork+sausage} in the fat, set aside, then soften {the onion+garlic+paste} in the same pan."
   layer: "Mix {the beans} with the contents of the pan and {the salt}. Layer with the meats in a deep dish and barely cover with the liquid."
   bake: "Bake uncovered for {time}, until the meats are tender. Push the crust under each time it forms, adding liquid if it looks dry."
   tips: "It improves when reheated the next day with a little more liquid."
@@ -44,7 +44,7 @@ fr:
   title: Cassoulet
   aka: [cassoulet toulousain, cassoulet de Castelnaudary]
   simmer: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}. Ajoutez {le carrot+herbs} et laissez frémir {time2}. Égouttez en gardant le jus."
-  brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse et réservez. Faites-y dorer {le pork+sausage}, retirez la viande, puis faites revenir {le onion+garlic+paste}."
+  brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse et réservez. Dans cette graisse, faites dorer {le pork+sausage}, retirez la viande, puis faites revenir {le onion+garlic+paste}."
   layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Alternez avec les viandes dans une cassole et mouillez à hauteur avec le jus."
   bake: "Enfournez {time} à découvert, jusqu'à ce que les viandes soient fondantes. Enfoncez la croûte dès qu'elle se forme et rajoutez du jus au besoin."
   tips: "Il est meilleur le lendemain, réchauffé avec un peu de jus."
@@ -58,7 +58,7 @@ de:
 it:
   title: Cassoulet
   simmer: "Fate bollire forte {il beans} {nel water} per {time}. Unite {il carrot+herbs} e fate sobbollire {time2}. Scolate conservando il brodo."
-  brown: "Scaldate {il duck} in padella per scioglierne il grasso e tenete da parte. Nella stessa padella rosolate {il pork+sausage}, togliete le carni e soffriggete {il onion+garlic+paste}."
+  brown: "Scaldate {il duck} in padella per scioglierne il grasso e {duck=tenetelo} da parte. Nella stessa padella rosolate {il pork+sausage}, togliete le carni e soffriggete {il onion+garlic+paste}."
   layer: "Mescolate {il beans} con il soffritto e {il salt}. Alternate con le carni in una pirofila alta e coprite a filo di brodo."
   bake: "Infornate per {time} senza coprire, finché le carni sono tenere. Affondate la crosta ogni volta che si forma e aggiungete brodo se il cassoulet si asciuga."
   tips: "Il giorno dopo, scaldato con poco brodo, è ancora più buono."

@@ -24,7 +24,7 @@ es:
 pt:
   title: "{celeriac} com molho rémoulade"
   rest: "Misture logo {o celeriac} com {o salt} e o suco {do lemon}. Deixe amaciar por {time} e esprema de leve."
-  mix: "Mexa {o mayo+mustard}, envolva tudo[ e salpique {o parsley}]."
+  mix: "Misture {o mayo+mustard} e envolva tudo nesse molho[; polvilhe com {o parsley}]."
   tips: "Fica ainda melhor após algumas horas na geladeira."
 fr:
   title: "Céleri rémoulade"
@@ -36,7 +36,7 @@ de:
   aka: [Sellerie-Remoulade]
   rest: "{Den celeriac} sofort mit {dem salt} und {lemon~saft} mischen. {time} ziehen lassen und leicht ausdrücken."
   mix: "{Den mayo+mustard} verrühren und untermischen[, mit {parsley} bestreuen]."
-  tips: "Nach ein paar Stunden im Kühlschrank schmeckt er noch besser."
+  tips: "Nach ein paar Stunden im Kühlschrank schmeckt der Salat noch besser."
 it:
   title: "Sedano rapa in rémoulade"
   rest: "Mescolate subito {il celeriac} con {il salt} e il succo {del lemon}. Lasciate ammorbidire {time} e strizzate appena."

@@ -19,7 +19,7 @@ en:
   base: "Soften {the onion+coriander} in {the oil} for {time}. Add {the wine+paste+lemon+bay+salt} and bring to the boil."
   simmer: "Add {the mushroom}, cover and simmer for {time}. Uncover and boil for {time2}, until the sauce clings."
   cool: "Spread in a dish and serve warm, or chill."
-  tips: "They are better still the next day, cold."
+  tips: "They are better still served cold the next day."
 es:
   title: Champiñones a la griega
   base: "Rehoga {el onion+coriander} en {el oil} {time}. Añade {el wine+paste+lemon+bay+salt} y lleva a ebullición."
@@ -41,12 +41,12 @@ fr:
 de:
   title: Champignons à la grecque
   base: "{Den onion+coriander} {im oil} {time} dünsten. {Den wine+paste+lemon+bay+salt} zugeben und aufkochen."
-  simmer: "{Den mushroom} darin zugedeckt {time} köcheln. Offen {time2} sämig einkochen."
+  simmer: "{Den mushroom} darin zugedeckt {time} köcheln lassen. Offen {time2} sämig einkochen."
   cool: "In eine flache Schale füllen und lauwarm servieren oder kalt stellen."
   tips: "Kalt schmecken die Pilze am nächsten Tag noch besser."
 it:
   title: Funghi alla greca
   base: "Fate appassire {il onion+coriander} {nel oil} per {time}. Unite {il wine+paste+lemon+bay+salt} e portate a bollore."
   simmer: "Aggiungete {il mushroom}, coprite e cuocete {time}. Scoprite e fate restringere {time2}."
-  cool: "Versate in un piatto e servite tiepido, o mettete in frigo."
+  cool: "Versate in un piatto e serviteli tiepidi, o metteteli in frigo."
   tips: "Freddi, il giorno dopo, sono ancora più buoni."

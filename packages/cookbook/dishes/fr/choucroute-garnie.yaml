@@ -18,10 +18,10 @@ steps: { layer: 8, braise: 75, add: 35, warm: 8 }
 en:
   title: "Choucroute garnie"
   layer: "Soften {the onion} in {the fat} in a large casserole. Add {the kraut+juniper} and bury {the pork} in the middle."
-  braise: "Add {the wine} and two glasses of water. Cover and simmer for {time}."
-  add: "Lay {the smoked+potato} on top and cook covered for {time}, until all is tender and cooked through."
+  braise: "Add {the wine} and a good splash of water. Cover and simmer for {time}."
+  add: "Lay {the smoked+potato} on top and cook covered for {time}, until everything is tender and cooked through."
   warm: "Warm {the frankfurter} in barely simmering water for {time}. Slice the meats and pile everything on a platter."
-  tips: "Do not add salt: the meats bring enough."
+  tips: "Do not add salt: the meats are salty enough."
 es:
   title: "Chucrut alsaciano con carnes"
   layer: "Rehoga {el onion} en {el fat} en una olla grande. Añade {el kraut+juniper} y hunde {el pork} en el centro."
@@ -56,5 +56,5 @@ it:
   layer: "Fate appassire {il onion} {nel fat} in una casseruola. Unite {il kraut+juniper} e affondate {il pork} al centro."
   braise: "Bagnate con {il wine} e due bicchieri d'acqua. Coprite e fate sobbollire {time}."
   add: "Adagiate sopra {il smoked+potato} e cuocete con il coperchio per {time}, finché tutto è tenero e ben cotto."
-  warm: "Scaldate {il frankfurter} per {time} in acqua appena fremente. Affettate le carni e servite su un vassoio."
+  warm: "Scaldate {il frankfurter} per {time} in acqua che sobbolle appena. Affettate le carni e servite su un vassoio."
   tips: "Non salate: bastano le carni."

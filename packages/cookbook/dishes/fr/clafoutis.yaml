@@ -15,9 +15,9 @@ steps: { heat-oven: 180C, dish: 2, batter: 4, bake: 35-40 + 20 }
 en:
   title: "{cherry.sg} clafoutis"
   dish: "Brush a {pan 26} ovenproof dish with half of {the butter} and spread {the cherry} in it."
-  batter: "Whisk {the egg} with {the sugar}, add {the flour}, then gradually {the milk}[, {the vanilla}] and the rest of {the butter}."
+  batter: "Whisk {the egg} with {the sugar}, add {the flour}, then gradually whisk in {the milk}[, {the vanilla}] and the rest of {the butter}."
   bake: "Pour over the fruit and bake for {time}, until puffed, golden and just set. Cool for {time2} before serving."
-  tips: "It sinks as it cools, and is meant to."
+  tips: "It sinks as it cools, which is perfectly normal."
 es:
   title: "Clafoutis de {cherry.pl}"
   dish: "Unta una fuente de {pan 26} con la mitad {del butter} y reparte {el cherry}."
@@ -41,7 +41,7 @@ de:
   aka: [Kirsch-Clafoutis]
   dish: "Eine Form ({pan 26}) mit der Hälfte {vom butter} fetten und {den cherry} darin verteilen."
   batter: "{Den egg} mit {dem sugar} verquirlen, {den flour} und nach und nach {den milk+vanilla} sowie den Rest {vom butter} einrühren."
-  bake: "Über die Früchte gießen und {time} backen, bis der Teig goldbraun und gerade fest ist. {time2} abkühlen lassen."
+  bake: "Den Teig über die Früchte gießen und {time} backen, bis er goldbraun und gerade fest ist. {time2} abkühlen lassen."
   tips: "Dass er beim Abkühlen einsinkt, gehört dazu."
 it:
   title: "Clafoutis di {cherry.pl}"

@@ -14,7 +14,7 @@ steps: { cure: 12h, heat-oven: 130C, cook: 150, crisp: 8 }
 en:
   title: "Duck confit"
   cure: "Rub {the duck} with {the salt+thyme}. Cover and chill for {time}, then wipe dry."
-  cook: "Melt {the fat} in a snug casserole and submerge the meat with {the garlic}. Cook in the oven for {time}, until it comes away from the bone."
+  cook: "Melt {the fat} in a snug casserole and submerge the meat with {the garlic}. Cook in the oven for {time}, until the meat comes away from the bone."
   crisp: "Drain and crisp skin side down in a frying pan over a medium heat for {time}."
   tips: "Strain the fat and keep it chilled for frying {potato}."
 es:
@@ -28,9 +28,9 @@ pt:
   title: "Confit de pato"
   aka: [pato confitado]
   cure: "Esfregue {o duck} com {o salt+thyme}. Cubra, leve à geladeira por {time} e seque bem."
-  cook: "Derreta {o fat} em uma panela não muito larga e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até soltar do osso."
+  cook: "Derreta {o fat} em uma panela não muito larga e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até a carne se soltar do osso."
   crisp: "Escorra e doure com a pele para baixo em uma frigideira, por {time} em fogo médio."
-  tips: "Coe a gordura e guarde no frio para dourar {potato}."
+  tips: "Coe a gordura e guarde-a na geladeira para dourar {potato}."
 fr:
   title: "Confit de canard"
   aka: [cuisses de canard confites, canard confit]
@@ -43,12 +43,12 @@ de:
   aka: [confierte Entenkeulen]
   cure: "{Den duck} mit {salt+thyme} einreiben. Zugedeckt {time} kühlen, dann trocken reiben."
   cook: "{Den fat} in einem engen Bräter schmelzen und das Fleisch mit {dem garlic} ganz eintauchen. {time} im Ofen garen, bis es sich vom Knochen löst."
-  crisp: "Abtropfen lassen und auf der Hautseite bei mittlerer Hitze {time} knusprig braten."
+  crisp: "Das Fleisch abtropfen lassen und auf der Hautseite bei mittlerer Hitze {time} knusprig braten."
   tips: "Das Fett durch ein Sieb gießen, kühlen und zum Braten von {potato} nehmen."
 it:
   title: "Confit d'anatra"
   aka: [anatra confit]
-  cure: "Strofinate {il duck} con {salt+thyme}. Coprite, tenete in frigo {time} e asciugate."
+  cure: "Strofinate {il duck} con {salt+thyme}. Coprite, tenete in frigo per {time} e asciugate la carne."
   cook: "Sciogliete {il fat} in una casseruola stretta e immergete la carne con {il garlic}. Infornate per {time}, finché la polpa si stacca dall'osso."
   crisp: "Scolate la carne e rosolatela per {time} dal lato della pelle in padella a fuoco medio."
   tips: "Filtrate il grasso e tenetelo in frigo per rosolare {il potato}."

@@ -22,7 +22,7 @@ en:
   garnish: "Brown {the lardons+onion+mushroom} in {the oil} in a heavy pot for {time}, then lift out."
   brown: "Season {the chicken} with {the salt+pepper} and brown on all sides in the pot. Stir in {the garlic+flour}."
   braise: "Add {the wine+herbs} and bring to the boil. Cover and simmer gently for {time}."
-  finish: "Return the browned garnish and simmer uncovered for {time}, until the meat is tender and the sauce glossy."
+  finish: "Return the browned ingredients to the pot and simmer uncovered for {time}, until the meat is tender and the sauce glossy."
   tips: "For a deeper flavour, marinate the meat in the wine overnight in the fridge, and dry it well before browning."
 es:
   title: Coq au vin
@@ -54,13 +54,13 @@ de:
   garnish: "{Den lardons+onion+mushroom} im Schmortopf {im oil} {time} anbraten und herausnehmen."
   brown: "{Den chicken} mit {salt+pepper} würzen und im Topf rundum bräunen. {Den garlic+flour} unterrühren."
   braise: "{Den wine+herbs} zugeben, aufkochen und zugedeckt {time} sanft schmoren."
-  finish: "Die Einlage zurückgeben und offen {time} köcheln lassen, bis das Fleisch weich ist und die Sauce glänzt."
+  finish: "Die angebratenen Zutaten wieder in den Topf geben und offen {time} köcheln lassen, bis das Fleisch weich ist und die Sauce glänzt."
   tips: "Für mehr Aroma das Fleisch über Nacht gekühlt im Wein marinieren und vor dem Anbraten trocken tupfen."
 it:
   title: Coq au vin
   aka: [pollo al vino rosso, gallo al vino]
   garnish: "In una casseruola dorate {il lardons+onion+mushroom} {nel oil} per {time} e tenete da parte."
-  brown: "Condite {il chicken} con {salt+pepper} e rosolate su tutti i lati. Incorporate {il garlic+flour}."
+  brown: "Condite {il chicken} con {salt+pepper} e {chicken=rosolatelo} su tutti i lati. Incorporate {il garlic+flour}."
   braise: "Unite {il wine+herbs} e portate a bollore. Coprite e cuocete {time} a fuoco dolce."
   finish: "Rimettete gli ingredienti tenuti da parte e cuocete {time} senza coperchio, finché la carne è tenera e il sugo lucido."
   tips: "Per più sapore marinate la carne nel vino una notte in frigo e asciugatela bene prima di rosolarla."

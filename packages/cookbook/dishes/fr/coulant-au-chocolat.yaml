@@ -39,14 +39,14 @@ fr:
   melt: "Graissez un ramequin par personne avec un peu {de butter}. Faites fondre le reste à feu doux avec {le chocolate}."
   mix: "Fouettez {le egg} avec {le sugar}. Incorporez le mélange fondu et {le flour}, puis remplissez les ramequins aux trois quarts."
   bake: "Enfournez {time} : le bord doit être pris et le centre tremblotant. Attendez {time2} et démoulez."
-  tips: "Tout se joue à une minute près : faites-en cuire un d'essai si possible."
+  tips: "Tout se joue à une minute près : faites d'abord un essai avec un seul fondant si possible."
 de:
   title: Schokoküchlein mit flüssigem Kern
   aka: [Lava Cake, Lavakuchen, Schokofondant]
   melt: "Pro Person ein Förmchen mit etwas {butter} fetten. Den Rest mit {dem chocolate} sanft schmelzen."
   mix: "{Den egg} mit {dem sugar} schaumig schlagen. Die geschmolzene Masse und {den flour} unterheben und die Förmchen zu drei Vierteln füllen."
   bake: "{time} backen, bis der Rand fest ist und die Mitte noch wackelt. Die Küchlein {time2} ruhen lassen und stürzen."
-  tips: "Es kommt auf die Minute an, am besten eines zur Probe backen."
+  tips: "Es kommt auf die Minute an, deshalb am besten ein Küchlein zur Probe backen."
 it:
   title: Tortino al cioccolato dal cuore morbido
   aka: [tortino al cioccolato, tortino cuore fondente]

@@ -14,9 +14,9 @@ items:
 steps: { heat-oven: 150C, mix: 7, bake: 35-40 + 30, chill: 4h, burn: 5 }
 en:
   title: Crème brûlée
-  mix: "Heat {the cream+vanilla} until steaming. Stir {the yolk} with {the sugar}, then stir in the hot liquid without making foam."
+  mix: "Heat {the cream+vanilla} until steaming. Stir {the yolk} with {the sugar}, then stir in the hot liquid without frothing."
   bake: "Strain into ramekins, stand them in a roasting tin with hot water halfway up and bake for {time}, until set with a slight wobble. Cool for {time2}."
-  burn: "Blot the tops, sprinkle evenly with {the top} for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
+  burn: "Blot the tops, sprinkle evenly with {the top} reserved for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
   tips: "Caramelise just before serving: the crust softens in the fridge."
 es:
   title: Crème brûlée
@@ -29,7 +29,7 @@ pt:
   title: Crème brûlée
   mix: "Aqueça {o cream+vanilla} sem ferver. Misture {o yolk} com {o sugar} e junte o líquido quente sem fazer espuma."
   bake: "Coe para ramequins e asse em banho-maria por {time}, até firmar mas ainda tremer no centro. Deixe esfriar por {time2}."
-  burn: "Seque a superfície, polvilhe {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
+  burn: "Seque a superfície, polvilhe com {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
   tips: "Queime só na hora de servir: no frio a crosta amolece."
 fr:
   title: Crème brûlée

@@ -13,7 +13,7 @@ items:
 steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h }
 en:
   title: "Crème caramel"
-  melt: "Cook {the caramel} with a spoonful of water, without stirring, until amber. Pour into ramekins at once."
+  melt: "Cook {the caramel} with a splash of water, without stirring, until amber. Pour into ramekins at once."
   mix: "Heat {the milk} with {the vanilla}. Stir {the egg+sugar} together, gradually add the hot liquid and strain into the ramekins."
   bake: "Bake in a hot water bath for {time}, until just set, and leave to cool."
   tips: "To serve, run a knife round the edge and turn out."

@@ -16,7 +16,7 @@ en:
   warm: "Bring {the milk+vanilla} just to a simmer."
   whisk: "Whisk {the yolk} with {the sugar} until pale, then whisk in {the starch}."
   cook: "Whisk in the hot liquid, return to the pan and bring to the boil over a medium heat, whisking hard. Let it bubble for {time2}, until thick and glossy."
-  cool: "Spread in a dish, press cling film onto the surface and chill for {time}. Whisk smooth before using."
+  cool: "Spread in a dish, press cling film onto the surface and chill for {time}. Whisk until smooth before using."
   tips: "It must really boil, or it will turn runny as it cools."
 es:
   title: Crema pastelera
@@ -46,7 +46,7 @@ de:
   aka: [Vanillecreme, Patisseriecreme]
   warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
   whisk: "{Den yolk} mit {dem sugar} hell aufschlagen und {den starch} unterrühren."
-  cook: "Die heiße Flüssigkeit einrühren, zurück in den Topf geben und bei mittlerer Hitze unter kräftigem Rühren aufkochen. {time2} kochen, bis die Creme dick ist und glänzt."
+  cook: "Die heiße Flüssigkeit einrühren, alles zurück in den Topf geben und bei mittlerer Hitze unter kräftigem Rühren aufkochen. {time2} kochen, bis die Creme dick ist und glänzt."
   cool: "In eine flache Form füllen, Folie direkt auflegen und {time} kühlen. Vor Gebrauch glatt rühren."
   tips: "Die Creme muss richtig kochen, sonst wird sie wieder flüssig."
 it:
@@ -55,5 +55,5 @@ it:
   warm: "Portate {il milk+vanilla} a sfiorare il bollore."
   whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce e incorporate {il starch}."
   cook: "Versate il liquido caldo mescolando, rimettete su fuoco medio e portate a bollore lavorando con la frusta. Cuocete {time2}, finché la crema è densa e lucida."
-  cool: "Stendete in una pirofila, coprite con pellicola a contatto e tenete in frigo {time}. Lisciate con la frusta prima dell'uso."
+  cool: "Stendete in una pirofila, coprite con pellicola a contatto e tenete in frigo per {time}. Lisciate con la frusta prima dell'uso."
   tips: "Deve bollire davvero, altrimenti raffreddandosi torna liquida."

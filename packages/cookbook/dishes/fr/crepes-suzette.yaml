@@ -24,7 +24,7 @@ pt:
   title: "Crepe Suzette"
   sauce: "Derreta {o sugar} em uma frigideira larga em fogo médio até dourar de leve. Junte {o butter} e, com cuidado, as raspas e o suco {do orange}. Ferva por {time2}, até formar uma calda."
   fold: "Passe {o crepe} pela calda e dobre em quatro.[ Fora do fogo e com o exaustor desligado, regue com {o liqueur} e flambe com um fósforo longo.]"
-  tips: "Se a calda endurecer, continue mexendo: ela derrete de novo."
+  tips: "Se a calda endurecer, continue a mexer: ela derrete de novo."
 fr:
   title: "Crêpes Suzette"
   sauce: "Faites blondir {le sugar} à feu moyen dans une grande poêle. Ajoutez {le butter}, puis avec précaution le zeste et le jus {du orange}. Faites réduire {time2} en sirop."

@@ -33,7 +33,7 @@ pt:
   mix: "Coloque {o flour+sugar+salt} em uma tigela, junte {o egg} e um terço {do milk} e bata até ficar liso."
   thin: "Acrescente aos poucos o restante {do milk} e {o butter}. A massa deve ficar bem fluida."
   cook: "Unte uma frigideira com {o oil} e aqueça bem. Espalhe uma concha pequena de massa, espere a borda dourar e soltar e vire por alguns segundos. Repita com o restante."
-  tips: "Se tiver tempo, deixe a massa uma hora na geladeira: ficam mais macios."
+  tips: "Se tiver tempo, deixe a massa uma hora na geladeira: os crepes ficam mais macios."
 fr:
   title: Crêpes
   aka: [pâte à crêpes, crêpes sucrées, crêpes de la Chandeleur]
@@ -53,5 +53,5 @@ it:
   aka: [crespelle, impasto per crêpes, crepes dolci]
   mix: "Mettete {il flour+sugar+salt} in una ciotola, unite {il egg} e un terzo {del milk} e lavorate con la frusta fino a eliminare i grumi."
   thin: "Aggiungete a filo il resto {del milk} e {il butter}. La pastella deve essere molto fluida."
-  cook: "Ungete una padella con {il oil} e scaldatela bene. Distribuite un mestolino di pastella, aspettate che il bordo dori e si stacchi, poi girate per pochi secondi. Continuate così, impilando le crêpes."
+  cook: "Ungete una padella con {il oil} e scaldatela bene. Distribuite un mestolino di pastella, aspettate che il bordo si dori e si stacchi, poi girate la crêpe e cuocetela per pochi secondi. Continuate così, impilando le crêpes."
   tips: "Se avete tempo, un'ora di riposo in frigo le rende più morbide."

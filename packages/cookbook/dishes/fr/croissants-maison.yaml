@@ -18,8 +18,8 @@ steps: { knead: 8 + 8h, lock: 10, turns: 20 + 40 + 80, shape: 20 + 150, heat-ove
 en:
   title: Homemade croissants
   knead: "Knead {the flour+sugar+yeast+salt+milk+water} for {time}, until smooth. Flatten, wrap and chill for {time2}."
-  lock: "Beat {the butter} between sheets of baking paper into a pliable square {1 cm} thick. Roll the dough twice as long, fold it over the square and seal."
-  turns: "Roll out three times as long as wide, fold in three, wrap and chill for {time2}. Do this twice more, giving it a quarter turn each time."
+  lock: "Beat {the butter} between sheets of baking paper into a pliable square {1 cm} thick. Roll out the dough to twice that length, fold it over the square and seal."
+  turns: "Roll out until three times as long as it is wide, fold in three, wrap and chill for {time2}. Do this twice more, giving it a quarter turn each time."
   shape: "Roll out {4 mm} thick, cut long triangles {10 cm} wide at the base and roll them up. Prove, covered, on lined trays for {time2}, until puffy and wobbly."
   bake: "Brush with {the egg} and bake for {time}, until deep golden."
   tips: "Prove at cool room temperature: warmth melts the layers."
@@ -44,7 +44,7 @@ fr:
   title: Croissants maison
   aka: [croissants au beurre]
   knead: "Pétrissez {le flour+sugar+yeast+salt+milk+water} {time}. Aplatissez, filmez et réfrigérez {time2}."
-  lock: "Tapez {le butter} entre deux papiers en un carré souple épais de {1 cm}. Étalez la pâte en un rectangle deux fois plus long, enfermez-y le carré et soudez."
+  lock: "Tapez {le butter} entre deux feuilles de papier cuisson en un carré souple épais de {1 cm}. Étalez la pâte en un rectangle deux fois plus long, enfermez-y le carré et soudez."
   turns: "Abaissez la pâte en un rectangle trois fois plus long que large, pliez en trois, filmez et réfrigérez {time2}. Recommencez deux fois, en tournant d'un quart de tour."
   shape: "Abaissez à {4 mm}, taillez de longs triangles de {10 cm} de base et roulez-les. Couvrez et laissez pousser {time2} sur des plaques chemisées, jusqu'à ce qu'ils tremblotent."
   bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils soient bien colorés."
@@ -53,15 +53,15 @@ de:
   title: "Selbst gemachte {croissant.pl}"
   aka: [Gipfeli, Buttercroissants]
   knead: "{Den flour+sugar+yeast+salt+milk+water} {time} glatt kneten. Flach drücken, einwickeln und {time2} kühlen."
-  lock: "{Den butter} zwischen Backpapier zu einem biegsamen, {1 cm} dicken Quadrat klopfen. Den Teig doppelt so lang ausrollen, das Quadrat einschlagen und verschließen."
-  turns: "Dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um eine Vierteldrehung versetzt."
+  lock: "{Den butter} zwischen Backpapier zu einem biegsamen, {1 cm} dicken Quadrat klopfen. Den Teig doppelt so lang ausrollen, das Quadrat darin einschlagen und die Ränder verschließen."
+  turns: "Den Teig dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um eine Vierteldrehung versetzt."
   shape: "{4 mm} dick ausrollen, lange Dreiecke mit {10 cm} breiter Basis schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis die Hörnchen beim Rütteln am Blech wackeln."
   bake: "Mit {dem egg} bestreichen und {time} goldbraun backen."
-  tips: "Nicht warm gehen lassen, sonst schmelzen die Schichten."
+  tips: "Die Hörnchen nicht zu warm gehen lassen, sonst schmelzen die Schichten."
 it:
   title: Croissant fatti in casa
   aka: [cornetti sfogliati]
-  knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite, avvolgete e tenete in frigo {time2}."
+  knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite, avvolgete e tenete in frigo per {time2}."
   lock: "Battete {il butter} tra due fogli fino a ottenere un quadrato flessibile spesso {1 cm}. Stendete l'impasto in un rettangolo lungo il doppio, racchiudetevi il quadrato e sigillate."
   turns: "Stendete una sfoglia tre volte più lunga che larga, piegatela in tre, avvolgetela e fatela raffreddare per {time2}. Ripetete due volte, ruotando di un quarto di giro."
   shape: "Stendete a {4 mm}, tagliate triangoli lunghi con la base di {10 cm} e arrotolateli. Coprite e fate lievitare {time2} su teglie foderate, finché sono ben gonfi."

@@ -19,8 +19,8 @@ items:
 steps: { custard: 10, heat-oven: 180C, choux: 10, bake: 35 + 60, fill: 20 }
 en:
   title: "Chocolate éclairs"
-  custard: "Whisk {the yolk+sugar+starch}, add {the milk} and bring to the boil, whisking, until thick. Melt in half of {the chocolate}, cover the surface and chill."
-  choux: "Boil {the water} with {the butter}. Off the heat, tip in {the flour}, then stir over the heat until it forms a ball. Cool a little and gradually beat in {the egg}."
+  custard: "Whisk {the yolk+sugar+starch}, add {the milk} and bring to the boil, whisking, until thick. Stir in half of {the chocolate} until melted, cover the surface and chill."
+  choux: "Boil {the water} with {the butter}. Off the heat, tip in {the flour}, then stir over the heat until the paste forms a ball. Cool a little and gradually beat in {the egg}."
   bake: "Pipe {12 cm} fingers on a lined tray. Bake for {time} without opening the door, until brown and firm, and cool for {time2}."
   fill: "Pierce the bases and pipe in the filling. Heat {the cream}, melt the remaining chocolate in it and dip the tops."
   tips: "Keep chilled and eat the same day."
@@ -39,7 +39,7 @@ pt:
   choux: "Ferva {o water} com {o butter}. Junte {o flour} de uma vez e mexa no fogo até formar uma bola. Deixe amornar e incorpore {o egg} aos poucos."
   bake: "Com o saco de confeitar, faça tiras de {12 cm} em uma assadeira forrada. Asse por {time} sem abrir o forno, até dourar e firmar, e deixe esfriar por {time2}."
   fill: "Fure a base e recheie. Aqueça {o cream}, junte o chocolate restante, mexa até derreter e banhe a parte de cima."
-  tips: "Guarde no frio e coma no mesmo dia."
+  tips: "Guarde na geladeira e coma no mesmo dia."
 fr:
   title: "Éclairs au chocolat"
   aka: [éclair au chocolat]
@@ -47,19 +47,19 @@ fr:
   choux: "Portez {le water+butter} à ébullition. Versez {le flour} d'un coup et desséchez sur le feu jusqu'à ce que la pâte forme une boule. Laissez tiédir et incorporez {le egg} peu à peu."
   bake: "Pochez des bâtons de {12 cm} sur une plaque chemisée. Enfournez {time} sans ouvrir le four, jusqu'à ce qu'ils soient dorés et fermes, puis laissez refroidir {time2}."
   fill: "Percez le dessous des éclairs et garnissez-les à la poche. Chauffez {le cream}, faites-y fondre le reste du chocolat et trempez-y le dessus."
-  tips: "Gardez-les au frais et dégustez le jour même."
+  tips: "Gardez-les au frais et dégustez-les le jour même."
 de:
   title: "Schokoladen-Éclairs"
   aka: [Liebesknochen]
   custard: "{Den yolk+sugar+starch} mit {dem milk} verrühren und unter Rühren dick aufkochen. {Den chocolate} zur Hälfte darin schmelzen, Folie direkt auflegen und die Creme kühlen."
   choux: "{Den water} mit {dem butter} aufkochen. {Den flour} auf einmal zugeben und rühren, bis sich eine Kugel bildet. Etwas abkühlen lassen und {den egg} nach und nach einarbeiten."
-  bake: "Streifen von {12 cm} auf Backpapier spritzen. {time} braun und fest backen, ohne den Ofen zu öffnen, dann {time2} auskühlen lassen."
+  bake: "Aus dem Teig Streifen von {12 cm} auf Backpapier spritzen. {time} braun und fest backen, ohne den Ofen zu öffnen, dann {time2} auskühlen lassen."
   fill: "Die Éclairs von unten einstechen und mit der Creme füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Oberseiten eintauchen."
   tips: "Kühl stellen und am selben Tag essen."
 it:
   title: "Éclair al cioccolato"
   custard: "Sbattete {il yolk+sugar+starch}, unite {il milk} e portate a bollore mescolando, finché la crema si addensa. Scioglietevi metà {del chocolate}, coprite con pellicola a contatto e mettete in frigo."
-  choux: "Fate bollire {il water} con {il butter}. Versate {il flour} in un colpo e mescolate sul fuoco fino a formare una palla. Fate intiepidire e incorporate {il egg} poco alla volta."
+  choux: "Fate bollire {il water} con {il butter}. Versate {il flour} in un colpo solo e mescolate sul fuoco fino a formare una palla. Fate intiepidire e incorporate {il egg} poco alla volta."
   bake: "Con la tasca formate bastoncini di {12 cm} su una teglia foderata. Cuoceteli {time} senza aprire il forno, finché sono dorati e sodi, e fate raffreddare {time2}."
-  fill: "Forate la base degli éclair e farciteli. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingete la superficie."
+  fill: "Forate la base degli éclair e farciteli. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingetevi la parte superiore degli éclair."
   tips: "Teneteli in frigo e mangiateli in giornata."

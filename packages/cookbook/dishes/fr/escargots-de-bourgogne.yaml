@@ -14,7 +14,7 @@ steps: { heat-oven: 210C, mix: 3, fill: 6, bake: 8 }
 en:
   title: "Snails in garlic butter"
   mix: "Mash {the butter} with {the garlic+shallot+parsley+salt}."
-  fill: "Use {the snail} ready-cooked, from a tin or jar. Tuck into clean shells or the hollows of a snail dish, and seal with the mixture."
+  fill: "Buy {the snail} ready-cooked, in a tin or jar. Tuck into clean shells or the hollows of a snail dish, and seal with the mixture."
   bake: "Bake, openings upwards, for {time}, until bubbling but not brown."
   tips: "A bed of coarse salt keeps the shells upright."
   serve: "With {baguette.sg}."
@@ -36,7 +36,7 @@ fr:
   title: "Escargots de Bourgogne"
   aka: [escargots au beurre persillé]
   mix: "Travaillez {le butter} avec {le garlic+shallot+parsley+salt}."
-  fill: "Prenez {du snail} en conserve. Glissez-les dans des coquilles propres ou des godets et bouchez avec le mélange."
+  fill: "Prenez {du snail} en conserve. Glissez chaque escargot dans une coquille propre ou un godet et bouchez avec le mélange."
   bake: "Enfournez {time}, ouverture vers le haut, jusqu'à ce que le beurre mousse sans brunir."
   tips: "Un lit de gros sel cale les coquilles."
   serve: "Avec {du baguette.sg}."

@@ -15,10 +15,10 @@ items:
 steps: { heat-oven: 180C, mix: 6, bake: 50-55, cool: 45 }
 en:
   title: "Far breton (prune flan)"
-  mix: "Whisk {the egg+sugar+salt}, add {the flour}, then gradually {the milk+rum}, to a thin, smooth batter."
+  mix: "Whisk {the egg+sugar+salt}, add {the flour}, then gradually whisk in {the milk+rum} to make a thin, smooth batter."
   bake: "Grease a {pan 20x30} dish with {the butter}, scatter in {the prune} and pour over the batter. Bake for {time}, until browned and just set."
   cool: "Cool in the dish for {time}: it will sink and firm up."
-  tips: "Dust the fruit with flour so that it stays spread out."
+  tips: "Dust the fruit with flour so that it stays evenly distributed."
 es:
   title: "Far bretón"
   mix: "Bate {el egg+sugar+salt}, añade {el flour} y, poco a poco, {el milk+rum}, hasta tener una masa líquida y lisa."
@@ -28,8 +28,8 @@ es:
 pt:
   title: "Far bretão"
   mix: "Bata {o egg+sugar+salt}, junte {o flour} e, aos poucos, {o milk+rum}, até obter uma massa rala e lisa."
-  bake: "Unte um refratário de {pan 20x30} com {o butter}, espalhe {o prune} e despeje a massa. Asse por {time}, até dourar e firmar."
-  cool: "Deixe amornar por {time}: ele baixa e ganha corpo."
+  bake: "Unte uma travessa de forno de {pan 20x30} com {o butter}, espalhe {o prune} e despeje a massa. Asse por {time}, até dourar e firmar."
+  cool: "Deixe amornar por {time}: o doce baixa e ganha corpo."
   tips: "Enfarinhe a fruta para que fique bem distribuída."
 fr:
   title: "Far breton aux pruneaux"

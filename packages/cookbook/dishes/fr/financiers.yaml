@@ -13,7 +13,7 @@ steps: { heat-oven: 200C, brown: 6, mix: 4, bake: 12 }
 en:
   title: "Financiers"
   brown: "Cook {the butter} over a medium heat for {time}, until nut brown. Pour into a bowl to cool a little."
-  mix: "Mix {the almond+sugar+flour}, stir in {the white} without whipping, then {the butter}."
+  mix: "Mix {the almond+sugar+flour}, stir in {the white} without whipping, then add {the butter}."
   bake: "Fill greased financier moulds three-quarters full and bake for {time}, until brown at the edges."
   tips: "A small muffin tin works too."
 es:
@@ -46,5 +46,5 @@ it:
   title: "Financier"
   brown: "Scaldate {il butter} per {time} a fuoco medio, fino a ottenere un colore ambrato. Versate in una ciotola e fate intiepidire."
   mix: "Mescolate {il almond+sugar+flour}, unite {il white} senza montare, poi {il butter}."
-  bake: "Riempite per tre quarti gli stampini unti e infornate per {time}, finché i bordi imbruniscono."
+  bake: "Riempite per tre quarti gli stampini unti e infornate per {time}, finché i bordi si dorano."
   tips: "Vanno bene anche stampi da mini muffin."

@@ -42,7 +42,7 @@ de:
   line: "Eine hohe Form ({pan 22}) bis zum Rand mit {dem pastry} auslegen und ins Gefrierfach stellen."
   cook: "{Den milk+cream+vanilla} erhitzen. {Den egg+sugar+starch} verquirlen, die Flüssigkeit durch ein Sieb zugießen und bei mittlerer Hitze unter Rühren dick aufkochen."
   bake: "Die Creme einfüllen und {time} backen, bis der Flan braune Flecken hat und noch wackelt. {time2} abkühlen lassen."
-  tips: "Erst ganz kalt aus der Form lösen."
+  tips: "Den Flan erst aus der Form lösen, wenn er ganz kalt ist."
 it:
   title: "Flan parigino"
   line: "Foderate uno stampo alto da {pan 22} con {il pastry} fino al bordo e mettetelo in freezer."

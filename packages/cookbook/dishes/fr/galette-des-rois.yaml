@@ -34,7 +34,7 @@ pt:
   aka: [galette de reis]
   beat: "Bata {o butter} com {o sugar} e misture {o almond+egg+rum}."
   fill: "Corte dois discos de {pan 28} {do pastry}. Espalhe o recheio sobre um deles, em uma assadeira forrada, deixando {2 cm} de borda. Molhe a borda, cubra com o outro e feche."
-  score: "Pincele {o yolk}, sem tocar na lateral, e leve à geladeira por {time2}. Risque um desenho e faça alguns furos."
+  score: "Pincele com {o yolk}, sem tocar na lateral, e leve à geladeira por {time2}. Risque um desenho e faça alguns furos."
   bake: "Asse por {time}, até crescer e dourar bem. Sirva morna."
   tips: "Se esconder uma prenda, avise os convidados e verifique as fatias das crianças."
 fr:
@@ -50,7 +50,7 @@ de:
   aka: [französischer Dreikönigskuchen]
   beat: "{Den butter} mit {dem sugar} cremig rühren, dann {den almond+egg+rum} untermischen."
   fill: "Aus {dem pastry} zwei Kreise ({pan 28}) schneiden. Einen auf Backpapier mit der Füllung bestreichen, {2 cm} Rand frei lassen und anfeuchten. Den anderen auflegen und andrücken."
-  score: "Mit {dem yolk} bestreichen, die Schnittkante aussparen, und {time2} kühlen. Ein Muster einritzen und einige Male einstechen."
+  score: "Die Galette mit {dem yolk} bestreichen, ohne die Schnittkante zu benetzen, und {time2} kühlen. Ein Muster einritzen und einige Male einstechen."
   bake: "{time} goldbraun backen und lauwarm servieren."
   tips: "Wer eine Figur versteckt, sagt allen Bescheid und kontrolliert die Stücke für kleine Kinder."
 it:
@@ -58,6 +58,6 @@ it:
   aka: [torta dei re magi]
   beat: "Lavorate {il butter} con {il sugar}, poi incorporate {il almond+egg+rum}."
   fill: "Ricavate {dal pastry} due dischi da {pan 28}. Su una teglia foderata farcitene uno lasciando {2 cm} di bordo. Inumidite il bordo, coprite con l'altro e sigillate."
-  score: "Spennellate con {il yolk} senza toccare il taglio e tenete in frigo {time2}. Incidete un disegno e fate qualche foro."
-  bake: "Infornate per {time}, finché la galette è gonfia e ben dorata. Servite tiepida."
+  score: "Spennellate con {il yolk} senza toccare il taglio e tenete in frigo per {time2}. Incidete un disegno e fate qualche foro."
+  bake: "Infornate per {time}, finché la galette è gonfia e ben dorata. Servitela tiepida."
   tips: "Se nascondete una statuina, avvisate tutti e controllate le fette dei bambini."

@@ -19,7 +19,7 @@ en:
   mix: "Beat {the flour+salt} hard with half of {the water} until smooth and stretchy, then thin with the rest."
   cook: "Grease a large, very hot frying pan with a little of {the butter}. Swirl in a ladle of batter, cook until lacy and lifting at the edge, then flip briefly. Repeat."
   fill: "Crisp each galette in the rest of {the butter}[, topped with its share of {the egg+ham+cheese}, until the filling is cooked]. Fold the sides in to make a square."
-  tips: "If the batter does not make small holes at once, thin it and heat the pan more."
+  tips: "If the batter does not form small holes at once, thin it and get the pan hotter."
 es:
   title: Galettes bretonas
   aka: [crepes de trigo sarraceno, crepes salados]
@@ -52,6 +52,6 @@ it:
   title: Galette bretoni
   aka: [crêpes di grano saraceno]
   mix: "Sbattete con forza {il flour+salt} con metà {del water} fino a ottenere una pastella liscia ed elastica, poi diluite con il resto."
-  cook: "Ungete una padella grande e rovente con un po' {del butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi e girate un attimo. Ripetete."
+  cook: "Ungete una padella grande e rovente con un po' {del butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi e girate la galette per un attimo. Ripetete."
   fill: "Rendete croccante ogni galette nel resto {del butter}[, distribuendovi sopra {il egg+ham+cheese}, finché il ripieno è cotto]. Ripiegate i lati a quadrato."
   tips: "Se non si formano subito dei forellini, diluite la pastella e scaldate di più la padella."

@@ -41,7 +41,7 @@ de:
   title: Französischer Joghurtkuchen
   whisk: "{Den egg} mit {dem sugar} schaumig schlagen und {den yogurt+zest} einrühren."
   fold: "Erst {den flour+baking-powder}, dann {den oil} kurz unterrühren."
-  bake: "In eine gefettete Form ({pan 22}) füllen und {time} backen, bis an einem Stäbchen nichts mehr klebt."
+  bake: "Den Teig in eine gefettete Form ({pan 22}) füllen und {time} backen, bis an einem Stäbchen nichts mehr klebt."
   tips: "Mit gewürfeltem {apple.sg} wird der Kuchen noch saftiger."
 it:
   title: Torta allo yogurt francese

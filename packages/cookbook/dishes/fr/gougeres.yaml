@@ -16,8 +16,8 @@ en:
   title: "Gougères"
   aka: [cheese puffs]
   paste: "Boil {the water+butter+salt}. Tip in {the flour} and stir over a low heat until the paste leaves the sides of the pan."
-  beat: "Cool a little, then beat in {the egg} gradually, until glossy. Add {the cheese+nutmeg}, keeping a handful of the cheese back."
-  bake: "Spoon small mounds well apart on a lined tray and sprinkle with the rest. Bake for {time}, until puffed and well browned."
+  beat: "Cool a little, then beat in {the egg} gradually, until glossy. Add {the cheese+nutmeg}, keeping a little of the cheese back."
+  bake: "Spoon small mounds well apart on a lined tray and sprinkle with the reserved cheese. Bake for {time}, until puffed and well browned."
   tips: "Keep the oven shut, or they will sink."
 es:
   title: "Gougères de queso"
@@ -28,9 +28,9 @@ es:
 pt:
   title: "Gougères de queijo"
   aka: [carolinas de queijo]
-  paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma vez e mexa em fogo baixo até a massa soltar da panela."
+  paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma vez e mexa em fogo baixo até a massa se soltar da panela."
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado de queijo."
-  bake: "Faça montinhos espaçados em uma assadeira forrada e salpique o que reservou. Asse por {time}, até crescer e dourar bem."
+  bake: "Faça montinhos espaçados em uma assadeira forrada e polvilhe com o queijo reservado. Asse por {time}, até crescer e dourar bem."
   tips: "Não abra o forno, ou elas murcham."
 fr:
   title: "Gougères au fromage"
@@ -44,11 +44,11 @@ de:
   paste: "{Den water+butter+salt} aufkochen. {Den flour} auf einmal zugeben und bei milder Hitze rühren, bis sich der Teig vom Topf löst."
   beat: "Etwas abkühlen lassen und {den egg} nach und nach einarbeiten, bis der Teig glänzt. {Den cheese+nutmeg} zugeben, eine Handvoll Käse zurückbehalten."
   bake: "Häufchen mit Abstand auf Backpapier setzen und mit dem übrigen Käse bestreuen. {time} goldbraun backen."
-  tips: "Den Ofen nicht öffnen, sonst fallen sie zusammen."
+  tips: "Den Ofen nicht öffnen, sonst fallen die Gougères zusammen."
 it:
   title: "Gougères"
   aka: [bignè al formaggio]
-  paste: "Portate a bollore {il water+butter+salt}. Versate {il flour} in un colpo e mescolate a fuoco dolce finché l'impasto si stacca."
+  paste: "Portate a bollore {il water+butter+salt}. Versate {il flour} in un colpo solo e mescolate a fuoco dolce finché l'impasto si stacca."
   beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché il composto è lucido. Unite {il cheese+nutmeg}, tenendo da parte una manciata di formaggio."
   bake: "Formate mucchietti distanziati su una teglia foderata e cospargeteli con il formaggio rimasto. Infornate per {time}, finché sono gonfi e ben dorati."
   tips: "Non aprite il forno, o si sgonfiano."

@@ -46,6 +46,6 @@ de:
 it:
   title: Gratin dauphinois
   aka: [patate alla delfinese, patate dauphinoise]
-  simmer: "Portate a leggero bollore {il milk+cream+garlic+nutmeg+salt}. Unite {il potato} e cuocete {time} a fuoco dolce, mescolando perché non attacchi."
+  simmer: "Portate a leggero bollore {il milk+cream+garlic+nutmeg+salt}. Unite {il potato} e cuocete {time} a fuoco dolce, mescolando perché il composto non si attacchi."
   bake: "Ungete una pirofila da {pan 20x30} con {il butter}, versate tutto e livellate. Infornate per {time}, finché il gratin è dorato e il coltello entra senza fatica. Fate riposare {time2}."
   tips: "Non sciacquate le fette: l'amido addensa la salsa."

@@ -23,7 +23,7 @@ en:
   meat: "Soften {the onion+garlic} in a third of {the butter}. Add {the meat} and fry until no longer pink, then add {the stock}, simmer for {time2} and season with {salt+pepper}."
   mash: "Warm {the milk} and mash into {the potato} with the rest of {the butter}. Season with {salt+nutmeg}."
   bake: "Spread the meat in an ovenproof dish, cover with the mash and ridge with a fork.[ Scatter over {the cheese}.] Bake for {time}, until golden."
-  tips: "It was made for leftovers: chopped meat from a stew or roast works very well."
+  tips: "This dish was invented to use up leftovers: chopped meat from a stew or roast works very well."
 es:
   title: Hachis parmentier
   aka: [pastel de carne francés, parmentier de carne]
@@ -36,7 +36,7 @@ pt:
   aka: [escondidinho francês, empadão francês]
   meat: "Refogue {o onion+garlic} em um terço {do butter}. Junte {o meat} e frite até perder o tom rosado. Acrescente {o stock}, cozinhe por {time2} e tempere com {salt+pepper}."
   mash: "Aqueça {o milk} e amasse com {o potato} e o restante {do butter}. Tempere com {salt+nutmeg}."
-  bake: "Espalhe a carne em uma travessa, cubra com o purê e risque com um garfo.[ Polvilhe {o cheese}.] Asse por {time}, até dourar."
+  bake: "Espalhe a carne em uma travessa, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Asse por {time}, até dourar."
   tips: "Fica ótimo com sobras de carne cozida ou assada, picadas com a faca."
 fr:
   title: Hachis parmentier

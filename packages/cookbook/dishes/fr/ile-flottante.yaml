@@ -16,9 +16,9 @@ items:
 steps: { custard: 10, poach: 5 + 4, chill: 2h, finish: 6 }
 en:
   title: "Floating islands"
-  custard: "Heat {the milk} with {the vanilla}. Whisk into {the yolk} with two thirds of {the sugar}, then stir over a low heat until it coats the spoon, without boiling. Strain."
-  poach: "Whisk {the white} stiff with the remaining sugar. Poach large spoonfuls in barely simmering water for {time2}, turning once, and drain on a cloth."
-  finish: "Melt {the caramel} in a dry pan until amber. Float the islands on the custard and drizzle it over[, then scatter with {the almond}]."
+  custard: "Heat {the milk} with {the vanilla}. Whisk into {the yolk} with two thirds of {the sugar}, then stir over a low heat until the custard coats the spoon, without boiling. Strain."
+  poach: "Whisk {the white} with the remaining sugar until stiff. Poach large spoonfuls in barely simmering water for {time2}, turning once, and drain on a cloth."
+  finish: "Melt {the caramel} in a dry pan until amber. Float the islands on the custard and drizzle the caramel over them[, then scatter with {the almond}]."
   tips: "If the water boils, the islands swell and collapse."
 es:
   title: "Isla flotante"
@@ -32,7 +32,7 @@ pt:
   aka: [ilha flutuante]
   custard: "Aqueça {o milk} com {o vanilla}. Despeje sobre {o yolk} com dois terços {do sugar}, batendo, e mexa em fogo baixo até cobrir a colher, sem ferver. Coe."
   poach: "Bata {o white} em neve firme com o açúcar restante. Cozinhe colheradas em água quase fervente por {time2}, virando uma vez, e escorra em um pano."
-  finish: "Derreta {o caramel} até ficar âmbar. Ponha as ilhas sobre o creme e regue com a calda[, depois salpique {o almond}]."
+  finish: "Derreta {o caramel} até ficar âmbar. Ponha as ilhas sobre o creme e regue com a calda[, depois polvilhe com {o almond}]."
   tips: "Se a água ferver, as ilhas incham e murcham."
 fr:
   title: "Île flottante"
@@ -51,6 +51,6 @@ it:
   title: "Île flottante (uova alla neve)"
   aka: [isola galleggiante]
   custard: "Scaldate {il milk} con {il vanilla}. Versate {sul yolk} con due terzi {del sugar}, sbattendo, e mescolate a fuoco dolce finché la crema vela il cucchiaio, senza farla bollire. Filtrate."
-  poach: "Montate {il white} a neve con lo zucchero rimasto. Cuocetene grosse cucchiaiate per {time2} in acqua appena fremente, girando una volta, e scolate su un telo."
+  poach: "Montate {il white} a neve con lo zucchero rimasto. Cuocetene grosse cucchiaiate per {time2} in acqua che sobbolle appena, girando una volta, e scolate su un telo."
   finish: "Sciogliete {il caramel} a secco fino a ottenere un colore ambrato. Posate le isole sulla crema e irrorate di caramello[, poi cospargete di {almond}]."
   tips: "Se l'acqua bolle, le isole si gonfiano e crollano."

@@ -17,9 +17,9 @@ steps: { brown: 10, braise: 50, sauce: 5 }
 en:
   title: "Rabbit in mustard sauce"
   brown: "Brown {the rabbit} in {the oil} over a medium-high heat for {time}. Lift out and brush with half of {the mustard}."
-  braise: "Soften {the shallot} in the pan, add {the wine+thyme} with a glass of water, and return the meat. Cover and simmer for {time}, until cooked through and coming away from the bone."
+  braise: "Soften {the shallot} in the pan, add {the wine+thyme} with a little water, and put the meat back in. Cover and simmer for {time}, until cooked through and coming away from the bone."
   sauce: "Stir in {the cream} and the remaining mustard. Warm for {time} without boiling and season with {salt}."
-  tips: "Take the saddle out early, as it dries sooner than the legs."
+  tips: "Take the saddle out early, as it dries out sooner than the legs."
   serve: "With {tagliatelle}."
 es:
   title: "Conejo a la mostaza"
@@ -31,7 +31,7 @@ es:
 pt:
   title: "Coelho com mostarda"
   brown: "Doure {o rabbit} {no oil} por {time} em fogo médio-alto. Retire e pincele com metade {do mustard}."
-  braise: "Refogue {o shallot}, junte {o wine+thyme} com um copo de água e ponha de novo a carne. Tampe e cozinhe em fogo baixo por {time}, até ficar bem cozida e soltar do osso."
+  braise: "Refogue {o shallot}, junte {o wine+thyme} com um copo de água e ponha de novo a carne. Tampe e cozinhe em fogo baixo por {time}, até ficar bem cozida e se soltar do osso."
   sauce: "Misture {o cream} e a mostarda restante. Aqueça por {time} sem ferver e acerte {o salt}."
   tips: "Tire o lombo antes, pois seca mais que as pernas."
   serve: "Com {tagliatelle}."

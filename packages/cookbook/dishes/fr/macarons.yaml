@@ -22,7 +22,7 @@ en:
   pipe: "Pipe {3 cm} rounds on lined trays, rap the trays and leave for {time2}, until dry to the touch."
   bake: "Bake for {time}, until the tops no longer shift when nudged. Cool on the paper."
   fill: "Heat {the cream}, stir in {the chocolate} and cool until thick. Sandwich the shells in pairs."
-  tips: "Weigh everything: small errors show here."
+  tips: "Weigh everything: even small errors affect the result."
 es:
   title: Macarons franceses
   aka: [macarons de chocolate]
@@ -67,7 +67,7 @@ it:
   title: Macaron francesi
   aka: [macarons al cioccolato]
   sift: "Frullate brevemente {il almond+icing} e setacciate."
-  whip: "Fate schiumare {il white}, unite {il sugar} poco alla volta e montate a neve ferma e lucida."
+  whip: "Sbattete {il white} fino a ottenere una schiuma, unite {il sugar} poco alla volta e montate a neve ferma e lucida."
   fold: "Incorporate le polveri con la spatola, schiacciando contro la ciotola, solo finché l'impasto scende a nastro."
   pipe: "Formate dischi di {3 cm} su teglie foderate, battetele sul piano e fate asciugare {time2}."
   bake: "Infornate per {time}, finché i gusci non si muovono più al tocco. Fate raffreddare sulla carta."

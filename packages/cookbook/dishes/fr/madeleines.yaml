@@ -14,7 +14,7 @@ items:
 steps: { mix: 6, chill: 2h, heat-oven: 210C, fill: 5, bake: 9-11 }
 en:
   title: Madeleines
-  mix: "Whisk {the egg} with {the sugar+honey+zest} until pale. Fold in {the flour+baking-powder}, then all but a spoonful of {the butter}."
+  mix: "Whisk {the egg} with {the sugar+honey+zest} until pale. Fold in {the flour+baking-powder}, then all but a little of {the butter}."
   fill: "Brush madeleine moulds with the rest of {the butter} and fill three quarters full, without spreading the batter."
   bake: "Bake for {time}, until humped and brown at the edges. Turn out at once."
   tips: "The hump comes from cold batter meeting a hot oven."
@@ -49,5 +49,5 @@ it:
   title: Madeleine
   mix: "Montate {il egg} con {il sugar+honey+zest}. Incorporate {il flour+baking-powder} e poi {il butter}, tranne un cucchiaio."
   fill: "Spennellate gli stampi a conchiglia con il resto {del butter} e riempiteli per tre quarti, senza livellare."
-  bake: "Infornate per {time}, finché si forma la gobba e i bordi dorano. Sformate subito."
+  bake: "Infornate per {time}, finché si forma la gobba e i bordi sono dorati. Sformate subito."
   tips: "La gobba nasce dal contrasto tra impasto freddo e forno caldo."

@@ -15,7 +15,7 @@ en:
   title: "Duck breast with honey"
   render: "Score the skin of {the duck} in a lattice and season with {salt+pepper}. Lay skin down in a cold pan and cook over a medium heat for {time}, pouring off the fat, until crisp."
   turn: "Turn and cook for {time}, or longer for well done. Rest for {time2}."
-  sauce: "Empty the pan of fat and boil {the honey+vinegar} in it until syrupy. Slice the meat and spoon over."
+  sauce: "Empty the pan of fat and boil {the honey+vinegar} in it until syrupy. Slice the meat and spoon the sauce over it."
   tips: "Keep the fat for frying {potato}."
 es:
   title: "Magret de pato con miel"
@@ -27,7 +27,7 @@ es:
 pt:
   title: "Magret de pato com mel"
   aka: [magret de pato]
-  render: "Risque a pele {do duck} em losangos e tempere com {salt+pepper}. Ponha em uma frigideira fria, com a pele para baixo, e cozinhe por {time} em fogo médio, escorrendo a gordura, até ficar crocante."
+  render: "Faça cortes em losango na pele {do duck} e tempere com {salt+pepper}. Ponha em uma frigideira fria, com a pele para baixo, e cozinhe por {time} em fogo médio, escorrendo a gordura, até ficar crocante."
   turn: "Vire e cozinhe por {time}, ou mais se quiser a carne bem cozida. Deixe descansar por {time2}."
   sauce: "Tire a gordura da frigideira e reduza nela {o honey+vinegar}. Fatie a carne e regue."
   tips: "Guarde a gordura para dourar {potato}."
@@ -39,13 +39,13 @@ fr:
   tips: "Gardez la graisse pour faire sauter {du potato}."
 de:
   title: "Entenbrust mit Honig"
-  render: "Die Haut {vom duck} rautenförmig einritzen und mit {salt+pepper} würzen. Auf der Hautseite in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten, das Fett abgießen."
+  render: "Die Haut {vom duck} rautenförmig einritzen und mit {salt+pepper} würzen. Das Fleisch mit der Hautseite nach unten in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten, das Fett abgießen."
   turn: "Wenden und {time} braten, für durchgegartes Fleisch länger. {time2} ruhen lassen."
   sauce: "{Den honey+vinegar} in der entfetteten Pfanne sirupartig einkochen. Das Fleisch aufschneiden und damit beträufeln."
   tips: "Das Fett zum Braten von {potato} aufheben."
 it:
   title: "Petto d'anatra al miele"
-  render: "Incidete a rombi la pelle {del duck} e condite con {salt+pepper}. Mettete la carne in una padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché la pelle è croccante."
+  render: "Incidete a rombi la pelle {del duck} e insaporite con {salt+pepper}. Mettete la carne in una padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché la pelle è croccante."
   turn: "Girate e cuocete {time}, o di più per una carne ben cotta. Fate riposare {time2}."
   sauce: "Sgrassate la padella e fatevi restringere {il honey+vinegar}. Affettate la carne e irroratela con la salsa."
   tips: "Tenete il grasso per rosolare {il potato}."

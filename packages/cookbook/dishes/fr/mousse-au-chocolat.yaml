@@ -26,7 +26,7 @@ pt:
   title: Mousse de chocolate
   aka: [musse de chocolate]
   melt: "Derreta {o chocolate} em banho-maria e deixe amornar. Misture as gemas {do egg}."
-  whip: "Bata as claras com {o salt+sugar} até formar picos macios e brilhantes."
+  whip: "Bata as claras com {o salt+sugar} até formar picos suaves e brilhantes."
   fold: "Misture um terço da espuma ao chocolate e envolva o restante com delicadeza. Distribua em taças."
   tips: "Não vai ao fogo: consuma em um dia e use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
 fr:

@@ -21,8 +21,8 @@ en:
   title: "Navarin of lamb"
   brown: "Brown {the lamb} in {the oil} in batches over a high heat. Add {the onion+flour+paste} and stir until lightly coloured."
   simmer: "Add {the stock+bouquet}, cover and simmer for {time}. Skim off the fat."
-  veg: "Add {the carrot+turnip+potato} and cook for {time}, until all is tender[, adding {the pea} for the last few minutes]. Season with {salt}."
-  tips: "Small spring vegetables can stay whole."
+  veg: "Add {the carrot+turnip+potato} and cook for {time}, until everything is tender[, adding {the pea} for the last few minutes]. Season with {salt}."
+  tips: "Small spring vegetables can be left whole."
 es:
   title: "Navarin de cordero"
   brown: "Dora {el lamb} por tandas en {el oil} a fuego fuerte. Añade {el onion+flour+paste} y remueve hasta que todo tome color."

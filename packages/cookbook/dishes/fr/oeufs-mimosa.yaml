@@ -12,9 +12,9 @@ items:
 steps: { hard-boil: "10, of egg", mix: 5, fill: 5 }
 en:
   title: "Eggs mimosa"
-  mix: "Halve lengthways and lift out the yolks. Mash two thirds of them with {the mayo+mustard+salt}."
+  mix: "Halve the eggs lengthways and lift out the yolks. Mash two thirds of them with {the mayo+mustard+salt}."
   fill: "Fill the whites and press the remaining yolks over them through a sieve[, then scatter with {the chives}]."
-  tips: "Trim a sliver from each base so that they sit still."
+  tips: "Trim a sliver from each base so that the halves sit flat."
 es:
   title: "Huevos mimosa"
   mix: "Corta los huevos a lo largo y saca las yemas. Aplasta dos tercios con {el mayo+mustard+salt}."
@@ -23,7 +23,7 @@ es:
 pt:
   title: "Ovos mimosa"
   mix: "Corte os ovos ao comprido e retire as gemas. Amasse dois terços delas com {o mayo+mustard+salt}."
-  fill: "Recheie as claras e passe as gemas restantes por uma peneira, por cima[; salpique {o chives}]."
+  fill: "Recheie as claras e passe as gemas restantes por uma peneira, por cima[; polvilhe com {o chives}]."
   tips: "Apare a base para que não tombem."
 fr:
   title: "Œufs mimosa"
@@ -33,10 +33,10 @@ fr:
 de:
   title: "Mimosa-Eier"
   mix: "Die Eier längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."
-  fill: "Die Hälften mit der Masse füllen und die übrigen Dotter durch ein Sieb darüberstreichen[, mit {chives} bestreuen]."
+  fill: "Die Hälften mit der Masse füllen und die übrigen Dotter durch ein Sieb darüberdrücken[, mit {chives} bestreuen]."
   tips: "Die Hälften unten etwas flach schneiden, dann kippen sie nicht."
 it:
   title: "Uova mimosa"
   mix: "Tagliate le uova per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."
   fill: "Riempite gli albumi e setacciatevi sopra i tuorli rimasti[, poi cospargete di {chives}]."
-  tips: "Pareggiate la base perché stiano ferme."
+  tips: "Pareggiate la base perché le uova stiano ferme."

@@ -44,7 +44,7 @@ de:
   aka: [Honigkuchen]
   warm: "{Den honey+milk+butter+sugar} erwärmen, bis alles geschmolzen ist, nicht kochen."
   mix: "{Den flour+soda+spice+aniseed} mischen und die Flüssigkeit nach und nach glatt einrühren."
-  bake: "In eine Kastenform ({pan 24}) mit Backpapier füllen und {time} backen, bis ein Stäbchen sauber bleibt."
+  bake: "Den Teig in eine Kastenform ({pan 24}) mit Backpapier füllen und {time} backen, bis ein Stäbchen sauber bleibt."
   tips: "Eingewickelt ein, zwei Tage durchziehen lassen."
 it:
   title: "Pain d'épices"

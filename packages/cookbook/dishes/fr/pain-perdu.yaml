@@ -15,7 +15,7 @@ en:
   title: French toast
   aka: [eggy bread]
   mix: "Whisk {the egg} with {the milk}[, {the vanilla}] and half of {the sugar} in a shallow dish."
-  dip: "Soak {the bread} on both sides, until wet through but still holding together."
+  dip: "Soak {the bread} on both sides, until soaked through but still holding together."
   fry: "Fry in batches in {the butter} over a medium heat, until golden on both sides. Sprinkle with the rest of {the sugar} and turn once more to caramelise."
   tips: "The drier the slices, the longer they need to soak."
 es:
@@ -30,8 +30,8 @@ pt:
   aka: [french toast, rabanada francesa, torrada francesa]
   mix: "Bata {o egg} com {o milk}[, {o vanilla}] e metade {do sugar} em um prato fundo."
   dip: "Molhe {o bread} dos dois lados, até encharcar sem desmanchar."
-  fry: "Doure aos poucos {no butter}, em fogo médio. Polvilhe o restante {do sugar} e vire mais uma vez para caramelizar."
-  tips: "Quanto mais secas as fatias, mais tempo precisam de molho."
+  fry: "Doure aos poucos {no butter}, em fogo médio. Polvilhe com o restante {do sugar} e vire mais uma vez para caramelizar."
+  tips: "Quanto mais secas as fatias, mais tempo precisam ficar de molho."
 fr:
   title: Pain perdu
   aka: [pain doré, brioche perdue]

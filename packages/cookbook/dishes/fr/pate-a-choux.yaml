@@ -33,7 +33,7 @@ pt:
   aka: [carolinas, massa de carolina]
   panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez; leve de novo ao fogo médio e mexa por {time2}, até formar uma bola."
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa brilhar e cair da colher formando um bico."
-  pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe {o pearl}.]"
+  pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe com {o pearl}.]"
   bake: "Asse por {time}, até crescerem, dourarem e firmarem. Deixe esfriar sobre uma grade."
   tips: "Não abra o forno antes de dourarem, senão murcham."
 fr:
@@ -54,10 +54,10 @@ de:
 it:
   title: Bignè di pasta choux
   aka: [pasta choux, bignè]
-  panade: "Portate a bollore {il water+butter+salt}. Fuori dal fuoco versate {il flour} in un colpo, poi mescolate {time2} a fuoco medio, finché si forma una palla."
+  panade: "Portate a bollore {il water+butter+salt}. Fuori dal fuoco versate {il flour} in un colpo solo, poi mescolate {time2} a fuoco medio, finché si forma una palla."
   beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché l'impasto è lucido e scende dal cucchiaio formando una punta."
   pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.[ Per le chouquettes cospargete con {il pearl}.]"
-  bake: "Infornate per {time}, finché sono gonfi, dorati e sodi. Fate raffreddare su una griglia."
+  bake: "Infornate per {time}, finché i bignè sono gonfi, dorati e sodi. Fate raffreddare su una griglia."
   tips: "Non aprite il forno prima che siano coloriti, o si sgonfiano."
 variants:
   profiteroles:

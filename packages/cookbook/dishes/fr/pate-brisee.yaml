@@ -35,7 +35,7 @@ fr:
   aka: [pâte à tarte, pâte à quiche]
   rub: "Sablez {le butter} avec {le flour+salt} du bout des doigts."
   bind: "Ajoutez {le water} et rassemblez sans pétrir. Fraisez une fois avec la paume et formez un disque."
-  roll: "Étalez sur {3 mm}, foncez un moule de {pan 26} et piquez le fond. Garnissez et faites cuire selon votre recette."
+  roll: "Étalez la pâte sur {3 mm}, foncez un moule de {pan 26} et piquez le fond. Garnissez et faites cuire selon votre recette."
   tips: "Moins la pâte est travaillée, moins elle se rétracte à la cuisson."
 de:
   title: Herzhafter Mürbeteig

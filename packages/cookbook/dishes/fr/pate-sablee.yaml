@@ -37,7 +37,7 @@ fr:
   aka: [fond de tarte sucré]
   rub: "Sablez finement {le butter} avec {le flour+sugar+salt} du bout des doigts."
   bind: "Ajoutez {le egg}, mélangez juste assez pour amalgamer et aplatissez en disque."
-  bake: "Étalez sur {3 mm}, foncez un moule de {pan 26} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que la pâte soit dorée."
+  bake: "Étalez la pâte sur {3 mm}, foncez un moule de {pan 26} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que la pâte soit dorée."
   tips: "Elle est fragile : étalez-la entre des feuilles de papier cuisson et ressoudez les fissures au doigt."
 de:
   title: Französischer süßer Mürbeteig

@@ -18,7 +18,7 @@ en:
   title: "Petit salé (salt pork with lentils)"
   desalt: "Soak {the pork} in cold water in the fridge for {time}, changing the water once."
   simmer: "Cover with fresh water, bring to the boil and skim. Add {the onion+clove+bouquet} and simmer for {time}."
-  finish: "Ladle off all but enough liquid to cover, and add {the lentil+carrot+sausage}. Simmer for {time}, until tender and cooked through, topping up as needed. Season with {pepper} and slice the meat on top."
+  finish: "Ladle off all but enough liquid to cover, and add {the lentil+carrot+sausage}. Simmer for {time}, until tender and cooked through, topping up as needed. Season with {pepper} and serve the meat sliced on top."
   tips: "If the broth tastes very salty, replace half with water before the lentils go in."
 es:
   title: "Petit salé (lentejas con cerdo salado)"
@@ -31,7 +31,7 @@ pt:
   desalt: "Deixe {o pork} de molho na geladeira por {time}, trocando a água uma vez."
   simmer: "Cubra com água limpa, ferva e retire a espuma. Junte {o onion+clove+bouquet} e cozinhe em fogo baixo por {time}."
   finish: "Deixe só o líquido para cobrir e acrescente {o lentil+carrot+sausage}. Cozinhe por {time}, até tudo ficar macio e bem cozido, repondo líquido se precisar. Tempere com {pepper} e sirva a carne fatiada por cima."
-  tips: "Se o líquido estiver muito salgado, troque metade por água antes das lentilhas."
+  tips: "Se o líquido estiver muito salgado, troque metade por água antes de juntar as lentilhas."
 fr:
   title: "Petit salé aux lentilles"
   desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en la changeant une fois."
@@ -42,7 +42,7 @@ de:
   title: "Petit salé (Pökelfleisch mit Linsen)"
   desalt: "{Den pork} {time} im Kühlschrank wässern, das Wasser einmal wechseln."
   simmer: "Mit frischem Wasser bedeckt aufkochen und abschäumen. {Den onion+clove+bouquet} zugeben und {time} köcheln lassen."
-  finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln, bis alles weich und durchgegart ist, bei Bedarf Sud nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
+  finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln lassen, bis alles weich und durchgegart ist, bei Bedarf Sud nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
   tips: "Sehr salzigen Sud vor dem Zugeben der Linsen zur Hälfte durch Wasser ersetzen."
 it:
   title: "Petit salé (maiale salato con lenticchie)"
@@ -65,7 +65,7 @@ variants:
     en:
       title: "Quick French sausages and lentils"
       brown: "Brown {the sausage} in a casserole over a medium heat, then soften {the onion+carrot} in the fat."
-      stew: "Add {the lentil+bouquet+water}, cover and simmer for {time}, until all is tender and cooked through. Season with {pepper}."
+      stew: "Add {the lentil+bouquet+water}, cover and simmer for {time}, until everything is tender and cooked through. Season with {pepper}."
       tips: "Taste before adding any salt."
     es:
       title: "Lentejas rápidas con embutido a la francesa"
@@ -85,7 +85,7 @@ variants:
     de:
       title: "Schnelle französische Linsen mit Wurst"
       brown: "{Den sausage} in einem Topf bei mittlerer Hitze anbraten und {den onion+carrot} im Fett andünsten."
-      stew: "{Den lentil+bouquet+water} zugeben und zugedeckt {time} köcheln, bis alles weich und durchgegart ist. Mit {pepper} würzen."
+      stew: "{Den lentil+bouquet+water} zugeben und zugedeckt {time} köcheln lassen, bis alles weich und durchgegart ist. Mit {pepper} würzen."
       tips: "Vor dem Salzen probieren."
     it:
       title: "Salsiccia e lenticchie veloci alla francese"

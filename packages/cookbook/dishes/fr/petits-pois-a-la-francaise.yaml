@@ -16,7 +16,7 @@ en:
   title: French peas with lettuce
   soften: "Soften {the onion} in {the butter} over a low heat for {time}, then stir in {the lettuce} until wilted."
   braise: "Add {the pea+sugar+salt+water}, cover and simmer for {time}, until tender. Uncover at the end so that the juices reduce to a glaze."
-  tips: "Frozen ones need only half the time."
+  tips: "Frozen peas need only half the time."
 es:
   title: "{Pea} a la francesa"
   soften: "Rehoga {el onion} en {el butter} {time} a fuego suave, añade {el lettuce} y deja ablandar."
@@ -31,7 +31,7 @@ fr:
   title: Petits pois à la française
   soften: "Faites suer {le onion} {time} dans {le butter} à feu doux, puis faites tomber {le lettuce}."
   braise: "Ajoutez {le pea+sugar+salt+water}, couvrez et laissez étuver {time}. Découvrez à la fin pour réduire le jus."
-  tips: "Surgelés, ils cuisent deux fois plus vite."
+  tips: "Surgelés, les petits pois cuisent deux fois plus vite."
 de:
   title: Erbsen auf französische Art
   soften: "{Den onion} {im butter} {time} sanft dünsten und {den lettuce} darin zusammenfallen lassen."

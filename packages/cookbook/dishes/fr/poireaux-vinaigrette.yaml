@@ -15,9 +15,9 @@ steps: { boil: 15, dress: "3, during", finish: 5 }
 en:
   title: "Leeks vinaigrette"
   boil: "Wash {the leek} well, tie in a bundle and simmer in salted water for {time}, until a knife slides in."
-  dress: "Whisk {the mustard+vinegar+salt}, then slowly {the oil}[, and add {the shallot}]."
-  finish: "Drain, press out the water in a cloth and split lengthways. Dress while still warm[ and scatter with {the parsley}]."
-  tips: "Slim ones are the most tender."
+  dress: "Whisk {the mustard+vinegar+salt}, then slowly whisk in {the oil}[, and add {the shallot}]."
+  finish: "Drain the leeks, press out the water in a cloth and split lengthways. Dress while still warm[ and scatter with {the parsley}]."
+  tips: "Slim leeks are the most tender."
 es:
   title: "{leek} a la vinagreta"
   boil: "Lava bien {el leek}, forma un manojo, átalo y hiérvelo {time} en agua con sal, hasta que el cuchillo entre con facilidad."
@@ -28,7 +28,7 @@ pt:
   title: "{leek.sg} ao vinagrete francês"
   boil: "Lave bem {o leek}, amarre em um maço e cozinhe em água com sal por {time}, até a faca entrar com facilidade."
   dress: "Bata {o mustard+vinegar+salt}, junte {o oil} em fio[ e depois {o shallot}]."
-  finish: "Escorra, aperte em um pano e abra ao comprido. Tempere antes de esfriar[ e salpique {o parsley}]."
+  finish: "Escorra, aperte em um pano e abra ao comprido. Tempere antes de esfriar[ e polvilhe com {o parsley}]."
   tips: "Os mais finos são os mais macios."
 fr:
   title: "Poireaux vinaigrette"
@@ -46,5 +46,5 @@ it:
   title: "Porri in vinaigrette"
   boil: "Lavate bene {il leek}, {leek=legatelo} a mazzo e {leek=lessatelo} per {time} in acqua salata, finché la lama entra facilmente."
   dress: "Sbattete {il mustard+vinegar+salt}, versate {il oil} a filo[ e unite {il shallot}]."
-  finish: "{leek=Scolatelo}, {leek=premetelo} in un telo e {leek=apritelo} per il lungo. Condite a caldo[ e cospargete di {parsley}]."
+  finish: "{leek=Scolatelo}, {leek=premetelo} in un telo e {leek=apritelo} per il lungo. {leek=Conditelo} ancora {leek=caldo}[ e cospargete di {parsley}]."
   tips: "I più sottili sono i più teneri."

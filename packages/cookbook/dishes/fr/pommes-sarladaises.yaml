@@ -44,7 +44,7 @@ de:
   serve: "Zu {duck-confit} oder grünem Salat."
 it:
   title: Patate alla sarladaise
-  fry: "Sciacquate {il potato} e asciugate bene. Rosolate {time} {nel fat} in una padella larga a fuoco vivace, girando solo quando la base è dorata."
+  fry: "Sciacquate {il potato} e {potato=asciugatelo} bene. {potato=Rosolatelo} per {time} {nel fat} in una padella larga a fuoco vivace, girando solo quando la base è dorata."
   cover: "Unite {il salt}, coprite e cuocete {time} a fuoco basso, finché le fette sono tenere."
   finish: "Aggiungete {il garlic+parsley} e saltate {time} senza coperchio, a fuoco medio."
   serve: "Con {duck-confit} o un'insalata verde."

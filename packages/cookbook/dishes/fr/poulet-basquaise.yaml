@@ -20,7 +20,7 @@ en:
   aka: [chicken basquaise]
   brown: "Season {the chicken} with {the salt}, brown all over in {the oil} in a heavy pot and lift out."
   soften: "Cook {the onion+bell+garlic+ham} in the pot over a medium heat for {time}, then add {the wine+tomato+spice}."
-  braise: "Return the meat, cover and simmer for {time}, until cooked through. Uncover and reduce the sauce for {time2}."
+  braise: "Return the meat to the pot, cover and simmer for {time}, until cooked through. Uncover and reduce the sauce for {time2}."
   serve: "With {rice}."
 es:
   title: Pollo a la vasca
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Poulet basquaise
   brown: "Assaisonnez {le chicken} avec {le salt}, faites dorer en cocotte dans {le oil} et réservez."
-  soften: "Faites-y fondre {le onion+bell+garlic+ham} {time} à feu moyen, puis ajoutez {le wine+tomato+spice}."
+  soften: "Dans la même cocotte, faites fondre {le onion+bell+garlic+ham} {time} à feu moyen, puis ajoutez {le wine+tomato+spice}."
   braise: "Remettez la viande, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur. Découvrez et faites réduire {time2}."
   serve: "Avec {du rice}."
 de:
@@ -49,7 +49,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: Pollo alla basca
-  brown: "Condite {il chicken} con {il salt}, rosolate {nel oil} in una casseruola e tenete da parte."
+  brown: "Condite {il chicken} con {il salt}, {chicken=rosolatelo} {nel oil} in una casseruola e {chicken=tenetelo} da parte."
   soften: "Nella stessa casseruola fate appassire {il onion+bell+garlic+ham} per {time} a fuoco medio, poi unite {il wine+tomato+spice}."
   braise: "Rimettete la carne, coprite e cuocete {time}, finché è ben cotta. Scoprite e fate restringere {time2}."
   serve: "Con {rice}."

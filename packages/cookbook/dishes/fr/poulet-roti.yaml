@@ -16,7 +16,7 @@ steps: { heat-oven: 200C, rub: 4, sides: 40, breast: 30-35, jus: 15 }
 en:
   title: French roast chicken with garlic
   rub: "Rub {the chicken} with {the butter+salt+pepper} and lay on one side in a snug roasting tin with {the garlic+thyme}."
-  sides: "Roast for {time}, turning onto the other side halfway and basting."
+  sides: "Roast for {time}, turning onto the other side halfway through and basting."
   breast: "Turn breast up and roast for {time} more, until the juices run clear from the thickest part of the thigh. A large bird takes longer."
   jus: "Rest the bird for {time}. Spoon off some fat, boil {the water} in the tin, scraping well, and serve as a jus."
   tips: "Squeeze the soft roasted cloves into the jus."
@@ -29,8 +29,8 @@ es:
   tips: "Aplasta en la salsa la pulpa de los dientes asados."
 pt:
   title: Frango assado à francesa
-  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e deite de lado em uma assadeira não muito grande, com {o garlic+thyme}."
-  sides: "Asse por {time}; na metade, vire para o outro lado e regue."
+  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e ponha de lado em uma assadeira não muito grande, com {o garlic+thyme}."
+  sides: "Asse por {time}; na metade do tempo, vire para o outro lado e regue."
   breast: "Vire o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa. Uma ave grande demora mais."
   jus: "Deixe descansar por {time}. Retire parte da gordura, junte {o water} à assadeira, raspe bem e ferva para fazer o molho."
   tips: "Esprema no molho a polpa dos dentes assados."
@@ -48,12 +48,12 @@ de:
   rub: "{Den chicken} mit {butter+salt+pepper} einreiben und seitlich mit {dem garlic+thyme} in einen nicht zu großen Bräter legen."
   sides: "{time} braten, nach der Hälfte der Zeit auf die andere Seite drehen und begießen."
   breast: "Mit der Brust nach oben noch {time} braten, bis an der Keule klarer Saft austritt. Ein großes Tier braucht länger."
-  jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratsatz mit {dem water} loskochen und dazu reichen."
+  jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratensatz mit {dem water} loskochen und dazu reichen."
   tips: "Die weichen Zehen in den Bratensaft drücken."
 it:
   title: Pollo arrosto alla francese
   rub: "Massaggiate {il chicken} con {butter+salt+pepper} e {chicken=adagiatelo} su un fianco in una teglia stretta con {il garlic+thyme}."
   sides: "Infornate per {time}; a metà cottura {chicken=giratelo} sull'altro fianco e irrorate."
-  breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se è grande, serve più tempo."
+  breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se il pollo è grande, serve più tempo."
   jus: "Fate riposare {time}. Sgrassate in parte la teglia, deglassate con {il water} e fate bollire il sugo."
   tips: "Spremete nel sugo la polpa degli spicchi arrostiti."

@@ -15,9 +15,9 @@ steps: { heat-oven: 170C, beat: 5, fold: 6, bake: 50-55, cool-in-tin: 15 }
 en:
   title: "Quatre-quarts (Breton pound cake)"
   beat: "Separate {the egg}. Beat the yolks with {the sugar} until pale, then add {the butter+flour+powder}."
-  fold: "Whisk the whites stiff with {the salt} and fold them in gently."
+  fold: "Whisk the whites with {the salt} until stiff and fold them in gently."
   bake: "Pour into a greased {pan 26} loaf tin and bake for {time}, until a skewer comes out clean."
-  tips: "Weigh the eggs in their shells, and match the three other quarters to them."
+  tips: "Weigh the eggs in their shells, and use the same weight of each of the other three main ingredients."
 es:
   title: "Cuatro cuartos bretón"
   aka: [cuatro cuartos]
@@ -42,8 +42,8 @@ de:
   aka: [Eischwerkuchen]
   beat: "{Den egg} trennen. Das Eigelb mit {dem sugar} hell aufschlagen, dann {den butter+flour+powder} einrühren."
   fold: "Das Eiweiß mit {dem salt} steif schlagen und behutsam unterheben."
-  bake: "In eine gefettete Kastenform ({pan 26}) füllen und {time} backen, bis ein Stäbchen sauber bleibt."
-  tips: "Die Eier mit Schale wiegen und die drei anderen Viertel danach bemessen."
+  bake: "Den Teig in eine gefettete Kastenform ({pan 26}) füllen und {time} backen, bis ein Stäbchen sauber bleibt."
+  tips: "Die Eier mit Schale wiegen und die drei anderen Hauptzutaten danach bemessen."
 it:
   title: "Torta quattro quarti"
   aka: [quattro quarti]

@@ -49,6 +49,6 @@ de:
 it:
   title: Quiche lorraine
   blind: "Foderate uno stampo da {pan 26} con {il pastry} e bucherellate il fondo. Coprite con carta forno e dei pesi, cuocete {time2} e togliete pesi e carta."
-  fry: "Rosolate {il lardons} {time} senza grassi e scolate. Sbattete {il egg} con {il cream+milk+nutmeg+pepper}."
+  fry: "Rosolate {il lardons} per {time} senza grassi e {lardons=scolatelo}. Sbattete {il egg} con {il cream+milk+nutmeg+pepper}."
   bake: "Distribuite {il lardons} sul fondo, versate il composto e infornate per {time}, finché il ripieno è dorato e appena rappreso."
   tips: "Non serve salare il ripieno: basta il salume."

@@ -19,7 +19,7 @@ en:
   title: Ratatouille
   fry: "Brown {the eggplant.pl}, then {the zucchini}, in a wide pot over a fairly high heat, each in a third of {the oil}. Set aside."
   base: "Soften {the onion+bell} in the remaining oil for {time}, then add {the garlic+tomato+herbs+salt}."
-  stew: "Return all the vegetables and simmer gently, half covered, for {time}, until soft and no longer watery."
+  stew: "Return all the vegetables to the pot and simmer gently, half covered, for {time}, until soft and no longer watery."
   tips: "Browning the vegetables separately keeps them from turning to mush."
   serve: "Hot with {rice}, or cold the next day."
 es:

@@ -26,7 +26,7 @@ pt:
   title: "Arroz-doce francês"
   blanch: "Ferva rapidamente {o rice} em água e escorra."
   simmer: "Aqueça {o milk} com {o vanilla}. Junte os grãos e cozinhe em fogo bem baixo por {time}, mexendo sempre, até amaciar."
-  finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou gelado."
+  finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou bem frio."
   tips: "Retire do fogo ainda bem cremoso, pois engrossa ao esfriar."
 fr:
   title: "Riz au lait"
@@ -38,7 +38,7 @@ de:
   title: "Französischer Vanille-Milchreis"
   blanch: "{Den rice} kurz in Wasser aufkochen und abgießen."
   simmer: "{Den milk} mit {dem vanilla} erhitzen. Die Körner zugeben und bei kleinster Hitze {time} weich köcheln, oft umrühren."
-  finish: "{Den sugar} einrühren und noch {time} köcheln. Lauwarm oder kalt servieren."
+  finish: "{Den sugar} einrühren und noch {time} köcheln lassen. Lauwarm oder kalt servieren."
   tips: "Den Milchreis noch flüssig vom Herd nehmen, er dickt nach."
 it:
   title: "Riso al latte alla francese"

@@ -41,14 +41,14 @@ fr:
   title: "Rougail saucisse"
   aka: [rougail]
   blanch: "Piquez {le sausage}, faites blanchir {time}, égouttez et coupez en tronçons."
-  brown: "Faites-les roussir {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
+  brown: "Faites roussir les morceaux {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
   simmer: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Découvrez à la fin pour faire réduire la sauce."
   tips: "Goûtez avant de saler."
   serve: "Avec {du rice} et {du lentil}."
 de:
   title: "Rougail saucisse"
-  blanch: "{Den sausage} einstechen, {time} in Wasser köcheln und in dicke Scheiben schneiden."
-  brown: "{Im oil} {time} kräftig anbraten. {Den onion+garlic+ginger+chilli+turmeric+thyme} {time2} mitbraten."
+  blanch: "{Den sausage} einstechen, {time} in Wasser köcheln lassen und in dicke Scheiben schneiden."
+  brown: "Die Scheiben {im oil} {time} kräftig anbraten. {Den onion+garlic+ginger+chilli+turmeric+thyme} {time2} mitbraten."
   simmer: "{Den tomato} zugeben und zugedeckt {time} schmoren, bis alles durchgegart ist. Zuletzt offen einkochen."
   tips: "Vor dem Salzen probieren."
   serve: "Mit {rice} und {lentil}."

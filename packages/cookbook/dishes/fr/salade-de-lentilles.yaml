@@ -39,7 +39,7 @@ fr:
   simmer: "Faites cuire {le lentil+carrot+bay} {time} à frémissement dans {le water} : les grains doivent être tendres mais entiers. Égouttez."
   dress: "Fouettez {le mustard+vinegar+salt} avec {le oil} et ajoutez {le shallot}."
   toss: "Mélangez le tout encore chaud.[ Ajoutez {le parsley}.] Servez tiède ou froid."
-  tips: "Les vertes du Puy sont celles qui se tiennent le mieux."
+  tips: "Les lentilles vertes du Puy sont celles qui se tiennent le mieux."
 de:
   title: Französischer Linsensalat
   simmer: "{Den lentil+carrot+bay} {im water} {time} bissfest köcheln und abgießen."
@@ -50,5 +50,5 @@ it:
   title: Insalata di lenticchie alla francese
   simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché le lenticchie non si sfaldino. Scolate."
   dress: "Sbattete {il mustard+vinegar+salt} con {il oil} e unite {il shallot}."
-  toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite tiepida o fredda."
+  toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite l'insalata tiepida o fredda."
   tips: "Le lenticchie verdi di Puy tengono meglio la cottura."

@@ -21,7 +21,7 @@ en:
   title: Salade niçoise
   aka: [niçoise salad, tuna niçoise]
   drain: "Sprinkle {the tomato} with {salt} and leave to drain.[ Rub a wide dish with {the garlic}.]"
-  arrange: "Quarter {the egg}. Arrange {the tomato+bell+onion+radish} in the dish, top with {the tuna+egg+anchovy+olive+basil} and pour over {the oil}."
+  arrange: "Quarter {the egg}. Arrange {the tomato+bell+onion+radish} in the dish, top with {the tuna+egg+anchovy+olive+basil} and drizzle with {the oil}."
   tips: "In Nice the vegetables are all raw; elsewhere cooks add boiled {green-bean} and {potato}."
 es:
   title: Ensalada nizarda
@@ -44,7 +44,7 @@ de:
   aka: [Nizzasalat, Salat Nizza]
   drain: "{Den tomato} mit {salt} bestreuen und abtropfen lassen.[ Eine Platte mit {dem garlic} ausreiben.]"
   arrange: "{Den egg} vierteln. {Den tomato+bell+onion+radish} auf der Platte anrichten, mit {dem tuna+egg+anchovy+olive+basil} belegen und mit {dem oil} beträufeln."
-  tips: "In Nizza bleibt alles Gemüse roh, anderswo kocht man {green-bean} und {potato} dazu."
+  tips: "In Nizza bleibt alles Gemüse roh, anderswo kommen auch {green-bean} und {potato} gekocht dazu."
 it:
   title: Insalata nizzarda
   aka: [nizzarda]

@@ -17,7 +17,7 @@ items:
 steps: { reduce: 5, whisk: 5, mount: 5 }
 en:
   title: Béarnaise sauce
-  reduce: "Simmer {the shallot+vinegar} with half of {the tarragon} until a spoonful of liquid is left. Strain into a bowl."
+  reduce: "Simmer {the shallot+vinegar} with half of {the tarragon} until only a little liquid is left. Strain into a bowl."
   whisk: "Add {the yolk+water} and whisk over barely simmering water until thick and the whisk leaves trails."
   mount: "Off the heat, whisk in {the butter} in a thin stream. Add the rest of {the tarragon}, season with {salt+pepper} and serve warm."
   tips: "If it starts to split, whisk in a spoonful of cold water."
@@ -52,5 +52,5 @@ it:
   aka: [bernese]
   reduce: "Fate ridurre {il shallot+vinegar} con metà {del tarragon} finché resta un cucchiaio di liquido. Filtrate in una ciotola."
   whisk: "Unite {il yolk+water} e montate a bagnomaria dolce finché la frusta lascia il segno."
-  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Unite il resto {del tarragon}, regolate di {salt+pepper} e servite tiepida."
+  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Unite il resto {del tarragon}, regolate di {salt+pepper} e servite la salsa tiepida."
   tips: "Se accenna a separarsi, sbattete con un cucchiaio di acqua fredda."

@@ -15,7 +15,7 @@ en:
   title: Béchamel sauce
   aka: [white sauce]
   roux: "Melt {the butter} over a medium heat, add {the flour} and stir for {time} without letting it brown."
-  whisk: "Whisk in {the milk} a little at a time, beating smooth after each addition."
+  whisk: "Whisk in {the milk} a little at a time, beating until smooth after each addition."
   simmer: "Simmer gently for {time}, stirring, until the sauce coats a spoon. Season with {the salt+nutmeg}."
   tips: "If lumps form, blend the sauce or push it through a sieve."
 es:

@@ -52,6 +52,6 @@ it:
   title: Salsa olandese
   melt: "Sciogliete {il butter} a fuoco dolce e schiumate."
   whisk: "Montate {il yolk+water} a bagnomaria dolce finché la frusta lascia il segno."
-  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Condite con {lemon+salt} e servite tiepida."
+  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Condite con {lemon+salt} e servite la salsa tiepida."
   tips: "Se impazzisce, montatela poco alla volta su un cucchiaio di acqua tiepida."
   serve: "Con {asparagus}."

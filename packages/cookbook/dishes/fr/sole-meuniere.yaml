@@ -15,7 +15,7 @@ steps: { coat: 2, fry: 6, sauce: 2 }
 en:
   title: Sole meunière
   coat: "Dry {the fish}, season with {the salt} and coat in {the flour}, shaking off the excess."
-  fry: "Heat {the oil} with a third of {the butter} over a medium-high heat. Fry, basting and turning once, until golden and opaque right through. Move to warm plates."
+  fry: "Heat {the oil} with a third of {the butter} over a medium-high heat. Fry the fish, basting and turning once, until golden and opaque right through. Move to warm plates."
   sauce: "Wipe the pan and cook the rest of {the butter} until nut brown. Off the heat, add {the lemon+parsley} and pour over."
   tips: "Coat only at the last moment, or the crust turns pasty."
 es:

@@ -21,7 +21,7 @@ en:
   brown: "Cook {the onion} in {the butter} over a medium-low heat for {time}, stirring often, until deep brown and jammy.[ Stir in {the flour}.]"
   simmer: "Pour in {the wine+stock}, scraping the bottom of the pan. Simmer for {time} and season with {salt+pepper}."
   top: "Ladle into ovenproof bowls and float {the bread} on top.[ Cover with {the cheese} and brown under a hot grill for {time}.]"
-  tips: "All the flavour comes from slow browning. If the pan catches, add a splash of water."
+  tips: "All the flavour comes from slow browning. If the onions start to catch, add a splash of water."
 es:
   title: Sopa de cebolla francesa
   aka: [sopa de cebolla gratinada]
@@ -47,7 +47,7 @@ de:
   title: Französische Zwiebelsuppe
   aka: [überbackene Zwiebelsuppe]
   brown: "{Den onion} {im butter} bei mäßiger Hitze {time} tiefbraun schmoren, dabei oft rühren.[ {Den flour} unterrühren.]"
-  simmer: "{Den wine+stock} angießen und den Bratsatz lösen. {time} köcheln lassen und mit {salt+pepper} abschmecken."
+  simmer: "{Den wine+stock} angießen und den Bratensatz lösen. {time} köcheln lassen und mit {salt+pepper} abschmecken."
   top: "In ofenfeste Schalen füllen und {den bread} darauflegen.[ Mit {dem cheese} bestreuen und {time} unter dem Grill überbacken.]"
   tips: "Das Aroma entsteht beim langsamen Bräunen. Setzt etwas an, einen Schuss Wasser zugeben."
 it:
@@ -56,4 +56,4 @@ it:
   brown: "Stufate {il onion} {nel butter} per {time} a fuoco medio-basso, mescolando spesso, fino a ottenere un color caramello scuro.[ Incorporate {il flour}.]"
   simmer: "Bagnate con {il wine+stock} raschiando il fondo. Fate sobbollire {time} e regolate di {salt+pepper}."
   top: "Versate in ciotole da forno e adagiatevi {il bread}.[ Coprite con {il cheese} e gratinate {time} sotto il grill.]"
-  tips: "Il sapore nasce dalla doratura lenta. Se attacca, unite un goccio d'acqua."
+  tips: "Il sapore nasce dalla doratura lenta. Se il fondo si attacca, unite un goccio d'acqua."

@@ -17,9 +17,9 @@ en:
   title: Steak au poivre
   aka: [pepper steak, steak with peppercorn sauce, peppercorn sauce]
   coat: "Dry {the steak}, season with {the salt} and press {the corns} into both sides."
-  sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear for about {time} a side for medium-rare."
+  sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear the meat for about {time} a side for medium-rare."
   rest: "Rest the meat on a warm plate and pour off the fat.[ Off the heat, add {the brandy}, standing back as it may flare.]"
-  sauce: "Add {the stock} and boil down by half, scraping the pan. Add {the cream} and the resting juices, simmer until thick and spoon over."
+  sauce: "Add {the stock} and boil down by half, scraping the pan. Add {the cream} and the resting juices, simmer until thick and spoon over the meat."
   serve: "With frites."
 es:
   title: Filete a la pimienta
@@ -57,8 +57,8 @@ de:
 it:
   title: Bistecca al pepe
   aka: [filetto al pepe]
-  coat: "Asciugate {il steak}, condite con {il salt} e fate aderire {il corns} sui due lati."
-  sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne circa {time} per lato, per averla al sangue."
+  coat: "Asciugate {il steak}, {steak=conditelo} con {il salt} e fate aderire {il corns} sui due lati."
+  sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne per circa {time} per lato, per averla al sangue."
   rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
   sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare e nappate."
   serve: "Con patatine fritte."

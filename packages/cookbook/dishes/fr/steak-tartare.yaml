@@ -22,7 +22,7 @@ en:
   cut: "Trim the outside off {the beef} and cut the rest into {4 mm} dice with a clean, sharp knife."
   dress: "Whisk {the yolk+mustard+worcester}, trickle in {the oil}, then add {the shallot+caper+gherkin}."
   mix: "Fold in the meat, season with {salt+pepper}, shape on cold plates and serve at once."
-  tips: "This is eaten raw: buy meat fit for eating raw, on the day, and do not serve it to children or anyone pregnant, elderly or frail."
+  tips: "This is eaten raw: buy the meat on the day, check that it is fit for eating raw, and do not serve it to children or anyone pregnant, elderly or frail."
 es:
   title: "Steak tartar"
   aka: [tartar de ternera]
@@ -50,10 +50,10 @@ de:
   cut: "{Den beef} rundum parieren und mit einem sauberen, scharfen Messer in Würfel von {4 mm} schneiden."
   dress: "{Den yolk+mustard+worcester} verrühren, {den oil} einlaufen lassen und {den shallot+caper+gherkin} zugeben."
   mix: "Das Fleisch untermischen, mit {salt+pepper} würzen und sofort auf kalten Tellern anrichten."
-  tips: "Tatar ist roh: zum Rohverzehr geeignetes Fleisch am selben Tag kaufen und nicht Kindern, Schwangeren, Älteren oder geschwächten Personen servieren."
+  tips: "Tatar ist roh: zum Rohverzehr geeignetes Fleisch am selben Tag kaufen und das Gericht nicht Kindern, Schwangeren, Älteren oder geschwächten Personen servieren."
 it:
   title: "Tartare di manzo"
-  cut: "Rifilate {il beef} su ogni lato e tagliate a dadini di {4 mm} con un coltello pulito e affilato."
+  cut: "Rifilate {il beef} su ogni lato e {beef=tagliatelo} a dadini di {4 mm} con un coltello pulito e affilato."
   dress: "Sbattete {il yolk+mustard+worcester}, versate {il oil} a filo e unite {il shallot+caper+gherkin}."
   mix: "Incorporate la carne, condite con {salt+pepper}, date forma alla tartare su piatti freddi e servite subito."
   tips: "Si mangia cruda: comprate in giornata carne adatta al consumo a crudo e non servitela a bambini, donne incinte, anziani o persone fragili."

@@ -19,7 +19,7 @@ en:
   aka: [lemon tart]
   blind: "Line a {pan 24} tart tin with {the pastry} and prick. Bake under baking paper and weights for {time}, then uncovered for {time2}, until golden."
   curd: "Whisk {the egg+sugar+starch} with {the lemon+zest}. Cook over a medium-low heat, whisking, until thick and just bubbling."
-  fill: "Strain, cool a little and whisk in {the butter} until glossy. Pour into the case, level and let cool."
+  fill: "Strain, cool a little and whisk in {the butter} until glossy. Pour into the case, level and leave to cool."
   tips: "A minute with a stick blender makes the filling silkier."
 es:
   title: Tarta de limón francesa
@@ -47,7 +47,7 @@ de:
   aka: [Zitronentarte]
   blind: "Eine Tarteform ({pan 24}) mit {dem pastry} auslegen und einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} goldgelb backen."
   curd: "{Den egg+sugar+starch} mit {dem lemon+zest} verquirlen. Bei mäßiger Hitze rühren, bis die Creme dick wird und einmal aufwallt."
-  fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Auf dem Boden glatt streichen und auskühlen lassen."
+  fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Die Creme auf dem Boden glatt streichen und auskühlen lassen."
   tips: "Kurz mit dem Stabmixer bearbeitet wird die Creme seidiger."
 it:
   title: Crostata al limone francese
@@ -75,7 +75,7 @@ variants:
       top: "Cubre la tarta con el merengue usando una manga y dóralo con soplete o un momento bajo el grill."
     pt:
       title: Torta francesa de limão com merengue
-      whip: "Mexa {o whites+sweet} em banho-maria por {time}, até aquecer bem e não sentir os grãos. Bata fora do fogo por {time2}, até ficar firme e brilhante."
+      whip: "Mexa {o whites+sweet} em banho-maria por {time}, até a mistura aquecer bem e os grãos se dissolverem. Bata fora do fogo por {time2}, até ficar firme e brilhante."
       top: "Espalhe por cima, formando picos, e doure com maçarico ou rapidamente sob o grill."
     pt-PT: { title: Tarte de limão merengada }
     fr:
@@ -85,8 +85,8 @@ variants:
     de:
       title: Zitronentarte mit Baiser
       whip: "{Den whites+sweet} über dem Wasserbad {time} rühren, bis die Masse heiß und glatt ist. Vom Herd nehmen und {time2} steif und glänzend schlagen."
-      top: "Auf die Tarte spritzen und mit dem Brenner oder kurz unter dem Grill bräunen."
+      top: "Das Baiser auf die Tarte spritzen und mit dem Brenner oder kurz unter dem Grill bräunen."
     it:
       title: Crostata meringata al limone
-      whip: "Mescolate {il whites+sweet} a bagnomaria per {time}, finché il composto è caldo e liscio. Montate {time2} fuori dal fuoco, finché è sodo e lucido."
+      whip: "Mescolate {il whites+sweet} a bagnomaria per {time}, finché il composto è caldo e liscio. Montate per {time2} fuori dal fuoco, finché è sodo e lucido."
       top: "Distribuite a ciuffi sulla crostata e dorate con il cannello o brevemente sotto il grill."

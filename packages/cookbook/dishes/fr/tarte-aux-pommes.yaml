@@ -14,10 +14,10 @@ items:
 steps: { stew: 15, heat-oven: 200C, fill: 10, bake: 35-40 }
 en:
   title: French apple tart
-  stew: "Core {the apple}. Dice a third and cook, covered, with {the water} and half of {the sugar} for {time}. Mash and let cool."
+  stew: "Core {the apple}. Dice a third and cook, covered, with {the water} and half of {the sugar} for {time}. Mash and leave to cool."
   fill: "Line a {pan 26} tart tin with {the pastry}, prick and spread with the purée. Thinly slice the remaining fruit and arrange in tight, overlapping circles."
   bake: "Scatter with {the butter} and the rest of {the sugar}. Bake low in the oven for {time}, until the edges brown.[ Warm {the jam} and brush over the top.]"
-  tips: "Overlap the slices more than seems needed, as they shrink."
+  tips: "Overlap the slices more than seems necessary, as they shrink."
 es:
   title: "Tarta francesa de {apple.sg}"
   aka: [tarta de manzana, tarta fina de manzana]
@@ -50,5 +50,5 @@ it:
   title: Crostata di mele alla francese
   stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuoceteli per {time}, a tegame coperto, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."
   fill: "Foderate uno stampo da {pan 26} con {il pastry}, bucherellate e stendete la purea. Affettate sottilmente la frutta rimasta e disponetela a raggiera."
-  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi dorano.[ Scaldate {il jam} e spennellate la crostata.]"
+  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi sono dorati.[ Scaldate {il jam} e spennellate la crostata.]"
   tips: "Sovrapponete bene le fettine, perché si ritirano."

@@ -18,7 +18,7 @@ en:
   aka: [vegetable tian]
   base: "Soften {the onion+garlic} in a third of {the oil} for {time} and spread in an ovenproof dish."
   arrange: "Stand {the zucchini+eggplant+tomato} upright on top in tight, alternating rows. Sprinkle with {the herbs}, {the salt} and the remaining oil."
-  bake: "Cover with foil and bake for {time}, then uncovered for {time2}, until meltingly soft and browned at the edges."
+  bake: "Cover with foil and bake for {time}, then bake uncovered for {time2}, until meltingly soft and browned at the edges."
   tips: "Choose vegetables of about the same width."
 es:
   title: Tian de verduras provenzal

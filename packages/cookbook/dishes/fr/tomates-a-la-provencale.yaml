@@ -35,7 +35,7 @@ fr:
 de:
   title: "{Tomato.pl} auf provenzalische Art"
   sear: "{Den tomato} entkernen und auf der Schnittfläche {im oil} bei mittlerer Hitze {time} bräunen."
-  finish: "Wenden, mit {salt+garlic+parsley+crumbs} bestreuen und mit dem Bratsaft beträufeln. Halb zugedeckt {time} sanft weich schmoren."
+  finish: "Wenden, mit {salt+garlic+parsley+crumbs} bestreuen und mit dem Bratensaft beträufeln. Halb zugedeckt {time} sanft weich schmoren."
   tips: "Außerhalb der Saison hilft eine Prise Zucker."
 it:
   title: Pomodori alla provenzale

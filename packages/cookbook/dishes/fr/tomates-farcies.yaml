@@ -18,7 +18,7 @@ en:
   title: French stuffed tomatoes
   hollow: "Cut lids from {the tomato} and scoop out the pulp, keeping it. Sprinkle inside with {salt} and drain upside down."
   mix: "Soak {the bread} in {the milk}. Soften {the onion+garlic} in half of {the oil}, then mix everything with {the meat+parsley} and season."
-  bake: "Stuff, replace the lids and set on the chopped pulp in a dish. Drizzle with the remaining oil and bake for {time}, until browned and cooked through."
+  bake: "Stuff the tomatoes, replace the lids and set on the chopped pulp in a dish. Drizzle with the remaining oil and bake for {time}, until browned and cooked through."
   serve: "With {rice} to soak up the juices."
 es:
   title: "{tomato.pl} rellenos a la francesa"
@@ -30,7 +30,7 @@ es:
 pt:
   title: Tomates recheados à francesa
   aka: [tomate recheado com carne]
-  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe {salt} por dentro e deixe escorrer com a abertura para baixo."
+  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe o interior com {salt} e deixe escorrer com a abertura para baixo."
   mix: "Molhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
   bake: "Recheie, tampe e arrume em uma travessa sobre a polpa picada. Regue com o azeite restante e asse por {time}, até a carne cozinhar por dentro."
   serve: "Com {rice}, para aproveitar o molho."
@@ -43,7 +43,7 @@ fr:
 de:
   title: "Gefüllte {tomato.pl} auf französische Art"
   aka: [gefüllte Tomaten mit Hackfleisch]
-  hollow: "{Vom tomato} Deckel abschneiden und das Innere herauslöffeln. Innen mit {salt} bestreuen und kopfüber abtropfen lassen."
+  hollow: "{Vom tomato} Deckel abschneiden und das Innere herauslöffeln. Die Früchte innen mit {salt} bestreuen und kopfüber abtropfen lassen."
   mix: "{Den bread} {im milk} einweichen. {Den onion+garlic} in der Hälfte {vom oil} dünsten, alles mit {dem meat+parsley} verkneten und würzen."
   bake: "Das Fruchtfleisch hacken und in einer Form verteilen. {Den tomato} füllen, hineinsetzen und die Deckel auflegen. Mit dem übrigen Öl beträufeln und {time} backen, bis die Füllung durchgegart ist."
   serve: "Mit {rice}, der den Saft aufnimmt."

@@ -28,7 +28,7 @@ es:
   serve: "Caliente, con {custard}."
 pt:
   title: Crumble de maçã
-  fruit: "Misture {o apple+cinnamon} com um quarto {do sugar} em um refratário de {pan 20x25}."
+  fruit: "Misture {o apple+cinnamon} com um quarto {do sugar} em uma travessa de forno de {pan 20x25}."
   rub: "Esfregue {o butter} com {o flour+salt} até formar grumos e junte o resto do açúcar."
   bake: "Espalhe sobre a fruta sem apertar e asse por {time}, até dourar e borbulhar nas bordas."
   tips: "As variedades ácidas dão o recheio mais macio."
@@ -52,7 +52,7 @@ it:
   title: Crumble di mele
   fruit: "Mescolate {il apple+cinnamon} con un quarto {del sugar} in una pirofila da {pan 20x25}."
   rub: "Sfregate {il butter} con {il flour+salt} fino a ottenere grosse briciole, poi unite lo zucchero rimasto."
-  bake: "Distribuitele sulla frutta senza premere e infornate {time}, finché sono dorate."
+  bake: "Distribuitele sulla frutta senza premere e infornate per {time}, finché sono dorate."
   tips: "Le varietà acidule danno il ripieno più morbido."
   serve: "Caldo, con {custard}."
 variants:

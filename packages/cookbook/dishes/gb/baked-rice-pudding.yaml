@@ -26,7 +26,7 @@ es:
   serve: "Con una cucharada de {strawberry-jam}."
 pt:
   title: Arroz-doce de forno inglês
-  mix: "Unte um refratário com {o butter}, misture nele {o rice+sugar+milk+cream} e polvilhe {o nutmeg}."
+  mix: "Unte uma travessa de forno com {o butter}, misture nela {o rice+sugar+milk+cream} e polvilhe com {o nutmeg}."
   bake: "Asse por {time}, mexa e deixe mais {time2}, até formar uma película dourada e ainda tremer."
   tips: "Não lave os grãos: o amido engrossa o doce, que ainda encorpa ao esfriar."
   serve: "Com uma colher de {strawberry-jam}."

@@ -19,7 +19,7 @@ en:
   blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}."
   fill: "Beat {the butter+sugar} until pale, then add {the egg+almond+extract}. Spread {the jam} over the base and cover right to the edge with the mixture."
   bake: "[Scatter with {the flakes}. ]Bake for {time}, until golden and springy. Cool in the tin."
-  tips: "Dot the filling over in small spoonfuls and spread it from the edge inwards, so that the layers do not mix."
+  tips: "Dot the filling over the jam in small spoonfuls and spread it from the edge inwards, so that the layers do not mix."
 es:
   title: Tarta Bakewell
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
@@ -30,7 +30,7 @@ pt:
   title: Torta Bakewell
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
   fill: "Bata {o butter+sugar} e junte {o egg+almond+extract}. Espalhe {o jam} na base e cubra até a borda com a mistura."
-  bake: "[Salpique {o flakes}. ]Asse por {time}, até dourar e firmar. Deixe esfriar na forma."
+  bake: "[Polvilhe com {o flakes}. ]Asse por {time}, até dourar e firmar. Deixe esfriar na forma."
   tips: "Distribua o recheio em pequenas colheradas e espalhe da borda para o centro, para as camadas não se misturarem."
 fr:
   title: Tarte Bakewell
@@ -41,12 +41,12 @@ fr:
 de:
   title: Bakewell Tart
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} weiterbacken."
-  fill: "{Den butter+sugar} cremig schlagen, {den egg+almond+extract} unterrühren. {Den jam} auf den Boden streichen und bis zum Rand mit der Masse bedecken."
+  fill: "{Den butter+sugar} cremig schlagen, {den egg+almond+extract} unterrühren. {Den jam} auf den Boden streichen und bis zum Rand mit der Mandelmasse bedecken."
   bake: "[Mit {dem flakes} bestreuen. ]{time} goldbraun backen, bis die Füllung federt. In der Form abkühlen lassen."
   tips: "Die Masse in Klecksen verteilen und vom Rand zur Mitte streichen, so mischen sich die Schichten nicht."
 it:
   title: Crostata Bakewell
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
   fill: "Montate {il butter+sugar} e unite {il egg+almond+extract}. Spalmate {il jam} sul fondo e coprite fino al bordo con il composto."
   bake: "[Distribuite {il flakes}. ]Infornate per {time}, finché la superficie è dorata ed elastica. Fate raffreddare nello stampo."
   tips: "Distribuite il composto a cucchiaini e stendetelo dal bordo al centro, perché gli strati non si mescolino."

@@ -46,7 +46,7 @@ de:
   title: Bangers and Mash
   aka: [Bratwurst mit Kartoffelpüree]
   fry: "{Den sausage} {im oil} bei mittlerer Hitze {time} rundum bräunen und durchgaren. Warm halten."
-  gravy: "{Den onion} in derselben Pfanne {time} bräunen. Erst {den flour}, dann {den stock} einrühren und {time2} einköcheln."
+  gravy: "{Den onion} in derselben Pfanne {time} bräunen. Erst {den flour}, dann {den stock} einrühren und {time2} einkochen."
   mash: "{Den potato} mit {dem butter+milk} stampfen und mit {salt} abschmecken. Mit {dem sausage} und der Sauce anrichten."
   serve: "Mit {pea.pl} und {mustard}."
 it:

@@ -29,25 +29,25 @@ pt:
   aka: [torta banoffee]
   base: "Misture {o biscuit} com {o butter}, forre o fundo e as laterais de uma forma de fundo removível de {pan 23} e leve à geladeira por {time2}."
   fill: "Espalhe {o toffee} e refrigere por mais {time2}."
-  top: "Cubra com {o banana}. Bata {o cream} em picos moles e espalhe por cima.[ Finalize com {o chocolate}.]"
+  top: "Cubra com {o banana}. Bata {o cream} até formar picos suaves e espalhe por cima.[ Finalize com {o chocolate}.]"
   tips: "Cubra bem a fruta para ela não escurecer."
 fr:
   title: Banoffee pie
   aka: [tarte banoffee]
   base: "Mélangez {le biscuit} avec {le butter}, tassez sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
   fill: "Étalez {le toffee} et remettez {time2} au frais."
-  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et déposez-la dessus.[ Parsemez {de chocolate}.]"
+  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et étalez sur le dessus.[ Parsemez {de chocolate}.]"
   tips: "Bien recouverts, les fruits ne noircissent pas."
 de:
   title: Banoffee Pie
   base: "{Den biscuit} mit {dem butter} mischen, als Boden und Rand in eine Tarteform ({pan 23}) drücken und {time2} kalt stellen."
-  fill: "Mit {dem toffee} bestreichen und nochmals {time2} kühlen."
+  fill: "Den Boden mit {dem toffee} bestreichen und nochmals {time2} kühlen."
   top: "Mit {dem banana} belegen. {Den cream} halbsteif schlagen und darauf verteilen.[ Mit {dem chocolate} bestreuen.]"
   tips: "Ganz bedeckt werden die Früchte nicht braun."
 it:
   title: Banoffee pie
   aka: [torta banoffee]
-  base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero {time2}."
+  base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero per {time2}."
   fill: "Spalmate {il toffee} e rimettete in frigorifero per {time2}."
   top: "Coprite con {il banana}. Semimontate {il cream} e {cream=distribuitelo} sopra.[ Completate con {il chocolate}.]"
   tips: "Se è ben coperta, la frutta non annerisce."

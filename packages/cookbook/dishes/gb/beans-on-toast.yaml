@@ -15,7 +15,7 @@ en:
   title: Beans on toast
   warm: "Simmer {the beans} gently in a small pan for {time}, stirring, until the sauce thickens."
   toast: "Toast {the bread} well and spread with {the butter}. Spoon {the beans} on top and finish with {the cheese+pepper}."
-  tips: "A reduced sauce keeps the base from going soggy."
+  tips: "A thicker sauce keeps the toast from going soggy."
 es:
   title: Beans on toast
   warm: "Calienta {el beans} {time} a fuego suave, removiendo, hasta que la salsa espese."
@@ -39,5 +39,5 @@ de:
 it:
   title: Beans on toast
   warm: "Fate sobbollire {il beans} per {time}, mescolando, finché la salsa si addensa."
-  toast: "Tostate bene {il bread} e spalmate con {il butter}. Coprite con {il beans} e completate con {il cheese+pepper}."
+  toast: "Tostate bene {il bread} e {bread=spalmatelo} con {il butter}. Coprite con {il beans} e completate con {il cheese+pepper}."
   tips: "Con la salsa ristretta la base non si inzuppa."

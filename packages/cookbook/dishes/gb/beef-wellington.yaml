@@ -19,7 +19,7 @@ en:
   title: Beef Wellington
   sear: "Season {the beef} with {the salt} and sear all over in {the oil} over a high heat for {time}. Brush with {the mustard}."
   paste: "Fry {the mushroom} in the same pan for {time}, until quite dry. Cool for {time2}."
-  roll: "Overlap {the ham} on cling film and spread with the paste. Roll tightly around the meat and chill for {time2}."
+  roll: "Overlap {the ham} on cling film and spread with the mushroom paste. Roll tightly around the meat and chill for {time2}."
   wrap: "Remove the film and wrap in {the pastry}, sealing well. Set seam down on a lined tray, brush with {the egg} and score lightly."
   bake: "Bake for {time}, until deep golden, for a pink centre. Rest for {time2} and slice thickly."
   tips: "Any moisture left in the paste makes the base soggy."
@@ -57,15 +57,15 @@ de:
   sear: "{Den beef} mit {dem salt} würzen und {im oil} {time} rundum scharf anbraten. Mit {dem mustard} bestreichen."
   paste: "{Den mushroom} in derselben Pfanne {time} braten, bis alle Flüssigkeit verdampft ist, und {time2} abkühlen lassen."
   roll: "{Den ham} überlappend auf Frischhaltefolie legen und mit der Masse bestreichen. Das Fleisch straff darin einrollen und {time2} kalt stellen."
-  wrap: "Ohne Folie in {den pastry} einschlagen und gut verschließen. Mit der Naht nach unten auf ein Blech legen und mit {dem egg} bestreichen."
+  wrap: "Die Rolle ohne Folie in {den pastry} einschlagen und gut verschließen. Mit der Naht nach unten auf ein Blech legen und mit {dem egg} bestreichen."
   bake: "{time} goldbraun backen, der Kern bleibt rosa. Vor dem Anschneiden {time2} ruhen lassen."
   tips: "Restfeuchte in der Füllung weicht den Boden auf."
 it:
   title: Filetto alla Wellington
   aka: [filetto in crosta]
-  sear: "Condite {il beef} con {il salt} e rosolate su ogni lato {nel oil} per {time} a fuoco vivo. Spennellate con {il mustard}."
+  sear: "Condite {il beef} con {il salt} e {beef=rosolatelo} su ogni lato {nel oil} per {time} a fuoco vivo. Spennellate con {il mustard}."
   paste: "Saltate {il mushroom} nella stessa padella per {time}, finché non resta liquido. Fate raffreddare {time2}."
-  roll: "Stendete {il ham} sulla pellicola e coprite con il trito. Avvolgete stretta la carne e lasciate in frigorifero {time2}."
+  roll: "Stendete {il ham} sulla pellicola e coprite con il trito. Avvolgete stretta la carne e lasciate in frigorifero per {time2}."
   wrap: "Togliete la pellicola e chiudete bene il rotolo {nel pastry}. Mettetelo su una teglia con la giuntura sotto e spennellate con {il egg}."
-  bake: "Infornate {time}, per una crosta dorata e un cuore rosa. Fate riposare {time2} prima di affettare."
+  bake: "Infornate per {time}, finché la crosta è dorata e il cuore ancora rosa. Fate riposare {time2} prima di affettare."
   tips: "Se il trito è umido, il fondo si inzuppa."

@@ -15,7 +15,7 @@ items:
 steps: { layer: 5, steep: 3 + 30, heat-oven: 170C, bake: 35-40 }
 en:
   title: Bread and butter pudding
-  layer: "Spread {the bread} with {the butter}, cut into triangles and overlap in a {pan 20x25} dish[, tucking {the sultana} between]."
+  layer: "Spread {the bread} with {the butter}, cut into triangles and overlap in a {pan 20x25} dish[, tucking {the sultana} between them]."
   steep: "Whisk {the egg+milk+nutmeg} with most of {the sugar}, pour over and leave for {time2}."
   bake: "Sprinkle with the remaining sugar and bake for {time}, until golden on top and just set."
   tips: "Leave the points sticking up so that they turn crisp."
@@ -29,13 +29,13 @@ es:
 pt:
   title: Bread and butter pudding
   aka: [pudim de pão inglês]
-  layer: "Passe {o butter} {no bread}, corte em triângulos e sobreponha em um refratário de {pan 20x25}[, com {o sultana} entre eles]."
+  layer: "Passe {o butter} {no bread}, corte em triângulos e sobreponha em uma travessa de forno de {pan 20x25}[, com {o sultana} entre eles]."
   steep: "Bata {o egg+milk+nutmeg} com a maior parte {do sugar}, despeje por cima e espere {time2}."
   bake: "Polvilhe com o resto do açúcar e asse por {time}, até dourar e firmar."
   tips: "Deixe as pontas para cima, para ficarem crocantes."
 fr:
   title: Bread and butter pudding
-  layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites-les se chevaucher dans un plat de {pan 20x25}[, en intercalant {le sultana}]."
+  layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites se chevaucher ceux-ci dans un plat de {pan 20x25}[, en intercalant {le sultana}]."
   steep: "Fouettez {le egg+milk+nutmeg} avec l'essentiel {du sugar}, versez dans le plat et laissez imbiber {time2}."
   bake: "Saupoudrez du reste de sucre et enfournez {time}, jusqu'à ce que ce soit doré et juste pris."
   tips: "Laissez dépasser les pointes : elles croustilleront."
@@ -49,5 +49,5 @@ it:
   title: Bread and butter pudding
   layer: "Spalmate {il butter} {sul bread}, ricavate dei triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."
   steep: "Sbattete {il egg+milk+nutmeg} con gran parte {del sugar}, versate sopra e attendete {time2}."
-  bake: "Cospargete con lo zucchero rimasto e infornate {time}, finché il dolce è dorato e appena rappreso."
+  bake: "Cospargete con lo zucchero rimasto e infornate per {time}, finché il dolce è dorato e appena rappreso."
   tips: "Lasciate le punte in su: diventeranno croccanti."

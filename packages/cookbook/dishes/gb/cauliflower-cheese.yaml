@@ -17,7 +17,7 @@ en:
   title: Cauliflower cheese
   aka: [cauliflower cheese bake]
   boil: "Boil {the cauliflower} for {time}, drain well and spread in a {pan 20x25} baking dish."
-  sauce: "Melt {the butter} and stir in {the flour} for {time}. Whisk in {the milk} and simmer for {time2}. Off the heat, add[ {the mustard} and] most of {the cheese}, and season with {salt}."
+  sauce: "Melt {the butter}, stir in {the flour} and cook for {time}. Whisk in {the milk} and simmer for {time2}. Off the heat, add[ {the mustard} and] most of {the cheese}, and season with {salt}."
   bake: "Pour over the florets, top with the rest of {the cheese} and bake for {time}, until browned and bubbling."
   tips: "Let the florets steam dry, or they will thin the sauce."
 es:
@@ -28,7 +28,7 @@ es:
   tips: "Deja secar bien los ramilletes para que no suelten agua en la salsa."
 pt:
   title: Cauliflower cheese (couve-flor com queijo à inglesa)
-  boil: "Ferva {o cauliflower} por {time}, escorra bem e passe para um refratário de {pan 20x25}."
+  boil: "Ferva {o cauliflower} por {time}, escorra bem e passe para uma travessa de forno de {pan 20x25}."
   sauce: "Derreta {o butter} e cozinhe {o flour} por {time}. Junte {o milk} batendo e deixe engrossar por {time2}. Desligue, acrescente[ {o mustard} e] a maior parte {do cheese} e acerte {o salt}."
   bake: "Cubra com o molho e o resto {do cheese} e asse por {time}, até dourar."
   tips: "Deixe os floretes secarem bem para o molho não ficar aguado."
@@ -41,7 +41,7 @@ fr:
 de:
   title: Cauliflower Cheese
   boil: "{Den cauliflower} {time} vorkochen, gut abtropfen lassen und in eine Auflaufform ({pan 20x25}) geben."
-  sauce: "{Den butter} schmelzen und {den flour} darin {time} anschwitzen. {Den milk} einrühren und {time2} köcheln lassen. Ohne Hitze[ {den mustard} und] den größten Teil {vom cheese} einrühren, mit {salt} abschmecken."
+  sauce: "{Den butter} schmelzen und {den flour} darin {time} anschwitzen. {Den milk} einrühren und {time2} köcheln lassen. Abseits vom Herd[ {den mustard} und] den größten Teil {vom cheese} einrühren, mit {salt} abschmecken."
   bake: "Die Sauce darübergießen, mit dem Rest {cheese} bestreuen und {time} goldbraun überbacken."
   tips: "Die Röschen gut ausdampfen lassen, sonst wird die Sauce wässrig."
 it:

@@ -17,7 +17,7 @@ en:
   title: Welsh cawl
   simmer: "Bring {the lamb} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}, until tender. Lift out and take the meat off the bone."
   roots: "Skim off the fat, add {the potato+swede+carrot} and simmer for {time}."
-  finish: "Return the meat with {the leek+parsley} and cook for {time}."
+  finish: "Return the meat to the pot with {the leek+parsley} and cook for {time}."
   tips: "Chill it overnight: the flavour deepens and the fat lifts off in one piece."
   serve: "The next day, with {bread} and a wedge of {cheese}."
 es:
@@ -43,7 +43,7 @@ fr:
   serve: "Le lendemain, avec {du bread} et {du cheese}."
 de:
   title: Walisischer Cawl
-  simmer: "{Den lamb} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} weich köcheln. Herausheben und vom Knochen lösen."
+  simmer: "{Den lamb} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} weich köcheln. Das Fleisch herausheben und vom Knochen lösen."
   roots: "Den Sud entfetten, {den potato+swede+carrot} zugeben und {time} köcheln lassen."
   finish: "Das Fleisch mit {dem leek+parsley} zugeben und {time} garen."
   tips: "Über Nacht kalt stellen: Der Geschmack wird voller, und das Fett lässt sich am Stück abheben."

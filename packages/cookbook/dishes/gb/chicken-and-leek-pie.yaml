@@ -30,7 +30,7 @@ es:
 pt:
   title: "Torta inglesa de frango com {leek.sg}"
   fry: "Doure {o chicken} {no butter} por {time}. Junte {o leek} e refogue por {time2}."
-  sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
+  sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em uma travessa de forno por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até crescer e dourar."
   tips: "Deixe a massa na geladeira até o recheio esfriar: sobre um recheio quente, derrete em vez de crescer."
 fr:
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Englischer Pie mit {chicken} und {leek}"
   fry: "{Den chicken} mit {dem butter} {time} anbraten. {Den leek} {time2} mitdünsten."
-  sauce: "{Den flour}, dann {den stock+cream+mustard} einrühren. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
+  sauce: "{Den flour}, dann {den stock+cream+mustard} einrühren. {time} köcheln lassen, bis die Sauce dick und das Fleisch durchgegart ist. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
   bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
   tips: "Den Teig kühlen, bis die Füllung kalt ist: Auf heißer Füllung schmilzt er, statt aufzugehen."
 it:

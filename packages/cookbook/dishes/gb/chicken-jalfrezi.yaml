@@ -20,7 +20,7 @@ en:
   title: Chicken jalfrezi
   char: "Stir-fry {the capsicum+onion+hot} in half of {the oil} over a high heat for {time}, until blistered. Lift out."
   brown: "Brown {the chicken} in the remaining oil for {time}, adding {the paste+cumin+turmeric} for the last minute."
-  simmer: "Add {the tomato+salt} and simmer briskly for {time}, until the sauce clings and the meat is cooked through. Return the vegetables, add {the masala} and toss for {time2}."
+  simmer: "Add {the tomato+salt} and simmer briskly for {time}, until the sauce clings and the meat is cooked through. Return the vegetables to the pan, add {the masala} and toss for {time2}."
   tips: "Use your widest pan and keep it very hot: the vegetables should char and stay crunchy, not stew."
 es:
   title: Pollo jalfrezi

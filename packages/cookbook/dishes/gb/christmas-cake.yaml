@@ -19,7 +19,7 @@ steps: { steep: 12h, heat-oven: 140C, mix: 12, bake: 210-240, feed: 2h }
 en:
   title: Christmas cake
   steep: "Steep {the fruit+cherry} in two thirds of {the brandy} for {time}."
-  mix: "Beat {the butter+sugar+treacle} until light and add {the egg} gradually. Fold in {the flour+spice} with the steeped mixture. Level in a deep, double-lined {pan 20} tin."
+  mix: "Beat {the butter+sugar+treacle} until light and add {the egg} gradually. Fold in {the flour+spice} with the steeped mixture. Spread evenly in a deep, double-lined {pan 20} tin."
   bake: "Bake for {time}, until a skewer comes out clean, covering the top if it darkens."
   feed: "Prick, spoon over the rest of {the brandy} and cool in the tin."
   tips: "Cover with {marzipan} and icing a few days before serving."
@@ -47,7 +47,7 @@ fr:
 de:
   title: Englischer Weihnachtskuchen
   steep: "{Den fruit+cherry} {time} in zwei Dritteln {vom brandy} ziehen lassen."
-  mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. In eine hohe, doppelt ausgelegte Form ({pan 20}) streichen."
+  mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. Den Teig in eine hohe, doppelt ausgelegte Form ({pan 20}) streichen."
   bake: "{time} backen, bis ein Stäbchen sauber bleibt, bei Bedarf abdecken."
   feed: "Den Kuchen einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
   tips: "Einige Tage vor dem Fest mit {marzipan} und Guss überziehen."

@@ -22,7 +22,7 @@ en:
   title: Christmas pudding
   steep: "Steep {the fruit+peel+apple} in {the brandy} for {time}."
   mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding basin, cover with pleated baking paper and foil, and tie tightly."
-  steam: "Stand on an upturned saucer in a deep pan with boiling water halfway up. Cover and simmer for {time}, topping up, until dark and firm. Turn out."
+  steam: "Stand on an upturned saucer in a deep pan with boiling water halfway up. Cover and simmer for {time}, topping up the water, until dark and firm. Turn out."
   tips: "Make it weeks ahead, keep it in the fridge, and steam again until piping hot."
 es:
   title: Pudin de Navidad inglés
@@ -47,8 +47,8 @@ de:
   title: Christmas Pudding
   aka: [Plumpudding, englischer Weihnachtspudding]
   steep: "{Den fruit+peel+apple} {time} {im brandy} ziehen lassen."
-  mix: "{Den fat+sugar+breadcrumbs+flour+spice+egg} unterrühren. In eine gefettete Puddingform ({pan 18}) drücken, mit gefaltetem Backpapier und Alufolie abdecken und zubinden."
-  steam: "Auf einer umgedrehten Untertasse in einen Topf stellen und bis zur halben Höhe der Form kochendes Wasser angießen. Zugedeckt {time} garen, bis der Pudding dunkel und fest ist, dabei Wasser nachfüllen. Dann stürzen."
+  mix: "{Den fat+sugar+breadcrumbs+flour+spice+egg} unterrühren. Die Masse in eine gefettete Puddingform ({pan 18}) drücken, mit gefaltetem Backpapier und Alufolie abdecken und zubinden."
+  steam: "Die Form auf einer umgedrehten Untertasse in einen Topf stellen und bis zu ihrer halben Höhe kochendes Wasser angießen. Zugedeckt {time} garen, bis der Pudding dunkel und fest ist, dabei Wasser nachfüllen. Dann stürzen."
   tips: "Wochen vorher zubereiten, im Kühlschrank lagern und im Wasserbad gut durcherhitzen."
 it:
   title: Christmas pudding

@@ -17,7 +17,7 @@ items:
 steps: { heat-oven: 180C, fill: 12, crimp: 8, bake: 50-55 + 10 }
 en:
   title: Cornish pasties
-  fill: "Roll {the pastry} {4 mm} thick and cut {22 cm} rounds. Layer {the potato+swede+onion+beef} on half of each, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
+  fill: "Roll {the pastry} {4 mm} thick and cut out {22 cm} rounds. Layer {the potato+swede+onion+beef} on half of each, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
   crimp: "Dampen the edge, fold over and crimp into a rope along the side. Cut a vent and brush with {the egg}."
   bake: "Bake on a lined tray for {time}, until golden and the filling is tender. Rest for {time2}."
   tips: "The filling goes in raw and makes its own juices."
@@ -49,5 +49,5 @@ it:
   title: Cornish pasty
   fill: "Stendete {il pastry} a {4 mm} e ritagliate dischi di {22 cm}. Su metà di ognuno disponete a strati {il potato+swede+onion+beef} e condite con {il salt+pepper}.[ Aggiungete {il butter} a fiocchetti.]"
   crimp: "Inumidite il bordo, ripiegate e chiudete a cordoncino. Incidete e spennellate con {il egg}."
-  bake: "Infornate {time} su carta forno, finché i fagotti sono dorati e il ripieno è tenero. Fate riposare {time2}."
+  bake: "Infornate su carta forno per {time}, finché i fagotti sono dorati e il ripieno è tenero. Fate riposare {time2}."
   tips: "Il ripieno va messo crudo e cuoce nel proprio succo."

@@ -25,7 +25,7 @@ es:
 pt:
   title: Cranachan
   toast: "Toste {o oats} a seco em fogo médio por {time}, até soltar o aroma, e deixe esfriar."
-  whip: "Bata {o cream} em picos moles e envolva {o honey+whisky}. Amasse metade {do raspberry}."
+  whip: "Bata {o cream} até formar picos suaves e envolva {o honey+whisky}. Amasse metade {do raspberry}."
   layer: "Alterne em taças camadas de fruta esmagada, mistura batida e {oats}, e termine com as frutas inteiras. Sirva logo, ainda crocante."
   tips: "Pare de bater cedo: a mistura ainda encorpa ao envolver o resto."
 fr:
@@ -39,10 +39,10 @@ de:
   toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} goldbraun rösten und abkühlen lassen."
   whip: "{Den cream} halbsteif schlagen und {den honey+whisky} unterziehen. Die Hälfte {vom raspberry} zerdrücken."
   layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange die Flocken knusprig sind."
-  tips: "Lieber zu kurz schlagen, beim Unterziehen wird die Masse noch fester."
+  tips: "Die Creme lieber zu kurz schlagen, beim Unterziehen wird sie noch fester."
 it:
   title: Cranachan
   toast: "Tostate {il oats} a secco per {time} a fuoco medio e fate raffreddare."
   whip: "Montate leggermente {il cream} e incorporate {il honey+whisky}. Schiacciate metà {del raspberry}."
-  layer: "Alternate nei bicchieri la frutta schiacciata, il composto montato e {il oats}, e finite con i frutti interi. Servite presto, finché è croccante."
+  layer: "Alternate nei bicchieri la frutta schiacciata, il composto montato e {il oats}, e finite con i frutti interi. Servite subito, finché il dolce è croccante."
   tips: "Smettete presto di montare: il composto si rassoda ancora mentre incorporate il resto."

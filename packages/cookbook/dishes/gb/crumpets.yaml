@@ -16,7 +16,7 @@ steps: { beat: 3 + 40, cook: 24 }
 en:
   title: Crumpets
   beat: "Beat {the flour+yeast+sugar+salt} with {the water} for {time}. Cover and leave somewhere warm for {time2}, until frothy, then stir in {the powder}."
-  cook: "Grease a frying pan and {9 cm} rings with {the oil}. Fill them {15 mm} deep and cook over a medium-low heat until the tops are holed and dry, then unmould and flip briefly. Repeat."
+  cook: "Grease a frying pan and {9 cm} rings with {the oil}. Fill them {15 mm} deep and cook over a medium-low heat until the tops are dry and full of holes, then unmould and flip briefly. Repeat."
   tips: "If no holes appear, thin the batter with a spoonful of water."
 es:
   title: Crumpets
@@ -41,5 +41,5 @@ de:
 it:
   title: Crumpets
   beat: "Sbattete {il flour+yeast+sugar+salt} con {il water} per {time}. Coprite e lasciate riposare per {time2} al caldo, finché la pastella fa la schiuma, poi unite {il powder}."
-  cook: "Ungete una padella e degli anelli da {9 cm} con {il oil}. Riempiteli fino a {15 mm} di altezza e cuocete a fuoco medio-basso finché la superficie è asciutta e bucherellata; sformate e girate un attimo. Ripetete."
+  cook: "Ungete una padella e degli anelli da {9 cm} con {il oil}. Riempiteli fino a {15 mm} di altezza e cuocete a fuoco medio-basso finché la superficie è asciutta e bucherellata; sformate e girate i crumpets per un attimo. Ripetete."
   tips: "Se i buchi non compaiono, allungate la pastella con un cucchiaio d'acqua."

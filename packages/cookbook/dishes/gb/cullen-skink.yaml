@@ -18,8 +18,8 @@ en:
   aka: [smoked haddock chowder, smoked haddock soup]
   simmer: "Soften {the onion} in {the butter} for {time}. Add {the potato+water}, cover and simmer for {time2}, until tender."
   poach: "Meanwhile, poach {the fish} gently in {the milk} for {time}. Lift out and flake, discarding skin and bones."
-  finish: "Crush some of the vegetables, add the poaching liquid and the flakes and heat without boiling. Season with {pepper}.[ Top with {the chives}.]"
-  tips: "Taste before salting: the smoking has done most of it."
+  finish: "Crush some of the vegetables, add the poaching liquid and the flaked fish and heat without boiling. Season with {pepper}.[ Top with {the chives}.]"
+  tips: "Taste before salting: the smoked fish is already salty."
 es:
   title: Cullen skink
   simmer: "Sofríe {el onion} en {el butter} {time}. Añade {el potato+water}, tapa y cuece {time2}."
@@ -43,7 +43,7 @@ de:
   title: Cullen Skink
   aka: [schottische Fischsuppe]
   simmer: "{Den onion} {time} {im butter} andünsten. {Den potato+water} zugeben und zugedeckt {time2} weich köcheln."
-  poach: "Inzwischen {den fish} {time} {im milk} gar ziehen lassen. Ohne Haut und Gräten zerpflücken."
+  poach: "Inzwischen {den fish} {time} {im milk} gar ziehen lassen. Den Fisch von Haut und Gräten befreien und zerpflücken."
   finish: "Einen Teil des Gemüses zerdrücken, {den fish} samt Sud zugeben und erhitzen, nicht kochen. Mit {pepper} abschmecken.[ Mit {dem chives} bestreuen.]"
   tips: "Vor dem Salzen probieren, Geräuchertes bringt viel Würze mit."
 it:

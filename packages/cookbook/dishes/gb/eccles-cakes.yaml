@@ -28,7 +28,7 @@ pt:
   title: Folhados de Eccles
   mix: "Misture {o currant+peel+butter+spice} com três quartos {do sugar}."
   shape: "Corte {o pastry} em discos finos de {12 cm}, recheie e feche juntando as bordas. Vire e achate até entrever as frutas."
-  bake: "Faça cortes, pincele {o milk} e polvilhe o restante {do sugar}. Asse por {time}, até dourar bem, e deixe esfriar."
+  bake: "Faça cortes, pincele com {o milk} e polvilhe com o restante {do sugar}. Asse por {time}, até dourar bem, e deixe esfriar."
   tips: "Leve um pouco à geladeira antes de assar: perdem menos recheio e ficam mais folhados."
 fr:
   title: Eccles cakes
@@ -46,5 +46,5 @@ it:
   title: Eccles cakes
   mix: "Mescolate {il currant+peel+butter+spice} con tre quarti {del sugar}."
   shape: "Ricavate {dal pastry} dischi sottili di {12 cm}, farciteli e chiudeteli a fagotto. Capovolgeteli e appiattiteli finché si intravede la frutta."
-  bake: "Incidete, spennellate con {il milk} e cospargete con il resto {del sugar}. Fate dorare in forno {time} e lasciate raffreddare."
+  bake: "Incidete, spennellate con {il milk} e cospargete con il resto {del sugar}. Fate dorare in forno per {time} e lasciate raffreddare."
   tips: "Passateli in frigorifero prima di infornare: perdono meno ripieno e sfogliano meglio."

@@ -22,8 +22,8 @@ es:
 pt:
   title: Eton mess
   crush: "Amasse metade {do strawberry} com {o sugar} e corte o resto em pedaços."
-  fold: "Bata {o cream} em picos moles. Esfarele {o meringue} por cima, junte a fruta sem misturar muito e distribua em taças."
-  tips: "Monte na última hora para continuar crocante."
+  fold: "Bata {o cream} até formar picos suaves. Esfarele {o meringue} por cima, junte a fruta sem misturar muito e distribua em taças."
+  tips: "Monte pouco antes de servir, para continuar crocante."
 fr:
   title: Eton mess
   crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."
@@ -32,7 +32,7 @@ fr:
 de:
   title: Eton Mess
   crush: "{Den strawberry} zur Hälfte mit {dem sugar} zerdrücken, den Rest halbieren."
-  fold: "{Den cream} halbsteif schlagen. {Den meringue} hineinbröckeln, die Früchte locker unterziehen und in Gläser füllen."
+  fold: "{Den cream} halbsteif schlagen. {Den meringue} hineinbröckeln, die Früchte locker unterziehen und alles in Gläser füllen."
   tips: "Erst kurz vor dem Essen mischen, damit das Baiser knusprig bleibt."
 it:
   title: Eton mess

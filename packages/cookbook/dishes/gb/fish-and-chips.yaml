@@ -35,11 +35,11 @@ es:
 pt:
   title: Fish and chips
   aka: [peixe com batata frita]
-  blanch: "Aqueça {o oil} a {temp} em uma panela funda, cheia só até um terço. Lave e seque {o potato} e frite aos poucos, {time} ao todo, sem dourar. Escorra."
+  blanch: "Aqueça {o oil} a {temp} em uma panela funda, cheia só até um terço. Lave e seque {o potato} e frite aos poucos, por {time} ao todo, sem dourar. Escorra."
   batter: "Passe {o fish} em um pouco {do flour}. Bata o restante com {o powder}, {o beer} e metade {do salt}."
-  fry: "Suba a temperatura para {temp}. Mergulhe os filés na massa e frite aos poucos, {time} ao todo, até dourar bem. Escorra em uma grade."
+  fry: "Suba a temperatura para {temp}. Mergulhe os filés na massa e frite aos poucos, por {time} ao todo, até dourar bem. Escorra em uma grade."
   crisp: "Frite {o potato} de novo por {time}, até dourar, e tempere com o resto {do salt}."
-  tips: "Faça a massa na última hora, para não perder o gás."
+  tips: "Faça a massa no último momento, para não perder o gás."
   serve: "Com {malt-vinegar} e {tartare-sauce}."
 fr:
   title: Fish and chips

@@ -18,7 +18,7 @@ items:
 steps: { heat-oven: 200C, boil-until-tender: "20, of potato", sauce: "2 + 5, during", top: 6, bake: 30-35 }
 en:
   title: Fish pie
-  sauce: "Melt half of {the butter} and stir in {the flour} for {time}. Whisk in {the milk}, keeping back a splash, and simmer for {time2}. Season with {salt}."
+  sauce: "Melt half of {the butter}, stir in {the flour} and cook for {time}. Whisk in {the milk}, keeping back a splash, and simmer for {time2}. Season with {salt}."
   top: "Fold {the fish+smoked+shrimp+parsley} into the sauce and spread in a {pan 20x25} dish. Mash {the potato} with the rest of {the butter+milk} and spoon on top.[ Scatter with {the cheese}.]"
   bake: "Bake for {time}, until golden, bubbling and cooked through."
   serve: "With {pea.pl}."
@@ -31,7 +31,7 @@ es:
 pt:
   title: Fish pie (gratinado inglês de peixe)
   sauce: "Derreta metade {do butter} e cozinhe {o flour} por {time}. Junte {o milk} batendo, reservando um pouco, e deixe engrossar por {time2}. Acerte {o salt}."
-  top: "Misture {o fish+smoked+shrimp+parsley} com o molho em um refratário de {pan 20x25}. Amasse {o potato} com o resto {do butter+milk} e espalhe por cima.[ Polvilhe com {o cheese}.]"
+  top: "Misture {o fish+smoked+shrimp+parsley} com o molho em uma travessa de forno de {pan 20x25}. Amasse {o potato} com o resto {do butter+milk} e espalhe por cima.[ Polvilhe com {o cheese}.]"
   bake: "Asse por {time}, até dourar e borbulhar."
   serve: "Com {pea.pl}."
 fr:
@@ -51,5 +51,5 @@ it:
   title: Fish pie (pasticcio inglese di pesce)
   sauce: "Sciogliete metà {del butter} e tostate {il flour} per {time}. Versate {il milk} mescolando, tenendone da parte un goccio, e fate addensare {time2}. Regolate di {salt}."
   top: "Unite {il fish+smoked+shrimp+parsley} alla salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e stendete il purè sul ripieno.[ Cospargete con {il cheese}.]"
-  bake: "Infornate {time}, finché il pasticcio è dorato e sobbolle."
+  bake: "Infornate per {time}, finché il pasticcio è dorato e sobbolle."
   serve: "Con {pea.pl}."

@@ -17,7 +17,7 @@ en:
   melt: "Melt {the butter+sugar+syrup} over a low heat, then stir in {the oats+raisin+salt}."
   bake: "Press firmly into a lined {pan 20x30} tin and bake for {time}, until golden at the edges and still soft in the middle."
   cool: "Mark into squares while warm and leave in the tin for {time} to set."
-  tips: "For crunchy rather than chewy, bake a few minutes longer."
+  tips: "If you like them crunchy rather than chewy, bake for a few minutes longer."
 es:
   title: Flapjacks de avena
   aka: [barritas de avena]
@@ -43,13 +43,13 @@ de:
   title: Flapjacks
   aka: [Haferriegel]
   melt: "{Den butter+sugar+syrup} bei kleiner Hitze schmelzen und {den oats+raisin+salt} unterrühren."
-  bake: "Fest in eine ausgelegte Form ({pan 20x30}) drücken und {time} backen, bis der Rand goldbraun und die Mitte noch weich ist."
+  bake: "Die Masse fest in eine ausgelegte Form ({pan 20x30}) drücken und {time} backen, bis der Rand goldbraun und die Mitte noch weich ist."
   cool: "Warm in Quadrate schneiden und {time} in der Form fest werden lassen."
   tips: "Wer sie knusprig mag, bäckt sie ein paar Minuten länger."
 it:
   title: Flapjack all'avena
   aka: [barrette di avena]
   melt: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e unite {il oats+raisin+salt}."
-  bake: "Pressate bene in una teglia foderata da {pan 20x30} e infornate {time}, finché i bordi sono dorati e il centro è ancora morbido."
+  bake: "Pressate bene in una teglia foderata da {pan 20x30} e infornate per {time}, finché i bordi sono dorati e il centro è ancora morbido."
   cool: "Incidete dei quadrati quando il dolce è ancora tiepido e fate rassodare {time} nella teglia."
   tips: "Per averli croccanti, cuocete qualche minuto in più."

@@ -43,8 +43,8 @@ de:
   title: Knoblauchbrot
   aka: [Knoblauchbaguette]
   mix: "{Den butter} mit {dem garlic+parsley+salt} verkneten."
-  fill: "{Den bread} alle {2 cm} tief einschneiden und die Mischung in die Schnitte streichen."
-  bake: "In Alufolie {time} backen. Die Folie öffnen und weitere {time2} knusprig backen."
+  fill: "{Den bread} alle {2 cm} tief einschneiden und die Mischung in die Einschnitte streichen."
+  bake: "Das Brot in Alufolie {time} backen. Die Folie öffnen und weitere {time2} knusprig backen."
   tips: "Das gefüllte Brot einfrieren und später gefroren etwas länger backen."
 it:
   title: Pane all'aglio

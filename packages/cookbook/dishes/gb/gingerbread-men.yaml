@@ -20,7 +20,7 @@ en:
   aka: [gingerbread cookies, gingerbread biscuits, gingerbread people]
   dough: "Melt {the butter+sugar+syrup} over a low heat and cool until just warm. Beat in {the egg}, then work in {the flour+ginger+cinnamon+soda}."
   cut: "Roll out {5 mm} thick, cut out figures and space them on lined trays."
-  bake: "Bake for {time}, until the edges darken, and let cool.[ Mix {the icing} with drops of water to a stiff paste and pipe on faces and buttons.]"
+  bake: "Bake for {time}, until the edges darken, and leave to cool.[ Mix {the icing} with a few drops of water to make a stiff paste and pipe on faces and buttons.]"
   tips: "Roll between sheets of baking paper, so that the arms stay on."
 es:
   title: Muñecos de jengibre
@@ -49,7 +49,7 @@ de:
   dough: "{Den butter+sugar+syrup} bei milder Hitze schmelzen und lauwarm abkühlen lassen. {Den egg} einrühren und {den flour+ginger+cinnamon+soda} unterkneten."
   cut: "Den Teig {5 mm} dick ausrollen, Männchen ausstechen und mit Abstand auf Backpapier legen."
   bake: "{time} backen, bis die Ränder dunkler werden, und auskühlen lassen.[ {Den icing} mit wenigen Tropfen Wasser dick anrühren und Gesichter und Knöpfe aufspritzen.]"
-  tips: "Zwischen Backpapier ausrollen, dann bleiben die Arme dran."
+  tips: "Den Teig zwischen Backpapier ausrollen, dann reißen die Arme nicht ab."
 it:
   title: Omini di pan di zenzero
   aka: [biscotti di pan di zenzero, pan di zenzero]

@@ -16,7 +16,7 @@ en:
   title: Haggis, neeps and tatties
   poach: "Wrap {the haggis} in foil and keep at a bare simmer in a pan of water for {time}, until piping hot and cooked through."
   boil: "In separate pans of salted water, boil {the swede} for {time} and {the potato} for {time2}. Drain and steam dry."
-  mash: "Mash each with half of {the butter}, adding {the milk} to {the potato}, and season with {salt+pepper}. Slit the casing and spoon out alongside."
+  mash: "Mash each with half of {the butter}, adding {the milk} to {the potato}, and season with {salt+pepper}. Slit the casing and spoon the filling out alongside."
   tips: "Never prick the casing or let the water boil hard, or it bursts. If the pack gives a longer time, follow it."
 es:
   title: Haggis con purés escoceses
@@ -32,7 +32,7 @@ pt:
   tips: "Não fure a tripa nem deixe a água ferver com força, ou ela se rompe. Se a embalagem indicar mais tempo, siga-a."
 fr:
   title: Haggis et ses deux purées
-  poach: "Emballez {le haggis} dans du papier d'aluminium et pochez {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."
+  poach: "Emballez {le haggis} dans du papier d'aluminium et pochez {time} à l'eau frémissante, jusqu'à ce que le haggis soit brûlant et cuit à cœur."
   boil: "Faites bouillir séparément {le swede} {time} et {le potato} {time2}. Égouttez bien."
   mash: "Écrasez chaque légume en purée avec la moitié {du butter}, ajoutez {le milk} à celle {de potato} et assaisonnez avec {le salt+pepper}. Fendez la panse et servez la farce à côté."
   tips: "Ne piquez pas la panse et évitez les gros bouillons, elle éclaterait. Si l'emballage indique un temps plus long, respectez-le."
@@ -41,10 +41,10 @@ de:
   poach: "{Den haggis} in Alufolie wickeln und in siedendem Wasser {time} ziehen lassen, bis alles heiß und durchgegart ist."
   boil: "{Den swede} {time} und {den potato} {time2} getrennt kochen. Abgießen und ausdampfen lassen."
   mash: "{Den milk} {zum potato} geben. Beide Gemüse getrennt mit {dem butter} stampfen und mit {salt+pepper} würzen. Die Hülle aufschneiden und die Füllung dazu anrichten."
-  tips: "Die Hülle nicht einstechen und nie sprudelnd kochen, sonst platzt sie. Nennt die Packung eine längere Zeit, gilt diese."
+  tips: "Die Hülle nicht einstechen und das Wasser nie sprudelnd kochen lassen, sonst platzt sie. Nennt die Packung eine längere Zeit, gilt diese."
 it:
   title: Haggis con i due purè
   poach: "Avvolgete {il haggis} nell'alluminio e {haggis=fatelo} sobbollire in acqua per {time}, finché è bollente e ben cotto."
   boil: "Lessate separatamente {il swede} per {time} e {il potato} per {time2}. Scolate bene."
   mash: "Schiacciate ciascuna verdura con metà {del butter}, unite {il milk} al purè di {potato} e condite con {salt+pepper}. Incidete il budello e servite il ripieno accanto."
-  tips: "Non forate il budello ed evitate il bollore forte, o scoppia. Se la confezione indica più tempo, seguitela."
+  tips: "Non forate il budello ed evitate il bollore forte, o scoppia. Se la confezione indica un tempo più lungo, rispettatelo."

@@ -22,7 +22,7 @@ en:
   title: Hot cross buns
   knead: "Knead {the flour+yeast+sugar+spice+salt+milk+egg+butter} for {time}, until elastic, then work in {the fruit}."
   shape: "Shape into tight {6 cm} balls and set in rows on a lined tray, almost touching. Cover and leave for {time2}."
-  cross: "Stir {the paste} for the topping with {the water} until smooth and pipe a cross on each."
+  cross: "For the topping, mix {the paste} with {the water} until smooth and pipe a cross on each bun."
   bake: "Bake for {time}, until deep golden.[ Warm {the jam} and brush over while hot.]"
   serve: "Split and toasted, with {butter}."
 es:
@@ -37,8 +37,8 @@ pt:
   title: Hot cross buns
   knead: "Sove {o flour+yeast+sugar+spice+salt+milk+egg+butter} por {time}, até a massa ficar elástica, e incorpore {o fruit}."
   shape: "Faça bolas de {6 cm} e disponha quase juntas em uma assadeira forrada. Cubra e espere {time2}."
-  cross: "Misture {o paste} da cobertura com {o water} e desenhe uma cruz em cada uma com um saco de confeitar."
-  bake: "Asse por {time}, até dourar bem.[ Pincele ainda quentes com {o jam}.]"
+  cross: "Para a cobertura, misture {o paste} com {o water} e desenhe uma cruz em cada uma com um saco de confeitar."
+  bake: "Asse por {time}, até dourar bem.[ Pincele os pães ainda quentes com {o jam}.]"
   serve: "Abertos e tostados, com {butter}."
 fr:
   title: Hot cross buns
@@ -60,5 +60,5 @@ it:
   knead: "Impastate {il flour+yeast+sugar+spice+salt+milk+egg+butter} per {time}, finché l'impasto è elastico, poi incorporate {il fruit}."
   shape: "Formate delle palline di {6 cm} e disponetele vicine su una teglia foderata. Coprite e fate lievitare {time2}."
   cross: "Stemperate {il paste} per la copertura con {il water} e disegnate una croce su ognuna con la tasca da pasticciere."
-  bake: "Infornate {time}, finché sono ben dorate.[ Lucidate a caldo con {il jam}.]"
+  bake: "Infornate per {time}, finché sono ben dorate.[ Lucidatele ancora calde con {il jam}.]"
   serve: "Aperti e tostati, con {butter}."

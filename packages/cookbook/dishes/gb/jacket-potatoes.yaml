@@ -17,7 +17,7 @@ en:
   rub: "Dry {the potato}, prick all over with a fork and rub with {the oil+salt}."
   bake: "Bake directly on the oven shelf for {time}, until the skin is crisp and a knife slides to the centre."
   fill: "Cut a deep cross in the top at once, squeeze open and fill with {the butter+cheese}."
-  tips: "Choose large, floury ones, and do not wrap them: foil makes the skin soft."
+  tips: "Choose large, floury potatoes, and do not wrap them: foil makes the skin soft."
   serve: "With {baked-beans} or {tuna}."
 es:
   title: "{Potato.pl} asadas con piel"
@@ -41,7 +41,7 @@ fr:
   rub: "Séchez {le potato}, piquez la peau à la fourchette et frottez-la avec {le oil+salt}."
   bake: "Enfournez {time} à même la grille, jusqu'à ce que la peau croustille et qu'une lame s'enfonce sans résister."
   fill: "Fendez aussitôt en croix, pressez pour ouvrir et garnissez avec {le butter+cheese}."
-  tips: "Choisissez-les grosses et farineuses, et ne les emballez pas : l'aluminium ramollit la peau."
+  tips: "Choisissez de grosses pommes de terre farineuses, et ne les emballez pas : l'aluminium ramollit la peau."
   serve: "Avec {du baked-beans} ou {du tuna}."
 de:
   title: "Jacket Potatoes ({potato.pl} aus dem Ofen)"

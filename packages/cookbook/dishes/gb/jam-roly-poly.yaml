@@ -13,7 +13,7 @@ items:
 steps: { heat-oven: 180C, roll: 12, bake: 60 + 5 }
 en:
   title: Jam roly-poly
-  roll: "Mix {the flour+fat+sugar+milk} to a soft dough and roll into a square {25 cm} wide. Spread with {the jam}, leaving a border, roll up and pinch shut."
+  roll: "Mix {the flour+fat+sugar+milk} to make a soft dough and roll into a square {25 cm} wide. Spread with {the jam}, leaving a border, roll up and pinch shut."
   bake: "Wrap loosely in greased baking paper and foil. Bake on a rack above a roasting tin filled with boiling water for {time}, until firm. Rest for {time2} and slice."
   tips: "Dampen the border before rolling and bake seam down, so that the filling stays in."
   serve: "With hot {custard}."
@@ -37,9 +37,9 @@ fr:
   serve: "Chaud, avec {du custard}."
 de:
   title: Jam Roly-Poly
-  roll: "{Den flour+fat+sugar+milk} verkneten und zu einem Quadrat von {25 cm} ausrollen. Mit {dem jam} bestreichen, dabei einen Rand lassen, aufrollen und zudrücken."
+  roll: "{Den flour+fat+sugar+milk} verkneten und zu einem Quadrat von {25 cm} ausrollen. Mit {dem jam} bestreichen, dabei einen Rand frei lassen, aufrollen und zudrücken."
   bake: "Locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} backen, bis die Rolle fest ist. Nach {time2} aufschneiden."
-  tips: "Den Rand vor dem Aufrollen anfeuchten und mit der Naht nach unten backen, dann läuft nichts aus."
+  tips: "Den Rand vor dem Aufrollen anfeuchten und die Rolle mit der Naht nach unten backen, dann läuft nichts aus."
   serve: "Heiß mit {custard}."
 it:
   title: Roly-poly alla confettura

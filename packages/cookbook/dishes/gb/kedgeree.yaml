@@ -17,7 +17,7 @@ en:
   title: Kedgeree
   poach: "Meanwhile, poach {the fish} gently in {the water} for {time}. Lift out and flake, keeping the liquid."
   steam: "Soften {the onion} in {the butter} for {time}. Stir in {the curry+rice}, add the liquid, cover and cook on the lowest heat for {time2}."
-  fold: "Fold in the flakes[ and {the parsley}], cover and rest for {time}. Quarter {the egg} and set on top."
+  fold: "Fold in the flaked fish[ and {the parsley}], cover and rest for {time}. Quarter {the egg} and set on top."
   serve: "With wedges of {lemon.sg}."
 es:
   title: Kedgeree

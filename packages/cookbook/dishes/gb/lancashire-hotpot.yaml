@@ -17,7 +17,7 @@ steps: { heat-oven: 160C, brown: 8, soften: 5, layer: 90, crisp: "30, 200C" }
 en:
   title: Lancashire hotpot
   brown: "Season {the lamb} with {salt} and brown in a flameproof casserole in half of {the butter} for {time}."
-  soften: "Add {the onion+carrot} and soften for {time}. Stir in {the flour}, then gradually {the stock+sauce}, scraping the bottom."
+  soften: "Add {the onion+carrot} and soften for {time}. Stir in {the flour}, then gradually add {the stock+sauce}, scraping the bottom."
   layer: "Overlap {the potato} on top like tiles and brush with the rest of {the butter}. Cover and bake for {time}."
   crisp: "Uncover and bake at {temp} for {time}, until the top is crisp and the meat tender."
   tips: "The liquid should stop just below the top layer, or the slices boil instead of crisping."
@@ -34,7 +34,7 @@ pt:
   title: Hotpot de Lancashire
   brown: "Tempere {o lamb} com {salt} e doure por {time} em uma caçarola com metade {do butter}."
   soften: "Refogue {o onion+carrot} por {time}, junte {o flour} e por fim {o stock+sauce}."
-  layer: "Cubra com {o potato} em escamas e pincele o restante {do butter}. Tampe e asse por {time}."
+  layer: "Cubra com {o potato} em escamas e pincele com o restante {do butter}. Tampe e asse por {time}."
   crisp: "Destampe e asse a {temp} por {time}, até a cobertura ficar crocante e a carne macia."
   tips: "O líquido deve ficar logo abaixo da camada de cima, ou as fatias cozem em vez de dourar."
   serve: "Com {red-cabbage} em conserva."
@@ -51,12 +51,12 @@ de:
   brown: "{Den butter} zur Hälfte im Bräter erhitzen, {den lamb} mit {salt} würzen und {time} anbraten."
   soften: "{Den onion+carrot} {time} mitbraten, {den flour} und zuletzt {den stock+sauce} einrühren."
   layer: "{Den potato} dachziegelartig darauflegen und mit dem restlichen Fett bestreichen. Zugedeckt {time} im Ofen schmoren."
-  crisp: "Offen bei {temp} noch {time} backen, bis die Decke knusprig und das Fleisch zart ist."
+  crisp: "Offen bei {temp} noch {time} backen, bis die oberste Schicht knusprig und das Fleisch zart ist."
   tips: "Die Flüssigkeit soll knapp unter der obersten Schicht enden, sonst kochen die Scheiben, statt zu bräunen."
   serve: "Mit {red-cabbage}, sauer eingelegt."
 it:
   title: Hotpot del Lancashire
-  brown: "Condite {il lamb} con {salt} e rosolate {time} in casseruola con metà {del butter}."
+  brown: "Condite {il lamb} con {salt} e {lamb=rosolatelo} per {time} in casseruola con metà {del butter}."
   soften: "Fate appassire {il onion+carrot} per {time}, unite {il flour} e infine {il stock+sauce}."
   layer: "Coprite con {il potato} a fette sovrapposte e spennellate con il resto {del butter}. Infornate con il coperchio per {time}."
   crisp: "Scoprite e cuocete {time} a {temp}, finché la superficie è croccante e la carne tenera."

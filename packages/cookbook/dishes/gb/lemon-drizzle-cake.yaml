@@ -16,7 +16,7 @@ en:
   title: Lemon drizzle cake
   mix: "Set aside a third of {the sugar}. Beat the rest with {the butter} and the zest of {the lemon} for {time}. Beat in {the egg} gradually and fold in {the flour+powder}."
   bake: "Bake in a lined {pan 11x21} loaf tin for {time}, until a skewer comes out clean."
-  drizzle: "Stir the juice into the reserved sugar. Prick the hot cake all over, spoon it on and cool in the tin for {time}."
+  drizzle: "Stir the juice into the reserved sugar. Prick the hot cake all over, spoon the mixture over it and cool in the tin for {time}."
   tips: "Do not let the sugar dissolve: it is what makes the crunchy top."
 es:
   title: Lemon drizzle cake
@@ -49,6 +49,6 @@ it:
   title: Lemon drizzle cake
   aka: [plumcake inglese al limone]
   mix: "Tenete da parte un terzo {del sugar}. Montate il resto con {il butter} e la scorza {del lemon} per {time}. Unite {il egg} poco alla volta, poi {il flour+powder}."
-  bake: "Infornate {time} in uno stampo da plumcake foderato da {pan 11x21}, finché lo stecchino esce asciutto."
+  bake: "Infornate per {time} in uno stampo da plumcake foderato da {pan 11x21}, finché lo stecchino esce asciutto."
   drizzle: "Mescolate il succo con lo zucchero rimasto. Bucherellate il dolce caldo, irroratelo e fate raffreddare {time} nello stampo."
   tips: "Non fate sciogliere lo zucchero: forma la crosticina."

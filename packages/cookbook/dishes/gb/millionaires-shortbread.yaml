@@ -39,13 +39,13 @@ fr:
   tips: "Marquez les parts avant que le nappage ne durcisse et coupez à température ambiante, pour ne pas le fendre."
 de:
   title: Millionaire's Shortbread
-  base: "{Den butter} mit {dem flour+sugar} verreiben. In eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} hellgelb backen."
+  base: "{Den butter} mit {dem flour+sugar} verreiben. Den Teig in eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} hellgelb backen."
   boil: "{Den fat+brown} mit {dem milk} schmelzen und unter ständigem Rühren {time2} köcheln lassen, bis der Karamell dick und bernsteinfarben ist. Auf den Boden streichen und abkühlen lassen."
   top: "Mit {dem chocolate} überziehen und {time} fest werden lassen. Mit einem heißen Messer in Quadrate schneiden."
   tips: "Den Guss anritzen, bevor er ganz fest ist, und bei Zimmertemperatur schneiden, dann bricht er nicht."
 it:
   title: Shortbread del milionario
-  base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate {time2}, finché la base è appena dorata."
+  base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate per {time2}, finché la base è appena dorata."
   boil: "Sciogliete {il fat+brown} con {il milk} e fate sobbollire {time2}, mescolando sempre, finché il caramello è denso e ambrato. Stendetelo sulla base e fate raffreddare."
   top: "Coprite con {il chocolate} e fate solidificare {time}. Tagliate a quadrotti con una lama calda."
   tips: "Incidete la copertura prima che indurisca e tagliate a temperatura ambiente, perché non si crepi."

@@ -30,7 +30,7 @@ pt:
   simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com as raspas e o suco {do orange} por {time}, até apurar.[ Junte {o brandy}.] Deixe esfriar por {time2}."
   fill: "Estenda {o pastry} com {3 mm} de espessura e forre forminhas com discos de {8 cm}. Recheie e cubra com estrelas feitas das aparas."
   bake: "Asse por {time}, até dourar."
-  tips: "Não encha demais as tortinhas, ou ficam presas nas forminhas."
+  tips: "Não encha demais as tortinhas, senão ficam presas nas forminhas."
 fr:
   title: Mince pies de Noël
   simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."
@@ -41,11 +41,11 @@ de:
   title: Mince Pies
   simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einkochen.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
   fill: "{Den pastry} {3 mm} dick ausrollen und ein Muffinblech mit Kreisen von {8 cm} auslegen. Die Fruchtmasse einfüllen und mit Sternen aus den Resten belegen."
-  bake: "{time} goldbraun backen."
+  bake: "Die Pies {time} goldbraun backen."
   tips: "Nicht zu viel Füllung nehmen, sonst kleben die Pies in der Form."
 it:
   title: Mince pies di Natale
   simmer: "Cuocete {il fruit+apple+sugar+butter+spice} con scorza e succo {del orange} per {time}, finché il composto si addensa.[ Unite {il brandy}.] Fate raffreddare {time2}."
   fill: "Stendete {il pastry} a {3 mm} e foderate degli stampini con dischi da {8 cm}. Farcite e coprite con stelle ricavate dai ritagli."
   bake: "Infornate {time}, fino a doratura."
-  tips: "Non riempitele troppo, o si attaccano allo stampo."
+  tips: "Non riempite troppo le tortine, o si attaccano allo stampo."

@@ -12,8 +12,8 @@ items:
 steps: { boil: 6, mash: 3 }
 en:
   title: Quick mushy peas
-  boil: "Boil {the pea} for {time}, until soft. Drain, keeping a cup of the water."
-  mash: "Mash roughly with {the butter+mint+lemon+salt}, loosening with the water until it drops from a spoon."
+  boil: "Boil {the pea} for {time}, until soft. Drain, keeping some of the cooking water."
+  mash: "Mash roughly with {the butter+mint+lemon+salt}, loosening with the water until the mixture drops from a spoon."
   tips: "Blend half and stir it back in for a creamier texture."
 es:
   title: Mushy peas
@@ -44,4 +44,4 @@ it:
   aka: [purè di piselli]
   boil: "Lessate {il pea} per {time}. Scolate tenendo da parte una tazza d'acqua."
   mash: "Schiacciate grossolanamente con {il butter+mint+lemon+salt}, allungando con l'acqua."
-  tips: "Frullatene metà per un risultato più cremoso."
+  tips: "Frullate metà del composto per un risultato più cremoso."

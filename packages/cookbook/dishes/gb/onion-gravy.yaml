@@ -15,7 +15,7 @@ steps: { brown: 18, simmer: 1 + 6 }
 en:
   title: Onion gravy
   brown: "Cook {the onion+sugar} in {the butter} over a medium heat for {time}, stirring often, until soft and deep brown."
-  simmer: "Stir in {the flour} for {time}, then gradually add {the stock+vinegar}. Simmer for {time2}, until it coats a spoon, and season with {pepper}."
+  simmer: "Stir in {the flour} and cook for {time}, then gradually add {the stock+vinegar}. Simmer for {time2}, until the gravy coats a spoon, and season with {pepper}."
   serve: "Over {mashed-potato}."
 es:
   title: Gravy inglés de cebolla

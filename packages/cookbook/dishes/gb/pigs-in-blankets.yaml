@@ -21,7 +21,7 @@ es:
 pt:
   title: Pigs in blankets ingleses
   wrap: "Torça e corte {o sausage} em pedaços de {5 cm}. Estique {o bacon} com as costas da faca e enrole cada pedaço."
-  bake: "Asse com a emenda para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
+  bake: "Asse com a ponta virada para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
   tips: "Ficam melhores quando o recheio é bem fino."
 fr:
   title: Pigs in blankets anglais
@@ -36,5 +36,5 @@ de:
 it:
   title: Pigs in blankets inglesi
   wrap: "Torcete e tagliate {il sausage} a pezzi di {5 cm}. Assottigliate {il bacon} con il dorso di un coltello e avvolgete ogni pezzo."
-  bake: "Infornate per {time} con la chiusura in basso, finché sono croccanti e ben cotti[, spennellando con {il honey} verso la fine]."
+  bake: "Infornate gli involtini per {time} con la chiusura in basso, finché sono croccanti e ben cotti[, spennellando con {il honey} verso la fine]."
   tips: "Vengono meglio con la luganega sottile."

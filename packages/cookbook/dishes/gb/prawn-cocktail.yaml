@@ -32,7 +32,7 @@ fr:
   title: Cocktail de crevettes
   sauce: "Mélangez {le mayonnaise+ketchup+lemon+hot} et incorporez {le prawn}."
   build: "Répartissez {le lettuce} dans des coupes et dressez le mélange dessus.[ Poudrez avec {le paprika}.] Servez bien frais."
-  tips: "Épongez bien le tout et dressez au dernier moment, sinon la sauce se détrempe."
+  tips: "Épongez bien le tout et dressez au dernier moment, sinon la sauce devient liquide."
 de:
   title: "{prawn~cocktail}"
   aka: [Krabbencocktail, Shrimpscocktail]

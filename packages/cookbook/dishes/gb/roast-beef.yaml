@@ -36,7 +36,7 @@ pt:
   rub: "Esfregue {o beef} com {o oil+mustard+salt+pepper} e ponha sobre {o onion} em uma assadeira."
   roast: "Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até o centro marcar {temp2}, para a carne ficar rosada."
   rest: "Passe para uma tábua, cubra e espere {time} antes de cortar em fatias finas."
-  gravy: "Enquanto isso, ponha a assadeira em fogo médio e junte {o flour} e depois {o stock}. Ferva por {time} e coe."
+  gravy: "Enquanto isso, leve a assadeira ao fogo médio e junte {o flour} e depois {o stock}. Ferva por {time} e coe."
   tips: "O tempo varia com o formato da peça: confie mais no termômetro do que no relógio."
 fr:
   title: Rosbif à l'anglaise
@@ -50,7 +50,7 @@ de:
   title: Englischer Sonntagsbraten (Roast Beef)
   aka: [Roastbeef]
   rub: "{Den beef} mit {dem oil+mustard+salt+pepper} einreiben und im Bräter auf {den onion} setzen."
-  roast: "{time} braten, auf {temp} herunterschalten und weitere {time2} garen, bis der Kern {temp2} hat und rosa ist."
+  roast: "Das Fleisch {time} braten, den Ofen auf {temp} herunterschalten und weitere {time2} garen, bis der Kern {temp2} hat und rosa ist."
   rest: "Locker abgedeckt {time} ruhen lassen und dünn aufschneiden."
   gravy: "Inzwischen den Bräter auf den Herd stellen, erst {den flour}, dann {den stock} einrühren. Die Sauce {time} köcheln lassen und abseihen."
   tips: "Die Garzeit hängt von der Form des Stücks ab, daher dem Thermometer vertrauen."
@@ -58,6 +58,6 @@ it:
   title: Roast beef all'inglese
   rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper} e adagiate la carne {sul onion} in una teglia."
   roast: "Infornate {time}, abbassate a {temp} e proseguite {time2}, fino a {temp2} al cuore per una carne rosata."
-  rest: "Coprite e fate riposare {time} su un tagliere prima di tagliare a fette sottili."
+  rest: "Coprite e fate riposare {time} su un tagliere prima di tagliare la carne a fette sottili."
   gravy: "Intanto mettete la teglia sul fuoco e unite {il flour}, poi {il stock}. Fate sobbollire {time} e filtrate."
   tips: "Il tempo dipende dalla forma del pezzo: fidatevi del termometro."

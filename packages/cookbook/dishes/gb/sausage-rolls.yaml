@@ -28,7 +28,7 @@ pt:
   title: Sausage rolls ingleses
   aka: [folhados de linguiça]
   fill: "Misture {o meat} com {o sage+pepper}. Corte {o pastry} em tiras de {12 cm} de largura e ponha um cordão de recheio em cada uma."
-  cut: "Pincele uma borda com {o egg}, dobre e feche com um garfo. Corte pedaços de {6 cm}, faça uns cortes por cima e pincele-os também."
+  cut: "Pincele uma borda com {o egg}, dobre e feche com um garfo. Corte pedaços de {6 cm}, dê uns golpes por cima e pincele-os também."
   bake: "Asse em uma assadeira forrada por {time}, até dourar e cozinhar por dentro."
   tips: "Ficam mais fáceis de cortar depois de um tempo no congelador."
 fr:
@@ -40,7 +40,7 @@ fr:
 de:
   title: Sausage Rolls
   fill: "{Den meat} mit {dem sage+pepper} mischen. {Den pastry} in {12 cm} breite Bahnen schneiden und die Füllung als Strang darauflegen."
-  cut: "Einen Rand mit {dem egg} bestreichen, den Teig zuklappen und mit einer Gabel andrücken. In {6 cm} lange Stücke teilen, einritzen und bestreichen."
+  cut: "Einen Rand mit {dem egg} bestreichen, den Teig zuklappen und mit einer Gabel andrücken. In {6 cm} lange Stücke teilen, einritzen und ebenfalls bestreichen."
   bake: "Die Rollen auf Backpapier {time} backen, bis sie goldbraun und durchgegart sind."
   tips: "Kurz angefroren lassen sie sich sauberer schneiden."
 it:

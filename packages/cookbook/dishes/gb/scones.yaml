@@ -16,7 +16,7 @@ steps: { heat-oven: 220C, rub: 4, cut: 5, bake: 12 }
 en:
   title: Scones
   aka: [plain scones, fruit scones]
-  rub: "Mix {the flour+powder+salt} and rub in {the butter} until it looks like fine crumbs. Stir in {the sugar+sultana}."
+  rub: "Mix {the flour+powder+salt} and rub in {the butter} until the mixture looks like fine crumbs. Stir in {the sugar+sultana}."
   cut: "Mix in all but a spoonful of {the milk} with a knife. Pat the dough out {3 cm} thick, without kneading, and stamp out {6 cm} rounds."
   bake: "Set on a lined tray, brush the tops with the last spoonful and bake for {time}, until risen and golden."
   tips: "Press the cutter straight down: twisting makes them rise crooked."
@@ -31,10 +31,10 @@ es:
   serve: "Tibios, con {jam} y {clotted-cream}."
 pt:
   title: Scones
-  rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até obter uma areia fina. Junte {o sugar+sultana}."
-  cut: "Incorpore {o milk} com uma faca, reservando uma colher. Achate a massa até ficar com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
+  rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até a mistura parecer areia fina. Junte {o sugar+sultana}."
+  cut: "Incorpore {o milk} com uma faca, reservando uma colherada. Achate a massa até ficar com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
   bake: "Ponha-os em uma assadeira forrada, pincele com o que reservou e asse por {time}, até crescer e dourar."
-  tips: "Não gire o cortador, para crescerem por igual."
+  tips: "Não gire o cortador, para os scones crescerem por igual."
   serve: "Mornos, com {jam} e {clotted-cream}."
 fr:
   title: Scones
@@ -47,13 +47,13 @@ de:
   title: Scones
   rub: "{Den flour+powder+salt} mischen und mit {dem butter} zu feinen Krümeln reiben. {Den sugar+sultana} untermischen."
   cut: "{Den milk} bis auf einen Löffel mit einem Messer einarbeiten. Den Teig ohne Kneten {3 cm} dick flach drücken und Kreise von {6 cm} ausstechen."
-  bake: "Auf ein Blech mit Backpapier setzen, mit der restlichen Flüssigkeit bestreichen und {time} goldgelb backen."
+  bake: "Die Scones auf ein Blech mit Backpapier setzen, mit der restlichen Flüssigkeit bestreichen und {time} goldgelb backen."
   tips: "Den Ausstecher nicht drehen, sonst gehen die Scones schief auf."
   serve: "Lauwarm mit {jam} und {clotted-cream}."
 it:
   title: Scones
   rub: "Mescolate {il flour+powder+salt} e sabbiate con {il butter}. Unite {il sugar+sultana}."
   cut: "Incorporate {il milk} con un coltello, tenendone da parte un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
-  bake: "Disponeteli su una teglia foderata, spennellate con quanto avete tenuto da parte e infornate {time}, finché sono gonfi e dorati."
+  bake: "Disponeteli su una teglia foderata, spennellateli con il cucchiaio di liquido tenuto da parte e infornate {time}, finché sono gonfi e dorati."
   tips: "Affondate il coppapasta senza ruotarlo: cresceranno dritti."
   serve: "Tiepidi, con {jam} e {clotted-cream}."

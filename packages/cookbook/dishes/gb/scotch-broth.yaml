@@ -18,7 +18,7 @@ en:
   title: Scotch broth
   simmer: "Boil {the lamb+barley+peas} in {the stock} for {time}, skimming. Cover and simmer for {time2}."
   veg: "Add {the carrot+swede+leek} and simmer for {time}, until everything is soft."
-  finish: "[Lift out {the lamb}, shred and return to the pot. ][Add {the kale}. ]Simmer for a last {time} and season with {salt}."
+  finish: "[Lift out {the lamb}, shred and return to the pot. ][Add {the kale}. ]Simmer for a final {time} and season with {salt}."
   tips: "It thickens a lot overnight, so loosen it with water when reheating."
 es:
   title: Sopa escocesa de cebada
@@ -42,11 +42,11 @@ de:
   title: Schottische Graupensuppe
   simmer: "{Den lamb+barley+peas} {im stock} {time} kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
   veg: "{Den carrot+swede+leek} zugeben und {time} weich köcheln."
-  finish: "[{Den lamb} herausheben, zerzupfen und zurückgeben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
+  finish: "[{Den lamb} herausheben, zerzupfen und wieder in die Suppe geben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
   tips: "Über Nacht dickt die Suppe stark nach, deshalb beim Aufwärmen mit Wasser verdünnen."
 it:
   title: Zuppa scozzese d'orzo
   simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."
   veg: "Unite {il carrot+swede+leek} e cuocete {time}, finché tutto è tenero."
   finish: "[Prelevate {il lamb}, sfilacciate la carne e rimettetela in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."
-  tips: "In una notte si addensa molto: allungatela con acqua quando la scaldate."
+  tips: "Durante la notte la zuppa si addensa molto: allungatela con acqua quando la scaldate."

@@ -14,7 +14,7 @@ items:
 steps: { boil: 7 + 8, wrap: 12, heat-frying-oil: "5, 170C, of oil", fry: 8 }
 en:
   title: Scotch eggs
-  boil: "Lower {the egg} into boiling water for {time}, cool in iced water for {time2} and peel."
+  boil: "Lower {the egg} into boiling water and cook for {time}, cool in iced water for {time2} and peel."
   wrap: "Flatten {the meat} into thin patties and mould one around each boiled {egg.sg}, leaving no gaps. Roll in {the flour}, dip in the beaten {wash} and coat in {the crumbs}."
   fry: "Fry for {time}, turning, until deep golden and the meat is cooked through."
   serve: "Warm or cold, with {mustard}."
@@ -48,5 +48,5 @@ it:
   title: Uova alla scozzese
   boil: "Cuocete {il egg} in acqua bollente per {time}, raffreddate {time2} in acqua ghiacciata e sgusciate."
   wrap: "Appiattite {il meat} in dischi sottili e avvolgeteli intorno a ogni {egg.sg} senza lasciare buchi. Passate {nel flour}, {nel wash} {wash=sbattuto} e {nel crumbs}."
-  fry: "Friggete {time}, girando, finché sono ben dorate e la carne è cotta."
+  fry: "Friggete per {time}, girando, finché la panatura è ben dorata e la carne è cotta."
   serve: "Tiepide o fredde, con {mustard}."

@@ -14,7 +14,7 @@ steps: { toast: 2, simmer: 7 + 2 }
 en:
   title: Scottish porridge
   toast: "Toast {the oats} in a dry saucepan over a medium heat for {time}, until fragrant."
-  simmer: "Add {the water+milk+salt} and simmer for {time}, stirring, until thick and creamy. Cover and stand for {time2}.[ Top with {the syrup}.]"
+  simmer: "Add {the water+milk+salt} and simmer for {time}, stirring, until thick and creamy. Cover and leave to stand for {time2}.[ Top with {the syrup}.]"
   tips: "Stir with the handle of a wooden spoon, the nearest thing to a spurtle."
 es:
   title: Porridge escocés
@@ -26,7 +26,7 @@ pt:
   title: Porridge escocês
   toast: "Toste {o oats} em uma panela seca, em fogo médio, por {time}."
   simmer: "Junte {o water+milk+salt} e cozinhe por {time}, mexendo, até ficar cremoso. Abafe por {time2}.[ Finalize com {o syrup}.]"
-  tips: "Na Escócia, mexe-se com um bastão de madeira; o cabo da colher serve."
+  tips: "Na Escócia, o porridge é mexido com um bastão de madeira; o cabo da colher serve."
 fr:
   title: Porridge écossais
   toast: "Faites griller {le oats} {time} à sec dans une casserole, à feu moyen."

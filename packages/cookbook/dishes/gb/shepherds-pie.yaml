@@ -59,7 +59,7 @@ de:
 it:
   title: Shepherd's pie
   aka: [torta del pastore]
-  fry: "Fate appassire {il onion+carrot} {nel oil} per {time}. Unite {il meat} e rosolate {time2} a fuoco vivo, finché non resta nulla di rosa."
+  fry: "Fate appassire {il onion+carrot} {nel oil} per {time}. Unite {il meat} e rosolate {time2} a fuoco vivo, finché non restano parti rosa."
   simmer: "Aggiungete {il paste+worcester+stock} e fate addensare {time} a fuoco basso. Regolate di {salt}."
   top: "Schiacciate {il potato} con {il butter+milk}. Mettete il ripieno in una pirofila da {pan 20x25}, coprite con il purè e rigatelo con una forchetta."
   bake: "Infornate per {time}, finché la superficie è dorata."

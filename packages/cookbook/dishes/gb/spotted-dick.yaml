@@ -14,7 +14,7 @@ items:
 steps: { mix: 8, steam: 90 }
 en:
   title: Spotted dick
-  mix: "Stir {the flour+fat+currant+sugar+zest} with {the milk} to a soft dough. Shape a fat roll, wrap loosely in pleated baking paper and foil, and tie the ends."
+  mix: "Stir {the flour+fat+currant+sugar+zest} with {the milk} to make a soft dough. Shape into a fat roll, wrap loosely in pleated baking paper and foil, and tie the ends."
   steam: "Steam, covered, for {time}, topping up the water, until risen and firm. Unwrap and slice thickly."
   tips: "Handle the dough lightly and top up only with boiling water, or the pudding turns heavy."
   serve: "With hot {custard}."
@@ -40,7 +40,7 @@ de:
   title: Spotted Dick
   mix: "{Den flour+fat+currant+sugar+zest} mit {dem milk} verrühren. Eine dicke Rolle formen, locker in Backpapier und Alufolie wickeln und die Enden zubinden."
   steam: "Zugedeckt {time} dämpfen, bis die Rolle aufgegangen und fest ist, dabei Wasser nachfüllen. In dicke Scheiben schneiden."
-  tips: "Den Teig nur kurz bearbeiten und nur kochendes Wasser nachfüllen, sonst wird er schwer."
+  tips: "Den Teig nur kurz bearbeiten und nur kochendes Wasser nachfüllen, sonst wird der Teig schwer."
   serve: "Heiß mit {custard}."
 it:
   title: Spotted dick

@@ -20,7 +20,7 @@ steps: { brown: 12 + 6, simmer: 2h + 45, heat-oven: 200C, bake: 35 }
 en:
   title: Steak and ale pie
   brown: "Toss {the beef} in {the flour+salt} and brown in batches in {the oil}, about {time} in all. Add {the onion+mushroom} and fry for {time2}."
-  simmer: "Add {the ale+stock}, cover and simmer gently for {time}, until tender, uncovering near the end to thicken. Cool for {time2} in a {pan 20x25} pie dish."
+  simmer: "Add {the ale+stock}, cover and simmer gently for {time}, until tender, uncovering near the end to thicken the sauce. Cool for {time2} in a {pan 20x25} pie dish."
   bake: "Cover with {the pastry}, crimp the edge, cut a vent and brush with {the egg}. Bake for {time}, until risen and golden."
   tips: "Make the filling the day before: a cold filling gives a crisper lid."
 es:
@@ -32,21 +32,21 @@ es:
 pt:
   title: Steak and ale pie
   brown: "Passe {o beef} {no flour+salt} e doure aos poucos {no oil}, {time} ao todo. Junte {o onion+mushroom} e refogue por {time2}."
-  simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa. Deixe esfriar por {time2} em um refratário de {pan 20x25}."
+  simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa. Espere esfriar por {time2} em um refratário de {pan 20x25}."
   bake: "Cubra com {o pastry}, aperte a borda, faça um furo no centro e pincele com {o egg}. Asse por {time}, até dourar."
   tips: "Faça o recheio na véspera: frio, ele deixa a cobertura mais crocante."
 fr:
   title: Steak and ale pie
   aka: [tourte au bœuf et à la bière]
   brown: "Roulez {le beef} dans {le flour+salt} et faites dorer par fournées dans {le oil}, {time} en tout. Ajoutez {le onion+mushroom} et poursuivez {time2}."
-  simmer: "Versez {le ale+stock}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour épaissir. Laissez refroidir {time2} dans un plat de {pan 20x25}."
+  simmer: "Versez {le ale+stock}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour faire épaissir la sauce. Laissez refroidir {time2} dans un plat de {pan 20x25}."
   bake: "Couvrez avec {le pastry}, pincez le bord, percez une cheminée et dorez avec {le egg}. Enfournez {time}."
   tips: "Préparez la garniture la veille : la croûte sera plus croustillante."
 de:
   title: Steak and Ale Pie
   brown: "{Den beef} in {flour+salt} wenden und portionsweise {im oil} anbraten, insgesamt {time}. {Den onion+mushroom} {time2} mitbraten."
   simmer: "{Den ale+stock} angießen und zugedeckt {time} weich schmoren, zuletzt offen einkochen. In einer Auflaufform ({pan 20x25}) {time2} abkühlen lassen."
-  bake: "Mit {dem pastry} bedecken, den Rand andrücken, ein Loch für den Dampf hineinschneiden und den Deckel mit {dem egg} bestreichen. {time} goldbraun backen."
+  bake: "Die Füllung mit {dem pastry} bedecken, den Rand andrücken, ein Loch für den Dampf hineinschneiden und den Deckel mit {dem egg} bestreichen. {time} goldbraun backen."
   tips: "Die Füllung am Vortag kochen, dann wird der Deckel knuspriger."
 it:
   title: Steak and ale pie

@@ -43,7 +43,7 @@ de:
   title: Steak and Kidney Pie
   brown: "{Den beef+kidney} portionsweise {im oil} {time} anbraten. {Den onion} {time2} mitbraten."
   stew: "{Den flour}, dann {den stock+sauce} einrühren. Halb zugedeckt {time} weich schmoren. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
-  bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
+  bake: "Die Füllung mit {dem pastry} bedecken, den Rand andrücken und den Deckel einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
   tips: "Für milderen Geschmack {den kidney} von allem Weißen befreien und vorher kalt wässern."
 it:
   title: Pasticcio di manzo e rognone

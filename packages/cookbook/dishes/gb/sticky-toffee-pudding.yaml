@@ -20,7 +20,7 @@ en:
   soften: "Pour {the water} over {the date+soda}, leave for {time} and mash."
   mix: "Beat half of {the butter} with half of {the sugar}. Beat in {the egg}, then fold in {the flour}, {the powder} and the mashed fruit."
   bake: "Bake in a greased {pan 20x20} dish for {time}, until springy in the centre."
-  sauce: "Melt the rest of {the butter+sugar} with {the cream} and let it bubble for {time}. Prick the hot sponge, pour half over and serve the rest in a jug."
+  sauce: "Melt the rest of {the butter+sugar} with {the cream} and let it bubble for {time}. Prick the hot sponge, pour half of the sauce over it and serve the rest in a jug."
   serve: "Warm, with {ice-cream}."
 es:
   title: Sticky toffee pudding
@@ -49,7 +49,7 @@ fr:
 de:
   title: Sticky Toffee Pudding
   soften: "{Den date+soda} mit {dem water} übergießen, {time} quellen lassen und zerdrücken."
-  mix: "{Den butter+sugar} je zur Hälfte cremig schlagen. {Den egg} einrühren, dann {den flour}, {den powder} und das Fruchtmus unterheben."
+  mix: "Jeweils die Hälfte von {butter+sugar} cremig schlagen. {Den egg} einrühren, dann {den flour}, {den powder} und das Fruchtmus unterheben."
   bake: "Den Teig in einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte federt."
   sauce: "Den Rest von {butter+sugar} mit {dem cream} {time} köcheln lassen. Den heißen Kuchen einstechen, mit der Hälfte der Sauce tränken und den Rest dazu reichen."
   serve: "Warm mit {ice-cream}."

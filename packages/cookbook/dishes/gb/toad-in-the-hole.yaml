@@ -41,7 +41,7 @@ de:
   title: Toad in the Hole
   brown: "{Den sausage} mit {dem oil} in einer Metallform ({pan 20x30}) {time} im Ofen anbräunen."
   batter: "Inzwischen {den flour+salt+egg+mustard} verquirlen und nach und nach mit {dem milk} glatt rühren."
-  bake: "Den Teig in die heiße Form gießen und {time} backen, ohne die Tür zu öffnen, bis alles aufgegangen, goldbraun und durchgegart ist."
+  bake: "Den Teig in die heiße Form gießen und {time} backen, ohne die Ofentür zu öffnen, bis alles aufgegangen, goldbraun und durchgegart ist."
   serve: "Mit {onion~sauce} und {pea.pl}."
 it:
   title: Toad in the hole

@@ -14,7 +14,7 @@ items:
 steps: { sauce: 1 + 4, toast: 4 }
 en:
   title: Welsh rarebit
-  sauce: "Melt {the butter} and stir in {the flour} for {time}, then {the beer}. Add {the cheese+mustard+worcester} and stir over a low heat until it is a thick, smooth paste."
+  sauce: "Melt {the butter}, add {the flour} and cook for {time}, then stir in {the beer}. Add {the cheese+mustard+worcester} and stir over a low heat until it is a thick, smooth paste."
   toast: "Cool a little, spread over {the bread} and cook under a hot grill for {time}, until blistered and brown."
   tips: "Spread it right to the edges so that the crusts do not burn."
 es:
@@ -26,7 +26,7 @@ pt:
   title: Welsh rarebit
   sauce: "Derreta {o butter}, cozinhe {o flour} por {time} e junte {o beer}. Acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até obter um creme grosso e liso."
   toast: "Deixe amornar, espalhe sobre {o bread} e gratine por {time}, até borbulhar e dourar."
-  tips: "Cubra bem as bordas para a casca não queimar."
+  tips: "Cubra bem as bordas para a crosta do pão não queimar."
 fr:
   title: Welsh rarebit
   aka: [welsh]
@@ -37,7 +37,7 @@ de:
   title: Welsh Rarebit
   sauce: "{Den butter} schmelzen, {den flour} darin {time} anschwitzen und {den beer} einrühren. {Den cheese+mustard+worcester} bei kleiner Hitze unterrühren, bis eine dicke Creme entsteht."
   toast: "Etwas abkühlen lassen, auf {den bread} streichen und {time} unter dem Grill goldbraun überbacken."
-  tips: "Bis ganz zum Rand streichen, damit die Rinde nicht verbrennt."
+  tips: "Die Creme bis ganz zum Rand streichen, damit die Rinde nicht verbrennt."
 it:
   title: Welsh rarebit
   sauce: "Sciogliete {il butter}, tostate {il flour} per {time} e versate {il beer}. Unite {il cheese+mustard+worcester} e mescolate a fuoco dolce finché il composto è denso e liscio."

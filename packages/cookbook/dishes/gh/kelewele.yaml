@@ -30,7 +30,7 @@ pt:
   title: Kelewele
   aka: [banana frita picante]
   coat: "Soque {o ginger+onion+cayenne+nutmeg+salt}, misture com {o plantain} e deixe marinar por {time}."
-  fry: "Frite aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra sobre papel."
+  fry: "Frite os pedaços aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra sobre papel."
   tips: "A casca deve estar amarela e com muitas manchas pretas."
   serve: "Quente, com um punhado de {peanut}."
 fr:
@@ -44,7 +44,7 @@ de:
   title: Kelewele
   aka: [scharfe frittierte Kochbananen]
   coat: "{Den ginger+onion+cayenne+nutmeg+salt} zu einer Paste zerstoßen, mit {dem plantain} mischen und {time} ziehen lassen."
-  fry: "Die Stücke portionsweise frittieren und wenden, bis die Ränder dunkel karamellisiert sind. Auf Küchenpapier abtropfen lassen."
+  fry: "Die Stücke portionsweise unter Wenden frittieren, bis die Ränder dunkel karamellisiert sind. Auf Küchenpapier abtropfen lassen."
   tips: "Die Schale soll gelb und stark schwarz gefleckt sein."
   serve: "Heiß, mit einer Handvoll {peanut}."
 it:

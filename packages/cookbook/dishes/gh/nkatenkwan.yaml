@@ -36,7 +36,7 @@ pt:
   steam: "Cozinhe {o chicken+ginger+salt} com um pouco {do water} por {time}, com tampa."
   boil: "Junte {o onion+tomato+hot} com o restante da água e ferva por {time}."
   blend: "Retire os legumes e triture-os com uma concha do líquido até obter um creme liso. Junte {o paste+puree}, triture de novo e devolva à panela."
-  simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e subir um óleo avermelhado."
+  simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e um óleo avermelhado subir à superfície."
   tips: "Use {peanut-butter} sem açúcar e raspe o fundo da panela ao mexer: a sopa queima com facilidade."
   serve: "Com fufu ou bolinhos de {rice}."
 fr:

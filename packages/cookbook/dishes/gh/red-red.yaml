@@ -20,9 +20,9 @@ en:
   title: Red red
   aka: [Ghanaian bean stew]
   fry: "Soften {the onion+ginger+hot} in {the palm} over a medium heat for {time}. Add {the tomato+salt} and cook for {time2}, until the oil rises."
-  simmer: "Add {the beans+water} and simmer for {time}, crushing a few spoonfuls to thicken."
+  simmer: "Add {the beans+water} and simmer for {time}, crushing some of the beans to thicken the stew."
   brown: "Meanwhile, fry {the plantain} in {the oil} for {time}, until golden on both sides, and serve alongside."
-  tips: "Choose fruit with a mostly black skin: it fries soft and sweet against the hot stew."
+  tips: "Choose plantain with a mostly black skin: it turns soft and sweet when fried, which balances the spicy stew."
 es:
   title: Red red ghanés
   fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que suba el aceite."
@@ -31,9 +31,9 @@ es:
   tips: "Elige fruta de piel casi negra: al freírla queda blanda y dulce, en contraste con el picante."
 pt:
   title: Red red ganês
-  fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir."
+  fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir à superfície."
   simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando algumas colheradas para engrossar."
-  brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até dourar dos dois lados, e sirva junto."
+  brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até dourar dos dois lados, e sirva como acompanhamento."
   tips: "Escolha frutas de casca quase preta: fritas, ficam macias e doces, em contraste com o picante."
 fr:
   title: Red red ghanéen

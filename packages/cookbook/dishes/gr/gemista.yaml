@@ -19,7 +19,7 @@ steps: { hollow: 15, filling: 6 + 5, heat-oven: 180C, stuff: 8, bake: 50 + 30 }
 en:
   title: "Gemista"
   aka: [Greek stuffed tomatoes and peppers, Greek stuffed peppers, Greek stuffed tomatoes]
-  hollow: "Cut lids from {the tomato+sweet} and hollow out. Discard the dry cores and seeds, and blend the juicy pulp."
+  hollow: "Cut the tops off {the tomato+sweet} to make lids, and hollow out the insides. Discard the dry cores and seeds, and blend the juicy pulp."
   filling: "Soften {the onion+garlic} in half of {the oil} for {time}. Add {the rice}, most of the pulp, half of {the water} and most of {the salt}. Simmer for {time2} and stir in {the parsley+mint}."
   stuff: "Fill the vegetables three-quarters full, replace the lids and stand in a roasting tin[ with {the potato} in the gaps]. Pour over the remaining pulp, water and oil, and sprinkle with the last of the salt."
   bake: "Cover with foil and bake for {time}. Uncover and bake for {time2}, until the filling is tender and the tops are browned."
@@ -37,13 +37,13 @@ pt:
   aka: [legumes recheados à grega, tomates recheados à grega]
   hollow: "Corte o topo {do tomato+sweet}, para servir de tampa, e retire o miolo. Descarte as sementes secas e triture a polpa."
   filling: "Refogue {o onion+garlic} em metade {do oil} por {time}. Junte {o rice}, quase toda a polpa, metade {do water} e quase todo {o salt}. Cozinhe por {time2} e misture {o parsley+mint}."
-  stuff: "Recheie os legumes até três quartos, recoloque as tampas e arrume em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
+  stuff: "Recheie os legumes até três quartos, recoloque as tampas e disponha-os em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
   bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio amaciar e o topo dourar."
   tips: "Ficam melhores em temperatura ambiente ou no dia seguinte."
 fr:
   title: "Gemista"
   aka: [légumes farcis à la grecque, tomates farcies au riz]
-  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez-les. Jetez les graines sèches et mixez la pulpe."
+  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez les légumes. Jetez les graines sèches et mixez la pulpe."
   filling: "Faites fondre {le onion+garlic} {time} dans la moitié {du oil}. Ajoutez {le rice}, presque toute la pulpe, la moitié {du water} et presque tout {le salt}. Laissez mijoter {time2} et incorporez {le parsley+mint}."
   stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez-les dans un plat[ avec {le potato} dans les creux]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
   bake: "Couvrez d'aluminium et enfournez {time}. Découvrez et poursuivez {time2}, jusqu'à ce que la farce soit tendre et le dessus doré."
@@ -59,7 +59,7 @@ de:
 it:
   title: "Gemista"
   aka: [verdure ripiene alla greca, ghemistà]
-  hollow: "Tagliate la calotta {al tomato+sweet} e svuotate le verdure. Eliminate i semi non succosi e frullate la polpa."
+  hollow: "Tagliate la calotta {al tomato+sweet} e svuotate le verdure. Frullate la polpa succosa e scartate i semi rimasti."
   filling: "Fate appassire {il onion+garlic} in metà {del oil} per {time}. Unite {il rice}, quasi tutta la polpa, metà {del water} e quasi tutto {il salt}. Cuocete {time2} e aggiungete {il parsley+mint}."
   stuff: "Riempite le verdure per tre quarti, richiudetele e sistematele in teglia[ con {il potato} negli spazi]. Distribuite sopra la polpa, l'acqua, l'olio e il sale rimasti."
   bake: "Coprite con alluminio e infornate per {time}. Scoprite e proseguite {time2}, finché il ripieno è tenero e la superficie colorita."

@@ -28,8 +28,8 @@ en:
   roast: "Brush {the eggplant+potato} with most of {the oil} and season with a third of {the salt}. Roast on baking trays for {time}, turning once, until soft and golden."
   sauce: "Meanwhile, fry {the onion+garlic+mince} in the remaining oil for {time}, until browned with no pink left. Add {the tomato}, {the cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, then take off the heat and add the remaining salt[ and {the yolk}]."
-  bake: "In a {pan 20x30} dish, layer [{the potato}, ]half of {the eggplant}, the filling and the other half. Cover with the sauce[ and {the cheese}]. Bake at {temp} for {time}, until browned, and rest for {time2}."
-  tips: "Do not skip the rest: it only cuts into neat squares when warm rather than hot."
+  bake: "In a {pan 20x30} dish, layer [{the potato}, ]half of {the eggplant}, the filling and the remaining slices. Cover with the sauce[ and {the cheese}]. Bake at {temp} for {time}, until browned, and rest for {time2}."
+  tips: "Do not skip the resting time: the moussaka only cuts into neat squares when warm rather than hot."
 es:
   title: "Musaka"
   aka: [musaca]
@@ -68,7 +68,7 @@ it:
   sauce: "Intanto rosolate {il onion+garlic+mince} nell'olio rimasto per {time}, finché non restano parti rosa. Unite {il tomato}, {il cinnamon} e un altro terzo del sale e fate asciugare {time2}."
   white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo, mescolando. Fate addensare e, fuori dal fuoco, unite il sale rimasto[ e {il yolk}]."
   bake: "In una pirofila da {pan 20x30} disponete a strati [{il potato}, ]metà {del eggplant}, il ragù e l'altra metà. Coprite con la salsa[ e {il cheese}]. Gratinate {time} a {temp} e fate riposare {time2}."
-  tips: "Rispettate il riposo: si taglia bene solo da tiepida."
+  tips: "Rispettate il riposo: si taglia bene solo quando è tiepida."
 variants:
   vegan:
     drop: [yolk, cheese]

@@ -25,7 +25,7 @@ en:
   aka: [Greek lasagne, Greek pasta bake]
   sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato}, {the cinnamon}[, {the allspice}] and half of {the salt}. Simmer for {time2}, until thick."
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, cool a little and whisk in {the egg}, the remaining salt and half of {the cheese}."
-  layer: "Mix {the pasta} with a ladleful of this sauce. In a {pan 23x33} dish, layer half of it, the meat and the other half. Cover with the rest of the sauce and cheese."
+  layer: "Mix {the pasta} with a ladleful of this sauce. In a {pan 23x33} dish, layer half of the pasta, then the meat, then the remaining pasta. Cover with the rest of the sauce and cheese."
   bake: "Bake for {time}, until set and browned. Rest for {time2} before cutting into squares."
   tips: "Cook the meat sauce until nearly dry, and the layers will hold."
 es:
@@ -41,7 +41,7 @@ pt:
   aka: [lasanha grega, macarrão de forno grego]
   sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon}[, {o allspice}] e metade {do salt}. Cozinhe por {time2}, até encorpar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, deixe amornar e acrescente {o egg}, o sal restante e metade {do cheese}."
-  layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, ponha metade, depois a carne e a outra metade. Cubra com o resto do molho e do queijo."
+  layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, ponha metade da massa, depois a carne e a outra metade. Cubra com o resto do molho e do queijo."
   bake: "Asse por {time}, até firmar e dourar. Espere {time2} antes de cortar."
   tips: "Deixe a carne quase seca, para as camadas não se desfazerem."
 fr:

@@ -54,4 +54,4 @@ it:
   dress: "Disponete {il potato} in un solo strato in una teglia. Emulsionate {il lemon+oil+garlic+oregano+mustard+water+salt} e versate sopra."
   cover: "Coprite con alluminio e infornate per {time}, finché gli spicchi sono quasi teneri."
   brown: "Scoprite, girate e cuocete altri {time}, bagnando una volta con il fondo, finché resta solo olio e i bordi sono dorati."
-  tips: "In una teglia di metallo dorano meglio che in ceramica."
+  tips: "In una teglia di metallo si dorano meglio che in ceramica."

@@ -54,7 +54,7 @@ de:
   aka: [Souvlaki-Spieße, griechische Fleischspieße]
   marinate: "Den Saft {vom lemon} mit {dem oil+oregano+pepper} verrühren und ein Drittel beiseitestellen. Den Rest mit {dem meat+garlic} mischen und {time} kalt stellen."
   thread: "Die Stücke dicht auf Spieße stecken und mit {dem salt} würzen. Grill oder Grillpfanne stark erhitzen."
-  grill: "Unter häufigem Wenden {time} grillen, bis die Ränder gebräunt sind und das Fleisch durchgegart ist."
+  grill: "Die Spieße unter häufigem Wenden {time} grillen, bis die Ränder gebräunt sind und das Fleisch durchgegart ist."
   finish: "Mit der zurückbehaltenen Marinade beträufeln und {time} ruhen lassen."
   tips: "Holzspieße vorher wässern, damit sie nicht verbrennen."
   serve: "Mit {pitta}, {tzatziki}, {tomato} und {onion}."

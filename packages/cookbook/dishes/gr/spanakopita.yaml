@@ -22,7 +22,7 @@ en:
   fill: "Mix the greens with {the cheese+binder+dill+pepper}."
   layer: "Line an oiled {pan 23x33} tin with half of {the filo}, oiling each sheet and letting the edges overhang. Add the filling, fold in the edges and cover with the other sheets, oiling each."
   bake: "Score the top into squares and sprinkle with water. Bake low in the oven for {time}, until deep gold, and rest uncovered for {time2}."
-  tips: "Keep the waiting sheets under a damp cloth, as they dry out in moments."
+  tips: "Keep the unused sheets under a damp cloth, as they dry out in moments."
 es:
   title: "Spanakopita"
   aka: [pastel griego de espinacas, empanada griega de espinacas y feta]
@@ -53,7 +53,7 @@ de:
   wilt: "{Den onion} in etwas {oil} {time} dünsten. {Den spinach} darin zusammenfallen lassen, im Sieb abkühlen lassen und gut ausdrücken."
   fill: "Das Gemüse mit {dem cheese+binder+dill+pepper} mischen."
   layer: "Eine geölte Form ({pan 23x33}) mit der Hälfte {vom filo} überhängend auslegen, jedes Blatt ölen. Die Füllung darauf verteilen, die Ränder einschlagen und alles mit den übrigen geölten Blättern bedecken."
-  bake: "Oben Quadrate einritzen und mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und offen {time2} ruhen lassen."
+  bake: "Die Oberfläche in Quadraten einritzen und mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und offen {time2} ruhen lassen."
   tips: "Die Teigblätter unter einem feuchten Tuch bereithalten, sie trocknen schnell aus."
 it:
   title: "Spanakopita"

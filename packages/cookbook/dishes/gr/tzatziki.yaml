@@ -19,7 +19,7 @@ en:
   drain: "Toss {the cucumber} with {the salt} and drain in a sieve for {time}. Wring as dry as you can in a tea towel."
   mix: "Stir into {the yogurt} with {the garlic}, {the vinegar}[, {the dill}] and half of {the oil}."
   finish: "Chill for at least {time}, then drizzle with the remaining oil."
-  tips: "It grows stronger overnight, so go easy on {the garlic} if you make it ahead."
+  tips: "The flavour grows stronger overnight, so go easy on {the garlic} if you make it ahead."
 es:
   title: "Tzatziki"
   aka: [salsa tzatziki, salsa griega de yogur y pepino]
@@ -33,7 +33,7 @@ pt:
   drain: "Misture {o cucumber} com {o salt} e deixe escorrer por {time} em uma peneira. Esprema muito bem em um pano."
   mix: "Misture com {o yogurt}, {o garlic}, {o vinegar}[, {o dill}] e metade {do oil}."
   finish: "Leve à geladeira por pelo menos {time} e regue com o azeite restante."
-  tips: "Fica mais forte no dia seguinte: se fizer antes, use menos {garlic}."
+  tips: "Fica mais forte no dia seguinte: se o preparar com antecedência, use menos {garlic}."
 fr:
   title: "Tzatziki"
   aka: [sauce tzatziki]

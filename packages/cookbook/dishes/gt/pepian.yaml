@@ -22,7 +22,7 @@ en:
   title: "Pepián (Guatemalan chicken stew)"
   simmer: "Simmer {the chicken} in {the water} with {the salt} for {time}, skimming."
   char: "In a dry pan, toast {the pepita+sesame} until golden, then {the chilli+tortilla} briefly. Char {the tomato+tomatillo+onion} until blackened in patches."
-  blend: "Blend everything toasted with two ladles of the cooking liquid until very smooth."
+  blend: "Blend all the toasted and charred ingredients with some of the cooking liquid until very smooth."
   finish: "Pour into the pan with {the potato+chayote}. Simmer for {time}, until thick and the meat is cooked through."
   tips: "Scorched seeds turn bitter, so keep them moving."
   serve: "With {rice}."
@@ -56,7 +56,7 @@ de:
   char: "{Den pepita+sesame} ohne Fett goldgelb rösten, dann kurz {den chilli+tortilla}. {Den tomato+tomatillo+onion} rösten, bis schwarze Flecken entstehen."
   blend: "Alles Geröstete mit zwei Kellen Sud sehr fein pürieren."
   finish: "Das Püree mit {potato+chayote} in den Topf geben. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist."
-  tips: "Die Saaten ständig bewegen, verbrannt schmecken sie bitter."
+  tips: "Die Saaten beim Rösten ständig rühren, verbrannt schmecken sie bitter."
   serve: "Mit {rice}."
 it:
   title: "Pepián di pollo"

@@ -15,7 +15,7 @@ steps: { boil: 15 + 15, paste: "10, during", shape: 12, fry: 8 }
 en:
   title: "Rellenitos (Guatemalan stuffed plantain)"
   boil: "Cut {the plantain} into chunks and boil in the skin for {time}. Peel, mash and cool."
-  paste: "Blend {the beans} with {the cinnamon} and two thirds of {the sugar}. Stir over a medium heat[ with {the chocolate}] to a stiff paste."
+  paste: "Blend {the beans} with {the cinnamon} and two thirds of {the sugar}. Stir over a medium heat[ with {the chocolate}] until it forms a stiff paste."
   shape: "Flatten balls of the mash, add a teaspoon of filling and close into ovals."
   fry: "Fry in {the oil} over a medium heat for {time}, turning, until golden. Sprinkle with the remaining sugar."
   tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
@@ -29,7 +29,7 @@ es:
 pt:
   title: "Rellenitos da Guatemala"
   boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."
-  paste: "Triture {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até virar uma pasta firme."
+  paste: "Triture {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até obter uma pasta firme."
   shape: "Faça bolas com a massa, achate-as, ponha uma colherinha de recheio e feche em formato oval."
   fry: "Frite {no oil} em fogo médio por {time}, virando, até dourar. Polvilhe o açúcar restante."
   tips: "Escolha fruta amarela com pintas: se estiver mais madura, a massa fica mole."
@@ -45,12 +45,12 @@ de:
   boil: "{Den plantain} in Stücken mit Schale {time} kochen. Schälen, zerstampfen und abkühlen lassen."
   paste: "{Den beans} mit {dem cinnamon} und zwei Dritteln {vom sugar} pürieren. Bei mittlerer Hitze[ mit {dem chocolate}] zu einer festen Paste einkochen."
   shape: "Aus dem Teig Kugeln formen, flach drücken, mit je einem Teelöffel Paste füllen und oval verschließen."
-  fry: "{Im oil} bei mittlerer Hitze {time} rundum goldbraun braten. Mit dem übrigen Zucker bestreuen."
+  fry: "Die Rellenitos {im oil} bei mittlerer Hitze {time} rundum goldbraun braten. Mit dem übrigen Zucker bestreuen."
   tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
 it:
   title: "Rellenitos del Guatemala"
   boil: "Tagliate a tocchi {il plantain} e {plantain=lessatelo} con la buccia per {time}. Sbucciate, schiacciate e fate raffreddare."
   paste: "Frullate {il beans} con {il cinnamon} e due terzi {del sugar}. Fate asciugare a fuoco medio[ con {il chocolate}] fino a ottenere una crema soda."
-  shape: "Appiattite palline d'impasto, farcitele con un cucchiaino di crema e richiudetele dando una forma ovale."
+  shape: "Appiattite delle palline d'impasto, farcitele con un cucchiaino di crema e richiudetele dando una forma ovale."
   fry: "Dorate {nel oil} per {time} a fuoco medio, girando. Cospargete con lo zucchero rimasto."
   tips: "Scegliete frutti gialli e macchiati: se sono più maturi, l'impasto viene molle."

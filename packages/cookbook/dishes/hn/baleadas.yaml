@@ -17,7 +17,7 @@ items:
 steps: { dough: 8 + 30, cook: 1 + 14, fill: 5 }
 en:
   title: Baleadas
-  dough: "Knead {the flour+baking-powder+salt+water+oil} for {time}, until soft. Shape two balls per person, cover and rest for {time2}."
+  dough: "Knead {the flour+baking-powder+salt+water+oil} for {time}, until soft. Shape into two balls per person, cover and rest for {time2}."
   cook: "Stretch each to {20 cm} and cook on a hot, dry griddle for {time} a side, until blistered. Stack in a cloth."
   fill: "Heat {the beans} and spread over one half of each. Add {the cream+cheese+avocado} and fold."
   tips: "Add scrambled {egg.pl} for breakfast."
@@ -31,7 +31,7 @@ es:
 pt:
   title: Baleadas
   dough: "Sove {o flour+baking-powder+salt+water+oil} por {time}, até a massa ficar macia. Faça duas bolas por pessoa, cubra e espere {time2}."
-  cook: "Estenda cada uma em um disco de {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde em um pano."
+  cook: "Estenda cada uma em um disco de {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde os discos em um pano."
   fill: "Aqueça {o beans} e espalhe em metade de cada disco. Junte {o cream+cheese+avocado} e dobre."
   tips: "De manhã, acrescente {egg.pl} mexidos."
 fr:
@@ -44,7 +44,7 @@ de:
   title: Baleadas
   dough: "{Den flour+baking-powder+salt+water+oil} {time} weich kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
   cook: "Die Kugeln zu Fladen von {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
-  fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und zuklappen."
+  fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und die Fladen zuklappen."
   tips: "Zum Frühstück kommt Rührei mit hinein."
 it:
   title: Baleadas

@@ -25,7 +25,7 @@ en:
   sear: "Add {the beef} and stir over a high heat for {time}. Off the heat, stir in {the paprika+caraway+garlic}."
   simmer: "Add {the tomato+bell+salt+water}, cover and simmer for {time}, until the meat is nearly tender."
   veg: "Add {the carrot+potato} and simmer for {time}, until soft."
-  tips: "Always take the pot off the heat for {the paprika}: scorching turns the soup bitter."
+  tips: "Always take the pot off the heat before adding {the paprika}: scorching turns the soup bitter."
 es:
   title: Sopa gulash húngara
   aka: [gulash húngaro, sopa goulash]

@@ -17,7 +17,7 @@ steps: { knead: 6, rise: 60, heat-frying-oil: "5, 180C, of oil", stretch: 8, fry
 en:
   title: Hungarian lángos
   aka: [Hungarian fried bread]
-  knead: "Knead {the flour+yeast+water+sugar+salt} for {time}, to a soft, sticky dough."
+  knead: "Knead {the flour+yeast+water+sugar+salt} for {time} to make a soft, sticky dough."
   stretch: "With oiled hands, stretch portions into {18 cm} rounds, thin in the middle with a thicker rim."
   fry: "Fry one at a time for {time} a side, until puffed and golden. Drain."
   top: "Brush with {the garlic} stirred into a little water.[ Top with {the cream+cheese}.]"
@@ -35,7 +35,7 @@ pt:
   aka: [pão frito húngaro]
   knead: "Sove {o flour+yeast+water+sugar+salt} por {time}, até obter uma massa mole e pegajosa."
   stretch: "Com as mãos untadas, estenda a massa em discos de {18 cm}, finos no centro e de borda grossa."
-  fry: "Frite um por vez, {time} de cada lado, até inchar e dourar. Escorra."
+  fry: "Frite um de cada vez, {time} de cada lado, até inchar e dourar. Escorra."
   top: "Misture {o garlic} com um pouco de água e pincele os lángos.[ Cubra com {o cream+cheese}.]"
   tips: "Coma na hora, enquanto estão crocantes."
 fr:
@@ -50,13 +50,13 @@ de:
   aka: [Langosch]
   knead: "{Den flour+yeast+water+sugar+salt} {time} zu einem weichen, klebrigen Teig kneten."
   stretch: "Den Teig mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."
-  fry: "Einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
+  fry: "Die Fladen einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
   top: "{Den garlic} mit etwas Wasser verrühren und aufpinseln.[ {Den cream+cheese} darauf verteilen.]"
   tips: "Sofort essen, solange die Fladen knusprig sind."
 it:
   title: Lángos ungherese
   knead: "Impastate {il flour+yeast+water+sugar+salt} per {time}, fino a ottenere un impasto morbido e appiccicoso."
-  stretch: "Con le mani unte allargate dischi di {18 cm}, sottili al centro e spessi al bordo."
+  stretch: "Con le mani unte stendete dei dischi di {18 cm}, sottili al centro e spessi al bordo."
   fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati. Scolate."
   top: "Stemperate {il garlic} in poca acqua e spennellate i dischi.[ Completate con {il cream+cheese}.]"
   tips: "Mangiateli subito, finché sono croccanti."

@@ -22,9 +22,9 @@ steps: { boil-until-tender: "15, of potato", blanch: "5 + 1, during", fry: "8, d
 en:
   title: "Gado-gado"
   aka: [Indonesian salad with peanut sauce]
-  blanch: "Boil {the bean} for {time}, then add {the cabbage+sprout} for {time2} more. Cool under the tap and drain well."
+  blanch: "Boil {the bean} for {time}, then add {the cabbage+sprout} and boil for {time2} more. Cool under the tap and drain well."
   fry: "Fry {the tofu} in {the oil} over a medium-high heat for {time}, until golden all over."
-  sauce: "Whisk {the peanut+garlic+chilli+sugar+lime+salt} with {the water} to a thick, pourable sauce. Arrange the vegetables and {the tofu} on plates[ with {the egg}, halved,] and pour it over."
+  sauce: "Whisk {the peanut+garlic+chilli+sugar+lime+salt} with {the water} to make a thick, pourable sauce. Arrange the vegetables and {the tofu} on plates[ with {the egg}, halved,] and pour the sauce over."
   tips: "The sauce thickens as it stands: loosen it with more hot water."
 es:
   title: "Gado-gado"
@@ -57,7 +57,7 @@ de:
 it:
   title: "Gado-gado"
   aka: [insalata indonesiana]
-  blanch: "Lessate {il bean} per {time}, unite {il cabbage+sprout} e lasciate ancora {time2}. Raffreddate e scolate bene."
+  blanch: "Lessate {il bean} per {time}, unite {il cabbage+sprout} e cuocete ancora per {time2}. Raffreddate e scolate bene."
   fry: "Dorate {il tofu} {nel oil} per {time} a fuoco vivace."
   sauce: "Sbattete {il peanut+garlic+chilli+sugar+lime+salt} con {il water} fino a ottenere una salsa densa ma fluida. Disponete nei piatti le verdure e {il tofu}[, con {il egg} {egg=tagliato} a metà,] e nappate."
   tips: "La salsa si addensa riposando: allungatela con acqua calda."

@@ -20,9 +20,9 @@ en:
   title: "Mie goreng"
   aka: [Indonesian fried noodles]
   fry: "Toss {the noodles} with {the kecap+soy}. Fry {the shallot+garlic+chilli} in {the oil} in a wok until golden.[ Add {the chicken} and stir-fry until cooked through.]"
-  veg: "[Push aside and scramble {the egg}. ]Add {the cabbage+carrot} and stir-fry over a high heat for {time}."
+  veg: "[Push everything to one side and scramble {the egg}. ]Add {the cabbage+carrot} and stir-fry over a high heat for {time}."
   toss: "Add {the noodles} and toss for {time}, until the sauce caramelises a little."
-  tips: "Saucing the noodles before they go into the wok colours them evenly."
+  tips: "Tossing the noodles in the sauce before they go into the wok colours them evenly."
 es:
   title: "Mie goreng"
   aka: [fideos fritos indonesios]

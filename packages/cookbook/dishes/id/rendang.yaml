@@ -25,8 +25,8 @@ en:
   title: "Beef rendang"
   paste: "Blend {the shallot+garlic+chilli+ginger+galangal+coriander+turmeric} to a paste. Fry in {the oil} in a wide, heavy pot for {time}, until fragrant."
   simmer: "Add {the beef+coconut+grass+leaf+salt}. Simmer uncovered over a low heat for {time}, stirring now and then, until thick and the oil separates."
-  dry-fry: "[Toast {the dry} deep brown, pound and stir in. ]Cook for {time} more, turning often, until the tender meat is frying in its own oil under a dark, almost dry coating."
-  tips: "If it dries before the meat is soft, add a little hot water and carry on."
+  dry-fry: "[Toast {the dry} until deep brown, pound and stir in. ]Cook for {time} more, turning often, until the tender meat is frying in its own oil under a dark, almost dry coating."
+  tips: "If the pot dries out before the meat is soft, add a little hot water and carry on."
   serve: "With {rice}."
 es:
   title: "Rendang de carne"

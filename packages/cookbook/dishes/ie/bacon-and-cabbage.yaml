@@ -16,8 +16,8 @@ steps: { simmer: 10 + 75, greens: 8, sauce: "8, during" }
 en:
   title: Irish bacon and cabbage
   simmer: "Cover {the joint} with cold water, bring to the boil and drain. Cover with fresh water and simmer for {time2}, until cooked through. Lift out to rest."
-  greens: "Boil {the cabbage} in the same water for {time} and drain, keeping a ladleful."
-  sauce: "Cook {the flour} briefly in {the butter}, whisk in {the milk} and the ladleful, and simmer until thick. Add {the parsley} and pour over the sliced meat."
+  greens: "Boil {the cabbage} in the same water for {time} and drain, keeping a little of the water."
+  sauce: "Cook {the flour} briefly in {the butter}, whisk in {the milk} and the reserved water, and simmer until thick. Add {the parsley} and pour over the sliced meat."
   tips: "Soak a very salty joint overnight in the fridge, and taste the cooking water before it goes into the sauce."
 es:
   title: "Lacón irlandés con {cabbage.sg}"
@@ -27,10 +27,10 @@ es:
   tips: "Si la pieza es muy salada, remójala en agua fría toda la noche, y prueba el agua de cocción antes de añadirla a la salsa."
 pt:
   title: "Porco curado irlandês com {cabbage.sg}"
-  simmer: "Cubra {o joint} com água fria, ferva e escorra. Deixe em água nova em fogo baixo por {time2}, até cozinhar por completo, e retire."
+  simmer: "Cubra {o joint} com água fria, ferva e escorra. Cubra com água limpa e deixe em fogo baixo por {time2}, até cozinhar por completo, e retire."
   greens: "Ferva {o cabbage} na mesma água por {time} e escorra, guardando uma concha."
   sauce: "Cozinhe {o flour} {no butter}, junte {o milk} e o líquido reservado, batendo, e deixe engrossar. Misture {o parsley} e sirva sobre a carne fatiada."
-  tips: "Se a peça for muito salgada, deixe de molho na geladeira durante a noite, e prove a água antes de a juntar ao molho."
+  tips: "Se a peça for muito salgada, deixe-a de molho na geladeira durante a noite, e prove a água antes de a juntar ao molho."
 fr:
   title: Porc salé au chou à l'irlandaise
   simmer: "Couvrez {le joint} d'eau froide, faites bouillir et égouttez. Laissez frémir {time2} dans une eau renouvelée, jusqu'à cuisson à cœur, puis réservez."

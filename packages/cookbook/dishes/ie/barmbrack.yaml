@@ -40,13 +40,13 @@ fr:
   serve: "En tranches avec {du butter}, pour Halloween."
 de:
   title: Irisches Barmbrack
-  steep: "{Den tea} {time} {im water} ziehen lassen und über {den fruit} abseihen. Zugedeckt {time2} quellen lassen."
+  steep: "{Den tea} {time} {im water} ziehen lassen und den Aufguss über {den fruit} abseihen. Zugedeckt {time2} quellen lassen."
   mix: "{Den sugar+egg} unter die Früchte samt Flüssigkeit rühren und {den flour+powder+spice} unterheben."
   bake: "Den Teig in einer mit Backpapier ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
   serve: "In Scheiben mit {butter}, zu Halloween."
 it:
   title: Barmbrack irlandese
-  steep: "Lasciate {il tea} in infusione {nel water} per {time} e filtrate {sul fruit}. Coprite e lasciate {time2}."
+  steep: "Lasciate {il tea} in infusione {nel water} per {time} e filtrate {sul fruit}. Coprite e lasciate in ammollo per {time2}."
   mix: "Unite {il sugar+egg} alla frutta con il suo liquido, poi incorporate {il flour+powder+spice}."
   bake: "Versate in uno stampo da plumcake foderato da {pan 11x21} e infornate {time}, finché lo stecchino esce asciutto."
   serve: "A fette con {butter}, per Halloween."

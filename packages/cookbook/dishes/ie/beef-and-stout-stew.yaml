@@ -19,7 +19,7 @@ en:
   title: Irish beef and stout stew
   brown: "Season {the beef} with {the salt} and brown in batches in {the oil} in a heavy pot, about {time} in all. Lift out."
   base: "Soften {the onion} in the pot for {time}. Stir in {the flour+paste}, then {the stout}, scraping the bottom clean."
-  simmer: "Return the meat with {the carrot+stock+thyme}. Cover and simmer very gently for {time}, until tender, then uncovered for {time2} to thicken."
+  simmer: "Return the meat to the pot with {the carrot+stock+thyme}. Cover and simmer very gently for {time}, until tender, then simmer uncovered for {time2} to thicken the sauce."
   tips: "If it tastes too bitter, add a pinch of {brown-sugar}."
 es:
   title: "Estofado irlandés de {beef} con {stout}"
@@ -32,7 +32,7 @@ pt:
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."
   base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste}, depois {o stout}, raspando o fundo."
   simmer: "Devolva a carne à panela e junte {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia, e por mais {time2} sem tampa."
-  tips: "Se amargar demais, junte uma pitada de {brown-sugar}."
+  tips: "Se o molho ficar muito amargo, junte uma pitada de {brown-sugar}."
 fr:
   title: Ragoût de bœuf irlandais à la stout
   aka: [bœuf à la Guinness]
@@ -53,4 +53,4 @@ it:
   brown: "Condite {il beef} con {il salt} e rosolate la carne in più riprese {nel oil}, {time} in tutto. Mettete da parte."
   base: "Fate appassire {il onion} nella pentola per {time}. Unite {il flour+paste}, poi {il stout}, raschiando il fondo."
   simmer: "Rimettete la carne con {il carrot+stock+thyme}. Fate sobbollire {time} con il coperchio, finché è tenera, e altri {time2} senza."
-  tips: "Se è troppo amaro, aggiungete un pizzico di {brown-sugar}."
+  tips: "Se il sugo è troppo amaro, aggiungete un pizzico di {brown-sugar}."

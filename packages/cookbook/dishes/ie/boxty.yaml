@@ -31,14 +31,14 @@ pt:
 fr:
   title: Boxty irlandais
   aka: [galettes irlandaises]
-  mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} en pâte épaisse."
+  mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} pour obtenir une pâte épaisse."
   fry: "Faites cuire de grosses cuillerées de pâte aplaties à {1 cm} dans {le butter}, à feu moyen. Dorez chaque face jusqu'à ce que le centre soit pris, {time} en tout."
   serve: "Avec {du bacon} et {du egg.pl} au plat."
 de:
   title: Boxty
   aka: [irische Kartoffelpuffer]
   mix: "{Den potato} in einem Tuch ausdrücken. Mit {dem mash+flour+powder+salt} mischen und mit {dem milk} zu einem dicken Teig rühren."
-  fry: "Aus dem Teig {1 cm} dicke Puffer {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
+  fry: "Den Teig als {1 cm} dicke Puffer {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
   serve: "Mit {bacon} und {egg.sg}."
 it:
   title: Boxty irlandesi

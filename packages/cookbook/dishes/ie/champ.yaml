@@ -14,7 +14,7 @@ en:
   title: Champ
   infuse: "Meanwhile, simmer {the spring-onion} gently in {the milk} for {time} and leave to infuse."
   mash: "Mash {the potato} until smooth, beat in the hot mixture and season with {salt}. Serve with {the butter} melting in a hollow in the middle."
-  tips: "Eat from the outside in, dipping each forkful in the pool."
+  tips: "Eat from the outside in, dipping each forkful in the pool of butter."
 es:
   title: Champ irlandés
   infuse: "Mientras, cuece {el spring-onion} en {el milk} {time} a fuego suave y deja infusionar."
@@ -28,7 +28,7 @@ pt:
 fr:
   title: Champ irlandais
   infuse: "Pendant ce temps, faites frémir {le spring-onion} {time} dans {le milk} et laissez infuser."
-  mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Servez avec {le butter} au creux d'un puits."
+  mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Creusez un puits au centre, déposez-y {le butter} et servez."
   tips: "On le mange du bord vers le centre, en trempant chaque bouchée dans le puits."
 de:
   title: Champ

@@ -12,7 +12,7 @@ steps: { stir: 2, float: 2 }
 en:
   title: Irish coffee
   stir: "Warm stemmed glasses with hot water and empty them. Dissolve {the sugar} in {the coffee} and add {the whisky}."
-  float: "Whisk {the cream} until thick but still pourable, and float on top over the back of a spoon. Do not stir."
+  float: "Whisk {the cream} until thick but still pourable, and float it on top by pouring it over the back of a spoon. Do not stir."
   tips: "Do not skip the sweetening: it makes the drink dense enough for the top layer to float."
 es:
   title: Café irlandés
@@ -33,9 +33,9 @@ de:
   title: Irish Coffee
   stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen und {den whisky} zugeben."
   float: "{Den cream} dickflüssig anschlagen und über einen Löffelrücken daraufgleiten lassen. Nicht umrühren."
-  tips: "Unbedingt süßen: So wird das Getränk dichter, und die Haube schwimmt obenauf."
+  tips: "Unbedingt süßen: Nur so schwimmt die Haube obenauf."
 it:
   title: Irish coffee
   stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."
   float: "Montate appena {il cream} e {cream=versatelo} sul dorso di un cucchiaio, perché galleggi. Non mescolate."
-  tips: "Non rinunciate a zuccherare: la bevanda diventa più densa e lo strato superiore galleggia."
+  tips: "Zuccherate sempre: così la bevanda diventa più densa e lo strato superiore galleggia."

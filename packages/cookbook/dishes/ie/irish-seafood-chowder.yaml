@@ -22,7 +22,7 @@ en:
   soften: "Soften {the leek} in {the butter} for {time}, then stir in {the flour}."
   simmer: "Gradually add {the stock}, then {the potato}, and simmer for {time}, until tender."
   poach: "Add {the cream+fish+salmon+smoked} and poach without boiling for {time}, until the flesh flakes.[ Finish with {the dill}.] Season with {salt+pepper}."
-  tips: "Keep the pieces fairly large and hardly stir once they are in, or they fall apart."
+  tips: "Keep the pieces fairly large and stir as little as possible once they are in, or they fall apart."
 es:
   title: Chowder irlandés de pescado
   soften: "Rehoga {el leek} en {el butter} {time} y añade {el flour}."
@@ -39,7 +39,7 @@ fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."
   simmer: "Versez {le stock} peu à peu, ajoutez {le potato} et cuisez {time}, jusqu'à ce que les légumes soient tendres."
-  poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.] Assaisonnez avec {le salt+pepper}."
+  poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans faire bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.] Assaisonnez avec {le salt+pepper}."
   tips: "Gardez des morceaux assez gros et remuez à peine, sinon ils se défont."
 de:
   title: Irische Fischsuppe
@@ -52,4 +52,4 @@ it:
   soften: "Fate appassire {il leek} {nel butter} per {time} e unite {il flour}."
   simmer: "Versate {il stock} poco alla volta, aggiungete {il potato} e cuocete {time}, finché tutto è tenero."
   poach: "Unite {il cream+fish+salmon+smoked} e cuocete {time} senza far bollire, finché la polpa si sfalda.[ Completate con {il dill}.] Regolate di {salt+pepper}."
-  tips: "Lasciate i pezzi piuttosto grandi e mescolate il meno possibile, o si disfano."
+  tips: "Lasciate i pezzi piuttosto grandi e mescolate il meno possibile, o si sfalderanno."

@@ -21,7 +21,7 @@ en:
   brown: "Brown {the lamb} in {the oil} in a heavy pot over a high heat for {time}."
   simmer: "Add {the onion}[, {the thyme}], {the stock} and a third of {the potato}. Cover and simmer very gently for {time}."
   finish: "Add {the carrot} and the rest of {the potato} and simmer for {time}, until the meat is tender. Skim off the fat and season with {salt}.[ Scatter with {the parsley}.]"
-  tips: "The first pieces of {potato.sg} are meant to melt and thicken the broth."
+  tips: "The first pieces of {potato.sg} are meant to break down and thicken the broth."
 es:
   title: Estofado irlandés
   brown: "Dora {el lamb} en {el oil} {time} a fuego fuerte en una olla gruesa."
@@ -34,7 +34,7 @@ pt:
   brown: "Doure {o lamb} {no oil}, em uma panela grossa, em fogo alto por {time}."
   simmer: "Junte {o onion}[, {o thyme}], {o stock} e um terço {do potato}. Cozinhe com tampa, em fogo baixo, por {time}."
   finish: "Acrescente {o carrot} e o resto {do potato} e cozinhe por {time}, até a carne ficar macia. Retire a gordura e acerte {o salt}.[ Finalize com {o parsley}.]"
-  tips: "Os primeiros pedaços de {potato.sg} devem desmanchar e engrossar o caldo."
+  tips: "Os primeiros pedaços de {potato.sg} devem desfazer-se e engrossar o caldo."
 fr:
   title: Irish stew (ragoût irlandais)
   aka: [ragoût irlandais]

@@ -13,7 +13,7 @@ en:
   title: Potato farls
   aka: [Irish potato bread, potato scones]
   dough: "Mash {the potato} with {the butter+salt} and work in {the flour} while still warm. Roll into rounds {8 mm} thick and cut into quarters."
-  cook: "Cook in a dry heavy frying pan over a medium heat for {time}, turning once, until patched with brown."
+  cook: "Cook in a dry heavy frying pan over a medium heat for {time}, turning once, until browned in patches."
   tips: "They are even better fried the next morning."
 es:
   title: Farls irlandeses
@@ -33,7 +33,7 @@ fr:
 de:
   title: Irische Potato Farls
   dough: "{Den potato} mit {dem butter+salt} stampfen und noch warm {den flour} einarbeiten. Zu {8 mm} dicken Fladen ausrollen und vierteln."
-  cook: "Die Viertel in einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen und einmal wenden, bis sie braune Flecken haben."
+  cook: "Die Viertel in einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen, bis sie braune Flecken haben, dabei einmal wenden."
   tips: "Am nächsten Morgen aufgebraten schmecken sie noch besser."
 it:
   title: Farls irlandesi di patate

@@ -13,7 +13,7 @@ steps: { heat-oven: 210C, mix: 3, shape: 2, bake: 35-40 + 30 }
 en:
   title: Irish soda bread
   mix: "Stir {the flour+soda+salt} together. Add {the buttermilk} and mix with one hand just until a soft dough forms."
-  shape: "Without kneading, pat into a round {4 cm} high on a dusted tray and cut a deep cross in the top."
+  shape: "Without kneading, pat into a round {4 cm} high on a floured tray and cut a deep cross in the top."
   bake: "Bake for {time}, until the base sounds hollow when tapped. Cool on a rack for {time2}."
   tips: "Wrap it in a cloth as it cools for a softer crust."
 es:
@@ -42,7 +42,7 @@ de:
   aka: [Sodabrot]
   mix: "{Den flour+soda+salt} mischen. {Den buttermilk} mit der Hand nur so lange einarbeiten, bis ein weicher Teig entsteht."
   shape: "Ohne Kneten auf einem bemehlten Blech zu einem {4 cm} hohen Laib formen und tief über Kreuz einschneiden."
-  bake: "{time} backen, bis der Boden beim Klopfen hohl klingt. Auf einem Gitter {time2} abkühlen lassen."
+  bake: "Das Brot {time} backen, bis der Boden beim Klopfen hohl klingt. Auf einem Gitter {time2} abkühlen lassen."
   tips: "In ein Tuch gewickelt bleibt die Kruste weicher."
 it:
   title: Soda bread irlandese

@@ -22,7 +22,7 @@ en:
   aka: [potato and cauliflower curry, cauliflower curry]
   brown: "Fry {the potato+cauliflower} in half of {the oil} in a wide pan for {time}, until flecked with brown. Lift out."
   spice: "Fry {the cumin+onion} in the remaining oil for {time}. Add {the ginger+hot+turmeric+tomato+salt} and cook for {time2}."
-  steam: "Return the vegetables, cover and cook over a low heat for {time}, stirring now and then, until tender. Sprinkle with {the masala}."
+  steam: "Return the vegetables to the pan, cover and cook over a low heat for {time}, stirring now and then, until tender. Sprinkle with {the masala}."
   tips: "This is a dry curry: add a spoonful of water only if it sticks."
 es:
   title: Aloo gobi
@@ -50,7 +50,7 @@ de:
   aka: [Blumenkohlcurry, Kartoffel-Blumenkohl-Curry]
   brown: "{Den potato+cauliflower} in einer weiten Pfanne in der Hälfte {vom oil} {time} anbraten und herausnehmen."
   spice: "{Den cumin+onion} im übrigen Öl {time} braten. {Den ginger+hot+turmeric+tomato+salt} zugeben und {time2} mitschmoren."
-  steam: "Das Gemüse zurückgeben und zugedeckt bei kleiner Hitze {time} weich garen, ab und zu wenden. Mit {dem masala} bestreuen."
+  steam: "Das Gemüse wieder in die Pfanne geben und zugedeckt bei kleiner Hitze {time} weich garen, ab und zu wenden. Mit {dem masala} bestreuen."
   tips: "Das Gericht bleibt trocken: nur einen Löffel Wasser zugeben, falls es ansetzt."
 it:
   title: Aloo gobi
@@ -58,4 +58,4 @@ it:
   brown: "Rosolate {il potato+cauliflower} per {time} in una padella ampia con metà {del oil}. Mettete da parte."
   spice: "Soffriggete {il cumin+onion} nell'olio rimasto per {time}. Unite {il ginger+hot+turmeric+tomato+salt} e cuocete {time2}."
   steam: "Rimettete le verdure, coprite e cuocete {time} a fuoco basso, mescolando ogni tanto, finché sono tenere. Spolverate con {il masala}."
-  tips: "È un curry asciutto: aggiungete un cucchiaio d'acqua solo se attacca."
+  tips: "È un curry asciutto: aggiungete un cucchiaio d'acqua solo se si attacca."

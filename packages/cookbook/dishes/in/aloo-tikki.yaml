@@ -40,7 +40,7 @@ fr:
 de:
   title: Aloo Tikki
   shape: "{Den potato+starch+hot+ginger+masala+cilantro+salt} verkneten und zu {15 mm} dicken Talern formen."
-  fry: "{Im oil} bei mittlerer Hitze {time} pro Seite ungestört braten, bis sich eine goldbraune Kruste bildet."
+  fry: "Die Taler {im oil} bei mittlerer Hitze {time} pro Seite ungestört braten, bis sich eine goldbraune Kruste bildet."
   tips: "{Den potato} am Vortag mit Schale garen: Eine trockene, kalte Masse hält und wird knuspriger."
   serve: "Mit grünem Chutney, Tamarindenchutney und {yogurt}."
 it:

@@ -34,7 +34,7 @@ pt:
   char: "Fure {o eggplant} e toste na chama ou no grill por {time}, virando, até a casca ficar preta. Deixe amornar, descasque e pique a polpa."
   fry: "Refogue {o cumin+onion+garlic+hot} {no oil} por {time}. Junte {o tomato+salt} e cozinhe por {time2}."
   finish: "Acrescente a polpa[ e {o masala}] e refogue por {time}, amassando enquanto mexe."
-  tips: "Quanto mais preta a casca, mais gosto de brasa."
+  tips: "Quanto mais preta a casca, mais intenso o sabor de brasa."
 fr:
   title: Baingan bharta
   aka: [curry d'aubergines]

@@ -15,7 +15,7 @@ en:
   roast: "Melt {the ghee}, add {the besan} and stir constantly over a low heat for {time}, until runny, deep gold and fragrant."
   cool: "Scrape into a bowl and leave for {time}, until barely warm."
   shape: "Work in {the sugar+cardamom+nuts} and press into {3 cm} balls. If they slump, chill briefly and roll again."
-  tips: "Taste a cooled pinch before you stop roasting: any raw note will stay. They keep for two weeks, airtight."
+  tips: "Taste a cooled pinch before you stop roasting: any raw taste will remain in the finished ladoos. They keep for two weeks in an airtight container."
 es:
   title: Besan ladoo
   roast: "Funde {el ghee}, añade {el besan} y tuesta {time} a fuego suave sin dejar de remover, hasta que la mezcla esté fluida, dorada y fragante."
@@ -26,8 +26,8 @@ pt:
   title: Besan ladoo
   roast: "Derreta {o ghee}, junte {o besan} e toste em fogo baixo por {time}, mexendo sempre, até a mistura ficar fluida, dourada e perfumada."
   cool: "Passe para uma tigela e deixe amornar por {time}."
-  shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se achatarem, deixe a massa esfriar um pouco e enrole-as de novo."
-  tips: "Prove uma pitada fria antes de desligar: se tiver gosto de cru, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
+  shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se perderem a forma, deixe a massa esfriar um pouco e enrole-as de novo."
+  tips: "Prove uma pitada fria antes de desligar: se ainda parecer crua, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
 fr:
   title: Laddus au besan
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
@@ -39,10 +39,10 @@ de:
   roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse fließt, goldbraun ist und duftet."
   cool: "In einer Schüssel {time} lauwarm abkühlen lassen."
   shape: "{Den sugar+cardamom+nuts} unterkneten und Kugeln von {3 cm} formen. Laufen sie breit, kurz kühlen und nachrollen."
-  tips: "Eine abgekühlte Prise kosten und weiterrösten, solange sie roh schmeckt. Luftdicht verpackt halten die Kugeln zwei Wochen."
+  tips: "Ein wenig Masse abkühlen lassen und kosten: Schmeckt sie noch roh, weiterrösten. Luftdicht verpackt halten die Kugeln zwei Wochen."
 it:
   title: Besan laddu
   roast: "Sciogliete {il ghee}, unite {il besan} e tostate {time} a fuoco basso, mescolando sempre, finché il composto è fluido, dorato e profumato."
   cool: "Trasferite in una ciotola e fate intiepidire {time}."
   shape: "Incorporate {il sugar+cardamom+nuts} e formate palline di {3 cm}. Se si appiattiscono, raffreddatele un poco e arrotondatele di nuovo."
-  tips: "Prima di spegnere, fatene raffreddare un pizzico e assaggiatelo: se sa di crudo, tostate ancora. Ben chiusi durano due settimane."
+  tips: "Prima di spegnere, fatene raffreddare un pizzico e assaggiatelo: se sa di crudo, tostate ancora. In un contenitore ben chiuso i laddu si conservano due settimane."

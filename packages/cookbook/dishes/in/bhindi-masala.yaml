@@ -21,7 +21,7 @@ en:
   sear: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, until browned and no longer sticky. Lift out."
   fry: "Brown {the onion} in the remaining oil for {time}. Add {the paste+coriander+turmeric+cayenne}, then {the tomato}, and cook for {time2}."
   finish: "Add {the okra+masala+salt} and toss, uncovered, for {time}, until tender."
-  tips: "Dry the pods completely before cutting, and never add water or a lid: moisture makes them slimy."
+  tips: "Dry the pods completely before cutting, and never add water or cover the pan: moisture makes them slimy."
 es:
   title: Bhindi masala
   sear: "Saltea {el okra} {time} en la mitad {del oil} a fuego medio-alto, hasta que no quede baba. Reserva."
@@ -45,7 +45,7 @@ de:
   sear: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
   fry: "{Den onion} im übrigen Öl {time} bräunen. {Den paste+coriander+turmeric+cayenne}, dann {den tomato} zugeben und {time2} schmoren."
   finish: "{Den okra+masala+salt} zugeben und offen {time} unter Schwenken fertig garen."
-  tips: "Die Schoten vor dem Schneiden ganz trocknen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
+  tips: "Die Schoten vor dem Schneiden gründlich trocken tupfen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala
   sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non si formano più filamenti. Tenete da parte."

@@ -22,9 +22,9 @@ steps: { fry: 7 + 1, reduce: 5, simmer: 12 }
 en:
   title: Chana masala
   aka: [chickpea curry]
-  fry: "Brown {the onion} in {the oil} over a medium-high heat for {time}. Stir in {the garlic+ginger+hot+cumin+coriander} for {time2}."
+  fry: "Brown {the onion} in {the oil} over a medium-high heat for {time}. Stir in {the garlic+ginger+hot+cumin+coriander} and cook for {time2}."
   reduce: "Add {the tomato+salt} and cook for {time}, until the oil separates."
-  simmer: "Add {the chickpea+water} and simmer for {time}, crushing a ladleful to thicken the sauce. Stir in {the masala+lemon}."
+  simmer: "Add {the chickpea+water} and simmer for {time}, crushing some of the chickpeas to thicken the sauce. Stir in {the masala+lemon}."
   serve: "With {chapati} or {basmati-rice}, and rings of raw {onion.sg}."
 es:
   title: Chana masala (curry de garbanzos)

@@ -13,8 +13,8 @@ steps: { knead: 5 + 15, roll: 5, cook: 12 }
 en:
   title: Chapati
   aka: [roti]
-  knead: "Knead {the flour+salt} with {the water} for {time} to a soft dough. Cover and rest for {time2}."
-  roll: "Divide into balls the size of a golf ball and roll out {2 mm} thick on a lightly dusted surface."
+  knead: "Knead {the flour+salt} with {the water} for {time} to make a soft dough. Cover and rest for {time2}."
+  roll: "Divide into pieces the size of a golf ball and roll out {2 mm} thick on a lightly dusted surface."
   cook: "Lay each on a very hot dry pan and turn when small bubbles appear. Once spotted, turn again and press with a cloth until it puffs.[ Brush with {the ghee}.]"
   tips: "Finely milled atta makes the softest ones."
 es:
@@ -31,7 +31,7 @@ pt:
   tips: "Com atta, de moagem bem fina, ficam mais macios."
 fr:
   title: Chapatis
-  knead: "Pétrissez {le flour+salt} {time} avec {le water} en une pâte souple. Couvrez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+salt} {time} avec {le water} jusqu'à obtenir une pâte souple. Couvrez et laissez reposer {time2}."
   roll: "Formez des boules grosses comme des balles de golf et étalez-les à {2 mm} d'épaisseur sur un plan fariné."
   cook: "Posez chaque galette dans une poêle sèche très chaude et retournez-la aux premières bulles. Quand elle est tachetée, retournez-la encore et pressez avec un linge pour qu'elle gonfle.[ Badigeonnez {de ghee}.]"
   tips: "L'atta, de mouture très fine, donne les galettes les plus souples."
@@ -39,11 +39,11 @@ de:
   title: Chapati
   knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."
   roll: "Golfballgroße Kugeln formen und auf bemehlter Fläche {2 mm} dünn ausrollen."
-  cook: "Einzeln in eine sehr heiße, trockene Pfanne legen und bei den ersten Bläschen wenden. Sobald braune Flecken entstehen, erneut wenden und mit einem Tuch andrücken, bis sich der Fladen aufbläht.[ Mit {dem ghee} bestreichen.]"
+  cook: "Die Fladen einzeln in eine sehr heiße, trockene Pfanne legen und bei den ersten Bläschen wenden. Sobald braune Flecken entstehen, erneut wenden und mit einem Tuch andrücken, bis sich der Fladen aufbläht.[ Mit {dem ghee} bestreichen.]"
   tips: "Mit fein gemahlenem Atta werden die Fladen am weichsten."
 it:
   title: Chapati
   knead: "Impastate {il flour+salt} con {il water} per {time}. Coprite e fate riposare {time2}."
-  roll: "Formate palline grandi come quelle da golf e stendetele a {2 mm} sul piano infarinato."
+  roll: "Formate delle sfere grandi come palline da golf e stendetele a {2 mm} sul piano infarinato."
   cook: "Mettete ogni disco in una padella rovente e giratelo alle prime bolle. Quando è macchiettato giratelo ancora e premete con un telo finché si gonfia.[ Spennellate con {il ghee}.]"
   tips: "Con l'atta, macinata finissima, vengono più morbidi."

@@ -20,7 +20,7 @@ en:
   title: Chicken 65
   marinate: "Mix {the chicken} with {the yogurt+paste+paprika+cayenne+masala+salt} and chill for {time}."
   fry: "Stir in {the starch} to coat. Fry in batches for {time}, until crisp and cooked through, and drain."
-  toss: "Crisp {the leaf+hot} in a spoonful of the oil in a frying pan, then toss with the meat."
+  toss: "Crisp {the leaf+hot} in a little of the oil in a frying pan, then toss with the meat."
   tips: "The coating should be a thick paste that clings. If it drips, add a little more {starch}."
 es:
   title: Pollo 65

@@ -47,7 +47,7 @@ fr:
   marinate: "Mélangez {le main} avec {le yogurt+garlic+ginger+masala+cayenne+salt} et réservez {time} au frais."
   fry: "Faites brunir {le onion} {time} dans une cocotte avec {le ghee} et réservez-en la moitié. Ajoutez le mélange mariné et faites cuire {time2}."
   parboil: "Pendant ce temps, faites bouillir {le rice+cardamom} {time} dans beaucoup d'eau salée : le grain doit rester ferme. Égouttez."
-  dum: "Étalez {le rice} dans la cocotte et ajoutez le reste {de onion}[ et {le mint}].[ Arrosez avec {le saffron} infusé dans un peu d'eau chaude.] Fermez bien et laissez {time} à feu très doux, jusqu'à cuisson à cœur. Laissez reposer {time2}."
+  dum: "Étalez {le rice} dans la cocotte et ajoutez le reste {de onion}[ et {le mint}].[ Arrosez avec {le saffron} {saffron=infusé} dans un peu d'eau chaude.] Fermez bien et laissez cuire {time} à feu très doux, jusqu'à cuisson à cœur. Laissez reposer {time2}."
   tips: "Une feuille d'aluminium sous le couvercle retient la vapeur."
 de:
   title: Chicken Biryani
@@ -63,7 +63,7 @@ it:
   marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate in frigorifero {time}."
   fry: "Fate brunire {il onion} {nel ghee} per {time} in una pentola pesante e tenetene da parte metà. Unite il composto marinato e cuocete {time2}."
   parboil: "Intanto lessate {il rice+cardamom} in abbondante acqua salata per {time}: il chicco deve restare sodo. Scolate."
-  dum: "Stendete {il rice} nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} sciolto in poca acqua calda.] Chiudete bene e lasciate {time} al minimo, fino a cottura completa. Fate riposare {time2}."
+  dum: "Stendete {il rice} nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} {saffron=sciolto} in poca acqua calda.] Chiudete bene e lasciate sul fuoco al minimo per {time}, fino a cottura completa. Fate riposare {time2}."
   tips: "Un foglio di alluminio sotto il coperchio trattiene il vapore."
 variants:
   vegetarian:

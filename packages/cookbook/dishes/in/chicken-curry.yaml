@@ -21,7 +21,7 @@ en:
   title: Chicken curry
   aka: [Indian chicken curry]
   fry: "Heat {the oil} in a deep pan and fry {the onion} over a medium heat for {time}, until deep golden."
-  masala: "Stir in {the garlic+ginger+hot+curry} for {time}. Add {the tomato+salt} and cook for {time2}, until thick and the fat separates."
+  masala: "Stir in {the garlic+ginger+hot+curry} and cook for {time}. Add {the tomato+salt} and cook for {time2}, until thick and the fat separates."
   simmer: "Turn {the main} in the sauce, add {the water}, cover and simmer for {time}, until cooked through.[ Scatter with {the cilantro}.]"
   tips: "Do not rush the first step: it gives the sauce its colour and sweetness."
   serve: "With {basmati-rice} or {chapati}."

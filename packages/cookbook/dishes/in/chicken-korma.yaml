@@ -33,10 +33,10 @@ es:
 pt:
   title: Frango korma
   fry: "Doure {o onion} {no ghee} por {time} e retire, deixando a gordura."
-  blend: "Triture com {o cashew+yogurt+water} até ficar liso."
+  blend: "Triture o refogado com {o cashew+yogurt+water} até ficar liso."
   sear: "Refogue {o main+cardamom+garlic+ginger} na mesma panela por {time}, sem dourar."
   simmer: "Junte a pasta com {o masala+salt} e deixe com tampa, em fogo baixo, por {time}, até cozinhar por completo."
-  tips: "Não deixe ferver forte, ou o molho pode talhar."
+  tips: "Não deixe ferver com força, ou o molho pode talhar."
 fr:
   title: Poulet korma
   fry: "Faites dorer {le onion} {time} dans {le ghee} et {onion=retirez-le} en laissant le gras dans la sauteuse."

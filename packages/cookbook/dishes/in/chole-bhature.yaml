@@ -21,9 +21,9 @@ items:
 steps: { knead: 8 + 2h, chole: "10 + 25, during", heat-frying-oil: "5, 190C, of oil", fry: 15 }
 en:
   title: Chole bhature
-  knead: "Knead {the flour+yogurt+powder} with a third of {the salt} for {time}, adding a splash of water if dry. Cover and rest for {time2}."
-  chole: "Brown {the onion} well in a few spoonfuls of {the oil} for {time}. Stir in {the paste+masala}, then {the tomato+chickpea+tamarind+water} with the rest of {the salt}. Simmer for {time2}, until thick."
-  fry: "Roll the dough into ovals {15 cm} long. Fry singly, pressing gently until they balloon, and turn once. Serve hot with the curry."
+  knead: "Knead {the flour+yogurt+powder} with a third of {the salt} for {time}, adding a splash of water if the dough is dry. Cover and rest for {time2}."
+  chole: "Brown {the onion} well in a little of {the oil} for {time}. Stir in {the paste+masala}, then {the tomato+chickpea+tamarind+water} with the rest of {the salt}. Simmer for {time2}, until thick."
+  fry: "Roll the dough into ovals {15 cm} long. Fry one at a time, pressing gently until they balloon, and turn once. Serve hot with the curry."
   tips: "Roll on a greased board to an even thickness: thin patches and creases stop them puffing."
 es:
   title: Chole bhature
@@ -35,7 +35,7 @@ pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."
   chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}, depois {o tomato+chickpea+tamarind+water} com o restante {do salt}. Deixe engrossar por {time2}."
-  fry: "Estenda a massa em ovais de {15 cm}. Frite um por vez, pressionando até inchar, e vire. Sirva na hora com o ensopado."
+  fry: "Estenda a massa em ovais de {15 cm}. Frite um pão de cada vez, pressionando até inchar, e vire. Sirva na hora com o ensopado."
   tips: "Estenda a massa em uma tábua untada, com espessura uniforme: com partes finas ou dobras, os pães não incham."
 fr:
   title: Chole bhature
@@ -47,11 +47,11 @@ de:
   title: Chole Bhature
   knead: "{Den flour+yogurt+powder} mit einem Drittel {vom salt} {time} kneten, bei Bedarf etwas Wasser zugeben. Zugedeckt {time2} ruhen lassen."
   chole: "{Den onion} in einigen Löffeln {oil} {time} kräftig bräunen. {Den paste+masala}, dann {den tomato+chickpea+tamarind+water} sowie den Rest {vom salt} zugeben. {time2} einkochen."
-  fry: "Den Teig zu Ovalen von {15 cm} ausrollen. Einzeln frittieren, andrücken, bis sie sich aufblähen, und wenden. Heiß zum Curry reichen."
-  tips: "Auf einem geölten Brett gleichmäßig dick ausrollen: Mit dünnen Stellen oder Falten gehen sie nicht auf."
+  fry: "Den Teig zu Ovalen von {15 cm} ausrollen. Die Fladen einzeln frittieren und dabei ins Öl drücken, bis sie sich aufblähen, dann wenden. Heiß zum Curry reichen."
+  tips: "Die Fladen auf einem geölten Brett gleichmäßig dick ausrollen: Mit dünnen Stellen oder Falten gehen sie nicht auf."
 it:
   title: Chole bhature
   knead: "Impastate {il flour+yogurt+powder} con un terzo {del salt} per {time}, con un goccio d'acqua se serve. Coprite e fate riposare {time2}."
   chole: "Rosolate bene {il onion} per {time} in qualche cucchiaio {del oil}. Unite {il paste+masala}, poi {il tomato+chickpea+tamarind+water} con il resto {del salt}. Fate addensare {time2}."
   fry: "Stendete l'impasto in ovali di {15 cm}. Friggeteli uno alla volta, premendo finché si gonfiano, e girateli. Servite subito con il curry."
-  tips: "Stendeteli in uno spessore uniforme su un piano unto: con punti sottili o pieghe non si gonfiano."
+  tips: "Stendete i bhature a uno spessore uniforme su un piano unto: con punti sottili o pieghe non si gonfiano."

@@ -32,7 +32,7 @@ pt:
   boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até amaciar bem."
   base: "Refogue {o garlic+ginger} {no butter} por {time}. Junte {o tomato+masala+salt} e reduza por {time2}."
   simmer: "Passe o refogado para a panela[ com {o beans}]. Cozinhe em fogo baixo por {time}, mexendo e amassando sempre, com mais água quente se precisar. Incorpore {o cream}."
-  tips: "A cremosidade vem das horas de panela; no dia seguinte fica ainda melhor."
+  tips: "A cremosidade vem das horas ao fogo; no dia seguinte fica ainda melhor."
 fr:
   title: Dal makhani
   boil: "Faites bouillir {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que tout soit fondant."

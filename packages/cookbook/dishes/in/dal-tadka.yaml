@@ -21,7 +21,7 @@ en:
   title: Dal tadka
   aka: [red lentil dal, lentil dal, lentil curry]
   simmer: "Bring {the lentil+turmeric} to the boil in {the water}. Skim, then simmer, half covered, for {time}, until collapsed. Whisk in {the salt}."
-  tadka: "Meanwhile, let {the cumin+hot} sizzle in {the ghee}. Add {the onion+garlic} and fry for {time}, until golden, then {the tomato} for {time2}."
+  tadka: "Meanwhile, let {the cumin+hot} sizzle in {the ghee}. Add {the onion+garlic} and fry for {time}, until golden, then add {the tomato} and cook for {time2}."
   finish: "Tip the sizzling mixture into the dal and cover for {time}.[ Finish with {the cilantro}.]"
   tips: "It thickens as it stands: loosen it with hot water."
   serve: "With {basmati-rice} or {chapati}."
@@ -39,14 +39,14 @@ pt:
   simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até obter um creme. Junte {o salt} e bata."
   tadka: "Enquanto isso, deixe chiar {o cumin+hot} {no ghee}. Doure {o onion+garlic} por {time}, junte {o tomato} e cozinhe por {time2}."
   finish: "Despeje o refogado bem quente no dal e abafe por {time}.[ Finalize com {o cilantro}.]"
-  tips: "Ele engrossa ao descansar: dilua com água quente."
+  tips: "O dal engrossa ao descansar: dilua-o com água quente."
   serve: "Com {basmati-rice} ou {chapati}."
 fr:
   title: "Dal tadka de {lentil.pl}"
   aka: [dahl de lentilles corail, dahl de lentilles, curry de lentilles]
   simmer: "Portez à ébullition {le lentil+turmeric} avec {le water}. Écumez et laissez fondre {time} à demi couvert. Ajoutez {le salt} et fouettez."
-  tadka: "Pendant ce temps, faites grésiller {le cumin+hot} dans {le ghee}. Faites-y dorer {le onion+garlic} {time}, puis fondre {le tomato} {time2}."
-  finish: "Versez ce mélange brûlant sur le dal et couvrez {time}.[ Parsemez {de cilantro}.]"
+  tadka: "Pendant ce temps, faites grésiller {le cumin+hot} dans {le ghee}. Faites-y dorer {le onion+garlic} {time}, puis faites fondre {le tomato} {time2}."
+  finish: "Versez ce mélange brûlant sur le dal et laissez reposer {time} à couvert.[ Parsemez {de cilantro}.]"
   tips: "Le dal épaissit en reposant : détendez-le à l'eau chaude."
   serve: "Avec {du basmati-rice} ou {du chapati}."
 de:

@@ -22,7 +22,7 @@ en:
   title: Gulab jamun
   syrup: "Boil {the sugar+cardamom} in {the water} for {time}, until slightly sticky.[ Add {the rose}.] Keep warm."
   shape: "Rub {the ghee} into {the powder+flour+raising} and bind with just enough of {the milk} for a soft dough. Roll into {25 mm} balls with no cracks."
-  fry: "Fry for {time}, keeping them turning, until evenly deep brown."
+  fry: "Fry for {time}, turning them constantly, until evenly deep brown."
   steep: "Drop into the warm syrup and leave for {time} to swell."
   tips: "If they brown quickly, the heat is too high and the centres will be raw."
 es:
@@ -34,15 +34,15 @@ es:
   tips: "Si se doran enseguida, el fuego está muy alto y quedarán crudas."
 pt:
   title: Gulab jamun
-  syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha morna."
+  syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha-a morna."
   shape: "Esfregue {o ghee} com {o powder+flour+raising} e junte {o milk} aos poucos, até a massa ficar macia. Faça bolinhas de {25 mm} bem lisas."
   fry: "Frite por {time}, virando sempre, até dourarem bem por igual."
-  steep: "Passe para a calda morna e deixe por {time}, para incharem."
-  tips: "Se dourarem depressa, o calor está forte demais e ficarão cruas."
+  steep: "Passe-as para a calda morna e deixe-as de molho por {time}, para incharem."
+  tips: "Se dourarem depressa, o calor está forte demais e as bolinhas ficarão cruas por dentro."
 fr:
   title: Gulab jamun
   syrup: "Faites bouillir {le sugar+cardamom} {time} dans {le water}.[ Ajoutez {le rose}.] Gardez ce sirop au chaud."
-  shape: "Sablez {le powder+flour+raising} avec {le ghee} et liez peu à peu avec {le milk} en pâte souple. Roulez des boules de {25 mm} sans fissure."
+  shape: "Sablez {le powder+flour+raising} avec {le ghee} et liez peu à peu avec {le milk} pour obtenir une pâte souple. Roulez des boules de {25 mm} sans fissure."
   fry: "Faites-les frire {time} en les tournant sans cesse, jusqu'à ce qu'elles soient bien brunes."
   steep: "Plongez-les dans le sirop tiède et laissez gonfler {time}."
   tips: "Si elles brunissent vite, le feu est trop fort et le cœur restera cru."
@@ -50,13 +50,13 @@ de:
   title: Gulab Jamun
   syrup: "{Den sugar+cardamom} {time} {im water} zu einem leichten Sirup kochen.[ {Den rose} zugeben.] Warm halten."
   shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig binden. Daraus Kugeln von {25 mm} ohne Risse rollen."
-  fry: "Unter ständigem Wenden {time} tiefbraun frittieren."
+  fry: "Die Kugeln unter ständigem Wenden {time} tiefbraun frittieren."
   steep: "In den warmen Sirup legen und {time} quellen lassen."
   tips: "Bräunen die Kugeln zu schnell, ist die Hitze zu hoch und der Kern bleibt roh."
 it:
   title: Gulab jamun
   syrup: "Fate bollire {il sugar+cardamom} {nel water} per {time}.[ Unite {il rose}.] Tenete in caldo lo sciroppo."
-  shape: "Sfregate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a ottenere un impasto morbido. Formate palline di {25 mm} senza crepe."
+  shape: "Sabbiate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a ottenere un impasto morbido. Formate palline di {25 mm} senza crepe."
   fry: "Friggetele {time} girandole di continuo, finché sono ben brunite."
   steep: "Immergetele nello sciroppo tiepido e lasciatele gonfiare {time}."
   tips: "Se scuriscono subito, il fuoco è troppo alto e resteranno crude."

@@ -16,8 +16,8 @@ steps: { grind: 5h + 15, ferment: 10h, steam: 12 }
 en:
   title: Idli
   grind: "Soak {the rice+dal} separately for {time} and drain. Blend {the dal} with half of {the water} until fluffy, then {the rice} with the rest until finely grainy."
-  ferment: "Mix both by hand with {the salt}. Cover and leave somewhere warm for {time}, until bubbly and nearly doubled."
-  steam: "Grease idli moulds or ramekins with {the oil}, fill by two thirds and steam for {time}, until a skewer comes out clean. Unmould with a wet spoon."
+  ferment: "Mix the two pastes together by hand with {the salt}. Cover and leave somewhere warm for {time}, until bubbly and nearly doubled."
+  steam: "Grease idli moulds or ramekins with {the oil}, fill them two thirds full and steam for {time}, until a skewer comes out clean. Unmould with a wet spoon."
   tips: "In a cool kitchen, ferment in the oven with only its light on. Stir the risen batter as little as you can."
   serve: "With sambar and coconut chutney."
 es:
@@ -36,7 +36,7 @@ pt:
   serve: "Com sambar e chutney de coco."
 fr:
   title: Idli
-  grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez. Mixez {le dal} en mousse avec la moitié {du water}, puis {le rice} avec le reste, en pâte finement granuleuse."
+  grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez. Mixez {le dal} en mousse avec la moitié {du water}, puis {le rice} avec le reste, en une pâte finement granuleuse."
   ferment: "Mélangez le tout à la main avec {le salt}. Couvrez et laissez fermenter {time} au chaud : la pâte doit presque doubler."
   steam: "Graissez des ramequins avec {le oil}, remplissez-les aux deux tiers et cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche. Démoulez à la cuillère mouillée."
   tips: "S'il fait frais, faites fermenter dans le four éteint, lampe allumée. Remuez ensuite la pâte le moins possible."
@@ -46,7 +46,7 @@ de:
   grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem Rest feinkörnig mixen."
   ferment: "Beides von Hand mit {dem salt} mischen. Zugedeckt {time} warm stellen, bis sich der Teig fast verdoppelt hat."
   steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln mit Teig füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Die Idli mit einem nassen Löffel herauslösen."
-  tips: "In einer kühlen Küche im Ofen gären lassen, nur mit eingeschalteter Lampe. Den Teig danach kaum noch rühren."
+  tips: "Ist die Küche kühl, den Teig im Ofen gären lassen und dabei nur die Lampe einschalten. Danach kaum noch rühren."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Idli

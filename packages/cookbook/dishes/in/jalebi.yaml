@@ -20,7 +20,7 @@ items:
 steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 10, dip: 5 }
 en:
   title: Jalebi
-  batter: "Whisk {the flour+starch+yogurt+warm} to a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
+  batter: "Whisk {the flour+starch+yogurt+warm} to make a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
   syrup: "Boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
   fry: "Beat {the soda} into the batter and fill a piping bag with a fine tip. Pipe a few spirals at a time into the oil, from the centre outwards, and fry until crisp on both sides."
   dip: "Drain each batch, turn briefly in the warm syrup and eat straight away."
@@ -36,7 +36,7 @@ pt:
   title: Jalebi
   batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."
   syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
-  fry: "Misture {o soda} à massa e passe para uma bisnaga de bico fino. Desenhe poucas espirais por vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
+  fry: "Misture {o soda} com a massa e passe-a para uma bisnaga de bico fino. Desenhe poucas espirais de cada vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
   dip: "Escorra cada leva, passe rapidamente pela calda morna e sirva logo."
   tips: "Mantenha a calda morna: muito quente, amolece as espirais; fria, não penetra."
 fr:
@@ -52,11 +52,11 @@ de:
   syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
   fry: "{Den soda} unter den Teig schlagen und diesen in einen Spritzbeutel mit feiner Tülle füllen. Portionsweise Spiralen von innen nach außen ins Öl spritzen und beidseitig knusprig frittieren."
   dip: "Jede Portion abtropfen lassen, kurz im warmen Sirup wenden und gleich essen."
-  tips: "Den Sirup nur warm halten: Heiß weicht er die Spiralen auf, kalt zieht er nicht ein."
+  tips: "Den Sirup nur warm halten: Ist er heiß, weichen die Spiralen auf, ist er kalt, zieht er nicht ein."
 it:
   title: Jalebi
   batter: "Sbattete {il flour+starch+yogurt+warm} fino a ottenere una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
   syrup: "Fate bollire {il sugar+water+saffron+lemon} per {time}, finché lo sciroppo fa il filo. Tenete in caldo."
   fry: "Unite {il soda} alla pastella e versatela in una tasca con bocchetta fine. Disegnate poche spirali alla volta nell'olio, dal centro verso l'esterno, e friggetele finché sono croccanti sui due lati."
   dip: "Scolatele man mano, rigiratele un attimo nello sciroppo tiepido e servite subito."
-  tips: "Tenete lo sciroppo tiepido: bollente ammorbidisce le spirali, freddo non penetra."
+  tips: "Tenete lo sciroppo tiepido: se è bollente ammorbidisce le spirali, se è freddo non penetra."

@@ -17,7 +17,7 @@ en:
   title: Jeera aloo (Bombay potatoes)
   aka: [Bombay potatoes, cumin potatoes]
   temper: "Heat {the oil} in a wide pan and let {the cumin} darken for {time}. Lower the heat and add {the turmeric+coriander+cayenne}."
-  fry: "Add {the potato+salt} at once and fry over a medium heat for {time}, turning seldom, until crisp at the edges.[ Sprinkle with {the lemon}.]"
+  fry: "Add {the potato+salt} at once and fry over a medium heat for {time}, turning only occasionally, until crisp at the edges.[ Sprinkle with {the lemon}.]"
   serve: "With {chapati} and dal."
 es:
   title: Jeera aloo

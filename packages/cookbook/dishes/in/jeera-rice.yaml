@@ -26,7 +26,7 @@ pt:
   title: Arroz jeera com cominho
   fry: "Frite {o cumin+bay} {no fat} em fogo médio até perfumar e refogue {o rice} com delicadeza."
   cook: "Junte {o water+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} sem destampar e solte com um garfo."
-  tips: "Lave até a água sair limpa e escorra bem, para os grãos ficarem soltos."
+  tips: "Lave o arroz até a água sair limpa e escorra bem, para os grãos ficarem soltos."
 fr:
   title: Riz jeera au cumin
   fry: "Faites grésiller {le cumin+bay} dans {le fat} à feu moyen, puis nacrez délicatement {le rice}."
@@ -37,7 +37,7 @@ de:
   aka: [Kreuzkümmelreis]
   fry: "{Den cumin+bay} {im fat} bei mittlerer Hitze anrösten, bis es duftet, dann {den rice} behutsam unterrühren."
   cook: "{Den water+salt} zugeben und aufkochen. Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
-  tips: "Die Körner waschen, bis das Wasser klar bleibt, und gut abtropfen lassen, dann kleben sie nicht."
+  tips: "Den Reis waschen, bis das Wasser klar bleibt, und gut abtropfen lassen, dann klebt er nicht."
 it:
   title: Riso jeera al cumino
   fry: "Fate sfrigolare {il cumin+bay} {nel fat} a fuoco medio, poi tostate delicatamente {il rice}."

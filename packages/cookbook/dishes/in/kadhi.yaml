@@ -18,7 +18,7 @@ steps: { whisk: 3, simmer: 8 + 30, temper: 2 }
 en:
   title: Kadhi
   whisk: "Whisk {the yogurt+besan+turmeric+ginger+salt} until free of lumps, then thin with {the water}."
-  simmer: "Bring to the boil, stirring all the time so that it cannot split. Simmer gently for {time2}, until it coats the spoon."
+  simmer: "Bring to the boil, stirring all the time so that it does not split. Simmer gently for {time2}, until it coats the spoon."
   temper: "Sizzle {the cumin+fenugreek+hot} in {the fat} and pour over."
   tips: "It should taste distinctly sour. If it is mild, add a squeeze of {lemon.sg} at the end."
   serve: "Over {rice}. For kadhi pakora, drop in pakoras shortly before serving."
@@ -32,9 +32,9 @@ es:
 pt:
   title: Kadhi
   whisk: "Bata {o yogurt+besan+turmeric+ginger+salt} sem deixar grumos e dilua com {o water}."
-  simmer: "Deixe ferver mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
+  simmer: "Deixe ferver, mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
   temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
-  tips: "Deve ficar bem ácido. Se estiver suave, junte umas gotas de {lemon.sg} no fim."
+  tips: "O kadhi deve ficar bem ácido. Se estiver suave, junte umas gotas de {lemon.sg} no fim."
   serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."
 fr:
   title: Kadhi
@@ -53,7 +53,7 @@ de:
 it:
   title: Kadhi
   whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."
-  simmer: "Portate a bollore mescolando sempre, perché non si separi. Fate sobbollire {time2}, finché la salsa vela il cucchiaio."
+  simmer: "Portate a bollore mescolando sempre, perché il composto non si separi. Fate sobbollire {time2}, finché la salsa vela il cucchiaio."
   temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate sopra."
   tips: "Deve essere decisamente acidulo. Se sa di poco, unite alla fine qualche goccia di {lemon.sg}."
   serve: "Con {rice}. Per il kadhi pakora, unite dei pakora alla fine."

@@ -29,7 +29,7 @@ pt:
   aka: [arroz-doce indiano]
   simmer: "Ferva {o milk} em uma panela grossa e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando sempre o fundo e as laterais, até o grão ficar bem macio."
   sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
-  tips: "Desligue com o doce ainda fluido, porque engrossa depois."
+  tips: "Retire do fogo com o doce ainda fluido, porque engrossa depois."
 fr:
   title: Kheer (riz au lait indien)
   aka: [riz au lait indien]
@@ -39,9 +39,9 @@ fr:
 de:
   title: Kheer (indischer Milchreis)
   aka: [indischer Milchreis]
-  simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft Boden und Rand abschaben, bis die Körner sehr weich sind."
+  simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft über Topfboden und Rand schaben, bis die Körner sehr weich sind."
   sweeten: "{Den sugar+cardamom+saffron} {time} mitkochen. Warm oder kalt[ mit {dem nuts}] servieren."
-  tips: "Noch flüssig vom Herd nehmen, beim Abkühlen dickt der Milchreis nach."
+  tips: "Den Milchreis noch flüssig vom Herd nehmen, beim Abkühlen dickt er nach."
 it:
   title: Kheer (budino di riso indiano)
   simmer: "Portate a bollore {il milk} e unite {il rice}. Fate sobbollire {time}, raschiando spesso fondo e pareti, finché i chicchi sono tenerissimi."

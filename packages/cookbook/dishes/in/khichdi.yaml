@@ -15,7 +15,7 @@ items:
 steps: { fry: 2, simmer: 25 }
 en:
   title: Khichdi
-  fry: "Let {the cumin+ginger} sizzle in half of {the ghee}, then stir in {the rice+lentil+turmeric} for {time}."
+  fry: "Let {the cumin+ginger} sizzle in half of {the ghee}, then add {the rice+lentil+turmeric} and stir for {time}."
   simmer: "Add {the water+salt} and simmer, half covered, for {time}, stirring now and then, until soft enough to slump from the spoon. Top with the rest of {the ghee}."
   serve: "With {yogurt} and pickle."
 es:

@@ -49,4 +49,4 @@ it:
   aka: [riso al limone]
   temper: "Scaldate {il oil} e fate scoppiettare {il mustard}.[ Tostate un attimo {il peanut+leaf+hot}.] Unite {il turmeric}."
   toss: "Aggiungete {il rice+salt} e saltate {time}, finché il tutto è giallo e ben caldo. A fuoco spento incorporate {il lemon}."
-  tips: "Cuocendo il succo diventa amaro: unitelo per ultimo."
+  tips: "In cottura il succo diventa amaro: unitelo per ultimo."

@@ -39,5 +39,5 @@ de:
 it:
   title: Lassi al mango
   blend: "Frullate {il mango+yogurt+sugar+cardamom} per {time}, finché il composto è ben liscio."
-  pour: "Allungate con {il milk}, frullate fino a fare schiuma e versate in bicchieri freddi."
+  pour: "Allungate con {il milk}, frullate finché si forma la schiuma e versate in bicchieri freddi."
   tips: "Fuori stagione, la polpa surgelata è più saporita di un frutto duro."

@@ -30,7 +30,7 @@ pt:
   title: Masala chai
   aka: [chá indiano]
   spice: "Ferva {o ginger+cardamom+cinnamon+clove} {no water} por {time}. Junte {o tea} e ferva por mais {time2}."
-  boil: "Acrescente {o milk+sugar}. Quando subir, deixe em fogo baixo por {time} e coe."
+  boil: "Acrescente {o milk+sugar}. Quando a fervura subir, deixe em fogo baixo por {time} e coe."
   tips: "Um Assam forte é o que melhor combina com as especiarias."
 fr:
   title: Masala chaï

@@ -21,8 +21,8 @@ steps: { grind: 6h + 12h, boil-until-tender: "18, of potato", fill: 6 + 4, cook:
 en:
   title: Masala dosa
   grind: "Soak {the rice+dal} for {time} and drain. Blend with {the water} and half of {the salt} until smooth. Cover and leave somewhere warm for {time2}, until bubbly."
-  fill: "Pop {the mustard} in a third of {the oil}, add {the onion+hot+leaf} and soften for {time}. Crush in {the potato} with {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
-  cook: "Spiral a ladle of batter thinly over a medium-hot flat pan. Drizzle with oil, cook until crisp, golden and cooked through, and fold around some filling. Repeat."
+  fill: "Pop {the mustard} in a third of {the oil}, add {the onion+hot+leaf} and soften for {time}. Roughly crush {the potato} into the pan with {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
+  cook: "Spread a ladleful of batter thinly, in a spiral, over a medium-hot flat pan. Drizzle with oil, cook until crisp, golden and cooked through, and fold around some filling. Repeat."
   tips:
     - "Use the white, skinned kind of {dal}."
     - "Wipe the pan with a wet cloth each time, or the batter will not spread."
@@ -45,7 +45,7 @@ pt:
 fr:
   title: Masala dosa
   grind: "Faites tremper {le rice+dal} {time} et égouttez. Mixez finement avec {le water} et la moitié {du salt}. Couvrez et laissez fermenter {time2} au chaud."
-  fill: "Faites éclater {le mustard} dans un tiers {du oil} et fondre {le onion+hot+leaf} {time}. Ajoutez {le potato}, {le turmeric}, le reste du sel et un peu d'eau, écrasez et faites cuire {time2}."
+  fill: "Faites éclater {le mustard} dans un tiers {du oil} et faites fondre {le onion+hot+leaf} {time}. Ajoutez {le potato}, {le turmeric}, le reste du sel et un peu d'eau, écrasez et faites cuire {time2}."
   cook: "Étalez finement une louche de pâte en spirale dans une poêle chaude. Arrosez d'huile, laissez dorer et croustiller, puis repliez sur la garniture. Recommencez."
   tips:
     - "Prenez la variété blanche {de dal}, décortiquée."
@@ -57,12 +57,12 @@ de:
   cook: "Je eine Kelle Teig in einer heißen Pfanne spiralförmig dünn verstreichen. Mit Öl beträufeln, goldbraun und knusprig backen und um etwas Füllung klappen."
   tips:
     - "Weißes, geschältes {dal} verwenden."
-    - "Die Pfanne jedes Mal feucht auswischen, sonst lässt sich der Teig nicht verstreichen."
+    - "Die Pfanne vor jeder Dosa feucht auswischen, sonst lässt sich der Teig nicht verstreichen."
 it:
   title: Masala dosa
   grind: "Lasciate in ammollo {il rice+dal} per {time} e scolate. Frullate con {il water} e metà {del salt}. Coprite e fate fermentare {time2} al caldo."
   fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e fate appassire {il onion+hot+leaf} per {time}. Unite {il potato}, {il turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
-  cook: "Stendete a spirale un mestolo di pastella, sottilissima, in una padella calda. Ungete, fate dorare finché è croccante e ripiegate sul ripieno. Ripetete."
+  cook: "Stendete a spirale un mestolo di pastella, sottilissima, in una padella calda. Ungete, fate dorare finché il dosa è croccante e ripiegatelo sul ripieno. Ripetete."
   tips:
     - "Usate la varietà bianca di {dal}, decorticata."
     - "Passate ogni volta un panno bagnato sulla padella, o la pastella non si stende."

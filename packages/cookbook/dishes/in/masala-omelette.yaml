@@ -18,8 +18,8 @@ en:
   title: Masala omelette
   aka: [Indian omelette]
   beat: "Beat {the egg} with {the turmeric+salt} until frothy, then stir in {the onion+tomato+chilli+cilantro}."
-  fry: "For each omelette, heat some of {the oil} over a medium heat and pour in a thin layer. Cook until browned underneath, turn, cook until set and fold."
-  tips: "Chop everything very small, as it has little time to cook."
+  fry: "For each omelette, heat some of {the oil} over a medium heat and pour in a thin layer of the mixture. Cook until browned underneath, turn, cook until set and fold."
+  tips: "Chop everything very finely, as it has little time to cook."
 es:
   title: Omelette masala
   aka: [tortilla india, tortilla masala]

@@ -38,7 +38,7 @@ pt:
 fr:
   title: Matar paneer
   brown: "Dorez légèrement {le paneer} {time} dans {le oil} à feu moyen, puis réservez."
-  fry: "Faites-y revenir {le onion} {time}. Ajoutez {le paste+cumin+turmeric}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
+  fry: "Dans la même poêle, faites revenir {le onion} {time}. Ajoutez {le paste+cumin+turmeric}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
   simmer: "Ajoutez {le pea+water} et laissez mijoter {time}. Incorporez {le paneer+masala+cream} et chauffez {time2} à feu doux."
   tips: "Laissez les cubes dorés dans de l'eau tiède pendant que la sauce cuit : ils resteront moelleux."
 de:

@@ -16,9 +16,9 @@ items:
 steps: { soak: "4h, of dal", grind: 10, heat-frying-oil: "5, 170C, of oil", fry: 5 + 10 }
 en:
   title: Medu vada
-  grind: "Grind {the dal} to a thick, smooth paste with just a few spoonfuls of {water}. Beat until a blob floats in a bowl of water, then add {the hot+ginger+leaf+peppercorn+salt}."
+  grind: "Grind {the dal} to a thick, smooth paste with just a little {water}. Beat until a blob floats in a bowl of water, then add {the hot+ginger+leaf+peppercorn+salt}."
   fry: "With wet hands, flatten a ball of batter, poke a hole through it and slide it into the oil. Fry in batches for {time}, turning, until crisp and golden."
-  tips: "If the batter will not hold a ring, beat in a spoonful of {rice-flour}. Always make the hole, or they can burst in the pan."
+  tips: "If the batter will not hold a ring shape, beat in a spoonful of {rice-flour}. Always make the hole, or they can burst in the pan."
   serve: "With sambar and coconut chutney."
 es:
   title: Medu vada
@@ -34,7 +34,7 @@ pt:
   serve: "Com sambar e chutney de coco."
 fr:
   title: Medu vada
-  grind: "Mixez {le dal} en pâte épaisse et lisse avec quelques cuillerées {de water}. Battez jusqu'à ce qu'un peu de pâte flotte dans l'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
+  grind: "Mixez {le dal} en une pâte épaisse et lisse avec quelques cuillerées {de water}. Battez jusqu'à ce qu'un peu de pâte flotte dans l'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
   fry: "Les mains mouillées, aplatissez une boule de pâte, percez-la et glissez-la dans l'huile. Faites dorer {time} par fournée, en retournant."
   tips: "Si la pâte ne se tient pas, ajoutez une cuillerée {de rice-flour}. Percez toujours les beignets, sinon ils peuvent éclater à la friture."
   serve: "Avec du sambar et du chutney de coco."
@@ -48,5 +48,5 @@ it:
   title: Medu vada
   grind: "Frullate {il dal} con pochi cucchiai di {water} fino a ottenere un composto denso e liscio. Sbattete finché un fiocco galleggia in acqua, poi unite {il hot+ginger+leaf+peppercorn+salt}."
   fry: "Con le mani bagnate appiattite una pallina, foratela e fatela scivolare nell'olio. Friggetene poche alla volta per {time}, girando, finché sono dorate."
-  tips: "Se l'impasto non tiene la forma, unite un cucchiaio di {rice-flour}. Fate sempre il foro, o possono scoppiare friggendo."
+  tips: "Se l'impasto non tiene la forma, unite un cucchiaio di {rice-flour}. Fate sempre il foro, o le frittelle possono scoppiare in cottura."
   serve: "Con sambar e chutney di cocco."

@@ -32,8 +32,8 @@ pt:
   title: Moilee de peixe de Kerala
   rub: "Tempere {o fish} com {o turmeric+lime+salt}."
   fry: "Refogue {o onion+ginger+hot+leaf} {no oil} em fogo médio por {time}, sem dourar."
-  poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe por {time2}, balançando a panela sem mexer, até o peixe se separar em lascas."
-  tips: "Escolha pedaços grossos e firmes e não deixe o molho ferver forte, ou ele talha."
+  poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe por {time2}, agitando a panela sem mexer, até o peixe se separar em lascas."
+  tips: "Escolha pedaços grossos e firmes e não deixe o molho ferver com força, senão talha."
 fr:
   title: Moilee de poisson du Kerala
   rub: "Frottez {le fish} avec {le turmeric+lime+salt}."

@@ -17,7 +17,7 @@ steps: { knead: 10, rise: 75, shape: 8, cook: 18 }
 en:
   title: Naan bread
   knead: "Mix {the flour+yeast+sugar+salt} with {the yogurt+water} and knead for {time}, until soft and smooth."
-  shape: "Divide into a ball per person and roll each into a teardrop {5 mm} thick."
+  shape: "Divide into one ball per person and roll each into a teardrop {5 mm} thick."
   cook: "Cook one at a time in a very hot, dry, heavy frying pan, turning when big bubbles rise and the underside is spotted brown. Brush with {the butter}[, mixed with {the garlic}]."
   tips: "Stack them in a cloth to keep them soft."
 es:
@@ -44,7 +44,7 @@ de:
   title: Naan-Brot
   knead: "{Den flour+yeast+sugar+salt} mit {dem yogurt+water} {time} zu einem weichen, glatten Teig kneten."
   shape: "Pro Person eine Kugel formen und tropfenförmig {5 mm} dick ausrollen."
-  cook: "Einzeln in einer sehr heißen, schweren Pfanne ohne Fett backen und wenden, sobald sich große Blasen bilden. Mit {dem butter+garlic} bestreichen."
+  cook: "Die Fladen einzeln in einer sehr heißen, schweren Pfanne ohne Fett backen und wenden, sobald sich große Blasen bilden. Mit {dem butter+garlic} bestreichen."
   tips: "In einem Tuch gestapelt bleiben die Fladen weich."
 it:
   title: Pane naan

@@ -48,4 +48,4 @@ it:
   blend: "Frullate {il coconut+hot+ginger+salt} con {il water} fino a ottenere una crema fine."
   temper: "Scaldate {il oil}, unite {il seed+leaf} e fate scoppiettare. Versate sul chutney e mescolate."
   tips: "Se usate scaglie secche, ammollatele nell'acqua della ricetta prima di frullare, o il chutney resta sabbioso."
-  serve: "In giornata, con idli o dosa."
+  serve: "Da gustare in giornata, con idli o dosa."

@@ -38,13 +38,13 @@ fr:
   aka: [beignets d'oignon indiens]
   draw: "Malaxez {le onion} avec {le salt} et laissez dégorger {time}."
   batter: "Ajoutez {le flour+cumin+turmeric+hot+cilantro}, puis {le water} peu à peu, pour obtenir un enrobage épais."
-  fry: "Faites frire des cuillerées peu tassées par fournées, jusqu'à ce qu'elles soient bien dorées, {time} en tout. Égouttez sur une grille."
+  fry: "Faites frire des cuillerées de préparation peu tassées par fournées, jusqu'à ce qu'elles soient bien dorées, {time} en tout. Égouttez sur une grille."
   tips: "Trop serrés, les pakoras restent pâteux à l'intérieur."
 de:
   title: Zwiebel-Pakoras
   draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
   batter: "{Den flour+cumin+turmeric+hot+cilantro} untermischen und nur so viel {water} zugeben, dass ein dicker Teig entsteht, der gut haftet."
-  fry: "Lockere Häufchen portionsweise goldbraun frittieren, insgesamt {time}. Auf einem Gitter abtropfen lassen."
+  fry: "Den Teig in lockeren Häufchen portionsweise goldbraun frittieren, insgesamt {time}. Auf einem Gitter abtropfen lassen."
   tips: "Die Häufchen nicht zusammendrücken, sonst bleiben sie innen teigig."
 it:
   title: Pakora di cipolle

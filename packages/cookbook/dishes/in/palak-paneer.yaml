@@ -20,7 +20,7 @@ steps: { blanch: 2 + 5, fry: 7 + 1, simmer: 5 }
 en:
   title: Palak paneer
   blanch: "Drop {the spinach} into boiling water for {time} and cool in cold water. Blend[ with {the hot}] to a purée, adding a splash of water."
-  fry: "Let {the cumin} sizzle in {the ghee}, add {the onion} and fry for {time}, until golden. Stir in {the garlic+ginger} for {time2}."
+  fry: "Let {the cumin} sizzle in {the ghee}, add {the onion} and fry for {time}, until golden. Stir in {the garlic+ginger} and cook for {time2}."
   simmer: "Add the purée with {the main+masala+salt} and simmer gently for {time}.[ Swirl in {the cream}.]"
   tips: "Leave the pan uncovered and the sauce stays bright green."
 es:

@@ -33,7 +33,7 @@ pt:
 fr:
   title: Paneer tikka
   marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."
-  bake: "Montez en brochettes, posez-les en travers d'un plat et badigeonnez avec {le oil}. Rôtissez {time} en haut du four, en retournant une fois, jusqu'à ce que les bords grillent."
+  bake: "Formez des brochettes, posez-les en travers d'un plat et badigeonnez avec {le oil}. Rôtissez {time} en haut du four, en retournant une fois, jusqu'à ce que les bords grillent."
   tips: "Faites cuire rapidement à four très chaud, sinon les cubes deviennent caoutchouteux."
 de:
   title: Paneer Tikka
@@ -44,4 +44,4 @@ it:
   title: Paneer tikka
   marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Rigiratevi con cura {il paneer+capsicum+onion} e fate marinare {time}."
   bake: "Formate gli spiedini, appoggiateli su una teglia e spennellate con {il oil}. Cuocete {time} nella parte alta del forno, girando una volta, finché i bordi sono abbrustoliti."
-  tips: "Cuocete a calore forte e per poco tempo, o i cubetti diventano gommosi."
+  tips: "Cuocete ad alta temperatura e per poco tempo, o i cubetti diventano gommosi."

@@ -22,9 +22,9 @@ items:
 steps: { knead: 8 + 30, pani: "8, during", roll: 10, heat-frying-oil: "5, 195C, of oil, during", fry: 15, fill: 5 }
 en:
   title: Pani puri
-  knead: "Knead {the semolina+warm} for {time} to a stiff, elastic dough. Rest under a damp cloth for {time2}."
+  knead: "Knead {the semolina+warm} for {time} to make a stiff, elastic dough. Rest under a damp cloth for {time2}."
   pani: "Blend {the mint+cilantro+hot+tamarind+cumin+water} with most of {the salt}. Strain and chill."
-  roll: "Roll the dough to {1 mm} and cut {4 cm} rounds."
+  roll: "Roll the dough to {1 mm} and cut out {4 cm} rounds."
   fry: "Fry a few at a time, pressing them under so that they puff, until crisp. Cool."
   fill: "Mix {the potato+chickpea} with the rest of {the salt}. Crack a hole in each shell, add a little filling, dip in the spiced water and eat whole."
   tips: "Keep the cut rounds under a damp cloth: once dry, they will not puff. Fill each shell only as you eat it."
@@ -41,7 +41,7 @@ pt:
   knead: "Sove {o semolina+warm} por {time}, até a massa ficar firme e elástica. Deixe descansar sob um pano úmido por {time2}."
   pani: "Triture {o mint+cilantro+hot+tamarind+cumin+water} com dois terços {do salt}. Coe e leve à geladeira."
   roll: "Estenda a massa com {1 mm} de espessura e corte discos de {4 cm}."
-  fry: "Frite poucos por vez, afundando-os para incharem, até ficarem crocantes. Deixe esfriar."
+  fry: "Frite poucos de cada vez, afundando-os para incharem, até ficarem crocantes. Deixe esfriar."
   fill: "Misture {o potato+chickpea} com o restante {do salt}. Fure cada bolinha, recheie, mergulhe na água temperada e coma de uma vez."
   tips: "Deixe os discos sob um pano úmido: se secarem, não incham. Recheie cada um só na hora de comer."
 fr:
@@ -51,11 +51,11 @@ fr:
   roll: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}."
   fry: "Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
   fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez-la, plongez-la dans l'eau épicée et mangez-la en une bouchée."
-  tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chacun au moment de le manger."
+  tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chaque puri au moment de le manger."
 de:
   title: Pani Puri
   knead: "{Den semolina+warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."
-  pani: "{Den mint+cilantro+hot+tamarind+cumin+water} mit zwei Dritteln {vom salt} mixen. Abseihen und kalt stellen."
+  pani: "{Den mint+cilantro+hot+tamarind+cumin+water} mit zwei Dritteln {vom salt} mixen. Das Würzwasser abseihen und kalt stellen."
   roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {4 cm} ausstechen."
   fry: "Die Kreise portionsweise knusprig frittieren und dabei ins Öl drücken, damit sie aufgehen. Abkühlen lassen."
   fill: "{Den potato+chickpea} mit dem Rest {vom salt} mischen. Jede Kugel aufstechen, füllen, ins Würzwasser tauchen und im Ganzen essen."
@@ -65,6 +65,6 @@ it:
   knead: "Lavorate {il semolina+warm} per {time} fino a ottenere un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."
   pani: "Frullate {il mint+cilantro+hot+tamarind+cumin+water} con due terzi {del salt}. Filtrate e mettete al fresco."
   roll: "Stendete l'impasto a {1 mm} e ricavate dischi di {4 cm}."
-  fry: "Friggeteli immergendoli perché si gonfino, finché sono croccanti. Fate raffreddare."
+  fry: "Friggeteli tenendoli immersi perché si gonfino, finché sono croccanti. Fate raffreddare."
   fill: "Mescolate {il potato+chickpea} con il resto {del salt}. Forate ogni sfera, farcitela, tuffatela nell'acqua speziata e mangiatela in un boccone."
   tips: "Tenete i dischi sotto un telo umido: se seccano non si gonfiano. Farciteli solo al momento di mangiarli."

@@ -32,12 +32,12 @@ pt:
   rinse: "Passe {o poha} por água em uma peneira, junte {o salt} e deixe amaciar por {time}."
   fry: "Frite {o mustard+peanut} {no oil} até as sementes estalarem. Junte {o onion+leaf+hot} e refogue por {time2}."
   steam: "Acrescente {o turmeric} e os flocos e abafe em fogo baixo por {time}. Finalize com {o lemon}."
-  tips: "Compre flocos grossos: os finos desmancham."
+  tips: "Compre flocos grossos: os finos não mantêm a forma."
 fr:
   title: Kanda poha
   rinse: "Rincez brièvement {le poha} dans une passoire, ajoutez {le salt} et laissez ramollir {time}."
   fry: "Faites revenir {le mustard+peanut} dans {le oil} jusqu'à ce que les graines éclatent. Ajoutez {le onion+leaf+hot} et laissez fondre {time2}."
-  steam: "Ajoutez {le turmeric} et les flocons, couvrez et laissez {time} à feu doux. Terminez par {le lemon}."
+  steam: "Ajoutez {le turmeric} et les flocons, couvrez et laissez cuire {time} à feu doux. Terminez par {le lemon}."
   tips: "Prenez des flocons épais : les fins se délitent."
 de:
   title: Kanda Poha

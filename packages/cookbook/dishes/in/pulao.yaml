@@ -49,7 +49,7 @@ de:
   fry: "{Den ghee} in einem Topf erhitzen und {den cumin+cardamom+cinnamon} kurz anrösten. {Den onion} zugeben und in {time} goldgelb braten."
   toast: "{Den rice+pea} zugeben und {time} behutsam rühren, bis alle Körner glänzen."
   steam: "Mit {dem water+salt} aufkochen und zugedeckt bei kleinster Hitze {time} garen. Vom Herd nehmen, {time2} nachziehen lassen und mit einer Gabel auflockern."
-  tips: "Die Körner waschen, bis das Wasser klar bleibt, dann kleben sie nicht."
+  tips: "Den Reis waschen, bis das Wasser klar bleibt, dann klebt er nicht."
 it:
   title: Pulao (riso pilaf indiano)
   aka: [riso pilaf]

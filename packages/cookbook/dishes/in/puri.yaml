@@ -13,11 +13,11 @@ items:
 steps: { knead: 5 + 15, roll: 10, heat-frying-oil: "5, 190C, of oil, during", fry: 10 }
 en:
   title: Puri
-  knead: "Knead {the flour+semolina+salt+water} for {time} to a stiff, smooth dough. Cover and rest for {time2}."
-  roll: "Shape small balls and roll each out to {10 cm} on a greased board, without dusting."
+  knead: "Knead {the flour+semolina+salt+water} for {time} to make a stiff, smooth dough. Cover and rest for {time2}."
+  roll: "Shape into small balls and roll each out to {10 cm} on a greased board, without dusting."
   fry: "Fry one at a time, pressing gently with a slotted spoon until it balloons. Turn, fry for a few seconds until golden and drain."
-  tips: "Test the heat with a scrap of dough, which should rise at once. If it lingers, they come out flat and greasy."
-  serve: "At once, with aloo sabzi or chana masala."
+  tips: "Test the heat with a scrap of dough, which should rise at once. If it stays at the bottom, the puris will come out flat and greasy."
+  serve: "Piping hot, with aloo sabzi or chana masala."
 es:
   title: Puri (pan frito indio)
   knead: "Amasa {el flour+semolina+salt+water} {time}, hasta obtener una masa firme y lisa. Tapa y deja reposar {time2}."
@@ -29,7 +29,7 @@ pt:
   title: Puri (pão frito indiano)
   knead: "Sove {o flour+semolina+salt+water} por {time}, até obter uma massa firme e lisa. Cubra e deixe descansar por {time2}."
   roll: "Faça bolinhas e estenda-as em discos de {10 cm} em uma tábua untada, sem enfarinhar."
-  fry: "Frite um por vez, pressionando com a escumadeira até inchar. Vire, doure por alguns segundos e escorra."
+  fry: "Frite um de cada vez, pressionando com a escumadeira até inchar. Vire, doure por alguns segundos e escorra."
   tips: "Teste o calor com um pedacinho de massa: deve subir logo. Se demorar, os puris saem achatados e gordurosos."
   serve: "Na hora, com aloo sabzi ou chana masala."
 fr:
@@ -43,13 +43,13 @@ de:
   title: Puri (indisches Ballonbrot)
   knead: "{Den flour+semolina+salt+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
   roll: "Kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} ausrollen."
-  fry: "Einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
+  fry: "Die Fladen einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
   tips: "Die Hitze mit einem Teigstückchen prüfen, es muss sofort aufsteigen. Sonst bleiben die Puris flach und werden fettig."
-  serve: "Sofort, zu Aloo Sabzi oder Chana Masala."
+  serve: "Sofort zu Aloo Sabzi oder Chana Masala reichen."
 it:
   title: Puri (pane fritto indiano)
   knead: "Lavorate {il flour+semolina+salt+water} per {time} fino a ottenere un impasto sodo e liscio. Coprite e fate riposare {time2}."
   roll: "Formate delle palline e stendetele in dischi di {10 cm} su un piano unto, senza infarinare."
   fry: "Friggeteli uno alla volta, premendo con la schiumarola finché si gonfiano. Girate, dorate pochi secondi e scolate."
-  tips: "Provate il calore con un pezzetto di impasto: deve salire subito. Altrimenti i puri verranno piatti e unti."
-  serve: "Subito, con aloo sabzi o chana masala."
+  tips: "Controllate la temperatura con un pezzetto di impasto: deve salire subito a galla. Altrimenti i puri verranno piatti e unti."
+  serve: "Appena fritti, con aloo sabzi o chana masala."

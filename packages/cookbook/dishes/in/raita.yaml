@@ -15,7 +15,7 @@ en:
   title: Cucumber raita
   toast: "Toast {the cumin} in a dry pan over a low heat for {time}, until fragrant."
   mix: "Whisk {the yogurt} with {the salt} and most of {the cumin}. Squeeze {the cucumber} lightly, stir in[ with {the mint}] and sprinkle with the rest of the spice."
-  serve: "Cold, with biryani or any hot dish."
+  serve: "Cold, with biryani or any spicy dish."
 es:
   title: Raita de pepino
   toast: "Tuesta {el cumin} {time} en una sartén seca a fuego suave."

@@ -22,7 +22,7 @@ en:
   aka: [kidney bean curry]
   fry: "Let {the cumin} sizzle in {the oil}, add {the onion} and brown for {time}."
   reduce: "Stir in {the garlic+ginger+masala+cayenne}, then {the tomato+salt}. Cook for {time}, until the oil separates."
-  simmer: "Add {the beans+water} and simmer for {time}, mashing a ladleful against the pan, until the sauce is creamy."
+  simmer: "Add {the beans+water} and simmer for {time}, mashing some of the beans against the side of the pan, until the sauce is creamy."
   serve: "Over {basmati-rice}."
 es:
   title: Rajma

@@ -34,7 +34,7 @@ es:
 pt:
   title: Rasam
   temper: "Soque {o peppercorn+cumin+garlic} no pilão. Deixe {o seed+leaf} estalar {no oil} em fogo médio e junte os temperos socados."
-  soften: "Acrescente {o tomato+turmeric+salt} e cozinhe por {time}, amassando até desmanchar."
+  soften: "Acrescente {o tomato+turmeric+salt} e cozinhe por {time}, esmagando até obter uma polpa."
   heat: "Junte {o tamarind+water} e aqueça por {time}, até espumar. Desligue antes de ferver[ e adicione {o cilantro}]."
   tips: "A acidez da pasta de tamarindo varia muito: junte metade, prove e ajuste."
   serve: "Sobre {rice} ou na caneca."

@@ -29,10 +29,10 @@ es:
 pt:
   title: Rasgulla
   curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
-  knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm} sem rachaduras."
+  knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm} sem fendas."
   boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem de tamanho."
-  cool: "Deixe esfriar e gelar na calda por {time}."
-  tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas desmancham; se estiver seca demais, ficam duras."
+  cool: "Deixe esfriar e leve à geladeira, na calda, por {time}."
+  tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas podem desfazer-se; se estiver seca demais, ficam duras."
 fr:
   title: Rasgulla
   curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."

@@ -21,7 +21,7 @@ en:
   title: Lamb rogan josh
   aka: [lamb curry, mutton curry]
   brown: "Brown {the lamb} in {the oil}[ with {the cardamom}] for {time}. Add {the onion+garlic} and fry for {time2}, until golden."
-  spice: "Lower the heat and stir in {the paprika+ginger+fennel+salt}. Add {the yogurt} a spoonful at a time, letting each cook in."
+  spice: "Lower the heat and stir in {the paprika+ginger+fennel+salt}. Add {the yogurt} a spoonful at a time, letting each one be absorbed before adding the next."
   simmer: "Add {the water}, cover and simmer for {time}, until the meat is tender and red oil rises to the top. Stir in {the masala}."
   serve: "With {basmati-rice}."
 es:
@@ -36,7 +36,7 @@ pt:
   aka: [curry de cordeiro, caril de borrego]
   brown: "Doure {o lamb} {no oil}[ com {o cardamom}] por {time}. Junte {o onion+garlic} e refogue por {time2}."
   spice: "Em fogo baixo, acrescente {o paprika+ginger+fennel+salt}. Incorpore {o yogurt} colher a colher, mexendo bem."
-  simmer: "Junte {o water} e cozinhe com tampa por {time}, até a carne ficar macia e um óleo vermelho subir. Misture {o masala}."
+  simmer: "Junte {o water} e cozinhe com tampa por {time}, até a carne ficar macia e um óleo vermelho subir à superfície. Misture {o masala}."
   serve: "Com {basmati-rice}."
 fr:
   title: Agneau rogan josh

@@ -20,8 +20,8 @@ items:
 steps: { boil: 10 + 30, veg: 15 + 5, temper: 2 }
 en:
   title: Sambar
-  boil: "Boil {the dal+turmeric} hard in {the water} for {time}, then simmer, half covered, for {time2}, until soft. Whisk smooth."
-  veg: "Add {the onion+carrot+tomato+spice+salt} and simmer for {time}, until tender. Add {the tamarind}, thin with hot water until it pours, and simmer for {time2}."
+  boil: "Boil {the dal+turmeric} hard in {the water} for {time}, then simmer, half covered, for {time2}, until soft. Whisk until smooth."
+  veg: "Add {the onion+carrot+tomato+spice+salt} and simmer for {time}, until tender. Add {the tamarind}, thin with hot water until pourable, and simmer for {time2}."
   temper: "Heat {the oil} in a small pan, let {the mustard+hot+leaf} crackle and tip into the pot."
   tips: "If you can buy the South Indian sambar spice blend, use it in the same amount."
 es:
@@ -32,7 +32,7 @@ es:
   tips: "Si encuentras la mezcla de especias para sambar, úsala en la misma cantidad."
 pt:
   title: Sambar
-  boil: "Ferva {o dal+turmeric} {no water} em fogo alto por {time} e cozinhe em fogo baixo por mais {time2}. Bata até desmanchar."
+  boil: "Ferva {o dal+turmeric} {no water} em fogo alto por {time} e cozinhe em fogo baixo por mais {time2}. Bata até obter um creme."
   veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe por {time}, até amaciar. Acrescente {o tamarind}, dilua com água quente e ferva por {time2}."
   temper: "Aqueça {o oil} à parte, deixe estalar {o mustard+hot+leaf} e despeje na panela."
   tips: "Se encontrar a mistura de especiarias para sambar, use a mesma quantidade."
@@ -50,7 +50,7 @@ de:
   tips: "Wer Sambar-Gewürzmischung bekommt, nimmt sie in gleicher Menge."
 it:
   title: Sambar
-  boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi sobbollire {time2}. Sbattete fino a disfare tutto."
+  boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi lasciate sobbollire per {time2}. Sbattete fino a disfare tutto."
   veg: "Unite {il onion+carrot+tomato+spice+salt} e cuocete {time}. Aggiungete {il tamarind}, allungate con acqua calda e fate sobbollire {time2}."
   temper: "Scaldate a parte {il oil}, fate scoppiettare {il mustard+hot+leaf} e versate nella pentola."
   tips: "Se trovate la miscela di spezie per sambar, usatela nella stessa dose."

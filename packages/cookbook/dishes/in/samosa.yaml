@@ -21,8 +21,8 @@ steps: { dough: 5 + 30, boil-until-tender: "15, during, of potato", fill: 5, sha
 en:
   title: Vegetable samosas
   dough: "Rub {the fat} into {the flour} with a third of {the salt}. Add {the water}, knead to a stiff dough and rest, covered, for {time2}."
-  fill: "Fry {the cumin+ginger} in a spoonful of {the oil}. Add {the potato}[, {the pea}], {the masala}[, {the lemon}] and the remaining salt, crush roughly and cook for {time}. Cool."
-  shape: "Roll out thin {18 cm} ovals and halve them. Form each half into a cone, fill, and seal with wetted edges."
+  fill: "Fry {the cumin+ginger} in a little of {the oil}. Add {the potato}[, {the pea}], {the masala}[, {the lemon}] and the remaining salt, crush roughly and cook for {time}. Cool."
+  shape: "Roll out thin {18 cm} ovals and halve them. Form each half into a cone, fill, then wet the edges and seal."
   fry: "Fry in batches for {time}, turning, until golden and crisp."
   tips: "Keep the heat moderate, or the crust blisters and goes soft."
 es:
@@ -35,7 +35,7 @@ es:
 pt:
   title: Samosas de legumes
   aka: [chamuças, chamuça]
-  dough: "Esfregue {o fat} {no flour} com um terço {do salt}. Junte {o water}, sove até obter uma massa firme e deixe coberta por {time2}."
+  dough: "Esfregue {o fat} {no flour} com um terço {do salt}. Junte {o water}, sove até obter uma massa firme e deixe-a coberta por {time2}."
   fill: "Frite {o cumin+ginger} em uma colher de {oil}. Junte {o potato}[, {o pea}], {o masala}[, {o lemon}] e o resto do sal, amasse um pouco e cozinhe por {time}. Deixe esfriar."
   shape: "Estenda a massa em ovais finos de {18 cm} e corte-os ao meio. Forme cones, recheie e feche molhando as bordas."
   fry: "Frite aos poucos por {time}, virando, até ficarem douradas e crocantes."
@@ -44,21 +44,21 @@ pt-PT: { title: Chamuças de legumes }
 fr:
   title: Samoussas aux légumes
   aka: [samoussa, samossas]
-  dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water}, pétrissez en pâte ferme et laissez reposer {time2} à couvert."
+  dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water}, pétrissez en une pâte ferme et laissez reposer {time2} à couvert."
   fill: "Faites revenir {le cumin+ginger} dans une cuillerée {de oil}. Ajoutez {le potato}[, {le pea}], {le masala}[, {le lemon}] et le reste du sel, écrasez grossièrement et faites cuire {time}. Laissez refroidir."
   shape: "Étalez des ovales fins de {18 cm} et coupez-les par le milieu. Formez des cornets, garnissez-les et soudez les bords humectés."
   fry: "Faites frire {time} par fournées, jusqu'à ce que les samoussas soient dorés et croustillants."
   tips: "Gardez un feu modéré, sinon la pâte cloque et ramollit."
 de:
   title: Gemüse-Samosas
-  dough: "{Den flour} mit {dem fat} und einem Drittel {vom salt} verreiben. Mit {dem water} fest verkneten und zugedeckt {time2} ruhen lassen."
+  dough: "{Den flour} mit {dem fat} und einem Drittel {vom salt} verreiben. Mit {dem water} zu einem festen Teig verkneten und zugedeckt {time2} ruhen lassen."
   fill: "{Den cumin+ginger} in einem Löffel {oil} anrösten. {Den potato}[, {den pea}], {den masala}[, {den lemon}] und das übrige Salz zugeben, grob zerdrücken und {time} braten. Abkühlen lassen."
   shape: "Den Teig zu dünnen Ovalen von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
-  fry: "Portionsweise {time} goldbraun und knusprig frittieren."
+  fry: "Die Samosas portionsweise {time} goldbraun und knusprig frittieren."
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:
   title: Samosa di verdure
-  dough: "Sfregate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate fino a ottenere un impasto sodo e lasciatelo coperto {time2}."
+  dough: "Sabbiate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate fino a ottenere un impasto sodo e lasciatelo coperto {time2}."
   fill: "Soffriggete {il cumin+ginger} in un cucchiaio di {oil}. Unite {il potato}[, {il pea}], {il masala}[, {il lemon}] e il sale rimasto, schiacciate un po' e cuocete {time}. Fate raffreddare."
   shape: "Stendete degli ovali sottili di {18 cm} e tagliateli a metà. Formate dei coni, farciteli e sigillate i bordi inumiditi."
   fry: "Friggeteli pochi alla volta per {time}, finché sono dorati e croccanti."

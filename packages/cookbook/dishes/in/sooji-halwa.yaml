@@ -18,7 +18,7 @@ en:
   roast: "Stir {the semolina+cashew} in {the ghee} over a medium-low heat for {time}, until sandy gold and fragrant."
   syrup: "Meanwhile, bring {the water+sugar+cardamom+saffron+raisin} to the boil."
   cook: "Pour in the syrup slowly, as it spits. Stir for {time}, until the halwa leaves the sides of the pan. Cover and rest for {time2}."
-  tips: "Do not hurry the roasting, or the halwa turns gluey. Take it off while still soft, as it firms on standing."
+  tips: "Do not hurry the roasting, or the halwa turns gluey. Take it off the heat while still soft, as it firms up on standing."
 es:
   title: Sooji halwa
   roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que la mezcla se dore y desprenda su aroma."
@@ -42,10 +42,10 @@ de:
   roast: "{Den semolina+cashew} {im ghee} bei mäßiger Hitze {time} unter Rühren goldgelb rösten."
   syrup: "Inzwischen {den water+sugar+cardamom+saffron+raisin} aufkochen."
   cook: "Den Sirup langsam zugießen (Vorsicht, es spritzt). {time} rühren, bis sich die Masse vom Rand löst. Zugedeckt {time2} ruhen lassen."
-  tips: "Das Rösten nicht abkürzen, sonst wird die Masse klebrig. Noch weich vom Herd nehmen, sie zieht nach."
+  tips: "Das Rösten nicht abkürzen, sonst wird die Masse klebrig. Vom Herd nehmen, solange sie noch weich ist, denn sie dickt nach."
 it:
   title: Sooji halwa
   roast: "Tostate {il semolina+cashew} {nel ghee} per {time} a fuoco medio-basso, mescolando, fino a doratura."
   syrup: "Intanto portate a bollore {il water+sugar+cardamom+saffron+raisin}."
   cook: "Versate lo sciroppo piano, perché schizza. Mescolate {time}, finché il composto si stacca dai bordi. Coprite e fate riposare {time2}."
-  tips: "Non accorciate la tostatura, o diventa colloso. Spegnete quando è ancora morbido: riposando si rassoda."
+  tips: "Non accorciate la tostatura, o il dolce diventa colloso. Spegnete quando è ancora morbido: riposando si rassoda."

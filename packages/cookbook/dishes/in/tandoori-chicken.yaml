@@ -44,7 +44,7 @@ de:
   aka: [Tandoori-Hähnchen, Tandoori-Huhn]
   rub: "{Den chicken} bis zum Knochen einschneiden und mit {dem lemon+salt} einreiben."
   marinate: "{Den yogurt+masala+paprika+garlic+ginger+oil} verrühren, ins Fleisch einmassieren und mindestens {time} kalt stellen."
-  roast: "Auf einem Rost über einem Blech {time} braten, bis die Ränder dunkel sind und klarer Saft austritt, dabei einmal wenden."
+  roast: "Das Fleisch auf einem Rost über einem Blech {time} braten, bis die Ränder dunkel sind und klarer Saft austritt, dabei einmal wenden."
   serve: "Mit {naan} und {onion~ringen}."
 it:
   title: Pollo tandoori

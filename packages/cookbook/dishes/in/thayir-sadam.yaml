@@ -37,8 +37,8 @@ fr:
 de:
   title: Südindischer Joghurtreis
   mash: "{Den rice} mit {dem milk} leicht zerdrücken und mit {dem yogurt+salt} cremig rühren."
-  temper: "{Den seed} {im oil} springen lassen[ und {den hot+ginger+leaf} kurz mitbraten]. Unterrühren und kühl servieren."
-  tips: "Die Körner sehr weich kochen, rasch abkühlen und im Kühlschrank aufbewahren."
+  temper: "{Den seed} {im oil} springen lassen[ und {den hot+ginger+leaf} kurz mitbraten]. Die Mischung unter den Reis rühren und diesen kühl servieren."
+  tips: "Den Reis sehr weich kochen, rasch abkühlen und im Kühlschrank aufbewahren."
 it:
   title: Thayir sadam (riso allo yogurt)
   mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché il composto è cremoso."

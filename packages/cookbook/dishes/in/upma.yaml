@@ -21,7 +21,7 @@ en:
   toast: "Stir {the semolina} in a dry pan over a medium heat for {time}, until fragrant but still pale. Tip out."
   fry: "Let {the seed} pop in {the oil}, then fry {the cashew+onion+ginger+hot+leaf} for {time}. Add {the water+salt} and bring to the boil."
   cook: "Pour in {the semolina} in a thin stream, stirring constantly. Cover and cook over a low heat for {time}, rest for {time2} and fluff up."
-  tips: "Roast a large batch and store it airtight once cool: upma then takes only minutes."
+  tips: "Roast a large batch of semolina and store it in an airtight container once cool: upma then takes only minutes."
 es:
   title: Upma
   toast: "Tuesta {el semolina} en seco {time} a fuego medio, sin que tome color, y reserva."
@@ -39,7 +39,7 @@ fr:
   toast: "Torréfiez {le semolina} à sec {time} à feu moyen, sans coloration, puis réservez."
   fry: "Faites éclater {le seed} dans {le oil}, puis faites revenir {le cashew+onion+ginger+hot+leaf} {time}. Ajoutez {le water+salt} et portez à ébullition."
   cook: "Versez {le semolina} en pluie sans cesser de remuer. Couvrez, cuisez {time} à feu doux, laissez reposer {time2} et égrenez."
-  tips: "Torréfiez-en une bonne quantité et gardez-la en bocal une fois froide : l'upma sera prêt en quelques minutes."
+  tips: "Torréfiez une bonne quantité de semoule et gardez-la en bocal une fois froide : l'upma sera prêt en quelques minutes."
 de:
   title: Upma
   toast: "{Den semolina} ohne Fett bei mittlerer Hitze {time} hell rösten und herausnehmen."
@@ -51,4 +51,4 @@ it:
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."
   fry: "Fate scoppiettare {il seed} {nel oil} e rosolate {il cashew+onion+ginger+hot+leaf} per {time}. Unite {il water+salt} e portate a bollore."
   cook: "Versate {il semolina} a pioggia, mescolando. Coprite, cuocete {time} a fuoco basso, fate riposare {time2} e sgranate."
-  tips: "Tostatene una buona scorta e, una volta fredda, conservatela ben chiusa: l'upma sarà pronto in pochi minuti."
+  tips: "Tostate in anticipo una buona scorta e, una volta fredda, conservatela in un barattolo ben chiuso: l'upma sarà pronto in pochi minuti."

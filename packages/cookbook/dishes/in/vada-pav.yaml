@@ -17,9 +17,9 @@ items:
 steps: { boil-until-tender: "18, of potato", fill: 10, heat-frying-oil: "5, 180C, of oil", batter: "3, during", fry: 4 + 5 }
 en:
   title: Vada pav
-  fill: "Let {the seed} pop in a spoonful of {the oil} and stir in {the garlic+hot+turmeric}. Mash with {the potato} and two thirds of {the salt}, cool a little and shape into {6 cm} balls."
-  batter: "Whisk {the besan} with the rest of {the salt}, adding {the water} gradually, to a thick, smooth batter."
-  fry: "Dip the balls and fry for {time}, until golden. Press into {the roll}."
+  fill: "Let {the seed} pop in a little of {the oil} and stir in {the garlic+hot+turmeric}. Mash with {the potato} and two thirds of {the salt}, cool a little and shape into {6 cm} balls."
+  batter: "Whisk {the besan} with the rest of {the salt}, adding {the water} gradually, to make a thick, smooth batter."
+  fry: "Dip the balls in the batter and fry for {time}, until golden. Press into {the roll}."
   tips: "The batter should coat a finger without running off. Fry the leftover drips too, and tuck them in for crunch."
   serve: "With green chutney and dry garlic chutney."
 es:
@@ -47,8 +47,8 @@ de:
   title: Vada Pav
   fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {6 cm} formen."
   batter: "{Den besan} mit dem Rest {vom salt} mischen und nach und nach mit {dem water} zu einem dicken, glatten Teig rühren."
-  fry: "Die Kugeln eintauchen, {time} goldgelb frittieren und in {den roll} drücken."
-  tips: "Der Teig soll am Finger haften, ohne abzulaufen. Reste tropfenweise frittieren und als knusprige Krümel mit hineingeben."
+  fry: "Die Kugeln in den Teig tauchen, {time} goldgelb frittieren und in {den roll} drücken."
+  tips: "Der Teig soll am Finger haften, ohne abzulaufen. Teigreste tropfenweise frittieren und als knusprige Krümel mit in die Füllung geben."
   serve: "Mit grünem Chutney und trockenem Knoblauchchutney."
 it:
   title: Vada pav

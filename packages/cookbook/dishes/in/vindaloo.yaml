@@ -23,7 +23,7 @@ en:
   aka: [pork vindaloo]
   marinate: "Blend {the garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} with {the vinegar}. Coat {the pork} and chill for {time2}."
   fry: "Brown {the onion} in {the oil} for {time}. Add the meat with its marinade and fry for {time2}."
-  simmer: "Add {the water+sugar}, cover and simmer for {time}, until tender, uncovering near the end to thicken."
+  simmer: "Add {the water+sugar}, cover and simmer for {time}, until tender, uncovering near the end to thicken the sauce."
   tips: "The sharpness mellows overnight."
 es:
   title: Vindaloo de Goa
@@ -43,7 +43,7 @@ fr:
   title: Porc vindaloo de Goa
   marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} et réservez {time2} au frais."
   fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez la viande et sa marinade et faites revenir {time2}."
-  simmer: "Ajoutez {le water+sugar}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour épaissir."
+  simmer: "Ajoutez {le water+sugar}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour faire épaissir la sauce."
   tips: "L'acidité s'arrondit en une nuit."
 de:
   title: Vindaloo aus Goa
@@ -57,4 +57,4 @@ it:
   marinate: "Frullate {il garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {il vinegar}. Condite {il pork} e lasciate in frigorifero {time2}."
   fry: "Dorate {il onion} {nel oil} per {time}. Unite la carne con la marinata e rosolate {time2}."
   simmer: "Aggiungete {il water+sugar}, coprite e cuocete {time}, finché la carne è tenera; alla fine scoprite per addensare."
-  tips: "L'acidità si smorza dopo una notte."
+  tips: "L'acidità si smorza dopo una notte di riposo."

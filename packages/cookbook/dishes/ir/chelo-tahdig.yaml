@@ -18,7 +18,7 @@ en:
   steep: "Wash {the rice} until the water runs clear and soak for {time}. Steep {the saffron} in a few spoonfuls of hot water."
   parboil: "Boil the rice in plenty of water with {salt} for {time}, until soft outside but firm in the centre. Drain and rinse."
   mound: "Put {the oil} and half of the golden infusion in a non-stick pot. Press in a layer of rice, heap the rest loosely on top and poke a few steam holes."
-  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining infusion, wrap the lid in a cloth, tied up clear of the flame, and cook on low for {time2}."
+  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining infusion, wrap the lid in a cloth, tied up clear of the flame, and cook over a low heat for {time2}."
   turn: "Stand the pot in cold water for a moment and turn out, crust up."
   tips: "Turn the pot now and then, so that the crust browns evenly."
 es:
@@ -37,7 +37,7 @@ pt:
   parboil: "Ferva o arroz por {time} em bastante água com {salt}, até ficar macio por fora e firme no centro. Escorra e lave."
   mound: "Ponha {o oil} e metade da infusão em uma panela antiaderente. Aperte uma camada de arroz, amontoe o resto por cima e faça alguns furos."
   steam: "Tampe e cozinhe por {time} em fogo médio. Regue com {o butter} e o resto da infusão, embrulhe a tampa em um pano, preso longe da chama, e deixe por {time2} em fogo mínimo."
-  turn: "Apoie a panela um instante em água fria e desenforme com a crosta para cima."
+  turn: "Mergulhe o fundo da panela por um instante em água fria e desenforme com a crosta para cima."
   tips: "Gire a panela de vez em quando, para a crosta dourar por igual."
 fr:
   title: "Riz iranien au tahdig"
@@ -45,7 +45,7 @@ fr:
   steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez tremper {time}. Faites infuser {le saffron} dans quelques cuillerées d'eau chaude."
   parboil: "Faites bouillir le riz {time} dans beaucoup d'eau avec {du salt} : le cœur doit rester ferme. Égouttez et rincez."
   mound: "Versez {le oil} et la moitié de l'infusion dans une casserole antiadhésive. Tassez une couche de riz, montez le reste en dôme et percez quelques cheminées."
-  steam: "Couvrez et cuisez {time} à feu moyen. Arrosez avec {le butter} et le reste d'infusion, nouez un linge autour du couvercle, loin de la flamme, et laissez {time2} à feu très doux."
+  steam: "Couvrez et cuisez {time} à feu moyen. Arrosez avec {le butter} et le reste d'infusion, nouez un linge autour du couvercle, loin de la flamme, et laissez cuire {time2} à feu très doux."
   turn: "Posez la casserole un instant dans l'eau froide et démoulez, croûte dessus."
   tips: "Tournez parfois la casserole pour une croûte uniforme."
 de:
@@ -63,6 +63,6 @@ it:
   steep: "Lavate {il rice} finché l'acqua è limpida e {rice=lasciatelo} in ammollo {time}. Mettete {il saffron} in infusione in poca acqua calda."
   parboil: "Lessate il riso per {time} in abbondante acqua con {salt}: il cuore deve restare sodo. Scolate e sciacquate."
   mound: "Versate {il oil} e metà dell'infuso in una pentola antiaderente. Pressate uno strato di riso, ammucchiate sopra il resto e fate qualche foro."
-  steam: "Coprite e cuocete {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto, annodate un telo sul coperchio, lontano dalla fiamma, e lasciate {time2} al minimo."
+  steam: "Coprite e cuocete {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto, annodate un telo sul coperchio, lontano dalla fiamma, e cuocete per {time2} al minimo."
   turn: "Posate la pentola un attimo in acqua fredda e capovolgete."
   tips: "Ruotate ogni tanto la pentola per una crosta uniforme."

@@ -43,7 +43,7 @@ pt:
   brown: "Doure {o onion} em um terço {do oil} por {time}. Junte {o meat+turmeric} e doure por {time2}."
   herbs: "Em uma frigideira larga, refogue {o parsley+cilantro+green} no resto do óleo por {time}, em fogo médio, até secar e escurecer bem. Misture {o fenugreek}."
   simmer: "Junte as ervas e {o water} à carne. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
-  finish: "Acrescente {o beans+lime+salt} e cozinhe por {time}, até engrossar e subir um óleo verde."
+  finish: "Acrescente {o beans+lime+salt} e cozinhe por {time}, até engrossar e um óleo verde subir à superfície."
   tips: "Se encontrar limu amani, fure alguns e cozinhe-os com a carne, para dar acidez."
   serve: "Com {basmati-rice}."
 fr:

@@ -12,7 +12,7 @@ steps: { scoop: 10, pour: 1 }
 en:
   title: Affogato
   scoop: "Scoop {the gelato} into small heatproof cups and freeze for {time}, so that it melts slowly."
-  pour: "At the table, pour over {the espresso}[, scatter with {the amaretti}] and eat at once."
+  pour: "At the table, pour {the espresso} over the top[, scatter with {the amaretti}] and eat at once."
 es:
   title: Affogato
   scoop: "Reparte {el gelato} en bolas en tazas pequeñas y congela {time}, para que tarde más en fundirse."

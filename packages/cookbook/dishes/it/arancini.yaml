@@ -26,9 +26,9 @@ en:
   title: "Sicilian arancini"
   aka: [Sicilian rice balls, risotto balls]
   boil: "Simmer {the rice} in {the stock}[ with {the saffron}] for {time}, until the liquid is absorbed. Stir in {the butter}, spread on a tray and cool in the fridge for {time2}."
-  filling: "Meanwhile, fry {the onion+mince} in a spoonful of {the oil} until no pink is left. Add {the tomato+pea+salt}, simmer for {time2}, until very thick, and cool."
-  shape: "With wet hands, hollow a handful of {the rice} in your palm. Fill with a spoonful of sauce and a little of {the cheese}, close and press into a firm ball."
-  coat: "Whisk {the flour+water} to a smooth batter. Dip each ball in it, then roll in {the crumbs}."
+  filling: "Meanwhile, fry {the onion+mince} in a little of {the oil} until no pink is left. Add {the tomato+pea+salt}, simmer for {time2}, until very thick, and cool."
+  shape: "With wet hands, make a hollow in a handful of {the rice} in your palm. Fill with a spoonful of sauce and a little of {the cheese}, close and press into a firm ball."
+  coat: "Whisk {the flour+water} to make a smooth batter. Dip each ball in it, then roll in {the crumbs}."
   fry: "Fry a few at a time for {time}, until deep gold and hot right through. Drain on kitchen paper."
   tips: "Seal every crack with batter, or they will burst in the oil."
 es:
@@ -61,18 +61,18 @@ fr:
 de:
   title: "Sizilianische Arancini"
   aka: [sizilianische Reisbällchen]
-  boil: "{Den rice} {im stock}[ mit {dem saffron}] {time} köcheln lassen, bis alles aufgesogen ist. {Den butter} einrühren, flach ausbreiten und {time2} kalt stellen."
+  boil: "{Den rice} {im stock}[ mit {dem saffron}] {time} köcheln lassen, bis alles aufgesogen ist. {Den butter} einrühren, die Masse flach ausbreiten und {time2} kalt stellen."
   filling: "Inzwischen {den onion+mince} in einem Löffel {oil} braten, bis nichts mehr rosa ist. {Den tomato+pea+salt} zugeben, {time2} sehr dick einkochen und abkühlen lassen."
   shape: "Mit nassen Händen je eine Handvoll {rice} zur Mulde formen. Mit einem Löffel Sauce und etwas {cheese} füllen, schließen und zur festen Kugel drücken."
-  coat: "{Den flour+water} glatt rühren. Jede Kugel eintauchen und {im crumbs} wälzen."
-  fry: "Portionsweise {time} frittieren, bis sie goldbraun und innen heiß sind. Auf Küchenpapier abtropfen lassen."
-  tips: "Jeden Riss gut verschließen, sonst platzen sie im Öl."
+  coat: "{Den flour+water} glatt rühren. Jede Kugel hineintauchen und {im crumbs} wälzen."
+  fry: "Die Kugeln portionsweise {time} frittieren, bis sie goldbraun und innen heiß sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Jeden Riss gut verschließen, sonst platzen die Kugeln im Öl."
 it:
   title: "Arancini siciliani"
   aka: [arancini al ragù]
   boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, fino ad assorbimento. Mantecate con {il butter}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
   filling: "Intanto rosolate {il onion+mince} in un cucchiaio di {oil}, finché non restano parti rosa. Unite {il tomato+pea+salt}, fate restringere bene per {time2} e lasciate raffreddare."
-  shape: "Con le mani bagnate formate nel palmo una conca di {rice}. Farcite con un cucchiaio di ragù e un po' di {cheese}, chiudete e compattate a palla."
-  coat: "Sbattete {il flour+water} in una pastella liscia. Tuffatevi gli arancini e passateli {nel crumbs}."
+  shape: "Con le mani bagnate formate nel palmo una conca di {rice}. Farcite con un cucchiaio di ragù e un po' di {cheese}, chiudete e compattate formando una palla."
+  coat: "Sbattete {il flour+water} fino a ottenere una pastella liscia. Tuffatevi gli arancini e passateli {nel crumbs}."
   fry: "Friggetene pochi alla volta per {time}, finché sono dorati e caldi al cuore. Scolate su carta da cucina."
   tips: "Sigillate ogni crepa con la pastella, o si apriranno nell'olio."

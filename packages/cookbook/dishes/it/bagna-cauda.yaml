@@ -23,7 +23,7 @@ es:
 pt:
   title: Bagna cauda
   poach: "Cozinhe {o garlic} {no milk} por {time} em fogo baixo, até amaciar. Escorra e amasse."
-  melt: "Junte {o anchovy+oil} e mexa por {time} em fogo mínimo, sem deixar fritar, até virar um molho. Mantenha quente à mesa."
+  melt: "Junte {o anchovy+oil} e mexa por {time} em fogo mínimo, sem deixar fritar, até obter um molho. Mantenha quente à mesa."
   serve: "Com {bell-pepper+celery+boiled-potato+bread} para mergulhar."
 fr:
   title: Bagna cauda

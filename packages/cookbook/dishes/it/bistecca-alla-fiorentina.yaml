@@ -15,7 +15,7 @@ en:
   title: "Bistecca alla fiorentina"
   aka: [Florentine steak]
   temper: "Take {the steak}, cut {5 cm} thick, out of the fridge {time} ahead. Burn a wood or charcoal fire down to very hot embers."
-  sear: "Grill, unseasoned, for {time} without moving, then turn with tongs and grill for {time2}."
+  sear: "Grill, unseasoned, for {time} without moving it, then turn with tongs and grill for {time2}."
   stand: "Stand the meat on its bone for {time}; it should stay rare inside. Rest for {time2}, carve and finish with {the salt+pepper+oil}."
   tips: "Buy one thick cut to share: thin ones overcook before they brown."
 es:
@@ -40,7 +40,7 @@ de:
   title: "Bistecca alla fiorentina"
   aka: [Florentiner Steak]
   temper: "{Den steak} ({5 cm} dick) {time} vorher aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
-  sear: "Ungewürzt {time} grillen, mit der Zange wenden und {time2} weitergrillen."
+  sear: "Das Fleisch ungewürzt {time} grillen, mit der Zange wenden und {time2} weitergrillen."
   stand: "Das Fleisch {time} auf den Knochen stellen, innen bleibt es rot. {time2} ruhen lassen, aufschneiden und mit {dem salt+pepper+oil} würzen."
   tips: "Ein dickes Stück zum Teilen kaufen, dünne sind durchgegart, bevor sie bräunen."
 it:

@@ -19,9 +19,9 @@ en:
   title: "Brasato al Barolo"
   aka: [beef braised in Barolo]
   marinate: "Marinate {the beef} in {the wine} with {the onion+carrot+celery+rosemary+clove} for {time} in the fridge."
-  brown: "Drain, keeping everything. Dry the meat and brown in {the oil} for {time}, then add the vegetables for {time2}."
-  braise: "Add the marinade and {the salt}, boil, cover and simmer for {time}, turning now and then, until fork-tender."
-  sauce: "Lift out the meat and any aromatics. Blend and reduce the sauce, and spoon over thick slices."
+  brown: "Drain, keeping everything. Dry the meat and brown in {the oil} for {time}, then add the vegetables and cook for {time2}."
+  braise: "Add the marinade and {the salt}, bring to the boil, cover and simmer for {time}, turning now and then, until fork-tender."
+  sauce: "Lift out the meat and any aromatics. Blend and reduce the sauce, and spoon over thick slices of the meat."
   tips: "It slices more neatly once cooled."
   serve: "With {polenta}."
 es:
@@ -35,7 +35,7 @@ es:
 pt:
   title: "Brasato al Barolo"
   marinate: "Deixe marinar {o beef} {no wine} com {o onion+carrot+celery+rosemary+clove} por {time} na geladeira."
-  brown: "Escorra e guarde tudo. Seque a carne, doure {no oil} por {time} e refogue os legumes por {time2}."
+  brown: "Escorra e guarde tudo. Seque a carne, doure-a {no oil} por {time} e refogue os legumes por {time2}."
   braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até a carne ficar bem macia."
   sauce: "Retire a carne e os aromáticos. Triture o molho, deixe-o reduzir e sirva-o sobre fatias grossas."
   tips: "Depois de fria, a carne é mais fácil de fatiar."
@@ -45,14 +45,14 @@ fr:
   marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."
   brown: "Égouttez en gardant la marinade et les légumes. Épongez la viande, dorez-la {time} dans {le oil}, puis faites revenir les légumes {time2}."
   braise: "Ajoutez la marinade et {le salt}, portez à ébullition, couvrez et laissez mijoter {time} en retournant parfois."
-  sauce: "Retirez la viande, fondante, et les aromates. Mixez et réduisez la sauce, puis nappez-en des tranches épaisses."
+  sauce: "Retirez la viande, fondante, et les aromates. Mixez et réduisez la sauce, puis nappez-en la viande coupée en tranches épaisses."
   tips: "Refroidie, la viande se tranche mieux."
   serve: "Avec {du polenta}."
 de:
   title: "Brasato al Barolo"
   aka: [Rinderbraten in Barolo]
   marinate: "{Den beef} mit {dem wine+onion+carrot+celery+rosemary+clove} {time} im Kühlschrank marinieren."
-  brown: "Abgießen und alles aufheben. Das Fleisch abtupfen und {im oil} {time} anbraten, das Gemüse {time2} mitbraten."
+  brown: "Die Marinade abgießen und auffangen, das Gemüse aufheben. Das Fleisch abtupfen und {im oil} {time} anbraten, das Gemüse {time2} mitbraten."
   braise: "Die Marinade und {den salt} zugeben, aufkochen und zugedeckt {time} weich schmoren, ab und zu wenden."
   sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren, einkochen und über den dick aufgeschnittenen Braten geben."
   tips: "Abgekühlt lässt sich der Braten sauberer schneiden."
@@ -60,7 +60,7 @@ de:
 it:
   title: "Brasato al Barolo"
   marinate: "Marinate {il beef} {nel wine} con {il onion+carrot+celery+rosemary+clove} per {time} in frigorifero."
-  brown: "Scolate conservando tutto. Asciugate la carne, rosolatela {nel oil} per {time} e unite le verdure per {time2}."
+  brown: "Scolate conservando tutto. Asciugate la carne, rosolatela {nel oil} per {time}, poi unite le verdure e fatele insaporire per {time2}."
   braise: "Aggiungete la marinata e {il salt}, portate a bollore, coprite e cuocete piano per {time}, girando ogni tanto."
   sauce: "Togliete la carne dalla casseruola ed eliminate gli aromi. Frullate il fondo di cottura e fatelo restringere finché vela il cucchiaio, poi versatelo sulla carne tagliata a fette spesse."
   tips: "Da freddo si affetta meglio."

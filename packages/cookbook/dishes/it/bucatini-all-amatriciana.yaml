@@ -17,7 +17,7 @@ en:
   crisp: "Fry {the guanciale}[ with {the chilli}] in a dry pan over a medium-low heat for {time}, until crisp. Lift out, leaving the fat behind."
   sauce: "[Pour in {the wine} and let it evaporate. ]Add {the tomato}, crush with a fork and simmer for {time}, until thick and glossy."
   toss: "Toss {the pasta} and {the guanciale} in the sauce with a splash of cooking water. Take off the heat and stir in {the cheese}."
-  tips: "Taste before adding salt, as the other ingredients bring plenty."
+  tips: "Taste before adding salt, as the other ingredients are already salty."
 es:
   title: "Pasta a la amatriciana"
   aka: [salsa amatriciana, espaguetis a la amatriciana]
@@ -48,7 +48,7 @@ de:
 it:
   title: "Pasta all'amatriciana"
   aka: [sugo all'amatriciana]
-  crisp: "Rosolate {il guanciale}[ con {il chilli}] senza grassi per {time} a fuoco medio-basso, fino a {guanciale=renderlo} croccante. Mettete da parte, lasciando il grasso in padella."
+  crisp: "Rosolate {il guanciale}[ con {il chilli}] senza grassi per {time} a fuoco medio-basso, fino a {guanciale=renderlo} {guanciale=croccante}. Mettete da parte, lasciando il grasso in padella."
   sauce: "[Sfumate con {il wine}. ]Unite {il tomato}, schiacciate con la forchetta e cuocete per {time}, finché il sugo è denso e lucido."
   toss: "Saltate nel sugo {il pasta} e {il guanciale} con poca acqua di cottura. Fuori dal fuoco mantecate con {il cheese}."
   tips: "Assaggiate prima di salare: gli altri ingredienti sono già sapidi."

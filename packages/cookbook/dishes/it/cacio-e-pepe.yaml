@@ -13,11 +13,11 @@ steps: { boil: 13, toast: "2, during", paste: "2, during", toss: 4 }
 en:
   title: "Cacio e pepe"
   aka: [cheese and pepper pasta]
-  boil: "Boil {the pasta} in half the usual amount of barely salted water, so that it turns starchy. Stop just short of al dente and keep the water."
+  boil: "Boil {the pasta} in half the usual amount of barely salted water, so that the water turns starchy. Stop just short of al dente and keep the water."
   toast: "Toast {the pepper} in a large dry frying pan over a medium heat for {time}, then add a ladleful of the cooking water."
   paste: "Let another ladleful cool until just warm, and stir enough into {the cheese} to make a thick paste."
   toss: "Finish cooking {the pasta} in the frying pan. Take off the heat, wait for the sizzling to stop, then toss hard with the paste, adding cooking water until creamy."
-  tips: "If the pan is too hot the sauce will clump, so give it a good moment to cool."
+  tips: "If the pan is too hot the sauce will clump, so give it a little time to cool."
 es:
   title: "Pasta cacio e pepe"
   aka: [pasta con queso y pimienta]
@@ -29,7 +29,7 @@ es:
 pt:
   title: "Massa cacio e pepe"
   aka: [macarrão cacio e pepe]
-  boil: "Cozinhe {o pasta} em metade da água habitual, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
+  boil: "Cozinhe {o pasta} em metade da quantidade habitual de água, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
   toast: "Toste {o pepper} em uma frigideira grande por {time}, em fogo médio, e junte uma concha da água do cozimento."
   paste: "Deixe amornar outra concha e junte {ao cheese} o suficiente para formar um creme espesso."
   toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e misture com vigor o creme de queijo, juntando água até ficar cremoso."
@@ -45,7 +45,7 @@ de:
   title: "Cacio e pepe"
   boil: "{Den pasta} in halb so viel Wasser wie sonst und mit wenig Salz knapp bissfest kochen. Das stärkehaltige Wasser aufheben."
   toast: "{Den pepper} in einer großen Pfanne bei mittlerer Hitze {time} rösten und mit einer Kelle Kochwasser ablöschen."
-  paste: "Eine weitere Kelle lauwarm abkühlen lassen und so viel unter {den cheese} rühren, dass eine dicke Paste entsteht."
+  paste: "Eine weitere Kelle lauwarm abkühlen lassen und so viel davon unter {den cheese} rühren, dass eine dicke Paste entsteht."
   toss: "{Den pasta} in der Pfanne fertig garen. Vom Herd ziehen, kurz abkühlen lassen und kräftig mit der Paste schwenken. Kochwasser zugeben, bis die Sauce cremig ist."
   tips: "In einer zu heißen Pfanne klumpt die Sauce, also lieber etwas länger warten."
 it:

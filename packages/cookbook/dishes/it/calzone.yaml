@@ -45,7 +45,7 @@ de:
   aka: [Pizzatasche]
   stretch: "{Den dough} in ein Stück pro Person teilen und jedes rund auf {24 cm} ausziehen."
   fill: "{Den ricotta} mit {pepper} verrühren und je auf eine Hälfte streichen, einen Rand frei lassen. {Den mozzarella+ham} sowie einen Löffel {vom tomato} daraufgeben, zuklappen und fest zudrücken."
-  bake: "Auf ein Blech mit Backpapier legen, oben einstechen und mit {dem oil} und dem Rest {vom tomato} bestreichen. In {time} kräftig braun backen."
+  bake: "Die Teigtaschen auf ein Blech mit Backpapier legen, oben einstechen und mit {dem oil} und dem Rest {vom tomato} bestreichen. In {time} kräftig braun backen."
   tips: "Der Rand muss sauber und trocken bleiben, sonst öffnet sich die Calzone im Ofen."
 it:
   title: "Calzone al forno"
@@ -53,4 +53,4 @@ it:
   stretch: "Dividete {il dough} in un panetto a testa e stendete dei dischi di {24 cm}."
   fill: "Lavorate {il ricotta} con {pepper} e spalmate la crema su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
   bake: "Trasferite su una teglia foderata, bucate la superficie e spennellate con {il oil} e il resto {del tomato}. Infornate per {time}, finché i calzoni sono gonfi e ben dorati."
-  tips: "Tenete il bordo pulito e asciutto, o si aprirà in cottura."
+  tips: "Tenete il bordo pulito e asciutto, o il calzone si aprirà in cottura."

@@ -18,10 +18,10 @@ steps: { sauce: 10, filling: "12, during", heat-oven: 190C, fill: 12, bake: 25 +
 en:
   title: "Spinach and ricotta cannelloni"
   aka: [spinach cannelloni, manicotti]
-  sauce: "Sizzle {the garlic} in {the oil}. Add {the tomato}, half of {the salt} and a glass of water, and simmer for {time}."
+  sauce: "Sizzle {the garlic} in {the oil}. Add {the tomato}, half of {the salt} and a little water, and simmer for {time}."
   filling: "Wilt {the spinach} in a covered pan, cool, squeeze dry and chop. Mix with {the ricotta+egg+nutmeg}, half of {the cheese} and the remaining salt."
   fill: "Pipe the filling into {the tubes}, uncooked. Lay in one layer on a third of the sauce in a {pan 20x30} dish, and cover with the rest of the sauce and {the cheese}."
-  bake: "Bake under foil for {time}, then uncovered for {time2}, until browned and tender to a knife."
+  bake: "Bake under foil for {time}, then uncovered for {time2}, until browned and tender when pierced with a knife."
   tips: "Cover the ends well with sauce, or they will stay hard."
 es:
   title: "Canelones de {ricotta} y {spinach}"
@@ -35,8 +35,8 @@ pt:
   title: "Canelone de {ricotta} e espinafre"
   aka: [canelone de ricota, canelones de espinafres]
   sauce: "Refogue {o garlic} {no oil}. Junte {o tomato}, metade {do salt} e um copo de água e cozinhe por {time}."
-  filling: "Deixe murchar {o spinach} em uma panela tampada, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
-  fill: "Recheie {o tubes} sem cozinhar antes. Arrume sobre um terço do molho em uma travessa de {pan 20x30} e cubra com o resto do molho e {do cheese}."
+  filling: "Cozinhe {o spinach} em uma panela tampada até {spinach=murchar/murcharem}, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
+  fill: "Recheie {o tubes} sem cozinhar antes. Disponha sobre um terço do molho em uma travessa de {pan 20x30} e cubra com o resto do molho e {do cheese}."
   bake: "Asse por {time} com papel-alumínio e por {time2} sem cobrir, até dourar e a massa amaciar."
   tips: "Cubra bem as pontas com molho, senão ficam duras."
 fr:
@@ -44,7 +44,7 @@ fr:
   aka: [cannellonis aux épinards]
   sauce: "Faites revenir {le garlic} dans {le oil}. Ajoutez {le tomato}, la moitié {du salt} et un verre d'eau, et laissez mijoter {time}."
   filling: "Faites tomber {le spinach} à couvert, laissez tiédir, pressez et hachez. Mélangez avec {le ricotta+egg+nutmeg}, la moitié {du cheese} et le sel restant."
-  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez-les sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
+  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez les cannellonis sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
   bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert, jusqu'à ce que le dessus soit gratiné et la pâte tendre."
   tips: "Nappez bien les extrémités, sinon elles resteront dures."
 de:
@@ -53,7 +53,7 @@ de:
   sauce: "{Den garlic} {im oil} andünsten. {Den tomato}, die Hälfte {vom salt} und ein Glas Wasser zugeben und {time} köcheln lassen."
   filling: "{Den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, ausdrücken und hacken. Mit {dem ricotta+egg+nutmeg}, der Hälfte {vom cheese} und dem übrigen Salz mischen."
   fill: "{Den tubes} ungekocht mit dem Spritzbeutel füllen. In einer Form ({pan 20x30}) auf ein Drittel der Sauce legen, mit der übrigen Sauce und dem Rest {vom cheese} bedecken."
-  bake: "Mit Alufolie {time} backen, dann offen {time2}, bis die Oberfläche bräunt und die Rollen weich sind."
+  bake: "Mit Alufolie bedeckt {time} backen, dann offen {time2}, bis die Oberfläche bräunt und die Rollen weich sind."
   tips: "Die Enden gut mit Sauce bedecken, sonst bleiben sie hart."
 it:
   title: "Cannelloni ricotta e spinaci"

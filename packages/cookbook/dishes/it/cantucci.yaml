@@ -17,7 +17,7 @@ en:
   title: "Cantucci"
   aka: [almond biscotti, biscotti]
   dough: "Stir {the egg+sugar+salt} together[ with {the butter+zest}]. Work in {the flour+powder}, then {the almond}, to make a stiff, sticky dough."
-  logs: "With damp hands, shape logs {4 cm} wide, well apart on a lined baking tray. Bake for {time}, until golden and firm."
+  logs: "With damp hands, shape into logs {4 cm} wide and set them well apart on a lined baking tray. Bake for {time}, until golden and firm."
   slice: "Cool for {time}, then cut on the diagonal into {15 mm} slices with a serrated knife."
   dry: "Lay cut side up and bake at {temp} for {time}, until dry. They harden as they cool."
   tips: "They keep for weeks in an airtight jar."
@@ -43,8 +43,8 @@ fr:
   dough: "Mélangez {le egg+sugar+salt}[ avec {le butter+zest}]. Incorporez {le flour+powder}, puis {le almond}, pour obtenir une pâte ferme et collante."
   logs: "Les mains humides, formez des boudins de {4 cm} de large, bien espacés sur une plaque chemisée. Enfournez {time}, jusqu'à ce qu'ils soient dorés et fermes."
   slice: "Laissez tiédir {time}, puis coupez en biais des tranches de {15 mm} au couteau-scie."
-  dry: "Posez-les à plat et faites sécher {time} à {temp}. Elles durcissent en refroidissant."
-  tips: "Ils se gardent des semaines dans une boîte hermétique."
+  dry: "Posez-les à plat et faites-les sécher {time} à {temp}. Elles durcissent en refroidissant."
+  tips: "Les cantucci se gardent des semaines dans une boîte hermétique."
 de:
   title: "Cantuccini"
   aka: [italienisches Mandelgebäck, Biscotti]
@@ -52,7 +52,7 @@ de:
   logs: "Mit feuchten Händen {4 cm} breite Rollen formen und mit Abstand auf ein Blech mit Backpapier legen. In {time} goldgelb und fest backen."
   slice: "{time} abkühlen lassen, dann mit dem Sägemesser schräg in {15 mm} dicke Scheiben schneiden."
   dry: "Mit der Schnittfläche nach oben bei {temp} {time} trocknen. Beim Abkühlen werden sie hart."
-  tips: "In einer dichten Dose halten sie wochenlang."
+  tips: "In einer dichten Dose halten sich die Cantuccini wochenlang."
 it:
   title: "Cantucci alle mandorle"
   aka: [cantucci toscani, tozzetti]

@@ -29,7 +29,7 @@ pt:
   title: "Alcachofras à romana"
   trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire o feno. Reserve em água com {o lemon}."
   stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro."
-  braise: "Arrume com o talo para cima em uma panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
+  braise: "Disponha com o talo para cima em uma panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
   tips: "Uma folha de papel-manteiga sob a tampa segura o vapor."
 fr:
   title: "Artichauts à la romaine"

@@ -31,7 +31,7 @@ pt:
   title: "Chiacchiere"
   aka: [grostoli]
   knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
-  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um corte no meio."
+  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um golpe no meio de cada um."
   fry: "Frite aos poucos, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
   tips: "Quanto mais fina a massa, mais bolhas."
 fr:

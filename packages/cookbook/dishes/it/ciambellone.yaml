@@ -46,7 +46,7 @@ de:
   aka: [italienischer Frühstückskuchen]
   whisk: "{Den egg+sugar+salt+zest} {time} schlagen, bis die Masse hell ist und ihr Volumen verdreifacht hat."
   batter: "{Den oil+milk} unter Rühren einlaufen lassen. {Den flour+powder} darübersieben und unterheben, bis der Teig glatt ist."
-  bake: "In eine gefettete, bemehlte Kranzform ({pan 24}) füllen. {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
+  bake: "Den Teig in eine gefettete, bemehlte Kranzform ({pan 24}) füllen. {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Zum Marmorieren etwas {cocoa} unter ein Drittel des Teigs rühren."
 it:
   title: "Ciambellone soffice"

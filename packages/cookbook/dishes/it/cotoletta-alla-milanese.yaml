@@ -18,7 +18,7 @@ en:
   coat: "Dip in {the egg}, then in {the crumbs}, pressing firmly with your palm."
   fry: "Heat {the butter} in a wide pan over a medium heat. Fry in batches for {time} a side, spooning the fat over the bone, until deep gold and just cooked through."
   finish: "Drain on a rack and sprinkle with {salt}.[ Serve with {the lemon}.]"
-  tips: "Salt only after frying, or the crust will come away."
+  tips: "Add salt only after frying, or the crust will come away."
 es:
   title: "Cotoletta a la milanesa"
   aka: [chuleta a la milanesa]
@@ -47,8 +47,8 @@ de:
   title: "Cotoletta alla milanese"
   aka: [Mailänder Kotelett, Mailänder Schnitzel]
   flatten: "{Den veal} am Rand einschneiden und mit Knochen auf {15 mm} flach klopfen."
-  coat: "Erst durch {den egg} ziehen, dann {im crumbs} wenden und die Panade fest andrücken."
-  fry: "{Den butter} in einer weiten Pfanne mittelstark erhitzen. Das Fleisch portionsweise je Seite {time} goldbraun und gar braten, dabei am Knochen mit Fett begießen."
+  coat: "Das Fleisch erst durch {den egg} ziehen, dann {im crumbs} wenden und die Panade fest andrücken."
+  fry: "{Den butter} in einer weiten Pfanne mittelstark erhitzen. Die Koteletts portionsweise je Seite {time} goldbraun und gar braten, dabei am Knochen mit Fett begießen."
   finish: "Auf einem Gitter abtropfen lassen und mit {salt} bestreuen.[ Mit {dem lemon} servieren.]"
   tips: "Erst nach dem Braten salzen, sonst löst sich die Kruste."
 it:

@@ -16,8 +16,8 @@ en:
   title: "Focaccia"
   aka: [rosemary focaccia, focaccia bread]
   knead: "Mix {the flour+yeast+water}, then work in a third of {the oil} and most of {the salt}. Knead the soft dough for {time}, until elastic."
-  spread: "Oil a {pan 30x40} tin generously and press the dough towards the corners. Cover for {time}, then stretch to fill the tin."
-  dimple: "Dissolve the remaining salt in half a small glass of water and pour over with the remaining oil. Press deep dimples all over with your fingers[, scatter with {the rosemary}] and leave for {time}."
+  spread: "Oil a {pan 30x40} tin generously and press the dough towards the corners. Cover and leave for {time}, then stretch to fill the tin."
+  dimple: "Dissolve the remaining salt in a little water and pour over with the remaining oil. Press deep dimples all over with your fingers[, scatter with {the rosemary}] and leave for {time}."
   bake: "Bake low in the oven for {time}, until golden. Move to a rack so that the base stays crisp."
   tips: "The pools of brine look like too much, but they keep the dimples soft."
 es:

@@ -14,7 +14,7 @@ steps: { cook: 8, chill: 4h, churn: 30 + 2h }
 en:
   title: "Fior di latte gelato"
   aka: [homemade ice cream]
-  cook: "Whisk {the sugar+starch+powder} into {the milk} and stir over a medium heat until it just bubbles and thickens slightly. Stir in {the cream} and let cool."
+  cook: "Whisk {the sugar+starch+powder} into {the milk} and stir over a medium heat until it just bubbles and thickens slightly. Stir in {the cream} and leave to cool."
   churn: "Churn in a machine for about {time}, until thick, then firm up in the freezer for {time2}."
   tips: "Without a machine, freeze in a shallow tub and beat every half hour."
 es:
@@ -28,7 +28,7 @@ pt:
   aka: [sorvete caseiro, sorvete de nata]
   cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em fogo médio até começar a ferver e encorpar. Junte {o cream} e deixe esfriar."
   churn: "Bata na sorveteira por cerca de {time}, até firmar, e congele por {time2}."
-  tips: "Sem máquina, congele em um recipiente raso e bata a cada meia hora."
+  tips: "Se não tiver máquina, congele a mistura em um recipiente raso e bata a cada meia hora."
 fr:
   title: "Glace fior di latte"
   aka: [glace maison, glace au lait]
@@ -39,7 +39,7 @@ de:
   title: "Fior-di-Latte-Eis"
   aka: [Milcheis]
   cook: "{Den sugar+starch+powder} {im milk} auflösen und bei mittlerer Hitze unter Rühren kurz aufkochen. {Den cream} einrühren und abkühlen lassen."
-  churn: "In der Eismaschine etwa {time} cremig rühren, dann {time2} gefrieren lassen."
+  churn: "Die Masse in der Eismaschine etwa {time} cremig rühren, dann {time2} gefrieren lassen."
   tips: "Ohne Maschine die Masse in einer flachen Form einfrieren und halbstündlich durchrühren."
 it:
   title: "Gelato fiordilatte"

@@ -17,7 +17,7 @@ en:
   aka: [semolina gnocchi]
   cook: "Bring {the milk+salt+nutmeg} to the boil with half of {the butter}. Whisk in {the semolina} and stir over a low heat for {time2}, until very thick."
   spread: "Off the heat, beat in {the yolk} and half of {the parmesan}. Spread {1 cm} thick on a wet tray and cool for {time2}."
-  bake: "Cut {5 cm} rounds and overlap in a greased dish. Top with the remaining {butter+parmesan} and bake for {time}, until golden."
+  bake: "Cut out {5 cm} rounds and overlap in a greased dish. Top with the remaining {butter+parmesan} and bake for {time}, until golden."
   tips: "Tuck the trimmings under the rounds."
 es:
   title: "Ñoquis a la romana"
@@ -42,8 +42,8 @@ fr:
 de:
   title: "Gnocchi alla romana"
   aka: [Grießgnocchi]
-  cook: "{Den milk+salt+nutmeg} mit der Hälfte {vom butter} aufkochen. {Den semolina} einrieseln lassen und bei schwacher Hitze {time2} dick rühren."
-  spread: "Vom Herd nehmen, {den yolk} und die Hälfte {vom parmesan} einrühren. {1 cm} dick auf ein nasses Blech streichen, {time2} abkühlen lassen."
+  cook: "{Den milk+salt+nutmeg} mit der Hälfte {vom butter} aufkochen. {Den semolina} einrieseln lassen und bei schwacher Hitze {time2} zu einem dicken Brei rühren."
+  spread: "Vom Herd nehmen, {den yolk} und die Hälfte {vom parmesan} einrühren. Die Masse {1 cm} dick auf ein nasses Blech streichen und {time2} abkühlen lassen."
   bake: "Taler von {5 cm} ausstechen und überlappend in eine gefettete Form legen. Mit dem Rest {vom butter+parmesan} {time} goldbraun überbacken."
   tips: "Die Reste unter den Talern verstecken."
 it:

@@ -16,7 +16,7 @@ steps: { heat-oven: 240C, sauce: 14, boil: "10, during", bake: 8-10 }
 en:
   title: "Gnocchi alla sorrentina"
   aka: [baked gnocchi with tomato and mozzarella, gnocchi bake]
-  sauce: "Colour {the garlic} in {the oil}, add {the tomato+salt+basil} and simmer for {time}. Remove {the garlic}."
+  sauce: "Lightly brown {the garlic} in {the oil}, add {the tomato+salt+basil} and simmer for {time}. Remove {the garlic}."
   boil: "Meanwhile, boil {the gnocchi} in salted water, lifting them into the sauce as they float."
   bake: "Layer in an ovenproof dish with {the mozzarella+cheese}. Bake near the top of the oven for {time}, until bubbling and browned in spots."
   tips: "Drain {mozzarella.sg} well, so that the sauce stays thick."
@@ -32,7 +32,7 @@ pt:
   aka: [nhoque gratinado]
   sauce: "Doure {o garlic} {no oil}, junte {o tomato+salt+basil} e cozinhe por {time}. Retire {o garlic}."
   boil: "Enquanto isso, cozinhe {o gnocchi} em água com sal e passe para o molho o que for subindo."
-  bake: "Alterne em uma travessa com {o mozzarella+cheese}. Gratine na parte alta do forno por {time}, até borbulhar e dourar."
+  bake: "Disponha em uma travessa, em camadas alternadas com {o mozzarella+cheese}. Gratine na parte alta do forno por {time}, até borbulhar e dourar."
   tips: "Escorra bem {o mozzarella.sg}, para o molho não ficar aguado."
 fr:
   title: "Gnocchis à la sorrentine"

@@ -36,15 +36,15 @@ pt:
   rice: "Descasque {o potato} ainda {potato=quente} e passe pelo espremedor. Espalhe e deixe o vapor sair por {time}."
   dough: "Junte {o egg+salt+nutmeg} e, em seguida, quase toda {o flour}. Misture depressa, sem sovar, até obter uma massa macia."
   shape: "Com o resto {do flour}, faça rolos de {2 cm} de espessura e corte em pedacinhos. Marque cada um com um garfo."
-  cook: "Cozinhe aos poucos em água com sal, em fervura branda, e retire logo depois que subirem."
+  cook: "Cozinhe-os aos poucos em água com sal, em fervura branda, e retire-os logo depois que subirem."
   tips: "Batatas mais secas deixam a massa mais leve."
   serve: "Com {butter} e {sage}, ou com {tomato-sauce}."
 fr:
   title: "Gnocchis de pommes de terre"
   aka: [gnocchis, gnocchis maison]
-  rice: "Pelez {le potato} à chaud et passez la chair au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper {time}."
+  rice: "Pelez {le potato} à chaud et passez la chair au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper pendant {time}."
   dough: "Ajoutez {le egg+salt+nutmeg}, ainsi que presque toute {le flour}. Rassemblez vite en une pâte souple, sans pétrir."
-  shape: "Avec le reste {du flour}, roulez des boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
+  shape: "Farinez avec le reste {du flour}, roulez des boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
   cook: "Pochez-les en plusieurs fois dans de l'eau salée frémissante et retirez-les peu après qu'ils sont remontés à la surface."
   tips: "Une variété farineuse donne une pâte plus légère."
   serve: "Avec {du butter} et {du sage}, ou {du tomato-sauce}."

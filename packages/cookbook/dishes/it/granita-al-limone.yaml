@@ -23,8 +23,8 @@ pt:
   title: "Granita de limão"
   aka: [raspadinha de limão]
   syrup: "Aqueça {o water+sugar} até dissolver e deixe esfriar por {time2}. Junte o suco {do lemon}, coado."
-  freeze: "Congele em um recipiente raso por cerca de {time}, batendo a cada meia hora, até virar uma neve fina."
-  tips: "Se endurecer, parta-a em pedaços e triture por alguns segundos."
+  freeze: "Congele em um recipiente raso por cerca de {time}, batendo a cada meia hora, até parecer neve fina."
+  tips: "Se a granita endurecer, parta-a em pedaços e triture-a por alguns segundos."
 fr:
   title: "Granité sicilien au citron"
   aka: [granité au citron]
@@ -34,10 +34,10 @@ fr:
 de:
   title: "Sizilianische Zitronengranita"
   syrup: "{Den water+sugar} erwärmen, bis alles gelöst ist, und {time2} abkühlen lassen. Den Saft {vom lemon} durch ein Sieb dazugießen."
-  freeze: "In einer flachen Schale etwa {time} gefrieren lassen und halbstündlich kräftig durchrühren, bis feiner Schnee entsteht."
-  tips: "Wird die Granita zu hart, in Stücke brechen und kurz mixen."
+  freeze: "Die Mischung in einer flachen Schale etwa {time} gefrieren lassen und halbstündlich kräftig durchrühren, bis feiner Schnee entsteht."
+  tips: "Zu hart gewordene Granita in Stücke brechen und kurz mixen."
 it:
   title: "Granita al limone"
   syrup: "Scaldate {il water} con {il sugar} finché lo sciroppo è limpido, poi fatelo raffreddare per {time2}. Unite il succo {del lemon}, filtrandolo con un colino."
   freeze: "Congelate in una vaschetta bassa per circa {time}, mescolando con la frusta ogni mezz'ora, finché la granita è fine e cremosa."
-  tips: "Se indurisce, spezzatela e frullatela per pochi secondi."
+  tips: "Se si indurisce, spezzatela e frullatela per pochi secondi."

@@ -14,7 +14,7 @@ steps: { mix: 15, knead: 10, rise: 2h, ball: 45, bake: "8-10, 250C" }
 en:
   title: "Homemade pizza dough"
   aka: [pizza dough, pizza base, pizza crust]
-  mix: "Stir {the yeast} into {the water} and mix in {the flour} until no dry patches remain. Cover for {time}."
+  mix: "Stir {the yeast} into {the water} and mix in {the flour} until no dry patches remain. Cover and leave for {time}."
   knead: "Add {the salt+oil} and knead for {time}, until the dough is smooth and stretches without tearing."
   ball: "Divide into one tight ball per person, cover and rest for {time}."
   bake: "Stretch by hand from the centre outwards and add your toppings. Bake on a preheated tray at {temp} for {time}, until the rim is brown."
@@ -49,13 +49,13 @@ de:
   mix: "{Den yeast} {im water} auflösen und {den flour} untermischen, bis nichts mehr trocken ist. Zugedeckt {time} stehen lassen."
   knead: "{Den salt+oil} zugeben und {time} kneten, bis der Teig glatt ist und sich dehnen lässt, ohne zu reißen."
   ball: "Pro Person eine straffe Kugel formen und zugedeckt {time} ruhen lassen."
-  bake: "Mit den Händen von innen nach außen ausziehen und belegen. Auf einem vorgeheizten Blech bei {temp} {time} backen, bis der Rand bräunt."
+  bake: "Die Kugeln mit den Händen von innen nach außen ausziehen und belegen. Auf einem vorgeheizten Blech bei {temp} {time} backen, bis der Rand bräunt."
   tips: "Noch aromatischer wird der Teig, wenn er über Nacht im Kühlschrank geht."
 it:
   title: "Impasto per la pizza"
   aka: [pasta per pizza]
   mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite e fate riposare per {time}."
   knead: "Aggiungete {il salt+oil} e impastate per {time}, finché l'impasto è liscio e si allunga senza strapparsi."
-  ball: "Formate un panetto ben teso a testa, coprite e lasciate riposare per {time}."
+  ball: "Formate un panetto ben teso per persona, coprite e lasciate riposare per {time}."
   bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete per {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
   tips: "Sarà più saporito se lievita tutta la notte in frigorifero."

@@ -39,7 +39,7 @@ pt:
 fr:
   title: "Salade de riz à l'italienne"
   aka: [salade de riz italienne]
-  boil: "Faites cuire {le rice} al dente dans beaucoup d'eau salée[, en ajoutant {le pea} les dernières minutes]. Rafraîchissez à l'eau froide et égouttez bien."
+  boil: "Faites cuire {le rice} al dente dans beaucoup d'eau salée[, en ajoutant {le pea} pour les dernières minutes]. Rafraîchissez à l'eau froide et égouttez bien."
   cut: "Pendant ce temps, coupez {le pickles+olive+egg} en petits morceaux et mettez le tout dans un saladier avec {le tomato+tuna+cheese}."
   toss: "Ajoutez {le rice+oil}, mélangez et rectifiez en {salt}."
   tips: "Gardez la salade au frais et mangez-la au plus tard le lendemain."

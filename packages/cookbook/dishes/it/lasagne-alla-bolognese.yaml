@@ -26,9 +26,9 @@ en:
   title: "Lasagne alla bolognese"
   aka: [beef lasagne, beef lasagna, meat lasagna, classic lasagne]
   brown: "Soften {the onion+carrot+celery} in {the oil} over a medium heat for {time}. Add {the meat} and fry for {time2}, until browned with no pink left."
-  simmer: "[Add {the wine} and let it boil away. ]Stir in {the tomato}, a glass of water and half of {the salt}. Simmer half covered for {time}."
+  simmer: "[Add {the wine} and let it boil away. ]Stir in {the tomato}, a little water and half of {the salt}. Simmer half covered for {time}."
   white: "For the béchamel, melt {the butter}, stir in {the flour} and let it foam, then gradually whisk in {the milk}. Simmer until it coats a spoon and season with the rest of {the salt}[ and {the nutmeg}]."
-  layer: "Spread a little ragù in a {pan 20x30} dish. Layer {the sheets}, the ragù, the béchamel and {the cheese} until all is used, ending with béchamel and cheese."
+  layer: "Spread a little ragù in a {pan 20x30} dish. Layer {the sheets}, the ragù, the béchamel and {the cheese} until everything is used up, ending with béchamel and cheese."
   bake: "Bake for {time}, until golden and bubbling. Rest for {time2} before cutting."
   tips: "Keep both sauces fairly loose, as dry pasta soaks up a lot of liquid."
 es:
@@ -93,8 +93,8 @@ variants:
       title: "Vegetable lasagne"
       aka: [vegetarian lasagne, vegetarian lasagna, veggie lasagne, veggie lasagna]
       brown: "Soften {the onion+carrot} in {the oil} in a wide pan over a medium heat for {time}. Turn up the heat, add {the zucchini+eggplant+sweet} and fry for {time2}, until golden."
-      simmer: "Stir in {the tomato}, a glass of water and half of {the salt}. Simmer half covered for {time}, until the vegetables are tender.[ Add {the basil}.]"
-      layer: "Spread a little of the vegetable sauce in a {pan 20x30} dish. Layer {the sheets}, the vegetables, the béchamel and {the cheese} until all is used, ending with béchamel and cheese."
+      simmer: "Stir in {the tomato}, a little water and half of {the salt}. Simmer half covered for {time}, until the vegetables are tender.[ Add {the basil}.]"
+      layer: "Spread a little of the vegetable sauce in a {pan 20x30} dish. Layer {the sheets}, the vegetables, the béchamel and {the cheese} until everything is used up, ending with béchamel and cheese."
     en-US: { title: Vegetable lasagna }
     es:
       title: "Lasaña de verduras"

@@ -18,7 +18,7 @@ en:
   fill: "Trim the crusts from {the bread}. Sandwich {the mozzarella} between the slices, leaving a border, then press shut and cut into triangles."
   coat: "Beat {the egg} with {the milk}. Dip the triangles in {the flour}, the beaten mixture and {the crumbs}, sealing every edge."
   fry: "Fry a few at a time, turning once, until golden. Drain and eat hot."
-  tips: "Coat them twice and nothing leaks out."
+  tips: "Coat them twice and nothing will leak out."
 es:
   title: Mozzarella in carrozza
   fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin llegar al borde, presiona y corta en triángulos."
@@ -27,10 +27,10 @@ es:
   tips: "Con un doble rebozado no se escapa el relleno."
 pt:
   title: Mozzarella in carrozza
-  fill: "Tire a casca {do bread}. Ponha {o mozzarella} entre as fatias, sem chegar à borda, aperte e corte em triângulos."
+  fill: "Tire a crosta {do bread}. Ponha {o mozzarella} entre as fatias, sem chegar à borda, aperte e corte em triângulos."
   coat: "Bata {o egg} com {o milk}. Passe os triângulos {no flour}, nessa mistura e {no crumbs}, fechando bem os lados."
-  fry: "Frite poucos por vez, dos dois lados, até dourar. Escorra e sirva quente."
-  tips: "Se forem empanados duas vezes, o recheio não escapa."
+  fry: "Frite poucos de cada vez, dos dois lados, até dourar. Escorra e sirva quente."
+  tips: "Se os triângulos forem empanados duas vezes, o recheio não escapa."
 fr:
   title: Mozzarella in carrozza
   fill: "Écroûtez {le bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez et coupez en triangles."
@@ -41,8 +41,8 @@ de:
   title: Mozzarella in carrozza
   fill: "{Den bread} entrinden. {Den mozzarella} zwischen die Scheiben legen, einen Rand frei lassen, andrücken und in Dreiecke schneiden."
   coat: "{Den egg} mit {dem milk} verquirlen. Die Dreiecke {im flour}, in dieser Mischung und {im crumbs} wenden, auch die Kanten."
-  fry: "Portionsweise von beiden Seiten goldbraun ausbacken. Abtropfen lassen und heiß essen."
-  tips: "Doppelt paniert läuft nichts aus."
+  fry: "Die Dreiecke portionsweise von beiden Seiten goldbraun ausbacken. Abtropfen lassen und heiß essen."
+  tips: "Mit doppelter Panade läuft nichts aus."
 it:
   title: Mozzarella in carrozza
   fill: "Togliete la crosta {al bread}. Chiudete {il mozzarella} tra le fette lasciando libero il bordo, premete e tagliate a triangoli."

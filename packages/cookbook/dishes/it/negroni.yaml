@@ -19,7 +19,7 @@ es:
   stir: "Llena vasos bajos con {el ice}. Vierte {el gin+bitter+vermouth} y remueve {time}, hasta que esté muy frío.[ Añade una rodaja de {orange.sg}.]"
 pt:
   title: Negroni
-  stir: "Encha copos baixos com {o ice}. Despeje {o gin+bitter+vermouth} e mexa por {time}, até gelar bem.[ Junte uma fatia de {orange.sg}.]"
+  stir: "Encha copos baixos com {o ice}. Despeje {o gin+bitter+vermouth} e mexa por {time}, até a bebida ficar bem gelada.[ Junte uma fatia de {orange.sg}.]"
 fr:
   title: Negroni
   stir: "Remplissez des verres bas {de ice}. Versez {le gin+bitter+vermouth} et remuez {time} à la cuillère.[ Ajoutez une tranche {de orange.sg}.]"

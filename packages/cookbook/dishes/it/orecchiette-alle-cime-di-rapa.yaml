@@ -53,4 +53,4 @@ it:
   boil: "Lessate {il greens} per un paio di minuti in abbondante acqua salata. Buttate {il pasta} e cuocete tutto insieme al dente. Scolate tenendo da parte un mestolo d'acqua."
   sizzle: "Intanto [tostate {il crumbs} in una padella larga, tenete da parte e ]soffriggete dolcemente {il garlic+anchovy+chilli} {nel oil}."
   toss: "Saltate il tutto nel soffritto a fuoco vivo con poca acqua di cottura, finché la verdura diventa cremosa.[ Cospargete con {il crumbs}.]"
-  tips: "Usate solo foglie, cimette e gambi sottili: quelli grossi restano filosi."
+  tips: "Usate solo foglie, cimette e gambi sottili: quelli grossi restano fibrosi."

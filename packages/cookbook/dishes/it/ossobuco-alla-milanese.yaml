@@ -23,8 +23,8 @@ en:
   title: "Ossobuco alla milanese"
   aka: [braised veal shanks]
   brown: "Snip the membrane around each slice of {the veal} to stop it curling. Season with {the salt}, dust with {the flour} and brown on both sides in {the butter} over a medium-high heat. Lift out."
-  soften: "Soften {the onion+carrot} in the same pan for {time}. Return the meat in one layer, add {the wine} and let it boil down."
-  braise: "Add {the stock+tomato}. Cover and braise over a low heat for {time}, turning once, until the meat parts from the bone."
+  soften: "Soften {the onion+carrot} in the same pan for {time}. Return the meat to the pan in one layer, add {the wine} and let it boil down."
+  braise: "Add {the stock+tomato}. Cover and braise over a low heat for {time}, turning once, until the meat comes away from the bone."
   gremolata: "Finely chop {the parsley+garlic} with the zest of {the lemon}. Scatter this gremolata over the meat just before serving."
   tips: "Turn the slices with a wide spatula, so that the marrow stays in the bone."
   serve: "With saffron risotto or {polenta}."
@@ -40,8 +40,8 @@ es:
 pt:
   title: "Ossobuco à milanesa"
   aka: [ossobuco com gremolata]
-  brown: "Dê pequenos cortes na borda {do veal}, para não enrolar. Tempere com {o salt}, passe {no flour} e doure dos dois lados {no butter}, em fogo médio-alto. Retire."
-  soften: "Refogue {o onion+carrot} na mesma panela por {time}. Arrume a carne em uma camada, regue com {o wine} e deixe reduzir."
+  brown: "Dê pequenos cortes na borda {do veal}, para a carne não enrolar. Tempere com {o salt}, passe {no flour} e doure dos dois lados {no butter}, em fogo médio-alto. Retire."
+  soften: "Refogue {o onion+carrot} na mesma panela por {time}. Disponha a carne em uma só camada, regue com {o wine} e deixe reduzir."
   braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne se soltar do osso."
   gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata na hora de servir."
   tips: "Vire as peças com uma espátula larga, para não perder o tutano."

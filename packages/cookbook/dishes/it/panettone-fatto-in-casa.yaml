@@ -23,7 +23,7 @@ en:
   title: "Homemade panettone"
   sponge: "Mix {the yeast+milk} with a third of {the flour}. Cover and leave for {time2}."
   knead: "Add the remaining {flour} with {the egg+sugar+salt} and knead in a mixer for {time}, until elastic. Work in {the butter} bit by bit, then {the zest+vanilla+raisin+peel}. Cover and chill for {time2}."
-  shape: "Shape a tight ball, put in a tall {pan 18} paper mould and leave somewhere warm for about {time2}, until near the rim."
+  shape: "Shape into a tight ball, put in a tall {pan 18} paper mould and leave somewhere warm for about {time2}, until the dough has risen almost to the rim."
   bake: "Cut a cross on top and bake low in the oven for {time}, until a skewer comes out dry. Push long skewers through the base and hang upside down for {time2}."
   tips: "Cover with foil if the top darkens early."
 es:
@@ -39,7 +39,7 @@ pt:
   sponge: "Misture {o yeast+milk} com um terço {do flour}. Cubra e deixe descansar por {time2}."
   knead: "Junte o restante {do flour} com {o egg+sugar+salt} e sove na batedeira por {time}, até a massa ficar elástica. Incorpore {o butter} aos poucos e depois {o zest+vanilla+raisin+peel}. Cubra e leve à geladeira por {time2}."
   shape: "Molde uma bola, ponha-a em uma forma alta de papel de {pan 18} e deixe crescer por cerca de {time2}, quase até a borda."
-  bake: "Corte uma cruz e asse na parte baixa do forno por {time}, até o palito sair seco. Atravesse a base com espetos e pendure de cabeça para baixo por {time2}."
+  bake: "Faça um corte em cruz no topo e asse na parte baixa do forno por {time}, até o palito sair seco. Atravesse a base com espetos e pendure de cabeça para baixo por {time2}."
   tips: "Cubra com papel-alumínio se escurecer cedo demais."
 fr:
   title: "Panettone maison"
@@ -53,7 +53,7 @@ de:
   sponge: "{Den yeast+milk} mit einem Drittel {vom flour} verrühren. Abgedeckt {time2} gehen lassen."
   knead: "Den Rest {vom flour} mit {dem egg+sugar+salt} zugeben und {time} in der Maschine elastisch kneten. Nach und nach {den butter}, dann {den zest+vanilla+raisin+peel} einarbeiten. Abgedeckt {time2} kühlen."
   shape: "Den Teig zu einer straffen Kugel formen und in einer hohen Papierform ({pan 18}) etwa {time2} bis knapp zum Rand gehen lassen."
-  bake: "Kreuzweise einschneiden und unten im Ofen {time} backen, Stäbchenprobe machen. Spieße durch den Boden stecken und den Panettone {time2} kopfüber aufhängen."
+  bake: "Kreuzweise einschneiden und unten im Ofen {time} backen, dann die Stäbchenprobe machen. Spieße durch den Boden stecken und den Panettone {time2} kopfüber aufhängen."
   tips: "Den Panettone mit Alufolie abdecken, wenn er zu früh bräunt."
 it:
   title: "Panettone fatto in casa"

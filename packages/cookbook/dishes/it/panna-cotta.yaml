@@ -36,7 +36,7 @@ pt:
   heat: "Aqueça {o cream+sugar+vanilla} em fogo baixo até soltar vapor, sem ferver."
   pour: "Fora do fogo, dissolva bem {o gelatine} na mistura. Deixe amornar por {time}, mexa e distribua em forminhas."
   turn: "Mergulhe as forminhas rapidamente em água quente e desenforme.[ Sirva com {o berries}.]"
-  tips: "Se fizer em copos, não precisa desenformar."
+  tips: "Se usar copos, não é preciso desenformar."
 fr:
   title: "Panna cotta"
   aka: [panna cotta à la vanille]
@@ -51,7 +51,7 @@ de:
   heat: "{Den cream+sugar+vanilla} sanft erhitzen, bis es dampft. Nicht kochen."
   pour: "Vom Herd nehmen und {den gelatine} darin auflösen. {time} abkühlen lassen, umrühren und in Förmchen füllen."
   turn: "Die Förmchen kurz in heißes Wasser tauchen und die Creme auf Teller stürzen.[ Mit {dem berries} servieren.]"
-  tips: "In Gläsern entfällt das Stürzen."
+  tips: "Wer die Creme in Gläser füllt, spart sich das Stürzen."
 it:
   title: "Panna cotta"
   aka: [panna cotta alla vaniglia]

@@ -33,7 +33,7 @@ pt:
   steep: "Deixe {o onion} {no vinegar} por {time}. Misture {o tomato} com {o salt} em uma tigela grande."
   wet: "Molhe {o bread} com água fria só até amaciar, esprema bem e desfaça em pedaços na tigela."
   toss: "Junte {o onion} com o líquido e depois {o cucumber+basil+oil}. Misture e espere pelo menos {time}."
-  tips: "Prefira um miolo firme e rústico; o macio vira papa."
+  tips: "Prefira um pão rústico, de miolo firme; o macio fica em papa."
 fr:
   title: "Panzanella"
   aka: [salade de pain toscane]

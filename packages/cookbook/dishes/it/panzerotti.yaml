@@ -14,9 +14,9 @@ steps: { balls: 5 + 30, fill: 15, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: "Apulian panzerotti"
   balls: "Divide {the dough} into small balls, cover and leave for {time2}. Meanwhile, drain {the mozzarella+tomato} in a sieve and mix with {the oregano+salt}."
-  fill: "Roll into {15 cm} rounds and put a spoonful on each. Fold, press out the air and seal firmly."
+  fill: "Roll into {15 cm} rounds and put a spoonful of filling on each. Fold, press out the air and seal firmly."
   fry: "Fry a few at a time, turning once, until puffed and golden. Drain."
-  tips: "Keep the rims dry, or they will open and spit."
+  tips: "Keep the edges dry, or the panzerotti will open and spit."
 es:
   title: "Panzerotti de Apulia"
   balls: "Divide {el dough} en bolitas, tapa y deja reposar {time2}. Mientras, escurre {el mozzarella+tomato} y mezcla con {el oregano+salt}."
@@ -27,7 +27,7 @@ pt:
   title: "Panzerotti"
   aka: [fogazza]
   balls: "Divida {o dough} em bolinhas, cubra e deixe descansar por {time2}. Enquanto isso, escorra {o mozzarella+tomato} e misture com {o oregano+salt}."
-  fill: "Estenda discos de {15 cm} e ponha uma colherada em cada um. Dobre, tire o ar e feche bem."
+  fill: "Estenda discos de {15 cm} e ponha uma colherada de recheio em cada um. Dobre, tire o ar e feche bem."
   fry: "Frite aos poucos, virando, até incharem e dourarem. Escorra."
   tips: "Mantenha as bordas secas, senão os panzerotti abrem durante a fritura."
 fr:
@@ -40,11 +40,11 @@ de:
   title: "Apulische Panzerotti"
   balls: "{Den dough} zu kleinen Kugeln formen und abgedeckt {time2} ruhen lassen. {Den mozzarella+tomato} abtropfen lassen und mit {dem oregano+salt} mischen."
   fill: "Die Kugeln zu Kreisen von {15 cm} ausrollen und je einen Löffel Füllung daraufgeben. Zuklappen, die Luft herausdrücken und fest verschließen."
-  fry: "Portionsweise unter Wenden goldbraun frittieren und abtropfen lassen."
+  fry: "Die Taschen portionsweise unter Wenden goldbraun frittieren und abtropfen lassen."
   tips: "Die Ränder trocken halten, sonst platzen die Taschen auf und es spritzt."
 it:
   title: "Panzerotti pugliesi"
   balls: "Dividete {il dough} in palline, coprite e fate riposare per {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
   fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata di ripieno. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
   fry: "Friggetene pochi alla volta, girandoli, finché sono gonfi e dorati. Scolate."
-  tips: "Tenete i bordi asciutti, o si apriranno schizzando."
+  tips: "Tenete i bordi asciutti, o i panzerotti si apriranno e faranno schizzare l'olio."

@@ -30,9 +30,9 @@ pt:
   title: "Pappa al pomodoro"
   aka: [sopa toscana de tomate e pão]
   sauce: "Refogue {o garlic} em metade {do oil}, sem dourar. Junte {o tomato+salt}, esmague e cozinhe por {time}."
-  pap: "Acrescente {o bread} em fatias finas e {o stock}. Cozinhe em fogo baixo por {time}, batendo até virar um creme grosso."
-  finish: "Misture {o basil}, tampe e espere {time}. Sirva morna, com o azeite restante."
-  tips: "O miolo deve ser denso e rústico, já com alguns dias."
+  pap: "Acrescente {o bread} em fatias finas e {o stock}. Cozinhe em fogo baixo por {time}, batendo até obter um creme grosso."
+  finish: "Misture {o basil}, tampe e espere {time}. Sirva a sopa morna, com o azeite restante."
+  tips: "O pão deve ser rústico, de miolo denso e já com alguns dias."
 fr:
   title: "Pappa al pomodoro"
   aka: [soupe toscane à la tomate et au pain]

@@ -22,7 +22,7 @@ en:
   boil: "Boil {the pasta} in salted water for two-thirds of the time on the packet. Drain and mix with most of the sauce."
   layer: "Spread half in a {pan 23x33} dish and scatter with {the mozzarella.sg}[ and {the egg}, sliced]. Cover with the other half, the remaining sauce and {the cheese}."
   bake: "Bake for {time}, until browned and crisp on top. Rest for {time2}."
-  tips: "You can assemble it the day before and bake it a little longer from the fridge."
+  tips: "You can assemble it the day before and bake it straight from the fridge for a little longer."
 es:
   title: "Pasta al horno a la italiana"
   aka: [pasta al horno, ziti al horno]
@@ -35,10 +35,10 @@ pt:
   title: "Massa ao forno à italiana"
   aka: [macarrão de forno, massa no forno]
   sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato+salt} e cozinhe por {time2}."
-  boil: "Cozinhe {o pasta} em água com sal por dois terços do tempo da embalagem. Escorra e misture com quase todo o molho."
+  boil: "Cozinhe {o pasta} em água com sal por dois terços do tempo indicado na embalagem. Escorra e misture com quase todo o molho."
   layer: "Espalhe metade em uma travessa de {pan 23x33} e distribua {o mozzarella.sg}[ e {o egg} em rodelas]. Cubra com a outra metade, o molho restante e {o cheese}."
   bake: "Asse por {time}, até as pontas ficarem crocantes. Espere {time2}."
-  tips: "Pode montar na véspera, guardar na geladeira e assar por mais tempo."
+  tips: "Pode montar o prato na véspera, guardá-lo na geladeira e assá-lo por mais tempo."
 fr:
   title: "Pâtes au four à l'italienne"
   aka: [pâtes au four, gratin de pâtes à l'italienne]

@@ -12,7 +12,7 @@ steps: { boil-pasta: "15, of pasta", render: "10, during", toss: 3 }
 en:
   title: "Pasta alla gricia"
   render: "Fry {the guanciale} in a dry pan over a medium-low heat for {time}, until crisp. Lift out, and toast {the pepper} in the fat."
-  toss: "Toss {the pasta} in the fat with a ladle of cooking water until glossy. Off the heat, stir in {the pecorino} until creamy, then return {the guanciale}."
+  toss: "Toss {the pasta} in the fat with a ladle of cooking water until glossy. Off the heat, stir in {the pecorino} until creamy, then return {the guanciale} to the pan."
   tips: "Let the pan cool slightly first, or the sauce turns stringy."
 es:
   title: "Pasta a la gricia"
@@ -23,11 +23,11 @@ pt:
   title: "Massa à gricia"
   render: "Doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
   toss: "Salteie nela {o pasta} com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
-  tips: "Deixe a frigideira amornar um pouco antes, ou o molho forma grumos."
+  tips: "Deixe a frigideira amornar um pouco antes de juntar o queijo, senão o molho forma grumos."
 fr:
   title: "Pâtes alla gricia"
   render: "Faites dorer {le guanciale} {time} à sec, à feu moyen-doux. Réservez et torréfiez {le pepper} dans la graisse."
-  toss: "Faites-y sauter {le pasta} avec une louche d'eau de cuisson. Hors du feu, liez avec {le pecorino}, puis remettez {le guanciale}."
+  toss: "Faites sauter {le pasta} dans la poêle avec une louche d'eau de cuisson. Hors du feu, liez avec {le pecorino}, puis remettez {le guanciale}."
   tips: "Laissez tiédir un peu la poêle avant de lier, sinon la sauce file."
 de:
   title: "Pasta alla gricia"

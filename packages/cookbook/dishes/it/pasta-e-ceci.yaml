@@ -19,10 +19,10 @@ en:
   title: "Pasta e ceci"
   aka: [pasta with chickpeas, chickpea pasta soup]
   infuse: "Warm {the garlic+rosemary+anchovy} in most of {the oil} over a low heat for {time}. Stir in {the paste}."
-  simmer: "Add {the chickpea+water+salt} and simmer for {time}. Remove {the garlic+rosemary}, then crush about a third of {the chickpea} against the pan."
+  simmer: "Add {the chickpea+water+salt} and simmer for {time}. Remove {the garlic+rosemary}, then crush about a third of {the chickpea} against the side of the pan."
   cook: "Add {the pasta} and cook for about {time}, stirring often, until al dente in a thick, creamy broth."
   finish: "Rest for {time} and serve with the remaining oil and {pepper}."
-  tips: "It is a good way to use up the ends of packets, broken small."
+  tips: "It is a good way to use up leftover bits of pasta, broken into small pieces."
 es:
   title: "Pasta e ceci"
   aka: [pasta con garbanzos]
@@ -38,7 +38,7 @@ pt:
   simmer: "Junte {o chickpea+water+salt} e cozinhe por {time}. Retire {o garlic+rosemary} e esmague um terço {do chickpea} na panela."
   cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até {pasta=ficar/ficarem} al dente e o caldo, cremoso."
   finish: "Espere {time} e sirva com o azeite restante e {pepper}."
-  tips: "É ótima para aproveitar restos de massa de vários pacotes, partidos em pedacinhos."
+  tips: "Esta sopa é ótima para aproveitar restos de massa de vários pacotes, partidos em pedacinhos."
 fr:
   title: "Pasta e ceci"
   aka: [pâtes aux pois chiches]
@@ -54,11 +54,11 @@ de:
   simmer: "{Den chickpea+water+salt} zugeben und {time} köcheln lassen. {Den garlic+rosemary} entfernen und ein Drittel {vom chickpea} im Topf zerdrücken."
   cook: "{Den pasta} zugeben und unter häufigem Rühren in etwa {time} bissfest garen, bis der Sud cremig ist."
   finish: "{time} ruhen lassen und mit dem übrigen Öl und {pepper} servieren."
-  tips: "Klein gebrochene Packungsreste lassen sich hier gut aufbrauchen."
+  tips: "Klein gebrochene Nudelreste lassen sich hier gut aufbrauchen."
 it:
   title: "Pasta e ceci"
   infuse: "Fate insaporire {il garlic+rosemary+anchovy} in quasi tutto {il oil} per {time} a fuoco dolce. Stemperatevi {il paste}."
   simmer: "Unite {il chickpea+water+salt} e fate sobbollire per {time}. Eliminate {il garlic+rosemary} e schiacciate un terzo {del chickpea} contro la pentola."
   cook: "Buttate {il pasta} e cuocete al dente per circa {time}, mescolando spesso, finché la minestra è cremosa."
   finish: "Fate riposare per {time} e servite con l'olio rimasto e una macinata di {pepper}."
-  tips: "È perfetta per finire i fondi dei pacchi, spezzettati."
+  tips: "È perfetta per finire gli avanzi di pasta, spezzettati."

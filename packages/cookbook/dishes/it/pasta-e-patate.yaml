@@ -53,7 +53,7 @@ de:
   aka: [Nudeln mit Kartoffeln]
   soften: "{Den onion+carrot+celery+pork} {im oil} bei mittlerer Hitze {time} dünsten."
   simmer: "{Den potato+paste+salt} sowie die Hälfte {vom water} zugeben. Zugedeckt {time} köcheln lassen und einige Stücke zerdrücken."
-  cook: "Das übrige Wasser zugießen, aufkochen und {den pasta} zugeben. Unter häufigem Rühren in etwa {time} bissfest und cremig kochen."
+  cook: "Das übrige Wasser zugießen, aufkochen und {den pasta} zugeben. Unter häufigem Rühren in etwa {time} bissfest kochen, bis alles cremig ist."
   finish: "Vom Herd nehmen[, {den cheese} unterrühren] und zugedeckt {time} ruhen lassen."
   tips: "Wie in Neapel ein Stück Rinde {vom parmesan} mitkochen."
 it:

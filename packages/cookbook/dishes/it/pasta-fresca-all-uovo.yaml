@@ -35,8 +35,8 @@ pt:
   rest: "Embrulhe e deixe descansar por {time} em temperatura ambiente."
   roll: "Estenda um pedaço de cada vez, na máquina ou com o rolo, até {1 mm} de espessura. Mantenha o resto coberto."
   cut: "Deixe as folhas secarem por {time}[ e polvilhe com {o semolina}]. Enrole sem apertar, corte tiras de {7 mm} e forme ninhos."
-  boil: "Cozinhe por {time} em bastante água fervente com sal e misture logo ao molho."
-  tips: "Se a massa se esfarelar, molhe as mãos e continue; ela amacia com o descanso."
+  boil: "Cozinhe por {time} em bastante água fervente com sal e envolva logo no molho."
+  tips: "Se a massa se esfarelar, molhe as mãos e continue a amassar; ela fica mais macia com o descanso."
 fr:
   title: "Pâtes fraîches aux œufs"
   aka: [pâtes maison, pâte à pâtes, tagliatelles maison]
@@ -50,7 +50,7 @@ de:
   title: "Frische Eierpasta"
   aka: [Nudelteig, Pastateig, selbstgemachte Nudeln, frische Pasta]
   knead: "{Den flour} aufhäufen, eine Mulde formen und {den egg} hineinschlagen. Mit der Gabel verrühren, dann {time} zu einem glatten, festen Teig kneten."
-  rest: "Einwickeln und {time} bei Zimmertemperatur ruhen lassen."
+  rest: "Den Teig einwickeln und {time} bei Zimmertemperatur ruhen lassen."
   roll: "Den Teig portionsweise mit Maschine oder Nudelholz {1 mm} dünn ausrollen. Den Rest abgedeckt lassen."
   cut: "Die Bahnen {time} antrocknen lassen[ und mit {dem semolina} bestreuen]. Locker aufrollen, in {7 mm} breite Streifen schneiden und zu Nestern legen."
   boil: "In reichlich kochendem Salzwasser {time} garen und sofort mit der Sauce mischen."

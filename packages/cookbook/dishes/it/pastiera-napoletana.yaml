@@ -22,7 +22,7 @@ en:
   aka: [Neapolitan Easter pie]
   grain: "Boil {the wheat} in plenty of water for {time}, until burst and soft. Drain, simmer in {the milk} for {time2}, until creamy, and cool."
   dough: "Rub {the butter} into {the flour} with a third of {the sugar}. Beat {the egg} and add just enough to bind. Chill for {time2}."
-  fill: "Sieve {the ricotta} and mix with the remaining {sugar+egg}, the grain and {the peel+blossom+cinnamon}. Line a deep {pan 26} tin with most of the dough, fill and cross strips of the rest on top in diamonds."
+  fill: "Sieve {the ricotta} and mix with the remaining {sugar+egg}, the grain and {the peel+blossom+cinnamon}. Line a deep {pan 26} tin with most of the dough, add the filling and lay strips of the remaining dough on top in a diamond lattice."
   bake: "Bake low in the oven for {time}, until amber and set. Cool in the tin for {time2}."
   tips: "It is best after a day or so in the fridge."
 es:
@@ -37,7 +37,7 @@ pt:
   aka: [pastiera di grano]
   grain: "Cozinhe {o wheat} em bastante água por {time}, até os grãos abrirem. Escorra, cozinhe {no milk} por {time2} e deixe esfriar."
   dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para ligar a massa. Leve à geladeira por {time2}."
-  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cruze tiras em losangos."
+  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cubra com tiras cruzadas, formando losangos."
   bake: "Asse na parte baixa do forno por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
   tips: "Fica melhor depois de um dia na geladeira."
 fr:

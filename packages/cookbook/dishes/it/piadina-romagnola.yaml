@@ -17,7 +17,7 @@ en:
   title: "Piadina romagnola"
   aka: [Italian flatbread]
   knead: "Rub {the fat} into {the flour+salt+soda}, add {the water} and knead for {time}, until smooth."
-  rest: "Shape one ball per person, cover and rest for {time}."
+  rest: "Shape into one ball per person, cover and rest for {time}."
   roll: "Roll each into a round {2 mm} thick. Heat a wide dry pan over a medium-high heat."
   cook: "Cook for about {time} a side, pricking the bubbles, until spotted brown but still pliable.[ Fill with {the ham+cheese+rocket} and fold in half.]"
   tips: "Stack them under a cloth as you go, to keep them soft."
@@ -51,7 +51,7 @@ de:
   knead: "{Den fat} mit {dem flour+salt+soda} verreiben, {den water} zugeben und {time} glatt kneten."
   rest: "Pro Person eine Kugel formen und zugedeckt {time} ruhen lassen."
   roll: "Jede Kugel zu einem {2 mm} dünnen Fladen ausrollen. Eine weite Pfanne ohne Fett kräftig erhitzen."
-  cook: "Je Seite etwa {time} backen und Blasen einstechen, bis der Fladen braun gefleckt, aber noch biegsam ist.[ Mit {dem ham+cheese+rocket} füllen und zuklappen.]"
+  cook: "Jeden Fladen pro Seite etwa {time} backen, bis er braun gefleckt, aber noch biegsam ist, dabei Blasen einstechen.[ Mit {dem ham+cheese+rocket} füllen und zuklappen.]"
   tips: "Unter einem Tuch gestapelt bleiben die Fladen weich."
 it:
   title: "Piadina romagnola"

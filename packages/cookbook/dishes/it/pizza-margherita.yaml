@@ -53,7 +53,7 @@ de:
   knead: "{Den flour+yeast+water} mischen, dann den Großteil {vom salt} und ein Drittel {vom oil} zugeben. {time} glatt und elastisch kneten."
   shape: "Pro Person eine Kugel formen und zugedeckt {time} ruhen lassen. Ein Blech umgedreht oben in den Ofen schieben."
   top: "{Den tomato} mit dem übrigen Salz zerdrücken. Jede Kugel auf Backpapier von der Mitte aus auf {28 cm} ausziehen, den Rand dicker lassen. Dünn mit Sauce bestreichen und mit {dem mozzarella.sg} belegen."
-  bake: "Nacheinander auf dem heißen Blech je {time} backen, bis der Rand Blasen wirft und bräunt. Das übrige Öl[ und {den herb}] daraufgeben."
+  bake: "Die Pizzen nacheinander auf dem heißen Blech je {time} backen, bis der Rand Blasen wirft und bräunt. Das übrige Öl[ und {den herb}] daraufgeben."
   tips: "{Den mozzarella.sg} gut abtropfen lassen, sonst weicht die Mitte durch."
 it:
   title: "Pizza margherita"

@@ -30,12 +30,12 @@ pt:
   boil: "Ferva {o potato+cabbage} em bastante água com {salt} por {time}. Junte {o pasta} e cozinhe por mais {time2}."
   melt: "Derreta {o butter} com {o garlic} em fogo baixo até dourar."
   layer: "Passe tudo com a escumadeira para uma travessa quente, em camadas com {o cheese+grana}. Coe por cima {o butter} bem quente."
-  tips: "Não mexa: tampe um instante e deixe derreter."
+  tips: "Não mexa: tampe por um instante e deixe o queijo derreter."
 fr:
   title: "Pizzoccheri de la Valteline"
   boil: "Cuisez {le potato+cabbage} {time} à grande eau avec {du salt}. Ajoutez {le pasta} et poursuivez la cuisson {time2}."
   melt: "Faites blondir {le butter} avec {le garlic} à feu doux."
-  layer: "Égouttez à l'écumoire dans un plat chaud, en alternant avec {le cheese+grana}. Filtrez dessus {le butter} encore {butter=brûlant}."
+  layer: "Égouttez à l'écumoire et disposez dans un plat chaud, en alternant avec {le cheese+grana}. Filtrez dessus {le butter} encore {butter=brûlant}."
   tips: "Ne remuez pas : couvrez un instant et laissez fondre."
 de:
   title: "Veltliner Pizzoccheri"
@@ -45,7 +45,7 @@ de:
   tips: "Nicht rühren, nur kurz zudecken und schmelzen lassen."
 it:
   title: "Pizzoccheri alla valtellinese"
-  boil: "Lessate {il potato+cabbage} in acqua abbondante con {salt} per {time}. Unite {il pasta} e cuocete per altri {time2}."
+  boil: "Lessate {il potato+cabbage} in acqua abbondante con {salt} per {time}. Unite {il pasta} e cuocete ancora per {time2}."
   melt: "Sciogliete {il butter} con {il garlic} in un pentolino a fuoco dolce, finché prende un colore nocciola."
-  layer: "Scolate pasta e verdure con la schiumarola e disponetele in una pirofila calda, alternandole a strati con {il cheese+grana}. Versate sopra {il butter} ancora sfrigolante, filtrando con un colino."
+  layer: "Scolate pasta e verdure con la schiumarola e disponetele in una pirofila calda, alternandole a strati con {il cheese+grana}. Versate sopra {il butter} ancora {butter=sfrigolante}, filtrando con un colino."
   tips: "Non mescolate: coprite un momento e lasciate fondere."

@@ -15,7 +15,7 @@ en:
   title: "Italian polenta"
   aka: [creamy polenta, soft polenta]
   whisk: "Bring {the water+salt} to the boil in a heavy pan. Pour in {the polenta} in a thin stream, whisking until it thickens."
-  cook: "Cook over a very low heat for {time}, stirring well every few minutes, until it pulls from the sides and is no longer gritty. Add boiling water if it gets too stiff."
+  cook: "Cook over a very low heat for {time}, stirring well every few minutes, until it pulls away from the sides and is no longer gritty. Add boiling water if it gets too stiff."
   finish: "[Beat in {the butter+cheese}. ]Serve soft straight away, or turn out onto a board to set and slice."
   tips: "Slice what is left the next day and grill or fry it."
 es:
@@ -37,7 +37,7 @@ fr:
   aka: [polenta crémeuse]
   whisk: "Portez {le water} à ébullition avec {le salt} dans une casserole à fond épais. Versez {le polenta} en pluie en fouettant jusqu'à épaississement."
   cook: "Laissez cuire {time} à feu très doux en remuant souvent, jusqu'à ce que la préparation se détache des parois et ne soit plus sableuse. Détendez à l'eau bouillante au besoin."
-  finish: "[Incorporez {le butter+cheese}. ]Servez aussitôt, ou renversez-la sur une planche et tranchez-la une fois qu'elle est ferme."
+  finish: "[Incorporez {le butter+cheese}. ]Servez aussitôt, ou renversez la polenta sur une planche et tranchez-la une fois qu'elle est ferme."
   tips: "Le lendemain, tranchez les restes et faites-les griller."
 de:
   title: "Italienische Polenta"

@@ -22,8 +22,8 @@ en:
   aka: [Italian meatballs, meatballs in tomato sauce]
   shape: "Soak {the bread} in {the milk} for {time} and squeeze. Mix with {the mince+egg+cheese+parsley}, plus half of {the garlic+salt}, and roll into balls {4 cm} across."
   brown: "Brown all over in {the oil} in a wide pan over a medium-high heat, then add the rest of {the garlic}."
-  simmer: "Add {the tomato}, the remaining salt and half a glass of water. Simmer half covered for {time}, until the sauce is thick and no pink is left inside.[ Finish with {the basil}.]"
-  tips: "Shape with wet hands and a light touch, and they will stay tender."
+  simmer: "Add {the tomato}, the remaining salt and a little water. Simmer half covered for {time}, until the sauce is thick and no pink is left inside the meatballs.[ Finish with {the basil}.]"
+  tips: "Shape them with wet hands and a light touch, and they will stay tender."
 es:
   title: "Albóndigas italianas en salsa"
   aka: [albóndigas a la italiana]
@@ -32,11 +32,11 @@ es:
   simmer: "Agrega {el tomato}, la sal restante y medio vaso de agua. Cuece {time} a fuego suave y a medio tapar, hasta que la salsa espese y el interior no esté rosado.[ Termina con {el basil}.]"
   tips: "Fórmalas con las manos mojadas y sin apretar para que queden tiernas."
 pt:
-  title: "Almôndegas italianas ao sugo"
+  title: "Almôndegas italianas em molho de tomate"
   aka: [almôndegas ao sugo, porpeta, polpetas]
   shape: "Deixe {o bread} {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, junte metade {do garlic+salt} e forme bolas de {4 cm}."
   brown: "Doure-as {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
-  simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e o centro não estar rosado.[ Finalize com {o basil}.]"
+  simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e as almôndegas não estarem rosadas no centro.[ Finalize com {o basil}.]"
   tips: "Molde-as com as mãos molhadas e sem apertar, para ficarem macias."
 fr:
   title: "Boulettes italiennes à la sauce tomate"
@@ -49,7 +49,7 @@ de:
   title: "Polpette al sugo"
   aka: [italienische Hackbällchen, Hackbällchen in Tomatensauce]
   shape: "{Den bread} {time} {im milk} einweichen und ausdrücken. Mit {dem mince+egg+cheese+parsley} sowie der Hälfte {vom garlic+salt} mischen und zu {4 cm} großen Kugeln formen."
-  brown: "In einer weiten Pfanne {im oil} rundum kräftig anbraten, dann den Rest {vom garlic} zugeben."
+  brown: "Die Bällchen in einer weiten Pfanne {im oil} rundum kräftig anbraten, dann den Rest {vom garlic} zugeben."
   simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick und in den Bällchen nichts mehr rosa ist.[ Mit {dem basil} bestreuen.]"
   tips: "Mit nassen Händen und ohne Druck formen, dann bleiben die Bällchen locker."
 it:

@@ -22,7 +22,7 @@ en:
   dough: "Knead {the flour} with {the egg} for {time}, until smooth and firm. Wrap and rest for {time2}."
   filling: "Meanwhile, wilt {the spinach} in a covered pan, cool, squeeze very dry and chop. Mix with {the ricotta+nutmeg+salt}, plus half of {the cheese}."
   roll: "Roll the dough into long sheets {1 mm} thick. Set teaspoons of filling {4 cm} apart on half of them."
-  seal: "Dampen the gaps and cover with the other sheets. Press out the air around each mound and cut into squares."
+  seal: "Dampen the dough between the mounds and cover with the other sheets. Press out the air around each mound and cut into squares."
   cook: "Simmer in salted water for {time}. Melt {the butter}[ with {the sage}], turn the parcels in it and serve with the rest of {the cheese}."
   tips: "Roll and fill one sheet at a time: once dry, the dough will not seal."
 es:
@@ -38,7 +38,7 @@ pt:
   title: "Ravióli de {ricotta} e espinafre"
   aka: [ravióli caseiro]
   dough: "Amasse {o flour} com {o egg} por {time}, até a massa ficar lisa e firme. Embrulhe e deixe descansar por {time2}."
-  filling: "Enquanto isso, deixe murchar {o spinach} em uma panela tampada, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt} e junte metade {do cheese}."
+  filling: "Enquanto isso, cozinhe {o spinach} em uma panela tampada até {spinach=murchar/murcharem}, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt} e junte metade {do cheese}."
   roll: "Estenda a massa em folhas compridas de {1 mm}. Sobre metade delas, ponha montinhos de recheio a cada {4 cm}."
   seal: "Molhe os intervalos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
   cook: "Cozinhe por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa e sirva com o resto {do cheese}."
@@ -59,7 +59,7 @@ de:
   filling: "Inzwischen {den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, gut ausdrücken und hacken. Mit {dem ricotta+nutmeg+salt} sowie der Hälfte {vom cheese} mischen."
   roll: "Den Teig zu {1 mm} dünnen Bahnen ausrollen. Auf die Hälfte im Abstand von {4 cm} kleine Häufchen Füllung setzen."
   seal: "Die Zwischenräume befeuchten und die übrigen Bahnen auflegen. Die Luft herausdrücken und Quadrate ausschneiden."
-  cook: "In siedendem Salzwasser {time} garen. {Den butter}[ mit {dem sage}] zerlassen, die Täschchen darin schwenken und mit dem Rest {vom cheese} servieren."
+  cook: "Die Ravioli in siedendem Salzwasser {time} garen. {Den butter}[ mit {dem sage}] zerlassen, die Täschchen darin schwenken und mit dem Rest {vom cheese} servieren."
   tips: "Bahn für Bahn ausrollen und füllen, denn trockener Teig klebt nicht mehr."
 it:
   title: "Ravioli ricotta e spinaci"

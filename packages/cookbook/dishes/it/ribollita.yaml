@@ -24,7 +24,7 @@ en:
   soften: "Soften {the onion+carrot+celery} in half of {the oil} over a medium-low heat for {time}. Stir in {the paste}."
   simmer: "Blend half of {the beans} with {the water} and add with {the kale+cabbage+potato+salt}. Simmer covered for {time}."
   steep: "Add the rest of {the beans}, then {the bread} in thin slices. Leave off the heat for {time}."
-  reboil: "Bring back to a simmer for {time}, stirring until thick enough to hold a spoon. Serve with the remaining oil and {pepper}."
+  reboil: "Bring back to a simmer and cook for {time}, stirring, until thick enough to stand a spoon in. Serve with the remaining oil and {pepper}."
   tips: "The name means reboiled: it is best chilled overnight and reheated."
 es:
   title: "Ribollita"

@@ -17,7 +17,7 @@ steps: { toast: 4 + 2, ladle: 17, finish: 2 }
 en:
   title: "Risotto alla milanese"
   aka: [saffron risotto, Milanese risotto]
-  toast: "Steep {the saffron} in a ladleful of {the stock}. Soften {the onion} in half of {the butter} over a low heat for {time}, then add {the rice} and stir for {time2}."
+  toast: "Steep {the saffron} in a little of {the stock}. Soften {the onion} in half of {the butter} over a low heat for {time}, then add {the rice} and stir for {time2}."
   ladle: "[Add {the wine} and let it evaporate. ]Add {the stock} a ladleful at a time, stirring often at a lively simmer, for {time}, until the grains are just tender. Pour in {the saffron} halfway through."
   finish: "Off the heat, beat in the rest of {the butter}[ and {the cheese}]. Season with {salt}, cover and rest for {time}."
   tips: "It should ripple when you shake the pan; if not, add one more splash of liquid."

@@ -20,7 +20,7 @@ en:
   aka: [seafood risotto]
   open: "Steam {the mussel} in a covered pan until open, discarding any that stay shut. Shell most of them and strain the juices."
   toast: "Fry {the garlic+squid} in half of {the oil} for {time}. Toast {the rice} in it, add {the wine} and let it evaporate."
-  cook: "Stir in the juices, then {the stock} by ladles, for {time}. Add {the shrimp} for {time2}, until opaque, then beat in {the mussel+parsley}, plus the remaining {oil}."
+  cook: "Stir in the juices, then add {the stock} a ladleful at a time and cook for {time}. Add {the shrimp} and cook for {time2}, until opaque, then beat in {the mussel+parsley}, plus the remaining {oil}."
   tips: "The shellfish juices are salty, so taste before seasoning."
 es:
   title: "Risotto a la pescadora"
@@ -32,21 +32,21 @@ es:
 pt:
   title: "Risoto à pescadora"
   aka: [risoto de frutos do mar]
-  open: "Abra {o mussel} em uma panela tampada e descarte as conchas fechadas. Tire quase todas as cascas e coe o líquido."
+  open: "Abra {o mussel} em uma panela tampada e descarte as conchas fechadas. Retire o miolo de quase todas as outras e coe o líquido."
   toast: "Refogue {o garlic+squid} em metade {do oil} por {time}. Junte {o rice}, regue com {o wine} e deixe evaporar."
   cook: "Acrescente o líquido e depois {o stock} aos poucos, mexendo, por {time}. Cozinhe {o shrimp} por {time2} e finalize com {o mussel+parsley}, mais o restante {do oil}."
   tips: "O líquido já é salgado: prove antes de temperar."
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]
-  open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez-en la plupart et filtrez le jus."
+  open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez la plupart des autres et filtrez le jus."
   toast: "Faites revenir {le garlic+squid} {time} dans la moitié {du oil}. Nacrez {le rice}, versez {le wine} et laissez évaporer."
   cook: "Ajoutez le jus, puis {le stock} louche par louche pendant {time}. Cuisez-y {le shrimp} {time2}, puis ajoutez {le mussel+parsley}, ainsi que le reste {du oil}."
   tips: "Le jus est déjà salé : goûtez avant d'assaisonner."
 de:
   title: "Risotto alla pescatora"
   aka: [Meeresfrüchterisotto]
-  open: "{Den mussel} zugedeckt dämpfen, geschlossene Exemplare wegwerfen. Die meisten auslösen, den Sud abseihen."
+  open: "{Den mussel} zugedeckt dämpfen, geschlossene Exemplare wegwerfen. Die meisten übrigen auslösen, den Sud abseihen."
   toast: "{Den garlic+squid} in der Hälfte {vom oil} {time} braten. {Den rice} mitdünsten, mit {dem wine} ablöschen."
   cook: "Erst den Sud, dann {den stock} innerhalb von {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} sowie den Rest {vom oil} unterrühren."
   tips: "Der Sud ist salzig, also vor dem Würzen probieren."

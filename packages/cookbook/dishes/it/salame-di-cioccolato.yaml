@@ -30,7 +30,7 @@ pt:
   melt: "Derreta {o chocolate+butter} com {o milk} em fogo bem baixo. Misture {o sugar}, reservando um pouco, e deixe amornar."
   shape: "Quebre {o biscuit} em pedacinhos e envolva na mistura[ com {o hazelnut}]. Embrulhe em papel-manteiga, formando um rolo bem apertado com {6 cm} de espessura."
   slice: "Desembrulhe, passe no restante {do sugar} e corte em fatias."
-  tips: "Deixe pedaços, e não pó, para aparecerem no corte."
+  tips: "Não reduza tudo a pó: os pedaços devem aparecer nas fatias."
 fr:
   title: "Saucisson au chocolat"
   melt: "Faites fondre {le chocolate+butter} avec {le milk} à feu très doux. Ajoutez l'essentiel {du sugar} et laissez tiédir."
@@ -42,12 +42,12 @@ de:
   aka: [Schokosalami]
   melt: "{Den chocolate+butter} mit {dem milk} bei kleinster Hitze schmelzen. {Den sugar} bis auf einen Löffel einrühren und lauwarm abkühlen lassen."
   shape: "{Den biscuit} klein brechen und[ mit {dem hazelnut}] unterheben. Die Masse in Backpapier straff zu einer {6 cm} dicken Rolle wickeln."
-  slice: "Auswickeln, mit dem Rest {vom sugar} einreiben und aufschneiden."
+  slice: "Die Rolle auswickeln, mit dem Rest {vom sugar} einreiben und aufschneiden."
   tips: "Stückchen statt Krümel ergeben das typische Schnittbild."
 it:
   title: "Salame di cioccolato"
   aka: [salame dolce, salame turco]
-  melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco dolcissimo. Unite gran parte {del sugar} e fate intiepidire."
+  melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco bassissimo. Unite gran parte {del sugar} e fate intiepidire."
   shape: "Spezzettate {il biscuit} e {biscuit=incorporatelo}[ insieme {al hazelnut}]. Arrotolate stretto il composto nella carta forno, formando un cilindro di {6 cm}."
   slice: "Togliete la carta, passate il rotolo nel resto {del sugar} e tagliatelo a fette al momento di servire."
   tips: "Lasciate pezzetti e non briciole, per una fetta ben marmorizzata."

@@ -17,9 +17,9 @@ en:
   title: "Saltimbocca alla romana"
   aka: [veal saltimbocca, chicken saltimbocca]
   pin: "Pound {the meat} to {4 mm} thick and season with {pepper}. Lay {the ham} and {the sage} on the slices, pin with cocktail sticks and dust the underside with {the flour}."
-  fry: "Fry in half of {the butter} over a medium-high heat, floured side down, for {time}. Turn for {time2}, until just cooked through, and move to a warm plate."
-  sauce: "Pour {the wine} into the pan and boil down by half. Swirl in the rest of {the butter} and spoon over."
-  tips: "Add no salt: the topping has enough."
+  fry: "Fry in half of {the butter} over a medium-high heat, floured side down, for {time}. Turn and cook for {time2}, until just cooked through, and move to a warm plate."
+  sauce: "Pour {the wine} into the pan and boil down by half. Swirl in the rest of {the butter} and spoon over the meat."
+  tips: "Add no salt: the ham is salty enough."
 es:
   title: "Saltimbocca a la romana"
   aka: [saltimbocca de ternera, saltimbocca de pollo]
@@ -30,7 +30,7 @@ es:
 pt:
   title: "Saltimbocca à romana"
   aka: [saltimboca]
-  pin: "Bata {o meat} até {4 mm} de espessura e tempere com {pepper}. Ponha {o ham} e {o sage} sobre cada fatia, prenda com um palito e passe a base {no flour}."
+  pin: "Bata {o meat} até {meat=ficar/ficarem} com {4 mm} de espessura e tempere com {pepper}. Ponha {o ham} e {o sage} sobre cada fatia, prenda com um palito e passe a base {no flour}."
   fry: "Doure em metade {do butter}, em fogo médio-alto, por {time} do lado enfarinhado. Vire, deixe por {time2}, até cozinhar por dentro, e passe para um prato quente."
   sauce: "Despeje {o wine} na frigideira e reduza à metade. Incorpore o resto {do butter} e regue a carne."
   tips: "Não ponha sal: a cobertura já tem o suficiente."
@@ -45,7 +45,7 @@ de:
   title: "Saltimbocca alla romana"
   aka: [Kalbsschnitzel mit Salbei und Schinken]
   pin: "{Den meat} {4 mm} dünn klopfen und mit {pepper} würzen. {Den ham} und {den sage} mit Zahnstochern darauf feststecken und die Unterseite mit {dem flour} bestäuben."
-  fry: "In der Hälfte {vom butter} auf der bemehlten Seite {time} kräftig anbraten. Wenden, in {time2} durchgaren und warm stellen."
+  fry: "Die Schnitzel in der Hälfte {vom butter} auf der bemehlten Seite {time} kräftig anbraten. Wenden, in {time2} durchgaren und warm stellen."
   sauce: "Den Bratsatz mit {dem wine} ablöschen und auf die Hälfte einkochen. Den Rest {vom butter} einschwenken und die Sauce über das Fleisch geben."
   tips: "Nicht salzen, der Belag ist würzig genug."
 it:

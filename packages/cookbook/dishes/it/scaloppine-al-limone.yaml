@@ -17,7 +17,7 @@ en:
   title: "Scaloppine al limone"
   aka: [lemon veal escalopes, veal piccata, veal scallopini]
   dust: "Pound {the meat} to {5 mm} thick, season with {the salt} and coat in {the flour}, shaking off the excess."
-  fry: "Fry in batches in {the oil} and half of {the butter} over a medium-high heat, {time} a side, until golden and cooked through. Lift out."
+  fry: "Fry in batches in {the oil} and half of {the butter} over a medium-high heat for {time} a side, until golden and cooked through. Lift out."
   sauce: "Add {the lemon+water}, scrape the pan and swirl in the rest of {the butter}. Turn the slices in the sauce until it thickens[, and scatter with {the parsley}]."
   tips: "Flour the slices at the last moment, or they turn gluey."
 es:
@@ -30,9 +30,9 @@ es:
 pt:
   title: "Escalopes ao limão"
   aka: [escalopinho ao limão, escalopes com molho de limão]
-  dust: "Bata {o meat} até {5 mm} de espessura, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
+  dust: "Bata {o meat} até {meat=ficar/ficarem} com {5 mm} de espessura, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
   fry: "Doure aos poucos {no oil} com metade {do butter}, em fogo médio-alto, por {time} de cada lado, até cozinhar por dentro. Retire."
-  sauce: "Junte {o lemon+water}, raspe o fundo e incorpore o resto {do butter}. Aqueça a carne no molho até engrossar[ e polvilhe com {o parsley}]."
+  sauce: "Junte {o lemon+water}, raspe o fundo e incorpore o resto {do butter}. Aqueça a carne no molho até este engrossar[ e polvilhe com {o parsley}]."
   tips: "Enfarinhe a carne só na hora, para não ficar pegajosa."
 fr:
   title: "Escalopes au citron à l'italienne"

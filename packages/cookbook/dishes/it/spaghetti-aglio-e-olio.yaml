@@ -24,7 +24,7 @@ es:
   toss: "Añade {el pasta} y la mitad del agua reservada. Saltea {time} a fuego fuerte, hasta que la salsa ligue[, y termina con {el parsley}]."
   tips: "No dejes que {el garlic} se tueste, porque amarga."
 pt:
-  title: "{pasta} alho e óleo"
+  title: "{pasta} aglio e olio"
   aka: [macarrão alho e óleo, macarrão ao alho e óleo, esparguete com alho e azeite]
   infuse: "Enquanto isso, ponha {o oil+garlic+chilli} em uma frigideira fria. Aqueça em fogo baixo por {time}, até começar a dourar, e tire do fogo."
   toss: "Junte {o pasta} e metade da água reservada. Salteie em fogo alto por {time}, até o molho ficar cremoso[, e finalize com {o parsley}]."

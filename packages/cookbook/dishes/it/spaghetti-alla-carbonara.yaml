@@ -14,9 +14,9 @@ steps: { boil-pasta: "15, of pasta", crisp: "8, during", beat: "2, during", toss
 en:
   title: "Spaghetti carbonara"
   crisp: "Meanwhile, fry {the guanciale} in a dry frying pan over a medium-low heat for {time}, until crisp. Take off the heat and keep the fat in the pan."
-  beat: "Beat {the yolk} with {the cheese+pepper} to a thick paste, then loosen with a spoonful of the pasta water."
+  beat: "Beat {the yolk} with {the cheese+pepper} to a thick paste, then loosen with a little of the pasta water."
   toss: "Toss {the pasta} in the pan. Pour in the egg mixture and a splash of pasta water, and stir constantly over the lowest heat until the sauce is hot and creamy. Serve at once."
-  tips: "Lift the pan off the heat as soon as the sauce coats the pasta, or it will scramble."
+  tips: "Lift the pan off the heat as soon as the sauce coats the pasta, or the egg will scramble."
 es:
   title: "{pasta} a la carbonara"
   aka: [espaguetis carbonara, pasta a la carbonara, tallarines a la carbonara]

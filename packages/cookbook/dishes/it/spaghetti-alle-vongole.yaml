@@ -20,7 +20,7 @@ en:
   purge: "Soak {the clam} in cold, well-salted water for {time} to release the sand, then rinse. Discard any that are broken or stay open when tapped."
   boil: "Boil {the pasta} in lightly salted water until just short of al dente. Drain, saving a cup of the water."
   open: "Meanwhile, sizzle {the garlic+chilli} in {the oil} for {time}. Add {the clam+wine}, cover and cook over a high heat for {time2}, until the shells open. Lift them out, discarding any that stay shut."
-  toss: "Finish {the pasta} in the pan juices, tossing with a little cooking water until creamy. Return {the clam} and add {the parsley}."
+  toss: "Finish {the pasta} in the pan juices, tossing with a little cooking water until creamy. Return {the clam} to the pan and add {the parsley}."
   tips: "If the juices look gritty, pour them through a fine sieve first."
 es:
   title: "{pasta} alle vongole"
@@ -34,7 +34,7 @@ pt:
   title: "{pasta} com {clam}"
   aka: [espaguete ao vôngole, macarrão com vôngole, esparguete com amêijoas]
   purge: "Deixe {o clam} em água fria bem salgada por {time}, para soltar a areia, e lave. Descarte as conchas partidas e as que não fecharem ao toque."
-  boil: "Cozinhe {o pasta} em água com pouco sal até pouco antes do ponto. Escorra e guarde uma concha da água."
+  boil: "Cozinhe {o pasta} em água com pouco sal até quase ficar no ponto. Escorra e guarde uma concha da água."
   open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas abrirem. Retire-as e descarte as fechadas."
   toss: "Termine de cozinhar {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até o molho ficar cremoso. Junte {o clam+parsley}."
   tips: "Se houver areia no líquido, passe-o antes por uma peneira fina."
@@ -49,7 +49,7 @@ fr:
 de:
   title: "Spaghetti alle vongole"
   aka: [Spaghetti mit Venusmuscheln, Spaghetti mit Muscheln]
-  purge: "{Den clam} {time} in kaltem, kräftig gesalzenem Wasser entsanden und abspülen. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
+  purge: "{Den clam} {time} in kaltem, kräftig gesalzenem Wasser entsanden und abspülen. Beschädigte Exemplare und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
   boil: "{Den pasta} in leicht gesalzenem Wasser knapp bissfest kochen. Abgießen und eine Kelle Wasser aufheben."
   open: "Inzwischen {den garlic+chilli} {time} {im oil} dünsten. {Den clam+wine} zugeben und zugedeckt bei starker Hitze {time2} garen, bis sich die Schalen öffnen. Herausheben und geschlossene wegwerfen."
   toss: "{Den pasta} im Sud fertig garen und mit etwas Kochwasser cremig schwenken. {Den clam+parsley} untermischen."

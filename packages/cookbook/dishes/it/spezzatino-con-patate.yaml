@@ -21,10 +21,10 @@ en:
   title: "Spezzatino (Italian beef stew)"
   aka: [Italian beef stew]
   brown: "Toss {the meat} with {the flour+salt} and brown in batches in {the oil} over a high heat. Lift out."
-  soften: "Soften {the onion+carrot+celery} in the same pan over a medium heat, then return the meat.[ Add {the wine} and let it boil away.]"
+  soften: "Soften {the onion+carrot+celery} in the same pan over a medium heat, then put the meat back in.[ Add {the wine} and let it boil away.]"
   simmer: "Add {the paste+stock+rosemary}. Cover and simmer over a low heat for {time}."
   finish: "Add {the potato} and cook half covered for {time}, until everything is fork-tender and the sauce is thick."
-  tips: "Keep it at the gentlest bubble, as hard boiling dries the meat."
+  tips: "Keep it at the gentlest bubble, as hard boiling dries out the meat."
 es:
   title: "Spezzatino (estofado italiano)"
   aka: [estofado italiano]

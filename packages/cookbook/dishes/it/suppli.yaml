@@ -17,10 +17,10 @@ items:
 steps: { cook: 20 + 60, shape: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: "Roman supplì"
-  cook: "Toast {the rice} in {the butter}, add {the passata} and stir in {the stock} by ladles for {time}, until al dente and stiff. Add {the parmesan}, spread out and cool for {time2}, moving it to the fridge once it stops steaming."
+  cook: "Toast {the rice} in {the butter}, add {the passata} and stir in {the stock} a ladleful at a time, cooking for {time}, until al dente and stiff. Add {the parmesan}, spread out and cool for {time2}, moving it to the fridge once it stops steaming."
   shape: "Shape into ovals with {the mozzarella} sealed inside. Dip in {the egg}, then in {the breadcrumbs}."
   fry: "Fry a few at a time until deep golden, and drain."
-  tips: "Eat at once, while the middle pulls into a string."
+  tips: "Eat at once, while the middle is still stringy."
 es:
   title: "Supplì romanos"
   cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que quede al dente y seco. Añade {el parmesan}, extiende y enfría {time2} en la nevera."
@@ -30,8 +30,8 @@ es:
 pt:
   title: "Supplì romanos"
   cook: "Refogue {o rice} {no butter}, junte {o passata} e acrescente {o stock} aos poucos por {time}, até ficar al dente e seco. Misture {o parmesan}, espalhe e leve à geladeira por {time2}."
-  shape: "Modele ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
-  fry: "Frite poucos por vez até dourarem bem e escorra."
+  shape: "Modele croquetes ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
+  fry: "Frite poucos de cada vez, até dourarem bem, e escorra."
   tips: "Coma na hora, enquanto o recheio ainda faz fios."
 fr:
   title: "Supplì romains"
@@ -41,13 +41,13 @@ fr:
   tips: "Mangez-les aussitôt, tant que le cœur file."
 de:
   title: "Römische Supplì"
-  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} innerhalb von {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, ausbreiten und {time2} kühlen."
+  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} innerhalb von {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, die Masse ausbreiten und {time2} kühlen."
   shape: "Aus der Masse längliche Bällchen formen und {den mozzarella} darin einschließen. {Im egg}, dann {im breadcrumbs} wenden."
-  fry: "Portionsweise goldbraun frittieren und abtropfen lassen."
+  fry: "Die Bällchen portionsweise goldbraun frittieren und abtropfen lassen."
   tips: "Sofort essen, solange die Mitte Fäden zieht."
 it:
   title: "Supplì al telefono"
-  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
+  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché il risotto è al dente e asciutto. Mantecate con {il parmesan}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
   shape: "Con le mani umide formate delle crocchette ovali, racchiudendo al centro {il mozzarella}. Per impanarle, passatele prima {nel egg} e poi {nel breadcrumbs}."
   fry: "Friggete pochi supplì alla volta, finché sono ben dorati, e scolateli."
   tips: "Mangiateli subito, finché filano."

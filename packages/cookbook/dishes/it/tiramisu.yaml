@@ -31,14 +31,14 @@ es:
 pt:
   title: "Tiramisù"
   cream: "Separe {o egg} e bata as claras com metade {do sugar} até formar picos firmes. À parte, bata as gemas com o restante até obter um creme claro e espesso."
-  fold: "Misture {o mascarpone} às gemas só até ficar liso e envolva as claras com delicadeza."
-  layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ com {o marsala}] e forre com metade uma travessa de {pan 20x30}. Espalhe metade do creme e repita."
+  fold: "Misture {o mascarpone} com as gemas só até ficar liso e envolva as claras com delicadeza."
+  layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ com {o marsala}] e use metade para forrar uma travessa de {pan 20x30}. Espalhe metade do creme e repita."
   dust: "Peneire {o cocoa} por cima na hora de servir."
   tips: "Os ovos ficam crus: use pasteurizados para crianças, grávidas, idosos e pessoas doentes."
 fr:
   title: "Tiramisu"
   aka: [tiramisu au café]
-  cream: "Séparez {le egg} et montez les blancs en neige ferme avec la moitié {du sugar}. À part, fouettez les jaunes avec le reste jusqu'à ce qu'ils blanchissent."
+  cream: "Cassez {le egg} en séparant les blancs des jaunes et montez les blancs en neige ferme avec la moitié {du sugar}. À part, fouettez les jaunes avec le reste jusqu'à ce qu'ils blanchissent."
   fold: "Mélangez {le mascarpone} aux jaunes, juste pour lisser, puis incorporez délicatement les blancs."
   layer: "Trempez rapidement {le ladyfinger} dans {le coffee}[ mêlé {au marsala}] et rangez-en la moitié dans un plat de {pan 20x30}. Étalez la moitié de la crème et recommencez."
   dust: "Tamisez {le cocoa} dessus au moment de servir."

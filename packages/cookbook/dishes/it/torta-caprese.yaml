@@ -18,7 +18,7 @@ en:
   melt: "Melt {the chocolate+butter} in a bowl over barely simmering water, and let it cool a little."
   whisk: "Separate {the egg}. Whisk the whites with {the salt} and half of {the sugar} to soft peaks, then the yolks with the rest until pale."
   fold: "Stir the melted mixture and {the almond} into the yolks, and fold in the whites. Spread in a lined {pan 24} springform tin."
-  bake: "Bake for {time}, until the top has a thin crust and a skewer brings out moist crumbs. Cool in the tin for {time2} and turn out upside down.[ Dust with {the icing}.]"
+  bake: "Bake for {time}, until the top has a thin crust and a skewer comes out with moist crumbs on it. Cool in the tin for {time2} and turn out upside down.[ Dust with {the icing}.]"
   tips: "It is fragile while warm, so do not hurry it out of the tin."
 es:
   title: "Torta caprese"
@@ -34,13 +34,13 @@ pt:
   melt: "Derreta {o chocolate+butter} em banho-maria e deixe amornar."
   whisk: "Separe {o egg}. Bata as claras com {o salt} e metade {do sugar} até formar picos moles, e as gemas com o resto até clarear."
   fold: "Junte às gemas a mistura derretida e {o almond} e envolva as claras. Espalhe em uma forma de aro removível de {pan 24}, forrada."
-  bake: "Asse por {time}, até criar uma casquinha e o palito sair com algumas migalhas. Espere {time2} e desenforme ao contrário.[ Polvilhe com {o icing}.]"
-  tips: "Quente, ela é frágil: não tenha pressa de desenformar."
+  bake: "Asse por {time}, até criar uma crosta fina e o palito sair com algumas migalhas. Espere {time2} e desenforme ao contrário.[ Polvilhe com {o icing}.]"
+  tips: "Ainda quente, a torta é frágil: não tenha pressa de a desenformar."
 fr:
   title: "Torta caprese"
   aka: [gâteau caprese, gâteau chocolat amandes sans farine]
   melt: "Faites fondre {le chocolate+butter} au bain-marie et laissez tiédir."
-  whisk: "Séparez {le egg}. Montez les blancs en neige souple avec {le salt} et la moitié {du sugar}, puis blanchissez les jaunes avec le reste."
+  whisk: "Cassez {le egg} en séparant les blancs des jaunes. Montez les blancs en neige souple avec {le salt} et la moitié {du sugar}, puis blanchissez les jaunes avec le reste."
   fold: "Ajoutez aux jaunes le mélange fondu et {le almond}, puis incorporez les blancs. Versez dans un moule à charnière chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce qu'une fine croûte se forme et qu'une lame ressorte un peu humide. Laissez refroidir {time2} et démoulez à l'envers.[ Saupoudrez {de icing}.]"
   tips: "Tiède, la torta est fragile : ne la démoulez pas trop tôt."

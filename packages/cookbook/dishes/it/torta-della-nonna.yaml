@@ -29,7 +29,7 @@ es:
   tips: "Moja antes {el pine} para evitar que {pine=se queme/quemen}."
 pt:
   title: "Torta della nonna"
-  cook: "Aqueça {o milk+zest} e despeje, batendo, sobre {o yolk+sugar+starch}. Mexa em fogo médio até engrossar e ferver; cubra rente à superfície e deixe esfriar por {time2}."
+  cook: "Aqueça {o milk+zest} e despeje, batendo, sobre {o yolk+sugar+starch}. Mexa em fogo médio até engrossar e ferver; cubra o creme rente à superfície e deixe esfriar por {time2}."
   fill: "Forre uma forma de {pan 24} com pouco mais da metade {do pastry} e recheie. Cubra com o restante, feche, fure e espalhe {o pine}."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} antes de desenformar.[ Polvilhe {o icing}.]"
   tips: "Molhe antes {o pine}, para não {pine=queimar/queimarem}."
@@ -43,7 +43,7 @@ de:
   title: "Torta della nonna"
   cook: "{Den milk+zest} erhitzen und unter {den yolk+sugar+starch} rühren. Unter Rühren dick aufkochen, die Creme direkt auf der Oberfläche abdecken und {time2} abkühlen lassen."
   fill: "Eine Tarteform ({pan 24}) mit gut der Hälfte {vom pastry} auslegen und die Creme einfüllen. Mit dem übrigen Teig verschließen, einstechen und {den pine} aufdrücken."
-  bake: "{time} goldbraun backen. {time2} in der Form auskühlen lassen.[ Mit {icing} bestäuben.]"
+  bake: "Den Kuchen {time} goldbraun backen. {time2} in der Form auskühlen lassen.[ Mit {icing} bestäuben.]"
   tips: "{Den pine} vorher anfeuchten, damit nichts verbrennt."
 it:
   title: "Torta della nonna"

@@ -31,7 +31,7 @@ es:
 pt:
   title: "Tortellini in brodo"
   aka: [sopa de capeletti, capeletti in brodo]
-  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe em fogo bem baixo por {time2}, até a carne ficar bem cozida e desmanchar."
+  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe em fogo bem baixo por {time2}, até a carne ficar bem cozida e se desfazer."
   strain: "Coe, retire a gordura e junte {o salt}."
   cook: "Cozinhe {o tortellini} no caldo por {time}, em fervura leve. Sirva em pratos quentes[ com {o parmesan}]."
   tips: "Sirva a carne cozida como segundo prato."
@@ -39,7 +39,7 @@ fr:
   title: "Tortellini au bouillon"
   broth: "Portez lentement à ébullition {le beef+chicken+onion+carrot+celery} dans {le water}. Écumez et laissez frémir {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."
   strain: "Filtrez, dégraissez et ajoutez {le salt}."
-  cook: "Pochez {le tortellini} {time} dans le bouillon. Servez en assiettes chaudes[ avec {le parmesan}]."
+  cook: "Pochez {le tortellini} {time} dans le bouillon. Servez dans des assiettes chaudes[ avec {le parmesan}]."
   tips: "Servez la viande bouillie en second plat."
 de:
   title: "Tortellini in brodo"

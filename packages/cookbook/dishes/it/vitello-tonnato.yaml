@@ -22,8 +22,8 @@ en:
   title: "Vitello tonnato"
   aka: [veal with tuna sauce]
   poach: "Boil {the onion+carrot+celery+wine+salt} with enough water to cover the joint. Add {the veal} and poach at a bare simmer for {time2}, until firm and barely pink in the centre."
-  cool: "Cool in the liquid for {time}, then lift out and chill for {time2}. Keep a cup of the liquid."
-  sauce: "Blend {the tuna+anchovy+lemon} with half of {the caper} and a few spoonfuls of the liquid until smooth. Fold in {the mayonnaise}."
+  cool: "Cool in the liquid for {time}, then lift out and chill for {time2}. Keep some of the liquid."
+  sauce: "Blend {the tuna+anchovy+lemon} with half of {the caper} and a little of the liquid until smooth. Fold in {the mayonnaise}."
   plate: "Slice the meat as thinly as you can and lay on a platter. Cover with the sauce and the rest of {the caper}."
   tips: "It improves after a few hours in the fridge under its sauce."
 es:
@@ -40,7 +40,7 @@ pt:
   poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a peça. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até a carne ficar firme e só levemente rosada no centro."
   cool: "Deixe amornar no líquido por {time}, retire e leve à geladeira por {time2}. Guarde uma concha do líquido."
   sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido. Envolva {o mayonnaise}."
-  plate: "Fatie a carne o mais fino possível e disponha em uma travessa. Cubra com o molho e o resto {do caper}."
+  plate: "Fatie a carne o mais fino possível e disponha-a em uma travessa. Cubra com o molho e o resto {do caper}."
   tips: "Fica melhor depois de algumas horas na geladeira, já com o molho."
 fr:
   title: "Vitello tonnato"
@@ -54,15 +54,15 @@ de:
   title: "Vitello tonnato"
   aka: [Kalbfleisch mit Thunfischsauce]
   poach: "{Den onion+carrot+celery+wine+salt} mit so viel Wasser aufkochen, dass das Fleisch später bedeckt ist. {Den veal} darin {time2} knapp unter dem Siedepunkt garen, bis der Kern nur noch zartrosa ist."
-  cool: "Im Sud {time} abkühlen lassen, herausheben und {time2} kalt stellen. Eine Kelle Sud aufheben."
+  cool: "Das Fleisch im Sud {time} abkühlen lassen, herausheben und {time2} kalt stellen. Eine Kelle Sud aufheben."
   sauce: "{Den tuna+anchovy+lemon} mit der Hälfte {vom caper} und ein paar Löffeln Sud fein pürieren. {Den mayonnaise} unterziehen."
   plate: "Das Fleisch hauchdünn aufschneiden und auf eine Platte legen. Die Sauce und den Rest {vom caper} daraufgeben."
   tips: "Nach ein paar Stunden unter der Sauce im Kühlschrank schmeckt es noch besser."
 it:
   title: "Vitello tonnato"
   aka: [vitello in salsa tonnata]
-  poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate fremere per {time2}, finché il cuore è appena rosato."
+  poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate sobbollire piano per {time2}, finché il cuore è appena rosato."
   cool: "Lasciate intiepidire per {time} nel liquido, scolate e tenete per {time2} in frigorifero. Conservate un mestolo di liquido."
   sauce: "Frullate {il tuna+anchovy+lemon} con metà {del caper} e qualche cucchiaio di liquido. Incorporate {il mayonnaise}."
-  plate: "Affettate la carne sottilissima e disponetela su un vassoio. Coprite con la salsa e il resto {del caper}."
+  plate: "Tagliate la carne a fette sottilissime e disponetela su un vassoio. Coprite con la salsa e il resto {del caper}."
   tips: "Migliora dopo qualche ora in frigorifero sotto la sua salsa."

@@ -13,7 +13,7 @@ en:
   title: "Zabaglione"
   aka: [zabaglione with Marsala]
   whisk: "Whisk {the yolk+sugar} in a heatproof bowl for {time}, until pale, then whisk in {the marsala}."
-  cook: "Set over barely simmering water, without touching it. Whisk constantly for {time}, until hot, tripled in volume and thick enough to hold a trail."
+  cook: "Set the bowl over barely simmering water, making sure that it does not touch the water. Whisk constantly for {time}, until hot, tripled in volume and thick enough to hold a trail."
   pour: "Spoon into glasses and serve warm[, with {the biscuits}]."
   tips: "If it starts to set at the edge, lift the bowl off and keep whisking."
 es:
@@ -48,6 +48,6 @@ it:
   title: "Zabaione"
   aka: [zabaione al marsala, crema allo zabaione]
   whisk: "Montate {il yolk+sugar} in una bastardella per {time}, finché il composto è chiaro, poi unite {il marsala}."
-  cook: "Mettete su un bagnomaria appena fremente, senza che il fondo tocchi l'acqua. Montate senza fermarvi per {time}, finché il composto è caldo, è triplicato di volume e scrive."
+  cook: "Mettete su un bagnomaria che sobbolle appena, senza che il fondo tocchi l'acqua. Montate senza fermarvi per {time}, finché il composto è caldo, è triplicato di volume e scrive."
   pour: "Versate lo zabaione nelle coppette e servitelo ancora tiepido[, con {il biscuits}]."
   tips: "Se si rapprende ai bordi, togliete dal bagnomaria e continuate a montare."

@@ -35,7 +35,7 @@ pt:
   marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
   brown: "Separe e guarde a marinada. Frite a carne {no oil} em fogo alto por {time}, até ficar bem escura."
   stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até a carne cozinhar por completo e o molho engrossar."
-  tips: "Seque os pedaços e doure poucos por vez: a cor do molho vem dessa crosta."
+  tips: "Seque os pedaços e doure poucos de cada vez: a cor do molho vem dessa crosta."
 fr:
   title: Ragoût de poulet jamaïcain
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."
@@ -51,6 +51,6 @@ de:
 it:
   title: Pollo in umido giamaicano
   marinate: "Mescolate {il chicken} con {il onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e lasciate {time} in frigorifero."
-  brown: "Togliete la marinata e conservatela. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
+  brown: "Sgocciolate i pezzi e conservate la marinata. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
   stew: "Fate insaporire la marinata per {time}, poi unite {il ketchup+water}. Cuocete {time2} con il coperchio socchiuso, finché la carne è ben cotta e il sugo denso."
   tips: "Asciugate i pezzi e rosolatene pochi alla volta: il colore del sugo viene da quella crosta."

@@ -22,7 +22,7 @@ en:
   aka: [goat curry]
   marinate: "Rub {the meat} with {the garlic+ginger+allspice+salt}, plus most of {the curry}. Chill for at least {time}."
   brown: "Fry the remaining {curry} in {the oil} for a few seconds, until darker. Add the meat and brown over a medium-high heat for {time}."
-  simmer: "Add {the onion+thyme+chilli+water}. Cover and simmer gently for {time}, topping up if needed."
+  simmer: "Add {the onion+thyme+chilli+water}. Cover and simmer gently for {time}, topping up with water if needed."
   thicken: "Add {the potato} and cook uncovered for {time}, until the meat is tender and the gravy thick. Remove {the chilli}."
   tips: "Buy the meat on the bone for the richest gravy."
   serve: "With {rice}."
@@ -42,12 +42,12 @@ pt:
   brown: "Toste o resto {do curry} {no oil} por alguns segundos. Junte a carne e doure por {time} em fogo médio-alto."
   simmer: "Acrescente {o onion+thyme+chilli+water}. Tampe e cozinhe em fogo baixo por {time}, repondo água se precisar."
   thicken: "Junte {o potato} e cozinhe sem tampa por {time}, até a carne ficar macia e o molho engrossar. Retire {o chilli}."
-  tips: "Com osso, o molho fica mais saboroso."
+  tips: "Se usar carne com osso, o molho fica mais saboroso."
   serve: "Com {rice}."
 fr:
   title: "Curry de cabri jamaïcain"
   aka: [curry de chèvre, curry de cabri]
-  marinate: "Frottez {le meat} avec {le garlic+ginger+allspice+salt}, ainsi que l'essentiel {du curry}. Laissez au moins {time} au frais."
+  marinate: "Frottez {le meat} avec {le garlic+ginger+allspice+salt}, ainsi que l'essentiel {du curry}. Laissez mariner au moins {time} au frais."
   brown: "Torréfiez le reste {du curry} quelques secondes dans {le oil}. Ajoutez la viande et dorez-la {time} à feu assez vif."
   simmer: "Ajoutez {le onion+thyme+chilli+water}. Couvrez et laissez mijoter {time}, en mouillant au besoin."
   thicken: "Ajoutez {le potato} et cuisez {time} à découvert, jusqu'à ce que la viande soit tendre et la sauce épaisse. Retirez {le chilli}."

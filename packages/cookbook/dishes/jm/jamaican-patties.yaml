@@ -25,7 +25,7 @@ en:
   title: Jamaican beef patties
   dough: "Rub {the butter} roughly into {the flour+turmeric} with half of {the salt}. Bind with {the cold} and chill for {time2}."
   filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+thyme+breadcrumbs+stock} with the rest of {the salt}, simmer for {time2} until thick, and cool."
-  shape: "Roll the dough out to {3 mm} and cut {15 cm} rounds. Fill, dampen the edges, fold over and seal with a fork."
+  shape: "Roll the dough out to {3 mm} and cut out {15 cm} rounds. Fill, dampen the edges, fold over and seal with a fork."
   bake: "Prick the tops and bake on a lined tray for {time}, until crisp."
   tips: "For a flakier crust, roll the dough out and fold it like a letter a few times before chilling."
 es:
@@ -41,11 +41,11 @@ pt:
   filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e espere esfriar."
   shape: "Estenda a massa com {3 mm} de espessura e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
   bake: "Fure os pastéis por cima e asse-os em uma assadeira forrada por {time}, até ficarem crocantes."
-  tips: "Para uma massa mais folhada, estenda-a e dobre-a como uma carta algumas vezes antes de refrigerar."
+  tips: "Para uma massa mais folhada, estenda-a e dobre-a como uma carta algumas vezes antes de a levar à geladeira."
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
+  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis laissez refroidir."
   shape: "Abaissez la pâte à {3 mm} et découpez des disques de {15 cm}. Garnissez, humectez le bord, repliez et soudez à la fourchette."
   bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce que les pâtés croustillent."
   tips: "Pour une pâte plus feuilletée, abaissez-la et pliez-la plusieurs fois en portefeuille avant de la réfrigérer."
@@ -54,12 +54,12 @@ de:
   dough: "{Den butter} grob mit {dem flour+turmeric} sowie der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
   filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+thyme+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, den Rand anfeuchten, die Kreise zuklappen und mit einer Gabel festdrücken."
-  bake: "Einstechen und auf Backpapier {time} knusprig backen."
+  bake: "Die Patties einstechen und auf Backpapier {time} knusprig backen."
   tips: "Blättriger wird der Teig, wenn er vor dem Kühlen mehrmals ausgerollt und wie ein Brief gefaltet wird."
 it:
   title: Fagottini giamaicani
   dough: "Sabbiate {il butter} con {il flour+turmeric}, unendo metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion+hot} per {time}, finché la carne non è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
+  filling: "Rosolate {il beef+onion+hot} per {time}, finché la carne non è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare per {time2} e lasciate raffreddare."
   shape: "Stendete l'impasto a {3 mm} e ricavate dischi di {15 cm}. Farcite, inumidite il bordo, piegate e sigillate con una forchetta."
   bake: "Bucherellate i fagottini e infornateli su carta forno per {time}, finché sono croccanti."
   tips: "Per un impasto più sfogliato, stendetelo e piegatelo a portafoglio più volte prima del riposo."

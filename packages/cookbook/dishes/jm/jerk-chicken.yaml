@@ -36,7 +36,7 @@ es:
 pt:
   title: "Frango jerk jamaicano"
   aka: [frango jerk, frango jamaicano]
-  marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Faça cortes {no chicken}, esfregue a pasta, de luvas, e leve à geladeira por pelo menos {time}."
+  marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Faça cortes {no chicken}, esfregue com a pasta, usando luvas, e leve à geladeira por pelo menos {time}."
   roast: "Asse com a pele para cima por {time}, regando uma vez, até cozinhar por completo junto ao osso."
   char: "Termine na brasa ou sob o grill por {time}, até chamuscar em alguns pontos. Deixe descansar por {time2}."
   tips: "Mantenha as sementes para o prato ficar picante como na Jamaica."
@@ -44,16 +44,16 @@ pt:
 fr:
   title: "Poulet jerk"
   aka: [poulet jamaïcain]
-  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez la viande de cette pâte en portant des gants et laissez au moins {time} au frais."
+  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez la viande de cette pâte en portant des gants et laissez mariner au moins {time} au frais."
   roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite jusqu'à l'os."
-  char: "Terminez {time} sur la braise ou sous le gril, jusqu'à ce que la peau noircisse par endroits. Laissez reposer {time2}."
-  tips: "Gardez les graines pour retrouver tout le feu jamaïcain."
+  char: "Terminez la cuisson pendant {time} sur la braise ou sous le gril, jusqu'à ce que la peau noircisse par endroits. Laissez reposer {time2}."
+  tips: "Gardez les graines pour retrouver tout le piquant de la version jamaïcaine."
   serve: "Avec {du rice} et {du plantain} à la poêle."
 de:
   title: "Jamaikanisches Jerk Chicken"
   aka: [Jerk-Hähnchen]
   marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zur Paste mixen. {Den chicken} einschneiden, damit einreiben (Handschuhe tragen) und mindestens {time} kalt stellen."
-  roast: "Mit der Haut nach oben {time} braten und einmal begießen, bis das Fleisch am Knochen durchgegart ist."
+  roast: "Das Fleisch mit der Haut nach oben {time} braten, bis es am Knochen durchgegart ist, dabei einmal begießen."
   char: "Über der Glut oder unter dem heißen Grill {time} stellenweise dunkel rösten. {time2} ruhen lassen."
   tips: "Für die volle jamaikanische Schärfe die Kerne mitmixen."
   serve: "Mit {rice} und {plantain} aus der Pfanne."
@@ -62,6 +62,6 @@ it:
   aka: [pollo jerk]
   marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, {chicken=massaggiatelo} con il composto usando i guanti e fate marinare almeno {time} in frigorifero."
   roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
-  char: "Finite sulla brace o sotto il grill per {time}, finché la pelle è abbrustolita qua e là. Fate riposare {time2}."
+  char: "Completate la cottura sulla brace o sotto il grill per {time}, finché la pelle è abbrustolita qua e là. Fate riposare {time2}."
   tips: "Lasciate i semi se lo volete piccante come in Giamaica."
   serve: "Con {rice} e {plantain.sg} fritto."

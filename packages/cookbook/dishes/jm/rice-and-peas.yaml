@@ -48,7 +48,7 @@ de:
   aka: [jamaikanischer Reis]
   infuse: "{Den beans+coconut+water+green+garlic+thyme+allspice+salt} {time} köcheln lassen."
   cook: "{Den rice} einrühren[ und {den chilli} unversehrt darauflegen]. Gut zugedeckt bei kleinster Hitze {time} garen, bis die Flüssigkeit aufgesogen ist."
-  rest: "{time} ohne Hitze ruhen lassen. Die Würzzutaten entfernen und den Reis auflockern."
+  rest: "Vom Herd nehmen und {time} ruhen lassen. Die Würzzutaten entfernen und den Reis auflockern."
   tips: "Für mehr Farbe einen Teil des Wassers durch den Sud aus der Dose ersetzen."
 it:
   title: "Riso e fagioli alla giamaicana"

@@ -43,7 +43,7 @@ fr:
   drain: "Enveloppez {le tofu} de papier absorbant et laissez égoutter {time} sous une assiette. Coupez en gros cubes."
   sauce: "Faites frémir {le dashi+soy+mirin} et gardez au chaud."
   fry: "Roulez les cubes dans {le starch} et faites-les frire aussitôt {time}, en les tournant délicatement, jusqu'à ce qu'ils croustillent."
-  bowl: "Dressez en bols et versez le bouillon autour.[ Garnissez {de daikon+green}.]"
+  bowl: "Dressez dans des bols et versez le bouillon autour.[ Garnissez {de daikon+green}.]"
   tips: "Espacez les cubes dans l'huile pour qu'ils ne collent pas."
 de:
   title: "Agedashi-Tofu"

@@ -43,14 +43,14 @@ pt:
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha em cada. Umedeça a borda, dobre ao meio e feche com pregas."
   fry: "Doure a base {no oil} por {time} em uma frigideira antiaderente grande. Junte {o water}, tampe e deixe por {time2} em fogo médio, até o recheio cozinhar por completo."
   crisp: "Destampe e deixe por {time}, até secar e a base ficar crocante."
-  tips: "Podem ser congelados crus e ir direto para a frigideira."
+  tips: "Os guiozas podem ser congelados crus e ir diretamente para a frigideira."
   serve: "Com {soy-sauce} e {rice-vinegar} em partes iguais."
 fr:
   title: "Gyozas"
   aka: [raviolis japonais]
   fill: "Mélangez {le cabbage} et {le salt}, laissez dégorger {time} et pressez. Malaxez avec {le meat+green+garlic+ginger+soy+sesame} jusqu'à ce que la farce se tienne."
   fold: "Répartissez la farce sur {le wrapper}, une petite cuillerée à la fois. Mouillez le bord, pliez en deux et fermez en plissant."
-  fry: "Dorez la base {time} dans {le oil}, dans une grande poêle antiadhésive. Versez {le water}, couvrez et comptez {time2} à feu moyen, jusqu'à ce que la farce soit cuite à cœur."
+  fry: "Dorez le dessous des gyozas {time} dans {le oil}, dans une grande poêle antiadhésive. Versez {le water}, couvrez et comptez {time2} à feu moyen, jusqu'à ce que la farce soit cuite à cœur."
   crisp: "Découvrez et laissez cuire {time}, jusqu'à ce que la poêle soit sèche et le dessous croustillant."
   tips: "Les gyozas se congèlent crus et se cuisent sans décongélation."
   serve: "Avec {du soy-sauce} et {du rice-vinegar} à parts égales."
@@ -59,18 +59,18 @@ de:
   aka: [japanische Teigtaschen]
   fill: "{Den cabbage} mit {dem salt} mischen, {time} ziehen lassen und ausdrücken. Mit {dem meat+green+garlic+ginger+soy+sesame} verkneten, bis die Masse bindet."
   fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, den Teig zusammenklappen und in Falten zudrücken."
-  fry: "In einer großen beschichteten Pfanne {im oil} {time} von unten bräunen. {Den water} angießen und zugedeckt bei mittlerer Hitze {time2} durchgaren."
+  fry: "Die Gyoza in einer großen beschichteten Pfanne {im oil} {time} von unten bräunen. {Den water} angießen und zugedeckt bei mittlerer Hitze {time2} durchgaren."
   crisp: "Offen noch {time} braten, bis die Pfanne trocken und der Boden knusprig ist."
   tips: "Gyoza lassen sich roh einfrieren und gefroren braten."
   serve: "Mit einem Dip aus {soy-sauce} und {rice-vinegar} zu gleichen Teilen."
 it:
   title: "Gyoza"
   aka: [ravioli giapponesi]
-  fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e strizzate. Impastate con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno lega."
+  fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e strizzate. Impastate con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno è ben legato."
   fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino alla volta. Inumidite il bordo, piegate a metà e chiudete formando delle piegoline."
   fry: "Dorate la base {nel oil} per {time} in un'ampia padella antiaderente. Versate {il water}, coprite e lasciate {time2} a fuoco medio, finché il ripieno è ben cotto."
   crisp: "Scoprite e proseguite {time}, finché la padella è asciutta e la base croccante."
-  tips: "Si congelano crudi e si cuociono senza scongelarli."
+  tips: "I gyoza si congelano crudi e si cuociono senza scongelarli."
   serve: "Con {soy-sauce} e {rice-vinegar} in parti uguali."
 variants:
   vegan:

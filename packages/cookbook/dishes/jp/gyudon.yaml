@@ -40,7 +40,7 @@ pt:
 fr:
   title: "Gyudon"
   aka: [donburi au bœuf]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   base: "Portez {le dashi+soy+mirin+sugar} à ébullition dans une sauteuse. Ajoutez {le onion} et laissez fondre {time}."
   simmer: "Ajoutez {le beef} en séparant les tranches. Écumez et laissez frémir {time}."
   bowl: "Dressez sur des bols {de rice} et arrosez d'un peu de jus.[ Garnissez {de pickle}.]"
@@ -60,4 +60,4 @@ it:
   base: "Portate a bollore {il dashi+soy+mirin+sugar} in un tegame. Unite {il onion} e fate appassire {time}."
   simmer: "Aggiungete {il beef} separando le fettine. Schiumate e fate sobbollire {time}."
   bowl: "Servite su ciotole di {rice} con un po' di brodo.[ Completate con {il pickle}.]"
-  tips: "La carne semicongelata si affetta sottilissima."
+  tips: "Se è semicongelata, la carne si taglia meglio a fette sottilissime."

@@ -17,7 +17,7 @@ en:
   aka: [Japanese fried chicken]
   marinate: "Mix {the chicken} with {the soy+sake+ginger+garlic} and marinate in the fridge for {time}."
   fry: "Drain and roll each piece in {the starch}. Fry in batches for {time}, until pale gold, then rest on a rack for {time2}."
-  crisp: "Raise the oil to {temp} and fry again for {time}, until deep golden and cooked through."
+  crisp: "Heat the oil to {temp} and fry again for {time}, until deep golden and cooked through."
   tips: "Coat the pieces just before frying, so that the crust stays light."
   serve: "With wedges of {lemon.sg}."
 es:
@@ -34,7 +34,7 @@ pt:
   marinate: "Misture {o chicken} com {o soy+sake+ginger+garlic} e deixe marinar por {time} na geladeira."
   fry: "Escorra e passe cada pedaço {no starch}. Frite aos poucos por {time}, sem dourar muito, e deixe descansar por {time2} em uma grade."
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até dourar e cozinhar por completo."
-  tips: "Empane só na hora de fritar, para a casquinha ficar leve."
+  tips: "Empane só na hora de fritar, para a crosta ficar leve."
   serve: "Com gomos de {lemon.sg}."
 fr:
   title: "Poulet karaage"
@@ -48,9 +48,9 @@ de:
   title: "Karaage"
   aka: [japanisches frittiertes Hähnchen]
   marinate: "{Den chicken} mit {dem soy+sake+ginger+garlic} mischen und {time} im Kühlschrank marinieren."
-  fry: "Abtropfen lassen und in {dem starch} wälzen. Portionsweise {time} hell frittieren, dann {time2} auf einem Gitter ruhen lassen."
+  fry: "Das Fleisch abtropfen lassen und in {dem starch} wälzen. Portionsweise {time} hell frittieren, dann {time2} auf einem Gitter ruhen lassen."
   crisp: "Das Öl auf {temp} erhitzen und die Stücke nochmals {time} frittieren, bis sie goldbraun und durchgegart sind."
-  tips: "Erst kurz vor dem Frittieren wälzen, so bleibt die Kruste leicht."
+  tips: "Die Stücke erst kurz vor dem Frittieren wälzen, so bleibt die Kruste leicht."
   serve: "Mit {lemon~spalten}."
 it:
   title: "Pollo karaage"

@@ -40,7 +40,7 @@ pt:
   cook: "Lave {o rice} até a água sair limpa. Ferva com {o water}, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2}."
   season: "Dissolva {o sugar+salt} {no vinegar}. Envolva no arroz quente em uma travessa e deixe amornar por {time} sob um pano úmido."
   roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole com firmeza e repita."
-  cut: "Deixe assentar com a emenda para baixo e fatie com uma faca afiada e molhada."
+  cut: "Deixe assentar com a junção para baixo e fatie com uma faca afiada e molhada."
   tips: "Coma logo: o frio endurece o arroz."
   serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
 fr:
@@ -58,7 +58,7 @@ de:
   cook: "{Den rice} waschen, bis das Wasser klar bleibt. Mit {dem water} aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
   season: "{Den sugar+salt} {im vinegar} auflösen. In einer flachen Schale unter den heißen Reis heben und {time} unter einem feuchten Tuch abkühlen lassen."
   roll: "[{?fish}Roher Fisch muss Sushi-Qualität haben und tiefgefroren gewesen sein; bis zuletzt kühl halten. ]Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {fish+cucumber+avocado} auflegen und fest aufrollen."
-  cut: "Kurz auf der Naht ruhen lassen und mit einem nassen, scharfen Messer schneiden."
+  cut: "Die Rollen kurz auf der Naht ruhen lassen und mit einem nassen, scharfen Messer schneiden."
   tips: "Gleich essen: Kälte macht den Reis hart."
   serve: "Mit {pickled-ginger}, {soy-sauce} und {wasabi}."
 it:
@@ -67,7 +67,7 @@ it:
   cook: "Lavate {il rice} finché l'acqua è limpida. Portate a bollore con {il water}, coprite e cuocete {time} al minimo, poi fate riposare {time2}."
   season: "Sciogliete {il sugar+salt} {nel vinegar}. Incorporate al riso caldo in un piatto largo e fate intiepidire {time} sotto un telo umido."
   roll: "[{?fish}Il pesce crudo deve essere adatto al sushi e già abbattuto o congelato; tenetelo al freddo fino all'ultimo. ]Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate stretto e ripetete."
-  cut: "Fate assestare con la chiusura sotto e affettate con una lama bagnata."
+  cut: "Fate assestare i rotoli con la chiusura in basso e affettateli con una lama bagnata."
   tips: "Mangiateli subito: il freddo indurisce il riso."
   serve: "Con {soy-sauce}, {wasabi} e {pickled-ginger}."
 variants:

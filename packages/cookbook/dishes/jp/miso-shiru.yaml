@@ -15,7 +15,7 @@ en:
   title: "Miso soup"
   heat: "Bring {the dashi} to a gentle simmer in a saucepan."
   warm: "Slip in {the tofu+wakame} and warm through for {time} over a low heat."
-  finish: "Turn off the heat. Whisk {the miso} smooth in a ladleful of the broth and stir it into the pan.[ Scatter with {the green}.]"
+  finish: "Turn off the heat. Whisk {the miso} with a ladleful of the broth until smooth and stir it into the pan.[ Scatter with {the green}.]"
   tips: "Do not let the soup boil again, or it loses its aroma."
 es:
   title: "Sopa de miso"
@@ -29,7 +29,7 @@ pt:
   aka: [sopa de missô, sopa miso]
   heat: "Aqueça {o dashi} em uma panela até começar a ferver."
   warm: "Junte {o tofu+wakame} e aqueça por {time} em fogo baixo."
-  finish: "Desligue o fogo. Dissolva {o miso} em uma concha do caldo e misture à sopa.[ Finalize com {o green}.]"
+  finish: "Desligue o fogo. Dissolva {o miso} em uma concha do caldo e junte à sopa.[ Finalize com {o green}.]"
   tips: "Não deixe a sopa ferver de novo, ou ela perde o aroma."
 fr:
   title: "Soupe miso"

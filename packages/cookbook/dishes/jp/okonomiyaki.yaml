@@ -21,7 +21,7 @@ en:
   mix: "Whisk {the flour} with {the dashi}, then fold in {the egg+cabbage+green}."
   fry: "Heat {the oil} in a large frying pan over a medium heat. Shape the mixture into rounds {2 cm} thick[, lay {the bacon} on top] and cook for {time}, until browned underneath."
   flip: "Flip, cover and cook for {time}, until cooked through. Flip back and cook uncovered for {time2}."
-  top: "Mix {the ketchup+worcester} and brush over the top.[ Zigzag with {the mayo}.]"
+  top: "Mix {the ketchup+worcester} and brush over the top.[ Drizzle with {the mayo} in a zigzag.]"
   tips: "Do not press with the spatula, or they turn dense."
 es:
   title: "Okonomiyaki"
@@ -44,14 +44,14 @@ fr:
   aka: [galette japonaise au chou]
   mix: "Fouettez {le flour} avec {le dashi}, puis incorporez {le egg+cabbage+green}."
   fry: "Chauffez {le oil} à feu moyen dans une grande poêle. Formez des galettes de {2 cm} d'épaisseur[, posez {le bacon} dessus] et laissez dorer {time}."
-  flip: "Retournez, couvrez et cuisez {time}, jusqu'à ce que le centre soit pris. Retournez encore et laissez {time2} à découvert."
+  flip: "Retournez, couvrez et cuisez {time}, jusqu'à ce que le centre soit pris. Retournez encore et laissez cuire {time2} à découvert."
   top: "Mélangez {le ketchup+worcester} et badigeonnez-en le dessus.[ Zébrez {de mayo}.]"
   tips: "N'appuyez pas avec la spatule : les galettes seraient compactes."
 de:
   title: "Okonomiyaki"
   aka: [japanischer Kohlpfannkuchen]
   mix: "{Den flour} mit {dem dashi} glatt rühren, dann {den egg+cabbage+green} unterheben."
-  fry: "{Den oil} in einer großen Pfanne auf mittlerer Stufe erhitzen. {2 cm} dicke Fladen hineinsetzen[, mit {dem bacon} belegen] und {time} bräunen."
+  fry: "{Den oil} in einer großen Pfanne auf mittlerer Stufe erhitzen. Aus dem Teig {2 cm} dicke Fladen hineinsetzen[, mit {dem bacon} belegen] und {time} bräunen."
   flip: "Wenden und zugedeckt {time} durchgaren. Nochmals wenden und offen {time2} braten."
   top: "{Den ketchup+worcester} verrühren und daraufstreichen.[ {Den mayo} im Zickzack darübergeben.]"
   tips: "Nicht flach drücken, sonst werden die Fladen fest."
@@ -62,4 +62,4 @@ it:
   fry: "Scaldate {il oil} a fuoco medio in un'ampia padella. Formate dei dischi alti {2 cm}[, coprite con {il bacon}] e fate dorare {time}."
   flip: "Girate, coprite e cuocete {time}, finché il centro è sodo. Girate ancora e lasciate {time2} senza coperchio."
   top: "Mescolate {il ketchup+worcester} e spennellate la superficie.[ Decorate a zig-zag con {il mayo}.]"
-  tips: "Non schiacciate con la spatola, o diventano compatti."
+  tips: "Non schiacciate i dischi con la spatola, o diventano compatti."

@@ -17,7 +17,7 @@ en:
   title: "Omurice"
   aka: [Japanese omelette rice]
   fry: "Fry {the onion+chicken} in half of {the butter} over a medium heat for {time}, until cooked through."
-  season: "Add most of {the ketchup} and let it sizzle for {time}. Toss in {the rice+pea} for {time2}, until piping hot, and set aside."
+  season: "Add most of {the ketchup} and let it sizzle for {time}. Add {the rice+pea} and toss for {time2}, until piping hot, and set aside."
   wrap: "Beat {the egg} with {the salt}. For each serving, melt a little more {butter}, swirl in a thin omelette and, when just set, put rice along the middle and fold both sides over."
   plate: "Roll onto a plate, seam down, and finish with the remaining {ketchup}."
   tips: "Cover with kitchen paper and pat into a neat oval."
@@ -34,7 +34,7 @@ pt:
   aka: [omelete japonesa com arroz]
   fry: "Refogue {o onion+chicken} em metade {do butter} por {time} em fogo médio, até cozinhar por completo."
   season: "Junte a maior parte {do ketchup} e frite por {time}. Salteie {o rice+pea} por {time2}, até aquecer bem, e reserve."
-  wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina; quando firmar, ponha arroz no centro e dobre os lados."
+  wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina de ovo; quando firmar, ponha arroz no centro e dobre os lados."
   plate: "Vire no prato com o lado fechado para baixo e decore com o resto {do ketchup}."
   tips: "Cubra com papel absorvente e modele a omelete em formato oval."
 fr:
@@ -42,7 +42,7 @@ fr:
   aka: [omelette japonaise au riz]
   fry: "Faites revenir {le onion+chicken} dans la moitié {du butter} {time} à feu moyen, jusqu'à cuisson complète."
   season: "Ajoutez l'essentiel {du ketchup} et laissez grésiller {time}. Faites-y sauter {le rice+pea} {time2}, puis réservez."
-  wrap: "Battez {le egg} avec {le salt}. Pour chaque part, faites fondre un peu {de butter} et étalez une fine omelette ; dès qu'elle est prise, garnissez-la de riz et rabattez les côtés."
+  wrap: "Battez {le egg} avec {le salt}. Pour chaque part, faites fondre un peu {de butter} et préparez une fine omelette ; dès qu'elle est prise, garnissez-la de riz et rabattez les côtés."
   plate: "Retournez sur l'assiette et décorez avec le reste {du ketchup}."
   tips: "Couvrez l'omelette de papier absorbant et façonnez un bel ovale."
 de:
@@ -51,13 +51,13 @@ de:
   fry: "{Den onion+chicken} in der Hälfte {vom butter} bei mittlerer Hitze {time} durchgaren."
   season: "{Den ketchup} bis auf einen Rest zugeben und {time} anrösten. {Den rice+pea} {time2} darin schwenken, bis alles dampft, und herausnehmen."
   wrap: "{Den egg} mit {dem salt} verquirlen. Pro Portion in etwas {butter} ein dünnes Omelett stocken lassen, Reis in die Mitte geben und die Seiten darüberschlagen."
-  plate: "Mit der Naht nach unten auf den Teller rollen und mit dem Rest {ketchup} verzieren."
+  plate: "Das Omelett mit der Naht nach unten auf den Teller gleiten lassen und mit dem Rest {ketchup} verzieren."
   tips: "Das Omelett mit Küchenpapier abdecken und oval in Form drücken."
 it:
   title: "Omurice"
   aka: [omelette giapponese di riso]
   fry: "Rosolate {il onion+chicken} in metà {del butter} per {time} a fuoco medio, fino a cottura completa."
   season: "Unite gran parte {del ketchup} e fate sfrigolare {time}. Saltatevi {il rice+pea} per {time2} e tenete da parte."
-  wrap: "Sbattete {il egg} con {il salt}. Per ogni porzione sciogliete ancora un po' di {butter} e stendete una frittatina; appena rappresa, mettete il riso al centro e ripiegate i lati."
+  wrap: "Sbattete {il egg} con {il salt}. Per ogni porzione sciogliete ancora un po' di {butter} e stendete una frittatina; appena si è rappresa, mettete il riso al centro e ripiegate i lati."
   plate: "Capovolgete sul piatto e decorate con il resto {del ketchup}."
   tips: "Coprite con carta da cucina e modellate un bell'ovale."

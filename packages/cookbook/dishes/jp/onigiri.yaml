@@ -34,7 +34,7 @@ pt:
   aka: [oniguiri, bolinho de arroz japonês]
   cook: "Lave bem {o rice} e ferva com {o water}. Tampe, cozinhe por {time} em fogo mínimo e deixe descansar por {time2}."
   cool: "Solte os grãos[, junte {o sesame}] e espere até conseguir tocar neles.[ Amasse {o tuna}[ com {o mayo}].]"
-  shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Pegue um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
+  shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Tire um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
   wrap: "Envolva cada um em uma tira de {nori} na hora de comer."
   tips: "Modele o arroz ainda morno: frio, não se mantém unido."
 fr:
@@ -52,7 +52,7 @@ de:
   cool: "Auflockern[, {den sesame} unterheben] und handwarm abkühlen lassen.[ {Den tuna}[ mit {dem mayo}] zerdrücken.]"
   shape: "Die Hände befeuchten und mit etwas {salt} einreiben. Eine Handvoll Reis nehmen[, einen Löffel {tuna} in die Mitte geben] und unter Drehen sanft zum Dreieck drücken."
   wrap: "Erst vor dem Essen mit je einem Streifen {nori} umwickeln."
-  tips: "Warm formen, denn kalter Reis klebt nicht mehr."
+  tips: "Den Reis warm formen, denn kalt klebt er nicht mehr."
 it:
   title: "Onigiri"
   aka: [polpette di riso giapponesi]

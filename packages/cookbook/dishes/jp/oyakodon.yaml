@@ -35,12 +35,12 @@ pt:
   steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira pequena. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
   set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
-  bowl: "Divida {o rice} em tigelas e faça deslizar a cobertura por cima, com o caldo."
+  bowl: "Distribua {o rice} por tigelas e faça deslizar a cobertura por cima, com o caldo."
   tips: "Bata pouco, deixando fios de clara e gema: a textura fica mais sedosa."
 fr:
   title: "Oyakodon"
   aka: [donburi au poulet]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   simmer: "Faites frémir {le onion} {time} dans une petite poêle avec {le dashi+soy+mirin+sugar}. Ajoutez {le chicken} et comptez {time2}, jusqu'à ce que la viande soit cuite à cœur."
   set: "Battez à peine {le egg}. Versez-en la plus grande partie, laissez prendre {time}, puis ajoutez le reste et couvrez {time2}."
   bowl: "Répartissez {le rice} dans des bols et faites glisser la garniture dessus avec son jus."
@@ -52,7 +52,7 @@ de:
   simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} in einer kleinen Pfanne {time} köcheln. {Den chicken} zugeben und {time2} durchgaren."
   set: "{Den egg} nur leicht verquirlen. Den Großteil angießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
   bowl: "{Den rice} auf Schalen verteilen und den Pfanneninhalt samt Sud daraufgleiten lassen."
-  tips: "Beim Verquirlen Schlieren lassen, so wird der Belag seidig."
+  tips: "Nur so kurz verquirlen, dass noch Schlieren zu sehen sind, so wird der Belag seidig."
 it:
   title: "Oyakodon"
   aka: [riso giapponese con pollo e uova]

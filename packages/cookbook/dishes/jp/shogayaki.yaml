@@ -18,7 +18,7 @@ en:
   aka: [Japanese ginger pork, ginger pork]
   mix: "Stir together {the ginger+soy+mirin+sugar}. Dust {the pork} lightly with {the starch}."
   fry: "Fry the slices in {the oil} over a medium-high heat for {time}, turning once, until no longer pink. Lift out."
-  glaze: "Soften {the onion} in the pan for {time}. Return the meat, add the sauce and toss for {time2}, until glazed."
+  glaze: "Soften {the onion} in the pan for {time}. Put the meat back in, add the sauce and toss for {time2}, until glazed."
   tips: "Nick the edges of the slices so that they do not curl."
   serve: "With {rice} and shredded {cabbage}."
 es:
@@ -34,7 +34,7 @@ pt:
   aka: [porco com gengibre]
   mix: "Misture {o ginger+soy+mirin+sugar}. Polvilhe {o pork} com {o starch}."
   fry: "Doure as fatias {no oil} por {time} em fogo médio-alto, virando uma vez, até não estarem mais rosadas. Retire."
-  glaze: "Refogue {o onion} na mesma frigideira por {time}. Devolva a carne à frigideira, junte o molho e mexa por {time2}, até brilhar."
+  glaze: "Refogue {o onion} na mesma frigideira por {time}. Devolva a carne à frigideira, junte o molho e mexa por {time2}, até a carne ficar brilhante."
   tips: "Faça pequenos cortes nas bordas para as fatias não enrolarem."
   serve: "Com {rice} e {cabbage} em tiras finas."
 fr:
@@ -49,7 +49,7 @@ de:
   title: "Shogayaki"
   aka: [Ingwer-Schweinefleisch]
   mix: "{Den ginger+soy+mirin+sugar} verrühren. {Den pork} dünn mit {dem starch} bestäuben."
-  fry: "Die Scheiben {im oil} bei kräftiger Hitze {time} braten und einmal wenden, bis sie nicht mehr rosa sind. Herausnehmen."
+  fry: "Die Scheiben {im oil} bei kräftiger Hitze {time} braten, bis sie nicht mehr rosa sind, dabei einmal wenden. Herausnehmen."
   glaze: "{Den onion} in der Pfanne {time} dünsten. Fleisch und Sauce zugeben und {time2} glasieren."
   tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
   serve: "Mit {rice} und {cabbage} in feinen Streifen."

@@ -17,9 +17,9 @@ steps: { beat: 2, first: 1, layers: 5, rest: 3 }
 en:
   title: "Tamagoyaki"
   aka: [Japanese rolled omelette]
-  beat: "Beat {the egg} with {the dashi+sugar+soy+salt}, without making foam."
+  beat: "Beat {the egg} with {the dashi+sugar+soy+salt}, without frothing."
   first: "Wipe a small non-stick pan with some of {the oil} and set over a medium heat. Pour in a thin layer and, when almost set, roll it up to one side."
-  layers: "Oil the pan again and add another layer, lifting the roll so that it runs underneath. Roll it around the first and repeat until the mixture is used up."
+  layers: "Oil the pan again and add another layer, lifting the roll so that the egg runs underneath. Roll this layer around the first and repeat until the mixture is used up."
   rest: "Wrap in a sushi mat or paper for {time} to set the shape, then slice thickly."
   tips: "Tears in the early layers do not matter: only the last one shows."
 es:
@@ -35,7 +35,7 @@ pt:
   aka: [omelete japonesa]
   beat: "Bata {o egg} com {o dashi+sugar+soy+salt}, sem fazer espuma."
   first: "Unte uma frigideira antiaderente pequena com parte {do oil} e leve ao fogo médio. Despeje uma camada fina e, quando estiver quase firme, enrole até a borda."
-  layers: "Unte de novo e despeje outra camada, levantando o rolo para ela escorrer por baixo. Enrole sobre a primeira e repita até acabar."
+  layers: "Unte de novo e despeje outra camada, levantando o rolo para ela escorrer por baixo. Enrole-a sobre a primeira e repita até a mistura acabar."
   rest: "Embrulhe em uma esteira ou em papel por {time} para firmar e corte em fatias grossas."
   tips: "Não faz mal se as primeiras camadas rasgarem: só a última aparece."
 fr:
@@ -59,6 +59,6 @@ it:
   aka: [frittata giapponese]
   beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma."
   first: "Ungete un padellino antiaderente con parte {del oil}, a fuoco medio. Versate uno strato sottile e, quando è quasi rappreso, arrotolatelo verso un lato."
-  layers: "Ungete ancora e versate un altro strato, sollevando il rotolo perché scorra sotto. Avvolgetelo sul primo e ripetete fino alla fine."
+  layers: "Ungete ancora e versate un altro strato, sollevando il rotolo perché il composto scorra sotto. Avvolgete il nuovo strato sul primo e ripetete fino alla fine."
   rest: "Stringete il rotolo per {time} in una stuoia o nella carta per fissare la forma, poi tagliate a fette spesse."
   tips: "Non importa se i primi strati si rompono: si vede solo l'ultimo."

@@ -23,7 +23,7 @@ en:
   dust: "Pat {the sweet+eggplant+bell+shrimp} very dry and dust with {the starch}."
   fry: "Dip a few pieces at a time in the batter and fry until crisp, pale and cooked through. Drain on a rack and sprinkle with {salt}."
   tips: "Keep the batter cold and barely mixed, or the coating turns heavy."
-  serve: "At once, with a dip of {dashi}, {soy-sauce} and {mirin}."
+  serve: "Piping hot, with a dip of {dashi}, {soy-sauce} and {mirin}."
 es:
   title: "Tempura"
   aka: [tempura de verduras, tempura de langostinos]
@@ -37,7 +37,7 @@ pt:
   aka: [tempurá de legumes, tempurá de camarão]
   batter: "Misture {o water+yolk} com {o flour}, mexendo pouco e deixando grumos."
   dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
-  fry: "Passe poucos pedaços por vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
+  fry: "Passe poucos pedaços de cada vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
   tips: "Mantenha a massa gelada e mexa-a o mínimo possível, ou ela fica pesada."
   serve: "Na hora, para molhar em uma mistura de {dashi}, {soy-sauce} e {mirin}."
 fr:
@@ -55,7 +55,7 @@ de:
   dust: "{Den sweet+eggplant+bell+shrimp} gut trocken tupfen und mit {dem starch} bestäuben."
   fry: "Jeweils wenige Stücke durch den Teig ziehen und hell, knusprig und gar frittieren. Auf einem Gitter abtropfen lassen und mit {salt} bestreuen."
   tips: "Den Teig kalt halten und kaum rühren, sonst wird die Hülle schwer."
-  serve: "Sofort, mit einem Dip aus {dashi}, {soy-sauce} und {mirin}."
+  serve: "Sofort mit einem Dip aus {dashi}, {soy-sauce} und {mirin} servieren."
 it:
   title: "Tempura"
   aka: [tempura di verdure, tempura di gamberi]
@@ -63,4 +63,4 @@ it:
   dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate con {il starch}."
   fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
   tips: "Tenete la pastella fredda e mescolatela appena, o diventa pesante."
-  serve: "Subito, da intingere in una miscela di {dashi}, {soy-sauce} e {mirin}."
+  serve: "Appena fritta, da intingere in una miscela di {dashi}, {soy-sauce} e {mirin}."

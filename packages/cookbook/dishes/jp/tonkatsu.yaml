@@ -43,13 +43,13 @@ fr:
   coat: "Entaillez le bord gras {du pork}, aplatissez un peu la viande et assaisonnez-la avec {le salt}. Passez-la dans {le flour}, {le egg} puis {le panko}, en pressant bien."
   fry: "Faites frire {time} en retournant une fois, jusqu'à ce que la viande soit dorée et cuite à cœur."
   rest: "Laissez reposer {time} sur une grille et coupez en lanières. Mélangez {le ketchup+worcester} pour la sauce."
-  tips: "Égouttez les pièces sur la tranche : le dessous restera croustillant."
+  tips: "Égouttez les escalopes sur la tranche : le dessous restera croustillant."
   serve: "Avec {du rice} et {du cabbage} en fines lanières."
 de:
   title: "Tonkatsu"
   aka: [japanisches Schnitzel]
-  coat: "{Den pork} am Fettrand einschneiden, leicht klopfen und mit {dem salt} würzen. Nacheinander in {flour}, {egg.sg} und {panko} wenden und gut andrücken."
-  fry: "{time} goldbraun frittieren und einmal wenden, bis das Fleisch durchgegart ist."
+  coat: "{Den pork} am Fettrand einschneiden, leicht klopfen und mit {dem salt} würzen. Nacheinander in {flour}, {egg.sg} und {panko} wenden und die Panade gut andrücken."
+  fry: "Die Schnitzel {time} frittieren, bis sie goldbraun und durchgegart sind, dabei einmal wenden."
   rest: "{time} auf einem Gitter ruhen lassen und in Streifen schneiden. {Den ketchup+worcester} zur Sauce verrühren."
   tips: "Hochkant abtropfen lassen, dann bleibt auch die Unterseite knusprig."
   serve: "Mit {rice} und {cabbage} in feinen Streifen."

@@ -18,7 +18,7 @@ en:
   mix: "Stir together {the soy+mirin+sugar+ginger}. Slash the thick parts of {the chicken} so that the meat lies flat."
   fry: "Fry the meat in {the oil} over a medium-high heat for {time}, until well browned. Turn, cover and cook for {time2} more, until no longer pink inside."
   glaze: "Wipe out the fat, add the sauce and let it bubble for {time}, basting, until thick and glossy. Slice and spoon the glaze on top."
-  tips: "Watch the last minute: the glaze burns quickly."
+  tips: "Watch closely for the last minute: the glaze burns quickly."
   serve: "With {rice} and shredded {cabbage}."
 es:
   title: "Pollo teriyaki"
@@ -54,5 +54,5 @@ it:
   mix: "Mescolate {il soy+mirin+sugar+ginger}. Incidete le parti più spesse {del chicken} per pareggiare lo spessore."
   fry: "Rosolate la carne {nel oil} per {time} a fuoco vivace. Girate, coprite e cuocete altri {time2}, finché non è più rosa all'interno."
   glaze: "Asciugate il grasso, versate la salsa e fatela ridurre {time}, irrorando, finché è densa e lucida. Affettate la carne e nappatela."
-  tips: "Attenzione all'ultimo minuto: la glassa brucia in fretta."
+  tips: "Fate attenzione verso la fine: la glassa brucia in fretta."
   serve: "Con {rice} e {cabbage} a julienne."

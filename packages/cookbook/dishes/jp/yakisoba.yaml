@@ -22,7 +22,7 @@ en:
   mix: "Stir together {the worcester+soy+ketchup+sugar}."
   fry: "Fry {the meat} in {the oil} in a wok over a high heat for {time}, until browned and cooked through. Add {the onion+carrot+cabbage} and stir-fry for {time2}."
   toss: "Add {the noodles} and leave to catch a little for {time}. Pour in the sauce and toss for {time2}, until absorbed."
-  tips: "Drain everything well: a wet pan steams instead of frying."
+  tips: "Drain everything well: in a wet pan the food steams instead of frying."
   serve: "With {pickled-ginger}."
 es:
   title: "Yakisoba"
@@ -54,7 +54,7 @@ de:
   mix: "{Den worcester+soy+ketchup+sugar} verrühren."
   fry: "{Den meat} im Wok {im oil} bei starker Hitze {time} bräunen und durchgaren. {Den onion+carrot+cabbage} zugeben und {time2} pfannenrühren."
   toss: "{Den noodles} zufügen und {time} leicht anrösten. Die Sauce angießen und {time2} schwenken, bis sie aufgesogen ist."
-  tips: "Alles gut abtropfen lassen, sonst dämpft es nur."
+  tips: "Alles gut abtropfen lassen, sonst dünstet es, statt zu braten."
   serve: "Mit {pickled-ginger}."
 it:
   title: "Yakisoba"
@@ -62,7 +62,7 @@ it:
   mix: "Mescolate {il worcester+soy+ketchup+sugar}."
   fry: "Rosolate {il meat} nel wok con {il oil} per {time} a fuoco vivo, fino a cottura completa. Unite {il onion+carrot+cabbage} e saltate {time2}."
   toss: "Aggiungete {il noodles} e lasciate tostare {time}. Versate la salsa e saltate {time2}, finché è assorbita."
-  tips: "Scolate tutto con cura: l'umidità impedisce di rosolare."
+  tips: "Scolate tutto con cura: l'umidità impedisce la rosolatura."
   serve: "Con {pickled-ginger}."
 variants:
   vegan:

@@ -20,7 +20,7 @@ en:
   title: Kenyan pilau
   boil: "Simmer {the beef} in {the water} with {the salt}, covered, for {time}, until tender. Drain, keeping the liquid."
   fry: "Fry {the onion} in {the oil} for {time}, until deep brown: this gives the colour. Stir in {the cumin+cardamom+cinnamon+clove+paste} with the meat and fry for {time2}."
-  cook: "Add {the rice} and enough of the liquid to cover by {15 mm}. Bring to the boil, cover and cook over a very low heat for {time}, then rest for {time2}."
+  cook: "Add {the rice} and enough of the liquid to cover it by {15 mm}. Bring to the boil, cover and cook over a very low heat for {time}, then rest for {time2}."
   tips: "If the cooking liquid runs short, make it up with hot water. Do not stir once the lid is on, or the grains break."
 es:
   title: Pilau keniano
@@ -50,5 +50,5 @@ it:
   title: Pilau keniota
   boil: "Lessate {il beef} {nel water} con {il salt} per {time}, con il coperchio, finché la carne si ammorbidisce. Scolate tenendo da parte il liquido."
   fry: "Fate scurire bene {il onion} {nel oil} per {time}: darà il colore. Unite {il cumin+cardamom+cinnamon+clove+paste} con la carne e rosolate {time2}."
-  cook: "Aggiungete {il rice} e liquido fino a coprire di {15 mm}. Al bollore coprite, cuocete {time} al minimo e fate riposare {time2}."
+  cook: "Aggiungete {il rice} e tanto liquido da superare i chicchi di {15 mm}. Al bollore coprite, cuocete {time} al minimo e fate riposare {time2}."
   tips: "Se il liquido non basta, completate con acqua calda. Dopo aver coperto non mescolate, o i chicchi si spezzano."

@@ -17,7 +17,7 @@ en:
   knead: "Knead {the flour+sugar+yeast+cardamom} with {the milk} for {time}, until soft and smooth."
   cut: "Divide into balls, roll into rounds {6 mm} thick and cut each into quarters. Rest under a cloth for {time2}."
   fry: "Fry a few at a time, spooning oil over the top so that they puff. Turn when golden, brown the other side and drain."
-  tips: "Brush off any loose dusting before frying, and start spooning at once: they only puff before the top sets."
+  tips: "Brush off any loose flour before frying, and start spooning oil over them at once: they only puff before the top sets."
 es:
   title: Mandazi
   knead: "Amasa {el flour+sugar+yeast+cardamom} con {el milk} {time}, hasta obtener una masa suave y lisa."
@@ -27,24 +27,24 @@ es:
 pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."
-  cut: "Divida em bolas, estenda-as em discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
-  fry: "Frite poucos por vez, regando com o óleo para incharem. Doure dos dois lados e escorra."
-  tips: "Sacuda-os antes de fritar e regue desde o início: só incham antes de criar crosta."
+  cut: "Divida a massa em bolas, estenda-as em discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
+  fry: "Frite poucos de cada vez, regando com o óleo para incharem. Doure dos dois lados e escorra."
+  tips: "Sacuda-os antes de fritar e regue-os desde o início: só incham antes de criar crosta."
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."
   cut: "Divisez-la en boules, étalez-les en disques de {6 mm} d'épaisseur et coupez en quartiers. Laissez reposer {time2} sous un linge."
-  fry: "Faites-les frire par petites fournées en les arrosant d'huile pour qu'ils gonflent. Dorez les deux faces et égouttez."
-  tips: "Brossez les beignets avant de les faire frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
+  fry: "Faites frire les beignets par petites fournées en les arrosant d'huile pour qu'ils gonflent. Dorez les deux faces et égouttez."
+  tips: "Ôtez l'excès de farine des beignets avant de les faire frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
 de:
   title: Mandazi
   knead: "{Den flour+sugar+yeast+cardamom} mit {dem milk} {time} weich und glatt kneten."
   cut: "Den Teig zu Kugeln formen, zu {6 mm} dicken Kreisen ausrollen und vierteln. Unter einem Tuch {time2} ruhen lassen."
-  fry: "Portionsweise frittieren und dabei mit Öl übergießen, damit sie aufgehen. Beidseitig goldbraun backen und abtropfen lassen."
+  fry: "Die Stücke portionsweise frittieren und dabei mit Öl übergießen, damit sie aufgehen. Beidseitig goldbraun backen und abtropfen lassen."
   tips: "Die Stücke vor dem Frittieren abklopfen und im Topf sofort übergießen: Sie gehen nur auf, solange die Oberseite weich ist."
 it:
   title: Mandazi
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."
   cut: "Dividete in palline, stendete dischi spessi {6 mm} e tagliateli in quarti. Fate riposare {time2} sotto un telo."
   fry: "Friggetene pochi alla volta, irrorandoli d'olio perché si gonfino. Dorate i due lati e scolate."
-  tips: "Scuoteteli bene prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."
+  tips: "Scuotete bene i pezzi prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."

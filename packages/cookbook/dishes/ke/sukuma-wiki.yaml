@@ -15,7 +15,7 @@ en:
   title: Sukuma wiki
   aka: [Kenyan greens]
   base: "Fry {the onion} in {the oil} over a medium heat until golden. Add {the garlic+tomato+salt} and cook for {time2}, until pulpy."
-  wilt: "Add {the greens} by handfuls and toss, uncovered, for {time}, until tender but still bright green."
+  wilt: "Add {the greens} a handful at a time and toss, uncovered, for {time}, until tender but still bright green."
   tips: "Roll the leaves into a tight bundle to shred them finely."
   serve: "With ugali."
 es:
@@ -26,7 +26,7 @@ es:
   serve: "Con ugali."
 pt:
   title: Sukuma wiki
-  base: "Doure {o onion} {no oil} em fogo médio. Junte {o garlic+tomato+salt} e cozinhe por {time2}, até desmanchar."
+  base: "Doure {o onion} {no oil} em fogo médio. Junte {o garlic+tomato+salt} e cozinhe por {time2}, até obter um molho."
   wilt: "Acrescente {o greens} aos punhados e refogue sem tampa por {time}, até amaciar sem perder a cor."
   tips: "Enrole bem as folhas para cortá-las fininhas."
   serve: "Com ugali."
@@ -46,5 +46,5 @@ it:
   title: Sukuma wiki
   base: "Dorate {il onion} {nel oil} a fuoco medio. Unite {il garlic+tomato+salt} e cuocete {time2}, fino a ottenere un sugo."
   wilt: "Aggiungete {il greens} a manciate e saltate {time} senza coperchio, finché le foglie sono tenere e ancora verdi."
-  tips: "Arrotolate strette le foglie per tagliarle sottili."
+  tips: "Arrotolate strette le foglie per tagliarle a striscioline sottili."
   serve: "Con l'ugali."

@@ -12,7 +12,7 @@ en:
   title: Ugali
   aka: [pap, stiff maize porridge]
   start: "Bring {the water} to the boil, whisk in a quarter of {the meal} and let it bubble for {time2}."
-  beat: "Over a medium heat, add the rest by handfuls, pressing out lumps against the pot with a wooden spoon, until very stiff."
+  beat: "Over a medium heat, add the rest a handful at a time, pressing out lumps against the pot with a wooden spoon, until very stiff."
   steam: "Cover and cook over a low heat for {time}, turning once, until it smells toasted. Turn out and shape into a dome."
   serve: "Pinch off pieces to scoop up greens or stew."
 es:
@@ -39,7 +39,7 @@ de:
   aka: [afrikanischer Maisbrei]
   start: "{Den water} aufkochen, ein Viertel {vom meal} einrühren und {time2} blubbern lassen."
   beat: "Bei mittlerer Hitze den Rest nach und nach zugeben und Klümpchen mit dem Holzlöffel zerdrücken, bis der Brei sehr fest ist."
-  steam: "Zugedeckt bei kleiner Hitze {time} garen und einmal wenden, bis der Brei nach Röstaromen duftet. Stürzen und zur Kuppel formen."
+  steam: "Zugedeckt bei kleiner Hitze {time} garen, bis der Brei leicht geröstet duftet, dabei einmal wenden. Stürzen und zur Kuppel formen."
   serve: "Stücke abzupfen und damit Gemüse oder Eintopf aufnehmen."
 it:
   title: Ugali

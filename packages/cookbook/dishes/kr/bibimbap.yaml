@@ -24,7 +24,7 @@ en:
   aka: [Korean rice bowl]
   steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half of {the garlic+soy+sesame}."
-  fry: "In {the oil}, over a high heat, stir-fry {the carrot}, then {the mushroom+beef} with the remaining {garlic+soy}, until cooked through. Keep them apart.[ Fry {the egg} sunny side up.]"
+  fry: "In {the oil}, over a high heat, stir-fry {the carrot}, then {the mushroom+beef} with the remaining {garlic+soy}, until cooked through. Keep them separate.[ Fry {the egg} sunny side up.]"
   bowl: "Loosen {the paste} with {the sugar}, the remaining {sesame} and a splash of water. Arrange the toppings in separate heaps on {the rice} and add a spoonful of sauce."
   tips: "Mix everything thoroughly at the table before the first bite."
 es:
@@ -41,12 +41,12 @@ pt:
   steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   blanch: "Escalde {o spinach+sprout} em água fervente. Passe por água fria, esprema e tempere com metade {do garlic+soy+sesame}."
   fry: "Salteie {no oil}, em fogo alto, primeiro {o carrot} e depois {o mushroom+beef} com o resto {do garlic+soy}, até cozinhar por completo. Reserve separadamente.[ Frite {o egg}.]"
-  bowl: "Dilua {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Arrume tudo em montinhos sobre {o rice} e junte uma colher do molho."
+  bowl: "Dilua {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Disponha tudo em montinhos sobre {o rice} e junte uma colher do molho."
   tips: "Misture tudo muito bem à mesa antes de comer."
 fr:
   title: "Bibimbap"
   aka: [bol de riz coréen]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   blanch: "Blanchissez {le spinach+sprout} à l'eau bouillante. Rafraîchissez, pressez et assaisonnez avec la moitié {du garlic+soy+sesame}."
   fry: "Dans {le oil}, à feu vif, faites sauter {le carrot}, puis {le mushroom+beef} avec le reste {du garlic+soy}, jusqu'à cuisson complète. Réservez séparément.[ Cuisez {le egg} au plat.]"
   bowl: "Détendez {le paste} avec {le sugar}, le reste {du sesame} et un filet d'eau. Disposez les garnitures en petits tas sur {le rice} et ajoutez une cuillerée de sauce."
@@ -54,7 +54,7 @@ fr:
 de:
   title: "Bibimbap"
   aka: [koreanische Reisschale]
-  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} ohne Hitze ausquellen lassen."
+  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   blanch: "{Den spinach+sprout} kurz blanchieren, abschrecken und ausdrücken. Mit jeweils der Hälfte von {garlic+soy+sesame} würzen."
   fry: "{Im oil} bei starker Hitze erst {den carrot} anbraten, dann {den mushroom+beef} mit dem Rest {garlic+soy} durchgaren. Getrennt beiseitestellen.[ {Den egg} in die Pfanne schlagen und braten.]"
   bowl: "{Den paste} mit {dem sugar}, dem Rest {sesame} und etwas Wasser glatt rühren. Alles in Häufchen auf {dem rice} anrichten und einen Löffel Sauce daraufgeben."

@@ -37,17 +37,17 @@ pt:
   title: "Bulgogi"
   aka: [churrasco coreano]
   marinate: "Misture {o soy+pear+sugar+garlic+sesame+pepper}. Esfregue bem {o beef+onion} com a marinada e leve à geladeira por pelo menos {time}."
-  sear: "Aqueça muito bem {o oil} em uma frigideira pesada. Doure em pequenas porções, por {time} cada, até o líquido secar e as bordas caramelizarem."
+  sear: "Aqueça muito bem {o oil} em uma frigideira pesada. Doure a carne em pequenas porções, por {time} cada uma, até o líquido secar e as bordas caramelizarem."
   finish: "Devolva tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
   tips: "Deixe a carne meio congelada para a cortar em fatias bem finas."
   serve: "Em folhas de {lettuce}, com {rice} e {kimchi}."
 fr:
   title: "Bœuf bulgogi"
   aka: [barbecue coréen, bœuf coréen]
-  marinate: "Mélangez {le soy+pear+sugar+garlic+sesame+pepper}. Massez-en {le beef+onion} et laissez au moins {time} au frais."
+  marinate: "Mélangez {le soy+pear+sugar+garlic+sesame+pepper}. Enrobez-en {le beef+onion} et laissez mariner au moins {time} au frais."
   sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande par petites fournées, {time} chacune, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
   finish: "Remettez le tout dans la poêle[ avec {le green}] et remuez un instant.[ Parsemez {de seeds}.]"
-  tips: "Congelez la viande à demi pour la trancher très fin."
+  tips: "Congelez la viande à demi pour la trancher très finement."
   serve: "Dans des feuilles {de lettuce}, avec {du rice} et {du kimchi}."
 de:
   title: "Bulgogi"
@@ -63,5 +63,5 @@ it:
   marinate: "Mescolate {il soy+pear+sugar+garlic+sesame+pepper}. Massaggiatevi {il beef+onion} e lasciate almeno {time} in frigorifero."
   sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate poca carne alla volta per {time}, finché il liquido evapora e i bordi caramellano."
   finish: "Rimettete tutto in padella[ con {il green}] e saltate un istante.[ Cospargete con {il seeds}.]"
-  tips: "Fate congelare parzialmente la carne per affettarla sottilissima."
+  tips: "Fate congelare parzialmente la carne per tagliarla a fette sottilissime."
   serve: "In foglie di {lettuce}, con {rice} e {kimchi}."

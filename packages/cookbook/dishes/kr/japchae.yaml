@@ -20,10 +20,10 @@ steps: { boil-noodles: "8, of noodles", dress: 2, fry: "10, during", toss: 3 }
 en:
   title: "Japchae"
   aka: [Korean glass noodles]
-  dress: "Mix {the soy+sugar+sesame+garlic}. Snip {the noodles} shorter and toss in a large bowl with half of this sauce."
+  dress: "Mix {the soy+sugar+sesame+garlic}. Snip {the noodles} into shorter lengths and toss in a large bowl with half of this sauce."
   fry: "Stir-fry {the onion+carrot+mushroom+beef} one at a time in {the oil} over a high heat, until just cooked, adding each to the bowl. Wilt {the spinach} last and squeeze dry."
   toss: "Toss everything with the remaining sauce[ and {the seeds}]. Serve warm or at room temperature."
-  tips: "Look for the Korean kind, made of sweet potato starch: it stays springy."
+  tips: "Look for Korean noodles made of sweet potato starch: they stay springy."
 es:
   title: "Japchae"
   aka: [fideos coreanos salteados]

@@ -37,8 +37,8 @@ pt:
   aka: [ensopado de kimchi, sopa de kimchi]
   fry: "Refogue {o pork+kimchi+onion} {no oil} por {time} em fogo médio-alto."
   simmer: "Junte {o garlic+chilli+sugar+water} com o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
-  finish: "Arrume {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
-  tips: "Quanto mais curtido e ácido o {kimchi}, melhor."
+  finish: "Disponha {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
+  tips: "Quanto mais fermentado e ácido o {kimchi}, melhor."
   serve: "Bem quente, com {rice}."
 fr:
   title: "Kimchi jjigae"

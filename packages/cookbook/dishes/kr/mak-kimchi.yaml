@@ -39,14 +39,14 @@ pt:
   rinse: "Lave em várias águas e escorra por {time}."
   pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. De luvas, envolva {o cabbage+daikon+green}. Aperte em um frasco bem limpo até o líquido cobrir tudo, deixando espaço no topo."
   ferment: "Deixe por {time} em lugar fresco, sem fechar de todo e apertando todos os dias, até borbulhar e azedar. Depois, leve à geladeira."
-  tips: "Dura um mês na geladeira, coberto pelo líquido. Descarte se aparecer mofo."
+  tips: "Dura um mês na geladeira, coberto pelo líquido. Descarte-o se aparecer bolor."
 fr:
   title: "Kimchi maison"
   aka: [kimchi coréen]
-  brine: "Mouillez {le cabbage}, mélangez avec {le salt} et laissez {time} sous une assiette lestée, en remuant parfois, jusqu'à ce que les côtes plient sans casser."
+  brine: "Mouillez {le cabbage}, mélangez avec {le salt} et laissez dégorger {time} sous une assiette lestée, en remuant parfois, jusqu'à ce que les côtes plient sans casser."
   rinse: "Rincez dans plusieurs eaux et égouttez {time}."
   pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Avec des gants, enduisez-en {le cabbage+daikon+green}. Tassez dans un bocal très propre jusqu'à ce que le jus recouvre le tout, sans remplir à ras bord."
-  ferment: "Laissez {time} dans une pièce fraîche, couvercle simplement posé, en tassant chaque jour, jusqu'à ce que le kimchi pétille. Réfrigérez ensuite."
+  ferment: "Laissez fermenter {time} dans une pièce fraîche, couvercle simplement posé, en tassant chaque jour, jusqu'à ce que le kimchi pétille. Réfrigérez ensuite."
   tips: "Il se garde un mois au frais, sous son jus. Jetez-le s'il moisit."
 de:
   title: "Selbst gemachtes Kimchi"
@@ -54,12 +54,12 @@ de:
   brine: "{Den cabbage} anfeuchten, mit {dem salt} mischen und beschwert {time} ziehen lassen. Ab und zu wenden, bis sich die Rippen biegen, ohne zu brechen."
   rinse: "Mehrmals in frischem Wasser spülen und {time} abtropfen lassen."
   pack: "{Den chilli+garlic+ginger+fish+sugar} zur Paste rühren. Mit Handschuhen unter {den cabbage+daikon+green} kneten. In ein sehr sauberes Glas drücken, bis Saft darübersteht, und oben Platz lassen."
-  ferment: "Locker verschlossen {time} in einem kühlen Raum gären lassen und täglich nachdrücken, bis es perlt und säuerlich schmeckt. Dann kalt stellen."
+  ferment: "Locker verschlossen {time} in einem kühlen Raum gären lassen und täglich nachdrücken, bis das Kimchi perlt und säuerlich schmeckt. Dann kalt stellen."
   tips: "Mit Saft bedeckt hält sich das Kimchi gekühlt einen Monat. Bei Schimmel wegwerfen."
 it:
   title: "Kimchi fatto in casa"
   aka: [kimchi coreano]
-  brine: "Bagnate {il cabbage}, mescolate con {il salt} e lasciate {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
+  brine: "Bagnate {il cabbage}, mescolate con {il salt} e lasciate riposare per {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
   rinse: "Sciacquate più volte e fate sgocciolare {time}."
   pack: "Amalgamate {il chilli+garlic+ginger+fish+sugar}. Con i guanti, massaggiatevi {il cabbage+daikon+green}. Pressate in un barattolo pulitissimo finché il liquido copre tutto, lasciando spazio in alto."
   ferment: "Lasciate {time} in un luogo fresco, senza chiudere del tutto e pressando ogni giorno, finché il kimchi frizza ed è acidulo. Poi mettete in frigorifero."

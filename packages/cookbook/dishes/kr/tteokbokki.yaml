@@ -55,4 +55,4 @@ it:
   steep: "Ammollate {il cakes} per {time} in acqua tiepida, poi {cakes=separatelo} e {cakes=scolatelo}."
   sauce: "Portate a bollore {il stock} in un tegame e scioglietevi {il paste+chilli+sugar+soy+garlic}."
   simmer: "Unite {il cakes+cabbage} e cuocete {time}, mescolando spesso, finché tutto è morbido e la salsa densa e lucida.[ Aggiungete {il green}.]"
-  tips: "Mangiateli subito: da freddi induriscono."
+  tips: "Mangiateli subito: da freddi si induriscono."

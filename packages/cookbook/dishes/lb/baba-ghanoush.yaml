@@ -19,7 +19,7 @@ en:
   char: "Prick {the eggplant} and roast over a gas flame or under a very hot grill for {time}, turning, until black outside and collapsed."
   drain: "Split open, scoop the flesh into a sieve and drain for {time}."
   mash: "Mash with a fork and beat in {the tahini+lemon+garlic+salt}. Spread on a plate and top with {the oil+seeds}."
-  tips: "Burn the skin properly: all the smoky flavour comes from it."
+  tips: "Char the skin properly: all the smoky flavour comes from it."
   serve: "With {pitta.sg}."
 es:
   title: "Baba ganush"
@@ -48,7 +48,7 @@ fr:
 de:
   title: "Baba Ganoush"
   aka: [Auberginencreme, Auberginendip]
-  char: "{Den eggplant} einstechen und über der Gasflamme oder unter dem heißen Grill {time} rösten und wenden, bis die Haut schwarz und das Innere ganz weich ist."
+  char: "{Den eggplant} einstechen und über der Gasflamme oder unter dem heißen Grill {time} unter Wenden rösten, bis die Haut schwarz und das Innere ganz weich ist."
   drain: "Aufschneiden, das Innere in ein Sieb löffeln und {time} abtropfen lassen."
   mash: "Mit der Gabel zerdrücken und {den tahini+lemon+garlic+salt} unterrühren. Auf einen Teller streichen und {den oil+seeds} daraufgeben."
   tips: "Die Haut muss richtig verkohlen, daher kommt das Raucharoma."
@@ -59,5 +59,5 @@ it:
   char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} {time} sulla fiamma o sotto il grill, rigirando, finché la buccia è nera e la polpa cede."
   drain: "{eggplant=Apritelo}, raccogliete la polpa in un colino e fate sgocciolare {time}."
   mash: "Schiacciate con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete su un piatto e completate con {il oil+seeds}."
-  tips: "Bruciate bene la buccia: l'affumicato viene tutto da lì."
+  tips: "Bruciate bene la buccia: il sapore affumicato viene tutto da lì."
   serve: "Con {pitta.sg}."

@@ -18,10 +18,10 @@ items:
 steps: { soak: "18h, of chickpea", grind: 5 + 30, shape: 10, heat-frying-oil: "5, 175C, of oil, during", fry: 5 + 8 }
 en:
   title: "Homemade falafel"
-  grind: "Dry {the chickpea} well. Grind in a food processor with {the onion+garlic+parsley+cumin+coriander+salt} until like coarse sand that holds when squeezed. Chill for {time2}."
+  grind: "Dry {the chickpea} well. Grind in a food processor with {the onion+garlic+parsley+cumin+coriander+salt} until the mixture looks like coarse sand and holds together when squeezed. Chill for {time2}."
   shape: "[Mix in {the powder}. ]Shape into small patties {2 cm} thick, without packing them hard."
   fry: "Fry in batches for {time}, turning, until deep brown and cooked through. Drain on a rack."
-  tips: "Use them soaked but raw: cooked ones fall apart in the oil."
+  tips: "Use the chickpeas soaked but raw: cooked ones fall apart in the oil."
   serve: "In {pitta}, with {tomato} and {tahini}."
 es:
   title: "Falafel casero"
@@ -34,10 +34,10 @@ es:
 pt:
   title: "Falafel caseiro"
   aka: [bolinho de grão-de-bico]
-  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma areia grossa que se mantenha unida ao apertar. Leve à geladeira por {time2}."
+  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma mistura granulada que se mantenha unida ao apertar. Leve à geladeira por {time2}."
   shape: "[Misture {o powder}. ]Modele discos pequenos de {2 cm} de altura, sem apertar muito."
   fry: "Frite aos poucos por {time}, virando, até dourar bem e cozinhar por dentro. Escorra em uma grade."
-  tips: "Use o grão só demolhado: o de conserva desmancha no óleo."
+  tips: "Use o grão só demolhado: o de conserva não mantém a forma no óleo."
   serve: "Em {pitta}, com {tomato.sg} e {tahini}."
 fr:
   title: "Falafels maison"
@@ -52,7 +52,7 @@ de:
   aka: [Kichererbsenbällchen]
   grind: "{Den chickpea} gut abtrocknen. Mit {dem onion+garlic+parsley+cumin+coriander+salt} im Mixer körnig zerkleinern, bis die Masse beim Drücken zusammenhält. {time2} kalt stellen."
   shape: "[{Den powder} untermischen. ]Die Masse locker zu kleinen, {2 cm} dicken Talern formen."
-  fry: "Portionsweise {time} frittieren und wenden, bis die Taler tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
+  fry: "Die Taler portionsweise {time} unter Wenden frittieren, bis sie tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
   tips: "Nur einweichen, nicht kochen: Dosenware zerfällt im Öl."
   serve: "In {pitta}, mit {tomato} und {tahini}."
 it:

@@ -23,7 +23,7 @@ en:
   crisp: "Fry {the bread} in half of {the oil} over a medium heat for {time}, turning, until golden and brittle."
   dress: "Whisk the remaining oil with {the lemon+molasses+garlic+sumac+salt}."
   toss: "Toss {the lettuce+tomato+cucumber+radish+mint} with the dressing and add the crisp pieces at the last moment."
-  tips: "Split the bread into its thin layers first and it fries crisper."
+  tips: "Split the bread into its thin layers first, so that it fries up crisper."
 es:
   title: "Fattoush"
   aka: [ensalada libanesa]

@@ -55,7 +55,7 @@ de:
   simmer: "{Den chickpea} in frischem Wasser {time} sehr weich köcheln. Abgießen und lose Häutchen entfernen."
   cream: "{Den garlic+lemon+tahini+salt+cumin} mit der Hälfte {vom water} hell und cremig mixen."
   blend: "{Den chickpea} zugeben und {time} seidig pürieren, dabei das übrige Wasser einlaufen lassen."
-  plate: "In eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
+  plate: "Den Hummus in eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
   tips: "Den Hummus eher weich halten, denn beim Abkühlen wird er fester."
   serve: "Mit {pitta.sg}."
 it:

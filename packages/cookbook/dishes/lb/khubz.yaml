@@ -15,7 +15,7 @@ en:
   title: "Homemade {pitta.sg}"
   aka: [pita bread, Arabic bread]
   knead: "Mix {the flour+yeast+sugar+salt+water+oil} and knead for {time}, until smooth and elastic."
-  shape: "Heat an upturned baking tray in the oven. Shape a ball for each person and roll out evenly to {5 mm} thick. Cover and rest for {time2}."
+  shape: "Heat an upturned baking tray in the oven. Shape the dough into one ball per person and roll out evenly to {5 mm} thick. Cover and rest for {time2}."
   bake: "Flip a few at a time onto the hot tray and bake for {time}, until ballooned and barely coloured. Wrap in a cloth to keep soft."
   tips: "A crease or a thin spot stops the pocket from forming."
 es:
@@ -30,7 +30,7 @@ pt:
   aka: [pão sírio, pão árabe, pão pita]
   knead: "Misture {o flour+yeast+sugar+salt+water+oil} e sove por {time}, até a massa ficar lisa e elástica."
   shape: "Aqueça no forno uma assadeira de cabeça para baixo. Faça uma bola por pessoa e estenda-a por igual, com {5 mm} de espessura. Cubra e deixe descansar por {time2}."
-  bake: "Ponha poucos pães por vez na assadeira quente e asse por {time}, até incharem, quase sem dourar. Embrulhe em um pano."
+  bake: "Ponha poucos pães de cada vez na assadeira quente e asse por {time}, até incharem, quase sem dourar. Embrulhe em um pano."
   tips: "Uma dobra ou um ponto fino impede o pão de inchar."
 fr:
   title: "Pain pita maison"

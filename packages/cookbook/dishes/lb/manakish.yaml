@@ -15,8 +15,8 @@ steps: { knead: 8, rise: 60, heat-oven: 250C, top: 12, bake: 6 + 8 }
 en:
   title: "Za'atar manakish"
   aka: [za'atar flatbread, zaatar bread]
-  knead: "Knead {the flour+yeast+sugar+salt+water} with a spoonful of {the oil} for {time}, until soft and elastic."
-  top: "Heat a baking tray in the oven. Roll the dough into rounds {5 mm} thick, a round for each person, and dimple with your fingertips. Mix {the zaatar} with the remaining oil and spread it on."
+  knead: "Knead {the flour+yeast+sugar+salt+water} with a little of {the oil} for {time}, until soft and elastic."
+  top: "Heat a baking tray in the oven. Roll the dough into rounds {5 mm} thick, one per person, and dimple with your fingertips. Mix {the zaatar} with the remaining oil and spread it on."
   bake: "Bake in batches on the hot tray for {time}, until the rim is pale gold and the bread still folds."
   tips: "The dimples stop the rounds from ballooning and shedding their topping."
   serve: "Folded around {tomato}, {cucumber.sg} and {mint}."
@@ -49,14 +49,14 @@ de:
   aka: [Zatar-Fladen]
   knead: "{Den flour+yeast+sugar+salt+water} mit einem Löffel {oil} {time} weich und elastisch kneten."
   top: "Ein Blech im Ofen erhitzen. Pro Person einen {5 mm} dicken Fladen ausrollen und mit den Fingerspitzen eindellen. {Den zaatar} mit dem übrigen Öl verrühren und aufstreichen."
-  bake: "Nacheinander auf dem heißen Blech je {time} backen, bis der Rand goldgelb und der Fladen noch biegsam ist."
+  bake: "Die Fladen nacheinander auf dem heißen Blech je {time} backen, bis der Rand goldgelb und der Teig noch biegsam ist."
   tips: "Die Dellen verhindern, dass sich die Fladen aufblähen."
   serve: "Zusammengeklappt mit {tomato}, {cucumber.sg} und {mint}."
 it:
   title: "Manakish allo zaatar"
   aka: [focaccia libanese]
   knead: "Impastate {il flour+yeast+sugar+salt+water} con un cucchiaio di {oil} per {time}, fino a ottenere una pasta morbida ed elastica."
-  top: "Scaldate una teglia in forno. Stendete un disco di {5 mm} a testa e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate il composto sui dischi."
+  top: "Scaldate una teglia in forno. Stendete per ogni persona un disco spesso {5 mm} e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate il composto sui dischi."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché il bordo è appena dorato."
   tips: "Le fossette impediscono ai dischi di gonfiarsi."
   serve: "Piegato, con {tomato}, {cucumber.sg} e {mint}."

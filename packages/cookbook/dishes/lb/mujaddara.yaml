@@ -16,8 +16,8 @@ en:
   title: "Mujaddara"
   aka: [lentils and rice, Lebanese lentils and rice]
   simmer: "Simmer {the lentil} in {the water}, covered, for {time}, until half cooked."
-  fry: "Meanwhile, fry {the onion} in {the oil} over a medium heat for {time}, stirring often, until deep brown. Drain half on kitchen paper."
-  cook: "Add the other half and its oil to the pot with {the rice+cumin+salt}. Cover and cook on a low heat for {time}, until tender and dry."
+  fry: "Meanwhile, fry {the onion} in {the oil} over a medium heat for {time}, stirring often, until deep brown. Lift out half and drain on kitchen paper."
+  cook: "Add the other half and its oil to the pot with {the rice+cumin+salt}. Cover and cook over a low heat for {time}, until tender and dry."
   rest: "Rest, covered, for {time}. Fluff and top with the reserved {onion}."
   tips: "Go darker than golden when frying: that is where the flavour comes from."
   serve: "With {yogurt} and {cucumber.sg}."
@@ -54,8 +54,8 @@ de:
   simmer: "{Den lentil} {im water} zugedeckt {time} halb gar köcheln."
   fry: "Inzwischen {den onion} {im oil} bei mittlerer Hitze unter Rühren {time} tiefbraun braten. Die Hälfte auf Küchenpapier abtropfen lassen."
   cook: "Den Rest samt Öl mit {dem rice+cumin+salt} in den Topf geben. Zugedeckt bei milder Hitze {time} garen, bis alles weich und trocken ist."
-  rest: "{time} ruhen lassen, auflockern und mit {dem onion} vom Küchenpapier bestreuen."
-  tips: "Dunkler als goldgelb braten, daher kommt der ganze Geschmack."
+  rest: "{time} ruhen lassen und auflockern, dann {den onion} vom Küchenpapier nehmen und darüberstreuen."
+  tips: "Ruhig richtig dunkel braten, denn die Röstaromen geben den ganzen Geschmack."
   serve: "Mit {yogurt} und {cucumber.sg}."
 it:
   title: "Mujaddara"
@@ -64,5 +64,5 @@ it:
   fry: "Intanto friggete {il onion} {nel oil} per {time} a fuoco medio, mescolando, fino a ottenere un colore bruno intenso. Scolatene metà su carta."
   cook: "Versate in pentola l'altra metà con il suo olio, poi {il rice+cumin+salt}. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero e asciutto."
   rest: "Fate riposare {time}, sgranate e completate con il resto {del onion}."
-  tips: "Andate oltre la doratura: il sapore viene tutto da lì."
+  tips: "Friggete ben oltre la doratura: il sapore viene tutto da lì."
   serve: "Con {yogurt} e {cucumber.sg}."

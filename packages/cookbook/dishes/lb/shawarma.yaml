@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Chawarma au poulet"
   aka: [shawarma de poulet]
-  marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
+  marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez mariner au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
   roast: "Rôtissez {time} sur une plaque, jusqu'à ce que la viande soit dorée et cuite à cœur."
   crisp: "Émincez-la et saisissez-la {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
   roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
@@ -52,7 +52,7 @@ de:
   title: "Schawarma mit Huhn"
   aka: [Schawarma, Hähnchen-Shawarma]
   marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Die andere Hälfte[ mit {dem tahini}] zur Sauce verrühren."
-  roast: "Auf einem Blech {time} braten, bis das Fleisch gebräunt und durchgegart ist."
+  roast: "Das Fleisch auf einem Blech {time} braten, bis es gebräunt und durchgegart ist."
   crisp: "Dünn aufschneiden und mit dem Bratensaft in einer heißen Pfanne {time} knusprig braten."
   roll: "{Den bread} mit Sauce bestreichen, mit dem Fleisch sowie {dem tomato+pickle} belegen und fest aufrollen. Kurz in der Pfanne rösten."
   tips: "Am besten über Nacht marinieren."

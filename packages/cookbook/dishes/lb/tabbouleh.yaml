@@ -36,7 +36,7 @@ pt:
   swell: "Misture {o bulgur} com {o lemon+tomato} e deixe hidratar por {time}."
   chop: "Lave e seque muito bem {o parsley+mint}. Junte em maços firmes e corte bem fino com uma faca afiada."
   toss: "Misture tudo com {o green+oil+salt} na hora de servir."
-  tips: "Use o grão fino; o grosso precisa antes ficar de molho em água fervente."
+  tips: "Use o grão fino; o grosso tem de ficar primeiro de molho em água fervente."
   serve: "Com folhas de {romaine} para servir de colher."
 fr:
   title: "Taboulé libanais"
@@ -60,5 +60,5 @@ it:
   swell: "Mescolate {il bulgur} con {il lemon+tomato} e fate ammorbidire {time}."
   chop: "Lavate e asciugate con cura {il parsley+mint}. Stringete le erbe a mazzetti e tagliatele finissime con un coltello affilato."
   toss: "Mescolate tutto con {il green+oil+salt} al momento di servire."
-  tips: "Usate la grana fine; quella grossa va prima ammollata in acqua bollente."
+  tips: "Scegliete la varietà a grana fine; quella a grana grossa va prima ammollata in acqua bollente."
   serve: "Con foglie di {romaine} da usare come cucchiaio."

@@ -29,7 +29,7 @@ es:
 pt:
   title: "Baghrir (panquecas de mil furos)"
   blend: "Triture {o semolina+flour+yeast+powder+water+salt} por {time}, até ficar bem liso. Cubra e deixe por {time2}, até espumar."
-  cook: "Despeje conchas pequenas em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até a massa se encher de furos e secar por cima."
+  cook: "Despeje pequenas conchas de massa em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até a massa se encher de furos e secar por cima."
   dress: "Derreta {o butter} com {o honey} e regue as panquecas."
   tips: "Se surgirem poucos furos, dilua a massa com um pouco de água."
 fr:
@@ -47,7 +47,7 @@ de:
   tips: "Bilden sich kaum Löcher, den Teig mit etwas Wasser verdünnen."
 it:
   title: "Baghrir (crespelle dai mille buchi)"
-  blend: "Frullate {il semolina+flour+yeast+powder+water+salt} per {time}, finché la pastella è liscissima. Coprite e lasciate {time2}, finché fa la schiuma."
-  cook: "Versate piccoli mestoli in una padella antiaderente asciutta, a fuoco medio. Cuocete da un solo lato, finché la superficie è bucherellata e asciutta."
+  blend: "Frullate {il semolina+flour+yeast+powder+water+salt} per {time}, finché la pastella è liscissima. Coprite e lasciate riposare per {time2}, finché fa la schiuma."
+  cook: "Versate un mestolino di pastella alla volta in una padella antiaderente asciutta, a fuoco medio. Cuocete da un solo lato, finché la superficie è bucherellata e asciutta."
   dress: "Sciogliete {il butter} con {il honey} e irrorate le crespelle."
   tips: "Se si formano pochi buchi, allungate con un po' d'acqua."

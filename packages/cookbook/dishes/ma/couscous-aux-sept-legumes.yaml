@@ -44,8 +44,8 @@ pt:
   base: "Em uma panela grande, refogue {o onion} em metade {do oil}. Junte {o tomato+spice+ginger+salt} e cozinhe até formar um molho."
   broth: "Acrescente {o water+carrot+turnip+cabbage}, tampe e cozinhe por {time}."
   veg: "Junte {o zucchini+pumpkin+chickpea} e cozinhe por mais {time}, até tudo ficar macio."
-  steam: "Esfregue {o couscous} com o azeite restante, cubra rente com caldo quente e espere {time}. Solte os grãos e cozinhe no vapor por {time2}, em uma peneira sobre a panela."
-  plate: "Amontoe os grãos em uma travessa, arrume o cozido por cima e sirva o caldo à parte."
+  steam: "Esfregue {o couscous} com o azeite restante, junte caldo quente só até cobrir e espere {time}. Solte os grãos e cozinhe no vapor por {time2}, em uma peneira sobre a panela."
+  plate: "Amontoe os grãos em uma travessa, disponha os legumes por cima e sirva o caldo à parte."
   serve: "Com {harissa} diluída em uma concha de caldo."
 fr:
   title: Couscous aux sept légumes
@@ -63,7 +63,7 @@ de:
   broth: "{Den water+carrot+turnip+cabbage} zugeben und zugedeckt {time} köcheln lassen."
   veg: "{Den zucchini+pumpkin+chickpea} zufügen und noch {time} garen, bis alles weich ist."
   steam: "{Den couscous} mit dem übrigen Öl verreiben, knapp mit heißem Sud bedecken und {time} quellen lassen. Auflockern und in einem feinen Sieb über dem Topf {time2} dämpfen."
-  plate: "Die Körner auf einer Platte aufhäufen, den Topfinhalt darauf anrichten und den Sud dazu reichen."
+  plate: "Den Couscous auf einer Platte aufhäufen, den Topfinhalt darauf anrichten und den Sud dazu reichen."
   serve: "Mit {harissa}, in einer Kelle Sud verrührt."
 it:
   title: Cous cous marocchino alle sette verdure
@@ -71,7 +71,7 @@ it:
   base: "In una pentola capiente fate appassire {il onion} in metà {del oil}. Unite {il tomato+spice+ginger+salt} e fate insaporire."
   broth: "Aggiungete {il water+carrot+turnip+cabbage}, coprite e cuocete {time}."
   veg: "Unite {il zucchini+pumpkin+chickpea} e cuocete ancora {time}, finché tutto è tenero."
-  steam: "Sfregate {il couscous} con l'olio rimasto, coprite a filo di brodo caldo e fate gonfiare {time}. Sgranate e cuocete {time2} a vapore in un colino sopra la pentola."
+  steam: "Lavorate tra le mani {il couscous} con l'olio rimasto, coprite a filo di brodo caldo e fate gonfiare {time}. Sgranate e cuocete {time2} a vapore in un colino sopra la pentola."
   plate: "Formate una cupola sul piatto, disponetevi lo stufato e servite il brodo a parte."
   serve: "Con {harissa} da stemperare in un mestolo di brodo."
 variants:

@@ -25,7 +25,7 @@ en:
   aka: [Moroccan lentil soup, Moroccan soup]
   base: "Fry {the lamb+onion+celery} in {the oil} over a medium heat for {time}, then stir in {the ginger+turmeric+salt}."
   simmer: "Add {the tomato}, {the lentil}, {the chickpea}, {the water} and half of {the cilantro}. Cover and simmer for {time}, until everything is tender."
-  thicken: "Whisk {the flour} into a glass of cold water and trickle it in, stirring.[ Add {the vermicelli}.] Simmer for {time}, until velvety, and add the remaining herbs."
+  thicken: "Whisk {the flour} into a little cold water and trickle it in, stirring.[ Add {the vermicelli}.] Simmer for {time}, until velvety, and add the remaining herbs."
   serve: "With {lemon} to squeeze over and {date} on the side."
 es:
   title: Harira
@@ -39,7 +39,7 @@ pt:
   aka: [sopa marroquina]
   base: "Refogue {o lamb+onion+celery} {no oil} por {time}, em fogo médio, e misture {o ginger+turmeric+salt}."
   simmer: "Junte {o tomato}, {o lentil}, {o chickpea}, {o water} e metade {do cilantro}. Tampe e cozinhe por {time}, até tudo ficar macio."
-  thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio, mexendo.[ Junte {o vermicelli}.] Cozinhe por {time}, até ficar aveludada, e acrescente as ervas restantes."
+  thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio, mexendo.[ Junte {o vermicelli}.] Cozinhe por {time}, até a sopa ficar aveludada, e acrescente as ervas restantes."
   serve: "Com {lemon.sg} para espremer e {date}."
 fr:
   title: Harira
@@ -53,7 +53,7 @@ de:
   aka: [marokkanische Linsensuppe]
   base: "{Den lamb+onion+celery} {im oil} bei mittlerer Hitze {time} anbraten, dann {ginger+turmeric+salt} einrühren."
   simmer: "{Den tomato}, {den lentil}, {den chickpea}, {den water} und die Hälfte {vom cilantro} zugeben. Zugedeckt {time} köcheln lassen, bis alles weich ist."
-  thicken: "{Den flour} in einem Glas kaltem Wasser anrühren und langsam einrühren.[ {Den vermicelli} zugeben.] {time} sämig kochen und die übrigen Kräuter zufügen."
+  thicken: "{Den flour} in einem Glas kaltem Wasser anrühren und langsam in die Suppe geben.[ {Den vermicelli} zugeben.] {time} sämig kochen und die übrigen Kräuter zufügen."
   serve: "Mit {lemon.sg} zum Beträufeln und {date}."
 it:
   title: Harira

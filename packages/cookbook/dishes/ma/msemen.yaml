@@ -16,7 +16,7 @@ en:
   title: Msemen
   aka: [Moroccan square flatbread, Moroccan pancakes]
   knead: "Knead {the flour}, three quarters of {the semolina}, {the salt} and {the water} for {time}, until very soft and elastic."
-  rest: "Shape into golf-sized balls, coat with some of {the oil}, cover and rest for {time}."
+  rest: "Shape into pieces the size of a golf ball, coat with some of {the oil}, cover and rest for {time}."
   fold: "On an oiled surface, press each ball out until you can see through it. Dab with {the butter}, sprinkle with the rest of {the semolina} and fold in thirds both ways to make a square."
   cook: "Flatten each square to twice its width and cook in a frying pan over a medium heat, turning several times, until golden and flaky."
   serve: "Hot, with {honey} or {jam}."
@@ -32,7 +32,7 @@ pt:
   title: Msemen
   aka: [pão folhado marroquino]
   knead: "Sove {o flour}, três quartos {do semolina}, {o salt} e {o water} por {time}, até a massa ficar bem macia e elástica."
-  rest: "Forme bolas do tamanho das de golfe, unte com parte {do oil}, cubra e deixe descansar por {time}."
+  rest: "Forme porções do tamanho de uma bola de golfe, unte-as com parte {do oil}, cubra e deixe descansar por {time}."
   fold: "Na bancada untada, estique cada bola até ficar transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
   cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, virando várias vezes."
   serve: "Quente, com {honey} ou {jam}."
@@ -58,5 +58,5 @@ it:
   knead: "Impastate {il flour}, tre quarti {del semolina}, {il salt} e {il water} per {time}, finché l'impasto è molto morbido ed elastico."
   rest: "Formate sfere grandi come palline da golf, ungetele con parte {del oil}, coprite e fate riposare {time}."
   fold: "Sul piano unto allargate ogni pallina fino a renderla trasparente. Spennellate con {il butter}, spolverate con il resto {del semolina} e piegate in tre nei due sensi, a quadrato."
-  cook: "Appiattite ogni quadrato al doppio della larghezza e doratelo in padella a fuoco medio, girando più volte."
+  cook: "Appiattite ogni quadrato fino a raddoppiarne la larghezza e doratelo in padella a fuoco medio, girando più volte."
   serve: "Caldi, con {honey} o {jam}."

@@ -20,9 +20,9 @@ items:
 steps: { braise: 40, reduce: 15 + 15, heat-oven: 190C, build: 15, bake: 30 }
 en:
   title: "Chicken pastilla"
-  braise: "Simmer {the chicken+onion+cilantro+spice+salt} covered, with a third of {the butter} and a glass of water, for {time}, until cooked through. Lift out the meat and shred it."
-  reduce: "Boil the sauce almost dry, stir in {the egg} until set and leave to cool. Crush {the almond} with half of {the sugar+cinnamon}."
-  build: "Brush {the pastry} with the remaining butter and overlap in a {pan 26} tin, overhanging, keeping two back. Layer in the meat, egg and nuts, fold over and cover with the last sheets."
+  braise: "Simmer {the chicken+onion+cilantro+spice+salt} covered, with a third of {the butter} and a little water, for {time}, until cooked through. Lift out the meat and shred it."
+  reduce: "Boil the sauce until almost dry, stir in {the egg} until set and leave to cool. Crush {the almond} with half of {the sugar+cinnamon}."
+  build: "Brush {the pastry} with the remaining butter and overlap the sheets in a {pan 26} tin, letting them overhang and keeping two back. Layer in the meat, egg and nuts, fold the edges over and cover with the last sheets."
   bake: "Bake for {time}, until golden. Turn out and decorate with the rest of {the sugar+cinnamon}."
   tips: "The filling must be dry, or the base goes soggy."
 es:
@@ -36,8 +36,8 @@ es:
 pt:
   title: "Pastilla de frango"
   braise: "Cozinhe {o chicken+onion+cilantro+spice+salt} por {time}, com tampa, com um terço {do butter} e um copo de água, até a carne ficar bem cozida. Retire e desfie."
-  reduce: "Reduza o molho até quase secar, mexa nele {o egg} até firmar e deixe esfriar. Triture {o almond} com metade {do sugar+cinnamon}."
-  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, com sobra nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as folhas reservadas."
+  reduce: "Reduza o molho até quase secar, junte {o egg}, mexa até firmar e deixe esfriar. Triture {o almond} com metade {do sugar+cinnamon}."
+  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, deixando a massa sobrar nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as folhas reservadas."
   bake: "Asse por {time}, até dourar. Desenforme e decore com o resto {do sugar+cinnamon}."
   tips: "O recheio deve ficar seco, ou a base amolece."
 fr:
@@ -52,7 +52,7 @@ de:
   braise: "{Den chicken+onion+cilantro+spice+salt} mit einem Drittel {vom butter} und einem Glas Wasser zugedeckt {time} schmoren, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen."
   reduce: "Die Sauce fast trocken einkochen, {den egg} darin stocken und abkühlen lassen. {Den almond} mit der Hälfte von {sugar+cinnamon} zerstoßen."
   build: "{Den pastry} mit der übrigen Butter bestreichen und bis auf zwei Blätter überhängend in eine Form ({pan 26}) legen. Fleisch, Ei und Mandeln einschichten, zuklappen und mit den letzten Blättern bedecken."
-  bake: "{time} goldbraun backen. Stürzen und mit dem Rest von {sugar+cinnamon} verzieren."
+  bake: "Die Pastilla {time} goldbraun backen. Stürzen und mit dem Rest von {sugar+cinnamon} verzieren."
   tips: "Die Füllung muss trocken sein, sonst weicht der Boden durch."
 it:
   title: "Pastilla di pollo"

@@ -21,7 +21,7 @@ en:
   aka: [lamb tagine, Moroccan lamb]
   brown: "Brown {the lamb} in {the oil} in a heavy pot over a medium heat. Stir in {the onion+ginger+turmeric+salt}."
   braise: "Add {the water}, cover and simmer gently for {time}, until the meat is very tender."
-  glaze: "Simmer {the prune} in a small pan with {the honey}, {the cinnamon} and a ladle of the broth for {time}, until plump and syrupy."
+  glaze: "Simmer {the prune} in a small pan with {the honey}, {the cinnamon} and a little of the broth for {time}, until plump and syrupy."
   finish: "Boil the sauce around the meat until thick, then spoon the fruit on top.[ Scatter with {the almond}.]"
   tips: "Glazing the fruit separately keeps it whole and stops the sauce becoming too sweet."
 es:

@@ -19,7 +19,7 @@ steps: { sauce: 15, shape: "10, during", simmer: 20 }
 en:
   title: "Kefta tagine"
   sauce: "Simmer {the tomato+garlic+oil} with half of {the cumin+paprika+salt} in a tagine or wide pan for {time}."
-  shape: "Knead {the meat+onion+herb} with the remaining seasoning and roll into balls of {3 cm}."
+  shape: "Knead {the meat+onion+herb} with the remaining seasoning and roll into {3 cm} balls."
   simmer: "Add to the sauce, cover and simmer for {time}, turning once, until cooked through.[ Towards the end, break in {the egg} and let the whites set.]"
   tips: "Squeeze the onion dry, so that the balls hold together."
   serve: "With {bread}."
@@ -31,8 +31,8 @@ es:
   tips: "Escurre bien la cebolla para que las bolitas no se deshagan."
   serve: "Con {bread}."
 pt:
-  title: "Tajine de kefta"
-  sauce: "Cozinhe {o tomato+garlic+oil} com metade {do cumin+paprika+salt} por {time} em um tajine ou panela larga."
+  title: "Tagine de kefta"
+  sauce: "Cozinhe {o tomato+garlic+oil} com metade {do cumin+paprika+salt} por {time} em uma tagine ou panela larga."
   shape: "Amasse {o meat+onion+herb} com o resto do tempero e faça bolinhas de {3 cm}."
   simmer: "Junte-as ao molho, tampe e cozinhe por {time}, virando uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
   tips: "Esprema bem a cebola para as bolinhas não se desfazerem."
@@ -49,7 +49,7 @@ de:
   title: "Kefta-Tajine"
   sauce: "{Den tomato+garlic+oil} mit der Hälfte von {cumin+paprika+salt} in einer Tajine oder Pfanne {time} köcheln."
   shape: "{Den meat+onion+herb} mit den übrigen Gewürzen verkneten und Bällchen von {3 cm} formen."
-  simmer: "Die Bällchen in der Sauce zugedeckt {time} schmoren und einmal wenden, bis sie durchgegart sind.[ Gegen Ende {den egg} hineinschlagen und stocken lassen.]"
+  simmer: "Die Bällchen in der Sauce zugedeckt {time} schmoren, bis sie durchgegart sind, dabei einmal wenden.[ Gegen Ende {den egg} hineinschlagen und stocken lassen.]"
   tips: "Die Zwiebel gut ausdrücken, damit die Bällchen halten."
   serve: "Mit {bread}."
 it:

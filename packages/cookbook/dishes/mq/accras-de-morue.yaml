@@ -22,8 +22,8 @@ en:
   aka: [Caribbean salt cod fritters, bacalaitos]
   desalt: "Soak {the cod} in cold water in the fridge for {time}, changing the water several times."
   poach: "Simmer in fresh water for {time}. Drain, remove the skin and bones, and flake finely."
-  batter: "Whisk {the flour+powder+water} to a thick batter. Stir in the fish with {the green+garlic+parsley+chilli+lime}, and rest for {time2}."
-  fry: "Drop in teaspoonfuls, a few at a time, and fry for {time}, turning, until puffed and golden. Drain on kitchen paper."
+  batter: "Whisk {the flour+powder+water} to make a thick batter. Stir in the fish with {the green+garlic+parsley+chilli+lime}, and rest for {time2}."
+  fry: "Drop teaspoonfuls into the hot oil, a few at a time, and fry for {time}, turning, until puffed and golden. Drain on kitchen paper."
   tips: "Taste the first fritter before seasoning the batter: the fish may be salty enough."
 es:
   title: "Accras de bacalao"
@@ -39,8 +39,8 @@ pt:
   desalt: "Dessalgue {o cod} por {time} em água fria, na geladeira, trocando a água várias vezes."
   poach: "Cozinhe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie bem."
   batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
-  fry: "Frite colherinhas de massa, poucas por vez, por {time}, virando, até crescer e dourar. Escorra em papel."
-  tips: "Prove o primeiro antes de salgar a massa: talvez nem precise."
+  fry: "Frite colherinhas de massa, poucas de cada vez, por {time}, virando, até crescer e dourar. Escorra em papel."
+  tips: "Prove o primeiro bolinho antes de salgar a massa: talvez nem seja preciso."
 fr:
   title: "Accras de morue"
   aka: [accras antillais, beignets de morue]
@@ -53,9 +53,9 @@ de:
   title: "Karibische Accras"
   aka: [Stockfischbällchen]
   desalt: "{Den cod} im Kühlschrank {time} wässern und das Wasser mehrmals wechseln."
-  poach: "In frischem Wasser {time} köcheln. Abgießen, Haut und Gräten entfernen und fein zerzupfen."
+  poach: "Den Fisch in frischem Wasser {time} köcheln. Abgießen, von Haut und Gräten befreien und fein zerzupfen."
   batter: "{Den flour+powder+water} zu einem dicken Teig rühren. Den Fisch mit {dem green+garlic+parsley+chilli+lime} untermischen und {time2} ruhen lassen."
-  fry: "Teelöffelgroße Teigstücke portionsweise {time} frittieren und wenden, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
+  fry: "Teelöffelgroße Teigstücke portionsweise {time} unter Wenden frittieren, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
   tips: "Das erste Bällchen probieren, bevor der Teig gesalzen wird: Oft ist es nicht nötig."
 it:
   title: "Accras di baccalà"
@@ -63,5 +63,5 @@ it:
   desalt: "Dissalate {il cod} per {time} in acqua fredda, in frigorifero, cambiandola più volte."
   poach: "Lessate {time} in acqua pulita. Scolate, togliete pelle e lische e sbriciolate finemente la polpa."
   batter: "Sbattete {il flour+powder+water} fino a ottenere una pastella densa. Unite il pesce con {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
-  fry: "Friggete a cucchiaini, pochi alla volta, per {time}, finché gli accras sono gonfi e dorati. Scolate su carta."
+  fry: "Friggete il composto a cucchiaini, pochi alla volta, per {time}, finché gli accras sono gonfi e dorati. Scolate su carta."
   tips: "Assaggiate il primo prima di salare la pastella: spesso non serve."

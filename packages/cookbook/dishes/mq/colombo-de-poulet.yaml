@@ -53,7 +53,7 @@ fr:
 de:
   title: "Colombo mit {chicken}"
   marinate: "{Den chicken} mit {garlic+salt} sowie je der Hälfte von {curry} und {lime~saft} einreiben. {time} kühl stellen."
-  brown: "{Im oil} bei mittlerer Hitze {time} anbraten, zuletzt {den onion} und das übrige Gewürz zugeben."
+  brown: "Das Fleisch {im oil} bei mittlerer Hitze {time} anbraten, zuletzt {den onion} und das übrige Gewürz zugeben."
   simmer: "{Den water+potato+thyme} zugeben und zugedeckt {time} schmoren."
   finish: "{Den zucchini+chilli} zugeben und {time} schmoren, bis das Fleisch bis zum Knochen durchgegart ist. Den übrigen Saft einrühren[ und {den chilli} unversehrt entfernen]."
   tips: "Am besten passt Colombo-Pulver, die milde Mischung der Antillen."

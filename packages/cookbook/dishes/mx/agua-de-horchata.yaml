@@ -34,7 +34,7 @@ pt:
   tips: "Mexa antes de servir, porque se forma um depósito no fundo."
 fr:
   title: "Horchata mexicaine"
-  steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis tremper {time} au réfrigérateur."
+  steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis faites tremper {time} au réfrigérateur."
   blend: "Mixez très finement et filtrez dans un linge au-dessus d'une carafe."
   finish: "Ajoutez le reste de l'eau avec {le milk+sugar+vanilla}. Servez très frais[ avec {du ice}]."
   tips: "La boisson forme un dépôt : remuez-la avant de verser."
@@ -46,7 +46,7 @@ de:
   tips: "Vor dem Einschenken umrühren, die Horchata setzt sich ab."
 it:
   title: "Horchata messicana"
-  steep: "Versate metà {del water}, bollente, {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
+  steep: "Portate a bollore metà {del water} e versatela {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
   blend: "Frullate molto finemente e filtrate con un telo in una caraffa."
   finish: "Unite il resto dell'acqua con {il milk+sugar+vanilla}. Servite ben fredda[ con {ice}]."
   tips: "Tende a depositarsi: mescolate prima di versare."

@@ -29,7 +29,7 @@ pt:
   boil: "Ferva {o hibiscus} com um terço {do water} e cozinhe em fogo baixo por {time2}."
   steep: "Fora do fogo, dissolva {o sugar}, tampe e deixe em infusão por {time}."
   dilute: "Coe em uma jarra e junte o restante da água, bem fria, com {o ice}."
-  tips: "Se ferver por mais tempo, amarga."
+  tips: "Não deixe ferver por mais tempo, senão a bebida fica amarga."
 fr:
   title: Agua de jamaica
   aka: [infusion glacée d'hibiscus]
@@ -50,4 +50,4 @@ it:
   boil: "Portate a bollore {il hibiscus} con un terzo {del water} e fate sobbollire {time2}."
   steep: "Fuori dal fuoco sciogliete {il sugar}, coprite e lasciate in infusione {time}."
   dilute: "Filtrate in una caraffa e unite l'acqua rimasta, ben fredda, con {il ice}."
-  tips: "Se bolle più a lungo diventa amara."
+  tips: "Se bolle più a lungo, la bevanda diventa amara."

@@ -29,7 +29,7 @@ pt:
   title: Aguachile mexicano
   poach: "Abra {o shrimp} em borboleta e cozinhe em água por {time}, até a carne ficar opaca. Passe para água bem fria e escorra."
   blend: "Triture no liquidificador {o lime+chilli+cilantro+salt} com algumas fatias de {cucumber.sg}."
-  dress: "Arrume {o shrimp+cucumber+onion} em uma travessa, regue com o molho e leve à geladeira por {time}."
+  dress: "Disponha {o shrimp+cucumber+onion} em uma travessa, regue com o molho e leve à geladeira por {time}."
   serve: "Com {avocado} e {tortilla-chips}."
 fr:
   title: Aguachile mexicain

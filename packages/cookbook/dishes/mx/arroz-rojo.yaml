@@ -60,6 +60,6 @@ it:
   aka: [riso messicano]
   toast: "Scolate bene {il rice} e tostatelo {nel oil} per {time}, finché è appena dorato."
   blend: "Frullate {il tomato+onion+garlic+salt}."
-  fry: "Versate il frullato nel tegame e fate assorbire {time}."
+  fry: "Versate la salsa nel tegame e fate assorbire {time}."
   steam: "Unite {il stock+carrot+pea}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
-  tips: "Dopo aver coperto non mescolate, o diventa colloso."
+  tips: "Dopo aver coperto non mescolate, o il riso diventa colloso."

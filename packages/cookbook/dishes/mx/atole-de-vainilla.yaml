@@ -29,7 +29,7 @@ pt:
 fr:
   title: "Atole à la vanille"
   warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."
-  thicken: "Filtrez au-dessus de la casserole et remuez {time} à feu doux pour épaissir. Ajoutez {le vanilla}."
+  thicken: "Filtrez au-dessus de la casserole et remuez {time} à feu doux pour faire épaissir. Ajoutez {le vanilla}."
   tips: "L'atole reste brûlant longtemps : attention à la première gorgée."
 de:
   title: "Vanille-Atole"

@@ -38,12 +38,12 @@ fr:
   aka: [barbacoa]
   braise: "Mettez {le beef+garlic+bay+oregano+salt+water} en cocotte avec la moitié {du onion}. Couvrez d'aluminium, posez le couvercle et enfournez {time}, jusqu'à ce que la viande se défasse."
   shred: "Effilochez-la et arrosez-la de jus dégraissé. Chauffez {le tortilla} et garnissez de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
-  tips: "Servez le reste du jus en tasses."
+  tips: "Servez le reste du jus dans des tasses."
 de:
   title: "Barbacoa vom Rind"
   aka: [Barbacoa]
   braise: "{Den beef+garlic+bay+oregano+salt+water} mit der Hälfte {vom onion} in einen Bräter geben. Mit Alufolie und Deckel verschließen und {time} garen, bis das Fleisch zerfällt."
-  shred: "Zerzupfen und mit entfettetem Sud befeuchten. {Den tortilla} erwärmen und mit Fleisch und dem Rest {vom onion} füllen.[ Mit {dem cilantro+lime} servieren.]"
+  shred: "Das Fleisch zerzupfen und mit entfettetem Sud befeuchten. {Den tortilla} erwärmen und mit Fleisch und dem Rest {vom onion} füllen.[ Mit {dem cilantro+lime} servieren.]"
   tips: "Den übrigen Sud in Tassen dazu reichen."
 it:
   title: "Barbacoa di manzo"

@@ -24,7 +24,7 @@ en:
   toast: "Char {the tomato+onion+garlic} in a dry pan for {time}. Toast {the guajillo+ancho} for a few seconds and soak in hot water for {time2}."
   blend: "Drain and blend them all with {the cumin}, {oregano}, {vinegar}[, {cinnamon}] and a third of {the water}. Sieve."
   brown: "Season {the meat} with {the salt} and brown in {the oil} in a large pot for {time}."
-  simmer: "Add the sauce and remaining water. Cover and simmer for {time}, until falling apart."
+  simmer: "Add the sauce and remaining water. Cover and simmer for {time}, until the meat is falling apart."
   finish: "Shred and serve in bowls of the broth."
   tips: "For tacos, dip {corn-tortilla} in the red fat on top, fill and fry until crisp."
 es:
@@ -55,11 +55,11 @@ fr:
 de:
   title: Birria
   aka: [Birria-Tacos]
-  toast: "{Den tomato+onion+garlic} {time} trocken rösten. {Den guajillo+ancho} wenige Sekunden rösten und {time2} in heißem Wasser einweichen."
+  toast: "{Den tomato+onion+garlic} {time} ohne Fett rösten. {Den guajillo+ancho} wenige Sekunden rösten und {time2} in heißem Wasser einweichen."
   blend: "Abgießen, alles mit {dem cumin}, {dem oregano}, {dem vinegar}[, {dem cinnamon}] und einem Drittel {vom water} pürieren und passieren."
   brown: "{Den meat} mit {dem salt} würzen und in einem Topf {im oil} {time} anbraten."
   simmer: "Die Sauce und das übrige Wasser zugeben. Zugedeckt {time} schmoren, bis das Fleisch zerfällt."
-  finish: "Zerzupfen und im Sud servieren."
+  finish: "Das Fleisch zerzupfen und im Sud servieren."
   tips: "Für Tacos {corn-tortilla} ins rote Fett tauchen, füllen und knusprig braten."
 it:
   title: Birria

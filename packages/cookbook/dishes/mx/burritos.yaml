@@ -28,7 +28,7 @@ es:
 pt:
   title: "Burritos mexicanos"
   fry: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+chilli+salt} e cozinhe por {time2}, até encorpar."
-  roll: "Aqueça {o tortilla} na chapa e espalhe {o beans}. Ponha o recheio[ e {o cheese}], dobre as pontas, enrole e toste com a emenda para baixo."
+  roll: "Aqueça {o tortilla} na chapa e espalhe {o beans}. Ponha o recheio[ e {o cheese}], dobre as pontas, enrole e toste com a dobra para baixo."
   tips: "Deixe o recheio quase seco para não escorrer."
 fr:
   title: "Burritos mexicains"
@@ -38,7 +38,7 @@ fr:
 de:
   title: "Mexikanische Burritos"
   fry: "{Den beef} {im oil} {time} scharf anbraten. {Den onion+tomato+chilli+salt} zugeben und {time2} einkochen."
-  roll: "{Den tortilla} in der Pfanne erwärmen und mit {dem beans} bestreichen. Die Füllung[ und {den cheese}] daraufgeben, die Enden einschlagen, aufrollen und auf der Naht anrösten."
+  roll: "{Den tortilla} in der Pfanne erwärmen und mit {dem beans} bestreichen. Die Füllung[ und {den cheese}] daraufgeben, die Enden einschlagen, die Burritos aufrollen und auf der Naht anrösten."
   tips: "Die Füllung fast trocken einkochen, damit nichts ausläuft."
 it:
   title: "Burritos messicani"

@@ -38,4 +38,4 @@ it:
   title: Café de olla
   aka: [caffè messicano]
   simmer: "Portate a bollore {il water} con {il sugar+cinnamon+clove} e lasciate sobbollire {time}."
-  steep: "Fuori dal fuoco unite {il coffee}. Coprite, lasciate in infusione {time} e filtrate. Non fate più bollire, o diventa amaro."
+  steep: "Fuori dal fuoco unite {il coffee}. Coprite, lasciate in infusione {time} e filtrate. Non fate più bollire, o la bevanda diventa amara."

@@ -32,7 +32,7 @@ pt:
   title: "{zucchini.sg} à mexicana"
   fry: "Refogue {o onion+garlic+chilli+corn} {no oil} em fogo médio por {time}."
   base: "Junte {o tomato} e cozinhe por {time}, até soltar líquido."
-  stew: "Misture {o zucchini+salt}, tampe e cozinhe em fogo baixo por {time}, até amaciar sem desmanchar."
+  stew: "Misture {o zucchini+salt}, tampe e cozinhe em fogo baixo por {time}, até os legumes ficarem macios, mas inteiros."
   finish: "Tire do fogo[, espalhe {o cheese}] e sirva com o molho."
   tips: "Não ponha água: os legumes soltam o suficiente."
 fr:
@@ -54,6 +54,6 @@ it:
   title: Zucchine alla messicana
   fry: "Soffriggete {il onion+garlic+chilli+corn} {nel oil} per {time}, a fuoco medio."
   base: "Unite {il tomato} e cuocete {time}."
-  stew: "Aggiungete {il zucchini+salt}, coprite e cuocete {time} a fuoco dolce, finché i dadini sono teneri ma interi."
+  stew: "Aggiungete {il zucchini+salt}, coprite e cuocete {time} a fuoco dolce, finché i dadini sono teneri ma non sfatti."
   finish: "Togliete dal fuoco[, cospargete con {il cheese}] e servite con il sughetto."
   tips: "Non aggiungete acqua: le verdure ne rilasciano abbastanza."

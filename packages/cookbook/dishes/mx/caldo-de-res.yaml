@@ -22,7 +22,7 @@ en:
   title: "Caldo de res"
   aka: [Mexican beef soup]
   simmer: "Bring {the beef+onion+garlic+salt} to the boil in {the water}. Skim and simmer, half covered, for {time}, until almost tender."
-  veg: "Add {the corn+carrot+potato} for {time}, then {the zucchini+cabbage+cilantro} for {time2}, until tender but whole.[ Serve with {the lime}.]"
+  veg: "Add {the corn+carrot+potato} and cook for {time}, then add {the zucchini+cabbage+cilantro} and cook for {time2}, until tender but whole.[ Serve with {the lime}.]"
   tips: "A marrow bone in the pot gives more body."
 es:
   title: "Caldo de res"

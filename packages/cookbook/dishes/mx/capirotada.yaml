@@ -20,7 +20,7 @@ en:
   toast: "Brush {the bread} with {the butter} and toast in the oven for {time}."
   syrup: "Simmer {the panela+cinnamon+clove} in {the water} for {time} and strain."
   bake: "Layer the slices in a deep dish with {the raisin+peanut+cheese}, soaking each layer with syrup. Bake covered for {time}, then uncovered for {time2}."
-  tips: "Pour slowly, so that the top drinks as much as the bottom."
+  tips: "Pour slowly, so that the top soaks up as much syrup as the bottom."
 es:
   title: "Capirotada"
   toast: "Unta {el bread} con {el butter} y tuesta {time} en el horno."
@@ -31,7 +31,7 @@ pt:
   title: "Capirotada"
   toast: "Pincele {o bread} com {o butter} e toste no forno por {time}."
   syrup: "Ferva {o panela+cinnamon+clove} {no water} por {time} e coe."
-  bake: "Arrume as fatias em um refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
+  bake: "Disponha as fatias em um refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
   tips: "Regue devagar, para a parte de cima também absorver."
 fr:
   title: "Capirotada"

@@ -55,6 +55,6 @@ it:
   title: Carnitas
   brown: "Scaldate {il fat} in una casseruola pesante. Strofinate {il pork} con {il salt} e rosolate la carne {time}."
   simmer: "Abbassate la fiamma, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete {time} con il coperchio socchiuso, finché la carne è molto tenera."
-  crisp: "Togliete gli aromi e alzate la fiamma. Evaporata l'acqua, lasciate friggere {time}, girando, fino a doratura."
+  crisp: "Togliete gli aromi e alzate la fiamma. Quando l'acqua è evaporata, lasciate friggere {time}, girando, fino a doratura."
   chop: "Scolate e tritate grossolanamente."
   serve: "In {corn-tortilla}, con {onion.sg}, {cilantro} e {salsa-verde}."

@@ -15,8 +15,8 @@ steps: { infuse: 8, thicken: 12 }
 en:
   title: "Champurrado"
   aka: [Mexican hot chocolate]
-  infuse: "Simmer {the cinnamon+panela} in half of {the water} for {time}. Whisk {the masa} into the rest, cold."
-  thicken: "Strain that into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until it coats a spoon, then whisk to a froth."
+  infuse: "Simmer {the cinnamon+panela} in half of {the water} for {time}. Whisk {the masa} into the remaining cold water."
+  thicken: "Strain this mixture into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until it coats a spoon, then whisk to a froth."
   tips: "Keep scraping the bottom, where it catches."
 es:
   title: "Champurrado"
@@ -27,17 +27,17 @@ pt:
   title: "Champurrado"
   infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} no restante, a frio."
   thicken: "Coe a mistura sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para espumar."
-  tips: "Raspe sempre o fundo, porque pega com facilidade."
+  tips: "Raspe sempre o fundo, porque a bebida queima com facilidade."
 fr:
   title: "Champurrado"
   infuse: "Faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. Délayez {le masa} à froid dans le reste."
-  thicken: "Filtrez au-dessus de la casserole et ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour épaissir, puis faites mousser au fouet."
+  thicken: "Filtrez au-dessus de la casserole et ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour faire épaissir, puis faites mousser au fouet."
   tips: "Raclez bien la casserole : le champurrado attache vite."
 de:
   title: "Champurrado"
   infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln. {Den masa} kalt mit dem Rest verrühren."
-  thicken: "Die Mischung durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} dicklich rühren und schaumig schlagen."
-  tips: "Immer am Boden rühren, das Getränk setzt leicht an."
+  thicken: "Die Mischung durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} rühren, bis das Getränk andickt, dann schaumig schlagen."
+  tips: "Beim Rühren immer über den Topfboden fahren, das Getränk setzt leicht an."
 it:
   title: "Champurrado"
   infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nel resto."

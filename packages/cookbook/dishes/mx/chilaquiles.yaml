@@ -18,8 +18,8 @@ steps: { boil: 10, fry: "10, during", sauce: 2 + 6, toss: 1 }
 en:
   title: Chilaquiles
   boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}, until soft."
-  fry: "Meanwhile, fry {the tortilla} in {the oil} in batches until crisp. Drain, leaving a spoonful of oil in the pan."
-  sauce: "Blend the boiled vegetables with {the salt} and a ladle of their water. Pour carefully into the pan and simmer for {time2}."
+  fry: "Meanwhile, fry {the tortilla} in {the oil} in batches until crisp. Drain, leaving a little oil in the pan."
+  sauce: "Blend the boiled vegetables with {the salt} and a little of their cooking water. Pour carefully into the pan and simmer for {time2}."
   toss: "Toss the chips in the sauce for {time} and serve at once, topped with {the cream+cheese+onion}."
   serve: "With a fried {egg.sg} or {refried-beans}."
 es:
@@ -52,7 +52,7 @@ de:
   serve: "Mit einem gebratenen {egg.sg} oder {refried-beans}."
 it:
   title: Chilaquiles
-  boil: "Lessate {il tomatillo+chilli+garlic} per {time}, finché si ammorbidiscono."
+  boil: "Lessate {il tomatillo+chilli+garlic} per {time}, finché le verdure si ammorbidiscono."
   fry: "Intanto friggete {il tortilla} {nel oil}, poche alla volta, finché sono croccanti. Scolate e lasciate un cucchiaio d'olio in padella."
   sauce: "Frullate le verdure con {il salt} e un mestolo della loro acqua. Versate con cautela in padella e cuocete {time2}."
   toss: "Girate i triangoli nella salsa per {time} e servite subito con {il cream+cheese+onion}."

@@ -60,7 +60,7 @@ de:
   tips: "Die Sauce erst zuletzt mixen, damit sie hell bleibt."
 it:
   title: "Chiles en nogada"
-  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare al coperto per {time2}. {poblano=Spellatelo}, {poblano=incidetelo} su un lato e togliete i semi."
+  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare in una ciotola coperta per {time2}. {poblano=Spellatelo}, {poblano=incidetelo} su un lato e togliete i semi."
   fry: "Rosolate {il onion+meat} {nel oil} per {time}, finché la carne è ben cotta. Unite {il tomato+apple+peach+raisin+cinnamon+salt} e fate asciugare {time2}."
   nogada: "Sbollentate e spellate {il walnut}. Frullate con {il cheese+milk+sugar} fino a ottenere una salsa densa e liscia."
   fill: "Farcite {il poblano}, coprite con la salsa fredda e decorate con {il seeds+parsley}."

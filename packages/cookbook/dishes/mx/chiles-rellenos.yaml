@@ -20,7 +20,7 @@ en:
   title: Chiles rellenos
   aka: [stuffed poblanos]
   char: "Blacken {the poblano} over a flame or under the grill, then cover and leave for {time2}."
-  sauce: "Blend {the tomato+onion+garlic+salt} with a glass of water and simmer in a spoonful of {the oil} for {time}."
+  sauce: "Blend {the tomato+onion+garlic+salt} with a little water and simmer in some of {the oil} for {time}."
   stuff: "Peel {the poblano}, slit one side and remove the seeds. Fill with {the cheese}, close and dust with {the flour}."
   whip: "Separate {the egg}, whisk the whites to stiff peaks and fold in the yolks."
   fry: "Coat in the batter and fry in the remaining hot oil for {time} a side, until golden. Drain and serve in the sauce."

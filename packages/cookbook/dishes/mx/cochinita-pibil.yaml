@@ -34,7 +34,7 @@ es:
 pt:
   title: Cochinita pibil
   marinate: "Triture {o achiote+orange+garlic+oregano+salt} com metade {do vinegar}. Cubra {o pork} com essa marinada e leve à geladeira por {time}."
-  bake: "Ponha a carne e a marinada em uma panela de forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até ficar macia e desmanchar."
+  bake: "Ponha a carne e a marinada em uma panela de forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até a carne ficar macia e se desfazer."
   pickle: "Deixe {o onion+chilli} no restante {do vinegar} por {time}."
   shred: "Desfie a carne no próprio molho e sirva com a conserva."
   serve: "Em {corn-tortilla} quentes."
@@ -48,13 +48,13 @@ fr:
 de:
   title: Cochinita pibil
   marinate: "{Den achiote+orange+garlic+oregano+salt} mit der Hälfte {vom vinegar} pürieren. {Den pork} darin {time} im Kühlschrank marinieren."
-  bake: "Samt Marinade in einen Bräter geben[ und in {den leaf} einschlagen]. Dicht verschlossen {time} im Ofen garen, bis das Fleisch durchgegart ist und zerfällt."
+  bake: "Das Fleisch samt Marinade in einen Bräter geben[ und in {den leaf} einschlagen]. Dicht verschlossen {time} im Ofen garen, bis das Fleisch durchgegart ist und zerfällt."
   pickle: "{Den onion+chilli} im Rest {vom vinegar} {time} ziehen lassen."
   shred: "Das Fleisch im Saft zerzupfen und mit dem Eingelegten servieren."
   serve: "In warmen {corn-tortilla}."
 it:
   title: Cochinita pibil
-  marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Cospargete con il composto {il pork} e tenete in frigo {time}."
+  marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Spalmate {il pork} con il composto e tenete in frigo {time}."
   bake: "Mettete carne e marinata in una casseruola[, avvolgendole {nel leaf}]. Chiudete bene e infornate {time}, finché la carne è tenera e si sfalda."
   pickle: "Marinate {il onion+chilli} per {time} nel resto {del vinegar}."
   shred: "Sfilacciate la carne nel suo sugo e servite con la verdura marinata."

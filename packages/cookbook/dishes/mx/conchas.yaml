@@ -21,8 +21,8 @@ steps: { knead: 20, rise: 90, shape: 20 + 60, heat-oven: "180C, during", bake: 1
 en:
   title: "Mexican conchas"
   aka: [Mexican sweet bread]
-  knead: "Knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and leaves the bowl."
-  shape: "Shape into fist-sized balls on lined trays. For the topping, mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and cover each ball. Score a shell pattern and leave for {time2}, until doubled."
+  knead: "Knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and comes away from the sides of the bowl."
+  shape: "Shape into fist-sized balls on lined trays. For the topping, mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and lay one over each ball. Score a shell pattern and leave for {time2}, until doubled."
   bake: "Bake for {time}, until golden underneath and still pale on top."
   tips: "Flatten the discs between sheets of plastic."
 es:
@@ -34,7 +34,7 @@ es:
 pt:
   title: "Conchas mexicanas"
   knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
-  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar de volume por {time2}."
+  shape: "Faça bolas do tamanho de um punho e ponha-as em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar de volume por {time2}."
   bake: "Asse por {time}, até a base dourar, com a crosta ainda pálida."
   tips: "Estenda os discos entre duas folhas de plástico para não grudarem."
 fr:
@@ -47,11 +47,11 @@ de:
   title: "Mexikanische Conchas"
   knead: "{Den flour+yeast+sugar+salt+milk+egg} glatt kneten, dann {den butter} einarbeiten, bis sich der Teig von der Schüssel löst."
   shape: "Faustgroße Kugeln formen und auf Bleche mit Backpapier setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
-  bake: "{time} backen, bis die Unterseite goldbraun und die Kruste noch hell ist."
+  bake: "Die Conchas {time} backen, bis die Unterseite goldbraun und die Kruste noch hell ist."
   tips: "Die Scheiben zwischen Folie flach drücken."
 it:
   title: "Conchas messicane"
   knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} finché l'impasto è incordato."
-  shape: "Formate palline grandi come un pugno su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, fate dischi sottili e adagiateli sulle palline. Incidete a conchiglia e fate raddoppiare per {time2}."
-  bake: "Infornate per {time}: la base deve dorare e la crosta restare pallida."
+  shape: "Formate palline grandi come un pugno su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, formate dei dischi sottili e adagiateli sulle palline. Incidete a conchiglia e fate raddoppiare per {time2}."
+  bake: "Infornate per {time}: la base deve dorarsi e la crosta restare pallida."
   tips: "Appiattite i dischi tra fogli di pellicola."

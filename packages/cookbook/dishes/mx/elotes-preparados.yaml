@@ -35,7 +35,7 @@ fr:
 de:
   title: "Mexikanische Elotes"
   boil: "{Den corn} {time} weich kochen. Abgießen und auf Holzstäbe stecken."
-  dress: "Mit {dem mayonnaise} bestreichen, {im cheese} wälzen und mit {dem chilli+salt} bestreuen. {Den lime} darüber auspressen."
+  dress: "Die Kolben mit {dem mayonnaise} bestreichen, {im cheese} wälzen und mit {dem chilli+salt} bestreuen. {Den lime} darüber auspressen."
   tips: "Die Kolben kurz ausdampfen lassen, damit alles haftet."
 it:
   title: "Pannocchie alla messicana"

@@ -20,9 +20,9 @@ en:
   title: "Enchiladas rojas"
   aka: [red enchiladas]
   simmer: "Simmer {the chilli+tomato} in {the water} for {time}. Blend everything with {the garlic+salt} and strain."
-  sauce: "Fry the sauce in a spoonful of {the oil} for {time}, until darker. Warm {the filling} in small pieces."
-  roll: "Pass {the tortilla} briefly through the remaining hot {oil}, then through the sauce. Fill, roll and top with more sauce, then {the cheese+onion}."
-  tips: "The quick fry stops them from tearing."
+  sauce: "Fry the sauce in a little of {the oil} for {time}, until darker. Warm {the filling} in small pieces."
+  roll: "Dip {the tortilla} briefly in the remaining hot {oil}, then in the sauce. Fill, roll and top with more sauce, then {the cheese+onion}."
+  tips: "Frying the tortillas briefly stops them from tearing."
 es:
   title: "Enchiladas rojas"
   simmer: "Cuece {el chilli+tomato} en {el water} {time}. Tritura todo con {el garlic+salt} y cuela."
@@ -39,7 +39,7 @@ fr:
   title: "Enchiladas rouges"
   simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."
   sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez {le filling} en petits morceaux."
-  roll: "Passez {le tortilla} dans le reste {du oil} bien chaude, puis dans la sauce. Garnissez, roulez, nappez et ajoutez {le cheese+onion}."
+  roll: "Passez {le tortilla} dans le reste {du oil} bien {oil=chaud}, puis dans la sauce. Garnissez, roulez, nappez et ajoutez {le cheese+onion}."
   tips: "Le passage à la poêle empêche les galettes de se déchirer."
 de:
   title: "Rote Enchiladas"
@@ -50,6 +50,6 @@ de:
 it:
   title: "Enchiladas rosse"
   simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."
-  sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} a pezzetti."
+  sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} {filling=tagliato} a pezzetti."
   roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa; completate con {il cheese+onion}."
   tips: "Il passaggio in padella evita che le enchiladas si rompano."

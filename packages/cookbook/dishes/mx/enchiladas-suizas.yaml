@@ -13,7 +13,7 @@ items:
 steps: { heat-oven: 200C, roll: "12, during", bake: 15 }
 en:
   title: "Enchiladas suizas"
-  roll: "Blend {the salsa+cream}. Soften {the tortilla} for a few seconds in {the oil} over a medium heat, fill with {the chicken} in small pieces and roll up into a baking dish."
+  roll: "Blend {the salsa+cream}. Soften {the tortilla} for a few seconds in {the oil} over a medium heat, fill with {the chicken} in small pieces, roll up and arrange in a baking dish."
   bake: "Cover with the sauce and {the cheese} and bake for {time}, until bubbling and golden."
   tips: "Add the sauce just before baking, or they will fall apart."
 es:
@@ -25,7 +25,7 @@ pt:
   title: "Enchiladas suíças"
   roll: "Triture {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."
   bake: "Cubra com o molho e {o cheese} e gratine por {time}, até borbulhar."
-  tips: "Ponha o molho só na hora de assar, para não se desfazerem."
+  tips: "Ponha o molho só na hora de assar, para as enchiladas não se desfazerem."
 fr:
   title: "Enchiladas suizas"
   roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, garnissez avec {le chicken} en petits morceaux, roulez et rangez dans un plat."
@@ -33,11 +33,11 @@ fr:
   tips: "Nappez juste avant d'enfourner, sinon les enchiladas se défont."
 de:
   title: "Enchiladas suizas"
-  roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und in eine Form legen."
+  roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und die Rollen in eine Form legen."
   bake: "Mit der Sauce und {dem cheese} bedecken und {time} goldbraun überbacken."
   tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen die Rollen."
 it:
   title: "Enchiladas suizas"
   roll: "Frullate {il salsa+cream}. Passate {il tortilla} per pochi secondi {nel oil} a fuoco medio, farcitele con {il chicken} a pezzetti, arrotolatele e disponetele in una pirofila."
   bake: "Coprite con la salsa e {il cheese} e gratinate {time}."
-  tips: "Versate la salsa solo prima di infornare, o le enchiladas si sfaldano."
+  tips: "Versate la salsa solo al momento di infornare, o le enchiladas si sfaldano."

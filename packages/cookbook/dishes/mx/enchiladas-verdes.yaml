@@ -20,11 +20,11 @@ steps: { boil: 8, sauce: 8, soften: "5, during", roll: 4 }
 en:
   title: Enchiladas verdes
   aka: [chicken enchiladas, green enchiladas]
-  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the salt}[, {cilantro}], half of {the onion} and a ladle of the water."
-  sauce: "Fry the sauce in a spoonful of {the oil} for {time}. Heat {the filling} through in a little of it."
-  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side, so that they bend without tearing."
+  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the salt}[, {cilantro}], half of {the onion} and a little of the cooking water."
+  sauce: "Fry the sauce in a little of {the oil} for {time}. Heat {the filling} through in a little of it."
+  soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, so that they bend without tearing."
   roll: "Fill, roll up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
-  tips: "Keep the water at a simmer: fruit that bursts makes the sauce bitter."
+  tips: "Keep the water at a simmer: if the skins burst, the sauce will be bitter."
 es:
   title: Enchiladas verdes
   aka: [enchiladas de pollo]

@@ -17,9 +17,9 @@ items:
 steps: { blend: 4 + 2, simmer: 6, soften: "5, during", fold: 5 }
 en:
   title: Enfrijoladas
-  blend: "Brown {the garlic} and half of {the onion} in a spoonful of {the oil} for {time}. Blend with {the beans+chipotle+water+salt}."
-  simmer: "Return to the pan and simmer for {time}, until it coats a spoon."
-  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side."
+  blend: "Brown {the garlic} and half of {the onion} in a little of {the oil} for {time}. Blend with {the beans+chipotle+water+salt}."
+  simmer: "Return to the pan and simmer for {time}, until the sauce coats a spoon."
+  soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side."
   fold: "Dip each in the sauce, fold onto plates and spoon more over. Top with[ {the cheese+avocado}, then] the rest of {the onion}."
   tips: "The sauce thickens fast, so keep hot water at hand."
 es:
@@ -35,18 +35,18 @@ pt:
   simmer: "Devolva à panela e cozinhe por {time}, até cobrir a colher."
   soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado."
   fold: "Mergulhe no molho, dobre no prato e regue com mais molho. Finalize com[ {o cheese+avocado}, mais] o restante {do onion}."
-  tips: "O molho engrossa rápido: tenha água quente à mão."
+  tips: "O molho engrossa depressa: tenha água quente à mão."
 fr:
   title: Enfrijoladas
   blend: "Dorez {le garlic} et la moitié {du onion} {time} dans une cuillerée {de oil}. Mixez avec {le beans+chipotle+water+salt}."
   simmer: "Reversez dans la poêle et laissez mijoter {time}, jusqu'à ce que la sauce nappe la cuillère."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude."
-  fold: "Trempez-les dans la sauce, pliez-les sur les assiettes et nappez-les. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
+  fold: "Trempez les galettes dans la sauce, pliez-les sur les assiettes et nappez-les. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
   tips: "La sauce épaissit vite : gardez de l'eau chaude à portée de main."
 de:
   title: Enfrijoladas
   blend: "{Den garlic} und die Hälfte {vom onion} in einem Löffel {vom oil} {time} bräunen. Mit {dem beans+chipotle+water+salt} pürieren."
-  simmer: "Zurück in die Pfanne geben und {time} sämig köcheln."
+  simmer: "Das Püree zurück in die Pfanne geben und {time} sämig köcheln."
   soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen."
   fold: "Die Fladen in die Sauce tauchen, auf Tellern falten und mit mehr Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
   tips: "Die Sauce dickt schnell nach, also heißes Wasser bereithalten."

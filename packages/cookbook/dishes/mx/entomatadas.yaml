@@ -18,8 +18,8 @@ steps: { boil: 8, sauce: 10, soften: "6, during", fold: 5 }
 en:
   title: Entomatadas
   boil: "Boil {the tomato+chilli} for {time}, until the skins split. Drain and blend with {the onion+garlic+salt}."
-  sauce: "Pour into a pan with a spoonful of {the oil} and simmer for {time}, until the colour deepens."
-  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side, keeping them soft."
+  sauce: "Pour into a pan with a little of {the oil} and simmer for {time}, until the colour deepens."
+  soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, keeping them soft."
   fold: "Dip each in the sauce, fill with a little of {the cheese} and fold. Cover with the remaining sauce and filling[, and with {the cream}]."
   tips: "Assemble them at the last moment, or they fall apart."
 es:
@@ -34,22 +34,22 @@ pt:
   title: Entomatadas mexicanas
   boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e triture com {o onion+garlic+salt}."
   sauce: "Despeje em uma frigideira com uma colher {do oil} e cozinhe por {time}, até a cor ficar mais viva."
-  soften: "Passe {o tortilla} na gordura restante, bem quente, alguns segundos de cada lado, sem endurecer."
+  soften: "Passe {o tortilla} na gordura restante, bem quente, alguns segundos de cada lado, sem deixar endurecer."
   fold: "Mergulhe no molho, recheie com parte {do cheese} e dobre. Cubra com o resto do molho e do recheio[, e com {o cream}]."
-  tips: "Monte na hora de servir, para não se desfazerem."
+  tips: "Monte as entomatadas na hora de servir, para não se desfazerem."
 fr:
   title: Entomatadas
   boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que la peau se fende. Égouttez et mixez avec {le onion+garlic+salt}."
   sauce: "Versez dans une poêle avec une cuillerée {de oil} et laissez mijoter {time}."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, en les gardant souples."
-  fold: "Trempez-les dans la sauce, garnissez d'une partie {du cheese} et pliez. Couvrez du reste de sauce et de garniture[, puis {de cream}]."
+  fold: "Trempez les galettes dans la sauce, garnissez d'une partie {du cheese} et pliez. Couvrez du reste de sauce et de garniture[, puis {de cream}]."
   tips: "Montez les entomatadas au dernier moment, sinon elles se défont."
 de:
   title: Entomatadas
   boil: "{Den tomato+chilli} {time} kochen, bis die Haut platzt. Abgießen und mit {dem onion+garlic+salt} pürieren."
   sauce: "Das Püree mit einem Löffel {oil} in einer Pfanne {time} köcheln lassen, bis die Farbe kräftiger wird."
   soften: "{Den tortilla} im übrigen heißen Öl pro Seite wenige Sekunden braten; sie sollen weich bleiben."
-  fold: "Durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Den Rest von Sauce und Füllung darübergeben[, dann {den cream}]."
+  fold: "Die Fladen durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Den Rest von Sauce und Füllung darübergeben[, dann {den cream}]."
   tips: "Erst kurz vor dem Essen füllen, sonst zerfallen die Fladen."
 it:
   title: Entomatadas

@@ -19,9 +19,9 @@ steps: { fry: 7 + 4, simmer: 11 }
 en:
   title: "Frijoles charros"
   aka: [charro beans]
-  fry: "Fry {the bacon+chorizo+sausage} for {time}, until browned and cooked through. Add {the onion+tomato+chilli} for {time2}."
+  fry: "Fry {the bacon+chorizo+sausage} for {time}, until browned and cooked through. Add {the onion+tomato+chilli} and cook for {time2}."
   simmer: "Add {the beans+water} and simmer for {time}, keeping it soupy. Finish with {salt+cilantro}."
-  tips: "Mash a spoonful to give the broth body."
+  tips: "Mash a few of the beans to give the broth body."
 es:
   title: "Frijoles charros"
   fry: "Fríe {el bacon+chorizo+sausage} {time}, hasta que todo esté dorado y bien cocido. Añade {el onion+tomato+chilli} y sofríe {time2}."
@@ -45,5 +45,5 @@ de:
 it:
   title: "Frijoles charros"
   fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} e cuocete per {time2}."
-  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, lasciando il tutto brodoso. Completate con {salt+cilantro}."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, senza far asciugare il brodo. Completate con {salt+cilantro}."
   tips: "Schiacciate un cucchiaio di legumi per dare corpo al brodo."

@@ -30,7 +30,7 @@ pt:
   boil: "Ponha {o beans+onion+garlic+oil} em uma panela com {o water} e ferva em fogo alto por {time}."
   simmer: "Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciar. Complete com água quente se precisar."
   season: "Junte {o salt+epazote} e cozinhe por {time}, até o caldo encorpar. Retire os temperos."
-  tips: "Congele uma parte com o caldo, para amassar e refogar outro dia."
+  tips: "Congele uma parte com o caldo, para amassar e refogar em outro dia."
 fr:
   title: Frijoles de la olla
   aka: [haricots mijotés à la mexicaine]

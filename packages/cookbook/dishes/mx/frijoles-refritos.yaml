@@ -15,9 +15,9 @@ steps: { fry: 5, mash: 5, thicken: 5 }
 en:
   title: Refried beans
   fry: "Fry {the onion} in {the fat} over a medium heat for {time}, until golden."
-  mash: "Add {the beans+water} and mash as they heat, as smooth as you like."
+  mash: "Add {the beans+water} and mash as they heat, until as smooth as you like."
   thicken: "Stir for {time}, until the paste comes away from the pan. Season with {salt}[ and top with {the cheese}]."
-  tips: "If you boiled them yourself, use their broth in place of the water."
+  tips: "If you boiled the beans yourself, use their broth in place of the water."
 es:
   title: Frijoles refritos
   fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que se dore."
@@ -37,14 +37,14 @@ fr:
   fry: "Faites dorer {le onion} {time} dans {le fat}, à feu moyen."
   mash: "Ajoutez {le beans+water} et écrasez sur le feu, plus ou moins finement."
   thicken: "Remuez {time}, jusqu'à ce que la purée se détache de la poêle. Rectifiez en {salt}[ et parsemez {de cheese}]."
-  tips: "Si vous avez leur jus de cuisson, utilisez-le à la place de l'eau."
+  tips: "Si vous avez le jus de cuisson des haricots, utilisez-le à la place de l'eau."
 de:
   title: Frijoles refritos
   aka: [mexikanisches Bohnenmus, Refried Beans]
   fry: "{Den onion} {im fat} bei mittlerer Hitze in {time} goldgelb braten."
   mash: "{Den beans+water} zugeben und beim Erhitzen nach Belieben fein zerstampfen."
   thicken: "{time} rühren, bis sich das Mus von der Pfanne löst. Mit {salt} abschmecken[ und mit {dem cheese} bestreuen]."
-  tips: "Wer keine Dosenware verwendet, nimmt den Sud statt Wasser."
+  tips: "Wer keine Dosenware verwendet, nimmt statt Wasser den Kochsud."
 it:
   title: Frijoles refritos
   aka: [fagioli rifritti]

@@ -14,7 +14,7 @@ items:
 steps: { dough: 5, shape: 5, cook: 12, fill: 4 }
 en:
   title: Gorditas
-  dough: "Knead {the masa+salt} with {the water} to a soft dough that does not crack when pressed."
+  dough: "Knead {the masa+salt} with {the water} to make a soft dough that does not crack when pressed."
   shape: "Make two balls per person and pat them out {8 mm} thick."
   cook: "Cook in a wide dry pan over a medium heat for {time}, turning a few times, until speckled and slightly puffed. Meanwhile heat {the beans}."
   fill: "Slit each one halfway round while hot, and fill with {the beans+cheese+salsa}."
@@ -33,7 +33,7 @@ pt:
   shape: "Faça duas bolas por pessoa e achate-as com {8 mm} de espessura."
   cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e incharem um pouco. Enquanto isso, aqueça {o beans}."
   fill: "Abra-as de lado ainda quentes e recheie com {o beans+cheese+salsa}."
-  tips: "Guarde-as em um pano para abrirem sem quebrar."
+  tips: "Guarde-as em um pano, para as poder abrir sem se partirem."
 fr:
   title: Gorditas mexicaines
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."
@@ -45,8 +45,8 @@ de:
   title: Mexikanische Gorditas
   dough: "{Den masa+salt} mit {dem water} zu einem weichen Teig kneten, der beim Drücken nicht reißt."
   shape: "Pro Person zwei Kugeln formen und {8 mm} dick flach drücken."
-  cook: "In einer großen Pfanne ohne Fett bei mittlerer Hitze {time} backen und mehrmals wenden, bis sie Flecken bekommen und leicht aufgehen. Inzwischen {den beans} erhitzen."
-  fill: "Noch heiß seitlich aufschneiden und mit {beans+cheese+salsa} füllen."
+  cook: "Die Fladen in einer großen Pfanne ohne Fett bei mittlerer Hitze {time} unter mehrmaligem Wenden backen, bis sie Flecken bekommen und leicht aufgehen. Inzwischen {den beans} erhitzen."
+  fill: "Die Gorditas noch heiß seitlich aufschneiden und mit {beans+cheese+salsa} füllen."
   tips: "In ein Tuch gewickelt lassen sich die Gorditas öffnen, ohne zu brechen."
 it:
   title: Gorditas messicane

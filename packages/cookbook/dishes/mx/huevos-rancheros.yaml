@@ -45,7 +45,7 @@ fr:
   serve: "Avec {du refried-beans}."
 de:
   title: Huevos rancheros
-  char: "{Den tomato+chilli} {time} trocken rösten und mit {dem onion+garlic+salt} grob pürieren."
+  char: "{Den tomato+chilli} {time} ohne Fett rösten und mit {dem onion+garlic+salt} grob pürieren."
   sauce: "Die Sauce in einem Drittel {vom oil} {time} dick einkochen."
   soften: "{Den tortilla} in einer zweiten Pfanne wenige Sekunden durch das übrige heiße Öl ziehen und auf Teller legen."
   fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Auf die Fladen setzen und die Sauce darübergeben."

@@ -14,7 +14,7 @@ steps: { rim: 1, shake: 1 }
 en:
   title: "Margarita"
   rim: "Wet the rims of the glasses with a little of {the lime} and dip them in {salt}."
-  shake: "Shake {the tequila+liqueur+lime} hard with half of {the ice}, until the shaker frosts. Strain into the glasses over the rest."
+  shake: "Shake {the tequila+liqueur+lime} hard with half of {the ice}, until the shaker frosts. Strain into the glasses over the remaining ice."
   tips: "Chill the glasses in the freezer first."
 es:
   title: "Margarita"
@@ -24,8 +24,8 @@ es:
 pt:
   title: "Margarita"
   rim: "Umedeça a borda das taças com um pouco {do lime} e passe {no salt}."
-  shake: "Agite {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até gelar bem. Coe nas taças sobre o restante."
-  tips: "Deixe as taças antes no congelador."
+  shake: "Agite {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até a bebida ficar bem gelada. Coe para as taças, sobre o gelo restante."
+  tips: "Antes de começar, ponha as taças no congelador."
 fr:
   title: "Margarita"
   rim: "Humectez le bord des verres avec un peu {de lime} et trempez-le dans {le salt}."

@@ -18,7 +18,7 @@ en:
   title: "Menudo"
   aka: [Mexican tripe soup]
   boil: "Blanch {the tripe} for {time} and rinse. Simmer in {the water} with {the salt} and half of {the onion} for {time2}, skimming, until tender."
-  sauce: "Soak {the chilli} in a ladle of the hot broth for {time} and blend with {the garlic}."
+  sauce: "Soak {the chilli} in a little of the hot broth for {time} and blend with {the garlic}."
   finish: "Strain into the pot[, add {the hominy}] and simmer for {time}. Serve with {the oregano}, {lime} and remaining {onion}."
   tips: "It is even better reheated the next morning."
 es:

@@ -16,7 +16,7 @@ steps: { rim: 1, pour: 2 }
 en:
   title: Michelada
   rim: "Wet the rims of tall glasses with a little of {the lime} and dip them in {the salt}."
-  pour: "Stir the rest in the glasses with {the hot+dark+tomato}. Add {the ice} and top up slowly with {the beer}."
+  pour: "Stir the remaining juice in the glasses with {the hot+dark+tomato}. Add {the ice} and top up slowly with {the beer}."
 es:
   title: Michelada
   rim: "Moja el borde de unos vasos altos con un poco {del lime} y escárchalo con {el salt}."
@@ -24,7 +24,7 @@ es:
 pt:
   title: Michelada
   rim: "Molhe a borda de copos altos com um pouco {do lime} e passe {no salt}."
-  pour: "Misture o restante nos copos com {o hot+dark+tomato}. Junte {o ice} e complete devagar com {o beer}."
+  pour: "Misture o resto do suco nos copos com {o hot+dark+tomato}. Junte {o ice} e complete devagar com {o beer}."
 fr:
   title: Michelada
   rim: "Mouillez le bord de grands verres avec un peu {de lime} et trempez-le dans {le salt}."

@@ -80,4 +80,4 @@ it:
   blend: "Frullate finemente tutto ciò che avete fritto con {il cinnamon+aniseed}, gran parte {del sesame} e metà del brodo. Setacciate."
   simmer: "Soffriggete la crema {time} nel resto {del fat}, mescolando. Unite {il chocolate+sugar} e cuocete {time2}, allungando con brodo finché vela il cucchiaio."
   finish: "Scaldate la carne {time} nella salsa e cospargete con il resto {del sesame}."
-  tips: "Scartate ciò che brucia, o tutta la salsa sarà amara."
+  tips: "Scartate i pezzi che si bruciano, o tutta la salsa sarà amara."

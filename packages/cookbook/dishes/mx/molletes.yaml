@@ -20,7 +20,7 @@ en:
   toast: "Pull a little crumb out of {the bread}, spread with {the butter} and toast in the oven for {time}."
   melt: "Spread with {the beans}, cover with {the cheese} and bake for {time}, until melted."
   top: "Mix {the tomato+onion+chilli+cilantro} with {salt} and spoon on top."
-  tips: "Cover right to the edges so that they do not burn."
+  tips: "Cover the bread right to the edges so that they do not burn."
 es:
   title: "Molletes mexicanos"
   toast: "Quita un poco de miga {al bread}, unta con {el butter} y tuesta {time} en el horno."
@@ -33,7 +33,7 @@ pt:
   toast: "Retire um pouco do miolo {do bread}, passe {o butter} e toste no forno por {time}."
   melt: "Espalhe {o beans}, cubra com {o cheese} e asse por {time}, até derreter."
   top: "Misture {o tomato+onion+chilli+cilantro} com {salt} e distribua por cima."
-  tips: "Cubra até as bordas para não queimarem."
+  tips: "Cubra bem as bordas do pão, para não queimarem."
 fr:
   title: "Molletes mexicains"
   toast: "Retirez un peu de mie {du bread}, tartinez {de butter} et faites griller {time} au four."
@@ -51,4 +51,4 @@ it:
   toast: "Togliete un po' di mollica {dal bread}, spalmatevi {il butter} e tostate in forno per {time}."
   melt: "Stendete {il beans}, coprite con {il cheese} e gratinate {time}."
   top: "Mescolate {il tomato+onion+chilli+cilantro} con {salt} e distribuite sopra."
-  tips: "Farcite fino ai bordi, così non bruciano."
+  tips: "Farcite fino ai bordi, così non si bruciano."

@@ -19,10 +19,10 @@ en:
   title: Pan de muerto
   aka: [Day of the Dead bread]
   knead: "Knead {the flour+yeast+egg+milk+zest+blossom+salt} with two thirds of {the sugar} for {time}. Work in three quarters of {the butter} for {time2}, until silky."
-  shape: "Set aside a quarter and shape the rest into two rounds on a lined baking tray. Roll the reserve into knobbly ropes and two balls; cross the ropes over each loaf and top with a ball. Prove for {time2}."
+  shape: "Set aside a quarter of the dough and shape the rest into two rounds on a lined baking tray. Roll the reserved dough into knobbly ropes and two balls; cross the ropes over each loaf and top with a ball. Prove for {time2}."
   bake: "Bake for {time}, until golden and hollow-sounding underneath."
   coat: "Cool for {time}. Melt the rest of {the butter}, brush it on and cover with the rest of {the sugar}."
-  tips: "The dough starts sticky: keep kneading rather than adding more to it."
+  tips: "The dough is sticky at first: keep kneading rather than adding more flour."
 es:
   title: Pan de muerto
   knead: "Amasa {el flour+yeast+egg+milk+zest+blossom+salt} con dos tercios {del sugar} durante {time}. Añade tres cuartos {del butter} y sigue amasando {time2}, hasta que la masa esté lisa y elástica."
@@ -34,8 +34,8 @@ pt:
   title: Pan de muerto
   aka: [pão dos mortos]
   knead: "Sove {o flour+yeast+egg+milk+zest+blossom+salt} com dois terços {do sugar} por {time}. Junte três quartos {do butter} e sove por {time2}, até a massa ficar lisa."
-  shape: "Separe um quarto e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze os ossinhos sobre os pães e ponha uma bolinha no topo de cada um. Deixe crescer por {time2}."
-  bake: "Asse por {time}, até dourar e soar oco por baixo."
+  shape: "Separe um quarto da massa e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze os ossinhos sobre os pães e ponha uma bolinha no topo de cada um. Deixe crescer por {time2}."
+  bake: "Asse por {time}, até os pães dourarem e a base soar oca."
   coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele os pães e cubra-os com o restante {do sugar}."
   tips: "No começo a massa gruda: continue a trabalhá-la, sem acrescentar nada."
 fr:
@@ -51,7 +51,7 @@ de:
   aka: [mexikanisches Totenbrot]
   knead: "{Den flour+yeast+egg+milk+zest+blossom+salt} mit zwei Dritteln {vom sugar} {time} kneten. Drei Viertel {vom butter} {time2} einarbeiten."
   shape: "Ein Viertel des Teigs abnehmen, den Rest auf Backpapier zu zwei Laiben formen. Aus dem Viertel knotige Stränge und zwei Kugeln rollen, die Stränge über Kreuz auflegen, je eine Kugel obenauf setzen. {time2} gehen lassen."
-  bake: "{time} goldbraun backen, bis die Unterseite hohl klingt."
+  bake: "Die Laibe {time} goldbraun backen, bis die Unterseite hohl klingt."
   coat: "{time} abkühlen lassen. Den Rest {vom butter} zerlassen, aufpinseln und die Laibe mit dem Rest {vom sugar} bestreuen."
   tips: "Der Teig klebt anfangs: einfach weiterkneten und nichts zugeben."
 it:

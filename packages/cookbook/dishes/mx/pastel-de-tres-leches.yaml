@@ -35,9 +35,9 @@ pt:
   title: Bolo três leites
   whisk: "Bata as claras {do egg} em neve e junte {o sugar} aos poucos. Acrescente as gemas e {o vanilla} e envolva {o flour+powder}."
   bake: "Asse em uma forma forrada de {pan 23x33} por {time}, até ficar fofo. Deixe amornar por {time2} e fure toda a superfície."
-  drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue devagar, inclusive as bordas."
+  drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue o bolo devagar, incluindo as bordas."
   top: "Bata o restante {do cream} até formar picos e cubra o bolo[; polvilhe {o cinnamon}]."
-  tips: "Misture com delicadeza: é o ar da massa que segura a calda."
+  tips: "Misture com delicadeza: é o ar da massa que retém a calda."
 fr:
   title: Gâteau tres leches
   aka: [gâteau aux trois laits]

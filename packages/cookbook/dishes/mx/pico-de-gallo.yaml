@@ -16,7 +16,7 @@ en:
   aka: [fresh tomato salsa]
   steep: "Squeeze {the lime} over {the onion+chilli}, add {the salt} and leave for {time} to take off the raw edge."
   mix: "Fold in {the tomato+cilantro} and leave for {time} before serving."
-  tips: "Chop by hand with a sharp knife: a processor turns it to water."
+  tips: "Chop by hand with a sharp knife: a food processor makes it watery."
 es:
   title: Pico de gallo
   steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja macerar {time} para suavizar el sabor."
@@ -25,14 +25,14 @@ es:
 pt:
   title: Pico de gallo
   aka: [vinagrete mexicano]
-  steep: "Esprema {o lime} sobre {o onion+chilli}, junte {o salt} e espere {time} para suavizar."
+  steep: "Esprema {o lime} sobre {o onion+chilli}, junte {o salt} e espere {time} para suavizar o sabor."
   mix: "Misture {o tomato+cilantro} e deixe descansar por {time} antes de servir."
   tips: "Pique tudo à faca: no processador, a mistura fica aguada."
 fr:
   title: Pico de gallo
   steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez reposer {time} pour en adoucir le piquant."
   mix: "Incorporez {le tomato+cilantro} et attendez {time} avant de servir."
-  tips: "Taillez tout au couteau : au robot, tout rend de l'eau."
+  tips: "Taillez tout au couteau : au robot, les légumes rendent de l'eau."
 de:
   title: Pico de gallo
   aka: [frische Tomatensalsa]
@@ -41,6 +41,6 @@ de:
   tips: "Von Hand schneiden, im Mixer wird alles wässrig."
 it:
   title: Pico de gallo
-  steep: "Spremete {il lime} su {onion+chilli}, unite {il salt} e lasciate {time} per addolcirne il sapore."
+  steep: "Spremete {il lime} su {onion+chilli}, unite {il salt} e lasciate riposare {time}, così il sapore si addolcisce."
   mix: "Incorporate {il tomato+cilantro} e fate riposare {time} prima di servire."
   tips: "Tagliate tutto al coltello: nel mixer diventa acquoso."

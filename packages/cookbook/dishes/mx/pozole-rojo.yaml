@@ -21,9 +21,9 @@ en:
   title: Pozole rojo
   aka: [red pozole, hominy soup]
   broth: "Simmer {the meat+onion+garlic+salt} in {the water} for {time}, skimming the foam."
-  paste: "Soak {the guajillo} in hot water for {time}. Blend with {the onion+garlic} from the pot and a ladle of broth."
+  paste: "Soak {the guajillo} in hot water for {time}. Blend with {the onion+garlic} from the pot and a little broth."
   simmer: "Sieve the purée into the pot, add {the hominy} and simmer for {time}, until everything is very tender."
-  finish: "Pull the pieces into shreds and ladle into bowls. Rub {the oregano} over[ and serve with {the lettuce+radish+lime}]."
+  finish: "Shred the pieces and ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]."
   tips: "Make it a day ahead: the broth deepens overnight in the fridge."
 es:
   title: Pozole rojo
@@ -38,12 +38,12 @@ pt:
   broth: "Cozinhe {o meat+onion+garlic+salt} {no water} por {time}, retirando a espuma."
   paste: "Deixe {o guajillo} em água quente por {time}. Triture com {o onion+garlic} da panela e uma concha de caldo."
   simmer: "Coe o molho sobre a panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
-  finish: "Desfie os pedaços e sirva em tigelas. Esfregue {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
+  finish: "Desfie os pedaços e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
   tips: "Reaquecido no dia seguinte, fica ainda melhor."
 fr:
   title: Pozole rouge
   broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."
-  paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Mixez avec {le onion+garlic} de la marmite et une louche de bouillon."
+  paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Retirez {le onion+garlic} de la marmite et mixez le tout avec une louche de bouillon."
   simmer: "Tamisez la purée dans la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
   finish: "Effilochez les morceaux et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
   tips: "Le pozole est encore meilleur réchauffé le lendemain."
@@ -58,7 +58,7 @@ de:
 it:
   title: Pozole rosso
   broth: "Fate sobbollire {il meat+onion+garlic+salt} {nel water} per {time}, schiumando."
-  paste: "Ammollate {il guajillo} in acqua calda per {time}. Frullate con {il onion+garlic} della pentola e un mestolo di brodo."
+  paste: "Ammollate {il guajillo} in acqua calda per {time}. Frullate con {il onion+garlic}, da prelevare dalla pentola insieme a un mestolo di brodo."
   simmer: "Setacciate la salsa nella pentola, unite {il hominy} e cuocete {time}, finché tutto è tenerissimo."
   finish: "Sfilacciate i pezzi e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
   tips: "Riscaldato il giorno dopo è ancora più buono."

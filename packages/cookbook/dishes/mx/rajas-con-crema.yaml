@@ -16,7 +16,7 @@ en:
   title: "Rajas con crema"
   char: "Char {the poblano} over a flame for {time} and cover for {time2}. Peel, seed and cut into strips."
   soften: "Soften {the onion+corn} in {the oil} for {time}."
-  finish: "Add the strips with {the cream+salt} and simmer gently for {time}.[ Melt in {the cheese}.]"
+  finish: "Add the strips with {the cream+salt} and simmer gently for {time}.[ Stir in {the cheese} until melted.]"
   tips: "Rub the skins off without rinsing, to keep the smoky taste."
 es:
   title: "Rajas con crema"
@@ -44,7 +44,7 @@ de:
   tips: "Beim Häuten nicht abspülen, so bleibt das Röstaroma."
 it:
   title: "Rajas con crema"
-  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare al coperto per {time2}. {poblano=Spellatelo}, togliete i semi e {poblano=tagliatelo} a strisce."
+  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare in una ciotola coperta per {time2}. {poblano=Spellatelo}, togliete i semi e {poblano=tagliatelo} a strisce."
   soften: "Fate appassire {il onion+corn} {nel oil} per {time}."
   finish: "Unite le strisce con {il cream+salt} e cuocete piano per {time}.[ Fatevi fondere {il cheese}.]"
-  tips: "Spellate senza sciacquare, per non perdere l'affumicato."
+  tips: "Spellate senza sciacquare, per non perdere il sapore affumicato."

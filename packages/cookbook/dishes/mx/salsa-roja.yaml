@@ -16,7 +16,7 @@ en:
   aka: [Mexican salsa, roasted tomato salsa]
   char: "Char {the tomato+chilli+onion+garlic} in a dry pan over a medium-high heat for {time}, turning. Take each out once soft and blackened in patches."
   grind: "Peel {the garlic} and grind with {the chilli+onion+salt} in a mortar, or pulse in a blender."
-  finish: "Crush in {the tomato}, skin and all, keeping it chunky.[ Stir in {the cilantro}.]"
+  finish: "Add {the tomato}, skin and all, and crush, keeping the salsa chunky.[ Stir in {the cilantro}.]"
   tips: "It keeps for three days in the fridge."
 es:
   title: Salsa roja
@@ -42,7 +42,7 @@ fr:
 de:
   title: Salsa roja
   aka: [mexikanische Salsa, Tomatensalsa]
-  char: "{Den tomato+chilli+onion+garlic} in einer trockenen Pfanne {time} rösten und wenden. Herausnehmen, was weich und schwarz gefleckt ist."
+  char: "{Den tomato+chilli+onion+garlic} in einer trockenen Pfanne {time} unter Wenden rösten. Herausnehmen, was weich und schwarz gefleckt ist."
   grind: "{Den garlic} schälen und mit {dem chilli+onion+salt} im Mörser zerreiben oder kurz mixen."
   finish: "{Den tomato} samt Haut zugeben und stückig zerdrücken.[ {Den cilantro} unterrühren.]"
   tips: "Im Kühlschrank hält sich die Salsa drei Tage."

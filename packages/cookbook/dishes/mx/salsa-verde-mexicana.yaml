@@ -17,7 +17,7 @@ en:
   aka: [tomatillo salsa, green salsa]
   boil: "Simmer {the tomatillo+chilli} in water for {time}, until olive green but not split."
   cool: "Lift out and cool for {time}, keeping the water."
-  blend: "Pulse with {the garlic+onion+cilantro+salt}, adding a little of the water for a spoonable sauce."
+  blend: "Pulse with {the garlic+onion+cilantro+salt}, adding a little of the water to make a spoonable sauce."
   tips: "For a smoky version, char them in a dry pan instead of boiling."
 en-US: { title: Salsa verde }
 es:
@@ -46,10 +46,10 @@ de:
   boil: "{Den tomatillo+chilli} {time} in Wasser köcheln, bis sie olivgrün, aber nicht geplatzt sind."
   cool: "Herausheben und {time} abkühlen lassen, das Wasser aufheben."
   blend: "Mit {dem garlic+onion+cilantro+salt} kurz mixen und mit etwas Kochwasser verdünnen."
-  tips: "Rauchiger wird die Salsa, wenn man das Gemüse trocken röstet."
+  tips: "Rauchiger wird die Salsa, wenn man das Gemüse ohne Fett röstet."
 it:
   title: Salsa verde messicana
   boil: "Fate sobbollire {il tomatillo+chilli} in acqua per {time}, finché cambiano colore senza spaccarsi."
   cool: "Scolate tenendo da parte l'acqua e fate intiepidire {time}."
   blend: "Frullate a impulsi con {il garlic+onion+cilantro+salt}, allungando con poca acqua di cottura."
-  tips: "Per un gusto affumicato, abbrustoliteli in padella invece di lessarli."
+  tips: "Per un gusto affumicato, abbrustolite le verdure in padella invece di lessarle."

@@ -15,7 +15,7 @@ steps: { blend: 2, toast: 3, fry: 4, simmer: 10 }
 en:
   title: Sopa de fideo
   aka: [Mexican noodle soup]
-  blend: "Blend {the tomato+onion+garlic} with a ladle of {the stock}."
+  blend: "Blend {the tomato+onion+garlic} with a little of {the stock}."
   toast: "Fry {the pasta} in {the oil} over a medium heat for {time}, stirring, until golden."
   fry: "Sieve in the purée and cook for {time}, until it darkens."
   simmer: "Add the rest of {the stock} and simmer for {time}, until tender. Season with {salt}."
@@ -33,7 +33,7 @@ pt:
   aka: [sopa mexicana de macarrão]
   blend: "Triture {o tomato+onion+garlic} com uma concha {do stock}."
   toast: "Frite {o pasta} {no oil} em fogo médio por {time}, mexendo, até dourar."
-  fry: "Coe o molho sobre a panela e apure por {time}."
+  fry: "Coe o molho sobre a panela e deixe apurar por {time}."
   simmer: "Junte o restante {do stock} e cozinhe por {time}, até amaciar. Acerte {o salt}."
   serve: "Com {avocado.sg} e umas gotas de {lime.sg}."
 fr:
@@ -54,6 +54,6 @@ it:
   title: Minestrina messicana
   blend: "Frullate {il tomato+onion+garlic} con un mestolo di {stock}."
   toast: "Dorate {il pasta} {nel oil} per {time} a fuoco medio, mescolando."
-  fry: "Unite il frullato passandolo al setaccio e fate restringere {time}."
+  fry: "Unite la salsa passandola al setaccio e fate restringere {time}."
   simmer: "Unite il resto {del stock} e cuocete {time}. Regolate di {salt}."
   serve: "Con {avocado.sg} e qualche goccia di {lime.sg}."

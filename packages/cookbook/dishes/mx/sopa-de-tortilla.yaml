@@ -19,10 +19,10 @@ en:
   title: Tortilla soup
   aka: [Aztec soup]
   fry: "Fry {the tortilla} in {the oil} in batches until crisp, then {the chilli} for a few seconds. Drain."
-  base: "Blend {the tomato+onion+garlic} with half of {the chilli}. Fry in a spoonful of the oil for {time}, until darker."
+  base: "Blend {the tomato+onion+garlic} with half of {the chilli}. Fry in a little of the oil for {time}, until darker."
   simmer: "Add {the stock}, simmer for {time} and season with {salt}."
   assemble: "Ladle over the strips[, add {the avocado+cheese}] and crumble the rest of {the chilli} on top."
-  tips: "Day-old ones fry crisper and take up less oil."
+  tips: "Day-old tortillas fry crisper and take up less oil."
 es:
   title: Sopa de tortilla
   fry: "Fríe {el tortilla} por tandas en {el oil} hasta que las tiras estén crujientes, y luego {el chilli} unos segundos. Escurre."
@@ -49,7 +49,7 @@ fr:
 de:
   title: Tortillasuppe
   aka: [Aztekensuppe]
-  fry: "{Den tortilla} portionsweise {im oil} knusprig braten, dann wenige Sekunden {den chilli}. Abtropfen lassen."
+  fry: "{Den tortilla} portionsweise {im oil} knusprig braten, dann {den chilli} wenige Sekunden anrösten. Abtropfen lassen."
   base: "{Den tomato+onion+garlic} mit der Hälfte {vom chilli} pürieren und in einem Löffel Öl {time} einkochen."
   simmer: "{Den stock} zugießen, {time} köcheln lassen und mit {salt} abschmecken."
   assemble: "Die Suppe über die Streifen schöpfen[, {den avocado+cheese} zugeben] und den Rest {vom chilli} darüberbröseln."
@@ -61,4 +61,4 @@ it:
   base: "Frullate {il tomato+onion+garlic} con metà {del chilli}. Soffriggete {time} in un cucchiaio dell'olio."
   simmer: "Unite {il stock}, fate sobbollire {time} e regolate di {salt}."
   assemble: "Versate sulle striscioline[, aggiungete {il avocado+cheese}] e sbriciolate sopra il resto {del chilli}."
-  tips: "Quelle del giorno prima vengono più croccanti e assorbono meno olio."
+  tips: "Le tortillas del giorno prima vengono più croccanti e assorbono meno olio."

@@ -17,7 +17,7 @@ items:
 steps: { knead: 8, griddle: 12, top: 6 }
 en:
   title: "Sopes"
-  knead: "Knead {the masa+water+salt} to a soft dough. Pat into rounds {8 cm} wide and {6 mm} thick."
+  knead: "Knead {the masa+water+salt} to make a soft dough. Pat into rounds {8 cm} wide and {6 mm} thick."
   griddle: "Cook in batches on a dry griddle over a medium heat until spotted on both sides. While still warm, pinch up a rim around each one."
   top: "Crisp the bases in {the oil}. Spread with {the beans} and top with {the salsa+lettuce+cheese+cream}."
   tips: "If the edges crack, work a little more water into the dough."
@@ -41,13 +41,13 @@ fr:
   tips: "Si les bords se fendent, ajoutez un peu d'eau à la pâte."
 de:
   title: "Sopes"
-  knead: "{Den masa+water+salt} weich verkneten. Zu {8 cm} großen, {6 mm} dicken Fladen drücken."
+  knead: "{Den masa+water+salt} zu einem weichen Teig verkneten und diesen zu {8 cm} großen, {6 mm} dicken Fladen drücken."
   griddle: "Portionsweise ohne Fett bei mittlerer Hitze backen, bis beide Seiten Flecken haben. Noch warm rundum mit den Fingern einen Rand hochziehen."
   top: "Die Böden {im oil} knusprig braten. Mit {dem beans} bestreichen und {den salsa+lettuce+cheese+cream} daraufgeben."
   tips: "Reißen die Ränder, etwas mehr Wasser einkneten."
 it:
   title: "Sopes messicani"
   knead: "Lavorate {il masa+water+salt} fino a ottenere un impasto morbido. Formate dischi di {8 cm}, spessi {6 mm}."
-  griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché si macchiano sui due lati. Ancora caldi, pizzicate il contorno per formare un bordo."
+  griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché si macchiano sui due lati. Mentre sono ancora caldi, pizzicatene il contorno per formare un bordo."
   top: "Dorate la base {nel oil}. Spalmate {il beans} e completate con {il salsa+lettuce+cheese+cream}."
   tips: "Se i bordi si crepano, aggiungete poca acqua all'impasto."

@@ -23,7 +23,7 @@ en:
   paste: "Soak {the chilli} in hot water for {time}. Blend with {the achiote}, {garlic}, {vinegar}, {salt}[, {oregano}] and enough soaking water to make a paste."
   marinate: "Coat {the pork} in the paste and refrigerate for {time}."
   sear: "Sear in batches in {the oil} over a high heat for {time}, until cooked through and charred at the edges. Brown {the pineapple} for {time2}, then chop both."
-  fill: "Warm {the tortilla} in the pan and fill with the meat, fruit, {onion+cilantro}."
+  fill: "Warm {the tortilla} in the pan and fill with the meat and fruit, then top with {onion+cilantro}."
   serve: "With wedges of {lime.sg} and {salsa-verde}."
 es:
   title: Tacos al pastor
@@ -51,7 +51,7 @@ de:
   title: Tacos al pastor
   paste: "{Den chilli} {time} in heißem Wasser einweichen. Mit {dem achiote}, {dem garlic}, {dem vinegar}, {dem salt}[, {dem oregano}] und etwas Einweichwasser zu einer Paste pürieren."
   marinate: "{Den pork} damit einreiben und {time} kalt stellen."
-  sear: "Portionsweise {im oil} {time} scharf braten, bis das Fleisch durchgegart und am Rand kross ist. {Den pineapple} {time2} bräunen und alles klein schneiden."
+  sear: "Das Fleisch portionsweise {im oil} {time} scharf braten, bis es durchgegart und am Rand kross ist. {Den pineapple} {time2} bräunen und alles klein schneiden."
   fill: "{Den tortilla} in der Pfanne erwärmen, füllen und mit {dem onion+cilantro} bestreuen."
   serve: "Mit {lime~spalten} und {salsa-verde}."
 it:

@@ -21,7 +21,7 @@ en:
   season: "Rub {the steak} with {the garlic+oil+salt} and squeeze over a third of {the lime}. Leave for {time}."
   sear: "Pat dry and sear over hot coals or in a very hot pan for {time} a side, until well browned."
   rest: "Rest for {time} while you warm {the tortilla}, then slice across the grain and chop."
-  fill: "Fill, top with {the onion+cilantro+sauce} and squeeze over the rest of {the lime}."
+  fill: "Fill with the meat, top with {the onion+cilantro+sauce} and squeeze over the rest of {the lime}."
   serve: "With {guacamole} and charred {spring-onion}."
 es:
   title: Tacos de carne asada
@@ -36,7 +36,7 @@ pt:
   aka: [tacos de carne]
   season: "Esfregue {o steak} com {o garlic+oil+salt} e esprema um terço {do lime}. Deixe marinar por {time}."
   sear: "Seque a carne e grelhe na brasa ou em uma frigideira bem quente por {time} de cada lado."
-  rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie contra a fibra e pique."
+  rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie a carne contra as fibras e pique-a."
   fill: "Monte os tacos com {o onion+cilantro+sauce} e esprema o restante {do lime}."
   serve: "Com {guacamole} e {spring-onion} na brasa."
 fr:
@@ -51,8 +51,8 @@ de:
   title: Tacos de carne asada
   aka: [Steak-Tacos]
   season: "{Den steak} mit {dem garlic+oil+salt} einreiben und ein Drittel {vom lime} darüber auspressen. {time} ziehen lassen."
-  sear: "Trocken tupfen und über der Glut oder in einer sehr heißen Pfanne je Seite {time} braten."
-  rest: "{time} ruhen lassen und dabei {den tortilla} erwärmen. Das Fleisch quer zur Faser klein schneiden."
+  sear: "Das Fleisch trocken tupfen und über der Glut oder in einer sehr heißen Pfanne je Seite {time} braten."
+  rest: "{time} ruhen lassen und inzwischen {den tortilla} erwärmen. Das Fleisch quer zur Faser klein schneiden."
   fill: "Die Fladen damit füllen, mit {dem onion+cilantro+sauce} belegen und den Rest {vom lime} darüber auspressen."
   serve: "Mit {guacamole} und {spring-onion} vom Rost."
 it:

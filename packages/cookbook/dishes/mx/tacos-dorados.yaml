@@ -15,7 +15,7 @@ steps: { warm: 4, roll: 5, fry: 4 + 6, top: 2 }
 en:
   title: Chicken flautas
   warm: "Warm {the tortilla} in a dry pan and keep in a cloth, so that they roll without cracking."
-  roll: "Season {the filling} with {the salt}. Roll a little tightly in each and pin with a cocktail stick."
+  roll: "Season {the filling} with {the salt}. Put a little on each tortilla, roll up tightly and secure with a cocktail stick."
   fry: "Heat {the oil} well and fry in batches, seam down first, for {time}, turning, until golden and crisp."
   top: "Drain, pull out the sticks and top with {the lettuce+cheese+sauce}."
   tips: "Stand them upright to drain, so that the oil runs out."
@@ -31,7 +31,7 @@ pt:
   title: Flautas de frango
   warm: "Aqueça {o tortilla} em uma frigideira seca e guarde em um pano, para não quebrarem."
   roll: "Tempere {o filling} com {o salt}. Recheie, enrole bem apertado e prenda com um palito."
-  fry: "Aqueça bem {o oil} e frite aos poucos por {time}, começando pela emenda, até dourar."
+  fry: "Aqueça bem {o oil} e frite aos poucos por {time}, começando pelo lado da junção, até dourar."
   top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
   tips: "Escorra as flautas em pé, para o óleo sair."
 fr:
@@ -44,10 +44,10 @@ fr:
 de:
   title: "Flautas mit {chicken}"
   warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."
-  roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, fest aufrollen und mit Zahnstochern feststecken."
+  roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, die Fladen fest aufrollen und mit Zahnstochern feststecken."
   fry: "{Den oil} gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, zuerst mit der Naht nach unten."
   top: "Abtropfen lassen, die Zahnstocher entfernen und mit {dem lettuce+cheese+sauce} servieren."
-  tips: "Aufrecht abtropfen lassen, dann läuft das Öl heraus."
+  tips: "Die Rollen aufrecht abtropfen lassen, dann läuft das Öl heraus."
 it:
   title: Flautas di pollo
   warm: "Scaldate {il tortilla} in padella e tenetele in un telo, perché non si spezzino."

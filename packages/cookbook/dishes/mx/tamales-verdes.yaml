@@ -35,9 +35,9 @@ es:
 pt:
   title: Tamales mexicanos de frango
   husks: "Deixe {o husk} em água quente por {time} ou, se não tiver, corte quadrados de papel-manteiga."
-  beat: "Bata {o fat} por {time}, até obter um creme fofo. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha boiar na água."
+  beat: "Bata {o fat} por {time}, até obter um creme fofo. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha de massa flutuar na água."
   wrap: "Espalhe uma colherada em cada palha e recheie com {o filling+sauce}. Dobre as laterais e depois a ponta."
-  steam: "Cozinhe em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa se soltar da palha."
+  steam: "Cozinhe os tamales em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa se soltar da palha."
   rest: "Deixe firmar por {time}."
   tips: "Podem ser congelados e reaquecidos no vapor."
 fr:
@@ -54,7 +54,7 @@ de:
   beat: "{Den fat} {time} luftig schlagen. {Den masa+powder+salt+stock} {time2} unterschlagen, bis ein Klümpchen Teig in Wasser schwimmt."
   wrap: "Je einen gehäuften Löffel Teig auf die Blätter streichen und mit {dem filling+sauce} belegen. Die Seiten und das untere Ende einschlagen."
   steam: "Die Päckchen aufrecht und zugedeckt {time} dämpfen, bis sich das Blatt sauber löst. Zwischendurch kochendes Wasser nachfüllen."
-  rest: "{time} fest werden lassen."
+  rest: "Die Tamales {time} ruhen lassen, damit sie fest werden."
   tips: "Tamales lassen sich gut einfrieren und im Dampf aufwärmen."
 it:
   title: Tamales messicani di pollo

@@ -16,7 +16,7 @@ en:
   title: Chicken tinga
   poach: "Simmer {the base} in water for {time}, until cooked through. Shred, keeping the broth."
   fry: "Soften {the onion} in {the oil} for {time}, until translucent."
-  blend: "Blend {the tomato+chipotle+garlic+salt} with a ladle of the broth."
+  blend: "Blend {the tomato+chipotle+garlic+salt} with a little of the broth."
   simmer: "Add the sauce and {the base} to the pan and simmer for {time}, until juicy but no longer soupy."
   serve: "On crisp-fried {corn-tortilla}, with {lettuce} and {avocado.sg}."
 es:

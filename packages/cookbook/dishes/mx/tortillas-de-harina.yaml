@@ -46,12 +46,12 @@ de:
   knead: "{Den fat} mit {dem flour+powder+salt} verreiben. {Den water} zugeben und {time} glatt kneten."
   rest: "Golfballgroße Kugeln formen und zugedeckt {time} ruhen lassen."
   roll: "Jede Kugel hauchdünn zu einem Kreis von {20 cm} ausrollen."
-  cook: "In einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen und braune Flecken zeigen. In einem Tuch stapeln."
+  cook: "Die Fladen in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen und braune Flecken zeigen. In einem Tuch stapeln."
   tips: "Zieht sich der Teig zusammen, braucht er mehr Ruhe."
 it:
   title: Tortillas di farina fatte in casa
-  knead: "Sfregate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a ottenere una pasta liscia."
-  rest: "Formate palline grandi come una palla da golf, coprite e fate riposare {time}."
-  roll: "Stendete ognuna in un disco di {20 cm}, quasi trasparente."
+  knead: "Sabbiate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a ottenere una pasta liscia."
+  rest: "Formate delle sfere grandi come palline da golf, coprite e fate riposare {time}."
+  roll: "Stendete ogni pallina in un disco di {20 cm}, quasi trasparente."
   cook: "Cuocete le tortillas in una padella asciutta e calda {time} per lato, finché fanno bolle e macchie. Impilatele in un telo."
   tips: "Se la pasta si ritira, fatela riposare ancora."

@@ -28,9 +28,9 @@ pt:
   title: Tortilhas de milho
   aka: [tortilha mexicana]
   knead: "Amasse {o masa+salt} com {o water} por {time}, até a massa ficar macia e se soltar das mãos. Cubra e deixe descansar por {time2}."
-  press: "Faça bolinhas do tamanho de uma bola de golfe. Achate entre dois plásticos, com uma prensa ou panela, até {2 mm} de espessura."
-  cook: "Ponha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inchar."
-  wrap: "Empilhe dentro de um pano, para ficarem maleáveis."
+  press: "Faça bolinhas do tamanho de uma bola de golfe. Achate-as entre duas folhas de plástico, com uma prensa ou panela, até ficarem com {2 mm} de espessura."
+  cook: "Ponha cada tortilha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inchar."
+  wrap: "Empilhe-as dentro de um pano, para ficarem maleáveis."
   tips: "Se a borda rachar ao prensar, falta água na massa."
 fr:
   title: Tortillas de maïs
@@ -51,7 +51,7 @@ it:
   title: Tortillas di mais
   aka: [tortillas messicane]
   knead: "Impastate {il masa+salt} con {il water} per {time}, finché la pasta è morbida e non appiccica. Coprite e fate riposare {time2}."
-  press: "Formate palline grandi come una palla da golf. Schiacciatele a {2 mm} tra due fogli di plastica, con una pressa o una pentola."
+  press: "Formate delle sfere grandi come palline da golf. Schiacciatele a {2 mm} tra due fogli di plastica, con una pressa o una pentola."
   cook: "Mettetele in una padella asciutta e ben calda e giratele appena il bordo si asciuga. Giratele ancora quando si macchiano e premete piano perché si gonfino."
   wrap: "Impilatele in un canovaccio, così restano morbide."
   tips: "Se il bordo si crepa, all'impasto manca acqua."

@@ -33,8 +33,8 @@ pt:
   title: Tostadas mexicanas
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Frite {o tortilla} uma a uma, mantendo-as planas, até ficarem douradas e crocantes dos dois lados. Escorra."
   warm: "Aqueça {o beans} por {time} com um pouco de água, até obter uma pasta fácil de espalhar."
-  top: "Espalhe sobre as tostadas, cubra com {o chicken+lettuce+cream+cheese+salsa} e sirva na hora."
-  tips: "Com {corn-tortilla} do dia anterior ficam mais crocantes."
+  top: "Espalhe-a sobre as tostadas, cubra com {o chicken+lettuce+cream+cheese+salsa} e sirva na hora."
+  tips: "Com {corn-tortilla} do dia anterior, as tostadas ficam mais crocantes."
 fr:
   title: Tostadas mexicaines
   aka: [tostadas]

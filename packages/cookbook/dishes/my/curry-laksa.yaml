@@ -42,8 +42,8 @@ pt:
   aka: [sopa laksa]
   fry: "Triture {o shallot+garlic+chilli+grass+ginger+paste+curry} com um pouco de água. Frite {no oil} por {time} em fogo baixo, até o óleo se separar."
   simmer: "Junte {o stock} e cozinhe por {time}. Acrescente {o coconut+sugar+salt+shrimp+sprout} e deixe por {time2} em fogo baixo, até cozinhar por completo."
-  bowl: "Divida {o noodles} em tigelas fundas e cubra com a sopa."
-  tips: "Não apresse o refogado: antes de soltar o óleo, ele tem gosto de cru."
+  bowl: "Distribua {o noodles} por tigelas fundas e cubra com a sopa."
+  tips: "Não apresse o refogado: enquanto não soltar o óleo, a pasta ainda está crua."
   serve: "Com {lime.sg} e {mint}."
 fr:
   title: "Laksa"
@@ -56,16 +56,16 @@ fr:
 de:
   title: "Laksa"
   aka: [Laksa-Suppe]
-  fry: "{Den shallot+garlic+chilli+grass+ginger+paste+curry} mit etwas Wasser fein mixen. {Im oil} bei mäßiger Hitze {time} braten, bis sich das Öl absetzt."
+  fry: "{Den shallot+garlic+chilli+grass+ginger+paste+curry} mit etwas Wasser fein mixen. Die Paste {im oil} bei mäßiger Hitze {time} braten, bis sich das Öl absetzt."
   simmer: "{Den stock} angießen und {time} köcheln. {Den coconut+sugar+salt+shrimp+sprout} zugeben und {time2} sanft durchgaren."
   bowl: "{Den noodles} auf tiefe Schalen verteilen und die Suppe darüberschöpfen."
-  tips: "Der Paste Zeit lassen, sonst schmeckt sie roh."
+  tips: "Die Paste lange genug braten, sonst schmeckt sie roh."
   serve: "Mit {lime.sg} und {mint}."
 it:
   title: "Laksa"
   aka: [zuppa laksa]
   fry: "Frullate {il shallot+garlic+chilli+grass+ginger+paste+curry} con un goccio d'acqua. Soffriggete {nel oil} per {time} a fuoco medio-basso, finché l'olio si separa."
-  simmer: "Versate {il stock} e fate sobbollire {time}. Unite {il coconut+sugar+salt+shrimp+sprout} e lasciate {time2} a fuoco dolce, fino a cottura completa."
+  simmer: "Versate {il stock} e fate sobbollire {time}. Unite {il coconut+sugar+salt+shrimp+sprout} e proseguite per {time2} a fuoco dolce, fino a cottura completa."
   bowl: "Dividete {il noodles} in ciotole fonde e versate la zuppa."
   tips: "Non affrettate il soffritto, o la zuppa saprà di crudo."
   serve: "Con {lime.sg} e {mint}."

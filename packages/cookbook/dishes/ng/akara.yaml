@@ -17,7 +17,7 @@ en:
   title: Akara
   aka: [Nigerian bean cakes]
   peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
-  blend: "Blend with {the onion+hot}, adding as little {water} as possible, to a thick, smooth paste. Whisk for {time2}, until fluffy, then add {the salt}."
+  blend: "Blend with {the onion+hot}, adding as little {water} as possible, to make a thick, smooth paste. Whisk for {time2}, until fluffy, then add {the salt}."
   fry: "Fry spoonfuls in batches for {time}, turning once, until deep gold and cooked through. Drain on kitchen paper."
   tips: "To loosen the skins faster, pulse {the beans} briefly in a blender with plenty of water."
 es:
@@ -28,7 +28,7 @@ es:
   tips: "Para soltar antes las pieles, tritura {el beans} a golpes muy cortos con abundante agua."
 pt:
   title: Akara nigeriano
-  peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
+  peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas, trocando a água várias vezes."
   blend: "Triture com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
   fry: "Frite às colheradas por {time}, virando uma vez, até dourar e cozinhar por dentro. Escorra em papel."
   tips: "Para soltar as cascas mais depressa, triture {o beans} rapidamente no liquidificador com bastante água."
@@ -49,4 +49,4 @@ it:
   peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
   blend: "Frullate con {il onion+hot}, usando meno {water} possibile, fino a ottenere un composto denso e liscio. Montate {time2}, poi unite {il salt}."
   fry: "Friggete a cucchiaiate per {time}, girando una volta, finché le frittelle sono dorate e cotte dentro. Scolate su carta."
-  tips: "Per staccare prima le bucce, frullate {il beans} a brevissimi impulsi con molta acqua."
+  tips: "Per staccare più in fretta le bucce, frullate {il beans} a brevissimi impulsi con molta acqua."

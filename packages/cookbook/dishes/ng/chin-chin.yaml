@@ -29,23 +29,23 @@ pt:
   title: Chin chin
   dough: "Esfarele {o butter} com {o flour+sugar+nutmeg+powder}. Junte {o milk}, forme uma massa firme, cubra e deixe descansar por {time2}."
   cut: "Estenda-a com {5 mm} de espessura e corte quadradinhos de {1 cm}, sem deixar grudar."
-  fry: "Frite pequenas porções por {time} cada, mexendo, até dourar. Espalhe sobre papel: ficam crocantes ao esfriar."
+  fry: "Frite pequenas porções por {time} cada uma, mexendo, até dourar. Espalhe os quadradinhos sobre papel: ficam crocantes ao esfriar."
   tips: "Retire-os ainda um pouco claros, pois continuam a dourar. Frios, duram semanas em um recipiente bem fechado."
 fr:
   title: Chin chin
   dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} pour obtenir une pâte ferme, couvrez et laissez reposer {time2}."
-  cut: "Abaissez à {5 mm} et détaillez en carrés de {1 cm}, bien séparés."
+  cut: "Abaissez la pâte à {5 mm} et détaillez-la en carrés de {1 cm}, bien séparés."
   fry: "Faites-les dorer par petites fournées, {time} chacune, en remuant. Étalez-les sur du papier : ils durcissent en refroidissant."
   tips: "Sortez-les un peu pâles, car ils foncent encore. Une fois froids, ils se gardent des semaines en bocal."
 de:
   title: Chin-Chin
   dough: "{Den butter} mit {dem flour+sugar+nutmeg+powder} verreiben. Mit {dem milk} zu einem festen Teig kneten und zugedeckt {time2} ruhen lassen."
   cut: "Den Teig {5 mm} dick ausrollen und in Quadrate von {1 cm} schneiden."
-  fry: "In kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden die Stücke knusprig."
-  tips: "Etwas heller als gewünscht herausnehmen, sie dunkeln nach. Abgekühlt halten sie im Glas wochenlang."
+  fry: "Die Stücke in kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden die Stücke knusprig."
+  tips: "Die Stücke etwas heller als gewünscht herausnehmen, sie dunkeln nach. Abgekühlt halten sie sich im Glas wochenlang."
 it:
   title: Chin chin
   dough: "Sabbiate {il butter} con {il flour+sugar+nutmeg+powder}. Unite {il milk}, formate un impasto sodo, coprite e fate riposare {time2}."
   cut: "Stendete a {5 mm} e tagliate quadratini di {1 cm}, tenendoli separati."
   fry: "Friggetene pochi alla volta per {time}, mescolando, finché sono dorati. Allargateli su carta: raffreddandosi diventano croccanti."
-  tips: "Scolateli un po' chiari, perché scuriscono ancora. Freddi durano settimane in un barattolo."
+  tips: "Scolateli un po' chiari, perché scuriscono ancora. Una volta freddi, si conservano per settimane in un barattolo."

@@ -22,9 +22,9 @@ en:
   title: Egusi soup
   boil: "Simmer {the meat+salt} in {the water} with half of {the onion}, covered, for {time}, until tender. Keep the broth."
   fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
-  curds: "Mix {the egusi} with a little water to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
+  curds: "Mix {the egusi} with a little water to make a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
   finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} and cook for {time2}."
-  tips: "The paste should be stiff enough to hold on a spoon. A wet one dissolves instead of setting."
+  tips: "The paste should be stiff enough to hold its shape on a spoon. A wet one dissolves instead of setting."
   serve: "With pounded yam or eba."
 es:
   title: Sopa de egusi
@@ -53,7 +53,7 @@ fr:
   serve: "Avec de l'igname pilée ou de l'eba."
 de:
   title: Egusi-Suppe
-  boil: "{Den onion} zur Hälfte mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
+  boil: "Die Hälfte {vom onion} mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
   fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte des Suds angießen."
   curds: "{Den egusi} anfeuchten, zu einer dicken Paste rühren und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
   finish: "{Den meat+shrimp+fish} sowie etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."

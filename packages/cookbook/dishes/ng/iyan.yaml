@@ -11,7 +11,7 @@ en:
   title: Pounded yam
   boil: "Boil {the yam} in {the water}, unsalted, for {time}, until completely soft. Drain, keeping some of the liquid."
   pound: "While very hot, pound in a mortar or run in a food processor, adding spoonfuls of the liquid, until smooth and stretchy. Shape into balls with wet hands."
-  tips: "Work out every lump before adding any liquid: once the mass is wet, they will not break down."
+  tips: "Work out every lump before adding any liquid: once the mixture is wet, the lumps will not break down."
   serve: "With egusi or efo riro."
 es:
   title: Iyan (ñame machacado)

@@ -50,7 +50,7 @@ fr:
   fry: "Dans une cocotte, faites fondre le reste {du onion} dans {le oil}. Ajoutez {le paste+curry+thyme+bay} et faites frire jusqu'à obtenir une couleur brique."
   reduce: "Versez la purée et laissez réduire {time} à feu moyen, jusqu'à ce que l'huile remonte."
   steam: "Ajoutez {le stock+salt+rice} et portez à ébullition. Fermez avec du papier d'aluminium et le couvercle, puis laissez cuire {time} à feu doux en remuant une fois."
-  finish: "Montez le feu {time} pour faire légèrement attacher le fond, puis laissez reposer {time2} à couvert."
+  finish: "Montez le feu pendant {time} pour faire légèrement attacher le fond, puis laissez reposer {time2} à couvert."
   serve: "Avec des tranches frites {de plantain.sg}."
 de:
   title: Jollof-Reis
@@ -64,7 +64,7 @@ it:
   title: Riso jollof
   blend: "Frullate {il tomato+bell+chilli} con metà {del onion}."
   fry: "In una casseruola soffriggete il resto {del onion} {nel oil}. Unite {il paste+curry+thyme+bay} e tostate fino a ottenere un color mattone."
-  reduce: "Versate il frullato e fate restringere {time} a fuoco medio, finché l'olio affiora."
+  reduce: "Versate le verdure frullate e fate restringere {time} a fuoco medio, finché l'olio affiora."
   steam: "Unite {il stock+salt+rice} e portate a bollore. Sigillate con alluminio e coperchio e cuocete {time} a fuoco basso, girando una volta."
   finish: "Alzate la fiamma per {time} per abbrustolire appena il fondo e fate riposare {time2} con il coperchio."
   serve: "Con fette fritte di {plantain.sg}."

@@ -21,7 +21,7 @@ en:
   title: Moi moi
   peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
   blend: "Blend with {the capsicum+onion+hot+shrimp+water} until perfectly smooth. Beat in {the oil+salt} and pour into greased ramekins[, tucking in {the egg}]."
-  steam: "Cover with foil and stand in a pot with boiling water a third of the way up. Put on the lid and boil hard for {time2}, then steam for {time}, topping up, until a knife comes out clean."
+  steam: "Cover with foil and stand in a pot with boiling water a third of the way up. Put on the lid and boil hard for {time2}, then steam for {time}, topping up the water, until a knife comes out clean."
   tips: "Leave room in the moulds for it to swell, and let it stand a little before turning out: it firms as it cools."
 es:
   title: Moi moi
@@ -31,7 +31,7 @@ es:
   tips: "Deja espacio en los moldes, porque la masa crece, y espera un poco antes de desmoldar: se vuelve firme al enfriarse."
 pt:
   title: Moi moi
-  peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
+  peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas, trocando a água várias vezes."
   blend: "Triture com {o capsicum+onion+hot+shrimp+water} até ficar bem liso. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
   steam: "Cubra com alumínio e ponha em uma panela com água fervente até um terço da altura. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até uma faca sair limpa."
   tips: "Deixe espaço nas forminhas, pois a massa cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
@@ -45,11 +45,11 @@ de:
   title: Moi-Moi
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
   blend: "Mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und die Masse in gefettete Förmchen füllen[, {den egg} hineindrücken]."
-  steam: "Mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Bei Bedarf Wasser nachfüllen."
+  steam: "Die Förmchen mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Bei Bedarf Wasser nachfüllen."
   tips: "In den Förmchen Platz zum Aufgehen lassen und vor dem Stürzen kurz warten, beim Abkühlen wird die Masse fester."
 it:
   title: Moi moi
   peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
   blend: "Frullate molto finemente con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate in stampini unti[, affondandovi {il egg}]."
-  steam: "Coprite con alluminio e mettete in pentola con acqua bollente a un terzo dell'altezza. Fate bollire {time2} a fuoco vivo con il coperchio, poi {time} a fuoco medio, rabboccando, finché una lama esce pulita."
+  steam: "Coprite con alluminio e mettete in pentola con acqua bollente fino a un terzo dell'altezza. Fate bollire {time2} a fuoco vivo con il coperchio, poi {time} a fuoco medio, rabboccando, finché una lama esce pulita."
   tips: "Lasciate spazio negli stampini, perché il composto cresce, e attendete un po' prima di sformare: intiepidendo si rassoda."

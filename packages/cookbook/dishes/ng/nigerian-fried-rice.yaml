@@ -31,7 +31,7 @@ pt:
   title: Arroz frito nigeriano
   cook: "Cozinhe {o rice} {no stock} com {o curry+thyme+salt} por {time}, com tampa, até secar. Espalhe e deixe sair o vapor por {time2}."
   fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até não restar nada rosado]. Junte {o veg+capsicum} e salteie por {time2}."
-  toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e soltinho."
+  toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e bem solto."
   tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato pode azedar depressa."
 fr:
   title: Riz sauté nigérian

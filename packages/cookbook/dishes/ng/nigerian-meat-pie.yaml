@@ -20,9 +20,9 @@ items:
 steps: { dough: 10 + 45, filling: "8 + 15, during", heat-oven: 180C, shape: 20, bake: 35 }
 en:
   title: Nigerian meat pies
-  dough: "Set aside a spoonful of {the flour}. Rub {the butter} into the rest with half of {the salt}, bind with {the cold} and chill for {time2}."
-  filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the reserved spoonful of {flour}, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
-  shape: "Roll the dough out to {4 mm} and cut {15 cm} rounds. Fill, fold over, seal with a fork and prick the tops."
+  dough: "Set aside a little of {the flour}. Rub {the butter} into the rest with half of {the salt}, bind with {the cold} and chill for {time2}."
+  filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the reserved {flour}, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
+  shape: "Roll the dough out to {4 mm} and cut out {15 cm} rounds. Fill, fold over, seal with a fork and prick the tops."
   bake: "Brush with {the egg} and bake for {time}, until pale gold."
   tips: "The filling should be moist but fully cold, or it melts the dough and the seams open."
 es:
@@ -51,7 +51,7 @@ de:
   dough: "Einen Löffel {flour} aufheben. Den Rest mit {dem butter} und der Hälfte {vom salt} verreiben, mit {dem cold} binden und {time2} kühlen."
   filling: "{Den beef+onion} {time} braten, bis nichts mehr rosa ist. Den aufgehobenen Löffel {flour}, dann {den potato+carrot+curry+stock} sowie den Rest {vom salt} einrühren. {time2} weich köcheln und abkühlen lassen."
   shape: "Den Teig {4 mm} dick ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, die Kreise zuklappen, mit einer Gabel festdrücken und einstechen."
-  bake: "Mit {dem egg} bestreichen und {time} goldgelb backen."
+  bake: "Die Taschen mit {dem egg} bestreichen und {time} goldgelb backen."
   tips: "Die Füllung soll saftig, aber ganz kalt sein, sonst weicht der Teig auf und die Ränder öffnen sich."
 it:
   title: Fagottini di carne nigeriani

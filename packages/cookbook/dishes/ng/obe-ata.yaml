@@ -32,10 +32,10 @@ es:
 pt:
   title: Obe ata (ensopado nigeriano)
   boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, triture {o tomato+capsicum+hot+onion}."
-  brown: "Retire a carne, seque-a e guarde o líquido. Doure {no oil} por {time} e reserve, deixando a gordura na panela."
-  fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir."
+  brown: "Retire a carne, seque-a e guarde o líquido. Doure a carne {no oil} por {time} e reserve, deixando a gordura na panela."
+  fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir à superfície."
   finish: "Junte a carne e o líquido e deixe por {time}, até cozinhar por completo."
-  tips: "Se o molho ainda estiver ácido, precisa fritar mais. Tampe a panela pela metade, porque salpica."
+  tips: "Se o molho ainda estiver ácido, frite-o por mais tempo. Deixe a tampa entreaberta, porque salpica."
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."

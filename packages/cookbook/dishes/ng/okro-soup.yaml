@@ -17,8 +17,8 @@ en:
   title: Nigerian okra soup
   aka: [okra soup]
   base: "Soften {the onion+hot} in {the palm} for {time}. Add {the stock+fish} and simmer for {time2}."
-  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup pulls into threads and everything is just cooked.[ Wilt in {the spinach}.]"
-  tips: "The finer you chop, the more viscous the soup. Leave the lid off."
+  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup pulls into threads and everything is just cooked.[ Stir in {the spinach} until wilted.]"
+  tips: "The more finely you chop the okra, the more viscous the soup. Leave the lid off."
 es:
   title: "Sopa nigeriana de {okra}"
   base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."
@@ -34,7 +34,7 @@ fr:
   aka: [sauce gombo]
   base: "Faites fondre {le onion+hot} {time} dans {le palm}. Ajoutez {le stock+fish} et laissez frémir {time2}."
   cook: "Ajoutez {le okra+shrimp} et cuisez {time} à découvert, jusqu'à ce que la sauce file et que tout soit juste cuit.[ Faites-y tomber {le spinach}.]"
-  tips: "Plus vous hachez fin, plus la sauce file."
+  tips: "Plus vous hachez finement, plus la sauce file."
 de:
   title: Nigerianische Okrasuppe
   base: "{Den onion+hot} {im palm} {time} dünsten. {Den stock+fish} zugeben und {time2} köcheln lassen."

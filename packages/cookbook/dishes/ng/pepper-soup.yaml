@@ -30,7 +30,7 @@ es:
   spice: "Machaca {el peppercorn+nutmeg+allspice}, añade el majado con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
   tips: "Si puedes, usa ehuru y uda como especias."
 pt:
-  title: Sopa apimentada nigeriana
+  title: Sopa picante nigeriana
   sweat: "Cozinhe {o meat+onion+salt} com tampa em fogo baixo por {time}, até soltar líquido."
   simmer: "Junte {o water+ginger+garlic}, retire a espuma e cozinhe por {time}, até quase amaciar."
   spice: "Soque {o peppercorn+nutmeg+allspice}, junte com {o hot} e cozinhe por {time}. A sopa deve ficar rala.[ Misture {o basil} fora do fogo.]"
@@ -40,7 +40,7 @@ fr:
   aka: [pépé soupe]
   sweat: "Faites suer {le meat+onion+salt} {time} à couvert, à feu moyen-doux."
   simmer: "Ajoutez {le water+ginger+garlic}, écumez et laissez frémir {time}, jusqu'à ce que la viande soit presque tendre."
-  spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez-les avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
+  spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez ces épices avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
   tips: "Si possible, épicez avec de l'ehuru (pèbè) et de l'uda."
 de:
   title: Nigerianische Pfeffersuppe

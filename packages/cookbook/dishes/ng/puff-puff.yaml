@@ -15,9 +15,9 @@ steps: { mix: 4, rise: 60, heat-frying-oil: "6, 170C, of oil", fry: 20 }
 en:
   title: Puff-puff
   aka: [Nigerian doughnuts]
-  mix: "Beat {the flour+sugar+yeast+nutmeg+salt} with {the water} to a thick, smooth, stretchy batter."
-  fry: "With a wet spoon, drop in small balls close to the surface. Fry in batches, turning often, until golden brown and cooked in the centre. Drain."
-  tips: "Use enough depth of oil for them to float, or they come out flat."
+  mix: "Beat {the flour+sugar+yeast+nutmeg+salt} with {the water} to make a thick, smooth, stretchy batter."
+  fry: "With a wet spoon, drop small balls of batter into the oil from just above the surface. Fry in batches, turning often, until golden brown and cooked in the centre. Drain."
+  tips: "Make sure that the oil is deep enough for them to float, or they come out flat."
 es:
   title: Puff-puff
   aka: [buñuelos africanos]

@@ -16,7 +16,7 @@ items:
 steps: { spice: 5, coat: 60, grill: 8 }
 en:
   title: Suya
-  spice: "Grind {the peanut} in short bursts, blot with kitchen paper and mix with {the cayenne+paprika+ginger+garlic+salt}. Set a spoonful aside."
+  spice: "Grind {the peanut} in short bursts, blot with kitchen paper and mix with {the cayenne+paprika+ginger+garlic+salt}. Set a little aside."
   coat: "Weave {the beef} onto skewers, brush with {the oil} and press into the spices. Chill for {time}."
   grill: "Cook over hot coals or on a griddle for {time}, turning, until crisp at the edges. Dust with the reserved spices."
   tips: "Half freeze the meat to slice it very thinly, and soak wooden skewers so that they do not burn."
@@ -29,7 +29,7 @@ es:
   tips: "Congela a medias la carne para cortarla muy fina y remoja los palitos de madera para que no se quemen."
   serve: "Con rodajas de {onion.sg} y {tomato.sg}."
 pt:
-  title: Suya (espetinho nigeriano)
+  title: Suya (espetos nigerianos)
   spice: "Moa {o peanut} em impulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
   coat: "Espete {o beef} em zigue-zague, pincele com {o oil} e passe no tempero. Leve à geladeira por {time}."
   grill: "Asse na brasa ou na chapa por {time}, virando, até tostar as bordas. Polvilhe o tempero reservado."
@@ -40,11 +40,11 @@ fr:
   spice: "Mixez {le peanut} par à-coups, épongez et mélangez avec {le cayenne+paprika+ginger+garlic+salt}. Réservez-en une cuillerée."
   coat: "Embrochez {le beef} en accordéon, badigeonnez avec {le oil} et pressez dans les épices. Réfrigérez {time}."
   grill: "Grillez {time} sur la braise ou au gril, en retournant, jusqu'à ce que les bords croustillent. Poudrez des épices réservées."
-  tips: "Congelez la viande à demi pour la trancher très fin, et faites tremper les piques en bois pour qu'elles ne brûlent pas."
+  tips: "Congelez la viande à demi pour la trancher très finement, et faites tremper les piques en bois pour qu'elles ne brûlent pas."
   serve: "Avec des rondelles {de onion.sg} et {de tomato.sg}."
 de:
   title: Suya (nigerianische Spieße)
-  spice: "{Den peanut} in kurzen Stößen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
+  spice: "{Den peanut} in kurzen Intervallen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
   coat: "{Den beef} wellenförmig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
   grill: "Über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden. Holzspieße wässern, damit sie nicht verbrennen."

@@ -27,7 +27,7 @@ es:
 pt:
   title: "Vigorón"
   slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe descansar por {time}."
-  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e a salada com o tempero."
+  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e, por cima, ponha a salada com o tempero."
   tips: "Monte só no último momento, para tudo continuar crocante."
 fr:
   title: "Vigorón"

@@ -16,10 +16,10 @@ steps: { mix: 4, rise: 45, fry: 2 + 1, finish: 15 }
 en:
   title: Poffertjes
   aka: [Dutch mini pancakes]
-  mix: "Whisk {the flour+buckwheat+yeast+salt} with {the milk+egg} to a smooth, thick batter."
+  mix: "Whisk {the flour+buckwheat+yeast+salt} with {the milk+egg} to make a smooth, thick batter."
   fry: "Grease a poffertjes pan with a little of {the butter} over a medium heat and almost fill the hollows. Cook for {time}, flip with a fork while the tops are still wet and cook for {time2}."
   finish: "Cook the remaining batter, and serve hot with the rest of {the butter} and a thick dusting of {the icing}."
-  tips: "With no special pan, drop teaspoonfuls into a frying pan."
+  tips: "If you have no poffertjes pan, drop teaspoonfuls into a frying pan."
 es:
   title: Poffertjes
   aka: [minitortitas holandesas]
@@ -31,9 +31,9 @@ pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
   mix: "Bata {o flour+buckwheat+yeast+salt} com {o milk+egg} até a massa ficar lisa e espessa."
-  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha-as quase até a borda. Cozinhe por {time}, vire-os com um garfo enquanto ainda estão úmidos e deixe por mais {time2}."
-  finish: "Faça os demais e sirva quentes, com o resto {do butter} e {o icing}."
-  tips: "Sem a frigideira própria, ponha colherinhas de massa em uma comum."
+  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha as cavidades de massa quase até a borda. Cozinhe por {time}, vire os poffertjes com um garfo enquanto ainda estão úmidos e deixe por mais {time2}."
+  finish: "Faça os restantes e sirva-os quentes, com o resto {do butter} e {o icing}."
+  tips: "Se não tiver a frigideira própria, ponha colherinhas de massa em uma comum."
 fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]
@@ -45,7 +45,7 @@ de:
   title: Poffertjes
   aka: [holländische Minipfannkuchen]
   mix: "{Den flour+buckwheat+yeast+salt} mit {dem milk+egg} zu einem glatten, dicken Teig verrühren."
-  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden nicht ganz voll mit Teig füllen. {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
+  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden nicht ganz voll mit Teig füllen. Die Poffertjes {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
   finish: "Den übrigen Teig ebenso backen. Heiß mit dem Rest {butter} anrichten und dick mit {dem icing} bestäuben."
   tips: "Ohne Spezialpfanne den Teig teelöffelweise in einer normalen Pfanne backen."
 it:
@@ -54,4 +54,4 @@ it:
   mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} fino a ottenere una pastella liscia e densa."
   fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempite gli incavi quasi fino al bordo. Cuocete {time}, girate i poffertjes con una forchetta quando sono ancora umidi e cuocete {time2}."
   finish: "Cuocete gli altri e serviteli caldi con il resto {del butter} e {il icing}."
-  tips: "Senza la padella apposita, versate cucchiaini di pastella in una normale."
+  tips: "Senza la padella apposita, versate cucchiaini di pastella in una padella normale."

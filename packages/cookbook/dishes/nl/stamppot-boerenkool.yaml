@@ -27,7 +27,7 @@ es:
   serve: "Con {mustard} y {gherkin.pl}."
 pt:
   title: Stamppot holandês
-  boil: "Cubra {o potato} rente com água em uma panela grande, junte {o salt} e ponha por cima {o kale}[ e {o sausage}]. Tampe e cozinhe por {time}, até amaciar."
+  boil: "Ponha {o potato} em uma panela grande com água só até cobrir, junte {o salt} e ponha por cima {o kale}[ e {o sausage}]. Tampe e cozinhe por {time}, até amaciar."
   mash: "Escorra[, separe {o sausage}] e amasse grosseiramente com {o milk+butter+vinegar+pepper}.[ Sirva com {o sausage} em rodelas.]"
   serve: "Com {mustard} e {gherkin.pl}."
 fr:

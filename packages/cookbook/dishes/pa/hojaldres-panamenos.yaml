@@ -27,7 +27,7 @@ pt:
   title: "Hojaldras do Panamá"
   knead: "Sove {o flour+powder+sugar+salt+water+fat} por {time}, até a massa ficar macia. Divida em bolinhas, cubra e deixe descansar por {time2}."
   fry: "Estique cada uma com as mãos até ficar fina e faça um corte no meio. Frite uma a uma, virando, até formar bolhas e dourar."
-  tips: "Se a massa encolher, deixe descansar mais."
+  tips: "Se a massa encolher, deixe-a descansar mais."
 fr:
   title: "Hojaldras du Panama"
   knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."
@@ -36,10 +36,10 @@ fr:
 de:
   title: "Hojaldras aus Panama"
   knead: "{Den flour+powder+sugar+salt+water+fat} {time} weich und glatt kneten. In eigroße Kugeln teilen und zugedeckt {time2} ruhen lassen."
-  fry: "Die Kugeln von Hand zu dünnen Fladen ausziehen und mittig einschneiden. Einzeln frittieren und wenden, bis sie Blasen werfen und goldgelb sind."
-  tips: "Zieht sich der Teig zusammen, länger ruhen lassen."
+  fry: "Die Kugeln von Hand zu dünnen Fladen ausziehen und mittig einschneiden. Einzeln unter Wenden frittieren, bis sie Blasen werfen und goldgelb sind."
+  tips: "Zieht sich der Teig zusammen, muss er länger ruhen."
 it:
   title: "Hojaldras di Panama"
   knead: "Impastate {il flour+powder+sugar+salt+water+fat} per {time}, finché l'impasto è morbido. Dividete in palline, coprite e fate riposare {time2}."
-  fry: "Allargatele a mano in dischi sottili e incidete il centro. Friggetele una alla volta, girando, finché fanno le bolle e dorano."
+  fry: "Allargate a mano le palline in dischi sottili e incideteli al centro. Friggeteli uno alla volta, girando, finché fanno le bolle e si dorano."
   tips: "Se l'impasto si ritira, fatelo riposare ancora."

@@ -20,7 +20,7 @@ en:
   sweat: "Rub {the chicken} with {the garlic+salt}, plus half of {the culantro}. Sweat covered in {the oil} with {the onion} for {time}."
   simmer: "Add {the water} and half of {the yam}, skim and simmer for {time}."
   finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the remaining herb."
-  tips: "Cut the first batch small, so that it melts into the soup."
+  tips: "Cut the first batch of yam into small pieces, so that it melts into the soup."
   serve: "With {rice}."
 es:
   title: "Sancocho panameño"
@@ -31,7 +31,7 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
-  sweat: "Tempere {o chicken} com {o garlic+salt} e junte metade {do culantro}. Refogue com tampa {no oil} com {o onion} por {time}."
+  sweat: "Tempere {o chicken} com {o garlic+salt} e junte metade {do culantro}. Refogue {no oil} com {o onion}, com tampa, por {time}."
   simmer: "Junte {o water} e metade {do yam}, retire a espuma e cozinhe em fogo baixo por {time}."
   finish: "Acrescente o resto {do yam} e cozinhe por {time}, até a carne ficar bem cozida e a sopa encorpar. Finalize com {o oregano} e a erva restante."
   tips: "Corte a primeira metade em pedaços pequenos, para se desfazer e engrossar a sopa."
@@ -54,6 +54,6 @@ it:
   title: "Sancocho panamense"
   sweat: "Condite {il chicken} con {garlic+salt} e con metà {del culantro}. Stufate a pentola coperta {nel oil} con {il onion} per {time}."
   simmer: "Unite {il water} e metà {del yam}, schiumate e fate sobbollire {time}."
-  finish: "Aggiungete il resto {del yam} e cuocete {time}, finché la carne è ben cotta e la zuppa ha corpo. Completate con {il oregano} e le erbe rimaste."
-  tips: "Tagliate a pezzetti la prima metà del tubero, così si scioglie e addensa."
+  finish: "Aggiungete il resto {del yam} e cuocete {time}, finché la carne è ben cotta e la zuppa è corposa. Completate con {il oregano} e le erbe rimaste."
+  tips: "Tagliate a pezzetti la prima metà del tubero, così si scioglie e addensa la zuppa."
   serve: "Con {rice}."

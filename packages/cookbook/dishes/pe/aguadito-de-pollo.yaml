@@ -32,7 +32,7 @@ es:
   tips: "Espesa al reposar: aligéralo con agua caliente."
 pt:
   title: "Aguadito (canja verde peruana)"
-  brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, junte {o onion+garlic+amarillo} e refogue por {time2}, juntando o purê verde no fim."
+  brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, adicione {o onion+garlic+amarillo} e refogue por {time2}, juntando o purê verde no fim."
   simmer: "Acrescente a água restante e {o salt} e cozinhe por {time}."
   finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até tudo amaciar e a carne ficar bem cozida."
   tips: "A sopa engrossa ao descansar: dilua com água quente."
@@ -50,7 +50,7 @@ de:
   tips: "Die Suppe dickt nach: mit heißem Wasser verdünnen."
 it:
   title: "Aguadito (zuppa verde peruviana)"
-  brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete {time2}, aggiungendo alla fine il frullato verde."
+  brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete {time2}, aggiungendo alla fine la purea verde."
   simmer: "Versate l'acqua rimasta con {il salt} e fate sobbollire {time}."
   finish: "Unite {il rice+potato+carrot+pea} e cuocete {time}, finché tutto è tenero e la carne ben cotta."
-  tips: "Riposando si addensa: allungate con acqua calda."
+  tips: "Riposando la zuppa si addensa: allungatela con acqua calda."

@@ -39,7 +39,7 @@ pt:
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   base: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o paste} e frite em fogo baixo por {time2}, até o óleo se separar."
   blend: "Triture {o bread+milk+nuts} com metade do caldo no liquidificador."
-  finish: "Despeje no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste com mais caldo.[ Decore com {o olive}.]"
+  finish: "Despeje no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste a consistência com mais caldo.[ Decore com {o olive}.]"
   serve: "Sobre rodelas de {potato.sg} cozida, com {rice} e {egg.sg} cozido."
 fr:
   title: Ají de gallina

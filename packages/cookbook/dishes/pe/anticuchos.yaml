@@ -36,7 +36,7 @@ fr:
   title: Anticuchos
   marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste."
   thread: "Enfilez trois ou quatre morceaux à plat sur chaque pique trempée."
-  grill: "Grillez à feu très vif {time} par face, en badigeonnant de marinade réservée : les bords doivent griller sans sécher."
+  grill: "Grillez à feu très vif {time} par face, en badigeonnant de marinade réservée : les bords doivent colorer sans que la viande sèche."
   serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
 de:
   title: Anticuchos

@@ -19,8 +19,8 @@ steps: { first: 3 + 6, fry: 1 + 4, finish: 1 }
 en:
   title: Arroz chaufa
   aka: [Peruvian fried rice]
-  first: "Heat {the oil} in a wok.[ Set {the egg} as a thin sheet, lift out and chop.] Stir-fry {the chicken} over a high heat for {time2}, until browned and cooked through."
-  fry: "Add {the ginger+garlic+bell} for {time}, then {the rice}. Toss for {time2}, pressing out lumps, until piping hot."
+  first: "Heat {the oil} in a wok.[ Cook {the egg} as a thin omelette, lift out and chop.] Stir-fry {the chicken} over a high heat for {time2}, until browned and cooked through."
+  fry: "Add {the ginger+garlic+bell} and fry for {time}, then add {the rice}. Toss for {time2}, pressing out lumps, until piping hot."
   finish: "Pour {the soy-sauce} down the side of the wok and toss with {the egg+scallion+sesame-oil}."
   tips: "Let the grains sit against the hot metal between tosses, for the smoky taste of a chifa."
 es:
@@ -49,14 +49,14 @@ de:
   first: "{Den oil} im Wok erhitzen.[ {Den egg} dünn stocken lassen, herausnehmen und hacken.] {Den chicken} {time2} scharf braten, bis alles gebräunt und durchgegart ist."
   fry: "{Den ginger+garlic+bell} {time} mitbraten, dann {den rice} zugeben. {time2} schwenken, bis alles locker und dampfend heiß ist."
   finish: "{Den soy-sauce} am Rand angießen und {den egg+scallion+sesame-oil} untermischen."
-  tips: "Die Körner zwischendurch am heißen Metall rösten lassen."
+  tips: "Den Reis zwischendurch am heißen Wokboden anrösten lassen."
 it:
   title: Arroz chaufa
   aka: [riso saltato peruviano]
   first: "Scaldate {il oil} nel wok.[ Fate rapprendere {il egg} in uno strato sottile, poi togliete la frittatina e tritatela.] Saltate {il chicken} per {time2} a fuoco vivo, fino a completa cottura."
   fry: "Unite {il ginger+garlic+bell} e, dopo {time}, {il rice}. Saltate {time2} sgranando, finché tutto è bollente."
   finish: "Versate {il soy-sauce} lungo il bordo e mescolate con {il egg+scallion+sesame-oil}."
-  tips: "Lasciate tostare i chicchi contro il metallo caldo, per il sapore affumicato."
+  tips: "Lasciate tostare i chicchi contro il metallo caldo, per ottenere il sapore affumicato."
 variants:
   vegan:
     drop: [egg]

@@ -23,7 +23,7 @@ en:
   aka: [Peruvian green rice with chicken]
   brown: "Season {the chicken} with half {the salt}, brown in {the oil} for {time} and lift out. Blend {the cilantro} with a little of {the water}."
   base: "Fry {the onion+garlic+paste} in the same pot for {time}, then add the green purée and let it darken."
-  simmer: "Return the meat with the remaining water and salt.[ Add {the beer}.] Cover and simmer for {time}, until cooked through, then lift the meat out."
+  simmer: "Return the meat to the pot with the remaining water and salt.[ Add {the beer}.] Cover and simmer for {time}, until cooked through, then lift the meat out."
   steam: "Add {the rice+carrot+pea+bell}; the liquid should just cover them. Cook covered over a low heat for {time}, lay the meat on top and rest for {time2}."
   serve: "With sarza criolla."
 es:
@@ -38,7 +38,7 @@ pt:
   title: Arroz com frango peruano
   brown: "Tempere {o chicken} com metade {do salt}, doure {no oil} por {time} e retire. Triture {o cilantro} com um pouco {do water}."
   base: "Refogue {o onion+garlic+paste} na mesma panela por {time}, junte o purê verde e deixe escurecer."
-  simmer: "Devolva a carne à panela com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até estar bem cozida, e retire-a."
+  simmer: "Devolva a carne à panela com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até a carne estar bem cozida, e retire-a."
   steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir os grãos. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
   serve: "Com sarza criolla."
 fr:

@@ -20,7 +20,7 @@ steps: { simmer: 135, cook: 10 + 10, finish: 3 }
 en:
   title: "Caldo de gallina (Peruvian hen soup)"
   simmer: "Bring {the hen+water} to the boil and skim. Add {the celery+ginger+salt} and simmer half covered for {time}, until tender and cooked through. Remove the aromatics."
-  cook: "Add {the potato} and cook for {time}, then {the pasta} for {time2} more."
+  cook: "Add {the potato} and cook for {time}, then add {the pasta} and cook for {time2} more."
   finish: "Ladle into deep bowls, with a piece of meat in each[, and add {the egg+onion+lime}]."
   tips: "Leave some of the golden fat: it carries the flavour."
 es:
@@ -45,11 +45,11 @@ de:
   title: "Caldo de gallina (peruanische Hühnersuppe)"
   simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln, bis das Fleisch weich und durchgegart ist. Die Würzzutaten entfernen."
   cook: "{Den potato} {time} mitkochen, dann {den pasta} zugeben und weitere {time2} garen."
-  finish: "Mit je einem Stück Fleisch in tiefe Schalen füllen[ und mit {egg+onion+lime} servieren]."
+  finish: "Die Suppe mit je einem Stück Fleisch in tiefe Schalen füllen[ und mit {egg+onion+lime} servieren]."
   tips: "Etwas goldenes Fett in der Suppe lassen, es trägt den Geschmack."
 it:
   title: "Caldo de gallina (zuppa di gallina peruviana)"
   simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire con il coperchio socchiuso per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
   cook: "Aggiungete {il potato} e cuocete {time}, poi buttate {il pasta} e proseguite per altri {time2}."
-  finish: "Servite in scodelle, con un pezzo di carne ciascuna[, e completate con {egg+onion+lime}]."
+  finish: "Servite nelle scodelle, mettendo in ciascuna un pezzo di carne[, e completate con {egg+onion+lime}]."
   tips: "Lasciate un po' di grasso dorato: lì sta il sapore."

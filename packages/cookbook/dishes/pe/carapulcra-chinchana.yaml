@@ -21,7 +21,7 @@ en:
   brown: "Brown {the pork} well in {the oil} for {time}. Add {the onion+garlic+panca+cumin+clove} and fry over a medium heat for {time2}."
   simmer: "Add {the stock}, cover and simmer for {time}."
   add: "Add {the potato} and cook for {time}, until the meat is tender and cooked through. Grind {the peanut}, stir in and cook for {time2}, scraping the bottom. Season with {salt}."
-  tips: "This is the Chincha way, with fresh {potato.pl}; Lima uses dried ones."
+  tips: "This is the Chincha way, with fresh {potato.pl}; in Lima, cooks use dried potato."
   serve: "With {rice}."
 es:
   title: "Carapulcra chinchana"

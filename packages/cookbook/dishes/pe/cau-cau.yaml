@@ -34,14 +34,14 @@ pt:
   title: "Cau cau"
   boil: "Cozinhe {o tripe} em bastante água com metade {do mint} por {time}, até amaciar. Escorra e corte em quadradinhos de {1 cm}."
   fry: "Refogue {o onion+garlic+amarillo+turmeric} {no oil} por {time} em fogo médio."
-  simmer: "Junte {o tripe+potato+pea+water+salt} e cozinhe por {time}, até amaciar e engrossar. Pique o resto {do mint} e misture."
+  simmer: "Junte {o tripe+potato+pea+water+salt} e cozinhe por {time}, até tudo ficar macio e o molho engrossar. Pique o resto {do mint} e misture."
   tips: "Corte tudo do mesmo tamanho."
   serve: "Com {rice}."
 fr:
   title: "Cau cau"
   boil: "Faites frémir {le tripe} {time} à grande eau avec la moitié {du mint}. Égouttez et coupez en carrés de {1 cm}."
   fry: "Faites revenir {le onion+garlic+amarillo+turmeric} {time} dans {le oil} à feu moyen."
-  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez-le."
+  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez au plat."
   tips: "Coupez tout à la même taille."
   serve: "Avec {du rice}."
 de:
@@ -56,5 +56,5 @@ it:
   boil: "Lessate {il tripe} per {time} in molta acqua con metà {del mint}. Scolate e tagliate a quadretti di {1 cm}."
   fry: "Soffriggete {il onion+garlic+amarillo+turmeric} {nel oil} per {time} a fuoco medio."
   simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete {time}, finché tutto è tenero e denso. Tritate il resto {del mint} e {mint=unitelo} al tutto."
-  tips: "Tagliate tutto della stessa misura."
+  tips: "Tagliate tutto a pezzi della stessa misura."
   serve: "Con {rice}."

@@ -32,7 +32,7 @@ es:
 pt:
   title: Causa limeña
   aka: [causa peruana]
-  mash: "Descasque e esprema {o potato} sem deixar esfriar. Depois de frio, amasse o purê com {o paste+oil+salt}, espremendo {o lime} por cima, até ficar liso."
+  mash: "Descasque e esprema {o potato} sem deixar esfriar. Quando o purê estiver frio, amasse-o com {o paste+oil+salt}, espremendo {o lime} por cima, até ficar liso."
   layer: "Misture {o filling} com {o mayonnaise}. Aperte metade da massa em um aro untado de {pan 20}, ponha {o avocado}, depois o recheio, e cubra com o resto."
   set: "Leve à geladeira por {time} e desenforme.[ Decore com {o olive}.]"
   tips: "Nunca triture a massa no processador: fica como cola."
@@ -47,7 +47,7 @@ de:
   title: Causa limeña
   mash: "{Den potato} pellen und heiß durchpressen. Abgekühlt mit {dem paste+oil+salt} glatt kneten und {den lime} dazupressen."
   layer: "{Den filling} mit {dem mayonnaise} mischen. Die Hälfte der Masse in einen geölten Ring ({pan 20}) drücken, {den avocado} und die Füllung daraufgeben und mit dem Rest bedecken."
-  set: "{time} kalt stellen und den Ring abziehen.[ Mit {dem olive} garnieren.]"
+  set: "Die Causa {time} kalt stellen und den Ring abziehen.[ Mit {dem olive} garnieren.]"
   tips: "Die Masse nie mixen, sonst wird sie zäh."
 it:
   title: Causa limeña

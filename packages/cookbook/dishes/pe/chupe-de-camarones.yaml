@@ -42,7 +42,7 @@ pt:
   simmer: "Junte {o stock+potato+rice+corn} e cozinhe por {time}, até amaciar."
   poach: "Acrescente {o shrimp+pea}.[ Quebre {o egg} na panela, deixando espaço.] Cozinhe sem mexer por {time}, até tudo estar cozido."
   finish: "Misture {o milk+cheese}, aqueça sem ferver e acerte {o salt}."
-  tips: "Ferva antes as cabeças e as cascas no caldo, para dar mais sabor."
+  tips: "Ferva primeiro as cabeças e as cascas no caldo, para dar mais sabor."
 fr:
   title: Chupe de camarones
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."
@@ -61,6 +61,6 @@ it:
   title: Chupe de camarones
   base: "Soffriggete {il onion+garlic+panca+oregano} {nel oil} per {time} a fuoco dolce."
   simmer: "Unite {il stock+potato+rice+corn} e fate sobbollire {time}, finché tutto è tenero."
-  poach: "Aggiungete {il shrimp+pea}.[ Rompetevi {il egg}, distanziando bene.] Cuocete {time} senza mescolare."
+  poach: "Aggiungete {il shrimp+pea}.[ Rompetevi {il egg}, lasciando spazio tra i tuorli.] Cuocete {time} senza mescolare."
   finish: "Incorporate {il milk+cheese}, scaldate senza far bollire e regolate di {salt}."
-  tips: "Fate prima bollire teste e gusci nel brodo, per più sapore."
+  tips: "Fate prima bollire teste e gusci nel brodo, per insaporirlo."

@@ -16,7 +16,7 @@ en:
   caramel: "Melt {the sugar} over a medium heat until amber and swirl it around a {pan 20} tin."
   mix: "Stir {the egg+condensed+evaporated+vanilla} together without frothing and strain into the tin."
   bake: "Cover with foil and bake in a hot water bath for {time}, until set with a slight wobble. Cool for {time2}."
-  tips: "To serve, run a knife round the edge and turn it onto a rimmed plate."
+  tips: "To serve, run a knife round the edge and turn it out onto a rimmed plate."
 es:
   title: "Crema volteada"
   caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
@@ -31,7 +31,7 @@ pt:
   tips: "Para servir, passe uma faca na borda e vire em um prato fundo."
 fr:
   title: "Crema volteada (flan péruvien)"
-  caramel: "Faites fondre {le sugar} à feu moyen en caramel ambré et nappez-en un moule de {pan 20}."
+  caramel: "Faites fondre {le sugar} à feu moyen jusqu'à obtenir un caramel ambré et nappez-en un moule de {pan 20}."
   mix: "Mélangez {le egg+condensed+evaporated+vanilla} sans faire mousser et filtrez dans le moule."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit juste pris. Laissez refroidir {time2}."
   tips: "Pour servir, passez une lame sur le pourtour et retournez sur un plat creux."
@@ -43,7 +43,7 @@ de:
   tips: "Zum Servieren den Rand lösen und den Flan auf einen tiefen Teller stürzen."
 it:
   title: "Crema volteada (flan peruviano)"
-  caramel: "Sciogliete {il sugar} a fuoco medio fino al colore ambrato e rivestitene uno stampo da {pan 20}."
+  caramel: "Sciogliete {il sugar} a fuoco medio fino a ottenere un caramello ambrato e rivestitene uno stampo da {pan 20}."
   mix: "Mescolate {il egg+condensed+evaporated+vanilla} senza fare schiuma e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché la crema è appena rappresa. Fate raffreddare {time2}."
   tips: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."

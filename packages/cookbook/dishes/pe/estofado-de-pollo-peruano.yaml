@@ -23,7 +23,7 @@ en:
   title: "Peruvian chicken stew"
   brown: "Brown {the chicken} in {the oil} over a medium-high heat for {time} and lift out."
   fry: "Soften {the onion+garlic+panca}, add {the tomato+bay+mushroom} and cook until thick."
-  simmer: "Return the meat with {the potato+carrot+water+salt}. Cover and simmer for {time}, until cooked through to the bone[, adding {the pea} near the end]."
+  simmer: "Return the meat to the pan with {the potato+carrot+water+salt}. Cover and simmer for {time}, until cooked through to the bone[, adding {the pea} near the end]."
   tips: "Crush a piece of {potato.sg} into the sauce to thicken it."
   serve: "With {rice}."
 es:
@@ -38,7 +38,7 @@ pt:
   brown: "Doure {o chicken} {no oil} por {time} em fogo médio-alto e retire."
   fry: "Refogue {o onion+garlic+panca}, junte {o tomato+bay+mushroom} e cozinhe até encorpar."
   simmer: "Devolva a carne à panela com {o potato+carrot+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
-  tips: "Amasse um pedaço de {potato.sg} no molho para engrossar."
+  tips: "Amasse um pedaço de {potato.sg} no molho, para o engrossar."
   serve: "Com {rice}."
 fr:
   title: "Ragoût de poulet péruvien"

@@ -37,8 +37,8 @@ fr:
   title: Leche de tigre
   aka: [lait de tigre]
   blend: "Mixez brièvement un quart {du fish} avec {le lime+stock+celery+garlic+ginger+salt}, puis filtrez."
-  mix: "Ajoutez le reste {du fish}, puis {le onion+chilli+cilantro}. Laissez {time} au frais et servez en verres, avec une cuillère."
-  tips: "Le poisson reste cru : achetez-le prévu pour cela et préalablement congelé."
+  mix: "Ajoutez le reste {du fish}, puis {le onion+chilli+cilantro}. Laissez reposer {time} au frais et servez dans des verres, avec une cuillère."
+  tips: "Le poisson reste cru : choisissez-le de qualité sashimi et préalablement congelé."
 de:
   title: Leche de tigre
   aka: [Tigermilch]

@@ -34,7 +34,7 @@ es:
 pt:
   title: Locro de zapallo
   base: "Refogue {o onion+garlic+paste} {no oil} por {time}."
-  stew: "Junte {o pumpkin+potato+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até {o pumpkin} desmanchar."
+  stew: "Junte {o pumpkin+potato+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até {o pumpkin} se desfazer."
   finish: "Amasse um pouco, acrescente {o corn+pea+huacatay} e cozinhe por {time}, mexendo.[ Fora do fogo, misture {o milk+cheese}.]"
   serve: "Com {rice}."
 fr:

@@ -36,7 +36,7 @@ es:
 pt:
   title: Lomo saltado
   crisp: "Asse {o fries} por {time}, até dourar."
-  sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok, sele a carne aos poucos, {time} por leva, e retire."
+  sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok, sele a carne aos poucos, {time} de cada vez, e retire."
   toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, devolva a carne com o líquido e salteie por mais {time2}. Fora do fogo, misture {o fries+cilantro}."
   tips: "Não encha a wok: o sabor defumado vem do calor forte."
   serve: "Com {rice}."
@@ -62,5 +62,5 @@ it:
   crisp: "Fate dorare {il fries} in forno per {time}."
   sear: "Intanto condite {il beef} con {pepper}. Scaldate molto bene {il oil} nel wok, scottate la carne in più riprese per {time} e toglietela."
   toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, rimettete la carne con il suo fondo e saltate ancora {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
-  tips: "Non riempite il wok: il sapore affumicato nasce dalla fiamma alta."
+  tips: "Non riempite troppo il wok: il sapore affumicato nasce dalla fiamma alta."
   serve: "Con {rice}."

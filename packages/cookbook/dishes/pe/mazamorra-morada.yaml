@@ -33,7 +33,7 @@ pt:
   boil: "Lave e descasque {o pineapple}. Ferva a casca com {o corn+cinnamon+clove+water} por {time}, até o líquido ficar bem roxo, e coe."
   fruit: "Pique a polpa e cozinhe no líquido com {o apple+prune+sugar} por {time}."
   thicken: "Dissolva {o starch} em água fria, junte e mexa por {time}, até engrossar e brilhar. Acrescente o suco {do lime} e sirva morna ou fria."
-  tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use se encontrar."
+  tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use-a, se a encontrar."
 fr:
   title: "Mazamorra morada"
   boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à ce que le liquide soit d'un violet profond, puis filtrez."

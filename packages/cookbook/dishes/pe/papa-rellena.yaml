@@ -21,7 +21,7 @@ en:
   title: Papa rellena
   aka: [Peruvian stuffed potatoes]
   filling: "Soften {the onion+garlic+panca} in {the fat} for {time}. Add {the beef} and half {the salt} and fry for {time2}, until cooked through.[ Stir in {the raisin+olive}.]"
-  shape: "Peel and rice {the potato}, cool and knead smooth with the remaining salt. Flatten handfuls on your palm, fill, close into ovals and roll in {the flour}."
+  shape: "Peel and rice {the potato}, cool and knead with the remaining salt until smooth. Flatten handfuls on your palm, fill, close into ovals and roll in {the flour}."
   fry: "Heat {2 cm} of {oil} over a medium-high heat. Fry two at a time for {time}, turning gently, until crusted and golden."
   tips: "Shape them just before frying, as the mash softens while it waits."
 es:
@@ -46,12 +46,12 @@ fr:
 de:
   title: Papa rellena
   filling: "{Den onion+garlic+panca} {im fat} {time} dünsten. {Den beef} mit der Hälfte {vom salt} {time2} mitbraten, bis alles durchgegart ist.[ {Den raisin+olive} untermischen.]"
-  shape: "{Den potato} pellen, durchpressen und abgekühlt mit dem übrigen Salz verkneten. Portionen in der Hand flach drücken, füllen, oval verschließen und {im flour} wenden."
+  shape: "{Den potato} pellen, durchpressen und abgekühlt mit dem übrigen Salz verkneten. Die Masse portionsweise in der Hand flach drücken, füllen, oval verschließen und {im flour} wenden."
   fry: "{Den oil} {2 cm} hoch erhitzen. Je zwei Stück {time} goldbraun ausbacken und dabei behutsam wenden."
   tips: "Erst kurz vor dem Ausbacken formen, die Masse wird beim Stehen weich."
 it:
   title: Papa rellena
   filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"
   shape: "Pelate e schiacciate {il potato}, fate raffreddare e impastate con il sale rimasto. Appiattite delle porzioni sul palmo, farcitele, richiudetele dando una forma ovale e passatele {nel flour}."
-  fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggetene due alla volta per {time}, girando con delicatezza, fino a doratura."
-  tips: "Formatele all'ultimo: aspettando, l'impasto si ammorbidisce."
+  fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggete due crocchette alla volta per {time}, girando con delicatezza, fino a doratura."
+  tips: "Formatele all'ultimo: con l'attesa l'impasto si ammorbidisce."

@@ -23,7 +23,7 @@ en:
   boil: "Boil {the pumpkin+sweet+aniseed} for {time}, until soft. Drain, keeping the liquid, mash and cool to lukewarm."
   dough: "Beat in {the yeast+flour+salt} by hand, with enough of the lukewarm liquid to make a sticky, stretchy dough."
   syrup: "Simmer {the panela+stick+clove} in {the water} for {time}, until syrupy, and strain."
-  fry: "With wet fingers, take a lump of dough, open a hole with your thumb and lower it gently into the oil. Fry for {time} a side, until golden, and serve drenched in syrup."
+  fry: "With wet fingers, take a lump of dough, make a hole in it with your thumb and lower it gently into the oil. Fry for {time} a side, until golden, and serve drenched in syrup."
   tips: "Twirl the handle of a wooden spoon in the hole to keep it open."
 es:
   title: Picarones
@@ -37,14 +37,14 @@ pt:
   boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até amaciar. Escorra, guarde o líquido, amasse e deixe amornar."
   dough: "Junte {o yeast+flour+salt} e bata à mão, com líquido morno suficiente para obter uma massa pegajosa e elástica."
   syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até formar uma calda, e coe."
-  fry: "Com os dedos úmidos, pegue um pouco de massa, abra um furo e ponha-a com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
+  fry: "Com os dedos úmidos, tire um pouco de massa, abra um furo e ponha-a com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
   tips: "Gire o cabo de uma colher no furo para ele não fechar."
 fr:
   title: Picarones
   boil: "Faites cuire {le pumpkin+sweet+aniseed} {time} à l'eau. Égouttez en gardant le liquide, écrasez et laissez tiédir."
   dough: "Incorporez {le yeast+flour+salt} en battant à la main, avec assez de liquide tiède pour obtenir une pâte collante et élastique."
   syrup: "Faites frémir {le panela+stick+clove} dans {le water} {time}, jusqu'à obtenir un sirop, et filtrez."
-  fry: "Les doigts humides, prenez un peu de pâte, percez-la du pouce et déposez-la doucement dans l'huile. Dorez {time} par face et nappez de sirop."
+  fry: "Les doigts humides, prenez un peu de pâte, percez-la du pouce et déposez-la doucement dans l'huile. Dorez les beignets {time} par face et nappez-les de sirop."
   tips: "Tournez un manche de cuillère dans le trou pour le garder ouvert."
 de:
   title: Picarones

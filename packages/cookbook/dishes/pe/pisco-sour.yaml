@@ -25,7 +25,7 @@ es:
 pt:
   title: Pisco sour
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
-  shake: "Agite com força na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
+  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
   tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
 fr:
   title: Pisco sour

@@ -22,7 +22,7 @@ en:
   title: Pollo a la brasa
   aka: [Peruvian roast chicken]
   marinate: "Blend {the panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Rub over {the chicken}, inside and under the breast skin, and refrigerate for {time}."
-  roast: "Roast on a rack over a tray of water for {time}, turning and basting halfway, until mahogany brown and the juices run clear at the thigh."
+  roast: "Roast on a rack over a tray of water for {time}, turning and basting halfway through, until mahogany brown and the juices run clear at the thigh."
   rest: "Rest for {time} and cut into quarters."
   tips: "If the skin darkens too fast, cover it loosely with foil. For a crowd, roast two small birds rather than one large one."
   serve: "With {fries} and a salad."
@@ -40,7 +40,7 @@ pt:
   marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
   roast: "Asse em uma grade sobre uma assadeira com água por {time}, virando e regando na metade do tempo, até dourar bem e o líquido da coxa sair transparente."
   rest: "Deixe descansar por {time} e corte em quartos."
-  tips: "Se a pele escurecer rápido demais, cubra com papel-alumínio. Para mais gente, asse duas aves pequenas em vez de uma grande."
+  tips: "Se a pele escurecer depressa demais, cubra com papel-alumínio. Para mais gente, asse duas aves pequenas em vez de uma grande."
   serve: "Com {potato.pl} fritas e salada."
 fr:
   title: Pollo a la brasa
@@ -54,14 +54,14 @@ de:
   title: Pollo a la brasa
   aka: [peruanisches Brathähnchen]
   marinate: "{Den panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt} pürieren. {Den chicken} außen, innen und unter der Haut damit einreiben und {time} kalt stellen."
-  roast: "Auf dem Rost über einem Blech mit Wasser {time} braten, nach der Hälfte der Zeit wenden und begießen. An der Keule muss klarer Saft austreten."
+  roast: "Das Fleisch auf dem Rost über einem Blech mit Wasser {time} braten, nach der Hälfte der Zeit wenden und begießen. An der Keule muss klarer Saft austreten."
   rest: "{time} ruhen lassen und vierteln."
   tips: "Bräunt die Haut zu schnell, locker mit Alufolie abdecken. Für viele Gäste lieber zwei kleine Vögel braten als einen großen."
   serve: "Mit {fries} und Salat."
 it:
   title: Pollo a la brasa
   aka: [pollo arrosto peruviano]
-  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate con il composto {il chicken} fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
+  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate {il chicken} con il composto fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
   roast: "Arrostite {time} su una griglia sopra una teglia con acqua, girando e bagnando a metà cottura, finché dalla coscia esce un succo limpido."
   rest: "Fate riposare {time} e tagliate in quarti."
   tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio. Per molti commensali arrostitene due piccoli anziché uno grande."

@@ -23,7 +23,7 @@ en:
   title: "Rocoto relleno"
   blanch: "Cut lids from {the rocoto} and scrape out seeds and veins. Blanch briefly in water with {the vinegar}. With a hot variety, wear gloves and blanch twice more in fresh water."
   filling: "Soften {the onion+panca} in {the oil}. Add {the beef} and fry until no longer pink, then stir in {the salt+peanut+raisin}."
-  bake: "Fill, top with {the cheese} and replace the lids. Stand in a dish, pour round {the egg} beaten with {the milk} and bake for {time}, until set and browned."
+  bake: "Fill, top with {the cheese} and replace the lids. Stand in a dish, beat {the egg} with {the milk}, pour the mixture around them and bake for {time}, until set and browned."
   tips: "Every change of water takes away more heat."
 es:
   title: "Rocoto relleno"
@@ -54,4 +54,4 @@ it:
   blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. {rocoto=Sbollentatelo} in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."
   filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché tutto è ben cotto e aggiungete {il salt+peanut+raisin}."
   bake: "Farcite, coprite con {il cheese} e richiudete. Mettete in una pirofila, sbattete {il egg} con {il milk}, versate intorno e infornate per {time}, fino a doratura."
-  tips: "Ogni cambio d'acqua toglie piccantezza."
+  tips: "Ogni cambio d'acqua attenua il piccante."

@@ -14,7 +14,7 @@ steps: { crisp: 5, dress: 2 }
 en:
   title: Sarza criolla
   aka: [Peruvian onion relish]
-  crisp: "Cover {the onion} with very cold water for {time}, then drain and dry well."
+  crisp: "Soak {the onion} in very cold water for {time}, then drain and dry well."
   dress: "Toss with {the salt+chilli+cilantro+oil}, squeeze {the lime} over the top and serve while crunchy."
   tips: "Slice from root to tip, so that the slivers stay crisp."
 es:
@@ -26,7 +26,7 @@ pt:
   title: Sarza criolla
   crisp: "Deixe {o onion} em água bem gelada por {time}, escorra e seque."
   dress: "Misture com {o salt+chilli+cilantro+oil}, esprema {o lime} por cima e sirva em seguida."
-  tips: "Fatie da raiz para a ponta, para ficar crocante."
+  tips: "Corte da raiz para a ponta, para as tiras ficarem crocantes."
 fr:
   title: Sarza criolla
   crisp: "Plongez {le onion} {time} dans de l'eau très froide, égouttez et séchez."

@@ -16,7 +16,7 @@ steps: { base: 5, mix: 3, crust: 6 + 8 }
 en:
   title: Tacu tacu
   base: "Soften {the onion+garlic+paste} in a third of {the oil} for {time}."
-  mix: "Add {the beans}, mash roughly with a splash of water and mix in {the rice+salt} to make a stiff mass."
+  mix: "Add {the beans}, mash roughly with a splash of water and mix in {the rice+salt} to make a stiff mixture."
   crust: "Fry one portion at a time in the remaining oil over a medium-high heat for {time}, pushing it into an oval and turning once, until crusty and piping hot.[ Fry {the egg} and serve on top.]"
   serve: "With sarza criolla and fried {plantain.sg}."
 es:
@@ -41,7 +41,7 @@ de:
   title: Tacu tacu
   base: "{Den onion+garlic+paste} in einem Drittel {vom oil} {time} dünsten."
   mix: "{Den beans} mit einem Schuss Wasser darin zerdrücken und mit {dem rice+salt} zu einer festen Masse mischen."
-  crust: "Jede Portion im übrigen Öl oval formen und {time} kräftig braten, einmal wenden, bis sie knusprig und dampfend heiß ist.[ {Den egg} braten und daraufsetzen.]"
+  crust: "Jede Portion im übrigen Öl oval formen und {time} kräftig braten, bis sie knusprig und dampfend heiß ist, dabei einmal wenden.[ {Den egg} braten und daraufsetzen.]"
   serve: "Mit Sarza criolla und gebratener {plantain.sg}."
 it:
   title: Tacu tacu

@@ -48,7 +48,7 @@ de:
   tips: "Bei voller Hitze bleibt das Gemüse knackig."
 it:
   title: "Tallarín saltado"
-  sear: "Saltate {il beef} {nel oil} in un wok rovente, in due riprese, finché tutto è dorato e ben cotto. Togliete."
+  sear: "Saltate {il beef} {nel oil} in un wok rovente, in due riprese, finché tutto è dorato e ben cotto. Mettete da parte."
   veg: "Saltate {il onion+aji+garlic} per {time}, poi unite {il tomato+vinegar}."
   toss: "Rimettete tutto nel wok con {il pasta+soy+spring} e saltate {time}."
-  tips: "Tenete la fiamma al massimo per verdure croccanti."
+  tips: "Tenete la fiamma al massimo perché le verdure restino croccanti."

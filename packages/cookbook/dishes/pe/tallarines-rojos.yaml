@@ -21,7 +21,7 @@ en:
   aka: [Peruvian red spaghetti]
   brown: "Season {the chicken} with {the salt}, brown in {the oil} for {time} and lift out."
   base: "Soften {the onion+garlic+panca} in the same pot for {time}. Blend {the tomato+carrot} with a splash of water and pour in."
-  simmer: "Return the meat with {the bay-leaf+porcini}. Simmer half covered for {time}, until the meat is cooked through and the sauce thick."
+  simmer: "Return the meat to the pot with {the bay-leaf+porcini}. Simmer half covered for {time}, until the meat is cooked through and the sauce thick."
   toss: "Toss {the pasta} in the sauce and serve with the meat on top."
   serve: "With papa a la huancaína on the same plate."
 es:
@@ -55,7 +55,7 @@ de:
 it:
   title: Tallarines rojos
   brown: "Condite {il chicken} con {il salt}, rosolate la carne {nel oil} per {time} e toglietela."
-  base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate il frullato sul soffritto."
+  base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate la salsa sul soffritto."
   simmer: "Rimettete la carne con {il bay-leaf+porcini}. Cuocete {time} con il coperchio socchiuso, finché è ben cotta e il sugo è denso."
   toss: "Condite {il pasta} con il sugo e servite con la carne sopra."
   serve: "Con papa a la huancaína nello stesso piatto."

@@ -34,7 +34,7 @@ pt:
   wilt: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o spinach+basil} e deixe murchar por {time2}."
   blend: "Triture com {o cheese+milk+nuts} até obter um molho liso e acerte {o salt}."
   toss: "Misture com {o pasta} em fogo baixo por {time}, sem deixar ferver."
-  serve: "Sem acompanhamento ou com {beef-steak.sg} na frigideira."
+  serve: "Sem acompanhamento ou com {beef-steak.sg} feito na frigideira."
 fr:
   title: Tallarines verdes
   wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."

@@ -27,7 +27,7 @@ pt:
   title: "Tiradito"
   blend: "Triture o suco {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe e mantenha gelado."
   slice: "Fatie {o fish} na diagonal, com {3 mm} de espessura, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
-  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não sirva a crianças, grávidas ou pessoas de saúde frágil."
+  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não o sirva a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: "Tiradito"
   blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."

@@ -68,5 +68,5 @@ it:
   veg: "Aggiungete {il carrot+bean+cabbage}, saltate {time} a fuoco vivo e togliete tutto."
   simmer: "Fate bollire {il stock+soy} nel wok. Unite {il noodles} e mescolate {time}, finché il liquido è assorbito."
   toss: "Rimettete il condimento e insaporite con {pepper}."
-  tips: "Usate il formato più sottile e, per un compleanno, non tagliatelo."
+  tips: "Usate il formato più sottile e, se è per un compleanno, non spezzate i fili."
   serve: "Con {lime.sg} da spremere."

@@ -22,7 +22,7 @@ en:
   simmer: "Bring {the pork} to the boil in {the water} and skim well. Add {the onion+tomato}, cover and simmer for {time}, until tender."
   veg: "Add {the tamarind+daikon+bean+eggplant} and simmer for {time}, until the vegetables are just soft."
   finish: "Season with {the fish} and taste: it should be distinctly sour. Push in {the greens}, cover and leave off the heat for {time}."
-  tips: "Pastes vary in strength, so add half first and taste."
+  tips: "Tamarind pastes vary in strength, so add half first and taste."
   serve: "With {rice}."
 es:
   title: "Sinigang de cerdo"
@@ -38,14 +38,14 @@ pt:
   simmer: "Ferva {o pork} com {o water} e retire bem a espuma. Junte {o onion+tomato}, tampe e cozinhe por {time}, até a carne ficar macia."
   veg: "Acrescente {o tamarind+daikon+bean+eggplant} e cozinhe por {time}, até os legumes amaciarem."
   finish: "Tempere com {o fish} e prove: a sopa deve ficar bem ácida. Mergulhe {o greens}, tampe e deixe por {time} fora do fogo."
-  tips: "A acidez varia com a marca: junte metade primeiro e prove."
+  tips: "A acidez do tamarindo varia com a marca: junte metade primeiro e prove."
   serve: "Com {rice}."
 fr:
   title: "Sinigang de porc"
   aka: [soupe aigre philippine]
   simmer: "Portez {le pork} à ébullition dans {le water} et écumez bien. Ajoutez {le onion+tomato}, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit tendre."
   veg: "Ajoutez {le tamarind+daikon+bean+eggplant} et poursuivez {time}, jusqu'à ce que les légumes soient juste cuits."
-  finish: "Assaisonnez avec {le fish} et goûtez : la soupe doit être bien acide. Plongez-y {le greens}, couvrez et laissez {time} hors du feu."
+  finish: "Assaisonnez avec {le fish} et goûtez : la soupe doit être bien acide. Plongez-y {le greens}, couvrez et laissez reposer {time} hors du feu."
   tips: "L'acidité varie selon les marques : commencez par la moitié et goûtez."
   serve: "Avec {du rice}."
 de:
@@ -53,7 +53,7 @@ de:
   aka: [philippinische saure Suppe]
   simmer: "{Den pork} mit {dem water} aufkochen und gut abschäumen. {Den onion+tomato} zugeben und zugedeckt {time} köcheln, bis das Fleisch weich ist."
   veg: "{Den tamarind+daikon+bean+eggplant} zufügen und {time} köcheln, bis das Gemüse gar ist."
-  finish: "Mit {dem fish} abschmecken, die Suppe soll deutlich sauer sein. {Den greens} hineindrücken und zugedeckt {time} ohne Hitze ziehen lassen."
+  finish: "Mit {dem fish} abschmecken, die Suppe soll deutlich sauer sein. {Den greens} hineindrücken und zugedeckt {time} neben dem Herd ziehen lassen."
   tips: "Pasten sind unterschiedlich sauer: erst die Hälfte zugeben und probieren."
   serve: "Mit {rice}."
 it:

@@ -22,7 +22,7 @@ en:
   sear: "Fry {the chicken} in {the oil} in a wok over a high heat for {time}. Stir in {the garlic}, {the salt} and half of {the ginger}."
   soften: "Add {the tomato+cumin+coriander}, cover and cook over a medium heat for {time}."
   reduce: "Uncover[, stir in {the yogurt}] and fry hard for {time}, until the sauce clings and the meat is cooked through. Add {the hot}, {the pepper} and the rest of {the ginger}."
-  serve: "From the pan, with {naan}."
+  serve: "Straight from the pan, with {naan}."
 es:
   title: Pollo karahi
   sear: "Dora {el chicken} en {el oil} {time} en un wok a fuego fuerte. Añade {el garlic}, {el salt} y la mitad {del ginger}."

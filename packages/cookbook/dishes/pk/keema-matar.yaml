@@ -40,7 +40,7 @@ fr:
   title: Keema matar
   aka: [curry de viande hachée]
   fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez {le garlic+ginger+hot+meat} et saisissez {time2} en égrenant, jusqu'à ce que la viande ne soit plus rosée."
-  simmer: "Ajoutez {le masala+cayenne+salt}, puis {le tomato+pea+water}. Laissez réduire {time}, presque à sec."
+  simmer: "Ajoutez {le masala+cayenne+salt}, puis {le tomato+pea+water}. Laissez réduire {time}, jusqu'à évaporation presque complète."
   serve: "Avec {du chapati}."
 de:
   title: Keema Matar
@@ -51,6 +51,6 @@ de:
 it:
   title: Keema matar
   aka: [curry di carne macinata]
-  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+hot+meat} e rosolate {time2} sgranando, finché non resta nulla di rosa."
+  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+hot+meat} e rosolate {time2} sgranando, finché non restano parti rosa."
   simmer: "Aggiungete {il masala+cayenne+salt}, poi {il tomato+pea+water}. Cuocete {time}, finché il tutto è quasi asciutto."
   serve: "Con {chapati}."

@@ -42,11 +42,11 @@ de:
   title: Seekh Kebab
   knead: "{Den meat} mit {dem onion+garlic+ginger+hot+cilantro+masala+salt} {time} kneten, bis die Masse klebt. {time2} kalt stellen."
   shape: "Die Masse mit nassen Händen {25 mm} dick um Spieße drücken und mit {dem oil} bestreichen."
-  cook: "Über Glut oder unter dem Backofengrill {time} rundum bräunen und durchgaren."
+  cook: "Die Spieße über der Glut oder unter dem Backofengrill {time} rundum bräunen und durchgaren."
   tips: "Mit fettem Fleisch und trockener Masse halten die Kebabs am Spieß."
 it:
   title: Seekh kebab
-  knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto lega. Lasciate in frigorifero {time2}."
+  knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto è ben legato. Lasciate in frigorifero {time2}."
   shape: "Con le mani bagnate formate sugli spiedi dei cilindri spessi {25 mm} e spennellate con {il oil}."
   cook: "Cuocete sulla brace o sotto il grill per {time}, girando, finché sono abbrustoliti e ben cotti."
-  tips: "Carne grassa e composto asciutto restano meglio sullo spiedo."
+  tips: "Se la carne è grassa e il composto asciutto, i kebab tengono meglio sullo spiedo."

@@ -41,7 +41,7 @@ pt:
   brown: "Enquanto isso, doure {o pork} {no fat} por {time}. Junte {o sausage+onion} e frite por {time2}."
   stew: "Passe para a panela[ com {o prune}] e deixe por {time} em fogo baixo, mexendo, até a carne cozinhar por completo e amaciar."
   finish: "Misture {o paste}, apure sem tampa por {time} e tempere com {salt+pepper}."
-  tips: "Faça na véspera: fica mais escuro e suave."
+  tips: "Faça o bigos na véspera: fica mais escuro e suave."
 fr:
   title: Bigos
   aka: [choucroute polonaise]

@@ -20,8 +20,8 @@ en:
   title: Pierogi ruskie
   aka: [Polish dumplings, potato and cheese pierogi, perogies]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}."
-  fill: "Fry {the onion} gently in {the butter} for {time}, until golden. Mash {the potato} with half of this, {the cheese+pepper}, plus the remaining salt, and let it cool."
-  shape: "Roll the dough {2 mm} thick and cut {8 cm} rounds. Put a spoonful of filling on each, fold and pinch firmly shut."
+  fill: "Fry {the onion} gently in {the butter} for {time}, until golden. Mash {the potato} with half of the fried onion, then mix in {the cheese+pepper}, plus the remaining salt, and leave to cool."
+  shape: "Roll the dough {2 mm} thick and cut out {8 cm} rounds. Put a spoonful of filling on each, fold and pinch firmly shut."
   boil: "Simmer in batches in salted water for {time} after they float. Spoon over the rest of {the onion}."
   tips: "Fry leftovers until crisp the next day."
 es:
@@ -38,7 +38,7 @@ pt:
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
   fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, junte {o cheese+pepper}, tempere com o sal restante e deixe esfriar."
   shape: "Estenda a massa com {2 mm} de espessura e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
-  boil: "Cozinhe aos poucos em água com sal, por {time} depois que boiarem. Sirva com o resto {do onion}."
+  boil: "Cozinhe aos poucos em água com sal, por {time} depois de subirem à superfície. Sirva com o resto {do onion}."
   tips: "No dia seguinte, doure as sobras na frigideira."
 fr:
   title: Pierogi ruskie
@@ -54,7 +54,7 @@ de:
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
   fill: "{Den onion} {im butter} {time} sanft goldbraun braten. Die Hälfte davon mit {dem potato+cheese+pepper} sowie dem übrigen Salz zerstampfen und abkühlen lassen."
   shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {8 cm} ausstechen. Je einen Löffel Füllung daraufsetzen, zuklappen und fest andrücken."
-  boil: "Portionsweise in Salzwasser garen, nach dem Aufsteigen noch {time}. Mit dem Rest {onion} anrichten."
+  boil: "Die Pierogi portionsweise in siedendes Salzwasser geben und nach dem Aufsteigen noch {time} garen. Mit dem Rest {onion} anrichten."
   tips: "Reste am nächsten Tag knusprig braten."
 it:
   title: Pierogi ruskie

@@ -24,7 +24,7 @@ en:
   aka: [Puerto Rican rice, rice with pigeon peas]
   sofrito: "Blend {the onion+bell+garlic+herb} to a rough sofrito. Fry it in {the oil} with {the annatto+ham} in a heavy pot over a medium heat for {time}."
   boil: "Add {the tomato+peas+olive+water+salt} and bring to the boil. Stir in {the rice} and boil uncovered until the surface liquid has gone."
-  cook: "Fold into a mound, cover and cook on low for {time}, turning once. Rest for {time2}."
+  cook: "Fold into a mound, cover and cook over a low heat for {time}, turning once. Rest for {time2}."
   tips: "Scrape up the crust, the pegao, and share it out."
 es:
   title: "Arroz con gandules"
@@ -39,25 +39,25 @@ pt:
   sofrito: "Triture {o onion+bell+garlic+herb}. Refogue por {time} em uma panela pesada com {o oil+annatto+ham}, em fogo médio."
   boil: "Junte {o tomato+peas+olive+water+salt} e deixe ferver. Acrescente {o rice} e ferva sem tampa até a superfície secar."
   cook: "Amontoe o arroz, tampe e cozinhe em fogo baixo por {time}, virando uma vez. Deixe descansar por {time2}."
-  tips: "Raspe a crosta do fundo, o pegao, e divida entre todos."
+  tips: "Raspe a crosta do fundo, o pegao, e divida-a entre todos."
 fr:
   title: "Arroz con gandules"
   aka: [riz aux pois d'Angole, riz portoricain]
   sofrito: "Mixez grossièrement {le onion+bell+garlic+herb}. Faites revenir {time} en cocotte avec {le oil+annatto+ham}, à feu moyen."
   boil: "Ajoutez {le tomato+peas+olive+water+salt} et portez à ébullition. Versez {le rice} et faites bouillir à découvert jusqu'à ce que la surface soit sèche."
-  cook: "Ramenez en dôme, couvrez et cuisez {time} à feu doux, en retournant une fois. Laissez reposer {time2}."
+  cook: "Rassemblez le riz en dôme, couvrez et cuisez {time} à feu doux, en retournant une fois. Laissez reposer {time2}."
   tips: "Grattez la croûte du fond, le pegao, et partagez-la."
 de:
   title: "Arroz con Gandules"
   aka: [puerto-ricanischer Reis]
   sofrito: "{Den onion+bell+garlic+herb} grob mixen. In einem schweren Topf mit {dem oil+annatto+ham} bei mittlerer Hitze {time} anbraten."
   boil: "{Den tomato+peas+olive+water+salt} zugeben und aufkochen. {Den rice} einrühren und offen kochen, bis die Oberfläche trocken ist."
-  cook: "Aufhäufen und zugedeckt bei kleiner Hitze {time} garen, einmal wenden. {time2} ruhen lassen."
+  cook: "Den Reis zur Mitte hin aufhäufen und zugedeckt bei kleiner Hitze {time} garen, einmal wenden. {time2} ruhen lassen."
   tips: "Die Kruste am Boden, den Pegao, abkratzen und mitservieren."
 it:
   title: "Arroz con gandules"
   aka: [riso portoricano]
   sofrito: "Frullate grossolanamente {il onion+bell+garlic+herb}. Soffriggete {time} in una casseruola con {il oil+annatto+ham}, a fuoco medio."
   boil: "Unite {il tomato+peas+olive+water+salt} e portate a bollore. Versate {il rice} e fate bollire senza coperchio finché la superficie è asciutta."
-  cook: "Raccogliete a cupola, coprite e cuocete {time} a fuoco dolce, rigirando una volta. Fate riposare {time2}."
-  tips: "Raschiate la crosta sul fondo, il pegao, e dividetela."
+  cook: "Raccogliete i chicchi a cupola, coprite e cuocete {time} a fuoco dolce, rigirando una volta. Fate riposare {time2}."
+  tips: "Raschiate la crosta sul fondo, il pegao, e dividetela tra i commensali."

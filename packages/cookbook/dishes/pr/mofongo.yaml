@@ -33,13 +33,13 @@ pt:
   fry: "Frite {o plantain} por {time}, até os pedaços ficarem macios e só um pouco dourados. Escorra."
   pound: "Soque {o garlic+salt} em um pilão grande e junte {o olive}."
   mash: "Soque no pilão os pedaços quentes, aos poucos[, com {o crackling}], juntando colheradas de {stock} até ficar homogêneo. Aperte em tigelinhas, desenforme e sirva com o caldo restante."
-  tips: "Soque ainda quente e coma logo: endurece ao esfriar."
+  tips: "Soque os pedaços ainda quentes e coma logo: o mofongo endurece ao esfriar."
 fr:
   title: "Mofongo"
   aka: [purée de plantain portoricaine]
   fry: "Faites frire {le plantain} {time}, jusqu'à ce que les morceaux soient tendres et blonds. Égouttez."
   pound: "Pilez {le garlic+salt} dans un grand mortier et ajoutez {le olive}."
-  mash: "Pilez-y les morceaux chauds, par fournées[, avec {le crackling}], en mouillant de cuillerées {de stock} pour lier. Tassez dans des tasses, démoulez et servez avec le reste du bouillon."
+  mash: "Pilez-y les morceaux chauds, par fournées[, avec {le crackling}], en mouillant de quelques cuillerées {de stock} pour lier. Tassez dans des tasses, démoulez et servez avec le reste du bouillon."
   tips: "Pilez à chaud et mangez aussitôt : le mofongo durcit en refroidissant."
 de:
   title: "Mofongo"
@@ -53,5 +53,5 @@ it:
   aka: [purè di platano portoricano]
   fry: "Friggete {il plantain} per {time}, finché i pezzi sono teneri e appena dorati. Scolate."
   pound: "Pestate {il garlic+salt} in un grande mortaio e unite {il olive}."
-  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché il composto lega. Pressate in tazze, sformate e servite con il brodo rimasto."
-  tips: "Pestate a caldo e mangiate subito: raffreddandosi indurisce."
+  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché il composto è ben legato. Pressate in tazze, sformate e servite con il brodo rimasto."
+  tips: "Pestate a caldo e mangiate subito: raffreddandosi il mofongo si indurisce."

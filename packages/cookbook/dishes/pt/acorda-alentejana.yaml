@@ -30,9 +30,9 @@ pt:
   title: Açorda à alentejana
   aka: [açorda, açorda de coentros]
   pound: "Soque {o garlic+cilantro+salt} até obter uma pasta. Passe para uma terrina e misture {o oil}."
-  boil: "Ferva {o water}.[ Abaixe o fogo, escalfe {o egg} até a clara firmar e retire.]"
+  boil: "Ferva {o water}.[ Baixe o fogo, escalfe {o egg} até a clara firmar e retire.]"
   pour: "Despeje o líquido ainda bem quente na terrina e mexa. Corte {o bread} em fatias, mergulhe-as no caldo, tampe e espere {time}.[ Sirva com {o egg} por cima.]"
-  tips: "Prefira um miolo denso, à moda do Alentejo, que não se desfaz."
+  tips: "Prefira um pão de miolo denso, à moda do Alentejo, que não se desfaça."
 fr:
   title: Açorda alentejana
   aka: [soupe au pain portugaise]
@@ -51,6 +51,6 @@ it:
   title: Açorda alentejana
   aka: [zuppa di pane portoghese]
   pound: "Pestate {il garlic+cilantro+salt} nel mortaio. Trasferite in una zuppiera e unite {il oil}."
-  boil: "Portate a bollore {il water}.[ Abbassate la fiamma, cuocete {il egg} in camicia finché il bianco è sodo e {egg=prelevatelo}.]"
+  boil: "Portate a bollore {il water}.[ Abbassate la fiamma, cuocete {il egg} in camicia finché l'albume è sodo e {egg=prelevatelo}.]"
   pour: "Versate il liquido bollente nella zuppiera e mescolate. Affettate {il bread}, immergete le fette, coprite e aspettate {time}.[ Servite con {il egg}.]"
   tips: "Scegliete una pagnotta dalla mollica fitta, che non si disfa."

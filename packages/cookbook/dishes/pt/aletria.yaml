@@ -16,7 +16,7 @@ steps: { cook: 6 + 8, finish: 3 + 60 }
 en:
   title: "Aletria"
   aka: [Portuguese vermicelli pudding]
-  cook: "Bring {the milk+sugar+zest+butter} to a simmer. Break in {the pasta} and stir over a low heat for {time2}, until soft and creamy."
+  cook: "Bring {the milk+sugar+zest+butter} to a simmer. Break {the pasta} into the pan and stir over a low heat for {time2}, until soft and creamy."
   finish: "[Loosen {the yolk} with a ladle of the hot liquid, stir in and thicken without boiling. ]Spread on a platter, cool for {time2} and decorate with {the cinnamon}."
   tips: "Stop while it is still runny: it sets as it cools."
 es:

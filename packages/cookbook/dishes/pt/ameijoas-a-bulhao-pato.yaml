@@ -47,7 +47,7 @@ fr:
 de:
   title: Venusmuscheln à Bulhão Pato
   aka: [portugiesische Venusmuscheln]
-  check: "{Den clam} mehrmals kalt waschen. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
+  check: "{Den clam} mehrmals kalt waschen. Beschädigte Exemplare und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
   fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} erwärmen, aber nicht bräunen."
   steam: "{Den clam+wine} zugeben und zugedeckt bei starker Hitze {time} garen, geschlossene Exemplare wegwerfen. {Den cilantro+pepper} zugeben und {den lemon} darüber auspressen."
   tips: "Sandige Muscheln vorher etwa zwei Stunden in kaltes Salzwasser legen."
@@ -55,8 +55,8 @@ de:
 it:
   title: Vongole alla Bulhão Pato
   aka: [vongole alla portoghese]
-  check: "Lavate {il clam} in più acque. Scartate i gusci rotti e quelli che non si chiudono al tocco."
+  check: "Lavate {il clam} cambiando più volte l'acqua. Scartate i gusci rotti e quelli che non si chiudono al tocco."
   fry: "Scaldate {il garlic} {nel oil} per {time} in una padella larga, senza {garlic=farlo} colorire."
-  steam: "Unite {il clam+wine}, coprite e fate aprire {time} a fuoco vivo; scartate i gusci rimasti chiusi. Aggiungete {il cilantro+pepper} e spremete {il lemon}."
+  steam: "Unite {il clam+wine}, coprite e cuocete per {time} a fuoco vivo, finché i molluschi si aprono; scartate i gusci rimasti chiusi. Aggiungete {il cilantro+pepper} e spremete {il lemon}."
   tips: "Se non sono già spurgate, tenetele prima un paio d'ore in acqua fredda salata."
   serve: "Con {bread} per la scarpetta."

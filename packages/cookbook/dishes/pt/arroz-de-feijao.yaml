@@ -18,7 +18,7 @@ steps: { soften: 5, beans: 3, cook: 14 }
 en:
   title: Portuguese bean rice
   soften: "Fry {the onion+garlic+bay+chorizo} in {the oil} over a medium heat for {time}, until pale gold."
-  beans: "Add {the beans+tomato}, crush a few spoonfuls to thicken the broth, and bring to the boil with {the water+salt}."
+  beans: "Add {the beans+tomato}, crush some of the beans to thicken the broth, and bring to the boil with {the water+salt}."
   cook: "Stir in {the rice} and simmer half covered for {time}, stirring now and then, until tender and still loose. Serve at once."
   tips: "If it dries out, stir in a ladleful of boiling water."
 es:

@@ -39,7 +39,7 @@ pt:
   base: "Refogue {o onion+garlic} {no oil}, junte {o tomato+wine} e deixe apurar até engrossar."
   rice: "Adicione {o rice+salt} com o caldo quente. Cozinhe em fogo médio por {time}, mexendo de vez em quando."
   finish: "Junte {o clam+shrimp}, tampe e cozinhe por {time}; descarte as conchas que não abrirem.[ Misture {o cilantro}.] Sirva logo, ainda com bastante caldo."
-  tips: "Chame todos para a mesa antes: o caldo desaparece em minutos."
+  tips: "Chame todos para a mesa antes de o arroz ficar pronto: o caldo desaparece em minutos."
 fr:
   title: Riz aux fruits de mer à la portugaise
   broth: "Décortiquez {le shrimp}. Faites frémir têtes et carapaces {time} dans {le water}, écrasez-les et filtrez."
@@ -52,8 +52,8 @@ de:
   broth: "{Den shrimp} schälen. Köpfe und Schalen {im water} {time} auskochen, zerdrücken und abseihen."
   base: "{Den onion+garlic} {im oil} dünsten, {den tomato+wine} zugeben und dick einkochen."
   rice: "{Den rice+salt} mit dem heißen Sud einrühren. {time} köcheln lassen, ab und zu rühren."
-  finish: "{Den clam+shrimp} zugeben und zugedeckt {time} garen, geschlossene Schalen wegwerfen.[ {Den cilantro} einrühren.] Sofort und noch suppig servieren."
-  tips: "Vorher zu Tisch rufen, der Sud ist in Minuten aufgesogen."
+  finish: "{Den clam+shrimp} zugeben und zugedeckt {time} garen, ungeöffnete Exemplare wegwerfen.[ {Den cilantro} einrühren.] Sofort und noch suppig servieren."
+  tips: "Die Gäste rechtzeitig zu Tisch bitten, denn der Sud ist in wenigen Minuten aufgesogen."
 it:
   title: Riso ai frutti di mare alla portoghese
   broth: "Sgusciate {il shrimp}. Bollite teste e gusci {nel water} per {time}, schiacciateli e filtrate."

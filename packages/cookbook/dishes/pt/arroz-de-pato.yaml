@@ -19,10 +19,10 @@ steps: { simmer: 75, shred: 15, heat-oven: 220C, rice: 5 + 12, bake: 15 }
 en:
   title: Arroz de pato
   aka: [Portuguese duck rice, duck rice]
-  simmer: "Simmer {the duck+chorizo+bay} with half of {the onion}, {the water+salt}, covered, for {time}, until the meat comes away from the bone."
+  simmer: "Simmer {the duck+chorizo+bay} with half of {the onion}, plus {the water+salt}, covered, for {time}, until the meat comes away from the bone."
   shred: "Strain the broth and spoon off the fat, keeping both. Shred the meat and slice {the chorizo}."
-  rice: "Chop the rest of {the onion} and soften with {the garlic} in a few spoonfuls of the fat. Stir in {the rice}, add twice its volume of broth, cover and cook gently for {time2}."
-  bake: "Layer the meat between two layers of {rice} in an ovenproof dish. Top with {the chorizo} and bake for {time}, until the top is crisp."
+  rice: "Chop the rest of {the onion} and soften with {the garlic} in a little of the fat. Stir in {the rice}, add twice its volume of broth, cover and cook gently for {time2}."
+  bake: "Spread the meat between two layers of {rice} in an ovenproof dish. Top with {the chorizo} and bake for {time}, until the top is crisp."
   serve: "With slices of {orange.sg}."
 es:
   title: Arroz de pato portugués
@@ -44,7 +44,7 @@ fr:
   aka: [riz au canard]
   simmer: "Faites mijoter {le duck+chorizo+bay} {time} à couvert avec la moitié {du onion}, ainsi que {le water+salt}, jusqu'à ce que la chair se détache."
   shred: "Filtrez et dégraissez le bouillon, en gardant la graisse. Effilochez la viande et tranchez {le chorizo}."
-  rice: "Hachez le reste {du onion} et faites-le revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
+  rice: "Hachez le reste {du onion} et faites revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
   bake: "Dans un plat, étalez la viande entre deux couches {de rice}. Couvrez avec {le chorizo} et enfournez {time}, jusqu'à ce que le dessus croustille."
   serve: "Avec des tranches {de orange.sg}."
 de:

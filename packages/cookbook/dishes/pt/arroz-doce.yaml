@@ -18,7 +18,7 @@ steps: { open: 8, simmer: 25, sweeten: 5, cool: 30 }
 en:
   title: Arroz doce
   aka: [Portuguese rice pudding, Brazilian rice pudding]
-  open: "Pare two strips of peel from {the lemon}. Simmer them with {the rice+water+salt+stick} for {time}, until almost dry."
+  open: "Pare a few strips of peel from {the lemon}. Simmer them with {the rice+water+salt+stick} for {time}, until almost dry."
   simmer: "Add {the milk} a ladleful at a time and cook over a low heat for {time}, stirring often, until soft and creamy."
   sweeten: "Stir in {the sugar}, cook for {time} and remove the aromatics.[ Beat {the yolk} with a spoonful of the pudding, stir in and thicken for a minute without boiling.]"
   cool: "Pour into shallow dishes while still runny and cool for {time}. Draw a pattern on top with pinches of {the cinnamon}."
@@ -41,9 +41,9 @@ pt:
   tips: "Só adoce quando o grão já estiver macio."
 fr:
   title: Riz au lait portugais
-  open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, presque à sec."
-  simmer: "Versez {le milk} louche par louche et laissez cuire {time} à feu doux, en remuant souvent, jusqu'à consistance crémeuse."
-  sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, incorporez et laissez épaissir une minute sans bouillir.]"
+  open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, jusqu'à évaporation presque complète."
+  simmer: "Versez {le milk} louche par louche et laissez cuire {time} à feu doux, en remuant souvent, jusqu'à obtenir une consistance crémeuse."
+  sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, incorporez et laissez épaissir une minute sans faire bouillir.]"
   cool: "Versez la préparation encore coulante dans des assiettes et laissez refroidir {time}. Dessinez un motif avec {le cinnamon}."
   tips: "Ne sucrez que lorsque les grains sont tendres."
 de:
@@ -51,12 +51,12 @@ de:
   open: "Zwei Streifen Schale {vom lemon} abschälen. Mit {dem rice+water+salt+stick} {time} köcheln lassen, bis fast alles aufgesogen ist."
   simmer: "{Den milk} kellenweise zugeben und bei kleiner Hitze {time} unter häufigem Rühren cremig kochen."
   sweeten: "{Den sugar} einrühren, {time} kochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel der Masse verquirlen, einrühren und eine Minute andicken, aber nicht kochen lassen.]"
-  cool: "Noch flüssig in flache Schalen füllen und {time} abkühlen lassen. Mit {dem cinnamon} ein Muster daraufstreuen."
+  cool: "Den Milchreis noch flüssig in flache Schalen füllen und {time} abkühlen lassen. Mit {dem cinnamon} ein Muster daraufstreuen."
   tips: "Erst süßen, wenn die Körner weich sind."
 it:
   title: Riso al latte portoghese
   open: "Prelevate due strisce di scorza {dal lemon}. Fatele sobbollire con {il rice+water+salt+stick} per {time}, finché il liquido è quasi assorbito."
   simmer: "Unite {il milk} un mestolo alla volta e cuocete {time} a fuoco basso, mescolando spesso, finché il tutto è cremoso."
   sweeten: "Aggiungete {il sugar}, cuocete {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio del composto, versate in pentola e fate addensare un minuto senza far bollire.]"
-  cool: "Versate il dolce ancora fluido in piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
+  cool: "Versate il dolce ancora fluido nei piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
   tips: "Zuccherate solo quando i chicchi sono teneri."

@@ -34,7 +34,7 @@ pt:
   soften: "Refogue {o onion+garlic} {no oil} em fogo médio-baixo por {time}, sem deixar dourar. Desfie {o cod}, sem pele nem espinhas."
   fish: "Junte {o cod}, deixe cozinhar por {time} e envolva {o sticks}."
   eggs: "Adicione {o egg} e mexa em fogo baixo por {time}, até a mistura firmar, mas continuar cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
-  tips: "Para tirar o sal {do salt-cod}, deixe-o em água um ou dois dias na geladeira, trocando-a várias vezes."
+  tips: "Para tirar o sal {do salt-cod}, deixe-o de molho um ou dois dias na geladeira, trocando a água várias vezes."
 fr:
   title: Morue à Brás
   aka: [morue à la Brás, morue à la portugaise]

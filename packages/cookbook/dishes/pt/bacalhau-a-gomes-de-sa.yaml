@@ -18,7 +18,7 @@ steps: { scald: 20 + 30, boil-until-tender: "25, of potato, during", hard-boil: 
 en:
   title: Bacalhau à Gomes de Sá
   aka: [Portuguese salt cod and potato bake]
-  scald: "Cover {the cod} with boiling water and leave off the heat, lid on, for {time}. Skin, bone and flake.[ Steep in {the milk} for {time2} and drain.]"
+  scald: "Cover {the cod} with boiling water and leave off the heat, lid on, for {time}. Skin, bone and flake the fish.[ Steep in {the milk} for {time2} and drain.]"
   onions: "Cook {the onion+garlic} gently in {the oil} for {time}, until pale gold. Peel and slice {the potato} and fold in with {the cod} and some {pepper}."
   bake: "Bake in an ovenproof dish for {time}, until sizzling. Slice {the egg} and arrange on top[ with {the olive+parsley}]."
   tips: "Never let the fish boil, or the flakes turn dry and stringy."
@@ -36,7 +36,7 @@ pt:
   tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
 fr:
   title: Morue à la Gomes de Sá
-  scald: "Couvrez {le cod} d'eau bouillante et laissez {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
+  scald: "Couvrez {le cod} d'eau bouillante et laissez reposer {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
   onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez les rondelles avec {le cod} et un peu {de pepper}."
   bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[, puis ajoutez {le olive+parsley}]."
   tips: "Ne faites jamais bouillir le poisson, il deviendrait sec."
@@ -45,7 +45,7 @@ de:
   aka: [Stockfisch mit Kartoffeln]
   scald: "{Den cod} mit kochendem Wasser übergießen und zugedeckt {time} ziehen lassen. Ohne Haut und Gräten zerpflücken.[ {time2} {im milk} ziehen lassen und abgießen.]"
   onions: "{Den onion+garlic} {im oil} {time} hellgelb dünsten. {Den potato} pellen, in Scheiben schneiden und mit {dem cod} und etwas {pepper} unterheben."
-  bake: "In einer Auflaufform {time} backen, bis es brutzelt. {Den egg} in Scheiben[ mit {dem olive+parsley}] darauf verteilen."
+  bake: "Alles in einer Auflaufform {time} backen, bis es brutzelt. {Den egg} in Scheiben[ mit {dem olive+parsley}] darauf verteilen."
   tips: "Den Fisch nie kochen lassen, sonst wird er trocken."
 it:
   title: Baccalà alla Gomes de Sá

@@ -21,7 +21,7 @@ en:
   title: Bacalhau com natas
   aka: [Portuguese creamy salt cod gratin, salt cod with cream]
   potatoes: "Fry {the potato} in two thirds of {the oil} over a medium heat for {time}, until tender and pale gold."
-  poach: "Poach {the cod} gently in {the milk} for {time}. Strain, keeping the liquid, then skin, bone and flake."
+  poach: "Poach {the cod} gently in {the milk} for {time}. Strain, keeping the liquid, then skin, bone and flake the fish."
   onions: "Soften {the onion} in the rest of {the oil} for {time}, then fold in {the cod+potato}."
   sauce: "Melt {the butter}, stir in {the flour} and whisk in the poaching liquid. Simmer until thick, add {the cream+nutmeg} and taste before adding {salt}."
   bake: "Mix in two thirds of the sauce, spread in an ovenproof dish and cover with the rest[ and {the cheese}]. Bake for {time}, until browned."
@@ -39,7 +39,7 @@ pt:
   title: Bacalhau com natas
   aka: [bacalhau cremoso, bacalhau gratinado, bacalhau com creme de leite]
   potatoes: "Frite {o potato} em dois terços {do oil}, em fogo médio, por {time}, sem deixar dourar muito."
-  poach: "Escalfe {o cod} {no milk} em fogo baixo por {time}. Coe, guarde o líquido e desfaça em lascas, sem pele nem espinhas."
+  poach: "Escalfe {o cod} {no milk} em fogo baixo por {time}. Coe, guarde o líquido e desfaça o peixe em lascas, sem pele nem espinhas."
   onions: "Refogue {o onion} no resto {do oil} por {time} e envolva {o cod+potato}."
   sauce: "Derreta {o butter}, junte {o flour} e, aos poucos, o líquido reservado. Mexa até engrossar, adicione {o cream+nutmeg} e acerte {o salt}."
   bake: "Misture dois terços do molho, passe para um refratário e cubra com o restante[ e {o cheese}]. Leve ao forno por {time}, até gratinar."

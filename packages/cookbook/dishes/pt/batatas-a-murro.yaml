@@ -16,7 +16,7 @@ en:
   roast: "Toss {the potato}, whole and still wet, with {the salt}. Roast for {time}, until a knife slides in easily."
   punch: "Shake off the loose salt. Cover with a folded tea towel and give each one a light punch, just to split it."
   finish: "Add {the garlic+bay}, pour over {the oil} and roast for {time} more, until the edges are crisp."
-  tips: "Choose small ones of one size, so that they cook together."
+  tips: "Choose small potatoes of the same size, so that they cook evenly."
 es:
   title: Batatas a murro
   aka: [patatas al puñetazo, papas aplastadas portuguesas]
@@ -37,7 +37,7 @@ fr:
   roast: "Roulez {le potato}, sans les couper ni les sécher, dans {le salt}. Enfournez {time}, jusqu'à ce qu'une lame entre facilement."
   punch: "Secouez l'excès de sel. Couvrez d'un torchon épais et donnez un léger coup de poing sur chacune, pour la fendre."
   finish: "Ajoutez {le garlic+bay}, arrosez {de oil} et enfournez encore {time}, jusqu'à ce que les bords croustillent."
-  tips: "Choisissez-les petites et de même taille."
+  tips: "Choisissez de petites pommes de terre de même taille."
 de:
   title: Batatas a murro
   aka: [portugiesische Quetschkartoffeln]
@@ -49,6 +49,6 @@ it:
   title: Batatas a murro
   aka: [patate schiacciate alla portoghese]
   roast: "Mescolate {il potato}, senza {potato=tagliarlo} né {potato=asciugarlo}, con {il salt}. Infornate {time}, finché un coltello entra facilmente."
-  punch: "Scuotete il sale in eccesso. Coprite con un telo piegato e date a ciascuna un leggero pugno, per aprirla."
+  punch: "Eliminate il sale in eccesso. Coprite con un telo piegato e date a ogni pezzo un leggero pugno, per aprirlo."
   finish: "Unite {il garlic+bay}, irrorate con {il oil} e infornate altri {time}, finché i bordi sono croccanti."
-  tips: "Sceglietele piccole e della stessa misura."
+  tips: "Scegliete tuberi piccoli e della stessa misura."

@@ -36,7 +36,7 @@ pt:
   sear: "Tempere {o steak} com {o salt}. Doure dos dois lados em fogo alto, em metade {do oil}, com {o garlic+bay}, e passe para os pratos."
   sauce: "Junte {o wine+mustard}, reduza à metade e ligue com {o butter}."
   fry: "Frite {o egg} no restante {do oil}, ponha sobre a carne e regue com o molho."
-  tips: "Tenha os acompanhamentos prontos antes."
+  tips: "Tenha os acompanhamentos prontos antes de começar."
   serve: "Com {fries} e {rice}."
 fr:
   title: "Bitoque"

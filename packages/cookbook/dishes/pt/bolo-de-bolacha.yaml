@@ -12,7 +12,7 @@ steps: { beat: 8, layer: 18, cover: 6, chill: 4h }
 en:
   title: Bolo de bolacha
   aka: [Portuguese biscuit cake]
-  beat: "Beat {the butter+sugar} for {time}, until very pale and fluffy, then beat in two spoonfuls of {the coffee}, drop by drop."
+  beat: "Beat {the butter+sugar} for {time}, until very pale and fluffy, then beat in a little of {the coffee}, drop by drop."
   layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat."
   cover: "Coat the top and sides with the remaining filling, and crumble the reserved pieces over it."
   tips: "Dip for barely a second, or the layers will slump."
@@ -29,12 +29,12 @@ pt:
   beat: "Bata {o butter+sugar} por {time}, até obter um creme claro e fofo, e junte gota a gota duas colheres {do coffee}."
   layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em flor em um prato. Cubra com uma camada fina de creme e repita."
   cover: "Revista o bolo com o creme restante e esfarele por cima o que reservou."
-  tips: "Molhe só por um segundo, ou as camadas desabam."
+  tips: "Molhe cada unidade só por um segundo, ou as camadas desabam."
 fr:
   title: Bolo de bolacha
   aka: [gâteau de biscuits portugais]
   beat: "Fouettez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse, puis ajoutez goutte à goutte deux cuillerées {du coffee}."
-  layer: "Réservez une petite partie {du biscuit}. Trempez le reste dans {le coffee}, pièce par pièce, et disposez-en sept en fleur sur un plat. Étalez une fine couche de garniture et recommencez."
+  layer: "Réservez une petite partie {du biscuit}. Trempez le reste dans {le coffee}, biscuit par biscuit, et disposez-en sept en fleur sur un plat. Étalez une fine couche de garniture et recommencez."
   cover: "Masquez le gâteau du reste de garniture et émiettez dessus ce que vous avez réservé."
   tips: "Trempez à peine une seconde, sinon les étages s'affaissent."
 de:
@@ -47,7 +47,7 @@ de:
 it:
   title: Bolo de bolacha
   aka: [torta di biscotti portoghese]
-  beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite a gocce due cucchiai {del coffee}."
-  layer: "Tenete da parte una piccola parte {del biscuit}. Bagnate il resto {nel coffee}, un pezzo alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
+  beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite goccia a goccia due cucchiai {del coffee}."
+  layer: "Mettete via una piccola parte {del biscuit}. Bagnate il resto {nel coffee}, un pezzo alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
   cover: "Rivestite con la crema rimasta e sbriciolate sopra i pezzi tenuti da parte."
   tips: "Inzuppate ogni pezzo solo per un secondo, o gli strati cedono."

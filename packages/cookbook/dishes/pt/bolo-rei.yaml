@@ -47,9 +47,9 @@ fr:
 de:
   title: "Bolo-rei"
   aka: [portugiesischer Königskuchen]
-  knead: "{Den fruit} zur Hälfte hacken und mit {dem raisin+port} mischen. {Den flour+yeast+milk+sugar+salt} mit dem Großteil {vom egg} elastisch kneten. {Den butter}, die Mischung und den Großteil {vom nuts} einarbeiten."
+  knead: "Die Hälfte {vom fruit} hacken und mit {dem raisin+port} mischen. {Den flour+yeast+milk+sugar+salt} mit dem Großteil {vom egg} elastisch kneten. {Den butter}, die Mischung und den Großteil {vom nuts} einarbeiten."
   shape: "Den Teig auf einem Blech zu einem weiten Kranz formen und {time2} gehen lassen. Mit dem Rest {vom egg} bestreichen und mit dem Rest {vom fruit+nuts} belegen."
-  bake: "{time} goldbraun backen."
+  bake: "Den Kranz {time} goldbraun backen."
   tips: "Ein gefettetes Förmchen in der Mitte hält das Loch offen."
 it:
   title: "Bolo-rei"

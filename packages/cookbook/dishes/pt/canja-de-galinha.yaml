@@ -18,7 +18,7 @@ en:
   simmer: "Bring {the chicken+onion} slowly to the boil in {the water} with {the salt}. Skim and simmer half covered for {time}, until the meat comes away from the bone."
   shred: "Strain the broth back into the pot. Shred the meat, discarding skin and bones."
   cook: "Add {the rice+carrot} and simmer for up to {time}, until tender."
-  finish: "Return the meat and heat through.[ Put {the mint} in the bowls and ladle the soup over.]"
+  finish: "Return the meat to the pot and heat through.[ Put {the mint} in the bowls and ladle the soup over.]"
   tips: "It thickens overnight, so loosen leftovers with water."
 es:
   title: Canja
@@ -50,7 +50,7 @@ de:
   simmer: "{Den chicken+onion} {im water} mit {dem salt} langsam aufkochen. Abschäumen und {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
   shred: "Den Sud abseihen und zurück in den Topf gießen. Das Fleisch ohne Haut und Knochen zerzupfen."
   cook: "{Den rice+carrot} im Sud höchstens {time} weich kochen."
-  finish: "Das Fleisch wieder erhitzen.[ {Den mint} in die Teller legen und die Suppe darüberschöpfen.]"
+  finish: "Das Fleisch in der Suppe wieder erhitzen.[ {Den mint} in die Teller legen und die Suppe darüberschöpfen.]"
   tips: "Über Nacht dickt die Suppe nach, dann mit Wasser verdünnen."
 it:
   title: Canja
@@ -59,4 +59,4 @@ it:
   shred: "Filtrate il brodo e rimettetelo in pentola. Sfilacciate la carne, senza pelle né ossa."
   cook: "Unite {il rice+carrot} e cuocete per non più di {time}, finché tutto è tenero."
   finish: "Rimettete la carne e scaldate.[ Mettete {il mint} nei piatti e versatevi la minestra.]"
-  tips: "In una notte si addensa: allungatela con acqua."
+  tips: "Durante la notte la minestra si addensa: allungatela con acqua."

@@ -19,7 +19,7 @@ steps: { base: 8 + 8, steam: 10 }
 en:
   title: "Algarve seafood cataplana"
   base: "Soften {the onion+pepper+garlic} in {the oil} in a cataplana or lidded pot for {time}. Add {the tomato+wine+salt} and simmer for {time2}."
-  steam: "Lay {the fish+shrimp+clam} on top, close and cook over a medium heat for {time}, until the fish is opaque. Discard any shells that stay shut.[ Scatter with {the cilantro}.]"
+  steam: "Lay {the fish+shrimp+clam} on top, close the lid and cook over a medium heat for {time}, until the fish is opaque. Discard any shells that stay shut.[ Scatter with {the cilantro}.]"
   tips: "Open it at the table, tilting the lid away from you."
 es:
   title: "Cataplana de marisco"
@@ -40,8 +40,8 @@ fr:
 de:
   title: "Cataplana mit Meeresfrüchten"
   base: "{Den onion+pepper+garlic} in der Cataplana oder einem Topf {im oil} {time} dünsten. {Den tomato+wine+salt} zugeben und {time2} köcheln."
-  steam: "{Den fish+shrimp+clam} darauflegen und geschlossen bei mittlerer Hitze {time} garen. Ungeöffnete Schalen wegwerfen.[ Mit {cilantro} bestreuen.]"
-  tips: "Erst am Tisch öffnen, Vorsicht vor dem Dampf."
+  steam: "{Den fish+shrimp+clam} darauflegen und geschlossen bei mittlerer Hitze {time} garen. Ungeöffnete Exemplare wegwerfen.[ Mit {cilantro} bestreuen.]"
+  tips: "Den Deckel erst am Tisch öffnen, Vorsicht vor dem Dampf."
 it:
   title: "Cataplana di frutti di mare"
   base: "Fate appassire {il onion+pepper+garlic} {nel oil} per {time}, nella cataplana o in un tegame. Unite {il tomato+wine+salt} e cuocete {time2}."

@@ -25,7 +25,7 @@ en:
   aka: [Portuguese boiled dinner]
   meats: "Bring {the beef+pork} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}."
   links: "Prick {the chorizo+blood+farinheira} and simmer in the pot for {time}. Lift out each meat as it becomes tender, and keep covered with a little broth."
-  veg: "Cook {the carrot+turnip+potato} in the broth for {time}, adding {the cabbage} halfway, until tender."
+  veg: "Cook {the carrot+turnip+potato} in the broth for {time}, adding {the cabbage} halfway through, until tender."
   finish: "[Simmer {the rice}, covered, in twice its volume of the broth for {time}. ]Slice all the meats, warm them in the pot and arrange everything on a platter, moistened with broth."
   tips: "Keep the leftover broth for the next day's soup."
 es:
@@ -64,7 +64,7 @@ it:
   title: Cozido à portuguesa
   aka: [bollito portoghese]
   meats: "Portate a bollore {il beef+pork} {nel water} con {il salt}. Schiumate, coprite e fate sobbollire {time}."
-  links: "Bucherellate {il chorizo+blood+farinheira} e cuocete {time} nella pentola. Prelevate ogni carne quando è tenera e tenetela con poco brodo."
+  links: "Bucherellate {il chorizo+blood+farinheira} e cuocete {time} nella pentola. Prelevate le carni man mano che sono tenere e tenetele da parte con poco brodo."
   veg: "Lessate {il carrot+turnip+potato} nel brodo per {time}, unendo {il cabbage} a metà cottura."
   finish: "[Cuocete {il rice} per {time}, con il coperchio, nel doppio del suo volume di brodo. ]Affettate le carni, scaldatele e disponete tutto su un vassoio, bagnando con il brodo."
   tips: "Tenete il brodo avanzato per la minestra del giorno dopo."

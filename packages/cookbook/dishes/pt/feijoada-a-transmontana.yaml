@@ -45,7 +45,7 @@ pt:
   simmer: "Adicione {o tomato+water+chorizo}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar tenra."
   greens: "Junte {o cabbage+carrot+blood} e cozinhe por {time}. Retire {o chorizo+blood} e corte em rodelas."
   finish: "Envolva {o beans+cumin} e deixe apurar sem tampa por {time}, até o caldo engrossar. Acerte {o salt} e disponha as rodelas por cima."
-  tips: "Fica melhor aquecida no dia seguinte."
+  tips: "Fica melhor reaquecida no dia seguinte."
   serve: "Com {rice}."
 fr:
   title: Feijoada portugaise

@@ -18,7 +18,7 @@ steps: { paste: 5, marinate: 4h, grill: 40-45, brush: 5 }
 en:
   title: Piri-piri chicken
   aka: [peri-peri chicken, Portuguese chicken]
-  paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon}. Put a third aside in the fridge for the end."
+  paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon}. Put a third aside in the fridge for glazing."
   marinate: "Cut {the chicken} along the backbone, press flat and slash the legs. Rub with the larger share of the paste[, add {the bay}] and chill for {time}."
   grill: "Barbecue over medium coals for {time}, bone side down first and turning often, until the skin is charred in spots and the juices run clear at the thigh."
   brush: "Simmer the reserved paste for a minute and brush it on with a clean brush. Rest for {time} and chop into pieces."
@@ -39,7 +39,7 @@ pt:
   paste: "Triture {o chilli+garlic+paprika+salt+oil} com o suco {do lemon}. Guarde um terço na geladeira para o fim."
   marinate: "Abra {o chicken} pelas costas, espalme e dê uns golpes nas coxas. Esfregue com o resto do tempero[, junte {o bay}] e deixe na geladeira por {time}."
   grill: "Asse em brasas médias por {time}, primeiro do lado dos ossos e virando várias vezes, até a pele tostar e o líquido da coxa sair transparente."
-  brush: "Ferva um minuto o molho reservado e aplique com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
+  brush: "Ferva um minuto o molho reservado e aplique-o com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
   tips: "Sem brasas, asse em forno bem quente, com a pele para cima, mais ou menos o mesmo tempo."
   serve: "Com {fries} e salada de {tomato.sg}."
 fr:
@@ -56,16 +56,16 @@ de:
   aka: [Piri-Piri-Hähnchen, Peri-Peri-Hähnchen]
   paste: "{Den chilli+garlic+paprika+salt+oil} mit dem Saft {vom lemon} pürieren. Ein Drittel für den Schluss kalt stellen."
   marinate: "{Den chicken} am Rückgrat aufschneiden, flach drücken und die Keulen einritzen. Mit der übrigen Paste einreiben[, {den bay} zugeben] und {time} kalt stellen."
-  grill: "Über mittlerer Glut {time} grillen, zuerst auf der Knochenseite, und oft wenden, bis an der Keule klarer Saft austritt."
+  grill: "Das Fleisch über mittlerer Glut {time} grillen, bis an der Keule klarer Saft austritt. Mit der Knochenseite beginnen und oft wenden."
   brush: "Die beiseitegestellte Paste eine Minute kochen und mit einem sauberen Pinsel auftragen. {time} ruhen lassen und zerteilen."
   tips: "Ohne Grill mit der Haut nach oben etwa ebenso lange im heißen Ofen braten."
   serve: "Mit {fries} und {tomato~salat}."
 it:
   title: Pollo piri-piri
   aka: [pollo alla portoghese]
-  paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenetene un terzo in frigorifero per la fine."
+  paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenetene un terzo in frigorifero, da usare alla fine."
   marinate: "Aprite {il chicken} lungo la schiena, {chicken=appiattitelo} e incidete le cosce. Spalmate con il resto della marinata[, unite {il bay}] e tenete al fresco {time}."
-  grill: "Grigliate {time} su brace media, prima dal lato delle ossa e girando spesso, finché dalla coscia esce un succo limpido."
-  brush: "Fate bollire per un minuto la marinata tenuta da parte e stendetela con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
+  grill: "Grigliate {time} sulla brace a calore medio, prima dal lato delle ossa e girando spesso, finché dalla coscia esce un succo limpido."
+  brush: "Fate bollire per un minuto la marinata tenuta da parte e spalmatela sulla carne con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
   tips: "Senza brace, arrostite in forno caldo con la pelle in alto, all'incirca per lo stesso tempo."
   serve: "Con {fries} e insalata di {tomato}."

@@ -34,7 +34,7 @@ pt:
   poach: "Cozinhe {o cod} em água por {time}. Retire a pele e as espinhas e esfregue dentro de um pano até ficar em fios."
   mix: "Descasque e esmague {o potato}. Misture com {o cod+onion+parsley+pepper} e junte {o egg} aos poucos, mantendo a massa firme. Molde com duas colheres."
   fry: "Frite poucos de cada vez por {time}, virando, até ficarem bem dourados. Escorra em papel-toalha."
-  tips: "Massa úmida abre na fritura: deixe sair todo o vapor antes de misturar."
+  tips: "Se a massa estiver úmida, abre na fritura: deixe sair todo o vapor antes de misturar."
 pt-PT:
   title: Pastéis de bacalhau
 fr:
@@ -49,7 +49,7 @@ de:
   aka: [Stockfischkroketten]
   poach: "{Den cod} {time} sanft kochen. Von Haut und Gräten befreien und in einem Küchentuch zu feinen Fasern reiben."
   mix: "{Den potato} pellen und zerdrücken. Mit {dem cod+onion+parsley+pepper} mischen und {den egg} nach und nach einarbeiten, die Masse soll fest bleiben. Mit zwei Löffeln Nocken formen."
-  fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
+  fry: "Die Nocken portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
   tips: "Feuchte Masse platzt beim Frittieren, deshalb alles gut ausdampfen lassen."
 it:
   title: Crocchette di baccalà portoghesi

@@ -18,7 +18,7 @@ steps: { syrup: 6, custard: 6 + 10, heat-oven: 250C, line: 15, bake: 14-16 }
 en:
   title: Pastéis de nata
   aka: [Portuguese custard tarts, Portuguese egg tarts]
-  syrup: "Bring {the sugar+water+stick} to the boil and bubble for three minutes without stirring, to a thin syrup."
+  syrup: "Bring {the sugar+water+stick} to the boil and let it bubble for three minutes without stirring, to make a thin syrup."
   custard: "Whisk {the flour+zest} into {the milk} and stir over a medium heat until thickened. Whisk in the syrup, cool for {time2}, then add {the yolk} and strain."
   line: "Roll {the pastry} into a tight log and cut into {2 cm} slices. Put each cut side down in a greased muffin tin and press it up the sides with wet thumbs."
   bake: "Fill three quarters full and bake high in the oven for {time}, until the pastry is crisp and the tops have dark blisters."
@@ -38,7 +38,7 @@ pt:
   aka: [natas, pastel de nata caseiro]
   syrup: "Ferva {o sugar+water+stick} durante três minutos, sem mexer, até obter uma calda leve."
   custard: "Dissolva {o flour+zest} {no milk} e deixe engrossar em fogo médio, mexendo sempre. Junte a calda em fio, deixe amornar por {time2}, misture {o yolk} e coe."
-  line: "Enrole {o pastry} em um rolo apertado e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda pelas laterais com os polegares molhados."
+  line: "Enrole {o pastry} em um rolo apertado e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda-as pelas laterais com os polegares molhados."
   bake: "Encha até três quartos e leve à parte alta do forno por {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
   tips: "Aqueça a assadeira com o forno, para a base ficar crocante."
   serve: "Mornos, polvilhados com {cinnamon}."
@@ -56,7 +56,7 @@ de:
   aka: [portugiesische Puddingtörtchen, portugiesische Vanilletörtchen]
   syrup: "{Den sugar+water+stick} ohne Rühren drei Minuten zu einem dünnen Sirup kochen."
   custard: "{Den flour+zest} mit {dem milk} verquirlen und bei mittlerer Hitze unter Rühren andicken. Den Sirup einrühren, {time2} abkühlen lassen, {den yolk} zugeben und die Creme durch ein Sieb streichen."
-  line: "{Den pastry} fest aufrollen und in Scheiben von {2 cm} schneiden. Flach in ein gefettetes Muffinblech legen und mit nassen Daumen bis zum Rand hochdrücken."
+  line: "{Den pastry} fest aufrollen und in Scheiben von {2 cm} schneiden. Die Scheiben flach in ein gefettetes Muffinblech legen und mit nassen Daumen bis zum Rand hochdrücken."
   bake: "Die Mulden zu drei Vierteln mit der Creme füllen und oben im Ofen {time} backen, bis der Teig knusprig ist und die Creme dunkle Flecken hat."
   tips: "Ein Blech mit aufheizen und die Form daraufstellen, so werden die Böden knusprig."
   serve: "Lauwarm, mit {cinnamon} bestäubt."

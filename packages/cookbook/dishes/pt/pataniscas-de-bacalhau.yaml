@@ -17,7 +17,7 @@ steps: { poach: 6, batter: 4, fry: 12 }
 en:
   title: Pataniscas de bacalhau
   poach: "Simmer {the cod} in a pan of water for {time}. Drain and flake, removing skin and bones."
-  batter: "Whisk {the flour+egg+water} to a thick batter. Stir in the fish with {the onion+parsley+pepper}."
+  batter: "Whisk {the flour+egg+water} to make a thick batter. Stir in the fish with {the onion+parsley+pepper}."
   fry: "Heat {1 cm} of {oil} over a medium-high heat. Drop in spoonfuls, flatten and fry in batches until golden on both sides and cooked through. Drain."
   tips: "Taste the first one before salting the batter."
 es:
@@ -31,7 +31,7 @@ pt:
   poach: "Cozinhe {o cod} em água por {time}, em fogo baixo. Escorra e desfie, sem pele nem espinhas."
   batter: "Bata {o flour+egg+water} até formar um polme espesso. Junte o peixe com {o onion+parsley+pepper}."
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Coloque colheradas de massa, achate e frite aos poucos, até dourar dos dois lados. Escorra."
-  tips: "Prove a primeira antes de salgar a massa."
+  tips: "Prove a primeira patanisca antes de salgar a massa."
 fr:
   title: Pataniscas de morue
   poach: "Pochez {le cod} {time} à l'eau frémissante. Égouttez et effeuillez la chair en retirant la peau et les arêtes."

@@ -17,7 +17,7 @@ en:
   blanch: "Boil {the beans} for {time}, until barely tender. Cool in cold water and dry well."
   batter: "Whisk {the flour+salt+egg} with enough of {the water} to make a batter that coats a spoon."
   fry: "Dip {the beans} in the batter, singly or in pairs, and fry in batches for {time}, until golden and crisp. Drain on kitchen paper."
-  tips: "Batter slides off anything damp, so dry well in a cloth."
+  tips: "Batter slides off anything damp, so dry the beans well in a cloth."
 es:
   title: Peixinhos da horta
   aka: [judías verdes rebozadas, ejotes rebozados]

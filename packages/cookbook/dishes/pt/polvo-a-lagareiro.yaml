@@ -21,7 +21,7 @@ en:
   simmer: "Lower {the octopus+onion} into unsalted boiling water, cover and simmer for {time}, until a fork slides into the thickest part. Drain and separate the tentacles."
   potatoes: "Toss {the potato} with {the salt} and roast for {time}, until soft. Press each with your fist, through a cloth, to split it."
   roast: "Add the tentacles with {the garlic+bay}, pour over {the oil} and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
-  tips: "Buy it frozen: freezing makes it tender."
+  tips: "Buy the octopus frozen: freezing makes it tender."
 es:
   title: Pulpo a lagareiro
   aka: [pulpo al horno portugués]
@@ -35,14 +35,14 @@ pt:
   simmer: "Cozinhe {o octopus+onion} em água sem sal por {time}, com tampa, até um garfo entrar na parte mais grossa. Escorra e separe os tentáculos."
   potatoes: "Envolva {o potato} {no salt} e asse por {time}. Com um pano, dê um murro leve em cada uma."
   roast: "Junte os tentáculos com {o garlic+bay}, cubra com {o oil} e leve ao forno por {time}, regando uma vez, até as pontas tostarem.[ Polvilhe com {o cilantro}.]"
-  tips: "Compre-o congelado: fica mais tenro."
+  tips: "Compre o polvo congelado: fica mais tenro."
 fr:
   title: Polvo à lagareiro
   aka: [poulpe à la lagareiro, poulpe au four à la portugaise]
   simmer: "Faites frémir {le octopus+onion} {time} à couvert dans de l'eau non salée, jusqu'à ce qu'une fourchette entre dans la partie la plus épaisse. Égouttez et séparez les tentacules."
   potatoes: "Roulez {le potato} dans {le salt} et enfournez {time}. Fendez-les d'un coup de poing, à travers un torchon."
   roast: "Ajoutez les tentacules avec {le garlic+bay}, arrosez {de oil} et faites rôtir {time}, jusqu'à ce que les pointes croustillent.[ Parsemez {de cilantro}.]"
-  tips: "La congélation attendrit la chair : achetez du surgelé."
+  tips: "La congélation attendrit la chair : achetez du poulpe surgelé."
 de:
   title: Polvo à lagareiro
   aka: [portugiesischer Oktopus aus dem Ofen]
@@ -54,6 +54,6 @@ it:
   title: Polpo alla lagareiro
   aka: [polpo al forno alla portoghese]
   simmer: "Lessate {il octopus+onion} in acqua non salata per {time}, con il coperchio, finché una forchetta entra nella parte più spessa. Scolate e separate i tentacoli."
-  potatoes: "Mescolate {il potato} con {il salt} e infornate {time}. Apritele con un pugno, attraverso un telo."
+  potatoes: "Mescolate {il potato} con {il salt} e infornate {time}. Coprite con un telo e {potato=schiacciatelo} con un pugno."
   roast: "Unite i tentacoli con {il garlic+bay}, irrorate con {il oil} e infornate {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
   tips: "Comprate il polpo surgelato: è più tenero."

@@ -23,8 +23,8 @@ en:
   title: "Portuguese rissóis"
   aka: [prawn rissoles]
   dough: "Boil {the water} with half of {the butter+salt}. Tip in {the flour} for the dough and beat until it forms a ball. Knead while warm and cover."
-  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick}, then {the milk}, until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
-  shape: "Roll the dough {3 mm} thick, fold over spoonfuls of filling and cut half-moons with a glass. Seal and dip in {the egg}, then {the breadcrumbs}."
+  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick}, then {the milk}, and cook until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
+  shape: "Roll the dough {3 mm} thick, fold it over spoonfuls of filling and cut out half-moons with a glass. Seal and dip in {the egg}, then {the breadcrumbs}."
   fry: "Fry in batches for about {time}, until golden, and drain."
   tips: "They freeze well before frying."
 es:
@@ -44,7 +44,7 @@ pt:
   tips: "Podem ser congelados antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
-  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à former une boule. Pétrissez-la encore tiède et couvrez-la."
+  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à ce qu'une boule se forme. Pétrissez-la encore tiède et couvrez-la."
   filling: "Faites fondre {le onion} dans le reste {du butter}. Ajoutez {le thick}, puis {le milk}, et faites bien épaissir. Cuisez-y {le shrimp+parsley} avec le reste {du salt} et laissez refroidir {time2}."
   shape: "Étalez la pâte sur {3 mm}, repliez-la sur des cuillerées de farce et découpez des demi-lunes. Soudez, passez dans {le egg}, puis {le breadcrumbs}."
   fry: "Faites dorer par fournées environ {time} et égouttez."
@@ -54,12 +54,12 @@ de:
   dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Den Teig noch warm kneten und abdecken."
   filling: "{Den onion} im Rest {vom butter} dünsten. {Den thick+milk} einrühren und dick kochen. {Den shrimp+parsley} mit dem Rest {vom salt} darin garen, {time2} abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen, über je einen Löffel Füllung klappen und Halbmonde ausstechen. Die Ränder andrücken, die Taschen {im egg} und {im breadcrumbs} wenden."
-  fry: "Portionsweise etwa {time} goldbraun frittieren und abtropfen lassen."
+  fry: "Die Rissóis portionsweise etwa {time} goldbraun frittieren und abtropfen lassen."
   tips: "Vor dem Frittieren lassen sich die Rissóis gut einfrieren."
 it:
   title: "Rissóis di gamberi"
-  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una sola volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela tiepida e coprite."
+  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una sola volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela quando è tiepida e copritela."
   filling: "Fate appassire {il onion} nel resto {del butter}. Unite {il thick+milk} e fate addensare bene. Cuocetevi {il shrimp+parsley} con il resto {del salt} e fate raffreddare {time2}."
   shape: "Stendete l'impasto a {3 mm}, ripiegatelo su cucchiaiate di ripieno e ritagliate mezzelune. Sigillatele e passatele {nel egg} e {nel breadcrumbs}."
   fry: "Friggete pochi rissóis alla volta per circa {time}, fino a doratura, e scolate."
-  tips: "Si congelano bene prima di friggerli."
+  tips: "Si possono congelare prima della frittura."

@@ -19,7 +19,7 @@ en:
   aka: [black-eyed bean and tuna salad]
   steep: "Steep {the onion} in {the vinegar} with {the salt} for {time}.[ Meanwhile, hard-boil {the egg}, cool and peel.]"
   mix: "Stir in {the oil} and some {pepper}, then fold in {the beans+parsley}.[ Add {the tuna} in large flakes.]"
-  rest: "Leave for {time} to take up the dressing.[ Quarter {the egg} and arrange on top.]"
+  rest: "Leave for {time} to soak up the dressing.[ Quarter {the egg} and arrange on top.]"
   tips: "It keeps well overnight in the fridge, but serve it at room temperature."
 es:
   title: Salada de feijão-frade
@@ -34,7 +34,7 @@ pt:
   steep: "Deixe {o onion} {no vinegar}, com {o salt}, por {time}.[ Nesse tempo, cozinhe {o egg} até endurecer, passe por água fria e descasque.]"
   mix: "Junte {o oil} e um pouco de {pepper} e misture {o beans+parsley}.[ Acrescente {o tuna} em lascas.]"
   rest: "Deixe tomar gosto por {time}.[ Decore com {o egg} em quartos.]"
-  tips: "Aguenta bem uma noite na geladeira, mas sirva em temperatura ambiente."
+  tips: "Aguenta bem uma noite na geladeira, mas sirva-a em temperatura ambiente."
 fr:
   title: Salade de cornilles à la portugaise
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg}, rafraîchissez et écalez.]"

@@ -12,7 +12,7 @@ steps: { crush: 3, whip: 5, layer: 6, chill: 3h }
 en:
   title: Serradura
   aka: [sawdust pudding]
-  crush: "Grind {the biscuit} as fine as sawdust."
+  crush: "Grind {the biscuit} until as fine as sawdust."
   whip: "Whip {the cream} to firm peaks and fold in {the condensed}."
   layer: "Layer the mixture and the crumbs in glasses, ending with crumbs."
 es:
@@ -25,11 +25,11 @@ pt:
   aka: [doce de serradura]
   crush: "Triture {o biscuit} até obter um pó fino."
   whip: "Bata {o cream} em picos firmes e envolva {o condensed}."
-  layer: "Alterne em taças camadas da mistura e do pó, terminando com ele."
+  layer: "Alterne em taças camadas da mistura e do pó, terminando com o pó."
 fr:
   title: Serradura
   crush: "Mixez {le biscuit} en poudre fine comme de la sciure."
-  whip: "Montez {le cream} bien ferme et incorporez délicatement {le condensed}."
+  whip: "Montez {le cream} en chantilly bien ferme et incorporez délicatement {le condensed}."
   layer: "Alternez le mélange et la poudre dans des verres, en terminant par la poudre."
 de:
   title: Serradura

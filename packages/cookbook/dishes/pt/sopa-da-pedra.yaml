@@ -21,7 +21,7 @@ en:
   title: Sopa da pedra
   aka: [stone soup]
   meats: "Simmer {the pork+onion+garlic+bay} in {the water}, covered, for {time}. Add {the chorizo+morcela} and cook for {time2} more, until the meat is tender. Lift out all the meats."
-  simmer: "Mash a third of {the beans}. Add to the pot with the rest and {the potato}, and simmer for {time}, until soft."
+  simmer: "Mash a third of {the beans}. Add to the pot with the remaining beans and {the potato}, and simmer for {time}, until soft."
   finish: "Cut up the meats, return to the pot for {time} and finish with {salt+cilantro}."
   tips: "Prick the sausages so that they do not burst."
 es:
@@ -48,13 +48,13 @@ de:
   title: Sopa da pedra
   aka: [Steinsuppe]
   meats: "{Den pork+onion+garlic+bay} {im water} zugedeckt {time} köcheln lassen. {Den chorizo+morcela} noch {time2} mitgaren, bis das Fleisch weich ist. Fleisch und Wurst herausnehmen."
-  simmer: "{Den beans} zu einem Drittel zerdrücken, alles mit {dem potato} in den Topf geben und {time} weich köcheln."
+  simmer: "Ein Drittel {vom beans} zerdrücken, alles mit {dem potato} in den Topf geben und {time} weich köcheln."
   finish: "Fleisch und Wurst klein schneiden, {time} in der Suppe erhitzen und alles mit {salt+cilantro} abschmecken."
   tips: "Die Würste anstechen, damit sie nicht platzen."
 it:
   title: Sopa da pedra
   aka: [zuppa di pietra]
   meats: "Fate sobbollire {il pork+onion+garlic+bay} {nel water} per {time}, con il coperchio. Unite {il chorizo+morcela} e cuocete altri {time2}, finché la carne è tenera. Prelevate le carni."
-  simmer: "Schiacciate un terzo {del beans}. Versate in pentola con il resto e {il potato} e cuocete {time}."
+  simmer: "Schiacciate un terzo {del beans}. Versate la purea in pentola con il resto, unite {il potato} e cuocete {time}."
   finish: "Tagliate le carni, scaldatele {time} nella zuppa e completate con {salt+cilantro}."
   tips: "Bucherellate gli insaccati perché non scoppino."

@@ -40,9 +40,9 @@ de:
   title: Chipa
   dough: "{Den fat+egg+cheese+aniseed+salt} verrühren. {Den starch+baking-powder} einarbeiten und {den milk} nach und nach zugeben, bis der Teig glatt ist und nicht klebt."
   bake: "Kugeln von {4 cm} oder Kringel formen und {time} backen, bis sie aufreißen und leicht bräunen. Warm essen."
-  tips: "Roh einfrieren und gefroren ein paar Minuten länger backen."
+  tips: "Die Chipas lassen sich roh einfrieren und müssen gefroren nur ein paar Minuten länger backen."
 it:
   title: Chipa
   dough: "Lavorate {il fat+egg+cheese+aniseed+salt}. Incorporate {il starch+baking-powder}, versando {il milk} poco alla volta, finché l'impasto è liscio e non appiccica."
-  bake: "Formate palline di {4 cm} o ciambelline e infornate {time}, finché si screpolano e dorano appena. Servitele calde."
-  tips: "Congelatele crude e infornatele senza scongelare, qualche minuto in più."
+  bake: "Formate palline di {4 cm} o ciambelline e infornate {time}, finché si screpolano e si dorano appena. Servitele calde."
+  tips: "Congelatele crude e infornatele senza scongelarle, prolungando la cottura di qualche minuto."

@@ -17,7 +17,7 @@ en:
   title: Sopa paraguaya
   aka: [Paraguayan cornbread]
   soften: "Cook {the onion} gently in {the fat} with {the salt} for {time}, until soft but pale. Cool for {time2}."
-  mix: "Whisk {the egg} until foamy and stir in {the onion+cheese}. Add {the cornmeal+milk} in turns, to make a loose batter."
+  mix: "Whisk {the egg} until foamy and stir in {the onion+cheese}. Add {the cornmeal+milk} alternately, to make a loose batter."
   bake: "Pour into a greased {pan 20x30} tin and bake for {time}, until golden and just firm. Rest for {time2} and cut into squares."
   tips: "The batter should look too runny: that is what keeps it moist."
 es:

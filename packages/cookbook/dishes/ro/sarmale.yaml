@@ -24,7 +24,7 @@ en:
   aka: [Romanian cabbage rolls]
   blanch: "Blanch the leaves of {the cabbage} for {time}, until pliable. Cut out the ribs and halve the big ones."
   filling: "Soften {the onion} in {the oil} for {time}, cool and mix with {the meat+rice+paprika+thyme+salt}."
-  roll: "Roll a spoonful loosely in each leaf, tucking in the ends. Pack into a heavy pot between layers of {the kraut+bacon}."
+  roll: "Roll a spoonful of the filling loosely in each leaf, tucking in the ends. Pack into a heavy pot between layers of {the kraut+bacon}."
   stew: "Pour over {the passata+water}, weigh down with a plate, cover and simmer very gently for {time}, until cooked through and meltingly soft."
   serve: "With {polenta} and {sour-cream}."
 es:
@@ -38,7 +38,7 @@ pt:
   title: Sarmale romeno
   blanch: "Escalde as folhas {do cabbage} por {time}. Tire os talos e divida as maiores."
   filling: "Refogue {o onion} {no oil} por {time}, deixe esfriar e misture com {o meat+rice+paprika+thyme+salt}."
-  roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Arrume em uma panela entre camadas de {kraut+bacon}."
+  roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Disponha os rolos em uma panela entre camadas de {kraut+bacon}."
   stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe por {time} em fogo baixo, até cozinhar por completo e amaciar."
   serve: "Com polenta e {sour-cream}."
 fr:
@@ -53,13 +53,13 @@ de:
   aka: [rumänische Krautwickel]
   blanch: "Die Blätter {vom cabbage} {time} blanchieren. Die Rippen herausschneiden und große Blätter halbieren."
   filling: "{Den onion} {im oil} {time} dünsten und abgekühlt mit {dem meat+rice+paprika+thyme+salt} vermengen."
-  roll: "In jedes Blatt einen Löffel Füllung locker einrollen und die Enden eindrücken. Abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
+  roll: "In jedes Blatt einen Löffel Füllung locker einrollen und die Enden eindrücken. Die Röllchen abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
   stew: "{Den passata+water} angießen, mit einem Teller beschweren und zugedeckt {time} ganz leise köcheln lassen, bis alles durchgegart und sehr weich ist."
   serve: "Mit {polenta} und {sour-cream}."
 it:
   title: Sarmale rumene
   blanch: "Sbollentate le foglie {del cabbage} per {time}. Togliete le coste e dividete le più grandi."
   filling: "Fate appassire {il onion} {nel oil} per {time}, raffreddate e amalgamate con {il meat+rice+paprika+thyme+salt}."
-  roll: "Arrotolate senza stringere un cucchiaio di ripieno in ogni foglia, chiudendo le estremità. Sistemate le sarmale in pentola tra strati di {kraut+bacon}."
-  stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché sono ben cotte e tenerissime."
+  roll: "Mettete un cucchiaio di ripieno su ogni foglia e arrotolatela senza stringere, chiudendo le estremità. Sistemate le sarmale in pentola tra strati di {kraut+bacon}."
+  stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché le sarmale sono ben cotte e tenerissime."
   serve: "Con polenta e {sour-cream}."

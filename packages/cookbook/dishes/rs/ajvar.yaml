@@ -14,7 +14,7 @@ steps: { heat-oven: 240C, roast: 35 + 20, peel: 30, cook: 45 }
 en:
   title: Homemade ajvar
   aka: [Balkan red pepper relish]
-  roast: "Pierce {the bell+eggplant} and roast for {time}, turning once, until blackened. Cover in a bowl for {time2}."
+  roast: "Pierce {the bell+eggplant} and roast for {time}, turning once, until blackened. Put in a bowl, cover and leave for {time2}."
   peel: "Peel, deseed and drain for {time}, then chop very finely."
   cook: "Cook with {the oil+garlic} over a low heat for {time}, stirring often, until a spoon leaves a trail. Season with {the vinegar+salt}."
   tips: "Keep it in the fridge and eat it within the week, or freeze it."
@@ -27,21 +27,21 @@ es:
 pt:
   title: Ajvar caseiro
   roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Abafe em uma tigela por {time2}."
-  peel: "Tire a pele e as sementes e deixe escorrer por {time}. Pique bem fino."
+  peel: "Tire a pele e as sementes e deixe escorrer por {time}. Pique bem a polpa."
   cook: "Cozinhe com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro. Tempere com {o vinegar+salt}."
   tips: "Guarde na geladeira e consuma na mesma semana, ou congele."
 fr:
   title: Ajvar maison
   aka: [caviar de poivrons]
   roast: "Piquez {le bell+eggplant} et enfournez {time} en retournant une fois, jusqu'à ce que la peau noircisse. Laissez reposer {time2} à couvert dans un saladier."
-  peel: "Pelez, épépinez et égouttez {time}, puis hachez très fin."
+  peel: "Pelez, épépinez et égouttez {time}, puis hachez très finement."
   cook: "Faites réduire {time} à feu doux avec {le oil+garlic}, en remuant, jusqu'à ce que la cuillère laisse un sillon. Assaisonnez avec {le vinegar+salt}."
   tips: "Gardez l'ajvar au frais et mangez-le dans la semaine, ou congelez-le."
 de:
   title: Selbst gemachtes Ajvar
   aka: [Aivar]
   roast: "{Den bell+eggplant} einstechen und {time} rösten, bis die Haut schwarz wird, einmal wenden. Zugedeckt {time2} ruhen lassen."
-  peel: "Häuten, entkernen, {time} abtropfen lassen und sehr fein hacken."
+  peel: "Das Gemüse häuten, entkernen, {time} abtropfen lassen und sehr fein hacken."
   cook: "Mit {dem oil+garlic} bei kleiner Hitze {time} einkochen und oft rühren, bis der Löffel eine Spur zieht. Mit {vinegar+salt} würzen."
   tips: "Im Kühlschrank binnen einer Woche verbrauchen oder einfrieren."
 it:
@@ -49,4 +49,4 @@ it:
   roast: "Bucate {il bell+eggplant} e arrostite le verdure {time}, girando una volta, finché la pelle annerisce. Lasciatele in una ciotola coperta per {time2}."
   peel: "Spellatele, togliete i semi e fatele scolare {time}. Tritatele molto finemente."
   cook: "Cuocete con {il oil+garlic} per {time} a fuoco dolce, mescolando, finché il cucchiaio lascia un solco. Condite con {il vinegar+salt}."
-  tips: "Tenetelo in frigorifero e consumatelo in settimana, oppure congelatelo."
+  tips: "Tenetelo in frigorifero e consumatelo entro una settimana, oppure congelatelo."

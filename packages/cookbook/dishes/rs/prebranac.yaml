@@ -30,7 +30,7 @@ pt:
   title: Prebranac sérvio
   aka: [feijão assado sérvio]
   soften: "Doure {o onion} {no oil} por {time}, em fogo baixo. Fora do fogo, misture {o paprika+garlic+salt}."
-  layer: "Alterne em uma travessa com {o beans+bay} e despeje {o water}, até quase cobrir."
+  layer: "Disponha em uma travessa, em camadas alternadas com {o beans+bay} e despeje {o water}, até quase cobrir."
   bake: "Asse por {time}, até engrossar e formar crosta."
   serve: "Quente ou frio, com {bread}."
 fr:

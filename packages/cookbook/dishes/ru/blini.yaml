@@ -29,9 +29,9 @@ es:
 pt:
   title: Blinis russos
   mix: "Bata {o flour+buckwheat+yeast+salt+milk} com {egg|a gema|a gema|as gemas|as gemas} {do egg} e metade {do butter}."
-  fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e incorpore à massa."
+  fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e incorpore na massa."
   fry: "Unte uma frigideira com parte {do butter}, em fogo médio. Cozinhe colheradas por {time}, até surgirem furinhos; vire e deixe por mais {time2}."
-  repeat: "Faça o restante, mantendo-os quentes sob um pano."
+  repeat: "Faça os restantes blinis, mantendo-os quentes sob um pano."
   serve: "Com {sour-cream} e {smoked-salmon}, ou com {jam}."
 fr:
   title: Blinis maison
@@ -52,6 +52,6 @@ it:
   title: Blinis russi
   mix: "Sbattete {il flour+buckwheat+yeast+salt+milk} con {egg|il tuorlo|il tuorlo|i tuorli|i tuorli} {del egg} e metà {del butter}."
   fold: "Montate {egg|l'albume|l'albume|gli albumi|gli albumi} e {egg|incorporatelo|incorporatelo|incorporateli|incorporateli} alla pastella."
-  fry: "Ungete una padella con un po' di {butter} a fuoco medio. Cuocete cucchiaiate di pastella per {time}, finché si bucherellano; girate e cuocete ancora {time2}."
+  fry: "Ungete una padella con un po' di {butter} a fuoco medio. Cuocete cucchiaiate di pastella per {time}, finché in superficie si formano dei buchini; girate e cuocete ancora {time2}."
   repeat: "Proseguite con il resto, tenendo i blinis in caldo sotto un telo."
   serve: "Con {sour-cream} e {smoked-salmon}, oppure con {jam}."

@@ -18,11 +18,11 @@ steps: { knead: 8 + 30, filling: "4, during", shape: 35, boil: 5-6 }
 en:
   title: Pelmeni
   aka: [Russian dumplings]
-  knead: "Knead {the flour+egg+water} with half of {the salt} for {time}, to a firm dough. Cover and rest for {time2}."
+  knead: "Knead {the flour+egg+water} with half of {the salt} for {time} to make a firm dough. Cover and rest for {time2}."
   filling: "Mix {the meat+onion+pepper} with the remaining salt and a splash of cold water."
-  shape: "Roll the dough {2 mm} thick and cut {6 cm} rounds. Fill each with a small spoonful, seal into a half-moon and pinch the tips together."
+  shape: "Roll the dough {2 mm} thick and cut out {6 cm} rounds. Fill each with a small spoonful, seal into a half-moon and pinch the tips together."
   boil: "Boil in salted water for {time} after they float, until cooked through. Toss with {the butter}.[ Serve with {the cream}.]"
-  tips: "Freeze extras on a tray and boil them from frozen, a little longer."
+  tips: "Freeze extras on a tray and boil them from frozen for a little longer."
 es:
   title: Pelmeni
   aka: [raviolis rusos]
@@ -37,8 +37,8 @@ pt:
   knead: "Sove {o flour+egg+water} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
   filling: "Misture {o meat+onion+pepper} com o sal restante e um pouco de água fria."
   shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Recheie com uma colherinha, feche em meia-lua e una as pontas."
-  boil: "Ferva em água com sal por {time} depois que boiarem, até cozinharem por completo. Misture com {o butter}.[ Sirva com {o cream}.]"
-  tips: "Congele crus os que sobrarem e ferva sem descongelar, por um pouco mais de tempo."
+  boil: "Ferva em água com sal por {time} depois de subirem à superfície, até cozinharem por completo. Misture com {o butter}.[ Sirva com {o cream}.]"
+  tips: "Congele crus os que sobrarem e ferva-os sem descongelar, por um pouco mais de tempo."
 fr:
   title: Pelmeni
   aka: [raviolis russes]

@@ -21,8 +21,8 @@ steps: { knead: 10, rise: 60, fill: 8, twist: 10 + 30, heat-oven: 220C, bake: 9-
 en:
   title: Swedish cinnamon buns
   knead: "Knead {the flour+milk+yeast+sugar+cardamom+salt} with {the butter} for {time}, until glossy and elastic."
-  fill: "Roll into a rectangle {5 mm} thick. Mix {the spread+sweet+cinnamon} for the filling, spread over the dough and fold it in three."
-  twist: "Cut {2 cm} strips, twist each and wind into a knot. Cover on a lined tray and leave for {time2}."
+  fill: "Roll into a rectangle {5 mm} thick. For the filling, mix {the spread+sweet+cinnamon}, spread over the dough and fold it in three."
+  twist: "Cut into {2 cm} strips, twist each and wind into a knot. Place on a lined tray, cover and leave for {time2}."
   bake: "[Brush with {the egg}. ][Sprinkle with {the pearl}. ]Bake for {time}, until golden brown."
   tips: "Cool them under a cloth, so that they stay soft."
 es:
@@ -38,7 +38,7 @@ pt:
   fill: "Estenda a massa em um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe sobre a massa e dobre em três."
   twist: "Corte tiras de {2 cm}, torça e enrole em nós. Ponha-os em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar."
-  tips: "Deixe esfriar sob um pano, para continuarem macios."
+  tips: "Deixe os pãezinhos esfriar sob um pano, para continuarem macios."
 fr:
   title: Roulés suédois à la cannelle
   aka: [brioches suédoises à la cannelle]
@@ -58,7 +58,7 @@ de:
 it:
   title: Girelle svedesi alla cannella
   knead: "Impastate {il flour+milk+yeast+sugar+cardamom+salt} con {il butter} per {time}, finché l'impasto è liscio ed elastico."
-  fill: "Stendete un rettangolo spesso {5 mm}. Mescolate {il spread+sweet+cinnamon} per il ripieno, spalmate sull'impasto e piegatelo in tre."
+  fill: "Stendete un rettangolo spesso {5 mm}. Mescolate {il spread+sweet+cinnamon} per il ripieno, spalmatelo sull'impasto e piegate in tre."
   twist: "Tagliate strisce di {2 cm}, attorcigliatele e annodatele. Fatele lievitare {time2}, coperte, su una teglia foderata."
   bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, fino a doratura."
   tips: "Fatele raffreddare sotto un telo: resteranno morbide."

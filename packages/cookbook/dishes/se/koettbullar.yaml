@@ -33,8 +33,8 @@ es:
 pt:
   title: Almôndegas suecas
   shape: "Deixe {o crumbs} de molho {no milk} por {time}. Misture com {o meat+onion+egg+allspice+salt} e faça bolinhas de {3 cm} com as mãos molhadas."
-  fry: "Doure {no butter} por {time} em fogo médio, balançando a frigideira, até cozinharem por completo. Retire."
-  sauce: "Misture {o flour} à gordura, junte {o stock+cream+soy} mexendo sempre e cozinhe por {time}. Devolva as bolinhas ao molho."
+  fry: "Doure {no butter} por {time} em fogo médio, agitando a frigideira, até cozinharem por completo. Retire."
+  sauce: "Misture {o flour} com a gordura, junte {o stock+cream+soy} mexendo sempre e cozinhe por {time}. Devolva as bolinhas ao molho."
   serve: "Com {mashed-potato} e {jam} de {cranberry.sg}."
 fr:
   title: Boulettes suédoises
@@ -46,7 +46,7 @@ de:
   title: Köttbullar
   aka: [schwedische Hackbällchen, schwedische Fleischbällchen]
   shape: "{Den crumbs} {time} {im milk} quellen lassen. Mit {dem meat+onion+egg+allspice+salt} verkneten und mit nassen Händen {3 cm} große Bällchen rollen."
-  fry: "{Im butter} bei mittlerer Hitze {time} rundum bräunen und durchgaren, dabei die Pfanne rütteln. Herausnehmen."
+  fry: "Die Bällchen {im butter} bei mittlerer Hitze {time} rundum bräunen und durchgaren, dabei die Pfanne rütteln. Herausnehmen."
   sauce: "{Den flour} im Bratfett anschwitzen, {den stock+cream+soy} einrühren und {time} köcheln lassen. Die Bällchen in die Sauce geben."
   serve: "Mit {mashed-potato} und Preiselbeeren."
 it:

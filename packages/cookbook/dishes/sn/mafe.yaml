@@ -36,7 +36,7 @@ pt:
   aka: [ensopado de amendoim, caldo de mancarra]
   brown: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+paste} e refogue até escurecer."
   simmer: "Acrescente {o water+salt}, tampe e cozinhe por {time}."
-  thicken: "Dilua {o peanut} em uma concha de caldo e misture. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo amaciar e o óleo subir."
+  thicken: "Dilua {o peanut} em uma concha de caldo e misture. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo amaciar e o óleo subir à superfície."
   serve: "Sobre {rice}."
 fr:
   title: Mafé
@@ -50,7 +50,7 @@ de:
   aka: [westafrikanischer Erdnusseintopf, Erdnusseintopf]
   brown: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+paste} zugeben und dunkel rösten."
   simmer: "{Den water+salt} zufügen und zugedeckt {time} köcheln lassen."
-  thicken: "{Den peanut} mit einer Kelle Sud glatt rühren und zugeben. {Den sweet+carrot+chilli} einlegen und {time} sanft köcheln lassen, oft rühren, bis alles weich ist und sich Öl absetzt."
+  thicken: "{Den peanut} mit einer Kelle Sud glatt rühren und zugeben. {Den sweet+carrot+chilli} einlegen und {time} unter häufigem Rühren sanft köcheln lassen, bis alles weich ist und sich Öl absetzt."
   serve: "Auf {rice}."
 it:
   title: Mafé

@@ -16,7 +16,7 @@ steps: { scald: 2, steep: 2h }
 en:
   title: Curtido
   aka: [Salvadoran slaw]
-  scald: "Cover {the cabbage} with boiling water for {time}, then drain well."
+  scald: "Cover {the cabbage} with boiling water and leave for {time}, then drain well."
   steep: "Toss with {the carrot+onion+jalapeno+oregano+salt+vinegar+water}. Press into a jar and refrigerate for at least {time}."
   tips: "It is best the next day, and keeps for five days in the fridge."
 es:
@@ -43,4 +43,4 @@ it:
   title: Curtido salvadoregno
   scald: "Coprite {il cabbage} di acqua bollente per {time} e scolate bene."
   steep: "Mescolate con {il carrot+onion+jalapeno+oregano+salt+vinegar+water}. Pressate in un vaso e tenete in frigorifero almeno {time}."
-  tips: "È migliore il giorno dopo e al freddo dura cinque giorni."
+  tips: "È migliore il giorno dopo e in frigorifero si conserva per cinque giorni."

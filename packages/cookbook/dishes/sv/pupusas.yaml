@@ -14,7 +14,7 @@ items:
 steps: { dough: 5, shape: 10, cook: 4-5 + 12 }
 en:
   title: Pupusas
-  dough: "Knead {the masa+salt} with {the water} to a very soft dough that does not crack. Rest for {time}."
+  dough: "Knead {the masa+salt} with {the water} to make a very soft dough that does not crack. Rest for {time}."
   shape: "Wet your hands with water and {the oil}. Make two balls per person, hollow each into a cup and fill with {the beans+cheese}. Pinch shut and pat out {1 cm} thick."
   cook: "Cook on a griddle over a medium-high heat for {time} a side, until spotted brown and slightly puffed."
   serve: "With curtido and a thin {tomato.sg} sauce."
@@ -41,7 +41,7 @@ de:
   title: Pupusas
   dough: "{Den masa+salt} mit {dem water} zu einem sehr weichen, rissfreien Teig kneten. {time} ruhen lassen."
   shape: "Die Hände mit Wasser und {dem oil} benetzen. Pro Person zwei Kugeln formen, eindrücken und mit {dem beans+cheese} füllen. Verschließen und auf {1 cm} flach klopfen."
-  cook: "In einer heißen Pfanne je Seite {time} backen, bis sie braune Flecken haben und sich leicht wölben."
+  cook: "Die Fladen in einer heißen Pfanne je Seite {time} backen, bis sie braune Flecken haben und sich leicht wölben."
   serve: "Mit Curtido und {tomato-sauce}."
 it:
   title: Pupusas

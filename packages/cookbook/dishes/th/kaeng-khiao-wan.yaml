@@ -19,7 +19,7 @@ steps: { fry: 4, coat: 2, simmer: 12, finish: 1 }
 en:
   title: "Thai green curry"
   aka: [green curry, Thai green chicken curry, Thai curry]
-  fry: "Boil a ladleful of {the coconut} with {the oil} until thick. Add {the paste} and fry over a medium heat until fragrant and the fat separates, about {time} in all."
+  fry: "Boil a little of {the coconut} with {the oil} until thick. Add {the paste} and fry over a medium heat until fragrant and the fat separates, about {time} in all."
   coat: "Add {the chicken} and turn for {time} to coat."
   simmer: "Add the remaining {coconut}, then {the water+eggplant+leaf}. Simmer gently for {time}, until tender and cooked through."
   finish: "Season with {the fish+sugar}.[ Stir in {the basil} off the heat.]"

@@ -20,7 +20,7 @@ items:
 steps: { fry: 6, braise: 90, simmer: 25, finish: 2 }
 en:
   title: "Beef massaman curry"
-  fry: "Boil a ladleful of {the coconut} until thick. Add {the paste+cumin+cinnamon+cardamom} and fry over a medium heat until the oil separates."
+  fry: "Boil a little of {the coconut} until thick. Add {the paste+cumin+cinnamon+cardamom} and fry over a medium heat until the oil separates."
   braise: "Turn {the beef} in the paste, add {the water} and the remaining {coconut}, and simmer, partly covered, for {time}."
   simmer: "Add {the potato+onion+peanut+fish+sugar} and simmer for {time}, until everything is tender."
   finish: "Stir in {the tamarind} and taste: it should be rich, sweet and gently sour."
@@ -40,14 +40,14 @@ pt:
   fry: "Reduza uma concha de {coconut}. Junte {o paste+cumin+cinnamon+cardamom} e frite em fogo médio até a gordura se separar."
   braise: "Envolva {o beef}, acrescente {o water} e o resto {do coconut} e cozinhe em fogo baixo por {time}, com a panela semitampada."
   simmer: "Junte {o potato+onion+peanut+fish+sugar} e cozinhe por {time}, até tudo ficar macio."
-  finish: "Misture {o tamarind} e prove: deve ficar encorpado, doce e levemente ácido."
+  finish: "Misture {o tamarind} e prove: o molho deve ficar encorpado, doce e levemente ácido."
   tips: "Se encontrar pasta massaman pronta, use-a e dispense as especiarias."
   serve: "Com {jasmine-rice}."
 fr:
   title: "Curry massaman"
   aka: [bœuf massaman]
   fry: "Faites réduire une louche {de coconut}. Ajoutez {le paste+cumin+cinnamon+cardamom} et faites revenir à feu moyen jusqu'à ce que le gras se sépare."
-  braise: "Enrobez-y {le beef}, versez {le water} et le reste {du coconut} et laissez mijoter {time} à demi couvert."
+  braise: "Enrobez {le beef} de ce mélange, versez {le water} et le reste {du coconut} et laissez mijoter {time} à demi couvert."
   simmer: "Ajoutez {le potato+onion+peanut+fish+sugar} et poursuivez {time}, jusqu'à ce que tout soit tendre."
   finish: "Incorporez {le tamarind} et goûtez : la sauce doit être riche, douce et un peu acidulée."
   tips: "Avec une pâte massaman toute prête, omettez les épices sèches."

@@ -19,10 +19,10 @@ steps: { fry: 4, coat: 3, simmer: 10, finish: 1 }
 en:
   title: "Thai red curry"
   aka: [red curry]
-  fry: "Fry {the paste} in {the oil} over a medium heat, gradually adding a ladleful of {the coconut}, for {time}, until red oil beads on the surface."
+  fry: "Fry {the paste} in {the oil} over a medium heat, gradually adding a little of {the coconut}, for {time}, until red oil beads on the surface."
   coat: "Turn {the chicken} in the paste for {time}."
   simmer: "Add the remaining {coconut}, then {the water+bamboo+bell+leaf}. Simmer for {time}, until cooked through."
-  finish: "Season with {the fish+sugar}: salty first, with a little sweetness.[ Stir in {the basil}.]"
+  finish: "Season with {the fish+sugar}: the curry should taste mainly salty, with a little sweetness.[ Stir in {the basil}.]"
   tips: "The sauce is meant to be thin enough to soak into the rice."
   serve: "With {jasmine-rice}."
 es:
@@ -40,7 +40,7 @@ pt:
   fry: "Frite {o paste} {no oil} por {time} em fogo médio, juntando aos poucos uma concha de {coconut}, até soltar um óleo vermelho."
   coat: "Envolva {o chicken} nessa base por {time}."
   simmer: "Despeje o resto {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe ferver de leve por {time}, até cozinhar por completo."
-  finish: "Tempere com {o fish+sugar}: deve ficar salgado e só um pouco doce.[ Misture {o basil}.]"
+  finish: "Tempere com {o fish+sugar}: o molho deve ficar salgado e só um pouco doce.[ Misture {o basil}.]"
   tips: "O molho deve ser fluido, para embeber o arroz."
   serve: "Com {jasmine-rice}."
 fr:

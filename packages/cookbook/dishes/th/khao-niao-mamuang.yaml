@@ -16,8 +16,8 @@ en:
   title: "Mango sticky rice"
   aka: [sticky rice with mango]
   steam: "Steam {the rice} in a cloth-lined steamer for {time}, until translucent and tender."
-  warm: "Warm {the coconut} with {the sugar+salt} until dissolved, without boiling. Keep a ladleful back for the sauce."
-  absorb: "Stir the rest into the hot rice, cover and leave for {time} to absorb."
+  warm: "Warm {the coconut} with {the sugar+salt} until dissolved, without boiling. Keep a little back for the sauce."
+  absorb: "Stir the rest into the hot rice, cover and leave for {time} to absorb the liquid."
   plate: "[Simmer the sauce with {the starch}, mixed with a little water, until it thickens. ]Serve the rice with {the mango} and spoon the sauce over.[ Sprinkle with {the seeds}.]"
   tips: "Serve it just warm: chilling turns the grains hard."
 es:
@@ -33,7 +33,7 @@ pt:
   aka: [arroz doce tailandês com manga]
   steam: "Cozinhe {o rice} no vapor, sobre um pano, por {time}, até ficar translúcido e macio."
   warm: "Aqueça {o coconut} com {o sugar+salt} sem ferver. Reserve uma concha para a calda."
-  absorb: "Misture o resto ao arroz quente, tampe e deixe absorver por {time}."
+  absorb: "Misture o resto com o arroz quente, tampe e deixe absorver por {time}."
   plate: "[Dissolva {o starch} em um pouco de água e engrosse a calda no fogo. ]Sirva o arroz com {o mango} e regue com a calda.[ Polvilhe com {o seeds}.]"
   tips: "Sirva morno: o frio endurece os grãos."
 fr:
@@ -57,6 +57,6 @@ it:
   aka: [riso al cocco e mango]
   steam: "Cuocete {il rice} a vapore in un telo per {time}, finché è traslucido e tenero."
   warm: "Scaldate {il coconut} con {il sugar+salt} senza far bollire. Tenetene da parte un mestolo per la salsa."
-  absorb: "Mescolate il resto al riso caldo, coprite e fate assorbire {time}."
+  absorb: "Unite il resto al riso caldo, coprite e fate assorbire {time}."
   plate: "[Stemperate {il starch} in poca acqua e fate addensare la salsa sul fuoco. ]Servite il riso con {il mango} e nappate con la salsa.[ Cospargete con {il seeds}.]"
   tips: "Servite tiepido: il freddo indurisce i chicchi."

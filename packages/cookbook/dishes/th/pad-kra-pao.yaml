@@ -46,7 +46,7 @@ fr:
   title: "Pad kra pao"
   aka: [porc au basilic thaï, poulet au basilic thaï]
   pound: "Pilez grossièrement {le garlic+chilli}. Chauffez {le oil} au wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords croustillent, puis réservez.]"
-  fry: "Saisissez la pâte quelques secondes, ajoutez {le meat} et faites sauter {time} en émiettant, jusqu'à cuisson complète."
+  fry: "Saisissez le mélange pilé quelques secondes, ajoutez {le meat} et faites sauter {time} en émiettant, jusqu'à cuisson complète."
   finish: "Ajoutez {le oyster+soy+fish+sugar}, ainsi qu'un filet d'eau. Hors du feu, incorporez {le basil}.[ Posez {le egg} dessus.]"
   tips: "Si vous en trouvez, prenez du basilic sacré, plus poivré."
   serve: "Sur {du jasmine-rice}."

@@ -17,7 +17,7 @@ steps: { boil-noodles: "8, of noodles", fry: 4 + 3, char: 2, toss: 1 }
 en:
   title: "Pad see ew"
   aka: [Thai soy sauce noodles]
-  fry: "Heat half of {the oil} in a wok over a high heat. Fry {the meat+garlic} for {time}, until cooked through, then {the greens} for {time2}.[ Scramble in {the egg}.] Tip out."
+  fry: "Heat half of {the oil} in a wok over a high heat. Fry {the meat+garlic} for {time}, until cooked through, then add {the greens} and fry for {time2}.[ Add {the egg} and scramble.] Tip out."
   char: "Get the wok very hot with the remaining oil. Add {the noodles+soy+sweet}, toss once and leave for {time} to char in places."
   toss: "Return everything to the wok and toss[ with {the vinegar}]."
   tips: "Buy the widest noodles that you can find, and stir them as little as possible."
@@ -45,7 +45,7 @@ fr:
 de:
   title: "Pad See Ew"
   aka: [breite Thai-Nudeln]
-  fry: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den meat+garlic} {time} durchgaren, dann {den greens} {time2} mitbraten.[ {Den egg} darin stocken lassen.] Herausnehmen."
+  fry: "Die Hälfte {vom oil} im Wok stark erhitzen. {Den meat+garlic} {time} durchgaren, dann {den greens} {time2} mitbraten.[ {Den egg} darin stocken lassen.] Herausnehmen."
   char: "Das übrige Öl sehr stark erhitzen. {Den noodles+soy+sweet} zugeben, einmal schwenken und {time} ungestört anrösten."
   toss: "Alles zurück in den Wok geben und[ mit {dem vinegar}] durchschwenken."
   tips: "Möglichst breite Nudeln kaufen und wenig rühren."

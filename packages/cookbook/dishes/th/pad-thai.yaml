@@ -43,7 +43,7 @@ pt:
   fry: "Aqueça {o oil} em uma wok em fogo alto. Salteie {o shallot+tofu+shrimp} por {time}, até cozinhar por completo."
   toss: "Junte {o noodles} e o molho e mexa por {time}, até o molho ser absorvido; junte umas gotas de água se precisar."
   finish: "[Abra um espaço, mexa ali {o egg} e misture. ]Salteie mais um instante[ com {o sprout+green}].[ Finalize com {o peanut}.]"
-  tips: "Para mais gente, faça em levas: com a panela cheia, a massa fica empapada."
+  tips: "Para mais gente, prepare uma parte de cada vez: com a panela cheia, a massa fica empapada."
   serve: "Com gomos de {lime.sg} e {chilli-flakes}."
 fr:
   title: "Pad thaï"

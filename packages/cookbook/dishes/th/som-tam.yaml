@@ -17,8 +17,8 @@ steps: { pound: 7, dress: 1, toss: 2 }
 en:
   title: "Som tam"
   aka: [green papaya salad, Thai papaya salad]
-  pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Boil {the bean} for a few minutes, add and bruise.]"
-  dress: "Work in {the sugar+fish+lime} until dissolved, then lightly crush {the tomato}."
+  pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Boil {the bean} for a few minutes, then add to the mortar and bruise.]"
+  dress: "Work in {the sugar+fish+lime} until dissolved, then add and lightly crush {the tomato}."
   toss: "Add {the papaya}, pounding lightly and turning with a spoon until coated but still crunchy.[ Scatter with {the peanut}.]"
   tips: "A bowl and the end of a rolling pin do the job of a mortar."
   serve: "With {glutinous-rice}."

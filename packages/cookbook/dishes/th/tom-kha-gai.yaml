@@ -37,7 +37,7 @@ pt:
   infuse: "Ferva {o stock} com {o galangal+grass+leaf+chilli} por {time}."
   simmer: "Junte {o coconut+chicken+mushroom} e deixe em fogo bem baixo por {time}, até cozinhar por completo."
   finish: "Fora do fogo, tempere com {o fish+sugar+lime}.[ Salpique {o cilantro}.] Os aromáticos fibrosos não se comem."
-  tips: "Se ferver forte, a sopa talha."
+  tips: "Se ferver com força, a sopa talha."
 fr:
   title: "Tom kha kaï"
   aka: [soupe thaïe au lait de coco]
@@ -56,7 +56,7 @@ it:
   title: "Tom kha gai"
   aka: [zuppa thailandese al cocco]
   infuse: "Fate sobbollire {il stock} per {time} con {il galangal+grass+leaf+chilli}."
-  simmer: "Unite {il coconut+chicken+mushroom} e lasciate {time} a fuoco dolcissimo, fino a cottura completa."
+  simmer: "Unite {il coconut+chicken+mushroom} e proseguite per {time} a fuoco bassissimo, fino a cottura completa."
   finish: "A fuoco spento condite con {il fish+sugar+lime}.[ Cospargete con {il cilantro}.] Gli aromi legnosi non si mangiano."
   tips: "Se bolle forte, la zuppa si separa."
 variants:

@@ -57,6 +57,6 @@ it:
   title: "Zuppa tom yum"
   aka: [zuppa thailandese piccante]
   infuse: "Fate sobbollire {il stock} per {time} con {il grass+galangal+leaf+chilli}."
-  simmer: "Unite {il mushroom+tomato} e cuocete {time}. Aggiungete {il shrimp} e lasciate {time2}, finché la polpa è opaca."
+  simmer: "Unite {il mushroom+tomato} e cuocete {time}. Aggiungete {il shrimp} e proseguite per {time2}, finché la polpa è opaca."
   finish: "A fuoco spento condite con {il fish+sugar+lime}: la zuppa deve essere decisamente acidula.[ Unite {il cilantro}.] Gli aromi legnosi non si mangiano."
   tips: "Se avete teste e gusci, fateli prima bollire nel brodo e filtrate."

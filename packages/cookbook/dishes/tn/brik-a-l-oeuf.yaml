@@ -30,7 +30,7 @@ es:
   fry: "Desliza enseguida el brik en el aceite, presiona los bordes y fríelo por ambos lados hasta que se dore y cuaje la clara. Escurre."
   tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freírla."
 pt:
-  title: Brik tunisiano
+  title: Brik da Tunísia
   aka: [brik de ovo, brik de atum]
   mix: "Misture {o tuna+onion+parsley+caper} e tempere com {salt}."
   heat: "Aqueça bem {o oil} em uma frigideira larga."
@@ -50,7 +50,7 @@ de:
   aka: [Brik mit Ei, Brik mit Thunfisch]
   mix: "{Den tuna+onion+parsley+caper} mischen und mit {salt} würzen."
   heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
-  fill: "Einzeln arbeiten: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und das Blatt zum Dreieck falten."
+  fill: "Jedes Brik einzeln füllen: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und das Blatt zum Dreieck falten."
   fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Eiweiß fest ist. Abtropfen lassen."
   tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
 it:

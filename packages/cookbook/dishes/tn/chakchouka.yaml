@@ -21,7 +21,7 @@ en:
   soften: "Soften {the onion+bell} in {the oil} in a frying pan over a medium heat for {time}, then stir in {the garlic+cumin+harissa}."
   simmer: "Add {the tomato+salt} and simmer for {time}, until a spoon leaves a trail."
   poach: "Make hollows and crack in {the egg}. Cover and cook gently for {time}, until the whites are set."
-  serve: "From the pan, with {bread}."
+  serve: "Straight from the pan, with {bread}."
 es:
   title: Shakshuka
   soften: "Sofríe {el onion+bell} en {el oil} {time} a fuego medio e incorpora {el garlic+cumin+harissa}."

@@ -36,7 +36,7 @@ pt:
   layer: "Corte {o filo} na medida de uma forma de {pan 20x30}. Empilhe metade das folhas, pincelando cada uma com {o butter}. Espalhe {o nuts} e cubra do mesmo modo com o resto."
   bake: "Corte em losangos até o fundo, regue com o que sobrou {do butter} e asse por {time}, até dourar bem."
   steep: "Despeje a calda fria sobre o doce quente e deixe sem cobrir por pelo menos {time}."
-  tips: "Guarde em temperatura ambiente: na geladeira, amolece."
+  tips: "Guarde o doce em temperatura ambiente: na geladeira, amolece."
 fr:
   title: "Baklava"
   aka: [baklavas, baklava turc]
@@ -57,7 +57,7 @@ it:
   title: "Baklava"
   aka: [baklava turca]
   syrup: "Fate sobbollire {il sugar+water} per {time}, unite {il lemon} e lasciate raffreddare del tutto."
-  layer: "Rifilate {il filo} a misura di una teglia da {pan 20x30}. Sovrapponete metà dei fogli, spennellando ognuno con {il butter}. Distribuite {il nuts} e coprite allo stesso modo con il resto."
+  layer: "Rifilate {il filo} per adattare i fogli a una teglia da {pan 20x30}. Sovrapponete metà dei fogli, spennellando ognuno con {il butter}. Distribuite {il nuts} e coprite allo stesso modo con il resto."
   bake: "Tagliate a rombi fino in fondo, irrorate con il resto {del butter} e infornate per {time}, fino a doratura intensa."
-  steep: "Versate lo sciroppo freddo sul dolce bollente e lasciate scoperto almeno {time}."
+  steep: "Versate lo sciroppo freddo sul dolce bollente e lasciatelo riposare, scoperto, per almeno {time}."
   tips: "Conservate a temperatura ambiente: in frigorifero si ammolla."

@@ -21,7 +21,7 @@ steps: { heat-oven: 180C, knead: 6, bake: 45 + 20, crisp: 5, fill: 5 }
 en:
   title: "Homemade doner kebab"
   aka: [doner]
-  knead: "Squeeze {the onion} dry. Knead with {the meat+cumin+paprika+oregano+salt}, a spoonful of {the yogurt} and most of {the garlic} for {time}, until very sticky."
+  knead: "Squeeze {the onion} dry. Knead with {the meat+cumin+paprika+oregano+salt}, a little of {the yogurt} and most of {the garlic} for {time}, until very sticky."
   bake: "Press into a dense log, wrap tightly in foil and bake in a tin for {time}, until cooked through. Rest for {time2}."
   crisp: "Shave into thin slices and fry in {the oil} over a high heat until the edges are crisp."
   fill: "Stir the remaining {garlic} into the rest of {the yogurt}. Warm {the bread} and fill with the meat and the sauce, then {the lettuce+tomato}."
@@ -49,7 +49,7 @@ fr:
   bake: "Formez un rouleau compact, serrez-le dans de l'aluminium et enfournez {time} dans un plat, jusqu'à ce qu'il soit cuit à cœur. Laissez reposer {time2}."
   crisp: "Taillez-le en fines lamelles et saisissez-les dans {le oil} à feu vif, jusqu'à ce que les bords croustillent."
   fill: "Mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et garnissez avec la viande et la sauce, puis {le lettuce+tomato}."
-  tips: "Après une nuit au frais, la viande se tranche encore plus fin."
+  tips: "Après une nuit au frais, la viande se tranche encore plus finement."
 de:
   title: "Selbst gemachter Döner"
   aka: [Döner selber machen, Dönerfleisch, Kebap]
@@ -61,7 +61,7 @@ de:
 it:
   title: "Döner kebab fatto in casa"
   aka: [kebab fatto in casa]
-  knead: "Strizzate {il onion}. Impastate {time} con {il meat+cumin+paprika+oregano+salt}, un cucchiaio di {yogurt} e gran parte {del garlic}, finché il composto lega."
+  knead: "Strizzate {il onion}. Impastate {time} con {il meat+cumin+paprika+oregano+salt}, un cucchiaio di {yogurt} e gran parte {del garlic}, finché il composto è ben legato."
   bake: "Formate un cilindro compatto, stringetelo nell'alluminio e infornate in una teglia per {time}, finché il rotolo è ben cotto. Fate riposare {time2}."
   crisp: "Tagliatelo a fettine sottili e rosolatele {nel oil} a fuoco vivo, finché i bordi sono croccanti."
   fill: "Mescolate il resto {del yogurt+garlic}. Scaldate {il bread} e farcite con la carne e la salsa, poi con {il lettuce+tomato}."

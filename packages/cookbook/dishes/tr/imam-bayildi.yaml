@@ -35,9 +35,9 @@ pt:
   aka: [berinjela recheada turca]
   fry: "Descasque {o eggplant} em listras. Frite sem cortar em metade {do oil} por {time}, em fogo médio e virando, até dourar."
   filling: "Refogue {o onion+garlic} no resto do azeite por {time}, sem dourar. Junte {o tomato+sugar+salt} e cozinhe por {time2}."
-  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Arrume em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
+  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Disponha em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
   cool: "Deixe esfriar na panela e sirva em temperatura ambiente[, com {o parsley}]."
-  tips: "Escolha as pequenas e finas e, se puder, faça na véspera."
+  tips: "Escolha as pequenas e finas e, se puder, faça o prato na véspera."
 fr:
   title: "İmam bayıldı"
   aka: [aubergines farcies à la turque]
@@ -61,4 +61,4 @@ it:
   filling: "Stufate {il onion+garlic} nell'olio rimasto per {time}, senza far colorire. Unite {il tomato+sugar+salt} e cuocete {time2}."
   simmer: "Incidete {il eggplant} per il lungo, allargate il taglio e farcite. {eggplant=Disponetelo} in un tegame con {il water}, coprite e cuocete {time} a fuoco dolce, finché tutto è morbidissimo."
   cool: "Fate raffreddare nel tegame e servite a temperatura ambiente[, con {il parsley}]."
-  tips: "Sceglietele piccole e affusolate e, se potete, preparatele il giorno prima."
+  tips: "Scegliete ortaggi piccoli e affusolati e, se potete, preparate il piatto il giorno prima."

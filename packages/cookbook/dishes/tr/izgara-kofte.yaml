@@ -36,15 +36,15 @@ pt:
   title: "Köfte turco"
   aka: [kafta turca, cafta, almôndegas turcas]
   knead: "Esprema bem {o onion}. Sove com {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} por {time}, até ficar homogêneo."
-  shape: "Com as mãos molhadas, modele ovais achatados com {1.5 cm} de espessura. Leve à geladeira por {time2}."
+  shape: "Com as mãos molhadas, modele bolinhos ovais e achatados, com {1.5 cm} de espessura. Leve à geladeira por {time2}."
   grill: "Pincele com {o oil} e grelhe em uma chapa quente por {time}, virando uma vez, até dourar e cozinhar por completo."
-  tips: "Amassar bem deixa a carne firme e evita rachaduras."
+  tips: "Amassar bem deixa a carne firme e evita que rache."
   serve: "Com {bulgur}, {tomato.sg} e {yogurt}."
 fr:
   title: "Köfte"
   aka: [boulettes turques]
   knead: "Pressez bien {le onion}. Pétrissez {time} avec {le meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, jusqu'à ce que la farce colle."
-  shape: "Les mains mouillées, formez de petits ovales plats de {1.5 cm} d'épaisseur. Laissez {time2} au frais."
+  shape: "Les mains mouillées, formez de petits ovales plats de {1.5 cm} d'épaisseur. Laissez reposer {time2} au frais."
   grill: "Badigeonnez-les {de oil} et faites-les griller {time} à feu vif, en retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
   tips: "Un long pétrissage empêche les köfte de se fendre."
   serve: "Avec {du bulgur}, {du tomato} et {du yogurt}."
@@ -52,14 +52,14 @@ de:
   title: "Köfte"
   aka: [türkische Frikadellen, türkische Hackbällchen]
   knead: "{Den onion} gut ausdrücken. Mit {dem meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} {time} kneten, bis die Masse klebt."
-  shape: "Mit nassen Händen zu flachen, {1.5 cm} dicken Ovalen formen und {time2} kalt stellen."
-  grill: "Mit {dem oil} bestreichen und bei starker Hitze {time} grillen, einmal wenden, bis die Köfte gebräunt und durchgegart sind."
+  shape: "Die Masse mit nassen Händen zu flachen, {1.5 cm} dicken Ovalen formen und {time2} kalt stellen."
+  grill: "Die Köfte mit {dem oil} bestreichen und bei starker Hitze {time} grillen, bis sie gebräunt und durchgegart sind, dabei einmal wenden."
   tips: "Langes Kneten macht die Masse elastisch und verhindert Risse."
   serve: "Mit {bulgur}, {tomato} und {yogurt}."
 it:
   title: "Köfte"
   aka: [polpette turche]
-  knead: "Strizzate bene {il onion}. Impastate {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto lega."
+  knead: "Strizzate bene {il onion}. Impastate {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto è ben legato."
   shape: "Con le mani bagnate formate piccoli ovali piatti, spessi {1.5 cm}. Lasciate {time2} in frigorifero."
   grill: "Spennellateli con {il oil} e grigliateli {time} a fuoco vivo, girando una volta, finché sono dorati e ben cotti."
   tips: "Impastare a lungo li rende elastici ed evita le crepe."

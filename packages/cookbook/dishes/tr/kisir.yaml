@@ -23,7 +23,7 @@ en:
   swell: "Pour {the water} over {the bulgur+salt}, cover and leave for {time}, until tender."
   knead: "Add {the paste+red+cumin+oil} and rub through with your hands until every grain is red."
   fold: "Once cooled a little, fold in {the green+parsley+cucumber+lemon+molasses}."
-  tips: "Buy the fine grade, sold as köftelik: coarse grains need boiling."
+  tips: "Buy fine bulgur, sold as köftelik: coarse grains need boiling."
   serve: "Scooped up in {lettuce.sg} leaves."
 es:
   title: "Kısır"
@@ -39,7 +39,7 @@ pt:
   swell: "Despeje {o water} sobre {o bulgur+salt}, tampe e deixe por {time}, até amaciar."
   knead: "Junte {o paste+red+cumin+oil} e esfregue com as mãos até todos os grãos ficarem vermelhos."
   fold: "Deixe amornar e misture {o green+parsley+cucumber+lemon+molasses}."
-  tips: "Compre o de grão fino: o grosso precisa ser fervido."
+  tips: "Compre bulgur de grão fino: o grosso tem de ser fervido."
   serve: "Em folhas de {lettuce}."
 fr:
   title: "Kısır"
@@ -63,5 +63,5 @@ it:
   swell: "Versate {il water} {sul bulgur+salt}, coprite e fate gonfiare {time}."
   knead: "Unite {il paste+red+cumin+oil} e sfregate con le mani finché ogni chicco è rosso."
   fold: "Fate intiepidire e incorporate {il green+parsley+cucumber+lemon+molasses}."
-  tips: "Scegliete la grana fine: quella grossa va lessata."
+  tips: "Scegliete la varietà a grana fine: quella a grana grossa va lessata."
   serve: "In foglie di {lettuce}."

@@ -23,7 +23,7 @@ en:
   title: "Lahmacun"
   aka: [Turkish pizza]
   dough: "Knead {the flour+yeast+water} with half of {the salt} for {time}, until smooth."
-  topping: "Chop {the onion+tomato+bell+garlic+parsley} very finely and drain off the juice. Work into {the meat} with {the paste+flakes}, plus the remaining salt, to a spreadable paste."
+  topping: "Chop {the onion+tomato+bell+garlic+parsley} very finely and drain off the juice. Work into {the meat} with {the paste+flakes}, plus the remaining salt, to make a spreadable paste."
   shape: "Heat a baking tray in the oven. Roll egg-sized pieces of dough out to {2 mm} thick on baking paper and spread the topping thinly, right to the edge."
   bake: "Bake in batches on the hot tray for {time} each, until the meat is cooked through and the rim is spotted. Stack under a cloth."
   tips: "Take them out while they still bend."
@@ -42,7 +42,7 @@ pt:
   aka: [pizza turca]
   dough: "Sove {o flour+yeast+water} com metade {do salt} por {time}, até a massa ficar lisa."
   topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Junte o resto do sal e misture com {o meat+paste+flakes} até formar uma pasta."
-  shape: "Aqueça uma assadeira no forno. Estenda bolinhas de massa até ficarem com {2 mm} de espessura sobre papel-manteiga e espalhe uma camada fina de carne até a borda."
+  shape: "Aqueça uma assadeira no forno. Sobre papel-manteiga, estenda bolinhas de massa até ficarem com {2 mm} de espessura e espalhe uma camada fina de carne até a borda."
   bake: "Asse poucos de cada vez na assadeira quente por {time}, até a carne cozinhar por completo. Empilhe sob um pano."
   tips: "Tire-os do forno enquanto ainda estão flexíveis."
   serve: "Enrolado com {parsley}, {onion.sg} e gotas de {lemon.sg}."
@@ -50,7 +50,7 @@ fr:
   title: "Lahmacun"
   aka: [pizza turque]
   dough: "Pétrissez {le flour+yeast+water} avec la moitié {du salt} pendant {time}, jusqu'à obtenir une pâte lisse."
-  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, pour obtenir une farce à tartiner."
+  topping: "Hachez très finement {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, pour obtenir une farce à tartiner."
   shape: "Chauffez une plaque au four. Étalez de petites boules de pâte sur {2 mm}, sur du papier cuisson, et couvrez d'une fine couche de farce jusqu'au bord."
   bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
   tips: "Sortez les lahmacuns tant qu'ils sont encore souples."
@@ -61,8 +61,8 @@ de:
   dough: "{Den flour+yeast+water} mit der Hälfte {vom salt} {time} glatt kneten."
   topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} sowie dem übrigen Salz streichfähig verkneten."
   shape: "Ein Blech im Ofen erhitzen. Den Teig in kleine Kugeln teilen, auf Backpapier {2 mm} dünn ausrollen und bis zum Rand dünn mit der Masse bestreichen."
-  bake: "Nacheinander auf dem heißen Blech je {time} backen, bis das Fleisch durchgegart ist. Unter einem Tuch stapeln."
-  tips: "Herausnehmen, solange sich die Fladen noch biegen lassen."
+  bake: "Die Fladen nacheinander auf dem heißen Blech je {time} backen, bis das Fleisch durchgegart ist. Unter einem Tuch stapeln."
+  tips: "Die Fladen aus dem Ofen nehmen, solange sie sich noch biegen lassen."
   serve: "Mit {parsley}, {onion.sg} und einem Spritzer {lemon.sg} aufgerollt."
 it:
   title: "Lahmacun"
@@ -71,5 +71,5 @@ it:
   topping: "Tritate molto finemente {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes} e con il sale rimasto."
   shape: "Scaldate una teglia in forno. Stendete delle palline di pasta a {2 mm} su carta forno e spalmate un velo di carne fino al bordo."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché la carne è ben cotta. Impilate i lahmacun sotto un telo."
-  tips: "Sfornateli quando si piegano ancora."
+  tips: "Sfornateli quando sono ancora flessibili."
   serve: "Arrotolato con {parsley}, {onion.sg} e qualche goccia di {lemon.sg}."

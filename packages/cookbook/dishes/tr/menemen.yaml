@@ -20,7 +20,7 @@ en:
   simmer: "Add {the tomato+salt} and cook for {time}, until collapsed but still juicy."
   set: "Break in {the egg} and stir slowly over a low heat for {time}, until softly set.[ Sprinkle with {the flakes}.]"
   tips: "Take it off the heat a little early: the pan finishes the job."
-  serve: "From the pan, with {bread}."
+  serve: "Straight from the pan, with {bread}."
 es:
   title: "Menemen"
   aka: [huevos revueltos turcos]
@@ -33,7 +33,7 @@ pt:
   title: "Menemen"
   aka: [ovos mexidos turcos]
   soften: "Refogue {o bell+onion} {no oil} por {time} em fogo médio."
-  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até desmanchar sem secar."
+  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até obter um molho, sem deixar secar."
   set: "Quebre {o egg} na frigideira e mexa devagar por {time} em fogo baixo, até firmar de leve.[ Polvilhe com {o flakes}.]"
   tips: "Tire do fogo um pouco antes: o calor da frigideira faz o resto."
   serve: "Na frigideira, com {bread}."
@@ -59,5 +59,5 @@ it:
   soften: "Fate appassire {il bell+onion} {nel oil} per {time} a fuoco medio."
   simmer: "Unite {il tomato+salt} e cuocete {time}, fino ad avere un sugo morbido."
   set: "Rompetevi {il egg} e mescolate piano per {time} a fuoco dolce, finché il composto è appena rappreso.[ Cospargete con {il flakes}.]"
-  tips: "Togliete dal fuoco un po' prima: la padella finisce la cottura."
+  tips: "Togliete dal fuoco un po' prima: il calore della padella completa la cottura."
   serve: "In padella, con {bread}."

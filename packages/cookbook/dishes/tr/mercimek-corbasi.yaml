@@ -20,7 +20,7 @@ en:
   title: "Turkish red lentil soup"
   aka: [Turkish lentil soup]
   soften: "Soften {the onion+carrot} in half of {the butter} for {time}, then stir in {the paste+cumin}."
-  simmer: "Add {the lentil+stock}. Bring to the boil, skim and simmer for {time}, until falling apart."
+  simmer: "Add {the lentil+stock}. Bring to the boil, skim and simmer for {time}, until the lentils are falling apart."
   blend: "Blend until velvety, thin with hot water if needed and season with {salt}."
   sizzle: "Heat the remaining {butter}, stir in {the flakes} off the heat and drizzle over each bowl.[ Serve with {the lemon}.]"
   tips: "A pinch of dried {mint} in the sizzling fat is traditional too."
@@ -36,7 +36,7 @@ pt:
   title: "Sopa turca de lentilha vermelha"
   aka: [sopa de lentilha turca]
   soften: "Refogue {o onion+carrot} em metade {do butter} por {time} e misture {o paste+cumin}."
-  simmer: "Junte {o lentil+stock}. Ferva, retire a espuma e cozinhe por {time}, até desmanchar."
+  simmer: "Junte {o lentil+stock}. Ferva, retire a espuma e cozinhe por {time}, até os grãos se desfazerem."
   blend: "Triture até a sopa ficar aveludada, dilua com água quente se precisar e acerte {o salt}."
   sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato.[ Sirva com {o lemon}.]"
   tips: "Também é tradicional juntar {mint} seca à gordura quente."

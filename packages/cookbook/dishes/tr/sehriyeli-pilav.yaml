@@ -14,7 +14,7 @@ en:
   title: "Turkish rice pilaf"
   aka: [Turkish rice, rice pilaf, vermicelli rice, Lebanese rice]
   toast: "Wash {the rice} until the water runs clear and drain well. Stir {the orzo} in {the butter} over a medium heat for {time}, until nut-brown, then add the rice and stir for {time2}."
-  simmer: "Add {the stock+salt} and bring to the boil. Cover and cook on the lowest heat for {time}, until absorbed."
+  simmer: "Add {the stock+salt} and bring to the boil. Cover and cook on the lowest heat for {time}, until the liquid is absorbed."
   rest: "Put a cloth under the lid and rest off the heat for {time}. Fluff with a fork."
   tips: "Do not stir once the liquid is in, or the grains stick together."
 es:

@@ -16,7 +16,7 @@ en:
   mix: "Mash {the feta} with {the parsley+pepper}."
   roll: "Cut {the filo} into long triangles, doubled if very thin. Put a little filling along each wide end, fold in the sides, roll up tightly and seal the tip with water."
   fry: "Heat {1 cm} of {the oil} over a medium heat and fry in batches for {time}, turning, until golden. Drain on kitchen paper."
-  tips: "Keep the waiting sheets under a damp cloth. Turkish yufka is the easiest to roll."
+  tips: "Keep the unused sheets under a damp cloth. Turkish yufka is the easiest to roll."
 es:
   title: "Sigara böreği"
   aka: [rollitos turcos de queso]

@@ -22,7 +22,7 @@ steps: { dough: 5, rise: 90, channa: "5 + 25, during", heat-frying-oil: "5, 190C
 en:
   title: Trinidad doubles
   dough: "Work {the flour+yeast+turmeric+warm} with half of {the salt} into a soft, sticky dough."
-  channa: "Fry {the onion+garlic+curry} in a spoonful of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some, until soft and thick."
+  channa: "Fry {the onion+garlic+curry} in a little of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some of the chickpeas, until soft and thick."
   fry: "With greased hands, pat out two very thin {12 cm} rounds per person. Fry one at a time for a few seconds a side, until puffed, and stack under a cloth."
   build: "Overlap the breads in pairs and top with the stew[ and {the sauce}]."
   tips: "The bara should be pale and floppy, not crisp: take them out before they brown."
@@ -39,7 +39,7 @@ pt:
   title: Doubles de Trinidad
   dough: "Amasse {o flour+yeast+turmeric+warm} com metade {do salt} até obter uma massa mole e pegajosa."
   channa: "Refogue {o onion+garlic+curry} em uma colher {do oil} por {time}. Junte {o chickpea+water} com o restante {do salt} e cozinhe por {time2}, amassando uma parte, até engrossar."
-  fry: "Com as mãos untadas, estenda dois discos bem finos de {12 cm} por pessoa. Frite um por vez, alguns segundos de cada lado, até inchar, e empilhe sob um pano."
+  fry: "Com as mãos untadas, estenda dois discos bem finos de {12 cm} por pessoa. Frite um de cada vez, alguns segundos de cada lado, até inchar, e empilhe sob um pano."
   build: "Sobreponha os discos aos pares e cubra com o recheio[ e {o sauce}]."
   tips: "Os bara devem ficar claros e maleáveis, não crocantes: retire-os antes de dourarem."
   serve: "Com {cucumber.sg} em tirinhas e chutney de tamarindo."
@@ -65,5 +65,5 @@ it:
   channa: "Soffriggete {il onion+garlic+curry} per {time} in un cucchiaio {del oil}. Unite {il chickpea+water} con il resto {del salt} e fate addensare {time2}, schiacciando un po'."
   fry: "Con le mani unte stendete due dischi sottilissimi di {12 cm} a persona. Friggeteli uno alla volta, pochi secondi per lato, e impilateli sotto un telo."
   build: "Sovrapponete i dischi a coppie e completate con il ripieno[ e {il sauce}]."
-  tips: "I bara devono restare chiari e morbidi, non croccanti: scolateli prima che dorino."
+  tips: "I bara devono restare chiari e morbidi, non croccanti: scolateli prima che si dorino."
   serve: "Con {cucumber.sg} a julienne e chutney di tamarindo."

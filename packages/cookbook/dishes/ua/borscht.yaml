@@ -22,7 +22,7 @@ steps: { fry: 5 + 15, simmer: "10 + 8, during", join: 5, rest: 15 }
 en:
   title: Ukrainian borscht
   aka: [beetroot soup]
-  fry: "Soften {the onion+carrot} in {the oil} for {time}. Add {the beet+paste+vinegar}, plus a ladleful of water, cover and stew gently for {time2}."
+  fry: "Soften {the onion+carrot} in {the oil} for {time}. Add {the beet+paste+vinegar}, plus a little water, cover and stew gently for {time2}."
   simmer: "Meanwhile simmer {the potato} in {the stock} for {time}. Add {the cabbage} and cook for {time2}."
   join: "Tip in the stewed vegetables and simmer very gently for {time}. Stir in {the garlic} and season with {salt}."
   rest: "Cover and leave off the heat for {time}.[ Serve with {the cream+dill}.]"
@@ -42,7 +42,7 @@ pt:
   simmer: "Enquanto isso, cozinhe {o potato} {no stock} por {time}. Acrescente {o cabbage} e cozinhe por mais {time2}."
   join: "Junte o refogado e cozinhe em fogo baixo por {time}. Misture {o garlic} e acerte {o salt}."
   rest: "Tampe e deixe descansar por {time} fora do fogo.[ Sirva com {o cream+dill}.]"
-  tips: "Não deixe ferver forte no fim, ou a sopa perde a cor vermelha."
+  tips: "Não deixe ferver com força no fim, ou a sopa perde a cor vermelha."
 fr:
   title: Bortsch ukrainien
   aka: [bortsch, bortch]

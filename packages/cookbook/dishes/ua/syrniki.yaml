@@ -16,7 +16,7 @@ en:
   title: Syrniki
   aka: [curd cheese pancakes]
   mix: "Squeeze {the quark} dry in a cloth and mash with {the egg+sugar+salt+raisin}, plus two thirds of {the flour}."
-  shape: "Shape patties {2 cm} thick and dust with the rest of {the flour}."
+  shape: "Shape into patties {2 cm} thick and dust with the rest of {the flour}."
   fry: "Fry in {the oil} over a medium-low heat for {time}. Turn, cover and cook for {time2}, until golden and springy."
   serve: "With {sour-cream} and {jam}."
 es:
@@ -44,8 +44,8 @@ de:
   title: Syrniki
   aka: [Quarkpuffer, Quarktaler]
   mix: "{Den quark} in einem Tuch ausdrücken und mit {dem egg+sugar+salt+raisin} sowie zwei Dritteln {flour} vermengen."
-  shape: "{2 cm} dicke Taler formen und im Rest {flour} wenden."
-  fry: "{Im oil} bei mäßiger Hitze {time} goldbraun braten. Wenden und zugedeckt {time2} fertig garen."
+  shape: "Aus der Masse {2 cm} dicke Taler formen und im Rest {flour} wenden."
+  fry: "Die Taler {im oil} bei mäßiger Hitze {time} goldbraun braten. Wenden und zugedeckt {time2} fertig garen."
   serve: "Mit {sour-cream} und {jam}."
 it:
   title: Syrniki

@@ -41,7 +41,7 @@ pt:
   close: "Estenda o outro disco, cubra, aperte a borda e faça alguns cortes para o vapor sair."
   bake: "Asse na parte baixa do forno por {time} e depois a {temp} por {time2}, até dourar e o recheio borbulhar."
   rest: "Deixe esfriar por {time} para o recheio firmar."
-  tips: "Misture variedades ácidas e doces, e ponha uma assadeira por baixo."
+  tips: "Misture variedades ácidas e doces, e ponha uma assadeira por baixo da forma."
 pt-PT: { title: Tarte de maçã americana }
 fr:
   title: Apple pie américaine
@@ -55,10 +55,10 @@ fr:
 de:
   title: Amerikanischer Apple Pie
   aka: [amerikanischer Apfelkuchen]
-  dough: "{Den butter} mit {dem flour+salt} grob verreiben. Mit {dem water} zusammenfügen, halbieren, flach drücken und {time2} kühlen."
+  dough: "{Den butter} mit {dem flour+salt} grob verreiben. Mit {dem water} rasch zu einem Teig verkneten, diesen halbieren, flach drücken und {time2} kühlen."
   fill: "Eine Hälfte ausrollen und eine Pieform ({pan 23}) damit auslegen. {Den apple} mit {dem sugar+cornstarch+cinnamon+lemon} mischen und dicht einschichten."
   close: "Den übrigen Teig ausrollen, auflegen, den Rand zusammendrücken und den Deckel einschneiden."
-  bake: "Unten im Ofen {time} backen, dann {time2} bei {temp}, bis der Teig goldbraun ist und der Saft blubbert."
+  bake: "Den Pie unten im Ofen {time} backen, dann {time2} bei {temp}, bis der Teig goldbraun ist und der Saft blubbert."
   rest: "{time} abkühlen lassen, damit die Füllung fest wird."
   tips: "Säuerliche und süße Sorten mischen und ein Blech unter die Form schieben."
 it:

@@ -36,10 +36,10 @@ pt:
   title: Cinnamon rolls (rolinhos de canela)
   aka: [rolinhos de canela, rolos de canela]
   knead: "Misture {o flour+yeast+milk+eggs+salt} com um quarto {do sugar}. Junte metade {do butter} e sove por {time}, até a massa ficar elástica."
-  roll: "Estenda-a em um retângulo de {5 mm} de espessura e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
+  roll: "Estenda-a em um retângulo de {5 mm} de espessura e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe-as crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
   bake: "Asse por {time}, até dourar de leve."
   ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe sobre os rolinhos mornos."
-  tips: "Corte com uma linha para não amassar a espiral."
+  tips: "Corte com uma linha para não achatar a espiral."
 fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
@@ -53,14 +53,14 @@ de:
   aka: [amerikanische Zimtschnecken]
   knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und {time} geschmeidig kneten."
   roll: "Den Teig {5 mm} dick zu einem Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
-  bake: "{time} hell goldbraun backen."
+  bake: "Die Schnecken {time} hell goldbraun backen."
   ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Rollen streichen."
-  tips: "Mit einem Faden geschnitten bleibt die Spirale rund."
+  tips: "Die Rolle mit einem Faden schneiden, dann bleiben die Scheiben rund."
 it:
   title: Cinnamon rolls
   aka: [girelle alla cannella]
   knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate per {time}, finché la massa è elastica."
-  roll: "Stendete un rettangolo di {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare per {time2}, coperte, in una teglia unta da {pan 23x33}."
+  roll: "Stendete un rettangolo spesso {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare per {time2}, coperte, in una teglia unta da {pan 23x33}."
   bake: "Infornate per {time}, fino a leggera doratura."
   ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate la glassa sulle girelle tiepide."
   tips: "Tagliate con un filo per non schiacciare la spirale."

@@ -18,7 +18,7 @@ en:
   soften: "Soften {the onion} in {the oil} over a medium heat for {time}, until golden. Push to one side."
   brown: "Add {the sausage} and turn for {time}, until browned and piping hot."
   build: "Warm {the bun} in the pan, fill and top with {the onion+mustard+ketchup+relish}."
-  tips: "A few shallow slashes give more crisp edges."
+  tips: "A few shallow slashes give extra crispy edges."
 es:
   title: "Hot dogs americanos"
   aka: [perrito caliente, perritos calientes, perro caliente, pancho, jochos]
@@ -49,6 +49,6 @@ de:
 it:
   title: "Hot dog americani"
   soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
-  brown: "Unite {il sausage} e rosolate per {time}, girando, per scaldare bene il cuore."
+  brown: "Unite {il sausage} e rosolate per {time}, girando, finché anche l'interno è ben caldo."
   build: "Scaldate {il bun} in padella, {bun=farcitelo} e completate con {il onion+mustard+ketchup+relish}."
-  tips: "Qualche incisione leggera dà più crosticina."
+  tips: "Qualche incisione leggera favorisce la formazione della crosticina."

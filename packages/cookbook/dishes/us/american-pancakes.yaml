@@ -31,8 +31,8 @@ pt:
   title: Panqueca americana
   aka: [panquecas americanas, panquecas fofas]
   mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs}, depois a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
-  fry: "Unte uma frigideira em fogo médio com o restante {do butter} e despeje pequenas conchas de massa. Vire quando as bolhas estourarem e doure o outro lado.[ Empilhe e regue com {o maple-syrup}.]"
-  tips: "Deixe os grumos: massa muito batida não cresce."
+  fry: "Unte uma frigideira em fogo médio com o restante {do butter} e despeje pequenas conchas de massa. Vire quando as bolhas se abrirem e doure o outro lado.[ Empilhe e regue com {o maple-syrup}.]"
+  tips: "Deixe os grumos: se a massa for muito batida, não cresce."
 fr:
   title: Pancakes américains
   aka: [pancakes moelleux, crêpes américaines]
@@ -43,7 +43,7 @@ de:
   title: Amerikanische Pancakes
   aka: [fluffige Pancakes, amerikanische Pfannkuchen]
   mix: "{Den flour+sugar+baking-powder+salt} mischen. {Den milk+eggs} sowie den Großteil {vom butter} nur kurz unterrühren und {time2} ruhen lassen."
-  fry: "Eine Pfanne bei mittlerer Hitze mit dem Rest {vom butter} fetten und kleine Kellen Teig hineingeben. Wenden, sobald oben Bläschen platzen, und goldbraun backen.[ Stapeln und mit {dem maple-syrup} beträufeln.]"
+  fry: "Eine Pfanne bei mittlerer Hitze mit dem Rest {vom butter} fetten und je eine kleine Kelle Teig hineingeben. Die Pancakes wenden, sobald oben Bläschen platzen, und goldbraun backen.[ Stapeln und mit {dem maple-syrup} beträufeln.]"
   tips: "Klümpchen dürfen bleiben: Glatt gerührter Teig wird zäh."
 it:
   title: Pancake americani

@@ -20,7 +20,7 @@ en:
   aka: [potato salad, classic potato salad]
   cool: "Sprinkle {the potato} with {the vinegar} while hot and cool for {time}.[ Meanwhile, hard-boil, peel and chop {the egg}.]"
   mix: "Mix {the mayonnaise+mustard+celery+onion+gherkin}, fold in {the potato+egg} and season well with {salt+pepper}."
-  tips: "Crush a few pieces into the dressing to make it cling."
+  tips: "Crush a few pieces into the dressing to help it cling."
 es:
   title: "Ensalada de {potato} americana"
   cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, pela y pica.]"

@@ -34,7 +34,7 @@ pt:
   mash: "Esmague a fruta, se quiser um purê com pedaços, ou triture-a, se o preferir liso. Misture {o cinnamon}.[ Prove e adoce a gosto com {o sugar}.]"
   cool: "Espere {time}, para engrossar um pouco. Sirva morno ou frio."
   tips: "Dura cinco dias na geladeira e congela bem."
-  serve: "No lanche ou com {pork-chop.pl}."
+  serve: "Como lanche ou com {pork-chop.pl}."
 pt-PT: { title: Puré de maçã com canela }
 fr:
   title: "Compote de pommes à la cannelle"
@@ -50,13 +50,13 @@ de:
   simmer: "{Den apple+water+lemon+salt} in einem schweren Topf aufkochen. Zugedeckt bei kleiner Hitze {time2} köcheln lassen und ab und zu umrühren, bis die Stücke zerfallen."
   mash: "Grob zerstampfen oder fein pürieren. {Den cinnamon} einrühren.[ Probieren und nach Geschmack mit {dem sugar} süßen.]"
   cool: "{time} abkühlen lassen, dabei dickt das Mus nach. Warm oder gekühlt servieren."
-  tips: "Im Kühlschrank hält es fünf Tage, und es lässt sich gut einfrieren."
+  tips: "Im Kühlschrank hält sich das Mus fünf Tage, und es lässt sich gut einfrieren."
   serve: "Für zwischendurch oder mit {pork-chop.pl}."
 it:
   title: "Composta di mele alla cannella"
   aka: [salsa di mele, purea di mele alla cannella]
   simmer: "Portate a bollore {il apple+water+lemon+salt} in una casseruola dal fondo spesso. Coprite e cuocete a fuoco dolce per {time2}, mescolando di tanto in tanto, finché la frutta si disfa."
-  mash: "Schiacciate la frutta per una composta rustica, oppure frullatela per averla liscia. Unite {il cinnamon}.[ Assaggiate e addolcite a piacere con {il sugar}.]"
+  mash: "Schiacciate la frutta per una composta rustica, oppure frullatela se la preferite liscia. Unite {il cinnamon}.[ Assaggiate e addolcite a piacere con {il sugar}.]"
   cool: "Lasciate intiepidire per {time}: riposando si addensa. Servitela tiepida o fredda."
   tips: "Si conserva in frigorifero per cinque giorni e si può congelare."
   serve: "A merenda, oppure con {pork-chop.pl}."

@@ -18,7 +18,7 @@ en:
   aka: [sticky ribs]
   rub: "Pull the thin membrane off the bone side of {the rib}. Mix {the sugar+paprika+garlic-powder+salt+pepper} and rub all over."
   bake: "Wrap tightly in foil and bake on a tray for {time}, until cooked through and the meat shrinks back from the bones."
-  glaze: "Turn the oven up to {temp}. Unwrap, brush with {the sauce} and bake for {time}, brushing again halfway, until sticky."
+  glaze: "Turn the oven up to {temp}. Unwrap, brush with {the sauce} and bake for {time}, brushing again halfway through, until sticky."
   tips: "Grip the membrane with kitchen paper and it comes off in one piece."
 es:
   title: Costillas a la barbacoa
@@ -33,7 +33,7 @@ pt:
   aka: [costelinha barbecue, costela barbecue, entrecosto barbecue]
   rub: "Retire a membrana do lado do osso {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper} e esfregue na carne."
   bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e se soltar do osso."
-  glaze: "Aumente o forno para {temp}. Abra o embrulho, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
+  glaze: "Aumente a temperatura do forno para {temp}. Abra o embrulho, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
   tips: "Segure a membrana com papel de cozinha para que saia inteira."
 pt-PT: { title: Entrecosto com molho barbecue }
 fr:

@@ -17,7 +17,7 @@ items:
 steps: { heat-oven: 220C, dough: 8, bake: 14, gravy: "8 + 5, during" }
 en:
   title: "Biscuits and gravy"
-  dough: "Rub {the butter} into {the flour+powder+salt}, then stir in {the buttermilk}. Fold over a few times, pat {2.5 cm} thick and cut into rounds."
+  dough: "Rub {the butter} into {the flour+powder+salt}, then stir in {the buttermilk}. Fold over a few times, pat out to {2.5 cm} thick and cut into rounds."
   bake: "Bake for {time}, until tall and golden."
   gravy: "Brown {the sausage} for {time}, until cooked through with no pink left. Stir in {the thick} for the sauce, gradually add {the milk+pepper} and simmer for {time2}. Split the rounds and spoon the sauce over."
   tips: "Do not drain the fat: it is the base of the sauce."
@@ -37,12 +37,12 @@ fr:
   title: "Biscuits and gravy"
   dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois, aplatissez à {2.5 cm} et découpez des disques."
   bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés et dorés."
-  gravy: "Faites dorer {le sausage} {time}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le thick} de la sauce, puis peu à peu {le milk+pepper}, et laissez épaissir {time2}. Ouvrez les petits pains et nappez-les."
+  gravy: "Faites dorer {le sausage} {time}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le thick} pour la sauce, puis peu à peu {le milk+pepper}, et laissez épaissir {time2}. Ouvrez les petits pains et nappez-les."
   tips: "Gardez la graisse : c'est la base de la sauce."
 de:
   title: "Biscuits and Gravy"
   dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Den Teig mehrmals falten, auf {2.5 cm} flach drücken und Kreise ausstechen."
-  bake: "{time} goldbraun backen."
+  bake: "Die Biscuits {time} goldbraun backen."
   gravy: "{Den sausage} {time} krümelig braten, bis alles durchgegart ist. {Den thick} für die Sauce einrühren, nach und nach {den milk+pepper} zugeben und {time2} köcheln. Das Gebäck halbieren und mit der Sauce übergießen."
   tips: "Das Fett nicht abgießen, es ist die Basis der Sauce."
 it:

@@ -48,7 +48,7 @@ de:
   title: Burger aus schwarzen Bohnen
   aka: [Bohnenburger, Veggie-Burger]
   shape: "{Den beans} gut abtrocknen und grob zerdrücken. Mit {dem breadcrumbs+onion+ketchup+cumin+paprika+salt} mischen, pro Person ein festes Patty formen und {time2} ruhen lassen."
-  fry: "{Im oil} bei mittlerer Hitze pro Seite {time} knusprig braten, nur einmal wenden."
+  fry: "Die Pattys {im oil} bei mittlerer Hitze pro Seite {time} knusprig braten, nur einmal wenden."
   build: "{Den bun} rösten und mit den Pattys[ sowie {dem lettuce+tomato}] belegen."
   tips: "Klebt die Masse an den Händen, mehr {breadcrumbs} zugeben."
 it:

@@ -17,7 +17,7 @@ items:
 steps: { heat-oven: 200C, mix: 4, fill: 4, bake: 20-22 }
 en:
   title: Blueberry muffins
-  mix: "Mix {the flour+baking-powder+salt} with all but a spoonful of {the sugar}. Add {the milk+butter+egg+vanilla} and stir just until moistened."
+  mix: "Mix {the flour+baking-powder+salt} with all but a little of {the sugar}. Add {the milk+butter+egg+vanilla} and stir just until moistened."
   fill: "Fold in {the blueberry}. Fill paper cases in a muffin tin almost to the top and sprinkle with the remaining {sugar}."
   bake: "Bake for {time}, until domed, golden and springy."
   tips: "Add frozen fruit straight from the freezer, so that it does not stain the batter."

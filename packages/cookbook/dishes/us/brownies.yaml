@@ -17,7 +17,7 @@ steps: { heat-oven: 175C, melt: 5, whisk: 4, fold: 2, bake: 25-30 + 45 }
 en:
   title: Chocolate brownies
   aka: [fudgy brownies]
-  melt: "Melt {the chocolate+butter} over a very low heat and let cool a little. Line a {pan 20x20} tin."
+  melt: "Melt {the chocolate+butter} over a very low heat and leave to cool a little. Line a {pan 20x20} tin."
   whisk: "Whisk {the egg+sugar} for {time}, until pale and thick, then stir in the melted mixture."
   fold: "Fold in {the flour+cocoa+salt+walnut} and scrape into the tin."
   bake: "Bake for {time}, until the top cracks and a skewer comes out with moist crumbs. Cool for {time2} before cutting."
@@ -35,7 +35,7 @@ pt:
   whisk: "Bata {o egg+sugar} por {time}, até clarear, e junte a mistura derretida."
   fold: "Incorpore {o flour+cocoa+salt+walnut} com uma espátula e despeje na forma."
   bake: "Asse por {time}, até a superfície rachar e um palito sair com migalhas úmidas. Deixe esfriar por {time2} antes de cortar."
-  tips: "Bater até dissolver o açúcar é o que forma a casquinha brilhante."
+  tips: "Bata até dissolver o açúcar: é assim que se forma a crosta fina e brilhante."
 fr:
   title: Brownie au chocolat
   melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."
@@ -53,7 +53,7 @@ de:
   tips: "Die glänzende Kruste entsteht, wenn sich der Zucker beim Schlagen ganz löst."
 it:
   title: Brownies al cioccolato
-  melt: "Sciogliete {il chocolate+butter} a fuoco dolcissimo e fate intiepidire. Foderate uno stampo da {pan 20x20}."
+  melt: "Sciogliete {il chocolate+butter} a fuoco bassissimo e fate intiepidire. Foderate uno stampo da {pan 20x20}."
   whisk: "Montate {il egg+sugar} per {time}, poi unite il composto fuso."
   fold: "Incorporate {il flour+cocoa+salt+walnut} con una spatola, finché l'impasto è omogeneo, e versatelo nello stampo."
   bake: "Infornate per {time}, finché la superficie si crepa e uno stecchino esce con briciole umide. Fate raffreddare per {time2} prima di tagliare."

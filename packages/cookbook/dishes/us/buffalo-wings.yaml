@@ -49,7 +49,7 @@ de:
   title: Buffalo Wings
   aka: [Chicken Wings, scharfe Hähnchenflügel]
   dry: "{Den wing} gut trocken tupfen, mit {dem baking-powder+salt} mischen und auf einem Rost über einem Blech verteilen."
-  bake: "{time} backen und einmal wenden, bis die Haut knusprig und das Fleisch durchgegart ist."
+  bake: "{time} backen, bis die Haut knusprig und das Fleisch durchgegart ist, dabei einmal wenden."
   sauce: "{Den butter} bei milder Hitze zerlassen und {den hot+honey} einrühren."
   toss: "Alles in einer großen Schüssel schwenken und sofort[ mit {dem celery}] servieren."
   tips: "Am besten passt eine milde, säuerliche Sauce. Von sehr scharfer weniger nehmen."
@@ -72,7 +72,7 @@ variants:
     steps: { heat-oven: 220C, dip: 5, roast: 30, sauce: "3, during", toss: 1 }
     en:
       title: Buffalo cauliflower
-      dip: "Whisk {the flour+salt+water} to a batter, coat {the wing} and space out on a lined tray."
+      dip: "Whisk {the flour+salt+water} to make a batter, coat {the wing} in it and space out on a lined tray."
       roast: "Bake for {time}, turning halfway, until crisp and browned."
     es:
       title: Coliflor búfalo

@@ -15,7 +15,7 @@ steps: { heat-oven: 220C, rub: 4, fold: 5, bake: 13-15 }
 en:
   title: Southern buttermilk biscuits
   rub: "Mix {the flour+baking-powder+sugar+salt} and rub in {the butter}, leaving coarse flakes. Stir in {the milk} to make a shaggy dough."
-  fold: "Pat out, fold in half and repeat a few times. Pat to {25 mm} thick and cut {6 cm} rounds."
+  fold: "Pat out, fold in half and repeat a few times. Pat to {25 mm} thick and cut out {6 cm} rounds."
   bake: "Set close together on a lined tray and bake for {time}, until tall and golden."
   tips: "Push the cutter straight down: twisting seals the layers."
 es:
@@ -29,8 +29,8 @@ pt:
   title: Biscuits americanos
   aka: [pãezinhos americanos]
   rub: "Misture {o flour+baking-powder+sugar+salt} e esfregue com {o butter}, deixando pedacinhos. Junte {o milk} sem sovar."
-  fold: "Achate a massa, dobre-a ao meio e repita algumas vezes. Deixe com {25 mm} de altura e corte discos de {6 cm}."
-  bake: "Arrume-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
+  fold: "Achate a massa, dobre-a ao meio e repita algumas vezes. Deixe-a com {25 mm} de altura e corte discos de {6 cm}."
+  bake: "Disponha-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
   tips: "Corte sem girar o cortador, para não selar as camadas."
 fr:
   title: Petits pains américains au babeurre
@@ -42,7 +42,7 @@ de:
   title: Amerikanische Buttermilch-Biscuits
   rub: "{Den flour+baking-powder+sugar+salt} mischen und mit {dem butter} grob verreiben. {Den milk} nur kurz einrühren."
   fold: "Den Teig mehrmals flach drücken und zusammenklappen. Auf {25 mm} Dicke bringen und Kreise von {6 cm} ausstechen."
-  bake: "Dicht an dicht auf ein Blech mit Backpapier setzen und {time} goldbraun backen."
+  bake: "Die Biscuits dicht an dicht auf ein Blech mit Backpapier setzen und {time} goldbraun backen."
   tips: "Den Ausstecher nicht drehen, sonst verkleben die Schichten."
 it:
   title: Biscuits americani al latticello

@@ -19,7 +19,7 @@ en:
   aka: [waffles]
   mix: "Heat the waffle iron. Whisk {the egg+buttermilk+butter} and stir into {the flour+sugar+powder+salt}, leaving a few lumps."
   cook: "Grease the iron and cook a ladleful at a time, until golden and the steam dies down.[ Serve with {the syrup}.]"
-  tips: "Keep them on a rack in a low oven; stacked, they go soft."
+  tips: "Keep them on a rack in a low oven; they go soft if stacked."
 es:
   title: "Waffles americanos"
   aka: [gofres americanos, wafles]
@@ -29,13 +29,13 @@ es:
 pt:
   title: "Waffles americanos"
   mix: "Aqueça a máquina. Bata {o egg+buttermilk+butter} e misture com {o flour+sugar+powder+salt}, deixando alguns grumos."
-  cook: "Unte as chapas e asse uma concha por vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
-  tips: "Mantenha-os sobre uma grade, no forno em temperatura baixa; empilhados, amolecem."
+  cook: "Unte as chapas e asse uma concha de massa de cada vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
+  tips: "Mantenha os waffles sobre uma grade, no forno em temperatura baixa; empilhados, amolecem."
 fr:
   title: "Gaufres américaines"
   mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."
-  cook: "Graissez les plaques et cuisez une louche à la fois, jusqu'à ce que la gaufre dore et que la vapeur cesse.[ Servez avec {le syrup}.]"
-  tips: "Gardez-les sur une grille à four doux ; empilées, elles ramollissent."
+  cook: "Graissez les plaques et cuisez une louche à la fois, jusqu'à ce que la gaufre dore et qu'il ne s'échappe plus de vapeur.[ Servez avec {le syrup}.]"
+  tips: "Gardez les gaufres sur une grille à four doux ; empilées, elles ramollissent."
 de:
   title: "Amerikanische Waffeln"
   aka: [Buttermilchwaffeln]

@@ -21,7 +21,7 @@ en:
   title: Caesar salad
   aka: [chicken Caesar salad]
   crisp: "Fry {the bread} in {the oil} over a medium heat for {time}, tossing, until golden."
-  dress: "Mash {the anchovy+garlic} to a paste and whisk with {the mayonnaise+lemon+mustard}, half of {the parmesan} and a spoonful of water."
+  dress: "Mash {the anchovy+garlic} to a paste and whisk with {the mayonnaise+lemon+mustard}, half of {the parmesan} and a splash of water."
   toss: "Toss with {the romaine}. Top with {the bread+chicken}, the remaining {parmesan} and plenty of {pepper}."
   tips: "Dry the leaves completely, or the dressing slides off."
 es:

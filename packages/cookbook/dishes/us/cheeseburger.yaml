@@ -23,7 +23,7 @@ en:
   toast: "Toast the cut sides of {the bun} in a heavy frying pan and set aside."
   fry: "Heat {the oil} over a high heat and sear the patties for {time}. Flip, top with {the cheese}, cover and cook over a medium heat for {time2}, until cooked through with no pink inside."
   build: "Spread {the bun} with {the ketchup} and fill with the patties[, adding {the lettuce+tomato+gherkin}]."
-  tips: "Choose meat with a fifth fat, and never press the patties as they cook."
+  tips: "Choose meat that is about one-fifth fat, and never press the patties as they cook."
 es:
   title: Hamburguesa clásica con queso
   aka: [hamburguesa, hamburguesa con queso, hamburguesas caseras]
@@ -35,7 +35,7 @@ es:
 pt:
   title: Cheeseburger clássico
   aka: [hambúrguer caseiro, x-burguer, x-salada]
-  shape: "Sem amassar, molde com {o beef} um hambúrguer de {15 mm} por pessoa e afunde o centro. Tempere por fora com {o salt+pepper}."
+  shape: "Sem amassar, molde com {o beef} um hambúrguer por pessoa, com {15 mm} de espessura, e afunde o centro. Tempere por fora com {o salt+pepper}."
   toast: "Toste {o bun} do lado do corte em uma frigideira grossa e reserve."
   fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe por {time2} em fogo médio, até não estar mais rosada por dentro."
   build: "Passe {o ketchup} {no bun} e monte com a carne[, juntando {o lettuce+tomato+gherkin}]."
@@ -45,7 +45,7 @@ fr:
   aka: [burger maison, hamburger maison]
   shape: "Sans pétrir, façonnez {le beef} en un steak de {15 mm} par personne et creusez un peu le centre. Assaisonnez avec {le salt+pepper}."
   toast: "Faites griller {le bun} côté mie dans une poêle épaisse et réservez."
-  fry: "Chauffez {le oil} à feu vif et saisissez les steaks {time}. Retournez, posez {le cheese}, couvrez et laissez {time2} à feu moyen, jusqu'à ce qu'ils soient cuits à cœur."
+  fry: "Chauffez {le oil} à feu vif et saisissez les steaks {time}. Retournez, posez {le cheese}, couvrez et laissez cuire {time2} à feu moyen, jusqu'à ce qu'ils soient cuits à cœur."
   build: "Tartinez {le bun} {de ketchup} et garnissez avec les steaks[, puis {le lettuce+tomato+gherkin}]."
   tips: "Prenez une viande assez grasse et ne l'écrasez pas pendant la cuisson."
 de:

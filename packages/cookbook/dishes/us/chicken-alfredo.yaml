@@ -48,7 +48,7 @@ de:
   sear: "{Den breast} mit {salt} würzen und {im oil} pro Seite {time} braten, bis das Fleisch durchgegart ist. Herausnehmen und aufschneiden."
   sauce: "{Den garlic} {im butter} sanft andünsten. {Den cream} {time} mitköcheln, vom Herd nehmen und {den parmesan} einrühren."
   toss: "Die Sauce mit {dem pasta} und etwas Kochwasser mischen und mit {salt+pepper} würzen.[ {Den breast} darauflegen.]"
-  tips: "Die Sauce etwas flüssiger lassen, sie zieht auf dem Teller nach."
+  tips: "Die Sauce etwas flüssiger lassen, sie dickt auf dem Teller nach."
 it:
   title: Pasta Alfredo con pollo
   sear: "Condite {il breast} con {salt} e rosolate {nel oil} {time} per lato, finché la carne è ben cotta. Toglietela e affettatela."

@@ -17,9 +17,9 @@ items:
 steps: { soften: 8, simmer: 25, dough: "5, during", steam: 15 }
 en:
   title: "Chicken and dumplings"
-  soften: "Soften {the onion+carrot+celery} in half of {the butter} for {time}. Stir in a few spoonfuls of {the flour}."
+  soften: "Soften {the onion+carrot+celery} in half of {the butter} for {time}. Stir in a little of {the flour}."
   simmer: "Stir in {the stock}, add {the chicken} and simmer for {time}, until cooked through. Shred the meat and return it to the pot."
-  dough: "Melt the remaining {butter} and stir with {the milk+powder+salt}, plus the rest of {the flour}, just to a sticky dough."
+  dough: "Melt the remaining {butter} and stir with {the milk+powder+salt}, plus the rest of {the flour}, just until you have a sticky dough."
   steam: "Drop in small spoonfuls, cover and simmer gently for {time}, until puffed and dry inside."
   tips: "Keep the lid on: the steam cooks the tops."
 es:
@@ -46,7 +46,7 @@ fr:
 de:
   title: "Hühnereintopf mit Klößchen"
   soften: "{Den onion+carrot+celery} in der Hälfte {vom butter} {time} dünsten. Einige Löffel {flour} einrühren."
-  simmer: "{Den stock+chicken} zugeben und {time} köcheln, bis das Fleisch durchgegart ist. Zerzupfen und zurückgeben."
+  simmer: "{Den stock+chicken} zugeben und {time} köcheln, bis das Fleisch durchgegart ist. Das Fleisch herausnehmen, zerzupfen und wieder in den Topf geben."
   dough: "Den Rest {vom butter} schmelzen und mit {dem milk+powder+salt} sowie dem Rest {vom flour} kurz verrühren."
   steam: "Vom Teig kleine Nocken abstechen, in den Eintopf setzen und zugedeckt {time} sanft garen, bis sie aufgegangen und innen trocken sind."
   tips: "Den Deckel nicht heben, der Dampf gart die Oberseite."
@@ -55,5 +55,5 @@ it:
   soften: "Fate appassire {il onion+carrot+celery} in metà {del butter} per {time}. Unite qualche cucchiaio di {flour}."
   simmer: "Aggiungete {il stock+chicken} e fate sobbollire per {time}, finché la carne è ben cotta. Sfilacciatela e rimettetela in pentola."
   dough: "Fondete il resto {del butter} e unitevi {il milk+powder+salt}. Aggiungete il resto {del flour} e mescolate solo finché si forma un impasto appiccicoso."
-  steam: "Tuffate nel brodo piccole cucchiaiate di impasto, coprite e cuocete piano per {time}, finché sono gonfie e asciutte dentro."
-  tips: "Non sollevate il coperchio: il vapore le cuoce in superficie."
+  steam: "Tuffate nel brodo piccole cucchiaiate di impasto, coprite e cuocete piano per {time}, finché i dumplings sono gonfi e asciutti dentro."
+  tips: "Non sollevate il coperchio: il vapore li cuoce in superficie."

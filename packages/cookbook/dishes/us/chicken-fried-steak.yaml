@@ -15,9 +15,9 @@ items:
 steps: { coat: 8, fry: "12, 175C", gravy: 6 }
 en:
   title: "Chicken-fried steak"
-  coat: "Mix {the flour+paprika+salt+pepper} and set a few spoonfuls aside. Dip {the steak} in the rest, then in {the egg}, then in the dry mix again, pressing hard."
+  coat: "Mix {the flour+paprika+salt+pepper} and set a little aside for the sauce. Dip {the steak} in the rest, then in {the egg}, then in the dry mix again, pressing hard."
   fry: "Heat {1 cm} of {the oil} to {temp} and fry in batches, turning once, until golden and crisp. Drain on a rack."
-  gravy: "Pour off all but a thin layer of fat and stir in the reserved mix. Whisk in {the milk}, simmer until thick and spoon over."
+  gravy: "Pour off all but a thin layer of fat and stir in the reserved mix. Whisk in {the milk}, simmer until thick and spoon over the meat."
   tips: "Keep the browned bits in the pan: they flavour the sauce."
 es:
   title: "Chicken fried steak"
@@ -29,7 +29,7 @@ pt:
   title: "Chicken fried steak"
   coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres. Passe {o steak} no restante, {no egg} e de novo na mistura, apertando."
   fry: "Aqueça {1 cm} de {oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
-  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk} batendo, cozinhe até engrossar e sirva sobre a carne."
+  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk}, batendo, cozinhe até engrossar e sirva sobre a carne."
   tips: "Não limpe o fundo tostado: ele dá sabor ao molho."
 fr:
   title: "Chicken fried steak"

@@ -38,7 +38,7 @@ pt:
   poach: "Junte {o stock+chicken+thyme} e deixe em fogo baixo por {time}, até a carne estar bem cozida. Retire-a."
   noodles: "Acrescente {o noodles} e cozinhe por cerca de {time}, enquanto desfia a carne."
   finish: "Devolva a carne à panela e tempere com {salt+pepper+parsley}."
-  tips: "Se fizer com antecedência, cozinhe {o noodles} à parte."
+  tips: "Se fizer a sopa com antecedência, cozinhe {o noodles} à parte."
 fr:
   title: Soupe au poulet et aux nouilles
   aka: [soupe au poulet et aux nouilles]
@@ -52,8 +52,8 @@ de:
   soften: "{Den onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
   poach: "{Den stock+chicken+thyme} zugeben und {time} sanft köcheln, bis das Fleisch durchgegart ist. Das Fleisch herausheben."
   noodles: "{Den noodles} etwa {time} in der Suppe garen und inzwischen das Fleisch zerzupfen."
-  finish: "Das Fleisch zurückgeben und mit {salt+pepper+parsley} abschmecken."
-  tips: "Zum Vorkochen {den noodles} getrennt garen."
+  finish: "Das Fleisch wieder zugeben und die Suppe mit {salt+pepper+parsley} abschmecken."
+  tips: "Wird die Suppe vorgekocht, {den noodles} getrennt garen."
 it:
   title: Zuppa americana di pollo e noodles
   aka: [zuppa di pollo americana]

@@ -34,7 +34,7 @@ es:
   serve: "Con {spaghetti} o {fries}."
 pt:
   title: Chicken parmesan ítalo-americano
-  coat: "Bata {o chicken} até {1 cm} de espessura e tempere com {o salt}. Passe {no flour}, {no egg} e {no breadcrumbs}[ com {o parmesan}]."
+  coat: "Bata {o chicken} até {chicken=ficar/ficarem} com {1 cm} de espessura e tempere com {o salt}. Passe {no flour}, {no egg} e {no breadcrumbs}[ com {o parmesan}]."
   fry: "Frite {no oil} bem quente por {time} de cada lado e passe para uma assadeira."
   bake: "Cubra com {o sauce+mozzarella} e asse por {time}, até borbulhar e a carne estar bem cozida.[ Finalize com {o basil}.]"
   tips: "Deixe as bordas descobertas para continuarem crocantes."
@@ -51,7 +51,7 @@ de:
   title: Chicken Parmesan
   aka: [Hähnchen Parmigiana]
   coat: "{Den chicken} {1 cm} dünn klopfen und mit {dem salt} würzen. Nacheinander {im flour}, {im egg} und {im breadcrumbs}[ mit {dem parmesan}] wenden."
-  fry: "{Im oil} bei kräftiger Hitze pro Seite {time} goldbraun braten und auf ein Blech legen."
+  fry: "Die Schnitzel {im oil} bei kräftiger Hitze pro Seite {time} goldbraun braten und auf ein Blech legen."
   bake: "{Den sauce+mozzarella} darauf verteilen und {time} überbacken, bis das Fleisch durchgegart ist.[ Mit {dem basil} bestreuen.]"
   tips: "Die Ränder frei lassen, dann bleiben sie knusprig."
   serve: "Mit {spaghetti} oder {fries}."

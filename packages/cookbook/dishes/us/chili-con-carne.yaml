@@ -22,7 +22,7 @@ en:
   title: Chilli con carne
   aka: [beef chili]
   brown: "Heat {the oil} in a heavy pot and brown {the meat} over a high heat for {time}, stirring to break up any lumps."
-  soften: "Add {the onion+bell-pepper} and soften for {time}. Stir in {the garlic+cumin+paprika+chilli} for {time2}."
+  soften: "Add {the onion+bell-pepper} and soften for {time}. Stir in {the garlic+cumin+paprika+chilli} and cook for {time2}."
   simmer: "Add {the tomato+water+salt}, half cover and simmer gently for {time}."
   finish: "Stir in {the beans} and simmer uncovered for {time}, until thick and cooked through."
   tips: "It tastes even better the next day."

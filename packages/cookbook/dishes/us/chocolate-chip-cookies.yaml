@@ -38,9 +38,9 @@ pt:
   title: "Cookies com {chocolate-chip}"
   aka: [cookies com gotas de chocolate, cookie americano, bolachas com pepitas de chocolate]
   cream: "Bata {o butter+sugar} por {time}, até formar um creme, e junte {o egg+vanilla}."
-  mix: "Misture {o flour+soda+salt} e depois {o chips}. Faça bolas do tamanho de uma noz e disponha em assadeiras forradas, a {6 cm} umas das outras."
-  bake: "Asse por {time}, até a borda dourar e o centro continuar macio. Deixe por {time2} na assadeira para firmar."
-  tips: "Se a massa passar a noite na geladeira, ficam mais altos e macios."
+  mix: "Misture {o flour+soda+salt} e depois {o chips}. Faça bolas do tamanho de uma noz e disponha-as em assadeiras forradas, a {6 cm} umas das outras."
+  bake: "Asse por {time}, até a borda dourar, com o centro ainda macio. Deixe por {time2} na assadeira para firmar."
+  tips: "Se a massa passar a noite na geladeira, os cookies ficam mais altos e macios."
 fr:
   title: "Cookies {au chocolate-chip}"
   aka: [cookies aux pépites de chocolat, cookies américains, biscuits aux brisures de chocolat]

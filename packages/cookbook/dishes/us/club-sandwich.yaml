@@ -41,7 +41,7 @@ de:
   title: Clubsandwich
   crisp: "{Den bacon} bei mittlerer Hitze {time} knusprig braten."
   toast: "{Den bread} rösten und mit {dem mayonnaise} bestreichen."
-  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} sowie etwas {pepper} daraufgeben und mit einer dritten Scheibe abdecken. Feststecken und in Dreiecke schneiden."
+  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} sowie etwas {pepper} daraufgeben und mit einer dritten Scheibe abdecken. Die Sandwiches mit Spießchen feststecken und in Dreiecke schneiden."
   tips: "Mit einem Sägemesser ohne Druck schneiden."
 it:
   title: Club sandwich

@@ -30,7 +30,7 @@ es:
 pt:
   title: "Salada Cobb"
   fry: "Doure {o bacon} em fogo médio, escorra e esfarele."
-  build: "Bata {o oil+vinegar+mustard} com {salt} e misture metade com {o romaine}. Pique {o egg} e arrume por cima em fileiras com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante."
+  build: "Bata {o oil+vinegar+mustard} com {salt} e misture metade com {o romaine}. Pique {o egg} e disponha por cima, em fileiras, com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante."
   tips: "Corte tudo do mesmo tamanho e misture à mesa."
 fr:
   title: "Salade Cobb"
@@ -40,10 +40,10 @@ fr:
 de:
   title: "Cobb-Salat"
   fry: "{Den bacon} bei mittlerer Hitze knusprig braten, abtropfen lassen und zerbröseln."
-  build: "{Den oil+vinegar+mustard} mit {salt} verquirlen, die Hälfte mit {dem romaine} mischen. {Den egg} hacken und mit {dem chicken+bacon+avocado+tomato+cheese} in Reihen darauflegen. Mit dem Rest beträufeln."
+  build: "{Den oil+vinegar+mustard} mit {salt} verquirlen, die Hälfte mit {dem romaine} mischen. {Den egg} hacken und mit {dem chicken+bacon+avocado+tomato+cheese} in Reihen darauflegen. Mit dem übrigen Dressing beträufeln."
   tips: "Alles gleich groß schneiden und erst am Tisch mischen."
 it:
   title: "Insalata Cobb"
   fry: "Rosolate {il bacon} a fuoco medio finché le fette sono croccanti, poi scolatele e sbriciolatele."
   build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e {egg=disponetelo} a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il condimento rimasto."
-  tips: "Tagliate tutto della stessa misura e mescolate in tavola."
+  tips: "Tagliate tutto a pezzi della stessa misura e mescolate in tavola."

@@ -19,7 +19,7 @@ en:
   title: "{sweetcorn} chowder"
   soften: "Cook {the bacon+onion} in {the butter} over a medium heat for {time}."
   simmer: "Add {the potato+corn+stock+thyme} and simmer for {time}, until tender."
-  blend: "Blend about a third of the soup and stir it back with {the cream}. Heat through and season with {salt+pepper}."
+  blend: "Blend about a third of the soup and stir it back in with {the cream}. Heat through and season with {salt+pepper}."
   tips: "If you cut the kernels fresh, simmer the bare cobs in the soup too."
 es:
   title: "Chowder de {sweetcorn}"

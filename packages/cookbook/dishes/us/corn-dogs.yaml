@@ -16,9 +16,9 @@ items:
 steps: { batter: 8, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: "Corn dogs"
-  batter: "Whisk {the cornmeal+flour+powder+sugar+salt} with {the egg+milk} to a thick batter and pour into a tall glass. Push {the sausage} onto wooden skewers."
+  batter: "Whisk {the cornmeal+flour+powder+sugar+salt} with {the egg+milk} to make a thick batter and pour into a tall glass. Push {the sausage} onto wooden skewers."
   fry: "Dip in the batter, twirling, and fry in batches until deep golden all round. Drain on a rack."
-  tips: "The batter slides off anything damp, so dry well first."
+  tips: "The batter slides off anything damp, so dry the sausages well first."
 es:
   title: "Corn dogs"
   aka: [banderillas, banderillas de salchicha]
@@ -28,7 +28,7 @@ es:
 pt:
   title: "Corn dogs"
   aka: [salsicha empanada no palito]
-  batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe a massa, grossa, para um copo alto. Espete {o sausage} em palitos."
+  batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe essa massa grossa para um copo alto. Espete {o sausage} em palitos."
   fry: "Mergulhe na massa, girando, e frite aos poucos até dourarem por igual. Escorra sobre uma grade."
   tips: "A massa escorrega com a umidade: seque tudo bem antes."
 fr:
@@ -41,7 +41,7 @@ de:
   title: "Corn Dogs"
   batter: "{Den cornmeal+flour+powder+sugar+salt} mit {dem egg+milk} zu einem dicken Teig rühren und in ein hohes Glas füllen. {Den sausage} auf Holzspieße stecken."
   fry: "Die Spieße unter Drehen in den Teig tauchen und portionsweise rundum goldbraun frittieren. Auf einem Gitter abtropfen lassen."
-  tips: "Auf feuchter Oberfläche hält der Teig nicht, also gut abtupfen."
+  tips: "Auf feuchter Oberfläche hält der Teig nicht, also {den sausage} gut abtupfen."
 it:
   title: "Corn dog"
   batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."

@@ -27,7 +27,7 @@ pt:
   title: "Molho de {cranberry.sg}"
   syrup: "Ferva {o sugar+water+cinnamon}[ com as raspas e o suco {do orange}]."
   simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e o molho engrossar."
-  cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: engrossa ao descansar."
+  cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: o molho engrossa ao descansar."
   tips: "Dura uma semana na geladeira."
 fr:
   title: "Sauce {au cranberry.pl}"

@@ -26,7 +26,7 @@ es:
 pt:
   title: Ovos recheados à americana
   aka: [ovos à diabo]
-  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
+  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse-as com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
   fill: "Recheie as cavidades com uma colher[ e polvilhe {o paprika}]. Mantenha na geladeira."
   tips: "Passe o recheio por uma peneira para ficar sedoso."
 fr:

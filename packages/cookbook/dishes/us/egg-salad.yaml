@@ -16,7 +16,7 @@ steps: { hard-boil: "10, of egg", mix: 8 }
 en:
   title: Classic egg salad
   aka: [egg salad sandwich, egg mayonnaise, egg mayo]
-  mix: "Once they are cold, mash the yolks with {the mayo+mustard}. Chop the whites, fold in with {the celery+chives+pepper} and season with {salt}. Keep chilled."
+  mix: "Once the eggs are cold, mash the yolks with {the mayo+mustard}. Chop the whites, fold in with {the celery+chives+pepper} and season with {salt}. Keep chilled."
   serve: "Between slices of {sandwich-bread}, with {lettuce}."
 es:
   title: Ensalada de huevo
@@ -25,7 +25,7 @@ es:
 pt:
   title: Salada de ovo
   aka: [patê de ovo]
-  mix: "Depois de frias, amasse as gemas com {o mayo+mustard}. Pique as claras, misture com {o celery+chives+pepper} e acerte {o salt}. Guarde na geladeira."
+  mix: "Amasse as gemas, já frias, com {o mayo+mustard}. Pique as claras, misture com {o celery+chives+pepper} e acerte {o salt}. Guarde na geladeira."
   serve: "Entre fatias de {sandwich-bread}, com {lettuce}."
 fr:
   title: Salade aux œufs à l'américaine
@@ -38,5 +38,5 @@ de:
   serve: "Auf {sandwich-bread}, mit {lettuce}."
 it:
   title: Insalata di uova
-  mix: "Schiacciate i tuorli, ormai freddi, con {il mayo+mustard}. Tritate gli albumi, uniteli con {il celery+chives+pepper} e regolate di {salt}. Conservate al fresco."
+  mix: "Schiacciate i tuorli, ormai freddi, con {il mayo+mustard}. Tritate gli albumi, uniteli al composto con {il celery+chives+pepper} e regolate di {salt}. Conservate al fresco."
   serve: "Tra fette di {sandwich-bread}, con {lettuce}."

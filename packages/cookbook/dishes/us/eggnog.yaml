@@ -27,12 +27,12 @@ pt:
   title: "Eggnog"
   aka: [gemada americana]
   temper: "Bata {o yolk+sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e junte aos poucos, batendo."
-  cook: "Mexa em fogo baixo até chegar a {temp} e cobrir a colher. Coe e misture {o cream+rum+vanilla}."
+  cook: "Mexa em fogo baixo até a mistura chegar a {temp} e cobrir a colher. Coe e misture {o cream+rum+vanilla}."
   tips: "Não deixe ferver, ou a mistura talha."
 fr:
   title: "Lait de poule"
   temper: "Blanchissez {le yolk+sugar} au fouet. Faites frémir {le milk+nutmeg} et versez peu à peu en fouettant."
-  cook: "Remuez à feu doux jusqu'à {temp}, quand le mélange nappe la cuillère. Filtrez et ajoutez {le cream+rum+vanilla}."
+  cook: "Remuez à feu doux jusqu'à {temp} : le mélange doit napper la cuillère. Filtrez et ajoutez {le cream+rum+vanilla}."
   tips: "Ne laissez jamais bouillir le mélange : il tournerait."
 de:
   title: "Eggnog"

@@ -35,7 +35,7 @@ pt:
   sauce: "Bata {o yolk+lemon} com uma colherada de água em banho-maria por {time}, até engrossar. Fora do fogo, junte {o butter} em fio, batendo, e tempere com {salt}."
   toast: "Toste {o muffin}[ e aqueça {o ham} em uma frigideira]."
   poach: "Ponha {o vinegar} em uma panela de água quase fervente. Com uma xícara, deixe deslizar {o egg} para a água, cozinhe por {time}, até a clara firmar, e escorra."
-  build: "Arrume {o ham+egg} sobre {o muffin} e cubra com o molho."
+  build: "Disponha {o ham+egg} sobre {o muffin} e cubra com o molho."
   tips: "Se o molho talhar, bata-o gota a gota sobre uma colherada de água morna."
 fr:
   title: Œufs Bénédicte
@@ -48,7 +48,7 @@ fr:
 de:
   title: Eggs Benedict
   aka: [Eier Benedikt]
-  sauce: "{Den yolk+lemon} mit einem Löffel Wasser über dem Wasserbad {time} dick aufschlagen. Herunternehmen, {den butter} in dünnem Strahl einrühren und mit {salt} würzen."
+  sauce: "{Den yolk+lemon} mit einem Löffel Wasser über dem Wasserbad {time} dick aufschlagen. Vom Wasserbad nehmen, {den butter} in dünnem Strahl einrühren und mit {salt} würzen."
   toast: "{Den muffin} rösten[ und {den ham} in einer Pfanne erwärmen]."
   poach: "{Den vinegar} in knapp siedendes Wasser geben. {Den egg} aus einer Tasse hineingleiten lassen, {time} pochieren, bis das Eiweiß fest ist, und abtropfen lassen."
   build: "{Den ham+egg} auf {den muffin} legen und mit der Sauce überziehen."
@@ -57,6 +57,6 @@ it:
   title: Uova alla Benedict
   sauce: "Montate {il yolk+lemon} con un cucchiaio d'acqua a bagnomaria per {time}, finché la salsa si addensa. Fuori dal fuoco unite {il butter} a filo e regolate di {salt}."
   toast: "Tostate {il muffin}[ e scaldate {il ham} in padella]."
-  poach: "Versate {il vinegar} in acqua che freme appena. Fatevi scivolare {il egg} da una tazza, cuocete per {time}, finché l'albume è rappreso, e scolate."
+  poach: "Versate {il vinegar} in acqua che sobbolle appena. Fatevi scivolare {il egg} da una tazza, cuocete per {time}, finché l'albume è rappreso, e scolate."
   build: "Adagiate {il ham+egg} {sul muffin} e coprite con qualche cucchiaio di salsa."
   tips: "Se la salsa impazzisce, rimontatela goccia a goccia su un cucchiaio d'acqua tiepida."

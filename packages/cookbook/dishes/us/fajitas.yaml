@@ -22,7 +22,7 @@ en:
   aka: [chicken fajitas]
   season: "Toss {the filling} with {the cumin+paprika+garlic+salt}, plus half of {the oil}."
   char: "Fry {the peppers+onion} in the rest of {the oil} over a very high heat for {time}, until charred at the edges, and lift out."
-  sear: "Sear {the filling} for {time}, until browned and cooked through. Return the vegetables and add the juice of {the lime}."
+  sear: "Sear {the filling} for {time}, until browned and cooked through. Return the vegetables to the pan and add the juice of {the lime}."
   wrap: "Warm {the tortilla} in a dry pan and fill at the table[, topping with {the sour-cream}]."
   tips: "Cook in batches if the pan is crowded: it should sizzle, not steam."
   serve: "With {guacamole}."
@@ -42,7 +42,7 @@ pt:
   char: "Salteie {o peppers+onion} no restante {do oil}, em fogo alto, por {time}, até tostar as bordas, e retire."
   sear: "Doure {o filling} por {time}, até {filling=estar/estarem} bem {filling=cozido}. Devolva os legumes à frigideira e regue com o suco {do lime}."
   wrap: "Aqueça {o tortilla} em uma frigideira seca e recheie à mesa[, com {o sour-cream} por cima]."
-  tips: "Não encha a frigideira: é para dourar, não para soltar água."
+  tips: "Não encha a frigideira: o recheio deve dourar sem soltar água."
   serve: "Com {guacamole}."
 fr:
   title: Fajitas tex-mex
@@ -51,7 +51,7 @@ fr:
   char: "Faites sauter {le peppers+onion} {time} à feu très vif dans le reste {du oil}, puis réservez."
   sear: "Saisissez {le filling} {time}, jusqu'à ce que tout soit doré et cuit à cœur. Remettez les légumes et arrosez du jus {du lime}."
   wrap: "Réchauffez {le tortilla} à sec dans une poêle et garnissez à table[, avec {le sour-cream}]."
-  tips: "Ne surchargez pas la poêle : il faut griller, pas bouillir."
+  tips: "Ne surchargez pas la poêle : la garniture doit griller, pas bouillir."
   serve: "Avec {du guacamole}."
 de:
   title: Tex-Mex-Fajitas

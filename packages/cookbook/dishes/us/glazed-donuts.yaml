@@ -19,9 +19,9 @@ steps: { knead: 12, rise: 75, cut: 10 + 35, heat-frying-oil: "8, 175C, during, o
 en:
   title: Glazed doughnuts
   knead: "Mix {the flour+yeast+sugar+salt+milk+egg}, work in {the butter} and knead for {time}, until smooth and elastic."
-  cut: "Roll out {12 mm} thick and cut {8 cm} rings. Set each on a square of baking paper, cover and leave for {time2}, until puffy."
-  fry: "Slide in a few at a time and fry for {time} a side, until golden. Drain on a rack."
-  glaze: "Whisk {the icing+water}, dip the warm rings and let set for {time2}."
+  cut: "Roll out {12 mm} thick and cut out {8 cm} rings. Set each on a square of baking paper, cover and leave for {time2}, until puffy."
+  fry: "Slide a few at a time into the hot oil and fry for {time} a side, until golden. Drain on a rack."
+  glaze: "Whisk {the icing+water}, dip the warm rings and leave to set for {time2}."
   tips: "A pale band round the middle shows that they rose enough."
 en-US: { title: Glazed donuts }
 es:
@@ -37,14 +37,14 @@ pt:
   title: Donuts americanos
   knead: "Misture {o flour+yeast+sugar+salt+milk+egg}, junte {o butter} e sove por {time}, até a massa ficar lisa e elástica."
   cut: "Estenda-a com {12 mm} de espessura e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
-  fry: "Frite poucas por vez, {time} de cada lado, até dourar, e escorra sobre uma grade."
+  fry: "Frite poucas de cada vez, {time} de cada lado, até dourar, e escorra sobre uma grade."
   glaze: "Misture {o icing+water}, banhe as argolas mornas e deixe secar por {time2}."
   tips: "Uma faixa pálida em volta mostra que cresceram bem."
 fr:
   title: Donuts glacés
   aka: [beignes]
   knead: "Mélangez {le flour+yeast+sugar+salt+milk+egg}, incorporez {le butter} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
-  cut: "Étalez sur {12 mm} et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
+  cut: "Étalez-la sur {12 mm} et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
   fry: "Faites-les dorer {time} par face, par petites quantités, et égouttez sur une grille."
   glaze: "Fouettez {le icing+water}, trempez-y les anneaux tièdes et laissez sécher {time2}."
   tips: "Une ceinture pâle montre que les donuts ont assez levé."

@@ -31,7 +31,7 @@ pt:
   blanch: "Ferva {o beans} por {time}, passe por água fria e escorra."
   sauce: "Doure {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos {o stock+milk+salt} e cozinhe por {time2}, até engrossar."
   bake: "Misture com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
-  tips: "Pode montar na véspera, sem a cobertura."
+  tips: "Pode montar o prato na véspera, sem a cobertura."
 fr:
   title: "Gratin américain de haricots verts"
   blanch: "Blanchissez {le beans} {time}, rafraîchissez et égouttez."

@@ -37,11 +37,11 @@ de:
   title: Grilled Cheese Sandwich
   aka: [Käsetoast aus der Pfanne, Käsesandwich]
   build: "{Den bread} auf einer Seite bis zum Rand mit {dem butter} bestreichen. Mit {dem cheese} füllen, die bestrichenen Seiten zeigen nach außen."
-  fry: "In einer Pfanne bei mäßiger Hitze {time} braten und leicht andrücken. Wenden und {time2} braten, bis die Füllung geschmolzen ist."
+  fry: "Die Sandwiches in einer Pfanne bei mäßiger Hitze {time} braten und leicht andrücken. Wenden und {time2} braten, bis die Füllung geschmolzen ist."
   tips: "Kurz den Deckel auflegen, wenn das Sandwich bräunt, bevor die Füllung schmilzt."
 it:
   title: Grilled cheese (toast al formaggio)
   aka: [toast al formaggio]
   build: "Spalmate {il butter} su un lato {del bread}, fino ai bordi. Farcite con {il cheese}, tenendo il lato unto all'esterno."
-  fry: "Dorate in padella a fuoco medio-basso per {time}, premendo un poco, e {time2} dall'altro lato, finché l'interno fila."
-  tips: "Coprite un momento se l'esterno dora prima che l'interno si sciolga."
+  fry: "Dorate in padella a fuoco medio-basso per {time}, premendo un poco, poi per {time2} dall'altro lato, finché l'interno fila."
+  tips: "Coprite un momento se l'esterno si dora prima che l'interno si sciolga."

@@ -26,13 +26,13 @@ pt:
   aka: [batata hash brown]
   wring: "Lave {o potato} até a água sair limpa, torça com força em um pano e misture com {o onion+salt+pepper}."
   fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe por {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
-  tips: "Quanto mais secos os fios, mais crocante fica."
+  tips: "Quanto mais secos estiverem os fios, mais crocantes ficam."
 fr:
   title: Hash browns
   aka: [pommes de terre rissolées à l'américaine]
   wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire, essorez fortement dans un torchon et mélangez avec {le onion+salt+pepper}."
   fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez une couche de {1 cm} et laissez dorer {time} sans y toucher. Retournez par portions et poursuivez {time2}."
-  tips: "Plus vous essorez, plus la croûte croustille."
+  tips: "Plus vous essorez les pommes de terre, plus la croûte croustille."
 de:
   title: Hash Browns
   wring: "{Den potato} spülen, bis das Wasser klar bleibt, in einem Tuch kräftig auswringen und mit {dem onion+salt+pepper} mischen."
@@ -41,5 +41,5 @@ de:
 it:
   title: Hash browns
   wring: "Sciacquate {il potato} finché l'acqua è limpida, {potato=strizzatelo} con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
-  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate a pezzi e cuocete per altri {time2}."
+  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate un pezzo alla volta e cuocete per altri {time2}."
   tips: "Più strizzate, più la crosta sarà croccante."

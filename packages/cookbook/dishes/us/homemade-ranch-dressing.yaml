@@ -48,4 +48,4 @@ it:
   aka: [salsa ranch]
   mix: "Mescolate {il mayonnaise+cream+lemon} con la frusta finché la salsa è liscia, poi diluitela con {il milk}."
   herbs: "Incorporate {il garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "Per una salsa in cui intingere, usate solo un goccio di liquido."
+  tips: "Per una salsa più densa, da usare come intingolo, usate solo un goccio di liquido."

@@ -32,7 +32,7 @@ pt:
   layer: "Espalhe metade {do chips} em uma assadeira forrada e cubra com metade {do beans+cheese+jalapeno}. Repita."
   bake: "Asse por {time}, até derreter e borbulhar."
   top: "Cubra com {o tomato+onion+avocado+sour-cream} e sirva na hora."
-  tips: "O que solta líquido só entra depois do forno."
+  tips: "Só junte os ingredientes que soltam líquido depois de tirar os nachos do forno."
 fr:
   title: Nachos gratinés
   layer: "Étalez la moitié {du chips} sur une plaque chemisée et couvrez de la moitié {du beans+cheese+jalapeno}. Recommencez."
@@ -51,4 +51,4 @@ it:
   layer: "Distribuite metà {del chips} su una teglia foderata di carta forno e coprite con metà {del beans+cheese+jalapeno}. Fate un altro strato allo stesso modo."
   bake: "Infornate per {time}, finché la superficie è filante e ben gratinata."
   top: "Completate con {il tomato+onion+avocado+sour-cream} e servite subito."
-  tips: "Gli ingredienti umidi vanno aggiunti dopo il forno."
+  tips: "Gli ingredienti umidi vanno aggiunti dopo la cottura."

@@ -50,7 +50,7 @@ de:
 it:
   title: "Lobster roll"
   aka: [panino all'astice]
-  poach: "Lessate {il lobster} in acqua salata per {time}, di più se è grande, finché la polpa è opaca. Raffreddate per {time2} in acqua ghiacciata."
+  poach: "Lessate {il lobster} in acqua salata per {time}, o più a lungo per le pezzature grandi, finché la polpa è opaca. Raffreddate per {time2} in acqua ghiacciata."
   dress: "Estraete la polpa, tagliatela a pezzi grossi e conditela con {il mayonnaise+celery+lemon}. Regolate di {salt}."
   toast: "Tostate {il bun} in padella {nel butter}, finché la superficie è dorata, e farcite con la polpa condita.[ Completate con {il chives}.]"
   tips: "Asciugate bene i pezzi, così la salsa aderisce."

@@ -41,7 +41,7 @@ de:
   title: "Maryland Crab Cakes"
   aka: [Krabbenküchlein]
   mix: "{Den egg+mayonnaise+mustard+sauce+paprika} verquirlen. {Den crab+crumbs} unterheben und {2.5 cm} dicke Taler formen."
-  fry: "{Im oil} bei mittlerer Hitze {time} braten, wenden und in {time2} goldbraun fertig braten.[ Mit {dem lemon} servieren.]"
+  fry: "Die Taler {im oil} bei mittlerer Hitze {time} braten, wenden und in {time2} goldbraun fertig braten.[ Mit {dem lemon} servieren.]"
   tips: "Behutsam mischen, damit die Stücke ganz bleiben."
 it:
   title: "Crab cakes del Maryland"

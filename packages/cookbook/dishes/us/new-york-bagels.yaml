@@ -15,7 +15,7 @@ items:
 steps: { knead: 12, rise: 60, shape: 10 + 20, heat-oven: "220C, during", boil: 8, bake: 20 }
 en:
   title: "New York bagels"
-  knead: "Knead {the flour+yeast+salt+water} with half of {the syrup} for {time}, to a stiff, smooth dough."
+  knead: "Knead {the flour+yeast+salt+water} with half of {the syrup} for {time} to make a stiff, smooth dough."
   shape: "Shape into tight, fist-sized balls. Poke a hole through each, stretch it to {4 cm} and rest, covered, for {time2}."
   boil: "Bring a wide pan of water to the boil with the remaining {syrup}. Poach the rings in batches for a minute on each side and drain.[ Sprinkle with {the sesame}.]"
   bake: "Bake on a lined tray for {time}, until deep golden."
@@ -30,10 +30,10 @@ es:
 pt:
   title: "Bagels de Nova York"
   knead: "Sove {o flour+yeast+salt+water} com metade {do syrup} por {time}, até obter uma massa firme e lisa."
-  shape: "Faça bolas do tamanho de um punho. Fure cada uma, abra o furo até {4 cm} e deixe descansar, cobertas, por {time2}."
+  shape: "Faça bolas do tamanho de um punho. Fure cada uma, abra o furo até {4 cm} e deixe-as descansar, cobertas, por {time2}."
   boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, um minuto de cada lado, e escorra.[ Polvilhe {o sesame}.]"
   bake: "Asse em uma assadeira forrada por {time}, até dourarem bem."
-  tips: "Estão prontos para escaldar quando um deles flutua em água fria."
+  tips: "Os bagels estão prontos para escaldar quando um deles flutua em água fria."
 fr:
   title: "Bagels new-yorkais"
   knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, jusqu'à obtenir une pâte ferme et lisse."
@@ -46,7 +46,7 @@ de:
   knead: "{Den flour+yeast+salt+water} mit der Hälfte {vom syrup} {time} zu einem festen, glatten Teig kneten."
   shape: "Faustgroße Kugeln formen, durchstechen und das Loch auf {4 cm} weiten. Abgedeckt {time2} ruhen lassen."
   boil: "Wasser mit dem Rest {vom syrup} aufkochen. Die Ringe je Seite eine Minute darin sieden und abtropfen lassen.[ Mit {sesame} bestreuen.]"
-  bake: "Auf einem Blech mit Backpapier {time} goldbraun backen."
+  bake: "Die Bagels auf einem Blech mit Backpapier {time} goldbraun backen."
   tips: "Die Ringe sind genug gegangen, wenn einer davon in kaltem Wasser schwimmt."
 it:
   title: "Bagel newyorkesi"
@@ -54,4 +54,4 @@ it:
   shape: "Formate delle palline grandi come un pugno. Bucatele al centro con un dito e allargate il foro fino a {4 cm}, poi copritele e fatele riposare per {time2}."
   boil: "Fate bollire dell'acqua con il resto {del syrup}. Sbollentate gli anelli un minuto per lato e scolate.[ Cospargete con {il sesame}.]"
   bake: "Infornate su una teglia foderata per {time}, finché sono ben dorati."
-  tips: "Sono pronti da sbollentare quando uno galleggia in acqua fredda."
+  tips: "Sono pronti da sbollentare quando, messi in acqua fredda, galleggiano."

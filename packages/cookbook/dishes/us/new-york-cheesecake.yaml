@@ -20,7 +20,7 @@ en:
   title: New York cheesecake
   aka: [baked cheesecake]
   base: "Mix {the biscuit+butter}, press into a greased {pan 24} springform tin and bake for {time}."
-  fill: "Beat {the cheese+sugar+starch} on low speed until smooth. Add {the cream+vanilla+zest}, then gradually {the egg}, and pour over the base."
+  fill: "Beat {the cheese+sugar+starch} on low speed until smooth. Add {the cream+vanilla+zest}, then gradually mix in {the egg} and pour over the base."
   bake: "Lower the oven to {temp} and bake for {time}, until only the centre wobbles. Leave in the switched-off oven, door ajar, for {time2}, then run a knife round the edge."
   tips: "Beat in as little air as you can: it is what makes the top crack."
 es:
@@ -43,15 +43,15 @@ fr:
   aka: [gâteau au fromage]
   base: "Mélangez {le biscuit+butter}, tassez dans un moule à charnière graissé de {pan 24} et enfournez {time}."
   fill: "Lissez {le cheese+sugar+starch} à petite vitesse. Ajoutez {le cream+vanilla+zest}, puis peu à peu {le egg}, et versez sur le fond."
-  bake: "Baissez le four à {temp} et faites cuire {time} : seul le centre doit trembloter. Laissez {time2} dans le four éteint entrouvert, puis décollez le bord au couteau."
+  bake: "Baissez le four à {temp} et faites cuire {time} : seul le centre doit trembloter. Laissez reposer {time2} dans le four éteint et entrouvert, puis décollez le bord au couteau."
   tips: "Fouettez le moins possible : c'est l'air qui fait craquer le dessus."
 de:
   title: New York Cheesecake
   aka: [amerikanischer Käsekuchen]
   base: "{Den biscuit+butter} mischen, in eine gefettete Springform ({pan 24}) drücken und {time} backen."
   fill: "{Den cheese+sugar+starch} auf kleiner Stufe glatt rühren. {Den cream+vanilla+zest}, dann nach und nach {den egg} einrühren und die Masse auf den Boden gießen."
-  bake: "Auf {temp} herunterschalten und {time} backen, bis nur noch die Mitte wackelt. Im ausgeschalteten Ofen bei leicht geöffneter Tür {time2} stehen lassen, dann den Rand lösen."
-  tips: "Möglichst wenig Luft einschlagen, sonst reißt die Oberfläche."
+  bake: "Den Ofen auf {temp} herunterschalten und den Kuchen {time} backen, bis nur noch die Mitte wackelt. Im ausgeschalteten Ofen bei leicht geöffneter Tür {time2} stehen lassen, dann den Rand lösen."
+  tips: "Möglichst wenig Luft unterrühren, sonst reißt die Oberfläche."
 it:
   title: New York cheesecake
   aka: [cheesecake cotta, cheesecake al forno]

@@ -30,7 +30,7 @@ pt:
   aka: [cookies de aveia, bolachas de aveia]
   mix: "Bata {o butter+sugar} até ficar fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e depois {o oats+raisin}."
   bake: "Disponha colheradas a {5 cm} de distância em assadeiras forradas e asse por {time}, até a borda dourar. Deixe por {time2} na assadeira."
-  tips: "Hidrate antes a fruta em água quente e seque bem."
+  tips: "Hidrate primeiro a fruta em água quente e seque-a bem."
 fr:
   title: Cookies à l'avoine et aux raisins secs
   aka: [biscuits à l'avoine, galettes à l'avoine]
@@ -41,7 +41,7 @@ de:
   title: Hafer-Rosinen-Cookies
   aka: [Hafercookies]
   mix: "{Den butter+sugar} luftig schlagen und {den egg} zugeben. {Den flour+soda+cinnamon+salt}, dann {den oats+raisin} unterrühren."
-  bake: "Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech lassen."
+  bake: "Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech abkühlen lassen."
   tips: "Die Früchte vorher in heißem Wasser quellen lassen und abtrocknen."
 it:
   title: Cookies con avena e uvetta

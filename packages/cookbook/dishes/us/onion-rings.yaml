@@ -15,8 +15,8 @@ items:
 steps: { heat-frying-oil: "8, 180C, of oil", batter: "5, during", fry: 3 + 9 }
 en:
   title: Crispy onion rings
-  batter: "Toss {the onion} with a few spoonfuls of {the flour}. Mix the rest with {the cornstarch+baking-powder+paprika+salt} and briefly whisk in {the fizz}."
-  fry: "Dip the rings, let them drip and fry a few at a time for {time}, turning once, until golden. Drain on a rack."
+  batter: "Toss {the onion} with a little of {the flour}. Mix the rest with {the cornstarch+baking-powder+paprika+salt} and briefly whisk in {the fizz}."
+  fry: "Dip the rings in the batter, let them drip and fry a few at a time for {time}, turning once, until golden. Drain on a rack."
   tips: "The colder the batter, the crisper the coating."
 es:
   title: Aros de cebolla
@@ -28,7 +28,7 @@ pt:
   aka: [anéis de cebola, aros de cebola, cebola empanada]
   batter: "Passe {o onion} em umas colheradas {do flour}. Misture o restante com {o cornstarch+baking-powder+paprika+salt} e junte {o fizz}, mexendo pouco."
   fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, virando uma vez, até dourar. Escorra sobre uma grade."
-  tips: "Quanto mais gelada a massa, mais crocantes ficam."
+  tips: "Quanto mais gelada a massa, mais crocantes ficam os anéis."
 fr:
   title: Onion rings
   aka: [rondelles d'oignon frites, beignets d'oignon]
@@ -39,7 +39,7 @@ de:
   title: Frittierte Zwiebelringe
   aka: [Zwiebelringe]
   batter: "{Den onion} in einigen Löffeln {vom flour} wenden. Den Rest mit {dem cornstarch+baking-powder+paprika+salt} mischen und {den fizz} kurz einrühren."
-  fry: "Die Ringe eintauchen und portionsweise {time} goldbraun frittieren, einmal wenden. Auf einem Gitter abtropfen lassen."
+  fry: "Die Ringe in den Teig tauchen und portionsweise {time} goldbraun frittieren, einmal wenden. Auf einem Gitter abtropfen lassen."
   tips: "Je kälter der Teig, desto knuspriger die Hülle."
 it:
   title: Anelli di cipolla fritti

@@ -31,7 +31,7 @@ pt:
   fruit: "Aqueça {o peach+cinnamon} com um terço {do sugar} por {time}, até soltar calda."
   batter: "Derreta {o butter} no forno, em uma travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, despeje na travessa e espalhe a fruta por cima, sem mexer."
   bake: "Asse por {time}, até a massa subir e dourar. Espere {time2}."
-  tips: "Se a fruta for em calda, escorra e adoce só a massa."
+  tips: "Se a fruta for em calda, escorra-a e adoce só a massa."
 fr:
   title: Cobbler aux pêches
   fruit: "Chauffez {le peach+cinnamon} {time} avec le tiers {du sugar}, pour faire rendre le jus."

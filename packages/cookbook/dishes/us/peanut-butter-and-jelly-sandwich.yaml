@@ -28,7 +28,7 @@ fr:
 de:
   title: "Sandwich mit {peanut-butter} und {jam}"
   spread: "{Den bread} Scheibe für Scheibe bis zum Rand mit {dem spread} bestreichen, so weicht nichts durch."
-  close: "{Den jam} auf der Hälfte der Scheiben verteilen, zuklappen und diagonal durchschneiden."
+  close: "{Den jam} auf der Hälfte der Scheiben verteilen, die übrigen Scheiben darauflegen und die Sandwiches diagonal durchschneiden."
 it:
   title: "Sandwich con {peanut-butter} e {jam}"
   spread: "Spalmate {il spread} su tutte le fette {del bread}, fino ai bordi, così non si inzuppano."

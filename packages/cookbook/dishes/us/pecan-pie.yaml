@@ -16,9 +16,9 @@ steps: { heat-oven: 175C, line: 5 + 20, fill: 5, bake: 50-55 + 3h }
 en:
   title: Pecan pie
   line: "Line a {pan 23} pie dish with {the pastry}, crimp the edge and chill for {time2}."
-  fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without making foam. Scatter {the pecan} in the case and pour the mixture over."
+  fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without frothing. Scatter {the pecan} in the case and pour the mixture over."
   bake: "Bake on the bottom shelf for {time}, until puffed with only a slight wobble. Cool for {time2} before slicing."
-  tips: "Cover loosely with foil halfway if the top is darkening."
+  tips: "Cover loosely with foil halfway through if the top is darkening."
 es:
   title: "Pecan pie (pastel de {pecan.pl})"
   aka: [pay de nuez, tarta de nueces pecanas]

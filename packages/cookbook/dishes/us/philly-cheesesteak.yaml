@@ -15,8 +15,8 @@ steps: { soften: 10, sear: 3, melt: 2 }
 en:
   title: Philly cheesesteak
   soften: "Fry {the onion} in half of {the oil} over a medium heat for {time}, until golden, and push aside."
-  sear: "Turn the heat to high, add the remaining {oil} and sear {the steak} for {time}, chopping with a spatula. Season with {the salt+pepper} and mix everything."
-  melt: "Divide into piles, cover with {the cheese} and let melt for {time}. Split {the roll} and scoop a pile into each."
+  sear: "Turn the heat to high, add the remaining {oil} and sear {the steak} for {time}, chopping with a spatula. Season with {the salt+pepper} and mix everything together."
+  melt: "Divide into piles, cover with {the cheese} and leave to melt for {time}. Split {the roll} and scoop a pile into each."
   tips: "Half-freeze the meat and it slices paper-thin."
 es:
   title: Philly cheesesteak
@@ -41,11 +41,11 @@ de:
   title: Philly Cheesesteak
   soften: "{Den onion} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
   sear: "Die Hitze erhöhen, den Rest {vom oil} zugeben und {den steak} {time} scharf braten, dabei zerteilen. Mit {dem salt+pepper} würzen und alles mischen."
-  melt: "In Häufchen teilen, mit {dem cheese} belegen und {time} weiterbraten, bis der Belag schmilzt. {Den roll} aufschneiden und füllen."
+  melt: "Die Mischung in Häufchen teilen, mit {dem cheese} belegen und {time} weiterbraten, bis der Belag schmilzt. {Den roll} aufschneiden und füllen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
 it:
   title: Philly cheesesteak
   soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
   sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando la carne con la paletta. Condite con {il salt+pepper} e mescolate."
-  melt: "Dividete la carne in mucchietti, coprite con {il cheese} e fate fondere per {time}. Aprite {il roll} e farcite ciascuno con un mucchietto."
-  tips: "Semicongelata, la carne si affetta sottilissima."
+  melt: "Dividete la carne in mucchietti, coprite con {il cheese} e fate fondere per {time}. Aprite {il roll} e farcite ogni porzione con un mucchietto."
+  tips: "Se è semicongelata, la carne si taglia meglio a fette sottilissime."

@@ -45,7 +45,7 @@ fr:
   braise: "Ajoutez {le paste+stock+thyme}, décollez les sucs, couvrez et enfournez {time}."
   veg: "Ajoutez {le carrot+potato} et poursuivez {time} à couvert, jusqu'à ce que la viande se défasse à la fourchette."
   finish: "Dressez sur un plat et dégraissez le jus. Faites-le bouillir {time}[ avec {le cornstarch}, {cornstarch=délayé} à l'eau froide,] et nappez-en la viande."
-  tips: "Choisissez un morceau persillé : les maigres sèchent."
+  tips: "Choisissez un morceau persillé : les morceaux maigres se dessèchent."
 de:
   title: Amerikanischer Schmorbraten
   sear: "{Den beef} mit {dem salt+pepper} würzen und im Bräter {im oil} {time} rundum anbraten. Gegen Ende {den onion} zugeben."

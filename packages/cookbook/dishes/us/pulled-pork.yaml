@@ -37,8 +37,8 @@ pt:
   aka: [porco desfiado com barbecue]
   rub: "Esfregue {o pork} com {o sugar+paprika+cumin+salt+pepper}. Ponha sobre {o onion} em uma panela que vá ao forno e despeje {o juice+vinegar} em volta."
   braise: "Asse por {time} com tampa e por {time2} sem ela, até a carne ficar escura e bem cozida e se desfazer."
-  pull: "Espere {time} e desfie com garfos. Tire a gordura do líquido e misture parte dele à carne, com {o sauce}."
-  tips: "Se resistir ao garfo, só precisa de mais tempo."
+  pull: "Espere {time} e desfie com garfos. Tire a gordura do líquido e misture parte dele com a carne, juntando {o sauce}."
+  tips: "Se a carne resistir ao garfo, só precisa de mais tempo."
   serve: "Em {burger-bun}, com coleslaw."
 fr:
   title: Pulled pork (porc effiloché)
@@ -53,7 +53,7 @@ de:
   rub: "{Den pork} mit {dem sugar+paprika+cumin+salt+pepper} einreiben. In einem Bräter auf {den onion} setzen und {den juice+vinegar} angießen."
   braise: "Zugedeckt {time} im Ofen garen, dann offen {time2}, bis das Fleisch dunkel und durchgegart ist und zerfällt."
   pull: "{time} ruhen lassen und mit Gabeln zerzupfen. Den Sud entfetten und einen Teil davon mit {dem sauce} untermischen."
-  tips: "Lässt es sich schwer zupfen, braucht es einfach noch Zeit."
+  tips: "Lässt sich das Fleisch schwer zupfen, braucht es einfach noch Zeit."
   serve: "In {burger-bun} mit Coleslaw."
 it:
   title: Pulled pork
@@ -61,5 +61,5 @@ it:
   rub: "Massaggiate {il pork} con {il sugar+paprika+cumin+salt+pepper}. Adagiate la carne {sul onion} in una casseruola da forno e versate intorno {il juice+vinegar}."
   braise: "Infornate per {time} con il coperchio e {time2} senza, finché la carne è scura, ben cotta e si sfalda."
   pull: "Fate riposare la carne per {time}, poi sfilacciatela con le forchette. Sgrassate il fondo di cottura e unitene una parte alla carne, insieme {al sauce}."
-  tips: "Se resiste alla forchetta, ha solo bisogno di altro tempo."
+  tips: "Se la carne resiste alla forchetta, ha solo bisogno di altro tempo."
   serve: "In {burger-bun}, con la coleslaw."

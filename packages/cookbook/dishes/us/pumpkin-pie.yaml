@@ -37,13 +37,13 @@ pt:
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
   blend: "Deixe {o pumpkin.sg} amornar, triture com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
   bake: "Asse a {temp} por {time}, até só o centro tremer. Deixe esfriar por {time2} e guarde na geladeira."
-  tips: "Se rachar, passou do ponto: o recheio acaba de ganhar consistência ao esfriar."
+  tips: "Se a torta rachar, passou do ponto: o recheio acaba de ganhar consistência ao esfriar."
 pt-PT: { title: Tarte de abóbora americana }
 fr:
   title: Pumpkin pie
   aka: [tarte à la citrouille, tarte au potiron sucrée]
-  roast: "Faites rôtir {le pumpkin.sg} {time} sous aluminium, jusqu'à ce que la chair s'écrase."
-  blind: "Foncez un moule de {pan 23} avec {le pastry}. Faites cuire à blanc {time} avec papier et poids, puis {time2} sans."
+  roast: "Faites rôtir {le pumpkin.sg} {time} sous une feuille d'aluminium, jusqu'à ce que la chair s'écrase."
+  blind: "Foncez un moule de {pan 23} avec {le pastry}. Faites cuire à blanc {time} sous du papier lesté, puis {time2} à découvert."
   blend: "Laissez tiédir {le pumpkin.sg}, mixez avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt} et versez sur le fond."
   bake: "Enfournez {time} à {temp} : seul le centre doit trembloter. Laissez refroidir {time2}, puis gardez au frais."
   tips: "Des fissures trahissent une cuisson trop longue : la garniture finit de prendre en refroidissant."
@@ -51,15 +51,15 @@ de:
   title: Pumpkin Pie
   aka: [amerikanischer Kürbiskuchen]
   roast: "{Den pumpkin.sg} unter Alufolie {time} sehr weich backen."
-  blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. {time} mit Papier und Gewichten blindbacken, dann {time2} ohne."
+  blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. Den Boden {time} mit Backpapier und Backkugeln blindbacken, beides entfernen und weitere {time2} backen."
   blend: "{Den pumpkin.sg} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und auf den Boden gießen."
   bake: "Bei {temp} {time} backen, bis nur noch die Mitte wackelt. {time2} abkühlen lassen und kalt stellen."
-  tips: "Risse entstehen durch zu langes Backen. Die Füllung zieht beim Abkühlen nach."
+  tips: "Risse entstehen durch zu langes Backen. Die Füllung wird beim Abkühlen fester."
 it:
   title: Pumpkin pie
   aka: [torta di zucca americana]
-  roast: "Cuocete {il pumpkin.sg} in forno sotto alluminio per {time}, finché la polpa si disfa."
+  roast: "Cuocete {il pumpkin.sg} in forno sotto un foglio di alluminio per {time}, finché la polpa si disfa."
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
   blend: "Fate intiepidire {il pumpkin.sg}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
   bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare per {time2} e conservate in frigorifero."
-  tips: "Le crepe indicano troppa cottura: la torta finisce di rassodarsi raffreddandosi."
+  tips: "Le crepe indicano una cottura eccessiva: la torta finisce di rassodarsi raffreddandosi."

@@ -20,7 +20,7 @@ steps: { fry: 6, simmer: 17, cook-rice: "12 + 5, during, of rice", mash: 1 }
 en:
   title: Louisiana red beans and rice
   fry: "Fry {the sausage+onion+peppers+celery} in {the oil} over a medium-high heat for {time}, until lightly browned."
-  simmer: "Add {the garlic+spice+thyme+beans+stock} and simmer briskly for {time}, mashing a quarter against the side of the pot until creamy."
+  simmer: "Add {the garlic+spice+thyme+beans+stock} and simmer briskly for {time}, mashing a quarter of the beans against the side of the pot until creamy."
   mash: "Season with {salt} and ladle over {the rice}."
   tips: "Pass {hot-sauce} at the table."
 es:
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Riz aux haricots rouges de Louisiane
   fry: "Faites revenir {le sausage+onion+peppers+celery} {time} dans {le oil}, à feu assez vif."
-  simmer: "Ajoutez {le garlic+spice+thyme+beans+stock} et laissez bouillonner {time}, en écrasant un quart du tout pour lier."
+  simmer: "Ajoutez {le garlic+spice+thyme+beans+stock} et laissez bouillonner {time}, en écrasant un quart de la préparation pour lier."
   mash: "Rectifiez en {salt} et servez sur {le rice}."
   tips: "Proposez {du hot-sauce} à table."
 de:

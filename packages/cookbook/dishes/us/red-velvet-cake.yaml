@@ -23,7 +23,7 @@ en:
   title: "Red velvet cake"
   mix: "Whisk {the sugar+oil+egg+buttermilk+vinegar} and tint deep red with {the colour}. Sift in {the flour+cocoa+soda} and stir just until smooth."
   bake: "Divide between two lined {pan 22} tins and bake for {time}, until a skewer comes out clean. Cool on a rack for {time2}."
-  frost: "Beat {the butter+icing} until pale, then briefly beat in {the cheese}. Level the cakes, fill and cover."
+  frost: "Beat {the butter+icing} until pale, then briefly beat in {the cheese}. Level the cakes, then fill and cover them with the icing."
   tips: "Crumble the trimmings over the top."
 es:
   title: "Tarta red velvet"
@@ -49,7 +49,7 @@ de:
   title: "Red-Velvet-Torte"
   aka: [Red Velvet Kuchen]
   mix: "{Den sugar+oil+egg+buttermilk+vinegar} verquirlen und mit {dem colour} tiefrot färben. {Den flour+cocoa+soda} darübersieben und kurz glatt rühren."
-  bake: "Den Teig in zwei mit Backpapier ausgelegten Formen ({pan 22}) {time} backen, Stäbchenprobe machen. {time2} auskühlen lassen."
+  bake: "Den Teig in zwei mit Backpapier ausgelegten Formen ({pan 22}) {time} backen, dann die Stäbchenprobe machen. {time2} auskühlen lassen."
   frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen, mit der Creme füllen und einstreichen."
   tips: "Die Abschnitte darüberbröseln."
 it:

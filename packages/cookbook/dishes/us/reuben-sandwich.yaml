@@ -36,7 +36,7 @@ fr:
 de:
   title: "Reuben-Sandwich"
   build: "{Den mayonnaise+ketchup+gherkin} verrühren und auf {den bread} streichen. Mit {dem cheese+beef+sauerkraut} belegen, zuklappen und außen mit {dem butter} bestreichen."
-  toast: "In der Pfanne bei mäßiger Hitze je Seite {time} knusprig braten, dabei andrücken."
+  toast: "Die Sandwiches in der Pfanne bei mäßiger Hitze je Seite {time} knusprig braten, dabei andrücken."
   tips: "Anfangs einen Deckel auflegen, damit die Mitte heiß wird."
 it:
   title: "Sandwich Reuben"

@@ -20,7 +20,7 @@ en:
   title: "{shrimp.pl} and grits"
   simmer: "Boil {the water} with {the salt}, whisk in {the grits} and cook over a low heat for {time}, stirring often, until soft. Beat in {the cheddar} and half of {the butter}."
   sear: "Melt the remaining {butter} over a medium-high heat[ and crisp {the bacon} in it]. Add {the shrimp+garlic+spice} and fry for {time}, until pink and opaque."
-  plate: "Loosen the pan with a splash of water[ and {the lemon}] and spoon everything over {the grits}.[ Scatter with {the spring-onion}.]"
+  plate: "Deglaze the pan with a splash of water[ and {the lemon}] and spoon everything over {the grits}.[ Scatter with {the spring-onion}.]"
   tips: "Use stone-ground grits if you can find them, and cook them for as long as the packet says."
 es:
   title: "{shrimp.pl} con grits al estilo sureño"
@@ -32,8 +32,8 @@ pt:
   title: Camarão com grits
   simmer: "Ferva {o water} com {o salt}, junte {o grits} em chuva e cozinhe em fogo baixo por {time}, mexendo. Misture {o cheddar} e metade {do butter}."
   sear: "Derreta o restante {do butter} em fogo médio[ e doure {o bacon}]. Junte {o shrimp+garlic+spice} e salteie por {time}, até {shrimp=ficar/ficarem} {shrimp=rosado}."
-  plate: "Solte o fundo com um pouco de água[ e {o lemon}] e sirva tudo sobre {o grits}.[ Finalize com {o spring-onion}.]"
-  tips: "Se encontrar grits de verdade, siga o tempo da embalagem."
+  plate: "Solte os resíduos do fundo com um pouco de água[ e {o lemon}] e sirva tudo sobre {o grits}.[ Finalize com {o spring-onion}.]"
+  tips: "Se encontrar grits de verdade, siga o tempo indicado na embalagem."
 fr:
   title: Crevettes et grits à la mode du Sud
   simmer: "Faites bouillir {le water} avec {le salt}, versez {le grits} en pluie et laissez cuire {time} à feu doux en remuant. Incorporez {le cheddar} et la moitié {du butter}."

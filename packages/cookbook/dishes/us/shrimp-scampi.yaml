@@ -30,7 +30,7 @@ es:
 pt:
   title: Shrimp scampi
   sear: "Tempere {o shrimp} com {o salt} e salteie {no oil} por {time} em fogo alto, até a carne ficar opaca. Reserve."
-  sauce: "Abaixe o fogo e refogue {o garlic+chilli} sem dourar. Junte {o wine} e reduza à metade."
+  sauce: "Baixe o fogo e refogue {o garlic+chilli} sem dourar. Junte {o wine} e reduza à metade."
   finish: "Fora do fogo, incorpore {o butter}. Misture {o shrimp+lemon+parsley}."
   serve: "Sobre {linguine} ou com {bread}."
 fr:

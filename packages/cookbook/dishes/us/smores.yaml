@@ -10,7 +10,7 @@ items:
 steps: { lay: 2, toast: 4 }
 en:
   title: "S'mores"
-  lay: "Lay out half of {the biscuit} and divide {the chocolate} on top."
+  lay: "Lay out half of {the biscuit} and divide {the chocolate} between them."
   toast: "Toast {the marshmallow} on skewers over embers, turning, until golden and soft. Set on top, cover with the remaining {biscuit} and pull out the skewer."
   tips: "Wait a minute before biting: the middle is very hot."
 es:
@@ -20,7 +20,7 @@ es:
   tips: "Espera un minuto antes de morder: el centro quema."
 pt:
   title: "S'mores"
-  lay: "Arrume metade {do biscuit} em um prato e distribua {o chocolate} por cima."
+  lay: "Disponha metade {do biscuit} em um prato e distribua {o chocolate} por cima."
   toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até dourar. Ponha por cima, feche com o restante {do biscuit} e puxe o espeto."
   tips: "Espere um minuto antes de morder: o recheio fica muito quente."
 fr:
@@ -30,7 +30,7 @@ fr:
   tips: "Patientez avant de croquer : le cœur est brûlant."
 de:
   title: "S'mores"
-  lay: "{Den biscuit} zur Hälfte auslegen und {den chocolate} darauf verteilen."
+  lay: "Die Hälfte {vom biscuit} auslegen und {den chocolate} darauf verteilen."
   toast: "{Den marshmallow} auf Spießen über der Glut unter Drehen goldbraun rösten. Darauflegen, mit dem Rest {vom biscuit} bedecken und den Spieß herausziehen."
   tips: "Vor dem Abbeißen kurz warten, die Mitte ist sehr heiß."
 it:

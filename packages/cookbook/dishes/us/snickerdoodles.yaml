@@ -17,7 +17,7 @@ steps: { heat-oven: 190C, mix: 6, roll: 7, bake: 9-11 + 5 }
 en:
   title: Snickerdoodles
   mix: "Beat {the butter+sugar} until fluffy. Beat in {the egg}, then stir in {the flour+tartar+soda+salt}."
-  roll: "Shape balls of {3 cm} and roll them in {the cinnamon} mixed with {the coat}. Set well apart on lined trays."
+  roll: "Shape into {3 cm} balls and roll them in {the cinnamon} mixed with {the coat}. Set well apart on lined trays."
   bake: "Bake for {time}, until cracked, set at the edge and still soft in the middle. Leave on the trays for {time2}."
   tips: "If the dough is sticky, chill it for half an hour."
 es:
@@ -30,9 +30,9 @@ es:
 pt:
   title: Snickerdoodles
   mix: "Bata {o butter+sugar} até ficar fofo. Junte {o egg} e depois {o flour+tartar+soda+salt}."
-  roll: "Faça bolinhas de {3 cm} e passe em uma mistura de {cinnamon+coat}. Arrume bem espaçadas em assadeiras forradas."
+  roll: "Faça bolinhas de {3 cm} e passe-as por uma mistura de {cinnamon+coat}. Disponha-as bem espaçadas em assadeiras forradas."
   bake: "Asse por {time}, até racharem, com a borda firme e o centro macio. Deixe na assadeira por {time2}."
-  tips: "Se a massa grudar, deixe meia hora na geladeira."
+  tips: "Se a massa grudar, deixe-a meia hora na geladeira."
 fr:
   title: Snickerdoodles
   mix: "Fouettez {le butter+sugar} jusqu'à ce que le mélange blanchisse. Ajoutez {le egg}, puis {le flour+tartar+soda+salt}."
@@ -43,8 +43,8 @@ de:
   title: Snickerdoodles
   mix: "{Den butter+sugar} schaumig schlagen. {Den egg}, dann {den flour+tartar+soda+salt} unterrühren."
   roll: "Kugeln von {3 cm} formen und in einer Mischung aus {cinnamon+coat} wälzen. Mit Abstand auf Bleche mit Backpapier setzen."
-  bake: "{time} backen, bis die Kekse rissig, am Rand fest und in der Mitte noch weich sind. {time2} auf dem Blech lassen."
-  tips: "Klebt der Teig, ihn eine halbe Stunde kalt stellen."
+  bake: "{time} backen, bis die Kekse rissig, am Rand fest und in der Mitte noch weich sind. {time2} auf dem Blech abkühlen lassen."
+  tips: "Klebrigen Teig eine halbe Stunde kalt stellen."
 it:
   title: Snickerdoodles
   mix: "Montate {il butter+sugar}. Unite {il egg}, poi {il flour+tartar+soda+salt}."

@@ -21,9 +21,9 @@ en:
   title: Southern fried chicken
   aka: [buttermilk fried chicken, crispy fried chicken]
   marinate: "Cover {the chicken} with {the buttermilk} and half of {the salt} and refrigerate for at least {time}."
-  coat: "Mix {the flour+cornstarch+paprika+garlic-powder+cayenne+pepper} with the remaining {salt} and rub in a few spoonfuls of marinade. Press each piece firmly into this shaggy coating."
+  coat: "Mix {the flour+cornstarch+paprika+garlic-powder+cayenne+pepper} with the remaining {salt} and rub in a little of the marinade. Press each piece firmly into this shaggy coating."
   fry: "Fry in batches for {time} each, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack."
-  tips: "Let the oil come back up to heat between batches."
+  tips: "Let the oil come back up to temperature between batches."
 es:
   title: Pollo frito americano
   aka: [pollo frito crujiente, pollo frito estilo sureño, pollo estilo Kentucky]
@@ -36,7 +36,7 @@ pt:
   aka: [frango frito crocante]
   marinate: "Cubra {o chicken} com {o buttermilk} e metade {do salt} e deixe na geladeira por pelo menos {time}."
   coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o restante {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço na mistura, apertando bem."
-  fry: "Frite aos poucos, {time} por vez, virando na metade do tempo, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
+  fry: "Frite aos poucos, {time} de cada vez, virando na metade do tempo, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
   tips: "Espere o óleo recuperar o calor entre uma fritura e outra."
 fr:
   title: Poulet frit à l'américaine
@@ -50,7 +50,7 @@ de:
   aka: [frittiertes Hähnchen, amerikanisches Backhähnchen]
   marinate: "{Den chicken} mit {dem buttermilk} und der Hälfte {vom salt} mischen und mindestens {time} kalt stellen."
   coat: "{Den flour+cornstarch+paprika+garlic-powder+cayenne+pepper} mit dem Rest {vom salt} und einigen Löffeln Marinade krümelig reiben. Jedes Stück fest hineindrücken."
-  fry: "Portionsweise je {time} frittieren und einmal wenden, bis die Stücke goldbraun und bis zum Knochen durchgegart sind. Auf einem Gitter abtropfen lassen."
+  fry: "Die Stücke portionsweise je {time} frittieren, bis sie goldbraun und bis zum Knochen durchgegart sind, dabei einmal wenden. Auf einem Gitter abtropfen lassen."
   tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
 it:
   title: Pollo fritto all'americana

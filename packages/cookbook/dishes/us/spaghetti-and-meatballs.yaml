@@ -37,9 +37,9 @@ pt:
   aka: [macarrão com almôndegas]
   shape: "Molhe {o breadcrumbs} com {o milk}. Misture {o meat+egg+parmesan} e depois metade {do salt}, e enrole bolas de {4 cm}."
   brown: "Doure-as {no oil} por {time}, em uma panela larga em fogo médio, juntando {o garlic} no final."
-  simmer: "Acrescente {o tomato+oregano} e depois o restante {do salt}. Deixe em fogo baixo por {time}, até estarem bem cozidas."
+  simmer: "Acrescente {o tomato+oregano} e depois o restante {do salt}. Deixe em fogo baixo por {time}, até as almôndegas estarem bem cozidas."
   toss: "Envolva {o spaghetti} na maior parte do molho e sirva o restante por cima."
-  tips: "Enrole com as mãos molhadas e sem apertar."
+  tips: "Molde as almôndegas com as mãos molhadas e sem apertar."
 fr:
   title: Spaghettis aux boulettes
   shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}, et roulez des boules de {4 cm}."
@@ -51,9 +51,9 @@ de:
   title: "Spaghetti mit {meatball.pl}"
   aka: [Spaghetti mit Hackbällchen, Spaghetti mit Fleischbällchen]
   shape: "{Den breadcrumbs} mit {dem milk} anfeuchten. Mit {dem meat+egg+parmesan} sowie der Hälfte {vom salt} mischen und zu {4 cm} großen Kugeln rollen."
-  brown: "In einer weiten Pfanne {im oil} {time} kräftig anbraten, zuletzt {den garlic} zugeben."
+  brown: "Die Kugeln in einer weiten Pfanne {im oil} {time} kräftig anbraten, zuletzt {den garlic} zugeben."
   simmer: "{Den tomato+oregano} sowie den Rest {vom salt} zufügen. Halb zugedeckt {time} köcheln, bis die Kugeln durchgegart sind."
-  toss: "{Den spaghetti} mit dem Großteil der Sauce mischen und den Rest daraufgeben."
+  toss: "{Den spaghetti} mit dem Großteil der Sauce mischen und die übrige Sauce samt Bällchen daraufgeben."
   tips: "Mit nassen Händen und ohne Druck rollen."
 it:
   title: Spaghetti con le polpette

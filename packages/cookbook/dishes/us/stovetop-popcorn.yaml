@@ -30,11 +30,11 @@ pt:
 fr:
   title: "{Popcorn} à la casserole"
   test: "Chauffez {le oil} à feu moyen dans une grande casserole couverte, avec quelques grains {de kernels}, jusqu'à ce qu'ils éclatent."
-  pop: "Ajoutez le reste et laissez {time}, couvercle à peine entrouvert, en secouant souvent, jusqu'à ce que les éclatements s'espacent."
+  pop: "Ajoutez le reste et laissez cuire {time}, couvercle à peine entrouvert, en secouant souvent, jusqu'à ce que les éclatements s'espacent."
   season: "Versez aussitôt dans un saladier et mélangez avec {le butter+salt}."
 de:
   title: Popcorn aus dem Topf
-  test: "{Den oil} mit ein paar Körnern {vom kernels} in einem großen Topf zugedeckt bei mittlerer Hitze erhitzen, bis sie platzen."
+  test: "{Den oil} mit ein paar Körnern {vom kernels} in einem großen Topf zugedeckt auf mittlerer Stufe erhitzen, bis sie platzen."
   pop: "Den Rest zugeben und {time} aufplatzen lassen, dabei den Deckel einen Spalt offen halten. Oft rütteln, bis es nur noch alle paar Sekunden knallt."
   season: "Sofort in eine Schüssel geben und mit {dem butter+salt} mischen."
 it:

@@ -15,7 +15,7 @@ items:
 steps: { heat-oven: 220C, dough: "10, during", bake: 14 + 15, fill: 6 }
 en:
   title: "Strawberry shortcake"
-  dough: "Toss {the strawberry} with half of {the sugar}. Rub {the butter} into {the flour+powder+salt}, plus the remaining {sugar}, then stir in {the milk}. Pat {2.5 cm} thick and cut into rounds."
+  dough: "Toss {the strawberry} with half of {the sugar}. Rub {the butter} into {the flour+powder+salt}, plus the remaining {sugar}, then stir in {the milk}. Pat out to {2.5 cm} thick and cut into rounds."
   bake: "Bake for {time}, until golden, and cool for {time2}."
   fill: "Whip {the cream} to soft peaks. Split the rounds and fill with the fruit, its syrup and {the cream}."
   tips: "Press the cutter straight down, without twisting, for an even rise."
@@ -30,7 +30,7 @@ pt:
   dough: "Misture {o strawberry} com metade {do sugar}. Esfarele {o butter} com {o flour+powder+salt}, misture o restante {do sugar} e junte {o milk}. Estenda a massa com {2.5 cm} de espessura e corte discos."
   bake: "Asse por {time}, até dourar, e deixe esfriar por {time2}."
   fill: "Bata {o cream} em picos moles. Abra os discos e recheie com a fruta, a calda e {o cream}."
-  tips: "Aperte o cortador sem girar, para crescerem por igual."
+  tips: "Aperte o cortador sem girar, para os discos crescerem por igual."
 fr:
   title: "Shortcake aux fraises"
   dough: "Mêlez {le strawberry} à la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt}, ainsi que le reste {du sugar}, puis ajoutez {le milk}. Aplatissez à {2.5 cm} et découpez des disques."
@@ -40,7 +40,7 @@ fr:
 de:
   title: "Erdbeer-Shortcake"
   dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. Den Teig auf {2.5 cm} flach drücken und Kreise ausstechen."
-  bake: "{time} goldbraun backen und {time2} abkühlen lassen."
+  bake: "Die Küchlein {time} goldbraun backen und {time2} abkühlen lassen."
   fill: "{Den cream} halbsteif schlagen. Das Gebäck halbieren und mit den Früchten samt Saft und {dem cream} füllen."
   tips: "Den Ausstecher nicht drehen, so gehen die Küchlein gerade auf."
 it:
@@ -48,4 +48,4 @@ it:
   dough: "Mescolate {il strawberry} con metà {del sugar}. In un'altra ciotola unite {il flour+powder+salt} al resto {del sugar} e incorporate {il butter} con la punta delle dita, poi versate {il milk}. Appiattite l'impasto a {2.5 cm} di spessore e ritagliate dei dischi."
   bake: "Infornate per {time} e fate intiepidire per {time2}."
   fill: "Montate {il cream} finché forma dei picchi morbidi. Tagliate i dischi a metà e farciteli con la frutta, il suo succo e {il cream}."
-  tips: "Affondate il tagliapasta senza ruotarlo, così crescono dritti."
+  tips: "Affondate il tagliapasta senza ruotarlo, così i dischi crescono dritti."

@@ -33,7 +33,7 @@ pt:
   mix: "Bata {o butter+sugar} até ficar cremoso e junte {o egg+vanilla}. Misture {o flour+powder+salt} e estenda a massa com {6 mm} de espessura entre folhas de papel-manteiga."
   cut: "Corte os biscoitos e disponha-os, bem espaçados, em assadeiras forradas.[ Decore com {o sprinkles}.]"
   bake: "Asse por {time}, até as bordas começarem a corar. Deixe firmar na assadeira."
-  tips: "Leve as sobras de massa à geladeira antes de cortar de novo, para não se deformarem."
+  tips: "Leve as sobras de massa à geladeira antes de as cortar de novo, para os biscoitos não se deformarem."
 fr:
   title: "Biscuits au sucre"
   aka: [sablés à décorer]

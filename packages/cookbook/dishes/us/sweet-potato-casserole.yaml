@@ -16,7 +16,7 @@ steps: { boil-until-tender: "20, of potato", heat-oven: "180C, during", mash: 5,
 en:
   title: "Sweet potato casserole"
   mash: "Mash {the potato} with {the butter+sugar+milk+cinnamon+salt} and spread in a {pan 20x30} dish."
-  bake: "Scatter with {the pecan} and bake for {time}, until hot and toasted.[ Add {the marshmallow} for the last few minutes, just to brown.]"
+  bake: "Scatter with {the pecan} and bake for {time}, until hot and toasted.[ Add {the marshmallow} for the last few minutes, just until browned.]"
   tips: "Let the pieces steam dry before mashing, or it will be watery."
 es:
   title: "Cazuela americana de {sweet-potato.sg}"
@@ -41,5 +41,5 @@ de:
 it:
   title: "Sformato americano di patate dolci"
   mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete in una pirofila da {pan 20x30}."
-  bake: "Cospargete con {il pecan} e infornate per {time}.[ Aggiungete {il marshmallow} negli ultimi minuti, solo per dorare.]"
+  bake: "Cospargete con {il pecan} e infornate per {time}.[ Aggiungete {il marshmallow} negli ultimi minuti, giusto il tempo di dorare la superficie.]"
   tips: "Fate asciugare bene i pezzi prima di schiacciarli, o lo sformato risulterà acquoso."

@@ -16,7 +16,7 @@ en:
   title: "Texas-style oven brisket"
   aka: [beef brisket, BBQ brisket]
   rub: "Trim the fat on {the beef} to {6 mm} and rub all over with {the salt+pepper+paprika+garlic}."
-  roast: "Roast on a rack over a tin, fat up, for {time}, until the crust is dark."
+  roast: "Roast on a rack over a tin, fat side up, for {time}, until the crust is dark."
   wrap: "Wrap tightly in foil and cook for about {time}, until the centre reaches {temp} and a skewer meets no resistance."
   rest: "Rest, wrapped, for {time}. Slice across the grain and moisten with the juices."
   tips: "Note which way the grain runs before the crust hides it."
@@ -44,7 +44,7 @@ fr:
 de:
   title: "Texas-Brisket aus dem Ofen"
   rub: "Das Fett {vom beef} bis auf {6 mm} abschneiden, alles mit {dem salt+pepper+paprika+garlic} einreiben."
-  roast: "Mit dem Fett nach oben auf dem Rost über einem Blech {time} garen, bis die Kruste dunkel ist."
+  roast: "Das Fleisch mit der Fettseite nach oben auf dem Rost über einem Blech {time} garen, bis die Kruste dunkel ist."
   wrap: "Fest in Alufolie wickeln und etwa {time} weitergaren, bis der Kern {temp} hat und ein Spieß ohne Widerstand hineingleitet."
   rest: "Eingewickelt {time} ruhen lassen. Quer zur Faser aufschneiden und mit dem Saft beträufeln."
   tips: "Sich den Faserverlauf merken, bevor die Kruste ihn verdeckt."

@@ -43,7 +43,7 @@ fr:
   dry: "Faites sécher {le bread} {time} au four."
   soften: "Faites fondre {le onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le sage+parsley+salt+pepper}."
   mix: "Mélangez le tout en versant peu à peu {le stock+egg}, sans réduire en bouillie. Étalez dans un plat graissé de {pan 23x33}."
-  bake: "Enfournez {time} sous aluminium, puis {time2} à découvert pour faire dorer."
+  bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert pour faire dorer."
   tips: "Assemblez la farce la veille et gardez-la au réfrigérateur."
 de:
   title: Thanksgiving-Stuffing
@@ -58,5 +58,5 @@ it:
   dry: "Fate asciugare {il bread} in forno per {time}."
   soften: "Fate appassire {il onion+celery} {nel butter} per {time} a fuoco medio e unite {il sage+parsley+salt+pepper}."
   mix: "Riunite tutto in una ciotola e versate a poco a poco {il stock+egg}, mescolando finché il composto è umido ma non sfatto. Distribuitelo in una pirofila unta da {pan 23x33}."
-  bake: "Infornate per {time} sotto alluminio e {time2} senza, finché si forma la crosta."
+  bake: "Infornate per {time} con un foglio di alluminio e per {time2} senza, finché si forma la crosta."
   tips: "Potete prepararlo il giorno prima e tenerlo in frigorifero."

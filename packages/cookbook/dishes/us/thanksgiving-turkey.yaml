@@ -22,7 +22,7 @@ en:
   cure: "Rub {the turkey} with {the salt} and refrigerate uncovered for at least {time}."
   dress: "Mash {the butter+sage+pepper} and spread under and over the breast skin. Put {the onion} inside, tie the legs and set on a rack in a roasting tin with a third of {the stock}."
   roast: "Roast for {time}, then at {temp} for about {time2}, until cooked through and the juices at the thigh joint run clear."
-  gravy: "Rest the bird for {time}. Meanwhile, brown {the flour} in a few spoonfuls of its fat, whisk in the skimmed juices and the remaining {stock} and simmer until thick."
+  gravy: "Rest the bird for {time}. Meanwhile, brown {the flour} in a little of its fat, whisk in the skimmed juices and the remaining {stock} and simmer until thick."
   tips: "A frozen bird needs several days to thaw in the fridge."
 es:
   title: Pavo de Acción de Gracias
@@ -35,22 +35,22 @@ es:
 pt:
   title: Peru de Ação de Graças
   cure: "Esfregue {o turkey} com {o salt} e deixe na geladeira, sem cobrir, por pelo menos {time}."
-  dress: "Misture {o butter+sage+pepper} e passe por baixo e por cima da pele. Ponha {o onion} dentro, amarre as coxas e apoie em uma grade, sobre a assadeira com um terço {do stock}."
-  roast: "Asse por {time} e depois a {temp} por cerca de {time2}, até estar bem cozido e a coxa soltar um líquido claro."
+  dress: "Misture {o butter+sage+pepper} e passe por baixo e por cima da pele. Ponha {o onion} dentro, amarre as coxas e apoie a ave em uma grade, sobre a assadeira com um terço {do stock}."
+  roast: "Asse por {time} e depois a {temp} por cerca de {time2}, até a carne estar bem cozida e a coxa soltar um líquido claro."
   gravy: "Deixe descansar por {time}. Enquanto isso, doure {o flour} em um pouco da gordura, junte o líquido da assadeira e o restante {do stock} e deixe engrossar."
   tips: "A ave congelada leva vários dias para descongelar na geladeira."
 fr:
   title: Dinde de Thanksgiving
   aka: [dinde de l'Action de grâce]
-  cure: "Frottez {le turkey} avec {le salt} et laissez au moins {time} au réfrigérateur, à découvert."
-  dress: "Mélangez {le butter+sage+pepper} et étalez sous et sur la peau. Glissez {le onion} à l'intérieur, ficelez les pattes et posez sur une grille, dans un plat, avec un tiers {du stock}."
+  cure: "Frottez {le turkey} avec {le salt} et laissez reposer au moins {time} au réfrigérateur, à découvert."
+  dress: "Mélangez {le butter+sage+pepper} et étalez sur la peau et en dessous. Glissez {le onion} à l'intérieur, ficelez les pattes et posez sur une grille, dans un plat, avec un tiers {du stock}."
   roast: "Faites rôtir {time}, puis environ {time2} à {temp}, jusqu'à ce que la volaille soit cuite à cœur et que le jus de la cuisse soit clair."
   gravy: "Laissez reposer {time}. Pendant ce temps, faites blondir {le flour} dans un peu de graisse de cuisson, ajoutez le jus dégraissé et le reste {du stock}, et laissez épaissir."
   tips: "Une volaille surgelée demande plusieurs jours de décongélation au réfrigérateur."
 de:
   title: Thanksgiving-Truthahn
   cure: "{Den turkey} mit {dem salt} einreiben und offen mindestens {time} kalt stellen."
-  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen binden und den Vogel auf einen Rost über einem Bräter mit einem Drittel {vom stock} setzen."
+  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen zusammenbinden und den Vogel auf einen Rost über einem Bräter mit einem Drittel {vom stock} setzen."
   roast: "{time} braten, dann bei {temp} etwa {time2}, bis das Fleisch durchgegart ist und an der Keule klarer Saft austritt."
   gravy: "{time} ruhen lassen. Inzwischen {den flour} in etwas Bratfett bräunen, den entfetteten Sud und den Rest {vom stock} einrühren und sämig kochen."
   tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."

@@ -34,11 +34,11 @@ fr:
   aka: [croque au thon]
   build: "Mélangez {le tuna+mayonnaise+celery+gherkin}. Garnissez-en {le bread}, ajoutez {le cheddar} et étalez {le butter} à l'extérieur."
   toast: "Faites dorer à la poêle {time} par face à feu moyen-doux."
-  tips: "Pressez bien le poisson pour ne rien détremper."
+  tips: "Pressez bien le poisson pour ne pas détremper le pain."
 de:
   title: "Tuna Melt"
   aka: [Thunfischtoast]
-  build: "{Den tuna+mayonnaise+celery+gherkin} mischen. Mit {dem cheddar} zwischen {den bread} geben und außen mit {dem butter} bestreichen."
+  build: "{Den tuna+mayonnaise+celery+gherkin} mischen. Mit {dem cheddar} zwischen {den bread} geben und die Sandwiches außen mit {dem butter} bestreichen."
   toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten."
   tips: "Den Fisch gut ausdrücken, sonst weicht alles durch."
 it:

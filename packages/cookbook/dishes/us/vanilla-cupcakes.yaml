@@ -16,7 +16,7 @@ items:
 steps: { heat-oven: 175C, mix: 8, bake: 18-20 + 40, frost: 10 }
 en:
   title: Vanilla cupcakes
-  mix: "Beat {the butter} for the batter with {the sugar} until pale, then gradually beat in {the egg} and half of {the vanilla}. Fold in {the flour+baking-powder} alternately with {the milk}."
+  mix: "For the batter, beat {the butter} with {the sugar} until pale, then gradually beat in {the egg} and half of {the vanilla}. Fold in {the flour+baking-powder} alternately with {the milk}."
   bake: "Fill paper cases in a muffin tin a little over halfway and bake for {time}, until springy. Cool on a rack for {time2}."
   frost: "For the icing, beat {the soft+icing} with the remaining {vanilla} until very fluffy and pipe on top."
   tips: "Decorate only when completely cold, or the topping slides off."
@@ -31,10 +31,10 @@ pt:
   mix: "Bata {o butter} da massa com {o sugar} até clarear e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Encha as forminhas até pouco mais da metade e asse por {time}, até um palito sair limpo. Deixe esfriar por {time2}."
   frost: "Para a cobertura, bata {o soft+icing} com o restante {do vanilla} até ficar bem fofo e decore."
-  tips: "Só decore quando estiverem completamente frios."
+  tips: "Só decore os cupcakes quando estiverem completamente frios."
 fr:
   title: Cupcakes à la vanille
-  mix: "Battez en mousse {le butter} de la pâte avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
+  mix: "Pour la pâte, battez en mousse {le butter} avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
   bake: "Remplissez un peu plus qu'à moitié les caissettes d'un moule à muffins et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2}."
   frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla} et dressez à la poche sur les gâteaux."
   tips: "Ne décorez qu'une fois les gâteaux bien froids."

@@ -43,4 +43,4 @@ it:
   aka: [frappè]
   soften: "Fate ammorbidire {il icecream} per {time} e mettete i bicchieri nel congelatore."
   blend: "Frullate con {il milk+vanilla} per pochi secondi, finché il composto è cremoso, e versatelo subito nei bicchieri.[ Completate con {il top}.]"
-  tips: "Se frullate a lungo si scalda e diventa liquido."
+  tips: "Se frullate a lungo, il milkshake si scalda e diventa liquido."

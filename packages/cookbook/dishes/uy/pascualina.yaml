@@ -19,7 +19,7 @@ en:
   aka: [chard and egg pie]
   wilt: "Blanch {the chard} for {time}, cool, squeeze very dry and chop."
   mix: "Soften {the onion+bell} in {the oil} for {time}. Off the heat, mix in {the chard+cheese+nutmeg+salt}, then a third of {the egg}, beaten."
-  fill: "Line a {pan 26} tin with just over half {the pastry} and fill. Make hollows and crack a remaining egg into each. Cover with the rest, crimp and prick."
+  fill: "Line a {pan 26} tin with just over half {the pastry} and fill. Make hollows and crack one of the remaining eggs into each. Cover with the rest of the pastry, crimp and prick."
   bake: "Bake for {time}, until deep golden. Rest for {time2} before cutting."
   tips: "Wring the leaves in a tea towel, or the base will be soggy."
 es:
@@ -47,7 +47,7 @@ fr:
 de:
   title: Pascualina aus Uruguay
   wilt: "{Den chard} {time} blanchieren, abschrecken, gut ausdrücken und hacken."
-  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und {den egg} zu einem Drittel einrühren."
+  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und ein Drittel {vom egg} einrühren."
   fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und die Füllung hineingeben. Die übrigen Eier in Mulden schlagen. Mit dem restlichen Teig verschließen und einstechen."
   bake: "{time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
   tips: "Die Blätter in einem Tuch auswringen, sonst weicht der Boden durch."

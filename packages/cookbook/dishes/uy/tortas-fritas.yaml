@@ -16,7 +16,7 @@ en:
   title: Tortas fritas
   aka: [Uruguayan fried dough]
   dough: "Mix {the flour+baking-powder+salt}, add {the fat+water} and knead for {time}, until smooth. Cover and rest for {time2}."
-  shape: "Roll pieces into {14 cm} rounds, {4 mm} thick, and cut a slit in the middle of each."
+  shape: "Roll pieces of dough into {14 cm} rounds, {4 mm} thick, and cut a slit in the middle of each."
   fry: "Fry one at a time for {time} a side, until puffed and golden, and drain.[ Sprinkle with {the sugar} while hot.]"
   tips: "The slit stops them ballooning, so they cook evenly."
 es:
@@ -30,8 +30,8 @@ pt:
   aka: [bolo frito gaúcho]
   dough: "Misture {o flour+baking-powder+salt}, junte {o fat+water} e sove por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
   shape: "Estenda-a em discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro."
-  fry: "Frite um por vez, {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
-  tips: "O corte evita que inchem demais e fiquem cruas."
+  fry: "Frite um de cada vez, {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
+  tips: "O corte evita que as tortas inchem demais e fiquem cruas."
 fr:
   title: Tortas fritas
   dough: "Mélangez {le flour+baking-powder+salt}, ajoutez {le fat+water} et pétrissez {time}. Couvrez et laissez reposer {time2}."
@@ -42,11 +42,11 @@ de:
   title: Tortas fritas
   dough: "{Den flour+baking-powder+salt} mischen, {den fat+water} zugeben und {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
   shape: "Den Teig {4 mm} dick zu Fladen von {14 cm} ausrollen und diese in der Mitte einschneiden."
-  fry: "Einzeln je Seite {time} goldbraun ausbacken und abtropfen lassen.[ Heiß mit {dem sugar} bestreuen.]"
+  fry: "Die Fladen einzeln je Seite {time} goldbraun ausbacken und abtropfen lassen.[ Heiß mit {dem sugar} bestreuen.]"
   tips: "Durch den Schlitz blähen sich die Fladen nicht auf und garen gleichmäßig."
 it:
   title: Tortas fritas
   dough: "Mescolate {il flour+baking-powder+salt}, unite {il fat+water} e impastate {time}. Coprite e fate riposare {time2}."
   shape: "Stendete dischi di {14 cm}, spessi {4 mm}, e incideteli al centro."
   fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati, e scolateli.[ Cospargete subito con {il sugar}.]"
-  tips: "Il taglio evita che si gonfino a palloncino."
+  tips: "Il taglio evita che si gonfino come palloncini."

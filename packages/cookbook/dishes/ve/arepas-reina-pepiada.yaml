@@ -18,7 +18,7 @@ steps: { dough: 6, cook: 7 + 7, filling: "5, during", fill: 3 }
 en:
   title: Arepas reina pepiada
   aka: [Venezuelan arepas]
-  dough: "Stir two thirds of {the salt} into {the water}, rain in {the meal} and knead until smooth. Rest briefly and shape one disc per person, {15 mm} thick."
+  dough: "Stir two thirds of {the salt} into {the water}, sprinkle in {the meal} and knead until smooth. Rest briefly and shape into one disc per person, {15 mm} thick."
   cook: "Grease a griddle with {the oil} and cook over a medium heat for {time} a side, until crusty and hollow-sounding."
   filling: "Meanwhile, mash {the avocado} and mix with {the chicken+mayonnaise+onion+cilantro}, then season with the remaining salt."
   fill: "Split each arepa like a pocket and fill generously."
@@ -38,7 +38,7 @@ pt:
   cook: "Unte uma chapa com {o oil} e doure as arepas em fogo médio por {time} de cada lado, até criarem crosta e soarem ocas."
   filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
   fill: "Abra cada arepa como um bolso e recheie bem."
-  tips: "Se ainda estiverem úmidas por dentro, leve alguns minutos ao forno quente."
+  tips: "Se ainda estiverem úmidas por dentro, leve-as ao forno quente por alguns minutos."
 fr:
   title: Arepas reina pepiada
   aka: [arepas vénézuéliennes]
@@ -58,7 +58,7 @@ de:
 it:
   title: Arepas reina pepiada
   aka: [arepas venezuelane]
-  dough: "Sciogliete due terzi {del salt} {nel water}, versate {il meal} a pioggia e impastate. Attendete un momento e formate un disco di {15 mm} a testa."
+  dough: "Sciogliete due terzi {del salt} {nel water}, versate {il meal} a pioggia e impastate. Attendete un momento e formate per ogni persona un disco spesso {15 mm}."
   cook: "Ungete una piastra con {il oil} e cuocete {time} per lato a fuoco medio, finché le arepas suonano vuote."
   filling: "Intanto schiacciate {il avocado} e mescolate con {il chicken+mayonnaise+onion+cilantro}, poi unite il sale rimasto."
   fill: "Aprite ogni arepa a tasca e farcitela bene."

@@ -17,8 +17,8 @@ steps: { batter: 5, cook: 4-5 + 10, fill: 2 }
 en:
   title: Cachapas
   aka: [Venezuelan corn pancakes]
-  batter: "Blend {the corn+meal+egg+milk+sugar+salt} briefly to a thick, coarse batter. Rest for {time}."
-  cook: "Grease a pan with a little of {the butter} over a medium heat. Spread a large ladleful {1 cm} thick and cook for {time} a side, until patched with brown."
+  batter: "Blend {the corn+meal+egg+milk+sugar+salt} briefly to make a thick, coarse batter. Rest for {time}."
+  cook: "Grease a pan with a little of {the butter} over a medium heat. Spread a large ladleful {1 cm} thick and cook for {time} a side, until browned in patches."
   fill: "Spread with the remaining butter, lay {the cheese} on one half and fold over."
   tips: "Turn only once the top looks dry, or it will break."
 es:
@@ -43,11 +43,11 @@ de:
   title: Cachapas
   batter: "{Den corn+meal+egg+milk+sugar+salt} kurz zu einem dicken, groben Teig mixen. {time} ruhen lassen."
   cook: "Eine Pfanne mit etwas {butter} fetten. Je eine große Kelle Teig {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
-  fill: "Mit dem übrigen Fett bestreichen, eine Hälfte mit {dem cheese} belegen und zusammenklappen."
+  fill: "Die Fladen mit dem übrigen Fett bestreichen, jeweils eine Hälfte mit {dem cheese} belegen und zusammenklappen."
   tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen die Fladen."
 it:
   title: Cachapas
   batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} fino a ottenere una pastella densa e grossolana. Fate riposare {time}."
-  cook: "Ungete una padella con un po' {del butter} a fuoco medio. Stendete un mestolo abbondante a {1 cm} e dorate {time} per lato."
+  cook: "Ungete una padella con un po' {del butter} a fuoco medio. Stendete un mestolo abbondante di pastella allo spessore di {1 cm} e dorate {time} per lato."
   fill: "Spalmate il resto {del butter}, mettete {il cheese} su una metà e ripiegate."
   tips: "Girate la cachapa solo quando la superficie è asciutta, o si rompe."

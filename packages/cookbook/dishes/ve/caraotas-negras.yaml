@@ -44,11 +44,11 @@ de:
   title: Caraotas negras
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt in {time2} weich köcheln."
   base: "Inzwischen {den onion+sweet+garlic+cumin} {im oil} {time} goldgelb braten."
-  finish: "Mit {dem salt+panela} in den Topf rühren und offen {time} sämig einkochen.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Reste trocken braten und in Arepas füllen."
+  finish: "Die Mischung mit {dem salt+panela} in den Topf geben und offen {time} sämig einkochen.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Reste braten, bis die Flüssigkeit verdampft ist, und in Arepas füllen."
 it:
   title: Caraotas negras
-  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}."
+  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi lasciate sobbollire per {time2}."
   base: "Intanto fate dorare {il onion+sweet+garlic+cumin} {nel oil} per {time}."
   finish: "Versate in pentola con {il salt+panela} e fate addensare {time} senza coperchio.[ Completate con {il cilantro}.]"
   tips: "Ripassate gli avanzi in padella per farcire le arepas."

@@ -23,7 +23,7 @@ en:
   aka: [Venezuelan shredded beef]
   boil: "Cover {the beef} with water, add half {the salt} and simmer for {time}, until it pulls apart. Shred, keeping the broth."
   base: "Soften {the onion+bell+garlic+cumin} with the remaining salt in half {the oil} for {time}. Move a third to a small pan."
-  stew: "Add the meat, {the tomato} and two ladles of broth to the larger share, and {the beans} and one ladle to the smaller. Simmer both for {time}, until thick."
+  stew: "Add the meat, {the tomato} and some of the broth to the larger pan, and {the beans} with a little more broth to the small one. Simmer both for {time}, until thick."
   plate: "Fry {the plantain} in the remaining oil for {time} a side, until caramelised. Serve everything side by side."
   tips: "With a fried {egg.sg} on top it is called “a caballo”."
 es:
@@ -36,7 +36,7 @@ es:
   tips: "Con un {egg.sg} frito encima se llama «a caballo»."
 pt:
   title: Pabellón criollo
-  boil: "Cubra {o beef} com água, junte metade {do salt} e cozinhe por {time}, até desmanchar. Desfie e guarde o caldo."
+  boil: "Cubra {o beef} com água, junte metade {do salt} e cozinhe por {time}, até a carne se desfazer. Desfie e guarde o caldo."
   base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} por {time}. Passe um terço para uma panela pequena."
   stew: "Junte à parte maior a carne, {o tomato} e duas conchas de caldo; à menor, {o beans} e uma concha. Cozinhe ambas por {time}, até engrossar."
   plate: "Doure {o plantain} no óleo restante por {time} de cada lado. Sirva tudo lado a lado."
@@ -59,6 +59,6 @@ it:
   title: Pabellón criollo
   boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate la carne e tenete da parte il brodo."
   base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Spostatene un terzo in un pentolino."
-  stew: "Unite alla parte maggiore la carne, {il tomato} e due mestoli di brodo; alla minore {il beans} e un mestolo. Fate restringere entrambe per {time}."
+  stew: "Al soffritto rimasto unite la carne, {il tomato} e due mestoli di brodo; nel pentolino mettete {il beans} e un mestolo di brodo. Fate restringere entrambi i sughi per {time}."
   plate: "Dorate {il plantain} nell'olio rimasto, {time} per lato. Servite tutto nello stesso piatto."
   tips: "Con un {egg.sg} fritto sopra si chiama «a caballo»."

@@ -51,6 +51,6 @@ de:
 it:
   title: "Pan de jamón venezuelano"
   knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} con metà {del egg} per {time}, finché l'impasto è elastico."
-  roll: "[Rosolate appena {il bacon}. ]Stendete un rettangolo di {5 mm} e coprite con {ham+bacon+raisin+olive}. Arrotolate, sigillate le estremità e lasciate {time2} su una teglia foderata, con la chiusura sotto."
+  roll: "[Rosolate appena {il bacon}. ]Stendete un rettangolo spesso {5 mm} e coprite con {ham+bacon+raisin+olive}. Arrotolate, sigillate le estremità e lasciate lievitare per {time2} su una teglia foderata, con la chiusura sotto."
   bake: "Bucherellate, spennellate con il resto {del egg} e infornate per {time}, finché il pane è dorato e ben cotto."
   tips: "Fate intiepidire prima di affettare, così la spirale tiene."

@@ -18,7 +18,7 @@ en:
   title: Tequeños
   aka: [Venezuelan cheese sticks]
   dough: "Knead {the flour+sugar+salt+butter+egg+water} for {time}, until smooth. Cover and rest for {time2}."
-  wind: "Roll out {2 mm} thick and cut strips {2 cm} wide. Wind them around {the cheese}, one per stick, in overlapping spirals, and seal both ends."
+  wind: "Roll out {2 mm} thick and cut into strips {2 cm} wide. Wind them around {the cheese}, one per stick, in overlapping spirals, and seal both ends."
   fry: "Fry a few at a time for {time}, until golden and blistered, and drain."
   tips: "Leave no gaps, or the filling leaks into the oil."
   serve: "With guasacaca."
@@ -33,13 +33,13 @@ pt:
   title: Tequeños
   dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até a massa ficar lisa. Cubra e espere {time2}."
   wind: "Estenda-a com {2 mm} de espessura e corte tiras de {2 cm}. Envolva cada palito de {cheese} com uma tira, em espiral, sobrepondo as bordas, e feche as pontas."
-  fry: "Frite poucos por vez por {time}, até dourar, e escorra."
+  fry: "Frite poucos de cada vez, por {time}, até dourar, e escorra."
   tips: "Não deixe frestas, ou o recheio escapa para o óleo."
   serve: "Com guasacaca."
 fr:
   title: Tequeños
   dough: "Pétrissez {le flour+sugar+salt+butter+egg+water} {time}. Couvrez et laissez reposer {time2}."
-  wind: "Étalez sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les faisant se chevaucher, et soudez les bouts."
+  wind: "Étalez la pâte sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les faisant se chevaucher, et soudez les bouts."
   fry: "Faites dorer {time} par petites quantités et égouttez."
   tips: "Ne laissez aucun jour, sinon la garniture coule dans l'huile."
   serve: "Avec de la guasacaca."
@@ -47,7 +47,7 @@ de:
   title: Tequeños
   dough: "{Den flour+sugar+salt+butter+egg+water} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
   wind: "Den Teig {2 mm} dünn ausrollen und in {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück überlappend damit umwickeln und die Enden verschließen."
-  fry: "Portionsweise {time} goldbraun frittieren und abtropfen lassen."
+  fry: "Die Tequeños portionsweise {time} goldbraun frittieren und abtropfen lassen."
   tips: "Keine Lücken lassen, sonst läuft die Füllung ins Öl."
   serve: "Mit Guasacaca."
 it:

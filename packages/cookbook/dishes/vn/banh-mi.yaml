@@ -42,7 +42,7 @@ pt:
   marinate: "Enquanto isso, polvilhe {o meat} com o resto do açúcar e deixe marinar com {o soy+garlic}."
   fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
   build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias e a conserva; finalize com {o cucumber+cilantro+chilli}."
-  tips: "Escolha um pão leve, de casca fina, e retire um pouco do miolo."
+  tips: "Escolha um pão leve, de crosta fina, e retire um pouco do miolo."
 fr:
   title: "Bánh mì"
   aka: [sandwich vietnamien]
@@ -62,7 +62,7 @@ de:
 it:
   title: "Bánh mì"
   aka: [panino vietnamita]
-  pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate {time} e scolate."
+  pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate marinare per {time} e scolate."
   marinate: "Intanto marinate {il meat} con {il soy+garlic}, unendo lo zucchero rimasto."
   fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivo, finché sono caramellate e ben cotte."
   build: "Scaldate {il bread}, {bread=dividetelo} in porzioni e apritele. Spalmatevi {il mayo} e farcite con le fettine e le verdure marinate, poi con {il cucumber+cilantro+chilli}."

@@ -22,7 +22,7 @@ steps: { marinate: 10, boil-noodles: "5, of noodles, during", sear: 3, bowl: 2 }
 en:
   title: "Bò bún"
   aka: [Vietnamese beef noodle salad]
-  marinate: "Mix {the beef} with {the grass}, most of {the garlic} and a spoonful of {the fish}, and leave for {time}. Stir the rest of both with {the sugar+water+lime} for the dressing."
+  marinate: "Mix {the beef} with {the grass}, most of {the garlic} and a little of {the fish}, and leave for {time}. Stir the rest of both with {the sugar+water+lime} for the dressing."
   sear: "Stir-fry {the onion} and the meat in {the oil} over a very high heat for {time}, until just browned."
   bowl: "Arrange {the lettuce+noodles+carrot+mint} in bowls. Add the hot meat[ and {the peanut}], and pour the dressing over."
   tips: "Sear the meat in batches, so that it browns instead of stewing."
@@ -38,7 +38,7 @@ pt:
   aka: [salada vietnamita de macarrão de arroz]
   marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colher {do fish}, e deixe marinar por {time}. Misture o que sobrou com {o sugar+water+lime} para o molho."
   sear: "Salteie {o onion} e a carne {no oil} por {time} em fogo bem alto, só até dourar."
-  bowl: "Arrume {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
+  bowl: "Disponha {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
   tips: "Salteie a carne aos poucos, para dourar sem soltar água."
 fr:
   title: "Bò bún"
@@ -57,7 +57,7 @@ de:
 it:
   title: "Bò bún"
   aka: [insalata vietnamita di noodles]
-  marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate {time}. Unite il resto con {il sugar+water+lime} per la salsa."
+  marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate marinare per {time}. Unite il resto con {il sugar+water+lime} per la salsa."
   sear: "Saltate {il onion} e la carne {nel oil} per {time} a fuoco molto vivo, giusto per rosolare."
   bowl: "Dividete {il lettuce+noodles+carrot+mint} nelle ciotole. Aggiungete la carne calda[ e {il peanut}] e irrorate con la salsa."
-  tips: "Saltate poca carne alla volta, così rosola senza lessarsi."
+  tips: "Saltate poca carne alla volta, così si rosola senza lessarsi."

@@ -23,11 +23,11 @@ steps: { fill: 15, roll: 20, heat-frying-oil: "5, 160C, of oil, during", fry: 7,
 en:
   title: "Vietnamese fried spring rolls"
   aka: [Vietnamese spring rolls]
-  fill: "Soak {the noodles+ear} in hot water for {time}, drain well and chop. Mix with {the pork+carrot+shallot+egg+pepper}, plus a spoonful of {the fish}."
-  roll: "Barely dampen {the paper.pl}, one at a time. Add a finger of filling, fold in the sides and roll up tightly."
+  fill: "Soak {the noodles+ear} in hot water for {time}, drain well and chop. Mix with {the pork+carrot+shallot+egg+pepper}, plus a little of {the fish}."
+  roll: "Barely dampen {the paper.pl}, one at a time. Add a finger-sized line of filling, fold in the sides and roll up tightly."
   fry: "Fry in batches, well apart, for {time}, until pale gold and cooked through. Stir the remaining {fish} with {the sugar+water+lime} for dipping."
-  crisp: "Raise the oil to {temp} and fry again for {time}, until crisp."
-  tips: "Let the rolls dry a little before frying and they blister less."
+  crisp: "Heat the oil to {temp} and fry the rolls again for {time}, until crisp."
+  tips: "Let the rolls dry a little before frying and they will blister less."
   serve: "Wrapped in {lettuce} with {mint}."
 es:
   title: "Nems vietnamitas"
@@ -42,10 +42,10 @@ pt:
   title: "Rolinhos vietnamitas fritos"
   aka: [crepes vietnamitas]
   fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper} e junte uma colher {do fish}."
-  roll: "Umedeça de leve {o paper.pl}, uma por vez. Ponha um cordão de recheio, dobre os lados e enrole com firmeza."
+  roll: "Umedeça de leve {o paper.pl}, uma de cada vez. Ponha um cordão de recheio, dobre os lados e enrole com firmeza."
   fry: "Frite aos poucos por {time}, sem que se toquem, até cozinharem por completo. Misture o resto {do fish} com {o sugar+water+lime} para o molho."
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes."
-  tips: "Deixe secar um pouco antes de fritar, para formar menos bolhas."
+  tips: "Deixe os rolinhos secar um pouco antes de os fritar, para formarem menos bolhas."
   serve: "Enrolados em {lettuce} com {mint}."
 fr:
   title: "Nems au porc"
@@ -53,13 +53,13 @@ fr:
   fill: "Faites tremper {le noodles+ear} {time} dans de l'eau chaude, égouttez et hachez. Mélangez avec {le pork+carrot+shallot+egg+pepper}, ainsi qu'une cuillerée {de fish}."
   roll: "Humectez à peine {le paper.pl}, une à une. Déposez un petit boudin de farce, repliez les côtés et roulez serré."
   fry: "Faites frire les rouleaux {time} par fournées, sans qu'ils se touchent, jusqu'à ce qu'ils soient cuits à cœur. Mélangez le reste {du fish} avec {le sugar+water+lime} pour la sauce."
-  crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent."
+  crisp: "Montez l'huile à {temp} et replongez-y les nems {time}, jusqu'à ce qu'ils croustillent."
   tips: "Laissez les nems sécher un peu avant la friture : ils cloqueront moins."
   serve: "Roulés dans {du lettuce} avec {du mint}."
 de:
   title: "Vietnamesische Frühlingsrollen"
   fill: "{Den noodles+ear} {time} in heißem Wasser einweichen, abgießen und hacken. Mit {dem pork+carrot+shallot+egg+pepper} sowie einem Löffel {fish} mischen."
-  roll: "{Den paper.pl} einzeln leicht anfeuchten. Fingerdick Füllung auflegen, die Seiten einschlagen und fest aufrollen."
+  roll: "{Den paper.pl} einzeln leicht anfeuchten. Einen fingerdicken Streifen Füllung auflegen, die Seiten einschlagen und fest aufrollen."
   fry: "Die Rollen portionsweise mit Abstand {time} frittieren, bis sie durchgegart sind. Den Rest {fish} mit {dem sugar+water+lime} zum Dip verrühren."
   crisp: "Das Öl auf {temp} erhitzen und die Rollen nochmals {time} knusprig frittieren."
   tips: "Die Rollen vorher kurz antrocknen lassen, dann werfen sie weniger Blasen."

@@ -33,7 +33,7 @@ pt:
   title: "Rolinhos vietnamitas"
   aka: [rolinho de papel de arroz, rolinhos de verão]
   sauce: "Bata {o hoisin+peanut} com {o water} para o molho."
-  fill: "Molhe {o paper.pl} rapidamente em água morna, uma por vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
+  fill: "Molhe {o paper.pl} rapidamente em água morna, uma de cada vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
   roll: "Dobre a borda sobre o recheio, feche os lados e enrole, apertando bem. Mantenha os rolinhos separados sob um pano úmido e sirva com o molho."
   tips: "Tire cada folha da água ainda firme: acaba de amolecer na tábua."
 fr:
@@ -48,15 +48,15 @@ de:
   aka: [vietnamesische Sommerrollen, Glücksrollen]
   sauce: "{Den hoisin+peanut} mit {dem water} zum Dip verrühren."
   fill: "{Den paper.pl} einzeln kurz in lauwarmes Wasser tauchen und auf ein feuchtes Brett legen. Vorn etwas {lettuce+noodles+carrot+mint} aufhäufen, dahinter eine Reihe {shrimp} legen."
-  roll: "Den vorderen Rand über die Füllung schlagen, die Seiten einklappen und straff aufrollen. Mit Abstand unter einem feuchten Tuch lagern und mit dem Dip servieren."
+  roll: "Den vorderen Rand über die Füllung schlagen, die Seiten einklappen und straff aufrollen. Die Rollen mit Abstand unter einem feuchten Tuch aufbewahren und mit dem Dip servieren."
   tips: "Die Blätter noch etwas steif aus dem Wasser nehmen, sie weichen nach."
 it:
   title: "Involtini vietnamiti"
   aka: [involtini estivi, involtini di carta di riso]
   sauce: "Sbattete {il hoisin+peanut} con {il water} per la salsa."
-  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete ogni foglio su un tagliere umido. Mettete vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
+  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete ogni foglio su un tagliere umido. Disponete sul lato più vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
   roll: "Ripiegate il bordo sul ripieno, chiudete i lati e arrotolate stretto. Tenete gli involtini distanziati sotto un telo umido e serviteli con la salsa."
-  tips: "Togliete ogni foglio ancora un po' rigido: si ammorbidisce mentre lo farcite."
+  tips: "Togliete ogni foglio dall'acqua quando è ancora un po' rigido: si ammorbidisce mentre lo farcite."
 variants:
   vegan:
     items:

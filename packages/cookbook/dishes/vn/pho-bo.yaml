@@ -44,12 +44,12 @@ es:
 pt:
   title: "Pho bo"
   aka: [sopa pho, sopa vietnamita]
-  blanch: "Cubra {o bones+brisket} com água fria e dê uma fervura. Escorra e lave bem."
+  blanch: "Cubra {o bones+brisket} com água fria e deixe ferver por instantes. Escorra e lave bem."
   char: "Toste {o onion+ginger} em uma frigideira seca até chamuscar; depois toste rapidamente {o anise+cinnamon}."
-  simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve à geladeira. Cozinhe o caldo por mais {time2}."
+  simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve-a à geladeira. Cozinhe o caldo por mais {time2}."
   strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Corte a carne em fatias bem finas."
   bowl: "Distribua em tigelas {o noodles} e a carne cozida.[{?steak} Ponha por cima a carne crua, em fatias finíssimas.] Cubra com o caldo fervente e finalize com {o green+cilantro}."
-  tips: "Não deixe ferver forte, ou o caldo fica turvo."
+  tips: "Não deixe ferver com força, ou o caldo fica turvo."
   serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."
 fr:
   title: "Phở au bœuf"
@@ -74,9 +74,9 @@ de:
 it:
   title: "Pho di manzo"
   aka: [zuppa pho, zuppa vietnamita]
-  blanch: "Coprite {il bones+brisket} di acqua fredda e date un bollore. Scolate e sciacquate bene."
+  blanch: "Coprite {il bones+brisket} di acqua fredda e portate a bollore. Scolate e sciacquate bene."
   char: "Abbrustolite {il onion+ginger} in una padella asciutta, poi tostate brevemente {il anise+cinnamon}."
-  simmer: "Mettete tutto in una pentola pulita con {il water} e fate fremere {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
+  simmer: "Mettete tutto in una pentola pulita con {il water} e fate sobbollire piano per {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
   strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Tagliate la carne a fette sottili."
   bowl: "Dividete nelle ciotole {il noodles} e la carne lessa.[{?steak} Adagiate sopra la carne cruda, a fettine sottilissime.] Coprite di brodo bollente e completate con {il green+cilantro}."
   tips: "Evitate il bollore forte, che intorbidisce il brodo."

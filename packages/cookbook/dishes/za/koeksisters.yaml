@@ -19,7 +19,7 @@ en:
   title: Koeksisters
   syrup: "Boil {the sugar+water+ginger+lemon} for {time}. Cool, then chill for {time2}."
   dough: "Rub {the butter} into {the flour+powder}, add {the milk} and knead until smooth. Rest, covered, for {time2}."
-  plait: "Roll out to {5 mm} and cut strips {8 cm} long and {1 cm} wide. Plait in threes, pinching the ends firmly."
+  plait: "Roll out to {5 mm} and cut into strips {8 cm} long and {1 cm} wide. Plait in threes, pinching the ends firmly."
   fry: "Fry a few at a time until deep gold and plunge straight into the cold syrup. Drain on a rack."
   tips: "Stand the syrup in a bowl of ice: it must stay cold."
 es:
@@ -33,14 +33,14 @@ pt:
   title: Koeksisters
   syrup: "Ferva {o sugar+water+ginger+lemon} por {time}. Deixe esfriar e leve à geladeira por {time2}."
   dough: "Esfarele {o butter} com {o flour+powder}, junte {o milk} e sove até a massa ficar lisa. Cubra e deixe descansar por {time2}."
-  plait: "Estenda-a com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Trance de três em três e aperte as pontas."
-  fry: "Frite poucas por vez até dourar bem e mergulhe na hora na calda gelada. Escorra em uma grade."
+  plait: "Estenda-a com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Entrelace-as de três em três e aperte as pontas."
+  fry: "Frite poucas tranças de cada vez, até dourarem bem, e mergulhe-as logo na calda gelada. Escorra em uma grade."
   tips: "Mantenha a calda sobre gelo: não pode aquecer."
 fr:
   title: Koeksisters
   syrup: "Faites bouillir {le sugar+water+ginger+lemon} {time}. Laissez refroidir, puis réfrigérez {time2}."
-  dough: "Sablez {le butter} avec {le flour+powder}, ajoutez {le milk} et pétrissez en pâte lisse. Laissez reposer {time2} à couvert."
-  plait: "Abaissez à {5 mm} et taillez des lanières de {8 cm} de long et {1 cm} de large. Tressez-les par trois en soudant les bouts."
+  dough: "Sablez {le butter} avec {le flour+powder}, ajoutez {le milk} et pétrissez en une pâte lisse. Laissez reposer {time2} à couvert."
+  plait: "Abaissez la pâte à {5 mm} et taillez des lanières de {8 cm} de long et {1 cm} de large. Tressez-les par trois en soudant les bouts."
   fry: "Faites-les bien dorer par petites fournées et plongez-les aussitôt dans le sirop froid. Égouttez sur une grille."
   tips: "Gardez le sirop sur des glaçons : il doit rester froid."
 de:
@@ -48,7 +48,7 @@ de:
   syrup: "{Den sugar+water+ginger+lemon} {time} kochen. Abkühlen lassen und {time2} kalt stellen."
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} glatt kneten. Zugedeckt {time2} ruhen lassen."
   plait: "Den Teig {5 mm} dick ausrollen und in {8 cm} lange, {1 cm} breite Streifen schneiden. Je drei Streifen zu einem Zopf flechten und die Enden festdrücken."
-  fry: "Portionsweise goldbraun frittieren und sofort in den kalten Sirup tauchen. Auf einem Gitter abtropfen lassen."
+  fry: "Die Zöpfe portionsweise goldbraun frittieren und sofort in den kalten Sirup tauchen. Auf einem Gitter abtropfen lassen."
   tips: "Den Sirup ins Eiswasserbad stellen, er muss kalt bleiben."
 it:
   title: Koeksisters

@@ -20,7 +20,7 @@ en:
   mix: "Whisk {the egg+jam} with half of {the sugar} until fluffy. Stir in {the milk+vinegar}, then {the flour+soda}."
   bake: "Bake in a greased {pan 20x25} dish for {time}, until deep brown and springy."
   drench: "Heat {the cream+butter} with the rest of {the sugar} until dissolved. Prick the hot pudding all over, pour on the sauce and let it soak in for {time2}."
-  tips: "Pour on the sauce a little at a time. It looks too much, but the hot pudding takes it all."
+  tips: "Pour on the sauce a little at a time. It looks like too much, but the hot pudding soaks it all up."
 es:
   title: Pudin malva sudafricano
   mix: "Bate {el egg+jam} con la mitad {del sugar} hasta que espume. Añade {el milk+vinegar} y luego {el flour+soda}."

@@ -31,7 +31,7 @@ pt:
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles, até dourar."
   thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e junte aos poucos. Mexa em fogo baixo por {time2}, até engrossar e borbulhar. Misture {o butter+vanilla}."
   set: "Despeje na base e polvilhe {o cinnamon}. Deixe esfriar e leve à geladeira por {time}."
-  tips: "Deixe o recheio ferver de verdade, ou não ganha firmeza. Se formar grumos, passe por uma peneira."
+  tips: "Deixe o recheio ferver bem, senão não ganha firmeza. Se formar grumos, passe-o por uma peneira."
 fr:
   title: Melktert (tarte au lait sud-africaine)
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez {time} sous du papier lesté, puis dorez {time2} à découvert."

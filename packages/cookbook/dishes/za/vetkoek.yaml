@@ -14,7 +14,7 @@ steps: { knead: 8, rise: 60, shape: 5 + 15, heat-frying-oil: "5, 170C, of oil, d
 en:
   title: Vetkoek
   knead: "Knead {the flour+yeast+sugar+salt} with {the water} for {time}, until soft and elastic."
-  shape: "With greased hands, shape {6 cm} balls and flatten to {2 cm}. Rest for {time2}."
+  shape: "With greased hands, shape into {6 cm} balls and flatten to {2 cm}. Rest for {time2}."
   fry: "Fry in batches for {time} a side, until deep gold and hollow-sounding. Drain well."
   tips: "Break the first one open: if it is doughy inside, lower the heat and flatten the rest a little more."
   serve: "Split and filled with curried {ground-beef}, or with {apricot-jam}."
@@ -43,7 +43,7 @@ de:
   title: Vetkoek
   knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} weich und elastisch kneten."
   shape: "Mit geölten Händen Kugeln von {6 cm} formen und auf {2 cm} flach drücken. {time2} ruhen lassen."
-  fry: "Portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
+  fry: "Die Teiglinge portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
   tips: "Den ersten Vetkoek aufbrechen: Ist er innen teigig, die Hitze senken und die übrigen etwas flacher drücken."
   serve: "Aufgeschnitten und mit {ground-beef} in Currysauce oder mit {apricot-jam} gefüllt."
 it:
