@@ -18,7 +18,7 @@ en:
 es:
   title: Choripán
   grill: "Asa {el sausage} a la parrilla o a la plancha {time} a fuego medio-bajo, dando vueltas a menudo, hasta que el centro esté bien cocido y no quede rosado."
-  split: "Abre a lo largo, en mariposa, y dora {time} del lado del corte. Abre {el roll} y tuesta la miga al lado."
+  split: "{sausage=Ábrelo} a lo largo, en mariposa, y {sausage=dóralo} {time} del lado del corte. Abre {el roll} y tuesta la miga al lado."
   fill: "Arma los choripanes, báñalos con {el chimichurri} y sírvelos enseguida."
   tips: "No pinches la piel: se escapa el jugo."
 pt:

@@ -25,7 +25,7 @@ en:
 es:
   title: "Matambre arrollado"
   roll: "Extiende {el beef} en una capa fina. Cubre con {el salt+oregano+garlic+parsley+gelatine}, luego con {el carrot+roasted}, y alinea {el egg} en un extremo. Arrolla apretando y ata a lo largo."
-  simmer: "Cubre con agua con sal y cocina {time} a fuego suave, hasta que un pincho entre con facilidad."
+  simmer: "Cubre el rollo con agua con sal y cocínalo {time} a fuego suave, hasta que un pincho entre con facilidad."
   press: "Escurre, deja templar {time} y refrigera {time2} bajo una tabla con peso. Desata y corta en rodajas finas."
   tips: "Pide al carnicero el matambre, el corte fino que cubre el costillar, y arróllalo con la fibra a lo largo."
 pt:

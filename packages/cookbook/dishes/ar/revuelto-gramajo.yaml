@@ -20,7 +20,7 @@ en:
   tips: "Serve at once, while there is still some crunch."
 es:
   title: "Revuelto Gramajo"
-  fry: "Enjuaga y seca {el potato}. Fríe en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y escurre."
+  fry: "Enjuaga y seca {el potato}. {potato=Fríelo} en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y escurre."
   soften: "Deja una cucharada de aceite en la sartén y saltea {el onion+ham+pea} {time} a fuego medio."
   set: "Añade {el egg} y remueve {time}, hasta que apenas cuaje todo. Incorpora {el potato} y sazona con {salt}."
   tips: "Sírvelo enseguida, antes de que deje de estar crujiente."

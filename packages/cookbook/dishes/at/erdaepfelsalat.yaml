@@ -23,7 +23,7 @@ en:
   tips: "It should taste distinctly sweet and sour."
 es:
   title: "Ensalada vienesa de {potato}"
-  slice: "Pela {el potato} en caliente, corta en rodajas y añade {el onion}."
+  slice: "Pela {el potato} en caliente, {potato=córtalo} en rodajas y añade {el onion}."
   dress: "Bate {el stock+vinegar+sugar+mustard+salt}, vierte encima y remueve {time}, hasta que ligue. Deja reposar {time2}."
   finish: "Incorpora {el oil} y sirve la ensalada tibia[, sobre {el leaves}]."
   tips: "Debe quedar claramente agridulce."

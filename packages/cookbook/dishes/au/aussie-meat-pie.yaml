@@ -31,7 +31,7 @@ en:
 es:
   title: Pastel de carne australiano
   brown: "Dora {el onion+meat} en {el oil} {time} a fuego fuerte y añade {el flour}."
-  simmer: "Agrega {el stock+paste+worcester+extract+pepper}. Cuece {time}, hasta que esté espeso y bien cocido, y deja enfriar {time2}."
+  simmer: "Agrega {el stock+paste+worcester+extract+pepper}. Cuece {time}, hasta que el relleno esté espeso y bien cocido, y deja enfriar {time2}."
   fill: "Forra moldes individuales engrasados con {el base} y rellénalos. Cúbrelos con {el lid}, sella con un tenedor y haz un corte[; pinta con {el egg}]."
   bake: "Hornea {time} en la parte baja, hasta que suban y se doren."
   tips: "Sobre una bandeja ya caliente, la base queda crujiente."

@@ -24,7 +24,7 @@ es:
   title: "{endive} gratinadas con jamón"
   braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. Escurre presionando bien."
   sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} batiendo y cuece hasta que espese. Añade {el salt}[, {el nutmeg}] y la mitad {del cheese}."
-  bake: "Envuelve cada {endive.sg} con {ham}, coloca en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta que se gratine."
+  bake: "Envuelve cada {endive.sg} con {ham}, colócalo todo en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta que se gratine."
   tips: "Escurre a conciencia, o la salsa quedará aguada."
 pt:
   title: "{endive} gratinadas com {ham}"

@@ -28,7 +28,7 @@ es:
   title: "Volovanes de pollo"
   aka: [volovanes]
   cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Recorta el centro de la mitad de ellos para formar aros, pégalos con agua sobre el resto y hornea {time2}, hasta que suban y se doren."
-  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince} y añádelas a media cocción y sigue hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
+  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince}, añádelas a media cocción y sigue hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
   sauce: "Dora {el mushroom} en {el butter}. Añade {el flour} y, poco a poco, el líquido, hasta que espese. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
   fill: "Rellena con generosidad los volovanes calientes."
   tips: "Rellénalos al final para que sigan crujientes."

@@ -23,9 +23,9 @@ en:
 es:
   title: Bife acebolado
   aka: [bistec encebollado brasileño]
-  season: "Seca {el steak} y frota con {el garlic+salt+pepper}."
+  season: "Seca {el steak} y {steak=frótalo} con {el garlic+salt+pepper}."
   sear: "Calienta mucho {el oil} en una sartén gruesa. Dora la carne por tandas, sin moverla, {time} por lado. Reserva en un plato caliente."
-  onions: "Añade {el onion+butter+vinegar}, más un chorrito de agua. Remueve {time}, raspando el fondo, hasta que tome color. Agrega el jugo del plato y reparte sobre la carne."
+  onions: "Añade {el onion+butter+vinegar}, más un chorrito de agua. Remueve {time}, raspando el fondo, hasta que todo tome color. Agrega el jugo del plato y reparte sobre la carne."
   serve: "Con {rice}, {beans} y {fries}."
 pt:
   title: Bife acebolado

@@ -26,7 +26,7 @@ en:
 es:
   title: Bobó de camarão
   aka: [bobó de camarón, bobó de gambas]
-  blend: "Quita la fibra central {del cassava} y tritura con {el coconut} y un vaso de agua caliente hasta obtener un puré fino."
+  blend: "Quita la fibra central {del cassava} y {cassava=tritúralo} con {el coconut} y un vaso de agua caliente hasta obtener un puré fino."
   sear: "Saltea {el main} en {el oil} {time} a fuego fuerte y reserva. Sofríe {el onion+garlic+pepper+tomato} {time2}."
   finish: "Añade el puré y {el salt} y remueve hasta que hierva. Incorpora {el main} y termina la cocción a fuego suave.[ Añade {el cilantro}.]"
   tips: "Espesa al reposar: aligéralo con agua caliente."

@@ -23,9 +23,9 @@ en:
 es:
   title: Canjica
   aka: [postre de maíz blanco brasileño]
-  boil: "Cuece {el corn+stick+clove} en {el water} {time}, medio tapado, hasta que el grano esté tierno y quede poco líquido. Añade más si se seca antes."
-  simmer: "Agrega {el milk+coconut+sugar} y cuece {time} sin tapar, removiendo a menudo, hasta que esté cremoso."
-  finish: "Retira las especias y sirve tibio o frío[, con {el peanut}]."
+  boil: "Cuece {el corn+stick+clove} en {el water} {time}, medio tapado, hasta que el grano esté tierno y quede poco líquido. Añade más agua si se seca antes."
+  simmer: "Agrega {el milk+coconut+sugar} y cuece {time} sin tapar, removiendo a menudo, hasta que esté cremosa."
+  finish: "Retira las especias y sírvela tibia o fría[, con {el peanut}]."
   tips: "Queda más cremosa si endulzas con {condensed-milk}."
 pt:
   title: Canjica

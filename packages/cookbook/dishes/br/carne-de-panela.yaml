@@ -27,10 +27,10 @@ en:
 es:
   title: Carne de panela
   aka: [carne guisada brasileña]
-  brown: "Sazona {el beef} con {el salt} y dora por tandas en {el oil} {time} a fuego fuerte."
+  brown: "Sazona {el beef} con {el salt} y {beef=dóralo} por tandas en {el oil} {time} a fuego fuerte."
   base: "Añade {el onion+garlic}, luego {el tomato+annatto+bay}, y sofríe {time} raspando el fondo."
   simmer: "Agrega {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna."
-  finish: "Añade {el potato+carrot} y cuece {time} medio tapado, hasta que todo esté tierno y la salsa espese."
+  finish: "Añade {el potato+carrot} y cuece {time} a medio tapar, hasta que todo esté tierno y la salsa espese."
   tips: "En olla a presión, a la carne le basta una media hora."
 pt:
   title: Carne de panela

@@ -26,7 +26,7 @@ en:
 es:
   title: Galinhada
   aka: [arroz con pollo brasileño]
-  brown: "Sazona {el chicken} con {el salt} y dora a fondo en {el oil} {time} a fuego medio-alto."
+  brown: "Sazona {el chicken} con {el salt} y {chicken=dóralo} bien en {el oil} {time} a fuego medio-alto."
   braise: "Sofríe {el onion+garlic+turmeric+tomato} {time}. Añade un cuarto {del water}, raspa el fondo, tapa y cuece {time2}."
   rice: "Agrega {el rice+corn}, más el resto {del water}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y la carne bien hecha. Deja reposar {time2}.[ Termina con {el parsley}.]"
   tips: "El sabor sale del tostado que queda en el fondo de la olla."

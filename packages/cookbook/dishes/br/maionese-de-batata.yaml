@@ -24,7 +24,7 @@ es:
   title: "Ensalada de {potato} brasileña"
   aka: [maionese brasileña]
   boil: "Cuece {el potato+carrot+egg} en agua con {el salt} {time}, hasta que los cubos estén tiernos pero enteros."
-  cool: "Escurre, rocía con {el vinegar} y extiéndelo todo y deja enfriar {time}.[ Pela y pica {el egg}.]"
+  cool: "Escurre, rocía con {el vinegar}, extiéndelo todo y deja enfriar {time}.[ Pela y pica {el egg}.]"
   mix: "Aplasta unas cucharadas de verdura con {el mayo} y mezcla con el resto.[ Añade {el egg+corn+onion+parsley}.]"
   tips: "Mezcla solo en frío, o la salsa se corta."
 pt:

@@ -28,7 +28,7 @@ en:
 es:
   title: Strogonoff de pollo brasileño
   aka: [stroganoff de pollo, pollo strogonoff]
-  brown: "Sazona {el meat} con {el salt} y dora en {el oil} {time} a fuego fuerte, en dos tandas. Reserva."
+  brown: "Sazona {el meat} con {el salt} y {meat=dóralo} en {el oil} {time} a fuego fuerte, en dos tandas. Reserva."
   soften: "En la misma sartén, sofríe {el onion+garlic+mushroom} {time} a fuego medio."
   simmer: "Añade {el meat+ketchup+mustard}, más un chorrito de agua. Cuece {time}, hasta que la carne esté hecha por dentro."
   finish: "Baja el fuego, incorpora {el cream} y calienta {time} sin que hierva.[ Sirve con {el sticks}.]"

@@ -26,7 +26,7 @@ en:
 es:
   title: Vatapá
   steep: "Trocea {el bread} y {bread=déjalo} {time} en remojo con {el coconut+water}."
-  blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} con la mezcla remojada y tritura hasta que quede fino."
+  blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} junto con la mezcla remojada y tritura hasta que quede fino."
   cook: "Cuece {time} a fuego medio-bajo, sin dejar de remover y añadiendo {el palm} poco a poco, hasta que brille y se despegue del fondo. Prueba antes de añadir {salt}."
   tips: "Salpica al espesar: usa una cuchara larga."
   serve: "Con {rice} o dentro del acarajé."

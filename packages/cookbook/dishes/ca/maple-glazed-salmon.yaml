@@ -19,7 +19,7 @@ en:
 es:
   title: "Salmón glaseado con {maple-syrup}"
   aka: [salmón al maple]
-  glaze: "Reduce {el syrup+soy+mustard+garlic} {time} a fuego suave. Pon {el salmon} en una bandeja con papel de horno, sazona con {pepper} y pinta con la mitad del glaseado."
+  glaze: "Reduce {el syrup+soy+mustard+garlic} {time} a fuego suave. Pon {el salmon} en una bandeja con papel de horno, {salmon=sazónalo} con {pepper} y {salmon=píntalo} con la mitad del glaseado."
   bake: "Hornea {time}, hasta que el pescado se separe en lascas, y báñalo con el resto."
   tips: "Seca bien el pescado para que el glaseado se adhiera."
 pt:

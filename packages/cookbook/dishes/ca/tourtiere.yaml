@@ -29,7 +29,7 @@ en:
 es:
   title: Tourtière (pastel de carne de Quebec)
   brown: "Sofríe {el onion+meat} en {el oil} {time} a fuego medio-alto, deshaciendo los grumos."
-  simmer: "Añade {el potato+stock+cinnamon+clove+salt+pepper}. Cuece {time}, hasta que esté bien cocido y casi seco, y deja enfriar {time2}."
+  simmer: "Añade {el potato+stock+cinnamon+clove+salt+pepper}. Cuece {time}, hasta que el relleno esté bien cocido y casi seco, y deja enfriar {time2}."
   fill: "Forra un molde de {pan 23} con la mitad {del pastry}, rellena y cubre con el resto. Sella el borde y abre un agujero[; pinta con {el egg}]."
   bake: "Hornea {time} en la parte baja, hasta que se dore bien."
   tips: "Se congela bien antes de hornear."

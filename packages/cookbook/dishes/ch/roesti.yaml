@@ -21,7 +21,7 @@ es:
   title: "Rösti"
   aka: [rosti de patata, papas rosti]
   boil: "Hierve {el potato} {time}, de modo que el centro siga firme. Escurre y refrigera al menos {time2}, o toda la noche."
-  grate: "Pela, ralla grueso y mezcla suavemente con {el salt}."
+  grate: "{potato=Pélalo}, {potato=rállalo} con el rallador grueso y {potato=mézclalo} suavemente con {el salt}."
   fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea lo rallado {time}, dale forma de disco y déjalo {time2} a fuego medio, hasta que la base se dore."
   flip: "Dale la vuelta con un plato, derrite el resto {del butter} y desliza el rösti de nuevo en la sartén. Dóralo {time}, hasta que esté crujiente."
   tips: "Una vez formado, no lo remuevas: así se hace la costra."

@@ -20,8 +20,8 @@ en:
   tips: "A spoonful of water under the lid speeds the melting."
 es:
   title: "Barros Luco"
-  toast: "Abre {el roll}[, unta con {el butter}] y tuesta por dentro en una sartén."
-  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, dando la vuelta una vez, y sazona con {salt}."
+  toast: "Abre {el roll}[, {roll=úntalo} con {el butter}] y {roll=tuéstalo} por dentro en una sartén."
+  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, {beef=dándole/dándoles} la vuelta una vez, y sazona con {salt}."
   melt: "Haz un montón por sándwich, cubre con {el cheese} y tapa {time}, hasta que se funda. Pasa cada montón al pan."
   tips: "Una cucharada de agua bajo la tapa ayuda a fundir el queso."
 pt:

@@ -22,7 +22,7 @@ en:
 es:
   title: "Chacarero"
   boil: "Hierve {el bean} en agua con sal hasta que {bean=esté tierno}, {bean=enfríalo} en agua y {bean=escúrrelo}."
-  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, dando la vuelta una vez, y sazona con {salt}."
+  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, {beef=dándole/dándoles} la vuelta una vez, y sazona con {salt}."
   build: "Abre y calienta {el roll}. Rellena con la carne y luego con {el tomato+bean+chilli+mayo}."
   tips: "Seca bien las verduras para no mojar el pan."
 pt:

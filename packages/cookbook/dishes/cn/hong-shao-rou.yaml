@@ -28,7 +28,7 @@ es:
   title: "Panceta china caramelizada"
   aka: [panceta estofada china, cerdo estofado en rojo]
   blanch: "Cubre {el pork} con agua fría, lleva a ebullición y retira la espuma. Escurre, enjuaga y seca la carne."
-  caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añádela, con cuidado porque salpica, y dórala {time2}."
+  caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añade la carne, con cuidado porque salpica, y dórala {time2}."
   braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} a fuego muy lento, hasta que la carne esté tierna."
   reduce: "Retira los ingredientes aromáticos y reduce {time} sin tapa, girando los trozos, hasta obtener un glaseado pegajoso."
   tips: "No quites la piel: da cuerpo a la salsa."

@@ -25,7 +25,7 @@ en:
 es:
   title: "Sopa wantán"
   aka: [sopa wonton]
-  fill: "Ralla la mitad {del ginger}. Amasa con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
+  fill: "Ralla la mitad {del ginger}. {ginger=Amásalo} con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
   fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece los bordes, dobla sacando el aire y une las puntas."
   broth: "Cuece {el stock} {time} con el resto {del ginger+soy}.[ Añade {el greens} en los últimos minutos.]"
   boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sírvelos en el caldo con el resto {del green}."

@@ -29,7 +29,7 @@ es:
   title: "Jiaozi"
   aka: [empanadillas chinas, dumplings chinos]
   dough: "Amasa {el flour} con {el water} {time}, hasta tener una masa firme y lisa. Tapa y deja reposar {time2}."
-  fill: "Mezcla {el cabbage} con {el salt}, deja sudar y exprime. Remueve {el pork+soy+ginger+sesame} en un solo sentido hasta que ligue y añade {el cabbage+green}."
+  fill: "Mezcla {el cabbage} con {el salt}, {cabbage=déjalo} sudar y {cabbage=exprímelo}. Remueve {el pork+soy+ginger+sesame} en un solo sentido hasta que ligue y añade {el cabbage+green}."
   shape: "Forma cilindros de masa, corta porciones pequeñas y estíralas en discos de {8 cm}, más finos en el borde. Rellena, dobla y sella bien."
   boil: "Hierve los jiaozi por tandas en abundante agua {time}, removiendo al principio, hasta que se hinchen y el relleno esté bien hecho."
   tips: "Añade un chorrito de agua fría cuando suba el hervor, para que no se rompan."

@@ -31,7 +31,7 @@ es:
   poach: "Cocina {el chicken+corn+scallion+garlic+salt} en {el water} {time}, hasta que la carne esté bien cocida. Sácala y desmenúzala; desecha {el scallion}."
   thicken: "Agrega {el potato+criolla} y cocina {time} sin tapar, removiendo seguido, hasta que buena parte se deshaga y espese la sopa."
   finish: "Añade {el guascas} y hierve {time} más. Sirve con la carne encima.[ Lleva a la mesa {el cream+caper+avocado}.]"
-  tips: "Si queda claro, aplasta un cucharón de la sopa y devuélvelo a la olla."
+  tips: "Si queda aguado, aplasta un cucharón de la sopa y devuélvelo a la olla."
 pt:
   title: Ajiaco colombiano
   poach: "Cozinhe {o chicken+corn+scallion+garlic+salt} {no water} por {time}, até a carne estar bem cozida. Retire-a e desfie; descarte {o scallion}."

@@ -24,7 +24,7 @@ es:
   title: "Caldo de costilla"
   simmer: "Lleva a ebullición {el rib+water} y retira la espuma. Añade {el garlic+salt} con la mitad {del onion} y cocina {time} tapado, a fuego suave."
   cook: "Retira los tallos, agrega {el potato} y cocina {time}, hasta que {potato=empiece/empiecen} a deshacerse."
-  finish: "Pica el resto {del onion}, repártelo en los platos con {el cilantro} y sirve encima el caldo, bien caliente."
+  finish: "Pica el resto {del onion} y repártelo en los platos con {el cilantro}. Sirve encima el caldo, bien caliente."
   tips: "Cocina la carne la víspera y lo tendrás para el desayuno."
   serve: "Con {arepa}."
 pt:

@@ -28,7 +28,7 @@ es:
   title: Empanadas colombianas
   filling: "Haz un hogao con {el scallion+tomato+fat+cumin} y sazona con la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que {beef=esté bien cocido}.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
   dough: "Amasa {el meal+water+annatto} con el resto de la sal y deja reposar {time}."
-  shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y corta y sella con el borde de una taza."
+  shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y, por último, corta y sella con el borde de una taza."
   fry: "Fríe las empanadas por tandas {time}, hasta que estén doradas y crujientes, y escúrrelas."
   serve: "Con {chilli.sg} casero y {lime.sg}."
 pt:

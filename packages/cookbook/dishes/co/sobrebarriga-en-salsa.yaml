@@ -23,7 +23,7 @@ en:
   serve: "With {rice}, {potato} and {avocado.sg}."
 es:
   title: "Sobrebarriga en salsa criolla"
-  simmer: "Corta {el beef} en porciones y cocina {time} con {el water+garlic+salt}, tapado y a fuego suave, hasta que la carne ceda al pincharla con un tenedor."
+  simmer: "Corta {el beef} en porciones y cocínalas {time} con {el water+garlic+salt}, con tapa y a fuego suave, hasta que la carne ceda al pincharla con un tenedor."
   fry: "Sofríe {el onion} en {el oil}, añade {el tomato+cumin+annatto} y cocina {time}, hasta tener un guiso espeso."
   finish: "Agrega la carne y dos cucharones de su líquido. Cocina {time} a fuego suave, bañándola a menudo."
   tips: "Déjale una capa fina de grasa para que quede jugosa."

@@ -30,7 +30,7 @@ en:
 es:
   title: "Ropa vieja cubana"
   boil: "Cubre {el beef} con agua, añade {el bay} y la mitad {del salt+onion} y cuece {time} con tapa, hasta que la carne se deshaga."
-  shred: "Deja templar y deshébrala. Guarda el caldo."
+  shred: "Déjala templar y deshébrala. Guarda el caldo."
   sofrito: "Sofríe {el bell} y el resto {del onion} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano}."
   simmer: "Agrega la carne con {el tomato+wine+olive}, y luego el resto de la sal y un buen cucharón de caldo. Cuece {time}, hasta que quede jugosa pero no caldosa."
   tips: "Aprovecha el caldo que sobre para una sopa."

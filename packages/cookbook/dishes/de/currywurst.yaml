@@ -25,10 +25,10 @@ en:
 es:
   title: Currywurst
   aka: [salchicha al curry]
-  soften: "Sofríe {el onion} {time} en la mitad {del oil} y añade casi {curry|todo el|toda la|todos los|todas las} {curry}, hasta que suelte aroma."
+  soften: "Sofríe {el onion} {time} en la mitad {del oil} y añade casi {curry|todo el|toda la|todos los|todas las} {curry}, hasta que suelte su aroma."
   simmer: "Agrega {el passata+ketchup+sugar+vinegar}, cuece {time} hasta que espese y tritura."
   fry: "Mientras, dora {el sausage} en el resto del aceite {time} a fuego medio, hasta que no quede nada rosado dentro."
-  dish: "Corta en rodajas gruesas, cubre con la salsa y espolvorea el resto {del curry}."
+  dish: "{sausage=Córtalo} en rodajas gruesas, cúbrelas con la salsa y espolvorea el resto {del curry}."
   serve: "Con {fries}."
 pt:
   title: Currywurst

@@ -23,8 +23,8 @@ en:
 es:
   title: Trucha a la molinera
   aka: [trucha meunière]
-  dust: "Seca {el trout}, sazona por dentro y por fuera con {el salt+pepper} y pasa por {el flour}."
-  fry: "Fríe en una sartén grande con {el oil} {time} a fuego medio. Da la vuelta al pescado con cuidado y déjalo {time2} más, hasta que la piel esté crujiente y la carne, opaca junto a la espina."
+  dust: "Seca {el trout}, {trout=sazónalo} por dentro y por fuera con {el salt+pepper} y {trout=pásalo} por {el flour}."
+  fry: "{trout=Fríelo} en una sartén grande con {el oil} {time} a fuego medio. Da la vuelta al pescado con cuidado y déjalo {time2} más, hasta que la piel esté crujiente y la carne, opaca junto a la espina."
   sauce: "Pásalo a platos calientes y limpia la sartén. Tuesta ahí {el butter}, añade {el lemon+parsley} y vierte por encima."
   tips: "Está en su punto cuando la aleta dorsal sale sin esfuerzo."
 pt:

@@ -27,7 +27,7 @@ en:
 es:
   title: Jägerschnitzel
   aka: [escalope a la cazadora]
-  sear: "Sazona {el pork} con {el salt+pepper} y pasa por {el flour}. Dora en la mitad {del oil} {time} por lado a fuego medio-alto, hasta que la carne esté bien hecha. Reserva."
+  sear: "Sazona {el pork} con {el salt+pepper} y {pork=pásalo} por {el flour}. {pork=Dóralo} en la mitad {del oil} {time} por lado a fuego medio-alto, hasta que la carne esté bien hecha. Reserva."
   brown: "Dora {el mushroom+onion} en el resto del aceite {time} a fuego fuerte.[ Añade {el paste}.]"
   sauce: "Agrega {el stock+cream}, raspa el fondo y hierve {time}, hasta que la salsa cubra la cuchara."
   finish: "Calienta en ella la carne con su jugo.[ Espolvorea con {el parsley}.]"

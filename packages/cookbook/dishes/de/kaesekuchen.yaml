@@ -30,7 +30,7 @@ es:
   dough: "Amasa rápido {el flour+butter+sugar+yolk}. Forra con la masa el fondo y {4 cm} de pared de un molde desmontable de {pan 26}."
   fill: "Mezcla {el quark+egg+sweet+cream+starch+zest} sin meter aire y vierte en el molde."
   bake: "Hornea {time} en la parte baja, hasta que el borde se dore y el centro tiemble un poco."
-  cool: "Deja la tarta {time} en el horno apagado y entreabierto, y deja enfriar {time2} antes de desmoldar."
+  cool: "Deja la tarta {time} en el horno apagado y entreabierto, y déjala enfriar {time2} antes de desmoldar."
   tips: "Pasa un cuchillo por el borde a media cocción y no se agrietará."
 pt:
   title: Käsekuchen

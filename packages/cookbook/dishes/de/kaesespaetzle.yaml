@@ -28,7 +28,7 @@ es:
   beat: "Bate {el flour+egg+water+salt} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
   brown: "Mientras, dora bien {el onion} en {el butter} {time} a fuego medio."
   boil: "Pasa la masa por tandas por un colador de agujeros grandes sobre agua hirviendo con sal. Saca cada tanda cuando flote."
-  layer: "Alterna enseguida capas de pasta con {el cheese+pepper} en una fuente caliente, tapa {time} para que {el cheese} se funda y corona con {el onion}."
+  layer: "Alterna enseguida capas de pasta con {el cheese+pepper} en una fuente caliente, tapa {time} para que {el cheese} {cheese=se funda/fundan} y corona con {el onion}."
   tips: "Una cucharada del agua de cocción entre capas aporta cremosidad."
 pt:
   title: Käsespätzle

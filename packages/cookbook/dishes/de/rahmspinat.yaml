@@ -22,7 +22,7 @@ en:
   serve: "With boiled {potato.pl} and fried {egg.pl}."
 es:
   title: Espinacas a la crema alemanas
-  wilt: "Cocina {el spinach} en una olla tapada a fuego fuerte hasta que baje el volumen. Enfría con agua, exprime y pica fino."
+  wilt: "Cocina {el spinach} en una olla tapada a fuego fuerte hasta que baje el volumen. {spinach=Enfríalo} con agua, {spinach=exprímelo} y {spinach=pícalo} finamente."
   sauce: "Rehoga {el onion+garlic} en {el butter} {time}. Añade {el flour}, luego {el cream} y un cucharón de agua, y cuece {time2}."
   finish: "Incorpora la verdura, calienta {time} y sazona con {el salt+pepper+nutmeg}. Tritura un poco si la quieres más fina."
   serve: "Con {potato.pl} cocidas y {egg.pl} fritos."

@@ -31,7 +31,7 @@ en:
 es:
   title: Rouladen alemanes
   aka: [rollos de carne alemanes]
-  roll: "Aplana y alarga {el beef}, sazona con {el salt+pepper} y unta con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
+  roll: "Aplana y alarga {el beef}, {beef=sazónalo} con {el salt+pepper} y {beef=úntalo} con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
   sear: "Dora los rollos en una olla con {el oil} {time} a fuego fuerte y sácalos. Sofríe el resto {del onion} con {el carrot+paste} {time2}."
   braise: "Desglasa el fondo con {el wine+stock}, devuelve los rollos, tapa y guisa {time} a fuego suave, hasta que estén muy tiernos."
   sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese."

@@ -27,7 +27,7 @@ en:
 es:
   title: Asado de cerdo bávaro
   start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca la carne con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
-  roast: "Gira la pieza, marca la piel en rombos y frótala con la sal restante. Hornea {time}, hasta que esté tierna y bien hecha[, añadiendo {el beer} a la fuente poco a poco]."
+  roast: "Gira la pieza, marca la piel en rombos y frótala con la sal restante. Hornea {time}, hasta que la carne esté tierna y bien hecha[, añadiendo {el beer} a la fuente poco a poco]."
   crisp: "Sube el horno a {temp} y hornea {time}, hasta que la piel esté crujiente."
   gravy: "Deja reposar {time} sin tapar. Cuela el jugo, desgrásalo y redúcelo."
   tips: "Pide la pieza con piel y no la riegues por encima."

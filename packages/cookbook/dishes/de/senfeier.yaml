@@ -23,7 +23,7 @@ en:
   serve: "With boiled {potato.pl}."
 es:
   title: Huevos en salsa de mostaza
-  boil: "Hierve {el egg} {time} y enfría con agua."
+  boil: "Hierve {el egg} {time} y {egg=enfríalo} con agua."
   roux: "Mientras, rehoga {el flour} en {el butter} sin dorar, añade batiendo {el stock+milk} y cuece {time}."
   season: "Fuera del fuego, incorpora {el mustard+sugar} y ajusta de {salt}."
   finish: "Pela {el egg} y {egg=caliéntalo} en la salsa.[ Espolvorea con {el chives}.]"

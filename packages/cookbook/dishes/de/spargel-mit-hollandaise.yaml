@@ -21,9 +21,9 @@ en:
   tips: "If the sauce splits, whisk in a spoonful of ice-cold water."
 es:
   title: Espárragos blancos con salsa holandesa
-  cook: "Corta la base dura {del asparagus}. Cuece {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre con facilidad."
+  cook: "Corta la base dura {del asparagus}. {asparagus=Cuécelo} {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre con facilidad."
   whisk: "Mientras, bate {el yolk+wine} al baño maría {time}, hasta obtener una espuma espesa."
-  mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre {el asparagus} y cubre con la salsa."
+  mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre {el asparagus} y {asparagus=cúbrelo} con la salsa."
   tips: "Si la salsa se corta, bátela con una cucharada de agua muy fría."
 pt:
   title: "{Asparagus.pl} com molho holandês"

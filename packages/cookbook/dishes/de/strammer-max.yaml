@@ -21,7 +21,7 @@ en:
 es:
   title: Strammer Max
   aka: [tostada alemana de jamón y huevo]
-  toast: "Dora {el bread} en la mitad {del butter} {time} a fuego medio, dando la vuelta una vez. Pasa a los platos y cubre con {el ham}."
+  toast: "Dora {el bread} en la mitad {del butter} {time} a fuego medio, {bread=dándole/dándoles} la vuelta una vez. {bread=Pásalo} a los platos y {bread=cúbrelo} con {el ham}."
   fry: "Fríe {el egg} {time} en el resto {del butter}, hasta que cuaje la clara, y {egg=colócalo} encima. Termina con {el pepper+chives}.[ Sirve con {el gherkin}.]"
   tips: "Deja la yema líquida: hace de salsa."
 pt:

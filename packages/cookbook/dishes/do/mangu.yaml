@@ -23,7 +23,7 @@ en:
 es:
   title: "Mangú"
   aka: [mangú dominicano]
-  onions: "Macera {el onion} en {el vinegar} con una pizca de {salt} y sofríe en {el oil} a fuego suave, añadiendo el líquido al final."
+  onions: "Macera {el onion} en {el vinegar} con una pizca de {salt} y {onion=sofríelo} en {el oil} a fuego suave, añadiendo el líquido al final."
   mash: "Maja {el plantain} en caliente con {el butter} y agrega poco a poco {el water}, hasta que no queden grumos. Sazona y corona con {el onion} y su aceite."
   tips: "El agua fría lo mantiene suave al enfriarse."
   serve: "De desayuno, con {egg.sg} frito y {salami}."

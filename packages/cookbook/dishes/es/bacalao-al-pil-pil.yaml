@@ -22,7 +22,7 @@ en:
     - "If the sauce splits, work in a spoonful of cold water."
 es:
   title: "Bacalao al pil pil"
-  infuse: "Dora {el garlic+chilli} en {el oil} {time} a fuego suave y retira. Deja templar el aceite {time2}."
+  infuse: "Dora {el garlic+chilli} en {el oil} {time} a fuego suave y retíralo todo de la cazuela. Deja templar el aceite {time2}."
   confit: "Confita {el cod} con la piel hacia arriba {time} al mínimo, hasta que se separen las lascas. Sácalo y pasa el aceite a una jarra, dejando el jugo blanco en la cazuela."
   emulsify: "Fuera del fuego, mueve en círculos la base de un colador sobre el jugo, añadiendo el aceite tibio en hilo hasta que ligue. Devuelve el pescado y corona con {el garlic+chilli}."
   tips:

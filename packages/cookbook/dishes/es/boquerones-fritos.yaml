@@ -19,8 +19,8 @@ en:
   tips: "Let the pan heat up again between batches."
 es:
   title: "Boquerones fritos"
-  coat: "Seca {el fish}, sazona con {el salt} y pasa por {el flour}. Sacude en un colador para dejar una capa fina."
-  fry: "Fríe a puñados hasta que el rebozado esté crujiente y apenas dorado. Escurre y sirve enseguida[ con {el lemon}]."
+  coat: "Seca {el fish}, {fish=sazónalo} con {el salt} y {fish=pásalo} por {el flour}. {fish=Sacúdelo} en un colador para dejar una capa fina."
+  fry: "{fish=Fríelo} a puñados hasta que el rebozado esté crujiente y apenas dorado. Escurre y sirve enseguida[ con {el lemon}]."
   tips: "Deja que el aceite recupere el calor entre tandas."
 pt:
   title: "Peixinho frito à andaluza"

@@ -26,7 +26,7 @@ en:
 es:
   title: Carrilleras al vino tinto
   aka: [carrilleras de cerdo, carrillada en salsa]
-  brown: "Pasa {el cheek} por {el flour+salt}, dora {time} en {el oil} y reserva."
+  brown: "Pasa {el cheek} por {el flour+salt}, {cheek=dóralo} {time} en {el oil} y {cheek=resérvalo}."
   fry: "Pocha {el onion+carrot+garlic} {time} en la misma olla. Añade {el wine} y hierve {time2}."
   braise: "Devuelve la carne con {el stock+bay}. Tapa y cuece {time} a fuego suave, hasta que esté tierna y se pueda cortar con cuchara."
   sauce: "Saca {el cheek+bay}, tritura la salsa y redúcela hasta que brille. Calienta en ella la carne."

@@ -20,7 +20,7 @@ en:
   tips: "Never peel under the tap, which washes off the flavour."
 es:
   title: Escalivada
-  roast: "Pincha {el eggplant}. Unta con un poco {del oil}, igual que {el red-pepper+onion}, y asa sin trocear {time}, dando la vuelta a las verduras una vez, hasta que todo esté tostado y tierno."
+  roast: "Pincha {el eggplant}. {eggplant=Úntalo} con un poco {del oil}, igual que {el red-pepper+onion}, y asa las verduras enteras {time}, dándoles la vuelta una vez, hasta que todo esté tostado y tierno."
   sweat: "Deja sudar {time} en un recipiente tapado."
   dress: "Pela las verduras, quítales las semillas y sepáralas en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo del asado."
   tips: "No peles la verdura bajo el agua: pierde sabor."

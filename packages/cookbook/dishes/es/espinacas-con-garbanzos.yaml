@@ -26,7 +26,7 @@ en:
 es:
   title: "{spinach} con {chickpea} a la sevillana"
   fry: "Dora {el garlic+bread} {time} en {el oil} y retira."
-  pound: "Machaca en el mortero con {el cumin}, {el vinegar}, {el salt} y un poco {del water}."
+  pound: "Machácalo todo en el mortero con {el cumin}, {el vinegar}, {el salt} y un poco {del water}."
   wilt: "Echa {el paprika} en el aceite tibio, añade enseguida {el spinach} y rehoga {time}."
   simmer: "Incorpora {el chickpea}, el majado y el resto del agua. Cocina {time}, hasta que el guiso quede ligado y jugoso."
   serve: "Con unas rebanadas de {bread} frito."

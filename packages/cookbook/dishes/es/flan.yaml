@@ -22,7 +22,7 @@ en:
 es:
   title: Flan de huevo
   aka: [flan, flan de vainilla]
-  caramel: "Funde {el burnt} del caramelo a fuego medio, sin remover, hasta que tome color ámbar. Viértelo con cuidado en una flanera de {pan 18} y cubre el fondo."
+  caramel: "Para el caramelo, funde {el burnt} a fuego medio, sin remover, hasta que tome color ámbar. Viértelo con cuidado en una flanera de {pan 18} y cubre el fondo."
   mix: "Entibia {el milk+vanilla}. Mezcla {el egg} con el resto {del sugar} sin hacer espuma, añade el líquido y cuela sobre el molde."
   bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que un cuchillo salga limpio."
   cool: "Deja enfriar y refrigera {time}. Pasa un cuchillo por el borde y desmolda en un plato hondo."

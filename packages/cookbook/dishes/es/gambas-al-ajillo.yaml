@@ -22,9 +22,9 @@ en:
 es:
   title: "{shrimp} al ajillo"
   aka: [langostinos al ajillo, gambas al pil pil]
-  infuse: "Pon {el garlic+chilli} en una sartén con {el oil} y calienta {time} a fuego suave, hasta que empiece a tomar color."
-  cook: "Sube el fuego, añade {el shrimp+salt} y cocina {time}, dando la vuelta una vez, hasta que {shrimp=pierda/pierdan} la transparencia."
-  finish: "[Espolvorea con {el parsley}. ]Lleva a la mesa mientras aún chisporrotea."
+  infuse: "Pon {el garlic+chilli} en una sartén con {el oil} y calienta {time} a fuego suave, hasta que todo empiece a tomar color."
+  cook: "Sube el fuego, añade {el shrimp+salt} y cocina {time}, {shrimp=dándole/dándoles} la vuelta una vez, hasta que {shrimp=pierda/pierdan} la transparencia."
+  finish: "[Espolvorea con {el parsley}. ]Lleva la sartén a la mesa mientras aún chisporrotea."
   serve: "Con {bread} para mojar en el aceite."
 pt:
   title: Gambas al ajillo

@@ -27,7 +27,7 @@ es:
   title: Marmitako
   aka: [marmitako de atún]
   fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el paprika+tomato} y cocina {time2}."
-  crack: "Chasca {el potato} en trozos, para que estos suelten almidón, y rehoga."
+  crack: "Chasca {el potato} en trozos, para que suelten almidón, y rehógalos."
   simmer: "Cubre con {el stock} y cuece {time}, hasta que todo esté tierno. Aplasta unos trozos para espesar."
   finish: "Incorpora {el fish+salt}, tapa y apaga el fuego. Deja reposar {time}: el pescado se hace con el calor del guiso."
   tips: "Al recalentarlo, que no hierva, o el pescado quedará seco."

@@ -28,9 +28,9 @@ en:
 es:
   title: "Rabo de toro a la cordobesa"
   aka: [rabo de toro estofado]
-  brown: "Pasa {el oxtail} por {el flour+salt}, dora bien en {el oil} y retira."
+  brown: "Pasa {el oxtail} por {el flour+salt}, {oxtail=dóralo} bien en {el oil} y {oxtail=retíralo}."
   soften: "Sofríe {el onion+carrot+garlic+tomato} {time} en la misma olla."
-  braise: "Devuelve la carne con {el wine} y hierve {time}. Añade {el water+bay}, tapa y cuece {time2} a fuego suave, hasta que se despegue del hueso."
+  braise: "Devuelve la carne con {el wine} y hierve {time}. Añade {el water+bay}, tapa y cuece {time2} a fuego suave, hasta que la carne se despegue del hueso."
   sauce: "Saca la carne y desgrasa. Pasa la salsa por el pasapurés, redúcela y viértela por encima."
   tips: "Tras una noche en frío, la grasa se retira sin esfuerzo."
 pt:

@@ -26,7 +26,7 @@ en:
   tips: "Make the hole far bigger than looks right, as it closes up."
 es:
   title: Roscón de Reyes
-  knead: "Bate {el egg} y aparta un poco para pintar, y una cucharada {del sugar}. Amasa el resto de ambos {time} con {el flour+yeast+milk+zest+blossom+salt}; añade {el butter} y sigue amasando {time2}, hasta que la masa esté elástica."
+  knead: "Bate {el egg} y aparta un poco para pintar; aparta también una cucharada {del sugar}. Amasa el resto de ambos {time} con {el flour+yeast+milk+zest+blossom+salt}; añade {el butter} y sigue amasando {time2}, hasta que la masa esté elástica."
   shape: "Forma una bola, abre un agujero y estírala en un aro amplio sobre una bandeja con papel. Tapa y deja reposar {time}, hasta que doble su volumen."
   bake: "Pinta el roscón[, decora con {el fruit+almond}] y reparte {el sugar} que apartaste, con unas gotas de agua. Hornea {time}, hasta que se dore."
   tips: "Haz el agujero muy grande, porque se cierra al crecer."

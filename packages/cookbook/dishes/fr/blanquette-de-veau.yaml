@@ -27,7 +27,7 @@ en:
   tips: "Do not let the finished sauce boil, or it may curdle."
   serve: "With {rice}."
 es:
-  title: Blanqueta de ternera
+  title: Blanquette de ternera
   poach: "Lleva a ebullición {el veal} con {el water} y retira bien la espuma. Añade {el carrot+onion+herbs+salt}, tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna. Cuela y guarda el caldo."
   sauce: "Derrite {el butter}, rehoga {el flour} sin que tome color y vierte dos tercios del caldo, batiendo.[ Añade {el mushroom}.] Cuece {time}."
   finish: "Calienta la carne y las verduras en la salsa. Fuera del fuego, incorpora {el cream+yolk+lemon}."

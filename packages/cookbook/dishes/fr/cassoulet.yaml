@@ -28,7 +28,7 @@ en:
 es:
   title: Cassoulet
   simmer: "Hierve {el beans} a fuego fuerte {time} en {el water}. Añade {el carrot+herbs} y cuece {time2} a fuego suave. Escurre y guarda el caldo."
-  brown: "Calienta {el duck} en una sartén para que suelte la grasa y reserva. Dora en ella {el pork+sausage}, retira y sofríe {el onion+garlic+paste}."
+  brown: "Calienta {el duck} en una sartén para que {duck=suelte/suelten} la grasa y {duck=resérvalo}. Dora en ella {el pork+sausage}, retira las carnes y sofríe {el onion+garlic+paste}."
   layer: "Mezcla {el beans} con el sofrito y {el salt}. Alterna con las carnes en una fuente honda y cubre apenas con caldo."
   bake: "Hornea {time} sin tapar, hasta que las carnes estén tiernas. Hunde la costra cada vez que se forme y añade caldo si se seca."
   tips: "Mejora al día siguiente, recalentado con un poco más de caldo."

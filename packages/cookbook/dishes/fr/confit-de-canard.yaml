@@ -20,7 +20,7 @@ en:
 es:
   title: "Confit de pato"
   aka: [pato confitado]
-  cure: "Frota {el duck} con {el salt+thyme}. Tapa, refrigera {time} y seca bien."
+  cure: "Frota {el duck} con {el salt+thyme}. Tapa, refrigera {time} y {duck=sécalo} bien."
   cook: "Funde {el fat} en una cazuela del tamaño justo y sumerge la carne con {el garlic}. Hornea {time}, hasta que se separe del hueso."
   crisp: "Escúrrela y dórala {time} por el lado de la piel en una sartén a fuego medio."
   tips: "Cuela la grasa y guárdala en frío para saltear {potato}."

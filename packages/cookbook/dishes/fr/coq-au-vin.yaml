@@ -28,7 +28,7 @@ es:
   title: Coq au vin
   aka: [pollo al vino tinto, gallo al vino]
   garnish: "Dora {el lardons+onion+mushroom} {time} con {el oil} en una olla y reserva."
-  brown: "Sazona {el chicken} con {el salt+pepper} y dora por todos lados en la olla. Incorpora {el garlic+flour}."
+  brown: "Sazona {el chicken} con {el salt+pepper} y {chicken=dóralo} por todos lados en la olla. Incorpora {el garlic+flour}."
   braise: "Añade {el wine+herbs} y lleva a ebullición. Tapa y cuece {time} a fuego suave."
   finish: "Devuelve la guarnición y cuece {time} sin tapa, hasta que la carne esté tierna y la salsa brille."
   tips: "Gana sabor si marinas la carne en el vino toda la noche en frío; sécala bien antes de dorarla."

@@ -21,7 +21,7 @@ en:
 es:
   title: "{mussel} a la marinera francesa"
   aka: [mejillones al vino blanco]
-  clean: "Limpia {el mussel} y quita las barbas. Desecha las piezas rotas y las que no se cierren al golpearlas."
+  clean: "Limpia {el mussel} y {mussel=quítale/quítales} las barbas. Desecha las piezas rotas y las que no se cierren al golpearlas."
   sweat: "Rehoga {el shallot} con {el butter} en una olla grande, vierte {el wine} y lleva a ebullición."
   steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha las piezas cerradas y añade {el parsley+pepper}."
   serve: "Con su caldo y {potato.pl} fritas."

@@ -24,7 +24,7 @@ en:
   serve: "With {rice}."
 es:
   title: Pollo a la vasca
-  brown: "Sazona {el chicken} con {el salt}, dora por todos lados con {el oil} en una olla y reserva."
+  brown: "Sazona {el chicken} con {el salt}, {chicken=dóralo} por todos lados con {el oil} en una olla y {chicken=resérvalo}."
   soften: "Sofríe ahí {el onion+bell+garlic+ham} {time} a fuego medio y añade {el wine+tomato+spice}."
   braise: "Devuelve la carne, tapa y cuece {time}, hasta que esté bien hecha. Destapa y reduce la salsa {time2}."
   serve: "Con {rice}."

@@ -18,7 +18,7 @@ en:
   tips: "Stop while it is still runny, as it thickens on cooling."
 es:
   title: "Riz au lait francés"
-  blanch: "Da un hervor corto {al rice} en agua y escurre."
+  blanch: "Da un hervor corto {al rice} en agua y {rice=escúrrelo}."
   simmer: "Calienta {el milk} con {el vanilla}. Añade los granos y cocina {time} a fuego muy suave, removiendo a menudo, hasta que estén tiernos."
   finish: "Incorpora {el sugar} y cocina {time} más. Sirve tibio o frío."
   tips: "Retíralo aún algo líquido, porque espesa al enfriarse."

@@ -23,7 +23,7 @@ en:
   tips: "Small green Puy lentils hold their shape best."
 es:
   title: Ensalada francesa de lentejas
-  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que se ablanden sin romperse. Escurre."
+  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que todo se ablande sin romperse. Escurre."
   dress: "Bate {el mustard+vinegar+salt} con {el oil} y añade {el shallot}."
   toss: "Mezcla todo en caliente.[ Añade {el parsley}.] Sirve la ensalada tibia o fría."
   tips: "La variedad verde de Puy es la que mejor conserva la forma."

@@ -21,7 +21,7 @@ en:
 es:
   title: Lenguado meunière
   aka: [lenguado a la menier, pescado a la molinera]
-  coat: "Seca {el fish}, sazona con {el salt} y pasa por {el flour}, sacudiendo el exceso."
+  coat: "Seca {el fish}, {fish=sazónalo} con {el salt} y {fish=pásalo} por {el flour}, sacudiendo el exceso."
   fry: "Calienta {el oil} con un tercio {del butter} a fuego medio-alto. Dora el pescado por ambos lados, regando con la grasa, hasta que el centro esté opaco. Pasa a platos calientes."
   sauce: "Limpia la sartén y calienta el resto {del butter} hasta que se tueste. Fuera del fuego, añade {el lemon+parsley} y vierte por encima."
   tips: "Enharina en el último momento para que la costra no quede pastosa."

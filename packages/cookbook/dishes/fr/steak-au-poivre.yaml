@@ -24,7 +24,7 @@ en:
 es:
   title: Filete a la pimienta
   aka: [solomillo a la pimienta, lomo a la pimienta, salsa de pimienta]
-  coat: "Seca {el steak}, sazona con {el salt} y pega {el corns} por ambas caras, presionando."
+  coat: "Seca {el steak}, {steak=sazónalo} con {el salt} y pega {el corns} por ambas caras, presionando."
   sear: "Calienta bien {el oil+butter} en una sartén gruesa. Marca la carne {time} por lado para que quede rosada."
   rest: "Pásala a un plato caliente y retira la grasa.[ Fuera del fuego, añade {el brandy}; apártate, porque puede prender.]"
   sauce: "Vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."

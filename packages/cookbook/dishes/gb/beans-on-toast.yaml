@@ -19,7 +19,7 @@ en:
 es:
   title: Beans on toast
   warm: "Calienta {el beans} {time} a fuego suave, removiendo, hasta que la salsa espese."
-  toast: "Tuesta bien {el bread} y unta con {el butter}. Reparte el guiso encima y termina con {el cheese+pepper}."
+  toast: "Tuesta bien {el bread} y {bread=úntalo} con {el butter}. Reparte el guiso encima y termina con {el cheese+pepper}."
   tips: "Con la salsa reducida, la base no se empapa."
 pt:
   title: Beans on toast

@@ -26,7 +26,7 @@ en:
 es:
   title: Solomillo Wellington
   aka: [filete Wellington, lomo Wellington]
-  sear: "Sazona {el beef} con {el salt} y sella por todos lados en {el oil} {time} a fuego fuerte. Pinta con {el mustard}."
+  sear: "Sazona {el beef} con {el salt} y {beef=séllalo} por todos lados en {el oil} {time} a fuego fuerte. {beef=Píntalo} con {el mustard}."
   paste: "Saltea {el mushroom} {time} en la misma sartén, hasta que no quede líquido. Deja enfriar {time2}."
   roll: "Extiende {el ham} sobre film y cubre con el salteado. Enrolla la carne bien apretada y refrigera {time2}."
   wrap: "Quita el film y envuelve la carne en {el pastry}, sellando bien. Pon el rollo en una bandeja con la unión hacia abajo y pinta con {el egg}."

@@ -22,7 +22,7 @@ en:
   tips: "Let the florets steam dry, or they will thin the sauce."
 es:
   title: Cauliflower cheese (coliflor con queso a la inglesa)
-  boil: "Hierve {el cauliflower} {time}, escurre bien y pasa a una fuente de {pan 20x25}."
+  boil: "Hierve {el cauliflower} {time}, {cauliflower=escúrrelo} bien y {cauliflower=pásalo} a una fuente de {pan 20x25}."
   sauce: "Derrite {el butter} y cocina {el flour} {time}. Añade {el milk} batiendo y cuece {time2}. Fuera del fuego, agrega[ {el mustard} y] la mayor parte {del cheese}, y ajusta de {salt}."
   bake: "Vierte la salsa en la fuente, cubre con el resto {del cheese} y hornea {time}, hasta que se dore."
   tips: "Deja secar bien los ramilletes para que no suelten agua en la salsa."

@@ -20,7 +20,7 @@ es:
   title: Cranachan
   toast: "Tuesta {el oats} en seco {time} a fuego medio, hasta que {oats=desprenda/desprendan} aroma, y deja enfriar."
   whip: "Bate {el cream} hasta que forme picos suaves e incorpora {el honey+whisky}. Aplasta la mitad {del raspberry}."
-  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, mientras siga crujiente."
+  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, antes de que deje de estar crujiente."
   tips: "Deja de batir pronto: la mezcla se endurece más al incorporar el resto."
 pt:
   title: Cranachan

@@ -24,7 +24,7 @@ en:
   serve: "With pickled {red-cabbage}."
 es:
   title: Lancashire hotpot de cordero
-  brown: "Sazona {el lamb} con {salt} y dora {time} en una cazuela con la mitad {del butter}."
+  brown: "Sazona {el lamb} con {salt} y {lamb=dóralo} {time} en una cazuela con la mitad {del butter}."
   soften: "Rehoga {el onion+carrot} {time}, añade {el flour} y por último {el stock+sauce}."
   layer: "Cubre con {el potato} a modo de tejas y pinta con el resto {del butter}. Tapa y hornea {time}."
   crisp: "Destapa y hornea {time} a {temp}, hasta que la superficie esté crujiente y la carne, tierna."

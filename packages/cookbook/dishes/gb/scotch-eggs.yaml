@@ -21,7 +21,7 @@ en:
 es:
   title: Huevos a la escocesa
   aka: [huevos escoceses]
-  boil: "Cuece {el egg} {time} en agua hirviendo, enfría {time2} en agua helada y pela."
+  boil: "Cuece {el egg} {time} en agua hirviendo, {egg=enfríalo} {time2} en agua helada y {egg=pélalo}."
   wrap: "Aplana {el meat} en discos finos y envuelve cada {egg.sg} sin dejar huecos. Pasa las bolas por {el flour}, báñalas en {el wash} {wash=batido} y cúbrelas con {el crumbs}."
   fry: "Fríelas {time}, dándoles vueltas, hasta que estén bien doradas y la carne, hecha."
   serve: "Tibios o fríos, con {mustard}."

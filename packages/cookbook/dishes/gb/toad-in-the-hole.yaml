@@ -21,7 +21,7 @@ en:
   serve: "With {onion.sg} gravy and {pea.pl}."
 es:
   title: Toad in the hole
-  brown: "Asa {el sausage} con {el oil} en un molde metálico de {pan 20x30} durante {time}, hasta que empiecen a dorarse."
+  brown: "Asa {el sausage} con {el oil} en un molde metálico de {pan 20x30} durante {time}, hasta que {sausage=empiece/empiecen} a dorarse."
   batter: "Mientras, bate {el flour+salt+egg+mustard} añadiendo {el milk} poco a poco, hasta que no haya grumos."
   bake: "Vierte la masa en el molde muy caliente y hornea {time} sin abrir, hasta que suba, se dore y todo esté bien cocido."
   serve: "Con salsa de {onion.sg} y {pea.pl}."

@@ -23,7 +23,7 @@ en:
     - "Build it the day before and add the top layer just before serving."
 es:
   title: Trifle inglés
-  base: "Unta {el sponge} con {el jam}, corta en trozos, ponlos en un bol de cristal y rocíalos con {el sherry}."
+  base: "Unta {el sponge} con {el jam}, {sponge=córtalo} en trozos, ponlos en un bol de cristal y rocíalos con {el sherry}."
   layer: "Reparte {el raspberry}, cubre con {el custard} y refrigera {time2}."
   top: "Bate {el cream} hasta formar picos suaves y extiende una capa por encima.[ Termina con {el almond}.]"
   tips:

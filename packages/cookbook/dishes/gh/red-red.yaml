@@ -27,7 +27,7 @@ es:
   title: Red red ghanés
   fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que suba el aceite."
   simmer: "Agrega {el beans+water} y cuece {time}, aplastando unas cucharadas para espesar."
-  brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta dorar ambos lados, y sirve al lado."
+  brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta dorar ambos lados, y {plantain=sírvelo} al lado."
   tips: "Elige fruta de piel casi negra: al freírla queda blanda y dulce, en contraste con el picante."
 pt:
   title: Red red ganês

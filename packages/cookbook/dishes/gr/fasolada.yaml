@@ -26,7 +26,7 @@ es:
   title: "Fasolada"
   aka: [sopa griega de alubias, sopa griega de frijoles]
   boil: "Cubre {el beans} con agua limpia, hierve {time} a fuego fuerte y escurre."
-  simmer: "Devuelve a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave y a medio tapar, hasta que todo esté tierno."
+  simmer: "{beans=Devuélvelo} a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave y a medio tapar, hasta que todo esté tierno."
   thicken: "Añade {el paste+oil+salt+chilli}. Cuece {time} a fuego medio sin tapar, removiendo de vez en cuando, hasta que el caldo ligue."
   tips: "Añade {el tomato-paste} solo al final: la acidez retrasa la cocción."
   serve: "Con {olive}, {feta} y {bread}."

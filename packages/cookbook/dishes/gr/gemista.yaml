@@ -28,7 +28,7 @@ es:
   title: "Gemista"
   aka: [verduras rellenas a la griega, tomates rellenos griegos]
   hollow: "Corta una tapa {al tomato+sweet} y vacía el interior. Desecha las semillas secas y tritura la pulpa jugosa."
-  filling: "Sofríe {el onion+garlic} en la mitad {del oil} {time}. Añade {el rice}, casi toda la pulpa, la mitad {del water} y casi toda {el salt}. Cuece {time2} e incorpora {el parsley+mint}."
+  filling: "Sofríe {el onion+garlic} en la mitad {del oil} {time}. Añade {el rice}, casi toda la pulpa, la mitad {del water} y la mayor parte {del salt}. Cuece {time2} e incorpora {el parsley+mint}."
   stuff: "Rellena las verduras hasta tres cuartos, tápalas y colócalas en una fuente[ con {el potato} en los huecos]. Reparte por encima la pulpa, el agua, el aceite y la sal restantes."
   bake: "Cubre con papel de aluminio y hornea {time}. Destapa y hornea {time2} más, hasta que el relleno esté tierno y la superficie dorada."
   tips: "Las verduras rellenas están mejor a temperatura ambiente o al día siguiente."

@@ -33,7 +33,7 @@ en:
 es:
   title: "Musaka"
   aka: [musaca]
-  roast: "Pinta {el eggplant+potato} con casi todo {el oil} y sazona con un tercio {del salt}. Asa en bandejas {time}, dando la vuelta una vez, hasta que todo esté tierno y dorado."
+  roast: "Pinta {el eggplant+potato} con la mayor parte {del oil} y sazona con un tercio {del salt}. Asa en bandejas {time}, dando la vuelta a las rodajas una vez, hasta que todo esté tierno y dorado."
   sauce: "Mientras, sofríe {el onion+garlic+mince} en el resto del aceite {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
   white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, aparta del fuego y añade la sal restante[ y {el yolk}]."
   bake: "En una fuente de {pan 20x30}, pon en capas [{el potato}, ]la mitad {del eggplant}, el relleno y la otra mitad. Cubre con la salsa[ y {el cheese}]. Hornea {time} a {temp}, hasta que se dore, y deja reposar {time2}."

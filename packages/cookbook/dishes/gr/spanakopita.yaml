@@ -26,7 +26,7 @@ en:
 es:
   title: "Spanakopita"
   aka: [pastel griego de espinacas, empanada griega de espinacas y feta]
-  wilt: "Sofríe {el onion} en un poco {del oil} {time}. Añade {el spinach} hasta que {spinach=pierda/pierdan} volumen, deja enfriar en un colador y exprime bien."
+  wilt: "Sofríe {el onion} en un poco {del oil} {time}. Añade {el spinach} y remueve hasta que {spinach=pierda/pierdan} volumen, deja enfriar en un colador y exprime bien."
   fill: "Mezcla la verdura con {el cheese+binder+dill+pepper}."
   layer: "Forra un molde aceitado de {pan 23x33} con la mitad {del filo}, pintando cada hoja con aceite y dejando que sobresalga. Rellena, dobla los bordes y cubre con las demás hojas, también aceitadas."
   bake: "Marca cuadrados en la superficie y salpica con agua. Hornea {time} en la parte baja, hasta que se dore bien, y deja reposar {time2} sin tapar."

@@ -30,8 +30,8 @@ es:
   aka: [arroz frito indonesio]
   pound: "Machaca o tritura {el shallot+garlic+chilli+paste+salt}."
   fry: "Sofríe el majado con {el oil} en un wok a fuego medio, hasta que desprenda su aroma.[ Añade {el chicken} y saltea hasta que se haga por dentro.]"
-  toss: "Sube el fuego, agrega {el rice+kecap} y saltea {time}, hasta que esté muy caliente y de color uniforme."
-  top: "Deja que se tueste un poco y reparte en platos.[ Fríe {el egg} y sirve encima.]"
+  toss: "Sube el fuego, agrega {el rice+kecap} y saltea {time}, hasta que todo esté muy caliente y de color uniforme."
+  top: "Deja que se tueste un poco y reparte en platos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   tips: "El arroz frío de la nevera queda suelto; el recién hecho se apelmaza."
   serve: "Con rodajas de {cucumber.sg} y {tomato.sg}."
 pt:

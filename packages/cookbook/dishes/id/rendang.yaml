@@ -33,7 +33,7 @@ es:
   aka: [rendang de ternera]
   paste: "Tritura {el shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Sofríe la pasta {time} con {el oil} en una olla ancha y gruesa."
   simmer: "Añade {el beef+coconut+grass+leaf+salt}. Cuece {time} sin tapa, a fuego suave y removiendo a ratos, hasta que espese y suelte el aceite."
-  dry-fry: "[Tuesta bien {el dry}, machaca hasta obtener una pasta e incorpórala. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa, oscura y casi seca."
+  dry-fry: "[Tuesta bien {el dry}, {dry=machácalo} hasta obtener una pasta e incorpórala. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa, oscura y casi seca."
   tips: "Si se seca antes de que la carne se ablande, añade un poco de agua caliente."
   serve: "Con {rice}."
 pt:

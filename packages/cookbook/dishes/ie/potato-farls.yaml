@@ -18,7 +18,7 @@ en:
 es:
   title: Farls irlandeses
   dough: "Aplasta {el potato} con {el butter+salt} e incorpora {el flour} en caliente. Estira discos de {8 mm} de grosor y córtalos en cuartos."
-  cook: "Cocina {time} en una sartén gruesa sin grasa, a fuego medio, girándolos una vez, hasta que se tuesten."
+  cook: "Cocínalos {time} en una sartén gruesa sin grasa, a fuego medio, girándolos una vez, hasta que se tuesten."
   tips: "Están aún mejor fritos a la mañana siguiente."
 pt:
   title: Farls irlandeses de batata

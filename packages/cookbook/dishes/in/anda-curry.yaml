@@ -24,7 +24,7 @@ en:
 es:
   title: Curry indio de huevos
   fry: "Dora {el onion} en {el oil} {time} a fuego medio-alto. Añade {el paste+turmeric+masala+cayenne}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
-  simmer: "Haz unos cortes en {el egg}, pasa a la salsa junto con {el water} y cuece {time}, regando de vez en cuando."
+  simmer: "Haz unos cortes en {el egg}, {egg=pásalo} a la salsa junto con {el water} y cuece {time}, regando de vez en cuando."
   tips: "Para más sabor, pela, pincha y dora {el egg} en la sartén antes de que {egg=pase/pasen} a la salsa."
 pt:
   title: Anda curry de ovos

@@ -24,7 +24,7 @@ en:
 es:
   title: Baingan bharta
   aka: [curry de berenjena]
-  char: "Pincha {el eggplant} y asa {time} sobre la llama o bajo el grill, girando, hasta que la piel esté negra. Deja templar, pela y pica la pulpa."
+  char: "Pincha {el eggplant} y {eggplant=ásalo} {time} sobre la llama o bajo el grill, {eggplant=dándole/dándoles} vueltas, hasta que la piel esté negra. Deja templar, quita la piel y pica la pulpa."
   fry: "Sofríe {el cumin+onion+garlic+hot} en {el oil} {time}. Añade {el tomato+salt} y cocina {time2}."
   finish: "Agrega la pulpa[ y {el masala}] y cocina {time}, aplastando al remover."
   tips: "Cuanto más negra la piel, más sabor ahumado."

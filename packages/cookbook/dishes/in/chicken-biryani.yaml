@@ -32,7 +32,7 @@ es:
   marinate: "Mezcla {el main} con {el yogurt+garlic+ginger+masala+cayenne+salt} y refrigera {time}."
   fry: "Fríe {el onion} en {el ghee} {time} en una olla gruesa, hasta lograr un dorado oscuro, y reserva la mitad. Añade la mezcla marinada y cocina {time2}."
   parboil: "Mientras, hierve {el rice+cardamom} {time} en abundante agua con sal: el grano debe quedar firme. Escurre."
-  dum: "Extiende {el rice} en la olla y cubre con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
+  dum: "Extiende {el rice} en la olla y cubre con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} {saffron=disuelto} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
   tips: "Una hoja de papel de aluminio bajo la tapa retiene el vapor."
 pt:
   title: Biryani de frango

@@ -25,7 +25,7 @@ en:
   tips: "Leave the pan uncovered and the sauce stays bright green."
 es:
   title: Palak paneer
-  blanch: "Escalda {el spinach} {time} y refresca en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
+  blanch: "Escalda {el spinach} {time} y {spinach=refréscalo} en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
   fry: "Deja chisporrotear {el cumin} en {el ghee} y dora {el onion} {time}. Añade {el garlic+ginger} y remueve {time2}."
   simmer: "Agrega el puré junto con {el main+masala+salt} y cuece {time} a fuego suave.[ Termina con {el cream}.]"
   tips: "Cocina sin tapar y la salsa seguirá bien verde."

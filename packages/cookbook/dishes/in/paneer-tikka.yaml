@@ -22,7 +22,7 @@ en:
   tips: "Go for high heat and a short time, or the cubes turn rubbery."
 es:
   title: Paneer tikka
-  marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Cubre bien con esta mezcla, con cuidado, {el paneer+capsicum+onion} y deja marinar {time}."
+  marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Incorpora con cuidado {el paneer+capsicum+onion}, hasta que todo quede bien cubierto, y deja marinar {time}."
   bake: "Ensarta los trozos en brochetas, apóyalas sobre una fuente y píntalas con {el oil}. Ásalas {time} en la parte alta del horno, girándolas una vez, hasta que se tuesten los bordes."
   tips: "Mucho calor y poco tiempo, o los dados quedan gomosos."
 pt:

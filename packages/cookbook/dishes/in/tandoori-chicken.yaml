@@ -23,9 +23,9 @@ en:
   serve: "With {naan} and rings of {red-onion.sg}."
 es:
   title: Pollo tandoori
-  rub: "Haz cortes hasta el hueso en {el chicken} y frota con {el lemon+salt}."
+  rub: "Haz cortes hasta el hueso en {el chicken} y {chicken=frótalo} con {el lemon+salt}."
   marinate: "Mezcla {el yogurt+masala+paprika+garlic+ginger+oil}, unta bien la carne y refrigera al menos {time}."
-  roast: "Asa {time} en una rejilla sobre una bandeja, girando una vez, hasta que los bordes se tuesten y los jugos salgan claros."
+  roast: "Ásala {time} en una rejilla sobre una bandeja, dándole la vuelta una vez, hasta que los bordes se tuesten y los jugos salgan claros."
   serve: "Con {naan} y aros de {red-onion.sg}."
 pt:
   title: Frango tandoori

@@ -26,7 +26,7 @@ es:
   title: Upma
   toast: "Tuesta {el semolina} en seco {time} a fuego medio, sin que tome color, y reserva."
   fry: "Haz saltar {el seed} en {el oil} y sofríe {el cashew+onion+ginger+hot+leaf} {time}. Añade {el water+salt} y lleva a ebullición."
-  cook: "Echa {el semolina} en lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y suelta con un tenedor."
+  cook: "Echa {el semolina} en forma de lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y suelta con un tenedor."
   tips: "Tuesta una buena cantidad y, ya fría, guárdala bien cerrada: tendrás upma en pocos minutos."
 pt:
   title: Upma

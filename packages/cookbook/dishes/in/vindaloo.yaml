@@ -30,7 +30,7 @@ es:
   aka: [cerdo vindaloo]
   marinate: "Tritura {el garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {el vinegar}. Unta {el pork} con este adobo y refrigera {time2}."
   fry: "Dora {el onion} en {el oil} {time}. Añade la carne con su adobo y sofríe {time2}."
-  simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que esté tierna; destapa al final para espesar."
+  simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que la carne esté tierna; destapa al final para espesar."
   tips: "La acidez se suaviza de un día para otro."
 pt:
   title: Vindalho de porco à goesa

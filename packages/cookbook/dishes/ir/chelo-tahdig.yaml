@@ -24,7 +24,7 @@ en:
 es:
   title: "Arroz persa con tahdig"
   aka: [arroz persa]
-  steep: "Lava {el rice} hasta que el agua salga limpia y deja en remojo {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
+  steep: "Lava {el rice} hasta que el agua salga limpia y {rice=déjalo} en remojo {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
   parboil: "Hierve el arroz {time} en abundante agua con {salt}, hasta que esté blando por fuera y firme por dentro. Escurre y enjuaga."
   mound: "Pon {el oil} y la mitad de la infusión en una olla antiadherente. Aprieta una capa de arroz, amontona el resto encima y haz unos agujeros."
   steam: "Tapa y cocina {time} a fuego medio. Riega con {el butter} y el resto de la infusión, envuelve la tapa en un paño, atado lejos de la llama, y deja {time2} al mínimo."

@@ -27,8 +27,8 @@ es:
   title: "Canelones de {ricotta} y {spinach}"
   aka: [canelones de espinacas, canelones de ricota]
   sauce: "Sofríe {el garlic} en {el oil}. Añade {el tomato}, la mitad {del salt} y un vaso de agua, y cuece {time}."
-  filling: "Cocina {el spinach} en una olla tapada, deja enfriar, exprime y pica. Mezcla con {el ricotta+egg+nutmeg}, la mitad {del cheese} y la sal restante."
-  fill: "Con una manga pastelera, rellena {el tubes} sin cocer. Coloca en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
+  filling: "Cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=exprímelo} y {spinach=pícalo}. Mezcla con {el ricotta+egg+nutmeg}, la mitad {del cheese} y la sal restante."
+  fill: "Con una manga pastelera, rellena {el tubes} sin cocer. {tubes=Colócalo} en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
   bake: "Hornea {time} con papel de aluminio y {time2} sin tapar, hasta que la superficie se dore y un cuchillo entre con facilidad."
   tips: "Cubre bien los extremos con salsa, o quedarán duros."
 pt:

@@ -21,7 +21,7 @@ en:
 es:
   title: "Carne a la pizzaiola"
   sauce: "Dora {el garlic} en {el oil} en una sartén amplia. Añade {el tomato+oregano+caper+salt} y cuece {time2}, hasta que espese."
-  meat: "Pon {el beef} en la salsa y cocina {time}, girando una vez, solo hasta que la carne pierda el color rojo."
+  meat: "Pon {el beef} en la salsa y {beef=cocínalo} {time}, {beef=dándole/dándoles} la vuelta una vez, solo hasta que la carne pierda el color rojo."
   tips: "Haz unos cortes en los bordes para que la carne no se encoja."
 pt:
   title: "Bife à pizzaiola"

@@ -23,7 +23,7 @@ en:
 es:
   title: "Focaccia"
   aka: [focaccia de romero, pan focaccia]
-  knead: "Mezcla {el flour+yeast+water} e incorpora un tercio {del oil} y casi toda {el salt}. Amasa {time}, hasta tener una masa blanda y elástica."
+  knead: "Mezcla {el flour+yeast+water} e incorpora un tercio {del oil} y la mayor parte {del salt}. Amasa {time}, hasta tener una masa blanda y elástica."
   spread: "Aceita bien un molde de {pan 30x40} y extiende la masa. Tapa, espera {time} y estírala hasta las esquinas."
   dimple: "Disuelve la sal restante en medio vasito de agua y viértela encima con el resto del aceite. Hunde los dedos por toda la superficie[, reparte {el rosemary}] y deja levar {time}."
   bake: "Hornea {time} en la parte baja, hasta que se dore. Pásala a una rejilla para que la base siga crujiente."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Ñoquis a la romana"
   aka: [ñoquis de sémola]
-  cook: "Hierve {el milk+salt+nutmeg} con la mitad {del butter}. Añade {el semolina} en lluvia y remueve {time2} a fuego suave, hasta que espese mucho."
+  cook: "Hierve {el milk+salt+nutmeg} con la mitad {del butter}. Añade {el semolina} en forma de lluvia y remueve {time2} a fuego suave, hasta que espese mucho."
   spread: "Fuera del fuego, incorpora {el yolk} y la mitad {del parmesan}. Extiende la masa a {1 cm} en una bandeja mojada y enfría {time2}."
   bake: "Corta discos de {5 cm} y solápalos en una fuente engrasada. Cubre con el resto {del butter+parmesan} y gratina {time}."
   tips: "Esconde los recortes bajo los discos."

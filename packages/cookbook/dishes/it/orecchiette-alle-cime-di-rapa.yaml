@@ -23,7 +23,7 @@ es:
   title: "Orecchiette con cime di rapa"
   aka: [pasta con grelos, orecchiette con brócoli]
   boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto al dente. Escurre y guarda una taza del agua de cocción."
-  sizzle: "Mientras, [tuesta {el crumbs} en una sartén grande, reserva y ]sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, sin que se queme."
+  sizzle: "Mientras, [tuesta {el crumbs} en una sartén grande, reserva y ]sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, sin que nada se queme."
   toss: "Saltea la pasta y la verdura en el aceite a fuego fuerte con un poco del agua, hasta que la verdura se deshaga en una salsa.[ Espolvorea con {el crumbs}.]"
   tips: "Usa solo hojas, brotes y tallos finos; los gruesos quedan fibrosos."
 pt:

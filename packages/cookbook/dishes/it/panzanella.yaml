@@ -24,7 +24,7 @@ es:
   title: "Panzanella"
   aka: [ensalada toscana de pan]
   steep: "Macera {el onion} en {el vinegar} {time}. Mezcla {el tomato} con {el salt} en un bol grande."
-  wet: "Humedece {el bread} con agua fría, exprime bien y desmenuza en trozos sobre el bol."
+  wet: "Humedece {el bread} con agua fría, {bread=exprímelo} bien y {bread=desmenúzalo} sobre el bol."
   toss: "Añade {el onion} con la marinada y después {el cucumber+basil+oil}. Mezcla y deja reposar al menos {time}."
   tips: "Usa una hogaza de miga firme; si es blanda, se deshace."
 pt:

@@ -29,7 +29,7 @@ en:
 es:
   title: "{eggplant.pl} a la parmesana"
   aka: [parmesana de berenjenas, berenjenas a la parmigiana]
-  drain: "Espolvorea {el eggplant} con casi toda {el salt} y deja escurrir {time} en un colador con un peso encima. Enjuaga y seca muy bien."
+  drain: "Espolvorea {el eggplant} con la mayor parte {del salt} y deja escurrir {time} en un colador con un peso encima. Enjuaga y seca muy bien."
   sauce: "Mientras, dora {el garlic} en {el oil}, añade {el tomato} y la sal restante y cuece {time}. Retira {el garlic}."
   fry: "Calienta {el frying} en una sartén amplia a fuego medio-alto y fríe las láminas por tandas hasta dorar ambos lados. Escurre sobre papel de cocina."
   layer: "Extiende algo de salsa en una fuente de {pan 20x30}. Alterna capas de láminas y de salsa con {el mozzarella+cheese+basil}, y termina con salsa y {el cheese}."

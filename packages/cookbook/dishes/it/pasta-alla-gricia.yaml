@@ -16,7 +16,7 @@ en:
   tips: "Let the pan cool slightly first, or the sauce turns stringy."
 es:
   title: "Pasta a la gricia"
-  render: "Dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. Retira y tuesta {el pepper} en la grasa que haya soltado."
+  render: "Dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. {guanciale=Retíralo} y tuesta {el pepper} en la grasa que haya soltado."
   toss: "Saltea ahí {el pasta} con un cucharón del agua de cocción. Fuera del fuego, mezcla con {el pecorino} hasta formar una salsa cremosa y añade {el guanciale}."
   tips: "Deja templar un poco la sartén antes de ligar la salsa, o saldrán grumos."
 pt:

@@ -26,7 +26,7 @@ en:
 es:
   title: "Pizza margarita"
   aka: [pizza casera, pizza de muzzarella, pizza de queso]
-  knead: "Mezcla {el flour+yeast+water} y añade casi toda {el salt} y un tercio {del oil}. Amasa {time}, hasta que la masa esté lisa y elástica."
+  knead: "Mezcla {el flour+yeast+water} y añade la mayor parte {del salt} y un tercio {del oil}. Amasa {time}, hasta que la masa esté lisa y elástica."
   shape: "Forma una bola por persona, tapa y deja reposar {time}. Coloca una bandeja boca abajo en la parte alta del horno."
   top: "Aplasta {el tomato} con la sal restante. Sobre papel para hornear, estira cada bola desde el centro hasta {28 cm}, sin aplastar el borde. Cubre con una capa fina de salsa y {el mozzarella.sg}."
   bake: "Hornea las pizzas de una en una sobre la bandeja caliente {time}, hasta que el borde se infle y se dore. Termina con el aceite restante[ y {el herb}]."

@@ -29,7 +29,7 @@ es:
   title: "Ravioli de {ricotta} y {spinach}"
   aka: [raviolis caseros, ravioles de ricota y espinaca, ravioles caseros]
   dough: "Amasa {el flour} con {el egg} {time}, hasta que la masa esté lisa y firme. Envuélvela y déjala reposar {time2}."
-  filling: "Mientras, cocina {el spinach} en una olla tapada, deja enfriar, exprime bien y pica. Mezcla con {el ricotta+nutmeg+salt}, más la mitad {del cheese}."
+  filling: "Mientras, cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=exprímelo} bien y {spinach=pícalo}. Mezcla con {el ricotta+nutmeg+salt}, más la mitad {del cheese}."
   roll: "Estira la masa en láminas largas de {1 mm}. Sobre la mitad, pon cucharaditas de relleno cada {4 cm}."
   seal: "Humedece los huecos y cubre con las otras láminas. Saca el aire alrededor del relleno y corta cuadrados."
   cook: "Cuécelos {time} en agua con sal que hierva suavemente. Derrite {el butter}[ con {el sage}], mezcla con cuidado y sirve con el resto {del cheese}."

@@ -29,7 +29,7 @@ en:
 es:
   title: "Risotto ai funghi"
   aka: [risotto de setas, risotto de hongos, risotto de boletus, risotto de champiñones]
-  brown: "[Remoja {el dried} en un cucharón {del stock} y pica. ]Dora {el mushroom} {mushroom=fresco} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
+  brown: "[Remoja {el dried} en un cucharón {del stock} y {dried=pícalo}. ]Dora {el mushroom} {mushroom=fresco} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
   toast: "Sofríe {el onion} en el resto del aceite {time} a fuego suave. Añade {el rice}[ con {el dried} ya {dried=hidratado}] y remueve {time2}.[ Vierte {el wine} y deja que se evapore.]"
   ladle: "Agrega {el stock} cucharón a cucharón durante {time}, a fuego medio y removiendo, hasta que el grano esté al dente. A media cocción, incorpora {el mushroom} {mushroom=salteado}."
   finish: "Fuera del fuego, bate con {el butter+cheese+parsley}. Ajusta de {salt}, tapa y deja reposar {time}."

@@ -23,7 +23,7 @@ en:
   tips: "Wet {the pine} first to prevent burning."
 es:
   title: "Torta della nonna"
-  cook: "Calienta {el milk+zest} y vierte el líquido, batiendo, sobre {el yolk+sugar+starch}. Remueve a fuego medio hasta que espese y hierva; tapa a ras y enfría {time2}."
+  cook: "Calienta {el milk+zest} y vierte el líquido, batiendo, sobre {el yolk+sugar+starch}. Remueve a fuego medio hasta que espese y hierva; tapa la crema a ras de la superficie y enfríala {time2}."
   fill: "Forra un molde de {pan 24} con algo más de la mitad {del pastry} y rellena. Cubre con el resto, sella, pincha y reparte {el pine}."
   bake: "Hornea {time}, hasta que se dore. Enfría {time2} antes de desmoldar.[ Espolvorea {el icing}.]"
   tips: "Moja antes {el pine} para evitar que {pine=se queme/quemen}."

@@ -29,7 +29,7 @@ en:
 es:
   title: "Vitello tonnato"
   aka: [ternera con salsa de atún]
-  poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir la pieza. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que esté firme y el centro apenas rosado."
+  poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir la pieza. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que la carne esté firme y el centro apenas rosado."
   cool: "Deja templar la carne {time} en el líquido, sácala y refrigérala {time2}. Guarda una taza del líquido."
   sauce: "Tritura {el tuna+anchovy+lemon} con la mitad {del caper} y unas cucharadas del líquido. Incorpora {el mayonnaise}."
   plate: "Corta la carne lo más fina posible y extiéndela en una fuente. Cubre con la salsa y el resto {del caper}."

@@ -23,7 +23,7 @@ en:
   tips: "Use only the canned fruit: fresh ackee is poisonous unless fully ripe and properly cleaned."
 es:
   title: Akí con bacalao
-  desalt: "Remoja {el cod} {time} en agua fría, cambiando el agua dos veces. Cuece {time2} en agua limpia, escurre y desmiga sin piel ni espinas."
+  desalt: "Remoja {el cod} {time} en agua fría, cambiando el agua dos veces. Cuece el pescado {time2} en agua limpia, escúrrelo y desmígalo, sin piel ni espinas."
   fry: "Sofríe {el onion+capsicum+hot+thyme} en {el oil} {time} a fuego medio. Añade {el tomato} y el pescado y cocina {time2}."
   fold: "Pon encima {el ackee}, tapa y calienta {time} a fuego suave. Mezcla una sola vez, para no deshacer los trozos, y sazona con {pepper}."
   tips: "Usa solo la fruta en conserva: fresca es tóxica si no está bien madura y limpia."

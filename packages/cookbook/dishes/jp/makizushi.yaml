@@ -28,7 +28,7 @@ en:
 es:
   title: "Sushi maki"
   aka: [sushi casero, makis, rollos de sushi, sushi de salmón]
-  cook: "Lava {el rice} hasta que el agua salga limpia. Hierve con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
+  cook: "Lava {el rice} hasta que el agua salga limpia. Llévalo a ebullición con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
   season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
   roll: "[{?fish}El pescado crudo debe ser apto para sushi y haberse congelado antes; mantenlo en frío hasta el último momento. ]Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
   cut: "Deja reposar los rollos con el cierre hacia abajo y córtalos con un cuchillo afilado y húmedo."

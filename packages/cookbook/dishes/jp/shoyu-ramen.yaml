@@ -28,7 +28,7 @@ es:
   title: "Ramen shoyu"
   aka: [ramen casero, sopa ramen]
   broth: "Sofríe {el ginger+garlic} en {el sesame} {time}. Añade {el stock} y cuece {time2} con tapa."
-  toppings: "Mientras, calienta los cuencos.[ Cuece {el egg} {time}, hasta que la clara cuaje y la yema siga cremosa; enfría, pela y parte por la mitad.][ Dora {el pork} a fuego fuerte hasta que se haga por dentro.]"
+  toppings: "Mientras, calienta los cuencos.[ Cuece {el egg} {time}, hasta que la clara cuaje y la yema siga cremosa; {egg=enfríalo}, {egg=pélalo} y {egg=pártelo} por la mitad.][ Dora {el pork} a fuego fuerte hasta que se haga por dentro.]"
   bowl: "Reparte {el soy+mirin} en los cuencos y cuela encima el caldo hirviendo. Añade {el noodles} y corona con {el pork+egg+green+nori}."
   tips: "Ten todo listo de antemano: en el caldo, la pasta se ablanda enseguida."
 pt:

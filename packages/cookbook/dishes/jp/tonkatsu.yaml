@@ -24,7 +24,7 @@ en:
 es:
   title: "Tonkatsu"
   aka: [cerdo empanado japonés]
-  coat: "Haz unos cortes en el borde graso {del pork}, aplana un poco y sazona con {el salt}. Pasa por {flour}, luego por {egg.sg} y por último por {panko}, apretando bien."
+  coat: "Haz unos cortes en el borde graso {del pork}, aplana un poco la carne y sazónala con {el salt}. Pásala por {flour}, luego por {egg.sg} y por último por {panko}, apretando bien."
   fry: "Fríe las piezas {time}, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha."
   rest: "Déjala reposar {time} en una rejilla y córtala en tiras. Mezcla {el ketchup+worcester} para la salsa."
   tips: "Escurre las piezas de canto y no se ablandarán por debajo."

@@ -19,7 +19,7 @@ en:
   serve: "With pilau or ugali."
 es:
   title: Kachumbari
-  tame: "Frota {el onion} con la mitad {del salt}, deja reposar {time}, enjuaga y exprime."
+  tame: "Frota {el onion} con la mitad {del salt}, {onion=déjalo} reposar {time}, {onion=enjuágalo} y {onion=exprímelo}."
   toss: "Mezcla con {el tomato+hot+cilantro+lime} justo antes de servir y añade el resto de la sal."
   tips: "Quita las semillas {del tomato} si hay mucho líquido, para que la ensalada no quede aguada."
   serve: "Con pilau o ugali."

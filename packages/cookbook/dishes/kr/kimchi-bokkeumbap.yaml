@@ -24,7 +24,7 @@ es:
   title: "Arroz frito con kimchi"
   fry: "Sofríe {el kimchi+green} en {el oil} {time} a fuego medio-alto, hasta que los bordes se tuesten."
   toss: "Añade {el soy+paste}, más unas cucharadas del líquido del frasco. Incorpora {el rice} y saltea {time}, hasta que esté rojo y muy caliente."
-  crust: "Agrega {el sesame}, aplana y deja {time} para que forme costra.[ Fríe aparte {el egg} y sirve encima.][ Reparte {el nori}.]"
+  crust: "Agrega {el sesame}, aplana y deja {time} para que forme costra.[ Fríe aparte {el egg} y {egg=sírvelo} encima.][ Reparte {el nori}.]"
   tips: "Una pizca de {sugar} suaviza el exceso de acidez."
 pt:
   title: "Arroz frito com kimchi"

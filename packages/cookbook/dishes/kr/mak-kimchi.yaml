@@ -27,7 +27,7 @@ en:
 es:
   title: "Kimchi casero"
   aka: [kimchi coreano]
-  brine: "Moja {el cabbage}, mezcla con {el salt} y deja reposar {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
+  brine: "Moja {el cabbage}, {cabbage=mézclalo} con {el salt} y {cabbage=déjalo} reposar {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
   rinse: "Enjuaga en varias aguas y deja escurrir {time}."
   pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Con guantes, unta {el cabbage+daikon+green}. Aprieta todo en un frasco muy limpio hasta que el líquido lo cubra, dejando espacio arriba."
   ferment: "Deja el frasco {time} en un lugar fresco, sin cerrarlo del todo y presionando a diario, hasta que burbujee y sepa ácido. Después, refrigera."

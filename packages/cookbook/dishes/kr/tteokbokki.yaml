@@ -24,7 +24,7 @@ en:
 es:
   title: "Tteokbokki"
   aka: [pasteles de arroz picantes]
-  steep: "Remoja {el cakes} {time} en agua tibia, separa y escurre."
+  steep: "Remoja {el cakes} {time} en agua tibia, {cakes=sepáralo} y {cakes=escúrrelo}."
   sauce: "Hierve {el stock} en una sartén honda y disuelve dentro {el paste+chilli+sugar+soy+garlic}."
   simmer: "Añade {el cakes+cabbage} y cuece {time}, removiendo a menudo, hasta que todo esté tierno y la salsa, espesa y brillante.[ Incorpora {el green}.]"
   tips: "Cómelos enseguida: se endurecen al enfriarse."

@@ -26,7 +26,7 @@ en:
 es:
   title: "Falafel casero"
   aka: [falafel de garbanzos]
-  grind: "Seca bien {el chickpea}. Pica en un procesador con {el onion+garlic+parsley+cumin+coriander+salt} hasta lograr una mezcla granulosa que ligue al apretarla. Refrigera {time2}."
+  grind: "Seca bien {el chickpea}. {chickpea=Pícalo} en un procesador con {el onion+garlic+parsley+cumin+coriander+salt} hasta lograr una mezcla granulosa que ligue al apretarla. Refrigera {time2}."
   shape: "[Añade {el powder}. ]Forma discos pequeños de {2 cm} de grosor, sin apretar mucho."
   fry: "Fríelos por tandas {time}, girándolos, hasta que estén bien dorados y hechos por dentro. Escurre en una rejilla."
   tips: "Los granos se usan remojados, sin cocer: los de conserva se deshacen en el aceite."

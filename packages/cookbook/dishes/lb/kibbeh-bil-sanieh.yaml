@@ -27,7 +27,7 @@ en:
 es:
   title: "Kibbeh al horno"
   aka: [kepe, kipe, quibbe]
-  steep: "Remoja {el bulgur} {time} en agua fría y exprime."
+  steep: "Remoja {el bulgur} {time} en agua fría y {bulgur=exprímelo}."
   filling: "Dora {time} un tercio {del meat} con la mitad {del onion+spice+salt} en una cucharada {del oil}.[ Añade {el pine}.]"
   knead: "Amasa la carne cruda con {el bulgur+mint}, más el resto {del onion+spice+salt}, mojándote las manos en agua helada, hasta tener una pasta fina."
   layer: "Aplasta la mitad en un molde engrasado de {pan 20x30}, extiende el relleno y cubre con el resto. Alisa, marca rombos y riega con el aceite que queda."

@@ -21,7 +21,7 @@ en:
 es:
   title: Aguachile verde
   aka: [aguachile de camarón]
-  poach: "Abre {el shrimp} en mariposa y cuece {time} en agua, hasta que la carne esté opaca. Pasa a agua muy fría y escurre."
+  poach: "Abre {el shrimp} en mariposa y {shrimp=cuécelo} {time} en agua, hasta que la carne esté opaca. {shrimp=Pásalo} a agua muy fría y {shrimp=escúrrelo}."
   blend: "Tritura {el lime+chilli+cilantro+salt} con unos trozos de {cucumber.sg}."
   dress: "Extiende {el shrimp+cucumber+onion} en un plato grande, baña con la salsa y refrigera {time}."
   serve: "Con {avocado} y {tortilla-chips}."

@@ -32,7 +32,7 @@ es:
   aka: [birria de chivo]
   toast: "Asa {el tomato+onion+garlic} {time} en un comal o sartén. Tuesta {el guajillo+ancho} unos segundos y remoja {time2} en agua caliente."
   blend: "Escurre y licúa todo con {el cumin}, {el oregano}, {el vinegar}[, {el cinnamon}] y un tercio {del water}. Cuela."
-  brown: "Sazona {el meat} con {el salt} y dora {time} en una olla con {el oil}."
+  brown: "Sazona {el meat} con {el salt} y {meat=dóralo} {time} en una olla con {el oil}."
   simmer: "Añade el adobo y el resto del agua. Tapa y cuece {time} a fuego suave, hasta que la carne se deshaga."
   finish: "Deshébrala y sírvela en su caldo."
   tips: "Para tacos, moja {el corn-tortilla} en la grasa roja, rellena y dora en el comal."

@@ -23,7 +23,7 @@ en:
 es:
   title: "Burritos norteños"
   fry: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+chilli+salt} y cocina {time2}, hasta que espese."
-  roll: "Calienta {el tortilla} en el comal y unta con {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
+  roll: "Calienta {el tortilla} en el comal y {tortilla=úntalo} con {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
   tips: "Deja el guiso casi seco para que no escurra."
 pt:
   title: "Burritos mexicanos"

@@ -23,7 +23,7 @@ en:
   tips: "Pour slowly, so that the top soaks up as much syrup as the bottom."
 es:
   title: "Capirotada"
-  toast: "Unta {el bread} con {el butter} y tuesta {time} en el horno."
+  toast: "Unta {el bread} con {el butter} y {bread=tuéstalo} {time} en el horno."
   syrup: "Hierve {el panela+cinnamon+clove} en {el water} {time} y cuela."
   bake: "Acomoda las rebanadas en una fuente honda, en capas con {el raisin+peanut+cheese}, bañando cada una con el almíbar. Hornea {time} con tapa y {time2} sin ella."
   tips: "Vierte el almíbar despacio para que se empape también lo de arriba."

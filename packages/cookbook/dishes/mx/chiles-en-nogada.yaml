@@ -32,10 +32,10 @@ en:
   tips: "Blend the sauce at the last moment so that it stays white."
 es:
   title: "Chiles en nogada"
-  char: "Asa {el poblano} sobre la llama {time} y deja sudar {time2} en un recipiente tapado. Pela, abre por un costado y quita las semillas."
+  char: "Asa {el poblano} sobre la llama {time} y {poblano=déjalo} sudar {time2} en un recipiente tapado. {poblano=Pélalo}, {poblano=ábrelo} por un costado y quita las semillas."
   fry: "Sofríe {el onion+meat} en {el oil} {time}, hasta que la carne esté bien cocida. Añade {el tomato+apple+peach+raisin+cinnamon+salt} y cocina {time2}, hasta que el relleno quede casi seco."
   nogada: "Escalda {el walnut} y retira la piel. Tritura con {el cheese+milk+sugar} hasta tener una nogada espesa y lisa."
-  fill: "Rellena {el poblano}, baña con la nogada fría y adorna con {el seeds+parsley}."
+  fill: "Rellena {el poblano}, {poblano=báñalo} con la nogada fría y {poblano=adórnalo} con {el seeds+parsley}."
   tips: "Prepara la nogada al final para que no se oscurezca."
 pt:
   title: "Chiles en nogada"

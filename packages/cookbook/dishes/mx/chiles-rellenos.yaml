@@ -27,9 +27,9 @@ en:
   tips: "Dry them well, or the batter slides off."
 es:
   title: Chiles rellenos de queso
-  char: "Asa {el poblano} sobre la llama hasta que la piel se queme y deja sudar {time2} en un recipiente tapado."
+  char: "Asa {el poblano} sobre la llama hasta que la piel se queme y {poblano=déjalo} sudar {time2} en un recipiente tapado."
   sauce: "Licúa {el tomato+onion+garlic+salt} con un vaso de agua y cocina el caldillo {time} en una cucharada {del oil}."
-  stuff: "Pela {el poblano}, abre por un lado y quita las semillas. Rellena con {el cheese}, cierra y pasa por {el flour}."
+  stuff: "Pela {el poblano}, {poblano=ábrelo} por un lado y quita las semillas. {poblano=Rellénalo} con {el cheese}, {poblano=ciérralo} y {poblano=pásalo} por {el flour}."
   whip: "Bate las claras {del egg} a punto de nieve e incorpora las yemas."
   fry: "Capea los chiles y fríelos en el resto del aceite caliente {time} por lado, hasta que se doren. Escúrrelos y sírvelos con el caldillo."
   tips: "Sécalos bien, o el capeado se resbala."

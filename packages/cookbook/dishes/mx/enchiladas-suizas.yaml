@@ -18,7 +18,7 @@ en:
   tips: "Add the sauce just before baking, or they will fall apart."
 es:
   title: "Enchiladas suizas"
-  roll: "Tritura {el salsa+cream}. Pasa {el tortilla} unos segundos por {el oil} a fuego medio, rellena con {el chicken} en trocitos, enrolla y acomoda en una fuente."
+  roll: "Tritura {el salsa+cream}. Pasa {el tortilla} unos segundos por {el oil} a fuego medio, {tortilla=rellénalo} con {el chicken} en trocitos, {tortilla=enróllalo} y {tortilla=acomódalo} en una fuente."
   bake: "Baña con la salsa, cubre con {el cheese} y gratina {time}, hasta que burbujee."
   tips: "Báñalas justo antes de hornear, o se deshacen."
 pt:

@@ -20,7 +20,7 @@ en:
   tips: "If you boiled the beans yourself, use their broth in place of the water."
 es:
   title: Frijoles refritos
-  fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que se dore."
+  fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que {onion=se dore/doren}."
   mash: "Añade {el beans+water} y machaca mientras se calienta, hasta lograr la textura que te guste."
   thicken: "Remueve {time}, hasta que la pasta se despegue de la sartén. Ajusta de {salt}[ y sirve con {el cheese}]."
   tips: "Si tienes su caldo de cocción, úsalo en lugar del agua."

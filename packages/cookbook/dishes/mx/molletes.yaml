@@ -23,7 +23,7 @@ en:
   tips: "Cover the bread right to the edges so that they do not burn."
 es:
   title: "Molletes mexicanos"
-  toast: "Quita un poco de miga {al bread}, unta con {el butter} y tuesta {time} en el horno."
+  toast: "Quita un poco de miga {al bread}, {bread=úntalo} con {el butter} y {bread=tuéstalo} {time} en el horno."
   melt: "Extiende {el beans}, cubre con {el cheese} y gratina {time}."
   top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte la mezcla por encima."
   tips: "Cubre bien hasta las orillas para que no se quemen."

@@ -20,7 +20,7 @@ en:
   tips: "Rub the skins off without rinsing, to keep the smoky taste."
 es:
   title: "Rajas con crema"
-  char: "Asa {el poblano} sobre la llama {time} y deja sudar {time2}. Pela, desvena y corta en rajas."
+  char: "Asa {el poblano} sobre la llama {time} y {poblano=déjalo} sudar {time2}. {poblano=Pélalo}, {poblano=desvénalo} y {poblano=córtalo} en rajas."
   soften: "Sofríe {el onion+corn} en {el oil} {time}."
   finish: "Añade las rajas con {el cream+salt} y cocina {time} a fuego suave.[ Funde encima {el cheese}.]"
   tips: "Quita la piel sin enjuagar para conservar el sabor ahumado."

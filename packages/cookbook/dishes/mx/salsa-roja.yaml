@@ -21,7 +21,7 @@ en:
 es:
   title: Salsa roja
   aka: [salsa mexicana, salsa tatemada, salsa para tacos, salsa molcajeteada]
-  char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, girando. Retira cada pieza cuando esté blanda y con manchas negras."
+  char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, dándoles vueltas. Retira cada pieza cuando esté blanda y con manchas negras."
   grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a golpes cortos en la licuadora."
   finish: "Añade {el tomato} con su piel y machaca dejando trocitos.[ Incorpora {el cilantro}.]"
   tips: "Aguanta tres días en frío."

@@ -16,7 +16,7 @@ en:
   tips: "The skins should be yellow with plenty of black patches."
 es:
   title: Dodo (plátano frito nigeriano)
-  cut: "Pela {el plantain}, corta al bies en rodajas de {1 cm} y espolvorea con {el salt}."
+  cut: "Pela {el plantain}, {plantain=córtalo} al bies en rodajas de {1 cm} y espolvoréalas con {el salt}."
   fry: "Calienta {el oil} a fuego medio y fríe las rodajas por tandas, {time} en total, hasta dorar bien ambos lados. Escurre sobre papel."
   tips: "La piel debe estar amarilla y con muchas manchas negras."
 pt:

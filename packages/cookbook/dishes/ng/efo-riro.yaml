@@ -23,7 +23,7 @@ en:
   tips: "A spoonful of iru (fermented locust beans) in the sauce gives the true flavour."
 es:
   title: Efo riro
-  blanch: "Escalda {el greens} con agua hirviendo, enfría y exprime muy bien."
+  blanch: "Escalda {el greens} con agua hirviendo, {greens=enfríalo} y {greens=exprímelo} muy bien."
   fry: "Tritura ligeramente {el capsicum+onion+hot} y sofríe {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
   finish: "Añade {el stock+meat+fish+salt} y cuece {time}. Incorpora las hojas y cocina solo {time2}, sin tapar."
   tips: "Una cucharada de iru (semillas de néré fermentadas) le da su sabor auténtico."

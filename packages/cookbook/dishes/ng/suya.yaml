@@ -23,7 +23,7 @@ en:
   serve: "With sliced raw {onion.sg} and {tomato.sg}."
 es:
   title: Suya (brochetas nigerianas)
-  spice: "Muele {el peanut} a golpes cortos, seca con papel y mezcla con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
+  spice: "Muele {el peanut} a golpes cortos, {peanut=sécalo} con papel y {peanut=mézclalo} con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
   coat: "Ensarta {el beef} en zigzag, pinta las brochetas con {el oil} y rebózalas en las especias. Refrigera {time}."
   grill: "Ásalas {time} a la brasa o a la plancha, girándolas, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
   tips: "Congela a medias la carne para cortarla muy fina y remoja los palitos de madera para que no se quemen."

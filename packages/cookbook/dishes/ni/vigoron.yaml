@@ -22,7 +22,7 @@ en:
 es:
   title: "Vigorón"
   slaw: "Mezcla {el cabbage+tomato+onion+chilli} con {el vinegar+salt} y deja reposar {time}."
-  plate: "Quita la fibra central {del cassava} y reparte en los platos. Pon encima {el crackling} y la ensalada con su jugo."
+  plate: "Quita la fibra central {del cassava} y {cassava=repártelo} en los platos. Pon encima {el crackling} y la ensalada con su jugo."
   tips: "Ármalo al final para que siga crujiente."
 pt:
   title: "Vigorón"

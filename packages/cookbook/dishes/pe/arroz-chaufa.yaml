@@ -26,7 +26,7 @@ en:
 es:
   title: Arroz chaufa
   aka: [arroz frito peruano]
-  first: "Calienta {el oil} en un wok.[ Cuaja {el egg} en una capa fina, retira y pica.] Saltea {el chicken} {time2} a fuego fuerte, hasta que todo esté dorado y bien cocido."
+  first: "Calienta {el oil} en un wok.[ Cuaja {el egg} en una capa fina, {egg=retíralo} y {egg=pícalo}.] Saltea {el chicken} {time2} a fuego fuerte, hasta que todo esté dorado y bien cocido."
   fry: "Agrega {el ginger+garlic+bell} y, tras {time}, {el rice}. Saltea {time2}, deshaciendo los grumos, hasta que esté muy caliente."
   finish: "Vierte {el soy-sauce} por el borde del wok y mezcla con {el egg+scallion+sesame-oil}."
   tips: "Deja que el grano toque el metal caliente entre vuelta y vuelta: así sabe a chifa."

@@ -29,7 +29,7 @@ en:
 es:
   title: Arroz con pollo peruano
   aka: [arroz verde con pollo]
-  brown: "Sazona {el chicken} con la mitad {del salt}, dora en {el oil} {time} y retira. Licúa {el cilantro} con un poco {del water}."
+  brown: "Sazona {el chicken} con la mitad {del salt}, {chicken=dóralo} en {el oil} {time} y {chicken=retíralo}. Licúa {el cilantro} con un poco {del water}."
   base: "Haz un aderezo en la misma olla con {el onion+garlic+paste} durante {time}. Agrega lo licuado y deja que oscurezca."
   simmer: "Devuelve las presas con el resto del agua y de la sal.[ Vierte {el beer}.] Tapa, cocina {time}, hasta que estén bien cocidas, y sácalas."
   steam: "Agrega {el rice+carrot+pea+bell}; el líquido apenas debe cubrirlo todo. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."

@@ -20,7 +20,7 @@ en:
   serve: "With boiled {sweet-potato.pl}."
 es:
   title: Ceviche de champiñones
-  blanch: "Blanquea {el mushroom} {time} en agua hirviendo, pasa por agua muy fría y seca bien. Enjuaga {el onion}."
+  blanch: "Blanquea {el mushroom} {time} en agua hirviendo, {mushroom=pásalo} por agua muy fría y {mushroom=sécalo} bien. Enjuaga {el onion}."
   marinate: "Mezcla {el mushroom+celery+chilli+ginger+salt}, exprime encima {el lime} y refrigera {time}. Agrega {el onion+cilantro} y sirve frío."
   serve: "Con rodajas de {sweet-potato.sg}."
 pt:

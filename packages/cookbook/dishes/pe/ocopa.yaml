@@ -27,7 +27,7 @@ es:
   title: "Ocopa arequipeña"
   fry: "Dora {el aji+onion+garlic} en {el oil} {time} a fuego medio. Añade {el huacatay} fuera del fuego."
   blend: "Tritura con {el peanut+cheese+milk+cracker} hasta tener una crema espesa y ajusta de {salt}."
-  plate: "Pela {el potato}, corta en rodajas y cubre con la salsa[; decora con {el olive}]."
+  plate: "Pela {el potato}, {potato=córtalo} en rodajas y cúbrelas con la salsa[; decora con {el olive}]."
   tips: "Usa solo las hojas de la hierba: los tallos amargan."
 pt:
   title: "Ocopa"

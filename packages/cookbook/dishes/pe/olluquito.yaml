@@ -23,7 +23,7 @@ en:
 es:
   title: "Olluquito"
   fry: "Calienta {el oil}[ y dora {el beef}]. Añade {el onion+garlic+panca+cumin} y sofríe {time} a fuego medio."
-  simmer: "Enjuaga {el ulluco} y agrega a la olla con {el salt} y un chorrito de agua. Tapa y cocina {time} a fuego suave, hasta que todo esté tierno.[ Incorpora {el parsley}.]"
+  simmer: "Enjuaga {el ulluco} y {ulluco=agrégalo} a la olla con {el salt} y un chorrito de agua. Tapa y cocina {time} a fuego suave, hasta que todo esté tierno.[ Incorpora {el parsley}.]"
   tips: "Pon poca agua: el guiso suelta bastante."
   serve: "Con {rice}."
 pt:

@@ -25,7 +25,7 @@ en:
 es:
   title: Papa a la huancaína
   blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa con {el cheese+milk+cracker} hasta tener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
-  plate: "Deja entibiar {el potato}, corta en rodajas gruesas y reparte en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Decora con {el egg+olive}.]"
+  plate: "Deja entibiar {el potato}, {potato=córtalo} en rodajas gruesas y repártelas en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Decora con {el egg+olive}.]"
   tips: "Para que pique menos, quita bien las venas junto con las semillas."
 pt:
   title: Papa a la huancaína

@@ -27,7 +27,7 @@ en:
   tips: "Every change of water takes away more heat."
 es:
   title: "Rocoto relleno"
-  blanch: "Corta una tapa {al rocoto} y quita semillas y venas. Da un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."
+  blanch: "Corta una tapa {al rocoto} y quita semillas y venas. {rocoto=Dale/Dales} un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."
   filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que todo esté bien cocido e incorpora {el salt+peanut+raisin}."
   bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca las piezas en una fuente, bate {el egg} con {el milk}, vierte la mezcla alrededor y hornea {time}, hasta que cuaje y se dore."
   tips: "Con cada cambio de agua pican menos."

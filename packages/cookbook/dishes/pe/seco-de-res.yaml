@@ -27,7 +27,7 @@ en:
   serve: "With {rice} and creamy {white-bean.pl}."
 es:
   title: Seco de res
-  brown: "Sazona {el beef} con {el salt}, dora en {el oil} {time} a fuego fuerte y retira. Licúa {el cilantro} con {el water}."
+  brown: "Sazona {el beef} con {el salt}, {beef=dóralo} en {el oil} {time} a fuego fuerte y {beef=retíralo}. Licúa {el cilantro} con {el water}."
   base: "Haz un aderezo en la misma olla con {el onion+garlic+paste+cumin}, {time} a fuego bajo. Vierte {el beer} y hierve {time2}."
   stew: "Agrega la carne y lo licuado. Tapa y cocina {time} a fuego bajo, hasta que esté casi tierna."
   finish: "Añade {el carrot+pea} y cocina {time} sin tapar, hasta que la carne se corte con cuchara y la salsa espese."

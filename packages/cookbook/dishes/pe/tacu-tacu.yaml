@@ -23,7 +23,7 @@ es:
   title: Tacu tacu
   base: "Sofríe {el onion+garlic+paste} en un tercio {del oil} {time}."
   mix: "Agrega {el beans}, aplasta con un chorrito de agua y mezcla con {el rice+salt} hasta tener una masa firme."
-  crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteándola una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y sirve encima.]"
+  crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteándola una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   serve: "Con sarza criolla y {plantain.sg} frito."
 pt:
   title: Tacu tacu

@@ -26,7 +26,7 @@ en:
   serve: "With papa a la huancaína on the same plate."
 es:
   title: Tallarines rojos
-  brown: "Sazona {el chicken} con {el salt}, dora en {el oil} {time} y retira."
+  brown: "Sazona {el chicken} con {el salt}, {chicken=dóralo} en {el oil} {time} y {chicken=retíralo}."
   base: "Sofríe {el onion+garlic+panca} en la misma olla {time}. Licúa {el tomato+carrot} con un chorro de agua y agrega la mezcla a la olla."
   simmer: "Devuelve las presas con {el bay-leaf+porcini}. Cocina {time} con la olla medio tapada, hasta que estén bien cocidas y la salsa espese."
   toss: "Mezcla {el pasta} con la salsa y sirve con las presas encima."

@@ -28,7 +28,7 @@ es:
   title: Pierogi ruskie
   aka: [empanadillas polacas, varenikes]
   knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
-  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito, {el cheese+pepper}, más la sal restante, y deja enfriar."
+  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito y con {el cheese+pepper}, más la sal restante, y deja enfriar."
   shape: "Estira la masa a {2 mm} y corta discos de {8 cm}. Pon una cucharada de relleno en cada uno, dobla y sella bien."
   boil: "Cuécelos por tandas en agua con sal, {time} desde que floten. Sirve con el resto {del onion}."
   tips: "Dora en la sartén los que sobren al día siguiente."

@@ -28,7 +28,7 @@ es:
   title: Arroz de pato portugués
   simmer: "Cuece {el duck+chorizo+bay} y la mitad {del onion} con {el water+salt} durante {time}, con tapa, hasta que la carne se separe del hueso."
   shred: "Cuela el caldo y separa la grasa; guarda ambos. Desmenuza la carne y corta {el chorizo} en rodajas."
-  rice: "Pica el resto {del onion} y sofríe con {el garlic} en un poco de la grasa. Rehoga {el rice}, añade el doble de su volumen de caldo, tapa y cuece {time2} a fuego suave."
+  rice: "Pica el resto {del onion} y {onion=sofríelo} con {el garlic} en un poco de la grasa. Rehoga {el rice}, añade el doble de su volumen de caldo, tapa y cuece {time2} a fuego suave."
   bake: "En una fuente de horno, pon la carne entre dos capas de {rice}. Cubre con {el chorizo} y hornea {time}, hasta que se tueste."
   serve: "Con rodajas de {orange.sg}."
 pt:

@@ -24,8 +24,8 @@ en:
   tips: "Never let the fish boil, or the flakes turn dry and stringy."
 es:
   title: Bacalao a la Gomes de Sá
-  scald: "Cubre {el cod} con agua hirviendo y deja reposar {time} con tapa, fuera del fuego. Separa en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
-  onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela {el potato}, corta en rodajas y añádelas con {el cod} y algo de {pepper}."
+  scald: "Cubre {el cod} con agua hirviendo y deja reposar {time} con tapa, fuera del fuego. Separa el pescado en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
+  onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela {el potato}, {potato=córtalo} en rodajas y añádelas con {el cod} y algo de {pepper}."
   bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y termina con {el olive+parsley}]."
   tips: "No dejes hervir el pescado, o quedará seco."
 pt:

@@ -27,7 +27,7 @@ en:
 es:
   title: Bifanas
   aka: [bocadillo de cerdo portugués]
-  season: "Aplana {el pork} todo lo posible, frota con {el garlic+paprika+salt} y deja reposar {time}."
+  season: "Aplana {el pork} todo lo posible, {pork=frótalo} con {el garlic+paprika+salt} y {pork=déjalo} reposar {time}."
   fry: "Calienta {el fat} en una sartén amplia y marca la carne {time} a fuego fuerte."
   simmer: "Añade {el wine+bay+hot} y cuece {time} a fuego suave, hasta que la carne esté tierna y bien hecha y la salsa se reduzca a la mitad."
   fill: "Abre {el roll}, moja la miga en la salsa y rellena con la carne.[ Añade {el mustard}.]"

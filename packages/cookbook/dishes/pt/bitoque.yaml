@@ -27,7 +27,7 @@ es:
   title: "Bitoque"
   sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, por ambos lados, y emplata."
   sauce: "Añade {el wine+mustard}, reduce a la mitad y liga con {el butter}."
-  fry: "Fríe {el egg} en el resto {del oil}, pon sobre la carne y riega con la salsa."
+  fry: "Fríe {el egg} en el resto {del oil}, {egg=ponlo} sobre la carne y riega con la salsa."
   tips: "Ten lista antes la guarnición."
   serve: "Con {fries} y {rice}."
 pt:

@@ -34,7 +34,7 @@ es:
   title: Feijoada portuguesa
   brown: "Dora {el pork} en {el oil} {time}, en una olla grande. Añade {el onion+garlic+bay} y sofríe {time2}."
   simmer: "Agrega {el tomato+water+chorizo}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna."
-  greens: "Añade {el cabbage+carrot+blood} y cuece {time}. Saca {el chorizo+blood} y corta en rodajas."
+  greens: "Añade {el cabbage+carrot+blood} y cuece {time}. Saca {el chorizo+blood} y córtalos en rodajas."
   finish: "Incorpora {el beans+cumin} y cuece {time} sin tapar, hasta que el caldo espese. Ajusta de {salt} y pon las rodajas encima."
   tips: "Recalentada al día siguiente está mejor."
   serve: "Con {rice}."

@@ -31,7 +31,7 @@ es:
   title: Francesinha
   aka: [sándwich de Oporto]
   sauce: "Dora {el onion} en la mitad {del oil} {time}. Añade {el tomato+beer+stock+port+hot} y cuece {time2}."
-  thicken: "Tritura la salsa. Diluye {el starch} en agua fría, añade a la olla y hierve hasta que la salsa cubra apenas la cuchara."
+  thicken: "Tritura la salsa. Diluye {el starch} en agua fría, añade la mezcla a la olla y hierve hasta que la salsa cubra apenas la cuchara."
   meats: "Tuesta {el bread}. Dora {el sausage} en el resto {del oil} y marca {el steak} un minuto por lado."
   bake: "Arma los sándwiches con {el ham+steak+sausage} en platos hondos de horno y cúbrelos del todo con {el cheese}. Hornea {time} y baña con la salsa hirviendo."
   serve: "Con {fries} y, si quieres, un {egg.sg} frito encima."

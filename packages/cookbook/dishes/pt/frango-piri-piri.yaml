@@ -28,8 +28,8 @@ es:
   title: Pollo piri-piri
   aka: [pollo peri peri, pollo a la brasa portugués]
   paste: "Tritura {el chilli+garlic+paprika+salt+oil} con el zumo {del lemon}. Guarda un tercio en la nevera para el final."
-  marinate: "Abre {el chicken} por el espinazo, aplana y haz cortes en los muslos. Unta con el resto del adobo[, añade {el bay}] y refrigera {time}."
-  grill: "Asa la carne {time} sobre brasas a fuego medio, primero por el lado del hueso y girando a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
+  marinate: "Abre {el chicken} por el espinazo, {chicken=aplánalo} y haz cortes en los muslos. Unta con el resto del adobo[, añade {el bay}] y refrigera {time}."
+  grill: "Asa la carne {time} sobre brasas a fuego medio, primero por el lado del hueso y dándole la vuelta a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
   brush: "Hierve un minuto el adobo reservado y úntalo con un pincel limpio. Deja reposar {time} y trocea."
   tips: "Si no tienes parrilla, asa la carne en el horno fuerte, con la piel hacia arriba, durante un tiempo parecido."
   serve: "Con {fries} y ensalada de {tomato.sg}."

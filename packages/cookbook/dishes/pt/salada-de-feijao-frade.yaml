@@ -24,7 +24,7 @@ en:
 es:
   title: Salada de feijão-frade
   aka: [ensalada de carillas portuguesa]
-  steep: "Macera {el onion} con {el vinegar+salt} {time}.[ Mientras, cuece {el egg} hasta que estén duros, enfría y pela.]"
+  steep: "Macera {el onion} con {el vinegar+salt} {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, {egg=enfríalo} y {egg=pélalo}.]"
   mix: "Añade {el oil} y algo de {pepper}, y mezcla con {el beans+parsley}.[ Incorpora {el tuna} en trozos grandes.]"
   rest: "Deja reposar {time} para que tome sabor.[ Decora con {el egg} en cuartos.]"
   tips: "Aguanta bien una noche en la nevera, pero sírvela a temperatura ambiente."

@@ -20,7 +20,7 @@ en:
   tips: "Keep it in the fridge and eat it within the week, or freeze it."
 es:
   title: Ajvar casero
-  roast: "Pincha {el bell+eggplant} y asa {time}, girando una vez, hasta que la piel ennegrezca. Deja reposar las verduras en un bol tapado {time2}."
+  roast: "Pincha {el bell+eggplant} y ásalos {time}, dándoles la vuelta una vez, hasta que la piel ennegrezca. Deja reposar las verduras en un bol tapado {time2}."
   peel: "Pélalas, quita las semillas y déjalas escurrir {time}. Pícalas muy finas."
   cook: "Cocínalas con {el oil+garlic} {time} a fuego suave, removiendo, hasta que la cuchara deje un surco. Sazona con {el vinegar+salt}."
   tips: "Guárdalo en frío y consúmelo en menos de una semana, o congélalo."

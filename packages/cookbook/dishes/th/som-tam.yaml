@@ -25,7 +25,7 @@ en:
 es:
   title: "Som tam"
   aka: [ensalada de papaya verde]
-  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, añade al mortero y golpea un poco.]"
+  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, {bean=añádelo} al mortero y {bean=golpéalo} un poco.]"
   dress: "Incorpora {el sugar+fish+lime}, mezcla hasta que todo se disuelva y aplasta ligeramente {el tomato}."
   toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda su textura crujiente.[ Reparte {el peanut}.]"
   tips: "Un bol y la punta de un rodillo sirven de mortero."

@@ -27,7 +27,7 @@ es:
   aka: [berenjenas rellenas turcas]
   fry: "Pela {el eggplant} a franjas. Fríe las piezas enteras {time} en la mitad {del oil}, a fuego medio y dándoles vueltas, hasta que se doren."
   filling: "Sofríe {el onion+garlic} {time} en el resto del aceite, sin que tomen color. Añade {el tomato+sugar+salt} y cocina {time2}."
-  simmer: "Haz un corte a lo largo en {el eggplant}, abre y rellena. Coloca las piezas en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
+  simmer: "Haz un corte a lo largo en {el eggplant}, {eggplant=ábrelo} y {eggplant=rellénalo}. Coloca las piezas en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
   cool: "Deja enfriar en la olla y sirve a temperatura ambiente[, con {el parsley}]."
   tips: "Elige piezas pequeñas y alargadas y, si puedes, hazlo la víspera."
 pt:

@@ -22,8 +22,8 @@ en:
 es:
   title: "Hot dogs americanos"
   aka: [perrito caliente, perritos calientes, perro caliente, pancho, jochos]
-  soften: "Dora {el onion} en {el oil} {time} a fuego medio y aparta a un lado."
-  brown: "Añade {el sausage} y dora {time}, girando, hasta calentar bien el centro."
+  soften: "Dora {el onion} en {el oil} {time} a fuego medio y {onion=apártalo} a un lado."
+  brown: "Añade {el sausage} y {sausage=dóralo} {time}, {sausage=dándole/dándoles} vueltas, hasta calentar bien el centro."
   build: "Calienta {el bun} en la sartén, rellena y termina con {el onion+mustard+ketchup+relish}."
   tips: "Unos cortes poco profundos dan más bordes crujientes."
 pt:

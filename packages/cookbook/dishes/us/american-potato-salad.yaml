@@ -23,7 +23,7 @@ en:
   tips: "Crush a few pieces into the dressing to help it cling."
 es:
   title: "Ensalada de {potato} americana"
-  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, pela y pica.]"
+  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, {egg=pélalo} y {egg=pícalo}.]"
   mix: "Mezcla {el mayonnaise+mustard+celery+onion+gherkin}, incorpora {el potato+egg} y sazona bien con {salt+pepper}."
   tips: "Aplasta algunos trozos con la salsa para que ligue mejor."
 pt:

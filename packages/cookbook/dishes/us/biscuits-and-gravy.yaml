@@ -25,7 +25,7 @@ es:
   title: "Biscuits and gravy"
   dough: "Frota {el butter} con {el flour+powder+salt} y añade {el buttermilk}. Pliega la masa varias veces, aplánala a {2.5 cm} y corta discos."
   bake: "Hornea {time}, hasta que suban y se doren."
-  gravy: "Dora {el sausage} {time}, hasta que no queden partes rosadas. Añade {el thick} de la salsa y, poco a poco, {el milk+pepper}; cuece {time2}. Abre los biscuits y báñalos con la salsa."
+  gravy: "Dora {el sausage} {time}, hasta que no queden partes rosadas. Añade {el thick} para la salsa y, poco a poco, {el milk+pepper}; cuece {time2}. Abre los biscuits y báñalos con la salsa."
   tips: "No escurras la grasa: es la base de la salsa."
 pt:
   title: "Biscuits and gravy"

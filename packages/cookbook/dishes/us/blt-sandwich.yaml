@@ -20,8 +20,8 @@ en:
   tips: "Put the leaves next to the toast so that it stays crisp."
 es:
   title: "Sándwich BLT"
-  fry: "Pon {el bacon} en una sartén fría y dora {time} a fuego medio, por ambos lados. Escurre."
-  build: "Tuesta {el bread} y unta con {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
+  fry: "Pon {el bacon} en una sartén fría y {bacon=dóralo} {time} a fuego medio, por ambos lados. Escurre."
+  build: "Tuesta {el bread} y {bread=úntalo} con {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
   tips: "Pon las hojas junto al pan para que no se humedezca."
 pt:
   title: "Sanduíche BLT"

@@ -24,7 +24,7 @@ en:
 es:
   title: Pasta Alfredo con pollo
   aka: [pollo Alfredo, fettuccine Alfredo con pollo]
-  sear: "Sazona {el breast} con {salt} y dora en {el oil} {time} por lado, a fuego medio-alto, hasta que la carne esté bien cocida. Retírala y córtala en tiras."
+  sear: "Sazona {el breast} con {salt} y {breast=dóralo} en {el oil} {time} por lado, a fuego medio-alto, hasta que la carne esté bien cocida. Retírala y córtala en tiras."
   sauce: "Sofríe {el garlic} en {el butter} a fuego suave. Añade {el cream}, cuece {time} e incorpora {el parmesan} fuera del fuego."
   toss: "Mezcla la salsa con {el pasta} y un poco de agua de cocción y sazona con {salt+pepper}.[ Sirve con {el breast} encima.]"
   tips: "Deja la salsa algo ligera: espesa en el plato."

@@ -27,7 +27,7 @@ en-AU: { title: Chicken parmigiana }
 es:
   title: Pollo a la parmesana
   aka: [pollo parmesano, pechuga a la parmesana]
-  coat: "Aplana {el chicken} hasta {1 cm} y sazona con {el salt}. Pasa por {el flour}, {el egg} y {el breadcrumbs}[ con {el parmesan}]."
+  coat: "Aplana {el chicken} hasta {1 cm} y {chicken=sazónalo} con {el salt}. {chicken=Pásalo} por {el flour}, {el egg} y {el breadcrumbs}[ con {el parmesan}]."
   fry: "Fríe las piezas en {el oil} a fuego medio-alto {time} por lado y pásalas a una bandeja de horno."
   bake: "Cubre con {el sauce+mozzarella} y hornea {time}, hasta que burbujee y la carne esté bien cocida.[ Termina con {el basil}.]"
   tips: "Deja los bordes sin cubrir para que sigan crujientes."

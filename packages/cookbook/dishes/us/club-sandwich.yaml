@@ -20,8 +20,8 @@ en:
   tips: "Cut with a serrated knife, without pressing."
 es:
   title: Sándwich club
-  crisp: "Fríe {el bacon} {time} a fuego medio, hasta que esté crujiente."
-  toast: "Tuesta {el bread} y unta con {el mayonnaise}."
+  crisp: "Fríe {el bacon} {time} a fuego medio, hasta que {bacon=esté crujiente}."
+  toast: "Tuesta {el bread} y {bread=úntalo} con {el mayonnaise}."
   stack: "Monta cada sándwich: una rebanada, {el lettuce+poultry}, otra rebanada, {el tomato+bacon}, algo de {pepper} y la tapa. Sujeta con palillos y corta en triángulos."
   tips: "Corta con cuchillo de sierra y sin apretar."
 pt:

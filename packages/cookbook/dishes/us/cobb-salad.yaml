@@ -24,7 +24,7 @@ en:
   tips: "Cut everything to the same size and toss at the table."
 es:
   title: "Ensalada Cobb"
-  fry: "Dora {el bacon} a fuego medio, escurre y desmenuza."
+  fry: "Dora {el bacon} a fuego medio, {bacon=escúrrelo} y {bacon=desmenúzalo}."
   build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad con {el romaine}. Pica {el egg} y coloca los trozos encima, en filas, con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto."
   tips: "Corta todo del mismo tamaño y mezcla en la mesa."
 pt:

@@ -26,7 +26,7 @@ es:
   aka: [huevos Benedict]
   sauce: "Bate {el yolk+lemon} con una cucharada de agua al baño maría {time}, hasta que espese. Fuera del fuego, añade {el butter} en hilo, batiendo, y sazona con {salt}."
   toast: "Tuesta {el muffin}[ y calienta {el ham} en una sartén]."
-  poach: "Añade {el vinegar} a una olla de agua a punto de hervir. Desliza {el egg} desde una taza, escalfa {time}, hasta que cuaje la clara, y escurre."
+  poach: "Añade {el vinegar} a una olla de agua a punto de hervir. Desliza {el egg} desde una taza, {egg=escálfalo} {time}, hasta que cuaje la clara, y {egg=escúrrelo}."
   build: "Coloca {el ham+egg} sobre {el muffin} y cubre con la salsa."
   tips: "Si la salsa se corta, bátela gota a gota sobre una cucharada de agua tibia."
 pt:

@@ -22,7 +22,7 @@ en:
   tips: "You can assemble it a day ahead, without the topping."
 es:
   title: "Cazuela americana de {green-bean}"
-  blanch: "Hierve {el beans} {time}, enfría bajo el grifo y escurre."
+  blanch: "Hierve {el beans} {time}, {beans=enfríalo} bajo el grifo y {beans=escúrrelo}."
   sauce: "Dora {el mushroom} en {el butter} {time}. Añade {el flour} y, poco a poco, {el stock+milk+salt}; cuece {time2}, hasta que la salsa espese."
   bake: "Mézclala con {el beans} en una fuente y hornea {time}, hasta que burbujee. Cubre con {el onion} y hornea {time2} más."
   tips: "Puedes montarla la víspera, sin la cobertura."

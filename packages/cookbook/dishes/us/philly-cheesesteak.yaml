@@ -21,7 +21,7 @@ en:
 es:
   title: Philly cheesesteak
   aka: [sándwich de carne y queso estilo Filadelfia]
-  soften: "Dora {el onion} en la mitad {del oil} {time} a fuego medio y aparta a un lado."
+  soften: "Dora {el onion} en la mitad {del oil} {time} a fuego medio y {onion=apártalo} a un lado."
   sear: "Sube el fuego, añade el resto {del oil} y saltea {el steak} {time}, troceando con la espátula. Sazona con {el salt+pepper} y mézclalo todo."
   melt: "Divide la mezcla en montones, cúbrelos con {el cheese} y deja fundir {time}. Abre {el roll} y rellena."
   tips: "Con la carne medio congelada es fácil cortarla finísima."

@@ -26,7 +26,7 @@ en:
   tips: "Choose a well-marbled piece: lean cuts turn dry."
 es:
   title: Pot roast (asado a la olla americano)
-  sear: "Sazona {el beef} con {el salt+pepper} y dora {time} en {el oil}, en una olla para horno. Añade {el onion} hacia el final."
+  sear: "Sazona {el beef} con {el salt+pepper} y {beef=dóralo} {time} en {el oil}, en una olla para horno. Añade {el onion} hacia el final."
   braise: "Agrega {el paste+stock+thyme}, raspa el fondo, tapa y hornea {time}."
   veg: "Añade {el carrot+potato} y hornea {time} más con tapa, hasta que la carne se deshaga con un tenedor."
   finish: "Pasa todo a una fuente y desgrasa la salsa. Hiérvela {time}[ con {el cornstarch}, {cornstarch=disuelto} en agua fría,] y viértela por encima."

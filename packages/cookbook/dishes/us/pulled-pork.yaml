@@ -27,7 +27,7 @@ en:
 es:
   title: Pulled pork (cerdo desmenuzado)
   aka: [cerdo desmechado, cerdo deshebrado BBQ, bondiola desmenuzada]
-  rub: "Frota {el pork} con {el sugar+paprika+cumin+salt+pepper}. Coloca sobre {el onion} en una olla para horno y vierte alrededor {el juice+vinegar}."
+  rub: "Frota {el pork} con {el sugar+paprika+cumin+salt+pepper}. Coloca la carne sobre {el onion} en una olla para horno y vierte alrededor {el juice+vinegar}."
   braise: "Hornea {time} con tapa y {time2} sin ella, hasta que la carne esté oscura, bien cocida y se deshaga."
   pull: "Deja reposar {time} y desmenuza con tenedores. Desgrasa el líquido de cocción y mezcla una parte con la carne y {el sauce}."
   tips: "Si se resiste al tenedor, solo le falta tiempo."

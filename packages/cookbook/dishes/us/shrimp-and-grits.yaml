@@ -24,7 +24,7 @@ en:
   tips: "Use stone-ground grits if you can find them, and cook them for as long as the packet says."
 es:
   title: "{shrimp.pl} con grits al estilo sureño"
-  simmer: "Hierve {el water} con {el salt}, añade {el grits} en lluvia y cuece {time} a fuego suave, removiendo. Incorpora {el cheddar} y la mitad {del butter}."
+  simmer: "Hierve {el water} con {el salt}, añade {el grits} en forma de lluvia y cuece {time} a fuego suave, removiendo. Incorpora {el cheddar} y la mitad {del butter}."
   sear: "Derrite el resto {del butter} a fuego medio-alto[ y dora {el bacon}]. Añade {el shrimp+garlic+spice} y saltea {time}, hasta que {shrimp=esté opaco}."
   plate: "Despega el fondo con un chorrito de agua[ y {el lemon}] y sirve todo sobre {el grits}.[ Termina con {el spring-onion}.]"
   tips: "Si encuentras grits auténticos, cuécelos el tiempo que indique el paquete."

@@ -23,7 +23,7 @@ en:
   serve: "Over {linguine}, or with {bread}."
 es:
   title: Shrimp scampi
-  sear: "Sazona {el shrimp} con {el salt} y saltea en {el oil} {time} a fuego fuerte, hasta que la carne esté opaca. Reserva."
+  sear: "Sazona {el shrimp} con {el salt} y {shrimp=saltéalo} en {el oil} {time} a fuego fuerte, hasta que la carne esté opaca. Reserva."
   sauce: "Baja el fuego y rehoga {el garlic+chilli} sin dorar. Añade {el wine} y reduce a la mitad."
   finish: "Fuera del fuego, liga la salsa con {el butter}. Incorpora {el shrimp+lemon+parsley}."
   serve: "Sobre {linguine} o con {bread}."

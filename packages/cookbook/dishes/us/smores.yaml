@@ -16,7 +16,7 @@ en:
 es:
   title: "S'mores"
   lay: "Coloca la mitad {del biscuit} en un plato y reparte encima {el chocolate}."
-  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, girando, hasta que se dore la superficie. Pon cada pieza sobre una base, tapa con el resto {del biscuit} y saca el palito."
+  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, sin dejar de girarlos, hasta que se dore la superficie. Pon cada pieza sobre una base, tapa con el resto {del biscuit} y saca el palito."
   tips: "Espera un minuto antes de morder: el centro quema."
 pt:
   title: "S'mores"

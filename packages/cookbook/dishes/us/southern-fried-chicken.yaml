@@ -29,7 +29,7 @@ es:
   aka: [pollo frito crujiente, pollo frito estilo sureño, pollo estilo Kentucky]
   marinate: "Cubre {el chicken} con {el buttermilk} y la mitad {del salt} y refrigera al menos {time}."
   coat: "Mezcla {el flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con el resto {del salt} y unas cucharadas de marinada, para que se formen grumos. Reboza cada pieza apretando bien."
-  fry: "Fríe por tandas de {time}, girando una vez, hasta que las piezas estén doradas y bien cocidas junto al hueso. Escurre sobre una rejilla."
+  fry: "Fríe por tandas de {time}, dando la vuelta a las piezas una vez, hasta que estén doradas y bien cocidas junto al hueso. Escurre sobre una rejilla."
   tips: "Deja que el aceite recupere el calor entre tandas."
 pt:
   title: Frango frito americano

@@ -29,7 +29,7 @@ es:
   aka: [pavo de Thanksgiving]
   cure: "Frota {el turkey} con {el salt} y refrigera sin tapar al menos {time}."
   dress: "Mezcla {el butter+sage+pepper} y unta la mezcla por debajo y por encima de la piel. Mete {el onion} dentro, ata las patas y coloca el ave en una rejilla, sobre una fuente con un tercio {del stock}."
-  roast: "Asa {time} y luego unas {time2} a {temp}, hasta que esté bien cocido y el muslo suelte un líquido transparente."
+  roast: "Asa {time} y luego unas {time2} a {temp}, hasta que la carne esté bien cocida y el muslo suelte un líquido transparente."
   gravy: "Deja reposar {time}. Mientras, tuesta {el flour} en unas cucharadas de su grasa, añade el fondo desgrasado y el resto {del stock} y deja espesar."
   tips: "Si es congelado, necesita varios días de descongelación en frío."
 pt:

@@ -27,8 +27,8 @@ es:
   title: Chivito uruguayo
   aka: [chivito canadiense]
   fry: "Calienta {el oil} en una sartén grande.[ Dora {el bacon} y retira.] Fríe {el egg} hasta que cuaje la clara y reserva al calor."
-  sear: "Sazona {el beef} con {salt} y sella {time} a fuego fuerte. Da la vuelta a la carne, cúbrela con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
-  build: "Abre y tuesta {el roll} y unta con {el mayonnaise}. Arma con {el lettuce+tomato}, luego la carne y, encima, {el bacon+egg}."
+  sear: "Sazona {el beef} con {salt} y {beef=séllalo} {time} a fuego fuerte. Da la vuelta a la carne, cúbrela con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
+  build: "Abre y tuesta {el roll} y {roll=úntalo} con {el mayonnaise}. Arma el chivito con {el lettuce+tomato}, luego la carne y, encima, {el bacon+egg}."
   serve: "Con {potato.pl} fritas y {olive.pl}."
 pt:
   title: Chivito uruguaio

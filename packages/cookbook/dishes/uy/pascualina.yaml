@@ -25,7 +25,7 @@ en:
 es:
   title: Pascualina
   aka: [torta pascualina uruguaya, tarta de espinaca]
-  wilt: "Blanquea {el chard} {time}, enfría, exprime muy bien y pica."
+  wilt: "Blanquea {el chard} {time}, {chard=enfríalo}, {chard=exprímelo} muy bien y {chard=pícalo}."
   mix: "Rehoga {el onion+bell} en {el oil} {time}. Fuera del fuego, mezcla con {el chard+cheese+nutmeg+salt} e incorpora un tercio {del egg}."
   fill: "Forra un molde de {pan 26} con algo más de la mitad {del pastry} y rellena. Haz huecos y casca en ellos los huevos restantes. Tapa con la otra masa, haz un repulgue y pincha."
   bake: "Hornea {time}, hasta que esté bien dorada. Espera {time2} antes de cortar."

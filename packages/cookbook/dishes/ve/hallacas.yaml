@@ -36,7 +36,7 @@ es:
   colour: "Calienta {el oil} con {el annatto} a fuego suave, hasta que tome color."
   stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
   dough: "Amasa {el flour} con el resto {del stock} y del aceite hasta tener una masa suave."
-  wrap: "Ablanda {el leaf} sobre la llama, corta en cuadrados y engrasa. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
+  wrap: "Ablanda {el leaf} sobre la llama, {leaf=córtalo} en cuadrados y engrásalos. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
   boil: "Hierve las hallacas {time} en agua con sal y escúrrelas antes de abrirlas."
   tips: "Haz el guiso la víspera: frío se envuelve mejor."
 pt:

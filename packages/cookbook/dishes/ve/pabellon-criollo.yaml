@@ -29,7 +29,7 @@ en:
 es:
   title: Pabellón criollo
   aka: [pabellón venezolano]
-  boil: "Cubre {el beef} con agua, agrega la mitad {del salt} y cocina {time} a fuego bajo, hasta que se deshaga. Desmecha y guarda el caldo."
+  boil: "Cubre {el beef} con agua, agrega la mitad {del salt} y cocina {time} a fuego bajo, hasta que la carne se deshaga. Desméchala y guarda el caldo."
   base: "Sofríe {el onion+bell+garlic+cumin} con el resto de la sal en la mitad {del oil} {time}. Pasa un tercio a una olla pequeña."
   stew: "Agrega a la parte mayor la carne, {el tomato} y dos cucharones de caldo; a la menor, {el beans} y un cucharón. Cocina ambas {time}, hasta que espesen."
   plate: "Fríe las tajadas {del plantain} en el aceite restante, {time} por lado. Sirve todo junto, sin mezclar."

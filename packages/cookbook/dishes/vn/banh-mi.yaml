@@ -33,7 +33,7 @@ es:
   pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja macerar {time} y escurre."
   marinate: "Mientras, marina {el meat} con {el soy+garlic}, más el resto {del sugar}."
   fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
-  build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas y el encurtido; termina con {el cucumber+cilantro+chilli}."
+  build: "Calienta {el bread}, {bread=córtalo} en porciones y ábrelas. Úntalas con {el mayo} y rellénalas con las láminas y el encurtido; termina con {el cucumber+cilantro+chilli}."
   tips: "Elige un pan ligero, de corteza fina, y quita algo de miga."
 pt:
   title: "Bánh mì"

@@ -26,7 +26,7 @@ es:
   title: "Rollitos vietnamitas"
   aka: [rollitos de verano, rollitos de papel de arroz]
   sauce: "Bate {el hoisin+peanut} con {el water} para la salsa."
-  fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiende en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
+  fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiéndelas en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
   roll: "Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guarda los rollitos separados bajo un paño húmedo y sírvelos con la salsa."
   tips: "Saca cada hoja aún algo rígida: se ablanda mientras la rellenas."
 pt:
