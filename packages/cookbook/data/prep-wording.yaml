@@ -28,6 +28,8 @@ sliced-thin:
 wedges:
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 diced:
+  # Lardons come diced.
+  - { for: [lardons], en: "", es: "", pt: "", fr: "", de: "", it: "" }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 sliced-thick:
   - { for: [sausage, smoked-sausage, frankfurter, chorizo], es: en rodajas gruesas, pt: em rodelas grossas, fr: en grosses rondelles, it: a rondelle spesse }

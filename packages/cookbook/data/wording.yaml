@@ -161,7 +161,6 @@ en-US:
   floured cloth: floured towel
   top up with: top off with
   barbecue leftovers: leftovers from the grill
-  leave for: let stand for
   leave covered off the heat: let stand covered off the heat
   leave off the heat: let stand off the heat
   leave covered for: let stand covered for

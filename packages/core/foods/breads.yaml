@@ -441,6 +441,7 @@ amaretti:
   maybe: [gluten, milk]
   pieceG: 5
   en: amaretti biscuit/amaretti biscuits > amaretti p | amaretti, amaretti cookies
+  en-US: amaretti cookie/amaretti cookies > amaretti p
   es: amaretti mp | galletas amaretti
   pt: biscoito amaretti/biscoitos amaretti m | amaretti
   fr: amaretti mp | biscuits amaretti

@@ -665,7 +665,7 @@ flank-steak:
   contains: [meat]
   safety: cook
   en: flank steak/flank steaks > steak/steaks | bavette, bavette steak, beef flank
-  es: falda de ternera f > carne f | vacío de ternera, carne para deshebrar, matambre
+  es: falda de ternera f > carne f | vacío de ternera, carne para deshebrar
   es-419: falda de res f > carne f | falda
   es-AR: vacío m > carne f
   es-CO: sobrebarriga f > carne f

@@ -18,3 +18,13 @@ purple-corn:
   fr: maïs violet m | maïs violet séché
   de: violetter Mais m | Purpurmais, lila Mais
   it: mais viola m | mais morado
+matambre:
+  contains: [meat]
+  safety: cook
+  sold: [AR, UY, PY]
+  en: beef rose meat > beef | matambre
+  es: matambre de ternera m > matambre m
+  pt: matambre m
+  fr: matambre de bœuf m > viande f
+  de: Matambre n > Fleisch n
+  it: matambre di manzo m > carne f

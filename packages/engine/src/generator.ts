@@ -13,6 +13,8 @@ import {
   type Product,
   type RecipeContent,
   resolveEntry,
+  takeLabels,
+  wordsOf,
 } from "@finder/core";
 import type { Cookbook } from "./cookbook";
 import { createKitchen } from "./kitchen";
@@ -47,11 +49,18 @@ export function createGenerator(cookbook: Cookbook): Generator {
       return holdToWishes(lexicon, recipe, request) ?? [];
     });
 
-  // Every suggestion is a title as the index has it, so that a tap on it finds the dish.
-  const suggestions = (situation: Situation, name: string, request: GenerateRequest): string[] =>
-    suggest({ ...situation, pantry: EMPTY_PANTRY }, name, request.language, request.maxMinutes).map(
-      (plan) => writeTitle({ ...situation, diets: [] }, plan, request),
-    );
+  /** Titles that a tap would find. Each names any diet that the filters don't already apply. */
+  function suggestions(situation: Situation, name: string, request: GenerateRequest): string[] {
+    const { language, maxMinutes } = request;
+    const { rest } = takeLabels(lexicon, wordsOf(name), language);
+    const diets = situation.diets.filter((diet) => !request.diet[diet]);
+    return suggest(
+      { ...situation, pantry: EMPTY_PANTRY },
+      rest.join(" "),
+      language,
+      maxMinutes,
+    ).map((plan) => writeTitle({ ...situation, diets }, plan, request));
+  }
 
   function byIngredients(entries: string[], request: GenerateRequest): Answer {
     const diets = activeDiets(request.diet);

@@ -37,10 +37,10 @@ export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   if (quantity === null) return !isLarge(food);
   if (unit === null || (["sheet", "leaf"].includes(unit) && pieceG < 60)) return quantity > 1;
   if (!WEIGHTS.includes(unit)) return MEASURES.includes(unit) && pieceG < 60;
-  // "200 g of chorizo" or "of chicken breast", though they come in pieces.
+  // "200 g of baguette", "of chorizo" or "of chicken breast", though they come in pieces.
+  if (food.group === "breads" && pieceG >= 50) return false;
   const isSoldByWeight =
-    ["charcuterie", "breads"].includes(food.group) ||
-    /breast$|fillet$|steak$|^salmon$/.test(food.id);
+    food.group === "charcuterie" || /breast$|fillet$|(?<!thin-beef-)steak$|^salmon$/.test(food.id);
   return !isLarge(food) && !(isSoldByWeight && pieceG > 100);
 }
 
@@ -139,7 +139,7 @@ function prepFor({ cookbook, lineage }: Kitchen, id: string, food: Food, locale:
   const isFor = (kind: string): boolean =>
     kind === food.group || lineage(food.id).some((it) => it.id === kind);
   const special = cookbook.prepWording[id]?.find(
-    (wording) => forLocale(wording, locale) && wording.for.some(isFor),
+    (wording) => forLocale(wording, locale) !== undefined && wording.for.some(isFor),
   );
   return forLocale(special ?? cookbook.preps[id] ?? {}, locale) ?? "";
 }

@@ -60,13 +60,14 @@ function addedTips(plan: Plan, text: Text, scope: Scope, servings: number): stri
   const extras = plan.extras
     .slice(0, MOST_EXTRAS)
     .map((choice) => inFull(mention(plan.formula, choice, scope.place, 1)));
-  const panChanged =
-    Math.abs(Math.log2(scope.batch)) > 0.5 &&
+  // A larger joint or another tin changes the time in the oven, and times are never scaled.
+  const hasPan = (): boolean => Object.values(text.steps).some((step) => step.includes("{pan "));
+  const timeMayChange =
     plan.formula.steps.some(({ temps }) => temps.length > 0) &&
-    Object.values(text.steps).some((step) => step.includes("{pan "));
+    (scope.batch > 1.4 || (scope.batch < 0.7 && hasPan()));
   return [
     makes >= servings * 1.3 && phrases.smallestBatch.replace("%", String(makes)),
-    panChanged && phrases.otherPan,
+    timeMayChange && phrases.otherTime,
     writeSentence(phrases.extras, { ...scope, foods: () => extras }),
   ].flatMap((tip) => tip || []);
 }

@@ -26,9 +26,9 @@ es:
   title: Humita en olla
   aka: [humita norteña, humita al plato]
   fry: "Rehoga {el onion+bell} en {el oil} {time} y agrega {el paprika}. Mientras, procesa {el corn} con {el milk}, sin que quede muy fino."
-  simmer: "Suma esa pasta con {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo seguido, hasta que espese y no sepa a crudo."
+  simmer: "Añade esa pasta al sofrito, junto con {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo seguido, hasta que espese y no sepa a crudo."
   finish: "Retira del fuego[, incorpora {el cheese}] y sirve en platos hondos[ con {el basil}]."
-  tips: "Si usas {corn-cob}, ralla los granos y raspa bien todo el jugo."
+  tips: "Si usas mazorcas enteras, ralla los granos y raspa bien todo el jugo."
 pt:
   title: Humita en olla
   aka: [creme de milho argentino]

@@ -19,7 +19,7 @@ en:
   aka: [Austrian shredded pancake]
   mix: "Whisk {the flour+milk} with the yolks until smooth."
   fold: "Beat the {egg.sg} whites with {the salt} and half of {the sugar} to firm peaks, and fold in."
-  cook: "Melt half of {the butter} in a large frying pan and pour in the batter[, scattering over {the raisin}]. Cover and cook over a medium-low heat for {time}, then cut into quarters, turn and cook for {time2}."
+  cook: "Melt half of {the butter} in a large frying pan (use two for more than two servings) and pour in the batter[, then scatter with {the raisin}]. Cover and cook over a medium-low heat for {time}, then cut into quarters, turn and cook for {time2}."
   tear: "Tear into pieces with forks. Add the rest of {the butter+sugar} and toss over a high heat for {time} to caramelise.[ Dust with {the icing-sugar}.]"
   tips: "Keep the heat gentle at first, or the base burns before the middle sets."
 es:

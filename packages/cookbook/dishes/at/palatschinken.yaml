@@ -25,7 +25,7 @@ es:
   aka: [crepes austriacas]
   mix: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time}."
   fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y reparte una capa muy fina de masa. Cocina {time}, dale la vuelta y déjala {time2} más."
-  fill: "Haz el resto de las crepes, úntalas con {el jam} y enróllalas.[ Espolvorea con {el icing}.]"
+  fill: "Haz el resto, unta con {el jam} y enrolla.[ Espolvorea con {el icing}.]"
   tips: "Si sobran sin rellenar, córtalas en tiras para una sopa."
 pt:
   title: Palatschinken

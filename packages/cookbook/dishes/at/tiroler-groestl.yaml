@@ -37,7 +37,7 @@ fr:
   title: Gröstl tyrolien
   aka: [poêlée tyrolienne]
   fry: "Faites rissoler {le potato} {time} dans l'essentiel {du oil}, à feu assez vif, en remuant peu."
-  add: "Ajoutez {le onion+meat} et faites dorer {time}, jusqu'à cuisson à cœur. Assaisonnez avec {le marjoram+caraway+salt+pepper}."
+  add: "Ajoutez {le onion+meat} et faites dorer {time}, jusqu'à ce que la viande soit bien chaude à cœur. Assaisonnez avec {le marjoram+caraway+salt+pepper}."
   top: "[Cuisez {le egg} au plat {time} dans le reste d'huile et garnissez-en le gröstl. ]Servez dans la poêle."
   tips: "Tout reste de rôti y trouve sa place."
 de:

@@ -34,7 +34,7 @@ pt:
   aka: [bolo de brigadeiro, bolo de chocolate fofinho]
   mix: "Bata {o egg+sugar+oil} com três quartos {do cocoa}. Junte {o flour} e {o water}, alternando, e por último {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
-  top: "Mexa {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, até o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
+  top: "Mexa {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, até atingir o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
   tips: "Fure o bolo com um garfo antes, para a cobertura penetrar."
 fr:
   title: Gâteau au chocolat brésilien

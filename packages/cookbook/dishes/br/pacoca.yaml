@@ -20,7 +20,7 @@ es:
   title: Paçoca
   aka: [dulce de maní brasileño, dulce de cacahuete brasileño]
   grind: "Muele {el peanut+sugar+salt+flour} en el robot de cocina unos {time}, hasta que empiece a salir la grasa y la mezcla se compacte al apretarla."
-  press: "Prénsala con fuerza en un aro pequeño, o en un molde forrado con {2 cm} de altura, y córtala en cuadrados."
+  press: "Prénsala con fuerza en un aro pequeño, o bien en un molde forrado, en una capa de {2 cm} que luego cortarás en cuadrados."
   tips: "Si se desmorona, muele un poco más, sin llegar a hacer una crema."
 pt:
   title: Paçoca de amendoim

@@ -96,7 +96,7 @@ variants:
       simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a little water. Simmer for {time}."
     es:
       title: Strogonoff de garbanzos
-      simmer: "Añade {el meat+ketchup+mustard}, más un vaso de agua. Cuece {time}."
+      simmer: "Añade {el meat+ketchup+mustard}, más un buen chorro de agua. Cuece {time}."
     pt:
       title: Strogonoff de grão-de-bico
       simmer: "Junte {o meat+ketchup+mustard}, mais um copo de água. Cozinhe por {time}."

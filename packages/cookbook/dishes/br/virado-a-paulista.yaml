@@ -37,7 +37,7 @@ pt:
 fr:
   title: Virado à paulista
   chops: "Assaisonnez {le pork} avec la moitié {du salt} et faites dorer {time} des deux côtés dans une partie {du oil}, jusqu'à cuisson à cœur. Gardez au chaud."
-  mash: "Faites revenir {le onion+garlic} {time} dans la même poêle. Ajoutez {le beans+water} et le reste du sel, écrasez un peu et portez à ébullition. Versez {le meal} en pluie et remuez {time2}, sans laisser sécher."
+  mash: "Faites revenir {le onion+garlic} {time} dans la même poêle. Ajoutez {le beans+water} avec le reste du sel, écrasez un peu et portez à ébullition. Versez {le meal} en pluie et remuez {time2}, sans laisser sécher."
   sides: "Dans une autre poêle, avec le reste d'huile, faites tomber {le greens}, puis faites frire {le banana+egg}. Servez un peu de tout dans chaque assiette."
   serve: "Avec {du rice}."
 de:

@@ -52,7 +52,7 @@ de:
   aka: [chilenische Empanadas]
   pino: "{Den beef} {im oil} {time} anbraten. {Den onion+paprika+cumin}, die Hälfte {vom salt} und einen Schuss Wasser zugeben und {time2} schmoren, bis alles durchgegart ist."
   dough: "{Den flour+fat+water} mit dem übrigen Salz {time} kneten. Pro Person zwei Kugeln zu Kreisen von {20 cm} ausrollen."
-  bake: "Die kalte Füllung daraufgeben[ und {den egg+olive+raisin} verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
+  bake: "Die kalte Füllung auf die Teigkreise geben[ und {den egg+olive+raisin} in Stücken darauf verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
   tips: "Die Füllung am besten schon am Vortag kochen."
 it:
   title: Empanadas de pino

@@ -17,8 +17,8 @@ en:
   tips: "Squeeze at the last moment, as the juice turns bitter on standing."
 es:
   title: Limonada de coco
-  squeeze: "Exprime {el lime} en la licuadora y agrega {el coconut+sugar+ice}."
-  blend: "Licúa {time}, hasta que quede cremosa y espumosa, y sirve enseguida."
+  squeeze: "Exprime {el lime} y añade {el coconut+sugar+ice}."
+  blend: "Tritura {time} a máxima potencia, hasta que la limonada quede cremosa y espumosa, y sirve enseguida."
   tips: "Exprime la fruta en el último momento: con el reposo se pone amarga."
 pt:
   title: Limonada de coco

@@ -40,8 +40,8 @@ fr:
   serve: "En carrés, avec des buñuelos."
 de:
   title: Kolumbianische Natilla
-  infuse: "{Den milk} abmessen und ein Viertel davon mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und das Gewürz entfernen."
-  thicken: "Die kalte Mischung zugießen und bei mäßiger Hitze {time} rühren, bis der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
+  infuse: "{Den milk} abmessen und ein Viertel davon mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und den Zimt herausnehmen."
+  thicken: "Die angerührte Stärke zugießen und bei mäßiger Hitze {time} rühren, bis der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
   set: "In eine kalt ausgespülte Form gießen, abkühlen lassen und {time} kalt stellen.[ Mit {dem cinnamon} bestäuben.]"
   serve: "In Würfeln, mit Buñuelos."
 it:

@@ -32,6 +32,8 @@ pt:
   cook: "Junte {o semolina} em chuva e mexa por {time} em fogo baixo. Tampe e deixe {time2} fora do fogo."
   finish: "Bata bem[ com {o butter}] e distribua em tigelas.[ Polvilhe com {o cinnamon}.]"
   serve: "Com {apple-sauce} ou fruta cozida."
+pt-PT:
+  title: Papas de sêmola
 fr:
   title: Semoule au lait
   boil: "Portez à ébullition {le milk+sugar+salt}."

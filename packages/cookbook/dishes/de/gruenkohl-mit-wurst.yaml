@@ -25,7 +25,7 @@ es:
   title: "Guiso alemán de {kale}"
   wilt: "Sofríe {el onion} en {el fat} {time}. Añade {el kale} a puñados y rehoga {time2}."
   stew: "Vierte {el stock}, tapa y guisa {time} a fuego suave."
-  meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca la carne y córtala en rodajas."
+  meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca y corta en rodajas."
   finish: "Incorpora {el mustard+oats}, deja espesar {time} y ajusta de {salt}. Sirve con las rodajas encima."
   serve: "Con {potato.pl} cocidas o salteadas."
 pt:

@@ -27,7 +27,7 @@ es:
 pt:
   title: Knödel de batata
   aka: [bolinhos de batata alemães]
-  press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor e espalhe por {time} para soltar o vapor."
+  press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor, espalhe e deixe o vapor sair por {time}."
   shape: "Amasse rapidamente com {o starch+yolk+butter+nutmeg+salt} e molde bolas lisas de {6 cm}."
   poach: "Ponha em água fervente com sal, reduza o fogo ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
   tips: "Use uma variedade farinhenta e não deixe a água voltar a ferver."

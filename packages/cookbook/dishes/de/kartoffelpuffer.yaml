@@ -48,7 +48,7 @@ de:
   title: Kartoffelpuffer
   aka: [Reiberdatschi, Erdäpfelpuffer, Rievkooche, Reibeplätzchen]
   mix: "{Den potato} in einem Tuch kräftig ausdrücken und mit {dem onion+egg+flour+salt+nutmeg} vermengen."
-  fry: "{Den oil} zur Hälfte in einer großen Pfanne gut erhitzen. Je einen gehäuften Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
+  fry: "Die Hälfte {vom oil} in einer großen Pfanne gut erhitzen. Je einen gehäuften Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
   drain: "Auf Küchenpapier abtropfen lassen. Den übrigen Teig ebenso ausbacken und dabei Öl nachgießen."
   tips: "Die Flüssigkeit auffangen, vorsichtig abgießen und den weißen Bodensatz zurück in den Teig rühren."
   serve: "Mit {apple-sauce}."

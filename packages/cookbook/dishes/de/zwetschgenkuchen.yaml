@@ -18,7 +18,7 @@ en:
   title: German plum cake
   aka: [plum sheet cake]
   knead: "Knead {the flour+yeast+milk+butter+salt} with half of {the sugar} for {time}, until smooth."
-  top: "Roll out on a lined {pan 30x40} tray[ and sprinkle with {the crumbs}]. Open out {the plum} and stand in tight overlapping rows, cut side up."
+  top: "Roll out on a lined {pan 30x40} tray[ and sprinkle with {the crumbs}]. Open out {the plum} and arrange in tight overlapping rows, cut side up."
   bake: "Bake for {time}, until the edge is brown. Mix the rest of {the sugar} with {the cinnamon} and sprinkle over while hot."
   tips: "Firm, oval autumn fruit is best: round summer varieties make the base soggy."
 es:

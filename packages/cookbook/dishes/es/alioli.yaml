@@ -29,8 +29,8 @@ pt:
   title: Alioli espanhol
   aka: [maionese de alho]
   load: "Ponha {o egg+garlic+lemon+salt} em um copo alto e estreito e despeje {o oil} por cima."
-  blend: "Apoie o mixer no fundo e triture por {time} sem o mover, até emulsionar."
-  lift: "Levante-o devagar para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
+  blend: "Apoie o mixer no fundo e triture por {time}, sem sair do lugar, até emulsionar."
+  lift: "Suba devagar, sem parar de triturar, para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
   tips: "Não vai ao fogo: use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
 fr:
   title: Allioli espagnol

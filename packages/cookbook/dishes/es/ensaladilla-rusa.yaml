@@ -51,7 +51,7 @@ de:
 it:
   title: Ensaladilla spagnola
   aka: [insalata russa spagnola]
-  boil: "Lessate {il potato+carrot} senza tagliare le verdure, per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
+  boil: "Lessate {il potato+carrot} intere per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
   dice: "Scolate, fate raffreddare, pelate e tagliate a dadini, schiacciando un poco con la forchetta."
   mix: "Incorporate {il egg+tuna+green-olive+mayonnaise} e regolate di {salt}."
   tips: "Condite solo quando le verdure sono fredde, o la salsa si separa."

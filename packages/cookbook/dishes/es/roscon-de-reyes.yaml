@@ -34,8 +34,8 @@ es-419: { title: Rosca de Reyes }
 pt:
   title: Rosca de Reis espanhola
   aka: [rosca de reis]
-  knead: "Bata {o egg} e reserve um pouco para pincelar, além de uma colher {do sugar}. Sove o restante dos dois com {o flour+yeast+milk+zest+blossom+salt} por {time}; junte {o butter} e sove por {time2}, até a massa ficar elástica."
-  shape: "Faça uma bola, abra um furo e estique em um aro largo, na assadeira forrada. Cubra e espere {time}, até dobrar de volume."
+  knead: "Bata {o egg} e reserve um pouco para pincelar. Separe também uma colher {do sugar}. Sove o que sobrou com {o flour+yeast+milk+zest+blossom+salt} por {time}; junte {o butter} e sove por {time2}, até a massa ficar elástica."
+  shape: "Faça uma bola, abra um furo no centro e estique até formar uma argola larga, na assadeira forrada. Cubra e espere {time}, até dobrar de volume."
   bake: "Pincele[, decore com {o fruit+almond}] e espalhe {o sugar} que reservou, com umas gotas de água. Asse por {time}, até dourar."
   tips: "Faça o furo bem grande, pois ele fecha ao crescer."
 fr:

@@ -56,4 +56,4 @@ it:
   toast: "Unite {il bread} e mescolate {time}. Aggiungete {il paprika} fuori dal fuoco."
   simmer: "Versate {il stock} e fate sobbollire {time}, spezzando le fette con il cucchiaio."
   finish: "[Versate {il egg} a filo e mescolate finché si formano dei fili. ]Regolate di {salt} e servite bollente."
-  tips: "Una mollica fitta diventa vellutata, una soffice si disfa."
+  tips: "Scegliete un pane dalla mollica compatta: quello soffice si disfa nel brodo."

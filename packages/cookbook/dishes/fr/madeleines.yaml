@@ -28,7 +28,7 @@ es:
 pt:
   title: Madeleines
   aka: [madalenas francesas]
-  mix: "Bata {o egg} com {o sugar+honey+zest} até clarear. Envolva {o flour+baking-powder} e depois {o butter}, menos uma colherada."
+  mix: "Bata {o egg} com {o sugar+honey+zest} até clarear. Incorpore delicadamente {o flour+baking-powder} e depois {o butter}, menos uma colherada."
   fill: "Unte formas de concha com o restante {do butter} e encha três quartos, sem espalhar a massa."
   bake: "Asse por {time}, até formar a barriguinha e dourar as bordas. Desenforme logo."
   tips: "A barriguinha vem do choque da massa fria com o forno quente."

@@ -32,7 +32,7 @@ pt:
   tips: "Não fure a tripa nem deixe a água ferver com força, ou ela se rompe. Se a embalagem indicar mais tempo, siga-a."
 fr:
   title: Haggis et ses deux purées
-  poach: "Emballez {le haggis} dans du papier d'aluminium et pochez {time} à l'eau frémissante, jusqu'à ce que le haggis soit brûlant et cuit à cœur."
+  poach: "Emballez {le haggis} dans du papier d'aluminium et pochez-le {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."
   boil: "Faites bouillir séparément {le swede} {time} et {le potato} {time2}. Égouttez bien."
   mash: "Écrasez chaque légume en purée avec la moitié {du butter}, ajoutez {le milk} à celle {de potato} et assaisonnez avec {le salt+pepper}. Fendez la panse et servez la farce à côté."
   tips: "Ne piquez pas la panse et évitez les gros bouillons, elle éclaterait. Si l'emballage indique un temps plus long, respectez-le."

@@ -23,7 +23,7 @@ en:
 es:
   title: Medu vada
   grind: "Tritura {el dal} con solo unas cucharadas de {water} hasta obtener una masa espesa y lisa. Bate hasta que una pizca flote en agua y añade {el hot+ginger+leaf+peppercorn+salt}."
-  fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Fríe por tandas de {time}, dándoles la vuelta, hasta que se doren."
+  fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Repite con el resto y fríe las rosquillas por tandas durante {time}, dándoles la vuelta, hasta que se doren."
   tips: "Si la masa no mantiene la forma, añade una cucharada de {rice-flour}. Haz siempre el agujero, o pueden reventar al freírse."
   serve: "Con sambar y chutney de coco."
 pt:

@@ -29,7 +29,7 @@ es:
   serve: "Con {naan} y aros de {red-onion.sg}."
 pt:
   title: Frango tandoori
-  rub: "Faça cortes até o osso {no chicken} e esfregue com {o lemon+salt}."
+  rub: "Faça cortes profundos {no chicken} e esfregue com {o lemon+salt}."
   marinate: "Misture {o yogurt+masala+paprika+garlic+ginger+oil}, espalhe bem na carne e leve à geladeira por pelo menos {time}."
   roast: "Asse em uma grade sobre uma assadeira por {time}, virando uma vez, até tostar nas pontas e não haver partes rosadas."
   serve: "Com {naan} e rodelas de {red-onion.sg}."

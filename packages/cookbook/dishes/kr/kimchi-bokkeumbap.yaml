@@ -18,7 +18,7 @@ en:
   title: "Kimchi fried rice"
   fry: "Fry {the kimchi+green} in {the oil} over a medium-high heat for {time}, until the edges darken."
   toss: "Stir in {the soy+paste}, plus a little of the juice from the jar. Add {the rice} and stir-fry for {time}, until evenly red and piping hot."
-  crust: "Mix in {the sesame}, press flat and leave for {time} to form a crust.[ Fry {the egg} separately and set on top.][ Scatter with {the nori}.]"
+  crust: "Mix in {the sesame}, press flat and cook undisturbed for {time} to form a crust.[ Fry {the egg} separately and set on top.][ Scatter with {the nori}.]"
   tips: "A pinch of {sugar} rounds off a very sour batch."
 es:
   title: "Arroz frito con kimchi"

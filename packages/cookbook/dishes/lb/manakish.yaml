@@ -40,7 +40,7 @@ fr:
   title: "Manouché au zaatar"
   aka: [galette au zaatar]
   knead: "Pétrissez {le flour+yeast+sugar+salt+water} avec une cuillerée {de oil} pendant {time}, jusqu'à obtenir une pâte souple."
-  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez-en les disques."
+  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} d'épaisseur par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez-en les disques."
   bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude : le bord doit blondir et la galette rester souple."
   tips: "Les creux empêchent la pâte de gonfler en ballon."
   serve: "Pliée, avec {du tomato}, {du cucumber.sg} et {du mint}."

@@ -28,7 +28,7 @@ en:
 es:
   title: "Accras de bacalao"
   aka: [buñuelos antillanos de bacalao, bacalaítos]
-  desalt: "Desala {el cod} {time} en agua fría, en la nevera, cambiándola varias veces."
+  desalt: "Desala {el cod} {time} en remojo en la nevera, cambiando el agua varias veces."
   poach: "Cuece el pescado {time} en agua limpia. Escúrrelo, quítale la piel y las espinas y desmígalo bien."
   batter: "Bate {el flour+powder+water} hasta tener una masa espesa. Añade el pescado con {el green+garlic+parsley+chilli+lime}, y deja reposar {time2}."
   fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que se inflen y se doren. Escurre sobre papel."

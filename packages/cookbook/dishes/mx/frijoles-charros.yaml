@@ -41,7 +41,7 @@ de:
   title: "Frijoles charros"
   fry: "{Den bacon+chorizo+sausage} {time} braten, bis alles gebräunt und durchgegart ist. {Den onion+tomato+chilli} {time2} mitbraten."
   simmer: "{Den beans+water} zugeben und {time} köcheln lassen, der Eintopf soll suppig bleiben. Mit {salt+cilantro} abschmecken."
-  tips: "Einen Löffel voll zerdrücken, das bindet."
+  tips: "Einen Löffel Bohnen zerdrücken, das bindet den Eintopf."
 it:
   title: "Frijoles charros"
   fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} e cuocete per {time2}."

@@ -33,7 +33,7 @@ pt:
   shape: "Faça duas bolas por pessoa e achate-as com {8 mm} de espessura."
   cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e incharem um pouco. Enquanto isso, aqueça {o beans}."
   fill: "Abra-as de lado ainda quentes e recheie com {o beans+cheese+salsa}."
-  tips: "Guarde-as em um pano, para as poder abrir sem se partirem."
+  tips: "Guarde-as em um pano, para que não rachem ao abrir."
 fr:
   title: Gorditas mexicaines
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."

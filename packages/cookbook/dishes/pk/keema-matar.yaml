@@ -6,7 +6,7 @@ prep: 5
 aka: [keema, qeema, keema matar, kheema]
 items:
   meat: ground-lamb or ground-beef or ground-meat 500 g, core
-  pea: 150 g, optional
+  pea: 150 g, core
   onion: 1, chopped-fine
   tomato: 2, chopped
   garlic: 4 clove, minor, grated

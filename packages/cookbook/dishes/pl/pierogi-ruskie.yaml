@@ -44,7 +44,7 @@ fr:
   title: Pierogi ruskie
   aka: [raviolis polonais, pierogis]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
-  fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, ajoutez le reste du sel, puis laissez refroidir."
+  fill: "Égouttez bien {le cheese} dans un linge. Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, ajoutez le reste du sel, puis laissez refroidir."
   shape: "Abaissez la pâte à {2 mm} et découpez des disques de {8 cm}. Garnissez d'une cuillerée de farce, pliez et pincez bien."
   boil: "Pochez les pierogi par fournées dans de l'eau salée, en comptant {time} une fois qu'ils sont remontés à la surface. Servez avec le reste {du onion}."
   tips: "Le lendemain, faites dorer les restes à la poêle."

@@ -48,6 +48,6 @@ it:
   title: Bolo de bolacha
   aka: [torta di biscotti portoghese]
   beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite goccia a goccia due cucchiai {del coffee}."
-  layer: "Mettete via una piccola parte {del biscuit}. Bagnate il resto {nel coffee}, un pezzo alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
-  cover: "Rivestite con la crema rimasta e sbriciolate sopra i pezzi tenuti da parte."
-  tips: "Inzuppate ogni pezzo solo per un secondo, o gli strati cedono."
+  layer: "Tenete da parte una manciata {del biscuit}. Bagnate gli altri {nel coffee}, uno alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
+  cover: "Rivestite con la crema rimasta e sbriciolate sopra i biscotti tenuti da parte."
+  tips: "Inzuppate ogni biscotto solo per un secondo, o gli strati cedono."

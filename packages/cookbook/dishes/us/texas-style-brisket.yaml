@@ -1,7 +1,7 @@
 home: [US]
 family: roast
 serves: 10
-least: 6
+least: 10
 difficulty: medium
 prep: 15
 aka: [brisket, Texas brisket]
@@ -22,7 +22,7 @@ en:
   tips: "Note which way the grain runs before the crust hides it."
 es:
   title: "Brisket texano al horno"
-  rub: "Recorta la grasa {del beef} a {6 mm} y frota la carne con {el salt+pepper+paprika+garlic}."
+  rub: "Recorta la grasa {del beef} hasta dejar {6 mm} y frota toda la pieza con {el salt+pepper+paprika+garlic}."
   roast: "Hornea {time} sobre una rejilla con bandeja debajo, con la grasa hacia arriba, hasta que la costra oscurezca."
   wrap: "Envuelve bien la carne en papel de aluminio y hornea {time} más, hasta que el centro llegue a {temp} y se pinche sin resistencia."
   rest: "Déjala reposar {time} sin desenvolver. Córtala a contrafibra y riégala con el jugo."

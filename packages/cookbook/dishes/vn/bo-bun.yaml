@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Bò bún"
   aka: [bobun, bo bun au bœuf]
-  marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez mariner {time}. Réunissez le reste avec {le sugar+water+lime} pour la sauce."
+  marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez mariner {time}. Pour la sauce, mélangez le reste {du garlic} et {du fish} avec {le sugar+water+lime}."
   sear: "Faites sauter {le onion} et la viande dans {le oil} {time} à feu très vif, juste pour colorer."
   bowl: "Répartissez {le lettuce+noodles+carrot+mint} dans des bols. Ajoutez la viande chaude[ et {le peanut}], puis arrosez de sauce."
   tips: "Saisissez la viande en plusieurs fois pour qu'elle dore sans bouillir."

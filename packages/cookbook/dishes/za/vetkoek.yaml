@@ -22,7 +22,7 @@ es:
   title: Vetkoek
   knead: "Amasa {el flour+yeast+sugar+salt} con {el water} {time}, hasta obtener una masa blanda y elástica."
   shape: "Con las manos engrasadas, forma bolas de {6 cm} y aplánalas a {2 cm}. Deja reposar {time2}."
-  fry: "Fríe los panecillos por tandas {time} por lado, hasta que estén bien dorados y suenen huecos. Escurre."
+  fry: "Fríe por tandas {time} por lado, hasta que estén bien dorados y suenen huecos. Escurre."
   tips: "Abre el primero: si está crudo por dentro, baja el fuego y aplana un poco más los demás."
   serve: "Abiertos y rellenos de {ground-beef} al curry o de {apricot-jam}."
 pt:

@@ -56,12 +56,12 @@ export function createSuggester({ cookbook, closeness }: Kitchen) {
 
   return (
     situation: Situation,
-    typed: string,
+    name: string,
     language: Language,
     maxMinutes: number | null,
   ): Plan[] => {
     const plans: Plan[] = [];
-    for (const formula of ideas(fold(typed), language, situation.country)) {
+    for (const formula of ideas(name, language, situation.country)) {
       if ((shortest.get(formula) ?? 0) > (maxMinutes ?? Infinity)) continue;
       if (plans.some((plan) => plan.formula.dish === formula.dish)) continue;
       const plan = planItems(situation, formula, true);

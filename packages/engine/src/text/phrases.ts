@@ -10,7 +10,7 @@ type Phrases = {
   extras: string;
   /** `%` stands for the servings of the smallest batch. */
   smallestBatch: string;
-  otherPan: string;
+  otherTime: string;
 };
 
 /** The few sentences that the generator adds by itself. */
@@ -31,7 +31,7 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "check that the brand is %",
     extras: "Even better with {x}, if you have some.",
     smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
-    otherPan: "The time can change with the size of the batch, so go by how it looks and feels.",
+    otherTime: "The time can change with the size of the batch, so go by how it looks and feels.",
   },
   es: {
     label: {
@@ -49,7 +49,7 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "comprueba que {x=sea} %",
     extras: "Queda aún mejor con {x}, si tienes.",
     smallestBatch: "Es la cantidad mínima con la que sale bien. Rinde unas % porciones.",
-    otherPan: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
+    otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
   },
   fr: {
     label: {
@@ -67,7 +67,7 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "vérifiez la mention « % »",
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
     smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
-    otherPan: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
+    otherTime: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
   },
   pt: {
     label: {
@@ -85,7 +85,7 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "confirme que {x=é/são} %",
     extras: "Fica ainda melhor com {x}, se tiver.",
     smallestBatch: "Esta é a menor quantidade que funciona bem. Rende cerca de % porções.",
-    otherPan: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
+    otherTime: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
   },
   de: {
     label: {
@@ -103,7 +103,7 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "auf „%“ achten",
     extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
     smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
-    otherPan: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
+    otherTime: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
   },
   it: {
     label: {
@@ -121,6 +121,6 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "da scegliere %",
     extras: "Viene ancora meglio con {x}, se ne avete.",
     smallestBatch: "È la dose minima per una buona riuscita. Basta per circa % porzioni.",
-    otherPan: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
+    otherTime: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
   },
 };
