@@ -80,7 +80,7 @@ en:
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
-  finish: "Crush a few spoonfuls against the side of the pan and simmer for {time} to thicken. Season with {salt+pepper}.[ Scatter with {the herb}.]"
+  finish: "Crush a few spoonfuls of {the pulse} against the side of the pan and simmer for {time} to thicken. Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+paprika} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With rice or {bread}."
 es:
@@ -93,7 +93,7 @@ es:
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
-  finish: "Aplasta unas cucharadas del guiso y cuece {time} más para que espese. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
+  finish: "Aplasta unas cucharadas de {pulse} y cuece {time} más para que espese. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+paprika} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
   serve: "Con arroz o {bread}."
 pt:
@@ -106,7 +106,7 @@ pt:
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "Amasse algumas colheradas dos grãos e deixe apurar por {time} para engrossar. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  finish: "Amasse algumas colheradas de {pulse} e deixe apurar por {time} para engrossar. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+paprika} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
   serve: "Com arroz ou {bread}."
 fr:
@@ -119,7 +119,7 @@ fr:
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "Écrasez-en quelques cuillerées contre la paroi et laissez épaissir {time}. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  finish: "Écrasez quelques cuillerées {de pulse} contre la paroi et laissez épaissir {time}. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+paprika} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
   serve: "Avec du riz ou {du bread}."
 de:
@@ -132,7 +132,7 @@ de:
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "Ein paar Löffel voll am Topfrand zerdrücken und {time} sämig einkochen. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
+  finish: "Ein paar Löffel {pulse} am Topfrand zerdrücken und {time} sämig einkochen. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
   serve: "Mit Reis oder {bread}."
 it:
@@ -145,7 +145,7 @@ it:
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "Schiacciatene qualche cucchiaiata contro il bordo e fate addensare per {time}. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  finish: "Schiacciate qualche cucchiaiata di {pulse} contro il bordo e fate addensare per {time}. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+paprika} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
   serve: "Con riso o {bread}."
 pt-PT:

@@ -65,7 +65,7 @@ fr:
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   blend: "Mixez finement {le star+creamy+acid+spice}, avec quelques cuillerées d'eau froide si c'est trop épais."
   finish: "Assaisonnez {de salt+pepper} et étalez dans une assiette creuse. Arrosez avec [{?roasted}le reste {de oil}//{le oil}][ et parsemez {de herb+nut}]."
-  tips: "Une demi-heure au frais, bien couverte, arrondit les saveurs."
+  tips: "Une demi-heure au frais, à couvert, arrondit les saveurs."
   serve: "Avec {du bread} ou des bâtonnets {de carrot}."
 de:
   title: "{star~dip}[ mit {creamy}]"
@@ -79,7 +79,7 @@ it:
   title: "Crema spalmabile di {star}[ con {creamy}]"
   roast: "Condite {il roasted} con metà {del oil} su una teglia. Infornate per {time}, finché {roasted=è tenero}, e fate intiepidire per {time2}."
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
-  blend: "Frullate finemente {il star+creamy+acid+spice}, con qualche cucchiaio di acqua fredda se è troppo denso."
+  blend: "Frullate finemente {il star+creamy+acid+spice}, con qualche cucchiaio di acqua fredda se la crema è troppo densa."
   finish: "Regolate di {salt+pepper} e stendete in un piatto fondo. Irrorate con [{?roasted}il resto {del oil}//{il oil}][ e completate con {il herb+nut}]."
-  tips: "Mezz'ora in frigorifero, ben coperta, ne arrotonda il sapore."
+  tips: "Lasciate la crema mezz'ora in frigorifero, ben coperta: sarà più saporita."
   serve: "Con {bread} o bastoncini di {carrot.sg}."

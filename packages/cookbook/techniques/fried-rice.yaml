@@ -150,7 +150,7 @@ fr:
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrainant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  toss: "[{!raw+seared+sea+firm+quick+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrenant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."]
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:

@@ -139,7 +139,7 @@ de:
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen.[ {Den protein+topping+aromatic+herb} unterrühren.]"
   set: "Die Masse in die Pfanne gießen und einmal umrühren. Zugedeckt bei kleiner Hitze {time} stocken lassen, bis die Oberfläche fast fest ist."
   flip: "Mithilfe eines großen Tellers wenden und {time} weiterbraten, bis die Mitte fest ist."
-  tips: "In einer ofenfesten Pfanne lässt sich die Frittata statt zu wenden unter dem Grill bräunen."
+  tips: "Wer eine ofenfeste Pfanne hat, bräunt die Frittata unter dem Grill, statt sie zu wenden."
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["frittata"]

@@ -36,14 +36,15 @@ slots:
   spice: { pick: 0-3, seasoning: true, use: [spices], from: { garlic: "2 clove, grated-fine", mustard: 2 tsp, ginger: "15 g, peeled-grated", worcestershire-sauce: 2 tsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }
   side: { pick: 0-1, from: { rice: "280 g, as steamed", pasta: "spaghetti 320 g, as boiled", potato: "800 g, peeled-chunks, as spuds" } }
-steps: { mix: 4, shape: 6, cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: 6, simmer: "sauce, if sauce", boil-pasta: "12, of boiled, if boiled, during", plate: "1, if side" }
+steps: { mix: 4, shape: 6, cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: 6, simmer: "sauce, if sauce", boil: "12, if boiled, during", plate: "1, if side" }
 en:
   title: "[{fish.sg} balls//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Veggie balls//{?plain}Meatballs][{?red} in tomato sauce//{?creamy} in a creamy sauce][ with {side}]"
   mix: "Moisten {the binder} with a few spoonfuls of water. Add {the meat+egg+cheese+allium+veg+spice+herb}, season with {salt+pepper} and mix just until it holds together."
   shape: "With wet hands, roll into balls {4 cm} across."
-  brown: "Heat {the oil} in a large frying pan and brown the balls all over for {time} over a medium-high heat."
+  brown: "Heat {the oil} in a large frying pan and brown [{?fish+meatless}them//the meatballs] all over for {time} over a medium-high heat."
   finish: "Lower the heat, add a splash of water, cover and cook for {time}[{!sauce}, until cooked through to the centre]."
-  simmer: "Add {the sauce} and simmer gently for {time}, until the sauce has thickened and the balls are cooked through. Taste for seasoning."
+  simmer: "Add {the sauce} and simmer gently for {time}, until the sauce has thickened and [{?fish+meatless}everything is//the meatballs are] cooked through. Taste for seasoning."
+  boil: "Meanwhile, cook {the boiled} in plenty of boiling salted water for the time on the packet, and drain."
   plate: "Serve with {the side}."
   tips: "Fry a teaspoon of the mixture and taste it before you shape the rest."
   serve: "{!side}With rice or {bread}, and a green salad."
@@ -54,6 +55,7 @@ es:
   brown: "Calienta {el oil} en una sartén grande y dóralas por todos lados {time} a fuego medio-alto."
   finish: "Baja el fuego, añade un chorrito de agua, tapa y cocina {time}[{!sauce}, hasta que estén hechas por dentro]."
   simmer: "Agrega {el sauce} y cuece {time} a fuego suave, hasta que la salsa espese y estén hechas por dentro. Rectifica la sazón."
+  boil: "Mientras tanto, cuece {el boiled} en abundante agua hirviendo con sal el tiempo que indique el paquete y escurre."
   plate: "Sirve con {el side}."
   tips: "Fríe una cucharadita de la mezcla y pruébala antes de formar el resto."
   serve: "{!side}Con arroz o {bread} y una ensalada verde."
@@ -64,6 +66,7 @@ pt:
   brown: "Aqueça {o oil} em uma frigideira grande e doure-as de todos os lados por {time} em fogo médio-alto."
   finish: "Abaixe o fogo, junte um pouco de água, tampe e cozinhe por {time}[{!sauce}, até ficarem cozidas por dentro]."
   simmer: "Acrescente {o sauce} e cozinhe em fogo baixo por {time}, até o molho encorpar e ficarem cozidas por dentro. Acerte o tempero."
+  boil: "Enquanto isso, cozinhe {o boiled} em bastante água fervente com sal pelo tempo indicado na embalagem e escorra."
   plate: "Sirva com {o side}."
   tips: "Frite uma colherzinha da mistura e prove antes de moldar o restante."
   serve: "{!side}Com arroz ou {bread} e uma salada verde."
@@ -74,6 +77,7 @@ fr:
   brown: "Faites chauffer {le oil} dans une grande poêle et faites-les dorer {time} sur toutes les faces, à feu assez vif."
   finish: "Baissez le feu, ajoutez un trait d'eau, couvrez et laissez cuire {time}[{!sauce}, jusqu'à cuisson à cœur]."
   simmer: "Ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
+  boil: "Pendant ce temps, faites cuire {le boiled} à l'eau bouillante salée le temps indiqué sur le paquet, puis égouttez."
   plate: "Servez avec {le side}."
   tips: "Faites cuire une petite cuillerée de farce et goûtez-la avant de façonner le reste."
   serve: "{!side}Avec du riz ou {du bread}, et une salade verte."
@@ -84,6 +88,7 @@ de:
   brown: "{Den oil} in einer großen Pfanne erhitzen und die Bällchen bei kräftiger Hitze {time} rundum anbraten."
   finish: "Die Hitze verringern, einen Schuss Wasser zugeben und zugedeckt {time} garen[{!sauce}, bis sie innen ganz durch sind]."
   simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Soße sämig ist und die Bällchen durchgegart sind. Abschmecken."
+  boil: "Inzwischen {den boiled} in reichlich Salzwasser nach Packungsangabe kochen und abgießen."
   plate: "Mit {dem side} servieren."
   tips: "Vor dem Formen einen Teelöffel der Masse braten und probieren."
   serve: "{!side}Mit Reis oder {bread} und grünem Salat."
@@ -94,6 +99,7 @@ it:
   brown: "Scaldate {il oil} in una padella ampia e rosolatele su tutti i lati per {time} a fuoco vivace."
   finish: "Abbassate il fuoco, unite un goccio d'acqua, coprite e cuocete per {time}[{!sauce}, finché sono cotte al cuore]."
   simmer: "Aggiungete {il sauce} e fate sobbollire per {time}, finché la salsa si addensa e sono cotte al cuore. Regolate di sale."
+  boil: "Nel frattempo lessate {il boiled} in abbondante acqua salata per il tempo indicato sulla confezione e scolate."
   plate: "Servite con {il side}."
   tips: "Cuocete un cucchiaino di impasto e assaggiatelo prima di formare il resto."
   serve: "{!side}Con {bread} e un'insalata verde."

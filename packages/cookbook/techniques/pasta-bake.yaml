@@ -117,7 +117,7 @@ es:
   serve: "Con una ensalada verde."
 pt:
   title: "{shape} de forno[ com {protein+veg.sg}]"
-  boil: "Cozinhe {o shape} em água com sal por um pouco menos do tempo indicado na embalagem. Reserve uma concha da água e escorra."
+  boil: "Cozinhe {o shape} em água com sal, um pouco menos tempo do que o indicado na embalagem. Reserve uma concha da água e escorra."
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+balls}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+balls+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
   warm: "[{!raw+balls+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"

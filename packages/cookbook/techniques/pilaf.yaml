@@ -158,7 +158,7 @@ pt:
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, mexendo."
   fry: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
   toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
-  simmer: "Tampe e cozinhe por {time} em fogo baixo[; seis minutos antes do fim, espalhe por cima {o sea+ready+quick}]. Deixe até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}]."
+  simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty} {meaty=estar} bem {meaty=cozido}].[ Seis minutos antes do fim, espalhe por cima {o sea+ready+quick}[{?sea} e deixe cozinhar por dentro].]"
   rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tampar: assim os grãos ficam soltos."]
   serve: "Com uma salada verde."
@@ -169,7 +169,7 @@ fr:
   fry: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
   toast: "[{!meaty+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
   simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur]."
-  rest: "Laissez reposer {time} à couvert hors du feu, puis égrainez à la fourchette.[ Parsemez {de topping+herb}.]"
+  rest: "Laissez reposer {time} à couvert hors du feu, puis égrenez à la fourchette.[ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."]
   serve: "Avec une salade verte."
 de:

@@ -113,7 +113,7 @@ pt:
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//{au topping}//au four]"
-  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender+brief} du reste.//Mélangez {le firm+tender+brief} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.][{?firm+tender} Réservez {le brief}.]"
+  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié de ce mélange et, à part, {le tender+brief} de l'autre moitié.//Mélangez {le firm+tender+brief} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.][{?firm+tender} Réservez {le brief}.]"
   head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
   roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
   spears: "[{?firm+tender}Ajoutez {le brief} sur la plaque {time} avant la fin.//Étalez sur une grande plaque et enfournez {time}, jusqu'à ce {brief=qu'il soit tendre}.]"
