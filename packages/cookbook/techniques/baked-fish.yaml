@@ -117,7 +117,7 @@ es:
   onions: "[{!veg}Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona, añade un vaso pequeño de agua y hornea {time}.]"
   season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del oil}//{el oil}][ y {el aromatic}]."
   bake: "Coloca {el protein} [{?veg+base}encima//en una fuente de horno][, añade {el wine+briny}] y hornea {time}, hasta que el interior esté opaco[{!shell} y se separe en lascas]."
-  finish: "Riega con el fondo de la fuente[ y termina con {el acid+herb}]."
+  finish: "Riega con los jugos de la fuente[ y termina con {el acid+herb}]."
   tips: "El tiempo depende del grosor: revisa las piezas finas unos minutos antes."
   serve: "Con {bread} para mojar."
 pt:

@@ -119,7 +119,7 @@ slots:
       use: [salad-nuts],
       from: { walnut: "50 g, chopped-rough", crouton: 60 g },
     }
-  creamy: { pick: 0-1, role: minor, from: { yogurt: 4 tbsp, sour-cream: or creme-fraiche 3 tbsp, mayonnaise: 2 tbsp } }
+  creamy: { pick: 0-1, role: minor, from: { yogurt: 4 tbsp, sour-cream: 3 tbsp, mayonnaise: 2 tbsp } }
   accent: { pick: 0-2, seasoning: true, use: [salad-accents] }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps:

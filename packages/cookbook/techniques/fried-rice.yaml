@@ -116,7 +116,7 @@ steps:
 en:
   title: "[{protein+veg.sg} fried rice//{eggs.sg} fried rice//Simple fried rice]"
   boil: "Rinse {the uncooked} and boil in plenty of salted water for about {time}, until just tender. Drain well, spread out on a tray and leave to steam dry for {time2}."
-  sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
@@ -126,7 +126,7 @@ en:
 es:
   title: "Arroz frito[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   boil: "Lava {el uncooked} y cuécelo en abundante agua con sal unos {time}, hasta que esté en su punto. Escúrrelo, extiéndelo en una bandeja y déjalo secar {time2}."
-  sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
@@ -136,7 +136,7 @@ es:
 pt:
   title: "Arroz frito[ com {protein+veg.sg}// com {eggs.sg}]"
   boil: "Lave {o uncooked} e cozinhe em bastante água com sal por cerca de {time}, até ficar al dente. Escorra, espalhe em uma travessa e deixe secar por {time2}."
-  sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
@@ -146,7 +146,7 @@ pt:
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
   boil: "Rincez {le uncooked} et faites-le cuire environ {time} dans beaucoup d'eau salée. Égouttez-le, étalez-le sur un plateau et laissez-le sécher {time2}."
-  sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
@@ -156,7 +156,7 @@ fr:
 de:
   title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
-  sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."

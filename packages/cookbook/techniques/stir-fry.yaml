@@ -57,7 +57,7 @@ steps:
 en:
   title: "{protein+veg.sg} stir-fry"
   mix: "Stir {the soy+sauce+starch+sweet} with {the water} in a cup."
-  sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   toss: "[Add {the aromatic} and stir for a minute. ][Add {the protein}. ]Pour in the sauce and toss for {time}, until everything is hot and glossy.[ Scatter with {the herb}.][ Serve with {the grain}.]"
@@ -66,7 +66,7 @@ en:
 es:
   title: "Wok de [{protein}[ con {veg}]//{veg}]"
   mix: "Mezcla en una taza {el soy+sauce+starch+sweet} con {el water}."
-  sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   toss: "[Añade {el aromatic} y remueve un minuto. ][Agrega {el protein}. ]Vierte la salsa y saltea {time}, hasta que todo quede caliente y brillante.[ Termina con {el herb}.][ Sirve con {el grain}.]"
@@ -75,7 +75,7 @@ es:
 pt:
   title: "[{protein} {protein=salteado}[ com {veg.sg}]//{veg} {veg=salteado}] no wok"
   mix: "Misture em uma tigela {o soy+sauce+starch+sweet} com {o water}."
-  sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   toss: "[Junte {o aromatic} e mexa por um minuto. ][Acrescente {o protein}. ]Regue com o molho e salteie por {time}, até ficar tudo quente e brilhante.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
@@ -84,7 +84,7 @@ pt:
 fr:
   title: "Wok [{de protein}[ {au veg}]//{de veg}]"
   mix: "Dans un bol, délayez {le soy+sauce+starch+sweet} avec {le water}."
-  sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   toss: "[Ajoutez {le aromatic} et remuez une minute. ][Incorporez {le protein}. ]Versez la sauce et faites sauter {time}, jusqu'à ce que tout soit chaud et bien enrobé.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
@@ -93,7 +93,7 @@ fr:
 de:
   title: "[{protein}[ mit {veg}]//{veg}] aus dem Wok"
   mix: "{Den soy+sauce+starch+sweet} mit {dem water} verrühren."
-  sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   toss: "[{Den aromatic} zugeben und eine Minute rühren. ][{Den protein} untermischen. ]Die Soße angießen und {time} schwenken, bis alles heiß ist und glänzt.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"

@@ -140,7 +140,7 @@ slots:
       pea: 120 g, 4 min, as quick
       sweetcorn: 120 g, 4 min, as quick
       spinach: 120 g, washed, 3 min, as leafy
-      sauerkraut: 400 g, drained, 15 min, as sturdy
+      sauerkraut: 400 g, drained, 8 min, as sturdy
       cooked-chestnut: 200 g, halved, 4 min, as quick
   base:
     pick: 0-1
