@@ -1,3 +1,4 @@
+export * from "./append";
 export * from "./countries";
 export * from "./day";
 export * from "./foods/food";

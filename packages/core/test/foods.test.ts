@@ -11,6 +11,7 @@ describe("an entry", () => {
     ["2 large ripe tomatoes", "en", "tomato"],
     ["½ cup of chopped onions", "en-US", "onion"],
     ["fresh ground beef", "en-US", "ground-beef"],
+    ["200 g oat milk", "en", "oat-milk"],
     ["bread crumbs", "en", "breadcrumbs"],
     ["1,5 kg de batata", "pt", "potato"],
     ["500g pommes de terre", "fr", "potato"],

@@ -1,13 +1,6 @@
-import { createLexicon, type Food, type Locale, memo } from "@finder/core";
+import { append, createLexicon, type Food, type Locale, memo } from "@finder/core";
 import type { Cookbook, Cuisine } from "./cookbook";
 import { createRewording } from "./text/rewording";
-
-/** Adds a value to the list that a map holds under a key. */
-export function append<K, V>(lists: Map<K, V[]>, key: K, value: V): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}
 
 /** The cookbook with the lookups that planning and writing share. */
 export function createKitchen(cookbook: Cookbook) {

@@ -36,9 +36,14 @@ function readings(lexicon: Lexicon, words: string[], language: Language): string
   const optional = words.flatMap((word, at) =>
     isAmount(word) || isNeutral(word) || isWithout(at) || isWithout(at - 1) ? [at] : [],
   );
-  const always = optional.slice(0, -MOST_OPTIONAL_WORDS);
+  // A unit after its figure is never part of a name: "200 g oat milk" is not goat milk.
+  const isUnit = (at: number): boolean =>
+    isAmount(`${words[at - 1]}${words[at]}`) && !isAmount(words[at] as string);
+  const always = optional.filter(
+    (at, index) => isUnit(at) || index < optional.length - MOST_OPTIONAL_WORDS,
+  );
   let omissions = [always];
-  for (const at of optional.slice(always.length)) {
+  for (const at of optional.filter((it) => !always.includes(it))) {
     omissions = omissions.flatMap((omitted) => [omitted, [...omitted, at]]);
   }
   // A negation goes only with the word after it: "pasta sin huevo" is not "pasta al huevo".

@@ -1,3 +1,4 @@
+import { append } from "../append";
 import { forLocale, type Locale } from "../locale";
 import { memo } from "../memo";
 import { fold } from "../text";
@@ -10,12 +11,20 @@ export type Suggester = (typed: string, locale: Locale, limit: number) => string
 type Option = { key: string; label: string; penalty: number };
 
 function createSuggester(list: (locale: Locale) => Option[]): Suggester {
-  const optionsFor = memo(list);
+  // By the first letters of each word, so that a keystroke reads few of the names.
+  const indexFor = memo((locale: Locale) => {
+    const index = new Map<string, Option[]>();
+    for (const option of list(locale)) {
+      const starts = new Set(option.key.split(" ").map((word) => word.slice(0, 2)));
+      for (const start of starts) append(index, start, option);
+    }
+    return index;
+  });
   return (typed, locale, limit) => {
     const start = fold(typed);
     if (start.length < 2) return [];
     const laterWord = ` ${start}`;
-    const ranked = optionsFor(locale)
+    const ranked = (indexFor(locale).get(start.slice(0, 2).trim()) ?? [])
       .filter(({ key }) => key.startsWith(start) || key.includes(laterWord))
       .map(({ key, label, penalty }) => ({
         label,

@@ -1,4 +1,5 @@
 import { distance } from "fastest-levenshtein";
+import { append } from "../append";
 
 /** From 0 for texts with nothing in common to 1 for the same text. */
 export const similarity = (a: string, b: string): number =>
@@ -20,10 +21,7 @@ export function createSpeller<T>(
   longWord = 10,
 ): (typed: string) => T | undefined {
   const buckets = new Map<string, [string, T][]>();
-  for (const entry of entries) {
-    const bucket = `${entry[0][0]}${entry[0].length}`;
-    buckets.get(bucket)?.push(entry) ?? buckets.set(bucket, [entry]);
-  }
+  for (const entry of entries) append(buckets, `${entry[0][0]}${entry[0].length}`, entry);
   return (typed) => {
     // Short words lie one letter from other real words: soap and soup.
     if (typed.length < 5) return undefined;

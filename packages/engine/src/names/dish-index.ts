@@ -1,6 +1,15 @@
-import { createSpeller, isLink, LANGUAGES, type Language, memo, stem, wordsOf } from "@finder/core";
+import {
+  append,
+  createSpeller,
+  isLink,
+  LANGUAGES,
+  type Language,
+  memo,
+  stem,
+  wordsOf,
+} from "@finder/core";
 import type { Formula } from "../cookbook";
-import { append, type Kitchen } from "../kitchen";
+import type { Kitchen } from "../kitchen";
 
 /** The names of dishes and families in one language, by keys that ignore how they are inflected. */
 function indexLanguage({ cookbook }: Kitchen, language: Language) {

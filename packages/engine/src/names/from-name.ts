@@ -1,4 +1,5 @@
 import {
+  append,
   type Diet,
   fits,
   type GenerateRequest,
@@ -8,7 +9,7 @@ import {
   wordsOf,
 } from "@finder/core";
 import type { Formula } from "../cookbook";
-import { append, type Kitchen } from "../kitchen";
+import type { Kitchen } from "../kitchen";
 import type { Outcome } from "../planning/from-pantry";
 import { stockPantry } from "../planning/pantry";
 import { minutesOf, type Plan, sourceRefOf } from "../planning/plan";

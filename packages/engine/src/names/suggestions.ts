@@ -1,6 +1,6 @@
-import { fold, type Language, memo, similarity } from "@finder/core";
+import { append, fold, type Language, memo, similarity } from "@finder/core";
 import type { Formula } from "../cookbook";
-import { append, type Kitchen } from "../kitchen";
+import type { Kitchen } from "../kitchen";
 import type { Situation } from "../planning/choose";
 import { minutesOf, type Plan, planItems } from "../planning/plan";
 

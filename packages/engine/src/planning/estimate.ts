@@ -1,6 +1,6 @@
-import { memo } from "@finder/core";
+import { append, memo } from "@finder/core";
 import type { Formula, Item } from "../cookbook";
-import { append, type Kitchen } from "../kitchen";
+import type { Kitchen } from "../kitchen";
 import type { Situation } from "./choose";
 import { minutesOf } from "./plan";
 import { type Candidate, localness, scoreOf, WEIGHT } from "./rank";
