@@ -51,6 +51,11 @@ export function createLibrary(records: Records) {
     for (const id of results) dropUnlessHeld(id);
   }
 
+  function prune(): void {
+    const oldest = shelf.requests.slice(HISTORY_LIMIT);
+    if (oldest.length > 0) removeRequests(oldest.map(({ id }) => id));
+  }
+
   function endUndo(id: string): void {
     clearTimeout(undoable.get(id));
     undoable.delete(id);
@@ -68,6 +73,9 @@ export function createLibrary(records: Records) {
   const ensureStored = (id: string, known: Recipe | undefined): boolean =>
     records.has(keyOf("recipe", id)) ||
     (known !== undefined && putRecipe({ ...known, requestId: null }));
+
+  // The last run may have been killed between storing a request and pruning.
+  prune();
 
   return {
     shelf: (): Shelf => shelf,
@@ -88,8 +96,7 @@ export function createLibrary(records: Records) {
       const stored = records.write(keyOf("request", request.id), request);
       publish({ requests: [request, ...shelf.requests] });
       // An old request makes way only for one that is safely stored.
-      const oldest = stored ? shelf.requests.slice(HISTORY_LIMIT) : [];
-      if (oldest.length > 0) removeRequests(oldest.map(({ id }) => id));
+      if (stored) prune();
     },
 
     /** Stores how a request ended. If the store is full, the results last until the app closes. */

@@ -36,11 +36,14 @@ function readings(lexicon: Lexicon, words: string[], language: Language): string
   const optional = words.flatMap((word, at) =>
     isAmount(word) || isNeutral(word) || isWithout(at) || isWithout(at - 1) ? [at] : [],
   );
-  // A unit after its figure is never part of a name: "200 g oat milk" is not goat milk.
-  const isUnit = (at: number): boolean =>
-    isAmount(`${words[at - 1]}${words[at]}`) && !isAmount(words[at] as string);
+  // A figure with its unit is never part of a name: "200 g oat milk" is not goat milk.
+  const unitAt = words.findIndex(
+    (word, at) => !isAmount(word) && isAmount(`${words[at - 1]}${word}`),
+  );
+  const isMeasure = (at: number): boolean =>
+    at === unitAt || (at < unitAt && isAmount(words[at] as string));
   const always = optional.filter(
-    (at, index) => isUnit(at) || index < optional.length - MOST_OPTIONAL_WORDS,
+    (at, index) => isMeasure(at) || index < optional.length - MOST_OPTIONAL_WORDS,
   );
   let omissions = [always];
   for (const at of optional.filter((it) => !always.includes(it))) {
