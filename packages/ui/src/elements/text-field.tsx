@@ -36,7 +36,7 @@ export function TextField({ label, icon, error, action, ...props }: TextFieldPro
             autoCapitalize="none"
             autoComplete="off"
             placeholderTextColor={colors["muted-foreground"]}
-            className="min-h-11 min-w-0 flex-1 px-3 py-2.5 font-normal text-[1rem] text-foreground web:leading-normal web:outline-none web:placeholder:text-muted-foreground web:[field-sizing:content]"
+            className="min-h-11 min-w-0 flex-1 px-3 py-2.5 font-normal text-[1rem] text-foreground web:leading-normal web:outline-none web:[field-sizing:content]"
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             {...props}

@@ -15,9 +15,13 @@ export const tailwindPreset: Partial<Config> = {
     // In pixels, so that a browser's larger text leaves the layout alone, as a phone's does.
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     extend: {
-      colors: Object.fromEntries(
-        Object.keys(PALETTES.light).map((name) => [name, `hsl(var(--${name}))`]),
-      ),
+      colors: {
+        ...Object.fromEntries(
+          Object.keys(PALETTES.light).map((name) => [name, `hsl(var(--${name}))`]),
+        ),
+        // Tailwind's reset paints empty fields in this grey, which is too faint.
+        gray: { 400: "hsl(var(--muted-foreground))" },
+      },
       borderRadius: { md: "6px", lg: "8px" },
       maxWidth: { column: "640px", dialog: "400px" },
     },
