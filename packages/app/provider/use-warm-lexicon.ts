@@ -17,7 +17,6 @@ export function useWarmLexicon(): void {
       () => suggestFoods("aa", locale, 1),
       () => suggestDishes("aa", locale, 1),
       () => lexicon.words(languageOf(locale)),
-      () => lexicon.loose(locale),
       () => lexicon.reach(languageOf(locale)),
     ];
     const next = (): void => {

@@ -23,7 +23,7 @@ import {
 import type { Kitchen } from "./kitchen";
 import { type Amount, measure, weight } from "./measure";
 import { type Choice, isSoldIn, type Situation } from "./planning/choose";
-import { germanIndex } from "./text/german";
+import { adjectiveEnding } from "./text/german";
 import { PHRASES } from "./text/phrases";
 import { type Scope, writePhrase } from "./text/sentence";
 import { termOf } from "./text/term";
@@ -69,7 +69,7 @@ function productName({ food, labels }: Product, plural: boolean, scope: Scope): 
   const words = labelsOf(labels, about(noun, plural, scope));
   if (language === "en") return [...words, term.text].join(" ");
   if (language !== "de") return [term.text, ...words].join(" ");
-  const ending = ["er", "e", "es", "e"][germanIndex(term)];
+  const ending = adjectiveEnding(term, "nominative", false);
   return [...words.map((word) => word + ending), term.text].join(" ");
 }
 

@@ -20,6 +20,9 @@ const WEAK: Record<Case, string[]> = {
 export const germanIndex = ({ gender, plural }: Pick<Term, "gender" | "plural">): number =>
   plural ? 3 : "mfn".indexOf(gender);
 
+export const adjectiveEnding = (term: Term, inCase: Case, afterArticle: boolean): string =>
+  (afterArticle ? WEAK : STRONG)[inCase][germanIndex(term)] as string;
+
 // Nouns made from adjectives, which decline as adjectives: "das Faschierte".
 const ADJECTIVAL = /^(?:Faschiert|Gehackt|Geschnetzelt|Geselcht)es$/;
 
@@ -35,7 +38,7 @@ function nounIn(word: string, { gender, plural }: Term, inCase: Case): string {
 
 /** Declines the adjectives of a name, and gives its noun the ending of the case. */
 export function decline(term: Term, inCase: Case, afterArticle: boolean): string {
-  const ending = (afterArticle ? WEAK : STRONG)[inCase][germanIndex(term)] as string;
+  const ending = adjectiveEnding(term, inCase, afterArticle);
   const words = term.text.split(" ");
   const isNoun = (word = ""): boolean => /^\p{Lu}/u.test(word);
   const firstNoun = words.findIndex((word) => isNoun(word));
