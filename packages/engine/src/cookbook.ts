@@ -43,6 +43,8 @@ export type Step = {
   temps: number[];
   /** Runs while the step before it does. */
   during?: boolean;
+  /** Cooks one large piece, such as a joint, so its longest time follows the piece's size. */
+  bySize?: boolean;
   /** The step is left out unless one of these keys has a food. */
   onlyWith?: string[];
   /** What `{x}` means in a shared step. */
