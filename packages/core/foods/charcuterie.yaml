@@ -142,6 +142,7 @@ ham-hock:
 ham-bone:
   contains: [meat]
   pieceG: 150
+  byWeight: true
   safety: cook
   en: ham bone/ham bones
   es: hueso de jamón/huesos de jamón m | punta de jamón
@@ -253,6 +254,7 @@ smoked-sausage:
   maybe: [gluten, milk]
   alike: true
   pieceG: 150
+  byWeight: true
   safety: cook
   en: smoked sausage/smoked sausages > sausage/sausages | kielbasa, Polish sausage, andouille sausage, kransky, smoked pork sausage
   es: salchicha ahumada/salchichas ahumadas f > salchicha/salchichas f | longaniza ahumada, salchicha polaca
@@ -268,6 +270,7 @@ calabresa:
   is: smoked-sausage
   contains: [meat]
   pieceG: 200
+  byWeight: true
   safety: cook
   sold: [BR, PT]
   en: calabresa sausage/calabresa sausages > sausage/sausages | calabresa, linguica
@@ -280,6 +283,7 @@ paio:
   is: smoked-sausage
   contains: [meat]
   pieceG: 180
+  byWeight: true
   safety: cook
   sold: [BR, PT]
   en: paio sausage/paio sausages > sausage/sausages | paio
@@ -309,6 +313,7 @@ chorizo:
   contains: [meat]
   maybe: [milk, gluten]
   pieceG: 200
+  byWeight: true
   en: chorizo/chorizos | Spanish chorizo, cured chorizo, chorizo sausage, chorizo ring, chourico
   es: chorizo/chorizos m | chorizo curado, chorizo ibérico, chorizo dulce, chorizo picante, chorizo de sarta, chorizo asturiano
   es-CO: chorizo español/chorizos españoles m > chorizo m
@@ -324,6 +329,7 @@ portuguese-chorizo:
   contains: [meat]
   maybe: [milk, gluten]
   pieceG: 200
+  byWeight: true
   sold: [BR]
   en: Portuguese chorizo/Portuguese chorizos > chorizo/chorizos
   es: chorizo portugués/chorizos portugueses m > chorizo/chorizos m
@@ -336,6 +342,7 @@ fresh-chorizo:
   contains: [meat]
   maybe: [gluten]
   pieceG: 90
+  byWeight: true
   safety: done
   en: cooking chorizo > chorizo | fresh chorizo, raw chorizo
   en-US: Mexican chorizo > chorizo
@@ -349,6 +356,7 @@ criollo-sausage:
   is: sausage
   contains: [meat]
   pieceG: 110
+  byWeight: true
   safety: done
   en: Argentine sausage/Argentine sausages > sausage/sausages | Argentine chorizo
   es: chorizo criollo/chorizos criollos m > chorizo/chorizos m | chorizo parrillero
@@ -362,6 +370,7 @@ black-pudding:
   contains: [meat]
   maybe: [gluten, milk]
   pieceG: 150
+  byWeight: true
   safety: cook
   en: black pudding | morcilla, boudin noir
   en-US: blood sausage/blood sausages
@@ -377,6 +386,7 @@ boudin-blanc:
   contains: [meat, milk, egg]
   maybe: [gluten]
   pieceG: 120
+  byWeight: true
   safety: cook
   sold: [FR, BE]
   en: boudin blanc/boudins blancs
@@ -399,6 +409,7 @@ weisswurst:
 alheira:
   contains: [meat, gluten]
   pieceG: 180
+  byWeight: true
   safety: done
   sold: [PT, BR]
   en: alheira/alheiras
@@ -410,6 +421,7 @@ alheira:
 farinheira:
   contains: [meat, gluten]
   pieceG: 180
+  byWeight: true
   safety: cook
   sold: [PT]
   en: farinheira/farinheiras
@@ -497,6 +509,7 @@ bologna:
 leberkaese:
   contains: [meat]
   pieceG: 120
+  byWeight: true
   sold: [DE, AT, CH]
   en: leberkäse | Bavarian meatloaf
   es: leberkäse m
@@ -605,6 +618,7 @@ foie-gras:
 duck-confit:
   contains: [meat]
   pieceG: 200
+  byWeight: true
   en: confit duck leg/confit duck legs > duck | duck confit, confit duck
   es: confit de pato/confits de pato m > pato m | pato confitado
   pt: coxa de pato confitada/coxas de pato confitadas f > pato m | confit de pato
@@ -662,6 +676,7 @@ lardo:
 andouillette:
   contains: [meat]
   pieceG: 150
+  byWeight: true
   safety: done
   sold: [FR, BE]
   en: andouillette/andouillettes

@@ -380,6 +380,7 @@ eel:
 salmon:
   contains: [fish]
   pieceG: 140
+  byWeight: true
   safety: cook
   en: salmon fillet/salmon fillets > salmon | salmon, salmon steak, side of salmon, wild salmon, sockeye salmon, Atlantic salmon, salmon fillets skin on, skin-on salmon fillets
   es: lomo de salmón/lomos de salmón m > salmón m | salmón, rodajas de salmón, suprema de salmón
@@ -394,6 +395,7 @@ trout-fillet:
   is: salmon
   contains: [fish]
   pieceG: 130
+  byWeight: true
   safety: cook
   en: trout fillet/trout fillets > trout | sea trout, steelhead, ocean trout, salmon trout, Arctic char
   es: filete de trucha/filetes de trucha m > trucha f | trucha asalmonada
@@ -415,6 +417,7 @@ trout:
 tuna-steak:
   contains: [fish]
   pieceG: 160
+  byWeight: true
   safety: cook
   en: tuna steak/tuna steaks > tuna | fresh tuna, ahi tuna, tuna loin, yellowfin tuna, tuna fillet
   es: filete de atún/filetes de atún m > atún m | atún fresco, lomo de atún, atún rojo, bonito fresco

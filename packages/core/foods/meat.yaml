@@ -93,6 +93,7 @@ chicken-breast:
   is: boneless-chicken
   contains: [meat]
   pieceG: 180
+  byWeight: true
   safety: done
   en: chicken breast/chicken breasts > chicken | chicken fillet, chicken breast fillet, boneless chicken breast, skinless chicken breast, boneless skinless chicken breast, chicken tenders, chicken tenderloins, chicken cutlets, chicken mini fillets, chicken escalope
   es: pechuga de pollo/pechugas de pollo f > pollo m | pechuga, filete de pollo, filetes de pollo, filetes de pechuga de pollo, solomillos de pollo, suprema de pollo, milanesa de pollo, pechuga de pollo sin hueso
@@ -288,6 +289,7 @@ duck:
 duck-breast:
   contains: [meat]
   pieceG: 300
+  byWeight: true
   safety: done
   en: duck breast/duck breasts > duck | duck fillet
   es: magret de pato/magrets de pato m > pato m | pechuga de pato, magret
@@ -597,6 +599,7 @@ beef-steak:
   contains: [meat]
   alike: true
   pieceG: 220
+  byWeight: true
   safety: cook
   en: beef steak/beef steaks > beef | steak, frying steak, beef strips, stir-fry beef
   es: filete de ternera/filetes de ternera m > ternera f | bistec de ternera, bistec, tiras de ternera, carne para asar
@@ -614,6 +617,7 @@ sirloin-steak:
   is: beef-steak
   contains: [meat]
   pieceG: 230
+  byWeight: true
   safety: cook
   en: sirloin steak/sirloin steaks > steak/steaks | sirloin, striploin
   en-US: strip steak/strip steaks > steak/steaks | New York strip
@@ -631,6 +635,7 @@ ribeye-steak:
   is: beef-steak
   contains: [meat]
   pieceG: 280
+  byWeight: true
   safety: cook
   en: ribeye steak/ribeye steaks > steak/steaks | ribeye, rib eye, rib eye steak
   en-AU: scotch fillet/scotch fillets > steak/steaks
@@ -647,6 +652,7 @@ rump-steak:
   is: beef-steak
   contains: [meat]
   pieceG: 220
+  byWeight: true
   safety: cook
   en: rump steak/rump steaks > steak/steaks | rump
   en-US: top sirloin steak/top sirloin steaks > steak/steaks | top sirloin, sirloin steak, sirloin
@@ -1105,6 +1111,7 @@ lamb-fillet:
   contains: [meat]
   safety: cook
   pieceG: 250
+  byWeight: true
   en: lamb loin fillet/lamb loin fillets > lamb | lamb fillet, lamb loin, lamb steak
   en-AU: lamb backstrap/lamb backstraps > lamb
   es: lomo de cordero/lomos de cordero m > cordero m

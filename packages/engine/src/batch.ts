@@ -17,3 +17,15 @@ export function batchOf({ formula, choices }: Plan, servings: number): number {
   // Rounding up early, because a little too much is better than a guest going short.
   return Math.max(1, Math.ceil(eggs * batch - 0.25)) / eggs;
 }
+
+// A bird or joint much larger than the written one is not sold, or does not fit the oven.
+const LARGEST_JOINT = 1.6;
+
+/** How many joints a batch takes, and the size of each against the written one. */
+export function jointsOf({ formula }: Plan, batch: number): { count: number; size: number } {
+  const joint = formula.items.find(({ role }) => role === "core");
+  // What is counted, such as whole fish, grows in number, and its list says how many.
+  if (!joint?.unit || !formula.steps.some(({ bySize }) => bySize)) return { count: 1, size: 1 };
+  const count = Math.ceil(batch / LARGEST_JOINT);
+  return { count, size: batch / count };
+}

@@ -51,15 +51,11 @@ export function createGenerator(cookbook: Cookbook): Generator {
 
   /** Titles that a tap would find. Each names any diet that the filters don't already apply. */
   function suggestions(situation: Situation, name: string, request: GenerateRequest): string[] {
-    const { language, maxMinutes } = request;
-    const { rest } = takeLabels(lexicon, wordsOf(name), language);
+    const { rest } = takeLabels(lexicon, wordsOf(name), request.language);
     const diets = situation.diets.filter((diet) => !request.diet[diet]);
-    return suggest(
-      { ...situation, pantry: EMPTY_PANTRY },
-      rest.join(" "),
-      language,
-      maxMinutes,
-    ).map((plan) => writeTitle({ ...situation, diets }, plan, request));
+    return suggest({ ...situation, pantry: EMPTY_PANTRY }, rest.join(" "), request).map((plan) =>
+      writeTitle({ ...situation, diets }, plan, request),
+    );
   }
 
   function byIngredients(entries: string[], request: GenerateRequest): Answer {

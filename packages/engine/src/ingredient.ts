@@ -1,48 +1,24 @@
 import {
-  type Diet,
-  dependsOnBrand,
   type Food,
-  fits,
   fold,
   forLocale,
   formOf,
   type Gender,
-  isLarge,
   type Language,
   type Locale,
   localeOf,
-  type Noun,
   nameOf,
   type Place,
-  type Product,
   type RecipeIngredient,
-  type Substitution,
   takesPlural,
   unitName,
 } from "@finder/core";
 import type { Kitchen } from "./kitchen";
 import { type Amount, measure, weight } from "./measure";
-import { type Choice, isSoldIn, type Situation } from "./planning/choose";
-import { adjectiveEnding } from "./text/german";
-import { PHRASES } from "./text/phrases";
+import type { Choice, Situation } from "./planning/choose";
+import { isSeveral } from "./plural";
+import { about, brandNote, productName } from "./product";
 import { type Scope, writePhrase } from "./text/sentence";
-import { termOf } from "./text/term";
-
-const WEIGHTS = ["g", "kg", "oz", "lb"];
-const MEASURES = ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"];
-
-/** "2 onions" and "600 g potatoes", but "1 onion" and "600 g pumpkin". */
-export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
-  const { pieceG = 0 } = food;
-  if (quantity === null) return !isLarge(food);
-  if (unit === null || (["sheet", "leaf"].includes(unit) && pieceG < 60)) return quantity > 1;
-  if (!WEIGHTS.includes(unit)) return MEASURES.includes(unit) && pieceG < 60;
-  // "200 g of baguette", "of chorizo" or "of chicken breast", though they come in pieces.
-  if (food.group === "breads" && pieceG >= 50) return false;
-  const isSoldByWeight =
-    food.group === "charcuterie" || /breast$|fillet$|(?<!thin-beef-)steak$|^salmon$/.test(food.id);
-  return !isLarge(food) && !(isSoldByWeight && pieceG > 100);
-}
 
 // A note agrees with these units, not with the food: "2 dientes de ajo, picados".
 const PIECE_GENDERS: Record<string, Partial<Record<Language, Gender>>> = {
@@ -50,66 +26,6 @@ const PIECE_GENDERS: Record<string, Partial<Record<Language, Gender>>> = {
   stalk: { es: "m", pt: "m", fr: "f", it: "m" },
   leaf: { es: "f", pt: "f", fr: "f", it: "f" },
 };
-
-/** A scope in which `{x}` is one noun. */
-const about = (noun: Noun, plural: boolean, scope: Scope): Scope => ({
-  ...scope,
-  foods: () => [{ name: { full: noun, short: noun, aliases: [] }, plural }],
-});
-
-const labelsOf = (diets: readonly Diet[], scope: Scope): string[] =>
-  diets.map((diet) => writePhrase(PHRASES[scope.place.language].label[diet], scope) ?? "");
-
-/** A product's name with its labels: "glutenfreies Mehl", "leche sin lactosa". */
-function productName({ food, labels }: Product, plural: boolean, scope: Scope): string {
-  const { language } = scope.place;
-  const noun = nameOf(food, localeOf(scope.place)).full;
-  const term = termOf(noun, plural);
-  if (labels.length === 0) return term.text;
-  const words = labelsOf(labels, about(noun, plural, scope));
-  if (language === "en") return [...words, term.text].join(" ");
-  if (language !== "de") return [term.text, ...words].join(" ");
-  const ending = adjectiveEnding(term, "nominative", false);
-  return [...words.map((word) => word + ending), term.text].join(" ");
-}
-
-/** Says which kind to buy, where a diet depends on the brand. `{x}` in the scope is the product. */
-function brandNote(product: Product, diets: readonly Diet[], subject: Scope): string | null {
-  const uncertain = diets.filter(
-    (diet) => dependsOnBrand(product, diet) && !(diet === "vegetarian" && diets.includes("vegan")),
-  );
-  if (uncertain.length === 0) return null;
-  const labels = labelsOf(uncertain, subject).join(", ");
-  return writePhrase(PHRASES[subject.place.language].brand.replace("%", labels), subject) ?? null;
-}
-
-/** Another food that the item allows, to offer in place of the chosen one. */
-export function writeSubstitution(
-  { kitchen, diets, country }: Situation,
-  choice: Choice,
-  chosen: readonly Choice[],
-  scope: Scope,
-): Substitution | undefined {
-  if (choice.item.foods.length < 2) return undefined;
-  const other = choice.item.foods
-    .map((id): Product => ({ food: kitchen.food(id), labels: [] }))
-    .find(
-      (product) =>
-        chosen.every((it) => it.product.food !== product.food) &&
-        !kitchen.lineage(choice.product.food.id).includes(product.food) &&
-        fits(product, diets) &&
-        isSoldIn(product.food, country),
-    );
-  if (!other) return undefined;
-  const several = (product: Product): boolean =>
-    isSeveral(measure({ ...choice, product }, 1, ""), product.food);
-  const subject = about(nameOf(other.food, localeOf(scope.place)).full, several(other), scope);
-  return {
-    from: productName(choice.product, several(choice.product), scope),
-    to: productName(other, several(other), scope),
-    note: brandNote(other, diets, subject),
-  };
-}
 
 // Units that a food may have in its own name.
 const SHAPES = ["leaf", "sheet", "slice", "rasher", "stalk"];

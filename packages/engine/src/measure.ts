@@ -5,10 +5,17 @@ export type Amount = { quantity: number | null; unit: string | null };
 
 const ML_PER = { tsp: 5, tbsp: 15, floz: 29.6, cup: 240 };
 const G_PER_OZ = 28.35;
+const G_PER: Record<string, number> = { g: 1, kg: 1000, oz: G_PER_OZ, lb: 16 * G_PER_OZ };
 // Grams in a cup of what is spooned in small amounts, such as yeast and chopped herbs.
 const SPOONED_CUP_G: Record<string, number> = { baking: 150, spices: 120, herbs: 50 };
 const COLD_CUTS = ["charcuterie", "cheeses"];
 const PRODUCE = ["vegetables", "fruit"];
+
+/** An amount's weight, if it is one. */
+export function gramsOf({ quantity, unit }: Amount): number | undefined {
+  const each = G_PER[unit ?? ""];
+  return each && quantity ? quantity * each : undefined;
+}
 
 const toStep = (value: number, step: number): number =>
   twoFigures(Math.max(step, Math.round(value / step) * step));

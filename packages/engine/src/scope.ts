@@ -1,9 +1,9 @@
 import { type FoodName, fits, formOf, localeOf, memo, nameOf, type Place } from "@finder/core";
 import type { Formula } from "./cookbook";
-import { isSeveral } from "./ingredient";
 import { measure } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { chosenFor, type Plan } from "./planning/plan";
+import { isSeveral } from "./plural";
 import type { Mentioned, Scope } from "./text/sentence";
 
 /** Every key that a formula's sentences can use for its own foods. */

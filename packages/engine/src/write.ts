@@ -11,22 +11,23 @@ import {
 } from "@finder/core";
 import { batchOf } from "./batch";
 import type { Step, Text } from "./cookbook";
-import { writeIngredient, writeSubstitution } from "./ingredient";
+import { writeIngredient } from "./ingredient";
 import type { Choice, Situation } from "./planning/choose";
-import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
-import { inFull, mention, scopeOf, withAnyFood } from "./scope";
+import { forFormula, type Plan, sourceRefOf, stepsOf } from "./planning/plan";
+import { minutesOf, type Range, timesOf } from "./planning/timing";
+import { scopeOf, withAnyFood } from "./scope";
+import { writeSubstitution } from "./substitution";
 import { textOf } from "./text/layers";
-import { PHRASES } from "./text/phrases";
 import { type Scope, writeSentence } from "./text/sentence";
+import { addedTips } from "./tips";
 import { writeTitle } from "./title";
 
-const MOST_EXTRAS = 3;
 const MOST_SUBSTITUTIONS = 4;
 
 function writeStep(
   { kitchen }: Situation,
-  plan: Plan,
   step: Step,
+  times: Range[],
   text: Text,
   scope: Scope,
 ): string {
@@ -37,7 +38,7 @@ function writeStep(
     writeSentence(template, {
       ...scope,
       foods: (key) => scope.foods(key === "x" ? (step.subject ?? key) : key),
-      times: step.times.map((time) => rangeOf(time, plan.choices)),
+      times,
       temps: step.temps,
     });
   if (sentence === undefined) throw new Error(`step "${step.id}" names a food that is left out`);
@@ -52,24 +53,6 @@ function flagsOf({ diets }: Situation, { choices }: Plan): DietFlags {
         !breaks(product, diet) && (diets.includes(diet) || !dependsOnBrand(product, diet)),
     );
   return Object.fromEntries(DIETS.map((diet) => [diet, holds(diet)])) as DietFlags;
-}
-
-function addedTips(plan: Plan, text: Text, scope: Scope, servings: number): string[] {
-  const phrases = PHRASES[scope.place.language];
-  const makes = Math.round(scope.batch * plan.formula.serves);
-  const extras = plan.extras
-    .slice(0, MOST_EXTRAS)
-    .map((choice) => inFull(mention(plan.formula, choice, scope.place, 1)));
-  // A larger joint or another tin changes the time in the oven, and times are never scaled.
-  const hasPan = (): boolean => Object.values(text.steps).some((step) => step.includes("{pan "));
-  const timeMayChange =
-    plan.formula.steps.some(({ temps }) => temps.length > 0) &&
-    (scope.batch > 1.4 || (scope.batch < 0.7 && hasPan()));
-  return [
-    makes >= servings * 1.3 && phrases.smallestBatch.replace("%", String(makes)),
-    timeMayChange && phrases.otherTime,
-    writeSentence(phrases.extras, { ...scope, foods: () => extras }),
-  ].flatMap((tip) => tip || []);
 }
 
 const ORDER = { core: 0, main: 1, minor: 2, optional: 2 };
@@ -101,11 +84,13 @@ export function writeRecipe(
   const recipe: RecipeContent = {
     title: writeTitle(situation, plan, place),
     baseServings: servings,
-    totalMinutes: minutesOf(plan),
+    totalMinutes: minutesOf(plan, servings),
     difficulty: plan.formula.difficulty,
     ingredients: listed(plan).map((choice) => writeIngredient(situation, choice, scope)),
-    steps: stepsOf(plan).flatMap((step) => writeStep(situation, plan, step, text, scope) || []),
-    tips: [...sentences(text.tips), ...addedTips(plan, text, scope, servings)],
+    steps: stepsOf(plan).flatMap(
+      (step) => writeStep(situation, step, timesOf(plan, step, servings), text, scope) || [],
+    ),
+    tips: [...sentences(text.tips), ...addedTips(plan, scope, servings)],
     substitutions: plan.choices
       .flatMap((choice) => writeSubstitution(situation, choice, plan.choices, scope) ?? [])
       .slice(0, MOST_SUBSTITUTIONS),

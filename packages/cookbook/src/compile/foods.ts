@@ -17,6 +17,7 @@ const foodSchema = z.strictObject({
   alike: z.boolean().optional(),
   covers: z.array(idSchema).optional(),
   pieceG: z.number().positive().optional(),
+  byWeight: z.boolean().optional(),
   cupG: z.number().positive().optional(),
   safety: z.enum(["done", "boil", "cook"]).optional(),
   sold: z.array(countrySchema).optional(),

@@ -17,6 +17,7 @@ export type Food = {
   alike?: boolean;
   covers?: string[];
   pieceG?: number;
+  byWeight?: boolean;
   cupG?: number;
   safety?: "done" | "boil" | "cook";
   sold?: string[];

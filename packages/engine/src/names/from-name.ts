@@ -12,12 +12,16 @@ import type { Formula } from "../cookbook";
 import type { Kitchen } from "../kitchen";
 import type { Outcome } from "../planning/from-pantry";
 import { stockPantry } from "../planning/pantry";
-import { minutesOf, type Plan, sourceRefOf } from "../planning/plan";
+import { type Plan, sourceRefOf } from "../planning/plan";
+import { minutesOf } from "../planning/timing";
 import { createDishIndex } from "./dish-index";
 import { echoes, type Option, optionsFor } from "./options";
 import { type Reading, readName } from "./read-name";
 
-type Request = Pick<GenerateRequest, "language" | "country" | "maxMinutes" | "exclude">;
+type Request = Pick<
+  GenerateRequest,
+  "language" | "country" | "maxMinutes" | "servings" | "exclude"
+>;
 
 /** Different dishes first, which a general name has; then the variants of a named one. */
 function deal(ranked: Option[]): Plan[] {
@@ -63,7 +67,7 @@ export function createNamePlanner(kitchen: Kitchen) {
   }
 
   return (dishName: string, diets: readonly Diet[], request: Request): Outcome => {
-    const { country, maxMinutes, exclude } = request;
+    const { country, maxMinutes, servings, exclude } = request;
     const words = wordsOf(dishName);
     // A diet label is a filter, unless it is part of a title.
     const isTitle = indexFor(request.language).spelt.has(words.join(" "));
@@ -76,7 +80,9 @@ export function createNamePlanner(kitchen: Kitchen) {
         if (known) return { plans: [], reason: "diet" };
         continue;
       }
-      const inTime = suitable.filter(({ plan }) => minutesOf(plan) <= (maxMinutes ?? Infinity));
+      const inTime = suitable.filter(
+        ({ plan }) => minutesOf(plan, servings) <= (maxMinutes ?? Infinity),
+      );
       if (inTime.length === 0) return { plans: [], reason: "time" };
       const fresh = inTime.filter(({ plan }) => !exclude.includes(sourceRefOf(plan)));
       return { plans: deal(fresh.length > 0 ? fresh : inTime) };

@@ -1,8 +1,9 @@
-import { append, fold, type Language, memo, similarity } from "@finder/core";
+import { append, fold, type GenerateRequest, type Language, memo, similarity } from "@finder/core";
 import type { Formula } from "../cookbook";
 import type { Kitchen } from "../kitchen";
 import type { Situation } from "../planning/choose";
-import { minutesOf, type Plan, planItems } from "../planning/plan";
+import { type Plan, planItems } from "../planning/plan";
+import { minutesOf } from "../planning/timing";
 
 const MOST_SUGGESTIONS = 3;
 const SHORTEST_WORD = 4;
@@ -10,8 +11,8 @@ const SHORTEST_WORD = 4;
 /** Finds dishes that would work: those spelt like the name, else their kin, else local classics. */
 export function createSuggester({ cookbook, closeness }: Kitchen) {
   const dishes = cookbook.recipes.filter(({ kind }) => kind === "dish");
-  const shortest = new Map(
-    dishes.map((formula) => [formula, minutesOf({ formula, choices: [], extras: [] })]),
+  const minutesFor = memo((servings: number) =>
+    memo((formula: Formula) => minutesOf({ formula, choices: [], extras: [] }, servings)),
   );
   /** Titles by the first letters of each of their words. */
   const titles = memo((language: Language) => {
@@ -57,12 +58,11 @@ export function createSuggester({ cookbook, closeness }: Kitchen) {
   return (
     situation: Situation,
     name: string,
-    language: Language,
-    maxMinutes: number | null,
+    { language, maxMinutes, servings }: GenerateRequest,
   ): Plan[] => {
     const plans: Plan[] = [];
     for (const formula of ideas(name, language, situation.country)) {
-      if ((shortest.get(formula) ?? 0) > (maxMinutes ?? Infinity)) continue;
+      if (maxMinutes !== null && minutesFor(servings)(formula) > maxMinutes) continue;
       if (plans.some((plan) => plan.formula.dish === formula.dish)) continue;
       const plan = planItems(situation, formula, true);
       if (plan && plans.push(plan) === MOST_SUGGESTIONS) break;

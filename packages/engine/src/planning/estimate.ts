@@ -2,8 +2,8 @@ import { append, memo } from "@finder/core";
 import type { Formula, Item } from "../cookbook";
 import type { Kitchen } from "../kitchen";
 import type { Situation } from "./choose";
-import { minutesOf } from "./plan";
 import { type Candidate, localness, scoreOf, WEIGHT } from "./rank";
+import { minutesOf } from "./timing";
 
 /** An item or a slot, reduced to what a count needs. */
 type Part = {

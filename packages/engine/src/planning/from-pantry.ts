@@ -10,7 +10,7 @@ import { planTechnique } from "./techniques";
 
 export type Outcome = { plans: Plan[]; reason?: EmptyReason };
 
-type Limits = Pick<GenerateRequest, "maxMinutes" | "exclude">;
+type Limits = Pick<GenerateRequest, "maxMinutes" | "servings" | "exclude">;
 
 // The most that a card may lack, and the most as a last resort.
 const FEW_MISSING = 3;
@@ -19,14 +19,14 @@ const MANY_MISSING = 6;
 export function createPantryPlanner(kitchen: Kitchen) {
   const estimate = createEstimator(kitchen);
 
-  function find(situation: Situation, { maxMinutes, exclude }: Limits): Plan[] {
+  function find(situation: Situation, { maxMinutes, servings, exclude }: Limits): Plan[] {
     const inTime = ({ minutes }: Candidate): boolean => minutes <= (maxMinutes ?? Infinity);
     const planOut = (formula: Formula): Candidate[] => {
       const plans =
         formula.kind === "technique"
           ? planTechnique(situation, formula, { maxMinutes, shopping: false })
           : [planItems(situation, formula) ?? []].flat();
-      return plans.map((plan) => assess(situation, plan)).filter(inTime);
+      return plans.map((plan) => assess(situation, plan, servings)).filter(inTime);
     };
     const entries = situation.pantry.entries.size;
     const near = estimate(situation, FEW_MISSING).filter(inTime);
@@ -46,7 +46,7 @@ export function createPantryPlanner(kitchen: Kitchen) {
   return (situation: Situation, limits: Limits): Outcome => {
     const plans = find(situation, limits);
     if (plans.length > 0) return { plans };
-    const unlimited = { maxMinutes: null, exclude: [] };
+    const unlimited = { ...limits, maxMinutes: null, exclude: [] };
     if (limits.maxMinutes !== null && find(situation, unlimited).length > 0) {
       return { plans, reason: "time" };
     }

@@ -1,4 +1,4 @@
-import type { Duration, Formula, Step } from "../cookbook";
+import type { Formula, Step } from "../cookbook";
 import { type Choice, chooseHeld, chooseToBuy, type Situation } from "./choose";
 
 /** A formula with every food decided: what is ranked, and then written out. */
@@ -55,28 +55,6 @@ export const isChosen = (choices: readonly Choice[], key: string): boolean =>
 
 export const stepsOf = ({ formula, choices }: Plan): Step[] =>
   formula.steps.filter(({ onlyWith }) => onlyWith?.some((key) => isChosen(choices, key)) ?? true);
-
-export function rangeOf(duration: Duration, choices: readonly Choice[]): [number, number] {
-  if (typeof duration !== "string") return duration;
-  const slowest = Math.max(0, ...chosenFor(choices, duration).map(({ item }) => item.minutes ?? 0));
-  return [slowest, slowest];
-}
-
-const MINUTES_PER_FILLER = 1.5;
-
-/** All elapsed time, rounded up to five minutes. */
-export function minutesOf(plan: Plan): number {
-  const cut = plan.choices.filter(({ slot, item }) => slot && item.preps.length > 0).length;
-  let total = plan.formula.prepMinutes + cut * MINUTES_PER_FILLER;
-  let slack = 0;
-  for (const step of stepsOf(plan)) {
-    const minutes = step.times.reduce((sum, time) => sum + rangeOf(time, plan.choices)[1], 0);
-    const overlap = step.during ? Math.min(slack, minutes) : 0;
-    total += minutes - overlap;
-    slack = step.during ? slack - overlap : minutes;
-  }
-  return Math.max(5, Math.ceil(total / 5) * 5);
-}
 
 /** Names the dish or technique and its variant, the same in every language. */
 export function sourceRefOf({ formula, choices, palette }: Plan): string {

@@ -1,7 +1,8 @@
 import type { Formula, Role } from "../cookbook";
 import { isSoldIn, type Situation } from "./choose";
 import type { Pantry } from "./pantry";
-import { isMissing, minutesOf, type Plan } from "./plan";
+import { isMissing, type Plan } from "./plan";
+import { minutesOf } from "./timing";
 
 export const WEIGHT: Record<Role, number> = { core: 3, main: 2, minor: 0.5, optional: 0.5 };
 
@@ -69,7 +70,11 @@ export function localness(formula: Formula, closeness: number, inLocalStyle: boo
   return Math.max(inLocalStyle ? 0.9 : 0, formula.home.length > 0 ? 0.8 * closeness : 0.3);
 }
 
-export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Candidate {
+export function assess(
+  { kitchen, pantry, country }: Situation,
+  plan: Plan,
+  servings: number,
+): Candidate {
   const { formula, palette } = plan;
   const cuisine = kitchen.cuisineOf(country);
   const inLocalStyle = palette !== undefined && palette === cuisine?.palette;
@@ -83,7 +88,7 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     hardToGet: 0,
     anchored: false,
     local: localness(formula, kitchen.closeness(formula.home, country), inLocalStyle),
-    minutes: minutesOf(plan),
+    minutes: minutesOf(plan, servings),
     score: 0,
     plan,
   };

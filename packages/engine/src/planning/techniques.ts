@@ -1,6 +1,7 @@
 import type { Formula, Item, Slot } from "../cookbook";
 import { type Choice, chooseHeld, chooseToBuy, isSoldIn, type Situation } from "./choose";
-import { isChosen, isNamed, isShopping, minutesOf, type Plan, planItems } from "./plan";
+import { isChosen, isNamed, isShopping, type Plan, planItems } from "./plan";
+import { minutesOf } from "./timing";
 
 // A pantry with several meats gives a candidate for each, up to this many.
 const MOST_LEADS = 3;

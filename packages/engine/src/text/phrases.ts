@@ -11,6 +11,9 @@ type Phrases = {
   /** `%` stands for the servings of the smallest batch. */
   smallestBatch: string;
   otherTime: string;
+  /** `%` stands for the number of joints. */
+  joints: string;
+  crowdedPan: string;
 };
 
 /** The few sentences that the generator adds by itself. */
@@ -32,6 +35,10 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "Even better with {x}, if you have some.",
     smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
     otherTime: "The time can change with the size of the batch, so go by how it looks and feels.",
+    joints:
+      "For this many servings, cook % pieces of about the same weight. The times given are for that size.",
+    crowdedPan:
+      "This amount may not fit in one pan. Use two, or cook in batches and allow extra time.",
   },
   es: {
     label: {
@@ -50,6 +57,10 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "Queda aún mejor con {x}, si tienes.",
     smallestBatch: "Es la cantidad mínima con la que sale bien. Rinde unas % porciones.",
     otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
+    joints:
+      "Para tantas personas, usa % piezas de peso parecido. Los tiempos están calculados para ese tamaño.",
+    crowdedPan:
+      "Esta cantidad quizá no quepa en una sola sartén: usa dos o cocina por tandas y calcula algo más de tiempo.",
   },
   fr: {
     label: {
@@ -68,6 +79,10 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
     smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
     otherTime: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
+    joints:
+      "Pour autant de convives, prenez % pièces de même poids : les temps indiqués valent pour cette taille.",
+    crowdedPan:
+      "Cette quantité risque de ne pas tenir dans une seule poêle : prenez-en deux, ou procédez en plusieurs fois.",
   },
   pt: {
     label: {
@@ -86,6 +101,10 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "Fica ainda melhor com {x}, se tiver.",
     smallestBatch: "Esta é a menor quantidade que funciona bem. Rende cerca de % porções.",
     otherTime: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
+    joints:
+      "Para tantas pessoas, use % peças de peso parecido. Os tempos indicados valem para esse tamanho.",
+    crowdedPan:
+      "Esta quantidade pode não caber em uma só frigideira: use duas ou cozinhe em várias vezes.",
   },
   de: {
     label: {
@@ -104,6 +123,10 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
     smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
     otherTime: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
+    joints:
+      "Für so viele Portionen % etwa gleich schwere Stücke nehmen. Die Garzeiten gelten für diese Größe.",
+    crowdedPan:
+      "Diese Menge passt kaum in eine Pfanne. Am besten zwei Pfannen nehmen oder portionsweise braten.",
   },
   it: {
     label: {
@@ -122,5 +145,9 @@ export const PHRASES: Record<Language, Phrases> = {
     extras: "Viene ancora meglio con {x}, se ne avete.",
     smallestBatch: "È la dose minima per una buona riuscita. Basta per circa % porzioni.",
     otherTime: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
+    joints:
+      "Per tante persone usate % pezzi di peso simile: i tempi indicati valgono per quella grandezza.",
+    crowdedPan:
+      "Questa dose potrebbe non stare in una sola padella: usatene due, oppure cuocete in più riprese.",
   },
 };

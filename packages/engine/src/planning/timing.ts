@@ -1,0 +1,44 @@
+import { batchOf, jointsOf } from "../batch";
+import type { Duration, Step } from "../cookbook";
+import type { Choice } from "./choose";
+import { chosenFor, type Plan, stepsOf } from "./plan";
+
+export type Range = [number, number];
+
+const MINUTES_PER_FILLER = 1.5;
+const ROASTING_CELSIUS = 160;
+
+function rangeOf(duration: Duration, choices: readonly Choice[]): Range {
+  if (typeof duration !== "string") return duration;
+  const slowest = Math.max(0, ...chosenFor(choices, duration).map(({ item }) => item.minutes ?? 0));
+  return [slowest, slowest];
+}
+
+/** A step's times. A joint's longest follows its size; all others are the same for any batch. */
+export function timesOf(plan: Plan, step: Step, servings: number): Range[] {
+  const times = step.times.map((time) => rangeOf(time, plan.choices));
+  const size = step.bySize ? jointsOf(plan, batchOf(plan, servings)).size : 1;
+  if (size === 1) return times;
+  // Roasting goes by the square of the thickness. Slow cooking mostly waits for meat to soften.
+  const isRoast = step.temps.some((celsius) => celsius >= ROASTING_CELSIUS);
+  const factor = size ** (isRoast ? 2 / 3 : 1 / 3);
+  const longest = Math.max(...times.map(([, to]) => to));
+  const dial = longest * factor >= 90 ? 15 : 5;
+  const scaled = (minutes: number): number =>
+    Math.max(1, Math.round((minutes * factor) / dial)) * dial;
+  return times.map(([from, to]) => (to === longest ? [scaled(from), scaled(to)] : [from, to]));
+}
+
+/** All elapsed time, rounded up to five minutes. */
+export function minutesOf(plan: Plan, servings = plan.formula.serves): number {
+  const cut = plan.choices.filter(({ slot, item }) => slot && item.preps.length > 0).length;
+  let total = plan.formula.prepMinutes + cut * MINUTES_PER_FILLER;
+  let slack = 0;
+  for (const step of stepsOf(plan)) {
+    const minutes = timesOf(plan, step, servings).reduce((sum, [, to]) => sum + to, 0);
+    const overlap = step.during ? Math.min(slack, minutes) : 0;
+    total += minutes - overlap;
+    slack = step.during ? slack - overlap : minutes;
+  }
+  return Math.max(5, Math.ceil(total / 5) * 5);
+}
