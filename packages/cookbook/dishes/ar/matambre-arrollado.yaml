@@ -15,7 +15,7 @@ items:
   oregano: 2 tsp, minor
   gelatine: 7 g, optional
   salt: 3 tsp
-steps: { roll: 15, simmer: 150, press: 45 + 8h }
+steps: { roll: 15, simmer: "150, by-size", press: 45 + 8h }
 en:
   title: "Matambre arrollado (stuffed rolled flank)"
   roll: "Butterfly {the beef} into a thin sheet. Cover with {the salt+oregano+garlic+parsley+gelatine}, then {the carrot+roasted}, and line up {the egg} at one end. Roll tightly and tie at intervals along its length."

@@ -12,46 +12,46 @@ items:
   filling: dulce-de-leche 800 g, core
   white: egg-white 3
   sugar: 200 g
-steps: { knead: 8, chill: 30, heat-oven: 190C, bake: 45, stack: 10, top: 15 }
+steps: { knead: 8, chill: 30, heat-oven: 190C, bake: 6-8 + 37, stack: 10, top: 15 }
 en:
   title: "Rogel (Argentine layer cake)"
   knead: "Knead {the flour+yolk+butter+water} to a smooth, firm dough."
-  bake: "Divide into eight and roll paper thin. Cut {pan 22} discs, prick all over and bake in batches for a few minutes each, until pale gold and crisp. Cool."
+  bake: "Divide the dough into eight pieces and roll each paper thin. Cut out {pan 22} discs, prick them all over and bake in batches on lined trays for {time}, until pale gold and crisp. Leave to cool."
   stack: "Stack the discs with {the filling} between them."
-  top: "Whisk {the white} with {the sugar} over simmering water until very hot, then whisk off the heat until stiff and cool. Pile on top in peaks."
-  tips: "Use the thick, baker's kind of filling, which does not run."
+  top: "Whisk {the white} with {the sugar} over simmering water until very hot, then whisk off the heat until the meringue is stiff and has cooled. Pile it on top of the cake in peaks."
+  tips: "Use the thick {filling} sold for baking, which does not run."
 es:
   title: "Rogel"
   knead: "Amasa {el flour+yolk+butter+water} hasta tener una masa lisa y firme."
-  bake: "Divide en ocho y estira muy fino. Corta discos de {pan 22}, pínchalos y hornea por tandas unos minutos, hasta que estén apenas dorados y crujientes. Deja enfriar."
+  bake: "Divide en ocho y estira muy fino. Corta discos de {pan 22}, pínchalos y hornea por tandas {time}, hasta que estén apenas dorados y crujientes. Deja enfriar."
   stack: "Apila los discos untando {el filling} entre ellos."
   top: "Bate {el white} con {el sugar} al baño maría hasta que la mezcla esté muy caliente, y luego fuera del fuego hasta que quede firme y fría. Cubre formando picos."
   tips: "Usa {el filling} de tipo repostero, que no se escurre."
 pt:
   title: "Rogel argentino"
   knead: "Sove {o flour+yolk+butter+water} até obter uma massa lisa e firme."
-  bake: "Divida em oito partes e estenda-as até ficarem bem finas. Corte discos de {pan 22}, fure e asse aos poucos, por alguns minutos, até ficarem dourados e crocantes. Deixe esfriar."
+  bake: "Divida em oito partes e estenda-as até ficarem bem finas. Corte discos de {pan 22}, fure e asse aos poucos, por {time}, até ficarem dourados e crocantes. Deixe esfriar."
   stack: "Empilhe os discos com {o filling} entre eles."
   top: "Bata {o white} com {o sugar} em banho-maria até ficar bem quente e, fora do fogo, até firmar e esfriar. Cubra formando picos."
   tips: "Use recheio bem firme, de confeitaria, que não escorre."
 fr:
   title: "Rogel (millefeuille argentin)"
   knead: "Pétrissez {le flour+yolk+butter+water} en une pâte lisse et ferme."
-  bake: "Divisez-la en huit pâtons et abaissez-les très finement. Taillez des disques de {pan 22}, piquez-les et cuisez-les quelques minutes par fournée, jusqu'à ce qu'ils soient blonds et secs. Laissez refroidir."
+  bake: "Divisez-la en huit pâtons et abaissez-les très finement. Taillez des disques de {pan 22}, piquez-les et cuisez-les {time} par fournée, jusqu'à ce qu'ils soient blonds et secs. Laissez refroidir."
   stack: "Empilez les disques en étalant {le filling} entre eux."
   top: "Fouettez {le white} avec {le sugar} au bain-marie jusqu'à ce que le mélange soit très chaud, puis hors du feu jusqu'à ce qu'il soit ferme et froid. Dressez cette meringue en pointes sur le gâteau."
   tips: "Choisissez une garniture épaisse, qui ne coule pas."
 de:
   title: "Rogel (argentinische Schichttorte)"
   knead: "{Den flour+yolk+butter+water} zu einem glatten, festen Teig kneten."
-  bake: "Den Teig achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je einige Minuten hell und knusprig backen. Auskühlen lassen."
+  bake: "Den Teig achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je {time} hell und knusprig backen. Auskühlen lassen."
   stack: "Die Böden mit {dem filling} bestreichen und stapeln."
   top: "{Den white} mit {dem sugar} über dem Wasserbad schlagen, bis die Masse sehr heiß ist. Vom Herd nehmen und weiterschlagen, bis sie steif und kalt ist. In Spitzen auf die Torte setzen."
   tips: "Für die Füllung die feste Konditorsorte nehmen, sie läuft nicht heraus."
 it:
   title: "Torta rogel"
   knead: "Impastate {il flour+yolk+butter+water} fino a ottenere un impasto liscio e sodo."
-  bake: "Dividetelo in otto parti e stendetele sottilissime. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli pochi alla volta per pochi minuti, finché sono biondi e croccanti. Fate raffreddare."
+  bake: "Dividetelo in otto parti e stendetele sottilissime. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli pochi alla volta per {time}, finché sono biondi e croccanti. Fate raffreddare."
   stack: "Impilate i dischi spalmando {il filling} tra l'uno e l'altro."
   top: "Montate {il white} con {il sugar} a bagnomaria finché il composto è molto caldo, poi fuori dal fuoco finché è sodo e freddo. Ricoprite la torta formando dei ciuffi."
   tips: "Usate una farcia densa, da pasticceria, che non cola."

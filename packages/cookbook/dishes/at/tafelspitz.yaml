@@ -18,7 +18,7 @@ items:
   apple: 2, peeled-grated
   kren: horseradish-root 40 g, grated-fine
   lemon: lemon-juice 1 tbsp, minor
-steps: { char: 5, simmer: 2h, veg: 45, relish: "5, during", carve: 5 }
+steps: { char: 5, simmer: "2h, by-size", veg: 45, relish: "5, during", carve: 5 }
 en:
   title: Tafelspitz
   aka: [Viennese boiled beef]

@@ -16,7 +16,7 @@ steps: { boil-until-tender: "18, of potato", stew: "18, during", mash: 3 }
 en:
   title: Stoemp
   aka: [Belgian mash]
-  stew: "Soften {the leek+carrot} in half of {the butter}. Add a splash of water, cover and cook gently until tender."
+  stew: "Meanwhile, soften {the leek+carrot} in half of {the butter} in a large pan. Add a splash of water, cover and cook gently until tender."
   mash: "Add {the potato}, {the milk} and the rest of {the butter} and mash roughly over a low heat. Season with {salt+pepper+nutmeg}."
   tips: "Leave it chunky: the vegetables should still show."
   serve: "With {sausage} or {bacon}."

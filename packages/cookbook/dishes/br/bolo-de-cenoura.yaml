@@ -20,7 +20,7 @@ en:
   mix: "Pour into a bowl, whisk in {the flour} just until combined, then fold in {the powder}."
   bake: "Bake in a greased {pan 20x30} tin for {time}, until a skewer comes out clean."
   top: "Leave to cool for {time}.[ Melt {the chocolate+cream} over a very low heat and spread over the top.]"
-  tips: "Weigh {the carrot}: too much makes the cake sink."
+  tips: "Weigh {the carrot}, as using too much makes the cake sink."
 es:
   title: Bizcocho de zanahoria brasileño
   aka: [pastel de zanahoria brasileño, torta de zanahoria brasileña]

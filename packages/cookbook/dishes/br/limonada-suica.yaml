@@ -14,7 +14,7 @@ steps: { trim: 3, blend: 2 }
 en:
   title: Brazilian lemonade
   trim: "Quarter {the lime}, unpeeled. Cut away the ends and the white core, which are bitter."
-  blend: "Pulse with {the water+sugar} for just a few seconds and strain.[ Stir in {the condensed}.] Pour over {the ice} and drink at once, since it turns bitter on standing."
+  blend: "Pulse the pieces in a blender with {the water+sugar} for just a few seconds, then strain.[ Stir in {the condensed}.] Pour over {the ice} and drink at once, since it turns bitter on standing."
 es:
   title: Limonada brasileña
   aka: [limonada suiza]

@@ -16,7 +16,7 @@ items:
 steps: { fry: 6, thicken: 10 }
 en:
   title: "Pirão"
-  fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. Moisten {the flour} with some of {the stock}, add the rest to the pan and bring to the boil."
+  fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. In a bowl, stir {the flour} to a paste with some of {the stock}. Pour the remaining {stock} into the pan and bring to the boil."
   thicken: "Whisk in the paste and stir over a low heat for {time}, until glossy and soft. Finish with {salt+cilantro}."
   tips: "It thickens as it cools, so leave it loose."
 es:

@@ -5,7 +5,7 @@ least: 16
 prep: 10
 aka: [Nanaimo bars, Nanaimo]
 items:
-  butter: 115 g, for-dough
+  butter: 115 g
   cocoa: 30 g
   sugar: 50 g, minor
   egg: 1, beaten
@@ -20,8 +20,8 @@ items:
 steps: { base: 4 + 20, fill: 6 + 30, top: 5, chill: 60 }
 en:
   title: Nanaimo bars
-  base: "Melt {the butter+cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press into a lined {pan 20x20} tin and chill for {time2}."
-  fill: "Beat {the soft+icing+custard+milk} until fluffy, spread over the base and chill for {time2}."
+  base: "For the base, melt the first measure of {butter} with {the cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press into a lined {pan 20x20} tin and chill for {time2}."
+  fill: "Beat the softened {soft} with {the icing+custard+milk} until fluffy, spread over the base and chill for {time2}."
   top: "Melt {the chocolate} with {the oil}, leave to cool until barely warm and spread quickly on top."
   tips: "Cut with a hot, dry knife, so that the top does not crack."
 es:

@@ -15,40 +15,42 @@ items:
   cheese: gruyere or parmesan 50 g, optional, grated
   apple: apple-sauce 300 g, optional
   oil: 1 tbsp
+  salt: to-taste
+  pepper: to-taste
 steps: { brown: 7, simmer: 15, boil-pasta: "15, of pasta, during", plate: 2 }
 en:
   title: "Swiss macaroni with meat sauce"
   brown: "Brown {the beef} in {the oil} over a high heat until no longer pink. Add {the onion+paste+paprika} and fry briefly."
-  simmer: "Add {the wine+stock} and simmer for {time}, until the sauce thickens a little."
-  plate: "Spoon over {the pasta}[ and sprinkle with {the cheese}].[ Serve {the apple} on the side.]"
+  simmer: "Add {the wine+stock} and simmer for {time}, until the sauce thickens a little. Season with {salt+pepper}."
+  plate: "Spoon the sauce over {the pasta}[ and sprinkle with {the cheese}].[ Serve {the apple} on the side.]"
   tips: "Let the meat brown before you stir, for a darker gravy."
 es:
   title: "Hörnli suizos con carne"
   brown: "Dora {el beef} en {el oil} a fuego fuerte, hasta que todo esté bien cocido. Añade {el onion+paste+paprika} y sofríe un momento."
-  simmer: "Vierte {el wine+stock} y cocina {time} a fuego suave, hasta que la salsa ligue."
+  simmer: "Vierte {el wine+stock} y cocina {time} a fuego suave, hasta que la salsa ligue. Sazona con {salt+pepper}."
   plate: "Sirve sobre {el pasta}[ y espolvorea con {el cheese}].[ Acompaña con {el apple}.]"
   tips: "Deja que la carne se dore antes de removerla: la salsa saldrá más oscura."
 pt:
   title: "Hörnli suíço com carne"
   brown: "Doure {o beef} {no oil} em fogo alto, até tudo ficar bem cozido. Junte {o onion+paste+paprika} e refogue um pouco."
-  simmer: "Regue com {o wine+stock} e cozinhe em fogo baixo por {time}, até o molho encorpar."
+  simmer: "Regue com {o wine+stock} e cozinhe em fogo baixo por {time}, até o molho encorpar. Tempere com {salt+pepper}."
   plate: "Sirva sobre {o pasta}[ e polvilhe com {o cheese}].[ Acompanhe com {o apple}.]"
   tips: "Deixe dourar antes de mexer: o molho fica mais escuro."
 fr:
   title: "Cornettes à la viande hachée"
   brown: "Saisissez {le beef} dans {le oil} à feu vif, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+paste+paprika} et faites revenir un instant."
-  simmer: "Mouillez avec {le wine+stock} et laissez mijoter {time}, jusqu'à ce que la sauce se lie."
+  simmer: "Mouillez avec {le wine+stock} et laissez mijoter {time}, jusqu'à ce que la sauce se lie. Assaisonnez avec {le salt+pepper}."
   plate: "Servez sur {le pasta}[ et parsemez {de cheese}].[ Présentez {le apple} à côté.]"
   tips: "Laissez brunir avant de remuer : la sauce sera plus corsée."
 de:
   title: "Ghackets mit Hörnli"
   brown: "{Den beef} {im oil} scharf anbraten, bis alles durchgegart ist. {Den onion+paste+paprika} kurz mitbraten."
-  simmer: "Mit {wine+stock} ablöschen und {time} köcheln lassen, bis die Sauce leicht bindet."
+  simmer: "Mit {wine+stock} ablöschen und {time} köcheln lassen, bis die Sauce leicht bindet. Mit {salt+pepper} abschmecken."
   plate: "Auf {dem pasta} anrichten[ und mit {cheese} bestreuen].[ {Den apple} dazu reichen.]"
   tips: "Erst bräunen lassen, dann rühren: So wird die Sauce dunkler."
 it:
   title: "Hörnli svizzeri al ragù"
   brown: "Rosolate {il beef} {nel oil} a fuoco vivo, finché tutto è ben cotto. Unite {il onion+paste+paprika} e soffriggete brevemente."
-  simmer: "Bagnate con {il wine+stock} e fate sobbollire {time}, finché il sugo si addensa."
+  simmer: "Bagnate con {il wine+stock} e fate sobbollire {time}, finché il sugo si addensa. Condite con {salt+pepper}."
   plate: "Servite {sul pasta}[ e cospargete di {cheese}].[ Accompagnate con {il apple}.]"
   tips: "Fate rosolare prima di mescolare: il sugo viene più scuro."

@@ -13,8 +13,8 @@ items:
 steps: { heat-oven: 180C, whisk: 10, bake: 10 + 20, fill: 6 }
 en:
   title: "Brazo de reina (dulce de leche roll)"
-  whisk: "Whisk {the egg} with {the sugar} until tripled in volume. Sift over {the flour} and fold in gently."
-  bake: "Spread in a lined {pan 30x40} tray and bake for {time}, until springy. Turn out onto a damp cloth, peel off the paper, roll up and cool for {time2}."
+  whisk: "Whisk {the egg} with {the sugar} until tripled in volume. Sift {the flour} over the top and fold it in gently."
+  bake: "Spread the batter in a shallow, lined {pan 30x40} tin and bake for {time}, until springy. Turn out onto a damp cloth, peel off the paper, roll up and cool for {time2}."
   fill: "Unroll, spread with {the filling} and roll up again. Trim the ends[ and dust with {the icing}]."
   tips: "Do not overbake, or it will crack as you roll."
 es:

@@ -21,7 +21,7 @@ en:
   title: "Chilean carne mechada"
   aka: [Chilean pot roast]
   stud: "Pierce {the beef} deeply all over and push in {the garlic} and half of {the carrot}. Rub with {the salt}."
-  brown: "Brown on all sides in {the oil} over a high heat, then add {the onion} and the rest of {the carrot}."
+  brown: "Brown the meat on all sides in {the oil} in a heavy pot over a high heat, then add {the onion} and the rest of {the carrot}."
   braise: "Add {the wine+stock+oregano+bay}. Cover and simmer for {time}, turning now and then, until very tender."
   slice: "Rest the meat while the sauce boils down, then slice it and warm it through in the sauce."
   tips: "Shred what is left for sandwiches with {avocado.sg}."

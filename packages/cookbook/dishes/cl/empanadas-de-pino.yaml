@@ -25,39 +25,39 @@ en:
   aka: [Chilean empanadas]
   pino: "Brown {the beef} in {the oil} for {time}. Add {the onion+paprika+cumin}, half {the salt} and a splash of water, and simmer for {time2}, until cooked through and juicy."
   dough: "Knead {the flour+fat+water} with the remaining salt for {time}. Divide into two balls per person and roll into {20 cm} rounds."
-  bake: "Spoon on the cold filling[ and share out {the egg+olive+raisin}]. Dampen the edges, fold in half, then fold in the three sides. Brush with {the glaze} and bake for {time2}, until golden."
+  bake: "[Cut {the egg} into quarters. ]Spoon the cold filling onto the rounds[ and divide {the egg+olive+raisin} among them]. Dampen the edges, fold each round in half and press to seal, then fold the rim inward on three sides. Set on a lined tray, brush with {the glaze} and bake for {time2}, until golden."
   tips: "The filling is better made the day before."
 es:
   title: Empanadas de pino
   aka: [empanadas de horno]
   pino: "Dora {el beef} en {el oil} {time}. Agrega {el onion+paprika+cumin}, la mitad {del salt} y un chorro de agua, y cocina {time2}, hasta que el pino esté bien cocido y jugoso."
   dough: "Amasa {el flour+fat+water} con el resto de la sal {time}. Forma dos bolas por persona y estíralas en discos de {20 cm}."
-  bake: "Rellena con el pino frío[ y reparte {el egg+olive+raisin}]. Humedece el borde, cierra y dobla los tres lados hacia dentro. Pinta con {el glaze} y hornea {time2}, hasta que se doren."
+  bake: "[Corta {el egg} en cuartos. ]Rellena con el pino frío[ y reparte {el egg+olive+raisin}]. Humedece el borde, cierra y dobla los tres lados hacia dentro. Pinta con {el glaze} y hornea {time2}, hasta que se doren."
   tips: "El pino queda mejor si lo haces el día anterior."
 pt:
   title: Empanadas de pino
   pino: "Doure {o beef} {no oil} por {time}. Junte {o onion+paprika+cumin}, metade {do salt} e um pouco de água e cozinhe por {time2}, até o recheio estar bem cozido e úmido."
   dough: "Sove {o flour+fat+water} com o resto do sal por {time}. Faça duas bolas por pessoa e estenda-as em discos de {20 cm}."
-  bake: "Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele com {o glaze} e asse por {time2}, até dourar."
+  bake: "[Corte {o egg} em quartos. ]Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele com {o glaze} e asse por {time2}, até dourar."
   tips: "O recheio fica melhor feito na véspera."
 fr:
   title: Empanadas de pino
   aka: [empanadas chiliennes]
   pino: "Faites dorer {le beef} dans {le oil} {time}. Ajoutez {le onion+paprika+cumin}, la moitié {du salt} et un filet d'eau, et laissez mijoter {time2}, jusqu'à cuisson à cœur."
   dough: "Pétrissez {le flour+fat+water} {time} avec le reste du sel. Formez deux boules par personne et étalez-les en disques de {20 cm}."
-  bake: "Garnissez-les de farce froide[ et répartissez {le egg+olive+raisin}]. Humectez le bord, fermez et rabattez les trois côtés. Badigeonnez avec {le glaze} et faites dorer {time2} au four."
+  bake: "[Coupez {le egg} en quartiers. ]Garnissez-les de farce froide[ et répartissez {le egg+olive+raisin}]. Humectez le bord, fermez et rabattez les trois côtés. Badigeonnez avec {le glaze} et faites dorer {time2} au four."
   tips: "La farce est meilleure préparée la veille."
 de:
   title: Empanadas de pino
   aka: [chilenische Empanadas]
   pino: "{Den beef} {im oil} {time} anbraten. {Den onion+paprika+cumin}, die Hälfte {vom salt} und einen Schuss Wasser zugeben und {time2} schmoren, bis alles durchgegart ist."
   dough: "{Den flour+fat+water} mit dem übrigen Salz {time} kneten. Pro Person zwei Kugeln zu Kreisen von {20 cm} ausrollen."
-  bake: "Die kalte Füllung auf die Teigkreise geben[ und {den egg+olive+raisin} in Stücken darauf verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
+  bake: "[{Den egg} vierteln. ]Die kalte Füllung auf die Teigkreise geben[ und {den egg+olive+raisin} in Stücken darauf verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
   tips: "Die Füllung am besten schon am Vortag kochen."
 it:
   title: Empanadas de pino
   aka: [empanadas cilene]
   pino: "Rosolate {il beef} {nel oil} per {time}. Unite {il onion+paprika+cumin}, metà {del salt} e un goccio d'acqua e stufate {time2}, finché il ripieno è ben cotto."
   dough: "Impastate {il flour+fat+water} con il sale rimasto per {time}. Formate due palline a testa e stendetele in dischi di {20 cm}."
-  bake: "Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate per {time2}, fino a doratura."
+  bake: "[Tagliate {il egg} in quarti. ]Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate per {time2}, fino a doratura."
   tips: "Il ripieno è più buono preparato il giorno prima."

@@ -26,42 +26,42 @@ en:
   aka: [Chilean corn pie]
   pino: "Soften {the onion} in {the oil} for {time}. Add {the beef+paprika+cumin} with half {the salt} and fry for {time2}, until cooked through."
   paste: "Blend {the corn+basil+milk} to a coarse purée. Stir in a pan with {the butter} and the remaining salt over a medium heat for {time}, until thick."
-  bake: "Spread the filling in a {pan 20x30} dish[ and dot with {the chicken+egg+olive+raisin}]. Cover with the purée, sprinkle with {the sugar} and bake for {time}, until well browned."
+  bake: "[Cut {the egg} into quarters. ]Spread the filling in a {pan 20x30} dish[ and dot with {the chicken+egg+olive+raisin}]. Cover with the purée, sprinkle with {the sugar} and bake for {time}, until well browned."
   tips: "Sweet varieties of corn make a runny topping: thicken it with a few spoonfuls of {polenta}."
 es:
   title: Pastel de choclo
   aka: [pastel de choclo chileno]
   pino: "Para el pino, sofríe {el onion} en {el oil} {time}. Agrega {el beef+paprika+cumin} con la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido."
   paste: "Muele {el corn+basil+milk} sin que quede muy fino. Cocina en una olla con {el butter} y el resto de la sal {time} a fuego medio, removiendo, hasta que espese."
-  bake: "Extiende el pino en una fuente de {pan 20x30}[ y reparte {el chicken+egg+olive+raisin}]. Cubre con la pastelera, espolvorea con {el sugar} y hornea {time}, hasta que esté bien dorado."
+  bake: "[Corta {el egg} en cuartos. ]Extiende el pino en una fuente de {pan 20x30}[ y reparte {el chicken+egg+olive+raisin}]. Cubre con la pastelera, espolvorea con {el sugar} y hornea {time}, hasta que esté bien dorado."
   tips: "Si la pastelera queda líquida, espésala con unas cucharadas de {polenta}."
 pt:
   title: Pastel de choclo
   aka: [torta de milho chilena]
   pino: "Refogue {o onion} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo."
   paste: "Triture {o corn+basil+milk} grosseiramente. Cozinhe com {o butter} e o resto do sal em fogo médio por {time}, mexendo, até engrossar."
-  bake: "Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua {o chicken+egg+olive+raisin}]. Cubra com o purê, polvilhe com {o sugar} e asse por {time}, até dourar bem."
+  bake: "[Corte {o egg} em quartos. ]Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua {o chicken+egg+olive+raisin}]. Cubra com o purê, polvilhe com {o sugar} e asse por {time}, até dourar bem."
   tips: "Se a cobertura ficar rala, engrosse com algumas colheres de {polenta}."
 fr:
   title: Pastel de choclo
   aka: [gratin de maïs chilien]
   pino: "Faites fondre {le onion} dans {le oil} {time}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur."
   paste: "Mixez grossièrement {le corn+basil+milk}. Faites épaissir {time} à feu moyen avec {le butter} et le reste du sel, en remuant."
-  bake: "Étalez la farce dans un plat de {pan 20x30}[ et répartissez {le chicken+egg+olive+raisin}]. Couvrez de purée, saupoudrez avec {le sugar} et faites bien dorer {time} au four."
+  bake: "[Coupez {le egg} en quartiers. ]Étalez la farce dans un plat de {pan 20x30}[ et répartissez {le chicken+egg+olive+raisin}]. Couvrez de purée, saupoudrez avec {le sugar} et faites bien dorer {time} au four."
   tips: "Si la purée reste liquide, liez-la avec quelques cuillerées {de polenta}."
 de:
   title: Pastel de choclo
   aka: [chilenischer Maisauflauf]
   pino: "{Den onion} {im oil} {time} dünsten. {Den beef+paprika+cumin} zugeben, {den salt} zur Hälfte einstreuen und {time2} braten, bis alles durchgegart ist."
   paste: "{Den corn+basil+milk} grob pürieren. Mit {dem butter} und dem übrigen Salz bei mittlerer Hitze unter Rühren {time} dick einkochen."
-  bake: "Die Füllung in eine Form ({pan 20x30}) geben[ und {den chicken+egg+olive+raisin} darauf verteilen]. Mit dem Püree bedecken, mit {dem sugar} bestreuen und {time} kräftig braun backen."
+  bake: "[{Den egg} vierteln. ]Die Füllung in eine Form ({pan 20x30}) geben[ und {den chicken+egg+olive+raisin} darauf verteilen]. Mit dem Püree bedecken, mit {dem sugar} bestreuen und {time} kräftig braun backen."
   tips: "Bleibt das Püree flüssig, mit ein paar Löffeln {polenta} binden."
 it:
   title: Pastel de choclo
   aka: [pasticcio di mais cileno]
   pino: "Fate appassire {il onion} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto."
   paste: "Frullate grossolanamente {il corn+basil+milk}. Fate addensare {time} a fuoco medio con {il butter} e il sale rimasto, mescolando."
-  bake: "Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuite {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate per {time}, fino a doratura intensa."
+  bake: "[Tagliate {il egg} in quarti. ]Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuite {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate per {time}, fino a doratura intensa."
   tips: "Se la purea resta liquida, addensatela con qualche cucchiaio di {polenta}."
 variants:
   vegan:

@@ -20,8 +20,8 @@ steps: { heat-oven: 210C, fry: 8, simmer: 6, bake: 12 }
 en:
   title: "Pastel de jaiba (Chilean crab gratin)"
   fry: "Soak {the bread} in {the milk}. Soften {the onion+garlic+merken} in {the butter} for {time}[, then add {the wine} and let it boil away]."
-  simmer: "Mash the soaked crumbs and add with {the crab+cream}. Stir over a low heat for {time}, until thick, and season with {salt}."
-  bake: "Share among small dishes, cover with {the cheese} and bake for {time}, until browned."
+  simmer: "Mash the soaked {bread} and add it to the pan with {the crab+cream}. Stir over a low heat for {time}, until thick, and season with {salt}."
+  bake: "Divide among small ovenproof dishes, cover with {the cheese} and bake for {time}, until browned."
   tips: "Feel through the meat for bits of shell first."
 es:
   title: "Pastel de jaiba"

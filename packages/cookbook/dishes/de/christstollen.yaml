@@ -22,10 +22,10 @@ steps: { steep: 8h, knead: 10 + 90, shape: 8 + 40, heat-oven: 175C, bake: 50-60,
 en:
   title: Christmas stollen
   steep: "Steep {the raisin} in {the rum} for {time}."
-  knead: "Knead {the flour+yeast+milk+sugar+cardamom+salt} with {the butter} for {time}. Cover and let rise for {time2}."
+  knead: "Knead {the flour+yeast+milk+sugar+cardamom+salt} with the softened {butter} for {time}. Cover and let rise for {time2}."
   shape: "Briefly work in {the raisin+peel+almond}. Roll out into a thick oval, fold one long side just past the middle and leave on a lined tray for {time2}."
   bake: "Bake for {time}, until a skewer comes out clean, covering it if it darkens."
-  coat: "Soak the hot loaf with the melted {brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
+  coat: "Brush the hot loaf all over with the melted {brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
   tips: "Wrap it well and let it mature somewhere cool for a couple of weeks."
 es:
   title: Stollen de Navidad

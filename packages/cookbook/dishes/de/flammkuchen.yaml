@@ -18,42 +18,42 @@ steps: { knead: 5 + 20, heat-oven: 250C, top: 8, bake: 10-12 + 10 }
 en:
   title: Flammkuchen
   aka: [Alsatian tarte flambée]
-  knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}, with a baking tray in the oven."
-  top: "Halve the dough and roll out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread thinly and scatter with {the onion+bacon}."
-  bake: "Slide one base onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through. Bake the other in the same way."
+  knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}. Put a baking tray in the oven to preheat."
+  top: "Divide the dough into one piece for every two people and roll each out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread it thinly over the dough and scatter with {the onion+bacon}."
+  bake: "Bake one tart at a time: slide it onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through."
   tips: "Keep the topping sparse, so that the base turns crisp."
 es:
   title: Flammkuchen
   aka: [tarta flambeada alsaciana]
   knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}. Mete una bandeja en el horno."
-  top: "Divide la masa en dos y estira cada base a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
-  bake: "Desliza una base sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho. Repite con la otra."
+  top: "Divide la masa en una porción por cada dos personas y estira cada base a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
+  bake: "Desliza las bases, de una en una, sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho."
   tips: "No la cargues demasiado, para que la base quede crujiente."
 pt:
   title: Flammkuchen
   aka: [torta flambada alsaciana]
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}. Ponha uma assadeira no forno."
-  top: "Divida a massa ao meio e estenda cada parte sobre papel, com {2 mm} de espessura. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
-  bake: "Deslize uma das bases para a assadeira quente e asse na parte baixa do forno por {time}, até a borda tostar e a cobertura cozinhar por completo. Repita com a outra."
+  top: "Divida a massa em uma porção para cada duas pessoas e estenda cada parte sobre papel, com {2 mm} de espessura. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
+  bake: "Deslize uma base de cada vez para a assadeira quente e asse na parte baixa do forno por {time}, até a borda tostar e a cobertura cozinhar por completo."
   tips: "Use pouca cobertura, para a base ficar crocante."
 fr:
   title: Tarte flambée
   aka: [flammekueche alsacienne, flamme]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}. Glissez une plaque dans le four."
-  top: "Partagez la pâte en deux et abaissez chaque moitié à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, ajoutez le reste du sel, étalez finement ce mélange sur la pâte et répartissez {le onion+bacon}."
-  bake: "Enfournez une tarte {time} sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur. Cuisez l'autre de même."
+  top: "Formez un pâton pour deux personnes et abaissez chacun à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, ajoutez le reste du sel, étalez finement ce mélange sur la pâte et répartissez {le onion+bacon}."
+  bake: "Enfournez une tarte à la fois, pendant {time}, sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur."
   tips: "Garnissez peu, pour que la pâte croustille."
 de:
   title: Elsässer Flammkuchen
   aka: [Flammkuchen mit Speck und Zwiebeln, Flammenkuchen]
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen. Ein Blech in den Ofen schieben."
-  top: "Den Teig halbieren und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und die Fladen mit {dem onion+bacon} belegen."
-  bake: "Einen Fladen auf das heiße Blech ziehen und unten im Ofen {time} backen, bis der Rand dunkel und der Belag durchgegart ist. Den anderen ebenso backen."
+  top: "Den Teig in ein Stück für je zwei Personen teilen und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und die Fladen mit {dem onion+bacon} belegen."
+  bake: "Jeweils einen Fladen auf das heiße Blech ziehen und unten im Ofen {time} backen, bis der Rand dunkel und der Belag durchgegart ist."
   tips: "Sparsam belegen, damit der Boden knusprig wird."
 it:
   title: Flammkuchen
   aka: [tarte flambée alsaziana]
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}. Mettete una teglia nel forno."
-  top: "Dividete l'impasto in due e stendetelo a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmatene un velo sulle basi e distribuite {il onion+bacon}."
-  bake: "Fatene scivolare una sulla teglia calda e cuocete per {time} nella parte bassa del forno, finché il bordo è bruno e il condimento ben cotto. Ripetete con l'altra."
+  top: "Dividete l'impasto in un panetto ogni due persone e stendete ciascuno a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmatene un velo sulle basi e distribuite {il onion+bacon}."
+  bake: "Fatene scivolare una alla volta sulla teglia calda e cuocete per {time} nella parte bassa del forno, finché il bordo è bruno e il condimento ben cotto."
   tips: "Usate poco condimento, così la base diventa croccante."

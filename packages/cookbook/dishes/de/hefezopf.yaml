@@ -23,6 +23,10 @@ en:
   plait: "Roll into three {40 cm} ropes and plait loosely, tucking the ends under. Place on a lined tray, cover and leave for {time2}."
   bake: "[Brush with {the egg}. ][Sprinkle with {the pearl}. ]Bake for {time}, until golden and hollow-sounding. Cool on a rack for {time2}."
   tips: "Plait it loosely, or it tears as it rises."
+en-US:
+  title: "German sweet braided bread"
+  plait: "Roll the dough into three {40 cm} ropes and braid loosely, tucking the ends under. Place on a lined baking sheet, cover and let rise for {time2}."
+  tips: "Keep the braid loose, or it will tear as it rises."
 es:
   title: Trenza dulce alemana
   aka: [trenza de Pascua alemana]

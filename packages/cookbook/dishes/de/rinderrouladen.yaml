@@ -26,7 +26,7 @@ en:
   roll: "Flatten {the beef} into long slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, roll up tightly and tie."
   sear: "Brown the rolls in {the oil} in a heavy pot over a high heat for {time} and lift out. Fry the rest of {the onion} with {the carrot+paste} for {time2}."
   braise: "Pour in {the wine+stock} and scrape up the browned bits. Return the rolls to the pot, cover and braise gently for {time}, until a fork slides in easily."
-  sauce: "Lift out and untie. Strain the sauce, whisk in {the starch} mixed with cold water and boil until glossy."
+  sauce: "Lift out the rolls and untie them. Strain the sauce, whisk in {the starch} mixed with a little cold water and boil until glossy. Serve the rolls in the sauce."
   tips: "Brown the rolls really well: that is where the gravy gets its flavour."
 es:
   title: Rouladen alemanes
@@ -34,7 +34,7 @@ es:
   roll: "Aplana y alarga {el beef}, {beef=sazónalo} con {el salt+pepper} y {beef=úntalo} con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
   sear: "Dora los rollos en una olla con {el oil} {time} a fuego fuerte y sácalos. Sofríe el resto {del onion} con {el carrot+paste} {time2}."
   braise: "Desglasa el fondo con {el wine+stock}, devuelve los rollos, tapa y guisa {time} a fuego suave, hasta que estén muy tiernos."
-  sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese."
+  sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese. Sirve la carne con la salsa."
   tips: "Dóralos a conciencia: de ahí sale el sabor de la salsa."
 pt:
   title: Rouladen alemães
@@ -42,14 +42,14 @@ pt:
   roll: "Bata {o beef} para afinar e alongar, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
   sear: "Doure os rolos {no oil} por {time} em fogo alto e retire. Refogue o resto {do onion} com {o carrot+paste} por {time2}."
   braise: "Regue com {o wine+stock}, raspe o fundo, junte de novo os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
-  sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar."
+  sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar. Sirva a carne com o molho."
   tips: "Doure muito bem: é daí que vem o sabor do molho."
 fr:
   title: Roulades de bœuf à l'allemande
   roll: "Aplatissez {le beef} en longues tranches, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Répartissez {le bacon+gherkin}, puis la moitié {du onion}, roulez serré et ficelez."
   sear: "Saisissez les roulades {time} en cocotte dans {le oil}, à feu vif, et réservez. Faites revenir {time2} le reste {du onion} avec {le carrot+paste}."
   braise: "Déglacez avec {le wine+stock}, remettez la viande, couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit fondante."
-  sauce: "Retirez les roulades et déficelez-les. Filtrez la sauce, ajoutez {le starch} {starch=délayé} à l'eau froide et faites bouillir pour lier."
+  sauce: "Retirez les roulades et déficelez-les. Filtrez la sauce, ajoutez {le starch} {starch=délayé} à l'eau froide et faites bouillir pour lier. Servez les roulades nappées de sauce."
   tips: "Colorez bien la viande : tout le goût de la sauce vient de là."
 de:
   title: Rinderrouladen
@@ -57,12 +57,12 @@ de:
   roll: "{Den beef} flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
   sear: "Im Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {onion} mit {dem carrot+paste} {time2} rösten."
   braise: "Mit {dem wine+stock} ablöschen, das Fleisch einlegen und zugedeckt bei milder Hitze {time} schmoren, bis eine Gabel leicht hineingleitet."
-  sauce: "Die Rouladen herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, zugeben und alles aufkochen."
+  sauce: "Die Rouladen herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, zugeben und alles aufkochen. Die Rouladen in der Sauce servieren."
   tips: "Die Rouladen richtig dunkel anbraten, davon lebt die Sauce."
 it:
   title: Involtini di manzo alla tedesca
   roll: "Battete {il beef} per allungare e assottigliare la carne, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."
   sear: "Rosolate gli involtini in casseruola {nel oil} per {time} a fuoco vivo e toglieteli. Soffriggete il resto {del onion} con {il carrot+paste} per {time2}."
   braise: "Bagnate con {il wine+stock}, rimettete la carne, coprite e stufate {time} a fuoco dolce, finché è tenerissima."
-  sauce: "Togliete gli involtini e slegateli. Filtrate il fondo, unite {il starch} {starch=sciolto} in acqua fredda e fate addensare."
+  sauce: "Togliete gli involtini e slegateli. Filtrate il fondo, unite {il starch} {starch=sciolto} in acqua fredda e fate addensare. Servite gli involtini con la salsa."
   tips: "Rosolate a fondo: il sapore del sugo viene da lì."

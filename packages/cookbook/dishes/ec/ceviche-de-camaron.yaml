@@ -21,7 +21,7 @@ en:
   aka: [prawn ceviche, shrimp ceviche]
   pickle: "Rinse {the onion}, toss with {the salt} and the juice of {the lime} and leave for {time}."
   poach: "Meanwhile, simmer {the shrimp} in a little water for {time}, until pink and opaque. Cool quickly, keeping a little of the cooking liquid."
-  mix: "Mix everything with {the tomato+orange+ketchup+mustard+cilantro+oil}, then stir in the cooled liquid. Refrigerate for at least {time}."
+  mix: "Add {the shrimp} to {the onion} with {the tomato+orange+ketchup+mustard+cilantro+oil}, then stir in the cooled liquid. Refrigerate for at least {time}."
   serve: "In bowls, with patacones or {popcorn}."
 es:
   title: "Ceviche ecuatoriano de {shrimp.sg}"

@@ -1,6 +1,7 @@
 home: [ES]
 family: soup
 serves: 6
+least: 4
 prep: 15
 aka: [caldo gallego, caldo galego]
 items:

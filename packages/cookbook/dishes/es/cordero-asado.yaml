@@ -12,7 +12,7 @@ items:
   garlic: 4 clove, minor, crushed
   water: 250 ml
   wine: white-wine 100 ml, optional
-steps: { heat-oven: 160C, roast: 75 + 75, crisp: "15, 220C" }
+steps: { heat-oven: 160C, roast: "60 + 90, by-size", crisp: "15, 220C" }
 en:
   title: "Castilian roast lamb"
   aka: [Spanish roast lamb]

@@ -19,15 +19,15 @@ steps: { toast: 2 + 3, fry: 5 + 5, cook: 8, rest: 4 }
 en:
   title: Fideuà
   aka: [noodle paella]
-  toast: "Sear {the shrimp} in half of {the oil} in a paella pan for {time} and lift out. Toast {the noodles} for {time2}, until golden, and lift out too."
+  toast: "If necessary, break {the noodles} into short pieces. Sear {the shrimp} in half of {the oil} in a paella pan for {time} and lift out. Toast {the noodles} for {time2}, until golden, and lift out too."
   fry: "Fry {the squid} in the remaining oil for {time}. Add {the garlic+paprika+tomato} and cook for {time2}."
   cook: "Return {the noodles} to the pan, add {the stock+saffron} and season with {salt}. Boil without stirring for {time}, until dry, laying {the shrimp} on top halfway through."
-  rest: "Rest under a cloth for {time}, while the strands stand up."
+  rest: "Cover with a cloth and rest off the heat for {time}."
   serve: "With {aioli}."
 es:
   title: Fideuá
   aka: [fideuá de marisco]
-  toast: "Marca {el shrimp} {time} en una paellera con la mitad {del oil} y reserva. Tuesta {el noodles} {time2}, hasta que {noodles=se dore/doren}, y reserva también."
+  toast: "Si hace falta, parte {el noodles} en trozos cortos. Marca {el shrimp} {time} en una paellera con la mitad {del oil} y reserva. Tuesta {el noodles} {time2}, hasta que {noodles=se dore/doren}, y reserva también."
   fry: "Sofríe {el squid} {time} en el resto del aceite. Añade {el garlic+paprika+tomato} y cocina {time2}."
   cook: "Incorpora {el noodles+stock+saffron} y ajusta de {salt}. Cuece {time} sin remover, hasta que se absorba el líquido; a media cocción, pon encima {el shrimp}."
   rest: "Deja reposar {time} bajo un paño, para que las puntas se levanten."
@@ -35,7 +35,7 @@ es:
 pt:
   title: Fideuá
   aka: [paella de macarrão]
-  toast: "Sele {o shrimp} em metade {do oil} por {time}, em uma paellera, e reserve. Doure {o noodles} por {time2} e reserve também."
+  toast: "Se necessário, quebre {o noodles} em pedaços curtos. Sele {o shrimp} em metade {do oil} por {time}, em uma paellera, e reserve. Doure {o noodles} por {time2} e reserve também."
   fry: "Refogue {o squid} no restante do azeite por {time}. Junte {o garlic+paprika+tomato} e cozinhe por {time2}."
   cook: "Acrescente {o noodles+stock+saffron} e acerte {o salt}. Ferva sem mexer por {time}, até secar; na metade do tempo, ponha {o shrimp} por cima."
   rest: "Deixe descansar sob um pano por {time}."
@@ -43,7 +43,7 @@ pt:
 fr:
   title: Fideuà
   aka: [paella de pâtes]
-  toast: "Saisissez {le shrimp} {time} dans la moitié {du oil}, dans une poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
+  toast: "Au besoin, cassez {le noodles} en petits tronçons. Saisissez {le shrimp} {time} dans la moitié {du oil}, dans une poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
   fry: "Faites revenir {le squid} {time} dans le reste d'huile. Ajoutez {le garlic+paprika+tomato} et cuisez {time2}."
   cook: "Ajoutez {le noodles+stock+saffron} et rectifiez en {salt}. Laissez bouillir {time} sans remuer, jusqu'à absorption ; posez {le shrimp} dessus à mi-cuisson."
   rest: "Laissez reposer {time} sous un linge."
@@ -51,7 +51,7 @@ fr:
 de:
   title: Fideuà
   aka: [Nudelpaella]
-  toast: "{Den shrimp} in einer Paellapfanne in der Hälfte {vom oil} {time} anbraten und herausnehmen. {Den noodles} {time2} goldbraun rösten, ebenfalls herausnehmen."
+  toast: "{Den noodles} falls nötig in kurze Stücke brechen. {Den shrimp} in einer Paellapfanne in der Hälfte {vom oil} {time} anbraten und herausnehmen. {Den noodles} {time2} goldbraun rösten, ebenfalls herausnehmen."
   fry: "{Den squid} im übrigen Öl {time} braten. {Den garlic+paprika+tomato} zugeben und {time2} einkochen."
   cook: "{Den noodles+stock+saffron} zugeben, mit {salt} abschmecken und ohne Rühren {time} kochen, bis die Flüssigkeit aufgesogen ist. Nach der halben Zeit {den shrimp} auflegen."
   rest: "Unter einem Tuch {time} ruhen lassen."
@@ -59,7 +59,7 @@ de:
 it:
   title: Fideuà
   aka: [paella di pasta]
-  toast: "Scottate {il shrimp} per {time} in una paellera con metà {del oil} e tenete da parte. Dorate {il noodles} per {time2} e togliete dalla padella."
+  toast: "Se serve, spezzate {il noodles} in pezzi corti. Scottate {il shrimp} per {time} in una paellera con metà {del oil} e tenete da parte. Dorate {il noodles} per {time2} e togliete dalla padella."
   fry: "Rosolate {il squid} nell'olio rimasto per {time}. Unite {il garlic+paprika+tomato} e cuocete {time2}."
   cook: "Aggiungete {il noodles+stock+saffron} e regolate di {salt}. Fate asciugare {time} senza mescolare; a metà cottura adagiate sopra {il shrimp}."
   rest: "Fate riposare {time} sotto un telo."

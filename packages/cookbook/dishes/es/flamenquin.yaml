@@ -13,7 +13,7 @@ items:
 steps: { roll: 6, coat: 4, heat-frying-oil: "5, 170C, of oil, during", fry: 8-10 }
 en:
   title: Flamenquín
-  roll: "Overlap {the pork} into one thin rectangle per person. Lay {the ham} along it and roll up tightly, about {3 cm} thick."
+  roll: "Lay out {the pork}, overlapping the slices to make one thin rectangle per person. Arrange {the ham} along each and roll up tightly into a log about {3 cm} thick."
   coat: "Coat the rolls in {the flour}, then {the egg}, then {the crumbs}, sealing the ends."
   fry: "Fry for {time}, turning, until golden and cooked through, with no pink in the fresh meat. Drain and slice at an angle."
   serve: "With {fries} and {mayonnaise}."

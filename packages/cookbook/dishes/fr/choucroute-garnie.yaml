@@ -17,7 +17,7 @@ items:
 steps: { layer: 8, braise: 75, add: 35, warm: 8 }
 en:
   title: "Choucroute garnie"
-  layer: "Soften {the onion} in {the fat} in a large casserole. Add {the kraut+juniper} and bury {the pork} in the middle."
+  layer: "Soften {the onion} in {the fat} in a large, heavy pot. Add {the kraut+juniper} and bury {the pork} in the middle."
   braise: "Add {the wine} and a good splash of water. Cover and simmer for {time}."
   add: "Lay {the smoked+potato} on top and cook covered for {time}, until everything is tender and cooked through."
   warm: "Warm {the frankfurter} in barely simmering water for {time}. Slice the meats and pile everything on a platter."

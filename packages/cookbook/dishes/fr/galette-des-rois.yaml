@@ -17,7 +17,7 @@ en:
   title: Galette des rois
   aka: [French king cake, Epiphany cake]
   beat: "Beat {the butter} with {the sugar}, then mix in {the almond+egg+rum}."
-  fill: "Cut two {pan 28} rounds from {the pastry}. Spread the filling over one on a lined tray, leaving a {2 cm} border. Wet the border, cover with the other and seal."
+  fill: "Roll out {the pastry} and cut two {pan 28} rounds. Spread the filling over one on a lined tray, leaving a {2 cm} border. Wet the border, cover with the other round and press to seal."
   score: "Brush with {the yolk}, avoiding the cut edge, and chill for {time2}. Score a pattern and pierce a few vents."
   bake: "Bake for {time}, until well risen and deep golden. Serve warm."
   tips: "If you hide a charm inside, warn everyone and check small children's slices."

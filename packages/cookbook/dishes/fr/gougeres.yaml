@@ -1,6 +1,7 @@
 home: [FR]
 family: snack
 serves: 6
+least: 3
 prep: 5
 aka: [gougères, gougère]
 items:

@@ -16,9 +16,9 @@ items:
 steps: { custard: 10, poach: 5 + 4, chill: 2h, finish: 6 }
 en:
   title: "Floating islands"
-  custard: "Heat {the milk} with {the vanilla}. Whisk into {the yolk} with two thirds of {the sugar}, then stir over a low heat until the custard coats the spoon, without boiling. Strain."
+  custard: "Heat {the milk} with {the vanilla}. Beat {the yolk} with two thirds of {the sugar}, leaving the amount for the caramel aside, and whisk in the hot liquid. Stir over a low heat, without boiling, until the custard coats the spoon, then strain."
   poach: "Whisk {the white} with the remaining sugar until stiff. Poach large spoonfuls in barely simmering water for {time2}, turning once, and drain on a cloth."
-  finish: "Melt {the caramel} in a dry pan until amber. Float the islands on the custard and drizzle the caramel over them[, then scatter with {the almond}]."
+  finish: "Melt {the caramel} for the caramel in a dry pan until amber. Float the islands on the custard and drizzle the caramel over them[, then scatter with {the almond}]."
   tips: "If the water boils, the islands swell and collapse."
 es:
   title: "Isla flotante"

@@ -19,9 +19,9 @@ en:
   sift: "Blitz {the almond+icing} briefly and sift."
   whip: "Whisk {the white} until foamy, then gradually add {the sugar} and whisk to a stiff, glossy meringue."
   fold: "Fold in the dry mixture, pressing it against the bowl, just until the batter falls in a slow, unbroken ribbon."
-  pipe: "Pipe {3 cm} rounds on lined trays, rap the trays and leave for {time2}, until dry to the touch."
+  pipe: "Pipe {3 cm} rounds onto lined trays. Tap them firmly on the worktop to release air bubbles, then leave for {time2}, until dry to the touch."
   bake: "Bake for {time}, until the tops no longer shift when nudged. Cool on the paper."
-  fill: "Heat {the cream}, stir in {the chocolate} and cool until thick. Sandwich the shells in pairs."
+  fill: "Heat {the cream}, stir in {the chocolate} and cool until thick. Sandwich the shells in pairs with this ganache."
   tips: "Weigh everything: even small errors affect the result."
 es:
   title: Macarons franceses

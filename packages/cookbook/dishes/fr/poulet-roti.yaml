@@ -12,26 +12,26 @@ items:
   water: 150 ml
   salt: 1.5 tsp
   pepper: to-taste
-steps: { heat-oven: 200C, rub: 4, sides: 40, breast: 30-35, jus: 15 }
+steps: { heat-oven: 200C, rub: 4, sides: 30, breast: "45-50, by-size", jus: 15 }
 en:
   title: French roast chicken with garlic
   rub: "Rub {the chicken} with {the butter+salt+pepper} and lay on one side in a snug roasting tin with {the garlic+thyme}."
   sides: "Roast for {time}, turning onto the other side halfway through and basting."
-  breast: "Turn breast up and roast for {time} more, until the juices run clear from the thickest part of the thigh. A large bird takes longer."
-  jus: "Rest the bird for {time}. Spoon off some fat, boil {the water} in the tin, scraping well, and serve as a jus."
+  breast: "Turn breast up and roast for {time} more, until the juices run clear from the thickest part of the thigh."
+  jus: "Move the bird to a board and rest it for {time}. Spoon some of the fat out of the tin, pour in {the water} and bring to the boil, scraping up the browned bits. Serve this jus with the carved meat."
   tips: "Squeeze the soft roasted cloves into the jus."
 es:
   title: Pollo asado a la francesa
   rub: "Unta {el chicken} con {el butter+salt+pepper} y coloca el ave de lado en una fuente del tamaño justo con {el garlic+thyme}."
   sides: "Asa {time}; a media cocción, cámbiala de lado y riégala con la grasa."
-  breast: "Pon la pechuga hacia arriba y asa {time} más, hasta que al pinchar el muslo salga un líquido claro. Un ave grande tarda más."
+  breast: "Pon la pechuga hacia arriba y asa {time} más, hasta que al pinchar el muslo salga un líquido claro."
   jus: "Deja reposar {time}. Retira parte de la grasa, añade {el water} a la fuente, raspa bien y hierve para hacer la salsa."
   tips: "Aplasta en la salsa la pulpa de los dientes asados."
 pt:
   title: Frango assado à francesa
   rub: "Esfregue {o chicken} com {o butter+salt+pepper} e ponha de lado em uma assadeira não muito grande, com {o garlic+thyme}."
   sides: "Asse por {time}; na metade do tempo, vire para o outro lado e regue."
-  breast: "Vire o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa. Uma ave grande demora mais."
+  breast: "Vire o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa."
   jus: "Deixe descansar por {time}. Retire parte da gordura, junte {o water} à assadeira, raspe bem e ferva para fazer o molho."
   tips: "Esprema no molho a polpa dos dentes assados."
 fr:
@@ -39,7 +39,7 @@ fr:
   aka: [poulet au four]
   rub: "Massez {le chicken} avec {le butter+salt+pepper} et couchez la volaille sur une cuisse dans un plat à sa taille, avec {le garlic+thyme}."
   sides: "Enfournez {time} ; à mi-cuisson, retournez-la sur l'autre cuisse et arrosez-la."
-  breast: "Mettez la volaille sur le dos et poursuivez {time}, jusqu'à ce que le jus de la cuisse soit clair. Une grosse volaille demande plus de temps."
+  breast: "Mettez la volaille sur le dos et poursuivez {time}, jusqu'à ce que le jus de la cuisse soit clair."
   jus: "Laissez reposer {time}. Dégraissez en partie le plat, déglacez avec {le water} et faites bouillir ce jus."
   tips: "Pressez les gousses confites dans le jus."
 de:
@@ -47,13 +47,13 @@ de:
   aka: [französisches Brathähnchen]
   rub: "{Den chicken} mit {butter+salt+pepper} einreiben und seitlich mit {dem garlic+thyme} in einen nicht zu großen Bräter legen."
   sides: "{time} braten, nach der Hälfte der Zeit auf die andere Seite drehen und begießen."
-  breast: "Mit der Brust nach oben noch {time} braten, bis an der Keule klarer Saft austritt. Ein großes Tier braucht länger."
+  breast: "Mit der Brust nach oben noch {time} braten, bis an der Keule klarer Saft austritt."
   jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratensatz mit {dem water} loskochen und dazu reichen."
   tips: "Die weichen Zehen in den Bratensaft drücken."
 it:
   title: Pollo arrosto alla francese
   rub: "Massaggiate {il chicken} con {butter+salt+pepper} e {chicken=adagiatelo} su un fianco in una teglia stretta con {il garlic+thyme}."
   sides: "Infornate per {time}; a metà cottura {chicken=giratelo} sull'altro fianco e irrorate."
-  breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se il pollo è grande, serve più tempo."
+  breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro."
   jus: "Fate riposare {time}. Sgrassate in parte la teglia, deglassate con {il water} e fate bollire il sugo."
   tips: "Spremete nel sugo la polpa degli spicchi arrostiti."

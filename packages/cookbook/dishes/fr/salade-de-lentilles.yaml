@@ -17,38 +17,38 @@ steps: { simmer: 20-25, dress: "3, during", toss: 2 }
 en:
   title: French lentil salad
   aka: [Puy lentil salad]
-  simmer: "Simmer {the lentil+carrot+bay} in {the water} for {time}, until tender but whole. Drain."
+  simmer: "Simmer {the lentil+carrot+bay} in {the water} for {time}, until tender but whole. Drain.[ Discard {the bay}.]"
   dress: "Whisk {the mustard+vinegar+salt} with {the oil} and add {the shallot}."
-  toss: "Toss everything together while still hot.[ Add {the parsley}.] Eat warm or cold."
+  toss: "Toss {the lentil} with the dressing while still hot.[ Add {the parsley}.] Eat warm or cold."
   tips: "Small green Puy lentils hold their shape best."
 es:
   title: Ensalada francesa de lentejas
-  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que todo se ablande sin romperse. Escurre."
+  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que todo se ablande sin romperse. Escurre.[ Retira {el bay}.]"
   dress: "Bate {el mustard+vinegar+salt} con {el oil} y añade {el shallot}."
   toss: "Mezcla todo en caliente.[ Añade {el parsley}.] Sirve la ensalada tibia o fría."
   tips: "La variedad verde de Puy es la que mejor conserva la forma."
 pt:
   title: Salada francesa de lentilhas
-  simmer: "Cozinhe {o lentil+carrot+bay} {no water} por {time}, até amaciar sem desmanchar. Escorra."
+  simmer: "Cozinhe {o lentil+carrot+bay} {no water} por {time}, até amaciar sem desmanchar. Escorra.[ Retire {o bay}.]"
   dress: "Bata {o mustard+vinegar+salt} com {o oil} e junte {o shallot}."
   toss: "Misture tudo ainda quente.[ Junte {o parsley}.] Sirva morna ou fria."
   tips: "A variedade verde de Puy é a que melhor mantém a forma."
 fr:
   title: Salade de lentilles à l'échalote
   aka: [salade de lentilles du Puy, lentilles vinaigrette]
-  simmer: "Faites cuire {le lentil+carrot+bay} {time} à frémissement dans {le water} : les grains doivent être tendres mais entiers. Égouttez."
+  simmer: "Faites cuire {le lentil+carrot+bay} {time} à frémissement dans {le water} : les grains doivent être tendres mais entiers. Égouttez.[ Retirez {le bay}.]"
   dress: "Fouettez {le mustard+vinegar+salt} avec {le oil} et ajoutez {le shallot}."
   toss: "Mélangez le tout encore chaud.[ Ajoutez {le parsley}.] Servez tiède ou froid."
   tips: "Les lentilles vertes du Puy sont celles qui se tiennent le mieux."
 de:
   title: Französischer Linsensalat
-  simmer: "{Den lentil+carrot+bay} {im water} {time} bissfest köcheln und abgießen."
+  simmer: "{Den lentil+carrot+bay} {im water} {time} bissfest köcheln und abgießen.[ {Den bay} entfernen.]"
   dress: "{Den mustard+vinegar+salt} mit {dem oil} verquirlen und {den shallot} zugeben."
   toss: "Alles noch heiß mischen.[ {Den parsley} unterheben.] Lauwarm oder kalt essen."
   tips: "Grüne Puy-Linsen behalten ihre Form am besten."
 it:
   title: Insalata di lenticchie alla francese
-  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché le lenticchie non si sfaldino. Scolate."
+  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché le lenticchie non si sfaldino. Scolate.[ Eliminate {il bay}.]"
   dress: "Sbattete {il mustard+vinegar+salt} con {il oil} e unite {il shallot}."
   toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite l'insalata tiepida o fredda."
   tips: "Le lenticchie verdi di Puy tengono meglio la cottura."

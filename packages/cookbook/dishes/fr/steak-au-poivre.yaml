@@ -19,7 +19,7 @@ en:
   coat: "Dry {the steak}, season with {the salt} and press {the corns} into both sides."
   sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear the meat for about {time} a side for medium-rare."
   rest: "Rest the meat on a warm plate and pour off the fat.[ Off the heat, add {the brandy}, standing back as it may flare.]"
-  sauce: "Add {the stock} and boil down by half, scraping the pan. Add {the cream} and the resting juices, simmer until thick and spoon over the meat."
+  sauce: "Set the pan over a medium-high heat, add {the stock} and boil it down by half, scraping up the browned bits. Add {the cream} and the resting juices, simmer until thick and spoon over the meat."
   serve: "With frites."
 es:
   title: Filete a la pimienta
@@ -27,7 +27,7 @@ es:
   coat: "Seca {el steak}, {steak=sazónalo} con {el salt} y pega {el corns} por ambas caras, presionando."
   sear: "Calienta bien {el oil+butter} en una sartén gruesa. Marca la carne {time} por lado para que quede rosada."
   rest: "Pásala a un plato caliente y retira la grasa.[ Fuera del fuego, añade {el brandy}; apártate, porque puede prender.]"
-  sauce: "Vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."
+  sauce: "Con la sartén a fuego medio-alto, vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."
   serve: "Con {potato.pl} fritas."
 pt:
   title: Filé au poivre
@@ -35,7 +35,7 @@ pt:
   coat: "Seque {o steak}, tempere com {o salt} e pressione {o corns} dos dois lados."
   sear: "Aqueça bem {o oil+butter} em uma frigideira grossa. Sele a carne por {time} de cada lado, para ficar rosada."
   rest: "Passe para um prato quente e descarte a gordura.[ Fora do fogo, junte {o brandy}; afaste-se, pois pode inflamar.]"
-  sauce: "Junte {o stock} e reduza à metade, raspando o fundo. Acrescente {o cream} e o líquido do prato, deixe engrossar e cubra a carne."
+  sauce: "Com a frigideira em fogo médio-alto, junte {o stock} e reduza à metade, raspando o fundo. Acrescente {o cream} e o líquido do prato, deixe engrossar e cubra a carne."
   serve: "Com batata frita."
 pt-PT: { title: Bife pimenta }
 fr:
@@ -44,7 +44,7 @@ fr:
   coat: "Épongez {le steak}, assaisonnez avec {le salt} et faites adhérer {le corns} sur les deux faces."
   sear: "Faites mousser {le oil+butter} dans une poêle épaisse. Saisissez la viande environ {time} par face pour une cuisson saignante."
   rest: "Réservez-la sur une assiette chaude et jetez le gras.[ Hors du feu, déglacez avec {le brandy} en vous écartant : il peut s'enflammer.]"
-  sauce: "Versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus rendu par la viande, laissez épaissir et nappez-en les steaks."
+  sauce: "Sur feu assez vif, versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus rendu par la viande, laissez épaissir et nappez-en les steaks."
   serve: "Avec {du fries}."
 de:
   title: Pfeffersteak
@@ -52,7 +52,7 @@ de:
   coat: "{Den steak} trocken tupfen, mit {salt} würzen und {den corns} auf beiden Seiten andrücken."
   sear: "{Den oil+butter} in einer schweren Pfanne aufschäumen lassen. Das Fleisch je Seite etwa {time} rosa braten."
   rest: "Auf einem warmen Teller ruhen lassen und das Fett aus der Pfanne abgießen.[ Abseits vom Herd mit {dem brandy} ablöschen, Abstand halten: Es kann aufflammen.]"
-  sauce: "{Den stock} angießen und auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und die Sauce über das Fleisch geben."
+  sauce: "{Den stock} angießen und bei kräftiger Hitze auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und die Sauce über das Fleisch geben."
   serve: "Mit {fries}."
 it:
   title: Bistecca al pepe
@@ -60,5 +60,5 @@ it:
   coat: "Asciugate {il steak}, {steak=conditelo} con {il salt} e fate aderire {il corns} sui due lati."
   sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne per circa {time} per lato, per averla al sangue."
   rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
-  sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare e nappate."
+  sauce: "A fuoco medio-alto, versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare e nappate."
   serve: "Con patatine fritte."

@@ -16,9 +16,9 @@ items:
 steps: { hollow: 15, mix: "8, during", heat-oven: 180C, bake: 50-55 }
 en:
   title: French stuffed tomatoes
-  hollow: "Cut lids from {the tomato} and scoop out the pulp, keeping it. Sprinkle inside with {salt} and drain upside down."
-  mix: "Soak {the bread} in {the milk}. Soften {the onion+garlic} in half of {the oil}, then mix everything with {the meat+parsley} and season."
-  bake: "Stuff the tomatoes, replace the lids and set on the chopped pulp in a dish. Drizzle with the remaining oil and bake for {time}, until browned and cooked through."
+  hollow: "Slice the tops off {the tomato} to make lids, then scoop out and keep the pulp. Sprinkle the insides with {salt} and leave upside down to drain."
+  mix: "Soak {the bread} in {the milk}. Soften {the onion+garlic} in half of {the oil}, then mix with the soaked {bread} and {the meat+parsley}. Season lightly."
+  bake: "Chop the pulp and spread it in an ovenproof dish. Stuff the tomatoes, replace the lids and set them on the pulp. Drizzle with the remaining oil and bake for {time}, until browned and cooked through."
   serve: "With {rice} to soak up the juices."
 es:
   title: "{tomato.pl} rellenos a la francesa"

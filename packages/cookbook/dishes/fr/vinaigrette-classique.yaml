@@ -15,7 +15,7 @@ en:
   aka: [vinaigrette, French dressing, mustard dressing, salad dressing]
   mix: "Stir {the salt} into {the vinegar} until dissolved, then add {the mustard+shallot+pepper}."
   whisk: "Whisk in {the oil} in a thin stream, until the dressing is creamy."
-  tips: "Dry the leaves well and dress them at the last moment."
+  tips: "Dry salad leaves well so that the dressing clings, and toss them with it at the last moment."
 es:
   title: Vinagreta francesa
   aka: [vinagreta, vinagreta de mostaza, aliño para ensalada, aderezo de mostaza]

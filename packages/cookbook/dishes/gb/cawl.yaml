@@ -19,7 +19,7 @@ en:
   roots: "Skim off the fat, add {the potato+swede+carrot} and simmer for {time}."
   finish: "Return the meat to the pot with {the leek+parsley} and cook for {time}."
   tips: "Chill it overnight: the flavour deepens and the fat lifts off in one piece."
-  serve: "The next day, with {bread} and a wedge of {cheese}."
+  serve: "With {bread} and a wedge of {cheese}, ideally the next day."
 es:
   title: Cawl galés
   simmer: "Hierve {el lamb} en {el water} con {el salt}. Retira la espuma, tapa y cuece {time}, hasta que la carne se ablande. Sácala y deshuésala."

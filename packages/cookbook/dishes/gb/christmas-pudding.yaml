@@ -22,8 +22,10 @@ en:
   title: Christmas pudding
   steep: "Steep {the fruit+peel+apple} in {the brandy} for {time}."
   mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding basin, cover with pleated baking paper and foil, and tie tightly."
-  steam: "Stand on an upturned saucer in a deep pan with boiling water halfway up. Cover and simmer for {time}, topping up the water, until dark and firm. Turn out."
+  steam: "Stand the pudding on an upturned saucer in a deep pot and pour in boiling water to come halfway up its sides. Cover and simmer for {time}, topping up the water, until dark and firm. Turn out."
   tips: "Make it weeks ahead, keep it in the fridge, and steam again until piping hot."
+en-US:
+  mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding mold or deep heatproof bowl, cover with pleated parchment paper and foil, and tie tightly."
 es:
   title: Pudin de Navidad inglés
   steep: "Macera {el fruit+peel+apple} en {el brandy} {time}."

@@ -15,7 +15,7 @@ steps: { heat-oven: 210C, mix: 3, shape: 12, bake: 18-20 }
 en:
   title: Eccles cakes
   mix: "Mix {the currant+peel+butter+spice} with three quarters of {the sugar}."
-  shape: "Cut {the pastry} into thin {12 cm} rounds, fill and gather the edges to seal. Turn over and roll gently until the fruit just shows."
+  shape: "Roll out {the pastry} thinly and cut out {12 cm} rounds. Put a spoonful of filling on each, gather the edges over it and pinch to seal. Turn the cakes over, roll gently until the fruit just shows through and set on a lined tray."
   bake: "Slash the tops, brush with {the milk} and sprinkle with the rest of {the sugar}. Bake for {time}, until deep gold, and cool before eating."
   tips: "Chill the shaped cakes briefly before baking: they leak less and come out flakier."
 es:

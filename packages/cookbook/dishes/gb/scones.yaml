@@ -18,7 +18,7 @@ en:
   aka: [plain scones, fruit scones]
   rub: "Mix {the flour+powder+salt} and rub in {the butter} until the mixture looks like fine crumbs. Stir in {the sugar+sultana}."
   cut: "Mix in all but a spoonful of {the milk} with a knife. Pat the dough out {3 cm} thick, without kneading, and stamp out {6 cm} rounds."
-  bake: "Set on a lined tray, brush the tops with the last spoonful and bake for {time}, until risen and golden."
+  bake: "Set the scones on a lined tray, brush the tops with the remaining {milk} and bake for {time}, until risen and golden."
   tips: "Press the cutter straight down: twisting makes them rise crooked."
   serve: "Warm, with {jam} and {clotted-cream}."
 es:

@@ -9,16 +9,16 @@ items:
   joint: gammon 1200 g, core
   cabbage: savoy-cabbage or cabbage 800 g, core, shredded
   butter: 40 g
-  flour: or cornstarch 30 g
+  flour: or gluten-free-flour 30 g
   milk: 350 ml
   parsley: 25 g, chopped-fine
-steps: { simmer: 10 + 75, greens: 8, sauce: "8, during" }
+steps: { simmer: "10 + 75, by-size", greens: 8, sauce: "8, during" }
 en:
   title: Irish bacon and cabbage
   simmer: "Cover {the joint} with cold water, bring to the boil and drain. Cover with fresh water and simmer for {time2}, until cooked through. Lift out to rest."
   greens: "Boil {the cabbage} in the same water for {time} and drain, keeping a little of the water."
   sauce: "Cook {the flour} briefly in {the butter}, whisk in {the milk} and the reserved water, and simmer until thick. Add {the parsley} and pour over the sliced meat."
-  tips: "Soak a very salty joint overnight in the fridge, and taste the cooking water before it goes into the sauce."
+  tips: "Soak a very salty piece of meat overnight in the fridge, and taste the cooking water before it goes into the sauce."
 es:
   title: "Lacón irlandés con {cabbage.sg}"
   simmer: "Cubre {el joint} con agua fría, lleva a ebullición y escurre. Cuece {time2} a fuego suave en agua limpia, hasta que la carne esté bien hecha, y sácala."

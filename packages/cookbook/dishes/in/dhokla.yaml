@@ -18,7 +18,7 @@ items:
 steps: { mix: 5, steam: 18, temper: 4 }
 en:
   title: Khaman dhokla
-  mix: "Bring the water in a steamer to the boil. Whisk {the besan+lemon+salt} with two thirds of {the water} and half of {the oil}, until smooth."
+  mix: "Set up a steamer and bring it to the boil. Whisk {the besan+lemon+salt} with two thirds of {the water} and half of {the oil}, until smooth."
   steam: "Stir in {the soda} and, as it foams, pour into a greased {pan 18} tin. Steam, covered, for {time}, until a skewer comes out clean."
   temper: "Let {the seed+hot+leaf} crackle in the remaining oil. Off the heat, carefully add {the sugar} and the remaining water, then bring to the boil. Spoon over the dhokla and cut into squares."
   tips: "Grease the tin before the batter foams, and wrap the lid in a cloth, ends tied on top, so that nothing drips on the dhokla."

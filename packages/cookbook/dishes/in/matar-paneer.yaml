@@ -19,10 +19,10 @@ items:
 steps: { brown: 4, fry: 6 + 5, simmer: 6 + 3 }
 en:
   title: Matar paneer
-  brown: "Brown {the paneer} lightly in {the oil} over a medium heat for {time} and lift out."
+  brown: "Heat {the oil} in a wide pan over a medium heat, brown {the paneer} lightly for {time} and lift out."
   fry: "Fry {the onion} in the same pan for {time}. Add {the paste+cumin+turmeric}, then {the tomato+salt}, and cook for {time2}, until the oil separates."
   simmer: "Add {the pea+water} and simmer for {time}. Stir in {the paneer+masala+cream} and heat gently for {time2}."
-  tips: "Rest the browned cubes in warm water while you make the sauce, and they stay soft."
+  tips: "To keep the browned cubes soft, leave them in warm water while you make the sauce."
 es:
   title: Matar paneer
   brown: "Dora ligeramente {el paneer} en {el oil} {time} a fuego medio y reserva."

@@ -22,8 +22,8 @@ items:
 steps: { knead: 8 + 30, pani: "8, during", roll: 10, heat-frying-oil: "5, 195C, of oil, during", fry: 15, fill: 5 }
 en:
   title: Pani puri
-  knead: "Knead {the semolina+warm} for {time} to make a stiff, elastic dough. Rest under a damp cloth for {time2}."
-  pani: "Blend {the mint+cilantro+hot+tamarind+cumin+water} with most of {the salt}. Strain and chill."
+  knead: "Knead {the semolina} with the lukewarm {warm} for {time} to make a stiff, elastic dough. Rest under a damp cloth for {time2}."
+  pani: "Blend {the mint+cilantro+hot+tamarind+cumin} with the ice-cold {water} and most of {the salt}. Strain and chill."
   roll: "Roll the dough to {1 mm} and cut out {4 cm} rounds."
   fry: "Fry a few at a time, pressing them under so that they puff, until crisp. Cool."
   fill: "Mix {the potato+chickpea} with the rest of {the salt}. Crack a hole in each shell, add a little filling, dip in the spiced water and eat whole."

@@ -14,7 +14,7 @@ steps: { toast: 1, mix: 3 }
 en:
   title: Cucumber raita
   toast: "Toast {the cumin} in a dry pan over a low heat for {time}, until fragrant."
-  mix: "Whisk {the yogurt} with {the salt} and most of {the cumin}. Squeeze {the cucumber} lightly, stir in[ with {the mint}] and sprinkle with the rest of the spice."
+  mix: "Whisk {the yogurt} with {the salt} and most of {the cumin}. Squeeze the excess liquid from {the cucumber} and stir {cucumber=it/them} in[, along with {the mint}]. Sprinkle with the remaining {cumin}."
   serve: "Cold, with biryani or any spicy dish."
 es:
   title: Raita de pepino

@@ -13,43 +13,43 @@ items:
   zest: lemon-zest 1 tsp, optional
   oil: for-frying
   icing: icing-sugar 30 g, minor
-steps: { knead: 10 + 30, roll: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+steps: { knead: 10 + 30, roll: 20, heat-frying-oil: "5, 175C, of oil", fry: 1 + 11 }
 en:
   title: "Chiacchiere"
   aka: [Italian carnival fritters, angel wings]
   knead: "Knead {the flour+egg+sugar+butter+grappa+zest} for {time}, until smooth. Cover and rest for {time2}."
-  roll: "Roll out, fold and roll again to {1 mm}. Cut rectangles {5 cm} wide with a fluted wheel and slit each down the middle."
-  fry: "Fry a few at a time, turning once, until blistered and pale gold. Drain, cool and dust with {the icing}."
+  roll: "Roll out the dough, fold it and roll it out again until {1 mm} thick. Cut it into rectangles {5 cm} wide with a fluted wheel and cut a slit down the middle of each."
+  fry: "Fry a few at a time for about {time}, turning once, until blistered and pale gold. Drain, cool and dust with {the icing}."
   tips: "The thinner the dough, the more it blisters."
 es:
   title: "Chiacchiere de carnaval"
   knead: "Amasa {el flour+egg+sugar+butter+grappa+zest} {time}, hasta que la masa quede lisa. Tapa y deja reposar {time2}."
   roll: "Estira la masa, pliégala y vuelve a estirarla a {1 mm}. Corta rectángulos de {5 cm} de ancho con un corte en el centro."
-  fry: "Fríelos por tandas, dándoles la vuelta, hasta que se inflen y se doren apenas. Escúrrelos, déjalos enfriar y espolvoréalos con {el icing}."
+  fry: "Fríelos por tandas {time}, dándoles la vuelta, hasta que se inflen y se doren apenas. Escúrrelos, déjalos enfriar y espolvoréalos con {el icing}."
   tips: "Cuanto más fina la masa, más burbujas."
 pt:
   title: "Chiacchiere"
   aka: [grostoli]
   knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
   roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um golpe no meio de cada um."
-  fry: "Frite aos poucos, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
+  fry: "Frite aos poucos por {time}, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
   tips: "Quanto mais fina a massa, mais bolhas."
 fr:
   title: "Chiacchiere"
   aka: [oreillettes, bugnes italiennes]
   knead: "Pétrissez {le flour+egg+sugar+butter+grappa+zest} {time}. Couvrez et laissez reposer {time2}."
   roll: "Étalez la pâte, pliez-la et étalez-la de nouveau sur {1 mm}. Découpez à la roulette des rectangles larges de {5 cm}, fendus au milieu."
-  fry: "Faites-les frire par fournées, en les retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
+  fry: "Faites-les frire {time} par fournées, en les retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
   tips: "Plus la pâte est fine, plus elle cloque."
 de:
   title: "Chiacchiere"
   knead: "{Den flour+egg+sugar+butter+grappa+zest} {time} glatt kneten. Abgedeckt {time2} ruhen lassen."
   roll: "Den Teig ausrollen, falten und erneut {1 mm} dünn ausrollen. {5 cm} breite Rechtecke ausrädeln und mittig einschneiden."
-  fry: "Portionsweise unter Wenden blasig und hellgolden ausbacken. Abtropfen und abkühlen lassen, mit {dem icing} bestäuben."
+  fry: "Portionsweise etwa {time} unter Wenden blasig und hellgolden ausbacken. Abtropfen und abkühlen lassen, mit {dem icing} bestäuben."
   tips: "Je dünner der Teig, desto mehr Blasen."
 it:
   title: "Chiacchiere di Carnevale"
   knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare per {time2}."
   roll: "Stendete, ripiegate e tirate di nuovo a {1 mm}. Ritagliate con la rotella rettangoli larghi {5 cm} e incideteli al centro."
-  fry: "Friggetene poche alla volta, girandole, finché sono bollose e appena dorate. Scolate, fate raffreddare e spolverate con {il icing}."
+  fry: "Friggetene poche alla volta per {time}, girandole, finché sono bollose e appena dorate. Scolate, fate raffreddare e spolverate con {il icing}."
   tips: "Più la sfoglia è sottile, più bolle farà."

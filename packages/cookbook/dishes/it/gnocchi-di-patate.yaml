@@ -18,7 +18,7 @@ en:
   rice: "Peel {the potato} while hot and press through a ricer onto the worktop. Spread out and let the steam escape for {time}."
   dough: "Add {the egg+salt+nutmeg}, plus most of {the flour}. Bring together quickly into a soft dough, without kneading."
   shape: "Using the rest of {the flour}, roll into ropes {2 cm} thick and cut into short pieces. Roll each down the back of a fork."
-  cook: "Drop in batches into gently boiling salted water, and lift out shortly after they float."
+  cook: "Drop the gnocchi in batches into gently boiling salted water, and lift out shortly after they float."
   tips: "Old, floury {potato.pl} make the lightest dough."
   serve: "With {butter} and {sage}, or {tomato-sauce}."
 es:

@@ -19,8 +19,8 @@ en:
   title: "Seafood risotto alla pescatora"
   aka: [seafood risotto]
   open: "Steam {the mussel} in a covered pan until open, discarding any that stay shut. Shell most of them and strain the juices."
-  toast: "Fry {the garlic+squid} in half of {the oil} for {time}. Toast {the rice} in it, add {the wine} and let it evaporate."
-  cook: "Stir in the juices, then add {the stock} a ladleful at a time and cook for {time}. Add {the shrimp} and cook for {time2}, until opaque, then beat in {the mussel+parsley}, plus the remaining {oil}."
+  toast: "Fry {the garlic+squid} in half of {the oil} for {time}. Stir in {the rice} to toast it briefly, then add {the wine} and let it evaporate."
+  cook: "Stir in the strained juices, then add {the stock} a ladleful at a time, stirring, for {time}, until {the rice} is nearly tender. Add {the shrimp} and cook for {time2}, until opaque, then stir in {the mussel+parsley} with the remaining {oil}."
   tips: "The shellfish juices are salty, so taste before seasoning."
 es:
   title: "Risotto a la pescadora"

@@ -17,8 +17,8 @@ steps: { cook: 12 + 40, heat-oven: 175C, fill: "12, during", bake: 45 + 2h }
 en:
   title: "Torta della nonna"
   aka: [Italian custard and pine nut tart]
-  cook: "Heat {the milk+zest} and whisk into {the yolk+sugar+starch}. Stir over a medium heat until thick and bubbling, then cover the surface and cool for {time2}."
-  fill: "Line a {pan 24} tart tin with just over half of {the pastry} and fill. Cover with the rest, seal, prick and press on {the pine}."
+  cook: "Heat {the milk+zest} until steaming. Beat {the yolk+sugar+starch} together and whisk in the hot liquid. Return to the pan and stir over a medium heat until thick and bubbling, then cover the surface and cool for {time2}."
+  fill: "Roll out just over half of {the pastry}, line a {pan 24} tart tin with it and fill with the custard. Roll out the rest and lay it on top, then seal the edge, prick the lid and press on {the pine}."
   bake: "Bake for {time}, until golden. Cool for {time2} before unmoulding.[ Dust with {the icing}.]"
   tips: "Wet {the pine} first to prevent burning."
 es:

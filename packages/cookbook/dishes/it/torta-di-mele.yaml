@@ -5,7 +5,7 @@ serves: 8
 prep: 15
 aka: [torta di mele, torta di mele della nonna]
 items:
-  apple: 700 g, core, peeled
+  apple: 700 g, core, peeled, cored
   flour: or gluten-free-flour 250 g, core
   egg: 3, core
   sugar: 170 g

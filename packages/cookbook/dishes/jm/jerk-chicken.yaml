@@ -21,7 +21,7 @@ steps: { marinate: 8h, heat-oven: 190C, roast: 40, char: 6 + 5 }
 en:
   title: "Jamaican jerk chicken"
   marinate: "Blend {the chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} to a paste. Slash {the chicken}, rub the paste in, wearing gloves, and chill for at least {time}."
-  roast: "Roast skin side up for {time}, basting once, until cooked through at the bone."
+  roast: "Arrange the pieces skin side up in a roasting tin and roast for {time}, basting once, until cooked through at the bone."
   char: "Finish over hot coals or under a hot grill for {time}, until blackened in places. Rest for {time2}."
   tips: "Leave the seeds in for the full Jamaican heat."
   serve: "With {rice} and fried {plantain.sg}."

@@ -20,7 +20,7 @@ en:
   season: "Add most of {the ketchup} and let it sizzle for {time}. Add {the rice+pea} and toss for {time2}, until piping hot, and set aside."
   wrap: "Beat {the egg} with {the salt}. For each serving, melt a little more {butter}, swirl in a thin omelette and, when just set, put rice along the middle and fold both sides over."
   plate: "Roll onto a plate, seam down, and finish with the remaining {ketchup}."
-  tips: "Cover with kitchen paper and pat into a neat oval."
+  tips: "To neaten each omelette, cover it with kitchen paper and pat it into an oval."
 es:
   title: "Omurice"
   aka: [tortilla japonesa con arroz]

@@ -21,7 +21,7 @@ en:
   aka: [Japanese fried noodles]
   mix: "Stir together {the worcester+soy+ketchup+sugar}."
   fry: "Fry {the meat} in {the oil} in a wok over a high heat for {time}, until browned and cooked through. Add {the onion+carrot+cabbage} and stir-fry for {time2}."
-  toss: "Add {the noodles} and leave to catch a little for {time}. Pour in the sauce and toss for {time2}, until absorbed."
+  toss: "Add {the noodles} and let them brown lightly, without stirring, for {time}. Pour in the sauce and toss for {time2}, until absorbed."
   tips: "Drain everything well: in a wet pan the food steams instead of frying."
   serve: "With {pickled-ginger}."
 es:

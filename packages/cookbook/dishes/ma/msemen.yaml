@@ -11,14 +11,14 @@ items:
   butter: 40 g, minor, melted
   oil: 4 tbsp
   salt: 1 tsp
-steps: { knead: 12, rest: 25, fold: 15, cook: 20 }
+steps: { knead: 12, rest: 25, fold: 15, cook: 4-5 + 15 }
 en:
   title: Msemen
   aka: [Moroccan square flatbread, Moroccan pancakes]
   knead: "Knead {the flour}, three quarters of {the semolina}, {the salt} and {the water} for {time}, until very soft and elastic."
   rest: "Shape into pieces the size of a golf ball, coat with some of {the oil}, cover and rest for {time}."
   fold: "On an oiled surface, press each ball out until you can see through it. Dab with {the butter}, sprinkle with the rest of {the semolina} and fold in thirds both ways to make a square."
-  cook: "Flatten each square to twice its width and cook in a frying pan over a medium heat, turning several times, until golden and flaky."
+  cook: "Flatten each square to twice its width and cook in a frying pan over a medium heat for {time}, turning several times, until golden and flaky."
   serve: "Hot, with {honey} or {jam}."
 es:
   title: Msemen
@@ -26,7 +26,7 @@ es:
   knead: "Amasa {el flour}, tres cuartos {del semolina}, {el salt} y {el water} {time}, hasta que la masa esté muy blanda y elástica."
   rest: "Forma bolas como pelotas de golf, úntalas con parte {del oil}, tapa y deja reposar {time}."
   fold: "Sobre la mesa aceitada, estira cada bola hasta que se transparente. Unta con {el butter}, espolvorea el resto {del semolina} y pliega en tres en ambos sentidos para formar un cuadrado."
-  cook: "Aplana cada cuadrado al doble de su ancho y cocínalo en una sartén a fuego medio, dándole la vuelta varias veces, hasta que se dore."
+  cook: "Aplana cada cuadrado al doble de su ancho y cocínalo en una sartén a fuego medio durante {time}, dándole la vuelta varias veces, hasta que se dore."
   serve: "Caliente, con {honey} o {jam}."
 pt:
   title: Msemen
@@ -34,7 +34,7 @@ pt:
   knead: "Sove {o flour}, três quartos {do semolina}, {o salt} e {o water} por {time}, até a massa ficar bem macia e elástica."
   rest: "Forme porções do tamanho de uma bola de golfe, unte-as com parte {do oil}, cubra e deixe descansar por {time}."
   fold: "Na bancada untada, estique cada bola até ficar transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
-  cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, virando várias vezes."
+  cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, por {time}, virando várias vezes."
   serve: "Quente, com {honey} ou {jam}."
 fr:
   title: Msemen
@@ -42,7 +42,7 @@ fr:
   knead: "Pétrissez {le flour}, les trois quarts {du semolina}, {le salt} et {le water} {time}, jusqu'à ce que la pâte soit très souple et élastique."
   rest: "Formez des boules grosses comme des balles de golf, enduisez-les d'une partie {du oil}, couvrez et laissez reposer {time}."
   fold: "Sur le plan huilé, étirez chaque boule jusqu'à voir au travers. Badigeonnez avec {le butter}, saupoudrez du reste {du semolina} et pliez en trois dans les deux sens pour former un carré."
-  cook: "Aplatissez chaque carré pour doubler sa largeur et faites-le dorer à la poêle à feu moyen, en le retournant plusieurs fois."
+  cook: "Aplatissez chaque carré pour doubler sa largeur et faites-le dorer {time} à la poêle à feu moyen, en le retournant plusieurs fois."
   serve: "Bien chauds, avec {du honey} ou {du jam}."
 de:
   title: Msemen
@@ -50,7 +50,7 @@ de:
   knead: "{Den flour}, drei Viertel {vom semolina}, {den salt} und {den water} {time} zu einem sehr weichen, elastischen Teig kneten."
   rest: "Golfballgroße Kugeln formen, mit etwas {vom oil} einreiben und zugedeckt {time} ruhen lassen."
   fold: "Jede Kugel auf geölter Fläche hauchdünn ausziehen. Mit {dem butter} betupfen, mit dem Rest {vom semolina} bestreuen und von allen Seiten zu einem Quadrat falten."
-  cook: "Die Quadrate auf doppelte Breite drücken und in der Pfanne bei mittlerer Hitze unter mehrmaligem Wenden goldbraun backen."
+  cook: "Die Quadrate auf doppelte Breite drücken und in der Pfanne bei mittlerer Hitze {time} unter mehrmaligem Wenden goldbraun backen."
   serve: "Heiß mit {honey} oder {jam}."
 it:
   title: Msemen
@@ -58,5 +58,5 @@ it:
   knead: "Impastate {il flour}, tre quarti {del semolina}, {il salt} e {il water} per {time}, finché l'impasto è molto morbido ed elastico."
   rest: "Formate sfere grandi come palline da golf, ungetele con parte {del oil}, coprite e fate riposare {time}."
   fold: "Sul piano unto allargate ogni pallina fino a renderla trasparente. Spennellate con {il butter}, spolverate con il resto {del semolina} e piegate in tre nei due sensi, a quadrato."
-  cook: "Appiattite ogni quadrato fino a raddoppiarne la larghezza e doratelo in padella a fuoco medio, girando più volte."
+  cook: "Appiattite ogni quadrato fino a raddoppiarne la larghezza e doratelo in padella a fuoco medio per {time}, girando più volte."
   serve: "Caldi, con {honey} o {jam}."

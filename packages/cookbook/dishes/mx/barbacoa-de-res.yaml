@@ -21,7 +21,7 @@ en:
   aka: [barbacoa]
   braise: "Put {the beef+garlic+bay+oregano+salt+water} in a heavy pot with half of {the onion}. Seal with foil and the lid, and bake for {time}, until falling apart."
   shred: "Shred the meat and moisten with the skimmed juices. Warm {the tortilla} and fill with the meat and the remaining {onion}.[ Serve with {the cilantro+lime}.]"
-  tips: "Serve the leftover juices in cups."
+  tips: "Serve the leftover cooking juices in cups, as a broth to sip alongside."
 es:
   title: "Barbacoa de res"
   aka: [barbacoa mexicana]

@@ -19,7 +19,7 @@ steps: { fry: 7 + 4, simmer: 11 }
 en:
   title: "Frijoles charros"
   aka: [charro beans]
-  fry: "Fry {the bacon+chorizo+sausage} for {time}, until browned and cooked through. Add {the onion+tomato+chilli} and cook for {time2}."
+  fry: "Fry {the bacon+chorizo+sausage} in a large pot over a medium heat for {time}, until browned and cooked through. Add {the onion+tomato+chilli} and cook for {time2}."
   simmer: "Add {the beans+water} and simmer for {time}, keeping it soupy. Finish with {salt+cilantro}."
   tips: "Mash a few of the beans to give the broth body."
 es:

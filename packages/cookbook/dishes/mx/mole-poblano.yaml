@@ -31,7 +31,7 @@ en:
   poach: "Simmer {the chicken+salt} in {the water} for {time}, until cooked through. Keep the broth."
   chillies: "Fry {the ancho+pasilla} in half of {the fat} for a few seconds a side, then soak in hot water for {time2} and drain."
   fry: "In the same pan, brown {the almond+raisin+tortilla} one after another, then {the onion+garlic+tomato}."
-  blend: "Blend all the fried ingredients with {the cinnamon+aniseed}, most of {the sesame} and half of the broth, until very smooth. Sieve."
+  blend: "Blend all the fried ingredients with {the cinnamon+aniseed}, most of {the sesame} and half of the broth, until very smooth, then press through a sieve."
   simmer: "Fry the purée in the rest of {the fat} for {time}, stirring. Add {the chocolate+sugar} and simmer for {time2}, thinning with broth so that it coats a spoon."
   finish: "Heat the meat in the sauce for {time} and scatter with the rest of {the sesame}."
   tips: "Anything that scorches turns the whole sauce bitter, so discard it."

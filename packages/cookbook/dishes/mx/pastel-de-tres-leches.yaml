@@ -18,7 +18,7 @@ items:
 steps: { heat-oven: 180C, whisk: 8, bake: 25 + 20, drench: 5, chill: 6h, top: 5 }
 en:
   title: Tres leches cake
-  whisk: "Whisk the whites of {the egg} to soft peaks, then whisk in {the sugar} until glossy. Add the yolks and {the vanilla}, and fold in {the flour+powder}."
+  whisk: "Whisk the whites from {the egg} to soft peaks, then whisk in {the sugar} until glossy. Add the yolks and {the vanilla}, and fold in {the flour+powder}."
   bake: "Bake in a lined {pan 23x33} tin for {time}, until springy. Cool for {time2} and prick all over."
   drench: "Mix {the condensed+evaporated} with a third of {the cream} and pour over slowly, edges included."
   top: "Whip the rest of {the cream} and spread on top[, then dust with {the cinnamon}]."

@@ -1,6 +1,7 @@
 home: [MX, US]
 family: sauce
 serves: 6
+least: 4
 prep: 3
 aka: [salsa roja, salsa de molcajete, salsa]
 items:

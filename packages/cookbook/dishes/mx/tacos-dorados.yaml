@@ -16,7 +16,7 @@ en:
   title: Chicken flautas
   warm: "Warm {the tortilla} in a dry pan and keep in a cloth, so that they roll without cracking."
   roll: "Season {the filling} with {the salt}. Put a little on each tortilla, roll up tightly and secure with a cocktail stick."
-  fry: "Heat {the oil} well and fry in batches, seam down first, for {time}, turning, until golden and crisp."
+  fry: "Heat {the oil} in a deep frying pan over a medium-high heat. Fry the rolls in batches for {time}, starting seam side down and turning them, until golden and crisp."
   top: "Drain, pull out the sticks and top with {the lettuce+cheese+sauce}."
   tips: "Stand them upright to drain, so that the oil runs out."
 es:
@@ -24,35 +24,35 @@ es:
   aka: [flautas de pollo]
   warm: "Calienta {el tortilla} en un comal o sartén y guárdalas en un paño, para que no se quiebren."
   roll: "Sazona {el filling} con {el salt}. Rellena, enrolla apretando y sujeta con un palillo."
-  fry: "Calienta bien {el oil} y fríe los tacos por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
+  fry: "Calienta {el oil} en una sartén honda a fuego medio-alto y fríe los tacos por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
   top: "Escurre, quita los palillos y sirve con {el lettuce+cheese+sauce}."
   tips: "Escúrrelos de pie para que salga el aceite."
 pt:
   title: Flautas de frango
   warm: "Aqueça {o tortilla} em uma frigideira seca e guarde em um pano, para não quebrarem."
   roll: "Tempere {o filling} com {o salt}. Recheie, enrole bem apertado e prenda com um palito."
-  fry: "Aqueça bem {o oil} e frite aos poucos por {time}, começando pelo lado da junção, até dourar."
+  fry: "Aqueça {o oil} em uma frigideira funda, em fogo médio-alto, e frite aos poucos por {time}, começando pelo lado da junção, até dourar."
   top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
   tips: "Escorra as flautas em pé, para o óleo sair."
 fr:
   title: Flautas au poulet
   warm: "Chauffez {le tortilla} à sec et gardez-les dans un linge, pour qu'elles ne cassent pas."
   roll: "Assaisonnez {le filling} avec {le salt}. Garnissez, roulez serré et fixez d'une pique."
-  fry: "Chauffez bien {le oil} et faites frire {time} par fournées, jointure dessous d'abord, jusqu'à ce que les rouleaux soient dorés."
+  fry: "Chauffez {le oil} dans une sauteuse à feu assez vif et faites frire {time} par fournées, jointure dessous d'abord, jusqu'à ce que les rouleaux soient dorés."
   top: "Égouttez, ôtez les piques et servez avec {le lettuce+cheese+sauce}."
   tips: "Égouttez-les debout pour que l'huile s'écoule."
 de:
   title: "Flautas mit {chicken}"
   warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."
   roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, die Fladen fest aufrollen und mit Zahnstochern feststecken."
-  fry: "{Den oil} gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, zuerst mit der Naht nach unten."
+  fry: "{Den oil} in einer tiefen Pfanne gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, zuerst mit der Naht nach unten."
   top: "Abtropfen lassen, die Zahnstocher entfernen und mit {dem lettuce+cheese+sauce} servieren."
   tips: "Die Rollen aufrecht abtropfen lassen, dann läuft das Öl heraus."
 it:
   title: Flautas di pollo
   warm: "Scaldate {il tortilla} in padella e tenetele in un telo, perché non si spezzino."
   roll: "Condite {il filling} con {il salt}. Farcite, arrotolate stretto e fermate con uno stecchino."
-  fry: "Scaldate bene {il oil} e friggete pochi rotoli alla volta per {time}, prima dal lato della chiusura, fino a doratura."
+  fry: "Scaldate {il oil} in una padella profonda a fuoco medio-alto e friggete pochi rotoli alla volta per {time}, prima dal lato della chiusura, fino a doratura."
   top: "Scolate, togliete gli stecchini e servite con {il lettuce+cheese+sauce}."
   tips: "Scolateli in piedi, così l'olio esce."
 variants:

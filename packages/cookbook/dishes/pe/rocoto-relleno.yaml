@@ -2,6 +2,7 @@ home: [PE]
 family: stuffed
 classic: true
 serves: 4
+least: 4
 difficulty: medium
 prep: 20
 aka: [rocoto relleno, rocotos rellenos]
@@ -21,10 +22,10 @@ items:
 steps: { blanch: 20, filling: "15, during", heat-oven: 180C, bake: 30 }
 en:
   title: "Rocoto relleno"
-  blanch: "Cut lids from {the rocoto} and scrape out seeds and veins. Blanch briefly in water with {the vinegar}. With a hot variety, wear gloves and blanch twice more in fresh water."
+  blanch: "Slice the top off each of {the rocoto} to make a lid, and scrape out the seeds and veins. Blanch briefly in boiling water with {the vinegar}, then drain. If you are using a hot variety, wear gloves and blanch twice more in fresh water."
   filling: "Soften {the onion+panca} in {the oil}. Add {the beef} and fry until no longer pink, then stir in {the salt+peanut+raisin}."
-  bake: "Fill, top with {the cheese} and replace the lids. Stand in a dish, beat {the egg} with {the milk}, pour the mixture around them and bake for {time}, until set and browned."
-  tips: "Every change of water takes away more heat."
+  bake: "Stand {the rocoto} in an ovenproof dish, fill with the meat, top with {the cheese} and replace the lids. Beat {the egg} with {the milk}, pour the mixture into the dish and bake for {time}, until set and browned."
+  tips: "With a hot variety, each extra blanching in fresh water makes the dish milder."
 es:
   title: "Rocoto relleno"
   blanch: "Corta una tapa {al rocoto} y quita semillas y venas. {rocoto=Dale/Dales} un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."

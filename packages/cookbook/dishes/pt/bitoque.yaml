@@ -14,18 +14,18 @@ items:
   mustard: 1 tsp, optional
   butter: 20 g
   egg: 2, core
-steps: { sear: 4, sauce: 3, fry: 3 }
+steps: { sear: 1-2 + 2, sauce: 3, fry: 3 }
 en:
   title: "Bitoque"
   aka: [Portuguese steak and egg]
-  sear: "Season {the steak} with {the salt}. Sear over a high heat in half of {the oil} with {the garlic+bay}, turning once, and move to plates."
-  sauce: "Add {the wine+mustard}, reduce by half and swirl in {the butter}."
-  fry: "Fry {the egg} in the remaining {oil}, set on the meat and pour the sauce around."
-  tips: "Have the sides ready first."
+  sear: "Season {the steak} with {the salt}. Heat half of {the oil} with {the garlic+bay} in a frying pan over a high heat, sear the meat for {time} on each side and move it to warm plates."
+  sauce: "Add {the wine+mustard} to the pan, boil until reduced by half and swirl in {the butter}."
+  fry: "In another pan, fry {the egg} in the remaining {oil}. Set on top of the meat and pour the sauce around."
+  tips: "The meat cooks in minutes, so have the side dishes ready before you start."
   serve: "With {fries} and {rice}."
 es:
   title: "Bitoque"
-  sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, por ambos lados, y emplata."
+  sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, {time} por cada lado, y emplata."
   sauce: "Añade {el wine+mustard}, reduce a la mitad y liga con {el butter}."
   fry: "Fríe {el egg} en el resto {del oil}, {egg=ponlo} sobre la carne y riega con la salsa."
   tips: "Ten lista antes la guarnición."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Bitoque"
   aka: [bife a cavalo]
-  sear: "Tempere {o steak} com {o salt}. Doure dos dois lados em fogo alto, em metade {do oil}, com {o garlic+bay}, e passe para os pratos."
+  sear: "Tempere {o steak} com {o salt}. Doure por {time} de cada lado em fogo alto, em metade {do oil}, com {o garlic+bay}, e passe para os pratos."
   sauce: "Junte {o wine+mustard}, reduza à metade e ligue com {o butter}."
   fry: "Frite {o egg} no restante {do oil}, ponha sobre a carne e regue com o molho."
   tips: "Tenha os acompanhamentos prontos antes de começar."
@@ -41,21 +41,21 @@ pt:
 fr:
   title: "Bitoque"
   aka: [steak à cheval portugais]
-  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez la viande des deux côtés dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
+  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez la viande {time} de chaque côté dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
   sauce: "Déglacez avec {le wine+mustard}, réduisez de moitié et montez avec {le butter}."
   fry: "Faites frire {le egg} dans le reste {du oil}, {egg=posez-le} sur la viande et entourez de sauce."
   tips: "Préparez d'abord les accompagnements."
   serve: "Avec {du fries} et {du rice}."
 de:
   title: "Bitoque"
-  sear: "{Den steak} mit {dem salt} würzen. In der Hälfte {vom oil} mit {dem garlic+bay} beidseitig scharf braten und anrichten."
+  sear: "{Den steak} mit {dem salt} würzen. In der Hälfte {vom oil} mit {dem garlic+bay} auf jeder Seite {time} scharf braten und anrichten."
   sauce: "Den Bratsatz mit {dem wine} ablöschen[, {den mustard} einrühren], auf die Hälfte einkochen und {den butter} einschwenken."
   fry: "{Den egg} im Rest {vom oil} braten, auf das Fleisch setzen und die Sauce angießen."
   tips: "Die Beilagen vorher fertig machen."
   serve: "Mit {fries} und {rice}."
 it:
   title: "Bitoque"
-  sear: "Condite {il steak} con {il salt}. Scottate la carne sui due lati in metà {del oil} con {il garlic+bay} e impiattate."
+  sear: "Condite {il steak} con {il salt}. Scottate la carne {time} per lato in metà {del oil} con {il garlic+bay} e impiattate."
   sauce: "Sfumate con {il wine+mustard}, fate ridurre della metà e legate con {il butter}."
   fry: "Friggete {il egg} nel resto {del oil}, {egg=adagiatelo} sulla carne e irrorate con la salsa."
   tips: "Preparate prima i contorni."

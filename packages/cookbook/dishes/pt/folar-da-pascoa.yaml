@@ -21,8 +21,8 @@ steps: { knead: 15, rise: 2h, shape: 10 + 45, heat-oven: "180C, during", bake: 3
 en:
   title: Folar (Portuguese Easter bread)
   aka: [Portuguese Easter bread]
-  knead: "Keep back a little of {the egg} for the glaze. Knead the rest with {the flour+yeast+milk+sugar+aniseed+cinnamon+salt}, then work in {the butter}, for {time} in all, until elastic."
-  shape: "Set a piece of dough aside and shape the rest into a round on a lined tray. Press in {the whole}, boiled and still in the shell, and cross with strips of the spare dough. Leave to rise for {time2}."
+  knead: "Set aside a spoonful of the beaten {egg} for the glaze. Mix the rest with {the flour+yeast+milk+sugar+aniseed+cinnamon+salt}, then work in {the butter} and knead for {time}, until elastic."
+  shape: "Set a piece of dough aside and shape the rest into a round on a lined tray. Press the hard-boiled {whole} into the top, unpeeled, and hold in place with crossed strips of the spare dough. Leave to rise for {time2}."
   bake: "Brush with the glaze and bake for {time}, until deep brown and hollow-sounding."
   tips: "A rich dough rises slowly, so go by its size rather than the clock."
 es:

@@ -13,7 +13,7 @@ items:
   allspice: 0.5 tsp, minor
   salt: 1 tsp
   butter: 40 g
-  flour: or cornstarch 2 tbsp, minor
+  flour: or gluten-free-flour 2 tbsp, minor
   stock: beef-stock 350 ml
   cream: 150 ml
   soy: soy-sauce 2 tsp, optional

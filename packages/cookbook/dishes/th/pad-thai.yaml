@@ -24,7 +24,7 @@ en:
   steep: "Soak {the noodles} in hot water for {time}, until pliable but still firm, and drain. For the sauce, mix {the tamarind+fish+sugar} with a few spoonfuls of water."
   fry: "Heat {the oil} in a wok over a high heat. Fry {the shallot+tofu+shrimp} for {time}, until cooked through."
   toss: "Add {the noodles} and the sauce and toss for {time}, until the sauce is absorbed, adding a splash of water if needed."
-  finish: "[Push aside, scramble {the egg} in the gap and fold in. ]Toss once more[ with {the sprout+green}] until piping hot.[ Top with {the peanut}.]"
+  finish: "[Push everything to one side, scramble {the egg} in the empty space and mix together. ]Toss once more[ with {the sprout+green}] until piping hot.[ Top with {the peanut}.]"
   tips: "Cook larger amounts in batches, as everything sticks together in a crowded wok."
   serve: "With wedges of {lime.sg} and {chilli-flakes}."
 es:

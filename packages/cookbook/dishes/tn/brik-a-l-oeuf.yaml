@@ -18,7 +18,7 @@ en:
   aka: [egg brik, tuna brik]
   mix: "Mix {the tuna+onion+parsley+caper} and season with {salt}."
   heat: "Heat {the oil} in a wide frying pan over a medium-high heat."
-  fill: "Working one at a time, lay {the wrapper} in a soup plate. Make a ring of filling on one half, crack one {egg.sg} into it and fold into a triangle."
+  fill: "Make one brik at a time. Lay one sheet of {the wrapper} in a soup plate, spoon a ring of filling onto one half, crack one {egg.sg} into the ring and fold the sheet into a triangle."
   fry: "Slide straight into the oil, press the edges shut and fry, basting and turning once, until the pastry is golden and the white is set. Drain."
   tips: "Use round brik sheets (malsouka) if you can find them, and fill each just before frying."
 es:

@@ -14,36 +14,36 @@ items:
   gherkin: 3, optional, chopped-fine
   salt: to-taste
   pepper: to-taste
-steps: { boil-until-tender: "15, of potato", cool: 20, mix: 4, chill: 60 }
+steps: { boil-until-tender: "15, of potato", cool: 20 + 10, mix: 4, chill: 60 }
 en:
   title: American potato salad
   aka: [potato salad, classic potato salad]
-  cool: "Sprinkle {the potato} with {the vinegar} while hot and cool for {time}.[ Meanwhile, hard-boil, peel and chop {the egg}.]"
+  cool: "Sprinkle {the potato} with {the vinegar} while hot and cool for {time}.[ Meanwhile, boil {the egg} for {time2}, then cool in cold water, peel and chop.]"
   mix: "Mix {the mayonnaise+mustard+celery+onion+gherkin}, fold in {the potato+egg} and season well with {salt+pepper}."
   tips: "Crush a few pieces into the dressing to help it cling."
 es:
   title: "Ensalada de {potato} americana"
-  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, {egg=pélalo} y {egg=pícalo}.]"
+  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} {time2}, hasta que {egg=esté duro}, {egg=pélalo} y {egg=pícalo}.]"
   mix: "Mezcla {el mayonnaise+mustard+celery+onion+gherkin}, incorpora {el potato+egg} y sazona bien con {salt+pepper}."
   tips: "Aplasta algunos trozos con la salsa para que ligue mejor."
 pt:
   title: Salada de batata americana
-  cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe bem {o egg}, descasque e pique.]"
+  cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe {o egg} por {time2}, descasque e pique.]"
   mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}, envolva {o potato+egg} e tempere bem com {salt+pepper}."
   tips: "Amasse alguns pedaços no molho para o deixar mais cremoso."
 fr:
   title: Salade de pommes de terre américaine
-  cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg}, écalez et hachez.]"
+  cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg} {time2}, écalez et hachez.]"
   mix: "Mélangez {le mayonnaise+mustard+celery+onion+gherkin}, incorporez {le potato+egg} et assaisonnez bien {de salt+pepper}."
   tips: "Écrasez quelques morceaux dans la sauce pour la lier."
 de:
   title: "{potato~salat} auf amerikanische Art"
   aka: [amerikanischer Kartoffelsalat]
-  cool: "{Den potato} noch heiß mit {dem vinegar} beträufeln und {time} abkühlen lassen.[ Inzwischen {den egg} hart kochen, schälen und hacken.]"
+  cool: "{Den potato} noch heiß mit {dem vinegar} beträufeln und {time} abkühlen lassen.[ Inzwischen {den egg} {time2} hart kochen, schälen und hacken.]"
   mix: "{Den mayonnaise+mustard+celery+onion+gherkin} verrühren, {den potato+egg} unterheben und kräftig mit {salt+pepper} würzen."
   tips: "Einige Stücke im Dressing zerdrücken, dann bindet es besser."
 it:
   title: Insalata di patate americana
-  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg}, {egg=sgusciatelo} e {egg=tritatelo}.]"
+  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg} per {time2}, {egg=sgusciatelo} e {egg=tritatelo}.]"
   mix: "Mescolate {il mayonnaise+mustard+celery+onion+gherkin}, incorporate {il potato+egg} e regolate di {salt+pepper}."
   tips: "Schiacciate qualche pezzo nella salsa per legarla meglio."

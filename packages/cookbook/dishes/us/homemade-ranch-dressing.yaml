@@ -1,6 +1,7 @@
 home: [US, CA]
 family: dressing
 serves: 8
+least: 4
 prep: 5
 aka: [ranch dressing, ranch]
 items:
@@ -17,9 +18,9 @@ items:
 steps: { mix: 2, herbs: 1, chill: 20 }
 en:
   title: Homemade ranch dressing
-  mix: "Whisk {the mayonnaise+cream+lemon} until smooth and thin with {the milk}."
+  mix: "Whisk {the mayonnaise+cream+lemon} until smooth, then thin the mixture with {the milk}."
   herbs: "Stir in {the garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "For a dip, use only a splash of the liquid."
+  tips: "To make a thick dip instead, add only a splash of {the milk}."
 es:
   title: Aderezo ranch casero
   aka: [salsa ranch, aderezo ranch]

@@ -11,7 +11,7 @@ steps: { lay: 2, toast: 4 }
 en:
   title: "S'mores"
   lay: "Lay out half of {the biscuit} and divide {the chocolate} between them."
-  toast: "Toast {the marshmallow} on skewers over embers, turning, until golden and soft. Set on top, cover with the remaining {biscuit} and pull out the skewer."
+  toast: "Toast {the marshmallow} on skewers over embers, turning, until golden and soft. Set them on {the chocolate}, cover with the remaining {biscuit} and press gently as you pull out the skewers."
   tips: "Wait a minute before biting: the middle is very hot."
 es:
   title: "S'mores"

@@ -15,13 +15,13 @@ items:
   onion: 2, quartered
   stock: chicken-stock 800 ml
   flour: or gluten-free-flour 50 g, minor
-steps: { cure: 12h, heat-oven: 220C, dress: 10, roast: "30 + 135, 165C", gravy: 30 }
+steps: { cure: 12h, heat-oven: 220C, dress: 10, roast: "30 + 135, 165C, by-size", gravy: 30 }
 en:
   title: Thanksgiving turkey with gravy
   aka: [roast turkey]
   cure: "Rub {the turkey} with {the salt} and refrigerate uncovered for at least {time}."
   dress: "Mash {the butter+sage+pepper} and spread under and over the breast skin. Put {the onion} inside, tie the legs and set on a rack in a roasting tin with a third of {the stock}."
-  roast: "Roast for {time}, then at {temp} for about {time2}, until cooked through and the juices at the thigh joint run clear."
+  roast: "Roast for {time}, then lower the oven to {temp} and roast for about {time2}, until cooked through and the juices at the thigh joint run clear."
   gravy: "Rest the bird for {time}. Meanwhile, brown {the flour} in a little of its fat, whisk in the skimmed juices and the remaining {stock} and simmer until thick."
   tips: "A frozen bird needs several days to thaw in the fridge."
 es:

@@ -25,7 +25,7 @@ en:
   fry: "Soften {the onion} in {the oil} and stir in {the curry}. Add {the meat} and fry until no longer pink."
   fill: "Mix in {the bread+chutney+raisin+vinegar+salt} and press into an ovenproof dish."
   bake: "Beat {the egg} with the saved liquid and pour over.[ Lay {the bay} on top.] Bake for {time}, until set and golden."
-  serve: "With {rice} cooked with {turmeric}."
+  serve: "With yellow {rice}, cooked with a little {turmeric}."
 es:
   title: Bobotie
   aka: [pastel de carne sudafricano]

@@ -14,46 +14,48 @@ items:
   ginger: 20 g, optional, sliced
   lemon: lemon-juice 2 tbsp, minor
   oil: for-frying
-steps: { syrup: 8 + 4h, dough: "8 + 60, during", plait: 20, heat-frying-oil: "5, 175C, of oil, during", fry: 20 }
+steps: { syrup: 8 + 4h, dough: "8 + 60, during", plait: 20, heat-frying-oil: "5, 175C, of oil, during", fry: 3-4 + 16 }
 en:
   title: Koeksisters
   syrup: "Boil {the sugar+water+ginger+lemon} for {time}. Cool, then chill for {time2}."
   dough: "Rub {the butter} into {the flour+powder}, add {the milk} and knead until smooth. Rest, covered, for {time2}."
-  plait: "Roll out to {5 mm} and cut into strips {8 cm} long and {1 cm} wide. Plait in threes, pinching the ends firmly."
-  fry: "Fry a few at a time until deep gold and plunge straight into the cold syrup. Drain on a rack."
+  plait: "Roll out the dough {5 mm} thick and cut it into strips {8 cm} long and {1 cm} wide. Plait the strips in threes, pinching the ends together firmly."
+  fry: "Fry a few at a time for {time}, turning, until deep gold. Plunge them straight into the cold syrup, let them soak briefly and drain on a rack."
   tips: "Stand the syrup in a bowl of ice: it must stay cold."
+en-US:
+  plait: "Roll out the dough {5 mm} thick and cut it into strips {8 cm} long and {1 cm} wide. Braid the strips in threes, pinching the ends together firmly."
 es:
   title: Koeksisters
   syrup: "Hierve {el sugar+water+ginger+lemon} {time}. Deja enfriar y refrigera {time2}."
   dough: "Frota {el butter} con {el flour+powder}, añade {el milk} y amasa hasta que la masa quede lisa. Tapa y deja reposar {time2}."
   plait: "Estira la masa a {5 mm} y corta tiras de {8 cm} de largo y {1 cm} de ancho. Trénzalas de tres en tres y sella las puntas."
-  fry: "Fríe pocas cada vez hasta dorarlas bien y sumérgelas enseguida en el almíbar frío. Escurre en una rejilla."
+  fry: "Fríe pocas cada vez durante {time}, hasta dorarlas bien, y sumérgelas enseguida en el almíbar frío. Deja que se empapen un momento y escúrrelas en una rejilla."
   tips: "Mantén el almíbar sobre hielo: no debe calentarse."
 pt:
   title: Koeksisters
   syrup: "Ferva {o sugar+water+ginger+lemon} por {time}. Deixe esfriar e leve à geladeira por {time2}."
   dough: "Esfarele {o butter} com {o flour+powder}, junte {o milk} e sove até a massa ficar lisa. Cubra e deixe descansar por {time2}."
   plait: "Estenda-a com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Entrelace-as de três em três e aperte as pontas."
-  fry: "Frite poucas tranças de cada vez, até dourarem bem, e mergulhe-as logo na calda gelada. Escorra em uma grade."
+  fry: "Frite poucas tranças de cada vez por {time}, até dourarem bem, e mergulhe-as logo na calda gelada. Deixe absorver um pouco e escorra em uma grade."
   tips: "Mantenha a calda sobre gelo: não pode aquecer."
 fr:
   title: Koeksisters
   syrup: "Faites bouillir {le sugar+water+ginger+lemon} {time}. Laissez refroidir, puis réfrigérez {time2}."
   dough: "Sablez {le butter} avec {le flour+powder}, ajoutez {le milk} et pétrissez en une pâte lisse. Laissez reposer {time2} à couvert."
   plait: "Abaissez la pâte à {5 mm} et taillez des lanières de {8 cm} de long et {1 cm} de large. Tressez-les par trois en soudant les bouts."
-  fry: "Faites-les bien dorer par petites fournées et plongez-les aussitôt dans le sirop froid. Égouttez sur une grille."
+  fry: "Faites-les bien dorer {time} par petites fournées et plongez-les aussitôt dans le sirop froid. Laissez-les s'imbiber un instant, puis égouttez-les sur une grille."
   tips: "Gardez le sirop sur des glaçons : il doit rester froid."
 de:
   title: Koeksisters
   syrup: "{Den sugar+water+ginger+lemon} {time} kochen. Abkühlen lassen und {time2} kalt stellen."
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} glatt kneten. Zugedeckt {time2} ruhen lassen."
   plait: "Den Teig {5 mm} dick ausrollen und in {8 cm} lange, {1 cm} breite Streifen schneiden. Je drei Streifen zu einem Zopf flechten und die Enden festdrücken."
-  fry: "Die Zöpfe portionsweise goldbraun frittieren und sofort in den kalten Sirup tauchen. Auf einem Gitter abtropfen lassen."
+  fry: "Die Zöpfe portionsweise {time} goldbraun frittieren und sofort in den kalten Sirup tauchen. Kurz ziehen und auf einem Gitter abtropfen lassen."
   tips: "Den Sirup ins Eiswasserbad stellen, er muss kalt bleiben."
 it:
   title: Koeksisters
   syrup: "Fate bollire {il sugar+water+ginger+lemon} per {time}. Fate raffreddare e lasciate {time2} in frigorifero."
   dough: "Sabbiate {il butter} con {il flour+powder}, unite {il milk} e impastate bene. Coprite e fate riposare {time2}."
   plait: "Stendete l'impasto a {5 mm} e tagliate strisce lunghe {8 cm} e larghe {1 cm}. Intrecciatele a tre a tre, sigillando le estremità."
-  fry: "Friggetene poche alla volta finché sono ben dorate e tuffatele subito nello sciroppo freddo. Scolate su una gratella."
+  fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e tuffatele subito nello sciroppo freddo. Lasciatele inzuppare un momento e scolatele su una gratella."
   tips: "Tenete lo sciroppo sul ghiaccio: deve restare freddo."

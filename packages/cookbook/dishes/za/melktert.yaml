@@ -16,9 +16,9 @@ items:
 steps: { heat-oven: 190C, blind: 15 + 10, thicken: "5 + 5, during", set: 3h }
 en:
   title: South African milk tart
-  blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}, until golden."
+  blind: "Roll out {the pastry} and line a {pan 23} tart tin with it. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}, until golden."
   thicken: "Heat {the milk} until steaming and whisk gradually into {the egg+sugar+starch}, beaten together. Return to a medium-low heat and stir for {time2}, until thick and bubbling. Add {the butter+vanilla}."
-  set: "Pour into the case and dust with {the cinnamon}. Cool, then chill for {time}."
+  set: "Pour the filling into the baked shell and dust with {the cinnamon}. Cool, then chill for {time}."
   tips: "Let the filling really bubble, or it will not set. If it turns lumpy, press it through a sieve."
 es:
   title: Melktert (tarta de leche sudafricana)
