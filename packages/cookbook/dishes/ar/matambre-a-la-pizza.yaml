@@ -16,8 +16,8 @@ steps: { simmer: 90, heat-oven: 220C, brown: 10, top: 10 }
 en:
   title: "Matambre a la pizza"
   simmer: "Put {the beef} in a wide pan with {the milk+salt}, adding water to cover. Simmer gently for {time}, until a fork slides in."
-  brown: "Drain, pat dry and roast fat side up for {time}."
-  top: "Turn, spread with {the sauce} and top with {the cheese+oregano+olive}. Bake for {time}, until bubbling."
+  brown: "Drain the meat, pat it dry and roast it fat side up in a roasting tin for {time}."
+  top: "Turn it over, spread with {the sauce} and top with {the cheese+oregano+olive}. Bake for {time}, until bubbling."
   tips: "Slice across the grain."
 es:
   title: "Matambre a la pizza"

@@ -18,10 +18,10 @@ items:
 steps: { knead: 10 + 2h, fold: 100, shape: 15, rise: 90, heat-oven: 200C, bake: 18 }
 en:
   title: "Medialunas (Argentine croissants)"
-  knead: "Knead {the flour+milk+yeast+sugar+honey+egg+salt} for {time}, until smooth. Cover and chill for {time2}."
+  knead: "For the dough, knead {the flour+milk+yeast+sugar+honey+egg+salt} for {time}, until smooth. Cover and chill for {time2}."
   fold: "Beat {the butter} into a flat square and wrap it in the dough. Roll out into a long rectangle and fold like a letter, three times in all, chilling for half an hour after each fold."
   shape: "Roll out {5 mm} thick and cut into long triangles. Roll up, curve the tips and set close together on a lined tray."
-  bake: "Bake for {time}, until golden. Meanwhile boil {the syrup} briefly with an equal volume of water, and brush it over the pastries as soon as they leave the oven."
+  bake: "Bake for {time}, until golden. Meanwhile, for the syrup, briefly boil {the syrup} with an equal volume of water, and brush it over the pastries as soon as they leave the oven."
   tips: "Let them rise somewhere mild, or the layers will melt."
 es:
   title: "Medialunas de {butter}"

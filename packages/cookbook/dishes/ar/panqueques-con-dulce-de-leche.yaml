@@ -15,39 +15,39 @@ en:
   title: Dulce de leche pancakes
   aka: [Argentine pancakes]
   batter: "Whisk {the egg+flour+salt}, adding {the milk} little by little, then half {the butter}. Rest for {time}."
-  cook: "Grease a {pan 22} frying pan with the remaining butter over a medium heat. Swirl in a small ladleful of batter and cook for about {time} a side, until freckled. Repeat."
+  cook: "Heat a frying pan about {22 cm} wide over a medium heat and grease it with the remaining butter. Swirl in a small ladleful of batter and cook for about {time} a side, until freckled. Repeat."
   roll: "Spread with {the dulce} while warm and roll up."
   tips: "Restaurants sprinkle them with {sugar} and scorch it with a blowtorch."
 es:
   title: "Panqueques con {dulce-de-leche}"
   aka: [panqueques celestinos]
   batter: "Bate {el egg+flour+salt}, agregando {el milk} de a poco y, al final, la mitad {del butter}. Deja reposar {time}."
-  cook: "Engrasa con el resto una sartén de {pan 22} a fuego medio. Extiende un cucharón pequeño de mezcla y cocina {time} por lado, hasta que tenga manchas doradas. Repite."
+  cook: "Engrasa con el resto una sartén de {22 cm} a fuego medio. Extiende un cucharón pequeño de mezcla y cocina {time} por lado, hasta que tenga manchas doradas. Repite."
   roll: "Unta los panqueques tibios con {el dulce} y enróllalos."
   tips: "En los restaurantes se espolvorean con {sugar} y se queman con soplete."
 pt:
   title: Panquecas de doce de leite
   batter: "Bata {o egg+flour+salt}, juntando {o milk} aos poucos e, por fim, metade {do butter}. Deixe descansar por {time}."
-  cook: "Unte com o restante uma frigideira de {pan 22} em fogo médio. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita."
+  cook: "Unte com o restante uma frigideira de {22 cm} em fogo médio. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita."
   roll: "Recheie as panquecas ainda mornas com {o dulce} e enrole."
   tips: "Nos restaurantes, polvilha-se {sugar} e queima-se com maçarico."
 fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]
   batter: "Fouettez {le egg+flour+salt} en versant {le milk} peu à peu, puis la moitié {du butter}. Laissez reposer {time}."
-  cook: "Chauffez une poêle de {pan 22} à feu moyen et graissez-la avec le reste. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
+  cook: "Chauffez une poêle de {22 cm} à feu moyen et graissez-la avec le reste. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
   roll: "Tartinez les crêpes encore tièdes avec {le dulce} et roulez-les."
   tips: "Au restaurant, on les saupoudre {de sugar} avant de les passer au chalumeau."
 de:
   title: Panqueques mit Dulce de Leche
   aka: [argentinische Pfannkuchen]
   batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann {den butter} zur Hälfte unterrühren. {time} ruhen lassen."
-  cook: "Eine Pfanne ({pan 22}) mit der übrigen Butter fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."
+  cook: "Eine Pfanne ({22 cm}) mit der übrigen Butter fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."
   roll: "Noch warm mit {dem dulce} bestreichen und aufrollen."
   tips: "Im Restaurant werden sie mit {sugar} bestreut und abgeflämmt."
 it:
   title: Crêpe al dulce de leche
   batter: "Sbattete {il egg+flour+salt} versando {il milk} poco alla volta, poi metà {del butter}. Fate riposare {time}."
-  cook: "Scaldate a fuoco medio una padella da {pan 22} e ungetela con il resto {del butter}. Distribuitevi un mestolino di pastella e dorate {time} per lato. Ripetete fino a esaurire la pastella."
+  cook: "Scaldate a fuoco medio una padella da {22 cm} e ungetela con il resto {del butter}. Distribuitevi un mestolino di pastella e dorate {time} per lato. Ripetete fino a esaurire la pastella."
   roll: "Spalmate le crêpe ancora tiepide con {il dulce} e arrotolatele."
   tips: "Al ristorante si cospargono di {sugar} e si passano al cannello."

@@ -17,9 +17,9 @@ steps: { knead: 10, rise: 60, fill: 15, pack: 30, heat-oven: 180C, bake: 25-30 }
 en:
   title: Buchteln
   aka: [Austrian jam buns]
-  knead: "Knead {the flour+milk+yeast+sugar+egg+butter+salt} for {time}, until soft and glossy."
+  knead: "Knead {the flour+milk+yeast+sugar+egg+salt} with the softened {butter} for {time}, until soft and glossy."
   fill: "Roll out {1 cm} thick and cut {7 cm} squares. Put a little of {the jam} on each and pinch shut."
-  pack: "Turn in the melted {dip} and pack seam down in a {pan 20x30} dish. Cover and leave for {time}."
+  pack: "Turn the buns in the melted {dip} and pack them seam side down in a {pan 20x30} dish. Cover and leave for {time}."
   bake: "Bake for {time}, until golden brown."
   serve: "Warm, pulled apart, with {custard}."
 es:

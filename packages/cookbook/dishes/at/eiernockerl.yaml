@@ -15,10 +15,10 @@ items:
 steps: { mix: 3, boil: 3, toss: 12, set: 2 }
 en:
   title: Viennese egg dumplings
-  mix: "Stir {the flour+milk+egg+salt} together briefly to make a soft, sticky dough."
+  mix: "Briefly stir {the flour+milk+salt} with {the egg} for the dough, until the mixture is soft and sticky."
   boil: "Scrape small pieces from a wet board into boiling salted water, in batches. Cook for {time}, until they float, then drain and rinse."
   toss: "Toss them in {the butter} in a large frying pan until hot."
-  set: "Pour over {the more} and stir over a medium heat for {time}, until softly set. Finish with {the pepper+chives}."
+  set: "Pour in the beaten {more} and stir over a medium heat for {time}, until softly set. Finish with {the pepper+chives}."
   serve: "With {lettuce} in a sweet-sour dressing."
 es:
   title: Eiernockerl

@@ -20,10 +20,10 @@ steps: { heat-oven: 170C, batter: 15, bake: 50-55 + 90, fill: 30, ice: 5 + 3h }
 en:
   title: Sachertorte
   aka: [Sacher cake]
-  batter: "Beat {the butter} with half of {the sugar}, then beat in the melted {chocolate} and the yolks of {the egg}. Whisk the whites with the remaining sugar until stiff and fold in with {the flour}."
+  batter: "Beat {the butter} with half of {the sugar} for the cake, then beat in the melted {chocolate} and the {egg.sg} yolks. Whisk the whites with the other half until stiff and fold in with {the flour}."
   bake: "Bake in a lined {pan 24} springform tin for {time}, until a skewer comes out clean. Cool upside down for {time2}."
   fill: "Split the cake. Warm and sieve {the jam}, use it to fill and coat the cake, and let it dry for {time}."
-  ice: "Boil {the syrup+water} for {time}, cool slightly and stir gradually into {the glaze} until thick and glossy. Pour over in one go, smooth the sides and leave to set for {time2}."
+  ice: "For the icing, boil {the syrup+water} for {time}, cool slightly and stir gradually into {the glaze} until thick and glossy. Pour it over the cake in one go, smooth the sides and leave to set for {time2}."
   serve: "With unsweetened {whipped-cream}."
 es:
   title: Tarta Sacher

@@ -19,7 +19,7 @@ en:
   aka: [cheese strudel]
   mix: "Separate {the egg}. Stir the yolks with {the quark+cream+semolina+raisin+zest}. Whisk the whites with {the sugar} until stiff and fold in."
   roll: "Stack {the filo} on a cloth, brushing each layer with {the butter}. Spread the filling over the near third, fold in the sides and roll up loosely."
-  bake: "Lay seam down in a greased baking dish, brush again and bake for {time}, until golden and set. Rest for {time2} before slicing."
+  bake: "Lay the roll seam side down in a greased baking dish, brush again and bake for {time}, until golden and set. Rest for {time2} before slicing."
   tips: "Do not roll it tightly, as the filling swells."
   serve: "Lukewarm, with {custard}."
 es:

@@ -22,7 +22,7 @@ en:
   aka: [beef goulash]
   brown: "Fry {the onion} in {the fat} in a heavy pot over a medium heat for {time}, stirring often, until golden brown."
   spice: "Off the heat, stir in {the paste+paprika}, then immediately add {the vinegar+water}."
-  stew: "Add {the beef+garlic+caraway+marjoram+salt}. Stew very gently with the lid ajar for {time}, until tender, adding water if it catches."
+  stew: "Add {the beef+garlic+caraway+marjoram+salt}. Stew very gently with the lid ajar for {time}, until tender, adding water if it starts to stick."
   reduce: "Simmer uncovered for {time}, until the sauce is thick and a red sheen rises to the top."
   tips: "It is even better reheated the next day."
 es:

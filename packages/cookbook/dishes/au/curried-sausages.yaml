@@ -16,7 +16,7 @@ steps: { brown: 7, fry: 4, simmer: 11 + 3 }
 en:
   title: Curried sausages
   brown: "Brown {the sausage} in {the oil} for {time}, lift out and slice thickly."
-  fry: "Soften {the onion+carrot} in the fat for {time}. Stir in {the curry+flour}, then gradually {the stock}."
+  fry: "Soften {the onion+carrot} in the fat for {time}. Stir in {the curry+flour}, then gradually add {the stock}."
   simmer: "Return the slices to the pan and simmer for {time}, until cooked through. Add {the pea} and cook for {time2}."
   tips: "Season only at the end: the meat and the liquid are salty already."
   serve: "Over {mashed-potato} or {rice}."

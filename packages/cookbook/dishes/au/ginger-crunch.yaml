@@ -15,8 +15,8 @@ items:
 steps: { heat-oven: 180C, base: 6 + 22, top: 4 + 40 }
 en:
   title: Ginger crunch
-  base: "Beat {the butter+sugar} until pale. Work in {the flour+powder} with a quarter of {the ginger}. Press into a lined {pan 20x30} tin and bake for {time2}, until light brown."
-  top: "Melt {the fat+syrup} with {the icing} and the rest of {the ginger}. Pour over the hot base, cut into bars while warm and leave to set for {time2}."
+  base: "Beat the softened {butter} with {the sugar} until pale. Work in {the flour+powder} with a quarter of {the ginger}. Press into a lined {pan 20x30} tin and bake for {time2}, until light brown."
+  top: "For the icing, melt {the fat+syrup} together, then stir in {the icing} and the rest of {the ginger}. Pour the mixture over the hot base, cut into bars while warm and leave to set for {time2}."
   tips: "Make the topping while the base bakes: the layers only stick together if both are hot."
 es:
   title: Ginger crunch neozelandés

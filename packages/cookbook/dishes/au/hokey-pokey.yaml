@@ -12,7 +12,7 @@ steps: { boil: "4 + 4, 150C", foam: 45 }
 en:
   title: Hokey pokey
   boil: "Line a tray with baking paper. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
-  foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Tip out without spreading, leave for {time} and break up."
+  foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Pour it onto the paper without spreading it, leave for {time} and break it into pieces."
   tips: "Store in an airtight container, or it turns sticky."
 es:
   title: Hokey pokey

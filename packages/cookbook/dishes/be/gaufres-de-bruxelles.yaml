@@ -16,7 +16,7 @@ items:
 steps: { mix: 10, rise: 45, cook: 25 }
 en:
   title: "Brussels waffles"
-  mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then {the butter}. Whisk the whites with {the salt} until stiff and fold in."
+  mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then whisk in {the butter}. Whisk the whites with {the salt} until stiff and fold in."
   cook: "Ladle into a very hot, greased, deep waffle iron and cook each waffle for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
   tips: "Rest them on a rack: they go soft if stacked."
 es:

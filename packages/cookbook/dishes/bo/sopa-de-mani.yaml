@@ -22,10 +22,10 @@ steps: { base: 8, simmer: 60, finish: 18, straws: "8, during" }
 en:
   title: Sopa de maní
   aka: [Bolivian peanut soup]
-  base: "Fry {the beef+onion+carrot+garlic+cumin} in a third of {the oil} for {time}. Blend {the peanut}, raw and unsalted, with a little of {the water} until milky."
-  simmer: "Add the purée, the remaining water and {the salt}. Simmer for {time}, stirring often, as it foams and catches."
+  base: "Fry {the beef+onion+carrot+garlic+cumin} in a third of {the oil} for {time}. Blend {the peanut}, which must be raw and unsalted, with a little of {the water} until milky."
+  simmer: "Add the purée, the remaining water and {the salt}. Simmer for {time}, stirring often, as the soup tends to foam up and stick."
   finish: "Cut two thirds of {the potato} into wedges and add with {the pasta+pea}. Cook for {time}, until everything is tender."
-  straws: "Cut the remaining potato into matchsticks and fry in the remaining oil until crisp. Scatter over each bowl[ with {the parsley}]."
+  straws: "Cut the rest of {the potato} into matchsticks and fry in the remaining oil until crisp. Ladle the soup into bowls and scatter the matchsticks on top[, along with {the parsley}]."
   tips: "Toast {the macaroni} in a little oil first, as in Cochabamba."
 es:
   title: Sopa de maní

@@ -18,7 +18,7 @@ steps: { boil-until-tender: "30, of root", filling: "15, during", heat-oven: 200
 en:
   title: Escondidinho
   aka: [Brazilian shepherd's pie, cassava shepherd's pie]
-  filling: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+tomato}, plus half of {the salt}, and cook until thick and cooked through."
+  filling: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+tomato}, plus half of {the salt}, and cook until the filling is thick and cooked through."
   mash: "Mash {the root} while hot, removing any tough fibres. Beat in {the butter+milk}, plus the rest of {the salt}."
   bake: "Spread half of the mash in an ovenproof dish, add the filling and cover with the remaining mash.[ Scatter with {the cheese}.] Bake for {time}, until golden."
   tips: "Keep the mash soft, as it firms up in the oven."

@@ -17,7 +17,7 @@ en:
   aka: [coconut blancmange]
   cook: "Off the heat, whisk {the milk+coconut+starch} with just over half of {the sugar}. Stir over a medium heat until thick, let it bubble for a few minutes and pour into a wet ring mould."
   syrup: "Melt the remaining {sugar} until amber. Stand back, add {the water+prune} and simmer to a thin syrup."
-  turn: "Turn out and spoon the cold syrup over."
+  turn: "Turn the pudding out onto a plate and spoon the cold syrup over it."
   tips: "Do not cut the boiling short, or it will not set."
 es:
   title: "Manjar de coco brasileño"

@@ -1,6 +1,7 @@
 home: [BR]
 family: sweets
 serves: 10
+least: 10
 prep: 5
 aka: [palha italiana]
 items:

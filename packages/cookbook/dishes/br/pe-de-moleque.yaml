@@ -2,6 +2,7 @@ home: [BR]
 family: sweets
 classic: true
 serves: 10
+least: 5
 prep: 3
 aka: [pé de moleque]
 items:

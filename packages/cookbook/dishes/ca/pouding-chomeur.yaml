@@ -20,7 +20,7 @@ en:
   aka: [poor man's pudding]
   boil: "Bring {the syrup+cream} just to the boil and set aside."
   batter: "Beat {the butter+sugar}, beat in {the egg}, then add {the flour+baking-powder+salt} alternately with {the milk}. Spread in a deep, greased {pan 23x23} dish."
-  bake: "Gently pour the hot sauce over, without stirring. Bake for {time}, until golden and springy, and rest for {time2}."
+  bake: "Gently pour the hot sauce over the batter, without stirring. Bake for {time}, until golden and springy, and rest for {time2}."
   tips: "Put a tray underneath, as the sauce bubbles up."
 es:
   title: Pouding chômeur (pudin de arce)

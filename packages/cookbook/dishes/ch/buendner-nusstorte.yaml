@@ -17,9 +17,9 @@ items:
 steps: { dough: 8 + 60, filling: "15, during", heat-oven: 180C, fill: 15, bake: 45 + 3h }
 en:
   title: "Engadine walnut tart"
-  dough: "Rub {the butter} into {the flour+sugar}, bind with {the egg} and chill for {time2}."
-  filling: "Melt {the caramel} until amber. Carefully add {the cream}, simmer until smooth, stir in {the walnut+honey} and cool."
-  fill: "Line a {pan 24} springform tin with two thirds of the dough, bringing it {4 cm} up the sides. Fill, fold the edge in, moisten it and cover with the remaining dough. Seal and prick with a fork."
+  dough: "For the dough, rub {the butter} into {the flour+sugar}, bind with {the egg} and chill for {time2}."
+  filling: "Melt {the caramel} for the caramel in a heavy pan until amber. Carefully add {the cream}, simmer until smooth, stir in {the walnut+honey} and cool."
+  fill: "Line a {pan 24} springform tin with two thirds of the dough, bringing it {4 cm} up the sides. Spread the filling inside, fold the edge in over it, moisten the edge and cover with the remaining dough. Seal and prick with a fork."
   bake: "Bake for {time}, until golden, and cool completely in the tin."
   tips: "It is best after a couple of days, well wrapped."
 es:

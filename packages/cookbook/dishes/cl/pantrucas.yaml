@@ -20,7 +20,7 @@ en:
   title: "Pantrucas (Chilean dumpling soup)"
   knead: "Knead {the flour+water+salt} to a smooth dough and leave covered."
   fry: "Fry {the onion+carrot+beef+oregano} in {the oil} for {time}, until browned and cooked through. Add {the stock+potato} and simmer for {time2}."
-  cook: "Roll the dough {2 mm} thick, cut into {3 cm} squares and drop in one by one. Simmer for {time2}, until tender[, and add {the parsley}]."
+  cook: "Roll the dough {2 mm} thick, cut into {3 cm} squares and drop them into the soup one by one. Simmer for {time2}, until tender[, and add {the parsley}]."
   tips: "Serve at once, before the dough soaks up the soup."
 es:
   title: "Pantrucas"

@@ -19,7 +19,7 @@ en:
   title: "Wonton soup"
   fill: "Grate half of {the ginger}. Beat it with {the pork+shrimp+sesame}, plus half of {the soy+green}, until sticky."
   fold: "Put a small teaspoon of filling on each of {the wrapper}. Wet the edges, fold in half, pressing out the air, and pinch the corners together."
-  broth: "Simmer {the stock} for {time} with the rest of {the ginger+soy}.[ Add {the greens} for the last few minutes.]"
+  broth: "Slice the rest of {the ginger} and simmer it in {the stock} for {time} with the rest of {the soy}.[ Add {the greens} for the last few minutes.]"
   boil: "Boil the wontons in a separate pan of water for {time}, until floating and cooked through. Serve in the broth with the remaining {green}."
   tips: "Boiling them separately keeps the broth clear."
 es:
@@ -27,7 +27,7 @@ es:
   aka: [sopa wonton]
   fill: "Ralla la mitad {del ginger}. {ginger=Amásalo} con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
   fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece los bordes, dobla sacando el aire y une las puntas."
-  broth: "Cuece {el stock} {time} con el resto {del ginger+soy}.[ Añade {el greens} en los últimos minutos.]"
+  broth: "Cuece {el stock} {time} con el resto {del ginger}, en láminas, y el resto {del soy}.[ Añade {el greens} en los últimos minutos.]"
   boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sírvelos en el caldo con el resto {del green}."
   tips: "Al hervirlos aparte, el caldo no se enturbia."
 pt:
@@ -35,7 +35,7 @@ pt:
   aka: [sopa wantan]
   fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até a mistura ficar homogênea."
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha de cada vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
-  broth: "Ferva {o stock} por {time} com o resto {do ginger+soy}.[ Junte {o greens} nos últimos minutos.]"
+  broth: "Ferva {o stock} por {time} com o resto {do ginger}, em fatias, e o resto {do soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
   tips: "Cozidos à parte, eles não turvam o caldo."
 fr:
@@ -43,7 +43,7 @@ fr:
   aka: [soupe de raviolis chinois, soupe won-ton]
   fill: "Râpez la moitié {du ginger}. Malaxez avec {le pork+shrimp+sesame}, ainsi que la moitié {du soy+green}, jusqu'à ce que la farce colle."
   fold: "Répartissez-la sur {le wrapper}, par petites cuillerées. Mouillez les bords, pliez en chassant l'air et joignez les pointes."
-  broth: "Faites frémir {le stock} {time} avec le reste {du ginger+soy}.[ Ajoutez {le greens} vers la fin.]"
+  broth: "Faites frémir {le stock} {time} avec le reste {du ginger}, en lamelles, et le reste {du soy}.[ Ajoutez {le greens} vers la fin.]"
   boil: "Pochez les wontons à part {time} à l'eau bouillante, jusqu'à ce qu'ils soient cuits à cœur. Servez dans le bouillon avec le reste {du green}."
   tips: "Pochés à part, ils ne troublent pas le bouillon."
 de:
@@ -51,7 +51,7 @@ de:
   aka: [Wontonsuppe]
   fill: "Die Hälfte {vom ginger} reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} zu einer klebrigen Masse verrühren."
   fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, den Teig ohne Lufteinschlüsse zuklappen und die Spitzen zusammendrücken."
-  broth: "{Den stock} mit dem Rest {ginger+soy} {time} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
+  broth: "Den Rest {vom ginger} in Scheiben schneiden und mit dem Rest {soy} {time} {im stock} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
   boil: "Die Wan Tan separat in Wasser {time} kochen, bis sie aufsteigen und durchgegart sind. In der Suppe mit dem Rest {green} servieren."
   tips: "Separat gegart trüben sie die Suppe nicht."
 it:
@@ -59,6 +59,6 @@ it:
   aka: [wonton in brodo]
   fill: "Grattugiate metà {del ginger}. {ginger=Impastatelo} con {il pork+shrimp+sesame}, più metà {del soy+green}, finché il ripieno lega."
   fold: "Distribuitelo {sul wrapper}, un cucchiaino alla volta. Inumidite i bordi, piegate facendo uscire l'aria e unite le punte."
-  broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger+soy}.[ Unite {il greens} verso la fine.]"
+  broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger}, a fettine, e il resto {del soy}.[ Unite {il greens} verso la fine.]"
   boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Serviteli nel brodo con il resto {del green}."
   tips: "Lessati a parte non intorbidano il brodo."

@@ -15,8 +15,8 @@ steps: { heat-frying-oil: "5, 175C, of oil", fry: 4, fill: 6, coat: 6 }
 en:
   title: "Aborrajados"
   fry: "Peel {the plantain}, cut into thick pieces and fry for {time}, until golden and soft."
-  fill: "Flatten between sheets of baking paper. Sandwich in pairs around {the cheese} and pinch the edges shut."
-  coat: "Whisk {the flour+egg+milk+sugar} to a thick batter. Dip the pieces in the batter and fry for {time}, turning once, until golden."
+  fill: "Flatten the pieces between sheets of baking paper. Sandwich them in pairs around {the cheese} and pinch the edges shut."
+  coat: "Whisk {the flour+egg+milk+sugar} to a thick batter. Dip the filled pieces in the batter and fry for {time}, turning once, until golden."
   tips: "The plantain skins should be nearly black."
 es:
   title: "Aborrajados"

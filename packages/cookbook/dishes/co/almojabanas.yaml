@@ -5,7 +5,7 @@ serves: 6
 prep: 5
 aka: [almojábanas, almojábana]
 items:
-  cheese: fresh-cheese or ricotta 400 g, core, crumbled
+  cheese: fresh-cheese 400 g, core, crumbled
   flour: arepa-flour 100 g, core
   egg: 2
   butter: 25 g, softened

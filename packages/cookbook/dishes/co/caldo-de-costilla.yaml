@@ -16,7 +16,7 @@ steps: { simmer: 90, cook: 25, finish: 2 }
 en:
   title: "Caldo de costilla (Colombian beef rib soup)"
   simmer: "Bring {the rib+water} to the boil and skim. Add {the garlic+salt} with half of {the onion}, and simmer covered for {time}."
-  cook: "Remove the cooked greens, add {the potato} and cook for {time}, until starting to break up."
+  cook: "Remove the cooked {onion}, add {the potato} and cook for {time}, until the slices start to break up."
   finish: "Chop the rest of {the onion} finely, put in the bowls with {the cilantro} and ladle the soup over."
   tips: "Cook the meat the night before, and it is ready for breakfast."
   serve: "With {arepa}."

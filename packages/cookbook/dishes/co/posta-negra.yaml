@@ -15,13 +15,13 @@ items:
   clove: 3, optional
   oil: 2 tbsp
   salt: 1.5 tsp
-steps: { marinate: 8h, brown: 12, braise: 135, reduce: 10 }
+steps: { marinate: 8h, brown: 12, braise: "135, by-size", reduce: 10 }
 en:
   title: "Posta negra (Cartagena pot roast)"
   marinate: "Rub {the beef} with {the garlic+worcester+salt} and chill for {time}."
   brown: "Melt {the panela} in {the oil} over a medium heat. Pat the meat dry and turn it in the caramel for {time}, until very dark all over."
   braise: "Add {the onion+tomato+cola+clove}, with the marinade and enough water to come halfway up. Cover and simmer for {time}, turning now and then, until tender."
-  reduce: "Slice the meat. Strain the sauce, boil for {time} until glossy and pour over."
+  reduce: "Slice the meat. Strain the sauce, boil for {time} until glossy and pour it over the slices."
   tips: "Aim for dark brown: burnt sugar makes the sauce bitter."
 es:
   title: "Posta negra cartagenera"

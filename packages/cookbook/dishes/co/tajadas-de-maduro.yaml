@@ -13,7 +13,7 @@ en:
   aka: [fried sweet plantains]
   cut: "Peel {the plantain} and cut on the slant into long slices, {1 cm} thick."
   fry: "Heat {the oil} over a medium heat and fry in batches, turning once, until soft and deep golden at the edges. Drain on kitchen paper."
-  tips: "Wait until the skins are mostly black."
+  tips: "The fruit is ready to fry when its skin is mostly black."
 es:
   title: Tajadas de maduro
   cut: "Pela {el plantain} y {plantain=córtalo} al sesgo en tajadas largas de {1 cm}."

@@ -16,38 +16,38 @@ items:
 steps: { fry: 8 + 4, set: 4, fold: 1 }
 en:
   title: German farmer's breakfast
-  fry: "Fry {the potato} in {the oil} over a medium-high heat for {time}, until crisp. Add {the onion+bacon} and fry for {time2}."
-  set: "Beat {the egg+salt+pepper} and pour over. Cook gently for {time}, pushing in from the edge, until just set."
-  fold: "Fold over and slide onto a plate.[ Serve with {the chives+gherkin}.]"
+  fry: "Make one omelette for every two servings, in a large frying pan. Fry {the potato} in {the oil} over a medium-high heat for {time}, until crisp. Add {the onion+bacon} and fry for {time2}."
+  set: "Beat {the egg+salt+pepper} and pour the mixture into the pan. Cook gently for {time}, pushing in from the edge, until just set."
+  fold: "Fold the omelette over and slide it onto a plate.[ Serve with {the chives+gherkin}.]"
   serve: "With {rye-bread}."
 es:
   title: Desayuno campesino alemán
-  fry: "Dora {el potato} en {el oil} {time} a fuego medio-alto. Añade {el onion+bacon} y sofríe {time2}."
+  fry: "Prepara el plato en una sartén grande por cada dos raciones. Dora {el potato} en {el oil} {time} a fuego medio-alto. Añade {el onion+bacon} y sofríe {time2}."
   set: "Bate {el egg+salt+pepper} y vierte encima. Cuaja {time} a fuego suave, empujando desde el borde."
   fold: "Dobla y pasa a un plato.[ Sirve con {el chives+gherkin}.]"
   serve: "Con {rye-bread}."
 pt:
   title: Omelete camponesa alemã
-  fry: "Doure {o potato} {no oil} por {time}, em fogo médio-alto. Junte {o onion+bacon} e frite por {time2}."
+  fry: "Faça uma omelete para cada duas porções, em uma frigideira grande. Doure {o potato} {no oil} por {time}, em fogo médio-alto. Junte {o onion+bacon} e frite por {time2}."
   set: "Bata {o egg+salt+pepper} e despeje por cima. Cozinhe em fogo baixo por {time}, empurrando das bordas para o centro, até firmar."
   fold: "Dobre e passe para um prato.[ Sirva com {o chives+gherkin}.]"
   serve: "Com {rye-bread}."
 fr:
   title: Omelette paysanne allemande
-  fry: "Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} et poursuivez {time2}."
+  fry: "Préparez une omelette pour deux portions, dans une grande poêle. Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} et poursuivez {time2}."
   set: "Battez {le egg+salt+pepper} et versez dessus. Laissez prendre {time} à feu doux, en ramenant les bords."
   fold: "Pliez l'omelette et faites-la glisser sur une assiette.[ Servez avec {le chives+gherkin}.]"
   serve: "Avec {du rye-bread}."
 de:
   title: Bauernfrühstück
   aka: [Bauernomelett, Hoppelpoppel, Bratkartoffeln mit Ei]
-  fry: "{Den potato} {im oil} bei kräftiger Hitze {time} knusprig braten. {Den onion+bacon} {time2} mitbraten."
+  fry: "Für je zwei Portionen ein Omelett in einer großen Pfanne zubereiten. {Den potato} {im oil} bei kräftiger Hitze {time} knusprig braten. {Den onion+bacon} {time2} mitbraten."
   set: "{Den egg} mit {salt+pepper} verquirlen und darübergießen. Bei milder Hitze {time} stocken lassen, dabei die Masse vom Rand zur Mitte schieben."
   fold: "Das Omelett zusammenklappen und auf einen Teller gleiten lassen.[ Mit {dem chives+gherkin} servieren.]"
   serve: "Mit {rye-bread}."
 it:
   title: Frittata contadina tedesca
-  fry: "Rosolate {il potato} {nel oil} per {time} a fuoco medio-alto. Unite {il onion+bacon} e cuocete per altri {time2}."
+  fry: "Preparate una frittata ogni due porzioni, in una padella grande. Rosolate {il potato} {nel oil} per {time} a fuoco medio-alto. Unite {il onion+bacon} e cuocete per altri {time2}."
   set: "Sbattete {il egg+salt+pepper} e versate sopra. Fate rapprendere {time} a fuoco dolce, spingendo il composto dai bordi verso il centro."
   fold: "Piegate la frittata e fatela scivolare nel piatto.[ Servite con {il chives+gherkin}.]"
   serve: "Con {rye-bread}."

@@ -14,7 +14,7 @@ items:
 steps: { simmer: 150, kraut: "30, during" }
 en:
   title: Eisbein with sauerkraut
-  simmer: "Cover {the hock} with cold water, bring to the boil and skim. Add {the onion+bay+allspice} and simmer very gently, covered, for {time}, until the meat is tender and comes away from the bone. Cured meat needs no seasoning."
+  simmer: "Cover {the hock} with cold water, bring to the boil and skim. Add {the onion+bay+allspice} and simmer very gently, covered, for {time}, until the meat is tender and comes away from the bone. The meat is cured, so the water needs no seasoning."
   kraut: "Towards the end, stew {the kraut} for {time} with a ladleful of the cooking liquid. Serve the meat on top."
   serve: "With {boiled-potato} and {mustard}."
 es:

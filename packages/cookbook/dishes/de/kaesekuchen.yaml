@@ -19,8 +19,8 @@ steps: { dough: 10, chill: 30, heat-oven: 170C, fill: 5, bake: 60-70, cool: 20 +
 en:
   title: German baked cheesecake
   aka: [German cheesecake, quark cheesecake]
-  dough: "Knead {the flour+butter+sugar+yolk} quickly into a dough. Press over the base and {4 cm} up the sides of a {pan 26} springform tin."
-  fill: "Stir {the quark+egg+sweet+cream+starch+zest} until just smooth, without beating in air, and pour into the tin."
+  dough: "For the dough, quickly knead {the flour+butter+sugar+yolk} together. Press it over the base and {4 cm} up the sides of a {pan 26} springform tin."
+  fill: "For the filling, stir {the quark+egg+sweet+cream+starch+zest} until just smooth, without beating in air, and pour into the tin."
   bake: "Bake low in the oven for {time}, until golden at the edge with a slight wobble in the middle."
   cool: "Leave in the switched-off oven with the door ajar for {time}, then cool for {time2} before unmoulding."
   tips: "Run a knife around the edge halfway through baking, and the top will not crack."

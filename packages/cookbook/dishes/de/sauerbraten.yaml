@@ -21,12 +21,12 @@ items:
   raisin: 60 g, optional
   sugar: brown-sugar 2 tbsp, minor
   salt: 2 tsp
-steps: { marinate: 72h, sear: 10 + 5, braise: 150, sauce: 10 }
+steps: { marinate: 72h, sear: 10 + 5, braise: "150, by-size", sauce: 10 }
 en:
   title: Sauerbraten
   aka: [German pot roast]
-  marinate: "Boil {the wine+vinegar+water} with {the onion+carrot+bay+clove+juniper} and cool completely. Pour over {the beef} and refrigerate for {time}, turning daily."
-  sear: "Strain, keeping the marinade. Dry the meat, rub with {the salt} and brown in {the oil} in a heavy pot for {time}. Add the vegetables and fry for {time2}."
+  marinate: "Boil {the wine+vinegar+water} with {the onion+carrot+bay+clove+juniper} and cool completely. Pour this marinade over {the beef} and refrigerate for {time}, turning daily."
+  sear: "Lift out the meat and strain the marinade, keeping both the liquid and the vegetables. Dry the meat, rub with {the salt} and brown in {the oil} in a heavy pot for {time}. Add the vegetables and fry for {time2}."
   braise: "Pour in enough marinade to come halfway up, cover and braise gently for {time}, turning once, until tender."
   sauce: "Lift out the meat. Strain the liquid and simmer with {the cake+sugar+raisin} for {time}, whisking until thick. Slice the meat and serve in the sauce."
   serve: "With {potato-dumpling.pl} and {red-cabbage}."

@@ -23,9 +23,9 @@ steps: { heat-oven: 175C, sponge: 8, bake: 30-35 + 60, fruit: "5, during", layer
 en:
   title: Black Forest gateau
   aka: [Black Forest cake]
-  sponge: "Whisk {the egg+sugar} for {time}, until pale and very thick. Sift over {the flour+cocoa+powder} and fold in."
-  bake: "Bake in a base-lined {pan 26} springform tin for {time}, until springy. Cool for {time2} and cut into three layers."
-  fruit: "Set aside a few of {the cherry}. Simmer the rest with {the starch} stirred into {the juice} for {time}, until thick, and cool."
+  sponge: "Whisk {the egg+sugar} for {time}, until pale and very thick. Sift {the flour+cocoa+powder} over the mixture and fold in."
+  bake: "Bake in a {pan 26} springform tin, its base lined with baking paper, for {time}, until springy. Cool for {time2} and cut into three layers."
+  fruit: "Set aside a few of {the cherry}. Stir {the starch} into {the juice}, add the rest of the fruit and simmer for {time}, until thick. Leave to cool."
   layer: "Whip {the cream+icing} until stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of {the cream}, the second with another quarter, and top with the third."
   coat: "Coat the cake with most of the remaining cream and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
   tips: "Fruit from a jar works well: use its juice for the filling."

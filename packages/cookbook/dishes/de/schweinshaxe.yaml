@@ -20,8 +20,8 @@ en:
   title: Bavarian pork knuckle
   aka: [German pork knuckle, roast pork hock]
   rub: "Score the rind of {the pork} in diamonds and rub in {the salt}. Rub the bare meat with {the garlic+caraway}."
-  roast: "Stand bone up in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin a little at a time, until cooked through and loose on the bone."
-  crisp: "Move to a rack over a tray and roast at {temp} for {time}, until the rind blisters all over."
+  roast: "Stand the meat upright, with the bone pointing up, in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin a little at a time, until cooked through and loose on the bone."
+  crisp: "Move the meat to a rack over a tray and roast at {temp} for {time}, until the rind blisters all over."
   sauce: "Meanwhile strain and skim the juices and boil them down for gravy."
   tips: "Keep the rind dry: basting makes it leathery."
 es:

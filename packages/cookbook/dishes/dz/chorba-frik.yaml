@@ -65,6 +65,8 @@ variants:
     drop: [lamb]
     items:
       chickpea: 400 g, core, drained
+      water: 1.5 l
+    steps: { fry: 8 + 8, simmer: 15, finish: 25 }
     en:
       title: "Meatless chorba frik"
     es:

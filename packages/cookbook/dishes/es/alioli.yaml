@@ -14,7 +14,7 @@ steps: { load: 1, blend: 20s, lift: 1 }
 en:
   title: Spanish alioli
   aka: [garlic mayonnaise]
-  load: "Put {the egg+garlic+lemon+salt} in a tall, narrow beaker and pour {the oil} on top."
+  load: "Put {the egg+garlic+lemon+salt} in a tall, narrow container and pour {the oil} on top."
   blend: "Stand a hand blender on the bottom and run it without moving it for {time}, until the mixture at the bottom turns white."
   lift: "Raise it slowly to draw in the rest of the oil. Keep chilled and use within a day."
   tips: "It is not cooked, so use pasteurised {egg.pl} for children and anyone pregnant or frail."

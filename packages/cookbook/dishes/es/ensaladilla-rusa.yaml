@@ -18,7 +18,7 @@ en:
   title: Ensaladilla rusa
   aka: [Spanish potato salad]
   boil: "Simmer {the potato+carrot} whole in water for {time}, until tender[, adding {the pea} for the last {time2}]."
-  dice: "Drain and cool, then peel and dice finely, crushing a little with a fork."
+  dice: "Drain and leave to cool. Peel {the potato}, finely dice {the potato+carrot} and crush lightly with a fork."
   mix: "Fold in {the egg+tuna+green-olive+mayonnaise} and season with {salt}."
   tips: "Dress the vegetables only when cold, or the sauce will split."
 es:

@@ -20,9 +20,9 @@ steps: { knead: 10 + 10, rise: 3h, shape: 90, heat-oven: "180C, during", bake: 2
 en:
   title: Roscón de Reyes
   aka: [Three Kings bread, Spanish kings cake]
-  knead: "Beat {the egg} and save a little for glazing, along with a little of {the sugar}. Knead the rest of both with {the flour+yeast+milk+zest+blossom+salt} for {time}, then work in {the butter} for {time2}, until elastic."
+  knead: "Beat {the egg} and save a little for glazing, along with a little of {the sugar}. Knead the remaining {egg.sg} and {sugar} with {the flour+yeast+milk+zest+blossom+salt} for {time}, then work in {the butter} for {time2}, until elastic."
   shape: "Shape into a ball, push a hole through the middle and stretch into a wide ring on a lined baking tray. Cover and leave for {time}, until doubled."
-  bake: "Glaze[, decorate with {the fruit+almond}] and scatter with the saved {sugar}, slightly dampened. Bake for {time}, until golden."
+  bake: "Brush the ring with the saved {egg.sg}[, decorate with {the fruit+almond}] and scatter with the saved {sugar}, slightly dampened. Bake for {time}, until golden."
   tips: "Make the hole far bigger than looks right, as it closes up."
 es:
   title: Roscón de Reyes

@@ -14,7 +14,7 @@ items:
 steps: { puree: 4 + 10, blend: 4, cool: 2h }
 en:
   title: Salmorejo
-  puree: "Blend {the tomato}, sieve over {the bread} and leave to soak for {time2}."
+  puree: "Blend {the tomato}, pass the purée through a sieve onto {the bread} and leave to soak for {time2}."
   blend: "Blend again with {the garlic+salt} for {time}, trickling in {the oil}, until silky and thick enough for a spoon to leave a trail."
   cool: "Chill for {time} and serve in bowls[, topped with {the egg+ham}]."
   tips: "Add no water: if it is too thick, blend in more {tomato}."

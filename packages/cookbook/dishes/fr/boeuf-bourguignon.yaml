@@ -2,6 +2,7 @@ home: [FR, BE, CH, CA]
 family: stew
 classic: true
 serves: 6
+least: 4
 prep: 20
 aka: [bœuf bourguignon, boeuf bourguignon, bourguignon]
 items:

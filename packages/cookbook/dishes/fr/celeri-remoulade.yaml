@@ -14,7 +14,7 @@ steps: { rest: 15, mix: 3 }
 en:
   title: "Celeriac remoulade"
   rest: "Toss {the celeriac} at once with {the salt} and the juice of {the lemon}. Leave for {time} to soften, then squeeze lightly."
-  mix: "Stir together {the mayo+mustard} and mix through[, then scatter with {the parsley}]."
+  mix: "Stir together {the mayo+mustard} and mix this dressing into the salad[, then scatter with {the parsley}]."
   tips: "It is better still after a few hours in the fridge."
 es:
   title: "{celeriac} en rémoulade"

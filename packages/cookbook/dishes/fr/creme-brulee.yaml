@@ -15,8 +15,8 @@ steps: { heat-oven: 150C, mix: 7, bake: 35-40 + 30, chill: 4h, burn: 5 }
 en:
   title: Crème brûlée
   mix: "Heat {the cream+vanilla} until steaming. Stir {the yolk} with {the sugar}, then stir in the hot liquid without frothing."
-  bake: "Strain into ramekins, stand them in a roasting tin with hot water halfway up and bake for {time}, until set with a slight wobble. Cool for {time2}."
-  burn: "Blot the tops, sprinkle evenly with {the top} reserved for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
+  bake: "Strain into ramekins, stand them in a roasting tin with enough hot water to come halfway up their sides and bake for {time}, until set with a slight wobble. Cool for {time2}."
+  burn: "Blot the tops, sprinkle evenly with {the top} for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
   tips: "Caramelise just before serving: the crust softens in the fridge."
 es:
   title: Crème brûlée

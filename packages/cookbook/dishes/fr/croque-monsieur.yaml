@@ -56,7 +56,7 @@ variants:
       egg: 2, core
       oil: 2 tsp
     steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10, top: "4, during" }
-    en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the white is set, and lay on top of the sandwiches.", tips: "Keep the yolk runny: it makes a second sauce." }
+    en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the whites are set, and lay one on top of each sandwich.", tips: "Keep the yolk runny: it makes a second sauce." }
     es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja la yema líquida: hace de segunda salsa." }
     pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole: serve de segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }

@@ -16,7 +16,7 @@ steps: { heat-oven: 180C, mix: 6, bake: 50-55, cool: 45 }
 en:
   title: "Far breton (prune flan)"
   mix: "Whisk {the egg+sugar+salt}, add {the flour}, then gradually whisk in {the milk+rum} to make a thin, smooth batter."
-  bake: "Grease a {pan 20x30} dish with {the butter}, scatter in {the prune} and pour over the batter. Bake for {time}, until browned and just set."
+  bake: "Grease a {pan 20x30} dish with {the butter}, scatter in {the prune} and pour the batter over the top. Bake for {time}, until browned and just set."
   cool: "Cool in the dish for {time}: it will sink and firm up."
   tips: "Dust the fruit with flour so that it stays evenly distributed."
 es:

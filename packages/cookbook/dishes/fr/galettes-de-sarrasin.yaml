@@ -18,7 +18,7 @@ en:
   aka: [buckwheat crepes, savoury crepes]
   mix: "Beat {the flour+salt} hard with half of {the water} until smooth and stretchy, then thin with the rest."
   cook: "Grease a large, very hot frying pan with a little of {the butter}. Swirl in a ladle of batter, cook until lacy and lifting at the edge, then flip briefly. Repeat."
-  fill: "Crisp each galette in the rest of {the butter}[, topped with its share of {the egg+ham+cheese}, until the filling is cooked]. Fold the sides in to make a square."
+  fill: "Return the galettes to the pan one at a time and crisp each in a little of the remaining {butter}.[ Top each with its share of {the egg+ham+cheese} and leave over the heat until the filling is cooked.] Fold the sides in to make a square."
   tips: "If the batter does not form small holes at once, thin it and get the pan hotter."
 es:
   title: Galettes bretonas

@@ -12,7 +12,7 @@ items:
 steps: { melt: 8, whip: 4, fold: 3, chill: 4h }
 en:
   title: Chocolate mousse
-  melt: "Melt {the chocolate} over barely simmering water and cool until just warm. Beat in the yolks of {the egg}."
+  melt: "Melt {the chocolate} over barely simmering water and cool until just warm. Beat in the {egg.sg} yolks."
   whip: "Whisk the whites with {the salt+sugar} to soft, glossy peaks."
   fold: "Beat a third of the foam into the chocolate to loosen it, then gently fold in the rest. Spoon into glasses."
   tips: "It is not cooked: eat it within a day, and use pasteurised {egg.pl} for young children and anyone pregnant or frail."

@@ -14,7 +14,7 @@ en:
   title: French omelette
   aka: [plain omelette, classic omelette, French omelet]
   beat: "Beat {the egg} with {the chives+salt+pepper} until no streaks remain."
-  stir: "Cook each serving on its own, dividing {the butter} and the mixture. Heat the fat in a small non-stick frying pan over a medium heat. Pour in the mixture and stir quickly, shaking the pan, until it forms small creamy curds."
+  stir: "Make one omelette per person, using an equal share of {the butter} and the mixture for each. Heat {the butter} in a small non-stick frying pan over a medium heat. Pour in the mixture and stir quickly, shaking the pan, until it forms small creamy curds."
   roll: "Spread evenly and let the base set without browning. Tilt the pan, roll up the omelette and turn it onto a plate."
   tips: "Stop while the top is still moist: it finishes cooking on the plate."
 es:

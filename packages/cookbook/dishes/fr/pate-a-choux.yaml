@@ -19,7 +19,7 @@ en:
   beat: "Cool a little, then gradually beat in {the egg}, stopping when the paste is glossy and hangs from the spoon in a point."
   pipe: "Pipe {3 cm} mounds well apart on lined trays.[ For chouquettes, sprinkle with {the pearl}.]"
   bake: "Bake for {time}, until puffed, browned and firm. Cool on a rack."
-  tips: "Keep the oven shut until they have coloured, or they collapse."
+  tips: "Keep the oven shut until the buns have coloured, or they collapse."
 es:
   title: Pasta choux
   aka: [masa choux, masa bomba, petisús]
@@ -68,7 +68,7 @@ variants:
       chocolate: dark-chocolate 150 g, chopped
       cream: 200 ml
     steps: { heat-oven: 190C, panade: 5 + 2, beat: 8, pipe: 5, bake: 25-30 + 20, fill: 10 }
-    en: { title: Profiteroles, pipe: "Pipe {3 cm} mounds well apart on lined trays.", fill: "Heat {the cream} and stir in {the chocolate} until smooth. Split the buns, fill with {the ice} and pour over the hot sauce." }
+    en: { title: Profiteroles, pipe: "Pipe {3 cm} mounds well apart on lined trays.", fill: "Heat {the cream} and stir in {the chocolate} until smooth. Split the buns, fill with {the ice} and pour the hot sauce over them." }
     es: { title: Profiteroles, pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.", fill: "Calienta {el cream} y funde dentro {el chocolate}. Abre los profiteroles, rellena con {el ice} y baña con la salsa caliente." }
     pt: { title: Profiteroles, pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.", fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie com {o ice} e regue com a calda quente." }
     fr: { title: Profiteroles, pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.", fill: "Chauffez {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez avec {le ice} et nappez de sauce chaude." }

@@ -20,7 +20,7 @@ en:
   sear: "Season {the beef} with {the salt} and sear all over in {the oil} over a high heat for {time}. Brush with {the mustard}."
   paste: "Fry {the mushroom} in the same pan for {time}, until quite dry. Cool for {time2}."
   roll: "Overlap {the ham} on cling film and spread with the mushroom paste. Roll tightly around the meat and chill for {time2}."
-  wrap: "Remove the film and wrap in {the pastry}, sealing well. Set seam down on a lined tray, brush with {the egg} and score lightly."
+  wrap: "Unwrap the roll and enclose it in {the pastry}, sealing well. Set it seam side down on a lined tray, brush with {the egg} and score lightly."
   bake: "Bake for {time}, until deep golden, for a pink centre. Rest for {time2} and slice thickly."
   tips: "Any moisture left in the paste makes the base soggy."
 es:

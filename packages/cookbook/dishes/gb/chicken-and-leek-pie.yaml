@@ -8,7 +8,7 @@ items:
   leek: 2, core, sliced
   pastry: puff-pastry 320 g, core
   butter: 40 g
-  flour: or cornstarch 35 g, minor
+  flour: or gluten-free-flour 35 g, minor
   stock: chicken-stock 300 ml
   cream: 120 ml
   mustard: 2 tsp, optional
@@ -19,7 +19,7 @@ en:
   title: Chicken and leek pie
   fry: "Brown {the chicken} in {the butter} for {time}. Add {the leek} and soften for {time2}."
   sauce: "Stir in {the flour}, then {the stock+cream+mustard}. Simmer for {time}, until thick and the meat is cooked through. Season with {salt} and cool in a pie dish for {time2}."
-  bake: "Cover with {the pastry}, crimp and cut a vent.[ Brush with {the egg}.] Bake for {time}, until risen and deep gold."
+  bake: "Cover the dish with {the pastry}, crimp the edge and cut a vent.[ Brush with {the egg}.] Bake for {time}, until risen and deep gold."
   tips: "Keep the pastry in the fridge until the filling has cooled: on a hot filling it melts instead of rising."
 es:
   title: "Pastel inglés de pollo y {leek.sg}"

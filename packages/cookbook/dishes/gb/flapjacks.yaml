@@ -18,6 +18,8 @@ en:
   bake: "Press firmly into a lined {pan 20x30} tin and bake for {time}, until golden at the edges and still soft in the middle."
   cool: "Mark into squares while warm and leave in the tin for {time} to set."
   tips: "If you like them crunchy rather than chewy, bake for a few minutes longer."
+en-US:
+  title: "British flapjacks (oat bars)"
 es:
   title: Flapjacks de avena
   aka: [barritas de avena]

@@ -19,7 +19,7 @@ en:
   start: "Fry {the sausage} in half of {the oil} in a large frying pan over a medium heat for {time}, turning often."
   more: "Add {the bacon+mushroom+tomato} and fry for {time}, turning once, until browned and cooked through. Move to warm plates."
   warm: "Meanwhile, heat {the beans} gently in a small pan."
-  eggs: "Fry {the egg} in the remaining oil for {time}, until the white is set. Serve everything at once, with {the bread}."
+  eggs: "Fry {the egg} in the remaining oil for {time}, until the whites are set. Serve everything at once, with {the bread}."
   serve: "With {brown-sauce} and a pot of strong tea."
 es:
   title: Desayuno inglés

@@ -19,6 +19,9 @@ en:
   fill: "Cut a deep cross in the top at once, squeeze open and fill with {the butter+cheese}."
   tips: "Choose large, floury potatoes, and do not wrap them: foil makes the skin soft."
   serve: "With {baked-beans} or {tuna}."
+en-US:
+  title: "Baked potatoes"
+  tips: "Choose large, starchy potatoes, and do not wrap them: foil makes the skin soft."
 es:
   title: "{Potato.pl} asadas con piel"
   aka: [patatas asadas, papas asadas, patata asada rellena]

@@ -15,8 +15,8 @@ items:
 steps: { heat-oven: 170C, base: 6 + 25, boil: 3 + 6 + 45, top: 90 }
 en:
   title: Millionaire's shortbread
-  base: "Rub {the butter} into {the flour+sugar}. Press into a lined {pan 20x20} tin, prick and bake for {time2}, until pale gold."
-  boil: "Melt {the fat+brown} with {the milk}, then bubble gently for {time2}, stirring constantly, until thick and amber. Spread over the base and cool."
+  base: "Rub the cold {butter} into {the flour+sugar}. Press into a lined {pan 20x20} tin, prick and bake for {time2}, until pale gold."
+  boil: "Melt {the fat} for the caramel in a saucepan with {the brown+milk}, then bubble gently for {time2}, stirring constantly, until thick and amber. Spread it over the base and leave to cool."
   top: "Cover with {the chocolate} and leave to set for {time}. Cut into squares with a hot knife."
   tips: "Score the top before it is fully hard, and cut at room temperature, so that it does not crack."
 es:

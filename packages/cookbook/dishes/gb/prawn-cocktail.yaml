@@ -16,7 +16,7 @@ steps: { sauce: 2, build: 4 }
 en:
   title: "{prawn.sg} cocktail with Marie Rose sauce"
   sauce: "Stir {the mayonnaise+ketchup+lemon+hot} together and fold in {the prawn}."
-  build: "Divide {the lettuce} between glasses and pile the mixture on top.[ Dust with {the paprika}.] Serve cold."
+  build: "Divide {the lettuce.sg} between glasses and pile the mixture on top.[ Dust with {the paprika}.] Serve cold."
   tips: "Dry everything well and assemble just before serving, or the sauce turns watery."
 es:
   title: "Cóctel de {prawn} con salsa rosa"

@@ -14,7 +14,7 @@ items:
   oil: 1 tbsp
   salt: 1.5 tsp
   pepper: 1 tsp
-steps: { heat-oven: 230C, rub: 3, roast: "15 + 40-50, 180C, 55C", rest: 25, gravy: "8, during" }
+steps: { heat-oven: 230C, rub: 3, roast: "15 + 40-50, 180C, 55C, by-size", rest: 25, gravy: "8, during" }
 en:
   title: Roast beef with gravy
   rub: "Rub {the beef} with {the oil+mustard+salt+pepper} and sit it on {the onion} in a roasting tin."

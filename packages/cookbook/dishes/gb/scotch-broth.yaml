@@ -1,6 +1,7 @@
 home: [GB]
 family: soup
 serves: 6
+least: 4
 prep: 15
 aka: [Scotch broth]
 items:

@@ -23,7 +23,7 @@ en:
   simmer: "Simmer {the chicken} in {the water} with {the salt} for {time}, skimming."
   char: "In a dry pan, toast {the pepita+sesame} until golden, then {the chilli+tortilla} briefly. Char {the tomato+tomatillo+onion} until blackened in patches."
   blend: "Blend all the toasted and charred ingredients with some of the cooking liquid until very smooth."
-  finish: "Pour into the pan with {the potato+chayote}. Simmer for {time}, until thick and the meat is cooked through."
+  finish: "Pour the sauce into the pan with the meat and add {the potato+chayote}. Simmer for {time}, until the sauce is thick and the meat is cooked through."
   tips: "Scorched seeds turn bitter, so keep them moving."
   serve: "With {rice}."
 es:

@@ -16,7 +16,7 @@ en:
   title: "Rellenitos (Guatemalan stuffed plantain)"
   boil: "Cut {the plantain} into chunks and boil in the skin for {time}. Peel, mash and cool."
   paste: "Blend {the beans} with {the cinnamon} and two thirds of {the sugar}. Stir over a medium heat[ with {the chocolate}] until it forms a stiff paste."
-  shape: "Flatten balls of the mash, add a teaspoon of filling and close into ovals."
+  shape: "Flatten balls of the mash, put a spoonful of filling on each and close them into ovals."
   fry: "Fry in {the oil} over a medium heat for {time}, turning, until golden. Sprinkle with the remaining sugar."
   tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
 es:

@@ -19,7 +19,7 @@ steps: { fry: 12, blend: 3, sear: 4, simmer: 18 }
 en:
   title: Chicken korma
   fry: "Fry {the onion} in {the ghee} for {time}, until golden, and lift out, leaving the fat."
-  blend: "Blend with {the cashew+yogurt+water} until smooth."
+  blend: "Blend the fried {onion} with {the cashew+yogurt+water} until smooth."
   sear: "Fry {the main+cardamom+garlic+ginger} in the same pan for {time}, without browning."
   simmer: "Lower the heat, stir in the paste with {the masala+salt}, cover and simmer for {time}, until cooked through."
   tips: "Keep it below a boil, or the sauce may split."

@@ -14,14 +14,14 @@ items:
   clove: 3, optional
   oil: olive-oil 3 tbsp
   salt: 1.5 tsp
-steps: { marinate: 12h, brown: 10 + 8, braise: 3h, sauce: 10 }
+steps: { marinate: 12h, brown: 10 + 8, braise: "3h, by-size", sauce: 10 }
 en:
   title: "Brasato al Barolo"
   aka: [beef braised in Barolo]
   marinate: "Marinate {the beef} in {the wine} with {the onion+carrot+celery+rosemary+clove} for {time} in the fridge."
-  brown: "Drain, keeping everything. Dry the meat and brown in {the oil} for {time}, then add the vegetables and cook for {time2}."
+  brown: "Lift out the meat and strain the marinade, keeping both the liquid and the vegetables. Dry the meat and brown it in {the oil} in a heavy pot for {time}, then add the vegetables and cook for {time2}."
   braise: "Add the marinade and {the salt}, bring to the boil, cover and simmer for {time}, turning now and then, until fork-tender."
-  sauce: "Lift out the meat and any aromatics. Blend and reduce the sauce, and spoon over thick slices of the meat."
+  sauce: "Lift out the meat and discard any herbs and whole spices. Blend the vegetables with the cooking liquid and boil until the sauce thickens. Slice the meat thickly and spoon the sauce over it."
   tips: "It slices more neatly once cooled."
   serve: "With {polenta}."
 es:

@@ -17,7 +17,7 @@ en:
   title: "Roman-style artichokes"
   trim: "Snap the tough leaves off {the artichoke}, cut off the tips, peel the stems and scoop out any choke. Keep in a bowl of water with {the lemon}."
   stuff: "Mix {the garlic+mint+parsley+salt} and push into the centres."
-  braise: "Pack stems up in a narrow pan with {the oil+water}. Cover tightly and simmer for {time}, until a knife slides into the base."
+  braise: "Pack {the artichoke} close together, stems up, in a narrow pan with {the oil+water}. Cover tightly and simmer for {time}, until a knife slides into the base."
   tips: "Baking paper under the lid keeps the steam in."
 es:
   title: "{Artichoke} a la romana"

@@ -19,7 +19,7 @@ en:
   sauce: "Lightly brown {the garlic} in {the oil}, add {the tomato+salt+basil} and simmer for {time}. Remove {the garlic}."
   boil: "Meanwhile, boil {the gnocchi} in salted water, lifting them into the sauce as they float."
   bake: "Layer in an ovenproof dish with {the mozzarella+cheese}. Bake near the top of the oven for {time}, until bubbling and browned in spots."
-  tips: "Drain {mozzarella.sg} well, so that the sauce stays thick."
+  tips: "Drain {the mozzarella.sg} well, so that the sauce stays thick."
 es:
   title: "Ñoquis a la sorrentina"
   aka: [ñoquis gratinados]

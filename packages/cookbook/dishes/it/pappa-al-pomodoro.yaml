@@ -16,7 +16,7 @@ en:
   title: "Pappa al pomodoro"
   aka: [Tuscan tomato and bread soup]
   sauce: "Sizzle {the garlic} in half of {the oil} without browning. Add {the tomato+salt}, crush and simmer for {time}."
-  pap: "Add {the bread} in thin slices and {the stock}. Cook over a low heat for {time}, beating with a whisk until it is a thick, soft mush."
+  pap: "Slice {the bread} thinly and add to the pan with {the stock}. Cook over a low heat for {time}, beating with a whisk until it is a thick, soft mush."
   finish: "Stir in {the basil}, cover and rest for {time}. Serve warm with the remaining oil."
   tips: "It needs a dense country loaf, a few days old."
 es:

@@ -17,7 +17,7 @@ en:
   title: "Oyakodon"
   aka: [Japanese chicken and egg rice bowl]
   steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
-  simmer: "Simmer {the onion} with {the dashi+soy+mirin+sugar} in a small frying pan for {time}. Add {the chicken} and simmer for {time2}, until cooked through."
+  simmer: "Simmer {the onion} with {the dashi+soy+mirin+sugar} for {time}, in a frying pan wide enough to hold everything in a shallow layer. Add {the chicken} and simmer for {time2}, until cooked through."
   set: "Beat {the egg} very lightly. Pour most of the mixture into the simmering pan and cook for {time}, then add the rest, cover and leave for {time2}, until softly set."
   bowl: "Divide {the rice} between bowls and slide the topping over with its broth."
   tips: "Leave streaks of white and yolk: they give the topping its silky texture."
@@ -25,7 +25,7 @@ es:
   title: "Oyakodon"
   aka: [arroz japonés con pollo y huevo]
   steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
-  simmer: "Cuece {el onion} con {el dashi+soy+mirin+sugar} {time} en una sartén pequeña. Añade {el chicken} y cuece {time2}, hasta que la carne esté bien hecha."
+  simmer: "Cuece {el onion} con {el dashi+soy+mirin+sugar} {time} en una sartén donde todo quepa en una capa fina. Añade {el chicken} y cuece {time2}, hasta que la carne esté bien hecha."
   set: "Bate ligeramente {el egg}. Vierte casi todo en la sartén y cuaja {time}; añade el resto, tapa y deja {time2} más."
   bowl: "Reparte {el rice} en cuencos y desliza encima el guiso con su caldo."
   tips: "Deja vetas de clara y yema al batir: la textura queda más sedosa."
@@ -33,7 +33,7 @@ pt:
   title: "Oyakodon"
   aka: [oyako don]
   steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
-  simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira pequena. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
+  simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira onde tudo caiba em uma camada rasa. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
   set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
   bowl: "Distribua {o rice} por tigelas e faça deslizar a cobertura por cima, com o caldo."
   tips: "Bata pouco, deixando fios de clara e gema: a textura fica mais sedosa."
@@ -41,7 +41,7 @@ fr:
   title: "Oyakodon"
   aka: [donburi au poulet]
   steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
-  simmer: "Faites frémir {le onion} {time} dans une petite poêle avec {le dashi+soy+mirin+sugar}. Ajoutez {le chicken} et comptez {time2}, jusqu'à ce que la viande soit cuite à cœur."
+  simmer: "Faites frémir {le onion} {time} avec {le dashi+soy+mirin+sugar}, dans une poêle assez large pour tout contenir en une couche mince. Ajoutez {le chicken} et comptez {time2}, jusqu'à ce que la viande soit cuite à cœur."
   set: "Battez à peine {le egg}. Versez-en la plus grande partie, laissez prendre {time}, puis ajoutez le reste et couvrez {time2}."
   bowl: "Répartissez {le rice} dans des bols et faites glisser la garniture dessus avec son jus."
   tips: "Laissez des traînées de blanc et de jaune : la texture sera plus soyeuse."
@@ -49,7 +49,7 @@ de:
   title: "Oyakodon"
   aka: [japanische Reisschale mit Huhn und Ei]
   steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
-  simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} in einer kleinen Pfanne {time} köcheln. {Den chicken} zugeben und {time2} durchgaren."
+  simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} {time} in einer Pfanne köcheln, in der alles flach liegen kann. {Den chicken} zugeben und {time2} durchgaren."
   set: "{Den egg} nur leicht verquirlen. Den Großteil angießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
   bowl: "{Den rice} auf Schalen verteilen und den Pfanneninhalt samt Sud daraufgleiten lassen."
   tips: "Nur so kurz verquirlen, dass noch Schlieren zu sehen sind, so wird der Belag seidig."
@@ -57,7 +57,7 @@ it:
   title: "Oyakodon"
   aka: [riso giapponese con pollo e uova]
   steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
-  simmer: "Fate sobbollire {il onion} con {il dashi+soy+mirin+sugar} per {time} in un padellino. Unite {il chicken} e proseguite {time2}, finché la carne è ben cotta."
+  simmer: "Fate sobbollire {il onion} con {il dashi+soy+mirin+sugar} per {time} in una padella abbastanza larga da contenere tutto in uno strato basso. Unite {il chicken} e proseguite {time2}, finché la carne è ben cotta."
   set: "Sbattete appena {il egg}. Versatene la maggior parte e cuocete {time}, poi unite il resto e coprite per {time2}."
   bowl: "Dividete {il rice} nelle ciotole e fatevi scivolare sopra il tutto con il suo brodo."
   tips: "Sbattete poco, lasciando delle striature: la consistenza sarà più setosa."

@@ -19,7 +19,7 @@ en:
   fry: "Fry {the kimchi+green} in {the oil} over a medium-high heat for {time}, until the edges darken."
   toss: "Stir in {the soy+paste}, plus a little of the juice from the jar. Add {the rice} and stir-fry for {time}, until evenly red and piping hot."
   crust: "Mix in {the sesame}, press flat and cook undisturbed for {time} to form a crust.[ Fry {the egg} separately and set on top.][ Scatter with {the nori}.]"
-  tips: "A pinch of {sugar} rounds off a very sour batch."
+  tips: "A pinch of {sugar} balances kimchi that is very sour."
 es:
   title: "Arroz frito con kimchi"
   fry: "Sofríe {el kimchi+green} en {el oil} {time} a fuego medio-alto, hasta que los bordes se tuesten."

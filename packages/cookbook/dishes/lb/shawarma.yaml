@@ -20,9 +20,9 @@ items:
 steps: { marinate: 2h, heat-oven: 220C, roast: 25, crisp: 4, roll: 5 }
 en:
   title: "Chicken shawarma"
-  marinate: "Coat {the chicken} with {the spice+paprika+oil+salt}, plus half of {the yogurt+lemon+garlic}. Chill for at least {time}. Mix the other half[ with {the tahini}] for the sauce."
-  roast: "Roast on a tray for {time}, until browned and cooked through."
-  crisp: "Slice thinly and fry in a hot pan with the roasting juices for {time}, until the edges are crisp."
+  marinate: "Coat {the chicken} with {the spice+paprika+oil+salt}, plus half of {the yogurt+lemon+garlic}. Chill for at least {time}. To make the sauce, mix the rest of {the yogurt+lemon+garlic}[ with {the tahini}]."
+  roast: "Roast the meat on a tray for {time}, until browned and cooked through."
+  crisp: "Slice it thinly and fry in a hot pan with the roasting juices for {time}, until the edges are crisp."
   roll: "Spread {the bread} with sauce, add the meat, then {the tomato+pickle}, and roll up tightly. Toast briefly in the pan."
   tips: "Marinate overnight if you can."
 es:

@@ -20,7 +20,7 @@ items:
 steps: { braise: 40, reduce: 15 + 15, heat-oven: 190C, build: 15, bake: 30 }
 en:
   title: "Chicken pastilla"
-  braise: "Simmer {the chicken+onion+cilantro+spice+salt} covered, with a third of {the butter} and a little water, for {time}, until cooked through. Lift out the meat and shred it."
+  braise: "Put {the chicken+onion+cilantro+spice+salt} in a pot with a third of {the butter} and a little water. Cover and simmer for {time}, until cooked through. Lift out the meat and shred it."
   reduce: "Boil the sauce until almost dry, stir in {the egg} until set and leave to cool. Crush {the almond} with half of {the sugar+cinnamon}."
   build: "Brush {the pastry} with the remaining butter and overlap the sheets in a {pan 26} tin, letting them overhang and keeping two back. Layer in the meat, egg and nuts, fold the edges over and cover with the last sheets."
   bake: "Bake for {time}, until golden. Turn out and decorate with the rest of {the sugar+cinnamon}."

@@ -17,7 +17,7 @@ en:
   aka: [Mexican hot chocolate]
   infuse: "Simmer {the cinnamon+panela} in half of {the water} for {time}. Whisk {the masa} into the remaining cold water."
   thicken: "Strain this mixture into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until it coats a spoon, then whisk to a froth."
-  tips: "Keep scraping the bottom, where it catches."
+  tips: "Keep scraping the bottom, where it tends to stick."
 es:
   title: "Champurrado"
   infuse: "Hierve {el cinnamon+panela} en la mitad {del water} {time}. Disuelve {el masa} en el resto, en frío."

@@ -8,7 +8,7 @@ aka: [chiles rellenos, chile relleno]
 items:
   poblano: or green-pepper 4, core
   cheese: oaxaca-cheese or mozzarella 280 g, core, strips
-  egg: 3, core, separated
+  egg: 3, core
   flour: or cornstarch 4 tbsp, minor
   tomato: 500 g, chunks
   onion: 0.5, minor
@@ -23,7 +23,7 @@ en:
   sauce: "Blend {the tomato+onion+garlic+salt} with a little water and simmer in some of {the oil} for {time}."
   stuff: "Peel {the poblano}, slit one side and remove the seeds. Fill with {the cheese}, close and dust with {the flour}."
   whip: "Separate {the egg}, whisk the whites to stiff peaks and fold in the yolks."
-  fry: "Coat in the batter and fry in the remaining hot oil for {time} a side, until golden. Drain and serve in the sauce."
+  fry: "Coat the stuffed {poblano.pl} in the batter and fry in the remaining hot oil for {time} a side, until golden. Drain and serve in the sauce."
   tips: "Dry them well, or the batter slides off."
 es:
   title: Chiles rellenos de queso

@@ -19,7 +19,7 @@ en:
   title: Cochinita pibil
   aka: [Yucatan pulled pork]
   marinate: "Blend {the achiote+orange+garlic+oregano+salt} with half of {the vinegar}. Coat {the pork} and refrigerate for {time}."
-  bake: "Put in a heavy pot with the marinade[, wrapped in {the leaf}]. Cover tightly and bake for {time}, until cooked through and falling apart."
+  bake: "[Line a heavy pot with {the leaf}, add the meat with its marinade and fold the overhang over the top.//Put the meat in a heavy pot with its marinade.] Cover tightly and bake for {time}, until cooked through and falling apart."
   pickle: "Steep {the onion+chilli} in the rest of {the vinegar} for {time}."
   shred: "Shred the meat into its juices and top with the pickle."
   serve: "In warm {corn-tortilla}."

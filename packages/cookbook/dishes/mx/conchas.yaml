@@ -21,7 +21,7 @@ steps: { knead: 20, rise: 90, shape: 20 + 60, heat-oven: "180C, during", bake: 1
 en:
   title: "Mexican conchas"
   aka: [Mexican sweet bread]
-  knead: "Knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and comes away from the sides of the bowl."
+  knead: "For the dough, knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and comes away from the sides of the bowl."
   shape: "Shape into fist-sized balls on lined trays. For the topping, mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and lay one over each ball. Score a shell pattern and leave for {time2}, until doubled."
   bake: "Bake for {time}, until golden underneath and still pale on top."
   tips: "Flatten the discs between sheets of plastic."

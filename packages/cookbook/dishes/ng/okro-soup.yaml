@@ -17,8 +17,8 @@ en:
   title: Nigerian okra soup
   aka: [okra soup]
   base: "Soften {the onion+hot} in {the palm} for {time}. Add {the stock+fish} and simmer for {time2}."
-  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup pulls into threads and everything is just cooked.[ Stir in {the spinach} until wilted.]"
-  tips: "The more finely you chop the okra, the more viscous the soup. Leave the lid off."
+  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup is thick and stretchy and everything is just cooked.[ Stir in {the spinach} until wilted.]"
+  tips: "The more finely you chop the okra, the thicker the soup will be. Leave the lid off."
 es:
   title: "Sopa nigeriana de {okra}"
   base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."

@@ -2,6 +2,7 @@ home: [PE]
 family: pudding
 classic: true
 serves: 6
+least: 4
 prep: 10
 aka: [mazamorra morada]
 items:
@@ -20,7 +21,7 @@ en:
   title: "Mazamorra morada"
   boil: "Scrub and peel {the pineapple}. Boil the skin with {the corn+cinnamon+clove+water} for {time}, until deep purple, then strain."
   fruit: "Dice the flesh and simmer in the liquid with {the apple+prune+sugar} for {time}."
-  thicken: "Slake {the starch} in cold water, pour in and stir for {time}, until thick and glossy. Add the juice of {the lime} and serve warm or cold."
+  thicken: "Mix {the starch} with a little cold water, pour it into the pan and stir for {time}, until thick and glossy. Add the juice of {the lime} and serve warm or cold."
   tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
 es:
   title: "Mazamorra morada"

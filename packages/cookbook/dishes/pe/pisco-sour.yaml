@@ -15,30 +15,30 @@ steps: { syrup: 3, shake: 1 }
 en:
   title: Pisco sour
   syrup: "Dissolve {the sugar} in {the water} and cool."
-  shake: "Shake hard with {the pisco+lime+white} until frothy. Add {the ice}, shake again until the shaker frosts and strain into cold glasses.[ Dust with {the cinnamon}.]"
+  shake: "Put the syrup in a cocktail shaker with {the pisco+lime+white} and shake hard until frothy. Add {the ice}, shake again until the shaker frosts and strain into cold glasses.[ Dust with {the cinnamon}.] If the shaker would be more than half full, make the drinks in batches."
   tips: "The white stays raw, so use a pasteurised one. In Lima the foam gets a few drops of aromatic bitters."
 es:
   title: Pisco sour
   syrup: "Disuelve {el sugar} en {el water} y deja enfriar."
-  shake: "Agita con fuerza el almíbar en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.]"
+  shake: "Agita con fuerza el almíbar en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.] Si la coctelera se llena más de la mitad, prepara los cócteles por tandas."
   tips: "La clara queda cruda: úsala pasteurizada. En Perú se termina con unas gotas de amargo de angostura."
 pt:
   title: Pisco sour
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
-  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
+  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.] Se a coqueteleira ficar cheia além da metade, prepare em mais de uma vez."
   tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
 fr:
   title: Pisco sour
   syrup: "Dissolvez {le sugar} dans {le water} et laissez refroidir."
-  shake: "Secouez fort au shaker avec {le pisco+lime+white} pour faire mousser. Ajoutez {le ice}, secouez de nouveau et filtrez dans des verres froids.[ Saupoudrez {de cinnamon}.]"
+  shake: "Secouez fort au shaker avec {le pisco+lime+white} pour faire mousser. Ajoutez {le ice}, secouez de nouveau et filtrez dans des verres froids.[ Saupoudrez {de cinnamon}.] Si le shaker est rempli à plus de la moitié, procédez en plusieurs fois."
   tips: "Le blanc reste cru : prenez-le pasteurisé. À Lima, on termine par quelques gouttes d'angostura."
 de:
   title: Pisco Sour
   syrup: "{Den sugar} {im water} auflösen und abkühlen lassen."
-  shake: "Den Sirup mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.]"
+  shake: "Den Sirup mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.] Wäre der Shaker mehr als halb voll, portionsweise arbeiten."
   tips: "Das Eiweiß bleibt roh, daher pasteurisiertes nehmen. In Lima kommen ein paar Tropfen Angostura auf den Schaum."
 it:
   title: Pisco sour
   syrup: "Sciogliete {il sugar} {nel water} e fate raffreddare."
-  shake: "Agitate con forza lo sciroppo nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.]"
+  shake: "Agitate con forza lo sciroppo nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.] Se lo shaker si riempie oltre la metà, procedete in più riprese."
   tips: "L'albume resta crudo: usatelo pastorizzato. A Lima si completa con qualche goccia di angostura."

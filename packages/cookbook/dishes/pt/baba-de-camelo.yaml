@@ -12,7 +12,7 @@ en:
   title: "Baba de camelo"
   aka: [Portuguese caramel mousse]
   mix: "Separate {the egg} and beat the yolks into {the dulce}. Whisk the whites until stiff, fold in gently and spoon into glasses.[ Scatter with {the almond}.]"
-  tips: "It is not cooked, so use pasteurised {egg.pl} and eat it within a day."
+  tips: "The dessert is not cooked, so use pasteurised {egg.pl} and eat it within a day."
 es:
   title: "Baba de camelo"
   mix: "Separa las yemas {del egg} y bátelas con {el dulce}. Bate las claras a punto de nieve, incorpóralas con suavidad y reparte en copas.[ Decora con {el almond}.]"

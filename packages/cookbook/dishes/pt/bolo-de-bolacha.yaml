@@ -13,8 +13,8 @@ en:
   title: Bolo de bolacha
   aka: [Portuguese biscuit cake]
   beat: "Beat {the butter+sugar} for {time}, until very pale and fluffy, then beat in a little of {the coffee}, drop by drop."
-  layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat."
-  cover: "Coat the top and sides with the remaining filling, and crumble the reserved pieces over it."
+  layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat until all the layers are stacked."
+  cover: "Coat the top and sides with the remaining filling, and crumble the reserved {biscuit.pl} over the cake."
   tips: "Dip for barely a second, or the layers will slump."
 es:
   title: Bolo de bolacha

@@ -23,9 +23,9 @@ en:
   title: Francesinha
   aka: [Porto sandwich]
   sauce: "Brown {the onion} in half of {the oil} for {time}. Add {the tomato+beer+stock+port+hot} and simmer for {time2}."
-  thicken: "Blend until smooth. Stir in {the starch}, slaked in cold water, and boil until it lightly coats a spoon."
+  thicken: "Blend until smooth. Stir in {the starch}, first mixed with a little cold water, and boil until the sauce lightly coats a spoon."
   meats: "Toast {the bread}. Brown {the sausage} in the rest of {the oil}, then sear {the steak} for a minute a side."
-  bake: "Make the sandwiches with {the ham+steak+sausage} in deep ovenproof plates and drape completely with {the cheese}. Bake for {time}, until melted, and pour the boiling sauce over."
+  bake: "Make the sandwiches with {the ham+steak+sausage} in deep ovenproof plates and drape completely with {the cheese}. Bake for {time}, until melted, and pour the boiling sauce over the top."
   serve: "With {fries}, and a fried {egg.sg} on top if you like."
 es:
   title: Francesinha

@@ -14,13 +14,13 @@ items:
   bay: bay-leaf 2, optional
   cilantro: or parsley 2 tbsp, optional, chopped
   salt: 1 tsp
-steps: { simmer: 50, heat-oven: 200C, potatoes: "40, during", roast: 18 }
+steps: { simmer: "50, by-size", heat-oven: 200C, potatoes: "40, during", roast: 18 }
 en:
   title: Polvo à lagareiro
   aka: [Portuguese roast octopus]
   simmer: "Lower {the octopus+onion} into unsalted boiling water, cover and simmer for {time}, until a fork slides into the thickest part. Drain and separate the tentacles."
   potatoes: "Toss {the potato} with {the salt} and roast for {time}, until soft. Press each with your fist, through a cloth, to split it."
-  roast: "Add the tentacles with {the garlic+bay}, pour over {the oil} and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
+  roast: "Add the tentacles with {the garlic+bay}, pour {the oil} over everything and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
   tips: "Buy the octopus frozen: freezing makes it tender."
 es:
   title: Pulpo a lagareiro

@@ -16,48 +16,48 @@ items:
   oil: 2 tbsp
   water: 1 l
   salt: 1.25 tsp
-steps: { brown: 12, simmer: 50, thicken: 35 }
+steps: { brown: 12, simmer: 70, thicken: 35 }
 en:
   title: Mafé
   aka: [West African peanut stew, groundnut stew, peanut stew]
   brown: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+paste} and fry until the mixture darkens."
   simmer: "Add {the water+salt}, cover and simmer for {time}."
-  thicken: "Thin {the peanut} with a ladle of broth and stir in. Add {the sweet+carrot+chilli} and simmer gently for {time}, stirring often, until everything is tender and oil beads on top."
+  thicken: "Thin {the peanut} with a ladle of broth and stir in. Add {the sweet+carrot+chilli} and simmer gently for {time}, stirring often, until everything is tender and oil beads on top.[ Remove {the chilli} before serving.]"
   serve: "Over {rice}."
 es:
   title: Mafé
   aka: [guiso de cacahuete, guiso de maní, mafe senegalés]
   brown: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+paste} y sofríe hasta que oscurezca."
   simmer: "Agrega {el water+salt}, tapa y cuece {time}."
-  thicken: "Diluye {el peanut} con un cucharón de caldo e incorpora la mezcla al guiso. Añade {el sweet+carrot+chilli} y cuece {time} a fuego suave, removiendo a menudo, hasta que todo esté tierno y aflore el aceite."
+  thicken: "Diluye {el peanut} con un cucharón de caldo e incorpora la mezcla al guiso. Añade {el sweet+carrot+chilli} y cuece {time} a fuego suave, removiendo a menudo, hasta que todo esté tierno y aflore el aceite.[ Retira {el chilli} antes de servir.]"
   serve: "Sobre {rice}."
 pt:
   title: Mafé
   aka: [ensopado de amendoim, caldo de mancarra]
   brown: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+paste} e refogue até escurecer."
   simmer: "Acrescente {o water+salt}, tampe e cozinhe por {time}."
-  thicken: "Dilua {o peanut} em uma concha de caldo e misture. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo amaciar e o óleo subir à superfície."
+  thicken: "Dilua {o peanut} em uma concha de caldo e misture. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo amaciar e o óleo subir à superfície.[ Retire {o chilli} antes de servir.]"
   serve: "Sobre {rice}."
 fr:
   title: Mafé
   aka: [sauce arachide, mafé de bœuf, poulet mafé]
   brown: "Saisissez {le meat} dans {le oil} à feu vif. Ajoutez {le onion+garlic+paste} et faites revenir jusqu'à ce que le mélange fonce."
   simmer: "Ajoutez {le water+salt}, couvrez et laissez mijoter {time}."
-  thicken: "Délayez {le peanut} avec une louche de bouillon et versez dans la marmite. Ajoutez {le sweet+carrot+chilli} et laissez cuire {time} à feu doux en remuant souvent, jusqu'à ce que tout soit tendre et que l'huile perle."
+  thicken: "Délayez {le peanut} avec une louche de bouillon et versez dans la marmite. Ajoutez {le sweet+carrot+chilli} et laissez cuire {time} à feu doux en remuant souvent, jusqu'à ce que tout soit tendre et que l'huile perle.[ Retirez {le chilli} avant de servir.]"
   serve: "Sur {du rice}."
 de:
   title: Mafé
   aka: [westafrikanischer Erdnusseintopf, Erdnusseintopf]
   brown: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+paste} zugeben und dunkel rösten."
   simmer: "{Den water+salt} zufügen und zugedeckt {time} köcheln lassen."
-  thicken: "{Den peanut} mit einer Kelle Sud glatt rühren und zugeben. {Den sweet+carrot+chilli} einlegen und {time} unter häufigem Rühren sanft köcheln lassen, bis alles weich ist und sich Öl absetzt."
+  thicken: "{Den peanut} mit einer Kelle Sud glatt rühren und zugeben. {Den sweet+carrot+chilli} einlegen und {time} unter häufigem Rühren sanft köcheln lassen, bis alles weich ist und sich Öl absetzt.[ {Den chilli} vor dem Servieren entfernen.]"
   serve: "Auf {rice}."
 it:
   title: Mafé
   aka: [stufato di arachidi]
   brown: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+paste} e soffriggete finché il fondo scurisce."
   simmer: "Aggiungete {il water+salt}, coprite e cuocete {time}."
-  thicken: "Stemperate {il peanut} con un mestolo di brodo e versate in pentola. Unite {il sweet+carrot+chilli} e cuocete {time} a fuoco dolce, mescolando spesso, finché tutto è tenero e l'olio affiora."
+  thicken: "Stemperate {il peanut} con un mestolo di brodo e versate in pentola. Unite {il sweet+carrot+chilli} e cuocete {time} a fuoco dolce, mescolando spesso, finché tutto è tenero e l'olio affiora.[ Eliminate {il chilli} prima di servire.]"
   serve: "Con {rice}."
 variants:
   vegan:

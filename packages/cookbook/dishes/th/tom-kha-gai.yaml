@@ -22,7 +22,7 @@ en:
   aka: [Thai coconut soup, Thai coconut chicken soup]
   infuse: "Simmer {the stock} with {the galangal+grass+leaf+chilli} for {time}."
   simmer: "Add {the coconut+chicken+mushroom} and simmer very gently for {time}, until cooked through."
-  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] The woody aromatics are not eaten."
+  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] The woody stalks and slices are there only for flavour, and are left in the bowl."
   tips: "A hard boil makes the soup split."
 es:
   title: "Tom kha gai"

@@ -18,7 +18,7 @@ en:
   soften: "Soften {the onion} in {the oil} over a medium heat for {time}, until golden. Push to one side."
   brown: "Add {the sausage} and turn for {time}, until browned and piping hot."
   build: "Warm {the bun} in the pan, fill and top with {the onion+mustard+ketchup+relish}."
-  tips: "A few shallow slashes give extra crispy edges."
+  tips: "For crisper edges, make a few shallow slashes in each sausage before frying."
 es:
   title: "Hot dogs americanos"
   aka: [perrito caliente, perritos calientes, perro caliente, pancho, jochos]

@@ -16,7 +16,7 @@ steps: { coat: 8, fry: "12, 175C", gravy: 6 }
 en:
   title: "Chicken-fried steak"
   coat: "Mix {the flour+paprika+salt+pepper} and set a little aside for the sauce. Dip {the steak} in the rest, then in {the egg}, then in the dry mix again, pressing hard."
-  fry: "Heat {1 cm} of {the oil} to {temp} and fry in batches, turning once, until golden and crisp. Drain on a rack."
+  fry: "Heat {1 cm} of {the oil} to {temp} in a deep frying pan and fry the meat in batches, turning once, until golden and crisp. Drain on a rack."
   gravy: "Pour off all but a thin layer of fat and stir in the reserved mix. Whisk in {the milk}, simmer until thick and spoon over the meat."
   tips: "Keep the browned bits in the pan: they flavour the sauce."
 es:

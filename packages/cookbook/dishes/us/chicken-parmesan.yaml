@@ -21,7 +21,7 @@ en:
   coat: "Pound {the chicken} to {1 cm} and season with {the salt}. Coat in {the flour}, then {the egg}, then {the breadcrumbs}[ mixed with {the parmesan}]."
   fry: "Fry in {the oil} over a medium-high heat for {time} a side, until golden, and move to a baking tray."
   bake: "Top with {the sauce+mozzarella} and bake for {time}, until bubbling and cooked through.[ Scatter with {the basil}.]"
-  tips: "Leave the edges bare, so that they stay crisp."
+  tips: "Keep the sauce away from the edges, so that they stay crisp."
   serve: "With {spaghetti}, or with {fries} as in an Australian pub."
 en-AU: { title: Chicken parmigiana }
 es:

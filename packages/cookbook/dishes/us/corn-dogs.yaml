@@ -17,7 +17,7 @@ steps: { batter: 8, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: "Corn dogs"
   batter: "Whisk {the cornmeal+flour+powder+sugar+salt} with {the egg+milk} to make a thick batter and pour into a tall glass. Push {the sausage} onto wooden skewers."
-  fry: "Dip in the batter, twirling, and fry in batches until deep golden all round. Drain on a rack."
+  fry: "Twirl each skewer in the batter to coat, and fry in batches until deep golden all over. Drain on a rack."
   tips: "The batter slides off anything damp, so dry the sausages well first."
 es:
   title: "Corn dogs"

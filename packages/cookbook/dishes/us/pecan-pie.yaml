@@ -16,7 +16,7 @@ steps: { heat-oven: 175C, line: 5 + 20, fill: 5, bake: 50-55 + 3h }
 en:
   title: Pecan pie
   line: "Line a {pan 23} pie dish with {the pastry}, crimp the edge and chill for {time2}."
-  fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without frothing. Scatter {the pecan} in the case and pour the mixture over."
+  fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without frothing. Scatter {the pecan} in the pastry case and pour the mixture over the top."
   bake: "Bake on the bottom shelf for {time}, until puffed with only a slight wobble. Cool for {time2} before slicing."
   tips: "Cover loosely with foil halfway through if the top is darkening."
 es:

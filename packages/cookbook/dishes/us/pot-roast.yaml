@@ -16,13 +16,13 @@ items:
   carrot: 5, peeled-chunks
   potato: 800 g, peeled-chunks
   cornstarch: 1 tbsp, optional
-steps: { heat-oven: 150C, sear: 12, braise: 2h, veg: 75, finish: 5 }
+steps: { heat-oven: 150C, sear: 12, braise: "2h, by-size", veg: 75, finish: 5 }
 en:
   title: American pot roast
   sear: "Season {the beef} with {the salt+pepper} and brown all over in {the oil} in a heavy ovenproof pot for {time}, adding {the onion} towards the end."
   braise: "Add {the paste+stock+thyme}, scrape the bottom clean, cover and cook in the oven for {time}."
   veg: "Tuck in {the carrot+potato} and cook, covered, for {time} more, until the meat pulls apart with a fork."
-  finish: "Lift everything onto a platter and skim the juices. Boil them for {time}[ with {the cornstarch}, slaked in cold water,] and pour over."
+  finish: "Lift everything onto a platter and skim the juices. Boil them for {time}[ with {the cornstarch}, first mixed with a little cold water,] and pour them over the meat."
   tips: "Choose a well-marbled piece: lean cuts turn dry."
 es:
   title: Pot roast (asado a la olla americano)

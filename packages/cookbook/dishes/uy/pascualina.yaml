@@ -18,43 +18,43 @@ en:
   title: Uruguayan pascualina
   aka: [chard and egg pie]
   wilt: "Blanch {the chard} for {time}, cool, squeeze very dry and chop."
-  mix: "Soften {the onion+bell} in {the oil} for {time}. Off the heat, mix in {the chard+cheese+nutmeg+salt}, then a third of {the egg}, beaten."
-  fill: "Line a {pan 26} tin with just over half {the pastry} and fill. Make hollows and crack one of the remaining eggs into each. Cover with the rest of the pastry, crimp and prick."
+  mix: "Soften {the onion+bell} in {the oil} for {time}. Off the heat, mix in {the chard+cheese+nutmeg+salt}, then beat about a third of {the egg} and stir into the filling, keeping the rest whole."
+  fill: "Line a {pan 26} tin with just over half {the pastry} and spoon in the filling. Make hollows and crack one of the remaining eggs into each. Cover with the rest of the pastry, crimp and prick."
   bake: "Bake for {time}, until deep golden. Rest for {time2} before cutting."
   tips: "Wring the leaves in a tea towel, or the base will be soggy."
 es:
   title: Pascualina
   aka: [torta pascualina uruguaya, tarta de espinaca]
   wilt: "Blanquea {el chard} {time}, {chard=enfríalo}, {chard=exprímelo} muy bien y {chard=pícalo}."
-  mix: "Rehoga {el onion+bell} en {el oil} {time}. Fuera del fuego, mezcla con {el chard+cheese+nutmeg+salt} e incorpora un tercio {del egg}."
+  mix: "Rehoga {el onion+bell} en {el oil} {time}. Fuera del fuego, mezcla con {el chard+cheese+nutmeg+salt} e incorpora más o menos un tercio {del egg}."
   fill: "Forra un molde de {pan 26} con algo más de la mitad {del pastry} y rellena. Haz huecos y casca en ellos los huevos restantes. Tapa con la otra masa, haz un repulgue y pincha."
   bake: "Hornea {time}, hasta que esté bien dorada. Espera {time2} antes de cortar."
   tips: "Retuerce las hojas dentro de un paño para que la base no se humedezca."
 pt:
   title: Pascualina uruguaia
   wilt: "Escalde {o chard} por {time}, deixe esfriar, esprema bem e pique."
-  mix: "Refogue {o onion+bell} {no oil} por {time}. Fora do fogo, misture {o chard+cheese+nutmeg+salt} e junte um terço {do egg}."
+  mix: "Refogue {o onion+bell} {no oil} por {time}. Fora do fogo, misture {o chard+cheese+nutmeg+salt} e junte cerca de um terço {do egg}."
   fill: "Forre uma forma de {pan 26} com pouco mais da metade {do pastry} e recheie. Abra covas e quebre nelas os ovos restantes. Cubra com o resto da massa, feche e fure."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para cortar."
   tips: "Torça as folhas em um pano para a base não encharcar."
 fr:
   title: Pascualina uruguayenne
   wilt: "Blanchissez {le chard} {time}, refroidissez, pressez bien et hachez."
-  mix: "Faites fondre {le onion+bell} dans {le oil} {time}. Hors du feu, incorporez {le chard+cheese+nutmeg+salt}, puis un tiers {du egg}."
+  mix: "Faites fondre {le onion+bell} dans {le oil} {time}. Hors du feu, incorporez {le chard+cheese+nutmeg+salt}, puis environ un tiers {du egg}."
   fill: "Foncez un moule de {pan 26} avec une bonne moitié {du pastry} et garnissez. Creusez des puits et cassez-y les œufs restants. Couvrez du reste de pâte, soudez et piquez."
   bake: "Faites bien dorer {time} au four. Attendez {time2} avant de couper."
   tips: "Essorez les feuilles dans un torchon pour ne pas détremper le fond."
 de:
   title: Pascualina aus Uruguay
   wilt: "{Den chard} {time} blanchieren, abschrecken, gut ausdrücken und hacken."
-  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und ein Drittel {vom egg} einrühren."
+  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und etwa ein Drittel {vom egg} einrühren."
   fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und die Füllung hineingeben. Die übrigen Eier in Mulden schlagen. Mit dem restlichen Teig verschließen und einstechen."
   bake: "{time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
   tips: "Die Blätter in einem Tuch auswringen, sonst weicht der Boden durch."
 it:
   title: Pascualina uruguaiana
   wilt: "Sbollentate {il chard} per {time}, poi raffreddate le foglie, strizzatele bene e tritatele."
-  mix: "Fate appassire {il onion+bell} {nel oil} per {time}. Fuori dal fuoco unite {il chard+cheese+nutmeg+salt}, poi un terzo {del egg}."
+  mix: "Fate appassire {il onion+bell} {nel oil} per {time}. Fuori dal fuoco unite {il chard+cheese+nutmeg+salt}, poi circa un terzo {del egg}."
   fill: "Foderate uno stampo da {pan 26} con poco più di metà {del pastry} e farcite. Scavate delle fossette e rompetevi le uova rimaste. Coprite con il resto della pasta, sigillate e bucherellate."
   bake: "Infornate {time}, fino a doratura. Attendete {time2} prima di tagliare."
   tips: "Strizzate le foglie in un canovaccio, o il fondo resta umido."

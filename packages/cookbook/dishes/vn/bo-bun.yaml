@@ -22,7 +22,7 @@ steps: { marinate: 10, boil-noodles: "5, of noodles, during", sear: 3, bowl: 2 }
 en:
   title: "Bò bún"
   aka: [Vietnamese beef noodle salad]
-  marinate: "Mix {the beef} with {the grass}, most of {the garlic} and a little of {the fish}, and leave for {time}. Stir the rest of both with {the sugar+water+lime} for the dressing."
+  marinate: "Mix {the beef} with {the grass}, most of {the garlic} and a little of {the fish}, and leave for {time}. For the dressing, stir the rest of {the garlic+fish} with {the sugar+water+lime}."
   sear: "Stir-fry {the onion} and the meat in {the oil} over a very high heat for {time}, until just browned."
   bowl: "Arrange {the lettuce+noodles+carrot+mint} in bowls. Add the hot meat[ and {the peanut}], and pour the dressing over."
   tips: "Sear the meat in batches, so that it browns instead of stewing."
