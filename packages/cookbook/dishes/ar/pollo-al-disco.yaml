@@ -20,7 +20,7 @@ items:
 steps: { brown: 15, fry: 8, simmer: 40 }
 en:
   title: "Pollo al disco (Argentine plough-disc chicken)"
-  brown: "Brown {the chicken} well in {the oil} in a plough disc or your widest pan, over a high heat. Push to the edge."
+  brown: "Brown {the chicken} well in {the oil} in your widest pan over a high heat, then push the pieces to the edge."
   fry: "Fry {the onion+red-pepper+carrot+garlic} in the middle for {time}. Add {the wine} and let it come to the boil."
   simmer: "Add {the tomato+potato+paprika+salt} with a little water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
   tips: "Serve from the pan, with {bread} for the sauce."

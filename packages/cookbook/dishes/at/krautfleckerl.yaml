@@ -18,7 +18,7 @@ en:
   aka: [cabbage and noodles, haluski]
   caramel: "Melt {the sugar} in {the fat} in a wide pot until light brown, then fry {the onion} in it until golden."
   braise: "Add {the cabbage+salt+caraway} and cook over a medium heat for {time}, stirring often, until soft and brown. Add a splash of water if it catches."
-  toss: "Toss with {the pasta} over the heat for {time} and season with plenty of {pepper}."
+  toss: "Add {the pasta} to {the cabbage}, toss over the heat for {time} and season with plenty of {pepper}."
   tips: "Small pasta squares are the traditional shape; broken wide ribbons come close."
 es:
   title: Krautfleckerl

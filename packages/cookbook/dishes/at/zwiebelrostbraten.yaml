@@ -21,15 +21,15 @@ en:
   title: Austrian steak with crispy onions
   aka: [onion roast beef]
   onions: "Toss two thirds of {the onion} in {the flour} and fry in batches in {the oil} over a medium-high heat until golden and crisp. Drain, and pour off all but a film of fat."
-  sear: "Flatten {the beef} lightly, nick the edges, season with {the salt+pepper} and spread with {the mustard}. Sear over a high heat for {time} a side and lift out."
+  sear: "Cut {the beef} into one slice per person. Flatten the slices lightly, nick the edges, season with {the salt+pepper} and spread with {the mustard}. Sear over a high heat for {time} a side and lift out."
   sauce: "Brown the rest of {the onion} in the pan for {time}. Add {the wine+stock} and boil for {time2}, until reduced by half."
-  finish: "Swirl in {the butter} and warm the meat in the sauce for {time}. Heap the crisp topping on at the last moment."
+  finish: "Swirl in {the butter} and warm the meat in the sauce for {time}. Heap the crisp {onion.pl} on top at the last moment."
   serve: "With fried {potato.pl} and {gherkin.pl}."
 es:
   title: Zwiebelrostbraten
   aka: [filete con cebolla crujiente]
   onions: "Mezcla dos tercios {del onion} con {el flour} y fríe por tandas en {el oil} a fuego medio-alto, hasta que todo esté crujiente. Escurre y deja solo un velo de grasa en la sartén."
-  sear: "Aplana un poco {el beef}, haz cortes en el borde, sazona con {el salt+pepper} y unta con {el mustard}. Sella {time} por lado a fuego fuerte y reserva."
+  sear: "Corta {el beef} en una porción por persona. Aplana un poco la carne, haz cortes en el borde, sazona con {el salt+pepper} y unta con {el mustard}. Sella {time} por lado a fuego fuerte y reserva."
   sauce: "Dora ahí el resto {del onion} {time}. Añade {el wine+stock} y reduce a la mitad {time2}."
   finish: "Liga con {el butter} y calienta la carne en la salsa {time}. Corona con la fritura en el último momento."
   serve: "Con {potato.pl} salteadas y {gherkin.pl}."
@@ -37,14 +37,14 @@ pt:
   title: Zwiebelrostbraten
   aka: [bife acebolado austríaco]
   onions: "Passe dois terços {do onion} {no flour} e frite aos poucos {no oil}, em fogo médio-alto, até dourar. Escorra e deixe só um fio de gordura na frigideira."
-  sear: "Bata de leve {o beef}, faça cortes na borda, tempere com {o salt+pepper} e espalhe {o mustard}. Sele por {time} de cada lado, em fogo alto, e reserve."
+  sear: "Corte {o beef} em uma fatia por pessoa. Bata a carne de leve, faça cortes na borda, tempere com {o salt+pepper} e espalhe {o mustard}. Sele por {time} de cada lado, em fogo alto, e reserve."
   sauce: "Doure ali o resto {do onion} por {time}. Junte {o wine+stock} e ferva por {time2}, até reduzir à metade."
   finish: "Misture {o butter} e aqueça a carne no molho por {time}. Cubra com a parte crocante na hora de servir."
   serve: "Com {potato.pl} salteadas e {gherkin.pl}."
 fr:
   title: Steak aux oignons à la viennoise
   onions: "Passez les deux tiers {du onion} dans {le flour} et faites frire en plusieurs fois dans {le oil}, à feu assez vif. Égouttez et ne gardez qu'un film de gras dans la poêle."
-  sear: "Aplatissez un peu {le beef}, entaillez le bord, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Saisissez {time} par face à feu vif et réservez."
+  sear: "Détaillez {le beef} en une tranche par personne. Aplatissez un peu les tranches, entaillez-en le bord, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Saisissez {time} par face à feu vif et réservez."
   sauce: "Dans la même poêle, faites dorer le reste {du onion} {time}. Déglacez avec {le wine+stock} et faites réduire de moitié, {time2}."
   finish: "Liez avec {le butter} et réchauffez la viande {time} dans la sauce. Couvrez-la des rondelles frites au dernier moment."
   serve: "Avec {du potato.pl} sautées et {du gherkin.pl}."
@@ -52,7 +52,7 @@ de:
   title: Zwiebelrostbraten
   aka: [Wiener Zwiebelrostbraten, schwäbischer Zwiebelrostbraten]
   onions: "Zwei Drittel {vom onion} {im flour} wenden und portionsweise {im oil} goldbraun und knusprig backen. Abtropfen lassen und das Fett bis auf einen Film abgießen."
-  sear: "{Den beef} leicht klopfen, am Rand einschneiden, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Pro Seite {time} scharf anbraten und herausnehmen."
+  sear: "{Den beef} in eine Scheibe pro Person schneiden. Die Scheiben leicht klopfen, am Rand einschneiden, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Pro Seite {time} scharf anbraten und herausnehmen."
   sauce: "Den Rest {vom onion} im Bratfett {time} rösten. Mit {dem wine+stock} ablöschen und in {time2} auf die Hälfte einkochen."
   finish: "{Den butter} einschwenken und das Fleisch {time} in der Sauce ziehen lassen. Die knusprigen {onion.pl} erst beim Anrichten daraufhäufen."
   serve: "Mit gebratenen {potato.pl} und {gherkin.pl}."
@@ -60,7 +60,7 @@ it:
   title: Bistecca alle cipolle alla viennese
   aka: [costata alle cipolle]
   onions: "Passate due terzi {del onion} {nel flour} e friggete in più riprese {nel oil} a fuoco medio-alto, fino a doratura. Scolate e lasciate in padella solo un velo di grasso."
-  sear: "Battete appena {il beef}, incidete il bordo, {beef=conditelo} con {il salt+pepper} e {beef=spalmatelo} con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
+  sear: "Dividete {il beef} in una fetta a persona. Battete appena le fette, incidetene il bordo, conditele con {il salt+pepper} e spalmatele con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
   sauce: "Dorate nella stessa padella il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
   finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con {il onion} {onion=fritto} solo all'ultimo."
   serve: "Con {potato.pl} saltate e {gherkin.pl}."

@@ -13,7 +13,7 @@ en:
   title: Fairy bread
   spread: "Spread {the bread} right to the edges with {the butter}."
   press: "Tip {the sprinkles} onto a plate, press each slice in face down and cut into triangles."
-  tips: "Use the tiny round kind of decoration, and make it at the last minute, before the colours run."
+  tips: "Use the tiny round kind of {sprinkles}, and add them at the last minute so that the colours do not run."
 es:
   title: Pan de hadas australiano
   spread: "Unta {el bread} hasta los bordes con {el butter}."

@@ -14,7 +14,7 @@ steps: { dough: 6, sauce: 4, poach: 15 }
 en:
   title: Golden syrup dumplings
   dough: "Rub half of {the butter} into {the flour}, stir in {the milk} and roll lightly into {3 cm} balls."
-  sauce: "Bring {the syrup+sugar+water} with the rest of {the butter} to the boil in a wide pan."
+  sauce: "Put {the syrup+sugar+water} in a wide pan with the rest of {the butter} and bring to the boil."
   poach: "Add the balls, cover and simmer gently for {time}, until they have doubled in size and a skewer comes out clean. Serve in the sauce."
   tips: "Leave room between the balls and keep the lid on: the steam cooks their tops."
 es:

@@ -11,7 +11,7 @@ items:
   cornstarch: 1 tbsp, minor
   vinegar: 1 tsp, minor
   cream: 300 ml, cold
-  berry: strawberry or berries 300 g
+  berry: strawberry or berries 300 g, hulled
   kiwi: 2, optional, peeled-sliced
   passion-fruit: 3, optional
 steps: { heat-oven: 120C, whisk: 12, shape: 4, bake: 90 + 2h, top: 8 }

@@ -18,7 +18,7 @@ en:
   aka: [chicory gratin, endives with ham]
   braise: "Brown {the endive} in a third of {the butter}, add a splash of water, cover and braise for {time}, until tender. Drain and press out the liquid."
   sauce: "Cook {the flour} in the rest of {the butter}, whisk in {the milk} and simmer until thick. Add {the salt}[, {the nutmeg}] and half of {the cheese}."
-  bake: "Roll each head in a slice of {ham}, lay in a dish and cover with the sauce and the remaining cheese. Bake for {time}, until browned."
+  bake: "Wrap each {endive.sg} in a slice of {ham}, lay them in a baking dish and cover with the sauce and the remaining cheese. Bake for {time}, until browned."
   tips: "Drain the heads thoroughly, or the sauce turns watery."
 es:
   title: "{endive} gratinadas con jamón"

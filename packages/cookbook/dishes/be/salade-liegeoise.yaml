@@ -15,8 +15,8 @@ steps: { boil: 18, fry: "10, during", toss: 3 }
 en:
   title: "Liège salad"
   boil: "Boil {the potato+bean} in salted water for {time}, until tender, and drain."
-  fry: "Brown {the lardons} in {the oil}, add {the onion} and fry until soft. Tip over the vegetables."
-  toss: "Swirl {the vinegar} in the hot pan, pour over and toss with {pepper}. Serve warm."
+  fry: "Brown {the lardons} in {the oil}, add {the onion} and fry until soft. Spoon it all over the vegetables."
+  toss: "Swirl {the vinegar} in the hot pan, pour it over the salad and toss with {pepper}. Serve warm."
   tips: "Dress while everything is hot, so that the dressing soaks in."
 es:
   title: "Ensalada de Lieja"

@@ -16,7 +16,7 @@ steps: { fry: 9, simmer: 10 }
 en:
   title: "Caldinho de feijão"
   aka: [Brazilian bean soup]
-  fry: "Heat {the oil}[, crisp {the bacon} in it and lift out]. Fry {the onion+garlic} until golden."
+  fry: "Heat {the oil} in a large saucepan.[ Fry {the bacon} in it until crisp, then lift out.] Add {the onion+garlic} and fry until golden."
   simmer: "Blend {the beans+stock} until smooth, pour into the pan and simmer for {time}. Season with {salt} and serve in cups[ with {the bacon+green}]."
   tips: "Sieve it for the silky texture served in bars."
 es:

@@ -68,7 +68,7 @@ variants:
   vegan:
     aka: [moqueca de banana-da-terra, moqueca vegana, moqueca de banana]
     items:
-      fish: plantain 3, core, sliced-thick
+      fish: plantain 3, core, ripe, peeled-chunks
     en:
       title: Plantain moqueca
     es:

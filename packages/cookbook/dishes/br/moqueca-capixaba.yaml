@@ -17,7 +17,7 @@ steps: { season: 15, layer: 5, simmer: 20 }
 en:
   title: "Moqueca capixaba"
   season: "Season {the fish} with {the lime+garlic+salt} and leave for {time}."
-  layer: "Warm {the oil+annatto} in a wide clay pot or heavy pan. Add half of {the onion+tomato+cilantro}, the fish in one layer, then the rest."
+  layer: "Warm {the oil+annatto} in a wide clay pot or heavy pan. Add half of {the onion+tomato+cilantro}, lay the fish on top in a single layer and cover with the other half."
   simmer: "Cover and simmer for {time}, with no added water, until the fish flakes."
   tips: "Shake the pot instead of stirring, so that the pieces stay whole."
 es:

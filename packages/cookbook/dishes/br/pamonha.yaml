@@ -14,38 +14,38 @@ items:
 steps: { blend: 12, wrap: 20, boil: 45 }
 en:
   title: "Pamonha"
-  blend: "Husk {the corn}, keeping the widest leaves, and scald them. Cut off the kernels and blend with {the milk+sugar+butter+salt} to a thick paste."
-  wrap: "Roll a leaf into a cup, fold up the bottom and fill. Close with another leaf and tie tightly."
-  boil: "Lower into boiling water and cook for {time}, until firm and the leaves turn yellow."
+  blend: "Husk {the corn} and scald the widest leaves in boiling water. Cut off the kernels and blend with {the milk+sugar+butter+salt} to a thick paste."
+  wrap: "Roll a leaf into a cup, fold up the bottom and fill it with the paste. Close with another leaf and tie tightly with string. Repeat with the rest."
+  boil: "Lower the parcels into a large pot of boiling water and cook for {time}, until they feel firm and the leaves have turned yellow. Drain and let them cool a little before opening."
   tips: "Use starchy, mature ears: very juicy ones will not set."
 es:
   title: "Pamonha"
   blend: "Deshoja {el corn} y escalda las hojas más anchas. Desgrana y tritura con {el milk+sugar+butter+salt} hasta tener una masa espesa."
   wrap: "Enrolla una hoja en forma de vaso, dobla la base y rellénala. Ciérrala con otra hoja y ata bien."
-  boil: "Cuece los paquetes en agua hirviendo {time}, hasta que estén firmes y las hojas amarilleen."
+  boil: "Cuece los paquetes en agua hirviendo {time}, hasta que estén firmes y las hojas amarilleen. Escúrrelos y déjalos templar antes de abrirlos."
   tips: "Usa grano maduro y harinoso: el muy jugoso no cuaja."
 pt:
   title: "Pamonha doce"
   aka: [pamonha de milho]
   blend: "Descasque {o corn} e escalde as palhas mais largas. Corte os grãos e triture com {o milk+sugar+butter+salt} até obter uma pasta grossa."
   wrap: "Enrole uma palha como um copo, dobre o fundo e encha. Feche com outra palha e amarre bem."
-  boil: "Cozinhe em água fervente por {time}, até firmarem e a palha amarelar."
+  boil: "Cozinhe em água fervente por {time}, até firmarem e a palha amarelar. Escorra e deixe amornar antes de abrir."
   tips: "Use espigas de grãos bem formados: com as muito aguadas, a massa não firma."
 fr:
   title: "Pamonha"
   blend: "Épluchez {le corn} et ébouillantez les enveloppes les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt} en une pâte épaisse."
   wrap: "Roulez une enveloppe en forme de gobelet, repliez la base et remplissez-la. Fermez-la avec une autre et ficelez."
-  boil: "Cuisez {time} à l'eau bouillante, jusqu'à ce que les paquets soient fermes et jaunes."
+  boil: "Cuisez {time} à l'eau bouillante, jusqu'à ce que les paquets soient fermes et jaunes. Égouttez-les et laissez-les tiédir avant de les ouvrir."
   tips: "Prenez des épis mûrs et farineux : trop juteux, ils ne prennent pas."
 de:
   title: "Pamonha"
   blend: "{Den corn} schälen und die breitesten Blätter überbrühen. Die Körner abschneiden und mit {dem milk+sugar+butter+salt} dick pürieren."
   wrap: "Ein Blatt zum Becher rollen, unten umknicken und mit dem Püree füllen. Mit einem weiteren Blatt schließen und fest binden."
-  boil: "In kochendem Wasser {time} garen, bis die Päckchen fest und gelb sind."
+  boil: "In kochendem Wasser {time} garen, bis die Päckchen fest und gelb sind. Abtropfen und vor dem Öffnen etwas abkühlen lassen."
   tips: "Reife, mehlige Kolben nehmen, sehr saftige binden nicht."
 it:
   title: "Pamonha"
   blend: "Sfogliate {il corn} e sbollentate le foglie più larghe. Staccate i chicchi e frullateli con {il milk+sugar+butter+salt} fino a ottenere un composto denso."
   wrap: "Arrotolate una foglia a forma di bicchiere, piegatene la base e riempitela. Chiudete con un'altra foglia e legate stretto."
-  boil: "Lessate gli involtini per {time}, finché sono sodi e le foglie ingialliscono."
+  boil: "Lessate gli involtini per {time}, finché sono sodi e le foglie ingialliscono. Scolateli e fateli intiepidire prima di aprirli."
   tips: "Usate chicchi maturi e farinosi: se sono acquosi, il composto non si rassoda."

@@ -14,31 +14,31 @@ items:
 steps: { melt: 6, simmer: 10 + 5 }
 en:
   title: "Quentão"
-  melt: "Melt {the sugar} until amber and stir in {the ginger+cinnamon+clove+orange}."
-  simmer: "Stand back, add {the water} and simmer for {time}. Off the heat, add {the cachaca}, then warm gently for {time2} and strain."
+  melt: "Melt {the sugar} in a deep saucepan over a medium heat until amber, then stir in {the ginger+cinnamon+clove+orange}."
+  simmer: "Standing well back, as it will spit, add {the water} and simmer for {time}. Off the heat, add {the cachaca}, then warm gently for {time2}. Strain into mugs and serve hot."
   tips: "Never pour spirits near a lit flame."
 es:
   title: "Quentão"
-  melt: "Funde {el sugar} hasta que se dore y añade {el ginger+cinnamon+clove+orange}."
-  simmer: "Vierte {el water} con cuidado y cuece {time}. Fuera del fuego, añade {el cachaca}; calienta suavemente {time2} y cuela."
+  melt: "Funde {el sugar} en una olla a fuego medio hasta que se dore y añade {el ginger+cinnamon+clove+orange}."
+  simmer: "Vierte {el water} con cuidado y cuece {time}. Fuera del fuego, añade {el cachaca}; calienta suavemente {time2}, cuela y sirve caliente."
   tips: "Nunca viertas licor junto al fuego."
 pt:
   title: "Quentão"
-  melt: "Derreta {o sugar} até dourar e junte {o ginger+cinnamon+clove+orange}."
-  simmer: "Despeje {o water} com cuidado e ferva por {time}. Fora do fogo, junte {o cachaca}; aqueça em fogo baixo por {time2} e coe."
+  melt: "Derreta {o sugar} em uma panela funda, em fogo médio, até dourar e junte {o ginger+cinnamon+clove+orange}."
+  simmer: "Despeje {o water} com cuidado e ferva por {time}. Fora do fogo, junte {o cachaca}; aqueça em fogo baixo por {time2}, coe e sirva quente."
   tips: "Nunca despeje a bebida perto da chama acesa."
 fr:
   title: "Quentão"
-  melt: "Faites blondir {le sugar} et ajoutez {le ginger+cinnamon+clove+orange}."
-  simmer: "Versez {le water} avec prudence et laissez frémir {time}. Hors du feu, ajoutez {le cachaca}, puis chauffez doucement {time2} et filtrez."
+  melt: "Faites blondir {le sugar} à feu moyen dans une casserole haute et ajoutez {le ginger+cinnamon+clove+orange}."
+  simmer: "Versez {le water} avec prudence et laissez frémir {time}. Hors du feu, ajoutez {le cachaca}, puis chauffez doucement {time2}. Filtrez et servez chaud."
   tips: "Ne versez jamais d'alcool près d'une flamme."
 de:
   title: "Quentão"
-  melt: "{Den sugar} goldbraun schmelzen, {den ginger+cinnamon+clove+orange} einrühren."
-  simmer: "Vorsichtig {den water} zugießen und {time} köcheln lassen. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen und abseihen."
+  melt: "{Den sugar} in einem hohen Topf bei mittlerer Hitze goldbraun schmelzen, dann {den ginger+cinnamon+clove+orange} einrühren."
+  simmer: "Vorsichtig {den water} zugießen und {time} köcheln lassen. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen, abseihen und heiß servieren."
   tips: "Hochprozentiges nie neben offener Flamme eingießen."
 it:
   title: "Quentão"
-  melt: "Fate dorare {il sugar} e unite {il ginger+cinnamon+clove+orange}."
-  simmer: "Versate {il water} con cautela e fate sobbollire {time}. Fuori dal fuoco unite {il cachaca}, scaldate piano per {time2} e filtrate."
+  melt: "Fate dorare {il sugar} in una casseruola a fuoco medio e unite {il ginger+cinnamon+clove+orange}."
+  simmer: "Versate {il water} con cautela e fate sobbollire {time}. Fuori dal fuoco unite {il cachaca}, scaldate piano per {time2}, filtrate e servite ben caldo."
   tips: "Non versate mai alcolici vicino alla fiamma."

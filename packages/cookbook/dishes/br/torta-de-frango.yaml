@@ -21,7 +21,7 @@ en:
   aka: [Brazilian chicken pie, blender chicken pie]
   fry: "Soften {the onion+tomato} in a little of {the oil}. Shred {the filling} into the pan, add a pinch of {the salt}[ and {the corn}] and cook until almost dry."
   batter: "Blend {the egg+milk+flour} with the rest of {the oil+salt} until smooth, then pulse in {the powder}."
-  bake: "Pour half of the batter into a greased {pan 20x30} tin, spread with the filling and cover with the rest[ and {the cheese}]. Bake for {time}, until golden and set, and wait {time2} before cutting."
+  bake: "Pour half of the batter into a greased {pan 20x30} tin, spread with the filling and cover with the rest of the batter.[ Sprinkle with {the cheese}.] Bake for {time}, until golden and set, and wait {time2} before cutting."
   tips: "A wet filling leaves the middle doughy."
 es:
   title: Torta de frango

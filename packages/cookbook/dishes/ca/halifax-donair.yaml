@@ -17,7 +17,7 @@ items:
   tomato: 2, diced
   onion: 1, chopped-fine
   salt: 1.5 tsp
-steps: { heat-oven: 160C, loaf: 8 + 75, sauce: 3 + 2h, sear: 6, build: 4 }
+steps: { heat-oven: 160C, loaf: "8 + 75, by-size", sauce: 3 + 2h, sear: 6, build: 4 }
 en:
   title: Halifax donair
   loaf: "Knead {the beef+breadcrumbs+oregano+paprika+cayenne+salt} with most of {the garlic} for {time}, until sticky. Shape into a tight loaf and bake for {time2}, until cooked through."

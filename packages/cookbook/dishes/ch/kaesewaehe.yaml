@@ -17,7 +17,7 @@ en:
   title: "Swiss cheese tart"
   line: "Line a {pan 28} tart tin with {the pastry}, prick all over and scatter with {the cheese}."
   mix: "Whisk {the flour+milk+cream+egg+nutmeg} until smooth and pour over."
-  bake: "Bake on the lowest shelf for {time}, until puffed and well browned."
+  bake: "Bake low in the oven for {time}, until puffed and well browned."
   tips: "Mix a mature cheese with a mild one."
 es:
   title: "Tarta suiza de queso salada"

@@ -21,7 +21,7 @@ items:
 steps: { marinate: 10, sizzle: 20s, fry: 5, finish: 1 }
 en:
   title: "Kung pao chicken"
-  marinate: "Mix {the chicken} with half of {the soy+starch} and leave for {time}. Stir the other half with {the vinegar+sugar+water} for the sauce."
+  marinate: "Mix {the chicken} with half of {the soy+starch} and leave for {time}. For the sauce, stir the rest of {the soy+starch} together with {the vinegar+sugar+water}."
   sizzle: "Sizzle {the chilli+sichuan} in {the oil} in a hot wok for {time}, without burning."
   fry: "Add {the chicken} and stir-fry over a high heat for {time}, until cooked through, adding {the garlic+ginger+green} halfway."
   finish: "Pour in the sauce, toss until glossy and stir in {the peanut}."

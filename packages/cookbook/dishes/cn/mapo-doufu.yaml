@@ -73,7 +73,7 @@ variants:
   vegan:
     items:
       meat: shiitake or mushroom 150 g, chopped-fine
-    en: { title: "Vegan mapo tofu" }
+    en: { title: "Vegan mapo tofu", fry: "Fry {the meat} in {the oil} over a high heat for {time}, until browned. Lower the heat, add {the paste+garlic+ginger} and stir for {time2}, until the oil is red." }
     es: { title: "Mapo tofu vegano" }
     pt: { title: "Mapo tofu vegano" }
     fr: { title: "Mapo tofu végétal" }

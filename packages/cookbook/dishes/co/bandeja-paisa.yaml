@@ -11,13 +11,13 @@ items:
   beef: ground-beef 300 g
   chorizo: fresh-chorizo or chorizo 250 g
   rice: 280 g, core
-  plantain: 1, ripe, sliced-thick
+  plantain: 1, ripe, peeled-sliced
   egg: 4
   tomato: 3, chopped-fine
   scallion: spring-onion 4, chopped-fine
   cumin: 1 tsp, minor
   avocado: 1, optional, wedges
-  arepa: 4, optional
+  arepa: 4, optional, hot
   oil: 3 tbsp
   salt: 1.5 tsp
 steps: { crackling: 40, cook-rice: "15 + 5, of rice, during", stew: 10 + 15, meats: "15, during", plate: 10 }
@@ -25,7 +25,7 @@ en:
   title: Bandeja paisa
   crackling: "Score {the belly} down to the rind, rub with a third of {the salt} and barely cover with water in a pan. Boil until the water has gone, then let the meat fry in its own fat until crisp and cooked through, about {time} in all."
   stew: "Cook {the scallion+tomato+cumin} with the remaining salt in half {the oil} for {time}. Set half aside; add {the beans} and a little water to the rest and simmer for {time2}."
-  meats: "Brown {the chorizo} in a frying pan, then {the beef} with the reserved sauce, for {time} in all, until no pink remains."
+  meats: "Brown {the chorizo} in a frying pan and lift out. Add {the beef} and the reserved sauce to the pan and fry until no pink remains. Allow about {time} in all."
   plate: "Fry {the plantain} in the remaining oil until golden, then fry {the egg}. Arrange everything side by side on large plates[, with {the avocado+arepa}]."
   tips: "The rind spits as it crisps, so keep a lid ajar over the pan."
 es:

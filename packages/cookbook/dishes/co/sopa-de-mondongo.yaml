@@ -2,6 +2,7 @@ home: [CO, VE, DO, PR, PA, NI]
 family: soup
 classic: true
 serves: 6
+least: 4
 prep: 20
 aka: [mondongo, sopa de mondongo]
 items:

@@ -19,7 +19,7 @@ en:
   title: Gallo pinto
   aka: [Costa Rican rice and beans]
   base: "Soften {the onion+bell+garlic} in {the oil} over a medium heat for {time}."
-  warm: "Add {the beans+sauce} with a ladleful of the cooking liquid and simmer for {time}, until nearly dry."
+  warm: "Add {the beans} with a ladleful of their liquid. [Stir in {the sauce} and simmer//Simmer] for {time}, until nearly dry."
   toss: "Fold in {the rice} and fry for {time}, until evenly coated and piping hot. Season with {salt} and stir in {the cilantro}."
   serve: "For breakfast, with fried {plantain.sg} and {egg.pl}."
 es:

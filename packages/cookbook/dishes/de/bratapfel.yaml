@@ -16,9 +16,9 @@ steps: { heat-oven: 180C, fill: 6, bake: 30-35 }
 en:
   title: German baked apples
   aka: [stuffed baked apples]
-  fill: "Cut a lid from {the apple} and hollow out the core, leaving the base whole. Mix {the almond+raisin+marzipan+honey+cinnamon} and pack inside."
+  fill: "Cut a lid from the top of each {apple.sg} and hollow out the core, leaving the base whole. Mix {the almond+raisin+marzipan+honey+cinnamon} and pack inside."
   bake: "Stand in a small dish, dot with {the butter}, replace the lids and pour in {the juice}. Bake for {time}, until soft and just splitting."
-  tips: "Score the skin around the middle, so that it does not burst."
+  tips: "Score the skin around the middle, so that the fruit does not burst."
   serve: "Hot, with {custard}."
 es:
   title: Manzanas asadas rellenas a la alemana

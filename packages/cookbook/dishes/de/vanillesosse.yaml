@@ -15,7 +15,7 @@ en:
   title: German vanilla sauce
   aka: [vanilla sauce]
   mix: "Whisk {the starch+sugar+yolk} with a little of {the milk} until smooth."
-  cook: "Bring the rest to the boil with {the vanilla}. Off the heat, whisk in the mixture, then stir over a low heat for {time2}, until it coats the spoon."
+  cook: "Bring the rest of {the milk} to the boil with {the vanilla}. Off the heat, whisk in the {starch} mixture, then stir over a low heat for {time2}, until it coats the spoon."
   tips: "Stir now and then as it cools, so that no skin forms."
 es:
   title: Salsa de vainilla

@@ -24,9 +24,9 @@ en:
   boil: "Boil {the lentil} in plenty of water for {time}, until nearly tender, and drain."
   fry: "Fry {the onion} in {the oil} over a medium heat until deep brown. Drain on kitchen paper, keeping the oil."
   steam: "Put {the rice+lentil+water} in a pan with a little of that oil and half of {the cumin+salt}. Cover and cook gently for {time}."
-  sauce: "Fry {the garlic} in a little more of the oil. Add {the vinegar+tomato+chilli} with the remaining seasoning and simmer for {time}."
-  plate: "Warm {the chickpea}. Layer on the rice with {the pasta}, and top with the sauce and {the onion}."
-  tips: "Spread the onions out, and they crisp as they cool."
+  sauce: "Fry {the garlic} in a little more of the oil. Add {the vinegar+tomato+chilli} with the rest of {the cumin+salt} and simmer for {time}."
+  plate: "Warm {the chickpea}. Spoon the {rice} mixture into bowls, add {the pasta+chickpea} and top with the sauce and the fried {onion.pl}."
+  tips: "Spread the fried onions out so that they crisp as they cool."
 es:
   title: "Koshari"
   boil: "Hierve {el lentil} {time} en abundante agua, hasta que {lentil=esté casi tierno}, y escurre."

@@ -12,38 +12,38 @@ items:
   egg: 2, beaten
   oil: for-frying
   cinnamon: 2 tsp, minor
-steps: { cook: 14, chill: 4h, fry: "12, 180C" }
+steps: { cook: 8 + 6, chill: 4h, fry: "2 + 10, 180C" }
 en:
   title: "Leche frita"
   aka: [Spanish fried milk]
-  cook: "Dissolve {the starch} in a quarter of {the milk}. Heat the rest with {the zest} and most of {the sugar}, whisk in the mixture and stir over a low heat until very thick. Spread {2 cm} deep in a greased dish."
-  fry: "Cut into squares and dip in {the flour}, then {the egg}. Fry in {the oil} at {temp} until golden, drain and roll in {the cinnamon} mixed with the remaining {sugar}."
+  cook: "Dissolve {the starch} in a quarter of {the milk}. Heat the rest in a saucepan with {the zest} and most of {the sugar}. Whisk in the dissolved {starch} and stir over a low heat for about {time}, until very thick. Spread {2 cm} deep in a greased dish."
+  fry: "Cut into squares and dip them in {the flour}, then in {the egg}. Heat {the oil} to {temp} and fry the squares for about {time}, turning once, until golden. Drain and roll in {the cinnamon} mixed with the remaining {sugar}."
   tips: "Fry the squares while cold so that they hold their shape."
 es:
   title: "Leche frita"
-  cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve a fuego suave hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
-  fry: "Corta la crema en cuadrados y pásalos por {el flour+egg}. Dóralos en {el oil} a {temp}, escúrrelos y rebózalos en {el cinnamon} con el resto {del sugar}."
+  cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve {time} a fuego suave, hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
+  fry: "Corta la crema en cuadrados y pásalos por {el flour+egg}. Dóralos {time} en {el oil} a {temp}, escúrrelos y rebózalos en {el cinnamon} con el resto {del sugar}."
   tips: "Fríe las porciones bien frías para que no se rompan."
 pt:
   title: "Leite frito"
-  cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
-  fry: "Corte em quadrados e passe {no flour} e {no egg}. Doure {no oil} a {temp}, escorra e passe {no cinnamon} com o restante {do sugar}."
+  cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo por cerca de {time}, até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
+  fry: "Corte em quadrados e passe {no flour} e {no egg}. Doure {no oil} a {temp} por cerca de {time}, escorra e passe {no cinnamon} com o restante {do sugar}."
   tips: "Frite os quadrados bem frios, para não se desfazerem."
 fr:
   title: "Leche frita"
   aka: [lait frit]
-  cook: "Délayez {le starch} dans un quart {du milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir à feu doux. Étalez sur {2 cm} dans un plat graissé."
-  fry: "Coupez en carrés, passez-les dans {le flour}, puis {le egg}. Faites-les dorer dans {le oil} à {temp}, égouttez-les et roulez-les dans {le cinnamon} et le reste {du sugar}."
+  cook: "Délayez {le starch} dans un quart {du milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir environ {time} à feu doux, en remuant. Étalez sur {2 cm} dans un plat graissé."
+  fry: "Coupez en carrés, passez-les dans {le flour}, puis {le egg}. Faites-les dorer environ {time} dans {le oil} à {temp}, égouttez-les et roulez-les dans {le cinnamon} et le reste {du sugar}."
   tips: "Plongez les carrés bien froids pour qu'ils se tiennent."
 de:
   title: "Leche frita"
   aka: [frittierte Milch]
-  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und bei milder Hitze zu einer sehr dicken Creme kochen. {2 cm} hoch in eine gefettete Form streichen."
-  fry: "Die Masse in Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
+  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und bei milder Hitze unter Rühren in etwa {time} zu einer sehr dicken Creme kochen. {2 cm} hoch in eine gefettete Form streichen."
+  fry: "Die Masse in Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} in etwa {time} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
   tips: "Die Stücke gut gekühlt ausbacken, so bleiben sie in Form."
 it:
   title: "Latte fritto spagnolo"
   aka: [latte fritto]
-  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e fate addensare bene a fuoco dolce. Stendete uno strato di {2 cm} in una pirofila unta."
-  fry: "Tagliate a quadrati e passateli {nel flour} e {nel egg}. Dorateli {nel oil} a {temp}, scolateli e rotolateli {nel cinnamon} con il resto {del sugar}."
+  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e fate addensare bene a fuoco dolce per circa {time}, mescolando. Stendete uno strato di {2 cm} in una pirofila unta."
+  fry: "Tagliate a quadrati e passateli {nel flour} e {nel egg}. Dorateli {nel oil} a {temp} per circa {time}, scolateli e rotolateli {nel cinnamon} con il resto {del sugar}."
   tips: "Friggete i quadrati ben freddi, così non si rompono."

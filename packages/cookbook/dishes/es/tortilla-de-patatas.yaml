@@ -20,7 +20,7 @@ en:
   set: "Heat a spoonful of the oil in the same pan, pour in the mixture and cook over a medium-low heat for {time}, tucking in the edge with a spatula."
   flip: "Cover with a wide plate, turn the omelette out and slide it back into the pan. Cook for {time} more, until the centre is just firm."
   tips: "Flip it over the sink, in one confident movement."
-  serve: "Warm, with {bread} and a salad of {tomato}."
+  serve: "Warm, with {bread} and a {tomato.sg} salad."
 es:
   title: "Tortilla de {potato}"
   aka: [tortilla, tortilla de patata, tortilla de papa]

@@ -17,8 +17,8 @@ en:
   title: "Yule log"
   aka: [chocolate log]
   ganache: "Heat {the cream}, pour over {the chocolate} and stir until smooth. Chill for {time2}, until spreadable."
-  bake: "Separate {the egg}. Whisk the whites with {the sugar} until stiff, then fold in the yolks and {the flour}. Spread in a lined {pan 30x40} tray and bake for {time2}, until springy."
-  roll: "Turn out onto a damp cloth, peel off the paper, roll up in the cloth and leave to cool."
+  bake: "Separate {the egg}. Whisk the whites with {the sugar} until stiff, then fold in the yolks and {the flour}. Spread evenly in a shallow, lined {pan 30x40} tin and bake for {time2}, until springy."
+  roll: "Turn out onto a damp tea towel, peel off the paper, roll the sponge up in the towel and leave to cool."
   fill: "Whisk the ganache briefly. Unroll the sponge, spread with half of the ganache and roll up again. Coat with the rest and mark a bark pattern with a fork[, then dust with {the icing}]."
   tips: "Cut one end on the slant and set it against the side as a branch."
 es:

@@ -17,8 +17,8 @@ items:
 steps: { mix: 10, chill: 24h, heat-oven: 240C, bake: "10 + 50, 180C" }
 en:
   title: "Canelés"
-  mix: "Bring {the milk+butter+vanilla} to a simmer and cool a little. Stir together {the flour+sugar+egg+yolk}, gradually add the warm liquid without frothing, then {the rum}."
-  bake: "Brush canelé moulds with {the grease}, stir the batter and fill them almost to the top. Bake for {time}, then at {temp} for {time2}, until mahogany brown. Turn out while hot."
+  mix: "Bring {the milk+butter+vanilla} to a simmer and leave to cool a little. Stir {the flour+sugar+egg+yolk} together in a bowl. Gradually stir in the warm liquid, without making it froth, then add {the rum}."
+  bake: "Grease canelé moulds with {the grease}. Stir the batter and fill them almost to the top. Bake for {time}, then lower the oven to {temp} and bake for {time2} more, until mahogany brown. Turn out while hot."
   tips: "Let them cool on a rack, which is when the crust hardens."
 es:
   title: "Canelés de Burdeos"

@@ -10,42 +10,48 @@ items:
   sugar: 80 g
   vanilla: vanilla-pod 1, minor, halved-lengthwise
   caramel: sugar 120 g, for-caramel
-steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h }
+steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h, turn: 2 }
 en:
   title: "Crème caramel"
-  melt: "Cook {the caramel} with a splash of water, without stirring, until amber. Pour into ramekins at once."
-  mix: "Heat {the milk} with {the vanilla}. Stir {the egg+sugar} together, gradually add the hot liquid and strain into the ramekins."
+  melt: "For the caramel, cook {the caramel} with a splash of water in a small pan, without stirring, until amber. Pour into ramekins at once."
+  mix: "Heat {the milk} with {the vanilla} until steaming. Stir {the egg+sugar} together in a bowl, gradually stir in the hot liquid and strain into the ramekins."
   bake: "Bake in a hot water bath for {time}, until just set, and leave to cool."
-  tips: "To serve, run a knife round the edge and turn out."
+  turn: "To serve, run a knife around the edge of each ramekin and turn it out onto a plate."
+  tips: "Do not let the water bath boil, or the texture will be full of holes."
 es:
   title: "Crème caramel francesa"
   melt: "Para el caramelo, calienta {el caramel} con una cucharada de agua, sin remover, hasta que tome un color ámbar. Reparte enseguida en flaneras."
   mix: "Calienta {el milk} con {el vanilla}. Mezcla {el egg+sugar}, añade el líquido poco a poco y cuela sobre los moldes."
   bake: "Hornea {time} al baño maría, hasta que apenas cuaje, y deja enfriar."
-  tips: "Para servir, pasa un cuchillo por el borde y desmolda."
+  turn: "Para servir, pasa un cuchillo por el borde de cada molde y desmolda sobre un plato."
+  tips: "No dejes que hierva el agua del baño maría, o el flan quedará lleno de agujeros."
 pt:
   title: "Crème caramel"
   melt: "Aqueça {o caramel} com uma colher de água, sem mexer, até ficar âmbar. Distribua logo em forminhas."
   mix: "Aqueça {o milk} com {o vanilla}. Misture {o egg+sugar}, junte o líquido aos poucos e coe sobre as forminhas."
   bake: "Asse em banho-maria por {time}, só até firmar, e deixe esfriar."
-  tips: "Para servir, passe uma faca na borda e desenforme."
+  turn: "Para servir, passe uma faca na borda de cada forminha e desenforme sobre um prato."
+  tips: "Não deixe a água do banho-maria ferver, ou o pudim ficará cheio de furos."
 fr:
   title: "Crème caramel"
   aka: [œufs au lait, crème aux œufs, flan au caramel]
   melt: "Cuisez {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à obtenir une couleur ambrée. Versez aussitôt dans des ramequins."
   mix: "Chauffez {le milk} avec {le vanilla}. Mélangez {le egg+sugar}, versez le liquide peu à peu et filtrez dans les ramequins."
   bake: "Enfournez {time} au bain-marie, jusqu'à ce que ce soit juste pris, puis laissez refroidir."
-  tips: "Pour servir, passez une lame sur le pourtour et retournez le ramequin sur une assiette."
+  turn: "Pour servir, passez une lame sur le pourtour de chaque ramequin et retournez-le sur une assiette."
+  tips: "Ne laissez pas bouillir l'eau du bain-marie, sinon la texture sera pleine de trous."
 de:
   title: "Crème caramel"
   aka: [Karamellköpfli]
   melt: "{Den caramel} mit einem Löffel Wasser ohne Rühren bernsteinfarben kochen. Sofort in Förmchen gießen."
   mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, die Flüssigkeit langsam zugießen und alles durch ein Sieb in die Förmchen füllen."
   bake: "Im heißen Wasserbad {time} backen, bis die Masse gerade stockt, und abkühlen lassen."
-  tips: "Zum Servieren den Rand lösen und die Creme stürzen."
+  turn: "Zum Servieren die Creme mit einem Messer vom Rand lösen und auf Teller stürzen."
+  tips: "Das Wasserbad darf nicht kochen, sonst bekommt die Creme Löcher."
 it:
   title: "Crème caramel"
   melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino a ottenere un colore ambrato. Versate subito negli stampini."
   mix: "Scaldate {il milk} con {il vanilla}. Mescolate {il egg+sugar}, unite il liquido poco alla volta e filtrate negli stampini."
   bake: "Infornate a bagnomaria per {time}, finché il composto è appena rappreso, e fate raffreddare."
-  tips: "Per servire, passate una lama sul bordo e capovolgete."
+  turn: "Per servire, passate una lama lungo il bordo di ogni stampino e capovolgetelo su un piatto."
+  tips: "Non fate bollire l'acqua del bagnomaria, altrimenti la crema si riempie di buchi."

@@ -12,8 +12,8 @@ items:
 steps: { sauce: 5 + 4, fold: 6 }
 en:
   title: "Crêpes Suzette"
-  sauce: "Melt {the sugar} in a wide pan over a medium heat until pale gold. Add {the butter}, then carefully the zest and juice of {the orange}, and simmer for {time2}, until syrupy."
-  fold: "Turn {the crepe} in the sauce one by one, folding each in four.[ Off the heat, with the extractor off, pour over {the liqueur} and light it with a long match.]"
+  sauce: "Melt {the sugar} in a wide pan over a medium heat until pale gold. Add {the butter}, then carefully add the zest and juice of {the orange}. Simmer for {time2}, until syrupy."
+  fold: "Turn {the crepe} in the sauce one by one, folding each in four.[ Off the heat, with the extractor switched off, pour {the liqueur} over them and light it with a long match.]"
   tips: "If the caramel seizes, keep stirring: it will melt again."
 es:
   title: "Crepes Suzette"

@@ -13,7 +13,7 @@ items:
   clove: 2, optional
   bouquet: bouquet-garni 1, minor
   pepper: to-taste
-steps: { desalt: 2h, simmer: 90, finish: 35 }
+steps: { desalt: 2h, simmer: "90, by-size", finish: 35 }
 en:
   title: "Petit salé (salt pork with lentils)"
   desalt: "Soak {the pork} in cold water in the fridge for {time}, changing the water once."

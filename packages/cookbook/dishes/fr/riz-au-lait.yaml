@@ -13,7 +13,7 @@ steps: { blanch: 5, simmer: 35, finish: 5 }
 en:
   title: "French vanilla rice pudding"
   blanch: "Boil {the rice} in water briefly and drain."
-  simmer: "Bring {the milk} to a simmer with {the vanilla}. Add the grains and cook very gently for {time}, stirring often, until soft."
+  simmer: "Bring {the milk} to a simmer with {the vanilla}. Add {the rice} and cook very gently for {time}, stirring often, until soft."
   finish: "Stir in {the sugar} and cook for {time} more. Serve warm or chilled."
   tips: "Stop while it is still runny, as it thickens on cooling."
 es:

@@ -6,7 +6,7 @@ difficulty: medium
 prep: 5
 aka: [soufflé au fromage, soufflé]
 items:
-  egg: 4, core, separated
+  egg: 4, core
   cheese: comte or cheese 130 g, core, grated
   milk: 300 ml
   butter: 50 g, minor
@@ -18,7 +18,7 @@ en:
   title: Cheese soufflé
   base: "Grease a {pan 18} soufflé dish with a little of {the butter}. Melt the rest, stir in {the flour}, whisk in {the milk} and boil until very thick."
   enrich: "Separate {the egg}. Off the heat, beat the yolks into the sauce, followed by {the cheese+nutmeg}. Cool until just warm."
-  fold: "Whisk the whites with {the salt} to firm peaks. Stir in a third, fold in the rest and fill the dish three quarters full."
+  fold: "Whisk the whites with {the salt} to firm peaks. Stir a third of them into the sauce, gently fold in the rest and fill the dish three quarters full."
   bake: "Bake low in the oven for {time}, without opening the door, until tall and browned. Serve at once."
   tips: "Grease the sides in upward strokes to help it climb."
 es:

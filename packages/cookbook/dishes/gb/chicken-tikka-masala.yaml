@@ -20,7 +20,7 @@ steps: { marinate: 60, sauce: 8 + 12, char: "10, during", finish: 6 }
 en:
   title: Chicken tikka masala
   marinate: "Mix {the main} with {the yogurt}, {the salt} and half of {the masala+garlic+ginger}. Chill for {time}."
-  sauce: "Fry {the onion} in {the oil} for {time}, until golden. Stir in {the paprika} and the remaining seasonings, add {the tomato} and simmer for {time2}."
+  sauce: "Fry {the onion} in {the oil} for {time}, until golden. Stir in {the paprika} and the rest of {the masala+garlic+ginger}, add {the tomato} and simmer for {time2}."
   char: "Meanwhile, spread the marinated pieces on a tray and cook under a very hot grill for {time}, turning once, until charred at the edges."
   finish: "Add them to the sauce with {the cream} and simmer for {time}, until cooked through."
   serve: "With {basmati-rice} or {naan}."
@@ -63,7 +63,7 @@ it:
 variants:
   vegan:
     items: { main: "tofu 500 g, core, cubed" }
-    en: { title: Tofu tikka masala }
+    en: { title: Tofu tikka masala, finish: "Add them to the sauce with {the cream} and simmer for {time}, until hot right through." }
     es: { title: Tofu tikka masala }
     pt: { title: Tofu tikka masala }
     fr: { title: Tofu tikka masala }

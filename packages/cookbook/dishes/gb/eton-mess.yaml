@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [Eton mess]
 items:
-  strawberry: or raspberry 400 g, core
+  strawberry: or raspberry 400 g, core, hulled
   meringue: 70 g, core
   cream: 300 ml, core, keep, cold
   sugar: 1 tbsp, minor
@@ -12,7 +12,7 @@ steps: { crush: 4, fold: 5 }
 en:
   title: Eton mess
   crush: "Crush half of {the strawberry} with {the sugar} and halve the rest."
-  fold: "Whip {the cream} to soft peaks. Break in {the meringue}, ripple through the fruit and its juice and spoon into glasses."
+  fold: "Whip {the cream} to soft peaks. Break in {the meringue}, gently fold in all of the fruit and its juice to make a ripple, and spoon into glasses."
   tips: "Put it together at the last minute, so that it keeps its crunch."
 es:
   title: Eton mess

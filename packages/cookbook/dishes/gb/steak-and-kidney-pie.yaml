@@ -8,7 +8,7 @@ items:
   kidney: 250 g, core, trimmed, diced
   pastry: puff-pastry 320 g, core
   onion: 2, chopped
-  flour: or cornstarch 35 g, minor
+  flour: or gluten-free-flour 35 g, minor
   stock: beef-stock 600 ml
   sauce: worcestershire-sauce 1 tbsp, optional
   egg: 1, optional, beaten

@@ -14,38 +14,38 @@ steps: { batter: 3 + 30, heat-oven: 230C, heat: 10, bake: 20-25 }
 en:
   title: Yorkshire puddings
   batter: "Whisk {the egg} into {the flour+salt} until smooth, then whisk in {the milk} little by little. Rest in a jug for {time2}."
-  heat: "Divide {the fat} between the holes of a muffin tin and heat in the oven for {time}, until smoking hot."
-  bake: "Quickly and carefully fill each hole halfway. Bake for {time} without opening the door, until tall and deep golden."
+  heat: "Divide {the fat} between the holes of a muffin tin, using about a teaspoonful for each, and heat in the oven for {time}, until smoking hot."
+  bake: "Quickly and carefully fill each hole halfway with batter. Bake for {time} without opening the door, until tall and deep golden."
   tips: "The batter must sizzle as it goes in, or it will not rise."
 es:
   title: Yorkshire pudding
   aka: [pudin de Yorkshire]
   batter: "Bate {el egg} con {el flour+salt} hasta que no haya grumos y añade {el milk} poco a poco. Deja reposar {time2} en una jarra."
-  heat: "Reparte {el fat} en los huecos de un molde para muffins y caliéntalo {time} en el horno."
+  heat: "Reparte {el fat} en los huecos de un molde para muffins, a razón de una cucharadita por hueco, y caliéntalo {time} en el horno."
   bake: "Con rapidez y cuidado, llena cada hueco hasta la mitad. Hornea {time} sin abrir, hasta que suban y se doren bien."
   tips: "La masa debe chisporrotear al caer en el molde, o no subirá."
 pt:
   title: Yorkshire pudding
   aka: [pudim de Yorkshire]
   batter: "Bata {o egg} com {o flour+salt} até obter uma massa lisa e junte {o milk} aos poucos. Deixe descansar por {time2}."
-  heat: "Distribua {o fat} pelas cavidades de uma forma de muffins e aqueça no forno por {time}."
+  heat: "Distribua {o fat} pelas cavidades de uma forma de muffins, cerca de uma colher de chá em cada uma, e aqueça no forno por {time}."
   bake: "Com rapidez e cuidado, encha cada cavidade até a metade. Asse por {time} sem abrir o forno, até crescer e dourar bem."
   tips: "A massa tem de chiar ao cair na forma, senão não cresce."
 fr:
   title: Yorkshire puddings
   batter: "Fouettez {le egg} avec {le flour+salt}, puis délayez peu à peu avec {le milk}. Laissez reposer {time2} dans un pichet."
-  heat: "Répartissez {le fat} dans un moule à muffins et faites-le chauffer {time} au four."
+  heat: "Répartissez {le fat} dans un moule à muffins, à raison d'une cuillerée à café par alvéole, et faites-le chauffer {time} au four."
   bake: "Vite et avec précaution, remplissez les alvéoles à moitié. Enfournez {time} sans ouvrir la porte, jusqu'à ce que les puddings soient gonflés et bien dorés."
   tips: "La pâte doit grésiller dans le moule, sinon elle ne montera pas."
 de:
   title: Yorkshire Pudding
   batter: "{Den egg} mit {dem flour+salt} glatt rühren und nach und nach {den milk} einrühren. Den Teig in einem Krug {time2} ruhen lassen."
-  heat: "{Den fat} in die Mulden eines Muffinblechs verteilen und {time} im Ofen erhitzen."
+  heat: "{Den fat} in die Mulden eines Muffinblechs verteilen, je Mulde etwa einen Teelöffel, und {time} im Ofen erhitzen."
   bake: "Die Mulden zügig und vorsichtig zur Hälfte mit Teig füllen. {time} backen, ohne die Ofentür zu öffnen, bis die Puddings hoch aufgegangen und goldbraun sind."
   tips: "Der Teig muss beim Eingießen zischen, sonst geht er nicht auf."
 it:
   title: Yorkshire pudding
   batter: "Sbattete {il egg} con {il flour+salt} e unite {il milk} a filo. Fate riposare {time2} in una caraffa."
-  heat: "Distribuite {il fat} in uno stampo da muffin e scaldatelo in forno per {time}."
+  heat: "Distribuite {il fat} in uno stampo da muffin, circa un cucchiaino per cavità, e scaldatelo in forno per {time}."
   bake: "In fretta e con cautela riempite le cavità a metà. Infornate {time} senza aprire, finché i pudding sono gonfi e ben dorati."
   tips: "La pastella deve sfrigolare nello stampo, altrimenti non si gonfia."

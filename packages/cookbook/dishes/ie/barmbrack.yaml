@@ -19,7 +19,7 @@ en:
   steep: "Brew {the tea} in {the water} for {time} and strain over {the fruit}. Cover and leave for {time2}."
   mix: "Stir {the sugar+egg} into the fruit and its liquid, then fold in {the flour+powder+spice}."
   bake: "Scrape into a lined {pan 11x21} loaf tin and bake for {time}, until a skewer comes out clean."
-  serve: "Sliced and spread with {butter}, at Halloween."
+  serve: "Sliced and spread with {butter}."
 es:
   title: Barmbrack irlandés
   steep: "Infusiona {el tea} en {el water} {time} y cuela la infusión sobre {el fruit}. Tapa y deja reposar {time2}."

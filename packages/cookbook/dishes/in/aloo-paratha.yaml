@@ -18,7 +18,7 @@ steps: { dough: 5 + 20, boil-until-tender: "18, during, of potato", fill: 18, co
 en:
   title: Aloo paratha
   dough: "Knead {the flour} with {the water} and half of {the salt} for {time}. Cover and rest for {time2}."
-  fill: "Mash {the potato} with {the masala}[, {the hot}][, {the cilantro}] and the remaining salt, and cool. Wrap balls of filling in discs of dough, pinch shut and gently roll out to {18 cm}."
+  fill: "Mash {the potato} with {the masala}[, {the hot}][, {the cilantro}] and the remaining salt, and cool. Roll pieces of the dough into small rounds, wrap each around a ball of filling and pinch shut. Gently roll out until {18 cm} across."
   cook: "Cook each on a hot dry pan until spotted on both sides, then brush with {the ghee} and fry each side until golden."
   serve: "With {yogurt} and pickle."
 es:

@@ -19,7 +19,7 @@ en:
   aka: [aubergine curry, eggplant curry]
   char: "Prick {the eggplant} and char over a flame or under a hot grill for {time}, turning, until black and collapsed. Cool a little, peel and chop the flesh."
   fry: "Fry {the cumin+onion+garlic+hot} in {the oil} for {time}. Add {the tomato+salt} and cook for {time2}, until pulpy."
-  finish: "Add the flesh[ and {the masala}] and fry for {time}, mashing as you stir."
+  finish: "Add the chopped {eggplant.sg}[ and {the masala}] and fry for {time}, mashing as you stir."
   tips: "The blacker the skin, the smokier the dish."
 es:
   title: Baingan bharta

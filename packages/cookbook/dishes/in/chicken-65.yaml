@@ -19,7 +19,7 @@ steps: { marinate: 60, heat-frying-oil: "5, 175C, of oil", fry: 5 + 5, toss: 2 }
 en:
   title: Chicken 65
   marinate: "Mix {the chicken} with {the yogurt+paste+paprika+cayenne+masala+salt} and chill for {time}."
-  fry: "Stir in {the starch} to coat. Fry in batches for {time}, until crisp and cooked through, and drain."
+  fry: "Stir {the starch} into the marinated meat to coat every piece. Fry in batches for {time}, until crisp and cooked through, and drain."
   toss: "Crisp {the leaf+hot} in a little of the oil in a frying pan, then toss with the meat."
   tips: "The coating should be a thick paste that clings. If it drips, add a little more {starch}."
 es:

@@ -7,7 +7,7 @@ items:
   cilantro: 80 g, core, chopped-rough
   mint: 30 g, core, leaves
   hot: green-chilli or chilli 2, minor
-  ginger: 10 g, optional
+  ginger: 10 g, optional, chopped
   lemon: lemon-juice 2 tbsp
   cumin: 0.5 tsp, optional
   water: 4 tbsp, ice-cold

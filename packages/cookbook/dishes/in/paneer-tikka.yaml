@@ -18,7 +18,7 @@ steps: { marinate: 30, heat-oven: 240C, bake: 12-15 }
 en:
   title: Paneer tikka
   marinate: "Mix {the yogurt+besan+paste+masala+lemon+salt}. Gently coat {the paneer+capsicum+onion} in it and leave for {time}."
-  bake: "Thread onto skewers, rest them across a tin and brush with {the oil}. Roast on the top shelf for {time}, turning once, until charred at the edges."
+  bake: "Thread onto skewers, rest them across a tin and brush with {the oil}. Roast near the top of the oven for {time}, turning once, until charred at the edges."
   tips: "Go for high heat and a short time, or the cubes turn rubbery."
 es:
   title: Paneer tikka

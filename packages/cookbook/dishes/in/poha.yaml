@@ -19,7 +19,7 @@ en:
   title: Kanda poha
   rinse: "Rinse {the poha} briefly in a sieve, sprinkle with {the salt} and leave for {time} to soften."
   fry: "Fry {the mustard+peanut} in {the oil} until the seeds pop. Add {the onion+leaf+hot} and soften for {time2}."
-  steam: "Stir in {the turmeric}, fold in the flakes, cover and steam over a low heat for {time}. Finish with {the lemon}."
+  steam: "Stir in {the turmeric}, fold in {the poha}, cover and steam over a low heat for {time}. Finish with {the lemon}."
   tips: "Buy thick flakes: thin ones turn to paste."
 es:
   title: Kanda poha

@@ -17,8 +17,8 @@ steps: { mash: 4, temper: 2 }
 en:
   title: Curd rice
   mash: "Lightly mash {the rice} with {the milk}, then stir in {the yogurt+salt} until loose and smooth."
-  temper: "Let {the seed} pop in {the oil}[ and briefly fry {the hot+ginger+leaf}]. Stir into the bowl and serve cool."
-  tips: "Cook the grains very soft, cool them quickly and keep them in the fridge."
+  temper: "Heat {the oil} in a small pan and fry {the seed} until they pop.[ Add {the hot+ginger+leaf} and fry for a few seconds.] Stir it all into the bowl and serve cool."
+  tips: "If you cook the rice specially, make it very soft, cool it quickly and keep it in the fridge until needed."
 es:
   title: "Thayir sadam (arroz con {yogurt})"
   mash: "Aplasta un poco {el rice} con {el milk} y mezcla con {el yogurt+salt} hasta que quede cremoso."

@@ -17,8 +17,8 @@ en:
   aka: [Persian rice, Persian saffron rice]
   steep: "Wash {the rice} until the water runs clear and soak for {time}. Steep {the saffron} in a few spoonfuls of hot water."
   parboil: "Boil the rice in plenty of water with {salt} for {time}, until soft outside but firm in the centre. Drain and rinse."
-  mound: "Put {the oil} and half of the golden infusion in a non-stick pot. Press in a layer of rice, heap the rest loosely on top and poke a few steam holes."
-  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining infusion, wrap the lid in a cloth, tied up clear of the flame, and cook over a low heat for {time2}."
+  mound: "Put {the oil} and half of the {saffron} water in a non-stick pot. Press in a layer of rice, heap the rest loosely on top and poke a few steam holes."
+  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining {saffron} water, wrap the lid in a cloth, tied up clear of the flame, and cook over a low heat for {time2}."
   turn: "Stand the pot in cold water for a moment and turn out, crust up."
   tips: "Turn the pot now and then, so that the crust browns evenly."
 es:

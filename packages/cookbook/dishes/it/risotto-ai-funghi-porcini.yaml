@@ -21,7 +21,7 @@ steps: { brown: 7, toast: 4 + 2, ladle: 17, finish: 2 }
 en:
   title: "Risotto ai funghi"
   aka: [mushroom risotto, porcini risotto]
-  brown: "[Soak {the dried} in a little of {the stock} until soft, then chop. ]Fry the fresh {mushroom} in half of {the oil} over a high heat for {time}, until golden, adding {the garlic} near the end. Set aside."
+  brown: "[Soak the dried {dried} in a little of {the stock} until soft, then chop. ]Fry the fresh {mushroom} in half of {the oil} over a high heat for {time}, until golden, adding {the garlic} near the end. Set aside."
   toast: "Soften {the onion} in the remaining oil over a low heat for {time}. Add {the rice}[ with the soaked {dried}] and stir for {time2}.[ Add {the wine} and let it evaporate.]"
   ladle: "Add {the stock} a ladleful at a time, stirring often at a lively simmer, for {time}, until just tender. Return the fried {mushroom} to the pan halfway through."
   finish: "Off the heat, beat in {the butter+cheese+parsley}. Season with {salt}, cover and rest for {time}."

@@ -9,7 +9,7 @@ items:
   mascarpone: 500 g, core
   ladyfinger: 300 g, core
   coffee: espresso or coffee 300 ml, core, cold
-  egg: 4, separated
+  egg: 4
   sugar: 100 g
   marsala: or amaretto or rum 2 tbsp, optional
   cocoa: 2 tbsp, minor
@@ -18,7 +18,7 @@ en:
   title: "Tiramisu"
   cream: "Separate {the egg} and whisk the whites with half of {the sugar} to firm peaks. In another bowl, whisk the yolks with the rest until pale and thick."
   fold: "Beat {the mascarpone} into the yolks just until smooth, then fold in the whites."
-  layer: "Dip {the ladyfinger} briefly in {the coffee}[ mixed with {the marsala}] and line a {pan 20x30} dish with half. Spread with half of the mixture and repeat."
+  layer: "Dip {the ladyfinger} briefly in {the coffee}[ mixed with {the marsala}] and lay half of them in a {pan 20x30} dish. Spread with half of the mixture, then repeat both layers."
   dust: "Sift {the cocoa} over the top just before serving."
   tips: "The eggs stay raw, so use pasteurised ones for children and anyone pregnant, elderly or unwell."
 es:

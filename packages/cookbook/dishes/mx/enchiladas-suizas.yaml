@@ -13,9 +13,9 @@ items:
 steps: { heat-oven: 200C, roll: "12, during", bake: 15 }
 en:
   title: "Enchiladas suizas"
-  roll: "Blend {the salsa+cream}. Soften {the tortilla} for a few seconds in {the oil} over a medium heat, fill with {the chicken} in small pieces, roll up and arrange in a baking dish."
+  roll: "Blend {the salsa+cream} to make the sauce, and shred {the chicken}. Heat {the oil} in a frying pan over a medium heat and soften {the tortilla} in it for a few seconds each. Fill with {the chicken}, roll up and arrange in a baking dish."
   bake: "Cover with the sauce and {the cheese} and bake for {time}, until bubbling and golden."
-  tips: "Add the sauce just before baking, or they will fall apart."
+  tips: "Add the sauce just before baking, or the enchiladas will fall apart."
 es:
   title: "Enchiladas suizas"
   roll: "Tritura {el salsa+cream}. Pasa {el tortilla} unos segundos por {el oil} a fuego medio, {tortilla=rellénalo} con {el chicken} en trocitos, {tortilla=enróllalo} y {tortilla=acomódalo} en una fuente."

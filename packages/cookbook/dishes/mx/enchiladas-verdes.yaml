@@ -21,9 +21,9 @@ en:
   title: Enchiladas verdes
   aka: [chicken enchiladas, green enchiladas]
   boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the salt}[, {cilantro}], half of {the onion} and a little of the cooking water."
-  sauce: "Fry the sauce in a little of {the oil} for {time}. Heat {the filling} through in a little of it."
+  sauce: "Fry the sauce in a little of {the oil} for {time}. In another pan, warm {the filling} with a few spoonfuls of the sauce."
   soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, so that they bend without tearing."
-  roll: "Fill, roll up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
+  roll: "Fill them with {the filling}, roll them up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
   tips: "Keep the water at a simmer: if the skins burst, the sauce will be bitter."
 es:
   title: Enchiladas verdes

@@ -20,7 +20,7 @@ en:
   boil: "Boil {the tomato+chilli} for {time}, until the skins split. Drain and blend with {the onion+garlic+salt}."
   sauce: "Pour into a pan with a little of {the oil} and simmer for {time}, until the colour deepens."
   soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, keeping them soft."
-  fold: "Dip each in the sauce, fill with a little of {the cheese} and fold. Cover with the remaining sauce and filling[, and with {the cream}]."
+  fold: "Dip each in the sauce, fill with a little of {the cheese} and fold. Cover with the remaining sauce and top with the rest of {the cheese}.[ Finish with {the cream}.]"
   tips: "Assemble them at the last moment, or they fall apart."
 es:
   title: Entomatadas

@@ -23,7 +23,7 @@ en:
   broth: "Simmer {the meat+onion+garlic+salt} in {the water} for {time}, skimming the foam."
   paste: "Soak {the guajillo} in hot water for {time}. Blend with {the onion+garlic} from the pot and a little broth."
   simmer: "Sieve the purée into the pot, add {the hominy} and simmer for {time}, until everything is very tender."
-  finish: "Shred the pieces and ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]."
+  finish: "Shred the meat, return it to the pot and ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]."
   tips: "Make it a day ahead: the broth deepens overnight in the fridge."
 es:
   title: Pozole rojo
@@ -31,21 +31,21 @@ es:
   broth: "Cuece {el meat+onion+garlic+salt} en {el water} durante {time}, retirando la espuma."
   paste: "Remoja {el guajillo} {time} en agua caliente. Licúa con {el onion+garlic} de la olla y un cucharón de caldo."
   simmer: "Cuela la salsa sobre la olla, añade {el hominy} y cuece {time}, hasta que todo esté muy tierno."
-  finish: "Deshebra los trozos y sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]."
+  finish: "Deshebra la carne, devuélvela a la olla y sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]."
   tips: "Recalentado al día siguiente sabe aún mejor."
 pt:
   title: Pozole vermelho
   broth: "Cozinhe {o meat+onion+garlic+salt} {no water} por {time}, retirando a espuma."
   paste: "Deixe {o guajillo} em água quente por {time}. Triture com {o onion+garlic} da panela e uma concha de caldo."
   simmer: "Coe o molho sobre a panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
-  finish: "Desfie os pedaços e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
+  finish: "Desfie a carne, devolva-a à panela e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
   tips: "Reaquecido no dia seguinte, fica ainda melhor."
 fr:
   title: Pozole rouge
   broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."
   paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Retirez {le onion+garlic} de la marmite et mixez le tout avec une louche de bouillon."
   simmer: "Tamisez la purée dans la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
-  finish: "Effilochez les morceaux et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
+  finish: "Effilochez la viande, remettez-la dans la marmite et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
   tips: "Le pozole est encore meilleur réchauffé le lendemain."
 de:
   title: Pozole rojo
@@ -53,22 +53,22 @@ de:
   broth: "{Den meat+onion+garlic+salt} {im water} {time} köcheln lassen, dabei abschäumen."
   paste: "{Den guajillo} {time} in heißem Wasser einweichen. Mit {dem onion+garlic} aus dem Topf und einer Kelle Sud pürieren."
   simmer: "Das Püree in den Topf passieren, {den hominy} zugeben und {time} köcheln lassen, bis alles ganz weich ist."
-  finish: "Die Stücke zerzupfen und die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]."
+  finish: "Das Fleisch zerzupfen, zurück in den Topf geben und die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]."
   tips: "Aufgewärmt schmeckt der Eintopf noch besser."
 it:
   title: Pozole rosso
   broth: "Fate sobbollire {il meat+onion+garlic+salt} {nel water} per {time}, schiumando."
   paste: "Ammollate {il guajillo} in acqua calda per {time}. Frullate con {il onion+garlic}, da prelevare dalla pentola insieme a un mestolo di brodo."
   simmer: "Setacciate la salsa nella pentola, unite {il hominy} e cuocete {time}, finché tutto è tenerissimo."
-  finish: "Sfilacciate i pezzi e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
+  finish: "Sfilacciate la carne, rimettetela in pentola e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
   tips: "Riscaldato il giorno dopo è ancora più buono."
 variants:
   vegan:
     items: { meat: "oyster-mushroom or mushroom 700 g, core, torn", water: 2 l, salt: 2 tsp }
     steps: { broth: 20, paste: "20, during", simmer: 25, finish: 3 }
-    en: { title: Mushroom pozole }
-    es: { title: "Pozole de {meat}" }
-    pt: { title: Pozole de cogumelos }
-    fr: { title: Pozole aux champignons }
-    de: { title: Pozole mit Pilzen }
-    it: { title: Pozole ai funghi }
+    en: { title: Mushroom pozole, finish: "Ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]." }
+    es: { title: "Pozole de {meat}", finish: "Sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]." }
+    pt: { title: Pozole de cogumelos, finish: "Sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]." }
+    fr: { title: Pozole aux champignons, finish: "Servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]." }
+    de: { title: Pozole mit Pilzen, finish: "Die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]." }
+    it: { title: Pozole ai funghi, finish: "Servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]." }

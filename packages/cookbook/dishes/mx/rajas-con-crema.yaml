@@ -14,7 +14,7 @@ items:
 steps: { char: 8 + 8, soften: "6, during", finish: 6 }
 en:
   title: "Rajas con crema"
-  char: "Char {the poblano} over a flame for {time} and cover for {time2}. Peel, seed and cut into strips."
+  char: "Char {the poblano} over a flame for {time}, turning often, then leave to steam in a covered bowl for {time2}. Peel, remove the seeds and cut into strips."
   soften: "Soften {the onion+corn} in {the oil} for {time}."
   finish: "Add the strips with {the cream+salt} and simmer gently for {time}.[ Stir in {the cheese} until melted.]"
   tips: "Rub the skins off without rinsing, to keep the smoky taste."

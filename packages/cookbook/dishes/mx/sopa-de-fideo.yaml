@@ -17,7 +17,7 @@ en:
   aka: [Mexican noodle soup]
   blend: "Blend {the tomato+onion+garlic} with a little of {the stock}."
   toast: "Fry {the pasta} in {the oil} over a medium heat for {time}, stirring, until golden."
-  fry: "Sieve in the purée and cook for {time}, until it darkens."
+  fry: "Pour the purée into the pan through a sieve and cook for {time}, until it darkens."
   simmer: "Add the rest of {the stock} and simmer for {time}, until tender. Season with {salt}."
   serve: "With {avocado.sg} and a squeeze of {lime.sg}."
 es:

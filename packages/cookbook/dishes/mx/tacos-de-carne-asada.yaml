@@ -18,10 +18,10 @@ steps: { season: 10, sear: 3 + 3, rest: 5, fill: 2 }
 en:
   title: Carne asada tacos
   aka: [steak tacos, carne asada]
-  season: "Rub {the steak} with {the garlic+oil+salt} and squeeze over a third of {the lime}. Leave for {time}."
+  season: "Rub {the steak} with {the garlic+oil+salt}, then squeeze a third of {the lime} over it. Leave for {time}."
   sear: "Pat dry and sear over hot coals or in a very hot pan for {time} a side, until well browned."
-  rest: "Rest for {time} while you warm {the tortilla}, then slice across the grain and chop."
-  fill: "Fill with the meat, top with {the onion+cilantro+sauce} and squeeze over the rest of {the lime}."
+  rest: "Let the meat rest for {time} while you warm {the tortilla}, then slice it across the grain and chop it."
+  fill: "Fill {the tortilla} with the meat, top with {the onion+cilantro+sauce} and squeeze the rest of {the lime} over them."
   serve: "With {guacamole} and charred {spring-onion}."
 es:
   title: Tacos de carne asada

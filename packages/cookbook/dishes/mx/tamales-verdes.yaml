@@ -20,7 +20,7 @@ en:
   husks: "Soak {the husk} in hot water for {time}, or cut squares of baking paper as wrappers instead."
   beat: "Whip {the fat} for {time}, until fluffy. Beat in {the masa+powder+salt+stock} for {time2}, until a pinch floats in water."
   wrap: "Spread a heaped spoonful on each wrapper and top with {the filling+sauce}. Fold the sides over and the bottom up."
-  steam: "Stand in a steamer, open end up, cover and steam for {time}, topping up with boiling water, until the wrapper peels off cleanly."
+  steam: "Stand the tamales in a steamer, open end up, cover and steam for {time}, topping up with boiling water, until the wrapper peels off cleanly."
   rest: "Rest for {time} to firm up."
   tips: "They freeze well and can be steamed again from frozen."
 es:

@@ -17,9 +17,9 @@ steps: { fry: 12, warm: 4, top: 3 }
 en:
   title: Mexican tostadas
   aka: [tostadas, bean tostadas, chicken tostadas]
-  fry: "Heat {1 cm} of {oil} over a medium-high heat. Fry {the tortilla} one at a time, holding them flat, until golden and crisp on both sides. Drain."
+  fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Fry {the tortilla} one at a time, holding them flat, until golden and crisp on both sides. Drain."
   warm: "Heat {the beans} for {time} with a splash of water, until spreadable."
-  top: "Spread on the tostadas, top with {the chicken+lettuce+cream+cheese+salsa} and eat at once."
+  top: "Spread the tostadas with {the beans}, top with {the chicken+lettuce+cream+cheese+salsa} and eat at once."
   tips: "Day-old {corn-tortilla} fry up crisper."
 es:
   title: Tostadas mexicanas

@@ -8,7 +8,7 @@ items:
   noodles: rice-noodles 300 g, core
   coconut: coconut-milk 400 ml, core
   stock: chicken-stock 900 ml
-  shrimp: or boneless-chicken 300 g, deveined
+  shrimp: 300 g, deveined
   shallot: 5, chopped
   garlic: 3 clove, minor
   chilli: red-chilli or chilli 4, chopped

@@ -16,7 +16,7 @@ steps: { knead: 8 + 60, heat-frying-oil: "5, 185C, of oil", fry: 12 }
 en:
   title: "Hojaldras (Panamanian fry bread)"
   knead: "Knead {the flour+powder+sugar+salt+water+fat} for {time}, until soft and smooth. Divide into small balls, cover and rest for {time2}."
-  fry: "Stretch each by hand into a thin round and slit the middle. Fry one at a time, turning once, until blistered and golden."
+  fry: "Stretch each ball by hand into a thin round and slit the middle. Fry one at a time, turning once, until blistered and golden."
   tips: "If the dough springs back, let it rest longer."
 es:
   title: "Hojaldras panameñas"

@@ -2,6 +2,7 @@ home: [PA]
 family: soup
 classic: true
 serves: 6
+least: 3
 prep: 15
 aka: [sancocho panameño, sancocho de gallina panameño]
 items:
@@ -17,9 +18,9 @@ items:
 steps: { sweat: 12, simmer: 30, finish: 30 }
 en:
   title: "Panamanian sancocho"
-  sweat: "Rub {the chicken} with {the garlic+salt}, plus half of {the culantro}. Sweat covered in {the oil} with {the onion} for {time}."
+  sweat: "Rub {the chicken} with {the garlic}, {the salt} and half of {the culantro}. Put in a pot with {the oil+onion}, cover and cook gently for {time}."
   simmer: "Add {the water} and half of {the yam}, skim and simmer for {time}."
-  finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the remaining herb."
+  finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the rest of {the culantro}."
   tips: "Cut the first batch of yam into small pieces, so that it melts into the soup."
   serve: "With {rice}."
 es:

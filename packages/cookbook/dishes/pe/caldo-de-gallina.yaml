@@ -10,7 +10,7 @@ items:
   water: 3.5 l
   celery: 2 stalk
   ginger: 20 g, minor, sliced
-  potato: andean-yellow-potato or potato 600 g, peeled
+  potato: andean-yellow-potato or potato 600 g, peeled-halved
   pasta: spaghetti 250 g
   egg: 6, optional, hard-boiled
   onion: spring-onion 3, optional, sliced-thin

@@ -10,40 +10,40 @@ items:
   egg: 6, core
   vanilla: 1 tsp, minor
   sugar: 150 g, for-caramel
-steps: { heat-oven: 160C, caramel: 8, mix: 4, bake: 60 + 45, chill: 4h }
+steps: { heat-oven: 160C, caramel: 8, mix: 4, bake: 60 + 45, chill: 4h, turn: 2 }
 en:
   title: "Crema volteada"
   caramel: "Melt {the sugar} over a medium heat until amber and swirl it around a {pan 20} tin."
   mix: "Stir {the egg+condensed+evaporated+vanilla} together without frothing and strain into the tin."
   bake: "Cover with foil and bake in a hot water bath for {time}, until set with a slight wobble. Cool for {time2}."
-  tips: "To serve, run a knife round the edge and turn it out onto a rimmed plate."
+  turn: "To serve, run a knife around the edge and turn it out onto a rimmed plate."
 es:
   title: "Crema volteada"
   caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
   mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela la mezcla sobre el molde."
   bake: "Tapa con papel de aluminio y hornea {time} al baño maría, hasta que cuaje y apenas tiemble. Deja enfriar {time2}."
-  tips: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."
+  turn: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."
 pt:
   title: "Crema volteada (pudim peruano)"
   caramel: "Derreta {o sugar} em fogo médio até ficar âmbar e espalhe em uma forma de {pan 20}."
   mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e coe sobre a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar e tremer só de leve. Deixe esfriar por {time2}."
-  tips: "Para servir, passe uma faca na borda e vire em um prato fundo."
+  turn: "Para servir, passe uma faca na borda e vire em um prato fundo."
 fr:
   title: "Crema volteada (flan péruvien)"
   caramel: "Faites fondre {le sugar} à feu moyen jusqu'à obtenir un caramel ambré et nappez-en un moule de {pan 20}."
   mix: "Mélangez {le egg+condensed+evaporated+vanilla} sans faire mousser et filtrez dans le moule."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit juste pris. Laissez refroidir {time2}."
-  tips: "Pour servir, passez une lame sur le pourtour et retournez sur un plat creux."
+  turn: "Pour servir, passez une lame sur le pourtour et retournez sur un plat creux."
 de:
   title: "Crema volteada (peruanischer Flan)"
   caramel: "{Den sugar} bei mittlerer Hitze bernsteinfarben schmelzen und eine Form ({pan 20}) damit ausschwenken."
   mix: "{Den egg+condensed+evaporated+vanilla} verrühren, ohne dass Schaum entsteht, und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie bedeckt im heißen Wasserbad {time} backen, bis die Masse gerade fest ist. {time2} abkühlen lassen."
-  tips: "Zum Servieren den Rand lösen und den Flan auf einen tiefen Teller stürzen."
+  turn: "Zum Servieren den Rand lösen und den Flan auf einen tiefen Teller stürzen."
 it:
   title: "Crema volteada (flan peruviano)"
   caramel: "Sciogliete {il sugar} a fuoco medio fino a ottenere un caramello ambrato e rivestitene uno stampo da {pan 20}."
   mix: "Mescolate {il egg+condensed+evaporated+vanilla} senza fare schiuma e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché la crema è appena rappresa. Fate raffreddare {time2}."
-  tips: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."
+  turn: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."

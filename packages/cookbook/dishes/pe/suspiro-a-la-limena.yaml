@@ -15,8 +15,8 @@ items:
 steps: { reduce: 30, yolks: 2, top: "6 + 8, 118C", chill: 2h }
 en:
   title: Suspiro a la limeña
-  reduce: "Stir {the condensed+evaporated} over a low heat for {time}, until pale gold and you can see the bottom of the pan as you stir."
-  yolks: "Beat the yolks of {the egg} with a spoonful of this mixture, return to the pan and stir for {time} without boiling.[ Add {the vanilla}.] Divide among small glasses."
+  reduce: "Stir {the condensed+evaporated} over a low heat for {time}, until the mixture is pale gold and you can see the bottom of the pan as you stir."
+  yolks: "Beat the yolks from {the egg} with a spoonful of the hot mixture, pour them into the pan and stir for {time} without boiling.[ Add {the vanilla}.] Divide among small glasses."
   top: "Boil {the sugar+port} for {time}, until the syrup reaches {temp}. Whip half of the whites to soft peaks, pour in the syrup in a thin stream and whisk until cool. Pipe on top.[ Dust with {the cinnamon}.]"
   tips: "It is very sweet, so keep the glasses small."
 es:

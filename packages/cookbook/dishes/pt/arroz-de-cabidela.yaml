@@ -24,7 +24,7 @@ en:
   brown: "Stir {the vinegar} into {the blood} and keep chilled. Soften {the onion+garlic+bay} in {the oil} for {time}, then brown {the chicken} for {time2}."
   stew: "Add {the wine+water+salt}, cover and simmer for {time}, until the meat is cooked through."
   grains: "Add {the rice} and simmer for {time}, until nearly tender and still soupy."
-  finish: "Stir in the chilled mixture and boil gently for {time}, until the sauce is dark brown all through. Serve at once."
+  finish: "Stir in {the blood} and boil gently for {time}, until the sauce is dark brown all through. Serve at once."
   tips: "Order the blood from a butcher. If it comes already soured, add vinegar only to taste."
 es:
   title: Arroz de cabidela

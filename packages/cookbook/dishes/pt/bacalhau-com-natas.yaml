@@ -10,7 +10,7 @@ items:
   onion: 2, sliced-thin
   oil: olive-oil 6 tbsp
   butter: 40 g
-  flour: or cornstarch 40 g, minor
+  flour: or gluten-free-flour 40 g, minor
   milk: 600 ml
   cream: cooking-cream or cream 250 ml, core
   nutmeg: 1 pinch, optional
@@ -24,8 +24,8 @@ en:
   poach: "Poach {the cod} gently in {the milk} for {time}. Strain, keeping the liquid, then skin, bone and flake the fish."
   onions: "Soften {the onion} in the rest of {the oil} for {time}, then fold in {the cod+potato}."
   sauce: "Melt {the butter}, stir in {the flour} and whisk in the poaching liquid. Simmer until thick, add {the cream+nutmeg} and taste before adding {salt}."
-  bake: "Mix in two thirds of the sauce, spread in an ovenproof dish and cover with the rest[ and {the cheese}]. Bake for {time}, until browned."
-  serve: "With a salad of {lettuce}."
+  bake: "Stir two thirds of the sauce into the fish mixture and spread it in an ovenproof dish. Cover with the rest of the sauce[ and {the cheese}], and bake for {time}, until browned."
+  serve: "With a simple {lettuce} salad."
 es:
   title: Bacalhau com natas
   aka: [bacalao con nata, bacalao con crema, bacalao gratinado portugués]

@@ -23,7 +23,7 @@ en:
   title: "Portuguese rissóis"
   aka: [prawn rissoles]
   dough: "Boil {the water} with half of {the butter+salt}. Tip in {the flour} for the dough and beat until it forms a ball. Knead while warm and cover."
-  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick}, then {the milk}, and cook until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
+  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick} for the filling, then {the milk}, and cook until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
   shape: "Roll the dough {3 mm} thick, fold it over spoonfuls of filling and cut out half-moons with a glass. Seal and dip in {the egg}, then {the breadcrumbs}."
   fry: "Fry in batches for about {time}, until golden, and drain."
   tips: "They freeze well before frying."

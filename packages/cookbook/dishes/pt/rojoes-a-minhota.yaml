@@ -17,7 +17,7 @@ steps: { marinate: 4h, cook: 45 + 10, fry: 18 }
 en:
   title: "Rojões à minhota"
   marinate: "Marinate {the pork} with {the wine+garlic+bay+paprika+salt} for {time} in the fridge."
-  cook: "Simmer it all with {the lard} for {time}, until tender and cooked through and the liquid has gone. Let the meat brown in the fat for {time2} and lift out."
+  cook: "Put the meat and its marinade in a heavy pan with {the lard} and simmer for {time}, until the meat is tender and cooked through and the liquid has gone. Let the meat brown in the fat for {time2} and lift out."
   fry: "Fry {the potato} in the same fat for {time}, until golden and tender. Return the meat to the pan and sprinkle with {the cumin}."
   tips: "Choose a marbled piece: lean meat dries out."
 es:

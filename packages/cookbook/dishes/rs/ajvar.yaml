@@ -1,6 +1,7 @@
 home: [RS, MK, HR, BA]
 family: dip
 serves: 8
+least: 4
 prep: 3
 aka: [ajvar]
 items:

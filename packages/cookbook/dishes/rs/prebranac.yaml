@@ -17,7 +17,7 @@ en:
   title: Prebranac
   aka: [Serbian baked beans]
   soften: "Cook {the onion} in {the oil} over a medium-low heat for {time}, until golden and sweet. Off the heat, stir in {the paprika+garlic+salt}."
-  layer: "Layer with {the beans+bay} in a baking dish and add {the water}, to barely cover."
+  layer: "Layer {the onion} with {the beans+bay} in a baking dish and add enough of {the water} to barely cover."
   bake: "Bake for {time}, until thick, with a brown crust."
   serve: "Warm or cold, with {bread}."
 es:

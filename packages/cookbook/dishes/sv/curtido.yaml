@@ -1,6 +1,7 @@
 home: [SV, HN]
 family: pickle
 serves: 6
+least: 4
 prep: 12
 aka: [curtido, curtido salvadoreño, curtido para pupusas]
 items:

@@ -17,7 +17,7 @@ items:
   lettuce: or red-cabbage 150 g, shredded
   salt: 1.25 tsp
   oil: 1 tbsp
-steps: { heat-oven: 180C, knead: 6, bake: 45 + 20, crisp: 5, fill: 5 }
+steps: { heat-oven: 180C, knead: 6, bake: "45 + 20, by-size", crisp: 5, fill: 5 }
 en:
   title: "Homemade doner kebab"
   aka: [doner]

@@ -19,9 +19,9 @@ en:
   aka: [Turkish stuffed aubergines, Turkish stuffed eggplant]
   fry: "Peel {the eggplant} in lengthwise stripes. Fry whole in half of {the oil} over a medium heat for {time}, turning, until golden and softening."
   filling: "Cook {the onion+garlic} gently in the remaining oil for {time}, without browning. Add {the tomato+sugar+salt} and cook for {time2}."
-  simmer: "Slit {the eggplant} lengthwise, ease open and fill. Set in a wide pan with {the water}, cover and simmer gently for {time}, until completely soft."
+  simmer: "Slit {the eggplant} lengthwise without cutting right through, ease open and spoon in the filling. Set in a wide pan with {the water}, cover and simmer gently for {time}, until completely soft."
   cool: "Leave to cool in the pan and serve at room temperature[, with {the parsley}]."
-  tips: "Choose small, slim ones, and make the dish a day ahead if you can."
+  tips: "Choose small, slim {eggplant.pl}, and make the dish a day ahead if you can."
 es:
   title: "İmam bayıldı"
   aka: [berenjenas rellenas turcas]

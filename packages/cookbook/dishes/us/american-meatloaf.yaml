@@ -16,7 +16,7 @@ items:
   ketchup: 150 g
   sugar: brown-sugar or sugar 2 tbsp, minor
   mustard: 2 tsp, optional
-steps: { heat-oven: 180C, mix: 5 + 3, bake: 40, glaze: 20 + 10 }
+steps: { heat-oven: 180C, mix: 5 + 3, bake: "40, by-size", glaze: 20 + 10 }
 en:
   title: Classic American meatloaf
   mix: "Soak {the breadcrumbs} in {the milk} for {time}. Add {the meat+egg+onion+worcester+salt+pepper} and mix lightly by hand."

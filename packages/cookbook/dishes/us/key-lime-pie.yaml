@@ -14,7 +14,7 @@ steps: { heat-oven: 175C, base: 10, fill: 5, bake: 15 + 30, cool: 3h }
 en:
   title: Key lime pie
   base: "Mix {the biscuit+butter}, press over the base and sides of a {pan 23} pie dish and bake for {time}."
-  fill: "Whisk {the yolk} with a little of the zest until thick. Add {the milk}, then the juice of {the lime}, and pour into the case."
+  fill: "Whisk {the yolk} with a little of the zest until thick. Add {the milk}, then the juice of {the lime}, and pour into the crust."
   bake: "Bake for {time}, until just set, and cool for {time2}."
   cool: "Chill for at least {time}.[ Whip {the cream} and spoon on top.]"
   tips: "Grate only the green skin: the white pith is bitter."

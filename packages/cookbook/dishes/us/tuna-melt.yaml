@@ -14,7 +14,7 @@ items:
 steps: { build: 4, toast: 4 }
 en:
   title: "Tuna melt"
-  build: "Mix {the tuna+mayonnaise+celery+gherkin}. Sandwich in {the bread} with {the cheddar} and spread the outsides with {the butter}."
+  build: "Mix {the tuna+mayonnaise+celery+gherkin}. Spread over half of {the bread}, top with {the cheddar} and close with the other slices. Spread the outsides with {the butter}."
   toast: "Toast in a frying pan over a medium-low heat for {time} on each side, until golden and melting."
   tips: "Press the fish dry first, or the sandwich will be soggy."
 es:

@@ -1,6 +1,7 @@
 home: [VE]
 family: sauce
 serves: 8
+least: 4
 prep: 8
 aka: [guasacaca]
 items:

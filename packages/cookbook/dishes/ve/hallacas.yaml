@@ -25,16 +25,16 @@ items:
 steps: { colour: 5, stew: 90 + 45, dough: "10, during", wrap: 45, boil: 60 }
 en:
   title: "Hallacas"
-  colour: "Warm {the oil} gently with {the annatto} until deep orange."
-  stew: "Soften {the onion+red-pepper+garlic} in a quarter of it. Add {the beef+pork+wine+caper+salt}, plus a quarter of {the stock}. Simmer for {time}, until thick and the meat is cooked through, then cool."
+  colour: "Warm {the oil} gently with {the annatto} in a small pan, until it turns deep orange."
+  stew: "Soften {the onion+red-pepper+garlic} in a pot with a quarter of this oil. Add {the beef+pork+wine+caper+salt}, along with a quarter of {the stock}. Cover and simmer gently for {time}, adding a splash of water if the pot dries out, until the meat is cooked through and the sauce is thick. Leave to cool."
   dough: "Knead {the flour} with the rest of {the stock} and the remaining oil to make a soft dough."
   wrap: "Soften {the leaf} over a flame, cut into squares and grease. Press a ball of dough out thinly on each and add some stew with {the raisin+olive}. Fold closed, wrap in a second piece and tie."
-  boil: "Simmer in salted water for {time} and drain before opening."
+  boil: "Simmer the parcels in a large pot of salted water for {time}, and drain them well before opening."
   tips: "Make the stew a day ahead: it is easier to wrap when cold."
 es:
   title: "Hallacas"
   colour: "Calienta {el oil} con {el annatto} a fuego suave, hasta que tome color."
-  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
+  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Tapa y guisa {time} a fuego suave, añadiendo un poco de agua si se seca, hasta que espese y la carne esté bien cocida, y deja enfriar."
   dough: "Amasa {el flour} con el resto {del stock} y del aceite hasta tener una masa suave."
   wrap: "Ablanda {el leaf} sobre la llama, {leaf=córtalo} en cuadrados y engrásalos. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
   boil: "Hierve las hallacas {time} en agua con sal y escúrrelas antes de abrirlas."
@@ -42,7 +42,7 @@ es:
 pt:
   title: "Hallacas"
   colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até ganhar cor."
-  stew: "Refogue {o onion+red-pepper+garlic} em um quarto desse óleo. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Cozinhe por {time}, até engrossar e a carne ficar bem cozida, e deixe esfriar."
+  stew: "Refogue {o onion+red-pepper+garlic} em um quarto desse óleo. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Tampe e cozinhe em fogo baixo por {time}, juntando um pouco de água se secar, até engrossar e a carne ficar bem cozida, e deixe esfriar."
   dough: "Amasse {o flour} com o resto {do stock} e do óleo até obter uma massa macia."
   wrap: "Amoleça {o leaf} na chama, corte em quadrados e unte. Estenda em cada um uma bola de massa, bem fina, e ponha um pouco de recheio com {o raisin+olive}. Dobre, embrulhe em outro pedaço e amarre."
   boil: "Ferva em água com sal por {time} e escorra antes de abrir."
@@ -50,7 +50,7 @@ pt:
 fr:
   title: "Hallacas"
   colour: "Chauffez doucement {le oil} avec {le annatto}, jusqu'à obtenir un orange soutenu."
-  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Laissez mijoter {time}, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis laissez refroidir."
+  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Couvrez et laissez mijoter {time} à feu doux, en ajoutant un peu d'eau si nécessaire, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis laissez refroidir."
   dough: "Pétrissez {le flour} avec le reste {du stock} et de l'huile en une pâte souple."
   wrap: "Assouplissez {le leaf} sur une flamme, taillez en carrés et huilez. Étalez finement une boule de pâte sur chacun et ajoutez de la farce avec {le raisin+olive}. Pliez, doublez l'enveloppe et ficelez."
   boil: "Cuisez {time} à l'eau salée frémissante et égouttez avant d'ouvrir."
@@ -58,7 +58,7 @@ fr:
 de:
   title: "Hallacas"
   colour: "{Den oil} mit {dem annatto} sanft erwärmen, bis es tieforange ist."
-  stew: "{Den onion+red-pepper+garlic} in einem Viertel davon dünsten. {Den beef+pork+wine+caper+salt} sowie ein Viertel {vom stock} zugeben. {time} dick schmoren, bis das Fleisch durchgegart ist, und abkühlen lassen."
+  stew: "{Den onion+red-pepper+garlic} in einem Viertel davon dünsten. {Den beef+pork+wine+caper+salt} sowie ein Viertel {vom stock} zugeben. Zugedeckt bei milder Hitze {time} schmoren, bis das Fleisch durchgegart und die Sauce dick ist, dabei nach Bedarf etwas Wasser zugießen. Abkühlen lassen."
   dough: "{Den flour} mit dem Rest von {stock} und Öl weich verkneten."
   wrap: "{Den leaf} über einer Flamme geschmeidig machen, in Quadrate schneiden und ölen. Je eine Teigkugel dünn daraufdrücken und Füllung mit {raisin+olive} daraufgeben. Zufalten, nochmals einwickeln und verschnüren."
   boil: "Die Päckchen in Salzwasser {time} köcheln und vor dem Öffnen abtropfen lassen."
@@ -66,7 +66,7 @@ de:
 it:
   title: "Hallacas"
   colour: "Scaldate piano {il oil} con {il annatto}, finché si colora."
-  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt} con un quarto {del stock}. Stufate {time}, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
+  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt} con un quarto {del stock}. Coprite e stufate a fuoco dolce per {time}, aggiungendo poca acqua se serve, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
   dough: "Impastate {il flour} con il resto {del stock} e dell'olio."
   wrap: "Ammorbidite {il leaf} sulla fiamma, {leaf=tagliatelo} a quadrati e ungeteli. Stendete su ognuno una pallina d'impasto in uno strato sottile e farcite con lo stufato, aggiungendo {raisin+olive}. Chiudete, avvolgete di nuovo e legate."
   boil: "Lessate {time} in acqua salata e scolate prima di aprire."

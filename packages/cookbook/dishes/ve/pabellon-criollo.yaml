@@ -9,7 +9,7 @@ items:
   beef: flank-steak or beef-brisket 600 g, core
   beans: black-bean 480 g, core, drained
   rice: 280 g, core
-  plantain: 2, ripe, sliced
+  plantain: 2, ripe, peeled-sliced
   onion: 2, chopped-fine
   bell: red-pepper 1, diced-small
   garlic: 4 clove, minor, crushed
