@@ -7,7 +7,7 @@ const ML_PER = { tsp: 5, tbsp: 15, floz: 29.6, cup: 240 };
 const G_PER_OZ = 28.35;
 const G_PER: Record<string, number> = { g: 1, kg: 1000, oz: G_PER_OZ, lb: 16 * G_PER_OZ };
 // Grams in a cup of what is spooned in small amounts, such as yeast and chopped herbs.
-const SPOONED_CUP_G: Record<string, number> = { baking: 150, spices: 120, herbs: 50 };
+const SPOONED_CUP_G: Record<string, number> = { baking: 150, spices: 120, herbs: 50, sauces: 240 };
 const COLD_CUTS = ["charcuterie", "cheeses"];
 const PRODUCE = ["vegetables", "fruit"];
 
@@ -28,7 +28,8 @@ function spoons(ml: number, food: Food): Amount {
   if (tsp < 0.18 && food.group === "spices") return { quantity: 1, unit: "pinch" };
   const tbsp = toStep(tsp / 3, tsp < 9 ? 0.5 : 1);
   if (tsp >= 5.5 || (tbsp >= 1 && isClose(tbsp, tsp / 3))) return { quantity: tbsp, unit: "tbsp" };
-  return { quantity: toStep(tsp, tsp < 1 ? 0.25 : tsp < 3 ? 0.5 : 1), unit: "tsp" };
+  const quantity = toStep(tsp, tsp < 1 ? 0.25 : tsp < 3 ? 0.5 : 1);
+  return quantity === 3 ? { quantity: 1, unit: "tbsp" } : { quantity, unit: "tsp" };
 }
 
 /** A measure that a set of cups and spoons can make closely enough, if there is one. */
@@ -50,7 +51,7 @@ function cups(ml: number, food: Food): Amount | undefined {
 function ounces(grams: number): Amount {
   const oz = grams / G_PER_OZ;
   if (oz >= 14.5) return { quantity: toStep(oz / 16, oz < 32 ? 0.25 : 0.5), unit: "lb" };
-  return { quantity: toStep(oz, oz < 0.4 ? 0.05 : oz < 1 ? 0.25 : oz < 4 ? 0.5 : 1), unit: "oz" };
+  return { quantity: toStep(oz, oz < 1 ? 0.25 : oz < 4 ? 0.5 : 1), unit: "oz" };
 }
 
 function metric(value: number, unit: "g" | "ml", food: Food): Amount {
@@ -132,7 +133,7 @@ export function measure(
   }
   // A piece of cheese or a slice of ginger fills no cup.
   const isLoose = item.preps.some((prep) => /grated|crumbled|chopped/.test(prep));
-  const isSolid = (food.group === "cheeses" || (food.id === "ginger" && value >= 28)) && !isLoose;
+  const isSolid = (food.group === "cheeses" || food.id === "ginger") && !isLoose;
   if (item.unit === "g" && isSolid && usesImperial(country)) return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {

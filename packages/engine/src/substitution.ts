@@ -19,6 +19,8 @@ export function writeSubstitution(
       (product) =>
         chosen.every((it) => it.product.food !== product.food) &&
         !kitchen.lineage(choice.product.food.id).includes(product.food) &&
+        // "Cheese" is no advice to someone without mozzarella.
+        !product.food.covers &&
         fits(product, diets) &&
         isSoldIn(product.food, country),
     );

@@ -26,7 +26,10 @@ const vesselsOf = memo(({ text }: Formula) => {
 function batchTip(plan: Plan, { place, batch }: Scope, servings: number): string | undefined {
   const phrases = PHRASES[place.language];
   const makes = Math.round(batch * plan.formula.serves);
-  if (makes >= servings * 1.3) return phrases.smallestBatch.replace("%", String(makes));
+  if (makes >= servings * 1.3) {
+    const isSmallest = servings < plan.formula.serves;
+    return (isSmallest ? phrases.smallestBatch : phrases.roundedUp).replace("%", String(makes));
+  }
   const { count, size } = jointsOf(plan, batch);
   if (count > 1) return phrases.joints.replace("%", String(count));
   if (size !== 1) return undefined;

@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [Kaspressknödel, Kaspressknödelsuppe, Pressknödel]
 items:
-  bread: bread-roll 250 g, core, stale, diced-small
+  bread: bread-roll 4, core, stale, diced-small
   cheese: alpine-cheese or gruyere 200 g, core, grated
   milk: 200 ml
   egg: 2

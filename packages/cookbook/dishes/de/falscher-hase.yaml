@@ -6,7 +6,7 @@ prep: 10
 aka: [Falscher Hase, Hackbraten, Stephaniebraten]
 items:
   meat: ground-mixed or ground-beef 800 g, core
-  roll: bread-roll 100 g, stale
+  roll: bread-roll 2, stale
   onion: 1, chopped-fine
   egg: 2
   boiled: egg 4, optional, hard-boiled

@@ -6,7 +6,7 @@ prep: 8
 aka: [Königsberger Klopse]
 items:
   meat: ground-veal or ground-mixed 500 g, core
-  roll: bread-roll 60 g, stale
+  roll: bread-roll 1, stale
   onion: 1, grated
   egg: 1
   anchovy: 15 g, optional, chopped-fine

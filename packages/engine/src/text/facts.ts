@@ -8,43 +8,49 @@ import {
   usesImperial,
 } from "@finder/core";
 
-type Word = "second" | "minute" | "hour" | "inch";
+type Word = "second" | "minute" | "hour" | "day" | "inch";
 
 const WORDS: Record<Language, Record<Word, string>> = {
   en: {
     second: "second/seconds",
     minute: "minute/minutes",
     hour: "hour/hours",
+    day: "day/days",
     inch: "inch/inches",
   },
   es: {
     second: "segundo/segundos",
     minute: "minuto/minutos",
     hour: "hora/horas",
+    day: "día/días",
     inch: "pulgada/pulgadas",
   },
   fr: {
     second: "seconde/secondes",
     minute: "minute/minutes",
     hour: "heure/heures",
+    day: "jour/jours",
     inch: "pouce/pouces",
   },
   pt: {
     second: "segundo/segundos",
     minute: "minuto/minutos",
     hour: "hora/horas",
+    day: "dia/dias",
     inch: "polegada/polegadas",
   },
   de: {
     second: "Sekunde/Sekunden",
     minute: "Minute/Minuten",
     hour: "Stunde/Stunden",
+    day: "Tag/Tage",
     inch: "Zoll/Zoll",
   },
   it: {
     second: "secondo/secondi",
     minute: "minuto/minuti",
     hour: "ora/ore",
+    day: "giorno/giorni",
     inch: "pollice/pollici",
   },
 };
@@ -55,7 +61,11 @@ const word = (name: Word, value: number, language: Language): string =>
 const figure = (value: number): string =>
   (value < 10 ? asFraction(twoFigures(value), value) : undefined) ?? String(Math.round(value));
 
+const DAY = 24 * 60;
+
 export function formatDuration([from, to]: [number, number], language: Language): string {
+  if (from >= 2 * DAY && from % DAY === 0 && to === from)
+    return `${from / DAY} ${word("day", from / DAY, language)}`;
   const inHours = from >= 60 && from % 15 === 0 && to % 15 === 0 && (to >= 90 || to === 60);
   const [unit, scale]: [Word, number] =
     from < 1 ? ["second", 60] : inHours ? ["hour", 1 / 60] : ["minute", 1];
@@ -75,7 +85,7 @@ export function formatDuration([from, to]: [number, number], language: Language)
 
 /** Ovens and frying oil go by the dial's steps of 25 °F; lower readings are a thermometer's. */
 function fahrenheit(celsius: number): number {
-  const step = celsius >= 140 ? 25 : 5;
+  const step = celsius >= 125 ? 25 : 5;
   return Math.round((celsius * 1.8 + 32) / step) * step;
 }
 

@@ -10,6 +10,8 @@ type Phrases = {
   extras: string;
   /** `%` stands for the servings of the smallest batch. */
   smallestBatch: string;
+  /** `%` stands for the servings of a batch that was rounded up to its eggs. */
+  roundedUp: string;
   otherTime: string;
   /** `%` stands for the number of joints. */
   joints: string;
@@ -34,9 +36,10 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "check that the brand is %",
     extras: "Even better with {x}, if you have some.",
     smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
+    roundedUp: "The amounts are rounded up to keep the proportions, and make about % servings.",
     otherTime: "The time can change with the size of the batch, so go by how it looks and feels.",
     joints:
-      "For this many servings, cook % pieces of about the same weight. The times given are for that size.",
+      "For this many servings, split the total weight into % pieces of equal size. The times given are for that size.",
     crowdedPan:
       "This amount may not fit in one pan. Use two, or cook in batches and allow extra time.",
   },
@@ -56,9 +59,11 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "comprueba que {x=sea} %",
     extras: "Queda aún mejor con {x}, si tienes.",
     smallestBatch: "Es la cantidad mínima con la que sale bien. Rinde unas % porciones.",
+    roundedUp:
+      "Las cantidades están redondeadas al alza para que la receta salga bien. Rinde unas % porciones.",
     otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
     joints:
-      "Para tantas personas, usa % piezas de peso parecido. Los tiempos están calculados para ese tamaño.",
+      "Para tantas personas, reparte el peso total en % piezas de tamaño parecido. Los tiempos están calculados para ese tamaño.",
     crowdedPan:
       "Esta cantidad quizá no quepa en una sola sartén: usa dos o cocina por tandas y calcula algo más de tiempo.",
   },
@@ -78,9 +83,11 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "vérifiez la mention « % »",
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
     smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
+    roundedUp:
+      "Les quantités sont arrondies pour respecter les proportions : elles donnent environ % parts.",
     otherTime: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
     joints:
-      "Pour autant de convives, prenez % pièces de même poids : les temps indiqués valent pour cette taille.",
+      "Pour autant de convives, répartissez le poids total en % pièces égales : les temps indiqués valent pour cette taille.",
     crowdedPan:
       "Cette quantité risque de ne pas tenir dans une seule poêle : prenez-en deux, ou procédez en plusieurs fois.",
   },
@@ -100,9 +107,11 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "confirme que {x=é/são} %",
     extras: "Fica ainda melhor com {x}, se tiver.",
     smallestBatch: "Esta é a menor quantidade que funciona bem. Rende cerca de % porções.",
+    roundedUp:
+      "As quantidades foram arredondadas para manter as proporções. Rende cerca de % porções.",
     otherTime: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
     joints:
-      "Para tantas pessoas, use % peças de peso parecido. Os tempos indicados valem para esse tamanho.",
+      "Para tantas pessoas, divida o peso total em % peças iguais. Os tempos indicados valem para esse tamanho.",
     crowdedPan:
       "Esta quantidade pode não caber em uma só frigideira: use duas ou cozinhe em várias vezes.",
   },
@@ -122,9 +131,11 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "auf „%“ achten",
     extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
     smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
+    roundedUp:
+      "Die Mengen sind aufgerundet, damit die Verhältnisse stimmen. Sie ergeben etwa % Portionen.",
     otherTime: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
     joints:
-      "Für so viele Portionen % etwa gleich schwere Stücke nehmen. Die Garzeiten gelten für diese Größe.",
+      "Für so viele Portionen das Gesamtgewicht auf % gleich große Stücke verteilen. Die Garzeiten gelten für diese Größe.",
     crowdedPan:
       "Diese Menge passt kaum in eine Pfanne. Am besten zwei Pfannen nehmen oder portionsweise braten.",
   },
@@ -144,9 +155,11 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "da scegliere %",
     extras: "Viene ancora meglio con {x}, se ne avete.",
     smallestBatch: "È la dose minima per una buona riuscita. Basta per circa % porzioni.",
+    roundedUp:
+      "Le dosi sono arrotondate per rispettare le proporzioni e bastano per circa % porzioni.",
     otherTime: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
     joints:
-      "Per tante persone usate % pezzi di peso simile: i tempi indicati valgono per quella grandezza.",
+      "Per tante persone dividete il peso totale in % pezzi uguali: i tempi indicati valgono per quella grandezza.",
     crowdedPan:
       "Questa dose potrebbe non stare in una sola padella: usatene due, oppure cuocete in più riprese.",
   },

@@ -1,0 +1,41 @@
+import { ingredientLine } from "@finder/core";
+import { expect, test } from "vitest";
+import { ask, generator } from "./ask";
+
+const first = (name, more, place = "en/GB") => ask(place, name, more).recipes[0];
+const linesOf = (recipe) =>
+  recipe.ingredients.map(
+    (ingredient) => ingredientLine(generator.lexicon, ingredient, recipe, recipe.baseServings).text,
+  );
+
+test("a heavier bird roasts for longer, and the time limit knows it", () => {
+  const [usual, large] = [4, 6].map((servings) => first("poulet rôti", { servings }));
+  expect(large.totalMinutes).toBeGreaterThan(usual.totalMinutes);
+  expect(large.steps).not.toEqual(usual.steps);
+  const limit = { maxMinutes: usual.totalMinutes };
+  expect(first("poulet rôti", { servings: 4, ...limit }).title).toBe(usual.title);
+  expect(first("poulet rôti", { servings: 6, ...limit })?.title).not.toBe(usual.title);
+});
+
+test("a bird too heavy to buy becomes two, each with its own time", () => {
+  const [one, two] = [4, 8].map((servings) => first("poulet rôti", { servings }));
+  expect(two.tips.join()).toContain("into 2 pieces");
+  expect(two.steps).toEqual(one.steps);
+});
+
+test("a stew's time is the same for any batch", () => {
+  const minutes = [4, 12].map((servings) => first("feijoada", { servings }).totalMinutes);
+  expect(minutes[1]).toBe(minutes[0]);
+});
+
+test("only a batch that would crowd the pan says so", () => {
+  const warns = (servings) =>
+    first("tortilla de patatas", { servings }).tips.some((tip) => tip.includes("one pan"));
+  expect([2, 4].map(warns)).toEqual([false, false]);
+  expect(first("egg fried rice", { servings: 10 }).tips.join()).toContain("one pan");
+});
+
+test("less than a piece by weight is named in the singular", () => {
+  expect(linesOf(first("tempura", { servings: 2 })).join()).toMatch(/\d g sweet potato,/);
+  expect(linesOf(first("tempura", { servings: 8 })).join()).toMatch(/\d g sweet potatoes,/);
+});
