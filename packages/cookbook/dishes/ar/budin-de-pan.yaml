@@ -16,7 +16,7 @@ steps: { steep: 20, melt: "7, during", heat-oven: 170C, bake: 60-70, set: 5h }
 en:
   title: Argentine budín de pan
   aka: [caramel bread pudding]
-  steep: "Soak {the bread} in {the milk} for {time}. Mash well and beat in {the egg+sugar+vanilla+zest}.[ Add {the raisin}.]"
+  steep: "For the pudding, soak {the bread} in {the milk} for {time}. Mash well and beat in {the egg+sugar+vanilla+zest}.[ Add {the raisin}.]"
   melt: "For the caramel, melt {the burnt} over a medium heat until amber and carefully swirl it around a {pan 24} ring mould."
   bake: "Pour in the mixture, stand the mould in a tray of hot water and bake for {time}, until a knife comes out clean."
   set: "Cool, refrigerate for {time} and turn out onto a deep plate."

@@ -13,7 +13,7 @@ en:
   title: Choripán
   grill: "Cook {the sausage} on a barbecue or griddle over a medium-low heat for {time}, turning often, until cooked through with no pink inside."
   split: "Split lengthways, open out flat and sear the cut side for {time}. Halve {the roll} and toast alongside."
-  fill: "Fill, spoon over {the chimichurri} and eat at once."
+  fill: "Tuck the meat into the bread, spoon {the chimichurri} over it and eat at once."
   tips: "Do not prick the skins, or the juices run out."
 es:
   title: Choripán

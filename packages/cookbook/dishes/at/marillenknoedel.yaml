@@ -19,10 +19,10 @@ steps: { dough: 5, chill: 60, wrap: 15, poach: 12-15, toast: "6, during" }
 en:
   title: Austrian apricot dumplings
   aka: [apricot dumplings]
-  dough: "Work {the quark+butter+egg+flour+semolina+salt} into a soft dough."
+  dough: "For the dough, work {the quark+butter+egg+flour+semolina+salt} together until soft and smooth."
   wrap: "Slit {the apricot} just enough to remove the stones. Wrap each fruit in a thin layer of dough and seal without gaps."
   poach: "Poach in gently simmering water for {time}, until they float and turn over."
-  toast: "Toast {the crumbs+sugar} in {the fat} set aside for frying. Stir for {time}, until golden, and roll the drained dumplings in the pan."
+  toast: "Meanwhile, melt the remaining {fat} in a wide pan. Add {the crumbs+sugar} and stir over a medium heat for {time}, until golden. Drain the dumplings and roll them in the crumbs."
   tips: "If the fruit is tart, put a lump of {sugar} in place of each stone."
 es:
   title: "Knödel de {apricot.sg}"

@@ -5,7 +5,7 @@ prep: 7
 aka: [Tiroler Gröstl, Gröstl]
 items:
   potato: boiled-potato 500 g, core, sliced
-  meat: cooked-beef or bacon or smoked-sausage 200 g, core, strips
+  meat: cooked-beef or smoked-sausage 200 g, core, strips
   onion: 1, sliced
   egg: 2, optional
   oil: 3 tbsp

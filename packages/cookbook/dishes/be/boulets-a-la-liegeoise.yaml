@@ -21,9 +21,9 @@ steps: { shape: 8, brown: 10, sauce: 10, simmer: 35 }
 en:
   title: "Liège meatballs"
   shape: "Soak {the bread} in {the milk} and knead with {the meat+egg+salt}. Shape two large balls per person and roll in {the flour}."
-  brown: "Brown all over in {the butter} over a medium heat and lift out."
+  brown: "Brown the meatballs all over in {the butter} in a wide, heavy pan over a medium heat, then lift them out."
   sauce: "Brown {the onion} in the pan, then stir in {the vinegar+beer+syrup+raisin} with a little water."
-  simmer: "Return the meatballs and simmer half covered for {time}, until cooked through and the sauce is glossy."
+  simmer: "Return the meatballs to the pan and simmer, half covered, for {time}, until they are cooked through and the sauce is glossy."
   tips: "Balance the sauce at the end: it should be both sweet and sharp."
   serve: "With {fries}."
 es:

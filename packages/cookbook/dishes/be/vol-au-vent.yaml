@@ -22,8 +22,8 @@ en:
   cases: "Cut {10 cm} rounds from {the pastry}, two per person. Cut half of them into rings, stick these onto the other rounds with water and bake for {time2}, until risen and golden."
   poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add them halfway through, simmering until everything is cooked through. Strain, keeping the liquid, and shred {the chicken}."
   sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then gradually add the liquid and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
-  fill: "Spoon generously into and over the hot cases."
-  tips: "Fill the cases at the last moment, to keep them crisp."
+  fill: "Warm the pastry shells briefly in the oven and spoon the filling generously into and over them."
+  tips: "Fill the shells at the last moment, to keep them crisp."
 es:
   title: "Volovanes de pollo"
   aka: [volovanes]

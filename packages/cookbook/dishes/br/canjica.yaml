@@ -1,6 +1,7 @@
 home: [BR]
 family: pudding
 serves: 8
+least: 4
 prep: 3
 aka: [canjica, mungunzá, canjica doce, munguzá]
 items:

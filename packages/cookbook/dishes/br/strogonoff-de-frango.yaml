@@ -93,19 +93,25 @@ variants:
       mushroom: 300 g, sliced
     en:
       title: Brazilian chickpea stroganoff
+      tips: "Dry {the meat} well before frying, for better browning and less spitting."
       simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a little water. Simmer for {time}."
     es:
       title: Strogonoff de garbanzos
+      tips: "Seca bien {el meat} antes de dorar: así el aceite no salpica."
       simmer: "Añade {el meat+ketchup+mustard}, más un buen chorro de agua. Cuece {time}."
     pt:
       title: Strogonoff de grão-de-bico
+      tips: "Seque bem {o meat} antes de dourar, para a gordura não saltar."
       simmer: "Junte {o meat+ketchup+mustard}, mais um copo de água. Cozinhe por {time}."
     fr:
       title: Stroganoff de pois chiches
+      tips: "Séchez bien {le meat} avant la cuisson, pour éviter les projections."
       simmer: "Ajoutez {le meat+ketchup+mustard} ainsi qu'un verre d'eau. Laissez mijoter {time}."
     de:
       title: Kichererbsen-Stroganoff
+      tips: "{Den meat} vor dem Anbraten gut trocken tupfen, damit es nicht spritzt."
       simmer: "{Den meat+ketchup+mustard} sowie ein Glas Wasser zugeben und {time} köcheln lassen."
     it:
       title: Stroganoff di ceci
+      tips: "Asciugate bene {il meat} prima della rosolatura, per evitare schizzi."
       simmer: "Unite {il meat+ketchup+mustard}, più un bicchiere d'acqua. Cuocete {time}."

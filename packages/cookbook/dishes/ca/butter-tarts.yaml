@@ -17,7 +17,7 @@ steps: { line: 10 + 20, heat-oven: "200C, during", fill: 5, bake: 15-18 + 20 }
 en:
   title: Canadian butter tarts
   line: "Cut {10 cm} rounds from {the pastry}, press into a greased muffin tin and chill for {time2}."
-  fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the cases. ]Fill each case to a little over halfway."
+  fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the pastry shells. ]Pour in the mixture, filling each shell a little over halfway."
   bake: "Bake low in the oven for {time}, until domed and bubbling. Loosen the edges and cool in the tin for {time2}."
   tips: "The shorter time gives a runny centre, the longer a set one."
 es:

@@ -17,7 +17,7 @@ steps: { edge: 2, stir: 2 }
 en:
   title: Bloody Caesar
   edge: "Wet the rims of tall glasses with {the lime}, dip in {the rim} and fill with {the ice}."
-  stir: "Add {the vodka+juice+sauce+hot} with the strained liquid from {the clam}, keeping the solids for another dish. Stir well[ and stand {the celery} in the glass]."
+  stir: "Drain {the clam} over a bowl and keep the meat for another dish. Divide the liquid among the glasses with {the vodka+juice+sauce+hot}. Stir well[ and garnish with {the celery}]."
   tips: "Stir rather than shake: shaking makes it frothy and thin."
 es:
   title: Cóctel Bloody Caesar

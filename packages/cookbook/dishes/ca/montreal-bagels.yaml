@@ -18,9 +18,9 @@ items:
 steps: { knead: 12 + 40, shape: 15, heat-oven: 240C, poach: 45s + 10, bake: 16-18 }
 en:
   title: Montreal bagels
-  knead: "Knead {the flour+yeast+sugar+egg+oil+warm+salt} for {time} to make a firm dough. Cover and rest for {time2}."
-  shape: "Roll pieces into ropes {23 cm} long and {2 cm} thick. Loop each round your hand and roll the ends together, leaving a large hole."
-  poach: "Boil {the water+honey}. Poach the rings for {time} a side, drain and press both sides into {the sesame}."
+  knead: "For the dough, knead {the flour+yeast+sugar+egg+oil+warm+salt} for {time}, until firm and smooth. Cover and rest for {time2}."
+  shape: "Roll pieces into ropes {23 cm} long and {2 cm} thick. Loop each one around your hand and roll the ends together, leaving a large hole."
+  poach: "Bring {the water+honey} to the boil in a wide pot. Poach the rings for {time} a side, drain and press both sides into {the sesame}."
   bake: "Bake on a lined tray for {time}, turning halfway, until well browned."
   tips: "They go stale within a day. Slice and freeze any left over, then toast from frozen."
 es:

@@ -4,7 +4,7 @@ serves: 4
 prep: 10
 aka: [chorrillana, chorrillana porteña]
 items:
-  fries: 800 g, core
+  fries: 800 g, core, frozen
   beef: beef-steak 450 g, core, strips
   onion: 2, core, sliced-thin
   egg: 4
@@ -15,7 +15,7 @@ en:
   title: Chorrillana
   crisp: "Bake {the fries} in a single layer for {time}, until crisp."
   soften: "Meanwhile, cook {the onion} in half {the oil} over a medium heat for {time}, until golden, and set aside. Sear {the beef} in the remaining oil over a high heat for {time2}. Season both with {the salt}."
-  pile: "Fry {the egg}. Heap {the fries} on one platter and top with {the onion}, the meat and finally {the egg}."
+  pile: "Fry {the egg} in the same pan until the whites are set. Heap {the fries} on one platter and top with {the onion}, the meat and finally {the egg}."
   tips: "In Valparaíso {the egg.pl} are scrambled into {the onion} instead."
 es:
   title: Chorrillana

@@ -19,7 +19,7 @@ steps: { fill: 8 + 15, roll: 15, heat-frying-oil: "5, 175C, of oil, during", fry
 en:
   title: "Spring rolls"
   aka: [vegetable spring rolls, egg rolls, Chinese spring rolls]
-  fill: "Stir-fry {the pork+mushroom+ginger} in a little of {the oil} over a high heat, then add {the cabbage+carrot+soy}. Allow {time} in all, until cooked through and dry. Cool in a colander for {time2}."
+  fill: "Heat a little of {the oil} in a wok over a high heat. Add {the pork+mushroom+ginger}, followed by {the cabbage+carrot+soy}, and stir-fry for about {time}, until everything is cooked through and dry. Cool in a colander for {time2}."
   roll: "Mix {the starch} with a little water. Put a line of filling near one corner of each of {the wrapper}, roll halfway, fold in the sides and roll up tightly, sealing with the paste."
   fry: "Fry in batches for {time}, turning, until golden and crisp. Drain upright."
   tips: "A warm or wet filling makes the rolls burst."

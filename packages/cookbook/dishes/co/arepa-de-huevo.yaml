@@ -11,12 +11,12 @@ items:
   egg: 4, core
   salt: 0.75 tsp
   oil: for-frying
-steps: { dough: 8, heat-frying-oil: "5, 180C, of oil", puff: 6, fill: 8 }
+steps: { dough: 8, heat-frying-oil: "5, 180C, of oil", puff: 6, fill: 4 + 4 }
 en:
   title: "Arepa de huevo (egg-stuffed arepas)"
   dough: "Knead {the flour+water+salt} until smooth. Keep a small piece back and pat the rest into discs {5 mm} thick, one for each egg."
   puff: "Fry one at a time, spooning oil over the top, until puffed but still pale. Drain and cool a little."
-  fill: "Slit the side of each, pour in {the egg} from a cup, one per arepa, and patch with the spare dough. Fry for {time}, turning once, until golden and set inside."
+  fill: "Cut a slit in the side of each arepa. Crack {the egg} into a cup, one at a time, pour one into each pocket and patch the slit with the spare dough. Fry again for {time}, turning once, until golden and set inside."
   tips: "Smooth over every crack, or they will not puff."
 es:
   title: "Arepa de huevo"

@@ -16,7 +16,7 @@ steps: { blend: 7, cook: 12 }
 en:
   title: "Arepas de choclo (sweet corn arepas)"
   blend: "Blend {the corn+milk+sugar+salt} coarsely. Stir in {the flour} and leave to thicken for a few minutes."
-  cook: "Melt {the butter} in two pans over a medium-low heat. Spread ladlefuls {1 cm} thick and cook for {time}, turning once, until well browned.[ Top with {the cheese} while hot.]"
+  cook: "Melt {the butter} in two frying pans over a medium-low heat. Add ladlefuls of the batter, spread them into rounds {1 cm} thick and cook for {time}, turning once, until well browned.[ Top with {the cheese} while hot.]"
   tips: "Wait until the top looks dry before turning."
 es:
   title: "Arepas de choclo"

@@ -15,7 +15,7 @@ items:
   paste: tomato-paste 1 tbsp, minor
   annatto: ground-annatto or turmeric 1 tsp, minor
   oil: 3 tbsp
-  water: 1 l
+  water: 1.2 l
   salt: 2 tsp
 steps: { poach: 20, base: "6, during", boil: 8, steam: 15 + 5 }
 en:
@@ -25,7 +25,7 @@ en:
   base: "Soften {the onion+bell+garlic} in {the oil} for {time} and stir in {the paste+annatto}."
   boil: "Add {the rice+carrot+green} with twice as much broth as rice by volume. Boil uncovered for {time}, until the surface is dry."
   steam: "Add {the pea}, cover and cook over the lowest heat for {time}. Fork in the meat and leave covered for {time2}."
-  serve: "With {crisps} and {ketchup}, as at every birthday party."
+  serve: "With {crisps} and {ketchup}, as it is served at Colombian birthday parties."
 es:
   title: Arroz con pollo colombiano
   poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Desmenúzala y guarda el caldo."

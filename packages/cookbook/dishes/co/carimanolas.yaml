@@ -17,7 +17,7 @@ en:
   title: "Carimañolas"
   filling: "Brown {the beef} in a pan, add {the onion+tomato+garlic+cumin} and cook for {time}, until dry and no longer pink."
   shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Shape into egg-sized balls, hollow them out, fill and close into pointed ovals."
-  fry: "Fry in batches, turning, until golden and crisp."
+  fry: "Fry the fritters in batches, turning them, until golden and crisp all over. Drain on kitchen paper."
   tips: "Let {the cassava} steam dry well: a wet dough bursts in the oil."
 es:
   title: "Carimañolas"

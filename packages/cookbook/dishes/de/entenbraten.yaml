@@ -14,19 +14,19 @@ items:
   stock: chicken-stock 500 ml
   starch: cornstarch 1 tbsp, minor
   salt: 2 tsp
-steps: { heat-oven: 160C, stuff: 5, roast: 135, crisp: "15, 220C", gravy: 10 }
+steps: { heat-oven: 160C, stuff: 5, roast: "135, by-size", crisp: "15, 220C", gravy: 10 }
 en:
   title: German roast duck
   aka: [roast duck]
-  stuff: "Rub {the duck} inside and out with {the salt+marjoram}. Fill with {the apple+onion}, skewer shut and prick the skin under the legs."
-  roast: "Set breast down in a roasting tin with {the stock}. Roast for {time}, turning halfway and basting, until the legs are tender and the juices run clear."
-  crisp: "Pour the juices into a pan. Roast {the duck} at {temp} for {time}, until the skin is crisp, then leave to rest."
+  stuff: "Rub {the duck} inside and out with {the salt+marjoram}. Fill with {the apple+onion}, skewer shut and prick the skin under the legs. Any leftover filling can go into the roasting tin."
+  roast: "Set the bird breast side down in the tin with {the stock}. Roast for {time}, turning halfway and basting, until the legs are tender and the juices run clear."
+  crisp: "Pour the juices into a saucepan. Roast {the duck} breast side up at {temp} for {time}, until the skin is crisp, then leave to rest."
   gravy: "Skim the fat from the juices and bring to the boil. Thicken with {the starch}, mixed with cold water. Carve and serve with the gravy."
   serve: "With {red-cabbage} and {potato-dumpling}."
 es:
   title: Pato asado a la alemana
   aka: [pato asado, pato al horno]
-  stuff: "Frota {el duck} por dentro y por fuera con {el salt+marjoram}. Rellena con {el apple+onion}, cierra con palillos y pincha la piel bajo los muslos."
+  stuff: "Frota {el duck} por dentro y por fuera con {el salt+marjoram}. Rellena con {el apple+onion}, cierra con palillos y pincha la piel bajo los muslos. Pon en la fuente de horno el relleno que no quepa."
   roast: "Coloca el ave boca abajo en una fuente con {el stock}. Ásala {time}, dándole la vuelta a media cocción y regándola con su jugo, hasta que los muslos estén tiernos y el jugo salga claro."
   crisp: "Pasa los jugos a un cazo. Asa {el duck} {time} a {temp}, hasta que la piel esté crujiente, y deja reposar."
   gravy: "Desgrasa los jugos, hiérvelos y lígalos con {el starch} {starch=disuelto} en agua fría. Trincha y sirve con la salsa."
@@ -34,7 +34,7 @@ es:
 pt:
   title: Pato assado à alemã
   aka: [pato assado]
-  stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. Recheie com {o apple+onion}, feche com palitos e fure a pele sob as coxas."
+  stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. Recheie com {o apple+onion}, feche com palitos e fure a pele sob as coxas. Coloque na assadeira o recheio que não couber."
   roast: "Coloque de peito para baixo em uma assadeira com {o stock}. Asse por {time}, virando na metade do tempo e regando, até as coxas amaciarem e o líquido sair claro."
   crisp: "Passe o líquido para uma panela. Asse {o duck} a {temp} por {time}, até a pele ficar crocante, e deixe descansar."
   gravy: "Tire a gordura do líquido, ferva e engrosse com {o starch} {starch=dissolvido} em água fria. Corte e sirva com o molho."
@@ -42,7 +42,7 @@ pt:
 fr:
   title: Canard rôti à l'allemande
   aka: [canard rôti]
-  stuff: "Frottez {le duck} dedans et dehors avec {le salt+marjoram}. Garnissez avec {le apple+onion}, fermez avec des piques et piquez la peau sous les cuisses."
+  stuff: "Frottez {le duck} dedans et dehors avec {le salt+marjoram}. Garnissez avec {le apple+onion}, fermez avec des piques et piquez la peau sous les cuisses. Mettez dans le plat à rôtir le surplus de garniture."
   roast: "Posez la volaille, poitrine dessous, dans un plat avec {le stock}. Enfournez {time}, en la retournant à mi-cuisson et en l'arrosant, jusqu'à ce que les cuisses soient tendres et le jus clair."
   crisp: "Versez le jus dans une casserole. Faites dorer {le duck} {time} à {temp}, jusqu'à ce que la peau croustille, puis laissez reposer."
   gravy: "Dégraissez le jus, portez à ébullition et liez avec {le starch} {starch=délayé} à l'eau froide. Découpez et servez avec la sauce."
@@ -50,7 +50,7 @@ fr:
 de:
   title: Entenbraten
   aka: [Weihnachtsente, gebratene Ente, Ente im Ofen]
-  stuff: "{Den duck} innen und außen mit {dem salt+marjoram} einreiben. Mit {dem apple+onion} füllen, zustecken und die Haut unter den Keulen einstechen."
+  stuff: "{Den duck} innen und außen mit {dem salt+marjoram} einreiben. Mit {dem apple+onion} füllen, zustecken und die Haut unter den Keulen einstechen. Was von der Füllung nicht hineinpasst, in den Bräter geben."
   roast: "Den Braten mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte der Zeit wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
   crisp: "Den Bratensaft in einen Topf abgießen. Den Braten bei {temp} {time} knusprig bräunen, dann ruhen lassen."
   gravy: "Den Bratensaft entfetten und aufkochen. {Den starch} kalt anrühren und die Sauce damit binden. Den Braten tranchieren."
@@ -58,7 +58,7 @@ de:
 it:
   title: Anatra arrosto alla tedesca
   aka: [anatra arrosto, anatra al forno]
-  stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. Farcite con {il apple+onion}, chiudete con stecchini e bucate la pelle sotto le cosce."
+  stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. Farcite con {il apple+onion}, chiudete con stecchini e bucate la pelle sotto le cosce. Mettete nella teglia il ripieno che avanza."
   roast: "{duck=Adagiatelo} con il petto verso il basso in una teglia con {il stock}. Infornate per {time}, girando a metà cottura e bagnando con il fondo, finché le cosce sono tenere e i succhi limpidi."
   crisp: "Versate il fondo in un pentolino. Rosolate {il duck} a {temp} per {time}, finché la pelle è croccante, poi lasciate riposare."
   gravy: "Sgrassate il fondo, portate a bollore e legate con {il starch} {starch=sciolto} in acqua fredda. Tagliate la carne e servitela con la salsa."

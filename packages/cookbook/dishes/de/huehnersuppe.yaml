@@ -2,7 +2,7 @@ home: [DE, AT, CH]
 family: soup
 classic: true
 serves: 6
-least: 4
+least: 6
 prep: 15
 aka: [Hühnersuppe, Hühnernudelsuppe]
 items:
@@ -17,10 +17,10 @@ items:
   water: 2.5 l
   salt: 3 tsp
   pepper: to-taste
-steps: { simmer: 10 + 75, pick: 10, veg: 12, finish: 3 }
+steps: { simmer: "10 + 75, by-size", pick: 10, veg: 12, finish: 3 }
 en:
   title: German chicken soup
-  simmer: "Bring {the chicken+onion+bay+water+salt} slowly to the boil and skim. Simmer very gently with the lid ajar for {time2}, until cooked through and falling from the bone."
+  simmer: "Put {the chicken+onion+bay+water+salt} in a large pot, bring slowly to the boil and skim. Simmer very gently with the lid ajar for {time2}, until the meat is cooked through and falling from the bone."
   pick: "Lift out the meat and strain the broth. Discard the skin and bones and cut the meat into small pieces."
   veg: "Simmer {the carrot+celeriac+leek} in the broth for {time}, until tender.[ Add {the pasta} halfway through.]"
   finish: "Return the meat to the pot, heat through and finish with {the pepper+parsley}."

@@ -21,9 +21,9 @@ en:
   title: German cabbage rolls
   aka: [stuffed cabbage rolls]
   blanch: "Blanch the largest leaves of {the cabbage} for {time}, until pliable, and pare down the ribs. Chop the rest."
-  roll: "Knead {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions of the mixture in overlapping leaves, tucking in the sides, and tie."
+  roll: "Knead together {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions of the mixture in overlapping leaves, tucking in the sides, and tie with kitchen string."
   braise: "Brown well in {the oil} in a wide pot for {time}. Add the chopped leaves and {the stock}, cover and braise for {time2}, until cooked through."
-  sauce: "Lift out the rolls. Thicken the sauce with {the starch} mixed with cold water, boiling for {time}."
+  sauce: "Lift out the rolls. Mix {the starch} with a little cold water, stir it into the sauce and boil for {time}, until thickened. Serve the rolls with the sauce."
   tips: "Let the leaves go dark brown in places, for a richer gravy."
 es:
   title: "Rollos de {cabbage.sg} alemanes"

@@ -18,9 +18,9 @@ steps: { knead: 10, rise: 45, shape: 15 + 30, heat-oven: 220C, dip: 30s, bake: 1
 en:
   title: German soft pretzels
   aka: [pretzels, soft pretzels]
-  knead: "Knead {the flour+water+yeast+butter+sugar} with most of {the salt} for {time} to make a firm, smooth dough."
-  shape: "Roll portions into {55 cm} ropes, thick in the middle. Twist the ends together and press them onto the loop. Refrigerate uncovered for {time2}, until a skin forms."
-  dip: "Add {the soda} gradually to the boiling {bath} in a tall pot, as it foams. Simmer each piece for {time} and lift onto a lined tray."
+  knead: "Knead {the flour+yeast+butter+sugar} with the lukewarm {water} and most of {the salt} for {time} to make a firm, smooth dough."
+  shape: "Roll portions into {55 cm} ropes, thick in the middle. Curve each into a loop, twist the ends around each other and press them onto the thick part. Refrigerate uncovered for {time2}, until a skin forms."
+  dip: "Pour the boiling {bath} into a tall pot and add {the soda} a little at a time, because it foams up. Simmer each piece for {time} and lift onto a lined tray."
   bake: "Slash the thick part, sprinkle with the remaining salt and bake for {time}, until deep brown."
   tips: "Do not use an aluminium pot or a bare tray: the soda solution corrodes them."
 es:

@@ -15,15 +15,15 @@ items:
   beer: dark-beer or beer 330 ml, optional
   stock: 500 ml
   salt: 2.5 tsp
-steps: { heat-oven: 160C, start: 45, roast: 90, crisp: "15-20, 230C", gravy: 10 }
+steps: { heat-oven: 160C, start: 45, roast: "90, by-size", crisp: "15-20, 230C", gravy: 10 }
 en:
   title: Bavarian roast pork
   aka: [German roast pork with crackling]
-  start: "Rub {the pork} with {the garlic+caraway}, plus half of {the salt}. Lay rind down in a roasting tin with {the onion+carrot+stock} and roast for {time}."
+  start: "Rub {the pork} with {the garlic+caraway}, along with half of {the salt}. Lay it rind side down in a roasting tin, add {the onion+carrot+stock} and roast for {time}."
   roast: "Turn, score the softened rind in diamonds and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin a little at a time]."
   crisp: "Raise the heat to {temp} and roast for {time}, until the rind crackles."
   gravy: "Rest the meat uncovered for {time}. Strain and skim the juices, and boil them down for gravy."
-  tips: "Ask for a joint with its rind, and never baste the top."
+  tips: "Ask for a piece with the rind on, and never baste the top, or it will not crisp."
 es:
   title: Asado de cerdo bávaro
   start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca la carne con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."

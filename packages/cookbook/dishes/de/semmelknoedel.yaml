@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [Semmelknödel]
 items:
-  roll: bread-roll or bread 5, core, stale, diced-small
+  roll: bread-roll 5, core, stale, diced-small
   milk: 250 ml
   egg: 3, core
   onion: 1, chopped-fine
@@ -16,7 +16,7 @@ steps: { steep: 4 + 15, shape: 6, poach: 18-20 }
 en:
   title: Bavarian bread dumplings
   aka: [bread dumplings]
-  steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over the pieces of {roll.sg}. Cover and leave for {time2}."
+  steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over the diced {roll.pl}. Cover and leave for {time2}."
   shape: "Work in {the egg+parsley+nutmeg+salt} lightly, and shape into firm {6 cm} balls with wet hands."
   poach: "Slide into barely simmering salted water and poach uncovered for {time}, until they float and feel springy."
   tips: "Test a small one first; if it falls apart, add some {breadcrumbs}."

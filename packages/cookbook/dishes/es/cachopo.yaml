@@ -11,40 +11,40 @@ items:
   egg: 2, beaten
   breadcrumbs: 150 g
   oil: for-frying
-steps: { fill: 5, coat: 5, fry: "10, 170C" }
+steps: { fill: 5, coat: 5, fry: "2-3 + 7, 170C" }
 en:
   title: "Asturian cachopo"
   fill: "Lay {the ham+cheese} on half of {the beef}, leaving a border. Cover with the other slices and press the edges together."
   coat: "Coat in {the flour}, then {the egg}, then {the breadcrumbs}."
-  fry: "Heat {2 cm} of {the oil} to {temp} and fry one at a time, turning once, until golden and melting inside. Drain."
+  fry: "Heat {2 cm} of {the oil} to {temp} in a wide, deep frying pan. Fry them one at a time for {time} a side, until golden outside and melting inside. Drain on kitchen paper."
   tips: "Coat the edges a second time so that nothing leaks."
 es:
   title: "Cachopo asturiano"
   fill: "Reparte {el ham+cheese} sobre la mitad {del beef}, dejando un margen. Cubre con el resto y aprieta los bordes."
   coat: "Pasa cada cachopo por {el flour}, por {el egg} y por {el breadcrumbs}."
-  fry: "Calienta {2 cm} de {oil} a {temp} y fríelos de uno en uno, por ambos lados, hasta que estén dorados y el relleno se haya fundido. Escúrrelos."
+  fry: "Calienta {2 cm} de {oil} a {temp} en una sartén amplia y honda. Fríelos de uno en uno, {time} por lado, hasta que estén dorados y el relleno se haya fundido. Escúrrelos."
   tips: "Empana los bordes otra vez para que no se salga el relleno."
 pt:
   title: "Cachopo asturiano"
   fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem. Cubra com o restante e aperte as bordas."
   coat: "Passe {no flour}, {no egg} e {no breadcrumbs}."
-  fry: "Aqueça {2 cm} de {oil} a {temp} e frite um de cada vez, dos dois lados, até dourar e derreter por dentro. Escorra."
+  fry: "Aqueça {2 cm} de {oil} a {temp} em uma frigideira larga e funda. Frite um de cada vez, por {time} de cada lado, até dourar e derreter por dentro. Escorra."
   tips: "Empane as bordas de novo para o recheio não escapar."
 fr:
   title: "Cachopo asturien"
   fill: "Répartissez {le ham+cheese} sur la moitié {du beef}, en laissant une marge. Couvrez des autres tranches et pressez les bords."
   coat: "Passez les cachopos dans {le flour}, {le egg}, puis {le breadcrumbs}."
-  fry: "Chauffez {2 cm} {de oil} à {temp} et faites-les dorer un par un, des deux côtés. Égouttez."
+  fry: "Chauffez {2 cm} {de oil} à {temp} dans une grande sauteuse. Faites-y frire les cachopos un par un, {time} par face, jusqu'à ce qu'ils soient dorés et fondants à l'intérieur. Égouttez."
   tips: "Panez à nouveau les bords pour que rien ne coule."
 de:
   title: "Asturischer Cachopo"
   fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."
   coat: "Die Cachopos {im flour}, {im egg} und {im breadcrumbs} wenden."
-  fry: "{Den oil} {2 cm} hoch auf {temp} erhitzen. Die Cachopos einzeln von beiden Seiten goldbraun ausbacken und abtropfen lassen."
+  fry: "{Den oil} in einer großen, tiefen Pfanne {2 cm} hoch auf {temp} erhitzen. Die Cachopos einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
   tips: "Die Ränder doppelt panieren, damit nichts ausläuft."
 it:
   title: "Cachopo asturiano"
   fill: "Distribuite {il ham+cheese} su metà {del beef}, lasciando un margine. Coprite con le altre fette e premete i bordi."
   coat: "Passate ogni cachopo {nel flour}, {nel egg} e {nel breadcrumbs}."
-  fry: "Scaldate {2 cm} di {oil} a {temp} e friggete un cachopo alla volta sui due lati, finché è dorato. Scolate."
+  fry: "Scaldate {2 cm} di {oil} a {temp} in una padella ampia e profonda. Friggete un cachopo alla volta, {time} per lato, finché è dorato. Scolate."
   tips: "Impanate di nuovo i bordi, così il ripieno non esce."

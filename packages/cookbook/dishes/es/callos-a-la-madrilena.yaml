@@ -2,6 +2,7 @@ home: [ES]
 family: stew
 classic: true
 serves: 6
+least: 4
 prep: 20
 aka: [callos, callos a la madrileña]
 items:
@@ -22,7 +23,7 @@ en:
   aka: [Madrid tripe stew]
   blanch: "Boil {the tripe+trotter} for {time} and drain. Just cover with fresh water, add {the bay} and simmer for {time2}, until tender and cooked through. Bone and chop {the trotter}."
   fry: "Soften {the onion+garlic+ham} in {the oil} for {time}. Stir in {the paprika} off the heat."
-  finish: "Tip into the pot with {the chorizo+pudding} and simmer uncovered for {time}, until the sauce is sticky. Slice the sausage and season with {salt}."
+  finish: "Tip into the pot with {the chorizo+pudding} and simmer uncovered for {time}, until the sauce is sticky. Lift out the sausages, slice them and stir them back in, then season with {salt}."
   tips: "Make it a day ahead for a richer sauce."
 es:
   title: "Callos a la madrileña"

@@ -1,6 +1,7 @@
 home: [ES, AR]
 family: empanada
 serves: 6
+least: 4
 difficulty: medium
 prep: 15
 aka: [empanada gallega, empanada de atún]
@@ -20,11 +21,11 @@ steps: { fry: 20 + 5, knead: 15, rise: 60, heat-oven: "190C, during", fill: 10, 
 en:
   title: Galician tuna empanada
   aka: [Spanish tuna pie]
-  fry: "Soften {the onion+red-pepper} in {the oil} for {time}. Drain, saving the oil, then cook with {the passata} for {time2}. Stir in {the tuna} and cool."
+  fry: "Soften {the onion+red-pepper} in {the oil} over a low heat for {time}. Drain off the oil and save it for the dough. Add {the passata} to the pan and cook for {time2}, then stir in {the tuna} and leave to cool."
   knead: "Knead {the flour+yeast+paprika+salt+water} with two thirds of the cooled oil until smooth."
   fill: "Roll into two thin {pan 30x35} sheets. Lay one on a lined baking tray, spread with the filling, cover with the other and twist the edges shut."
   bake: "Cut a hole in the centre[, brush with {the egg}] and bake for {time}, until golden. Serve warm or cold."
-  tips: "A hot filling makes the base soggy."
+  tips: "Let the filling cool completely, or it will make the base soggy."
 es:
   title: Empanada gallega de atún
   fry: "Pocha {el onion+red-pepper} {time} en {el oil}. Escurre, guarda el aceite y cocina {time2} con {el passata}. Añade {el tuna} y deja enfriar."

@@ -13,9 +13,9 @@ steps: { fry: 12 + 3, eggs: 3, break: 1 }
 en:
   title: Huevos rotos
   aka: [Spanish broken eggs]
-  fry: "Fry {the potato} in {the oil} over a medium heat for {time}, until tender, then over a high heat for {time2} to brown. Lift onto a plate and add {salt}."
+  fry: "Fry {the potato} in {the oil} in a deep frying pan over a medium heat for {time}, until tender, then over a high heat for {time2} to brown. Lift onto a plate and sprinkle with {salt}."
   eggs: "Carefully pour off most of the oil and fry {the egg} in the rest, until lacy at the edges and still runny in the middle."
-  break: "Lay on top[, add {the ham}] and cut through everything at the table."
+  break: "Lay {the egg} on top of {the potato}[, add {the ham}] and cut through everything at the table, so that the runny centres spill out."
   tips: "Warm the plate first, as this cools fast."
 es:
   title: Huevos rotos

@@ -14,7 +14,7 @@ en:
   title: Galician steamed mussels
   aka: [steamed mussels]
   sort: "Pull the beards from {the mussel}. Discard any that are cracked, or stay open when tapped."
-  steam: "Boil {the wine+bay} in a wide pot, add the shellfish, cover and cook over a high heat for {time}, shaking once. Discard any that stay shut, and serve on the half shell with {the lemon}."
+  steam: "Bring {the wine+bay} to the boil in a wide pot. Add the shellfish, cover and cook over a high heat for {time}, shaking the pot once, until the shells open. Discard any that stay shut, and serve on the half shell with {the lemon}."
 es:
   title: "{Mussel.pl} al vapor"
   sort: "Quita las barbas {al mussel}. Desecha las piezas rotas y las que no se cierren al darles un golpecito."

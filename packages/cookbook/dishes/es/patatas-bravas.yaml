@@ -18,36 +18,36 @@ steps: { heat-frying-oil: "5, 140C, of oil", poach: 12, sauce: "5 + 6, during", 
 en:
   title: Patatas bravas
   poach: "Fry {the potato} gently for {time}, until tender but pale. Lift out."
-  sauce: "Meanwhile, soften {the onion} in {the olive} for {time}. Stir in {the flour+paprika+cayenne}, then {the stock}, simmer for {time2} and blend."
+  sauce: "Meanwhile, soften {the onion} in {the olive} in a small saucepan for {time}. Off the heat, stir in {the flour+paprika+cayenne}. Gradually add {the stock}, return to the heat and simmer for {time2}, then blend until smooth."
   crisp: "Heat the frying oil to {temp} and fry {the potato} again for {time}, until crisp and golden."
   dress: "Drain, sprinkle with {salt} and spoon the sauce over."
-  tips: "Add the spices off the heat, as they turn bitter in seconds."
+  tips: "The spices go in off the heat because they scorch and turn bitter in seconds."
 es:
   title: "{potato} bravas"
   aka: [salsa brava]
   poach: "Confita {el potato} {time}, hasta que {potato=esté tierno}, sin tomar color, y {potato=sácalo}."
-  sauce: "Mientras, pocha {el onion} {time} en {el olive}. Añade {el flour+paprika+cayenne}, luego {el stock}, cuece {time2} y tritura."
+  sauce: "Mientras, pocha {el onion} {time} en {el olive}. Fuera del fuego, añade {el flour+paprika+cayenne}. Vierte poco a poco {el stock}, vuelve a poner al fuego, cuece {time2} y tritura."
   crisp: "Sube el aceite de freír a {temp} y fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}."
   dress: "Escurre, sazona con {salt} y reparte la salsa por encima."
   tips: "Añade las especias fuera del fuego: se queman y amargan en segundos."
 pt:
   title: Batatas bravas
   poach: "Frite {o potato} devagar por {time}, até amaciar sem dourar, e retire."
-  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Junte {o flour+paprika+cayenne}, depois {o stock}, cozinhe por {time2} e triture."
+  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Fora do fogo, junte {o flour+paprika+cayenne}. Acrescente {o stock} aos poucos, leve de novo ao fogo, cozinhe por {time2} e triture."
   crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até dourar bem."
   dress: "Escorra, tempere com {salt} e cubra com o molho."
   tips: "Junte as especiarias fora do fogo: elas amargam em segundos."
 fr:
   title: Patatas bravas
   poach: "Faites frire doucement {le potato} {time}, pour attendrir les morceaux sans les colorer, puis égouttez."
-  sauce: "Pendant ce temps, faites suer {le onion} {time} dans {le olive}. Ajoutez {le flour+paprika+cayenne}, puis {le stock}, laissez frémir {time2} et mixez."
+  sauce: "Pendant ce temps, faites suer {le onion} {time} dans {le olive}. Hors du feu, ajoutez {le flour+paprika+cayenne}. Versez peu à peu {le stock}, remettez sur le feu, laissez frémir {time2} et mixez."
   crisp: "Montez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce que les morceaux croustillent."
   dress: "Égouttez, saupoudrez {de salt} et nappez de sauce."
   tips: "Ajoutez les épices hors du feu : elles deviennent vite amères."
 de:
   title: Patatas bravas
   poach: "{Den potato} darin {time} weich garen, ohne sie zu bräunen, und herausheben."
-  sauce: "Inzwischen {den onion} {im olive} {time} dünsten. {Den flour+paprika+cayenne}, dann {den stock} einrühren, {time2} köcheln lassen und pürieren."
+  sauce: "Inzwischen {den onion} {im olive} {time} dünsten. Den Topf vom Herd nehmen und {den flour+paprika+cayenne} einrühren. Nach und nach {den stock} zugießen, alles {time2} köcheln lassen und pürieren."
   crisp: "Das Frittieröl auf {temp} erhitzen und {den potato} in {time} knusprig frittieren."
   dress: "Abtropfen lassen, mit {salt} bestreuen und die Sauce darübergeben."
   tips: "Vor dem Würzen der Sauce die Pfanne vom Herd nehmen: Die Gewürze werden schnell bitter."
@@ -55,7 +55,7 @@ it:
   title: Patatas bravas
   aka: [patate bravas]
   poach: "Friggete dolcemente {il potato} per {time}, finché sono tenere ma chiare, e scolatele."
-  sauce: "Intanto fate appassire {il onion} {nel olive} per {time}. Unite {il flour+paprika+cayenne}, poi {il stock}, cuocete {time2} e frullate."
+  sauce: "Intanto fate appassire {il onion} {nel olive} per {time}. Fuori dal fuoco, unite {il flour+paprika+cayenne}. Versate poco alla volta {il stock}, rimettete sul fuoco, cuocete {time2} e frullate."
   crisp: "Portate l'olio di frittura a {temp} e friggete di nuovo {il potato} per {time}, finché sono croccanti."
   dress: "Scolate, cospargete di {salt} e versate sopra la salsa."
   tips: "Unite le spezie fuori dal fuoco: diventano amare in un attimo."

@@ -10,7 +10,7 @@ items:
   paprika: smoked-paprika or paprika 2 tsp
   oil: olive-oil 5 tbsp
   salt: 1 tsp
-steps: { dip: 10, simmer: 35-40 + 15, slice: 4, dress: 1 }
+steps: { dip: 10, simmer: "35-40 + 15, by-size", slice: 4, dress: 1 }
 en:
   title: Galician-style octopus
   aka: [Galician octopus]

@@ -20,10 +20,10 @@ steps: { brown: 12, soften: 15, braise: 5 + 210, sauce: 10 }
 en:
   title: "Rabo de toro"
   aka: [Spanish oxtail stew]
-  brown: "Dust {the oxtail} with {the flour+salt}, brown well in {the oil} and lift out."
+  brown: "Dust {the oxtail} with {the flour+salt}. Brown well on all sides in {the oil} in a large, heavy pot over a medium-high heat, then lift out."
   soften: "Soften {the onion+carrot+garlic+tomato} in the same pot for {time}."
   braise: "Return the meat to the pot with {the wine} and boil for {time}. Add {the water+bay}, cover and simmer for {time2}, until the meat falls from the bone."
-  sauce: "Lift out the meat and skim the fat. Sieve the sauce, reduce until glossy and pour over."
+  sauce: "Lift out the meat and skim off the fat. Press the sauce through a sieve, boil it down until glossy and pour it over the meat."
   tips: "Chill it overnight and the fat lifts off easily."
 es:
   title: "Rabo de toro a la cordobesa"

@@ -13,9 +13,9 @@ steps: { mix: 5 + 60, rise: 90, shape: 20 + 45, heat-oven: 250C, bake: 20-24 }
 en:
   title: Homemade baguettes
   aka: [French bread, French stick]
-  mix: "Mix {the flour+yeast+salt+water} to make a sticky dough and cover. Over the next {time2}, stretch and fold it over itself three times."
+  mix: "Mix {the flour+yeast+salt+water} to make a sticky dough. Cover and leave for {time2}, stretching the dough and folding it over itself three times as it rests."
   shape: "Divide into one piece for every two servings and rest for {time}. Flatten each piece, roll it up tightly, then roll it under your hands to the length of your tray. Prove in the folds of a floured cloth for {time2}."
-  bake: "Move to a hot baking tray and slash. Pour a cup of hot water into a metal tin on the oven floor, minding the steam, and bake for {time}, until deep golden. Cool on a rack."
+  bake: "Move the loaves to a hot baking tray and slash the tops. Pour a cup of hot water into a metal tin on the oven floor, keeping clear of the steam, and bake for {time}, until deep golden. Cool on a rack."
   tips: "For more flavour, let the first rise happen overnight in the fridge."
 es:
   title: Baguette casera

@@ -14,7 +14,7 @@ steps: { cure: 12h, heat-oven: 130C, cook: 150, crisp: 8 }
 en:
   title: "Duck confit"
   cure: "Rub {the duck} with {the salt+thyme}. Cover and chill for {time}, then wipe dry."
-  cook: "Melt {the fat} in a snug casserole and submerge the meat with {the garlic}. Cook in the oven for {time}, until the meat comes away from the bone."
+  cook: "Melt {the fat} in an ovenproof pot just large enough for the legs, and submerge the meat with {the garlic}. Cook in the oven for {time}, until the meat comes away from the bone."
   crisp: "Drain and crisp skin side down in a frying pan over a medium heat for {time}."
   tips: "Strain the fat and keep it chilled for frying {potato}."
 es:

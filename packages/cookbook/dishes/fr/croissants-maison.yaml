@@ -18,7 +18,7 @@ steps: { knead: 8 + 8h, lock: 10, turns: 20 + 40 + 80, shape: 20 + 150, heat-ove
 en:
   title: Homemade croissants
   knead: "Knead {the flour+sugar+yeast+salt+milk+water} for {time}, until smooth. Flatten, wrap and chill for {time2}."
-  lock: "Beat {the butter} between sheets of baking paper into a pliable square {1 cm} thick. Roll out the dough to twice that length, fold it over the square and seal."
+  lock: "Beat {the butter} between sheets of baking paper into a pliable square {1 cm} thick. Roll the dough into a rectangle as wide as the square and twice as long. Lay the square on one half, fold the other half over it and seal the edges."
   turns: "Roll out until three times as long as it is wide, fold in three, wrap and chill for {time2}. Do this twice more, giving it a quarter turn each time."
   shape: "Roll out {4 mm} thick, cut long triangles {10 cm} wide at the base and roll them up. Prove, covered, on lined trays for {time2}, until puffy and wobbly."
   bake: "Brush with {the egg} and bake for {time}, until deep golden."

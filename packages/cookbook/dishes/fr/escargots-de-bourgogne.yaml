@@ -14,8 +14,8 @@ steps: { heat-oven: 210C, mix: 3, fill: 6, bake: 8 }
 en:
   title: "Snails in garlic butter"
   mix: "Mash {the butter} with {the garlic+shallot+parsley+salt}."
-  fill: "Buy {the snail} ready-cooked, in a tin or jar. Tuck into clean shells or the hollows of a snail dish, and seal with the mixture."
-  bake: "Bake, openings upwards, for {time}, until bubbling but not brown."
+  fill: "Use ready-cooked {snail.pl}, sold in cans or jars. Tuck them into clean shells or the hollows of a snail dish, and seal each one in with the mixture."
+  bake: "Bake with the openings facing up for {time}, until bubbling but not brown."
   tips: "A bed of coarse salt keeps the shells upright."
   serve: "With {baguette.sg}."
 es:

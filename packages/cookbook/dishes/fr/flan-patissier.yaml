@@ -15,8 +15,8 @@ items:
 steps: { line: 8, heat-oven: 180C, cook: 10, bake: 45 + 60, chill: 4h }
 en:
   title: "Parisian flan"
-  line: "Line a deep {pan 22} tin with {the pastry} right up the sides, and keep in the freezer."
-  cook: "Heat {the milk+cream+vanilla}. Whisk {the egg+sugar+starch}, strain in the hot liquid, then whisk over a medium heat until thick and bubbling."
+  line: "Line the base and sides of a deep {pan 22} tin with {the pastry}, right up to the rim, and keep it in the freezer while you make the filling."
+  cook: "Heat {the milk+cream+vanilla} in a saucepan until steaming. Whisk {the egg+sugar+starch} in a bowl and strain in the hot liquid, whisking as you pour. Return to the saucepan and whisk over a medium heat until thick and bubbling."
   bake: "Pour into the case and bake for {time}, until blotched with brown but still wobbly. Cool for {time2}."
   tips: "Unmould only when completely cold."
 es:

@@ -23,7 +23,7 @@ en:
   simmer: "Add {the onion+clove+herbs+salt} and keep at a bare simmer, half covered, for {time}."
   veg: "Add {the carrot+leek+turnip} and simmer for {time} more, until the meat is very tender."
   plate: "Slice the meat, arrange with all the vegetables and moisten with broth."
-  serve: "Serve the broth first, then the meat with {mustard} and {gherkin}."
+  serve: "The broth first, then the meat with {mustard} and {gherkin}."
 es:
   title: Pot-au-feu
   aka: [cocido francés, puchero francés]

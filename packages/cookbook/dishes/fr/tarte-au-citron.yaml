@@ -17,8 +17,8 @@ steps: { heat-oven: 180C, blind: 15 + 12, curd: "10, during", fill: 15, chill: 3
 en:
   title: French lemon tart
   aka: [lemon tart]
-  blind: "Line a {pan 24} tart tin with {the pastry} and prick. Bake under baking paper and weights for {time}, then uncovered for {time2}, until golden."
-  curd: "Whisk {the egg+sugar+starch} with {the lemon+zest}. Cook over a medium-low heat, whisking, until thick and just bubbling."
+  blind: "Line a {pan 24} tart tin with {the pastry} and prick the base. Cover with baking paper, fill with weights and bake for {time}, then remove the paper and weights and bake for {time2} more, until golden."
+  curd: "Whisk {the egg+sugar+starch} with {the lemon+zest} in a saucepan. Cook over a medium-low heat, whisking, until thick and just bubbling."
   fill: "Strain, cool a little and whisk in {the butter} until glossy. Pour into the case, level and leave to cool."
   tips: "A minute with a stick blender makes the filling silkier."
 es:

@@ -11,11 +11,11 @@ items:
   milk: 80 ml, hot
   salt: to-taste
   pepper: to-taste
-steps: { poach: 50, boil: "30 + 20, during", mash: 5 }
+steps: { poach: "50, by-size", boil: "30 + 20, during", mash: 5 }
 en:
   title: Haggis, neeps and tatties
   poach: "Wrap {the haggis} in foil and keep at a bare simmer in a pan of water for {time}, until piping hot and cooked through."
-  boil: "In separate pans of salted water, boil {the swede} for {time} and {the potato} for {time2}. Drain and steam dry."
+  boil: "Meanwhile, in separate pans of salted water, boil {the swede} for {time} and {the potato} for {time2}, until tender. Drain and let them steam dry."
   mash: "Mash each with half of {the butter}, adding {the milk} to {the potato}, and season with {salt+pepper}. Slit the casing and spoon the filling out alongside."
   tips: "Never prick the casing or let the water boil hard, or it bursts. If the pack gives a longer time, follow it."
 es:

@@ -12,7 +12,7 @@ items:
 steps: { heat-oven: 180C, blind: 15 + 5, fill: 5, bake: 30 + 20 }
 en:
   title: Treacle tart
-  blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}."
+  blind: "Line a {pan 23} tart tin with {the pastry}. Cover with baking paper, fill with weights and bake for {time}, then remove the paper and weights and bake for {time2} more."
   fill: "Warm {the syrup} until runny. Off the heat, stir in the zest and juice of {the lemon}, then {the breadcrumbs+egg}."
   bake: "Pour into the case and bake for {time}, until golden and just set. Cool for {time2} before slicing."
   tips: "Grate the crumbs from a day-old white loaf: the dried, packet kind sets hard."

@@ -11,37 +11,37 @@ items:
   milk: 220 ml
   butter: 30 g, minor
   salt: 0.75 tsp
-steps: { mix: 4, fry: 16 }
+steps: { mix: 4, fry: 4 + 12 }
 en:
   title: Boxty
   aka: [Irish potato pancakes]
   mix: "Wring {the potato} dry in a cloth. Mix with {the mash+flour+powder+salt}, then stir in {the milk} to make a thick batter."
-  fry: "Fry large spoonfuls, flattened to {1 cm}, in {the butter} over a medium heat. Turn when well browned and cook until set in the middle, about {time} for all the batches."
+  fry: "Melt {the butter} in a large frying pan over a medium heat. Drop in large spoonfuls of the batter, flatten them to {1 cm} and fry for about {time} a side, until well browned and set in the middle."
   serve: "With {bacon} and fried {egg.pl}."
 es:
   title: Boxty irlandés
   mix: "Exprime {el potato} en un paño. Mezcla con {el mash+flour+powder+salt} y añade {el milk} hasta tener una masa espesa."
-  fry: "Cocina cucharadas grandes de masa, aplanadas a {1 cm}, en {el butter} a fuego medio. Dóralas por ambos lados hasta que cuaje el centro, {time} en total."
+  fry: "Derrite {el butter} en una sartén grande a fuego medio. Echa cucharadas grandes de masa, aplánalas a {1 cm} y cocínalas {time} por lado, hasta que estén bien doradas y cuaje el centro."
   serve: "Con {bacon} y {egg.pl} fritos."
 pt:
   title: Boxty irlandês
   mix: "Esprema {o potato} em um pano. Misture com {o mash+flour+powder+salt} e junte {o milk} até obter uma massa grossa."
-  fry: "Frite colheradas achatadas, com {1 cm} de espessura, {no butter} em fogo médio. Doure de ambos os lados até o centro firmar, {time} ao todo."
+  fry: "Derreta {o butter} em uma frigideira grande, em fogo médio. Coloque colheradas de massa, achate-as até ficarem com {1 cm} de espessura e frite por {time} de cada lado, até dourarem bem e o centro firmar."
   serve: "Com {bacon} e {egg.pl}."
 fr:
   title: Boxty irlandais
   aka: [galettes irlandaises]
   mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} pour obtenir une pâte épaisse."
-  fry: "Faites cuire de grosses cuillerées de pâte aplaties à {1 cm} dans {le butter}, à feu moyen. Dorez chaque face jusqu'à ce que le centre soit pris, {time} en tout."
+  fry: "Faites fondre {le butter} dans une grande poêle, à feu moyen. Déposez-y de grosses cuillerées de pâte, aplatissez-les à {1 cm} et faites-les dorer {time} par face, jusqu'à ce que le centre soit pris."
   serve: "Avec {du bacon} et {du egg.pl} au plat."
 de:
   title: Boxty
   aka: [irische Kartoffelpuffer]
   mix: "{Den potato} in einem Tuch ausdrücken. Mit {dem mash+flour+powder+salt} mischen und mit {dem milk} zu einem dicken Teig rühren."
-  fry: "Den Teig als {1 cm} dicke Puffer {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
+  fry: "{Den butter} in einer großen Pfanne bei mittlerer Hitze zerlassen. Den Teig darin als {1 cm} dicke Puffer pro Seite etwa {time} backen, bis sie goldbraun und in der Mitte fest sind."
   serve: "Mit {bacon} und {egg.sg}."
 it:
   title: Boxty irlandesi
   mix: "Strizzate {il potato} in un telo. Mescolate con {il mash+flour+powder+salt} e unite {il milk} fino a ottenere una pastella densa."
-  fry: "Cuocete grosse cucchiaiate, appiattite a {1 cm}, {nel butter} a fuoco medio. Doratele su entrambi i lati finché il centro è cotto, {time} in tutto."
+  fry: "Fate sciogliere {il butter} in un'ampia padella a fuoco medio. Versate grosse cucchiaiate di impasto, appiattitele a {1 cm} e cuocetele {time} per lato, finché sono ben dorate e il centro è cotto."
   serve: "Con {bacon} e {egg.pl} al tegamino."

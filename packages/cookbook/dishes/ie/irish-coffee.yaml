@@ -13,29 +13,29 @@ en:
   title: Irish coffee
   stir: "Warm stemmed glasses with hot water and empty them. Dissolve {the sugar} in {the coffee} and add {the whisky}."
   float: "Whisk {the cream} until thick but still pourable, and float it on top by pouring it over the back of a spoon. Do not stir."
-  tips: "Do not skip the sweetening: it makes the drink dense enough for the top layer to float."
+  tips: "Do not skip the sweetening: it makes the drink dense enough for the top layer to float. For the true flavour, choose a {whisky} distilled in Ireland."
 es:
   title: Café irlandés
   stir: "Templa las copas con agua caliente y vacíalas. Disuelve {el sugar} en {el coffee} y añade {el whisky}."
   float: "Bate {el cream} hasta que espese sin llegar a montar y vierte una capa sobre el dorso de una cuchara para que flote. No remuevas."
-  tips: "No dejes de endulzarlo: así la bebida es más densa y la capa de arriba flota."
+  tips: "No dejes de endulzarlo: así la bebida es más densa y la capa de arriba flota. Para el sabor auténtico, elige un {whisky} irlandés."
 pt:
   title: Café irlandês
   stir: "Aqueça as taças com água quente e esvazie-as. Dissolva {o sugar} {no coffee} e junte {o whisky}."
   float: "Bata {o cream} só até encorpar e despeje sobre as costas de uma colher, para flutuar. Não mexa."
-  tips: "Não deixe de adoçar: assim a bebida fica mais densa e a camada de cima flutua."
+  tips: "Não deixe de adoçar: assim a bebida fica mais densa e a camada de cima flutua. Para o sabor autêntico, escolha um {whisky} irlandês."
 fr:
   title: Irish coffee
   stir: "Chauffez des verres à pied à l'eau chaude et videz-les. Dissolvez {le sugar} dans {le coffee} et ajoutez {le whisky}."
   float: "Fouettez à peine {le cream} et {cream=versez-le} sur le dos d'une cuillère pour former une couche. Ne remuez pas."
-  tips: "Ne renoncez pas à sucrer : la boisson devient plus dense et la couche du dessus flotte mieux."
+  tips: "Ne renoncez pas à sucrer : la boisson devient plus dense et la couche du dessus flotte mieux. Pour un goût authentique, choisissez un {whisky} irlandais."
 de:
   title: Irish Coffee
   stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen und {den whisky} zugeben."
   float: "{Den cream} dickflüssig anschlagen und über einen Löffelrücken daraufgleiten lassen. Nicht umrühren."
-  tips: "Unbedingt süßen: Nur so schwimmt die Haube obenauf."
+  tips: "Unbedingt süßen: Nur so schwimmt die Haube obenauf. Am besten schmeckt es mit {whisky} aus Irland."
 it:
   title: Irish coffee
   stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."
   float: "Montate appena {il cream} e {cream=versatelo} sul dorso di un cucchiaio, perché galleggi. Non mescolate."
-  tips: "Zuccherate sempre: così la bevanda diventa più densa e lo strato superiore galleggia."
+  tips: "Zuccherate sempre: così la bevanda diventa più densa e lo strato superiore galleggia. Per il sapore autentico, scegliete un {whisky} irlandese."

@@ -1,6 +1,7 @@
 home: [IN]
 family: sweets
 serves: 8
+least: 4
 prep: 2
 aka: [besan ladoo, ladoo, laddu, besan laddu]
 items:

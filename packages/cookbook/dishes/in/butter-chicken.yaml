@@ -21,8 +21,8 @@ steps: { marinate: 60, sear: 7, sauce: 1 + 15, finish: 8 }
 en:
   title: Butter chicken
   marinate: "Mix {the main} with {the yogurt}, {the salt} and half of {the masala+paprika+garlic+ginger}. Chill for {time}."
-  sear: "Sear the pieces in a third of {the butter} over a high heat for {time}, until charred in spots. Lift out."
-  sauce: "Fry the remaining seasonings in the rest of {the butter} for {time}. Add {the tomato}[, {the cashew}] and a splash of water, simmer for {time2} and blend until silky."
+  sear: "Sear the pieces in a third of {the butter} in a wide pan over a high heat for {time}, until charred in spots. Lift out."
+  sauce: "Melt the rest of {the butter} in the pan and fry the remaining {masala+paprika+garlic+ginger} for {time}. Add {the tomato}[, {the cashew}] and a splash of water, simmer for {time2} and blend until silky."
   finish: "Return the sauce and the pieces to the pan with {the cream+methi}. Simmer gently for {time}, until cooked through."
   serve: "With {naan} or {basmati-rice}."
 es:

@@ -70,9 +70,21 @@ variants:
     aka: [veg biryani]
     items: { main: "mixed-vegetables 800 g, core" }
     steps: { marinate: 10, fry: 18 + 6, parboil: "6, during", dum: 20 + 10 }
-    en: { title: Vegetable biryani }
-    es: { title: Biryani de verduras }
-    pt: { title: Biryani de legumes }
-    fr: { title: Biryani aux légumes }
-    de: { title: Gemüse-Biryani }
-    it: { title: Biryani di verdure }
+    en:
+      title: Vegetable biryani
+      marinate: "Mix {the main} with {the yogurt+garlic+ginger+masala+cayenne+salt} and leave for {time}."
+    es:
+      title: Biryani de verduras
+      marinate: "Mezcla {el main} con {el yogurt+garlic+ginger+masala+cayenne+salt} y deja reposar {time}."
+    pt:
+      title: Biryani de legumes
+      marinate: "Misture {o main} com {o yogurt+garlic+ginger+masala+cayenne+salt} e deixe descansar por {time}."
+    fr:
+      title: Biryani aux légumes
+      marinate: "Mélangez {le main} avec {le yogurt+garlic+ginger+masala+cayenne+salt} et laissez reposer {time}."
+    de:
+      title: Gemüse-Biryani
+      marinate: "{Den main} mit {dem yogurt+garlic+ginger+masala+cayenne+salt} mischen und {time} ziehen lassen."
+    it:
+      title: Biryani di verdure
+      marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate riposare {time}."

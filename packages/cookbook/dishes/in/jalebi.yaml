@@ -20,8 +20,8 @@ items:
 steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 10, dip: 5 }
 en:
   title: Jalebi
-  batter: "Whisk {the flour+starch+yogurt+warm} to make a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
-  syrup: "Boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
+  batter: "For the batter, whisk {the flour+starch+yogurt+warm} until thick, smooth and flowing. Cover and leave for {time}, until bubbly and slightly sour."
+  syrup: "For the syrup, boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
   fry: "Beat {the soda} into the batter and fill a piping bag with a fine tip. Pipe a few spirals at a time into the oil, from the centre outwards, and fry until crisp on both sides."
   dip: "Drain each batch, turn briefly in the warm syrup and eat straight away."
   tips: "Keep the syrup warm, not hot: hot syrup softens the spirals, and cold syrup does not soak in."

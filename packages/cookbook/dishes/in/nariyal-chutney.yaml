@@ -4,9 +4,9 @@ serves: 4
 prep: 5
 aka: [nariyal chutney, thengai chutney]
 items:
-  coconut: or desiccated-coconut 100 g, core
+  coconut: or desiccated-coconut 100 g, core, grated
   hot: green-chilli 2, chopped
-  ginger: 10 g, optional
+  ginger: 10 g, optional, chopped
   seed: mustard-seed 1 tsp, minor
   leaf: curry-leaf 8, optional
   oil: 1 tbsp

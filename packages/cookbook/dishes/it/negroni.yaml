@@ -13,7 +13,7 @@ items:
 steps: { stir: 30s }
 en:
   title: Negroni
-  stir: "Fill tumblers with {the ice}. Pour in {the gin+bitter+vermouth} and stir for {time}, until very cold.[ Add a slice of {orange.sg}.]"
+  stir: "Fill tumblers with {the ice}. Divide {the gin+bitter+vermouth} among them and stir for {time}, until very cold.[ Garnish each glass with a slice of {orange.sg}.]"
 es:
   title: Negroni
   stir: "Llena vasos bajos con {el ice}. Vierte {el gin+bitter+vermouth} y remueve {time}, hasta que esté muy frío.[ Añade una rodaja de {orange.sg}.]"

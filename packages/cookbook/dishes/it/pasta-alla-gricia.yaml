@@ -11,31 +11,31 @@ items:
 steps: { boil-pasta: "15, of pasta", render: "10, during", toss: 3 }
 en:
   title: "Pasta alla gricia"
-  render: "Fry {the guanciale} in a dry pan over a medium-low heat for {time}, until crisp. Lift out, and toast {the pepper} in the fat."
+  render: "Meanwhile, fry {the guanciale} in a dry pan over a medium-low heat for {time}, until crisp. Lift out, and toast {the pepper} in the fat."
   toss: "Toss {the pasta} in the fat with a ladle of cooking water until glossy. Off the heat, stir in {the pecorino} until creamy, then return {the guanciale} to the pan."
-  tips: "Let the pan cool slightly first, or the sauce turns stringy."
+  tips: "Let the pan cool slightly before you finish the sauce, or it will turn stringy."
 es:
   title: "Pasta a la gricia"
-  render: "Dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. {guanciale=Retíralo} y tuesta {el pepper} en la grasa que haya soltado."
+  render: "Mientras, dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. {guanciale=Retíralo} y tuesta {el pepper} en la grasa que haya soltado."
   toss: "Saltea ahí {el pasta} con un cucharón del agua de cocción. Fuera del fuego, mezcla con {el pecorino} hasta formar una salsa cremosa y añade {el guanciale}."
   tips: "Deja templar un poco la sartén antes de ligar la salsa, o saldrán grumos."
 pt:
   title: "Massa à gricia"
-  render: "Doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
+  render: "Enquanto isso, doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
   toss: "Salteie nela {o pasta} com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
   tips: "Deixe a frigideira amornar um pouco antes de juntar o queijo, senão o molho forma grumos."
 fr:
   title: "Pâtes alla gricia"
-  render: "Faites dorer {le guanciale} {time} à sec, à feu moyen-doux. Réservez et torréfiez {le pepper} dans la graisse."
+  render: "Pendant ce temps, faites dorer {le guanciale} {time} à sec, à feu moyen-doux. Réservez et torréfiez {le pepper} dans la graisse."
   toss: "Faites sauter {le pasta} dans la poêle avec une louche d'eau de cuisson. Hors du feu, liez avec {le pecorino}, puis remettez {le guanciale}."
   tips: "Laissez tiédir un peu la poêle avant de lier, sinon la sauce file."
 de:
   title: "Pasta alla gricia"
-  render: "{Den guanciale} ohne Fett bei mäßiger Hitze {time} knusprig auslassen. Herausnehmen und {den pepper} im Fett anrösten."
+  render: "Inzwischen {den guanciale} ohne Fett bei mäßiger Hitze {time} knusprig auslassen. Herausnehmen und {den pepper} im Fett anrösten."
   toss: "{Den pasta} mit einer Kelle Kochwasser darin schwenken. Vom Herd nehmen, {den pecorino} cremig einrühren und {den guanciale} zugeben."
   tips: "Die Pfanne erst kurz abkühlen lassen, sonst klumpt die Sauce."
 it:
   title: "Pasta alla gricia"
-  render: "Rosolate {il guanciale} senza grassi per {time} a fuoco medio-basso. Tenete da parte e tostate {il pepper} nel grasso rimasto."
+  render: "Intanto rosolate {il guanciale} senza grassi per {time} a fuoco medio-basso. Tenete da parte e tostate {il pepper} nel grasso rimasto."
   toss: "Saltatevi {il pasta} con un mestolo di acqua di cottura. Fuori dal fuoco mantecate con {il pecorino} e unite {il guanciale}."
   tips: "Lasciate intiepidire la padella prima di mantecare, o si formeranno grumi."

@@ -15,9 +15,9 @@ items:
 steps: { boil: 5 + 12, melt: "5, during", layer: 4 }
 en:
   title: "Pizzoccheri alla valtellinese"
-  boil: "Boil {the potato+cabbage} in plenty of water with {salt} for {time}. Add {the pasta} and cook for {time2}, until tender."
-  melt: "Melt {the butter} with {the garlic} over a low heat until nut-brown."
-  layer: "Lift everything into a hot dish with a slotted spoon, layering with {the cheese+grana}. Strain the sizzling {butter} over the top."
+  boil: "Bring a large pot of water to the boil and season it with {salt}. Add {the potato+cabbage} and boil for {time}, then add {the pasta} and cook for {time2}, until tender."
+  melt: "Meanwhile, melt {the butter} with {the garlic} in a small pan over a low heat and cook until nut-brown."
+  layer: "Lift the contents of the pot into a hot dish with a slotted spoon, layering them with {the cheese+grana}. Strain the sizzling {butter} over the top."
   tips: "Do not stir: cover for a moment and let the layers melt."
 es:
   title: "Pizzoccheri de la Valtelina"

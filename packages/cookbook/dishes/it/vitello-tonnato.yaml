@@ -17,11 +17,11 @@ items:
   wine: white-wine 200 ml, optional
   lemon: lemon-juice 1 tbsp, minor
   salt: 1 tsp
-steps: { poach: 10 + 45, cool: 30 + 3h, sauce: 5, plate: 10 }
+steps: { poach: "10 + 45, by-size", cool: 30 + 3h, sauce: 5, plate: 10 }
 en:
   title: "Vitello tonnato"
   aka: [veal with tuna sauce]
-  poach: "Boil {the onion+carrot+celery+wine+salt} with enough water to cover the joint. Add {the veal} and poach at a bare simmer for {time2}, until firm and barely pink in the centre."
+  poach: "Put {the onion+carrot+celery+wine+salt} in a pot with enough water to cover the meat, and bring to the boil. Add {the veal} and poach at a bare simmer for {time2}, until firm and barely pink in the centre."
   cool: "Cool in the liquid for {time}, then lift out and chill for {time2}. Keep some of the liquid."
   sauce: "Blend {the tuna+anchovy+lemon} with half of {the caper} and a little of the liquid until smooth. Fold in {the mayonnaise}."
   plate: "Slice the meat as thinly as you can and lay on a platter. Cover with the sauce and the rest of {the caper}."

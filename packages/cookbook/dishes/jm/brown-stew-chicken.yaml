@@ -21,8 +21,8 @@ steps: { marinate: 2h, brown: 12, stew: 3 + 35 }
 en:
   title: Jamaican brown stew chicken
   marinate: "Toss {the chicken} with {the onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} and chill for {time}."
-  brown: "Scrape off and keep the marinade. Fry the meat in {the oil} over a medium-high heat for {time}, until very dark brown all over."
-  stew: "Add the marinade and fry for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
+  brown: "Lift out the meat, scraping the vegetables back into the marinade. Fry the pieces in {the oil} in a heavy pot over a medium-high heat for {time}, until very dark brown all over."
+  stew: "Add the marinade with its vegetables and fry for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
   tips: "Pat the pieces dry and brown only a few at a time: the colour of the sauce comes from this crust."
 es:
   title: Pollo guisado jamaicano

@@ -17,7 +17,7 @@ steps: { beat: 2, first: 1, layers: 5, rest: 3 }
 en:
   title: "Tamagoyaki"
   aka: [Japanese rolled omelette]
-  beat: "Beat {the egg} with {the dashi+sugar+soy+salt}, without frothing."
+  beat: "Beat {the egg} with {the dashi+sugar+soy+salt}, without frothing. Make one roll for every two servings, dividing the mixture as needed."
   first: "Wipe a small non-stick pan with some of {the oil} and set over a medium heat. Pour in a thin layer and, when almost set, roll it up to one side."
   layers: "Oil the pan again and add another layer, lifting the roll so that the egg runs underneath. Roll this layer around the first and repeat until the mixture is used up."
   rest: "Wrap in a sushi mat or paper for {time} to set the shape, then slice thickly."
@@ -25,7 +25,7 @@ en:
 es:
   title: "Tamagoyaki"
   aka: [tortilla japonesa]
-  beat: "Bate {el egg} con {el dashi+sugar+soy+salt}, sin hacer espuma."
+  beat: "Bate {el egg} con {el dashi+sugar+soy+salt}, sin hacer espuma. Se hace un rollo por cada dos raciones, así que divide la mezcla si preparas más."
   first: "Unta una sartén antiadherente pequeña con parte {del oil} y ponla a fuego medio. Vierte una capa fina y, cuando esté casi cuajada, enróllala hacia un lado."
   layers: "Engrasa de nuevo y vierte otra capa, levantando el rollo para que pase por debajo. Enróllala sobre la primera y repite hasta terminar."
   rest: "Envuelve el rollo en una esterilla o en papel durante {time} para fijar la forma y córtalo en rodajas gruesas."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Tamagoyaki"
   aka: [omelete japonesa]
-  beat: "Bata {o egg} com {o dashi+sugar+soy+salt}, sem fazer espuma."
+  beat: "Bata {o egg} com {o dashi+sugar+soy+salt}, sem fazer espuma. Faz-se um rolo para cada duas porções, por isso divida a mistura se preparar mais."
   first: "Unte uma frigideira antiaderente pequena com parte {do oil} e leve ao fogo médio. Despeje uma camada fina e, quando estiver quase firme, enrole até a borda."
   layers: "Unte de novo e despeje outra camada, levantando o rolo para ela escorrer por baixo. Enrole-a sobre a primeira e repita até a mistura acabar."
   rest: "Embrulhe em uma esteira ou em papel por {time} para firmar e corte em fatias grossas."
@@ -41,7 +41,7 @@ pt:
 fr:
   title: "Tamagoyaki"
   aka: [omelette japonaise]
-  beat: "Battez {le egg} avec {le dashi+sugar+soy+salt}, sans faire mousser."
+  beat: "Battez {le egg} avec {le dashi+sugar+soy+salt}, sans faire mousser. Comptez un rouleau pour deux personnes et divisez le mélange si vous en préparez davantage."
   first: "Graissez une petite poêle antiadhésive d'un peu {de oil}, à feu moyen. Versez une fine couche du mélange et, dès qu'elle est presque prise, roulez-la vers un bord."
   layers: "Graissez de nouveau et versez une autre couche en soulevant le rouleau. Enroulez-la autour de la première et recommencez jusqu'à épuisement."
   rest: "Serrez le rouleau {time} dans une natte ou du papier pour fixer la forme, puis coupez en tranches épaisses."
@@ -49,7 +49,7 @@ fr:
 de:
   title: "Tamagoyaki"
   aka: [japanisches Omelett]
-  beat: "{Den egg} mit {dem dashi+sugar+soy+salt} verrühren, ohne Schaum zu schlagen."
+  beat: "{Den egg} mit {dem dashi+sugar+soy+salt} verrühren, ohne Schaum zu schlagen. Für je zwei Portionen wird eine Rolle gebacken, größere Mengen daher aufteilen."
   first: "Eine kleine beschichtete Pfanne mit etwas {oil} auswischen und auf mittlerer Stufe erhitzen. Eine dünne Schicht der Masse eingießen, fast stocken lassen und zum Rand hin aufrollen."
   layers: "Die Pfanne erneut fetten, die nächste Schicht eingießen und unter die Rolle laufen lassen. Wieder aufrollen und so die ganze Masse verbrauchen."
   rest: "Die Rolle {time} in eine Sushimatte oder in Papier gewickelt ruhen lassen, dann dick aufschneiden."
@@ -57,7 +57,7 @@ de:
 it:
   title: "Tamagoyaki"
   aka: [frittata giapponese]
-  beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma."
+  beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma. Si prepara un rotolo ogni due porzioni, quindi dividete il composto se ne cucinate di più."
   first: "Ungete un padellino antiaderente con parte {del oil}, a fuoco medio. Versate uno strato sottile e, quando è quasi rappreso, arrotolatelo verso un lato."
   layers: "Ungete ancora e versate un altro strato, sollevando il rotolo perché il composto scorra sotto. Avvolgete il nuovo strato sul primo e ripetete fino alla fine."
   rest: "Stringete il rotolo per {time} in una stuoia o nella carta per fissare la forma, poi tagliate a fette spesse."

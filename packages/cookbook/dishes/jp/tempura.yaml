@@ -15,13 +15,13 @@ items:
   water: 240 ml, ice-cold
   oil: for-frying
   salt: to-taste
-steps: { heat-frying-oil: "5, 175C, of oil", batter: "2, during", dust: "2, during", fry: 15 }
+steps: { heat-frying-oil: "5, 175C, of oil", batter: "2, during", dust: "2, during", fry: 2-3 + 12 }
 en:
   title: "Tempura"
   aka: [vegetable tempura, prawn tempura]
   batter: "Stir {the water+yolk} into {the flour} with a few strokes of chopsticks, leaving lumps."
   dust: "Pat {the sweet+eggplant+bell+shrimp} very dry and dust with {the starch}."
-  fry: "Dip a few pieces at a time in the batter and fry until crisp, pale and cooked through. Drain on a rack and sprinkle with {salt}."
+  fry: "Dip a few pieces at a time in the batter and fry for {time}, until crisp, pale and cooked through. Drain on a rack and sprinkle with {salt}."
   tips: "Keep the batter cold and barely mixed, or the coating turns heavy."
   serve: "Piping hot, with a dip of {dashi}, {soy-sauce} and {mirin}."
 es:
@@ -29,7 +29,7 @@ es:
   aka: [tempura de verduras, tempura de langostinos]
   batter: "Mezcla {el water+yolk} con {el flour} dando unas pocas vueltas con palillos; deben quedar grumos."
   dust: "Seca muy bien {el sweet+eggplant+bell+shrimp} y espolvorea con {el starch}."
-  fry: "Baña pocas piezas cada vez en la masa y fríelas hasta que estén crujientes, pálidas y hechas por dentro. Escurre en una rejilla y sazona con {salt}."
+  fry: "Baña pocas piezas cada vez en la masa y fríelas {time}, hasta que estén crujientes, pálidas y hechas por dentro. Escurre en una rejilla y sazona con {salt}."
   tips: "Mantén la masa fría y casi sin batir, o quedará pesada."
   serve: "Al momento, para mojar en una mezcla de {dashi}, {soy-sauce} y {mirin}."
 pt:
@@ -37,7 +37,7 @@ pt:
   aka: [tempurá de legumes, tempurá de camarão]
   batter: "Misture {o water+yolk} com {o flour}, mexendo pouco e deixando grumos."
   dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
-  fry: "Passe poucos pedaços de cada vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
+  fry: "Passe poucos pedaços de cada vez na massa e frite por {time}, até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
   tips: "Mantenha a massa gelada e mexa-a o mínimo possível, ou ela fica pesada."
   serve: "Na hora, para molhar em uma mistura de {dashi}, {soy-sauce} e {mirin}."
 fr:
@@ -45,7 +45,7 @@ fr:
   aka: [tempura de légumes, tempura de crevettes]
   batter: "Mélangez {le water+yolk} et {le flour} en quelques coups de baguettes, en laissant des grumeaux."
   dust: "Séchez bien {le sweet+eggplant+bell+shrimp} et poudrez le tout {de starch}."
-  fry: "Trempez quelques morceaux à la fois dans la pâte et faites-les frire jusqu'à ce qu'ils soient croustillants, pâles et cuits. Égouttez sur une grille et parsemez {de salt}."
+  fry: "Trempez quelques morceaux à la fois dans la pâte et faites-les frire {time}, jusqu'à ce qu'ils soient croustillants, pâles et cuits. Égouttez sur une grille et parsemez {de salt}."
   tips: "Gardez la pâte glacée et à peine mélangée, sinon elle s'alourdit."
   serve: "Aussitôt, avec une sauce à base {de dashi}, {de soy-sauce} et {de mirin}."
 de:
@@ -53,7 +53,7 @@ de:
   aka: [Gemüsetempura, Garnelen-Tempura]
   batter: "{Den water+yolk} mit Stäbchen nur ganz kurz unter {den flour} rühren, Klümpchen dürfen bleiben."
   dust: "{Den sweet+eggplant+bell+shrimp} gut trocken tupfen und mit {dem starch} bestäuben."
-  fry: "Jeweils wenige Stücke durch den Teig ziehen und hell, knusprig und gar frittieren. Auf einem Gitter abtropfen lassen und mit {salt} bestreuen."
+  fry: "Jeweils wenige Stücke durch den Teig ziehen und {time} frittieren, bis sie hell, knusprig und gar sind. Auf einem Gitter abtropfen lassen und mit {salt} bestreuen."
   tips: "Den Teig kalt halten und kaum rühren, sonst wird die Hülle schwer."
   serve: "Sofort mit einem Dip aus {dashi}, {soy-sauce} und {mirin} servieren."
 it:
@@ -61,6 +61,6 @@ it:
   aka: [tempura di verdure, tempura di gamberi]
   batter: "Mescolate {il water+yolk} con {il flour} in pochi colpi di bacchette, lasciando i grumi."
   dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate con {il starch}."
-  fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
+  fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli per {time}, finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
   tips: "Tenete la pastella fredda e mescolatela appena, o diventa pesante."
   serve: "Appena fritta, da intingere in una miscela di {dashi}, {soy-sauce} e {mirin}."

@@ -18,7 +18,7 @@ en:
   aka: [pork katsu, Japanese pork cutlet]
   coat: "Snip the fatty edge of {the pork}, pound lightly and season with {the salt}. Coat in {the flour}, then {the egg}, then {the panko}, pressing firmly."
   fry: "Fry for {time}, turning once, until golden and cooked through."
-  rest: "Rest on a rack for {time}, then cut into strips. Mix {the ketchup+worcester} for the sauce."
+  rest: "Rest on a rack for {time}, then cut into strips. Stir {the ketchup+worcester} together and serve alongside."
   tips: "Stand the cutlets on edge to drain and they stay crisp underneath."
   serve: "With {rice} and finely shredded {cabbage}."
 es:

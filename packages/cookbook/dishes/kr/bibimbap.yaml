@@ -24,7 +24,7 @@ en:
   aka: [Korean rice bowl]
   steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half of {the garlic+soy+sesame}."
-  fry: "In {the oil}, over a high heat, stir-fry {the carrot}, then {the mushroom+beef} with the remaining {garlic+soy}, until cooked through. Keep them separate.[ Fry {the egg} sunny side up.]"
+  fry: "Heat {the oil} in a frying pan over a high heat. Stir-fry {the carrot} until just tender and lift out. Stir-fry {the mushroom+beef} with the remaining {garlic+soy} until cooked through, keeping each topping separate.[ Fry {the egg} sunny side up.]"
   bowl: "Loosen {the paste} with {the sugar}, the remaining {sesame} and a splash of water. Arrange the toppings in separate heaps on {the rice} and add a spoonful of sauce."
   tips: "Mix everything thoroughly at the table before the first bite."
 es:

@@ -19,8 +19,8 @@ steps: { sauce: 15, shape: "10, during", simmer: 20 }
 en:
   title: "Kefta tagine"
   sauce: "Simmer {the tomato+garlic+oil} with half of {the cumin+paprika+salt} in a tagine or wide pan for {time}."
-  shape: "Knead {the meat+onion+herb} with the remaining seasoning and roll into {3 cm} balls."
-  simmer: "Add to the sauce, cover and simmer for {time}, turning once, until cooked through.[ Towards the end, break in {the egg} and let the whites set.]"
+  shape: "Knead {the meat+onion+herb} with the remaining spices and salt, and roll into {3 cm} balls."
+  simmer: "Add the meatballs to the sauce, cover and simmer for {time}, turning once, until cooked through.[ Towards the end, break in {the egg} and let the whites set.]"
   tips: "Squeeze the onion dry, so that the balls hold together."
   serve: "With {bread}."
 es:

@@ -7,7 +7,7 @@ items:
   pork: pork-shoulder 1.4 kg, core, chunks
   fat: lard or oil 250 g
   orange: 1, halved
-  onion: 1, minor
+  onion: 1, minor, halved
   garlic: 5 clove, minor
   bay: bay-leaf 2, optional
   water: 300 ml

@@ -19,9 +19,9 @@ steps: { simmer: 10, sauce: 8, roll: 10 }
 en:
   title: "Enchiladas rojas"
   aka: [red enchiladas]
-  simmer: "Simmer {the chilli+tomato} in {the water} for {time}. Blend everything with {the garlic+salt} and strain."
-  sauce: "Fry the sauce in a little of {the oil} for {time}, until darker. Warm {the filling} in small pieces."
-  roll: "Dip {the tortilla} briefly in the remaining hot {oil}, then in the sauce. Fill, roll and top with more sauce, then {the cheese+onion}."
+  simmer: "Simmer {the chilli+tomato} in {the water} in a small covered pan for {time}, until soft. Blend everything with {the garlic+salt} and strain."
+  sauce: "Fry the sauce in a little of {the oil} for {time}, until darker. For the filling, cut {the filling} into small pieces and warm through in another pan."
+  roll: "Dip {the tortilla} briefly in the remaining hot {oil}, then in the sauce. Add some filling to each, roll up and top with more sauce, then {the cheese+onion}."
   tips: "Frying the tortillas briefly stops them from tearing."
 es:
   title: "Enchiladas rojas"

@@ -19,7 +19,7 @@ en:
   title: Ensalada de nopales
   aka: [cactus salad]
   boil: "Boil {the nopal} in salted water for {time}, until tender and dull green. Rinse in cold water until no longer slippery, and drain well."
-  mix: "Toss with {the tomato+onion+chilli+cilantro}. Dress with {the lime+oil+salt}[ and scatter with {the cheese}]."
+  mix: "Toss with {the tomato+onion+chilli+cilantro}. Dress with {the oil} and the juice of {the lime}, season with {salt}[ and scatter with {the cheese}]."
 es:
   title: Ensalada de nopales
   boil: "Hierve {el nopal} {time} en agua con sal, hasta que las tiras estén tiernas y de un verde apagado. Enjuaga con agua fría para quitar la baba y escurre bien."

@@ -20,10 +20,10 @@ items:
 steps: { dough: 10 + 45, filling: "8 + 15, during", heat-oven: 180C, shape: 20, bake: 35 }
 en:
   title: Nigerian meat pies
-  dough: "Set aside a little of {the flour}. Rub {the butter} into the rest with half of {the salt}, bind with {the cold} and chill for {time2}."
+  dough: "Set aside a spoonful of {the flour} for the filling. Rub {the butter} into the rest with half of {the salt}, add {the cold} to bind it into a dough and chill for {time2}."
   filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the reserved {flour}, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
-  shape: "Roll the dough out to {4 mm} and cut out {15 cm} rounds. Fill, fold over, seal with a fork and prick the tops."
-  bake: "Brush with {the egg} and bake for {time}, until pale gold."
+  shape: "Roll the dough out to {4 mm} and cut out {15 cm} rounds. Spoon the cold filling onto one half of each, fold over, seal with a fork and prick the tops."
+  bake: "Set the pies on a lined baking tray, brush with {the egg} and bake for {time}, until pale gold."
   tips: "The filling should be moist but fully cold, or it melts the dough and the seams open."
 es:
   title: Empanadas nigerianas

@@ -20,7 +20,7 @@ steps: { sweat: 10, simmer: 60, spice: 15 }
 en:
   title: Nigerian pepper soup
   sweat: "Cook {the meat+onion+salt} in a covered pot over a medium-low heat for {time}, until the juices run."
-  simmer: "Add {the water+ginger+garlic}, skim and simmer for {time}, until nearly tender."
+  simmer: "Add {the water+ginger+garlic} and bring to the boil. Skim, then simmer for {time}, until nearly tender."
   spice: "Pound {the peppercorn+nutmeg+allspice}, add with {the hot} and simmer for {time}. The soup should stay thin.[ Stir in {the basil} off the heat.]"
   tips: "If you can, use ehuru and uda for the spices, and finish with scent leaf."
 es:

@@ -27,7 +27,7 @@ en:
   simmer: "Add {the stock+potato+rice+corn} and simmer for {time}, until tender."
   poach: "Add {the shrimp+pea}.[ Crack in {the egg}, well apart.] Simmer without stirring for {time}, until everything is just cooked through."
   finish: "Stir in {the milk+cheese}, heat without boiling and season with {salt}."
-  tips: "Simmer the heads and shells in the stock first for a deeper flavour."
+  tips: "If you have the heads and shells, simmer them in the stock first for a deeper flavour."
 es:
   title: Chupe de camarones
   base: "Haz un aderezo con {el onion+garlic+panca+oregano} en {el oil}, {time} a fuego bajo."

@@ -20,31 +20,31 @@ steps: { boil-until-tender: "20, of potato", hard-boil: "10, of egg, if egg, dur
 en:
   title: Papa a la huancaína
   blend: "Fry {the aji+garlic} in {the oil} over a medium heat for {time}. Blend with {the cheese+milk+cracker} to a smooth sauce that coats a spoon, and season with {salt}."
-  plate: "Cool {the potato} a little, slice thickly and arrange on plates[ over {the lettuce}]. Cover with the sauce.[ Garnish with {the egg+olive}.]"
+  plate: "Cool {the potato} a little, slice thickly and arrange on plates[ over {the lettuce}]. Cover with the sauce.[ Quarter {the egg}.][ Garnish with {the egg+olive}.]"
   tips: "For a milder sauce, scrape out every white vein along with the seeds."
 es:
   title: Papa a la huancaína
   blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa con {el cheese+milk+cracker} hasta tener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
-  plate: "Deja entibiar {el potato}, {potato=córtalo} en rodajas gruesas y repártelas en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Decora con {el egg+olive}.]"
+  plate: "Deja entibiar {el potato}, {potato=córtalo} en rodajas gruesas y repártelas en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Corta {el egg} en cuartos.][ Decora con {el egg+olive}.]"
   tips: "Para que pique menos, quita bien las venas junto con las semillas."
 pt:
   title: Papa a la huancaína
   aka: [batata à huancaína]
   blend: "Refogue {o aji+garlic} {no oil} em fogo médio por {time}. Triture com {o cheese+milk+cracker} até obter um molho liso e espesso e acerte {o salt}."
-  plate: "Deixe {o potato} amornar, corte em rodelas grossas e disponha nos pratos[ sobre {o lettuce}]. Cubra com o molho.[ Decore com {o egg+olive}.]"
+  plate: "Deixe {o potato} amornar, corte em rodelas grossas e disponha nos pratos[ sobre {o lettuce}]. Cubra com o molho.[ Corte {o egg} em quartos.][ Decore com {o egg+olive}.]"
   tips: "Para o molho ficar menos picante, retire bem as nervuras e as sementes."
 fr:
   title: Papa a la huancaína
   blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez avec {le cheese+milk+cracker} en une sauce lisse et nappante, et rectifiez en {salt}."
-  plate: "Laissez tiédir {le potato}, coupez en rondelles épaisses et dressez[ sur {le lettuce}]. Nappez de sauce.[ Décorez avec {le egg+olive}.]"
+  plate: "Laissez tiédir {le potato}, coupez en rondelles épaisses et dressez[ sur {le lettuce}]. Nappez de sauce.[ Coupez {le egg} en quartiers.][ Décorez avec {le egg+olive}.]"
   tips: "Pour une sauce plus douce, ôtez bien les membranes blanches."
 de:
   title: Papa a la huancaína
   blend: "{Den aji+garlic} {im oil} bei mittlerer Hitze {time} anbraten. Mit {dem cheese+milk+cracker} zu einer dicklichen Sauce pürieren und mit {salt} abschmecken."
-  plate: "{Den potato} etwas abkühlen lassen, in dicke Scheiben schneiden und[ auf {dem lettuce}] anrichten. Mit der Sauce überziehen.[ Mit {dem egg+olive} garnieren.]"
+  plate: "{Den potato} etwas abkühlen lassen, in dicke Scheiben schneiden und[ auf {dem lettuce}] anrichten. Mit der Sauce überziehen.[ {Den egg} vierteln.][ Mit {dem egg+olive} garnieren.]"
   tips: "Ohne die weißen Trennwände der Schoten wird die Sauce milder."
 it:
   title: Papa a la huancaína
   blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate con {il cheese+milk+cracker} fino a ottenere una salsa liscia che veli il cucchiaio e regolate di {salt}."
-  plate: "Fate intiepidire {il potato}, {potato=tagliatelo} a fette spesse e disponetele nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Decorate con {il egg+olive}.]"
+  plate: "Fate intiepidire {il potato}, {potato=tagliatelo} a fette spesse e disponetele nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Tagliate {il egg} a spicchi.][ Decorate con {il egg+olive}.]"
   tips: "Per una salsa più delicata eliminate bene i filamenti bianchi."

@@ -17,14 +17,14 @@ items:
   rosemary: or huacatay 1 sprig, optional, chopped-fine
   oil: 2 tbsp
   salt: 1.5 tsp
-steps: { marinate: 12h, heat-oven: 200C, roast: 70-80, rest: 10 }
+steps: { marinate: 12h, heat-oven: 200C, roast: "70-80, by-size", rest: 10 }
 en:
   title: Pollo a la brasa
   aka: [Peruvian roast chicken]
   marinate: "Blend {the panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Rub over {the chicken}, inside and under the breast skin, and refrigerate for {time}."
   roast: "Roast on a rack over a tray of water for {time}, turning and basting halfway through, until mahogany brown and the juices run clear at the thigh."
   rest: "Rest for {time} and cut into quarters."
-  tips: "If the skin darkens too fast, cover it loosely with foil. For a crowd, roast two small birds rather than one large one."
+  tips: "If the skin darkens too fast, cover it loosely with foil."
   serve: "With {fries} and a salad."
 es:
   title: Pollo a la brasa
@@ -32,7 +32,7 @@ es:
   marinate: "Licúa {el panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Unta {el chicken} por fuera, por dentro y bajo la piel, y refrigera {time}."
   roast: "Hornea {time} en una rejilla sobre una bandeja con agua; a media cocción, da la vuelta al ave y báñala con su jugo. Está lista cuando la piel está oscura y el jugo del muslo sale transparente."
   rest: "Déjala reposar {time} y córtala en cuartos."
-  tips: "Si la piel se oscurece muy rápido, cúbrela con papel de aluminio. Para más comensales, hornea dos aves pequeñas en vez de una grande."
+  tips: "Si la piel se oscurece muy rápido, cúbrela con papel de aluminio."
   serve: "Con {potato.pl} fritas y ensalada."
 pt:
   title: Pollo a la brasa
@@ -40,7 +40,7 @@ pt:
   marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
   roast: "Asse em uma grade sobre uma assadeira com água por {time}, virando e regando na metade do tempo, até dourar bem e o líquido da coxa sair transparente."
   rest: "Deixe descansar por {time} e corte em quartos."
-  tips: "Se a pele escurecer depressa demais, cubra com papel-alumínio. Para mais gente, asse duas aves pequenas em vez de uma grande."
+  tips: "Se a pele escurecer depressa demais, cubra com papel-alumínio."
   serve: "Com {potato.pl} fritas e salada."
 fr:
   title: Pollo a la brasa
@@ -48,7 +48,7 @@ fr:
   marinate: "Mixez {le panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Enduisez-en {le chicken}, dedans et sous la peau, et réfrigérez {time}."
   roast: "Faites rôtir {time} sur une grille, au-dessus d'un plat d'eau, en retournant et en arrosant à mi-cuisson. Le jus de la cuisse doit être clair."
   rest: "Laissez reposer {time} et coupez en quartiers."
-  tips: "Si la peau fonce trop vite, couvrez-la d'aluminium. Pour une grande tablée, rôtissez deux petites volailles plutôt que d'en prendre une grosse."
+  tips: "Si la peau fonce trop vite, couvrez-la d'aluminium."
   serve: "Avec {du potato.pl} frites et une salade."
 de:
   title: Pollo a la brasa
@@ -56,7 +56,7 @@ de:
   marinate: "{Den panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt} pürieren. {Den chicken} außen, innen und unter der Haut damit einreiben und {time} kalt stellen."
   roast: "Das Fleisch auf dem Rost über einem Blech mit Wasser {time} braten, nach der Hälfte der Zeit wenden und begießen. An der Keule muss klarer Saft austreten."
   rest: "{time} ruhen lassen und vierteln."
-  tips: "Bräunt die Haut zu schnell, locker mit Alufolie abdecken. Für viele Gäste lieber zwei kleine Vögel braten als einen großen."
+  tips: "Bräunt die Haut zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {fries} und Salat."
 it:
   title: Pollo a la brasa
@@ -64,5 +64,5 @@ it:
   marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate {il chicken} con il composto fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
   roast: "Arrostite {time} su una griglia sopra una teglia con acqua, girando e bagnando a metà cottura, finché dalla coscia esce un succo limpido."
   rest: "Fate riposare {time} e tagliate in quarti."
-  tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio. Per molti commensali arrostitene due piccoli anziché uno grande."
+  tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio."
   serve: "Con {potato.pl} fritte e insalata."

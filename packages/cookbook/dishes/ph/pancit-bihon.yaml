@@ -20,10 +20,10 @@ en:
   title: "Pancit bihon"
   aka: [Filipino noodles]
   fry: "Soak {the noodles} in warm water until just pliable and drain. Soften {the onion+garlic} in {the oil} in a wok.[ Add {the meat} and fry until cooked through.]"
-  veg: "Add {the carrot+bean+cabbage}, stir-fry over a high heat for {time} and tip everything out."
+  veg: "Add {the carrot+bean+cabbage} and stir-fry over a high heat for {time}, then tip everything onto a plate."
   simmer: "Boil {the stock+soy} in the wok. Add {the noodles} and toss for {time}, until tender and the liquid is absorbed."
-  toss: "Fold the vegetables back in and season well with {pepper}."
-  tips: "Use the thinnest noodles, and leave them long for a birthday."
+  toss: "Return the stir-fried mixture to the wok, toss it through {the noodles} and season well with {pepper}."
+  tips: "Use the thinnest {noodles} you can find. At Filipino birthdays they are left uncut, as a wish for a long life."
   serve: "With {lime.sg} to squeeze over."
 es:
   title: "Pancit bihon"
@@ -32,7 +32,7 @@ es:
   veg: "Agrega {el carrot+bean+cabbage}, saltea {time} a fuego fuerte y retira todo."
   simmer: "Hierve {el stock+soy} en el wok. Añade {el noodles} y remueve {time}, hasta que se absorba el líquido."
   toss: "Incorpora el salteado y sazona con {pepper}."
-  tips: "Usa los fideos más finos y, si es un cumpleaños, no los cortes."
+  tips: "Usa los fideos más finos que encuentres. En los cumpleaños filipinos se dejan sin cortar, para desear una vida larga."
   serve: "Con {lime.sg} para exprimir."
 pt:
   title: "Pancit bihon"
@@ -41,7 +41,7 @@ pt:
   veg: "Acrescente {o carrot+bean+cabbage}, salteie por {time} em fogo alto e retire tudo."
   simmer: "Ferva {o stock+soy} na mesma panela. Junte {o noodles} e mexa por {time}, até absorver o líquido."
   toss: "Devolva o refogado à panela e tempere com {pepper}."
-  tips: "Use a massa mais fina que houver e, em aniversários, não corte os fios."
+  tips: "Use a massa mais fina que houver. Nos aniversários filipinos, os fios ficam inteiros, para desejar uma vida longa."
   serve: "Com {lime.sg} para espremer."
 fr:
   title: "Pancit bihon"
@@ -50,7 +50,7 @@ fr:
   veg: "Ajoutez {le carrot+bean+cabbage}, faites sauter {time} à feu vif et réservez le tout."
   simmer: "Faites bouillir {le stock+soy} dans le wok. Ajoutez {le noodles} et remuez {time}, jusqu'à absorption."
   toss: "Remettez la garniture et relevez {de pepper}."
-  tips: "Prenez les nouilles les plus fines et, pour un anniversaire, ne les coupez pas."
+  tips: "Prenez les nouilles les plus fines. Aux Philippines, on les laisse entières pour les anniversaires, en signe de longue vie."
   serve: "Avec {du lime.sg} à presser."
 de:
   title: "Pancit Bihon"
@@ -59,7 +59,7 @@ de:
   veg: "{Den carrot+bean+cabbage} bei starker Hitze {time} mitbraten und alles herausnehmen."
   simmer: "{Den stock+soy} im Wok aufkochen. {Den noodles} darin {time} wenden, bis die Flüssigkeit aufgesogen ist."
   toss: "Das Gebratene untermischen und kräftig mit {pepper} würzen."
-  tips: "Möglichst dünne Nudeln nehmen und sie für ein Geburtstagsessen nicht kürzen."
+  tips: "Möglichst dünne Nudeln nehmen. Auf den Philippinen bleiben sie zum Geburtstag ganz, denn sie stehen für ein langes Leben."
   serve: "Mit {lime.sg} zum Beträufeln."
 it:
   title: "Pancit bihon"
@@ -68,5 +68,5 @@ it:
   veg: "Aggiungete {il carrot+bean+cabbage}, saltate {time} a fuoco vivo e togliete tutto."
   simmer: "Fate bollire {il stock+soy} nel wok. Unite {il noodles} e mescolate {time}, finché il liquido è assorbito."
   toss: "Rimettete il condimento e insaporite con {pepper}."
-  tips: "Usate il formato più sottile e, se è per un compleanno, non spezzate i fili."
+  tips: "Usate il formato più sottile. Nelle Filippine, ai compleanni i fili si lasciano interi come augurio di lunga vita."
   serve: "Con {lime.sg} da spremere."

@@ -17,7 +17,7 @@ en:
   aka: [Portuguese chicken soup, Brazilian chicken and rice soup]
   simmer: "Bring {the chicken+onion} slowly to the boil in {the water} with {the salt}. Skim and simmer half covered for {time}, until the meat comes away from the bone."
   shred: "Strain the broth back into the pot. Shred the meat, discarding skin and bones."
-  cook: "Add {the rice+carrot} and simmer for up to {time}, until tender."
+  cook: "Add {the rice+carrot} and simmer for about {time}, until tender."
   finish: "Return the meat to the pot and heat through.[ Put {the mint} in the bowls and ladle the soup over.]"
   tips: "It thickens overnight, so loosen leftovers with water."
 es:

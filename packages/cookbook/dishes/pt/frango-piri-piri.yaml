@@ -14,11 +14,11 @@ items:
   bay: bay-leaf 2, optional
   oil: olive-oil 6 tbsp
   salt: 2 tsp
-steps: { paste: 5, marinate: 4h, grill: 40-45, brush: 5 }
+steps: { paste: 5, marinate: 4h, grill: "40-45, by-size", brush: 5 }
 en:
   title: Piri-piri chicken
   aka: [peri-peri chicken, Portuguese chicken]
-  paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon}. Put a third aside in the fridge for glazing."
+  paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon} to make a paste. Put a third of it aside in the fridge for glazing."
   marinate: "Cut {the chicken} along the backbone, press flat and slash the legs. Rub with the larger share of the paste[, add {the bay}] and chill for {time}."
   grill: "Barbecue over medium coals for {time}, bone side down first and turning often, until the skin is charred in spots and the juices run clear at the thigh."
   brush: "Simmer the reserved paste for a minute and brush it on with a clean brush. Rest for {time} and chop into pieces."

@@ -19,7 +19,7 @@ en:
   aka: [Russian salad]
   boil: "Boil {the potato+carrot} whole for {time}, adding {the pea} for the last {time2}.[ Hard-boil {the egg} alongside.]"
   dice: "Drain and cool completely, then peel and cut {the potato+carrot+egg} into small, even dice."
-  mix: "Fold everything with {the gherkin+ham+mayo} and season with {salt+pepper}."
+  mix: "Fold everything together with {the gherkin+ham+mayo} and season with {salt+pepper}."
   tips: "Everything must be cold before it is dressed, or the salad turns oily."
 es:
   title: Ensalada Olivier

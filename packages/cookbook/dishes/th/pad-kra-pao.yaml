@@ -19,7 +19,7 @@ steps: { pound: 4, fry: 5, finish: 1 }
 en:
   title: "Pad kra pao"
   aka: [Thai basil pork, Thai basil chicken]
-  pound: "Pound {the garlic+chilli} to a rough paste. Heat {the oil} in a wok over a high heat.[ Fry {the egg} until crisp at the edges and lift out.]"
+  pound: "Pound {the garlic+chilli} to a rough paste. Heat {the oil} in a wok over a high heat.[ Fry {the egg} until crisp at the edges and lift out, then carefully pour off about half of the oil.]"
   fry: "Fry the paste for a few seconds, add {the meat} and stir-fry for {time}, breaking it up, until cooked through."
   finish: "Add {the oyster+soy+fish+sugar}, plus a splash of water. Turn off the heat and fold in {the basil}.[ Top with {the egg}.]"
   tips: "Use peppery holy basil if you can find it."
@@ -27,7 +27,7 @@ en:
 es:
   title: "Pad kra pao"
   aka: [salteado tailandés con albahaca]
-  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} hasta que se formen puntillas y retira.]"
+  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} hasta que se formen puntillas y retira. Quita con cuidado la mitad del aceite del wok.]"
   fry: "Sofríe el majado unos segundos, añade {el meat} y saltea {time}, desmenuzando, hasta que se haga del todo."
   finish: "Agrega {el oyster+soy+fish+sugar}, más un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Corona con {el egg}.]"
   tips: "Si la encuentras, usa la variedad sagrada (kaphrao), más picante."
@@ -35,17 +35,17 @@ es:
 pt:
   title: "Pad kra pao"
   aka: [salteado tailandês com manjericão]
-  pound: "Soque {o garlic+chilli} em um pilão. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até dourar nas bordas e retire.]"
+  pound: "Soque {o garlic+chilli} em um pilão. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até dourar nas bordas e retire. Escorra com cuidado cerca de metade da gordura.]"
   fry: "Frite a pasta por alguns segundos, junte {o meat} e salteie por {time}, desfazendo os grumos, até cozinhar por completo."
   finish: "Acrescente {o oyster+soy+fish+sugar} com um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
   tips: "Se encontrar, use a variedade sagrada (kaphrao), mais picante."
   serve: "Sobre {jasmine-rice}."
 pt-PT:
-  pound: "Pise {o garlic+chilli} num almofariz. Aqueça {o oil} num wok em lume forte.[ Frite {o egg} até dourar nas bordas e retire.]"
+  pound: "Pise {o garlic+chilli} num almofariz. Aqueça {o oil} num wok em lume forte.[ Frite {o egg} até dourar nas bordas e retire. Escorra com cuidado cerca de metade da gordura.]"
 fr:
   title: "Pad kra pao"
   aka: [porc au basilic thaï, poulet au basilic thaï]
-  pound: "Pilez grossièrement {le garlic+chilli}. Chauffez {le oil} au wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords croustillent, puis réservez.]"
+  pound: "Pilez grossièrement {le garlic+chilli}. Chauffez {le oil} au wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords croustillent, puis réservez. Retirez prudemment la moitié de la matière grasse.]"
   fry: "Saisissez le mélange pilé quelques secondes, ajoutez {le meat} et faites sauter {time} en émiettant, jusqu'à cuisson complète."
   finish: "Ajoutez {le oyster+soy+fish+sugar}, ainsi qu'un filet d'eau. Hors du feu, incorporez {le basil}.[ Posez {le egg} dessus.]"
   tips: "Si vous en trouvez, prenez du basilic sacré, plus poivré."
@@ -53,7 +53,7 @@ fr:
 de:
   title: "Pad Kra Pao"
   aka: [Thai-Basilikum-Pfanne]
-  pound: "{Den garlic+chilli} im Mörser grob zerstoßen. {Den oil} im Wok stark erhitzen.[ {Den egg} darin mit knusprigem Rand braten und herausnehmen.]"
+  pound: "{Den garlic+chilli} im Mörser grob zerstoßen. {Den oil} im Wok stark erhitzen.[ {Den egg} darin mit knusprigem Rand braten und herausnehmen. Etwa die Hälfte des Bratfetts vorsichtig abgießen.]"
   fry: "Die Paste kurz anbraten, {den meat} zugeben und {time} krümelig durchgaren."
   finish: "{Den oyster+soy+fish+sugar} sowie einen Schuss Wasser zufügen. Den Herd ausschalten und {den basil} unterheben.[ {Den egg} daraufsetzen.]"
   tips: "Am besten ist das pfeffrige Heilige Basilikum aus dem Asialaden."
@@ -61,7 +61,7 @@ de:
 it:
   title: "Pad kra pao"
   aka: [maiale al basilico thai, pollo al basilico thai]
-  pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e {egg=toglietelo} dal wok.]"
+  pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e {egg=toglietelo} dal wok. Eliminate con cautela circa metà del grasso di frittura.]"
   fry: "Soffriggete il trito pochi secondi, unite {il meat} e saltate {time}, sgranando, fino a cottura completa."
   finish: "Aggiungete {il oyster+soy+fish+sugar} con un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
   tips: "Se lo trovate, usate il basilico sacro, più pepato."

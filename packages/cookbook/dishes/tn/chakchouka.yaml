@@ -14,11 +14,11 @@ items:
   harissa: or paprika 2 tsp, minor
   oil: olive-oil 3 tbsp
   salt: 0.5 tsp
-steps: { soften: 8, simmer: 10, poach: 5-6 }
+steps: { soften: 8, simmer: 15-20, poach: 5-6 }
 en:
   title: Shakshuka
   aka: [eggs in spicy tomato sauce]
-  soften: "Soften {the onion+bell} in {the oil} in a frying pan over a medium heat for {time}, then stir in {the garlic+cumin+harissa}."
+  soften: "Soften {the onion+bell} in {the oil} in a wide frying pan over a medium heat for {time}, then stir in {the garlic+cumin+harissa}."
   simmer: "Add {the tomato+salt} and simmer for {time}, until a spoon leaves a trail."
   poach: "Make hollows and crack in {the egg}. Cover and cook gently for {time}, until the whites are set."
   serve: "Straight from the pan, with {bread}."

@@ -21,11 +21,11 @@ items:
 steps: { dough: 5, rise: 90, channa: "5 + 25, during", heat-frying-oil: "5, 190C, of oil", fry: 12, build: 3 }
 en:
   title: Trinidad doubles
-  dough: "Work {the flour+yeast+turmeric+warm} with half of {the salt} into a soft, sticky dough."
-  channa: "Fry {the onion+garlic+curry} in a little of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some of the chickpeas, until soft and thick."
+  dough: "For the dough, mix {the flour+yeast+turmeric+warm} with half of {the salt} and work until soft and sticky."
+  channa: "For the filling, fry {the onion+garlic+curry} in a little of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some of the chickpeas, until soft and thick."
   fry: "With greased hands, pat out two very thin {12 cm} rounds per person. Fry one at a time for a few seconds a side, until puffed, and stack under a cloth."
   build: "Overlap the breads in pairs and top with the stew[ and {the sauce}]."
-  tips: "The bara should be pale and floppy, not crisp: take them out before they brown."
+  tips: "The flatbreads, called bara, should be pale and floppy rather than crisp, so take them out before they brown."
   serve: "With grated {cucumber.sg} and tamarind chutney."
 es:
   title: Doubles de Trinidad

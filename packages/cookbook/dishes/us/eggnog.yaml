@@ -14,8 +14,8 @@ items:
 steps: { temper: 6, cook: "6, 71C", chill: 3h }
 en:
   title: "Eggnog"
-  temper: "Whisk {the yolk+sugar} until pale. Heat {the milk+nutmeg} until steaming and whisk in slowly."
-  cook: "Return to the pan and stir over a low heat until it reaches {temp} and lightly coats a spoon. Strain and stir in {the cream+rum+vanilla}."
+  temper: "Whisk {the yolk+sugar} in a bowl until pale. Heat {the milk+nutmeg} in a saucepan until steaming, then pour slowly into the bowl, whisking all the time."
+  cook: "Return the mixture to the pan and stir over a low heat until it reaches {temp} and lightly coats a spoon. Strain and stir in {the cream+rum+vanilla}."
   tips: "Never let it boil, or it will curdle."
 es:
   title: "Ponche de huevo"

@@ -10,7 +10,7 @@ items:
   butter: 100 g, core, melted
   salt: to-taste
   muffin: english-muffin or bread-roll 2, core, halved
-  ham: or smoked-salmon 4 slice, optional
+  ham: 4 slice, optional
   egg: 4, core
   vinegar: 1 tbsp, minor
 steps: { sauce: 3 + 4, toast: 3, poach: 3-4 + 5, build: 2 }

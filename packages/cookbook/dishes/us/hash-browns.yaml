@@ -12,34 +12,34 @@ items:
 steps: { wring: 5, fry: 7 + 6 }
 en:
   title: Diner hash browns
-  wring: "Rinse {the potato} until the water runs clear, wring hard in a tea towel and toss with {the onion+salt+pepper}."
+  wring: "Rinse {the potato} until the water runs clear. Put {the potato+onion} in a tea towel and wring out as much liquid as you can, then toss with {the salt+pepper}."
   fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Press in a layer {1 cm} thick and leave untouched for {time}, then flip in sections and fry for {time2}, until crisp."
   tips: "The drier the shreds, the crisper the crust."
 es:
   title: Hash browns
   aka: [papas hash brown, patatas hash brown]
-  wring: "Lava {el potato} hasta que el agua salga limpia, exprime con fuerza en un paño y mezcla con {el onion+salt+pepper}."
+  wring: "Lava {el potato} hasta que el agua salga limpia. Pon {el potato+onion} en un paño, exprime con fuerza y mezcla con {el salt+pepper}."
   fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende una capa de {1 cm} y dórala {time} sin tocarla. Dale la vuelta por partes y dórala {time2} más."
   tips: "Cuanto más seca esté la ralladura, más crujiente queda."
 pt:
   title: Hash browns
   aka: [batata hash brown]
-  wring: "Lave {o potato} até a água sair limpa, torça com força em um pano e misture com {o onion+salt+pepper}."
+  wring: "Lave {o potato} até a água sair limpa. Coloque {o potato+onion} em um pano, torça com força e misture com {o salt+pepper}."
   fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe por {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
   tips: "Quanto mais secos estiverem os fios, mais crocantes ficam."
 fr:
   title: Hash browns
   aka: [pommes de terre rissolées à l'américaine]
-  wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire, essorez fortement dans un torchon et mélangez avec {le onion+salt+pepper}."
+  wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire. Essorez fortement {le potato+onion} dans un torchon, puis mélangez avec {le salt+pepper}."
   fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez une couche de {1 cm} et laissez dorer {time} sans y toucher. Retournez par portions et poursuivez {time2}."
   tips: "Plus vous essorez les pommes de terre, plus la croûte croustille."
 de:
   title: Hash Browns
-  wring: "{Den potato} spülen, bis das Wasser klar bleibt, in einem Tuch kräftig auswringen und mit {dem onion+salt+pepper} mischen."
+  wring: "{Den potato} spülen, bis das Wasser klar bleibt. {Den potato+onion} in einem Tuch kräftig auswringen und mit {dem salt+pepper} mischen."
   fry: "{Den oil} in einer großen Pfanne gut erhitzen. Die Masse {1 cm} dick hineindrücken und {time} ungestört braten. Stückweise wenden und {time2} knusprig braten."
   tips: "Je trockener die Raspel, desto knuspriger die Kruste."
 it:
   title: Hash browns
-  wring: "Sciacquate {il potato} finché l'acqua è limpida, {potato=strizzatelo} con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
+  wring: "Sciacquate {il potato} finché l'acqua è limpida. Strizzate con forza {il potato+onion} in un canovaccio e mescolate con {il salt+pepper}."
   fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate un pezzo alla volta e cuocete per altri {time2}."
   tips: "Più strizzate, più la crosta sarà croccante."

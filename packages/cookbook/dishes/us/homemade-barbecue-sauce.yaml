@@ -1,6 +1,7 @@
 home: [US, CA, AU, BR]
 family: sauce
 serves: 8
+least: 6
 prep: 3
 aka: [BBQ sauce, barbecue sauce]
 items:

@@ -1,10 +1,11 @@
 home: [US, CA]
 family: sandwich
 serves: 4
+least: 2
 prep: 8
 aka: [lobster roll]
 items:
-  lobster: 700 g, core
+  lobster: 1.8 kg, core
   mayonnaise: 4 tbsp
   celery: 1 stalk, optional, chopped-fine
   lemon: lemon-juice 1 tbsp, minor
@@ -12,12 +13,12 @@ items:
   butter: 30 g
   chives: 1 tbsp, optional, chopped
   salt: to-taste
-steps: { poach: 8 + 5, dress: 5, toast: 4 }
+steps: { poach: 10-12 + 5, dress: 5, toast: 4 }
 en:
   title: "Maine lobster roll"
-  poach: "Simmer {the lobster} in salted water for {time}, or until opaque to the centre; a large one takes longer. Cool in iced water for {time2}."
-  dress: "Shell, cut into large chunks and fold with {the mayonnaise+celery+lemon}. Season with {salt}."
-  toast: "Toast {the bun} in {the butter} until golden and fill.[ Scatter with {the chives}.]"
+  poach: "Simmer {the lobster} in a large pot of salted water for {time}, until the meat is opaque to the centre; large ones take longer. Cool in iced water for {time2}."
+  dress: "Crack the shells, pull out the meat and cut it into large chunks. Fold it together with {the mayonnaise+celery+lemon} and season with {salt}."
+  toast: "Toast {the bun} in {the butter} in a frying pan until golden, then pile in the filling.[ Scatter with {the chives}.]"
   tips: "Dry the pieces well so that the dressing clings."
 es:
   title: "Lobster roll"

@@ -17,8 +17,8 @@ steps: { heat-oven: 180C, fruit: 5, batter: 6, bake: 40-45 + 15 }
 en:
   title: Peach cobbler
   fruit: "Warm {the peach+cinnamon} with a third of {the sugar} for {time}, until the juices run."
-  batter: "Melt {the butter} in a {pan 20x30} dish in the oven. Whisk {the flour+baking-powder+salt+milk} with the remaining {sugar}, pour in and spoon the fruit on top, without stirring."
-  bake: "Bake for {time}, until the batter has risen round the fruit and is golden. Rest for {time2}."
+  batter: "Melt {the butter} in a {pan 20x30} dish in the oven. Whisk {the flour+baking-powder+salt+milk} with the remaining {sugar} and pour this batter into the dish. Spoon the fruit on top, without stirring."
+  bake: "Bake for {time}, until the batter has risen around the fruit and is golden. Rest for {time2}."
   tips: "With fruit from a can, drain it and sweeten only the batter."
 es:
   title: "Cobbler de {peach.sg}"

@@ -16,7 +16,7 @@ items:
   juice: apple-juice or water 250 ml, minor
   vinegar: cider-vinegar or vinegar 3 tbsp, minor
   sauce: barbecue-sauce 250 g
-steps: { heat-oven: 150C, rub: 5, braise: 4h + 45, pull: 20 + 10 }
+steps: { heat-oven: 150C, rub: 5, braise: "4h + 45, by-size", pull: 20 + 10 }
 en:
   title: Pulled pork
   rub: "Rub {the pork} with {the sugar+paprika+cumin+salt+pepper}. Set on {the onion} in a heavy ovenproof pot and pour {the juice+vinegar} around."

@@ -18,10 +18,10 @@ steps: { heat-oven: 200C, roast: 35, blind: "15 + 5, during", blend: 10, bake: "
 en:
   title: Pumpkin pie
   roast: "Roast {the pumpkin.sg} under foil for {time}, until very soft."
-  blind: "Line a {pan 23} pie dish with {the pastry}. Bake for {time} with paper and weights, then for {time2} without."
+  blind: "Line a {pan 23} pie dish with {the pastry}. Cover with baking paper, fill with weights and bake for {time}, then remove the paper and weights and bake for {time2} more."
   blend: "Let {the pumpkin.sg} cool a little, blend until smooth with {the egg+sugar+milk+cinnamon+ginger+nutmeg+salt} and pour into the case."
   bake: "Bake at {temp} for {time}, until the edge is set and the centre just wobbles. Cool for {time2}, then keep in the fridge."
-  tips: "Cracks mean overbaking: it goes on setting as it cools."
+  tips: "Take the pie out while it still wobbles: it goes on setting as it cools, and cracks if overbaked."
 es:
   title: "Pumpkin pie (pastel de {pumpkin.sg})"
   aka: [tarta de calabaza, pay de calabaza, pie de zapallo]

@@ -19,7 +19,7 @@ steps: { simmer: 22, sear: "4 + 4, during", plate: 2 }
 en:
   title: "{shrimp.pl} and grits"
   simmer: "Boil {the water} with {the salt}, whisk in {the grits} and cook over a low heat for {time}, stirring often, until soft. Beat in {the cheddar} and half of {the butter}."
-  sear: "Melt the remaining {butter} over a medium-high heat[ and crisp {the bacon} in it]. Add {the shrimp+garlic+spice} and fry for {time}, until pink and opaque."
+  sear: "Meanwhile, melt the remaining {butter} in a frying pan over a medium-high heat[ and crisp {the bacon} in it]. Add {the shrimp+garlic+spice} and fry for {time}, until pink and opaque."
   plate: "Deglaze the pan with a splash of water[ and {the lemon}] and spoon everything over {the grits}.[ Scatter with {the spring-onion}.]"
   tips: "Use stone-ground grits if you can find them, and cook them for as long as the packet says."
 es:

@@ -23,14 +23,14 @@ en:
   shape: "Moisten {the breadcrumbs} with {the milk}. Mix in {the meat+egg+parmesan}, then half of {the salt}, and roll into {4 cm} balls."
   brown: "Brown them in {the oil} in a wide pan over a medium-high heat for {time}, adding {the garlic} at the end."
   simmer: "Add {the tomato+oregano}, then the remaining {salt}. Half cover and simmer for {time}, until cooked through."
-  toss: "Toss {the spaghetti} with most of the sauce and spoon the rest on top."
+  toss: "Toss {the spaghetti} with most of the sauce, then spoon the meatballs and the remaining sauce on top."
   tips: "Roll with wet hands and a light touch to keep them tender."
 es:
   title: "{spaghetti} con albóndigas"
   shape: "Humedece {el breadcrumbs} con {el milk}. Mezcla con {el meat+egg+parmesan}, más la mitad {del salt}, y forma bolas de {4 cm}."
   brown: "Dóralas en {el oil} {time} a fuego medio-alto, en una sartén amplia, y añade {el garlic} al final."
   simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave y a medio tapar, hasta que estén bien cocidas."
-  toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve el resto por encima."
+  toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve por encima las albóndigas con el resto."
   tips: "Fórmalas con las manos mojadas y sin apretar."
 pt:
   title: "{spaghetti} com almôndegas"
@@ -38,14 +38,14 @@ pt:
   shape: "Molhe {o breadcrumbs} com {o milk}. Misture {o meat+egg+parmesan} e depois metade {do salt}, e enrole bolas de {4 cm}."
   brown: "Doure-as {no oil} por {time}, em uma panela larga em fogo médio, juntando {o garlic} no final."
   simmer: "Acrescente {o tomato+oregano} e depois o restante {do salt}. Deixe em fogo baixo por {time}, até as almôndegas estarem bem cozidas."
-  toss: "Envolva {o spaghetti} na maior parte do molho e sirva o restante por cima."
+  toss: "Envolva {o spaghetti} na maior parte do molho e sirva por cima as almôndegas com o restante."
   tips: "Molde as almôndegas com as mãos molhadas e sem apertar."
 fr:
   title: Spaghettis aux boulettes
   shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}, et roulez des boules de {4 cm}."
   brown: "Faites-les dorer {time} dans {le oil} à feu assez vif, en ajoutant {le garlic} à la fin."
   simmer: "Ajoutez {le tomato+oregano}, puis le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce que les boulettes soient cuites à cœur."
-  toss: "Mélangez {le spaghetti} à l'essentiel de la sauce et versez le reste dessus."
+  toss: "Mélangez {le spaghetti} à l'essentiel de la sauce, puis disposez dessus les boulettes et le reste de sauce."
   tips: "Roulez les boulettes avec les mains mouillées, sans tasser."
 de:
   title: "Spaghetti mit {meatball.pl}"
@@ -61,5 +61,5 @@ it:
   shape: "Bagnate {il breadcrumbs} con {il milk}. Unite {il meat+egg+parmesan}, poi metà {del salt}, e formate palline di {4 cm}."
   brown: "Rosolatele {nel oil} per {time} a fuoco medio-alto, aggiungendo {il garlic} alla fine."
   simmer: "Unite {il tomato+oregano}, poi il resto {del salt}. Fate sobbollire per {time}, con il coperchio socchiuso, finché le polpette sono ben cotte."
-  toss: "Condite {il spaghetti} con gran parte del sugo e versate sopra il resto."
+  toss: "Condite {il spaghetti} con gran parte del sugo e disponete sopra le polpette con il sugo rimasto."
   tips: "Formatele con le mani bagnate, senza premere."

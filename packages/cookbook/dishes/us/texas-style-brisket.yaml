@@ -11,12 +11,12 @@ items:
   pepper: 2 tbsp
   paprika: smoked-paprika 2 tbsp
   garlic: garlic-powder 2 tsp, optional
-steps: { heat-oven: 135C, rub: "5, during", roast: 4h, wrap: "3h, 95C", rest: 60 }
+steps: { heat-oven: 135C, rub: "5, during", roast: "4h, by-size", wrap: "3h, 95C, by-size", rest: 60 }
 en:
   title: "Texas-style oven brisket"
   aka: [beef brisket, BBQ brisket]
   rub: "Trim the fat on {the beef} to {6 mm} and rub all over with {the salt+pepper+paprika+garlic}."
-  roast: "Roast on a rack over a tin, fat side up, for {time}, until the crust is dark."
+  roast: "Set the meat fat side up on a rack in a roasting tin and roast for {time}, until the crust is dark."
   wrap: "Wrap tightly in foil and cook for about {time}, until the centre reaches {temp} and a skewer meets no resistance."
   rest: "Rest, wrapped, for {time}. Slice across the grain and moisten with the juices."
   tips: "Note which way the grain runs before the crust hides it."

@@ -20,9 +20,9 @@ en:
   aka: [bread stuffing]
   dry: "Dry {the bread} on trays in the oven for {time}."
   soften: "Soften {the onion+celery} in {the butter} over a medium heat for {time}, then add {the sage+parsley+salt+pepper}."
-  mix: "Toss everything together, gradually adding {the stock+egg}, until moist but not mushy. Spread in a greased {pan 23x33} dish."
+  mix: "Toss {the bread} with the softened vegetables in a large bowl, gradually adding {the stock+egg}, until moist but not mushy. Spread in a greased {pan 23x33} dish."
   bake: "Bake under foil for {time}, then uncovered for {time2}, until crisp on top."
-  tips: "Assemble it the day before and keep it in the fridge."
+  tips: "You can assemble it the day before and keep it in the fridge until you are ready to bake."
 es:
   title: Relleno de Acción de Gracias
   dry: "Seca {el bread} en el horno {time}."

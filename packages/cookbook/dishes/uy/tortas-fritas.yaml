@@ -18,7 +18,7 @@ en:
   dough: "Mix {the flour+baking-powder+salt}, add {the fat+water} and knead for {time}, until smooth. Cover and rest for {time2}."
   shape: "Roll pieces of dough into {14 cm} rounds, {4 mm} thick, and cut a slit in the middle of each."
   fry: "Fry one at a time for {time} a side, until puffed and golden, and drain.[ Sprinkle with {the sugar} while hot.]"
-  tips: "The slit stops them ballooning, so they cook evenly."
+  tips: "The slit stops them from ballooning, so they cook evenly."
 es:
   title: Tortas fritas
   dough: "Mezcla {el flour+baking-powder+salt}, agrega {el fat+water} y amasa {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
