@@ -6,7 +6,7 @@ prep: 5
 aka: [Frikadellen, Buletten, Fleischpflanzerl]
 items:
   meat: ground-mixed or ground-beef or ground-pork 500 g, core
-  roll: bread-roll or bread 1, stale
+  roll: bread-roll 1, stale
   onion: 1, chopped-fine
   egg: 1
   mustard: 2 tsp, minor
