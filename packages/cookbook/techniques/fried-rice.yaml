@@ -3,6 +3,26 @@ home: [CN, TH, JP, KR, PE]
 serves: 4
 prep: 2
 needs: [protein, eggs, veg]
+apart:
+  - [fiery, fiery]
+  - [ginger, ground-ginger]
+  - [nutty, nutty]
+  - [fresh, fresh]
+  - [pineapple, tuna]
+  - [pineapple, salmon]
+  - [pineapple, kimchi]
+  - [pineapple, mushroom]
+  - [pineapple, leafy]
+  - [pineapple, leek]
+  - [pineapple, asparagus]
+  - [canned-pineapple, tuna]
+  - [canned-pineapple, salmon]
+  - [canned-pineapple, kimchi]
+  - [canned-pineapple, mushroom]
+  - [canned-pineapple, leafy]
+  - [canned-pineapple, leek]
+  - [canned-pineapple, asparagus]
+  - [pineapple, canned-pineapple]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 3 tbsp, minor
@@ -60,19 +80,19 @@ slots:
       zucchini: 250 g, diced-small, 4 min, as firm
       mixed-vegetables: 300 g, 5 min, as firm
       mushroom: 250 g, sliced, 5 min, as firm
-      broccoli: 250 g, chopped, 5 min, as firm
-      green-bean: 250 g, chopped, 5 min, as firm
+      broccoli: 250 g, chopped, 2 min, as hard
+      green-bean: 250 g, chopped, 3 min, as hard
       asparagus: 250 g, chopped, 5 min, as firm
       cabbage: 250 g, shredded, 4 min, as firm
       pak-choi: 250 g, shredded, 4 min, as firm
       leek: 250 g, shredded, 4 min, as firm
-      kimchi: 200 g, chopped, 3 min, as firm
+      kimchi: 200 g, chopped, 3 min, as quick
       sweetcorn: 200 g, drained, 2 min, as quick
-      spinach: 150 g, washed, 1 min, as quick
-      bean-sprout: 150 g, washed, 1 min, as quick
+      spinach: 150 g, washed, 2 min, as leafy
+      bean-sprout: 150 g, rinsed, 2 min, as quick
       edamame: 150 g, shelled, 3 min, as quick
       pineapple: 200 g, diced, 2 min, as quick
-      canned-pineapple: 200 g, diced, 2 min, as quick
+      canned-pineapple: 200 g, drained, diced, 2 min, as quick
   more:
     pick: 0-2
     from:
@@ -81,7 +101,7 @@ slots:
       mushroom: 100 g, sliced, 4 min, as firm
       celery: 1 stalk, diced-small, 3 min, as firm
       pea: 100 g, 3 min, as quick
-      sweetcorn: 100 g, 3 min, as quick
+      sweetcorn: 100 g, drained, 3 min, as quick
   base:
     pick: 0-1
     usually: 1
@@ -98,9 +118,9 @@ slots:
     from:
       sesame-oil: 2 tsp
       oyster-sauce: 1 tbsp
-      fish-sauce: 1 tbsp
-      gochujang: 1 tbsp
-      sriracha: 1 tbsp
+      fish-sauce: 2 tsp
+      gochujang: 1 tbsp, as fiery
+      sriracha: 2 tsp, as fiery
   herb:
     pick: 0-2
     role: minor
@@ -109,68 +129,82 @@ slots:
 steps:
   boil: uncooked + 12, if uncooked
   sear: protein, during, if raw seared sea
+  steam: hard + 2, if hard
   fry: firm, if firm
   last: quick, if quick
+  wilt: leafy, if leafy
   scramble: 2, if eggs
   toss: 4
 en:
   title: "[{protein+veg.sg} fried rice//{eggs.sg} fried rice//Simple fried rice]"
   boil: "Rinse {the uncooked} and boil in plenty of salted water for about {time}, until just tender. Drain well, spread out on a tray and leave to steam dry for {time2}."
-  sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
-  last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Heat {the oil} in a wok or large frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
+  sear: "Heat half of {the oil} in a wok or large frying pan until very hot. Fry {the protein} for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
+  steam: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the hard} for a couple of minutes. Add a good splash of water, cover and steam for {time}, until almost tender, then uncover and let the water cook off."
+  fry: "[{!raw+seared+sea+hard}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the firm} and stir-fry over a high heat for {time}, until just tender. Add a splash of water if anything catches."
+  last: "[{!raw+seared+sea+hard+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and stir-fry for {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the leafy} a handful at a time and stir until wilted and tender, about {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Heat {the oil} in a wok or large frying pan until very hot. //{?hard+firm+quick+leafy}Push everything to one side. ]Pour in {the eggs} and stir until just set."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Heat {the oil} in a wok or large frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Taste and season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: ["{!aromatic}For more flavour, fry a little {garlic+ginger} in the pan for the last minute.", "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."]
   serve: "With sliced {cucumber.sg} and something spicy on the side."
 es:
   title: "Arroz frito[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   boil: "Lava {el uncooked} y cuécelo en abundante agua con sal unos {time}, hasta que esté en su punto. Escúrrelo, extiéndelo en una bandeja y déjalo secar {time2}."
-  sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
-  last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Calienta muy bien {el oil} en un wok o una sartén grande. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Sazona con {salt+pepper}.[ Termina con {el herb}.]"
+  sear: "Calienta muy bien la mitad {del oil} en un wok o una sartén grande. Saltea {el protein} {time}, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
+  steam: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el hard} un par de minutos. Añade un buen chorro de agua, tapa y cocina {time}, hasta que {hard=esté} casi en su punto. Destapa y deja que se evapore el agua."
+  fry: "[{!raw+seared+sea+hard}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el firm} y saltea {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
+  last: "[{!raw+seared+sea+hard+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. ]Agrega {el leafy} a puñados y remueve hasta que {leafy=esté tierno}, unos {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Calienta muy bien {el oil} en un wok o una sartén grande. //{?hard+firm+quick+leafy}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Calienta muy bien {el oil} en un wok o una sartén grande. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Prueba y sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} en el último minuto.", "El arroz del día anterior queda más suelto. Refrigéralo antes de una hora y recaliéntalo solo una vez."]
   serve: "Con {cucumber.sg} en rodajas y un toque de picante."
 pt:
   title: "Arroz frito[ com {protein+veg.sg}// com {eggs.sg}]"
   boil: "Lave {o uncooked} e cozinhe em bastante água com sal por cerca de {time}, até ficar al dente. Escorra, espalhe em uma travessa e deixe secar por {time2}."
-  sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
-  last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Aqueça bem {o oil} em um wok ou frigideira grande. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  sear: "Aqueça bem metade {do oil} em um wok ou frigideira grande. Frite {o protein} por {time}, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
+  steam: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o hard} por uns dois minutos. Junte um pouco de água, tampe e cozinhe por {time}, até {hard=ficar} quase no ponto. Depois deixe a água secar sem a tampa."
+  fry: "[{!raw+seared+sea+hard}Aqueça bem {o oil} em um wok ou frigideira grande. ]Junte {o firm} e salteie por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
+  last: "[{!raw+seared+sea+hard+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. ]Adicione {o leafy} aos punhados e mexa até murchar e {leafy=ficar macio}, cerca de {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Aqueça bem {o oil} em um wok ou frigideira grande. //{?hard+firm+quick+leafy}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Aqueça bem {o oil} em um wok ou frigideira grande. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Prove e tempere com {salt+pepper}.[ Finalize com {o herb}.]"
   tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."]
   serve: "Com {cucumber.sg} em rodelas e um toque picante."
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
   boil: "Rincez {le uncooked} et faites-le cuire environ {time} dans beaucoup d'eau salée. Égouttez-le, étalez-le sur un plateau et laissez-le sécher {time2}."
-  sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
-  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrenant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  sear: "Faites chauffer la moitié {du oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time}, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
+  steam: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le hard} deux minutes. Ajoutez un bon filet d'eau, couvrez et laissez cuire {time}, jusqu'à ce {hard=qu'il soit} presque {hard=tendre}. Découvrez et laissez l'eau s'évaporer."
+  fry: "[{!raw+seared+sea+hard}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le firm} et faites sauter {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
+  last: "[{!raw+seared+sea+hard+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le leafy} par poignées et remuez jusqu'à ce {leafy=qu'il soit tendre}, environ {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?hard+firm+quick+leafy}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrenant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Goûtez et assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."]
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:
   title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
-  sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
-  last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
+  sear: "Die Hälfte {vom oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
+  steam: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den hard} unter Rühren kurz anbraten. Einen guten Schuss Wasser zugeben und zugedeckt {time} knapp gar dünsten. Dann das Wasser offen verdampfen lassen."
+  fry: "[{!raw+seared+sea+hard}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} zugeben und bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
+  last: "[{!raw+seared+sea+hard+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den leafy} portionsweise zugeben und unter Rühren zusammenfallen lassen, etwa {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?hard+firm+quick+leafy}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
   tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."]
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
 it:
   title: "Riso saltato[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
   boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare per {time2}."
-  sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
-  last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //{?firm+quick}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
-  toss: "[{!raw+seared+sea+firm+quick+eggs}Scaldate bene {il oil} in un wok o in una padella ampia. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  sear: "Scaldate bene metà {del oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
+  steam: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il hard} per un paio di minuti. Unite un po' d'acqua, coprite e cuocete per {time}, finché {hard=è} quasi {hard=tenero}. Scoprite e fate evaporare l'acqua."
+  fry: "[{!raw+seared+sea+hard}Scaldate bene {il oil} in un wok o in una padella ampia. ]Unite {il firm} e saltate per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
+  last: "[{!raw+seared+sea+hard+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
+  wilt: "[{!raw+seared+sea+hard+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il leafy} una manciata alla volta e mescolate finché {leafy=è tenero}, circa {time}."
+  scramble: "[{!raw+seared+sea+hard+firm+quick+leafy}Scaldate bene {il oil} in un wok o in una padella ampia. //{?hard+firm+quick+leafy}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
+  toss: "[{!raw+seared+sea+hard+firm+quick+leafy+eggs}Scaldate bene {il oil} in un wok o in una padella ampia. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Assaggiate e regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."]
   serve: "Con {cucumber.sg} a fettine e un tocco piccante."
 pt-PT:

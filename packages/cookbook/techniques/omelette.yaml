@@ -6,9 +6,24 @@ apart:
   - [cooked-shrimp, topping]
   - [crab-meat, topping]
   - [surimi, topping]
+  - [leafy, leafy]
+  - [smoked-salmon, blue-cheese]
+  - [smoked-salmon, parmesan]
+  - [smoked-salmon, hard-cheese]
+  - [smoked-salmon, mozzarella]
+  - [smoked-salmon, brie]
+  - [smoked-salmon, sweetcorn]
+  - [tuna, blue-cheese]
+  - [tuna, brie]
+  - [tuna, goat-cheese]
+  - [soy-sauce, topping]
+  - [soy-sauce, dairy]
+  - [soy-sauce, dill]
+  - [soy-sauce, basil]
+  - [tofu, topping]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, japanese, chinese]
 items:
-  oil: olive-oil or oil or butter 2 tbsp, minor
+  oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -59,75 +74,96 @@ slots:
       spring-onion: 2, sliced-thin
 steps:
   beat: 1
+  blanch: hard + 4, if hard
   sear: protein, if raw seared sea
   fry: firm, if firm
+  toss: 3, if hard
   last: quick, if quick
+  wilt: leafy, if leafy
   set: 2-3
-  fold: 5
+  fold: 6
 en:
   aka: ["omelette", "omelet"]
   title: "[{?protein}{?veg}{protein+veg.sg}//{protein+veg+topping.sg}//{base.sg}//{herb.sg}//Classic] omelette"
   beat: "Beat {the eggs+dairy} with {salt+pepper+spice}."
-  sear: "Heat {the oil} in a non-stick frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a non-stick frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  last: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}."
-  set: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a non-stick frying pan. ][{?firm+quick}Set the filling aside, leaving the fat in the pan. ]Pour in the egg mixture, in batches if it makes more than a thin layer, and cook over a medium heat for {time}, drawing the edges to the centre, until just set."
-  fold: "[Spread {the protein+veg+base+topping} over one half. ]Fold and slide onto a plate.[ Scatter with {the herb}.]"
+  blanch: "Cook {the hard} in boiling salted water until almost tender, about {time}. Drain well."
+  sear: "Heat half of {the oil} in a non-stick frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+seared+sea}Heat half of {the oil} in a non-stick frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
+  toss: "[{!raw+seared+sea+firm}Heat half of {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned."
+  last: "[{!raw+seared+sea+firm+hard}Heat half of {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Heat half of {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
+  set: "[{?firm+hard+quick+leafy}Transfer {the veg+base} to a plate. ][{?raw+seared+sea+firm+hard+quick+leafy}Wipe out the pan and heat a little more of {the oil}. //Heat a little of {the oil} in a non-stick frying pan. ]Pour in one serving of the egg mixture and cook over a medium heat for {time}, drawing the edges to the centre, until just set."
+  fold: "[Spread {the protein+veg+base+topping} over one half, using an equal share for each omelette. ]Fold and slide onto a warm plate.[ Scatter with {the herb}.] Repeat with any remaining egg mixture."
   tips: "Fold while the top still looks moist: it finishes cooking on the plate."
   serve: "With a crisp green salad."
 es:
   aka: ["tortilla francesa", "omelette"]
   title: "Tortilla francesa[{?protein}{?veg} de {veg} con [{sea+ready}//{protein.sg}]//{?raw+seared} de {protein+veg+topping.sg}// de {protein+veg+topping}// de {base.sg}// con {herb}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
-  sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  last: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Añade {el quick} y cocina {time}."
-  set: "[{!raw+seared+sea+firm+quick}Calienta {el oil} en una sartén antiadherente. ][{?firm+quick}Reserva el relleno y deja la grasa en la sartén. ]Vierte el huevo batido en una capa fina, por tandas si hace falta, y cocina {time} a fuego medio, llevando los bordes hacia el centro, hasta que cuaje."
-  fold: "[Reparte sobre una mitad {el protein+veg+base+topping}. ]Dobla y pasa a un plato.[ Termina con {el herb}.]"
+  blanch: "Cuece {el hard} en agua hirviendo con sal hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
+  sear: "Calienta la mitad {del oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+seared+sea}Calienta la mitad {del oil} en una sartén antiadherente. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
+  toss: "[{!raw+seared+sea+firm}Calienta la mitad {del oil} en una sartén antiadherente. ]Incorpora {el hard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y con algo de color."
+  last: "[{!raw+seared+sea+firm+hard}Calienta la mitad {del oil} en una sartén antiadherente. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Calienta la mitad {del oil} en una sartén antiadherente. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
+  set: "[{?firm+hard+quick+leafy}Pasa {el veg+base} a un plato. ][{?raw+seared+sea+firm+hard+quick+leafy}Limpia la sartén con papel y calienta un poco más {del oil}. //Calienta un poco {del oil} en una sartén antiadherente. ]Vierte una ración del huevo batido y cocina {time} a fuego medio, llevando los bordes hacia el centro, hasta que cuaje."
+  fold: "[Reparte sobre una mitad {el protein+veg+base+topping}, en la cantidad que corresponda a una ración. ]Dobla y pasa a un plato caliente.[ Termina con {el herb}.] Repite si queda más huevo batido."
   tips: "Dobla cuando el huevo aún esté jugoso: termina de cuajar en el plato."
   serve: "Con una ensalada verde."
 pt:
   aka: ["omelete"]
   title: "Omelete[{?protein}{?veg} de {protein+veg.sg}// de {protein+veg+topping.sg}// de {base.sg}// com {herb.sg}// simples]"
   beat: "Bata {o eggs+dairy} com {salt+pepper+spice}."
-  sear: "Aqueça {o oil} em uma frigideira antiaderente. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
-  last: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira antiaderente. ]Acrescente {o quick} e cozinhe por {time}."
-  set: "[{!raw+seared+sea+firm+quick}Aqueça {o oil} em uma frigideira antiaderente. ][{?firm+quick}Reserve o recheio, deixando a gordura na frigideira. ]Despeje os ovos batidos em camada fina, em mais de uma vez se for preciso, e cozinhe por {time} em fogo médio, puxando as bordas para o centro, até firmar."
-  fold: "[Espalhe {o protein+veg+base+topping} sobre uma das metades. ]Dobre e passe para um prato.[ Finalize com {o herb}.]"
+  blanch: "Cozinhe {o hard} em água fervente com sal até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
+  sear: "Aqueça metade {do oil} em uma frigideira antiaderente. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Aqueça metade {do oil} em uma frigideira antiaderente. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  toss: "[{!raw+seared+sea+firm}Aqueça metade {do oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ganhar cor."
+  last: "[{!raw+seared+sea+firm+hard}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Aqueça metade {do oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
+  set: "[{?firm+hard+quick+leafy}Passe {o veg+base} para um prato. ][{?raw+seared+sea+firm+hard+quick+leafy}Limpe a frigideira com papel e aqueça mais um pouco {do oil}. //Aqueça um pouco {do oil} em uma frigideira antiaderente. ]Despeje uma porção dos ovos batidos e cozinhe por {time} em fogo médio, puxando as bordas para o centro, até firmar."
+  fold: "[Espalhe {o protein+veg+base+topping} sobre uma das metades, na quantidade de uma porção. ]Dobre e passe para um prato aquecido.[ Finalize com {o herb}.] Repita se ainda houver ovo batido."
   tips: "Dobre com a superfície ainda úmida: ela termina de cozinhar no prato."
   serve: "Com uma salada verde."
 fr:
   aka: ["omelette"]
   title: "Omelette[{?protein}{?veg} {au protein+veg}// {au protein+veg+topping}// {au base}// {au herb}// nature]"
   beat: "Battez {le eggs+dairy} avec {du salt+pepper+spice}."
-  sear: "Faites chauffer {le oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time}."
-  set: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ][{?firm+quick}Réservez la garniture en laissant le gras dans la poêle. ]Versez les œufs battus en couche fine, en plusieurs fois si besoin, et faites cuire {time} à feu moyen, en ramenant les bords vers le centre, jusqu'à ce que l'omelette soit juste prise."
-  fold: "[Répartissez {le protein+veg+base+topping} sur une moitié. ]Pliez et faites glisser sur une assiette.[ Parsemez {de herb}.]"
+  blanch: "Faites cuire {le hard} à l'eau bouillante salée jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
+  sear: "Faites chauffer la moitié {du oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+seared+sea}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  toss: "[{!raw+seared+sea+firm}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}."
+  last: "[{!raw+seared+sea+firm+hard}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Faites chauffer la moitié {du oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
+  set: "[{?firm+hard+quick+leafy}Réservez {le veg+base} sur une assiette. ][{?raw+seared+sea+firm+hard+quick+leafy}Essuyez la poêle et faites-y chauffer encore un peu {de oil}. //Faites chauffer un peu {de oil} dans une poêle antiadhésive. ]Versez une portion des œufs battus et faites cuire {time} à feu moyen, en ramenant les bords vers le centre, jusqu'à ce que l'omelette soit juste prise."
+  fold: "[Répartissez {le protein+veg+base+topping} sur une moitié, à raison d'une part par omelette. ]Pliez et faites glisser sur une assiette chaude.[ Parsemez {de herb}.] Recommencez s'il reste des œufs battus."
   tips: "Pliez-la quand le dessus est encore brillant : elle finit de cuire dans l'assiette."
   serve: "Avec une salade verte."
 de:
   aka: ["Omelett"]
   title: "[{?protein}{?veg}Omelett mit {protein+veg}//Omelett mit {protein+veg+topping}//{base~omelett}//Omelett mit {herb}//Klassisches Omelett]"
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen."
-  sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  last: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
-  set: "[{!raw+seared+sea+firm+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ][{?firm+quick}Die Füllung herausnehmen, das Fett in der Pfanne lassen. ]Die Eimasse dünn hineingießen, bei Bedarf in mehreren Portionen, und bei mittlerer Hitze {time} stocken lassen, dabei den Rand zur Mitte schieben."
-  fold: "[Eine Hälfte mit {protein+veg+base+topping} belegen. ]Zusammenklappen und auf einen Teller gleiten lassen.[ Mit {herb} bestreuen.]"
+  blanch: "{Den hard} in kochendem Salzwasser bissfest garen, etwa {time}. Gut abtropfen lassen."
+  sear: "Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+seared+sea}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
+  toss: "[{!raw+seared+sea+firm}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist."
+  last: "[{!raw+seared+sea+firm+hard}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Die Hälfte {vom oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
+  set: "[{?firm+hard+quick+leafy}{Den veg+base} herausnehmen. ][{?raw+seared+sea+firm+hard+quick+leafy}Die Pfanne auswischen und wieder etwas {oil} erhitzen. //Etwas {oil} in einer beschichteten Pfanne erhitzen. ]Eine Portion der Eimasse hineingießen und bei mittlerer Hitze {time} stocken lassen, dabei den Rand zur Mitte schieben."
+  fold: "[Eine Hälfte mit {protein+veg+base+topping} belegen, für jedes Omelett gleich viel. ]Zusammenklappen und auf einen warmen Teller gleiten lassen.[ Mit {herb} bestreuen.] Mit übriger Eimasse ebenso verfahren."
   tips: "Zusammenklappen, solange die Oberfläche noch glänzt: Das Omelett gart auf dem Teller nach."
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["omelette"]
   title: "Omelette[ con {veg.pl} e {raw.sg}// con {veg.pl} e {protein}//{!protein} con {veg.pl} e {topping}//{!protein} con {veg.pl}// con {protein+veg+topping}// con {base}// con {herb}// classica]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
-  sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
-  last: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}."
-  set: "[{!raw+seared+sea+firm+quick}Scaldate {il oil} in una padella antiaderente. ][{?firm+quick}Tenete da parte il ripieno, lasciando il condimento in padella. ]Versate le uova in uno strato sottile, se serve in più riprese, e cuocete per {time} a fuoco medio, portando i bordi verso il centro, finché sono appena rapprese."
-  fold: "[Farcite una metà con {il protein+veg+base+topping}. ]Ripiegate e fate scivolare nel piatto.[ Completate con {il herb}.]"
+  blanch: "Lessate {il hard} in acqua bollente salata finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
+  sear: "Scaldate metà {del oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+seared+sea}Scaldate metà {del oil} in una padella antiaderente. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  toss: "[{!raw+seared+sea+firm}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il hard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}."
+  last: "[{!raw+seared+sea+firm+hard}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Scaldate metà {del oil} in una padella antiaderente. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
+  set: "[{?firm+hard+quick+leafy}Trasferite {il veg+base} in un piatto. ][{?raw+seared+sea+firm+hard+quick+leafy}Pulite la padella con carta da cucina e scaldate ancora un po' di {oil}. //Scaldate un po' di {oil} in una padella antiaderente. ]Versate una porzione delle uova sbattute e cuocete per {time} a fuoco medio, portando i bordi verso il centro, finché sono appena rapprese."
+  fold: "[Farcite una metà con {il protein+veg+base+topping}, in parti uguali per ogni omelette. ]Ripiegate e fate scivolare in un piatto caldo.[ Completate con {il herb}.] Ripetete se restano altre uova sbattute."
   tips: "Ripiegatela quando è ancora lucida in superficie: finirà di cuocere nel piatto."
   serve: "Con un'insalata verde."
 es-419:

@@ -7,6 +7,20 @@ apart:
   - [cooked-shrimp, topping]
   - [crab-meat, topping]
   - [surimi, topping]
+  - [leafy, leafy]
+  - [smoked-salmon, blue-cheese]
+  - [smoked-salmon, parmesan]
+  - [smoked-salmon, hard-cheese]
+  - [smoked-salmon, mozzarella]
+  - [smoked-salmon, brie]
+  - [smoked-salmon, sweetcorn]
+  - [tuna, blue-cheese]
+  - [tuna, brie]
+  - [tuna, goat-cheese]
+  - [soy-sauce, topping]
+  - [soy-sauce, dairy]
+  - [tofu, topping]
+  - [chilli, chilli-flakes]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian, japanese, chinese]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -29,7 +43,7 @@ slots:
     use: [omelette-veg]
     from:
       nopal: 200 g, diced, 10 min, as firm
-      green-bean: 200 g, diced, 10 min, as firm
+      green-bean: 200 g, chopped, 6 min, as hard
       green-garlic: 150 g, sliced, 4 min, as firm
   topping:
     pick: 0-1
@@ -63,62 +77,83 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs], from: { spring-onion: "2, sliced-thin" } }
 steps:
   beat: 1
+  blanch: hard + 4, if hard
   sear: protein, if raw seared sea
   fry: firm, if firm
+  toss: 3, if hard
   last: quick, if quick
+  wilt: leafy, if leafy
   stir: 3-4
 en:
   title: "Scrambled eggs[ with {protein+veg}// with {topping+base}]"
   beat: "Beat {the eggs+dairy} with {salt+pepper+spice}."
+  blanch: "Cook {the hard} in boiling salted water until almost tender, about {time}. Drain well."
   sear: "Heat {the oil} in a non-stick frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a non-stick frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  last: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}."
-  stir: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a non-stick frying pan. ][Add {the aromatic} and stir for a minute. ]Pour in the egg mixture and stir slowly over a low heat for {time}, until softly set.[ Fold in {the protein+topping}.][ Scatter with {the herb}.]"
+  fry: "[{!raw+seared+sea}Heat {the oil} in a non-stick frying pan. ]Fry {the firm} over a medium heat for about {time}, stirring often, until tender and lightly golden."
+  toss: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Add {the hard} and fry for about {time}, turning now and then, until tender and lightly browned."
+  last: "[{!raw+seared+sea+firm+hard}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Heat {the oil} in a non-stick frying pan. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Heat {the oil} in a non-stick frying pan. ][Add {the aromatic} and stir for a minute. ]Pour in the egg mixture and stir slowly over a low heat for {time}, until softly set.[ Fold in {the protein+topping}.][ Scatter with {the herb}.]"
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:
   title: "Huevos revueltos[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
+  blanch: "Cuece {el hard} en agua hirviendo con sal hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  last: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Añade {el quick} y cocina {time}."
-  stir: "[{!raw+seared+sea+firm+quick}Calienta {el oil} en una sartén antiadherente. ][Añade {el aromatic} y remueve un minuto. ]Vierte el huevo batido y remueve despacio {time} a fuego suave, hasta que cuaje sin secarse.[ Incorpora {el protein+topping}.][ Termina con {el herb}.]"
+  fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} a fuego medio unos {time}, removiendo a menudo, hasta que {firm=esté tierno} y con algo de color."
+  toss: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Incorpora {el hard} y saltea unos {time}, removiendo de vez en cuando, hasta que {hard=esté tierno} y con algo de color."
+  last: "[{!raw+seared+sea+firm+hard}Calienta {el oil} en una sartén antiadherente. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Calienta {el oil} en una sartén antiadherente. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Calienta {el oil} en una sartén antiadherente. ][Añade {el aromatic} y remueve un minuto. ]Vierte el huevo batido y remueve despacio {time} a fuego suave, hasta que cuaje sin secarse.[ Incorpora {el protein+topping}.][ Termina con {el herb}.]"
   tips: "Aparta la sartén un momento antes: el huevo sigue cuajando con el calor."
   serve: "Con {bread} tostado."
 pt:
   title: "Ovos mexidos[ com {protein+veg.sg}// com {topping+base.sg}]"
   beat: "Bata {o eggs+dairy} com {salt+pepper+spice}."
+  blanch: "Cozinhe {o hard} em água fervente com sal até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
   sear: "Aqueça {o oil} em uma frigideira antiaderente. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
-  last: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira antiaderente. ]Acrescente {o quick} e cozinhe por {time}."
-  stir: "[{!raw+seared+sea+firm+quick}Aqueça {o oil} em uma frigideira antiaderente. ][Junte {o aromatic} e mexa por um minuto. ]Despeje os ovos batidos e mexa devagar por {time} em fogo baixo, até firmarem sem secar.[ Misture {o protein+topping}.][ Finalize com {o herb}.]"
+  fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} em fogo médio por cerca de {time}, mexendo sempre, até {firm=ficar macio} e começar a dourar."
+  toss: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira antiaderente. ]Acrescente {o hard} e refogue por cerca de {time}, mexendo de vez em quando, até {hard=ficar macio} e ganhar cor."
+  last: "[{!raw+seared+sea+firm+hard}Aqueça {o oil} em uma frigideira antiaderente. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Aqueça {o oil} em uma frigideira antiaderente. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Aqueça {o oil} em uma frigideira antiaderente. ][Junte {o aromatic} e mexa por um minuto. ]Despeje os ovos batidos e mexa devagar por {time} em fogo baixo, até firmarem sem secar.[ Misture {o protein+topping}.][ Finalize com {o herb}.]"
   tips: "Tire a frigideira do fogo um pouco antes: os ovos continuam a cozinhar."
   serve: "Com {bread} torrado."
 fr:
   title: "Œufs brouillés[ {au protein+veg}// {au topping+base}]"
   beat: "Battez {le eggs+dairy} avec {du salt+pepper+spice}."
+  blanch: "Faites cuire {le hard} à l'eau bouillante salée jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
   sear: "Faites chauffer {le oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time}."
-  stir: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ][Ajoutez {le aromatic} et remuez une minute. ]Versez les œufs battus et remuez doucement {time} à feu doux, jusqu'à ce qu'ils soient pris mais moelleux.[ Incorporez {le protein+topping}.][ Parsemez {de herb}.]"
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites revenir {le firm} environ {time} à feu moyen, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre} et légèrement {firm=doré}."
+  toss: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le hard} et faites sauter environ {time}, en remuant de temps en temps, jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}."
+  last: "[{!raw+seared+sea+firm+hard}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Faites chauffer {le oil} dans une poêle antiadhésive. ][Ajoutez {le aromatic} et remuez une minute. ]Versez les œufs battus et remuez doucement {time} à feu doux, jusqu'à ce qu'ils soient pris mais moelleux.[ Incorporez {le protein+topping}.][ Parsemez {de herb}.]"
   tips: "Retirez la poêle du feu un peu tôt : les œufs continuent de cuire."
   serve: "Avec {du bread} grillé."
 de:
   title: "Rührei[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {topping+base}]"
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen."
+  blanch: "{Den hard} in kochendem Salzwasser bissfest garen, etwa {time}. Gut abtropfen lassen."
   sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  last: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
-  stir: "[{!raw+seared+sea+firm+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]Die Eimasse hineingießen und bei kleiner Hitze {time} langsam zusammenschieben, bis sie cremig gestockt ist.[ {Den protein+topping} unterheben.][ Mit {herb} bestreuen.]"
+  fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze etwa {time} unter häufigem Wenden braten, bis alles weich und leicht gebräunt ist."
+  toss: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den hard} zugeben und etwa {time} unter gelegentlichem Wenden braten, bis alles gar und leicht gebräunt ist."
+  last: "[{!raw+seared+sea+firm+hard}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}{Den oil} in einer beschichteten Pfanne erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]Die Eimasse hineingießen und bei kleiner Hitze {time} langsam zusammenschieben, bis sie cremig gestockt ist.[ {Den protein+topping} unterheben.][ Mit {herb} bestreuen.]"
   tips: "Die Pfanne etwas früher vom Herd ziehen, denn die Eier garen nach."
   serve: "Mit geröstetem {bread}."
 it:
   title: "Uova strapazzate[ con {veg.pl} e {raw.sg}// con {raw.sg}// con {veg.pl} e {protein}// con {protein}// con {veg.pl}// con {topping+base}]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
+  blanch: "Lessate {il hard} in acqua bollente salata finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
-  last: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}."
-  stir: "[{!raw+seared+sea+firm+quick}Scaldate {il oil} in una padella antiaderente. ][Unite {il aromatic} e mescolate per un minuto. ]Versate le uova sbattute e mescolate piano per {time} a fuoco dolce, finché sono rapprese ma morbide.[ Incorporate {il protein+topping}.][ Completate con {il herb}.]"
+  fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} a fuoco medio per circa {time}, mescolando spesso, finché {firm=è tenero} e appena {firm=dorato}."
+  toss: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il hard} e fate saltare per circa {time}, mescolando ogni tanto, finché {hard=è tenero} e leggermente {hard=dorato}."
+  last: "[{!raw+seared+sea+firm+hard}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+firm+hard+quick}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
+  stir: "[{!raw+seared+sea+firm+hard+quick+leafy}Scaldate {il oil} in una padella antiaderente. ][Unite {il aromatic} e mescolate per un minuto. ]Versate le uova sbattute e mescolate piano per {time} a fuoco dolce, finché sono rapprese ma morbide.[ Incorporate {il protein+topping}.][ Completate con {il herb}.]"
   tips: "Togliete la padella dal fuoco un attimo prima: le uova continuano a cuocere."
   serve: "Con {bread} tostato."
 pt-PT:

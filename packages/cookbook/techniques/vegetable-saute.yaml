@@ -5,43 +5,170 @@ needs: [veg]
 apart:
   - [sea, topping]
   - [sea, eggs]
-  - [cooked-octopus, eggs]
-  - [cooked-octopus, topping]
   - [sea, pumpkin]
   - [sea, beetroot]
-  - [tuna, topping]
-  - [tuna, eggs]
-  - [tuna, pumpkin]
-  - [tuna, beetroot]
-  - [cooked-shrimp, topping]
-  - [cooked-shrimp, eggs]
-  - [cooked-shrimp, pumpkin]
-  - [cooked-shrimp, beetroot]
+  - [sea, kraut]
+  - [sea, cooked-chestnut]
+  - [sea, dark]
+  - [sea, red-cabbage]
+  - [sea, potato-noodles]
+  - [sea, maultaschen]
+  - [fishy, topping]
+  - [fishy, eggs]
+  - [fishy, pumpkin]
+  - [fishy, beetroot]
+  - [fishy, kraut]
+  - [fishy, cooked-chestnut]
+  - [fishy, dark]
+  - [fishy, red-cabbage]
+  - [fishy, potato-noodles]
+  - [fishy, maultaschen]
+  - [cooked-octopus, topping]
+  - [cooked-octopus, eggs]
+  - [cooked-octopus, pumpkin]
+  - [cooked-octopus, beetroot]
+  - [cooked-octopus, kraut]
+  - [cooked-octopus, cooked-chestnut]
+  - [cooked-octopus, dark]
+  - [cooked-octopus, red-cabbage]
+  - [cooked-octopus, potato-noodles]
+  - [cooked-octopus, maultaschen]
+  - [tuna, sweet-potato]
+  - [tuna, parsnip]
+  - [tuna, swede]
+  - [tuna, brussels-sprout]
+  - [tuna, plantain]
+  - [beetroot, firm]
+  - [beetroot, hard]
   - [beetroot, quick]
-  - [beetroot, zucchini]
-  - [beetroot, eggplant]
-  - [beetroot, broccoli]
-  - [plantain, broccoli]
-  - [plantain, asparagus]
-  - [pumpkin, asparagus]
-  - [cabbage, asparagus]
-  - [eggplant, asparagus]
-  - [sea, sauerkraut]
-  - [potato-noodles, starchy]
+  - [beetroot, dark]
+  - [beetroot, fungi]
+  - [beetroot, golden]
+  - [golden, golden]
+  - [golden, starchy]
+  - [leafy, leafy]
   - [potato-noodles, pulse]
-  - [potato-noodles, maultaschen]
-  - [maultaschen, starchy]
+  - [potato-noodles, eggplant]
+  - [potato-noodles, okra]
+  - [potato-noodles, nopal]
+  - [potato-noodles, tofu]
+  - [potato-noodles, tempeh]
+  - [potato-noodles, paneer]
+  - [potato-noodles, halloumi]
   - [maultaschen, pulse]
-  - [maultaschen, sea]
-  - [maultaschen, tuna]
-  - [sweetcorn, tuna]
-  - [tuna, sauerkraut]
-  - [quick, sauerkraut]
-  - [leafy, sauerkraut]
-  - [hard, sauerkraut]
-  - [zucchini, sauerkraut]
-  - [eggplant, sauerkraut]
-  - [tuna, cooked-chestnut]
+  - [maultaschen, eggplant]
+  - [maultaschen, okra]
+  - [maultaschen, nopal]
+  - [maultaschen, tofu]
+  - [maultaschen, tempeh]
+  - [maultaschen, paneer]
+  - [maultaschen, halloumi]
+  - [maultaschen, protein]
+  - [plantain, hard]
+  - [plantain, fungi]
+  - [plantain, asparagus]
+  - [plantain, leek]
+  - [plantain, belgian-endive]
+  - [plantain, artichoke-heart]
+  - [plantain, red-cabbage]
+  - [asparagus, pumpkin]
+  - [asparagus, cabbage]
+  - [asparagus, red-cabbage]
+  - [asparagus, eggplant]
+  - [asparagus, swede]
+  - [asparagus, turnip]
+  - [asparagus, dark]
+  - [white-asparagus, pumpkin]
+  - [white-asparagus, cabbage]
+  - [white-asparagus, red-cabbage]
+  - [white-asparagus, eggplant]
+  - [white-asparagus, swede]
+  - [white-asparagus, turnip]
+  - [white-asparagus, dark]
+  - [nopal, parsnip]
+  - [nopal, celeriac]
+  - [nopal, turnip]
+  - [nopal, swede]
+  - [nopal, hard]
+  - [nopal, asparagus]
+  - [nopal, belgian-endive]
+  - [nopal, red-cabbage]
+  - [okra, parsnip]
+  - [okra, celeriac]
+  - [okra, turnip]
+  - [okra, swede]
+  - [okra, hard]
+  - [okra, asparagus]
+  - [okra, belgian-endive]
+  - [okra, red-cabbage]
+  - [scarlet-eggplant, parsnip]
+  - [scarlet-eggplant, celeriac]
+  - [scarlet-eggplant, turnip]
+  - [scarlet-eggplant, swede]
+  - [scarlet-eggplant, hard]
+  - [scarlet-eggplant, asparagus]
+  - [scarlet-eggplant, belgian-endive]
+  - [scarlet-eggplant, red-cabbage]
+  - [red-cabbage, zucchini]
+  - [red-cabbage, eggplant]
+  - [red-cabbage, tomato]
+  - [kraut, quick]
+  - [kraut, leafy]
+  - [kraut, hard]
+  - [kraut, sturdy]
+  - [kraut, pulse]
+  - [kraut, topping]
+  - [kraut, acid]
+  - [kraut, zucchini]
+  - [kraut, eggplant]
+  - [kraut, asparagus]
+  - [kraut, okra]
+  - [kraut, nopal]
+  - [kraut, scarlet-eggplant]
+  - [kraut, snow-pea]
+  - [kraut, belgian-endive]
+  - [kraut, plantain]
+  - [kraut, sweet-potato]
+  - [kraut, cassava]
+  - [kraut, yam]
+  - [kraut, paneer]
+  - [kraut, halloumi]
+  - [cooked-chestnut, pulse]
+  - [cooked-chestnut, zucchini]
+  - [cooked-chestnut, eggplant]
+  - [cooked-chestnut, bell-pepper]
+  - [cooked-chestnut, tomato]
+  - [cooked-chestnut, sweetcorn]
+  - [dark, parsnip]
+  - [dark, celeriac]
+  - [dark, turnip]
+  - [dark, swede]
+  - [dark, kohlrabi]
+  - [dark, fennel]
+  - [dark, artichoke]
+  - [dark, artichoke-heart]
+  - [dark, belgian-endive]
+  - [pulse, blue-cheese]
+  - [pulse, reblochon]
+  - [pulse, leberkaese]
+  - [topping, halloumi]
+  - [topping, paneer]
+  - [topping, tofu]
+  - [topping, tempeh]
+  - [topping, ginger]
+  - [topping, curry-powder]
+  - [topping, garam-masala]
+  - [melting, acid]
+  - [chilli, chilli-flakes]
+  - [chilli, cayenne]
+  - [garlic, garlic-powder]
+  - [reblochon, red-cabbage]
+  - [reblochon, cilantro]
+  - [reblochon, mint]
+  - [reblochon, okra]
+  - [reblochon, plantain]
+  - [brussels-sprout, asparagus]
+  - [brussels-sprout, white-asparagus]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
@@ -52,7 +179,7 @@ slots:
     pick: 1-2
     role: core
     from:
-      potato: 1000 g, peeled-diced, 8 min, as starchy
+      potato: 900 g, peeled-diced, 7 min, as starchy
       sweet-potato: 800 g, peeled-diced, 4 min, as starchy
       cassava: 700 g, peeled-diced, 20 min, as starchy
       yam: 700 g, peeled-diced, 20 min, as starchy
@@ -60,45 +187,45 @@ slots:
       celeriac: 700 g, peeled-diced, 6 min, as starchy
       turnip: 700 g, peeled-diced, 6 min, as starchy
       swede: 700 g, peeled-diced, 6 min, as starchy
-      kohlrabi: 700 g, peeled-diced, 6 min, as starchy
-      chayote: 700 g, peeled-diced, 6 min, as starchy
+      kohlrabi: 700 g, peeled-diced, 7 min, as hard
+      chayote: 700 g, peeled-diced, 7 min, as hard
       beetroot: 600 g, peeled-diced, 20 min, as starchy
       zucchini: 800 g, half-moons, 12 min, as firm
-      mushroom: 600 g, sliced, 15 min, as fungi
+      mushroom: 600 g, sliced, 12 min, as fungi
       bell-pepper: 700 g, strips, 15 min, as firm
-      eggplant: 900 g, diced, 18 min, as firm
+      eggplant: 700 g, diced, 15 min, as firm
       broccoli: 700 g, florets, 3 min, as hard
       cauliflower: 700 g, florets, 5 min, as hard
       green-bean: 600 g, trimmed, 6 min, as hard
-      cabbage: 700 g, shredded, 15 min, as sturdy
-      red-cabbage: 700 g, shredded, 20 min, as sturdy
+      cabbage: 700 g, shredded, 10 min, as sturdy
+      red-cabbage: 700 g, shredded, 18 min, as sturdy
       brussels-sprout: 600 g, halved, 6 min, as hard
       carrot: 600 g, peeled-sliced-thin, 4 min, as hard
-      leek: 700 g, sliced-thin, 15 min, as firm
+      leek: 700 g, sliced, 8 min, as sturdy
       fennel: 700 g, sliced-thin, 4 min, as hard
       asparagus: 600 g, trimmed, bite-size, 8 min, as firm
       white-asparagus: 700 g, peeled, bite-size, 5 min, as hard
       pumpkin: 800 g, peeled-diced, 4 min, as hard
-      boiled-potato: 800 g, sliced, 10 min, as firm
-      kale: 450 g, shredded, 10 min, as sturdy
-      turnip-greens: 450 g, shredded, 10 min, as sturdy
-      mustard-greens: 450 g, shredded, 10 min, as sturdy
-      mixed-vegetables: 700 g, 10 min, as sturdy
+      boiled-potato: 800 g, sliced, 12 min, as golden
+      kale: 400 g, shredded, 8 min, as leafy
+      turnip-greens: 450 g, shredded, 10 min, as leafy
+      mustard-greens: 450 g, shredded, 8 min, as leafy
+      mixed-vegetables: 700 g, 6 min, as sturdy
       okra: 500 g, sliced, 12 min, as firm
       scarlet-eggplant: 500 g, sliced, 15 min, as firm
       snow-pea: 450 g, trimmed, 6 min, as firm
-      pak-choi: 600 g, sliced, 7 min, as leafy
+      pak-choi: 600 g, sliced, 5 min, as leafy
       belgian-endive: 800 g, sliced, 14 min, as firm
       escarole: 600 g, sliced, 8 min, as leafy
-      plantain: 600 g, peeled-sliced, 10 min, as firm
+      plantain: 600 g, peeled-sliced, 8 min, as golden
       artichoke: 8, pared-sliced, 6 min, as hard
       nopal: 600 g, strips, 12 min, as firm
-      potato-noodles: 900 g, 8 min, as firm
-      maultaschen: 800 g, sliced-thick, 8 min, as firm
-      spinach: 600 g, washed, 7 min, as leafy
+      potato-noodles: 900 g, 8 min, as golden
+      maultaschen: 800 g, sliced-thick, 8 min, as golden
+      spinach: 600 g, washed, 6 min, as leafy
       chard: 600 g, shredded, 10 min, as leafy
-      pea: 500 g, 8 min, as quick
-      broad-bean: 500 g, shelled, 8 min, as quick
+      pea: 500 g, 4 min, as sturdy
+      broad-bean: 500 g, shelled, 4 min, as hard
       sweetcorn: 450 g, drained, 4 min, as quick
       artichoke-heart: 400 g, quartered, 4 min, as quick
   protein:
@@ -117,185 +244,211 @@ slots:
       black-pudding: 250 g, rounds, 5 min, as seared
       leberkaese: 300 g, diced, 5 min, as seared
       luncheon-meat: 250 g, diced, 5 min, as seared
+      tuna: 240 g, drained, as fishy
+      cooked-shrimp: 250 g, shelled, as fishy
   pulse:
     pick: 0-1
     from:
       chickpea: 400 g, drained-rinsed
       white-bean: 400 g, drained-rinsed
-      black-bean: 400 g, drained-rinsed
-      pinto-bean: 400 g, drained-rinsed
-      kidney-bean: 400 g, drained-rinsed
+      black-bean: 400 g, drained-rinsed, as dark
+      pinto-bean: 400 g, drained-rinsed, as dark
+      kidney-bean: 400 g, drained-rinsed, as dark
   more:
     pick: 0-2
     from:
       bell-pepper: 1, strips, 8 min, as firm
       carrot: 1, peeled-sliced-thin, 10 min, as firm
       zucchini: 1, half-moons, 7 min, as firm
-      eggplant: 1, diced, 14 min, as firm
-      broccoli: 200 g, chopped, 10 min, as firm
-      cabbage: 200 g, chopped, 10 min, as firm
+      eggplant: 1, diced, 12 min, as firm
+      broccoli: 200 g, florets, 3 min, as hard
+      cabbage: 200 g, shredded, 8 min, as firm
       mushroom: 150 g, sliced, 6 min, as fungi
       leek: 1, sliced-thin, 8 min, as firm
       tomato: 2, diced, 5 min, as quick
       pea: 120 g, 4 min, as quick
-      sweetcorn: 120 g, 4 min, as quick
-      spinach: 120 g, washed, 3 min, as leafy
-      sauerkraut: 400 g, drained, 8 min, as sturdy
+      sweetcorn: 120 g, drained, 3 min, as quick
+      spinach: 120 g, washed, 2 min, as leafy
+      sauerkraut: 400 g, drained, as kraut
       cooked-chestnut: 200 g, halved, 4 min, as quick
   base:
     pick: 0-1
     role: minor
     usually: 1
-    use: [saute-base]
+    from:
+      onion: 1, chopped, 5 min
+      shallot: 2, chopped, 3 min
   eggs:
     pick: 0-1
     from:
-      egg: 6
+      egg: 4
   aromatic:
     pick: 0-2
     seasoning: true
     usually: 1
     use: [aromatics]
+  grating: { pick: 0-1, seasoning: true, from: { nutmeg: 1 pinch } }
   spice: { pick: 0-2, seasoning: true, use: [spices] }
   topping:
     pick: 0-1
     role: minor
     from:
-      feta: 100 g, crumbled
-      goat-cheese: 100 g, crumbled
-      fresh-cheese: 100 g, crumbled
-      mozzarella: 125 g, torn
-      reblochon: 150 g, sliced-thin
-      ricotta-salata: 60 g, crumbled
-      blue-cheese: 80 g, crumbled
-      parmesan: 40 g, grated
-      cheese: 80 g, grated
-      walnut: 40 g, toasted
-      almond: 40 g, toasted
-      pine-nut: 40 g, toasted
-      hazelnut: 40 g, toasted
-      pumpkin-seed: 40 g, toasted
-      sunflower-seed: 40 g, toasted
+      feta: 100 g, crumbled, as garnish
+      goat-cheese: 100 g, crumbled, as garnish
+      fresh-cheese: 100 g, crumbled, as garnish
+      mozzarella: 125 g, torn, as melting
+      reblochon: 150 g, sliced-thin, as melting
+      ricotta-salata: 60 g, crumbled, as garnish
+      blue-cheese: 80 g, crumbled, as garnish
+      parmesan: 40 g, grated, as garnish
+      cheese: 80 g, grated, as melting
+      walnut: 40 g, toasted, as garnish
+      almond: 40 g, toasted, as garnish
+      pine-nut: 40 g, toasted, as garnish
+      hazelnut: 40 g, toasted, as garnish
+      pumpkin-seed: 40 g, toasted, as garnish
+      sunflower-seed: 40 g, toasted, as garnish
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
   acid: { pick: 0-1, seasoning: true, use: [saute-citrus] }
 steps:
   parboil: starchy + 5, if starchy
-  blanch: hard + 5, if hard
+  blanch: hard + 3, if hard
   sear: protein, during, if raw seared sea
   brown: fungi, if fungi
   crisp: 12, if starchy
+  sizzle: golden, if golden
+  soften: base, if base
   fry: firm, if firm
   cover: sturdy, if sturdy
-  toss: 6, if hard
+  toss: 5, if hard
+  sour: 8, if kraut
   last: quick, if quick
   wilt: leafy, if leafy
-  finish: 2
+  finish: 3
   nest: 5, if eggs
 en:
   aka: ["hash", "sautéed", "skillet"]
-  title: "[{?starchy}{veg+pulse+protein.sg} hash//Sautéed {veg}[ with {pulse} and {raw.sg}// with {raw.sg} and {eggs}// with {raw.sg}// with {pulse+protein+eggs}// with {topping}]]"
-  parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender. Drain and leave to steam dry."
-  blanch: "Cook {the hard} in boiling salted water until almost tender, about {time}. Drain well."
-  sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  brown: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the fungi} over a high heat, in batches if the pan is crowded, until golden and dry, about {time} in all. Transfer to a plate."
-  crisp: "[{!raw+seared+sea+fungi}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat, turning only now and then, until browned at the edges, about {time}."
-  fry: "[{!raw+seared+sea+fungi+starchy}Heat {the oil} in a large frying pan. ]Add {the firm} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}Heat {the oil} in a large frying pan. ]Add {the sturdy} a handful at a time, then a small glass of water. Cover and cook over a medium heat until tender, about {time}. Uncover and let the water cook off."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}Heat {the oil} in a large frying pan. ]Add {the hard} and fry over a medium-high heat until tender and lightly browned, about {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}Heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the quick} and cook, stirring, until tender and hot, about {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}Heat {the oil} in a large frying pan. ][{!quick}Add {the aromatic+spice} and stir for a minute. ]Add {the leafy} a handful at a time, letting each one wilt. Cook over a high heat until the liquid has gone, about {time} in all."
-  finish: "[{!quick+leafy}Add {the aromatic+spice} and stir for a minute. ][Add {the fungi+protein+pulse} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
-  nest: "Make hollows and crack in {the eggs}. Cover and cook over a low heat for {time}, until the whites are set.[ Scatter with {the topping+herb}.]"
+  title: "[{?starchy}{!pulse}{veg+kraut+protein.sg} hash[ with {eggs}]//[{?starchy}{veg.sg} hash//Sautéed {veg+kraut}][ with {pulse} and {raw.sg}//{?raw} with {raw+eggs.sg}// with {pulse+protein+eggs}// with {topping}]]"
+  parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender.[{?hard} Lift out with a slotted spoon and leave to steam dry.// Drain and leave to steam dry.]"
+  blanch: "Cook {the hard} in [{?starchy}the same water//boiling salted water] until almost tender, about {time}. Drain well."
+  sear: "Heat half of {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate and add the rest of {the oil} to the pan."
+  brown: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the fungi} over a high heat, in batches if the pan is crowded, until golden and dry, about {time} in all.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  crisp: "[{!raw+seared+sea+fungi}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat, turning only now and then, until browned at the edges, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Heat {the oil} in a large frying pan. ]Fry {the golden} over a medium heat, turning now and then, until golden on all sides, about {time}.[{?firm+sturdy+hard+leafy} Transfer to a plate, and add a little more fat if the pan is dry.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Heat {the oil} in a large frying pan. ]Add {the base} and cook over a medium heat for {time}, until softened."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Heat {the oil} in a large frying pan. ][{?sturdy}Add {the firm} and fry over a medium-high heat for a few minutes, until starting to brown.//Add {the firm} and fry over a medium-high heat, stirring often, until tender, about {time}. Add a splash of water if anything catches.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Heat {the oil} in a large frying pan. ]Add {the sturdy} and a good splash of water. Cover and cook over a medium heat until tender, about {time}. Uncover, raise the heat and fry briefly, until the water has gone."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Heat {the oil} in a large frying pan. ]Add {the hard} and fry over a medium-high heat until tender and lightly browned, about {time}."
+  sour: "Stir in {the kraut} and fry for {time}, until hot and starting to brown."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Heat {the oil} in a large frying pan. ][Stir in {the aromatic+spice} and cook for a minute. ]Add {the quick} and cook for {time}, stirring now and then."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Heat {the oil} in a large frying pan. ][{!quick}Stir in {the aromatic+spice} and cook for a minute. ]Add {the leafy} a handful at a time, letting each handful wilt, and cook until tender, about {time} in all. Add a splash of water if the pan is dry, and let any liquid cook off."
+  finish: "[{!quick+leafy}Stir in {the aromatic+spice} and cook for a minute. ][{?firm+sturdy+hard+leafy}Stir in {the starchy+golden+fungi+protein+pulse} and heat through. //{?starchy+golden+base+kraut}Stir in {the fungi+protein+pulse} and heat through. //Stir in {the protein+pulse} and heat through. ][{!eggs}Season with {salt+pepper+grating+acid}.[ Top with {the melting}, cover and leave for a couple of minutes to melt.][ Scatter with {the garnish+herb}.]]"
+  nest: "Season with {salt+pepper+grating+acid}. Make {eggs|a hollow|a hollow|hollows|hollows} in the mixture and crack in {the eggs}.[ Top with {the melting}.] Cover and cook over a low heat for {time}, until the {eggs|white is|white is|whites are|whites are} set.[ Scatter with {the garnish+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan for the last minute.", "Use your widest pan: crowded vegetables steam instead of browning."]
-  serve: "[{?starchy}With a green salad.//{?protein+eggs}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}With a green salad.//{?starchy+golden}As a side dish, or as a light meal with a green salad.//{?protein+eggs+pulse}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
 es:
   aka: ["salteado", "rehogado"]
-  title: "Salteado de {veg}[ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}// con {topping}]"
-  parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}. Escurre bien."
-  blanch: "Cuece {el hard} en agua hirviendo con sal hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
-  sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  brown: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Saltea {el fungi} a fuego fuerte, por tandas si hace falta, hasta que {fungi=esté dorado} y no quede líquido, unos {time} en total. Reserva en un plato."
-  crisp: "[{!raw+seared+sea+fungi}Calienta {el oil} en una sartén grande. ]Saltea {el starchy} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {starchy=esté dorado}, unos {time}."
-  fry: "[{!raw+seared+sea+fungi+starchy}Calienta {el oil} en una sartén grande. ]Añade {el firm} y saltea a fuego medio-alto, removiendo a menudo, hasta que {firm=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}Calienta {el oil} en una sartén grande. ]Añade {el sturdy} a puñados y después un vaso pequeño de agua. Tapa y cocina a fuego medio hasta que {sturdy=esté tierno}, unos {time}. Destapa y deja que se evapore el agua."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}Calienta {el oil} en una sartén grande. ]Incorpora {el hard} y saltea a fuego medio-alto hasta que {hard=esté tierno} y con algo de color, unos {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el quick} y cocina, removiendo, hasta que {quick=esté tierno}, unos {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}Calienta {el oil} en una sartén grande. ][{!quick}Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el leafy} a puñados, a medida que haya sitio. Cocina a fuego fuerte hasta que se evapore el líquido, unos {time} en total."
-  finish: "[{!quick+leafy}Añade {el aromatic+spice} y remueve un minuto. ][Agrega {el fungi+protein+pulse} y calienta bien. ]Sazona con {salt+pepper+acid}.[{!eggs}[ Termina con {el topping+herb}.]]"
-  nest: "Haz unos huecos y casca dentro {el eggs}. Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el topping+herb}.]"
+  title: "Salteado de {veg+kraut}[ con {pulse} y {raw+seared.sg}//{?raw+seared} con {raw+seared+eggs.sg}// con {pulse+protein+eggs}// con {topping}]"
+  parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}.[{?hard} Saca con una espumadera y deja escurrir.// Escurre bien.]"
+  blanch: "Cuece {el hard} en [{?starchy}la misma agua//agua hirviendo con sal] hasta que {hard=esté} casi {hard=tierno}, unos {time}. Escurre bien."
+  sear: "Calienta la mitad {del oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato y añade a la sartén el resto {del oil}."
+  brown: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Saltea {el fungi} a fuego fuerte, por tandas si hace falta, hasta que {fungi=esté dorado} y no quede líquido, unos {time} en total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  crisp: "[{!raw+seared+sea+fungi}Calienta {el oil} en una sartén grande. ]Saltea {el starchy} a fuego medio-alto, removiendo solo de vez en cuando, hasta que {starchy=esté dorado}, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Calienta {el oil} en una sartén grande. ]Dora {el golden} a fuego medio por todos los lados, unos {time}.[{?firm+sturdy+hard+leafy} Reserva en un plato y añade algo más de grasa si la sartén está seca.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Calienta {el oil} en una sartén grande. ]Añade {el base} y sofríe {time} a fuego medio, hasta que {base=esté tierno}."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Calienta {el oil} en una sartén grande. ][{?sturdy}Añade {el firm} y saltea unos minutos a fuego medio-alto, hasta que {firm=tome/tomen} color.//Añade {el firm} y saltea a fuego medio-alto, removiendo a menudo, hasta que {firm=esté tierno}, unos {time}. Si se pega, añade un chorrito de agua.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Calienta {el oil} en una sartén grande. ]Añade {el sturdy} y un buen chorro de agua. Tapa y cocina a fuego medio hasta que {sturdy=esté tierno}, unos {time}. Destapa, sube el fuego y saltea hasta que se evapore el agua."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Calienta {el oil} en una sartén grande. ]Incorpora {el hard} y saltea a fuego medio-alto hasta que {hard=esté tierno} y con algo de color, unos {time}."
+  sour: "Incorpora {el kraut} y saltea {time}, hasta que {kraut=empiece/empiecen} a dorarse."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el quick} y cocina {time}, removiendo de vez en cuando."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Calienta {el oil} en una sartén grande. ][{!quick}Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el leafy} a puñados, a medida que haya sitio, con un chorrito de agua si la sartén está seca. Cocina hasta que {leafy=esté tierno} y no quede líquido, unos {time} en total."
+  finish: "[{!quick+leafy}Añade {el aromatic+spice} y remueve un minuto. ][{?firm+sturdy+hard+leafy}Agrega {el starchy+golden+fungi+protein+pulse} y calienta bien. //{?starchy+golden+base+kraut}Agrega {el fungi+protein+pulse} y calienta bien. //Agrega {el protein+pulse} y calienta bien. ][{!eggs}Sazona con {salt+pepper+grating+acid}.[ Reparte por encima {el melting}, tapa y deja fundir un par de minutos.][ Termina con {el garnish+herb}.]]"
+  nest: "Sazona con {salt+pepper+grating+acid}. Haz {eggs|un hueco|un hueco|unos huecos|unos huecos} y casca dentro {el eggs}.[ Reparte por encima {el melting}.] Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el garnish+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, saltea un poco de {garlic} en el último minuto.", "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."]
-  serve: "[{?starchy}Con una ensalada verde.//{?protein+eggs}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Con una ensalada verde.//{?starchy+golden}Como guarnición o como plato ligero, con una ensalada verde.//{?protein+eggs+pulse}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
 pt:
   aka: ["refogado", "refogada"]
-  title: "Refogado de {veg.sg}[ com {pulse+protein.sg}// com {eggs}// com {topping}]"
-  parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}. Escorra bem."
-  blanch: "Cozinhe {o hard} em água fervente com sal até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
-  sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  brown: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Frite {o fungi} em fogo alto, em várias vezes se for preciso, até dourar e o líquido secar, cerca de {time} no total. Reserve em um prato."
-  crisp: "[{!raw+seared+sea+fungi}Aqueça {o oil} em uma frigideira grande. ]Frite {o starchy} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}."
-  fry: "[{!raw+seared+sea+fungi+starchy}Aqueça {o oil} em uma frigideira grande. ]Junte {o firm} e refogue em fogo médio-alto, mexendo, até {firm=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}Aqueça {o oil} em uma frigideira grande. ]Junte {o sturdy} aos punhados e depois um copo pequeno de água. Tampe e cozinhe em fogo médio até {sturdy=ficar macio}, cerca de {time}. No fim, deixe a água secar sem a tampa."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}Aqueça {o oil} em uma frigideira grande. ]Acrescente {o hard} e refogue em fogo médio-alto até {hard=ficar macio} e ganhar cor, cerca de {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o quick} e cozinhe, mexendo, até {quick=ficar macio}, cerca de {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}Aqueça {o oil} em uma frigideira grande. ][{!quick}Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o leafy} aos punhados, deixando murchar cada um. Cozinhe em fogo alto até o líquido secar, cerca de {time} no total."
-  finish: "[{!quick+leafy}Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o fungi+protein+pulse} e deixe aquecer bem. ]Tempere com {salt+pepper+acid}.[{!eggs}[ Finalize com {o topping+herb}.]]"
-  nest: "Abra cavidades e quebre nelas {o eggs}. Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o topping+herb}.]"
+  title: "Refogado de {veg+kraut.sg}[ com {pulse+protein+eggs.sg}// com {topping}]"
+  parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}.[{?hard} Retire com uma escumadeira e deixe escorrer.// Escorra bem.]"
+  blanch: "Cozinhe {o hard} [{?starchy}na mesma água//em água fervente com sal] até {hard=ficar} quase {hard=macio}, cerca de {time}. Escorra bem."
+  sear: "Aqueça metade {do oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato e coloque na frigideira o restante {do oil}."
+  brown: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Frite {o fungi} em fogo alto, em várias vezes se for preciso, até dourar e o líquido secar, cerca de {time} no total.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  crisp: "[{!raw+seared+sea+fungi}Aqueça {o oil} em uma frigideira grande. ]Frite {o starchy} em fogo médio-alto, mexendo só de vez em quando, até dourar, cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Aqueça {o oil} em uma frigideira grande. ]Doure {o golden} de todos os lados em fogo médio, por cerca de {time}.[{?firm+sturdy+hard+leafy} Reserve em um prato e junte mais um pouco de gordura se a frigideira estiver seca.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Aqueça {o oil} em uma frigideira grande. ]Junte {o base} e refogue por {time} em fogo médio, até murchar."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Aqueça {o oil} em uma frigideira grande. ][{?sturdy}Junte {o firm} e refogue por alguns minutos em fogo médio-alto, até começar a dourar.//Junte {o firm} e refogue em fogo médio-alto, mexendo, até {firm=ficar macio}, cerca de {time}. Se pegar no fundo, pingue um pouco de água.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Aqueça {o oil} em uma frigideira grande. ]Junte {o sturdy} e um pouco de água. Tampe e cozinhe em fogo médio até {sturdy=ficar macio}, cerca de {time}. Tire a tampa, aumente o fogo e refogue até a água secar."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Aqueça {o oil} em uma frigideira grande. ]Acrescente {o hard} e refogue em fogo médio-alto até {hard=ficar macio} e ganhar cor, cerca de {time}."
+  sour: "Misture {o kraut} e refogue por {time}, até começar a dourar."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o quick} e cozinhe por {time}, mexendo de vez em quando."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Aqueça {o oil} em uma frigideira grande. ][{!quick}Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o leafy} aos punhados, deixando murchar cada um, com um pouco de água se a frigideira estiver seca. Cozinhe até {leafy=ficar macio} e o líquido secar, cerca de {time} no total."
+  finish: "[{!quick+leafy}Junte {o aromatic+spice} e mexa por um minuto. ][{?firm+sturdy+hard+leafy}Acrescente {o starchy+golden+fungi+protein+pulse} e deixe aquecer bem. //{?starchy+golden+base+kraut}Acrescente {o fungi+protein+pulse} e deixe aquecer bem. //Acrescente {o protein+pulse} e deixe aquecer bem. ][{!eggs}Tempere com {salt+pepper+grating+acid}.[ Espalhe {o melting} por cima, tampe e deixe derreter por uns dois minutos.][ Finalize com {o garnish+herb}.]]"
+  nest: "Tempere com {salt+pepper+grating+acid}. Abra {eggs|uma cavidade|uma cavidade|cavidades|cavidades} e quebre ali {o eggs}.[ Espalhe {o melting} por cima.] Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o garnish+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, junte um pouco de {garlic} no último minuto.", "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."]
-  serve: "[{?starchy}Com uma salada verde.//{?protein+eggs}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 fr:
   aka: ["poêlée"]
-  title: "Poêlée {de veg}[ {au pulse+protein}// {au eggs}// {au topping}]"
-  parboil: "Faites cuire {le starchy} {time} à l'eau bouillante salée, jusqu'à ce {starchy=qu'il soit} presque {starchy=tendre}. Égouttez bien."
-  blanch: "Faites cuire {le hard} à l'eau bouillante salée jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
-  sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  brown: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le fungi} à feu vif, en plusieurs fois si besoin, jusqu'à ce {fungi=qu'il soit doré} et que l'eau soit évaporée, environ {time} en tout. Réservez sur une assiette."
-  crisp: "[{!raw+seared+sea+fungi}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le starchy} à feu assez vif, sans trop remuer, jusqu'à ce {starchy=qu'il soit doré}, environ {time}."
-  fry: "[{!raw+seared+sea+fungi+starchy}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le firm} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le sturdy} par poignées, puis un petit verre d'eau. Couvrez et laissez cuire à feu moyen jusqu'à ce {sturdy=qu'il soit tendre}, environ {time}. Découvrez et laissez l'eau s'évaporer."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le hard} et faites sauter à feu assez vif jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}, environ {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}Faites chauffer {le oil} dans une grande poêle. ][Faites revenir {le aromatic+spice} une minute. ]Ajoutez {le quick} et laissez cuire en remuant jusqu'à ce {quick=qu'il soit tendre}, environ {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}Faites chauffer {le oil} dans une grande poêle. ][{!quick}Faites revenir {le aromatic+spice} une minute. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune. Faites cuire à feu vif jusqu'à ce que l'eau soit évaporée, environ {time} en tout."
-  finish: "[{!quick+leafy}Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le fungi+protein+pulse} et réchauffez bien. ]Assaisonnez {de salt+pepper+acid}.[{!eggs}[ Parsemez {de topping+herb}.]]"
-  nest: "Creusez des puits et cassez-y {le eggs}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de topping+herb}.]"
+  title: "Poêlée {de veg+kraut}[ {au pulse+protein+eggs}// {au topping}]"
+  parboil: "Faites cuire {le starchy} {time} à l'eau bouillante salée, jusqu'à ce {starchy=qu'il soit} presque {starchy=tendre}.[{?hard} Retirez avec une écumoire et laissez égoutter.// Égouttez bien.]"
+  blanch: "Faites cuire {le hard} [{?starchy}dans la même eau//à l'eau bouillante salée] jusqu'à ce {hard=qu'il soit} presque {hard=tendre}, environ {time}. Égouttez bien."
+  sear: "Faites chauffer la moitié {du oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette et ajoutez le reste {du oil} dans la poêle."
+  brown: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le fungi} à feu vif, en plusieurs fois si besoin, jusqu'à ce {fungi=qu'il soit doré} et que l'eau soit évaporée, environ {time} en tout.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  crisp: "[{!raw+seared+sea+fungi}Faites chauffer {le oil} dans une grande poêle. ]Faites sauter {le starchy} à feu assez vif, sans trop remuer, jusqu'à ce {starchy=qu'il soit doré}, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Faites chauffer {le oil} dans une grande poêle. ]Faites dorer {le golden} de tous côtés à feu moyen, environ {time}.[{?firm+sturdy+hard+leafy} Réservez sur une assiette et remettez un peu de matière grasse si la poêle est sèche.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Faites chauffer {le oil} dans une grande poêle. ][{?sturdy}Ajoutez {le firm} et faites colorer quelques minutes à feu assez vif.//Ajoutez {le firm} et faites revenir à feu assez vif, en remuant souvent, jusqu'à ce {firm=qu'il soit tendre}, environ {time}. Versez un filet d'eau si cela attache.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le sturdy} et un bon filet d'eau. Couvrez et laissez cuire à feu moyen jusqu'à ce {sturdy=qu'il soit tendre}, environ {time}. Découvrez, augmentez le feu et faites sauter jusqu'à ce que l'eau soit évaporée."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le hard} et faites sauter à feu assez vif jusqu'à ce {hard=qu'il soit tendre} et légèrement {hard=doré}, environ {time}."
+  sour: "Incorporez {le kraut} et faites revenir {time}, jusqu'à légère coloration."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le quick} et laissez cuire {time} en remuant de temps en temps."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Faites chauffer {le oil} dans une grande poêle. ][{!quick}Ajoutez {le aromatic+spice} et remuez une minute. ]Ajoutez {le leafy} par poignées, en laissant fondre chacune, avec un filet d'eau si la poêle est sèche. Faites cuire jusqu'à ce {leafy=qu'il soit tendre} et qu'il ne reste plus de liquide, environ {time} en tout."
+  finish: "[{!quick+leafy}Ajoutez {le aromatic+spice} et remuez une minute. ][{?firm+sturdy+hard+leafy}Incorporez {le starchy+golden+fungi+protein+pulse} et réchauffez bien. //{?starchy+golden+base+kraut}Incorporez {le fungi+protein+pulse} et réchauffez bien. //Incorporez {le protein+pulse} et réchauffez bien. ][{!eggs}Assaisonnez {de salt+pepper+grating+acid}.[ Répartissez {le melting} dessus, couvrez et laissez fondre deux minutes.][ Parsemez {de garnish+herb}.]]"
+  nest: "Assaisonnez {de salt+pepper+grating+acid}. Creusez {eggs|un puits|un puits|des puits|des puits} et cassez-y {le eggs}.[ Parsemez {de melting}.] Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de garnish+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, ajoutez un peu {de garlic} à la dernière minute de cuisson.", "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."]
-  serve: "[{?starchy}Avec une salade verte.//{?protein+eggs}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Avec une salade verte.//{?starchy+golden}En accompagnement, ou en plat léger avec une salade verte.//{?protein+eggs+pulse}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
 de:
   aka: ["Pfanne"]
-  title: "{veg~pfanne}[ mit {raw.sg} und {pulse}// mit {raw.sg}// mit {pulse+protein}// mit {eggs.sg}// mit {topping}]"
-  parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren, abgießen und ausdampfen lassen."
-  blanch: "{Den hard} in kochendem Salzwasser bissfest garen, etwa {time}. Gut abtropfen lassen."
-  sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  brown: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den fungi} bei starker Hitze braten, bei Bedarf portionsweise, bis alles goldbraun und die Flüssigkeit verdampft ist, insgesamt etwa {time}. Herausnehmen."
-  crisp: "[{!raw+seared+sea+fungi}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden."
-  fry: "[{!raw+seared+sea+fungi+starchy}{Den oil} in einer großen Pfanne erhitzen. ]{Den firm} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}{Den oil} in einer großen Pfanne erhitzen. ]{Den sturdy} nach und nach zugeben und ein kleines Glas Wasser angießen. Zugedeckt bei mittlerer Hitze weich dünsten, etwa {time}. Dann das Wasser offen verdampfen lassen."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}{Den oil} in einer großen Pfanne erhitzen. ]{Den hard} zugeben und bei kräftiger Hitze braten, bis alles gar und leicht gebräunt ist, etwa {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und unter Rühren garen, bis alles weich und heiß ist, etwa {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}{Den oil} in einer großen Pfanne erhitzen. ][{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen. Bei starker Hitze garen, bis die Flüssigkeit verdampft ist, insgesamt etwa {time}."
-  finish: "[{!quick+leafy}{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den fungi+protein+pulse} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
-  nest: "Mulden formen und {den eggs} hineinschlagen. Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {topping+herb} bestreuen.]"
+  title: "{veg+kraut~pfanne}[ mit {raw.sg} und {pulse}//{?raw} mit {raw+eggs.sg}// mit {pulse+protein+eggs}// mit {topping}]"
+  parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren.[{?hard} Mit einem Schaumlöffel herausheben und ausdampfen lassen.// Abgießen und ausdampfen lassen.]"
+  blanch: "{Den hard} [{?starchy}im selben Wasser//in kochendem Salzwasser] bissfest garen, etwa {time}. Gut abtropfen lassen."
+  sear: "Die Hälfte {vom oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen und den Rest {vom oil} in die Pfanne geben."
+  brown: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den fungi} bei starker Hitze braten, bei Bedarf portionsweise, bis alles goldbraun und die Flüssigkeit verdampft ist, insgesamt etwa {time}.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  crisp: "[{!raw+seared+sea+fungi}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze goldbraun braten, etwa {time}. Dabei nur ab und zu wenden.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}{Den oil} in einer großen Pfanne erhitzen. ]{Den golden} bei mittlerer Hitze rundum goldbraun braten, etwa {time}.[{?firm+sturdy+hard+leafy} Herausnehmen und bei Bedarf etwas Fett in die Pfanne geben.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}{Den oil} in einer großen Pfanne erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} glasig dünsten."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}{Den oil} in einer großen Pfanne erhitzen. ][{?sturdy}{Den firm} zugeben und bei kräftiger Hitze einige Minuten anbraten.//{Den firm} zugeben und bei kräftiger Hitze unter Wenden gar braten, etwa {time}. Setzt etwas an, einen Schuss Wasser zugeben.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}{Den oil} in einer großen Pfanne erhitzen. ]{Den sturdy} und einen guten Schuss Wasser zugeben. Zugedeckt bei mittlerer Hitze weich dünsten, etwa {time}. Dann offen bei stärkerer Hitze braten, bis das Wasser verdampft ist."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}{Den oil} in einer großen Pfanne erhitzen. ]{Den hard} zugeben und bei kräftiger Hitze braten, bis alles gar und leicht gebräunt ist, etwa {time}."
+  sour: "{Den kraut} untermischen und {time} mitbraten, bis alles heiß und leicht gebräunt ist."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und {time} garen, dabei ab und zu umrühren."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}{Den oil} in einer großen Pfanne erhitzen. ][{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den leafy} portionsweise zugeben und jeweils zusammenfallen lassen, bei trockener Pfanne mit einem Schuss Wasser. Garen, bis alles weich und die Flüssigkeit verdampft ist, insgesamt etwa {time}."
+  finish: "[{!quick+leafy}{Den aromatic+spice} zugeben und eine Minute rühren. ][{?firm+sturdy+hard+leafy}{Den starchy+golden+fungi+protein+pulse} untermischen und heiß werden lassen. //{?starchy+golden+base+kraut}{Den fungi+protein+pulse} untermischen und heiß werden lassen. //{Den protein+pulse} untermischen und heiß werden lassen. ][{!eggs}Mit {salt+pepper+grating+acid} abschmecken.[ {Den melting} darauf verteilen und zugedeckt kurz schmelzen lassen.][ Mit {garnish+herb} bestreuen.]]"
+  nest: "Mit {salt+pepper+grating+acid} abschmecken. {eggs|Eine Mulde|Eine Mulde|Eine Mulde|Mulden} formen und {den eggs} hineinschlagen.[ Mit {melting} bestreuen.] Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {garnish+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: in der letzten Minute mitbraten.", "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."]
-  serve: "[{?starchy}Mit einem grünen Salat.//{?protein+eggs}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Mit einem grünen Salat.//{?starchy+golden}Als Beilage oder mit grünem Salat als leichtes Hauptgericht.//{?protein+eggs+pulse}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
 it:
   aka: ["in padella"]
-  title: "{veg} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein}// con {eggs}// con {topping}]"
-  parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}. Scolate bene."
-  blanch: "Lessate {il hard} in acqua bollente salata finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
-  sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  brown: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Rosolate {il fungi} a fuoco alto, in più volte se serve, finché {fungi=è dorato} e l'acqua è evaporata, circa {time} in tutto. Tenete da parte in un piatto."
-  crisp: "[{!raw+seared+sea+fungi}Scaldate {il oil} in una padella ampia. ]Rosolate {il starchy} a fuoco vivace, mescolando solo ogni tanto, finché {starchy=è dorato}, circa {time}."
-  fry: "[{!raw+seared+sea+fungi+starchy}Scaldate {il oil} in una padella ampia. ]Unite {il firm} e cuocete a fuoco vivace, mescolando spesso, finché {firm=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua."
-  cover: "[{!raw+seared+sea+fungi+starchy+firm}Scaldate {il oil} in una padella ampia. ]Unite {il sturdy} una manciata alla volta, poi mezzo bicchiere d'acqua. Coprite e cuocete a fuoco medio finché {sturdy=è tenero}, circa {time}. Scoprite e fate evaporare l'acqua."
-  toss: "[{!raw+seared+sea+fungi+starchy+firm+sturdy}Scaldate {il oil} in una padella ampia. ]Aggiungete {il hard} e fate saltare a fuoco vivace finché {hard=è tenero} e leggermente {hard=dorato}, circa {time}."
-  last: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il quick} e cuocete, mescolando, finché {quick=è tenero}, circa {time}."
-  wilt: "[{!raw+seared+sea+fungi+starchy+firm+sturdy+hard+quick}Scaldate {il oil} in una padella ampia. ][{!quick}Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie. Cuocete a fuoco alto finché l'acqua è evaporata, circa {time} in tutto."
-  finish: "[{!quick+leafy}Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il fungi+protein+pulse} e fate scaldare bene. ]Regolate di {salt+pepper}[ e profumate con {il acid}].[{!eggs}[ Completate con {il topping+herb}.]]"
-  nest: "Formate degli incavi e rompetevi {il eggs}. Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il topping+herb}.]"
+  title: "{veg+kraut} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein+eggs}// con {topping}]"
+  parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}.[{?hard} Scolate con una schiumarola e lasciate asciugare.// Scolate bene.]"
+  blanch: "Lessate {il hard} [{?starchy}nella stessa acqua//in acqua bollente salata] finché {hard=è} quasi {hard=tenero}, circa {time}. Scolate bene."
+  sear: "Scaldate metà {del oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto e mettete in padella il resto {del oil}."
+  brown: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Rosolate {il fungi} a fuoco alto, in più volte se serve, finché {fungi=è dorato} e l'acqua è evaporata, circa {time} in tutto.[{?starchy+golden+base+kraut+firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  crisp: "[{!raw+seared+sea+fungi}Scaldate {il oil} in una padella ampia. ]Rosolate {il starchy} a fuoco vivace, mescolando solo ogni tanto, finché {starchy=è dorato}, circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  sizzle: "[{!raw+seared+sea+fungi+starchy}Scaldate {il oil} in una padella ampia. ]Fate dorare {il golden} su tutti i lati a fuoco medio, per circa {time}.[{?firm+sturdy+hard+leafy} Tenete da parte in un piatto e ungete ancora la padella se è asciutta.]"
+  soften: "[{!raw+seared+sea+fungi+starchy+golden}Scaldate {il oil} in una padella ampia. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  fry: "[{!raw+seared+sea+fungi+starchy+golden+base}Scaldate {il oil} in una padella ampia. ][{?sturdy}Unite {il firm} e fate rosolare per qualche minuto a fuoco vivace.//Unite {il firm} e cuocete a fuoco vivace, mescolando spesso, finché {firm=è tenero}, circa {time}. Se attacca, versate un goccio d'acqua.]"
+  cover: "[{!raw+seared+sea+fungi+starchy+golden+base+firm}Scaldate {il oil} in una padella ampia. ]Unite {il sturdy} e un po' d'acqua. Coprite e cuocete a fuoco medio finché {sturdy=è tenero}, circa {time}. Scoprite, alzate la fiamma e fate saltare finché l'acqua è evaporata."
+  toss: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy}Scaldate {il oil} in una padella ampia. ]Aggiungete {il hard} e fate saltare a fuoco vivace finché {hard=è tenero} e leggermente {hard=dorato}, circa {time}."
+  sour: "Unite {il kraut} e fate rosolare per {time}, fino a leggera doratura."
+  last: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il quick} e cuocete per {time}, mescolando ogni tanto."
+  wilt: "[{!raw+seared+sea+fungi+starchy+golden+base+firm+sturdy+hard+quick}Scaldate {il oil} in una padella ampia. ][{!quick}Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il leafy} una manciata alla volta, lasciando appassire le foglie, con un goccio d'acqua se la padella è asciutta. Cuocete finché {leafy=è tenero} e non resta liquido, circa {time} in tutto."
+  finish: "[{!quick+leafy}Unite {il aromatic+spice} e mescolate per un minuto. ][{?firm+sturdy+hard+leafy}Aggiungete {il starchy+golden+fungi+protein+pulse} e fate scaldare bene. //{?starchy+golden+base+kraut}Aggiungete {il fungi+protein+pulse} e fate scaldare bene. //Aggiungete {il protein+pulse} e fate scaldare bene. ][{!eggs}Regolate di {salt+pepper}[ e profumate con {il grating+acid}].[ Distribuite sopra {il melting}, coprite e lasciate fondere un paio di minuti.][ Completate con {il garnish+herb}.]]"
+  nest: "Regolate di {salt+pepper}[ e profumate con {il grating+acid}]. Formate {eggs|un incavo|un incavo|degli incavi|degli incavi} e rompetevi {il eggs}.[ Distribuite sopra {il melting}.] Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il garnish+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, unite un po' di {garlic} nell'ultimo minuto di cottura.", "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."]
-  serve: "[{?starchy}Con un'insalata verde.//{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Con un'insalata verde.//{?starchy+golden}Come contorno o come piatto leggero, con un'insalata verde.//{?protein+eggs+pulse}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
-  title: "Salteado de {veg}[ com {pulse+protein}// com {eggs}// com {topping}]"
-  serve: "[{?starchy}Com uma salada verde.//{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  title: "Salteado de {veg+kraut}[ com {pulse+protein+eggs}// com {topping}]"
+  serve: "[{?starchy+golden}{?protein+eggs+pulse+topping}Com uma salada verde.//{?starchy+golden}Como acompanhamento ou como refeição leve, com uma salada verde.//{?protein+eggs+pulse}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 es-MX:
-  title: "Salteado de {veg}[ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}// con {topping}]"
+  title: "Salteado de {veg+kraut}[ con {pulse} y {raw+seared.sg}//{?raw+seared} con {raw+seared+eggs.sg}// con {pulse+protein+eggs}// con {topping}]"
   serve: "Con tortillas calientes y salsa."

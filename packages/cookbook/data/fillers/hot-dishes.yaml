@@ -2,7 +2,7 @@
 
 # Proteins for a frying pan: `raw` must cook through, `seared` only browns, `ready` is only warmed.
 saute-protein:
-  boneless-chicken: 400 g, bite-size, 7 min, as raw
+  boneless-chicken: 400 g, bite-size, 8 min, as raw
   ground-meat: 350 g, 8 min, as raw
   ground-chicken: 350 g, 8 min, as raw
   sausage: 350 g, sliced, 8 min, as raw
@@ -22,7 +22,7 @@ saute-protein:
   smoked-sausage: 250 g, sliced, 4 min, as seared
   frankfurter: 250 g, sliced, 4 min, as seared
   beef-steak: 400 g, strips, 3 min, as seared
-  thin-beef-steak: 400 g, strips, 3 min, as seared
+  thin-beef-steak: 400 g, strips, 3 min, as raw
   ham: 150 g, diced, 2 min, as seared
   cooked-chicken: 300 g, pulled, as ready
   tuna: 240 g, drained, as ready
@@ -30,9 +30,9 @@ saute-protein:
 
 # Vegetables for a frying pan: `firm` ones are fried until tender, `quick` ones go in last.
 saute-veg:
-  mushroom: 350 g, sliced, 7 min, as firm
-  zucchini: 400 g, half-moons, 7 min, as firm
-  bell-pepper: 300 g, strips, 8 min, as firm
+  mushroom: 350 g, sliced, 10 min, as firm
+  zucchini: 400 g, half-moons, 8 min, as firm
+  bell-pepper: 300 g, strips, 10 min, as firm
   broccoli: 350 g, florets, 8 min, as firm
   leek: 300 g, sliced-thin, 8 min, as firm
   asparagus: 300 g, bite-size, 6 min, as firm
@@ -44,7 +44,7 @@ saute-veg:
 saute-veg-pasta:
   eggplant: 400 g, diced, 12 min, as firm
   cauliflower: 400 g, florets, 10 min, as firm
-  pumpkin: 400 g, peeled-diced, 12 min, as firm
+  pumpkin: 400 g, peeled, diced-small, 12 min, as firm
   fennel: 300 g, sliced-thin, 10 min, as firm
   artichoke: 4, pared-sliced, 12 min, as firm
   kale: 200 g, shredded, 7 min, as firm
@@ -52,6 +52,18 @@ saute-veg-pasta:
   mixed-vegetables: 350 g, 6 min, as firm
   artichoke-heart: 200 g, quartered, 2 min, as quick
   roasted-pepper: 180 g, strips, 2 min, as quick
+# Vegetables for a pasta sauce: `hard` ones are boiled in the pasta's water, `leafy` ones wilted.
+pasta-greens:
+  broccoli: 350 g, florets, 4 min, as hard
+  spinach: 250 g, washed, 3 min, as leafy
+  green-bean: 250 g, bite-size, 7 min, as hard
+  asparagus: 300 g, bite-size, 3 min, as hard
+  white-asparagus: 400 g, peeled, bite-size, 8 min, as hard
+  cauliflower: 400 g, florets, 6 min, as hard
+  brussels-sprout: 350 g, quartered, 5 min, as hard
+  kale: 200 g, shredded, 4 min, as hard
+  mixed-vegetables: 350 g, 4 min, as hard
+  chard: 300 g, shredded, 5 min, as leafy
 saute-base:
   onion: 1, chopped, 5 min, as firm
   shallot: 2, chopped, 4 min, as firm
@@ -83,36 +95,36 @@ saute-cream:
 pasta-shapes:
   pasta: 360 g
   fresh-pasta: 500 g
-  tortellini: 500 g
-  ravioli: 500 g
+  tortellini: 500 g, as filled
+  ravioli: 500 g, as filled
   gnocchi: 750 g
   spaetzle: 600 g
 
-# Vegetables for a wok.
+# Vegetables for a wok: `hard` ones are steamed under a lid first, and `leafy` ones wilted last.
 stir-fry-veg:
   bell-pepper: 450 g, strips, 4 min, as firm
-  broccoli: 500 g, florets, 5 min, as firm
+  broccoli: 500 g, florets, 2 min, as hard
   carrot: 400 g, matchsticks, 4 min, as firm
-  mushroom: 450 g, sliced, 5 min, as firm
-  cabbage: 600 g, shredded, 4 min, as firm
+  mushroom: 450 g, sliced, 6 min, as firm
+  cabbage: 500 g, shredded, 5 min, as firm
   zucchini: 500 g, half-moons, 4 min, as firm
-  green-bean: 450 g, bite-size, 7 min, as firm
+  green-bean: 450 g, bite-size, 4 min, as hard
   mixed-vegetables: 600 g, 5 min, as firm
   snow-pea: 400 g, trimmed, 3 min, as firm
   pak-choi: 600 g, sliced, 3 min, as firm
   asparagus: 450 g, bite-size, 4 min, as firm
   leek: 400 g, sliced-thin, 4 min, as firm
-  cauliflower: 500 g, florets, 6 min, as firm
-  eggplant: 600 g, sticks, 8 min, as firm
-  kale: 300 g, shredded, 4 min, as firm
+  cauliflower: 500 g, florets, 4 min, as hard
+  eggplant: 500 g, sticks, 5 min, as hard
+  kale: 300 g, shredded, 5 min, as leafy
   red-cabbage: 450 g, shredded, 5 min, as firm
   brussels-sprout: 450 g, shredded, 5 min, as firm
   coleslaw-mix: 500 g, 3 min, as firm
   baby-corn: 300 g, halved, 4 min, as firm
-  spinach: 400 g, washed, 2 min, as quick
-  water-spinach: 400 g, washed, 2 min, as quick
-  chard: 450 g, shredded, 3 min, as quick
-  bean-sprout: 300 g, rinsed, 1 min, as quick
+  spinach: 400 g, washed, 3 min, as leafy
+  water-spinach: 400 g, washed, 2 min, as leafy
+  chard: 450 g, shredded, 4 min, as leafy
+  bean-sprout: 400 g, rinsed, 2 min, as quick
   edamame: 300 g, shelled, 3 min, as quick
 stir-fry-extra:
   carrot: 1, matchsticks, 4 min, as firm
@@ -120,14 +132,14 @@ stir-fry-extra:
   mushroom: 120 g, sliced, 4 min, as firm
   cabbage: 150 g, shredded, 4 min, as firm
   zucchini: 150 g, half-moons, 3 min, as firm
-  broccoli: 150 g, florets, 5 min, as firm
+  broccoli: 150 g, florets, 2 min, as hard
   celery: 2 stalk, sliced-thin, 3 min, as firm
   snow-pea: 100 g, trimmed, 3 min, as firm
   pea: 100 g, 3 min, as quick
   sweetcorn: 100 g, drained, 2 min, as quick
   bamboo-shoot: 100 g, drained, 2 min, as quick
   water-chestnut: 100 g, drained, 2 min, as quick
-  bean-sprout: 100 g, rinsed, 1 min, as quick
+  bean-sprout: 100 g, rinsed, 2 min, as quick
   spinach: 100 g, washed, 1 min, as quick
 stir-fry-protein:
   boneless-chicken: 450 g, strips, 6 min, as raw
@@ -140,7 +152,7 @@ stir-fry-protein:
   ground-chicken: 400 g, 7 min, as raw
   duck-breast: 400 g, strips, 5 min, as raw
   beef-steak: 400 g, strips, 3 min, as seared
-  thin-beef-steak: 400 g, strips, 3 min, as seared
+  thin-beef-steak: 400 g, strips, 3 min, as raw
   lamb-fillet: 400 g, strips, 3 min, as seared
   tofu: 400 g, patted-dry, cubed, 8 min, as seared
   tempeh: 300 g, strips, 6 min, as seared
@@ -156,34 +168,34 @@ stir-fry-protein:
 stir-fry-aromatics:
   garlic: 3 clove, chopped-fine
   ginger: 20 g, peeled-grated
-  chilli: 1, sliced-thin
-  chilli-flakes: 0.5 tsp
+  chilli: 1, sliced-thin, as fiery
+  chilli-flakes: 0.5 tsp, as fiery
   five-spice: 0.5 tsp
   ground-ginger: 0.5 tsp
-  gochugaru: 1 tsp
+  gochugaru: 1 tsp, as fiery
 stir-fry-sauces:
-  oyster-sauce: 2 tbsp
-  hoisin-sauce: 2 tbsp
-  teriyaki-sauce: 2 tbsp
+  oyster-sauce: 1 tbsp, as salty
+  hoisin-sauce: 1 tbsp, as salty
+  teriyaki-sauce: 1 tbsp, as salty
   sweet-chilli-sauce: 2 tbsp
   mirin: 2 tbsp
   rice-wine: 2 tbsp
-  fish-sauce: 1 tbsp
-  gochujang: 1 tbsp
-  miso: 1 tbsp
+  fish-sauce: 2 tsp, as salty
+  gochujang: 1 tbsp, as fiery
+  miso: 1 tbsp, as salty
   rice-vinegar: 1 tbsp
   lime-juice: 1 tbsp
-  sriracha: 2 tsp
-  chilli-crisp: 2 tsp
+  sriracha: 2 tsp, as fiery
+  chilli-crisp: 2 tsp, as fiery
   sesame-oil: 2 tsp
 stir-fry-garnish:
-  spring-onion: 2, sliced-thin
+  spring-onion: 2, sliced-thin, as fresh
   sesame-seed: 1 tbsp, toasted
-  cilantro: 2 tbsp, chopped
-  chives: 2 tbsp, chopped
-  basil: 1 handful, torn
-  cashew: 50 g, toasted
-  peanut: 50 g, toasted
+  cilantro: 2 tbsp, chopped, as fresh
+  chives: 2 tbsp, chopped, as fresh
+  basil: 1 handful, torn, as fresh
+  cashew: 50 g, toasted, as nutty
+  peanut: 50 g, toasted, as nutty
 
 # Fillings for egg dishes.
 omelette-protein:
@@ -205,17 +217,17 @@ omelette-protein:
   crab-meat: 120 g, chopped, as ready
   surimi: 120 g, chopped, as ready
 omelette-veg:
-  mushroom: 250 g, sliced, 6 min, as quick
+  mushroom: 250 g, sliced, 8 min, as firm
   bell-pepper: 320 g, diced, 8 min, as firm
-  zucchini: 440 g, diced, 8 min, as firm
-  asparagus: 250 g, bite-size, 7 min, as quick
-  white-asparagus: 300 g, peeled, bite-size, 10 min, as firm
+  zucchini: 350 g, diced, 8 min, as firm
+  asparagus: 250 g, bite-size, 7 min, as firm
+  white-asparagus: 300 g, peeled, bite-size, 7 min, as hard
   leek: 250 g, sliced-thin, 8 min, as firm
-  broccoli: 280 g, chopped, 7 min, as firm
-  kale: 120 g, shredded, 5 min, as firm
-  spinach: 200 g, washed, 2 min, as quick
-  tomato: 360 g, diced, 5 min, as firm
-  chard: 200 g, shredded, 4 min, as quick
+  broccoli: 280 g, chopped, 3 min, as hard
+  kale: 120 g, shredded, 5 min, as leafy
+  spinach: 200 g, washed, 3 min, as leafy
+  tomato: 360 g, diced, 5 min, as quick
+  chard: 200 g, shredded, 5 min, as leafy
   pea: 150 g, 4 min, as quick
   sweetcorn: 140 g, drained, 2 min, as quick
   roasted-pepper: 150 g, sliced, 2 min, as quick
@@ -340,33 +352,33 @@ roast-veg:
 roast-garlic:
   garlic: 3 clove, crushed
 
-# Vegetables that are fried beside meat or fish.
+# Vegetables beside meat or fish: `root` and `hard` ones are boiled before they are fried.
 saute-side:
-  mushroom: 400 g, sliced, 8 min, as tender
-  bell-pepper: 600 g, strips, 10 min
-  zucchini: 720 g, half-moons, 8 min, as tender
-  potato: 1000 g, peeled, diced-small, 20 min, as root
-  boiled-potato: 600 g, sliced, 10 min
-  green-bean: 400 g, trimmed, 12 min
-  broccoli: 450 g, florets, 10 min, as tender
-  cauliflower: 450 g, florets, 10 min, as tender
-  asparagus: 400 g, trimmed, 7 min
-  spinach: 400 g, washed, 3 min
-  chard: 350 g, shredded, 7 min, as tender
-  kale: 350 g, shredded, 7 min, as tender
-  cabbage: 500 g, shredded, 12 min
-  brussels-sprout: 500 g, halved, 15 min
-  leek: 450 g, sliced-thin, 10 min
-  fennel: 450 g, sliced-thin, 10 min
-  artichoke: 6, pared-sliced, 12 min
-  carrot: 450 g, peeled-sliced-thin, 12 min
-  turnip: 600 g, peeled, diced-small, 15 min, as root
-  sweet-potato: 600 g, peeled, diced-small, 14 min, as root
-  pumpkin: 600 g, peeled, diced-small, 14 min, as root
-  tomato: 450 g, wedges, 7 min, as tender
-  pea: 350 g, 5 min, as tender
-  mixed-vegetables: 450 g, 7 min
-  eggplant: 450 g, diced, 12 min
-  pak-choi: 400 g, quartered, 5 min
-  turnip-greens: 400 g, chopped-rough, 8 min, as tender
-  poblano: 350 g, strips, 10 min
+  mushroom: 400 g, sliced, 10 min, as tender
+  bell-pepper: 600 g, strips, 12 min, as tender
+  zucchini: 720 g, half-moons, 10 min, as tender
+  potato: 800 g, peeled-diced, 7 min, as root
+  boiled-potato: 700 g, sliced, as boiled
+  green-bean: 500 g, trimmed, 5 min, as hard
+  broccoli: 500 g, florets, 3 min, as hard
+  cauliflower: 500 g, florets, 4 min, as hard
+  asparagus: 500 g, trimmed, bite-size, 7 min, as tender
+  spinach: 500 g, washed, 5 min, as leafy
+  chard: 450 g, shredded, 7 min, as leafy
+  kale: 300 g, shredded, 7 min, as leafy
+  cabbage: 500 g, shredded, 12 min, as tender
+  brussels-sprout: 500 g, halved, 5 min, as hard
+  leek: 450 g, sliced-thin, 10 min, as tender
+  fennel: 500 g, sliced-thin, 12 min, as tender
+  artichoke: 6, pared-sliced, 5 min, as hard
+  carrot: 500 g, peeled-sliced, 5 min, as hard
+  turnip: 600 g, peeled-diced, 6 min, as root
+  sweet-potato: 700 g, peeled-diced, 4 min, as root
+  pumpkin: 700 g, peeled-diced, 3 min, as root
+  tomato: 500 g, wedges, 4 min, as quick
+  pea: 400 g, 4 min, as quick
+  mixed-vegetables: 500 g, 3 min, as hard
+  eggplant: 500 g, diced, 15 min, as tender
+  pak-choi: 500 g, sliced, 4 min, as leafy
+  turnip-greens: 400 g, chopped-rough, 3 min, as hard
+  poblano: 350 g, strips, 10 min, as tender
