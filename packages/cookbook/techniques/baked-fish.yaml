@@ -2,10 +2,34 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
-apart: [[potato, asparagus], [sweet-potato, asparagus], [pumpkin, asparagus], [carrot, asparagus], [beetroot, asparagus], [beetroot, tomato], [beetroot, zucchini], [beetroot, broccoli], [beetroot, shell]]
+apart:
+  - [asparagus, root]
+  - [asparagus, firm]
+  - [asparagus, eggplant]
+  - [asparagus, bell-pepper]
+  - [beetroot, tomato]
+  - [beetroot, zucchini]
+  - [beetroot, broccoli]
+  - [beetroot, bell-pepper]
+  - [beetroot, eggplant]
+  - [beetroot, mushroom]
+  - [beetroot, shell]
+  - [beetroot, fresh-sardine]
+  - [beetroot, salted]
+  - [briny, sweet-potato]
+  - [briny, pumpkin]
+  - [briny, beetroot]
+  - [briny, lime-juice]
+  - [wine, lime-juice]
+  - [garlic, garlic-powder]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, thyme]
+  - [mixed-herbs, rosemary]
+  - [mustard, cajun-seasoning]
+  - [mustard, cumin]
+  - [mustard, salted]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
-  oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -15,9 +39,9 @@ slots:
     from:
       white-fish: 650 g, 13 min
       salmon: 600 g, 13 min
-      whole-fish: 1300 g, cleaned, 25 min
-      trout: 1100 g, cleaned, 20 min
-      mackerel: 1100 g, cleaned, 20 min
+      whole-fish: 1300 g, cleaned, 25 min, as whole
+      trout: 1100 g, cleaned, 20 min, as whole
+      mackerel: 1100 g, cleaned, 20 min, as whole
       fresh-sardine: 800 g, cleaned, 12 min
       tuna-steak: 600 g, 10 min
       red-mullet: 600 g, 10 min
@@ -27,23 +51,23 @@ slots:
     pick: 0-2
     usually: 1
     from:
-      potato: 1000 g, peeled-sliced-thin, 28 min, as root
+      potato: 1000 g, peeled-sliced-thin, 30 min, as root
       sweet-potato: 600 g, peeled-sliced-thin, 20 min, as root
       pumpkin: 600 g, peeled-sliced-thin, 20 min, as root
       carrot: 600 g, peeled-sliced-thin, 20 min, as root
-      beetroot: 500 g, peeled-sliced-thin, 28 min, as root
-      artichoke: 6, pared-sliced, 18 min
+      beetroot: 500 g, peeled-sliced-thin, 30 min, as root
+      artichoke: 6, pared-sliced, 18 min, as firm
       tomato: 450 g, sliced, 8 min, as tender
       zucchini: 720 g, sliced, 12 min, as tender
-      bell-pepper: 600 g, strips, 15 min
-      fennel: 450 g, sliced-thin, 18 min
-      leek: 450 g, sliced, 15 min, as tender
-      broccoli: 450 g, florets, 12 min, as tender
-      cauliflower: 450 g, florets, 12 min
-      asparagus: 400 g, trimmed, 5 min
-      green-bean: 350 g, trimmed, 12 min, as tender
+      bell-pepper: 600 g, strips, 15 min, as tender
+      fennel: 450 g, sliced-thin, 18 min, as firm
+      leek: 450 g, sliced, 15 min, as firm
+      broccoli: 450 g, florets, 10 min, as tender
+      cauliflower: 450 g, florets, 18 min, as firm
+      asparagus: 400 g, trimmed, 6 min, as tender
+      green-bean: 350 g, trimmed, 15 min, as firm
       mushroom: 350 g, sliced, 10 min, as tender
-      eggplant: 450 g, diced, 20 min
+      eggplant: 450 g, diced, 20 min, as dense
   base:
     pick: 0-1
     role: minor
@@ -56,12 +80,13 @@ slots:
       olive: 60 g, pitted
       caper: 1 tbsp, drained
   aromatic:
-    pick: 0-1
+    pick: 0-2
     seasoning: true
     usually: 1
     from:
       garlic: 2 clove, chopped-fine
       chilli: 1, seeded-chopped
+      mustard: 1 tbsp
   spice:
     pick: 0-2
     seasoning: true
@@ -75,7 +100,12 @@ slots:
       rosemary: 1 tsp, chopped-fine
       cumin: 0.5 tsp
       garlic-powder: 0.5 tsp
-      mustard: 1 tbsp
+  fat:
+    pick: 1
+    role: minor
+    from:
+      olive-oil: or oil 3 tbsp
+      butter: 40 g, melted
   wine:
     pick: 0-1
     role: minor
@@ -97,68 +127,68 @@ steps:
   heat-oven: 200C
   bed: veg, if veg
   onions: base, during, if base
-  season: 2
+  season: 2, during
   bake: protein
   finish: 1
 en:
   aka: ["baked", "oven-baked", "roast"]
   title: "Baked {protein}[ with {veg}]"
-  bed: "[{?root}{?tender}Toss {the root+base} with half of {the oil} in a large ovenproof dish, season lightly, add a small glass of water and bake for {time}. Add {the tender} halfway through.//Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly, add a small glass of water and bake for {time}.]"
-  onions: "[{!veg}Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly, add a small glass of water and bake for {time}.]"
-  season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}]. Rub with [{?veg+base}the rest of ]{the oil}[ and {the aromatic}]."
+  bed: "Toss [{?root}{the root+firm+dense+base}//{the veg+base}] with half of {the fat} in an ovenproof dish and season lightly.[{?root+firm} Add just enough water to cover the bottom of the dish.][{?root+firm+dense} Bake for {time}, until almost tender.//{!whole} Bake for {time}.][{?root} Add {the tender} [{?whole}at the end//halfway through].]"
+  onions: "[{!veg}Toss {the base} with half of {the fat} in an ovenproof dish, season lightly and bake for {time}, until starting to soften.]"
+  season: "Pat {the protein} dry[{?whole}, slash the skin a few times on each side] and season[{?whole} inside and out] with [{?salted}{pepper+spice}//{salt+pepper+spice}]. Coat with [{?veg+base}the rest of ]{the fat}[, mixed with {the aromatic}]."
   bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][, add {the wine+briny}] and bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
   finish: "Spoon the juices over the top[ and sprinkle with {the acid+herb}]."
-  tips: "The time depends on thickness, so check thin pieces a few minutes early."
-  serve: "With {bread} to mop up the juices."
+  tips: ["{!acid}A squeeze of {lemon.sg} at the table brings out the flavour.", "{!shell}The time depends on thickness, so check thin pieces a few minutes early."]
+  serve: "[{?root}With a green salad.//With rice or {bread}[{!veg}, and a green salad].]"
 es:
   aka: ["al horno"]
   title: "{protein} al horno[ con {veg}]"
-  bed: "[{?root}{?tender}Mezcla {el root+base} con la mitad {del oil} en una fuente de horno amplia, sazona, añade un vaso pequeño de agua y hornea {time}. Incorpora {el tender} a media cocción.//Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona, añade un vaso pequeño de agua y hornea {time}.]"
-  onions: "[{!veg}Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona, añade un vaso pequeño de agua y hornea {time}.]"
-  season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del oil}//{el oil}][ y {el aromatic}]."
+  bed: "Mezcla [{?root}{el root+firm+dense+base}//{el veg+base}] con la mitad {del fat} en una fuente de horno y sazona ligeramente.[{?root+firm} Añade el agua justa para cubrir el fondo.][{?root+firm+dense} Hornea {time}, hasta que todo esté casi tierno.//{!whole} Hornea {time}.][{?root} Incorpora {el tender} [{?whole}al final//a media cocción].]"
+  onions: "[{!veg}Mezcla {el base} con la mitad {del fat} en una fuente de horno, sazona ligeramente y hornea {time}, hasta que {base=empiece/empiecen} a ablandarse.]"
+  season: "Seca {el protein} con papel de cocina[{?whole}, haz unos cortes en la piel] y sazona[{?whole} por dentro y por fuera] con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del fat}//{el fat}][ y {el aromatic}]."
   bake: "Coloca {el protein} [{?veg+base}encima//en una fuente de horno][, añade {el wine+briny}] y hornea {time}, hasta que el interior esté opaco[{!shell} y se separe en lascas]."
   finish: "Riega con los jugos de la fuente[ y termina con {el acid+herb}]."
-  tips: "El tiempo depende del grosor: revisa las piezas finas unos minutos antes."
-  serve: "Con {bread} para mojar."
+  tips: ["{!acid}Unas gotas de {lemon.sg} al servir realzan el sabor.", "{!shell}El tiempo depende del grosor: revisa las piezas finas unos minutos antes."]
+  serve: "[{?root}Con una ensalada verde.//Con arroz o {bread}[{!veg} y una ensalada verde].]"
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}]"
-  bed: "[{?root}{?tender}Misture {o root+base} com metade {do oil} em um refratário grande, tempere, junte um copo pequeno de água e asse por {time}. Junte {o tender} na metade do tempo.//Misture {o veg+base} com metade {do oil} em um refratário grande, tempere, junte um copo pequeno de água e asse por {time}.]"
-  onions: "[{!veg}Misture {o veg+base} com metade {do oil} em um refratário grande, tempere, junte um copo pequeno de água e asse por {time}.]"
-  season: "Seque {o protein} com papel-toalha e tempere com [{?salted}{pepper+spice}//{salt+pepper+spice}]. Besunte com [{?veg+base}o restante {do oil}//{o oil}][ e {o aromatic}]."
+  bed: "Misture [{?root}{o root+firm+dense+base}//{o veg+base}] com metade {do fat} em um refratário e tempere levemente.[{?root+firm} Junte água apenas para cobrir o fundo.][{?root+firm+dense} Asse por {time}, até tudo ficar quase macio.//{!whole} Asse por {time}.][{?root} Junte {o tender} [{?whole}no final//na metade do tempo].]"
+  onions: "[{!veg}Misture {o base} com metade {do fat} em um refratário, tempere levemente e asse por {time}, até começar a murchar.]"
+  season: "Seque {o protein} com papel-toalha[{?whole}, faça alguns cortes na pele] e tempere[{?whole} por dentro e por fora] com [{?salted}{pepper+spice}//{salt+pepper+spice}]. Besunte com [{?veg+base}o restante {do fat}//{o fat}][ e {o aromatic}]."
   bake: "Disponha {o protein} [{?veg+base}por cima//em um refratário][, junte {o wine+briny}] e asse por {time}, até o interior ficar opaco[{!shell} e se separar em lascas]."
   finish: "Regue com o molho que se formou[ e finalize com {o acid+herb}]."
-  tips: "O tempo depende da espessura: verifique os pedaços finos alguns minutos antes."
-  serve: "Com {bread} para aproveitar o molho."
+  tips: ["{!acid}Umas gotas de {lemon.sg} na hora de servir realçam o sabor.", "{!shell}O tempo depende da espessura: verifique os pedaços finos alguns minutos antes."]
+  serve: "[{?root}Com uma salada verde.//Com arroz ou {bread}[{!veg} e uma salada verde].]"
 fr:
   aka: ["au four"]
   title: "{protein+veg} au four"
-  bed: "[{?root}{?tender}Mélangez {le root+base} avec la moitié {du oil} dans un grand plat, assaisonnez, versez un petit verre d'eau et enfournez {time}. Ajoutez {le tender} à mi-cuisson.//Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez, versez un petit verre d'eau et enfournez {time}.]"
-  onions: "[{!veg}Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez, versez un petit verre d'eau et enfournez {time}.]"
-  season: "Épongez {le protein} et assaisonnez [{?salted}{de pepper+spice}//{de salt+pepper+spice}]. Badigeonnez avec [{?veg+base}le reste {de oil}//{le oil}][ et {le aromatic}]."
+  bed: "Mélangez [{?root}{le root+firm+dense+base}//{le veg+base}] avec la moitié {du fat} dans un plat à four et assaisonnez légèrement.[{?root+firm} Versez juste assez d'eau pour couvrir le fond.][{?root+firm+dense} Enfournez {time}, jusqu'à ce que tout soit presque tendre.//{!whole} Enfournez {time}.][{?root} Ajoutez {le tender} [{?whole}à la fin//à mi-cuisson].]"
+  onions: "[{!veg}Mélangez {le base} avec la moitié {du fat} dans un plat à four, assaisonnez légèrement et faites précuire {time} au four.]"
+  season: "Épongez {le protein}[{?whole}, entaillez la peau de chaque côté] et assaisonnez[{?whole} l'intérieur et l'extérieur] [{?salted}{de pepper+spice}//{de salt+pepper+spice}]. Badigeonnez avec [{?veg+base}le reste {de fat}//{le fat}][ et {le aromatic}]."
   bake: "Déposez {le protein} [{?veg+base}dessus//dans un plat à four][, ajoutez {le wine+briny}] et enfournez {time}, jusqu'à ce que la chair soit opaque[{!shell} et se détache facilement]."
   finish: "Arrosez du jus de cuisson[ et terminez par {le acid+herb}]."
-  tips: "Le temps dépend de l'épaisseur : vérifiez les morceaux fins quelques minutes plus tôt."
-  serve: "Avec {du bread} pour saucer."
+  tips: ["{!acid}Quelques gouttes {de lemon.sg} au moment de servir relèvent le goût.", "{!shell}Le temps dépend de l'épaisseur : vérifiez les morceaux fins quelques minutes plus tôt."]
+  serve: "[{?root}Avec une salade verte.//Avec du riz ou {du bread}[{!veg}, et une salade verte].]"
 de:
   aka: ["aus dem Ofen", "gebacken"]
   title: "{protein} aus dem Ofen[ mit {veg}]"
-  bed: "[{?root}{?tender}{Den root+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen, ein kleines Glas Wasser angießen und {time} vorbacken. Nach der Hälfte der Zeit {den tender} untermischen.//{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen, ein kleines Glas Wasser angießen und {time} vorbacken.]"
-  onions: "[{!veg}{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen, ein kleines Glas Wasser angießen und {time} vorbacken.]"
-  season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. Mit [{?veg+base}dem Rest {vom oil}//{dem oil}][ und {dem aromatic}] einreiben."
+  bed: "[{?root}{Den root+firm+dense+base}//{Den veg+base}] in einer Auflaufform mit der Hälfte {vom fat} mischen und leicht würzen.[{?root+firm} So viel Wasser angießen, dass der Boden gerade bedeckt ist.][{?root+firm+dense} {time} vorbacken, bis alles fast weich ist.//{!whole} {time} vorbacken.][{?root} [{?whole}Zum Schluss//Nach der Hälfte der Zeit] {den tender} untermischen.]"
+  onions: "[{!veg}{Den base} in einer Auflaufform mit der Hälfte {vom fat} mischen, leicht würzen und {time} vorbacken.]"
+  season: "{Den protein} trocken tupfen[{?whole}, die Haut beidseitig einschneiden] und[{?whole} innen und außen] mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. Mit [{?veg+base}dem Rest {vom fat}//{dem fat}][ und {dem aromatic}] einreiben."
   bake: "{Den protein} [{?veg+base}darauflegen//in eine Auflaufform legen][, {den wine+briny} zugeben] und {time} backen, bis das Innere nicht mehr glasig ist[{!shell} und leicht zerfällt]."
   finish: "Mit dem Sud beträufeln[ und mit {acid+herb} verfeinern]."
-  tips: "Die Garzeit hängt von der Dicke ab: Dünne Stücke ein paar Minuten früher prüfen."
-  serve: "Mit {bread} zum Auftunken."
+  tips: ["{!acid}Ein Spritzer {lemon.sg} bei Tisch hebt den Geschmack.", "{!shell}Die Garzeit hängt von der Dicke ab: Dünne Stücke ein paar Minuten früher prüfen."]
+  serve: "[{?root}Dazu passt ein grüner Salat.//Mit Reis oder {bread}[{!veg} und grünem Salat].]"
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
-  bed: "[{?root}{?tender}Condite {il root+base} con metà {del oil} in una pirofila ampia, salate, versate mezzo bicchiere d'acqua e infornate per {time}. Unite {il tender} a metà cottura.//Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate, versate mezzo bicchiere d'acqua e infornate per {time}.]"
-  onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate, versate mezzo bicchiere d'acqua e infornate per {time}.]"
-  season: "Tamponate {il protein} e condite con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
+  bed: "Condite [{?root}{il root+firm+dense+base}//{il veg+base}] con metà {del fat} in una pirofila e salate leggermente.[{?root+firm} Versate tanta acqua quanta ne basta a coprire il fondo.][{?root+firm+dense} Infornate per {time}, finché tutto è quasi tenero.//{!whole} Infornate per {time}.][{?root} Unite {il tender} [{?whole}alla fine//a metà cottura].]"
+  onions: "[{!veg}Condite {il base} con metà {del fat} in una pirofila, salate leggermente e fate appassire in forno per {time}.]"
+  season: "Tamponate {il protein}[{?whole}, incidete la pelle sui due lati] e condite[{?whole} dentro e fuori] con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Ungete con [{?veg+base}il resto {del fat}//{il fat}][ e {il aromatic}]."
   bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."
   finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."
-  tips: "Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."
-  serve: "Con {bread} per fare la scarpetta."
+  tips: ["{!acid}Qualche goccia di {lemon.sg} al momento di servire esalta il sapore.", "{!shell}Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."]
+  serve: "[{?root}Con un'insalata verde.//Con riso o {bread}[{!veg} e un'insalata verde].]"
 pt-PT:
   title: "{protein} {protein=assado}[ com {veg}]"

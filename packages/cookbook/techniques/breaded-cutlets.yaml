@@ -2,7 +2,14 @@ family: cutlet
 serves: 4
 prep: 4
 needs: [star]
-apart: [[fish, cheese]]
+apart:
+  - [fish, cheese]
+  - [halloumi, cheese]
+  - [halloumi, soy-sauce]
+  - [soy-sauce, cheese]
+  - [garlic, garlic-powder]
+  - [mixed-herbs, oregano]
+  - [mixed-herbs, thyme]
 palettes: [italian, french, spanish, portuguese, german, british, greek, american, mexican, argentine, brazilian, japanese]
 items:
   egg: 2
@@ -20,7 +27,7 @@ slots:
       boneless-chicken: chicken-breast 600 g, 4 min, as meat
       pork-escalope: 600 g, 3 min, as meat
       pork-loin: or pork-tenderloin 600 g, 3 min, as meat
-      pork-chop: 600 g, boneless, 4 min, as meat
+      pork-chop: 600 g, boneless, 4 min, as chop
       veal-escalope: 550 g, 2 min, as meat
       thin-beef-steak: or beef-steak 550 g, 2 min, as meat
       white-fish: 600 g, skinless, 3 min, as fish
@@ -36,26 +43,28 @@ slots:
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated-fine" } }
   spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", parsley: "2 tbsp, chopped-fine", paprika: 1 tsp, oregano: "1 tsp, dried", thyme: "1 tsp, leaves", mustard: 2 tsp, garlic-powder: 0.5 tsp, mixed-herbs: 1 tsp, soy-sauce: 2 tsp } }
   side: { pick: 0-1, from: { potato: "800 g, peeled-chunks, as spuds", rice: "280 g, as steamed" } }
-  salad: { pick: 0-2, role: minor, from: { lettuce: "or rocket 150 g, to-serve", tomato: "300 g, to-serve", cucumber: "300 g, to-serve" } }
-steps: { boil-until-tender: "20, of spuds, if spuds", cook-rice: "12 + 5, of steamed, if steamed", prepare: "5, during", parboil: "6, if root", coat: "6, during", fry: star, drain: 10 }
+  salad: { pick: 0-2, role: minor, from: { lettuce: "or rocket 150 g, to-serve", tomato: "300 g, sliced, to-serve", cucumber: "300 g, sliced, to-serve" } }
+steps: { boil-until-tender: "20, of spuds, if spuds", cook-rice: "12 + 5, of steamed, if steamed", parboil: "6, if root, during", prepare: "5, during", coat: "6, during", fry: star, drain: 10 }
 en:
-  title: "Breaded {star}[ with {side}]"
+  title: "Breaded [{meat.sg} cutlets//{star}][ with {side}]"
   aka: [breaded, crumbed, schnitzel]
-  prepare: "[Slice {the meat} into cutlets if needed and pound to {1 cm} thick.//Cut {the slab+root} into slices {1 cm} thick and pat dry.//Pat {the star} dry.] Season with {salt+pepper}."
-  parboil: "Boil the slices for {time}, until nearly tender, and dry well."
-  coat: "Beat {the egg}[ with {the spice}] in a shallow dish, and spread {the crumbs+cheese} in another. [Dust each piece with {the flour}, then dip//Dip each piece] into the first dish and press into the second to coat."
-  fry: "Heat {the oil} in a large frying pan until a crumb sizzles at once. Fry in batches over a medium heat for about {time} on each side, until golden and cooked through."
-  drain: "Drain on a rack or kitchen paper while you fry the rest.[ Serve with {the side+salad+sour}.]"
+  parboil: "Cut {the root} into slices {1 cm} thick and boil for {time}, until nearly tender. Drain."
+  prepare: "[{?side}{!root}Meanwhile, ][pound {the meat+chop} to {1 cm} thick[{?meat}, first slicing any thick pieces into cutlets].//cut {the slab} into slices {1 cm} thick and pat dry.//pat {the star} dry.] Season[{?halloumi} very lightly] with {salt+pepper}."
+  coat: "Beat {the egg}[ with {the spice}] in a shallow dish, and [mix {the crumbs} with {the cheese}//spread {the crumbs}] in another. [Dust each piece with {the flour}, dip it//Dip each piece] in the beaten {egg.sg}, then press it into {the crumbs} to coat."
+  fry: "Heat {the oil} in a frying pan until a crumb sizzles at once. Fry the pieces over a medium heat, in batches if needed, for about {time} on each side, until golden and [{?halloumi+tofu}crisp//cooked through]."
+  drain: "Drain on a rack or kitchen paper.[ Serve with {the side+salad}[, and {sour.sg} wedges for squeezing].// Serve with {sour.sg} wedges for squeezing.]"
   tips: "Ten minutes in the fridge before frying helps the coating to stay on."
+  serve: "{!side+salad}With rice or {potato.pl}, and a green salad."
 es:
   title: "{star} {star=empanado}[ con {side}]"
   aka: [empanado, empanada, empanizado, apanado, milanesa]
-  prepare: "[Filetea {el meat} si hace falta y aplana hasta {1 cm} de grosor.//Corta {el slab+root} en láminas de {1 cm} y seca bien.//Seca bien {el star}.] Sazona con {salt+pepper}."
-  parboil: "Cuece las láminas {time}, hasta que estén casi tiernas, y sécalas."
-  coat: "Bate {el egg}[ con {el spice}] en un plato hondo y pon {el crumbs+cheese} en otro. Pasa cada pieza [por {el flour}, luego ]por el primer plato y después por el segundo, presionando."
+  parboil: "Corta {el root} en láminas de {1 cm} y cuécelas {time}, hasta que estén casi tiernas. Escurre."
+  prepare: "[{?side}{!root}Mientras, ][filetea {el meat} si hace falta y aplana hasta {1 cm} de grosor.//aplana {el chop} hasta {1 cm} de grosor.//corta {el slab} en láminas de {1 cm} y seca bien.//seca bien {el star}.] Sazona[{?halloumi} muy ligeramente] con {salt+pepper}."
+  coat: "Bate {el egg}[ con {el spice}] en un plato hondo y [mezcla {el crumbs} con {el cheese}//pon {el crumbs}] en otro. Pasa cada pieza [por {el flour}, luego ]por {el egg.sg} y después por {el crumbs}, presionando."
   fry: "Calienta {el oil} en una sartén grande hasta que una miga chisporrotee. Fríe por tandas a fuego medio {time} por lado, hasta que todo esté dorado y bien hecho por dentro."
-  drain: "Escurre sobre papel de cocina mientras fríes el resto.[ Sirve con {el side+salad+sour}.]"
+  drain: "Escurre sobre papel de cocina.[ Sirve con {el side+salad+sour}.]"
   tips: "Diez minutos en la nevera antes de freír ayudan a que la costra no se despegue."
+  serve: "{!side+salad}Con arroz o {potato.pl} y una ensalada verde."
 es-419:
   title: "[{?fish}{star} {star=apanado}//Milanesas de {star.sg}][ con {side}]"
 es-MX:
@@ -65,38 +74,42 @@ es-AR:
 pt:
   title: "{star} à milanesa[ com {side}]"
   aka: [à milanesa, empanado, empanada, panado]
-  prepare: "[Corte {o meat} em fatias, se precisar, e bata até {1 cm} de espessura.//Corte {o slab+root} em fatias de {1 cm} e seque bem.//Seque bem {o star}.] Tempere com {salt+pepper}."
-  parboil: "Cozinhe as fatias em água por {time}, até quase amaciarem, e seque."
-  coat: "Bata {o egg}[ com {o spice}] em um prato fundo e ponha {o crumbs+cheese} em outro. Passe cada pedaço [{pelo flour}, depois ]pelo primeiro prato e em seguida pelo segundo, apertando."
+  parboil: "Corte {o root} em fatias de {1 cm} e cozinhe em água por {time}, até quase amaciarem. Escorra."
+  prepare: "[{?side}{!root}Enquanto isso, ][corte {o meat} em fatias, se precisar, e bata até {1 cm} de espessura.//bata {o chop} até {1 cm} de espessura.//corte {o slab} em fatias de {1 cm} e seque bem.//seque bem {o star}.] Tempere[{?halloumi} bem de leve] com {salt+pepper}."
+  coat: "Bata {o egg}[ com {o spice}] em um prato fundo e [misture {o crumbs} com {o cheese}//ponha {o crumbs}] em outro. Passe cada pedaço [{no flour}, depois ]{no egg.sg} e em seguida {no crumbs}, apertando."
   fry: "Aqueça {o oil} em uma frigideira grande até uma migalha chiar. Frite aos poucos em fogo médio por cerca de {time} de cada lado, até dourar e cozinhar por dentro."
-  drain: "Escorra em papel-toalha enquanto frita o restante.[ Sirva com {o side+salad+sour}.]"
+  drain: "Escorra em papel-toalha.[ Sirva com {o side+salad+sour}.]"
   tips: "Dez minutos na geladeira antes de fritar ajudam a crosta a não soltar."
+  serve: "{!side+salad}Com arroz ou {potato.pl} e uma salada verde."
 pt-PT:
   title: "Panados de {star.sg}[ com {side}]"
 fr:
   title: "{star} {star=pané}[ et {side}]"
   aka: [pané, panée, escalope panée]
-  prepare: "[Escalopez {le meat} si besoin et aplatissez à {1 cm} d'épaisseur.//Coupez {le slab+root} en tranches de {1 cm} et épongez.//Épongez {le star}.] Assaisonnez {de salt+pepper}."
-  parboil: "Faites blanchir les tranches {time} à l'eau bouillante, puis séchez-les."
-  coat: "Battez {le egg}[ avec {le spice}] dans une assiette creuse et étalez {le crumbs+cheese} dans une autre. Passez chaque morceau [dans {le flour}, puis ]dans la première assiette et enfin dans la seconde, en appuyant."
+  parboil: "Coupez {le root} en tranches de {1 cm} et faites-les blanchir {time} à l'eau bouillante. Égouttez."
+  prepare: "[{?side}{!root}Pendant ce temps, ][escalopez {le meat} si besoin et aplatissez à {1 cm} d'épaisseur.//aplatissez {le chop} à {1 cm} d'épaisseur.//coupez {le slab} en tranches de {1 cm} et épongez.//épongez {le star}.] Assaisonnez[{?halloumi} très légèrement] {de salt+pepper}."
+  coat: "Battez {le egg}[ avec {le spice}] dans une assiette creuse et [mélangez {le crumbs} avec {le cheese}//étalez {le crumbs}] dans une autre. Passez chaque morceau [dans {le flour}, ]dans {le egg.sg}, puis dans {le crumbs}, en appuyant."
   fry: "Faites chauffer {le oil} dans une grande poêle jusqu'à ce qu'une miette grésille. Faites dorer par fournées à feu moyen, environ {time} par face, jusqu'à cuisson à cœur."
-  drain: "Égouttez sur du papier absorbant pendant que le reste cuit.[ Servez avec {le side+salad+sour}.]"
+  drain: "Égouttez sur du papier absorbant.[ Servez avec {le side+salad+sour}.]"
   tips: "Dix minutes au frais avant la cuisson aident la croûte à bien tenir."
+  serve: "{!side+salad}Avec du riz ou {du potato.pl}, et une salade verte."
 de:
   title: "{star} in Knusperpanade[ mit {side}]"
   aka: [paniert, panierte, panierter, paniertes, Schnitzel]
-  prepare: "[{Den meat} bei Bedarf in Scheiben schneiden und {1 cm} dünn klopfen.//{Den slab+root} in Scheiben von {1 cm} schneiden und trocken tupfen.//{Den star} trocken tupfen.] Mit {salt+pepper} würzen."
-  parboil: "Die Scheiben {time} in Wasser vorkochen und gut abtrocknen."
-  coat: "{Den egg}[ mit {dem spice}] in einem tiefen Teller verquirlen, {den crumbs+cheese} in einen zweiten geben. Jedes Stück [in {dem flour} wenden, ]durch den ersten Teller ziehen und im zweiten panieren."
+  parboil: "{Den root} in Scheiben von {1 cm} schneiden, {time} in Wasser vorkochen und abgießen."
+  prepare: "[{?side}{!root}Inzwischen ][{den meat} bei Bedarf in Scheiben schneiden und {1 cm} dünn klopfen.//{den chop} {1 cm} dünn klopfen.//{den slab} in Scheiben von {1 cm} schneiden und trocken tupfen.//{den star} trocken tupfen.] [{?halloumi}Nur ganz leicht mit//Mit] {salt+pepper} würzen."
+  coat: "{Den egg}[ mit {dem spice}] in einem tiefen Teller verquirlen, {den crumbs+cheese} in einen zweiten geben. Jedes Stück [in {dem flour} wenden, ]durch {den egg.sg} ziehen und in {dem crumbs} wälzen."
   fry: "{Den oil} in einer großen Pfanne erhitzen, bis ein Krümel sofort zischt. Portionsweise bei mittlerer Hitze je Seite etwa {time} goldbraun ausbacken und durchgaren."
-  drain: "Auf Küchenpapier abtropfen lassen, während der Rest brät.[ Mit {dem side+salad+sour} servieren.]"
+  drain: "Auf Küchenpapier abtropfen lassen.[ Mit {dem side+salad+sour} servieren.]"
   tips: "Nach zehn Minuten im Kühlschrank haftet die Panade besser."
+  serve: "{!side+salad}Mit Reis oder {potato.pl} und grünem Salat."
 it:
   title: "[{?fish}{star} {star=impanato}//Cotolette di {star}][ con {side}]"
   aka: [impanato, impanata, impanate, cotoletta]
-  prepare: "[Affettate {il meat} se serve e battete fino a {1 cm} di spessore.//Ricavate {dal slab+root} fette di {1 cm} e asciugatele.//Asciugate {il star}.] Condite con {salt+pepper}."
-  parboil: "Sbollentate le fette per {time} e asciugatele bene."
-  coat: "Sbattete {il egg}[ con {il spice}] in un piatto fondo e mettete {il crumbs+cheese} in un altro. Passate ogni pezzo [{nel flour}, poi ]nel primo piatto e infine nel secondo, premendo bene."
+  parboil: "Ricavate {dal root} fette di {1 cm}, sbollentatele per {time} e scolatele."
+  prepare: "[{?side}{!root}Intanto ][affettate {il meat} se serve e battete fino a {1 cm} di spessore.//battete {il chop} fino a {1 cm} di spessore.//ricavate {dal slab} fette di {1 cm} e asciugatele.//asciugate {il star}.] Condite[{?halloumi} appena] con {salt+pepper}."
+  coat: "Sbattete {il egg}[ con {il spice}] in un piatto fondo e [mescolate {il crumbs} con {il cheese}//mettete {il crumbs}] in un altro. Passate ogni pezzo [{nel flour}, poi ]{nel egg.sg} e infine {nel crumbs}, premendo bene."
   fry: "Scaldate {il oil} in una padella ampia finché una briciola sfrigola. Friggete pochi pezzi alla volta a fuoco medio, circa {time} per lato, finché sono dorati e ben cotti."
-  drain: "Scolate su carta da cucina mentre friggete il resto.[ Servite con {il side+salad+sour}.]"
+  drain: "Scolate su carta da cucina.[ Servite con {il side+salad+sour}.]"
   tips: "Dieci minuti in frigorifero prima di friggere aiutano la panatura a non staccarsi."
+  serve: "{!side+salad}Con riso o {potato.pl} e un'insalata verde."

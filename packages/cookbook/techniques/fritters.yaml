@@ -2,13 +2,34 @@ family: fritter
 serves: 4
 prep: 3
 needs: [star]
-apart: [[fish, cheese], [fish, meat], [fish, beetroot]]
+apart:
+  - [fish, cheese]
+  - [fish, meat]
+  - [fish, beetroot]
+  - [fish, fish]
+  - [fish, pumpkin]
+  - [fish, parsnip]
+  - [fish, eggplant]
+  - [fish, kohlrabi]
+  - [beetroot, parboiled]
+  - [beetroot, sweetcorn]
+  - [beetroot, pea]
+  - [garlic, garlic-powder]
+  - [sardine, sweet-potato]
+  - [sardine, sweetcorn]
+  - [spinach, eggplant]
+  - [meat, curry-powder]
+  - [meat, garam-masala]
+  - [meat, ras-el-hanout]
+  - [meat, baharat]
+  - [parmesan, curry-powder]
+  - [parmesan, garam-masala]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, greek, levantine, indian, american, mexican, caribbean, argentine, brazilian]
 items:
   egg: 2
   flour: or chickpea-flour or gluten-free-flour or breadcrumbs or oats or cornmeal 80 g, minor
   oil: 4 tbsp, for-frying
-  salt: 0.75 tsp
+  salt: 0.5 tsp
   pepper: to-taste
 slots:
   star:
@@ -50,51 +71,57 @@ slots:
 steps: { wring: "10, if wrung", parboil: "parboiled + 5, if parboiled", mix: 3, fry: "3-4", repeat: 12 }
 en:
   title: "{star.sg} fritters[ with {cheese}]"
-  wring: "Toss {the wrung} with {the salt} and leave for {time}. Wring out hard in a clean cloth."
-  parboil: "Boil {the parboiled} for {time}, until tender. Drain, cool for {time2}, press dry and chop."
-  mix: "[Roughly crush {the crushed} with a fork. ]Beat {the egg} with {the flour}, then stir in {the star+cheese+meat+allium+spice+herb}. Season with [{!wrung}{salt+pepper}//{pepper}]."
-  fry: "Heat half {the oil} in a frying pan over a medium heat. Add heaped spoonfuls, flatten to {1 cm} and fry for {time} on each side, until golden and cooked through."
-  repeat: "Drain on kitchen paper and fry the rest in the same way.[ Serve with {the dip}.]"
+  wring: "Toss {the wrung} with {the salt} and leave for {time}. Wrap in a clean cloth and squeeze out as much liquid as you can."
+  parboil: "Boil {the parboiled} for {time}, until tender. Drain and leave to cool for {time2}, then press out the water and chop."
+  mix: "[Roughly crush {the crushed} with a fork. ][Flake {the tuna+sardine}. ]Beat {the egg} in a large bowl and stir in {the star+cheese+meat+allium+spice+herb}. Mix in {the flour} and season with [{!wrung}{salt+pepper}//{pepper}].[{!wrung} If the mixture is too dry to hold together, add a spoonful or two of water.]"
+  fry: "Heat half of {the oil} in a frying pan over a medium heat. Drop in heaped spoonfuls of the mixture, flatten them to {1 cm} thick and fry for {time} on each side, until golden and cooked through."
+  repeat: "Drain the fritters on kitchen paper, and fry the rest of the mixture in the remaining {oil}.[ Serve with {the dip}.]"
   tips: "Fry a small one first. If it falls apart, stir in another spoonful of {flour}."
+  serve: "As a starter, or as a light meal with a green salad."
 es:
   title: "Tortitas de {star}[ con {cheese}]"
   wring: "Mezcla {el wrung} con {el salt} y deja reposar {time}. Exprime con fuerza en un paño limpio."
   parboil: "Cuece {el parboiled} {time} en agua hirviendo. Escurre, deja enfriar {time2}, presiona para quitar el agua y pica."
-  mix: "[Aplasta un poco {el crushed} con un tenedor. ]Bate {el egg} con {el flour} e incorpora {el star+cheese+meat+allium+spice+herb}. Sazona con [{!wrung}{salt+pepper}//{pepper}]."
+  mix: "[Aplasta un poco {el crushed} con un tenedor. ][Desmenuza {el tuna+sardine}. ]Bate {el egg} en un bol grande y añade {el star+cheese+meat+allium+spice+herb}. Incorpora {el flour} y sazona con [{!wrung}{salt+pepper}//{pepper}].[{!wrung} Si la mezcla queda seca y no se une, añade una o dos cucharadas de agua.]"
   fry: "Calienta la mitad {del oil} en una sartén a fuego medio. Pon cucharadas colmadas, aplánalas a {1 cm} y fríe {time} por lado, hasta que estén doradas y hechas por dentro."
-  repeat: "Escurre sobre papel de cocina y fríe el resto igual.[ Sirve con {el dip}.]"
+  repeat: "Escurre sobre papel de cocina y fríe las demás con el resto {del oil}.[ Sirve con {el dip}.]"
   tips: "Fríe primero una pequeña. Si se deshace, añade otra cucharada de {flour}."
+  serve: "Como entrada o como plato ligero, con una ensalada verde."
 pt:
   title: "Bolinhos de {star.sg}[ com {cheese}]"
   wring: "Misture {o wrung} com {o salt} e espere {time}. Esprema com força em um pano limpo."
   parboil: "Cozinhe {o parboiled} em água fervente por {time}. Escorra, deixe esfriar por {time2}, aperte para secar e pique."
-  mix: "[Amasse um pouco {o crushed} com um garfo. ]Bata {o egg} com {o flour} e junte {o star+cheese+meat+allium+spice+herb}. Tempere com [{!wrung}{salt+pepper}//{pepper}]."
+  mix: "[Amasse um pouco {o crushed} com um garfo. ][Desfie {o tuna+sardine}. ]Bata {o egg} em uma tigela grande e junte {o star+cheese+meat+allium+spice+herb}. Misture {o flour} e tempere com [{!wrung}{salt+pepper}//{pepper}].[{!wrung} Se a massa ficar seca e não der liga, junte uma ou duas colheres de água.]"
   fry: "Aqueça metade {do oil} em uma frigideira em fogo médio. Ponha colheradas cheias, achate até {1 cm} e frite por {time} de cada lado, até dourar e cozinhar por dentro."
-  repeat: "Escorra em papel-toalha e frite o restante do mesmo modo.[ Sirva com {o dip}.]"
+  repeat: "Escorra em papel-toalha e frite os outros no restante {do oil}.[ Sirva com {o dip}.]"
   tips: "Frite primeiro um pequeno. Se desmanchar, junte mais uma colher de {flour}."
+  serve: "Como entrada ou como refeição leve, com uma salada verde."
 fr:
   title: "Galettes {de star}[ {au cheese}]"
   wring: "Mélangez {le wrung} avec {le salt} et laissez dégorger {time}. Essorez fermement dans un torchon."
   parboil: "Faites cuire {le parboiled} {time} à l'eau bouillante. Égouttez, laissez tiédir {time2}, pressez et hachez."
-  mix: "[Écrasez grossièrement {le crushed} à la fourchette. ]Battez {le egg} avec {le flour}, puis ajoutez {le star+cheese+meat+allium+spice+herb}. Assaisonnez [{!wrung}{de salt+pepper}//{de pepper}]."
+  mix: "[Écrasez grossièrement {le crushed} à la fourchette. ][Émiettez {le tuna+sardine}. ]Battez {le egg} dans un saladier, puis ajoutez {le star+cheese+meat+allium+spice+herb}. Incorporez {le flour} et assaisonnez [{!wrung}{de salt+pepper}//{de pepper}].[{!wrung} Si le mélange est trop sec pour se tenir, ajoutez une ou deux cuillerées d'eau.]"
   fry: "Faites chauffer la moitié {du oil} dans une poêle à feu moyen. Déposez de grosses cuillerées, aplatissez à {1 cm} et faites dorer {time} par face, jusqu'à cuisson à cœur."
-  repeat: "Égouttez sur du papier absorbant et faites cuire le reste de même.[ Servez avec {le dip}.]"
+  repeat: "Égouttez sur du papier absorbant et faites cuire les suivantes avec le reste {de oil}.[ Servez avec {le dip}.]"
   tips: "Faites d'abord un essai. Si la galette se défait, ajoutez une cuillerée {de flour}."
+  serve: "En entrée, ou en plat léger avec une salade verte."
 de:
   title: "{star~puffer}[ mit {cheese}]"
   wring: "{Den wrung} mit {dem salt} mischen, {time} ziehen lassen und in einem Tuch kräftig ausdrücken."
   parboil: "{Den parboiled} in kochendem Wasser {time} garen. Abgießen, {time2} abkühlen lassen, ausdrücken und hacken."
-  mix: "[{Den crushed} mit der Gabel grob zerdrücken. ]{Den egg} mit {dem flour} verquirlen, dann {den star+cheese+meat+allium+spice+herb} untermischen. Mit [{!wrung}{salt+pepper}//{pepper}] würzen."
+  mix: "[{Den crushed} mit der Gabel grob zerdrücken. ][{Den tuna+sardine} zerpflücken. ]{Den egg} in einer großen Schüssel verquirlen und {den star+cheese+meat+allium+spice+herb} zugeben. {Den flour} untermischen und mit [{!wrung}{salt+pepper}//{pepper}] würzen.[{!wrung} Ist die Masse zu trocken, ein bis zwei Löffel Wasser zugeben.]"
   fry: "Die Hälfte {vom oil} in einer Pfanne erhitzen. Gehäufte Löffel hineinsetzen, auf {1 cm} flach drücken und bei mittlerer Hitze je Seite {time} goldbraun und gar braten."
-  repeat: "Auf Küchenpapier abtropfen lassen und den Rest ebenso braten.[ Mit {dem dip} servieren.]"
+  repeat: "Auf Küchenpapier abtropfen lassen und die übrigen Puffer im Rest {vom oil} braten.[ Mit {dem dip} servieren.]"
   tips: "Erst einen kleinen Probepuffer braten. Zerfällt er, noch einen Löffel {flour} unterrühren."
+  serve: "Als Vorspeise oder mit grünem Salat als leichtes Hauptgericht."
 it:
   title: "Frittelle di {star}[ con {cheese}]"
   wring: "Mescolate {il wrung} con {il salt} e lasciate riposare per {time}. Strizzate con forza in un canovaccio."
   parboil: "Lessate {il parboiled} per {time}. Scolate, fate intiepidire per {time2}, strizzate e tritate."
-  mix: "[Schiacciate un po' {il crushed} con la forchetta. ]Sbattete {il egg} con {il flour}, poi unite {il star+cheese+meat+allium+spice+herb}. Insaporite con [{!wrung}{salt+pepper}//{pepper}]."
+  mix: "[Schiacciate un po' {il crushed} con la forchetta. ][Sminuzzate {il tuna+sardine}. ]Sbattete {il egg} in una ciotola capiente e unite {il star+cheese+meat+allium+spice+herb}. Incorporate {il flour} e insaporite con [{!wrung}{salt+pepper}//{pepper}].[{!wrung} Se il composto è troppo asciutto e non lega, aggiungete uno o due cucchiai d'acqua.]"
   fry: "Scaldate metà {del oil} in padella a fuoco medio. Versate cucchiaiate colme, appiattite a {1 cm} e friggete {time} per lato, finché sono dorate e cotte all'interno."
-  repeat: "Scolate su carta da cucina e friggete il resto allo stesso modo.[ Servite con {il dip}.]"
+  repeat: "Scolate su carta da cucina e friggete le altre con il resto {del oil}.[ Servite con {il dip}.]"
   tips: "Fate prima una piccola prova. Se si sfalda, aggiungete un cucchiaio di {flour}."
+  serve: "Come antipasto o come piatto leggero, con un'insalata verde."
 pt-PT:
   title: "Bolinhos de {star}[ com {cheese}]"

@@ -2,20 +2,34 @@ family: gratin
 serves: 4
 prep: 3
 apart:
-  - [cream, flour]
-  - [cream, cornstarch]
-  - [cooking-cream, flour]
-  - [cooking-cream, cornstarch]
-  - [white-sauce, flour]
-  - [white-sauce, cornstarch]
-  - [thick, flour]
-  - [thick, cornstarch]
+  - [cream, starch]
+  - [cooking-cream, starch]
+  - [white-sauce, starch]
+  - [thick, starch]
   - [white-sauce, egg]
   - [thin, water]
   - [sea, pumpkin]
   - [sea, sweet-potato]
   - [sea, brussels-sprout]
   - [sea, belgian-endive]
+  - [cassava, boiled]
+  - [strong, sea]
+  - [strong, tuna]
+  - [strong, chorizo]
+  - [strong, ground-meat]
+  - [strong, frankfurter]
+  - [sea, swede]
+  - [sea, turnip]
+  - [sea, parsnip]
+  - [sea, cabbage]
+  - [sea, eggplant]
+  - [tuna, swede]
+  - [tuna, turnip]
+  - [tuna, parsnip]
+  - [tuna, pumpkin]
+  - [tuna, brussels-sprout]
+  - [tuna, belgian-endive]
+  - [mixed-herbs, thyme]
 palettes: [french, italian, german, british, nordic, spanish, portuguese, american, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -28,7 +42,7 @@ slots:
     from:
       potato: 1000 g, peeled-sliced, 8 min, as boiled
       cauliflower: 900 g, florets, 5 min, as boiled
-      broccoli: 800 g, florets, 3 min, as boiled
+      broccoli: 800 g, florets, as quick
       sweet-potato: 900 g, peeled-sliced, 5 min, as boiled
       pumpkin: 900 g, peeled-sliced, 5 min, as boiled
       leek: 800 g, sliced-thick, 6 min, as boiled
@@ -43,18 +57,18 @@ slots:
       jerusalem-artichoke: 800 g, peeled-sliced, 8 min, as boiled
       brussels-sprout: 750 g, halved, 6 min, as boiled
       belgian-endive: 750 g, halved, 6 min, as boiled
-      cabbage: 750 g, shredded, 4 min, as boiled
-      chard: 750 g, shredded, 4 min, as boiled
-      asparagus: 700 g, trimmed, 2 min, as boiled
+      cabbage: 750 g, shredded, as quick
+      chard: 750 g, shredded, as quick
+      asparagus: 700 g, bite-size, as quick
       white-asparagus: 800 g, peeled, 8 min, as boiled
-      green-bean: 700 g, trimmed, 5 min, as boiled
+      green-bean: 700 g, trimmed, 6 min, as boiled
       cassava: 800 g, peeled-chunks, 22 min, as boiled
-      mixed-vegetables: 750 g, 3 min, as boiled
-      zucchini: 900 g, sliced, 8 min, as fried
+      mixed-vegetables: 750 g, as medley
+      zucchini: 900 g, sliced, 10 min, as fried
       eggplant: 800 g, diced, 12 min, as fried
-      mushroom: 600 g, sliced, 8 min, as fried
-      spinach: 700 g, washed, 4 min, as fried
-      boiled-potato: 900 g, sliced, 3 min, as fried
+      mushroom: 600 g, sliced, 10 min, as fried
+      spinach: 800 g, washed, as quick
+      boiled-potato: 900 g, sliced
   protein:
     pick: 0-1
     from:
@@ -82,15 +96,15 @@ slots:
       sour-cream: 250 g, as thick
       cream-cheese: 200 g, as thick
       requeijao: 200 g, as thick
-      milk: 300 ml, as thin
+      milk: 400 ml, as thin
   binder:
     pick: 1
     role: minor
     from:
-      water: 4 tbsp
+      water: 3 tbsp
       egg: 2
-      flour: 2 tbsp
-      cornstarch: 1 tbsp
+      flour: 3 tbsp, as starch
+      cornstarch: 1.5 tbsp, as starch
   topping:
     pick: 1
     from:
@@ -98,11 +112,11 @@ slots:
       mozzarella: 150 g, grated
       parmesan: 80 g, grated
       hard-cheese: 80 g, grated
-      goat-cheese: 150 g, crumbled
+      goat-cheese: 150 g, crumbled, as strong
       feta: 150 g, crumbled
-      blue-cheese: 150 g, crumbled
-      reblochon: 200 g, sliced
-      brie: 200 g, sliced
+      blue-cheese: 120 g, crumbled, as strong
+      reblochon: 200 g, sliced, as strong
+      brie: 200 g, sliced, as strong
       vegan-cheese: 150 g, grated
       breadcrumbs: 50 g
   base:
@@ -129,70 +143,84 @@ slots:
 steps:
   heat-oven: 200C
   blanch: boiled + 5, if boiled
+  scald: 3 + 5, during, if quick medley
   brown: meaty, during, if meaty
   fry: fried, during, if fried
+  thicken: 3, if starch
   mix: 3
   bake: 25-30
   stand: 5
 en:
-  title: "{veg+protein.sg} gratin"
-  blanch: "Cook {the boiled} in boiling salted water for {time}, until almost tender. Drain very well."
-  brown: "Heat {the oil} in a large frying pan. Fry {the meaty} for {time}, until browned and cooked through."
-  fry: "[{!meaty}Heat {the oil} in a large frying pan. ]Add {the fried} and fry for {time}, until soft and any liquid has gone."
-  mix: "Whisk {the sauce+binder} with {salt+pepper+aromatic+spice}. [{!meaty+fried}Grease an ovenproof dish with {the oil} and fill with {the veg+protein}//Spread {the veg+protein+base} in an ovenproof dish]. Pour the mixture over and top with {the topping}."
+  title: "[{?medley}Vegetable gratin[ with {protein}]//{veg+protein.sg} gratin]"
+  blanch: "Cook {the boiled} in boiling salted water for {time}, until almost tender[, adding {the quick+medley} for the last three minutes]. Drain very well[ and squeeze {the spinach+chard} dry]."
+  scald: "[{!boiled}Blanch {the quick+medley} in a large pan of boiling salted water for {time}. Drain very well[ and squeeze {the spinach+chard} dry].]"
+  brown: "Heat {the oil} in a large frying pan. Fry {the meaty} for {time}, until browned and cooked through.[{?fried} Lift out, leaving the fat in the pan.]"
+  fry: "[{!meaty}Heat {the oil} in a large frying pan. ]Add {the fried} and fry[{?zucchini+mushroom} over a fairly high heat] for {time}, until soft[{?zucchini+mushroom} and all the liquid has evaporated]."
+  thicken: "Whisk {the starch} into {the sauce} in a saucepan, off the heat. Bring to a simmer and cook for {time}, whisking, until thickened. Season with {salt+pepper+aromatic+spice}."
+  mix: "[{!starch}Whisk {the sauce} with {the binder} and season with {salt+pepper+aromatic+spice}. ][{!meaty+fried}Toss {the veg} with {the oil} in an ovenproof dish[ and tuck in {the protein}]//Spread {the veg+protein+base} in an ovenproof dish]. Pour the sauce over and top with {the topping}."
   bake: "Bake for {time}, until golden, bubbling and tender all the way through."
   stand: "Leave to stand for {time} before serving."
   tips: "If the top browns too fast, cover it loosely with foil."
-  serve: "With a crisp green salad."
+  serve: "[{?protein}With a crisp green salad.//As a side dish, or as a light meal with a green salad.]"
 es:
   title: "Gratinado de {veg}[ con {protein}]"
-  blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}. Escurre muy bien."
-  brown: "Calienta {el oil} en una sartén grande. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}."
-  fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}, hasta que {fried=esté tierno} y no quede líquido."
-  mix: "Bate {el sauce+binder} con {salt+pepper+aromatic+spice}. [{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la mezcla encima y cubre con {el topping}."
+  blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}[, y añade {el quick+medley} en los últimos tres minutos]. Escurre muy bien[ y exprime {el spinach+chard}]."
+  scald: "[{!boiled}Escalda {el quick+medley} {time} en abundante agua hirviendo con sal. Escurre muy bien[ y exprime {el spinach+chard}].]"
+  brown: "Calienta {el oil} en una sartén grande. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}.[{?fried} Retira y deja la grasa en la sartén.]"
+  fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}[{?zucchini+mushroom} a fuego vivo], hasta que {fried=esté tierno}[{?zucchini+mushroom} y no quede líquido]."
+  thicken: "Disuelve {el starch} en {el sauce} en una cacerola, en frío. Lleva a ebullición y cocina {time} sin dejar de batir, hasta que espese. Sazona con {salt+pepper+aromatic+spice}."
+  mix: "[{!starch}Bate {el sauce} con {el binder} y sazona con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Mezcla {el veg} con {el oil} en una fuente de horno[ y añade {el protein}]//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la salsa encima y cubre con {el topping}."
   bake: "Hornea {time}, hasta que esté dorado, burbujee y el interior esté tierno."
   stand: "Deja reposar {time} antes de servir."
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
-  serve: "Con una ensalada verde."
+  serve: "[{?protein}Con una ensalada verde.//Como guarnición o como plato ligero, con una ensalada verde.]"
 pt:
   title: "Gratinado de {veg.sg}[ com {protein.sg}]"
-  blanch: "Cozinhe {o boiled} por {time} em água fervente com sal, até {boiled=ficar} quase {boiled=macio}. Escorra muito bem."
-  brown: "Aqueça {o oil} em uma frigideira grande. Frite {o meaty} por {time}, até dourar e cozinhar por dentro."
-  fry: "[{!meaty}Aqueça {o oil} em uma frigideira grande. ]Junte {o fried} e refogue por {time}, até amaciar e secar."
-  mix: "Bata {o sauce+binder} com {salt+pepper+aromatic+spice}. [{!meaty+fried}Unte um refratário com {o oil} e distribua {o veg+protein}//Distribua {o veg+protein+base} em um refratário]. Regue com a mistura e cubra com {o topping}."
+  blanch: "Cozinhe {o boiled} por {time} em água fervente com sal, até {boiled=ficar} quase {boiled=macio}[, juntando {o quick+medley} nos últimos três minutos]. Escorra muito bem[ e esprema {o spinach+chard}]."
+  scald: "[{!boiled}Afervente {o quick+medley} por {time} em bastante água com sal. Escorra muito bem[ e esprema {o spinach+chard}].]"
+  brown: "Aqueça {o oil} em uma frigideira grande. Frite {o meaty} por {time}, até dourar e cozinhar por dentro.[{?fried} Retire, deixando a gordura na frigideira.]"
+  fry: "[{!meaty}Aqueça {o oil} em uma frigideira grande. ]Junte {o fried} e refogue por {time}[{?zucchini+mushroom} em fogo alto], até amaciar[{?zucchini+mushroom} e secar]."
+  thicken: "Dissolva {o starch} {no sauce} em uma panela, fora do fogo. Deixe ferver e cozinhe por {time}, mexendo sempre, até engrossar. Tempere com {salt+pepper+aromatic+spice}."
+  mix: "[{!starch}Bata {o sauce} com {o binder} e tempere com {salt+pepper+aromatic+spice}. ][{!meaty+fried}Misture {o veg} com {o oil} em um refratário[ e junte {o protein}]//Distribua {o veg+protein+base} em um refratário]. Regue com o molho e cubra com {o topping}."
   bake: "Asse por {time}, até dourar, borbulhar e ficar macio por dentro."
   stand: "Deixe descansar por {time} antes de servir."
   tips: "Se dourar depressa demais, cubra com papel-alumínio."
-  serve: "Com uma salada verde."
+  serve: "[{?protein}Com uma salada verde.//Como acompanhamento ou como refeição leve, com uma salada verde.]"
 fr:
   title: "Gratin {de veg}[ {au protein}]"
-  blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}. Égouttez soigneusement."
-  brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur."
-  fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}, jusqu'à ce {fried=qu'il soit fondant}, sans jus dans la poêle."
-  mix: "Fouettez {le sauce+binder} avec {du salt+pepper+aromatic+spice}. [{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez du mélange et couvrez {de topping}."
+  blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}[, en ajoutant {le quick+medley} trois minutes avant la fin]. Égouttez soigneusement[ et pressez {le spinach+chard}]."
+  scald: "[{!boiled}Faites blanchir {le quick+medley} {time} dans une grande casserole d'eau bouillante salée. Égouttez soigneusement[ et pressez {le spinach+chard}].]"
+  brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur.[{?fried} Réservez en laissant le gras dans la poêle.]"
+  fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}[{?zucchini+mushroom} à feu assez vif], jusqu'à ce {fried=qu'il soit fondant}[{?zucchini+mushroom}, sans jus dans la poêle]."
+  thicken: "Dans une casserole, délayez à froid {le starch} dans {le sauce}. Portez à frémissement et laissez épaissir {time} en fouettant. Assaisonnez {de salt+pepper+aromatic+spice}."
+  mix: "[{!starch}Fouettez {le sauce} avec {le binder} et assaisonnez {de salt+pepper+aromatic+spice}. ][{!meaty+fried}Mélangez {le veg} avec {le oil} dans un plat à gratin[ et ajoutez {le protein}]//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez de sauce et couvrez {de topping}."
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré, bouillonnant et fondant à cœur."
   stand: "Laissez reposer {time} avant de servir."
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
-  serve: "Avec une salade verte."
+  serve: "[{?protein}Avec une salade verte.//En accompagnement, ou en plat léger avec une salade verte.]"
 de:
   title: "{veg~gratin}[ mit {protein}]"
-  blanch: "{Den boiled} in kochendem Salzwasser {time} vorgaren und sehr gut abtropfen lassen."
-  brown: "{Den oil} in einer großen Pfanne erhitzen. {Den meaty} darin {time} goldbraun braten und durchgaren."
-  fry: "[{!meaty}{Den oil} in einer großen Pfanne erhitzen. ]{Den fried} zugeben und {time} weich braten, austretende Flüssigkeit verdampfen lassen."
-  mix: "{Den sauce+binder} glatt rühren und mit {salt+pepper+aromatic+spice} würzen. [{!meaty+fried}Eine Auflaufform mit {dem oil} fetten und {den veg+protein} einschichten//{Den veg+protein+base} in eine Auflaufform schichten]. Den Guss darübergeben und {den topping} darauf verteilen."
+  blanch: "{Den boiled} in kochendem Salzwasser {time} vorgaren[, dabei {den quick+medley} für die letzten drei Minuten zugeben]. Sehr gut abtropfen lassen[ und {den spinach+chard} ausdrücken]."
+  scald: "[{!boiled}{Den quick+medley} in reichlich kochendem Salzwasser {time} blanchieren. Sehr gut abtropfen lassen[ und {den spinach+chard} ausdrücken].]"
+  brown: "{Den oil} in einer großen Pfanne erhitzen. {Den meaty} darin {time} goldbraun braten und durchgaren.[{?fried} Herausnehmen und das Fett in der Pfanne lassen.]"
+  fry: "[{!meaty}{Den oil} in einer großen Pfanne erhitzen. ]{Den fried} zugeben und {time} weich braten.[{?zucchini+mushroom} Austretende Flüssigkeit bei kräftiger Hitze verdampfen lassen.]"
+  thicken: "{Den starch} in einem Topf kalt mit {dem sauce} glatt rühren. Aufkochen und unter Rühren {time} eindicken lassen. Mit {salt+pepper+aromatic+spice} würzen."
+  mix: "[{!starch}{Den sauce} mit {dem binder} glatt rühren und mit {salt+pepper+aromatic+spice} würzen. ][{!meaty+fried}{Den veg} in einer Auflaufform mit {dem oil} mischen[ und {den protein} dazwischen verteilen]//{Den veg+protein+base} in eine Auflaufform schichten]. Die Sauce darübergießen und {den topping} darauf verteilen."
   bake: "{time} backen, bis die Oberfläche goldbraun und alles weich ist."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
-  serve: "Dazu passt ein grüner Salat."
+  serve: "[{?protein}Dazu passt ein grüner Salat.//Als Beilage oder mit grünem Salat als leichtes Hauptgericht.]"
 it:
   title: "Gratin di {veg}[ con {protein}]"
-  blanch: "Sbollentate {il boiled} per {time} in acqua salata, finché {boiled=è} quasi {boiled=tenero}. Scolate molto bene."
-  brown: "Scaldate {il oil} in una padella ampia. Rosolate {il meaty} per {time}, finché {meaty=è dorato} e ben {meaty=cotto}."
-  fry: "[{!meaty}Scaldate {il oil} in una padella ampia. ]Unite {il fried} e cuocete per {time}, finché {fried=è tenero} e ben {fried=asciutto}."
-  mix: "Sbattete {il sauce+binder} con {salt+pepper+aromatic+spice}. [{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Versate sopra il composto e coprite con {il topping}."
+  blanch: "Sbollentate {il boiled} per {time} in acqua salata, finché {boiled=è} quasi {boiled=tenero}[, unendo {il quick+medley} negli ultimi tre minuti]. Scolate molto bene[ e strizzate {il spinach+chard}]."
+  scald: "[{!boiled}Sbollentate {il quick+medley} per {time} in abbondante acqua salata. Scolate molto bene[ e strizzate {il spinach+chard}].]"
+  brown: "Scaldate {il oil} in una padella ampia. Rosolate {il meaty} per {time}, finché {meaty=è dorato} e ben {meaty=cotto}.[{?fried} Tenete da parte, lasciando il grasso in padella.]"
+  fry: "[{!meaty}Scaldate {il oil} in una padella ampia. ]Unite {il fried} e cuocete per {time}[{?zucchini+mushroom} a fuoco vivace], finché {fried=è tenero}[{?zucchini+mushroom} e ben {fried=asciutto}]."
+  thicken: "In un pentolino stemperate a freddo {il starch} con {il sauce}. Portate a bollore e fate addensare per {time}, mescolando con la frusta. Condite con {salt+pepper+aromatic+spice}."
+  mix: "[{!starch}Sbattete {il sauce} con {il binder} e condite con {salt+pepper+aromatic+spice}. ][{!meaty+fried}Mescolate {il veg} con {il oil} in una pirofila[ e unite {il protein}]//Disponete {il veg+protein+base} in una pirofila]. Versate sopra la salsa e coprite con {il topping}."
   bake: "Infornate per {time}, finché la superficie è dorata e l'interno è tenero."
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."
-  serve: "Con un'insalata verde."
+  serve: "[{?protein}Con un'insalata verde.//Come contorno o come piatto leggero, con un'insalata verde.]"
 pt-PT:
   title: "Gratinado de {veg}[ com {protein.sg}]"

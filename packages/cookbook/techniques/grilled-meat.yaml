@@ -2,6 +2,28 @@ family: grill
 serves: 4
 prep: 3
 needs: [protein]
+apart:
+  - [garlic, garlic-powder]
+  - [protein, nutmeg]
+  - [barbecue-sauce, herb]
+  - [barbecue-sauce, tuna-steak]
+  - [barbecue-sauce, lamb-chop]
+  - [herb-butter, curry-powder]
+  - [herb-butter, garam-masala]
+  - [herb-butter, ras-el-hanout]
+  - [herb-butter, baharat]
+  - [chimichurri, curry-powder]
+  - [chimichurri, garam-masala]
+  - [chimichurri, ras-el-hanout]
+  - [chimichurri, baharat]
+  - [barbecue-sauce, curry-powder]
+  - [barbecue-sauce, garam-masala]
+  - [barbecue-sauce, ras-el-hanout]
+  - [barbecue-sauce, baharat]
+  - [tzatziki, taco-seasoning]
+  - [tzatziki, lime-juice]
+  - [steak, turmeric]
+  - [steak, curry-powder]
 palettes: [french, italian, spanish, portuguese, german, british, greek, levantine, maghreb, american, mexican, caribbean, andean, argentine, brazilian, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -17,11 +39,11 @@ slots:
       pork-chop: 4, 5 min
       pork-neck: 650 g, sliced, 6 min
       pork-loin: 600 g, sliced, 4 min
-      beef-steak: 700 g, 3 min, as pink
+      beef-steak: 700 g, 3 min, as steak
       lamb-chop: 8, 3 min, as pink
-      salmon: 600 g, 4 min
-      tuna-steak: 600 g, 3 min
-      shrimp: 600 g, deveined, 2 min
+      salmon: 600 g, 4 min, as sea
+      tuna-steak: 600 g, 3 min, as sea
+      shrimp: 600 g, deveined, 2 min, as sea
   veg:
     pick: 0-2
     from:
@@ -37,52 +59,52 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { marinate: 15, side: "veg, during, if veg", grill: protein + protein, rest: 4 }
 en:
-  title: "Grilled {protein}[ with {veg}]"
-  marinate: "Mix [{?veg}half ]{the oil} with {salt+pepper+aromatic+spice+acid}. Rub over {the protein} and leave for {time}."
-  side: "Heat a griddle pan or barbecue. Toss {the veg} with the rest of {the oil}, season lightly and grill for {time}, turning, until tender. Keep warm."
-  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until well marked and [{?pink}still pink inside, or longer if you prefer//cooked through]."
-  rest: "Rest on a warm plate for {time}.[ Scatter with {the herb}.][ Serve with {the veg+sauce}.]"
-  tips: "Wait until the pieces come away by themselves before you turn them."
+  title: "Grilled [{?steak}steak//{protein}][ with {veg}]"
+  marinate: "Mix [{?veg}half of ]{the oil} with {salt+pepper+aromatic+spice+acid}. Rub over {the protein} and leave to marinate for {time}."
+  side: "Meanwhile, heat a griddle pan or barbecue. Toss {the veg} with the rest of {the oil}, season lightly and grill in a single layer for {time}, turning once, until tender. Keep warm."
+  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until browned and [{?pink+steak}still pink inside, or longer if you prefer//cooked through]."
+  rest: "[{!sea}Leave to rest on a warm plate for {time}.][ Scatter with {the herb}.][ Serve with {the veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}For more flavour, add a little {garlic+paprika} to the oil.", "Wait until the pieces come away by themselves before you turn them."]
   serve: "With rice or {bread}, and a green salad."
 es:
   title: "{protein} a la parrilla[ con {veg}]"
   marinate: "Mezcla [{?veg}la mitad {del oil}//{el oil}] con {salt+pepper+aromatic+spice+acid}. Unta {el protein} y deja reposar {time}."
-  side: "Calienta una plancha o la parrilla. Mezcla {el veg} con el resto {del oil}, sazona y asa {time}, volteando, hasta que {veg=esté tierno}. Reserva al calor."
-  grill: "[{!veg}Calienta bien una plancha o la parrilla. ]Asa {el protein} más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]."
-  rest: "Deja reposar {time} en un plato caliente.[ Termina con {el herb}.][ Sirve con {el veg+sauce}.]"
-  tips: "No voltees las piezas hasta que se despeguen solas."
+  side: "Mientras, calienta una plancha o la parrilla. Mezcla {el veg} con el resto {del oil}, sazona y asa en una sola capa {time}, volteando, hasta que {veg=esté tierno}. Reserva al calor."
+  grill: "[{!veg}Calienta bien una plancha o la parrilla. ]Asa {el protein} más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink+steak}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]."
+  rest: "[{!sea}Deja reposar {time} en un plato caliente.][ Termina con {el herb}.][ Sirve con {el veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "No voltees las piezas hasta que se despeguen solas."]
   serve: "Con arroz o {bread} y una ensalada verde."
 pt:
   title: "{protein} {protein=grelhado}[ com {veg.sg}]"
   marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {salt+pepper+aromatic+spice+acid}. Passe {no protein} e deixe tomar gosto por {time}."
-  side: "Aqueça uma grelha ou chapa. Envolva {o veg} no restante {do oil}, tempere e grelhe por {time}, virando, até {veg=ficar macio}. Reserve em local quente."
-  grill: "[{!veg}Aqueça bem uma grelha ou chapa. ]Grelhe {o protein} por cerca de {time} de cada lado, até dourar [{?pink}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]."
-  rest: "Deixe descansar por {time} em um prato aquecido.[ Finalize com {o herb}.][ Sirva com {o veg+sauce}.]"
-  tips: "Só vire os pedaços quando se soltarem sozinhos da grelha."
+  side: "Enquanto isso, aqueça uma grelha ou chapa. Envolva {o veg} no restante {do oil}, tempere e grelhe em uma só camada por {time}, virando, até {veg=ficar macio}. Reserve em local quente."
+  grill: "[{!veg}Aqueça bem uma grelha ou chapa. ]Grelhe {o protein} por cerca de {time} de cada lado, até dourar [{?pink+steak}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]."
+  rest: "[{!sea}Deixe descansar por {time} em um prato aquecido.][ Finalize com {o herb}.][ Sirva com {o veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Só vire os pedaços quando se soltarem sozinhos da grelha."]
   serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   title: "{protein} {protein=grillé}[ {au veg}]"
   marinate: "Mélangez [{?veg}la moitié {du oil}//{le oil}] avec {du salt+pepper+aromatic+spice+acid}. Enduisez-en {le protein} et laissez mariner {time}."
-  side: "Faites chauffer un gril ou le barbecue. Enrobez {le veg} du reste {de oil}, assaisonnez et faites griller {time} en retournant, jusqu'à ce {veg=qu'il soit tendre}. Gardez au chaud."
-  grill: "[{!veg}Faites bien chauffer un gril ou le barbecue. ]Faites griller {le protein} environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]."
-  rest: "Laissez reposer {time} sur une assiette chaude.[ Parsemez {de herb}.][ Servez avec {le veg+sauce}.]"
-  tips: "Attendez que les morceaux se détachent tout seuls avant de les retourner."
+  side: "Pendant ce temps, faites chauffer un gril ou le barbecue. Enrobez {le veg} du reste {de oil}, assaisonnez et faites griller {time} en une seule couche, en retournant, jusqu'à ce {veg=qu'il soit tendre}. Gardez au chaud."
+  grill: "[{!veg}Faites bien chauffer un gril ou le barbecue. ]Faites griller {le protein} environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink+steak}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]."
+  rest: "[{!sea}Laissez reposer {time} sur une assiette chaude.][ Parsemez {de herb}.][ Servez avec {le veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Attendez que les morceaux se détachent tout seuls avant de les retourner."]
   serve: "Avec du riz ou {du bread}, et une salade verte."
 de:
   title: "{protein} vom Grill[ mit {veg}]"
   marinate: "[{?veg}Die Hälfte {vom oil}//{Den oil}] mit {salt+pepper+aromatic+spice+acid} verrühren. {Den protein} damit einreiben und {time} ziehen lassen."
-  side: "Eine Grillpfanne oder den Grill erhitzen. {Den veg} mit dem Rest {vom oil} mischen, leicht würzen und {time} unter Wenden weich grillen. Warm halten."
-  grill: "[{!veg}Eine Grillpfanne oder den Grill stark erhitzen. ]{Den protein} pro Seite etwa {time} grillen[{?pink}, bis der Kern noch rosa ist, nach Wunsch auch länger// und ganz durchgaren]."
-  rest: "Auf einem warmen Teller {time} ruhen lassen.[ Mit {herb} bestreuen.][ Mit {dem veg+sauce} servieren.]"
-  tips: "Die Stücke erst wenden, wenn sie sich von selbst lösen."
+  side: "Inzwischen eine Grillpfanne oder den Grill erhitzen. {Den veg} mit dem Rest {vom oil} mischen, leicht würzen und nebeneinander {time} unter Wenden weich grillen. Warm halten."
+  grill: "[{!veg}Eine Grillpfanne oder den Grill stark erhitzen. ]{Den protein} pro Seite etwa {time} grillen[{?pink+steak}, bis der Kern noch rosa ist, nach Wunsch auch länger// und ganz durchgaren]."
+  rest: "[{!sea}Auf einem warmen Teller {time} ruhen lassen.][ Mit {herb} bestreuen.][ Mit {dem veg+sauce} servieren.]"
+  tips: ["{!aromatic+spice+sauce+steak}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Die Stücke erst wenden, wenn sie sich von selbst lösen."]
   serve: "Mit Reis oder {bread} und grünem Salat."
 it:
   title: "{protein} alla griglia[ con {veg}]"
   marinate: "Mescolate [{?veg}metà {del oil}//{il oil}] con {salt+pepper+aromatic+spice+acid}. Condite {il protein} e lasciate marinare per {time}."
-  side: "Scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, salate e grigliate per {time}, girando, finché {veg=è tenero}. Tenete in caldo."
-  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. ]Grigliate {il protein} per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."
-  rest: "Fate riposare per {time} su un piatto caldo.[ Completate con {il herb}.][ Servite con {il veg+sauce}.]"
-  tips: "Girate i pezzi solo quando si staccano da soli."
+  side: "Intanto scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, salate e grigliate in un solo strato per {time}, girando, finché {veg=è tenero}. Tenete in caldo."
+  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. ]Grigliate {il protein} per circa {time} per lato, finché {protein=è dorato} [{?pink+steak}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."
+  rest: "[{!sea}Fate riposare per {time} su un piatto caldo.][ Completate con {il herb}.][ Servite con {il veg+sauce}.]"
+  tips: ["{!aromatic+spice+sauce+steak}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Girate i pezzi solo quando si staccano da soli."]
   serve: "Con riso o {bread} e un'insalata verde."
 pt-PT:
   title: "{protein} {protein=grelhado}[ com {veg}]"

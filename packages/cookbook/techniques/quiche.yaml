@@ -2,7 +2,17 @@ family: quiche
 serves: 6
 prep: 3
 needs: [veg, meat, cheese]
-apart: [[fish, strong], [fish, pumpkin], [fish, mushroom]]
+apart:
+  - [fish, strong]
+  - [fish, pumpkin]
+  - [fish, mushroom]
+  - [mixed-herbs, thyme]
+  - [mixed-herbs, oregano]
+  - [dill, basil]
+  - [dill, oregano]
+  - [dill, thyme]
+  - [fish, eggplant]
+  - [chorizo, strong]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
 items:
   pastry: shortcrust-pastry or puff-pastry 1 sheet, core
@@ -17,14 +27,14 @@ slots:
     role: core
     from:
       leek: 500 g, sliced-thin, 10 min, as cooked
-      spinach: or chard 400 g, washed, chopped-rough, 4 min, as cooked
+      spinach: or chard 400 g, washed, chopped-rough, as leafy
       mushroom: 400 g, sliced, 9 min, as cooked
       zucchini: 450 g, half-moons, 8 min, as cooked
       broccoli: or cauliflower 350 g, chopped-rough, 8 min, as cooked
       asparagus: 350 g, chunks, 5 min, as cooked
       bell-pepper: 400 g, strips, 10 min, as cooked
-      tomato: 350 g, sliced, seeded, as raw
-      pumpkin: or sweet-potato 400 g, diced-small, 12 min, as cooked
+      tomato: 350 g, sliced, patted-dry, as raw
+      pumpkin: or sweet-potato 400 g, peeled, diced-small, 12 min, as cooked
       eggplant: 400 g, diced-small, 12 min, as cooked
       fennel: or belgian-endive 450 g, sliced-thin, 12 min, as cooked
       kale: or cabbage 300 g, shredded, 10 min, as cooked
@@ -50,60 +60,66 @@ slots:
     usually: 1
     from: { cheese: "100 g, grated", goat-cheese: "120 g, crumbled, as strong", feta: "120 g, crumbled", blue-cheese: "100 g, crumbled, as strong", brie: "or reblochon 125 g, sliced, as strong", parmesan: "50 g, grated", mozzarella: "125 g, diced, patted-dry", ricotta: or cottage-cheese or cream-cheese 150 g }
   spice: { pick: 0-2, seasoning: true, from: { nutmeg: 1 pinch, mustard: 2 tsp, thyme: "1 tsp, leaves", chives: "2 tbsp, chopped-fine", parsley: "2 tbsp, chopped", dill: "1 tbsp, chopped", basil: "1 handful, torn", oregano: "1 tsp, dried", mixed-herbs: 1 tsp } }
-steps: { heat-oven: 190C, blind: "15 + 5", crisp: "fried, if fried, during", soften: "cooked, if cooked, during", fill: 4, bake: "30-35 + 10" }
+steps: { heat-oven: 190C, blind: "15 + 5", crisp: "fried, if fried, during", soften: "cooked, if cooked, during", wilt: "4, if leafy, during", fill: 4, bake: "30-35 + 10" }
 en:
-  title: "[{?veg}{veg+meat.sg}//{meat+cheese.sg}] quiche"
-  blind: "Grease a {pan 26} tart tin with a little of {the oil}, line with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}."
+  title: "[{?veg}{?meat}{veg+meat.sg}//{veg+meat+cheese.sg}] quiche"
+  blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
   crisp: "Meanwhile, fry {the fried} in a dry frying pan for {time}, until lightly crisp. Lift out."
-  soften: "Cook {the cooked} in the remaining {oil} over a medium heat for {time}, until tender and all the moisture has gone."
+  soften: "[{!fried}Meanwhile, cook//Cook] {the cooked} in the remaining {oil} in a frying pan over a medium heat for {time}, [{?broccoli+pumpkin+eggplant+fennel+kale}at first covered and with a splash of water, then uncovered, ]until tender and no liquid is left."
+  wilt: "Cook {the leafy} with a splash of water in a large covered pan for {time}, until wilted. Drain, cool a little and squeeze dry."
   fill: "Whisk {the egg} with {the dairy} and season with {salt+pepper+spice}. Spread {the veg+meat+cheese} over the base and pour the mixture on top."
-  bake: "Bake for {time}, until golden, cooked through and just set in the centre. Rest for {time2} before slicing."
-  tips: "A wet filling makes a soggy base, so drain or squeeze it well first."
+  bake: "Bake for {time}, until golden[{?salmon+shrimp}, cooked through] and just set in the centre. Leave to rest for {time2} before slicing."
+  tips: "{?veg}A wet filling makes a soggy base, so drain or squeeze it well first."
   serve: "Warm or cold, with a green salad."
 es:
   title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"
-  blind: "Engrasa un molde de tarta de {pan 26} con un poco {del oil}, fórralo con {el pastry} y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
+  blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con {el pastry} y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
   crisp: "Mientras, dora {el fried} {time} en una sartén sin grasa. Retira."
-  soften: "Rehoga {el cooked} con el resto {del oil} {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido."
+  soften: "[{!fried}Mientras, rehoga//Rehoga] {el cooked} en una sartén con el resto {del oil} {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido.[{?broccoli+pumpkin+eggplant+fennel+kale} Añade un chorrito de agua al principio y tapa durante la mitad del tiempo.]"
+  wilt: "Cocina {el leafy} {time} con un chorrito de agua en una olla grande tapada. Escurre, deja templar y exprime bien."
   fill: "Bate {el egg} con {el dairy} y sazona con {salt+pepper+spice}. Reparte {el veg+meat+cheese} sobre la base y vierte la mezcla encima."
   bake: "Hornea {time}, hasta que se dore y el centro esté cuajado. Deja reposar {time2} antes de cortar."
-  tips: "Un relleno húmedo ablanda la base: escúrrelo bien antes."
+  tips: "{?veg}Un relleno húmedo ablanda la base: escúrrelo bien antes."
   serve: "Tibia o fría, con una ensalada verde."
 pt:
   title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
-  blind: "Unte uma forma baixa de {pan 26} com um pouco {do oil}, forre com {o pastry} e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
+  blind: "Unte uma forma baixa de {pan 26} com [{?cooked}um pouco {do oil}//{o oil}], forre com {o pastry} e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
   crisp: "Enquanto isso, doure {o fried} por {time} em uma frigideira seca. Retire."
-  soften: "Refogue {o cooked} no restante {do oil} por {time} em fogo médio, até amaciar e secar todo o líquido."
+  soften: "[{!fried}Enquanto isso, refogue//Refogue] {o cooked} em uma frigideira com o restante {do oil} por {time} em fogo médio, até amaciar e secar todo o líquido.[{?broccoli+pumpkin+eggplant+fennel+kale} Junte um pouco de água no início e tampe durante metade do tempo.]"
+  wilt: "Cozinhe {o leafy} com um pouco de água em uma panela grande tampada por {time}, até murchar. Escorra, deixe amornar e esprema bem."
   fill: "Bata {o egg} com {o dairy} e tempere com {salt+pepper+spice}. Espalhe {o veg+meat+cheese} sobre a base e cubra com a mistura."
   bake: "Asse por {time}, até dourar e o centro firmar. Espere {time2} antes de cortar."
-  tips: "Recheio molhado amolece a base: escorra bem antes de usar."
+  tips: "{?veg}Recheio molhado amolece a base: escorra bem antes de usar."
   serve: "Morna ou fria, com uma salada verde."
 fr:
   title: "Quiche [{?veg}{au veg+meat}//{au meat+cheese}]"
-  blind: "Graissez un moule à tarte de {pan 26} avec un peu {de oil}, foncez-le avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
+  blind: "Graissez un moule à tarte de {pan 26} avec [{?cooked}un peu {de oil}//{le oil}], foncez-le avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
   crisp: "Pendant ce temps, faites dorer {le fried} {time} à sec dans une poêle. Réservez."
-  soften: "Faites fondre {le cooked} {time} à feu moyen avec le reste {de oil}, jusqu'à évaporation de toute l'eau."
+  soften: "[{!fried}Pendant ce temps, faites//Faites] fondre {le cooked} {time} à la poêle, à feu moyen, avec le reste {de oil}, jusqu'à évaporation de toute l'eau.[{?broccoli+pumpkin+eggplant+fennel+kale} Ajoutez un trait d'eau au départ et couvrez pendant la moitié du temps.]"
+  wilt: "Faites tomber {le leafy} {time} à couvert dans une grande casserole, avec un trait d'eau. Égouttez, laissez tiédir et pressez bien."
   fill: "Battez {le egg} avec {le dairy} et assaisonnez {de salt+pepper+spice}. Répartissez {le veg+meat+cheese} sur le fond et versez l'appareil."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré et le centre pris. Attendez {time2} avant de découper."
-  tips: "Une garniture humide détrempe la pâte : égouttez-la bien."
+  tips: "{?veg}Une garniture humide détrempe la pâte : égouttez-la bien."
   serve: "Tiède ou froide, avec une salade verte."
 de:
   title: "[{veg~quiche}[ mit {meat}]//Quiche mit {meat+cheese}]"
-  blind: "Eine Tarteform ({pan 26}) mit etwas {oil} fetten, mit {dem pastry} auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
+  blind: "Eine Tarteform ({pan 26}) mit [{?cooked}etwas {oil}//{dem oil}] fetten, mit {dem pastry} auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
   crisp: "Inzwischen {den fried} in einer Pfanne ohne Fett {time} anbraten und herausnehmen."
-  soften: "{Den cooked} im Rest {vom oil} bei mittlerer Hitze {time} dünsten, bis alle Flüssigkeit verdampft ist."
+  soften: "[{!fried}Inzwischen {den cooked}//{Den cooked}] in einer Pfanne im Rest {vom oil} bei mittlerer Hitze {time} dünsten, bis alle Flüssigkeit verdampft ist.[{?broccoli+pumpkin+eggplant+fennel+kale} Zu Beginn einen Schuss Wasser zugeben und für die Hälfte der Zeit einen Deckel auflegen.]"
+  wilt: "{Den leafy} mit einem Schuss Wasser in einem großen Topf zugedeckt {time} zusammenfallen lassen. Abgießen, etwas abkühlen lassen und gut ausdrücken."
   fill: "{Den egg} mit {dem dairy} verquirlen und mit {salt+pepper+spice} würzen. {Den veg+meat+cheese} auf dem Boden verteilen und den Guss darübergießen."
   bake: "{time} backen, bis die Quiche goldbraun und in der Mitte gestockt ist. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Eine nasse Füllung weicht den Boden auf, deshalb gut abtropfen lassen."
+  tips: "{?veg}Eine nasse Füllung weicht den Boden auf, deshalb gut abtropfen lassen."
   serve: "Warm oder kalt, mit einem grünen Salat."
 it:
   title: "Torta salata con [{?veg}{veg+meat}//{meat+cheese}]"
-  blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
+  blind: "Ungete uno stampo da crostata di {pan 26} con [{?cooked}un po' di {oil}//{il oil}], foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
   crisp: "Intanto rosolate {il fried} per {time} in una padella senza grassi. Tenete da parte."
-  soften: "Cuocete {il cooked} con il resto {del oil} per {time} a fuoco medio, finché tutta l'acqua è evaporata."
+  soften: "[{!fried}Intanto cuocete//Cuocete] {il cooked} in padella con il resto {del oil} per {time} a fuoco medio, finché tutta l'acqua è evaporata.[{?broccoli+pumpkin+eggplant+fennel+kale} Unite un goccio d'acqua all'inizio e tenete coperto per metà del tempo.]"
+  wilt: "Fate appassire {il leafy} per {time} con un goccio d'acqua in una pentola coperta. Scolate, lasciate intiepidire e strizzate bene."
   fill: "Sbattete {il egg} con {il dairy} e condite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
   bake: "Cuocete per {time}, finché è dorata e rappresa al centro. Lasciate riposare per {time2} prima di affettare."
-  tips: "Un ripieno umido bagna il fondo: scolatelo bene."
+  tips: "{?veg}Un ripieno umido bagna il fondo: scolatelo bene."
   serve: "Tiepida o fredda, con un'insalata verde."
 variants:
   homemade:
@@ -112,6 +128,7 @@ variants:
       flour: or spelt-flour or wholemeal-flour 220 g, core
       egg: 3, core
       butter: 110 g, cold-cubed
+      oil: olive-oil or oil 1 tbsp, minor
       water: 4 tbsp, minor, ice-cold
     steps:
       dough: 30 + 8
@@ -119,31 +136,32 @@ variants:
       blind: 15 + 5
       crisp: fried, if fried, during
       soften: cooked, if cooked, during
+      wilt: 4, if leafy, during
       fill: 4
       bake: 30-35 + 10
     en:
-      title: "Homemade [{?veg}{veg+meat.sg}//{meat+cheese.sg}] quiche"
+      title: "Homemade [{?veg}{?meat}{veg+meat.sg}//{veg+meat+cheese.sg}] quiche"
       dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
-      blind: "Grease a {pan 26} tart tin with a little of {the oil}, line with the dough and prick the base. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}."
+      blind: "Grease a {pan 26} tart tin with [{?cooked}a little of ]{the oil}, line it with the dough and prick the base. Cover with baking paper and baking beans and bake for {time}. Uncover and bake for another {time2}."
     es:
       title: "Quiche casera de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
       dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
-      blind: "Engrasa un molde de tarta de {pan 26} con un poco {del oil}, fórralo con la masa y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
+      blind: "Engrasa un molde de tarta de {pan 26} con [{?cooked}un poco {del oil}//{el oil}], fórralo con la masa y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
     pt:
       title: "Quiche caseira de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
       dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."
-      blind: "Unte uma forma baixa de {pan 26} com um pouco {do oil}, forre com a massa e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
+      blind: "Unte uma forma baixa de {pan 26} com [{?cooked}um pouco {do oil}//{o oil}], forre com a massa e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
     fr:
       title: "Quiche maison [{?veg}{au veg+meat}//{au meat+cheese}]"
       dough: "Sablez {le butter} avec {le flour} et une pincée {de salt}. Liez avec {le water} sans pétrir, emballez et réservez {time} au frais, puis étalez à {3 mm} d'épaisseur."
-      blind: "Graissez un moule à tarte de {pan 26} avec un peu {de oil}, foncez-le avec la pâte et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
+      blind: "Graissez un moule à tarte de {pan 26} avec [{?cooked}un peu {de oil}//{le oil}], foncez-le avec la pâte et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
     de:
       title: "Hausgemachte [{veg~quiche}[ mit {meat}]//Quiche mit {meat+cheese}]"
       dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
-      blind: "Eine Tarteform ({pan 26}) mit etwas {oil} fetten, mit dem Teig auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
+      blind: "Eine Tarteform ({pan 26}) mit [{?cooked}etwas {oil}//{dem oil}] fetten, mit dem Teig auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
     it:
       title: "Torta rustica con [{?veg}{veg+meat}//{meat+cheese}]"
       dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
-      blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
+      blind: "Ungete uno stampo da crostata di {pan 26} con [{?cooked}un po' di {oil}//{il oil}], foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
 pt-PT:
   title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"

@@ -1,6 +1,6 @@
 family: roast
 serves: 4
-prep: 2
+prep: 5
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]
@@ -11,7 +11,41 @@ apart:
   - [beetroot, asparagus]
   - [beetroot, green-bean]
   - [halloumi, topping]
-  - [brief, cured]
+  - [garlic, garlic-powder]
+  - [chestnut, cooked-chestnut]
+  - [chestnut, tomato]
+  - [chestnut, zucchini]
+  - [chestnut, bell-pepper]
+  - [chestnut, eggplant]
+  - [chestnut, asparagus]
+  - [chestnut, tofu]
+  - [chestnut, chickpea]
+  - [chestnut, halloumi]
+  - [cooked-chestnut, tomato]
+  - [cooked-chestnut, zucchini]
+  - [cooked-chestnut, bell-pepper]
+  - [cooked-chestnut, eggplant]
+  - [cooked-chestnut, asparagus]
+  - [cooked-chestnut, tofu]
+  - [cooked-chestnut, chickpea]
+  - [cooked-chestnut, halloumi]
+  - [tofu, feta]
+  - [tofu, goat-cheese]
+  - [tofu, mozzarella]
+  - [tofu, parmesan]
+  - [pesto, spice]
+  - [tahini, cured]
+  - [tahini, mozzarella]
+  - [tahini, parmesan]
+  - [mozzarella, curry-powder]
+  - [mozzarella, garam-masala]
+  - [mozzarella, ras-el-hanout]
+  - [mozzarella, honey]
+  - [parmesan, curry-powder]
+  - [parmesan, garam-masala]
+  - [parmesan, ras-el-hanout]
+  - [balsamic-vinegar, curry-powder]
+  - [balsamic-vinegar, garam-masala]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -22,6 +56,10 @@ slots:
     pick: 1-3
     role: core
     use: [roast-veg]
+    from:
+      potato: 1100 g, wedges, 20 min, as firm
+      cauliflower: 900 g, florets, 10 min, as firm
+      brussels-sprout: 800 g, halved, as tender
   more:
     pick: 0-2
     role: minor
@@ -33,7 +71,7 @@ slots:
     pick: 0-1
     from:
       chickpea: 400 g, drained-rinsed, as tender
-      halloumi: 225 g, cubed, as tender
+      halloumi: 225 g, cubed, as brief
       tofu: 300 g, patted-dry, cubed, as tender
       bacon: 120 g, diced, as cured
       chorizo: 120 g, diced, as cured
@@ -75,68 +113,61 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   heat-oven: 210C
-  toss: 3
   head: firm, if firm
   roast: 20-25, if firm tender
   spears: 10-12, during, if brief
   finish: 1
 en:
   aka: ["roasted", "roast", "baked"]
-  title: "Roasted {veg}[ with {protein}// with {topping}]"
-  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender+brief} with the rest in another bowl.//Toss {the firm+tender+brief} with {the oil+aromatic+spice}. Season with {salt+pepper}.][{?firm+tender} Set {the brief} aside.]"
-  head: "Spread {the firm} on a large baking tray and roast for {time}."
-  roast: "[{?firm}Turn[, add {the tender+cured}] and roast for {time} more//Spread on a large baking tray[ with {the cured}] and roast for {time}], until tender and browned at the edges."
-  spears: "[{?firm+tender}Add {the brief} to the tray for the last {time}.//Spread on a large baking tray and roast for {time}, until just tender.]"
-  finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
+  title: "Roasted {veg}[ with {cured.sg}// with {protein}// with {topping}]"
+  head: "Toss {the firm} with [{?tender}half of ]{the oil} on a large baking tray and season with {salt+pepper}. Spread out and roast for {time}."
+  roast: "[{?firm}[Add {the tender+cured+aromatic+spice}[{?tender}, with the rest of {the oil} and a pinch of {salt}]. ]Turn everything over and roast for another {time}//Toss {the tender+cured} with {the oil+aromatic+spice} on a large baking tray and season with {salt+pepper}. Spread out and roast for {time}], until tender and browned at the edges."
+  spears: "[{?firm+tender}About {time} before the end, add {the brief} and turn to coat in the oil.//Toss {the brief+cured} with {the oil+aromatic+spice} on a large baking tray and season with {salt+pepper}. Roast for {time}, until just tender and lightly browned.]"
+  finish: "[Drizzle with {the drizzle}[ and scatter with {the topping+herb}].//Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, add a little {garlic+paprika} to the oil.", "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."]
-  serve: "As a side dish, or as a light meal with a green salad."
+  serve: "[{?protein}As a light meal, with {bread} and a green salad.//As a side dish.]"
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}// con {topping}]"
-  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender+brief} con el resto.//Mezcla {el firm+tender+brief} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.][{?firm+tender} Reserva {el brief}.]"
-  head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
-  roast: "[{?firm}Remueve[, añade {el tender+cured}] y hornea {time} más//Extiende en una bandeja de horno[ con {el cured}] y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
-  spears: "[{?firm+tender}Añade {el brief} a la bandeja en los últimos {time}.//Extiende en una bandeja de horno y hornea {time}, hasta que {brief=esté tierno}.]"
+  head: "Mezcla {el firm} con [{?tender}la mitad {del oil}//{el oil}] en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}."
+  roast: "[{?firm}[Añade {el tender+cured+aromatic+spice}[{?tender}, con el resto {del oil} y una pizca de {salt}]. ]Remueve y hornea {time} más//Mezcla {el tender+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Extiende bien y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
+  spears: "[{?firm+tender}Cuando falten {time}, añade {el brief} a la bandeja y remueve.//Mezcla {el brief+cured} con {el oil+aromatic+spice} en una bandeja de horno y sazona con {salt+pepper}. Hornea {time}, hasta que todo esté tierno y algo dorado.]"
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
-  serve: "Como guarnición o como plato ligero, con una ensalada verde."
+  serve: "[{?protein}Como plato ligero, con {bread} y una ensalada verde.//Como guarnición.]"
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}// com {topping}]"
-  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender+brief} no restante.//Misture {o firm+tender+brief} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.][{?firm+tender} Reserve {o brief}.]"
-  head: "Espalhe {o firm} em uma assadeira e asse por {time}."
-  roast: "[{?firm}Mexa[, junte {o tender+cured}] e asse por mais {time}//Espalhe em uma assadeira[ com {o cured}] e asse por {time}], até tudo ficar macio e dourado nas bordas."
-  spears: "[{?firm+tender}Junte {o brief} à assadeira nos últimos {time}.//Espalhe em uma assadeira e asse por {time}, até {brief=ficar macio}.]"
+  head: "Misture {o firm} com [{?tender}metade {do oil}//{o oil}] em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}."
+  roast: "[{?firm}[Junte {o tender+cured+aromatic+spice}[{?tender}, com o restante {do oil} e uma pitada de {salt}]. ]Mexa e asse por mais {time}//Misture {o tender+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Espalhe bem e asse por {time}], até tudo ficar macio e dourado nas bordas."
+  spears: "[{?firm+tender}Quando faltarem {time}, junte {o brief} à assadeira e mexa.//Misture {o brief+cured} com {o oil+aromatic+spice} em uma assadeira e tempere com {salt+pepper}. Asse por {time}, até tudo ficar macio e levemente dourado.]"
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
-  serve: "Como acompanhamento ou como refeição leve, com uma salada verde."
+  serve: "[{?protein}Como refeição leve, com {bread} e uma salada verde.//Como acompanhamento.]"
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//{au topping}//au four]"
-  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié de ce mélange et, à part, {le tender+brief} de l'autre moitié.//Mélangez {le firm+tender+brief} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.][{?firm+tender} Réservez {le brief}.]"
-  head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
-  roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
-  spears: "[{?firm+tender}Ajoutez {le brief} sur la plaque {time} avant la fin.//Étalez sur une grande plaque et enfournez {time}, jusqu'à ce {brief=qu'il soit tendre}.]"
+  head: "Mélangez {le firm} avec [{?tender}la moitié {du oil}//{le oil}] sur une grande plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}."
+  roast: "[{?firm}[Ajoutez {le tender+cured+aromatic+spice}[{?tender}, avec le reste {de oil} et une pincée {de salt}]. ]Remuez et poursuivez la cuisson {time}//Mélangez {le tender+cured} avec {le oil+aromatic+spice} sur une grande plaque et assaisonnez {de salt+pepper}. Étalez bien et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
+  spears: "[{?firm+tender}Environ {time} avant la fin, ajoutez {le brief} sur la plaque et remuez.//Mélangez {le brief+cured} avec {le oil+aromatic+spice} sur une grande plaque et assaisonnez {de salt+pepper}. Enfournez {time}, jusqu'à ce que tout soit juste tendre et légèrement doré.]"
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."]
-  serve: "En accompagnement, ou en plat léger avec une salade verte."
+  serve: "[{?protein}En plat léger, avec {du bread} et une salade verte.//En accompagnement.]"
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}// mit {topping}]"
-  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender+brief} mit dem Rest.//{Den firm+tender+brief} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.][{?firm+tender} {Den brief} beiseitelegen.]"
-  head: "{Den firm} auf einem Blech verteilen und {time} backen."
-  roast: "[{?firm}Wenden[, {den tender+cured} zugeben] und {time} weiterbacken//[Mit {dem cured} auf//Auf] einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
-  spears: "[{?firm+tender}{Den brief} für die letzten {time} mit auf das Blech legen.//Auf einem Blech verteilen und {time} bissfest backen.]"
+  head: "{Den firm} auf einem Blech mit [{?tender}der Hälfte {vom oil}//{dem oil}] mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen."
+  roast: "[{?firm}[{Den tender+cured+aromatic+spice} zugeben[{?tender}, dazu den Rest {vom oil} und eine Prise {salt}]. ]Alles wenden und {time} weiterbacken//{Den tender+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. Gut verteilen und {time} backen], bis das Gemüse weich und an den Rändern gebräunt ist."
+  spears: "[{?firm+tender}Etwa {time} vor Ende der Garzeit {den brief} auf das Blech geben und untermischen.//{Den brief+cured} auf einem Blech mit {dem oil+aromatic+spice} mischen und mit {salt+pepper} würzen. {time} backen, bis alles gar und leicht gebräunt ist.]"
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
-  serve: "Als Beilage oder mit grünem Salat als leichtes Hauptgericht."
+  serve: "[{?protein}Als leichtes Hauptgericht mit {bread} und grünem Salat.//Als Beilage.]"
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}// con {topping}]"
-  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender+brief} con il resto.//Condite {il firm+tender+brief} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.][{?firm+tender} Tenete da parte {il brief}.]"
-  head: "Allargate {il firm} su una teglia e infornate per {time}."
-  roast: "[{?firm}Mescolate[, unite {il tender+cured}] e cuocete ancora per {time}//Allargate su una teglia[ con {il cured}] e infornate per {time}], finché tutto è tenero e dorato ai bordi."
-  spears: "[{?firm+tender}Aggiungete {il brief} nella teglia per gli ultimi {time}.//Allargate su una teglia e infornate per {time}, finché {brief=è tenero}.]"
+  head: "Condite {il firm} con [{?tender}metà {del oil}//{il oil}] su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}."
+  roast: "[{?firm}[Unite {il tender+cured+aromatic+spice}[{?tender}, con il resto {del oil} e un pizzico di {salt}]. ]Mescolate e cuocete ancora per {time}//Condite {il tender+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Allargate bene e infornate per {time}], finché tutto è tenero e dorato ai bordi."
+  spears: "[{?firm+tender}Quando mancano {time}, aggiungete {il brief} nella teglia e mescolate.//Condite {il brief+cured} con {il oil+aromatic+spice} su una teglia e insaporite con {salt+pepper}. Infornate per {time}, finché tutto è tenero e appena dorato.]"
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
-  serve: "Come contorno o come piatto leggero, con un'insalata verde."
+  serve: "[{?protein}Come piatto leggero, con {bread} e un'insalata verde.//Come contorno.]"

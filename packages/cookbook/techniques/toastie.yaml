@@ -2,7 +2,45 @@ family: sandwich
 serves: 2
 prep: 2
 needs: [cheese, meat]
-apart: [[fish, fruit], [fish, soft], [fruit, veg], [fruit, pesto], [fruit, ketchup], [fruit, oregano], [salami, fruit]]
+apart:
+  - [fish, fruit]
+  - [fish, soft]
+  - [fruit, veg]
+  - [fruit, pesto]
+  - [fruit, ketchup]
+  - [fruit, oregano]
+  - [salami, fruit]
+  - [soft, gherkin]
+  - [soft, kimchi]
+  - [soft, ketchup]
+  - [soft, canned-pineapple]
+  - [soft, frankfurter]
+  - [fruit, pastrami]
+  - [fruit, frankfurter]
+  - [fruit, chorizo]
+  - [fruit, mortadella]
+  - [kimchi, pesto]
+  - [kimchi, mango-chutney]
+  - [kimchi, herb]
+  - [kimchi, tomato]
+  - [kimchi, sun-dried-tomato]
+  - [kimchi, olive]
+  - [kimchi, cured-ham]
+  - [pesto, gherkin]
+  - [pesto, frankfurter]
+  - [pesto, pastrami]
+  - [mango-chutney, fish]
+  - [mango-chutney, olive]
+  - [mango-chutney, sun-dried-tomato]
+  - [mango-chutney, oregano]
+  - [mango-chutney, basil]
+  - [mango-chutney, sobrasada]
+  - [ketchup, cured-ham]
+  - [ketchup, avocado]
+  - [ketchup, sobrasada]
+  - [gherkin, avocado]
+  - [gherkin, olive]
+  - [gherkin, basil]
 items:
   bread: sandwich-bread 4 slice, core
   fat: oil or butter 1 tbsp, minor
@@ -30,7 +68,7 @@ slots:
       brie: 110 g, sliced, as soft
       goat-cheese: 100 g, sliced, as soft
       blue-cheese: 70 g, crumbled, as soft
-      processed-cheese: 4 slice
+      processed-cheese: 4, as singles
       taleggio: or reblochon or stracchino 100 g, sliced, as soft
       vegan-cheese: 100 g, grated
       fresh-cheese: 120 g, sliced
@@ -56,29 +94,29 @@ slots:
   herb: { pick: 0-1, seasoning: true, from: { oregano: "0.5 tsp, dried", basil: 6 leaf, chives: "1 tbsp, chopped-fine", chilli-flakes: 1 pinch } }
 steps: { fry: "fried, if fried", build: 2, toast: "3 + 3" }
 en:
-  title: "[{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}] toastie"
+  title: "[{?singles}[{meat.sg} and cheese toastie//Cheese toastie[ with {veg+fruit}]]//{?meat}{meat+cheese.sg} toastie//{cheese+veg+fruit.sg} toastie]"
   aka: [toastie, grilled cheese, toasted sandwich, melt]
-  fry: "Fry {the fried} in a little of {the fat} over a medium-high heat for {time}, until browned and cooked through. Lift out and wipe the frying pan."
-  build: "Lay out {the bread}[ and spread with {the spread}]. Cover half the slices with {the cheese}[, then {the meat+veg+fruit+herb}]. Season with {pepper} and close."
-  toast: "Heat [{?fried}the rest of {the fat}//{the fat}] in a frying pan over a medium-low heat. Toast for {time}, pressing with a spatula, then turn and cook for {time2}, until crisp outside and molten inside."
+  fry: "Fry {the fried} in a little of {the fat} over a medium-high heat for {time}, until browned and [{?bacon+frankfurter}cooked through//tender]. Lift out and wipe the frying pan."
+  build: "[Spread one side of {the bread} with {the spread}. ]Layer {the cheese+meat+veg+fruit+herb} between the slices[{!spread} of {bread}], adding a little {pepper}. Thinly coat the outside with [{?fried}the rest of ]{the fat}."
+  toast: "Toast in a frying pan over a medium-low heat for {time}, pressing down with a spatula. Turn and cook for another {time2}, until the outside is golden and crisp and the filling is [{?fresh-cheese+requeijao}hot//hot and melting]."
   tips: "Keep the heat low, and put a lid on if the outside browns before the middle melts."
   serve: "Cut in half, with a salad or a bowl of soup."
 en-US:
-  title: "Grilled {cheese.sg} sandwich[ with {meat}// with {veg+fruit}]"
+  title: "Grilled [{?singles}cheese//{cheese.sg}] sandwich[ with {meat.sg}// with {veg+fruit}]"
 es:
   title: "Sándwich caliente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
   aka: [sándwich caliente, sándwich tostado, tostado]
   fry: "Saltea {el fried} con un poco {del fat} {time} a fuego medio-alto, hasta que {fried=esté dorado}. Retira y limpia la sartén."
-  build: "Coloca {el bread} sobre una tabla[ y unta con {el spread}]. Cubre la mitad de las rebanadas con {el cheese}[ y después con {el meat+veg+fruit+herb}]. Sazona con {pepper} y cierra."
-  toast: "Calienta [{?fried}el resto {del fat}//{el fat}] en una sartén a fuego medio-bajo. Dora {time} presionando con una espátula, voltea y deja {time2} más, hasta que esté crujiente y fundido por dentro."
+  build: "[Unta una cara {del bread} con {el spread}. ]Reparte {el cheese+meat+veg+fruit+herb} entre las rebanadas[{!spread} de {bread}], con un poco de {pepper}. Unta el exterior con [{?fried}el resto {del fat}//{el fat}]."
+  toast: "Dora en una sartén a fuego medio-bajo {time}, presionando con una espátula. Voltea y deja {time2} más, hasta que esté crujiente por fuera y [{?fresh-cheese+requeijao}caliente//fundido] por dentro."
   tips: "Mantén el fuego bajo y tapa la sartén si se dora antes de fundirse."
   serve: "Cortado por la mitad, con una ensalada o una sopa."
 pt:
   title: "Sanduíche quente de [{?meat}{meat+cheese.sg}//{cheese+veg+fruit.sg}]"
   aka: [sanduíche quente, tosta, tostex]
   fry: "Doure {o fried} em um pouco {do fat} por {time} em fogo médio-alto. Retire e limpe a frigideira."
-  build: "Disponha {o bread} na tábua[ e espalhe {o spread}]. Cubra metade das fatias com {o cheese}[ e depois com {o meat+veg+fruit+herb}]. Tempere com {pepper} e feche."
-  toast: "Aqueça [{?fried}o restante {do fat}//{o fat}] em uma frigideira em fogo médio-baixo. Doure por {time}, apertando com uma espátula; vire e deixe mais {time2}, até tostar por fora e derreter por dentro."
+  build: "[Passe {o spread} em um lado {do bread}. ]Distribua {o cheese+meat+veg+fruit+herb} entre as fatias[{!spread} de {bread}], com um pouco de {pepper}. Passe [{?fried}o restante {do fat}//{o fat}] do lado de fora."
+  toast: "Doure em uma frigideira em fogo médio-baixo por {time}, apertando com uma espátula. Vire e deixe mais {time2}, até tostar por fora e [{?fresh-cheese+requeijao}aquecer//derreter] por dentro."
   tips: "Mantenha o fogo baixo e tampe a frigideira se dourar antes de derreter."
   serve: "Com uma salada ou uma sopa."
 pt-PT:
@@ -87,23 +125,23 @@ fr:
   title: "Croque [{?meat}{au meat+cheese}//{au cheese+veg+fruit}]"
   aka: [croque, sandwich chaud, sandwich grillé]
   fry: "Faites dorer {le fried} {time} à feu assez vif avec un peu {de fat}. Réservez et essuyez la poêle."
-  build: "Étalez {le bread} sur une planche[ et tartinez {de spread}]. Garnissez la moitié des tranches avec {le cheese}[, puis {le meat+veg+fruit+herb}]. Ajoutez {du pepper} et refermez."
-  toast: "Faites chauffer [{?fried}le reste {de fat}//{le fat}] dans une poêle à feu assez doux. Faites dorer {time} en appuyant à la spatule, retournez et comptez encore {time2}, jusqu'à ce que le cœur soit fondant."
+  build: "[Tartinez une face {du bread} {de spread}. ]Répartissez {le cheese+meat+veg+fruit+herb} entre les tranches[{!spread} {de bread}], avec un peu {de pepper}. Enduisez l'extérieur avec [{?fried}le reste {de fat}//{le fat}]."
+  toast: "Faites dorer {time} dans une poêle à feu assez doux, en appuyant avec une spatule. Retournez et comptez encore {time2}, jusqu'à ce que le cœur soit [{?fresh-cheese+requeijao}bien chaud//fondant]."
   tips: "Gardez un feu doux, et couvrez si l'extérieur dore avant que le cœur ne fonde."
   serve: "Coupé en deux, avec une salade ou un bol de soupe."
 de:
   title: "Pfannentoast mit [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [Toast, Pfannentoast, Sandwichtoast]
   fry: "{Den fried} in etwas {fat} bei mittlerer bis starker Hitze {time} braten. Herausnehmen und die Pfanne auswischen."
-  build: "{Den bread} auslegen[ und mit {dem spread} bestreichen]. Die Hälfte der Scheiben mit {dem cheese}[, dann mit {dem meat+veg+fruit+herb}] belegen. Mit {pepper} würzen und zuklappen."
-  toast: "[{?fried}Den Rest {vom fat}//{Den fat}] in einer Pfanne bei mäßiger Hitze erwärmen. Die Toasts {time} rösten und dabei andrücken, wenden und noch {time2} rösten, bis sie außen knusprig und innen geschmolzen sind."
+  build: "[{Den bread} auf einer Seite mit {dem spread} bestreichen. ]{Den cheese+meat+veg+fruit+herb} mit etwas {pepper} zwischen [{?spread}die Scheiben//je zwei Scheiben {bread}] schichten. Die Außenseiten dünn mit [{?fried}dem Rest {vom fat}//{dem fat}] bestreichen."
+  toast: "In einer Pfanne bei mäßiger Hitze {time} rösten und dabei andrücken. Wenden und noch {time2} rösten, bis die Außenseite knusprig und die Füllung [{?fresh-cheese+requeijao}heiß//geschmolzen] ist."
   tips: "Die Hitze klein halten und einen Deckel auflegen, falls es außen bräunt, bevor es innen schmilzt."
   serve: "Halbiert, mit einem Salat oder einer Suppe."
 it:
   title: "Toast con [{?meat}{meat+cheese}//{cheese+veg+fruit}]"
   aka: [toast, panino caldo]
   fry: "Rosolate {il fried} con un po' di {fat} per {time} a fuoco vivace. Tenete da parte e pulite la padella."
-  build: "Disponete {il bread} sul tagliere[ e spalmate con {il spread}]. Farcite metà delle fette con {il cheese}[, poi con {il meat+veg+fruit+herb}]. Insaporite con {pepper} e chiudete."
-  toast: "Scaldate [{?fried}il resto {del fat}//{il fat}] in padella a fuoco medio-basso. Tostate per {time} premendo con una paletta, girate e proseguite per {time2}, finché è croccante fuori e filante dentro."
+  build: "[Spalmate {il spread} su un lato {del bread}. ]Distribuite {il cheese+meat+veg+fruit+herb} tra le fette[{!spread} di {bread}], con un po' di {pepper}. Ungete l'esterno con [{?fried}il resto {del fat}//{il fat}]."
+  toast: "Tostate in padella a fuoco medio-basso per {time}, premendo con una paletta. Girate e proseguite per {time2}, finché l'esterno è croccante e il ripieno [{?fresh-cheese+requeijao}ben caldo//filante]."
   tips: "Tenete il fuoco basso e coprite se l'esterno si colora prima che il ripieno fonda."
   serve: "Diviso a metà, con un'insalata o una zuppa."

@@ -2,9 +2,56 @@ family: wrap
 serves: 4
 prep: 3
 needs: [filling]
-apart: [[mozzarella, yogurt], [ham, yogurt], [cured-ham, yogurt], [bacon, yogurt], [seafood, cheese], [tinned, cheese], [seafood, hummus], [tinned, hummus], [seafood, barbecue-sauce], [tinned, barbecue-sauce]]
+apart:
+  - [mozzarella, yogurt]
+  - [ham, yogurt]
+  - [cured-ham, yogurt]
+  - [bacon, yogurt]
+  - [seafood, cheese]
+  - [tinned, cheese]
+  - [seafood, hummus]
+  - [tinned, hummus]
+  - [seafood, barbecue-sauce]
+  - [tinned, barbecue-sauce]
+  - [cheese, halloumi]
+  - [cheese, mozzarella]
+  - [hummus, ham]
+  - [hummus, cured-ham]
+  - [hummus, bacon]
+  - [hummus, mozzarella]
+  - [hummus, mayonnaise]
+  - [hummus, cream-cheese]
+  - [hummus, pesto]
+  - [hummus, salsa]
+  - [hummus, caesar-dressing]
+  - [hummus, barbecue-sauce]
+  - [hummus, mustard]
+  - [barbecue-sauce, mozzarella]
+  - [barbecue-sauce, halloumi]
+  - [barbecue-sauce, egg]
+  - [barbecue-sauce, chickpea]
+  - [barbecue-sauce, falafel]
+  - [barbecue-sauce, cured-ham]
+  - [mustard, seafood]
+  - [mustard, falafel]
+  - [mustard, chickpea]
+  - [mustard, black-bean]
+  - [mustard, mozzarella]
+  - [mustard, halloumi]
+  - [mustard, tofu]
+  - [pesto, black-bean]
+  - [pesto, falafel]
+  - [pesto, ground-meat]
+  - [tzatziki, ham]
+  - [tzatziki, cured-ham]
+  - [tzatziki, bacon]
+  - [tzatziki, mozzarella]
+  - [tzatziki, black-bean]
+  - [salsa, smoked-salmon]
+  - [caesar-dressing, mozzarella]
+  - [caesar-dressing, smoked-salmon]
+  - [avocado, guacamole]
 items:
-  tortilla: flour-tortilla or piadina or chapati 4
   salt: to-taste
   pepper: to-taste
 slots:
@@ -18,21 +65,21 @@ slots:
       ham: 200 g, sliced-thin
       smoked-salmon: 200 g, as tinned
       beef-steak: or thin-beef-steak 400 g, strips, 4 min, as seared
-      ground-meat: ground-beef 400 g, 9 min, as seared
-      ground-chicken: or ground-lamb 400 g, 9 min, as seared
+      ground-meat: ground-beef 400 g, 9 min, as minced
+      ground-chicken: or ground-lamb 400 g, 9 min, as minced
       pork-loin: or pork-tenderloin or pork-escalope 400 g, strips, 7 min, as seared
       shrimp: 300 g, peeled, 4 min, as seafood
       salmon: or white-fish 400 g, skinless, chunks, 6 min, as seafood
       cooked-shrimp: or surimi 250 g, as tinned
       cured-ham: or salami or mortadella 140 g, sliced-thin
       cooked-beef: or pastrami 220 g, sliced-thin
-      bacon: 200 g, 6 min, as seared
-      falafel: 300 g, 6 min, as seared
-      halloumi: or paneer 250 g, strips, 4 min, as seared
+      bacon: 200 g, 6 min, as salty
+      falafel: 300 g, 6 min, as salty
+      halloumi: or paneer 250 g, strips, 4 min, as salty
       tofu: or tempeh or seitan 350 g, strips, 8 min, as seared
       egg: 6, 10 min, as boiled
       chickpea: 400 g, drained-rinsed, mashed
-      black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed
+      black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed, mashed
       mushroom: 450 g, sliced, 9 min, as seared
       mozzarella: 250 g, sliced
       hummus: 240 g
@@ -41,52 +88,53 @@ slots:
     role: core
     usually: 2
     from: { lettuce: "150 g, shredded", tomato: "300 g, sliced", avocado: "2, peeled-sliced", cucumber: "250 g, sticks", spinach: "or rocket or lambs-lettuce 90 g, washed", carrot: "200 g, peeled-grated", bell-pepper: "240 g, strips", cabbage: "or red-cabbage 200 g, shredded", sweetcorn: "150 g, drained", roasted-pepper: "150 g, strips" }
+  tortilla: { pick: 1, from: { flour-tortilla: 4, piadina: 4, chapati: 4 } }
   allium: { pick: 0-1, role: minor, use: [salad-onions] }
   cheese: { pick: 0-1, role: minor, from: { cheese: "100 g, grated", feta: "or goat-cheese or fresh-cheese 100 g, crumbled", parmesan: "40 g, shaved" } }
   spread: { pick: 1, role: minor, from: { yogurt: 120 g, cream-cheese: or herb-cream-cheese or requeijao 120 g, mayonnaise: or aioli 4 tbsp, hummus: 120 g, guacamole: 150 g, tzatziki: 150 g, sour-cream: 100 g, pesto: 3 tbsp, salsa: 120 g, caesar-dressing: or ranch-dressing 4 tbsp, barbecue-sauce: 4 tbsp, mustard: 4 tsp } }
-  herb: { pick: 0-1, seasoning: true, from: { parsley: "2 tbsp, chopped", chives: "2 tbsp, chopped-fine", cilantro: "2 tbsp, chopped", paprika: 0.5 tsp, chilli-flakes: 0.25 tsp } }
-steps: { hard-boil: "10, of boiled, if boiled", fry: "filling, if seared seafood", warm: 2, fill: 3, roll: 2 }
+  herb: { pick: 0-1, seasoning: true, from: { parsley: "2 tbsp, chopped, as leaves", chives: "2 tbsp, chopped-fine, as leaves", cilantro: "2 tbsp, chopped, as leaves", paprika: "1 tsp, as spice", chilli-flakes: "0.25 tsp, as spice" } }
+steps: { hard-boil: "10, of boiled, if boiled", fry: "filling, if seared minced seafood salty", warm: 2, fill: 3, roll: 2 }
 en:
   title: "{filling.sg} wraps with {veg.sg}"
-  fry: "Fry {the seared+seafood} in a lightly oiled frying pan over a medium-high heat for {time}, turning, until golden and cooked through."
+  fry: "[Season {the seared+minced+seafood} with {salt+pepper+spice}. Cook//Cook {the salty}] in a lightly oiled frying pan over a medium-high heat for {time}, [{?minced}breaking up any lumps//turning now and then], until browned[{!halloumi} and cooked through]."
   warm: "Warm {the tortilla} in a dry frying pan for a few seconds on each side, until pliable.[ Spread with {the spread}.]"
-  fill: "[Slice {the boiled}. ]Arrange {the filling+veg+allium+cheese} down the middle, leaving the edges clear. Season with {salt+pepper+herb}."
+  fill: "[Slice {the boiled}. ]Arrange {the filling+veg+allium+cheese+leaves} down the middle, leaving the edges clear.[{!seared+minced+seafood} Season lightly with {salt+pepper+spice}.]"
   roll: "Fold in the sides, roll up tightly and cut in half on the diagonal."
-  tips: "For a packed lunch, let the filling cool first and keep anything juicy in the very middle."
+  tips: "{?seared+minced+seafood+salty}For a packed lunch, let the filling cool first and keep anything juicy in the very middle."
 es:
   title: "Wraps de {filling.sg} con {veg}"
-  fry: "Saltea {el seared+seafood} en una sartén apenas engrasada {time} a fuego medio-alto, hasta que todo esté dorado y bien hecho."
+  fry: "[Sazona {el seared+minced+seafood} con {salt+pepper+spice}. Cocina//Cocina {el salty}] {time} a fuego medio-alto en una sartén apenas engrasada, [{?minced}deshaciendo los grumos//volteando de vez en cuando], hasta que todo esté dorado[{!halloumi} y bien hecho]."
   warm: "Calienta {el tortilla} en una sartén seca unos segundos por lado para que {tortilla=se ablande/ablanden}.[ Unta con {el spread}.]"
-  fill: "[Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese} por el centro, sin llegar a los bordes. Sazona con {salt+pepper+herb}."
+  fill: "[Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese+leaves} por el centro, sin llegar a los bordes.[{!seared+minced+seafood} Sazona con {salt+pepper+spice}.]"
   roll: "Dobla los lados hacia dentro, enrolla apretando y corta por la mitad en diagonal."
-  tips: "Si son para llevar, deja enfriar el relleno y pon lo más jugoso en el centro."
+  tips: "{?seared+minced+seafood+salty}Si son para llevar, deja enfriar el relleno y pon lo más jugoso en el centro."
 pt:
   title: "Wraps de {filling.sg} com {veg.sg}"
-  fry: "Doure {o seared+seafood} em uma frigideira untada por {time} em fogo médio-alto, virando, até cozinhar por dentro."
+  fry: "[Tempere {o seared+minced+seafood} com {salt+pepper+spice}. Frite//Frite {o salty}] em uma frigideira untada por {time} em fogo médio-alto, [{?minced}desfazendo os grumos//virando de vez em quando], até dourar[{!halloumi} e cozinhar por dentro]."
   warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado, para amaciar.[ Espalhe {o spread}.]"
-  fill: "[Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese} no centro, deixando as bordas livres. Tempere com {salt+pepper+herb}."
+  fill: "[Corte {o boiled} em rodelas. ]Distribua {o filling+veg+allium+cheese+leaves} no centro, deixando as bordas livres.[{!seared+minced+seafood} Tempere com {salt+pepper+spice}.]"
   roll: "Dobre as laterais, enrole com firmeza e corte ao meio na diagonal."
-  tips: "Se for levar na marmita, espere o recheio esfriar e ponha o que solta líquido bem no meio."
+  tips: "{?seared+minced+seafood+salty}Se for levar na marmita, espere o recheio esfriar e ponha o que solta líquido bem no meio."
 fr:
   title: "Wraps {au filling+veg}"
-  fry: "Faites dorer {le seared+seafood} {time} à feu assez vif dans une poêle légèrement huilée, jusqu'à cuisson à cœur."
+  fry: "[Assaisonnez {le seared+minced+seafood} {de salt+pepper+spice}. Faites dorer//Faites dorer {le salty}] {time} à feu assez vif dans une poêle légèrement huilée, [{?minced}en émiettant à la spatule//en retournant de temps en temps][{!halloumi}, jusqu'à cuisson à cœur]."
   warm: "Assouplissez {le tortilla} à sec dans une poêle, quelques secondes par face.[ Tartinez {de spread}.]"
-  fill: "[Coupez {le boiled} en rondelles. ]Disposez {le filling+veg+allium+cheese} au centre, sans aller jusqu'aux bords. Assaisonnez {de salt+pepper+herb}."
+  fill: "[Coupez {le boiled} en rondelles. ]Disposez {le filling+veg+allium+cheese+leaves} au centre, sans aller jusqu'aux bords.[{!seared+minced+seafood} Assaisonnez {de salt+pepper+spice}.]"
   roll: "Rabattez les côtés, roulez bien serré et coupez en deux en biais."
-  tips: "Pour les emporter, laissez refroidir la garniture et placez ce qui est juteux bien au centre."
+  tips: "{?seared+minced+seafood+salty}Pour les emporter, laissez refroidir la garniture et placez ce qui est juteux bien au centre."
 de:
   title: "Wraps mit {filling+veg}"
-  fry: "{Den seared+seafood} in einer leicht geölten Pfanne bei kräftiger Hitze {time} goldbraun braten und durchgaren."
+  fry: "[{Den seared+minced+seafood} mit {salt+pepper+spice} würzen und//{Den salty}] in einer leicht geölten Pfanne bei kräftiger Hitze {time} [{?minced}krümelig//rundum goldbraun] braten[{!halloumi}, bis alles gar ist]."
   warm: "{Den tortilla} in einer trockenen Pfanne je Seite einige Sekunden erwärmen.[ Mit {dem spread} bestreichen.]"
-  fill: "[{Den boiled} in Scheiben schneiden. ]{Den filling+veg+allium+cheese} mittig darauf verteilen, den Rand frei lassen. Mit {salt+pepper+herb} würzen."
+  fill: "[{Den boiled} in Scheiben schneiden. ]{Den filling+veg+allium+cheese+leaves} mittig darauf verteilen, den Rand frei lassen.[{!seared+minced+seafood} Mit {salt+pepper+spice} würzen.]"
   roll: "Die Seiten einschlagen, fest aufrollen und schräg halbieren."
-  tips: "Zum Mitnehmen die Füllung erst abkühlen lassen und Saftiges ganz in die Mitte legen."
+  tips: "{?seared+minced+seafood+salty}Zum Mitnehmen die Füllung erst abkühlen lassen und Saftiges ganz in die Mitte legen."
 it:
   title: "Wrap con {filling+veg}"
-  fry: "Rosolate {il seared+seafood} in una padella appena unta per {time} a fuoco vivace, fino a cottura completa."
+  fry: "[Condite {il seared+minced+seafood} con {salt+pepper+spice}. Rosolate//Rosolate {il salty}] in una padella appena unta per {time} a fuoco vivace, [{?minced}sgranando con un cucchiaio//girando ogni tanto][{!halloumi}, fino a cottura completa]."
   warm: "Ammorbidite {il tortilla} in una padella asciutta, pochi secondi per lato.[ Spalmate con {il spread}.]"
-  fill: "[Affettate {il boiled}. ]Disponete {il filling+veg+allium+cheese} al centro, lasciando liberi i bordi. Condite con {salt+pepper+herb}."
+  fill: "[Affettate {il boiled}. ]Disponete {il filling+veg+allium+cheese+leaves} al centro, lasciando liberi i bordi.[{!seared+minced+seafood} Condite con {salt+pepper+spice}.]"
   roll: "Ripiegate i lati, arrotolate ben stretto e dividete a metà in diagonale."
-  tips: "Se li portate con voi, fate raffreddare il ripieno e mettete al centro ciò che è più succoso."
+  tips: "{?seared+minced+seafood+salty}Se li portate con voi, fate raffreddare il ripieno e mettete al centro ciò che è più succoso."
 pt-PT:
   title: "Wraps de {filling.sg} com {veg}"
