@@ -1,8 +1,18 @@
 family: custard
 serves: 4
+least: 2
 prep: 2
 needs: [sweet, flavour, spice, fruit]
-apart: [[citrus, powder], [condensed-milk, cocoa]]
+apart:
+  [
+    [citrus, powder],
+    [condensed-milk, cocoa],
+    [instant-coffee, fruit],
+    [powder, mango],
+    [powder, peach],
+    [powder, apricot],
+    [dulce-de-leche, citrus],
+  ]
 items:
   egg: 4, core
 slots:
@@ -12,7 +22,8 @@ slots:
   dairy:
     pick: 1-2
     role: core
-    from: { milk: 500 ml, cream: or cooking-cream 450 ml, mascarpone: 400 g, evaporated-milk: 450 ml, coconut-milk: "450 ml, as tropical" }
+    from: { milk: 500 ml, cream: or cooking-cream 450 ml, evaporated-milk: 450 ml, coconut-milk: "450 ml, as tropical" }
+  rich: { pick: 0-1, from: { mascarpone: 100 g } }
   flavour:
     pick: 0-1
     from:
@@ -25,49 +36,49 @@ slots:
   fruit: { pick: 0-1, use: [dessert-toppings] }
 steps: { heat-oven: 160C, warm: "5, during", whisk: "3, during", bake: 35-40, cool: 20 }
 en:
-  title: "Baked [{flavour+tropical.sg} //{spice} //egg ]custard[ with {fruit}]"
+  title: "Baked [{flavour+tropical.sg} //{spicy} //{?vanillic}vanilla //egg ]custard[ with {fruit}]"
   aka: [baked custard, egg custard]
-  warm: "Warm {the dairy}[ with {the powder+spice}] in a saucepan, whisking, until smooth and steaming. Don't let it boil.[ Add the zest of {the citrus}.]"
-  whisk: "Whisk {the egg} with {the sweet} without making it frothy. Slowly pour in the hot mixture, whisking all the time, then strain into ramekins."
-  bake: "Stand them in a roasting tin and pour in hot water to come halfway up. Bake for {time}, until set with a slight wobble in the centre."
+  warm: "Warm {the dairy+rich}[ with {the powder+spice}] in a saucepan, whisking, until smooth and steaming. Don't let it boil.[ Add the zest of {the citrus} and leave to infuse briefly.]"
+  whisk: "Whisk {the egg} with {the sweet} until just combined but not frothy. Slowly pour in the hot mixture, whisking all the time, then strain into ramekins."
+  bake: "Stand the ramekins in a roasting tin and pour in enough hot water to come halfway up their sides. Bake for {time}, until set with a slight wobble in the centre."
   cool: "Lift out of the water and leave to cool for {time}. Serve warm or well chilled[, topped with {the fruit}]."
   tips: "The water should never bubble, or the custard will be full of holes."
 es:
-  title: "Flan [de {flavour+tropical.sg}//de {spice}//de huevo] en vasitos[ con {fruit}]"
+  title: "Flan [de {flavour+tropical.sg}//de {spicy}//{?vanillic}de vainilla//de huevo] en vasitos[ con {fruit}]"
   aka: [flan, flan al horno]
-  warm: "Calienta {el dairy}[ con {el powder+spice}] en una olla pequeña, removiendo, hasta que humee, sin que llegue a hervir.[ Añade la ralladura {del citrus}.]"
+  warm: "Calienta {el dairy+rich}[ con {el powder+spice}] en una olla pequeña, removiendo, hasta que humee, sin que llegue a hervir.[ Añade la ralladura {del citrus} y deja infusionar un momento.]"
   whisk: "Bate {el egg} con {el sweet} sin hacer espuma. Vierte poco a poco la mezcla caliente, sin dejar de batir, cuela y reparte en moldes individuales."
   bake: "Ponlos en una fuente de horno con agua caliente hasta media altura. Hornea {time}, hasta que cuajen y el centro apenas tiemble."
   cool: "Sácalos del agua y deja templar {time}. Sirve tibio o bien frío[, con {el fruit} por encima]."
   tips: "El agua no debe hervir, o el flan saldrá lleno de agujeros."
 pt:
-  title: "Pudinzinhos [de {flavour+tropical.sg}//de {spice}//de ovos][ com {fruit}]"
+  title: "Pudinzinhos [de {flavour+tropical.sg}//de {spicy}//{?vanillic}de baunilha//de ovos][ com {fruit}]"
   aka: [pudim de forno, pudinzinho]
-  warm: "Aqueça {o dairy}[ com {o powder+spice}] em uma panela, mexendo, até soltar vapor, sem deixar ferver.[ Junte as raspas {do citrus}.]"
+  warm: "Aqueça {o dairy+rich}[ com {o powder+spice}] em uma panela, mexendo, até soltar vapor, sem deixar ferver.[ Junte as raspas {do citrus} e deixe em infusão por alguns instantes.]"
   whisk: "Bata {o egg} com {o sweet} sem fazer espuma. Junte aos poucos a mistura quente, mexendo sempre, coe e distribua em forminhas."
   bake: "Coloque-as em uma assadeira com água quente até meia altura. Asse por {time}, até firmarem e o centro tremer só de leve."
   cool: "Retire da água e deixe esfriar por {time}. Sirva mornos ou bem gelados[, com {o fruit} por cima]."
   tips: "A água não deve ferver, ou o pudim fica cheio de furinhos."
 fr:
-  title: "Petits pots de crème [{au flavour+tropical}//{au spice}//aux œufs]"
+  title: "Petits pots de crème [{au flavour+tropical.sg}//{au spicy}//{?vanillic}à la vanille//aux œufs]"
   aka: [crème aux œufs, œufs au lait]
-  warm: "Faites chauffer {le dairy}[ avec {le powder+spice}] dans une casserole en fouettant, sans laisser bouillir.[ Ajoutez le zeste {du citrus}.]"
+  warm: "Faites chauffer {le dairy+rich}[ avec {le powder+spice}] dans une casserole en fouettant, sans laisser bouillir.[ Ajoutez le zeste {du citrus} et laissez infuser un instant.]"
   whisk: "Battez {le egg} avec {le sweet} sans faire mousser. Versez le mélange chaud en filet sans cesser de fouetter, filtrez et répartissez dans des ramequins."
   bake: "Placez-les dans un plat rempli d'eau chaude à mi-hauteur. Enfournez {time}, jusqu'à ce que la crème soit prise et tremble à peine au centre."
   cool: "Sortez-les de l'eau et laissez tiédir {time}. Servez tiède ou bien frais[, avec {le fruit}]."
   tips: "L'eau ne doit jamais bouillir, sinon la crème sera pleine de trous."
 de:
-  title: "[{flavour+tropical~creme}//{spice~creme}//Eiercreme] aus dem Ofen[ mit {fruit}]"
+  title: "[{flavour+tropical~creme}//{spicy~creme}//{?vanillic}Vanillecreme//Eiercreme] aus dem Ofen[ mit {fruit}]"
   aka: [Eiercreme, Flan]
-  warm: "{Den dairy}[ mit {dem powder+spice}] in einem Topf unter Rühren erhitzen, aber nicht kochen lassen.[ Die abgeriebene Schale {vom citrus} zugeben.]"
+  warm: "{Den dairy+rich}[ mit {dem powder+spice}] in einem Topf unter Rühren erhitzen, aber nicht kochen lassen.[ Die abgeriebene Schale {vom citrus} zugeben und kurz ziehen lassen.]"
   whisk: "{Den egg} mit {dem sweet} verrühren, ohne Schaum zu schlagen. Die heiße Mischung langsam einrühren und alles durch ein Sieb in ofenfeste Förmchen gießen."
   bake: "In eine Auflaufform stellen und bis zur halben Höhe heißes Wasser angießen. {time} backen, bis die Creme gestockt ist und nur in der Mitte leicht wackelt."
   cool: "Aus dem Wasserbad nehmen und {time} abkühlen lassen. Lauwarm oder gut gekühlt[ mit {dem fruit}] servieren."
   tips: "Das Wasser darf nicht kochen, sonst bekommt die Creme Löcher."
 it:
-  title: "Crema cotta[ {al flavour+tropical}// {al spice}// in forno][ con {fruit}]"
+  title: "Crema cotta[ {al flavour+tropical.sg}// {al spicy}//{?vanillic} alla vaniglia// in forno][ con {fruit}]"
   aka: [crema cotta, latte in piedi]
-  warm: "Scaldate {il dairy}[ con {il powder+spice}] in un pentolino, mescolando con la frusta, senza arrivare al bollore.[ Unite la scorza {del citrus}.]"
+  warm: "Scaldate {il dairy+rich}[ con {il powder+spice}] in un pentolino, mescolando con la frusta, senza arrivare al bollore.[ Unite la scorza {del citrus} e lasciate brevemente in infusione.]"
   whisk: "Sbattete {il egg} con {il sweet} senza fare schiuma. Versate a filo il composto caldo, sempre mescolando, poi filtrate e dividete negli stampini."
   bake: "Sistemateli in una teglia con acqua calda fino a metà altezza. Cuocete per {time}, finché la crema è rappresa e trema appena al centro."
   cool: "Toglieteli dall'acqua e lasciate intiepidire per {time}. Servite la crema tiepida o ben fredda[, con {il fruit}]."

@@ -1,7 +1,9 @@
 family: compote
 serves: 4
+least: 2
 prep: 3
 needs: [fruit]
+apart: [[vanilla, vanilla-sugar]]
 items:
   water: 100 ml, minor
 slots:
@@ -13,7 +15,7 @@ slots:
       apple: 800 g, peeled-diced, 15 min, as firm
       quince: 700 g, peeled-diced, 40 min, as firm
       pineapple: 700 g, peeled-diced, 15 min, as firm
-      guava: 700 g, peeled, seeded, 20 min, as firm
+      guava: 700 g, peeled-chunks, seeded, 20 min, as firm
       plum: 700 g, pitted, quartered, 10 min, as soft
       peach: 700 g, wedges, 8 min, as soft
       apricot: 700 g, pitted, halved, 8 min, as soft
@@ -36,7 +38,7 @@ en:
   syrup: "Bring {the water} to a simmer in a saucepan with {the sweet+splash+spice+dried}."
   stew: "Add {the firm}, cover and cook gently for {time}, until tender, adding a splash of water if the pan gets dry."
   poach: "Add {the soft} and simmer uncovered for {time}, until soft and juicy."
-  cool: "Taste and sweeten further if needed. Leave chunky or crush with a fork, and cool for {time}."
+  cool: "Taste and sweeten a little more if needed. Leave the fruit chunky or crush it with a fork, then let it cool for {time}."
   tips: "It keeps for four days in the fridge and freezes well."
   serve: "Warm or cold, on its own or over {yogurt}."
 es:

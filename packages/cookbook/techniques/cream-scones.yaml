@@ -1,6 +1,7 @@
 family: pastry
 serves: 6
 prep: 3
+apart: [[vanilla, vanilla-sugar]]
 items:
   flour: or spelt-flour 250 g
   cream: 240 ml, core, cold
@@ -18,10 +19,10 @@ en:
   title: "[{bits.sg} scones//Quick scones]"
   aka: [scone]
   mix: "Mix {the flour+baking-powder+sugar+salt+bits}. Stir in {the cream+spice} with a fork, just until a shaggy dough forms."
-  shape: "Press together without kneading and pat into a round {3 cm} thick. Cut into wedges and space out on a lined baking tray."
+  shape: "Press the dough together without kneading and pat it into a round {3 cm} thick. Cut into wedges and space them out on a lined baking tray."
   bake: "Bake for {time}, until well risen and golden."
   cool: "Cool on a rack for {time} and serve warm[ with {the spread}]."
-  tips: "The less you handle the dough, the lighter they are. Eat them on the day."
+  tips: "The less you handle the dough, the lighter the scones will be. Eat them on the day they are made."
 es:
   title: "Scones [de {bits}//rápidos]"
   aka: [scone, scon]

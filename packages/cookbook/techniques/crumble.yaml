@@ -3,6 +3,20 @@ serves: 6
 least: 2
 prep: 5
 needs: [fruit]
+apart:
+  [
+    [vanilla, vanilla-sugar],
+    [banana, gooseberry],
+    [banana, fig],
+    [banana, plum],
+    [mango, plum],
+    [mango, fig],
+    [mango, gooseberry],
+    [mango, rhubarb],
+    [pineapple, plum],
+    [pineapple, fig],
+    [pineapple, gooseberry],
+  ]
 items:
   flour: or spelt-flour or wholemeal-flour or gluten-free-flour 170 g
   butter: or coconut-oil 110 g, cold-cubed
@@ -29,18 +43,18 @@ slots:
       pineapple: 700 g, peeled-diced, 30 min
       mango: 700 g, peeled-diced, 25 min
       fig: 700 g, quartered, 30 min
-      canned-peach: or canned-pear or canned-apricot or canned-pineapple 600 g, drained, 25 min
+      canned-peach: or canned-pear or canned-apricot or canned-pineapple 600 g, drained, chunks, 25 min
   crunch: { pick: 0-2, role: minor, use: [baking-nuts], from: { oats: 60 g, desiccated-coconut: 40 g, muesli: or granola 60 g } }
   spice: { pick: 0-2, usually: 1, seasoning: true, use: [dessert-spices], from: { cinnamon: 1 tsp, ground-ginger: 0.5 tsp, lemon-zest: 1 tsp } }
   side: { pick: 0-1, role: minor, from: { ice-cream: "300 g, to-serve", custard: "300 ml, to-serve", cream: "150 ml, to-serve", yogurt: "200 g, to-serve" } }
 steps: { heat-oven: 190C, toss: 2, rub: 5, bake: fruit, rest: 10 }
 en:
   title: "{fruit.sg} crumble"
-  toss: "Toss {the fruit} with a quarter of {the sugar}[, plus {the spice},] in a {pan 20x26} baking dish."
+  toss: "In a {pan 20x26} baking dish, toss {the fruit} with a quarter of {the sugar}[, then mix in {the spice}]."
   rub: "Rub {the butter} into {the flour+salt} with your fingertips until coarse and clumpy. Mix in the remaining {sugar}[, then {the crunch}]."
-  bake: "Scatter on top without pressing down. Bake for about {time}, until golden and bubbling at the edges."
+  bake: "Scatter the crumble over the fruit without pressing it down. Bake for about {time}, until golden and bubbling at the edges."
   rest: "Leave to settle for {time} and serve warm[ with {the side}]."
-  tips: "Taste the fruit first: if it is very sharp, give it a spoonful more {sugar}."
+  tips: "Taste the fruit first: if it is very sharp, add an extra spoonful of {sugar}."
 es:
   title: "Crumble de {fruit.sg}"
   toss: "Mezcla {el fruit} con una cuarta parte {del sugar}[, además {del spice},] en una fuente de horno de {pan 20x26}."

@@ -15,11 +15,44 @@ apart:
     [peach, cocoa],
     [matcha, cinnamon],
     [lime, cinnamon],
+    [vanilla, vanilla-sugar],
+    [drinking-chocolate, rhubarb],
+    [drinking-chocolate, pineapple],
+    [drinking-chocolate, mango],
+    [drinking-chocolate, apple],
+    [drinking-chocolate, peach],
+    [drinking-chocolate, apricot],
+    [drinking-chocolate, apple-sauce],
+    [cocoa, apricot],
+    [poppy-seed, pineapple],
+    [poppy-seed, mango],
+    [poppy-seed, carrot],
+    [poppy-seed, date],
+    [poppy-seed, prune],
+    [poppy-seed, fig],
+    [poppy-seed, peanut],
+    [matcha, spicy],
+    [matcha, gingery],
+    [matcha, peanut],
+    [carrot, chips],
+    [peanut, citrus],
+    [peanut, pieces],
+    [lime, spicy],
+    [lime, apple],
+    [lime, pear],
+    [lime, plum],
+    [lime, prune],
+    [lime, date],
+    [mixed-spice, cardamom],
+    [mixed-spice, strawberry],
+    [dark-chocolate, rhubarb],
+    [dark-chocolate, pineapple],
+    [dark-chocolate, peach],
+    [self-raising-flour, full-lift],
   ]
 items:
   sugar: or brown-sugar 170 g
   fat: oil 90 ml, minor
-  baking-powder: 3 tsp, minor
   liquid: water or milk or apple-juice or coconut-milk 240 ml, minor
   salt: 1 pinch
 slots:
@@ -27,7 +60,10 @@ slots:
     pick: 1
     role: core
     from:
-      flour: or spelt-flour or wholemeal-flour or self-raising-flour 280 g
+      flour: or spelt-flour or wholemeal-flour 280 g
+      self-raising-flour: 280 g
+  # Self-raising flour needs only a little help.
+  lift: { pick: 1, role: minor, from: { full-lift: baking-powder 3 tsp, small-lift: baking-powder 0.5 tsp } }
   fruit:
     {
       pick: 0-1,
@@ -47,55 +83,55 @@ steps:
     cool-in-tin: 20,
   }
 en:
-  title: "Eggless [{?chips}{!fruit}chocolate chip //{fruit+flavour.sg} //{?almondy}{almond.sg} //{?hazel}{hazelnut.sg} //{nut.sg} //{spice} ]cake"
+  title: "Eggless [{?chips}{!fruit}chocolate chip //{fruit+flavour.sg} //{?almondy}{almond.sg} //{?hazel}{hazelnut.sg} //{nut.sg} //{spicy} //{?gingery}{ginger} //{?vanillic}vanilla ]cake"
   aka: [eggless cake, egg-free cake, wacky cake]
-  whisk: "Whisk {the sugar} with {the liquid+fat+pulp+spice}[ and the zest of {the citrus}] until it has mostly dissolved."
-  dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain."
+  whisk: "Whisk {the sugar} with {the liquid+fat+pulp+spice}[, plus the zest of {the citrus},] until {the sugar} has mostly dissolved."
+  dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain."
   fold: "Fold in {the pieces+chips+nut}."
-  bake: "Spread in a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
+  bake: "Scrape the batter into a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
   tips: "Get the batter into the oven as soon as it is mixed, and let the cake cool before slicing: it is fragile while warm."
   serve: "Dusted with {icing-sugar}, or with a spoonful of {jam}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spice} ]sin huevo"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spicy} //{?gingery}de {ginger} //{?vanillic}de vainilla ]sin huevo"
   aka: [bizcocho sin huevo, torta sin huevo, pastel sin huevo]
   whisk: "Bate {el sugar} con {el liquid+fat+pulp+spice}[, además de la ralladura {del citrus},] hasta que casi se disuelva."
-  dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
+  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
   bake: "Vierte en un molde redondo de {pan 22} forrado con papel para hornear y hornea {time}, hasta que un palillo salga limpio del centro."
   tips: "Hornea la masa nada más mezclarla y espera a que se enfríe para cortar: en caliente es frágil."
   serve: "Con {icing-sugar} por encima o una cucharada de {jam}."
 pt:
-  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spice} ]sem ovo"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate //de {fruit+flavour.sg} //{?almondy}de {almond} //{?hazel}de {hazelnut} //de {nut} //de {spicy} //{?gingery}de {ginger} //{?vanillic}de baunilha ]sem ovo"
   aka: [bolo sem ovo, bolo sem ovos]
   whisk: "Bata {o sugar} com {o liquid+fat+pulp+spice}[, mais as raspas {do citrus},] até quase dissolver."
-  dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas."
+  dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas."
   fold: "Incorpore {o pieces+chips+nut} com uma espátula."
   bake: "Passe para uma forma redonda de {pan 22} forrada com papel vegetal e asse por {time}, até um palito sair limpo do centro."
   tips: "Leve a massa ao forno assim que misturar e só corte o bolo frio: quente, ele é frágil."
   serve: "Polvilhado com {icing-sugar} ou com uma colherada de {jam}."
 fr:
-  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{?almondy}{au almond} //{?hazel}{au hazelnut} //{au nut} //{au spice} ]sans œufs"
+  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{?almondy}{au almond} //{?hazel}{au hazelnut} //{au nut} //{au spicy} //{?gingery}{au ginger} //{?vanillic}à la vanille ]sans œufs"
   aka: [gâteau sans œufs, gâteau sans œuf]
   whisk: "Fouettez {le sugar} avec {le liquid+fat+pulp+spice}[, ainsi que le zeste {du citrus},] pour le dissoudre."
-  dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
+  dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
   fold: "Ajoutez {le pieces+chips+nut} à la spatule."
   bake: "Versez dans un moule rond de {pan 22} chemisé et enfournez {time}, jusqu'à ce qu'une lame plantée au centre ressorte sèche."
   tips: "Enfournez dès que la pâte est prête et laissez refroidir avant de couper : chaud, ce gâteau est fragile."
   serve: "Saupoudré {de icing-sugar} ou avec une cuillerée {de jam}."
 de:
-  title: "[{?chips}{!fruit}Schokostückchenkuchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{spice~kuchen}//Rührkuchen] ohne Ei"
+  title: "[{?chips}{!fruit}Schokostückchenkuchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{spicy~kuchen}//{?gingery}{ginger~kuchen}//{?vanillic}Vanillekuchen//Rührkuchen] ohne Ei"
   aka: [Kuchen ohne Ei, Kuchen ohne Eier]
   whisk: "{Den sugar} mit {dem liquid+fat+pulp+spice}[ sowie der abgeriebenen Schale {vom citrus}] verrühren, bis er sich fast aufgelöst hat."
-  dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
+  dry: "{Den flour+lift+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
   fold: "{Den pieces+chips+nut} unterheben."
   bake: "In eine mit Backpapier ausgelegte Springform ({pan 22}) füllen und {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Den Teig sofort backen und den Kuchen erst kalt anschneiden: Warm bricht er leicht."
   serve: "Mit {icing-sugar} bestäubt oder mit einem Löffel {jam}."
 it:
-  title: "Torta [{al citrus.sg} e {al fruit} //{al citrus.sg} //{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{?almondy}{al almond} //{?hazel}{al hazelnut} //{al nut} //{al spice} ]senza uova"
+  title: "Torta [{al citrus.sg} e {al fruit} //{al citrus.sg} //{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{?almondy}{al almond} //{?hazel}{al hazelnut} //{al nut} //{al spicy} //{?gingery}{al ginger} //{?vanillic}alla vaniglia ]senza uova"
   aka: [torta senza uova, "torta all'acqua"]
   whisk: "Sbattete {il sugar} con {il liquid+fat+pulp+spice}[, più la scorza {del citrus},] finché è quasi sciolto."
-  dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
+  dry: "Mescolate {il flour+lift+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
   fold: "Unite {il pieces+chips+nut} con una spatola."
   bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete per {time}, finché uno stecchino esce asciutto dal centro."
   tips: "Infornate appena l'impasto è pronto e tagliate la torta solo da fredda: calda è fragile."

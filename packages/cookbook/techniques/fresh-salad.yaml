@@ -11,19 +11,76 @@ apart:
     [salami, fruit],
     [tomato, orchard],
     [tomato, beetroot],
-    [fruit, gherkin],
     [fruit, sweetcorn],
     [fruit, sun-dried-tomato],
     [fruit, artichoke-heart],
-    [fruit, pickled-vegetable],
     [apple, olive],
     [pear, olive],
     [grape, olive],
     [strawberry, olive],
     [orchard, bell-pepper],
-    [cheese, soy-sauce],
-    [cheese, sesame-oil],
-    [cheese, ginger],
+    [tofu, cheese],
+    [tofu, cured],
+    [boneless-chicken, halloumi],
+    [boiled, halloumi],
+    [boiled, brie],
+    [boiled, burrata],
+    [pickle, pickle],
+    [pickle, antipasto],
+    [pickle, avocado],
+    [pickle, lush],
+    [pickle, mozzarella],
+    [pickle, halloumi],
+    [bell-pepper, roasted-pepper],
+    [lush, sweetcorn],
+    [lush, palm-heart],
+    [asian, cheese],
+    [asian, antipasto],
+    [asian, pickle],
+    [asian, cured],
+    [asian, anchovy],
+    [asian, sardine],
+    [peanut, cheese],
+    [peanut, seafood],
+    [peanut, cured],
+    [peanut, antipasto],
+    [peanut, pickle],
+    [creamy, lush],
+    [creamy, cottage-cheese],
+    [creamy, mozzarella],
+    [creamy, halloumi],
+    [fruit, pickle],
+    [fruit, roasted-pepper],
+    [asian, yogurt],
+    [asian, sour-cream],
+    [slaw, sturdy],
+    [slaw, carrot],
+    [watermelon, sturdy],
+    [watermelon, slaw],
+    [watermelon, carrot],
+    [watermelon, beetroot],
+    [watermelon, kohlrabi],
+    [watermelon, creamy],
+    [watermelon, ham],
+    [watermelon, cooked-beef],
+    [melon, sturdy],
+    [melon, slaw],
+    [melon, carrot],
+    [melon, beetroot],
+    [melon, kohlrabi],
+    [strawberry, cabbage],
+    [strawberry, slaw],
+    [strawberry, carrot],
+    [strawberry, kohlrabi],
+    [strawberry, celeriac],
+    [strawberry, mayonnaise],
+    [strawberry, cooked-beef],
+    [mango, olive],
+    [mango, blue-cheese],
+    [mango, parmesan],
+    [burrata, cabbage],
+    [burrata, slaw],
+    [burrata, celeriac],
   ]
 palettes:
   [
@@ -63,7 +120,7 @@ slots:
       cucumber: 600 g, sliced-thin, as partner
       cabbage: 500 g, shredded, as sturdy
       red-cabbage: 500 g, shredded, as sturdy
-      coleslaw-mix: 400 g, as sturdy
+      coleslaw-mix: 400 g, as slaw
       kale: 250 g, shredded, as sturdy
       carrot: 500 g, peeled-grated, as partner
       avocado: 3, peeled-sliced, as partner
@@ -89,8 +146,8 @@ slots:
       apple: 1, sliced-thin, as orchard
       pear: 2, sliced-thin, as orchard
       orange: 2, peeled-sliced, as orchard
-      mandarin: 3, peeled-wedges, as orchard
-      grapefruit: 1, peeled-wedges, as orchard
+      mandarin: 3, peeled-sliced, as orchard
+      grapefruit: 1, peeled-sliced, as orchard
       grape: 150 g, halved, as orchard
       fig: 4, quartered, as orchard
       strawberry: 200 g, halved, as orchard
@@ -124,68 +181,74 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps:
   {
-    hard-boil: "10, of boiled, if boiled",
-    sear: "seared, if seared",
     soften: "10, if sturdy",
+    eggs: "10, if boiled, during",
+    sear: "seared, if seared",
     dress: 2,
     toss: 1,
-    top: 1,
+    top: "1, if protein boiled cheese nut herb",
   }
 en:
-  title: "{veg.sg} salad[ with {protein}// with {cheese}// with {fruit}]"
-  sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
-  dress: "In a large bowl, whisk {the oil} with {the acid+creamy+accent+salt+pepper}."
-  top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
+  title: "[{?slaw}Coleslaw[ with {protein}// with {cheese}// with {partner+fruit}]//{veg.sg} salad[ with {protein}// with {cheese}// with {fruit}]]"
+  eggs: "[{?sturdy}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
+  sear: "[{?boneless-chicken+shrimp+tofu}Season {the seared} with {salt} and fry//Fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
+  dress: "In a large bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  top: "[Arrange {the protein+boiled+cheese} on top[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
   soften: "Scrunch {the sturdy} with a pinch of {salt} and leave for {time} to soften."
-  toss: "Add {the veg+extra+fruit+allium} and toss gently until everything is coated.[ Quarter {the boiled}.]"
-  tips: "Dry everything well after washing and dress at the last moment, so the salad does not turn watery."
-  serve: "With {bread} to mop up the juices."
+  toss: "Add {the veg+extra+fruit+allium} and toss gently until everything is coated. Taste and adjust the seasoning."
+  tips: "Dry the vegetables well after washing, and add the dressing at the last moment so that the salad does not turn watery."
+  serve: "[{?protein+boiled+cheese}With {bread}, as a light meal.//As a side dish or a starter.]"
 es:
-  title: "Ensalada de {veg}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}]"
-  sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
-  dress: "En un bol grande, bate {el oil} con {el acid+creamy+accent+salt+pepper}."
-  top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
+  title: "Ensalada de [{?slaw}{cabbage+partner.sg}//{veg}][ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}]"
+  eggs: "[{?sturdy}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
+  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
+  dress: "En un bol grande, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
   soften: "Masajea {el sturdy} con una pizca de {salt} y deja reposar {time} para que {sturdy=se ablande/ablanden}."
-  toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad.[ Corta {el boiled} en cuartos.]"
+  toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad. Prueba y rectifica la sazón."
   tips: "Seca todo bien después de lavarlo y aliña en el último momento: así no suelta agua."
-  serve: "Con {bread} para mojar."
+  serve: "[{?protein+boiled+cheese}Con {bread}, como comida ligera.//Como guarnición o como entrada.]"
 pt:
-  title: "Salada de {veg.sg}[ com {protein.sg}// com {cheese}// com {fruit.sg}]"
-  sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
-  dress: "Em uma tigela grande, bata {o oil} com {o acid+creamy+accent+salt+pepper}."
-  top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
+  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg.sg}][ com {protein.sg}// com {cheese}// com {fruit.sg}]"
+  eggs: "[{?sturdy}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
+  sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
+  dress: "Em uma tigela grande, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
   soften: "Aperte {o sturdy} com uma pitada de {salt} e deixe descansar por {time} para amaciar."
-  toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza.[ Corte {o boiled} em quartos.]"
+  toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza. Prove e acerte o tempero."
   tips: "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não soltar água."
-  serve: "Com {bread} para aproveitar o molho."
+  serve: "[{?protein+boiled+cheese}Com {bread}, como refeição leve.//Como acompanhamento ou entrada.]"
 fr:
-  title: "Salade {de veg}[ {au protein}// {au cheese}// {au fruit}]"
-  sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
-  dress: "Dans un saladier, fouettez {le oil} avec {le acid+creamy+accent+salt+pepper}."
-  top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
+  title: "Salade [{?slaw}{de cabbage+partner.sg}//{de veg}][ {au protein}// {au cheese}// {au fruit}]"
+  eggs: "[{?sturdy}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
+  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
+  dress: "Dans un saladier, fouettez [{?seared}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
+  top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
   soften: "Malaxez {le sturdy} avec une pincée {de salt} et laissez attendrir {time}."
-  toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement.[ Coupez {le boiled} en quartiers.]"
+  toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement. Goûtez et rectifiez l'assaisonnement."
   tips: "Séchez tout après lavage et assaisonnez au dernier moment, pour que la salade ne rende pas d'eau."
-  serve: "Avec {du bread} pour saucer."
+  serve: "[{?protein+boiled+cheese}Avec {du bread}, pour un repas léger.//En accompagnement ou en entrée.]"
 de:
-  title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//{veg~salat}[ mit {protein}// mit {cheese}// mit {fruit}]]"
-  sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
-  top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
+  title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//[{?slaw}Coleslaw//{veg~salat}][ mit {protein}// mit {cheese}// mit {fruit}]]"
+  eggs: "[{?sturdy}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
+  sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
+  dress: "In einer großen Schüssel [{?seared}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
+  top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
-  toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen.[ {Den boiled} vierteln.]"
+  toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen. Noch einmal abschmecken."
   tips: "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann zieht der Salat kein Wasser."
-  serve: "Mit {bread} zum Auftunken."
+  serve: "[{?protein+boiled+cheese}Mit {bread} als leichte Mahlzeit.//Als Beilage oder Vorspeise.]"
 it:
-  title: "Insalata di {veg}[ con {protein}// con {cheese}// con {fruit}]"
-  sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete {il oil} con {il acid+creamy+accent+salt+pepper}."
-  top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
+  title: "Insalata di [{?slaw}{cabbage+partner.sg}//{veg}][ con {protein}// con {cheese}// con {fruit}]"
+  eggs: "[{?sturdy}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
+  sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
+  dress: "In un'insalatiera sbattete [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
+  top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
   soften: "Massaggiate {il sturdy} con un pizzico di {salt} e lasciate ammorbidire per {time}."
-  toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza.[ Dividete {il boiled} in spicchi.]"
+  toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza. Assaggiate e regolate di sale."
   tips: "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, perché l'insalata non rilasci acqua."
-  serve: "Con {bread} per raccogliere il condimento."
+  serve: "[{?protein+boiled+cheese}Con {bread}, per un pasto leggero.//Come contorno o antipasto.]"
 es-MX:
   serve: "Con tostadas."
 pt-PT:
-  title: "Salada de {veg}[ com {protein.sg}// com {cheese}// com {fruit.sg}]"
+  title: "Salada de [{?slaw}{cabbage+partner.sg}//{veg}][ com {protein.sg}// com {cheese}// com {fruit.sg}]"

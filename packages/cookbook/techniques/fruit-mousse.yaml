@@ -2,10 +2,18 @@ family: mousse
 serves: 4
 prep: 3
 needs: [fruit, flavour]
-apart: [[fruit, flavour], [dulce-de-leche, condensed-milk], [chocolate-spread, condensed-milk]]
+apart:
+  [
+    [fruit, flavour],
+    [dulce-de-leche, condensed-milk],
+    [chocolate-spread, condensed-milk],
+    [sweetened, full-sugar],
+    [sharp, citrus],
+    [sharp, strained],
+    [sharp, flavour],
+  ]
 items:
   cream: 250 ml, core, cold
-  sugar: or icing-sugar 40 g, minor
 slots:
   fruit:
     pick: 0-1
@@ -27,52 +35,60 @@ slots:
   flavour:
     pick: 0-1
     role: core
-    from: { cocoa: "25 g, sifted", instant-coffee: 2 tsp, dulce-de-leche: 120 g, chocolate-spread: 120 g }
+    from: { cocoa: "25 g, sifted, as powder", instant-coffee: "2 tsp, as powder", dulce-de-leche: "120 g, as sweetened", chocolate-spread: "120 g, as sweetened" }
   body:
     pick: 0-1
     usually: 1
-    from: { yogurt: greek-yogurt 200 g, quark: 200 g, condensed-milk: 120 g, mascarpone: 150 g, cream-cheese: "150 g, softened", ricotta: 200 g }
+    from: { yogurt: greek-yogurt 200 g, quark: 200 g, condensed-milk: "120 g, as sweetened", mascarpone: 150 g, cream-cheese: "150 g, softened", ricotta: 200 g }
+  sugar: { pick: 1, role: minor, from: { full-sugar: sugar or icing-sugar 50 g, less-sugar: sugar or icing-sugar 2 tsp } }
+  sharp: { pick: 0-1, role: minor, from: { lemon-juice: or lime-juice 2 tsp } }
   spice: { pick: 0-1, seasoning: true, from: { vanilla: 1 tsp } }
   crunch: { pick: 0-1, role: minor, use: [dessert-nuts], from: { plain-biscuit: "or speculoos or amaretti 40 g, crushed", meringue: "30 g, crushed", dark-chocolate: "20 g, grated" } }
-steps: { prepare: "3, if fruit", whip: 4, fold: 2, chill: 2h, finish: "1, if crunch" }
+steps: { prepare: "3, if fruit", dissolve: "5, if powder", whip: 4, fold: 2, chill: 2h, finish: "1, if crunch" }
 en:
   title: "{fruit+flavour.sg} mousse"
-  prepare: "[Blend {the blended} until smooth.][Scoop out the pulp of {the strained} and press it through a sieve.][Mix the zest and juice of {the citrus} in a bowl.]"
+  prepare: "[Blend {the blended+sharp} until smooth.][Scoop out the pulp of {the strained} and press it through a sieve.][Finely grate the zest of {the citrus} into a small bowl and squeeze in the juice.]"
+  dissolve: "Stir {the powder} with just enough boiling water to make a smooth, runny paste, and leave to cool."
   whip: "Whip {the cream} with {the sugar+spice} until it holds firm peaks."
-  fold: "[Beat {the body+flavour} smooth with a spoonful of the whipped mixture, then fold in the rest. ][{?fruit}Fold in the [{?citrus}zest and juice//purée] a little at a time, keeping in the air. ]Spoon into glasses."
+  fold: "[In another bowl, beat {the body+flavour} with a spoonful of the whipped mixture until smooth, then fold in the rest. ][{?fruit}Add the [{?citrus}zest and juice//purée] a little at a time, folding gently to keep the mousse light. ]Spoon into glasses."
   finish: "Scatter with {the crunch} just before serving."
-  tips: "Chill the bowl first, and stop whipping as soon as the peaks stand up, or it turns grainy."
+  tips: "Chill the bowl first, and stop whipping as soon as the peaks stand up, or the mousse will be grainy."
 es:
   title: "Mousse de {fruit+flavour.sg}"
-  prepare: "[Tritura {el blended} hasta que no queden trozos.][Saca la pulpa {del strained} y pásala por un colador.][Mezcla la ralladura y el zumo {del citrus} en un bol.]"
+  prepare: "[Tritura {el blended+sharp} hasta que no queden trozos.][Saca la pulpa {del strained} y pásala por un colador.][Mezcla la ralladura y el zumo {del citrus} en un bol.]"
+  dissolve: "Disuelve {el powder} en el agua hirviendo justa para formar una pasta lisa y fluida, y deja enfriar."
   whip: "Bate {el cream} con {el sugar+spice} hasta que forme picos firmes."
   fold: "[Mezcla {el body+flavour} con una cucharada de lo batido hasta que no haya grumos e incorpora el resto. ][{?fruit}Añade [{?citrus}el zumo con la ralladura//el puré] poco a poco, con movimientos envolventes. ]Reparte en vasitos."
   finish: "Decora con {el crunch} justo antes de servir."
   tips: "Enfría antes el bol y deja de batir en cuanto se formen picos, para que no se corte."
 pt:
   title: "Mousse de {fruit+flavour.sg}"
-  prepare: "[Triture {o blended} até ficar liso.][Retire a polpa {do strained} e passe por uma peneira.][Misture as raspas e o suco {do citrus} em uma tigela.]"
+  prepare: "[Triture {o blended+sharp} até ficar liso.][Retire a polpa {do strained} e passe por uma peneira.][Misture as raspas e o suco {do citrus} em uma tigela.]"
+  dissolve: "Dissolva {o powder} em um pouco de água fervente, só o bastante para formar uma pasta lisa e fluida, e deixe esfriar."
   whip: "Bata {o cream} com {o sugar+spice} até formar picos firmes."
   fold: "[Misture {o body+flavour} com uma colherada do que bateu até ficar liso e incorpore o restante. ][{?fruit}Junte [{?citrus}o suco com as raspas//a polpa] aos poucos, de baixo para cima. ]Distribua em taças."
   finish: "Decore com {o crunch} na hora de servir."
   tips: "Gele a tigela antes e pare de bater assim que formar picos, para não talhar."
 fr:
   title: "Mousse [{au citrus.sg}//{au fruit+flavour}]"
-  prepare: "[Mixez finement {le blended}.][Prélevez la pulpe {du strained} et passez-la au tamis.][Mélangez le zeste et le jus {du citrus} dans un bol.]"
+  prepare: "[Mixez finement {le blended+sharp}.][Prélevez la pulpe {du strained} et passez-la au tamis.][Mélangez le zeste et le jus {du citrus} dans un bol.]"
+  dissolve: "Délayez {le powder} dans juste assez d'eau bouillante pour obtenir une pâte lisse et fluide, puis laissez refroidir."
   whip: "Fouettez {le cream} avec {le sugar+spice} jusqu'à obtenir des pics fermes."
   fold: "[Lissez {le body+flavour} avec une cuillerée de cette préparation, puis incorporez le reste. ][{?fruit}Ajoutez [{?citrus}le jus et le zeste//la purée] peu à peu, en soulevant la masse. ]Répartissez dans des verrines."
   finish: "Parsemez {de crunch} au moment de servir."
   tips: "Refroidissez le saladier et cessez de fouetter dès que les pics tiennent, sinon la mousse graine."
 de:
   title: "{fruit+flavour~mousse}"
-  prepare: "[{Den blended} fein pürieren.][Das Mark aus {dem strained} löffeln und durch ein Sieb streichen.][Abgeriebene Schale und Saft {vom citrus} in einer Schüssel mischen.]"
+  prepare: "[{Den blended+sharp} fein pürieren.][Das Mark aus {dem strained} löffeln und durch ein Sieb streichen.][Abgeriebene Schale und Saft {vom citrus} in einer Schüssel mischen.]"
+  dissolve: "{Den powder} mit gerade so viel kochendem Wasser verrühren, dass eine glatte, dünne Paste entsteht, und abkühlen lassen."
   whip: "{Den cream} mit {dem sugar+spice} steif schlagen."
   fold: "[{Den body+flavour} mit einem Löffel davon glatt rühren, dann den Rest unterheben. ][{?fruit}[{?citrus}Saft und Schale//Das Püree] nach und nach locker unterziehen. ]In Gläser füllen."
   finish: "Kurz vor dem Servieren mit {dem crunch} bestreuen."
   tips: "Die Schüssel vorher kühlen und aufhören, sobald Spitzen stehen bleiben, sonst wird die Masse grießig."
 it:
   title: "Mousse [{al citrus.sg}//{al fruit+flavour}]"
-  prepare: "[Frullate finemente {il blended}.][Prelevate la polpa {del strained} e passatela al setaccio.][Mescolate la scorza e il succo {del citrus} in una ciotola.]"
+  prepare: "[Frullate finemente {il blended+sharp}.][Prelevate la polpa {del strained} e passatela al setaccio.][Mescolate la scorza e il succo {del citrus} in una ciotola.]"
+  dissolve: "Stemperate {il powder} con poca acqua bollente, quanto basta per una crema liscia e fluida, e lasciate raffreddare."
   whip: "Montate {il cream} con {il sugar+spice} finché il composto è ben fermo."
   fold: "[Lavorate {il body+flavour} con un cucchiaio del composto, poi incorporate il resto. ][{?fruit}Unite [{?citrus}il succo con la scorza//la purea] poco alla volta, dal basso verso l'alto. ]Dividete in bicchierini."
   finish: "Completate con {il crunch} al momento di servire."

@@ -13,12 +13,12 @@ slots:
       peach: or canned-peach 450 g, diced
       mango: 450 g, peeled-diced
       banana: 3, sliced
-      cherry: 400 g, pitted
+      cherry: 400 g, pitted, halved
       apricot: 400 g, diced
       redcurrant: 300 g
       fig: 400 g, quartered
       pear: 400 g, ripe, peeled-diced
-      apple: 400 g, grated-coarse
+      apple: 400 g, diced-small
       plum: 400 g, ripe, diced
       orange: or mandarin 450 g, peeled-diced
   creamy:
@@ -32,38 +32,38 @@ steps: { steep: 10, beat: "2, during", layer: 3 }
 en:
   title: "{fruit.sg} pots with {creamy}"
   aka: [parfait]
-  steep: "Toss {the fruit} with half of {the sweet} and leave for {time} to draw out the juices."
-  beat: "Beat {the creamy+spice} with the rest of {the sweet} until smooth."
-  layer: "Layer the mixture in glasses with the fruit and its juices.[ Top with {the crunch}.]"
+  steep: "Toss {the fruit} with half of {the sweet} and leave for {time}."
+  beat: "Meanwhile, beat {the creamy+spice} with the rest of {the sweet} until smooth."
+  layer: "Spoon the mixture into glasses in layers, alternating with the fruit and any juices.[ Top with {the crunch}.]"
   tips: "They can wait a few hours in the fridge. Add anything crunchy at the last moment."
 es:
   title: "Vasitos de {creamy} con {fruit}"
   steep: "Mezcla {el fruit} con la mitad {del sweet} y deja macerar {time}."
-  beat: "Bate {el creamy+spice} con el resto {del sweet} hasta tener una crema lisa."
+  beat: "Mientras tanto, bate {el creamy+spice} con el resto {del sweet} hasta tener una crema lisa."
   layer: "Alterna en vasitos capas de crema y de fruta.[ Termina con {el crunch}.]"
   tips: "Aguantan unas horas en la nevera. Lo crujiente, ponlo justo al servir."
 pt:
   title: "Taças de {creamy} com {fruit.sg}"
   steep: "Misture {o fruit} com metade {do sweet} e deixe descansar por {time}."
-  beat: "Bata {o creamy+spice} com o restante {do sweet} até ficar liso."
+  beat: "Enquanto isso, bata {o creamy+spice} com o restante {do sweet} até ficar liso."
   layer: "Alterne em taças camadas de creme e de fruta.[ Finalize com {o crunch}.]"
   tips: "Podem esperar algumas horas na geladeira. Junte o que for crocante só ao servir."
 fr:
   title: "Verrines {de fruit} {au creamy}"
   steep: "Mélangez {le fruit} avec la moitié {du sweet} et laissez macérer {time}."
-  beat: "Fouettez {le creamy+spice} avec le reste {de sweet} jusqu'à obtenir une crème lisse."
+  beat: "Pendant ce temps, fouettez {le creamy+spice} avec le reste {de sweet} jusqu'à obtenir une crème lisse."
   layer: "Alternez dans des verres des couches de crème et de fruits.[ Parsemez {de crunch}.]"
   tips: "Elles peuvent attendre quelques heures au frais. Ajoutez le croquant au dernier moment."
 de:
   title: "{creamy~dessert} mit {fruit}"
   aka: [Schichtdessert]
   steep: "{Den fruit} mit der Hälfte {vom sweet} mischen und {time} Saft ziehen lassen."
-  beat: "{Den creamy+spice} mit dem Rest {vom sweet} glatt rühren."
+  beat: "Inzwischen {den creamy+spice} mit dem Rest {vom sweet} glatt rühren."
   layer: "Creme und Obst abwechselnd in Gläser schichten.[ Mit {crunch} bestreuen.]"
   tips: "Die Gläser halten sich einige Stunden im Kühlschrank. Knuspriges erst zum Servieren daraufgeben."
 it:
   title: "Coppette di {creamy} con {fruit}"
   steep: "Mescolate {il fruit} con metà {del sweet} e lasciate macerare per {time}."
-  beat: "Lavorate {il creamy+spice} con il resto {del sweet} fino a ottenere una crema liscia."
+  beat: "Nel frattempo lavorate {il creamy+spice} con il resto {del sweet} fino a ottenere una crema liscia."
   layer: "Alternate nelle coppette strati di crema e di frutta.[ Completate con {il crunch}.]"
   tips: "Possono aspettare qualche ora in frigorifero. La parte croccante va aggiunta all'ultimo."

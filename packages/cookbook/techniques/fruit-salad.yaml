@@ -1,6 +1,7 @@
 family: fruit-salad
 serves: 4
 prep: 2
+apart: [[peach, canned-peach], [pineapple, canned-pineapple]]
 slots:
   fruit: { pick: 2-3, role: core, use: [fruit-salad-fruit] }
   more: { pick: 0-3, use: [fruit-salad-more] }
@@ -12,7 +13,7 @@ slots:
 steps: { gather: 2, chill: 10, finish: 1 }
 en:
   title: "Fruit salad with {fruit}"
-  gather: "Put {the fruit+more} in a large bowl with any juices from cutting.[ Add {the juice+sweet+scent}.] Turn gently to mix."
+  gather: "Put {the fruit+more} in a large bowl with any juices from cutting.[ Add {the juice+sweet+scent}.] Toss gently."
   finish: "Stir once more and spoon into bowls.[ Scatter with {the nut}.][ Serve with {the side}.]"
   tips: "Cut everything to a similar size, and add the softest fruit last so that it keeps its shape."
 es:

@@ -2,7 +2,77 @@ family: salad
 serves: 4
 prep: 2
 needs: [grain]
-apart: [[seafood, cheese], [shrimp, cheese]]
+apart:
+  [
+    [seafood, cheese],
+    [shrimp, cheese],
+    [tofu, cheese],
+    [tofu, cured],
+    [boneless-chicken, halloumi],
+    [boiled, halloumi],
+    [boiled, brie],
+    [boiled, burrata],
+    [pickle, pickle],
+    [pickle, antipasto],
+    [pickle, avocado],
+    [pickle, lush],
+    [pickle, mozzarella],
+    [pickle, halloumi],
+    [bell-pepper, roasted-pepper],
+    [lush, sweetcorn],
+    [lush, palm-heart],
+    [asian, cheese],
+    [asian, antipasto],
+    [asian, pickle],
+    [asian, cured],
+    [asian, anchovy],
+    [asian, sardine],
+    [peanut, cheese],
+    [peanut, seafood],
+    [peanut, cured],
+    [peanut, antipasto],
+    [peanut, pickle],
+    [creamy, lush],
+    [creamy, cottage-cheese],
+    [creamy, mozzarella],
+    [creamy, halloumi],
+    [pesto, asian],
+    [pesto, pickle],
+    [pesto, peanut],
+    [pesto, cumin],
+    [pesto, sumac],
+    [pesto, mustard],
+    [pesto, cilantro],
+    [pesto, dill],
+    [pesto, mint],
+    [pesto, blue-cheese],
+    [pesto, couscous],
+    [mayonnaise, couscous],
+    [mayonnaise, bulgur],
+    [mayonnaise, freekeh],
+    [mayonnaise, millet],
+    [mayonnaise, buckwheat],
+    [mayonnaise, farro],
+    [pomegranate-seed, seafood],
+    [pomegranate-seed, shrimp],
+    [pomegranate-seed, cured],
+    [pomegranate-seed, ham],
+    [pomegranate-seed, boiled],
+    [pomegranate-seed, pickle],
+    [pomegranate-seed, creamy],
+    [pomegranate-seed, short-pasta],
+    [pomegranate-seed, cooked-pasta],
+    [pomegranate-seed, sweetcorn],
+    [black-bean, lush],
+    [black-bean, pesto],
+    [black-bean, seafood],
+    [ginger, short-pasta],
+    [ginger, cooked-pasta],
+    [pesto, smoked-salmon],
+    [pesto, smoked-mackerel],
+    [mayonnaise, goat-cheese],
+    [mayonnaise, ricotta-salata],
+  ]
 palettes:
   [
     italian,
@@ -61,9 +131,9 @@ slots:
       broccoli: 300 g, florets, 4 min, as blanched
       green-bean: 250 g, chunks, 7 min, as blanched
       asparagus: 250 g, chunks, 4 min, as blanched
-      zucchini: 300 g, diced, 2 min, as blanched
-      spinach: 160 g, washed
-      rocket: 120 g, washed
+      zucchini: 300 g, diced, 5 min, as sauteed
+      spinach: 120 g, chopped-rough, as delicate
+      rocket: 100 g, washed, as delicate
       mixed-vegetables: 300 g, 5 min, as blanched
   extra:
     {
@@ -87,77 +157,90 @@ steps:
   {
     cook: "simmered + 5, if simmered",
     steep: "steeped + 5, if steeped",
-    blanch: "blanched, if blanched",
-    hard-boil: "10, of boiled, if boiled, during",
+    blanch: "blanched, if blanched, during",
+    eggs: "10, if boiled, during",
+    saute: "sauteed, if sauteed",
     sear: "seared, if seared",
     dress: 2,
     toss: 2,
-    top: 1,
+    top: "1, if protein boiled cheese nut herb",
   }
 en:
   title: "{grain.sg} salad with [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
-  blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
-  sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
-  dress: "In a large bowl, whisk [{?seared}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
-  top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
+  blanch: "[{?simmered+steeped}Meanwhile, ]boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
+  eggs: "[{?simmered+steeped}{!blanched}Meanwhile, ]boil {the boiled} for {time}, cool in cold water, then peel and quarter."
+  saute: "Fry {the sauteed} in a little of {the oil} over a high heat for {time}, until golden but still firm. Tip onto a plate to cool."
+  sear: "[{?boneless-chicken+shrimp+tofu}Season {the seared} with {salt} and fry//Fry {the seared}] in a little of {the oil} over a medium-high heat for {time}, turning, until [{?shrimp}pink and opaque//{?bacon}browned and crisp//{?tofu+halloumi}golden on all sides//golden and cooked through]. Leave to cool a little."
+  dress: "In a large bowl, whisk [{?seared+sauteed}the rest of ]{the oil} with {the acid+creamy+accent+salt+pepper}."
+  top: "[Arrange {the protein+boiled+cheese} on top[, then scatter with {the nut+herb}// and serve].//Scatter with {the nut+herb} just before serving.]"
   cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
-  steep: "Pour an equal volume of boiling salted water over {the steeped}, cover and leave for {time}. Fluff with a fork and spread out to cool for {time2}."
-  toss: "Add {the grain} and toss well, then fold in {the veg+extra+allium}.[ Quarter {the boiled}.]"
+  steep: "Put {the steeped} in a bowl and pour over the same volume of boiling salted water. Cover and leave for {time}, then fluff with a fork and spread out to cool for {time2}."
+  toss: "Add {the grain} and toss well, then fold in {the veg+extra+allium}. Taste and adjust the seasoning."
   tips: "If you make it ahead, chill it straight away, eat it within a day and freshen it with a little more {oil}."
-  serve: "Cool, as a packed lunch or at a picnic."
+  serve: "Cold, for a packed lunch or a picnic."
 es:
   title: "Ensalada de {grain} con [{?protein}{?cheese}{protein+cheese}//{veg}[ y {protein}// y {cheese}]]"
-  blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
-  sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
-  dress: "En un bol grande, bate [{?seared}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
-  top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
+  blanch: "[{?simmered+steeped}Mientras tanto, ]cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
+  eggs: "[{?simmered+steeped}{!blanched}Mientras tanto, ]cuece {el boiled} {time} en agua hirviendo, {boiled=enfríalo} en agua fría, {boiled=pélalo} y {boiled=córtalo} en cuartos."
+  saute: "Saltea {el sauteed} con un poco {del oil} {time} a fuego fuerte, hasta que {sauteed=esté dorado} pero aún al dente. Pasa a un plato y deja enfriar."
+  sear: "[{?boneless-chicken+shrimp+tofu}Sazona {el seared} con {salt} y saltea//Saltea {el seared}] con un poco {del oil} {time} a fuego medio-alto, hasta que [{?shrimp}{seared=esté rosado}//{?bacon+tofu+halloumi}{seared=esté dorado}//{seared=esté dorado} y bien {seared=hecho} por dentro]. Deja templar."
+  dress: "En un bol grande, bate [{?seared+sauteed}el resto {del oil}//{el oil}] con {el acid+creamy+accent+salt+pepper}."
+  top: "[Reparte por encima {el protein+boiled+cheese}[. Termina con {el nut+herb}// y sirve].//Justo antes de servir, añade {el nut+herb}.]"
   cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. Enfría con agua y deja escurrir {time2}."
   steep: "Cubre {el steeped} con su mismo volumen de agua hirviendo con sal, tapa y espera {time}. Suelta con un tenedor y deja enfriar {time2}."
-  toss: "Añade {el grain}, mezcla bien e incorpora {el veg+extra+allium}.[ Corta {el boiled} en cuartos.]"
+  toss: "Añade {el grain}, mezcla bien e incorpora {el veg+extra+allium}. Prueba y rectifica la sazón."
   tips: "Si la preparas con antelación, refrigérala enseguida, cómela en un día y reavívala con un poco más de {oil}."
   serve: "Fresca, para llevar al trabajo o de excursión."
 pt:
   title: "Salada de {grain} com [{protein+veg.sg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese.sg}]"
-  blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
-  sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
-  dress: "Em uma tigela grande, bata [{?seared}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
-  top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
+  blanch: "[{?simmered+steeped}Enquanto isso, ]cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
+  eggs: "[{?simmered+steeped}{!blanched}Enquanto isso, ]cozinhe {o boiled} por {time} em água fervente, passe por água fria, descasque e corte em quartos."
+  saute: "Salteie {o sauteed} em um pouco {do oil} por {time} em fogo alto, até dourar sem amolecer. Passe para um prato e deixe esfriar."
+  sear: "[{?boneless-chicken+shrimp+tofu}Tempere {o seared} com {salt} e salteie//Salteie {o seared}] em um pouco {do oil} por {time} em fogo médio-alto, virando, até [{?shrimp}{seared=ficar rosado}//{?bacon+tofu+halloumi}dourar bem//dourar e cozinhar por dentro]. Deixe amornar."
+  dress: "Em uma tigela grande, bata [{?seared+sauteed}o restante {do oil}//{o oil}] com {o acid+creamy+accent+salt+pepper}."
+  top: "[Distribua por cima {o protein+boiled+cheese}[. Finalize com {o nut+herb}// e sirva].//Na hora de servir, finalize com {o nut+herb}.]"
   cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até ficar al dente. Passe por água fria e deixe escorrer por {time2}."
   steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte com um garfo e deixe esfriar por {time2}."
-  toss: "Junte {o grain}, misture bem e acrescente {o veg+extra+allium}.[ Corte {o boiled} em quartos.]"
+  toss: "Junte {o grain}, misture bem e acrescente {o veg+extra+allium}. Prove e acerte o tempero."
   tips: "Se fizer com antecedência, leve logo à geladeira, consuma em um dia e regue com mais um fio de {oil}."
   serve: "Fria, na marmita ou em um piquenique."
 fr:
   title: "Salade {de grain} [{au protein+veg}{!cheese}//{au protein+cheese}{?protein}//{au veg+cheese}]"
-  blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
-  sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
-  dress: "Dans un saladier, fouettez [{?seared}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
-  top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
+  blanch: "[{?simmered+steeped}Pendant ce temps, ]faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
+  eggs: "[{?simmered+steeped}{!blanched}Pendant ce temps, ]faites cuire {le boiled} {time} à l'eau bouillante, {boiled=refroidissez-le} à l'eau froide, {boiled=écalez-le} et {boiled=coupez-le} en quartiers."
+  saute: "Faites dorer {le sauteed} {time} à feu vif avec un peu {de oil}, en gardant du croquant. Laissez refroidir sur une assiette."
+  sear: "[{?boneless-chicken+shrimp+tofu}Assaisonnez {le seared} {de salt} et faites revenir//Faites revenir {le seared}] {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à [{?shrimp}ce que la chair soit rose et opaque//{?bacon+tofu+halloumi}obtenir une belle couleur dorée//cuisson à cœur]. Laissez tiédir."
+  dress: "Dans un saladier, fouettez [{?seared+sauteed}le reste {de oil}//{le oil}] avec {le acid+creamy+accent+salt+pepper}."
+  top: "[Répartissez {le protein+boiled+cheese} par-dessus[, puis parsemez {de nut+herb}// et servez].//Parsemez {de nut+herb} au moment de servir.]"
   cook: "Faites cuire {le simmered} environ {time} dans beaucoup d'eau bouillante salée. Rincez à l'eau froide et laissez égoutter {time2}."
   steep: "Arrosez {le steeped} du même volume d'eau bouillante salée, couvrez et laissez gonfler {time}. Égrainez à la fourchette et laissez refroidir {time2}."
-  toss: "Ajoutez {le grain}, mélangez bien, puis incorporez {le veg+extra+allium}.[ Coupez {le boiled} en quartiers.]"
+  toss: "Ajoutez {le grain}, mélangez bien, puis incorporez {le veg+extra+allium}. Goûtez et rectifiez l'assaisonnement."
   tips: "Préparée à l'avance, elle va aussitôt au frais et se mange dans la journée, ravivée d'un filet {de oil}."
   serve: "Bien fraîche, au bureau ou en pique-nique."
 de:
   title: "{grain~salat} mit [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
-  blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
-  sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
-  top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
+  blanch: "[{?simmered+steeped}Inzwischen ]{den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
+  eggs: "[{?simmered+steeped}{!blanched}Inzwischen ]{den boiled} in {time} hart kochen, abschrecken, pellen und vierteln."
+  saute: "{Den sauteed} in etwas {oil} bei starker Hitze {time} goldbraun und bissfest braten. Auf einem Teller abkühlen lassen."
+  sear: "{Den seared} [{?boneless-chicken+shrimp+tofu}mit {salt} würzen und ]in etwas {oil} bei mittlerer bis starker Hitze {time} [{?shrimp}rundum rosa braten//{?bacon}knusprig braten//{?tofu+halloumi}rundum goldbraun braten//rundum goldbraun braten und durchgaren]. Etwas abkühlen lassen."
+  dress: "In einer großen Schüssel [{?seared+sauteed}den Rest {vom oil}//{den oil}] mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
+  top: "[{Den protein+boiled+cheese} darauf verteilen[ und alles mit {nut+herb} bestreuen// und servieren].//Mit {nut+herb} bestreut servieren.]"
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Auflockern und {time2} abkühlen lassen."
-  toss: "{Den grain} gründlich untermischen, dann {den veg+extra+allium} unterheben.[ {Den boiled} vierteln.]"
+  toss: "{Den grain} gründlich untermischen, dann {den veg+extra+allium} unterheben. Noch einmal abschmecken."
   tips: "Vorbereiteten Salat sofort kühlen, binnen eines Tages essen und mit etwas {oil} auffrischen."
   serve: "Kalt, fürs Büro oder zum Picknick."
 it:
   title: "Insalata di {grain} con [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
-  blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
-  sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete [{?seared}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
-  top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
+  blanch: "[{?simmered+steeped}Nel frattempo ]lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
+  eggs: "[{?simmered+steeped}{!blanched}Nel frattempo ]lessate {il boiled} per {time}, {boiled=raffreddatelo} in acqua fredda, {boiled=sgusciatelo} e {boiled=tagliatelo} a spicchi."
+  saute: "Saltate {il sauteed} con un filo di {oil} per {time} a fuoco vivo, finché {sauteed=è dorato} ma ancora al dente. Fate raffreddare su un piatto."
+  sear: "[{?boneless-chicken+shrimp+tofu}Condite {il seared} con un pizzico di {salt} e rosolate//Rosolate {il seared}] con un filo di {oil} per {time} a fuoco vivace, girando, fino a [{?bacon+tofu+halloumi}doratura//cottura completa]. Lasciate intiepidire."
+  dress: "In un'insalatiera sbattete [{?seared+sauteed}il resto {del oil}//{il oil}] con {il acid+creamy+accent+salt+pepper}."
+  top: "[Distribuite sopra {il protein+boiled+cheese}[, poi completate con {il nut+herb}// e servite].//Al momento di servire, completate con {il nut+herb}.]"
   cook: "Lessate {il simmered} al dente in abbondante acqua salata per circa {time}. Passate sotto l'acqua fredda e lasciate scolare per {time2}."
   steep: "Coprite {il steeped} con pari volume di acqua bollente salata e lasciate gonfiare per {time} con il coperchio. Sgranate e fate raffreddare per {time2}."
-  toss: "Unite {il grain}, mescolate bene e aggiungete {il veg+extra+allium}.[ Dividete {il boiled} in spicchi.]"
+  toss: "Unite {il grain}, mescolate bene e aggiungete {il veg+extra+allium}. Assaggiate e regolate di sale."
   tips: "Se la preparate in anticipo, mettetela subito in frigorifero, consumatela entro un giorno e ravvivatela con un filo di {oil}."
   serve: "Fresca, in ufficio o per un picnic."
 pt-PT:

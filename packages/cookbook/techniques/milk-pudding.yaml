@@ -2,7 +2,25 @@ family: pudding
 serves: 4
 prep: 2
 needs: [flavour, tropical, rich, spice]
-apart: [[citrus, cocoa], [instant-coffee, fruit], [matcha, cinnamon]]
+apart:
+  [
+    [citrus, cocoa],
+    [instant-coffee, fruit],
+    [matcha, cinnamon],
+    [vanilla, vanilla-sugar],
+    [tropical, desiccated-coconut],
+    [matcha, spicy],
+    [cocoa, mango],
+    [cocoa, peach],
+    [cocoa, apricot],
+    [drinking-chocolate, mango],
+    [drinking-chocolate, peach],
+    [drinking-chocolate, apricot],
+    [chocolate-spread, mango],
+    [chocolate-spread, peach],
+    [chocolate-spread, apricot],
+    [chocolate-spread, passion-fruit],
+  ]
 items:
   starch: cornstarch or potato-starch or custard-powder or flour 45 g
   sugar: or brown-sugar 70 g, minor
@@ -28,15 +46,15 @@ slots:
   fruit: { pick: 0-1, use: [dessert-toppings] }
 steps: { slake: 2, heat: 4, thicken: 2, pour: 1, chill: 2h, garnish: "1, if fruit" }
 en:
-  title: "[{flavour+tropical.sg}//{spice}//Creamy] pudding[ with {fruit}]"
+  title: "[{flavour+tropical.sg}//{spicy}//{?vanillic}vanilla//Creamy] pudding[ with {fruit}]"
   slake: "Whisk {the starch+sugar+powder+yolk} with a little of {the liquid} until free of lumps."
   heat: "Bring the rest of {the liquid} just to a simmer in a saucepan[ with the zest of {the citrus}]."
   thicken: "Pour in the cold mixture, whisking all the time. Once it bubbles, whisk over a low heat for {time}, until thick and glossy."
-  pour: "Take off the heat[, stir in {the melts+rich+spice}] and pour into small bowls."
+  pour: "Take off the heat[, stir in {the melts+rich+spice} until smooth] and pour into small bowls."
   garnish: "Top with {the fruit} just before serving."
   tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
 es:
-  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit}]"
+  title: "Crema dulce[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de vainilla][ con {fruit}]"
   aka: [natillas, natilla, crema dulce, postre de maicena]
   slake: "Disuelve {el starch+sugar+powder+yolk} en un poco {del liquid}, sin dejar grumos."
   heat: "Calienta el resto {del liquid} en una olla pequeña[ con la ralladura {del citrus}] hasta que empiece a hervir."
@@ -45,7 +63,7 @@ es:
   garnish: "Decora con {el fruit} justo antes de servir."
   tips: "Pega film transparente a la superficie para que no se forme costra. Tibia también está muy rica."
 pt:
-  title: "Creme doce[ de {flavour+tropical.sg}// de {spice}][ com {fruit.sg}]"
+  title: "Creme doce[ de {flavour+tropical.sg}// de {spicy}//{?vanillic} de baunilha][ com {fruit.sg}]"
   aka: [creme doce, creme de maisena]
   slake: "Dissolva {o starch+sugar+powder+yolk} em um pouco {do liquid}, sem deixar grumos."
   heat: "Aqueça o restante {do liquid} em uma panela[ com as raspas {do citrus}] até começar a ferver."
@@ -54,7 +72,7 @@ pt:
   garnish: "Decore com {o fruit} na hora de servir."
   tips: "Encoste filme plástico na superfície para não formar crosta. Morno também fica ótimo."
 fr:
-  title: "Crème dessert[ {au flavour+tropical}// {au spice}][{?flavour+tropical+spice}{?fruit} et][ {au fruit}]"
+  title: "Crème dessert[ {au flavour+tropical.sg}// {au spicy}//{?vanillic} à la vanille][{?flavour+tropical+spice}{?fruit} et][ {au fruit}]"
   aka: [crème dessert, crème]
   slake: "Délayez {le starch+sugar+powder+yolk} avec un petit verre {de liquid}, sans laisser de grumeaux."
   heat: "Portez le reste {de liquid} à frémissement dans une casserole[ avec le zeste {du citrus}]."
@@ -63,7 +81,7 @@ fr:
   garnish: "Garnissez {de fruit} au moment de servir."
   tips: "Filmez au contact pour éviter qu'une peau se forme. C'est aussi très bon tiède."
 de:
-  title: "[{flavour+tropical~pudding}//{spice~pudding}//Selbst gekochter Pudding][ mit {fruit}]"
+  title: "[{flavour+tropical~pudding}//{spicy~pudding}//{?vanillic}Vanillepudding//Selbst gekochter Pudding][ mit {fruit}]"
   slake: "{Den starch+sugar+powder+yolk} mit einem kleinen Glas {vom liquid} glatt rühren."
   heat: "Den Rest {vom liquid} in einem Topf[ mit der abgeriebenen Schale {vom citrus}] aufkochen."
   thicken: "Die kalte Mischung mit dem Schneebesen einrühren und bei kleiner Hitze {time} unter Rühren köcheln, bis sie dick ist und glänzt."
@@ -71,7 +89,7 @@ de:
   garnish: "Kurz vor dem Servieren mit {dem fruit} garnieren."
   tips: "Folie direkt auf der Oberfläche verhindert eine Haut. Schmeckt auch warm."
 it:
-  title: "Budino[ {al flavour+tropical}// {al spice}// cremoso][ con {fruit}]"
+  title: "Budino[ {al flavour+tropical.sg}// {al spicy}//{?vanillic} alla vaniglia// cremoso][ con {fruit}]"
   slake: "Stemperate {il starch+sugar+powder+yolk} con un bicchierino di {liquid}, senza lasciare grumi."
   heat: "Portate a leggero bollore il resto {del liquid} in un pentolino[ con la scorza {del citrus}]."
   thicken: "Versate il composto freddo mescolando con la frusta. Al bollore cuocete per {time} a fuoco basso, finché è denso e lucido."

@@ -15,12 +15,45 @@ apart:
     [peach, cocoa],
     [matcha, cinnamon],
     [lime, cinnamon],
+    [vanilla, vanilla-sugar],
+    [drinking-chocolate, rhubarb],
+    [drinking-chocolate, pineapple],
+    [drinking-chocolate, mango],
+    [drinking-chocolate, apple],
+    [drinking-chocolate, peach],
+    [drinking-chocolate, apricot],
+    [drinking-chocolate, apple-sauce],
+    [cocoa, apricot],
+    [poppy-seed, pineapple],
+    [poppy-seed, mango],
+    [poppy-seed, carrot],
+    [poppy-seed, date],
+    [poppy-seed, prune],
+    [poppy-seed, fig],
+    [poppy-seed, peanut],
+    [matcha, spicy],
+    [matcha, gingery],
+    [matcha, peanut],
+    [carrot, chips],
+    [peanut, citrus],
+    [peanut, pieces],
+    [lime, spicy],
+    [lime, apple],
+    [lime, pear],
+    [lime, plum],
+    [lime, prune],
+    [lime, date],
+    [mixed-spice, cardamom],
+    [mixed-spice, strawberry],
+    [dark-chocolate, rhubarb],
+    [dark-chocolate, pineapple],
+    [dark-chocolate, peach],
+    [self-raising-flour, full-lift],
   ]
 items:
   egg: 2
   sugar: or brown-sugar 140 g
   fat: oil 100 ml, minor
-  baking-powder: 2.5 tsp, minor
   liquid: milk or yogurt or buttermilk or kefir or sour-cream or cream 150 ml
   salt: 1 pinch
 slots:
@@ -28,7 +61,10 @@ slots:
     pick: 1
     role: core
     from:
-      flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 260 g
+      flour: or spelt-flour or wholemeal-flour or gluten-free-flour 260 g
+      self-raising-flour: 260 g
+  # Self-raising flour needs only a little help.
+  lift: { pick: 1, role: minor, from: { full-lift: baking-powder 2.5 tsp, small-lift: baking-powder 0.5 tsp } }
   fruit: { pick: 0-1, use: [baking-fruit], from: { blueberry: "180 g, as pieces" } }
   flavour: { pick: 0-1, use: [baking-flavours] }
   nut: { pick: 0-1, use: [baking-nuts] }
@@ -44,55 +80,55 @@ steps:
     cool-in-tin: 5,
   }
 en:
-  title: "[{?chips}{!fruit}Chocolate chip muffins//{fruit+flavour.sg} muffins//{?almondy}{almond.sg} muffins//{?hazel}{hazelnut.sg} muffins//{nut.sg} muffins//{spice} muffins//Plain muffins]"
+  title: "[{?chips}{!fruit}Chocolate chip muffins//{fruit+flavour.sg} muffins//{?almondy}{almond.sg} muffins//{?hazel}{hazelnut.sg} muffins//{nut.sg} muffins//{spicy} muffins//{?gingery}{ginger} muffins//{?vanillic}vanilla muffins//Plain muffins]"
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
-  wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
-  dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain."
+  wet: "Whisk in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
+  dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain."
   fold: "Fold in {the pieces+chips+nut}."
-  bake: "Line a muffin tin with paper cases and fill each three-quarters full. Bake for {time}, until risen and springy and a skewer comes out clean."
+  bake: "Line a muffin tin with paper cases and fill each three-quarters full. Bake for {time}, until they are well risen and a skewer comes out clean."
   tips: "A few lumps do no harm: too much stirring makes muffins tough."
-  serve: "Just warm, or frozen one by one for lunchboxes."
+  serve: "While still warm, or cold in a lunchbox."
 es:
-  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spice}//caseros]"
+  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//caseros]"
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
-  dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
+  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
   bake: "Reparte en moldes con cápsulas de papel, hasta tres cuartos de su altura. Hornea {time}, hasta que suban y un palillo salga limpio."
   tips: "No importa que quede algún grumo: si bates de más, salen duros."
   serve: "Tibios, para el desayuno o la merienda."
 pt:
-  title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spice}//simples]"
+  title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de baunilha//simples]"
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
-  dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas."
+  dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas."
   fold: "Incorpore {o pieces+chips+nut} com uma espátula."
   bake: "Distribua em uma forma de muffins com forminhas de papel, até três quartos da altura. Asse por {time}, até crescerem e um palito sair limpo."
   tips: "Alguns grumos não fazem mal: mexer demais deixa a massa pesada."
   serve: "Mornos, na hora do lanche."
 fr:
-  title: "Muffins [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spice}//nature]"
+  title: "Muffins [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spicy}//{?gingery}{au ginger}//{?vanillic}à la vanille//nature]"
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
-  dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
+  dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
   fold: "Ajoutez {le pieces+chips+nut} à la spatule."
   bake: "Remplissez aux trois quarts des moules à muffins garnis de caissettes. Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Quelques grumeaux ne gênent pas : une pâte trop travaillée donne des muffins compacts."
   serve: "Encore tièdes, au goûter."
 de:
-  title: "[{?chips}{!fruit}Muffins mit Schokostückchen//{fruit+flavour~muffins}//{?almondy}{almond~muffins}//{?hazel}{hazelnut~muffins}//{nut~muffins}//{spice~muffins}//Einfache Muffins]"
+  title: "[{?chips}{!fruit}Muffins mit Schokostückchen//{fruit+flavour~muffins}//{?almondy}{almond~muffins}//{?hazel}{hazelnut~muffins}//{nut~muffins}//{spicy~muffins}//{?gingery}{ginger~muffins}//{?vanillic}Vanillemuffins//Einfache Muffins]"
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
-  dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
+  dry: "{Den flour+lift+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
   fold: "{Den pieces+chips+nut} unterheben."
   bake: "Ein Muffinblech mit Papierförmchen auslegen und diese zu drei Vierteln füllen. {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Ein paar Klümpchen schaden nicht: Zu langes Rühren macht Muffins zäh."
   serve: "Lauwarm oder einzeln eingefroren für die Pause."
 it:
-  title: "Muffin [{al citrus.sg} e {al fruit}//{al citrus.sg}//{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spice}//semplici]"
+  title: "Muffin [{al citrus.sg} e {al fruit}//{al citrus.sg}//{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spicy}//{?gingery}{al ginger}//{?vanillic}alla vaniglia//semplici]"
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
-  dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
+  dry: "Mescolate {il flour+lift+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
   fold: "Unite {il pieces+chips+nut} con una spatola."
   bake: "Riempite per tre quarti i pirottini in uno stampo da muffin. Cuocete per {time}, finché sono gonfi e uno stecchino esce asciutto."
   tips: "Qualche grumo non è un problema: mescolando troppo i muffin diventano gommosi."

@@ -1,7 +1,17 @@
 family: pancake
 serves: 4
 prep: 3
-apart: [[apple, cocoa], [peach, cocoa]]
+apart:
+  [
+    [apple, cocoa],
+    [peach, cocoa],
+    [vanilla, vanilla-sugar],
+    [lemon, chocolate-spread],
+    [lemon, peanut-butter],
+    [lemon, dulce-de-leche],
+    [peach, dark-chocolate],
+    [peach, peanut-butter],
+  ]
 items:
   flour: or spelt-flour or wholemeal-flour or self-raising-flour or oat-flour or gluten-free-flour 200 g, core
   milk: or buttermilk or kefir 240 ml
@@ -35,10 +45,11 @@ steps: { batter: 3, rest: 5, fry: "2 + 1", repeat: 12 }
 en:
   title: "[{fruit+flavour.sg} pancakes//Fluffy pancakes]"
   batter: "Mix {the flour+baking-powder+sugar+powder+salt} in a bowl. Whisk in {the egg+milk+curd+spice} to make a thick batter; a few lumps are fine."
-  rest: "[Fold in {the fruit+chips}. ]Leave to stand for {time}."
-  fry: "Heat a little of {the fat} in a frying pan over a medium heat. Spoon in rounds {10 cm} across and cook for {time}, until bubbles burst on top, then flip and cook for {time2} more."
+  rest: "[Fold in {the fruit+chips}. ]Leave the batter to stand for {time}."
+  fry: "Heat a little of {the fat} in a frying pan over a medium heat. Spoon in the batter to make rounds {10 cm} across and cook for {time}, until bubbles burst on top, then flip and cook for {time2} more."
   repeat: "Repeat with the rest of the batter, keeping the stack warm under a cloth.[ Serve with {the topping}.]"
   tips: "If they brown before the middle sets, turn the heat down."
+  serve: "[{!topping}With {jam} or fresh fruit.]"
 es:
   title: "Tortitas [de {fruit+flavour.sg}//esponjosas]"
   batter: "Mezcla en un bol {el flour+baking-powder+sugar+powder+salt}. Añade {el egg+milk+curd+spice} y bate hasta tener una masa espesa."
@@ -46,6 +57,7 @@ es:
   fry: "Calienta un poco {del fat} en una sartén a fuego medio. Vierte círculos de {10 cm} y cocina {time}, hasta que salgan burbujas; voltea y cocina {time2} más."
   repeat: "Repite con el resto de la masa y mantén el calor con un paño.[ Sirve con {el topping}.]"
   tips: "Si se doran antes de cuajar por dentro, baja el fuego."
+  serve: "[{!topping}Con {jam} o fruta fresca.]"
 es-419:
   title: "Pancakes [de {fruit+flavour.sg}//esponjosos]"
 es-MX:
@@ -57,6 +69,7 @@ pt:
   fry: "Aqueça um pouco {do fat} em uma frigideira em fogo médio. Faça discos de {10 cm} e cozinhe por {time}, até surgirem bolhas; vire e deixe mais {time2}."
   repeat: "Repita com o restante da massa, cobrindo a pilha com um pano.[ Sirva com {o topping}.]"
   tips: "Se dourarem antes de firmar por dentro, abaixe o fogo."
+  serve: "[{!topping}Com {jam} ou frutas frescas.]"
 fr:
   title: "Pancakes [{au fruit+flavour}//moelleux]"
   batter: "Mélangez {le flour+baking-powder+sugar+powder+salt} dans un saladier. Incorporez {le egg+milk+curd+spice} au fouet pour obtenir une pâte épaisse."
@@ -64,6 +77,7 @@ fr:
   fry: "Faites chauffer un peu {de fat} dans une poêle à feu moyen. Versez des disques de {10 cm} et laissez cuire {time}, jusqu'à ce que des bulles éclatent ; retournez et comptez encore {time2}."
   repeat: "Continuez avec le reste de pâte, en gardant la pile au chaud sous un torchon.[ Servez avec {le topping}.]"
   tips: "S'ils dorent avant d'être cuits à cœur, baissez le feu."
+  serve: "[{!topping}Avec {du jam} ou des fruits frais.]"
 de:
   title: "[Pancakes mit {fruit+flavour}//Fluffige Pancakes]"
   batter: "{Den flour+baking-powder+sugar+powder+salt} in einer Schüssel mischen. Mit {dem egg+milk+curd+spice} zu einem dicken Teig verrühren."
@@ -71,6 +85,7 @@ de:
   fry: "Etwas {fat} in einer Pfanne bei mittlerer Hitze heiß werden lassen. Kleckse von {10 cm} hineinsetzen und {time} backen, bis Bläschen aufplatzen. Wenden und noch {time2} backen."
   repeat: "Den übrigen Teig ebenso backen und den Stapel unter einem Tuch warm halten.[ Mit {dem topping} servieren.]"
   tips: "Bräunen sie, bevor die Mitte fest ist, die Hitze verringern."
+  serve: "[{!topping}Mit {jam} oder frischem Obst.]"
 it:
   title: "Pancake [{al fruit+flavour}//soffici]"
   batter: "Mescolate in una ciotola {il flour+baking-powder+sugar+powder+salt}. Unite {il egg+milk+curd+spice} e lavorate con la frusta fino a ottenere una pastella densa."
@@ -78,3 +93,4 @@ it:
   fry: "Scaldate un po' di {fat} in padella a fuoco medio. Versate dischi di {10 cm} e cuocete per {time}, finché compaiono le bolle; girate e cuocete ancora {time2}."
   repeat: "Continuate con il resto della pastella, tenendo la pila in caldo sotto un canovaccio.[ Servite con {il topping}.]"
   tips: "Se scuriscono prima di cuocere all'interno, abbassate il fuoco."
+  serve: "[{!topping}Con {jam} o frutta fresca.]"

@@ -2,7 +2,22 @@ family: porridge
 serves: 2
 prep: 1
 needs: [grain, fruit, flavour, spice]
-apart: [[apple, cocoa], [mango, cocoa], [peach, cocoa], [kiwi, cocoa]]
+apart:
+  [
+    [apple, cocoa],
+    [mango, cocoa],
+    [peach, cocoa],
+    [kiwi, cocoa],
+    [dark-chocolate, apple],
+    [dark-chocolate, kiwi],
+    [dark-chocolate, mango],
+    [dark-chocolate, peach],
+    [peanut-butter, kiwi],
+    [peanut-butter, mango],
+    [peanut-butter, peach],
+    [peanut-butter, fig],
+    [kiwi, cinnamon],
+  ]
 items:
   liquid: water or milk 550 ml, minor
   salt: 1 pinch
@@ -10,7 +25,7 @@ slots:
   grain:
     pick: 1
     role: core
-    from: { oats: "100 g, 5 min, as oaty", semolina: "60 g, 3 min", steel-cut-oats: "90 g, 25 min, as oaty", millet: "100 g, rinsed, 20 min", quinoa: "100 g, rinsed, 18 min", buckwheat: "100 g, rinsed, 15 min", cornmeal: "60 g, 10 min", oat-bran: "70 g, 3 min" }
+    from: { oats: "100 g, 5 min, as oaty", semolina: "60 g, 3 min", steel-cut-oats: "90 g, 25 min, as oaty", millet: "130 g, rinsed, 20 min", quinoa: "130 g, rinsed, 18 min", buckwheat: "130 g, rinsed, 15 min", cornmeal: "60 g, 10 min", oat-bran: "70 g, 3 min" }
   fruit:
     pick: 0-2
     usually: 1
@@ -35,17 +50,19 @@ slots:
   nut: { pick: 0-2, role: minor, from: { walnut: "25 g, chopped", almond: "or flaked-almond or hazelnut or cashew 25 g, chopped", chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, pumpkin-seed: or sunflower-seed or hemp-seed 2 tbsp } }
 steps: { start: 3, simmer: grain, finish: 2 }
 en:
-  title: "[{flavour+fruit.sg}//{spice}//Simple] [{!oaty}{grain} ]porridge"
-  start: "Whisk {the grain+salt} into {the liquid} in a saucepan and bring to a simmer, stirring."
+  title: "[{?oaty}[{flavour+fruit.sg}//{spice}//Simple] porridge//{grain} porridge[ with {flavour+fruit}// with {spice}]]"
+  start: "Put {the grain+salt} in a saucepan with {the liquid} and bring to a simmer, stirring all the time."
   simmer: "Cook over a low heat for {time}, stirring often, until soft and creamy. Add a splash of water if it gets too thick."
   finish: "[Stir in {the flavour+spice+sweet+rich}. ][{!sweet}Sweeten to taste. ]Serve hot[, topped with {the fruit+nut}]."
   tips: "It thickens as it stands, so take it off the heat while still a little loose."
+  serve: "[{!fruit}With fresh or dried fruit on top.]"
 es:
   title: "Gachas de {grain}[ con {flavour+fruit}// con {spice}]"
   start: "Mezcla {el grain+salt} con {el liquid} en una olla y lleva a ebullición sin dejar de remover."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la mezcla esté cremosa. Añade un chorrito de agua si espesa demasiado."
   finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto. ]Sirve caliente[, con {el fruit+nut} por encima]."
   tips: "Espesa al reposar, así que apaga el fuego cuando aún esté algo suelta."
+  serve: "[{!fruit}Con fruta fresca o deshidratada por encima.]"
 es-419:
   title: "{grain} {grain=cremoso}[ con {flavour+fruit}// con {spice}]"
 pt:
@@ -54,6 +71,7 @@ pt:
   simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso. Junte um pouco de água se engrossar demais."
   finish: "[Misture {o flavour+spice+sweet+rich}. ][{!sweet}Adoce a gosto. ]Sirva quente[, com {o fruit+nut} por cima]."
   tips: "Engrossa ao descansar, por isso tire do fogo ainda um pouco mole."
+  serve: "[{!fruit}Com frutas frescas ou secas por cima.]"
 pt-PT:
   title: "Papas de {grain}[ com {flavour+fruit.sg}// com {spice}]"
 fr:
@@ -62,15 +80,18 @@ fr:
   simmer: "Laissez cuire {time} à feu doux en remuant souvent, jusqu'à consistance crémeuse. Détendez d'un peu d'eau si besoin."
   finish: "[Incorporez {le flavour+spice+sweet+rich}. ][{!sweet}Sucrez à votre goût. ]Servez chaud[, garni {de fruit+nut}]."
   tips: "Il épaissit en reposant : retirez-le du feu encore un peu coulant."
+  serve: "[{!fruit}Avec des fruits frais ou séchés.]"
 de:
   title: "[{?oaty}Porridge//{grain~brei}][ mit {flavour+fruit}// mit {spice}]"
   start: "{Den grain+salt} in einem Topf in {den liquid} rühren und unter Rühren aufkochen."
   simmer: "Bei kleiner Hitze {time} cremig köcheln und dabei oft umrühren. Wird der Brei zu dick, etwas Wasser zugeben."
   finish: "[{Den flavour+spice+sweet+rich} einrühren. ][{!sweet}Nach Geschmack süßen. ][{Den fruit+nut} daraufgeben und warm//Warm] servieren."
   tips: "Der Brei dickt nach, deshalb vom Herd nehmen, solange er noch etwas flüssig ist."
+  serve: "[{!fruit}Mit frischem oder getrocknetem Obst.]"
 it:
   title: "Porridge[{!oaty} di {grain}][ con {flavour+fruit}// {al spice}// semplice]"
   start: "Stemperate {il grain+salt} {nel liquid} in una casseruola e portate a bollore mescolando."
   simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è cremoso. Se si addensa troppo, unite un goccio d'acqua."
   finish: "[Incorporate {il flavour+spice+sweet+rich}. ][{!sweet}Dolcificate a piacere. ]Servite caldo[, completando con {il fruit+nut}]."
   tips: "Riposando si addensa: toglietelo dal fuoco quando è ancora un po' fluido."
+  serve: "[{!fruit}Con frutta fresca o disidratata.]"

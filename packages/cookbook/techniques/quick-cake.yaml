@@ -16,18 +16,54 @@ apart:
     [peach, cocoa],
     [matcha, cinnamon],
     [lime, cinnamon],
+    [vanilla, vanilla-sugar],
+    [drinking-chocolate, rhubarb],
+    [drinking-chocolate, pineapple],
+    [drinking-chocolate, mango],
+    [drinking-chocolate, apple],
+    [drinking-chocolate, peach],
+    [drinking-chocolate, apricot],
+    [drinking-chocolate, apple-sauce],
+    [cocoa, apricot],
+    [poppy-seed, pineapple],
+    [poppy-seed, mango],
+    [poppy-seed, carrot],
+    [poppy-seed, date],
+    [poppy-seed, prune],
+    [poppy-seed, fig],
+    [poppy-seed, peanut],
+    [matcha, spicy],
+    [matcha, gingery],
+    [matcha, peanut],
+    [carrot, chips],
+    [peanut, citrus],
+    [peanut, pieces],
+    [lime, spicy],
+    [lime, apple],
+    [lime, pear],
+    [lime, plum],
+    [lime, prune],
+    [lime, date],
+    [mixed-spice, cardamom],
+    [mixed-spice, strawberry],
+    [dark-chocolate, rhubarb],
+    [dark-chocolate, pineapple],
+    [dark-chocolate, peach],
+    [self-raising-flour, full-lift],
   ]
 items:
   egg: 3
   sugar: or brown-sugar 180 g
-  baking-powder: 2.5 tsp, minor
   salt: 1 pinch
 slots:
   flour:
     pick: 1
     role: core
     from:
-      flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 250 g
+      flour: or spelt-flour or wholemeal-flour or gluten-free-flour 250 g
+      self-raising-flour: 250 g
+  # Self-raising flour needs only a little help.
+  lift: { pick: 1, role: minor, from: { full-lift: baking-powder 2.5 tsp, small-lift: baking-powder 0.5 tsp } }
   fat:
     {
       pick: 1,
@@ -54,65 +90,65 @@ steps:
     cool-in-tin: 10,
   }
 en:
-  title: "[{?chips}{!fruit}Chocolate chip cake//{fruit+flavour.sg} cake//{?almondy}{almond.sg} cake//{?hazel}{hazelnut.sg} cake//{nut.sg} cake//{cultured} cake//{spice} cake//Plain cake]"
+  title: "[{?chips}{!fruit}Chocolate chip cake//{fruit+flavour.sg} cake//{?almondy}{almond.sg} cake//{?hazel}{hazelnut.sg} cake//{nut.sg} cake//{cultured} cake//{spicy} cake//{?gingery}{ginger} cake//{?vanillic}vanilla cake//Plain cake]"
   aka: [cake]
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
-  wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
-  dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain.[{!liquid}{!pulp} If the batter is too stiff to drop off a spoon, loosen it with a splash of water.]"
+  wet: "Whisk in {the fat+liquid+pulp+spice}[, then add the zest of {the citrus}]."
+  dry: "Mix {the flour+lift+powder+salt} in another bowl, then stir into the wet ingredients just until no dry patches remain.[{!liquid}{!pulp} If the batter is too stiff to drop off a spoon, loosen it with a splash of water.]"
   fold: "Fold in {the pieces+chips+nut}."
-  bake: "Spread in a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
+  bake: "Scrape the batter into a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
   tips: "Keep the oven door shut for the first half hour. If the top browns too fast, cover it loosely with foil."
-  serve: "Dusted with {icing-sugar}, with {coffee}."
+  serve: "With a dusting of {icing-sugar} and a cup of {coffee}."
 es:
-  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//casero]"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casero]"
   aka: [bizcocho, torta, pastel, queque]
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
-  dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos.[{!liquid}{!pulp} Si la masa no cae de la cuchara, aligérala con un chorrito de agua.]"
+  dry: "Mezcla {el flour+lift+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos.[{!liquid}{!pulp} Si la masa no cae de la cuchara, aligérala con un chorrito de agua.]"
   fold: "Incorpora {el pieces+chips+nut} con una espátula."
   bake: "Vierte en un molde redondo de {pan 22} forrado con papel para hornear y hornea {time}, hasta que un palillo salga limpio del centro."
   tips: "No abras el horno durante la primera media hora. Si se dora demasiado rápido, cúbrelo con papel de aluminio."
   serve: "Con un poco de {icing-sugar} por encima y una taza de {coffee}."
 es-MX:
-  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond.sg}//{?hazel}de {hazelnut.sg}//de {nut.sg}//de {cultured}//de {spice}//casero]"
+  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond.sg}//{?hazel}de {hazelnut.sg}//de {nut.sg}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casero]"
 es-AR:
-  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//casera]"
+  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de vainilla//casera]"
 pt:
-  title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//simples]"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spicy}//{?gingery}de {ginger}//{?vanillic}de baunilha//simples]"
   aka: [bolo]
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
-  dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas.[{!liquid}{!pulp} Se a massa não cair da colher, junte um pouco de água.]"
+  dry: "Misture {o flour+lift+powder+salt} e incorpore à massa, só até não restarem partes secas.[{!liquid}{!pulp} Se a massa não cair da colher, junte um pouco de água.]"
   fold: "Incorpore {o pieces+chips+nut} com uma espátula."
   bake: "Passe para uma forma redonda de {pan 22} forrada com papel vegetal e asse por {time}, até um palito sair limpo do centro."
   tips: "Não abra o forno na primeira meia hora. Se dourar rápido demais, cubra com papel-alumínio."
   serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
 fr:
-  title: "Gâteau [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spice}//nature]"
+  title: "Gâteau [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spicy}//{?gingery}{au ginger}//{?vanillic}à la vanille//nature]"
   aka: [gâteau]
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
-  dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte.[{!liquid}{!pulp} Si elle ne tombe pas de la cuillère, détendez-la d'un peu d'eau.]"
+  dry: "Mélangez {le flour+lift+powder+salt}, puis incorporez le tout sans trop travailler la pâte.[{!liquid}{!pulp} Si elle ne tombe pas de la cuillère, détendez-la d'un peu d'eau.]"
   fold: "Ajoutez {le pieces+chips+nut} à la spatule."
   bake: "Versez dans un moule rond de {pan 22} chemisé et enfournez {time}, jusqu'à ce qu'une lame plantée au centre ressorte sèche."
   tips: "N'ouvrez pas le four pendant la première demi-heure. Si le dessus dore trop vite, couvrez-le de papier d'aluminium."
   serve: "Saupoudré {de icing-sugar}, au goûter."
 de:
-  title: "[{?chips}{!fruit}Rührkuchen mit Schokostückchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spice~kuchen}//Einfacher Rührkuchen]"
+  title: "[{?chips}{!fruit}Rührkuchen mit Schokostückchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spicy~kuchen}//{?gingery}{ginger~kuchen}//{?vanillic}Vanillekuchen//Einfacher Rührkuchen]"
   aka: [Kuchen, Rührkuchen]
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
-  dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist.[{!liquid}{!pulp} Fällt der Teig nicht vom Löffel, einen Schuss Wasser zugeben.]"
+  dry: "{Den flour+lift+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist.[{!liquid}{!pulp} Fällt der Teig nicht vom Löffel, einen Schuss Wasser zugeben.]"
   fold: "{Den pieces+chips+nut} unterheben."
   bake: "In eine mit Backpapier ausgelegte Springform ({pan 22}) füllen und {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Die Ofentür in der ersten halben Stunde geschlossen lassen. Bräunt der Kuchen zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {icing-sugar} bestäubt zum {coffee}."
 it:
-  title: "Torta soffice[ {al citrus.sg} e {al fruit}// {al citrus.sg}//{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spice}]"
+  title: "Torta soffice[ {al citrus.sg} e {al fruit}// {al citrus.sg}//{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spicy}//{?gingery} {al ginger}//{?vanillic} alla vaniglia]"
   aka: [torta]
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
-  dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto.[{!liquid}{!pulp} Se non scende dal cucchiaio, ammorbiditelo con un goccio d'acqua.]"
+  dry: "Mescolate {il flour+lift+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto.[{!liquid}{!pulp} Se non scende dal cucchiaio, ammorbiditelo con un goccio d'acqua.]"
   fold: "Unite {il pieces+chips+nut} con una spatola."
   bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete per {time}, finché uno stecchino esce asciutto dal centro."
   tips: "Non aprite il forno nella prima mezz'ora. Se la superficie scurisce in fretta, copritela con un foglio di alluminio."

@@ -2,7 +2,30 @@ family: smoothie
 serves: 2
 prep: 1
 needs: [fruit]
-apart: [[sharp, milk], [watery, creamy], [sharp, flavour], [watery, flavour], [watery, body], [avocado, green], [flavour, green]]
+apart:
+  [
+    [sharp, milk],
+    [watery, creamy],
+    [sharp, flavour],
+    [watery, flavour],
+    [watery, body],
+    [avocado, green],
+    [flavour, green],
+    [milk, orange-juice],
+    [milk, apple-juice],
+    [flavour, orange-juice],
+    [flavour, apple-juice],
+    [flavour, mint],
+    [sharp, condensed-milk],
+    [cocoa, apple],
+    [cocoa, peach],
+    [cocoa, apricot],
+    [cocoa, mango],
+    [cocoa, papaya],
+    [watery, banana],
+    [watery, avocado],
+    [watery, cinnamon],
+  ]
 items:
   water: 100 ml, ice-cold, minor
 slots:
@@ -30,7 +53,7 @@ slots:
       melon: 500 g, peeled-diced, as watery
       watermelon: 600 g, seeded-chopped, as watery
       persimmon: 300 g, peeled-diced
-      acai: 200 g, frozen
+      acai: 200 g, frozen, as icy
       dragon-fruit: or cherimoya or soursop 300 g, peeled, seeded
   base:
     pick: 1-2
@@ -45,14 +68,14 @@ en:
   title: "{fruit+flavour+green.sg} smoothie"
   load: "Put {the water+base} in a blender, then add {the fruit+green+flavour+body+spice}."
   blend: "Blend on high for {time}, until completely smooth."
-  taste: "[Sweeten to taste with {the sweet}. ]Thin with more cold water if you like, and drink straight away."
-  tips: "Freeze the fruit in pieces first for a thicker, colder drink."
+  taste: "[Sweeten to taste with {the sweet} and blend again briefly. ]Thin with a little more cold water if you like, and drink straight away."
+  tips: "[{!icy}Freeze the fruit in pieces first for a thicker, colder drink.]"
 es:
   title: "Batido de {fruit+flavour+green.sg}"
   load: "Pon {el water+base} en la batidora de vaso y añade {el fruit+green+flavour+body+spice}."
   blend: "Tritura {time} a máxima potencia, hasta que no queden trozos."
-  taste: "[Endulza al gusto con {el sweet}. ]Aligera con más agua fría si quieres y sirve enseguida."
-  tips: "Congela antes la fruta en trozos y quedará más espeso y frío."
+  taste: "[Endulza al gusto con {el sweet} y tritura unos segundos más. ]Aligera con más agua fría si quieres y sirve enseguida."
+  tips: "[{!icy}Congela antes la fruta en trozos y quedará más espeso y frío.]"
 es-MX:
   title: "Licuado de {fruit+flavour+green.sg}"
 es-AR:
@@ -61,25 +84,25 @@ pt:
   title: "[{?creamy}Vitamina//Smoothie] de {fruit+flavour+green.sg}"
   load: "Coloque {o water+base} no liquidificador e junte {o fruit+green+flavour+body+spice}."
   blend: "Bata na velocidade máxima por {time}, até ficar bem liso."
-  taste: "[Adoce a gosto com {o sweet}. ]Se quiser, junte mais água fria e sirva na hora."
-  tips: "Congele a fruta em pedaços para uma bebida mais cremosa e fresca."
+  taste: "[Adoce a gosto com {o sweet} e bata mais alguns segundos. ]Se quiser, junte mais água fria e sirva na hora."
+  tips: "[{!icy}Congele a fruta em pedaços para uma bebida mais cremosa e fresca.]"
 pt-PT:
   title: "Batido de {fruit+flavour+green.sg}"
 fr:
   title: "Smoothie {au fruit+flavour+green}"
   load: "Versez {le water+base} dans le blender, puis ajoutez {le fruit+green+flavour+body+spice}."
   blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse."
-  taste: "[Ajoutez {le sweet} selon votre goût. ]Allongez d'eau froide si besoin et servez aussitôt."
-  tips: "Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche."
+  taste: "[Ajoutez {le sweet} selon votre goût et mixez encore quelques secondes. ]Allongez d'eau froide si besoin et servez aussitôt."
+  tips: "[{!icy}Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche.]"
 de:
   title: "{fruit+flavour+green~smoothie}"
   load: "{Den water+base} in den Mixer füllen, dann {den fruit+green+flavour+body+spice} zugeben."
   blend: "Auf höchster Stufe {time} ganz fein mixen."
-  taste: "[Nach Geschmack mit {dem sweet} süßen. ]Bei Bedarf mit kaltem Wasser verdünnen und sofort trinken."
-  tips: "Mit stückig eingefrorenem Obst wird er dicker und schön kalt."
+  taste: "[Nach Geschmack mit {dem sweet} süßen und noch einmal kurz mixen. ]Bei Bedarf mit kaltem Wasser verdünnen und sofort trinken."
+  tips: "[{!icy}Mit stückig eingefrorenem Obst wird er dicker und schön kalt.]"
 it:
   title: "Frullato di {fruit+flavour+green}"
   load: "Versate {il water+base} nel frullatore, poi unite {il fruit+green+flavour+body+spice}."
   blend: "Frullate alla massima velocità per {time}, finché è ben liscio."
-  taste: "[Dolcificate a piacere con {il sweet}. ]Se volete, allungate con altra acqua fredda e servite subito."
-  tips: "Congelate prima la frutta a pezzi: verrà più denso e fresco."
+  taste: "[Dolcificate a piacere con {il sweet} e frullate ancora qualche secondo. ]Se volete, allungate con altra acqua fredda e servite subito."
+  tips: "[{!icy}Congelate prima la frutta a pezzi: verrà più denso e fresco.]"

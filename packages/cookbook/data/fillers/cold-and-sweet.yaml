@@ -5,20 +5,20 @@ salad-extras:
   tomato: 300 g, diced
   cucumber: 300 g, diced
   bell-pepper: 240 g, seeded-chopped
-  avocado: 2, peeled-diced
+  avocado: 2, peeled-diced, as delicate
   carrot: 180 g, peeled-grated
   sweetcorn: 180 g, drained
-  olive: 90 g, pitted
+  olive: 90 g, pitted, as antipasto
   radish: 150 g, sliced-thin
   celery: 3 stalk, sliced-thin
-  roasted-pepper: 180 g, strips
-  sun-dried-tomato: 60 g, chopped
-  artichoke-heart: 180 g, quartered
+  roasted-pepper: 180 g, strips, as antipasto
+  sun-dried-tomato: 60 g, chopped, as antipasto
+  artichoke-heart: 180 g, quartered, as antipasto
   palm-heart: 180 g, sliced
-  gherkin: 90 g, sliced
-  pickled-vegetable: 120 g, drained
-  rocket: 60 g, washed
-  spinach: 90 g, washed
+  gherkin: 90 g, sliced, as pickle
+  pickled-vegetable: 120 g, drained, as pickle
+  rocket: 60 g, washed, as delicate
+  spinach: 90 g, washed, as delicate
 salad-onions:
   onion: red-onion 0.5, sliced-thin
   spring-onion: 3, sliced-thin
@@ -29,32 +29,32 @@ salad-proteins:
   cooked-shrimp: 250 g, as seafood
   shrimp: 300 g, peeled, 4 min, as seared
   smoked-salmon: 150 g, strips, as seafood
-  smoked-mackerel: 200 g, pulled, as seafood
+  smoked-mackerel: 200 g, skinless, torn, as seafood
   sardine: 180 g, drained, as seafood
   surimi: 200 g, sliced, as seafood
   crab-meat: 200 g, as seafood
   cooked-octopus: 300 g, sliced, as seafood
   ham: 150 g, strips
-  cured-ham: 100 g, torn
+  cured-ham: 100 g, torn, as cured
   bacon: 150 g, diced, 6 min, as seared
-  egg: 4, 10 min, as boiled
   cooked-beef: 250 g, strips
-  salami: 100 g, strips
+  salami: 100 g, strips, as cured
   tofu: 300 g, cubed, 8 min, as seared
   anchovy: 40 g, drained, as seafood
+  egg: 4, 10 min, as boiled
 salad-cheeses:
   feta: 150 g, crumbled
   mozzarella: 200 g, torn
   goat-cheese: 125 g, crumbled
   fresh-cheese: 180 g, cubed
-  burrata: 250 g, torn
-  blue-cheese: 100 g, crumbled
+  burrata: 250 g, torn, as lush
+  blue-cheese: 100 g, crumbled, as lush
   parmesan: 50 g, shaved
   halloumi: 225 g, cubed, 4 min, as seared
   cheese: 125 g, diced-small
   cottage-cheese: 200 g
   ricotta-salata: 80 g, shaved
-  brie: 125 g, sliced
+  brie: 125 g, sliced, as lush
 salad-nuts:
   walnut: 50 g, chopped-rough
   almond: or flaked-almond 40 g, toasted
@@ -74,9 +74,9 @@ salad-accents:
   sumac: 1 tsp
   caper: 1 tbsp, chopped
   chilli: 0.5, seeded-chopped
-  soy-sauce: 1 tbsp
-  sesame-oil: 2 tsp
-  ginger: 10 g, peeled-grated
+  soy-sauce: 1 tbsp, as asian
+  sesame-oil: 2 tsp, as asian
+  ginger: 10 g, peeled-grated, as asian
   mixed-herbs: 0.5 tsp
 salad-herbs:
   parsley: 2 tbsp, chopped
@@ -136,19 +136,19 @@ baking-nuts:
   peanut: 70 g, chopped
   cashew: or macadamia or brazil-nut 70 g, chopped
 baking-spices:
-  vanilla: 1 tsp
-  cinnamon: 1 tsp
-  vanilla-sugar: 2 tsp
-  mixed-spice: 1 tsp
-  ground-ginger: 1 tsp
-  cardamom: 0.5 tsp
+  vanilla: 1 tsp, as vanillic
+  cinnamon: 1 tsp, as spicy
+  vanilla-sugar: 2 tsp, as vanillic
+  mixed-spice: 1 tsp, as spicy
+  ground-ginger: 1 tsp, as gingery
+  cardamom: 0.5 tsp, as spicy
 
 # Desserts, in amounts for four servings.
 dessert-spices:
-  vanilla: 1 tsp
-  cinnamon: 0.5 tsp
-  vanilla-sugar: 2 tsp
-  cardamom: 0.25 tsp
+  vanilla: 1 tsp, as vanillic
+  cinnamon: 0.5 tsp, as spicy
+  vanilla-sugar: 2 tsp, as vanillic
+  cardamom: 0.25 tsp, as spicy
 dessert-sweeteners:
   sugar: or brown-sugar 2 tbsp
   honey: 2 tbsp
@@ -175,7 +175,7 @@ dessert-toppings:
   fig: 200 g, quartered
   passion-fruit: 3, pulp-only
 fruit-salad-fruit:
-  strawberry: 750 g, halved
+  strawberry: 750 g, hulled, halved
   banana: 750 g, sliced
   apple: 750 g, diced
   orange: 750 g, peeled-diced
@@ -188,7 +188,7 @@ fruit-salad-fruit:
   grape: 750 g, halved
   peach: 750 g, diced
   pear: 750 g, diced
-  mandarin: 750 g, peeled-wedges
+  mandarin: 750 g, peeled-sliced
   blueberry: 420 g
   raspberry: 420 g
   blackberry: 420 g
@@ -202,10 +202,10 @@ fruit-salad-fruit:
   guava: 750 g, peeled-diced
   lychee: 750 g, peeled, pitted
   dragon-fruit: 750 g, peeled-diced
-  canned-peach: 750 g, diced
-  canned-pineapple: 750 g, diced
+  canned-peach: 750 g, drained, diced
+  canned-pineapple: 750 g, drained, diced
 fruit-salad-more:
-  strawberry: 300 g, halved
+  strawberry: 300 g, hulled, halved
   banana: 300 g, sliced
   apple: 300 g, diced
   orange: 300 g, peeled-diced
@@ -218,7 +218,7 @@ fruit-salad-more:
   grape: 300 g, halved
   peach: 300 g, diced
   pear: 300 g, diced
-  mandarin: 300 g, peeled-wedges
+  mandarin: 300 g, peeled-sliced
   blueberry: 200 g
   raspberry: 200 g
   blackberry: 200 g
@@ -232,8 +232,8 @@ fruit-salad-more:
   guava: 300 g, peeled-diced
   lychee: 300 g, peeled, pitted
   dragon-fruit: 300 g, peeled-diced
-  canned-peach: 300 g, diced
-  canned-pineapple: 300 g, diced
+  canned-peach: 300 g, drained, diced
+  canned-pineapple: 300 g, drained, diced
 
 # Tacos, in amounts for four servings.
 tacos-fillings:
