@@ -2,7 +2,7 @@ family: soup
 serves: 4
 prep: 2
 # Leaves alone make a watery soup, so `leafy` and `quick` vegetables need company.
-needs: [more, firm, green, medley, protein, pulse, starch]
+needs: [more, firm, fried, green, medley, protein, pulse, starch]
 apart:
   - [sea, topping]
   - [sea, pulse]
@@ -10,6 +10,35 @@ apart:
   - [sea, beetroot]
   - [beetroot, starch]
   - [beetroot, zucchini]
+  - [beetroot, green]
+  - [beetroot, medley]
+  - [beetroot, pea]
+  - [beetroot, sweetcorn]
+  - [beetroot, corn-cob]
+  - [beetroot, hominy]
+  - [beetroot, topping]
+  - [tortellini, sea]
+  - [tortellini, pulse]
+  - [tortellini, bony]
+  - [tortellini, slow]
+  - [tortellini, potato]
+  - [tortellini, cassava]
+  - [tortellini, yam]
+  - [tortellini, taro]
+  - [sea, sage]
+  - [sea, rosemary]
+  - [sea, swede]
+  - [sea, turnip-greens]
+  - [topping, hominy]
+  - [topping, cassava]
+  - [topping, yam]
+  - [topping, taro]
+  - [topping, cilantro]
+  - [topping, ginger]
+  - [topping, curry-powder]
+  - [topping, harissa]
+  - [topping, ras-el-hanout]
+  - [topping, sesame-seed]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -32,7 +61,7 @@ slots:
       cabbage: 600 g, shredded, 18 min, as firm
       chayote: 600 g, peeled-diced, 18 min, as firm
       bell-pepper: 600 g, diced, 15 min, as firm
-      mushroom: 500 g, sliced, 12 min, as firm
+      mushroom: 500 g, sliced, 8 min, as fried
       cauliflower: 600 g, florets, 10 min, as green
       kale: 300 g, shredded, 9 min, as leafy
       turnip-greens: 300 g, shredded, 9 min, as leafy
@@ -42,27 +71,29 @@ slots:
       zucchini: 700 g, diced, 8 min, as green
       broccoli: 600 g, florets, 6 min, as green
       mixed-vegetables: 500 g, 8 min, as medley
+      soup-greens: 500 g, diced-small, 10 min, as medley
   more:
     pick: 0-3
     use: [simmer-extra]
     from:
       carrot: 2, peeled-sliced, 15 min, as firm
+      mushroom: 150 g, sliced, 5 min, as fried
       corn-cob: 2, sliced-thick, 15 min, as firm
   protein:
     pick: 0-1
     from:
       boneless-chicken: 400 g, bite-size, 10 min, as meaty
       chicken-pieces: 700 g, 35 min, as bony
-      chicken-wing: 700 g, 35 min, as meaty
-      stewing-beef: 400 g, diced, 75 min, as meaty
-      lamb-shoulder: 400 g, diced, 55 min, as meaty
-      pork-shoulder: 400 g, diced, 55 min, as meaty
-      pork-rib: 600 g, 55 min, as meaty
-      smoked-pork-rib: 600 g, 55 min, as meaty
+      chicken-wing: 700 g, 30 min, as bony
+      stewing-beef: 400 g, diced, 75 min, as slow
+      lamb-shoulder: 400 g, diced, 55 min, as slow
+      pork-shoulder: 400 g, diced, 55 min, as slow
+      pork-rib: 600 g, 70 min, as bony
+      smoked-pork-rib: 600 g, 70 min, as bony
       ground-meat: 300 g, 5 min, as meaty
       ground-chicken: 300 g, 5 min, as meaty
       sausage: 300 g, bite-size, 8 min, as meaty
-      meatball: 300 g, bite-size, 8 min, as meaty
+      meatball: 300 g, 8 min, as meaty
       smoked-sausage: 250 g, sliced, as cured
       smoked-pork-loin: 300 g, diced, as cured
       chorizo: 150 g, diced, as cured
@@ -97,8 +128,8 @@ slots:
       rice: 80 g, rinsed, 15 min, as firm
       quinoa: 80 g, rinsed, 15 min, as firm
       bulgur: 80 g, rinsed, 15 min, as firm
-      pearl-barley: 80 g, rinsed, 30 min, as firm
-      farro: 80 g, rinsed, 30 min, as firm
+      pearl-barley: 80 g, rinsed, as chewy
+      farro: 80 g, rinsed, as chewy
       cooked-rice: 200 g, 3 min, as quick
   tomatoes:
     pick: 0-1
@@ -120,7 +151,7 @@ slots:
     seasoning: true
     use: [spices]
     from:
-      bay-leaf: 1
+      bay-leaf: 1, as bay
   topping:
     pick: 0-1
     role: minor
@@ -128,89 +159,103 @@ slots:
       parmesan: 40 g, grated
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
-  brown: 5, if meaty bony cured
+  brown: 5, if meaty slow bony cured
   soften: 5
+  fry: fried, if fried
   start: 8
-  stew: protein, if meaty bony
+  stew: protein, if slow bony
+  grains: 25, if chewy
   simmer: firm, if firm
-  greens: 9, if green medley leafy
+  greens: 10, if green medley leafy
   last: quick, if quick
   finish: 4
 en:
-  title: "[{?protein}{?pulse}{pulse+protein.sg}//{?meaty+bony+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+bony+cured} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!meaty+bony+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+bony+firm} Simmer for {time}.]"
-  stew: "Cover and simmer for {time}, until {the meaty+bony} {meaty+bony=is/are} cooked through.[ Lift out {the bony}, pull the meat from the bones and return it to the pan.]"
+  title: "[{?medley}[{protein.sg} and vegetable//{pulse.sg} and vegetable//Chunky vegetable] soup[ with {starch}]//{?protein}{?pulse}{protein+pulse.sg} soup with {veg}//[{?meaty+slow+bony+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//{?starch}{veg.sg}//Chunky {veg.sg}] soup[ with {starch}]]"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+slow+bony+cured} over a medium-high heat for {time}, stirring now and then."
+  soften: "[{!meaty+slow+bony+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!slow+bony+chewy+firm} Simmer for {time}.]"
+  stew: "Cover and simmer for {time}, until {the slow+bony} {slow+bony=is/are} tender and cooked through.[ Lift out {the bony}, pull the meat from the bones and return it to the pan.]"
+  grains: "Add {the chewy}, cover and simmer for {time}."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green+medley+leafy} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
-  finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ]Thin with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
+  finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ][Check that {the meaty} {meaty=is/are} cooked through. ][Remove {the bay}. ]Thin the soup with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "Cut everything to a similar size, so that it cooks evenly and fits on a spoon."]
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty+bony.sg} con {veg}//{veg}[ con {protein.sg}]]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+bony+cured} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+bony+firm} Cuece {time}.]"
-  stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty+bony} {meaty+bony=esté} bien {meaty+bony=hecho}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
+  title: "Sopa de [{pulse} con {protein+veg}//{sea} con {veg}//{meaty+slow+bony.sg} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+slow+bony+cured} {time} a fuego medio-alto, removiendo."
+  soften: "[{!meaty+slow+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!slow+bony+chewy+firm} Cuece {time}.]"
+  stew: "Tapa y cuece {time} a fuego suave, hasta que {el slow+bony} {slow+bony=esté tierno} y bien {slow+bony=hecho}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
+  grains: "Añade {el chewy}, tapa y cuece {time} a fuego suave."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
-  finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ]Aligera con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
+  finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ][Comprueba que {el meaty} {meaty=esté} bien {meaty=hecho}. ][Retira {el bay}. ]Aligera la sopa con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Corta todo de un tamaño parecido, para que se haga por igual y quepa en la cuchara."]
   serve: "Con {bread} tostado."
 pt:
-  title: "Sopa de [{pulse} com {protein.sg}//{meaty+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}]]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+bony+cured} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!meaty+bony+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+bony+firm} por {time}]."
-  stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty+bony} {meaty+bony=estar} bem {meaty+bony=cozido}.[ Retire {o bony}, desfie a carne e devolva à panela.]"
+  title: "Sopa de [{?protein}{pulse} com {protein+veg.sg}//{meaty+slow+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}// com {starch}]]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+slow+bony+cured} por {time} em fogo médio-alto, mexendo."
+  soften: "[{!meaty+slow+bony+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!slow+bony+chewy+firm} por {time}]."
+  stew: "Tampe e cozinhe por {time} em fogo baixo, até {o slow+bony} {slow+bony=ficar macio} e bem {slow+bony=cozido}.[ Retire {o bony}, desfie a carne e devolva à panela.]"
+  grains: "Junte {o chewy}, tampe e cozinhe por {time} em fogo baixo."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green+medley+leafy} e cozinhe por {time}, até {green+medley+leafy=ficar macio}."
   last: "Adicione {o quick} e cozinhe por {time}."
-  finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Se for preciso, dilua com água quente. Ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
+  finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ][Verifique se {o meaty} {meaty=está/estão} bem {meaty=cozido}. ][Retire {o bay}. ]Se for preciso, dilua a sopa com água quente. Ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Corte tudo em tamanho parecido, para cozinhar por igual e caber na colher."]
   serve: "Com {bread} torrado."
 fr:
-  title: "Soupe [{de pulse} {au protein}//{de pulse} {au veg}//{de sea} {au veg}//{de veg}[ {au protein}]]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+bony+cured} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+bony+firm} Laissez frémir {time}.]"
-  stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty+bony} {meaty+bony=soit/soient} {meaty+bony=cuit} à cœur.[ Sortez {le bony}, effilochez la chair et remettez-la dans la soupe.]"
+  title: "Soupe [{de pulse} {au protein+veg}//{de sea} {au veg}//{de veg}[ {au protein}// {au starch}]]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow+bony+cured} {time} à feu assez vif, en remuant."
+  soften: "[{!meaty+slow+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!slow+bony+chewy+firm} Laissez frémir {time}.]"
+  stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le slow+bony} {slow+bony=soit/soient} {slow+bony=tendre} et {slow+bony=cuit} à cœur.[ Sortez {le bony}, effilochez la chair et remettez-la dans la soupe.]"
+  grains: "Ajoutez {le chewy}, couvrez et laissez frémir {time}."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
+  finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ][Vérifiez que {le meaty} {meaty=est/sont} {meaty=cuit} à cœur. ][Retirez {le bay}. ]Allongez la soupe d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Taillez tout en morceaux réguliers, pour une cuisson uniforme."]
   serve: "Avec {du bread} grillé."
 de:
-  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
+  title: "[{?protein}{pulse~suppe} mit {protein+veg}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{veg~suppe} mit {starch}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
   aka: [Gemüsesuppe]
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+bony+cured} darin bei kräftiger Hitze {time} unter Wenden anbraten."
-  soften: "[{!meaty+bony+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+bony+firm} {time} köcheln lassen.]"
-  stew: "Zugedeckt {time} köcheln lassen, bis {der meaty+bony} durchgegart {meaty+bony=ist/sind}.[ {Den bony} herausnehmen, auslösen und zerpflückt zurückgeben.]"
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+slow+bony+cured} darin bei kräftiger Hitze {time} unter Wenden anbraten."
+  soften: "[{!meaty+slow+bony+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!slow+bony+chewy+firm} {time} köcheln lassen.]"
+  stew: "Zugedeckt {time} köcheln lassen, bis {der slow+bony} zart und durchgegart {slow+bony=ist/sind}.[ {Den bony} herausnehmen, das Fleisch von den Knochen lösen und zurück in den Topf geben.]"
+  grains: "{Den chewy} zugeben und zugedeckt {time} köcheln lassen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green+medley+leafy} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ]Bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
+  finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ][Prüfen, ob {der meaty} durchgegart {meaty=ist/sind}. ][{Den bay} entfernen. ]Die Suppe bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Alles etwa gleich groß schneiden, damit es gleichmäßig gart und auf den Löffel passt."]
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{veg}[ con {protein.sg}]]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+bony+cured} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+bony+firm} Fate sobbollire per {time}.]"
-  stew: "Coprite e fate sobbollire per {time}, finché {il meaty+bony} {meaty+bony=è} ben {meaty+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
+  title: "Zuppa di [{pulse} con {protein+veg}//{sea} con {veg}//{veg}[ con {protein.sg}// con {starch}]]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+slow+bony+cured} per {time} a fuoco vivace, mescolando."
+  soften: "[{!meaty+slow+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!slow+bony+chewy+firm} Fate sobbollire per {time}.]"
+  stew: "Coprite e fate sobbollire per {time}, finché {il slow+bony} {slow+bony=è tenero} e ben {slow+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
+  grains: "Unite {il chewy}, coprite e fate sobbollire per {time}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
+  finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ][Controllate che {il meaty} {meaty=sia/siano} ben {meaty=cotto}. ][Eliminate {il bay}. ]Allungate la zuppa con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Tagliate tutto in pezzi di grandezza simile, per una cottura uniforme."]
   serve: "Con {bread} tostato."
 es-MX:
-  title: "Sopa de [{pulse} con {protein.sg}//{meaty+bony+sea.sg} con {veg}//{veg}[ con {protein.sg}// con {pulse}]]"
+  title: "Sopa de [{?protein}{pulse} con {protein+veg}//{meaty+slow+bony+sea.sg} con {veg}//{veg}[ con {protein.sg}// con {pulse}// con {starch}]]"
   serve: "Con tortillas calientes."
 pt-PT:
-  title: "Sopa de [{pulse} com {protein.sg}//{pulse} com {veg}//{meaty+bony+sea.sg} com {veg}//{veg}[ com {protein.sg}]]"
+  title: "Sopa de [{pulse} com {protein+veg}//{meaty+slow+bony+sea.sg} com {veg}//{veg}[ com {protein.sg}// com {starch}]]"

@@ -9,6 +9,11 @@ apart:
   - [thai, yogurt]
   - [thai, paneer]
   - [thai, spice]
+  - [thai, canned-tomato]
+  - [thai, tomato]
+  - [thai, rich]
+  - [sea, cabbage]
+  - [coconut-cream, rich]
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
   liquid: water or stock 250 ml, minor
@@ -19,18 +24,18 @@ slots:
     pick: 0-1
     role: core
     from:
-      boneless-chicken: 600 g, bite-size, 8 min, as meaty
-      chicken-pieces: 1000 g, 30 min, as meaty
-      lamb-shoulder: 600 g, cubed, 65 min, as meaty
-      lamb-leg: 600 g, cubed, 65 min, as meaty
-      pork-shoulder: 600 g, cubed, 65 min, as meaty
-      stewing-beef: 600 g, cubed, 100 min, as meaty
-      goat: 600 g, cubed, 100 min, as meaty
-      pork-tenderloin: 550 g, cubed, 8 min, as meaty
-      pork-loin: 550 g, cubed, 8 min, as meaty
-      ground-meat: 500 g, 10 min, as meaty
-      ground-lamb: 500 g, 10 min, as meaty
-      ground-chicken: 500 g, 10 min, as meaty
+      boneless-chicken: 600 g, bite-size, as meaty
+      chicken-pieces: 1000 g, 25 min, as slow
+      lamb-shoulder: 600 g, cubed, 60 min, as slow
+      lamb-leg: 600 g, cubed, 60 min, as slow
+      pork-shoulder: 600 g, cubed, 60 min, as slow
+      stewing-beef: 600 g, cubed, 95 min, as slow
+      goat: 600 g, cubed, 95 min, as slow
+      pork-tenderloin: 550 g, cubed, as meaty
+      pork-loin: 550 g, cubed, as meaty
+      ground-meat: 500 g, as meaty
+      ground-lamb: 500 g, as meaty
+      ground-chicken: 500 g, as meaty
       shrimp: 500 g, deveined, as sea
       white-fish: 550 g, skinless, chunks, as sea
       salmon: 550 g, skinless, chunks, as sea
@@ -53,22 +58,22 @@ slots:
       cauliflower: 600 g, florets, 12 min, as firm
       sweet-potato: 600 g, peeled-diced, 15 min, as firm
       pumpkin: 600 g, peeled-diced, 15 min, as firm
-      eggplant: 500 g, cubed, 18 min, as firm
-      carrot: 400 g, peeled-sliced, 18 min, as firm
-      bell-pepper: 400 g, chunks, 10 min, as firm
-      mushroom: 400 g, quartered, 10 min, as firm
-      green-bean: 350 g, bite-size, 12 min, as firm
-      okra: 350 g, bite-size, 12 min, as firm
-      cabbage: 450 g, shredded, 12 min, as firm
+      eggplant: 600 g, cubed, 10 min, as fried
+      carrot: 500 g, peeled-sliced, 18 min, as firm
+      bell-pepper: 500 g, chunks, 10 min, as firm
+      mushroom: 500 g, quartered, 8 min, as fried
+      green-bean: 450 g, bite-size, 12 min, as firm
+      okra: 400 g, bite-size, 8 min, as fried
+      cabbage: 550 g, shredded, 12 min, as firm
       zucchini: 500 g, chunks, 8 min, as firm
       broccoli: 450 g, florets, 7 min, as firm
-      mixed-vegetables: 500 g, 8 min, as firm
-      spinach: 300 g, washed, 3 min, as quick
-      pea: 250 g, 4 min, as quick
-      kale: 200 g, shredded, 6 min, as quick
-      chard: 200 g, shredded, 6 min, as quick
-      snow-pea: 250 g, sliced, 4 min, as quick
-      pak-choi: 250 g, sliced, 4 min, as quick
+      mixed-vegetables: 500 g, 8 min, as medley
+      spinach: 450 g, washed, 3 min, as leafy
+      pea: 350 g, 4 min, as quick
+      kale: 300 g, shredded, 8 min, as firm
+      chard: 450 g, shredded, 4 min, as leafy
+      snow-pea: 400 g, sliced, 4 min, as quick
+      pak-choi: 500 g, sliced, 4 min, as leafy
   more:
     pick: 0-2
     from:
@@ -133,84 +138,105 @@ slots:
       peanut: 40 g, toasted
   grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
 steps:
-  cook-rice: 12 + 5, of rice, if grain
-  brown: 5, if meaty, during
+  brown: 5, if meaty slow, during
   soften: 6, during
-  start: 6, during
-  stew: meaty, if meaty, during
+  fry: fried, if fried, during
+  start: 2, during
+  braise: slow, if slow, during
+  cook-rice: 12 + 5, of rice, if grain
+  stew: 10, during
   simmer: firm, if firm, during
+  warm: medley, if medley, during
+  last: 4, if quick leafy, during
   add: 5, if sea ready, during
-  last: quick, if quick, during
   finish: 1, during
 en:
-  title: "{protein+veg.sg} curry"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "Fry {the blend+aromatic+spice} for a minute, until fragrant. Add {the body+liquid} and simmer for {time}."
-  stew: "Cover and cook gently for {time}, until {the meaty} {meaty=is/are} tender and cooked through. Add water if it gets dry."
-  simmer: "Add {the firm}, cover and simmer for {time}, until tender."
+  title: "[{?medley}[{protein.sg} and vegetable//Mixed vegetable]//{protein+veg.sg}] curry"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+slow} over a medium-high heat for {time}, stirring now and then."
+  soften: "[{!meaty+slow}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
+  start: "Stir in {the blend+aromatic+spice} and fry for a minute, until fragrant. Add {the body+liquid} and bring to a simmer."
+  braise: "Cover and cook gently for {time}, until {the slow} {slow=is/are} tender. Add water if the pan gets dry."
+  stew: "[{?grain}While the rice cooks, simmer//Simmer] the curry uncovered for {time}, until the sauce starts to thicken[ and {the meaty+slow} {meaty+slow=is/are} cooked through]."
+  simmer: "Add {the firm}, cover and simmer for {time}, until tender. Add a splash of water if the sauce gets too thick."
+  warm: "Add {the medley}, bring back to a simmer and cook for {time}, until tender."
   add: "Add {the sea+ready} and simmer gently for {time}, until [{?sea}just cooked through//hot right through]."
-  last: "Add {the quick} and cook for {time}."
+  last: "Stir in {the quick+leafy}[{?leafy}, a handful at a time,] and cook for {time}."
   finish: "[Off the heat, stir in {the rich}. ]Season with {salt+acid}.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Blends and pastes vary in heat, so start with a little less if you like it mild."
   serve: "{!grain}With steamed rice."
 es:
   title: "Curry de [{protein}[ con {veg}]//{veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "Rehoga {el blend+aromatic+spice} un minuto, hasta que huela bien. Agrega {el body+liquid} y cuece {time} a fuego suave."
-  stew: "Tapa y cocina {time}, hasta que {el meaty} {meaty=esté tierno} y bien {meaty=hecho}. Añade agua si se seca."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+slow} {time} a fuego medio-alto, removiendo."
+  soften: "[{!meaty+slow}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
+  start: "Añade {el blend+aromatic+spice} y rehoga un minuto, hasta que huela bien. Agrega {el body+liquid} y lleva a un hervor suave."
+  braise: "Tapa y cocina {time} a fuego suave, hasta que {el slow} {slow=esté tierno}. Añade agua si se seca."
+  stew: "[{?grain}Mientras se hace el arroz, cuece//Cuece] todo {time} sin tapar, hasta que la salsa empiece a espesar[ y {el meaty+slow} {meaty+slow=esté} bien {meaty+slow=hecho}]."
+  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}. Añade un chorrito de agua si la salsa espesa demasiado."
+  warm: "Añade {el medley}, espera a que vuelva a hervir y cuece {time}, hasta que {medley=esté tierno}."
   add: "Añade {el sea+ready} y cuece {time} a fuego suave[{?sea}, hasta que {sea=esté} en su punto]."
-  last: "Añade {el quick} y cocina {time}."
+  last: "Incorpora {el quick+leafy}[{?leafy} a puñados] y cocina {time}."
   finish: "[Fuera del fuego, incorpora {el rich}. ]Sazona con {salt+acid}.[ Termina con {el herb}.][ Sirve con {el grain}.]"
   tips: "No todas las mezclas pican igual: si lo prefieres suave, empieza con algo menos."
   serve: "{!grain}Con arroz blanco."
 pt:
   title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "Refogue {o blend+aromatic+spice} por um minuto, até perfumar. Acrescente {o body+liquid} e cozinhe por {time} em fogo baixo."
-  stew: "Tampe e cozinhe por {time}, até {o meaty} {meaty=ficar macio} e bem {meaty=cozido}. Junte água se secar."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+slow} por {time} em fogo médio-alto, mexendo."
+  soften: "[{!meaty+slow}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
+  start: "Junte {o blend+aromatic+spice} e refogue por um minuto, até perfumar. Acrescente {o body+liquid} e deixe levantar fervura."
+  braise: "Tampe e cozinhe por {time} em fogo baixo, até {o slow} {slow=ficar macio}. Junte água se secar."
+  stew: "[{?grain}Enquanto o arroz cozinha, deixe//Deixe] o molho apurar sem tampa por {time}, até começar a engrossar[ e {o meaty+slow} {meaty+slow=estar} bem {meaty+slow=cozido}]."
+  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}. Junte um pouco de água se o molho engrossar demais."
+  warm: "Junte {o medley}, espere voltar a ferver e cozinhe por {time}, até {medley=ficar macio}."
   add: "Junte {o sea+ready} e cozinhe por {time} em fogo baixo[{?sea}, até perder a transparência]."
-  last: "Acrescente {o quick} e cozinhe por {time}."
+  last: "Acrescente {o quick+leafy}[{?leafy} aos punhados] e cozinhe por {time}."
   finish: "[Fora do fogo, misture {o rich}. ]Tempere com {salt+acid}.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
   tips: "Algumas misturas são mais picantes do que outras: se preferir suave, comece com um pouco menos."
   serve: "{!grain}Com arroz soltinho."
 fr:
   title: "Curry [{de protein}[ {au veg}]//{de veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "Faites revenir {le blend+aromatic+spice} une minute pour libérer les parfums. Versez {le body+liquid} et laissez frémir {time}."
-  stew: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=tendre} et {meaty=cuit} à cœur. Ajoutez de l'eau si nécessaire."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+slow} {time} à feu assez vif, en remuant."
+  soften: "[{!meaty+slow}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
+  start: "Ajoutez {le blend+aromatic+spice} et faites revenir une minute pour libérer les parfums. Versez {le body+liquid} et portez à frémissement."
+  braise: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le slow} {slow=soit/soient} {slow=tendre}. Ajoutez de l'eau si nécessaire."
+  stew: "[{?grain}Pendant la cuisson du riz, laissez//Laissez] mijoter le tout {time} à découvert, jusqu'à ce que la sauce commence à épaissir[ et que {le meaty+slow} {meaty+slow=soit/soient} {meaty+slow=cuit} à cœur]."
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}. Ajoutez un peu d'eau si la sauce épaissit trop."
+  warm: "Ajoutez {le medley} et comptez {time} à partir de la reprise de l'ébullition."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
-  last: "Ajoutez {le quick} et laissez cuire {time}."
+  last: "Incorporez {le quick+leafy}[{?leafy} poignée par poignée] et laissez cuire {time}."
   finish: "[Hors du feu, incorporez {le rich}. ]Goûtez et assaisonnez {de salt+acid}.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
   tips: "Les mélanges d'épices piquent plus ou moins : commencez par un peu moins si vous l'aimez doux."
   serve: "{!grain}Avec du riz nature."
 de:
   title: "[{?protein}{?veg}Curry mit {protein+veg}//{protein+veg~curry}]"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin bei kräftiger Hitze {time} rundum anbraten."
-  soften: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "{Den blend+aromatic+spice} eine Minute anrösten, bis es duftet. {Den body+liquid} zugeben und {time} köcheln lassen."
-  stew: "Zugedeckt {time} schmoren, bis {der meaty} zart und durchgegart {meaty=ist/sind}. Bei Bedarf Wasser nachgießen."
-  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+slow} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!meaty+slow}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
+  start: "{Den blend+aromatic+spice} zugeben und eine Minute anrösten, bis es duftet. {Den body+liquid} zugeben und aufkochen."
+  braise: "Zugedeckt {time} schmoren, bis {der slow} zart {slow=ist/sind}. Bei Bedarf Wasser nachgießen."
+  stew: "[{?grain}Während der Reis gart, das//Das] Curry offen {time} köcheln lassen, bis die Soße sämig wird[ und {der meaty+slow} durchgegart {meaty+slow=ist/sind}]."
+  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen. Wird die Soße zu dick, etwas Wasser zugeben."
+  warm: "{Den medley} zugeben, wieder aufkochen und {time} weich garen."
   add: "{Den sea+ready} zugeben und {time} sanft [{?sea}gar ]ziehen lassen."
-  last: "{Den quick} zugeben und {time} garen."
+  last: "{Den quick+leafy}[{?leafy} portionsweise] unterrühren und {time} garen."
   finish: "[Vom Herd nehmen und {den rich} einrühren. ]Mit {salt+acid} abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
   tips: "Würzmischungen sind unterschiedlich scharf: Wer es mild mag, nimmt zunächst etwas weniger."
   serve: "{!grain}Dazu passt Reis."
 it:
   title: "Curry di [{protein}[ con {veg}]//{veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "Tostate {il blend+aromatic+spice} per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e fate sobbollire per {time}."
-  stew: "Coprite e cuocete per {time}, finché {il meaty} {meaty=è tenero} e ben {meaty=cotto}. Aggiungete acqua se si asciuga."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+slow} per {time} a fuoco vivace, mescolando."
+  soften: "[{!meaty+slow}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
+  start: "Unite {il blend+aromatic+spice} e tostate per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e portate a leggero bollore."
+  braise: "Coprite e cuocete per {time} a fuoco basso, finché {il slow} {slow=è tenero}. Aggiungete acqua se si asciuga."
+  stew: "[{?grain}Mentre il riso cuoce, fate//Fate] sobbollire il curry senza coperchio per {time}, finché la salsa comincia ad addensarsi[ e {il meaty+slow} {meaty+slow=è} ben {meaty+slow=cotto}]."
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}. Unite poca acqua se la salsa si addensa troppo."
+  warm: "Unite {il medley}, riportate a bollore e cuocete per {time}, finché {medley=è tenero}."
   add: "Unite {il sea+ready} e fate sobbollire per {time}[{?sea}, finché la polpa è opaca]."
-  last: "Aggiungete {il quick} e cuocete per {time}."
+  last: "Aggiungete {il quick+leafy}[{?leafy} una manciata alla volta] e cuocete per {time}."
   finish: "[Fuori dal fuoco incorporate {il rich}. ]Regolate di {salt}[ e profumate con {il acid}].[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
   serve: "{!grain}Con riso bianco."

@@ -19,6 +19,34 @@ apart:
   - [prune, mushroom]
   - [dried-apricot, olive]
   - [dried-apricot, mushroom]
+  - [sauerkraut, olive]
+  - [sauerkraut, dried-apricot]
+  - [sauerkraut, okra]
+  - [sauerkraut, eggplant]
+  - [sauerkraut, green-plantain]
+  - [sauerkraut, cassava]
+  - [sauerkraut, yam]
+  - [sauerkraut, zucchini]
+  - [sauerkraut, chickpea]
+  - [sauerkraut, artichoke-heart]
+  - [prune, smoked-sausage]
+  - [prune, sausage]
+  - [prune, fresh-chorizo]
+  - [prune, salted]
+  - [prune, okra]
+  - [dried-apricot, smoked-sausage]
+  - [dried-apricot, sausage]
+  - [dried-apricot, fresh-chorizo]
+  - [dried-apricot, salted]
+  - [dried-apricot, okra]
+  - [sea, beer]
+  - [sea, cider]
+  - [sea, kidney-bean]
+  - [sea, sage]
+  - [salted, cider]
+  - [salted, chestnut]
+  - [salted, cooked-chestnut]
+  - [salted, sauerkraut]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -37,35 +65,35 @@ slots:
       venison: 700 g, cubed, 100 min
       wild-boar: 700 g, cubed, 100 min
       goat: 700 g, cubed, 100 min
-      chicken-leg: 1000 g, 20 min
+      chicken-leg: 1000 g, 25 min
       chicken-pieces: 1000 g, 20 min
-      boneless-chicken: 600 g, chunks, 10 min
+      boneless-chicken: 600 g, chunks, 10 min, as brief
       whole-chicken: 1400 g, jointed, 30 min
       guinea-fowl: 1400 g, jointed, 30 min
       chicken-wing: 1000 g, 20 min
       pork-shoulder: 700 g, cubed, 60 min
       pork-belly: 700 g, cubed, 60 min
       stewing-veal: 700 g, cubed, 60 min
-      pork-loin: 650 g, cubed, 20 min
+      pork-loin: 650 g, cubed, 10 min, as brief
       pork-rib: 1000 g, chunks, 60 min
       lamb-shoulder: 700 g, cubed, 70 min
       lamb-leg: 700 g, cubed, 70 min
-      lamb-shank: 1200 g, 100 min
-      veal-shank: 1200 g, 100 min
+      lamb-shank: 1200 g, 120 min
+      veal-shank: 1200 g, 110 min
       beef-short-rib: 1300 g, chunks, 160 min
       oxtail: 1300 g, chunks, 160 min
       rabbit: 1200 g, jointed, 50 min
-      turkey-leg: 1100 g, 70 min
-      duck-leg: 1100 g, 70 min
+      turkey-leg: 1100 g, 90 min
+      duck-leg: 1100 g, 80 min
       chicken-gizzard: 700 g, cleaned, 70 min
-      sausage: 500 g, chunks, 10 min
-      fresh-chorizo: 500 g, chunks, 10 min
-      meatball: 500 g, chunks, 10 min
-      smoked-sausage: 400 g, rounds, 10 min
-      ground-meat: 500 g, 10 min
-      ground-lamb: 500 g, 10 min
+      sausage: 500 g, chunks, 10 min, as brief
+      fresh-chorizo: 500 g, chunks, 10 min, as brief
+      meatball: 500 g, 10 min, as brief
+      smoked-sausage: 400 g, rounds, 10 min, as brief
+      ground-meat: 500 g, 10 min, as mince
+      ground-lamb: 500 g, 10 min, as mince
       carne-seca: or carne-de-sol 500 g, desalted, cubed, 70 min, as salted
-      squid: 800 g, cleaned, strips, 25 min, as sea
+      squid: 800 g, cleaned, strips, 30 min, as sea
       octopus: 1200 g, cleaned, chunks, 45 min, as sea
   veg:
     pick: 0-2
@@ -74,6 +102,7 @@ slots:
     from:
       potato: 800 g, peeled-chunks, 25 min, as firm
       carrot: 400 g, peeled-sliced, 20 min, as firm
+      mushroom: 350 g, quartered, 8 min, as fried
       eggplant: 400 g, cubed, 20 min, as firm
       okra: 300 g, trimmed, 15 min, as firm
       brussels-sprout: 400 g, halved, 15 min, as firm
@@ -89,6 +118,9 @@ slots:
   more:
     pick: 0-2
     use: [simmer-extra]
+    from:
+      carrot: 2, peeled-sliced, 18 min, as firm
+      mushroom: 150 g, quartered, 5 min, as fried
   tomatoes:
     pick: 0-1
     role: minor
@@ -104,8 +136,8 @@ slots:
     usually: 1
     use: [spices]
     from:
-      bay-leaf: 2
-      mustard: 2 tbsp
+      bay-leaf: 2, as bay
+      mustard: 1 tbsp
   flour:
     pick: 0-1
     role: minor
@@ -131,93 +163,107 @@ slots:
 steps:
   brown: 8
   soften: 5
+  fry: fried, if fried
   start: 4
   stew: protein
   simmer: firm, if firm
+  reduce: 8
   greens: green, if green
   last: quick, if quick
-  finish: 8
+  finish: 1
 en:
   aka: ["stew", "casserole", "braised"]
-  title: "{protein.sg} stew[ with {veg}]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
+  title: "{protein.sg} stew[ with {veg+accent}]"
+  brown: "Heat {the oil} in a large, heavy pan over a medium-high heat. [Fry {the sea} for {time}, until the liquid has evaporated//Brown {the mince} for {time}, stirring to break up any lumps//Brown {the protein} on all sides for about {time}]."
   soften: "Add {the base} and soften for {time} over a medium heat."
+  fry: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with [{?salted}{pepper}//{salt+pepper}]."
-  stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
-  simmer: "Add {the firm}, cover and simmer for {time}, until tender."
+  stew: "[{?brief}{?firm}//Cover and simmer over a low heat for {time}, topping up with water if it gets dry.]"
+  simmer: "Add {the firm}, with a little water if the pan looks dry. Cover and simmer for {time}, until tender."
+  reduce: "[Stir in {the accent}. ]Simmer uncovered for {time} or a little longer, until the sauce thickens and {the protein} {protein=is/are} tender and cooked through."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
-  finish: "[Stir in {the accent}. ]Simmer uncovered for {time} or a little longer, until the sauce thickens and {the protein} {protein=is/are} tender and cooked through.[ Scatter with {the herb}.]"
+  finish: "[Remove {the bay}. ]Taste and adjust the seasoning.[ Scatter with {the herb}.]"
   tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With {bread} to mop up the juices."
 es:
   aka: ["estofado", "guiso", "guisado"]
-  title: "Guiso de {protein}[ con {veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
+  title: "Guiso de {protein}[ con {veg+accent}]"
+  brown: "Calienta {el oil} en una cazuela a fuego medio-alto. [Saltea {el sea} {time}, hasta que se evapore el líquido//Dora {el mince} {time}, deshaciendo los grumos con la cuchara//Dora {el protein} por todos lados, unos {time}]."
   soften: "Añade {el base} y sofríe {time} a fuego medio."
+  fry: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con [{?salted}{pepper}//{salt+pepper}]."
-  stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
-  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
+  stew: "[{?brief}{?firm}//Tapa y cuece {time} a fuego suave; añade agua si se queda seco.]"
+  simmer: "Incorpora {el firm} y un poco de agua si queda seco. Tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
+  reduce: "[Añade {el accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa espese y {el protein} {protein=esté tierno} y bien {protein=hecho}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
-  finish: "[Añade {el accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa espese y {el protein} {protein=esté tierno} y bien {protein=hecho}.[ Termina con {el herb}.]"
+  finish: "[Retira {el bay}. ]Prueba y rectifica la sazón.[ Termina con {el herb}.]"
   tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
-  title: "Ensopado de {protein.sg}[ com {veg.sg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
+  title: "Ensopado de {protein.sg}[ com {veg.sg}// com {accent}]"
+  brown: "Aqueça {o oil} em uma panela grande em fogo médio-alto. [Refogue {o sea} por {time}, até a água secar//Doure {o mince} por {time}, mexendo para soltar bem//Doure {o protein} de todos os lados por cerca de {time}]."
   soften: "Junte {o base} e refogue por {time} em fogo médio."
+  fry: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com [{?salted}{pepper}//{salt+pepper}]."
-  stew: "Tampe e cozinhe por {time} em fogo baixo, juntando água se secar."
-  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
+  stew: "[{?brief}{?firm}//Tampe e cozinhe por {time} em fogo baixo, juntando água se secar.]"
+  simmer: "Acrescente {o firm} e um pouco de água se estiver seco. Tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
+  reduce: "[Junte {o accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho encorpar e {o protein} {protein=ficar macio} e bem {protein=cozido}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "[Junte {o accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho encorpar e {o protein} {protein=ficar macio} e bem {protein=cozido}.[ Finalize com {o herb}.]"
+  finish: "[Retire {o bay}. ]Prove e acerte o tempero.[ Finalize com {o herb}.]"
   tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
   serve: "Com arroz, ou com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté", "ragoût"]
-  title: "Mijoté {de protein}[ {au veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
+  title: "Mijoté {de protein}[ {au veg+accent}]"
+  brown: "Faites chauffer {le oil} dans une cocotte à feu assez vif. [Faites-y revenir {le sea} {time}, jusqu'à ce que l'eau soit évaporée//Faites-y dorer {le mince} {time} en égrenant à la cuillère//Faites-y dorer {le protein} sur toutes les faces, environ {time}]."
   soften: "Ajoutez {le base} et faites fondre {time} à feu moyen."
+  fry: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
   start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez [{?salted}{de pepper}//{de salt+pepper}]."
-  stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
-  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  stew: "[{?brief}{?firm}//Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire.]"
+  simmer: "Ajoutez {le firm}, avec un peu d'eau si nécessaire. Couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  reduce: "[Ajoutez {le accent}. ]Laissez réduire à découvert {time} ou un peu plus : la sauce doit être nappante et {le protein} {protein=tendre} et bien {protein=cuit}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Ajoutez {le accent}. ]Laissez réduire à découvert {time} ou un peu plus : la sauce doit être nappante et {le protein} {protein=tendre} et bien {protein=cuit}.[ Parsemez {de herb}.]"
+  finish: "[Retirez {le bay}. ]Goûtez et rectifiez l'assaisonnement.[ Parsemez {de herb}.]"
   tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Schmortopf", "Gulasch", "geschmort"]
-  title: "Schmortopf mit {protein+veg}"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten."
+  title: "Schmortopf mit {protein+veg+accent}"
+  brown: "{Den oil} in einem großen Topf kräftig erhitzen. [{Den sea} darin {time} braten, bis die Flüssigkeit verdampft ist//{Den mince} darin {time} krümelig braten//{Den protein} darin etwa {time} rundum anbraten]."
   soften: "{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  fry: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
-  stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
-  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
+  stew: "[{?brief}{?firm}//Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen.]"
+  simmer: "{Den firm} und bei Bedarf etwas Wasser zugeben. Zugedeckt {time} weich köcheln lassen."
+  reduce: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig ist und {der protein} zart und durchgegart {protein=ist/sind}."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig ist und {der protein} zart und durchgegart {protein=ist/sind}.[ Mit {herb} bestreuen.]"
+  finish: "[{Den bay} entfernen. ]Noch einmal abschmecken.[ Mit {herb} bestreuen.]"
   tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
   serve: "Mit {bread} zum Auftunken."
 it:
   aka: ["spezzatino", "in umido"]
-  title: "{protein} in umido[ con {veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
+  title: "{protein} in umido[ con {veg+accent}]"
+  brown: "Scaldate {il oil} in una casseruola a fuoco vivace. [Fate saltare {il sea} per {time}, finché l'acqua è evaporata//Rosolate {il mince} per {time}, sgranando con un cucchiaio//Rosolate {il protein} su tutti i lati per circa {time}]."
   soften: "Unite {il base} e fate appassire per {time} a fuoco medio."
+  fry: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
   start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di [{?salted}{pepper}//{salt+pepper}]."
-  stew: "Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga."
-  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
+  stew: "[{?brief}{?firm}//Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga.]"
+  simmer: "Aggiungete {il firm} e poca acqua se il fondo è asciutto. Coprite e fate sobbollire per {time}, finché {firm=è tenero}."
+  reduce: "[Unite {il accent}. ]Fate restringere senza coperchio per {time} o poco più, finché il sugo è denso e {il protein} {protein=è tenero} e ben {protein=cotto}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Unite {il accent}. ]Fate restringere senza coperchio per {time} o poco più, finché il sugo è denso e {il protein} {protein=è tenero} e ben {protein=cotto}.[ Completate con {il herb}.]"
+  finish: "[Eliminate {il bay}. ]Assaggiate e regolate di sale.[ Completate con {il herb}.]"
   tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
-  title: "Estufado de {protein}[ com {veg}]"
+  title: "Estufado de {protein}[ com {veg+accent}]"
   serve: "Com {bread} para aproveitar o molho."
 es-MX:
-  title: "Guisado de {protein}[ con {veg}]"
+  title: "Guisado de {protein}[ con {veg+accent}]"
   serve: "Con arroz y tortillas calientes."

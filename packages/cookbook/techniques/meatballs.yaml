@@ -1,13 +1,32 @@
 family: meatball
 serves: 4
+least: 2
 prep: 3
 needs: [meat]
-apart: [[coconut-milk, boiled], [fish, cheese], [fish, boiled], [fish, creamy], [creamy, cheese]]
+apart:
+  - [coconut-milk, boiled]
+  - [fish, cheese]
+  - [fish, boiled]
+  - [fish, creamy]
+  - [creamy, cheese]
+  - [juices, boiled]
+  - [sausage-meat, plenty]
+  - [sausage-meat, coconut-milk]
+  - [cooked-rice, side]
+  - [cheese, ginger]
+  - [cheese, curry-powder]
+  - [cheese, garam-masala]
+  - [coconut-milk, oregano]
+  - [coconut-milk, rosemary]
+  - [coconut-milk, sage]
+  - [coconut-milk, marjoram]
+  - [coconut-milk, mixed-herbs]
+  - [coconut-milk, herbes-de-provence]
+  - [coconut-milk, dill]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
   egg: 1, optional
-  salt: 0.75 tsp
   pepper: to-taste
 slots:
   meat:
@@ -22,38 +41,41 @@ slots:
       sausage-meat: 500 g, as plain
       plant-mince: 450 g, as meatless
       white-fish: 500 g, skinless, chopped-fine, as fish
-  binder: { pick: 1, role: minor, from: { breadcrumbs: 50 g, bread: "60 g, crumbled", oats: 40 g, cracker: "or rusk 40 g, crushed", cooked-rice: 120 g, flour: 2 tbsp, cornmeal: or semolina 3 tbsp } }
+  binder: { pick: 1, role: minor, from: { breadcrumbs: "50 g, as crumbs", bread: "60 g, crumbled, as crumbs", oats: "40 g, as crumbs", cracker: "or rusk 40 g, crushed, as crumbs", cooked-rice: 120 g, flour: 2 tbsp, cornmeal: or semolina 3 tbsp } }
   sauce:
-    pick: 0-1
+    pick: 1
     from:
+      water: 100 ml, 6 min, as juices
       canned-tomato: 600 g, 15 min, as red
       tomato: 700 g, chopped-fine, 20 min, as red
-      cream: or cooking-cream or sour-cream 200 ml, 8 min, as creamy
+      cream: or cooking-cream or sour-cream 250 ml, 10 min, as creamy
       coconut-milk: 300 ml, 10 min, as creamy
+  # Sausage meat is salted already.
+  salting: { pick: 1, role: minor, from: { plenty: salt 0.75 tsp, little: salt 1 pinch } }
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated", feta: "80 g, crumbled", cheese: "60 g, grated" } }
   allium: { pick: 0-1, usually: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
   veg: { pick: 0-1, role: minor, from: { zucchini: "150 g, grated, squeezed-dry", carrot: "100 g, grated-fine", spinach: "60 g, chopped-fine" } }
   spice: { pick: 0-3, seasoning: true, use: [spices], from: { garlic: "2 clove, grated-fine", mustard: 2 tsp, ginger: "15 g, peeled-grated", worcestershire-sauce: 2 tsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }
   side: { pick: 0-1, from: { rice: "280 g, as steamed", pasta: "spaghetti 320 g, as boiled", potato: "800 g, peeled-chunks, as spuds" } }
-steps: { mix: 4, shape: 6, cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: 6, simmer: "sauce, if sauce", boil: "12, if boiled, during", plate: "1, if side" }
+steps: { mix: "4, during", shape: "6, during", cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: "sauce, if juices", simmer: "sauce, if red creamy", boil: "12, if boiled, during", plate: "1, if side" }
 en:
   title: "[{fish.sg} balls//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Veggie balls//{?plain}Meatballs][{?red} in tomato sauce//{?creamy} in a creamy sauce][ with {side}]"
-  mix: "Moisten {the binder} with a few spoonfuls of water. Add {the meat+egg+cheese+allium+veg+spice+herb}, season with {salt+pepper} and mix just until it holds together."
-  shape: "With wet hands, roll into balls {4 cm} across."
-  brown: "Heat {the oil} in a large frying pan and brown [{?fish+meatless}them//the meatballs] all over for {time} over a medium-high heat."
-  finish: "Lower the heat, add a splash of water, cover and cook for {time}[{!sauce}, until cooked through to the centre]."
-  simmer: "Add {the sauce} and simmer gently for {time}, until the sauce has thickened and [{?fish+meatless}everything is//the meatballs are] cooked through. Taste for seasoning."
+  mix: "[Moisten {the crumbs} with a few spoonfuls of water in a large bowl//Put {the binder} in a large bowl]. Add {the meat+egg+cheese+allium+veg+spice+herb}, season with {salting+pepper} and mix just until it holds together."
+  shape: "With wet hands, roll the mixture into balls about {4 cm} across."
+  brown: "Heat {the oil} in a large frying pan over a medium-high heat. Fry the [{?fish+meatless}balls//meatballs] for {time}, turning them gently, until browned all over."
+  finish: "Lower the heat, add {the juices}, cover and cook for {time}, until cooked through to the centre. Turn them in the pan juices to coat."
+  simmer: "Lower the heat, add {the sauce} and simmer gently for {time}, until the sauce has thickened and [{?fish+meatless}everything is//the meatballs are] cooked through. Taste for seasoning."
   boil: "Meanwhile, cook {the boiled} in plenty of boiling salted water for the time on the packet, and drain."
   plate: "Serve with {the side}."
   tips: "Fry a teaspoon of the mixture and taste it before you shape the rest."
   serve: "{!side}With rice or {bread}, and a green salad."
 es:
   title: "Albóndigas[ de {fish.sg}//{?hen} de pollo//{?bird} de pavo//{?mutton} de cordero//{?meatless} vegetales][{?red} en salsa de {tomato.sg}//{?creamy} en salsa cremosa][ con {side}]"
-  mix: "Humedece {el binder} con unas cucharadas de agua. Añade {el meat+egg+cheese+allium+veg+spice+herb}, sazona con {salt+pepper} y mezcla lo justo para que ligue."
+  mix: "[Humedece {el crumbs} con unas cucharadas de agua en un bol//Pon {el binder} en un bol]. Añade {el meat+egg+cheese+allium+veg+spice+herb}, sazona con {salting+pepper} y mezcla lo justo para que ligue."
   shape: "Con las manos mojadas, forma bolas de {4 cm}."
   brown: "Calienta {el oil} en una sartén grande y dóralas por todos lados {time} a fuego medio-alto."
-  finish: "Baja el fuego, añade un chorrito de agua, tapa y cocina {time}[{!sauce}, hasta que estén hechas por dentro]."
+  finish: "Baja el fuego, añade {el juices}, tapa y cocina {time}, hasta que estén hechas por dentro. Báñalas con el jugo de la sartén."
   simmer: "Agrega {el sauce} y cuece {time} a fuego suave, hasta que la salsa espese y estén hechas por dentro. Rectifica la sazón."
   boil: "Mientras tanto, cuece {el boiled} en abundante agua hirviendo con sal el tiempo que indique el paquete y escurre."
   plate: "Sirve con {el side}."
@@ -61,10 +83,10 @@ es:
   serve: "{!side}Con arroz o {bread} y una ensalada verde."
 pt:
   title: "Almôndegas[ de {fish.sg}//{?hen} de frango//{?bird} de peru//{?mutton} de {lamb}//{?meatless} vegetais][{?red} ao molho de tomate//{?creamy} ao molho cremoso][ com {side}]"
-  mix: "Molhe {o binder} com algumas colheres de água. Junte {o meat+egg+cheese+allium+veg+spice+herb}, tempere com {salt+pepper} e misture só até dar liga."
+  mix: "[Em uma tigela, molhe {o crumbs} com algumas colheres de água//Coloque {o binder} em uma tigela]. Junte {o meat+egg+cheese+allium+veg+spice+herb}, tempere com {salting+pepper} e misture só até dar liga."
   shape: "Com as mãos molhadas, faça bolas de {4 cm}."
   brown: "Aqueça {o oil} em uma frigideira grande e doure-as de todos os lados por {time} em fogo médio-alto."
-  finish: "Abaixe o fogo, junte um pouco de água, tampe e cozinhe por {time}[{!sauce}, até ficarem cozidas por dentro]."
+  finish: "Abaixe o fogo, junte {o juices}, tampe e cozinhe por {time}, até ficarem cozidas por dentro. Regue-as com o molho da frigideira."
   simmer: "Acrescente {o sauce} e cozinhe em fogo baixo por {time}, até o molho encorpar e ficarem cozidas por dentro. Acerte o tempero."
   boil: "Enquanto isso, cozinhe {o boiled} em bastante água fervente com sal pelo tempo indicado na embalagem e escorra."
   plate: "Sirva com {o side}."
@@ -72,21 +94,21 @@ pt:
   serve: "{!side}Com arroz ou {bread} e uma salada verde."
 fr:
   title: "Boulettes[ {de fish}//{?hen} de poulet//{?bird} de dinde//{?mutton} d'agneau//{?meatless} végétales// de viande][{?red} à la sauce tomate//{?creamy} en sauce crémeuse][ et {side}]"
-  mix: "Humectez {le binder} de quelques cuillerées d'eau. Ajoutez {le meat+egg+cheese+allium+veg+spice+herb}, assaisonnez {de salt+pepper} et mélangez sans trop travailler."
+  mix: "[Dans un saladier, humectez {le crumbs} de quelques cuillerées d'eau//Mettez {le binder} dans un saladier]. Ajoutez {le meat+egg+cheese+allium+veg+spice+herb}, assaisonnez {de salting+pepper} et mélangez sans trop travailler."
   shape: "Avec les mains mouillées, façonnez des boules de {4 cm}."
   brown: "Faites chauffer {le oil} dans une grande poêle et faites-les dorer {time} sur toutes les faces, à feu assez vif."
-  finish: "Baissez le feu, ajoutez un trait d'eau, couvrez et laissez cuire {time}[{!sauce}, jusqu'à cuisson à cœur]."
-  simmer: "Ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
+  finish: "Baissez le feu, ajoutez {le juices}, couvrez et laissez cuire {time}, jusqu'à cuisson à cœur. Roulez-les dans le jus de cuisson."
+  simmer: "Baissez le feu, ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
   boil: "Pendant ce temps, faites cuire {le boiled} à l'eau bouillante salée le temps indiqué sur le paquet, puis égouttez."
   plate: "Servez avec {le side}."
   tips: "Faites cuire une petite cuillerée de farce et goûtez-la avant de façonner le reste."
   serve: "{!side}Avec du riz ou {du bread}, et une salade verte."
 de:
   title: "[{fish~bällchen}//{?hen+bird}Geflügelbällchen//{?mutton}Lammbällchen//{?meatless}Veggiebällchen//Fleischbällchen][{?red} in Tomatensoße//{?creamy} in cremiger Soße][ mit {side}]"
-  mix: "{Den binder} mit ein paar Löffeln Wasser anfeuchten. {Den meat+egg+cheese+allium+veg+spice+herb} zugeben, mit {salt+pepper} würzen und nur kurz verkneten."
+  mix: "[{Den crumbs} in einer Schüssel mit ein paar Löffeln Wasser anfeuchten//{Den binder} in eine Schüssel geben]. {Den meat+egg+cheese+allium+veg+spice+herb} zugeben, mit {salting+pepper} würzen und nur kurz verkneten."
   shape: "Mit nassen Händen Kugeln von {4 cm} formen."
   brown: "{Den oil} in einer großen Pfanne erhitzen und die Bällchen bei kräftiger Hitze {time} rundum anbraten."
-  finish: "Die Hitze verringern, einen Schuss Wasser zugeben und zugedeckt {time} garen[{!sauce}, bis sie innen ganz durch sind]."
+  finish: "Die Hitze verringern, {den juices} zugeben und zugedeckt {time} garen, bis die Bällchen innen ganz durch sind. Im Bratensaft wenden."
   simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Soße sämig ist und die Bällchen durchgegart sind. Abschmecken."
   boil: "Inzwischen {den boiled} in reichlich Salzwasser nach Packungsangabe kochen und abgießen."
   plate: "Mit {dem side} servieren."
@@ -94,11 +116,11 @@ de:
   serve: "{!side}Mit Reis oder {bread} und grünem Salat."
 it:
   title: "Polpette[ di {fish}//{?hen} di pollo//{?bird} di tacchino//{?mutton} di agnello//{?meatless} vegetali][{?red} al sugo//{?creamy} in salsa cremosa// in padella][ con {side}]"
-  mix: "Inumidite {il binder} con qualche cucchiaio d'acqua. Unite {il meat+egg+cheese+allium+veg+spice+herb}, insaporite con {salt+pepper} e impastate quanto basta."
+  mix: "[In una ciotola inumidite {il crumbs} con qualche cucchiaio d'acqua//Mettete {il binder} in una ciotola]. Unite {il meat+egg+cheese+allium+veg+spice+herb}, insaporite con {salting+pepper} e impastate quanto basta."
   shape: "Con le mani bagnate formate palline di {4 cm}."
   brown: "Scaldate {il oil} in una padella ampia e rosolatele su tutti i lati per {time} a fuoco vivace."
-  finish: "Abbassate il fuoco, unite un goccio d'acqua, coprite e cuocete per {time}[{!sauce}, finché sono cotte al cuore]."
-  simmer: "Aggiungete {il sauce} e fate sobbollire per {time}, finché la salsa si addensa e sono cotte al cuore. Regolate di sale."
+  finish: "Abbassate il fuoco, unite {il juices}, coprite e cuocete per {time}, finché sono cotte al cuore. Rigiratele nel fondo di cottura."
+  simmer: "Abbassate il fuoco, aggiungete {il sauce} e fate sobbollire per {time}, finché la salsa si addensa e sono cotte al cuore. Regolate di sale."
   boil: "Nel frattempo lessate {il boiled} in abbondante acqua salata per il tempo indicato sulla confezione e scolate."
   plate: "Servite con {il side}."
   tips: "Cuocete un cucchiaino di impasto e assaggiatelo prima di formare il resto."

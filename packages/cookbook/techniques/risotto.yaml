@@ -19,6 +19,31 @@ apart:
   - [beetroot, mushroom]
   - [pumpkin, tomato]
   - [pumpkin, asparagus]
+  - [sea, cooked-chestnut]
+  - [sea, sage]
+  - [sea, rosemary]
+  - [smoked-salmon, cooked-chestnut]
+  - [smoked-salmon, sage]
+  - [smoked-salmon, rosemary]
+  - [cooked-shrimp, cooked-chestnut]
+  - [cooked-shrimp, sage]
+  - [cooked-shrimp, rosemary]
+  - [cooked-chestnut, tomato]
+  - [cooked-chestnut, sun-dried-tomato]
+  - [cooked-chestnut, bell-pepper]
+  - [cooked-chestnut, zucchini]
+  - [cooked-chestnut, asparagus]
+  - [cooked-chestnut, palm-heart]
+  - [radicchio, tomato]
+  - [radicchio, bell-pepper]
+  - [radicchio, palm-heart]
+  - [radicchio, saffron]
+  - [beetroot, tomato]
+  - [beetroot, saffron]
+  - [blue-cheese, chorizo]
+  - [blue-cheese, tomato]
+  - [blue-cheese, bell-pepper]
+  - [blue-cheese, saffron]
 palettes: [italian, french]
 items:
   oil: olive-oil or oil 2 tbsp, minor
@@ -34,7 +59,7 @@ slots:
       risotto-rice: 320 g, 17 min
       paella-rice: 320 g, 17 min
       short-grain-rice: 320 g, 17 min
-      pearl-barley: 300 g, 30 min, as chewy
+      pearl-barley: 300 g, 35 min, as chewy
       farro: 300 g, 30 min, as chewy
   protein:
     pick: 0-1
@@ -46,7 +71,7 @@ slots:
       seafood-mix: 400 g, thawed, 4 min, as sea
       squid: 350 g, strips, 2 min, as sea
       salmon: 300 g, skinless, cubed, 4 min, as sea
-      scallop: 300 g, 3 min, as sea
+      scallop: 300 g, patted-dry, 3 min, as sea
       bacon: 120 g, diced, 4 min, as seared
       chorizo: 120 g, diced, 4 min, as seared
       ham: 120 g, strips, as ready
@@ -57,7 +82,7 @@ slots:
   veg:
     pick: 0-2
     from:
-      mushroom: 400 g, sliced, 7 min, as firm
+      mushroom: 400 g, sliced, 8 min, as fried
       pumpkin: 450 g, peeled, diced-small, 7 min, as firm
       leek: 350 g, sliced-thin, 7 min, as firm
       fennel: 350 g, sliced-thin, 7 min, as firm
@@ -130,62 +155,69 @@ slots:
 steps:
   sear: protein, if raw seared sea
   fry: firm, if firm
+  brown: fried, if fried
   toast: 3
   ladle: grain
   finish: 2
 en:
-  title: "[{?chewy}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//Simple risotto]"
+  title: "[{?chewy}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//{spice} risotto//Simple risotto]"
   sear: "Heat {the oil} in a large, heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a large, heavy pan. ]Soften {the firm} over a medium heat for {time}."
+  brown: "Add {the fried}, raise the heat and fry for {time}, until any liquid has evaporated and the edges are golden."
   toast: "Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
-  ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite.[ Stir in {the quick} for the last six minutes.]"
-  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the butter+topping}. //Off the heat, beat in a little more {oil}. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
+  ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite. Carry on with hot water if you run out.[ Stir in {the quick} for the last six minutes.]"
+  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the butter+topping}. //Take off the heat and stir vigorously until creamy. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
   tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
   serve: "Straight away, in warm bowls."
 es:
-  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {veg} y {raw.sg}// de {raw.sg}// de {protein+veg}// de {topping}// blanco]"
+  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {veg} y {raw.sg}// de {raw.sg}// de {protein+veg}// de {topping}// {al spice}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
+  brown: "Añade {el fried}, sube el fuego y saltea {time}, hasta que no quede líquido y {fried=empiece/empiecen} a dorarse."
   toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
-  ladle: "Ve añadiendo {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que el grano esté al dente.[ Incorpora {el quick} seis minutos antes del final.]"
-  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el butter+topping} removiendo con energía. //Fuera del fuego, liga con un hilo de {oil}. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
+  ladle: "Ve añadiendo {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que el grano esté al dente. Si falta líquido, sigue con agua caliente.[ Incorpora {el quick} seis minutos antes del final.]"
+  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el butter+topping} removiendo con energía. //Fuera del fuego, remueve con energía hasta que quede cremoso. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
   tips: "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."
   serve: "Al momento, en platos calientes."
 pt:
-  title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// simples]"
+  title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
   sear: "Aqueça {o oil} em uma panela grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela grande. ]Refogue {o firm} por {time} em fogo médio."
+  brown: "Junte {o fried}, aumente o fogo e refogue por {time}, até a água secar e {fried=começar/começarem} a dourar."
   toast: "Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
-  ladle: "Vá juntando {o liquid}, uma concha de cada vez, mexendo sempre, por cerca de {time}, até o grão ficar al dente.[ Acrescente {o quick} seis minutos antes do fim.]"
-  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o butter+topping}. //Fora do fogo, misture um fio de {oil}. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
+  ladle: "Vá juntando {o liquid}, uma concha de cada vez, mexendo sempre, por cerca de {time}, até o grão ficar al dente. Se faltar líquido, continue com água quente.[ Acrescente {o quick} seis minutos antes do fim.]"
+  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o butter+topping}. //Fora do fogo, mexa vigorosamente até ficar cremoso. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
   tips: "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."
   serve: "Na hora, em pratos aquecidos."
 fr:
-  title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// nature]"
+  title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// {au spice}// nature]"
   sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le firm} {time} à feu moyen."
+  brown: "Ajoutez {le fried}, montez le feu et faites sauter {time}, jusqu'à ce que l'eau soit évaporée et que le tout commence à dorer."
   toast: "Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
-  ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente.[ Ajoutez {le quick} six minutes avant la fin.]"
-  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. //Hors du feu, liez avec un filet {de oil}. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
+  ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente. S'il manque du liquide, continuez avec de l'eau chaude.[ Ajoutez {le quick} six minutes avant la fin.]"
+  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. //Hors du feu, remuez vivement pour rendre le risotto crémeux. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
   tips: "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Einfaches Risotto]"
+  title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Risotto mit {spice}//Einfaches Risotto]"
   sear: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einem großen Topf erhitzen. ]{Den firm} bei mittlerer Hitze {time} andünsten."
+  brown: "{Den fried} zugeben und bei starker Hitze {time} braten, bis die Flüssigkeit verdampft ist und alles leicht bräunt."
   toast: "{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
-  ladle: "{Den liquid} kellenweise zugeben und unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben.[ Sechs Minuten vor Schluss {den quick} unterrühren.]"
-  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den butter+topping} kräftig unterrühren. //Vom Herd nehmen und noch etwas {oil} unterrühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
+  ladle: "{Den liquid} kellenweise zugeben und unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben. Reicht die Flüssigkeit nicht, heißes Wasser nehmen.[ Sechs Minuten vor Schluss {den quick} unterrühren.]"
+  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den butter+topping} kräftig unterrühren. //Vom Herd nehmen und kräftig cremig rühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
   tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
+  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto {al spice}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
+  brown: "Unite {il fried}, alzate la fiamma e rosolate per {time}, finché l'acqua è evaporata e {fried=comincia/cominciano} a dorarsi."
   toast: "Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
-  ladle: "Versate {il liquid} un mestolo alla volta, mescolando spesso, per circa {time}, finché i chicchi sono al dente.[ A sei minuti dalla fine aggiungete {il quick}.]"
-  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. //Fuori dal fuoco mantecate con un filo di {oil}. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
+  ladle: "Versate {il liquid} un mestolo alla volta, mescolando spesso, per circa {time}, finché i chicchi sono al dente. Se il liquido non basta, proseguite con acqua calda.[ A sei minuti dalla fine aggiungete {il quick}.]"
+  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. //Fuori dal fuoco mescolate con energia per renderlo cremoso. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
   tips: "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// simples]"
+  title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// de {spice}// simples]"
