@@ -203,7 +203,7 @@ slots:
       carrot: 600 g, peeled-sliced-thin, 4 min, as hard
       leek: 700 g, sliced, 8 min, as sturdy
       fennel: 700 g, sliced-thin, 4 min, as hard
-      asparagus: 600 g, trimmed, bite-size, 8 min, as firm
+      asparagus: 600 g, trimmed, bite-size, 2 min, as hard
       white-asparagus: 700 g, peeled, bite-size, 5 min, as hard
       pumpkin: 800 g, peeled-diced, 4 min, as hard
       boiled-potato: 800 g, sliced, 12 min, as golden
@@ -213,7 +213,7 @@ slots:
       mixed-vegetables: 700 g, 6 min, as sturdy
       okra: 500 g, sliced, 12 min, as firm
       scarlet-eggplant: 500 g, sliced, 15 min, as firm
-      snow-pea: 450 g, trimmed, 6 min, as firm
+      snow-pea: 450 g, trimmed, 5 min, as quick
       pak-choi: 600 g, sliced, 5 min, as leafy
       belgian-endive: 800 g, sliced, 14 min, as firm
       escarole: 600 g, sliced, 8 min, as leafy
