@@ -108,6 +108,8 @@ function measureIn(value: number, unit: Unit | null, food: Food, country: string
     }
     case "slice":
       return { quantity: toStep(value, 1), unit: COLD_CUTS.includes(food.group) ? "rasher" : unit };
+    case "clove":
+      return { quantity: toStep(value, value < 0.6 ? 0.5 : 1), unit };
     default: {
       const halves = (unit === "bunch" || unit === "can") && value < 1.75;
       return { quantity: toStep(value, halves ? (value < 0.4 ? 0.25 : 0.5) : 1), unit };

@@ -11,11 +11,13 @@ const MOST_EXTRAS = 3;
 const LARGE_BATCH = 1.4;
 const SMALL_BATCH = 0.7;
 
+const IN_BATCHES = /\bbatch|at a time|one by one|\brepeat\b|\b(?:per|each) (?:person|serving)/i;
+
 /** The steps that fry in one pan, and whether a tin is sized. English stands for all languages. */
 const vesselsOf = memo(({ text }: Formula) => {
   const steps = Object.entries(text.en?.steps ?? {});
-  const fries = (step: string): boolean =>
-    /\b(?:frying pan|wok)\b/.test(step) && !/\bbatch|at a time|\brepeat\b/i.test(step);
+  const isInBatches = steps.some(([, step]) => IN_BATCHES.test(step));
+  const fries = (step: string): boolean => !isInBatches && /\b(?:frying pan|wok)\b/.test(step);
   return {
     frying: new Set(steps.flatMap(([id, step]) => (fries(step) ? [id] : []))),
     hasTin: steps.some(([, step]) => step.includes("{pan ")),

@@ -29,6 +29,7 @@ function adaptedFor({ diets }: Situation, { formula, choices }: Plan): Diet[] {
 
 /** A title's number goes by custom, not by amount: "con zucchine", but "con calabacín". */
 function isPluralInTitles(food: Food, language: Language): boolean {
+  if (food.byWeight && food.group !== "breads") return false;
   if (food.group === "charcuterie" && language !== "en" && language !== "fr") return false;
   if (language !== "es" && language !== "pt") return !isLarge(food);
   return (food.pieceG ?? 0) < 40 || (language === "es" && (food.is ?? food.id) === "potato");
@@ -48,7 +49,7 @@ export function writeTitle(situation: Situation, plan: Plan, place: Place): stri
       const { slot, product } = choices[at] ?? {};
       const byCustom = slot && product && !["meat", "fish"].includes(product.food.group);
       return specific({
-        name,
+        name: slot && name.titled ? { ...name, short: name.titled } : name,
         plural: byCustom ? isPluralInTitles(product.food, place.language) : plural,
       });
     });

@@ -15,7 +15,7 @@ type ReportFood = (food: Food, field: string, cause: string) => void;
 const NOUN = /^[^/()[\],]+(?:\/[^/()[\],]+)?$/;
 
 function checkLine(locale: Locale, line: string): string | undefined {
-  const nouns = (line.split(/[|^]/)[0] ?? "").split(">").map((noun) => noun.trim());
+  const nouns = (line.split(/[|^]/)[0] ?? "").split(/[>=]/).map((noun) => noun.trim());
   if (!nouns.every((noun) => NOUN.test(noun))) return "expected `name` or `singular/plural`";
   const gender = locale.startsWith("de") ? / (?:[mfn]p?|p)$/ : / [mf]p?$/;
   const unmarked = !locale.startsWith("en") && nouns.find((noun) => !gender.test(noun));

@@ -7,7 +7,7 @@ export type Gender = "m" | "f" | "n";
 /** A mass noun has no `many`, and a noun used only in the plural has no `one`. */
 export type Noun = { one?: string; many?: string; gender: Gender };
 
-export type FoodName = { full: Noun; short: Noun; stem?: string; aliases: string[] };
+export type FoodName = { full: Noun; short: Noun; titled?: Noun; stem?: string; aliases: string[] };
 
 function parseNoun(text: string): Noun {
   const [, forms = "", mark = ""] = /^(.*?)(?: ([mfn]p?|p))?$/.exec(text.trim()) ?? [];
@@ -16,14 +16,16 @@ function parseNoun(text: string): Noun {
   return mark.endsWith("p") ? { many: first, gender } : { one: first, many: second, gender };
 }
 
-/** Reads `NAME [> SHORT] [^STEM] [| ALIAS, ALIAS]`. */
+/** Reads `NAME [> SHORT] [= TITLE] [^STEM] [| ALIAS, ALIAS]`. */
 export const parseName = memo((line: string): FoodName => {
   const [names = "", aliases = ""] = line.split("|");
   const [nouns = "", stem] = names.split("^");
-  const [full = "", short = full] = nouns.split(">");
+  const [inProse = "", titled] = nouns.split("=");
+  const [full = "", short = full] = inProse.split(">");
   return {
     full: parseNoun(full),
     short: parseNoun(short),
+    titled: titled ? parseNoun(titled) : undefined,
     stem: stem?.trim(),
     aliases: aliases
       .split(",")

@@ -1,7 +1,7 @@
 import { MAX_RECIPES } from "@finder/core";
 import type { Formula } from "../cookbook";
 import type { Plan } from "./plan";
-import { type Candidate, countBits } from "./rank";
+import { type Candidate, countBits, isBare } from "./rank";
 
 type Gate = { cardsBelow: number; passes: (candidate: Candidate) => boolean };
 
@@ -63,7 +63,9 @@ export function deal(
     const top = best(passes);
     if (!top || top.missing === 0) return top;
     const enough = 0.7 * countBits(top.used);
-    return best((it) => it.missing === 0 && countBits(it.used) >= enough && passes(it)) ?? top;
+    const isReady = (it: Candidate): boolean =>
+      it.missing === 0 && countBits(it.used) >= enough && !isBare(it);
+    return best((it) => isReady(it) && passes(it)) ?? top;
   }
 
   const isNewFamily = ({ formula }: Candidate): boolean =>

@@ -47,6 +47,10 @@ export function countBits(bits: number): number {
   return count;
 }
 
+/** One food with oil and salt can be eaten, but is hardly a recipe. */
+export const isBare = ({ plan, used, missing }: Candidate): boolean =>
+  plan?.formula.kind === "technique" && countBits(used) + missing < 2;
+
 export function scoreOf(fit: Fit, { entries, isSweet }: Pantry): number {
   const { formula, has, lacks } = fit;
   const named = formula.kind === "dish" ? (formula.classic ? 1 : 0.7) : 0;
@@ -109,6 +113,6 @@ export function assess(
     }
   }
   fit.missing = toBuy.size;
-  fit.score = scoreOf(fit, pantry);
+  fit.score = scoreOf(fit, pantry) - (isBare(fit) ? 0.25 : 0);
   return fit;
 }
