@@ -1,6 +1,6 @@
 import { Button, ConfirmDialog } from "@finder/ui";
 import { type ComponentProps, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useText } from "../translations/use-text";
 
 type ConfirmButtonProps = Omit<ComponentProps<typeof Button>, "onPress"> & {
   dialog: Omit<ComponentProps<typeof ConfirmDialog>, "cancelLabel" | "onClose">;
@@ -8,7 +8,7 @@ type ConfirmButtonProps = Omit<ComponentProps<typeof Button>, "onPress"> & {
 
 /** A button that asks first. */
 export function ConfirmButton({ dialog, ...button }: ConfirmButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -1,13 +1,13 @@
 import { Button, EmptyState, ScreenBody } from "@finder/ui";
 import type { ComponentProps, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useText } from "../translations/use-text";
 import { openCook } from "./navigation";
 
 /** A screen with nothing to show, and the way to Cook. */
 export function NothingHere(
   props: Omit<ComponentProps<typeof EmptyState>, "children">,
 ): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <ScreenBody>
       <EmptyState {...props}>

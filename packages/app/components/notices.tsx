@@ -1,15 +1,15 @@
 import { hideToast, showToast, Toast } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { UNDO_MS } from "../storage/library";
 import type { Messages } from "../translations/en";
+import { useText } from "../translations/use-text";
 
 type NoticeKey = `notices.${keyof Messages["notices"]}`;
 
 const READING_MS = 6000;
 
 function Notice({ text, onUndo }: { text: NoticeKey; onUndo?: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return <Toast text={t(text)} action={onUndo && { label: t("notices.undo"), onPress: onUndo }} />;
 }
 

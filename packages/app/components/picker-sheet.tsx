@@ -6,8 +6,8 @@ import {
   useCallback,
   useState,
 } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useText } from "../translations/use-text";
 
 type PickerSheetProps = Pick<ComponentProps<typeof Sheet>, "title" | "tall" | "children"> & {
   /** The control that opens the sheet. */
@@ -15,7 +15,7 @@ type PickerSheetProps = Pick<ComponentProps<typeof Sheet>, "title" | "tall" | "c
 };
 
 export function PickerSheet({ trigger, ...sheet }: PickerSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isOpen, setOpen] = useState(false);
   const onClosed = useCallback(() => setOpen(false), []);
   const open = (): void => {

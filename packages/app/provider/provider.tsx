@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { trackAtom } from "../atoms/analytics";
 import { type AppStore, createAppStore } from "../atoms/services";
 import { deviceServices } from "../platform/device-services";
+import { TextProvider } from "../translations/use-text";
 import { followLocale } from "./follow-locale";
 import { useWarmLexicon } from "./use-warm-lexicon";
 
@@ -30,8 +31,10 @@ export function Provider({ children }: { children: ReactNode }): ReactElement {
       <GestureHandlerRootView>
         <View className="flex-1 items-center bg-background">
           <View role="main" className="w-full max-w-column flex-1 border-border md:border-x">
-            {children}
-            <ToastHost />
+            <TextProvider>
+              {children}
+              <ToastHost />
+            </TextProvider>
           </View>
         </View>
       </GestureHandlerRootView>

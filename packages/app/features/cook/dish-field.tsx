@@ -3,14 +3,14 @@ import { suggestDishes } from "@finder/core/bundled";
 import { Text, TextField } from "@finder/ui";
 import { useAtom, useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { dishNameAtom } from "../../atoms/cook-form";
 import { localeAtom } from "../../atoms/preferences";
+import { useText } from "../../translations/use-text";
 import { MAX_SUGGESTIONS, Suggestions } from "./suggestions";
 
 export function DishField({ onSubmit }: { onSubmit: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [name, setName] = useAtom(dishNameAtom);
   const locale = useAtomValue(localeAtom);
   const matches = name ? suggestDishes(name, locale, MAX_SUGGESTIONS) : [];

@@ -3,18 +3,18 @@ import { starterFoods } from "@finder/core/bundled";
 import { Chip, ChipGroup, Text } from "@finder/ui";
 import { useAtom, useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ingredientsAtom, withoutEntered } from "../../atoms/cook-form";
 import { placeAtom } from "../../atoms/preferences";
 import { cookOptionsAtom } from "../../atoms/search-options";
+import { useText } from "../../translations/use-text";
 
 // Past this many entries the cook has got going, and the room is better left to the options.
 const STARTERS_UNTIL = 5;
 
 /** What was entered, and everyday foods of the country to start from. */
 export function PantryChips(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [ingredients, setIngredients] = useAtom(ingredientsAtom);
   const place = useAtomValue(placeAtom);
   const diets = activeDiets(useAtomValue(cookOptionsAtom).diet);

@@ -1,11 +1,11 @@
 import { Button, Screen, ScreenBody, ScreenTitle, Segmented } from "@finder/ui";
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { canGenerateAtom, modeAtom, submitFormAtom } from "../../atoms/cook-form";
 import { cookOptionsAtom } from "../../atoms/search-options";
 import { openResults } from "../../components/navigation";
+import { useText } from "../../translations/use-text";
 import { OptionsCard } from "../options/options-card";
 import { CountryControl, LanguageControl } from "../place/place-controls";
 import { OfflineNotice } from "../search/offline-notice";
@@ -16,9 +16,26 @@ import { PantryChips } from "./pantry-chips";
 
 const MODES = ["ingredients", "dish"] as const;
 
-// Apart from the screen, so that the first letter typed re-renders the button alone.
+// The parts with text stand apart, so that a key or a new language redraws them and not the frame.
+function Title(): ReactElement {
+  return <ScreenTitle title={useText()("cook.title")} />;
+}
+
+function ModeSwitch(): ReactElement {
+  const t = useText();
+  const [mode, setMode] = useAtom(modeAtom);
+  return (
+    <Segmented
+      label={t("cook.mode")}
+      options={MODES.map((value) => ({ value, label: t(`cook.modes.${value}`) }))}
+      value={mode}
+      onChange={setMode}
+    />
+  );
+}
+
 function GenerateButton({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const canGenerate = useAtomValue(canGenerateAtom);
   return (
     <Button
@@ -31,8 +48,7 @@ function GenerateButton({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 export function CookScreen(): ReactElement {
-  const { t } = useTranslation();
-  const [mode, setMode] = useAtom(modeAtom);
+  const mode = useAtomValue(modeAtom);
   const submitForm = useSetAtom(submitFormAtom);
   const { start, refusedOffline } = useSearch(openResults);
 
@@ -54,18 +70,13 @@ export function CookScreen(): ReactElement {
     <Screen inTabs footer={footer}>
       <ScreenBody>
         <View className="-mb-3">
-          <ScreenTitle title={t("cook.title")} />
+          <Title />
           <View className="-mx-2 -mt-1 flex-row flex-wrap">
             <LanguageControl look="chip" />
             <CountryControl look="chip" />
           </View>
         </View>
-        <Segmented
-          label={t("cook.mode")}
-          options={MODES.map((value) => ({ value, label: t(`cook.modes.${value}`) }))}
-          value={mode}
-          onChange={setMode}
-        />
+        <ModeSwitch />
         {mode === "dish" ? (
           <DishField onSubmit={generate} />
         ) : (

@@ -1,6 +1,6 @@
 import { Card, Text, Touchable } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useText } from "../../translations/use-text";
 
 export const MAX_SUGGESTIONS = 4;
 
@@ -8,7 +8,7 @@ type SuggestionsProps = { names: string[]; onPick: (name: string) => void };
 
 /** Drawn at every key, so its rows are plain and keep their place while their names change. */
 export function Suggestions({ names, onPick }: SuggestionsProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (names.length === 0) return null;
   return (
     <Card role="group" aria-label={t("cook.suggestions")}>

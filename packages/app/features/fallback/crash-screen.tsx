@@ -1,13 +1,13 @@
 import { Button, EmptyState, ScreenBody } from "@finder/ui";
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { openCook } from "../../components/navigation";
+import { useText } from "../../translations/use-text";
 
 /** Stands in for a screen that threw while rendering. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const leave = (): void => {
     openCook();
     void retry();

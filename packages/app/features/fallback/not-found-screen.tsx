@@ -1,11 +1,11 @@
 import { Screen } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { NothingHere } from "../../components/nothing-here";
+import { useText } from "../../translations/use-text";
 
 /** For an unknown address, and for a search or recipe that is no longer stored. */
 export function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen>
       <NothingHere

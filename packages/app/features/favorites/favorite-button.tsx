@@ -2,15 +2,15 @@ import type { Recipe } from "@finder/core";
 import { hideToast, IconButton } from "@finder/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { trackAtom } from "../../atoms/analytics";
 import { libraryAtom, useShelf } from "../../atoms/library";
 import { offerUndo } from "../../components/notices";
+import { useText } from "../../translations/use-text";
 
 type FavoriteButtonProps = { recipe: Recipe; className?: string };
 
 export function FavoriteButton({ recipe, className }: FavoriteButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const track = useSetAtom(trackAtom);
   const { id, title } = recipe;

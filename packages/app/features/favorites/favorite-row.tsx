@@ -1,14 +1,14 @@
 import { SwipeCard, Text } from "@finder/ui";
 import { useAtomValue } from "jotai";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { libraryAtom } from "../../atoms/library";
 import { openRecipe } from "../../components/navigation";
 import { offerUndo } from "../../components/notices";
+import { useText } from "../../translations/use-text";
 import { RecipeFacts } from "../recipe/recipe-facts";
 
 export const FavoriteRow = memo(function FavoriteRow({ recipeId }: { recipeId: string }) {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const recipe = library.recipe(recipeId);
   const title = recipe?.title ?? t("favorites.damaged");

@@ -3,15 +3,15 @@ import { Button, EmptyState, Screen, ScreenTitle, TextField } from "@finder/ui";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { libraryAtom, useShelf } from "../../atoms/library";
 import { LIST_PROPS } from "../../components/list-props";
 import { NothingHere } from "../../components/nothing-here";
+import { useText } from "../../translations/use-text";
 import { FavoriteRow } from "./favorite-row";
 
 export function FavoritesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const favorites = useShelf((shelf) => shelf.favorites);
   const [filter, setFilter] = useState("");

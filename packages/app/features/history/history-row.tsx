@@ -2,18 +2,18 @@ import type { SearchRequest } from "@finder/core";
 import { Button, Fact, Icon, SwipeCard, Text } from "@finder/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { fillFormAtom } from "../../atoms/cook-form";
 import { libraryAtom } from "../../atoms/library";
 import { placeAtom } from "../../atoms/preferences";
 import { openCook, openResults } from "../../components/navigation";
 import { describeDate, describeOptions, failureOf } from "../../translations/describe";
+import { useText } from "../../translations/use-text";
 
 type HistoryRowProps = { request: SearchRequest };
 
 function Outcome({ request }: HistoryRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   if (request.status === "pending") return <Fact icon="clock">{t("results.loading")}</Fact>;
   if (request.status === "failed") {
     return (
@@ -28,7 +28,7 @@ function Outcome({ request }: HistoryRowProps): ReactElement {
 }
 
 export const HistoryRow = memo(function HistoryRow({ request }: HistoryRowProps) {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const place = useAtomValue(placeAtom);
   const fillForm = useSetAtom(fillFormAtom);

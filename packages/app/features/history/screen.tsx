@@ -2,16 +2,16 @@ import { Screen, ScreenTitle } from "@finder/ui";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { libraryAtom, useShelf } from "../../atoms/library";
 import { ConfirmButton } from "../../components/confirm-button";
 import { LIST_PROPS } from "../../components/list-props";
 import { NothingHere } from "../../components/nothing-here";
+import { useText } from "../../translations/use-text";
 import { HistoryRow } from "./history-row";
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const requests = useShelf((shelf) => shelf.requests);
 

@@ -2,8 +2,8 @@ import { cn, TabBar } from "@finder/ui";
 import { useIsFocused } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useText } from "../../translations/use-text";
 
 const TABS = [
   { route: "index", label: "tabs.cook", icon: "cooking-pot" },
@@ -13,7 +13,7 @@ const TABS = [
 ] as const;
 
 function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const tabs = TABS.map(({ route, label, icon }) => ({
     icon,
     label: t(label),

@@ -1,14 +1,14 @@
 import { Button, Card, Icon, Screen, ScreenBody, ScreenTitle, Text } from "@finder/ui";
 import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { changePreferencesAtom } from "../../atoms/preferences";
+import { useText } from "../../translations/use-text";
 import { LanguagePicker } from "../place/language-picker";
 import { CountryControl } from "../place/place-controls";
 
 export function OnboardingScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const changePreferences = useSetAtom(changePreferencesAtom);
   const finish = (): void => changePreferences({ onboarded: true });
   return (

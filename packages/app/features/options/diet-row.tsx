@@ -1,14 +1,14 @@
 import { capitalize, DIETS, type DietFlags, effectiveDiet } from "@finder/core";
 import { RowGroup, SelectRow, SwitchRow } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { PickerSheet } from "../../components/picker-sheet";
 import { describeDiet } from "../../translations/describe";
+import { useText } from "../../translations/use-text";
 
 type DietRowProps = { value: DietFlags; onChange: (diet: DietFlags) => void };
 
 export function DietRow({ value, onChange }: DietRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const label = t("options.diet");
   const summary = capitalize(describeDiet(t, value)) || t("options.noDiet");
   return (

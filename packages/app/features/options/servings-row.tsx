@@ -1,12 +1,12 @@
 import { MAX_SERVINGS, MIN_SERVINGS } from "@finder/core";
 import { Row, Stepper } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useText } from "../../translations/use-text";
 
 type ServingsRowProps = { value: number; onChange: (servings: number) => void };
 
 export function ServingsRow({ value, onChange }: ServingsRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Row icon="users" label={t("options.servings")}>
       <Stepper

@@ -1,14 +1,14 @@
 import { TIME_LIMITS } from "@finder/core";
 import { RadioRow, RowGroup, SelectRow } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { PickerSheet } from "../../components/picker-sheet";
 import { describeDuration } from "../../translations/describe";
+import { useText } from "../../translations/use-text";
 
 type TimeRowProps = { value: number | null; onChange: (maxMinutes: number | null) => void };
 
 export function TimeRow({ value, onChange }: TimeRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const label = t("options.maxTime");
   const nameOf = (limit: number | null): string =>
     limit === null ? t("options.anyTime") : describeDuration(t, limit);

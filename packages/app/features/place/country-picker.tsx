@@ -2,16 +2,16 @@ import { RadioRow, Status, TextField } from "@finder/ui";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactElement, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { changePlaceAtom } from "../../atoms/change-place";
 import { placeAtom } from "../../atoms/preferences";
 import { servicesAtom } from "../../atoms/services";
 import { LIST_PROPS } from "../../components/list-props";
+import { useText } from "../../translations/use-text";
 import { countryName, findCountries, flagOf } from "./countries";
 
 export function CountryPicker({ onPicked }: { onPicked: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { language, country } = useAtomValue(placeAtom);
   const changePlace = useSetAtom(changePlaceAtom);
   const { devicePlace } = useAtomValue(servicesAtom);

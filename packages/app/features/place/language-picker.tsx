@@ -2,10 +2,10 @@ import { LANGUAGES, type Language } from "@finder/core";
 import { RadioRow, RowGroup } from "@finder/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { changePlaceAtom } from "../../atoms/change-place";
 import { placeAtom } from "../../atoms/preferences";
 import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { useText } from "../../translations/use-text";
 
 type LanguagePickerProps = { onPicked?: () => void };
 type OptionProps = LanguagePickerProps & { language: Language; checked: boolean };
@@ -29,7 +29,7 @@ const Option = memo(function Option({ language, checked, onPicked }: OptionProps
 
 /** The interface changes language at the tap. */
 export function LanguagePicker({ onPicked }: LanguagePickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const current = useAtomValue(placeAtom).language;
   return (
     <RowGroup role="radiogroup" aria-label={t("place.language")}>

@@ -1,11 +1,11 @@
 import { Chip, SelectRow } from "@finder/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
 import { PickerSheet } from "../../components/picker-sheet";
 import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { useText } from "../../translations/use-text";
 import { countryName } from "./countries";
 import { CountryPicker } from "./country-picker";
 import { LanguagePicker } from "./language-picker";
@@ -18,7 +18,7 @@ const ICONS = { language: "languages", country: "map-pin" } as const;
 type TriggerProps = ControlProps & { kind: keyof typeof ICONS; name: string; onPress: () => void };
 
 function Trigger({ look, kind, name, onPress }: TriggerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const shared = { icon: ICONS[kind], onPress };
   return look === "row" ? (
     <SelectRow {...shared} label={t(`place.${kind}`)} value={name} />
@@ -28,7 +28,7 @@ function Trigger({ look, kind, name, onPress }: TriggerProps): ReactElement {
 }
 
 export function LanguageControl({ look }: ControlProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const name = LANGUAGE_NAMES[useAtomValue(placeAtom).language];
   return (
     <PickerSheet
@@ -45,7 +45,7 @@ export function LanguageControl({ look }: ControlProps): ReactElement {
 }
 
 export function CountryControl({ look }: ControlProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { language, country } = useAtomValue(placeAtom);
   const name = countryName(country, language);
   return (

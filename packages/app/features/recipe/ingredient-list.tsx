@@ -2,13 +2,13 @@ import { ingredientLine, type Recipe } from "@finder/core";
 import { lexicon } from "@finder/core/bundled";
 import { Icon, Text } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useText } from "../../translations/use-text";
 
 type IngredientListProps = { recipe: Recipe; servings: number };
 
 export function IngredientList({ recipe, servings }: IngredientListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View role="list" className="gap-2.5 p-4">
       {recipe.ingredients.map((ingredient, position) => {

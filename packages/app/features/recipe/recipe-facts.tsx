@@ -2,15 +2,15 @@ import { MODEL_SOURCE, type Recipe } from "@finder/core";
 import { Fact } from "@finder/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
 import { describeDuration } from "../../translations/describe";
 import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { useText } from "../../translations/use-text";
 
 /** Time and difficulty, and a tag if the recipe is in another language or a model's work. */
 export function RecipeFacts({ recipe }: { recipe: Recipe }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { language } = useAtomValue(placeAtom);
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">

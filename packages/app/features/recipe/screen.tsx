@@ -2,11 +2,11 @@ import { capitalize, type Recipe, type Substitution } from "@finder/core";
 import { Fact, RowGroup, Screen, ScreenBody, ScreenTitle, Section } from "@finder/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { trackAtom } from "../../atoms/analytics";
 import { libraryAtom } from "../../atoms/library";
 import { TopBar } from "../../components/top-bar";
+import { useText } from "../../translations/use-text";
 import { NotFoundScreen } from "../fallback/not-found-screen";
 import { FavoriteButton } from "../favorites/favorite-button";
 import { ServingsRow } from "../options/servings-row";
@@ -19,7 +19,7 @@ const describeSwap = ({ from, to, note }: Substitution): string =>
   `${capitalize(from)} → ${to}${note ? `. ${capitalize(note)}` : ""}`;
 
 function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [servings, setServings] = useState(recipe.baseServings);
   const track = useSetAtom(trackAtom);
   useEffect(() => track("recipe_opened"), [track]);

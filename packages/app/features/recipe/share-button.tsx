@@ -2,16 +2,16 @@ import type { Recipe } from "@finder/core";
 import { IconButton } from "@finder/ui";
 import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { trackAtom } from "../../atoms/analytics";
 import { notify } from "../../components/notices";
 import { shareText } from "../../platform/share";
+import { useText } from "../../translations/use-text";
 import { recipeAsText } from "./plain-text";
 
 type ShareButtonProps = { recipe: Recipe; servings: number };
 
 export function ShareButton({ recipe, servings }: ShareButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const track = useSetAtom(trackAtom);
 
   async function share(): Promise<void> {

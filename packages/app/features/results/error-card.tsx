@@ -3,12 +3,12 @@ import { lexicon } from "@finder/core/bundled";
 import { Button, Card, Chip, ChipGroup, EmptyState, type IconName, Text } from "@finder/ui";
 import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { fillFormAtom } from "../../atoms/cook-form";
 import type { Query } from "../../atoms/search";
 import { openCook } from "../../components/navigation";
 import { describeDiet, failureOf } from "../../translations/describe";
+import { useText } from "../../translations/use-text";
 
 const ICONS: Record<ReturnType<typeof failureOf>, IconName> = {
   offline: "wifi-off",
@@ -25,7 +25,7 @@ const ICONS: Record<ReturnType<typeof failureOf>, IconName> = {
 type ErrorCardProps = { request: SearchRequest; onSearch: (query: Query) => void };
 
 export function ErrorCard({ request, onSearch }: ErrorCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const fillForm = useSetAtom(fillFormAtom);
   const failure = failureOf(request);
   const body = t(`errors.${failure}.body`, {

@@ -2,17 +2,17 @@ import type { Place } from "@finder/core";
 import { Button, Text } from "@finder/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
 import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { useText } from "../../translations/use-text";
 import { countryName } from "../place/countries";
 
 type PlaceOfferProps = { searched: Place; onAccept: () => void };
 
 /** After a change of language or country, offers the same search in the new ones. */
 export function PlaceOffer({ searched, onAccept }: PlaceOfferProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const current = useAtomValue(placeAtom);
   if (searched.language === current.language && searched.country === current.country) return null;
   const nameOf = ({ language, country }: Place): string =>

@@ -2,9 +2,9 @@ import { missingIngredients, type Recipe } from "@finder/core";
 import { lexicon } from "@finder/core/bundled";
 import { Card, Fact, Text, Touchable } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { openRecipe } from "../../components/navigation";
+import { useText } from "../../translations/use-text";
 import { FavoriteButton } from "../favorites/favorite-button";
 import { RecipeFacts } from "../recipe/recipe-facts";
 
@@ -12,7 +12,7 @@ import { RecipeFacts } from "../recipe/recipe-facts";
 type ResultCardProps = { recipe: Recipe; fromPantry: boolean };
 
 function Shopping({ recipe, fromPantry }: ResultCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const missing = new Set(missingIngredients(lexicon, recipe).map(({ name }) => name));
   if (!fromPantry) {
     return (

@@ -2,12 +2,12 @@ import { Appear, Button, Screen, ScreenBody, ScreenTitle, Status, Text } from "@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { libraryAtom, useShelf } from "../../atoms/library";
 import { queryForMore } from "../../atoms/search";
 import { TopBar } from "../../components/top-bar";
 import { describeOptions } from "../../translations/describe";
+import { useText } from "../../translations/use-text";
 import { NotFoundScreen } from "../fallback/not-found-screen";
 import { CountryControl, LanguageControl } from "../place/place-controls";
 import { OfflineNotice } from "../search/offline-notice";
@@ -27,7 +27,7 @@ const TOP_BAR = (
 );
 
 export function ResultsScreen({ requestId }: { requestId: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const library = useAtomValue(libraryAtom);
   const request = useShelf(({ requests }) => requests.find(({ id }) => id === requestId));
   // A new search takes this one's place, so that Back leads to where the cook came from.

@@ -1,10 +1,10 @@
 import { Icon, Status } from "@finder/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useText } from "../../translations/use-text";
 
 export function OfflineNotice(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="flex-row items-center gap-3 rounded-lg bg-secondary p-3">
       <Icon name="wifi-off" color="foreground" />

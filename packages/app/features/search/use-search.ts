@@ -1,6 +1,6 @@
-import { useFocusEffect } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useSetAtom } from "jotai";
-import { useCallback, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { type Query, startSearchAtom } from "../../atoms/search";
 
 type Search = { start: (query: Query) => Promise<void>; refusedOffline: boolean };
@@ -13,11 +13,15 @@ export function useSearch(onStarted: (requestId: string) => void): Search {
   const startSearch = useSetAtom(startSearchAtom);
   const [refusedOffline, setRefusedOffline] = useState(false);
   const lastTap = useRef(0);
-  useFocusEffect(
-    useCallback(() => {
-      lastTap.current = 0;
-      return () => setRefusedOffline(false);
-    }, []),
+  // Not `useFocusEffect`, which draws its screen a second time while the answer is on its way.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("blur", () => setRefusedOffline(false)), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener("focus", () => {
+        lastTap.current = 0;
+      }),
+    [navigation],
   );
 
   async function start(query: Query): Promise<void> {

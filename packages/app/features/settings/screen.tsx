@@ -10,16 +10,16 @@ import {
 } from "@finder/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { deleteAllDataAtom } from "../../atoms/delete-all-data";
 import { changePreferencesAtom, preferencesAtom } from "../../atoms/preferences";
 import { defaultOptionsAtom } from "../../atoms/search-options";
 import { ConfirmButton } from "../../components/confirm-button";
+import { useText } from "../../translations/use-text";
 import { OptionsCard } from "../options/options-card";
 import { CountryControl, LanguageControl } from "../place/place-controls";
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { analyticsEnabled } = useAtomValue(preferencesAtom);
   const changePreferences = useSetAtom(changePreferencesAtom);
   const deleteAllData = useSetAtom(deleteAllDataAtom);

@@ -7,6 +7,7 @@ import {
   type RefObject,
   use,
   useCallback,
+  useId,
   useRef,
 } from "react";
 import { Modal, Pressable, useWindowDimensions, View } from "react-native";
@@ -43,7 +44,7 @@ const Content = (): ReactNode => use(ContentContext);
 
 type FrameProps = Pick<SheetProps, "tall" | "onClosed"> & { sheet: RefObject<BottomSheet | null> };
 
-const Frame = memo(function Frame({ sheet, tall, onClosed }: FrameProps) {
+function Panel({ sheet, tall, onClosed }: FrameProps): ReactElement {
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const { height } = useWindowDimensions();
   return (
@@ -87,18 +88,33 @@ const Frame = memo(function Frame({ sheet, tall, onClosed }: FrameProps) {
       </View>
     </GestureHandlerRootView>
   );
+}
+
+const Frame = memo(function Frame({ titleId, ...panel }: FrameProps & { titleId: string }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-labelledby={titleId}
+      onRequestClose={panel.onClosed}
+    >
+      <Panel {...panel} />
+    </Modal>
+  );
 });
 
 /** A bottom sheet inside a modal, which traps focus and answers Escape and Android's Back. */
 export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
+  const titleId = useId();
   const { bottom } = useSafeAreaInsets();
   // The choice is seen before the sheet leaves.
   const close = useCallback(() => afterPaint(() => sheet.current?.close()), []);
   const content = (
     <View className="grow bg-card" style={{ paddingBottom: bottom + (tall ? 0 : 12) }}>
       <View className="flex-row flex-wrap items-center justify-between pr-1 pb-1 pl-4">
-        <Text variant="heading" level={2}>
+        <Text id={titleId} variant="heading" level={2}>
           {title}
         </Text>
         <Button variant="ghost" label={closeLabel} onPress={close} />
@@ -107,16 +123,8 @@ export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProp
     </View>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClosed}
-    >
-      <ContentContext value={content}>
-        <Frame sheet={sheet} tall={tall} onClosed={onClosed} />
-      </ContentContext>
-    </Modal>
+    <ContentContext value={content}>
+      <Frame sheet={sheet} titleId={titleId} tall={tall} onClosed={onClosed} />
+    </ContentContext>
   );
 }

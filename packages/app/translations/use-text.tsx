@@ -1,0 +1,14 @@
+import type { TFunction } from "i18next";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
+import { i18n } from "./i18n";
+
+const TextContext = createContext<TFunction>(i18n.t);
+
+/** Listens for all: each `useTranslation` copies the i18next instance when the language changes. */
+export function TextProvider({ children }: { children: ReactNode }): ReactElement {
+  return <TextContext value={useTranslation().t}>{children}</TextContext>;
+}
+
+/** Translates a key into the current language. */
+export const useText = (): TFunction => use(TextContext);
