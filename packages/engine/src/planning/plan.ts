@@ -43,8 +43,14 @@ export function planItems(
 export const isMissing = ({ entry, product }: Choice): boolean =>
   entry === undefined && !product.food.staple;
 
-/** Whether a key names a choice: as its item, its slot, or its tag within the slot. */
-export const isNamed = ({ item, slot }: Choice, key: string): boolean =>
+/** The keys that name a choice: its item, its slot, and its tag within the slot. */
+export const namesOf = ({ item, slot }: Choice): (string | undefined)[] => [
+  item.key,
+  slot,
+  item.tag,
+];
+
+const isNamed = ({ item, slot }: Choice, key: string): boolean =>
   item.key === key || slot === key || item.tag === key;
 
 export const chosenFor = (choices: readonly Choice[], key: string): Choice[] =>

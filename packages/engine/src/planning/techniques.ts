@@ -1,12 +1,11 @@
-import type { Formula, Item, Slot } from "../cookbook";
-import { type Choice, chooseHeld, chooseToBuy, isSoldIn, type Situation } from "./choose";
-import { isChosen, isNamed, isShopping, type Plan, planItems } from "./plan";
+import type { Formula, Slot } from "../cookbook";
+import { type Choice, chooseHeld, type Situation } from "./choose";
+import { fillSlots, foodsOf, type Style } from "./fill-slots";
+import { type Plan, planItems } from "./plan";
 import { minutesOf } from "./timing";
 
 // A pantry with several meats gives a candidate for each, up to this many.
 const MOST_LEADS = 3;
-
-type Style = { palette?: string; withSignature: boolean };
 
 type Options = {
   maxMinutes: number | null;
@@ -31,78 +30,6 @@ function heldFillers(situation: Situation, slot: Slot): Choice[] {
   return [...byEntry.values()];
 }
 
-function clashes(formula: Formula, chosen: readonly Choice[], choice: Choice): boolean {
-  const repeats = chosen.some(
-    (other) =>
-      other.product.food === choice.product.food ||
-      (other.entry !== undefined && other.entry === choice.entry),
-  );
-  const splits = (a: string, b: string): boolean => isNamed(choice, a) && isChosen(chosen, b);
-  return repeats || formula.apart.some(([a, b]) => splits(a, b) || splits(b, a));
-}
-
-function fillSlots(
-  situation: Situation,
-  base: Plan,
-  held: Choice[][],
-  style: Style,
-  shopping: boolean,
-): Plan | undefined {
-  const { formula } = base;
-  const palette = situation.kitchen.cookbook.palettes[style.palette ?? ""];
-  const choices = [...base.choices];
-  const counts = new Map<Slot, number>();
-  const count = (slot: Slot): number => counts.get(slot) ?? 0;
-  const suits = (slot: Slot, filler: Item): boolean =>
-    !slot.seasoning || !palette || palette.foods.includes(filler.key);
-  const add = (slot: Slot, choice: Choice, upTo: number): void => {
-    if (count(slot) >= upTo || clashes(formula, choices, choice)) return;
-    choices.push(choice);
-    counts.set(slot, count(slot) + 1);
-  };
-  const buy = (slot: Slot, fillers: Item[], upTo: number): void => {
-    for (const filler of fillers) {
-      if (count(slot) >= upTo) return;
-      const choice = suits(slot, filler) && chooseToBuy(situation, filler, slot.key);
-      if (choice && isSoldIn(choice.product.food, situation.country)) {
-        add(slot, choice, upTo);
-      }
-    }
-  };
-
-  formula.slots.forEach((slot, at) => {
-    for (const choice of held[at] ?? []) if (suits(slot, choice.item)) add(slot, choice, slot.max);
-  });
-  const filled = (key: string): boolean => isChosen(choices, key);
-  const needed = formula.slots.find(({ key }) => formula.needs.includes(key));
-  if (needed && !formula.needs.some(filled)) {
-    if (!isShopping(situation)) return undefined;
-    buy(needed, needed.fillers, 1);
-  }
-
-  for (const slot of formula.slots) {
-    if (slot.seasoning && style.withSignature) {
-      const signature = slot.fillers.filter(({ key }) => palette?.signature.includes(key));
-      buy(slot, signature, slot.max);
-    }
-    buy(slot, slot.fillers, shopping ? Math.max(slot.min, slot.usually) : slot.min);
-    if (count(slot) < slot.min) return undefined;
-  }
-
-  const slotOf = (choice: Choice): Slot | undefined =>
-    formula.slots.find(({ key }) => key === choice.slot);
-  const shared = choices.map((choice) => {
-    const slot = slotOf(choice);
-    return slot && !slot.seasoning && count(slot) > 1
-      ? { ...choice, share: 1 / count(slot) }
-      : choice;
-  });
-  const styled = choices.some(
-    (choice) => slotOf(choice)?.seasoning && palette?.signature.includes(choice.item.key),
-  );
-  return { ...base, choices: shared, palette: styled ? style.palette : undefined };
-}
-
 /** The palette that uses most of the cook's seasonings as they are, and the country's own. */
 function stylesFor(situation: Situation, formula: Formula, held: Choice[][]): Style[] {
   if (formula.palettes.length === 0) return [{ withSignature: false }];
@@ -113,11 +40,14 @@ function stylesFor(situation: Situation, formula: Formula, held: Choice[][]): St
     [cuisine?.palette, ...nearby].find((id) => formula.palettes.includes(id ?? "")) ??
     formula.palettes[0];
   const seasonings = formula.slots.flatMap((slot, at) => (slot.seasoning ? (held[at] ?? []) : []));
-  const uses = (id = ""): number =>
-    seasonings.filter(({ item }) => kitchen.cookbook.palettes[id]?.foods.includes(item.key)).length;
-  let handiest = local;
-  for (const id of seasonings.length > 0 ? formula.palettes : []) {
-    if (uses(id) > uses(handiest)) handiest = id;
+  const uses = (id = ""): number => {
+    const palette = kitchen.cookbook.palettes[id];
+    const foods = palette && foodsOf(palette);
+    return seasonings.reduce((sum, { item }) => sum + Number(foods?.has(item.key) ?? 0), 0);
+  };
+  let [handiest, most] = [local, uses(local)];
+  for (const id of most < seasonings.length ? formula.palettes : []) {
+    if (uses(id) > most) [handiest, most] = [id, uses(id)];
   }
   return [
     { palette: handiest, withSignature: false },
