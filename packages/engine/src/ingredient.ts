@@ -4,6 +4,7 @@ import {
   forLocale,
   formOf,
   type Gender,
+  identify,
   type Language,
   type Locale,
   localeOf,
@@ -69,6 +70,22 @@ function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Plac
     : name;
 }
 
+const DRIED = "dried";
+
+/** "Dried thyme" and not "thyme, dried", where the phone reads that as the same food. */
+function withAdjective(
+  { lexicon }: Kitchen,
+  name: string,
+  adjective: string,
+  place: Place,
+): string | undefined {
+  // German lists put it after a comma.
+  if (place.language === "de") return undefined;
+  const joined = place.language === "en" ? `${adjective} ${name}` : `${name} ${adjective}`;
+  const foodOf = (text: string) => identify(lexicon, text, localeOf(place))?.food;
+  return foodOf(joined) === foodOf(name) ? joined : undefined;
+}
+
 /** One line of the ingredient list. */
 export function writeIngredient(
   { kitchen, diets }: Situation,
@@ -83,24 +100,30 @@ export function writeIngredient(
   const several = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
   const noun = nameOf(product.food, localeOf(place)).full;
 
+  const prepText = (id: string, subject: Scope): string | undefined =>
+    writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject);
+  const name = withoutUnitWord(
+    productName(product, several && !piece, scope),
+    amount,
+    product.food,
+    place,
+  );
+  const driedName =
+    item.preps.includes(DRIED) &&
+    withAdjective(kitchen, name, prepText(DRIED, about(noun, several, scope)) ?? "", place);
+
   const noteFor = (plural: boolean): string | null => {
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
     // Half a tomato is not halved again.
-    const wanted = item.preps.filter((id) => !(id.startsWith("halved") && (count ?? 1) < 1));
-    const preps = wanted.map((id) =>
-      writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject),
-    );
+    const isMoot = (id: string): boolean =>
+      (id.startsWith("halved") && (count ?? 1) < 1) || (id === DRIED && Boolean(driedName));
+    const preps = item.preps.filter((id) => !isMoot(id)).map((id) => prepText(id, subject));
     return [...preps, brandNote(product, diets, subject)].filter(Boolean).join(", ") || null;
   };
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;
   return {
-    name: withoutUnitWord(
-      productName(product, several && !piece, scope),
-      amount,
-      product.food,
-      place,
-    ),
+    name: driedName || name,
     ...amount,
     note,
     fromPantry: choice.entry !== undefined,

@@ -58,9 +58,9 @@ export const PHRASES: Record<Language, Phrases> = {
     },
     brand: "comprueba que {x=sea} %",
     extras: "Queda aún mejor con {x}, si tienes.",
-    smallestBatch: "Es la cantidad mínima con la que sale bien. Rinde unas % porciones.",
+    smallestBatch: "Es la cantidad mínima con la que sale bien la receta. Da para unas % personas.",
     roundedUp:
-      "Las cantidades están redondeadas al alza para que la receta salga bien. Rinde unas % porciones.",
+      "Las cantidades están redondeadas al alza para que la receta salga bien. Da para unas % personas.",
     otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
     joints:
       "Para tantas personas, reparte el peso total en % piezas de tamaño parecido. Los tiempos están calculados para ese tamaño.",
@@ -82,7 +82,8 @@ export const PHRASES: Record<Language, Phrases> = {
     },
     brand: "vérifiez la mention « % »",
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
-    smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
+    smallestBatch:
+      "Cette recette ne se prête pas à de plus petites quantités : vous obtiendrez environ % parts.",
     roundedUp:
       "Les quantités sont arrondies pour respecter les proportions : elles donnent environ % parts.",
     otherTime: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
@@ -104,16 +105,16 @@ export const PHRASES: Record<Language, Phrases> = {
       glutenFree: "sem glúten",
       lactoseFree: "sem lactose",
     },
-    brand: "confirme que {x=é/são} %",
+    brand: "confirme se {x=é/são} %",
     extras: "Fica ainda melhor com {x}, se tiver.",
-    smallestBatch: "Esta é a menor quantidade que funciona bem. Rende cerca de % porções.",
+    smallestBatch: "Esta é a quantidade mínima para a receita sair bem. Rende cerca de % porções.",
     roundedUp:
       "As quantidades foram arredondadas para manter as proporções. Rende cerca de % porções.",
     otherTime: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
     joints:
       "Para tantas pessoas, divida o peso total em % peças iguais. Os tempos indicados valem para esse tamanho.",
     crowdedPan:
-      "Esta quantidade pode não caber em uma só frigideira: use duas ou cozinhe em várias vezes.",
+      "Esta quantidade pode não caber em uma só frigideira: use duas ou cozinhe por etapas.",
   },
   de: {
     label: {
