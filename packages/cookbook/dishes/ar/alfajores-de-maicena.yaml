@@ -35,7 +35,7 @@ pt:
   dough: "Bata {o butter} com {o sugar} e junte {o yolk+zest}. Peneire {o starch+flour+baking-powder} por cima e misture sem sovar."
   bake: "Estenda a massa com {6 mm} de espessura e corte discos de {5 cm}. Asse em assadeira forrada por {time2}: devem ficar secos, mas claros."
   fill: "Deixe esfriar e una os discos dois a dois com {o dulce}.[ Passe as laterais {no coconut}.]"
-  tips: "Ficam mais macios depois de uma noite em pote fechado."
+  tips: "Os alfajores ficam mais macios depois de uma noite em um pote fechado."
 fr:
   title: Alfajores
   dough: "Crémez {le butter} avec {le sugar} et ajoutez {le yolk+zest}. Tamisez dessus {le starch+flour+baking-powder} et rassemblez sans pétrir."

@@ -21,17 +21,17 @@ en:
 es:
   title: Asado de tira a la parrilla
   aka: [asado a la parrilla]
-  fire: "Prende leña o carbón y espera a tener brasas grises. Extiende una capa fina a {15 cm} de la parrilla y guarda el resto a un lado. Frota {el ribs}, en tiras, con {el salt}."
-  bone: "Asa {time} del lado del hueso, reponiendo brasas para mantener un chisporroteo suave, hasta que asome jugo por arriba."
-  turn: "Da la vuelta a la carne una sola vez y dórala {time}. Deja reposar {time2} y corta entre los huesos.[ Sirve con {el chimichurri}.]"
+  fire: "Enciende leña o carbón y espera a que las brasas se cubran de ceniza. Extiende una capa fina de brasas a {15 cm} de la parrilla y guarda el resto a un lado. Frota {el ribs} con {el salt}."
+  bone: "Asa la carne {time} del lado del hueso, reponiendo brasas para mantener un chisporroteo suave, hasta que asome jugo por arriba."
+  turn: "Da la vuelta a la carne una sola vez y dórala {time}. Déjala reposar {time2} y córtala entre los huesos.[ Sirve con {el chimichurri}.]"
   tips: "El calor es el justo si aguantas la mano sobre la parrilla mientras cuentas hasta diez."
 pt:
   title: Assado de tira argentino
   aka: [churrasco argentino]
-  fire: "Queime lenha ou carvão até formar brasas. Espalhe uma camada fina a {15 cm} da grelha e reserve o resto ao lado. Esfregue {o ribs}, em tiras, com {o salt}."
-  bone: "Asse com o osso para baixo por {time}, repondo as brasas, até brotar líquido na superfície."
+  fire: "Queime lenha ou carvão até formar brasas. Espalhe uma camada fina de brasas {15 cm} abaixo da grelha e reserve as outras ao lado. Esfregue {o salt} {no ribs}, {ribs=cortado} em tiras."
+  bone: "Asse a carne com o osso para baixo por {time}, repondo as brasas, até começar a surgir líquido na superfície."
   turn: "Vire uma só vez e doure por {time}. Deixe descansar {time2} e corte entre os ossos.[ Sirva com {o chimichurri}.]"
-  tips: "O calor está certo se conseguir manter a mão sobre a grelha enquanto conta até dez."
+  tips: "O calor está no ponto quando você consegue manter a mão acima da grelha enquanto conta até dez."
 fr:
   title: Asado argentin
   aka: [barbecue argentin]
@@ -41,10 +41,10 @@ fr:
   tips: "La chaleur est bonne si vous tenez la main au-dessus de la grille en comptant jusqu'à dix."
 de:
   title: Argentinisches Asado
-  fire: "Holz oder Kohle durchglühen lassen. Eine dünne Schicht Glut {15 cm} unter dem Rost verteilen, den Rest daneben halten. {Den ribs}, quer zum Knochen in Streifen gesägt, mit {dem salt} einreiben."
-  bone: "Das Fleisch auf der Knochenseite {time} sanft grillen und Glut nachlegen, bis oben Saft austritt."
+  fire: "Holz oder Kohle durchglühen lassen. Eine dünne Schicht Glut {15 cm} unter dem Rost verteilen, die übrige Glut zum Nachlegen an die Seite schieben. {Den ribs} (quer zum Knochen in Streifen gesägt) mit {dem salt} einreiben."
+  bone: "Das Fleisch auf der Knochenseite {time} bei milder Hitze grillen, bis an der Oberseite Saft austritt. Zwischendurch Glut nachlegen."
   turn: "Einmal wenden und {time} bräunen. {time2} ruhen lassen und zwischen den Knochen teilen.[ Mit {dem chimichurri} servieren.]"
-  tips: "Die Hitze stimmt, wenn man die Hand über den Rost halten und bis zehn zählen kann."
+  tips: "Die Hitze stimmt, wenn man die Hand etwa zehn Sekunden lang dicht über den Rost halten kann."
 it:
   title: Asado argentino
   aka: [grigliata argentina]

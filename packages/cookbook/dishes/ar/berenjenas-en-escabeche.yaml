@@ -22,22 +22,22 @@ en:
   tips: "This is not a store-cupboard preserve: keep it in the fridge and eat within four days."
 es:
   title: Berenjenas en escabeche
-  drain: "Pon {el eggplant} con {el salt} en un colador, con peso encima, durante {time}. Enjuaga y exprime."
-  simmer: "Hierve {el vinegar+water+bay-leaf} y cocina las rodajas en tandas de {time}, hasta que estén translúcidas pero firmes. Escurre y deja enfriar."
-  pack: "Acomódalas en un frasco limpio con {el garlic+oregano+chilli-flakes}, cubre con {el oil} y refrigera {time}."
-  tips: "No es una conserva de despensa: mantenlas refrigeradas y cómelas en cuatro días."
+  drain: "Pon {el eggplant} con {el salt} en un colador, con un peso encima, durante {time}. Enjuaga las rodajas y exprímelas."
+  simmer: "Hierve {el vinegar+water+bay-leaf} y cocina las rodajas en este líquido por tandas, {time} cada una, hasta que estén translúcidas pero firmes. Escúrrelas y déjalas enfriar."
+  pack: "Colócalas en un frasco limpio con {el garlic+oregano+chilli-flakes}, cúbrelas con {el oil} y refrigéralas {time}."
+  tips: "No es una conserva de despensa: mantén el frasco refrigerado y consúmelas en un plazo de cuatro días."
 pt:
   title: "Escabeche argentino de {eggplant.sg}"
-  drain: "Ponha {o eggplant} com {o salt} em um escorredor, com um peso por cima, por {time}. Enxágue e esprema."
+  drain: "Polvilhe {o eggplant} com {o salt} e deixe por {time} em um escorredor, com um peso por cima. Enxágue e esprema."
   simmer: "Ferva {o vinegar+water+bay-leaf} e cozinhe as fatias aos poucos por {time}, até ficarem translúcidas, mas firmes. Escorra e deixe esfriar."
   pack: "Arrume em um pote limpo com {o garlic+oregano+chilli-flakes}, cubra com {o oil} e leve à geladeira por {time}."
-  tips: "Não é conserva de despensa: mantenha na geladeira e consuma em quatro dias."
+  tips: "Este escabeche não pode ficar na despensa: mantenha-o na geladeira e consuma em até quatro dias."
 fr:
   title: Aubergines en escabèche
-  drain: "Faites dégorger {le eggplant} {time} avec {le salt} dans une passoire, sous un poids. Rincez et pressez."
+  drain: "Faites dégorger {le eggplant} {time} avec {le salt} dans une passoire, sous un poids. Rincez les tranches et pressez-les."
   simmer: "Faites bouillir {le vinegar+water+bay-leaf} et pochez-y les tranches {time}, en plusieurs fois : elles doivent être translucides mais fermes. Égouttez et laissez refroidir."
   pack: "Rangez-les dans un bocal propre avec {le garlic+oregano+chilli-flakes}, couvrez avec {le oil} et réfrigérez {time}."
-  tips: "Ce n'est pas une conserve : gardez-les au frais, quatre jours au plus."
+  tips: "Cette préparation n'est pas une conserve : gardez-la au réfrigérateur, quatre jours au plus."
 de:
   title: "Eingelegte {eggplant.pl} auf argentinische Art"
   drain: "{Den eggplant} mit {dem salt} in ein Sieb schichten und {time} beschweren. Abspülen und ausdrücken."

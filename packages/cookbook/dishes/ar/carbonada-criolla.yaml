@@ -34,8 +34,8 @@ pt:
   title: "Carbonada criolla"
   brown: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+paprika} e refogue por {time2}."
   simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}."
-  finish: "Acrescente {o pumpkin+potato+sweet+corn+peach}. Cozinhe por {time}, até amaciar e engrossar, e acerte {o salt}."
-  tips: "Em dia de festa, sirva dentro {do pumpkin.sg} ao forno."
+  finish: "Acrescente {o pumpkin+potato+sweet+corn+peach}. Cozinhe por {time}, até tudo ficar macio e o caldo engrossar, e acerte {o salt}."
+  tips: "Em dia de festa, sirva a carbonada dentro de uma {pumpkin.sg} assada."
 fr:
   title: "Carbonada criolla"
   aka: [ragoût argentin]

@@ -35,7 +35,7 @@ fr:
   title: Sauce chimichurri
   steep: "Mettez {le oregano+chilli-flakes+salt} dans un bocal, versez {le water} et laissez gonfler {time}."
   mix: "Incorporez {le parsley+garlic+vinegar}, puis {le oil}. Laissez reposer au moins {time} ; la sauce se garde quatre jours au frais."
-  tips: "Hachez au couteau : le mixeur donne une purée amère."
+  tips: "Hachez les herbes au couteau : au mixeur, vous obtiendriez une purée amère."
 de:
   title: Argentinisches Chimichurri
   steep: "{Den oregano+chilli-flakes+salt} in einem Glas mit {dem water} übergießen und {time} quellen lassen."

@@ -20,19 +20,19 @@ en:
 es:
   title: Fugazzeta rellena
   aka: [fugazeta]
-  steep: "Deja {el onion} en agua caliente con {el salt} durante {time}. Escurre, seca y mezcla con {el oregano} y la mitad {del oil}."
-  fill: "Engrasa con el aceite restante una pizzera de {pan 30}. Estira en ella dos tercios {del dough}, reparte {el mozzarella}, tapa con la masa restante bien fina y sella."
-  bake: "Pincha la tapa, cubre con {el onion} y hornea {time} en la parte baja, hasta que la base esté crujiente y las puntas, tostadas. Espera {time2} antes de cortar."
+  steep: "Deja {el onion} en agua caliente con {el salt} durante {time}. {onion=Escúrrelo}, {onion=sécalo} y {onion=mézclalo} con {el oregano} y la mitad {del oil}."
+  fill: "Engrasa con el aceite restante un molde redondo bajo de {pan 30}. Estira en él dos tercios {del dough}, reparte {el mozzarella}, cubre con la masa restante, estirada bien fina, y sella los bordes."
+  bake: "Pincha la masa de arriba, cúbrela con {el onion} y hornea {time} en la parte baja del horno, hasta que la base esté crujiente y {el onion} {onion=empiece/empiecen} a tostarse. Espera {time2} antes de cortar."
 pt:
   title: Fugazzeta
-  steep: "Cubra {o onion} com água quente e {o salt} por {time}. Escorra, seque e misture com {o oregano} e metade {do oil}."
-  fill: "Unte com o resto {do oil} uma forma de {pan 30}. Estenda nela dois terços {do dough}, espalhe {o mozzarella}, cubra com a massa restante bem fina e feche."
-  bake: "Fure a massa de cima, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas tostarem. Espere {time2} para cortar."
+  steep: "Deixe {o onion} de molho em água quente com {o salt} por {time}. Escorra, seque e misture com {o oregano} e metade {do oil}."
+  fill: "Unte uma forma de {pan 30} com o resto {do oil}. Estenda nela dois terços {do dough} e espalhe {o mozzarella}. Abra a massa restante até ficar bem fina, cubra o recheio e feche as bordas."
+  bake: "Fure a massa de cima, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas {do onion} tostarem. Espere {time2} para cortar."
 fr:
   title: Fugazzeta
-  steep: "Couvrez {le onion} d'eau chaude avec {le salt} pendant {time}. Égouttez, séchez et mélangez avec {le oregano} et la moitié {du oil}."
-  fill: "Graissez un moule de {pan 30} avec le reste {de oil}. Étalez-y les deux tiers {du dough}, répartissez {le mozzarella}, couvrez du reste de pâte étalé finement et soudez."
-  bake: "Piquez, garnissez avec {le onion} et cuisez {time} en bas du four, jusqu'à ce que le fond croustille et que le dessus soit légèrement grillé. Attendez {time2} avant de couper."
+  steep: "Faites tremper {le onion} {time} dans de l'eau chaude avec {le salt}. {onion=Égouttez-le}, {onion=séchez-le} et {onion=mélangez-le} avec {le oregano} et la moitié {du oil}."
+  fill: "Graissez un moule de {pan 30} avec le reste {de oil}. Étalez-y les deux tiers {du dough} et répartissez {le mozzarella} dessus. Abaissez finement le reste de pâte, couvrez-en la garniture et soudez les bords."
+  bake: "Piquez la pâte, garnissez-la avec {le onion} et faites cuire {time} en bas du four, jusqu'à ce que le fond croustille et que le dessus soit légèrement grillé. Attendez {time2} avant de couper."
 de:
   title: Fugazzeta
   steep: "{Den onion} mit {dem salt} {time} in heißes Wasser legen. Abtropfen lassen, trocknen, mit {dem oregano} und der Hälfte {vom oil} mischen."

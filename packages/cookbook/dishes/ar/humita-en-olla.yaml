@@ -41,7 +41,7 @@ fr:
   fry: "Faites fondre {le onion+bell} dans {le oil} {time} et ajoutez {le paprika}. Mixez grossièrement {le corn} avec {le milk}."
   simmer: "Ajoutez cette purée, puis {le pumpkin+salt}. Cuisez {time} à feu doux en remuant souvent, jusqu'à épaississement."
   finish: "Retirez du feu[, incorporez {le cheese}] et servez dans des bols[ avec {le basil}]."
-  tips: "Avec des épis frais, râpez les grains et raclez bien tout le jus."
+  tips: "Si vous utilisez des épis frais, râpez-les, puis raclez-les bien pour récupérer tout le jus."
 de:
   title: Humita en olla
   aka: [argentinischer Maistopf]

@@ -27,10 +27,10 @@ en:
 es:
   title: Locro criollo
   aka: [locro patrio]
-  steep: "Remoja {el corn+beans} {time} en abundante agua fría y escurre."
-  boil: "Pasa a una olla grande con {el water}, hierve {time} a fuego fuerte y retira la espuma.[ Agrega {el pork+bacon}.] Cocina {time2} a fuego bajo."
-  stew: "Suma {el pumpkin+chorizo} y cocina {time}, removiendo seguido, hasta que todo esté bien cocido y tierno y el guiso quede cremoso. Sazona con {el salt}."
-  sauce: "Rehoga {el scallion} en {el oil} {time}, agrega {el paprika+chilli-flakes} fuera del fuego y sirve una cucharada sobre cada plato."
+  steep: "Remoja {el corn+beans} {time} en abundante agua fría y escúrrelos."
+  boil: "Pásalos a una olla grande con {el water}, hiérvelos {time} a fuego fuerte y retira la espuma.[ Agrega {el pork+bacon}.] Cocina {time2} a fuego bajo."
+  stew: "Añade {el pumpkin+chorizo} y cocina {time}, removiendo a menudo, hasta que todo esté bien cocido y tierno y el guiso quede cremoso. Sazona con {el salt}."
+  sauce: "Rehoga {el scallion} en {el oil} {time} y, fuera del fuego, agrega {el paprika+chilli-flakes}. Sirve una cucharada de esta salsa sobre cada plato de locro."
   tips: "Al final se pega con facilidad: raspa el fondo y agrega agua caliente si hace falta."
 pt:
   title: Locro argentino

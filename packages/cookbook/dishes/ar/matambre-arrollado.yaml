@@ -43,10 +43,10 @@ fr:
   tips: "Roulez la viande avec les fibres dans le sens de la longueur, pour pouvoir la trancher à contre-fil."
 de:
   title: "Matambre (argentinischer Rollbraten)"
-  roll: "{Den beef} zu einer dünnen Platte aufschneiden. Mit {salt+oregano+garlic+parsley+gelatine} bestreuen, dann mit {carrot+roasted} belegen und {den egg} an einem Ende aufreihen. Fest aufrollen und binden."
+  roll: "{Den beef} so aufschneiden, dass eine große, dünne Scheibe entsteht. Mit {salt+oregano+garlic+parsley+gelatine} bestreuen, dann mit {dem carrot+roasted} belegen und {den egg} an einem Ende aufreihen. Fest aufrollen und mit Küchengarn binden."
   simmer: "Die Rolle mit Salzwasser bedeckt {time} köcheln lassen, bis ein Spieß leicht hineingleitet."
   press: "{time} abkühlen lassen, dann unter einem beschwerten Brett {time2} kühlen. Das Garn entfernen und den Braten dünn aufschneiden."
-  tips: "So rollen, dass die Faser längs läuft und quer geschnitten wird."
+  tips: "Das Fleisch so aufrollen, dass die Fasern in Längsrichtung der Rolle verlaufen. So wird es später quer zur Faser geschnitten."
 it:
   title: "Matambre arrotolato"
   roll: "Aprite {il beef} a libro in uno strato sottile. Coprite con {salt+oregano+garlic+parsley+gelatine}, poi con {carrot+roasted}, e allineate {il egg} a un'estremità. Arrotolate stretto e legate."

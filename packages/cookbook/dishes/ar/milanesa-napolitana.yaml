@@ -33,10 +33,10 @@ es:
   tips: "Para una milanesa clásica, sírvela recién frita, con {lemon.sg}."
 pt:
   title: Milanesa à napolitana
-  marinate: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e leve à geladeira por {time}."
-  coat: "Empane {no breadcrumbs}, apertando bem com a palma da mão."
+  marinate: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} nessa mistura e leve à geladeira por {time}."
+  coat: "Empane a carne {no breadcrumbs}, apertando bem com a palma da mão."
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Frite por {time} de cada lado, até dourar, e escorra."
-  top: "Passe para uma assadeira e cubra com {o sauce+ham+mozzarella+oregano}, nessa ordem. Gratine por {time}, até borbulhar."
+  top: "Passe as milanesas para uma assadeira e cubra com {o sauce+ham+mozzarella+oregano}, nessa ordem. Gratine por {time}, até a cobertura borbulhar."
   tips: "Para a milanesa simples, sirva logo depois de fritar, com {lemon.sg}."
 fr:
   title: Milanesa napolitana
@@ -49,8 +49,8 @@ de:
   title: Milanesa napolitana
   marinate: "{Den egg} mit {dem garlic+parsley+salt} verquirlen. {Den beef} darin {time} im Kühlschrank ziehen lassen."
   coat: "Jede Scheibe {im breadcrumbs} wenden und die Panade fest andrücken."
-  fry: "{Den oil} {1 cm} hoch in einer Pfanne erhitzen. Das Fleisch je Seite {time} goldbraun ausbacken und abtropfen lassen."
-  top: "Auf einem Blech nacheinander mit {dem sauce+ham+mozzarella+oregano} belegen und {time} überbacken."
+  fry: "{Den oil} {1 cm} hoch in eine Pfanne füllen und erhitzen. Das Fleisch darin je Seite {time} goldbraun ausbacken und abtropfen lassen."
+  top: "Die Milanesas auf ein Blech legen, mit {dem sauce} bestreichen, {den ham+mozzarella+oregano} daraufgeben und {time} überbacken."
   tips: "Die schlichte Milanesa kommt direkt aus der Pfanne mit {lemon.sg} auf den Tisch."
 it:
   title: Milanesa napolitana

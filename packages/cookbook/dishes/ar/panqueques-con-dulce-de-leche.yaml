@@ -35,16 +35,16 @@ fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]
   batter: "Fouettez {le egg+flour+salt} en versant {le milk} peu à peu, puis la moitié {du butter}. Laissez reposer {time}."
-  cook: "Chauffez une poêle de {22 cm} à feu moyen et graissez-la avec le reste. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
+  cook: "Chauffez une poêle de {22 cm} à feu moyen et graissez-la avec le reste {du butter}. Étalez-y une petite louche de pâte et faites dorer la crêpe {time} par face. Recommencez jusqu'à épuisement de la pâte."
   roll: "Tartinez les crêpes encore tièdes avec {le dulce} et roulez-les."
-  tips: "Au restaurant, on les saupoudre {de sugar} avant de les passer au chalumeau."
+  tips: "Au restaurant, on saupoudre ces crêpes {de sugar} avant de les caraméliser au chalumeau."
 de:
   title: Panqueques mit Dulce de Leche
   aka: [argentinische Pfannkuchen]
-  batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann {den butter} zur Hälfte unterrühren. {time} ruhen lassen."
+  batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann die Hälfte {vom butter} unterrühren. Den Teig {time} ruhen lassen."
   cook: "Eine Pfanne ({22 cm}) mit der übrigen Butter fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."
-  roll: "Noch warm mit {dem dulce} bestreichen und aufrollen."
-  tips: "Im Restaurant werden sie mit {sugar} bestreut und abgeflämmt."
+  roll: "Die Panqueques noch warm mit {dem dulce} bestreichen und aufrollen."
+  tips: "Im Restaurant werden die Panqueques mit {sugar} bestreut und mit dem Brenner karamellisiert."
 it:
   title: Crêpe al dulce de leche
   batter: "Sbattete {il egg+flour+salt} versando {il milk} poco alla volta, poi metà {del butter}. Fate riposare {time}."

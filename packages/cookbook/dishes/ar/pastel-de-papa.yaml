@@ -47,10 +47,10 @@ fr:
   tips: "Dans le nord-ouest, on saupoudre le dessus {de sugar} avant d'enfourner."
 de:
   title: Argentinischer Pastel de papa
-  fry: "Inzwischen {den onion+bell} {im oil} {time} dünsten. {Den beef+paprika+cumin} zugeben, {den salt} zur Hälfte einstreuen und {time2} braten, bis alles durchgegart ist.[ {Den olive} untermischen.]"
+  fry: "Inzwischen {den onion+bell} {im oil} {time} dünsten. {Den beef+paprika+cumin} sowie die Hälfte {vom salt} zugeben und {time2} braten, bis alles durchgegart ist.[ {Den olive} untermischen.]"
   mash: "{Den potato} mit {dem butter+milk} sowie dem übrigen Salz stampfen."
   bake: "Die Füllung in eine Form ({pan 20x30}) geben, das Püree daraufstreichen und mit der Gabel Rillen ziehen.[ Mit {dem cheese} bestreuen.] {time} goldbraun backen und {time2} ruhen lassen."
-  tips: "Im Nordwesten kommt vor dem Backen etwas {sugar} obendrauf."
+  tips: "Im Nordwesten Argentiniens wird der Auflauf vor dem Backen mit etwas {sugar} bestreut."
 it:
   title: Pastel de papa argentino
   fry: "Intanto fate appassire {il onion+bell} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il olive}.]"

@@ -32,12 +32,12 @@ es:
   simmer: "Añade {el tomato+potato+paprika+salt} con un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[, con {el pea} al final]."
   tips: "Sirve directamente del disco, con {bread} para la salsa."
 pt:
-  title: "Frango no disco argentino"
+  title: "Frango no disco de arado à argentina"
   aka: [frango no disco de arado]
-  brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou em uma panela bem larga. Afaste para a borda."
+  brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou em uma panela bem larga. Depois, {chicken=afaste-o} para as bordas."
   fry: "Refogue no centro {o onion+red-pepper+carrot+garlic} por {time}. Regue com {o wine} e deixe ferver."
   simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, juntando {o pea} no fim]."
-  tips: "Sirva no próprio disco, com {bread} para o molho."
+  tips: "Sirva no próprio disco, com {bread} para mergulhar no molho."
 fr:
   title: "Pollo al disco"
   brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre sauteuse la plus large. Poussez les morceaux vers le bord."

@@ -20,8 +20,8 @@ en:
 es:
   title: Provoleta
   dust: "Seca {el provolone} y espolvorea ambas caras con {el flour}. Calienta muy bien una sartén de hierro."
-  sear: "Dora {time} sin mover, hasta que se forme costra. Dale la vuelta, condimenta con {el oregano+chilli-flakes+oil} y cocina {time2}, hasta que el centro esté blando."
-  tips: "Las rodajas de {2 cm}, oreadas una noche en la nevera, no se desarman."
+  sear: "Dora {el provolone} {time} sin moverlo, hasta que se forme una costra. Dale la vuelta, condiméntalo con {el oregano+chilli-flakes+oil} y cocínalo {time2}, hasta que el centro esté blando."
+  tips: "Para que las rodajas no se deshagan, córtalas de {2 cm} de grosor y déjalas orear una noche en la nevera."
   serve: "En la misma sartén, con {bread}."
 pt:
   title: Provoleta

@@ -32,7 +32,7 @@ pt:
   title: "Puchero argentino"
   simmer: "Ferva {o water+salt}, junte {o beef} e retire a espuma. Acrescente {o onion+leek} e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
   veg: "Junte {o carrot+corn+potato} e cozinhe por {time}; ponha {o sweet+pumpkin} e cozinhe por mais {time2}, até tudo amaciar. Passe para uma travessa."
-  tips: "Coe o caldo e cozinhe nele {soup-pasta} para a entrada."
+  tips: "Coe o caldo, cozinhe nele um pouco de {soup-pasta} e sirva como entrada."
   serve: "Com {mustard} e um fio de óleo."
 fr:
   title: "Puchero (pot-au-feu argentin)"

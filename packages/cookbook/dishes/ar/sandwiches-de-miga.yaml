@@ -18,8 +18,8 @@ en:
   tips: "Keep them chilled under a barely damp cloth."
 es:
   title: "Sándwiches de miga"
-  spread: "Quita la corteza {al bread} y afina cada rebanada con el rodillo. Unta hasta los bordes con {el mayo+butter}."
-  stack: "Monta sándwiches de tres rebanadas, con {el ham} en un piso y {el cheese} en el otro. Presiona, empareja y corta por la mitad."
+  spread: "Quita la corteza {al bread} y aplana las rebanadas con el rodillo. Úntalas hasta los bordes con {el mayo+butter}."
+  stack: "Arma sándwiches de tres rebanadas, con {el ham} en un piso y {el cheese} en el otro. Presiónalos, iguala los bordes y córtalos por la mitad."
   tips: "Guárdalos en frío bajo un paño apenas húmedo."
 pt:
   title: "Sanduíches de miga"

@@ -37,7 +37,7 @@ pt:
 fr:
   title: "Rogel (millefeuille argentin)"
   knead: "Pétrissez {le flour+yolk+butter+water} en une pâte lisse et ferme."
-  bake: "Divisez-la en huit pâtons et abaissez-les très finement. Taillez des disques de {pan 22}, piquez-les et cuisez-les {time} par fournée, jusqu'à ce qu'ils soient blonds et secs. Laissez refroidir."
+  bake: "Divisez la pâte en huit pâtons et abaissez-les très finement. Découpez des disques de {pan 22}, piquez-les et faites-les cuire {time} par fournée, jusqu'à ce qu'ils soient secs et légèrement dorés. Laissez refroidir."
   stack: "Empilez les disques en étalant {le filling} entre eux."
   top: "Fouettez {le white} avec {le sugar} au bain-marie jusqu'à ce que le mélange soit très chaud, puis hors du feu jusqu'à ce qu'il soit ferme et froid. Dressez cette meringue en pointes sur le gâteau."
   tips: "Choisissez une garniture épaisse, qui ne coule pas."

@@ -26,14 +26,14 @@ es:
   aka: [pollo empanado vienés]
   season: "Haz cortes hasta el hueso en las partes gruesas {del chicken}, frota la carne con {el salt} y deja reposar {time}."
   coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el crumbs}."
-  fry: "Fríe las piezas en dos tandas de {time}, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha, sin partes rosadas. Escurre en una rejilla.[ Sirve con {el lemon}.]"
-  tips: "Mantén el fuego moderado, o se dorará antes de hacerse por dentro."
+  fry: "Fríe las piezas en dos tandas, {time} cada una, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha, sin partes rosadas. Escúrrelas en una rejilla.[ Sirve con {el lemon}.]"
+  tips: "Mantén el fuego moderado, o el empanado se dorará antes de que la carne se haga por dentro."
 pt:
   title: Frango frito vienense
   aka: [frango empanado vienense]
   season: "Faça cortes até o osso nas partes grossas {do chicken}, esfregue {o salt} e deixe descansar por {time}."
   coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no crumbs}."
-  fry: "Frite em duas vezes, por {time} cada, virando uma vez, até dourar bem e cozinhar por completo, sem partes rosadas. Escorra sobre uma grade.[ Sirva com {o lemon}.]"
+  fry: "Frite {o chicken} em duas levas, por {time} cada uma, virando uma vez, até dourar bem e cozinhar por completo, sem partes rosadas. Escorra sobre uma grade.[ Sirva com {o lemon}.]"
   tips: "Mantenha o calor moderado, ou a crosta doura antes de o interior ficar pronto."
 fr:
   title: Poulet frit à la viennoise

@@ -33,13 +33,13 @@ pt:
   aka: [nhoque vienense com ovos]
   mix: "Misture rapidamente {o flour+milk+egg+salt} até obter uma massa mole e pegajosa."
   boil: "Ponha a massa em uma tábua molhada e, com uma faca, deixe cair pedacinhos em água fervente com sal. Cozinhe por {time}, até subirem à superfície, escorra e passe por água fria."
-  toss: "Salteie {no butter} em uma frigideira grande."
+  toss: "Em uma frigideira grande, salteie os Nockerl {no butter}."
   set: "Despeje {o more} e mexa por {time} em fogo médio, até firmar. Finalize com {o pepper+chives}."
   serve: "Com salada de {lettuce.sg}."
 fr:
   title: Nockerl viennois aux œufs
   mix: "Mélangez brièvement {le flour+milk+egg+salt} en une pâte molle et collante."
-  boil: "Posez-la sur une planche mouillée et faites-en tomber de petits morceaux dans l'eau bouillante salée. Cuisez {time} par fournée, égouttez et rincez."
+  boil: "Posez la pâte sur une planche mouillée et, à l'aide d'un couteau, faites-en tomber de petits morceaux dans de l'eau bouillante salée. Faites cuire les nockerl {time}, en plusieurs fois, puis égouttez-les et rincez-les."
   toss: "Faites sauter les nockerl dans {le butter}, dans une grande poêle."
   set: "Versez {le more} et remuez {time} à feu moyen, jusqu'à ce que tout soit juste pris. Terminez avec {le pepper+chives}."
   serve: "Avec une salade {de lettuce.sg}."
@@ -47,7 +47,7 @@ de:
   title: Eiernockerl
   aka: [Eierspätzle]
   mix: "{Den flour+milk+egg+salt} nur kurz zu einem weichen, zähen Teig verrühren."
-  boil: "Portionsweise kleine Stücke vom nassen Brett in kochendes Salzwasser schaben. {time} kochen, bis sie aufsteigen, abseihen und abschrecken."
+  boil: "Den Teig portionsweise von einem nassen Brett in kleinen Stücken in kochendes Salzwasser schaben. Die Nockerl {time} kochen, bis sie aufsteigen, dann abseihen und abschrecken."
   toss: "Die Nockerl in einer großen Pfanne {im butter} heiß schwenken."
   set: "{Den more} darübergießen und bei mittlerer Hitze unter Rühren {time} cremig stocken lassen. Mit {pepper+chives} bestreuen."
   serve: "Mit {lettuce} in süßsaurer Marinade."

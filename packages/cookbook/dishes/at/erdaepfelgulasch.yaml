@@ -43,7 +43,7 @@ fr:
   fry: "Faites dorer {le onion} {time} dans {le oil}, à feu moyen."
   spice: "Hors du feu, ajoutez {le paprika}, puis aussitôt {le vinegar+stock}."
   simmer: "Ajoutez {le potato+garlic+marjoram+caraway} et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre."
-  finish: "Écrasez quelques morceaux pour lier[, ajoutez {le sausage}] et poursuivez {time}. Rectifiez en {salt}."
+  finish: "Écrasez quelques morceaux {de potato} pour lier la sauce[, ajoutez {le sausage}] et poursuivez la cuisson {time}. Rectifiez en {salt}."
   serve: "Avec {du rye-bread} et {du gherkin.pl}."
 de:
   title: "{Potato~gulasch}"

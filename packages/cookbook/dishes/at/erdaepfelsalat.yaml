@@ -30,15 +30,15 @@ es:
 pt:
   title: Salada de batata vienense
   slice: "Descasque {o potato} ainda {potato=quente}, corte em rodelas e junte {o onion}."
-  dress: "Misture {o stock+vinegar+sugar+mustard+salt}, despeje por cima e mexa por {time}, até ficar cremoso. Deixe descansar por {time2}."
+  dress: "Misture {o stock+vinegar+sugar+mustard+salt}, despeje sobre {o potato} e mexa por {time}, até a salada ficar cremosa. Deixe descansar por {time2}."
   finish: "Junte {o oil} e sirva a salada morna[, sobre {o leaves}]."
   tips: "O sabor deve ser bem agridoce."
 fr:
   title: Salade de pommes de terre viennoise
-  slice: "Pelez {le potato} à chaud, coupez en rondelles et ajoutez {le onion}."
+  slice: "Pelez {le potato} encore {potato=chaud}, {potato=coupez-le} en rondelles et ajoutez {le onion}."
   dress: "Fouettez {le stock+vinegar+sugar+mustard+salt}, versez sur la salade et remuez {time}, jusqu'à ce que la sauce se lie. Laissez reposer {time2}."
   finish: "Incorporez {le oil} et servez tiède[, sur {le leaves}]."
-  tips: "Elle doit être franchement aigre-douce."
+  tips: "Cette salade doit être franchement aigre-douce."
 de:
   title: "Wiener {potato~salat}"
   aka: [Erdäpfel-Vogerlsalat]

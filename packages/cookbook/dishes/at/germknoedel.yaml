@@ -27,10 +27,10 @@ es:
   title: Germknödel
   aka: [bollos austriacos al vapor]
   knead: "Amasa {el flour+milk+yeast+salt} con un cuarto {del butter+sugar} {time}, hasta obtener una masa lisa."
-  fill: "Aplana una porción por persona, pon en el centro una cucharada {del jam} y cierra. Tapa y deja {time2} sobre cuadrados de papel de horno, con el cierre abajo."
+  fill: "Divide la masa en una porción por persona. Aplana cada una, pon en el centro una cucharada {del jam} y ciérrala formando un bollo. Coloca los bollos sobre cuadrados de papel de horno, con el cierre hacia abajo, tápalos y déjalos reposar {time2}."
   steam: "Cuece los bollos al vapor sobre el papel {time}, separados y bien tapados, hasta que estén hinchados y elásticos. Pínchalos enseguida para que no se bajen."
-  top: "Riega con el resto {del butter}. Mezcla {el poppy} con el resto {del sugar} y espolvorea."
-  tips: "Envuelve la tapa en un paño para que no gotee."
+  top: "Baña los bollos con el resto {del butter}. Mezcla {el poppy} con el resto {del sugar} y espolvorea la mezcla por encima."
+  tips: "Envuelve la tapa en un paño para que el vapor condensado no gotee sobre los bollos."
 pt:
   title: Germknödel
   aka: [bolinhos austríacos no vapor]

@@ -21,11 +21,11 @@ en:
   tips: "Cut one open: it should have no hard yellow core."
 es:
   title: Sopa de bolitas de sémola
-  mix: "Bate {el butter} hasta que esponje y añade {el egg+semolina+salt+nutmeg}. Deja reposar {time2}."
-  shape: "Forma óvalos pequeños con dos cucharitas mojadas."
-  poach: "Cuécelos {time} a fuego suave en agua con sal; tapa y déjalos hincharse {time2} fuera del fuego."
-  ladle: "Calienta {el stock} y sirve con las bolitas.[ Espolvorea con {el chives}.]"
-  tips: "Abre una bolita: no debe tener el centro duro."
+  mix: "Bate {el butter} hasta que {butter=esté cremoso} y añade {el egg+semolina+salt+nutmeg}. Deja reposar la masa {time2}."
+  shape: "Forma bolitas ovaladas con dos cucharitas mojadas."
+  poach: "Cuécelas {time} a fuego suave en agua con sal; tapa y deja que se hinchen {time2} fuera del fuego."
+  ladle: "Calienta {el stock} y sírvelo con las bolitas.[ Espolvorea con {el chives}.]"
+  tips: "Para comprobar el punto, abre una bolita: no debe tener el centro duro."
 pt:
   title: "Sopa de bolinhos de {semolina}"
   mix: "Bata {o butter} até ficar leve e junte {o egg+semolina+salt+nutmeg}. Deixe descansar por {time2}."

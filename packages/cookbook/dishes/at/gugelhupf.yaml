@@ -28,11 +28,11 @@ en:
 es:
   title: Gugelhupf vienés
   aka: [bizcocho vienés de corona]
-  beat: "Bate {el butter+sugar+zest+salt} {time}, hasta que esponje, y añade {el egg} de uno en uno."
-  fold: "Incorpora {el flour+baking} alternando con {el milk}.[ Agrega {el raisin}.] Vierte en un molde de corona de {pan 22}, bien engrasado y enharinado."
-  bake: "Hornea {time} en la parte baja, hasta que un palillo salga limpio."
+  beat: "Bate {el butter+sugar+zest+salt} {time}, hasta obtener una mezcla esponjosa, y añade {el egg} de uno en uno."
+  fold: "Incorpora {el flour+baking} alternando con {el milk}.[ Agrega {el raisin}.] Vierte la masa en un molde de corona de {pan 22}, bien engrasado y enharinado."
+  bake: "Hornéala {time} en la parte baja del horno, hasta que, al pincharla con un palillo, este salga limpio."
   dust: "Deja enfriar {time} más.[ Espolvorea con {el icing}.]"
-  tips: "Si se pega, envuelve el molde invertido en un paño frío y mojado."
+  tips: "Si cuesta desmoldarlo, dale la vuelta al molde y envuélvelo en un paño mojado en agua fría."
 pt:
   title: Gugelhupf vienense
   aka: [bolo vienense]
@@ -47,15 +47,15 @@ fr:
   fold: "Incorporez {le flour+baking} en alternant avec {le milk}.[ Ajoutez {le raisin}.] Versez dans un moule à kouglof de {pan 22}, soigneusement graissé."
   bake: "Enfournez {time} en bas du four, jusqu'à ce qu'une lame ressorte sèche."
   dust: "Laissez refroidir encore {time}.[ Saupoudrez {de icing}.]"
-  tips: "S'il attache, entourez le moule retourné d'un torchon froid et mouillé."
+  tips: "Si le gâteau se démoule mal, entourez le moule retourné d'un torchon mouillé à l'eau froide."
 de:
   title: Wiener Gugelhupf
   aka: [Rosinengugelhupf, Rührkuchen, Topfkuchen, Rodonkuchen]
   beat: "{Den butter+sugar+zest+salt} {time} hellcremig schlagen, dann {den egg} einzeln unterrühren."
   fold: "{Den flour+baking} abwechselnd mit {dem milk} kurz unterrühren.[ {Den raisin} unterheben.] In eine gut gefettete und bemehlte Gugelhupfform ({pan 22}) füllen."
-  bake: "Im unteren Drittel {time} backen, bis ein Holzstäbchen sauber bleibt."
+  bake: "Den Gugelhupf im unteren Drittel des Ofens {time} backen, bis an einem Holzstäbchen kein Teig mehr haftet."
   dust: "Noch {time} auskühlen lassen.[ Mit {icing} bestäuben.]"
-  tips: "Löst er sich nicht, die gestürzte Form in ein kaltes, nasses Tuch wickeln."
+  tips: "Löst sich der Gugelhupf nicht, die gestürzte Form in ein kaltes, nasses Tuch wickeln."
 it:
   title: Gugelhupf viennese
   aka: [ciambella viennese]

@@ -33,10 +33,10 @@ es:
 pt:
   title: Kaiserschmarrn
   aka: [panqueca do imperador]
-  mix: "Bata {o flour+milk} com as gemas {do egg} até ficar liso."
-  fold: "Bata as claras em neve com {o salt} e metade {do sugar} e incorpore com delicadeza."
+  mix: "Bata {o flour+milk} com as gemas {do egg} até obter uma massa lisa."
+  fold: "Bata as claras em neve com {o salt} e metade {do sugar} e incorpore-as à massa com delicadeza."
   cook: "Derreta metade {do butter} em uma frigideira grande e despeje a massa[, com {o raisin} por cima]. Tampe e cozinhe por {time} em fogo baixo; corte em quartos, vire e deixe mais {time2}."
-  tear: "Rasgue em pedaços com garfos. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
+  tear: "Com dois garfos, parta a panqueca em pedaços. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
   tips: "Comece em fogo baixo, senão a base queima antes de o centro firmar."
 fr:
   title: Kaiserschmarrn

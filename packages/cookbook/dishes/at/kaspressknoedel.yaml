@@ -23,9 +23,9 @@ en:
   serve: "In hot {vegetable-stock} with {chives}, or with {sauerkraut}."
 es:
   title: Knödel tiroleses de queso
-  moisten: "Sofríe {el onion} en un tercio {del butter} {time}. Calienta ahí {el milk}, vierte sobre {el bread} y deja reposar {time2}."
-  shape: "Amasa con {el cheese+egg+parsley+salt+pepper}. Con las manos mojadas, forma bolas y aplánalas a {2 cm}."
-  fry: "Dóralas en el resto {del butter} {time} a fuego medio y {time2} por el otro lado, hasta que estén firmes y tengan costra."
+  moisten: "Sofríe {el onion} {time} en un tercio {del butter}. Añade {el milk} y, cuando esté caliente, viértelo todo sobre {el bread}. Deja reposar {time2}."
+  shape: "Amasa la mezcla con {el cheese+egg+parsley+salt+pepper}. Con las manos mojadas, forma bolas y aplánalas hasta que tengan {2 cm} de grosor."
+  fry: "Dóralas en el resto {del butter} a fuego medio, {time} por un lado y {time2} por el otro, hasta que estén firmes y tengan costra."
   serve: "En {vegetable-stock} caliente con {chives}, o con {sauerkraut}."
 pt:
   title: Knödel tirolês de queijo

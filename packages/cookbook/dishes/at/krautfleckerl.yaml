@@ -46,8 +46,8 @@ de:
   aka: [Krautnudeln]
   caramel: "{Den sugar} in einem weiten Topf {im fat} hell karamellisieren und {den onion} darin goldgelb rösten."
   braise: "{Den cabbage+salt+caraway} zugeben und bei mittlerer Hitze {time} weich und braun dünsten, oft umrühren. Setzt es an, einen Schuss Wasser zugeben."
-  toss: "{Den pasta} {time} darin schwenken und kräftig mit {pepper} würzen."
-  tips: "Klassisch sind kleine Quadrate, breite Bänder in Stücken gehen auch."
+  toss: "{Den pasta} {zum cabbage} geben, {time} durchschwenken und kräftig mit {pepper} würzen."
+  tips: "Klassisch sind Fleckerl, also kleine quadratische Nudeln. Breite, in Stücke gebrochene Nudeln eignen sich aber auch."
 it:
   title: Krautfleckerl
   aka: [pasta al cavolo viennese]

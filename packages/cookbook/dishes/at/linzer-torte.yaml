@@ -33,9 +33,9 @@ pt:
   title: Torta Linzer
   knead: "Amasse rapidamente {o flour+nuts+butter+sugar+egg+cinnamon+clove}."
   fill: "Pressione dois terços da massa em uma forma forrada de {pan 26} e espalhe {o jam}, sem chegar à borda."
-  lattice: "Faça cordões finos com o resto e disponha em grade e ao redor.[ Espalhe {o flakes} pela borda.]"
+  lattice: "Faça cordões finos com o resto da massa e disponha-os sobre o recheio, formando uma treliça, e ao redor da borda.[ Espalhe {o flakes} pela borda.]"
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma por {time2}."
-  tips: "Embrulhe e espere alguns dias: fica mais macia e perfumada."
+  tips: "Embrulhe a torta e espere alguns dias para servir: ela fica mais macia e perfumada."
 fr:
   title: Tarte de Linz
   aka: [tarte Linzer]

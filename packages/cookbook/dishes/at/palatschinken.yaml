@@ -30,10 +30,10 @@ es:
 pt:
   title: Palatschinken
   aka: [panquecas austríacas]
-  mix: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time}."
+  mix: "Bata {o flour+milk+salt} até obter uma massa lisa, junte {o egg} e deixe descansar por {time}."
   fry: "Aqueça um pouco {do butter} em uma frigideira, em fogo médio-alto, e espalhe uma camada bem fina de massa. Cozinhe por {time}, vire e deixe {time2}."
-  fill: "Repita com o resto da massa, espalhe {o jam} e enrole.[ Polvilhe com {o icing}.]"
-  tips: "Corte as sobras sem recheio em tiras, para uma sopa."
+  fill: "Repita com o resto da massa. Espalhe {o jam} sobre as panquecas e enrole-as.[ Polvilhe com {o icing}.]"
+  tips: "Se sobrarem panquecas sem recheio, corte-as em tiras e use-as em uma sopa."
 fr:
   title: Palatschinken
   aka: [crêpes autrichiennes]
@@ -44,7 +44,7 @@ fr:
 de:
   title: Wiener Palatschinken
   aka: [Marmeladepalatschinken]
-  mix: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time} rasten lassen."
+  mix: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und den Teig {time} ruhen lassen."
   fry: "Etwas {butter} in einer Pfanne gut erhitzen und eine Kelle Teig hauchdünn darin verlaufen lassen. {time} backen, wenden und noch {time2} backen."
   fill: "Den übrigen Teig ebenso backen, die Palatschinken mit {dem jam} bestreichen und einrollen.[ Mit {icing} bestäuben.]"
   tips: "Ungefüllte Reste in Streifen schneiden und als Frittaten in die Suppe geben."

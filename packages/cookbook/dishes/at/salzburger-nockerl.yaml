@@ -41,15 +41,17 @@ fr:
   title: Soufflé de Salzbourg
   aka: [nockerl de Salzbourg]
   whisk: "Graissez un plat de {pan 18x26} avec {le butter} et couvrez le fond avec {le milk+jam}. Montez {le white} en neige ferme en ajoutant peu à peu {le sugar}."
-  fold: "Mélangez {le yolk+vanilla} et incorporez ce mélange aux blancs avec {le flour}, en quelques gestes. Dressez trois hauts sommets dans le plat."
+  fold: "Mélangez {le yolk+vanilla}, puis incorporez rapidement ce mélange aux blancs, avec {le flour}. Déposez la préparation dans le plat en formant trois hauts monticules."
   bake: "Enfournez {time} : le dessus doit être doré et le cœur crémeux.[ Saupoudrez {de icing}.] Servez aussitôt."
-  tips: "N'ouvrez pas le four et passez à table avant la fin de la cuisson : il retombe en quelques minutes."
+  tips: "N'ouvrez pas le four et passez à table avant la fin de la cuisson : le soufflé retombe en quelques minutes."
 de:
   title: Salzburger Nockerl
-  whisk: "Eine Auflaufform ({pan 18x26}) mit {dem butter} fetten und den Boden mit {dem milk+jam} bedecken. {Den white} steif schlagen, dabei {den sugar} einrieseln lassen."
-  fold: "{Den yolk+vanilla} verrühren und mit {dem flour} in wenigen Zügen unterheben. Die Masse in drei hohen Gipfeln in die Form setzen."
+  whisk: "Eine Auflaufform ({pan 18x26}) mit {dem butter} fetten und den Boden mit {dem milk+jam} bedecken. {Den white.sg} steif schlagen, dabei {den sugar} einrieseln lassen."
+  fold: "{Den yolk.sg} mit {dem vanilla} verrühren und zusammen mit {dem flour} nur kurz unterheben. Die Masse in drei hohen Nocken in die Form setzen."
   bake: "{time} backen, bis die Nockerl außen goldbraun und innen cremig sind.[ Mit {icing} bestäuben.] Sofort servieren."
   tips: "Die Ofentür geschlossen halten und alle vorher an den Tisch holen, denn die Nockerl fallen schnell zusammen."
+de-AT:
+  fold: "{Den yolk} mit {dem vanilla} verrühren und zusammen mit {dem flour} nur kurz unterheben. Die Masse in drei hohen Nocken in die Form setzen."
 it:
   title: Salzburger Nockerl
   aka: [soufflé di Salisburgo]

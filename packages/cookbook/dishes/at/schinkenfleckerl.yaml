@@ -35,7 +35,7 @@ pt:
   fry: "Enquanto isso, refogue {o onion+ham} {no butter} por {time}."
   mix: "Bata {o egg+cream+nutmeg+salt+pepper}, misture com {o pasta} e o refogado e espalhe em uma travessa untada de {pan 20x30}."
   bake: "[Polvilhe com {o cheese}. ]Asse por {time}, até firmar e dourar."
-  tips: "O formato tradicional é em quadradinhos."
+  tips: "A receita tradicional leva uma massa cortada em quadradinhos."
   serve: "Com salada de {lettuce}."
 fr:
   title: Gratin viennois de pâtes au jambon

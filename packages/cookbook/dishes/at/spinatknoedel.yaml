@@ -24,11 +24,11 @@ en:
   tips: "Poach one first as a test; if it falls apart, work in some {breadcrumbs}."
 es:
   title: Spinatknödel tiroleses
-  wilt: "Pocha {el onion} con un poco {del butter}. Rehoga ahí {el spinach}, exprime bien y tritura con {el milk+egg}."
-  mix: "Amasa con {el bread+flour+salt} y deja reposar {time}."
-  poach: "Con las manos mojadas, forma bolas firmes de {5 cm}. Cuécelas {time} en agua con sal, sin que borbotee."
-  finish: "Tuesta el resto {del butter} y riega las bolas escurridas.[ Espolvorea {el cheese}.]"
-  tips: "Cuece primero una de prueba; si se deshace, añade algo de {breadcrumbs}."
+  wilt: "Pocha {el onion} con un poco {del butter}. Añade {el spinach} y cocina hasta que {spinach=pierda/pierdan} volumen. Exprime bien la verdura y tritúrala con {el milk+egg}."
+  mix: "Amasa este puré con {el bread+flour+salt} y deja reposar la masa {time}."
+  poach: "Con las manos mojadas, forma bolas firmes de {5 cm}. Cuécelas {time} en agua con sal, sin que llegue a hervir a borbotones."
+  finish: "Escurre las bolas. Calienta el resto {del butter} hasta que se dore y {butter=viértelo} por encima.[ Espolvorea con {el cheese}.]"
+  tips: "Cuece primero una bola de prueba; si se deshace, añade un poco de {breadcrumbs} a la masa."
 pt:
   title: Spinatknödel do Tirol
   wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} e deixe murchar; esprema bem e triture com {o milk+egg}."

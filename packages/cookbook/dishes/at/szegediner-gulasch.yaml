@@ -30,7 +30,7 @@ es:
   fry: "Dora {el onion} en una olla con {el fat} {time} a fuego medio. Añade {el pork} y remueve {time2}."
   stew: "Fuera del fuego, incorpora {el paprika+garlic+caraway+salt}. Agrega {el water}, tapa y guisa {time} a fuego suave."
   cabbage: "Añade {el kraut} y cuece {time} más, hasta que la carne esté tierna y bien hecha."
-  bind: "Bate {el cream+flour} con un cucharón de salsa, vierte en la olla y cuece {time}."
+  bind: "Bate {el cream+flour} con un cucharón de la salsa, vierte la mezcla en la olla y cuece {time}."
   serve: "Con {potato.pl} cocidas o {bread-dumpling}."
 pt:
   title: Goulash de Szeged

@@ -30,9 +30,9 @@ es:
 pt:
   title: Gröstl tirolês
   fry: "Doure {o potato} na maior parte {do oil} por {time}, em fogo médio-alto, mexendo pouco."
-  add: "Junte {o onion+meat} e frite por {time}, até dourar e cozinhar por completo. Tempere com {o marjoram+caraway+salt+pepper}."
-  top: "[Frite {o egg} na gordura restante por {time} e ponha por cima. ]Sirva na própria frigideira."
-  tips: "Aceita qualquer sobra de assado."
+  add: "Junte {o onion+meat} e frite por {time}, até tudo estar dourado e bem cozido. Tempere com {o marjoram+caraway+salt+pepper}."
+  top: "[À parte, frite {o egg} no restante {do oil} por {time} e {egg=ponha-o} por cima. ]Sirva o gröstl na própria frigideira."
+  tips: "Este prato é ótimo para aproveitar qualquer sobra de assado."
 fr:
   title: Gröstl tyrolien
   aka: [poêlée tyrolienne]

@@ -49,9 +49,9 @@ de:
   title: Topfenstrudel
   aka: [Wiener Topfenstrudel]
   mix: "{Den egg} trennen. Das Eigelb mit {dem quark+cream+semolina+raisin+zest} verrühren. Das Eiweiß mit {dem sugar} steif schlagen und unterheben."
-  roll: "{Den filo} auf einem Tuch übereinanderlegen und jede Lage mit {butter} bestreichen. Die Füllung auf das vordere Drittel geben, die Seiten einschlagen und locker aufrollen."
+  roll: "{Den filo} Blatt für Blatt auf einem Küchentuch übereinanderlegen und jede Lage mit {butter} bestreichen. Die Füllung auf das untere Drittel geben, die Seiten einschlagen und den Strudel locker aufrollen."
   bake: "Den Strudel mit der Naht nach unten in eine gefettete Form legen, nochmals bestreichen und in {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Nicht zu straff rollen, die Füllung geht auf."
+  tips: "Den Strudel nicht zu straff aufrollen, denn die Füllung geht beim Backen auf."
   serve: "Lauwarm, mit {custard}."
 it:
   title: Strudel di quark

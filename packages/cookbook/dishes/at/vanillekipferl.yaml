@@ -40,10 +40,10 @@ fr:
   title: Vanillekipferl
   aka: [croissants de lune à la vanille]
   knead: "Pétrissez rapidement {le flour+butter+nuts+sugar+salt} en une pâte lisse."
-  shape: "Roulez de petits bâtonnets effilés de {6 cm} et courbez-les sur des plaques chemisées."
+  shape: "Façonnez de petits boudins effilés de {6 cm}, courbez-les en demi-lune et posez-les sur des plaques chemisées."
   bake: "Enfournez {time} : seules les pointes doivent blondir."
-  toss: "Attendez {time}, puis roulez-les délicatement dans un mélange {de coat+vanilla}."
-  tips: "Ils sont plus fondants après une semaine en boîte."
+  toss: "Attendez {time}, puis roulez délicatement les kipferl dans un mélange {de coat+vanilla}."
+  tips: "Les kipferl sont encore plus fondants après une semaine dans une boîte hermétique."
 de:
   title: Vanillekipferl
   aka: [Vanillegipfeli]

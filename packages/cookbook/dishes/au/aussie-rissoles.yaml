@@ -36,13 +36,13 @@ fr:
   title: Galettes de bœuf australiennes
   shape: "Mélangez {le onion+carrot+breadcrumbs}, puis incorporez {le meat+egg+ketchup+worcester+salt}. Façonnez des palets de {2 cm} d'épaisseur."
   fry: "Faites-les dorer dans {le oil} à feu moyen, {time} par face, jusqu'à ce qu'ils soient cuits à cœur."
-  tips: "Creusez un peu le centre pour qu'ils restent plats."
+  tips: "Creusez un peu le centre des galettes pour qu'elles restent plates à la cuisson."
   serve: "Avec {du mashed-potato} et {du pea}."
 de:
   title: Australische Rissoles
-  shape: "{Den onion+carrot+breadcrumbs} mischen und {den meat+egg+ketchup+worcester+salt} unterkneten. Kleine, {2 cm} dicke Taler formen."
-  fry: "{Im oil} bei mittlerer Hitze pro Seite {time} braten, bis sie gebräunt und durchgegart sind."
-  tips: "Die Mitte eindrücken, dann bleiben sie flach."
+  shape: "{Den onion+carrot+breadcrumbs} mischen und {den meat+egg+ketchup+worcester+salt} unterkneten. Aus der Masse kleine, {2 cm} dicke Taler formen."
+  fry: "Die Rissoles {im oil} bei mittlerer Hitze pro Seite {time} braten, bis sie gebräunt und durchgegart sind."
+  tips: "Die Rissoles in der Mitte leicht eindrücken, dann bleiben sie beim Braten flach."
   serve: "Mit {mashed-potato} und {pea}."
 it:
   title: Rissoles australiane di manzo

@@ -34,9 +34,9 @@ pt:
 fr:
   title: "Tourte néo-zélandaise aux œufs et au bacon"
   fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."
-  close: "Couvrez du reste {du pastry}, soudez, entaillez et badigeonnez {de milk}."
+  close: "Couvrez du reste {du pastry}, soudez les bords, entaillez le dessus et badigeonnez-le {de milk}."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que la tourte soit dorée et prise. Laissez reposer {time2}."
-  tips: "Elle se transporte bien et se mange volontiers froide."
+  tips: "Facile à transporter, cette tourte se mange aussi très bien froide."
 de:
   title: Neuseeländischer Bacon and Egg Pie
   fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, die Dotter nur anstechen und mit {pepper} würzen."

@@ -34,8 +34,8 @@ fr:
 de:
   title: Australische Schoko-Crackles
   mix: "{Den puffed+cocoa+sugar+coconut} in einer großen Schüssel mischen. {Den fat} sanft schmelzen und gründlich unterrühren."
-  spoon: "Die Masse in Papierförmchen füllen, dabei immer wieder vom Boden her umrühren."
-  tips: "Kühl lagern, in der Wärme werden sie weich."
+  spoon: "Die Masse in Papierförmchen füllen und zwischendurch immer wieder gründlich umrühren."
+  tips: "Die Crackles kühl lagern, denn in der Wärme werden sie weich."
 it:
   title: Croccantini australiani al cacao
   mix: "Mescolate {il puffed+cocoa+sugar+coconut} in una ciotola grande. Sciogliete {il fat} a fuoco dolce e amalgamate bene."

@@ -32,12 +32,12 @@ fr:
   title: Damper (pain du bush australien)
   mix: "Mélangez {le flour+baking-powder+salt}, sablez avec {le butter} et ajoutez {le milk}. Pétrissez à peine et formez une miche de {5 cm} de haut sur une plaque chemisée."
   bake: "Entaillez-la en étoile et enfournez-la {time}, jusqu'à ce qu'elle soit dorée et sonne creux."
-  tips: "Mangez-le tiède, le jour même."
+  tips: "Dégustez le damper tiède, le jour même."
   serve: "Avec {du golden-syrup}."
 de:
   title: Damper (australisches Buschbrot)
-  mix: "{Den flour+baking-powder+salt} mischen, mit {dem butter} verreiben und {den milk} einrühren. Kurz kneten und auf Backpapier einen {5 cm} hohen Laib formen."
-  bake: "Den Laib sternförmig einschneiden und {time} backen, bis er goldbraun ist und hohl klingt."
+  mix: "{Den flour+baking-powder+salt} mischen, mit {dem butter} verreiben und {den milk} einrühren. Den Teig kurz kneten und auf Backpapier zu einem {5 cm} hohen Laib formen."
+  bake: "Den Laib sternförmig einschneiden und {time} backen, bis er goldbraun ist und beim Klopfen auf die Unterseite hohl klingt."
   tips: "Am besten warm und am selben Tag essen."
   serve: "Mit {golden-syrup}."
 it:

@@ -20,8 +20,8 @@ en:
   tips: "Make the topping while the base bakes: the layers only stick together if both are hot."
 es:
   title: Ginger crunch neozelandés
-  base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta que se dore."
-  top: "Funde {el fat+syrup} con {el icing} y el resto {del ginger}. Vierte sobre la base caliente, corta en barritas y deja endurecer {time2}."
+  base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Presiona la masa en un molde forrado de {pan 20x30} y hornéala {time2}, hasta que se dore."
+  top: "Funde {el fat+syrup} con {el icing} y el resto {del ginger}. Vierte esta cobertura sobre la base caliente, corta en barritas y deja que se endurezcan {time2}."
   tips: "Prepara la cobertura mientras se hornea la base: solo se unen si ambas están calientes."
 pt:
   title: Ginger crunch neozelandês

@@ -32,8 +32,8 @@ fr:
 de:
   title: Hokey Pokey
   boil: "Ein Blech mit Backpapier auslegen. {Den sugar+syrup} in einem hohen Topf sanft schmelzen und auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser hart und spröde wird."
-  foam: "Neben dem Herd rasch {den soda} einrühren. Vorsicht, die Masse schäumt und ist sehr heiß. Auf das Blech gießen, nicht verstreichen und nach {time} zerbrechen."
-  tips: "Luftdicht lagern, sonst wird es klebrig."
+  foam: "Den Topf vom Herd nehmen und rasch {den soda} einrühren. Vorsicht, die Masse schäumt und ist sehr heiß. Auf das Blech gießen, ohne sie zu verstreichen. {time} fest werden lassen und in Stücke brechen."
+  tips: "Das Hokey Pokey luftdicht lagern, sonst wird es klebrig."
 it:
   title: Hokey pokey
   boil: "Foderate una teglia. Sciogliete {il sugar+syrup} a fuoco basso in una pentola alta e portate a {temp}, quando una goccia si spezza in acqua fredda."

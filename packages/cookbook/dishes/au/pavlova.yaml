@@ -41,8 +41,8 @@ fr:
   title: Pavlova
   aka: [pavlova aux fruits rouges]
   whisk: "Montez {le white} en neige. Ajoutez {le sugar} cuillerée par cuillerée et fouettez jusqu'à obtenir une texture ferme, brillante et sans grains. Incorporez {le cornstarch+vinegar}."
-  shape: "Dressez un disque épais de {pan 20} sur une plaque chemisée et aplanissez le dessus."
-  bake: "Enfournez {time}, jusqu'à ce qu'il soit sec au toucher, puis laissez-le {time2} dans le four éteint."
+  shape: "Sur une plaque chemisée, dressez la meringue en un disque épais de {pan 20} de diamètre et lissez le dessus."
+  bake: "Enfournez {time}, jusqu'à ce que la meringue soit sèche au toucher, puis laissez-la {time2} dans le four éteint."
   top: "Au moment de servir, fouettez {le cream}, garnissez-en le dessus et ajoutez {le berry+kiwi}[, puis la pulpe {du passion-fruit}]."
   tips: "Frottez un peu d'appareil entre vos doigts : si vous sentez du sucre, fouettez encore."
 de:

@@ -19,7 +19,7 @@ en:
   tips: "They taste better the next day and keep for a week in the fridge. The alcohol is not cooked off, so they are for adults."
 es:
   title: Bolitas de ron australianas
-  mix: "Mezcla {el biscuit+cocoa+milk+rum} con la mitad {del coconut}. Refrigera {time2} para que tome cuerpo."
+  mix: "Mezcla {el biscuit+cocoa+milk+rum} con la mitad {del coconut}. Refrigera la masa {time2} para que tome cuerpo."
   roll: "Con las manos húmedas, forma bolas de {3 cm} y rebózalas en el resto {del coconut}."
   tips: "Mejoran al día siguiente y duran una semana en frío. El alcohol no se evapora, así que son para adultos."
 pt:
@@ -31,7 +31,7 @@ fr:
   title: Boules au rhum australiennes
   mix: "Mélangez {le biscuit+cocoa+milk+rum} avec la moitié {du coconut}. Laissez raffermir {time2} au frais."
   roll: "Les mains humides, formez des boules de {3 cm} et roulez-les dans le reste {du coconut}."
-  tips: "Meilleures le lendemain, elles se gardent une semaine au frais. L'alcool ne s'évapore pas : réservez-les aux adultes."
+  tips: "Meilleures le lendemain, ces boules se gardent une semaine au frais. Comme l'alcool ne s'évapore pas, réservez-les aux adultes."
 de:
   title: Australische Rumkugeln
   mix: "Die Hälfte {vom coconut} mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."

@@ -29,8 +29,8 @@ pt:
   title: Torrada com abacate
   aka: [tosta de abacate]
   toast: "Toste {o bread} e regue com {o oil}."
-  smash: "Amasse a polpa {do avocado} com {o lemon+salt}, espalhe por cima e finalize com {o feta+chilli-flakes+pepper}."
-  tips: "Deixe alguns pedaços inteiros e prepare na hora, para não escurecer."
+  smash: "Amasse a polpa {do avocado} com {o lemon+salt}, espalhe sobre as torradas e finalize com {o feta+chilli-flakes+pepper}."
+  tips: "Não amasse demais {o avocado.sg} e prepare só na hora de servir, para que não escureça."
 fr:
   title: Avocado toast
   aka: [tartine à l'avocat, toast à l'avocat]

@@ -28,14 +28,14 @@ es:
 pt:
   title: Burek bósnio
   filling: "Misture {o meat+onion+salt+pepper}. À parte, bata {o oil+water}."
-  roll: "Estenda {o filo} em camadas duplas, pincelando cada uma com o líquido. Ponha um cordão de recheio no lado comprido, enrole sem apertar e disponha em espiral em uma forma untada de {pan 30}."
-  bake: "Pincele e asse por {time}, até dourar e cozinhar por completo. Borrife água quente e cubra com um pano por {time2}."
+  roll: "Estenda {o filo} em camadas duplas, pincelando cada uma com a mistura líquida. Faça uma faixa de recheio ao longo do lado mais comprido e enrole sem apertar. Disponha os rolos em espiral em uma forma untada de {pan 30}."
+  bake: "Pincele o burek com o líquido que sobrou e asse por {time}, até a massa dourar e o recheio cozinhar por completo. Borrife com água quente e cubra com um pano por {time2}."
   serve: "Com {yogurt} para beber."
 fr:
   title: Burek bosniaque
   filling: "Mélangez {le meat+onion+salt+pepper}. À part, fouettez {le oil+water}."
-  roll: "Étalez {le filo} en double épaisseur, en badigeonnant chaque feuille. Déposez un cordon de farce sur un grand côté, roulez sans serrer et disposez en spirale dans un moule graissé de {pan 30}."
-  bake: "Badigeonnez le burek et enfournez-le {time}, jusqu'à belle coloration et cuisson à cœur. Aspergez-le d'eau chaude et couvrez-le {time2} d'un torchon."
+  roll: "Superposez les feuilles {de filo} deux par deux, en badigeonnant chacune du mélange liquide. Déposez un cordon de farce le long d'un grand côté et roulez sans serrer. Disposez les rouleaux en spirale dans un moule graissé de {pan 30}."
+  bake: "Badigeonnez le burek du reste du mélange et enfournez-le {time}, jusqu'à ce qu'il soit bien doré et cuit à cœur. Aspergez-le d'eau chaude et laissez-le reposer {time2} sous un torchon."
   serve: "Avec {du yogurt} à boire."
 de:
   title: Bosnischer Burek

@@ -53,7 +53,7 @@ fr:
   serve: "Avec {du fries}."
 de:
   title: "Lütticher Bouletten"
-  shape: "{Den bread} in {dem milk} einweichen und mit {meat+egg+salt} verkneten. Pro Person zwei große Kugeln formen und in {dem flour} wenden."
+  shape: "{Den bread} {im milk} einweichen und mit {meat+egg+salt} verkneten. Pro Person zwei große Kugeln formen und {im flour} wenden."
   brown: "Die Kugeln in {dem butter} bei mittlerer Hitze rundum bräunen und herausnehmen."
   sauce: "{Den onion} im Topf bräunen, dann {den vinegar+beer+syrup+raisin} sowie ein Glas Wasser einrühren."
   simmer: "Die Kugeln darin halb zugedeckt {time} schmoren, bis sie durchgegart sind und die Sauce glänzt."

@@ -47,15 +47,15 @@ fr:
   onions: "Dans la même cocotte, faites blondir {le onion} {time} avec {le sugar}. Remettez la viande avec {le beer+herbs+salt}."
   stew: "Tartinez {le bread} avec {le mustard} et déposez le tout sur la viande. Couvrez et laissez mijoter {time} à tout petit feu en remuant de temps en temps, jusqu'à ce que la viande soit fondante."
   finish: "Laissez épaissir {time} à découvert.[ Relevez avec {le vinegar}.]"
-  tips: "Choisissez une brune d'abbaye : trop de houblon rend la sauce amère."
+  tips: "Choisissez une brune d'abbaye : trop de houblon rendrait la sauce amère."
 de:
   title: Flämische Karbonade
   aka: [belgisches Biergulasch]
   brown: "{Den beef} im Schmortopf portionsweise {im butter} anbraten und herausnehmen."
-  onions: "{Den onion} mit {dem sugar} darin {time} bräunen. Das Fleisch mit {dem beer+herbs+salt} zugeben."
-  stew: "{Den bread} mit {dem mustard} bestreichen und obenauf legen. Zugedeckt bei kleinster Hitze {time} weich schmoren, ab und zu rühren."
-  finish: "Offen {time} sämig einkochen.[ Mit {dem vinegar} abschmecken.]"
-  tips: "Eine malzige Sorte wählen, viel Hopfen macht die Sauce bitter."
+  onions: "{Den onion} mit {dem sugar} im Bratfett {time} bräunen. Das Fleisch mit {dem beer+herbs+salt} zugeben."
+  stew: "{Den bread} mit {dem mustard} bestreichen und obenauf legen. Das Fleisch zugedeckt bei kleinster Hitze {time} weich schmoren, dabei ab und zu umrühren."
+  finish: "Die Sauce offen {time} sämig einkochen.[ Mit {dem vinegar} abschmecken.]"
+  tips: "Am besten ein malziges Bier wählen, denn viel Hopfen macht die Sauce bitter."
 it:
   title: Carbonade fiamminga
   aka: [spezzatino alla birra]

@@ -22,16 +22,16 @@ en:
   tips: "Drain the heads thoroughly, or the sauce turns watery."
 es:
   title: "{endive} gratinadas con jamón"
-  braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. Escurre presionando bien."
-  sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} batiendo y cuece hasta que espese. Añade {el salt}[, {el nutmeg}] y la mitad {del cheese}."
-  bake: "Envuelve cada {endive.sg} con {ham}, colócalo todo en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta que se gratine."
-  tips: "Escurre a conciencia, o la salsa quedará aguada."
+  braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. {endive=Escúrrelo} presionando bien."
+  sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} sin dejar de batir y cuece hasta que la salsa espese. Añade {el salt}[, {el nutmeg}] y la mitad {del cheese}."
+  bake: "Envuelve cada {endive.sg} en {ham}, coloca los rollitos en una fuente y cúbrelos con la salsa y el resto del queso. Hornéalos {time}, hasta que estén gratinados."
+  tips: "Escurre {el endive} a conciencia, o la salsa quedará aguada."
 pt:
   title: "{endive} gratinadas com {ham}"
   braise: "Doure {o endive} em um terço {do butter}, junte um pouco de água, tampe e cozinhe por {time}. Escorra, apertando bem."
   sauce: "Cozinhe {o flour} no restante {do butter}, junte {o milk}, batendo sempre, e deixe engrossar. Misture {o salt}[, {o nutmeg}] e metade {do cheese}."
   bake: "Enrole cada {endive.sg} em uma fatia de {ham}, arrume em uma travessa e cubra com o molho e o queijo restante. Asse por {time}, até gratinar."
-  tips: "Escorra muito bem, senão o molho fica aguado."
+  tips: "Escorra muito bem {o endive}, senão o molho fica aguado."
 fr:
   title: Endives au jambon
   aka: [gratin d'endives, gratin de chicons]

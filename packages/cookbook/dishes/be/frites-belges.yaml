@@ -20,7 +20,7 @@ es:
   title: "{potato} fritas belgas"
   aka: [patatas fritas, papas fritas, papas a la francesa]
   cut: "Corta {el potato} en bastones de {1 cm}, enjuágalos y sécalos muy bien con un paño."
-  blanch: "Fríelos por tandas, {time} cada una, hasta que se ablanden sin tomar color. Extiéndelos y déjalos enfriar {time2}."
+  blanch: "Fríe los bastones por tandas, {time} cada una, hasta que se ablanden sin tomar color. Extiéndelos y déjalos enfriar {time2}."
   crisp: "Sube la temperatura a {temp} y fríelos de nuevo en tandas pequeñas, {time} cada una, hasta que estén dorados y crujientes. Escúrrelos y añade {salt}."
   tips: "Usa una variedad harinosa, como la agria o la russet."
 pt:
@@ -33,9 +33,9 @@ pt:
 fr:
   title: Frites belges
   aka: [frites maison, pommes frites]
-  cut: "Taillez {le potato} en bâtonnets de {1 cm}, rincez rapidement et séchez très soigneusement dans un linge."
+  cut: "Taillez {le potato} en bâtonnets de {1 cm}. Rincez-les rapidement et séchez-les très soigneusement dans un linge."
   blanch: "Pochez les frites environ {time}, en plusieurs fois : elles doivent être tendres mais pâles. Étalez-les et laissez refroidir {time2}."
-  crisp: "Montez à {temp} et replongez-les environ {time}, par petites quantités, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez et ajoutez {du salt}."
+  crisp: "Portez le bain de friture à {temp} et replongez-y les frites environ {time}, par petites quantités, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez-les et saupoudrez-les {de salt}."
   tips: "Prenez une variété farineuse, bintje ou agria."
 de:
   title: Belgische Fritten

@@ -24,8 +24,8 @@ es:
   title: Stoemp
   aka: [puré belga]
   stew: "Rehoga {el leek+carrot} con la mitad {del butter}. Añade un chorrito de agua, tapa y cocina a fuego suave hasta que todo esté tierno."
-  mash: "Añade {el potato}, {el milk} y el resto {del butter} y aplástalo todo a fuego suave, sin que quede fino. Sazona con {salt+pepper+nutmeg}."
-  tips: "Déjalo rústico: deben verse las verduras."
+  mash: "Añade {el potato}, {el milk} y el resto {del butter} y aplástalo todo a fuego suave, hasta obtener un puré grueso. Sazona con {salt+pepper+nutmeg}."
+  tips: "El puré debe quedar rústico, con trozos de verdura a la vista."
   serve: "Con {sausage} o {bacon}."
 pt:
   title: Stoemp

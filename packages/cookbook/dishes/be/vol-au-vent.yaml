@@ -34,10 +34,10 @@ es:
   tips: "Rellénalos al final para que sigan crujientes."
 pt:
   title: "Vol-au-vent de frango"
-  cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Recorte o centro de metade deles, cole esses aros com água sobre os outros e asse por {time2}, até crescer e dourar."
-  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte-as quando tiver passado metade do tempo; tudo deve ficar bem cozido. Coe, guarde o líquido e desfie {o chicken}."
-  sauce: "Doure {o mushroom} {no butter}. Junte {o flour} e, aos poucos, o líquido, até engrossar. Acrescente as carnes e {o cream} e tempere com {salt}[ e o suco {do lemon}]."
-  fill: "Recheie as massas quentes com fartura."
+  cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Recorte o centro de metade deles e cole esses aros sobre os discos inteiros com um pouco de água. Asse por {time2}, até crescerem e dourarem."
+  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte-as à panela na metade do tempo. Quando tudo estiver bem cozido, coe, guarde o caldo e desfie {o chicken}."
+  sauce: "Doure {o mushroom} {no butter}. Junte {o flour} e, aos poucos, o caldo, mexendo até engrossar. Acrescente as carnes e {o cream} e tempere com {salt}[ e o suco {do lemon}]."
+  fill: "Recheie generosamente os vol-au-vents ainda quentes."
   tips: "Recheie só no momento de servir, para a massa continuar crocante."
 fr:
   title: "Vol-au-vent"

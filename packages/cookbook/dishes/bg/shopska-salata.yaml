@@ -25,19 +25,19 @@ es:
   aka: [ensalada búlgara]
   toss: "Mezcla {el tomato+cucumber+bell+onion} con {el oil+vinegar}, más un poco de {salt}, y reparte en platos."
   top: "Ralla {el feta} por encima en una capa gruesa, sin remover.[ Decora con {el parsley}.]"
-  tips: "Adereza en el último momento para que no suelte agua."
+  tips: "Adereza la ensalada en el último momento para que no suelte agua."
 pt:
   title: Salada shopska
   aka: [salada búlgara]
   toss: "Misture {o tomato+cucumber+bell+onion} com {o oil+vinegar}, tempere com um pouco de {salt} e distribua em tigelas."
   top: "Rale {o feta} por cima, em camada grossa, sem mexer.[ Decore com {o parsley}.]"
-  tips: "Tempere só na hora, para não soltar água."
+  tips: "Tempere só na hora de servir, para a salada não soltar água."
 fr:
   title: Salade chopska
   aka: [salade bulgare]
   toss: "Mélangez {le tomato+cucumber+bell+onion} avec {le oil+vinegar}, ajoutez un peu {de salt}, puis dressez en dôme."
   top: "Râpez {le feta} dessus en couche épaisse, sans remuer.[ Parsemez {de parsley}.]"
-  tips: "Assaisonnez au dernier moment, sinon elle rend de l'eau."
+  tips: "Assaisonnez la salade au dernier moment, sinon elle rend de l'eau."
 de:
   title: Schopska-Salat
   aka: [Schopskasalat, bulgarischer Salat]

@@ -38,7 +38,7 @@ fr:
   pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez la viande sur {le breadcrumbs} en la retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
   fry: "Coupez {le potato} en rondelles et faites-les dorer dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
   plate: "Mélangez {le tomato+onion+rocoto} avec le reste du sel. Posez la viande sur {le rice+potato}, puis ajoutez {le egg} et les crudités."
-  tips: "Glissé dans un pain, il devient un trancapecho."
+  tips: "Servi en sandwich, le silpancho prend le nom de trancapecho."
 de:
   title: Silpancho
   pound: "{Den beef} mit dem Großteil {vom salt} würzen. Auf {dem breadcrumbs} unter häufigem Wenden hauchdünn und fast tellergroß klopfen."

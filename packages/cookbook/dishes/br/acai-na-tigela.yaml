@@ -34,9 +34,9 @@ fr:
   tips: "Si les lames bloquent, ajoutez de l'eau à la cuillère, le moins possible."
 de:
   title: Açaí-Bowl
-  blend: "{Den acai} in Stücke brechen und gefroren mit {dem honey} und der Hälfte {vom banana} so dick wie Sorbet mixen."
+  blend: "{Den acai} in Stücke brechen und noch gefroren mit {dem honey} und der Hälfte {vom banana} mixen, bis die Masse so dick wie Sorbet ist."
   top: "In kalte Schalen füllen. Den Rest {vom banana} in Scheiben darauflegen[, {den granola+strawberry} darüberstreuen] und sofort essen."
-  tips: "Stockt der Mixer, löffelweise so wenig Wasser wie möglich zugeben."
+  tips: "Kommt der Mixer nicht weiter, löffelweise Wasser zugeben, aber nur so viel wie nötig."
 it:
   title: Açaí bowl
   aka: [ciotola di açaí]

@@ -48,11 +48,11 @@ fr:
   tips: "Rebattez la pâte avant chaque fournée."
 de:
   title: "Acarajé"
-  peel: "{Den beans} im Mixer grob schroten und {time} im Kühlschrank einweichen. Die Häutchen abreiben und abschwemmen, gut abtropfen lassen."
+  peel: "{Den beans} im Mixer grob schroten und {time} im Kühlschrank in Wasser einweichen. Die Häutchen abreiben und mit reichlich Wasser abspülen. {Den beans} gut abtropfen lassen."
   beat: "Mit {dem salt} und der Hälfte {vom onion} glatt pürieren, dann kräftig schlagen, bis die Masse luftig ist."
-  filling: "[{Den shrimp} in etwas {palm} anbraten. ]Den Rest {vom onion} mit {dem tomato+cilantro} mischen."
-  fry: "{Den palm} auf {temp} erhitzen. Teignocken portionsweise etwa {time} unter Wenden ausbacken, bis sie goldbraun und durchgegart sind. Die Bällchen aufschneiden und den Salat[ und {den shrimp}] hineinfüllen."
-  tips: "Den Teig vor jeder Portion erneut aufschlagen."
+  filling: "[{Den shrimp} in etwas {palm} anbraten. ]Den Rest {vom onion} mit {dem tomato+cilantro} zu einer Salsa mischen."
+  fry: "{Den palm} auf {temp} erhitzen. Vom Teig Nocken abstechen und portionsweise etwa {time} unter Wenden ausbacken, bis sie goldbraun und durchgegart sind. Aufschneiden und mit der Salsa[ und {dem shrimp}] füllen."
+  tips: "Den Teig vor dem Ausbacken jeder Portion noch einmal aufschlagen."
 it:
   title: "Acarajé"
   peel: "Spezzate {il beans} nel mixer e {beans=lasciatelo} in ammollo per {time} in frigorifero. Strofinate per staccare le bucce, eliminatele e scolate bene."

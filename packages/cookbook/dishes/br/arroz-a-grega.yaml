@@ -28,7 +28,7 @@ es:
 pt:
   title: Arroz à grega
   fry: "Refogue {o onion} em metade {do butter} por {time} e junte {o rice+carrot}, mexendo."
-  simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até secar. Deixe descansar por {time2}."
+  simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até a água secar. Deixe descansar por {time2}."
   saute: "Salteie {o pepper+pea+raisin} no resto {do butter} por {time} e misture {ao rice} com um garfo."
 fr:
   title: Riz à la grecque brésilien

@@ -25,7 +25,7 @@ es:
   fry: "Sofríe {el onion+garlic} en {el oil} a fuego medio. Añade {el rice} y remueve hasta que los granos brillen y se vuelvan opacos."
   cook: "Agrega {el water+salt} y remueve una vez. Cuece {time} a fuego suave, medio tapado, hasta que no quede líquido en el fondo."
   rest: "Tapa, deja reposar {time} fuera del fuego y suelta los granos con un tenedor."
-  tips: "Si remueves durante la cocción, se apelmaza."
+  tips: "No remuevas {el rice} durante la cocción, porque se apelmaza."
 pt:
   title: Arroz soltinho
   aka: [arroz branco, arroz simples, arroz refogado]

@@ -34,8 +34,8 @@ pt:
   aka: [carreteiro gaúcho, carreteiro de churrasco, carreteiro de charque]
   brown: "Doure {o meat+sausage} {no oil} em fogo alto por {time}, em uma panela pesada."
   soften: "Junte {o onion+garlic+tomato} e refogue por {time}, raspando o fundo. Misture {o rice}."
-  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e ainda úmido. Deixe descansar com tampa por {time2}.[ Misture {o parsley}.]"
-  tips: "Use as sobras do churrasco ou {carne-seca}, depois de dessalgar de véspera e cozinhar até amaciar."
+  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até o arroz ficar macio, mas ainda úmido. Deixe descansar com a panela tampada por {time2}.[ Misture {o parsley}.]"
+  tips: "Use sobras de churrasco. Se preferir {carne-seca}, dessalgue de véspera e cozinhe até amaciar."
 fr:
   title: Arroz carreteiro
   aka: [riz du charretier]

@@ -26,17 +26,17 @@ es:
 pt:
   title: Beijinho de coco
   aka: [branquinho, docinho de coco]
-  cook: "Mexa {o milk+butter} com metade {do coconut} em fogo médio-baixo por {time}, até a massa se soltar do fundo da panela."
+  cook: "Cozinhe {o milk+butter} com metade {do coconut} em fogo médio-baixo por {time}, mexendo sempre, até a massa se soltar do fundo da panela."
   cool: "Espalhe em um prato untado, cubra e deixe esfriar por {time}."
   roll: "Com as mãos untadas, enrole bolinhas de {3 cm} e passe-as no resto {do coconut}."
   tips: "O enfeite tradicional é um {clove.sg}, que se tira antes de comer."
 fr:
   title: Beijinhos
   aka: [bouchées brésiliennes à la noix de coco]
-  cook: "Remuez {le milk+butter} avec la moitié {du coconut} {time} à feu moyen-doux, jusqu'à ce que la masse se détache d'un bloc."
+  cook: "Faites cuire {le milk+butter} avec la moitié {du coconut} {time} à feu moyen-doux, en remuant, jusqu'à ce que la préparation se détache d'un bloc de la casserole."
   cool: "Étalez sur une assiette graissée, couvrez et laissez refroidir {time}."
   roll: "Les mains graissées, formez des boules de {3 cm} et roulez-les dans le reste {du coconut}."
-  tips: "On y pique traditionnellement un {clove.sg}, à ôter avant de croquer."
+  tips: "Traditionnellement, on pique chaque beijinho d'un {clove.sg}, à retirer avant de déguster."
 de:
   title: Beijinhos
   aka: [brasilianische Kokoskugeln]

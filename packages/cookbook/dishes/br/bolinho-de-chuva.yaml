@@ -30,16 +30,16 @@ es:
 pt:
   title: Bolinho de chuva
   aka: [bolinho de chuva simples]
-  batter: "Bata {o egg+milk+salt} com metade {do sugar}. Misture {o flour+powder}, até a massa cair devagar da colher."
-  fry: "Forme pequenas porções com duas colheres e frite aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
+  batter: "Bata {o egg+milk+salt} com metade {do sugar}. Junte {o flour+powder} e misture até obter uma massa que caia devagar da colher."
+  fry: "Forme os bolinhos com duas colheres e frite-os aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
   roll: "Escorra em papel absorvente e passe-os, ainda quentes, no resto {do sugar} com {o cinnamon}."
-  tips: "Faça-os pequenos e em fogo moderado, senão douram por fora e ficam crus por dentro."
+  tips: "Faça bolinhos pequenos e frite-os em fogo moderado, senão douram por fora e ficam crus por dentro."
 fr:
   title: Bolinhos de chuva
   aka: [beignets de pluie, beignets brésiliens]
   batter: "Fouettez {le egg+milk+salt} avec la moitié {du sugar}. Incorporez {le flour+powder} : la pâte doit tomber lentement de la cuillère."
-  fry: "Faites frire de petites cuillerées de pâte {time}, en plusieurs fois et en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur."
-  roll: "Égouttez-les et roulez-les encore chaudes dans le reste {du sugar} avec {le cinnamon}."
+  fry: "Déposez quelques petites cuillerées de pâte à la fois dans la friture et faites cuire les beignets {time} en les retournant, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  roll: "Mélangez le reste {du sugar} avec {le cinnamon}. Égouttez les beignets et roulez-les encore chauds dans ce mélange."
   tips: "Faites de petits beignets et cuisez-les à feu modéré, sinon le centre reste cru."
 de:
   title: Bolinhos de chuva

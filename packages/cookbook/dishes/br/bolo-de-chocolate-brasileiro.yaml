@@ -26,16 +26,16 @@ es:
   title: Bizcocho de chocolate brasileño
   aka: [torta de brigadeiro, pastel de brigadeiro]
   mix: "Bate {el egg+sugar+oil} con tres cuartos {del cocoa}. Añade {el flour} y {el water} de forma alterna, y al final {el powder}."
-  bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que un palillo salga limpio."
-  top: "Remueve {el condensed+butter} con el resto {del cocoa} durante {time} a fuego suave, hasta que espese pero aún fluya. Extiende por encima[, reparte {el sprinkles}] y deja reposar {time2}."
-  tips: "Pincha antes la superficie con un tenedor, para que entre algo de cobertura."
+  bake: "Vierte la masa en un molde engrasado de {pan 20x30} y hornéala {time}, hasta que, al pincharla con un palillo, este salga limpio."
+  top: "Cocina {el condensed+butter} con el resto {del cocoa} durante {time} a fuego suave, removiendo, hasta obtener una cobertura espesa pero aún fluida. Extiéndela sobre el bizcocho[, reparte {el sprinkles}] y deja reposar {time2}."
+  tips: "Antes de cubrir el bizcocho, pínchalo con un tenedor para que absorba parte de la cobertura."
 pt:
   title: Bolo de chocolate com brigadeiro
   aka: [bolo de brigadeiro, bolo de chocolate fofinho]
   mix: "Bata {o egg+sugar+oil} com três quartos {do cocoa}. Junte {o flour} e {o water}, alternando, e por último {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
-  top: "Mexa {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, até atingir o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
-  tips: "Fure o bolo com um garfo antes, para a cobertura penetrar."
+  top: "Cozinhe {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, mexendo sempre, até atingir o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
+  tips: "Antes de espalhar a cobertura, fure o bolo com um garfo, para que ela penetre na massa."
 fr:
   title: Gâteau au chocolat brésilien
   aka: [gâteau brigadeiro]

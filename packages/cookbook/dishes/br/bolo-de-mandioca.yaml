@@ -27,7 +27,7 @@ pt:
   title: "Bolo de mandioca"
   mix: "Esprema {o cassava} em um pano. Bata {o egg+sugar+butter+milk+salt} e misture {o cassava+coconut}."
   bake: "Asse em forma untada de {pan 20x30} por {time}, até dourar bem e firmar no centro."
-  tips: "É normal o bolo ficar úmido; frio, é mais fácil de cortar."
+  tips: "É normal o bolo ficar úmido. Depois de frio, fica mais fácil de cortar."
 fr:
   title: "Gâteau de manioc brésilien"
   mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."

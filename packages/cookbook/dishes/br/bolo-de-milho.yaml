@@ -23,9 +23,9 @@ en:
 es:
   title: Bolo de milho
   aka: [pastel de maíz brasileño]
-  blend: "Tritura {el corn+egg+milk+oil+sugar} {time}, hasta que no se vean pieles."
-  mix: "Añade {el cornmeal}, tritura de nuevo y mezcla con {el powder+coconut}. La masa queda muy líquida."
-  bake: "Hornea {time} en un molde de corona de {pan 22} bien engrasado, hasta que se dore y un palillo salga húmedo pero limpio."
+  blend: "Tritura {el corn+egg+milk+oil+sugar} {time}, hasta que no se note la piel de los granos."
+  mix: "Añade {el cornmeal}, tritura de nuevo e incorpora {el powder+coconut}. La masa queda muy líquida."
+  bake: "Vierte la masa en un molde de corona de {pan 22} bien engrasado y hornéala {time}, hasta que se dore y, al pincharla con un palillo, este salga húmedo pero limpio."
   tips: "En caliente es frágil: no te apresures a desmoldarlo."
 pt:
   title: Bolo de milho

@@ -42,10 +42,10 @@ fr:
 de:
   title: Brigadeiros
   aka: [brasilianische Schokokugeln, brasilianische Pralinen]
-  cook: "{Den milk+cocoa+butter} in einem schweren Topf bei mäßiger Hitze etwa {time} ständig rühren, bis sich die Masse beim Kippen am Stück vom Boden löst."
-  cool: "Auf einen gefetteten Teller streichen, Folie direkt auflegen und {time} abkühlen lassen."
-  roll: "Mit gefetteten Händen Kugeln von {3 cm} rollen[, in {dem sprinkles} wälzen] und in Papierförmchen setzen."
-  tips: "Zum Löffeln die Masse schon vom Herd nehmen, wenn der Spatel eine Spur zieht."
+  cook: "{Den milk+cocoa+butter} in einem schweren Topf bei mäßiger Hitze unter ständigem Rühren etwa {time} einkochen, bis sich die Masse beim Neigen des Topfes am Stück vom Boden löst."
+  cool: "Die Masse auf einen gefetteten Teller streichen, direkt auf der Oberfläche mit Folie abdecken und {time} abkühlen lassen."
+  roll: "Mit gefetteten Händen {3 cm} große Kugeln rollen[, in {dem sprinkles} wälzen] und in Papierförmchen setzen."
+  tips: "Wer Brigadeiro als Creme löffeln möchte, nimmt die Masse schon vom Herd, sobald der Spatel darin eine Spur hinterlässt."
 it:
   title: Brigadeiros
   aka: [tartufini brasiliani]

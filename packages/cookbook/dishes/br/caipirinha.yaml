@@ -28,7 +28,7 @@ pt:
   tips: "Esmagar demais a casca deixa a bebida amarga."
 fr:
   title: "Caïpirinha"
-  muddle: "Retirez le cœur blanc {du lime}. Répartissez dans des verres bas avec {le sugar} et pilez juste assez pour extraire le jus."
+  muddle: "Retirez la partie blanche au centre {du lime}. Répartissez les quartiers dans des verres bas avec {le sugar} et pilez-les juste assez pour en extraire le jus."
   stir: "Remplissez les verres {de ice}, versez {le cachaca} et remuez bien."
   tips: "Trop écrasée, l'écorce rend le cocktail amer."
 de:

@@ -27,13 +27,13 @@ es:
 pt:
   title: "Caldinho de feijão"
   fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."
-  simmer: "Triture {o beans+stock} até ficar liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
-  tips: "Passe pela peneira para ficar bem liso, como o dos bares brasileiros."
+  simmer: "Triture {o beans+stock} até obter um creme liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
+  tips: "Passe o caldinho pela peneira para que fique bem liso, como o de boteco."
 fr:
   title: "Caldinho de feijão"
-  fry: "Chauffez {le oil}[, faites-y dorer {le bacon} et réservez]. Faites blondir {le onion+garlic}."
+  fry: "Faites chauffer {le oil} dans une casserole[, faites-y dorer {le bacon}, puis {bacon=réservez-le}]. Faites blondir {le onion+garlic} dans cette casserole."
   simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez en {salt} et servez dans des tasses[ avec {le bacon+green}]."
-  tips: "Passez-le au tamis pour une texture soyeuse."
+  tips: "Passez la soupe au tamis pour obtenir une texture soyeuse."
 de:
   title: "Caldinho de feijão"
   fry: "{Den oil} erhitzen[, {den bacon} darin knusprig braten und herausnehmen]. {Den onion+garlic} im Topf goldgelb braten."

@@ -43,7 +43,7 @@ pt:
 fr:
   title: Carne de panela
   aka: [ragoût de bœuf brésilien]
-  brown: "Assaisonnez {le beef} avec {le salt} et faites dorer {time} dans {le oil} à feu vif, en plusieurs fois."
+  brown: "Assaisonnez {le beef} avec {le salt} et {beef=faites-le} dorer {time} dans {le oil} à feu vif, en plusieurs fois."
   base: "Ajoutez {le onion+garlic}, puis {le tomato+annatto+bay}, et faites revenir {time} en grattant les sucs."
   simmer: "Versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit presque tendre."
   finish: "Ajoutez {le potato+carrot} et poursuivez {time} à demi couvert, jusqu'à ce que tout soit fondant et la sauce liée."

@@ -34,9 +34,9 @@ pt:
 fr:
   title: Cocada brésilienne
   syrup: "Faites dissoudre {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."
-  cook: "Ajoutez {le coconut} et remuez {time} à feu moyen, jusqu'à ce que le fond apparaisse et que les bords blanchissent."
-  set: "Hors du feu, battez une minute pour ternir la masse. Déposez des cuillerées sur une plaque graissée avec {le oil} et laissez durcir {time}."
-  tips: "Le sirop est brûlant et fige vite : préparez la plaque et prenez deux cuillères."
+  cook: "Ajoutez {le coconut} et remuez {time} à feu moyen, jusqu'à ce que la préparation se détache du fond de la casserole et blanchisse sur les bords."
+  set: "Hors du feu, battez la préparation une minute, jusqu'à ce qu'elle perde son brillant. Déposez-en des cuillerées sur une plaque graissée avec {le oil} et laissez durcir {time}."
+  tips: "Le sirop est brûlant et fige vite : préparez la plaque à l'avance et formez les cocadas à l'aide de deux cuillères."
 de:
   title: Brasilianische Cocada
   aka: [brasilianisches Kokoskonfekt]

@@ -28,8 +28,8 @@ pt:
   aka: [couve refogada com alho, couve mineira]
   shred: "Retire os talos grossos {do greens}. Empilhe as folhas, enrole como um charuto e fatie o mais fino que conseguir."
   fry: "Doure de leve {o garlic} {no oil} por {time}, em uma frigideira larga."
-  toss: "Junte {o greens} e mexa em fogo alto por {time}, só até murchar e ficar verde-vivo. Tempere com {o salt} fora do fogo."
-  tips: "Seque bem as folhas, para refogarem sem soltar água."
+  toss: "Junte {o greens} e mexa em fogo alto por {time}, só até murchar e ganhar um tom verde-vivo. Tempere com {o salt} fora do fogo."
+  tips: "Seque bem as folhas, para que não soltem água ao refogar."
 fr:
   title: Chou sauté à la brésilienne
   shred: "Ôtez les grosses côtes {du greens}. Empilez les feuilles, roulez-les serré et taillez-les en très fins rubans."

@@ -37,8 +37,8 @@ fr:
   aka: [omelette au tapioca]
   mix: "Battez {le egg+starch+water+salt} à la fourchette, sans laisser de grumeaux."
   cook: "Graissez une petite poêle antiadhésive avec {le oil}, versez une portion de pâte à la fois et laissez prendre {time} à feu moyen-doux."
-  fold: "Retournez[, ajoutez {le cheese}] et pliez en deux. Couvrez et poursuivez {time}."
-  tips: "Remuez juste avant de verser, car l'amidon retombe."
+  fold: "Retournez la crepioca[, ajoutez {le cheese}] et pliez-la en deux. Couvrez et poursuivez la cuisson {time}."
+  tips: "Remuez la pâte juste avant de la verser, car l'amidon se dépose au fond."
 de:
   title: Crepioca
   aka: [Tapioka-Omelett]

@@ -21,9 +21,9 @@ en:
 es:
   title: Curau
   aka: [crema dulce de maíz brasileña]
-  blend: "Tritura muy bien {el corn} con {el milk}. Cuela sobre una olla, apretando con fuerza."
-  cook: "Añade {el sugar+salt+butter} y remueve {time} a fuego medio-bajo, hasta que espese y no sepa a crudo."
-  pour: "Reparte en cuencos[ y espolvorea {el cinnamon}]. Sirve tibio o deja cuajar en frío."
+  blend: "Tritura muy bien {el corn} con {el milk}. Cuela la mezcla sobre una olla, apretando con fuerza."
+  cook: "Añade {el sugar+salt+butter} y cocina {time} a fuego medio-bajo, removiendo, hasta que la mezcla espese y no sepa a crudo."
+  pour: "Reparte el curau en cuencos[ y espolvoréalo con {el cinnamon}]. Sírvelo tibio o déjalo cuajar en la nevera."
   tips: "Los granos muy dulces o de lata espesan poco: añade dos cucharadas de {cornstarch} con un poco de agua fría."
 pt:
   title: Curau de milho

@@ -20,7 +20,7 @@ en:
 es:
   title: Cuscuz nordestino
   aka: [cuscús de maíz brasileño]
-  wet: "Mezcla {el corn+salt} con {el water} hasta que parezca arena húmeda. Deja hidratar {time}."
+  wet: "Mezcla {el corn+salt} con {el water} hasta obtener una textura de arena húmeda. Deja que se hidrate {time}."
   steam: "Pon la mezcla, sin apretar, en una vaporera o en un colador con un paño sobre agua hirviendo. Tapa y cuece al vapor {time}, hasta que esté tierna."
   finish: "Desmolda en caliente y reparte {el butter} por encima."
   serve: "En el desayuno, con {egg} o {coalho-cheese} a la plancha."

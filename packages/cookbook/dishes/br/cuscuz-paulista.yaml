@@ -27,9 +27,9 @@ en:
 es:
   title: "Cuscuz paulista"
   base: "Sofríe {el onion} en {el oil} {time}. Añade {el sauce+stock+pea+salt}, luego la mayor parte {del palm+sardine}, y cuece {time2}."
-  thicken: "Agrega {el meal} poco a poco y remueve {time}, hasta que se despegue de la olla."
-  mould: "Decora un molde de corona engrasado con rodajas de {tomato.sg}[ y {egg.sg}] y con el resto {del palm+sardine}. Rellénalo apretando, deja enfriar {time2} y desmolda."
-  tips: "Rellena en caliente para que se pegue la decoración."
+  thicken: "Agrega {el meal} poco a poco y remueve {time}, hasta que la masa se despegue de la olla."
+  mould: "Decora un molde de corona engrasado con rodajas de {tomato.sg}[ y {egg.sg}] y con el resto {del palm+sardine}. Llénalo con la masa, presionando bien, deja enfriar {time2} y desmolda."
+  tips: "Llena el molde con la masa aún caliente para que la decoración quede bien adherida."
 pt:
   title: "Cuscuz paulista"
   aka: [cuscuz de sardinha]
@@ -42,12 +42,12 @@ fr:
   base: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le sauce+stock+pea+salt}, puis l'essentiel {du palm+sardine}, et laissez cuire {time2}."
   thicken: "Versez {le meal} en pluie et remuez {time}, jusqu'à ce que la préparation se détache des parois."
   mould: "Tapissez un moule à savarin graissé avec {le tomato+egg} en rondelles et le reste {du palm+sardine}. Remplissez-le de la préparation en tassant, laissez refroidir {time2} et démoulez."
-  tips: "Moulez à chaud pour que le décor adhère."
+  tips: "Remplissez le moule tant que la préparation est chaude, pour que le décor y adhère."
 de:
   title: "Cuscuz paulista"
   base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} sowie den Großteil {vom palm+sardine} zugeben und {time2} köcheln lassen."
   thicken: "{Den meal} einrieseln lassen und {time} rühren, bis sich die Masse vom Topf löst."
-  mould: "Eine gefettete Kranzform mit {dem tomato+egg} in Scheiben und dem Rest {vom palm+sardine} auslegen. Die Masse hineindrücken, {time2} abkühlen lassen und stürzen."
+  mould: "{Den tomato+egg} in Scheiben schneiden und mit dem Rest {vom palm+sardine} dekorativ in eine gefettete Kranzform legen. Die Masse hineindrücken, {time2} abkühlen lassen und stürzen."
   tips: "Die Masse heiß einfüllen, damit die Verzierung haftet."
 it:
   title: "Cuscuz paulista"

@@ -29,10 +29,10 @@ en:
 es:
   title: Empadão de palmito
   aka: [pastel de palmitos brasileño]
-  dough: "Frota {el butter} con {el flour} y dos tercios {del salt}. Bate {el egg}, guarda una cucharada para pintar y une la masa con el resto, sin amasar. Refrigera {time2}."
+  dough: "Mezcla con los dedos {el butter}, {el flour} y dos tercios {del salt} hasta obtener una textura arenosa. Bate {el egg}, guarda una cucharada para la superficie y añade el resto para unir la masa, sin amasarla. Refrigérala {time2}."
   fry: "Sofríe {el onion+tomato} en {el oil} y añade {el filling+olive}. Disuelve {el starch} en {el milk}, vierte la mezcla sobre el sofrito y deja espesar. Agrega el resto {del salt} y deja enfriar."
-  line: "Forra con dos tercios de la masa un molde desmontable de {pan 24} y rellena. Estira el resto entre dos plásticos, tapa, sella y pinta."
-  bake: "Hornea {time}, hasta que esté bien dorado. Espera {time2} antes de desmoldar."
+  line: "Forra un molde desmontable de {pan 24} con dos tercios de la masa y añade el relleno. Estira el resto de la masa entre dos hojas de plástico, colócala encima, sella los bordes y pinta la superficie con el {egg.sg} reservado."
+  bake: "Hornea el empadão {time}, hasta que esté bien dorado. Espera {time2} antes de desmoldarlo."
   tips: "La masa debe ser quebradiza: repara las grietas con los dedos."
 pt:
   title: Empadão de palmito

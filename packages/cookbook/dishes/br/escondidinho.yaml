@@ -26,8 +26,8 @@ es:
   title: Escondidinho
   aka: [pastel de yuca brasileño]
   filling: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+tomato}, más la mitad {del salt}, y cocina hasta que el relleno esté espeso y bien hecho."
-  mash: "Aplasta {el root} en caliente, retirando las fibras duras. Mezcla con {el butter+milk}, más el resto {del salt}."
-  bake: "Extiende la mitad del puré en una fuente de horno, añade el relleno y cubre con el resto.[ Reparte {el cheese}.] Hornea {time}, hasta que se dore."
+  mash: "Aplasta {el root} en caliente, retirando las fibras duras. Mezcla el puré con {el butter+milk}, más el resto {del salt}."
+  bake: "Extiende la mitad del puré en una fuente de horno, añade el relleno y cúbrelo con el resto del puré.[ Reparte {el cheese} por encima.] Hornea {time}, hasta que la superficie se dore."
   tips: "Deja el puré blando, porque se endurece en el horno."
 pt:
   title: Escondidinho de carne
@@ -41,15 +41,15 @@ fr:
   aka: [parmentier brésilien, parmentier de manioc]
   filling: "Faites dorer {le meat} dans {le oil} à feu vif. Ajoutez {le onion+garlic+tomato} ainsi que la moitié {du salt}, et laissez réduire jusqu'à cuisson complète."
   mash: "Écrasez {le root} à chaud en ôtant les fibres dures. Incorporez {le butter+milk} ainsi que le reste {du salt}."
-  bake: "Étalez la moitié de la purée dans un plat, ajoutez la garniture et cachez-la sous le reste.[ Parsemez {de cheese}.] Faites dorer {time} au four."
+  bake: "Étalez la moitié de la purée dans un plat, ajoutez la garniture et recouvrez-la avec la purée restante.[ Parsemez {de cheese}.] Faites dorer {time} au four."
   tips: "Gardez la purée souple, elle se raffermit au four."
 de:
   title: Escondidinho
   aka: [brasilianischer Maniokauflauf]
-  filling: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+tomato} sowie die Hälfte {vom salt} zugeben und einkochen, bis alles durchgegart ist."
+  filling: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+tomato} sowie die Hälfte {vom salt} zugeben und schmoren, bis die Flüssigkeit verdampft und alles gar ist."
   mash: "{Den root} heiß zerstampfen und harte Fasern entfernen. {Den butter+milk} sowie den Rest {vom salt} unterrühren."
   bake: "Die Hälfte des Pürees in eine Auflaufform streichen, die Füllung daraufgeben und mit dem übrigen Püree bedecken.[ Mit {dem cheese} bestreuen.] {time} goldbraun backen."
-  tips: "Das Püree weich halten, es wird im Ofen fester."
+  tips: "Das Püree sollte eher weich sein, denn im Ofen wird es noch fester."
 it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]

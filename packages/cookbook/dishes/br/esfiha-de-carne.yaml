@@ -34,13 +34,13 @@ pt:
   title: "Esfiha de carne"
   aka: [esfiha aberta, esfirra de carne]
   knead: "Sove {o flour+yeast+sugar+water+oil} com metade {do salt} por {time}."
-  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Estenda bolinhas de massa em discos de {10 cm} com borda e cubra com uma camada fina de recheio."
+  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Divida a massa em bolinhas, abra-as em discos de {10 cm}, deixando a borda mais alta, e cubra com uma camada fina de recheio."
   bake: "Asse por {time}, até a borda dourar e a carne ficar bem cozida."
   tips: "Esprema bem o recheio para não encharcar a massa."
 fr:
   title: "Sfihas à la viande"
   knead: "Pétrissez {le flour+yeast+sugar+water+oil} {time} avec la moitié {du salt}."
-  fill: "Mélangez {le meat+onion+tomato+lime+spice} avec le reste {du salt} et égouttez. Aplatissez de petites boules de pâte en disques de {10 cm} à rebord et garnissez finement."
+  fill: "Mélangez {le meat+onion+tomato+lime+spice} avec le reste {du salt}, puis égouttez cette farce. Aplatissez de petites boules de pâte en disques de {10 cm}, en formant un léger rebord, et garnissez-les d'une fine couche de farce."
   bake: "Enfournez {time}, jusqu'à ce que les bords soient dorés et la viande cuite à cœur."
   tips: "Pressez bien la farce pour ne pas détremper la pâte."
 de:

@@ -35,9 +35,9 @@ pt:
   title: Feijão tropeiro
   aka: [feijão tropeiro mineiro]
   meats: "Frite {o bacon+sausage} {no oil} por {time}, em uma panela larga, até dourar bem."
-  soften: "Refogue ali {o onion+garlic}. Afaste para o lado, quebre {o egg} e mexa até firmar em pedaços grandes."
+  soften: "Na mesma panela, refogue {o onion+garlic}. Afaste tudo para o lado, quebre {o egg} no espaço livre e mexa até {egg=firmar/firmarem}, deixando pedaços grandes."
   beans: "Junte {o beans+greens} e aqueça por {time}, sem amassar os grãos."
-  finish: "Acrescente {o flour} aos poucos e misture em fogo baixo por {time}, até ficar solto, mas ainda úmido. Acerte {o salt}."
+  finish: "Acrescente {o flour} aos poucos e misture em fogo baixo por {time}, até o tropeiro ficar soltinho, mas ainda úmido. Acerte {o salt}."
   serve: "Com {rice} e {pork-crackling}."
 fr:
   title: Feijão tropeiro

@@ -61,12 +61,12 @@ fr:
 de:
   title: Brasilianische Feijoada
   aka: [brasilianischer Bohneneintopf]
-  steep: "{Den beans}[ und {den cured} getrennt] im Kühlschrank {time} in reichlich kaltem Wasser einweichen[, das Wasser {vom cured} dabei dreimal wechseln]. Abgießen."
+  steep: "{Den beans}[ und {den cured} getrennt] im Kühlschrank {time} in reichlich kaltem Wasser einweichen[, dabei das Wasser für {den cured} dreimal wechseln]. Abgießen."
   boil: "{Den beans+cured+ribs+bay} mit {dem water} in einen großen Topf geben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln lassen."
   meats: "{Den sausage} zugeben und weitere {time} köcheln lassen, bis Bohnen und Fleisch weich sind. Heißes Wasser nachgießen, sobald sie nicht mehr bedeckt sind."
   fry: "{Den bacon} in einer Pfanne {time} auslassen. {Den onion+garlic} zugeben und in {time2} goldgelb braten."
-  finish: "Eine Kelle Bohnen in der Pfanne zerdrücken und alles in den Topf geben. Offen {time} sämig einkochen und erst dann mit {salt} abschmecken."
-  tips: "Am nächsten Tag schmeckt sie noch besser."
+  finish: "Eine Kelle Bohnen in die Pfanne geben, zerdrücken und alles in den Topf rühren. Offen {time} sämig einkochen und erst dann mit {salt} abschmecken."
+  tips: "Am nächsten Tag schmeckt die Feijoada noch besser."
   serve: "Mit {rice}, {collard-greens} in feinen Streifen, {farofa} und {orange~scheiben}."
 it:
   title: Feijoada brasiliana

@@ -44,9 +44,9 @@ pt:
 fr:
   title: "Poulet aux {okra.pl} à la brésilienne"
   aka: [poulet aux gombos]
-  pods: "Faites dorer {le okra} {time} dans la moitié {du oil} à feu assez vif, en remuant peu, jusqu'à ce que rien ne file plus. Réservez."
-  brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans le reste {du oil}."
-  simmer: "Faites revenir {le onion+garlic+annatto} {time}. Versez {le water}, couvrez et laissez mijoter {time2}, jusqu'à cuisson à cœur."
+  pods: "Faites dorer {le okra} {time} dans la moitié {du oil} à feu assez vif, en remuant peu, jusqu'à ce que les filaments visqueux aient disparu. Réservez."
+  brown: "Assaisonnez {le chicken} avec {le salt} et {chicken=faites-le} bien dorer {time} dans le reste {du oil}."
+  simmer: "Ajoutez {le onion+garlic+annatto} et faites revenir {time}. Versez {le water}, couvrez et laissez mijoter {time2}, jusqu'à ce que la viande soit cuite à cœur."
   finish: "Remettez {le okra} et laissez frémir {time} à découvert, sans remuer.[ Parsemez {de parsley}.]"
   tips: "Séchez bien les légumes avant de les couper : l'eau les rend gluants."
   serve: "Avec {du polenta} ou {du rice}."

@@ -24,13 +24,13 @@ en:
 es:
   title: Fricasé de pollo brasileño
   blend: "Tritura dos tercios {del corn} con {el cream+spread+salt}."
-  fry: "Sofríe {el onion} en {el oil} {time}. Añade {el chicken}, el resto {del corn} y la salsa, y remueve {time2} a fuego medio, hasta que espese."
-  bake: "Pasa a una fuente de horno[, cubre con {el cheese}] y hornea {time}, hasta que burbujee.[ Reparte {el sticks} justo antes de servir.]"
+  fry: "Sofríe {el onion} en {el oil} {time}. Añade {el chicken}, el resto {del corn} y la mezcla triturada, y remueve {time2} a fuego medio, hasta que espese."
+  bake: "Pásalo todo a una fuente de horno[, cubre con {el cheese}] y hornea {time}, hasta que burbujee.[ Reparte {el sticks} por encima justo antes de servir.]"
   serve: "Con {rice}."
 pt:
   title: Fricassê de frango
   aka: [fricassê, fricassé de frango cremoso]
-  blend: "Triture no liquidificador dois terços {do corn} com {o cream+spread+salt}, até ficar liso."
+  blend: "Bata no liquidificador dois terços {do corn} com {o cream+spread+salt}, até obter um creme liso."
   fry: "Refogue {o onion} {no oil} por {time}. Junte {o chicken}, o resto {do corn} e o creme e mexa em fogo médio por {time2}, até engrossar."
   bake: "Passe para uma travessa de forno[, cubra com {o cheese}] e asse por {time}, até borbulhar.[ Espalhe {o sticks} só na hora de servir, para não murchar.]"
   serve: "Com {rice}."

@@ -27,7 +27,7 @@ pt:
 fr:
   title: Limonada suíça
   trim: "Coupez {le lime} en quartiers, en gardant l'écorce. Retirez les extrémités et le cœur blanc, qui sont amers."
-  blend: "Mixez quelques secondes seulement avec {le water+sugar} et filtrez.[ Incorporez {le condensed}.] Servez aussitôt sur {le ice} : la boisson devient amère si elle attend."
+  blend: "Mixez les quartiers quelques secondes seulement avec {le water+sugar}, puis filtrez.[ Incorporez {le condensed}.] Servez aussitôt sur {le ice} : la boisson devient amère si elle attend."
 de:
   title: Brasilianische Limonade
   trim: "{Den lime} ungeschält vierteln. Die Enden und die bittere weiße Mitte wegschneiden."

@@ -30,16 +30,16 @@ es:
 pt:
   title: Maionese de batata
   aka: [maionese de legumes, salada de batata com maionese]
-  boil: "Cozinhe {o potato+carrot+egg} em água com {o salt} por {time}, até os cubos ficarem macios, sem desmanchar."
-  cool: "Escorra, regue com {o vinegar} e espalhe para esfriar por {time}.[ Descasque e pique {o egg}.]"
+  boil: "Cozinhe {o potato+carrot+egg} em água com {o salt} por {time}, até os legumes ficarem macios, sem desmanchar."
+  cool: "Escorra os legumes, regue com {o vinegar}, espalhe em uma travessa e deixe esfriar por {time}.[ Descasque e pique {o egg}.]"
   mix: "Amasse algumas colheradas dos legumes com {o mayo} e envolva o restante nesse creme.[ Junte {o egg+corn+onion+parsley}.]"
-  tips: "Só misture depois de esfriar, senão o molho talha."
+  tips: "Só junte {o mayo} depois que os legumes esfriarem, senão o molho talha."
 fr:
   title: Salade de pommes de terre brésilienne
   boil: "Faites cuire {le potato+carrot+egg} {time} à l'eau bouillante avec {le salt} : les dés doivent être tendres mais entiers."
-  cool: "Égouttez, arrosez {de vinegar} et laissez refroidir {time} en une couche bien étalée.[ Écalez et hachez {le egg}.]"
+  cool: "Égouttez les légumes, arrosez-les {de vinegar}, étalez-les et laissez-les refroidir {time}.[ Écalez et hachez {le egg}.]"
   mix: "Écrasez quelques cuillerées de légumes dans {le mayo}, puis incorporez le reste.[ Ajoutez {le egg+corn+onion+parsley}.]"
-  tips: "Ne mélangez qu'à froid, sinon la sauce tranche."
+  tips: "Attendez que les légumes soient froids pour les mélanger à la sauce, sinon elle risque de tourner."
 de:
   title: "Brasilianischer {potato~salat}"
   boil: "{Den potato+carrot+egg} in Wasser mit {dem salt} {time} kochen, bis die Würfel gar, aber noch fest sind."

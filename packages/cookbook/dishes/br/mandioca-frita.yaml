@@ -34,9 +34,9 @@ fr:
 de:
   title: Frittierter Maniok auf brasilianische Art
   aka: [Maniok-Pommes]
-  cut: "Die Stücke {time} ausdampfen lassen. Längs teilen, den holzigen Kern entfernen und in dicke Stifte schneiden."
+  cut: "{Den cassava} {time} ausdampfen lassen. Die Stücke längs teilen, vom holzigen Kern befreien und in dicke Stifte schneiden."
   fry: "Portionsweise {time} goldgelb und knusprig frittieren. Auf Küchenpapier abtropfen lassen und mit {dem salt} bestreuen."
-  tips: "So lange kochen, bis die Stücke aufplatzen: Die Risse werden am knusprigsten."
+  tips: "{Den cassava} so lange kochen, bis die Stücke aufplatzen: An den Rissen werden sie beim Frittieren besonders knusprig."
 it:
   title: Manioca fritta alla brasiliana
   cut: "Fate asciugare i pezzi {time}. Apriteli per il lungo, togliete la fibra centrale e tagliate grossi bastoncini."

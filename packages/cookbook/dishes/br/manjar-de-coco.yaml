@@ -21,10 +21,10 @@ en:
   tips: "Do not cut the boiling short, or it will not set."
 es:
   title: "Manjar de coco brasileño"
-  cook: "Bate en frío {el milk+coconut+starch} con algo más de la mitad {del sugar}. Remueve a fuego medio hasta que espese, deja hervir unos minutos y vierte en un molde de corona mojado."
+  cook: "Bate en frío {el milk+coconut+starch} con algo más de la mitad {del sugar}. Cocina la mezcla a fuego medio, removiendo, hasta que espese. Déjala hervir unos minutos y viértela en un molde de corona humedecido con agua."
   syrup: "Funde el resto {del sugar} hasta que se dore. Añade {el water+prune}, con cuidado porque salpica, y cuece hasta tener un almíbar ligero."
-  turn: "Desmolda y baña con el almíbar frío."
-  tips: "No acortes el hervor, o no cuajará."
+  turn: "Desmolda el postre y báñalo con el almíbar frío."
+  tips: "No acortes el tiempo de hervor, o el postre no cuajará."
 pt:
   title: "Manjar de coco"
   aka: [manjar, manjar com calda de ameixa]

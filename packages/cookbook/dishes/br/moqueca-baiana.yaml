@@ -35,9 +35,9 @@ es:
 pt:
   title: Moqueca baiana
   aka: [peixada baiana, muqueca]
-  season: "Tempere {o fish} com {o garlic+salt}, mais o suco {do lime}. Deixe marinar por {time}."
-  layer: "Ponha metade {do oil} em uma panela larga e faça camadas com metade {do onion+pepper+tomato}. Acomode {o fish} e cubra com o restante."
-  simmer: "Regue com {o coconut}, tampe e cozinhe em fogo médio-baixo por {time}, até tudo ficar macio. Balance a panela em vez de mexer, para os pedaços não desmancharem."
+  season: "Tempere {o fish} com {o garlic}, {o salt} e o suco {do lime}. Deixe marinar por {time}."
+  layer: "Ponha metade {do oil} em uma panela larga e faça camadas com metade {do onion+pepper+tomato}. Acomode {o fish} por cima e cubra com o restante dos legumes."
+  simmer: "Regue com {o coconut}, tampe e cozinhe em fogo médio-baixo por {time}, até tudo ficar macio. Balance a panela em vez de mexer, para não desmanchar {o fish}."
   finish: "Junte o resto {do oil} e deixe ferver por {time}.[ Finalize com {o cilantro}.]"
   serve: "Na própria panela, com {rice} e {farofa}."
 fr:

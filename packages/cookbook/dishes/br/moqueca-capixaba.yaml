@@ -28,8 +28,8 @@ es:
   tips: "Mueve la cazuela en vez de remover para no romper los trozos."
 pt:
   title: "Moqueca capixaba"
-  season: "Tempere {o fish} com {o lime+garlic+salt} e deixe por {time}."
-  layer: "Aqueça {o oil+annatto} em panela de barro larga. Faça uma cama com metade {do onion+tomato+cilantro}, arrume o peixe e cubra com o restante."
+  season: "Tempere {o fish} com {o lime+garlic+salt} e deixe marinar por {time}."
+  layer: "Aqueça {o oil+annatto} em uma panela de barro larga. Faça uma cama com metade {do onion+tomato+cilantro}, arrume o peixe por cima e cubra com a outra metade."
   simmer: "Tampe e cozinhe em fogo baixo por {time}, sem juntar água, até o peixe se separar em lascas."
   tips: "Balance a panela em vez de mexer, para as postas ficarem inteiras."
 fr:

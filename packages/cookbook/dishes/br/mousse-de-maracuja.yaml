@@ -17,9 +17,9 @@ en:
 es:
   title: "Mousse de {fruit.sg}"
   aka: [mousse de maracuyá, mousse de fruta de la pasión, mousse de parchita]
-  juice: "Saca la pulpa {del fruit} y reserva dos cucharadas. Tritura el resto solo un instante, para soltar las semillas, y cuela."
+  juice: "Saca la pulpa {del fruit} y reserva dos cucharadas. Tritura el resto solo un instante, para soltar las semillas, y cuela el zumo."
   blend: "Bate {el condensed+cream} con el zumo durante {time}, hasta que la mezcla espese y esté aireada. Reparte en vasos y decora con la pulpa reservada."
-  tips: "Cuaja gracias a la acidez, así que no diluyas el zumo."
+  tips: "La mousse cuaja gracias a la acidez, así que no diluyas el zumo."
 pt:
   title: Mousse de maracujá
   aka: [mousse de maracujá simples, creme de maracujá]

@@ -18,13 +18,13 @@ en:
   cut: "Cut into squares and toss in {the sugar}."
 es:
   title: Palha italiana
-  cook: "Remueve {el condensed+cocoa+butter} {time} a fuego medio-bajo, hasta que la mezcla se despegue del fondo."
-  press: "Fuera del fuego, incorpora {el biscuit}. Extiende en un molde forrado, con {2 cm} de grosor."
+  cook: "Cocina {el condensed+cocoa+butter} {time} a fuego medio-bajo, sin dejar de remover, hasta que la mezcla se despegue del fondo."
+  press: "Fuera del fuego, incorpora {el biscuit}. Extiende la mezcla en un molde forrado, en una capa de {2 cm} de grosor."
   cut: "Corta en cuadrados y pásalos por {el sugar}."
 pt:
   title: Palha italiana
-  cook: "Mexa {o condensed+cocoa+butter} em fogo baixo por {time}, até a massa se soltar do fundo da panela."
-  press: "Fora do fogo, misture {o biscuit}. Espalhe em uma forma forrada, com {2 cm} de altura."
+  cook: "Cozinhe {o condensed+cocoa+butter} em fogo baixo por {time}, mexendo sempre, até a massa se soltar do fundo da panela."
+  press: "Fora do fogo, misture {o biscuit}. Espalhe em uma forma forrada, em uma camada de {2 cm} de altura."
   cut: "Corte em quadrados e passe-os {no sugar}."
 fr:
   title: Palha italiana
@@ -34,7 +34,7 @@ fr:
 de:
   title: Palha italiana
   cook: "{Den condensed+cocoa+butter} bei mäßiger Hitze {time} rühren, bis sich die Masse vom Topfboden löst."
-  press: "Vom Herd nehmen und {den biscuit} unterheben. {2 cm} hoch in eine ausgelegte Form drücken."
+  press: "Vom Herd nehmen und {den biscuit} unterheben. Die Masse {2 cm} hoch in eine mit Backpapier ausgelegte Form drücken."
   cut: "Die Masse in Quadrate schneiden und {im sugar} wenden."
 it:
   title: Palha italiana

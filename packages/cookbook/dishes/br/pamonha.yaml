@@ -28,9 +28,9 @@ pt:
   title: "Pamonha doce"
   aka: [pamonha de milho]
   blend: "Descasque {o corn} e escalde as palhas mais largas. Corte os grãos e triture com {o milk+sugar+butter+salt} até obter uma pasta grossa."
-  wrap: "Enrole uma palha como um copo, dobre o fundo e encha. Feche com outra palha e amarre bem."
-  boil: "Cozinhe em água fervente por {time}, até firmarem e a palha amarelar. Escorra e deixe amornar antes de abrir."
-  tips: "Use espigas de grãos bem formados: com as muito aguadas, a massa não firma."
+  wrap: "Enrole uma palha em forma de copo, dobre o fundo e encha com a massa. Feche com outra palha e amarre bem."
+  boil: "Cozinhe as pamonhas em água fervente por {time}, até firmarem e a palha amarelar. Escorra e deixe amornar antes de abrir."
+  tips: "Use espigas de grãos bem formados: se estiverem muito aguados, a massa não firma."
 fr:
   title: "Pamonha"
   blend: "Épluchez {le corn} et ébouillantez les enveloppes les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt} en une pâte épaisse."

@@ -30,7 +30,7 @@ pt:
   title: Pão de queijo
   aka: [pãozinho de queijo, pão de queijo caseiro]
   scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até obter uma mistura úmida e granulosa. Deixe amornar por {time2}."
-  knead: "Bata {o egg} e junte aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
+  knead: "Bata {o egg} e {egg=junte-o} aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
   bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha em uma assadeira, com espaço entre elas. Asse por {time}, até crescerem e ganharem pintinhas douradas."
   tips: "Congele as bolinhas cruas e asse sem descongelar, por alguns minutos a mais."
 fr:
@@ -45,8 +45,8 @@ de:
   aka: [brasilianische Käsebällchen, brasilianische Käsebrötchen]
   scald: "{Den milk+oil+salt} aufkochen, über {den starch} gießen und alles zu feuchten Krümeln verrühren. {time2} abkühlen lassen."
   knead: "{Den egg} verquirlen und nach und nach nur so viel unterkneten, dass der Teig weich und leicht klebrig ist. {Den cheese} einarbeiten."
-  bake: "Mit geölten Händen Kugeln von {4 cm} rollen und mit Abstand auf ein Blech setzen. {time} backen, bis sie aufgegangen und goldgelb gesprenkelt sind."
-  tips: "Die Kugeln roh einfrieren und gefroren ein paar Minuten länger backen."
+  bake: "Aus dem Teig mit geölten Händen {4 cm} große Kugeln rollen und mit Abstand auf ein Blech setzen. {time} backen, bis sie aufgegangen und goldgelb gesprenkelt sind."
+  tips: "Die Kugeln lassen sich roh einfrieren. Dann unaufgetaut in den Ofen geben und ein paar Minuten länger backen."
 it:
   title: Pão de queijo
   aka: [panini al formaggio brasiliani, pane al formaggio brasiliano]

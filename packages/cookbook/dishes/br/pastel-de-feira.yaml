@@ -25,16 +25,16 @@ es:
   title: Pastel de feira
   aka: [empanada frita brasileña]
   dough: "Amasa {el flour+salt+fat+spirit+water} {time}, hasta tener una masa firme y lisa. Tapa y deja reposar {time2}."
-  shape: "Estírala a {1 mm} y corta cuadrados de {15 cm}. Pon {el cheese+oregano} en una mitad, moja los bordes, dobla y sella con un tenedor."
-  fry: "Fríe los pasteles de uno en uno {time}, bañándolos con el aceite, hasta que se doren y hagan burbujas. Escúrrelos de pie."
-  tips: "Sirve cualquier relleno cocinado, seco y frío."
+  shape: "Estira la masa hasta que tenga {1 mm} de grosor y corta cuadrados de {15 cm}. Pon {el cheese+oregano} sobre una mitad de cada cuadrado, moja los bordes, dóblalo y séllalo con un tenedor."
+  fry: "Fríe los pasteles de uno en uno durante {time}, bañándolos con el aceite, hasta que se doren y se cubran de burbujas. Escúrrelos en posición vertical."
+  tips: "Puedes usar cualquier otro relleno, siempre que esté cocinado, frío y sin líquido."
 pt:
   title: Pastel de feira
   aka: [pastel, massa de pastel, pastel frito]
   dough: "Sove {o flour+salt+fat+spirit+water} por {time}, até a massa ficar firme e lisa. Cubra e deixe descansar por {time2}."
-  shape: "Estenda com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade, molhe as bordas, dobre e feche com um garfo."
-  fry: "Frite um ou dois de cada vez por {time}, regando com o óleo quente, até dourar e formar bolhas. Escorra em pé."
-  tips: "Serve qualquer recheio, desde que esteja cozido, sem líquido e frio."
+  shape: "Abra a massa com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade de cada quadrado, molhe as bordas, dobre e feche com um garfo."
+  fry: "Frite um ou dois pastéis de cada vez por {time}, regando com o óleo quente, até dourarem e formarem bolhas. Deixe-os escorrer em pé."
+  tips: "Você pode usar qualquer recheio, desde que esteja cozido, frio e sem líquido."
 fr:
   title: Pastel de feira
   aka: [chaussons frits brésiliens]

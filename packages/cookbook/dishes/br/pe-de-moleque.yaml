@@ -33,7 +33,7 @@ fr:
   title: "Pé de moleque"
   aka: [nougatine aux cacahuètes]
   melt: "Graissez une plaque avec {le oil}. Faites bouillir {le sugar+water} sans remuer jusqu'à obtenir une teinte ambrée."
-  spread: "Hors du feu, ajoutez {le peanut+soda} et étalez sur {1 cm}. Coupez en morceaux tant que c'est tiède et laissez durcir {time2}."
+  spread: "Hors du feu, ajoutez {le peanut+soda}, puis étalez la préparation sur la plaque en une couche de {1 cm}. Coupez-la en morceaux tant qu'elle est tiède et laissez durcir {time2}."
   tips: "Le mélange est brûlant : étalez-le à la spatule, jamais à la main."
 de:
   title: "Pé de moleque"

@@ -21,9 +21,9 @@ en:
   tips: "It thickens as it cools, so leave it loose."
 es:
   title: "Pirão"
-  fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto en la olla y lleva a ebullición."
-  thicken: "Añade la mezcla batiendo y remueve {time} a fuego suave, hasta que brille. Termina con {salt+cilantro}."
-  tips: "Espesa al enfriarse: déjalo suelto."
+  fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto {del stock} en la olla y lleva a ebullición."
+  thicken: "Añade {el flour} sin dejar de batir y remueve {time} a fuego suave, hasta que el pirão esté brillante. Termina con {salt+cilantro}."
+  tips: "Déjalo algo líquido, porque espesa al enfriarse."
 pt:
   title: "Pirão de peixe"
   fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. Umedeça {o flour} com um copo {do stock}; junte o restante à panela e ferva."
@@ -32,8 +32,8 @@ pt:
 fr:
   title: "Pirão"
   fry: "Faites fondre {le onion+tomato+garlic+annatto} {time} dans {le oil}. Délayez {le flour} dans un verre {de stock} ; versez le reste dans la casserole et faites bouillir."
-  thicken: "Ajoutez le mélange en fouettant et remuez {time} à feu doux. Terminez avec {du salt+cilantro}."
-  tips: "Il épaissit en refroidissant : gardez-le souple."
+  thicken: "Ajoutez {le flour} {flour=délayé} en fouettant et remuez {time} à feu doux. Terminez avec {du salt+cilantro}."
+  tips: "Le pirão épaissit en refroidissant : arrêtez la cuisson quand il est encore un peu coulant."
 de:
   title: "Pirão"
   fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren, den Rest im Topf aufkochen."

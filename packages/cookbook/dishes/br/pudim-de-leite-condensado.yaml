@@ -50,8 +50,8 @@ de:
   caramel: "{Den sugar} bei mäßiger Hitze bernsteinfarben schmelzen. {Den water} vorsichtig zugießen (es spritzt) und den Karamell glatt rühren. Eine Ringform ({pan 20}) damit ausschwenken."
   mix: "{Den condensed+milk+egg} kurz mixen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im Wasserbad {time} backen, bis die Masse gestockt ist und nur noch leicht wackelt."
-  set: "Abkühlen lassen und {time} kalt stellen. Die Form in heißes Wasser tauchen, den Rand lösen und den Pudding auf einen tiefen Teller stürzen."
-  tips: "Das Wasserbad darf nicht kochen, sonst bilden sich Löcher."
+  set: "Abkühlen lassen und {time} kalt stellen. Die Form kurz in heißes Wasser tauchen, den Pudding vom Rand lösen und auf einen tiefen Teller stürzen."
+  tips: "Das Wasserbad darf nicht kochen, sonst bilden sich Löcher im Pudding."
 it:
   title: Budino brasiliano al latte condensato
   aka: [budino al latte condensato]

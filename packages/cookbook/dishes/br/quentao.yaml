@@ -26,7 +26,7 @@ pt:
   title: "Quentão"
   melt: "Derreta {o sugar} em uma panela funda, em fogo médio, até dourar e junte {o ginger+cinnamon+clove+orange}."
   simmer: "Despeje {o water} com cuidado e ferva por {time}. Fora do fogo, junte {o cachaca}; aqueça em fogo baixo por {time2}, coe e sirva quente."
-  tips: "Nunca despeje a bebida perto da chama acesa."
+  tips: "Nunca despeje {o cachaca} perto da chama acesa."
 fr:
   title: "Quentão"
   melt: "Faites blondir {le sugar} à feu moyen dans une casserole haute et ajoutez {le ginger+cinnamon+clove+orange}."
@@ -35,7 +35,7 @@ fr:
 de:
   title: "Quentão"
   melt: "{Den sugar} in einem hohen Topf bei mittlerer Hitze goldbraun schmelzen, dann {den ginger+cinnamon+clove+orange} einrühren."
-  simmer: "Vorsichtig {den water} zugießen und {time} köcheln lassen. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen, abseihen und heiß servieren."
+  simmer: "Vorsichtig {den water} zugießen und {time} köcheln lassen. Den Topf vom Herd nehmen und {den cachaca} zugeben. Noch {time2} sanft erwärmen, abseihen und heiß servieren."
   tips: "Hochprozentiges nie neben offener Flamme eingießen."
 it:
   title: "Quentão"

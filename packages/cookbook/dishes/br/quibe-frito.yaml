@@ -24,10 +24,10 @@ en:
 es:
   title: "Kibbeh frito"
   aka: [quipe, kepe]
-  swell: "Cubre {el bulgur} con {el water} durante {time} y {bulgur=exprímelo} con un paño."
-  shape: "Amasa con {el meat+onion+garlic+mint+allspice+salt} hasta que ligue. Con las manos mojadas, forma óvalos pequeños y apretados, acabados en punta."
-  fry: "Fríelos por tandas unos {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escúrrelos sobre una rejilla."
-  tips: "Alisa cualquier grieta para que no se abran al freír."
+  swell: "Deja {el bulgur} en remojo en {el water} durante {time} y {bulgur=exprímelo} con un paño."
+  shape: "{bulgur=Amásalo} con {el meat+onion+garlic+mint+allspice+salt} hasta obtener una masa ligada. Con las manos mojadas, forma óvalos pequeños y compactos, acabados en punta."
+  fry: "Fríelos por tandas durante {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escúrrelos sobre una rejilla."
+  tips: "Alisa cualquier grieta para que los kibbeh no se abran al freírlos."
 pt:
   title: "Quibe frito"
   aka: [kibe frito]
@@ -38,14 +38,14 @@ pt:
 fr:
   title: "Kebbés frits"
   aka: [kebbé, kibbé]
-  swell: "Couvrez {le bulgur} avec {le water} pendant {time}, puis pressez dans un torchon."
-  shape: "Pétrissez avec {le meat+onion+garlic+mint+allspice+salt} jusqu'à ce que la farce colle. Les mains mouillées, façonnez de petits fuseaux bien serrés."
-  fry: "Faites-les frire par fournées environ {time}, jusqu'à ce qu'ils soient bruns et cuits à cœur, sans trace rosée. Égouttez sur une grille."
-  tips: "Lissez les fissures, sinon ils éclatent à la cuisson."
+  swell: "Faites gonfler {le bulgur} {time} dans {le water}, puis {bulgur=pressez-le} dans un torchon."
+  shape: "{bulgur=Pétrissez-le} avec {le meat+onion+garlic+mint+allspice+salt} jusqu'à ce que la farce soit collante. Les mains mouillées, façonnez de petites boulettes ovales bien serrées, aux bouts pointus."
+  fry: "Faites frire les kebbés environ {time}, en plusieurs fois, jusqu'à ce qu'ils soient bien dorés et cuits à cœur, sans trace rosée. Égouttez-les sur une grille."
+  tips: "Lissez bien les fissures, sinon les kebbés éclatent à la cuisson."
 de:
   title: "Frittierte Kibbeh"
   swell: "{Den bulgur} mit {dem water} {time} quellen lassen und in einem Tuch ausdrücken."
-  shape: "Mit {dem meat+onion+garlic+mint+allspice+salt} kneten, bis die Masse bindet. Mit nassen Händen kleine, feste Spindeln formen."
+  shape: "{Den bulgur} mit {dem meat+onion+garlic+mint+allspice+salt} verkneten, bis die Masse bindet. Mit nassen Händen kleine, feste Klößchen mit spitzen Enden formen."
   fry: "Die Kibbeh portionsweise etwa {time} frittieren, bis sie dunkelbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
   tips: "Risse glatt streichen, sonst platzen die Kibbeh auf."
 it:

@@ -40,7 +40,7 @@ fr:
   title: Salpicão
   aka: [salade de poulet brésilienne]
   dress: "Mélangez {le mayo} et le jus {du lime}, puis assaisonnez {de salt+pepper}."
-  mix: "Pressez {le carrot} entre vos mains et mélangez à la sauce avec {le chicken+corn+apple+raisin}."
+  mix: "Pressez {le carrot} entre vos mains et {carrot=mélangez-le} à la sauce avec {le chicken+corn+apple+raisin}."
   top: "Réfrigérez au moins {time} et couvrez {de sticks} juste avant de servir."
   tips: "Préparez la salade la veille si vous voulez, mais ajoutez la garniture croustillante à table."
 de:

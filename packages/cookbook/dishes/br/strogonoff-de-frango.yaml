@@ -37,11 +37,11 @@ es:
 pt:
   title: Strogonoff de frango
   aka: [estrogonofe de frango cremoso, strogonoff brasileiro, strogonofe de frango]
-  brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas vezes. Reserve."
+  brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas levas. Reserve."
   soften: "Na mesma panela, refogue {o onion+garlic+mushroom} em fogo médio por {time}, até murchar."
-  simmer: "Junte {o meat+ketchup+mustard}, mais um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
+  simmer: "Devolva {o meat} à panela e junte {o ketchup}, {o mustard} e um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
   finish: "Reduza o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
-  tips: "Com a panela cheia demais, acumula-se água: nada doura e o molho fica ralo."
+  tips: "Não encha demais a panela, senão a carne solta água, não doura e o molho fica ralo."
   serve: "Com {rice} bem soltinho."
 fr:
   title: Stroganoff de poulet brésilien
@@ -101,8 +101,8 @@ variants:
       simmer: "Añade {el meat+ketchup+mustard}, más un buen chorro de agua. Cuece {time}."
     pt:
       title: Strogonoff de grão-de-bico
-      tips: "Seque bem {o meat} antes de dourar, para a gordura não saltar."
-      simmer: "Junte {o meat+ketchup+mustard}, mais um copo de água. Cozinhe por {time}."
+      tips: "Seque bem {o meat} antes de dourar, para a gordura não espirrar."
+      simmer: "Devolva {o meat} à panela e junte {o ketchup}, {o mustard} e um copo de água. Cozinhe por {time}."
     fr:
       title: Stroganoff de pois chiches
       tips: "Séchez bien {le meat} avant la cuisson, pour éviter les projections."

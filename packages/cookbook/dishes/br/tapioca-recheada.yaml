@@ -22,23 +22,23 @@ es:
   title: Tapioca brasileña
   aka: [crepe de tapioca, tortilla de tapioca]
   wet: "Frota {el starch+salt} con {el water}, añadiéndola poco a poco, hasta que la mezcla se compacte al apretarla y se desmigue al tocarla."
-  set: "Calienta una sartén antiadherente sin grasa a fuego medio. Tamiza encima una capa de {4 mm} y espera {time}, hasta que se una y el borde se levante."
-  fill: "Dale la vuelta[, reparte {el cheese+coconut}] y dóblala. Calienta {time}, unta con {el butter} y repite con el resto."
+  set: "Calienta una sartén antiadherente sin grasa a fuego medio. Tamiza sobre ella parte de la mezcla, formando una capa de {4 mm}, y espera {time}, hasta que se una y el borde se levante."
+  fill: "Dale la vuelta[, reparte encima {el cheese+coconut}] y dóblala por la mitad. Caliéntala {time}, úntala con {el butter} y repite con el resto de la mezcla."
   tips: "Debe quedar blanca: si se dora, se endurece. Con {hydrated-tapioca} no hace falta el agua."
 pt:
   title: Tapioca recheada
   aka: [tapioca, tapioca de queijo, tapioca de coco]
   wet: "Junte {o water} aos poucos {ao starch+salt}, esfregando com os dedos, até a mistura formar um torrão quando apertada e se esfarelar ao toque."
-  set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire uma camada de {4 mm} e espere {time}, até os grãos se unirem e a borda soltar."
+  set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire a goma sobre ela, em uma camada de {4 mm}, e espere {time}, até os grãos se unirem e a borda se soltar."
   fill: "Vire[, recheie com {o cheese+coconut}] e dobre ao meio. Aqueça por {time}, passe {o butter} e repita com o restante."
   tips: "A tapioca deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
 fr:
   title: Crêpes de tapioca brésiliennes
   aka: [crêpe de tapioca]
-  wet: "Sablez {le starch+salt} avec {le water}, versée peu à peu : le mélange doit s'agglomérer dans le poing et s'émietter au toucher."
-  set: "Chauffez une poêle antiadhésive à sec, à feu moyen. Tamisez-y une couche de {4 mm} et laissez cuire {time}, jusqu'à ce qu'elle se tienne et que le bord se soulève."
-  fill: "Retournez la crêpe[, garnissez {de cheese+coconut}] et pliez-la en deux. Chauffez {time}, badigeonnez {de butter} et recommencez."
-  tips: "Elle doit rester blanche : dorée, elle durcit. Avec {du hydrated-tapioca}, l'eau est inutile."
+  wet: "Versez peu à peu {le water} sur {le starch+salt} en frottant du bout des doigts : le mélange doit s'agglomérer quand on le presse, puis s'émietter facilement."
+  set: "Faites chauffer une poêle antiadhésive à sec, à feu moyen. Tamisez-y le mélange en une couche de {4 mm} et laissez cuire {time}, jusqu'à ce que la crêpe se tienne et que le bord se soulève."
+  fill: "Retournez la crêpe[, garnissez-la {de cheese+coconut}] et pliez-la en deux. Laissez-la chauffer {time} et badigeonnez-la {de butter}. Préparez les autres crêpes de la même façon."
+  tips: "La crêpe doit rester blanche, car elle durcit en dorant. Si vous utilisez {du hydrated-tapioca}, n'ajoutez pas d'eau."
 de:
   title: Brasilianische Tapioka-Crêpes
   aka: [Tapioka-Fladen]

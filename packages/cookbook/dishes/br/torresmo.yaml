@@ -22,9 +22,9 @@ es:
 pt:
   title: Torresmo pururuca
   aka: [torresmo mineiro]
-  render: "Tempere {o pork}, com a pele, com {o salt}. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo às vezes, até a carne cozinhar por dentro e começar a dourar."
-  cool: "Retire os pedaços e deixe esfriar e secar por {time}."
-  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. A gordura salpica muito: use uma tampa de rede e mantenha distância. Escorra."
+  render: "Tempere {o pork} com {o salt}, sem tirar a pele. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo de vez em quando, até a carne ficar cozida por dentro e começar a dourar."
+  cool: "Retire os torresmos e deixe-os esfriar e secar por {time}."
+  crisp: "Aqueça a gordura a {temp} e frite os torresmos aos poucos por {time}, até a pele inchar e formar bolhas. A gordura espirra muito: use uma tela antirrespingos e mantenha distância. Escorra."
 pt-PT: { title: Torresmos estaladiços }
 fr:
   title: Torresmo (grattons brésiliens)
@@ -34,8 +34,8 @@ fr:
 de:
   title: Brasilianischer Torresmo
   render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke goldgelb und durchgegart sind."
-  cool: "Herausheben und {time} abkühlen und trocknen lassen."
-  crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Einen Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
+  cool: "Die Würfel herausheben und {time} abkühlen und trocknen lassen."
+  crisp: "Das Fett auf {temp} erhitzen und die Würfel portionsweise {time} frittieren, bis die Schwarte Blasen wirft. Dabei einen Spritzschutz auflegen und Abstand halten. Die Würfel abtropfen lassen."
 it:
   title: Torresmo (ciccioli brasiliani)
   render: "Strofinate {il pork} con {il salt}, senza togliere la cotenna. Cuocete i pezzi con {il fat} in una pentola alta per {time} a fuoco medio-basso, mescolando ogni tanto, finché la carne è ben cotta e appena dorata."

@@ -33,9 +33,9 @@ es:
 pt:
   title: Torta de frango de liquidificador
   aka: [torta salgada, torta salgada de liquidificador]
-  fry: "Refogue {o onion+tomato} em uma colher {do oil}. Desfie {o filling}, junte com uma pitada {do salt}[ e {o corn}] e cozinhe até quase secar."
-  batter: "Triture no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
-  bake: "Despeje metade em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
+  fry: "Refogue {o onion+tomato} em uma colherada {do oil}. Desfie {o filling} e junte ao refogado[, com {o corn}]. Tempere com uma pitada {do salt} e cozinhe até quase secar."
+  batter: "Bata no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
+  bake: "Despeje metade da massa em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante da massa[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
   tips: "Recheio com muito caldo deixa a massa crua no centro."
 fr:
   title: Torta de frango

@@ -24,7 +24,7 @@ en:
 es:
   title: "Vaca atolada"
   brown: "Dora {el ribs} en {el oil} {time} a fuego fuerte. Añade {el onion+garlic+tomato} y sofríe {time2}."
-  simmer: "Agrega {el water+salt}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna. Desgrasa."
+  simmer: "Agrega {el water+salt}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna. Retira la grasa de la superficie."
   thicken: "Añade {el cassava} y cuece {time}, hasta que {cassava=se deshaga/deshagan} y el caldo espese.[ Termina con {el parsley}.]"
   tips: "Remueve a menudo al final: el caldo espeso se pega."
 pt:

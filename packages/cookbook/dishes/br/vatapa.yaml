@@ -48,10 +48,10 @@ fr:
 de:
   title: Vatapá
   steep: "{Den bread} zerpflücken und {time} in {dem coconut+water} einweichen."
-  blend: "{Den peanut+cashew+dried} fein mahlen, {den onion+ginger} mit der eingeweichten Masse zugeben und glatt pürieren."
-  cook: "Bei mäßiger Hitze {time} unter ständigem Rühren kochen und {den palm} nach und nach zugeben, bis die Masse glänzt und sich vom Boden löst. Vorsichtig mit {salt} abschmecken."
+  blend: "{Den peanut+cashew+dried} im Mixer fein mahlen. {Den onion+ginger} sowie {den bread} samt Einweichflüssigkeit zugeben und alles glatt pürieren."
+  cook: "Die Masse in einem Topf bei mäßiger Hitze {time} unter ständigem Rühren kochen, bis sie glänzt und sich vom Boden löst. Dabei nach und nach {den palm} zugeben. Vorsichtig mit {salt} abschmecken."
   tips: "Beim Eindicken spritzt es, also einen langen Löffel nehmen."
-  serve: "Mit {rice} oder in Acarajé."
+  serve: "Mit {rice} oder als Füllung für Acarajé."
 it:
   title: Vatapá
   steep: "Spezzettate {il bread} e {bread=lasciatelo} in ammollo per {time} con {il coconut+water}."

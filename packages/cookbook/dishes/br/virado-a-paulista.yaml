@@ -24,8 +24,8 @@ en:
   serve: "With {rice}."
 es:
   title: Virado à paulista
-  chops: "Sazona {el pork} con la mitad {del salt} y {pork=fríelo} con parte {del oil} {time} a fuego medio-alto, por ambos lados, hasta que la carne esté bien hecha. Reserva al calor."
-  mash: "Sofríe {el onion+garlic} {time} en esa sartén. Añade {el beans+water} y el resto de la sal, aplasta un poco y lleva a ebullición. Echa {el meal} en forma de lluvia y remueve {time2}, hasta que espese sin secarse."
+  chops: "Sazona {el pork} con la mitad {del salt} y {pork=fríelo} por ambos lados con parte {del oil}, {time} a fuego medio-alto, hasta que la carne esté bien hecha. Resérvala en un lugar caliente."
+  mash: "Sofríe {el onion+garlic} {time} en la misma sartén. Añade {el beans}, {el water} y el resto de la sal, aplasta un poco {el beans} y lleva a ebullición. Echa {el meal} en forma de lluvia y remueve {time2}, hasta que la mezcla espese sin secarse."
   sides: "En otra sartén, con el aceite restante, saltea {el greens} y luego fríe {el banana+egg}. Sirve un poco de todo en cada plato."
   serve: "Con {rice}."
 pt:

@@ -25,8 +25,8 @@ es:
 pt:
   title: Bannock do Canadá
   mix: "Misture {o flour+baking-powder+salt}. Junte {o water} e metade {do oil}, amasse rapidamente e forme um disco de {2 cm} de altura."
-  fry: "Fure com um garfo e doure em uma frigideira grossa com o restante {do oil}, em fogo baixo, por {time} de cada lado, até soar oco."
-  tips: "Quanto menos mexer na massa, mais macio fica."
+  fry: "Fure a massa com um garfo e doure-a no restante {do oil}, em uma frigideira de fundo grosso, em fogo baixo, por {time} de cada lado, até o bannock soar oco."
+  tips: "Quanto menos você trabalhar a massa, mais macio fica o bannock."
   serve: "Morno, com {jam}."
 fr:
   title: Bannique

@@ -34,10 +34,10 @@ pt:
   tips: "Com menos tempo de forno, o centro fica cremoso; com mais, firme."
 fr:
   title: Tartelettes au beurre
-  line: "Découpez des disques de {10 cm} dans {le pastry}, foncez un moule à muffins graissé et réfrigérez {time2}."
-  fill: "Mélangez {le sugar+butter+syrup+egg+vinegar+salt}. [Répartissez {le raisin} dans les fonds. ]Remplissez les tartelettes un peu plus qu'à moitié."
+  line: "Découpez des disques de {10 cm} dans {le pastry}, foncez-en les alvéoles d'un moule à muffins graissé et réfrigérez {time2}."
+  fill: "Mélangez {le sugar+butter+syrup+egg+vinegar+salt}. [Répartissez {le raisin} sur les fonds de pâte. ]Versez la préparation dans les tartelettes, un peu au-delà de la mi-hauteur."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que la garniture gonfle. Décollez les bords et laissez tiédir {time2} dans le moule."
-  tips: "Moins cuites, elles restent coulantes ; plus cuites, elles se tiennent."
+  tips: "Raccourcissez la cuisson si vous aimez les tartelettes coulantes ; prolongez-la pour une garniture plus ferme."
 de:
   title: Kanadische Butter Tarts
   line: "Aus {dem pastry} Kreise von {10 cm} ausstechen, in ein gefettetes Muffinblech drücken und {time2} kühlen."

@@ -33,7 +33,7 @@ fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
   stir: "Versez {le vodka+juice+sauce+hot}, ainsi que le jus filtré {du clam}. Remuez bien[ et décorez avec {le celery}]."
-  tips: "Mélangez à la cuillère : au shaker, il devient mousseux et aqueux."
+  tips: "Mélangez le cocktail à la cuillère : au shaker, il devient mousseux et se dilue trop."
 de:
   title: Bloody Caesar
   edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} in die Gläser geben."

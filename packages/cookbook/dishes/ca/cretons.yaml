@@ -28,15 +28,15 @@ es:
   serve: "En el desayuno, sobre {bread} con {mustard}."
 pt:
   title: Cretons do Quebec
-  simmer: "Desmanche {o pork+onion+cinnamon+allspice+salt+pepper} {no milk}, a frio. Tampe e deixe em fogo mínimo por {time}, mexendo sempre, até cozinhar por completo sem dourar."
+  simmer: "Ainda fora do fogo, misture {o pork+onion+cinnamon+allspice+salt+pepper} com {o milk}, soltando bem a carne. Tampe e deixe em fogo mínimo por {time}, mexendo com frequência, até a carne cozinhar por completo, sem dourar."
   thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, distribua em tigelinhas, apertando, e deixe esfriar."
-  tips: "Tempere bem, pois o frio atenua o sabor. Consuma em quatro dias ou congele em porções."
+  tips: "Tempere bem, pois o frio atenua o sabor. Consuma em até quatro dias ou congele em porções."
   serve: "De manhã, sobre {bread} com {mustard}."
 fr:
   title: Cretons
-  simmer: "Défaites à froid {le pork+onion+cinnamon+allspice+salt+pepper} dans {le milk}. Couvrez et laissez mijoter {time} à feu très doux en remuant souvent, jusqu'à ce que la viande soit cuite à cœur sans colorer."
+  simmer: "Dans une casserole, mélangez à froid {le pork+onion+cinnamon+allspice+salt+pepper} avec {le milk}, en égrenant bien la viande. Couvrez et laissez mijoter {time} à feu très doux en remuant souvent, jusqu'à ce qu'elle soit cuite à cœur, sans coloration."
   thicken: "Ajoutez {le breadcrumbs} et cuisez {time} à découvert. Écrasez bien, tassez dans des ramequins et laissez refroidir."
-  tips: "Assaisonnez bien, car le froid atténue le goût. Mangez-les sous quatre jours ou congelez-les en petits pots."
+  tips: "Assaisonnez bien, car le froid atténue le goût. Consommez les cretons dans les quatre jours ou congelez-les en petits pots."
   serve: "Le matin, sur des rôties, avec {du mustard}."
 de:
   title: Cretons aus Québec

@@ -22,16 +22,16 @@ en:
   tips: "They cut most cleanly when chilled."
 es:
   title: Cuadrados de dátil y avena
-  stew: "Cuece {el date+water+lemon} {time}, aplastando hasta formar un puré espeso."
-  layer: "Frota {el butter} con {el oats+flour+sugar+soda}. Presiona algo más de la mitad en un molde forrado de {pan 20x20}, cubre con el puré y desmiga el resto encima."
-  bake: "Hornea {time}, hasta que se dore. Deja enfriar {time2} y corta en cuadrados."
+  stew: "Cuece {el date} con {el water+lemon} durante {time}, {date=aplastándolo} hasta formar un puré espeso."
+  layer: "Mezcla con los dedos {el butter+oats+flour+sugar+soda} hasta formar migas. Presiona algo más de la mitad de esta masa en un molde forrado de {pan 20x20}, cúbrela con el puré y desmenuza el resto por encima."
+  bake: "Hornea {time}, hasta que la superficie se dore. Deja enfriar {time2} y corta en cuadrados."
   tips: "Bien fríos se cortan mejor."
 pt:
   title: Quadrados de tâmara e aveia
   stew: "Cozinhe {o date+water+lemon} por {time}, amassando até formar uma pasta."
-  layer: "Esfarele {o butter} com {o oats+flour+sugar+soda}. Aperte pouco mais da metade em uma forma forrada de {pan 20x20}, cubra com a pasta e esfarele o restante por cima."
+  layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até ficar esfarelado. Aperte pouco mais da metade dessa massa em uma forma forrada de {pan 20x20}, cubra com a pasta de {date} e espalhe o restante da massa por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
-  tips: "Bem frios, ficam mais fáceis de cortar."
+  tips: "Os quadrados ficam mais fáceis de cortar quando o doce está bem frio."
 fr:
   title: Carrés aux dattes
   stew: "Faites compoter {le date+water+lemon} {time}, en écrasant pour obtenir une purée épaisse."
@@ -41,7 +41,7 @@ fr:
 de:
   title: Kanadische Dattelschnitten
   stew: "{Den date+water+lemon} {time} köcheln lassen und zu einem dicken Mus zerdrücken."
-  layer: "{Den butter} mit {dem oats+flour+sugar+soda} verreiben. Gut die Hälfte in eine ausgelegte Form ({pan 20x20}) drücken, das Mus daraufstreichen und den Rest darüberstreuen."
+  layer: "{Den butter} mit {dem oats+flour+sugar+soda} zu Streuseln verreiben. Gut die Hälfte davon in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken, das Mus daraufstreichen und die übrigen Streusel darüberstreuen."
   bake: "{time} goldbraun backen. {time2} auskühlen lassen und in Quadrate schneiden."
   tips: "Gekühlt lassen sich die Schnitten am saubersten schneiden."
 it:

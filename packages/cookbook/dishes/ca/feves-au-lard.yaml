@@ -23,8 +23,8 @@ en:
 es:
   title: "{white-bean} al horno con {maple-syrup}"
   boil: "Hierve {el beans} a fuego fuerte en {el water} {time}, en una olla para horno. Tapa y cuece {time2} a fuego suave."
-  bake: "Añade {el pork+onion+syrup+mustard+salt+pepper}. Hornea {time} con tapa, reponiendo agua caliente para que no se seque, y {time2} sin ella, hasta que espese."
-  tips: "Endulza solo cuando la legumbre esté casi tierna, o quedará dura."
+  bake: "Añade {el pork+onion+syrup+mustard+salt+pepper}. Hornea {time} con la olla tapada, añadiendo agua caliente cuando haga falta para que el guiso no se seque. Destapa y hornea {time2} más, hasta que espese."
+  tips: "No añadas {el syrup} hasta que {el beans} {beans=esté casi tierno}, o no {beans=terminará/terminarán} de ablandarse."
 pt:
   title: Feijão assado do Quebec
   boil: "Ferva {o beans} {no water} em fogo alto por {time}, em uma panela que vá ao forno. Tampe e cozinhe em fogo baixo por {time2}."
@@ -38,7 +38,7 @@ fr:
   tips: "Ne sucrez qu'une fois les grains presque tendres, sinon ils restent fermes."
 de:
   title: Gebackene Bohnen mit Ahornsirup
-  boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} fast weich köcheln."
+  boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} köcheln lassen, bis sie fast weich sind."
   bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und die Bohnen dabei mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
   tips: "Erst süßen, wenn die Bohnen fast weich sind, sonst bleiben sie hart."
 it:

@@ -30,9 +30,9 @@ es:
   tips: "Corta la carne medio congelada y contra la fibra, y fríela por segunda vez para que siga crujiente con la salsa."
 pt:
   title: Carne com gengibre de Calgary
-  fry: "Bata {o egg+starch} e envolva {o beef}. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."
+  fry: "Bata {o egg+starch} e passe {o beef} nessa massa. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."
   glaze: "Salteie {o ginger+garlic+carrot+capsicum} em uma colher do óleo por {time}. Junte {o soy+vinegar+sugar+flakes}, reduza até encorpar e misture a carne."
-  tips: "Corte a carne meio congelada, contra as fibras, e frite de novo para a crosta resistir ao molho."
+  tips: "Corte a carne ainda meio congelada, no sentido contrário ao das fibras. Frite as tiras duas vezes, para que continuem crocantes no molho."
 fr:
   title: Bœuf au gingembre de Calgary
   fry: "Battez {le egg+starch} et enrobez-en {le beef}. Faites frire {time} par fournée en séparant les lanières, jusqu'à ce qu'elles croustillent. Égouttez."
@@ -42,7 +42,7 @@ de:
   title: Ginger Beef aus Calgary
   fry: "{Den egg+starch} verquirlen und {den beef} darin wenden. Die Streifen einzeln ins Öl geben und portionsweise {time} kross frittieren. Abtropfen lassen."
   glaze: "{Den ginger+garlic+carrot+capsicum} in einem Löffel Öl {time} braten. {Den soy+vinegar+sugar+flakes} zugeben, sirupartig einkochen und das Fleisch darin schwenken."
-  tips: "Das Fleisch angefroren quer zur Faser schneiden und ein zweites Mal frittieren, dann bleibt es in der Sauce kross."
+  tips: "Das Fleisch lässt sich leicht angefroren am besten quer zur Faser schneiden. Wird es ein zweites Mal frittiert, bleibt es auch in der Sauce kross."
 it:
   title: Manzo allo zenzero di Calgary
   fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."

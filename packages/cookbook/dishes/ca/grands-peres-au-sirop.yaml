@@ -30,8 +30,8 @@ pt:
 fr:
   title: Grands-pères au sirop d'érable
   dough: "Sablez {le butter} avec {le flour+powder} et ajoutez {le milk} pour obtenir une pâte collante."
-  poach: "Faites bouillir {le syrup+water} dans une grande casserole et déposez-y la pâte par cuillerées. Laissez frémir {time2} sans soulever le couvercle, jusqu'à ce que les grands-pères soient gonflés. Servez dans le sirop."
-  tips: "Mélangez la pâte au minimum, sinon ils seront lourds. Gardez le feu doux : le sirop déborde vite."
+  poach: "Faites bouillir {le syrup+water} dans une grande casserole et déposez-y la pâte par cuillerées. Couvrez et laissez frémir {time2} sans soulever le couvercle, jusqu'à ce que les grands-pères soient gonflés. Servez-les dans le sirop."
+  tips: "Mélangez la pâte le moins possible, sinon les grands-pères seront lourds. Gardez le feu doux : le sirop déborde vite."
 de:
   title: Grands-pères in Ahornsirup
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} zu einem klebrigen Teig rühren."

@@ -35,16 +35,16 @@ es:
 pt:
   title: Donair de Halifax
   loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+cayenne+salt} com três quartos {do garlic} por {time}. Molde um rolo firme e asse por {time2}, até cozinhar por completo."
-  sauce: "Misture de leve {o vinegar}, o restante {do garlic} e {o milk} até engrossar. Leve o molho e a carne já morna à geladeira por {time2}."
+  sauce: "Junte {ao milk} {o vinegar} e o restante {do garlic} e mexa de leve, até engrossar. Quando a carne amornar, leve-a à geladeira, assim como o molho, por {time2}."
   sear: "Fatie a carne fria o mais fino que puder e doure em uma frigideira bem quente, até as bordas ficarem crocantes."
   build: "Umedeça e aqueça {o pitta}, recheie com a carne, junte {o tomato+onion}, regue com o molho e enrole."
-  tips: "Asse a carne na véspera: bem fria, dá fatias mais finas. Não bata o molho, ou fica líquido."
+  tips: "Asse a carne na véspera, pois bem fria ela é mais fácil de cortar em fatias finas. Não bata o molho, senão ele fica ralo."
 fr:
   title: Donair d'Halifax
   loaf: "Malaxez {le beef+breadcrumbs+oregano+paprika+cayenne+salt} {time} avec les trois quarts {du garlic}. Façonnez un cylindre serré et enfournez {time2}, jusqu'à cuisson à cœur."
-  sauce: "Incorporez doucement {le vinegar} et le reste {du garlic} {au milk}, jusqu'à épaississement. Réfrigérez {time2} la sauce et la viande tiédie."
+  sauce: "Incorporez doucement {le vinegar} et le reste {du garlic} {au milk}, jusqu'à ce que la sauce épaississe. Laissez tiédir la viande, puis placez-la {time2} au réfrigérateur, ainsi que la sauce."
   sear: "Tranchez la viande froide le plus finement possible et saisissez-la dans une poêle bien chaude, jusqu'à ce que les bords croustillent."
-  build: "Humectez et chauffez {le pitta}, garnissez de viande, ajoutez {le tomato+onion}, nappez de sauce et roulez."
+  build: "Humectez {le pitta}, {pitta=faites-le} chauffer et {pitta=garnissez-le} de viande. Ajoutez {le tomato+onion}, nappez de sauce et roulez."
   tips: "Cuisez la viande la veille : bien froide, elle se tranche plus finement. Ne fouettez pas la sauce, elle se liquéfierait."
 de:
   title: Halifax Donair

@@ -33,9 +33,9 @@ pt:
 fr:
   title: Pizza hawaïenne
   aka: [pizza jambon ananas, pizza à l'ananas]
-  top: "Étalez finement {le dough} sur une plaque chemisée et nappez avec {le sauce}. Épongez {le pineapple}, puis garnissez avec {le cheese+ham+pineapple+oregano}."
-  bake: "Enfournez {time} tout en bas, jusqu'à ce que le bord soit doré et que le dessus bouillonne."
-  tips: "Poêlez d'abord les fruits à sec : la pizza sera plus croustillante."
+  top: "Étalez finement {le dough} sur une plaque chemisée et {dough=nappez-le} avec {le sauce}. Épongez {le pineapple}, puis garnissez la pizza avec {le cheese+ham+pineapple+oregano}."
+  bake: "Faites cuire {time} tout en bas du four, jusqu'à ce que le bord soit doré et que le dessus bouillonne."
+  tips: "Poêlez d'abord {le pineapple} à sec : la pizza sera plus croustillante."
 de:
   title: Pizza Hawaii
   aka: [Hawaiipizza, Ananaspizza]

@@ -21,15 +21,15 @@ en:
   tips: "Use leftovers from a roast, and add their juices to the sauce. Serve on warm plates."
 es:
   title: Hot chicken de Quebec
-  sauce: "Tuesta {el flour} en {el butter} {time}, removiendo, hasta que oscurezca. Añade batiendo {el stock+ketchup+paprika} y cuece {time2}."
-  warm: "Calienta bien {el chicken} en un tercio de la salsa. Hierve {el pea} {time} y escurre."
-  build: "Rellena {el bread} con la carne, baña con el resto de la salsa y corona con {el pea}."
+  sauce: "Tuesta {el flour} en {el butter} {time}, removiendo, hasta que se oscurezca. Añade {el stock+ketchup+paprika} sin dejar de batir y cuece la salsa {time2}."
+  warm: "Calienta bien {el chicken} en un tercio de la salsa. Hierve {el pea} {time} y {pea=escúrrelo}."
+  build: "Arma los sándwiches con {el bread} y la carne, báñalos con el resto de la salsa y pon {el pea} por encima."
   tips: "Aprovecha las sobras de un asado y añade el fondo de cocción a la salsa. Sirve en platos calientes."
 pt:
   title: Hot chicken do Quebec
-  sauce: "Toste {o flour} {no butter} por {time}, mexendo, até escurecer. Junte {o stock+ketchup+paprika}, batendo, e cozinhe por {time2}."
+  sauce: "Toste {o flour} {no butter} por {time}, mexendo, até escurecer. Junte {o stock+ketchup+paprika}, mexendo com um batedor de arame, e cozinhe por {time2}."
   warm: "Aqueça bem {o chicken} em um terço do molho. Ferva {o pea} por {time} e escorra."
-  build: "Recheie {o bread} com a carne, cubra com o restante do molho e finalize com {o pea}."
+  build: "Monte os sanduíches com {o bread+chicken}, cubra com o restante do molho e finalize com {o pea}."
   tips: "Aproveite as sobras de um assado e junte o líquido dele ao molho. Sirva em pratos aquecidos."
 fr:
   title: Hot chicken québécois
@@ -43,7 +43,7 @@ de:
   sauce: "{Den flour} mit {dem butter} {time} unter Rühren braun rösten. {Den stock+ketchup+paprika} einrühren und {time2} köcheln lassen."
   warm: "{Den chicken} in einem Drittel der Sauce gut erhitzen. {Den pea} {time} kochen und abgießen."
   build: "{Den bread} mit dem Fleisch belegen, zusammenklappen, mit der übrigen Sauce übergießen und {den pea} daraufgeben."
-  tips: "Ideal für Bratenreste: Den Bratensaft mit in die Sauce geben und auf warmen Tellern servieren."
+  tips: "Das Gericht ist ideal für Bratenreste. Dann auch den Bratensaft mit in die Sauce geben. Am besten auf vorgewärmten Tellern servieren."
 it:
   title: Hot chicken del Québec
   sauce: "Fate scurire {il flour} {nel butter} per {time}, mescolando. Unite {il stock+ketchup+paprika} con la frusta e cuocete {time2}."

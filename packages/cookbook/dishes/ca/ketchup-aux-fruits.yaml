@@ -23,8 +23,8 @@ en:
   serve: "With tourtière or pâté chinois."
 es:
   title: Chutney de frutas de Quebec
-  simmer: "Lleva a ebullición {el tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cuece {time} sin tapa, removiendo más al final, hasta que no quede líquido suelto."
-  pot: "Pasa a frascos escaldados y deja enfriar. Guárdalo en frío y consúmelo en el plazo de un mes."
+  simmer: "Lleva a ebullición {el tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cuece {time} sin tapa, removiendo más a menudo hacia el final, hasta que se evapore el líquido."
+  pot: "Reparte el chutney en frascos escaldados y déjalo enfriar. Guárdalo en la nevera y consúmelo en el plazo de un mes."
   tips: "Espera unos días antes de probarlo: la acidez se suaviza."
   serve: "Con tourtière o pâté chinois."
 pt:

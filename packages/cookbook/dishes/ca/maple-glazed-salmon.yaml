@@ -20,7 +20,7 @@ es:
   title: "Salmón glaseado con {maple-syrup}"
   aka: [salmón al maple]
   glaze: "Reduce {el syrup+soy+mustard+garlic} {time} a fuego suave. Pon {el salmon} en una bandeja con papel de horno, {salmon=sazónalo} con {pepper} y {salmon=píntalo} con la mitad del glaseado."
-  bake: "Hornea {time}, hasta que el pescado se separe en lascas, y báñalo con el resto."
+  bake: "Hornea {time}, hasta que el pescado se separe en lascas, y báñalo con el resto del glaseado."
   tips: "Seca bien el pescado para que el glaseado se adhiera."
 pt:
   title: "Salmão com {maple-syrup}"

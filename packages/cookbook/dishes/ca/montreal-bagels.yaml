@@ -40,17 +40,17 @@ pt:
 fr:
   title: Bagels de Montréal
   knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time}, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
-  shape: "Roulez des cordons de {23 cm} de long et {2 cm} d'épaisseur. Soudez les bouts en les roulant et laissez un grand trou."
+  shape: "Façonnez des boudins de {23 cm} de long et de {2 cm} d'épaisseur. Refermez-les en anneaux, en laissant un grand trou au centre, et soudez les extrémités en les roulant sous la paume."
   poach: "Faites bouillir {le water+honey}. Pochez les anneaux {time} par face, égouttez-les et passez-les dans {le sesame}."
-  bake: "Enfournez {time} sur une plaque chemisée, en les retournant à mi-cuisson, jusqu'à belle coloration."
-  tips: "Ils rassissent en un jour. Congelez le surplus déjà tranché et grillez-le sans le décongeler."
+  bake: "Enfournez les bagels {time} sur une plaque chemisée, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés."
+  tips: "Les bagels rassissent en un jour. Tranchez et congelez ceux qui restent : vous les ferez griller sans les décongeler."
 de:
   title: Montreal-Bagels
   knead: "{Den flour+yeast+sugar+egg+oil+warm+salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
-  shape: "Stränge von {23 cm} Länge und {2 cm} Dicke rollen und zu Ringen mit großem Loch schließen."
+  shape: "Den Teig zu Strängen von {23 cm} Länge und {2 cm} Dicke rollen und diese zu Ringen mit großem Loch schließen."
   poach: "{Den water+honey} aufkochen. Die Ringe {time} pro Seite darin sieden, abtropfen lassen und {im sesame} wenden."
   bake: "Auf Backpapier {time} kräftig braun backen, nach der Hälfte der Zeit wenden."
-  tips: "Sie werden binnen eines Tages hart. Übrige Bagels aufgeschnitten einfrieren und gefroren toasten."
+  tips: "Die Bagels werden innerhalb eines Tages hart. Übrige Bagels deshalb aufgeschnitten einfrieren und bei Bedarf unaufgetaut toasten."
 it:
   title: Bagel di Montréal
   knead: "Lavorate {il flour+yeast+sugar+egg+oil+warm+salt} per {time} fino a ottenere un impasto sodo. Coprite e fate riposare {time2}."

@@ -26,10 +26,10 @@ en:
   tips: "Cut with a hot, dry knife, so that the top does not crack."
 es:
   title: Barritas de Nanaimo
-  base: "Derrite {el butter+cocoa+sugar} a fuego suave. Añade {el egg} batiendo y cocina hasta que espese. Mezcla con {el biscuit+coconut}, presiona en un molde forrado de {pan 20x20} y refrigera {time2}."
-  fill: "Bate {el soft+icing+custard+milk} hasta que esponje, extiende sobre la base y refrigera {time2}."
-  top: "Funde {el chocolate} con {el oil}, deja templar y extiende rápido por encima."
-  tips: "Corta con un cuchillo caliente y seco para no romper la cobertura."
+  base: "Derrite {el butter} con {el cocoa+sugar} a fuego suave. Añade {el egg} sin dejar de batir y cocina hasta que la mezcla espese. Incorpora {el biscuit+coconut}, presiona la masa en un molde forrado de {pan 20x20} y refrigérala {time2}."
+  fill: "Bate {el soft+icing+custard+milk} hasta obtener un relleno esponjoso, extiéndelo sobre la base y refrigera {time2}."
+  top: "Funde {el chocolate} con {el oil}, deja templar esta cobertura y extiéndela rápidamente sobre el relleno."
+  tips: "Corta las barritas con un cuchillo caliente y seco para no romper la cobertura."
 pt:
   title: Barras de Nanaimo
   base: "Derreta {o butter+cocoa+sugar} em fogo baixo. Junte {o egg}, mexendo, e cozinhe até engrossar. Misture {o biscuit+coconut}, aperte em uma forma forrada de {pan 20x20} e leve à geladeira por {time2}."

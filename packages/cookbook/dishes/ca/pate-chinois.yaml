@@ -33,9 +33,9 @@ es:
 pt:
   title: Pâté chinois do Quebec
   brown: "Doure {o onion+meat} em um terço {do butter} por {time}, em fogo alto, até estar tudo bem cozido. Tempere com {pepper} e metade {do salt} e espalhe em uma travessa de {pan 20x30}."
-  mash: "Triture metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe por cima. Amasse {o potato} com o que resta de {milk+butter+salt} e cubra."
+  mash: "Triture metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe na travessa. Amasse {o potato} com o restante {do milk+butter+salt} e cubra tudo com esse purê."
   bake: "[Polvilhe com {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
-  tips: "O descanso mantém as camadas no lugar ao cortar."
+  tips: "O descanso ajuda a manter as camadas no lugar na hora de cortar."
   serve: "Com {ketchup}."
 fr:
   title: Pâté chinois

@@ -48,10 +48,10 @@ pt-PT: { title: Poutine canadiana }
 fr:
   title: "Poutine"
   aka: [poutine maison]
-  rinse: "Faites tremper {le potato} {time} dans l'eau froide, puis séchez soigneusement."
+  rinse: "Faites tremper {le potato} {time} dans l'eau froide, puis {potato=séchez-le} soigneusement."
   gravy: "Faites brunir {le butter+flour} {time} à feu moyen en remuant. Versez {le stock+soy} en fouettant, laissez mijoter {time2} et relevez {de pepper}."
-  fry: "Faites frire {le potato} par fournées de {time}, sans coloration. Montez l'huile à {temp}, faites dorer {time2} et saupoudrez {de salt}."
-  build: "Répartissez dans des bols, émiettez grossièrement {le curd} dessus et nappez de sauce brune bouillante."
+  fry: "Faites frire {le potato} {time}, en plusieurs fois et sans coloration. Portez l'huile à {temp}, replongez-y les frites {time2} pour les dorer, puis saupoudrez-les {de salt}."
+  build: "Répartissez les frites dans des bols, émiettez grossièrement {le curd} dessus et nappez de sauce brune bouillante."
   tips: "Le fromage doit ramollir en gardant sa forme : ne le râpez jamais."
 de:
   title: "Poutine"

@@ -22,7 +22,7 @@ en:
 es:
   title: Colas de castor canadienses
   knead: "Amasa {el flour+yeast+milk+butter+salt} con un cuarto {del sugar} {time}, hasta que la masa quede lisa."
-  fry: "Estira porciones en óvalos finos de {18 cm} y dóralos de uno en uno, {time} por lado. Escúrrelos y rebózalos en caliente con {el cinnamon} y el resto {del sugar}."
+  fry: "Divide la masa en porciones, estíralas en óvalos finos de {18 cm} y fríelos de uno en uno, {time} por lado, hasta que se doren. Escúrrelos y rebózalos en caliente con {el cinnamon} y el resto {del sugar}."
   tips: "Mantén las piezas sumergidas con unas pinzas para que queden planas y se doren por igual."
   serve: "Con unas gotas de {lemon.sg}."
 pt:

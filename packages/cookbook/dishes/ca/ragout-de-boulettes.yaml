@@ -26,8 +26,8 @@ es:
   title: Guiso de albóndigas de Quebec
   toast: "Tuesta {el flour} en seco {time} a fuego medio, removiendo, hasta que tome un color marrón. Deja enfriar."
   brown: "Mezcla {el pork+onion+cinnamon+allspice+nutmeg+salt}, forma bolas de {3 cm} y dóralas {time2} en una olla con {el butter}."
-  simmer: "Deslíe {el flour} con {el stock} y vierte en la olla. Cuece {time}, removiendo a ratos, hasta que la salsa espese y la carne esté bien hecha."
-  tips: "Cuanto más intenso el tostado, más sabrosa y ligera la salsa. Si salen puntos negros, empieza de nuevo: amargan."
+  simmer: "Deslíe {el flour} en {el stock} y vierte la mezcla en la olla. Cuece {time}, removiendo a ratos, hasta que la salsa espese y la carne esté bien hecha."
+  tips: "Cuanto más tuestes {el flour}, más sabrosa y menos espesa quedará la salsa. Si aparecen puntos negros, empieza de nuevo, porque dan un sabor amargo."
   serve: "Con {potato} y {pickled-beetroot}."
 pt:
   title: Ensopado de almôndegas do Quebec

@@ -36,7 +36,7 @@ fr:
 de:
   title: Zuckertarte aus Québec
   fill: "Eine Form ({pan 23}) mit {dem pastry} auslegen. {Den sugar+flour} mischen, mit {dem cream+egg+vanilla} glatt rühren und einfüllen."
-  bake: "Unten im Ofen {time} backen, bis der Rand blubbert und die Mitte nur leicht wackelt. {time2} fest werden lassen."
+  bake: "Die Tarte auf der untersten Schiene {time} backen, bis die Füllung am Rand Blasen wirft und in der Mitte nur noch leicht wackelt. {time2} abkühlen und fest werden lassen."
   tips: "Den Boden nicht einstechen, sonst läuft die Füllung darunter. Auf einem vorgeheizten Blech wird er knusprig."
 it:
   title: Crostata allo zucchero del Québec

@@ -56,10 +56,10 @@ de:
   title: Tourtière aus Québec
   aka: [kanadische Fleischpastete]
   brown: "{Den onion+meat} {im oil} bei kräftiger Hitze {time} krümelig braten."
-  simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln lassen, bis alles durchgegart und fast trocken ist, und {time2} abkühlen lassen."
-  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, füllen und mit dem übrigen Teig bedecken. Den Rand andrücken und ein Loch einschneiden[, dann mit {dem egg} bestreichen]."
-  bake: "Unten im Ofen {time} goldbraun backen."
-  tips: "Ungebacken lässt sie sich gut einfrieren."
+  simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln lassen, bis alles gar und die Flüssigkeit fast verdampft ist. Die Füllung {time2} abkühlen lassen."
+  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, die Füllung hineingeben und mit dem übrigen Teig bedecken. Den Rand andrücken und in die Mitte ein Loch schneiden[, dann die Oberfläche mit {dem egg} bestreichen]."
+  bake: "Die Tourtière auf der untersten Schiene {time} goldbraun backen."
+  tips: "Ungebacken lässt sich die Tourtière gut einfrieren."
   serve: "Dazu {ketchup} und {pickled-beetroot}."
 it:
   title: Tourtière del Québec

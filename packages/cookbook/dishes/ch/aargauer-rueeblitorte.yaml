@@ -52,8 +52,8 @@ de:
   cream: "{Den egg} trennen. Die Eigelbe mit {dem sugar} hell aufschlagen, dann {den carrot}, {den almond}, {den flour}, {den powder} und die Schale {vom lemon} unterrühren."
   fold: "Das Eiweiß mit {dem salt} steif schlagen und vorsichtig unterheben. Den Teig in eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt. Auf einem Gitter {time2} auskühlen lassen."
-  ice: "{Den icing} mit so viel Saft verrühren, dass eine dicke Glasur entsteht, und die Torte damit überziehen."
-  tips: "Nach ein bis zwei Tagen ist sie am saftigsten."
+  ice: "{Den icing} mit so viel {lemon~saft} verrühren, dass eine dicke Glasur entsteht, und die Torte damit überziehen."
+  tips: "Nach ein bis zwei Tagen ist die Torte am saftigsten."
 it:
   title: "Torta di carote argoviese"
   aka: [torta di carote svizzera, torta di carote e mandorle]

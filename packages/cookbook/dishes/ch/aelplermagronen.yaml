@@ -33,7 +33,7 @@ pt:
   aka: [macarrão dos Alpes, macarrão suíço]
   onions: "Frite {o onion} {no butter} por {time} em fogo médio, mexendo de vez em quando, até dourar bem."
   boil: "Enquanto isso, ferva {o potato} por alguns minutos em água com sal, junte {o pasta} e cozinhe até tudo ficar no ponto. Escorra."
-  melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte os ingredientes escorridos, envolva {o cheese} e tampe até derreter. Cubra com {o onion}[ e sirva com {o apple}]."
+  melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte {o potato+pasta}, misture {o cheese} e deixe a panela tampada até {cheese=ele} derreter. Cubra com {o onion}[ e sirva com {o apple}]."
   tips: "Guarde um pouco da água do cozimento para diluir o molho."
 fr:
   title: "Macaronis de l'alpage"
@@ -47,7 +47,7 @@ de:
   aka: [Älplermakronen, Hörnli mit Kartoffeln und Käse]
   onions: "{Den onion} {im butter} bei mittlerer Hitze in {time} kräftig braun braten, ab und zu rühren."
   boil: "Inzwischen {den potato} einige Minuten in Salzwasser kochen, {den pasta} zugeben und beides knapp weich garen. Abgießen."
-  melt: "{Den cream} im selben Topf mit {dem pepper+nutmeg} aufkochen. Die abgegossenen Zutaten mit {dem cheese} unterheben und zugedeckt schmelzen lassen. {Den onion} daraufgeben[ und mit {dem apple} servieren]."
+  melt: "{Den cream} im selben Topf mit {dem pepper+nutmeg} aufkochen. {Den potato+pasta+cheese} unterheben und zugedeckt ziehen lassen, bis der Käse geschmolzen ist. {Den onion} daraufgeben[ und alles mit {dem apple} servieren]."
   tips: "Etwas Kochwasser aufheben, um die Sauce zu verdünnen."
 it:
   title: "Maccheroni dell'alpigiano"

@@ -39,15 +39,15 @@ fr:
   aka: [gâteau aux pommes suisse]
   line: "Foncez un moule de {pan 28} avec {le pastry} et piquez le fond.[ Parsemez {de nuts}.] Rangez {le apple} en rosace serrée."
   custard: "Fouettez {le egg+cream+sugar+cinnamon} et versez sur les fruits."
-  bake: "Enfournez {time} tout en bas, jusqu'à ce que l'appareil soit pris et doré. Faites glisser la tarte sur une grille et laissez-la tiédir {time2}."
-  tips: "En été, faites-la avec {du apricot.pl} ou {du plum.pl}, face coupée dessus."
+  bake: "Faites cuire {time} tout en bas du four, jusqu'à ce que l'appareil soit pris et doré. Faites glisser la tarte sur une grille et laissez-la tiédir {time2}."
+  tips: "En été, préparez cette tarte avec {du apricot.pl} ou {du plum.pl}, face coupée vers le haut."
 de:
   title: "Apfelwähe"
   aka: [Früchtewähe, Apfelfladen, Apfeldünne]
   line: "Ein rundes Blech ({pan 28}) mit {dem pastry} auslegen und den Boden dicht einstechen.[ Mit {dem nuts} bestreuen.] {Den apple} eng im Kreis darauflegen."
   custard: "{Den egg+cream+sugar+cinnamon} zum Guss verquirlen und über die Früchte gießen."
   bake: "Ganz unten im Ofen {time} backen, bis der Guss fest und stellenweise gebräunt ist. Auf ein Gitter schieben und {time2} abkühlen lassen."
-  tips: "Im Sommer mit {apricot.pl} oder {plum.pl} backen, die Schnittfläche nach oben."
+  tips: "Im Sommer schmeckt die Wähe auch mit {apricot.pl} oder {plum.pl}. Die Früchte dann mit der Schnittfläche nach oben auf den Teig legen."
 it:
   title: "Crostata svizzera di mele (Apfelwähe)"
   line: "Foderate una tortiera da {pan 28} con {il pastry} e bucherellate il fondo.[ Cospargete con {il nuts}.] Disponete {il apple} in cerchi concentrici ben fitti."

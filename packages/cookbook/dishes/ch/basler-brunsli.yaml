@@ -22,15 +22,15 @@ en:
 es:
   title: "Brunsli de Basilea"
   mix: "Mezcla {el almond+sugar+cocoa+cinnamon}. Bate {el white} hasta que {white=haga/hagan} espuma e {white=incorpóralo} junto con {el chocolate+kirsch}."
-  cut: "Estira a {1 cm} entre dos papeles de horno y corta figuras. Déjalas secar {time2} en bandejas con papel."
-  bake: "Hornea solo {time}, para que queden húmedas por dentro, y déjalas enfriar en la bandeja."
-  tips: "Pasa el cortador por azúcar para que no se pegue."
+  cut: "Estira la masa entre dos hojas de papel de horno hasta que tenga {1 cm} de grosor y corta figuras. Déjalas secar {time2} en bandejas forradas con papel."
+  bake: "Hornéalas solo {time}, para que queden húmedas por dentro, y déjalas enfriar en la bandeja."
+  tips: "Pasa el cortador por azúcar para que no se le pegue la masa."
 pt:
   title: "Brunsli de Basileia"
-  mix: "Misture {o almond+sugar+cocoa+cinnamon}. Bata {o white} até espumar e incorpore com {o chocolate+kirsch}."
-  cut: "Estenda com {1 cm} de espessura entre duas folhas de papel e recorte figuras. Deixe secar por {time2} em assadeiras forradas."
+  mix: "Misture {o almond+sugar+cocoa+cinnamon}. Bata {o white} até espumar e incorpore aos ingredientes secos, junto com {o chocolate+kirsch}."
+  cut: "Abra a massa com {1 cm} de espessura entre duas folhas de papel-manteiga e corte os brunsli com cortadores. Deixe secar por {time2} em assadeiras forradas."
   bake: "Asse só por {time}, para ficarem úmidos por dentro, e deixe esfriar na assadeira."
-  tips: "Passe o cortador no açúcar para não grudar."
+  tips: "Passe o cortador no açúcar, para a massa não grudar nele."
 fr:
   title: "Bruns de Bâle"
   mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et {white=incorporez-le} avec {le chocolate+kirsch}."

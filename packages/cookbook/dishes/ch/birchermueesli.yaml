@@ -41,7 +41,7 @@ fr:
   steep: "Mélangez {le oats} avec {le milk} et laissez gonfler {time}, ou toute la nuit au frais."
   grate: "Incorporez {le yogurt+lemon+honey}. Râpez-y grossièrement {le apple} avec la peau, en remuant au fur et à mesure pour éviter l'oxydation."
   finish: "Répartissez dans des bols[ et garnissez avec {le nuts+berries}]."
-  tips: "Il épaissit en reposant : détendez-le d'un peu de liquide."
+  tips: "Le bircher épaissit en reposant : détendez-le au besoin avec un peu {de milk}."
 de:
   title: "Birchermüesli"
   aka: [Bircher Müsli]

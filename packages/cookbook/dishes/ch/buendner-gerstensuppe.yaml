@@ -30,7 +30,7 @@ es:
   sweat: "Rehoga {el onion+carrot+leek+celeriac+cured} en {el butter} {time} a fuego medio. Añade {el barley}."
   simmer: "Agrega {el stock+bay}. Tapa y cuece {time} a fuego suave, removiendo de vez en cuando, hasta que el grano esté tierno y la sopa espese."
   finish: "Incorpora {el cream}, calienta y ajusta de {salt}.[ Espolvorea con {el chives}.]"
-  tips: "Espesa al enfriarse: aligérala con agua al recalentar."
+  tips: "La sopa espesa al enfriarse: aligérala con agua al recalentarla."
 pt:
   title: "Sopa de cevada dos Grisões"
   aka: [sopa suíça de cevadinha]

@@ -48,10 +48,10 @@ de:
   title: "Bündner Nusstorte"
   aka: [Nusstorte]
   dough: "{Den butter} mit {flour+sugar} verreiben, mit {dem egg} zu einem Teig zusammenfügen und {time2} kühlen."
-  filling: "{Den caramel} bernsteinfarben schmelzen. Vorsichtig {den cream} zugießen, glatt köcheln, {den walnut+honey} einrühren und abkühlen lassen."
-  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Die Füllung hineingeben, den Rand einklappen, befeuchten und den übrigen Teig als Deckel auflegen. Andrücken und einstechen."
+  filling: "{Den caramel} bernsteinfarben schmelzen. Vorsichtig {den cream} zugießen und köcheln lassen, bis sich der Karamell gelöst hat. {Den walnut+honey} einrühren und die Füllung abkühlen lassen."
+  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, dabei den Rand {4 cm} hochziehen. Die Füllung hineingeben, den Teigrand darüberklappen und befeuchten. Den übrigen Teig rund ausrollen, als Deckel auflegen, am Rand andrücken und mehrmals einstechen."
   bake: "{time} goldgelb backen und in der Form ganz auskühlen lassen."
-  tips: "Gut verpackt schmeckt sie nach zwei Tagen am besten."
+  tips: "Gut verpackt schmeckt die Torte nach zwei Tagen am besten."
 it:
   title: "Torta di noci engadinese"
   aka: [torta di noci grigionese]

@@ -26,8 +26,8 @@ es:
   aka: [pan trenzado suizo]
   knead: "Mezcla {el flour+yeast+sugar+salt} con {el milk}. Incorpora {el butter} y amasa {time}, hasta que la masa esté suave y lisa."
   plait: "Forma dos tiras largas, más finas en las puntas, y ponlas en cruz. Cruza los extremos de la de abajo, luego los de la otra, y repite hasta el final. Esconde las puntas."
-  prove: "Pasa a una bandeja forrada, tapa y deja reposar {time}.[ Pinta dos veces con {el egg}.]"
-  bake: "Hornea {time} en la parte baja, hasta que se dore y suene hueca al golpear la base. Déjala enfriar sobre una rejilla."
+  prove: "Pasa la trenza a una bandeja forrada, tápala y déjala reposar {time}.[ Pinta la superficie dos veces con {el egg}.]"
+  bake: "Hornéala {time} en la parte baja del horno, hasta que se dore y suene hueca al golpear la base. Déjala enfriar sobre una rejilla."
   tips: "Para el desayuno del domingo, deja levar la masa toda la noche en la nevera."
 pt:
   title: "Trança suíça Zopf"

@@ -22,13 +22,13 @@ en:
   fry: "Fry in {1 cm} of {oil} over a medium heat for {time} a side, until golden and cooked through. Drain and remove the toothpicks."
 es:
   title: Cordon bleu
-  fill: "Sazona {el meat} con {el salt}. Envuelve {el cheese} en {el ham}, pon un paquetito en cada pieza, dobla y cierra con palillos."
-  coat: "Pasa las piezas por {el flour+egg+crumbs}, en ese orden, sellando los bordes."
-  fry: "Fríe en {1 cm} de {oil} a fuego medio, {time} por lado, hasta que la carne esté dorada y bien hecha. Escurre y quita los palillos."
+  fill: "Sazona {el meat} con {el salt}. Envuelve {el cheese} en {el ham} y pon un paquetito sobre cada pieza de carne. Dobla la carne por la mitad y ciérrala con palillos."
+  coat: "Pasa la carne rellena por {el flour+egg+crumbs}, en ese orden, y sella bien los bordes."
+  fry: "Fríela en una sartén con {1 cm} de {oil}, a fuego medio, {time} por lado, hasta que esté dorada y bien hecha. Escúrrela y quita los palillos."
 pt:
   title: Cordon bleu
-  fill: "Tempere {o meat} com {o salt}. Embrulhe {o cheese} {no ham}, ponha um pacotinho em cada peça, dobre e feche com palitos."
-  coat: "Passe {no flour}, {no egg} e {no crumbs}, fechando bem as bordas."
+  fill: "Tempere {o meat} com {o salt}. Embrulhe {o cheese} {no ham} e ponha um desses embrulhos sobre cada bife. Dobre a carne ao meio e feche com palitos."
+  coat: "Passe os bifes recheados {no flour}, {no egg} e {no crumbs}, cobrindo bem as bordas."
   fry: "Frite em {1 cm} de {oil} em fogo médio, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra e tire os palitos."
 fr:
   title: Cordon bleu

@@ -32,9 +32,9 @@ es:
 pt:
   title: "Fondue suíço de queijo"
   aka: [fondue de queijo]
-  warm: "Esfregue a panela de fondue com {o garlic}. Dissolva {o starch} {no wine}, despeje e deixe levantar fervura."
-  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Reduza o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até ficar liso, sem ferver."
-  finish: "Tempere com {pepper}[ e {o kirsch}]. Mantenha sobre o réchaud e mergulhe {o bread}, mexendo até o fundo."
+  warm: "Esfregue a panela de fondue com {o garlic}. Dissolva {o starch} {no wine}, despeje na panela e deixe levantar fervura."
+  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Reduza o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até obter um creme liso, sem deixar ferver."
+  finish: "Tempere com {pepper}[ e junte {o kirsch}]. Mantenha a panela sobre o réchaud e mergulhe {o bread} no creme, aproveitando para mexer até o fundo."
   tips: "No verdadeiro moitié-moitié, o segundo queijo é o Vacherin Fribourgeois."
 fr:
   title: "Fondue au fromage"
@@ -47,9 +47,9 @@ de:
   title: "Käsefondue"
   aka: [Chäsfondue, Schweizer Käsefondue]
   warm: "Das Caquelon mit {dem garlic} ausreiben. {Den starch} {im wine} anrühren, hineingießen und aufkochen."
-  melt: "{Den gruyere} bei mittlerer Hitze unter ständigem Rühren darin schmelzen. Die Hitze reduzieren, {den soft} zugeben und glatt rühren, nicht mehr kochen."
+  melt: "{Den gruyere} bei mittlerer Hitze unter ständigem Rühren darin schmelzen. Die Hitze reduzieren, {den soft} zugeben und glatt rühren. Das Fondue darf jetzt nicht mehr kochen."
   finish: "Mit {pepper}[ und {dem kirsch}] würzen. Das Caquelon auf das Rechaud stellen, {den bread} eintauchen und dabei bis zum Boden rühren."
-  tips: "Für ein echtes Moitié-moitié als zweite Sorte Freiburger Vacherin nehmen."
+  tips: "Für ein echtes Moitié-moitié als zweite Käsesorte Freiburger Vacherin nehmen."
 it:
   title: "Fondue svizzera al formaggio"
   aka: [fonduta svizzera, fondue di formaggio]

@@ -40,8 +40,8 @@ fr:
   title: "Cornettes à la viande hachée"
   brown: "Saisissez {le beef} dans {le oil} à feu vif, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+paste+paprika} et faites revenir un instant."
   simmer: "Mouillez avec {le wine+stock} et laissez mijoter {time}, jusqu'à ce que la sauce se lie. Assaisonnez avec {le salt+pepper}."
-  plate: "Servez sur {le pasta}[ et parsemez {de cheese}].[ Présentez {le apple} à côté.]"
-  tips: "Laissez brunir avant de remuer : la sauce sera plus corsée."
+  plate: "Servez cette sauce sur {le pasta}[ et parsemez {de cheese}].[ Présentez {le apple} à côté.]"
+  tips: "Laissez bien dorer {le beef} avant de remuer : la sauce sera plus corsée."
 de:
   title: "Ghackets mit Hörnli"
   brown: "{Den beef} {im oil} scharf anbraten, bis alles durchgegart ist. {Den onion+paste+paprika} kurz mitbraten."

@@ -24,8 +24,8 @@ en:
 es:
   title: "Grittibänz (muñecos de San Nicolás)"
   knead: "Amasa {el flour+milk+yeast+butter+sugar+salt} {time}, hasta tener una masa lisa y elástica."
-  shape: "Forma un cilindro por persona y estrecha el cuello. Corta brazos y piernas con tijeras y sepáralos en una bandeja con papel.[ Hunde {el raisin} como ojos y botones.] Deja reposar {time2}."
-  bake: "Pinta con {el egg}[, espolvorea con {el pearl}] y hornea {time}, hasta que se doren."
+  shape: "Forma un cilindro de masa por persona y estréchalo cerca de un extremo para marcar la cabeza. Pon los muñecos en una bandeja forrada con papel de horno, haz unos cortes con tijeras para los brazos y las piernas y sepáralos del cuerpo.[ Hunde {el raisin} en la masa a modo de ojos y botones.] Deja reposar {time2}."
+  bake: "Pinta los muñecos con {el egg}[, espolvoréalos con {el pearl}] y hornéalos {time}, hasta que se doren."
   tips: "Hazlos delgados: engordan en el horno."
 pt:
   title: "Grittibänz (bonecos de São Nicolau)"
@@ -43,10 +43,10 @@ fr:
 de:
   title: "Grittibänz"
   aka: [Weckmann, Stutenkerl]
-  knead: "{Den flour+milk+yeast+butter+sugar+salt} {time} glatt und elastisch kneten."
-  shape: "Pro Person eine dicke Rolle formen und den Kopf abdrehen. Arme und Beine einschneiden und auf Backpapier abspreizen.[ {Den raisin} als Augen und Knöpfe eindrücken.] {time2} gehen lassen."
+  knead: "{Den flour+milk+yeast+butter+sugar+salt} {time} zu einem glatten, elastischen Teig kneten."
+  shape: "Pro Person eine dicke Rolle formen, an einem Ende einen Kopf abteilen und die Rolle auf Backpapier legen. Den Teig für Arme und Beine einschneiden und diese etwas abspreizen.[ {Den raisin} als Augen und Knöpfe eindrücken.] {time2} gehen lassen."
   bake: "Mit {dem egg} bestreichen[, mit {pearl} bestreuen] und {time} goldbraun backen."
-  tips: "Die Figuren schlank formen, im Ofen legen sie zu."
+  tips: "Die Figuren eher schlank formen, denn im Ofen gehen sie noch auf."
 it:
   title: "Grittibänz (omini di San Nicolao)"
   knead: "Impastate {il flour+milk+yeast+butter+sugar+salt} per {time}, finché l'impasto è liscio ed elastico."

@@ -22,9 +22,9 @@ en:
 en-US: { title: "Mailänderli (Swiss Christmas cookies)" }
 es:
   title: "Mailänderli (galletas suizas de Navidad)"
-  mix: "Bate {el butter+sugar+salt} y añade {el egg}, hasta que la mezcla blanquee. Une sin amasar con {el flour} y la ralladura {del lemon}."
-  cut: "Estira a {7 mm}, corta figuras y pásalas a bandejas con papel. Enfríalas un momento y píntalas con {el yolk}."
-  bake: "Hornea {time}, hasta que estén ligeramente doradas, y déjalas enfriar en una rejilla."
+  mix: "Bate {el butter+sugar+salt}, añade {el egg} y sigue batiendo hasta que la mezcla blanquee. Incorpora {el flour} y la ralladura {del lemon} y une la masa sin amasarla."
+  cut: "Estira la masa hasta que tenga {7 mm} de grosor, corta figuras y pásalas a bandejas forradas con papel de horno. Enfríalas un momento y píntalas con {el yolk}."
+  bake: "Hornéalas {time}, hasta que estén ligeramente doradas, y déjalas enfriar en una rejilla."
   tips: "Estira la masa por partes y guarda el resto en frío."
 pt:
   title: "Mailänderli de Natal"
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Mailänderli"
   mix: "{Den butter+sugar+salt} verrühren, {den egg} zugeben und hell rühren. {Den flour} und den Abrieb {vom lemon} zugeben und alles ohne Kneten zu einem Teig zusammenfügen."
-  cut: "Den Teig {7 mm} dick ausrollen, Plätzchen ausstechen und auf Bleche mit Backpapier legen. Kurz kühlen und mit {dem yolk} bestreichen."
+  cut: "Den Teig {7 mm} dick ausrollen, Plätzchen ausstechen und auf mit Backpapier belegte Bleche legen. Kurz kühlen und mit {dem yolk} bestreichen."
   bake: "{time} goldgelb backen und auf einem Gitter auskühlen lassen."
   tips: "Den Teig portionsweise ausrollen und den Rest kühl halten."
 it:

@@ -24,13 +24,13 @@ es:
   aka: [raclette suiza]
   table: "Calienta el aparato de raclette en la mesa y dispón {el cheese+gherkin+onion+ham}. Guarda {el potato} en una cesta con un paño para conservar el calor."
   melt: "Funde el queso por porciones en las sartencitas {time}, hasta que burbujee. Deslízalo sobre {el potato} y sazona con {pepper+paprika}."
-  tips: "Si no tienes aparato, fúndelo en una fuente pequeña con el gratinador del horno."
+  tips: "Si no tienes aparato de raclette, funde el queso en una fuente pequeña con el gratinador del horno."
 pt:
   title: "Raclette"
   aka: [raclete]
-  table: "Aqueça o aparelho de raclette na mesa e disponha {o cheese+gherkin+onion+ham}. Guarde {o potato} em um cesto com um pano, para manter o calor."
-  melt: "Derreta uma fatia de cada vez nas pazinhas por {time}, até borbulhar. Raspe sobre {o potato} e tempere com {pepper+paprika}."
-  tips: "Sem o aparelho, derreta as fatias em uma travessa pequena no alto do forno bem quente."
+  table: "Aqueça o aparelho de raclette na mesa e disponha em volta {o cheese+gherkin+onion+ham}. Coloque {o potato} em um cesto coberto com um pano, para manter o calor."
+  melt: "Derreta {o cheese} nas espátulas do aparelho, uma fatia de cada vez, por {time}, até borbulhar. Despeje sobre {o potato} e tempere com {pepper+paprika}."
+  tips: "Se não tiver o aparelho, derreta as fatias em uma travessa pequena, na parte mais alta do forno bem quente."
 fr:
   title: "Raclette"
   aka: [raclette suisse, raclette savoyarde]

@@ -20,11 +20,11 @@ en:
 es:
   title: "Rösti"
   aka: [rosti de patata, papas rosti]
-  boil: "Hierve {el potato} {time}, de modo que el centro siga firme. Escurre y refrigera al menos {time2}, o toda la noche."
+  boil: "Hierve {el potato} {time}, de modo que el centro siga firme. {potato=Escúrrelo} y {potato=refrigéralo} al menos {time2}, o toda la noche."
   grate: "{potato=Pélalo}, {potato=rállalo} con el rallador grueso y {potato=mézclalo} suavemente con {el salt}."
-  fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea lo rallado {time}, dale forma de disco y déjalo {time2} a fuego medio, hasta que la base se dore."
-  flip: "Dale la vuelta con un plato, derrite el resto {del butter} y desliza el rösti de nuevo en la sartén. Dóralo {time}, hasta que esté crujiente."
-  tips: "Una vez formado, no lo remuevas: así se hace la costra."
+  fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea {el potato} {time}, forma un disco con la espátula y cocínalo {time2} a fuego medio, hasta que la base se dore."
+  flip: "Vuelca el rösti sobre un plato y derrite el resto {del butter} en la sartén. Desliza de nuevo el rösti dentro y dóralo por el otro lado {time}, hasta que esté crujiente."
+  tips: "Una vez formado el rösti, no lo muevas: así se crea una buena costra."
 pt:
   title: "Batata rösti"
   aka: [batata suíça, batata rosti]
@@ -45,9 +45,9 @@ de:
   title: "Rösti"
   aka: [Kartoffelrösti, Berner Rösti, Schweizer Rösti]
   boil: "{Den potato} {time} kochen, der Kern soll fest bleiben. Abgießen und mindestens {time2} kalt stellen, besser über Nacht."
-  grate: "Schälen, grob raffeln und locker mit {dem salt} mischen."
-  fry: "Die Hälfte {vom butter} in einer beschichteten Pfanne ({pan 28}) erhitzen. Die Raspel {time} unter Wenden anbraten, zu einem Kuchen formen und bei mittlerer Hitze in {time2} goldbraun braten."
-  flip: "Auf einen Teller stürzen, den Rest {vom butter} in der Pfanne schmelzen und die Rösti zurückgleiten lassen. In {time} knusprig braten."
+  grate: "{Den potato} schälen, grob raffeln und locker mit {dem salt} mischen."
+  fry: "Die Hälfte {vom butter} in einer beschichteten Pfanne ({pan 28}) erhitzen. {Den potato} {time} unter Wenden anbraten, zu einem flachen Kuchen formen und bei mittlerer Hitze in {time2} goldbraun braten."
+  flip: "Die Rösti auf einen Teller stürzen, den Rest {vom butter} in der Pfanne schmelzen und die Rösti zurückgleiten lassen. Die zweite Seite in {time} knusprig braten."
   tips: "Nach dem Formen nicht mehr rühren, nur so entsteht die Kruste."
 it:
   title: "Rösti"
@@ -67,8 +67,8 @@ variants:
       title: "Rösti from raw potatoes"
       grate: "Wring {the potato} dry in a tea towel and toss with {the salt}."
     es:
-      title: "Rösti en crudo"
-      grate: "Exprime bien {el potato} en un paño y mezcla con {el salt}."
+      title: "Rösti de {potato.pl} crudas"
+      grate: "Escurre bien {el potato} con ayuda de un paño y {potato=mézclalo} con {el salt}."
     pt:
       title: "Rösti de batata crua"
       grate: "Esprema bem {o potato} em um pano e misture com {o salt}."

@@ -56,7 +56,7 @@ fr:
 de:
   title: "Zürcher Geschnetzeltes"
   aka: [Geschnetzeltes Zürcher Art, Kalbsgeschnetzeltes]
-  sear: "{Den meat} mit {dem flour+salt} bestäuben. Portionsweise in der Hälfte {vom butter} kurz scharf anbraten und herausnehmen."
+  sear: "{Den meat} mit {dem salt} würzen und mit {dem flour} bestäuben. Portionsweise in der Hälfte {vom butter} kurz scharf anbraten und herausnehmen."
   soften: "{Den onion+mushroom} im Rest {vom butter} bei mittlerer Hitze {time} dünsten."
   reduce: "Mit {dem wine} ablöschen und auf die Hälfte einkochen. {Den stock+cream} zugießen und sämig köcheln lassen."
   finish: "Das Fleisch samt Saft zugeben und bei kleiner Hitze {time} ziehen lassen, bis es gerade durchgegart ist. Mit {pepper+parsley} abschmecken."

@@ -39,9 +39,9 @@ fr:
 de:
   title: "Brazo de reina (chilenische Biskuitrolle)"
   whisk: "{Den egg} mit {dem sugar} auf das dreifache Volumen aufschlagen. {Den flour} darübersieben und unterheben."
-  bake: "Die Masse auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time} hell backen. Auf ein feuchtes Tuch stürzen, das Papier abziehen, den Biskuit aufrollen und {time2} abkühlen lassen."
+  bake: "Die Masse auf ein mit Backpapier belegtes Blech ({pan 30x40}) streichen und {time} hell backen. Auf ein feuchtes Tuch stürzen, das Papier abziehen, den Biskuit aufrollen und {time2} abkühlen lassen."
   fill: "Entrollen, mit {dem filling} bestreichen und wieder aufrollen. Die Enden abschneiden[ und die Rolle mit {icing} bestäuben]."
-  tips: "Zu lange gebacken bricht der Biskuit beim Rollen."
+  tips: "Den Biskuit nicht zu lange backen, sonst bricht er beim Aufrollen."
 it:
   title: "Brazo de reina (rotolo cileno)"
   whisk: "Montate {il egg} con {il sugar} fino a triplicare il volume. Setacciate {il flour} e {flour=incorporatelo} con delicatezza."

@@ -22,10 +22,10 @@ en:
   tips: "Do not let the oil get any hotter, or the knots will stay raw."
 es:
   title: Calzones rotos
-  dough: "Amasa {el flour+baking-powder+sugar+zest+butter+egg}, agregando {el milk} de a poco hasta tener una masa lisa y firme. Tapa y deja reposar {time2}."
-  shape: "Estira a {5 mm} y corta tiras de {5 cm} por {10 cm}. Hazles un corte en el centro y pasa una punta por él."
+  dough: "Amasa {el flour+baking-powder+sugar+zest+butter+egg}, agregando {el milk} poco a poco, hasta obtener una masa lisa y firme. Tápala y déjala reposar {time2}."
+  shape: "Estira la masa hasta que tenga {5 mm} de grosor y corta tiras de {5 cm} por {10 cm}. Haz un corte en el centro de cada una y pasa por él uno de los extremos."
   fry: "Fríelas por tandas, {time} por lado, hasta que se doren. Escúrrelas y espolvoréalas con {el icing}."
-  tips: "No calientes más el aceite, o el nudo quedará crudo."
+  tips: "No calientes demasiado el aceite, o el nudo quedará crudo por dentro."
 pt:
   title: Calzones rotos
   dough: "Amasse {o flour+baking-powder+sugar+zest+butter+egg}, juntando {o milk} aos poucos até a massa ficar lisa e firme. Cubra e espere {time2}."

@@ -46,9 +46,9 @@ fr:
   title: "Carne mechada chilienne"
   stud: "Incisez profondément {le beef} et glissez-y {le garlic} et la moitié {du carrot}. Frottez avec {le salt}."
   brown: "Saisissez la viande sur toutes les faces dans {le oil}, puis ajoutez {le onion} et le reste {du carrot}."
-  braise: "Ajoutez {le wine+stock+oregano+bay}. Couvrez et laissez mijoter {time} en retournant parfois, jusqu'à ce que la viande soit fondante."
+  braise: "Ajoutez {le wine+stock+oregano+bay}. Couvrez et laissez mijoter {time} en retournant la viande de temps en temps, jusqu'à ce qu'elle soit fondante."
   slice: "Laissez-la reposer pendant que la sauce réduit, puis tranchez-la et réchauffez-la dans la sauce."
-  tips: "Effilochez les restes pour un sandwich avec {du avocado}."
+  tips: "Effilochez les restes et servez-les en sandwich, avec {du avocado.sg}."
   serve: "Avec {du mashed-potato} ou {du spaghetti}."
 de:
   title: "Carne mechada (chilenischer Spickbraten)"

@@ -41,7 +41,7 @@ de:
   title: "Chacarero"
   boil: "{Den bean} in Salzwasser knapp weich kochen, abschrecken und abtropfen lassen."
   sear: "{Den beef} {im oil} {time} scharf braten, einmal wenden und mit {salt} würzen."
-  build: "{Den roll} aufschneiden und erwärmen. Mit dem Fleisch, dann mit {tomato+bean+chilli+mayo} belegen."
+  build: "{Den roll} aufschneiden und erwärmen. Zuerst mit dem Fleisch, dann mit {dem tomato+bean+chilli+mayo} belegen."
   tips: "Das Gemüse gut abtrocknen, damit nichts durchweicht."
 it:
   title: "Chacarero"

@@ -33,14 +33,14 @@ es:
 pt:
   title: Charquicán
   base: "Refogue {o onion+carrot} {no oil} por {time} com {o paprika+cumin}.[ Junte {o beef} e frite até perder o tom rosado.]"
-  simmer: "Acrescente {o potato+pumpkin+water+salt}. Tampe e cozinhe por {time}, até ficar bem macio."
+  simmer: "Acrescente {o potato+pumpkin+water+salt}. Tampe e cozinhe por {time}, até os legumes ficarem bem macios."
   mash: "Junte {o corn+pea}, cozinhe por {time} e amasse grosseiramente.[ Frite {o egg} e sirva por cima.]"
   serve: "Com {pickled-onion.pl} ou pebre."
 fr:
   title: Charquicán
-  base: "Faites fondre {le onion+carrot} dans {le oil} {time} avec {le paprika+cumin}.[ Ajoutez {le beef} et cuisez à cœur.]"
+  base: "Faites fondre {le onion+carrot} dans {le oil} {time} avec {le paprika+cumin}.[ Ajoutez {le beef} et {beef=faites-le} cuire complètement.]"
   simmer: "Ajoutez {le potato+pumpkin+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit fondant."
-  mash: "Ajoutez {le corn+pea}, cuisez {time} et écrasez grossièrement.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
+  mash: "Ajoutez {le corn+pea}, laissez cuire {time}, puis écrasez grossièrement le tout.[ Faites cuire {le egg} au plat et {egg=servez-le} sur le charquicán.]"
   serve: "Avec {du pickled-onion.pl} ou du pebre."
 de:
   title: Charquicán

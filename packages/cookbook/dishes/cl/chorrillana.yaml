@@ -26,7 +26,7 @@ es:
 pt:
   title: Chorrillana
   crisp: "Asse {o fries} em uma só camada por {time}, até dourar."
-  soften: "Enquanto isso, doure {o onion} em metade {do oil} por {time} e reserve. Sele {o beef} no restante, em fogo alto, por {time2}. Tempere tudo com {o salt}."
+  soften: "Enquanto isso, doure {o onion} em metade {do oil} por {time} e reserve. Sele {o beef} no restante {do oil}, em fogo alto, por {time2}. Tempere tudo com {o salt}."
   pile: "Frite {o egg}. Empilhe {o fries} em uma travessa e cubra com {o onion}, a carne e, por fim, {o egg}."
   tips: "Em Valparaíso, {o egg.pl} são mexidos com {o onion.sg}."
 fr:

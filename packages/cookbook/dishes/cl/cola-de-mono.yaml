@@ -20,9 +20,9 @@ en:
   tips: "Add the spirit only once the mixture is cold, or it may curdle."
 es:
   title: "Cola de mono"
-  heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin que llegue a hervir. Disuelve {el coffee} y deja enfriar del todo."
-  mix: "Cuela, añade {el pisco+vanilla} y embotella."
-  tips: "Añade el licor solo en frío, o puede cortarse."
+  heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin que la mezcla llegue a hervir. Disuelve en ella {el coffee} y déjala enfriar del todo."
+  mix: "Cuélala, añade {el pisco+vanilla} y pásala a una botella."
+  tips: "Añade el licor solo cuando la mezcla esté fría; si no, puede cortarse."
 pt:
   title: "Cola de mono"
   heat: "Aqueça {o milk+sugar+cinnamon+clove} em fogo baixo por {time}, sem ferver. Dissolva {o coffee} e deixe esfriar."

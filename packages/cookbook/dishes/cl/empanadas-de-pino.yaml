@@ -32,7 +32,7 @@ es:
   aka: [empanadas de horno]
   pino: "Dora {el beef} en {el oil} {time}. Agrega {el onion+paprika+cumin}, la mitad {del salt} y un chorro de agua, y cocina {time2}, hasta que el pino esté bien cocido y jugoso."
   dough: "Amasa {el flour+fat+water} con el resto de la sal {time}. Forma dos bolas por persona y estíralas en discos de {20 cm}."
-  bake: "[Corta {el egg} en cuartos. ]Rellena con el pino frío[ y reparte {el egg+olive+raisin}]. Humedece el borde, cierra y dobla los tres lados hacia dentro. Pinta con {el glaze} y hornea {time2}, hasta que se doren."
+  bake: "[Corta {el egg} en cuartos. ]Reparte el pino frío entre los discos de masa[ y añade {el egg+olive+raisin}]. Humedece el borde, cierra las empanadas y dobla los tres lados hacia dentro. Pinta la superficie con {el glaze} y hornéalas {time2}, hasta que se doren."
   tips: "El pino queda mejor si lo haces el día anterior."
 pt:
   title: Empanadas de pino
@@ -43,9 +43,9 @@ pt:
 fr:
   title: Empanadas de pino
   aka: [empanadas chiliennes]
-  pino: "Faites dorer {le beef} dans {le oil} {time}. Ajoutez {le onion+paprika+cumin}, la moitié {du salt} et un filet d'eau, et laissez mijoter {time2}, jusqu'à cuisson à cœur."
+  pino: "Faites dorer {le beef} {time} dans {le oil}. Ajoutez {le onion+paprika+cumin}, puis la moitié {du salt} et un filet d'eau. Laissez mijoter {time2}, jusqu'à ce que la farce soit bien cuite."
   dough: "Pétrissez {le flour+fat+water} {time} avec le reste du sel. Formez deux boules par personne et étalez-les en disques de {20 cm}."
-  bake: "[Coupez {le egg} en quartiers. ]Garnissez-les de farce froide[ et répartissez {le egg+olive+raisin}]. Humectez le bord, fermez et rabattez les trois côtés. Badigeonnez avec {le glaze} et faites dorer {time2} au four."
+  bake: "[Coupez {le egg} en quartiers. ]Garnissez les disques de farce froide[ et répartissez dessus {le egg+olive+raisin}]. Humectez le bord, pliez chaque disque en deux et rabattez les trois côtés. Badigeonnez les empanadas avec {le glaze} et faites-les dorer {time2} au four."
   tips: "La farce est meilleure préparée la veille."
 de:
   title: Empanadas de pino

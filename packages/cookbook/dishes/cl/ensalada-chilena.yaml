@@ -20,7 +20,7 @@ en:
 es:
   title: Ensalada chilena
   mellow: "Frota {el onion} con la mitad {del salt}, {onion=déjalo} {time} en agua caliente, {onion=enjuágalo} con agua fría y {onion=estrújalo}."
-  toss: "Pela y corta {el tomato} en rodajas. Mezcla con {el onion+cilantro+chilli+oil}. Sazona con el resto de la sal justo antes de servir."
+  toss: "Pela {el tomato}, {tomato=córtalo} en rodajas y {tomato=mézclalo} con {el onion+cilantro+chilli+oil}. Sazona con el resto de la sal justo antes de servir."
   serve: "Con humitas o con un asado."
 pt:
   title: Salada chilena

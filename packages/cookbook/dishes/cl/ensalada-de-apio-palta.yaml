@@ -19,17 +19,17 @@ en:
 es:
   title: "Ensalada chilena de apio y {avocado.sg}"
   crisp: "Quita las hebras {del celery} y corta los tallos en rodajas finas. Déjalas {time} en agua muy fría, escúrrelas y sécalas."
-  toss: "Aliña con {el lemon+oil+salt} e incorpora {el avocado} con cuidado."
+  toss: "Aliña {el celery} con {el lemon+oil+salt} e incorpora {el avocado} con cuidado."
   tips: "Los tallos claros del centro son los más dulces."
 es-CL: { title: Ensalada de apio palta }
 pt:
   title: Salada chilena de aipo e abacate
   crisp: "Tire os fios {do celery} e fatie fino. Deixe em água bem fria por {time}, escorra e seque."
-  toss: "Tempere com {o lemon+oil+salt} e envolva {o avocado} com cuidado."
+  toss: "Tempere com {o lemon+oil+salt}, junte {o avocado} e misture com cuidado."
   tips: "Os talos claros do centro são os mais doces."
 fr:
   title: Salade chilienne de céleri et d'avocat
-  crisp: "Effilez {le celery} et {celery=émincez-le} finement. Laissez tremper {time} dans de l'eau très froide, égouttez et séchez."
+  crisp: "Retirez les fils {du celery} et {celery=émincez-le} finement. {celery=Laissez-le} tremper {time} dans de l'eau très froide, puis {celery=égouttez-le} et {celery=séchez-le}."
   toss: "Assaisonnez avec {le lemon+oil+salt} et incorporez délicatement {le avocado}."
   tips: "Les branches pâles du cœur sont les plus douces."
 de:

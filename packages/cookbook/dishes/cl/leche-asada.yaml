@@ -28,7 +28,7 @@ pt:
   melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e despeje em uma travessa de {pan 20x30}."
   mix: "Bata {o egg+sugar+vanilla} sem fazer espuma, junte {o milk} e coe sobre a travessa."
   bake: "Asse sem cobrir e sem banho-maria por {time}, até ganhar manchas tostadas e o centro ficar quase firme. Deixe esfriar."
-  tips: "Os furinhos e a película tostada são a marca do doce."
+  tips: "Os furinhos e a película tostada são característicos deste doce."
 fr:
   title: Leche asada
   melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée et versez dans un plat de {pan 20x30}."

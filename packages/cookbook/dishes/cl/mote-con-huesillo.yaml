@@ -27,7 +27,7 @@ es:
 pt:
   title: Mote con huesillo
   steep: "Lave {o peach} e deixe de molho {no water} por {time}, na geladeira."
-  simmer: "Cozinhe nessa mesma água com {o panela+stick} por {time}, até a fruta inchar e amaciar."
+  simmer: "Cozinhe {o peach} nessa mesma água, com {o panela+stick}, por {time}, até a fruta inchar e ficar macia."
   grain: "À parte, ferva {o wheat} em bastante água por cerca de {time}, até amaciar. Escorra e passe por água fria."
   cool: "Leve tudo à geladeira por {time}. Ponha os grãos em copos altos, junte a fruta e complete com a calda gelada."
   tips: "Sirva com colher: é meio bebida, meio sobremesa."

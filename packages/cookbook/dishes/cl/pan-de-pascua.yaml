@@ -26,9 +26,9 @@ en:
   tips: "Wrap it and wait two days before cutting."
 es:
   title: "Pan de Pascua"
-  cream: "Bate {el butter+sugar+honey} hasta que esponje y añade {el egg} poco a poco."
+  cream: "Bate {el butter+sugar+honey} hasta obtener una mezcla esponjosa y añade {el egg} poco a poco."
   fold: "Incorpora {el flour+powder+spice} alternando con {el milk+rum}, y después {el fruit+raisin+walnut}."
-  bake: "Pasa a un molde alto de {pan 22} con papel y hornea {time}, hasta que un palillo salga limpio. Cúbrelo si se oscurece pronto."
+  bake: "Pasa la masa a un molde alto de {pan 22} forrado con papel de horno y hornéala {time}, hasta que, al pincharla con un palillo, este salga limpio. Cubre el pan si se oscurece demasiado pronto."
   tips: "Envuélvelo y espera dos días antes de cortarlo."
 pt:
   title: "Pan de Pascua (bolo de Natal chileno)"

@@ -40,7 +40,7 @@ pt:
   aka: [torta de milho chilena]
   pino: "Refogue {o onion} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo."
   paste: "Triture {o corn+basil+milk} grosseiramente. Cozinhe com {o butter} e o resto do sal em fogo médio por {time}, mexendo, até engrossar."
-  bake: "[Corte {o egg} em quartos. ]Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua {o chicken+egg+olive+raisin}]. Cubra com o purê, polvilhe com {o sugar} e asse por {time}, até dourar bem."
+  bake: "[Corte {o egg} em quartos. ]Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua por cima {o chicken+egg+olive+raisin}]. Cubra com o creme de {corn}, polvilhe com {o sugar} e asse por {time}, até dourar bem."
   tips: "Se a cobertura ficar rala, engrosse com algumas colheres de {polenta}."
 fr:
   title: Pastel de choclo

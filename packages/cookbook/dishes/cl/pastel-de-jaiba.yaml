@@ -38,13 +38,13 @@ pt:
 fr:
   title: "Pastel de jaiba (gratin de crabe chilien)"
   fry: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic+merken} {time} dans {le butter}[, puis versez {le wine} et laissez évaporer]."
-  simmer: "Écrasez la mie et ajoutez-la avec {le crab+cream}. Faites épaissir {time} à feu doux en remuant et rectifiez en {salt}."
+  simmer: "Écrasez {le bread} {bread=trempé} et {bread=ajoutez-le} dans la poêle avec {le crab+cream}. Faites épaissir {time} à feu doux en remuant et rectifiez en {salt}."
   bake: "Répartissez dans des cassolettes, couvrez avec {le cheese} et faites gratiner {time}."
   tips: "Triez d'abord la chair pour ôter les éclats de carapace."
 de:
   title: "Pastel de jaiba (Krebsgratin aus Chile)"
   fry: "{Den bread} in {dem milk} einweichen. {Den onion+garlic+merken} in {dem butter} {time} dünsten[ und mit {dem wine} ablöschen]."
-  simmer: "Das eingeweichte Brot zerdrücken und mit {crab+cream} zugeben. Bei milder Hitze {time} dicklich rühren und mit {salt} abschmecken."
+  simmer: "Das eingeweichte Brot zerdrücken und mit {dem crab+cream} zugeben. Bei milder Hitze {time} rühren, bis die Masse eindickt, und mit {salt} abschmecken."
   bake: "In Förmchen füllen, mit {dem cheese} bestreuen und {time} goldbraun überbacken."
   tips: "Das Fleisch vorher auf Schalenreste abtasten."
 it:

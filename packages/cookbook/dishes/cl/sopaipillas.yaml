@@ -24,13 +24,13 @@ es:
   serve: "Calientes, con pebre o {mustard}."
 pt:
   title: Sopaipillas chilenas
-  dough: "Amasse {o pumpkin} e misture {o fat+flour+baking-powder+salt} até obter uma massa macia; junte água morna só se estiver seca. Estenda com {5 mm} de espessura, corte discos de {9 cm} e fure com um garfo."
-  fry: "Frite aos poucos, por {time} de cada lado, até inchar e dourar. Escorra em papel absorvente."
+  dough: "Amasse {o pumpkin}, junte {o fat+flour+baking-powder+salt} e misture até obter uma massa macia; acrescente água morna só se ela estiver seca. Abra a massa com {5 mm} de espessura, corte discos de {9 cm} e fure-os com um garfo."
+  fry: "Frite as sopaipillas aos poucos, por {time} de cada lado, até incharem e dourarem. Escorra em papel absorvente."
   serve: "Quentes, com pebre ou {mustard}."
 fr:
   title: Sopaipillas chiliennes
   dough: "Écrasez {le pumpkin} et incorporez {le fat+flour+baking-powder+salt} pour obtenir une pâte souple, avec un peu d'eau tiède si elle est sèche. Étalez-la sur {5 mm}, découpez des disques de {9 cm} et piquez-les."
-  fry: "Faites-les frire par petites quantités, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
+  fry: "Faites frire les sopaipillas par petites quantités, {time} par face, jusqu'à ce qu'elles soient gonflées et dorées. Égouttez-les."
   serve: "Bien chaudes, avec du pebre ou {du mustard}."
 de:
   title: Chilenische Sopaipillas

@@ -33,8 +33,8 @@ pt:
   aka: [ovo com tomate chinês]
   scramble: "Bata {o egg} com metade {do salt}. Aqueça bem a maior parte {do oil} em uma wok, despeje a mistura e mexa por {time}, formando pedaços grandes e macios. Retire."
   soften: "Refogue {o tomato} no óleo restante com {o sugar} e o resto do sal por {time}, até formar um molho."
-  finish: "Junte de novo {o egg} e envolva por {time}.[ Finalize com {o green}.]"
-  tips: "Se secar, junte um pouco de água: o molho é a melhor parte."
+  finish: "Devolva {o egg} à wok e misture com cuidado por {time}.[ Finalize com {o green}.]"
+  tips: "Se o molho secar, junte um pouco de água, pois ele é a melhor parte do prato."
   serve: "Sobre {rice}."
 fr:
   title: "Œufs sautés à la tomate à la chinoise"
@@ -47,9 +47,9 @@ fr:
 de:
   title: "Chinesisches Rührei mit {tomato.pl}"
   aka: [Tomaten mit Ei chinesisch]
-  scramble: "{Den egg} mit der Hälfte {vom salt} verquirlen. Den Großteil {vom oil} im Wok stark erhitzen und die Masse {time} zu großen, weichen Stücken stocken lassen. Herausnehmen."
+  scramble: "{Den egg} mit der Hälfte {vom salt} verquirlen. Den Großteil {vom oil} im Wok stark erhitzen, {den egg} hineingießen und {time} unter Rühren stocken lassen, sodass große, weiche Stücke entstehen. Herausnehmen."
   soften: "{Den tomato} im übrigen Öl mit {dem sugar} und dem restlichen Salz {time} weich und saftig braten."
-  finish: "{Den egg} wieder in den Wok geben und {time} unterheben.[ Mit {dem green} bestreuen.]"
+  finish: "{Den egg} wieder in den Wok geben und {time} mitschwenken.[ Mit {dem green} bestreuen.]"
   tips: "Wirkt das Gericht trocken, einen Schuss Wasser zugeben: Der Saft ist das Beste."
   serve: "Auf {rice}."
 it:

@@ -39,10 +39,10 @@ es:
 pt:
   title: "Frango kung pao"
   aka: [frango apimentado com amendoim, frango xadrez]
-  marinate: "Misture {o chicken} com metade {do soy+starch} e deixe por {time}. Misture a outra metade com {o vinegar+sugar+water} para o molho."
+  marinate: "Misture {o chicken} com metade {do soy+starch} e deixe marinar por {time}. Para o molho, misture a outra metade com {o vinegar+sugar+water}."
   sizzle: "Frite {o chilli+sichuan} {no oil} por {time} em uma wok quente, sem queimar."
   fry: "Junte {o chicken} e salteie por {time} em fogo alto, até cozinhar por completo; na metade do tempo, acrescente {o garlic+ginger+green}."
-  finish: "Despeje o molho, mexa até brilhar e misture {o peanut}."
+  finish: "Despeje o molho, mexa até ele engrossar e ficar brilhante e misture {o peanut}."
   tips: "Deixe tudo à mão antes de aquecer a panela."
   serve: "Com {rice}."
 fr:

@@ -30,9 +30,9 @@ en:
 es:
   title: "Cerdo agridulce"
   aka: [cerdo en salsa agridulce]
-  coat: "Mezcla {el meat} con {el soy+egg} y deja reposar {time}. Reserva una cucharada {del starch} y reboza los trozos en el resto."
-  fry: "Fríelos por tandas {time}, hasta que estén bien hechos. Recalienta el aceite y fríelos otra vez {time2}, hasta que estén crujientes."
-  sauce: "Saltea {el bell+onion+pineapple} {time} con una cucharada del aceite. Disuelve la cucharada de {starch} con {el water+ketchup+vinegar+sugar}, vierte la salsa y hiérvela {time2}, hasta que brille."
+  coat: "Mezcla {el meat} con {el soy+egg} y deja reposar {time}. Reserva una cucharada {del starch} y reboza los trozos de carne en el resto."
+  fry: "Fríe los trozos de carne por tandas durante {time}, hasta que estén bien hechos. Vuelve a calentar el aceite y fríelos otra vez {time2}, hasta que estén crujientes."
+  sauce: "Saltea {el bell+onion+pineapple} {time} con una cucharada del aceite. Disuelve la cucharada de {starch} reservada en {el water}, añade {el ketchup+vinegar+sugar}, vierte esta salsa sobre las verduras y déjala hervir {time2}, hasta que esté brillante."
   toss: "Mezcla bien la carne con la salsa y sirve enseguida."
   tips: "La segunda fritura mantiene el rebozado crujiente bajo la salsa."
   serve: "Con {rice}."

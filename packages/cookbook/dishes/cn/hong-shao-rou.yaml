@@ -30,7 +30,7 @@ es:
   blanch: "Cubre {el pork} con agua fría, lleva a ebullición y retira la espuma. Escurre, enjuaga y seca la carne."
   caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añade la carne, con cuidado porque salpica, y dórala {time2}."
   braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} a fuego muy lento, hasta que la carne esté tierna."
-  reduce: "Retira los ingredientes aromáticos y reduce {time} sin tapa, girando los trozos, hasta obtener un glaseado pegajoso."
+  reduce: "Retira los ingredientes aromáticos y deja reducir la salsa {time} sin tapa, dando vueltas a la carne, hasta obtener un glaseado pegajoso."
   tips: "No quites la piel: da cuerpo a la salsa."
   serve: "Con {rice} y {pak-choi}."
 pt:
@@ -57,7 +57,7 @@ de:
   blanch: "{Den pork} mit kaltem Wasser aufkochen und abschäumen. Abgießen, abspülen und trocken tupfen."
   caramel: "{Den sugar} {im oil} bei milder Hitze {time} bernsteinfarben schmelzen. Das Fleisch zugeben (Vorsicht, es spritzt) und {time2} bräunen."
   braise: "{Den wine+soy+ginger+anise+green+water} zufügen. Zugedeckt {time} ganz sanft schmoren, bis das Fleisch weich ist."
-  reduce: "Die Gewürze entfernen und die Sauce offen {time} zu einer klebrigen Glasur einkochen, dabei die Stücke wenden."
+  reduce: "Die Gewürze entfernen und die Sauce offen {time} zu einer sirupartigen Glasur einkochen, dabei das Fleisch darin wenden."
   tips: "Die Schwarte dranlassen, sie macht die Sauce sämig."
   serve: "Mit {rice} und {pak-choi}."
 it:

@@ -41,19 +41,19 @@ pt:
 fr:
   title: "Soupe wonton"
   aka: [soupe de raviolis chinois, soupe won-ton]
-  fill: "Râpez la moitié {du ginger}. Malaxez avec {le pork+shrimp+sesame}, ainsi que la moitié {du soy+green}, jusqu'à ce que la farce colle."
+  fill: "Râpez la moitié {du ginger} et malaxez-la avec {le pork+shrimp+sesame}, ainsi qu'avec la moitié {du soy+green}, jusqu'à ce que la farce soit collante."
   fold: "Répartissez-la sur {le wrapper}, par petites cuillerées. Mouillez les bords, pliez en chassant l'air et joignez les pointes."
   broth: "Faites frémir {le stock} {time} avec le reste {du ginger}, en lamelles, et le reste {du soy}.[ Ajoutez {le greens} vers la fin.]"
   boil: "Pochez les wontons à part {time} à l'eau bouillante, jusqu'à ce qu'ils soient cuits à cœur. Servez dans le bouillon avec le reste {du green}."
-  tips: "Pochés à part, ils ne troublent pas le bouillon."
+  tips: "Pochés à part, les wontons ne troublent pas le bouillon."
 de:
   title: "Wan-Tan-Suppe"
   aka: [Wontonsuppe]
   fill: "Die Hälfte {vom ginger} reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} zu einer klebrigen Masse verrühren."
-  fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, den Teig ohne Lufteinschlüsse zuklappen und die Spitzen zusammendrücken."
-  broth: "Den Rest {vom ginger} in Scheiben schneiden und mit dem Rest {soy} {time} {im stock} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
-  boil: "Die Wan Tan separat in Wasser {time} kochen, bis sie aufsteigen und durchgegart sind. In der Suppe mit dem Rest {green} servieren."
-  tips: "Separat gegart trüben sie die Suppe nicht."
+  fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, den Teig über die Füllung klappen und dabei die Luft herausstreichen. Die Ecken zusammendrücken."
+  broth: "Den Rest {vom ginger} in Scheiben schneiden und mit dem Rest {vom soy} {time} {im stock} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
+  boil: "Die Wan Tans in einem zweiten Topf {time} in Wasser kochen, bis sie aufsteigen und durchgegart sind. In die Suppe geben und mit dem Rest {vom green} bestreut servieren."
+  tips: "Werden die Teigtaschen separat gegart, bleibt die Suppe klar."
 it:
   title: "Zuppa di wonton"
   aka: [wonton in brodo]

@@ -57,8 +57,8 @@ de:
   aka: [chinesische Teigtaschen, chinesische Dumplings]
   dough: "{Den flour} mit {dem water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
   fill: "{Den cabbage} mit {dem salt} mischen, Wasser ziehen lassen und ausdrücken. {Den pork+soy+ginger+sesame} in eine Richtung rühren, bis die Masse klebt, dann {den cabbage+green} zugeben."
-  shape: "Den Teig zu Rollen formen, kirschgroße Stücke abschneiden und zu Kreisen von {8 cm} ausrollen, am Rand dünner. Füllen, zuklappen und fest zudrücken."
-  boil: "Die Teigtaschen portionsweise in reichlich Wasser {time} kochen und anfangs umrühren, bis sie prall und durchgegart sind."
+  shape: "Den Teig zu Rollen formen, kirschgroße Stücke abschneiden und zu Kreisen von {8 cm} Durchmesser ausrollen, die am Rand etwas dünner sind. Jeweils etwas Füllung daraufgeben, den Teig zusammenklappen und die Ränder fest andrücken."
+  boil: "Die Teigtaschen portionsweise in reichlich Wasser {time} kochen, bis sie prall und durchgegart sind. Zu Beginn vorsichtig umrühren."
   tips: "Beim Aufwallen etwas kaltes Wasser zugießen, damit der Teig nicht reißt."
   serve: "Mit {black-vinegar} zum Dippen."
 it:

@@ -24,7 +24,7 @@ pt:
   title: "Aguapanela"
   boil: "Ferva {o panela+water+cinnamon} por {time}, mexendo, até dissolver."
   finish: "Coe[, junte o suco {do lime}] e sirva quente ou bem gelada."
-  tips: "Quebre o bloco antes: dissolve na metade do tempo."
+  tips: "Quebre {o panela} em pedaços antes de levar ao fogo: assim, {panela=ele} se dissolve na metade do tempo."
 fr:
   title: "Aguapanela"
   boil: "Faites frémir {le panela+water+cinnamon} {time} en remuant, jusqu'à dissolution."
@@ -34,7 +34,7 @@ de:
   title: "Aguapanela"
   boil: "{Den panela+water+cinnamon} {time} unter Rühren köcheln lassen, bis sich der Zucker gelöst hat."
   finish: "Abseihen[, den Saft {vom lime} einrühren] und heiß oder gut gekühlt servieren."
-  tips: "Zerkleinert löst sich der Block doppelt so schnell."
+  tips: "{Den panela} vorher zerkleinern, dann {panela=löst/lösen} {panela=er} sich doppelt so schnell auf."
 it:
   title: "Aguapanela"
   boil: "Fate sobbollire {il panela+water+cinnamon} per {time}, mescolando, finché lo zucchero è sciolto."

@@ -37,13 +37,13 @@ pt:
   poach: "Cozinhe {o chicken+corn+scallion+garlic+salt} {no water} por {time}, até a carne estar bem cozida. Retire-a e desfie; descarte {o scallion}."
   thicken: "Junte {o potato+criolla} e cozinhe sem tampa por {time}, mexendo sempre, até boa parte desmanchar e engrossar a sopa."
   finish: "Acrescente {o guascas} e ferva mais {time}. Sirva com a carne por cima.[ Leve à mesa {o cream+caper+avocado}.]"
-  tips: "Se ficar rala, amasse uma concha da sopa e junte de novo à panela."
+  tips: "Se a sopa ficar rala, retire uma concha, amasse bem e devolva à panela."
 fr:
   title: Ajiaco de Bogota
   poach: "Faites frémir {le chicken+corn+scallion+garlic+salt} dans {le water} {time}, jusqu'à ce que la viande soit cuite à cœur. Sortez-la et effilochez-la ; jetez {le scallion}."
   thicken: "Ajoutez {le potato+criolla} et cuisez {time} à découvert en remuant souvent : une bonne partie doit se défaire et lier la soupe."
-  finish: "Ajoutez {le guascas} et poursuivez {time}. Servez avec la viande par-dessus.[ Proposez à table {le cream+caper+avocado}.]"
-  tips: "Si la soupe reste claire, écrasez-en une louche et reversez-la."
+  finish: "Ajoutez {le guascas} et poursuivez la cuisson {time}. Servez la soupe garnie de viande effilochée.[ Proposez à table {le cream+caper+avocado}.]"
+  tips: "Si la soupe reste trop liquide, prélevez une louche de légumes, écrasez-les et remettez-les dans la marmite."
 de:
   title: Kolumbianischer Ajiaco
   poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Das Fleisch herausnehmen und zerzupfen, {den scallion} entfernen."

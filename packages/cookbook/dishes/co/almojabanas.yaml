@@ -25,8 +25,8 @@ es:
   tips: "Si la masa se agrieta, añade una cucharada de agua."
 pt:
   title: "Almojábanas"
-  knead: "Triture bem {o cheese} e amasse com {o flour+egg+butter+sugar+powder+salt} até ficar macio e liso."
-  bake: "Faça bolas de {5 cm}, achate de leve em uma assadeira forrada e asse por {time}, até crescer e dourar."
+  knead: "Triture bem {o cheese} e amasse com {o flour+egg+butter+sugar+powder+salt} até obter uma massa macia e lisa."
+  bake: "Faça bolas de {5 cm}, coloque-as em uma assadeira forrada e achate-as de leve. Asse por {time}, até crescerem e dourarem."
   tips: "Se a massa rachar, junte uma colher de água."
 fr:
   title: "Almojábanas"
@@ -36,7 +36,7 @@ fr:
 de:
   title: "Almojábanas"
   knead: "{Den cheese} fein zerkleinern und mit {flour+egg+butter+sugar+powder+salt} zu einem weichen, glatten Teig kneten."
-  bake: "Kugeln von {5 cm} formen, auf Backpapier leicht flach drücken und {time} backen, bis sie aufgehen und bräunen."
+  bake: "Aus dem Teig {5 cm} große Kugeln formen, auf Backpapier leicht flach drücken und {time} backen, bis sie aufgegangen und gebräunt sind."
   tips: "Reißt der Teig, einen Löffel Wasser einarbeiten."
 it:
   title: "Almojábanas"

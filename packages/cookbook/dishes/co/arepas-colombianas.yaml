@@ -28,8 +28,8 @@ es:
 pt:
   title: Arepas colombianas
   mix: "Dissolva {o salt} {no water}, junte {o meal} aos poucos e deixe hidratar por {time}."
-  shape: "Amasse com {o butter+cheese} até ficar liso. Faça duas bolas por pessoa e achate até {1 cm} de espessura."
-  cook: "Doure em chapa untada, em fogo médio, por {time} de cada lado, até formar casquinha."
+  shape: "Amasse com {o butter+cheese} até obter uma massa lisa. Faça duas bolas por pessoa e achate-as até ficarem com {1 cm} de espessura."
+  cook: "Doure as arepas em uma chapa untada, em fogo médio, por {time} de cada lado, até formarem uma casquinha."
   tips: "Se as bordas racharem, molhe as mãos e amasse de novo."
 fr:
   title: Arepas colombiennes

@@ -21,7 +21,7 @@ en:
 es:
   title: "Arepas de choclo"
   blend: "Tritura {el corn+milk+sugar+salt} sin que la mezcla quede del todo fina. Añade {el flour} y deja espesar unos minutos."
-  cook: "Derrite {el butter} en dos sartenes a fuego medio-bajo. Extiende cucharones de masa en discos de {1 cm} de grosor y cocina las arepas {time}, dándoles la vuelta una vez, hasta que se doren bien.[ Corona en caliente con {el cheese}.]"
+  cook: "Derrite {el butter} en dos sartenes a fuego medio-bajo. Vierte un cucharón de masa por arepa, extiéndelo en un disco de {1 cm} de grosor y cocina las arepas {time}, dándoles la vuelta una vez, hasta que se doren bien.[ Ponles {el cheese} encima mientras aún están calientes.]"
   tips: "Espera a que la superficie se vea seca para darles la vuelta."
 pt:
   title: "Arepas de choclo"
@@ -36,7 +36,7 @@ fr:
 de:
   title: "Arepas de choclo (süße Maisfladen)"
   blend: "{Den corn+milk+sugar+salt} grob pürieren. {Den flour} einrühren und einige Minuten quellen lassen."
-  cook: "{Den butter} in zwei Pfannen bei mäßiger Hitze zerlassen. Fladen von {1 cm} Dicke {time} goldbraun backen, einmal wenden.[ Heiß mit {dem cheese} belegen.]"
+  cook: "{Den butter} in zwei Pfannen bei mäßiger Hitze zerlassen. Den Teig portionsweise hineingeben, zu {1 cm} dicken Fladen verstreichen und {time} goldbraun backen, dabei einmal wenden.[ Die heißen Fladen mit {dem cheese} belegen.]"
   tips: "Erst wenden, wenn die Oberfläche trocken aussieht."
 it:
   title: "Arepas de choclo (arepas di mais dolce)"

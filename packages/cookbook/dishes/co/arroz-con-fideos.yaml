@@ -22,7 +22,7 @@ es:
   toast: "Parte {el noodles} en trozos cortos y dóralos en {el oil} {time} a fuego medio, removiendo."
   boil: "Añade {el rice+onion}, luego {el water+salt}, y hierve sin tapar hasta que se formen huecos en la superficie."
   steam: "Tapa, cocina {time} a fuego mínimo y suelta los granos con un tenedor."
-  tips: "De dorado a quemado hay segundos: no dejes de remover."
+  tips: "No dejes de remover {el noodles} al {noodles=dorarlo}: {noodles=se quema/queman} en cuestión de segundos."
 pt:
   title: Arroz colombiano com aletria
   toast: "Quebre {o noodles} em pedaços curtos e doure {no oil} por {time} em fogo médio, mexendo."
@@ -37,10 +37,10 @@ fr:
   tips: "Les vermicelles brûlent en quelques secondes : remuez sans cesse."
 de:
   title: Kolumbianischer Reis mit Fadennudeln
-  toast: "{Den noodles} klein brechen und {im oil} bei mittlerer Hitze {time} unter Rühren braun rösten."
-  boil: "{Den rice+onion} einrühren, {den water+salt} zugeben und offen kochen, bis sich oben Löcher bilden."
+  toast: "{Den noodles} in kleine Stücke brechen und {im oil} bei mittlerer Hitze {time} unter Rühren braun rösten."
+  boil: "{Den rice+onion} einrühren, {den water+salt} zugeben und offen kochen, bis sich an der Oberfläche kleine Löcher bilden."
   steam: "Zugedeckt bei kleinster Hitze {time} garen und mit einer Gabel lockern."
-  tips: "Beim Rösten ständig rühren, sonst verbrennt alles in Sekunden."
+  tips: "Die Nudeln beim Rösten ständig umrühren, denn sie verbrennen in Sekunden."
 it:
   title: Riso colombiano con capellini
   toast: "Spezzettate {il noodles} e {noodles=doratelo} {nel oil} per {time} a fuoco medio, mescolando."

@@ -49,11 +49,11 @@ fr:
   serve: "Avec {du crisps} et {du ketchup}, comme à tous les anniversaires."
 de:
   title: Kolumbianisches Arroz con pollo
-  poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis das Fleisch durchgegart ist. Zerzupfen, den Sud aufheben."
+  poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis {chicken=er} durchgegart {chicken=ist/sind}. Das Fleisch herausnehmen und zerzupfen, den Sud aufheben."
   base: "{Den onion+bell+garlic} {im oil} {time} dünsten und {den paste+annatto} einrühren."
   boil: "{Den rice+carrot+green} sowie doppelt so viel Sud wie Reis zugeben. Offen {time} kochen, bis die Oberfläche trocken ist."
   steam: "{Den pea} zufügen und zugedeckt bei kleinster Hitze {time} garen. Das Fleisch unterheben und {time2} ziehen lassen."
-  serve: "Mit {crisps} und {ketchup}, wie auf jedem Geburtstag."
+  serve: "Mit {crisps} und {ketchup}, wie bei jeder kolumbianischen Geburtstagsfeier."
 it:
   title: Riso con pollo colombiano
   poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."

@@ -37,18 +37,18 @@ es:
   tips: "La piel salpica al tostarse: deja la olla medio tapada."
 pt:
   title: Bandeja paisa
-  crackling: "Faça cortes {no belly} até a pele, esfregue um terço {do salt} e cubra com pouca água. Deixe secar e fritar na própria gordura, por cerca de {time} ao todo, até a carne ficar crocante e bem cozida."
-  stew: "Refogue {o scallion+tomato+cumin} com o resto do sal em metade {do oil} por {time}. Reserve metade; ao restante junte {o beans} e um copo de água e cozinhe por {time2}."
-  meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, por {time} ao todo, até não restar parte rosada."
+  crackling: "Faça cortes {no belly} até chegar à pele, tempere com um terço {do salt} e leve ao fogo com um pouco de água. Deixe a água secar e a carne fritar na própria gordura, por cerca de {time} ao todo, até ficar crocante e bem cozida."
+  stew: "Refogue {o scallion+tomato+cumin} com o resto do sal em metade {do oil} por {time}. Reserve metade do refogado. Junte à outra metade {o beans} e um copo de água e cozinhe por {time2}."
+  meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, por {time} ao todo, até a carne perder todo o tom rosado."
   plate: "Doure {o plantain} no óleo restante e frite {o egg}. Arrume tudo lado a lado em pratos grandes[, com {o avocado+arepa}]."
-  tips: "A pele salpica ao fritar: deixe a panela meio tampada."
+  tips: "A pele espirra ao fritar, por isso deixe a panela semitampada."
 fr:
   title: Bandeja paisa
-  crackling: "Entaillez {le belly} jusqu'à la peau, frottez avec un tiers {du salt} et couvrez à peine d'eau. Laissez évaporer puis rissoler, {time} en tout, jusqu'à ce que la viande soit croustillante et cuite à cœur."
+  crackling: "Entaillez {le belly} jusqu'à la couenne, {belly=frottez-le} avec un tiers {du salt} et {belly=couvrez-le} à peine d'eau. Faites cuire jusqu'à évaporation, puis laissez rissoler la viande, qui doit être croustillante et cuite à cœur : comptez {time} en tout."
   stew: "Faites compoter {le scallion+tomato+cumin} avec le reste du sel {time} dans la moitié {du oil}. Réservez-en la moitié ; ajoutez au reste {le beans} et un verre d'eau, et laissez mijoter {time2}."
   meats: "Faites dorer {le chorizo}, puis {le beef} avec la sauce réservée, {time} en tout : rien ne doit rester rosé."
   plate: "Dorez {le plantain} dans le reste d'huile, puis cuisez {le egg} au plat. Disposez le tout sur de grandes assiettes[, avec {le avocado+arepa}]."
-  tips: "La peau éclabousse en grillant : couvrez à demi."
+  tips: "La couenne provoque des projections en grillant : couvrez la poêle à demi."
 de:
   title: Bandeja paisa
   crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und knapp mit Wasser bedecken. Das Wasser verkochen lassen und das Fleisch im eigenen Fett braten, insgesamt {time}, bis es knusprig und durchgegart ist."

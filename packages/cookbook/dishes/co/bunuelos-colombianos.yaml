@@ -36,7 +36,7 @@ fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."
   fry: "Faites dorer les beignets {time} par petites quantités ; ils se retournent tout seuls. Égouttez."
-  tips: "Surveillez la température et gardez vos distances : dans une huile trop chaude, ils éclatent. Une boule test doit couler, puis remonter quand vous avez compté jusqu'à dix."
+  tips: "Surveillez la température et gardez vos distances : dans une huile trop chaude, les beignets éclatent. Faites un essai avec une boule de pâte : elle doit couler, puis remonter au bout d'une dizaine de secondes."
 de:
   title: Kolumbianische Buñuelos
   dough: "{Den cheese+cornstarch+tapioca+sugar+baking-powder} mit {dem egg} mischen. {Den milk} löffelweise zugeben, bis der Teig weich und rissfrei ist, und Kugeln von {3 cm} rollen."

@@ -45,7 +45,7 @@ fr:
 de:
   title: "Caldo de costilla"
   simmer: "{Den rib} {im water} aufkochen und abschäumen. {Den garlic+salt} sowie die Hälfte {vom onion} zugeben und zugedeckt {time} köcheln lassen."
-  cook: "Das Grün entfernen, {den potato} zugeben und {time} sehr weich garen."
+  cook: "{Den onion} aus dem Topf nehmen, {den potato} zugeben und {time} sehr weich garen."
   finish: "Den Rest {vom onion} fein hacken, mit {dem cilantro} in Schalen geben und die Suppe darüberschöpfen."
   tips: "Das Fleisch am Vorabend kochen, dann ist die Suppe zum Frühstück fertig."
   serve: "Mit {arepa}."

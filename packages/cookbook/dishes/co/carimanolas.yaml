@@ -22,9 +22,9 @@ en:
 es:
   title: "Carimañolas"
   filling: "Dora {el beef} en una sartén, añade {el onion+tomato+garlic+cumin} y cocina {time}, hasta que la carne esté seca y bien cocida."
-  shape: "Quita la fibra central {del cassava}, muele la pulpa aún tibia y amásala con {el salt}. Forma bolas, ahuécalas, rellénalas y ciérralas con los extremos en punta."
+  shape: "Quita la fibra central {del cassava}, muele la pulpa aún tibia y amásala con {el salt}. Forma bolas, ahuécalas, rellénalas con la carne y ciérralas dándoles forma alargada, con los extremos en punta."
   fry: "Fríelas por tandas, girándolas, hasta que estén doradas y crujientes."
-  tips: "Deja que la pulpa pierda bien el vapor: la masa húmeda revienta al freírse."
+  tips: "Deja que {el cassava} suelte bien el vapor antes de amasar: si la masa está húmeda, revienta al freírse."
 pt:
   title: "Carimañolas"
   filling: "Doure {o beef} em uma frigideira, junte {o onion+tomato+garlic+cumin} e cozinhe por {time}, até a carne ficar seca e bem cozida."

@@ -41,7 +41,7 @@ fr:
   title: Haricots à la colombienne
   boil: "Mettez {le beans+pork+carrot} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2} à demi couvert."
   hogao: "Pendant ce temps, faites compoter {le scallion+garlic+tomato+cumin} dans {le oil} {time}."
-  finish: "Versez dans la marmite avec {le plantain+salt}. Poursuivez {time} à découvert, jusqu'à ce que tout soit tendre et le jus épais."
+  finish: "Versez cette sauce dans la marmite et ajoutez {le plantain+salt}. Poursuivez la cuisson {time} à découvert, jusqu'à ce que tout soit tendre et que le jus ait épaissi."
   serve: "Avec {du rice}, {du avocado.sg} et une arepa."
 de:
   title: Kolumbianischer Bohnentopf

@@ -20,7 +20,7 @@ en:
 es:
   title: Hogao colombiano
   soften: "Sofríe {el scallion+garlic} en {el oil} {time} a fuego medio."
-  reduce: "Agrega {el tomato+cumin+salt} y cocina {time} a fuego bajo, removiendo de vez en cuando, hasta que quede espeso y brillante."
+  reduce: "Agrega {el tomato+cumin+salt} y cocina {time} a fuego bajo, removiendo de vez en cuando, hasta que el hogao quede espeso y brillante."
   serve: "Sobre patacones o arepas, o como base de un guiso."
 pt:
   title: Hogao

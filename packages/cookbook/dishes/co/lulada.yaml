@@ -29,7 +29,7 @@ fr:
   title: "Lulada"
   crush: "Ouvrez {le lulo}, videz la pulpe dans un pichet et écrasez-la à la fourchette en laissant des morceaux."
   stir: "Ajoutez {le water+sugar} avec le jus {du lime} et remuez jusqu'à dissolution. Ajoutez {le ice} et servez avec une cuillère."
-  tips: "Ne mixez pas : les morceaux font tout son charme."
+  tips: "Ne mixez pas la pulpe : les morceaux font tout le charme de cette boisson."
 de:
   title: "Lulada"
   crush: "{Den lulo} halbieren, das Fruchtfleisch in einen Krug löffeln und mit einer Gabel grob zerdrücken."

@@ -40,10 +40,10 @@ fr:
   serve: "En carrés, avec des buñuelos."
 de:
   title: Kolumbianische Natilla
-  infuse: "{Den milk} abmessen und ein Viertel davon mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und den Zimt herausnehmen."
-  thicken: "Die angerührte Stärke zugießen und bei mäßiger Hitze {time} rühren, bis der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
+  infuse: "Ein Viertel {vom milk} mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen, dann {den stick} herausnehmen."
+  thicken: "Die angerührte Stärke zugießen und bei mäßiger Hitze {time} rühren, bis die Masse so dick ist, dass beim Rühren der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
   set: "In eine kalt ausgespülte Form gießen, abkühlen lassen und {time} kalt stellen.[ Mit {dem cinnamon} bestäuben.]"
-  serve: "In Würfeln, mit Buñuelos."
+  serve: "In Würfel schneiden und mit Buñuelos servieren."
 it:
   title: Natilla colombiana
   infuse: "Stemperate {il cornstarch} in un quarto {del milk}. Scaldate il resto con {il panela+stick} per {time} a fuoco dolce, poi togliete la spezia."

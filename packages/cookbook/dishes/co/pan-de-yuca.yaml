@@ -34,7 +34,7 @@ fr:
 de:
   title: "Pan de yuca"
   knead: "{Den starch+cheese+egg+butter+powder+salt} glatt kneten. Bröselt der Teig, einen Löffel Wasser zugeben."
-  bake: "Fingerdicke Rollen formen und als Hufeisen auf Backpapier legen. {time} backen, bis sie aufgehen und goldgelb sind."
+  bake: "Den Teig zu fingerdicken Rollen formen, diese zu Hufeisen biegen und auf Backpapier legen. {time} backen, bis sie aufgegangen und goldgelb sind."
   tips: "In einer warmen Küche die Hufeisen vor dem Backen kühlen, dann halten sie die Form."
 it:
   title: "Pan de yuca"

@@ -34,9 +34,9 @@ fr:
   title: Patacones
   aka: [bananes pesées]
   soften: "Coupez {le plantain} en tronçons de {4 cm} et faites frire ceux-ci {time}, sans coloration, pour les attendrir. Égouttez."
-  smash: "Écrasez-les encore chauds à {5 mm} entre deux planches huilées.[ Frottez-les avec {le garlic}.]"
-  crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent. Égouttez et saupoudrez avec {le salt}."
-  tips: "Pour peler les fruits, ôtez les bouts, fendez la peau et soulevez-la à la cuillère."
+  smash: "Écrasez les tronçons encore chauds entre deux planches huilées, pour obtenir des galettes de {5 mm} d'épaisseur.[ Frottez-les avec {le garlic}.]"
+  crisp: "Portez l'huile à {temp} et replongez-y les patacones {time}, jusqu'à ce qu'ils soient croustillants. Égouttez-les et saupoudrez-les {de salt}."
+  tips: "Pour peler {le plantain}, coupez les extrémités, fendez la peau et soulevez-la à l'aide d'une cuillère."
 de:
   title: Patacones
   aka: [frittierte Kochbananen]

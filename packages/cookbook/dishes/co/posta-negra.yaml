@@ -27,9 +27,9 @@ es:
   title: "Posta negra cartagenera"
   marinate: "Frota {el beef} con {el garlic+worcester+salt} y refrigera {time}."
   brown: "Derrite {el panela} en {el oil} a fuego medio. Seca la carne y séllala {time} en el caramelo, hasta que esté muy oscura."
-  braise: "Añade {el onion+tomato+cola+clove}, con el adobo y agua hasta media altura. Tapa y cocina {time} a fuego suave, girándola a ratos, hasta que esté tierna."
+  braise: "Añade {el onion+tomato+cola+clove}, el adobo y agua suficiente para cubrir la carne hasta la mitad. Tapa y cocina {time} a fuego suave, girando la carne de vez en cuando, hasta que esté tierna."
   reduce: "Corta la carne en tajadas. Cuela la salsa, redúcela {time} hasta que brille y viértela encima."
-  tips: "Busca un tono oscuro sin que se queme, o la salsa amargará."
+  tips: "El caramelo debe quedar oscuro, pero sin llegar a quemarse, o la salsa quedará amarga."
 pt:
   title: "Posta negra de Cartagena"
   marinate: "Esfregue {o beef} com {o garlic+worcester+salt} e deixe na geladeira por {time}."

@@ -29,9 +29,9 @@ es:
   title: Sancocho de pollo
   aka: [sancocho valluno]
   broth: "Pon a hervir {el water} con {el chicken+scallion+garlic+cumin+annatto+salt} y retira la espuma. Agrega {el plantain+corn} y cocina {time2} a fuego medio."
-  roots: "Añade {el cassava+potato} y cocina {time} con la olla medio tapada, hasta que la carne esté bien cocida, todo esté blando y el caldo tome cuerpo."
+  roots: "Añade {el cassava+potato} y cocina {time} con la olla medio tapada, hasta que la carne esté bien cocida, las verduras estén tiernas y el caldo tome cuerpo."
   finish: "Agrega {el cilantro}, tapa y deja reposar {time} fuera del fuego."
-  tips: "Quita la vena dura {del cassava} antes de cocinar."
+  tips: "Quita la fibra dura del centro {del cassava} antes de {cassava=cocinarlo}."
   serve: "Con {rice} y {avocado.sg}."
 pt:
   title: Sancocho colombiano

@@ -28,8 +28,8 @@ en:
   serve: "With {rice}, {avocado.sg} and {banana.sg}."
 es:
   title: "Sopa de mondongo"
-  boil: "Frota {el tripe} con el zumo {del lime} y {tripe=enjuágalo}. {tripe=Cocínalo} {time} en {el water}, con tapa, hasta que {tripe=esté tierno}. Corta la carne en cubitos y devuélvela a la olla."
-  fry: "Sofríe {el onion+tomato+cumin} en {el oil} {time} y añade este guiso a la olla."
+  boil: "Frota {el tripe} con el zumo {del lime} y {tripe=enjuágalo}. {tripe=Cocínalo} {time} en {el water}, con tapa, hasta que {tripe=esté tierno}. {tripe=Córtalo} en cubitos y {tripe=devuélvelo} a la olla."
+  fry: "Sofríe {el onion+tomato+cumin} en {el oil} {time} y añade este sofrito a la olla."
   simmer: "Agrega {el pork+potato+carrot+salt}. Cocina {time}, hasta que la carne esté bien cocida y la sopa espese.[ Termina con {el cilantro}.]"
   tips: "En olla a presión, la primera cocción se reduce a un tercio."
   serve: "Con {rice}, {avocado.sg} y {banana.sg}."

@@ -26,9 +26,9 @@ en:
   serve: "With {rice} and {avocado.sg}."
 es:
   title: Sudado de pollo
-  base: "Sofríe {el onion+garlic+tomato+cumin+annatto} en {el oil} {time} a fuego medio, hasta formar un guiso."
-  turn: "Agrega {el chicken+salt} y voltea las presas en el guiso {time}."
-  simmer: "Acomoda {el potato+cassava} y vierte {el water}. Tapa y cocina {time} a fuego bajo, hasta que la carne esté bien cocida y todo esté blando.[ Termina con {el cilantro}.]"
+  base: "Sofríe {el onion+garlic+tomato+cumin+annatto} en {el oil} {time} a fuego medio, hasta obtener un sofrito espeso."
+  turn: "Agrega {el chicken+salt} y cocina {time}, dando vueltas a la carne para que se impregne del sofrito."
+  simmer: "Reparte encima {el potato+cassava} y vierte {el water}. Tapa y cocina {time} a fuego bajo, hasta que la carne esté bien cocida y las verduras, tiernas.[ Termina con {el cilantro}.]"
   serve: "Con {rice} y {avocado.sg}."
 pt:
   title: Sudado de pollo

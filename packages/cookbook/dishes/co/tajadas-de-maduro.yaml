@@ -16,9 +16,9 @@ en:
   tips: "The fruit is ready to fry when its skin is mostly black."
 es:
   title: Tajadas de maduro
-  cut: "Pela {el plantain} y {plantain=córtalo} al sesgo en tajadas largas de {1 cm}."
-  fry: "Calienta {el oil} a fuego medio y fríelas por tandas, dándoles la vuelta una vez, hasta que estén blandas y con los bordes bien dorados. Escurre sobre papel."
-  tips: "Espera a que la cáscara esté casi negra."
+  cut: "Pela {el plantain} y {plantain=córtalo} al sesgo en tajadas largas de {1 cm} de grosor."
+  fry: "Calienta {el oil} a fuego medio y fríe las tajadas por tandas, dándoles la vuelta una vez, hasta que estén blandas y con los bordes bien dorados. Escúrrelas sobre papel de cocina."
+  tips: "Deja madurar {el plantain} hasta que la cáscara esté casi negra."
 pt:
   title: Tajadas colombianas
   cut: "Descasque {o plantain} e corte na diagonal em fatias compridas de {1 cm}."

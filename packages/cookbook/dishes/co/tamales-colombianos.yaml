@@ -39,9 +39,9 @@ pt:
   title: "Tamales colombianos"
   marinate: "Triture {o onion+garlic+cumin+annatto+salt} com um pouco de água. Tempere {o pork+chicken} com dois terços dessa pasta e deixe na geladeira por {time}."
   dough: "Misture {o flour} com {o stock} e o tempero reservado, até obter uma massa mole."
-  wrap: "Passe {o leaf} pela chama para amolecer. Espalhe massa em cada folha, ponha carne com {o potato+carrot+pea}, cubra com mais massa, feche bem e amarre."
+  wrap: "Passe {o leaf} pela chama para amolecer. Espalhe um pouco de massa em cada folha, ponha por cima uma porção das carnes, {do potato+carrot+pea} e cubra com mais massa. Feche bem e amarre."
   steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até a massa firmar e a carne ficar bem cozida."
-  tips: "Se um embrulho rasgar, reforce com papel-alumínio."
+  tips: "Se alguma folha rasgar, reforce o embrulho com papel-alumínio."
 fr:
   title: "Tamales colombiens"
   marinate: "Mixez {le onion+garlic+cumin+annatto+salt} avec un peu d'eau. Enrobez {le pork+chicken} des deux tiers de ce mélange et laissez mariner {time} au frais."

@@ -32,7 +32,7 @@ es:
 pt:
   title: Gallo pinto
   base: "Refogue {o onion+bell+garlic} {no oil} em fogo médio por {time}."
-  warm: "Junte {o beans+sauce} com uma concha do líquido do cozimento e deixe por {time}, até quase secar."
+  warm: "Junte {o beans+sauce} com uma concha do caldo {do beans} e cozinhe por {time}, até quase secar."
   toss: "Misture {o rice} e frite por {time}, até ficar com cor uniforme e bem quente. Acerte {o salt} e junte {o cilantro}."
   serve: "De manhã, com {plantain.sg} frita e {egg.pl}."
 fr:

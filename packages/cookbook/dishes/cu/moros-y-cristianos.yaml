@@ -30,9 +30,9 @@ es:
   title: "Moros y cristianos"
   aka: [arroz con frijoles negros, moros]
   sofrito: "Sofríe {el bacon+onion+bell} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano} y luego {el rice}."
-  boil: "Agrega {el beans+bay+salt+water}, cambiando parte del agua por el líquido oscuro de la conserva. Hierve hasta que el líquido quede a ras del arroz."
-  cook: "Tapa y cuece {time} al mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
-  tips: "No tires el líquido de la conserva: es lo que da el color."
+  boil: "Agrega {el beans+bay+salt+water}, sustituyendo parte del agua por el líquido oscuro {del beans}. Deja hervir hasta que el caldo quede a ras del arroz."
+  cook: "Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
+  tips: "No tires el líquido {del beans}: es lo que da color al plato."
   serve: "Con {plantain.sg} frito."
 pt:
   title: "Moros y cristianos"

@@ -30,7 +30,7 @@ en:
 es:
   title: "Ropa vieja cubana"
   boil: "Cubre {el beef} con agua, añade {el bay} y la mitad {del salt+onion} y cuece {time} con tapa, hasta que la carne se deshaga."
-  shred: "Déjala templar y deshébrala. Guarda el caldo."
+  shred: "Deja templar la carne y deshébrala. Guarda el caldo."
   sofrito: "Sofríe {el bell} y el resto {del onion} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano}."
   simmer: "Agrega la carne con {el tomato+wine+olive}, y luego el resto de la sal y un buen cucharón de caldo. Cuece {time}, hasta que quede jugosa pero no caldosa."
   tips: "Aprovecha el caldo que sobre para una sopa."
@@ -57,8 +57,8 @@ de:
   title: "Kubanische Ropa Vieja"
   aka: [kubanisches Rindfleisch]
   boil: "{Den beef} mit Wasser bedecken, {den bay} und jeweils die Hälfte von {salt+onion} zugeben. Zugedeckt {time} köcheln lassen, bis das Fleisch zerfällt."
-  shred: "Etwas abkühlen lassen und in Fasern zupfen. Den Sud aufheben."
-  sofrito: "{Den bell} und den Rest {onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den garlic+cumin+oregano} einrühren."
+  shred: "Das Fleisch etwas abkühlen lassen und in Fasern zerzupfen. Den Sud aufheben."
+  sofrito: "{Den bell} und den Rest {vom onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den garlic+cumin+oregano} einrühren."
   simmer: "Das Fleisch mit {dem tomato+wine+olive} zugeben, dann das übrige Salz und eine große Kelle Sud. {time} einkochen lassen, das Fleisch soll saftig bleiben."
   tips: "Der übrige Sud ergibt eine gute Suppe."
   serve: "Dazu passen {rice} und {black-bean}."

@@ -39,7 +39,7 @@ pt:
   fry: "Refogue {o onion+apple} com {o sugar} {no fat} por {time}."
   braise: "Junte {o cabbage+juice+bay+clove}, tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até amaciar."
   finish: "Deixe o líquido secar e retire as especiarias.[ Misture {o jelly}.]"
-  tips: "Fica melhor no dia seguinte e congela bem."
+  tips: "Este prato fica ainda melhor no dia seguinte e pode ser congelado."
 fr:
   title: Chou rouge aux pommes
   aka: [chou rouge braisé]
@@ -55,7 +55,7 @@ de:
   fry: "{Den onion+apple} mit {dem sugar} in einem großen Topf {im fat} {time} andünsten."
   braise: "{Den cabbage+juice+bay+clove} zugeben und zugedeckt bei milder Hitze {time} weich schmoren, ab und zu umrühren."
   finish: "Die Flüssigkeit einkochen lassen und die Gewürze entfernen.[ {Den jelly} unterrühren.]"
-  tips: "Schmeckt aufgewärmt am besten und lässt sich gut einfrieren."
+  tips: "{Der cabbage} schmeckt aufgewärmt am besten und lässt sich gut einfrieren."
 it:
   title: Cavolo rosso stufato alle mele
   knead: "Massaggiate {il cabbage} con {il vinegar+salt} finché le foglie diventano lucide."

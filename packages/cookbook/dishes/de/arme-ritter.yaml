@@ -43,7 +43,7 @@ fr:
   dip: "Fouettez {le milk+egg+salt} avec un tiers {du sugar} dans une assiette creuse. Imbibez bien {le bread} des deux côtés."
   fry: "Faites dorer les tranches en plusieurs fois dans {le butter}, {time} par face à feu moyen, jusqu'à ce que le cœur soit pris."
   finish: "Mêlez le reste {du sugar} {au cinnamon} et saupoudrez-en les tranches encore chaudes."
-  tips: "Plus les tranches sont sèches, plus elles boivent sans se déchirer."
+  tips: "Plus les tranches sont sèches, mieux elles s'imbibent sans se déchirer."
   serve: "Avec {du apple-sauce} ou {du custard}."
 de:
   title: Arme Ritter
@@ -51,7 +51,7 @@ de:
   dip: "{Den milk+egg+salt} mit einem Drittel {vom sugar} in einem tiefen Teller verquirlen. {Den bread} darin von beiden Seiten gut einweichen."
   fry: "Die Scheiben portionsweise {im butter} bei mittlerer Hitze pro Seite {time} goldbraun braten, bis das Innere gestockt ist."
   finish: "Den Rest {sugar} mit {dem cinnamon} mischen und über die heißen Scheiben streuen."
-  tips: "Je trockener die Scheiben, desto mehr nehmen sie auf, ohne zu reißen."
+  tips: "Je trockener die Brotscheiben sind, desto mehr Flüssigkeit nehmen sie auf, ohne zu zerfallen."
   serve: "Mit {apple-sauce} oder {custard}."
 it:
   title: Arme Ritter

@@ -26,7 +26,7 @@ es:
   title: Pan campesino alemán
   aka: [pan alemán de centeno]
   knead: "Amasa {el flour+rye+yeast+water+vinegar+caraway+salt} {time}. La masa queda pegajosa."
-  shape: "Forma una bola tensa y déjala {time2} con el cierre abajo en un bol con un paño enharinado. Mete en el horno una olla de hierro con tapa."
+  shape: "Forma una bola tensa y déjala reposar {time2}, con el cierre hacia abajo, en un bol forrado con un paño enharinado. Mete en el horno una olla de hierro con tapa."
   bake: "Vuelca la masa en la olla caliente, tapa y hornea {time}. Destapa y sigue horneando a {temp} durante {time2}, hasta que el pan esté oscuro y suene hueco."
   cool: "Déjalo enfriar {time} en una rejilla antes de cortarlo."
   tips: "Trabaja con las manos mojadas en vez de añadir más {flour}."

@@ -43,20 +43,20 @@ pt:
   title: Bienenstich
   aka: [bolo picada de abelha]
   knead: "Para a massa, sove {o flour+milk+yeast+sugar+butter+salt} por {time}, até ficar lisa."
-  top: "Estenda em uma forma forrada de {pan 26}. Para a cobertura, ferva rapidamente {o fat+honey}, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
+  top: "Estenda a massa em uma forma forrada de {pan 26}. Para a cobertura, ferva rapidamente {o fat+honey}, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
   bake: "Asse por {time}, até a cobertura ficar cor de âmbar. Deixe esfriar por {time2}."
-  custard: "Enquanto isso, mexa em fogo médio {o base+powder+sweet} para o recheio, até ferver e engrossar. Cubra a superfície e deixe esfriar."
-  fill: "Bata {o cream} em ponto firme e incorpore ao recheio batido. Corte o bolo ao meio, recheie, divida a tampa em fatias e ponha por cima."
-  tips: "Com a tampa já cortada, o recheio não escapa ao servir."
+  custard: "Enquanto isso, prepare o recheio: leve {o base+powder+sweet} ao fogo médio e mexa até ferver e engrossar. Cubra com filme plástico, encostando-o no creme, e deixe esfriar."
+  fill: "Bata {o cream} em ponto firme. Mexa bem o recheio frio e incorpore {o cream}. Corte o bolo ao meio na horizontal e espalhe o recheio sobre a base. Divida a parte de cima em fatias e coloque-as sobre o recheio."
+  tips: "Com a parte de cima já cortada, o recheio não escapa na hora de servir."
 fr:
   title: Nid d'abeille
   aka: [gâteau nid d'abeille]
   knead: "Pour la pâte, pétrissez {le flour+milk+yeast+sugar+butter+salt} {time}, jusqu'à ce qu'elle soit lisse."
   top: "Étalez-la dans un moule chemisé de {pan 26}. Faites bouillir un instant {le fat+honey} pour le dessus, ajoutez {le almond} et répartissez ce mélange tiède sur la pâte. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à obtenir une couleur ambrée. Laissez refroidir {time2}."
-  custard: "Pendant ce temps, fouettez à feu moyen {le base+powder+sweet} pour la garniture, jusqu'à ébullition. Filmez au contact et laissez refroidir."
-  fill: "Montez {le cream} et incorporez à la garniture lissée. Coupez le gâteau en deux disques, garnissez, puis posez le dessus prédécoupé en parts."
-  tips: "Prédécouper le dessus évite d'écraser la garniture."
+  custard: "Pendant ce temps, préparez la garniture : portez {le base+powder+sweet} à ébullition à feu moyen, en fouettant. Filmez au contact et laissez refroidir."
+  fill: "Lissez la garniture au fouet. Montez {le cream} et {cream=incorporez-le} délicatement. Coupez le gâteau en deux disques et étalez la garniture sur celui du dessous. Découpez l'autre en parts et posez-les par-dessus."
+  tips: "En découpant le disque du dessus à l'avance, vous éviterez d'écraser la garniture au moment de servir."
 de:
   title: Bienenstich
   aka: [Bienenstichkuchen, Bienenstich mit Hefeteig]

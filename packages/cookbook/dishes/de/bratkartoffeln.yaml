@@ -35,7 +35,7 @@ pt:
   tips: "Ficam mais crocantes se forem cozidas na véspera. Não tampe a frigideira."
 fr:
   title: Pommes de terre sautées à l'allemande
-  slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles de {5 mm}."
+  slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles de {5 mm}."
   fry: "Chauffez {le oil} dans une très grande poêle à feu assez vif et étalez les rondelles. N'y touchez pas pendant {time}, puis retournez-les et laissez-les dorer {time2}."
   finish: "Ajoutez {le onion+bacon} et faites revenir {time}. Assaisonnez seulement à la fin avec {le salt+pepper+marjoram}."
   tips: "Cuites la veille, les pommes de terre seront plus croustillantes. Ne couvrez jamais la poêle."
@@ -59,6 +59,6 @@ variants:
     en: { title: German fried potatoes from leftovers, cut: "Peel {the potato} and cut into {5 mm} slices." }
     es: { title: Bratkartoffeln de aprovechamiento, cut: "Pela {el potato} y corta en rodajas de {5 mm}." }
     pt: { title: Batatas salteadas alemãs com sobras, cut: "Descasque {o potato} e corte em rodelas de {5 mm}." }
-    fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et coupez en rondelles de {5 mm}." }
+    fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et {potato=coupez-le} en rondelles de {5 mm}." }
     de: { title: Schnelle Bratkartoffeln, cut: "{Den potato} pellen und in {5 mm} dicke Scheiben schneiden." }
     it: { title: Bratkartoffeln veloci, cut: "Pelate {il potato} e tagliate a fette di {5 mm}." }

@@ -37,15 +37,15 @@ fr:
   title: Sablés de Noël allemands
   aka: [sablés de Noël]
   knead: "Pétrissez rapidement {le flour+butter+sugar+yolk+vanilla+salt} en une pâte lisse."
-  cut: "Abaissez-la par portions à {4 mm}, découpez des sablés à l'emporte-pièce et posez-les sur des plaques chemisées."
+  cut: "Abaissez la pâte sur {4 mm} d'épaisseur, une portion à la fois. Découpez des sablés à l'emporte-pièce et posez-les sur des plaques chemisées."
   bake: "Enfournez {time}, jusqu'à ce que les bords blondissent, et laissez refroidir {time2}.[ Délayez {le icing} avec {le lemon} et glacez les sablés.]"
-  tips: "Gardez au froid la pâte en attente."
+  tips: "Laissez au réfrigérateur la pâte que vous n'utilisez pas tout de suite."
 de:
   title: Butterplätzchen zum Ausstechen
   aka: [Weihnachtsplätzchen, Mürbeteigplätzchen, Plätzchenteig, Ausstecherle]
   knead: "{Den flour+butter+sugar+yolk+vanilla+salt} rasch zu einem glatten Teig verkneten."
-  cut: "Den Teig portionsweise {4 mm} dünn ausrollen, Formen ausstechen und auf Bleche mit Backpapier legen."
-  bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} abkühlen lassen.[ {Den icing} mit {dem lemon} verrühren und aufpinseln.]"
+  cut: "Den Teig portionsweise {4 mm} dünn ausrollen, Plätzchen ausstechen und auf mit Backpapier belegte Bleche legen."
+  bake: "Die Plätzchen {time} backen, bis die Ränder goldgelb sind, und {time2} abkühlen lassen.[ {Den icing} mit {dem lemon} verrühren und die Plätzchen damit bestreichen.]"
   tips: "Den Teig, der gerade nicht ausgerollt wird, im Kühlschrank lassen."
 it:
   title: Frollini di Natale tedeschi

@@ -32,17 +32,17 @@ es:
   aka: [pan de Navidad alemán]
   steep: "Macera {el raisin} en {el rum} {time}."
   knead: "Amasa {el flour+yeast+milk+sugar+cardamom+salt} con {el butter} {time}. Tapa y deja crecer {time2}."
-  shape: "Incorpora {el raisin+peel+almond}. Estira un óvalo grueso, dobla un lado largo hasta pasar el centro y déjalo reposar {time2} en una bandeja con papel."
-  bake: "Hornea {time}, hasta que un palillo salga limpio; cúbrelo si se oscurece."
+  shape: "Incorpora {el raisin+peel+almond}. Estira la masa en un óvalo grueso y dóblalo a lo largo, de modo que el borde sobrepase un poco el centro. Déjalo reposar {time2} en una bandeja forrada con papel de horno."
+  bake: "Hornea el stollen {time}, hasta que, al pincharlo con un palillo, este salga limpio; cúbrelo si se oscurece demasiado."
   coat: "Empápalo en caliente con {el brush} {brush=derretido} y espolvorea la mitad {del icing}. Déjalo enfriar {time} y cúbrelo con el resto."
   tips: "Envuélvelo bien y déjalo madurar un par de semanas en un lugar fresco."
 pt:
   title: Stollen de Natal
   steep: "Deixe {o raisin} de molho {no rum} por {time}."
   knead: "Sove {o flour+yeast+milk+sugar+cardamom+salt} com {o butter} por {time}. Cubra e deixe crescer por {time2}."
-  shape: "Incorpore {o raisin+peel+almond}. Estenda a massa em uma oval grossa, dobre um lado até passar do meio e deixe {time2} em uma assadeira forrada."
-  bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
-  coat: "Pincele ainda quente com {o brush} {brush=derretido} e polvilhe com metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
+  shape: "Incorpore {o raisin+peel+almond}. Estenda a massa em formato oval, deixando-a grossa, e dobre um dos lados até passar um pouco do meio. Deixe crescer por {time2} em uma assadeira forrada."
+  bake: "Asse por {time}, até um palito sair limpo. Se o stollen escurecer demais, cubra-o com papel-alumínio."
+  coat: "Pincele o stollen ainda quente com {o brush} {brush=derretido} e polvilhe com metade {do icing}. Deixe esfriar por {time} e polvilhe com a outra metade."
   tips: "Embrulhe bem e deixe maturar por algumas semanas em lugar fresco."
 fr:
   title: Stollen de Noël
@@ -50,16 +50,16 @@ fr:
   knead: "Pétrissez {le flour+yeast+milk+sugar+cardamom+salt} {time} avec {le butter}. Laissez lever {time2} à couvert."
   shape: "Incorporez {le raisin+peel+almond}. Étalez la pâte en un ovale épais, rabattez un grand côté au-delà du milieu et laissez reposer {time2} sur une plaque chemisée."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche ; couvrez le stollen s'il brunit trop."
-  coat: "Badigeonnez à chaud avec {le brush} {brush=fondu} et poudrez de la moitié {du icing}. Laissez refroidir {time} et poudrez du reste."
-  tips: "Emballez-le bien et laissez-le mûrir quelques semaines au frais."
+  coat: "Badigeonnez le stollen encore chaud avec {le brush} {brush=fondu} et saupoudrez-le de la moitié {du icing}. Laissez-le refroidir {time}, puis saupoudrez-le du reste {du icing}."
+  tips: "Emballez bien le stollen et laissez-le reposer quelques semaines au frais : il n'en sera que meilleur."
 de:
   title: Christstollen
   aka: [Weihnachtsstollen, Butterstollen, Dresdner Stollen]
   steep: "{Den raisin} {time} {im rum} ziehen lassen."
   knead: "{Den flour+yeast+milk+sugar+cardamom+salt} mit {dem butter} {time} kneten. Zugedeckt {time2} gehen lassen."
   shape: "{Den raisin+peel+almond} kurz unterkneten. Den Teig zu einem dicken Oval ausrollen, eine Längsseite bis über die Mitte klappen und auf Backpapier {time2} gehen lassen."
-  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird der Stollen zu dunkel, ihn abdecken."
-  coat: "Noch heiß mit der geschmolzenen {brush} tränken und mit der halben Menge {icing} bestäuben. {time} auskühlen lassen und den Rest darübersieben."
+  bake: "Den Stollen {time} backen, bis an einem Holzstäbchen kein Teig mehr haftet. Falls er zu dunkel wird, mit Alufolie abdecken."
+  coat: "Den Stollen noch heiß mit der geschmolzenen {brush} tränken und mit der Hälfte {vom icing} bestäuben. {time} auskühlen lassen und den Rest {vom icing} darübersieben."
   tips: "Gut verpackt ein paar Wochen kühl reifen lassen."
 it:
   title: Stollen di Natale

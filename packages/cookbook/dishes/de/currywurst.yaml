@@ -25,9 +25,9 @@ en:
 es:
   title: Currywurst
   aka: [salchicha al curry]
-  soften: "Sofríe {el onion} {time} en la mitad {del oil} y añade casi {curry|todo el|toda la|todos los|todas las} {curry}, hasta que suelte su aroma."
-  simmer: "Agrega {el passata+ketchup+sugar+vinegar}, cuece {time} hasta que espese y tritura."
-  fry: "Mientras, dora {el sausage} en el resto del aceite {time} a fuego medio, hasta que no quede nada rosado dentro."
+  soften: "Sofríe {el onion} {time} en la mitad {del oil}, añade la mayor parte {del curry} y remueve hasta que suelte su aroma."
+  simmer: "Agrega {el passata+ketchup+sugar+vinegar} y cuece {time}, hasta que la salsa espese. Después, tritúrala."
+  fry: "Mientras, dora {el sausage} en el resto del aceite {time} a fuego medio, hasta que {sausage=esté bien hecho} por dentro, sin partes rosadas."
   dish: "{sausage=Córtalo} en rodajas gruesas, cúbrelas con la salsa y espolvorea el resto {del curry}."
   serve: "Con {fries}."
 pt:
@@ -52,7 +52,7 @@ de:
   soften: "{Den onion} in der halben Menge {oil} {time} glasig dünsten. {Den curry} bis auf einen kleinen Rest kurz mitrösten."
   simmer: "{Den passata+ketchup+sugar+vinegar} zugeben, {time} dicklich einkochen und fein pürieren."
   fry: "Inzwischen {den sausage} im übrigen Öl bei mittlerer Hitze {time} rundum bräunen und durchgaren."
-  dish: "In dicke Scheiben schneiden, die Sauce darübergeben und mit dem Rest {curry} bestäuben."
+  dish: "{Den sausage} in dicke Scheiben schneiden, mit der Sauce übergießen und mit dem Rest {vom curry} bestäuben."
   serve: "Mit {fries}."
 it:
   title: Currywurst

@@ -25,10 +25,10 @@ es:
   title: Dampfnudeln
   aka: [bollos alemanes al vapor]
   knead: "Amasa {el flour+milk+yeast+salt} con la mitad {del butter+sugar} {time}, hasta obtener una masa lisa y elástica."
-  shape: "Forma bolas lisas de {5 cm} y déjalas {time2} bajo un paño."
-  steam: "Hierve {el water} con el resto {del butter+sugar} en una olla ancha y gruesa y coloca las bolas. Tapa bien y cocina {time} a fuego suave, hasta oír que el fondo crepita. Deja {time2} fuera del fuego sin destapar."
+  shape: "Forma bolas lisas de {5 cm} y déjalas reposar {time2} cubiertas con un paño."
+  steam: "Hierve {el water} con el resto {del butter+sugar} en una olla ancha de fondo grueso y coloca dentro las bolas. Tapa bien y cocina {time} a fuego suave, hasta que oigas chisporrotear el fondo. Deja reposar {time2} fuera del fuego, sin destapar."
   tips: "No levantes la tapa durante la cocción, o las bolas se bajarán."
-  serve: "Con la costra hacia arriba y {custard}."
+  serve: "Con la costra hacia arriba, acompañados de {custard}."
 pt:
   title: Dampfnudeln
   aka: [pãezinhos alemães no vapor]

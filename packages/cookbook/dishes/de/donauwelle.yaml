@@ -33,13 +33,13 @@ en:
 es:
   title: Donauwelle
   aka: [pastel olas del Danubio]
-  batter: "Bate {el butter} {butter=ablandado} con tres cuartos {del sugar} hasta que esponje. Añade {el egg} y luego {el flour+baking}."
-  layer: "Extiende la mitad en un molde forrado de {pan 20x30}. Mezcla el resto con {el cocoa} y un chorrito {del milk}, reparte encima y hunde {el cherry}."
-  bake: "Hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2} en el molde."
-  custard: "Mientras, mezcla {el powder} con el resto {del milk+sugar} y hierve batiendo hasta que espese. Cubre la superficie y deja enfriar a temperatura ambiente."
-  spread: "Bate {el fat} para el relleno hasta que blanquee y añade la mezcla a cucharadas. Extiende encima y refrigera {time2}."
-  glaze: "Derrite {el chocolate} con {el oil}, deja templar, extiende y dibuja olas con un tenedor. Deja endurecer {time2}."
-  tips: "Las dos partes del relleno deben estar a la misma temperatura, o se cortará."
+  batter: "Bate {el butter} {butter=ablandado} con tres cuartos {del sugar} hasta obtener una mezcla esponjosa. Añade {el egg} y luego {el flour+baking}."
+  layer: "Extiende la mitad de la masa en un molde forrado de {pan 20x30}. Mezcla la otra mitad con {el cocoa} y un chorrito {del milk}, repártela encima y hunde en ella {el cherry}."
+  bake: "Hornea la masa {time}, hasta que, al pincharla con un palillo, este salga limpio. Déjala enfriar {time2} en el molde."
+  custard: "Mientras, mezcla {el powder} con el resto {del milk+sugar} y lleva a ebullición, sin dejar de batir, hasta obtener una crema espesa. Cúbrela con film pegado a la superficie y déjala enfriar a temperatura ambiente."
+  spread: "Bate {el fat} para el relleno hasta que blanquee y añade la crema a cucharadas. Extiende el relleno sobre la base horneada y refrigera {time2}."
+  glaze: "Derrite {el chocolate} con {el oil} y deja templar la mezcla. Extiéndela sobre el relleno, dibuja olas con un tenedor y deja que se endurezca {time2}."
+  tips: "Al mezclar la crema con {el fat}, procura que estén a la misma temperatura, o el relleno se cortará."
 pt:
   title: Donauwelle
   aka: [bolo ondas do Danúbio]

@@ -40,11 +40,11 @@ pt:
 fr:
   title: Lebkuchen de Nuremberg
   aka: [pains d'épices de Nuremberg]
-  whisk: "Fouettez {le egg+sugar+salt} {time}, jusqu'au ruban. Incorporez {le hazelnut+almond+peel+spice}."
-  shape: "Déposez des cuillerées sur des plaques chemisées et lissez au couteau mouillé en dômes de {7 cm}, hauts de {1 cm}. Laissez croûter {time2}."
+  whisk: "Fouettez {le egg+sugar+salt} {time}, jusqu'à ce que le mélange fasse le ruban. Incorporez {le hazelnut+almond+peel+spice}."
+  shape: "Déposez des cuillerées de pâte sur des plaques chemisées et lissez-les avec un couteau mouillé pour former des dômes de {7 cm} de diamètre et de {1 cm} de haut. Laissez croûter {time2}."
   bake: "Enfournez {time} : le dessus doit être sec et le cœur moelleux. Laissez refroidir {time2} sur le papier."
-  glaze: "[Nappez avec {le chocolate} et laissez prendre. ]Rangez dans une boîte hermétique."
-  tips: "Ils sont meilleurs au bout d'une semaine."
+  glaze: "[Nappez les lebkuchen avec {le chocolate} et laissez prendre. ]Rangez-les dans une boîte hermétique."
+  tips: "Les lebkuchen sont meilleurs au bout d'une semaine."
 de:
   title: Elisenlebkuchen
   aka: [Lebkuchen ohne Mehl, Oblatenlebkuchen, Pfefferkuchen]

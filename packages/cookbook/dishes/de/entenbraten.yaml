@@ -26,10 +26,10 @@ en:
 es:
   title: Pato asado a la alemana
   aka: [pato asado, pato al horno]
-  stuff: "Frota {el duck} por dentro y por fuera con {el salt+marjoram}. Rellena con {el apple+onion}, cierra con palillos y pincha la piel bajo los muslos. Pon en la fuente de horno el relleno que no quepa."
-  roast: "Coloca el ave boca abajo en una fuente con {el stock}. Ásala {time}, dándole la vuelta a media cocción y regándola con su jugo, hasta que los muslos estén tiernos y el jugo salga claro."
+  stuff: "Frota {el duck} por dentro y por fuera con {el salt+marjoram}. {duck=Rellénalo} con {el apple+onion}, {duck=ciérralo} con palillos y pincha la piel bajo los muslos. Pon el relleno que no quepa en una fuente de horno."
+  roast: "Coloca el ave en la fuente, con la pechuga hacia abajo, y añade {el stock}. Ásala {time}, dándole la vuelta a media cocción y regándola con su jugo, hasta que los muslos estén tiernos y suelten un líquido claro al pincharlos."
   crisp: "Pasa los jugos a un cazo. Asa {el duck} {time} a {temp}, hasta que la piel esté crujiente, y deja reposar."
-  gravy: "Desgrasa los jugos, hiérvelos y lígalos con {el starch} {starch=disuelto} en agua fría. Trincha y sirve con la salsa."
+  gravy: "Desgrasa los jugos, hiérvelos y lígalos con {el starch} {starch=disuelto} en agua fría. Trincha {el duck} y {duck=sírvelo} con la salsa."
   serve: "Con {red-cabbage} y {potato-dumpling}."
 pt:
   title: Pato assado à alemã

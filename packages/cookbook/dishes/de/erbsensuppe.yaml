@@ -27,7 +27,7 @@ es:
   title: "Sopa alemana de {pea}"
   fry: "Sofríe {el bacon+leek} en una olla con {el oil} {time}."
   simmer: "Añade {el pea+stock}, hierve {time} a fuego fuerte y retira la espuma. Tapa y cuece {time2} a fuego suave."
-  veg: "Agrega {el potato+carrot+celeriac+marjoram} y cuece {time}, removiendo a menudo, hasta que espese."
+  veg: "Agrega {el potato+carrot+celeriac+marjoram} y cuece {time}, removiendo a menudo, hasta que la sopa espese."
   finish: "[Calienta {el sausage} en la sopa. ]Ajusta de {salt}."
   tips: "Al enfriarse espesa mucho: recaliéntala con un poco de agua."
 pt:

@@ -28,15 +28,15 @@ en:
 es:
   title: Pastel de carne alemán
   aka: [asado alemán]
-  mix: "Remoja {el roll} en agua y {roll=exprímelo}. Amasa con {el meat+onion+egg+mustard+paprika+salt+pepper} hasta que ligue."
-  shape: "Con las manos mojadas, forma un rollo liso en una fuente.[ Pela {el boiled} {boiled=duro}, {boiled=escóndelo} en fila en el centro y cierra bien.]"
-  bake: "Hornea {time}, vierte {el stock} alrededor y sigue horneando {time2}, regando a ratos, hasta que esté bien hecho, sin partes rosadas."
-  sauce: "Deja reposar {time}. Hierve el jugo[ y {el cream}] con {el starch} {starch=disuelto} en agua fría y sirve con la carne en rodajas."
+  mix: "Remoja {el roll} en agua y {roll=exprímelo}. {roll=Amásalo} con {el meat+onion+egg+mustard+paprika+salt+pepper} hasta obtener una masa bien ligada."
+  shape: "Con las manos mojadas, forma un rollo liso en una fuente.[ Pela {el boiled} {boiled=duro}, {boiled=introdúcelo} en el centro, a lo largo, y cierra bien el rollo.]"
+  bake: "Hornea el rollo {time}, vierte {el stock} alrededor y sigue horneándolo {time2}, bañándolo de vez en cuando con el jugo, hasta que esté bien hecho, sin partes rosadas."
+  sauce: "Déjalo reposar {time}. Hierve el jugo de la fuente[ y {el cream}] con {el starch} {starch=disuelto} en agua fría y sirve esta salsa con la carne cortada en rodajas."
   serve: "Con {mashed-potato}, {pea} y {carrot.pl}."
 pt:
   title: Bolo de carne alemão
   mix: "Deixe {o roll} de molho em água e esprema. Amasse com {o meat+onion+egg+mustard+paprika+salt+pepper} até a mistura ficar homogênea."
-  shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, disponha em fila no centro e feche bem.]"
+  shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, {boiled=disponha-o} em fila no centro do rolo e feche bem a carne por cima.]"
   bake: "Asse por {time}, despeje {o stock} ao redor e asse por mais {time2}, regando, até cozinhar por completo, sem partes rosadas."
   sauce: "Deixe descansar por {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva com a carne fatiada."
   serve: "Com {mashed-potato}, {pea} e {carrot.pl}."

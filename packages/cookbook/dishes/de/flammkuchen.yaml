@@ -47,7 +47,7 @@ de:
   title: Elsässer Flammkuchen
   aka: [Flammkuchen mit Speck und Zwiebeln, Flammenkuchen]
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen. Ein Blech in den Ofen schieben."
-  top: "Den Teig in ein Stück für je zwei Personen teilen und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und die Fladen mit {dem onion+bacon} belegen."
+  top: "Den Teig so aufteilen, dass ein Stück für zwei Personen reicht, und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen und dünn auf den Teig streichen. Mit {dem onion+bacon} belegen."
   bake: "Jeweils einen Fladen auf das heiße Blech ziehen und unten im Ofen {time} backen, bis der Rand dunkel und der Belag durchgegart ist."
   tips: "Sparsam belegen, damit der Boden knusprig wird."
 it:

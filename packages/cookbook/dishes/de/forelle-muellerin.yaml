@@ -31,9 +31,9 @@ pt:
   title: Truta à meunière
   aka: [truta à moleira]
   dust: "Seque {o trout}, tempere por dentro e por fora com {o salt+pepper} e passe {no flour}."
-  fry: "Frite {no oil} por {time} em uma frigideira grande, em fogo médio. Vire com cuidado e deixe mais {time2}, até a pele ficar crocante e o peixe opaco junto à espinha."
-  sauce: "Passe para pratos quentes e limpe a frigideira. Doure ali {o butter}, junte {o lemon+parsley} e regue o peixe."
-  tips: "Está no ponto quando a barbatana dorsal sai com facilidade."
+  fry: "Frite o peixe {no oil} por {time}, em uma frigideira grande, em fogo médio. Vire com cuidado e frite por mais {time2}, até a pele ficar crocante e a carne ficar opaca junto à espinha."
+  sauce: "Passe o peixe para pratos aquecidos e limpe a frigideira. Doure nela {o butter}, junte {o lemon+parsley} e regue o peixe com esse molho."
+  tips: "O peixe está no ponto quando a barbatana dorsal se solta com facilidade."
 fr:
   title: Truite meunière
   dust: "Épongez {le trout}, assaisonnez dedans et dehors avec {le salt+pepper} et passez dans {le flour}."

@@ -34,8 +34,8 @@ pt:
   aka: [almôndegas alemãs, bolinho de carne alemão]
   soften: "Deixe {o roll} de molho em água morna. Enquanto isso, refogue {o onion} em um pouco {do oil} por {time}."
   shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até a mistura ficar homogênea. Com as mãos molhadas, molde discos de {2 cm} de altura."
-  fry: "Frite na gordura restante por {time} em fogo médio, vire e deixe mais {time2}, até cozinharem por completo, sem partes rosadas."
-  tips: "Só vire depois de formar crosta, para não se desfazerem."
+  fry: "Frite os bolinhos no restante {do oil} por {time}, em fogo médio. Vire-os e frite por mais {time2}, até cozinharem por completo, sem partes rosadas."
+  tips: "Só vire os bolinhos depois que formarem uma crosta, para que não se desfaçam."
 fr:
   title: Frikadellen
   aka: [boulettes allemandes, fricadelles allemandes]

@@ -37,9 +37,9 @@ es:
 pt:
   title: Ganso assado à alemã
   aka: [ganso de Natal]
-  stuff: "Retire os miúdos e a gordura solta {do goose}. Esfregue por dentro e por fora com {o salt+pepper}, recheie com {o apple+onion+marjoram} e feche com palitos. Fure a pele sob as pernas."
-  roast: "Asse de costas para cima em uma assadeira com {o stock} por {time}. Vire e asse por {time2}, retirando a gordura de vez em quando, até cozinhar por completo e o líquido sair claro."
-  crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele ficar crocante."
+  stuff: "Retire os miúdos e a gordura solta {do goose}. Esfregue a ave por dentro e por fora com {o salt+pepper}, recheie com {o apple+onion+marjoram} e feche com palitos. Fure a pele abaixo das coxas."
+  roast: "Coloque a ave em uma assadeira, com o peito para baixo, junte {o stock} e asse por {time}. Vire-a e asse por mais {time2}, retirando a gordura de vez em quando, até a carne estar bem cozida e soltar um líquido claro ao ser espetada."
+  crisp: "Passe a ave para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele ficar crocante."
   sauce: "Deixe descansar por {time} antes de trinchar. Enquanto isso, tire a gordura do molho, coe e ferva com {o starch} {starch=dissolvido} em água fria."
   tips: "Guarde a gordura para dourar {potato.pl}."
   serve: "Com {red-cabbage} e {potato-dumpling}."

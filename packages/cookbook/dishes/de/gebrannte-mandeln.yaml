@@ -21,8 +21,8 @@ es:
   title: Almendras garrapiñadas
   aka: [garrapiñadas]
   boil: "Hierve {el water+sugar+cinnamon} en una sartén. Añade {el almond} y remueve {time} a fuego vivo, hasta que el almíbar se vuelva seco y arenoso."
-  glaze: "Baja el fuego y remueve {time}, hasta que vuelva a fundirse en parte y brille."
-  cool: "Vuelca sobre papel de horno y separa las almendras con tenedores, porque queman mucho. Deja enfriar {time}."
+  glaze: "Baja el fuego y remueve {time}, hasta que el azúcar vuelva a fundirse en parte y brille."
+  cool: "Vuelca las almendras sobre papel de horno y sepáralas con dos tenedores, porque queman mucho. Déjalas enfriar {time}."
   tips: "Para limpiar la sartén, hierve agua en ella."
 pt:
   title: Amêndoas caramelizadas

@@ -25,7 +25,7 @@ es:
   title: Chucrut estofado a la alemana
   fry: "Sofríe {el onion+bacon} en {el fat} {time} a fuego medio."
   braise: "Suelta {el kraut} con un tenedor y {kraut=añádelo} junto con {el apple+stock+bay+juniper+caraway}. Tapa y estofa {time} a fuego suave."
-  finish: "Deja evaporar casi todo el líquido, suaviza con {el sugar} y retira {el bay}."
+  finish: "Deja que se evapore casi todo el líquido, suaviza la acidez con {el sugar} y retira {el bay}."
   serve: "Con {sausage.pl} y {mashed-potato}."
 pt:
   title: Chucrute refogado à alemã

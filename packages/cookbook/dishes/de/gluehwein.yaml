@@ -43,9 +43,9 @@ de:
   title: Glühwein
   aka: [Gewürzwein]
   heat: "{Den wine} mit {dem orange+sugar+cinnamon+clove+anise} bei kleiner Hitze {time} erwärmen, bis Dampf aufsteigt. Nicht kochen."
-  steep: "Zugedeckt neben dem Herd {time} ziehen lassen."
+  steep: "Vom Herd nehmen und zugedeckt {time} ziehen lassen."
   strain: "Nochmals erwärmen und durch ein Sieb in Becher gießen."
-  tips: "Alkoholfrei gelingt er mit {grape-juice}, dann nicht süßen."
+  tips: "Für eine alkoholfreie Variante {grape-juice} verwenden und den Punsch nicht zusätzlich süßen."
 it:
   title: Vin brulé
   heat: "Scaldate {il wine} con {il orange+sugar+cinnamon+clove+anise} per {time} a fuoco dolce, senza far bollire."

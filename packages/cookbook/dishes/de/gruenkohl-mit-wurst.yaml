@@ -25,8 +25,8 @@ es:
   title: "Guiso alemán de {kale}"
   wilt: "Sofríe {el onion} en {el fat} {time}. Añade {el kale} a puñados y rehoga {time2}."
   stew: "Vierte {el stock}, tapa y guisa {time} a fuego suave."
-  meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca y corta en rodajas."
-  finish: "Incorpora {el mustard+oats}, deja espesar {time} y ajusta de {salt}. Sirve con las rodajas encima."
+  meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca de la olla {el sausage+pork} y córtalo todo en rodajas."
+  finish: "Incorpora {el mustard+oats} al guiso, déjalo espesar {time} y ajusta de {salt}. Sírvelo con {el sausage+pork} por encima."
   serve: "Con {potato.pl} cocidas o salteadas."
 pt:
   title: "Ensopado alemão de {kale}"
@@ -37,10 +37,10 @@ pt:
   serve: "Com {potato.pl} cozidas ou salteadas."
 fr:
   title: Potée de chou kale à l'allemande
-  wilt: "Faites fondre {le onion} {time} dans {le fat}. Ajoutez {le kale} par poignées et faites tomber {time2}."
+  wilt: "Faites fondre {le onion} {time} dans {le fat}. Ajoutez {le kale} par poignées et {kale=faites-le} tomber {time2}."
   stew: "Versez {le stock}, couvrez et laissez mijoter {time}."
-  meats: "Posez dessus {le sausage+pork}, couvrez et comptez {time}, jusqu'à cuisson à cœur. Retirez et tranchez."
-  finish: "Incorporez {le mustard+oats}, laissez épaissir {time} et rectifiez en {salt}. Servez avec les tranches dessus."
+  meats: "Posez {le sausage+pork} par-dessus, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit cuit à cœur. Retirez {le sausage+pork} de la marmite pour en faire des tranches."
+  finish: "Incorporez {le mustard+oats}, laissez épaissir {time} et rectifiez en {salt}. Disposez les tranches sur la potée et servez."
   serve: "Avec {du potato.pl} à l'eau ou à la poêle."
 de:
   title: "{Kale} auf norddeutsche Art"

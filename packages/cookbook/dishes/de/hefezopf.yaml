@@ -32,8 +32,8 @@ es:
   aka: [trenza de Pascua alemana]
   knead: "Amasa {el flour+milk+yeast+sugar+salt} {time}, añadiendo {el butter} a mitad del amasado, hasta obtener una masa lisa y elástica.[ Incorpora {el raisin}.]"
   plait: "Forma tres cordones de {40 cm}, trénzalos sin apretar y esconde las puntas. Pon la trenza en una bandeja con papel, tápala y déjala crecer {time2}."
-  bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se dore y suene hueca. Déjala enfriar {time2} en una rejilla."
-  tips: "Si trenzas con fuerza, se rasga al crecer."
+  bake: "[Pinta la superficie con {el egg}. ][Esparce {el pearl} por encima. ]Hornea la trenza {time}, hasta que se dore y suene hueca. Déjala enfriar {time2} en una rejilla."
+  tips: "No aprietes demasiado la trenza, o la masa se rasgará al crecer."
 pt:
   title: Trança doce alemã
   aka: [trança de Páscoa alemã]
@@ -45,15 +45,15 @@ fr:
   title: Tresse briochée allemande
   aka: [tresse de Pâques]
   knead: "Pétrissez {le flour+milk+yeast+sugar+salt} {time}, en ajoutant {le butter} à mi-parcours, jusqu'à obtenir une pâte lisse et élastique.[ Incorporez {le raisin}.]"
-  plait: "Roulez trois cordons de {40 cm}, tressez-les sans serrer et rentrez les bouts. Laissez lever {time2} à couvert sur une plaque chemisée."
+  plait: "Façonnez trois boudins de {40 cm}, tressez-les sans serrer et repliez les extrémités sous la tresse. Laissez lever {time2} à couvert sur une plaque chemisée."
   bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce que la tresse soit dorée et sonne creux. Laissez refroidir {time2} sur une grille."
   tips: "Trop serrée, la tresse se déchire en gonflant."
 de:
   title: Hefezopf
   aka: [Hefekranz, Striezel, Rosinenzopf, süßer Hefezopf]
   knead: "{Den flour+milk+yeast+sugar+salt} {time} zu einem glatten, elastischen Teig kneten, nach der halben Zeit {den butter} zugeben.[ {Den raisin} unterkneten.]"
-  plait: "Drei Stränge von {40 cm} rollen, locker flechten und die Enden unterschlagen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
-  bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]{time} backen, bis der Zopf goldbraun ist und hohl klingt. {time2} auf einem Gitter abkühlen lassen."
+  plait: "Den Teig zu drei Strängen von {40 cm} Länge rollen, diese locker zu einem Zopf flechten und die Enden nach unten einschlagen. Auf einem mit Backpapier belegten Blech zugedeckt {time2} gehen lassen."
+  bake: "[Den Zopf mit {dem egg} bestreichen. ][{Den pearl} darüberstreuen. ]{time} backen, bis der Zopf goldbraun ist und beim Klopfen auf die Unterseite hohl klingt. {time2} auf einem Gitter abkühlen lassen."
   tips: "Den Zopf locker flechten, sonst reißt er beim Aufgehen."
 it:
   title: Treccia dolce tedesca

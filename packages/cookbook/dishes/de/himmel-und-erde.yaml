@@ -24,9 +24,9 @@ es:
   title: Himmel und Erde
   aka: [cielo y tierra]
   stew: "Mientras, cuece {el apple} con {el sugar} y un chorrito de agua {time} con tapa, hasta obtener una compota con trozos."
-  fry: "Dora {el onion} en la mitad {del butter} {time} a fuego medio.[ Aparta a un lado y dora {el pudding} por ambas caras, hasta que el centro esté bien hecho.]"
-  mash: "Aplasta {el potato} con {el milk+salt}, más el resto {del butter}. Mezcla apenas con la fruta y reparte encima el contenido de la sartén."
-  tips: "Con una variedad ácida de {apple.sg} no queda empalagoso."
+  fry: "Dora {el onion} en la mitad {del butter} {time} a fuego medio.[ {onion=Apártalo} a un lado de la sartén y dora {el pudding} por ambas caras, hasta que el centro esté bien hecho.]"
+  mash: "Aplasta {el potato} con {el milk+salt}, más el resto {del butter}. Mezcla ligeramente el puré con la compota y reparte por encima lo que has dorado en la sartén."
+  tips: "Usa una variedad ácida de {apple.sg} para que el plato no resulte empalagoso."
 pt:
   title: Himmel und Erde
   aka: [céu e terra]

@@ -36,9 +36,9 @@ pt:
   serve: "Com {rice}."
 fr:
   title: Fricassée de poulet à l'allemande
-  poach: "Pochez {le chicken+carrot+asparagus} {time} dans {le stock}, jusqu'à cuisson à cœur. Égouttez en gardant le liquide et effilochez grossièrement la viande."
-  roux: "Faites suer {le mushroom} {time} dans {le butter}. Ajoutez {le flour}, puis le liquide peu à peu, et laissez frémir {time2}."
-  finish: "Ajoutez {le pea+cream}, la viande et les légumes, et chauffez {time}. Relevez avec {le lemon+salt}."
+  poach: "Pochez {le chicken+carrot+asparagus} {time} dans {le stock}, jusqu'à ce que la viande soit cuite à cœur. Égouttez le tout en gardant le bouillon, puis effilochez grossièrement la viande."
+  roux: "Faites suer {le mushroom} {time} dans {le butter}. Ajoutez {le flour}, puis versez le bouillon peu à peu et laissez frémir {time2}."
+  finish: "Ajoutez {le pea+cream}, puis la viande et les légumes pochés. Faites chauffer {time} et relevez avec {le lemon+salt}."
   serve: "Avec {du rice}."
 de:
   title: Hühnerfrikassee

@@ -41,11 +41,11 @@ pt:
   tips: "Comece com água fria e evite a fervura forte, para o caldo ficar límpido."
 fr:
   title: Soupe de poule à l'allemande
-  simmer: "Portez lentement à ébullition {le chicken+onion+bay+water+salt} et écumez. Laissez à peine frémir {time2} à demi couvert, jusqu'à cuisson à cœur : la chair se détache."
+  simmer: "Mettez {le chicken+onion+bay+water+salt} dans une marmite, portez lentement à ébullition et écumez. Laissez à peine frémir {time2} à demi couvert, jusqu'à ce que la chair soit cuite à cœur et se détache des os."
   pick: "Retirez la viande et filtrez le bouillon. Ôtez la peau et les os et coupez la chair en morceaux."
   veg: "Cuisez {le carrot+celeriac+leek} {time} dans le bouillon, jusqu'à ce que tout soit tendre.[ À mi-cuisson, ajoutez {le pasta}.]"
   finish: "Remettez la viande, réchauffez et terminez avec {le pepper+parsley}."
-  tips: "Démarrez à froid et évitez la forte ébullition : le bouillon restera clair."
+  tips: "Commencez la cuisson à l'eau froide et évitez les gros bouillons : la soupe restera claire."
 de:
   title: Omas Hühnersuppe
   aka: [Hühnersuppe mit Nudeln, Nudelsuppe mit Huhn, Hühnereintopf]

@@ -36,13 +36,13 @@ pt:
   title: Jägerschnitzel
   aka: [escalope à caçadora]
   sear: "Tempere {o pork} com {o salt+pepper} e passe {no flour}. Frite em metade {do oil} por {time} de cada lado, em fogo médio-alto, até cozinhar por completo. Reserve."
-  brown: "Doure {o mushroom+onion} na gordura restante por {time}, em fogo alto.[ Misture {o paste}.]"
+  brown: "Doure {o mushroom+onion} no restante {do oil} por {time}, em fogo alto.[ Misture {o paste}.]"
   sauce: "Junte {o stock+cream}, raspe o fundo e ferva por {time}, até encorpar."
   finish: "Aqueça a carne no molho.[ Polvilhe com {o parsley}.]"
   serve: "Com {spaetzle} ou {fries}."
 fr:
   title: Escalope chasseur à l'allemande
-  sear: "Assaisonnez {le pork} avec {le salt+pepper} et passez dans {le flour}. Poêlez {time} par face dans la moitié {du oil}, à feu assez vif, jusqu'à cuisson à cœur. Réservez."
+  sear: "Assaisonnez {le pork} avec {le salt+pepper} et {pork=passez-le} dans {le flour}. Poêlez la viande {time} par face dans la moitié {du oil}, à feu assez vif, jusqu'à ce qu'elle soit cuite à cœur. Réservez-la."
   brown: "Faites dorer {le mushroom+onion} {time} à feu vif dans le reste d'huile.[ Ajoutez {le paste}.]"
   sauce: "Déglacez avec {le stock+cream} et faites réduire {time}, jusqu'à ce que la sauce nappe la cuillère."
   finish: "Réchauffez-y la viande avec son jus.[ Parsemez {de parsley}.]"

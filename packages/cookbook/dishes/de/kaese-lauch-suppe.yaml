@@ -30,7 +30,7 @@ pt:
   title: "Sopa alemã de queijo e {leek.sg}"
   brown: "Doure {o meat} {no oil} por {time} em fogo alto, até cozinhar por completo."
   simmer: "Junte {o leek} e refogue por {time}. Acrescente {o stock}, tampe e cozinhe por {time2}."
-  melt: "Em fogo baixo, misture {o cheese+cream} até derreter. Tempere com {salt+pepper+nutmeg}."
+  melt: "Em fogo baixo, junte {o cheese+cream} e mexa até {o cheese} derreter. Tempere com {salt+pepper+nutmeg}."
   serve: "Com {baguette.sg}."
 fr:
   title: Soupe allemande aux poireaux et au fromage

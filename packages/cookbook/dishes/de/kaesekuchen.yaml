@@ -43,7 +43,7 @@ pt:
 fr:
   title: Käsekuchen
   aka: [gâteau au fromage blanc allemand, cheesecake allemand]
-  dough: "Pétrissez rapidement {le flour+butter+sugar+yolk}. Foncez-en un moule à charnière de {pan 26}, en remontant de {4 cm}."
+  dough: "Pétrissez rapidement {le flour+butter+sugar+yolk}. Foncez un moule à charnière de {pan 26} avec cette pâte, en la faisant remonter de {4 cm} sur les bords."
   fill: "Mélangez {le quark+egg+sweet+cream+starch+zest} sans faire mousser et versez dans le moule."
   bake: "Enfournez {time} en bas du four : le bord doit dorer et le centre rester tremblotant."
   cool: "Laissez le gâteau {time} dans le four éteint et entrouvert, puis faites-le refroidir {time2} avant de le démouler."

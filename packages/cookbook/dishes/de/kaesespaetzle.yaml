@@ -42,7 +42,7 @@ fr:
   title: Spätzle au fromage
   beat: "Battez {le flour+egg+water+salt} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
   brown: "Pendant ce temps, faites brunir {le onion} {time} dans {le butter}, à feu moyen."
-  boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'une casserole d'eau bouillante salée. Retirez chaque fournée dès qu'elle remonte."
+  boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'une casserole d'eau bouillante salée. Retirez les spätzle dès qu'ils remontent à la surface."
   layer: "Dans un plat chaud, disposez aussitôt les spätzle en couches, en alternant avec {le cheese+pepper}, laissez fondre {time} à couvert et garnissez avec {le onion}."
   tips: "Une cuillerée d'eau de cuisson entre les couches apporte du crémeux."
 de:

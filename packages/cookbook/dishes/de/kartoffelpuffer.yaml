@@ -32,8 +32,8 @@ es:
 pt:
   title: Panquecas de batata alemãs
   mix: "Esprema {o potato} em um pano e misture com {o onion+egg+flour+salt+nutmeg}."
-  fry: "Aqueça metade {do oil} em uma frigideira grande, em fogo médio-alto. Coloque colheradas cheias, achate e frite por {time} de cada lado, até ficarem douradas e crocantes."
-  drain: "Escorra em papel absorvente e frite o restante, repondo a gordura."
+  fry: "Aqueça metade {do oil} em uma frigideira grande, em fogo médio-alto. Coloque colheradas cheias de massa, achate-as e frite por {time} de cada lado, até as panquecas ficarem douradas e crocantes."
+  drain: "Escorra-as em papel absorvente e frite o restante da massa, juntando mais {oil} conforme for preciso."
   tips: "Deixe assentar o líquido espremido, escorra-o e junte à massa o amido que ficar no fundo."
   serve: "Com {apple-sauce}."
 fr:

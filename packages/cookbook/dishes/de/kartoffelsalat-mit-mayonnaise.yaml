@@ -34,7 +34,7 @@ pt:
   serve: "Com {frankfurter.pl}, como na véspera de Natal."
 fr:
   title: Salade de pommes de terre allemande à la mayonnaise
-  slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles."
+  slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles."
   dress: "Mélangez {le mayo+yogurt+mustard+salt+pepper} avec un bon trait du jus {du gherkin}."
   fold: "Incorporez délicatement les rondelles avec {le gherkin+onion}.[ Hachez et ajoutez {le egg}.]"
   serve: "Avec {du frankfurter.pl}, comme au réveillon de Noël."

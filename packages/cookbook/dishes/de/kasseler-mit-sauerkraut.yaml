@@ -32,7 +32,7 @@ es:
 pt:
   title: Kassler com chucrute
   brown: "Doure de leve {o pork} {no fat} por {time}, em uma panela larga, e reserve."
-  kraut: "Refogue ali {o onion+apple} por {time}. Junte {o kraut+juice+bay+juniper}, tampe e cozinhe por {time2}."
+  kraut: "Na mesma panela, refogue {o onion+apple} por {time}. Junte {o kraut+juice+bay+juniper}, tampe e cozinhe por {time2}."
   braise: "Ponha a carne por cima, tampe e deixe {time} em fogo baixo, até cozinhar por completo. Retire as especiarias."
   tips: "A carne já é curada: prove antes de juntar {salt}."
   serve: "Com {mashed-potato} e {mustard}."

@@ -29,19 +29,19 @@ en:
 es:
   title: Königsberger Klopse
   aka: [albóndigas con alcaparras]
-  shape: "Remoja {el roll} en agua y {roll=exprímelo}. Amasa con {el meat+onion+egg+anchovy+salt} y forma bolas de {5 cm}."
+  shape: "Remoja {el roll} en agua y {roll=exprímelo}. {roll=Amásalo} con {el meat+onion+egg+anchovy+salt} y forma albóndigas de {5 cm}."
   poach: "Cuécelas en {el stock} {time} sin que llegue a hervir, hasta que estén bien hechas. Sácalas."
-  sauce: "Rehoga {el flour} en {el butter} sin dorar, añade batiendo algo más de la mitad del caldo y cuece {time}."
+  sauce: "Rehoga {el flour} en {el butter} sin que se dore, añade algo más de la mitad del caldo, batiendo para que no se formen grumos, y cuece {time}."
   finish: "Agrega {el cream+caper+lemon} y calienta las albóndigas en la salsa."
-  tips: "Una cucharada del líquido del frasco realza el sabor de la salsa."
+  tips: "Una cucharada del líquido de {el caper} realza el sabor de la salsa."
 pt:
   title: Königsberger Klopse
   aka: [almôndegas com alcaparras]
   shape: "Umedeça {o roll} em água e esprema. Amasse com {o meat+onion+egg+anchovy+salt} e faça bolas de {5 cm}."
-  poach: "Escalde {no stock} por {time}, sem deixar ferver, até cozinharem por completo. Retire."
+  poach: "Cozinhe as almôndegas {no stock} por {time}, sem deixar ferver, até estarem cozidas por dentro, e retire-as."
   sauce: "Cozinhe {o flour} {no butter} sem dourar, junte pouco mais de metade do caldo, mexendo sempre, e ferva por {time}."
   finish: "Acrescente {o cream+caper+lemon} e aqueça as almôndegas no molho."
-  tips: "Uma colher do líquido da conserva realça o molho."
+  tips: "Uma colherada do líquido da conserva realça o sabor do molho."
 fr:
   title: Boulettes de Königsberg
   aka: [boulettes sauce aux câpres]

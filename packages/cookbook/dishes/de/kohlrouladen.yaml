@@ -28,8 +28,8 @@ en:
 es:
   title: "Rollos de {cabbage.sg} alemanes"
   aka: [niños envueltos alemanes]
-  blanch: "Escalda las hojas más grandes {del cabbage} {time} y rebaja los nervios. Pica el resto."
-  roll: "Amasa {el meat+crumbs+egg+onion+mustard+caraway+salt}. Envuelve porciones en hojas superpuestas, doblando los lados, y ata los rollos."
+  blanch: "Escalda las hojas más grandes {del cabbage} {time} y rebaja los nervios gruesos con un cuchillo. Pica las demás hojas."
+  roll: "Amasa {el meat+crumbs+egg+onion+mustard+caraway+salt}. Superpón unas hojas escaldadas, pon encima una porción de relleno, dobla los lados y enróllalas. Repite con las demás y ata los rollos."
   braise: "Dóralos bien en una olla ancha con {el oil} {time}. Añade las hojas picadas y {el stock}, tapa y guisa {time2}, hasta que el relleno esté bien hecho."
   sauce: "Saca los rollos. Liga la salsa con {el starch} {starch=disuelto} en agua fría y déjala hervir {time}."
   tips: "Deja que las hojas se tuesten: la salsa gana sabor."

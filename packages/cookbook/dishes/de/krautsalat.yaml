@@ -23,9 +23,9 @@ en:
   tips: "It is milder and better after a night in the fridge."
 es:
   title: "Ensalada bávara de {cabbage.sg}"
-  knead: "Amasa con fuerza {el cabbage} con {el salt} {time}, hasta que se ablande."
+  knead: "Masajea con fuerza {el cabbage} con {el salt} durante {time}, hasta que se ablande."
   dress: "Sofríe {el onion+bacon} en {el oil} {time}. Añade {el vinegar+water+sugar+caraway} y lleva a ebullición."
-  steep: "Vierte en caliente sobre la ensalada, mezcla y deja reposar al menos {time}."
+  steep: "Vierte este aliño caliente sobre {el cabbage}, mezcla y deja reposar la ensalada al menos {time}."
   tips: "Mejora tras una noche en frío."
 pt:
   title: "Salada bávara de {cabbage.sg}"

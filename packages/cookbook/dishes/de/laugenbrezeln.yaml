@@ -35,10 +35,10 @@ pt:
   title: Pretzels alemães
   aka: [pretzel]
   knead: "Sove {o flour+water+yeast+butter+sugar} com a maior parte {do salt} por {time}, até a massa ficar firme e lisa."
-  shape: "Faça cordões de {55 cm}, mais grossos no meio. Cruze as pontas e prenda no laço. Leve à geladeira sem cobrir por {time2}."
-  dip: "Junte {o soda} aos poucos {ao bath} fervente em uma panela alta, pois faz espuma. Escalde cada peça por {time} e passe para uma assadeira forrada."
+  shape: "Modele a massa em cordões de {55 cm}, mais grossos no meio. Curve cada um, cruze as pontas e prenda-as na parte grossa, formando um laço. Leve à geladeira, sem cobrir, por {time2}."
+  dip: "Em uma panela alta, junte {o soda} {ao bath} fervente, aos poucos, pois a mistura espuma. Escalde cada pretzel por {time} e passe para uma assadeira forrada."
   bake: "Faça um corte na parte grossa, polvilhe com o sal restante e asse por {time}, até dourar bem."
-  tips: "Não use panela de alumínio: este banho corrói o metal."
+  tips: "Não use panela de alumínio, pois {o soda} corrói o metal."
 fr:
   title: Bretzels maison
   aka: [bretzel]

@@ -24,10 +24,10 @@ en:
 es:
   title: Hígado a la berlinesa
   aka: [hígado con manzana y cebolla]
-  onions: "Dora {el onion} en la mitad {del butter} {time} a fuego medio. Reserva al calor."
+  onions: "Dora {el onion} en la mitad {del butter} {time} a fuego medio. {onion=Resérvalo} en un lugar caliente."
   apples: "Dora {el apple} en el resto {del butter} {time}, {apple=dándole/dándoles} la vuelta una vez, y {apple=resérvalo} también."
   fry: "Seca {el liver}, {liver=pásalo} por {el flour} y {liver=fríelo} en {el oil} {time} por lado a fuego medio, hasta que la carne esté bien hecha pero jugosa."
-  finish: "Sazona solo ahora con {el salt+pepper} y cubre con {el apple+onion}."
+  finish: "Una vez frita la carne, sazónala con {el salt+pepper} y cúbrela con {el apple+onion}."
   serve: "Con {mashed-potato}."
 pt:
   title: Fígado à berlinense

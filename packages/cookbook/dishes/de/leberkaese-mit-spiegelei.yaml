@@ -15,8 +15,8 @@ en:
   eggs: "Fry {the egg} in the same pan for {time}, until the white is set. Slide onto the slices and serve with {the mustard}."
 es:
   title: Leberkäse con huevo frito
-  brown: "Haz unos cortes en el borde {del loaf} para que no {loaf=se curve/curven}. {loaf=Dóralo} en {el oil} a fuego medio {time} por lado y reserva al calor."
-  eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara, {egg=colócalo} encima y sirve con {el mustard}."
+  brown: "Haz unos cortes en el borde {del loaf} para que no {loaf=se curve/curven}. {loaf=Dóralo} en {el oil} a fuego medio, {time} por lado, y {loaf=resérvalo} en un lugar caliente."
+  eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara, {egg=colócalo} sobre {el loaf} y sirve con {el mustard}."
 pt:
   title: Leberkäse com ovo
   brown: "Faça pequenos cortes na borda {do loaf} para as fatias não encurvarem. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."

@@ -25,10 +25,10 @@ en:
 es:
   title: Marmorkuchen
   aka: [bizcocho marmolado, budín marmolado, panqué marmoleado, queque mármol]
-  beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que esponje, y añade {el egg} de uno en uno."
-  mix: "Incorpora brevemente {el flour+powder} con dos tercios {del milk}."
-  swirl: "Pon dos tercios de la masa en un molde de corona de {pan 24} engrasado. Mezcla el resto con {el cocoa} y el resto {del milk}, extiende encima y dibuja remolinos con un tenedor."
-  bake: "Hornea {time}, hasta que un palillo salga limpio."
+  beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta obtener una mezcla esponjosa, y añade {el egg} de uno en uno."
+  mix: "Incorpora {el flour+powder} con dos tercios {del milk}, mezclando lo justo."
+  swirl: "Pon dos tercios de la masa en un molde de corona de {pan 24} engrasado. Mezcla la masa restante con {el cocoa} y el resto {del milk}, extiéndela encima y dibuja remolinos con un tenedor."
+  bake: "Hornea {time}, hasta que, al pinchar la masa con un palillo, este salga limpio."
   tips: "Ten todo a temperatura ambiente para que la masa no se corte."
 pt:
   title: Bolo mármore
@@ -50,8 +50,8 @@ de:
   title: Marmorkuchen
   aka: [Marmorcake]
   beat: "{Den butter+sugar+vanilla+salt} {time} hellcremig schlagen, dann {den egg} einzeln unterrühren."
-  mix: "{Den flour+powder} mit zwei Dritteln {milk} nur kurz unterrühren."
-  swirl: "Zwei Drittel des Teigs in eine gefettete Gugelhupfform ({pan 24}) füllen. Den Rest mit {dem cocoa} und dem Rest {milk} verrühren, daraufgeben und eine Gabel spiralförmig durchziehen."
+  mix: "{Den flour+powder} mit zwei Dritteln {vom milk} nur kurz unterrühren."
+  swirl: "Zwei Drittel des Teigs in eine gefettete Gugelhupfform ({pan 24}) füllen. Den übrigen Teig mit {dem cocoa} und dem Rest {vom milk} verrühren, daraufgeben und eine Gabel spiralförmig durch beide Schichten ziehen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Mit zimmerwarmen Zutaten gerinnt der Teig nicht."
 it:

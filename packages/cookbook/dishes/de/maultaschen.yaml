@@ -29,17 +29,17 @@ es:
   title: Maultaschen
   aka: [raviolis suabos]
   knead: "Amasa {el flour+egg} {time}, con una cucharada de agua si hace falta. Envuelve la masa y déjala reposar {time2}."
-  filling: "Dora {el onion} en {el butter} {time}. Deja enfriar la mitad y mézclala con {el meat+spinach+crumbs+bind+nutmeg+salt}."
-  shape: "Estira tiras finas de {15 cm} de ancho. Unta el relleno, humedece el borde y pliega en tres a lo largo. Presiona cada {6 cm} con el mango de una cuchara y corta."
+  filling: "Dora {el onion} en {el butter} {time}. Para el relleno, deja enfriar la mitad y mézclala con {el meat+spinach+crumbs+bind+nutmeg+salt}."
+  shape: "Estira la masa en tiras finas de {15 cm} de ancho. Extiende el relleno por encima, humedece el borde y pliega cada tira en tres a lo largo. Presiona cada {6 cm} con el mango de una cuchara y corta por las marcas."
   poach: "Cuece la pasta en {el stock} {time} a fuego suave, hasta que el relleno esté bien hecho. Sírvela en el caldo con el resto {del onion}."
-  tips: "Corta en tiras lo que sobre y saltéalo con {egg.sg}."
+  tips: "Si te sobran maultaschen, córtalos en tiras y saltéalos con {egg.sg}."
 pt:
   title: Maultaschen
   aka: [ravióli alemão]
   knead: "Sove {o flour+egg} por {time}, com uma colher de água se precisar. Embrulhe e deixe descansar por {time2}."
   filling: "Doure {o onion} {no butter} por {time}. Deixe metade esfriar e misture com {o meat+spinach+crumbs+bind+nutmeg+salt}."
   shape: "Estenda a massa em tiras finas de {15 cm} de largura. Espalhe o recheio, molhe a borda e dobre em três, no sentido do comprimento. Aperte a cada {6 cm} com o cabo de uma colher e corte."
-  poach: "Escalde {no stock} por {time}, até o recheio cozinhar por completo. Sirva no caldo, com o resto {do onion}."
+  poach: "Cozinhe os Maultaschen {no stock} por {time}, sem deixar ferver, até o recheio ficar bem cozido. Sirva no caldo, com o resto {do onion}."
   tips: "Fatie as sobras e salteie com {egg.sg}."
 fr:
   title: Maultaschen

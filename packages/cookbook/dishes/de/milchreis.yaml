@@ -27,9 +27,9 @@ es:
   serve: "Caliente, con {apple-sauce} o {sour-cherry.pl} en almíbar."
 pt:
   title: Arroz-doce alemão
-  boil: "Ferva {o milk+butter+vanilla+salt} com metade {do sugar} em uma panela grossa e junte {o rice}."
+  boil: "Em uma panela de fundo grosso, ferva {o milk+butter+vanilla+salt} com metade {do sugar} e junte {o rice}."
   swell: "Tampe e cozinhe no fogo mínimo por {time}, raspando o fundo de vez em quando, até ficar macio e cremoso."
-  top: "Misture o resto {do sugar} com {o cinnamon} e polvilhe cada prato."
+  top: "Misture o resto {do sugar} com {o cinnamon} e polvilhe sobre cada porção."
   serve: "Quente, com {apple-sauce} ou {sour-cherry.pl} em calda."
 fr:
   title: Riz au lait à l'allemande

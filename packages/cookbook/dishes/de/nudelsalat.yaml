@@ -38,8 +38,8 @@ fr:
   title: Salade de pâtes à l'allemande
   boil: "Cuisez {le pasta} {time} à l'eau salée, ajoutez {le pea} et comptez encore {time2}. Égouttez et rafraîchissez."
   dress: "Mélangez {le mayo+yogurt+mustard} avec un bon trait du jus {du gherkin} et assaisonnez avec {le salt+pepper}."
-  toss: "Mêlez le tout avec {le gherkin+sausage}.[ Hachez et ajoutez {le egg}.]"
-  tips: "Elle boit la sauce : détendez-la avec du jus du bocal avant de servir."
+  toss: "Mélangez cette sauce avec {le pasta+pea+gherkin+sausage}.[ Hachez et ajoutez {le egg}.]"
+  tips: "La salade absorbe la sauce en reposant : ajoutez un peu de jus {de gherkin} avant de servir."
 de:
   title: Klassischer Nudelsalat
   aka: [Nudelsalat mit Mayo, Omas Nudelsalat]

@@ -41,11 +41,11 @@ pt:
 fr:
   title: Nussecken
   aka: [triangles aux noisettes]
-  base: "Pétrissez {le flour+baking+milk} avec la moitié {du butter} et un tiers {du sugar}. Tassez dans un moule chemisé de {pan 20x30} et tartinez {de jam}."
+  base: "Pétrissez {le flour+baking+milk} avec la moitié {du butter} et un tiers {du sugar}. Tassez la pâte dans un moule chemisé de {pan 20x30} et tartinez-la {de jam}."
   top: "Faites bouillir un instant le reste {du butter+sugar} avec {le water}, ajoutez {le hazelnut} et étalez le mélange sur la pâte."
   bake: "Faites dorer {time} au four. Laissez tiédir {time2}, puis coupez en carrés et recoupez-les en triangles."
   dip: "Quand ils sont froids, trempez-en les pointes dans {le chocolate} et laissez prendre {time2} sur du papier cuisson."
-  tips: "Découpez-les tièdes : à froid, le dessus se brise."
+  tips: "Découpez les nussecken encore tièdes : une fois froid, le dessus se brise."
 de:
   title: Nussecken
   base: "{Den flour+baking+milk} mit der halben Menge {butter} und einem Drittel {vom sugar} verkneten. In eine ausgelegte Form ({pan 20x30}) drücken und mit {dem jam} bestreichen."

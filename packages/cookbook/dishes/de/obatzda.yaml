@@ -24,17 +24,17 @@ en:
 es:
   title: Obatzda
   aka: [crema de queso bávara]
-  mash: "Aplasta {el camembert} con un tenedor, sin quitar la corteza, y mezcla con {el butter+soft} sin que quede del todo fino."
+  mash: "Aplasta {el camembert} con un tenedor, sin quitar la corteza, y {camembert=mézclalo} con {el butter+soft}, dejando algunos trocitos."
   season: "Añade {el paprika+caraway+beer}, ajusta de {salt} y deja reposar {time}."
   finish: "Reparte {el onion+chives} por encima justo antes de servir."
-  tips: "No mezcles {el onion} con antelación: amarga."
+  tips: "No añadas {el onion} con antelación, porque {onion=da/dan} un sabor amargo."
 pt:
   title: Obatzda
   aka: [pasta de queijo bávara]
-  mash: "Amasse {o camembert} com um garfo, com a casca, e misture {o butter+soft}, deixando pedacinhos."
+  mash: "Com um garfo, amasse {o camembert}, sem tirar a casca. Junte {o butter+soft} e misture, deixando alguns pedacinhos."
   season: "Junte {o paprika+caraway+beer}, acerte {o salt} e deixe descansar por {time}."
   finish: "Espalhe {o onion+chives} por cima na hora de servir."
-  tips: "Não misture {o onion} com antecedência: amarga."
+  tips: "Não junte {o onion} com antecedência, senão a pasta fica amarga."
 fr:
   title: Obatzda
   aka: [tartinade bavaroise au camembert]

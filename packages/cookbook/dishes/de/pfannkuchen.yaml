@@ -31,10 +31,10 @@ es:
   serve: "Con {apple-sauce}, o con {sugar} y {cinnamon}."
 pt:
   title: Panquecas alemãs
-  mix: "Bata {o flour+milk+sugar+salt} até ficar liso e incorpore {o egg}."
+  mix: "Bata {o flour+milk+sugar+salt} até obter uma massa lisa e incorpore {o egg}."
   rest: "Deixe a massa descansar por {time}."
   fry: "Aqueça um pouco {do butter} em uma frigideira grande, em fogo médio, e espalhe uma concha de massa. Cozinhe por {time}, até firmar, vire e deixe mais {time2}."
-  repeat: "Repita com o restante, empilhando as panquecas sob um prato para manter o calor."
+  repeat: "Repita com o restante da massa. Empilhe as panquecas prontas e cubra-as com um prato, para mantê-las quentes."
   tips: "Um pouco de {sparkling-water} deixa a massa mais leve."
   serve: "Com {apple-sauce}, ou com {sugar} e {cinnamon}."
 fr:

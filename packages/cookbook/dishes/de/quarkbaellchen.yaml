@@ -38,7 +38,7 @@ de:
   title: "{Quark~bällchen}"
   aka: [Topfenbällchen, Quarkini]
   mix: "{Den egg+sugar} schaumig schlagen. {Den quark}, dann {den flour+powder} unterrühren, bis ein zäher Teig entsteht."
-  fry: "Mit einem Teelöffel Bällchen abstechen und portionsweise unter Wenden {time} goldbraun ausbacken. Eines zur Probe aufschneiden."
+  fry: "Mit einem Teelöffel Bällchen vom Teig abstechen und portionsweise unter Wenden {time} goldbraun ausbacken. Zur Garprobe ein Bällchen aufschneiden."
   coat: "Abtropfen lassen und noch warm in {coat+cinnamon} wälzen."
 it:
   title: Quarkbällchen (frittelle tedesche)

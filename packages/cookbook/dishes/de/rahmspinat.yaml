@@ -30,11 +30,11 @@ pt:
   title: Creme de espinafre à alemã
   wilt: "Deixe murchar {o spinach} em uma panela grande tampada, em fogo alto. Passe por água fria, esprema e pique bem."
   sauce: "Refogue {o onion+garlic} {no butter} por {time}. Junte {o flour}, depois {o cream} e uma concha de água, e cozinhe por {time2}."
-  finish: "Acrescente a verdura, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Triture um pouco se quiser um creme mais liso."
+  finish: "Acrescente {o spinach}, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Triture um pouco se quiser um creme mais liso."
   serve: "Com {potato.pl} cozidas e {egg.pl} fritos."
 fr:
   title: Épinards à la crème à l'allemande
-  wilt: "Faites tomber {le spinach} à feu vif dans une marmite couverte. Rafraîchissez, pressez et hachez finement."
+  wilt: "Faites tomber {le spinach} à feu vif dans une marmite couverte. {spinach=Passez-le} sous l'eau froide, {spinach=pressez-le} et {spinach=hachez-le} finement."
   sauce: "Faites fondre {le onion+garlic} {time} dans {le butter}. Ajoutez {le flour}, puis {le cream} et une louche d'eau, et laissez frémir {time2}."
   finish: "Ajoutez {le spinach}, chauffez {time} et assaisonnez avec {le salt+pepper+nutmeg}. Mixez un instant pour plus de finesse."
   serve: "Avec {du potato.pl} à l'eau et {du egg.pl} au plat."

@@ -46,7 +46,7 @@ pt:
   tips: "Doure muito bem: é daí que vem o sabor do molho."
 fr:
   title: Roulades de bœuf à l'allemande
-  roll: "Aplatissez {le beef} en longues tranches, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Répartissez {le bacon+gherkin}, puis la moitié {du onion}, roulez serré et ficelez."
+  roll: "Aplatissez {le beef} en longues tranches, assaisonnez-les avec {le salt+pepper} et tartinez-les {de mustard}. Répartissez dessus {le bacon+gherkin}, puis la moitié {du onion}. Roulez les tranches bien serré et ficelez-les."
   sear: "Saisissez les roulades {time} en cocotte dans {le oil}, à feu vif, et réservez. Faites revenir {time2} le reste {du onion} avec {le carrot+paste}."
   braise: "Déglacez avec {le wine+stock}, remettez la viande, couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit fondante."
   sauce: "Retirez les roulades et déficelez-les. Filtrez la sauce, ajoutez {le starch} {starch=délayé} à l'eau froide et faites bouillir pour lier. Servez les roulades nappées de sauce."

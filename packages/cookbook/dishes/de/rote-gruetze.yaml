@@ -39,10 +39,10 @@ fr:
   title: Rote Grütze
   aka: [compotée de fruits rouges à l'allemande]
   mix: "Délayez {le starch} dans un peu {de juice}. Portez le reste à ébullition avec {le sugar+vanilla}."
-  thicken: "Versez-y le mélange froid en fouettant et faites épaissir {time}."
+  thicken: "Versez-y {le starch} {starch=délayé} en fouettant et faites épaissir {time}."
   fruit: "Ajoutez {le berries}, donnez un bouillon et versez dans un saladier."
   pour: "Servez bien frais[, avec {le cream}]."
-  tips: "Les fruits surgelés s'ajoutent tels quels ; faites-les bien bouillir un instant."
+  tips: "Inutile de décongeler les fruits surgelés : veillez simplement à les faire bouillir un instant."
 de:
   title: Rote Grütze
   aka: [Beerengrütze]

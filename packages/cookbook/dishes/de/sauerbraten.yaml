@@ -58,7 +58,7 @@ de:
   title: Rheinischer Sauerbraten
   marinate: "{Den wine+vinegar+water} mit {dem onion+carrot+bay+clove+juniper} aufkochen und ganz abkühlen lassen. {Den beef} darin {time} im Kühlschrank beizen, täglich wenden."
   sear: "Abgießen und die Beize auffangen. Das Fleisch trocken tupfen, mit {dem salt} einreiben und im Bräter {im oil} {time} anbraten. Das Gemüse {time2} mitrösten."
-  braise: "So viel Beize angießen, dass das Fleisch halb bedeckt ist, und es zugedeckt bei milder Hitze {time} weich schmoren, einmal wenden."
+  braise: "So viel Beize angießen, dass das Fleisch halb bedeckt ist. Zugedeckt bei milder Hitze {time} weich schmoren, dabei einmal wenden."
   sauce: "Das Fleisch herausnehmen. Den Sud durchsieben und mit {dem cake+sugar+raisin} unter Rühren {time} sämig kochen. Das Fleisch aufschneiden und in der Sauce servieren."
   serve: "Mit {potato-dumpling.pl} und {red-cabbage}."
 it:

@@ -26,8 +26,8 @@ es:
   title: "Ensalada alemana de {potato}"
   aka: [ensalada alemana]
   slice: "Pela {el potato} aún en caliente y {potato=córtalo} en rodajas finas sobre un bol."
-  dress: "Hierve {el onion} en {el stock} {time}. Añade {el vinegar+mustard+salt+pepper}, vierte bien caliente sobre las rodajas y mezcla con cuidado."
-  steep: "Deja que se absorba {time} y solo entonces incorpora {el oil+chives}."
+  dress: "Hierve {el onion} en {el stock} {time}. Añade {el vinegar+mustard+salt+pepper}, vierte este aliño bien caliente sobre {el potato} y mezcla con cuidado."
+  steep: "Deja reposar la ensalada {time} para que absorba el aliño y solo entonces incorpora {el oil+chives}."
   tips: "Debe quedar brillante y jugosa; si la ves seca, añade un poco de agua caliente."
 pt:
   title: Salada de batata alemã
@@ -46,7 +46,7 @@ de:
   title: Schwäbischer Kartoffelsalat
   aka: [Kartoffelsalat mit Brühe, bayerischer Kartoffelsalat, Kartoffelsalat mit Essig und Öl]
   slice: "{Den potato} noch warm pellen und in dünnen Scheiben in eine Schüssel schneiden."
-  dress: "{Den onion} {time} {im stock} köcheln lassen. {Den vinegar+mustard+salt+pepper} einrühren, heiß über die Scheiben gießen und vorsichtig mischen."
+  dress: "{Den onion} {time} {im stock} köcheln lassen. {Den vinegar+mustard+salt+pepper} einrühren. Die Marinade heiß über {den potato} gießen und vorsichtig mischen."
   steep: "{time} durchziehen lassen und erst dann {den oil+chives} unterheben."
   tips: "Der Salat soll glänzen und beim Rühren schmatzen. Wirkt er trocken, etwas heißes Wasser zugeben."
 it:

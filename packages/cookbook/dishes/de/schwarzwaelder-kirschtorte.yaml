@@ -41,12 +41,12 @@ es:
 pt:
   title: Bolo floresta negra
   aka: [floresta negra]
-  sponge: "Bata {o egg+sugar} por {time}, até ficar claro e bem volumoso. Peneire {o flour+cocoa+powder} e incorpore com delicadeza."
+  sponge: "Bata {o egg+sugar} por {time}, até obter um creme claro e bem volumoso. Peneire {o flour+cocoa+powder} por cima e incorpore com delicadeza."
   bake: "Asse por {time} em uma forma de {pan 26} com o fundo forrado, até firmar. Deixe esfriar por {time2} e corte em três camadas."
   fruit: "Reserve um punhado {do cherry}. Cozinhe o resto por {time} com {o starch} {starch=dissolvido} {no juice}, até engrossar, e deixe esfriar."
-  layer: "Bata {o cream+icing} em ponto firme. [Regue as camadas com {o kirsch}. ]Cubra a primeira camada com a fruta e um quarto do creme, a segunda com outro quarto, e feche com a terceira."
-  coat: "Cubra com quase todo o restante e aplique {o chocolate}. Decore com rosetas e a fruta reservada."
-  tips: "Fruta em conserva também serve: use a calda no recheio."
+  layer: "Bata {o cream+icing} em ponto firme. [Regue as camadas de bolo com {o kirsch}. ]Cubra a primeira camada com o recheio de {cherry} e um quarto do creme. Ponha a segunda por cima, espalhe mais um quarto do creme e termine com a terceira."
+  coat: "Cubra o bolo com quase todo o creme restante e espalhe {o chocolate} por cima. Decore com rosetas de creme e com {o cherry} que reservou."
+  tips: "Você também pode usar {cherry} em conserva; nesse caso, aproveite a calda no recheio."
 fr:
   title: Forêt-noire
   aka: [gâteau forêt-noire]
@@ -60,11 +60,11 @@ de:
   title: Schwarzwälder Kirschtorte
   aka: [Schwarzwälder Torte]
   sponge: "{Den egg+sugar} {time} hell und dickschaumig schlagen. {Den flour+cocoa+powder} darübersieben und unterheben."
-  bake: "In einer Springform ({pan 26}) mit Backpapier {time} backen, bis der Boden federt. {time2} auskühlen lassen und in drei Böden schneiden."
+  bake: "Den Teig in einer mit Backpapier ausgelegten Springform ({pan 26}) {time} backen, bis der Biskuit auf leichten Druck zurückfedert. {time2} auskühlen lassen und waagerecht in drei Böden schneiden."
   fruit: "Eine Handvoll {cherry} beiseitelegen. {Den starch} mit {dem juice} verrühren, mit den übrigen Früchten {time} dicklich kochen und abkühlen lassen."
-  layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit den Früchten und einem Viertel {vom cream} bestreichen, den zweiten mit einem weiteren Viertel, den dritten auflegen."
-  coat: "Die Torte rundum einstreichen und mit {dem chocolate} bestreuen. Den Rest {vom cream} als Tupfen aufspritzen und mit den Früchten krönen."
-  tips: "Früchte aus dem Glas eignen sich gut: ihren Saft für die Füllung nehmen."
+  layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit dem Kompott und einem Viertel {vom cream} bestreichen. Den zweiten Boden auflegen, mit einem weiteren Viertel bestreichen und mit dem dritten Boden bedecken."
+  coat: "Die Torte rundum mit {cream} einstreichen und mit {dem chocolate} bestreuen. Den Rest {vom cream} als Tupfen aufspritzen und mit den beiseitegelegten Früchten verzieren."
+  tips: "Auch Früchte aus dem Glas eignen sich gut. Ihren Saft dann für die Füllung verwenden."
 it:
   title: Torta Foresta Nera
   aka: [foresta nera]

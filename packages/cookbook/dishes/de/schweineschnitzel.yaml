@@ -26,10 +26,10 @@ en:
 es:
   title: Schnitzel de cerdo
   aka: [escalope de cerdo empanado]
-  pound: "Aplana {el pork} bajo un papel de horno hasta unos {5 mm} y sazona con {el salt+pepper}."
-  coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el crumbs}, sacudiendo lo que sobre."
-  fry: "Calienta {el oil} en una sartén ancha a fuego medio-alto. Fríe la mitad de las piezas {time} por un lado y {time2} por el otro, hasta que estén doradas y bien hechas."
-  finish: "Escurre sobre papel de cocina y fríe el resto.[ Sirve con {el lemon}.]"
+  pound: "Cubre {el pork} con papel de horno y {pork=aplánalo} hasta que {pork=tenga/tengan} unos {5 mm} de grosor. {pork=Sazónalo} con {el salt+pepper}."
+  coat: "Pasa cada pieza de carne por {el flour}, luego por {el egg} y al final por {el crumbs}, sacudiendo lo que sobre."
+  fry: "Calienta {el oil} en una sartén ancha a fuego medio-alto. Fríe la mitad de la carne {time} por un lado y {time2} por el otro, hasta que esté dorada y bien hecha."
+  finish: "Escúrrela sobre papel de cocina y fríe el resto.[ Sirve con {el lemon}.]"
   tips: "No aprietes el empanado y mueve la sartén para que la grasa lo bañe."
   serve: "Con {potato.pl} salteadas o {fries}."
 pt:

@@ -27,10 +27,10 @@ en:
 es:
   title: Codillo asado a la bávara
   aka: [codillo alemán, codillo al horno, chamorro alemán]
-  rub: "Marca en rombos la piel {del pork} y frótala con {el salt}. Unta la carne descubierta con {el garlic+caraway}."
-  roast: "Colócala con el hueso hacia arriba en una fuente con {el onion+carrot+water}. Asa {time}, añadiendo {el beer} al fondo poco a poco, hasta que la carne esté bien hecha y se suelte del hueso."
+  rub: "Haz cortes en forma de rombo en la piel {del pork} y frótala con {el salt}. Unta las partes sin piel con {el garlic+caraway}."
+  roast: "Coloca la carne con el hueso hacia arriba en una fuente con {el onion+carrot+water}. Ásala {time}, vertiendo {el beer} poco a poco en el fondo de la fuente, hasta que esté bien hecha y se desprenda del hueso."
   crisp: "Pásala a una rejilla sobre una bandeja y ásala a {temp} durante {time}, hasta que la piel se infle."
-  sauce: "Mientras, cuela el jugo, desgrásalo y redúcelo."
+  sauce: "Mientras, cuela el jugo del asado, desgrásalo y redúcelo."
   tips: "No mojes la piel, o quedará correosa."
 pt:
   title: "{pork-knuckle.sg} à bávara"
@@ -52,7 +52,7 @@ de:
   title: "Knusprige {pork-knuckle.sg}"
   aka: [Schweinehaxe, Grillhaxe, Schweinshaxn, Schweinsstelze]
   rub: "Die Schwarte {vom pork} rautenförmig einritzen und mit {dem salt} einreiben. Das Fleisch an den Stellen ohne Schwarte mit {dem garlic+caraway} würzen."
-  roast: "Mit dem Knochen nach oben in einen Bräter stellen und {den onion+carrot+water} zugeben. {time} braten und nach und nach {den beer} angießen, bis das Fleisch durchgegart ist und sich vom Knochen löst."
+  roast: "{Den pork} mit dem Knochen nach oben in einen Bräter stellen und {den onion+carrot+water} zugeben. {time} braten, bis das Fleisch durchgegart ist und sich vom Knochen löst. Dabei nach und nach {den beer} angießen."
   crisp: "Das Fleisch auf einen Rost über einem Blech setzen und bei {temp} {time} braten, bis die Schwarte rundum Blasen wirft."
   sauce: "Inzwischen den Bratensaft durchsieben, entfetten und einkochen."
   tips: "Die Schwarte nicht begießen, sonst wird sie ledrig."

@@ -24,7 +24,7 @@ en:
 es:
   title: Huevos en salsa de mostaza
   boil: "Hierve {el egg} {time} y {egg=enfríalo} con agua."
-  roux: "Mientras, rehoga {el flour} en {el butter} sin dorar, añade batiendo {el stock+milk} y cuece {time}."
+  roux: "Mientras, rehoga {el flour} en {el butter} sin que se dore, añade {el stock+milk} sin dejar de batir y cuece la salsa {time}."
   season: "Fuera del fuego, incorpora {el mustard+sugar} y ajusta de {salt}."
   finish: "Pela {el egg} y {egg=caliéntalo} en la salsa.[ Espolvorea con {el chives}.]"
   serve: "Con {potato.pl} cocidas."

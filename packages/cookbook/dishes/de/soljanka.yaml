@@ -30,7 +30,7 @@ es:
   brown: "Dora {el sausage+salami} en una olla con {el oil} {time} a fuego medio-alto."
   fry: "Añade {el onion+bell} y sofríe {time}; hacia el final, incorpora {el paste+paprika}."
   simmer: "Agrega {el stock+gherkin} con un cucharón del líquido del frasco, tapa y cuece {time}."
-  finish: "Ajusta con {sugar+salt}; añade más líquido hasta que quede agridulce.[ Sirve con {el cream}.]"
+  finish: "Sazona con {sugar+salt} y añade más líquido {del gherkin} hasta que la sopa quede agridulce.[ Sirve con {el cream}.]"
   tips: "Admite cualquier resto de embutido y mejora al día siguiente."
 pt:
   title: Solianka alemã
@@ -38,8 +38,8 @@ pt:
   brown: "Doure {o sausage+salami} {no oil} por {time}, em uma panela grande, em fogo médio-alto."
   fry: "Junte {o onion+bell} e refogue por {time}; perto do fim, misture {o paste+paprika}."
   simmer: "Acrescente {o stock+gherkin} com uma concha do líquido da conserva, tampe e cozinhe por {time}."
-  finish: "Acerte com {sugar+salt}; junte mais líquido até ficar agridoce.[ Sirva com {o cream}.]"
-  tips: "Aceita qualquer sobra de enchidos e fica melhor no dia seguinte."
+  finish: "Tempere com {sugar+salt} e junte mais líquido da conserva, até a sopa ficar agridoce.[ Sirva com {o cream}.]"
+  tips: "Esta sopa é ótima para aproveitar sobras de frios e fica ainda melhor no dia seguinte."
 fr:
   title: Solianka à l'allemande
   aka: [solianka]

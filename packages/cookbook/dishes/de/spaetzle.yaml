@@ -22,7 +22,7 @@ en:
 es:
   title: Spätzle caseros
   beat: "Bate {el flour+egg+water+salt+nutmeg} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
-  boil: "Por tandas, raspa tiras finas de masa desde una tabla mojada sobre agua hirviendo con sal. Sácalas en cuanto floten."
+  boil: "Pon a hervir agua con sal. Extiende un poco de masa sobre una tabla mojada y, con un cuchillo, ve cortando tiras finas y dejándolas caer en el agua. Cuécelas por tandas y sácalas en cuanto floten."
   toss: "Escúrrelas bien y saltéalas en {el butter} {time} a fuego medio."
   tips: "Lava los utensilios con agua fría: con la caliente, la masa se pega."
 pt:
@@ -44,7 +44,7 @@ de:
   beat: "{Den flour+egg+water+salt+nutmeg} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt. {time2} ruhen lassen."
   boil: "Den Teig portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
   toss: "Gut abtropfen lassen und {im butter} bei mittlerer Hitze {time} schwenken."
-  tips: "Brett und Presse kalt abspülen, mit heißem Wasser klebt der Teig fest."
+  tips: "Brett und Presse nach Gebrauch kalt abspülen, denn durch heißes Wasser klebt der Teig fest."
 it:
   title: Spätzle fatti in casa
   aka: [spatzle]

@@ -30,7 +30,7 @@ pt:
   cook: "Corte a base dura {do asparagus}. Cozinhe por {time} em água com {o sugar} e a maior parte {do salt}, até uma faca entrar com facilidade."
   whisk: "Enquanto isso, bata {o yolk+wine} em banho-maria por {time}, até formar uma espuma espessa."
   mount: "Fora do fogo, junte {o butter} em fio, batendo sempre. Tempere com {o lemon} e o sal restante. Escorra {o asparagus} e cubra com o molho."
-  tips: "Se o molho talhar, bata com uma colher de água bem fria."
+  tips: "Se o molho talhar, junte uma colherada de água bem fria e volte a bater."
 fr:
   title: Asperges blanches sauce hollandaise
   cook: "Coupez le talon {du asparagus}. Cuisez {time} à l'eau frémissante avec {le sugar} et l'essentiel {du salt}, jusqu'à ce qu'une lame y entre sans résistance."

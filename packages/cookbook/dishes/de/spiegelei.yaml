@@ -17,8 +17,8 @@ en:
 es:
   title: Huevos fritos
   aka: [huevo frito, huevos estrellados, huevo a la plancha]
-  heat: "Calienta {el fat} a fuego medio en una sartén antiadherente. Casca {el egg} a poca altura."
-  fry: "Fríe {time}, hasta que cuajen las claras; tapa al final si quieres la yema más hecha. Sazona con {salt+pepper}."
+  heat: "Calienta {el fat} a fuego medio en una sartén antiadherente. Casca {el egg} y {egg=déjalo} caer en la sartén desde poca altura."
+  fry: "{egg=Fríelo} {time}, hasta que {egg|cuaje la clara|cuaje la clara|cuajen las claras|cuajen las claras}; tapa la sartén al final si quieres la yema más hecha. Sazona con {salt+pepper}."
 pt:
   title: Ovos fritos
   aka: [ovo frito, ovo estrelado, ovos estrelados]

@@ -20,8 +20,8 @@ en:
 es:
   title: Salsa de vainilla
   mix: "Bate {el starch+sugar+yolk} con unas cucharadas {del milk}, sin dejar grumos."
-  cook: "Lleva el resto a ebullición con {el vanilla}. Fuera del fuego, incorpora la mezcla y remueve {time2} a fuego suave, hasta que cubra la cuchara."
-  tips: "Remueve a ratos mientras se enfría, para que no forme costra."
+  cook: "Lleva a ebullición el resto {del milk} con {el vanilla}. Fuera del fuego, incorpora la mezcla anterior. Vuelve a poner la salsa a fuego suave y remueve {time2}, hasta que cubra el dorso de la cuchara."
+  tips: "Remueve la salsa de vez en cuando mientras se enfría, para que no se forme una película en la superficie."
 pt:
   title: Calda de baunilha
   mix: "Misture {o starch+sugar+yolk} com algumas colheres {do milk}, até ficar liso."
@@ -37,7 +37,7 @@ fr:
 de:
   title: Vanillesauce
   mix: "{Den starch+sugar+yolk} mit ein paar Löffeln {milk} glatt rühren."
-  cook: "Den Rest mit {dem vanilla} aufkochen. Vom Herd nehmen, die Mischung einrühren und bei milder Hitze {time2} rühren, bis die Sauce den Löffel überzieht."
+  cook: "Den Rest {vom milk} mit {dem vanilla} aufkochen. Vom Herd nehmen und die angerührte Stärke einrühren. Bei milder Hitze {time2} weiterrühren, bis die Sauce den Löffel überzieht."
   tips: "Beim Abkühlen ab und zu umrühren, damit sich keine Haut bildet."
 it:
   title: Salsa alla vaniglia

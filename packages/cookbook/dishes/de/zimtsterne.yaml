@@ -28,11 +28,11 @@ es:
   tips: "Si la masa se pega demasiado, añade más {almond}."
 pt:
   title: Estrelas de canela
-  whisk: "Bata {o white+salt} em neve e junte aos poucos {o icing}, até brilhar. Reserve um quarto para a cobertura."
-  mix: "Misture o resto com {o almond+cinnamon}, até obter uma massa firme."
-  cut: "Estenda com {1 cm} de espessura entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele com a cobertura."
-  bake: "Asse na parte baixa do forno por {time}: devem ficar brancas por cima e macias por dentro."
-  tips: "Se a massa colar demais, junte mais {almond}."
+  whisk: "Bata {o white} em neve com {o salt} e junte aos poucos {o icing}, até obter um merengue brilhante. Reserve um quarto dele para a cobertura."
+  mix: "Misture o resto do merengue com {o almond+cinnamon}, até obter uma massa firme."
+  cut: "Abra a massa com {1 cm} de espessura entre duas folhas de papel-manteiga. Corte estrelas com um cortador molhado, passe-as para assadeiras forradas e pincele com a cobertura."
+  bake: "Asse na parte baixa do forno por {time}. As estrelas devem ficar brancas por cima e macias por dentro."
+  tips: "Se a massa ficar muito pegajosa, junte mais {almond}."
 fr:
   title: Étoiles à la cannelle
   whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."

@@ -25,14 +25,14 @@ es:
   title: Kuchen de ciruelas
   knead: "Amasa {el flour+yeast+milk+butter+salt} con la mitad {del sugar} {time}."
   top: "Extiende la masa en una bandeja forrada de {pan 30x40}[ y espolvorea {el crumbs}]. Abre {el plum} y {plum=colócalo} en filas apretadas, con el corte hacia arriba."
-  bake: "Hornea {time}, hasta que el borde se dore. Mezcla el resto {del sugar} con {el cinnamon} y espolvorea en caliente."
-  tips: "Elige fruta alargada y firme: la redonda suelta demasiado jugo."
+  bake: "Hornea {time}, hasta que el borde se dore. Mezcla el resto {del sugar} con {el cinnamon} y espolvorea la mezcla sobre el kuchen aún caliente."
+  tips: "Elige {plum.pl} firmes, de una variedad alargada: las variedades redondas sueltan demasiado jugo."
 pt:
   title: Bolo de ameixa alemão
   knead: "Sove {o flour+yeast+milk+butter+salt} com metade {do sugar} por {time}."
-  top: "Estenda em uma assadeira forrada de {pan 30x40}[ e polvilhe com {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
+  top: "Estenda a massa em uma assadeira forrada de {pan 30x40}[ e polvilhe com {o crumbs}]. Abra {o plum} ao meio e {plum=disponha-o} em fileiras bem juntas, com o lado cortado para cima."
   bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe o bolo ainda quente."
-  tips: "Prefira frutas ovais e firmes: as redondas encharcam a massa."
+  tips: "Prefira {plum.pl} ovais e firmes, pois as redondas encharcam a massa."
 fr:
   title: Gâteau aux quetsches à l'allemande
   knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec la moitié {du sugar}."
@@ -43,9 +43,9 @@ de:
   title: Zwetschgendatschi
   aka: [Zwetschkenfleck, Quetschekuchen, Pflaumenkuchen mit Hefeteig]
   knead: "{Den flour+yeast+milk+butter+salt} mit der halben Menge {sugar} {time} glatt kneten."
-  top: "Den Teig auf einem Blech ({pan 30x40}) mit Backpapier ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dicht wie Dachziegel auflegen."
+  top: "Den Teig auf einem mit Backpapier belegten Blech ({pan 30x40}) ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dachziegelartig dicht auf den Teig legen."
   bake: "{time} backen, bis der Rand braun ist. Den Rest {sugar} mit {dem cinnamon} mischen und auf den heißen Kuchen streuen."
-  tips: "Feste, längliche Spätsorten nehmen, runde Früchte weichen den Boden auf."
+  tips: "Am besten feste, längliche Spätsorten nehmen, denn runde Früchte sind sehr saftig und weichen den Boden auf."
 it:
   title: Torta di prugne tedesca
   knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."

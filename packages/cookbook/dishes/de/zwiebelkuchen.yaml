@@ -47,8 +47,8 @@ fr:
 de:
   title: Schwäbischer Zwiebelkuchen
   knead: "{Den flour+yeast+milk} mit der Hälfte von {butter+salt} {time} kneten. Zugedeckt {time2} gehen lassen."
-  soften: "Inzwischen {den onion+bacon} im Rest {butter} {time} weich dünsten, nicht bräunen. Etwas abkühlen lassen."
-  fill: "Eine Springform ({pan 28}) mit dem Teig auskleiden. {Den cream+egg+caraway} sowie das übrige Salz unter den Belag rühren und die Masse einfüllen."
+  soften: "Inzwischen {den onion+bacon} im Rest {vom butter} {time} weich dünsten, aber nicht bräunen. Etwas abkühlen lassen."
+  fill: "Eine Springform ({pan 28}) mit dem Teig auskleiden. {Den cream+egg+caraway} sowie das übrige Salz unter {den onion} rühren und die Masse auf dem Teig verteilen."
   bake: "{time} backen, bis der Guss fest und goldbraun ist."
   serve: "Lauwarm, mit Federweißem."
 it:

@@ -23,9 +23,9 @@ en:
 es:
   title: Smørrebrød danés
   spread: "Unta {el bread} con {el butter} hasta los bordes."
-  pile: "[Corta {el egg} en rodajas y repártelas por encima. ]Coloca {el top} con generosidad, hasta ocultar la base."
+  pile: "[Corta {el egg} en rodajas y repártelas por encima. ]Coloca {el top} en una capa generosa, hasta cubrir por completo {el bread}."
   finish: "Añade unos puntos de {mayo} y termina con {el onion+dill+pepper}."
-  tips: "Prepáralos justo antes de servir y cómelos con cubiertos."
+  tips: "Prepara los smørrebrød justo antes de servir; se comen con cuchillo y tenedor."
 pt:
   title: Smørrebrød dinamarquês
   aka: [sanduíche aberto dinamarquês]

@@ -38,7 +38,7 @@ pt:
   aka: [feijão dominicano]
   sofrito: "Refogue {o onion+bell+garlic} {no oil} por {time} em fogo médio e junte {o paste+oregano}."
   simmer: "Acrescente {o beans+pumpkin+water+salt} e cozinhe por {time}, até tudo ficar macio."
-  finish: "Amasse uma concha {do beans} contra a panela e deixe engrossar. Misture {o cilantro+vinegar}."
+  finish: "Amasse cerca de uma concha {do beans} contra a lateral da panela e deixe o caldo engrossar. Misture {o cilantro+vinegar}."
   tips: "Deixe bastante caldo, para molhar o arroz."
   serve: "Sobre {rice}, com {avocado.sg}."
 fr:
@@ -46,7 +46,7 @@ fr:
   aka: [haricots à la dominicaine]
   sofrito: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} à feu moyen, puis ajoutez {le paste+oregano}."
   simmer: "Ajoutez {le beans+pumpkin+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
-  finish: "Écrasez-en une louche contre la paroi et laissez lier. Incorporez {le cilantro+vinegar}."
+  finish: "Écrasez l'équivalent d'une louche de légumes contre la paroi de la casserole et laissez la sauce épaissir. Incorporez {le cilantro+vinegar}."
   tips: "Gardez beaucoup de sauce, pour imbiber le riz."
   serve: "Sur {du rice}, avec {du avocado.sg}."
 de:
@@ -54,8 +54,8 @@ de:
   aka: [dominikanische Bohnen]
   sofrito: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten, dann {den paste+oregano} einrühren."
   simmer: "{Den beans+pumpkin+water+salt} zugeben und {time} köcheln lassen, bis alles weich ist."
-  finish: "Eine Kelle davon am Topfrand zerdrücken und alles sämig kochen. {Den cilantro+vinegar} einrühren."
-  tips: "Die Sauce nicht zu stark einkochen, sie soll in den Reis ziehen."
+  finish: "Eine Kelle Bohnen am Topfrand zerdrücken und alles sämig kochen. {Den cilantro+vinegar} einrühren."
+  tips: "Die Sauce nicht zu stark einkochen, damit der Reis sie noch aufsaugen kann."
   serve: "Auf {rice}, mit {avocado.sg}."
 it:
   title: "Habichuelas guisadas"

@@ -23,9 +23,9 @@ en:
 es:
   title: "Mangú"
   aka: [mangú dominicano]
-  onions: "Macera {el onion} en {el vinegar} con una pizca de {salt} y {onion=sofríelo} en {el oil} a fuego suave, añadiendo el líquido al final."
+  onions: "Macera {el onion} en {el vinegar} con una pizca de {salt}. {onion=Sofríelo} en {el oil} a fuego suave y añade al final el líquido de la maceración."
   mash: "Maja {el plantain} en caliente con {el butter} y agrega poco a poco {el water}, hasta que no queden grumos. Sazona y corona con {el onion} y su aceite."
-  tips: "El agua fría lo mantiene suave al enfriarse."
+  tips: "El agua fría ayuda a que el mangú siga suave cuando se enfría."
   serve: "De desayuno, con {egg.sg} frito y {salami}."
 pt:
   title: "Mangú"
@@ -46,7 +46,7 @@ de:
   aka: [dominikanisches Kochbananenpüree]
   onions: "{Den onion} mit einer Prise {salt} {im vinegar} ziehen lassen, dann {im oil} bei milder Hitze weich dünsten und mit der Marinade ablöschen."
   mash: "{Den plantain} heiß mit {dem butter} stampfen und nach und nach {den water} einarbeiten, bis alles glatt ist. Abschmecken und {den onion} samt Sud daraufgeben."
-  tips: "Kaltes Wasser hält die Masse beim Abkühlen weich."
+  tips: "Durch das kalte Wasser bleibt das Püree auch beim Abkühlen weich."
   serve: "Zum Frühstück, mit {egg} und {salami} aus der Pfanne."
 it:
   title: "Mangú"

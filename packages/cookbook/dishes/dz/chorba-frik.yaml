@@ -38,7 +38,7 @@ pt:
   fry: "Refogue {o lamb+onion+spice+salt} {no oil} por {time} em fogo médio. Junte {o tomato+paste} com metade {do cilantro} e cozinhe por {time2}."
   simmer: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o frik+chickpea} e cozinhe por {time}, mexendo sempre, até amaciar. Finalize com o resto {do cilantro}[ e {o mint}]."
-  tips: "Use o grão partido fino, ou triture-o rapidamente."
+  tips: "Use {frik} de grão fino; se só encontrar o grosso, triture-o rapidamente."
 fr:
   title: "Chorba frik"
   aka: [chorba algérienne]
@@ -51,8 +51,8 @@ de:
   aka: [algerische Suppe]
   fry: "{Den lamb+onion+spice+salt} {im oil} bei mittlerer Hitze {time} anbraten. {Den tomato+paste} mit der Hälfte {vom cilantro} {time2} mitdünsten."
   simmer: "{Den water} angießen und zugedeckt {time} köcheln lassen."
-  finish: "{Den frik+chickpea} zugeben und unter häufigem Rühren {time} weich köcheln. Den Rest {vom cilantro}[ und {den mint}] einrühren."
-  tips: "Fein geschrotetes Korn nehmen oder es kurz zerkleinern."
+  finish: "{Den frik+chickpea} zugeben und unter häufigem Rühren {time} weich garen. Den Rest {vom cilantro}[ und {den mint}] einrühren."
+  tips: "Am besten fein geschroteten {frik} nehmen oder ganze Körner kurz im Mixer zerkleinern."
 it:
   title: "Chorba frik"
   aka: [zuppa algerina]

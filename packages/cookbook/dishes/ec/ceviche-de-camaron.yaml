@@ -39,8 +39,8 @@ pt:
 fr:
   title: Ceviche de crevettes équatorien
   pickle: "Rincez {le onion}, ajoutez {le salt} et le jus {du lime}, et laissez mariner {time}."
-  poach: "Pendant ce temps, pochez {le shrimp} {time} dans un peu d'eau, jusqu'à ce que la chair soit opaque. Faites-la vite refroidir et gardez une louche du liquide."
-  mix: "Mélangez le tout avec {le tomato+orange+ketchup+mustard+cilantro+oil}, puis ajoutez le liquide refroidi. Réfrigérez au moins {time}."
+  poach: "Pendant ce temps, pochez {le shrimp} {time} dans un peu d'eau, jusqu'à ce que la chair soit opaque. {shrimp=Faites-le} refroidir rapidement et gardez une louche d'eau de cuisson."
+  mix: "Mélangez {le shrimp+onion} avec {le tomato+orange+ketchup+mustard+cilantro+oil}, puis ajoutez l'eau de cuisson refroidie. Réfrigérez au moins {time}."
   serve: "Dans des bols, avec des patacones ou {du popcorn}."
 de:
   title: "Ecuadorianisches Ceviche mit {shrimp}"

@@ -29,10 +29,10 @@ en:
 es:
   title: Encebollado ecuatoriano
   base: "Sofríe un cuarto {del onion} con {el tomato+garlic+cumin+paprika} en {el oil} {time}."
-  poach: "Agrega {el water} y la mayor parte {del salt}. Cocina ahí {el fish} {time}, {fish=retíralo} y {fish=sepáralo} en lascas."
-  roots: "Hierve {el cassava} en el caldo {time}, hasta que {cassava=esté tierno}. Saca los trozos, quítales la fibra central y pícalos; licúa algunos con el caldo para espesarlo."
-  pickle: "Mientras tanto, enjuaga el resto {del onion}, exprime encima {el lime} y mezcla con {el cilantro} y la sal restante."
-  plate: "Reparte {el cassava+fish} en platos hondos, cubre con el caldo hirviendo y corona con el curtido."
+  poach: "Agrega {el water} y la mayor parte {del salt}. Cocina {el fish} {time} en este caldo, {fish=retíralo} y {fish=sepáralo} en lascas."
+  roots: "Hierve {el cassava} en el caldo {time}, hasta que {cassava=esté tierno}. {cassava=Sácalo}, {cassava=quítale/quítales} la fibra central y {cassava=pícalo}. Tritura una parte con el caldo para espesarlo."
+  pickle: "Mientras tanto, prepara el curtido: enjuaga el resto {del onion}, exprime encima {el lime} y añade {el cilantro} y la sal restante."
+  plate: "Reparte {el cassava+fish} en platos hondos, vierte el caldo hirviendo y pon el curtido por encima."
 pt:
   title: Encebollado equatoriano
   base: "Refogue um quarto {do onion} com {o tomato+garlic+cumin+paprika} {no oil} por {time}."

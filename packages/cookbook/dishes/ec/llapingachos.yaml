@@ -44,8 +44,8 @@ fr:
   serve: "Avec un {egg.sg} au plat et {du avocado.sg}."
 de:
   title: Llapingachos
-  base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten und die Hälfte der Mischung abnehmen. {Den peanut+milk} in die Pfanne geben und {time2} zu einer Sauce rühren."
-  shape: "{Den potato} mit der abgenommenen Mischung und {dem salt} stampfen und {time} abkühlen lassen. Kugeln formen, mit {dem cheese} füllen und flach drücken."
+  base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten. Die Hälfte davon herausnehmen und beiseitestellen. {Den peanut+milk} in die Pfanne geben und unter Rühren {time2} zu einer Sauce einkochen."
+  shape: "{Den potato} mit der beiseitegestellten Würzmischung und {dem salt} stampfen und {time} abkühlen lassen. Aus dem Püree Kugeln formen, mit {dem cheese} füllen und zu Talern flach drücken."
   cook: "Die Taler im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
   tips: "Die Taler zerbrechen leicht, daher nur einmal wenden."
   serve: "Mit Spiegelei und {avocado.sg}."

@@ -26,10 +26,10 @@ en:
 es:
   title: Locro de papa
   aka: [locro ecuatoriano]
-  base: "Haz un refrito con {el onion+garlic+annatto+cumin} en {el oil} durante {time}. Agrega {el potato} y remueve {time2}."
-  simmer: "Añade {el water+salt} y cocina {time}, hasta que los trozos se deshagan. Aplasta la mitad en la olla."
+  base: "Sofríe {el onion+garlic+annatto+cumin} en {el oil} durante {time}. Agrega {el potato} y remueve {time2}."
+  simmer: "Añade {el water+salt} y cocina {time}, hasta que {el potato} {potato=empiece/empiecen} a deshacerse. Aplasta la mitad en la misma olla."
   finish: "Incorpora {el milk+cheese} y calienta {time} a fuego bajo.[ Sirve con {el avocado} encima.]"
-  tips: "Corta unos trozos pequeños, para que espesen, y otros grandes, para que queden enteros."
+  tips: "Corta {el potato} en trozos de dos tamaños: los pequeños espesan la sopa y los grandes quedan enteros."
 pt:
   title: Locro de papa
   base: "Refogue {o onion+garlic+annatto+cumin} {no oil} por {time}. Junte {o potato} e mexa por {time2}."
@@ -45,9 +45,9 @@ fr:
 de:
   title: Locro de papa
   base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} unter Rühren mitdünsten."
-  simmer: "{Den water+salt} zugeben und {time} köcheln lassen, bis die Stücke zerfallen. Etwa die Hälfte zerstampfen."
+  simmer: "{Den water+salt} zugeben und {time} köcheln lassen, bis {der potato} {potato=zerfällt/zerfallen}. Etwa die Hälfte davon im Topf zerstampfen."
   finish: "{Den milk+cheese} einrühren und {time} sanft erhitzen.[ Mit {dem avocado} servieren.]"
-  tips: "Kleine Stücke binden die Suppe, große bleiben ganz: am besten also unterschiedlich groß schneiden."
+  tips: "{Den potato} am besten unterschiedlich groß schneiden: Kleine Stücke zerfallen und binden die Suppe, große bleiben ganz."
 it:
   title: Locro de papa
   base: "Fate appassire {il onion+garlic+annatto+cumin} {nel oil} per {time}. Unite {il potato} e mescolate {time2}."

@@ -30,16 +30,16 @@ es:
   serve: "En el desayuno, con {pitta.sg}."
 pt:
   title: Ful medames
-  simmer: "Cozinhe {o beans} com {o water+cumin+salt} em fogo baixo por {time}, até amaciar bem."
+  simmer: "Cozinhe {o beans} com {o water+cumin+salt} em fogo baixo por {time}, até os grãos ficarem bem macios."
   mash: "Fora do fogo, amasse grosseiramente com {o garlic+lemon}. Distribua em tigelas e finalize com {o oil+tomato+parsley}."
-  tips: "Engrossa ao descansar: deixe bem cremoso."
+  tips: "Deixe o ful bem cremoso, pois ele engrossa ao descansar."
   serve: "De manhã, com {pitta.sg}."
 fr:
   title: Foul medames
   aka: [foul égyptien]
   simmer: "Faites mijoter {le beans} {time} avec {le water+cumin+salt}, jusqu'à ce que tout soit fondant."
-  mash: "Hors du feu, écrasez grossièrement avec {le garlic+lemon}. Répartissez dans des bols et terminez avec {le oil+tomato+parsley}."
-  tips: "Il épaissit en reposant : gardez-le souple."
+  mash: "Hors du feu, écrasez grossièrement {le beans} avec {le garlic+lemon}. Répartissez dans des bols et garnissez avec {le oil+tomato+parsley}."
+  tips: "Le foul épaissit en reposant : ne le faites pas trop réduire."
   serve: "Le matin, avec {du pitta}."
 de:
   title: Ful medames

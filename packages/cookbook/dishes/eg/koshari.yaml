@@ -29,12 +29,12 @@ en:
   tips: "Spread the fried onions out so that they crisp as they cool."
 es:
   title: "Koshari"
-  boil: "Hierve {el lentil} {time} en abundante agua, hasta que {lentil=esté casi tierno}, y escurre."
-  fry: "Fríe {el onion} en {el oil} a fuego medio hasta lograr un dorado oscuro. Escurre sobre papel y guarda el aceite."
+  boil: "Hierve {el lentil} {time} en abundante agua, hasta que {lentil=esté casi tierno}, y {lentil=escúrrelo}."
+  fry: "Fríe {el onion} en {el oil} a fuego medio hasta que {onion=tome/tomen} un tono dorado oscuro. {onion=Escúrrelo} sobre papel de cocina y guarda el aceite."
   steam: "Pon {el rice+lentil+water} en una olla con una cucharada de ese aceite y la mitad {del cumin+salt}. Tapa y cocina {time} a fuego suave."
-  sauce: "Sofríe {el garlic} en otra cucharada. Añade {el vinegar+tomato+chilli} con el resto del condimento y cocina {time}."
-  plate: "Calienta {el chickpea}. Sirve sobre el arroz con {el pasta} y corona con la salsa y {el onion}."
-  tips: "Extiende bien la cebolla: se vuelve crujiente al enfriarse."
+  sauce: "Sofríe {el garlic} en otra cucharada del aceite. Añade {el vinegar+tomato+chilli}, sazona con el resto {del cumin+salt} y cocina {time}."
+  plate: "Calienta {el chickpea} y {chickpea=repártelo} sobre el arroz junto con {el pasta}. Termina con la salsa y {el onion} por encima."
+  tips: "Extiende bien {el onion} sobre el papel: al enfriarse, {onion=queda/quedan} {onion=crujiente/crujientes}."
 pt:
   title: "Koshari"
   boil: "Ferva {o lentil} em bastante água por {time}, até quase amaciar, e escorra."

@@ -30,7 +30,7 @@ es:
   aka: [albóndigas de la abuela, albóndigas caseras]
   shape: "Mezcla {el meat+breadcrumbs+egg+garlic+parsley+salt}. Forma bolas del tamaño de una nuez y pásalas por {el flour}."
   brown: "Dóralas {time} en {el oil} y resérvalas."
-  sauce: "Pocha {el onion+carrot} {time} en la misma grasa. Añade {el wine}, reduce {time2}, agrega {el stock} y tritura."
+  sauce: "Pocha {el onion+carrot} {time} en la misma grasa. Añade {el wine}, deja que se reduzca {time2}, agrega {el stock} y tritura la salsa."
   simmer: "Devuelve las albóndigas a la salsa y cuécelas {time} tapadas, a fuego suave, hasta que estén bien cocidas por dentro."
   serve: "Con {fries} o {rice}."
 pt:

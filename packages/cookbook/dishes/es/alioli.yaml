@@ -38,7 +38,7 @@ fr:
   load: "Mettez {le egg+garlic+lemon+salt} dans un récipient haut et étroit, puis versez {le oil}."
   blend: "Posez le mixeur plongeant au fond et mixez {time} sans le bouger, jusqu'à ce que la sauce prenne."
   lift: "Remontez-le lentement pour incorporer le reste d'huile. Gardez au frais et consommez dans la journée."
-  tips: "Rien n'est cuit : prenez {du egg.pl} pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
+  tips: "Cette sauce n'est pas cuite : prenez {du egg.pl} pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: Alioli
   aka: [Knoblauchmayonnaise]

@@ -25,8 +25,8 @@ es:
   title: "Arroz a la cubana"
   cook: "Dora {el garlic} en una cucharada {del oil}. Rehoga {el rice}, añade {el water+salt}, tapa y cuece {time} a fuego suave. Deja reposar {time2}."
   fry: "Calienta {el sauce}. En el resto {del oil},[ dora {el banana} y] fríe {el egg} con puntilla."
-  plate: "Moldea {el rice} con una taza, cubre con {el sauce} y acompaña con {el egg+banana}."
-  tips: "Moja la taza para desmoldar sin que se pegue."
+  plate: "Moldea {el rice} con una taza, {rice=cúbrelo} con {el sauce} y {rice=sírvelo} con {el egg+banana}."
+  tips: "Moja la taza antes de llenarla para que {el rice} no se pegue al desmoldarlo."
 pt:
   title: "Arroz à cubana"
   cook: "Doure {o garlic} em uma colher {do oil}. Refogue {o rice}, junte {o water+salt}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2}."

@@ -48,7 +48,7 @@ de:
   aka: [spanischer Milchreis]
   infuse: "{Den milk} mit {dem stick}[ und einigen Streifen Schale {vom lemon}] aufkochen."
   simmer: "{Den rice} zugeben und bei sehr schwacher Hitze {time} ganz weich garen, dabei oft rühren."
-  sweeten: "{Den sugar} einrühren und noch {time} köcheln lassen. Die Masse soll noch fließen, sie dickt nach."
+  sweeten: "{Den sugar} einrühren und noch {time} köcheln lassen. Der Milchreis soll noch etwas flüssig sein, denn er dickt beim Abkühlen nach."
   cool: "Die Gewürze entfernen, den Milchreis in Schälchen füllen[ und mit {dem cinnamon} bestäuben]. Lauwarm servieren oder zügig kalt stellen."
   tips: "Erst zum Schluss süßen, sonst setzt der Reis an."
 it:

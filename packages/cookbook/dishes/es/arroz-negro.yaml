@@ -28,7 +28,7 @@ es:
   fry: "Dora {el cuttlefish} en {el oil} {time} en una paellera. Añade {el onion+garlic+tomato} y sofríe {time2} a fuego suave."
   cook: "Rehoga {el rice} y vierte {el stock} con {el ink+salt}. Cuece {time} a fuego fuerte y {time2} a fuego suave, sin remover."
   rest: "Tapa con un paño y deja reposar {time} fuera del fuego."
-  tips: "El color no deja ver si se quema: guíate por un leve chisporroteo."
+  tips: "Con el color negro no se ve si el arroz se quema, así que guíate por el oído: solo debe oírse un leve chisporroteo."
   serve: "Con {aioli}."
 pt:
   title: "Arroz negro espanhol"

@@ -22,12 +22,10 @@ en:
     - "If the sauce splits, work in a spoonful of cold water."
 es:
   title: "Bacalao al pil pil"
-  infuse: "Dora {el garlic+chilli} en {el oil} {time} a fuego suave y retíralo todo de la cazuela. Deja templar el aceite {time2}."
-  confit: "Confita {el cod} con la piel hacia arriba {time} al mínimo, hasta que se separen las lascas. Sácalo y pasa el aceite a una jarra, dejando el jugo blanco en la cazuela."
-  emulsify: "Fuera del fuego, mueve en círculos la base de un colador sobre el jugo, añadiendo el aceite tibio en hilo hasta que ligue. Devuelve el pescado y corona con {el garlic+chilli}."
-  tips:
-    - "Cómpralo con piel, que es lo que liga la salsa. Si no viene desalado, déjalo antes dos días en remojo en la nevera, cambiando el agua a menudo."
-    - "Si la salsa se corta, recupérala con una cucharada de agua fría."
+  infuse: "Dora {el garlic+chilli} en una cazuela con {el oil} durante {time}, a fuego suave, y resérvalos. Deja templar el aceite {time2}."
+  confit: "Confita {el cod} con la piel hacia arriba durante {time}, a fuego mínimo, hasta que se separen las lascas. Sácalo y pasa el aceite a una jarra, dejando el jugo blanco en la cazuela."
+  emulsify: "Fuera del fuego, mueve en círculos la base de un colador sobre el jugo mientras añades el aceite tibio en un hilo fino, hasta que la salsa ligue. Devuelve el pescado a la cazuela y reparte por encima {el garlic+chilli}."
+  tips: ["Compra el pescado con piel, que es lo que liga la salsa. Si no viene desalado, déjalo antes dos días en remojo en la nevera, cambiando el agua a menudo.", "Si la salsa se corta, recupérala con una cucharada de agua fría."]
 pt:
   title: "Bacalhau ao pil pil"
   infuse: "Doure {o garlic+chilli} {no oil} em fogo baixo por {time} e retire. Deixe o azeite amornar por {time2}."

@@ -21,7 +21,7 @@ es:
   fry: "Fríelas en tandas pequeñas, hasta que estén doradas y crujientes. Escúrrelas, riégalas con {el syrup} y sírvelas enseguida."
 pt:
   title: Berenjenas con miel
-  steep: "Deixe {o eggplant} em água fria com {o salt} por {time}, para não encharcar na fritura. Seque, passe {no flour} e sacuda o excesso."
+  steep: "Deixe {o eggplant} de molho em água fria com {o salt} por {time}, para que as fatias não encharquem na fritura. Seque-as, passe {no flour} e sacuda o excesso."
   fry: "Frite poucas fatias de cada vez, até ficarem douradas e crocantes. Escorra, regue com {o syrup} e sirva na hora."
 fr:
   title: Aubergines frites à l'andalouse

@@ -37,8 +37,8 @@ fr:
 de:
   title: "Boquerones fritos"
   aka: [frittierte Sardellen]
-  coat: "{Den fish} trocken tupfen, mit {dem salt} würzen und {im flour} wenden. In einem Sieb abschütteln."
-  fry: "Portionsweise goldgelb und knusprig frittieren. Abtropfen lassen und sofort[ mit {dem lemon}] servieren."
+  coat: "{Den fish} trocken tupfen, mit {dem salt} würzen und {im flour} wenden. In einem Sieb schütteln, sodass nur eine dünne Schicht haften bleibt."
+  fry: "{Den fish} portionsweise goldgelb und knusprig frittieren. Abtropfen lassen und sofort[ mit {dem lemon}] servieren."
   tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
 it:
   title: "Alici fritte all'andalusa"

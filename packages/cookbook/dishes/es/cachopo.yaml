@@ -32,10 +32,10 @@ pt:
   tips: "Empane as bordas de novo para o recheio não escapar."
 fr:
   title: "Cachopo asturien"
-  fill: "Répartissez {le ham+cheese} sur la moitié {du beef}, en laissant une marge. Couvrez des autres tranches et pressez les bords."
+  fill: "Répartissez {le ham+cheese} sur la moitié des tranches {de beef}, en laissant les bords libres. Couvrez avec les autres tranches et pressez les bords pour les souder."
   coat: "Passez les cachopos dans {le flour}, {le egg}, puis {le breadcrumbs}."
   fry: "Chauffez {2 cm} {de oil} à {temp} dans une grande sauteuse. Faites-y frire les cachopos un par un, {time} par face, jusqu'à ce qu'ils soient dorés et fondants à l'intérieur. Égouttez."
-  tips: "Panez à nouveau les bords pour que rien ne coule."
+  tips: "Panez les bords une seconde fois pour que la garniture ne coule pas."
 de:
   title: "Asturischer Cachopo"
   fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."

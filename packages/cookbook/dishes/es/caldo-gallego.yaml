@@ -29,7 +29,7 @@ pt:
   title: "Caldo galego"
   boil: "Ferva {o beans+hock+fat} {no water} em fogo alto por {time}. Retire a espuma e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido."
   finish: "Junte {o potato+chorizo+greens} e cozinhe sem tampa por {time}. Pique a carne, amasse uns pedaços de {potato.sg} para engrossar e acerte {o salt}."
-  tips: "Escalde antes as folhas, se forem muito amargas."
+  tips: "Se {o greens} {greens=estiver/estiverem} muito {greens=amargo}, {greens=escalde-o} antes de usar."
 fr:
   title: "Soupe galicienne"
   boil: "Faites bouillir {le beans+hock+fat} {time} à gros bouillons dans {le water}. Écumez et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur."

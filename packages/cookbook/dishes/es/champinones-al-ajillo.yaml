@@ -21,10 +21,10 @@ en:
   tips: "Add salt only at the end, or the mushrooms will stew."
 es:
   title: "{mushroom} al ajillo"
-  fry: "Dora ligeramente {el garlic} {time} en {el oil} y reserva."
+  fry: "Dora ligeramente {el garlic} {time} en {el oil} y {garlic=resérvalo}."
   brown: "Saltea {el mushroom} {time} a fuego fuerte, hasta que se evapore el agua y {mushroom=tome/tomen} color."
   finish: "Añade {el garlic+chilli+wine+salt}, saltea {time} y espolvorea con {el parsley}."
-  tips: "Sala al final, o se cocerán en su agua."
+  tips: "Añade la sal al final; si no, {el mushroom} {mushroom=soltará/soltarán} mucha agua y no se {mushroom=dorará/dorarán}."
 pt:
   title: Cogumelos al ajillo
   aka: [cogumelos ao alho]

@@ -32,8 +32,8 @@ fr:
   title: "Chocolat chaud à l'espagnole"
   aka: [chocolat chaud]
   warm: "Délayez {le starch} dans un peu {de milk}. Faites frémir le reste avec {le sugar}."
-  thicken: "Faites-y fondre {le chocolate}, ajoutez le mélange froid et remuez {time} à feu doux, jusqu'à ce que la préparation nappe la cuillère."
-  tips: "Il épaissit en reposant : arrêtez quand il est encore fluide."
+  thicken: "Faites-y fondre {le chocolate}, ajoutez {le starch} {starch=délayé} et remuez {time} à feu doux, jusqu'à ce que la préparation nappe la cuillère."
+  tips: "La boisson épaissit en reposant : arrêtez la cuisson quand elle est encore fluide."
 de:
   title: "Spanische heiße Schokolade"
   aka: [heiße Schokolade]

@@ -32,7 +32,7 @@ pt:
   title: Churros espanhóis
   dough: "Ferva {o water} com {o salt}. Fora do fogo, junte {o flour} de uma vez e mexa até ter uma massa firme e lisa. Deixe amornar por {time2}."
   pipe: "Encha com a massa um saco de confeitar resistente com bico estrela, tirando todo o ar. Forme tiras de {12 cm} sobre uma tábua."
-  fry: "Frite aos poucos por {time}, mantendo distância e virando uma vez, até ficarem dourados e crocantes."
+  fry: "Frite os churros aos poucos por {time}, virando-os uma vez, até ficarem dourados e crocantes. Mantenha-se longe da panela, pois pode espirrar."
   coat: "Escorra em papel absorvente e passe-os {no sugar+cinnamon}."
   tips: "Use sempre o bico estrela: churros lisos retêm o vapor e podem estourar."
 fr:

@@ -38,9 +38,9 @@ fr:
   tips: "Ajoutez de l'eau dès que le plat sèche."
 de:
   title: "Kastilischer Lammbraten"
-  roast: "{Den lamb} mit {dem lard+salt+garlic} einreiben und mit der Haut nach unten mit {dem water+wine} in einen Bräter geben. {time} braten, wenden und unter Begießen {time2} weiterbraten, bis sich der Knochen löst."
-  crisp: "Bei {temp} {time} knusprig bräunen. Mit dem Bratensaft servieren."
-  tips: "Wasser nachgießen, sobald der Bräter trocken wird."
+  roast: "{Den lamb} mit {dem lard+salt+garlic} einreiben und mit der Hautseite nach unten in einen Bräter legen. {Den water+wine} angießen. {time} braten, wenden und {time2} weiterbraten, bis sich das Fleisch vom Knochen löst. Dabei immer wieder mit dem Bratensaft begießen."
+  crisp: "Die Temperatur auf {temp} erhöhen und das Fleisch {time} knusprig bräunen. Mit dem Bratensaft servieren."
+  tips: "Etwas Wasser nachgießen, sobald die Flüssigkeit im Bräter verdampft ist."
 it:
   title: "Agnello arrosto alla castigliana"
   roast: "Massaggiate {il lamb} con {il lard+salt+garlic} e {lamb=mettetelo} in teglia con la pelle in giù, con {il water+wine}. Infornate per {time}, girate e cuocete ancora {time2}, bagnando con il fondo, finché la carne si stacca dall'osso."

@@ -21,23 +21,23 @@ en:
   tips: "Blot the surface dry first for a crisper crust."
 es:
   title: Crema catalana
-  infuse: "Calienta {el milk} con {el stick} y unas tiras de piel {del lemon}. Cuando vaya a hervir, apaga, tapa y deja reposar {time2}."
+  infuse: "Calienta {el milk} con {el stick} y unas tiras de piel {del lemon}. Cuando vaya a hervir, apaga el fuego, tapa y deja reposar {time2}."
   whisk: "Bate {el yolk+cornstarch} con dos tercios {del sugar} y añade la infusión colada."
-  thicken: "Remueve {time} a fuego suave, sin que hierva, hasta que espese. Reparte en cazuelitas."
+  thicken: "Cocina la mezcla {time} a fuego suave, removiendo y sin que hierva, hasta que espese. Repártela en cazuelitas."
   burn: "Justo antes de servir, espolvorea el resto {del sugar} y quémalo con un soplete."
   tips: "Seca antes la superficie con papel y la costra quedará más crujiente."
 pt:
   title: Crema catalana
   aka: [creme catalão]
-  infuse: "Aqueça {o milk} com {o stick} e tiras da casca {do lemon}. Quando estiver quase a ponto de ferver, desligue, tampe e espere {time2}."
+  infuse: "Aqueça {o milk} com {o stick} e tiras da casca {do lemon}. Quando estiver quase fervendo, desligue o fogo, tampe e deixe em infusão por {time2}."
   whisk: "Bata {o yolk+cornstarch} com dois terços {do sugar} e junte a infusão coada."
   thicken: "Mexa em fogo baixo por {time}, sem ferver, até engrossar. Distribua em tigelas rasas."
   burn: "Na hora de servir, polvilhe com o restante {do sugar} e queime com um maçarico."
-  tips: "Seque antes a superfície, para a crosta ficar mais crocante."
+  tips: "Seque a superfície do creme antes de polvilhar, para a crosta ficar mais crocante."
 fr:
   title: Crème catalane
   infuse: "Portez {le milk} à frémissement avec {le stick} et des rubans de zeste {de lemon.sg}. Couvrez et laissez infuser {time2}."
-  whisk: "Fouettez {le yolk+cornstarch} avec les deux tiers {du sugar}, puis versez l'infusion filtrée."
+  whisk: "Fouettez {le yolk+cornstarch} avec les deux tiers {du sugar}, puis versez dessus {le milk} en {milk|le|la|les|les} filtrant."
   thicken: "Faites épaissir {time} à feu doux en remuant, sans faire bouillir. Répartissez dans des ramequins plats."
   burn: "Au moment de servir, saupoudrez du reste {de sugar} et caramélisez au chalumeau."
   tips: "Épongez d'abord la surface pour une croûte plus craquante."

@@ -29,7 +29,7 @@ es:
   title: Croquetas caseras
   aka: [croquetas de jamón serrano, croquetas de pollo]
   roux: "Derrite {el butter} a fuego suave[ y pocha {el onion} {time}]. Añade {el ham+flour} y rehoga {time2}."
-  sauce: "Incorpora {el milk} poco a poco y remueve {time}, hasta que la masa se despegue de las paredes. Sazona con {salt+nutmeg} y extiéndela en una fuente."
+  sauce: "Incorpora {el milk} poco a poco y remueve {time}, hasta que la masa se despegue de las paredes. Sazónala con {salt+nutmeg} y extiéndela en una fuente."
   shape: "Forma las croquetas con dos cucharas. Pásalas por {el egg} y luego por {el breadcrumbs}, sin dejar huecos."
   fry: "Fríelas en tandas pequeñas {time}, hasta que se doren, y escúrrelas sobre papel de cocina."
   tips: "Si echas muchas a la vez, el aceite se enfría y revientan."
@@ -46,8 +46,8 @@ fr:
   aka: [croquettes au jambon, croquettes espagnoles]
   roux: "Faites fondre {le butter} à feu doux[ et faites suer {le onion} {time}]. Ajoutez {le ham+flour} et remuez {time2}."
   sauce: "Versez {le milk} peu à peu et remuez {time}, jusqu'à ce que la pâte se détache des parois. Assaisonnez avec {du salt+nutmeg} et étalez dans un plat."
-  shape: "Façonnez de petits boudins. Passez-les dans {le egg}, puis dans {le breadcrumbs}, sans laisser de trou."
-  fry: "Faites-les dorer {time} par petites fournées et égouttez sur du papier absorbant."
+  shape: "Façonnez la pâte en petits boudins. Passez-les dans {le egg}, puis dans {le breadcrumbs}, en les enrobant entièrement."
+  fry: "Faites dorer les croquettes {time}, par petites quantités, puis égouttez-les sur du papier absorbant."
   tips: "Trop nombreuses, les croquettes refroidissent l'huile et éclatent."
 de:
   title: Spanische Croquetas

@@ -42,11 +42,11 @@ pt:
   tips: "Recheio quente deixa a base encharcada."
 fr:
   title: Empanada galicienne au thon
-  fry: "Faites fondre {le onion+red-pepper} {time} dans {le oil}. Égouttez en gardant l'huile et cuisez {time2} avec {le passata}. Ajoutez {le tuna} et laissez refroidir."
+  fry: "Faites fondre {le onion+red-pepper} {time} dans {le oil}. Égouttez les légumes en gardant l'huile, puis faites-les cuire {time2} avec {le passata}. Ajoutez {le tuna} et laissez refroidir."
   knead: "Pétrissez {le flour+yeast+paprika+salt+water} avec les deux tiers de l'huile tiédie, jusqu'à obtenir une pâte lisse."
-  fill: "Étalez deux fines abaisses de {pan 30x35}. Posez-en une sur une plaque chemisée, garnissez, couvrez de l'autre et roulez les bords."
+  fill: "Étalez la pâte en deux fines abaisses de {pan 30x35}. Posez-en une sur une plaque chemisée, garnissez-la de farce, couvrez avec la seconde et soudez les bords en les roulant."
   bake: "Percez une cheminée[, dorez avec {le egg}] et enfournez {time}. Servez tiède ou froid."
-  tips: "Une farce chaude détrempe le fond."
+  tips: "Laissez bien refroidir la farce, sinon elle détrempe la pâte."
 de:
   title: Galicische Thunfisch-Empanada
   fry: "{Den onion+red-pepper} {im oil} {time} dünsten. Abgießen, das Öl auffangen und das Gemüse mit {dem passata} {time2} einkochen. {Den tuna} untermischen, abkühlen lassen."

@@ -42,7 +42,7 @@ de:
   aka: [spanischer Kartoffelsalat]
   dress: "{Den oil+vinegar+salt} verrühren. {Den potato} noch warm damit übergießen und {time} abkühlen lassen."
   mix: "{Den tomato+pepper+onion+tuna+olive} vorsichtig unterheben[ und {den egg} darauflegen]."
-  tips: "Gekühlt durchgezogen schmeckt der Salat noch besser."
+  tips: "Der Salat schmeckt noch besser, wenn er im Kühlschrank durchgezogen ist."
 it:
   title: Insalata campera spagnola
   dress: "Sbattete {il oil+vinegar+salt}, versate {sul potato} ancora {potato=caldo} e lasciate raffreddare {time}."

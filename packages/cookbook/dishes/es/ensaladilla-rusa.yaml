@@ -33,14 +33,14 @@ pt:
   boil: "Cozinhe {o potato+carrot} em água, sem cortar, por {time}, até amaciar[; junte {o pea} nos últimos {time2}]."
   dice: "Escorra, deixe esfriar, descasque e corte em cubinhos, amassando um pouco com o garfo."
   mix: "Misture {o egg+tuna+green-olive+mayonnaise} e acerte {o salt}."
-  tips: "Só misture com os legumes frios, senão o molho talha."
+  tips: "Só junte {o mayonnaise} quando os legumes estiverem frios, senão o molho talha."
 fr:
   title: Ensaladilla rusa
   aka: [salade russe espagnole]
-  boil: "Cuisez {le potato+carrot} à l'eau {time}, sans rien couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
-  dice: "Égouttez, laissez refroidir, pelez et taillez en petits dés, en écrasant un peu à la fourchette."
+  boil: "Faites cuire {le potato+carrot} à l'eau {time}, sans les couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
+  dice: "Égouttez les légumes et laissez-les refroidir. Pelez {le potato}, taillez {le potato+carrot} en petits dés et écrasez-les légèrement à la fourchette."
   mix: "Incorporez {le egg+tuna+green-olive+mayonnaise} et rectifiez en {salt}."
-  tips: "Attendez que les légumes soient froids, sinon la sauce tourne."
+  tips: "Attendez que les légumes soient froids pour ajouter {le mayonnaise}, sinon la sauce tourne."
 de:
   title: Ensaladilla rusa
   aka: [spanischer Kartoffelsalat]

@@ -26,10 +26,10 @@ es:
   tips: "No peles la verdura bajo el agua: pierde sabor."
 pt:
   title: Escalivada
-  roast: "Fure {o eggplant}. Unte {o eggplant+red-pepper+onion} com um pouco {do oil} e asse sem cortar por {time}, virando uma vez, até tostar e amaciar."
+  roast: "Fure {o eggplant}. Unte {o eggplant+red-pepper+onion} com um pouco {do oil} e asse os legumes inteiros por {time}, virando uma vez, até ficarem tostados e macios."
   sweat: "Deixe descansar em uma tigela tampada por {time}."
-  dress: "Tire a pele e as sementes e rasgue em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido do assado."
-  tips: "Não tire a pele em água corrente, para não perder sabor."
+  dress: "Tire a pele e as sementes dos legumes e rasgue-os em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido que eles soltaram."
+  tips: "Não descasque os legumes em água corrente, para que não percam sabor."
 fr:
   title: Escalivade
   roast: "Piquez {le eggplant}. Ajoutez {le red-pepper+onion}, enduisez le tout d'un peu {de oil} et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."

@@ -24,13 +24,13 @@ es:
   aka: [fabes, alubias con chorizo]
   boil: "Pon {el beans} en una olla ancha con {el water}. Hierve {time} a fuego fuerte y retira la espuma."
   simmer: "Añade {el chorizo+black-pudding+pork+saffron} y cuece {time} a fuego mínimo, hasta que todo esté tierno. Corta el hervor dos o tres veces con un chorrito de agua fría."
-  rest: "Ajusta de {salt} y deja reposar {time}. Trocea el compango y sírvelo encima."
+  rest: "Ajusta de {salt} y deja reposar {time}. Trocea las carnes (el compango) y sírvelas encima."
   tips: "Mueve la olla en vaivén en lugar de remover, para que nada se rompa."
 pt:
   title: Fabada asturiana
   boil: "Ponha {o beans} em uma panela larga com {o water}. Ferva em fogo alto por {time} e retire a espuma."
   simmer: "Junte {o chorizo+black-pudding+pork+saffron} e cozinhe em fogo baixo por {time}, até tudo ficar macio. Acrescente um pouco de água fria duas ou três vezes."
-  rest: "Acerte {o salt} e deixe descansar por {time}. Corte as carnes e sirva por cima."
+  rest: "Acerte {o salt} e deixe descansar por {time}. Corte as carnes em pedaços e sirva-as sobre {o beans}."
   tips: "Balance a panela em vez de mexer, para os grãos não se desfazerem."
 fr:
   title: Fabada asturienne

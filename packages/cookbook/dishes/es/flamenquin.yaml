@@ -34,11 +34,11 @@ pt:
   tips: "Meia hora na geladeira antes de fritar evita que se abram."
 fr:
   title: Flamenquín de Cordoue
-  roll: "Disposez {le pork} en un fin rectangle par personne. Répartissez {le ham} dessus et roulez serré, sur {3 cm} d'épaisseur."
+  roll: "Disposez {le pork} de façon à former un fin rectangle par personne. Répartissez {le ham} dessus et formez des rouleaux bien serrés de {3 cm} de diamètre."
   coat: "Passez les rouleaux dans {le flour+egg+crumbs}, dans cet ordre, en fermant bien les bouts."
-  fry: "Faites-les frire {time} en les tournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez-les et tranchez-les en biais."
+  fry: "Faites frire les rouleaux {time} en les retournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez-les et tranchez-les en biais."
   serve: "Avec {du fries} et {du mayonnaise}."
-  tips: "Une demi-heure au frais avant la friture les empêche de s'ouvrir."
+  tips: "Placez les rouleaux une demi-heure au frais avant de les faire frire : ils ne s'ouvriront pas."
 de:
   title: Flamenquín aus Córdoba
   roll: "{Den pork} überlappend zu einem dünnen Rechteck pro Person auslegen. {Den ham} darauf verteilen und straff etwa {3 cm} dick aufrollen."

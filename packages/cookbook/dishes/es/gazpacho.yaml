@@ -25,9 +25,9 @@ en:
 es:
   title: Gazpacho andaluz
   blend: "Tritura {el tomato+cucumber+green-pepper+garlic+bread} con {el vinegar+salt} durante {time} a máxima potencia."
-  emulsify: "Sin dejar de batir, añade {el oil} en un hilo, hasta que quede anaranjado y cremoso."
+  emulsify: "Sin dejar de batir, añade {el oil} en un hilo fino, hasta que el gazpacho quede anaranjado y cremoso."
   strain: "Pásalo por un colador y aligéralo a tu gusto con {el water}."
-  tips: "Pruébalo de nuevo antes de servir: el frío apaga el aliño."
+  tips: "Pruébalo de nuevo antes de servir: el frío atenúa los sabores."
 pt:
   title: Gaspacho andaluz
   aka: [gaspacho, sopa fria de tomate]

@@ -25,7 +25,7 @@ es:
 pt:
   title: Ovos à flamenca
   sauce: "Refogue {o onion+ham} {no oil} por {time}. Junte {o tomato+pea}, cozinhe por {time2}, até engrossar, e acerte {o salt}."
-  bake: "Distribua em travessas de forno individuais, abra covas e quebre nelas {o egg}.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
+  bake: "Distribua o molho em travessas de forno individuais, abra cavidades e quebre {o egg} dentro delas.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
 fr:
   title: Œufs à la flamenca
   sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, laissez réduire {time2} et rectifiez en {salt}."

@@ -24,12 +24,12 @@ pt:
   tips: "Tire uma lasquinha da base para não tombarem."
 fr:
   title: "Œufs farcis au thon"
-  fill: "Fendez {le egg} dans la longueur et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs, nappez du reste {du mayonnaise} et râpez les derniers jaunes dessus.[ Décorez avec {le olive}.]"
-  tips: "Ôtez une lamelle dessous pour qu'ils tiennent en place."
+  fill: "Coupez {le egg} en deux dans la longueur et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs de cette farce, nappez-les du reste {du mayonnaise} et râpez par-dessus les jaunes restants.[ Décorez avec {le olive}.]"
+  tips: "Coupez une fine lamelle sous chaque moitié de blanc pour qu'elle reste stable dans le plat."
 de:
   title: "Gefüllte Eier mit Thunfisch"
-  fill: "{Den egg} längs halbieren. Die meisten Dotter mit {dem tuna}, {dem sauce} und einem Löffel {mayonnaise} zerdrücken und in die Hälften füllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
-  tips: "Unten etwas abschneiden, damit die Hälften nicht kippen."
+  fill: "{Den egg} längs halbieren und die Dotter herauslösen. Den Großteil davon mit {dem tuna}, {dem sauce} und einem Löffel {mayonnaise} zerdrücken und in die Eihälften füllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
+  tips: "Die Eihälften an der Unterseite etwas flach schneiden, damit sie nicht kippen."
 it:
   title: "Uova ripiene al tonno"
   fill: "Tagliate {il egg} per il lungo e schiacciate quasi tutti i tuorli con {il tuna}, {il sauce} e un cucchiaio di {mayonnaise}. Riempite gli albumi, coprite con il resto {del mayonnaise} e grattugiate sopra i tuorli rimasti.[ Decorate con {il olive}.]"

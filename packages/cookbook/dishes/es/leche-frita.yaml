@@ -32,9 +32,9 @@ pt:
 fr:
   title: "Leche frita"
   aka: [lait frit]
-  cook: "Délayez {le starch} dans un quart {du milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir environ {time} à feu doux, en remuant. Étalez sur {2 cm} dans un plat graissé."
-  fry: "Coupez en carrés, passez-les dans {le flour}, puis {le egg}. Faites-les dorer environ {time} dans {le oil} à {temp}, égouttez-les et roulez-les dans {le cinnamon} et le reste {du sugar}."
-  tips: "Plongez les carrés bien froids pour qu'ils se tiennent."
+  cook: "Délayez {le starch} dans un quart {du milk}. Faites chauffer le reste avec {le zest} et la plus grande partie {du sugar}, ajoutez {le starch} {starch=délayé} et faites bien épaissir environ {time} à feu doux, en remuant. Étalez la préparation sur {2 cm} d'épaisseur dans un plat graissé."
+  fry: "Coupez la préparation en carrés et passez-les dans {le flour}, puis dans {le egg}. Faites-les dorer environ {time} dans {le oil} à {temp}, égouttez-les et roulez-les dans {le cinnamon} et le reste {du sugar}."
+  tips: "Les carrés doivent être bien froids au moment de la friture, sinon ils se défont."
 de:
   title: "Leche frita"
   aka: [frittierte Milch]

@@ -95,7 +95,7 @@ variants:
     pt:
       {
         title: Lentilhas rápidas à espanhola,
-        warm: "Junte {o lentil+chorizo+bay+water} e cozinhe por {time}. Amasse uma concha para engrossar e tempere com {o salt}.",
+        warm: "Junte {o lentil+chorizo+bay+water} e cozinhe por {time}. Amasse uma concha {do lentil} para engrossar o caldo e tempere com {o salt}.",
       }
     fr:
       {

@@ -37,7 +37,7 @@ fr:
   whisk: "Réservez une cuillerée {de sugar}. Fouettez le reste avec {le egg} {time}, jusqu'à ce que le mélange triple de volume."
   mix: "Ajoutez {le oil+milk+zest}, tamisez {le flour+powder} dessus et mélangez délicatement."
   bake: "Remplissez aux trois quarts des caissettes posées dans un moule à muffins et saupoudrez du reste {de sugar}. Enfournez {time}, jusqu'à ce que les magdalenas soient bombées et dorées."
-  tips: "C'est le choc entre pâte froide et four chaud qui fait la bosse."
+  tips: "C'est le choc thermique entre la pâte froide et le four chaud qui fait apparaître la bosse."
 de:
   title: Magdalenas
   aka: [spanische Muffins]

@@ -39,18 +39,18 @@ pt:
 fr:
   title: Merlu en sauce verte
   aka: [merlu koskera]
-  fry: "Faites suer {le garlic} {time} dans {le oil}, en sauteuse. Ajoutez {le flour} et remuez {time2}."
+  fry: "Dans une sauteuse, faites suer {le garlic} {time} dans {le oil}. Ajoutez {le flour} et remuez {time2}."
   sauce: "Ajoutez {le wine}, {le stock}[, {le pea}] et la moitié {du parsley}. Laissez frémir {time} en remuant."
-  poach: "Ajoutez {le fish+clam+salt}, couvrez et cuisez {time} à feu doux en retournant une fois, jusqu'à ce que la chair s'effeuille.[ Jetez les coquillages restés fermés{?clam}.]"
-  finish: "Ajoutez le reste {du parsley} et faites tourner la sauteuse pour lier la sauce."
-  tips: "Gardez la peau, elle donne du corps à la sauce."
+  poach: "Ajoutez {le fish+clam+salt}, couvrez et faites cuire {time} à feu doux en retournant le poisson une fois, jusqu'à ce que sa chair s'effeuille.[ Jetez les coquillages restés fermés{?clam}.]"
+  finish: "Ajoutez le reste {du parsley} et remuez la sauteuse d'un mouvement circulaire pour lier la sauce."
+  tips: "Gardez la peau du poisson : elle donne du corps à la sauce."
 de:
   title: Baskischer Seehecht in grüner Sauce
   fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} farblos dünsten. {Den flour} {time2} mitschwitzen."
   sauce: "{Den wine}, {den stock}[, {den pea}] und die Hälfte {vom parsley} einrühren und {time} köcheln lassen."
-  poach: "{Den fish+clam+salt} zugeben und zugedeckt {time} sanft gar ziehen lassen, einmal wenden.[ Geschlossene Muscheln wegwerfen{?clam}.]"
+  poach: "{Den fish+clam+salt} zugeben und zugedeckt {time} sanft gar ziehen lassen, dabei den Fisch einmal wenden.[ Geschlossene Muscheln wegwerfen{?clam}.]"
   finish: "Den Rest {vom parsley} zugeben und die Pfanne schwenken, bis die Sauce bindet."
-  tips: "Die Haut dranlassen, sie macht die Sauce sämig."
+  tips: "Den Fisch mit Haut garen, denn sie macht die Sauce sämig."
 it:
   title: Nasello alla basca
   aka: [nasello in salsa verde]

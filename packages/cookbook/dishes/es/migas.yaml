@@ -25,7 +25,7 @@ en:
 es:
   title: Migas de pastor
   aka: [migas del pastor, migas con chorizo]
-  damp: "Disuelve {el salt} en {el water} y salpica {el bread}: debe quedar húmedo, no empapado. Deja reposar {time} bajo un paño."
+  damp: "Disuelve {el salt} en {el water} y salpica con ella {el bread}: debe quedar húmedo, no empapado. Déjalo reposar {time} cubierto con un paño."
   fry: "Dora {el garlic+pancetta+chorizo} {time} en una sartén honda con {el oil}. Resérvalo todo y deja la grasa en la sartén."
   stir: "Fuera del fuego, añade {el paprika} y luego {el bread}. Remueve y pica con la espumadera {time} a fuego medio-bajo, hasta que las migas estén sueltas y doradas."
   finish: "Incorpora de nuevo {el garlic+pancetta+chorizo} y sirve bien caliente[, con {el grape}]."
@@ -39,11 +39,11 @@ pt:
   tips: "Prefira um pão rústico de miolo denso, de dois ou três dias."
 fr:
   title: Migas espagnoles
-  damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans détremper. Laissez reposer {time} sous un linge."
-  fry: "Faites dorer {le garlic+pancetta+chorizo} {time} dans {le oil}, en sauteuse. Réservez en laissant le gras."
-  stir: "Hors du feu, ajoutez {le paprika}, puis {le bread}. Remuez et émiettez {time} à feu moyen-doux, jusqu'à ce que les miettes se détachent et dorent."
+  damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans {bread|le|la|les|les} détremper. Laissez reposer {time} sous un linge."
+  fry: "Dans une sauteuse, faites dorer {le garlic+pancetta+chorizo} {time} dans {le oil}. Réservez-les en laissant le gras dans la sauteuse."
+  stir: "Hors du feu, ajoutez {le paprika}, puis {le bread}. Faites cuire {time} à feu moyen-doux, en remuant et en émiettant les dés, jusqu'à ce que les miettes soient dorées et bien séparées."
   finish: "Remettez {le garlic+pancetta+chorizo} et servez bien chaud[, avec {le grape}]."
-  tips: "Prenez une miche à mie serrée, de deux ou trois jours."
+  tips: "Prenez une miche à mie serrée, rassise depuis deux ou trois jours."
 de:
   title: Spanische Migas
   damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."

@@ -58,8 +58,8 @@ de:
   sear: "{Den oil} in einer weiten Paellapfanne erhitzen, {den shrimp} {time} anbraten und herausnehmen."
   fry: "{Den squid} {time} braten. {Den garlic+paprika}, dann {den tomato} einrühren und {time2} dick einkochen."
   cook: "{Den rice} unterrühren, {den stock+saffron} zugeben und mit {salt} abschmecken. Ohne Rühren {time} kochen."
-  finish: "{Den shrimp+mussel} darauflegen und bei schwacher Hitze {time} garen, bis alles aufgesogen ist. Unter einem Tuch {time2} ruhen lassen[, geschlossene Muscheln wegwerfen{?mussel}]."
-  tips: "Köpfe und Schalen vorher im Fond auskochen, das gibt mehr Geschmack."
+  finish: "{Den shrimp+mussel} darauflegen und bei schwacher Hitze {time} garen, bis der Reis die Flüssigkeit aufgesogen hat. Mit einem Tuch abgedeckt {time2} ruhen lassen[, geschlossene Muscheln wegwerfen{?mussel}]."
+  tips: "Die {shrimp~köpfe} und die Schalen vorher {im stock} auskochen, das gibt mehr Geschmack."
 it:
   title: Paella di pesce
   aka: [paella ai frutti di mare]

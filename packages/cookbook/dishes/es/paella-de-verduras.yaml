@@ -39,7 +39,7 @@ pt:
   brown: "Doure {o green+red-pepper+artichoke} {no oil} por {time}, em uma paellera larga."
   fry: "Junte {o garlic+paprika}, depois {o tomato}, e refogue por {time}, até secar."
   cook: "Misture {o rice+stock+saffron} e acerte {o salt}. Sem mexer mais, cozinhe por {time} em fogo alto e {time2} em fogo baixo."
-  rest: "Quando secar e o fundo estalar, deixe descansar por {time} fora do fogo."
+  rest: "Quando o caldo secar e o arroz começar a estalar no fundo, tire do fogo e deixe descansar por {time}."
   tips: "Doure bem os legumes: é deles que vem o sabor."
 fr:
   title: Paella aux légumes

@@ -43,9 +43,9 @@ pt:
   brown: "Aqueça {o oil} em uma paellera larga. Tempere {o chicken+rabbit} com {o salt} e doure bem por {time} em fogo médio."
   fry: "Afaste a carne para a borda e refogue {o green} por {time}. Junte {o paprika}, logo depois {o tomato}, e cozinhe por {time2}."
   broth: "Acrescente {o water+saffron+butter-bean} e cozinhe por {time}, até a carne estar bem cozida e o caldo reduzir um terço."
-  cook: "Espalhe {o rice} e não mexa mais. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, até secar e o fundo estalar."
+  cook: "Espalhe {o rice} e não mexa mais. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, até o caldo secar e o arroz começar a estalar no fundo."
   rest: "Deixe descansar por {time} fora do fogo."
-  tips: "A camada de arroz não deve passar de um dedo; se precisar, use duas frigideiras."
+  tips: "A camada de arroz não deve passar de um dedo de altura; se precisar, use duas frigideiras."
 fr:
   title: Paella valencienne
   aka: [paella au poulet]

@@ -26,8 +26,8 @@ es:
   serve: "Tal cual o con {serrano-ham}."
 pt:
   title: Pão com tomate à catalã
-  toast: "Toste {o bread} até ficar crocante por fora[ e esfregue de leve {o garlic}]."
-  rub: "Esfregue {o tomato} pelo lado cortado, apertando até sobrar só a pele."
+  toast: "Toste {o bread} até ficar crocante por fora[ e esfregue de leve {o garlic} nas fatias]."
+  rub: "Esfregue o lado cortado {do tomato} nas torradas, apertando até sobrar só a pele."
   dress: "Tempere com {o salt}, regue com {o oil} e sirva em seguida."
   serve: "Simples ou com {serrano-ham}."
 fr:

@@ -23,9 +23,9 @@ en:
 es:
   title: "{potato} arrugadas con mojo picón"
   boil: "Cubre apenas {el potato} con agua, añade un buen puñado de {salt} y cuece {time}, hasta que estén tiernas."
-  mojo: "Machaca {el garlic+chilli+cumin} con una pizca de {salt}. Añade {el paprika+vinegar} y liga con {el oil}."
-  dry: "Escurre y sacude la olla {time} a fuego suave, hasta que la piel se arrugue y blanquee. Sirve con el mojo."
-  tips: "Elígelas pequeñas, parejas y con la piel intacta."
+  mojo: "Para el mojo, machaca {el garlic+chilli+cumin} con una pizca de {salt}. Añade {el paprika+vinegar} y liga la salsa con {el oil}."
+  dry: "Escurre {el potato} y déjalas en la olla {time} a fuego suave, sacudiéndola, hasta que la piel se arrugue y se vuelva blanquecina. Sírvelas con el mojo."
+  tips: "Elige {potato.pl} pequeñas, de tamaño parecido y con la piel intacta."
 pt:
   title: Papas arrugadas com mojo picón
   aka: [batatas das Canárias]

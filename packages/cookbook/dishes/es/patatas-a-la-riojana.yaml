@@ -25,9 +25,9 @@ en:
 es:
   title: "{potato} a la riojana"
   fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el chorizo} y rehoga {time2}."
-  crack: "Chasca {el potato}: mete el cuchillo y arranca cada trozo, para que suelte almidón. Rehoga con {el paprika}."
-  simmer: "Agrega {el water+bay+salt} y cuece {time} a medio tapar, hasta que todo esté muy tierno."
-  rest: "Aplasta unos trozos en el caldo y deja reposar {time}."
+  crack: "Chasca {el potato}: clava el cuchillo y arranca cada trozo, para que suelte el almidón. {potato=Añádelo} al sofrito con {el paprika} y remueve un momento."
+  simmer: "Agrega {el water+bay+salt} y cuece {time} con la olla medio tapada, hasta que todo esté muy tierno."
+  rest: "Aplasta unos trozos de {potato.sg} en el caldo y deja reposar {time}."
   serve: "Con {pickled-chilli}."
 pt:
   title: Batatas à riojana

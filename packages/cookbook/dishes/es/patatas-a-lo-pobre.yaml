@@ -28,8 +28,8 @@ es:
 pt:
   title: Batatas a lo pobre
   start: "Aqueça {o oil} em uma frigideira larga e junte {o potato+green-pepper+onion+garlic+salt}."
-  cook: "Tampe e cozinhe em fogo baixo por {time}, virando com cuidado de vez em quando, até ficar bem macio."
-  brown: "Retire quase todo o azeite e doure em fogo alto por {time}, sem tampa.[ Regue com {o vinegar}.]"
+  cook: "Tampe e cozinhe em fogo baixo por {time}, virando com cuidado de vez em quando, até tudo ficar bem macio."
+  brown: "Retire quase todo o azeite e doure {o potato} em fogo alto por {time}, sem tampa.[ Regue com {o vinegar}.]"
   serve: "Com {egg.pl} fritos."
 fr:
   title: Patatas a lo pobre

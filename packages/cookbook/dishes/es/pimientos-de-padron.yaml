@@ -18,7 +18,7 @@ es:
   title: "{padron} fritos"
   heat: "Calienta bien {el oil} en una sartén amplia."
   fry: "Fríe {el padron} {time}, moviéndolos, hasta que se ablanden y la piel se ampolle."
-  finish: "Escurre, reparte {el salt} y sírvelos calientes."
+  finish: "Escúrrelos, espolvoréalos con {el salt} y sírvelos calientes."
   tips: "Ve con cuidado: unos pican y otros no."
 pt:
   title: "{padron} na frigideira"

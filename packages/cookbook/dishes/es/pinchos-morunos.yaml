@@ -40,7 +40,7 @@ de:
   aka: [maurische Spieße]
   marinate: "{Den pork} mit {dem paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} mischen und {time} kalt stellen."
   grill: "Die Würfel auf Spieße stecken und in der heißen Grillpfanne {time} rundum braten, bis das Fleisch gebräunt und durchgegart ist."
-  tips: "Kleine Würfel sind gar, bevor die Gewürze verbrennen."
+  tips: "Das Fleisch eher klein würfeln, dann ist es gar, bevor die Gewürze verbrennen."
 it:
   title: "Pinchos morunos"
   marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero per {time}."

@@ -37,8 +37,8 @@ pt:
   tips: "Pedaços pequenos douram melhor e ganham mais sabor."
 fr:
   title: Poulet à l'ail à l'espagnole
-  infuse: "Faites blondir {le garlic} {time} dans {le oil}, à feu doux, et réservez."
-  brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} à feu assez vif."
+  infuse: "Dans une sauteuse, faites blondir {le garlic} {time} dans {le oil}, à feu doux, puis {garlic=réservez-le}."
+  brown: "Assaisonnez {le chicken} avec {le salt} et {chicken=faites-le} bien dorer {time} dans la même sauteuse, à feu assez vif."
   simmer: "Ajoutez {le garlic+wine+bay}, couvrez et laissez mijoter {time}, jusqu'à ce que la chair soit cuite à cœur."
   reduce: "Découvrez et faites réduire {time} en secouant la sauteuse pour lier le jus.[ Parsemez {de parsley}.]"
   tips: "De petits morceaux dorent mieux et prennent plus de goût."

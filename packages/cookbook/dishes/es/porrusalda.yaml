@@ -19,14 +19,14 @@ en:
   finish: "[Add {the cod}. ]Crush a few chunks, simmer for {time} more and season with {salt}."
 es:
   title: Porrusalda
-  sweat: "Rehoga {el leek+carrot} en {el oil} {time} a fuego suave, sin dorar."
-  simmer: "Chasca {el potato} en trozos, para que el guiso espese. Añádelos con {el stock} y cuece {time}, hasta que todo esté tierno."
-  finish: "[Incorpora {el cod}. ]Aplasta unos trozos, cuece {time} más y ajusta de {salt}."
+  sweat: "Rehoga {el leek+carrot} en {el oil} {time} a fuego suave, sin que se doren."
+  simmer: "Trocea {el potato} {potato=chascándolo}, para que el guiso espese. {potato=Añádelo} a la olla con {el stock} y cuece {time}, hasta que todo esté tierno."
+  finish: "[Incorpora {el cod}. ]Aplasta unos trozos de {potato.sg}, cuece {time} más y ajusta de {salt}."
 pt:
   title: Porrusalda basca
   sweat: "Refogue {o leek+carrot} {no oil} por {time} em fogo baixo, sem dourar."
-  simmer: "Parta {o potato} em lascas grossas, que ajudam a engrossar a sopa. Junte com {o stock} e cozinhe por {time}, até amaciar."
-  finish: "[Acrescente {o cod}. ]Amasse alguns pedaços, cozinhe por mais {time} e acerte {o salt}."
+  simmer: "Parta {o potato} em pedaços irregulares, o que ajuda a engrossar a sopa. {potato=Junte-o} à panela com {o stock} e cozinhe por {time}, até {potato=ficar/ficarem} {potato=macio}."
+  finish: "[Acrescente {o cod}. ]Amasse alguns pedaços de {potato.sg}, cozinhe por mais {time} e acerte {o salt}."
 fr:
   title: Porrusalda basque
   sweat: "Faites suer {le leek+carrot} {time} à feu doux dans {le oil}."

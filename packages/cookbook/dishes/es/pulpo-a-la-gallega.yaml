@@ -44,8 +44,8 @@ de:
   title: Pulpo a la gallega
   aka: [galicischer Oktopus]
   dip: "Einen großen Topf ungesalzenes Wasser aufkochen. {Den octopus} mit einer Zange dreimal eintauchen, bis sich die Arme kringeln."
-  simmer: "Dann ganz hineinlegen und {time} köcheln lassen, bis ein Spieß leicht hineingleitet[; {den potato} nach der halben Zeit zugeben]. {time2} im Wasser ruhen lassen."
-  slice: "Mit der Schere in Scheiben von {1 cm} schneiden und warm anrichten[, darunter {den potato} in Scheiben]."
+  simmer: "{Den octopus} dann ganz hineinlegen und {time} köcheln lassen, bis ein Spieß leicht hineingleitet.[ Nach der Hälfte der Zeit {den potato} zugeben.] {time2} im Kochwasser ruhen lassen."
+  slice: "[{Den potato} in Scheiben schneiden und auf einer Platte auslegen. ]{Den octopus} mit der Schere in {1 cm} dicke Scheiben schneiden und warm anrichten."
   dress: "Mit {dem salt+paprika} bestreuen und mit {dem oil} beträufeln."
   tips: "Frischen Oktopus vorher zwei Tage einfrieren, das macht ihn zart."
 it:

@@ -35,24 +35,24 @@ es:
   tips: "Tras una noche en frío, la grasa se retira sin esfuerzo."
 pt:
   title: "Rabo de toro à espanhola"
-  brown: "Passe {o oxtail} {no flour+salt}, doure bem {no oil} e retire."
+  brown: "Tempere {o oxtail} com {o salt}, passe {no flour}, doure bem {no oil} e retire."
   soften: "Refogue {o onion+carrot+garlic+tomato} na mesma panela por {time}."
-  braise: "Ponha a carne de novo na panela com {o wine} e ferva por {time}. Junte {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até se soltar do osso."
-  sauce: "Retire a carne e a gordura. Coe o molho, reduza e despeje por cima."
+  braise: "Devolva a carne à panela, junte {o wine} e ferva por {time}. Acrescente {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até a carne se soltar do osso."
+  sauce: "Retire a carne e descarte a gordura da superfície. Coe o molho, deixe reduzir e despeje sobre a carne."
   tips: "Depois de uma noite na geladeira, a gordura sai com facilidade."
 fr:
   title: "Queue de taureau à la cordouane"
-  brown: "Passez {le oxtail} dans {le flour+salt}, faites dorer dans {le oil} et réservez."
+  brown: "Passez {le oxtail} dans {le flour+salt}. Dans une cocotte, faites dorer la viande dans {le oil}, puis réservez-la."
   soften: "Faites fondre {le onion+carrot+garlic+tomato} {time} dans la même cocotte."
   braise: "Remettez la viande avec {le wine} et faites bouillir {time}. Ajoutez {le water+bay}, couvrez et laissez mijoter {time2}, jusqu'à ce qu'elle se détache de l'os."
-  sauce: "Retirez la viande et dégraissez. Passez la sauce, faites-la réduire et nappez-en la viande."
+  sauce: "Retirez la viande. Dégraissez la sauce, passez-la, faites-la réduire et nappez-en la viande."
   tips: "Après une nuit au froid, le gras s'enlève facilement."
 de:
   title: "Rabo de toro"
   aka: [spanischer Ochsenschwanz]
-  brown: "{Den oxtail} mit {dem flour+salt} bestäuben, {im oil} kräftig anbraten und herausnehmen."
+  brown: "{Den oxtail} mit {dem salt} würzen, mit {dem flour} bestäuben, {im oil} kräftig anbraten und herausnehmen."
   soften: "{Den onion+carrot+garlic+tomato} im selben Topf {time} dünsten."
-  braise: "Das Fleisch mit {dem wine} zugeben und {time} kochen. Mit {dem water+bay} zugedeckt {time2} schmoren, bis es vom Knochen fällt."
+  braise: "Das Fleisch und {den wine} zugeben und {time} kochen lassen. {Den water+bay} hinzufügen und das Fleisch zugedeckt {time2} schmoren, bis es vom Knochen fällt."
   sauce: "Das Fleisch herausheben. Die Sauce entfetten, passieren, einkochen und darübergießen."
   tips: "Nach einer Nacht im Kühlschrank lässt sich das Fett leicht abheben."
 it:

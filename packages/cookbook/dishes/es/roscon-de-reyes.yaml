@@ -34,24 +34,24 @@ es-419: { title: Rosca de Reyes }
 pt:
   title: Rosca de Reis espanhola
   aka: [rosca de reis]
-  knead: "Bata {o egg} e reserve um pouco para pincelar. Separe também uma colher {do sugar}. Sove o que sobrou com {o flour+yeast+milk+zest+blossom+salt} por {time}; junte {o butter} e sove por {time2}, até a massa ficar elástica."
-  shape: "Faça uma bola, abra um furo no centro e estique até formar uma argola larga, na assadeira forrada. Cubra e espere {time}, até dobrar de volume."
-  bake: "Pincele[, decore com {o fruit+almond}] e espalhe {o sugar} que reservou, com umas gotas de água. Asse por {time}, até dourar."
+  knead: "Bata {o egg} e reserve um pouco para pincelar. Separe também uma colherada {do sugar}. Misture o restante de ambos com {o flour+yeast+milk+zest+blossom+salt} e sove por {time}. Junte {o butter} e sove por mais {time2}, até a massa ficar elástica."
+  shape: "Faça uma bola com a massa, abra um furo no centro e estique até formar uma argola larga. Coloque-a na assadeira forrada, cubra e deixe crescer por {time}, até dobrar de volume."
+  bake: "Pincele a rosca com o que reservou {do egg}[, decore com {o fruit+almond}] e espalhe por cima o restante {do sugar}, umedecido com umas gotas de água. Asse por {time}, até dourar."
   tips: "Faça o furo bem grande, pois ele fecha ao crescer."
 fr:
   title: Roscón de Reyes
   aka: [couronne des rois espagnole]
-  knead: "Battez {le egg} et gardez-en un peu pour dorer, ainsi qu'une cuillerée {de sugar}. Pétrissez tout le reste {time} avec {le flour+yeast+milk+zest+blossom+salt}, puis {time2} avec {le butter}, jusqu'à ce que la pâte soit élastique."
+  knead: "Battez {le egg} et gardez-en un peu pour la dorure. Réservez aussi une cuillerée {de sugar}. Pétrissez le reste {du egg+sugar} {time} avec {le flour+yeast+milk+zest+blossom+salt}. Ajoutez {le butter} et pétrissez encore {time2}, jusqu'à ce que la pâte soit élastique."
   shape: "Formez une boule, percez-la et étirez-la en large couronne sur une plaque chemisée. Couvrez et laissez doubler de volume pendant {time}."
-  bake: "Dorez[, décorez avec {le fruit+almond}] et parsemez du reste {de sugar} à peine humecté. Enfournez {time}."
-  tips: "Faites un très grand trou, car il se referme à la pousse."
+  bake: "Badigeonnez la couronne avec la dorure[, décorez-la avec {le fruit+almond}] et parsemez-la du reste {de sugar} à peine humecté. Enfournez {time}."
+  tips: "Faites un très grand trou au centre, car il se resserre pendant que la pâte lève."
 de:
   title: Roscón de Reyes
   aka: [spanischer Dreikönigskranz]
-  knead: "{Den egg} verquirlen, etwas davon und einen Löffel {vom sugar} aufheben. Den Rest von beidem mit {dem flour+yeast+milk+zest+blossom+salt} {time} kneten, dann {den butter} {time2} einarbeiten."
-  shape: "Eine Kugel formen, durchstechen und auf Backpapier zu einem weiten Ring ziehen. Zugedeckt {time} auf doppelte Größe gehen lassen."
-  bake: "Den Ring mit dem übrigen Ei bestreichen[, mit {dem fruit+almond} belegen] und den Rest {vom sugar} angefeuchtet darüberstreuen. {time} goldbraun backen."
-  tips: "Das Loch sehr groß ziehen, es schließt sich beim Gehen."
+  knead: "{Den egg} verquirlen. Etwas davon sowie einen Löffel {sugar} für später beiseitestellen. Das übrige Ei und den übrigen Zucker mit {dem flour+yeast+milk+zest+blossom+salt} {time} kneten, dann {den butter} {time2} lang unterkneten."
+  shape: "Den Teig zu einer Kugel formen, in die Mitte ein Loch drücken und ihn auf Backpapier zu einem weiten Ring auseinanderziehen. Zugedeckt {time} auf die doppelte Größe aufgehen lassen."
+  bake: "Den Ring mit dem beiseitegestellten Ei bestreichen[ und mit {dem fruit+almond} belegen]. Den Rest {vom sugar} leicht anfeuchten und darüberstreuen. {time} goldbraun backen."
+  tips: "Das Loch in der Mitte sollte sehr groß sein, denn beim Gehen wird es deutlich kleiner."
 it:
   title: Roscón de Reyes
   aka: [ciambella dei Re Magi]

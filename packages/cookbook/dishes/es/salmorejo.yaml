@@ -20,8 +20,8 @@ en:
   tips: "Add no water: if it is too thick, blend in more {tomato}."
 es:
   title: Salmorejo cordobés
-  puree: "Tritura {el tomato}, cuela sobre {el bread} y deja que se empape {time2}."
-  blend: "Tritura de nuevo {time} con {el garlic+salt}, añadiendo {el oil} en un hilo, hasta tener una crema fina y espesa."
+  puree: "Tritura {el tomato}, cuela el puré sobre {el bread} y deja que este se empape {time2}."
+  blend: "Añade {el garlic+salt} y tritúralo todo durante {time}, incorporando {el oil} en un hilo fino, hasta obtener una crema lisa y espesa."
   cool: "Refrigera {time} y sirve en cuencos[, con {el egg+ham} por encima]."
   tips: "No lleva agua: si queda muy espeso, añade más {tomato.sg}."
 pt:
@@ -29,7 +29,7 @@ pt:
   puree: "Triture {o tomato}, coe sobre {o bread} e deixe amolecer por {time2}."
   blend: "Triture de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
   cool: "Leve à geladeira por {time} e sirva em tigelas[, com {o egg+ham} por cima]."
-  tips: "Não leva água: se ficar muito grosso, junte mais {tomato.sg}."
+  tips: "O salmorejo não leva água: se ficar muito grosso, junte mais {tomato.sg}."
 fr:
   title: Salmorejo
   puree: "Mixez {le tomato}, passez au tamis sur {le bread} et laissez tremper {time2}."
@@ -38,8 +38,8 @@ fr:
   tips: "Pas d'eau : s'il est trop épais, ajoutez un peu {de tomato.sg}."
 de:
   title: Salmorejo
-  puree: "{Den tomato} pürieren, durch ein Sieb über {den bread} streichen und {time2} einweichen lassen."
-  blend: "Mit {dem garlic+salt} erneut {time} mixen und dabei {den oil} einlaufen lassen, bis eine dicke, seidige Creme entsteht."
+  puree: "{Den tomato} pürieren und durch ein Sieb auf {den bread} passieren. {Den bread} {time2} darin einweichen."
+  blend: "Alles mit {dem garlic+salt} {time} mixen und dabei {den oil} einlaufen lassen, bis eine dicke, samtige Creme entsteht."
   cool: "{time} kalt stellen und in Schalen anrichten[, mit {dem egg+ham} bestreuen]."
   tips: "Kein Wasser zugeben: Ist die Creme zu dick, mehr {tomato} untermixen."
 it:

@@ -22,13 +22,13 @@ en:
 es:
   title: "Salsa romesco"
   aka: [salsa de calçots]
-  roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y quita las pieles."
-  blend: "Raspa la pulpa {del nora} y tritúrala con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en hilo, dejando algo de textura."
+  roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y quítales la piel."
+  blend: "Raspa la pulpa {del nora} y tritúrala con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en un hilo fino y sigue triturando, sin que la salsa llegue a quedar del todo lisa."
   tips: "Mejora tras unas horas en la nevera."
 pt:
   title: "Molho romesco"
   roast: "Hidrate {o nora} em água quente. Enquanto isso, asse {o tomato+garlic} por {time} e tire a pele."
-  blend: "Raspe a polpa {do nora} e triture com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, mantendo alguma textura."
+  blend: "Raspe a polpa {do nora} e triture com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, sem deixar o molho ficar totalmente liso."
   tips: "Fica melhor depois de algumas horas na geladeira."
 fr:
   title: "Sauce romesco"

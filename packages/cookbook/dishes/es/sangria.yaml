@@ -28,8 +28,8 @@ es:
   tips: "Mejor un tinto joven y afrutado que uno con madera."
 pt:
   title: Sangria
-  dissolve: "Fatie um terço {do orange}. Esprema o restante em uma jarra e dissolva ali {o sugar}."
-  mix: "Junte as fatias com {o wine+lemon+peach+brandy+stick}."
+  dissolve: "Fatie um terço {do orange}. Esprema o restante em uma jarra e dissolva {o sugar} no suco."
+  mix: "Junte à jarra as fatias de {orange.sg}, {o wine+lemon+peach+brandy+stick}."
   pour: "Acrescente {o soda+ice} na hora de servir."
   tips: "Um tinto jovem e frutado funciona melhor que um amadeirado."
 fr:

@@ -32,9 +32,9 @@ pt:
   title: Sopa de alho castelhana
   fry: "Doure de leve {o garlic+ham} {no oil} por {time}, em fogo baixo."
   toast: "Junte {o bread} e mexa por {time}. Acrescente {o paprika} fora do fogo."
-  simmer: "Despeje {o stock} e cozinhe por {time}, partindo as fatias com a colher."
+  simmer: "Despeje {o stock} e cozinhe por {time}, desfazendo {o bread} com a colher."
   finish: "[Junte {o egg} em fio, mexendo até formar fiapos. ]Acerte {o salt} e sirva bem quente."
-  tips: "Um miolo denso fica aveludado; um muito fofo se desfaz."
+  tips: "Prefira {bread} de miolo denso, que fica aveludado na sopa; se for muito fofo, ele se desmancha."
 fr:
   title: Soupe à l'ail castillane
   fry: "Faites blondir {le garlic+ham} {time} dans {le oil}, à feu doux."

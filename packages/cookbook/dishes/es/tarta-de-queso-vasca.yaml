@@ -40,7 +40,7 @@ fr:
   mix: "Lissez {le cheese+sugar} au fouet. Ajoutez {le egg} petit à petit, puis {le cream+flour}."
   bake: "Versez dans le moule et enfournez {time} : le dessus doit être brun foncé et le centre tremblotant."
   cool: "Laissez refroidir {time} dans le moule, puis réfrigérez {time2}. Il est normal que le gâteau retombe."
-  tips: "Sortez-le une heure avant de servir, il sera plus crémeux."
+  tips: "Sortez le gâteau du réfrigérateur une heure avant de le servir : il sera plus crémeux."
 de:
   title: Baskischer Käsekuchen
   line: "Backpapier anfeuchten, zerknüllen und eine Springform ({pan 20}) so auslegen, dass es übersteht."

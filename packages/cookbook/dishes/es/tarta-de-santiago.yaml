@@ -41,8 +41,8 @@ fr:
   mix: "Fouettez {le egg} avec {le sugar}, juste pour mélanger."
   fold: "Incorporez {le almond+zest+cinnamon} et versez dans un moule chemisé de {pan 24}."
   bake: "Enfournez {time} : le dessus doit être doré et une pique doit ressortir humide mais propre."
-  cool: "Laissez refroidir et démoulez.[ Posez une croix en papier au centre, saupoudrez {de icing} et retirez-la.]"
-  tips: "Bien emballée, elle reste moelleuse quatre jours."
+  cool: "Laissez refroidir la tarte et démoulez-la.[ Posez une croix en papier au centre, saupoudrez {de icing}, puis retirez la croix.]"
+  tips: "Bien emballée, cette tarte reste moelleuse quatre jours."
 de:
   title: Tarta de Santiago
   aka: [spanischer Mandelkuchen]

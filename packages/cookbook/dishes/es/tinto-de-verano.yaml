@@ -24,7 +24,7 @@ fr:
   pour: "Répartissez {le ice+lemon} dans de grands verres. Versez {le wine}, complétez avec {le soda} et remuez une seule fois, pour garder les bulles."
 de:
   title: Tinto de verano
-  pour: "{Den ice+lemon} auf hohe Gläser verteilen. {Den wine} eingießen, mit {dem soda} auffüllen und nur einmal umrühren, damit die Kohlensäure bleibt."
+  pour: "{Den ice+lemon} auf hohe Gläser verteilen. {Den wine} eingießen, mit {dem soda} auffüllen und nur einmal umrühren, damit die Kohlensäure erhalten bleibt."
 it:
   title: Tinto de verano
   pour: "Distribuite {il ice+lemon} in bicchieri alti. Versate {il wine}, colmate con {il soda} e mescolate una volta sola, per non perdere le bollicine."

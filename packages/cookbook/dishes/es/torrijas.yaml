@@ -25,7 +25,7 @@ es:
   title: Torrijas
   aka: [torrijas de leche]
   infuse: "Calienta {el milk+stick} con la mitad {del sugar}[ y unas tiras de piel {del lemon}]. Deja entibiar {time2}."
-  steep: "Cuela sobre {el bread} en una fuente honda y deja que se empape {time}, dando la vuelta a las rebanadas una vez."
+  steep: "Coloca {el bread} en una fuente honda, cuela {el milk} por encima y deja que se empape {time}, dando la vuelta a las rebanadas una vez."
   fry: "Calienta {el oil} a fuego medio-alto. Pasa cada rebanada por {el egg} y fríela {time} por lado, hasta que se dore."
   coat: "Escurre las torrijas y rebózalas en el resto {del sugar} con {el cinnamon}."
   tips: "Tras una noche en frío están aún más jugosas."
@@ -41,10 +41,10 @@ fr:
   title: Torrijas
   aka: [pain perdu espagnol]
   infuse: "Chauffez {le milk+stick} avec la moitié {du sugar}[ et des rubans de zeste {de lemon.sg}]. Laissez tiédir {time2}."
-  steep: "Filtrez sur {le bread}, dans un plat creux, et laissez tremper {time} en retournant une fois."
+  steep: "Disposez {le bread} dans un plat creux et versez dessus le liquide filtré. Laissez tremper {time} en retournant les tranches une fois."
   fry: "Chauffez {le oil} à feu assez vif. Passez chaque tranche dans {le egg} et faites-la dorer {time} par face."
   coat: "Égouttez les tranches et roulez-les dans le reste {du sugar} avec {le cinnamon}."
-  tips: "Elles sont encore plus fondantes après une nuit au frais."
+  tips: "Les torrijas sont encore plus fondantes après une nuit au frais."
 de:
   title: Torrijas
   aka: [spanische Arme Ritter]

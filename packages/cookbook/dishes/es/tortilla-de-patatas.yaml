@@ -46,7 +46,7 @@ fr:
   mix: "Égouttez en gardant l'huile. Battez {le egg} avec {le salt}, incorporez {le potato+onion} et laissez reposer {time}."
   set: "Chauffez une cuillerée de l'huile dans la même poêle, versez le mélange et faites cuire {time} à feu moyen-doux, en arrondissant le bord à la spatule."
   flip: "Retournez la tortilla sur une grande assiette et faites-la glisser dans la poêle. Poursuivez la cuisson {time}, jusqu'à ce que le centre soit juste pris."
-  tips: "Retournez-la au-dessus de l'évier, d'un geste franc."
+  tips: "Retournez la tortilla au-dessus de l'évier, d'un geste franc."
   serve: "Tiède, avec {du bread} et une salade {de tomato}."
 de:
   title: Spanische Tortilla

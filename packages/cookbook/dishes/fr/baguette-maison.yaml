@@ -20,9 +20,9 @@ en:
 es:
   title: Baguette casera
   aka: [pan francés, barra de pan]
-  mix: "Mezcla {el flour+yeast+salt+water} y tapa. Durante {time2}, estira y pliega la masa sobre sí misma tres veces."
-  shape: "Divídela en una pieza por cada dos raciones y deja reposar {time}. Aplana las piezas, enróllalas apretando y alárgalas hasta el tamaño de la bandeja. Déjalas crecer {time2} entre los pliegues de un paño enharinado."
-  bake: "Pásalas a una bandeja caliente y hazles unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, sin acercarte al vapor, y hornea {time}, hasta que se doren bien."
+  mix: "Mezcla {el flour+yeast+salt+water} y tapa la masa. Déjala reposar {time2} y, en ese tiempo, estírala y pliégala sobre sí misma tres veces."
+  shape: "Divide la masa en piezas, una por cada dos raciones, y déjalas reposar {time}. Aplánalas, enróllalas bien apretadas y estíralas hasta que tengan el largo de la bandeja. Déjalas crecer {time2} entre los pliegues de un paño enharinado."
+  bake: "Pásalas a una bandeja caliente y hazles unos cortes. Echa una taza de agua caliente en un molde metálico colocado en la base del horno, con cuidado de no quemarte con el vapor, y hornéalas {time}, hasta que se doren bien."
   tips: "Gana sabor si la primera fermentación dura toda la noche en frío."
 pt:
   title: Baguete caseira

@@ -32,8 +32,8 @@ en:
 es:
   title: Boeuf bourguignon
   aka: [ternera a la borgoñona, estofado borgoñón, carne al vino tinto]
-  brown: "Dora {el beef} por tandas con {el oil} en una olla, a fuego fuerte, y reserva."
-  soften: "Rehoga ahí {el onion+carrot+garlic} {time}. Devuelve la carne e incorpora {el flour}."
+  brown: "Dora {el beef} por tandas en una olla con {el oil}, a fuego fuerte, y {beef=resérvalo}."
+  soften: "En la misma olla, rehoga {el onion+carrot+garlic} {time}. Vuelve a añadir la carne e incorpora {el flour}."
   stew: "Añade {el wine+water+herbs+salt}. Tapa y cuece {time} a fuego mínimo, hasta que la carne esté tierna."
   garnish: "Dora bien {el lardons+mushroom} {time} en una sartén y pasa todo a la olla."
   finish: "Cuece {time} sin tapa, hasta que la salsa cubra la cuchara. Sazona con {pepper}."
@@ -41,8 +41,8 @@ es:
 pt:
   title: Boeuf bourguignon
   aka: [carne à borgonhesa, carne ao vinho tinto]
-  brown: "Doure {o beef} aos poucos {no oil}, em uma panela grossa e em fogo alto, e reserve."
-  soften: "Refogue ali {o onion+carrot+garlic} por {time}. Ponha a carne de novo na panela e misture {o flour}."
+  brown: "Em uma panela de fundo grosso, doure {o beef} aos poucos {no oil}, em fogo alto, e reserve."
+  soften: "Na mesma panela, refogue {o onion+carrot+garlic} por {time}. Devolva a carne à panela e misture {o flour}."
   stew: "Junte {o wine+water+herbs+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia."
   garnish: "Doure bem {o lardons+mushroom} em uma frigideira por {time} e junte à panela."
   finish: "Cozinhe sem tampa por {time}, até o molho cobrir a colher. Tempere com {pepper}."

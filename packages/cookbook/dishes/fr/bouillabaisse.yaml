@@ -30,10 +30,10 @@ en:
 es:
   title: Bullabesa
   base: "Sofríe {el onion+fennel+garlic} con la mitad {del oil}. Añade {el tomato+bones} y remueve a fuego fuerte hasta que se deshagan."
-  broth: "Agrega {el water+salt} y cuece {time}. Pasa por un colador fino, apretando bien."
+  broth: "Agrega {el water+salt} y cuece {time}. Pasa el caldo por un colador fino, apretando bien."
   boil: "Añade al caldo {el potato}, {el saffron} y el resto del aceite y hierve {time} a fuego vivo."
   poach: "Baja el fuego, añade {el fish} y cuece {time}, hasta que el centro esté opaco."
-  tips: "Combina varias especies, mejor si alguna es de roca."
+  tips: "Combina varias clases de pescado, mejor si alguna es de roca."
   serve: "Primero el caldo, con {bread} tostado y salsa rouille, y después el pescado."
 pt:
   title: Bouillabaisse

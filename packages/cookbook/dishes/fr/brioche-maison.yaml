@@ -26,9 +26,9 @@ es:
   title: Brioche casero
   aka: [pan brioche]
   knead: "Amasa {el flour+sugar+yeast+salt+egg+milk} {time}, mejor a máquina. Añade {el butter} poco a poco y amasa {time2}, hasta que la masa se despegue del bol."
-  cold: "Desgasifica, tapa y refrigera al menos {time}."
+  cold: "Desgasifica la masa, tápala y refrigérala al menos {time}."
   shape: "Forma bolas tensas y colócalas juntas en un molde alargado engrasado de {pan 25}. Tapa y deja crecer {time2}, hasta que la masa llegue al borde."
-  bake: "Pinta con {el yolk} y hornea {time}, hasta que se dore bien y un palillo salga seco."
+  bake: "Pinta la superficie con {el yolk} y hornea {time}, hasta que se dore bien y, al pincharla con un palillo, este salga seco."
   tips: "Al principio la masa se pega mucho: sigue amasando sin añadir nada."
 pt:
   title: Brioche caseiro

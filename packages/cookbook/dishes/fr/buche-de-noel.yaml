@@ -23,10 +23,10 @@ en:
   tips: "Cut one end on the slant and set it against the side as a branch."
 es:
   title: "Tronco de Navidad"
-  ganache: "Calienta {el cream}, vierte sobre {el chocolate} y mezcla. Refrigera {time2}, hasta que se pueda untar."
-  bake: "Separa {el egg}. Monta las claras con {el sugar} e incorpora las yemas y {el flour}. Extiende en una bandeja de {pan 30x40} con papel y hornea {time2}, hasta que el bizcocho esté esponjoso."
+  ganache: "Para la ganache, calienta {el cream}, {cream=viértelo} sobre {el chocolate} y mezcla. Refrigera {time2}, hasta que se pueda untar."
+  bake: "Separa las claras de las yemas {del egg}. Bate las claras a punto de nieve con {el sugar} e incorpora las yemas y {el flour}. Extiende la masa en una bandeja de {pan 30x40} forrada con papel de horno y hornea {time2}, hasta que el bizcocho esté esponjoso."
   roll: "Vuélcalo sobre un paño húmedo, quita el papel, enróllalo con el paño y déjalo enfriar."
-  fill: "Bate un poco la ganache. Desenrolla el bizcocho, úntalo con la mitad y vuelve a enrollarlo. Cúbrelo con el resto y marca la corteza con un tenedor[; espolvorea con {el icing}]."
+  fill: "Bate un poco la ganache. Desenrolla el bizcocho, úntalo con la mitad de la ganache y vuelve a enrollarlo. Cúbrelo con el resto y dibuja con un tenedor las vetas de la corteza[; espolvorea con {el icing}]."
   tips: "Corta un extremo al bies y pégalo a un lado a modo de rama."
 pt:
   title: "Tronco de Natal"

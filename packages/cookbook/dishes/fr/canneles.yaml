@@ -22,13 +22,13 @@ en:
   tips: "Let them cool on a rack, which is when the crust hardens."
 es:
   title: "Canelés de Burdeos"
-  mix: "Calienta {el milk+butter+vanilla} hasta que rompa a hervir y deja templar. Mezcla {el flour+sugar+egg+yolk}, añade el líquido poco a poco, sin hacer espuma, y luego {el rum}."
-  bake: "Unta moldes de canelé con {el grease}, remueve la masa y llénalos casi hasta arriba. Hornea {time} y después {time2} a {temp}, hasta que tomen un color caoba. Desmolda en caliente."
+  mix: "Calienta {el milk} con {el butter+vanilla} hasta que rompa a hervir y deja templar. Mezcla {el flour+sugar+egg+yolk}, añade {el milk} poco a poco, sin hacer espuma, y por último {el rum}."
+  bake: "Unta unos moldes de canelé con {el grease}. Remueve la masa y llena los moldes casi hasta el borde. Hornea {time}, baja el horno a {temp} y hornea {time2} más, hasta que los canelés tomen un color caoba. Desmóldalos en caliente."
   tips: "Déjalos enfriar en una rejilla: así se endurece la corteza."
 pt:
   title: "Canelés de Bordéus"
-  mix: "Aqueça {o milk+butter+vanilla} até ferver e deixe amornar. Misture {o flour+sugar+egg+yolk}, junte o líquido aos poucos, sem fazer espuma, e depois {o rum}."
-  bake: "Unte forminhas de canelé com {o grease}, mexa a massa e encha quase até a borda. Asse por {time} e mais {time2} a {temp}, até ficarem bem escuros. Desenforme ainda quentes."
+  mix: "Aqueça {o milk+butter+vanilla} até ferver e deixe amornar. Misture {o flour+sugar+egg+yolk} e junte aos poucos o líquido morno, sem fazer espuma. Por último, acrescente {o rum}."
+  bake: "Unte forminhas de canelé com {o grease}. Mexa a massa e encha as forminhas quase até a borda. Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até os canelés ficarem bem escuros. Desenforme-os ainda quentes."
   tips: "Deixe esfriar sobre uma grade, para a casca endurecer."
 fr:
   title: "Cannelés bordelais"

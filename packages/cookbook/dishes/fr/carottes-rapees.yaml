@@ -25,7 +25,7 @@ es:
 pt:
   title: Salada francesa de cenoura ralada
   dress: "Bata {o lemon+mustard+salt} em uma saladeira e incorpore {o oil}."
-  toss: "Misture com {o carrot+parsley} e deixe descansar por {time}."
+  toss: "Misture o molho com {o carrot+parsley} e deixe descansar por {time}."
   tips: "Quanto mais fino ralar, mais suculenta fica a salada."
 fr:
   title: Carottes râpées

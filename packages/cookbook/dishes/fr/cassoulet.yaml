@@ -27,18 +27,18 @@ en:
   tips: "It improves when reheated the next day with a little more liquid."
 es:
   title: Cassoulet
-  simmer: "Hierve {el beans} a fuego fuerte {time} en {el water}. Añade {el carrot+herbs} y cuece {time2} a fuego suave. Escurre y guarda el caldo."
-  brown: "Calienta {el duck} en una sartén para que {duck=suelte/suelten} la grasa y {duck=resérvalo}. Dora en ella {el pork+sausage}, retira las carnes y sofríe {el onion+garlic+paste}."
-  layer: "Mezcla {el beans} con el sofrito y {el salt}. Alterna con las carnes en una fuente honda y cubre apenas con caldo."
+  simmer: "Hierve {el beans} en {el water} durante {time}, a fuego fuerte. Añade {el carrot+herbs} y cuece {time2} a fuego suave. Escurre {el beans} y guarda el caldo."
+  brown: "Calienta {el duck} en una sartén para que {duck=suelte/suelten} la grasa y {duck=resérvalo}. Dora en esa grasa {el pork+sausage}, retira las carnes y sofríe {el onion+garlic+paste}."
+  layer: "Mezcla {el beans} con el sofrito y {el salt}. En una fuente honda, alterna capas de {beans} y de carne y añade el caldo justo para cubrirlas."
   bake: "Hornea {time} sin tapar, hasta que las carnes estén tiernas. Hunde la costra cada vez que se forme y añade caldo si se seca."
   tips: "Mejora al día siguiente, recalentado con un poco más de caldo."
 pt:
   title: Cassoulet
   aka: [feijoada francesa]
   simmer: "Ferva {o beans} {no water} em fogo alto por {time}. Junte {o carrot+herbs} e cozinhe em fogo baixo por {time2}. Escorra e guarde o caldo."
-  brown: "Aqueça {o duck} em uma frigideira para soltar a gordura e reserve. Doure nela {o pork+sausage}, retire e refogue {o onion+garlic+paste}."
-  layer: "Misture {o beans} com o refogado e {o salt}. Alterne com as carnes em uma travessa funda e junte caldo só até cobrir."
-  bake: "Asse sem cobrir por {time}, até as carnes amaciarem. Afunde a crosta sempre que se formar e junte caldo se secar."
+  brown: "Aqueça {o duck} em uma frigideira, para soltar a gordura, e reserve. Doure {o pork+sausage} nessa gordura e retire. Na mesma frigideira, refogue {o onion+garlic+paste}."
+  layer: "Misture {o beans} com o refogado e {o salt}. Em uma travessa funda, alterne camadas dessa mistura e das carnes e junte caldo só até cobrir."
+  bake: "Asse sem cobrir por {time}, até as carnes ficarem macias. Sempre que se formar uma crosta, afunde-a com uma colher. Se o cassoulet secar, junte mais caldo."
   tips: "Fica melhor no dia seguinte, aquecido com mais um pouco de caldo."
 fr:
   title: Cassoulet

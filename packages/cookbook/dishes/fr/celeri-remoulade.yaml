@@ -18,13 +18,13 @@ en:
   tips: "It is better still after a few hours in the fridge."
 es:
   title: "{celeriac} en rémoulade"
-  rest: "Mezcla enseguida {el celeriac} con {el salt} y el zumo {del lemon}. Deja ablandar {time} y escurre apretando un poco."
-  mix: "Liga {el mayo+mustard}, mézclalo todo[ y espolvorea con {el parsley}]."
+  rest: "En cuanto ralles {el celeriac}, {celeriac=mézclalo} con {el salt} y el zumo {del lemon}. Deja que se ablande {time} y {celeriac=escúrrelo} apretando un poco."
+  mix: "Mezcla {el mayo+mustard}, aliña {el celeriac} con esta salsa[ y espolvorea con {el parsley}]."
   tips: "Mejora tras unas horas en la nevera."
 pt:
   title: "{celeriac} com molho rémoulade"
-  rest: "Misture logo {o celeriac} com {o salt} e o suco {do lemon}. Deixe amaciar por {time} e esprema de leve."
-  mix: "Misture {o mayo+mustard} e envolva tudo nesse molho[; polvilhe com {o parsley}]."
+  rest: "Logo depois de ralar {o celeriac}, {celeriac=misture-o} com {o salt} e o suco {do lemon}. Deixe amaciar por {time} e esprema de leve."
+  mix: "Misture {o mayo+mustard} e envolva {o celeriac} nesse molho.[ Polvilhe com {o parsley}.]"
   tips: "Fica ainda melhor após algumas horas na geladeira."
 fr:
   title: "Céleri rémoulade"

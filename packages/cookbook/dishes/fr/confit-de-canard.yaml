@@ -20,8 +20,8 @@ en:
 es:
   title: "Confit de pato"
   aka: [pato confitado]
-  cure: "Frota {el duck} con {el salt+thyme}. Tapa, refrigera {time} y {duck=sécalo} bien."
-  cook: "Funde {el fat} en una cazuela del tamaño justo y sumerge la carne con {el garlic}. Hornea {time}, hasta que se separe del hueso."
+  cure: "Frota {el duck} con {el salt+thyme}. {duck=Tápalo} y {duck=refrigéralo} {time}. Después, {duck=sécalo} bien."
+  cook: "Funde {el fat} en una cazuela donde quepa justo la carne y sumérgela junto con {el garlic}. Hornéala {time}, hasta que se separe del hueso."
   crisp: "Escúrrela y dórala {time} por el lado de la piel en una sartén a fuego medio."
   tips: "Cuela la grasa y guárdala en frío para saltear {potato}."
 pt:
@@ -42,7 +42,7 @@ de:
   title: "Entenconfit"
   aka: [confierte Entenkeulen]
   cure: "{Den duck} mit {salt+thyme} einreiben. Zugedeckt {time} kühlen, dann trocken reiben."
-  cook: "{Den fat} in einem engen Bräter schmelzen und das Fleisch mit {dem garlic} ganz eintauchen. {time} im Ofen garen, bis es sich vom Knochen löst."
+  cook: "{Den fat} in einem kleinen Bräter schmelzen. Das Fleisch mit {dem garlic} hineinlegen, sodass es ganz bedeckt ist. {time} im Ofen garen, bis es sich vom Knochen löst."
   crisp: "Das Fleisch abtropfen lassen und auf der Hautseite bei mittlerer Hitze {time} knusprig braten."
   tips: "Das Fett durch ein Sieb gießen, kühlen und zum Braten von {potato} nehmen."
 it:

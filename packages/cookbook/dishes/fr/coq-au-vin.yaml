@@ -27,18 +27,18 @@ en:
 es:
   title: Coq au vin
   aka: [pollo al vino tinto, gallo al vino]
-  garnish: "Dora {el lardons+onion+mushroom} {time} con {el oil} en una olla y reserva."
+  garnish: "Dora {el lardons+onion+mushroom} {time} en una olla con {el oil} y resérvalo todo."
   brown: "Sazona {el chicken} con {el salt+pepper} y {chicken=dóralo} por todos lados en la olla. Incorpora {el garlic+flour}."
   braise: "Añade {el wine+herbs} y lleva a ebullición. Tapa y cuece {time} a fuego suave."
-  finish: "Devuelve la guarnición y cuece {time} sin tapa, hasta que la carne esté tierna y la salsa brille."
+  finish: "Devuelve a la olla {el lardons+onion+mushroom} y cuece {time} sin tapa, hasta que la carne esté tierna y la salsa brille."
   tips: "Gana sabor si marinas la carne en el vino toda la noche en frío; sécala bien antes de dorarla."
 pt:
   title: Coq au vin
   aka: [frango ao vinho tinto, galo ao vinho]
-  garnish: "Doure {o lardons+onion+mushroom} {no oil} por {time}, em uma panela grossa, e reserve."
+  garnish: "Doure {o lardons+onion+mushroom} {no oil} por {time}, em uma panela de fundo grosso, e reserve."
   brown: "Tempere {o chicken} com {o salt+pepper} e doure de todos os lados na panela. Misture {o garlic+flour}."
   braise: "Junte {o wine+herbs} e deixe ferver. Tampe e cozinhe em fogo baixo por {time}."
-  finish: "Ponha a guarnição de novo na panela e cozinhe sem tampa por {time}, até a carne amaciar e o molho brilhar."
+  finish: "Devolva {o lardons+onion+mushroom} à panela e cozinhe sem tampa por {time}, até a carne ficar macia e o molho, brilhante."
   tips: "Para mais sabor, marine a carne no vinho de véspera, na geladeira, e seque bem antes de dourar."
 fr:
   title: Coq au vin

@@ -43,8 +43,8 @@ fr:
 de:
   title: Schokoküchlein mit flüssigem Kern
   aka: [Lava Cake, Lavakuchen, Schokofondant]
-  melt: "Pro Person ein Förmchen mit etwas {butter} fetten. Den Rest mit {dem chocolate} sanft schmelzen."
-  mix: "{Den egg} mit {dem sugar} schaumig schlagen. Die geschmolzene Masse und {den flour} unterheben und die Förmchen zu drei Vierteln füllen."
+  melt: "Pro Person ein Förmchen mit etwas {butter} fetten. Den Rest {vom butter} mit {dem chocolate} bei schwacher Hitze schmelzen."
+  mix: "{Den egg} mit {dem sugar} schaumig schlagen. Die Schokoladenmasse und {den flour} unterheben und die Förmchen zu drei Vierteln mit dem Teig füllen."
   bake: "{time} backen, bis der Rand fest ist und die Mitte noch wackelt. Die Küchlein {time2} ruhen lassen und stürzen."
   tips: "Es kommt auf die Minute an, deshalb am besten ein Küchlein zur Probe backen."
 it:

@@ -37,9 +37,9 @@ fr:
   title: Crème anglaise
   warm: "Portez {le milk+vanilla} à frémissement."
   whisk: "Blanchissez {le yolk} avec {le sugar} au fouet."
-  cook: "Délayez avec le liquide chaud, puis remuez à feu doux, sans faire bouillir, jusqu'à ce que le doigt laisse une trace nette sur la spatule."
+  cook: "Versez peu à peu le liquide chaud sur ce mélange, remettez le tout dans la casserole et remuez à feu doux, sans faire bouillir, jusqu'à ce que le doigt laisse une trace nette sur la spatule."
   cool: "Filtrez aussitôt dans un bol posé sur de l'eau glacée et laissez refroidir en remuant de temps en temps."
-  tips: "Si elle graine, mixez-la tout de suite."
+  tips: "Si des grumeaux se forment, mixez tout de suite la préparation."
 de:
   title: Crème anglaise
   aka: [englische Creme, echte Vanillesauce]

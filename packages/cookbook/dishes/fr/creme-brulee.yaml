@@ -21,10 +21,10 @@ en:
 es:
   title: Crème brûlée
   aka: [crema brulee]
-  mix: "Calienta {el cream+vanilla} sin que hierva. Mezcla {el yolk} con {el sugar} y vierte el líquido caliente sin hacer espuma."
-  bake: "Cuela en cazuelitas y hornea {time} al baño maría, hasta que cuaje pero tiemble un poco. Deja enfriar {time2}."
-  burn: "Seca la superficie, espolvorea con {el top} y quema con soplete o bajo el gratinador. Deja que la costra se endurezca."
-  tips: "Quémala justo antes de servir: en frío la costra se ablanda."
+  mix: "Calienta {el cream} con {el vanilla} sin que llegue a hervir. Mezcla {el yolk} con {el sugar} y añade {el cream} caliente, removiendo sin hacer espuma."
+  bake: "Cuela la mezcla, repártela en cazuelitas y hornéala {time} al baño maría, hasta que cuaje pero aún tiemble un poco. Déjala enfriar {time2}."
+  burn: "Seca la superficie, espolvoréala con {el top} y caramelízala con un soplete o bajo el gratinador. Deja que la costra se endurezca."
+  tips: "Caramelízala justo antes de servir: en la nevera, la costra se ablanda."
 pt:
   title: Crème brûlée
   mix: "Aqueça {o cream+vanilla} sem ferver. Misture {o yolk} com {o sugar} e junte o líquido quente sem fazer espuma."

@@ -20,11 +20,11 @@ en:
   tips: "It must really boil, or it will turn runny as it cools."
 es:
   title: Crema pastelera
-  warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
+  warm: "Calienta {el milk+vanilla} hasta que el líquido empiece a hervir."
   whisk: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee e incorpora {el starch}."
-  cook: "Vierte el líquido caliente batiendo, vuelve a poner la mezcla a fuego medio y lleva a ebullición sin dejar de batir. Deja hervir {time2}, hasta que espese y brille."
-  cool: "Pásala a una fuente, cubre con film pegado a la superficie y deja enfriar {time}. Bátela antes de usarla."
-  tips: "Tiene que hervir de verdad; si no, se afloja al enfriarse."
+  cook: "Vierte {el milk} caliente sobre la mezcla, batiendo, ponlo todo a fuego medio y lleva a ebullición sin dejar de batir. Deja hervir {time2}, hasta que la crema espese y brille."
+  cool: "Pásala a una fuente, cúbrela con film pegado a la superficie y déjala enfriar {time}. Bátela antes de usarla."
+  tips: "La crema tiene que llegar a hervir; si no, pierde consistencia al enfriarse."
 pt:
   title: Creme de confeiteiro
   aka: [creme pasteleiro, creme de pasteleiro]

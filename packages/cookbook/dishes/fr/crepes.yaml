@@ -25,7 +25,7 @@ es:
   aka: [crepas, panqueques, creps, masa de crepes, crepes franceses]
   mix: "Pon {el flour+sugar+salt} en un bol, añade {el egg} y un tercio {del milk} y bate hasta que no queden grumos."
   thin: "Incorpora poco a poco el resto {del milk} y {el butter}. La masa debe quedar muy fluida."
-  cook: "Unta una sartén con {el oil} y ponla a fuego medio-alto. Extiende un cucharón pequeño de masa, espera a que el borde se dore y se despegue y cocina un momento el otro lado. Repite con el resto."
+  cook: "Unta una sartén con {el oil} y ponla a fuego medio-alto. Vierte un cucharón pequeño de masa y extiéndela. Cuando el borde se dore y se despegue, dale la vuelta y cocínala un momento por el otro lado. Repite con el resto de la masa."
   tips: "Si tienes tiempo, deja reposar la masa una hora en frío: la textura mejora."
 pt:
   title: Crepe francês
@@ -46,7 +46,7 @@ de:
   aka: [Crêpeteig, französische Pfannkuchen]
   mix: "{Den flour+sugar+salt} mit {dem egg} und einem Drittel {vom milk} in einer Schüssel glatt rühren."
   thin: "Nach und nach den Rest {vom milk} und {den butter} einrühren. Der Teig soll dünnflüssig sein."
-  cook: "Eine Pfanne mit {dem oil} ausreiben und gut erhitzen. Eine kleine Kelle Teig darin verteilen, backen, bis der Rand bräunt und sich löst, und kurz wenden. Den übrigen Teig ebenso backen."
+  cook: "Eine Pfanne mit {dem oil} ausreiben und gut erhitzen. Eine kleine Kelle Teig darin verteilen und backen, bis der Rand bräunt und sich löst. Wenden und die zweite Seite kurz backen. Mit dem übrigen Teig ebenso verfahren."
   tips: "Ruht der Teig eine Stunde im Kühlschrank, werden die Crêpes zarter."
 it:
   title: Crêpes

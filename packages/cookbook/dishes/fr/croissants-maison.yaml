@@ -27,11 +27,11 @@ es:
   title: "{croissant.pl} de hojaldre"
   aka: [cruasán, cuernitos]
   knead: "Amasa {el flour+sugar+yeast+salt+milk+water} {time}. Aplana la masa, envuélvela y refrigérala {time2}."
-  lock: "Golpea {el butter} entre papeles hasta formar un cuadrado flexible de {1 cm} de grosor. Estira la masa al doble de largo, envuelve el cuadrado y sella."
-  turns: "Estira hasta que sea tres veces más larga que ancha, pliégala en tres, envuélvela y enfríala {time2}. Repite dos veces, girándola un cuarto de vuelta."
-  shape: "Estira a {4 mm}, corta triángulos largos de {10 cm} de base y enróllalos. Tapa y deja crecer {time2} en bandejas con papel, hasta que tiemblen."
-  bake: "Pinta con {el egg} y hornea {time}, hasta que estén bien dorados."
-  tips: "Déjalos crecer lejos del calor, que funde las capas."
+  lock: "Golpea {el butter} entre dos hojas de papel de horno hasta formar un cuadrado flexible de {1 cm} de grosor. Estira la masa hasta que sea el doble de larga que el cuadrado, envuélvelo con ella y sella los bordes."
+  turns: "Estira la masa hasta que sea tres veces más larga que ancha, pliégala en tres, envuélvela y enfríala {time2}. Repite la operación dos veces más, girándola cada vez un cuarto de vuelta."
+  shape: "Estira la masa hasta que tenga {4 mm} de grosor, corta triángulos largos de {10 cm} de base y enróllalos. Colócalos en bandejas forradas con papel de horno, tápalos y déjalos levar {time2}, hasta que estén hinchados y tiemblen al moverlos."
+  bake: "Pinta la superficie con {el egg} y hornea {time}, hasta que esté bien dorada."
+  tips: "Deja levar la masa lejos de cualquier fuente de calor, para que {el butter} no se derrita entre las capas."
 pt:
   title: Croissants caseiros
   knead: "Sove {o flour+sugar+yeast+salt+milk+water} por {time}. Achate, embrulhe e leve à geladeira por {time2}."

@@ -30,7 +30,7 @@ pt:
   sauce: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Cozinhe até engrossar e tempere com {pepper}."
   build: "Passe metade do molho {no bread} e monte sanduíches com {o ham} e metade {do cheese}. Cubra com o restante do molho e do queijo."
   bake: "Asse por {time} em uma assadeira forrada, até gratinar."
-  tips: "Com um {egg.sg} frito por cima, é um croque madame."
+  tips: "Com um {egg.sg} frito por cima, o sanduíche se transforma em croque madame."
 fr:
   title: Croque-monsieur
   sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et ajoutez {du pepper}."
@@ -58,7 +58,7 @@ variants:
     steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10, top: "4, during" }
     en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the whites are set, and lay one on top of each sandwich.", tips: "Keep the yolk runny: it makes a second sauce." }
     es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja la yema líquida: hace de segunda salsa." }
-    pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole: serve de segundo molho." }
+    pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole, para que ela escorra como um segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
     de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, es ist die zweite Sauce." }
     it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il tuorlo morbido: fa da seconda salsa." }

@@ -27,10 +27,10 @@ en:
 es:
   title: "Éclairs de chocolate"
   aka: [palos de crema]
-  custard: "Bate {el yolk+sugar+starch}, añade {el milk} y lleva a ebullición, batiendo, hasta que espese. Funde dentro la mitad {del chocolate}, cubre con film pegado a la superficie y refrigera."
+  custard: "Bate {el yolk+sugar+starch}, añade {el milk} y lleva a ebullición, sin dejar de batir, hasta que la crema espese. Funde en ella la mitad {del chocolate}, cúbrela con film pegado a la superficie y refrigérala."
   choux: "Hierve {el water} con {el butter}. Echa {el flour} de golpe y remueve al fuego hasta formar una bola. Deja templar e incorpora {el egg} poco a poco."
-  bake: "Forma con la manga tiras de {12 cm} en una bandeja con papel. Hornea {time} sin abrir el horno, hasta que estén doradas y firmes, y deja enfriar {time2}."
-  fill: "Agujerea la base y rellena con la manga. Calienta {el cream}, funde dentro el chocolate restante y baña la parte de arriba."
+  bake: "Con una manga pastelera, forma tiras de masa de {12 cm} en una bandeja forrada con papel de horno. Hornéalas {time} sin abrir el horno, hasta que estén doradas y firmes, y déjalas enfriar {time2}."
+  fill: "Haz unos agujeros en la base de los éclairs y rellénalos de crema pastelera con la manga. Calienta {el cream}, añade el chocolate restante, remueve hasta que se funda y baña con este glaseado la parte de arriba de cada éclair."
   tips: "Guárdalos en frío y cómelos en el día."
 pt:
   title: "Éclair de chocolate"

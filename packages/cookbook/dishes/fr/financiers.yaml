@@ -19,20 +19,20 @@ en:
 es:
   title: "Financiers"
   aka: [financieros]
-  brown: "Calienta {el butter} {time} a fuego medio, hasta que se tueste y huela bien. Pasa a un bol y deja templar."
+  brown: "Calienta {el butter} {time} a fuego medio, hasta que se dore y desprenda un aroma tostado. {butter=Pásalo} a un bol y deja que se temple."
   mix: "Mezcla {el almond+sugar+flour}, añade {el white} sin montar y después {el butter}."
-  bake: "Llena tres cuartos de unos moldecitos engrasados y hornea {time}, hasta que se doren los bordes."
-  tips: "Sirve cualquier molde de cavidades pequeñas."
+  bake: "Reparte la masa en moldes pequeños engrasados, llenándolos hasta tres cuartos de su altura, y hornea {time}, hasta que se doren los bordes."
+  tips: "Si no tienes molde para financiers, puedes usar cualquier otro de cavidades pequeñas."
 pt:
   title: "Financiers"
   brown: "Aqueça {o butter} em fogo médio por {time}, até ganhar um tom castanho. Passe para uma tigela e deixe amornar."
   mix: "Misture {o almond+sugar+flour}, junte {o white} sem bater e depois {o butter}."
-  bake: "Encha três quartos de forminhas untadas e asse por {time}, até dourar as bordas."
+  bake: "Distribua a massa em forminhas untadas, enchendo três quartos de cada uma, e asse por {time}, até as bordas dourarem."
   tips: "Qualquer forminha pequena serve."
 fr:
   title: "Financiers"
   aka: [financiers aux amandes]
-  brown: "Chauffez {le butter} {time} à feu moyen, jusqu'à obtenir une couleur ambrée. Versez dans un bol et laissez tiédir."
+  brown: "Faites chauffer {le butter} {time} à feu moyen, jusqu'à obtenir une couleur ambrée. {butter=Versez-le} dans un bol et {butter=laissez-le} tiédir."
   mix: "Mélangez {le almond+sugar+flour}, ajoutez {le white} sans les monter, puis {le butter}."
   bake: "Remplissez aux trois quarts des moules à financiers graissés et enfournez {time}, jusqu'à ce que les bords brunissent."
   tips: "Des moules à mini-muffins conviennent aussi."

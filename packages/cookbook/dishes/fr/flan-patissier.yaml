@@ -28,15 +28,15 @@ es:
 pt:
   title: "Flan parisiense"
   line: "Forre uma forma alta de {pan 22} com {o pastry}, até a borda, e deixe no congelador."
-  cook: "Aqueça {o milk+cream+vanilla}. Bata {o egg+sugar+starch}, coe o líquido por cima e mexa em fogo médio até engrossar e borbulhar."
-  bake: "Despeje na forma e asse por {time}, até ganhar manchas tostadas e ainda tremer. Deixe esfriar por {time2}."
-  tips: "Só desenforme bem frio."
+  cook: "Aqueça {o milk+cream+vanilla}. Bata {o egg+sugar+starch} e coe o líquido quente por cima. Leve ao fogo médio e mexa até o creme engrossar e borbulhar."
+  bake: "Despeje o creme na forma e asse por {time}, até a superfície ganhar manchas tostadas; o centro ainda deve tremer um pouco. Deixe esfriar por {time2}."
+  tips: "Só desenforme o flan quando estiver bem frio."
 fr:
   title: "Flan pâtissier"
   line: "Foncez un moule haut de {pan 22} avec {le pastry} et placez-le au congélateur."
-  cook: "Chauffez {le milk+cream+vanilla}. Fouettez {le egg+sugar+starch}, versez le liquide filtré, puis faites épaissir à feu moyen en fouettant, jusqu'aux premiers bouillons."
-  bake: "Versez sur le fond et enfournez {time} : le flan doit être taché de brun et encore tremblotant. Laissez refroidir {time2}."
-  tips: "Ne le démoulez que bien froid."
+  cook: "Faites chauffer {le milk+cream+vanilla}. Fouettez {le egg+sugar+starch}, versez dessus le liquide chaud en le filtrant, puis faites épaissir à feu moyen en fouettant, jusqu'aux premiers bouillons."
+  bake: "Versez la préparation sur le fond de pâte et enfournez {time} : le flan doit être taché de brun et encore tremblotant. Laissez refroidir {time2}."
+  tips: "Attendez que le flan soit bien froid pour le démouler."
 de:
   title: "Pariser Flan"
   line: "Eine hohe Form ({pan 22}) bis zum Rand mit {dem pastry} auslegen und ins Gefrierfach stellen."

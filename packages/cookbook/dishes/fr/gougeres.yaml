@@ -30,9 +30,9 @@ pt:
   title: "Gougères de queijo"
   aka: [carolinas de queijo]
   paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma vez e mexa em fogo baixo até a massa se soltar da panela."
-  beat: "Deixe amornar e incorpore {o egg} aos poucos, até ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado de queijo."
-  bake: "Faça montinhos espaçados em uma assadeira forrada e polvilhe com o queijo reservado. Asse por {time}, até crescer e dourar bem."
-  tips: "Não abra o forno, ou elas murcham."
+  beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado de queijo."
+  bake: "Faça montinhos espaçados em uma assadeira forrada e polvilhe com o queijo reservado. Asse por {time}, até crescerem e dourarem bem."
+  tips: "Não abra o forno enquanto as gougères assam, senão elas murcham."
 fr:
   title: "Gougères au fromage"
   paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup et desséchez à feu doux, jusqu'à ce que la pâte se détache des parois."
@@ -44,7 +44,7 @@ de:
   aka: [Käsewindbeutel]
   paste: "{Den water+butter+salt} aufkochen. {Den flour} auf einmal zugeben und bei milder Hitze rühren, bis sich der Teig vom Topf löst."
   beat: "Etwas abkühlen lassen und {den egg} nach und nach einarbeiten, bis der Teig glänzt. {Den cheese+nutmeg} zugeben, eine Handvoll Käse zurückbehalten."
-  bake: "Häufchen mit Abstand auf Backpapier setzen und mit dem übrigen Käse bestreuen. {time} goldbraun backen."
+  bake: "Den Teig in kleinen Häufchen mit etwas Abstand auf ein mit Backpapier belegtes Blech setzen und mit dem übrigen Käse bestreuen. {time} goldbraun backen."
   tips: "Den Ofen nicht öffnen, sonst fallen die Gougères zusammen."
 it:
   title: "Gougères"

@@ -29,8 +29,8 @@ pt:
   title: Gratin dauphinois
   aka: [batata dauphinoise, batata gratinada francesa]
   simmer: "Aqueça {o milk+cream+garlic+nutmeg+salt} até ferver. Junte {o potato} e cozinhe em fogo baixo por {time}, mexendo para não pegar no fundo."
-  bake: "Unte uma travessa de {pan 20x30} com {o butter}, despeje tudo e nivele. Asse por {time}, até dourar e a faca entrar sem resistência. Espere {time2} para servir."
-  tips: "Não lave as fatias: o amido engrossa o molho."
+  bake: "Unte uma travessa de {pan 20x30} com {o butter}, despeje {o potato} com o molho e nivele. Asse por {time}, até a superfície dourar e uma faca entrar sem resistência. Espere {time2} para servir."
+  tips: "Não lave {o potato} depois de fatiar: é o amido que engrossa o molho."
 fr:
   title: Gratin dauphinois
   aka: [pommes de terre dauphinoises]

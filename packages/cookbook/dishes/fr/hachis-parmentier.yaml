@@ -29,7 +29,7 @@ es:
   aka: [pastel de carne francés, parmentier de carne]
   meat: "Sofríe {el onion+garlic} con un tercio {del butter}. Añade {el meat} y cocina hasta que pierda el color rosado. Vierte {el stock}, cuece {time2} y sazona con {salt+pepper}."
   mash: "Calienta {el milk} y haz un puré con {el potato} y el resto {del butter}. Sazona con {salt+nutmeg}."
-  bake: "Extiende la carne en una fuente, cubre con el puré y ráyalo con un tenedor.[ Reparte {el cheese}.] Hornea {time}, hasta que se dore."
+  bake: "Extiende la carne en una fuente, cúbrela con el puré y marca unas líneas con un tenedor.[ Reparte {el cheese} por encima.] Hornea {time}, hasta que la superficie se dore."
   tips: "Queda muy bien con las sobras de un guiso o un asado, picadas a cuchillo."
 pt:
   title: Hachis parmentier
@@ -41,7 +41,7 @@ pt:
 fr:
   title: Hachis parmentier
   aka: [parmentier de bœuf]
-  meat: "Faites fondre {le onion+garlic} dans un tiers {du butter}. Ajoutez {le meat} et faites cuire à cœur. Mouillez avec {le stock}, laissez mijoter {time2} et rectifiez en {salt+pepper}."
+  meat: "Faites fondre {le onion+garlic} dans un tiers {du butter}. Ajoutez {le meat} et {meat=faites-le} cuire complètement. Mouillez avec {le stock}, laissez mijoter {time2} et assaisonnez {de salt+pepper}."
   mash: "Chauffez {le milk} et écrasez-y {le potato} avec le reste {du butter}. Assaisonnez avec {du salt+nutmeg}."
   bake: "Étalez la viande dans un plat, couvrez de purée et striez à la fourchette.[ Répartissez {le cheese}.] Faites gratiner {time} au four."
   tips: "C'est le plat idéal pour un reste de pot-au-feu ou de rôti, haché au couteau."

@@ -28,9 +28,9 @@ pt:
 fr:
   title: Haricots verts persillés
   aka: [haricots verts en persillade]
-  boil: "Cuisez {le beans} {time} à l'eau bouillante salée, à découvert. Rafraîchissez et égouttez."
-  toss: "Faites suer {le garlic} dans {le oil} sans colorer. Ajoutez {le beans}, faites sauter {time} à feu moyen et terminez avec {le parsley+salt}."
-  tips: "Cuits à gros bouillons dans beaucoup d'eau, ils restent bien verts."
+  boil: "Faites cuire {le beans} {time} à l'eau bouillante salée, à découvert. {beans=Passez-le} sous l'eau froide et {beans=égouttez-le}."
+  toss: "Faites suer {le garlic} dans {le oil}, sans coloration. Ajoutez {le beans}, {beans=faites-le} sauter {time} à feu moyen et terminez avec {le parsley+salt}."
+  tips: "Pour préserver leur belle couleur, faites cuire {le beans} à gros bouillons dans beaucoup d'eau."
 de:
   title: "Grüne {beans} mit Knoblauch und {parsley}"
   boil: "{Den beans} in Salzwasser offen {time} gar kochen, abschrecken und abtropfen lassen."

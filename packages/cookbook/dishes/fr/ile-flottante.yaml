@@ -43,10 +43,12 @@ fr:
 de:
   title: "Île flottante (Schnee-Eier)"
   aka: [Schneeeier]
-  custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk} mit zwei Dritteln {vom sugar} verrühren, alles vermischen und bei milder Hitze dicklich rühren, nicht kochen. Durchsieben."
-  poach: "{Den white} mit dem übrigen Zucker steif schlagen. Große Nocken in heißem, nicht kochendem Wasser {time2} ziehen lassen, einmal wenden und abtropfen lassen."
+  custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk.sg} mit zwei Dritteln {vom sugar} verrühren und {den milk} nach und nach unterrühren. Im Topf bei milder Hitze rühren, bis die Creme andickt, aber nicht kochen lassen. Durch ein Sieb gießen."
+  poach: "{Den white.sg} mit dem übrigen Zucker steif schlagen. Vom Eischnee große Nocken abstechen und in heißem, nicht kochendem Wasser {time2} ziehen lassen, dabei einmal wenden. Abtropfen lassen."
   finish: "{Den caramel} bernsteinfarben schmelzen. Die Nocken auf die Creme setzen und mit dem Karamell beträufeln[, dann mit {almond} bestreuen]."
   tips: "Kocht das Wasser, fallen die Nocken zusammen."
+de-AT:
+  custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk} mit zwei Dritteln {vom sugar} verrühren und {den milk} nach und nach unterrühren. Im Topf bei milder Hitze rühren, bis die Creme andickt, aber nicht kochen lassen. Durch ein Sieb gießen."
 it:
   title: "Île flottante (uova alla neve)"
   aka: [isola galleggiante]

@@ -35,10 +35,10 @@ pt:
 fr:
   title: Madeleines
   aka: [madeleines de Commercy]
-  mix: "Blanchissez {le egg} avec {le sugar+honey+zest}. Incorporez {le flour+baking-powder}, puis {le butter}, sauf une cuillerée."
+  mix: "Fouettez {le egg} avec {le sugar+honey+zest} jusqu'à ce que le mélange blanchisse. Incorporez {le flour+baking-powder}, puis {le butter}, dont vous réserverez une cuillerée pour le moule."
   fill: "Badigeonnez les empreintes avec le reste {du butter} et remplissez-les aux trois quarts, sans étaler la pâte."
   bake: "Enfournez {time}, jusqu'à ce que la bosse soit formée et les bords dorés. Démoulez aussitôt."
-  tips: "La bosse naît du choc entre la pâte froide et le four chaud."
+  tips: "C'est le choc thermique entre la pâte froide et le four chaud qui fait apparaître la bosse."
 de:
   title: Madeleines
   mix: "{Den egg} mit {dem sugar+honey+zest} hell aufschlagen. {Den flour+baking-powder} und dann {den butter} bis auf einen Löffel unterheben."

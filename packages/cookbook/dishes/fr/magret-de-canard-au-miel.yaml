@@ -27,9 +27,9 @@ es:
 pt:
   title: "Magret de pato com mel"
   aka: [magret de pato]
-  render: "Faça cortes em losango na pele {do duck} e tempere com {salt+pepper}. Ponha em uma frigideira fria, com a pele para baixo, e cozinhe por {time} em fogo médio, escorrendo a gordura, até ficar crocante."
+  render: "Faça cortes em losango na pele {do duck} e tempere com {salt+pepper}. Ponha em uma frigideira fria, com a pele para baixo, e cozinhe por {time} em fogo médio, escorrendo a gordura, até a pele ficar crocante."
   turn: "Vire e cozinhe por {time}, ou mais se quiser a carne bem cozida. Deixe descansar por {time2}."
-  sauce: "Tire a gordura da frigideira e reduza nela {o honey+vinegar}. Fatie a carne e regue."
+  sauce: "Tire a gordura da frigideira, junte {o honey+vinegar} e deixe reduzir. Fatie a carne e regue com esse molho."
   tips: "Guarde a gordura para dourar {potato}."
 fr:
   title: "Magret de canard au miel"

@@ -23,15 +23,15 @@ es:
   aka: [mayonesa, mahonesa]
   start: "Bate {el yolk} con {el mustard+salt} en un bol apoyado sobre un paño húmedo."
   whisk: "Añade {el oil} gota a gota, sin dejar de batir. Cuando la salsa espese, vierte el resto en un hilo fino."
-  finish: "Incorpora {el vinegar}. Guárdala en frío y consúmela en el día."
-  tips: ["Si se corta, bátela gota a gota sobre una cucharada de agua tibia.", "Es una salsa cruda: usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."]
+  finish: "Incorpora {el vinegar}. Guarda la salsa en la nevera y consúmela el mismo día."
+  tips: ["Si se corta, pon una cucharada de agua tibia en otro bol y ve añadiéndole la salsa gota a gota, sin dejar de batir.", "Es una salsa cruda: usa {egg.pl} pasteurizados si es para niños, embarazadas o personas delicadas de salud."]
 pt:
   title: Maionese caseira
   aka: [maionese]
   start: "Bata {o yolk} com {o mustard+salt} em uma tigela apoiada em um pano úmido."
   whisk: "Junte {o oil} gota a gota, batendo sempre. Quando engrossar, acrescente o restante em fio."
   finish: "Misture {o vinegar}. Guarde na geladeira e consuma no mesmo dia."
-  tips: ["Se talhar, bata-a gota a gota sobre uma colher de água morna.", "O molho é cru: use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."]
+  tips: ["Se a maionese talhar, ponha uma colherada de água morna em outra tigela e junte-a gota a gota, batendo sempre.", "Como o molho não vai ao fogo, use {egg.pl} pasteurizados se for servi-lo a crianças, grávidas ou pessoas de saúde frágil."]
 fr:
   title: Mayonnaise maison
   aka: [mayonnaise]

@@ -21,16 +21,16 @@ en:
 es:
   title: "{mussel} a la marinera francesa"
   aka: [mejillones al vino blanco]
-  clean: "Limpia {el mussel} y {mussel=quítale/quítales} las barbas. Desecha las piezas rotas y las que no se cierren al golpearlas."
+  clean: "Limpia {el mussel} y {mussel=quítale/quítales} las barbas. Desecha {mussel|los|las|los|las} que tengan la concha rota o no se cierren al darles un golpecito."
   sweat: "Rehoga {el shallot} con {el butter} en una olla grande, vierte {el wine} y lleva a ebullición."
-  steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha las piezas cerradas y añade {el parsley+pepper}."
+  steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha {mussel|los|las|los|las} que no se hayan abierto y añade {el parsley+pepper}."
   serve: "Con su caldo y {potato.pl} fritas."
 pt:
   title: Mexilhões à marinière
   aka: [mexilhões ao vinho branco]
-  clean: "Raspe {o mussel} e tire as barbas. Descarte as conchas quebradas ou que não fechem com uma batida."
+  clean: "Raspe {o mussel} e tire as barbas. Descarte as conchas quebradas e as que não se fecharem com uma leve batida."
   sweat: "Refogue {o shallot} {no butter} em uma panela grande, junte {o wine} e deixe ferver."
-  steam: "Junte {o mussel}, tampe e cozinhe em fogo alto por {time}, sacudindo, até abrirem. Descarte as conchas fechadas e acrescente {o parsley+pepper}."
+  steam: "Junte {o mussel}, tampe e cozinhe em fogo alto por {time}, sacudindo a panela, até as conchas se abrirem. Descarte as que continuarem fechadas e acrescente {o parsley+pepper}."
   serve: "No próprio caldo, com batata frita."
 fr:
   title: Moules marinières

@@ -26,8 +26,8 @@ en:
 es:
   title: "Navarin de cordero"
   brown: "Dora {el lamb} por tandas en {el oil} a fuego fuerte. Añade {el onion+flour+paste} y remueve hasta que todo tome color."
-  simmer: "Agrega {el stock+bouquet}, tapa y guisa {time} a fuego suave. Desgrasa."
-  veg: "Añade {el carrot+turnip+potato} y cocina {time}, hasta que todo esté tierno[, con {el pea} en los últimos minutos]. Ajusta de {salt}."
+  simmer: "Agrega {el stock+bouquet}, tapa y guisa {time} a fuego suave. Retira la grasa de la superficie."
+  veg: "Añade {el carrot+turnip+potato} y cocina {time}, hasta que todo esté tierno[; incorpora {el pea} en los últimos minutos]. Ajusta de {salt}."
   tips: "Las verduras pequeñas de primavera pueden ir enteras."
 pt:
   title: "Navarin à francesa"
@@ -39,14 +39,14 @@ fr:
   title: "Navarin d'agneau"
   brown: "Saisissez {le lamb} en plusieurs fois dans {le oil} à feu vif. Ajoutez {le onion+flour+paste} et remuez jusqu'à légère coloration."
   simmer: "Ajoutez {le stock+bouquet}, couvrez et laissez mijoter {time}. Dégraissez."
-  veg: "Ajoutez {le carrot+turnip+potato} et cuisez {time}, jusqu'à ce que tout soit tendre[, avec {le pea} pour les dernières minutes]. Rectifiez en {salt}."
+  veg: "Ajoutez {le carrot+turnip+potato} et laissez cuire {time}, jusqu'à ce que tout soit tendre[ ; incorporez {le pea} quelques minutes avant la fin]. Rectifiez en {salt}."
   tips: "Laissez entiers les petits légumes nouveaux."
 de:
   title: "Lamm-Navarin"
   aka: [Lammragout]
   brown: "{Den lamb} portionsweise {im oil} scharf anbraten. {Den onion+flour+paste} kurz mitrösten."
   simmer: "{Den stock+bouquet} zugeben und zugedeckt {time} schmoren. Das Fett abschöpfen."
-  veg: "{Den carrot+turnip+potato} zugeben und {time} weich garen[, in den letzten Minuten auch {den pea}]. Mit {salt} abschmecken."
+  veg: "{Den carrot+turnip+potato} zugeben und {time} weich garen.[ {Den pea} in den letzten Minuten mitgaren.] Mit {salt} abschmecken."
   tips: "Kleines Frühlingsgemüse darf ganz bleiben."
 it:
   title: "Navarin di agnello"

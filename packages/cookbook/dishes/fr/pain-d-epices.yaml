@@ -42,10 +42,10 @@ fr:
 de:
   title: "Französischer Gewürzkuchen"
   aka: [Honigkuchen]
-  warm: "{Den honey+milk+butter+sugar} erwärmen, bis alles geschmolzen ist, nicht kochen."
-  mix: "{Den flour+soda+spice+aniseed} mischen und die Flüssigkeit nach und nach glatt einrühren."
-  bake: "Den Teig in eine Kastenform ({pan 24}) mit Backpapier füllen und {time} backen, bis ein Stäbchen sauber bleibt."
-  tips: "Eingewickelt ein, zwei Tage durchziehen lassen."
+  warm: "{Den honey+milk+butter+sugar} erwärmen, bis alles geschmolzen ist, aber nicht kochen lassen."
+  mix: "{Den flour+soda+spice+aniseed} mischen. Die warme Flüssigkeit nach und nach einrühren, bis ein glatter Teig entsteht."
+  bake: "Den Teig in eine mit Backpapier ausgelegte Kastenform ({pan 24}) füllen und {time} backen, bis an einem Holzstäbchen kein Teig mehr haftet."
+  tips: "Den Kuchen gut einwickeln und ein bis zwei Tage durchziehen lassen."
 it:
   title: "Pain d'épices"
   aka: [pan di spezie]

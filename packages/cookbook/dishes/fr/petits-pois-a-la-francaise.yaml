@@ -19,7 +19,7 @@ en:
   tips: "Frozen peas need only half the time."
 es:
   title: "{Pea} a la francesa"
-  soften: "Rehoga {el onion} en {el butter} {time} a fuego suave, añade {el lettuce} y deja ablandar."
+  soften: "Rehoga {el onion} en {el butter} {time} a fuego suave, añade {el lettuce} y deja que {lettuce=se ablande/ablanden}."
   braise: "Agrega {el pea+sugar+salt+water}, tapa y cocina {time}, hasta que todo esté tierno. Destapa al final para reducir el jugo."
   tips: "Con verdura congelada basta la mitad del tiempo."
 pt:
@@ -36,7 +36,7 @@ de:
   title: Erbsen auf französische Art
   soften: "{Den onion} {im butter} {time} sanft dünsten und {den lettuce} darin zusammenfallen lassen."
   braise: "{Den pea+sugar+salt+water} zugeben und zugedeckt {time} weich dünsten. Zuletzt den Sud offen einkochen."
-  tips: "Tiefkühlware braucht nur die halbe Zeit."
+  tips: "Tiefgekühlte {pea.pl} brauchen nur die halbe Garzeit."
 it:
   title: Piselli alla francese
   soften: "Fate appassire {il onion} {nel butter} per {time} a fuoco dolce, poi unite {il lettuce} e {lettuce=lasciatelo} ammorbidire."

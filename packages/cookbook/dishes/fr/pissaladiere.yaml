@@ -23,9 +23,9 @@ es:
   title: Pissaladière
   aka: [coca de cebolla de Niza]
   stew: "Cocina {el onion} con {el oil+thyme+salt} a fuego suave, {time} con tapa y {time2} sin ella, hasta que no quede líquido."
-  spread: "Extiende {el dough} a {5 mm} en una bandeja aceitada, espera {time} y cubre con el sofrito."
+  spread: "Extiende {el dough} en una bandeja aceitada hasta que tenga {5 mm} de grosor, {dough=déjalo} reposar {time} y {dough=cúbrelo} con {el onion}."
   bake: "Reparte {el anchovy+olive} y hornea {time}, hasta que la base esté dorada por debajo."
-  tips: "La cobertura debe confitarse sin tostarse y ser tan gruesa como la base."
+  tips: "Deja que {el onion} {onion=se confite/confiten} sin llegar a tostarse y {onion=repártelo} en una capa tan gruesa como la masa."
 pt:
   title: Pissaladière
   stew: "Cozinhe {o onion} com {o oil+thyme+salt} em fogo baixo, por {time} com tampa e {time2} sem, até amaciar e secar."

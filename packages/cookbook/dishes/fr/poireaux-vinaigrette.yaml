@@ -21,9 +21,9 @@ en:
 es:
   title: "{leek} a la vinagreta"
   boil: "Lava bien {el leek}, forma un manojo, átalo y hiérvelo {time} en agua con sal, hasta que el cuchillo entre con facilidad."
-  dress: "Bate {el mustard+vinegar+salt}, añade {el oil} en hilo[ y después {el shallot}]."
-  finish: "Escurre las piezas, apriétalas con un paño y ábrelas a lo largo. Alíñalas aún tibias[ y espolvorea con {el parsley}]."
-  tips: "Cuanto más finos, más tiernos."
+  dress: "Para la vinagreta, bate {el mustard+vinegar+salt} y añade {el oil} en un hilo fino[; por último, incorpora {el shallot}]."
+  finish: "Escurre {el leek}, {leek=apriétalo} con un paño y {leek=ábrelo} a lo largo. {leek=Báñalo} con la vinagreta antes de que {leek=se enfríe/enfríen}[ y espolvorea con {el parsley}]."
+  tips: "Elige {leek.pl} de poco grosor: quedan más tiernos."
 pt:
   title: "{leek.sg} ao vinagrete francês"
   boil: "Lave bem {o leek}, amarre em um maço e cozinhe em água com sal por {time}, até a faca entrar com facilidade."
@@ -32,13 +32,13 @@ pt:
   tips: "Os mais finos são os mais macios."
 fr:
   title: "Poireaux vinaigrette"
-  boil: "Lavez bien {le leek}, ficelez en botte et cuisez {time} à l'eau salée, jusqu'à ce qu'une lame entre sans résistance."
+  boil: "Lavez bien {le leek}, {leek=ficelez-le} en botte et {leek=faites-le} cuire {time} à l'eau salée, jusqu'à ce qu'une lame s'y enfonce sans résistance."
   dress: "Fouettez {le mustard+vinegar+salt}, versez {le oil} en filet[ et ajoutez {le shallot}]."
   finish: "Égouttez les poireaux, pressez-les dans un linge et fendez-les dans la longueur. Nappez-les encore tièdes[ et parsemez {de parsley}]."
-  tips: "Les plus fins sont les plus tendres."
+  tips: "Choisissez des poireaux fins : ce sont les plus tendres."
 de:
   title: "{leek.sg} in Vinaigrette"
-  boil: "{Den leek} gründlich waschen, bündeln und in Salzwasser {time} weich köcheln."
+  boil: "{Den leek} gründlich waschen, zu Bündeln binden und in Salzwasser {time} weich kochen."
   dress: "{Den mustard+vinegar+salt} verrühren, {den oil} langsam unterschlagen[ und {den shallot} zugeben]."
   finish: "Die Stangen abgießen, in einem Tuch ausdrücken und längs halbieren. Noch lauwarm mit der Vinaigrette übergießen[ und mit {parsley} bestreuen]."
   tips: "Dünne Stangen sind am zartesten."

@@ -32,7 +32,7 @@ pt:
 fr:
   title: Pommes de terre sarladaises
   aka: [pommes de terre sautées en persillade]
-  fry: "Rincez {le potato} et séchez bien. Faites rissoler {time} dans {le fat} à feu assez vif, en ne retournant que lorsque le dessous est doré."
+  fry: "Rincez {le potato} et {potato=séchez-le} bien. {potato=Faites-le} rissoler {time} dans {le fat} à feu assez vif, en ne retournant les rondelles que lorsque le dessous est doré."
   cover: "Ajoutez {le salt}, couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les rondelles soient fondantes."
   finish: "Ajoutez {le garlic+parsley} et faites sauter {time} à découvert, à feu moyen."
   serve: "Avec {du duck-confit} ou une salade verte."

@@ -30,9 +30,9 @@ es:
   serve: "Con {rice}."
 pt:
   title: Frango à basca
-  brown: "Tempere {o chicken} com {o salt}, doure bem {no oil} em uma panela grossa e reserve."
+  brown: "Tempere {o chicken} com {o salt}, doure bem {no oil}, em uma panela de fundo grosso, e reserve."
   soften: "Na mesma panela, refogue {o onion+bell+garlic+ham} por {time}, em fogo médio, e junte {o wine+tomato+spice}."
-  braise: "Junte a carne, tampe e cozinhe por {time}, até ficar macia. Tire a tampa e reduza o molho por {time2}."
+  braise: "Devolva {o chicken} à panela, tampe e cozinhe por {time}, até a carne ficar macia. Tire a tampa e reduza o molho por {time2}."
   serve: "Com {rice}."
 fr:
   title: Poulet basquaise

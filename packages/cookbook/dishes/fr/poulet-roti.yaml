@@ -29,11 +29,11 @@ es:
   tips: "Aplasta en la salsa la pulpa de los dientes asados."
 pt:
   title: Frango assado à francesa
-  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e ponha de lado em uma assadeira não muito grande, com {o garlic+thyme}."
-  sides: "Asse por {time}; na metade do tempo, vire para o outro lado e regue."
-  breast: "Vire o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa."
-  jus: "Deixe descansar por {time}. Retire parte da gordura, junte {o water} à assadeira, raspe bem e ferva para fazer o molho."
-  tips: "Esprema no molho a polpa dos dentes assados."
+  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e {chicken=deite-o} de lado em uma assadeira não muito grande, com {o garlic+thyme}."
+  sides: "Asse por {time}; na metade do tempo, vire {o chicken} para o outro lado e regue com o líquido da assadeira."
+  breast: "Vire {o chicken} com o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa."
+  jus: "Deixe {o chicken} descansar por {time}. Retire parte da gordura da assadeira, junte {o water}, raspe bem o fundo e ferva para fazer o molho."
+  tips: "Esprema a polpa {do garlic} {garlic=assado} no molho."
 fr:
   title: "Poulet rôti"
   aka: [poulet au four]

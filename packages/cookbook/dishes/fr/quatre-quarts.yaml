@@ -33,10 +33,10 @@ pt:
   tips: "Pese os ovos com casca e use o mesmo peso de cada um dos outros três ingredientes principais."
 fr:
   title: "Quatre-quarts"
-  beat: "Clarifiez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le butter+flour+powder}."
+  beat: "Cassez {le egg} en séparant les blancs des jaunes. Fouettez les jaunes avec {le sugar} jusqu'à ce que le mélange blanchisse, puis ajoutez {le butter+flour+powder}."
   fold: "Montez les blancs en neige avec {le salt} et incorporez-les délicatement."
   bake: "Versez dans un moule à cake graissé de {pan 26} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
-  tips: "Pesez les œufs avec leur coquille et alignez les trois autres quarts sur ce poids."
+  tips: "Pesez les œufs avec leur coquille, puis prenez le même poids de chacun des trois autres ingrédients principaux."
 de:
   title: "Quatre-quarts (bretonischer Rührkuchen)"
   aka: [Eischwerkuchen]

@@ -42,7 +42,7 @@ fr:
 de:
   title: Quiche Lorraine
   aka: [Lothringer Speckkuchen]
-  blind: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time2} blindbacken. Gewicht und Papier entfernen."
+  blind: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen und den Boden mehrmals einstechen. Mit Backpapier belegen, mit Backkugeln beschweren und {time2} blindbacken. Kugeln und Papier entfernen."
   fry: "{Den lardons} ohne Fett {time} anbraten und abtropfen lassen. {Den egg} mit {dem cream+milk+nutmeg+pepper} verquirlen."
   bake: "{Den lardons} auf dem Boden verteilen, den Guss darübergießen und {time} backen, bis er goldbraun und gerade fest ist."
   tips: "Der Belag ist würzig genug, der Guss muss kaum gesalzen werden."

@@ -19,9 +19,9 @@ en:
 es:
   title: "Riz au lait francés"
   blanch: "Da un hervor corto {al rice} en agua y {rice=escúrrelo}."
-  simmer: "Calienta {el milk} con {el vanilla}. Añade los granos y cocina {time} a fuego muy suave, removiendo a menudo, hasta que estén tiernos."
+  simmer: "Calienta {el milk} con {el vanilla}. Añade {el rice} y cocina {time} a fuego muy suave, removiendo a menudo, hasta que esté tierno."
   finish: "Incorpora {el sugar} y cocina {time} más. Sirve tibio o frío."
-  tips: "Retíralo aún algo líquido, porque espesa al enfriarse."
+  tips: "Retíralo del fuego cuando aún esté algo líquido, porque espesa al enfriarse."
 pt:
   title: "Arroz-doce francês"
   blanch: "Ferva rapidamente {o rice} em água e escorra."

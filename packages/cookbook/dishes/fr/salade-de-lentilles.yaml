@@ -42,9 +42,9 @@ fr:
   tips: "Les lentilles vertes du Puy sont celles qui se tiennent le mieux."
 de:
   title: Französischer Linsensalat
-  simmer: "{Den lentil+carrot+bay} {im water} {time} bissfest köcheln und abgießen.[ {Den bay} entfernen.]"
+  simmer: "{Den lentil+carrot+bay} {im water} {time} köcheln lassen, bis die Linsen bissfest sind, und abgießen.[ {Den bay} entfernen.]"
   dress: "{Den mustard+vinegar+salt} mit {dem oil} verquirlen und {den shallot} zugeben."
-  toss: "Alles noch heiß mischen.[ {Den parsley} unterheben.] Lauwarm oder kalt essen."
+  toss: "{Den lentil} noch heiß mit der Vinaigrette mischen.[ {Den parsley} unterheben.] Lauwarm oder kalt servieren."
   tips: "Grüne Puy-Linsen behalten ihre Form am besten."
 it:
   title: Insalata di lenticchie alla francese

@@ -43,9 +43,9 @@ fr:
   tips: "Si elle commence à trancher, fouettez avec une cuillerée d'eau froide."
 de:
   title: Sauce béarnaise
-  reduce: "{Den shallot+vinegar} mit der Hälfte {vom tarragon} bis auf einen Löffel Flüssigkeit einkochen. In eine Schüssel abseihen."
+  reduce: "{Den shallot+vinegar} mit der Hälfte {vom tarragon} einkochen, bis nur noch etwa ein Löffel Flüssigkeit übrig ist. In eine Schüssel abseihen."
   whisk: "{Den yolk+water} zugeben und über dem nicht zu heißen Wasserbad dickschaumig aufschlagen."
-  mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Den Rest {vom tarragon} zugeben, mit {salt+pepper} würzen und warm servieren."
+  mount: "Die Schüssel vom Wasserbad nehmen und {den butter} in dünnem Strahl unterschlagen. Den Rest {vom tarragon} zugeben, die Sauce mit {salt+pepper} würzen und warm servieren."
   tips: "Droht die Sauce zu gerinnen, einen Löffel kaltes Wasser unterschlagen."
 it:
   title: Salsa bernese

@@ -44,10 +44,12 @@ de:
   title: Sauce hollandaise
   aka: [holländische Soße]
   melt: "{Den butter} sanft zerlassen und abschäumen."
-  whisk: "{Den yolk+water} über dem nicht zu heißen Wasserbad dickschaumig aufschlagen."
-  mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Mit {lemon+salt} abschmecken und warm servieren."
-  tips: "Geronnene Sauce langsam unter einen Löffel warmes Wasser schlagen."
+  whisk: "{Den yolk.sg} mit {dem water} in einer Schüssel über einem nicht zu heißen Wasserbad dickschaumig aufschlagen."
+  mount: "Die Schüssel vom Wasserbad nehmen und {den butter} in dünnem Strahl unterschlagen. Die Sauce mit {lemon+salt} abschmecken und warm servieren."
+  tips: "Ist die Sauce geronnen, einen Löffel warmes Wasser in eine saubere Schüssel geben und die Sauce nach und nach unterschlagen."
   serve: "Zu {asparagus}."
+de-AT:
+  whisk: "{Den yolk} mit {dem water} in einer Schüssel über einem nicht zu heißen Wasserbad dickschaumig aufschlagen."
 it:
   title: Salsa olandese
   melt: "Sciogliete {il butter} a fuoco dolce e schiumate."

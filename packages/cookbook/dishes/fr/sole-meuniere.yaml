@@ -43,8 +43,8 @@ de:
   title: Seezunge Müllerin
   aka: [Seezunge nach Müllerinart]
   coat: "{Den fish} trocken tupfen, mit {salt} würzen, {im flour} wenden und abklopfen."
-  fry: "{Den oil} mit einem Drittel {vom butter} in einer großen Pfanne gut erhitzen. Den Fisch pro Seite {time} goldbraun und gar braten, dabei begießen. Auf warme Teller legen."
-  sauce: "Die Pfanne auswischen und den Rest {vom butter} darin bräunen. Abseits vom Herd {den lemon+parsley} zugeben und alles über den Fisch gießen."
+  fry: "{Den oil} mit einem Drittel {vom butter} in einer großen Pfanne gut erhitzen. Den Fisch pro Seite {time} braten, bis er goldbraun und gar ist, dabei immer wieder mit dem Bratfett begießen. Auf vorgewärmte Teller legen."
+  sauce: "Die Pfanne auswischen und den Rest {vom butter} darin bräunen. Vom Herd nehmen, {den lemon+parsley} zugeben und alles über den Fisch gießen."
   tips: "Erst direkt vor dem Braten mehlieren, sonst wird die Kruste pappig."
 it:
   title: Sogliola alla mugnaia

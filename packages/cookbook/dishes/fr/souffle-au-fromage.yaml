@@ -47,11 +47,11 @@ fr:
   tips: "Graissez les parois de bas en haut pour l'aider à monter."
 de:
   title: Käsesoufflé
-  base: "Eine Souffléform ({pan 18}) mit etwas {butter} fetten. Im Rest {den flour} anschwitzen, {den milk} einrühren und sehr dick kochen."
-  enrich: "{Den egg} trennen. Abseits vom Herd erst die Eigelbe, dann {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
+  base: "Eine Souffléform ({pan 18}) mit etwas {butter} fetten. Den Rest {vom butter} in einem Topf zerlassen und {den flour} darin anschwitzen. {Den milk} einrühren und zu einer sehr dicken Sauce kochen."
+  enrich: "{Den egg} trennen. Den Topf vom Herd nehmen und erst die Eigelbe, dann {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
   fold: "Das Eiweiß mit {salt} steif schlagen. Ein Drittel einrühren, den Rest unterheben und die Form zu drei Vierteln füllen."
-  bake: "Unten im Ofen {time} goldbraun backen, ohne die Tür zu öffnen. Sofort servieren."
-  tips: "Den Rand von unten nach oben fetten, dann geht das Soufflé besser auf."
+  bake: "Das Soufflé auf der untersten Schiene {time} goldbraun backen, ohne die Ofentür zu öffnen. Sofort servieren."
+  tips: "Den Rand der Form von unten nach oben einfetten, dann geht das Soufflé besser auf."
 it:
   title: Soufflé al formaggio
   base: "Ungete uno stampo alto da {pan 18} con un po' {del butter}. Sciogliete il resto, unite {il flour}, versate {il milk} mescolando e fate addensare bene."

@@ -35,7 +35,7 @@ pt:
   brown: "Refogue {o onion} {no butter} em fogo baixo por {time}, mexendo com frequência, até caramelizar bem.[ Misture {o flour}.]"
   simmer: "Junte {o wine+stock}, raspando o fundo. Cozinhe por {time} e tempere com {salt+pepper}."
   top: "Distribua em tigelas refratárias e coloque {o bread} por cima.[ Cubra com {o cheese} e gratine por {time}.]"
-  tips: "O sabor vem de dourar devagar. Se pegar no fundo, junte um pouco de água."
+  tips: "O segredo do sabor é dourar {o onion} devagar. Se {onion=começar/começarem} a pegar no fundo, junte um pouco de água."
 fr:
   title: Soupe à l'oignon
   aka: [gratinée à l'oignon, soupe à l'oignon gratinée, gratinée lyonnaise]

@@ -52,7 +52,7 @@ de:
   title: Soupe au pistou
   aka: [provenzalische Gemüsesuppe]
   simmer: "{Den green+zucchini+potato+tomato} {im water} mit {salt} {time} köcheln lassen."
-  pound: "{Den garlic+basil} im Mörser zerreiben und nach und nach {den oil+cheese} einarbeiten."
+  pound: "Für das Pistou {den garlic+basil} im Mörser zerreiben und nach und nach {den oil+cheese} einarbeiten."
   add: "{Den beans+pasta} in die Suppe geben und {time} garen. Etwas Gemüse zum Binden zerdrücken."
   finish: "Vom Herd nehmen und die Hälfte des Pistous einrühren, den Rest dazu reichen."
   tips: "Das Pistou nie kochen, sonst verliert es sein Aroma."

@@ -21,7 +21,7 @@ es:
   title: "Tapenade"
   aka: [olivada, paté de aceitunas]
   chop: "Maja o tritura {el olive+caper+anchovy+garlic} hasta obtener una pasta gruesa."
-  loosen: "Incorpora {el oil+lemon} poco a poco, hasta que se pueda untar sin perder la textura."
+  loosen: "Incorpora {el oil+lemon} poco a poco, hasta obtener una pasta fácil de untar, pero que conserve algo de textura."
   serve: "Sobre {bread} tostado o con verduras crudas."
 pt:
   title: "Tapenade"

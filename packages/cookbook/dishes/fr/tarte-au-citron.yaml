@@ -38,10 +38,10 @@ pt:
 pt-PT: { title: Tarte de limão francesa }
 fr:
   title: Tarte au citron
-  blind: "Foncez un moule de {pan 24} avec {le pastry} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que le fond soit doré."
+  blind: "Foncez un moule de {pan 24} avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez de billes en céramique et enfournez {time}. Retirez le papier et les billes, puis poursuivez la cuisson {time2}, jusqu'à ce que le fond soit doré."
   curd: "Fouettez {le egg+sugar+starch} avec {le lemon+zest}. Faites épaissir à feu moyen-doux sans cesser de fouetter, jusqu'au premier bouillon."
-  fill: "Filtrez, laissez tiédir et incorporez {le butter} au fouet. Versez sur le fond, lissez et laissez refroidir."
-  tips: "Une minute de mixeur plongeant rend la garniture plus soyeuse."
+  fill: "Filtrez la préparation, laissez-la tiédir et incorporez {le butter} au fouet. Versez-la sur la pâte cuite, lissez et laissez refroidir."
+  tips: "Passez la garniture une minute au mixeur plongeant : elle sera plus soyeuse."
 de:
   title: Tarte au citron
   aka: [Zitronentarte]
@@ -80,7 +80,7 @@ variants:
     pt-PT: { title: Tarte de limão merengada }
     fr:
       title: Tarte au citron meringuée
-      whip: "Fouettez {le whites+sweet} {time} au bain-marie, jusqu'à ce que le mélange soit chaud et lisse. Montez {time2} hors du feu en une meringue ferme et brillante."
+      whip: "Fouettez {le whites+sweet} {time} au bain-marie, jusqu'à ce que le mélange soit chaud et lisse. Continuez de fouetter {time2} hors du feu, pour obtenir une meringue ferme et brillante."
       top: "Pochez-la sur la tarte et dorez-la au chalumeau, ou un instant sous le gril."
     de:
       title: Zitronentarte mit Baiser

@@ -35,10 +35,10 @@ pt:
 pt-PT: { title: Tarte de maçã francesa }
 fr:
   title: "Tarte aux pommes"
-  stew: "Épépinez {le apple}. Coupez-en un tiers en dés et faites compoter {time} à couvert avec {le water} et la moitié {du sugar}. Écrasez et laissez tiédir."
-  fill: "Foncez un moule de {pan 26} avec {le pastry}, piquez et étalez la compote. Émincez le reste des fruits et disposez-les en rosace serrée."
-  bake: "Répartissez {le butter} et le reste {du sugar}. Faites cuire {time} dans le bas du four, jusqu'à ce que les bords colorent.[ Tiédissez {le jam} et lustrez la tarte au pinceau.]"
-  tips: "Faites bien se chevaucher les lamelles : elles réduisent à la cuisson."
+  stew: "Épépinez {le apple}. Coupez-en un tiers en dés et faites-les cuire {time} à couvert avec {le water} et la moitié {du sugar}. Écrasez-les en compote et laissez tiédir."
+  fill: "Foncez un moule de {pan 26} avec {le pastry}, piquez le fond et étalez-y la compote. Émincez le reste des fruits et disposez les lamelles en rosace serrée."
+  bake: "Répartissez {le butter} et le reste {du sugar} sur la tarte. Faites cuire {time} dans le bas du four, jusqu'à ce que les bords soient dorés.[ Faites tiédir {le jam} et badigeonnez-en la tarte.]"
+  tips: "Veillez à ce que les lamelles se chevauchent bien, car elles réduisent à la cuisson."
 de:
   title: Französische Apfeltarte
   aka: [französischer Apfelkuchen]

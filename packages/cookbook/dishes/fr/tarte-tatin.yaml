@@ -47,9 +47,9 @@ de:
   aka: [gestürzter Apfelkuchen]
   caramel: "{Den sugar} in einer ofenfesten Pfanne ({pan 24}) bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vom Herd nehmen und {den butter} einrühren."
   stew: "{Den apple} dicht an dicht einschichten und bei mäßiger Hitze {time} garen, bis der Saft sirupartig ist."
-  bake: "{Den pastry} rund zuschneiden, auflegen, den Rand nach innen drücken und einstechen. {time} goldbraun backen."
-  turn: "Die Tarte {time} ruhen lassen und mit Ofenhandschuhen auf eine Platte stürzen: Der Sirup ist sehr heiß."
-  tips: "Eine feste Sorte nehmen, die nicht zerfällt, etwa Braeburn."
+  bake: "{Den pastry} rund zuschneiden, auf {den apple} legen und am Rand nach unten drücken. Den Teig mehrmals einstechen und die Tarte {time} goldbraun backen."
+  turn: "Die Tarte {time} ruhen lassen und auf eine Platte stürzen. Dabei Ofenhandschuhe tragen, denn der Sirup ist sehr heiß."
+  tips: "Eine feste Apfelsorte nehmen, die nicht zerfällt, etwa Braeburn."
 it:
   title: Tarte Tatin
   aka: [tatin di mele, torta di mele rovesciata]

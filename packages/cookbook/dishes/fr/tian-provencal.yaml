@@ -22,8 +22,8 @@ en:
   tips: "Choose vegetables of about the same width."
 es:
   title: Tian de verduras provenzal
-  base: "Sofríe {el onion+garlic} {time} con un tercio {del oil} y extiende en una fuente."
-  arrange: "Coloca de canto {el zucchini+eggplant+tomato}, alternando en filas apretadas. Reparte {el herbs}, {el salt} y el resto del aceite."
+  base: "Sofríe {el onion+garlic} {time} con un tercio {del oil} y extiende el sofrito en una fuente."
+  arrange: "Coloca de canto las láminas de {zucchini.sg}, {eggplant.sg} y {tomato.sg}, alternándolas en filas apretadas. Reparte por encima {el herbs}, {el salt} y el resto del aceite."
   bake: "Hornea {time} con la fuente cubierta con papel de aluminio y {time2} sin él, hasta que todo esté muy tierno y los bordes dorados."
   tips: "Elige verduras de un diámetro parecido."
 pt:
@@ -35,14 +35,14 @@ pt:
 fr:
   title: Tian de légumes provençal
   aka: [tian de légumes]
-  base: "Faites fondre {le onion+garlic} {time} dans un tiers {du oil} et étalez dans un plat."
-  arrange: "Rangez debout {le zucchini+eggplant+tomato}, en alternant et en serrant bien. Ajoutez {le herbs}, {le salt} et le reste d'huile."
+  base: "Faites fondre {le onion+garlic} {time} dans un tiers {du oil}, puis étalez-les au fond d'un plat."
+  arrange: "Rangez {le zucchini+eggplant+tomato} à la verticale, en alternant les tranches et en les serrant bien. Ajoutez {le herbs}, {le salt} et le reste d'huile."
   bake: "Enfournez {time} sous un papier d'aluminium, puis {time2} à découvert, jusqu'à ce que les légumes soient confits."
   tips: "Choisissez des légumes de même diamètre."
 de:
   title: Provenzalischer Gemüse-Tian
   base: "{Den onion+garlic} in einem Drittel {vom oil} {time} dünsten und in einer Auflaufform verteilen."
-  arrange: "{Den zucchini+eggplant+tomato} abwechselnd dicht an dicht hineinstellen. {Den herbs}, {den salt} und das übrige Öl darübergeben."
+  arrange: "{Den zucchini+eggplant+tomato} abwechselnd hochkant und dicht an dicht in die Form schichten. {Den herbs}, {den salt} und das übrige Öl darübergeben."
   bake: "Mit Alufolie bedeckt {time} backen, dann offen {time2}, bis alles weich und an den Rändern gebräunt ist."
   tips: "Gemüse von ähnlichem Durchmesser wählen."
 it:

@@ -24,9 +24,9 @@ es:
   tips: "Fuera de temporada ayuda una pizca de azúcar."
 pt:
   title: Tomates à provençal
-  sear: "Tire as sementes {do tomato} e doure {no oil} por {time} em fogo médio, com o corte para baixo."
-  finish: "Vire, espalhe {o salt+garlic+parsley+crumbs} e regue com o líquido da frigideira. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a pele enrugar."
-  tips: "Fora da época, uma pitada de açúcar ajuda."
+  sear: "Tire as sementes {do tomato} e doure as metades {no oil} por {time} em fogo médio, com o lado cortado para baixo."
+  finish: "Vire-as, espalhe por cima {o salt+garlic+parsley+crumbs} e regue com o líquido da frigideira. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a pele enrugar."
+  tips: "Se não for época de {tomato.sg}, junte uma pitada de açúcar para corrigir a acidez."
 fr:
   title: Tomates à la provençale
   sear: "Épépinez {le tomato} et faites dorer {time} dans {le oil} à feu moyen, côté coupé dessous."

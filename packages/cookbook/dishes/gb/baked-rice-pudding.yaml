@@ -33,14 +33,14 @@ pt:
 fr:
   title: Riz au lait au four à l'anglaise
   mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."
-  bake: "Enfournez {time}, remuez, puis laissez cuire encore {time2}, jusqu'à ce qu'une peau dorée couvre un cœur tremblotant."
-  tips: "Ne rincez pas les grains : leur amidon lie le dessert, qui épaissit encore en tiédissant."
+  bake: "Enfournez {time}, remuez, puis laissez cuire encore {time2}, jusqu'à ce qu'une peau dorée se forme à la surface : le centre doit rester tremblotant."
+  tips: "Ne rincez pas {le rice} : son amidon lie le dessert, qui épaissit encore en tiédissant."
   serve: "Avec une cuillerée {de strawberry-jam}."
 de:
   title: Englischer Ofenmilchreis
   mix: "Eine Auflaufform mit {dem butter} fetten, {den rice+sugar+milk+cream} darin verrühren und mit {dem nutmeg} bestreuen."
   bake: "{time} backen, umrühren und noch {time2} garen, bis sich eine braune Haut bildet und die Mitte noch wackelt."
-  tips: "Die Körner nicht waschen: Ihre Stärke bindet, und beim Abkühlen dickt alles noch nach."
+  tips: "{Den rice} nicht waschen, denn seine Stärke sorgt für die Bindung. Beim Abkühlen dickt der Milchreis noch nach."
   serve: "Mit einem Löffel {strawberry-jam}."
 it:
   title: Budino di riso al forno inglese

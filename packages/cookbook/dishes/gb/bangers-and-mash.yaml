@@ -25,9 +25,9 @@ en:
 es:
   title: Bangers and mash
   aka: [salchichas con puré]
-  fry: "Dora {el sausage} en {el oil} {time} a fuego medio, {sausage=dándole/dándoles} vueltas a menudo, hasta que el interior esté cocido. Reserva al calor."
-  gravy: "Dora {el onion} {time} en la misma sartén. Añade {el flour}, luego {el stock}, y deja espesar {time2}."
-  mash: "Aplasta {el potato} con {el butter+milk} y ajusta de {salt}. Sirve con {el sausage} y la salsa por encima."
+  fry: "Dora {el sausage} en {el oil} {time} a fuego medio, {sausage=dándole/dándoles} vueltas a menudo, hasta que {sausage=esté cocido} por dentro. {sausage=Resérvalo} en un lugar caliente."
+  gravy: "Dora {el onion} {time} en la misma sartén. Añade {el flour}, vierte {el stock} y deja que la salsa espese {time2}."
+  mash: "Aplasta {el potato} con {el butter+milk} y ajusta de {salt}. Sirve el puré con {el sausage} y la salsa por encima."
   serve: "Con {pea.pl} y {mustard}."
 pt:
   title: Bangers and mash

@@ -25,7 +25,7 @@ pt:
   title: Beans on toast
   warm: "Aqueça {o beans} em fogo baixo por {time}, mexendo, até o molho engrossar."
   toast: "Toste bem {o bread} e passe {o butter}. Cubra com {o beans} e finalize com {o cheese+pepper}."
-  tips: "Com o molho apurado, a base não encharca."
+  tips: "Deixe o molho engrossar bem, para não encharcar as torradas."
 fr:
   title: Beans on toast
   warm: "Faites frémir {le beans} {time} en remuant, jusqu'à ce que la sauce épaississe."
@@ -35,7 +35,7 @@ de:
   title: Beans on Toast
   warm: "{Den beans} unter Rühren {time} sanft köcheln lassen, bis die Sauce dicklich ist."
   toast: "{Den bread} kräftig rösten und mit {dem butter} bestreichen. {Den beans} daraufgeben und mit {dem cheese+pepper} bestreuen."
-  tips: "Ist die Sauce eingekocht, weicht nichts durch."
+  tips: "Die Sauce gut einkochen lassen, dann weicht der Toast nicht durch."
 it:
   title: Beans on toast
   warm: "Fate sobbollire {il beans} per {time}, mescolando, finché la salsa si addensa."

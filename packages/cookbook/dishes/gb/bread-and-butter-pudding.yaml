@@ -44,7 +44,7 @@ de:
   layer: "{Den bread} mit {dem butter} bestreichen, in Dreiecke schneiden und[ mit {dem sultana}] überlappend in eine Form ({pan 20x25}) schichten."
   steep: "{Den egg+milk+nutmeg} mit dem größten Teil {vom sugar} verquirlen, darübergießen und {time2} ziehen lassen."
   bake: "Mit dem übrigen Zucker bestreuen und {time} backen, bis alles goldbraun und gerade gestockt ist."
-  tips: "Die Spitzen herausstehen lassen, dann werden sie knusprig."
+  tips: "Die Spitzen der Dreiecke aus dem Guss ragen lassen, dann werden sie knusprig."
 it:
   title: Bread and butter pudding
   layer: "Spalmate {il butter} {sul bread}, ricavate dei triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."

@@ -37,9 +37,9 @@ pt:
 fr:
   title: Cawl gallois
   simmer: "Portez {le lamb} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit tendre. Sortez-la et désossez-la."
-  roots: "Dégraissez, ajoutez {le potato+swede+carrot} et cuisez {time}."
+  roots: "Dégraissez le bouillon, ajoutez {le potato+swede+carrot} et laissez cuire {time}."
   finish: "Remettez la viande avec {le leek+parsley} et cuisez {time}."
-  tips: "Réfrigérez-le une nuit : il gagne en goût et la graisse se retire d'un bloc."
+  tips: "Laissez le cawl une nuit au réfrigérateur : il gagne en goût et la graisse figée se retire facilement."
   serve: "Le lendemain, avec {du bread} et {du cheese}."
 de:
   title: Walisischer Cawl

@@ -34,17 +34,17 @@ es:
   tips: "Hazlo semanas antes, guárdalo en frío y recaliéntalo bien al vapor."
 pt:
   title: Pudim de Natal inglês
-  steep: "Deixe {o fruit+peel+apple} macerar {no brandy} por {time}."
-  mix: "Misture {o fat+sugar+breadcrumbs+flour+spice+egg}. Aperte em uma tigela refratária untada de {pan 18}, cubra com papel-manteiga e alumínio com uma prega e amarre."
-  steam: "Apoie sobre um pires virado em uma panela com água fervente até a metade. Tampe e cozinhe por {time}, repondo a água, até escurecer e firmar. Desenforme."
-  tips: "Faça semanas antes, guarde na geladeira e reaqueça bem no vapor."
+  steep: "Deixe {o fruit+peel+apple} de molho {no brandy} por {time}."
+  mix: "Junte às frutas {o fat+sugar+breadcrumbs+flour+spice+egg} e misture bem. Aperte a massa em uma tigela refratária untada de {pan 18}. Cubra com papel-manteiga e papel-alumínio, fazendo uma prega no meio, e amarre com barbante."
+  steam: "Apoie a tigela sobre um pires virado, dentro de uma panela, e despeje água fervente até a metade da altura da tigela. Tampe e cozinhe por {time}, repondo a água, até o pudim ficar escuro e firme. Desenforme."
+  tips: "Você pode fazer o pudim com semanas de antecedência: guarde-o na geladeira e reaqueça-o bem no vapor."
 fr:
   title: Christmas pudding
   aka: [pudding de Noël]
   steep: "Faites macérer {le fruit+peel+apple} {time} dans {le brandy}."
   mix: "Incorporez {le fat+sugar+breadcrumbs+flour+spice+egg}. Tassez dans un moule à pudding graissé de {pan 18}, couvrez de papier cuisson et d'aluminium plissés, et ficelez."
-  steam: "Posez le moule sur une soucoupe retournée dans un faitout, avec de l'eau bouillante à mi-hauteur. Couvrez et laissez frémir {time} en complétant l'eau, jusqu'à ce que le pudding soit foncé et ferme. Démoulez."
-  tips: "Préparez-le plusieurs semaines à l'avance, gardez-le au frais et réchauffez-le à cœur à la vapeur."
+  steam: "Posez le moule sur une soucoupe retournée dans un faitout, avec de l'eau bouillante à mi-hauteur. Couvrez et laissez frémir {time} en rajoutant de l'eau au besoin, jusqu'à ce que le pudding soit foncé et ferme. Démoulez-le."
+  tips: "Préparez le pudding plusieurs semaines à l'avance, gardez-le au frais et réchauffez-le bien à la vapeur avant de servir."
 de:
   title: Christmas Pudding
   aka: [Plumpudding, englischer Weihnachtspudding]

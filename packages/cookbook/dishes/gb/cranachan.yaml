@@ -38,7 +38,7 @@ de:
   title: Cranachan
   toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} goldbraun rösten und abkühlen lassen."
   whip: "{Den cream} halbsteif schlagen und {den honey+whisky} unterziehen. Die Hälfte {vom raspberry} zerdrücken."
-  layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange die Flocken knusprig sind."
+  layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten garnieren. Bald servieren, solange {der oats} noch knusprig {oats=ist/sind}."
   tips: "Die Creme lieber zu kurz schlagen, beim Unterziehen wird sie noch fester."
 it:
   title: Cranachan

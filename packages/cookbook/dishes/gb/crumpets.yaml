@@ -36,7 +36,7 @@ fr:
 de:
   title: Crumpets
   beat: "{Den flour+yeast+sugar+salt} mit {dem water} {time} kräftig schlagen. Zugedeckt {time2} warm stellen, bis der Teig schäumt, dann {den powder} einrühren."
-  cook: "Eine Pfanne und Ringe von {9 cm} mit {dem oil} fetten. Die Ringe portionsweise {15 mm} hoch mit Teig füllen und bei mäßiger Hitze {time} backen, bis die Oberfläche löchrig und trocken ist. Die Crumpets aus den Ringen lösen und kurz wenden."
+  cook: "Eine Pfanne und Metallringe von {9 cm} Durchmesser mit {dem oil} fetten. Die Ringe in die Pfanne setzen und {15 mm} hoch mit Teig füllen. Die Crumpets portionsweise bei mäßiger Hitze {time} backen, bis die Oberfläche löchrig und trocken ist. Aus den Ringen lösen, wenden und kurz bräunen."
   tips: "Bleiben die Löcher aus, den Teig mit einem Löffel Wasser verdünnen."
 it:
   title: Crumpets

@@ -23,14 +23,14 @@ en:
 es:
   title: Cullen skink
   simmer: "Sofríe {el onion} en {el butter} {time}. Añade {el potato+water}, tapa y cuece {time2}."
-  poach: "Mientras, escalfa {el fish} en {el milk} {time} a fuego suave. Saca el pescado y desmígalo, sin piel ni espinas."
-  finish: "Aplasta parte de las verduras, añade {el fish} con su líquido y calienta sin que hierva. Sazona con {pepper}.[ Termina con {el chives}.]"
-  tips: "Prueba antes de salar: el ahumado ya aporta bastante."
+  poach: "Mientras, escalfa {el fish} en {el milk} {time} a fuego suave. Saca el pescado, quítale la piel y las espinas y desmenúzalo."
+  finish: "Aplasta parte de las verduras, añade {el fish} con {el milk} de la cocción y calienta la sopa sin que hierva. Sazona con {pepper}.[ Termina con {el chives}.]"
+  tips: "Prueba la sopa antes de salarla: el pescado ahumado ya es bastante salado."
 pt:
   title: Cullen skink
   simmer: "Refogue {o onion} {no butter} por {time}. Junte {o potato+water} e cozinhe com tampa por {time2}."
-  poach: "Enquanto isso, cozinhe {o fish} {no milk} em fogo baixo por {time}. Retire e desfaça em lascas, sem pele nem espinhas."
-  finish: "Amasse parte dos legumes, junte {o fish} com o líquido e aqueça sem ferver. Tempere com {pepper}.[ Finalize com {o chives}.]"
+  poach: "Enquanto isso, cozinhe {o fish} {no milk} em fogo baixo por {time}. Retire o peixe e desfaça-o em lascas, descartando a pele e as espinhas."
+  finish: "Amasse parte {do potato} na panela, junte {o fish} com {o milk} do cozimento e aqueça sem deixar ferver. Tempere com {pepper}.[ Finalize com {o chives}.]"
   tips: "Prove antes de salgar: o peixe já é bem salgado."
 fr:
   title: Cullen skink

@@ -44,11 +44,11 @@ pt:
 fr:
   title: Fish and chips
   aka: [poisson-frites]
-  blanch: "Chauffez {le oil} à {temp} dans un faitout rempli au tiers. Rincez et séchez {le potato}, puis faites frire par fournées, {time} en tout, sans colorer. Égouttez."
+  blanch: "Chauffez {le oil} à {temp} dans un faitout rempli au tiers. Rincez et séchez {le potato}, puis {potato=faites-le} frire en plusieurs fois, {time} en tout, sans coloration. {potato=Égouttez-le}."
   batter: "Passez {le fish} dans un peu {de flour}. Fouettez le reste avec {le powder}, {le beer} et la moitié {du salt}."
   fry: "Montez l'huile à {temp}. Trempez les filets dans la pâte et faites-les bien dorer par fournées, {time} en tout. Égouttez sur une grille."
-  crisp: "Replongez les frites {time} pour qu'elles croustillent et saupoudrez du reste {du salt}."
-  tips: "Préparez la pâte au dernier moment, pour garder ses bulles."
+  crisp: "Replongez les frites {time} dans l'huile pour qu'elles croustillent, puis saupoudrez-les du reste {du salt}."
+  tips: "Préparez la pâte au dernier moment pour qu'elle reste bien mousseuse."
   serve: "Avec {du malt-vinegar} et {du tartare-sauce}."
 de:
   title: Fish and Chips

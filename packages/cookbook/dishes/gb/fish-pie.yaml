@@ -30,7 +30,7 @@ es:
   serve: "Con {pea.pl}."
 pt:
   title: Fish pie (gratinado inglês de peixe)
-  sauce: "Derreta metade {do butter} e cozinhe {o flour} por {time}. Junte {o milk} batendo, reservando um pouco, e deixe engrossar por {time2}. Acerte {o salt}."
+  sauce: "Derreta metade {do butter} e cozinhe nela {o flour} por {time}. Reserve um pouco {do milk} e junte o restante à panela, mexendo sem parar. Deixe engrossar por {time2} e acerte {o salt}."
   top: "Misture {o fish+smoked+shrimp+parsley} com o molho em uma travessa de forno de {pan 20x25}. Amasse {o potato} com o resto {do butter+milk} e espalhe por cima.[ Polvilhe com {o cheese}.]"
   bake: "Asse por {time}, até dourar e borbulhar."
   serve: "Com {pea.pl}."

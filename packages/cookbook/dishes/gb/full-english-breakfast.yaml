@@ -24,7 +24,7 @@ en:
 es:
   title: Desayuno inglés
   start: "Fríe {el sausage} con la mitad {del oil} en una sartén grande {time} a fuego medio, {sausage=dándole/dándoles} vueltas a menudo."
-  more: "Añade {el bacon+mushroom+tomato} y cocina {time}, hasta que todo esté dorado y bien cocido. Pasa a platos calientes."
+  more: "Añade {el bacon+mushroom+tomato} y cocina {time}, hasta que todo esté dorado y bien cocido. Repártelo en platos calientes."
   warm: "Mientras, calienta {el beans} a fuego suave."
   eggs: "Fríe {el egg} en el aceite restante {time}, hasta que cuaje la clara. Sirve todo enseguida con {el bread}."
   serve: "Con {brown-sauce} y un té bien cargado."

@@ -31,7 +31,7 @@ pt:
   mix: "Amasse {o butter} com {o garlic+parsley+salt}."
   fill: "Faça cortes {no bread} a cada {2 cm}, sem chegar à base, e recheie com a pasta."
   bake: "Embrulhe em papel-alumínio e asse por {time}. Abra o papel e asse por mais {time2}, até dourar."
-  tips: "Congele já recheado e leve diretamente ao forno, por um pouco mais de tempo."
+  tips: "Você pode congelar o pão já recheado e levá-lo direto ao forno, deixando um pouco mais de tempo."
 fr:
   title: Pain à l'ail
   aka: [baguette à l'ail]
@@ -44,8 +44,8 @@ de:
   aka: [Knoblauchbaguette]
   mix: "{Den butter} mit {dem garlic+parsley+salt} verkneten."
   fill: "{Den bread} alle {2 cm} tief einschneiden und die Mischung in die Einschnitte streichen."
-  bake: "Das Brot in Alufolie {time} backen. Die Folie öffnen und weitere {time2} knusprig backen."
-  tips: "Das gefüllte Brot einfrieren und später gefroren etwas länger backen."
+  bake: "Das Brot in Alufolie wickeln und {time} backen. Die Folie öffnen und das Brot weitere {time2} knusprig backen."
+  tips: "Das gefüllte Brot lässt sich gut einfrieren. Dann unaufgetaut in den Ofen geben und etwas länger backen."
 it:
   title: Pane all'aglio
   mix: "Lavorate {il butter} con {il garlic+parsley+salt}."

@@ -26,16 +26,16 @@ es:
   title: Muñecos de jengibre
   aka: [galletas de jengibre, hombres de jengibre]
   dough: "Derrite {el butter+sugar+syrup} a fuego suave y deja entibiar. Añade {el egg} e integra {el flour+ginger+cinnamon+soda}."
-  cut: "Estira a {5 mm}, corta los muñecos y colócalos separados en bandejas con papel."
+  cut: "Estira la masa hasta que tenga {5 mm} de grosor, corta los muñecos y colócalos separados en bandejas forradas con papel de horno."
   bake: "Hornea {time}, hasta que se oscurezcan los bordes, y deja enfriar.[ Mezcla {el icing} con unas gotas de agua y dibuja caras y botones.]"
-  tips: "Estira la masa entre dos papeles para que no se rompan los brazos."
+  tips: "Estira la masa entre dos hojas de papel de horno para que a los muñecos no se les rompan los brazos."
 pt:
   title: Bonecos de gengibre
   aka: [biscoitos de gengibre, bolachas de gengibre]
   dough: "Derreta {o butter+sugar+syrup} em fogo baixo e deixe amornar. Junte {o egg} e incorpore {o flour+ginger+cinnamon+soda}."
-  cut: "Estenda com {5 mm} de espessura, corte os bonecos e distribua com espaço em assadeiras forradas."
+  cut: "Abra a massa com {5 mm} de espessura, corte os bonecos e distribua-os em assadeiras forradas, deixando espaço entre eles."
   bake: "Asse por {time}, até as bordas escurecerem, e deixe esfriar.[ Misture {o icing} com gotas de água e desenhe rostos e botões.]"
-  tips: "Estenda a massa entre duas folhas de papel para os braços não se soltarem."
+  tips: "Abra a massa entre duas folhas de papel-manteiga, para que os braços dos bonecos não se quebrem."
 fr:
   title: Bonshommes de pain d'épices
   aka: [bonhomme en pain d'épices, biscuits au gingembre]

@@ -26,10 +26,10 @@ es:
   tips: "No pinches la tripa ni dejes que el agua hierva fuerte, o reventará. Si el envase indica más tiempo, respétalo."
 pt:
   title: Haggis à escocesa
-  poach: "Embrulhe {o haggis} em alumínio e deixe em água quase fervente por {time}, até aquecer e cozinhar por completo."
+  poach: "Embrulhe {o haggis} em papel-alumínio e deixe em água quase fervente por {time}, até aquecer e cozinhar por completo."
   boil: "Cozinhe separadamente {o swede} por {time} e {o potato} por {time2}. Escorra bem."
-  mash: "Faça cada purê com metade {do butter}, junte {o milk} ao de {potato} e tempere com {salt+pepper}. Abra a tripa e sirva o recheio ao lado."
-  tips: "Não fure a tripa nem deixe a água ferver com força, ou ela se rompe. Se a embalagem indicar mais tempo, siga-a."
+  mash: "Amasse {o swede} com metade {do butter}. À parte, amasse {o potato} com {o milk} e o restante {do butter}. Tempere tudo com {salt+pepper}. Abra {o haggis} e sirva o recheio ao lado dos legumes amassados."
+  tips: "Não fure {o haggis} nem deixe a água ferver com força, senão a tripa se rompe. Se a embalagem indicar mais tempo, siga as instruções dela."
 fr:
   title: Haggis et ses deux purées
   poach: "Emballez {le haggis} dans du papier d'aluminium et pochez-le {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."

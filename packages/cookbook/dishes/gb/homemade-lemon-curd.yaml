@@ -25,7 +25,7 @@ pt:
   title: Lemon curd
   aka: [curd de limão]
   melt: "Derreta em banho-maria {o sugar+butter} com as raspas e o suco {do lemon}."
-  thicken: "Junte {o egg} batendo e mexa por {time}, sem ferver, até cobrir bem a colher. Coe para frascos limpos e deixe esfriar."
+  thicken: "Junte {o egg}, batendo sempre, e cozinhe por {time}, sem parar de mexer e sem deixar ferver, até o creme cobrir as costas de uma colher. Coe para frascos limpos e deixe esfriar."
   tips: "Guarde na geladeira e consuma em uma semana."
 fr:
   title: Lemon curd

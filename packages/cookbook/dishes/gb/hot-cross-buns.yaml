@@ -36,8 +36,8 @@ es:
 pt:
   title: Hot cross buns
   knead: "Sove {o flour+yeast+sugar+spice+salt+milk+egg+butter} por {time}, até a massa ficar elástica, e incorpore {o fruit}."
-  shape: "Faça bolas de {6 cm} e disponha quase juntas em uma assadeira forrada. Cubra e espere {time2}."
-  cross: "Para a cobertura, misture {o paste} com {o water} e desenhe uma cruz em cada uma com um saco de confeitar."
+  shape: "Divida a massa em bolas de {6 cm} e disponha-as bem próximas em uma assadeira forrada. Cubra e deixe crescer por {time2}."
+  cross: "Para a cobertura, misture {o paste} com {o water}, ponha em um saco de confeitar e desenhe uma cruz sobre cada pãozinho."
   bake: "Asse por {time}, até dourar bem.[ Pincele os pães ainda quentes com {o jam}.]"
   serve: "Abertos e tostados, com {butter}."
 fr:

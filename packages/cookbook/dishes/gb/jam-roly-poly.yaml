@@ -31,9 +31,9 @@ pt:
   serve: "Quente, com {custard}."
 fr:
   title: Roly-poly à la confiture
-  roll: "Amalgamez {le flour+fat+sugar+milk} et abaissez en un carré de {25 cm}. Étalez {le jam} en laissant une marge, roulez et soudez."
-  bake: "Enveloppez le rouleau, sans serrer, de papier graissé et d'aluminium. Cuisez-le {time} sur la grille, au-dessus d'un plat d'eau bouillante, jusqu'à ce qu'il soit ferme. Attendez {time2} et tranchez."
-  tips: "Humectez la marge avant de rouler et cuisez soudure dessous, pour que rien ne coule."
+  roll: "Amalgamez {le flour+fat+sugar+milk}, puis abaissez la pâte en un carré de {25 cm}. Étalez {le jam} dessus en laissant les bords libres, roulez la pâte et soudez-la."
+  bake: "Enveloppez le rouleau, sans serrer, de papier graissé puis d'aluminium. Faites-le cuire {time} sur la grille du four, au-dessus d'un plat d'eau bouillante, jusqu'à ce qu'il soit ferme. Attendez {time2} avant de le trancher."
+  tips: "Humectez les bords de la pâte avant de la rouler et placez la soudure en dessous pendant la cuisson, pour que la garniture ne coule pas."
   serve: "Chaud, avec {du custard}."
 de:
   title: Jam Roly-Poly

@@ -25,10 +25,10 @@ en:
 es:
   title: Lancashire hotpot de cordero
   brown: "Sazona {el lamb} con {salt} y {lamb=dóralo} {time} en una cazuela con la mitad {del butter}."
-  soften: "Rehoga {el onion+carrot} {time}, añade {el flour} y por último {el stock+sauce}."
-  layer: "Cubre con {el potato} a modo de tejas y pinta con el resto {del butter}. Tapa y hornea {time}."
+  soften: "Agrega {el onion+carrot} y rehoga {time}. Añade {el flour} y, por último, {el stock+sauce}."
+  layer: "Cubre el guiso con las láminas de {potato.sg}, superponiéndolas como tejas, y píntalas con el resto {del butter}. Tapa y hornea {time}."
   crisp: "Destapa y hornea {time} a {temp}, hasta que la superficie esté crujiente y la carne, tierna."
-  tips: "El líquido debe quedar justo bajo la capa superior, o las láminas hervirán en vez de dorarse."
+  tips: "El líquido debe quedar justo por debajo de las láminas de {potato.sg}; si las cubre, se cocerán en vez de dorarse."
   serve: "Con {red-cabbage} en vinagre."
 pt:
   title: Hotpot de Lancashire

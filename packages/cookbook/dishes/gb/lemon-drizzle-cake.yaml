@@ -36,8 +36,8 @@ fr:
   aka: [cake anglais au citron]
   mix: "Réservez un tiers {du sugar}. Battez le reste {time} avec {le butter} et le zeste {du lemon}. Ajoutez peu à peu {le egg}, puis {le flour+powder}."
   bake: "Enfournez {time} dans un moule à cake chemisé de {pan 11x21}, jusqu'à ce qu'une lame ressorte sèche."
-  drizzle: "Mélangez le jus et le sucre réservé. Piquez le gâteau chaud, arrosez-le et laissez refroidir {time} dans le moule."
-  tips: "Ne laissez pas fondre le sucre : c'est lui qui fait la croûte."
+  drizzle: "Mélangez le jus {du lemon} avec le sucre réservé. Piquez le gâteau encore chaud, arrosez-le de ce mélange et laissez-le refroidir {time} dans le moule."
+  tips: "Ne laissez pas le sucre se dissoudre dans le jus : c'est lui qui forme la croûte sur le gâteau."
 de:
   title: Lemon Drizzle Cake
   aka: [englischer Zitronenkuchen]

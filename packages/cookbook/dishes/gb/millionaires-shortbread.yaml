@@ -39,8 +39,8 @@ fr:
   tips: "Marquez les parts avant que le nappage ne durcisse et coupez à température ambiante, pour ne pas le fendre."
 de:
   title: Millionaire's Shortbread
-  base: "{Den butter} mit {dem flour+sugar} verreiben. Den Teig in eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} hellgelb backen."
-  boil: "{Den fat+brown} mit {dem milk} schmelzen und unter ständigem Rühren {time2} köcheln lassen, bis der Karamell dick und bernsteinfarben ist. Auf den Boden streichen und abkühlen lassen."
+  base: "{Den butter} mit {dem flour+sugar} verreiben. Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken, mehrmals einstechen und {time2} hellgelb backen."
+  boil: "{Den fat+brown} mit {dem milk} erhitzen und unter ständigem Rühren {time2} köcheln lassen, bis der Karamell dick und bernsteinfarben ist. Auf den Teigboden streichen und abkühlen lassen."
   top: "Mit {dem chocolate} überziehen und {time} fest werden lassen. Mit einem heißen Messer in Quadrate schneiden."
   tips: "Den Guss anritzen, bevor er ganz fest ist, und bei Zimmertemperatur schneiden, dann bricht er nicht."
 it:

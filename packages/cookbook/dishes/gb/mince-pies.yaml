@@ -28,7 +28,7 @@ es:
 pt:
   title: Mince pies de Natal
   simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com as raspas e o suco {do orange} por {time}, até apurar.[ Junte {o brandy}.] Deixe esfriar por {time2}."
-  fill: "Estenda {o pastry} com {3 mm} de espessura e forre forminhas com discos de {8 cm}. Recheie e cubra com estrelas feitas das aparas."
+  fill: "Estenda {o pastry} com {3 mm} de espessura, corte discos de {8 cm} e forre as forminhas com eles. Recheie e cubra com estrelas recortadas das aparas."
   bake: "Asse por {time}, até dourar."
   tips: "Não encha demais as tortinhas, senão ficam presas nas forminhas."
 fr:

@@ -18,9 +18,9 @@ en:
 es:
   title: Mushy peas
   aka: [puré de guisantes]
-  boil: "Hierve {el pea} {time}. Escurre y guarda una taza del agua de cocción."
-  mash: "Aplasta todo con {el butter+mint+lemon+salt}, añadiendo agua hasta tener un puré rústico."
-  tips: "Tritura la mitad si lo quieres más cremoso."
+  boil: "Hierve {el pea} {time}. {pea=Escúrrelo} y guarda una taza del agua de cocción."
+  mash: "Aplasta {el pea} con {el butter+mint+lemon+salt}, añadiendo poco a poco el agua reservada, hasta obtener un puré rústico."
+  tips: "Tritura la mitad del puré si lo quieres más cremoso."
 pt:
   title: Mushy peas
   aka: [purê de ervilha]

@@ -25,8 +25,8 @@ pt:
   tips: "Ficam melhores quando o recheio é bem fino."
 fr:
   title: Pigs in blankets anglais
-  wrap: "Vrillez et coupez {le sausage} en tronçons de {5 cm}. Étirez {le bacon} avec le dos d'un couteau et enveloppez chaque tronçon."
-  bake: "Faites-les rôtir {time}, jointure dessous, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en les laquant avec {le honey} vers la fin]."
+  wrap: "Tordez {le sausage} tous les {5 cm} et coupez à chaque torsion. Étirez {le bacon} avec le dos d'un couteau et enveloppez-en chaque tronçon."
+  bake: "Posez les rouleaux sur une plaque, jointure en dessous, et enfournez {time}, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en les laquant avec {le honey} en fin de cuisson]."
   tips: "Ce sont les chipolatas fines qui conviennent le mieux."
 de:
   title: Englische Pigs in Blankets

@@ -21,18 +21,18 @@ en:
 es:
   title: "Cóctel de {prawn} con salsa rosa"
   sauce: "Mezcla {el mayonnaise+ketchup+lemon+hot} e incorpora {el prawn}."
-  build: "Reparte {el lettuce} en copas y pon la mezcla encima.[ Espolvorea {el paprika}.] Sirve frío."
+  build: "Reparte {el lettuce} en copas y pon encima {el prawn} con su salsa.[ Espolvorea con {el paprika}.] Sirve el cóctel frío."
   tips: "Seca bien todo y monta las copas justo antes de servir, o la salsa quedará aguada."
 pt:
   title: Coquetel de camarão
   sauce: "Misture {o mayonnaise+ketchup+lemon+hot} e envolva {o prawn} nesse molho."
-  build: "Distribua {o lettuce} em taças e ponha a mistura por cima.[ Polvilhe {o paprika}.] Sirva gelado."
+  build: "Distribua {o lettuce} em taças e ponha {o prawn} por cima.[ Polvilhe com {o paprika}.] Sirva gelado."
   tips: "Seque tudo bem e monte só na hora de servir, ou o molho fica aguado."
 fr:
   title: Cocktail de crevettes
   sauce: "Mélangez {le mayonnaise+ketchup+lemon+hot} et incorporez {le prawn}."
   build: "Répartissez {le lettuce} dans des coupes et dressez le mélange dessus.[ Poudrez avec {le paprika}.] Servez bien frais."
-  tips: "Épongez bien le tout et dressez au dernier moment, sinon la sauce devient liquide."
+  tips: "Épongez bien {le prawn+lettuce} et dressez les coupes au dernier moment, sinon la sauce devient liquide."
 de:
   title: "{prawn~cocktail}"
   aka: [Krabbencocktail, Shrimpscocktail]

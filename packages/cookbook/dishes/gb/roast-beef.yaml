@@ -26,9 +26,9 @@ es:
   title: Rosbif con su salsa
   aka: [rosbif]
   rub: "Frota {el beef} con {el oil+mustard+salt+pepper} y coloca la pieza sobre {el onion} en una bandeja metálica."
-  roast: "Asa {time}, baja el horno a {temp} y sigue asando {time2}, hasta que el centro marque {temp2} para una carne rosada."
-  rest: "Pasa la carne a una tabla, cúbrela y déjala reposar {time} antes de cortarla fina."
-  gravy: "Mientras, pon la bandeja a fuego medio y añade {el flour} y luego {el stock}. Cuece {time} y cuela."
+  roast: "Asa la carne {time}, baja el horno a {temp} y sigue asándola {time2}, hasta que el centro alcance {temp2}, si la quieres rosada."
+  rest: "Pasa la carne a una tabla, cúbrela y déjala reposar {time} antes de cortarla en lonchas finas."
+  gravy: "Mientras, pon la bandeja a fuego medio, añade {el flour} a los jugos del asado y luego vierte {el stock}. Cuece la salsa {time} y cuélala."
   tips: "El tiempo depende de la forma de la pieza: confía más en el termómetro que en el reloj."
 pt:
   title: Rosbife com molho

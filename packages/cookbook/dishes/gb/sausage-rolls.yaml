@@ -21,9 +21,9 @@ es:
   title: Sausage rolls ingleses
   aka: [rollitos de salchicha]
   fill: "Mezcla {el meat} con {el sage+pepper}. Corta {el pastry} en tiras de {12 cm} de ancho y pon un cordón de relleno en cada una."
-  cut: "Pinta un borde con {el egg}, cierra y sella con un tenedor. Corta trozos de {6 cm}, hazles unos cortes y píntalos."
-  bake: "Hornea {time} en una bandeja con papel, hasta que estén dorados y cocidos por dentro."
-  tips: "Se cortan mejor tras un rato en el congelador."
+  cut: "Pinta un borde de cada tira con {el egg}, cierra la masa sobre el relleno y séllala con un tenedor. Divídela en rollitos de {6 cm}, hazles unos cortes en la superficie y píntalos también con {egg.sg}."
+  bake: "Hornéalos {time} en una bandeja forrada con papel de horno, hasta que estén dorados y cocidos por dentro."
+  tips: "Los rollitos se cortan mejor si antes dejas la masa rellena un rato en el congelador."
 pt:
   title: Sausage rolls ingleses
   aka: [folhados de linguiça]

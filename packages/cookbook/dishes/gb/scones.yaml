@@ -31,9 +31,9 @@ es:
   serve: "Tibios, con {jam} y {clotted-cream}."
 pt:
   title: Scones
-  rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até a mistura parecer areia fina. Junte {o sugar+sultana}."
+  rub: "Misture {o flour+powder+salt}, junte {o butter} e esfregue com a ponta dos dedos até a mistura parecer areia fina. Acrescente {o sugar+sultana}."
   cut: "Incorpore {o milk} com uma faca, reservando uma colherada. Achate a massa até ficar com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
-  bake: "Ponha-os em uma assadeira forrada, pincele com o que reservou e asse por {time}, até crescer e dourar."
+  bake: "Ponha os discos em uma assadeira forrada, pincele com {o milk} que reservou e asse por {time}, até crescerem e dourarem."
   tips: "Não gire o cortador, para os scones crescerem por igual."
   serve: "Mornos, com {jam} e {clotted-cream}."
 fr:

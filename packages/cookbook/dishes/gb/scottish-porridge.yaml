@@ -25,12 +25,12 @@ es:
 pt:
   title: Porridge escocês
   toast: "Toste {o oats} em uma panela seca, em fogo médio, por {time}."
-  simmer: "Junte {o water+milk+salt} e cozinhe por {time}, mexendo, até ficar cremoso. Abafe por {time2}.[ Finalize com {o syrup}.]"
-  tips: "Na Escócia, o porridge é mexido com um bastão de madeira; o cabo da colher serve."
+  simmer: "Junte {o water+milk+salt} e cozinhe por {time}, mexendo, até ficar cremoso. Tampe e deixe descansar por {time2}.[ Finalize com {o syrup}.]"
+  tips: "Na Escócia, o porridge é mexido com um bastão de madeira, mas você pode usar o cabo de uma colher de pau."
 fr:
   title: Porridge écossais
   toast: "Faites griller {le oats} {time} à sec dans une casserole, à feu moyen."
-  simmer: "Ajoutez {le water+milk+salt} et laissez frémir {time} en remuant, jusqu'à ce que ce soit crémeux. Couvrez et attendez {time2}.[ Terminez par {le syrup}.]"
+  simmer: "Ajoutez {le water+milk+salt} et laissez frémir {time} en remuant, jusqu'à ce que le porridge soit crémeux. Couvrez et attendez {time2}.[ Terminez par {le syrup}.]"
   tips: "Les Écossais remuent avec un bâton ; le manche d'une cuillère en bois fait l'affaire."
 de:
   title: Schottisches Porridge

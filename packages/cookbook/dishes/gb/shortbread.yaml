@@ -27,9 +27,9 @@ pt:
   title: Shortbread escocês
   aka: [biscoito escocês]
   mix: "Bata {o butter+sugar} e incorpore {o flour+salt} só até a massa ligar."
-  shape: "Pressione em uma forma forrada de {pan 20x20}, fure com um garfo e leve à geladeira por {time2}."
-  bake: "Asse por {time}, até dourar de leve. Ainda quente, corte em barras e deixe esfriar na forma por {time2}."
-  tips: "Mexa na massa o mínimo possível, para não endurecer."
+  shape: "Pressione a massa em uma forma forrada de {pan 20x20}, fure com um garfo e leve à geladeira por {time2}."
+  bake: "Asse por {time}, até dourar de leve. Corte o shortbread ainda quente em barras e deixe esfriar na forma por {time2}."
+  tips: "Trabalhe a massa o mínimo possível, para o shortbread não ficar duro."
 fr:
   title: Shortbreads écossais
   aka: [sablés écossais]

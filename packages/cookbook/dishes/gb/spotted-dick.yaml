@@ -39,8 +39,8 @@ fr:
 de:
   title: Spotted Dick
   mix: "{Den flour+fat+currant+sugar+zest} mit {dem milk} verrühren. Eine dicke Rolle formen, locker in Backpapier und Alufolie wickeln und die Enden zubinden."
-  steam: "Zugedeckt {time} dämpfen, bis die Rolle aufgegangen und fest ist, dabei Wasser nachfüllen. In dicke Scheiben schneiden."
-  tips: "Den Teig nur kurz bearbeiten und nur kochendes Wasser nachfüllen, sonst wird der Teig schwer."
+  steam: "Die Rolle zugedeckt {time} über kochendem Wasser dämpfen, bis sie aufgegangen und fest ist. Bei Bedarf Wasser nachfüllen. In dicke Scheiben schneiden."
+  tips: "Den Teig nicht zu lange bearbeiten und beim Dämpfen nur kochendes Wasser nachfüllen, sonst wird der Pudding zu kompakt."
   serve: "Heiß mit {custard}."
 it:
   title: Spotted dick

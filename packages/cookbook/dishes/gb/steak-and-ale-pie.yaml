@@ -31,10 +31,10 @@ es:
   tips: "Haz el relleno la víspera: si está frío, la cubierta queda más crujiente."
 pt:
   title: Steak and ale pie
-  brown: "Passe {o beef} {no flour+salt} e doure aos poucos {no oil}, {time} ao todo. Junte {o onion+mushroom} e refogue por {time2}."
-  simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa. Espere esfriar por {time2} em um refratário de {pan 20x25}."
+  brown: "Tempere {o beef} com {o salt}, passe {no flour} e doure aos poucos {no oil}, por {time} ao todo. Junte {o onion+mushroom} e refogue por {time2}."
+  simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe o molho engrossar sem tampa. Passe para um refratário de {pan 20x25} e deixe esfriar por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda, faça um furo no centro e pincele com {o egg}. Asse por {time}, até dourar."
-  tips: "Faça o recheio na véspera: frio, ele deixa a cobertura mais crocante."
+  tips: "Faça o recheio na véspera: com ele bem frio, a massa fica mais crocante."
 fr:
   title: Steak and ale pie
   aka: [tourte au bœuf et à la bière]

@@ -30,9 +30,9 @@ es:
 pt:
   title: Torta inglesa de carne e rim
   brown: "Doure {o beef+kidney} aos poucos {no oil} por {time}. Junte {o onion} e refogue por {time2}."
-  stew: "Misture {o flour} e depois {o stock+sauce}. Cozinhe com a panela semitampada por {time}, até amaciar. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
-  bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até dourar e borbulhar."
-  tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e deixe a carne de molho em água fria antes de a cozinhar."
+  stew: "Misture {o flour} e depois {o stock+sauce}. Cozinhe com a panela semitampada por {time}, até a carne ficar macia. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
+  bake: "Cubra com {o pastry}, aperte a borda e faça um corte no centro.[ Pincele com {o egg}.] Asse por {time}, até a massa dourar e o recheio borbulhar."
+  tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e {kidney=deixe-o} de molho em água fria antes de cozinhar."
 fr:
   title: Tourte au bœuf et aux rognons
   brown: "Colorez {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."

@@ -50,7 +50,7 @@ de:
   title: Sticky Toffee Pudding
   soften: "{Den date+soda} mit {dem water} übergießen, {time} quellen lassen und zerdrücken."
   mix: "Jeweils die Hälfte von {butter+sugar} cremig schlagen. {Den egg} einrühren, dann {den flour}, {den powder} und das Fruchtmus unterheben."
-  bake: "Den Teig in einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte federt."
+  bake: "Den Teig in einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte auf leichten Druck zurückfedert."
   sauce: "Den Rest von {butter+sugar} mit {dem cream} {time} köcheln lassen. Den heißen Kuchen einstechen, mit der Hälfte der Sauce tränken und den Rest dazu reichen."
   serve: "Warm mit {ice-cream}."
 it:

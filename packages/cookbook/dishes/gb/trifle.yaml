@@ -31,9 +31,9 @@ es:
     - "Prepáralo la víspera y añade la última capa justo antes de servir."
 pt:
   title: Trifle inglês
-  base: "Passe {o jam} {no sponge}, parta em pedaços em uma taça de vidro e regue com {o sherry}."
+  base: "Passe {o jam} {no sponge}, {sponge=parta-o} em pedaços, distribua no fundo de uma taça de vidro e regue com {o sherry}."
   layer: "Espalhe {o raspberry}, cubra com {o custard} e leve à geladeira por {time2}."
-  top: "Bata {o cream} em picos moles e ponha por cima.[ Finalize com {o almond}.]"
+  top: "Bata {o cream} até formar picos suaves e espalhe por cima.[ Finalize com {o almond}.]"
   tips:
     - "A camada de {custard} precisa ser grossa para sustentar a cobertura."
     - "Monte na véspera e ponha a última camada só antes de servir."

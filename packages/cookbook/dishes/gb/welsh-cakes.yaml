@@ -33,14 +33,14 @@ fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."
   cut: "Abaissez la pâte à {7 mm} et découpez des disques de {6 cm}."
-  griddle: "Dorez-les par fournées dans une poêle épaisse à peine graissée, à feu moyen-doux, {time} par face. Poudrez du reste {du sugar}."
-  tips: "Cuisez-en un d'abord et ouvrez-le : s'il est foncé dehors et pâteux dedans, baissez le feu."
+  griddle: "Faites-les dorer en plusieurs fois dans une poêle épaisse à peine graissée, à feu moyen-doux, {time} par face. Saupoudrez-les du reste {du sugar}."
+  tips: "Faites d'abord cuire une seule galette et ouvrez-la : si elle est foncée à l'extérieur et pâteuse à l'intérieur, baissez le feu."
 de:
   title: Welsh Cakes
-  dough: "{Den butter} mit {dem flour+spice} verreiben. {Den currant} und drei Viertel {vom sugar} zugeben und mit {dem egg} binden."
-  cut: "Den Teig {7 mm} dick ausrollen und Kreise von {6 cm} ausstechen."
+  dough: "{Den butter} mit {dem flour+spice} verreiben. {Den currant} und drei Viertel {vom sugar} zugeben und alles mit {dem egg} zu einem Teig verkneten."
+  cut: "Den Teig {7 mm} dick ausrollen und Kreise von {6 cm} Durchmesser ausstechen."
   griddle: "Portionsweise in einer leicht gefetteten Pfanne bei mäßiger Hitze {time} pro Seite braun backen. Mit dem Rest {vom sugar} bestreuen."
-  tips: "Erst einen zur Probe backen: Ist er außen dunkel und innen teigig, die Hitze senken."
+  tips: "Zuerst einen Welsh Cake zur Probe backen: Ist er außen dunkel und innen noch teigig, die Hitze reduzieren."
 it:
   title: Welsh cakes
   dough: "Sabbiate {il butter} con {il flour+spice}. Unite {il currant} e tre quarti {del sugar} e legate con {il egg}."

@@ -31,8 +31,8 @@ fr:
   title: Welsh rarebit
   aka: [welsh]
   sauce: "Faites fondre {le butter}, faites-y cuire {le flour} {time}, puis versez {le beer}. Ajoutez {le cheese+mustard+worcester} et remuez à feu doux jusqu'à ce que tout soit lisse."
-  toast: "Laissez tiédir, étalez sur {le bread} et faites gratiner {time} sous le gril."
-  tips: "Étalez jusqu'aux bords pour que la croûte ne brûle pas."
+  toast: "Laissez tiédir la préparation, étalez-la sur {le bread} et faites gratiner {time} sous le gril."
+  tips: "Étalez la préparation jusqu'aux bords des tranches pour que la croûte ne brûle pas."
 de:
   title: Welsh Rarebit
   sauce: "{Den butter} schmelzen, {den flour} darin {time} anschwitzen und {den beer} einrühren. {Den cheese+mustard+worcester} bei kleiner Hitze unterrühren, bis eine dicke Creme entsteht."

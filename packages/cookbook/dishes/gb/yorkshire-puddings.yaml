@@ -40,7 +40,7 @@ fr:
 de:
   title: Yorkshire Pudding
   batter: "{Den egg} mit {dem flour+salt} glatt rühren und nach und nach {den milk} einrühren. Den Teig in einem Krug {time2} ruhen lassen."
-  heat: "{Den fat} in die Mulden eines Muffinblechs verteilen, je Mulde etwa einen Teelöffel, und {time} im Ofen erhitzen."
+  heat: "Je etwa einen Teelöffel {fat} in die Mulden eines Muffinblechs geben und {time} im Ofen erhitzen."
   bake: "Die Mulden zügig und vorsichtig zur Hälfte mit Teig füllen. {time} backen, ohne die Ofentür zu öffnen, bis die Puddings hoch aufgegangen und goldbraun sind."
   tips: "Der Teig muss beim Eingießen zischen, sonst geht er nicht auf."
 it:

@@ -30,15 +30,15 @@ pt:
   title: Kelewele
   aka: [banana frita picante]
   coat: "Soque {o ginger+onion+cayenne+nutmeg+salt}, misture com {o plantain} e deixe marinar por {time}."
-  fry: "Frite os pedaços aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra sobre papel."
-  tips: "A casca deve estar amarela e com muitas manchas pretas."
+  fry: "Frite {o plantain} aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra em papel absorvente."
+  tips: "Escolha {plantain.pl} de casca amarela, com muitas manchas pretas."
   serve: "Quente, com um punhado de {peanut}."
 fr:
   title: Kelewele
   aka: [alloco épicé, bananes plantains frites épicées]
-  coat: "Pilez {le ginger+onion+cayenne+nutmeg+salt}, mélangez avec {le plantain} et laissez reposer {time}."
-  fry: "Faites frire en plusieurs fois, en retournant, jusqu'à ce que les bords soient bruns et caramélisés. Égouttez sur du papier."
-  tips: "La peau doit être jaune et bien tachée de noir."
+  coat: "Pilez {le ginger+onion+cayenne+nutmeg+salt}, enrobez {le plantain} de ce mélange et laissez reposer {time}."
+  fry: "Faites frire les dés {de plantain} en plusieurs fois, en les retournant, jusqu'à ce que les bords soient bruns et caramélisés. Égouttez-les sur du papier absorbant."
+  tips: "Choisissez {du plantain.pl} à la peau jaune et bien tachetée de noir."
   serve: "Bien chaud, avec une poignée {de peanut}."
 de:
   title: Kelewele

@@ -28,8 +28,8 @@ es:
   steam: "Cocina {el chicken+ginger+salt} {time} en una olla tapada, con un chorrito {del water}."
   boil: "Añade {el onion+tomato+hot} con el resto del agua y hierve {time}."
   blend: "Saca las verduras y tritúralas con un poco del líquido. Añade {el paste+puree}, tritura de nuevo y devuelve todo a la olla."
-  simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la carne esté bien hecha y suba un aceite rojizo."
-  tips: "Usa {peanut-butter} sin endulzar y raspa el fondo de la olla al mezclar: se pega con facilidad."
+  simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la carne esté bien hecha y aparezca un aceite rojizo en la superficie."
+  tips: "Usa {peanut-butter} sin endulzar y raspa el fondo de la olla al remover, porque la sopa se pega con facilidad."
   serve: "Con fufu o bolas de {rice}."
 pt:
   title: Sopa de amendoim ganesa

@@ -44,9 +44,9 @@ fr:
 de:
   title: Red-Red aus Ghana
   fry: "{Den onion+ginger+hot} {im palm} bei mittlerer Hitze {time} dünsten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
-  simmer: "{Den beans+water} zugeben und {time} köcheln lassen, dabei ein paar Löffel davon zum Binden zerdrücken."
+  simmer: "{Den beans+water} zugeben und {time} köcheln lassen, dabei ein paar Löffel Bohnen zerdrücken, damit die Sauce bindet."
   brown: "Inzwischen {den plantain} {im oil} {time} beidseitig goldbraun braten und dazu reichen."
-  tips: "Früchte mit fast schwarzer Schale wählen: Gebraten sind sie weich und süß und mildern die Schärfe."
+  tips: "Am besten {plantain.pl} mit fast schwarzer Schale wählen: Gebraten sind sie weich und süß und mildern die Schärfe."
 it:
   title: Red red ghanese
   fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete {time2}, finché l'olio affiora."

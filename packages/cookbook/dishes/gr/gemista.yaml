@@ -51,9 +51,9 @@ fr:
 de:
   title: "Gemista"
   aka: [griechisches gefülltes Gemüse, gefüllte Tomaten mit Reis]
-  hollow: "{Vom tomato+sweet} Deckel abschneiden und das Gemüse aushöhlen. Das {tomato~fruchtfleisch} pürieren."
+  hollow: "{Vom tomato+sweet} jeweils einen Deckel abschneiden und das Gemüse aushöhlen. Das {tomato~fruchtfleisch} pürieren."
   filling: "{Den onion+garlic} in der Hälfte {vom oil} {time} dünsten. {Den rice}, fast das ganze Püree, die Hälfte {vom water} und den Großteil {vom salt} zugeben. {time2} köcheln lassen und {den parsley+mint} einrühren."
-  stuff: "Das Gemüse zu drei Vierteln füllen, in eine Form setzen und die Deckel auflegen[, {den potato} dazwischen verteilen]. Den Rest von Püree, Wasser, Öl und Salz darübergeben."
+  stuff: "Das Gemüse zu drei Vierteln mit dem Reis füllen, in eine Form setzen und die Deckel auflegen.[ {Den potato} dazwischen verteilen.] Den Rest von Püree, Wasser, Öl und Salz darübergeben."
   bake: "Mit Alufolie bedeckt {time} backen, dann offen weitere {time2}, bis die Füllung weich ist und die Deckel gebräunt sind."
   tips: "Am besten schmeckt das Gemüse zimmerwarm oder am nächsten Tag."
 it:

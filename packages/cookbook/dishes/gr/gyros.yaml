@@ -54,9 +54,9 @@ de:
   title: "Gyros im Pitabrot"
   aka: [Gyros Pita, Pfannengyros, Hähnchengyros]
   marinate: "{Den meat} mit {dem garlic+oregano+paprika+cumin+vinegar+oil+salt} mischen und abgedeckt {time} kalt stellen."
-  fry: "In zwei Portionen in einer sehr heißen Pfanne je {time} braten, bis das Fleisch knusprig und durchgegart ist. In feine Streifen schneiden."
+  fry: "Das Fleisch in zwei Portionen in einer sehr heißen Pfanne je {time} braten, bis es knusprig und durchgegart ist. In feine Streifen schneiden."
   warm: "{Den pitta} im Bratfett von beiden Seiten erwärmen."
-  wrap: "Mit {dem tzatziki} bestreichen, mit dem Fleisch sowie {dem tomato+onion} füllen und fest in Papier rollen."
+  wrap: "{Den pitta} mit {dem tzatziki} bestreichen, mit dem Fleisch sowie {dem tomato+onion} belegen, fest aufrollen und in Papier wickeln."
   tips: "Leicht angefrorenes Fleisch lässt sich besonders dünn schneiden."
 it:
   title: "Pita gyros"

@@ -42,9 +42,9 @@ pt:
   title: "Moussaka"
   aka: [mussacá]
   roast: "Pincele {o eggplant+potato} com quase todo {o oil} e tempere com um terço {do salt}. Asse por {time}, virando uma vez, até amaciar e dourar."
-  sauce: "Enquanto isso, refogue {o onion+garlic+mince} no azeite restante por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
+  sauce: "Enquanto isso, refogue {o onion+garlic+mince} no azeite restante por {time}, até a carne perder todo o tom rosado. Junte {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, tire do fogo e acrescente o sal restante[ e {o yolk}]."
-  bake: "Em uma travessa de {pan 20x30}, faça camadas com [{o potato}, ]metade {do eggplant}, o recheio e a outra metade. Cubra com o molho[ e {o cheese}]. Asse a {temp} por {time}, até dourar, e espere {time2}."
+  bake: "Em uma travessa de {pan 20x30}, faça camadas com [{o potato}, ]metade {do eggplant}, o recheio e o restante {do eggplant}. Cubra com o molho branco[ e {o cheese}]. Asse a {temp} por {time}, até dourar, e deixe descansar por {time2}."
   tips: "Respeite o descanso: a moussaka só se corta bem quando está morna."
 fr:
   title: "Moussaka"

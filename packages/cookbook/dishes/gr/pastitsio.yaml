@@ -56,10 +56,10 @@ de:
   title: "Pastitsio"
   aka: [griechischer Nudelauflauf]
   sauce: "{Den onion+mince} {im oil} {time} braten, bis nichts mehr rosa ist. {Den tomato+cinnamon+allspice} sowie die Hälfte {vom salt} zugeben und {time2} dick einkochen."
-  white: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick kochen, etwas abkühlen lassen und {den egg}, das übrige Salz und die Hälfte {vom cheese} unterrühren."
-  layer: "{Den pasta} mit einer Kelle dieser Sauce mischen. Die Hälfte in eine Form ({pan 23x33}) geben, darauf das Fleisch und die zweite Hälfte. Mit der restlichen Sauce und dem Rest {vom cheese} bedecken."
-  bake: "In {time} fest und goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Die Fleischsauce fast trocken einkochen, dann halten die Schichten."
+  white: "{Den butter} zerlassen, {den flour} darin anschwitzen und {den milk} nach und nach einrühren. Zu einer dicken Béchamel kochen, etwas abkühlen lassen und {den egg}, das übrige Salz und die Hälfte {vom cheese} unterrühren."
+  layer: "{Den pasta} mit einer Kelle Béchamel mischen und die Hälfte davon in eine Form ({pan 23x33}) geben. Zuerst die Fleischsauce, dann den Rest {vom pasta} darauf verteilen. Mit der übrigen Béchamel bedecken und mit dem Rest {vom cheese} bestreuen."
+  bake: "Den Auflauf {time} backen, bis er fest und goldbraun ist. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Die Fleischsauce einkochen, bis fast keine Flüssigkeit mehr übrig ist, dann halten die Schichten gut zusammen."
 it:
   title: "Pastitsio"
   aka: [pasticcio greco, pasta al forno greca]

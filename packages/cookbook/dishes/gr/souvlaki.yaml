@@ -34,9 +34,9 @@ es:
 pt:
   title: "Souvlaki"
   aka: [espetinho grego, espetadas gregas, souvlaki de frango]
-  marinate: "Esprema {o lemon}, bata com {o oil+oregano+pepper} e separe um terço. Misture o resto com {o meat+garlic} e leve à geladeira por {time}."
+  marinate: "Esprema {o lemon} e bata o suco com {o oil+oregano+pepper}. Reserve um terço desse molho, misture o restante com {o meat+garlic} e leve à geladeira por {time}."
   thread: "Monte os espetos e tempere com {o salt}. Aqueça bem a grelha."
-  grill: "Grelhe por {time}, virando várias vezes, até tostar por fora e não restar parte rosada por dentro."
+  grill: "Grelhe por {time}, virando várias vezes, até a carne ficar tostada por fora e sem partes rosadas por dentro."
   finish: "Regue com o molho reservado e deixe descansar por {time}."
   tips: "Deixe os espetos de madeira de molho para não queimarem."
   serve: "Com {pitta}, {tzatziki}, {tomato} e {onion}."

@@ -26,11 +26,11 @@ en:
 es:
   title: "Spanakopita"
   aka: [pastel griego de espinacas, empanada griega de espinacas y feta]
-  wilt: "Sofríe {el onion} en un poco {del oil} {time}. Añade {el spinach} y remueve hasta que {spinach=pierda/pierdan} volumen, deja enfriar en un colador y exprime bien."
+  wilt: "Sofríe {el onion} {time} en un poco {del oil}. Añade {el spinach} y remueve hasta que {spinach=pierda/pierdan} volumen. Deja enfriar la verdura en un colador y exprímela bien."
   fill: "Mezcla la verdura con {el cheese+binder+dill+pepper}."
-  layer: "Forra un molde aceitado de {pan 23x33} con la mitad {del filo}, pintando cada hoja con aceite y dejando que sobresalga. Rellena, dobla los bordes y cubre con las demás hojas, también aceitadas."
-  bake: "Marca cuadrados en la superficie y salpica con agua. Hornea {time} en la parte baja, hasta que se dore bien, y deja reposar {time2} sin tapar."
-  tips: "Guarda las hojas bajo un paño húmedo: se secan enseguida."
+  layer: "Forra un molde aceitado de {pan 23x33} con la mitad {del filo}, pintando cada hoja con aceite y dejando que sobresalga. Extiende el relleno, dobla los bordes hacia dentro y cubre con las demás hojas, también aceitadas."
+  bake: "Marca cuadrados en la superficie y salpícala con agua. Hornea la spanakopita {time} en la parte baja del horno, hasta que se dore bien, y déjala reposar {time2} sin tapar."
+  tips: "Mantén las hojas de masa cubiertas con un paño húmedo, porque se secan enseguida."
 pt:
   title: "Spanakopita"
   aka: [torta grega de espinafre, folhado grego de espinafres]
@@ -76,7 +76,7 @@ variants:
       fill: "Rub {the leek} with {the salt} until limp. Add to the greens with {the semolina+dill+pepper}."
     es:
       title: "Spanakopita de Cuaresma"
-      fill: "Frota {el leek} con {el salt} hasta que {leek=se ablande/ablanden}. Mezcla con la verdura y añade {el semolina+dill+pepper}."
+      fill: "Frota {el leek} con {el salt} hasta que {leek=se ablande/ablanden}. {leek=Mézclalo} con la verdura escurrida y añade {el semolina+dill+pepper}."
     pt:
       title: "Spanakopita da Quaresma"
       fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura e junte {o semolina+dill+pepper}."

@@ -46,7 +46,7 @@ de:
   drain: "{Den cucumber} mit {dem salt} mischen und {time} in einem Sieb abtropfen lassen. In einem Küchentuch kräftig ausdrücken."
   mix: "Mit {dem yogurt+garlic+vinegar+dill} sowie der Hälfte {vom oil} verrühren."
   finish: "Mindestens {time} kalt stellen und mit dem übrigen Öl beträufeln."
-  tips: "Über Nacht wird es kräftiger, dann genügt weniger {garlic}."
+  tips: "Über Nacht wird das Aroma kräftiger. Wer das Tzatziki am Vortag zubereitet, braucht deshalb weniger {garlic}."
 it:
   title: "Tzatziki"
   aka: [salsa tzatziki, salsa greca]

@@ -37,10 +37,10 @@ es:
 pt:
   title: "Pepián de frango"
   simmer: "Cozinhe {o chicken} {no water} com {o salt} por {time}, retirando a espuma."
-  char: "Toste a seco {o pepita+sesame} até dourar e, rapidamente, {o chilli+tortilla}. Chamusque {o tomato+tomatillo+onion}."
-  blend: "Triture tudo o que tostou com duas conchas do líquido, até ficar bem liso."
-  finish: "Despeje na panela com {o potato+chayote}. Cozinhe em fogo baixo por {time}, até engrossar e a carne ficar bem cozida."
-  tips: "Mexa as sementes sem parar: queimadas, amargam."
+  char: "Em uma frigideira seca, toste {o pepita+sesame} até dourar e, em seguida, toste rapidamente {o chilli+tortilla}. Chamusque {o tomato+tomatillo+onion}."
+  blend: "Triture tudo o que tostou com duas conchas do caldo do cozimento, até obter um molho bem liso."
+  finish: "Despeje o molho na panela e junte {o potato+chayote}. Cozinhe em fogo baixo por {time}, até o molho engrossar e a carne ficar bem cozida."
+  tips: "Mexa as sementes sem parar enquanto tostam, pois ficam amargas se queimarem."
   serve: "Com {rice}."
 fr:
   title: "Pepián de poulet"

@@ -40,8 +40,8 @@ pt:
   soften: "Doure {o onion} {no fat} por {time}, em fogo baixo."
   sear: "Junte {o beef} e mexa por {time} em fogo alto. Fora do fogo, misture {o paprika+caraway+garlic}."
   simmer: "Acrescente {o tomato+bell+salt+water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
-  veg: "Junte {o carrot+potato} e cozinhe por {time}, até amaciar."
-  tips: "Tire sempre a panela do fogo para juntar {o paprika}: se queimar, amarga."
+  veg: "Junte {o carrot+potato} e cozinhe por {time}, até os legumes ficarem macios."
+  tips: "Tire sempre a panela do fogo antes de juntar {o paprika}, pois {paprika=ele} fica {paprika=amargo} se queimar."
 fr:
   title: Soupe goulasch hongroise
   aka: [goulasch hongrois]

@@ -49,7 +49,7 @@ de:
   title: Ungarischer Lángos
   aka: [Langosch]
   knead: "{Den flour+yeast+water+sugar+salt} {time} zu einem weichen, klebrigen Teig kneten."
-  stretch: "Den Teig mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."
+  stretch: "Den Teig mit geölten Händen zu Fladen von {18 cm} Durchmesser ausziehen, die in der Mitte dünn und am Rand dicker sind."
   fry: "Die Fladen einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
   top: "{Den garlic} mit etwas Wasser verrühren und aufpinseln.[ {Den cream+cheese} darauf verteilen.]"
   tips: "Sofort essen, solange die Fladen knusprig sind."

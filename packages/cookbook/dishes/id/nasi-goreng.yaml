@@ -41,7 +41,7 @@ pt:
   fry: "Frite a pasta {no oil} em uma wok, em fogo médio, até perfumar.[ Junte {o chicken} e salteie até cozinhar por completo.]"
   toss: "Aumente o fogo, acrescente {o rice+kecap} e mexa por {time}, até ficar bem quente e de cor uniforme."
   top: "Deixe tostar um pouco e distribua nos pratos.[ Frite {o egg} e sirva por cima.]"
-  tips: "O arroz frio fica solto; o acabado de fazer fica empapado."
+  tips: "Use arroz frio, que fica soltinho; o recém-cozido fica empapado."
   serve: "Com rodelas de {cucumber.sg} e {tomato.sg}."
 fr:
   title: "Nasi goreng"

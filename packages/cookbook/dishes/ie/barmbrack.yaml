@@ -34,7 +34,7 @@ pt:
   serve: "Em fatias com {butter}, no Halloween."
 fr:
   title: Barmbrack irlandais
-  steep: "Faites infuser {le tea} {time} dans {le water} et filtrez sur {le fruit}. Couvrez et laissez gonfler {time2}."
+  steep: "Faites infuser {le tea} {time} dans {le water}, puis versez l'infusion sur {le fruit} en la filtrant. Couvrez et laissez gonfler {time2}."
   mix: "Ajoutez {le sugar+egg} aux fruits et à leur jus, puis incorporez {le flour+powder+spice}."
   bake: "Versez dans un moule à cake chemisé de {pan 11x21} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   serve: "En tranches avec {du butter}, pour Halloween."

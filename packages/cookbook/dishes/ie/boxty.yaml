@@ -31,14 +31,14 @@ pt:
 fr:
   title: Boxty irlandais
   aka: [galettes irlandaises]
-  mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} pour obtenir une pâte épaisse."
+  mix: "Essorez {le potato} dans un linge. {potato=Mélangez-le} avec {le mash+flour+powder+salt}, puis délayez avec {le milk} pour obtenir une pâte épaisse."
   fry: "Faites fondre {le butter} dans une grande poêle, à feu moyen. Déposez-y de grosses cuillerées de pâte, aplatissez-les à {1 cm} et faites-les dorer {time} par face, jusqu'à ce que le centre soit pris."
   serve: "Avec {du bacon} et {du egg.pl} au plat."
 de:
   title: Boxty
   aka: [irische Kartoffelpuffer]
   mix: "{Den potato} in einem Tuch ausdrücken. Mit {dem mash+flour+powder+salt} mischen und mit {dem milk} zu einem dicken Teig rühren."
-  fry: "{Den butter} in einer großen Pfanne bei mittlerer Hitze zerlassen. Den Teig darin als {1 cm} dicke Puffer pro Seite etwa {time} backen, bis sie goldbraun und in der Mitte fest sind."
+  fry: "{Den butter} in einer großen Pfanne bei mittlerer Hitze zerlassen. Den Teig portionsweise hineingeben und zu {1 cm} dicken Puffern verstreichen. Pro Seite etwa {time} backen, bis sie goldbraun und in der Mitte fest sind."
   serve: "Mit {bacon} und {egg.sg}."
 it:
   title: Boxty irlandesi

@@ -23,13 +23,13 @@ es:
 pt:
   title: Champ irlandês
   infuse: "Enquanto isso, cozinhe {o spring-onion} {no milk} em fogo baixo por {time} e deixe em infusão."
-  mash: "Amasse bem {o potato}, incorpore a mistura quente e acerte {o salt}. Sirva com {o butter} em uma cova no centro."
-  tips: "Coma de fora para dentro, molhando cada garfada no centro."
+  mash: "Amasse bem {o potato}, incorpore {o milk} quente com {o spring-onion} e acerte {o salt}. Para servir, abra uma cavidade no centro do purê e ponha nela {o butter}."
+  tips: "Coma das bordas para o centro, molhando cada garfada {no butter} {butter=derretido}."
 fr:
   title: Champ irlandais
   infuse: "Pendant ce temps, faites frémir {le spring-onion} {time} dans {le milk} et laissez infuser."
   mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Creusez un puits au centre, déposez-y {le butter} et servez."
-  tips: "On le mange du bord vers le centre, en trempant chaque bouchée dans le puits."
+  tips: "Cette purée se déguste du bord vers le centre, en trempant chaque bouchée dans {le butter} {butter=fondu}."
 de:
   title: Champ
   aka: [irisches Kartoffelpüree]

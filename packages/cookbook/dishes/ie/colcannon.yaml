@@ -21,7 +21,7 @@ es:
   title: Colcannon
   aka: [puré irlandés]
   greens: "Mientras, cocina {el kale} {time} en una olla tapada, con un tercio {del butter} y un chorrito de agua. Añade {el milk+spring-onion} y calienta."
-  mash: "Aplasta {el potato}, incorpora la verdura con su líquido y ajusta de {salt}. Haz un hueco en el centro y derrite en él el resto {del butter}."
+  mash: "Aplasta {el potato}, incorpora la verdura con su líquido y ajusta de {salt}. Haz un hueco en el centro del puré y pon en él el resto {del butter} para que se derrita."
   serve: "Con {ham}."
 pt:
   title: Colcannon
@@ -38,7 +38,7 @@ fr:
 de:
   title: Colcannon
   greens: "Inzwischen {den kale} mit etwas {butter} und einem Schuss Wasser zugedeckt {time} weich dünsten. {Den milk+spring-onion} zugeben und erhitzen."
-  mash: "{Den potato} stampfen, das Gemüse samt Flüssigkeit unterrühren und mit {salt} abschmecken. Eine Mulde eindrücken und den Rest {butter} darin schmelzen lassen."
+  mash: "{Den potato} stampfen, das Gemüse samt Flüssigkeit unterrühren und mit {salt} abschmecken. Eine Mulde in das Püree drücken und den Rest {vom butter} darin schmelzen lassen."
   serve: "Zu {ham}."
 it:
   title: Colcannon

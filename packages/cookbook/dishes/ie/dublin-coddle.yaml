@@ -39,7 +39,7 @@ fr:
 de:
   title: Dublin Coddle
   brown: "{Den bacon+sausage} in einem Schmortopf {time} leicht anbraten und herausnehmen."
-  layer: "{Den onion}, das Fleisch und {den potato} einschichten und mit {pepper} würzen. {Den stock} angießen."
+  layer: "{Den onion+bacon+sausage+potato} in den Topf schichten und mit {pepper} würzen. {Den stock} angießen."
   simmer: "Zugedeckt {time} ganz sanft köcheln lassen, bis alles weich und sämig ist.[ Mit {dem parsley} bestreuen.]"
   tips: "Viele Dubliner verzichten aufs Anbraten und lassen den Eintopf hell."
 it:

@@ -27,7 +27,7 @@ en:
 es:
   title: Aloo gobi
   aka: [curry de coliflor]
-  brown: "Saltea {el potato+cauliflower} {time} en una sartén amplia con la mitad {del oil}, hasta que tomen color. Retira."
+  brown: "Saltea {el potato+cauliflower} {time} en una sartén amplia con la mitad {del oil}, hasta que tomen color. Pasa las verduras a un plato."
   spice: "Sofríe {el cumin+onion} {time} en el aceite restante. Añade {el ginger+hot+turmeric+tomato+salt} y cocina {time2}."
   steam: "Devuelve las verduras a la sartén, tapa y cocina {time} a fuego suave, removiendo a ratos, hasta que estén tiernas. Espolvorea con {el masala}."
   tips: "Es un curry seco: añade una cucharada de agua solo si se pega."

@@ -30,7 +30,7 @@ es:
 pt:
   title: Aloo paratha
   dough: "Sove {o flour} com {o water} e metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
-  fill: "Esmague {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Envolva bolas de recheio em discos de massa, feche e estenda com cuidado até {18 cm}."
+  fill: "Esmague {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Abra a massa em discos, ponha uma bola de recheio no centro de cada um e feche. Estenda com cuidado, até obter pães de {18 cm}."
   cook: "Toste cada pão em uma frigideira seca e quente, de ambos os lados. Pincele com {o ghee} e deixe dourar."
   serve: "Com {yogurt} e picles."
 fr:
@@ -42,7 +42,7 @@ fr:
 de:
   title: Aloo Paratha
   dough: "{Den flour} mit {dem water} und der Hälfte {vom salt} {time} kneten. Zugedeckt {time2} ruhen lassen."
-  fill: "{Den potato} mit {dem masala}[, {dem hot}][, {dem cilantro}] und dem übrigen Salz zerdrücken, abkühlen lassen. Aus der Masse Kugeln formen, in Teigkreise hüllen, verschließen und behutsam auf {18 cm} ausrollen."
+  fill: "{Den potato} mit {dem masala}[, {dem hot}][, {dem cilantro}] und dem übrigen Salz zerdrücken, abkühlen lassen und zu Kugeln formen. Den Teig in ebenso viele Stücke teilen und zu kleinen Kreisen ausrollen. Je eine Kugel darin einhüllen und behutsam zu einem Fladen von {18 cm} Durchmesser ausrollen."
   cook: "Die Fladen einzeln in einer heißen Pfanne ohne Fett beidseitig anbacken, mit {dem ghee} bestreichen und goldbraun braten."
   serve: "Mit {yogurt} und Pickles."
 it:

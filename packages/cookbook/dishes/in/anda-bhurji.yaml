@@ -23,12 +23,12 @@ en:
 es:
   title: Anda bhurji (huevos revueltos indios)
   fry: "Sofríe {el onion+hot} en {el oil} {time}. Añade {el tomato+turmeric+masala+salt} y cocina {time2}."
-  scramble: "Vierte {el egg} y remueve con energía {time} a fuego medio, hasta que cuaje en trocitos.[ Añade {el cilantro}.]"
+  scramble: "Vierte {el egg} y remueve con energía {time} a fuego medio, hasta que {egg=cuaje/cuajen} en trocitos.[ Añade {el cilantro}.]"
   serve: "Con {chapati} o {bread}."
 pt:
   title: Anda bhurji (ovos mexidos indianos)
   fry: "Refogue {o onion+hot} {no oil} por {time}. Junte {o tomato+turmeric+masala+salt} e cozinhe por {time2}."
-  scramble: "Acrescente {o egg} e mexa bem em fogo médio por {time}, até firmar em pedacinhos.[ Junte {o cilantro}.]"
+  scramble: "Acrescente {o egg} e mexa bem em fogo médio por {time}, até obter um mexido firme, em pedacinhos.[ Junte {o cilantro}.]"
   serve: "Com {chapati} ou {bread}."
 fr:
   title: Anda bhurji (œufs brouillés à l'indienne)

@@ -27,15 +27,15 @@ es:
   simmer: "Haz unos cortes en {el egg}, {egg=pásalo} a la salsa junto con {el water} y cuece {time}, regando de vez en cuando."
   tips: "Para más sabor, pela, pincha y dora {el egg} en la sartén antes de que {egg=pase/pasen} a la salsa."
 pt:
-  title: Anda curry de ovos
+  title: "Anda curry (curry indiano de ovos)"
   aka: [curry de ovos, caril de ovos]
   fry: "Doure {o onion} {no oil} por {time}. Junte {o paste+turmeric+masala+cayenne}, depois {o tomato+salt}, e cozinhe por {time2}, até o óleo se separar."
-  simmer: "Faça cortes rasos {no egg}, junte com {o water} e cozinhe por {time}, regando com o molho."
+  simmer: "Faça cortes rasos {no egg}, {egg=junte-o} à panela com {o water} e cozinhe por {time}, regando com o molho."
   tips: "Para mais sabor, fure {o egg} depois de descascar e doure na frigideira antes de juntar ao molho."
 fr:
   title: Curry d'œufs à l'indienne
   fry: "Dorez {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le paste+turmeric+masala+cayenne}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
-  simmer: "Incisez légèrement {le egg}, {egg=ajoutez-le} avec {le water} et laissez mijoter {time} en nappant de sauce."
+  simmer: "Incisez légèrement {le egg}, {egg=ajoutez-le} avec {le water} et laissez mijoter {time} en {egg|le|la|les|les} nappant de sauce."
   tips: "Pour plus de goût, piquez {le egg} et {egg=faites-le} dorer à la poêle avant de finir la cuisson dans la sauce."
 de:
   title: Indisches Eiercurry

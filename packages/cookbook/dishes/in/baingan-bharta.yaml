@@ -38,10 +38,10 @@ pt:
 fr:
   title: Baingan bharta
   aka: [curry d'aubergines]
-  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} sur la flamme ou sous le gril, en tournant, jusqu'à ce que la peau soit noire. Laissez tiédir, pelez et hachez la chair."
+  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} de tous côtés, sur la flamme ou sous le gril, jusqu'à ce que la peau soit noire. Laissez tiédir, retirez la peau et hachez la chair."
   fry: "Faites revenir {le cumin+onion+garlic+hot} {time} dans {le oil}. Ajoutez {le tomato+salt} et laissez compoter {time2}."
-  finish: "Ajoutez la chair[ et {le masala}] et faites cuire {time} en écrasant."
-  tips: "Plus la peau noircit, plus le plat est fumé."
+  finish: "Ajoutez la chair {de eggplant.sg}[ et {le masala}], puis faites cuire {time} en écrasant le tout à la cuillère."
+  tips: "Plus la peau noircit, plus le goût fumé est prononcé."
 de:
   title: Baingan Bharta
   aka: [Auberginencurry]

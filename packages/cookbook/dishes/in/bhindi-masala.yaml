@@ -39,13 +39,13 @@ fr:
   sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce qu'il ne reste plus de filaments. Réservez."
   fry: "Dorez {le onion} {time} dans le reste d'huile. Ajoutez {le paste+coriander+turmeric+cayenne}, puis {le tomato}, et cuisez {time2}."
   finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à ce que les légumes soient tendres."
-  tips: "Séchez parfaitement les gousses avant de les couper, et cuisez sans eau ni couvercle : l'humidité les rend gluantes."
+  tips: "Séchez parfaitement {le okra} avant de {okra|le|la|les|les} couper et faites cuire sans eau ni couvercle : l'humidité rend ce légume gluant."
 de:
   title: Bhindi Masala
-  sear: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
+  sear: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis {okra=er} keine Fäden mehr {okra=zieht/ziehen}. Herausnehmen."
   fry: "{Den onion} im übrigen Öl {time} bräunen. {Den paste+coriander+turmeric+cayenne}, dann {den tomato} zugeben und {time2} schmoren."
   finish: "{Den okra+masala+salt} zugeben und offen {time} unter Schwenken fertig garen."
-  tips: "Die Schoten vor dem Schneiden gründlich trocken tupfen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
+  tips: "Die Schoten vor dem Schneiden gründlich trocken tupfen und ohne Wasser in der offenen Pfanne garen, denn Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala
   sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non si formano più filamenti. Tenete da parte."

@@ -29,9 +29,9 @@ es:
   title: Butter chicken (murgh makhani)
   aka: [pollo a la mantequilla, pollo con mantequilla]
   marinate: "Mezcla {el main} con {el yogurt}, {el salt} y la mitad {del masala+paprika+garlic+ginger}. Refrigera {time}."
-  sear: "Dora los trozos {time} a fuego fuerte con un tercio {del butter} y retíralos."
-  sauce: "Sofríe {time} los condimentos restantes en el resto {del butter}. Añade {el tomato}[, {el cashew}] y un chorrito de agua, cuece {time2} y tritura muy fino."
-  finish: "Devuelve la salsa y los trozos a la sartén con {el cream+methi}. Cuece {time} a fuego suave, hasta que estén hechos por dentro."
+  sear: "Dora {el main} {time} a fuego fuerte en una sartén con un tercio {del butter} y {main=resérvalo}."
+  sauce: "Derrite el resto {del butter} y sofríe {time} los condimentos restantes. Añade {el tomato}[, {el cashew}] y un chorrito de agua, cuece {time2} y tritura hasta obtener una salsa muy fina."
+  finish: "Devuelve la salsa a la sartén y añade {el main+cream+methi}. Cuece {time} a fuego suave, hasta que {el main} {main=esté hecho} por dentro."
   serve: "Con {naan} o {basmati-rice}."
 pt:
   title: Butter chicken (frango na manteiga indiano)
@@ -53,9 +53,9 @@ de:
   title: Butter Chicken
   aka: [Butterhähnchen, Butterhuhn]
   marinate: "Jeweils die Hälfte von {masala+paprika+garlic+ginger} mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
-  sear: "Die Stücke in etwas {butter} bei starker Hitze {time} kräftig anbraten und herausnehmen."
-  sauce: "Die übrigen Gewürze im restlichen Fett {time} anrösten. {Den tomato+cashew} mit einem Schuss Wasser zugeben, {time2} köcheln lassen und fein pürieren."
-  finish: "Die Stücke mit {dem cream+methi} in der Sauce {time} sanft köcheln lassen, bis sie durchgegart sind."
+  sear: "{Den main} in etwas {butter} bei starker Hitze {time} kräftig anbraten und herausnehmen."
+  sauce: "Die übrigen Gewürze im Rest {vom butter} {time} anrösten. {Den tomato+cashew} mit einem Schuss Wasser zugeben, {time2} köcheln lassen und fein pürieren."
+  finish: "{Den main} mit {dem cream+methi} in die Sauce geben und {time} sanft köcheln lassen, bis {main=er} gar {main=ist/sind}."
   serve: "Mit {naan.sg} oder {basmati-rice}."
 it:
   title: Butter chicken (pollo al burro indiano)

@@ -20,9 +20,9 @@ en:
 es:
   title: Chapati
   knead: "Amasa {el flour+salt} con {el water} {time}, hasta tener una masa blanda. Tapa y deja reposar {time2}."
-  roll: "Forma bolas como pelotas de golf y estíralas a {2 mm} sobre la mesa enharinada."
-  cook: "Pon cada disco en una sartén seca muy caliente y gíralo cuando salgan burbujas. Cuando tenga manchas tostadas, gíralo de nuevo y presiónalo con un paño hasta que se infle.[ Pinta con {el ghee}.]"
-  tips: "Con atta, de molienda muy fina, quedan más tiernos."
+  roll: "Forma bolas del tamaño de una pelota de golf y estíralas sobre la mesa enharinada en discos de {2 mm} de grosor."
+  cook: "Pon cada disco en una sartén muy caliente, sin grasa, y dale la vuelta cuando salgan burbujas. Cuando tenga manchas tostadas, dale la vuelta de nuevo y presiónalo con un paño hasta que se infle.[ Úntalo con {el ghee}.]"
+  tips: "Quedan más tiernos si usas atta, una harina india de molienda muy fina."
 pt:
   title: Chapati
   knead: "Sove {o flour+salt} com {o water} por {time}, até obter uma massa macia. Cubra e deixe descansar por {time2}."

@@ -31,9 +31,9 @@ es:
 pt:
   title: Frango 65
   marinate: "Misture {o chicken} com {o yogurt+paste+paprika+cayenne+masala+salt} e leve à geladeira por {time}."
-  fry: "Envolva com {o starch}. Frite aos poucos por {time}, até ficar crocante e cozido por dentro, e escorra."
-  toss: "Frite {o leaf+hot} em uma frigideira com uma colher do óleo e salteie com a carne."
-  tips: "A cobertura deve ser uma pasta grossa e aderente. Se escorrer, junte um pouco mais de {starch}."
+  fry: "Junte {o starch} {ao chicken} e misture bem. Frite aos poucos por {time}, até a carne ficar crocante por fora e cozida por dentro, e escorra."
+  toss: "Frite {o leaf+hot} em uma frigideira com uma colherada do óleo, junte {o chicken} e salteie."
+  tips: "A marinada deve formar uma pasta grossa, que fique presa à carne. Se escorrer, junte um pouco mais de {starch}."
 fr:
   title: Poulet 65
   marinate: "Mélangez {le chicken} avec {le yogurt+paste+paprika+cayenne+masala+salt} et réfrigérez {time}."

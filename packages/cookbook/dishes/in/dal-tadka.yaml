@@ -28,9 +28,9 @@ en:
 es:
   title: Dal tadka de lentejas rojas
   aka: [dal de lentejas, curry de lentejas]
-  simmer: "Lleva a ebullición {el lentil+turmeric} con {el water}. Espuma y cuece {time} a medio tapar, hasta que se deshaga todo. Añade {el salt} y bate."
-  tadka: "Mientras, deja chisporrotear {el cumin+hot} en {el ghee}. Dora {el onion+garlic} {time}, añade {el tomato} y cocina {time2}."
-  finish: "Vierte el sofrito bien caliente sobre el dal y tapa {time}.[ Termina con {el cilantro}.]"
+  simmer: "Lleva a ebullición {el water} con {el lentil+turmeric}. Retira la espuma y cuece {time} con la olla medio tapada, hasta que {el lentil} {lentil=se deshaga/deshagan}. Añade {el salt} y bate."
+  tadka: "Mientras, fríe {el cumin+hot} en {el ghee} hasta que empiece a oírse el chisporroteo. Agrega {el onion+garlic} y dóralos {time}; añade {el tomato} y cocina {time2}."
+  finish: "Vierte el sofrito bien caliente sobre el dal, tapa y deja reposar {time}.[ Termina con {el cilantro}.]"
   tips: "Espesa al reposar: aligéralo con agua caliente."
   serve: "Con {basmati-rice} o {chapati}."
 pt:

@@ -29,24 +29,24 @@ es:
   serve: "Con sambar y chutney de coco."
 pt:
   title: Idli
-  grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Triture {o dal} com metade {do water} até espumar, e {o rice} com o restante até obter uma pasta levemente granulada."
-  ferment: "Misture tudo à mão com {o salt}. Cubra e deixe fermentar em lugar morno por {time}, até quase dobrar."
-  steam: "Unte forminhas com {o oil}, encha até dois terços e cozinhe no vapor por {time}, até um palito sair limpo. Solte com uma colher molhada."
+  grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Triture {o dal} com metade {do water} até espumar. Depois, triture {o rice} com o restante {do water}, até obter uma pasta levemente granulada."
+  ferment: "Misture as duas pastas e {o salt} com as mãos. Cubra e deixe fermentar em lugar morno por {time}, até a massa quase dobrar de volume."
+  steam: "Unte forminhas com {o oil}, encha dois terços de cada uma com a massa e cozinhe no vapor por {time}, até um palito sair limpo. Desenforme os idlis com uma colher molhada."
   tips: "Em dias frios, deixe fermentar no forno só com a luz acesa. Depois, mexa a massa o mínimo possível."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Idli
-  grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez. Mixez {le dal} en mousse avec la moitié {du water}, puis {le rice} avec le reste, en une pâte finement granuleuse."
-  ferment: "Mélangez le tout à la main avec {le salt}. Couvrez et laissez fermenter {time} au chaud : la pâte doit presque doubler."
-  steam: "Graissez des ramequins avec {le oil}, remplissez-les aux deux tiers et cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche. Démoulez à la cuillère mouillée."
-  tips: "S'il fait frais, faites fermenter dans le four éteint, lampe allumée. Remuez ensuite la pâte le moins possible."
+  grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez-les. Mixez {le dal} avec la moitié {du water} jusqu'à obtenir une pâte mousseuse. Mixez ensuite {le rice} avec le reste {du water} pour obtenir une pâte finement granuleuse."
+  ferment: "Mélangez les deux préparations à la main avec {le salt}. Couvrez et laissez fermenter {time} au chaud : la pâte doit presque doubler de volume."
+  steam: "Graissez des ramequins avec {le oil}, remplissez-les de pâte aux deux tiers et faites cuire {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche. Démoulez les idlis à l'aide d'une cuillère mouillée."
+  tips: "S'il fait frais, laissez fermenter la pâte dans le four éteint, lampe allumée. Remuez-la ensuite le moins possible."
   serve: "Avec du sambar et du chutney de coco."
 de:
   title: Idli
-  grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem Rest feinkörnig mixen."
+  grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem übrigen Wasser zu einem feinkörnigen Brei mixen."
   ferment: "Beides von Hand mit {dem salt} mischen. Zugedeckt {time} warm stellen, bis sich der Teig fast verdoppelt hat."
-  steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln mit Teig füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Die Idli mit einem nassen Löffel herauslösen."
-  tips: "Ist die Küche kühl, den Teig im Ofen gären lassen und dabei nur die Lampe einschalten. Danach kaum noch rühren."
+  steam: "Förmchen mit {dem oil} fetten und zu zwei Dritteln mit Teig füllen. Die Idli {time} dämpfen, bis an einem hineingesteckten Holzstäbchen nichts mehr haftet. Mit einem nassen Löffel herauslösen."
+  tips: "Ist die Küche kühl, den Teig im Ofen gären lassen und dabei nur die Lampe einschalten. Den aufgegangenen Teig möglichst wenig umrühren."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Idli

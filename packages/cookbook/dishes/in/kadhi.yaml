@@ -39,8 +39,8 @@ pt:
 fr:
   title: Kadhi
   whisk: "Fouettez {le yogurt+besan+turmeric+ginger+salt} sans laisser de grumeaux, puis délayez avec {le water}."
-  simmer: "Portez à ébullition en remuant sans cesse, pour que rien ne tranche. Laissez frémir {time2}, jusqu'à ce que la sauce nappe la cuillère."
-  temper: "Faites grésiller {le cumin+fenugreek+hot} dans {le fat} et versez dessus."
+  simmer: "Portez à ébullition en remuant sans cesse, pour éviter que le mélange ne tourne. Laissez frémir {time2}, jusqu'à ce que la sauce nappe la cuillère."
+  temper: "Faites grésiller {le cumin+fenugreek+hot} dans {le fat}, puis versez le tout sur le kadhi."
   tips: "Le kadhi doit être franchement acidulé. S'il est trop doux, ajoutez un filet {de lemon.sg} à la fin."
   serve: "Sur {du rice}. Pour un kadhi pakora, ajoutez des pakoras à la fin."
 de:

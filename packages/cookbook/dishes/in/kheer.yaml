@@ -21,9 +21,9 @@ en:
 es:
   title: Kheer (arroz con leche indio)
   aka: [arroz con leche indio]
-  simmer: "Lleva {el milk} a ebullición en una olla gruesa y añade {el rice}. Cuece {time} a fuego suave, raspando a menudo fondo y paredes, hasta que el grano esté muy tierno."
+  simmer: "Lleva {el milk} a ebullición en una olla de fondo grueso y añade {el rice}. Cuece {time} a fuego suave, raspando a menudo el fondo y las paredes, hasta que el grano esté muy tierno."
   sweeten: "Agrega {el sugar+cardamom+saffron} y cuece {time}. Sirve tibio o frío[, con {el nuts} por encima]."
-  tips: "Retíralo aún fluido: espesa al enfriarse."
+  tips: "Retíralo del fuego cuando aún esté algo líquido, porque espesa al enfriarse."
 pt:
   title: Kheer (arroz-doce indiano)
   aka: [arroz-doce indiano]

@@ -18,9 +18,9 @@ en:
   tips: "Out of season, frozen fruit has more flavour than hard fresh fruit."
 es:
   title: Lassi de mango
-  blend: "Tritura {el mango+yogurt+sugar+cardamom} {time}, hasta que quede muy fino."
-  pour: "Aligera con {el milk}, bate hasta que haga espuma y sirve en vasos fríos."
-  tips: "Fuera de temporada, la pulpa congelada tiene más sabor que la fruta dura."
+  blend: "Tritura {el mango+yogurt+sugar+cardamom} {time}, hasta obtener una mezcla muy fina."
+  pour: "Aligérala con {el milk}, bátela hasta que haga espuma y sírvela en vasos fríos."
+  tips: "Fuera de temporada, la pulpa congelada tiene más sabor que la fruta poco madura."
 pt:
   title: Lassi de manga
   blend: "Triture {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
@@ -28,9 +28,9 @@ pt:
   tips: "Fora de época, a polpa congelada tem mais sabor do que a fruta dura."
 fr:
   title: Lassi à la mangue
-  blend: "Mixez {le mango+yogurt+sugar+cardamom} {time}, jusqu'à ce que ce soit bien lisse."
+  blend: "Mixez {le mango+yogurt+sugar+cardamom} {time}, jusqu'à ce que le mélange soit bien lisse."
   pour: "Allongez avec {le milk}, mixez pour faire mousser et versez dans des verres froids."
-  tips: "Hors saison, la pulpe surgelée a plus de goût qu'un fruit dur."
+  tips: "Hors saison, la pulpe surgelée a plus de goût qu'un fruit pas assez mûr."
 de:
   title: Mango-Lassi
   blend: "{Den mango+yogurt+sugar+cardamom} {time} ganz fein pürieren."

@@ -40,8 +40,8 @@ fr:
 de:
   title: Kokoschutney
   blend: "{Den coconut+hot+ginger+salt} mit {dem water} zu einer feinen Creme mixen."
-  temper: "{Den oil} erhitzen und {den seed+leaf} darin knistern lassen. Über das Chutney gießen und verrühren."
-  tips: "Getrocknete Raspel vor dem Mixen im abgemessenen Wasser quellen lassen, sonst wird das Chutney sandig."
+  temper: "{Den oil} erhitzen und {den seed+leaf} darin anbraten, bis es knistert. Das Würzöl über das Chutney gießen und unterrühren."
+  tips: "Statt frischer Kokosnuss kann man auch {desiccated-coconut} nehmen. Dann vor dem Mixen im abgemessenen Wasser quellen lassen, sonst wird das Chutney körnig."
   serve: "Frisch zu Idli oder Dosa."
 it:
   title: Chutney di cocco

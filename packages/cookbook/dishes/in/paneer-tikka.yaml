@@ -38,8 +38,8 @@ fr:
 de:
   title: Paneer Tikka
   marinate: "{Den yogurt+besan+paste+masala+lemon+salt} verrühren. {Den paneer+capsicum+onion} vorsichtig darin wenden und {time} marinieren."
-  bake: "Alles auf Spieße stecken, quer über eine Form legen und mit {dem oil} bestreichen. Oben im Ofen {time} rösten, bis die Ränder dunkel werden, einmal wenden."
-  tips: "Heiß und kurz garen, sonst werden die Würfel zäh."
+  bake: "Alles auf Spieße stecken, diese quer über eine Auflaufform legen und mit {dem oil} bestreichen. Auf der obersten Schiene {time} rösten, bis die Ränder dunkel werden, dabei einmal wenden."
+  tips: "Die Spieße nur kurz bei starker Hitze garen, sonst wird {der paneer} zäh."
 it:
   title: Paneer tikka
   marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Rigiratevi con cura {il paneer+capsicum+onion} e fate marinare {time}."

@@ -31,18 +31,18 @@ en:
 es:
   title: Pani puri
   knead: "Amasa {el semolina+warm} {time}, hasta obtener una masa firme y elástica. Deja reposar {time2} bajo un paño húmedo."
-  pani: "Tritura {el mint+cilantro+hot+tamarind+cumin+water} con dos tercios {del salt}. Cuela y refrigera."
-  roll: "Estira la masa a {1 mm} y corta discos de {4 cm}."
-  fry: "Fríe pocos cada vez, hundiéndolos para que se inflen, hasta que estén crujientes. Deja enfriar."
-  fill: "Mezcla {el potato+chickpea} con el resto {del salt}. Agujerea cada esfera, rellénala, sumérgela en el agua especiada y cómela de un bocado."
-  tips: "Guarda los discos bajo un paño húmedo: si se secan, no se inflan. Rellena cada uno justo al comerlo."
+  pani: "Tritura {el mint+cilantro+hot+tamarind+cumin+water} con dos tercios {del salt}. Cuela esta agua especiada y refrigérala."
+  roll: "Estira la masa hasta que tenga {1 mm} de grosor y corta discos de {4 cm}."
+  fry: "Fríe los discos en tandas pequeñas, hundiéndolos en el aceite para que se inflen, hasta que estén crujientes. Déjalos enfriar."
+  fill: "Mezcla {el potato+chickpea} con el resto {del salt}. Haz un agujero en cada puri, rellénalo con esta mezcla, sumérgelo en el agua especiada y cómelo de un bocado."
+  tips: "Guarda los discos de masa bajo un paño húmedo: si se secan, no se inflan. Rellena cada puri justo antes de comerlo."
 pt:
   title: Pani puri
   knead: "Sove {o semolina+warm} por {time}, até a massa ficar firme e elástica. Deixe descansar sob um pano úmido por {time2}."
   pani: "Triture {o mint+cilantro+hot+tamarind+cumin+water} com dois terços {do salt}. Coe e leve à geladeira."
   roll: "Estenda a massa com {1 mm} de espessura e corte discos de {4 cm}."
-  fry: "Frite poucos de cada vez, afundando-os para incharem, até ficarem crocantes. Deixe esfriar."
-  fill: "Misture {o potato+chickpea} com o restante {do salt}. Fure cada bolinha, recheie, mergulhe na água temperada e coma de uma vez."
+  fry: "Frite poucos discos de cada vez, afundando-os no óleo para que inflem, até ficarem crocantes. Deixe esfriar."
+  fill: "Misture {o potato+chickpea} com o restante {do salt}. Abra um furo em cada puri, recheie, mergulhe na água temperada e coma em uma só bocada."
   tips: "Deixe os discos sob um pano úmido: se secarem, não incham. Recheie cada um só na hora de comer."
 fr:
   title: Pani puri

@@ -30,7 +30,7 @@ es:
   title: Pav bhaji
   boil: "Cuece {el potato+cauliflower+pea} en {el water} {time} con tapa, hasta que todo esté muy tierno."
   fry: "Mientras, sofríe {el onion+capsicum} {time} en dos tercios {del butter}. Añade {el paste+tomato+masala+paprika+salt} y cocina {time2}."
-  mash: "Agrega las verduras con su líquido y cuece {time}, aplastando hasta obtener un puré espeso."
+  mash: "Agrega las verduras cocidas con su líquido y cuece {time}, aplastándolas hasta obtener un puré espeso."
   toast: "Dora {el roll} en una sartén con el resto {del butter} y {roll=sírvelo} al lado."
   tips: "Usa masala para pav bhaji si lo encuentras, y termina con unas gotas de {lime.sg}."
 pt:

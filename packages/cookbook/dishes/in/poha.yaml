@@ -42,9 +42,9 @@ fr:
 de:
   title: Kanda Poha
   rinse: "{Den poha} im Sieb kurz abspülen, mit {dem salt} bestreuen und {time} quellen lassen."
-  fry: "{Den mustard+peanut} {im oil} rösten, bis die Samen springen. {Den onion+leaf+hot} {time2} mitdünsten."
-  steam: "{Den turmeric} und die Flocken unterheben und zugedeckt bei kleiner Hitze {time} dämpfen. Mit {dem lemon} beträufeln."
-  tips: "Dicke Flocken kaufen, dünne werden breiig."
+  fry: "{Den mustard+peanut} {im oil} rösten, bis es in der Pfanne knistert. {Den onion+leaf+hot} {time2} mitdünsten."
+  steam: "{Den turmeric+poha} unterheben und zugedeckt bei kleiner Hitze {time} dämpfen. Mit {dem lemon} beträufeln."
+  tips: "Am besten dicke {poha} kaufen, denn dünne werden breiig."
 it:
   title: Kanda poha
   rinse: "Sciacquate {il poha} in un colino, unite {il salt} e lasciate ammorbidire {time}."

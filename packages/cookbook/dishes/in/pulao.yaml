@@ -25,10 +25,10 @@ en:
 es:
   title: Pulao (arroz pilaf indio)
   aka: [arroz pilaf, arroz pilau]
-  fry: "Calienta {el ghee} en una cazuela y deja chisporrotear {el cumin+cardamom+cinnamon}. Añade {el onion} y dora {time}."
+  fry: "Calienta {el ghee} en una cazuela y fríe {el cumin+cardamom+cinnamon} hasta que chisporroteen. Añade {el onion} y {onion=dóralo} {time}."
   toast: "Agrega {el rice+pea} y remueve con cuidado {time}, hasta que los granos brillen."
   steam: "Añade {el water+salt} y lleva a ebullición. Tapa bien y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta los granos con un tenedor."
-  tips: "Lava los granos hasta que el agua salga clara para que queden sueltos."
+  tips: "Para que {el rice} quede suelto, lávalo hasta que el agua salga clara."
 pt:
   title: Pulao (arroz pilaf indiano)
   aka: [arroz pilaf, arroz indiano]

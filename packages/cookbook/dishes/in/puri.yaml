@@ -42,9 +42,9 @@ fr:
 de:
   title: Puri (indisches Ballonbrot)
   knead: "{Den flour+semolina+salt+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
-  roll: "Kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} ausrollen."
+  roll: "Aus dem Teig kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} Durchmesser ausrollen."
   fry: "Die Fladen einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
-  tips: "Die Hitze mit einem Teigstückchen prüfen, es muss sofort aufsteigen. Sonst bleiben die Puris flach und werden fettig."
+  tips: "Die Temperatur des Öls mit einem Teigstückchen prüfen: Es muss sofort aufsteigen. In zu kühlem Öl bleiben die Puris flach und werden fettig."
   serve: "Sofort zu Aloo Sabzi oder Chana Masala reichen."
 it:
   title: Puri (pane fritto indiano)

@@ -24,12 +24,12 @@ es:
 pt:
   title: Raita de pepino
   toast: "Toste {o cumin} em uma frigideira seca, em fogo baixo, por {time}."
-  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, junte {ao yogurt}[ com {o mint}] e polvilhe com o resto da especiaria."
+  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, junte {ao yogurt}[ com {o mint}] e polvilhe com o restante {do cumin}."
   serve: "Bem fria, com biryani ou qualquer prato picante."
 fr:
   title: Raïta de concombre
   toast: "Faites griller {le cumin} {time} à sec, à feu doux."
-  mix: "Fouettez {le yogurt} avec {le salt} et l'essentiel {du cumin}. Pressez un peu {le cucumber}, {cucumber=incorporez-le}[ avec {le mint}] et saupoudrez du reste d'épice."
+  mix: "Fouettez {le yogurt} avec {le salt} et la plus grande partie {du cumin}. Pressez un peu {le cucumber}, {cucumber=incorporez-le}[ avec {le mint}] et saupoudrez du reste {du cumin}."
   serve: "Bien frais, avec un biryani ou un plat relevé."
 de:
   title: Gurken-Raita

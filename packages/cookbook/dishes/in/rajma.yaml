@@ -50,7 +50,7 @@ de:
   aka: [Kidneybohnen-Curry, Bohnencurry]
   fry: "{Den cumin} {im oil} anrösten, {den onion} zugeben und {time} bräunen."
   reduce: "{Den garlic+ginger+masala+cayenne} einrühren, dann {den tomato+salt}. {time} einkochen, bis sich das Öl absetzt."
-  simmer: "{Den beans+water} zugeben und {time} sämig köcheln, dabei eine Kelle voll zerdrücken."
+  simmer: "{Den beans+water} zugeben und {time} köcheln lassen, bis die Sauce sämig ist. Dabei etwa eine Kelle Bohnen im Topf zerdrücken."
   serve: "Auf {basmati-rice}."
 it:
   title: Rajma

@@ -47,11 +47,11 @@ fr:
   serve: "Sur {du rice}, ou à boire dans une tasse."
 de:
   title: Rasam
-  temper: "{Den peppercorn+cumin+garlic} grob mörsern. {Den seed+leaf} {im oil} bei mittlerer Hitze knistern lassen, dann die Gewürze einrühren."
+  temper: "{Den peppercorn+cumin+garlic} im Mörser grob zerstoßen. {Den seed+leaf} {im oil} bei mittlerer Hitze anbraten, bis es knistert, dann die zerstoßenen Gewürze einrühren."
   soften: "{Den tomato+turmeric+salt} zugeben und {time} weich schmoren, dabei zerdrücken."
-  heat: "{Den tamarind+water} zugeben und {time} erhitzen, bis es schäumt. Kurz vor dem Kochen vom Herd nehmen[ und {den cilantro} zugeben]."
+  heat: "{Den tamarind+water} zugeben und die Suppe {time} erhitzen, bis sie schäumt. Vom Herd nehmen, kurz bevor sie kocht[, und {den cilantro} zugeben]."
   tips: "Tamarindenpasten sind sehr unterschiedlich sauer: erst die Hälfte zugeben, kosten und nachwürzen."
-  serve: "Über {rice} oder aus der Tasse."
+  serve: "Mit {rice} servieren oder aus der Tasse trinken."
 it:
   title: Rasam
   temper: "Pestate {il peppercorn+cumin+garlic}. Fate scoppiettare {il seed+leaf} {nel oil} a fuoco medio e unite le spezie pestate."

@@ -42,8 +42,8 @@ fr:
   tips: "La pâte doit être humide sans goutter : si elle est trop mouillée, les boules se défont ; si elle est trop sèche, elles durcissent."
 de:
   title: Rasgulla
-  curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen, abspülen, ausdrücken und {time2} aufhängen."
-  knead: "Den Bruch mit dem Handballen {time} glatt kneten. Daraus Kugeln von {25 mm} ohne Risse rollen."
+  curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen. Den Käsebruch abspülen, ausdrücken und im Tuch {time2} zum Abtropfen aufhängen."
+  knead: "Den Käsebruch mit dem Handballen {time} glatt kneten. Daraus {25 mm} große Kugeln rollen, die keine Risse haben."
   boil: "{Den sugar+water+cardamom} in einem weiten Topf aufkochen. Die Kugeln darin zugedeckt {time} kochen, bis sie doppelt so groß sind."
   cool: "Im Sirup abkühlen lassen und {time} kalt stellen."
   tips: "Der Bruch soll feucht sein, aber nicht tropfen: Ist er zu nass, zerfallen die Kugeln, ist er zu trocken, werden sie zäh."

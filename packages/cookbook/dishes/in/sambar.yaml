@@ -44,10 +44,10 @@ fr:
   tips: "Si vous trouvez du mélange à sambar, utilisez-le dans la même quantité."
 de:
   title: Sambar
-  boil: "{Den dal+turmeric} {time} {im water} sprudelnd kochen, dann halb zugedeckt {time2} weich köcheln. Glatt rühren."
-  veg: "{Den onion+carrot+tomato+spice+salt} zugeben und {time} weich garen. {Den tamarind} einrühren, mit heißem Wasser verdünnen und {time2} köcheln lassen."
-  temper: "{Den oil} separat erhitzen, {den mustard+hot+leaf} darin knistern lassen und in den Topf geben."
-  tips: "Wer Sambar-Gewürzmischung bekommt, nimmt sie in gleicher Menge."
+  boil: "{Den dal+turmeric} {time} {im water} sprudelnd kochen, dann halb zugedeckt {time2} köcheln lassen, bis {der dal} weich {dal=ist/sind}. Glatt rühren."
+  veg: "{Den onion+carrot+tomato+spice+salt} zugeben und {time} weich garen. {Den tamarind} einrühren, das Sambar mit heißem Wasser verdünnen und {time2} köcheln lassen."
+  temper: "{Den oil} in einer kleinen Pfanne erhitzen und {den mustard+hot+leaf} darin anbraten, bis es knistert. Das Würzöl in den Topf geben."
+  tips: "Wer Sambar-Gewürzmischung bekommt, ersetzt {den spice} durch die gleiche Menge davon."
 it:
   title: Sambar
   boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi lasciate sobbollire per {time2}. Sbattete fino a disfare tutto."

@@ -21,9 +21,9 @@ en:
   tips: "If you cook the rice specially, make it very soft, cool it quickly and keep it in the fridge until needed."
 es:
   title: "Thayir sadam (arroz con {yogurt})"
-  mash: "Aplasta un poco {el rice} con {el milk} y mezcla con {el yogurt+salt} hasta que quede cremoso."
-  temper: "Haz saltar {el seed} en {el oil}[ y fríe un instante {el hot+ginger+leaf}]. Incorpora el sofrito al bol y sirve fresco."
-  tips: "Cuece el grano muy blando, enfríalo pronto y guárdalo en frío."
+  mash: "Aplasta un poco {el rice} con {el milk} y {rice=mézclalo} con {el yogurt+salt} hasta que quede cremoso."
+  temper: "Calienta {el seed} en {el oil} hasta que empiecen a saltar[ y fríe un instante {el hot+ginger+leaf}]. Incorpora el sofrito {al rice} y sírvelo frío."
+  tips: "Cuece {el rice} hasta que esté muy blando, enfríalo cuanto antes y guárdalo en la nevera."
 pt:
   title: Thayir sadam (arroz com iogurte)
   mash: "Amasse de leve {o rice} com {o milk} e misture {o yogurt+salt} até ficar cremoso."
@@ -37,8 +37,8 @@ fr:
 de:
   title: Südindischer Joghurtreis
   mash: "{Den rice} mit {dem milk} leicht zerdrücken und mit {dem yogurt+salt} cremig rühren."
-  temper: "{Den seed} {im oil} springen lassen[ und {den hot+ginger+leaf} kurz mitbraten]. Die Mischung unter den Reis rühren und diesen kühl servieren."
-  tips: "Den Reis sehr weich kochen, rasch abkühlen und im Kühlschrank aufbewahren."
+  temper: "{Den seed} {im oil} erhitzen, bis es in der Pfanne knistert[, und {den hot+ginger+leaf} kurz mitbraten]. Das Würzöl unter den Reis rühren. Kühl servieren."
+  tips: "Den Reis sehr weich kochen, rasch abkühlen lassen und im Kühlschrank aufbewahren."
 it:
   title: Thayir sadam (riso allo yogurt)
   mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché il composto è cremoso."

@@ -43,9 +43,9 @@ fr:
 de:
   title: Upma
   toast: "{Den semolina} ohne Fett bei mittlerer Hitze {time} hell rösten und herausnehmen."
-  fry: "{Den seed} {im oil} springen lassen, dann {den cashew+onion+ginger+hot+leaf} {time} braten. {Den water+salt} zugeben und aufkochen."
+  fry: "{Den seed} {im oil} erhitzen, bis es in der Pfanne knistert. Dann {den cashew+onion+ginger+hot+leaf} {time} mitbraten. {Den water+salt} zugeben und aufkochen."
   cook: "{Den semolina} unter Rühren einrieseln lassen. Zugedeckt {time} sanft garen, {time2} ruhen lassen und auflockern."
-  tips: "Gleich eine größere Menge auf Vorrat rösten und abgekühlt luftdicht lagern, dann ist Upma in wenigen Minuten fertig."
+  tips: "Gleich eine größere Menge {semolina} auf Vorrat rösten, abkühlen lassen und luftdicht aufbewahren, dann ist Upma in wenigen Minuten fertig."
 it:
   title: Upma
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."

@@ -30,7 +30,7 @@ es:
   aka: [cerdo vindaloo]
   marinate: "Tritura {el garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {el vinegar}. Unta {el pork} con este adobo y refrigera {time2}."
   fry: "Dora {el onion} en {el oil} {time}. Añade la carne con su adobo y sofríe {time2}."
-  simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que la carne esté tierna; destapa al final para espesar."
+  simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que la carne esté tierna; destapa al final para que la salsa espese."
   tips: "La acidez se suaviza de un día para otro."
 pt:
   title: Vindalho de porco à goesa
@@ -41,10 +41,10 @@ pt:
   tips: "A acidez fica mais suave de um dia para o outro."
 fr:
   title: Porc vindaloo de Goa
-  marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} et réservez {time2} au frais."
+  marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} de cette marinade et réservez {time2} au frais."
   fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez la viande et sa marinade et faites revenir {time2}."
   simmer: "Ajoutez {le water+sugar}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour faire épaissir la sauce."
-  tips: "L'acidité s'arrondit en une nuit."
+  tips: "Ce plat est encore meilleur le lendemain, quand son acidité s'est adoucie."
 de:
   title: Vindaloo aus Goa
   aka: [Schweine-Vindaloo]

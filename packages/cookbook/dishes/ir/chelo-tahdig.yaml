@@ -35,8 +35,8 @@ pt:
   aka: [arroz persa]
   steep: "Lave {o rice} até a água sair limpa e deixe de molho por {time}. Ponha {o saffron} em algumas colheres de água quente."
   parboil: "Ferva o arroz por {time} em bastante água com {salt}, até ficar macio por fora e firme no centro. Escorra e lave."
-  mound: "Ponha {o oil} e metade da infusão em uma panela antiaderente. Aperte uma camada de arroz, amontoe o resto por cima e faça alguns furos."
-  steam: "Tampe e cozinhe por {time} em fogo médio. Regue com {o butter} e o resto da infusão, embrulhe a tampa em um pano, preso longe da chama, e deixe por {time2} em fogo mínimo."
+  mound: "Ponha {o oil} e metade da infusão de {saffron} em uma panela antiaderente. Aperte uma camada de arroz no fundo, amontoe o resto por cima e faça alguns furos para o vapor sair."
+  steam: "Tampe e cozinhe por {time} em fogo médio. Regue com {o butter} e o resto da infusão. Embrulhe a tampa em um pano, prendendo as pontas longe da chama, volte a tampar e cozinhe por {time2} em fogo mínimo."
   turn: "Mergulhe o fundo da panela por um instante em água fria e desenforme com a crosta para cima."
   tips: "Gire a panela de vez em quando, para a crosta dourar por igual."
 fr:
@@ -53,8 +53,8 @@ de:
   aka: [persischer Reis, persischer Safranreis]
   steep: "{Den rice} waschen, bis das Wasser klar bleibt, und {time} einweichen. {Den saffron} in einigen Löffeln heißem Wasser ziehen lassen."
   parboil: "Den Reis in reichlich Wasser mit {salt} {time} kochen, der Kern soll fest bleiben. Abgießen und abspülen."
-  mound: "{Den oil} und die Hälfte des Aufgusses in einen beschichteten Topf geben. Eine Schicht Reis andrücken, den Rest locker aufhäufen und einige Löcher hineinstechen."
-  steam: "Zugedeckt bei mittlerer Hitze {time} garen. {Den butter} und den übrigen Aufguss darübergießen, ein Tuch um den Deckel knoten (von der Flamme fernhalten) und bei kleiner Hitze {time2} dämpfen."
+  mound: "{Den oil} und die Hälfte des Safranwassers in einen beschichteten Topf geben. Eine Schicht Reis hineindrücken, den übrigen Reis locker daraufhäufen und mit einem Löffelstiel einige Löcher hineinstechen."
+  steam: "Zugedeckt bei mittlerer Hitze {time} garen. {Den butter} und das übrige Safranwasser darübergießen. Den Deckel in ein Tuch einschlagen (die Zipfel oben verknoten und von der Flamme fernhalten), wieder auflegen und den Reis bei kleiner Hitze {time2} dämpfen."
   turn: "Den Topf kurz in kaltes Wasser stellen und den Reis stürzen."
   tips: "Den Topf ab und zu drehen, damit die Kruste gleichmäßig bräunt."
 it:

@@ -44,7 +44,7 @@ pt:
   herbs: "Em uma frigideira larga, refogue {o parsley+cilantro+green} no resto do óleo por {time}, em fogo médio, até secar e escurecer bem. Misture {o fenugreek}."
   simmer: "Junte as ervas e {o water} à carne. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
   finish: "Acrescente {o beans+lime+salt} e cozinhe por {time}, até engrossar e um óleo verde subir à superfície."
-  tips: "Se encontrar limu amani, fure alguns e cozinhe-os com a carne, para dar acidez."
+  tips: "Se encontrar limu amani, os limões secos iranianos, fure alguns e cozinhe-os com a carne, para dar acidez."
   serve: "Com {basmati-rice}."
 fr:
   title: "Ghormeh sabzi"

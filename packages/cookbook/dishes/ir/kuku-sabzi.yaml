@@ -44,7 +44,7 @@ fr:
   aka: [omelette iranienne aux herbes]
   mix: "Battez {le egg} avec {le turmeric+salt} et incorporez {le parsley+cilantro+dill+green+walnut+barberry}. Le vert doit dominer."
   set: "Chauffez l'essentiel {du oil} dans une poêle antiadhésive de {pan 24}. Étalez le mélange, couvrez et laissez prendre {time} à feu moyen-doux."
-  flip: "Coupez en parts, retournez-les, ajoutez le reste d'huile et poursuivez {time} à découvert."
+  flip: "Coupez l'omelette en parts, retournez-les, ajoutez le reste d'huile et poursuivez la cuisson {time} à découvert."
   tips: "Séchez bien les herbes avant de les hacher, sinon elles rendent de l'eau."
   serve: "Tiède ou froid, avec {du yogurt}."
 de:

@@ -23,7 +23,7 @@ pt:
   pour: "À mesa, despeje {o espresso} por cima[, espalhe {o amaretti}] e sirva na hora."
 fr:
   title: Affogato
-  scoop: "Répartissez {le gelato} en boules dans de petites tasses et placez {time} au congélateur."
+  scoop: "Répartissez {le gelato} en boules dans de petites tasses et placez-les {time} au congélateur."
   pour: "À table, versez {le espresso} dessus[, parsemez {de amaretti}] et dégustez aussitôt."
 de:
   title: Affogato

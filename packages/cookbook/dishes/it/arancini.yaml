@@ -34,11 +34,11 @@ en:
 es:
   title: "Arancini sicilianos"
   aka: [bolas de arroz sicilianas]
-  boil: "Cuece {el rice} en {el stock}[ con {el saffron}] {time}, hasta que absorba el líquido. Añade {el butter}, extiende en una bandeja y enfría {time2} en la nevera."
-  filling: "Mientras, sofríe {el onion+mince} en una cucharada {del oil} hasta que no queden partes rosadas. Agrega {el tomato+pea+salt}, cuece {time2}, hasta que espese mucho, y deja enfriar."
-  shape: "Con las manos mojadas, ahueca un puñado {del rice} en la palma. Rellena con una cucharada de salsa y un poco {del cheese}, cierra y aprieta hasta formar una bola."
-  coat: "Bate {el flour+water} hasta que no haya grumos. Baña cada bola y pásala por {el crumbs}."
-  fry: "Fríelas por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  boil: "Cuece {el rice} en {el stock}[ con {el saffron}] {time}, hasta que absorba el líquido. Añade {el butter}, extiende {el rice} en una bandeja y déjalo enfriar {time2} en la nevera."
+  filling: "Mientras, sofríe {el onion+mince} en una cucharada {del oil} hasta que no queden partes rosadas. Agrega {el tomato+pea+salt} y cuece {time2}, hasta que la salsa esté muy espesa. Déjala enfriar."
+  shape: "Con las manos mojadas, pon un puñado {del rice} en la palma y haz un hueco en el centro. Rellénalo con una cucharada de salsa y un poco {del cheese}, ciérralo y aprieta hasta formar una bola."
+  coat: "Bate {el flour+water} hasta que no haya grumos. Baña cada bola en esta mezcla y pásala por {el crumbs}."
+  fry: "Fríe las bolas por tandas {time}, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel de cocina."
   tips: "Sella bien todas las grietas, o se abrirán al freírlas."
 pt:
   title: "Arancini sicilianos"

@@ -27,9 +27,9 @@ pt:
   serve: "Com {bell-pepper+celery+boiled-potato+bread} para mergulhar."
 fr:
   title: Bagna cauda
-  poach: "Faites frémir {le garlic} {time} dans {le milk}. Égouttez et écrasez."
-  melt: "Ajoutez {le anchovy+oil} et remuez {time} à feu très doux, sans jamais laisser frire, jusqu'à obtenir une sauce fondue. Gardez au chaud à table."
-  serve: "Pour y tremper {bell-pepper+celery+boiled-potato+bread}."
+  poach: "Faites frémir {le garlic} {time} dans {le milk}. {garlic=Égouttez-le} et {garlic=écrasez-le}."
+  melt: "Ajoutez {le anchovy+oil} et remuez {time} à feu très doux, sans jamais laisser frire, jusqu'à obtenir une sauce homogène. Gardez-la au chaud pendant le repas."
+  serve: "Avec {du bell-pepper}, {du celery}, {du boiled-potato} et {du bread}, à tremper dans la sauce."
 de:
   title: Bagna cauda
   poach: "{Den garlic} {im milk} {time} weich köcheln. Abgießen und zerdrücken."

@@ -20,9 +20,9 @@ en:
   tips: "Buy thick cuts to share rather than one each: thin ones overcook before they brown."
 es:
   title: "Bistec a la florentina"
-  temper: "Saca {el steak}, de {5 cm} de grosor, de la nevera {time} antes. Prepara unas brasas muy vivas."
+  temper: "Saca {el steak} de la nevera {time} antes de cocinar; la pieza debe tener {5 cm} de grosor. Prepara unas brasas muy vivas."
   sear: "Asa la pieza {time} sin sazonarla ni moverla, dale la vuelta con pinzas y ásala {time2} más."
-  stand: "Pon la carne de pie sobre el hueso {time}; debe quedar roja por dentro. Deja reposar {time2}, corta y termina con {el salt+pepper+oil}."
+  stand: "Pon la carne de pie, apoyada sobre el hueso, y ásala {time}; debe quedar roja por dentro. Déjala reposar {time2}, córtala y sazónala con {el salt+pepper+oil}."
   tips: "Compra piezas gruesas para compartir: las finas se pasan antes de dorarse."
 pt:
   title: "Bisteca à fiorentina"
@@ -32,17 +32,17 @@ pt:
   tips: "Compre peças grossas para dividir: as finas passam do ponto antes de dourar."
 fr:
   title: "Bifteck à la florentine"
-  temper: "Sortez {le steak}, de {5 cm} d'épaisseur, {time} à l'avance. Préparez des braises très vives."
-  sear: "Grillez {time} sans assaisonner ni déplacer la viande, retournez-la à la pince et grillez {time2}."
+  temper: "Sortez {le steak} du réfrigérateur {time} à l'avance ; la pièce doit faire {5 cm} d'épaisseur. Préparez des braises très vives."
+  sear: "Faites griller la viande {time} sans l'assaisonner ni la déplacer, puis retournez-la avec une pince et faites-la griller {time2} de l'autre côté."
   stand: "Faites-la cuire debout sur l'os pendant {time} ; elle doit rester saignante. Laissez reposer {time2}, tranchez et terminez avec {le salt+pepper+oil}."
-  tips: "Prenez des pièces épaisses à partager : fines, elles cuisent trop avant de dorer."
+  tips: "Prenez des pièces épaisses, à partager : trop fines, elles seraient trop cuites avant d'avoir doré."
 de:
   title: "Bistecca alla fiorentina"
   aka: [Florentiner Steak]
-  temper: "{Den steak} ({5 cm} dick) {time} vorher aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
+  temper: "{Den steak} ({5 cm} dick) {time} vor dem Grillen aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
   sear: "Das Fleisch ungewürzt {time} grillen, mit der Zange wenden und {time2} weitergrillen."
-  stand: "Das Fleisch {time} auf den Knochen stellen, innen bleibt es rot. {time2} ruhen lassen, aufschneiden und mit {dem salt+pepper+oil} würzen."
-  tips: "Dicke Stücke zum Teilen kaufen, dünne sind durchgegart, bevor sie bräunen."
+  stand: "Das Fleisch hochkant auf den Knochen stellen und noch {time} grillen; innen soll es rot bleiben. {time2} ruhen lassen, aufschneiden, mit {dem salt+pepper} würzen und mit {dem oil} beträufeln."
+  tips: "Lieber ein dickes Stück für mehrere Personen kaufen, denn dünne Steaks sind schon durchgegart, bevor sie bräunen."
 it:
   title: "Bistecca alla fiorentina"
   temper: "Togliete {il steak}, di {5 cm} di spessore, dal frigorifero {time} prima. Preparate una brace molto viva."

@@ -31,7 +31,7 @@ pt:
   aka: [brusqueta, bruschettas]
   dress: "Misture {o tomato+basil} com {o salt} e metade {do oil}. Deixe descansar por {time}."
   toast: "Toste {o bread} em uma grelha quente até ficar crocante e esfregue logo com {o garlic}."
-  top: "Distribua a mistura por cima, sem o excesso de líquido. Regue com o azeite restante e sirva na hora."
+  top: "Distribua {o tomato} sobre as torradas, sem o excesso de líquido. Regue com o azeite restante e sirva na hora."
   tips: "Corte fatias grossas, para o miolo continuar macio."
 fr:
   title: "Bruschetta à la tomate"

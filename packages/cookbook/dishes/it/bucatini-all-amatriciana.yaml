@@ -35,8 +35,8 @@ pt:
 fr:
   title: "Pâtes à l'amatriciana"
   aka: [sauce amatriciana]
-  crisp: "Faites rissoler {le guanciale}[ avec {le chilli}] à sec, {time} à feu moyen-doux. Réservez en laissant le gras dans la poêle."
-  sauce: "[Déglacez avec {le wine}. ]Ajoutez {le tomato}, écrasez à la fourchette et laissez mijoter {time}, jusqu'à ce que la sauce soit épaisse et brillante."
+  crisp: "Dans une poêle sans matière grasse, faites rissoler {le guanciale}[ avec {le chilli}] {time} à feu moyen-doux. {guanciale=Réservez-le} en laissant le gras dans la poêle."
+  sauce: "[Déglacez avec {le wine}. ]Ajoutez {le tomato}, {tomato=écrasez-le} à la fourchette et laissez mijoter {time}, jusqu'à ce que la sauce soit épaisse et brillante."
   toss: "Mélangez {le pasta} et {le guanciale} à la sauce avec un peu d'eau de cuisson. Hors du feu, incorporez {le cheese}."
   tips: "Goûtez avant de saler : les autres ingrédients sont déjà salés."
 de:

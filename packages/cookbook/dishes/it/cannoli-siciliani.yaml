@@ -52,9 +52,9 @@ de:
   title: "Sizilianische Cannoli"
   knead: "{Den flour+lard+marsala+cocoa} mit einem Löffel {sugar} {time} zu einem festen Teig kneten. Eingewickelt {time2} ruhen lassen."
   cream: "{Den ricotta} durch ein Sieb streichen, mit dem Rest {vom sugar}[ und {dem chips}] verrühren und kalt stellen."
-  roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {10 cm} ausstechen. Um Metallröhrchen wickeln, die Naht befeuchten und fest andrücken."
-  fry: "Die Rollen portionsweise braun und blasig frittieren. {time2} abkühlen lassen und von den Röhrchen ziehen."
-  fill: "Die Creme von beiden Seiten einspritzen[ und mit {dem peel} verzieren]."
+  roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {10 cm} Durchmesser ausstechen. Um Metallröhrchen wickeln, die Naht befeuchten und fest andrücken."
+  fry: "Die Rollen portionsweise frittieren, bis sie goldbraun sind und Blasen werfen. {time2} abkühlen lassen und von den Röhrchen ziehen."
+  fill: "Die Creme von beiden Seiten in die Rollen spritzen[ und die Enden mit {dem peel} verzieren]."
   tips: "Erst kurz vor dem Servieren füllen, so bleiben die Cannoli knusprig."
 it:
   title: "Cannoli siciliani"

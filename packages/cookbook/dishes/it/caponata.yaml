@@ -27,7 +27,7 @@ en:
 es:
   title: "Caponata siciliana"
   aka: [caponata de berenjenas]
-  fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que {eggplant=esté dorado}. Escurre y sazona con {el salt}."
+  fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que {eggplant=esté dorado}. {eggplant=Escúrrelo} y {eggplant=sazónalo} con {el salt}."
   sauce: "Sofríe {el onion+celery} en el resto del aceite {time}. Añade {el olive+caper+tomato} y cuece {time2}."
   sour: "Agrega {el sugar+vinegar} y deja que se evapore un poco. Incorpora {el eggplant} y cocina {time} a fuego suave."
   cool: "Deja reposar {time} y sirve a temperatura ambiente[, con {el nuts+basil}]."

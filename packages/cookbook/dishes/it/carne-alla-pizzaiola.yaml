@@ -31,7 +31,7 @@ pt:
 fr:
   title: "Bœuf à la pizzaiola"
   sauce: "Faites blondir {le garlic} dans {le oil}, dans une grande poêle. Ajoutez {le tomato+oregano+caper+salt} et laissez réduire {time2}."
-  meat: "Couchez {le beef} dans la sauce et cuisez {time}, en retournant une fois."
+  meat: "Déposez {le beef} dans la sauce et laissez cuire {time}, en retournant les tranches à mi-cuisson."
   tips: "Entaillez le bord des tranches pour qu'elles restent à plat."
 de:
   title: "Rindfleisch alla pizzaiola"

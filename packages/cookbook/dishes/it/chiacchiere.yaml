@@ -24,9 +24,9 @@ en:
 es:
   title: "Chiacchiere de carnaval"
   knead: "Amasa {el flour+egg+sugar+butter+grappa+zest} {time}, hasta que la masa quede lisa. Tapa y deja reposar {time2}."
-  roll: "Estira la masa, pliégala y vuelve a estirarla a {1 mm}. Corta rectángulos de {5 cm} de ancho con un corte en el centro."
+  roll: "Estira la masa, pliégala y vuelve a estirarla hasta que tenga {1 mm} de grosor. Córtala en rectángulos de {5 cm} de ancho y haz una incisión en el centro de cada uno."
   fry: "Fríelos por tandas {time}, dándoles la vuelta, hasta que se inflen y se doren apenas. Escúrrelos, déjalos enfriar y espolvoréalos con {el icing}."
-  tips: "Cuanto más fina la masa, más burbujas."
+  tips: "Cuanto más fina estires la masa, más burbujas se formarán al freírla."
 pt:
   title: "Chiacchiere"
   aka: [grostoli]

@@ -22,11 +22,11 @@ en:
 es:
   title: "Cotoletta a la milanesa"
   aka: [chuleta a la milanesa]
-  flatten: "Haz unos cortes en el borde {del veal}, sin quitar el hueso, y aplana la carne hasta {15 mm}."
+  flatten: "Haz unos cortes en el borde {del veal}, sin quitar el hueso, y aplana la carne hasta que tenga {15 mm} de grosor."
   coat: "Pásala por {el egg} y después por {el crumbs}, presionando bien con la palma."
-  fry: "Calienta {el butter} en una sartén amplia a fuego medio. Fríe por tandas {time} por lado, regando la zona del hueso, hasta que la carne esté dorada y hecha por dentro."
-  finish: "Escurre sobre una rejilla y sazona con {salt}.[ Sirve con {el lemon}.]"
-  tips: "Sala solo después de freír, o se despegará la costra."
+  fry: "Calienta {el butter} en una sartén amplia a fuego medio. Fríe la carne por tandas, {time} por lado, bañando la zona del hueso con la grasa, hasta que esté dorada y hecha por dentro."
+  finish: "Escúrrela sobre una rejilla y sazónala con {salt}.[ Sirve con {el lemon}.]"
+  tips: "Sala la carne solo después de freírla, o se despegará la costra."
 pt:
   title: "Cotoletta à milanesa"
   aka: [costeleta de vitela à milanesa]

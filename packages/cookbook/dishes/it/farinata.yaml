@@ -22,8 +22,8 @@ es:
   title: "Farinata genovesa"
   aka: [torta de garbanzos italiana]
   whisk: "Vierte {el water} poco a poco sobre {el flour}, batiendo hasta que no haya grumos. Tapa y deja reposar {time} en un lugar fresco."
-  pour: "Retira la espuma y añade {el salt}. Cubre un molde metálico de {pan 30x40} con {el oil}, vierte la mezcla y remueve apenas con un tenedor.[ Reparte {el rosemary}.]"
-  bake: "Hornea {time}, primero abajo y luego arriba, hasta que cuaje y se dore. Deja reposar {time2} y sirve con bastante {pepper}."
+  pour: "Retira la espuma y añade {el salt}. Cubre el fondo de un molde metálico de {pan 30x40} con {el oil}, vierte la mezcla y remueve ligeramente con un tenedor.[ Reparte {el rosemary} por encima.]"
+  bake: "Hornea la farinata {time}, primero en la parte baja del horno y luego en la alta, hasta que cuaje y se dore. Déjala reposar {time2} y sírvela con bastante {pepper}."
   tips: "El molde debe quedar bien nivelado, porque la capa es muy fina."
 pt:
   title: "Farinata genovesa"
@@ -36,8 +36,8 @@ fr:
   title: "Farinata génoise"
   aka: [galette de pois chiches ligure]
   whisk: "Versez {le water} peu à peu sur {le flour} en fouettant pour éviter les grumeaux. Couvrez et laissez reposer {time} au frais."
-  pour: "Écumez et ajoutez {le salt}. Versez {le oil} dans un moule en métal de {pan 30x40}, puis la pâte, et mêlez à peine à la fourchette.[ Parsemez {de rosemary}.]"
-  bake: "Enfournez {time}, d'abord en bas puis en haut, jusqu'à ce que la farinata soit prise et dorée. Attendez {time2} et servez avec beaucoup {de pepper}."
+  pour: "Écumez la pâte et ajoutez {le salt}. Versez {le oil}, puis la pâte, dans un moule en métal de {pan 30x40} et mélangez légèrement à la fourchette.[ Parsemez {de rosemary}.]"
+  bake: "Faites cuire {time}, d'abord en bas du four puis en haut, jusqu'à ce que la farinata soit prise et dorée. Attendez {time2} et servez avec beaucoup {de pepper}."
   tips: "Le moule doit être bien à plat, car la couche est très fine."
 de:
   title: "Farinata"

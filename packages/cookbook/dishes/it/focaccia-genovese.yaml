@@ -33,7 +33,7 @@ pt:
   aka: [focaccia de alecrim]
   knead: "Misture {o flour+yeast+water} e incorpore um terço {do oil} e quase todo {o salt}. Amasse por {time}, até a massa ficar macia e elástica."
   spread: "Unte bem uma assadeira de {pan 30x40} e espalhe a massa. Cubra, espere {time} e estique até os cantos."
-  dimple: "Dissolva o sal restante em meio copo pequeno de água e regue a massa, com o resto do azeite. Afunde os dedos por toda a superfície[, espalhe {o rosemary}] e deixe crescer por {time}."
+  dimple: "Dissolva o sal restante em meio copo pequeno de água e regue a massa com essa salmoura e com o resto do azeite. Afunde os dedos por toda a superfície[, espalhe {o rosemary}] e deixe crescer por {time}."
   bake: "Asse na parte baixa do forno por {time}, até dourar. Passe para uma grade, para a base continuar crocante."
   tips: "Parece salmoura demais, mas é ela que deixa as covinhas macias."
 fr:
@@ -43,15 +43,15 @@ fr:
   spread: "Huilez bien une plaque à rebords de {pan 30x40} et étalez-y la pâte. Couvrez-la et laissez-la reposer {time}, puis étirez-la jusqu'aux coins."
   dimple: "Dissolvez le sel restant dans un demi-verre d'eau et versez sur la pâte avec le reste d'huile. Creusez toute la surface du bout des doigts[, répartissez {le rosemary}] et laissez lever {time}."
   bake: "Faites dorer {time} en bas du four. Glissez la focaccia sur une grille pour que le dessous reste croustillant."
-  tips: "La saumure semble trop abondante, mais c'est elle qui garde les creux moelleux."
+  tips: "La quantité d'eau salée peut sembler excessive, mais c'est grâce à elle que les creux restent moelleux."
 de:
   title: "Focaccia"
   aka: [Rosmarin-Focaccia]
   knead: "{Den flour+yeast+water} mischen, dann ein Drittel {vom oil} und den Großteil {vom salt} einarbeiten. {time} zu einem weichen, elastischen Teig kneten."
   spread: "Ein Blech ({pan 30x40}) gut ölen und den Teig darauf flach drücken. Zugedeckt {time} ruhen lassen, dann bis in die Ecken ziehen."
-  dimple: "Das übrige Salz in einem halben kleinen Glas Wasser lösen und mit dem restlichen Öl darübergießen. Mit den Fingern tiefe Mulden eindrücken[, {den rosemary} aufstreuen] und {time} gehen lassen."
-  bake: "Unten im Ofen in {time} goldgelb backen. Auf ein Gitter ziehen, damit der Boden knusprig bleibt."
-  tips: "Es sieht nach zu viel Salzlake aus, aber sie hält die Mulden saftig."
+  dimple: "Das übrige Salz in einem halben kleinen Glas Wasser auflösen und mit dem restlichen Öl über den Teig gießen. Mit den Fingern tiefe Mulden eindrücken[, {den rosemary} darüberstreuen] und den Teig {time} gehen lassen."
+  bake: "Die Focaccia auf der untersten Schiene in {time} goldgelb backen. Auf ein Gitter ziehen, damit der Boden knusprig bleibt."
+  tips: "Auch wenn es nach zu viel Salzwasser aussieht: Es sorgt dafür, dass der Teig in den Mulden weich und saftig bleibt."
 it:
   title: "Focaccia genovese"
   aka: [focaccia ligure, focaccia al rosmarino]

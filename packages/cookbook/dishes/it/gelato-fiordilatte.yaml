@@ -21,8 +21,8 @@ es:
   title: "Helado fior di latte"
   aka: [helado casero, helado de nata]
   cook: "Disuelve {el sugar+starch+powder} en {el milk} y remueve a fuego medio hasta que empiece a hervir y espese un poco. Añade {el cream} y deja enfriar."
-  churn: "Pasa la mezcla por la heladera unos {time}, hasta que espese, y congela {time2}."
-  tips: "Sin máquina, congela en un recipiente bajo y bate cada media hora."
+  churn: "Vierte la mezcla en la máquina heladora y bátela durante {time}, hasta que espese. Después, congélala {time2}."
+  tips: "Si no tienes máquina, congela la mezcla en un recipiente poco profundo y bátela cada media hora."
 pt:
   title: "Gelato fior di latte"
   aka: [sorvete caseiro, sorvete de nata]

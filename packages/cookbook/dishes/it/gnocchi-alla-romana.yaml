@@ -36,9 +36,9 @@ pt:
 fr:
   title: "Gnocchis à la romaine"
   cook: "Faites bouillir {le milk+salt+nutmeg} avec la moitié {du butter}. Versez {le semolina} en pluie et remuez {time2} à feu doux."
-  spread: "Hors du feu, incorporez {le yolk} et la moitié {du parmesan}. Étalez sur {1 cm} sur une plaque mouillée et laissez refroidir {time2}."
+  spread: "Hors du feu, incorporez {le yolk} et la moitié {du parmesan}. Étalez la pâte en une couche de {1 cm} sur une plaque mouillée et laissez refroidir {time2}."
   bake: "Découpez des disques de {5 cm} et faites-les se chevaucher dans un plat graissé. Couvrez du reste {du butter+parmesan} et gratinez {time}."
-  tips: "Glissez les chutes sous les disques."
+  tips: "Pour ne rien perdre, glissez les chutes de pâte au fond du plat, sous les disques."
 de:
   title: "Gnocchi alla romana"
   aka: [Grießgnocchi]

@@ -25,7 +25,7 @@ es:
   aka: [ñoquis gratinados]
   sauce: "Dora {el garlic} en {el oil}, añade {el tomato+salt+basil} y cuece {time}. Retira {el garlic}."
   boil: "Mientras, hierve {el gnocchi} en agua con sal y pásalos a la salsa a medida que floten."
-  bake: "Altérnalos en una fuente de horno con {el mozzarella+cheese}. Gratina {time} en la parte alta, hasta que burbujee y se dore."
+  bake: "Repártelos en una fuente de horno, alternando capas con {el mozzarella+cheese}. Gratínalos {time} en la parte alta del horno, hasta que la superficie burbujee y se dore."
   tips: "Escurre bien {el mozzarella.sg} para no aguar la salsa."
 pt:
   title: "Nhoque à sorrentina"

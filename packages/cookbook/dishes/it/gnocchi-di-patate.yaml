@@ -25,8 +25,8 @@ es:
   title: "Ñoquis de {potato.sg}"
   aka: [ñoquis, ñoquis caseros, ñoquis de papa]
   rice: "Pela {el potato} en caliente y pasa la pulpa por el pasapurés sobre la mesa. Extiéndela y deja que salga el vapor {time}."
-  dough: "Añade {el egg+salt+nutmeg}, más la mayor parte {del flour}. Une deprisa, sin amasar, hasta tener una masa blanda."
-  shape: "Con el resto {del flour}, forma rollos de {2 cm} de grosor y córtalos en trocitos. Márcalos con un tenedor."
+  dough: "Añade {el egg+salt+nutmeg}, más la mayor parte {del flour}. Mezcla deprisa, sin amasar, hasta obtener una masa blanda."
+  shape: "Espolvorea la mesa con el resto {del flour}, forma rollos de masa de {2 cm} de grosor y córtalos en trocitos. Márcalos con un tenedor."
   cook: "Cuécelos por tandas en agua con sal que hierva suavemente y sácalos poco después de que floten."
   tips: "Con {potato.pl} viejas y harinosas quedan más ligeros."
   serve: "Con {butter} y {sage}, o con {tomato-sauce}."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Masa de pizza casera"
   aka: [masa de pizza, masa para pizza, prepizza]
-  mix: "Disuelve {el yeast} en {el water} y mezcla con {el flour} hasta que no quede nada seco. Tapa y espera {time}."
+  mix: "Disuelve {el yeast} en {el water}, añade {el flour} y mezcla hasta que no queden partes secas. Tapa y deja reposar {time}."
   knead: "Añade {el salt+oil} y amasa {time}, hasta que la masa esté lisa y se estire sin romperse."
   ball: "Forma una bola bien tensa por persona, tapa y deja reposar {time}."
   bake: "Estira cada bola con las manos, del centro hacia fuera, y cúbrela a tu gusto. Hornea {time} a {temp} sobre una bandeja precalentada, hasta que el borde se dore."
@@ -46,10 +46,10 @@ fr:
 de:
   title: "Italienischer Pizzateig"
   aka: [Pizzateig, Pizzaboden]
-  mix: "{Den yeast} {im water} auflösen und {den flour} untermischen, bis nichts mehr trocken ist. Zugedeckt {time} stehen lassen."
+  mix: "{Den yeast} {im water} auflösen und {den flour} untermischen, bis keine trockenen Stellen mehr zu sehen sind. Zugedeckt {time} stehen lassen."
   knead: "{Den salt+oil} zugeben und {time} kneten, bis der Teig glatt ist und sich dehnen lässt, ohne zu reißen."
   ball: "Pro Person eine straffe Kugel formen und zugedeckt {time} ruhen lassen."
-  bake: "Die Kugeln mit den Händen von innen nach außen ausziehen und belegen. Auf einem vorgeheizten Blech bei {temp} {time} backen, bis der Rand bräunt."
+  bake: "Die Kugeln mit den Händen von innen nach außen zu dünnen Fladen ziehen und nach Belieben belegen. Auf einem vorgeheizten Blech bei {temp} {time} backen, bis der Rand gebräunt ist."
   tips: "Noch aromatischer wird der Teig, wenn er über Nacht im Kühlschrank geht."
 it:
   title: "Impasto per la pizza"

@@ -28,8 +28,8 @@ pt:
   title: "Salada caprese"
   aka: [salada de tomate com muçarela]
   drain: "Fatie {o mozzarella.sg} e deixe escorrer por {time}. Enquanto isso, tempere {o tomato} com {o salt}."
-  plate: "Alterne as fatias em um prato e intercale {o basil}. Finalize com {o oil+oregano}."
-  tips: "Sirva em temperatura ambiente, porque o frio apaga o sabor."
+  plate: "Em um prato, alterne as fatias de {tomato.sg} e de {mozzarella.sg}, intercalando {o basil}. Finalize com {o oil+oregano}."
+  tips: "Sirva em temperatura ambiente, porque o frio atenua o sabor."
 fr:
   title: "Salade caprese"
   aka: [tomates mozzarella, salade tomate mozzarella, tomate mozza]

@@ -57,7 +57,7 @@ fr:
   white: "Pour la béchamel, faites fondre {le butter}, ajoutez {le flour}, laissez mousser, puis versez {le milk} peu à peu en fouettant. Faites épaissir et assaisonnez avec le reste {du salt}[ et {le nutmeg}]."
   layer: "Étalez un peu de bolognaise dans un plat de {pan 20x30}. Alternez {le sheets}, la viande, la béchamel et {le cheese}, en finissant par la béchamel et le fromage."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit gratiné. Laissez reposer {time2} avant de couper."
-  tips: "Gardez les deux sauces assez fluides : les pâtes sèches boivent beaucoup."
+  tips: "Gardez les deux sauces assez fluides : les pâtes sèches absorbent beaucoup de liquide."
 de:
   title: "Lasagne Bolognese"
   aka: [Hackfleischlasagne, klassische Lasagne]

@@ -31,10 +31,10 @@ es:
   title: "Minestrone"
   aka: [sopa minestrone, menestrón italiano, sopa italiana de verduras]
   soften: "Sofríe {el onion+carrot+celery} en la mitad {del oil}, en una olla grande, {time} a fuego medio-bajo."
-  simmer: "Añade {el potato+cabbage+tomato+water+salt}. Cuando hierva, cuece {time} a fuego suave y a medio tapar."
+  simmer: "Añade {el potato+cabbage+tomato+water+salt}. Cuando hierva, cuece {time} a fuego suave, con la olla medio tapada."
   more: "Agrega {el zucchini+beans+pasta} y cuece {time}, removiendo a menudo, hasta que todo esté tierno y la sopa espese."
   finish: "Deja reposar {time} y sirve con el resto del aceite[ y {el cheese}]."
-  tips: "Una corteza de {parmesan} en la olla le da más sabor."
+  tips: "Si añades a la olla una corteza de {parmesan}, la sopa tendrá más sabor."
 pt:
   title: "Minestrone"
   aka: [sopa minestrone, sopa italiana de legumes]

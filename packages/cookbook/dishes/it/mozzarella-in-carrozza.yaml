@@ -39,10 +39,10 @@ fr:
   tips: "Avec une double panure, rien ne s'échappe."
 de:
   title: Mozzarella in carrozza
-  fill: "{Den bread} entrinden. {Den mozzarella} zwischen die Scheiben legen, einen Rand frei lassen, andrücken und in Dreiecke schneiden."
-  coat: "{Den egg} mit {dem milk} verquirlen. Die Dreiecke {im flour}, in dieser Mischung und {im crumbs} wenden, auch die Kanten."
+  fill: "{Den bread} entrinden. {Den mozzarella} zwischen je zwei Scheiben legen und dabei einen Rand frei lassen. Die Brote zusammendrücken und in Dreiecke schneiden."
+  coat: "{Den egg} mit {dem milk} verquirlen. Die Dreiecke zuerst {im flour}, dann in der Eiermilch und zuletzt {im crumbs} wenden, dabei auch die Kanten panieren."
   fry: "Die Dreiecke portionsweise von beiden Seiten goldbraun ausbacken. Abtropfen lassen und heiß essen."
-  tips: "Mit doppelter Panade läuft nichts aus."
+  tips: "Werden die Dreiecke doppelt paniert, läuft der Käse nicht aus."
 it:
   title: Mozzarella in carrozza
   fill: "Togliete la crosta {al bread}. Chiudete {il mozzarella} tra le fette lasciando libero il bordo, premete e tagliate a triangoli."

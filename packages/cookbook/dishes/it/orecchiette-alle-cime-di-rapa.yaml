@@ -31,14 +31,14 @@ pt:
   aka: [massa com grelos, orecchiette com brócolis]
   boil: "Ferva {o greens} por uns minutos em bastante água com sal. Junte {o pasta} e cozinhe tudo até ficar al dente. Escorra e guarde uma concha da água."
   sizzle: "Enquanto isso, [toste {o crumbs} em uma frigideira grande, reserve e ]refogue {o garlic+anchovy+chilli} {no oil} em fogo baixo, sem deixar escurecer."
-  toss: "Salteie a massa e a verdura no azeite, em fogo alto e com um pouco da água, até a verdura se desfazer em um molho.[ Polvilhe com {o crumbs}.]"
+  toss: "Salteie a massa e {o greens} no azeite, em fogo alto, com um pouco da água reservada, até a verdura se desfazer e formar um molho.[ Polvilhe com {o crumbs}.]"
   tips: "Use só folhas, flores e talos finos; os grossos ficam fibrosos."
 fr:
   title: "Orecchiette aux cime di rapa"
   aka: [orecchiette aux brocolis]
   boil: "Plongez {le greens} quelques minutes dans beaucoup d'eau bouillante salée. Ajoutez {le pasta} et cuisez le tout al dente. Égouttez en gardant une louche d'eau."
   sizzle: "Pendant ce temps, [faites griller {le crumbs} dans une grande poêle, réservez, puis ]faites blondir {le garlic+anchovy+chilli} à feu doux dans {le oil}."
-  toss: "Faites sauter le tout dans l'huile à feu vif avec un peu d'eau de cuisson, jusqu'à ce que les légumes fondent et forment une sauce.[ Parsemez {de crumbs}.]"
+  toss: "Ajoutez {le pasta+greens} dans la poêle et faites sauter à feu vif avec un peu d'eau de cuisson, jusqu'à ce que les légumes fondent et forment une sauce.[ Parsemez {de crumbs}.]"
   tips: "Ne gardez que les feuilles, les fleurs et les tiges fines : les grosses sont filandreuses."
 de:
   title: "Orecchiette mit Cime di rapa"

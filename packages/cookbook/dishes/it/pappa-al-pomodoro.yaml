@@ -30,9 +30,9 @@ pt:
   title: "Pappa al pomodoro"
   aka: [sopa toscana de tomate e pão]
   sauce: "Refogue {o garlic} em metade {do oil}, sem dourar. Junte {o tomato+salt}, esmague e cozinhe por {time}."
-  pap: "Acrescente {o bread} em fatias finas e {o stock}. Cozinhe em fogo baixo por {time}, batendo até obter um creme grosso."
+  pap: "Acrescente {o bread} em fatias finas e {o stock}. Cozinhe em fogo baixo por {time}, mexendo com vigor, até obter um creme grosso."
   finish: "Misture {o basil}, tampe e espere {time}. Sirva a sopa morna, com o azeite restante."
-  tips: "O pão deve ser rústico, de miolo denso e já com alguns dias."
+  tips: "Use um pão rústico, de miolo denso, que já tenha alguns dias."
 fr:
   title: "Pappa al pomodoro"
   aka: [soupe toscane à la tomate et au pain]
@@ -43,10 +43,10 @@ fr:
 de:
   title: "Pappa al pomodoro"
   aka: [toskanische Tomaten-Brot-Suppe]
-  sauce: "{Den garlic} in der Hälfte {vom oil} hell andünsten. {Den tomato+salt} zugeben, zerdrücken und {time} köcheln lassen."
-  pap: "{Den bread} in dünnen Scheiben und {den stock} zugeben. Bei kleiner Hitze {time} garen und mit dem Schneebesen zu einem dicken Brei schlagen."
+  sauce: "{Den garlic} in der Hälfte {vom oil} hell andünsten. {Den tomato} zugeben und zerdrücken, mit {dem salt} würzen und {time} köcheln lassen."
+  pap: "{Den bread} in dünne Scheiben schneiden und mit {dem stock} zugeben. Bei kleiner Hitze {time} garen und mit dem Schneebesen zu einem dicken Brei verrühren."
   finish: "{Den basil} einrühren und zugedeckt {time} ruhen lassen. Lauwarm mit dem übrigen Öl servieren."
-  tips: "Am besten gelingt die Suppe mit einem festen, einige Tage alten Laib."
+  tips: "Am besten gelingt die Suppe mit festem, einige Tage altem Brot."
 it:
   title: "Pappa al pomodoro"
   sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete per {time}."

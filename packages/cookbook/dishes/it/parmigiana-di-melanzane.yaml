@@ -29,12 +29,12 @@ en:
 es:
   title: "{eggplant.pl} a la parmesana"
   aka: [parmesana de berenjenas, berenjenas a la parmigiana]
-  drain: "Espolvorea {el eggplant} con la mayor parte {del salt} y deja escurrir {time} en un colador con un peso encima. Enjuaga y seca muy bien."
+  drain: "Espolvorea {el eggplant} con la mayor parte {del salt} y {eggplant=déjalo} escurrir {time} en un colador con un peso encima. {eggplant=Enjuágalo} y {eggplant=sécalo} muy bien."
   sauce: "Mientras, dora {el garlic} en {el oil}, añade {el tomato} y la sal restante y cuece {time}. Retira {el garlic}."
-  fry: "Calienta {el frying} en una sartén amplia a fuego medio-alto y fríe las láminas por tandas hasta dorar ambos lados. Escurre sobre papel de cocina."
-  layer: "Extiende algo de salsa en una fuente de {pan 20x30}. Alterna capas de láminas y de salsa con {el mozzarella+cheese+basil}, y termina con salsa y {el cheese}."
+  fry: "Calienta {el frying} en una sartén amplia a fuego medio-alto y fríe las rodajas de {eggplant.sg} por tandas, hasta que se doren por ambos lados. Escúrrelas sobre papel de cocina."
+  layer: "Extiende un poco de salsa en una fuente de {pan 20x30}. Alterna capas de {eggplant.sg} y de salsa, repartiendo entre ellas {el mozzarella+cheese+basil}. Termina con una capa de salsa y un poco más de {cheese}."
   bake: "Hornea {time}, hasta que se dore y burbujee. Deja reposar {time2} antes de cortar."
-  tips: "Para una versión más ligera, pinta las láminas con aceite y ásalas al horno."
+  tips: "Para una versión más ligera, pinta las rodajas de {eggplant.sg} con aceite y ásalas al horno."
 pt:
   title: "{eggplant.sg} à parmegiana"
   aka: [berinjela à parmigiana, parmegiana de berinjela]
@@ -58,10 +58,10 @@ de:
   aka: [Auberginen-Parmigiana, italienischer Auberginenauflauf]
   drain: "{Den eggplant} mit dem Großteil {vom salt} bestreuen und beschwert {time} in einem Sieb ziehen lassen. Abspülen und gut trocken tupfen."
   sauce: "Inzwischen {den garlic} {im oil} anbraten, {den tomato} und das übrige Salz zugeben und {time} köcheln lassen. {Den garlic} entfernen."
-  fry: "{Den frying} in einer weiten Pfanne kräftig erhitzen und die Scheiben portionsweise beidseitig goldbraun braten. Auf Küchenpapier abtropfen lassen."
-  layer: "Etwas Sauce in einer Form ({pan 20x30}) verteilen. Scheiben, Sauce, {den mozzarella+cheese+basil} einschichten, mit Sauce und {dem cheese} abschließen."
+  fry: "{Den frying} in einer weiten Pfanne stark erhitzen und {den eggplant} portionsweise von beiden Seiten goldbraun braten. Auf Küchenpapier abtropfen lassen."
+  layer: "Etwas Sauce in einer Form ({pan 20x30}) verteilen. Abwechselnd {den eggplant}, die Sauce, {den mozzarella+cheese+basil} einschichten. Mit Sauce und {cheese} abschließen."
   bake: "In {time} goldbraun überbacken. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Leichter wird die Parmigiana, wenn die Scheiben geölt im Ofen gebacken werden."
+  tips: "Leichter wird die Parmigiana, wenn man die {eggplant~scheiben} mit Öl bestreicht und im Ofen backt."
 it:
   title: "Parmigiana di melanzane"
   drain: "Cospargete {il eggplant} con quasi tutto {il salt} e fate spurgare per {time} in un colapasta, sotto un peso. Sciacquate e asciugate bene."

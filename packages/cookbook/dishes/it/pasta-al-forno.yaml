@@ -43,7 +43,7 @@ fr:
   title: "Pâtes au four à l'italienne"
   aka: [pâtes au four, gratin de pâtes à l'italienne]
   sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+salt} et laissez mijoter {time2}."
-  boil: "Faites cuire {le pasta} à l'eau salée pendant les deux tiers du temps indiqué. Égouttez et mélangez avec presque toute la sauce."
+  boil: "Faites cuire {le pasta} à l'eau salée pendant les deux tiers du temps indiqué. {pasta=Égouttez-le} et {pasta=mélangez-le} avec presque toute la sauce."
   layer: "Étalez-en la moitié dans un plat de {pan 23x33} et répartissez {le mozzarella.sg}[ et {le egg} en rondelles]. Couvrez avec l'autre moitié, la sauce restante et {le cheese}."
   bake: "Enfournez {time}, jusqu'à ce que le dessus croustille. Laissez reposer {time2}."
   tips: "Vous pouvez monter le plat la veille, le garder au frais et le cuire un peu plus longtemps."

@@ -20,10 +20,10 @@ en:
 es:
   title: "Pasta al pesto"
   aka: [espaguetis al pesto, fideos con pesto, macarrones al pesto]
-  boil: "Pon a hervir abundante agua con sal.[ Echa {el potato+beans} y cuece unos minutos.] Añade {el pasta} y cuece al dente."
+  boil: "Pon a hervir abundante agua con sal.[ Echa {el potato+beans} y cuece unos minutos.] Añade {el pasta} y {pasta=cuécelo} hasta que {pasta=esté/estén} al dente."
   loosen: "En una fuente, aligera {el pesto} con unas cucharadas del agua de cocción."
-  toss: "Escurre, guardando algo más de agua, y mezcla todo en la fuente hasta que quede cremoso.[ Sirve con {el cheese}.]"
-  tips: "Mezcla fuera del fuego para conservar el color y el aroma."
+  toss: "Reserva un poco más de agua de cocción, escurre {el pasta} y mézclalo todo en la fuente, añadiendo el agua necesaria para que la salsa quede cremosa.[ Sirve con {el cheese}.]"
+  tips: "Añade {el pesto} siempre fuera del fuego para que conserve el color y el aroma."
 pt:
   title: "Massa ao pesto"
   aka: [macarrão ao pesto, massa com pesto, espaguete ao pesto]

@@ -24,7 +24,7 @@ es:
   title: "Pasta con atún a la italiana"
   aka: [pasta con atún, espaguetis con atún, fideos con atún]
   sauce: "Sofríe {el onion+chilli} en {el oil} {time} a fuego medio. Añade {el tomato+caper+salt} y cuece {time2}."
-  toss: "Desmenuza {el tuna} en la salsa y calienta solo un momento. Mezcla con {el pasta} y un poco del agua de cocción[ y termina con {el parsley}]."
+  toss: "Desmenuza {el tuna} en la salsa y caliéntala solo un momento. Mézclala con {el pasta} y un poco del agua de cocción[ y termina con {el parsley}]."
   tips: "Añade el pescado al final: si se cuece mucho, se seca."
 pt:
   title: "Massa com atum à italiana"
@@ -36,13 +36,13 @@ fr:
   title: "Pâtes au thon à l'italienne"
   aka: [pâtes au thon, spaghettis au thon]
   sauce: "Faites fondre {le onion+chilli} {time} dans {le oil} à feu moyen. Ajoutez {le tomato+caper+salt} et laissez mijoter {time2}."
-  toss: "Émiettez {le tuna} dans la sauce, juste pour réchauffer. Mélangez avec {le pasta} et un peu d'eau de cuisson[, puis parsemez {de parsley}]."
+  toss: "Émiettez {le tuna} dans la sauce et {tuna=laissez-le} juste réchauffer. Mélangez la sauce avec {le pasta} et un peu d'eau de cuisson[, puis parsemez {de parsley}]."
   tips: "Ajoutez le poisson à la fin : trop cuit, il se dessèche."
 de:
   title: "Pasta al tonno"
   aka: [Thunfischnudeln, Nudeln mit Thunfisch, Spaghetti mit Thunfisch]
   sauce: "{Den onion+chilli} {im oil} bei mittlerer Hitze {time} dünsten. {Den tomato+caper+salt} zugeben und {time2} köcheln lassen."
-  toss: "{Den tuna} in die Sauce zupfen und nur erwärmen. Mit {dem pasta} und etwas Kochwasser mischen[ und mit {dem parsley} bestreuen]."
+  toss: "{Den tuna} zerpflücken und in der Sauce nur kurz erwärmen. Die Sauce mit {dem pasta} und etwas Kochwasser mischen[ und alles mit {dem parsley} bestreuen]."
   tips: "Den Fisch zuletzt zugeben, langes Kochen macht ihn trocken."
 it:
   title: "Pasta al tonno"

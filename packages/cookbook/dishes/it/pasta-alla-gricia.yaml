@@ -17,18 +17,18 @@ en:
 es:
   title: "Pasta a la gricia"
   render: "Mientras, dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. {guanciale=Retíralo} y tuesta {el pepper} en la grasa que haya soltado."
-  toss: "Saltea ahí {el pasta} con un cucharón del agua de cocción. Fuera del fuego, mezcla con {el pecorino} hasta formar una salsa cremosa y añade {el guanciale}."
+  toss: "Saltea {el pasta} en la misma sartén con un cucharón del agua de cocción. Fuera del fuego, incorpora {el pecorino}, remueve hasta formar una salsa cremosa y añade {el guanciale}."
   tips: "Deja templar un poco la sartén antes de ligar la salsa, o saldrán grumos."
 pt:
   title: "Massa à gricia"
-  render: "Enquanto isso, doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
-  toss: "Salteie nela {o pasta} com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
+  render: "Enquanto isso, doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. {guanciale=Retire-o} e toste {o pepper} na gordura que ficou."
+  toss: "Salteie {o pasta} nessa gordura com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
   tips: "Deixe a frigideira amornar um pouco antes de juntar o queijo, senão o molho forma grumos."
 fr:
   title: "Pâtes alla gricia"
-  render: "Pendant ce temps, faites dorer {le guanciale} {time} à sec, à feu moyen-doux. Réservez et torréfiez {le pepper} dans la graisse."
+  render: "Pendant ce temps, faites dorer {le guanciale} {time} dans une poêle sans matière grasse, à feu moyen-doux. {guanciale=Réservez-le}, puis faites revenir {le pepper} dans la graisse rendue."
   toss: "Faites sauter {le pasta} dans la poêle avec une louche d'eau de cuisson. Hors du feu, liez avec {le pecorino}, puis remettez {le guanciale}."
-  tips: "Laissez tiédir un peu la poêle avant de lier, sinon la sauce file."
+  tips: "Laissez tiédir un peu la poêle avant d'ajouter {le pecorino}, sinon la sauce fait des fils."
 de:
   title: "Pasta alla gricia"
   render: "Inzwischen {den guanciale} ohne Fett bei mäßiger Hitze {time} knusprig auslassen. Herausnehmen und {den pepper} im Fett anrösten."

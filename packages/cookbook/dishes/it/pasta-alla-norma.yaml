@@ -24,16 +24,16 @@ es:
   title: "Pasta a la Norma"
   aka: [pasta siciliana con berenjena]
   sauce: "Dora {el garlic} en un poco {del oil}. Añade {el tomato} y la mitad {del salt}, cuece {time} a fuego suave y retira {el garlic}."
-  fry: "Mientras, fríe {el eggplant} por tandas en el resto del aceite, a fuego medio-alto, hasta que {eggplant=esté dorado}. Escurre sobre papel de cocina y sazona con la sal restante."
-  toss: "Mezcla {el pasta} con la salsa, la mitad {del eggplant} y un poco del agua de cocción. Reparte encima el resto[ y termina con {el basil+cheese}]."
-  tips: "Con el aceite bien caliente, la fritura absorbe mucho menos."
+  fry: "Mientras, fríe {el eggplant} por tandas en el resto del aceite, a fuego medio-alto, hasta que {eggplant=esté dorado}. {eggplant=Escúrrelo} sobre papel de cocina y {eggplant=sazónalo} con la sal restante."
+  toss: "Mezcla {el pasta} con la salsa, la mitad {del eggplant} y un poco del agua de cocción. Reparte encima el resto {del eggplant}[ y termina con {el basil+cheese}]."
+  tips: "Si el aceite está bien caliente, {el eggplant} {eggplant=absorbe/absorben} mucha menos grasa."
 pt:
   title: "Massa à Norma"
   aka: [macarrão à norma, massa siciliana com berinjela]
   sauce: "Doure {o garlic} em um pouco {do oil}. Junte {o tomato} e metade {do salt}, cozinhe em fogo baixo por {time} e retire {o garlic}."
   fry: "Enquanto isso, frite {o eggplant} aos poucos no azeite restante, em fogo médio-alto, até dourar e amaciar. Escorra bem e tempere com o resto do sal."
   toss: "Misture {o pasta} com o molho, metade {do eggplant} e um pouco da água do cozimento. Cubra com a outra metade[ e finalize com {o basil+cheese}]."
-  tips: "Com o azeite bem quente, os pedaços absorvem muito menos gordura."
+  tips: "Com o azeite bem quente, {o eggplant} {eggplant=absorve/absorvem} muito menos gordura."
 fr:
   title: "Pâtes alla Norma"
   aka: [pâtes à la norma, pâtes siciliennes aux aubergines]
@@ -46,7 +46,7 @@ de:
   aka: [sizilianische Auberginenpasta]
   sauce: "{Den garlic} in etwas {oil} anbraten. {Den tomato} und die Hälfte {vom salt} zugeben, {time} köcheln lassen und {den garlic} entfernen."
   fry: "Inzwischen {den eggplant} portionsweise im übrigen Öl bei kräftiger Hitze goldbraun und weich braten. Auf Küchenpapier abtropfen lassen und mit dem restlichen Salz würzen."
-  toss: "{Den pasta} mit der Sauce, der Hälfte der Würfel und etwas Kochwasser mischen. Die übrigen Würfel daraufgeben[ und mit {dem basil+cheese} bestreuen]."
+  toss: "{Den pasta} mit der Sauce, der Hälfte {vom eggplant} und etwas Kochwasser mischen. Die übrigen {eggplant~würfel} daraufgeben[ und alles mit {dem basil+cheese} bestreuen]."
   tips: "Das Öl richtig heiß werden lassen, dann saugt das Gemüse weniger davon auf."
 it:
   title: "Pasta alla Norma"

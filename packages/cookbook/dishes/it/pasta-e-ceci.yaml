@@ -44,9 +44,9 @@ fr:
   aka: [pâtes aux pois chiches]
   infuse: "Faites infuser {le garlic+rosemary+anchovy} dans presque toute {le oil}, {time} à feu doux. Incorporez {le paste}."
   simmer: "Ajoutez {le chickpea+water+salt} et laissez mijoter {time}. Retirez {le garlic+rosemary}, puis écrasez un tiers {du chickpea} dans la casserole."
-  cook: "Ajoutez {le pasta} et faites cuire al dente, environ {time}, en remuant souvent, jusqu'à ce que le jus soit crémeux."
+  cook: "Ajoutez {le pasta} et {pasta=faites-le} cuire al dente, environ {time}, en remuant souvent, jusqu'à ce que le jus soit crémeux."
   finish: "Laissez reposer {time} et servez avec le reste d'huile et {du pepper}."
-  tips: "C'est l'occasion de finir les fonds de paquets, cassés en petits morceaux."
+  tips: "C'est l'occasion de finir vos fonds de paquets de pâtes : cassez les plus longues en petits morceaux."
 de:
   title: "Pasta e ceci"
   aka: [Nudeln mit Kichererbsen]

@@ -31,7 +31,7 @@ es:
   aka: [pasta con alubias, sopa de pasta y frijoles]
   soften: "Sofríe {el pork+onion+carrot+celery} en la mitad {del oil} {time} a fuego medio."
   simmer: "Añade {el beans+tomato+rosemary+water+salt} y cuece {time}. [Retira {el rosemary}. ]Tritura un tercio de la sopa y devuélvelo a la olla."
-  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta que {pasta=esté} al dente. Añade agua caliente si espesa demasiado."
+  cook: "Agrega {el pasta} y cuece {time}, removiendo a menudo, hasta que {pasta=esté} al dente. Añade agua caliente si la sopa espesa demasiado."
   finish: "Sirve con el resto del aceite y bastante {pepper}."
   tips: "Déjala algo caldosa: espesa enseguida en el plato."
 pt:
@@ -46,8 +46,8 @@ fr:
   title: "Pasta e fagioli"
   aka: [soupe de pâtes aux haricots]
   soften: "Faites revenir {le pork+onion+carrot+celery} dans la moitié {du oil}, {time} à feu moyen."
-  simmer: "Ajoutez {le beans+tomato+rosemary+water+salt} et laissez mijoter {time}. [Retirez {le rosemary}. ]Mixez un tiers de la soupe et reversez-le."
-  cook: "Ajoutez {le pasta} et faites cuire al dente, environ {time}, en remuant souvent. Allongez d'eau chaude si nécessaire."
+  simmer: "Ajoutez {le beans+tomato+rosemary+water+salt} et laissez mijoter {time}. [Retirez {le rosemary}. ]Mixez un tiers de la soupe et reversez-le dans la casserole."
+  cook: "Ajoutez {le pasta} et {pasta=faites-le} cuire al dente, environ {time}, en remuant souvent. Allongez d'eau chaude si nécessaire."
   finish: "Servez avec le reste d'huile et beaucoup {de pepper}."
   tips: "Gardez la soupe un peu liquide : elle épaissit vite dans l'assiette."
 de:

@@ -44,8 +44,8 @@ fr:
   title: "Pasta e patate napolitaine"
   aka: [pâtes aux pommes de terre]
   soften: "Faites fondre {le onion+carrot+celery+pork} {time} dans {le oil} à feu moyen."
-  simmer: "Ajoutez {le potato+paste+salt}, ainsi que la moitié {du water}. Couvrez, laissez mijoter {time} et écrasez quelques morceaux."
-  cook: "Versez le reste d'eau, portez à ébullition et ajoutez {le pasta}. Faites cuire environ {time} en remuant souvent, jusqu'à ce que le tout soit crémeux et al dente."
+  simmer: "Ajoutez {le potato+paste+salt}, ainsi que la moitié {du water}. Couvrez, laissez mijoter {time}, puis écrasez quelques morceaux {de potato}."
+  cook: "Versez le reste d'eau, portez à ébullition et ajoutez {le pasta}. {pasta=Faites-le} cuire al dente, environ {time}, en remuant souvent : le plat doit devenir crémeux."
   finish: "Retirez du feu[, incorporez {le cheese}] et laissez reposer {time} à couvert."
   tips: "Glissez une croûte {de parmesan} dans la casserole, comme à Naples."
 de:

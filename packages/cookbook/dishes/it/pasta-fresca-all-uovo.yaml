@@ -44,7 +44,7 @@ fr:
   rest: "Emballez-la et laissez-la reposer {time} à température ambiante."
   roll: "Abaissez un morceau à la fois, au laminoir ou au rouleau, à {1 mm} d'épaisseur. Gardez le reste couvert."
   cut: "Laissez sécher les feuilles {time}[ et saupoudrez {de semolina}]. Roulez-les sans serrer, coupez des rubans de {7 mm} et formez des nids."
-  boil: "Faites cuire {time} dans beaucoup d'eau bouillante salée et mélangez aussitôt à votre sauce."
+  boil: "Faites cuire les pâtes {time} dans beaucoup d'eau bouillante salée et mélangez-les aussitôt à la sauce de votre choix."
   tips: "Si la pâte s'effrite, mouillez vos mains et continuez : elle s'assouplit au repos."
 de:
   title: "Frische Eierpasta"

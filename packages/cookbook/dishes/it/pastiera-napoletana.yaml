@@ -27,10 +27,10 @@ en:
   tips: "It is best after a day or so in the fridge."
 es:
   title: "Pastiera napolitana"
-  grain: "Hierve {el wheat} en abundante agua {time}, hasta que el grano se abra. Escurre, cuece en {el milk} {time2} y deja enfriar."
-  dough: "Frota {el butter} con {el flour} y un tercio {del sugar}. Bate {el egg} y añade lo justo para unir la masa. Refrigera {time2}."
-  fill: "Tamiza {el ricotta} y mezcla con el resto {del sugar+egg}; añade el grano junto con {el peel+blossom+cinnamon}. Forra un molde hondo de {pan 26} con casi toda la masa, rellena y cruza encima tiras de masa formando rombos."
-  bake: "Hornea {time} en la parte baja del horno, hasta que cuaje y tome color ámbar. Enfría {time2} en el molde."
+  grain: "Hierve {el wheat} en abundante agua durante {time}, hasta que el grano se abra. {wheat=Escúrrelo}, {wheat=cocínalo} en {el milk} {time2} y {wheat=déjalo} enfriar."
+  dough: "Mezcla con los dedos {el butter}, {el flour} y un tercio {del sugar} hasta obtener una textura arenosa. Bate {el egg} y añade solo la cantidad necesaria para unir la masa. Refrigérala {time2}."
+  fill: "Tamiza {el ricotta} y {ricotta=mézclalo} con el resto {del sugar+egg}; añade {el wheat} junto con {el peel+blossom+cinnamon}. Forra un molde hondo de {pan 26} con casi toda la masa, vierte el relleno y cruza por encima tiras de la masa restante, formando rombos."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el relleno cuaje y tome un color ámbar. Deja enfriar la pastiera {time2} en el molde."
   tips: "Mejora tras un día en la nevera."
 pt:
   title: "Pastiera napolitana"
@@ -42,11 +42,11 @@ pt:
   tips: "Fica melhor depois de um dia na geladeira."
 fr:
   title: "Pastiera napolitaine"
-  grain: "Cuisez {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez, laissez mijoter {time2} dans {le milk}, puis laissez refroidir."
+  grain: "Faites cuire {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez-les, faites-les mijoter {time2} dans {le milk}, puis laissez refroidir."
   dough: "Sablez {le butter} avec {le flour} et un tiers {du sugar}. Battez {le egg} et ajoutez-en juste assez pour lier. Réservez {time2} au froid."
-  fill: "Tamisez {le ricotta} et mélangez avec le reste {du sugar+egg}, les grains et {le peel+blossom+cinnamon}. Foncez un moule haut de {pan 26}, garnissez et croisez des bandes de pâte en losanges."
+  fill: "Tamisez {le ricotta} et {ricotta=mélangez-le} avec le reste {du sugar+egg}. Ajoutez {le wheat+peel+blossom+cinnamon}. Foncez un moule haut de {pan 26} avec la plus grande partie de la pâte et versez-y la garniture. Découpez le reste de la pâte en bandes et disposez-les en croisillons sur le dessus."
   bake: "Enfournez {time} en bas du four, jusqu'à ce que la pastiera soit prise et ambrée. Laissez refroidir {time2} dans le moule."
-  tips: "Elle est meilleure après un jour au réfrigérateur."
+  tips: "La pastiera est meilleure après une journée au réfrigérateur."
 de:
   title: "Neapolitanische Pastiera"
   grain: "{Den wheat} in reichlich Wasser {time} kochen, bis die Körner platzen. Abgießen, {time2} {im milk} cremig köcheln und abkühlen lassen."

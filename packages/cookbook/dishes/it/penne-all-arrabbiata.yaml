@@ -25,7 +25,7 @@ es:
   title: "Pasta a la arrabbiata"
   aka: [macarrones a la arrabiata, salsa arrabiata]
   sizzle: "Sofríe {el garlic+chilli} en {el oil} {time} a fuego medio-bajo, sin que lleguen a tostarse."
-  sauce: "Añade {el tomato+salt} y aplasta con un tenedor. Cuece {time} a fuego medio, hasta que el aceite se separe de la salsa."
+  sauce: "Añade {el tomato}, {tomato=aplástalo} con un tenedor y sazona con {el salt}. Cuece {time} a fuego medio, hasta que el aceite se separe de la salsa."
   toss: "Saltea {el pasta} en la salsa con un poco del agua de cocción.[ Termina con {el parsley+cheese}.]"
   tips: "La salsa pica más a medida que se reduce: prueba antes de añadir más picante."
 pt:

@@ -27,7 +27,7 @@ es:
   toss: "Mezcla {el pasta+cheese} con la salsa y un chorrito del agua de cocción."
 pt:
   title: Penne alla vodka
-  fry: "Refogue {o onion+chilli} {no oil} por {time}. Junte {o vodka} fora do fogo, longe da chama, e deixe reduzir por {time2}."
+  fry: "Refogue {o onion+chilli} {no oil} por {time}. Afaste a panela da chama e junte {o vodka}. Leve de volta ao fogo e deixe reduzir por {time2}."
   sauce: "Acrescente {o tomato} e cozinhe por {time}, até engrossar. Misture {o cream} e acerte {o salt}."
   toss: "Envolva {o pasta+cheese} no molho, com um pouco da água do cozimento."
 fr:
@@ -37,8 +37,8 @@ fr:
   toss: "Mélangez {le pasta+cheese} à la sauce, avec un peu d'eau de cuisson."
 de:
   title: Penne alla vodka
-  fry: "{Den onion+chilli} {im oil} {time} dünsten. Die Pfanne vom Herd ziehen und {den vodka} zugießen, dann {time2} einkochen."
-  sauce: "{Den tomato} zugeben und {time} dicklich köcheln. {Den cream} einrühren und mit {salt} abschmecken."
+  fry: "{Den onion+chilli} {im oil} {time} dünsten. Die Pfanne vom Herd ziehen und {den vodka} zugießen. Wieder auf den Herd stellen und {time2} einkochen lassen."
+  sauce: "{Den tomato} zugeben und {time} köcheln lassen, bis die Sauce eindickt. {Den cream} einrühren und mit {salt} abschmecken."
   toss: "{Den pasta+cheese} mit einem Schuss Kochwasser in der Sauce schwenken."
 it:
   title: Penne alla vodka

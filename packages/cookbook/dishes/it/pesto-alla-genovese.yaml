@@ -31,7 +31,7 @@ pt:
   title: "Pesto genovês"
   aka: [molho pesto, pesto de manjericão]
   pound: "Esmague {o garlic+nuts+salt} em um pilão até formar uma pasta, ou use o processador."
-  leaves: "Seque bem {o basil} e junte aos punhados. Continue a esmagar, ou triture em impulsos curtos, até obter um creme bem verde."
+  leaves: "Seque bem {o basil} e junte aos punhados. Continue a esmagar, ou triture na função pulsar, até obter um creme bem verde."
   finish: "Misture {o cheese+sharp} e depois {o oil} em fio. Não aqueça o pesto."
   tips: "Antes de começar, leve a lâmina e o copo do processador à geladeira: o calor escurece as folhas."
 fr:
@@ -45,8 +45,8 @@ de:
   title: "Pesto alla genovese"
   aka: [Basilikumpesto, grünes Pesto]
   pound: "{Den garlic+nuts+salt} im Mörser zu einer Paste zerstoßen oder im Mixer zerkleinern."
-  leaves: "{Den basil} gut trocken tupfen und nach und nach zugeben. Zu einer leuchtend grünen Creme reiben oder in kurzen Intervallen mixen."
-  finish: "{Den cheese+sharp} unterrühren, dann {den oil} in dünnem Strahl. Das Pesto nicht erhitzen."
+  leaves: "{Den basil} gut trocken tupfen und nach und nach zugeben. Alles zu einer leuchtend grünen Creme zerreiben oder in kurzen Intervallen mixen."
+  finish: "{Den cheese+sharp} unterrühren, dann unter Rühren {den oil} in dünnem Strahl zugießen. Das Pesto nicht erhitzen."
   tips: "Mixbecher und Messer vorher kühlen, denn Wärme färbt die Blätter dunkel."
 it:
   title: "Pesto alla genovese"

@@ -36,8 +36,8 @@ pt:
   aka: [pizza marguerita, pizza caseira, pizza de muçarela]
   knead: "Misture {o flour+yeast+water} e junte quase todo {o salt} e um terço {do oil}. Amasse por {time}, até a massa ficar lisa e elástica."
   shape: "Forme uma bola por pessoa, cubra e deixe descansar por {time}. Ponha uma assadeira de cabeça para baixo na parte alta do forno."
-  top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola do centro para fora até {28 cm}, preservando a borda. Espalhe uma camada fina de molho e {o mozzarella.sg}."
-  bake: "Asse uma de cada vez na assadeira quente por {time}, até a borda crescer e dourar. Finalize com o azeite restante[ e {o herb}]."
+  top: "Esmague {o tomato} com o sal restante. Sobre papel-manteiga, abra cada bola do centro para fora, até obter um disco de {28 cm}, sem achatar a borda. Espalhe uma camada fina de molho e distribua {o mozzarella.sg}."
+  bake: "Asse uma pizza de cada vez na assadeira quente por {time}, até a borda crescer e dourar. Finalize com o azeite restante[ e {o herb}]."
   tips: "Escorra bem {o mozzarella.sg} para o centro não ficar encharcado."
 fr:
   title: "Pizza margherita"
@@ -52,7 +52,7 @@ de:
   aka: [selbstgemachte Pizza, Käsepizza]
   knead: "{Den flour+yeast+water} mischen, dann den Großteil {vom salt} und ein Drittel {vom oil} zugeben. {time} glatt und elastisch kneten."
   shape: "Pro Person eine Kugel formen und zugedeckt {time} ruhen lassen. Ein Blech umgedreht oben in den Ofen schieben."
-  top: "{Den tomato} mit dem übrigen Salz zerdrücken. Jede Kugel auf Backpapier von der Mitte aus auf {28 cm} ausziehen, den Rand dicker lassen. Dünn mit Sauce bestreichen und mit {dem mozzarella.sg} belegen."
+  top: "{Den tomato} mit dem übrigen Salz zu einer Sauce zerdrücken. Jede Kugel auf Backpapier von der Mitte aus zu einem Fladen von {28 cm} Durchmesser ausziehen, dabei den Rand dicker lassen. Dünn mit der Sauce bestreichen und mit {dem mozzarella.sg} belegen."
   bake: "Die Pizzen nacheinander auf dem heißen Blech je {time} backen, bis der Rand Blasen wirft und bräunt. Das übrige Öl[ und {den herb}] daraufgeben."
   tips: "{Den mozzarella.sg} gut abtropfen lassen, sonst weicht die Mitte durch."
 it:
@@ -78,13 +78,13 @@ variants:
       top: "Aplasta {el tomato} con la sal restante. Sobre papel para hornear, estira cada bola hasta {28 cm} sin aplastar el borde. Cubre con la salsa y reparte {el garlic+oregano}."
     pt:
       title: "Pizza marinara"
-      top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola até {28 cm}, preservando a borda. Espalhe o molho e distribua {o garlic+oregano}."
+      top: "Esmague {o tomato} com o sal restante. Sobre papel-manteiga, abra cada bola até obter um disco de {28 cm}, sem achatar a borda. Espalhe o molho e distribua {o garlic+oregano}."
     fr:
       title: "Pizza marinara"
       top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule à {28 cm} sans aplatir le bord. Nappez de sauce et répartissez {le garlic+oregano}."
     de:
       title: "Pizza Marinara"
-      top: "{Den tomato} mit dem übrigen Salz zerdrücken. Jede Kugel auf Backpapier auf {28 cm} ausziehen, den Rand dicker lassen. Mit Sauce bestreichen und mit {dem garlic+oregano} bestreuen."
+      top: "{Den tomato} mit dem übrigen Salz zu einer Sauce zerdrücken. Jede Kugel auf Backpapier zu einem Fladen von {28 cm} Durchmesser ausziehen, dabei den Rand dicker lassen. Mit der Sauce bestreichen und mit {dem garlic+oregano} bestreuen."
     it:
       title: "Pizza marinara"
       top: "Schiacciate {il tomato} con il sale rimasto. Su carta forno allargate ogni panetto fino a {28 cm}, senza schiacciare il cornicione. Condite con il pomodoro e distribuite {il garlic+oregano}."

@@ -38,7 +38,7 @@ es:
 pt:
   title: "Frango à caçadora"
   aka: [frango à cacciatore, frango à caçador]
-  brown: "Tempere {o chicken} com {o salt} e doure bem {no oil} por {time}, em fogo médio-alto, começando pela pele."
+  brown: "Tempere {o chicken} com {o salt} e doure bem {no oil} por {time}, em fogo médio-alto, começando com a pele para baixo."
   soften: "Baixe o fogo, junte {o onion+carrot+celery+garlic+rosemary} e refogue por {time}. Regue com {o wine} e deixe evaporar."
   braise: "Acrescente {o tomato}, tampe e cozinhe por {time}, até a carne amaciar e não estar rosada junto ao osso."
   reduce: "[Junte {o olive}. ]Cozinhe sem tampa por {time}, até o molho encorpar."

@@ -34,10 +34,10 @@ es:
 pt:
   title: "Almôndegas italianas em molho de tomate"
   aka: [almôndegas ao sugo, porpeta, polpetas]
-  shape: "Deixe {o bread} {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, junte metade {do garlic+salt} e forme bolas de {4 cm}."
-  brown: "Doure-as {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
+  shape: "Deixe {o bread} de molho {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, junte metade {do garlic+salt} e forme bolas de {4 cm}."
+  brown: "Doure as almôndegas {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
   simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e as almôndegas não estarem rosadas no centro.[ Finalize com {o basil}.]"
-  tips: "Molde-as com as mãos molhadas e sem apertar, para ficarem macias."
+  tips: "Molde as almôndegas com as mãos molhadas e sem apertar, para que fiquem macias."
 fr:
   title: "Boulettes italiennes à la sauce tomate"
   aka: [boulettes à l'italienne]

@@ -40,8 +40,8 @@ pt:
   dough: "Amasse {o flour} com {o egg} por {time}, até a massa ficar lisa e firme. Embrulhe e deixe descansar por {time2}."
   filling: "Enquanto isso, cozinhe {o spinach} em uma panela tampada até {spinach=murchar/murcharem}, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt} e junte metade {do cheese}."
   roll: "Estenda a massa em folhas compridas de {1 mm}. Sobre metade delas, ponha montinhos de recheio a cada {4 cm}."
-  seal: "Molhe os intervalos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
-  cook: "Cozinhe por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa e sirva com o resto {do cheese}."
+  seal: "Molhe a massa entre os montinhos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
+  cook: "Cozinhe os raviólis por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa nesse molho e sirva com o resto {do cheese}."
   tips: "Estenda e recheie uma folha de cada vez: depois de seca, a massa não cola."
 fr:
   title: "Raviolis ricotta-épinards"

@@ -56,7 +56,7 @@ de:
   soften: "{Den onion+carrot+celery} in der Hälfte {vom oil} bei mäßiger Hitze {time} dünsten. {Den paste} einrühren."
   simmer: "Die Hälfte {vom beans} mit {dem water} pürieren und mit {dem kale+cabbage+potato+salt} zugeben. Zugedeckt {time} köcheln lassen."
   steep: "Den Rest {vom beans} und {den bread} in dünnen Scheiben zugeben. Vom Herd nehmen und {time} ziehen lassen."
-  reboil: "Erneut {time} unter Rühren köcheln, bis der Löffel darin steht. Mit dem übrigen Öl und {pepper} servieren."
+  reboil: "Die Suppe erneut {time} unter Rühren köcheln lassen, bis sie so dick ist, dass der Löffel darin stehen bleibt. Mit dem übrigen Öl und {pepper} servieren."
   tips: "Der Name bedeutet „wieder gekocht“: Am nächsten Tag schmeckt die Suppe am besten."
 it:
   title: "Ribollita toscana"

@@ -45,11 +45,11 @@ pt:
 fr:
   title: "Risotto ai funghi"
   aka: [risotto aux champignons, risotto aux cèpes]
-  brown: "[Faites tremper {le dried} dans une louche {de stock}, puis hachez. ]Faites dorer {le mushroom} {mushroom|frais|fraîche|frais|fraîches} {time} à feu vif dans la moitié {du oil}, en ajoutant {le garlic} à la fin. Réservez."
+  brown: "[Faites tremper {le dried} {dried=séché} dans une louche {de stock}, puis {dried=hachez-le}. ]Faites dorer {le mushroom} {mushroom|frais|fraîche|frais|fraîches} {time} à feu vif dans la moitié {du oil}, en ajoutant {le garlic} à la fin. Réservez."
   toast: "Faites fondre {le onion} {time} à feu doux dans le reste d'huile. Ajoutez {le rice}[ avec {le dried} {dried=réhydraté}] et remuez {time2}.[ Versez {le wine} et laissez évaporer.]"
   ladle: "Ajoutez {le stock} louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Remettez {le mushroom} {mushroom=poêlé} à mi-cuisson."
   finish: "Hors du feu, incorporez vivement {le butter+cheese+parsley}. Rectifiez en {salt}, couvrez et laissez reposer {time}."
-  tips: "Gardez le liquide frémissant dans une autre casserole pour ne pas couper la cuisson."
+  tips: "Gardez {le stock} à frémissement dans une autre casserole, pour ne pas interrompre la cuisson à chaque louche."
 de:
   title: "Risotto ai funghi"
   aka: [Pilzrisotto, Steinpilzrisotto]

@@ -39,10 +39,10 @@ pt:
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]
-  open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez la plupart des autres et filtrez le jus."
+  open: "Faites ouvrir {le mussel} à couvert et jetez les coquillages restés fermés. Décoquillez la plupart des autres et filtrez le jus de cuisson."
   toast: "Faites revenir {le garlic+squid} {time} dans la moitié {du oil}. Nacrez {le rice}, versez {le wine} et laissez évaporer."
-  cook: "Ajoutez le jus, puis {le stock} louche par louche pendant {time}. Cuisez-y {le shrimp} {time2}, puis ajoutez {le mussel+parsley}, ainsi que le reste {du oil}."
-  tips: "Le jus est déjà salé : goûtez avant d'assaisonner."
+  cook: "Versez le jus filtré, puis ajoutez {le stock} louche par louche pendant {time}. Incorporez {le shrimp} et laissez cuire {time2}, puis ajoutez {le mussel+parsley}, ainsi que le reste {du oil}."
+  tips: "Le jus des coquillages est déjà salé : goûtez avant d'assaisonner."
 de:
   title: "Risotto alla pescatora"
   aka: [Meeresfrüchterisotto]

@@ -28,15 +28,15 @@ es:
 pt:
   title: "Salame de chocolate"
   melt: "Derreta {o chocolate+butter} com {o milk} em fogo bem baixo. Misture {o sugar}, reservando um pouco, e deixe amornar."
-  shape: "Quebre {o biscuit} em pedacinhos e envolva na mistura[ com {o hazelnut}]. Embrulhe em papel-manteiga, formando um rolo bem apertado com {6 cm} de espessura."
+  shape: "Quebre {o biscuit} em pedacinhos e {biscuit=misture-o} ao creme[, junto com {o hazelnut}]. Embrulhe a massa em papel-manteiga, formando um rolo bem apertado com {6 cm} de espessura."
   slice: "Desembrulhe, passe no restante {do sugar} e corte em fatias."
-  tips: "Não reduza tudo a pó: os pedaços devem aparecer nas fatias."
+  tips: "Não triture {o biscuit}: os pedacinhos devem aparecer nas fatias."
 fr:
   title: "Saucisson au chocolat"
   melt: "Faites fondre {le chocolate+butter} avec {le milk} à feu très doux. Ajoutez l'essentiel {du sugar} et laissez tiédir."
-  shape: "Cassez {le biscuit} en petits morceaux et {biscuit=incorporez-le}[ avec {le hazelnut}]. Roulez serré dans du papier cuisson, en un boudin de {6 cm} de diamètre."
-  slice: "Déballez, frottez avec le reste {du sugar} et tranchez."
-  tips: "Gardez de vrais morceaux pour une tranche bien marbrée."
+  shape: "Cassez {le biscuit} en petits morceaux et {biscuit=incorporez-le}[ avec {le hazelnut}]. Roulez la préparation bien serré dans du papier cuisson, pour former un boudin de {6 cm} de diamètre."
+  slice: "Déballez le boudin, frottez-le avec le reste {du sugar} et coupez-le en tranches."
+  tips: "N'émiettez pas trop {le biscuit} : ce sont les morceaux qui donnent aux tranches leur aspect marbré."
 de:
   title: "Schokoladensalami"
   aka: [Schokosalami]

@@ -26,9 +26,9 @@ es:
 pt:
   title: "{pasta} aglio e olio"
   aka: [macarrão alho e óleo, macarrão ao alho e óleo, esparguete com alho e azeite]
-  infuse: "Enquanto isso, ponha {o oil+garlic+chilli} em uma frigideira fria. Aqueça em fogo baixo por {time}, até começar a dourar, e tire do fogo."
+  infuse: "Enquanto isso, ponha {o oil+garlic+chilli} em uma frigideira fria. Aqueça em fogo baixo por {time}, até {o garlic} começar a dourar, e tire do fogo."
   toss: "Junte {o pasta} e metade da água reservada. Salteie em fogo alto por {time}, até o molho ficar cremoso[, e finalize com {o parsley}]."
-  tips: "Não deixe {o garlic} escurecer, senão amarga."
+  tips: "Não deixe {o garlic} escurecer, senão o molho fica amargo."
 fr:
   title: "Spaghettis aglio e olio"
   aka: [pâtes à l'ail, spaghettis à l'ail et à l'huile]
@@ -38,8 +38,8 @@ fr:
 de:
   title: "Spaghetti aglio e olio"
   aka: [Knoblauchspaghetti, Spaghetti mit Knoblauch und Öl]
-  infuse: "Inzwischen {den oil+garlic+chilli} in eine kalte Pfanne geben. Bei kleiner Hitze in {time} hellgolden werden lassen, dann vom Herd ziehen."
-  toss: "{Den pasta} und die Hälfte des Kochwassers zugeben. Bei starker Hitze {time} schwenken, bis die Sauce cremig wird.[ Mit {dem parsley} bestreuen.]"
+  infuse: "Inzwischen {den oil+garlic+chilli} in eine kalte Pfanne geben. {Den garlic} bei kleiner Hitze in {time} goldgelb werden lassen, dann die Pfanne vom Herd ziehen."
+  toss: "{Den pasta} und die Hälfte des aufgefangenen Kochwassers zugeben. Bei starker Hitze {time} schwenken, bis die Sauce cremig wird.[ Mit {dem parsley} bestreuen.]"
   tips: "{Den garlic} nicht braun werden lassen, sonst schmeckt alles bitter."
 it:
   title: "Spaghetti aglio, olio e peperoncino"

@@ -29,7 +29,7 @@ pt:
   aka: [macarrão à carbonara, macarrão carbonara, massa carbonara]
   crisp: "Enquanto isso, frite {o guanciale} em uma frigideira sem óleo por {time}, em fogo médio-baixo, até ficar crocante. Tire do fogo, sem descartar a gordura."
   beat: "Bata {o yolk} com {o cheese+pepper} até formar uma pasta e dilua com uma colher da água do cozimento."
-  toss: "Passe {o pasta} para a frigideira. Junte a mistura e um pouco da água do cozimento e mexa sem parar em fogo bem baixo, até o molho ficar quente e cremoso. Sirva na hora."
+  toss: "Passe {o pasta} para a frigideira. Junte o creme de {yolk.pl} e um pouco da água do cozimento e mexa sem parar em fogo bem baixo, até o molho ficar quente e cremoso. Sirva na hora."
   tips: "Tire do fogo assim que o molho envolver a massa, para não talhar."
 pt-PT:
   title: "Esparguete à carbonara"

@@ -25,12 +25,12 @@ pt:
   title: "Spritz veneziano"
   pour: "Encha taças grandes com {o ice}. Despeje {o wine} e depois {o bitter}."
   stir: "Complete com {o soda} e mexa uma vez, de leve.[ Junte {o orange}.]"
-  tips: "Despeje pela lateral da taça para manter as bolhas."
+  tips: "Despeje as bebidas pela parede da taça, para não perder as bolhas."
 fr:
   title: "Spritz vénitien"
   pour: "Remplissez de grands verres {de ice}. Versez {le wine}, puis {le bitter}."
   stir: "Complétez avec {le soda} et remuez une fois, doucement.[ Ajoutez {le orange}.]"
-  tips: "Versez le long de la paroi pour garder les bulles."
+  tips: "Versez {le wine} le long de la paroi du verre pour préserver les bulles."
 de:
   title: "Venezianischer Spritz"
   pour: "Große Gläser mit {dem ice} füllen. Erst {den wine}, dann {den bitter} eingießen."

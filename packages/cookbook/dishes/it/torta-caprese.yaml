@@ -24,9 +24,9 @@ es:
   title: "Torta caprese"
   aka: [tarta caprese, pastel de chocolate y almendra sin harina]
   melt: "Derrite {el chocolate+butter} al baño maría y deja templar."
-  whisk: "Separa las yemas {del egg}. Bate las claras con {el salt} y la mitad {del sugar} hasta formar picos suaves, y las yemas con el resto hasta que blanqueen."
+  whisk: "Separa las claras de las yemas {del egg}. Bate las claras con {el salt} y la mitad {del sugar} hasta formar picos suaves. Aparte, bate las yemas con el resto {del sugar} hasta que blanqueen."
   fold: "Añade a las yemas la mezcla derretida y {el almond}, e incorpora las claras con suavidad. Vierte la masa en un molde desmontable forrado de {pan 24}."
-  bake: "Hornea {time}, hasta que tenga una costra fina y un palillo salga con migas húmedas. Deja enfriar {time2} y desmolda boca abajo.[ Espolvorea con {el icing}.]"
+  bake: "Hornea {time}, hasta que se forme una costra fina y, al pinchar el centro con un palillo, este salga con migas húmedas. Deja enfriar {time2} y desmolda boca abajo.[ Espolvorea con {el icing}.]"
   tips: "En caliente es frágil: no tengas prisa por desmoldar."
 pt:
   title: "Torta caprese"

@@ -45,7 +45,7 @@ de:
   title: "Tortellini in brodo"
   aka: [Tortellini in Brühe, Tortellinisuppe]
   broth: "{Den beef+chicken+onion+carrot+celery} {im water} langsam aufkochen. Abschäumen und {time2} sieden lassen, bis das Fleisch durchgegart ist und zerfällt."
-  strain: "Abseihen, entfetten und {den salt} zugeben."
+  strain: "Den Sud abseihen, entfetten und mit {dem salt} würzen."
   cook: "{Den tortellini} {time} darin sanft garen. In warmen Tellern[ mit {dem parmesan}] servieren."
   tips: "Das gekochte Fleisch als zweiten Gang reichen."
 it:

@@ -57,7 +57,7 @@ de:
   cool: "Das Fleisch im Sud {time} abkühlen lassen, herausheben und {time2} kalt stellen. Eine Kelle Sud aufheben."
   sauce: "{Den tuna+anchovy+lemon} mit der Hälfte {vom caper} und ein paar Löffeln Sud fein pürieren. {Den mayonnaise} unterziehen."
   plate: "Das Fleisch hauchdünn aufschneiden und auf eine Platte legen. Die Sauce und den Rest {vom caper} daraufgeben."
-  tips: "Nach ein paar Stunden unter der Sauce im Kühlschrank schmeckt es noch besser."
+  tips: "Das Fleisch schmeckt noch besser, wenn es mit der Sauce bedeckt ein paar Stunden im Kühlschrank durchzieht."
 it:
   title: "Vitello tonnato"
   aka: [vitello in salsa tonnata]

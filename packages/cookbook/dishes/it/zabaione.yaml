@@ -43,7 +43,7 @@ de:
   whisk: "{Den yolk+sugar} in einer Metallschüssel {time} hell aufschlagen, dann {den marsala} unterrühren."
   cook: "Die Schüssel über ein leicht siedendes Wasserbad setzen, ohne dass sie das Wasser berührt. {time} ständig schlagen, bis der Schaum heiß und dick ist und sein Volumen verdreifacht hat."
   pour: "In Gläser füllen und warm servieren.[ {Den biscuits} dazu reichen.]"
-  tips: "Stockt die Masse am Rand, die Schüssel herunternehmen und weiterschlagen."
+  tips: "Stockt die Masse am Rand, die Schüssel vom Wasserbad nehmen und weiterschlagen."
 it:
   title: "Zabaione"
   aka: [zabaione al marsala, crema allo zabaione]

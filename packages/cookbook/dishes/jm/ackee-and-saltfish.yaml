@@ -29,10 +29,10 @@ es:
   tips: "Usa solo la fruta en conserva: fresca es tóxica si no está bien madura y limpia."
 pt:
   title: Ackee com bacalhau
-  desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água duas vezes. Cozinhe em água limpa por {time2}, escorra e desfie sem pele nem espinhas."
+  desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água duas vezes. Cozinhe em água limpa por {time2}, escorra e desfie, descartando a pele e as espinhas."
   fry: "Refogue {o onion+capsicum+hot+thyme} {no oil} em fogo médio por {time}. Junte {o tomato} e o peixe e cozinhe por {time2}."
   fold: "Ponha {o ackee} por cima, tampe e aqueça em fogo baixo por {time}. Misture uma só vez, para a fruta não se desfazer, e tempere com {pepper}."
-  tips: "Use só a fruta em conserva: fresca, ela é tóxica se não estiver bem madura e limpa."
+  tips: "Use apenas ackee em conserva: a fruta fresca é tóxica se não estiver bem madura e limpa."
 fr:
   title: Akée à la morue
   desalt: "Dessalez {le cod} {time} au réfrigérateur en changeant l'eau deux fois. Pochez le poisson {time2}, égouttez-le et effeuillez-le en retirant la peau et les arêtes."

@@ -33,7 +33,7 @@ es:
   brown: "Tuesta el resto {del curry} unos segundos en {el oil}. Añade la carne y dórala {time} a fuego medio-alto."
   simmer: "Agrega {el onion+thyme+chilli+water}. Tapa y cuece {time} a fuego suave, con más agua si hace falta."
   thicken: "Añade {el potato} y cuece {time} sin tapa, hasta que la carne esté tierna y la salsa, espesa. Retira {el chilli}."
-  tips: "Con hueso, la salsa sale más sabrosa."
+  tips: "Si usas carne con hueso, la salsa queda más sabrosa."
   serve: "Con {rice}."
 pt:
   title: "Cabrito à jamaicana"

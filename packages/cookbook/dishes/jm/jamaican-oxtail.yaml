@@ -35,7 +35,7 @@ es:
 pt:
   title: "{oxtail} à jamaicana"
   marinate: "Tempere {o oxtail} com {o garlic+allspice+soy+salt} e leve à geladeira por {time}."
-  brown: "Derreta {o sugar} {no oil} em uma panela grossa até escurecer. Junte a carne com cuidado e doure por {time}."
+  brown: "Em uma panela de fundo grosso, derreta {o sugar} {no oil} até escurecer. Junte a carne com cuidado e doure por {time}."
   stew: "Acrescente {o onion+thyme+hot+water}. Tampe e cozinhe em fogo baixo por {time}, até a carne se soltar do osso."
   finish: "Retire a gordura[ e {o hot}]. Junte {o beans+carrot} e ferva sem tampa por {time}, até o molho encorpar."
   tips: "Cuidado para não romper {o hot} ao mexer, ou o molho fica picante demais."

@@ -29,9 +29,9 @@ es:
   title: "Pollo jerk jamaicano"
   aka: [pollo jerk, pollo jamaicano]
   marinate: "Tritura {el chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Haz unos cortes en {el chicken}, ponte guantes, unta la carne con la pasta y refrigera al menos {time}."
-  roast: "Asa {time} con la piel hacia arriba, regando una vez, hasta que la carne esté bien hecha junto al hueso."
-  char: "Termina de asar la carne {time} a la brasa o bajo el gratinador, hasta ver zonas muy tostadas. Deja reposar {time2}."
-  tips: "Deja las semillas si lo quieres tan picante como en Jamaica."
+  roast: "Asa {el chicken} {time} con la piel hacia arriba, {chicken=bañándolo} una vez con su jugo, hasta que la carne esté bien hecha junto al hueso."
+  char: "Termina de asar la carne {time} a la brasa o bajo el gratinador, hasta que tenga algunas zonas muy tostadas. Déjala reposar {time2}."
+  tips: "No quites las semillas {del chilli} si quieres que el plato pique tanto como en Jamaica."
   serve: "Con {rice} y {plantain.sg} frito."
 pt:
   title: "Frango jerk jamaicano"

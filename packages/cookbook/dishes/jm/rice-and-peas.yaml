@@ -33,9 +33,9 @@ pt:
   title: "Arroz jamaicano com feijão e coco"
   aka: [arroz jamaicano]
   infuse: "Ferva {o beans+coconut+water+green+garlic+thyme+allspice+salt} por {time} em fogo baixo."
-  cook: "Junte {o rice}[ e ponha {o chilli} por cima, sem furar]. Tampe bem e cozinhe em fogo mínimo por {time}, até secar."
-  rest: "Deixe descansar por {time} fora do fogo. Retire os aromáticos e solte com um garfo."
-  tips: "Troque parte da água pelo líquido da conserva, para dar mais cor."
+  cook: "Junte {o rice}[ e ponha {o chilli} por cima, sem {chilli=furá-lo}]. Tampe bem e cozinhe em fogo mínimo por {time}, até o líquido secar."
+  rest: "Deixe descansar por {time} fora do fogo. Retire os temperos inteiros e solte o arroz com um garfo."
+  tips: "Para dar mais cor ao arroz, troque parte da água pelo caldo {do beans}."
 fr:
   title: "Riz jamaïcain aux haricots rouges"
   aka: [riz jamaïcain]

@@ -40,7 +40,7 @@ pt:
 fr:
   title: "Tofu agedashi"
   aka: [tofu frit japonais]
-  drain: "Enveloppez {le tofu} de papier absorbant et laissez égoutter {time} sous une assiette. Coupez en gros cubes."
+  drain: "Enveloppez {le tofu} de papier absorbant et {tofu=laissez-le} s'égoutter {time} sous une assiette. {tofu=Coupez-le} en gros cubes."
   sauce: "Faites frémir {le dashi+soy+mirin} et gardez au chaud."
   fry: "Roulez les cubes dans {le starch} et faites-les frire aussitôt {time}, en les tournant délicatement, jusqu'à ce qu'ils croustillent."
   bowl: "Dressez dans des bols et versez le bouillon autour.[ Garnissez {de daikon+green}.]"
@@ -51,7 +51,7 @@ de:
   drain: "{Den tofu} in Küchenpapier wickeln, mit einem Teller beschweren und {time} abtropfen lassen. In große Würfel schneiden."
   sauce: "{Den dashi+soy+mirin} aufkochen und heiß halten."
   fry: "Die Würfel in {dem starch} wenden und sofort {time} hell und knusprig frittieren, dabei vorsichtig drehen."
-  bowl: "In Schalen setzen und mit dem Sud umgießen.[ Mit {dem daikon+green} garnieren.]"
+  bowl: "{Den tofu} in Schalen anrichten und den heißen Sud angießen.[ Mit {dem daikon+green} garnieren.]"
   tips: "Die Würfel im Öl auf Abstand halten, sonst kleben sie zusammen."
 it:
   title: "Tofu agedashi"

@@ -23,16 +23,16 @@ en:
 es:
   title: "Pollo karaage"
   aka: [pollo frito japonés]
-  marinate: "Mezcla {el chicken} con {el soy+sake+ginger+garlic} y marina {time} en la nevera."
-  fry: "Escurre y pasa cada trozo por {el starch}. Fríelos por tandas {time}, sin dorarlos mucho, y déjalos reposar {time2} en una rejilla."
-  crisp: "Sube el aceite a {temp} y fríe de nuevo {time}, hasta que la carne esté dorada y bien hecha."
+  marinate: "Mezcla {el chicken} con {el soy+sake+ginger+garlic} y deja marinar {time} en la nevera."
+  fry: "Escurre los trozos de pollo y pásalos por {el starch}. Fríelos por tandas {time}, sin dorarlos mucho, y déjalos reposar {time2} en una rejilla."
+  crisp: "Sube la temperatura del aceite a {temp} y fríelos de nuevo {time}, hasta que estén dorados y bien hechos."
   tips: "Reboza justo antes de freír para que la costra quede ligera."
   serve: "Con gajos de {lemon.sg}."
 pt:
   title: "Frango karaage"
   aka: [frango frito japonês, karaguê]
   marinate: "Misture {o chicken} com {o soy+sake+ginger+garlic} e deixe marinar por {time} na geladeira."
-  fry: "Escorra e passe cada pedaço {no starch}. Frite aos poucos por {time}, sem dourar muito, e deixe descansar por {time2} em uma grade."
+  fry: "Escorra {o chicken} e passe cada pedaço {no starch}. Frite aos poucos por {time}, sem dourar muito, e deixe descansar por {time2} em uma grade."
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até dourar e cozinhar por completo."
   tips: "Empane só na hora de fritar, para a crosta ficar leve."
   serve: "Com gomos de {lemon.sg}."
@@ -49,8 +49,8 @@ de:
   aka: [japanisches frittiertes Hähnchen]
   marinate: "{Den chicken} mit {dem soy+sake+ginger+garlic} mischen und {time} im Kühlschrank marinieren."
   fry: "Das Fleisch abtropfen lassen und in {dem starch} wälzen. Portionsweise {time} hell frittieren, dann {time2} auf einem Gitter ruhen lassen."
-  crisp: "Das Öl auf {temp} erhitzen und die Stücke nochmals {time} frittieren, bis sie goldbraun und durchgegart sind."
-  tips: "Die Stücke erst kurz vor dem Frittieren wälzen, so bleibt die Kruste leicht."
+  crisp: "Das Öl auf {temp} erhitzen und das Fleisch nochmals {time} frittieren, bis es goldbraun und durchgegart ist."
+  tips: "Das Fleisch erst kurz vor dem Frittieren in {dem starch} wälzen, so wird die Kruste schön leicht."
   serve: "Mit {lemon~spalten}."
 it:
   title: "Pollo karaage"

@@ -50,9 +50,9 @@ de:
   title: "Japanisches Curry"
   aka: [japanischer Curryreis]
   fry: "{Den onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den meat} zugeben und {time2} anbraten."
-  simmer: "{Den potato+carrot+water} zufügen. Aufkochen, abschäumen und halb zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
+  simmer: "{Den potato+carrot+water} zufügen. Aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen, bis alles weich und durchgegart ist."
   steam: "Inzwischen {den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
-  thicken: "Das Curry vom Herd nehmen und {den roux} darin auflösen. Unter Rühren {time} sanft eindicken lassen und neben {dem rice} anrichten."
+  thicken: "Das Curry vom Herd nehmen und {den roux} darin auflösen. Bei schwacher Hitze unter Rühren {time} eindicken lassen und mit {dem rice} anrichten."
   tips: "Etwas {apple.sg} hineinreiben, das gibt die typische milde Süße."
 it:
   title: "Curry giapponese"

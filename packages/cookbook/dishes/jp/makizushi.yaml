@@ -46,9 +46,9 @@ pt:
 fr:
   title: "Makis"
   aka: [sushis, sushis maison, makis au saumon]
-  cook: "Lavez {le rice} jusqu'à ce que l'eau soit claire. Portez à ébullition avec {le water}, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2}."
-  season: "Dissolvez {le sugar+salt} dans {le vinegar}. Incorporez au riz chaud dans un grand plat et laissez tiédir {time} sous un linge humide."
-  roll: "[{?fish}Le poisson cru doit être de qualité sushi et avoir été congelé ; gardez-le au frais jusqu'au dernier moment. ]Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de fish+cucumber+avocado}, roulez serré et recommencez."
+  cook: "Lavez {le rice} jusqu'à ce que l'eau soit claire. Mettez-le dans une casserole avec {le water}, portez à ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2}."
+  season: "Dissolvez {le sugar+salt} dans {le vinegar}. Dans un grand plat, incorporez ce mélange au riz chaud et laissez tiédir {time} sous un linge humide."
+  roll: "[{?fish}Le poisson cru doit être de qualité sushi et avoir été congelé ; gardez-le au frais jusqu'au dernier moment. ]Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de fish+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."
   cut: "Laissez reposer les rouleaux, soudure dessous, puis tranchez-les avec une lame mouillée."
   tips: "Dégustez sans attendre : le froid durcit le riz."
   serve: "Avec {du soy-sauce}, {du wasabi} et {du pickled-ginger}."
@@ -56,9 +56,9 @@ de:
   title: "Maki-Sushi"
   aka: [Sushirollen, Lachs-Maki]
   cook: "{Den rice} waschen, bis das Wasser klar bleibt. Mit {dem water} aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
-  season: "{Den sugar+salt} {im vinegar} auflösen. In einer flachen Schale unter den heißen Reis heben und {time} unter einem feuchten Tuch abkühlen lassen."
-  roll: "[{?fish}Roher Fisch muss Sushi-Qualität haben und tiefgefroren gewesen sein; bis zuletzt kühl halten. ]Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {fish+cucumber+avocado} auflegen und fest aufrollen."
-  cut: "Die Rollen kurz auf der Naht ruhen lassen und mit einem nassen, scharfen Messer schneiden."
+  season: "{Den sugar+salt} {im vinegar} auflösen. Den heißen Reis in einer flachen Schale damit mischen und {time} unter einem feuchten Tuch abkühlen lassen."
+  roll: "[{?fish}Roher Fisch muss Sushi-Qualität haben, zuvor tiefgefroren worden sein und bis zuletzt gekühlt werden. ]Je ein Blatt {nori} mit der rauen Seite nach oben auf eine Bambusmatte legen. Den Reis mit nassen Händen dünn darauf verteilen, dabei am oberen Rand {2 cm} frei lassen. {Den fish+cucumber+avocado} in einer Reihe darauflegen und das Blatt fest aufrollen."
+  cut: "Die Rollen kurz mit der Naht nach unten ruhen lassen und mit einem nassen, scharfen Messer in Stücke schneiden."
   tips: "Gleich essen: Kälte macht den Reis hart."
   serve: "Mit {pickled-ginger}, {soy-sauce} und {wasabi}."
 it:
@@ -86,10 +86,10 @@ variants:
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole com firmeza e repita."
     fr:
       title: "Makis au saumon fumé"
-      roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de smoked+cucumber+avocado}, roulez serré et recommencez."
+      roll: "Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de smoked+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."
     de:
       title: "Maki-Sushi mit geräuchertem Lachs"
-      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {smoked+cucumber+avocado} auflegen und fest aufrollen."
+      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf eine Bambusmatte legen. Den Reis mit nassen Händen dünn darauf verteilen, dabei am oberen Rand {2 cm} frei lassen. {Den smoked+cucumber+avocado} in einer Reihe darauflegen und das Blatt fest aufrollen."
     it:
       title: "Sushi maki al salmone affumicato"
       roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate stretto e ripetete."
@@ -110,10 +110,10 @@ variants:
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {surimi+cucumber+avocado}, enrole com firmeza e repita."
     fr:
       title: "Makis {au surimi}"
-      roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de surimi+cucumber+avocado}, roulez serré et recommencez."
+      roll: "Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de surimi+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."
     de:
       title: "Maki-Sushi mit {surimi}"
-      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {surimi+cucumber+avocado} auflegen und fest aufrollen."
+      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf eine Bambusmatte legen. Den Reis mit nassen Händen dünn darauf verteilen, dabei am oberen Rand {2 cm} frei lassen. {Den surimi+cucumber+avocado} in einer Reihe darauflegen und das Blatt fest aufrollen."
     it:
       title: "Sushi maki con {surimi}"
       roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {surimi+cucumber+avocado}, arrotolate stretto e ripetete."

@@ -51,9 +51,9 @@ de:
   title: "Okonomiyaki"
   aka: [japanischer Kohlpfannkuchen]
   mix: "{Den flour} mit {dem dashi} glatt rühren, dann {den egg+cabbage+green} unterheben."
-  fry: "{Den oil} in einer großen Pfanne auf mittlerer Stufe erhitzen. Aus dem Teig {2 cm} dicke Fladen hineinsetzen[, mit {dem bacon} belegen] und {time} bräunen."
+  fry: "{Den oil} in einer großen Pfanne auf mittlerer Stufe erhitzen. Den Teig hineingeben und zu {2 cm} dicken Fladen formen. Die Fladen[ mit {dem bacon} belegen und] {time} braten, bis die Unterseite gebräunt ist."
   flip: "Wenden und zugedeckt {time} durchgaren. Nochmals wenden und offen {time2} braten."
-  top: "{Den ketchup+worcester} verrühren und daraufstreichen.[ {Den mayo} im Zickzack darübergeben.]"
+  top: "{Den ketchup+worcester} verrühren und auf die Fladen streichen.[ {Den mayo} im Zickzack darübergeben.]"
   tips: "Nicht flach drücken, sonst werden die Fladen fest."
 it:
   title: "Okonomiyaki"

@@ -43,8 +43,8 @@ fr:
   fry: "Faites revenir {le onion+chicken} dans la moitié {du butter} {time} à feu moyen, jusqu'à cuisson complète."
   season: "Ajoutez l'essentiel {du ketchup} et laissez grésiller {time}. Faites-y sauter {le rice+pea} {time2}, puis réservez."
   wrap: "Battez {le egg} avec {le salt}. Pour chaque part, faites fondre un peu {de butter} et préparez une fine omelette ; dès qu'elle est prise, garnissez-la de riz et rabattez les côtés."
-  plate: "Retournez sur l'assiette et décorez avec le reste {du ketchup}."
-  tips: "Couvrez l'omelette de papier absorbant et façonnez un bel ovale."
+  plate: "Retournez chaque omelette sur une assiette et décorez-la avec le reste {du ketchup}."
+  tips: "Une fois l'omelette dans l'assiette, couvrez-la de papier absorbant et donnez-lui une belle forme ovale avec les mains."
 de:
   title: "Omurice"
   aka: [japanisches Reisomelett]

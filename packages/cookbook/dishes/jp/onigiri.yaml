@@ -24,10 +24,10 @@ en:
 es:
   title: "Onigiri"
   aka: [bolas de arroz japonesas]
-  cook: "Lava bien {el rice} y llévalo a ebullición con {el water}. Tapa, cuece {time} al mínimo y deja reposar {time2} fuera del fuego."
-  cool: "Suelta los granos[, añade {el sesame}] y espera hasta poder tocarlos.[ Desmenuza {el tuna}[ con {el mayo}].]"
+  cook: "Lava bien {el rice} y llévalo a ebullición con {el water}. Tapa, cuece {time} a fuego mínimo y deja reposar {time2} fuera del fuego."
+  cool: "Suelta los granos[, añade {el sesame}] y deja que el arroz se temple lo justo para poder tocarlo.[ Desmenuza {el tuna}[ y {tuna=mézclalo} con {el mayo}].]"
   shape: "Mójate las manos y frótalas con un poco de {salt}. Toma un puñado de arroz[, esconde en el centro una cucharadita de {tuna}] y presiona con suavidad, girándolo, hasta formar un triángulo."
-  wrap: "Envuelve cada uno con una tira de {nori} justo antes de comer."
+  wrap: "Envuelve cada triángulo con una tira de {nori} justo antes de servir."
   tips: "Dales forma en caliente: el arroz frío no se pega."
 pt:
   title: "Onigiri"

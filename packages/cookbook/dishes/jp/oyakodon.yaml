@@ -40,11 +40,11 @@ pt:
 fr:
   title: "Oyakodon"
   aka: [donburi au poulet]
-  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume un quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec une fois et quart son volume d'eau, sans sel. Portez à ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2} à couvert, hors du feu."
   simmer: "Faites frémir {le onion} {time} avec {le dashi+soy+mirin+sugar}, dans une poêle assez large pour tout contenir en une couche mince. Ajoutez {le chicken} et comptez {time2}, jusqu'à ce que la viande soit cuite à cœur."
   set: "Battez à peine {le egg}. Versez-en la plus grande partie, laissez prendre {time}, puis ajoutez le reste et couvrez {time2}."
   bowl: "Répartissez {le rice} dans des bols et faites glisser la garniture dessus avec son jus."
-  tips: "Laissez des traînées de blanc et de jaune : la texture sera plus soyeuse."
+  tips: "Ne battez pas trop {le egg} : si le blanc et le jaune restent un peu distincts, la texture sera plus soyeuse."
 de:
   title: "Oyakodon"
   aka: [japanische Reisschale mit Huhn und Ei]

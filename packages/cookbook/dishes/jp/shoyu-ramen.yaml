@@ -42,7 +42,7 @@ fr:
   title: "Ramen shoyu"
   aka: [ramen maison, soupe ramen]
   broth: "Faites revenir {le ginger+garlic} {time} dans {le sesame}. Ajoutez {le stock} et laissez frémir {time2} à couvert."
-  toppings: "Pendant ce temps, chauffez les bols.[ Cuisez {le egg} {time} à l'eau bouillante, en gardant le jaune coulant, puis rafraîchissez, écalez et coupez en deux.][ Dorez {le pork} à feu vif jusqu'à cuisson complète.]"
+  toppings: "Pendant ce temps, chauffez les bols.[ Faites cuire {le egg} {time} à l'eau bouillante, pour que le jaune reste coulant, puis {egg=passez-le} sous l'eau froide, {egg=écalez-le} et {egg=coupez-le} en deux.][ Faites dorer {le pork} à feu vif jusqu'à cuisson complète.]"
   bowl: "Répartissez {le soy+mirin} dans les bols et filtrez-y le bouillon brûlant. Ajoutez {le noodles} et garnissez avec {le pork+egg+green+nori}."
   tips: "Préparez toute la garniture d'avance : les nouilles ramollissent vite."
 de:

@@ -28,10 +28,10 @@ es:
   title: "Tempura"
   aka: [tempura de verduras, tempura de langostinos]
   batter: "Mezcla {el water+yolk} con {el flour} dando unas pocas vueltas con palillos; deben quedar grumos."
-  dust: "Seca muy bien {el sweet+eggplant+bell+shrimp} y espolvorea con {el starch}."
-  fry: "Baña pocas piezas cada vez en la masa y fríelas {time}, hasta que estén crujientes, pálidas y hechas por dentro. Escurre en una rejilla y sazona con {salt}."
+  dust: "Seca muy bien {el sweet+eggplant+bell+shrimp} y espolvoréalo todo con {el starch}."
+  fry: "Pasa los ingredientes por la masa y fríelos en tandas pequeñas durante {time}, hasta que estén crujientes y hechos por dentro, sin llegar a dorarse. Escúrrelos en una rejilla y sazónalos con {salt}."
   tips: "Mantén la masa fría y casi sin batir, o quedará pesada."
-  serve: "Al momento, para mojar en una mezcla de {dashi}, {soy-sauce} y {mirin}."
+  serve: "Recién hecha, con una salsa para mojar preparada con {dashi}, {soy-sauce} y {mirin}."
 pt:
   title: "Tempurá"
   aka: [tempurá de legumes, tempurá de camarão]
@@ -46,7 +46,7 @@ fr:
   batter: "Mélangez {le water+yolk} et {le flour} en quelques coups de baguettes, en laissant des grumeaux."
   dust: "Séchez bien {le sweet+eggplant+bell+shrimp} et poudrez le tout {de starch}."
   fry: "Trempez quelques morceaux à la fois dans la pâte et faites-les frire {time}, jusqu'à ce qu'ils soient croustillants, pâles et cuits. Égouttez sur une grille et parsemez {de salt}."
-  tips: "Gardez la pâte glacée et à peine mélangée, sinon elle s'alourdit."
+  tips: "Gardez la pâte très froide et mélangez-la le moins possible, sinon les beignets seront lourds."
   serve: "Aussitôt, avec une sauce à base {de dashi}, {de soy-sauce} et {de mirin}."
 de:
   title: "Tempura"

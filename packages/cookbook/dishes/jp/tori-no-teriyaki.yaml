@@ -46,7 +46,7 @@ de:
   aka: [Teriyaki-Hähnchen, Hähnchen Teriyaki]
   mix: "{Den soy+mirin+sugar+ginger} verrühren. {Den chicken} an den dicken Stellen einschneiden und flach drücken."
   fry: "Das Fleisch {im oil} bei kräftiger Hitze {time} bräunen. Wenden und zugedeckt {time2} durchgaren, bis es innen nicht mehr rosa ist."
-  glaze: "Das Fett abtupfen, die Sauce angießen und {time} dick und glänzend einkochen, dabei das Fleisch begießen. In Streifen schneiden."
+  glaze: "Das Fett mit Küchenpapier aus der Pfanne tupfen. Die Sauce angießen und {time} einkochen, bis sie dick ist und glänzt, dabei das Fleisch immer wieder damit begießen. Das Fleisch in Streifen schneiden."
   tips: "In der letzten Minute aufpassen: Die Glasur brennt schnell an."
   serve: "Mit {rice} und {cabbage} in feinen Streifen."
 it:

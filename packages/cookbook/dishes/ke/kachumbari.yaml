@@ -31,8 +31,8 @@ pt:
   serve: "Com pilau ou ugali."
 fr:
   title: Kachumbari
-  tame: "Frottez {le onion} avec la moitié {du salt}, laissez dégorger {time}, rincez et pressez."
-  toss: "Mélangez avec {le tomato+hot+cilantro+lime} juste avant de servir, et ajoutez le reste du sel."
+  tame: "Frottez {le onion} avec la moitié {du salt} et {onion=laissez-le} dégorger {time}, puis {onion=rincez-le} et {onion=pressez-le}."
+  toss: "Juste avant de servir, {onion=mélangez-le} avec {le tomato+hot+cilantro+lime}, puis ajoutez le reste du sel."
   tips: "Épépinez {le tomato} s'il y a beaucoup de jus, pour que la salade reste croquante."
   serve: "Avec un pilau ou de l'ugali."
 de:

@@ -36,9 +36,9 @@ pt:
   tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
 fr:
   title: Pilau kényan
-  boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que la viande soit tendre. Égouttez en gardant le liquide."
+  boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que la viande soit tendre. Égouttez-la en gardant le jus de cuisson."
   fry: "Faites bien brunir {le onion} {time} dans {le oil} : la couleur du plat en dépend. Ajoutez {le cumin+cardamom+cinnamon+clove+paste} avec la viande, et remuez {time2}."
-  cook: "Ajoutez {le rice} et du liquide jusqu'à {15 mm} au-dessus. À ébullition, couvrez et cuisez {time} à feu très doux, puis laissez reposer {time2}."
+  cook: "Ajoutez {le rice} et assez de jus de cuisson pour recouvrir les grains de {15 mm}. Dès l'ébullition, couvrez et faites cuire {time} à feu très doux, puis laissez reposer {time2}."
   tips: "S'il manque du liquide, complétez à l'eau chaude. Ne remuez plus après avoir couvert : les grains se briseraient."
 de:
   title: Kenianischer Pilau

@@ -28,8 +28,8 @@ pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."
   cut: "Divida a massa em bolas, estenda-as em discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
-  fry: "Frite poucos de cada vez, regando com o óleo para incharem. Doure dos dois lados e escorra."
-  tips: "Sacuda-os antes de fritar e regue-os desde o início: só incham antes de criar crosta."
+  fry: "Frite poucos mandazis de cada vez, regando-os com o óleo quente para que inchem. Doure dos dois lados e escorra."
+  tips: "Antes de fritar, sacuda o excesso de {flour}. Regue os mandazis com o óleo desde o início, pois eles só incham antes de criar crosta."
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."

@@ -38,8 +38,8 @@ fr:
   serve: "Avec de l'ugali."
 de:
   title: Sukuma Wiki
-  base: "{Den onion} {im oil} bei mittlerer Hitze goldgelb braten. {Den garlic+tomato+salt} zugeben und {time2} musig schmoren."
-  wilt: "{Den greens} nach und nach zugeben und offen {time} wenden, bis die Blätter zart, aber noch grün sind."
+  base: "{Den onion} {im oil} bei mittlerer Hitze goldgelb braten. {Den garlic+tomato+salt} zugeben und {time2} schmoren, bis {der tomato} {tomato=zerfällt/zerfallen}."
+  wilt: "{Den greens} nach und nach zugeben und offen unter Wenden {time} garen, bis die Blätter zart, aber noch grün sind."
   tips: "Fest aufgerollt lassen sich die Blätter fein schneiden."
   serve: "Mit Ugali."
 it:

@@ -17,16 +17,16 @@ en:
   serve: "Pinch off pieces to scoop up greens or stew."
 es:
   title: Ugali
-  start: "Hierve {el water}, añade un cuarto {del meal} batiendo y deja burbujear {time2}."
-  beat: "A fuego medio, agrega el resto a puñados, aplastando los grumos con una cuchara de madera, hasta que la masa esté muy firme."
-  steam: "Tapa y cocina {time} a fuego suave, dándole la vuelta una vez, hasta que huela a tostado. Vuelca la masa en un plato y dale forma de cúpula."
-  serve: "Se toman pellizcos con la mano para acompañar verduras o guisos."
+  start: "Pon a hervir {el water}, añade un cuarto {del meal} sin dejar de batir y deja que hierva {time2}."
+  beat: "A fuego medio, agrega el resto {del meal} a puñados, aplastando los grumos con una cuchara de madera, hasta que la masa esté muy firme."
+  steam: "Tapa y cocina la masa {time} a fuego suave, dándole la vuelta una vez, hasta que huela a tostado. Vuélcala en un plato y dale forma de cúpula."
+  serve: "Con verduras o guisos; se come con la mano, en pequeñas porciones."
 pt:
   title: Ugali
-  start: "Ferva {o water}, junte um quarto {do meal}, batendo, e deixe borbulhar por {time2}."
-  beat: "Em fogo médio, acrescente o restante aos punhados, desfazendo os grumos com uma colher de pau, até ficar bem firme."
-  steam: "Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até cheirar a tostado. Vire em um prato e molde uma cúpula."
-  serve: "Aos bocados, com a mão, acompanhando verduras ou guisados."
+  start: "Ferva {o water}, junte um quarto {do meal}, mexendo com vigor, e deixe borbulhar por {time2}."
+  beat: "Em fogo médio, acrescente o restante {do meal} aos punhados, desfazendo os grumos com uma colher de pau, até a massa ficar bem firme."
+  steam: "Tampe e cozinhe em fogo baixo por {time}, virando a massa uma vez, até sentir um aroma tostado. Passe o ugali para um prato e molde-o em forma de cúpula."
+  serve: "Com verduras ou guisados, para comer com as mãos."
 fr:
   title: Ugali
   aka: [ougali]

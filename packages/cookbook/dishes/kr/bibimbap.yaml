@@ -56,8 +56,8 @@ de:
   aka: [koreanische Reisschale]
   steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   blanch: "{Den spinach+sprout} kurz blanchieren, abschrecken und ausdrücken. Mit jeweils der Hälfte von {garlic+soy+sesame} würzen."
-  fry: "{Im oil} bei starker Hitze erst {den carrot} anbraten, dann {den mushroom+beef} mit dem Rest {garlic+soy} durchgaren. Getrennt beiseitestellen.[ {Den egg} in die Pfanne schlagen und braten.]"
-  bowl: "{Den paste} mit {dem sugar}, dem Rest {sesame} und etwas Wasser glatt rühren. Alles in Häufchen auf {dem rice} anrichten und einen Löffel Sauce daraufgeben."
+  fry: "{Den carrot} {im oil} bei starker Hitze anbraten und herausnehmen. Dann {den mushroom+beef} mit dem Rest von {garlic+soy} gar braten. Alles getrennt beiseitestellen.[ {Den egg} in die Pfanne schlagen und braten.]"
+  bowl: "{Den paste} mit {dem sugar}, dem Rest {vom sesame} und etwas Wasser zu einer glatten Sauce verrühren. Die vorbereiteten Zutaten in Häufchen auf {dem rice} anrichten und je einen Löffel Sauce daraufgeben."
   tips: "Am Tisch alles gründlich vermischen."
 it:
   title: "Bibimbap"

@@ -45,9 +45,9 @@ fr:
   title: "Bœuf bulgogi"
   aka: [barbecue coréen, bœuf coréen]
   marinate: "Mélangez {le soy+pear+sugar+garlic+sesame+pepper}. Enrobez-en {le beef+onion} et laissez mariner au moins {time} au frais."
-  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande par petites fournées, {time} chacune, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
+  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande {time}, par petites quantités, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
   finish: "Remettez le tout dans la poêle[ avec {le green}] et remuez un instant.[ Parsemez {de seeds}.]"
-  tips: "Congelez la viande à demi pour la trancher très finement."
+  tips: "Raffermissez la viande au congélateur pour pouvoir la trancher très finement."
   serve: "Dans des feuilles {de lettuce}, avec {du rice} et {du kimchi}."
 de:
   title: "Bulgogi"

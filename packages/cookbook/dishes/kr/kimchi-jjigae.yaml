@@ -44,8 +44,8 @@ fr:
   title: "Kimchi jjigae"
   aka: [ragoût de kimchi, soupe au kimchi]
   fry: "Faites revenir {le pork+kimchi+onion} dans {le oil} {time} à feu assez vif."
-  simmer: "Ajoutez {le garlic+chilli+sugar+water}, ainsi que le jus du bocal. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
-  finish: "Posez {le tofu+green} dessus et laissez frémir {time} en arrosant."
+  simmer: "Ajoutez {le garlic+chilli+sugar+water}, ainsi que le jus {du kimchi}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
+  finish: "Déposez {le tofu+green} sur le dessus et laissez frémir {time} en arrosant de jus de cuisson."
   tips: "Plus le {kimchi} est vieux et acide, meilleur est le plat."
   serve: "Bouillant, avec {du rice}."
 de:

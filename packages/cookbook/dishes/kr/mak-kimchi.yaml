@@ -28,9 +28,9 @@ es:
   title: "Kimchi casero"
   aka: [kimchi coreano]
   brine: "Moja {el cabbage}, {cabbage=mézclalo} con {el salt} y {cabbage=déjalo} reposar {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
-  rinse: "Enjuaga en varias aguas y deja escurrir {time}."
-  pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Con guantes, unta {el cabbage+daikon+green}. Aprieta todo en un frasco muy limpio hasta que el líquido lo cubra, dejando espacio arriba."
-  ferment: "Deja el frasco {time} en un lugar fresco, sin cerrarlo del todo y presionando a diario, hasta que burbujee y sepa ácido. Después, refrigera."
+  rinse: "Enjuaga {el cabbage} varias veces y {cabbage=déjalo} escurrir {time}."
+  pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Ponte guantes y unta con ella {el cabbage+daikon+green}. Pásalo todo a un frasco muy limpio, sin llenarlo hasta arriba, y presiona hasta que el líquido cubra la verdura."
+  ferment: "Deja el frasco {time} en un lugar fresco, sin cerrarlo del todo, y presiona la verdura a diario, hasta que el kimchi burbujee y sepa ácido. Después, guárdalo en la nevera."
   tips: "Dura un mes en la nevera, cubierto por su líquido. Deséchalo si aparece moho."
 pt:
   title: "Kimchi caseiro"

@@ -25,9 +25,9 @@ es:
   title: "Tteokbokki"
   aka: [pasteles de arroz picantes]
   steep: "Remoja {el cakes} {time} en agua tibia, {cakes=sepáralo} y {cakes=escúrrelo}."
-  sauce: "Hierve {el stock} en una sartén honda y disuelve dentro {el paste+chilli+sugar+soy+garlic}."
+  sauce: "Hierve {el stock} en una sartén honda, añade {el paste+chilli+sugar+soy+garlic} y mezcla bien."
   simmer: "Añade {el cakes+cabbage} y cuece {time}, removiendo a menudo, hasta que todo esté tierno y la salsa, espesa y brillante.[ Incorpora {el green}.]"
-  tips: "Cómelos enseguida: se endurecen al enfriarse."
+  tips: "Sirve el plato enseguida: {el cakes} {cakes=se endurece/endurecen} al enfriarse."
 pt:
   title: "Tteokbokki"
   aka: [bolinhos de arroz coreanos picantes]
@@ -38,7 +38,7 @@ pt:
 fr:
   title: "Tteokbokki"
   aka: [gâteaux de riz épicés]
-  steep: "Faites tremper {le cakes} {time} dans de l'eau tiède, séparez et égouttez."
+  steep: "Faites tremper {le cakes} {time} dans de l'eau tiède, puis {cakes=séparez-le} et {cakes=égouttez-le}."
   sauce: "Portez {le stock} à ébullition dans une sauteuse et délayez-y {le paste+chilli+sugar+soy+garlic}."
   simmer: "Ajoutez {le cakes+cabbage} et laissez mijoter {time} en remuant souvent, jusqu'à ce que tout soit moelleux et la sauce épaisse.[ Incorporez {le green}.]"
   tips: "Dégustez aussitôt : les tteokbokki durcissent en refroidissant."

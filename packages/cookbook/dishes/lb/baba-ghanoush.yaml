@@ -40,18 +40,18 @@ pt:
 fr:
   title: "Baba ganoush"
   aka: [caviar d'aubergine libanais]
-  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} sur la flamme ou sous le gril, en retournant, jusqu'à ce que la peau noircisse et que la chair s'affaisse."
-  drain: "Ouvrez, recueillez la chair dans une passoire et laissez égoutter {time}."
-  mash: "Écrasez à la fourchette avec {le tahini+lemon+garlic+salt}. Étalez sur une assiette et terminez par {le oil+seeds}."
+  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} de tous côtés, sur la flamme ou sous le gril, jusqu'à ce que la peau noircisse et que la chair s'affaisse."
+  drain: "Ouvrez {le eggplant}, recueillez la chair dans une passoire et laissez-la s'égoutter {time}."
+  mash: "Écrasez la chair à la fourchette avec {le tahini+lemon+garlic+salt}. Étalez cette purée sur une assiette et garnissez-la avec {le oil+seeds}."
   tips: "Brûlez franchement la peau : tout le goût fumé vient de là."
   serve: "Avec {du pitta.sg}."
 de:
   title: "Baba Ganoush"
   aka: [Auberginencreme, Auberginendip]
   char: "{Den eggplant} einstechen und über der Gasflamme oder unter dem heißen Grill {time} unter Wenden rösten, bis die Haut schwarz und das Innere ganz weich ist."
-  drain: "Aufschneiden, das Innere in ein Sieb löffeln und {time} abtropfen lassen."
+  drain: "{Den eggplant} aufschneiden, das Fruchtfleisch mit einem Löffel herauslösen und in einem Sieb {time} abtropfen lassen."
   mash: "Mit der Gabel zerdrücken und {den tahini+lemon+garlic+salt} unterrühren. Auf einen Teller streichen und {den oil+seeds} daraufgeben."
-  tips: "Die Haut muss richtig verkohlen, daher kommt das Raucharoma."
+  tips: "Die Haut muss richtig verkohlen, denn nur so entsteht das Raucharoma."
   serve: "Mit {pitta.sg}."
 it:
   title: "Baba ganoush"

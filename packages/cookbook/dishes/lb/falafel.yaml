@@ -42,10 +42,10 @@ pt:
 fr:
   title: "Falafels maison"
   aka: [boulettes de pois chiches]
-  grind: "Séchez bien {le chickpea}. Hachez au robot avec {le onion+garlic+parsley+cumin+coriander+salt} en un gros sable qui se tient quand on le presse. Laissez {time2} au frais."
+  grind: "Séchez bien {le chickpea}. {chickpea=Hachez-le} au robot avec {le onion+garlic+parsley+cumin+coriander+salt}, jusqu'à obtenir une pâte granuleuse qui se tient quand on la presse. Laissez reposer {time2} au frais."
   shape: "[Incorporez {le powder}. ]Formez de petits palets de {2 cm} d'épaisseur, sans trop tasser."
-  fry: "Faites-les frire {time} par fournées, en les retournant, jusqu'à ce qu'ils soient bruns et cuits à cœur. Égouttez sur une grille."
-  tips: "Utilisez des pois trempés mais non cuits : ceux en conserve se défont dans l'huile."
+  fry: "Faites frire les falafels {time}, en plusieurs fois et en les retournant, jusqu'à ce qu'ils soient bien dorés et cuits à cœur. Égouttez-les sur une grille."
+  tips: "Utilisez {du chickpea} que vous aurez fait tremper, sans cuisson préalable : avec des conserves, les falafels se défont dans l'huile."
   serve: "Dans {du pitta}, avec {du tomato} et {du tahini}."
 de:
   title: "Selbst gemachte Falafel"

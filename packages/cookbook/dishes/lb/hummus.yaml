@@ -52,11 +52,11 @@ fr:
 de:
   title: "Selbst gemachter Hummus"
   aka: [Kichererbsenpüree]
-  simmer: "{Den chickpea} in frischem Wasser {time} sehr weich köcheln. Abgießen und lose Häutchen entfernen."
+  simmer: "{Den chickpea} in frischem Wasser {time} sehr weich kochen. Abgießen und lose Häutchen entfernen."
   cream: "{Den garlic+lemon+tahini+salt+cumin} mit der Hälfte {vom water} hell und cremig mixen."
-  blend: "{Den chickpea} zugeben und {time} seidig pürieren, dabei das übrige Wasser einlaufen lassen."
-  plate: "Den Hummus in eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
-  tips: "Den Hummus eher weich halten, denn beim Abkühlen wird er fester."
+  blend: "{Den chickpea} zugeben und {time} sehr fein pürieren, dabei das übrige Wasser einlaufen lassen."
+  plate: "Den Hummus in eine flache Schale streichen, mit einem Löffel eine Mulde hineindrücken und {den oil} hineingießen."
+  tips: "Der Hummus darf ruhig etwas weicher sein, denn beim Abkühlen wird er fester."
   serve: "Mit {pitta.sg}."
 it:
   title: "Hummus di ceci"

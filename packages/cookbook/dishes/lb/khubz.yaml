@@ -42,10 +42,10 @@ fr:
 de:
   title: "Selbst gebackenes Pitabrot"
   aka: [Pitabrot, arabisches Fladenbrot]
-  knead: "{Den flour+yeast+sugar+salt+water+oil} mischen und {time} glatt und elastisch kneten."
-  shape: "Ein umgedrehtes Blech im Ofen erhitzen. Pro Person eine Kugel formen und gleichmäßig {5 mm} dick ausrollen. Zugedeckt {time2} ruhen lassen."
+  knead: "{Den flour+yeast+sugar+salt+water+oil} mischen und {time} zu einem glatten, elastischen Teig kneten."
+  shape: "Ein umgedrehtes Blech im Ofen erhitzen. Aus dem Teig pro Person eine Kugel formen und gleichmäßig {5 mm} dick ausrollen. Zugedeckt {time2} ruhen lassen."
   bake: "Die Fladen portionsweise auf dem heißen Blech {time} backen, bis sie aufgebläht und kaum gebräunt sind. In ein Tuch wickeln."
-  tips: "Bei Falten oder dünnen Stellen bildet sich keine Tasche."
+  tips: "Den Teig sorgfältig ausrollen: Hat er Falten oder dünne Stellen, bildet sich beim Backen keine Tasche."
 it:
   title: "Pane pita fatto in casa"
   aka: [pane pita, pane arabo]

@@ -58,11 +58,11 @@ de:
   title: "Kibbeh aus dem Ofen"
   aka: [Kibbeh vom Blech]
   steep: "{Den bulgur} {time} in kaltem Wasser einweichen und ausdrücken."
-  filling: "Ein Drittel {vom meat} mit jeweils der Hälfte von {onion+spice+salt} in einem Löffel {oil} {time} bräunen.[ {Den pine} zugeben.]"
-  knead: "Das rohe Fleisch mit {dem bulgur+mint} sowie dem Rest {onion+spice+salt} glatt kneten, die Hände dabei in Eiswasser tauchen."
-  layer: "Die Hälfte in eine geölte Form ({pan 20x30}) drücken, die Füllung darauf verteilen und mit dem Rest bedecken. Glätten, Rauten einritzen und das übrige Öl darübergießen."
+  filling: "Für die Füllung ein Drittel {vom meat} mit jeweils der Hälfte von {onion+spice+salt} in einem Löffel {oil} {time} braun braten.[ {Den pine} zugeben.]"
+  knead: "Das übrige rohe Fleisch mit {dem bulgur+mint} sowie dem Rest von {onion+spice+salt} zu einem glatten Teig verkneten, die Hände dabei immer wieder in Eiswasser tauchen."
+  layer: "Die Hälfte des Teigs in eine geölte Form ({pan 20x30}) drücken, die Füllung darauf verteilen und mit dem restlichen Teig bedecken. Die Oberfläche glatt streichen, rautenförmig einritzen und mit dem übrigen Öl beträufeln."
   bake: "{time} backen, bis alles gebräunt und durchgegart ist. Vor dem Schneiden {time2} ruhen lassen."
-  tips: "Die feinste Körnung nehmen, sonst bröseln die Schichten."
+  tips: "Möglichst feinen {bulgur} verwenden, sonst werden die Schichten bröselig."
   serve: "Mit {yogurt} und {cucumber.sg}."
 it:
   title: "Kibbeh al forno"

@@ -47,11 +47,11 @@ fr:
 de:
   title: "Manakisch mit Zatar"
   aka: [Zatar-Fladen]
-  knead: "{Den flour+yeast+sugar+salt+water} mit einem Löffel {oil} {time} weich und elastisch kneten."
-  top: "Ein Blech im Ofen erhitzen. Pro Person einen {5 mm} dicken Fladen ausrollen und mit den Fingerspitzen eindellen. {Den zaatar} mit dem übrigen Öl verrühren und aufstreichen."
+  knead: "{Den flour+yeast+sugar+salt+water} mit einem Löffel {oil} {time} zu einem weichen, elastischen Teig kneten."
+  top: "Ein Blech im Ofen erhitzen. Pro Person einen {5 mm} dicken Fladen ausrollen und mit den Fingerspitzen Dellen hineindrücken. {Den zaatar} mit dem übrigen Öl verrühren und auf die Fladen streichen."
   bake: "Die Fladen nacheinander auf dem heißen Blech je {time} backen, bis der Rand goldgelb und der Teig noch biegsam ist."
   tips: "Die Dellen verhindern, dass sich die Fladen aufblähen."
-  serve: "Zusammengeklappt mit {tomato}, {cucumber.sg} und {mint}."
+  serve: "Mit {tomato}, {cucumber.sg} und {mint} belegen und zusammenklappen."
 it:
   title: "Manakish allo zaatar"
   aka: [focaccia libanese]

@@ -49,9 +49,9 @@ fr:
   roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
   tips: "Faites mariner toute une nuit si possible."
 de:
-  title: "Schawarma mit Huhn"
+  title: "{Chicken~-Schawarma}"
   aka: [Schawarma, Hähnchen-Shawarma]
-  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Die andere Hälfte[ mit {dem tahini}] zur Sauce verrühren."
+  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Den Rest von {yogurt+lemon+garlic}[ mit {dem tahini}] zu einer Sauce verrühren."
   roast: "Das Fleisch auf einem Blech {time} braten, bis es gebräunt und durchgegart ist."
   crisp: "Dünn aufschneiden und mit dem Bratensaft in einer heißen Pfanne {time} knusprig braten."
   roll: "{Den bread} mit Sauce bestreichen, mit dem Fleisch sowie {dem tomato+pickle} belegen und fest aufrollen. Kurz in der Pfanne rösten."

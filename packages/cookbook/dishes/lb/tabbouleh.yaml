@@ -26,9 +26,9 @@ es:
   title: "Tabulé libanés"
   aka: [tabulé, taboulé]
   swell: "Mezcla {el bulgur} con {el lemon+tomato} y deja reposar {time} para que se ablande."
-  chop: "Lava y seca muy bien {el parsley+mint}. Forma manojos apretados y pícalos muy fino con un cuchillo afilado."
+  chop: "Lava y seca muy bien {el parsley+mint}. Junta las hojas en manojos apretados y pícalas muy finas con un cuchillo afilado."
   toss: "Mezcla todo con {el green+oil+salt} justo antes de servir."
-  tips: "Usa grano fino; el grueso necesita antes un remojo en agua hirviendo."
+  tips: "Usa {bulgur} de grano fino; el grueso hay que remojarlo antes en agua hirviendo."
   serve: "Con hojas de {romaine} a modo de cuchara."
 pt:
   title: "Tabule"

@@ -41,9 +41,9 @@ fr:
   tips: "S'il y a peu de trous, détendez la pâte avec un peu d'eau."
 de:
   title: "Baghrir (Tausend-Löcher-Fladen)"
-  blend: "{Den semolina+flour+yeast+powder+water+salt} {time} ganz glatt mixen. Zugedeckt {time2} schaumig gehen lassen."
-  cook: "Je eine kleine Kelle Teig in eine trockene beschichtete Pfanne geben. Bei mittlerer Hitze nur von einer Seite backen, bis die Oberfläche löchrig und trocken ist."
-  dress: "{Den butter} mit {dem honey} schmelzen und darüberträufeln."
+  blend: "{Den semolina+flour+yeast+powder+water+salt} {time} ganz glatt mixen. Den Teig zugedeckt {time2} gehen lassen, bis er schaumig ist."
+  cook: "Pro Fladen eine kleine Kelle Teig in eine beschichtete Pfanne ohne Fett geben. Bei mittlerer Hitze nur von einer Seite backen, bis die Oberfläche löchrig und trocken ist."
+  dress: "{Den butter} mit {dem honey} schmelzen und über die Fladen träufeln."
   tips: "Bilden sich kaum Löcher, den Teig mit etwas Wasser verdünnen."
 it:
   title: "Baghrir (crespelle dai mille buchi)"

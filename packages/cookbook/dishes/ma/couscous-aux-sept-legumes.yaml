@@ -35,8 +35,8 @@ es:
   base: "En una olla grande, sofríe {el onion} con la mitad {del oil}. Añade {el tomato+spice+ginger+salt} y cocina hasta formar una salsa."
   broth: "Agrega {el water+carrot+turnip+cabbage}, tapa y cuece {time}."
   veg: "Añade {el zucchini+pumpkin+chickpea} y cuece {time} más, hasta que todo esté tierno."
-  steam: "Frota {el couscous} con el resto del aceite, cubre apenas con caldo caliente y espera {time}. Suelta los granos y cuece {time2} al vapor en un colador fino sobre la olla."
-  plate: "Amontona el grano en una fuente, coloca el guiso encima y sirve el caldo aparte."
+  steam: "Frota {el couscous} con el resto del aceite, {couscous=cúbrelo} apenas con caldo caliente de la olla y espera {time}. Suelta los granos y cuécelos {time2} al vapor en un colador fino colocado sobre la olla."
+  plate: "Sirve {el couscous} en una fuente formando un montículo, coloca el guiso encima y lleva el caldo a la mesa aparte."
   serve: "Con {harissa} diluida en un cucharón de caldo."
 pt:
   title: "{couscous} de sete legumes"
@@ -53,18 +53,18 @@ fr:
   base: "Dans un couscoussier, faites fondre {le onion} dans la moitié {du oil}. Ajoutez {le tomato+spice+ginger+salt} et laissez compoter."
   broth: "Ajoutez {le water+carrot+turnip+cabbage}, couvrez et laissez mijoter {time}."
   veg: "Ajoutez {le zucchini+pumpkin+chickpea} et poursuivez {time}, jusqu'à ce que tout soit tendre."
-  steam: "Roulez {le couscous} avec le reste d'huile, couvrez à peine de bouillon chaud et laissez gonfler {time}. Égrenez, puis passez {time2} à la vapeur au-dessus de la marmite."
+  steam: "Roulez {le couscous} entre vos mains avec le reste d'huile, couvrez tout juste de bouillon chaud et laissez gonfler {time}. Égrenez la graine, puis faites-la cuire {time2} à la vapeur, dans le haut du couscoussier."
   plate: "Dressez la graine en dôme, disposez la garniture dessus et servez le bouillon à part."
   serve: "Avec {du harissa} à délayer dans une louche de bouillon."
 de:
-  title: Marokkanischer Couscous mit sieben Gemüsen
+  title: "Marokkanischer Couscous mit siebenerlei Gemüse"
   aka: [Gemüsecouscous, marokkanischer Couscous]
-  base: "{Den onion} in einem großen Topf in der Hälfte {vom oil} dünsten. {Den tomato+spice+ginger+salt} zugeben und musig schmoren."
+  base: "{Den onion} in einem großen Topf in der Hälfte {vom oil} dünsten. {Den tomato+spice+ginger+salt} zugeben und zu einer dicken Sauce einkochen."
   broth: "{Den water+carrot+turnip+cabbage} zugeben und zugedeckt {time} köcheln lassen."
   veg: "{Den zucchini+pumpkin+chickpea} zufügen und noch {time} garen, bis alles weich ist."
   steam: "{Den couscous} mit dem übrigen Öl verreiben, knapp mit heißem Sud bedecken und {time} quellen lassen. Auflockern und in einem feinen Sieb über dem Topf {time2} dämpfen."
-  plate: "Den Couscous auf einer Platte aufhäufen, den Topfinhalt darauf anrichten und den Sud dazu reichen."
-  serve: "Mit {harissa}, in einer Kelle Sud verrührt."
+  plate: "Den Couscous auf einer Platte aufhäufen, die geschmorten Zutaten darauf anrichten und den Sud dazu reichen."
+  serve: "Dazu {harissa} mit einer Kelle Sud verrühren und als scharfe Sauce reichen."
 it:
   title: Cous cous marocchino alle sette verdure
   aka: [cous cous, cous cous di verdure, cuscus]
@@ -85,8 +85,8 @@ variants:
       merguez: 6
     steps: { base: 15, meat: 35, broth: 25, veg: 20, steam: "10 + 10, during", grill: 10, plate: 3 }
     en: { title: Couscous royal, aka: [chicken couscous, lamb couscous], meat: "Add {the chicken+lamb}, turn in the sauce, cover and cook gently for {time}.", grill: "Fry {the merguez} for {time}, until browned and cooked through, and serve alongside." }
-    es: { title: Cuscús real, aka: [cuscús de pollo, cuscús de cordero], meat: "Añade {el chicken+lamb}, mezcla con la salsa, tapa y cocina {time} a fuego suave.", grill: "Dora {el merguez} {time} en una sartén, hasta que el centro esté hecho, y sirve aparte." }
+    es: { title: Cuscús real, aka: [cuscús de pollo, cuscús de cordero], meat: "Añade {el chicken+lamb}, mezcla con la salsa, tapa y cocina {time} a fuego suave.", grill: "Dora {el merguez} {time} en una sartén, hasta que {merguez=esté hecho} por dentro, y {merguez=sírvelo} aparte." }
     pt: { title: Cuscuz royal, aka: [cuscuz marroquino com frango], meat: "Junte {o chicken+lamb}, envolva no molho, tampe e cozinhe em fogo baixo por {time}.", grill: "Doure {o merguez} em uma frigideira por {time}, até cozinhar por dentro, e sirva junto." }
-    fr: { title: Couscous royal, aka: [couscous poulet merguez, couscous au poulet, couscous à l'agneau], meat: "Ajoutez {le chicken+lamb}, enrobez de sauce, couvrez et laissez cuire {time} à feu doux.", grill: "Faites griller {le merguez} {time} à la poêle, jusqu'à cuisson à cœur, et servez à côté." }
-    de: { title: Couscous royal, aka: [Couscous mit Hähnchen, Couscous mit Lamm], meat: "{Den chicken+lamb} in der Sauce wenden und zugedeckt {time} sanft schmoren.", grill: "{Den merguez} in einer Pfanne {time} bräunen, durchbraten und dazu reichen." }
+    fr: { title: Couscous royal, aka: [couscous poulet merguez, couscous au poulet, couscous à l'agneau], meat: "Ajoutez {le chicken+lamb}, remuez pour enrober les viandes de sauce, couvrez et laissez cuire {time} à feu doux.", grill: "Faites griller {le merguez} {time} à la poêle, jusqu'à ce {merguez=qu'il soit cuit} à cœur, et {merguez=servez-le} à part." }
+    de: { title: Couscous royal, aka: [Couscous mit Hähnchen, Couscous mit Lamm], meat: "{Den chicken+lamb} in der Sauce wenden und zugedeckt {time} sanft schmoren.", grill: "{Den merguez} in einer Pfanne {time} rundum braun und gar braten." }
     it: { title: Cous cous royal, aka: [cous cous di carne, cous cous di pollo], meat: "Unite {il chicken+lamb}, rigirate nel sugo, coprite e cuocete {time} a fuoco dolce.", grill: "Rosolate {il merguez} in padella per {time}, fino a cottura completa, e servite accanto." }

@@ -46,7 +46,7 @@ fr:
   aka: [soupe marocaine, harira marocaine]
   base: "Faites revenir {le lamb+onion+celery} {time} à feu moyen dans {le oil}, puis ajoutez {le ginger+turmeric+salt}."
   simmer: "Ajoutez {le tomato}, {le lentil}, {le chickpea}, {le water} et la moitié {du cilantro}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
-  thicken: "Délayez {le flour} dans un verre d'eau froide et versez en filet en remuant.[ Ajoutez {le vermicelli}.] Laissez épaissir {time}, puis ajoutez le reste des herbes."
+  thicken: "Délayez {le flour} dans un verre d'eau froide et versez ce mélange en filet dans la soupe, tout en remuant.[ Ajoutez {le vermicelli}.] Laissez épaissir {time}, puis ajoutez le reste des herbes."
   serve: "Avec un filet {de lemon.sg} et {du date}."
 de:
   title: Harira

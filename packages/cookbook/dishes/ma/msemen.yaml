@@ -48,9 +48,9 @@ de:
   title: Msemen
   aka: [marokkanische Blätterfladen]
   knead: "{Den flour}, drei Viertel {vom semolina}, {den salt} und {den water} {time} zu einem sehr weichen, elastischen Teig kneten."
-  rest: "Golfballgroße Kugeln formen, mit etwas {vom oil} einreiben und zugedeckt {time} ruhen lassen."
+  rest: "Aus dem Teig golfballgroße Kugeln formen, mit etwas {oil} einreiben und zugedeckt {time} ruhen lassen."
   fold: "Jede Kugel auf geölter Fläche hauchdünn ausziehen. Mit {dem butter} betupfen, mit dem Rest {vom semolina} bestreuen und von allen Seiten zu einem Quadrat falten."
-  cook: "Die Quadrate auf doppelte Breite drücken und in der Pfanne bei mittlerer Hitze {time} unter mehrmaligem Wenden goldbraun backen."
+  cook: "Die Quadrate flach drücken, bis sie doppelt so breit sind, und in der Pfanne bei mittlerer Hitze {time} unter mehrmaligem Wenden goldbraun backen."
   serve: "Heiß mit {honey} oder {jam}."
 it:
   title: Msemen

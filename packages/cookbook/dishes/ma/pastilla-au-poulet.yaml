@@ -44,7 +44,7 @@ fr:
   title: "Pastilla au poulet"
   braise: "Faites mijoter {le chicken+onion+cilantro+spice+salt} {time} à couvert, avec un tiers {du butter} et un verre d'eau, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et effilochez-la."
   reduce: "Réduisez la sauce presque à sec, brouillez-y {le egg} et laissez refroidir. Concassez {le almond} avec la moitié {du sugar+cinnamon}."
-  build: "Badigeonnez {le pastry} du reste {du butter} et disposez les feuilles en rosace dans un moule de {pan 26}, en laissant déborder ; gardez-en deux. Superposez viande, œufs et amandes, rabattez et couvrez des deux dernières."
+  build: "Badigeonnez {le pastry} du reste {du butter}. Réservez deux feuilles et disposez les autres en rosace dans un moule de {pan 26}, en les laissant déborder. Superposez la viande, {le egg} et {le almond}, rabattez les bords et couvrez avec les feuilles réservées."
   bake: "Faites dorer {time} au four. Démoulez et décorez avec le reste {du sugar+cinnamon}."
   tips: "La farce doit être sèche, sinon le fond ramollit."
 de:

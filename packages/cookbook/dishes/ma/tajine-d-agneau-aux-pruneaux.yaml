@@ -30,7 +30,7 @@ es:
   brown: "Dora {el lamb} con {el oil} en una olla, a fuego medio. Incorpora {el onion+ginger+turmeric+salt}."
   braise: "Añade {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté muy tierna."
   glaze: "Cuece aparte {el prune} {time} con {el honey}, {el cinnamon} y un cucharón del caldo, hasta formar un almíbar."
-  finish: "Reduce la salsa de la carne hasta que espese y pon la fruta encima.[ Reparte {el almond}.]"
+  finish: "Reduce la salsa de la carne hasta que espese y coloca {el prune} encima.[ Decora con {el almond}.]"
   tips: "Al glasear la fruta aparte, queda entera y no endulza de más la salsa."
 pt:
   title: Tagine de cordeiro com ameixas
@@ -56,7 +56,7 @@ de:
   braise: "{Den water} angießen und zugedeckt {time} sanft schmoren, bis das Fleisch sehr weich ist."
   glaze: "{Den prune} mit {honey}, {cinnamon} und einer Kelle Sud in einem kleinen Topf {time} sirupartig einkochen."
   finish: "Die Sauce im Schmortopf dick einkochen und die Früchte daraufgeben.[ Mit {dem almond} bestreuen.]"
-  tips: "Getrennt glasiert bleiben die Früchte ganz und die Sauce wird nicht zu süß."
+  tips: "Werden die Früchte separat glasiert, bleiben sie ganz, und die Sauce wird nicht zu süß."
 it:
   title: Tajine di agnello con prugne
   aka: [tajine di agnello]

@@ -43,7 +43,7 @@ de:
   title: Zaalouk
   aka: [marokkanischer Auberginensalat]
   stew: "{Den eggplant+tomato+garlic} mit {cumin+paprika+salt+oil+water} in eine Pfanne geben. Zugedeckt bei mittlerer Hitze {time} sehr weich garen."
-  mash: "Grob zerdrücken und offen unter Rühren {time} braten, bis keine Flüssigkeit mehr bleibt.[ {Den cilantro+lemon} unterrühren.]"
+  mash: "Das Gemüse grob zerdrücken und offen unter Rühren {time} braten, bis die Flüssigkeit verdampft ist.[ {Den cilantro+lemon} unterrühren.]"
   serve: "Lauwarm oder kalt mit {bread}."
 it:
   title: Zaalouk

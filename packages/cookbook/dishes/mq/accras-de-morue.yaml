@@ -28,10 +28,10 @@ en:
 es:
   title: "Accras de bacalao"
   aka: [buñuelos antillanos de bacalao, bacalaítos]
-  desalt: "Desala {el cod} {time} en remojo en la nevera, cambiando el agua varias veces."
+  desalt: "Deja {el cod} en remojo {time} en la nevera para desalarlo, cambiando el agua varias veces."
   poach: "Cuece el pescado {time} en agua limpia. Escúrrelo, quítale la piel y las espinas y desmígalo bien."
   batter: "Bate {el flour+powder+water} hasta tener una masa espesa. Añade el pescado con {el green+garlic+parsley+chilli+lime}, y deja reposar {time2}."
-  fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que se inflen y se doren. Escurre sobre papel."
+  fry: "Echa cucharaditas de masa en el aceite y fríe los buñuelos por tandas {time}, dándoles la vuelta, hasta que se inflen y se doren. Escúrrelos sobre papel de cocina."
   tips: "Prueba el primer buñuelo antes de salar la masa: puede que no haga falta."
 pt:
   title: "Acras de bacalhau"
@@ -45,18 +45,18 @@ fr:
   title: "Accras de morue"
   aka: [accras antillais, beignets de morue]
   desalt: "Dessalez {le cod} {time} à l'eau froide, au réfrigérateur, en changeant l'eau plusieurs fois."
-  poach: "Pochez le poisson {time} dans une eau renouvelée. Égouttez, ôtez peau et arêtes et émiettez finement."
+  poach: "Changez l'eau une dernière fois et pochez le poisson {time}. Égouttez-le, ôtez la peau et les arêtes, puis émiettez-le finement."
   batter: "Fouettez {le flour+powder+water} en une pâte épaisse. Ajoutez le poisson avec {le green+garlic+parsley+chilli+lime}, puis laissez reposer {time2}."
-  fry: "Faites frire de petites cuillerées de pâte {time}, par fournées, jusqu'à ce qu'elles soient gonflées et dorées. Égouttez sur du papier."
-  tips: "Goûtez le premier accra avant de saler la pâte : c'est souvent inutile."
+  fry: "Déposez quelques petites cuillerées de pâte à la fois dans la friture et faites cuire les accras {time}, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez-les sur du papier absorbant."
+  tips: "Goûtez le premier accra avant de saler la pâte : elle est souvent déjà assez salée."
 de:
   title: "Karibische Accras"
   aka: [Stockfischbällchen]
   desalt: "{Den cod} im Kühlschrank {time} wässern und das Wasser mehrmals wechseln."
-  poach: "Den Fisch in frischem Wasser {time} köcheln. Abgießen, von Haut und Gräten befreien und fein zerzupfen."
+  poach: "Den Fisch in frischem Wasser {time} köcheln lassen. Abgießen, von Haut und Gräten befreien und fein zerzupfen."
   batter: "{Den flour+powder+water} zu einem dicken Teig rühren. Den Fisch mit {dem green+garlic+parsley+chilli+lime} untermischen und {time2} ruhen lassen."
-  fry: "Teelöffelgroße Teigstücke portionsweise {time} unter Wenden frittieren, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
-  tips: "Das erste Bällchen probieren, bevor der Teig gesalzen wird: Oft ist es nicht nötig."
+  fry: "Vom Teig mit einem Teelöffel Bällchen abstechen und portionsweise {time} unter Wenden frittieren, bis sie aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Das erste Bällchen probieren und den Teig erst dann bei Bedarf salzen: Oft ist der Fisch schon salzig genug."
 it:
   title: "Accras di baccalà"
   aka: [frittelle di baccalà antillane]

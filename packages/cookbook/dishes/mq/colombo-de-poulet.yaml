@@ -31,8 +31,8 @@ es:
   marinate: "Frota {el chicken} con {el garlic+salt}, la mitad {del curry} y la mitad del zumo {del lime}. Refrigera {time}."
   brown: "Dora la carne en {el oil} {time} a fuego medio y añade al final {el onion} y el resto de las especias."
   simmer: "Agrega {el water+potato+thyme}, tapa y guisa {time} a fuego suave."
-  finish: "Añade {el zucchini+chilli} y cocina {time}, hasta que la carne esté hecha hasta el hueso. Incorpora el zumo restante[ y retira {el chilli} sin que se rompa]."
-  tips: "Si la encuentras, usa la mezcla antillana llamada colombo."
+  finish: "Añade {el zucchini+chilli} y cocina {time}, hasta que la carne esté bien hecha junto al hueso. Incorpora el zumo restante[ y retira {el chilli} sin que se rompa]."
+  tips: "Si la encuentras, usa la mezcla de especias antillana llamada colombo."
   serve: "Con {rice}."
 pt:
   title: "Colombo de frango"

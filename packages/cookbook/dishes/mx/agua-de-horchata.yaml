@@ -22,9 +22,9 @@ en:
 es:
   title: "Agua de horchata"
   aka: [agua de arroz]
-  steep: "Vierte la mitad {del water}, hirviendo, sobre {el rice+cinnamon}. Deja enfriar y remoja {time} en la nevera."
-  blend: "Tritura muy fino y cuela con un paño sobre una jarra."
-  finish: "Añade el resto del agua con {el milk+sugar+vanilla} y mezcla. Sirve bien fría[ con {ice}]."
+  steep: "Hierve la mitad {del water} y viértela sobre {el rice+cinnamon}. Cuando se enfríe, déjalo todo en remojo {time} en la nevera."
+  blend: "Tritura la mezcla hasta que quede muy fina y cuélala con un paño sobre una jarra."
+  finish: "Añade el resto del agua con {el milk+sugar+vanilla} y mezcla. Sirve la horchata bien fría[, con {ice}]."
   tips: "Se asienta al reposar: mézclala antes de servir."
 pt:
   title: "Horchata mexicana"
@@ -43,7 +43,7 @@ de:
   steep: "Die Hälfte {vom water} aufkochen und über {den rice+cinnamon} gießen. Abkühlen und {time} im Kühlschrank ziehen lassen."
   blend: "Sehr fein mixen und durch ein Tuch in einen Krug seihen."
   finish: "Das übrige Wasser mit {dem milk+sugar+vanilla} einrühren. Sehr kalt[ auf {ice}] servieren."
-  tips: "Vor dem Einschenken umrühren, die Horchata setzt sich ab."
+  tips: "Die Horchata vor dem Einschenken umrühren, denn der Reis setzt sich am Boden ab."
 it:
   title: "Horchata messicana"
   steep: "Portate a bollore metà {del water} e versatela {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."

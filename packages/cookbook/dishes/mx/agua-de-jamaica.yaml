@@ -27,8 +27,8 @@ pt:
   title: Refresco mexicano de hibisco
   aka: [chá gelado de hibisco]
   boil: "Ferva {o hibiscus} com um terço {do water} e cozinhe em fogo baixo por {time2}."
-  steep: "Fora do fogo, dissolva {o sugar}, tampe e deixe em infusão por {time}."
-  dilute: "Coe em uma jarra e junte o restante da água, bem fria, com {o ice}."
+  steep: "Fora do fogo, junte {o sugar} e mexa até dissolver. Tampe e deixe em infusão por {time}."
+  dilute: "Coe a infusão para uma jarra e junte o restante da água, bem fria, e {o ice}."
   tips: "Não deixe ferver por mais tempo, senão a bebida fica amarga."
 fr:
   title: Agua de jamaica

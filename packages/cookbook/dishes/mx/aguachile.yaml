@@ -33,7 +33,7 @@ pt:
   serve: "Com {avocado} e {tortilla-chips}."
 fr:
   title: Aguachile mexicain
-  poach: "Ouvrez {le shrimp} en papillon et faites pocher {time} à l'eau frémissante, jusqu'à ce que la chair soit opaque. Rafraîchissez à l'eau très froide et égouttez."
+  poach: "Ouvrez {le shrimp} en papillon et {shrimp=faites-le} pocher {time} à l'eau frémissante, jusqu'à ce que la chair soit opaque. {shrimp=Plongez-le} dans de l'eau très froide, puis {shrimp=égouttez-le}."
   blend: "Mixez {le lime+chilli+cilantro+salt} avec quelques tranches {de cucumber.sg}."
   dress: "Étalez {le shrimp+cucumber+onion} sur un plat, arrosez de sauce et réservez {time} au frais."
   serve: "Avec {du avocado} et {du tortilla-chips}."

@@ -42,7 +42,7 @@ pt:
 fr:
   title: Riz rouge à la mexicaine
   aka: [riz mexicain]
-  toast: "Égouttez bien {le rice} et faites blondir {time} dans {le oil}, en remuant."
+  toast: "Égouttez bien {le rice} et {rice=faites-le} blondir {time} dans {le oil}, en remuant."
   blend: "Mixez finement {le tomato+onion+garlic+salt}."
   fry: "Versez le coulis dans la casserole et cuisez {time}, jusqu'à absorption."
   steam: "Ajoutez {le stock+carrot+pea}, couvrez et cuisez {time} à feu très doux. Laissez reposer {time2} et égrainez."
@@ -52,8 +52,8 @@ de:
   aka: [mexikanischer Reis]
   toast: "{Den rice} gut abtropfen lassen und {im oil} unter Rühren in {time} hellgelb rösten."
   blend: "{Den tomato+onion+garlic+salt} fein pürieren."
-  fry: "Das Püree in den Topf gießen und {time} einkochen."
-  steam: "{Den stock+carrot+pea} zugeben und zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
+  fry: "Das Püree {zum rice} gießen und {time} einkochen lassen."
+  steam: "{Den stock+carrot+pea} zugeben und zugedeckt bei kleinster Hitze {time} garen. {Den rice} {time2} ruhen lassen und mit einer Gabel auflockern."
   tips: "Nach dem Zudecken nicht mehr rühren, sonst verkleben die Körner."
 it:
   title: Riso rosso alla messicana

@@ -29,12 +29,12 @@ pt:
 fr:
   title: "Atole à la vanille"
   warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."
-  thicken: "Filtrez au-dessus de la casserole et remuez {time} à feu doux pour faire épaissir. Ajoutez {le vanilla}."
+  thicken: "Filtrez ce mélange au-dessus de la casserole et faites épaissir {time} à feu doux, en remuant. Ajoutez {le vanilla}."
   tips: "L'atole reste brûlant longtemps : attention à la première gorgée."
 de:
   title: "Vanille-Atole"
-  warm: "{Den milk+cinnamon+sugar} erhitzen. {Den masa} mit {dem water} glatt rühren."
-  thicken: "Die Mischung durch ein Sieb in den Topf gießen und bei schwacher Hitze {time} sämig rühren. {Den vanilla} zugeben."
+  warm: "{Den milk+cinnamon+sugar} in einem Topf erhitzen. {Den masa} in einer Schüssel mit {dem water} glatt rühren."
+  thicken: "Die angerührte Masse durch ein Sieb in den Topf gießen und bei schwacher Hitze {time} rühren, bis das Getränk sämig ist. {Den vanilla} zugeben."
   tips: "Das Getränk bleibt lange heiß, also vorsichtig trinken."
 it:
   title: "Atole alla vaniglia"

@@ -25,14 +25,14 @@ en:
 es:
   title: "Barbacoa de res"
   aka: [barbacoa mexicana]
-  braise: "Pon {el beef+garlic+bay+oregano+salt+water} en una olla pesada con la mitad {del onion}. Sella con papel de aluminio, tapa y hornea {time}, hasta que la carne se deshaga."
-  shred: "Deshébrala y humedécela con el jugo desgrasado. Calienta {el tortilla} y sirve en tacos con el resto {del onion}.[ Acompaña con {el cilantro+lime}.]"
+  braise: "Pon {el beef+garlic+bay+oregano+salt+water} en una olla de fondo grueso con la mitad {del onion}. Séllala con papel de aluminio, tápala y hornea {time}, hasta que la carne se deshaga."
+  shred: "Deshebra la carne y humedécela con su jugo desgrasado. Calienta {el tortilla} y prepara tacos con la carne y el resto {del onion}.[ Acompaña con {el cilantro+lime}.]"
   tips: "Sirve el jugo sobrante en tazas, como consomé."
 pt:
   title: "Barbacoa mexicana"
   braise: "Ponha {o beef+garlic+bay+oregano+salt+water} em uma panela pesada com metade {do onion}. Vede com papel-alumínio, tampe e asse por {time}, até a carne se desfazer."
-  shred: "Desfie e regue com o líquido sem a gordura. Aqueça {o tortilla} e recheie com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
-  tips: "Sirva o líquido que sobrar em xícaras."
+  shred: "Desfie a carne, retire a gordura do caldo e regue-a com ele. Aqueça {o tortilla} e recheie com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
+  tips: "O caldo que sobrar pode ser servido em xícaras."
 fr:
   title: "Barbacoa de bœuf"
   aka: [barbacoa]
@@ -43,7 +43,7 @@ de:
   title: "Barbacoa vom Rind"
   aka: [Barbacoa]
   braise: "{Den beef+garlic+bay+oregano+salt+water} mit der Hälfte {vom onion} in einen Bräter geben. Mit Alufolie und Deckel verschließen und {time} garen, bis das Fleisch zerfällt."
-  shred: "Das Fleisch zerzupfen und mit entfettetem Sud befeuchten. {Den tortilla} erwärmen und mit Fleisch und dem Rest {vom onion} füllen.[ Mit {dem cilantro+lime} servieren.]"
+  shred: "Das Fleisch zerzupfen. Den Sud entfetten und etwas davon unter das Fleisch mischen. {Den tortilla} erwärmen und mit dem Fleisch und dem Rest {vom onion} füllen.[ Mit {dem cilantro+lime} servieren.]"
   tips: "Den übrigen Sud in Tassen dazu reichen."
 it:
   title: "Barbacoa di manzo"

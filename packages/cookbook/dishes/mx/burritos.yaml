@@ -23,23 +23,23 @@ en:
 es:
   title: "Burritos norteños"
   fry: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+chilli+salt} y cocina {time2}, hasta que espese."
-  roll: "Calienta {el tortilla} en el comal y {tortilla=úntalo} con {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
+  roll: "Calienta {el tortilla} en el comal y {tortilla=úntalo} con {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla los burritos y dóralos con el cierre hacia abajo."
   tips: "Deja el guiso casi seco para que no escurra."
 pt:
   title: "Burritos mexicanos"
   fry: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+chilli+salt} e cozinhe por {time2}, até encorpar."
-  roll: "Aqueça {o tortilla} na chapa e espalhe {o beans}. Ponha o recheio[ e {o cheese}], dobre as pontas, enrole e toste com a dobra para baixo."
+  roll: "Aqueça {o tortilla} na chapa e espalhe {o beans} por cima. Ponha o recheio[ e {o cheese}], dobre as laterais, enrole e toste os burritos com a emenda para baixo."
   tips: "Deixe o recheio quase seco para não escorrer."
 fr:
   title: "Burritos mexicains"
   fry: "Saisissez {le beef} {time} dans {le oil}. Ajoutez {le onion+tomato+chilli+salt} et laissez réduire {time2}."
-  roll: "Chauffez {le tortilla} à la poêle et étalez {le beans}. Ajoutez la garniture[ et {le cheese}], rabattez les bouts, roulez et faites dorer les burritos côté jointure."
-  tips: "Une garniture presque sèche ne coule pas."
+  roll: "Chauffez {le tortilla} à la poêle et étalez {le beans} dessus. Ajoutez la garniture[ et {le cheese}], rabattez les côtés, puis roulez les burritos et faites-les dorer, jointure en dessous."
+  tips: "Faites bien réduire la garniture pour qu'elle ne coule pas."
 de:
   title: "Mexikanische Burritos"
   fry: "{Den beef} {im oil} {time} scharf anbraten. {Den onion+tomato+chilli+salt} zugeben und {time2} einkochen."
-  roll: "{Den tortilla} in der Pfanne erwärmen und mit {dem beans} bestreichen. Die Füllung[ und {den cheese}] daraufgeben, die Enden einschlagen, die Burritos aufrollen und auf der Naht anrösten."
-  tips: "Die Füllung fast trocken einkochen, damit nichts ausläuft."
+  roll: "{Den tortilla} in der Pfanne erwärmen und mit {dem beans} bestreichen. Die Füllung[ und {den cheese}] daraufgeben, die Seiten einschlagen, die Burritos aufrollen und mit der Naht nach unten kurz anrösten."
+  tips: "Die Füllung einkochen, bis kaum noch Flüssigkeit übrig ist, damit später nichts ausläuft."
 it:
   title: "Burritos messicani"
   fry: "Rosolate {il beef} {nel oil} per {time} a fuoco vivo. Unite {il onion+tomato+chilli+salt} e fate restringere {time2}."

@@ -26,14 +26,14 @@ es:
   fry: "Sofríe {el onion+garlic+chilli+corn} {time} en {el oil}, a fuego medio."
   base: "Añade {el tomato} y cocina {time}, hasta que {tomato=suelte/suelten} el jugo."
   stew: "Incorpora {el zucchini+salt}, tapa y cocina {time} a fuego suave, hasta que la verdura esté tierna pero entera."
-  finish: "Retira del fuego[, reparte {el cheese}] y sirve con su jugo."
+  finish: "Retira del fuego[, reparte {el cheese} por encima] y sirve las verduras con su jugo."
   tips: "No añadas agua: la verdura suelta suficiente."
 pt:
   title: "{zucchini.sg} à mexicana"
   fry: "Refogue {o onion+garlic+chilli+corn} {no oil} em fogo médio por {time}."
   base: "Junte {o tomato} e cozinhe por {time}, até soltar líquido."
   stew: "Misture {o zucchini+salt}, tampe e cozinhe em fogo baixo por {time}, até os legumes ficarem macios, mas inteiros."
-  finish: "Tire do fogo[, espalhe {o cheese}] e sirva com o molho."
+  finish: "Tire do fogo[, espalhe {o cheese} por cima] e sirva com o molho que se formou na panela."
   tips: "Não ponha água: os legumes soltam o suficiente."
 fr:
   title: Courgettes à la mexicaine

@@ -40,7 +40,7 @@ pt:
   roots: "Junte {o carrot+potato+corn} e cozinhe por {time}."
   soft: "Acrescente {o zucchini+cilantro} e cozinhe por {time}, até os legumes amaciarem e a carne estar bem cozida."
   finish: "Retire {o onion+garlic} e sirva em pratos fundos[, com {o lime} à parte]."
-  serve: "Com uma colher de {rice} e {avocado.sg} em cada prato."
+  serve: "Com uma colherada de {rice} e um pouco de {avocado.sg} em cada prato."
 fr:
   title: Soupe de poulet mexicaine
   aka: [caldo de pollo]

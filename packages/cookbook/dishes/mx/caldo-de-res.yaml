@@ -33,7 +33,7 @@ pt:
   title: "Caldo de res mexicano"
   simmer: "Ferva {o beef+onion+garlic+salt} {no water}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
   veg: "Junte {o corn+carrot+potato} e cozinhe por {time}; acrescente {o zucchini+cabbage+cilantro} e cozinhe por mais {time2}.[ Sirva com {o lime}.]"
-  tips: "Um osso com tutano dá mais corpo."
+  tips: "Um osso com tutano deixa o caldo mais encorpado."
 fr:
   title: "Caldo de res"
   aka: [pot-au-feu mexicain]

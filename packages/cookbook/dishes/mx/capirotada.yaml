@@ -35,10 +35,10 @@ pt:
   tips: "Regue devagar, para a parte de cima também absorver."
 fr:
   title: "Capirotada"
-  toast: "Badigeonnez {le bread} {de butter} et faites griller {time} au four."
+  toast: "Badigeonnez les tranches {de bread} avec {le butter} et faites-les griller {time} au four."
   syrup: "Faites frémir {le panela+cinnamon+clove} {time} dans {le water} et filtrez."
   bake: "Alternez les tranches avec {le raisin+peanut+cheese} dans un plat creux, en arrosant chaque couche de sirop. Enfournez {time} à couvert, puis {time2} à découvert."
-  tips: "Versez lentement pour bien imbiber le dessus."
+  tips: "Versez le sirop lentement pour bien imbiber la couche du dessus."
 de:
   title: "Capirotada"
   toast: "{Den bread} mit {dem butter} bestreichen und {time} im Ofen rösten."

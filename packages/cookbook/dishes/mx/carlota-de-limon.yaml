@@ -20,9 +20,9 @@ en:
 es:
   title: Carlota de limón
   aka: [carlota, postre de limón]
-  blend: "Bate {el condensed+evaporated}. Sin dejar de batir, añade {el lime} en hilo; la mezcla espesa enseguida."
-  layer: "En un molde de {pan 20x20}, alterna capas de {biscuit} y capas finas de la mezcla, terminando con esta."
-  tips: "De un día para otro se corta mucho mejor."
+  blend: "Bate {el condensed+evaporated}. Sin dejar de batir, añade {el lime} en un hilo fino; la mezcla espesará enseguida."
+  layer: "En un molde de {pan 20x20}, alterna capas de {biscuit} con capas finas de la mezcla que has batido. La última capa debe ser de mezcla."
+  tips: "Si la preparas de un día para otro, se corta mucho mejor."
 pt:
   title: Carlota de limão
   aka: [pavê de limão]
@@ -37,7 +37,7 @@ fr:
 de:
   title: Carlota de limón
   blend: "{Den condensed+evaporated} mixen. Bei laufendem Gerät {den lime} einlaufen lassen; die Masse dickt sofort an."
-  layer: "{Den biscuit} und die Creme abwechselnd dünn in eine Form ({pan 20x20}) schichten und mit Creme abschließen."
+  layer: "{Den biscuit} und die Creme abwechselnd in dünnen Lagen in eine Form ({pan 20x20}) schichten und mit Creme abschließen."
   tips: "Über Nacht wird die Carlota schnittfest wie ein Kuchen."
 it:
   title: Carlota messicana al lime

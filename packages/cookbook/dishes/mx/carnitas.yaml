@@ -39,9 +39,9 @@ pt:
 fr:
   title: Carnitas
   aka: [porc confit mexicain]
-  brown: "Chauffez {le fat} en cocotte. Frottez {le pork} avec {le salt} et faites colorer {time}."
-  simmer: "Laissez retomber la chaleur, ajoutez prudemment {le water+onion+garlic+bay} et pressez {le orange}. Laissez confire {time} à demi couvert, jusqu'à ce que la viande soit très tendre."
-  crisp: "Retirez les aromates et montez le feu. Une fois l'eau évaporée, laissez rissoler {time} en retournant."
+  brown: "Faites chauffer {le fat} dans une cocotte. Frottez {le pork} avec {le salt} et {pork=faites-le} dorer {time}."
+  simmer: "Laissez tiédir un peu, ajoutez prudemment {le water+onion+garlic+bay}, puis pressez {le orange} au-dessus de la cocotte. Laissez confire {time} à demi couvert, jusqu'à ce que la viande soit très tendre."
+  crisp: "Retirez les aromates et montez le feu. Une fois l'eau évaporée, laissez rissoler la viande {time} en la retournant."
   chop: "Égouttez la viande et hachez-la grossièrement."
   serve: "Dans {du corn-tortilla}, avec {du onion.sg}, {du cilantro} et {du salsa-verde}."
 de:

@@ -25,8 +25,8 @@ es:
   tips: "Raspa siempre la base de la olla, que se pega."
 pt:
   title: "Champurrado"
-  infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} no restante, a frio."
-  thicken: "Coe a mistura sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para espumar."
+  infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} na outra metade, ainda fria."
+  thicken: "Coe {o masa} {masa=dissolvido} sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para fazer espuma."
   tips: "Raspe sempre o fundo, porque a bebida queima com facilidade."
 fr:
   title: "Champurrado"

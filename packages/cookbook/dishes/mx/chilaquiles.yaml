@@ -25,16 +25,16 @@ en:
 es:
   title: Chilaquiles
   boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}, hasta que se ablanden."
-  fry: "Mientras, fríe {el tortilla} por tandas en {el oil} hasta que los trozos estén crujientes. Escurre y deja una cucharada de aceite en la sartén."
-  sauce: "Licúa lo cocido con {el salt} y un cucharón de su agua. Vierte la salsa con cuidado en la sartén y deja sazonar {time2}."
-  toss: "Revuelve los totopos {time} en la salsa y sirve enseguida con {el cream+cheese+onion}."
+  fry: "Mientras, fríe {el tortilla} por tandas en {el oil} hasta obtener unos totopos crujientes. Escúrrelos y deja solo una cucharada de aceite en la sartén."
+  sauce: "Tritura {el tomatillo+chilli+garlic} con {el salt} y un cucharón del agua de cocción. Vierte la salsa con cuidado en la sartén y cocínala {time2}."
+  toss: "Mezcla los totopos con la salsa durante {time} y sírvelos enseguida con {el cream+cheese+onion}."
   serve: "Con un {egg.sg} estrellado o {refried-beans}."
 pt:
   title: Chilaquiles
-  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}, até amaciar."
-  fry: "Enquanto isso, frite {o tortilla} aos poucos {no oil}, até os triângulos ficarem crocantes. Escorra e deixe uma colher de óleo na frigideira."
-  sauce: "Triture os legumes com {o salt} e uma concha da água. Despeje com cuidado na frigideira e apure por {time2}."
-  toss: "Envolva os triângulos no molho por {time} e sirva logo, com {o cream+cheese+onion}."
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}, até ficarem macios."
+  fry: "Enquanto isso, frite {o tortilla} aos poucos {no oil}, até {tortilla=ficar/ficarem} {tortilla=crocante}. Escorra e deixe apenas uma colherada de óleo na frigideira."
+  sauce: "Triture {o tomatillo+chilli+garlic} com {o salt} e uma concha da água do cozimento. Despeje com cuidado na frigideira e deixe apurar por {time2}."
+  toss: "Envolva {o tortilla} no molho por {time} e sirva em seguida, com {o cream+cheese+onion}."
   serve: "Com um {egg.sg} frito ou {refried-beans}."
 fr:
   title: Chilaquiles
@@ -45,7 +45,7 @@ fr:
   serve: "Avec un {egg.sg} au plat ou {du refried-beans}."
 de:
   title: Chilaquiles
-  boil: "{Den tomatillo+chilli+garlic} in Wasser {time} weich köcheln."
+  boil: "{Den tomatillo+chilli+garlic} in Wasser {time} weich kochen."
   fry: "Inzwischen {den tortilla} portionsweise {im oil} knusprig braten. Abtropfen lassen, einen Löffel Öl in der Pfanne behalten."
   sauce: "Das Gemüse mit {dem salt} und einer Kelle Kochwasser pürieren. Vorsichtig in die Pfanne gießen und {time2} köcheln lassen."
   toss: "Die Chips {time} in der Sauce wenden und sofort anrichten. {Den cream+cheese+onion} daraufgeben."

@@ -46,10 +46,10 @@ pt:
   tips: "Triture o molho só no último momento, para não escurecer."
 fr:
   title: "Chiles en nogada"
-  char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, fendez d'un côté et épépinez."
+  char: "Faites griller {le poblano} {time} sur la flamme et {poblano=laissez-le} reposer {time2} à couvert. {poblano=Pelez-le}, {poblano=fendez-le} d'un côté et retirez les graines."
   fry: "Faites revenir {le onion+meat} {time} dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le tomato+apple+peach+raisin+cinnamon+salt} et laissez réduire {time2}."
-  nogada: "Ébouillantez et pelez {le walnut}. Mixez avec {le cheese+milk+sugar} en une sauce épaisse et lisse."
-  fill: "Farcissez {le poblano}, nappez de sauce froide et décorez avec {le seeds+parsley}."
+  nogada: "Ébouillantez et pelez {le walnut}. {walnut=Mixez-le} avec {le cheese+milk+sugar} jusqu'à obtenir une sauce épaisse et lisse."
+  fill: "Farcissez {le poblano}, {poblano=nappez-le} de sauce froide et décorez avec {le seeds+parsley}."
   tips: "Mixez la sauce au dernier moment pour qu'elle reste blanche."
 de:
   title: "Chiles en nogada"

@@ -52,12 +52,12 @@ fr:
   tips: "Séchez bien les légumes, sinon la pâte glisse."
 de:
   title: Chiles rellenos
-  char: "{Den poblano} über der Flamme oder unter dem Grill schwärzen und zugedeckt {time2} schwitzen lassen."
-  sauce: "{Den tomato+onion+garlic+salt} mit einem Glas Wasser pürieren und in einem Löffel {vom oil} {time} köcheln."
+  char: "{Den poblano} über der Gasflamme oder unter dem Grill rösten, bis die Haut schwarz ist, und zugedeckt {time2} ruhen lassen."
+  sauce: "{Den tomato+onion+garlic+salt} mit einem Glas Wasser pürieren. Einen Löffel {oil} in einem Topf erhitzen und die Sauce darin {time} köcheln lassen."
   stuff: "Die Schoten häuten, seitlich aufschlitzen und entkernen. Mit {dem cheese} füllen, schließen und {im flour} wenden."
   whip: "{Den egg} trennen, das Eiweiß steif schlagen und das Eigelb unterheben."
-  fry: "Die Schoten durch die Masse ziehen und im übrigen heißen Öl je Seite {time} goldbraun ausbacken. In der Sauce servieren."
-  tips: "Die Schoten gut trocknen, sonst rutscht der Teig ab."
+  fry: "Die Schoten durch den Eischaum ziehen und im übrigen heißen Öl je Seite {time} goldbraun ausbacken. In der Sauce servieren."
+  tips: "Die Schoten gut trocken tupfen, sonst haftet der Eischaum nicht."
 it:
   title: Chiles rellenos
   char: "Annerite {il poblano} sulla fiamma o sotto il grill e {poblano=lasciatelo} {time2} in una ciotola coperta."

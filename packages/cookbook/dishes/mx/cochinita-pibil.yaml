@@ -34,23 +34,23 @@ es:
 pt:
   title: Cochinita pibil
   marinate: "Triture {o achiote+orange+garlic+oregano+salt} com metade {do vinegar}. Cubra {o pork} com essa marinada e leve à geladeira por {time}."
-  bake: "Ponha a carne e a marinada em uma panela de forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até a carne ficar macia e se desfazer."
-  pickle: "Deixe {o onion+chilli} no restante {do vinegar} por {time}."
-  shred: "Desfie a carne no próprio molho e sirva com a conserva."
+  bake: "Ponha a carne e a marinada em uma panela que possa ir ao forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até a carne ficar macia e se desfazer."
+  pickle: "Deixe {o onion+chilli} de molho no restante {do vinegar} por {time}."
+  shred: "Desfie a carne no próprio molho e sirva com {o onion} em conserva."
   serve: "Em {corn-tortilla} quentes."
 fr:
   title: Cochinita pibil
   marinate: "Mixez {le achiote+orange+garlic+oregano+salt} avec la moitié {du vinegar}. Enrobez-en {le pork} et réfrigérez {time}."
-  bake: "Mettez viande et marinade en cocotte[, dans {le leaf}]. Fermez bien et enfournez {time}, jusqu'à ce que la viande soit tendre et se défasse."
+  bake: "Mettez la viande et sa marinade dans une cocotte[, en les enveloppant dans {le leaf}]. Couvrez bien et enfournez {time}, jusqu'à ce que la viande soit tendre et se défasse."
   pickle: "Faites mariner {le onion+chilli} {time} dans le reste {du vinegar}."
-  shred: "Effilochez la viande dans son jus et servez avec ce condiment."
+  shred: "Effilochez la viande dans son jus et servez-la avec {le onion} {onion=mariné}."
   serve: "Dans {du corn-tortilla} chaudes."
 de:
   title: Cochinita pibil
   marinate: "{Den achiote+orange+garlic+oregano+salt} mit der Hälfte {vom vinegar} pürieren. {Den pork} darin {time} im Kühlschrank marinieren."
   bake: "Das Fleisch samt Marinade in einen Bräter geben[ und in {den leaf} einschlagen]. Dicht verschlossen {time} im Ofen garen, bis das Fleisch durchgegart ist und zerfällt."
   pickle: "{Den onion+chilli} im Rest {vom vinegar} {time} ziehen lassen."
-  shred: "Das Fleisch im Saft zerzupfen und mit dem Eingelegten servieren."
+  shred: "Das Fleisch im Schmorsaft zerzupfen. {Den onion+chilli} aus dem Essig nehmen und dazu servieren."
   serve: "In warmen {corn-tortilla}."
 it:
   title: Cochinita pibil

@@ -27,10 +27,10 @@ en:
   tips: "Flatten the discs between sheets of plastic."
 es:
   title: "Conchas de vainilla"
-  knead: "Amasa {el flour+yeast+sugar+salt+milk+egg} e integra {el butter}, hasta que la masa esté elástica y se despegue."
-  shape: "Forma bolas del tamaño de un puño y ponlas en bandejas forradas. Para la costra, une {el top+icing+fat+vanilla}, haz discos finos y cubre cada bola. Marca el dibujo y deja reposar {time2}, hasta que doblen su tamaño."
+  knead: "Amasa {el flour+yeast+sugar+salt+milk+egg}. Integra {el butter} y sigue amasando hasta que la masa esté elástica y se despegue de las manos."
+  shape: "Forma bolas del tamaño de un puño y ponlas en bandejas forradas. Para la costra, mezcla {el top+icing+fat+vanilla}, haz discos finos con esta pasta y pon uno sobre cada bola. Marca el dibujo de concha con un cuchillo y deja reposar las bolas {time2}, hasta que doblen su tamaño."
   bake: "Hornea {time}, hasta que la base esté dorada y la costra siga pálida."
-  tips: "Aplana los discos entre plásticos para que no se peguen."
+  tips: "Aplana los discos entre dos hojas de plástico para que no se peguen."
 pt:
   title: "Conchas mexicanas"
   knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
@@ -46,9 +46,9 @@ fr:
 de:
   title: "Mexikanische Conchas"
   knead: "{Den flour+yeast+sugar+salt+milk+egg} glatt kneten, dann {den butter} einarbeiten, bis sich der Teig von der Schüssel löst."
-  shape: "Faustgroße Kugeln formen und auf Bleche mit Backpapier setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
+  shape: "Aus dem Teig faustgroße Kugeln formen und auf mit Backpapier belegte Bleche setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, zu dünnen Scheiben formen und auf die Kugeln legen. Ein Fächermuster einritzen und die Conchas {time2} gehen lassen."
   bake: "Die Conchas {time} backen, bis die Unterseite goldbraun und die Kruste noch hell ist."
-  tips: "Die Scheiben zwischen Folie flach drücken."
+  tips: "Die Scheiben für den Belag am besten zwischen zwei Lagen Folie flach drücken."
 it:
   title: "Conchas messicane"
   knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} finché l'impasto è incordato."

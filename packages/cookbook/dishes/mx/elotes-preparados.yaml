@@ -24,9 +24,9 @@ es:
   tips: "Deja secar las piezas un momento para que se adhiera todo."
 pt:
   title: "Milho à mexicana"
-  boil: "Cozinhe {o corn} por {time}, até amaciar. Escorra e espete um palito em cada espiga."
-  dress: "Espalhe {o mayonnaise} nas espigas, passe-as {no cheese} e polvilhe {o chilli+salt}. Esprema {o lime} por cima."
-  tips: "Deixe secar um instante para a cobertura aderir."
+  boil: "Cozinhe {o corn} em água por {time}, até os grãos ficarem macios. Escorra e espete um palito em cada espiga."
+  dress: "Espalhe {o mayonnaise} nas espigas, passe-as {no cheese} e polvilhe com {o chilli+salt}. Esprema {o lime} por cima."
+  tips: "Depois de escorrer as espigas, deixe-as secar um instante, para a cobertura aderir melhor."
 fr:
   title: Épis de maïs à la mexicaine
   boil: "Cuisez {le corn} {time} à l'eau bouillante. Égouttez et piquez un bâtonnet dans chaque épi."

@@ -39,8 +39,8 @@ fr:
   title: "Enchiladas rouges"
   simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."
   sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez {le filling} en petits morceaux."
-  roll: "Passez {le tortilla} dans le reste {du oil} bien {oil=chaud}, puis dans la sauce. Garnissez, roulez, nappez et ajoutez {le cheese+onion}."
-  tips: "Le passage à la poêle empêche les galettes de se déchirer."
+  roll: "Passez {le tortilla} dans le reste {du oil} bien {oil=chaud}, puis dans la sauce. {tortilla=Garnissez-le} avec {le filling}, {tortilla=roulez-le} et {tortilla=nappez-le} du reste de sauce. Parsemez {de cheese+onion}."
+  tips: "Le passage à la poêle empêche {le tortilla} de se déchirer."
 de:
   title: "Rote Enchiladas"
   simmer: "{Den chilli+tomato} {time} {im water} köcheln. Alles mit {dem garlic+salt} pürieren und passieren."

@@ -28,12 +28,12 @@ pt:
   tips: "Ponha o molho só na hora de assar, para as enchiladas não se desfazerem."
 fr:
   title: "Enchiladas suizas"
-  roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, garnissez avec {le chicken} en petits morceaux, roulez et rangez dans un plat."
+  roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, {tortilla=garnissez-le} avec {le chicken} en petits morceaux, puis {tortilla=roulez-le} et {tortilla=rangez-le} dans un plat."
   bake: "Nappez de sauce, couvrez avec {le cheese} et gratinez {time}."
-  tips: "Nappez juste avant d'enfourner, sinon les enchiladas se défont."
+  tips: "Nappez les enchiladas de sauce juste avant de les enfourner, sinon elles se défont."
 de:
   title: "Enchiladas suizas"
-  roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und die Rollen in eine Form legen."
+  roll: "{Den salsa+cream} zu einer Sauce mixen. {Den chicken} klein schneiden. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, mit {dem chicken} belegen, aufrollen und in eine Auflaufform legen."
   bake: "Mit der Sauce und {dem cheese} bedecken und {time} goldbraun überbacken."
   tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen die Rollen."
 it:

@@ -28,19 +28,19 @@ en:
 es:
   title: Enchiladas verdes
   aka: [enchiladas de pollo]
-  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el salt}[, {el cilantro}], la mitad {del onion} y un cucharón del agua de cocción."
-  sauce: "Fríe la salsa {time} en una cucharada {del oil}. Calienta bien {el filling} con un poco de ella."
+  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Tritúralos con {el salt}[, {el cilantro}], la mitad {del onion} y un cucharón del agua de cocción."
+  sauce: "Fríe la salsa {time} en una cucharada {del oil}. Aparte, calienta bien {el filling} con un poco de esa salsa."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, para que no se rompan."
-  roll: "Rellénalas, enróllalas y báñalas con la salsa caliente. Termina con[ {el cream+cheese}, y] el resto {del onion}."
-  tips: "Cuece a fuego suave: si la verdura revienta, la salsa amarga."
+  roll: "Rellénalas con {el filling}, enróllalas y báñalas con la salsa caliente. Reparte por encima[ {el cream+cheese}, además de] lo que queda {del onion}."
+  tips: "Cuece {el tomatillo} a fuego suave: si {tomatillo=revienta/revientan}, la salsa queda amarga."
 pt:
   title: Enchiladas verdes
   aka: [enchiladas de frango]
-  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Triture com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água."
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Triture com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água do cozimento."
   sauce: "Refogue o molho em uma colher {do oil} por {time}. Aqueça bem {o filling} com um pouco dele."
-  soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado, para não quebrarem."
-  roll: "Recheie, enrole e cubra com o molho quente. Finalize com[ {o cream+cheese}, mais] o restante {do onion}."
-  tips: "Cozinhe em fogo baixo: se os frutos estourarem, o molho amarga."
+  soften: "Passe {o tortilla} no restante do óleo quente, por alguns segundos de cada lado, para que não se quebrem ao enrolar."
+  roll: "Recheie {o tortilla} com {o filling}, enrole e cubra com o molho quente.[ Espalhe {o cream+cheese} por cima.] Finalize com o restante {do onion}."
+  tips: "Cozinhe {o tomatillo} em fogo baixo: se {tomatillo=estourar/estourarem}, o molho fica amargo."
 fr:
   title: Enchiladas verdes
   aka: [enchiladas au poulet]
@@ -52,11 +52,11 @@ fr:
 de:
   title: Enchiladas verdes
   aka: [Hähnchen-Enchiladas]
-  boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln. Mit {dem salt}[, {dem cilantro}], der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
+  boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln lassen. Mit {dem salt}[, {dem cilantro}], der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
   sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} in etwas Sauce gut erhitzen."
   soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen, damit sie nicht brechen."
-  roll: "{Den tortilla} füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
-  tips: "Nur leise köcheln lassen: Geplatzte Früchte machen die Sauce bitter."
+  roll: "{Den tortilla} mit {dem filling} füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
+  tips: "{Den tomatillo} nur leise köcheln lassen: Geplatzte Früchte machen die Sauce bitter."
 it:
   title: Enchiladas verdes
   aka: [enchiladas di pollo]

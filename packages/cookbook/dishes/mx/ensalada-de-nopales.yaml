@@ -22,12 +22,12 @@ en:
   mix: "Toss with {the tomato+onion+chilli+cilantro}. Dress with {the oil} and the juice of {the lime}, season with {salt}[ and scatter with {the cheese}]."
 es:
   title: Ensalada de nopales
-  boil: "Hierve {el nopal} {time} en agua con sal, hasta que las tiras estén tiernas y de un verde apagado. Enjuaga con agua fría para quitar la baba y escurre bien."
-  mix: "Mezcla con {el tomato+onion+chilli+cilantro}. Adereza con {el lime+oil+salt}[ y esparce {el cheese}]."
+  boil: "Hierve {el nopal} {time} en agua con sal, hasta que {nopal=esté tierno} y de un verde apagado. {nopal=Enjuágalo} con agua fría para quitar la baba y {nopal=escúrrelo} bien."
+  mix: "{nopal=Mézclalo} con {el tomato+onion+chilli+cilantro}. Adereza con {el lime+oil+salt}[ y esparce {el cheese} por encima]."
 pt:
-  title: Salada de nopales
+  title: "Salada de nopal"
   boil: "Ferva {o nopal} em água com sal por {time}, até amaciar. Lave em água fria para tirar a baba e escorra bem."
-  mix: "Misture com {o tomato+onion+chilli+cilantro}. Tempere com {o lime+oil+salt}[ e espalhe {o cheese}]."
+  mix: "Misture com {o tomato+onion+chilli+cilantro}. Tempere com o suco {do lime}, {o oil+salt}[ e espalhe {o cheese} por cima]."
 fr:
   title: Salade de nopales
   aka: [salade de cactus]
@@ -36,7 +36,7 @@ fr:
 de:
   title: Mexikanischer Kaktussalat
   boil: "{Den nopal} in Salzwasser {time} weich kochen. Kalt abspülen, bis die Streifen nicht mehr schleimig sind, und gut abtropfen lassen."
-  mix: "Mit {dem tomato+onion+chilli+cilantro} mischen. Mit {lime+oil+salt} anmachen[ und mit {dem cheese} bestreuen]."
+  mix: "Mit {dem tomato+onion+chilli+cilantro} mischen. Den Salat mit {lime~saft}, {oil+salt} anmachen[ und mit {dem cheese} bestreuen]."
 it:
   title: Insalata di nopales
   boil: "Lessate {il nopal} in acqua salata per {time}. Sciacquate in acqua fredda finché le strisce non sono più viscide e scolate bene."

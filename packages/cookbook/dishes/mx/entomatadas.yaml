@@ -39,18 +39,18 @@ pt:
   tips: "Monte as entomatadas na hora de servir, para não se desfazerem."
 fr:
   title: Entomatadas
-  boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que la peau se fende. Égouttez et mixez avec {le onion+garlic+salt}."
-  sauce: "Versez dans une poêle avec une cuillerée {de oil} et laissez mijoter {time}."
+  boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que leur peau se fende. Égouttez-les et mixez-les avec {le onion+garlic+salt}."
+  sauce: "Versez cette sauce dans une poêle avec une cuillerée {de oil} et laissez mijoter {time}."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, en les gardant souples."
-  fold: "Trempez les galettes dans la sauce, garnissez d'une partie {du cheese} et pliez. Couvrez du reste de sauce et de garniture[, puis {de cream}]."
+  fold: "Trempez {le tortilla} dans la sauce, {tortilla=garnissez-le} d'une partie {du cheese} et {tortilla=pliez-le}. Nappez du reste de sauce, ajoutez le reste {du cheese}[ et terminez par un peu {de cream}]."
   tips: "Montez les entomatadas au dernier moment, sinon elles se défont."
 de:
   title: Entomatadas
   boil: "{Den tomato+chilli} {time} kochen, bis die Haut platzt. Abgießen und mit {dem onion+garlic+salt} pürieren."
   sauce: "Das Püree mit einem Löffel {oil} in einer Pfanne {time} köcheln lassen, bis die Farbe kräftiger wird."
   soften: "{Den tortilla} im übrigen heißen Öl pro Seite wenige Sekunden braten; sie sollen weich bleiben."
-  fold: "Die Fladen durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Den Rest von Sauce und Füllung darübergeben[, dann {den cream}]."
-  tips: "Erst kurz vor dem Essen füllen, sonst zerfallen die Fladen."
+  fold: "{Den tortilla} durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Die übrige Sauce und den Rest {vom cheese} darübergeben.[ Zum Schluss {den cream} darauf verteilen.]"
+  tips: "{Den tortilla} erst kurz vor dem Essen füllen, sonst zerfallen sie."
 it:
   title: Entomatadas
   boil: "Lessate {il tomato+chilli} per {time}, finché la buccia si apre. Scolate e frullate con {il onion+garlic+salt}."

@@ -34,8 +34,8 @@ pt:
   aka: [milho mexicano no copo]
   fry: "Refogue {o onion+chilli} {no butter} por {time}. Junte {o corn} e frite por {time2}."
   simmer: "Acrescente {o water+epazote+salt}, tampe e cozinhe por {time}, até amaciar."
-  dress: "Sirva em copos com um pouco do caldo. Cubra com {o mayonnaise+cheese+powder} e esprema {o lime}."
-  tips: "O grão branco é o tradicional e leva o triplo do tempo para cozinhar."
+  dress: "Sirva em copos com um pouco do caldo. Cubra com {o mayonnaise+cheese+powder} e esprema {o lime} por cima."
+  tips: "A receita tradicional é feita com grãos brancos, que levam o triplo do tempo para cozinhar."
 fr:
   title: Esquites
   aka: [maïs à la mexicaine]

@@ -23,9 +23,9 @@ es:
   title: Gorditas
   aka: [gorditas de masa, gorditas rellenas]
   dough: "Amasa {el masa+salt} con {el water} hasta tener una masa suave que no se agriete al apretarla."
-  shape: "Haz dos bolas por persona y aplánalas a {8 mm} de grosor."
+  shape: "Haz dos bolas por persona y aplánalas hasta que tengan {8 mm} de grosor."
   cook: "Cuécelas {time} en un comal a fuego medio, dándoles la vuelta varias veces, hasta que tengan manchitas y se inflen un poco. Mientras, calienta {el beans}."
-  fill: "Ábrelas por un costado aún calientes y rellénalas con {el beans+cheese+salsa}."
+  fill: "Mientras aún están calientes, abre las gorditas por un costado y rellénalas con {el beans+cheese+salsa}."
   tips: "Guárdalas envueltas en un paño para que se abran sin romperse."
 pt:
   title: Gorditas mexicanas

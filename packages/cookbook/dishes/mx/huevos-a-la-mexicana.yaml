@@ -34,7 +34,7 @@ fr:
   title: Œufs brouillés à la mexicaine
   fry: "Faites suer {le onion+chilli} {time} dans {le oil}, à feu moyen."
   reduce: "Ajoutez {le tomato} et cuisez {time}, jusqu'à évaporation du jus."
-  scramble: "Battez légèrement {le egg} avec {le salt}, versez et remuez {time}, jusqu'à ce que tout soit juste pris."
+  scramble: "Battez légèrement {le egg} avec {le salt}, {egg=versez-le} dans la poêle et remuez {time}, jusqu'à ce {egg=qu'il soit pris}."
   serve: "Avec {du refried-beans} et {du corn-tortilla} chaudes."
 de:
   title: Mexikanisches Rührei

@@ -30,14 +30,14 @@ es:
 pt:
   title: "Menudo mexicano"
   boil: "Ferva {o tripe} por {time} e lave. Cozinhe {no water} com {o salt} e metade {do onion} por {time2}, retirando a espuma, até amaciar."
-  sauce: "Hidrate {o chilli} em uma concha do caldo quente por {time} e triture com {o garlic}."
-  finish: "Coe sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano}, {o lime} e o restante {do onion}."
+  sauce: "Hidrate {o chilli} por {time} em uma tigela com uma concha do caldo quente e triture com {o garlic}."
+  finish: "Coe esse molho sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano}, {o lime} e o restante {do onion}."
   tips: "Reaquecido na manhã seguinte, fica ainda melhor."
 fr:
   title: "Menudo mexicain"
-  boil: "Blanchissez {le tripe} {time} et rincez. Laissez mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
-  sauce: "Faites tremper {le chilli} {time} dans une louche de bouillon chaud et mixez avec {le garlic}."
-  finish: "Filtrez dans la marmite[, ajoutez {le hominy}] et cuisez {time}. Servez avec {le oregano}, {le lime} et le reste {du onion}."
+  boil: "Faites blanchir {le tripe} {time} et {tripe=rincez-le}. {tripe=Laissez-le} mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
+  sauce: "Faites tremper {le chilli} {time} dans une louche de bouillon chaud, puis mixez le tout avec {le garlic}."
+  finish: "Filtrez cette sauce au-dessus de la marmite[, ajoutez {le hominy}] et laissez cuire {time}. Servez avec {le oregano}, {le lime} et le reste {du onion}."
   tips: "Le menudo est encore meilleur réchauffé le lendemain."
 de:
   title: "Menudo"

@@ -32,7 +32,7 @@ fr:
 de:
   title: Michelada
   rim: "Den Rand hoher Gläser mit etwas {lime} befeuchten und in {den salt} tauchen."
-  pour: "Den übrigen Saft in den Gläsern mit {dem hot+dark+tomato} verrühren. {Den ice} zugeben und langsam mit {dem beer} auffüllen."
+  pour: "Den Rest {vom lime} in den Gläsern mit {dem hot+dark+tomato} verrühren. {Den ice} zugeben und langsam mit {dem beer} auffüllen."
 it:
   title: Michelada
   rim: "Bagnate il bordo di bicchieri alti con un po' di {lime} e passatelo {nel salt}."

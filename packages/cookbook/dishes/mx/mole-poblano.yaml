@@ -47,13 +47,13 @@ es:
   tips: "Si algo se quema, deséchalo: amarga toda la salsa."
 pt:
   title: Frango com mole poblano
-  poach: "Cozinhe {o chicken+salt} {no water} por {time}, até a carne estar bem cozida. Guarde o caldo."
+  poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Guarde o caldo."
   chillies: "Frite {o ancho+pasilla} por uns segundos em metade {do fat}. Deixe em água quente por {time2} e escorra."
   fry: "Na mesma frigideira, doure separadamente {o almond+raisin+tortilla}, e depois {o onion+garlic+tomato}."
   blend: "Triture tudo o que fritou com {o cinnamon+aniseed}, a maior parte {do sesame} e metade do caldo, até ficar bem liso. Coe."
-  simmer: "Refogue a pasta no restante {do fat} por {time}, mexendo. Junte {o chocolate+sugar} e cozinhe por {time2}, diluindo com caldo até cobrir a colher."
+  simmer: "Refogue a pasta no restante {do fat} por {time}, mexendo. Junte {o chocolate+sugar} e cozinhe por {time2}, acrescentando caldo aos poucos, até obter um molho que cubra as costas da colher."
   finish: "Aqueça a carne no molho por {time} e salpique o restante {do sesame}."
-  tips: "Descarte o que queimar, ou o molho todo amarga."
+  tips: "Se algum ingrediente queimar, descarte-o, senão o molho todo fica amargo."
 fr:
   title: Poulet au mole poblano
   poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce que la chair soit cuite à cœur. Gardez le bouillon."

@@ -33,7 +33,7 @@ pt:
   toast: "Retire um pouco do miolo {do bread}, passe {o butter} e toste no forno por {time}."
   melt: "Espalhe {o beans}, cubra com {o cheese} e asse por {time}, até derreter."
   top: "Misture {o tomato+onion+chilli+cilantro} com {salt} e distribua por cima."
-  tips: "Cubra bem as bordas do pão, para não queimarem."
+  tips: "Espalhe a cobertura até as bordas do pão, para que elas não queimem."
 fr:
   title: "Molletes mexicains"
   toast: "Retirez un peu de mie {du bread}, tartinez {de butter} et faites griller {time} au four."

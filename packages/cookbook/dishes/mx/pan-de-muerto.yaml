@@ -49,11 +49,11 @@ fr:
 de:
   title: Pan de muerto
   aka: [mexikanisches Totenbrot]
-  knead: "{Den flour+yeast+egg+milk+zest+blossom+salt} mit zwei Dritteln {vom sugar} {time} kneten. Drei Viertel {vom butter} {time2} einarbeiten."
-  shape: "Ein Viertel des Teigs abnehmen, den Rest auf Backpapier zu zwei Laiben formen. Aus dem Viertel knotige Stränge und zwei Kugeln rollen, die Stränge über Kreuz auflegen, je eine Kugel obenauf setzen. {time2} gehen lassen."
-  bake: "Die Laibe {time} goldbraun backen, bis die Unterseite hohl klingt."
+  knead: "{Den flour+yeast+egg+milk+zest+blossom+salt} mit zwei Dritteln {vom sugar} {time} kneten. Drei Viertel {vom butter} zugeben und {time2} weiterkneten."
+  shape: "Ein Viertel des Teigs abnehmen, den Rest auf Backpapier zu zwei runden Laiben formen. Aus dem abgenommenen Teig knochenförmige Stränge und zwei kleine Kugeln rollen. Die Stränge über Kreuz auf die Laibe legen und je eine Kugel obenauf setzen. {time2} gehen lassen."
+  bake: "Die Laibe {time} goldbraun backen, bis sie beim Klopfen auf die Unterseite hohl klingen."
   coat: "{time} abkühlen lassen. Den Rest {vom butter} zerlassen, aufpinseln und die Laibe mit dem Rest {vom sugar} bestreuen."
-  tips: "Der Teig klebt anfangs: einfach weiterkneten und nichts zugeben."
+  tips: "Der Teig klebt anfangs. Einfach weiterkneten und kein zusätzliches Mehl zugeben."
 it:
   title: Pan de muerto
   aka: [pane dei morti messicano]

@@ -49,10 +49,10 @@ fr:
 de:
   title: Tres-Leches-Kuchen
   whisk: "{Den egg} trennen, das Eiweiß steif schlagen und {den sugar} einrieseln lassen. Das Eigelb und {den vanilla} einrühren, {den flour+powder} unterheben."
-  bake: "Die Masse in einer mit Backpapier ausgelegten Form ({pan 23x33}) {time} backen, bis der Teig federt. {time2} abkühlen lassen und dicht einstechen."
-  drench: "{Den condensed+evaporated} mit einem Drittel {vom cream} mischen und langsam darübergießen, auch am Rand."
-  top: "Den Rest {vom cream} steif schlagen und aufstreichen[, mit {dem cinnamon} bestäuben]."
-  tips: "Behutsam unterheben: Nur ein luftiger Teig saugt alles auf."
+  bake: "Die Masse in einer mit Backpapier ausgelegten Form ({pan 23x33}) {time} backen, bis der Biskuit auf leichten Druck zurückfedert. {time2} abkühlen lassen und mit einer Gabel dicht an dicht einstechen."
+  drench: "{Den condensed+evaporated} mit einem Drittel {vom cream} mischen und langsam über den ganzen Kuchen gießen, auch über die Ränder."
+  top: "Den Rest {vom cream} steif schlagen und auf den Kuchen streichen.[ Mit {dem cinnamon} bestäuben.]"
+  tips: "{Den flour} behutsam unterheben: Nur ein luftiger Biskuit saugt die ganze Flüssigkeit auf."
 it:
   title: Torta tres leches
   whisk: "Separate {il egg} e montate gli albumi unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."

@@ -47,9 +47,9 @@ fr:
   serve: "Avec {du rice} et {du corn-tortilla} chaudes."
 de:
   title: Mexikanisches Picadillo
-  brown: "{Den meat+onion} {im oil} bei starker Hitze {time} krümelig braun braten."
+  brown: "{Den meat+onion} {im oil} bei starker Hitze {time} braun und krümelig braten."
   blend: "{Den tomato+garlic+chilli+salt} mit {dem water} pürieren."
-  simmer: "Das Püree mit {dem potato+carrot} in die Pfanne geben. Zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
+  simmer: "Das Püree mit {dem potato+carrot} in die Pfanne geben. Zugedeckt {time} köcheln lassen, bis alles weich und durchgegart ist."
   finish: "[{Den pea} zugeben. ]Offen {time} sämig einkochen."
   serve: "Mit {rice} und warmen {corn-tortilla}."
 it:

@@ -29,9 +29,9 @@ es:
   title: Pozole rojo
   aka: [pozole de puerco]
   broth: "Cuece {el meat+onion+garlic+salt} en {el water} durante {time}, retirando la espuma."
-  paste: "Remoja {el guajillo} {time} en agua caliente. Licúa con {el onion+garlic} de la olla y un cucharón de caldo."
+  paste: "Remoja {el guajillo} {time} en agua caliente. {guajillo=Licúalo} con {el onion+garlic} de la olla y un cucharón de caldo."
   simmer: "Cuela la salsa sobre la olla, añade {el hominy} y cuece {time}, hasta que todo esté muy tierno."
-  finish: "Deshebra la carne, devuélvela a la olla y sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]."
+  finish: "Deshebra la carne, devuélvela a la olla y sirve el pozole en platos hondos. Desmenuza {el oregano} con los dedos por encima[ y acompaña con {el lettuce+radish+lime}]."
   tips: "Recalentado al día siguiente sabe aún mejor."
 pt:
   title: Pozole vermelho
@@ -67,7 +67,7 @@ variants:
     items: { meat: "oyster-mushroom or mushroom 700 g, core, torn", water: 2 l, salt: 2 tsp }
     steps: { broth: 20, paste: "20, during", simmer: 25, finish: 3 }
     en: { title: Mushroom pozole, finish: "Ladle the soup into bowls. Crumble {the oregano} over the top[ and serve with {the lettuce+radish+lime}]." }
-    es: { title: "Pozole de {meat}", finish: "Sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]." }
+    es: { title: "Pozole de {meat}", finish: "Sirve el pozole en platos hondos. Desmenuza {el oregano} con los dedos por encima[ y acompaña con {el lettuce+radish+lime}]." }
     pt: { title: Pozole de cogumelos, finish: "Sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]." }
     fr: { title: Pozole aux champignons, finish: "Servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]." }
     de: { title: Pozole mit Pilzen, finish: "Die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]." }

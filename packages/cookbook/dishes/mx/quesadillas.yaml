@@ -20,7 +20,7 @@ es:
   title: Quesadillas
   aka: [quesadillas de queso]
   warm: "Calienta {el tortilla} en un comal o sartén a fuego medio, hasta que estén flexibles."
-  fill: "Reparte {el cheese+epazote} sobre una mitad de cada una y dóblalas."
+  fill: "Reparte {el cheese+epazote} sobre una mitad de cada {tortilla.sg} y dóblalas."
   melt: "Cocínalas por tandas {time} por lado, presionando un poco, hasta que se doren y el relleno se funda."
   serve: "Con {salsa} o {guacamole}."
 pt:

@@ -20,10 +20,10 @@ en:
   tips: "Rub the skins off without rinsing, to keep the smoky taste."
 es:
   title: "Rajas con crema"
-  char: "Asa {el poblano} sobre la llama {time} y {poblano=déjalo} sudar {time2}. {poblano=Pélalo}, {poblano=desvénalo} y {poblano=córtalo} en rajas."
+  char: "Asa {el poblano} sobre la llama {time} y {poblano=déjalo} sudar {time2} en un recipiente tapado. {poblano=Pélalo}, {poblano=quítale/quítales} las semillas y las venas y {poblano=córtalo} en tiras (las rajas)."
   soften: "Sofríe {el onion+corn} en {el oil} {time}."
-  finish: "Añade las rajas con {el cream+salt} y cocina {time} a fuego suave.[ Funde encima {el cheese}.]"
-  tips: "Quita la piel sin enjuagar para conservar el sabor ahumado."
+  finish: "Añade las rajas con {el cream+salt} y cocina {time} a fuego suave.[ Reparte {el cheese} por encima y deja que se funda.]"
+  tips: "No enjuagues {el poblano} al {poblano=pelarlo}, para conservar el sabor ahumado."
 pt:
   title: "Rajas con crema"
   char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele e as sementes e corte em tiras."

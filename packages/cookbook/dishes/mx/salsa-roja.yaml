@@ -29,15 +29,15 @@ es:
 pt:
   title: Salsa roja mexicana
   aka: [molho mexicano]
-  char: "Toste {o tomato+chilli+onion+garlic} em uma frigideira seca por {time}, virando. Retire cada um quando estiver macio e chamuscado."
+  char: "Toste {o tomato+chilli+onion+garlic} em uma frigideira seca por {time}, virando de vez em quando. Retire cada ingrediente assim que estiver macio e chamuscado."
   grind: "Descasque {o garlic} e soque com {o chilli+onion+salt} no pilão, ou triture rapidamente no liquidificador."
   finish: "Junte {o tomato} com a pele e amasse, deixando pedacinhos.[ Misture {o cilantro}.]"
   tips: "Dura três dias na geladeira."
 fr:
   title: Salsa roja
   aka: [sauce salsa, salsa mexicaine]
-  char: "Grillez {le tomato+chilli+onion+garlic} à sec {time}, en retournant. Retirez chaque légume dès qu'il est tendre et noirci par endroits."
-  grind: "Pelez {le garlic} et pilez avec {le chilli+onion+salt} au mortier, ou mixez par à-coups."
+  char: "Faites griller {le tomato+chilli+onion+garlic} {time} dans une poêle sans matière grasse, en les retournant. Retirez chaque légume dès qu'il est tendre et noirci par endroits."
+  grind: "Pelez {le garlic} et {garlic=pilez-le} au mortier avec {le chilli+onion+salt}, ou mixez le tout par à-coups."
   finish: "Écrasez-y {le tomato} avec la peau, en gardant des morceaux.[ Ajoutez {le cilantro}.]"
   tips: "Cette sauce se garde trois jours au frais."
 de:

@@ -24,8 +24,8 @@ es:
   title: Salsa verde mexicana
   aka: [salsa verde para tacos, salsa verde taquera]
   boil: "Cuece {el tomatillo+chilli} en agua {time} a fuego suave, hasta que cambien de color sin reventar."
-  cool: "Sácalos y deja entibiar {time}; guarda el agua."
-  blend: "Licúa brevemente con {el garlic+onion+cilantro+salt}, aligerando con un poco del agua."
+  cool: "Sácalos y déjalos entibiar {time}; guarda el agua de cocción."
+  blend: "Tritura brevemente {el tomatillo+chilli} con {el garlic+onion+cilantro+salt}, y aligera la salsa con un poco del agua de cocción."
   tips: "Para un sabor ahumado, ásalos en el comal en lugar de hervirlos."
 es-MX: { title: Salsa verde }
 pt:

@@ -24,7 +24,7 @@ pt:
 fr:
   title: Sincronizadas
   fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham} et couvrez avec les autres."
-  toast: "Faites dorer à sec à feu assez doux, {time} par face, en appuyant un peu, jusqu'à ce que la garniture fonde. Coupez en quartiers[ et servez avec {le salsa}]."
+  toast: "Faites dorer les sincronizadas dans une poêle sans matière grasse, à feu assez doux, {time} par face, en appuyant un peu, jusqu'à ce que la garniture fonde. Coupez-les en quartiers[ et servez-les avec {le salsa}]."
 de:
   title: Sincronizadas
   fill: "Die Hälfte der {tortilla.pl} mit {dem cheese+ham} belegen und mit den übrigen abdecken."

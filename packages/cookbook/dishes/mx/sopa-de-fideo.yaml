@@ -23,10 +23,10 @@ en:
 es:
   title: Sopa de fideo mexicana
   aka: [sopa de pasta]
-  blend: "Licúa {el tomato+onion+garlic} con un cucharón {del stock}."
-  toast: "Fríe {el pasta} {time} en {el oil}, a fuego medio y sin dejar de mover, hasta que la pasta se dore."
-  fry: "Cuela encima el caldillo y deja sazonar {time}, hasta que cambie de color."
-  simmer: "Añade el resto {del stock} y cuece {time}, hasta que la pasta esté suave. Ajusta de {salt}."
+  blend: "Tritura {el tomato+onion+garlic} con un cucharón {del stock}."
+  toast: "Fríe {el pasta} {time} en {el oil}, a fuego medio y sin dejar de remover, hasta que {pasta=se dore/doren}."
+  fry: "Cuela la salsa sobre {el pasta} y cocínala {time}, hasta que cambie de color."
+  simmer: "Añade el resto {del stock} y cuece {time}, hasta que {el pasta} {pasta=esté tierno}. Ajusta de {salt}."
   serve: "Con {avocado.sg} y unas gotas de {lime.sg}."
 pt:
   title: Sopa de fideo
@@ -40,7 +40,7 @@ fr:
   title: Soupe mexicaine aux vermicelles
   blend: "Mixez {le tomato+onion+garlic} avec une louche {de stock}."
   toast: "Faites dorer {le pasta} {time} dans {le oil}, à feu moyen, en remuant."
-  fry: "Tamisez le coulis par-dessus et laissez réduire {time}."
+  fry: "Versez le coulis par-dessus à travers une passoire fine et laissez réduire {time}."
   simmer: "Ajoutez le reste {du stock} et laissez frémir {time}. Rectifiez en {salt}."
   serve: "Avec {du avocado.sg} et un filet {de lime.sg}."
 de:

@@ -24,14 +24,14 @@ en:
 es:
   title: "Sopes"
   knead: "Amasa {el masa+water+salt} hasta tener una masa suave. Forma discos de {8 cm} de diámetro y {6 mm} de grosor."
-  griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que tengan manchas tostadas por ambos lados. Aún calientes, pellizca la orilla para formar un borde."
-  top: "Dora la base en {el oil}. Úntalos con {el beans} y termina con {el salsa+lettuce+cheese+cream}."
+  griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que tengan manchas tostadas por ambos lados. Mientras aún están calientes, pellizca la orilla para formar un borde."
+  top: "Dora los sopes por la base en {el oil}. Úntalos con {el beans} y termina con {el salsa+lettuce+cheese+cream}."
   tips: "Si las orillas se agrietan, añade un poco más de agua a la masa."
 pt:
   title: "Sopes mexicanos"
   knead: "Amasse {o masa+water+salt} até obter uma massa macia. Faça discos de {8 cm} com {6 mm} de espessura."
-  griddle: "Asse aos poucos em uma chapa seca, em fogo médio, até ganharem pintas dos dois lados. Com os discos ainda quentes, belisque-os a toda a volta para formar uma borda."
-  top: "Doure a base {no oil}. Espalhe {o beans} e cubra com {o salsa+lettuce+cheese+cream}."
+  griddle: "Asse os discos aos poucos em uma chapa seca, em fogo médio, até ganharem pintas dos dois lados. Enquanto ainda estão quentes, belisque toda a volta de cada um para formar uma borda."
+  top: "Doure a base dos sopes {no oil}. Espalhe {o beans} por cima e cubra com {o salsa+lettuce+cheese+cream}."
   tips: "Se as bordas racharem, junte um pouco mais de água à massa."
 fr:
   title: "Sopes mexicains"

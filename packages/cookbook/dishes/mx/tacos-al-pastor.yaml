@@ -37,8 +37,8 @@ pt:
   title: Tacos al pastor
   paste: "Deixe {o chilli} em água quente por {time}. Triture com {o achiote}, {o garlic}, {o vinegar}, {o salt}[, {o oregano}] e água suficiente para formar uma pasta."
   marinate: "Cubra {o pork} com a pasta e leve à geladeira por {time}."
-  sear: "Sele aos poucos {no oil}, em fogo alto, por {time}, até a carne ficar bem cozida e tostada nas bordas. Doure {o pineapple} por {time2} e pique tudo."
-  fill: "Aqueça {o tortilla} na frigideira, recheie e finalize com {o onion+cilantro}."
+  sear: "Sele a carne aos poucos {no oil}, em fogo alto, por {time}, até ficar bem cozida e tostada nas bordas. Doure {o pineapple} por {time2} e pique tudo."
+  fill: "Aqueça {o tortilla} na frigideira, recheie com a carne e {o pineapple} e finalize com {o onion+cilantro}."
   serve: "Com {lime.sg} e {salsa-verde}."
 fr:
   title: Tacos al pastor

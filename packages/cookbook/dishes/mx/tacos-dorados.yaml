@@ -23,24 +23,24 @@ es:
   title: Tacos dorados de pollo
   aka: [flautas de pollo]
   warm: "Calienta {el tortilla} en un comal o sartén y guárdalas en un paño, para que no se quiebren."
-  roll: "Sazona {el filling} con {el salt}. Rellena, enrolla apretando y sujeta con un palillo."
+  roll: "Sazona {el filling} con {el salt}. Reparte este relleno entre {el tortilla}, enróllalas bien apretadas y sujeta cada taco con un palillo."
   fry: "Calienta {el oil} en una sartén honda a fuego medio-alto y fríe los tacos por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
-  top: "Escurre, quita los palillos y sirve con {el lettuce+cheese+sauce}."
-  tips: "Escúrrelos de pie para que salga el aceite."
+  top: "Escúrrelos, quítales los palillos y sírvelos con {el lettuce+cheese+sauce}."
+  tips: "Escúrrelos en posición vertical para que suelten el aceite del interior."
 pt:
   title: Flautas de frango
-  warm: "Aqueça {o tortilla} em uma frigideira seca e guarde em um pano, para não quebrarem."
-  roll: "Tempere {o filling} com {o salt}. Recheie, enrole bem apertado e prenda com um palito."
-  fry: "Aqueça {o oil} em uma frigideira funda, em fogo médio-alto, e frite aos poucos por {time}, começando pelo lado da junção, até dourar."
+  warm: "Aqueça {o tortilla} em uma frigideira seca e {tortilla=envolva-o} em um pano, para que não se {tortilla=quebre/quebrem}."
+  roll: "Tempere {o filling} com {o salt}. Recheie {o tortilla}, enrole bem apertado e prenda cada flauta com um palito."
+  fry: "Aqueça {o oil} em uma frigideira funda, em fogo médio-alto, e frite as flautas aos poucos por {time}, começando com a emenda para baixo, até dourarem."
   top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
   tips: "Escorra as flautas em pé, para o óleo sair."
 fr:
   title: Flautas au poulet
   warm: "Chauffez {le tortilla} à sec et gardez-les dans un linge, pour qu'elles ne cassent pas."
-  roll: "Assaisonnez {le filling} avec {le salt}. Garnissez, roulez serré et fixez d'une pique."
-  fry: "Chauffez {le oil} dans une sauteuse à feu assez vif et faites frire {time} par fournées, jointure dessous d'abord, jusqu'à ce que les rouleaux soient dorés."
-  top: "Égouttez, ôtez les piques et servez avec {le lettuce+cheese+sauce}."
-  tips: "Égouttez-les debout pour que l'huile s'écoule."
+  roll: "Assaisonnez {le filling} avec {le salt}. Garnissez-en {le tortilla}, formez des rouleaux bien serrés et maintenez-les avec des piques en bois."
+  fry: "Faites chauffer {le oil} dans une sauteuse à feu assez vif. Déposez-y quelques rouleaux à la fois, jointure en dessous, et faites-les frire {time} en les retournant, jusqu'à ce qu'ils soient dorés."
+  top: "Égouttez les flautas, ôtez les piques et servez avec {le lettuce+cheese+sauce}."
+  tips: "Égouttez les flautas à la verticale pour que l'huile s'écoule."
 de:
   title: "Flautas mit {chicken}"
   warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."

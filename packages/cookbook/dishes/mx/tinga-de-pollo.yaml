@@ -24,7 +24,7 @@ es:
   aka: [tostadas de tinga, tinga poblana]
   poach: "Cuece {el base} en agua {time}, hasta que la carne esté bien cocida. Deshébrala y guarda el caldo."
   fry: "Sofríe {el onion} {time} en {el oil}, hasta que {onion=esté transparente}."
-  blend: "Licúa {el tomato+chipotle+garlic+salt} con un cucharón del caldo."
+  blend: "Para la salsa, tritura {el tomato+chipotle+garlic+salt} con un cucharón del caldo."
   simmer: "Añade la salsa y {el base} a la sartén y cocina {time}, hasta que el guiso quede jugoso pero no caldoso."
   serve: "Sobre {corn-tortilla} tostadas, con {lettuce} y {avocado.sg}."
 pt:
@@ -32,7 +32,7 @@ pt:
   poach: "Cozinhe {o base} em água por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   fry: "Refogue {o onion} {no oil} por {time}, até murchar."
   blend: "Triture {o tomato+chipotle+garlic+salt} com uma concha do caldo."
-  simmer: "Junte o molho e {o base} à panela e cozinhe por {time}, até ficar suculento, sem sobrar líquido."
+  simmer: "Junte o molho e {o base} à panela e cozinhe por {time}, até a tinga ficar suculenta, mas sem excesso de líquido."
   serve: "Sobre {corn-tortilla} fritas, com {lettuce} e {avocado.sg}."
 fr:
   title: Tinga de poulet
@@ -44,10 +44,10 @@ fr:
 de:
   title: Tinga de pollo
   aka: [Hähnchen-Tinga]
-  poach: "{Den base} {time} in Wasser köcheln, bis das Fleisch durchgegart ist. Zerzupfen und den Sud aufheben."
+  poach: "{Den base} {time} in Wasser köcheln lassen, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen, den Sud aufheben."
   fry: "{Den onion} {im oil} {time} glasig dünsten."
   blend: "{Den tomato+chipotle+garlic+salt} mit einer Kelle Sud pürieren."
-  simmer: "Die Sauce und {den base} in die Pfanne geben und {time} einkochen, bis alles saftig, aber nicht mehr flüssig ist."
+  simmer: "Die Sauce und {den base} in die Pfanne geben und {time} köcheln lassen, bis die Flüssigkeit weitgehend eingekocht, die Tinga aber noch saftig ist."
   serve: "Auf knusprigen {corn-tortilla}, mit {lettuce} und {avocado.sg}."
 it:
   title: Tinga di pollo
@@ -61,7 +61,7 @@ variants:
     items: { base: "carrot 600 g, core, grated-coarse" }
     steps: { fry: 8, blend: "2, during", simmer: 12 }
     en: { title: Carrot tinga, blend: "Blend {the tomato+chipotle+garlic+salt} with a splash of water." }
-    es: { title: Tinga de zanahoria, blend: "Licúa {el tomato+chipotle+garlic+salt} con un chorrito de agua." }
+    es: { title: Tinga de zanahoria, blend: "Para la salsa, tritura {el tomato+chipotle+garlic+salt} con un chorrito de agua." }
     pt: { title: Tinga de cenoura, blend: "Bata {o tomato+chipotle+garlic+salt} com um pouco de água." }
     fr: { title: Tinga de carottes, blend: "Mixez {le tomato+chipotle+garlic+salt} avec un peu d'eau." }
     de: { title: "Tinga mit {base}", blend: "{Den tomato+chipotle+garlic+salt} mit einem Schuss Wasser pürieren." }

@@ -24,9 +24,9 @@ en:
 es:
   title: Tostadas mexicanas
   aka: [tostadas de frijol, tostadas de pollo]
-  fry: "Calienta {1 cm} de {oil} a fuego medio-alto. Fríe {el tortilla} de una en una, manteniéndolas planas, hasta que estén doradas y crujientes por ambos lados. Escurre."
+  fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Fríe {el tortilla} de una en una, manteniéndolas planas, hasta que estén doradas y crujientes por ambos lados. Escúrrelas."
   warm: "Calienta {el beans} {time} con un chorrito de agua, hasta obtener una pasta untable."
-  top: "Unta las tostadas, reparte encima {el chicken+lettuce+cream+cheese+salsa} y sirve enseguida."
+  top: "Unta las tostadas con {el beans}, reparte encima {el chicken+lettuce+cream+cheese+salsa} y sirve enseguida."
   tips: "Con {corn-tortilla} del día anterior quedan más crujientes."
 es-MX: { aka: [tostadas, tostadas de frijol, tostadas de pollo] }
 pt:

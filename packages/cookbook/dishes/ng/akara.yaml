@@ -28,21 +28,21 @@ es:
   tips: "Para soltar antes las pieles, tritura {el beans} a golpes muy cortos con abundante agua."
 pt:
   title: Akara nigeriano
-  peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas, trocando a água várias vezes."
+  peel: "Deixe {o beans} de molho por {time}, esfregue os grãos entre as mãos e retire as cascas, trocando a água várias vezes."
   blend: "Triture com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
-  fry: "Frite às colheradas por {time}, virando uma vez, até dourar e cozinhar por dentro. Escorra em papel."
+  fry: "Frite a massa às colheradas por {time}, virando uma vez, até os bolinhos dourarem e cozinharem por dentro. Escorra em papel absorvente."
   tips: "Para soltar as cascas mais depressa, triture {o beans} rapidamente no liquidificador com bastante água."
 fr:
   title: Akara
-  peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
-  blend: "Mixez avec {le onion+hot}, en ajoutant le moins {de water} possible, jusqu'à obtenir une pâte épaisse et lisse. Fouettez {time2} pour l'aérer, puis ajoutez {le salt}."
-  fry: "Faites frire par cuillerées, {time} par fournée, en retournant, jusqu'à ce que les beignets soient dorés et cuits à cœur. Égouttez."
+  peel: "Faites tremper {le beans} {time}, puis frottez les grains entre vos paumes et rincez-les plusieurs fois pour éliminer les peaux."
+  blend: "Mixez {le beans} avec {le onion+hot}, en ajoutant le moins {de water} possible, jusqu'à obtenir une pâte épaisse et lisse. Fouettez-la {time2} pour l'aérer, puis ajoutez {le salt}."
+  fry: "Déposez quelques cuillerées de pâte à la fois dans la friture et faites cuire les beignets {time} en les retournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez-les."
   tips: "Pour décoller les peaux plus vite, mixez {le beans} par très brefs à-coups dans beaucoup d'eau."
 de:
   title: Akara
-  peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
-  blend: "Mit {dem onion+hot} sowie möglichst wenig {water} dick und glatt pürieren. {time2} luftig schlagen, dann {den salt} zugeben."
-  fry: "Den Teig löffelweise {time} frittieren, bis die Bällchen goldbraun und durchgegart sind, einmal wenden. Abtropfen lassen."
+  peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die gelösten Häutchen mit reichlich Wasser abspülen."
+  blend: "{Den beans} mit {dem onion+hot} sowie möglichst wenig {water} zu einem dicken, glatten Teig pürieren. {time2} luftig schlagen, dann {den salt} zugeben."
+  fry: "Den Teig löffelweise ins heiße Öl geben und {time} frittieren, bis die Bällchen goldbraun und durchgegart sind, dabei einmal wenden. Abtropfen lassen."
   tips: "Die Häute lösen sich schneller, wenn man {den beans} mit viel Wasser ganz kurz anmixt."
 it:
   title: Akara

@@ -22,9 +22,9 @@ en:
   tips: "Use the white West African tuber with bark-like skin, and wear gloves to peel it, as the raw flesh can make your hands itch."
 es:
   title: Asaro (guiso de ñame)
-  boil: "Tritura {el capsicum+tomato+onion+hot} y vierte el puré sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."
-  mash: "Aplasta un tercio de los trozos en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
-  tips: "Usa el tubérculo africano, blanco y de piel leñosa, y pélalo con guantes: crudo puede irritar las manos."
+  boil: "Tritura {el capsicum+tomato+onion+hot} y vierte el puré sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que {el yam} {yam=se ablande/ablanden}."
+  mash: "Aplasta un tercio {del yam} en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
+  tips: "Usa {yam.sg} de la variedad africana, de pulpa blanca y piel leñosa, y pélalo con guantes: en crudo puede irritar las manos."
 pt:
   title: Asaro (ensopado de inhame)
   boil: "Triture {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."

@@ -35,15 +35,15 @@ pt:
   tips: "Uma colher de iru (sementes de néré fermentadas) dá o sabor autêntico."
 fr:
   title: Efo riro
-  blanch: "Ébouillantez {le greens}, rafraîchissez et pressez fortement."
+  blanch: "Ébouillantez {le greens}, {greens=passez-le} sous l'eau froide et {greens=pressez-le} fortement."
   fry: "Mixez grossièrement {le capsicum+onion+hot} et faites revenir {time} dans {le palm} à feu assez vif, jusqu'à ce que l'huile se sépare."
-  finish: "Ajoutez {le stock+meat+fish+salt} et laissez mijoter {time}. Incorporez les feuilles et cuisez seulement {time2}, à découvert."
-  tips: "Une cuillerée d'iru (soumbala) donne au plat son vrai goût."
+  finish: "Ajoutez {le stock+meat+fish+salt} et laissez mijoter {time}. Incorporez {le greens} et laissez cuire seulement {time2}, à découvert."
+  tips: "Une cuillerée d'iru (soumbala) donne au plat son goût authentique."
 de:
   title: Efo Riro
   blanch: "{Den greens} mit kochendem Wasser übergießen, abschrecken und gut ausdrücken."
   fry: "{Den capsicum+onion+hot} grob mixen und {im palm} bei kräftiger Hitze {time} braten, bis sich das Öl absetzt."
-  finish: "{Den stock+meat+fish+salt} zugeben und {time} köcheln lassen. Die Blätter offen nur {time2} mitgaren."
+  finish: "{Den stock+meat+fish+salt} zugeben und {time} köcheln lassen. {Den greens} unterrühren und ohne Deckel nur {time2} mitgaren."
   tips: "Ein Löffel Iru (fermentierte Néré-Samen) gibt den typischen Geschmack."
 it:
   title: Efo riro

@@ -43,10 +43,10 @@ fr:
   tips: "Ne remplissez pas les moules à ras, car le moi moi gonfle, et attendez un peu pour démouler : il se raffermit en tiédissant."
 de:
   title: Moi-Moi
-  peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
-  blend: "Mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und die Masse in gefettete Förmchen füllen[, {den egg} hineindrücken]."
-  steam: "Die Förmchen mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Bei Bedarf Wasser nachfüllen."
-  tips: "In den Förmchen Platz zum Aufgehen lassen und vor dem Stürzen kurz warten, beim Abkühlen wird die Masse fester."
+  peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die gelösten Häutchen mit reichlich Wasser abspülen."
+  blend: "{Den beans} mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und die Masse in gefettete Förmchen füllen.[ {Den egg} hineindrücken.]"
+  steam: "Die Förmchen mit Alufolie abdecken, in einen Topf stellen und bis zu einem Drittel ihrer Höhe kochendes Wasser angießen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis an einem hineingesteckten Messer nichts mehr haftet. Bei Bedarf Wasser nachfüllen."
+  tips: "In den Förmchen Platz zum Aufgehen lassen. Vor dem Stürzen kurz warten, denn beim Abkühlen wird die Masse fester."
 it:
   title: Moi moi
   peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."

@@ -40,11 +40,11 @@ fr:
   toss: "Incorporez {le rice} peu à peu et faites sauter {time}, jusqu'à ce que les grains se détachent."
   tips: "Faites sauter en plusieurs fois dans une grande poêle. Réfrigérez vite les restes : ce plat tourne rapidement."
 de:
-  title: Nigerianischer Bratreis
-  cook: "{Den rice} {im stock} mit {dem curry+thyme+salt} zugedeckt {time} garen, bis alles aufgesogen ist. Ausbreiten und {time2} ausdampfen lassen."
-  fry: "{Den onion+liver} {im oil} bei starker Hitze {time} braten[{?liver}, bis nichts mehr rosa ist]. {Den veg+capsicum} {time2} mitbraten."
-  toss: "{Den rice} nach und nach zugeben und {time} braten, bis alles heiß und körnig ist."
-  tips: "Portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen und kalt stellen, das Gericht verdirbt schnell."
+  title: "Gebratener Reis auf nigerianische Art"
+  cook: "{Den rice} {im stock} mit {dem curry+thyme+salt} zugedeckt {time} garen, bis die Flüssigkeit aufgesogen ist. Auf einem Blech ausbreiten und {time2} ausdampfen lassen."
+  fry: "{Den onion+liver} {im oil} bei starker Hitze {time} braten[, bis {der liver} innen nicht mehr rosa {liver=ist/sind}]. {Den veg+capsicum} {time2} mitbraten."
+  toss: "{Den rice} nach und nach zugeben und {time} braten, bis er heiß und körnig ist."
+  tips: "Den Reis portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen lassen und kalt stellen, denn das Gericht verdirbt schnell."
 it:
   title: Riso saltato nigeriano
   cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché il liquido è assorbito. Allargate i chicchi e fate uscire il vapore per {time2}."

@@ -34,11 +34,11 @@ es:
   tips: "El relleno debe estar jugoso pero bien frío, o ablandará la masa y se abrirán los bordes."
 pt:
   title: Pastéis de forno nigerianos
-  dough: "Separe uma colher {do flour}. Esfarele o restante com {o butter} e metade {do salt}, ligue a massa com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion} por {time}, até não restar nada rosado. Junte a colherada reservada de {flour}, depois {o potato+carrot+curry+stock} com o restante {do salt}. Cozinhe por {time2} e deixe esfriar."
+  dough: "Separe uma colherada {do flour}. Misture o restante com {o butter} e metade {do salt}, usando a ponta dos dedos, até ficar esfarelado. Junte {o cold} para dar liga e leve a massa à geladeira por {time2}."
+  filling: "Refogue {o beef+onion} por {time}, até a carne perder todo o tom rosado. Junte a colherada de {flour} reservada e, em seguida, {o potato+carrot+curry+stock}, com o restante {do salt}. Cozinhe por {time2} e deixe esfriar."
   shape: "Estenda a massa com {4 mm} de espessura e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
   bake: "Pincele com {o egg} e asse por {time}, até dourar de leve."
-  tips: "O recheio deve estar suculento, mas bem frio, ou amolece a massa e as bordas abrem."
+  tips: "O recheio deve estar suculento, mas bem frio, senão a massa amolece e as bordas se abrem."
 fr:
   title: Chaussons à la viande nigérians
   dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, liez avec {le cold} et réfrigérez {time2}."

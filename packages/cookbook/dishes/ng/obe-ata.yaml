@@ -39,17 +39,17 @@ pt:
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."
-  brown: "Sortez la viande en gardant le liquide, et épongez-la. Dorez-la {time} dans {le oil}, puis réservez-la en laissant le gras dans la cocotte."
-  fry: "Versez prudemment la purée dans l'huile et faites réduire {time} à feu moyen en remuant, jusqu'à ce que l'huile remonte."
-  finish: "Ajoutez la viande et son liquide et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur."
+  brown: "Sortez la viande et épongez-la ; gardez le jus de cuisson à part. Faites dorer la viande {time} dans {le oil}, puis réservez-la en laissant le gras dans la cocotte."
+  fry: "Versez prudemment les légumes mixés dans la cocotte et faites réduire {time} à feu moyen en remuant, jusqu'à ce que l'huile remonte à la surface."
+  finish: "Ajoutez la viande et son jus de cuisson, puis laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur."
   tips: "Si la sauce reste acide, faites-la réduire encore. Couvrez à demi, car elle éclabousse."
 de:
   title: Obe Ata (nigerianischer Schmortopf)
-  boil: "{Den chicken} mit {dem curry+thyme+salt+water} zugedeckt {time} köcheln. Inzwischen {den tomato+capsicum+hot+onion} pürieren."
-  brown: "Das Fleisch herausheben und trocken tupfen, den Sud aufheben. {Im oil} {time} bräunen und herausnehmen, das Fett bleibt im Topf."
+  boil: "{Den chicken} mit {dem curry+thyme+salt+water} zugedeckt {time} köcheln lassen. Inzwischen {den tomato+capsicum+hot+onion} pürieren."
+  brown: "Das Fleisch herausheben und trocken tupfen, den Sud beiseitestellen. Das Fleisch {im oil} {time} braun anbraten und herausnehmen, das Fett im Topf lassen."
   fry: "Das Püree vorsichtig ins Öl gießen und bei mittlerer Hitze {time} unter Rühren einkochen, bis sich das Öl absetzt."
   finish: "Fleisch und Sud zugeben und {time} köcheln lassen, bis alles durchgegart ist."
-  tips: "Schmeckt die Sauce noch sauer, länger einkochen. Den Topf halb zudecken, es spritzt."
+  tips: "Schmeckt die Sauce noch sauer, muss sie länger einkochen. Den Topf dabei halb zudecken, denn sie spritzt."
 it:
   title: Obe ata (stufato rosso nigeriano)
   boil: "Lessate {il chicken} con {il curry+thyme+salt+water} per {time}, con il coperchio. Intanto frullate {il tomato+capsicum+hot+onion}."

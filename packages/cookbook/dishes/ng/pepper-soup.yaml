@@ -25,10 +25,10 @@ en:
   tips: "If you can, use ehuru and uda for the spices, and finish with scent leaf."
 es:
   title: Sopa picante nigeriana
-  sweat: "Cocina {el meat+onion+salt} {time} con tapa a fuego medio-bajo, hasta que suelte líquido."
-  simmer: "Añade {el water+ginger+garlic}, espuma y cuece {time}, hasta que la carne esté casi tierna."
-  spice: "Machaca {el peppercorn+nutmeg+allspice}, añade el majado con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
-  tips: "Si puedes, usa ehuru y uda como especias."
+  sweat: "Cocina {el meat} con {el onion+salt} en una olla tapada durante {time}, a fuego medio-bajo, hasta que la carne suelte su jugo."
+  simmer: "Añade {el water+ginger+garlic}, retira la espuma cuando hierva y cuece {time}, hasta que la carne esté casi tierna."
+  spice: "Machaca {el peppercorn+nutmeg+allspice}, añade estas especias a la olla junto con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
+  tips: "Si las encuentras, usa ehuru y uda, las especias nigerianas tradicionales de esta sopa."
 pt:
   title: Sopa picante nigeriana
   sweat: "Cozinhe {o meat+onion+salt} com tampa em fogo baixo por {time}, até soltar líquido."

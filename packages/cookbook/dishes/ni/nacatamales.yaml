@@ -31,8 +31,8 @@ en:
 es:
   title: "Nacatamales"
   marinate: "Adoba {el pork} con {el achiote+salt}, más la mitad del zumo {del orange}. Refrigera {time}."
-  dough: "Cocina {el masa+stock+lard} con el zumo restante {time} a fuego medio, removiendo, hasta que espese."
-  wrap: "Pasa {el leaf} por la llama para dar flexibilidad a las hojas. Pon masa en cada una y, encima, carne con {el rice+potato+tomato+onion+mint}. Dobla, envuelve en papel de aluminio y amarra."
+  dough: "Cocina {el masa+stock+lard} con el zumo restante {time} a fuego medio, removiendo, hasta obtener una masa espesa."
+  wrap: "Pasa {el leaf} por la llama para que {leaf=se ablande/ablanden}. Pon una porción de masa en cada hoja y reparte encima la carne, {el rice+potato+tomato+onion+mint}. Dobla las hojas, envuelve cada nacatamal en papel de aluminio y átalo."
   boil: "Apila los nacatamales sobre una rejilla en una olla, añade agua hirviendo hasta media altura y cocina {time} con tapa, reponiendo el agua, hasta que la carne esté tierna y bien cocida."
   tips: "Déjalos reposar un poco antes de abrirlos, para que la masa se asiente."
 pt:

@@ -23,7 +23,7 @@ es:
   title: "Vigorón"
   slaw: "Mezcla {el cabbage+tomato+onion+chilli} con {el vinegar+salt} y deja reposar {time}."
   plate: "Quita la fibra central {del cassava} y {cassava=repártelo} en los platos. Pon encima {el crackling} y la ensalada con su jugo."
-  tips: "Ármalo al final para que siga crujiente."
+  tips: "Arma el plato justo antes de servir para que {el crackling} {crackling=siga/sigan} {crackling=crujiente/crujientes}."
 pt:
   title: "Vigorón"
   slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe descansar por {time}."
@@ -32,13 +32,13 @@ pt:
 fr:
   title: "Vigorón"
   slaw: "Mélangez {le cabbage+tomato+onion+chilli} avec {le vinegar+salt} et laissez reposer {time}."
-  plate: "Ôtez la fibre centrale {du cassava} et répartissez dans les assiettes. Ajoutez {le crackling}, puis la salade et son jus."
+  plate: "Ôtez la fibre centrale {du cassava} et répartissez les morceaux dans les assiettes. Ajoutez {le crackling}, puis la salade et son jus."
   tips: "Dressez au dernier moment pour garder le croquant."
 de:
   title: "Vigorón"
   slaw: "{Den cabbage+tomato+onion+chilli} mit {vinegar+salt} mischen und {time} ziehen lassen."
-  plate: "{Den cassava} von der Mittelfaser befreien und auf Teller verteilen. {Den crackling} und den Salat samt Saft daraufgeben."
-  tips: "Erst zuletzt anrichten, damit der Belag knusprig bleibt."
+  plate: "{Den cassava} vom holzigen Kern befreien und auf Teller verteilen. {Den crackling} und den Salat samt Saft daraufgeben."
+  tips: "Erst kurz vor dem Servieren anrichten, damit {der crackling} knusprig {crackling=bleibt/bleiben}."
 it:
   title: "Vigorón"
   slaw: "Condite {il cabbage+tomato+onion+chilli} con {vinegar+salt} e lasciate riposare {time}."

@@ -38,9 +38,9 @@ fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]
   mix: "Fouettez {le flour+buckwheat+yeast+salt} avec {le milk+egg} en une pâte lisse et épaisse."
-  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez les alvéoles presque à ras bord. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
-  finish: "Cuisez les suivants et servez chaud avec le reste {du butter} et {le icing}."
-  tips: "Sans poêle spéciale, déposez de petites cuillerées dans une poêle ordinaire."
+  fry: "Chauffez une poêle à poffertjes à feu moyen, graissez-la avec un peu {de butter} et remplissez les alvéoles presque à ras bord. Faites cuire {time}, retournez les poffertjes à la fourchette quand le dessus est encore humide et poursuivez la cuisson {time2}."
+  finish: "Recommencez jusqu'à épuisement de la pâte et servez chaud, avec le reste {du butter} et {le icing}."
+  tips: "Si vous n'avez pas de poêle à poffertjes, déposez de petites cuillerées de pâte dans une poêle ordinaire."
 de:
   title: Poffertjes
   aka: [holländische Minipfannkuchen]

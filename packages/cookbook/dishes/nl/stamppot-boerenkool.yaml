@@ -38,8 +38,8 @@ fr:
 de:
   title: Holländischer Stamppot
   aka: [Grünkohlstampf]
-  boil: "{Den potato} in einem großen Topf knapp mit Wasser bedecken, {den salt} zugeben und {den kale} daraufhäufen[, obenauf {den sausage}]. Zugedeckt {time} weich kochen."
-  mash: "Abgießen[, {den sausage} beiseitelegen] und alles mit {dem milk+butter+vinegar+pepper} grob stampfen.[ {Den sausage} in Scheiben darauf anrichten.]"
+  boil: "{Den potato} in einem großen Topf knapp mit Wasser bedecken, {den salt} zugeben und {den kale} darauf verteilen.[ {Den sausage} obenauf legen.] Zugedeckt {time} weich kochen."
+  mash: "[{Den sausage} herausnehmen. ]Das Gemüse abgießen und mit {dem milk+butter+vinegar+pepper} grob stampfen.[ {Den sausage} in Scheiben schneiden und darauf anrichten.]"
   serve: "Mit {mustard} und {gherkin.pl}."
 it:
   title: Stamppot olandese

@@ -31,11 +31,11 @@ pt:
 fr:
   title: "Hojaldras du Panama"
   knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."
-  fry: "Étirez chacune à la main en un disque fin et fendez le centre. Faites frire les galettes une à une, en les retournant, jusqu'à ce qu'elles cloquent et dorent."
+  fry: "Étirez chaque boule à la main en un disque fin et fendez-le au centre. Faites frire les galettes une à une, en les retournant, jusqu'à ce qu'elles soient boursouflées et dorées."
   tips: "Si la pâte se rétracte, laissez-la reposer encore."
 de:
   title: "Hojaldras aus Panama"
-  knead: "{Den flour+powder+sugar+salt+water+fat} {time} weich und glatt kneten. In eigroße Kugeln teilen und zugedeckt {time2} ruhen lassen."
+  knead: "{Den flour+powder+sugar+salt+water+fat} {time} zu einem weichen, glatten Teig kneten. Zu eigroßen Kugeln formen und zugedeckt {time2} ruhen lassen."
   fry: "Die Kugeln von Hand zu dünnen Fladen ausziehen und mittig einschneiden. Einzeln unter Wenden frittieren, bis sie Blasen werfen und goldgelb sind."
   tips: "Zieht sich der Teig zusammen, muss er länger ruhen."
 it:

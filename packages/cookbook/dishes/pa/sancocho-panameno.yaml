@@ -25,10 +25,10 @@ en:
   serve: "With {rice}."
 es:
   title: "Sancocho panameño"
-  sweat: "Adoba {el chicken} con {el garlic+salt}, más la mitad {del culantro}. Rehoga la carne {time}, con la olla tapada, en {el oil} con {el onion}."
-  simmer: "Añade {el water} y la mitad {del yam}, espuma y cocina {time} a fuego suave."
-  finish: "Agrega el resto {del yam} y cocina {time}, hasta que la carne esté bien cocida y la sopa tome cuerpo. Termina con {el oregano} y la hierba restante."
-  tips: "Corta la primera tanda en trozos pequeños para que se deshaga y espese la sopa."
+  sweat: "Adoba {el chicken} con {el garlic+salt}, más la mitad {del culantro}. Rehoga la carne con {el onion} en {el oil} durante {time}, con la olla tapada."
+  simmer: "Añade {el water} y la mitad {del yam}, retira la espuma cuando hierva y cocina {time} a fuego suave."
+  finish: "Agrega el resto {del yam} y cocina {time}, hasta que la carne esté bien cocida y la sopa tome cuerpo. Termina con {el oregano} y el resto {del culantro}."
+  tips: "Corta la primera mitad {del yam} en trozos pequeños para que se deshaga y espese la sopa."
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
@@ -39,10 +39,10 @@ pt:
   serve: "Com {rice}."
 fr:
   title: "Sancocho panaméen"
-  sweat: "Frottez {le chicken} avec {le garlic+salt}, plus la moitié {du culantro}. Faites suer {time} à couvert dans {le oil} avec {le onion}."
+  sweat: "Frottez {le chicken} avec {le garlic+salt}, ainsi qu'avec la moitié {du culantro}. Faites suer la viande {time} à couvert dans {le oil}, avec {le onion}."
   simmer: "Ajoutez {le water} et la moitié {du yam}, écumez et laissez frémir {time}."
   finish: "Ajoutez le reste {du yam} et cuisez {time}, jusqu'à ce que la viande soit cuite à cœur et la soupe liée. Terminez avec {le oregano} et le reste des herbes."
-  tips: "Coupez la première moitié du tubercule en petits morceaux, pour qu'elle fonde."
+  tips: "Coupez la première moitié {du yam} en petits morceaux : ils fondront et lieront la soupe."
   serve: "Avec {du rice}."
 de:
   title: "Sancocho aus Panama"

@@ -28,10 +28,10 @@ es:
   serve: "Con rodajas doradas de {potato.sg} y {corn-cob}."
 pt:
   title: Anticuchos
-  marinate: "Misture {o panca+vinegar+garlic+cumin+oregano+oil+salt} e separe um quarto. Corte {o heart} em pedaços de {4 cm}, com {1 cm} de espessura, e deixe no resto do tempero por {time}, na geladeira."
+  marinate: "Misture {o panca+vinegar+garlic+cumin+oregano+oil+salt} e reserve um quarto desse tempero. Corte {o heart} em pedaços de {4 cm}, com {1 cm} de espessura, e deixe marinar no resto do tempero por {time}, na geladeira."
   thread: "Enfie três ou quatro pedaços em cada espeto umedecido."
   grill: "Grelhe em fogo bem alto por {time} de cada lado, pincelando com o tempero reservado, até tostar as bordas sem secar a carne."
-  serve: "Com rodelas douradas de {potato.sg} e {corn-cob}."
+  serve: "Com {corn-cob} de milho e rodelas douradas de {potato.sg}."
 fr:
   title: Anticuchos
   marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste."
@@ -40,9 +40,9 @@ fr:
   serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
 de:
   title: Anticuchos
-  marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} verrühren und ein Viertel beiseitestellen. {Den heart} in {4 cm} große, {1 cm} dicke Stücke schneiden und im Rest {time} gekühlt marinieren."
+  marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} zu einer Marinade verrühren und ein Viertel davon beiseitestellen. {Den heart} in {4 cm} große, {1 cm} dicke Stücke schneiden und in der übrigen Marinade {time} im Kühlschrank ziehen lassen."
   thread: "Je drei bis vier Stücke flach auf gewässerte Holzspieße stecken."
-  grill: "Bei starker Hitze je Seite {time} grillen und dabei mit der beiseitegestellten Marinade bestreichen, bis die Ränder kräftig gebräunt sind."
+  grill: "Die Spieße bei starker Hitze je Seite {time} grillen, bis die Ränder kräftig gebräunt sind. Dabei mit der beiseitegestellten Marinade bestreichen."
   serve: "Mit gebratenen {potato~scheiben} und {corn-cob}."
 it:
   title: Anticuchos

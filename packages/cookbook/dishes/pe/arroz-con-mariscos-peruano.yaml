@@ -42,7 +42,7 @@ fr:
   fry: "Faites fondre {le onion+garlic+red-pepper} dans {le oil} à feu moyen. Ajoutez {le amarillo+panca} et cuisez jusqu'à ce que l'huile se sépare."
   cook: "Montez le feu, ajoutez {le seafood+wine+stock+pea} et cuisez {time}, jusqu'à ce que tout soit opaque et cuit à cœur."
   mix: "Incorporez {le rice} et remuez {time} : le plat doit rester moelleux. Rectifiez en {salt}[ et ajoutez {le cilantro}]."
-  tips: "Gardez le riz ferme, car il boit la sauce."
+  tips: "Le riz doit rester un peu ferme après la première cuisson, car il absorbe ensuite la sauce."
 de:
   title: "Peruanischer Meeresfrüchtereis"
   fry: "{Den onion+garlic+red-pepper} {im oil} bei mittlerer Hitze dünsten. {Den amarillo+panca} mitbraten, bis sich das Öl absetzt."

@@ -35,15 +35,15 @@ es:
   steam: "Agrega {el rice+carrot+pea+bell}; el líquido apenas debe cubrirlo todo. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."
   serve: "Con sarza criolla."
 pt:
-  title: Arroz com frango peruano
+  title: "Arroz com frango à peruana"
   brown: "Tempere {o chicken} com metade {do salt}, doure {no oil} por {time} e retire. Triture {o cilantro} com um pouco {do water}."
-  base: "Refogue {o onion+garlic+paste} na mesma panela por {time}, junte o purê verde e deixe escurecer."
+  base: "Refogue {o onion+garlic+paste} na mesma panela por {time}, junte {o cilantro} {cilantro=triturado} e cozinhe até escurecer."
   simmer: "Devolva a carne à panela com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até a carne estar bem cozida, e retire-a."
   steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir os grãos. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
-  serve: "Com sarza criolla."
+  serve: "Com salsa criolla."
 fr:
   title: Riz au poulet péruvien
-  brown: "Assaisonnez {le chicken} avec la moitié {du salt}, dorez {time} dans {le oil} et réservez. Mixez {le cilantro} avec un peu {de water}."
+  brown: "Assaisonnez {le chicken} avec la moitié {du salt}. Dans une cocotte, faites dorer la viande {time} dans {le oil}, puis réservez-la. Mixez {le cilantro} avec un peu {de water}."
   base: "Faites revenir {le onion+garlic+paste} {time} dans la cocotte, ajoutez la purée verte et laissez-la foncer."
   simmer: "Remettez la viande avec le reste de l'eau et du sel.[ Versez {le beer}.] Couvrez, laissez mijoter {time}, jusqu'à cuisson à cœur, puis sortez la viande."
   steam: "Ajoutez {le rice+carrot+pea+bell} : le liquide doit tout juste couvrir le tout. Cuisez {time} à couvert et à feu doux, posez la viande dessus et attendez {time2}."

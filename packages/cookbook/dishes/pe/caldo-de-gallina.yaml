@@ -43,10 +43,10 @@ fr:
   tips: "Gardez un peu de gras doré : c'est lui qui donne du goût."
 de:
   title: "Caldo de gallina (peruanische Hühnersuppe)"
-  simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln, bis das Fleisch weich und durchgegart ist. Die Würzzutaten entfernen."
+  simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln lassen, bis das Fleisch weich und durchgegart ist. {Den celery+ginger} entfernen."
   cook: "{Den potato} {time} mitkochen, dann {den pasta} zugeben und weitere {time2} garen."
   finish: "Die Suppe mit je einem Stück Fleisch in tiefe Schalen füllen[ und mit {egg+onion+lime} servieren]."
-  tips: "Etwas goldenes Fett in der Suppe lassen, es trägt den Geschmack."
+  tips: "Die Suppe nicht ganz entfetten, denn das Fett ist ein wichtiger Geschmacksträger."
 it:
   title: "Caldo de gallina (zuppa di gallina peruviana)"
   simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire con il coperchio socchiuso per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."

@@ -34,15 +34,15 @@ pt:
   title: "Carapulcra"
   brown: "Doure bem {o pork} {no oil} por {time}. Junte {o onion+garlic+panca+cumin+clove} e refogue por {time2} em fogo médio."
   simmer: "Acrescente {o stock}, tampe e cozinhe em fogo baixo por {time}."
-  add: "Junte {o potato} e cozinhe por {time}, até a carne ficar macia e bem cozida. Moa {o peanut}, misture e cozinhe por {time2}, raspando o fundo. Acerte {o salt}."
-  tips: "É a versão de Chincha, com batata fresca; em Lima usa-se a seca."
+  add: "Junte {o potato} e cozinhe por {time}, até a carne ficar macia e bem cozida. Moa {o peanut}, junte ao ensopado e cozinhe por mais {time2}, raspando o fundo da panela. Acerte {o salt}."
+  tips: "Esta é a versão de Chincha, feita com batata fresca. Em Lima, usa-se batata desidratada."
   serve: "Com {rice}."
 fr:
   title: "Carapulcra"
   brown: "Faites bien dorer {le pork} {time} dans {le oil}. Ajoutez {le onion+garlic+panca+cumin+clove} et faites revenir {time2} à feu moyen."
   simmer: "Versez {le stock}, couvrez et laissez mijoter {time}."
   add: "Ajoutez {le potato} et cuisez {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Broyez {le peanut}, {peanut=incorporez-le} et cuisez {time2} en raclant le fond. Rectifiez en {salt}."
-  tips: "C'est la version de Chincha, aux pommes de terre fraîches ; à Lima, elles sont séchées."
+  tips: "Cette version, originaire de Chincha, se prépare avec des pommes de terre fraîches ; à Lima, on les utilise séchées."
   serve: "Avec {du rice}."
 de:
   title: "Carapulcra"

@@ -25,10 +25,10 @@ en:
 es:
   title: Causa limeña
   aka: [causa peruana]
-  mash: "Pela y prensa {el potato} en caliente. Deja enfriar y amasa con {el paste+oil+salt}. Exprime {el lime} y sigue amasando hasta tener una masa lisa."
-  layer: "Mezcla {el filling} con {el mayonnaise}. Extiende la mitad de la masa en un aro aceitado de {pan 20}, pon {el avocado}, luego el relleno, y cubre con el resto."
+  mash: "Pela y prensa {el potato} en caliente. Deja enfriar el puré y amásalo con {el paste+oil+salt}. Exprime {el lime} por encima y sigue amasando hasta obtener una masa lisa."
+  layer: "Para el relleno, mezcla {el filling} con {el mayonnaise}. Extiende la mitad de la masa en un aro aceitado de {pan 20}, reparte encima {el avocado} y el relleno, y cubre con el resto de la masa."
   set: "Refrigera {time} y desmolda.[ Decora con {el olive}.]"
-  tips: "Nunca licúes la masa: se vuelve chiclosa."
+  tips: "No tritures nunca la masa a máquina, porque se vuelve gomosa."
 pt:
   title: Causa limeña
   aka: [causa peruana]
@@ -39,8 +39,8 @@ pt:
 fr:
   title: Causa limeña
   aka: [causa péruvienne]
-  mash: "Pelez {le potato} et passez la chair au presse-purée à chaud. Laissez refroidir, puis travaillez avec {le paste+oil+salt}. Incorporez le jus {du lime}."
-  layer: "Mélangez {le filling} et {le mayonnaise}. Tassez la moitié de la purée dans un cercle huilé de {pan 20}, ajoutez {le avocado}, puis la garniture, et couvrez du reste."
+  mash: "Pelez {le potato} et passez la chair encore chaude au presse-purée. Laissez refroidir la purée, puis travaillez-la avec {le paste+oil+salt}. Incorporez le jus {du lime}."
+  layer: "Mélangez {le filling} et {le mayonnaise}. Tassez la moitié de la purée dans un cercle huilé de {pan 20}, ajoutez {le avocado}, puis la garniture, et couvrez avec la purée restante."
   set: "Réfrigérez {time} et démoulez.[ Décorez avec {le olive}.]"
   tips: "Ne mixez jamais la purée : elle deviendrait collante."
 de:

@@ -34,9 +34,9 @@ pt:
   aka: [ceviche de peixe]
   rinse: "Lave {o onion} em água bem gelada e escorra."
   season: "Em uma tigela fria, misture {o fish} com {o salt+chilli+garlic} e espere {time}."
-  cure: "Esprema {o lime} por cima sem apertar demais, para não amargar. Mexa por {time}, até as bordas ficarem brancas, junte {o onion+cilantro} e sirva na hora."
-  tips: "O peixe fica cru: deve ser próprio para isso e previamente congelado. Não sirva a crianças pequenas, grávidas ou pessoas de saúde frágil."
-  serve: "Cozinhe {sweet-potato.sg} e {corn-cob.pl} para acompanhar."
+  cure: "Esprema {o lime} por cima sem apertar demais, para o suco não amargar. Mexa por {time}, até o peixe ficar branco nas bordas. Junte {o onion+cilantro} e sirva na hora."
+  tips: "Como o peixe não vai ao fogo, deve ser próprio para consumo cru e ter sido congelado antes. Não sirva a crianças pequenas, grávidas ou pessoas de saúde frágil."
+  serve: "Com {sweet-potato.sg} e {corn-cob.pl} de milho cozidas."
 fr:
   title: Ceviche péruvien
   aka: [ceviche de poisson]

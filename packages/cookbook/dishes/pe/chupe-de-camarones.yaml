@@ -47,9 +47,9 @@ fr:
   title: Chupe de camarones
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."
   simmer: "Ajoutez {le stock+potato+rice+corn} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  poach: "Ajoutez {le shrimp+pea}.[ Cassez-y {le egg} en espaçant bien.] Pochez {time} sans remuer."
+  poach: "Ajoutez {le shrimp+pea}.[ Cassez {le egg} dans la soupe, en laissant de l'espace autour de chaque jaune.] Laissez pocher {time} sans remuer."
   finish: "Incorporez {le milk+cheese}, réchauffez sans faire bouillir et rectifiez en {salt}."
-  tips: "Faites d'abord infuser têtes et carapaces dans le bouillon."
+  tips: "Si vous avez gardé les têtes et les carapaces, faites-les d'abord infuser dans le bouillon."
 de:
   title: Chupe de camarones
   base: "{Den onion+garlic+panca+oregano} {im oil} {time} sanft braten."

@@ -21,8 +21,8 @@ es:
   title: "Crema volteada"
   caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
   mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela la mezcla sobre el molde."
-  bake: "Tapa con papel de aluminio y hornea {time} al baño maría, hasta que cuaje y apenas tiemble. Deja enfriar {time2}."
-  turn: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."
+  bake: "Tapa el molde con papel de aluminio y hornea {time} al baño maría, hasta que la crema cuaje y apenas tiemble. Déjala enfriar {time2}."
+  turn: "Para servir, pasa un cuchillo por el borde del molde y vuelca la crema sobre un plato hondo."
 pt:
   title: "Crema volteada (pudim peruano)"
   caramel: "Derreta {o sugar} em fogo médio até ficar âmbar e espalhe em uma forma de {pan 20}."
@@ -40,7 +40,7 @@ de:
   caramel: "{Den sugar} bei mittlerer Hitze bernsteinfarben schmelzen und eine Form ({pan 20}) damit ausschwenken."
   mix: "{Den egg+condensed+evaporated+vanilla} verrühren, ohne dass Schaum entsteht, und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie bedeckt im heißen Wasserbad {time} backen, bis die Masse gerade fest ist. {time2} abkühlen lassen."
-  turn: "Zum Servieren den Rand lösen und den Flan auf einen tiefen Teller stürzen."
+  turn: "Zum Servieren den Flan vom Rand der Form lösen und auf einen tiefen Teller stürzen."
 it:
   title: "Crema volteada (flan peruviano)"
   caramel: "Sciogliete {il sugar} a fuoco medio fino a ottenere un caramello ambrato e rivestitene uno stampo da {pan 20}."

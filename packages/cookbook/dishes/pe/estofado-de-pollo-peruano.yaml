@@ -34,11 +34,11 @@ es:
   tips: "Aplasta un trozo de {potato.sg} en el jugo para espesarlo."
   serve: "Con {rice}."
 pt:
-  title: "Ensopado de frango peruano"
+  title: "Ensopado de frango à peruana"
   brown: "Doure {o chicken} {no oil} por {time} em fogo médio-alto e retire."
   fry: "Refogue {o onion+garlic+panca}, junte {o tomato+bay+mushroom} e cozinhe até encorpar."
   simmer: "Devolva a carne à panela com {o potato+carrot+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
-  tips: "Amasse um pedaço de {potato.sg} no molho, para o engrossar."
+  tips: "Para engrossar o molho, amasse nele um pedaço de {potato.sg}."
   serve: "Com {rice}."
 fr:
   title: "Ragoût de poulet péruvien"

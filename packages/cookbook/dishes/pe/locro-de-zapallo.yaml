@@ -27,9 +27,9 @@ en:
   serve: "With {rice}."
 es:
   title: Locro de zapallo
-  base: "Haz un aderezo con {el onion+garlic+paste} en {el oil} durante {time}."
+  base: "Sofríe {el onion+garlic+paste} en {el oil} durante {time}."
   stew: "Agrega {el pumpkin+potato+water+salt}. Tapa y cocina {time} a fuego bajo, hasta que {el pumpkin} se deshaga."
-  finish: "Aplasta un poco, añade {el corn+pea+huacatay} y cocina {time}, removiendo.[ Fuera del fuego, incorpora {el milk+cheese}.]"
+  finish: "Aplasta un poco las verduras, añade {el corn+pea+huacatay} y cocina {time}, removiendo.[ Fuera del fuego, incorpora {el milk+cheese}.]"
   serve: "Con {rice}."
 pt:
   title: Locro de zapallo

@@ -53,7 +53,7 @@ de:
   aka: [peruanische Rindfleischpfanne]
   crisp: "{Den fries} in {time} knusprig backen."
   sear: "Inzwischen {den beef} mit {pepper} würzen. {Den oil} im Wok sehr stark erhitzen, das Fleisch portionsweise je {time} anbraten und herausnehmen."
-  toss: "{Den onion+chilli+garlic} {time} pfannenrühren. {Den tomato+vinegar+soy-sauce} sowie das Fleisch samt Saft {time2} mitschwenken. Vom Herd nehmen und {den fries+cilantro} unterheben."
+  toss: "{Den onion+chilli+garlic} {time} unter Rühren scharf anbraten. {Den tomato+vinegar+soy-sauce} sowie das Fleisch samt Saft {time2} mitschwenken. Vom Herd nehmen und {den fries+cilantro} unterheben."
   tips: "Den Wok nie überfüllen: Das Raucharoma entsteht durch große Hitze."
   serve: "Mit {rice}."
 it:

@@ -25,9 +25,9 @@ en:
   tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
 es:
   title: "Mazamorra morada"
-  boil: "Lava y pela {el pineapple}. Hierve la cáscara con {el corn+cinnamon+clove+water} {time}, hasta lograr un morado intenso, y cuela."
-  fruit: "Pica la pulpa y cocínala {time} en el líquido con {el apple+prune+sugar}."
-  thicken: "Disuelve {el starch} en agua fría, vierte la mezcla en la olla y remueve {time}, hasta que espese y brille. Añade el zumo {del lime} y sirve tibia o fría."
+  boil: "Lava y pela {el pineapple}. Hierve la cáscara con {el corn+cinnamon+clove} en {el water} durante {time}, hasta que el líquido tome un color morado intenso, y cuélalo."
+  fruit: "Pica la pulpa {del pineapple} y cocínala {time} en ese líquido con {el apple+prune+sugar}."
+  thicken: "Disuelve {el starch} en agua fría, vierte la mezcla en la olla y remueve {time}, hasta que espese y brille. Añade el zumo {del lime} y sirve la mazamorra tibia o fría."
   tips: "En Perú se espesa con harina de {sweet-potato.sg}; úsala si la encuentras."
 pt:
   title: "Mazamorra morada"

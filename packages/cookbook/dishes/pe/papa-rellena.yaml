@@ -46,9 +46,9 @@ fr:
 de:
   title: Papa rellena
   filling: "{Den onion+garlic+panca} {im fat} {time} dünsten. {Den beef} mit der Hälfte {vom salt} {time2} mitbraten, bis alles durchgegart ist.[ {Den raisin+olive} untermischen.]"
-  shape: "{Den potato} pellen, durchpressen und abgekühlt mit dem übrigen Salz verkneten. Die Masse portionsweise in der Hand flach drücken, füllen, oval verschließen und {im flour} wenden."
-  fry: "{Den oil} {2 cm} hoch erhitzen. Je zwei Stück {time} goldbraun ausbacken und dabei behutsam wenden."
-  tips: "Erst kurz vor dem Ausbacken formen, die Masse wird beim Stehen weich."
+  shape: "{Den potato} pellen, durch die Presse drücken, abkühlen lassen und mit dem übrigen Salz verkneten. Den Teig portionsweise in der Hand flach drücken, etwas Füllung daraufgeben und verschließen. Zu ovalen Kroketten formen und {im flour} wenden."
+  fry: "{Den oil} {2 cm} hoch in eine Pfanne füllen und erhitzen. Jeweils zwei Kroketten darin {time} goldbraun ausbacken und dabei behutsam wenden."
+  tips: "Die Kroketten erst kurz vor dem Ausbacken formen, denn der Teig wird beim Stehen weich."
 it:
   title: Papa rellena
   filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"

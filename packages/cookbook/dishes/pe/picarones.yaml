@@ -34,18 +34,18 @@ es:
   tips: "Gira un palito dentro del hueco para que no se cierre."
 pt:
   title: Picarones
-  boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até amaciar. Escorra, guarde o líquido, amasse e deixe amornar."
-  dough: "Junte {o yeast+flour+salt} e bata à mão, com líquido morno suficiente para obter uma massa pegajosa e elástica."
+  boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até os legumes ficarem macios. Escorra, guardando a água do cozimento, amasse os legumes e deixe amornar."
+  dough: "Junte {o yeast+flour+salt} e bata com a mão, acrescentando aos poucos a água do cozimento, já morna, até obter uma massa pegajosa e elástica."
   syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até formar uma calda, e coe."
   fry: "Com os dedos úmidos, tire um pouco de massa, abra um furo e ponha-a com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
-  tips: "Gire o cabo de uma colher no furo para ele não fechar."
+  tips: "Enquanto o picarón frita, gire o cabo de uma colher de pau dentro do furo, para que ele não se feche."
 fr:
   title: Picarones
-  boil: "Faites cuire {le pumpkin+sweet+aniseed} {time} à l'eau. Égouttez en gardant le liquide, écrasez et laissez tiédir."
+  boil: "Faites cuire {le pumpkin+sweet+aniseed} {time} à l'eau. Égouttez les légumes en gardant l'eau de cuisson, écrasez-les et laissez tiédir."
   dough: "Incorporez {le yeast+flour+salt} en battant à la main, avec assez de liquide tiède pour obtenir une pâte collante et élastique."
   syrup: "Faites frémir {le panela+stick+clove} dans {le water} {time}, jusqu'à obtenir un sirop, et filtrez."
   fry: "Les doigts humides, prenez un peu de pâte, percez-la du pouce et déposez-la doucement dans l'huile. Dorez les beignets {time} par face et nappez-les de sirop."
-  tips: "Tournez un manche de cuillère dans le trou pour le garder ouvert."
+  tips: "Pendant la friture, faites tourner le manche d'une cuillère en bois dans le trou pour qu'il ne se referme pas."
 de:
   title: Picarones
   boil: "{Den pumpkin+sweet+aniseed} in {time} weich kochen. Abgießen und das Kochwasser auffangen. Das Gemüse stampfen und lauwarm abkühlen lassen."

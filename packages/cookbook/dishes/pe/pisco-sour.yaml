@@ -19,8 +19,8 @@ en:
   tips: "The white stays raw, so use a pasteurised one. In Lima the foam gets a few drops of aromatic bitters."
 es:
   title: Pisco sour
-  syrup: "Disuelve {el sugar} en {el water} y deja enfriar."
-  shake: "Agita con fuerza el almíbar en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.] Si la coctelera se llena más de la mitad, prepara los cócteles por tandas."
+  syrup: "Disuelve {el sugar} en {el water} y deja enfriar este almíbar."
+  shake: "Agita con fuerza el almíbar en una coctelera con {el pisco+lime+white} hasta que se forme espuma. Agrega {el ice}, agita de nuevo y sirve el cóctel colado en vasos fríos.[ Espolvorea con {el cinnamon}.] Si los ingredientes ocupan más de media coctelera, prepara los cócteles por tandas."
   tips: "La clara queda cruda: úsala pasteurizada. En Perú se termina con unas gotas de amargo de angostura."
 pt:
   title: Pisco sour

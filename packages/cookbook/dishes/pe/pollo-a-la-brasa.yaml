@@ -37,7 +37,7 @@ es:
 pt:
   title: Pollo a la brasa
   aka: [frango assado peruano]
-  marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
+  marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue esse tempero {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
   roast: "Asse em uma grade sobre uma assadeira com água por {time}, virando e regando na metade do tempo, até dourar bem e o líquido da coxa sair transparente."
   rest: "Deixe descansar por {time} e corte em quartos."
   tips: "Se a pele escurecer depressa demais, cubra com papel-alumínio."

@@ -21,13 +21,13 @@ en:
 es:
   title: Quinua con manzana
   simmer: "Hierve {el quinoa+apple+cinnamon+clove} en {el water} {time} a fuego suave, hasta que el grano reviente."
-  finish: "Retira las especias y endulza con {el sugar}.[ Disuelve {el starch} en un poco de agua fría, añade la mezcla a la olla y hierve hasta que tome cuerpo.] Sirve caliente, en vasos."
-  tips: "Lava el grano hasta que no haga espuma, o amargará."
+  finish: "Retira las especias y endulza con {el sugar}.[ Disuelve {el starch} en un poco de agua fría, añade la mezcla a la olla y deja hervir hasta que la bebida tome cuerpo.] Sirve caliente, en vasos."
+  tips: "Lava {el quinoa} hasta que deje de hacer espuma; si no, la bebida quedará amarga."
 pt:
   title: Bebida peruana de quinoa e maçã
   simmer: "Cozinhe {o quinoa+apple+cinnamon+clove} {no water} por {time} em fogo baixo, até os grãos abrirem."
-  finish: "Retire as especiarias e adoce com {o sugar}.[ Dissolva {o starch} em um pouco de água fria, junte e ferva até encorpar.] Sirva quente, em copos."
-  tips: "Lave os grãos até não fazerem espuma, ou ficam amargos."
+  finish: "Retire as especiarias e adoce com {o sugar}.[ Dissolva {o starch} em um pouco de água fria, junte à panela e ferva até encorpar.] Sirva quente, em copos."
+  tips: "Lave {o quinoa} até a água parar de fazer espuma, senão a bebida fica amarga."
 fr:
   title: Boisson péruvienne au quinoa et à la pomme
   simmer: "Faites frémir {le quinoa+apple+cinnamon+clove} {time} dans {le water}, jusqu'à ce que les grains éclatent."
@@ -35,9 +35,9 @@ fr:
   tips: "Rincez les grains jusqu'à ce qu'ils ne moussent plus, sinon ils sont amers."
 de:
   title: Peruanisches Quinoa-Apfel-Getränk
-  simmer: "{Den quinoa+apple+cinnamon+clove} {im water} {time} köcheln, bis die Körner aufplatzen."
+  simmer: "{Den quinoa+apple+cinnamon+clove} {im water} {time} köcheln lassen, bis die Körner aufplatzen."
   finish: "Die Gewürze entfernen und {den sugar} einrühren.[ {Den starch} kalt anrühren, zugeben und kurz aufkochen.] Heiß in Gläsern servieren."
-  tips: "Die Körner spülen, bis nichts mehr schäumt, sonst schmecken sie bitter."
+  tips: "{Den quinoa} so lange abspülen, bis das Wasser nicht mehr schäumt, sonst schmeckt das Getränk bitter."
 it:
   title: Bevanda peruviana di quinoa e mela
   simmer: "Fate sobbollire {il quinoa+apple+cinnamon+clove} {nel water} per {time}, finché i chicchi si aprono."

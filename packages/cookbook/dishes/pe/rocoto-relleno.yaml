@@ -28,10 +28,10 @@ en:
   tips: "With a hot variety, each extra blanching in fresh water makes the dish milder."
 es:
   title: "Rocoto relleno"
-  blanch: "Corta una tapa {al rocoto} y quita semillas y venas. {rocoto=Dale/Dales} un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."
+  blanch: "Corta la parte superior {del rocoto}, resérvala como tapa y retira las semillas y las venas. Da un hervor corto {al rocoto} en agua con {el vinegar}. Si la variedad es picante, usa guantes y repite el hervor dos veces más, cambiando el agua."
   filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que todo esté bien cocido e incorpora {el salt+peanut+raisin}."
-  bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca las piezas en una fuente, bate {el egg} con {el milk}, vierte la mezcla alrededor y hornea {time}, hasta que cuaje y se dore."
-  tips: "Con cada cambio de agua pican menos."
+  bake: "Rellena {el rocoto} con la carne, {rocoto=cúbrelo} con {el cheese}, pon las tapas y {rocoto=colócalo} en una fuente. Bate {el egg} con {el milk}, vierte la mezcla alrededor y hornea {time}, hasta que cuaje y se dore."
+  tips: "Cuantas más veces cambies el agua, menos picante quedará el plato."
 pt:
   title: "Rocoto relleno"
   blanch: "Corte o topo {do rocoto}, para servir de tampa, e tire as sementes e as nervuras. Escalde em água com {o vinegar}. Se a variedade for picante, use luvas e repita duas vezes, trocando a água."
@@ -46,10 +46,10 @@ fr:
   tips: "Chaque changement d'eau ôte du piquant."
 de:
   title: "Rocoto relleno"
-  blanch: "{Vom rocoto} Deckel abschneiden, Kerne und Trennwände entfernen. Die Schoten kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und noch zweimal in frischem Wasser blanchieren."
+  blanch: "{Vom rocoto} jeweils einen Deckel abschneiden, Kerne und Trennwände entfernen. Die Schoten kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und die Schoten noch zweimal in frischem Wasser blanchieren."
   filling: "{Den onion+panca} {im oil} andünsten. {Den beef} zugeben und braten, bis alles durchgegart ist, dann {den salt+peanut+raisin} einrühren."
-  bake: "Die Schoten damit füllen, mit {dem cheese} belegen und die Deckel aufsetzen. In eine Form stellen, {den egg} mit {dem milk} verquirlen, angießen und {time} goldbraun backen."
-  tips: "Jeder Wasserwechsel nimmt mehr Schärfe."
+  bake: "Die Schoten mit der Masse füllen, mit {dem cheese} belegen, die Deckel aufsetzen und die Schoten in eine Form stellen. {Den egg} mit {dem milk} verquirlen und angießen. Alles {time} goldbraun backen."
+  tips: "Je öfter man die Schoten in frischem Wasser blanchiert, desto milder werden sie."
 it:
   title: "Rocoto relleno"
   blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. {rocoto=Sbollentatelo} in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."

@@ -29,14 +29,14 @@ pt:
   tips: "Corte da raiz para a ponta, para as tiras ficarem crocantes."
 fr:
   title: Sarza criolla
-  crisp: "Plongez {le onion} {time} dans de l'eau très froide, égouttez et séchez."
-  dress: "Mélangez avec {le salt+chilli+cilantro+oil}, pressez {le lime} par-dessus et servez aussitôt."
-  tips: "Émincez de la racine à la pointe pour garder du croquant."
+  crisp: "Plongez {le onion} {time} dans de l'eau très froide, puis {onion=égouttez-le} et {onion=séchez-le}."
+  dress: "{onion=Mélangez-le} avec {le salt+chilli+cilantro+oil}, pressez {le lime} par-dessus et servez aussitôt."
+  tips: "Émincez {le onion} de la racine à la pointe : les lamelles resteront plus croquantes."
 de:
   title: Sarza criolla
   crisp: "{Den onion} {time} in sehr kaltes Wasser legen, abgießen und trocken tupfen."
   dress: "Mit {dem salt+chilli+cilantro+oil} mischen, {den lime} darüber auspressen und gleich servieren."
-  tips: "Von der Wurzel zur Spitze geschnitten bleiben die Streifen knackig."
+  tips: "{Den onion} längs von der Wurzel zur Spitze schneiden, dann bleiben die Streifen knackig."
 it:
   title: Sarza criolla
   crisp: "Lasciate {il onion} in acqua molto fredda per {time}, scolate e asciugate."

@@ -27,9 +27,9 @@ en:
   serve: "With {rice} and creamy {white-bean.pl}."
 es:
   title: Seco de res
-  brown: "Sazona {el beef} con {el salt}, {beef=dóralo} en {el oil} {time} a fuego fuerte y {beef=retíralo}. Licúa {el cilantro} con {el water}."
-  base: "Haz un aderezo en la misma olla con {el onion+garlic+paste+cumin}, {time} a fuego bajo. Vierte {el beer} y hierve {time2}."
-  stew: "Agrega la carne y lo licuado. Tapa y cocina {time} a fuego bajo, hasta que esté casi tierna."
+  brown: "Sazona {el beef} con {el salt}, {beef=dóralo} en una olla con {el oil} {time} a fuego fuerte y {beef=retíralo}. Tritura {el cilantro} con {el water}."
+  base: "En la misma olla, sofríe {el onion+garlic+paste+cumin} {time} a fuego bajo. Vierte {el beer} y deja hervir {time2}."
+  stew: "Agrega la carne y la mezcla de {cilantro}. Tapa y cocina {time} a fuego bajo, hasta que la carne esté casi tierna."
   finish: "Añade {el carrot+pea} y cocina {time} sin tapar, hasta que la carne se corte con cuchara y la salsa espese."
   serve: "Con {rice} y {white-bean.pl}."
 pt:

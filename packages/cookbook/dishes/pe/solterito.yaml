@@ -23,8 +23,8 @@ en:
   serve: "With boiled {potato.pl}."
 es:
   title: Solterito arequipeño
-  boil: "Hierve {el beans+corn} {time}, hasta que todo esté tierno. Enfría con agua y quita las pieles duras."
-  toss: "Mezcla con {el tomato+onion+rocoto+cheese+olive+parsley}, condimenta con {el vinegar+oil+salt} y deja reposar {time}."
+  boil: "Hierve {el beans+corn} {time}, hasta que los granos estén tiernos. Enfríalos con agua y quita la piel dura {al beans}."
+  toss: "Mezcla {el beans+corn} con {el tomato+onion+rocoto+cheese+olive+parsley}, condimenta con {el vinegar+oil+salt} y deja reposar {time}."
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Solterito

@@ -21,16 +21,16 @@ en:
   tips: "It is very sweet, so keep the glasses small."
 es:
   title: Suspiro a la limeña
-  reduce: "Cocina {el condensed+evaporated} {time} a fuego bajo, sin dejar de mover, hasta que tome color y se vea el fondo de la olla."
-  yolks: "Bate las yemas {del egg} con una cucharada de la mezcla, viértelas en la olla y mueve {time} sin que hierva.[ Agrega {el vanilla}.] Reparte en copas."
-  top: "Hierve {el sugar+port} {time}, hasta alcanzar los {temp}. Bate la mitad de las claras a punto de nieve, agrega el almíbar en hilo y sigue batiendo hasta que se enfríe. Corona las copas con el merengue.[ Espolvorea con {el cinnamon}.]"
+  reduce: "Cocina {el condensed+evaporated} {time} a fuego bajo, sin dejar de remover, hasta que la mezcla tome color y se vea el fondo de la olla al pasar la cuchara."
+  yolks: "Bate las yemas {del egg} con una cucharada de la mezcla, viértelas en la olla y remueve {time} sin que llegue a hervir.[ Agrega {el vanilla}.] Reparte la crema en copas."
+  top: "Hierve {el sugar+port} {time}, hasta que el almíbar alcance los {temp}. Bate la mitad de las claras a punto de nieve, agrega el almíbar en un hilo fino y sigue batiendo hasta que el merengue se enfríe. Repártelo sobre las copas.[ Espolvorea con {el cinnamon}.]"
   tips: "Es muy dulce: sírvelo en copas pequeñas."
 pt:
   title: Suspiro limenho
-  reduce: "Mexa {o condensed+evaporated} em fogo baixo por {time}, até dourar de leve e aparecer o fundo da panela."
-  yolks: "Separe {o egg}. Bata as gemas com uma colherada da mistura, despeje na panela e mexa por {time} sem ferver.[ Junte {o vanilla}.] Distribua em taças."
-  top: "Ferva {o sugar+port} por {time}, até {temp}. Bata metade das claras em neve, despeje a calda em fio e bata até esfriar. Ponha o merengue sobre o creme.[ Polvilhe com {o cinnamon}.]"
-  tips: "É bem doce: use taças pequenas."
+  reduce: "Cozinhe {o condensed+evaporated} em fogo baixo por {time}, mexendo sempre, até o doce dourar de leve e você conseguir ver o fundo da panela."
+  yolks: "Separe as gemas das claras {do egg}. Bata as gemas com uma colherada do doce, despeje na panela e mexa por {time}, sem deixar ferver.[ Junte {o vanilla}.] Distribua em taças."
+  top: "Ferva {o sugar+port} por {time}, até a calda atingir {temp}. Bata metade das claras em neve, despeje a calda em fio e continue batendo até esfriar. Ponha o merengue sobre o creme.[ Polvilhe com {o cinnamon}.]"
+  tips: "Como a sobremesa é bem doce, sirva-a em taças pequenas."
 fr:
   title: Suspiro a la limeña
   aka: [soupir de Lima]

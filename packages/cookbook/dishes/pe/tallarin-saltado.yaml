@@ -24,15 +24,15 @@ en:
   tips: "Keep the heat fierce so that the vegetables stay crisp."
 es:
   title: "Tallarín saltado"
-  sear: "Saltea {el beef} en {el oil} en un wok muy caliente, en dos tandas, hasta que todo esté dorado y bien cocido. Retira."
+  sear: "Calienta muy bien {el oil} en un wok y saltea {el beef} en dos tandas, hasta que {beef=esté dorado} y bien {beef=cocido}. {beef=Retíralo}."
   veg: "Saltea {el onion+aji+garlic} {time} y añade {el tomato+vinegar}."
-  toss: "Devuelve todo al wok con {el pasta+soy+spring} y saltea {time}."
+  toss: "Devuelve {el beef} al wok, añade {el pasta+soy+spring} y saltea {time}."
   tips: "Mantén el fuego al máximo para que las verduras queden firmes."
 pt:
   title: "Tallarín saltado"
-  sear: "Salteie {o beef} {no oil} em um wok bem quente, em duas levas, até tudo ficar dourado e bem cozido. Retire."
+  sear: "Em uma wok bem quente, salteie {o beef} {no oil}, em duas levas, até dourar e cozinhar bem. Retire e reserve."
   veg: "Salteie {o onion+aji+garlic} por {time} e junte {o tomato+vinegar}."
-  toss: "Devolva tudo ao wok com {o pasta+soy+spring} e salteie por {time}."
+  toss: "Devolva {o beef} à wok, junte {o pasta+soy+spring} e salteie por {time}."
   tips: "Mantenha o fogo no máximo para os legumes ficarem firmes."
 fr:
   title: "Tallarín saltado"

@@ -28,8 +28,8 @@ es:
   title: Tallarines rojos
   brown: "Sazona {el chicken} con {el salt}, {chicken=dóralo} en {el oil} {time} y {chicken=retíralo}."
   base: "Sofríe {el onion+garlic+panca} en la misma olla {time}. Licúa {el tomato+carrot} con un chorro de agua y agrega la mezcla a la olla."
-  simmer: "Devuelve las presas con {el bay-leaf+porcini}. Cocina {time} con la olla medio tapada, hasta que estén bien cocidas y la salsa espese."
-  toss: "Mezcla {el pasta} con la salsa y sirve con las presas encima."
+  simmer: "Devuelve {el chicken} a la olla y añade {el bay-leaf+porcini}. Cocina {time} con la olla medio tapada, hasta que la carne esté bien cocida y la salsa espese."
+  toss: "Mezcla {el pasta} con la salsa y sirve con {el chicken} encima."
   serve: "Con salsa huancaína en el mismo plato."
 pt:
   title: Tallarines rojos
@@ -40,9 +40,9 @@ pt:
   serve: "Com papa a la huancaína no mesmo prato."
 fr:
   title: Tallarines rojos
-  brown: "Assaisonnez {le chicken} avec {le salt}, dorez {time} dans {le oil} et réservez."
-  base: "Faites fondre {le onion+garlic+panca} {time} dans la cocotte. Mixez {le tomato+carrot} avec un filet d'eau et versez."
-  simmer: "Remettez la viande avec {le bay-leaf+porcini}. Laissez mijoter {time} à demi couvert, jusqu'à cuisson à cœur."
+  brown: "Assaisonnez {le chicken} avec {le salt}. Dans une cocotte, faites dorer la viande {time} dans {le oil}, puis réservez-la."
+  base: "Faites revenir {le onion+garlic+panca} {time} dans la cocotte. Mixez {le tomato+carrot} avec un filet d'eau et ajoutez cette purée."
+  simmer: "Remettez la viande dans la cocotte et ajoutez {le bay-leaf+porcini}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit cuite à cœur."
   toss: "Enrobez {le pasta} de sauce et servez avec la viande par-dessus."
   serve: "Avec de la papa a la huancaína dans la même assiette."
 de:

@@ -37,15 +37,15 @@ pt:
   serve: "Sem acompanhamento ou com {beef-steak.sg} feito na frigideira."
 fr:
   title: Tallarines verdes
-  wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."
-  blend: "Mixez finement avec {le cheese+milk+nuts} et rectifiez en {salt}."
-  toss: "Mélangez avec {le pasta} {time} à feu doux, sans faire bouillir."
+  wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et faites tomber les feuilles {time2}."
+  blend: "Mixez finement le tout avec {le cheese+milk+nuts} et rectifiez en {salt}."
+  toss: "Mélangez cette sauce avec {le pasta} {time} à feu doux, sans faire bouillir."
   serve: "Nature, ou avec un {beef-steak.sg} poêlé."
 de:
   title: Tallarines verdes
   wilt: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den spinach+basil} {time2} darin zusammenfallen lassen."
   blend: "Mit {dem cheese+milk+nuts} fein pürieren und mit {salt} abschmecken."
-  toss: "Die Sauce mit {dem pasta} bei milder Hitze {time} schwenken, ohne dass sie kocht."
+  toss: "{Den pasta} bei milder Hitze {time} in der Sauce schwenken, ohne dass diese kocht."
   serve: "Pur oder mit {beef-steak.sg} aus der Pfanne."
 it:
   title: Tallarines verdes

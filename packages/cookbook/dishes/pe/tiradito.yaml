@@ -20,9 +20,9 @@ en:
   tips: "The fish stays raw: buy it previously frozen and suitable for eating raw, and do not serve it to children or anyone pregnant or frail."
 es:
   title: "Tiradito de pescado"
-  blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil}, más la mitad {del salt}. Cuela y guarda en frío."
-  slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiéndelas en platos fríos. Sazona con la sal restante, baña con la salsa[, añade {el cilantro}] y sirve al momento."
-  tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas delicadas de salud."
+  blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil}, más la mitad {del salt}. Cuela la salsa y guárdala en la nevera."
+  slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiéndelas en platos fríos. Sazónalas con la sal restante, báñalas con la salsa[, añade {el cilantro}] y sirve al momento."
+  tips: "El pescado queda crudo: cómpralo congelado y apto para comer sin cocinar, y no se lo sirvas a niños, embarazadas ni personas delicadas de salud."
 pt:
   title: "Tiradito"
   blend: "Triture o suco {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe e mantenha gelado."

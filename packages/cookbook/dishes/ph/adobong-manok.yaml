@@ -28,7 +28,7 @@ es:
   aka: [adobo filipino, pollo adobo]
   brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto. Añade {el garlic} y sofríe {time2}."
   simmer: "Agrega {el soy+vinegar+water+bay+peppercorn} y hierve {time} sin tapar ni remover. Tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna y bien hecha."
-  reduce: "Destapa[, añade {el sugar}] y reduce {time}, bañando la carne, hasta que la salsa brille."
+  reduce: "Destapa[, añade {el sugar}] y deja reducir la salsa {time}, bañando la carne con ella, hasta que esté brillante."
   tips: "Al día siguiente está aún mejor."
   serve: "Con abundante {rice}."
 pt:

@@ -55,11 +55,11 @@ fr:
 de:
   title: "Pancit Bihon"
   aka: [philippinische Nudeln]
-  fry: "{Den noodles} in warmem Wasser biegsam werden lassen und abgießen. {Den onion+garlic} im Wok {im oil} andünsten.[ {Den meat} zugeben und durchgaren.]"
+  fry: "{Den noodles} in warmem Wasser einweichen, bis {noodles=er} biegsam {noodles=ist/sind}, und abgießen. {Den onion+garlic} im Wok {im oil} andünsten.[ {Den meat} zugeben und gar braten.]"
   veg: "{Den carrot+bean+cabbage} bei starker Hitze {time} mitbraten und alles herausnehmen."
   simmer: "{Den stock+soy} im Wok aufkochen. {Den noodles} darin {time} wenden, bis die Flüssigkeit aufgesogen ist."
-  toss: "Das Gebratene untermischen und kräftig mit {pepper} würzen."
-  tips: "Möglichst dünne Nudeln nehmen. Auf den Philippinen bleiben sie zum Geburtstag ganz, denn sie stehen für ein langes Leben."
+  toss: "Die gebratenen Zutaten wieder in den Wok geben, untermischen und alles kräftig mit {pepper} würzen."
+  tips: "Möglichst dünne Nudeln nehmen. Auf den Philippinen werden sie beim Geburtstagsessen nicht zerschnitten, denn sie stehen für ein langes Leben."
   serve: "Mit {lime.sg} zum Beträufeln."
 it:
   title: "Pancit bihon"

@@ -46,15 +46,15 @@ fr:
   simmer: "Portez {le pork} à ébullition dans {le water} et écumez bien. Ajoutez {le onion+tomato}, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit tendre."
   veg: "Ajoutez {le tamarind+daikon+bean+eggplant} et poursuivez {time}, jusqu'à ce que les légumes soient juste cuits."
   finish: "Assaisonnez avec {le fish} et goûtez : la soupe doit être bien acide. Plongez-y {le greens}, couvrez et laissez reposer {time} hors du feu."
-  tips: "L'acidité varie selon les marques : commencez par la moitié et goûtez."
+  tips: "L'acidité {du tamarind} varie selon les marques : n'en mettez d'abord que la moitié, puis goûtez."
   serve: "Avec {du rice}."
 de:
   title: "Sinigang"
   aka: [philippinische saure Suppe]
-  simmer: "{Den pork} mit {dem water} aufkochen und gut abschäumen. {Den onion+tomato} zugeben und zugedeckt {time} köcheln, bis das Fleisch weich ist."
-  veg: "{Den tamarind+daikon+bean+eggplant} zufügen und {time} köcheln, bis das Gemüse gar ist."
-  finish: "Mit {dem fish} abschmecken, die Suppe soll deutlich sauer sein. {Den greens} hineindrücken und zugedeckt {time} neben dem Herd ziehen lassen."
-  tips: "Pasten sind unterschiedlich sauer: erst die Hälfte zugeben und probieren."
+  simmer: "{Den pork} mit {dem water} aufkochen und gut abschäumen. {Den onion+tomato} zugeben und zugedeckt {time} köcheln lassen, bis das Fleisch weich ist."
+  veg: "{Den tamarind+daikon+bean+eggplant} zufügen und {time} köcheln lassen, bis das Gemüse gar ist."
+  finish: "Die Suppe mit {dem fish} abschmecken, sie soll deutlich sauer sein. Den Topf vom Herd nehmen, {den greens} untermischen und zugedeckt {time} ziehen lassen."
+  tips: "{tamarind} ist je nach Marke unterschiedlich sauer, deshalb zuerst nur die Hälfte zugeben und probieren."
   serve: "Mit {rice}."
 it:
   title: "Sinigang di maiale"

@@ -31,10 +31,10 @@ es:
   serve: "En el propio wok, con {naan}."
 pt:
   title: Frango karahi
-  sear: "Doure {o chicken} {no oil}, em um wok, em fogo alto por {time}. Junte {o garlic}, {o salt} e metade {do ginger}."
+  sear: "Em uma wok, doure {o chicken} {no oil} por {time}, em fogo alto. Junte {o garlic}, {o salt} e metade {do ginger}."
   soften: "Acrescente {o tomato+cumin+coriander} e cozinhe com tampa, em fogo médio, por {time}."
   reduce: "Tire a tampa[, misture {o yogurt}] e deixe em fogo alto por {time}, até o molho apurar e a carne cozinhar por completo. Junte {o hot}, {o pepper} e o resto {do ginger}."
-  serve: "No próprio wok, com {naan}."
+  serve: "Na própria wok, com {naan}."
 fr:
   title: Poulet karahi
   sear: "Saisissez {le chicken} {time} dans un wok avec {le oil}. Ajoutez {le garlic}, {le salt} et la moitié {du ginger}."

@@ -33,7 +33,7 @@ es:
 pt:
   title: Keema matar
   aka: [curry de carne moída]
-  fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+hot+meat} e frite em fogo alto por {time2}, desfazendo os grumos, até perder o tom rosado."
+  fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+hot+meat} e frite em fogo alto por {time2}, mexendo para soltar bem a carne, até ela perder o tom rosado."
   simmer: "Acrescente {o masala+cayenne+salt}, depois {o tomato+pea+water}. Cozinhe por {time}, até quase secar."
   serve: "Com {chapati}."
 fr:

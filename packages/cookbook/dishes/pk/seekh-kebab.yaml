@@ -43,7 +43,7 @@ de:
   knead: "{Den meat} mit {dem onion+garlic+ginger+hot+cilantro+masala+salt} {time} kneten, bis die Masse klebt. {time2} kalt stellen."
   shape: "Die Masse mit nassen Händen {25 mm} dick um Spieße drücken und mit {dem oil} bestreichen."
   cook: "Die Spieße über der Glut oder unter dem Backofengrill {time} rundum bräunen und durchgaren."
-  tips: "Mit fettem Fleisch und trockener Masse halten die Kebabs am Spieß."
+  tips: "Die Kebabs halten am besten am Spieß, wenn das Fleisch nicht zu mager und die Masse nicht zu feucht ist."
 it:
   title: Seekh kebab
   knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto è ben legato. Lasciate in frigorifero {time2}."

@@ -47,9 +47,9 @@ fr:
   aka: [choucroute polonaise]
   boil: "Faites mijoter {le kraut+cabbage+porcini+bay} {time} à couvert dans {le water}."
   brown: "Pendant ce temps, faites dorer {le pork} {time} dans {le fat}. Ajoutez {le sausage+onion} et poursuivez la cuisson {time2}."
-  stew: "Versez dans la marmite[ avec {le prune}] et laissez mijoter {time} en remuant, jusqu'à ce que la viande soit cuite à cœur et fondante."
+  stew: "Versez le contenu de la poêle dans la marmite[, ajoutez {le prune}] et laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que la viande soit cuite à cœur et fondante."
   finish: "Ajoutez {le paste}, faites réduire {time} à découvert et assaisonnez avec {le salt+pepper}."
-  tips: "Préparez le bigos la veille : il fonce et s'adoucit."
+  tips: "Préparez le bigos la veille : sa couleur fonce et son goût s'adoucit."
 de:
   title: Bigos
   aka: [polnischer Krauteintopf]

@@ -38,7 +38,7 @@ pt:
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
   fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, junte {o cheese+pepper}, tempere com o sal restante e deixe esfriar."
   shape: "Estenda a massa com {2 mm} de espessura e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
-  boil: "Cozinhe aos poucos em água com sal, por {time} depois de subirem à superfície. Sirva com o resto {do onion}."
+  boil: "Cozinhe os pierogi aos poucos em água fervente com sal. Quando subirem à superfície, conte mais {time} e retire-os. Sirva com o resto {do onion}."
   tips: "No dia seguinte, doure as sobras na frigideira."
 fr:
   title: Pierogi ruskie
@@ -53,8 +53,8 @@ de:
   aka: [Piroggen, Wareniki, polnische Teigtaschen]
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
   fill: "{Den onion} {im butter} {time} sanft goldbraun braten. Die Hälfte davon mit {dem potato+cheese+pepper} sowie dem übrigen Salz zerstampfen und abkühlen lassen."
-  shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {8 cm} ausstechen. Je einen Löffel Füllung daraufsetzen, zuklappen und fest andrücken."
-  boil: "Die Pierogi portionsweise in siedendes Salzwasser geben und nach dem Aufsteigen noch {time} garen. Mit dem Rest {onion} anrichten."
+  shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {8 cm} Durchmesser ausstechen. Je einen Löffel Füllung daraufsetzen, die Kreise zusammenklappen und die Ränder fest andrücken."
+  boil: "Die Pierogi portionsweise in siedendes Salzwasser geben und nach dem Aufsteigen noch {time} garen. Mit dem Rest {vom onion} anrichten."
   tips: "Reste am nächsten Tag knusprig braten."
 it:
   title: Pierogi ruskie

@@ -32,7 +32,7 @@ es:
   sofrito: "Tritura {el onion+bell+garlic+herb} para el sofrito. Cocínalo {time} en un caldero con {el oil+annatto+ham}, a fuego medio."
   boil: "Añade {el tomato+peas+olive+water+salt} y lleva a ebullición. Agrega {el rice} y hierve sin tapa hasta que se seque la superficie."
   cook: "Amontona el arroz, tapa y cuece {time} a fuego suave, volteándolo una vez. Deja reposar {time2}."
-  tips: "Raspa el pegao del fondo y repártelo: es lo más disputado."
+  tips: "Raspa el pegao, la costra tostada del fondo, y repártelo entre los platos: es la parte más codiciada."
 pt:
   title: "Arroz con gandules"
   aka: [arroz com feijão-guandu, arroz porto-riquenho]

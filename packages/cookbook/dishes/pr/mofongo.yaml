@@ -39,15 +39,15 @@ fr:
   aka: [purée de plantain portoricaine]
   fry: "Faites frire {le plantain} {time}, jusqu'à ce que les morceaux soient tendres et blonds. Égouttez."
   pound: "Pilez {le garlic+salt} dans un grand mortier et ajoutez {le olive}."
-  mash: "Pilez-y les morceaux chauds, par fournées[, avec {le crackling}], en mouillant de quelques cuillerées {de stock} pour lier. Tassez dans des tasses, démoulez et servez avec le reste du bouillon."
+  mash: "Ajoutez les morceaux {de plantain} encore chauds et pilez-les en plusieurs fois[, avec {le crackling}], en mouillant de quelques cuillerées {de stock} pour lier. Tassez la préparation dans de petits bols, démoulez et servez avec le reste du bouillon."
   tips: "Pilez à chaud et mangez aussitôt : le mofongo durcit en refroidissant."
 de:
   title: "Mofongo"
   aka: [Kochbananenstampf]
   fry: "{Den plantain} {time} frittieren, bis die Stücke weich und goldgelb sind. Abtropfen lassen."
   pound: "{Den garlic+salt} in einem großen Mörser zerreiben und {den olive} einrühren."
-  mash: "Die heißen Stücke portionsweise[ mit {dem crackling}] darin stampfen und löffelweise {stock} zugeben, bis die Masse zusammenhält. In Tassen drücken, stürzen und den Rest {stock} dazu reichen."
-  tips: "Heiß stampfen und sofort essen, denn kalt wird das Mofongo hart."
+  mash: "{Den plantain} noch heiß portionsweise[ mit {dem crackling}] im Mörser zerstampfen und löffelweise {stock} zugeben, bis die Masse zusammenhält. In Tassen drücken, auf Teller stürzen und den Rest {vom stock} dazu reichen."
+  tips: "{Den plantain} heiß zerstampfen und das Mofongo sofort essen, denn beim Abkühlen wird es hart."
 it:
   title: "Mofongo"
   aka: [purè di platano portoricano]

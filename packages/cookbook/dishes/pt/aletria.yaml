@@ -32,8 +32,8 @@ pt:
 fr:
   title: "Aletria"
   aka: [vermicelles au lait portugais]
-  cook: "Faites frémir {le milk+sugar+zest+butter}. Brisez-y {le pasta} et remuez {time2} à feu doux."
-  finish: "[Détendez {le yolk} avec une louche du liquide, incorporez et faites épaissir sans faire bouillir. ]Étalez sur un plat, laissez refroidir {time2} et décorez {de cinnamon}."
+  cook: "Faites frémir {le milk+sugar+zest+butter}. Brisez {le pasta} au-dessus de la casserole et faites cuire {time2} à feu doux, en remuant."
+  finish: "[Délayez {le yolk} avec une louche de liquide chaud, versez ce mélange dans la casserole et faites épaissir sans laisser bouillir. ]Étalez la préparation dans un plat, laissez refroidir {time2} et décorez {de cinnamon}."
   tips: "Arrêtez la cuisson quand la préparation est encore fluide : elle prend en refroidissant."
 de:
   title: "Aletria"

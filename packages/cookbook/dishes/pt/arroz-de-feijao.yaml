@@ -24,8 +24,8 @@ en:
 es:
   title: "Arroz con {beans} a la portuguesa"
   soften: "Sofríe {el onion+garlic+bay+chorizo} en {el oil} {time} a fuego medio."
-  beans: "Añade {el beans+tomato}, aplasta unas cucharadas para espesar y lleva a ebullición con {el water+salt}."
-  cook: "Agrega {el rice} y cuece {time} a medio tapar, removiendo a ratos, hasta que esté en su punto y caldoso. Sirve enseguida."
+  beans: "Añade {el beans+tomato} y aplasta unas cucharadas de {beans} para espesar el caldo. Agrega {el water+salt} y lleva a ebullición."
+  cook: "Agrega {el rice} y cuece {time} con la olla medio tapada, removiendo a ratos, hasta que esté en su punto, pero aún caldoso. Sirve enseguida."
   tips: "Si se seca, añade un cucharón de agua hirviendo."
 pt:
   title: Arroz de feijão malandrinho

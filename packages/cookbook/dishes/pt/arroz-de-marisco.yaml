@@ -42,11 +42,11 @@ pt:
   tips: "Chame todos para a mesa antes de o arroz ficar pronto: o caldo desaparece em minutos."
 fr:
   title: Riz aux fruits de mer à la portugaise
-  broth: "Décortiquez {le shrimp}. Faites frémir têtes et carapaces {time} dans {le water}, écrasez-les et filtrez."
+  broth: "Décortiquez {le shrimp}. Faites frémir les têtes et les carapaces {time} dans {le water}, écrasez-les, puis filtrez le bouillon."
   base: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le tomato+wine} et laissez réduire."
   rice: "Ajoutez {le rice+salt} avec le bouillon chaud. Laissez mijoter {time} en remuant de temps en temps."
   finish: "Ajoutez {le clam+shrimp}, couvrez et laissez cuire {time} ; jetez les coquilles restées fermées.[ Ajoutez {le cilantro}.] Servez aussitôt, avec beaucoup de jus."
-  tips: "Passez à table avant la fin : le jus disparaît en quelques minutes."
+  tips: "Servez sans attendre : {le rice} absorbe le jus en quelques minutes."
 de:
   title: Portugiesischer Meeresfrüchtereis
   broth: "{Den shrimp} schälen. Köpfe und Schalen {im water} {time} auskochen, zerdrücken und abseihen."

@@ -24,9 +24,9 @@ es:
   title: "Arroz con {tomato.sg} a la portuguesa"
   aka: [arroz de tomate]
   soften: "Pocha {el onion+garlic+bay} en {el oil} {time} a fuego medio."
-  sauce: "Añade {el tomato+salt} y cocina {time}, aplastando con la cuchara, hasta tener una salsa."
-  cook: "Agrega {el rice+water}. Cuece {time} a medio tapar, removiendo a ratos, hasta que el grano esté en su punto y quede caldoso. Sirve enseguida."
-  tips: "No laves el grano: su almidón liga el caldo."
+  sauce: "Añade {el tomato+salt} y cocina {time}, aplastando {el tomato} con la cuchara, hasta obtener una salsa."
+  cook: "Agrega {el rice+water}. Cuece {time} con la olla medio tapada, removiendo a ratos, hasta que {el rice} esté en su punto, pero aún caldoso. Sirve enseguida."
+  tips: "No laves {el rice}: su almidón liga el caldo."
 pt:
   title: Arroz de tomate
   aka: [arroz de tomate à portuguesa]

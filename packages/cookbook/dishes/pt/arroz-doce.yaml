@@ -36,14 +36,14 @@ pt:
   aka: [arroz doce cremoso, arroz doce à portuguesa]
   open: "Corte duas tiras de casca {do lemon}. Ferva-as com {o rice+water+salt+stick} por {time}, até quase secar."
   simmer: "Junte {o milk} aos poucos e cozinhe em fogo baixo por {time}, mexendo com frequência, até ficar cremoso."
-  sweeten: "Adicione {o sugar}, cozinhe por {time} e retire os aromáticos.[ Bata {o yolk} com uma colherada do doce, misture e deixe engrossar um minuto, sem ferver.]"
-  cool: "Distribua o doce, ainda bem fluido, por pratinhos e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
-  tips: "Só adoce quando o grão já estiver macio."
+  sweeten: "Adicione {o sugar}, cozinhe por {time} e retire as cascas[ e {o stick}].[ Bata {o yolk} com uma colherada do doce, junte à panela e deixe engrossar por um minuto, sem ferver.]"
+  cool: "Distribua o doce, ainda bem mole, em pratinhos e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
+  tips: "Só adoce quando o arroz já estiver macio."
 fr:
   title: Riz au lait portugais
   open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, jusqu'à évaporation presque complète."
   simmer: "Versez {le milk} louche par louche et laissez cuire {time} à feu doux, en remuant souvent, jusqu'à obtenir une consistance crémeuse."
-  sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, incorporez et laissez épaissir une minute sans faire bouillir.]"
+  sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, versez ce mélange dans la casserole et laissez épaissir une minute sans faire bouillir.]"
   cool: "Versez la préparation encore coulante dans des assiettes et laissez refroidir {time}. Dessinez un motif avec {le cinnamon}."
   tips: "Ne sucrez que lorsque les grains sont tendres."
 de:

@@ -28,7 +28,7 @@ fr:
 de:
   title: "Baba de camelo"
   mix: "{Den egg} trennen und die Eigelbe mit {dem dulce} verrühren. Das Eiweiß steif schlagen, unterheben und die Masse in Gläser füllen.[ Mit {dem almond} bestreuen.]"
-  tips: "Nichts wird erhitzt, daher pasteurisierte {egg.pl} nehmen und binnen eines Tages essen."
+  tips: "Da die Creme nicht erhitzt wird, pasteurisierte {egg.pl} verwenden und das Dessert innerhalb eines Tages essen."
 it:
   title: "Baba de camelo"
   mix: "Separate {il egg} e sbattete i tuorli con {il dulce}. Montate gli albumi a neve ferma, incorporateli con delicatezza e dividete nelle coppette.[ Decorate con {il almond}.]"

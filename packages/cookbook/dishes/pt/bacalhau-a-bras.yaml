@@ -45,7 +45,7 @@ fr:
 de:
   title: Bacalhau à Brás
   aka: [portugiesischer Stockfisch mit Ei]
-  soften: "{Den onion+garlic} {im oil} bei mäßiger Hitze {time} glasig dünsten. Inzwischen {den cod} ohne Haut und Gräten zerzupfen."
+  soften: "{Den onion+garlic} {im oil} bei mäßiger Hitze {time} glasig dünsten. Inzwischen {den cod} von Haut und Gräten befreien und zerzupfen."
   fish: "{Den cod} {time} mitbraten, dann {den sticks} unterheben."
   eggs: "{Den egg} zugießen und bei kleiner Hitze {time} rühren, bis die Masse gerade stockt und noch cremig ist. Mit {pepper} würzen.[ Mit {dem olive+parsley} bestreuen.]"
   tips: "{Den salt-cod} ein bis zwei Tage im Kühlschrank wässern und das Wasser mehrmals wechseln."

@@ -31,7 +31,7 @@ es:
 pt:
   title: Bacalhau à Gomes de Sá
   scald: "Cubra {o cod} com água fervente e deixe tampado, fora do fogo, por {time}. Separe em lascas, sem pele nem espinhas.[ Deixe-as {no milk} por {time2} e escorra.]"
-  onions: "Doure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e envolva, com {o cod} e um pouco de {pepper}."
+  onions: "Doure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e misture ao refogado, junto com {o cod} e um pouco de {pepper}."
   bake: "Asse em um refratário por {time}, até borbulhar. Decore com {o egg} em rodelas[ e finalize com {o olive+parsley}]."
   tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
 fr:

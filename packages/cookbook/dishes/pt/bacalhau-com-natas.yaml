@@ -40,9 +40,9 @@ pt:
   aka: [bacalhau cremoso, bacalhau gratinado, bacalhau com creme de leite]
   potatoes: "Frite {o potato} em dois terços {do oil}, em fogo médio, por {time}, sem deixar dourar muito."
   poach: "Escalfe {o cod} {no milk} em fogo baixo por {time}. Coe, guarde o líquido e desfaça o peixe em lascas, sem pele nem espinhas."
-  onions: "Refogue {o onion} no resto {do oil} por {time} e envolva {o cod+potato}."
+  onions: "Refogue {o onion} no resto {do oil} por {time}, junte {o cod+potato} e misture."
   sauce: "Derreta {o butter}, junte {o flour} e, aos poucos, o líquido reservado. Mexa até engrossar, adicione {o cream+nutmeg} e acerte {o salt}."
-  bake: "Misture dois terços do molho, passe para um refratário e cubra com o restante[ e {o cheese}]. Leve ao forno por {time}, até gratinar."
+  bake: "Misture dois terços do molho {ao cod}, passe para um refratário e cubra com o restante do molho[ e {o cheese}]. Leve ao forno por {time}, até gratinar."
   serve: "Com salada de {lettuce.sg}."
 fr:
   title: Bacalhau com natas
@@ -56,11 +56,11 @@ fr:
 de:
   title: Bacalhau com natas
   aka: [portugiesischer Stockfischauflauf]
-  potatoes: "{Den potato} in zwei Dritteln {vom oil} bei mittlerer Hitze {time} hell und weich braten."
-  poach: "{Den cod} {im milk} {time} ziehen lassen. Abgießen und dabei den Sud auffangen. Die Stücke ohne Haut und Gräten zerpflücken."
+  potatoes: "{Den potato} in zwei Dritteln {vom oil} bei mittlerer Hitze {time} weich braten, aber kaum bräunen."
+  poach: "{Den cod} {im milk} bei milder Hitze {time} ziehen lassen. Abgießen und dabei den Sud auffangen. Den Fisch von Haut und Gräten befreien und zerpflücken."
   onions: "{Den onion} im Rest {vom oil} {time} dünsten, dann {den cod+potato} unterheben."
   sauce: "{Den butter} zerlassen, {den flour} und nach und nach den Sud einrühren. Dicklich kochen, {den cream+nutmeg} zugeben und mit {salt} abschmecken."
-  bake: "Zwei Drittel der Sauce untermischen, alles in eine Auflaufform füllen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen."
+  bake: "Zwei Drittel der Sauce unter die Fischmischung heben und alles in eine Auflaufform füllen. Mit der übrigen Sauce bedecken[ und mit {dem cheese} bestreuen]. {time} goldbraun backen."
   serve: "Mit {lettuce}."
 it:
   title: Bacalhau com natas

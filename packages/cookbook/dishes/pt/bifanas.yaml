@@ -38,7 +38,7 @@ pt:
   season: "Bata {o pork} até obter fatias bem finas, tempere com {o garlic+paprika+salt} e deixe repousar por {time}."
   fry: "Aqueça {o fat} em uma frigideira larga e doure a carne em fogo alto por {time}, virando uma vez."
   simmer: "Junte {o wine+bay+hot} e cozinhe em fogo baixo por {time}, até a carne ficar tenra e bem passada e o molho reduzir à metade."
-  fill: "Abra {o roll}, passe o miolo pelo molho e recheie com a carne.[ Junte {o mustard}.]"
+  fill: "Abra {o roll}, passe a parte de dentro no molho e recheie com a carne.[ Junte {o mustard}.]"
   tips: "Se tiver tempo, deixe a carne marinar de véspera na geladeira, com {o wine}."
 fr:
   title: Bifanas

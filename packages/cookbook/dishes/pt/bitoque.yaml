@@ -41,8 +41,8 @@ pt:
 fr:
   title: "Bitoque"
   aka: [steak à cheval portugais]
-  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez la viande {time} de chaque côté dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
-  sauce: "Déglacez avec {le wine+mustard}, réduisez de moitié et montez avec {le butter}."
+  sear: "Assaisonnez {le steak} avec {le salt}, puis {steak=saisissez-le} {time} de chaque côté dans la moitié {du oil}, avec {le garlic+bay}. {steak=Déposez-le} dans les assiettes."
+  sauce: "Déglacez la poêle avec {le wine+mustard}, faites réduire de moitié, puis incorporez {le butter} en fouettant."
   fry: "Faites frire {le egg} dans le reste {du oil}, {egg=posez-le} sur la viande et entourez de sauce."
   tips: "Préparez d'abord les accompagnements."
   serve: "Avec {du fries} et {du rice}."

@@ -33,17 +33,17 @@ es:
   tips: "Un aro engrasado en el centro evita que se cierre."
 pt:
   title: "Bolo-rei"
-  knead: "Pique metade {do fruit} e misture com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, a mistura picada e a maior parte {do nuts}."
-  shape: "Forme uma coroa de buraco largo na assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o restante {do fruit+nuts}."
+  knead: "Pique metade {do fruit} e misture com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, as frutas maceradas e a maior parte {do nuts}."
+  shape: "Modele a massa em forma de coroa, com um buraco largo no centro, coloque na assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o que sobrou {do fruit+nuts}."
   bake: "Asse por {time}, até dourar bem."
-  tips: "Um aro untado no meio impede que o buraco feche."
+  tips: "Coloque um aro untado no centro da coroa para que o buraco não se feche."
 fr:
   title: "Bolo-rei"
   aka: [couronne des rois portugaise]
-  knead: "Hachez la moitié {du fruit} et mêlez avec {le raisin+port}. Pétrissez {le flour+yeast+milk+sugar+salt} avec l'essentiel {du egg}. Incorporez {le butter}, le mélange haché et l'essentiel {du nuts}."
+  knead: "Hachez la moitié {du fruit} et mélangez-la avec {le raisin+port}. Pétrissez {le flour+yeast+milk+sugar+salt} avec la plus grande partie {du egg}. Incorporez {le butter}, les fruits macérés et la plus grande partie {du nuts}."
   shape: "Formez une large couronne sur une plaque et laissez lever {time2}. Dorez avec le reste {du egg} et décorez avec le reste {du fruit+nuts}."
   bake: "Enfournez {time}, jusqu'à ce que la couronne soit bien dorée."
-  tips: "Un ramequin graissé au centre garde le trou ouvert."
+  tips: "Placez un ramequin graissé au centre de la couronne pour que le trou ne se referme pas."
 de:
   title: "Bolo-rei"
   aka: [portugiesischer Königskuchen]

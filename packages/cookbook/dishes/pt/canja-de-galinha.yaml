@@ -40,10 +40,10 @@ fr:
   title: Canja
   aka: [soupe de poule portugaise]
   simmer: "Portez doucement {le chicken+onion} à ébullition dans {le water} avec {le salt}. Écumez et laissez frémir {time}, jusqu'à ce que la chair se détache."
-  shred: "Filtrez le bouillon et remettez-le sur le feu. Effilochez la viande, sans peau ni os."
-  cook: "Ajoutez {le rice+carrot} et laissez cuire {time} au plus, jusqu'à ce que tout soit tendre."
+  shred: "Filtrez le bouillon et remettez-le sur le feu. Retirez la peau et les os, puis effilochez la viande."
+  cook: "Ajoutez {le rice+carrot} au bouillon et laissez cuire {time} au plus, jusqu'à ce que tout soit tendre."
   finish: "Remettez la viande et réchauffez.[ Déposez {le mint} dans les assiettes et versez la soupe dessus.]"
-  tips: "La soupe épaissit en une nuit : allongez-la d'eau."
+  tips: "La soupe épaissit d'un jour à l'autre : allongez-la d'un peu d'eau en la réchauffant."
 de:
   title: Canja
   aka: [portugiesische Hühnersuppe]

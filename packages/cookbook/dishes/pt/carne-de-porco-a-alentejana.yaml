@@ -38,8 +38,8 @@ pt:
   marinate: "Tempere {o pork} com {o paste+garlic+bay+wine} e deixe marinar na geladeira por {time}."
   potatoes: "Frite {o potato} em dois terços {do fat}, em fogo médio-alto, por {time}, até dourar."
   brown: "Escorra e seque a carne e doure-a no resto {do fat} por {time}. Junte a marinada, deixe ferver e cozinhe com tampa por {time2}, até ficar tenra e bem passada."
-  clams: "Junte {o clam}, tampe e cozinhe por {time}; descarte as conchas que não abrirem. Acerte {o salt} e envolva {o potato+cilantro}."
-  tips: "Deixe {o clam} em água fria com sal durante a marinada, para tirar a areia."
+  clams: "Junte {o clam}, tampe e cozinhe por {time}; descarte as conchas que não abrirem. Acerte {o salt}, junte {o potato+cilantro} e misture."
+  tips: "Enquanto a carne marina, deixe {o clam} em água fria com sal, para tirar a areia."
 fr:
   title: Porc à l'alentejana
   aka: [porc aux palourdes]
@@ -53,9 +53,9 @@ de:
   aka: [Schweinefleisch mit Venusmuscheln]
   marinate: "{Den pork} mit {dem paste+garlic+bay+wine} im Kühlschrank {time} marinieren."
   potatoes: "{Den potato} in zwei Dritteln {vom fat} bei kräftiger Hitze {time} knusprig braten."
-  brown: "Das Fleisch abtupfen und im Rest {vom fat} {time} anbraten. Die Marinade zugießen, aufkochen und zugedeckt {time2} durchgaren."
+  brown: "Das Fleisch trocken tupfen und im Rest {vom fat} {time} anbraten. Die Marinade zugießen, aufkochen und das Fleisch zugedeckt in {time2} gar schmoren."
   clams: "{Den clam} zugeben und zugedeckt {time} garen, geschlossene Exemplare wegwerfen. Mit {salt} abschmecken und {den potato+cilantro} untermischen."
-  tips: "{Den clam} während des Marinierens in kaltem Salzwasser entsanden."
+  tips: "Während das Fleisch mariniert, {den clam} in kaltes Salzwasser legen, damit sich der Sand löst."
 it:
   title: Maiale all'alentejana
   aka: [maiale con le vongole]

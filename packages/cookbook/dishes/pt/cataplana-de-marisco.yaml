@@ -24,8 +24,8 @@ en:
 es:
   title: "Cataplana de marisco"
   base: "Sofríe {el onion+pepper+garlic} en {el oil} {time}, en una cataplana u olla con tapa. Añade {el tomato+wine+salt} y cuece {time2}."
-  steam: "Coloca encima {el fish+shrimp+clam}, cierra y cuece {time} a fuego medio. Desecha las piezas que no se abran.[ Termina con {el cilantro}.]"
-  tips: "Ábrela en la mesa, con cuidado de no quemarte con el vapor."
+  steam: "Coloca encima {el fish+shrimp+clam}, tapa y cuece {time} a fuego medio. Desecha {el clam} que no se {clam=haya/hayan} abierto.[ Termina con {el cilantro}.]"
+  tips: "Abre la cataplana en la mesa, con cuidado de no quemarte con el vapor."
 pt:
   title: "Cataplana de marisco"
   aka: [cataplana algarvia]

@@ -40,7 +40,7 @@ de:
   title: Portugiesische Erbsen mit pochierten Eiern
   fry: "{Den onion+garlic+chorizo} in einem weiten Topf {im oil} bei mittlerer Hitze {time} anbraten."
   simmer: "{Den tomato+pea+water+salt} zugeben und zugedeckt {time} köcheln lassen."
-  poach: "Mulden eindrücken und {den egg} hineinschlagen. Zugedeckt bei milder Hitze {time} garen, bis das Weiße gestockt ist.[ Mit {dem cilantro} bestreuen.]"
+  poach: "Mulden in das Gemüse drücken und {den egg} hineinschlagen. Zugedeckt bei milder Hitze {time} garen, bis das Eiweiß gestockt ist.[ Mit {dem cilantro} bestreuen.]"
 it:
   title: Piselli con uova alla portoghese
   fry: "Soffriggete {il onion+garlic+chorizo} in un tegame con {il oil} per {time} a fuoco medio."

@@ -52,7 +52,7 @@ fr:
   aka: [cassoulet portugais]
   brown: "Faites dorer {le pork} {time} dans {le oil}, dans un faitout. Ajoutez {le onion+garlic+bay} et laissez fondre {time2}."
   simmer: "Ajoutez {le tomato+water+chorizo}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
-  greens: "Ajoutez {le cabbage+carrot+blood} et laissez cuire {time}. Retirez et tranchez {le chorizo+blood}."
+  greens: "Ajoutez {le cabbage+carrot+blood} et laissez cuire {time}. Retirez {le chorizo+blood} pour en faire des rondelles."
   finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez en {salt} et disposez les rondelles dessus."
   tips: "La feijoada est meilleure réchauffée le lendemain."
   serve: "Avec {du rice}."

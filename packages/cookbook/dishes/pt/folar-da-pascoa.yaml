@@ -27,8 +27,8 @@ en:
   tips: "A rich dough rises slowly, so go by its size rather than the clock."
 es:
   title: Folar (pan de Pascua portugués)
-  knead: "Reserva una cucharada {del egg} para pintar. Amasa el resto con {el flour+yeast+milk+sugar+aniseed+cinnamon+salt} e integra {el butter}, {time} en total, hasta tener una masa elástica."
-  shape: "Aparta un trozo de masa y forma una bola con el resto en una bandeja con papel. Hunde {el whole}, ya {whole=cocido} y con cáscara, y sujeta con tiras de masa en cruz. Deja crecer {time2}."
+  knead: "Reserva una cucharada de {egg.sg} batido para pintar el pan. Mezcla el resto con {el flour+yeast+milk+sugar+aniseed+cinnamon+salt}, integra {el butter} y amasa {time}, hasta obtener una masa elástica."
+  shape: "Aparta un trozo de masa, forma una bola con el resto y ponla en una bandeja forrada con papel de horno. Hunde en ella {el whole}, ya {whole=cocido} y con cáscara, y {whole=sujétalo} con tiras de la masa apartada, colocadas en cruz. Deja levar {time2}."
   bake: "Pinta el pan y hornéalo {time}, hasta que esté bien dorado y suene hueco."
   tips: "Las masas dulces crecen despacio: guíate por el volumen."
 pt:

@@ -39,18 +39,18 @@ pt:
   title: Francesinha
   aka: [molho de francesinha, francesinha especial]
   sauce: "Doure {o onion} em metade {do oil} por {time}. Junte {o tomato+beer+stock+port+hot} e deixe apurar por {time2}."
-  thicken: "Triture o molho. Dissolva {o starch} em água fria, junte e ferva até cobrir de leve a colher."
-  meats: "Torre {o bread}. Doure {o sausage} no resto {do oil} e passe {o steak} um minuto de cada lado."
-  bake: "Monte as francesinhas com {o ham+steak+sausage} em pratos fundos de forno e cubra-as por completo com {o cheese}. Leve ao forno por {time}, até derreter, e regue com o molho bem quente."
+  thicken: "Triture o molho. Dissolva {o starch} em água fria, junte à panela e ferva até o molho cobrir de leve as costas de uma colher."
+  meats: "Torre {o bread}. Doure {o sausage} no resto {do oil} e sele {o steak} por um minuto de cada lado."
+  bake: "Em pratos fundos que possam ir ao forno, monte as francesinhas com {o bread+ham+steak+sausage} e cubra-as por completo com {o cheese}. Leve ao forno por {time}, até {o cheese} derreter, e regue com o molho bem quente."
   serve: "Com {fries} e, se quiser, um {egg.sg} estrelado por cima."
 fr:
   title: Francesinha
   aka: [croque-monsieur portugais]
   sauce: "Faites dorer {le onion} {time} dans la moitié {du oil}. Ajoutez {le tomato+beer+stock+port+hot} et laissez mijoter {time2}."
-  thicken: "Mixez. Délayez {le starch} dans de l'eau froide, versez et faites bouillir jusqu'à ce que la sauce soit à peine nappante."
+  thicken: "Mixez la sauce. Délayez {le starch} dans de l'eau froide, versez ce mélange dans la casserole et faites bouillir jusqu'à ce que la sauce nappe légèrement la cuillère."
   meats: "Toastez {le bread}. Dorez {le sausage} dans le reste {du oil}, puis saisissez {le steak} une minute par face."
   bake: "Montez les sandwichs avec {le ham+steak+sausage} dans des assiettes creuses allant au four et enveloppez-les {de cheese}. Enfournez {time} et arrosez de sauce bouillante."
-  serve: "Avec {du fries} et, au choix, un {egg.sg} au plat."
+  serve: "Avec {du fries} et, si vous le souhaitez, un {egg.sg} au plat."
 de:
   title: Francesinha
   aka: [Sandwich aus Porto]

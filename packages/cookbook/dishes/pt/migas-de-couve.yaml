@@ -39,7 +39,7 @@ fr:
 de:
   title: Portugiesische Migas
   blanch: "{Den greens} {time} knapp gar kochen und abgießen. {Den bread} grob zerbröseln."
-  fry: "{Den garlic} in einer großen Pfanne {im oil} erwärmen und die Krümel darin bei mittlerer Hitze {time} leicht rösten."
+  fry: "{Den garlic} in einer großen Pfanne {im oil} andünsten und {den bread} darin bei mittlerer Hitze {time} leicht rösten."
   toss: "{Den greens+beans+salt} zugeben und {time} schwenken, bis alles heiß, saftig und locker ist."
   tips: "Am besten passt Broa, das feste portugiesische Maisbrot."
 it:

@@ -35,7 +35,7 @@ fr:
   title: "Pão de ló"
   aka: [génoise, génoise portugaise]
   whisk: "Fouettez {le egg+sugar+salt+zest} {time} à grande vitesse, jusqu'à ce que le mélange triple de volume et fasse le ruban."
-  fold: "Tamisez {le flour} en plusieurs fois, en soulevant délicatement la masse. Versez dans un moule chemisé de {pan 24}."
+  fold: "Tamisez {le flour} sur le mélange en plusieurs fois et {flour=incorporez-le} en soulevant délicatement la masse. Versez la pâte dans un moule chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce que le gâteau soit doré et souple."
   tips: "N'ouvrez pas le four avant la fin : le gâteau retomberait."
 de:

@@ -24,10 +24,10 @@ en:
 es:
   title: Buñuelos de bacalao portugueses
   aka: [bolitas de bacalao]
-  poach: "Cuece {el cod} {time}. Quita piel y espinas y frota el pescado dentro de un paño hasta obtener hebras finas."
-  mix: "Pela y aplasta {el potato}. Mezcla con {el cod+onion+parsley+pepper} y añade {el egg} poco a poco, sin que la masa pierda firmeza. Forma óvalos con dos cucharas."
+  poach: "Cuece {el cod} en agua {time}. Quítale la piel y las espinas y frótalo dentro de un paño hasta obtener hebras finas."
+  mix: "Pela y aplasta {el potato}. Mezcla el puré con {el cod+onion+parsley+pepper} y añade {el egg} poco a poco, sin que la masa pierda firmeza. Con dos cucharas, forma buñuelos ovalados."
   fry: "Fríelos por tandas {time}, girándolos, hasta que estén bien dorados. Escurre sobre papel de cocina."
-  tips: "Una masa húmeda revienta al freírse: deja que todo pierda el vapor antes de mezclar."
+  tips: "Si la masa está húmeda, los buñuelos revientan al freírse: deja que {el potato+cod} suelten todo el vapor antes de mezclarlos."
 pt:
   title: Bolinhos de bacalhau
   aka: [pastel de bacalhau]

@@ -37,10 +37,10 @@ pt:
   title: Pastéis de nata
   aka: [natas, pastel de nata caseiro]
   syrup: "Ferva {o sugar+water+stick} durante três minutos, sem mexer, até obter uma calda leve."
-  custard: "Dissolva {o flour+zest} {no milk} e deixe engrossar em fogo médio, mexendo sempre. Junte a calda em fio, deixe amornar por {time2}, misture {o yolk} e coe."
-  line: "Enrole {o pastry} em um rolo apertado e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda-as pelas laterais com os polegares molhados."
-  bake: "Encha até três quartos e leve à parte alta do forno por {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
-  tips: "Aqueça a assadeira com o forno, para a base ficar crocante."
+  custard: "Dissolva {o flour} {no milk}[, junte {o zest}] e deixe engrossar em fogo médio, mexendo sempre. Acrescente a calda em fio, deixe amornar por {time2}, misture {o yolk} e coe."
+  line: "Faça um rolo bem apertado com {o pastry} e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda-as pelas laterais com os polegares molhados."
+  bake: "Encha três quartos de cada forminha com o creme e leve à parte alta do forno por {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
+  tips: "Deixe a assadeira no forno enquanto ele aquece, para a base dos pastéis ficar crocante."
   serve: "Mornos, polvilhados com {cinnamon}."
 fr:
   title: Pastéis de nata
@@ -48,7 +48,7 @@ fr:
   syrup: "Faites bouillir {le sugar+water+stick} trois minutes sans remuer, pour obtenir un sirop léger."
   custard: "Délayez {le flour+zest} dans {le milk} et faites épaissir à feu moyen en fouettant. Versez le sirop, laissez tiédir {time2}, ajoutez {le yolk} et filtrez."
   line: "Roulez {le pastry} en un boudin serré et coupez des tronçons de {2 cm}. Posez-les à plat dans des moules à muffins graissés et étirez-les jusqu'au bord, les pouces mouillés."
-  bake: "Remplissez aux trois quarts et enfournez {time} en haut du four, jusqu'à ce que la pâte croustille et que la crème se tache de brun."
+  bake: "Remplissez les fonds de pâte aux trois quarts avec la crème et faites cuire {time} en haut du four, jusqu'à ce que la pâte croustille et que la crème se tache de brun."
   tips: "Préchauffez la plaque avec le four, pour des fonds croustillants."
   serve: "Tièdes, saupoudrés {de cinnamon}."
 de:

@@ -22,10 +22,10 @@ en:
   tips: "Taste the first one before salting the batter."
 es:
   title: Pataniscas portuguesas
-  poach: "Cuece {el cod} {time} en agua a fuego suave. Escurre y desmiga, sin piel ni espinas."
+  poach: "Cuece {el cod} {time} en agua a fuego suave. Escúrrelo, quítale la piel y las espinas y desmenúzalo."
   batter: "Bate {el flour+egg+water} hasta tener una masa espesa. Añade el pescado con {el onion+parsley+pepper}."
-  fry: "Calienta {1 cm} de {oil} a fuego medio-alto. Echa cucharadas de masa, aplánalas y fríelas por tandas, hasta que estén doradas por ambos lados. Escurre."
-  tips: "Prueba la primera antes de salar la masa."
+  fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Echa cucharadas de masa, aplánalas y fríe las pataniscas por tandas, hasta que estén doradas por ambos lados. Escúrrelas."
+  tips: "Fríe una patanisca y pruébala antes de salar la masa."
 pt:
   title: Pataniscas de bacalhau
   poach: "Cozinhe {o cod} em água por {time}, em fogo baixo. Escorra e desfie, sem pele nem espinhas."

@@ -21,10 +21,10 @@ en:
 es:
   title: Peixinhos da horta
   aka: [judías verdes rebozadas, ejotes rebozados]
-  blanch: "Hierve {el beans} {time}, hasta que las vainas estén tiernas pero firmes. Enfríalas en agua y sécalas bien."
+  blanch: "Hierve {el beans} {time}, hasta que {beans=esté tierno} pero {beans=firme/firmes}. {beans=Enfríalo} en agua y {beans=sécalo} bien."
   batter: "Bate {el flour+salt+egg} añadiendo {el water} poco a poco, hasta que la masa cubra la cuchara."
-  fry: "Reboza las vainas, de una en una o por pares, y fríelas por tandas {time}, hasta que estén doradas. Escurre sobre papel de cocina."
-  tips: "Si están húmedas, la masa resbala: sécalas con un paño."
+  fry: "Pasa {el beans} por la masa, por separado o de dos en dos, y {beans=fríelo} por tandas {time}, hasta que {beans=esté dorado}. {beans=Escúrrelo} sobre papel de cocina."
+  tips: "Seca bien {el beans} con un paño: con la humedad, la masa no se adhiere."
 pt:
   title: Peixinhos da horta
   aka: [feijão-verde frito, vagem empanada]

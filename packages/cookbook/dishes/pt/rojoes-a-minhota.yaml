@@ -38,7 +38,7 @@ fr:
   marinate: "Faites mariner {le pork} {time} au frais avec {le wine+garlic+bay+paprika+salt}."
   cook: "Laissez mijoter le tout {time} avec {le lard}, jusqu'à ce que la viande soit cuite à cœur et le liquide évaporé. Faites-la rissoler {time2} et réservez."
   fry: "Faites dorer {le potato} {time} dans la même graisse. Remettez la viande et saupoudrez {de cumin}."
-  tips: "Prenez un morceau persillé : le maigre sèche."
+  tips: "Choisissez un morceau entrelardé : une viande trop maigre se dessèche à la cuisson."
 de:
   title: "Rojões à minhota"
   marinate: "{Den pork} mit {dem wine+garlic+bay+paprika+salt} {time} im Kühlschrank marinieren."

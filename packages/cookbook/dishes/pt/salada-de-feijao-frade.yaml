@@ -25,8 +25,8 @@ es:
   title: Salada de feijão-frade
   aka: [ensalada de carillas portuguesa]
   steep: "Macera {el onion} con {el vinegar+salt} {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, {egg=enfríalo} y {egg=pélalo}.]"
-  mix: "Añade {el oil} y algo de {pepper}, y mezcla con {el beans+parsley}.[ Incorpora {el tuna} en trozos grandes.]"
-  rest: "Deja reposar {time} para que tome sabor.[ Decora con {el egg} en cuartos.]"
+  mix: "Añade {al onion} {el oil} y un poco de {pepper}, y mézclalo todo con {el beans+parsley}.[ Incorpora {el tuna} en trozos grandes.]"
+  rest: "Deja reposar la ensalada {time} para que tome sabor.[ Decora con {el egg} en cuartos.]"
   tips: "Aguanta bien una noche en la nevera, pero sírvela a temperatura ambiente."
 pt:
   title: Salada de feijão-frade
@@ -37,7 +37,7 @@ pt:
   tips: "Aguenta bem uma noite na geladeira, mas sirva-a em temperatura ambiente."
 fr:
   title: Salade de cornilles à la portugaise
-  steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg}, rafraîchissez et écalez.]"
+  steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide et {egg=écalez-le}.]"
   mix: "Ajoutez {le oil} et un peu {de pepper}, puis {le beans+parsley}.[ Incorporez {le tuna} en gros morceaux.]"
   rest: "Laissez reposer {time}.[ Garnissez avec {le egg} en quartiers.]"
   tips: "Cette salade se garde une nuit au frais, mais se sert à température ambiante."

@@ -19,7 +19,7 @@ es:
   title: Serradura portuguesa
   crush: "Tritura {el biscuit} hasta obtener un polvo fino."
   whip: "Bate {el cream} hasta formar picos firmes e incorpora {el condensed} con suavidad."
-  layer: "Alterna en vasos capas de la mezcla y del polvo, terminando con este."
+  layer: "Reparte en vasos capas alternas de la mezcla y de {biscuit}, y termina con una capa de {biscuit}."
 pt:
   title: Serradura
   aka: [doce de serradura]

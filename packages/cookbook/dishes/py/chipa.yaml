@@ -30,7 +30,7 @@ pt:
   title: Chipa paraguaia
   dough: "Bata {o fat+egg+cheese+aniseed+salt}. Incorpore {o starch+baking-powder}, juntando {o milk} aos poucos, até a massa ficar lisa e não grudar."
   bake: "Modele bolinhas de {4 cm} ou ferraduras e asse por {time}, até racharem e dourarem de leve. Sirva quente."
-  tips: "Pode congelá-las cruas e assá-las sem descongelar, por alguns minutos a mais."
+  tips: "Você pode congelar as chipas cruas e assá-las sem descongelar, por alguns minutos a mais."
 fr:
   title: Chipa
   dough: "Battez {le fat+egg+cheese+aniseed+salt}. Incorporez {le starch+baking-powder} en versant {le milk} peu à peu, jusqu'à obtenir une pâte lisse qui ne colle pas."

@@ -53,8 +53,8 @@ de:
   aka: [rumänische Krautwickel]
   blanch: "Die Blätter {vom cabbage} {time} blanchieren. Die Rippen herausschneiden und große Blätter halbieren."
   filling: "{Den onion} {im oil} {time} dünsten und abgekühlt mit {dem meat+rice+paprika+thyme+salt} vermengen."
-  roll: "In jedes Blatt einen Löffel Füllung locker einrollen und die Enden eindrücken. Die Röllchen abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
-  stew: "{Den passata+water} angießen, mit einem Teller beschweren und zugedeckt {time} ganz leise köcheln lassen, bis alles durchgegart und sehr weich ist."
+  roll: "Auf jedes Blatt einen Löffel Füllung geben, das Blatt locker aufrollen und die Enden nach innen drücken. Die Röllchen abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
+  stew: "{Den passata+water} angießen, die Röllchen mit einem Teller beschweren und zugedeckt {time} ganz leise köcheln lassen, bis sie durchgegart und sehr weich sind."
   serve: "Mit {polenta} und {sour-cream}."
 it:
   title: Sarmale rumene

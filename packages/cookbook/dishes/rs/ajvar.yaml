@@ -27,10 +27,10 @@ es:
   tips: "Guárdalo en frío y consúmelo en menos de una semana, o congélalo."
 pt:
   title: Ajvar caseiro
-  roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Abafe em uma tigela por {time2}."
+  roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Passe para uma tigela, cubra e deixe abafar por {time2}."
   peel: "Tire a pele e as sementes e deixe escorrer por {time}. Pique bem a polpa."
-  cook: "Cozinhe com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro. Tempere com {o vinegar+salt}."
-  tips: "Guarde na geladeira e consuma na mesma semana, ou congele."
+  cook: "Cozinhe a polpa com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro no fundo da panela. Tempere com {o vinegar+salt}."
+  tips: "Guarde na geladeira e consuma em até uma semana, ou congele."
 fr:
   title: Ajvar maison
   aka: [caviar de poivrons]

@@ -30,8 +30,8 @@ pt:
   title: Prebranac sérvio
   aka: [feijão assado sérvio]
   soften: "Doure {o onion} {no oil} por {time}, em fogo baixo. Fora do fogo, misture {o paprika+garlic+salt}."
-  layer: "Disponha em uma travessa, em camadas alternadas com {o beans+bay} e despeje {o water}, até quase cobrir."
-  bake: "Asse por {time}, até engrossar e formar crosta."
+  layer: "Em uma travessa, alterne camadas do refogado e {do beans}[, com {o bay} no meio]. Despeje {o water} até quase cobrir."
+  bake: "Asse por {time}, até o caldo engrossar e se formar uma crosta por cima."
   serve: "Quente ou frio, com {bread}."
 fr:
   title: Prebranac serbe
@@ -44,7 +44,7 @@ de:
   title: Serbischer Prebranac
   aka: [serbische Ofenbohnen]
   soften: "{Den onion} {im oil} bei mäßiger Hitze {time} goldgelb schmoren. Vom Herd nehmen und {den paprika+garlic+salt} einrühren."
-  layer: "Abwechselnd mit {dem beans+bay} in eine Form schichten und knapp mit {dem water} bedecken."
+  layer: "{Den onion} abwechselnd mit {dem beans+bay} in eine Auflaufform schichten und knapp mit {dem water} bedecken."
   bake: "{time} backen, bis alles sämig ist und eine braune Kruste hat."
   serve: "Warm oder kalt, mit {bread}."
 it:

@@ -45,8 +45,8 @@ de:
   aka: [Buchweizenblini]
   mix: "{Den egg} trennen. Das Eigelb mit {dem flour+buckwheat+yeast+salt+milk} sowie der halben Menge {butter} glatt rühren."
   fold: "Das Eiweiß zu Schnee schlagen und unter den Teig heben."
-  fry: "Eine Pfanne bei mittlerer Hitze mit etwas {butter} fetten. Den Teig löffelweise hineingeben und {time} backen, bis sich Löcher bilden, wenden und noch {time2} backen."
-  repeat: "Den übrigen Teig ebenso backen und alles unter einem Tuch warm halten."
+  fry: "Eine Pfanne auf mittlerer Stufe erhitzen und mit etwas {butter} fetten. Den Teig löffelweise hineingeben und {time} backen, bis sich Löcher bilden. Die Blini wenden und noch {time2} backen."
+  repeat: "Den übrigen Teig ebenso backen und die fertigen Blini unter einem Tuch warm halten."
   serve: "Mit {sour-cream} und {smoked-salmon} oder mit {jam}."
 it:
   title: Blinis russi

@@ -33,7 +33,7 @@ pt:
   boil: "Cozinhe {o potato+carrot} com casca por {time}, juntando {o pea} nos últimos {time2}.[ Cozinhe bem {o egg} à parte.]"
   dice: "Escorra, deixe esfriar, descasque e corte {o potato+carrot+egg} em cubinhos."
   mix: "Misture tudo com {o gherkin+ham+mayo} e tempere com {salt+pepper}."
-  tips: "Tudo deve estar frio antes de misturar, ou o molho talha."
+  tips: "Deixe todos os ingredientes esfriarem antes de misturar, senão o molho talha."
 fr:
   title: Salade Olivier
   aka: [salade russe]

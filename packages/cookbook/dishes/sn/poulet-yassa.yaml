@@ -34,17 +34,17 @@ es:
 pt:
   title: Frango yassa
   marinate: "Misture {o chicken+onion} com {o lemon+mustard+garlic+salt} e deixe na geladeira por pelo menos {time}."
-  brown: "Retire a carne, seque e doure bem {no oil} em uma panela grossa. Reserve."
-  melt: "Escorra {o onion}, guardando a marinada, e refogue na panela por {time}, em fogo médio, até dourar."
-  simmer: "Junte a carne e a marinada com {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até a carne ficar cozida por dentro."
+  brown: "Retire {o chicken} da marinada, seque e doure bem {no oil}, em uma panela de fundo grosso. Reserve."
+  melt: "Escorra {o onion}, guardando a marinada, e {onion=refogue-o} na mesma panela por {time}, em fogo médio, até {onion=dourar/dourarem}."
+  simmer: "Devolva {o chicken} à panela e junte a marinada, {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até a carne ficar cozida por dentro."
   serve: "Com {rice}."
 fr:
   title: Poulet yassa
   aka: [yassa au poulet]
   marinate: "Mélangez {le chicken+onion} avec {le lemon+mustard+garlic+salt} et laissez mariner au moins {time} au frais."
   brown: "Sortez la viande, épongez-la et faites-la bien dorer dans {le oil}, en cocotte. Réservez."
-  melt: "Égouttez {le onion} en gardant la marinade et faites fondre {time} dans la cocotte à feu moyen, jusqu'à obtenir une couleur blonde."
-  simmer: "Ajoutez la viande et la marinade avec {le water+chilli+olive}. Portez à ébullition, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
+  melt: "Égouttez {le onion} en gardant la marinade et {onion=faites-le} fondre {time} dans la cocotte à feu moyen, jusqu'à obtenir une couleur blonde."
+  simmer: "Ajoutez la viande et la marinade, ainsi que {le water+chilli+olive}. Portez à ébullition, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
   serve: "Avec {du rice}."
 de:
   title: Yassa mit {chicken}
@@ -52,7 +52,7 @@ de:
   marinate: "{Den chicken+onion} mit {dem lemon+mustard+garlic+salt} mischen und mindestens {time} kalt stellen."
   brown: "Das Fleisch trocken tupfen, im Schmortopf {im oil} kräftig bräunen und herausnehmen."
   melt: "{Den onion} abtropfen lassen (die Marinade auffangen) und im Topf bei mittlerer Hitze {time} goldgelb schmoren."
-  simmer: "Fleisch und Marinade sowie {den water+chilli+olive} zugeben. Aufkochen und zugedeckt {time} durchgaren."
+  simmer: "Das Fleisch und die Marinade sowie {den water+chilli+olive} zugeben. Aufkochen und zugedeckt {time} schmoren, bis das Fleisch gar ist."
   serve: "Mit {rice}."
 it:
   title: Pollo yassa

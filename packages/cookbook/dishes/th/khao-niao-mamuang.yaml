@@ -48,9 +48,9 @@ de:
   title: "Klebreis mit Mango"
   aka: [Mango-Klebreis]
   steam: "{Den rice} in einem Tuch {time} dämpfen, bis er glasig und weich ist."
-  warm: "{Den coconut} mit {dem sugar+salt} erwärmen, nicht kochen. Eine Kelle davon für die Sauce abnehmen."
-  absorb: "Den Rest unter den heißen Reis rühren und zugedeckt {time} einziehen lassen."
-  plate: "[{Den starch} kalt anrühren und die Sauce damit aufkochen. ]Den Reis mit {dem mango} anrichten und mit der Sauce übergießen.[ Mit {dem seeds} bestreuen.]"
+  warm: "{Den coconut} mit {dem sugar+salt} erwärmen, aber nicht kochen lassen. Eine Kelle davon für die Sauce abnehmen."
+  absorb: "Den Rest {vom coconut} unter den heißen Reis rühren und diesen zugedeckt {time} ziehen lassen."
+  plate: "[{Den starch} mit wenig kaltem Wasser anrühren, in die Sauce geben und kurz aufkochen. ]Den Reis mit {dem mango} anrichten und mit der Sauce übergießen.[ Mit {dem seeds} bestreuen.]"
   tips: "Lauwarm servieren, denn Kälte macht die Körner hart."
 it:
   title: "Riso glutinoso al mango"

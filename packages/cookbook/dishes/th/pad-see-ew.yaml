@@ -24,9 +24,9 @@ en:
 es:
   title: "Pad see ew"
   aka: [fideos tailandeses con soja]
-  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte. Saltea {el meat+garlic} {time}, hasta que todo esté bien hecho, y luego {el greens} {time2}.[ Revuelve dentro {el egg}.] Retira."
-  char: "Calienta al máximo el resto del aceite. Añade {el noodles+soy+sweet}, mezcla y deja tostar {time} sin tocar."
-  toss: "Devuelve todo al wok y saltea[ con {el vinegar}]."
+  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte. Saltea {el meat+garlic} {time}, hasta que todo esté bien hecho; añade {el greens} y saltea {time2} más.[ Agrega {el egg} y remueve hasta que {egg=cuaje/cuajen}.] Pásalo todo a un plato."
+  char: "Calienta el resto del aceite a fuego máximo. Añade {el noodles+soy+sweet}, mezcla y deja que {el noodles} {noodles=se tueste/tuesten} {time} sin remover."
+  toss: "Devuelve al wok lo que habías reservado y saltéalo todo junto[ con {el vinegar}]."
   tips: "Compra los fideos más anchos que encuentres y remuévelos lo mínimo."
 pt:
   title: "Pad see ew"

@@ -30,11 +30,11 @@ en:
 es:
   title: "Pad thai"
   aka: [fideos tailandeses]
-  steep: "Remoja {el noodles} {time} en agua caliente, sin que {noodles=se ablande/ablanden} del todo, y escurre. Mezcla {el tamarind+fish+sugar} con unas cucharadas de agua."
+  steep: "Remoja {el noodles} {time} en agua caliente, sin que {noodles=se ablande/ablanden} del todo, y {noodles=escúrrelo}. Para la salsa, mezcla {el tamarind+fish+sugar} con unas cucharadas de agua."
   fry: "Calienta {el oil} en un wok a fuego fuerte. Saltea {el shallot+tofu+shrimp} {time}, hasta que todo esté hecho."
-  toss: "Añade {el noodles} y la salsa y saltea {time}, hasta que se absorba; agrega un chorrito de agua si hace falta."
-  finish: "[Haz un hueco, revuelve en él {el egg} y mezcla. ]Da un último salteado[ con {el sprout+green}].[ Reparte {el peanut} por encima.]"
-  tips: "Para más gente, cocina por tandas: con el wok lleno se apelmaza."
+  toss: "Añade {el noodles} y la salsa y saltea {time}, hasta que se absorba el líquido; agrega un chorrito de agua si hace falta."
+  finish: "[Haz un hueco en el centro, cuaja en él {el egg} removiendo y {egg=mézclalo} con lo demás. ]Saltéalo todo un momento más[ con {el sprout+green}].[ Reparte {el peanut} por encima.]"
+  tips: "Si cocinas para más gente, hazlo por tandas: con el wok demasiado lleno, {el noodles} {noodles=se apelmaza/apelmazan}."
   serve: "Con gajos de {lime.sg} y {chilli-flakes}."
 pt:
   title: "Pad thai"

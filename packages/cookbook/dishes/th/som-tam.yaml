@@ -49,9 +49,9 @@ fr:
 de:
   title: "Som Tam"
   aka: [Papayasalat, grüner Papayasalat]
-  pound: "{Den garlic+chilli} in einem großen Mörser grob zerstoßen.[ {Den bean} einige Minuten kochen, zugeben und andrücken.]"
+  pound: "{Den garlic+chilli} in einem großen Mörser grob zerstoßen.[ {Den bean} einige Minuten kochen, zugeben und leicht anstoßen.]"
   dress: "{Den sugar+fish+lime} einarbeiten und {den tomato} leicht zerdrücken."
-  toss: "{Den papaya} zugeben, sanft stampfen und mit einem Löffel wenden, sodass alles knackig bleibt.[ Mit {dem peanut} bestreuen.]"
+  toss: "{Den papaya} zugeben, nur leicht stampfen, damit alles knackig bleibt, und dabei mit einem Löffel wenden.[ Mit {dem peanut} bestreuen.]"
   tips: "Eine Schüssel und ein Holzstößel ersetzen den Mörser."
   serve: "Mit {glutinous-rice}."
 it:

@@ -29,9 +29,9 @@ es:
   title: "Sopa tom yum"
   aka: [sopa tailandesa picante]
   infuse: "Cuece {el stock} {time} con {el grass+galangal+leaf+chilli}."
-  simmer: "Añade {el mushroom+tomato} y cuece {time}. Agrega {el shrimp} y deja {time2}, solo hasta que cambien de color."
-  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}, hasta que la sopa quede bien ácida y sabrosa.[ Añade {el cilantro}.] Los aromáticos leñosos no se comen."
-  tips: "Si tienes las cabezas y las cáscaras, cuécelas antes en el caldo y cuela."
+  simmer: "Añade {el mushroom+tomato} y cuece {time}. Agrega {el shrimp} y {shrimp=cocínalo} {time2}, solo hasta que {shrimp=cambie/cambien} de color."
+  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}, hasta que la sopa quede bien ácida y sabrosa.[ Añade {el cilantro}.] Ten en cuenta que {el grass+galangal+leaf} solo dan aroma y no se comen."
+  tips: "Si tienes las cabezas y las cáscaras {del shrimp}, hiérvelas antes en el caldo y luego cuélalo."
 pt:
   title: "Sopa tom yum"
   aka: [sopa tailandesa picante]
@@ -45,7 +45,7 @@ fr:
   infuse: "Faites frémir {le stock} {time} avec {le grass+galangal+leaf+chilli}."
   simmer: "Ajoutez {le mushroom+tomato} et comptez {time}. Ajoutez {le shrimp} et laissez cuire {time2}, le temps que la chair devienne opaque."
   finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime} : la soupe doit être franchement acidulée.[ Ajoutez {le cilantro}.] Les aromates fibreux ne se mangent pas."
-  tips: "Si vous avez têtes et carapaces, faites-les d'abord infuser dans le bouillon."
+  tips: "Si vous avez gardé les têtes et les carapaces, faites-les d'abord infuser dans le bouillon."
 de:
   title: "Tom-Yum-Suppe"
   aka: [scharfe Thai-Suppe]

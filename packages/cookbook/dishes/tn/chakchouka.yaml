@@ -25,7 +25,7 @@ en:
 es:
   title: Shakshuka
   soften: "Sofríe {el onion+bell} en {el oil} {time} a fuego medio e incorpora {el garlic+cumin+harissa}."
-  simmer: "Añade {el tomato+salt} y cuece {time}, hasta que la cuchara deje un surco."
+  simmer: "Añade {el tomato+salt} y cuece {time}, hasta que la salsa esté tan espesa que la cuchara deje un surco."
   poach: "Haz unos huecos y casca dentro {el egg}. Tapa y cocina {time} a fuego suave, hasta que cuajen las claras."
   serve: "En la sartén, con {bread}."
 pt:
@@ -46,8 +46,8 @@ de:
   aka: [Schakschuka]
   soften: "{Den onion+bell} {im oil} bei mittlerer Hitze {time} dünsten, dann {den garlic+cumin+harissa} einrühren."
   simmer: "{Den tomato+salt} zugeben und {time} einkochen, bis der Löffel eine Spur hinterlässt."
-  poach: "Mulden formen und {den egg} hineinschlagen. Zugedeckt bei kleiner Hitze {time} garen, bis das Eiweiß fest ist."
-  serve: "Aus der Pfanne, mit {bread}."
+  poach: "Mulden in die Sauce drücken und {den egg} hineinschlagen. Zugedeckt bei kleiner Hitze {time} garen, bis das Eiweiß fest ist."
+  serve: "Direkt in der Pfanne servieren und {bread} dazu reichen."
 it:
   title: Shakshuka
   soften: "Fate appassire {il onion+bell} {nel oil} per {time} a fuoco medio, poi unite {il garlic+cumin+harissa}."

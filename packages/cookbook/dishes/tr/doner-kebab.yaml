@@ -29,11 +29,11 @@ en:
 es:
   title: "Döner kebab casero"
   aka: [kebab casero]
-  knead: "Exprime {el onion}. Amasa {time} con {el meat+cumin+paprika+oregano+salt}, una cucharada {del yogurt} y la mayor parte {del garlic}, hasta que la mezcla se pegue."
+  knead: "Exprime bien {el onion} y {onion=mézclalo} con {el meat+cumin+paprika+oregano+salt}. Añade una cucharada {del yogurt} y la mayor parte {del garlic} y amasa {time}, hasta que la mezcla quede pegajosa."
   bake: "Forma un cilindro compacto, envuélvelo en papel de aluminio y hornea {time} en una fuente, hasta que esté bien hecho. Deja reposar {time2}."
   crisp: "Córtalo en láminas finas y dóralas en {el oil} a fuego fuerte, hasta que los bordes estén crujientes."
-  fill: "Mezcla el resto {del yogurt+garlic}. Calienta {el bread} y rellena con la carne y la salsa; termina con {el lettuce+tomato}."
-  tips: "Tras una noche en la nevera se corta aún más fino."
+  fill: "Para la salsa, mezcla el resto {del yogurt+garlic}. Calienta {el bread} y {bread=rellénalo} con la carne y la salsa; termina con {el lettuce+tomato}."
+  tips: "Si dejas la carne horneada una noche en la nevera, podrás cortarla aún más fina."
 pt:
   title: "Döner kebab caseiro"
   aka: [kebab caseiro, churrasco grego]
@@ -45,10 +45,10 @@ pt:
 fr:
   title: "Kebab maison"
   aka: [sandwich kebab]
-  knead: "Pressez {le onion}. Pétrissez {time} avec {le meat+cumin+paprika+oregano+salt}, une cuillerée {de yogurt} et l'essentiel {du garlic}, jusqu'à ce que la farce colle."
+  knead: "Pressez {le onion} pour en extraire le jus, puis {onion=malaxez-le} {time} avec {le meat+cumin+paprika+oregano+salt}, ainsi qu'une cuillerée {de yogurt} et la plus grande partie {du garlic}, jusqu'à ce que la farce soit collante."
   bake: "Formez un rouleau compact, serrez-le dans de l'aluminium et enfournez {time} dans un plat, jusqu'à ce qu'il soit cuit à cœur. Laissez reposer {time2}."
   crisp: "Taillez-le en fines lamelles et saisissez-les dans {le oil} à feu vif, jusqu'à ce que les bords croustillent."
-  fill: "Mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et garnissez avec la viande et la sauce, puis {le lettuce+tomato}."
+  fill: "Pour la sauce, mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et {bread=garnissez-le} de viande et de sauce, puis ajoutez {le lettuce+tomato}."
   tips: "Après une nuit au frais, la viande se tranche encore plus finement."
 de:
   title: "Selbst gemachter Döner"

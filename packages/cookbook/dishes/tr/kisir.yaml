@@ -36,10 +36,10 @@ es:
 pt:
   title: "Kısır"
   aka: [salada turca de bulgur]
-  swell: "Despeje {o water} sobre {o bulgur+salt}, tampe e deixe por {time}, até amaciar."
+  swell: "Despeje {o water} sobre {o bulgur+salt}, tampe e deixe hidratar por {time}, até os grãos ficarem macios."
   knead: "Junte {o paste+red+cumin+oil} e esfregue com as mãos até todos os grãos ficarem vermelhos."
   fold: "Deixe amornar e misture {o green+parsley+cucumber+lemon+molasses}."
-  tips: "Compre bulgur de grão fino: o grosso tem de ser fervido."
+  tips: "Escolha {bulgur} de grão fino, pois o de grão grosso precisa ser cozido."
   serve: "Em folhas de {lettuce}."
 fr:
   title: "Kısır"
@@ -55,8 +55,8 @@ de:
   swell: "{Den bulgur+salt} mit {dem water} übergießen und zugedeckt {time} quellen lassen."
   knead: "{Den paste+red+cumin+oil} mit den Händen einarbeiten, bis jedes Korn rot ist."
   fold: "Etwas abkühlen lassen und {den green+parsley+cucumber+lemon+molasses} untermischen."
-  tips: "Die feine Sorte (Köftelik) kaufen, die grobe muss gekocht werden."
-  serve: "Auf {lettuce.sg} angerichtet."
+  tips: "Am besten eignet sich feiner {bulgur} (Köftelik), denn grober müsste gekocht werden."
+  serve: "Auf {lettuce.sg} anrichten."
 it:
   title: "Kısır"
   aka: [insalata turca di bulgur]

@@ -38,16 +38,16 @@ pt:
   soften: "Refogue {o onion+carrot} em metade {do butter} por {time} e misture {o paste+cumin}."
   simmer: "Junte {o lentil+stock}. Ferva, retire a espuma e cozinhe por {time}, até os grãos se desfazerem."
   blend: "Triture até a sopa ficar aveludada, dilua com água quente se precisar e acerte {o salt}."
-  sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato.[ Sirva com {o lemon}.]"
-  tips: "Também é tradicional juntar {mint} seca à gordura quente."
+  sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato de sopa com um pouco dessa mistura.[ Sirva com {o lemon}.]"
+  tips: "Também é tradicional juntar {mint} seca {ao butter} quente."
 fr:
   title: "Soupe turque aux {lentil}"
   aka: [soupe de lentilles turque]
   soften: "Faites fondre {le onion+carrot} {time} dans la moitié {du butter}, puis ajoutez {le paste+cumin}."
   simmer: "Ajoutez {le lentil+stock}. Portez à ébullition, écumez et laissez frémir {time}, jusqu'à ce que tout se défasse."
   blend: "Mixez finement, allongez d'eau chaude au besoin et rectifiez en {salt}."
-  sizzle: "Chauffez le reste {du butter}, ajoutez {le flakes} hors du feu et arrosez chaque bol.[ Servez avec {le lemon}.]"
-  tips: "On y fait aussi grésiller une pincée {de mint} séchée."
+  sizzle: "Faites chauffer le reste {du butter}, ajoutez {le flakes} hors du feu et versez-en un filet sur chaque bol de soupe.[ Servez avec {le lemon}.]"
+  tips: "Vous pouvez aussi faire grésiller une pincée {de mint} séchée dans {le butter}."
 de:
   title: "Türkische Linsensuppe"
   aka: [türkische rote Linsensuppe]

@@ -28,14 +28,14 @@ pt:
   title: "Arroz pilaf turco"
   aka: [arroz com aletria, arroz sírio, arroz árabe, arroz pilaf]
   toast: "Lave {o rice} até a água sair limpa e escorra. Toste {o orzo} {no butter} por {time} em fogo médio; junte o arroz e refogue por {time2}."
-  simmer: "Acrescente {o stock+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}, até secar."
+  simmer: "Acrescente {o stock+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}, até o líquido secar."
   rest: "Ponha um pano sob a tampa e deixe descansar por {time}. Solte com um garfo."
   tips: "Não mexa depois de juntar o líquido, ou os grãos ficam colados."
 fr:
   title: "Riz pilaf à la turque"
   aka: [riz turc, riz aux vermicelles, riz libanais]
   toast: "Lavez {le rice} jusqu'à ce que l'eau soit claire et égouttez. Faites brunir {le orzo} dans {le butter} {time} à feu moyen, puis nacrez-y le riz {time2}."
-  simmer: "Ajoutez {le stock+salt} et portez à ébullition. Couvrez et cuisez {time} à feu minimal, jusqu'à absorption."
+  simmer: "Ajoutez {le stock+salt} et portez à ébullition. Couvrez et laissez cuire {time} à feu très doux, jusqu'à ce que le liquide soit absorbé."
   rest: "Glissez un linge sous le couvercle et laissez reposer {time}. Égrenez à la fourchette."
   tips: "Ne remuez plus une fois le liquide versé : les grains colleraient."
 de:

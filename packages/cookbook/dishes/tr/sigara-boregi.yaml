@@ -43,7 +43,7 @@ de:
   aka: [Zigarrenbörek, Börek mit Schafskäse]
   mix: "{Den feta} mit {dem parsley+pepper} zerdrücken."
   roll: "{Den filo} in lange Dreiecke schneiden, sehr dünne Blätter doppelt legen. Etwas Füllung auf die breite Seite geben, die Ränder einschlagen, aufrollen und die Spitze mit Wasser ankleben."
-  fry: "{Den oil} {1 cm} hoch auf mittlerer Stufe erhitzen und die Röllchen portionsweise {time} goldbraun braten. Auf Küchenpapier abtropfen lassen."
+  fry: "{Den oil} {1 cm} hoch in eine Pfanne füllen und auf mittlerer Stufe erhitzen. Die Röllchen darin portionsweise {time} goldbraun braten. Auf Küchenpapier abtropfen lassen."
   tips: "Den Teig mit einem feuchten Tuch abdecken. Türkische Yufka lässt sich am besten rollen."
 it:
   title: "Sigara böreği"

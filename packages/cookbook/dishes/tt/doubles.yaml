@@ -38,10 +38,10 @@ es:
 pt:
   title: Doubles de Trinidad
   dough: "Amasse {o flour+yeast+turmeric+warm} com metade {do salt} até obter uma massa mole e pegajosa."
-  channa: "Refogue {o onion+garlic+curry} em uma colher {do oil} por {time}. Junte {o chickpea+water} com o restante {do salt} e cozinhe por {time2}, amassando uma parte, até engrossar."
-  fry: "Com as mãos untadas, estenda dois discos bem finos de {12 cm} por pessoa. Frite um de cada vez, alguns segundos de cada lado, até inchar, e empilhe sob um pano."
+  channa: "Refogue {o onion+garlic+curry} em uma colherada {do oil} por {time}. Junte {o chickpea+water} com o restante {do salt} e cozinhe por {time2}, amassando parte dos grãos, até engrossar."
+  fry: "Com as mãos untadas, abra a massa em discos bem finos de {12 cm}, dois por pessoa. Frite um de cada vez, por alguns segundos de cada lado, até inchar. Empilhe-os e cubra com um pano."
   build: "Sobreponha os discos aos pares e cubra com o recheio[ e {o sauce}]."
-  tips: "Os bara devem ficar claros e maleáveis, não crocantes: retire-os antes de dourarem."
+  tips: "Os discos, chamados bara, devem ficar claros e maleáveis, e não crocantes: retire-os antes de dourarem."
   serve: "Com {cucumber.sg} em tirinhas e chutney de tamarindo."
 fr:
   title: Doubles de Trinité

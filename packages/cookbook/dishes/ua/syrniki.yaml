@@ -31,7 +31,7 @@ pt:
   aka: [panquecas de ricota]
   mix: "Esprema {o quark} em um pano e amasse com {o egg+sugar+salt+raisin}, juntando dois terços {do flour}."
   shape: "Molde discos de {2 cm} de altura e passe no resto {do flour}."
-  fry: "Doure {no oil} por {time} em fogo baixo. Vire, tampe e deixe por {time2}, até firmarem."
+  fry: "Doure os syrniki {no oil} por {time} em fogo baixo. Vire-os, tampe e cozinhe por mais {time2}, até firmarem."
   serve: "Com {sour-cream} e {jam}."
 fr:
   title: Syrniki

@@ -36,12 +36,12 @@ es:
   tips: "Combina variedades ácidas y dulces, y pon una bandeja debajo por si gotea."
 pt:
   title: Torta de maçã americana
-  dough: "Esfregue {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Ligue a massa com {o water}, divida em dois discos e leve à geladeira por {time2}."
-  fill: "Estenda um disco e forre uma forma de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e recheie sem deixar espaços."
-  close: "Estenda o outro disco, cubra, aperte a borda e faça alguns cortes para o vapor sair."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Junte {o water} para dar liga, divida a massa em dois discos e leve à geladeira por {time2}."
+  fill: "Estenda um dos discos e forre com ele uma forma de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e arrume sobre a massa, sem deixar espaços."
+  close: "Estenda o outro disco, cubra o recheio, aperte a borda e faça alguns cortes para o vapor sair."
   bake: "Asse na parte baixa do forno por {time} e depois a {temp} por {time2}, até dourar e o recheio borbulhar."
   rest: "Deixe esfriar por {time} para o recheio firmar."
-  tips: "Misture variedades ácidas e doces, e ponha uma assadeira por baixo da forma."
+  tips: "Misture {apple.pl} ácidas e doces. Ao assar, ponha uma assadeira por baixo da forma, para o caso de o recheio escorrer."
 pt-PT: { title: Tarte de maçã americana }
 fr:
   title: Apple pie américaine

@@ -28,18 +28,18 @@ es:
   title: Rollos de canela americanos
   aka: [rollos de canela, roles de canela]
   knead: "Mezcla {el flour+yeast+milk+eggs+salt} con un cuarto {del sugar}. Añade la mitad {del butter} y amasa {time}, hasta que la masa esté elástica."
-  roll: "Estira un rectángulo de {5 mm} y cubre con lo que queda de {butter+sugar} y con {el cinnamon}. Enrolla, corta trozos de {4 cm} y déjalos crecer {time2}, tapados, en un molde engrasado de {pan 23x33}."
-  bake: "Hornea {time}, hasta que estén apenas dorados."
+  roll: "Estira la masa en un rectángulo de {5 mm} de grosor, úntala con el resto {del butter} y espolvoréala con {el cinnamon} y el resto {del sugar}. Enróllala, córtala en rodajas de {4 cm} y colócalas en un molde engrasado de {pan 23x33}. Tapa los rollos y déjalos levar {time2}."
+  bake: "Hornéalos {time}, hasta que estén ligeramente dorados."
   ice: "Bate {el icing} con [{el frosting}//unas gotas de agua] y extiende el glaseado sobre los rollos tibios."
   tips: "Córtalos con un hilo para no aplastar la espiral."
 pt:
   title: Cinnamon rolls (rolinhos de canela)
   aka: [rolinhos de canela, rolos de canela]
   knead: "Misture {o flour+yeast+milk+eggs+salt} com um quarto {do sugar}. Junte metade {do butter} e sove por {time}, até a massa ficar elástica."
-  roll: "Estenda-a em um retângulo de {5 mm} de espessura e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe-as crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
+  roll: "Abra a massa em um retângulo de {5 mm} de espessura, espalhe por cima o restante {do butter+sugar} e polvilhe com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe-as crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
   bake: "Asse por {time}, até dourar de leve."
   ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe sobre os rolinhos mornos."
-  tips: "Corte com uma linha para não achatar a espiral."
+  tips: "Corte as fatias com um fio de linha, para não achatar a espiral."
 fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
@@ -51,10 +51,10 @@ fr:
 de:
   title: Cinnamon Rolls
   aka: [amerikanische Zimtschnecken]
-  knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und {time} geschmeidig kneten."
+  knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und alles {time} zu einem geschmeidigen Teig kneten."
   roll: "Den Teig {5 mm} dick zu einem Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
-  bake: "Die Schnecken {time} hell goldbraun backen."
-  ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Rollen streichen."
+  bake: "Die Schnecken {time} goldgelb backen."
+  ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Schnecken streichen."
   tips: "Die Rolle mit einem Faden schneiden, dann bleiben die Scheiben rund."
 it:
   title: Cinnamon rolls

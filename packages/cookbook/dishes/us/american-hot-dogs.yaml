@@ -22,23 +22,23 @@ en:
 es:
   title: "Hot dogs americanos"
   aka: [perrito caliente, perritos calientes, perro caliente, pancho, jochos]
-  soften: "Dora {el onion} en {el oil} {time} a fuego medio y {onion=apártalo} a un lado."
-  brown: "Añade {el sausage} y {sausage=dóralo} {time}, {sausage=dándole/dándoles} vueltas, hasta calentar bien el centro."
-  build: "Calienta {el bun} en la sartén, rellena y termina con {el onion+mustard+ketchup+relish}."
-  tips: "Unos cortes poco profundos dan más bordes crujientes."
+  soften: "Dora {el onion} en {el oil} {time} a fuego medio y {onion=apártalo} a un lado de la sartén."
+  brown: "Añade {el sausage} y {sausage=dóralo} {time}, {sausage=dándole/dándoles} vueltas, hasta que {sausage=esté/estén} bien {sausage=caliente/calientes} por dentro."
+  build: "Calienta {el bun} en la sartén, {bun=rellénalo} con {el sausage} y termina con {el onion+mustard+ketchup+relish}."
+  tips: "Si haces unos cortes poco profundos en {el sausage}, {sausage=quedará/quedarán} más {sausage=crujiente/crujientes}."
 pt:
   title: "Hot dog americano"
   aka: [cachorro-quente, cachorro]
   soften: "Doure {o onion} {no oil} em fogo médio por {time} e afaste para o lado."
   brown: "Junte {o sausage} e doure por {time}, virando, até aquecer bem por dentro."
-  build: "Aqueça {o bun} na frigideira, recheie e cubra com {o onion+mustard+ketchup+relish}."
-  tips: "Uns cortes rasos deixam mais bordas tostadas."
+  build: "Aqueça {o bun} na frigideira, recheie com {o sausage} e cubra com {o onion+mustard+ketchup+relish}."
+  tips: "Faça cortes rasos {no sausage} antes de dourar, para que {sausage=fique/fiquem} mais {sausage=tostado}."
 fr:
   title: "Hot-dogs américains"
-  soften: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, puis poussez sur le côté."
-  brown: "Ajoutez {le sausage} et faites dorer {time} en retournant, pour bien chauffer à cœur."
-  build: "Tiédissez {le bun} dans la poêle, garnissez et terminez avec {le onion+mustard+ketchup+relish}."
-  tips: "Quelques entailles légères donnent plus de croustillant."
+  soften: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, puis {onion=poussez-le} sur le côté de la poêle."
+  brown: "Ajoutez {le sausage} et {sausage=faites-le} dorer {time} sur toutes les faces, jusqu'à ce {sausage=qu'il soit chaud} à cœur."
+  build: "Faites tiédir {le bun} dans la poêle, glissez-y {le sausage} et garnissez avec {le onion+mustard+ketchup+relish}."
+  tips: "Entaillez légèrement {le sausage} avant la cuisson pour obtenir plus de croustillant."
 de:
   title: "Amerikanische Hotdogs"
   aka: [Hotdog]

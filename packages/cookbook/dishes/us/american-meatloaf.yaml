@@ -37,7 +37,7 @@ pt:
   mix: "Hidrate {o breadcrumbs} {no milk} por {time}. Junte {o meat+egg+onion+worcester+salt+pepper} e misture com as mãos, sem apertar."
   bake: "Modele um rolo de {6 cm} de altura em uma assadeira forrada e asse por {time}."
   glaze: "Misture {o ketchup+sugar+mustard} e espalhe por cima. Asse por mais {time}, até estar bem cozido por dentro, e espere {time2} para fatiar."
-  tips: "Assado sem forma, o rolo ganha mais crosta."
+  tips: "Assado fora da forma, o bolo de carne ganha mais crosta."
   serve: "Com {mashed-potato} e {green-bean}."
 fr:
   title: Pain de viande américain

@@ -42,8 +42,8 @@ fr:
 de:
   title: Amerikanische Pancakes
   aka: [fluffige Pancakes, amerikanische Pfannkuchen]
-  mix: "{Den flour+sugar+baking-powder+salt} mischen. {Den milk+eggs} sowie den Großteil {vom butter} nur kurz unterrühren und {time2} ruhen lassen."
-  fry: "Eine Pfanne bei mittlerer Hitze mit dem Rest {vom butter} fetten und je eine kleine Kelle Teig hineingeben. Die Pancakes wenden, sobald oben Bläschen platzen, und goldbraun backen.[ Stapeln und mit {dem maple-syrup} beträufeln.]"
+  mix: "{Den flour+sugar+baking-powder+salt} mischen. {Den milk+eggs} sowie den Großteil {vom butter} nur kurz unterrühren und den Teig {time2} ruhen lassen."
+  fry: "Eine Pfanne auf mittlerer Stufe erhitzen, mit dem Rest {vom butter} fetten und pro Pancake eine kleine Kelle Teig hineingeben. Die Pancakes wenden, sobald oben Bläschen platzen, und goldbraun backen.[ Stapeln und mit {dem maple-syrup} beträufeln.]"
   tips: "Klümpchen dürfen bleiben: Glatt gerührter Teig wird zäh."
 it:
   title: Pancake americani

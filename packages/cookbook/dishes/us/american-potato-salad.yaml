@@ -41,7 +41,7 @@ de:
   aka: [amerikanischer Kartoffelsalat]
   cool: "{Den potato} noch heiß mit {dem vinegar} beträufeln und {time} abkühlen lassen.[ Inzwischen {den egg} {time2} hart kochen, schälen und hacken.]"
   mix: "{Den mayonnaise+mustard+celery+onion+gherkin} verrühren, {den potato+egg} unterheben und kräftig mit {salt+pepper} würzen."
-  tips: "Einige Stücke im Dressing zerdrücken, dann bindet es besser."
+  tips: "Einige {potato~stücke} im Dressing zerdrücken, dann wird es sämiger."
 it:
   title: Insalata di patate americana
   cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg} per {time2}, {egg=sgusciatelo} e {egg=tritatelo}.]"

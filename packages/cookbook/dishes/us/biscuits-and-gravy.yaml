@@ -23,8 +23,8 @@ en:
   tips: "Do not drain the fat: it is the base of the sauce."
 es:
   title: "Biscuits and gravy"
-  dough: "Frota {el butter} con {el flour+powder+salt} y añade {el buttermilk}. Pliega la masa varias veces, aplánala a {2.5 cm} y corta discos."
-  bake: "Hornea {time}, hasta que suban y se doren."
+  dough: "Mezcla con los dedos {el butter+flour+powder+salt} hasta formar migas y añade {el buttermilk}. Pliega la masa varias veces, aplánala hasta que tenga {2.5 cm} de grosor y corta discos."
+  bake: "Hornéalos {time}, hasta que suban y se doren."
   gravy: "Dora {el sausage} {time}, hasta que no queden partes rosadas. Añade {el thick} para la salsa y, poco a poco, {el milk+pepper}; cuece {time2}. Abre los biscuits y báñalos con la salsa."
   tips: "No escurras la grasa: es la base de la salsa."
 pt:

@@ -40,9 +40,9 @@ pt:
 fr:
   title: Burgers de haricots noirs
   aka: [burger végétarien]
-  shape: "Séchez bien {le beans} et écrasez grossièrement. Ajoutez {le breadcrumbs+onion+ketchup+cumin+paprika+salt}, pressez en une galette par personne et laissez reposer {time2}."
-  fry: "Faites-les dorer dans {le oil} à feu moyen, {time} par face, sans trop les manipuler."
-  build: "Faites griller {le bun} et garnissez avec les galettes[, puis {le lettuce+tomato}]."
+  shape: "Séchez bien {le beans} et {beans=écrasez-le} grossièrement. Ajoutez {le breadcrumbs+onion+ketchup+cumin+paprika+salt}, façonnez une galette bien tassée par personne et laissez reposer {time2}."
+  fry: "Faites dorer les galettes dans {le oil} à feu moyen, {time} par face, sans trop les manipuler."
+  build: "Faites griller {le bun} et {bun=garnissez-le} avec les galettes[, puis avec {le lettuce+tomato}]."
   tips: "Si le mélange colle aux mains, ajoutez un peu {de breadcrumbs}."
 de:
   title: Burger aus schwarzen Bohnen

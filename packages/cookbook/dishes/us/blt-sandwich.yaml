@@ -37,7 +37,7 @@ de:
   title: "BLT-Sandwich"
   fry: "{Den bacon} in die kalte Pfanne legen und bei mittlerer Hitze {time} unter Wenden knusprig braten. Abtropfen lassen."
   build: "{Den bread} rösten und mit {dem mayonnaise} bestreichen. Mit {dem lettuce+tomato+bacon} belegen, mit {pepper} würzen, zuklappen und diagonal teilen."
-  tips: "Die Blätter direkt aufs Brot legen, so weicht es nicht durch."
+  tips: "{Den lettuce} direkt aufs Brot legen, so weicht es nicht durch."
 it:
   title: "Sandwich BLT"
   fry: "Mettete {il bacon} in una padella fredda e rosolate per {time} a fuoco medio, girando le fette, finché sono croccanti. Scolatele su carta da cucina."

@@ -43,7 +43,7 @@ fr:
 de:
   title: "{blueberry~muffins}"
   aka: [Blaubeermuffins, Heidelbeermuffins]
-  mix: "{Den flour+baking-powder+salt} mit {dem sugar} bis auf einen Löffel mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
+  mix: "Einen Löffel {vom sugar} beiseitestellen, den Rest mit {dem flour+baking-powder+salt} mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
   fill: "{Den blueberry} unterheben. Papierförmchen in einem Muffinblech fast bis zum Rand mit Teig füllen und mit dem Rest {vom sugar} bestreuen."
   bake: "{time} backen, bis die Muffins gewölbt und goldbraun sind."
   tips: "Tiefgekühlte Früchte gefroren unterheben, dann färben sie den Teig nicht."

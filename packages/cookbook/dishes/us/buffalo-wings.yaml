@@ -35,7 +35,7 @@ pt:
   dry: "Seque muito bem {o wing}, misture com {o baking-powder+salt} e espalhe em uma grade sobre a assadeira."
   bake: "Asse por {time}, virando na metade do tempo, até a pele ficar crocante e a carne bem cozida."
   sauce: "Derreta {o butter} em fogo baixo e misture {o hot+honey}."
-  toss: "Envolva tudo em uma tigela grande e sirva na hora[, com {o celery}]."
+  toss: "Em uma tigela grande, envolva {o wing} no molho e sirva na hora[, com {o celery}]."
   tips: "Prefira um molho suave e avinagrado; se o seu for muito forte, use menos."
 fr:
   title: Ailes de poulet Buffalo
@@ -51,8 +51,8 @@ de:
   dry: "{Den wing} gut trocken tupfen, mit {dem baking-powder+salt} mischen und auf einem Rost über einem Blech verteilen."
   bake: "{time} backen, bis die Haut knusprig und das Fleisch durchgegart ist, dabei einmal wenden."
   sauce: "{Den butter} bei milder Hitze zerlassen und {den hot+honey} einrühren."
-  toss: "Alles in einer großen Schüssel schwenken und sofort[ mit {dem celery}] servieren."
-  tips: "Am besten passt eine milde, säuerliche Sauce. Von sehr scharfer weniger nehmen."
+  toss: "{Den wing} in einer großen Schüssel in der Sauce schwenken und sofort[ mit {dem celery}] servieren."
+  tips: "Am besten passt eine eher milde, säuerliche Sauce. Ist sie sehr scharf, weniger davon nehmen."
 it:
   title: Alette di pollo Buffalo
   aka: [alette di pollo piccanti]
@@ -88,8 +88,8 @@ variants:
       roast: "Faites dorer {time} au four, en retournant à mi-cuisson."
     de:
       title: "Buffalo Wings aus {cauliflower}"
-      dip: "{Den flour+salt+water} glatt rühren, {den wing} darin wenden und auf ein Blech mit Backpapier setzen."
-      roast: "{time} knusprig backen und einmal wenden."
+      dip: "{Den flour+salt+water} zu einem glatten Teig verrühren. {Den wing} darin wenden und auf ein mit Backpapier belegtes Blech setzen."
+      roast: "{time} knusprig backen, dabei einmal wenden."
     it:
       title: Cavolfiore Buffalo
       dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete i pezzi su una teglia foderata."

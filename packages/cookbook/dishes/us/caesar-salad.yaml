@@ -28,8 +28,8 @@ es:
   title: Ensalada César
   aka: [ensalada César con pollo]
   crisp: "Dora {el bread} en {el oil} {time} a fuego medio, removiendo."
-  dress: "Machaca {el anchovy+garlic} y bate con {el mayonnaise+lemon+mustard}, la mitad {del parmesan} y una cucharada de agua."
-  toss: "Mezcla el aliño con {el romaine}. Termina con {el bread+chicken}, el resto {del parmesan} y bastante {pepper}."
+  dress: "Para el aliño, machaca {el anchovy+garlic} y bate esta pasta con {el mayonnaise+lemon+mustard}. Añade la mitad {del parmesan} y una cucharada de agua."
+  toss: "Mezcla el aliño con {el romaine}. Reparte por encima {el bread+chicken}, y termina con el resto {del parmesan} y bastante {pepper}."
   tips: "Seca muy bien las hojas para que la salsa se adhiera."
 pt:
   title: Salada Caesar
@@ -42,8 +42,8 @@ fr:
   title: Salade César
   aka: [salade César au poulet]
   crisp: "Faites dorer {le bread} {time} dans {le oil}, à feu moyen, en remuant."
-  dress: "Écrasez {le anchovy+garlic} et fouettez avec {le mayonnaise+lemon+mustard}, la moitié {du parmesan} et une cuillerée d'eau."
-  toss: "Mélangez avec {le romaine}. Ajoutez {le bread+chicken}, le reste {du parmesan} et beaucoup {de pepper}."
+  dress: "Écrasez {le anchovy+garlic}, puis fouettez cette purée avec {le mayonnaise+lemon+mustard}. Incorporez la moitié {du parmesan} et une cuillerée d'eau."
+  toss: "Mélangez la sauce avec {le romaine}. Ajoutez {le bread+chicken}, puis le reste {du parmesan} et beaucoup {de pepper}."
   tips: "Essorez parfaitement les feuilles pour que la sauce adhère."
 de:
   title: Caesar Salad

@@ -47,7 +47,7 @@ fr:
 de:
   title: Carrot Cake mit Frosting
   aka: [Karottenkuchen, Möhrenkuchen]
-  mix: "{Den egg+sugar+oil} glatt schlagen. {Den flour+baking-powder+cinnamon+salt}, dann {den carrot+walnut} unterheben."
+  mix: "{Den egg+sugar+oil} glatt rühren. Zuerst {den flour+baking-powder+cinnamon+salt}, dann {den carrot+walnut} unterheben."
   bake: "Den Teig in einer mit Backpapier ausgelegten Form ({pan 23x33}) {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen."
   frost: "{Den butter+icing} hell aufschlagen, {den frosting} kurz unterrühren und die Creme auf den kalten Kuchen streichen."
   tips: "Das Frosting nur rühren, bis es glatt ist, sonst wird es flüssig."

@@ -38,9 +38,9 @@ pt:
 fr:
   title: Pâtes Alfredo au poulet
   aka: [poulet Alfredo]
-  sear: "Pendant ce temps, assaisonnez {le breast} {de salt} et faites dorer {time} par face dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et tranchez-la."
+  sear: "Pendant ce temps, assaisonnez {le breast} {de salt} et {breast=faites-le} dorer {time} par face dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et tranchez-la."
   sauce: "Faites suer {le garlic} dans {le butter} à feu doux. Versez {le cream}, laissez frémir {time}, puis ajoutez {le parmesan} hors du feu."
-  toss: "Mélangez avec {le pasta} et un peu d'eau de cuisson, et assaisonnez {de salt+pepper}.[ Disposez {le breast} dessus.]"
+  toss: "Mélangez la sauce avec {le pasta} et un peu d'eau de cuisson, puis assaisonnez {de salt+pepper}.[ Disposez {le breast} dessus.]"
   tips: "Gardez la sauce assez fluide : elle épaissit dans l'assiette."
 de:
   title: Chicken Alfredo

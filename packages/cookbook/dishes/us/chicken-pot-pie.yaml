@@ -29,9 +29,9 @@ es:
   title: Chicken pot pie (pastel de pollo americano)
   aka: [pay de pollo]
   soften: "Sofríe {el onion+carrot+celery} en {el butter} {time} a fuego medio y añade {el flour}."
-  sauce: "Vierte {el stock+milk} poco a poco y deja espesar {time}. Incorpora {el filling+pea+salt+pepper} y deja enfriar {time2}."
-  fill: "Forra un molde de {pan 23} con la mitad {del pastry}. Rellena, cubre con el resto, sella el borde y haz unos cortes."
-  bake: "Hornea {time} en la parte baja del horno, hasta que se dore y burbujee. Espera {time2} antes de cortar."
+  sauce: "Vierte {el stock+milk} poco a poco y deja que la salsa espese {time}. Incorpora {el filling+pea+salt+pepper} y deja enfriar el relleno {time2}."
+  fill: "Forra un molde de {pan 23} con la mitad {del pastry}. Añade el relleno, cúbrelo con el resto de la masa, sella el borde y haz unos cortes en la superficie."
+  bake: "Hornea {time} en la parte baja del horno, hasta que la masa se dore y el relleno burbujee. Espera {time2} antes de cortar."
   tips: "El relleno caliente reblandece la base: déjalo enfriar."
 pt:
   title: Torta de frango americana

@@ -27,7 +27,7 @@ es:
   title: Clam chowder (crema de almejas)
   aka: [crema de almejas, sopa de almejas]
   soften: "Sofríe {el bacon+onion+celery} en {el butter} {time} a fuego medio y añade {el flour}."
-  simmer: "Vierte {el stock} poco a poco, agrega {el potato} y cuece {time}, hasta que todo esté tierno."
+  simmer: "Vierte {el stock} poco a poco, agrega {el potato} y cuece {time}, hasta que las verduras estén tiernas."
   finish: "Añade {el cream+clams}, calienta {time} sin que hierva y sazona con {salt+pepper}."
   tips: "Aprovecha el líquido de la lata para la sopa."
   serve: "Con {cracker.pl} por encima."
@@ -37,14 +37,14 @@ pt:
   soften: "Refogue {o bacon+onion+celery} {no butter} por {time}, em fogo médio, e misture {o flour}."
   simmer: "Despeje {o stock} aos poucos, junte {o potato} e cozinhe por {time}, até amaciar."
   finish: "Acrescente {o cream+clams}, aqueça por {time} sem ferver e tempere com {salt+pepper}."
-  tips: "Aproveite o líquido da lata na sopa."
+  tips: "Não descarte o líquido da conserva: junte-o à sopa."
   serve: "Com {cracker.pl} por cima."
 fr:
   title: Chaudrée de palourdes
   soften: "Faites suer {le bacon+onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le flour}."
   simmer: "Délayez avec {le stock}, ajoutez {le potato} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
   finish: "Ajoutez {le cream+clams}, chauffez {time} sans faire bouillir et assaisonnez {de salt+pepper}."
-  tips: "Utilisez le jus de la conserve pour une partie du liquide."
+  tips: "Vous pouvez remplacer une partie {du stock} par le jus de la boîte de conserve."
   serve: "Avec {du cracker.pl} à émietter dessus."
 de:
   title: Clam Chowder

@@ -34,14 +34,14 @@ pt:
 fr:
   title: Club sandwich
   crisp: "Faites griller {le bacon} {time} à la poêle, à feu moyen."
-  toast: "Faites dorer {le bread} et tartinez {de mayonnaise}."
-  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon}, ainsi qu'un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
-  tips: "Coupez au couteau-scie, sans appuyer."
+  toast: "Faites griller {le bread} et {bread=tartinez-le} {de mayonnaise}."
+  stack: "Pour chaque sandwich, garnissez une tranche {de bread} avec {le lettuce+poultry}. Posez une deuxième tranche, ajoutez {le tomato+bacon}, ainsi qu'un peu {de pepper}, puis couvrez d'une troisième. Maintenez le tout avec des piques et coupez en triangles."
+  tips: "Coupez les sandwichs au couteau-scie, sans appuyer."
 de:
   title: Clubsandwich
   crisp: "{Den bacon} bei mittlerer Hitze {time} knusprig braten."
   toast: "{Den bread} rösten und mit {dem mayonnaise} bestreichen."
-  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} sowie etwas {pepper} daraufgeben und mit einer dritten Scheibe abdecken. Die Sandwiches mit Spießchen feststecken und in Dreiecke schneiden."
+  stack: "Pro Sandwich eine Scheibe {bread} mit {dem lettuce+poultry} belegen und eine zweite Scheibe auflegen. {Den tomato+bacon} sowie etwas {pepper} daraufgeben und mit einer dritten Scheibe abdecken. Die Sandwiches mit Spießchen feststecken und in Dreiecke schneiden."
   tips: "Mit einem Sägemesser ohne Druck schneiden."
 it:
   title: Club sandwich

@@ -30,7 +30,7 @@ es:
 pt:
   title: "Salada Cobb"
   fry: "Doure {o bacon} em fogo médio, escorra e esfarele."
-  build: "Bata {o oil+vinegar+mustard} com {salt} e misture metade com {o romaine}. Pique {o egg} e disponha por cima, em fileiras, com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante."
+  build: "Bata {o oil+vinegar+mustard} com {salt} e tempere {o romaine} com metade desse molho. Pique {o egg} e {egg=disponha-o} por cima, em fileiras, com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante do molho."
   tips: "Corte tudo do mesmo tamanho e misture à mesa."
 fr:
   title: "Salade Cobb"

@@ -47,7 +47,7 @@ de:
   draw: "{Den cabbage} mit {dem salt} verkneten, {time} ziehen lassen und ausdrücken."
   dress: "{Den mayonnaise+vinegar+mustard+sugar} in einer großen Schüssel verrühren."
   toss: "{Den cabbage+carrot+onion} untermischen und bis zum Servieren kalt stellen."
-  tips: "Durch das Salzen vorab verwässert das Dressing nicht."
+  tips: "Wird {der cabbage} vorab gesalzen und ausgedrückt, verwässert das Dressing nicht."
 it:
   title: Insalata coleslaw
   aka: [insalata di cavolo americana]

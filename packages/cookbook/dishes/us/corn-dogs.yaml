@@ -22,9 +22,9 @@ en:
 es:
   title: "Corn dogs"
   aka: [banderillas, banderillas de salchicha]
-  batter: "Bate {el cornmeal+flour+powder+sugar+salt} con {el egg+milk} y pasa la masa, espesa, a un vaso alto. Ensarta {el sausage} en palitos de madera."
-  fry: "Sumérgelos en la masa, girándolos, y fríelos por tandas hasta que estén bien dorados. Escurre sobre una rejilla."
-  tips: "La masa resbala con la humedad: seca bien las piezas antes de rebozarlas."
+  batter: "Bate {el cornmeal+flour+powder+sugar+salt} con {el egg+milk} hasta obtener una masa espesa y pásala a un vaso alto. Ensarta {el sausage} en palitos de madera."
+  fry: "Sumerge {el sausage} en la masa, {sausage=girándolo}, y {sausage=fríelo} por tandas hasta que el rebozado esté bien dorado. {sausage=Escúrrelo} sobre una rejilla."
+  tips: "Seca bien {el sausage} antes de {sausage=rebozarlo}: con la humedad, la masa no se adhiere."
 pt:
   title: "Corn dogs"
   aka: [salsicha empanada no palito]
@@ -35,7 +35,7 @@ fr:
   title: "Corn dogs"
   aka: [pogos]
   batter: "Fouettez {le cornmeal+flour+powder+sugar+salt} avec {le egg+milk} et versez cette pâte épaisse dans un grand verre. Piquez {le sausage} sur des bâtonnets."
-  fry: "Trempez-les dans la pâte en tournant et faites-les frire par fournées jusqu'à obtenir une belle coloration. Égouttez sur une grille."
+  fry: "Trempez {le sausage} dans la pâte en tournant les bâtonnets, puis faites frire les corn dogs en plusieurs fois, jusqu'à ce qu'ils soient bien dorés. Égouttez-les sur une grille."
   tips: "Épongez bien les saucisses : la pâte n'adhère pas si elles sont humides."
 de:
   title: "Corn Dogs"

@@ -24,9 +24,9 @@ en:
 es:
   title: Cornbread (pan de maíz americano)
   aka: [pan de maíz]
-  melt: "Derrite {el butter} en el horno, en una sartén de hierro o un molde de {pan 24}, y cubre bien las paredes."
-  mix: "Mezcla {el cornmeal+flour+sugar+baking-powder+salt}. Añade {el milk+egg}, luego la mayor parte {del butter} y remueve lo justo."
-  bake: "Vierte la masa en el recipiente caliente y hornea {time}, hasta que se dore y un palillo salga limpio. Sirve templado."
+  melt: "Derrite {el butter} en el horno, dentro de una sartén de hierro o un molde de {pan 24}, e inclina el recipiente para engrasar bien las paredes."
+  mix: "Mezcla {el cornmeal+flour+sugar+baking-powder+salt}. Añade {el milk+egg} y, después, la mayor parte {del butter}. Remueve solo hasta integrarlo todo."
+  bake: "Vierte la masa en el recipiente caliente y hornéala {time}, hasta que se dore y, al pincharla con un palillo, este salga limpio. Sirve el pan tibio."
   tips: "La masa debe chisporrotear al caer: así se forma la corteza."
 pt:
   title: Cornbread (pão de milho americano)

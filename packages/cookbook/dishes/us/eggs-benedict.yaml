@@ -24,19 +24,19 @@ en:
 es:
   title: Huevos benedictinos
   aka: [huevos Benedict]
-  sauce: "Bate {el yolk+lemon} con una cucharada de agua al baño maría {time}, hasta que espese. Fuera del fuego, añade {el butter} en hilo, batiendo, y sazona con {salt}."
+  sauce: "Bate {el yolk+lemon} con una cucharada de agua al baño maría durante {time}, hasta que la mezcla espese. Fuera del fuego, añade {el butter} en un hilo fino, sin dejar de batir, y sazona con {salt}."
   toast: "Tuesta {el muffin}[ y calienta {el ham} en una sartén]."
-  poach: "Añade {el vinegar} a una olla de agua a punto de hervir. Desliza {el egg} desde una taza, {egg=escálfalo} {time}, hasta que cuaje la clara, y {egg=escúrrelo}."
+  poach: "Añade {el vinegar} a una olla de agua a punto de hervir. Desliza {el egg} en el agua con ayuda de una taza, {egg=escálfalo} {time}, hasta que cuaje la clara, y {egg=escúrrelo}."
   build: "Coloca {el ham+egg} sobre {el muffin} y cubre con la salsa."
-  tips: "Si la salsa se corta, bátela gota a gota sobre una cucharada de agua tibia."
+  tips: "Si la salsa se corta, pon una cucharada de agua tibia en otro bol y ve añadiéndole la salsa gota a gota, sin dejar de batir."
 pt:
   title: Ovos Benedict
   aka: [ovos beneditinos]
   sauce: "Bata {o yolk+lemon} com uma colherada de água em banho-maria por {time}, até engrossar. Fora do fogo, junte {o butter} em fio, batendo, e tempere com {salt}."
   toast: "Toste {o muffin}[ e aqueça {o ham} em uma frigideira]."
-  poach: "Ponha {o vinegar} em uma panela de água quase fervente. Com uma xícara, deixe deslizar {o egg} para a água, cozinhe por {time}, até a clara firmar, e escorra."
+  poach: "Ponha {o vinegar} em uma panela com água quase fervente. Com a ajuda de uma xícara, coloque {o egg} na água com cuidado, cozinhe por {time}, até a clara firmar, e escorra."
   build: "Disponha {o ham+egg} sobre {o muffin} e cubra com o molho."
-  tips: "Se o molho talhar, bata-o gota a gota sobre uma colherada de água morna."
+  tips: "Se o molho talhar, ponha uma colherada de água morna em outra tigela e junte-o gota a gota, batendo sempre."
 fr:
   title: Œufs Bénédicte
   aka: [œufs bénédictine]

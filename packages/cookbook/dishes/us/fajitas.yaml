@@ -50,7 +50,7 @@ fr:
   season: "Mélangez {le filling} avec {le cumin+paprika+garlic+salt}, ainsi que la moitié {du oil}."
   char: "Faites sauter {le peppers+onion} {time} à feu très vif dans le reste {du oil}, puis réservez."
   sear: "Saisissez {le filling} {time}, jusqu'à ce que tout soit doré et cuit à cœur. Remettez les légumes et arrosez du jus {du lime}."
-  wrap: "Réchauffez {le tortilla} à sec dans une poêle et garnissez à table[, avec {le sour-cream}]."
+  wrap: "Réchauffez {le tortilla} à sec dans une poêle et {tortilla=garnissez-le} à table[, en ajoutant {le sour-cream}]."
   tips: "Ne surchargez pas la poêle : la garniture doit griller, pas bouillir."
   serve: "Avec {du guacamole}."
 de:

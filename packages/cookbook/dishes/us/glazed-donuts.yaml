@@ -36,25 +36,25 @@ es-419: { title: Donas glaseadas }
 pt:
   title: Donuts americanos
   knead: "Misture {o flour+yeast+sugar+salt+milk+egg}, junte {o butter} e sove por {time}, até a massa ficar lisa e elástica."
-  cut: "Estenda-a com {12 mm} de espessura e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
-  fry: "Frite poucas de cada vez, {time} de cada lado, até dourar, e escorra sobre uma grade."
-  glaze: "Misture {o icing+water}, banhe as argolas mornas e deixe secar por {time2}."
-  tips: "Uma faixa pálida em volta mostra que cresceram bem."
+  cut: "Abra a massa com {12 mm} de espessura e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
+  fry: "Frite poucos donuts de cada vez, por {time} de cada lado, até dourarem, e escorra sobre uma grade."
+  glaze: "Misture {o icing+water}, banhe os donuts ainda mornos nessa cobertura e deixe secar por {time2}."
+  tips: "Uma faixa mais clara em volta dos donuts fritos é sinal de que a massa cresceu bem."
 fr:
   title: Donuts glacés
   aka: [beignes]
   knead: "Mélangez {le flour+yeast+sugar+salt+milk+egg}, incorporez {le butter} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
-  cut: "Étalez-la sur {12 mm} et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
-  fry: "Faites-les dorer {time} par face, par petites quantités, et égouttez sur une grille."
+  cut: "Étalez la pâte sur {12 mm} d'épaisseur et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
+  fry: "Faites dorer les donuts {time} par face, par petites quantités, et égouttez-les sur une grille."
   glaze: "Fouettez {le icing+water}, trempez-y les anneaux tièdes et laissez sécher {time2}."
-  tips: "Une ceinture pâle montre que les donuts ont assez levé."
+  tips: "Si une bande claire entoure les donuts après la friture, c'est que la pâte a bien levé."
 de:
   title: Glasierte Donuts
-  knead: "{Den flour+yeast+sugar+salt+milk+egg} mischen, {den butter} einarbeiten und {time} geschmeidig kneten."
-  cut: "Den Teig {12 mm} dick ausrollen und Ringe von {8 cm} ausstechen. Einzeln auf Backpapierstücke setzen und abgedeckt {time2} gehen lassen."
+  knead: "{Den flour+yeast+sugar+salt+milk+egg} mischen, {den butter} einarbeiten und alles {time} zu einem geschmeidigen Teig kneten."
+  cut: "Den Teig {12 mm} dick ausrollen und Ringe von {8 cm} Durchmesser ausstechen. Einzeln auf Backpapierstücke setzen und abgedeckt {time2} gehen lassen."
   fry: "Portionsweise pro Seite {time} goldbraun ausbacken und auf einem Gitter abtropfen lassen."
   glaze: "{Den icing+water} glatt rühren, die warmen Ringe eintauchen und {time2} trocknen lassen."
-  tips: "Ein heller Kragen zeigt, dass die Donuts lange genug gegangen sind."
+  tips: "Ein heller Streifen rund um die fertigen Donuts zeigt, dass der Teig lange genug gegangen ist."
 it:
   title: Donuts glassati
   aka: [ciambelle americane]

@@ -25,7 +25,7 @@ es:
   blanch: "Hierve {el beans} {time}, {beans=enfríalo} bajo el grifo y {beans=escúrrelo}."
   sauce: "Dora {el mushroom} en {el butter} {time}. Añade {el flour} y, poco a poco, {el stock+milk+salt}; cuece {time2}, hasta que la salsa espese."
   bake: "Mézclala con {el beans} en una fuente y hornea {time}, hasta que burbujee. Cubre con {el onion} y hornea {time2} más."
-  tips: "Puedes montarla la víspera, sin la cobertura."
+  tips: "Puedes dejar la fuente preparada la víspera y añadir {el onion} solo al final del horneado."
 pt:
   title: "Gratinado americano de {green-bean}"
   blanch: "Ferva {o beans} por {time}, passe por água fria e escorra."

@@ -29,7 +29,7 @@ en:
   serve: "Ladled over {rice}."
 es:
   title: Gumbo de Luisiana
-  roux: "Remueve sin parar {el oil+flour} en una olla gruesa {time} a fuego medio-bajo, hasta que tome un color marrón oscuro."
+  roux: "Prepara un roux: cocina {el oil+flour} en una olla de fondo grueso durante {time}, a fuego medio-bajo y removiendo sin parar, hasta que la mezcla tome un color marrón oscuro."
   soften: "Añade con cuidado {el onion+peppers+celery}, remueve {time} y agrega {el garlic+spice}."
   simmer: "Vierte {el stock} poco a poco. Añade {el chicken+sausage} y cuece {time}, retirando la grasa, hasta que la carne esté bien cocida."
   finish: "Desmenuza {el chicken} y devuelve la carne a la olla[ con {el okra}]. Cuece {time} y ajusta de {salt}."

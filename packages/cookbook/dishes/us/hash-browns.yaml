@@ -25,19 +25,19 @@ pt:
   title: Hash browns
   aka: [batata hash brown]
   wring: "Lave {o potato} até a água sair limpa. Coloque {o potato+onion} em um pano, torça com força e misture com {o salt+pepper}."
-  fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe por {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
-  tips: "Quanto mais secos estiverem os fios, mais crocantes ficam."
+  fry: "Aqueça bem {o oil} em uma frigideira larga. Espalhe {o potato} em uma camada de {1 cm}, aperte bem e frite por {time} em fogo médio, sem mexer. Divida em porções, vire-as e doure por mais {time2}."
+  tips: "Quanto mais você espremer {o potato}, mais crocantes ficam os hash browns."
 fr:
   title: Hash browns
   aka: [pommes de terre rissolées à l'américaine]
   wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire. Essorez fortement {le potato+onion} dans un torchon, puis mélangez avec {le salt+pepper}."
-  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez une couche de {1 cm} et laissez dorer {time} sans y toucher. Retournez par portions et poursuivez {time2}."
+  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez-y la préparation en une couche de {1 cm} et laissez dorer {time} sans y toucher. Coupez la galette en parts, retournez-les et poursuivez la cuisson {time2}."
   tips: "Plus vous essorez les pommes de terre, plus la croûte croustille."
 de:
   title: Hash Browns
-  wring: "{Den potato} spülen, bis das Wasser klar bleibt. {Den potato+onion} in einem Tuch kräftig auswringen und mit {dem salt+pepper} mischen."
-  fry: "{Den oil} in einer großen Pfanne gut erhitzen. Die Masse {1 cm} dick hineindrücken und {time} ungestört braten. Stückweise wenden und {time2} knusprig braten."
-  tips: "Je trockener die Raspel, desto knuspriger die Kruste."
+  wring: "{Den potato} abspülen, bis das Wasser klar bleibt. {Den potato+onion} in einem Tuch kräftig ausdrücken und mit {dem salt+pepper} mischen."
+  fry: "{Den oil} in einer großen Pfanne gut erhitzen. Die Masse {1 cm} dick hineindrücken und {time} braten, ohne sie zu bewegen. In Stücke teilen, wenden und weitere {time2} knusprig braten."
+  tips: "Je trockener die geriebenen {potato.pl} sind, desto knuspriger wird die Kruste."
 it:
   title: Hash browns
   wring: "Sciacquate {il potato} finché l'acqua è limpida. Strizzate con forza {il potato+onion} in un canovaccio e mescolate con {il salt+pepper}."

@@ -46,14 +46,14 @@ fr:
   brown: "Faites dorer {le sausage+chicken} {time} dans {le oil}, en cocotte, à feu vif."
   soften: "Ajoutez {le onion+peppers+celery} et faites revenir {time} en grattant les sucs. Ajoutez {le garlic+spice+rice}."
   simmer: "Versez {le tomato+stock}, portez à ébullition, couvrez et laissez cuire {time} à feu doux."
-  finish: "[Enfoncez {le shrimp} et couvrez de nouveau. ]Poursuivez {time}, jusqu'à ce que tout soit cuit à cœur. Laissez reposer {time2}, égrenez et rectifiez en {salt}."
+  finish: "[Enfouissez {le shrimp} dans {le rice} et couvrez de nouveau. ]Poursuivez la cuisson {time}, jusqu'à ce que tout soit cuit à cœur. Laissez reposer {time2}, égrenez à la fourchette et rectifiez en {salt}."
   tips: "Ne remuez plus une fois la cocotte couverte."
 de:
   title: Jambalaya
   brown: "{Den sausage+chicken} in einem schweren Topf {im oil} {time} kräftig anbraten."
   soften: "{Den onion+peppers+celery} {time} mitbraten und den Bratsatz lösen. {Den garlic+spice+rice} einrühren."
   simmer: "{Den tomato+stock} zugeben, aufkochen und zugedeckt bei kleiner Hitze {time} garen."
-  finish: "[{Den shrimp} hineindrücken und wieder zudecken. ]Noch {time} garen, bis alles durchgegart ist. {time2} ruhen lassen, auflockern und mit {salt} abschmecken."
+  finish: "[{Den shrimp} in den Reis drücken und den Topf wieder zudecken. ]Noch {time} auf dem Herd lassen, bis alles gar ist. {time2} ruhen lassen, auflockern und mit {salt} abschmecken."
   tips: "Nach dem Zudecken nicht mehr rühren, sonst wird das Jambalaya klebrig."
 it:
   title: Jambalaya
@@ -73,5 +73,5 @@ variants:
     es: { title: Jambalaya vegana }
     pt: { title: Jambalaya vegana }
     fr: { title: Jambalaya végan }
-    de: { title: Vegane Jambalaya }
+    de: { title: "Veganes Jambalaya" }
     it: { title: Jambalaya vegana }

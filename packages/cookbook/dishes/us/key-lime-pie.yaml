@@ -30,10 +30,10 @@ pt:
   title: Key lime pie
   aka: [torta de limão americana, tarte de lima]
   base: "Misture {o biscuit+butter}, aperte no fundo e nas laterais de uma forma de {pan 23} e asse por {time}."
-  fill: "Bata {o yolk} com uma colherada das raspas. Junte {o milk} e o suco {do lime} e despeje na base."
+  fill: "Bata {o yolk} com uma colherada das raspas. Junte {o milk} e o suco {do lime}, misture e despeje sobre a base."
   bake: "Asse por {time}, só até firmar, e deixe esfriar por {time2}."
-  cool: "Leve à geladeira por pelo menos {time}.[ Bata {o cream} em picos macios e decore.]"
-  tips: "Rale só a parte verde: a branca amarga."
+  cool: "Leve à geladeira por pelo menos {time}.[ Bata {o cream} até formar picos suaves e use para decorar.]"
+  tips: "Rale só a parte verde da casca, pois a branca é amarga."
 fr:
   title: Key lime pie
   aka: [tarte au citron vert, tarte à la lime]

@@ -37,10 +37,10 @@ pt:
 fr:
   title: "Lobster roll"
   aka: [guédille au homard]
-  poach: "Pochez {le lobster} {time} à l'eau salée, davantage pour une grosse pièce, jusqu'à ce que la chair soit opaque. Refroidissez {time2} dans l'eau glacée."
-  dress: "Décortiquez, coupez la chair en gros morceaux et mélangez avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
-  toast: "Faites dorer {le bun} dans {le butter} et garnissez.[ Parsemez {de chives}.]"
-  tips: "Épongez bien les morceaux pour que la sauce adhère."
+  poach: "Pochez {le lobster} {time} à l'eau salée, davantage pour une grosse pièce, jusqu'à ce que la chair soit opaque. {lobster=Faites-le} refroidir {time2} dans de l'eau glacée."
+  dress: "Décortiquez {le lobster}, coupez la chair en gros morceaux et mélangez-la avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
+  toast: "Faites dorer {le bun} dans {le butter} et {bun=garnissez-le} de cette préparation.[ Parsemez {de chives}.]"
+  tips: "Épongez bien la chair {du lobster} pour que la sauce y adhère."
 de:
   title: "Lobster Roll"
   aka: [Hummerbrötchen]

@@ -46,10 +46,10 @@ fr:
 de:
   title: Mac and Cheese
   aka: [Käsemakkaroni, Makkaroni mit Käse]
-  sauce: "{Den butter} bei mittlerer Hitze zerlassen und {den flour} darin {time} anschwitzen. Nach und nach {den milk} einrühren und {time2} sämig köcheln."
+  sauce: "{Den butter} bei mittlerer Hitze zerlassen und {den flour} darin {time} anschwitzen. Nach und nach {den milk} einrühren und die Sauce {time2} köcheln lassen, bis sie sämig ist."
   melt: "Vom Herd nehmen, {den cheddar} portionsweise einrühren und mit {mustard+paprika+salt} würzen."
   toss: "{Den macaroni} untermischen und {time} ziehen lassen."
-  tips: "Mit dem Käse darf die Sauce nicht mehr kochen, sonst wird sie grießig."
+  tips: "Sobald der Käse in der Sauce ist, darf sie nicht mehr kochen, sonst wird sie grießig."
 it:
   title: Mac and cheese
   aka: [maccheroni al formaggio]

@@ -23,8 +23,8 @@ es:
   title: "Crab cakes de Maryland"
   aka: [pastelitos de cangrejo]
   mix: "Bate {el egg+mayonnaise+mustard+sauce+paprika}. Incorpora {el crab+crumbs} y forma discos de {2.5 cm} de grosor."
-  fry: "Dóralos en {el oil} a fuego medio {time} por un lado y {time2} por el otro, hasta calentar bien el centro.[ Sirve con {el lemon}.]"
-  tips: "Mezcla con suavidad para no deshacer los trozos."
+  fry: "Dora los discos en {el oil} a fuego medio, {time} por un lado y {time2} por el otro, hasta que estén bien calientes por dentro.[ Sirve con {el lemon}.]"
+  tips: "Mezcla con suavidad para no deshacer demasiado {el crab}."
 pt:
   title: "Crab cakes de Maryland"
   aka: [bolinho de caranguejo]

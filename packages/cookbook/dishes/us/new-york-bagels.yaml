@@ -23,15 +23,15 @@ en:
 es:
   title: "Bagels neoyorquinos"
   knead: "Amasa {el flour+yeast+salt+water} con la mitad {del syrup} {time}, hasta tener una masa dura y lisa."
-  shape: "Forma bolas del tamaño de un puño. Haz un agujero en cada una, ábrelo a {4 cm} y déjalas reposar {time2}, tapadas."
-  boil: "Hierve agua con el resto {del syrup}. Escalda los aros por tandas un minuto por lado y escurre.[ Espolvorea {el sesame}.]"
-  bake: "Hornea {time} en una bandeja forrada, hasta que estén bien dorados."
-  tips: "Están listos para escaldar cuando uno flota en agua fría."
+  shape: "Forma bolas del tamaño de un puño. Haz un agujero en cada una y ensánchalo hasta que mida {4 cm}. Tapa los aros y déjalos reposar {time2}."
+  boil: "Hierve agua con el resto {del syrup}. Escalda los aros por tandas, un minuto por lado, y escúrrelos.[ Espolvoréalos con {el sesame}.]"
+  bake: "Hornéalos {time} en una bandeja forrada, hasta que estén bien dorados."
+  tips: "Para saber si ya puedes escaldar los aros, echa uno en agua fría: si flota, están listos."
 pt:
   title: "Bagels de Nova York"
   knead: "Sove {o flour+yeast+salt+water} com metade {do syrup} por {time}, até obter uma massa firme e lisa."
-  shape: "Faça bolas do tamanho de um punho. Fure cada uma, abra o furo até {4 cm} e deixe-as descansar, cobertas, por {time2}."
-  boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, um minuto de cada lado, e escorra.[ Polvilhe {o sesame}.]"
+  shape: "Divida a massa em bolas do tamanho de um punho. Faça um furo no centro de cada uma, alargue-o até {4 cm} e deixe as argolas descansarem, cobertas, por {time2}."
+  boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, por um minuto de cada lado, e escorra.[ Polvilhe com {o sesame}.]"
   bake: "Asse em uma assadeira forrada por {time}, até dourarem bem."
   tips: "Os bagels estão prontos para escaldar quando um deles flutua em água fria."
 fr:

@@ -26,7 +26,7 @@ en:
 es:
   title: Cheesecake estilo Nueva York
   aka: [tarta de queso americana, tarta de queso New York]
-  base: "Mezcla {el biscuit+butter}, presiona en un molde desmontable de {pan 24} engrasado y hornea {time}."
+  base: "Mezcla {el biscuit+butter}, presiona la mezcla sobre la base de un molde desmontable de {pan 24} engrasado y hornea {time}."
   fill: "Bate {el cheese+sugar+starch} a velocidad baja. Añade {el cream+vanilla+zest} y, poco a poco, {el egg}. Vierte la crema sobre la base."
   bake: "Baja el horno a {temp} y hornea {time}, hasta que solo tiemble el centro. Deja reposar {time2} en el horno apagado y entreabierto y pasa un cuchillo por el borde."
   tips: "Bate lo mínimo: el aire es lo que agrieta la superficie."

@@ -28,9 +28,9 @@ es:
 pt:
   title: Cookies de aveia e passas
   aka: [cookies de aveia, bolachas de aveia]
-  mix: "Bata {o butter+sugar} até ficar fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e depois {o oats+raisin}."
-  bake: "Disponha colheradas a {5 cm} de distância em assadeiras forradas e asse por {time}, até a borda dourar. Deixe por {time2} na assadeira."
-  tips: "Hidrate primeiro a fruta em água quente e seque-a bem."
+  mix: "Bata {o butter+sugar} até obter um creme fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e, por último, {o oats+raisin}."
+  bake: "Disponha colheradas de massa em assadeiras forradas, a {5 cm} umas das outras, e asse por {time}, até as bordas dourarem. Deixe os cookies descansarem por {time2} na assadeira."
+  tips: "Antes de usar {o raisin}, {raisin=hidrate-o} em água quente e seque bem."
 fr:
   title: Cookies à l'avoine et aux raisins secs
   aka: [biscuits à l'avoine, galettes à l'avoine]

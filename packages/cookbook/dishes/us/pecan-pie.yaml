@@ -23,9 +23,9 @@ es:
   title: "Pecan pie (pastel de {pecan.pl})"
   aka: [pay de nuez, tarta de nueces pecanas]
   line: "Forra un molde de {pan 23} con {el pastry}, pellizca el borde y refrigera {time2}."
-  fill: "Mezcla {el egg+syrup+sugar+butter+vanilla+salt} sin hacer espuma. Reparte {el pecan} en la base y vierte la mezcla."
-  bake: "Hornea {time} en la parte baja del horno, hasta que se infle y apenas tiemble. Deja enfriar {time2} antes de cortar."
-  tips: "Cubre con papel de aluminio a media cocción si se oscurece."
+  fill: "Mezcla {el egg+syrup+sugar+butter+vanilla+salt} sin hacer espuma. Reparte {el pecan} sobre la base y vierte la mezcla por encima."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el relleno se infle y apenas tiemble. Deja enfriar {time2} antes de cortar."
+  tips: "Si la superficie se oscurece demasiado, cúbrela con papel de aluminio a media cocción."
 pt:
   title: "Pecan pie (torta de {pecan.sg})"
   line: "Forre uma forma de {pan 23} com {o pastry}, belisque a borda e leve à geladeira por {time2}."

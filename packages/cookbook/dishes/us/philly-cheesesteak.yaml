@@ -40,8 +40,8 @@ fr:
 de:
   title: Philly Cheesesteak
   soften: "{Den onion} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
-  sear: "Die Hitze erhöhen, den Rest {vom oil} zugeben und {den steak} {time} scharf braten, dabei zerteilen. Mit {dem salt+pepper} würzen und alles mischen."
-  melt: "Die Mischung in Häufchen teilen, mit {dem cheese} belegen und {time} weiterbraten, bis der Belag schmilzt. {Den roll} aufschneiden und füllen."
+  sear: "Die Hitze erhöhen, den Rest {vom oil} zugeben und {den steak} {time} scharf braten, dabei mit dem Pfannenwender zerteilen. Mit {dem salt+pepper} würzen und mit {dem onion} mischen."
+  melt: "Das Fleisch in der Pfanne zu Häufchen zusammenschieben, mit {dem cheese} belegen und {time} weiterbraten, bis {der cheese} {cheese=schmilzt/schmelzen}. {Den roll} aufschneiden und mit dem Fleisch füllen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
 it:
   title: Philly cheesesteak

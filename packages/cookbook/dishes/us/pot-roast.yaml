@@ -29,7 +29,7 @@ es:
   sear: "Sazona {el beef} con {el salt+pepper} y {beef=dóralo} {time} en {el oil}, en una olla para horno. Añade {el onion} hacia el final."
   braise: "Agrega {el paste+stock+thyme}, raspa el fondo, tapa y hornea {time}."
   veg: "Añade {el carrot+potato} y hornea {time} más con tapa, hasta que la carne se deshaga con un tenedor."
-  finish: "Pasa todo a una fuente y desgrasa la salsa. Hiérvela {time}[ con {el cornstarch}, {cornstarch=disuelto} en agua fría,] y viértela por encima."
+  finish: "Pasa la carne y las verduras a una fuente y desgrasa la salsa. Hiérvela {time}[ con {el cornstarch}, {cornstarch=disuelto} en agua fría,] y viértela por encima."
   tips: "Elige una pieza veteada: las magras quedan secas."
 pt:
   title: Pot roast (carne de panela americana)
@@ -41,10 +41,10 @@ pt:
 fr:
   title: Rôti de bœuf braisé à l'américaine
   aka: [rôti de palette]
-  sear: "Assaisonnez {le beef} avec {le salt+pepper} et faites dorer {time} en cocotte dans {le oil}. Ajoutez {le onion} vers la fin."
+  sear: "Assaisonnez {le beef} avec {le salt+pepper}. Dans une cocotte, faites dorer la viande {time} dans {le oil}. Ajoutez {le onion} vers la fin."
   braise: "Ajoutez {le paste+stock+thyme}, décollez les sucs, couvrez et enfournez {time}."
   veg: "Ajoutez {le carrot+potato} et poursuivez {time} à couvert, jusqu'à ce que la viande se défasse à la fourchette."
-  finish: "Dressez sur un plat et dégraissez le jus. Faites-le bouillir {time}[ avec {le cornstarch}, {cornstarch=délayé} à l'eau froide,] et nappez-en la viande."
+  finish: "Dressez la viande et les légumes sur un plat. Dégraissez le jus, faites-le bouillir {time}[ avec {le cornstarch}, {cornstarch=délayé} à l'eau froide,] et nappez-en la viande."
   tips: "Choisissez un morceau persillé : les morceaux maigres se dessèchent."
 de:
   title: Amerikanischer Schmorbraten

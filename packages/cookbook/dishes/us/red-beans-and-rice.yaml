@@ -47,8 +47,8 @@ de:
   title: Red Beans and Rice aus Louisiana
   aka: [rote Bohnen mit Reis]
   fry: "{Den sausage+onion+peppers+celery} {im oil} bei kräftiger Hitze {time} anbraten."
-  simmer: "{Den garlic+spice+thyme+beans+stock} zugeben und {time} kochen. Dabei ein Viertel am Topfrand zerdrücken, bis alles sämig ist."
-  mash: "Mit {salt} abschmecken und auf {dem rice} anrichten."
+  simmer: "{Den garlic+spice+thyme+beans+stock} zugeben und {time} kochen. Dabei ein Viertel {vom beans} am Topfrand zerdrücken, damit der Eintopf sämig wird."
+  mash: "Den Eintopf mit {salt} abschmecken und auf {dem rice} anrichten."
   tips: "Am Tisch mit {hot-sauce} nachwürzen."
 it:
   title: Riso e fagioli rossi della Louisiana

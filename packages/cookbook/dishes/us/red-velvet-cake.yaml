@@ -41,10 +41,10 @@ pt:
   tips: "Esfarele as aparas por cima."
 fr:
   title: "Gâteau red velvet"
-  mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar} et teintez en rouge vif avec {le colour}. Tamisez dessus {le flour+cocoa+soda} et mélangez sans insister."
+  mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar}, puis teintez le mélange en rouge vif avec {le colour}. Tamisez par-dessus {le flour+cocoa+soda} et mélangez sans trop travailler la pâte."
   bake: "Répartissez dans deux moules chemisés de {pan 22} et enfournez {time} : une lame doit ressortir sèche. Laissez refroidir {time2}."
   frost: "Battez {le butter+icing} en pommade, puis incorporez {le cheese}. Égalisez les gâteaux, fourrez-les et recouvrez-les de cette crème."
-  tips: "Émiettez les chutes sur le dessus."
+  tips: "Émiettez les chutes de gâteau sur le dessus pour décorer."
 de:
   title: "Red-Velvet-Torte"
   aka: [Red Velvet Kuchen]

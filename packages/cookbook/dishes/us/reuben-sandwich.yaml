@@ -26,8 +26,8 @@ es:
 pt:
   title: "Sanduíche Reuben"
   build: "Misture {o mayonnaise+ketchup+gherkin} e passe {no bread}. Recheie com {o cheese+beef+sauerkraut}, feche e passe {o butter} por fora."
-  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até o pão tostar e o recheio derreter."
-  tips: "Tampe no início para aquecer o meio."
+  toast: "Doure os sanduíches na frigideira, em fogo baixo, por {time} de cada lado, apertando-os, até o pão tostar e {o cheese} derreter."
+  tips: "Tampe a frigideira no início, para o recheio aquecer bem."
 fr:
   title: "Sandwich Reuben"
   build: "Mélangez {le mayonnaise+ketchup+gherkin} et tartinez-en {le bread}. Garnissez avec {le cheese+beef+sauerkraut}, refermez et étalez {le butter} à l'extérieur."
@@ -37,7 +37,7 @@ de:
   title: "Reuben-Sandwich"
   build: "{Den mayonnaise+ketchup+gherkin} verrühren und auf {den bread} streichen. Mit {dem cheese+beef+sauerkraut} belegen, zuklappen und außen mit {dem butter} bestreichen."
   toast: "Die Sandwiches in der Pfanne bei mäßiger Hitze je Seite {time} knusprig braten, dabei andrücken."
-  tips: "Anfangs einen Deckel auflegen, damit die Mitte heiß wird."
+  tips: "Anfangs einen Deckel auf die Pfanne legen, damit auch die Füllung heiß wird."
 it:
   title: "Sandwich Reuben"
   build: "Mescolate {il mayonnaise+ketchup+gherkin} e spalmate {sul bread}. Farcite con {il cheese+beef+sauerkraut}, chiudete e ungete l'esterno con {il butter}."

@@ -43,9 +43,9 @@ fr:
 de:
   title: Shrimp and Grits
   simmer: "{Den water} mit {dem salt} aufkochen, {den grits} einrieseln lassen und bei kleiner Hitze unter Rühren {time} garen. {Den cheddar} und die Hälfte {vom butter} einrühren."
-  sear: "Den Rest {vom butter} gut erhitzen[ und {den bacon} darin knusprig braten]. {Den shrimp+garlic+spice} zugeben und {time} braten, bis nichts mehr glasig ist."
+  sear: "Den Rest {vom butter} in einer Pfanne erhitzen[ und {den bacon} darin knusprig braten]. {Den shrimp+garlic+spice} zugeben und {time} braten, bis {der shrimp} nicht mehr glasig {shrimp=ist/sind}."
   plate: "Mit einem Schuss Wasser[ und {dem lemon}] ablöschen und auf {dem grits} anrichten.[ Mit {dem spring-onion} bestreuen.]"
-  tips: "Echte Grits nach der Zeit auf der Packung garen."
+  tips: "Wer original amerikanische Grits verwendet, richtet sich nach der Garzeit auf der Packung."
 it:
   title: Gamberi e grits
   simmer: "Fate bollire {il water} con {il salt}, versate {il grits} a pioggia e cuocete per {time} a fuoco basso, mescolando. Incorporate {il cheddar} e metà {del butter}."

@@ -34,9 +34,9 @@ pt:
   finish: "Fora do fogo, incorpore {o butter}. Misture {o shrimp+lemon+parsley}."
   serve: "Sobre {linguine} ou com {bread}."
 fr:
-  title: Shrimp scampi
-  sear: "Assaisonnez {le shrimp} avec {le salt} et saisissez {time} à feu vif dans {le oil}, jusqu'à ce que la chair soit opaque. Réservez."
-  sauce: "Baissez le feu et faites revenir {le garlic+chilli} sans colorer. Versez {le wine} et réduisez de moitié."
+  title: "Crevettes à l'ail à l'américaine"
+  sear: "Assaisonnez {le shrimp} avec {le salt} et {shrimp=saisissez-le} {time} à feu vif dans {le oil}, jusqu'à ce que la chair soit opaque. Réservez."
+  sauce: "Baissez le feu et faites revenir {le garlic+chilli} sans coloration. Versez {le wine} et faites réduire de moitié."
   finish: "Hors du feu, montez la sauce avec {le butter}. Ajoutez {le shrimp+lemon+parsley}."
   serve: "Sur {du linguine} ou avec {du bread}."
 de:

@@ -32,9 +32,9 @@ pt:
   title: Sloppy joes
   aka: [sanduíche de carne moída]
   brown: "Refogue {o meat+onion+peppers} {no oil} por {time}, em fogo alto, mexendo sempre."
-  simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até estar bem cozido e espesso."
+  simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até a carne estar bem cozida e o molho engrossar."
   fill: "Toste {o bun} e recheie com fartura."
-  tips: "O recheio congela bem: faça uma quantidade maior."
+  tips: "O recheio pode ser congelado, então vale a pena fazer uma quantidade maior."
 fr:
   title: Sloppy joes
   brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en remuant souvent."

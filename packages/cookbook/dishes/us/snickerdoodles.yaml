@@ -37,14 +37,14 @@ fr:
   title: Snickerdoodles
   mix: "Fouettez {le butter+sugar} jusqu'à ce que le mélange blanchisse. Ajoutez {le egg}, puis {le flour+tartar+soda+salt}."
   roll: "Mélangez {le cinnamon+coat} et roulez-y des boules de pâte de {3 cm}. Espacez-les sur des plaques chemisées."
-  bake: "Enfournez {time} : le dessus doit craqueler et le centre rester mou. Laissez reposer {time2} sur la plaque."
+  bake: "Enfournez {time} : le dessus doit être craquelé et le centre encore moelleux. Laissez reposer {time2} sur la plaque."
   tips: "Si la pâte colle, placez-la une demi-heure au frais."
 de:
   title: Snickerdoodles
   mix: "{Den butter+sugar} schaumig schlagen. {Den egg}, dann {den flour+tartar+soda+salt} unterrühren."
-  roll: "Kugeln von {3 cm} formen und in einer Mischung aus {cinnamon+coat} wälzen. Mit Abstand auf Bleche mit Backpapier setzen."
+  roll: "Aus dem Teig {3 cm} große Kugeln formen und in einer Mischung aus {cinnamon+coat} wälzen. Mit Abstand auf mit Backpapier belegte Bleche setzen."
   bake: "{time} backen, bis die Kekse rissig, am Rand fest und in der Mitte noch weich sind. {time2} auf dem Blech abkühlen lassen."
-  tips: "Klebrigen Teig eine halbe Stunde kalt stellen."
+  tips: "Ist der Teig zu klebrig, hilft eine halbe Stunde im Kühlschrank."
 it:
   title: Snickerdoodles
   mix: "Montate {il butter+sugar}. Unite {il egg}, poi {il flour+tartar+soda+salt}."

@@ -34,8 +34,8 @@ pt:
   title: Recheio de Ação de Graças
   dry: "Seque {o bread} no forno por {time}."
   soften: "Refogue {o onion+celery} {no butter} por {time}, em fogo médio, e junte {o sage+parsley+salt+pepper}."
-  mix: "Misture tudo e acrescente {o stock+egg} aos poucos, sem encharcar. Espalhe em uma travessa untada de {pan 23x33}."
-  bake: "Asse por {time} com papel-alumínio e por {time2} sem ele, até tostar."
+  mix: "Misture {o bread} com o refogado e acrescente {o stock+egg} aos poucos, sem encharcar. Espalhe em uma travessa untada de {pan 23x33}."
+  bake: "Cubra com papel-alumínio e asse por {time}. Retire o papel e asse por mais {time2}, até tostar."
   tips: "Pode ser montado na véspera e guardado na geladeira."
 fr:
   title: Farce de Thanksgiving
@@ -50,9 +50,9 @@ de:
   aka: [Brotfüllung]
   dry: "{Den bread} im Ofen {time} trocknen."
   soften: "{Den onion+celery} {im butter} bei mittlerer Hitze {time} dünsten und {den sage+parsley+salt+pepper} zugeben."
-  mix: "Alles mischen und nach und nach {den stock+egg} zugeben, bis die Masse feucht, aber nicht breiig ist. In eine gefettete Form ({pan 23x33}) füllen."
+  mix: "{Den bread} mit dem Gemüse mischen und nach und nach {den stock+egg} zugeben, bis die Masse feucht, aber nicht breiig ist. In eine gefettete Form ({pan 23x33}) füllen."
   bake: "{time} unter Alufolie backen, dann offen {time2} knusprig bräunen."
-  tips: "Lässt sich am Vortag vorbereiten und kalt stellen."
+  tips: "Das Stuffing lässt sich am Vortag vorbereiten und bis zum Backen kalt stellen."
 it:
   title: Ripieno del Ringraziamento
   dry: "Fate asciugare {il bread} in forno per {time}."

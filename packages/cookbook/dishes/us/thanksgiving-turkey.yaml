@@ -50,9 +50,9 @@ fr:
 de:
   title: Thanksgiving-Truthahn
   cure: "{Den turkey} mit {dem salt} einreiben und offen mindestens {time} kalt stellen."
-  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen zusammenbinden und den Vogel auf einen Rost über einem Bräter mit einem Drittel {vom stock} setzen."
-  roast: "{time} braten, dann bei {temp} etwa {time2}, bis das Fleisch durchgegart ist und an der Keule klarer Saft austritt."
-  gravy: "{time} ruhen lassen. Inzwischen {den flour} in etwas Bratfett bräunen, den entfetteten Sud und den Rest {vom stock} einrühren und sämig kochen."
+  dress: "{Den butter+sage+pepper} mischen und an der Brust unter und auf die Haut streichen. {Den onion} in die Bauchhöhle geben und die Keulen zusammenbinden. Ein Drittel {vom stock} in einen Bräter gießen, einen Rost darauflegen und {den turkey} daraufsetzen."
+  roast: "{Den turkey} {time} braten, dann bei {temp} etwa {time2} weiterbraten, bis das Fleisch durchgegart ist und beim Einstechen in die Keule klarer Saft austritt."
+  gravy: "{Den turkey} {time} ruhen lassen. Inzwischen {den flour} in etwas Bratfett bräunen, den entfetteten Bratensaft und den Rest {vom stock} einrühren und die Sauce sämig kochen."
   tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."
 it:
   title: Tacchino del Ringraziamento

@@ -32,8 +32,8 @@ pt:
 fr:
   title: "Tuna melt"
   aka: [croque au thon]
-  build: "Mélangez {le tuna+mayonnaise+celery+gherkin}. Garnissez-en {le bread}, ajoutez {le cheddar} et étalez {le butter} à l'extérieur."
-  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux."
+  build: "Mélangez {le tuna+mayonnaise+celery+gherkin}. Garnissez-en la moitié des tranches {de bread}, ajoutez {le cheddar} et couvrez avec les autres. Étalez {le butter} sur les faces extérieures."
+  toast: "Faites dorer les sandwichs à la poêle, {time} par face, à feu moyen-doux."
   tips: "Pressez bien le poisson pour ne pas détremper le pain."
 de:
   title: "Tuna Melt"

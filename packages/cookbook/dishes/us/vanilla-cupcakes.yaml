@@ -42,7 +42,7 @@ de:
   title: Vanille-Cupcakes
   mix: "{Den butter} für den Teig mit {dem sugar} hell schlagen, nach und nach {den egg} und die Hälfte {vom vanilla} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
   bake: "Papierförmchen im Muffinblech gut zur Hälfte mit Teig füllen und {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen."
-  frost: "Für die Glasur {den soft+icing} mit dem Rest {vom vanilla} sehr luftig schlagen und aufspritzen."
+  frost: "Für die Creme {den soft+icing} mit dem Rest {vom vanilla} sehr luftig aufschlagen und auf die Cupcakes spritzen."
   tips: "Die Cupcakes erst verzieren, wenn sie ganz kalt sind, sonst zerläuft die Haube."
 it:
   title: Cupcake alla vaniglia

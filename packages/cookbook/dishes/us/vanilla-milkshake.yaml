@@ -19,8 +19,8 @@ es:
   title: "Batido de vainilla"
   aka: [malteada, malteada de vainilla]
   soften: "Deja ablandar {el icecream} {time} mientras enfrías los vasos en el congelador."
-  blend: "Tritura unos segundos con {el milk+vanilla} y sirve enseguida.[ Corona con {el top}.]"
-  tips: "Si trituras de más, se calienta y queda líquido."
+  blend: "Bate {el icecream} con {el milk+vanilla} unos segundos en la batidora de vaso y sirve enseguida.[ Decora con {el top}.]"
+  tips: "No lo batas de más, porque se calienta y queda demasiado líquido."
 pt:
   title: "Milk-shake de baunilha"
   aka: [batido de baunilha]

@@ -33,8 +33,8 @@ es:
 pt:
   title: Chivito uruguaio
   fry: "Aqueça {o oil} em uma frigideira grande.[ Doure {o bacon} e retire.] Frite {o egg} até a clara firmar e reserve."
-  sear: "Tempere {o beef} com {salt} e sele em fogo alto por {time}. Vire, cubra com {o ham+mozzarella} e tampe por {time2}, até derreter."
-  build: "Abra e toste {o roll} e passe {o mayonnaise}. Monte com {o lettuce+tomato}, depois a carne e, por cima, {o bacon+egg}."
+  sear: "Tempere {o beef} com {salt} e sele em fogo alto por {time}. Vire, cubra com {o ham+mozzarella} e tampe a frigideira por {time2}, até {o mozzarella} derreter."
+  build: "Abra {o roll} ao meio, toste as metades e espalhe nelas {o mayonnaise}. Recheie com {o lettuce+tomato}, depois com a carne e, por último, com {o bacon+egg}."
   serve: "Com {potato.pl} fritas e {olive.pl}."
 fr:
   title: Chivito uruguayen

@@ -26,10 +26,10 @@ es:
   title: Pascualina
   aka: [torta pascualina uruguaya, tarta de espinaca]
   wilt: "Blanquea {el chard} {time}, {chard=enfríalo}, {chard=exprímelo} muy bien y {chard=pícalo}."
-  mix: "Rehoga {el onion+bell} en {el oil} {time}. Fuera del fuego, mezcla con {el chard+cheese+nutmeg+salt} e incorpora más o menos un tercio {del egg}."
-  fill: "Forra un molde de {pan 26} con algo más de la mitad {del pastry} y rellena. Haz huecos y casca en ellos los huevos restantes. Tapa con la otra masa, haz un repulgue y pincha."
-  bake: "Hornea {time}, hasta que esté bien dorada. Espera {time2} antes de cortar."
-  tips: "Retuerce las hojas dentro de un paño para que la base no se humedezca."
+  mix: "Rehoga {el onion+bell} en {el oil} {time}. Fuera del fuego, mezcla el sofrito con {el chard+cheese+nutmeg+salt} e incorpora más o menos un tercio {del egg}."
+  fill: "Forra un molde de {pan 26} con algo más de la mitad {del pastry} y extiende el relleno. Haz unos huecos y casca en ellos los huevos restantes. Cubre con el resto de la masa, cierra el borde con un repulgue y pincha la superficie."
+  bake: "Hornea la pascualina {time}, hasta que esté bien dorada. Espera {time2} antes de cortarla."
+  tips: "Exprime {el chard} dentro de un paño para que la base no se humedezca."
 pt:
   title: Pascualina uruguaia
   wilt: "Escalde {o chard} por {time}, deixe esfriar, esprema bem e pique."
@@ -39,18 +39,18 @@ pt:
   tips: "Torça as folhas em um pano para a base não encharcar."
 fr:
   title: Pascualina uruguayenne
-  wilt: "Blanchissez {le chard} {time}, refroidissez, pressez bien et hachez."
+  wilt: "Faites blanchir {le chard} {time}, {chard=passez-le} sous l'eau froide, puis {chard=essorez-le} bien et {chard=hachez-le}."
   mix: "Faites fondre {le onion+bell} dans {le oil} {time}. Hors du feu, incorporez {le chard+cheese+nutmeg+salt}, puis environ un tiers {du egg}."
-  fill: "Foncez un moule de {pan 26} avec une bonne moitié {du pastry} et garnissez. Creusez des puits et cassez-y les œufs restants. Couvrez du reste de pâte, soudez et piquez."
-  bake: "Faites bien dorer {time} au four. Attendez {time2} avant de couper."
+  fill: "Foncez un moule de {pan 26} avec un peu plus de la moitié {du pastry} et étalez-y la farce. Creusez des puits dans la farce et cassez-y les œufs restants. Couvrez du reste de pâte, soudez les bords et piquez le dessus."
+  bake: "Enfournez {time}, jusqu'à ce que la tourte soit bien dorée. Attendez {time2} avant de la couper."
   tips: "Essorez les feuilles dans un torchon pour ne pas détremper le fond."
 de:
   title: Pascualina aus Uruguay
   wilt: "{Den chard} {time} blanchieren, abschrecken, gut ausdrücken und hacken."
-  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und etwa ein Drittel {vom egg} einrühren."
-  fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und die Füllung hineingeben. Die übrigen Eier in Mulden schlagen. Mit dem restlichen Teig verschließen und einstechen."
+  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen und mit {dem chard+cheese+nutmeg+salt} mischen. Etwa ein Drittel {vom egg} verquirlen und unterrühren."
+  fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und die Füllung hineingeben. Mulden hineindrücken und die übrigen Eier hineinschlagen. Mit dem restlichen Teig bedecken, die Ränder verschließen und den Deckel mehrmals einstechen."
   bake: "{time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Die Blätter in einem Tuch auswringen, sonst weicht der Boden durch."
+  tips: "{Den chard} in einem Tuch gut ausdrücken, sonst weicht der Boden durch."
 it:
   title: Pascualina uruguaiana
   wilt: "Sbollentate {il chard} per {time}, poi raffreddate le foglie, strizzatele bene e tritatele."

@@ -22,9 +22,9 @@ en:
 es:
   title: Tortas fritas
   dough: "Mezcla {el flour+baking-powder+salt}, agrega {el fat+water} y amasa {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
-  shape: "Estira discos de {14 cm} y {4 mm} de grosor, y hazles un tajo en el centro."
-  fry: "Fríe las tortas una por una, {time} por lado, hasta que se inflen y se doren, y escúrrelas.[ Espolvorea con {el sugar} en caliente.]"
-  tips: "El tajo evita que se inflen como un globo y queden crudas."
+  shape: "Divide la masa en porciones, estíralas en discos de {14 cm} de diámetro y {4 mm} de grosor y hazles un corte en el centro."
+  fry: "Fríe las tortas una por una, {time} por lado, hasta que se inflen y se doren, y escúrrelas.[ Espolvoréalas con {el sugar} mientras están calientes.]"
+  tips: "El corte del centro evita que se inflen como un globo y queden crudas."
 pt:
   title: Tortas fritas
   aka: [bolo frito gaúcho]
@@ -35,9 +35,9 @@ pt:
 fr:
   title: Tortas fritas
   dough: "Mélangez {le flour+baking-powder+salt}, ajoutez {le fat+water} et pétrissez {time}. Couvrez et laissez reposer {time2}."
-  shape: "Étalez des disques de {14 cm}, épais de {4 mm}, et fendez-les au centre."
-  fry: "Faites-les dorer un par un, {time} par face, et égouttez.[ Saupoudrez aussitôt {de sugar}.]"
-  tips: "La fente les empêche de gonfler en ballon."
+  shape: "Étalez la pâte en disques de {14 cm} de diamètre et de {4 mm} d'épaisseur, puis faites une fente au centre de chacun."
+  fry: "Faites dorer les disques un par un, {time} par face, puis égouttez-les.[ Saupoudrez-les aussitôt {de sugar}.]"
+  tips: "La fente empêche les tortas de gonfler comme des ballons."
 de:
   title: Tortas fritas
   dough: "{Den flour+baking-powder+salt} mischen, {den fat+water} zugeben und {time} glatt kneten. Zugedeckt {time2} ruhen lassen."

@@ -34,18 +34,18 @@ es:
 pt:
   title: Arepas reina pepiada
   aka: [arepa venezuelana]
-  dough: "Dissolva dois terços {do salt} {no water}, junte {o meal} aos poucos e amasse até obter uma massa lisa. Espere um pouco e modele um disco de {15 mm} por pessoa."
+  dough: "Dissolva dois terços {do salt} {no water}, junte {o meal} aos poucos e amasse até obter uma massa lisa. Deixe descansar um pouco e modele um disco por pessoa, com {15 mm} de espessura."
   cook: "Unte uma chapa com {o oil} e doure as arepas em fogo médio por {time} de cada lado, até criarem crosta e soarem ocas."
   filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
-  fill: "Abra cada arepa como um bolso e recheie bem."
-  tips: "Se ainda estiverem úmidas por dentro, leve-as ao forno quente por alguns minutos."
+  fill: "Abra cada arepa pela lateral, sem separar as metades, e recheie bem."
+  tips: "Se as arepas ainda estiverem úmidas por dentro, leve-as ao forno quente por alguns minutos."
 fr:
   title: Arepas reina pepiada
   aka: [arepas vénézuéliennes]
-  dough: "Dissolvez les deux tiers {du salt} dans {le water}, versez {le meal} en pluie et pétrissez. Laissez gonfler un instant et formez un disque de {15 mm} par personne."
-  cook: "Graissez une poêle avec {le oil} et cuisez {time} par face à feu moyen, jusqu'à ce que les arepas sonnent creux."
-  filling: "Pendant ce temps, écrasez {le avocado} et mélangez avec {le chicken+mayonnaise+onion+cilantro}, puis ajoutez le reste du sel."
-  fill: "Ouvrez chaque arepa en poche et garnissez généreusement."
+  dough: "Dissolvez les deux tiers {du salt} dans {le water}, versez {le meal} en pluie et pétrissez. Laissez gonfler un instant et formez un disque de {15 mm} d'épaisseur par personne."
+  cook: "Graissez une poêle avec {le oil} et faites-y cuire les arepas {time} par face à feu moyen, jusqu'à ce qu'elles sonnent creux."
+  filling: "Pendant ce temps, écrasez {le avocado} et {avocado=mélangez-le} avec {le chicken+mayonnaise+onion+cilantro}, puis ajoutez le reste du sel."
+  fill: "Fendez chaque arepa sur le côté pour former une poche et garnissez-la généreusement."
   tips: "Si le cœur reste pâteux, passez les arepas quelques minutes à four chaud."
 de:
   title: Arepas Reina pepiada

@@ -38,8 +38,8 @@ fr:
   title: Caraotas negras
   boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce que les grains soient tendres."
   base: "Pendant ce temps, faites blondir {le onion+sweet+garlic+cumin} dans {le oil} {time}."
-  finish: "Versez dans la marmite avec {le salt+panela}. Laissez épaissir {time} à découvert.[ Parsemez {de cilantro}.]"
-  tips: "Faites revenir les restes à sec pour garnir des arepas."
+  finish: "Versez ces légumes dans la marmite et ajoutez {le salt+panela}. Laissez épaissir {time} à découvert.[ Parsemez {de cilantro}.]"
+  tips: "Faites revenir les restes à la poêle jusqu'à évaporation du jus et garnissez-en des arepas."
 de:
   title: Caraotas negras
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt in {time2} weich köcheln."

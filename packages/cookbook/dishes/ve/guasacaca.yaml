@@ -23,8 +23,8 @@ en:
   serve: "With anything grilled, or with boiled {cassava}."
 es:
   title: Guasacaca
-  blend: "Licúa {el onion+bell+garlic+cilantro+parsley+vinegar+salt} hasta que quede muy fino."
-  finish: "Agrega {el avocado} y vuelve a licuar, echando {el oil} en hilo y el agua necesaria para obtener una salsa cremosa."
+  blend: "Tritura {el onion+bell+garlic+cilantro+parsley+vinegar+salt} hasta obtener una mezcla muy fina."
+  finish: "Agrega {el avocado} y vuelve a triturar, echando {el oil} en un hilo fino y el agua necesaria para obtener una salsa cremosa."
   serve: "Con una parrillada o con {cassava}."
 pt:
   title: Guasacaca

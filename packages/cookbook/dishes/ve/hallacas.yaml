@@ -49,12 +49,12 @@ pt:
   tips: "Faça o recheio na véspera: frio, embrulha-se melhor."
 fr:
   title: "Hallacas"
-  colour: "Chauffez doucement {le oil} avec {le annatto}, jusqu'à obtenir un orange soutenu."
+  colour: "Faites chauffer doucement {le oil} avec {le annatto}, jusqu'à obtenir une couleur orangée soutenue."
   stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Couvrez et laissez mijoter {time} à feu doux, en ajoutant un peu d'eau si nécessaire, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis laissez refroidir."
   dough: "Pétrissez {le flour} avec le reste {du stock} et de l'huile en une pâte souple."
-  wrap: "Assouplissez {le leaf} sur une flamme, taillez en carrés et huilez. Étalez finement une boule de pâte sur chacun et ajoutez de la farce avec {le raisin+olive}. Pliez, doublez l'enveloppe et ficelez."
-  boil: "Cuisez {time} à l'eau salée frémissante et égouttez avant d'ouvrir."
-  tips: "Préparez la farce la veille : froide, elle s'emballe mieux."
+  wrap: "Assouplissez {le leaf} au-dessus d'une flamme, puis découpez-y des carrés et huilez-les. Étalez finement une boule de pâte sur chacun et ajoutez de la farce, ainsi que {le raisin+olive}. Repliez en paquets, enveloppez chacun d'un second carré et ficelez."
+  boil: "Faites cuire les hallacas {time} à l'eau salée frémissante et égouttez-les avant de les ouvrir."
+  tips: "Préparez la farce la veille : une fois froide, elle est plus facile à manipuler."
 de:
   title: "Hallacas"
   colour: "{Den oil} mit {dem annatto} sanft erwärmen, bis es tieforange ist."

@@ -37,17 +37,17 @@ es:
 pt:
   title: Pabellón criollo
   boil: "Cubra {o beef} com água, junte metade {do salt} e cozinhe por {time}, até a carne se desfazer. Desfie e guarde o caldo."
-  base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} por {time}. Passe um terço para uma panela pequena."
-  stew: "Junte à parte maior a carne, {o tomato} e duas conchas de caldo; à menor, {o beans} e uma concha. Cozinhe ambas por {time}, até engrossar."
+  base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} por {time}. Passe um terço do refogado para uma panela pequena."
+  stew: "Na panela maior, junte a carne, {o tomato} e duas conchas do caldo. Na menor, junte {o beans} e uma concha do caldo. Deixe as duas no fogo por {time}, até os molhos engrossarem."
   plate: "Doure {o plantain} no óleo restante por {time} de cada lado. Sirva tudo lado a lado."
-  tips: "Com um {egg.sg} frito por cima, chama-se “a caballo”."
+  tips: "Com um {egg.sg} frito por cima, o prato passa a se chamar “pabellón a caballo”."
 fr:
   title: Pabellón criollo
   boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez la viande et gardez le bouillon."
   base: "Faites fondre {le onion+bell+garlic+cumin} {time} avec le reste du sel dans la moitié {du oil}. Mettez-en un tiers dans une petite casserole."
   stew: "Ajoutez aux deux tiers restants la viande, {le tomato} et deux louches de bouillon. Dans la petite casserole, ajoutez {le beans} et une louche de bouillon. Laissez mijoter les deux préparations {time}."
-  plate: "Dorez {le plantain} dans le reste d'huile, {time} par face. Servez le tout côte à côte."
-  tips: "Avec un {egg.sg} au plat, on le dit « a caballo »."
+  plate: "Faites dorer {le plantain} dans le reste d'huile, {time} par face. Disposez les différentes préparations côte à côte dans les assiettes."
+  tips: "Surmonté d'un {egg.sg} au plat, le pabellón est dit « a caballo »."
 de:
   title: Pabellón criollo
   boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis {beef=er} zerfällt. Zerzupfen, den Sud aufheben."

@@ -31,9 +31,9 @@ es:
   serve: "Con guasacaca."
 pt:
   title: Tequeños
-  dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até a massa ficar lisa. Cubra e espere {time2}."
-  wind: "Estenda-a com {2 mm} de espessura e corte tiras de {2 cm}. Envolva cada palito de {cheese} com uma tira, em espiral, sobrepondo as bordas, e feche as pontas."
-  fry: "Frite poucos de cada vez, por {time}, até dourar, e escorra."
+  dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
+  wind: "Abra a massa com {2 mm} de espessura e corte tiras de {2 cm}. Envolva cada palito de {cheese} com uma tira, em espiral, sobrepondo as bordas, e feche as pontas."
+  fry: "Frite poucos tequeños de cada vez, por {time}, até dourarem, e escorra."
   tips: "Não deixe frestas, ou o recheio escapa para o óleo."
   serve: "Com guasacaca."
 fr:

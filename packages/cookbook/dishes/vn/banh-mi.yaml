@@ -30,10 +30,10 @@ en:
 es:
   title: "Bánh mì"
   aka: [bocadillo vietnamita, sándwich vietnamita]
-  pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja macerar {time} y escurre."
+  pickle: "Para el encurtido, disuelve la mayor parte {del sugar} en {el vinegar}. Añade {el carrot+daikon}, deja macerar {time} y escurre la verdura."
   marinate: "Mientras, marina {el meat} con {el soy+garlic}, más el resto {del sugar}."
-  fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
-  build: "Calienta {el bread}, {bread=córtalo} en porciones y ábrelas. Úntalas con {el mayo} y rellénalas con las láminas y el encurtido; termina con {el cucumber+cilantro+chilli}."
+  fry: "Dora {el meat} en {el oil} {time} a fuego fuerte, hasta que {meat=se caramelice/caramelicen} y {meat=esté bien hecho}."
+  build: "Calienta {el bread}, {bread=córtalo} en porciones y ábrelas. Úntalas con {el mayo} y rellénalas con {el meat} y el encurtido; termina con {el cucumber+cilantro+chilli}."
   tips: "Elige un pan ligero, de corteza fina, y quita algo de miga."
 pt:
   title: "Bánh mì"

@@ -29,14 +29,14 @@ en:
 es:
   title: "Bò bún"
   aka: [ensalada vietnamita de fideos]
-  marinate: "Mezcla {el beef} con {el grass}, la mayor parte {del garlic} y una cucharada {del fish}, y deja marinar {time}. Mezcla el resto de ambos con {el sugar+water+lime} para la salsa."
+  marinate: "Mezcla {el beef} con {el grass}, la mayor parte {del garlic} y una cucharada {del fish}, y deja marinar {time}. Para el aliño, mezcla {el sugar+water+lime} con el resto {del garlic+fish}."
   sear: "Saltea {el onion} y la carne en {el oil} {time} a fuego muy fuerte, solo hasta que se doren."
-  bowl: "Reparte {el lettuce+noodles+carrot+mint} en cuencos. Añade la carne caliente[ y {el peanut}] y riega con la salsa."
+  bowl: "Reparte {el lettuce+noodles+carrot+mint} en cuencos. Añade la carne caliente[ y {el peanut}] y riega con el aliño."
   tips: "Saltea la carne por tandas para que se dore en vez de cocerse."
 pt:
   title: "Bò bún"
   aka: [salada vietnamita de macarrão de arroz]
-  marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colher {do fish}, e deixe marinar por {time}. Misture o que sobrou com {o sugar+water+lime} para o molho."
+  marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colherada {do fish} e deixe marinar por {time}. Para o molho, misture o restante {do garlic+fish} com {o sugar+water+lime}."
   sear: "Salteie {o onion} e a carne {no oil} por {time} em fogo bem alto, só até dourar."
   bowl: "Disponha {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
   tips: "Salteie a carne aos poucos, para dourar sem soltar água."
@@ -44,7 +44,7 @@ fr:
   title: "Bò bún"
   aka: [bobun, bo bun au bœuf]
   marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez mariner {time}. Pour la sauce, mélangez le reste {du garlic} et {du fish} avec {le sugar+water+lime}."
-  sear: "Faites sauter {le onion} et la viande dans {le oil} {time} à feu très vif, juste pour colorer."
+  sear: "Faites sauter {le onion} et la viande dans {le oil} {time} à feu très vif, juste le temps de les colorer."
   bowl: "Répartissez {le lettuce+noodles+carrot+mint} dans des bols. Ajoutez la viande chaude[ et {le peanut}], puis arrosez de sauce."
   tips: "Saisissez la viande en plusieurs fois pour qu'elle dore sans bouillir."
 de:

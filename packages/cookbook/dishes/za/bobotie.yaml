@@ -29,10 +29,10 @@ en:
 es:
   title: Bobotie
   aka: [pastel de carne sudafricano]
-  soften: "Remoja {el bread} en {el milk} y escurre apretando; guarda el líquido."
+  soften: "Remoja {el bread} en {el milk} y {bread=escúrrelo} bien con las manos; guarda el líquido."
   fry: "Sofríe {el onion} en {el oil} e incorpora {el curry}. Añade {el meat} y cocina hasta que pierda el color rosado."
-  fill: "Mezcla con {el bread+chutney+raisin+vinegar+salt} y compacta en una fuente."
-  bake: "Bate {el egg} con el líquido reservado y vierte la mezcla por encima.[ Decora con {el bay}.] Hornea {time}, hasta que cuaje y se dore."
+  fill: "Mezcla {el meat} con {el bread+chutney+raisin+vinegar+salt}, pásalo todo a una fuente y presiona para compactarlo."
+  bake: "Bate {el egg} con {el milk} del remojo y vierte la mezcla por encima.[ Decora con {el bay}.] Hornea {time}, hasta que la cobertura cuaje y se dore."
   serve: "Con {rice} teñido con {turmeric}."
 pt:
   title: Bobotie

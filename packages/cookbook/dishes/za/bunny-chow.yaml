@@ -28,8 +28,8 @@ es:
   title: Bunny chow
   fry: "Dora {el onion+leaf} en {el oil} {time}. Añade {el paste+curry+cayenne}, luego {el meat}, y rehoga {time2}."
   simmer: "Agrega {el tomato+water+salt}, tapa y cuece {time}. Añade {el potato} y sigue cociendo {time2}, hasta que todo esté tierno."
-  fill: "Corta {el bread} en un bloque por persona y vacíalos sin llegar al fondo. Rellénalos con el guiso y pon la miga encima para mojar."
-  tips: "Usa una pieza blanca de molde, sin rebanar."
+  fill: "Corta {el bread} en trozos grandes, uno por persona, y vacíalos sin llegar al fondo. Rellénalos con el guiso y pon encima la miga, para mojarla en la salsa."
+  tips: "Lo ideal es un pan blanco horneado en molde y sin rebanar."
 pt:
   title: Bunny chow
   fry: "Doure {o onion+leaf} {no oil} por {time}. Junte {o paste+curry+cayenne}, depois {o meat}, e refogue por {time2}."
@@ -46,7 +46,7 @@ de:
   title: Bunny Chow
   fry: "{Den onion+leaf} {im oil} {time} bräunen. {Den paste+curry+cayenne} einrühren und {den meat} {time2} mitbraten."
   simmer: "{Den tomato+water+salt} zugeben und zugedeckt {time} schmoren. {Den potato} noch {time2} mitgaren, bis alles weich ist."
-  fill: "{Den bread} in einen Block pro Person schneiden und aushöhlen, den Boden stehen lassen. Mit dem Curry füllen und das Innere zum Tunken darauflegen."
+  fill: "{Den bread} in dicke Stücke schneiden, eines pro Person, und diese so aushöhlen, dass ein Boden stehen bleibt. Mit dem Curry füllen und die herausgelöste Krume zum Tunken darauflegen."
   tips: "Am besten passt ein ungeschnittenes Kastenweißbrot."
 it:
   title: Bunny chow

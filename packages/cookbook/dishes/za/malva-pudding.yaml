@@ -29,9 +29,9 @@ es:
   tips: "Vierte la salsa poco a poco. Parece demasiada, pero el pudin caliente la absorbe toda."
 pt:
   title: Pudim malva sul-africano
-  mix: "Bata {o egg+jam} com metade {do sugar} até ficar fofo. Junte {o milk+vinegar} e depois {o flour+soda}."
+  mix: "Bata {o egg+jam} com metade {do sugar} até obter um creme fofo. Junte {o milk+vinegar} e, por último, {o flour+soda}."
   bake: "Asse em um refratário untado de {pan 20x25} por {time}, até ficar bem corado e firme."
-  drench: "Aqueça {o cream+butter} com o restante {do sugar} até dissolver. Fure o pudim quente, regue com a calda e deixe absorver por {time2}."
+  drench: "Aqueça {o cream+butter} com o restante {do sugar}, até {sugar=ele} se dissolver. Fure o pudim quente, regue com essa calda e deixe absorver por {time2}."
   tips: "Regue com a calda aos poucos. Parece demais, mas o pudim quente absorve tudo."
 fr:
   title: Malva pudding

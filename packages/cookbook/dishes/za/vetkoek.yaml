@@ -29,9 +29,9 @@ pt:
   title: Vetkoek
   knead: "Sove {o flour+yeast+sugar+salt} com {o water} por {time}, até a massa ficar macia e elástica."
   shape: "Com as mãos untadas, faça bolas de {6 cm} e achate-as até ficarem com {2 cm} de espessura. Deixe descansar por {time2}."
-  fry: "Frite aos poucos, {time} de cada lado, até dourarem bem e soarem ocos. Escorra."
-  tips: "Abra o primeiro: se estiver cru por dentro, reduza o calor e achate um pouco mais os outros."
-  serve: "Abertos e recheados com {ground-beef} com especiarias ou {apricot-jam}."
+  fry: "Frite os pãezinhos aos poucos, por {time} de cada lado, até dourarem bem e soarem ocos. Escorra."
+  tips: "Abra o primeiro que fritar: se estiver cru por dentro, abaixe o fogo e achate um pouco mais os outros."
+  serve: "Abertos e recheados com {ground-beef} bem temperada ou com {apricot-jam}."
 fr:
   title: Vetkoek
   knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, jusqu'à obtenir une pâte souple et élastique."
@@ -41,10 +41,10 @@ fr:
   serve: "Fendus et garnis {de ground-beef} au curry ou {de apricot-jam}."
 de:
   title: Vetkoek
-  knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} weich und elastisch kneten."
-  shape: "Mit geölten Händen Kugeln von {6 cm} formen und auf {2 cm} flach drücken. {time2} ruhen lassen."
+  knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} zu einem weichen, elastischen Teig kneten."
+  shape: "Aus dem Teig mit geölten Händen {6 cm} große Kugeln formen und zu {2 cm} dicken Fladen drücken. {time2} ruhen lassen."
   fry: "Die Teiglinge portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
-  tips: "Den ersten Vetkoek aufbrechen: Ist er innen teigig, die Hitze senken und die übrigen etwas flacher drücken."
+  tips: "Den ersten Vetkoek zur Probe aufbrechen: Ist er innen noch teigig, die Hitze reduzieren und die übrigen Teiglinge etwas flacher drücken."
   serve: "Aufgeschnitten und mit {ground-beef} in Currysauce oder mit {apricot-jam} gefüllt."
 it:
   title: Vetkoek
