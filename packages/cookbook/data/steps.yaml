@@ -29,7 +29,7 @@ cook-rice:
   es: "Lava {el x} y ponlo en una olla con una vez y media su volumen de agua ligeramente salada. Cuando hierva, tapa y cocina {time} a fuego muy bajo; deja reposar {time2} sin destapar."
   pt: "Lave {o x} e coloque em uma panela com uma vez e meia o seu volume de água levemente salgada. Quando ferver, tampe e cozinhe por {time} em fogo baixo; deixe descansar por {time2}, sem destampar."
   fr: "Rincez {le x} et mettez-le dans une casserole avec une fois et demie son volume d'eau légèrement salée. Portez à ébullition, couvrez et laissez cuire {time} à feu très doux, puis laissez reposer {time2} à couvert."
-  de: "{Den x} waschen und mit der anderthalbfachen Menge leicht gesalzenem Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} ohne Hitze ausquellen lassen."
+  de: "{Den x} waschen und mit der anderthalbfachen Menge leicht gesalzenem Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} auf der ausgeschalteten Herdplatte ausquellen lassen."
   it: "Sciacquate {il x} e mettetelo in un pentolino con una volta e mezza il suo volume di acqua leggermente salata. Al bollore coprite e cuocete per {time} a fuoco bassissimo, poi lasciate riposare per {time2} senza togliere il coperchio."
 boil-until-tender:
   en: "Cover {the x} with cold salted water, bring to the boil and simmer for {time}, until a knife slides in easily. Drain well."
@@ -57,14 +57,14 @@ heat-frying-oil:
   es: "Vierte {el x} en una olla honda, sin pasar de un tercio de su altura, y {x=caliéntalo} a {temp}."
   pt: "Coloque {o x} em uma panela funda, sem passar de um terço da altura, e aqueça a {temp}."
   fr: "Versez {le x} dans une casserole profonde, au tiers de sa hauteur au plus, et {x=faites-le} chauffer à {temp}."
-  de: "Einen tiefen Topf höchstens zu einem Drittel mit {dem x} füllen und auf {temp} erhitzen."
+  de: "{Den x} in einem hohen Topf auf {temp} erhitzen. Der Topf darf höchstens zu einem Drittel gefüllt sein."
   it: "Versate {il x} in una pentola dai bordi alti, senza superare un terzo dell'altezza, e {x=scaldatelo} a {temp}."
 rise:
   en: "Cover and leave to rise in a warm place for {time}, until doubled in size."
   es: "Tapa y deja levar {time} en un lugar templado, hasta que la masa doble su volumen."
   pt: "Cubra e deixe crescer em lugar morno por {time}, até a massa dobrar de volume."
   fr: "Couvrez et laissez lever {time} dans un endroit tiède, jusqu'à ce que la pâte double de volume."
-  de: "Zugedeckt an einem warmen Ort {time} gehen lassen, bis sich der Teig verdoppelt hat."
+  de: "Den Teig zugedeckt an einem warmen Ort {time} gehen lassen, bis sich sein Volumen verdoppelt hat."
   it: "Coprite e lasciate lievitare per {time} in un luogo tiepido, fino al raddoppio."
 chill:
   en: "Cover and chill for at least {time}."

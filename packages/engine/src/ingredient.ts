@@ -97,7 +97,9 @@ export function writeIngredient(
   const amount = amountOf(choice, scope);
   const piece = PIECE_GENDERS[amount.unit ?? ""]?.[place.language];
   const count = amount.unit === null || piece ? amount.quantity : null;
-  const several = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
+  const several = count
+    ? takesPlural(count, place.language)
+    : isSeveral(amount, product.food, place.language);
   const noun = nameOf(product.food, localeOf(place)).full;
 
   const prepText = (id: string, subject: Scope): string | undefined =>

@@ -26,7 +26,8 @@ const restsOnPlural = memo(({ text }: Formula) =>
 /** A food in the number that the list gives it, unless the sentences rest on its plural. */
 export function mention(formula: Formula, choice: Choice, place: Place, batch: number): Mentioned {
   const { food } = choice.product;
-  const isSeveralAt = (size: number): boolean => isSeveral(measure(choice, size, ""), food);
+  const isSeveralAt = (size: number): boolean =>
+    isSeveral(measure(choice, size, ""), food, place.language);
   const plural =
     isSeveralAt(batch) || (batch < 1 && restsOnPlural(formula)(choice.item.key) && isSeveralAt(1));
   return { name: nameOf(food, localeOf(place)), plural };
@@ -69,7 +70,7 @@ export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, sc
     if (own.length > 0 || !food || keysOf(formula).includes(key)) return own;
     if (!fits({ food, labels: [] }, diets)) return [];
     const name = nameOf(food, localeOf(scope.place));
-    const plural = isSeveral({ quantity: null, unit: null }, food);
+    const plural = isSeveral({ quantity: null, unit: null }, food, scope.place.language);
     return [food.covers ? { name, plural } : inFull({ name, plural })];
   }
   return { ...scope, foods };

@@ -26,7 +26,7 @@ export function writeSubstitution(
     );
   if (!other) return undefined;
   const several = (product: Product): boolean =>
-    isSeveral(measure({ ...choice, product }, 1, ""), product.food);
+    isSeveral(measure({ ...choice, product }, 1, ""), product.food, scope.place.language);
   const subject = about(nameOf(other.food, localeOf(scope.place)).full, several(other), scope);
   return {
     from: productName(choice.product, several(choice.product), scope),
