@@ -1,6 +1,7 @@
-import { mkdirSync, renameSync, writeFileSync } from "node:fs";
+import { mkdirSync } from "node:fs";
 import { dirname } from "node:path";
 import { buildSync } from "esbuild";
+import writeFileAtomic from "write-file-atomic";
 
 /** One executable file that needs only the SQLite addon. It starts and runs faster than tsx. */
 export function bundle(entry: string, outfile: string): void {
@@ -17,9 +18,7 @@ export function bundle(entry: string, outfile: string): void {
     },
     write: false,
   });
-  // Renamed into place, so that a server starting meanwhile never reads half a file.
-  const draft = `${outfile}.${process.pid}`;
   mkdirSync(dirname(outfile), { recursive: true });
-  writeFileSync(draft, outputFiles[0]?.contents ?? "", { mode: 0o755 });
-  renameSync(draft, outfile);
+  // A server that starts meanwhile never reads half a file.
+  writeFileAtomic.sync(outfile, outputFiles[0]?.text ?? "", { mode: 0o755 });
 }

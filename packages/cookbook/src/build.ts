@@ -1,6 +1,7 @@
-import { mkdirSync, renameSync, statSync, writeFileSync } from "node:fs";
+import { mkdirSync, statSync } from "node:fs";
 import { dirname } from "node:path";
 import type { BundledNames } from "@finder/core/bundled";
+import writeFileAtomic from "write-file-atomic";
 import { type Compiled, compile } from "./compile/compile";
 import { filesUnder } from "./compile/files";
 import { COOKBOOK_FILE, NAMES_FILE, SOURCE_DIRS, WORDS_FILE } from "./paths";
@@ -31,9 +32,7 @@ function namesFor({ cookbook, titles }: Compiled): BundledNames {
 /** A reader never sees half a file. */
 function writeJson(file: string, value: unknown): void {
   mkdirSync(dirname(file), { recursive: true });
-  const draft = `${file}.${process.pid}`;
-  writeFileSync(draft, JSON.stringify(value));
-  renameSync(draft, file);
+  writeFileAtomic.sync(file, JSON.stringify(value));
 }
 
 /** Writes the server's cookbook and the phone's names, leaving out the files with problems. */

@@ -1,4 +1,4 @@
-import { ingredientLine } from "@finder/core";
+import { identify, ingredientLine } from "@finder/core";
 import { expect, test } from "vitest";
 import { ask, generator } from "./ask";
 
@@ -38,4 +38,11 @@ test("only a batch that would crowd the pan says so", () => {
 test("less than a piece by weight is named in the singular", () => {
   expect(linesOf(first("tempura", { servings: 2 })).join()).toMatch(/\d g sweet potato,/);
   expect(linesOf(first("tempura", { servings: 8 })).join()).toMatch(/\d g sweet potatoes,/);
+});
+
+test("an adjective joins its food's name, which the phone still knows", () => {
+  const { ingredients } = first("halifax donair", {}, "es/ES");
+  const herb = ingredients.find(({ name }) => name.startsWith("orégano"));
+  expect(herb).toMatchObject({ name: "orégano seco", note: null });
+  expect(identify(generator.lexicon, herb.name, "es").food.id).toBe("oregano");
 });

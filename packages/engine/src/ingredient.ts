@@ -70,7 +70,8 @@ function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Plac
     : name;
 }
 
-const DRIED = "dried";
+// Preps that say what to have ready, not what to do to it.
+const ADJECTIVES = "dried stale ripe very-ripe cold ice-cold lukewarm hot boiling".split(" ");
 
 /** "Dried thyme" and not "thyme, dried", where the phone reads that as the same food. */
 function withAdjective(
@@ -110,22 +111,24 @@ export function writeIngredient(
     product.food,
     place,
   );
-  const driedName =
-    item.preps.includes(DRIED) &&
-    withAdjective(kitchen, name, prepText(DRIED, about(noun, several, scope)) ?? "", place);
+  // A counted name changes with the servings on the phone, and its adjective would not follow.
+  const adjective = count ? undefined : item.preps.find((id) => ADJECTIVES.includes(id));
+  const described =
+    adjective &&
+    withAdjective(kitchen, name, prepText(adjective, about(noun, several, scope)) ?? "", place);
 
   const noteFor = (plural: boolean): string | null => {
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
     // Half a tomato is not halved again.
     const isMoot = (id: string): boolean =>
-      (id.startsWith("halved") && (count ?? 1) < 1) || (id === DRIED && Boolean(driedName));
+      (id.startsWith("halved") && (count ?? 1) < 1) || (id === adjective && Boolean(described));
     const preps = item.preps.filter((id) => !isMoot(id)).map((id) => prepText(id, subject));
     return [...preps, brandNote(product, diets, subject)].filter(Boolean).join(", ") || null;
   };
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;
   return {
-    name: driedName || name,
+    name: described || name,
     ...amount,
     note,
     fromPantry: choice.entry !== undefined,

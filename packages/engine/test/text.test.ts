@@ -126,6 +126,10 @@ describe("facts", () => {
     [[20, 25], "en", "20–25 minutes"],
     [[90, 120], "en", "1½–2 hours"],
     [[90, 90], "fr", "1 h 30"],
+    [[105, 105], "es", "1 hora y 45 minutos"],
+    [[100, 100], "en", "1 hour 40 minutes"],
+    [[90, 120], "pt", "90–120 minutos"],
+    [[4320, 4320], "de", "3 Tage"],
     [[480, 480], "it", "8 ore"],
   ])("%j minutes in %s", (range, language, expected) => {
     expect(formatDuration(range, language)).toBe(expected);

@@ -16,7 +16,7 @@ const IRREGULAR: Record<Language, Map<string, string[]>> = {
   ),
   pt: irregular(
     "esteja/estejam está/estão estiver/estiverem fique/fiquem ficar/ficarem estar/estarem " +
-      "dourar/dourarem murchar/murcharem amolecer/amolecerem amaciar/amaciarem bem/bem e/e " +
+      "dourar/dourarem murchar/murcharem amolecer/amolecerem amaciar/amaciarem bem/bem e/e se/se " +
       "ele/ela/eles/elas",
   ),
   fr: irregular(
@@ -25,7 +25,7 @@ const IRREGULAR: Record<Language, Map<string, string[]>> = {
       "rassis/rassise/rassis/rassises épais/épaisse/épais/épaisses",
   ),
   it: irregular(
-    "è/sono sia/siano sarà/saranno risulta/risultano diventa/diventano ben/ben e/e " +
+    "è/sono sia/siano sarà/saranno risulta/risultano diventa/diventano ben/ben e/e si/si " +
       "fresco/fresca/freschi/fresche secco/secca/secchi/secche bianco/bianca/bianchi/bianche",
   ),
   de: irregular(

@@ -63,24 +63,37 @@ const figure = (value: number): string =>
 
 const DAY = 24 * 60;
 
+const AND: Partial<Record<Language, string>> = { es: " y ", pt: " e ", it: " e " };
+
+function inUnit(range: number[], unit: Word, scale: number, language: Language): string {
+  const figures = range.map((minutes) => figure(minutes * scale));
+  return `${figures.join("–")} ${word(unit, (range.at(-1) ?? 0) * scale, language)}`;
+}
+
+/** "1 h 30" in French, and "1 hora y 30 minutos" in the others. */
+function onTheClock(minutes: number, language: Language): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  if (language === "fr") return rest ? `${hours} h ${String(rest).padStart(2, "0")}` : `${hours} h`;
+  const parts = [
+    inUnit([hours], "hour", 1, language),
+    rest && inUnit([rest], "minute", 1, language),
+  ];
+  return parts.filter(Boolean).join(AND[language] ?? " ");
+}
+
 export function formatDuration([from, to]: [number, number], language: Language): string {
-  if (from >= 2 * DAY && from % DAY === 0 && to === from)
-    return `${from / DAY} ${word("day", from / DAY, language)}`;
-  const inHours = from >= 60 && from % 15 === 0 && to % 15 === 0 && (to >= 90 || to === 60);
-  const [unit, scale]: [Word, number] =
-    from < 1 ? ["second", 60] : inHours ? ["hour", 1 / 60] : ["minute", 1];
   const range = from === to ? [to] : [from, to];
+  const allFill = (unit: number): boolean => range.every((minutes) => minutes % unit === 0);
+  if (from < 1) return inUnit(range, "second", 60, language);
+  if (from >= 2 * DAY && allFill(DAY)) return inUnit(range, "day", 1 / DAY, language);
+  if (allFill(60)) return inUnit(range, "hour", 1 / 60, language);
+  if (from < 60 || to < 90) return inUnit(range, "minute", 1, language);
   // Only English and German write "1½ hours".
-  if (
-    (inHours || from >= 90) &&
-    range.some((minutes) => minutes % 60 > 0) &&
-    !["en", "de"].includes(language)
-  ) {
-    const clock = (minutes: number): string =>
-      `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60}${language === "fr" ? "" : " min"}` : ""}`;
-    return range.map(clock).join("–");
-  }
-  return `${range.map((minutes) => figure(minutes * scale)).join("–")} ${word(unit, to * scale, language)}`;
+  if (["en", "de"].includes(language) && allFill(15))
+    return inUnit(range, "hour", 1 / 60, language);
+  const isShortRange = from < to && to <= 150 && language !== "fr";
+  if (isShortRange) return inUnit(range, "minute", 1, language);
+  return range.map((minutes) => onTheClock(minutes, language)).join("–");
 }
 
 /** Ovens and frying oil go by the dial's steps of 25 °F; lower readings are a thermometer's. */

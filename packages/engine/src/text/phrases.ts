@@ -153,12 +153,13 @@ export const PHRASES: Record<Language, Phrases> = {
       glutenFree: "senza glutine",
       lactoseFree: "senza lattosio",
     },
-    brand: "da scegliere %",
+    brand: "verificate che {x=sia} %",
     extras: "Viene ancora meglio con {x}, se ne avete.",
-    smallestBatch: "È la dose minima per una buona riuscita. Basta per circa % porzioni.",
+    smallestBatch: "È la dose minima per una buona riuscita ed è sufficiente per circa % porzioni.",
     roundedUp:
       "Le dosi sono arrotondate per rispettare le proporzioni e bastano per circa % porzioni.",
-    otherTime: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
+    otherTime:
+      "Il tempo di cottura può variare con le dosi: regolatevi in base all'aspetto e alla consistenza.",
     joints:
       "Per tante persone dividete il peso totale in % pezzi uguali: i tempi indicati valgono per quella grandezza.",
     crowdedPan:
