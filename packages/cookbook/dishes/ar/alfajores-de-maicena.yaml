@@ -51,6 +51,6 @@ de:
 it:
   title: Alfajores
   dough: "Montate {il butter} con {il sugar} e unite {il yolk+zest}. Setacciate sopra {il starch+flour+baking-powder} e compattate senza impastare."
-  bake: "Stendete a {6 mm} e ritagliate dischi di {5 cm}. Infornateli su carta forno per {time2}: devono restare chiari."
-  fill: "Fateli raffreddare e accoppiateli con {il dulce}.[ Rotolate i bordi {nel coconut}.]"
+  bake: "Stendete l'impasto a uno spessore di {6 mm} e ritagliate dei dischi di {5 cm}. Infornateli su carta forno per {time2}: devono restare chiari."
+  fill: "Fateli raffreddare e accoppiateli con {il dulce}.[ Passate i bordi {nel coconut}.]"
   tips: "Dopo una notte in una scatola chiusa sono più teneri."

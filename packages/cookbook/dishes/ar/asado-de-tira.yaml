@@ -48,7 +48,7 @@ de:
 it:
   title: Asado argentino
   aka: [grigliata argentina]
-  fire: "Preparate una brace ben grigia. Stendetene uno strato sottile a {15 cm} dalla griglia e tenete il resto da un lato. Strofinate {il ribs}, a strisce, con {il salt}."
+  fire: "Preparate la brace e aspettate che sia coperta di cenere grigia. Stendetene uno strato sottile a {15 cm} dalla griglia e tenete il resto da un lato. Strofinate con {il salt} {il ribs} {ribs=tagliato} a strisce."
   bone: "Cuocete la carne per {time} dalla parte dell'osso, aggiungendo brace, finché in superficie affiora il succo."
-  turn: "Girate una sola volta e dorate {time}. Fate riposare {time2} e tagliate tra le ossa.[ Servite con {il chimichurri}.]"
+  turn: "Girate la carne una sola volta e fatela dorare per {time}. Lasciatela riposare per {time2} e tagliatela tra un osso e l'altro.[ Servite con {il chimichurri}.]"
   tips: "Il calore è giusto se resistete con la mano sopra la griglia contando fino a dieci."

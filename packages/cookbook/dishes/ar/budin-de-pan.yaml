@@ -1,6 +1,7 @@
 home: [AR, UY, PY, CL, PE]
 family: pudding
 serves: 8
+least: 6
 prep: 10
 aka: [budín de pan]
 items:
@@ -32,8 +33,8 @@ es:
 pt:
   title: Pudim de pão argentino
   steep: "Deixe {o bread} de molho {no milk} por {time}. Amasse bem e bata com {o egg+sugar+vanilla+zest}.[ Junte {o raisin}.]"
-  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e espalhe com cuidado em uma forma com furo no meio de {pan 24}."
-  bake: "Despeje a mistura e asse em banho-maria por {time}, até a faca sair limpa."
+  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar cor de âmbar e espalhe-o com cuidado em uma forma com furo no meio, de {pan 24}."
+  bake: "Despeje a massa do pudim na forma e asse em banho-maria por {time}, até que uma faca espetada no meio saia limpa."
   set: "Deixe esfriar, leve à geladeira por {time} e desenforme."
   serve: "Com uma colherada de {dulce-de-leche}."
 fr:

@@ -44,5 +44,5 @@ de:
 it:
   title: Salsa chimichurri
   steep: "Mettete {il oregano+chilli-flakes+salt} in un vasetto, versate {il water} e lasciate reidratare {time}."
-  mix: "Unite {il parsley+garlic+vinegar} e per ultimo {il oil}. Fate riposare almeno {time}; in frigorifero dura quattro giorni."
+  mix: "Unite {il parsley+garlic+vinegar}; per ultimo versate {il oil}. Fate riposare la salsa per almeno {time}; in frigorifero si conserva per quattro giorni."
   tips: "Tritate tutto al coltello: se frullata, la salsa diventa amara."

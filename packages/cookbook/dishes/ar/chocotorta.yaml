@@ -36,10 +36,10 @@ fr:
   tips: "Une seconde de trempage suffit, sinon les couches s'affaissent."
 de:
   title: Chocotorta
-  mix: "{Den dulce} mit {dem cheese} nur kurz glatt rühren."
-  layer: "{Den biscuit} kurz in {den coffee} tauchen und eine Form ({pan 20x20}) damit auslegen. Dünn mit Creme bestreichen und so weiterschichten, mit Creme abschließen."
+  mix: "{Den dulce} mit {dem cheese} kurz zu einer glatten Creme verrühren."
+  layer: "{Den biscuit} nacheinander kurz in {den coffee} tauchen. Eine Form ({pan 20x20}) mit einer Lage davon auslegen und dünn mit Creme bestreichen. So weiterschichten und mit Creme abschließen."
   set: "Mindestens {time} kalt stellen.[ Vor dem Anschneiden mit {dem cocoa} bestäuben.]"
-  tips: "Jedes Stück nur eine Sekunde eintauchen, sonst zerfallen die Schichten."
+  tips: "{Den biscuit} jeweils nur eine Sekunde eintauchen, sonst zerfallen die Schichten."
 it:
   title: Chocotorta
   mix: "Lavorate {il dulce} con {il cheese} solo finché il colore è uniforme."

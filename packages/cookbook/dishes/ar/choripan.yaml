@@ -42,6 +42,6 @@ de:
 it:
   title: Choripán
   grill: "Grigliate {il sausage} per {time} a calore moderato, girando spesso, finché l'interno è ben cotto e non più rosa."
-  split: "{sausage=Apritelo} a libro e {sausage=rosolatelo} per {time} dal lato del taglio. Tagliate {il roll} e tostate lì accanto il lato della mollica."
-  fill: "Farcite, condite con {il chimichurri} e servite subito."
+  split: "{sausage=Apritelo} a libro e {sausage=rosolatelo} per {time} dal lato del taglio. Tagliate a metà {il roll} e {roll=tostatelo} sulla griglia dalla parte della mollica."
+  fill: "Farcite {il roll} con {il sausage}, condite con {il chimichurri} e servite subito."
   tips: "Non bucate il budello, o i succhi escono."

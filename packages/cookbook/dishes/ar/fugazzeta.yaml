@@ -35,7 +35,7 @@ fr:
   bake: "Piquez la pâte, garnissez-la avec {le onion} et faites cuire {time} en bas du four, jusqu'à ce que le fond croustille et que le dessus soit légèrement grillé. Attendez {time2} avant de couper."
 de:
   title: Fugazzeta
-  steep: "{Den onion} mit {dem salt} {time} in heißes Wasser legen. Abtropfen lassen, trocknen, mit {dem oregano} und der Hälfte {vom oil} mischen."
+  steep: "{Den onion} mit {dem salt} {time} in heißes Wasser legen. Abtropfen lassen, trocken tupfen und mit {dem oregano} sowie der Hälfte {vom oil} mischen."
   fill: "Ein Blech ({pan 30}) mit dem übrigen Öl fetten. Zwei Drittel {vom dough} darauf ausziehen, mit {dem mozzarella} belegen und mit dem übrigen, dünn ausgerollten Teig verschließen."
   bake: "Den Teigdeckel einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Zwiebelspitzen bräunen. {time2} ruhen lassen."
 it:

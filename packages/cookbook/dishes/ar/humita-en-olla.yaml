@@ -52,6 +52,6 @@ de:
 it:
   title: Humita en olla
   fry: "Fate appassire {il onion+bell} {nel oil} per {time} e unite {il paprika}. Intanto frullate grossolanamente {il corn} con {il milk}."
-  simmer: "Aggiungete la purea, poi {il pumpkin+salt}. Cuocete {time} a fuoco basso, mescolando spesso, finché si addensa."
+  simmer: "Aggiungete al soffritto la purea, poi {il pumpkin+salt}. Cuocete per {time} a fuoco basso, mescolando spesso, finché il composto si addensa."
   finish: "Togliete dal fuoco[, incorporate {il cheese}] e servite in ciotole[ con {il basil}]."
-  tips: "Con le pannocchie fresche, grattugiate i chicchi e raschiate tutto il succo."
+  tips: "Se usate pannocchie fresche, grattugiatele e raschiate bene i tutoli per raccogliere tutto il succo."

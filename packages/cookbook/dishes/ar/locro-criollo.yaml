@@ -51,8 +51,8 @@ de:
   steep: "{Den corn+beans} {time} in reichlich kaltem Wasser einweichen und abgießen."
   boil: "Mit {dem water} in einem großen Topf {time} sprudelnd kochen und abschäumen.[ {Den pork+bacon} zugeben.] {time2} köcheln lassen."
   stew: "{Den pumpkin+chorizo} zugeben und unter häufigem Rühren {time} köcheln lassen, bis alles durchgegart und der Eintopf sämig ist. Mit {dem salt} würzen."
-  sauce: "{Den scallion} {im oil} {time} dünsten, abseits der Hitze {den paprika+chilli-flakes} einrühren und etwas davon auf jede Portion geben."
-  tips: "Gegen Ende setzt der Eintopf leicht an: am Boden rühren und bei Bedarf heißes Wasser zugießen."
+  sauce: "{Den scallion} {im oil} {time} dünsten. Die Pfanne vom Herd nehmen und {den paprika+chilli-flakes} einrühren. Etwas von diesem Würzöl auf jede Portion geben."
+  tips: "Gegen Ende setzt der Eintopf leicht an, deshalb bis zum Topfboden durchrühren und bei Bedarf heißes Wasser zugießen."
 it:
   title: Locro argentino
   steep: "Lasciate {il corn+beans} in ammollo per {time} e scolate."

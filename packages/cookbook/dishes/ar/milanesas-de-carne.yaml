@@ -30,9 +30,9 @@ es:
 pt:
   title: "Milanesa argentina"
   aka: [bife à milanesa argentino]
-  dip: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e deixe por {time}."
-  coat: "Passe cada peça {no crumbs}, apertando bem com a palma da mão."
-  fry: "Aqueça {o oil} em duas frigideiras em fogo médio-alto e frite por {time}, virando uma vez, até dourar bem. Escorra em papel."
+  dip: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} nessa mistura e deixe descansar por {time}."
+  coat: "Passe {o beef} {no crumbs}, apertando bem com a palma da mão."
+  fry: "Aqueça {o oil} em duas frigideiras, em fogo médio-alto, e frite as milanesas por {time}, virando uma vez, até dourarem bem. Escorra em papel-toalha."
   tips: "Faça pequenos cortes nas bordas, para a carne não encolher."
   serve: "Com {lemon.sg} e {mashed-potato}."
 fr:
@@ -54,7 +54,7 @@ it:
   dip: "Sbattete {il egg} con {garlic+parsley+salt}. Immergetevi {il beef} per {time}."
   coat: "Passate ogni fetta {nel crumbs}, premendo bene con il palmo."
   fry: "Scaldate {il oil} in due padelle a fuoco medio-alto e friggete le fette per {time}, girandole una volta, fino a doratura. Scolate su carta."
-  tips: "Incidete i bordi perché non si arriccino."
+  tips: "Incidete i bordi delle fettine, perché non si arriccino in cottura."
   serve: "Con {lemon.sg} e {mashed-potato}."
 variants:
   vegetarian:
@@ -78,9 +78,9 @@ variants:
     pt:
       title: "Milanesas argentinas de {eggplant.sg}"
       sweat: "Polvilhe {o eggplant} com {o salt}, deixe por {time} e seque."
-      dip: "Bata {o egg} com {o garlic+parsley}. Mergulhe cada fatia e passe {no crumbs}, apertando."
-      sizzle: "Frite {no oil} em fogo médio por {time}, virando uma vez, até dourar e amaciar."
-      tips: "Corte fatias finas, para amaciarem a tempo."
+      dip: "Bata {o egg} com {o garlic+parsley}. Mergulhe cada fatia nessa mistura e passe-a {no crumbs}, apertando bem."
+      sizzle: "Frite as fatias {no oil}, em fogo médio, por {time}, virando uma vez, até ficarem douradas e macias."
+      tips: "Corte fatias finas, para que fiquem macias antes de a crosta escurecer."
     fr:
       title: "Milanesas d'aubergine"
       sweat: "Faites dégorger {le eggplant} {time} avec {le salt}, puis épongez."
@@ -95,7 +95,7 @@ variants:
       tips: "Dünn schneiden, damit die Scheiben rechtzeitig weich werden."
     it:
       title: "Milanesas di melanzane"
-      sweat: "Cospargete {il eggplant} con {il salt}, lasciate spurgare per {time} e asciugate."
-      dip: "Sbattete {il egg} con {il garlic+parsley}. Immergete ogni fetta e premetela {nel crumbs}."
-      sizzle: "Friggete {nel oil} per {time} a fuoco medio, girando una volta, finché sono dorate e tenere."
-      tips: "Tagliate fette sottili, perché cuociano in tempo."
+      sweat: "Cospargete {il eggplant} con {il salt}, {eggplant=lasciatelo} spurgare per {time} e {eggplant=asciugatelo}."
+      dip: "Sbattete {il egg} con {il garlic+parsley}. Immergetevi ogni fetta e passatela {nel crumbs}, premendo bene."
+      sizzle: "Friggete le fette {nel oil} per {time} a fuoco medio, girandole una volta, finché sono dorate e tenere."
+      tips: "Tagliate fette sottili, così saranno cotte prima che la panatura si scurisca."

@@ -55,7 +55,7 @@ de:
 it:
   title: Pastafrola argentina
   dough: "Montate {il butter+sugar+zest} e unite {il egg}. Incorporate {il flour+baking-powder} senza lavorare troppo."
-  fill: "Schiacciate {il quince} con {il water}. Foderate uno stampo unto da {pan 26} con due terzi dell'impasto e farcite."
+  fill: "Schiacciate {il quince} con {il water}. Foderate uno stampo unto da {pan 26} con due terzi dell'impasto e spalmatevi la crema ottenuta."
   bake: "Stendete l'impasto rimasto, tagliatelo a strisce e disponetele a griglia sul ripieno. Infornate per {time}, fino a leggera doratura.[ Cospargete il bordo con {il coconut}.]"
   cool: "Fate raffreddare nello stampo per almeno {time} prima di tagliare."
   tips: "Se le strisce si spezzano, rimettete l'impasto al freddo."

@@ -37,7 +37,7 @@ pt:
   fry: "Enquanto isso, refogue {o onion+bell} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o olive}.]"
   mash: "Amasse {o potato} com {o butter+milk}. Tempere com o resto do sal."
   bake: "Espalhe o recheio em uma travessa de {pan 20x30}, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Gratine por {time} e espere {time2} para servir."
-  tips: "No noroeste argentino, polvilha-se {sugar} antes de assar."
+  tips: "No noroeste da Argentina, é costume polvilhar o purê com {sugar} antes de levar ao forno."
 fr:
   title: Pastel de papa argentin
   aka: [parmentier argentin]
@@ -56,4 +56,4 @@ it:
   fry: "Intanto fate appassire {il onion+bell} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il olive}.]"
   mash: "Schiacciate {il potato} con {il butter+milk}, poi unite il sale rimasto."
   bake: "Stendete il ripieno in una pirofila da {pan 20x30}, coprite con il purè e rigate con la forchetta.[ Cospargete con {il cheese}.] Gratinate {time} e fate riposare {time2}."
-  tips: "Nel nord-ovest si spolvera di {sugar} prima di infornare."
+  tips: "Nel nord-ovest dell'Argentina si spolvera la superficie di {sugar} prima di infornare."

@@ -26,8 +26,8 @@ es:
 pt:
   title: Provoleta
   dust: "Seque {o provolone} e polvilhe os dois lados com {o flour}. Aqueça bem uma frigideira de ferro."
-  sear: "Doure sem mexer por {time}, até formar crosta. Vire, tempere com {o oregano+chilli-flakes+oil} e deixe mais {time2}, até amolecer por dentro."
-  tips: "Fatias de {2 cm}, deixadas descobertas na geladeira de véspera, não desmancham."
+  sear: "Doure as fatias por {time}, sem mexer, até formarem uma crosta. Vire-as, tempere com {o oregano+chilli-flakes+oil} e deixe por mais {time2}, até amolecerem por dentro."
+  tips: "Para o queijo não se desmanchar, corte fatias de {2 cm} e deixe-as descobertas na geladeira de um dia para o outro."
   serve: "Na própria frigideira, com {bread}."
 fr:
   title: Provoleta
@@ -38,12 +38,12 @@ fr:
 de:
   title: Provoleta
   dust: "{Den provolone} trocken tupfen und beidseitig mit {dem flour} bestäuben. Eine Eisenpfanne stark erhitzen."
-  sear: "Den Käse {time} braten, ohne ihn zu bewegen, bis sich eine Kruste bildet. Wenden, mit {dem oregano+chilli-flakes+oil} würzen und in {time2} innen weich werden lassen."
-  tips: "Scheiben von {2 cm}, über Nacht offen gekühlt, halten die Form am besten."
+  sear: "Den Käse {time} braten, ohne ihn zu bewegen, bis sich eine Kruste bildet. Wenden, mit {dem oregano+chilli-flakes+oil} würzen und {time2} weiterbraten, bis er innen weich ist."
+  tips: "Der Käse behält seine Form am besten, wenn die Scheiben {2 cm} dick sind und über Nacht offen im Kühlschrank antrocknen."
   serve: "Direkt aus der Pfanne, mit {bread}."
 it:
   title: Provoleta
-  dust: "Asciugate {il provolone} e spolverate i due lati con {il flour}. Scaldate molto bene una padella di ghisa."
-  sear: "Rosolate {time} senza toccare, finché si forma la crosta. Girate, condite con {il oregano+chilli-flakes+oil} e cuocete {time2}, finché il cuore è morbido."
+  dust: "Asciugate {il provolone} e {provolone=spolveratelo} su entrambi i lati con {il flour}. Scaldate molto bene una padella di ghisa."
+  sear: "Rosolate le fette per {time} senza toccarle, finché si forma una crosticina. Giratele, conditele con {il oregano+chilli-flakes+oil} e cuocete per {time2}, finché il cuore è morbido."
   tips: "Le fette di {2 cm}, lasciate scoperte una notte in frigorifero, tengono meglio la forma."
   serve: "Direttamente in padella, con {bread}."

@@ -23,9 +23,9 @@ es:
   tips: "Guárdalos en frío bajo un paño apenas húmedo."
 pt:
   title: "Sanduíches de miga"
-  spread: "Tire a casca {do bread} e afine cada fatia com o rolo. Passe {o mayo+butter} até as bordas."
-  stack: "Monte em três camadas, com {o ham} entre as duas primeiras e {o cheese} sob a última. Aperte, apare e corte ao meio."
-  tips: "Guarde na geladeira, sob um pano levemente úmido."
+  spread: "Tire a casca {do bread} e achate cada fatia com um rolo. Espalhe {o mayo+butter} nas fatias, até as bordas."
+  stack: "Monte cada sanduíche com três fatias, pondo {o ham} entre a primeira e a segunda e {o cheese} entre a segunda e a terceira. Aperte de leve, apare as bordas e corte ao meio."
+  tips: "Até a hora de servir, guarde os sanduíches na geladeira, cobertos com um pano levemente úmido."
 fr:
   title: "Sandwichs de miga"
   spread: "Écroûtez {le bread} et affinez chaque tranche au rouleau. Tartinez jusqu'aux bords avec {le mayo+butter}."
@@ -39,5 +39,5 @@ de:
 it:
   title: "Sándwiches de miga (tramezzini argentini)"
   spread: "Togliete la crosta {al bread} e assottigliate le fette con il matterello. Spalmatele fino ai bordi con {il mayo+butter}."
-  stack: "Impilatele a tre a tre, con {il ham} in uno strato e {il cheese} nell'altro. Premete, rifilate e tagliate a metà."
+  stack: "Impilatele a tre a tre, con {il ham} in uno strato e {il cheese} nell'altro. Premete i tramezzini, rifilate i bordi e tagliateli a metà."
   tips: "Teneteli in frigo sotto un telo appena umido."

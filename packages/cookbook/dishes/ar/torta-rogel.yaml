@@ -30,10 +30,10 @@ es:
 pt:
   title: "Rogel argentino"
   knead: "Sove {o flour+yolk+butter+water} até obter uma massa lisa e firme."
-  bake: "Divida em oito partes e estenda-as até ficarem bem finas. Corte discos de {pan 22}, fure e asse aos poucos, por {time}, até ficarem dourados e crocantes. Deixe esfriar."
+  bake: "Divida a massa em oito partes e abra-as até ficarem bem finas. Corte discos de {pan 22}, fure-os com um garfo e asse poucos de cada vez, por {time}, até ficarem dourados e crocantes. Deixe esfriar."
   stack: "Empilhe os discos com {o filling} entre eles."
-  top: "Bata {o white} com {o sugar} em banho-maria até ficar bem quente e, fora do fogo, até firmar e esfriar. Cubra formando picos."
-  tips: "Use recheio bem firme, de confeitaria, que não escorre."
+  top: "Bata {o white} com {o sugar} em banho-maria até a mistura ficar bem quente. Tire do fogo e continue a bater até obter um merengue firme e frio. Cubra a torta com o merengue, formando picos."
+  tips: "Use {filling} bem firme, do tipo usado em confeitaria, para o recheio não escorrer."
 fr:
   title: "Rogel (millefeuille argentin)"
   knead: "Pétrissez {le flour+yolk+butter+water} en une pâte lisse et ferme."
@@ -51,7 +51,7 @@ de:
 it:
   title: "Torta rogel"
   knead: "Impastate {il flour+yolk+butter+water} fino a ottenere un impasto liscio e sodo."
-  bake: "Dividetelo in otto parti e stendetele sottilissime. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli pochi alla volta per {time}, finché sono biondi e croccanti. Fate raffreddare."
+  bake: "Dividete l'impasto in otto parti e stendetele sottilissime. Ritagliate dei dischi da {pan 22}, bucherellateli e cuoceteli pochi alla volta per {time}, finché sono appena dorati e croccanti. Fateli raffreddare."
   stack: "Impilate i dischi spalmando {il filling} tra l'uno e l'altro."
   top: "Montate {il white} con {il sugar} a bagnomaria finché il composto è molto caldo, poi fuori dal fuoco finché è sodo e freddo. Ricoprite la torta formando dei ciuffi."
   tips: "Usate una farcia densa, da pasticceria, che non cola."

@@ -25,8 +25,8 @@ es:
 pt:
   title: "{Squash} à moda argentina"
   soften: "Refogue {o onion+pepper+garlic} {no oil} por {time} em fogo médio, em uma frigideira larga."
-  fry: "Aumente o fogo, junte {o squash} e salteie por {time}, até amaciar e o líquido secar. Tempere com {o oregano+salt}."
-  tips: "Salgue só no fim, para não soltar água."
+  fry: "Aumente o fogo, junte {o squash} e salteie por {time}, até os cubos ficarem macios e o líquido secar. Tempere com {o oregano+salt}."
+  tips: "Salgue só no fim, para os legumes não soltarem água."
 pt-PT: { title: Curgetes salteadas à argentina }
 fr:
   title: Courgettes sautées à l'argentine

@@ -38,9 +38,9 @@ pt:
   knead: "Sove {o flour+water+oil+salt} por {time}, até a massa ficar sedosa. Deixe descansar por {time2} sob uma tigela morna."
   filling: "Doure {o crumbs} em metade {do butter}. Misture {o apple} com {o sugar+cinnamon+raisin}."
   stretch: "Estenda a massa sobre um pano enfarinhado e estique com as costas das mãos até ficar transparente. Apare as bordas grossas."
-  roll: "Pincele com parte {do butter} e ponha em uma ponta {o crumbs} e, por cima, o recheio. Dobre as laterais e enrole levantando o pano."
+  roll: "Pincele a massa com parte {do butter}. Espalhe {o crumbs} ao longo de uma das bordas e ponha o recheio por cima. Dobre as laterais e enrole com a ajuda do pano."
   bake: "Passe para uma assadeira forrada, com a emenda para baixo, pincele com o resto {do butter} e asse por {time}, até dourar."
-  serve: "Morno, com {icing-sugar}."
+  serve: "Morno, polvilhado com {icing-sugar}."
 fr:
   title: Strudel aux pommes
   knead: "Pétrissez {le flour+water+oil+salt} {time}, jusqu'à obtenir une pâte soyeuse. Laissez reposer {time2} sous un saladier tiède."
@@ -51,11 +51,11 @@ fr:
   serve: "Tiède, saupoudré {de icing-sugar}."
 de:
   title: Wiener Apfelstrudel
-  knead: "{Den flour+water+oil+salt} {time} seidig glatt kneten. Unter einer angewärmten Schüssel {time2} ruhen lassen."
-  filling: "{Den crumbs} in der halben Menge {butter} goldgelb rösten. {Den apple} mit {dem sugar+cinnamon+raisin} mischen."
+  knead: "{Den flour+water+oil+salt} {time} zu einem glatten, geschmeidigen Teig kneten. Unter einer angewärmten Schüssel {time2} ruhen lassen."
+  filling: "{Den crumbs} in der Hälfte {vom butter} goldgelb rösten. Für die Füllung {den apple} mit {dem sugar+cinnamon+raisin} mischen."
   stretch: "Den Teig auf einem bemehlten Tuch ausrollen und über die Handrücken ausziehen, bis er durchscheint. Dicke Ränder abschneiden."
-  roll: "Mit etwas {butter} bestreichen. An einem Ende {den crumbs} und darauf die Füllung verteilen, die Seiten einschlagen und mithilfe des Tuchs aufrollen."
-  bake: "Den Strudel mit der Naht nach unten auf ein Blech mit Backpapier legen, mit dem Rest {butter} bestreichen und {time} goldbraun backen."
+  roll: "Den Teig mit etwas {butter} bestreichen. An einem Ende erst {den crumbs} und darauf die Füllung verteilen. Die Seiten einschlagen und den Strudel mithilfe des Tuchs aufrollen."
+  bake: "Den Strudel mit der Naht nach unten auf ein Blech mit Backpapier legen, mit dem Rest {vom butter} bestreichen und {time} goldbraun backen."
   serve: "Lauwarm, mit {icing-sugar} bestäubt."
 it:
   title: Strudel di mele

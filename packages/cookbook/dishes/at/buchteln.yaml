@@ -35,7 +35,7 @@ pt:
   aka: [pãezinhos austríacos recheados]
   knead: "Sove {o flour+milk+yeast+sugar+egg+salt} com {o butter} {butter=amolecido} por {time}, até a massa ficar macia e brilhante."
   fill: "Estenda a massa com {1 cm} de espessura e corte quadrados de {7 cm}. Ponha um pouco {do jam} em cada um e feche bem."
-  pack: "Passe os pãezinhos {no dip} {dip=derretido} e disponha-os bem juntos, com o lado fechado para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
+  pack: "Passe os pãezinhos {no dip} {dip=derretido} e disponha-os bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
   bake: "Asse por {time}, até dourar."
   serve: "Mornos, com {custard}."
 fr:
@@ -50,15 +50,15 @@ de:
   title: Buchteln
   aka: [Wuchteln, Ofennudeln]
   knead: "{Den flour+milk+yeast+sugar+egg+butter+salt} {time} zu einem weichen, glänzenden Teig kneten."
-  fill: "Den Teig {1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
+  fill: "Den Teig {1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Jeweils etwas {jam} daraufsetzen und den Teig darüber gut verschließen."
   pack: "Die Buchteln in der geschmolzenen {dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
-  bake: "In {time} goldbraun backen."
+  bake: "Die Buchteln in {time} goldbraun backen."
   serve: "Lauwarm, mit {custard}."
 it:
   title: Buchteln
   aka: [danubio dolce tirolese]
   knead: "Impastate {il flour+milk+yeast+sugar+egg+butter+salt} per {time}, finché l'impasto è morbido e lucido."
-  fill: "Stendete a {1 cm} e tagliate quadrati di {7 cm}. Farcite con un po' di {jam} e chiudete bene."
-  pack: "Passateli {nel dip} {dip=fuso} e accostateli, con la chiusura sotto, in una pirofila da {pan 20x30}. Coprite e fate lievitare {time}."
-  bake: "Dorate in forno per {time}."
+  fill: "Stendete l'impasto a uno spessore di {1 cm} e tagliatelo in quadrati di {7 cm}. Mettete al centro di ciascuno un po' di {jam} e richiudetelo bene, formando un fagottino."
+  pack: "Passate i fagottini {nel dip} {dip=fuso} e disponeteli uno accanto all'altro, con la chiusura in basso, in una pirofila da {pan 20x30}. Coprite e fate lievitare per {time}."
+  bake: "Infornateli per {time}, finché sono dorati."
   serve: "Tiepidi, con {custard}."

@@ -54,7 +54,7 @@ de:
 it:
   title: Gnocchetti viennesi alle uova
   mix: "Mescolate brevemente {il flour+milk+egg+salt} fino a ottenere un impasto morbido e appiccicoso."
-  boil: "Da un tagliere bagnato fatelo cadere a pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
+  boil: "Mettete l'impasto su un tagliere bagnato e, con un coltello, fatelo cadere a pezzetti in acqua bollente salata, in più riprese. Cuocete gli gnocchetti per {time}, finché vengono a galla, poi scolateli e sciacquateli."
   toss: "Saltate gli gnocchetti {nel butter} in una padella larga."
   set: "Versate {il more} e mescolate {time} a fuoco medio, finché tutto si rapprende. Completate con {il pepper+chives}."
   serve: "Con un'insalata di {lettuce.sg}."

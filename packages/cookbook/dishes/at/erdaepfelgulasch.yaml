@@ -35,8 +35,8 @@ pt:
   title: Goulash de batata
   fry: "Doure {o onion} {no oil} por {time}, em fogo médio."
   spice: "Fora do fogo, junte {o paprika} e, logo em seguida, {o vinegar+stock}."
-  simmer: "Acrescente {o potato+garlic+marjoram+caraway} e cozinhe com a tampa entreaberta por {time}, até amaciar."
-  finish: "Amasse alguns pedaços para engrossar[, junte {o sausage}] e cozinhe por {time}. Acerte {o salt}."
+  simmer: "Acrescente {o potato+garlic+marjoram+caraway} e cozinhe com a tampa entreaberta por {time}, até {o potato} {potato=ficar/ficarem} {potato=macio}."
+  finish: "Amasse alguns pedaços de {potato.sg} para engrossar o caldo[, junte {o sausage}] e cozinhe por {time}. Acerte {o salt}."
   serve: "Com {rye-bread} e {gherkin.pl}."
 fr:
   title: Goulasch de pommes de terre

@@ -44,11 +44,11 @@ de:
   aka: [Erdäpfel-Vogerlsalat]
   slice: "{Den potato} heiß schälen, in Scheiben schneiden und {den onion} zugeben."
   dress: "{Den stock+vinegar+sugar+mustard+salt} verrühren, darübergießen und {time} mischen, bis die Marinade sämig wird. {time2} ziehen lassen."
-  finish: "{Den oil} unterrühren und lauwarm[ auf {dem leaves}] anrichten."
+  finish: "{Den oil} unterrühren und den Salat lauwarm[ auf {dem leaves}] anrichten."
   tips: "Der Salat soll deutlich süßsauer schmecken."
 it:
   title: Insalata di patate viennese
   slice: "Pelate {il potato} ancora {potato=caldo}, {potato=affettatelo} e unite {il onion}."
   dress: "Sbattete {il stock+vinegar+sugar+mustard+salt}, versate il tutto sull'insalata e mescolate per {time}, finché il condimento lega. Fate riposare {time2}."
   finish: "Incorporate {il oil} e servite l'insalata tiepida[, {sul leaves}]."
-  tips: "Deve risultare decisamente agrodolce."
+  tips: "L'insalata deve avere un sapore decisamente agrodolce."

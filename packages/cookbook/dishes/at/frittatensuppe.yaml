@@ -57,7 +57,7 @@ it:
   title: Frittatine in brodo
   aka: [minestra di frittatine]
   batter: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time2}."
-  fry: "Ungete una padella con un po' di {butter} a fuoco medio-alto e dorate sui due lati dischi sottili di pastella, uno dopo l'altro."
-  slice: "Fateli intiepidire, arrotolateli e tagliateli a striscioline di {5 mm}. Distribuitele nei piatti."
+  fry: "Scaldate una padella a fuoco medio-alto e ungetela con un po' di {butter}. Versatevi poca pastella alla volta e cuocete delle frittatine sottili, dorandole sui due lati."
+  slice: "Fatele intiepidire, arrotolatele e tagliatele a striscioline di {5 mm}, da distribuire nei piatti."
   ladle: "Portate a bollore {il stock} e {stock=versatelo} sopra.[ Cospargete con {il chives}.]"
-  tips: "Unite le striscioline solo nel piatto, o si ammollano."
+  tips: "Unite le striscioline al brodo solo nel piatto, altrimenti diventano molli."

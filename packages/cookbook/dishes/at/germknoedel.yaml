@@ -50,11 +50,11 @@ fr:
 de:
   title: Germknödel
   aka: [Germknödel mit Powidl, Hefeknödel]
-  knead: "{Den flour+milk+yeast+salt} mit je einem Viertel von {butter+sugar} {time} glatt kneten."
-  fill: "Pro Person ein Stück Teig flach drücken, einen Löffel {jam} daraufsetzen und zu einem Knödel verschließen. Mit der Naht nach unten auf Backpapierstücken zugedeckt {time2} gehen lassen."
+  knead: "{Den flour+milk+yeast+salt} mit je einem Viertel {vom butter+sugar} {time} zu einem glatten Teig kneten."
+  fill: "Pro Person ein Stück Teig flach drücken, einen Löffel {jam} daraufsetzen, den Teig darüber verschließen und zu einem Knödel formen. Mit der Naht nach unten auf Backpapierstücke setzen und zugedeckt {time2} gehen lassen."
   steam: "Die Knödel samt Papier mit Abstand in einen Dämpfeinsatz setzen und zugedeckt {time} dämpfen, bis sie prall sind und federn. Sofort mit einem Spieß einstechen, damit sie nicht zusammenfallen."
-  top: "Die Knödel mit dem Rest {butter} übergießen. {Den poppy} mit dem Rest {sugar} mischen und dick darüberstreuen."
-  tips: "Den Deckel in ein Tuch wickeln, damit nichts herabtropft."
+  top: "Die Knödel mit dem Rest {vom butter} übergießen. {Den poppy} mit dem Rest {vom sugar} mischen und dick darüberstreuen."
+  tips: "Den Deckel in ein Tuch wickeln, damit kein Kondenswasser auf die Knödel tropft."
 it:
   title: Germknödel
   aka: [canederli dolci lievitati]

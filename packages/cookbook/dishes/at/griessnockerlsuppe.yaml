@@ -51,7 +51,7 @@ de:
 it:
   title: Gnocchetti di semolino in brodo
   mix: "Montate {il butter}, poi unite {il egg+semolina+salt+nutmeg}. Fate riposare {time2}."
-  shape: "Formate piccoli ovali con due cucchiaini bagnati."
+  shape: "Con due cucchiaini bagnati formate degli gnocchetti ovali."
   poach: "Fateli sobbollire {time} in acqua salata, poi coprite e lasciateli gonfiare {time2} a fuoco spento."
   ladle: "Scaldate {il stock} e {stock=versatelo} nei piatti con gli gnocchetti.[ Cospargete con {il chives}.]"
-  tips: "Apritene uno: il cuore non deve essere duro."
+  tips: "Per controllare la cottura, tagliate a metà uno gnocchetto: il cuore non deve essere duro."

@@ -59,6 +59,6 @@ it:
   aka: [frittata dolce dell'imperatore]
   mix: "Sbattete {il flour+milk} con i tuorli fino a eliminare i grumi."
   fold: "Montate a neve gli albumi {del egg} con {il salt} e metà {del sugar}, poi incorporateli con delicatezza."
-  cook: "Sciogliete metà {del butter} in una padella larga e versate l'impasto[, poi {il raisin}]. Coprite e cuocete {time} a fuoco medio-basso; dividete in quarti, girate e cuocete altri {time2}."
-  tear: "Spezzettate con le forchette. Unite il resto {del butter+sugar} e fate caramellare {time} a fuoco vivo.[ Spolverate con {il icing-sugar}.]"
-  tips: "Partite con poco calore, o il fondo brucia prima che il centro si rapprenda."
+  cook: "Sciogliete metà {del butter} in una padella larga e versatevi l'impasto[, poi aggiungete {il raisin}]. Coprite e cuocete per {time} a fuoco medio-basso; dividete la frittata in quarti, girateli e cuocete per altri {time2}."
+  tear: "Spezzettate la frittata con due forchette. Unite il resto {del butter+sugar} e fate caramellare per {time} a fuoco vivo.[ Spolverate con {il icing-sugar}.]"
+  tips: "All'inizio tenete il fuoco basso, altrimenti il fondo brucia prima che il centro si rapprenda."

@@ -30,8 +30,8 @@ es:
 pt:
   title: Knödel tirolês de queijo
   moisten: "Refogue {o onion} em um terço {do butter} por {time}. Aqueça {o milk} na mesma panela, despeje sobre {o bread} e espere {time2}."
-  shape: "Amasse com {o cheese+egg+parsley+salt+pepper}. Com as mãos molhadas, faça bolas e achate até {2 cm}."
-  fry: "Doure no resto {do butter} por {time}, em fogo médio, vire e deixe mais {time2}, até firmarem e criarem crosta."
+  shape: "Junte {o cheese+egg+parsley+salt+pepper} e amasse bem. Com as mãos molhadas, faça bolas e achate-as até ficarem com {2 cm} de espessura."
+  fry: "Doure os bolinhos no resto {do butter} por {time}, em fogo médio. Vire-os e deixe por mais {time2}, até ficarem firmes e com uma crosta dourada."
   serve: "Em {vegetable-stock} quente com {chives}, ou com {sauerkraut}."
 fr:
   title: Knödel tyroliens au fromage

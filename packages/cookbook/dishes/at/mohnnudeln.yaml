@@ -49,5 +49,5 @@ it:
   aka: [gnocchi al papavero]
   dough: "Schiacciate {il potato} e fate raffreddare {time}. Impastate brevemente con {il flour+semolina+yolk+salt} e formate dei rotolini affusolati."
   poach: "Lessateli {time} in acqua poco salata, finché vengono a galla. Scolateli."
-  toss: "Sciogliete {il butter}, unite {il poppy} e metà {del sugar} e saltatevi i rotolini. Spolverate con il resto."
-  tips: "Cuoceteli subito: riposando l'impasto si ammorbidisce."
+  toss: "Sciogliete {il butter}, unite {il poppy} e metà {del sugar} e saltatevi i rotolini. Spolverateli con il resto {del sugar}."
+  tips: "Cuocete i rotolini appena formati: se riposa, l'impasto diventa molle."

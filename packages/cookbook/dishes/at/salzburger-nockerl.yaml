@@ -34,9 +34,9 @@ pt:
   title: Salzburger Nockerl
   aka: [suflê de Salzburgo]
   whisk: "Unte uma travessa de {pan 18x26} com {o butter} e cubra o fundo com {o milk+jam}. Bata {o white} em neve firme, juntando {o sugar} aos poucos."
-  fold: "Misture {o yolk+vanilla} e incorpore com {o flour} em poucos movimentos. Forme três picos altos na travessa."
+  fold: "Misture {o yolk} com {o vanilla}. Incorpore essa mistura e {o flour} {ao white} em neve, com poucos movimentos. Forme três montes altos de massa na travessa."
   bake: "Asse por {time}, até ficar dourado por fora e cremoso por dentro.[ Polvilhe com {o icing}.] Sirva na hora."
-  tips: "Não abra o forno e tenha todos à mesa: murcha em minutos."
+  tips: "Não abra o forno enquanto o doce assa e leve-o logo à mesa, pois ele murcha em poucos minutos."
 fr:
   title: Soufflé de Salzbourg
   aka: [nockerl de Salzbourg]

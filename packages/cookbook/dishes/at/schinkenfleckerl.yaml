@@ -48,14 +48,14 @@ de:
   title: Überbackene Schinkenfleckerl
   aka: [Schinkennudeln, Nudelauflauf mit Schinken, Nudel-Schinken-Auflauf, Nudelauflauf]
   fry: "Inzwischen {den onion+ham} {im butter} {time} andünsten."
-  mix: "{Den egg+cream+nutmeg+salt+pepper} verquirlen, {den pasta} und den Pfanneninhalt untermischen und alles in eine gefettete Form ({pan 20x30}) füllen."
+  mix: "{Den egg+cream+nutmeg+salt+pepper} verquirlen. {Den pasta+onion+ham} untermischen und alles in eine gefettete Form ({pan 20x30}) füllen."
   bake: "[Mit {dem cheese} bestreuen. ]{time} backen, bis der Guss gestockt und goldbraun ist."
-  tips: "Klassisch sind Fleckerl, also kleine flache Quadrate."
-  serve: "Dazu {lettuce}."
+  tips: "Klassisch nimmt man Fleckerl, also kleine, flache Nudelquadrate."
+  serve: "Dazu passt ein Blattsalat."
 it:
   title: Pasta al forno con prosciutto alla viennese
   fry: "Intanto fate appassire {il onion+ham} {nel butter} per {time}."
   mix: "Sbattete {il egg+cream+nutmeg+salt+pepper}, unite {il pasta} e il soffritto e versate in una pirofila unta da {pan 20x30}."
   bake: "[Cospargete con {il cheese}. ]Infornate per {time}, finché tutto è rappreso e dorato."
-  tips: "Il formato tradizionale è a quadretti."
+  tips: "La tradizione vuole i Fleckerl, una pasta a forma di quadretti."
   serve: "Con un'insalata di {lettuce}."

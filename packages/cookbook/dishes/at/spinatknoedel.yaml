@@ -32,9 +32,9 @@ es:
 pt:
   title: Spinatknödel do Tirol
   wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} e deixe murchar; esprema bem e triture com {o milk+egg}."
-  mix: "Amasse com {o bread+flour+salt} e deixe descansar por {time}."
+  mix: "Junte a esse creme {o bread+flour+salt}, amasse bem e deixe descansar por {time}."
   poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Cozinhe por {time} em água com sal, sem deixar borbulhar."
-  finish: "Doure o resto {do butter} e regue as bolas escorridas.[ Polvilhe com {o cheese}.]"
+  finish: "Aqueça o resto {do butter} até dourar e despeje sobre as bolas já escorridas.[ Polvilhe com {o cheese}.]"
   tips: "Cozinhe primeiro uma bola, para testar; se desmanchar, junte um pouco de {breadcrumbs}."
 fr:
   title: Knödel aux épinards

@@ -43,7 +43,7 @@ pt:
   char: "Toste bem {o onion} com o lado cortado para baixo, em uma panela seca. Junte {o water+bone+peppercorn} e deixe ferver."
   simmer: "Acrescente {o beef} e cozinhe sem tampa por {time}, no fogo mínimo, retirando a espuma."
   veg: "Junte {o carrot+celeriac+leek+salt} e cozinhe por {time}, até a carne ficar bem macia."
-  relish: "Misture {o apple+kren+lemon}."
+  relish: "Para o molho, misture {o apple+kren+lemon}."
   carve: "Fatie a carne contra as fibras, regue com o caldo e sirva com os legumes e o molho."
   tips: "Sirva o caldo coado como entrada."
 fr:

@@ -62,6 +62,6 @@ it:
   aka: [gulasch di manzo]
   brown: "Dorate {il onion} in casseruola {nel fat} per {time} a fuoco medio, mescolando spesso."
   spice: "Fuori dal fuoco unite {il paste+paprika} e subito dopo {il vinegar+water}."
-  stew: "Aggiungete {il beef+garlic+caraway+marjoram+salt}. Stufate {time} a fuoco dolce con il coperchio socchiuso, finché la carne è tenera; bagnate se si asciuga."
+  stew: "Aggiungete {il beef+garlic+caraway+marjoram+salt}. Fate stufare per {time} a fuoco dolce con il coperchio socchiuso, finché la carne è tenera; se il sugo si asciuga troppo, bagnate con poca acqua."
   reduce: "Fate restringere {time} senza coperchio, finché il sugo è denso e lucido."
   tips: "Riscaldato il giorno dopo è ancora più buono."

@@ -57,6 +57,6 @@ it:
   aka: [cotoletta viennese]
   pound: "Battete {il meat} tra due fogli di carta forno fino a uno spessore di {4 mm} e condite con {il salt}."
   coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel breadcrumbs}, senza premere."
-  fry: "Scaldate {il fat} in una padella alta finché una briciola sfrigola. Friggete una fetta per {time}, muovendo la padella perché il grasso la ricopra, e {time2} sull'altro lato, finché è dorata e ben cotta."
-  drain: "Scolate su carta da cucina e friggete le altre. Servite subito[ con {il lemon}]."
+  fry: "Scaldate {il fat} in una padella dai bordi alti, finché una briciola di panatura sfrigola subito. Friggete una fetta per {time}, muovendo la padella perché il grasso la ricopra, poi giratela e proseguite per {time2}, finché è dorata e ben cotta."
+  drain: "Scolatela su carta da cucina e friggete le altre allo stesso modo. Servite subito[ con {il lemon}]."
   tips: "Impanate le fette all'ultimo e fatele galleggiare nel grasso: così la crosta si gonfia a onde."

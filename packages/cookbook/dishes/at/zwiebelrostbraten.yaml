@@ -52,7 +52,7 @@ de:
   title: Zwiebelrostbraten
   aka: [Wiener Zwiebelrostbraten, schwäbischer Zwiebelrostbraten]
   onions: "Zwei Drittel {vom onion} {im flour} wenden und portionsweise {im oil} goldbraun und knusprig backen. Abtropfen lassen und das Fett bis auf einen Film abgießen."
-  sear: "{Den beef} in eine Scheibe pro Person schneiden. Die Scheiben leicht klopfen, am Rand einschneiden, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Pro Seite {time} scharf anbraten und herausnehmen."
+  sear: "{Den beef} in Scheiben schneiden, eine pro Person. Die Scheiben leicht klopfen, am Rand einschneiden, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Pro Seite {time} scharf anbraten und herausnehmen."
   sauce: "Den Rest {vom onion} im Bratfett {time} rösten. Mit {dem wine+stock} ablöschen und in {time2} auf die Hälfte einkochen."
   finish: "{Den butter} einschwenken und das Fleisch {time} in der Sauce ziehen lassen. Die knusprigen {onion.pl} erst beim Anrichten daraufhäufen."
   serve: "Mit gebratenen {potato.pl} und {gherkin.pl}."
@@ -60,7 +60,7 @@ it:
   title: Bistecca alle cipolle alla viennese
   aka: [costata alle cipolle]
   onions: "Passate due terzi {del onion} {nel flour} e friggete in più riprese {nel oil} a fuoco medio-alto, fino a doratura. Scolate e lasciate in padella solo un velo di grasso."
-  sear: "Dividete {il beef} in una fetta a persona. Battete appena le fette, incidetene il bordo, conditele con {il salt+pepper} e spalmatele con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
+  sear: "Tagliate {il beef} a fette, una per persona. Battetele appena, incidetene il bordo, conditele con {il salt+pepper} e spalmatele con {il mustard}. Scottate la carne a fuoco vivo, {time} per lato, e toglietela dalla padella."
   sauce: "Dorate nella stessa padella il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
-  finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con {il onion} {onion=fritto} solo all'ultimo."
+  finish: "Legate il sugo con {il butter} e scaldatevi la carne per {time}. Copritela con {il onion} {onion=fritto} solo all'ultimo."
   serve: "Con {potato.pl} saltate e {gherkin.pl}."

@@ -35,11 +35,11 @@ fr:
   tips: "Tièdes, ils sont fragiles : ne les déplacez pas trop tôt."
 de:
   title: Neuseeländische Afghan-Kekse
-  mix: "{Den butter+sugar} hell schlagen, {den flour+cocoa} einrühren und {den cornflakes} unterheben. Feste Häufchen auf Backpapier setzen und etwas flach drücken."
+  mix: "{Den butter+sugar} hellcremig schlagen, {den flour+cocoa} einrühren und {den cornflakes} unterheben. Den Teig in kompakten Häufchen auf ein Blech mit Backpapier setzen und etwas flach drücken."
   bake: "{time} backen und {time2} auf dem Blech abkühlen lassen.[ {Den chocolate} daraufgeben[ und mit {dem walnut} verzieren].]"
-  tips: "Warm sind die Kekse zerbrechlich, also nicht zu früh bewegen."
+  tips: "Die Kekse erst nach dem Abkühlen vom Blech nehmen, denn warm zerbrechen sie leicht."
 it:
   title: Biscotti Afghan neozelandesi
   mix: "Montate {il butter+sugar}, unite {il flour+cocoa} e incorporate {il cornflakes}. Formate mucchietti compatti su una teglia foderata e appiattiteli un poco."
-  bake: "Infornate per {time} e fate raffreddare {time2} sulla teglia.[ Coprite con {il chocolate}[ e decorate con {il walnut}].]"
+  bake: "Infornate i biscotti per {time} e fateli raffreddare per {time2} sulla teglia.[ Copriteli con {il chocolate}[ e decorateli con {il walnut}].]"
   tips: "Da caldi sono fragili: non spostateli troppo presto."

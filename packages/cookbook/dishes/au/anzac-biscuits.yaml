@@ -29,10 +29,10 @@ es:
   tips: "Con menos horno quedan tiernas; con más, crujientes."
 pt:
   title: Biscoitos Anzac
-  melt: "Derreta {o butter+syrup} em fogo baixo. Dissolva {o soda} {no water} e junte: vai espumar."
-  shape: "Misture com {o oats+flour+coconut+sugar}. Disponha colheradas a {5 cm} de distância em assadeiras forradas e achate um pouco."
+  melt: "Derreta {o butter} com {o syrup} em fogo baixo. Dissolva {o soda} {no water} e despeje na panela; a mistura vai espumar."
+  shape: "Junte {o oats+flour+coconut+sugar} e misture. Disponha colheradas de massa em assadeiras forradas, a {5 cm} umas das outras, e achate-as um pouco."
   bake: "Asse por {time}, até dourar bem, e deixe firmar na assadeira."
-  tips: "Com menos tempo de forno ficam macios; com mais, crocantes."
+  tips: "Com menos tempo de forno, os biscoitos ficam macios; com mais, ficam crocantes."
 fr:
   title: Biscuits Anzac
   melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et versez dans la casserole : le mélange mousse."

@@ -56,8 +56,8 @@ fr:
 de:
   title: Australische Meat Pies
   brown: "{Den onion+meat} {im oil} {time} kräftig anbraten und {den flour} einrühren."
-  simmer: "{Den stock+paste+worcester+extract+pepper} zugeben. {time} köcheln, bis alles dick und durchgegart ist, und {time2} abkühlen lassen."
-  fill: "Gefettete Förmchen mit {dem base} auslegen und füllen. Mit {dem lid} bedecken, mit einer Gabel andrücken und einschneiden[, dann mit {dem egg} bestreichen]."
+  simmer: "{Den stock+paste+worcester+extract+pepper} zugeben. {time} köcheln lassen, bis die Füllung eingedickt und gar ist, dann {time2} abkühlen lassen."
+  fill: "Gefettete Förmchen mit {dem base} auslegen und die Füllung hineingeben. Mit {dem lid} bedecken und die Ränder mit einer Gabel andrücken. Die Teigdeckel einschneiden[ und mit {dem egg} bestreichen]."
   bake: "Unten im Ofen {time} goldbraun backen."
   tips: "Auf einem vorgeheizten Blech wird der Boden knusprig."
   serve: "Mit {ketchup}."
@@ -65,7 +65,7 @@ it:
   title: Meat pie australiane
   brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco vivo e unite {il flour}."
   simmer: "Aggiungete {il stock+paste+worcester+extract+pepper}. Fate sobbollire {time}, finché il ripieno è denso e ben cotto, e lasciatelo raffreddare per {time2}."
-  fill: "Foderate degli stampini unti con {il base} e farcite. Coprite con {il lid}, sigillate con la forchetta e incidete[, poi spennellate con {il egg}]."
+  fill: "Foderate degli stampini unti con {il base} e distribuitevi il ripieno. Coprite con {il lid}, sigillate i bordi con la forchetta e incidete la superficie[, poi spennellate con {il egg}]."
   bake: "Cuocete le tortine per {time} nella parte bassa del forno, finché sono gonfie e dorate."
   tips: "Su una teglia già calda la base viene croccante."
   serve: "Con {ketchup}."

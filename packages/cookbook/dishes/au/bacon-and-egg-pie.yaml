@@ -28,9 +28,9 @@ es:
 pt:
   title: Torta neozelandesa de bacon e ovos
   fill: "Forre uma forma de {pan 20x30} com pouco mais da metade {do pastry} e espalhe {o bacon+onion+pea}. Quebre {o egg} por cima, fure as gemas sem mexer e tempere com {pepper}."
-  close: "Cubra com o restante {do pastry}, feche, faça uns cortes e pincele com {o milk}."
-  bake: "Asse na parte baixa do forno por {time}, até dourar e firmar. Espere {time2}."
-  tips: "É fácil de levar e costuma ser comida fria, em piqueniques."
+  close: "Cubra com o restante {do pastry}, aperte as bordas para fechar, faça alguns cortes na superfície e pincele com {o milk}."
+  bake: "Asse na parte de baixo do forno por {time}, até a massa dourar e o recheio firmar. Espere {time2} antes de cortar."
+  tips: "Esta torta é fácil de transportar e costuma ser servida fria em piqueniques."
 fr:
   title: "Tourte néo-zélandaise aux œufs et au bacon"
   fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."
@@ -40,12 +40,12 @@ fr:
 de:
   title: Neuseeländischer Bacon and Egg Pie
   fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, die Dotter nur anstechen und mit {pepper} würzen."
-  close: "Mit dem Rest {vom pastry} bedecken, andrücken, einschneiden und mit {dem milk} bestreichen."
+  close: "Die Füllung mit dem Rest {vom pastry} bedecken und die Ränder andrücken. Den Teigdeckel einschneiden und mit {dem milk} bestreichen."
   bake: "Unten im Ofen {time} backen, bis der Pie goldbraun und die Füllung gestockt ist. {time2} ruhen lassen."
-  tips: "Er wird gern kalt beim Picknick gegessen."
+  tips: "In Neuseeland isst man den Pie gern kalt beim Picknick."
 it:
   title: Torta neozelandese di uova e bacon
   fill: "Foderate una teglia da {pan 20x30} con poco più di metà {del pastry} e distribuite {il bacon+onion+pea}. Rompetevi {il egg}, bucate i tuorli senza mescolare e condite con {pepper}."
-  close: "Coprite con il resto {del pastry}, sigillate, incidete e spennellate con {il milk}."
+  close: "Coprite con il resto {del pastry}, sigillate i bordi, incidete la superficie e spennellatela con {il milk}."
   bake: "Cuocete {time} nella parte bassa del forno, finché la torta è dorata e rappresa. Fate riposare {time2}."
   tips: "Si trasporta bene e di solito si mangia fredda."

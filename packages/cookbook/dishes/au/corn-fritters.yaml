@@ -29,10 +29,10 @@ es:
   serve: "Con {avocado} y {sweet-chilli-sauce}."
 pt:
   title: Panquequinhas australianas de milho
-  mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa e junte {o corn+spring-onion+cilantro}."
-  fry: "Aqueça {o oil} em fogo médio, ponha colheradas cheias e achate um pouco. Frite aos poucos, por {time} de cada lado, até dourar."
-  tips: "Seque bem os grãos para não saltarem ao fritar."
-  serve: "Com {avocado} e {sweet-chilli-sauce}."
+  mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa. Junte {o corn+spring-onion+cilantro}."
+  fry: "Aqueça {o oil} em uma frigideira, em fogo médio. Ponha colheradas cheias de massa e achate-as um pouco. Frite poucas de cada vez, por {time} de cada lado, até dourarem."
+  tips: "Seque bem {o corn}, para os grãos não estourarem na frigideira."
+  serve: "Com {avocado.sg} e {sweet-chilli-sauce}."
 fr:
   title: Galettes de maïs australiennes
   aka: [beignets de maïs]
@@ -41,11 +41,11 @@ fr:
   tips: "Séchez bien les grains pour éviter les projections."
   serve: "Avec {du avocado} et {du sweet-chilli-sauce}."
 de:
-  title: "Australische {sweetcorn~puffer}"
+  title: "Australische Maispuffer"
   aka: [Maispuffer]
   mix: "{Den flour+baking-powder+salt+egg+milk} zu einem dicken Teig rühren und {den corn+spring-onion+cilantro} unterheben."
-  fry: "{Den oil} mittelstark erhitzen, je einen gehäuften Löffel Teig hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
-  tips: "Die Körner gut abtrocknen, sonst spritzt es."
+  fry: "{Den oil} in einer Pfanne auf mittlerer Stufe erhitzen. Pro Puffer einen gehäuften Löffel Teig hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
+  tips: "{Den corn} gut trocken tupfen, sonst spritzt es beim Braten."
   serve: "Dazu {avocado} und {sweet-chilli-sauce}."
 it:
   title: Frittelle australiane di mais
@@ -60,5 +60,5 @@ variants:
     es: { title: "Tortitas veganas de {sweetcorn}" }
     pt: { title: Panquequinhas veganas de milho }
     fr: { title: Galettes de maïs véganes }
-    de: { title: "Vegane {sweetcorn~puffer}" }
+    de: { title: "Vegane Maispuffer" }
     it: { title: Frittelle vegane di mais }

@@ -24,9 +24,9 @@ es:
   serve: "Con {golden-syrup}."
 pt:
   title: Damper (pão australiano do campo)
-  mix: "Misture {o flour+baking-powder+salt}, incorpore {o butter} com a ponta dos dedos e junte {o milk}. Amasse rapidamente e forme um disco de {5 cm} de altura em uma assadeira forrada."
-  bake: "Marque as fatias e asse por {time}, até dourar e soar oco."
-  tips: "Coma morno, no mesmo dia."
+  mix: "Misture {o flour+baking-powder+salt}. Incorpore {o butter} com a ponta dos dedos e junte {o milk}. Amasse rapidamente, forme um disco de {5 cm} de altura e ponha-o em uma assadeira forrada."
+  bake: "Marque as fatias com uma faca e asse por {time}, até o pão dourar e soar oco quando se bate na base."
+  tips: "Sirva o pão ainda morno, no dia em que for feito."
   serve: "Com {golden-syrup}."
 fr:
   title: Damper (pain du bush australien)

@@ -37,5 +37,5 @@ de:
 it:
   title: Pane delle fate australiano
   spread: "Spalmate {il butter} {sul bread} fino ai bordi."
-  press: "Versate {il sprinkles} in un piatto, premetevi il lato spalmato e tagliate a triangoli."
-  tips: "Usate le palline minuscole e preparatelo all'ultimo, prima che perdano il colore."
+  press: "Versate {il sprinkles} in un piatto e premetevi sopra le fette dal lato imburrato, poi tagliatele a triangoli."
+  tips: "Scegliete gli zuccherini tondi più piccoli e preparate le fette all'ultimo momento, perché gli zuccherini stingono in fretta."

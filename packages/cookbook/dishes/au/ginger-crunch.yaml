@@ -35,11 +35,11 @@ fr:
   tips: "Préparez le glaçage pendant que le fond cuit : ils n'adhèrent que s'ils sont chauds tous les deux."
 de:
   title: Neuseeländische Ingwerschnitten
-  base: "{Den butter+sugar} hell schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. In eine ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
-  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Den Guss auf den heißen Boden gießen, den Kuchen noch warm in Riegel schneiden und {time2} fest werden lassen."
-  tips: "Den Guss kochen, während der Boden backt: Beide verbinden sich nur heiß."
+  base: "{Den butter} für den Teig mit {dem sugar} hellcremig schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
+  top: "Für die Glasur {den fat+syrup} mit {dem icing} und dem Rest {vom ginger} unter Rühren schmelzen. Die Glasur auf den heißen Boden gießen, den Kuchen noch warm in Riegel schneiden und {time2} fest werden lassen."
+  tips: "Die Glasur zubereiten, während der Boden im Ofen ist: Sie haftet nur gut, wenn beide noch heiß sind."
 it:
   title: Ginger crunch neozelandese
-  base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate in uno stampo foderato da {pan 20x30} e dorate in forno per {time2}."
-  top: "Sciogliete {il fat+syrup} con {il icing} e il resto {del ginger}. Versate sulla base calda, tagliate a barrette e fate rassodare {time2}."
-  tips: "Preparate la glassa mentre la base cuoce: aderiscono solo se sono entrambe calde."
+  base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate l'impasto in uno stampo foderato da {pan 20x30} e fatelo dorare in forno per {time2}."
+  top: "Sciogliete {il fat+syrup} con {il icing} e il resto {del ginger}. Versate la glassa sulla base calda, tagliate a barrette e fate rassodare per {time2}."
+  tips: "Preparate la glassa mentre la base cuoce: aderisce bene solo se sono entrambe calde."

@@ -25,7 +25,7 @@ es:
   tips: "Deja espacio entre las bolas y no destapes: el vapor las cocina por arriba."
 pt:
   title: Bolinhos australianos em calda
-  dough: "Esfarele metade {do butter} com {o flour}, junte {o milk} e faça bolinhas de {3 cm} sem apertar."
+  dough: "Com a ponta dos dedos, misture metade {do butter} com {o flour}. Junte {o milk} e faça bolinhas de {3 cm}, sem apertar a massa."
   sauce: "Ferva {o syrup+sugar+water} com o restante {do butter} em uma panela larga."
   poach: "Junte as bolinhas, tampe e cozinhe em fogo baixo por {time}, até dobrarem de tamanho e um palito sair limpo. Sirva com a calda."
   tips: "Deixe espaço entre as bolinhas e não abra a panela: é o vapor que cozinha a parte de cima."

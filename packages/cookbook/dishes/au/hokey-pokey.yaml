@@ -21,9 +21,9 @@ es:
   tips: "Guárdalo en un recipiente hermético o se vuelve pegajoso."
 pt:
   title: Hokey pokey
-  boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota ficar quebradiça em água fria."
-  foam: "Fora do fogo, misture rapidamente {o soda}: cuidado, a calda sobe e está muito quente. Despeje sem espalhar, espere {time} e quebre."
-  tips: "Guarde em um recipiente bem fechado, senão fica pegajoso."
+  boil: "Forre uma assadeira. Em uma panela funda, derreta {o sugar} com {o syrup} em fogo baixo. Deixe ferver até a calda chegar a {temp}: nesse ponto, uma gota pingada em água fria fica dura e quebradiça."
+  foam: "Fora do fogo, misture rapidamente {o soda}, com cuidado, pois a calda sobe e está muito quente. Despeje na assadeira, sem espalhar, deixe endurecer por {time} e quebre em pedaços."
+  tips: "Guarde o doce em um recipiente bem fechado, para que não fique pegajoso."
 fr:
   title: Hokey pokey
   boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir jusqu'à {temp} : une goutte doit devenir cassante dans l'eau froide."

@@ -33,7 +33,7 @@ pt:
   title: "Lamingtons"
   batter: "Bata {o butter+sugar} até clarear e junte {o egg} aos poucos. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Asse em uma forma forrada de {pan 20x30} por {time}, até um palito sair limpo. Deixe esfriar por {time2} e corte quadrados de {5 cm}."
-  dip: "Misture {o icing+cocoa+water}. Banhe cada quadrado com garfos, escorra, passe {no coconut} e deixe secar em uma grade por {time2}."
+  dip: "Para a cobertura, misture {o icing+cocoa+water}. Com a ajuda de dois garfos, mergulhe nela cada quadrado e deixe escorrer o excesso. Passe {no coconut} e deixe secar sobre uma grade por {time2}."
   tips: "Congele um pouco os quadrados, para não se desfazerem na cobertura."
 fr:
   title: "Lamingtons"
@@ -50,6 +50,6 @@ de:
 it:
   title: "Lamingtons"
   batter: "Montate {il butter+sugar} e unite a poco a poco {il egg}. Incorporate {il flour+baking-powder} alternando con {il milk}."
-  bake: "Infornate per {time} in uno stampo foderato da {pan 20x30}, finché uno stecchino esce asciutto. Fate raffreddare {time2} e tagliate cubi di {5 cm}."
-  dip: "Mescolate {il icing+cocoa+water}. Immergete ogni cubo con le forchette, sgocciolatelo, passatelo {nel coconut} e fatelo asciugare per {time2} su una griglia."
+  bake: "Versate l'impasto in uno stampo foderato da {pan 20x30} e infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare la torta per {time2} e tagliatela a cubi di {5 cm}."
+  dip: "Mescolate {il icing+cocoa+water}. Aiutandovi con due forchette, immergete ogni cubo nella glassa, sgocciolatelo, passatelo {nel coconut} e fatelo asciugare per {time2} su una griglia."
   tips: "Dopo un passaggio in freezer i cubi non si sbriciolano."

@@ -2,6 +2,7 @@ home: [AU, NZ, GB, FR]
 family: dessert
 classic: true
 serves: 8
+least: 4
 difficulty: medium
 prep: 10
 aka: [pavlova, pav]
@@ -32,11 +33,11 @@ es:
   tips: "Frota un poco de mezcla entre los dedos: si notas azúcar, sigue batiendo."
 pt:
   title: Pavlova
-  whisk: "Bata {o white} em neve. Junte {o sugar} às colheradas e bata até ficar firme, brilhante e sem grãos. Incorpore {o cornstarch+vinegar}."
-  shape: "Forme um disco alto de {pan 20} em uma assadeira forrada e alise o topo."
+  whisk: "Bata {o white} em neve. Junte {o sugar} às colheradas e continue a bater até obter um merengue firme, brilhante e sem cristais. Incorpore {o cornstarch+vinegar}."
+  shape: "Em uma assadeira forrada, forme com o merengue um disco alto de {pan 20} de diâmetro e alise o topo."
   bake: "Asse por {time}, até secar por fora, e deixe {time2} no forno desligado."
-  top: "Na hora de servir, bata {o cream} até formar picos suaves, espalhe por cima e cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
-  tips: "Esfregue um pouco da mistura entre os dedos: se sentir açúcar, bata mais."
+  top: "Na hora de servir, bata {o cream} até formar picos suaves e espalhe sobre o merengue. Cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
+  tips: "Antes de assar, esfregue um pouco do merengue entre os dedos: se ainda sentir os grãos de açúcar, bata mais."
 fr:
   title: Pavlova
   aka: [pavlova aux fruits rouges]
@@ -48,8 +49,8 @@ fr:
 de:
   title: Pavlova
   aka: [Pawlowa, Baisertorte]
-  whisk: "{Den white} halbsteif schlagen. {Den sugar} löffelweise zugeben und schlagen, bis die Masse fest ist, glänzt und nicht mehr knirscht. {Den cornstarch+vinegar} unterheben."
-  shape: "Die Masse auf Backpapier zu einem hohen Kreis ({pan 20}) häufen und oben glatt streichen."
+  whisk: "{Den white} halbsteif schlagen. {Den sugar} löffelweise zugeben und weiterschlagen, bis die Masse fest ist und glänzt und sich alle Kristalle aufgelöst haben. {Den cornstarch+vinegar} unterheben."
+  shape: "Die Masse auf ein Blech mit Backpapier häufen, zu einem hohen, runden Boden ({pan 20}) formen und oben glatt streichen."
   bake: "{time} backen, bis die Oberfläche trocken ist, und {time2} im ausgeschalteten Ofen lassen."
   top: "Erst zum Servieren {den cream} steif schlagen und daraufgeben. Die Pavlova mit {dem berry+kiwi}[ sowie dem Fruchtmark {vom passion-fruit}] belegen."
   tips: "Etwas Masse zwischen den Fingern reiben: Spürt man noch Zucker, weiterschlagen."

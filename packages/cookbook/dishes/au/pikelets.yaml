@@ -37,12 +37,12 @@ fr:
 de:
   title: Pikelets
   mix: "{Den egg+milk+flour+sugar} zu einem dicken, glatten Teig verquirlen."
-  fry: "Eine Pfanne bei mittlerer Hitze mit {dem butter} fetten und den Teig löffelweise hineinsetzen. Wenden, sobald Blasen platzen, und die Küchlein goldgelb backen."
-  tips: "Den Teig von der Löffelspitze laufen lassen, so werden sie rund. Unter einem Tuch bleiben sie weich."
+  fry: "Eine Pfanne auf mittlerer Stufe erhitzen, mit {dem butter} fetten und den Teig löffelweise hineinsetzen. Sobald an der Oberfläche Bläschen aufplatzen, die Küchlein wenden und goldgelb fertig backen."
+  tips: "Den Teig von der Löffelspitze in die Pfanne laufen lassen, so werden die Pikelets rund. Mit einem Tuch abgedeckt bleiben sie weich."
   serve: "Mit {strawberry-jam} und {whipped-cream}."
 it:
   title: Pikelets
   mix: "Sbattete {il egg+milk+flour+sugar} fino a ottenere una pastella densa e liscia."
-  fry: "Ungete una padella con {il butter} a fuoco medio e versate la pastella a cucchiaiate. Girate quando le bolle scoppiano e dorate l'altro lato."
-  tips: "Fate cadere la pastella dalla punta del cucchiaio perché i pikelets vengano tondi, e teneteli morbidi sotto un telo."
+  fry: "Scaldate una padella a fuoco medio, ungetela con {il butter} e versatevi la pastella a cucchiaiate. Girate i pikelets quando le bollicine in superficie scoppiano e fateli dorare dall'altro lato."
+  tips: "Fate cadere la pastella dalla punta del cucchiaio perché i pikelets vengano tondi. Una volta cotti, copriteli con un telo per mantenerli morbidi."
   serve: "Con {strawberry-jam} e {whipped-cream}."

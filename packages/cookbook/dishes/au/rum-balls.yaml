@@ -34,11 +34,11 @@ fr:
   tips: "Meilleures le lendemain, ces boules se gardent une semaine au frais. Comme l'alcool ne s'évapore pas, réservez-les aux adultes."
 de:
   title: Australische Rumkugeln
-  mix: "Die Hälfte {vom coconut} mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."
-  roll: "Mit feuchten Händen Kugeln von {3 cm} rollen und im Rest {vom coconut} wälzen."
+  mix: "Die Hälfte {vom coconut} mit {dem biscuit+cocoa+milk+rum} verrühren. Die Masse im Kühlschrank {time2} fest werden lassen."
+  roll: "Mit feuchten Händen {3 cm} große Kugeln formen und im Rest {vom coconut} wälzen."
   tips: "Die Kugeln schmecken am nächsten Tag besser und halten gekühlt eine Woche. Der Alkohol bleibt erhalten, sie sind also nichts für Kinder."
 it:
   title: Palline al rum australiane
   mix: "Mescolate {il biscuit+cocoa+milk+rum} con metà {del coconut}. Fate rassodare {time2} in frigorifero."
   roll: "Con le mani umide formate palline di {3 cm} e rotolatele nel resto {del coconut}."
-  tips: "Sono migliori il giorno dopo e durano una settimana in frigorifero. L'alcol non evapora, quindi sono per adulti."
+  tips: "Le palline sono più buone il giorno dopo e si conservano per una settimana in frigorifero. L'alcol non evapora, quindi sono adatte solo agli adulti."

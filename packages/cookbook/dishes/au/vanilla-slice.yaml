@@ -33,8 +33,8 @@ es:
   tips: "Corta la lámina de arriba en porciones antes de colocarla y el relleno no se saldrá al servir."
 pt:
   title: Mil-folhas australiano de baunilha
-  bake: "Corte {o pastry} em duas placas para uma forma de {pan 22x22}. Fure e asse entre duas assadeiras por {time}, até dourar bem."
-  thicken: "Bata {o yolk+sugar+starch} com {o cream} e junte {o milk+vanilla}. Mexa em fogo médio por {time}, até engrossar bem e borbulhar."
+  bake: "Corte {o pastry} em duas placas do tamanho de uma forma de {pan 22x22}. Fure-as com um garfo e asse-as entre duas assadeiras por {time}, até dourarem bem."
+  thicken: "Bata {o yolk+sugar+starch} com {o cream}. Junte {o milk+vanilla}, leve ao fogo médio e mexa por {time}, até o creme engrossar bem e borbulhar."
   set: "Ponha uma placa na forma forrada, espalhe o recheio quente e cubra com a outra. Deixe esfriar e leve à geladeira por {time}."
   glaze: "Misture {o icing} com [a polpa {do passion}//um pouco de água] e espalhe por cima. Quando secar, corte com faca de serra."
   tips: "Corte a placa de cima em porções antes de a colocar, para o recheio não escapar ao servir."
@@ -54,8 +54,8 @@ de:
   tips: "Die obere Platte vor dem Auflegen in Portionen teilen, dann quillt beim Schneiden nichts heraus."
 it:
   title: Millefoglie australiana alla vaniglia
-  bake: "Ricavate {dal pastry} due fogli per uno stampo da {pan 22x22}. Bucherellateli e dorateli in forno per {time} tra due teglie."
+  bake: "Ricavate {dal pastry} due quadrati della misura di uno stampo da {pan 22x22}. Bucherellateli e dorateli in forno per {time} tra due teglie."
   thicken: "Sbattete {il yolk+sugar+starch} con {il cream} e unite {il milk+vanilla}. Mescolate {time} a fuoco medio, finché il composto è molto denso e sobbolle."
-  set: "Mettete un foglio nello stampo foderato, stendete il ripieno caldo e coprite con l'altro. Fate raffreddare e lasciate {time} in frigorifero."
+  set: "Mettete un quadrato nello stampo foderato, stendetevi la crema calda e coprite con l'altro. Fate raffreddare e lasciate in frigorifero per {time}."
   glaze: "Stemperate {il icing} con [la polpa {del passion}//poca acqua] e spalmate la glassa in superficie. Quando è asciutta, tagliate con un coltello seghettato."
-  tips: "Tagliate in porzioni il foglio superiore prima di posarlo: il ripieno non uscirà al taglio."
+  tips: "Dividete in porzioni il quadrato superiore prima di posarlo sulla crema: così il ripieno non uscirà al taglio."

@@ -38,8 +38,8 @@ fr:
 de:
   title: "Australische {zucchini~schnitten}"
   mix: "{Den egg+flour+baking-powder+oil+salt} glatt rühren. {Den zucchini} gut ausdrücken und mit {dem onion+bacon+cheese} unterheben."
-  bake: "In einer ausgelegten Form ({pan 20x30}) {time} backen, bis die Mitte fest ist. Nach {time2} in Quadrate schneiden."
-  tips: "Sie schmecken auch kalt und lassen sich gut einfrieren."
+  bake: "Die Masse in einer mit Backpapier ausgelegten Form ({pan 20x30}) {time} backen, bis die Mitte fest ist. {time2} abkühlen lassen und in Quadrate schneiden."
+  tips: "Die Schnitten schmecken auch kalt und lassen sich gut einfrieren."
 it:
   title: Quadrotti australiani di zucchine
   mix: "Sbattete {il egg+flour+baking-powder+oil+salt}. Strizzate bene {il zucchini} e {zucchini=incorporatelo} insieme con {il onion+bacon+cheese}."

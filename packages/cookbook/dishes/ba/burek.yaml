@@ -39,13 +39,13 @@ fr:
   serve: "Avec {du yogurt} à boire."
 de:
   title: Bosnischer Burek
-  filling: "{Den meat+onion+salt+pepper} vermengen. In einer Tasse {den oil+water} verquirlen."
-  roll: "{Den filo} doppellagig auslegen und jedes Blatt mit der Mischung bepinseln. Einen dünnen Streifen Füllung auf die Längsseite geben, locker aufrollen und die Rollen als Schnecke in eine gefettete Form ({pan 30}) legen."
-  bake: "Die Schnecke bepinseln und {time} backen, bis alles goldbraun und durchgegart ist. Mit heißem Wasser besprenkeln und {time2} mit einem Tuch abdecken."
+  filling: "Für die Füllung {den meat+onion+salt+pepper} vermengen. In einer Tasse {den oil+water} verquirlen."
+  roll: "Je zwei Blätter {filo} übereinanderlegen und jedes Blatt mit der Ölmischung bepinseln. Entlang der Längsseite einen dünnen Streifen Füllung verteilen und den Teig locker aufrollen. Die Rollen schneckenförmig in eine gefettete Form ({pan 30}) legen."
+  bake: "Die Schnecke mit der übrigen Ölmischung bepinseln und {time} backen, bis sie goldbraun und die Füllung durchgegart ist. Mit heißem Wasser besprenkeln und {time2} unter einem Tuch ruhen lassen."
   serve: "Dazu {yogurt} zum Trinken."
 it:
   title: Burek bosniaco
   filling: "Mescolate {il meat+onion+salt+pepper}. A parte emulsionate {il oil+water}."
-  roll: "Stendete {il filo} in doppio strato, spennellando ogni foglio. Mettete un cordone di ripieno sul lato lungo, arrotolate senza stringere e avvolgete a chiocciola in una teglia unta da {pan 30}."
-  bake: "Spennellate e infornate per {time}, finché il burek è dorato e ben cotto. Spruzzatelo di acqua calda e copritelo con un telo per {time2}."
+  roll: "Stendete {il filo} in doppio strato, spennellando ogni foglio con l'emulsione. Mettete un cordone di ripieno sul lato lungo, arrotolate senza stringere e avvolgete il rotolo a chiocciola in una teglia unta da {pan 30}."
+  bake: "Spennellate la superficie con l'emulsione e infornate per {time}, finché il burek è dorato e ben cotto. Spruzzatelo di acqua calda e copritelo con un telo per {time2}."
   serve: "Con {yogurt} da bere."

@@ -33,9 +33,9 @@ fr:
   tips: "Épluchez généreusement, en partant sous la pointe."
 de:
   title: "Spargel auf flämische Art"
-  boil: "{Den asparagus} ohne die Enden in Salzwasser {time} weich köcheln. Auf einem Tuch abtropfen lassen."
+  boil: "{Den asparagus} von den holzigen Enden befreien und in Salzwasser {time} weich köcheln. Auf einem Tuch abtropfen lassen."
   sauce: "{Den butter} sanft zerlassen und {den egg} darin mit einer Gabel zerdrücken. {Den parsley+nutmeg+salt} untermischen und alles über die Stangen geben, die Köpfe frei lassen."
-  tips: "Großzügig schälen, knapp unter dem Kopf beginnend."
+  tips: "{Den asparagus} großzügig schälen und dabei knapp unter dem Kopf ansetzen."
 it:
   title: "Asparagi alla fiamminga"
   boil: "Spuntate alla base {il asparagus} e {asparagus=lessatelo} per {time} in acqua salata, finché la lama entra nel gambo. Scolate su un telo."

@@ -61,7 +61,7 @@ de:
   serve: "Mit {fries}."
 it:
   title: "Polpette di Liegi"
-  shape: "Ammollate {il bread} {nel milk} e impastate con {meat+egg+salt}. Formate due grosse polpette a testa e passatele {nel flour}."
+  shape: "Ammollate {il bread} {nel milk} e {bread=impastatelo} con {il meat+egg+salt}. Formate due grosse polpette a testa e passatele {nel flour}."
   brown: "Rosolatele {nel butter} a fuoco medio e toglietele."
   sauce: "Dorate {il onion} nel tegame, poi unite {il vinegar+beer+syrup+raisin} con un bicchiere d'acqua."
   simmer: "Rimettete le polpette e stufatele con il coperchio socchiuso per {time}, finché sono ben cotte e la salsa è lucida."

@@ -35,11 +35,11 @@ es:
 pt:
   title: Carbonnade flamande
   aka: [carne na cerveja belga]
-  brown: "Doure {o beef} aos poucos {no butter}, em uma panela grossa, e reserve."
-  onions: "Refogue ali {o onion} com {o sugar} por {time}, até dourar. Ponha a carne de novo na panela com {o beer+herbs+salt}."
-  stew: "Passe {o mustard} {no bread} e coloque por cima. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a carne amaciar."
-  finish: "Cozinhe sem tampa por {time}, até engrossar.[ Finalize com {o vinegar}.]"
-  tips: "Prefira uma cerveja belga maltada: as muito lupuladas amargam."
+  brown: "Em uma panela de fundo grosso, doure {o beef} {no butter}, aos poucos, e reserve."
+  onions: "Na mesma panela, refogue {o onion} com {o sugar} por {time}, até dourar. Devolva a carne à panela e junte {o beer+herbs+salt}."
+  stew: "Passe {o mustard} {no bread} e coloque sobre a carne. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a carne ficar macia."
+  finish: "Cozinhe sem tampa por {time}, até o molho engrossar.[ Finalize com {o vinegar}.]"
+  tips: "Prefira uma cerveja belga maltada, pois as que têm muito lúpulo deixam o molho amargo."
 fr:
   title: Carbonade flamande
   aka: [carbonnades à la flamande, bœuf à la bière]

@@ -43,12 +43,12 @@ de:
   title: Überbackener Chicorée im Schinkenmantel
   aka: [Chicorée mit Schinken]
   braise: "{Den endive} in einem Drittel {vom butter} anbraten und mit einem Schuss Wasser zugedeckt {time} weich schmoren. Gut ausdrücken."
-  sauce: "{Den flour} im Rest {vom butter} anschwitzen, {den milk} einrühren und dick kochen. {Den salt}[, {den nutmeg}] und die Hälfte {vom cheese} zugeben."
-  bake: "Jede Staude in eine Scheibe {ham} wickeln, in eine Form legen und mit Sauce und übrigem Käse bedecken. {time} überbacken."
+  sauce: "{Den flour} im Rest {vom butter} anschwitzen, {den milk} einrühren und zu einer dicken Sauce kochen. {Den salt}[, {den nutmeg}] und die Hälfte {vom cheese} zugeben."
+  bake: "Jede Staude in eine Scheibe {ham} wickeln und in eine Auflaufform legen. Mit der Sauce und dem übrigen Käse bedecken und {time} überbacken."
   tips: "Die Stauden gründlich abtropfen lassen, sonst wird die Sauce wässrig."
 it:
   title: Indivia belga gratinata al prosciutto
-  braise: "Dorate {il endive} in un terzo {del butter}, unite un goccio d'acqua, coprite e stufate {time}. Scolate premendo bene."
+  braise: "Dorate {il endive} in un terzo {del butter}, unite un goccio d'acqua, coprite e fate stufare per {time}. Scolate i cespi, premendoli bene per eliminare il liquido."
   sauce: "Tostate {il flour} nel resto {del butter}, versate {il milk} mescolando e fate addensare. Unite {salt}[, {nutmeg}] e metà {del cheese}."
-  bake: "Avvolgete ogni cespo in una fetta di {ham}, disponete in pirofila e coprite con la salsa e il formaggio rimasto. Gratinate {time}."
+  bake: "Avvolgete ogni cespo in una fetta di {ham}, disponete gli involtini in una pirofila e copriteli con la salsa e il formaggio rimasto. Fate gratinare per {time}."
   tips: "Scolate i cespi a fondo, o la salsa risulterà acquosa."

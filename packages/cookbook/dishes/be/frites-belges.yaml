@@ -40,14 +40,14 @@ fr:
 de:
   title: Belgische Fritten
   aka: [Pommes, Pommes frites, Fritten]
-  cut: "{Den potato} in {1 cm} dicke Stäbe schneiden, kurz abspülen und sehr gut trocknen."
-  blanch: "Die Stäbe portionsweise je etwa {time} vorfrittieren, bis sie weich, aber noch blass sind. Ausbreiten und {time2} abkühlen lassen."
+  cut: "{Den potato} in {1 cm} dicke Stäbchen schneiden, kurz abspülen und sehr gut abtrocknen."
+  blanch: "Die Stäbchen portionsweise je etwa {time} vorfrittieren, bis sie weich, aber noch blass sind. Ausbreiten und {time2} abkühlen lassen."
   crisp: "Das Fett auf {temp} erhitzen und die Fritten in kleinen Portionen je etwa {time} goldbraun und knusprig frittieren. Abtropfen lassen und mit {salt} bestreuen."
   tips: "Eine mehligkochende Sorte wie Bintje oder Agria nehmen."
 it:
   title: Patate fritte alla belga
   aka: [patatine fritte, patate fritte]
   cut: "Tagliate {il potato} a bastoncini di {1 cm}, poi sciacquate i bastoncini e asciugateli benissimo con un canovaccio."
-  blanch: "Friggeteli in più riprese, per circa {time} ogni volta, finché sono teneri ma ancora chiari. Allargateli su un vassoio e fateli raffreddare per {time2}."
+  blanch: "Friggete i bastoncini in più riprese, per circa {time} ogni volta, finché sono teneri ma ancora chiari. Allargateli su un vassoio e fateli raffreddare per {time2}."
   crisp: "Portate la temperatura a {temp} e friggeteli di nuovo, pochi alla volta, per circa {time}, finché sono dorati e croccanti. Scolateli e conditeli con {salt}."
   tips: "Usate una varietà farinosa, come Bintje o Agria."

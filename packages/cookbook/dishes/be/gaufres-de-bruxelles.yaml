@@ -29,9 +29,9 @@ es-419:
   title: "Waffles de Bruselas"
 pt:
   title: "Waffles de Bruxelas"
-  mix: "Separe {o egg}. Bata as gemas com {o flour+yeast+milk+water} e junte {o butter}. Bata as claras em neve com {o salt} e envolva."
-  cook: "Despeje na máquina de waffles untada e bem quente e asse cada um por alguns minutos, até ficar dourado e crocante.[ Polvilhe com {o icing}.]"
-  tips: "Deixe-os sobre uma grade: empilhados, amolecem."
+  mix: "Separe {egg|a gema da clara|a gema da clara|as gemas das claras|as gemas das claras}. Bata {egg|a gema|a gema|as gemas|as gemas} com {o flour+yeast+milk+water}. Junte {o butter}. Bata {egg|a clara|a clara|as claras|as claras} em neve com {o salt} e incorpore delicadamente à massa."
+  cook: "Despeje uma porção de massa na máquina de waffles untada e bem quente e asse por alguns minutos, até o waffle ficar dourado e crocante. Repita com o restante da massa.[ Polvilhe com {o icing}.]"
+  tips: "Deixe os waffles prontos sobre uma grade, pois amolecem se ficarem empilhados."
 fr:
   title: "Gaufres de Bruxelles"
   aka: [gaufre bruxelloise]
@@ -41,7 +41,7 @@ fr:
 de:
   title: "Brüsseler Waffeln"
   mix: "{Den egg} trennen. Das Eigelb mit {flour+yeast+milk+water} verrühren, dann {den butter} zugeben. Das Eiweiß mit {dem salt} steif schlagen und unterheben."
-  cook: "Ein tiefes Waffeleisen stark erhitzen und fetten. Die Waffeln darin je einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
+  cook: "Ein Waffeleisen mit tiefem Muster stark erhitzen und fetten. Die Waffeln darin nacheinander einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
   tips: "Die Waffeln auf ein Gitter legen, denn gestapelt werden sie weich."
 it:
   title: "Gaufre di Bruxelles"

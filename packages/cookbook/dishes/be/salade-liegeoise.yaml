@@ -41,7 +41,7 @@ de:
   boil: "{Den potato+bean} in Salzwasser {time} weich kochen und abgießen."
   fry: "{Den lardons} {im oil} bräunen und {den onion} darin weich dünsten. Über das Gemüse geben."
   toss: "Den Bratensatz mit {dem vinegar} ablöschen und über den Salat gießen. Mit {pepper} würzen und mischen. Warm servieren."
-  tips: "Den Salat heiß anmachen, dann zieht alles gut ein."
+  tips: "Den Salat anmachen, solange er heiß ist, dann nimmt das Gemüse die Würze gut auf."
 it:
   title: "Insalata di Liegi"
   boil: "Lessate {il potato+bean} in acqua salata per {time}, finché tutto è tenero, e scolate."

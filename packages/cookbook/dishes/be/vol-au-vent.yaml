@@ -58,7 +58,7 @@ de:
 it:
   title: "Vol-au-vent di pollo"
   cases: "Ritagliate {dal pastry} dischi di {10 cm}, due a testa. Ricavate degli anelli da metà dei dischi, incollateli con acqua sugli altri e infornate per {time2}, fino a doratura."
-  poach: "Lessate {il chicken} {nel stock} per {time}. Formate polpettine con {il mince} e unitele a metà cottura, proseguendo finché tutto è ben cotto. Filtrate tenendo il liquido e sfilacciate {il chicken}."
-  sauce: "Rosolate {il mushroom} {nel butter}. Unite {il flour}, poi il liquido poco alla volta, e fate addensare. Aggiungete le carni e {il cream} e regolate con {salt}[ e il succo {del lemon}]."
-  fill: "Riempite generosamente i gusci caldi."
+  poach: "Lessate {il chicken} {nel stock} per {time}. Intanto formate delle polpettine con {il mince}, unitele a metà cottura e proseguite finché tutto è ben cotto. Filtrate {il stock}, {stock=tenetelo} da parte e sfilacciate {il chicken}."
+  sauce: "Rosolate {il mushroom} {nel butter}. Unite {il flour}, poi {il stock} poco alla volta, e fate addensare. Aggiungete {il chicken}, le polpettine e {il cream}, quindi regolate di {salt}[ e insaporite con il succo {del lemon}]."
+  fill: "Riempite generosamente i vol-au-vent ancora caldi con la farcia."
   tips: "Farciteli all'ultimo, perché restino croccanti."

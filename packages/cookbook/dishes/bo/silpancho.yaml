@@ -29,10 +29,10 @@ es:
   tips: "Metido en un pan se convierte en trancapecho."
 pt:
   title: Silpancho
-  pound: "Tempere {o beef} com quase todo {o salt}. Bata sobre {o breadcrumbs}, virando sempre, até a carne ficar bem fina e quase do tamanho do prato."
-  fry: "Fatie {o potato} e doure em parte {do oil}. Frite a carne em fogo alto por {time} de cada lado e, depois, {o egg}."
+  pound: "Tempere {o beef} com quase todo {o salt}. Ponha a carne sobre {o breadcrumbs} e bata com um martelo, virando várias vezes, até ficar bem fina e quase do tamanho do prato."
+  fry: "Fatie {o potato} e doure em parte {do oil}. No óleo restante, frite a carne em fogo alto por {time} de cada lado. Por último, frite {o egg}."
   plate: "Misture {o tomato+onion+rocoto} com o resto do sal. Ponha a carne sobre {o rice+potato} e cubra com {o egg} e a salada."
-  tips: "Servido dentro de um pão, recebe o nome de trancapecho."
+  tips: "Quando é servido dentro de um pão, o silpancho recebe o nome de trancapecho."
 fr:
   title: Silpancho
   pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez la viande sur {le breadcrumbs} en la retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
@@ -42,12 +42,12 @@ fr:
 de:
   title: Silpancho
   pound: "{Den beef} mit dem Großteil {vom salt} würzen. Auf {dem breadcrumbs} unter häufigem Wenden hauchdünn und fast tellergroß klopfen."
-  fry: "{Den potato} in Scheiben in einem Teil {vom oil} bräunen. Im übrigen Öl das Fleisch je Seite {time} scharf braten, danach {den egg}."
-  plate: "{Den tomato+onion+rocoto} mit dem übrigen Salz mischen. Das Fleisch auf {den rice+potato} legen, darauf {den egg} und den Salat geben."
-  tips: "In Brot gepackt heißt es Trancapecho."
+  fry: "{Den potato} in Scheiben schneiden und in einem Teil {vom oil} goldbraun braten. Im übrigen Öl das Fleisch je Seite {time} scharf braten und herausnehmen. Danach {den egg} in die Pfanne schlagen und braten."
+  plate: "{Den tomato+onion+rocoto} mit dem übrigen Salz zu einem Salat mischen. Das Fleisch auf {dem rice+potato} anrichten und {den egg} sowie den Salat daraufgeben."
+  tips: "In Bolivien isst man das Gericht auch als Sandwich, dann heißt es Trancapecho."
 it:
   title: Silpancho
   pound: "Condite {il beef} con quasi tutto {il salt}. {beef=Battetelo} {sul breadcrumbs}, girando spesso, finché la carne è sottilissima e larga quasi come il piatto."
-  fry: "Affettate {il potato} e {potato=doratelo} in una parte {del oil}. Friggete la carne {time} per lato a fuoco vivo, poi {il egg}."
+  fry: "Affettate {il potato} e {potato=doratelo} in una parte {del oil}. Friggete la carne a fuoco vivo, {time} per lato, poi cuocete {il egg} al tegamino."
   plate: "Mescolate {il tomato+onion+rocoto} con il sale rimasto. Adagiate la carne sopra {il rice+potato} e completate con {il egg} e l'insalata."
-  tips: "Dentro un panino diventa un trancapecho."
+  tips: "Servito dentro un panino, il silpancho prende il nome di trancapecho."

@@ -52,15 +52,15 @@ fr:
 de:
   title: Sopa de maní
   aka: [bolivianische Erdnusssuppe]
-  base: "{Den beef+onion+carrot+garlic+cumin} in einem Drittel {vom oil} {time} anbraten. {Den peanut} ungeröstet und ungesalzen mit etwas {water} fein pürieren."
+  base: "{Den beef+onion+carrot+garlic+cumin} in einem Drittel {vom oil} {time} anbraten. Die ungerösteten, ungesalzenen {peanut.pl} mit etwas {water} fein pürieren."
   simmer: "Das Püree, das übrige Wasser und {den salt} zugeben. {time} köcheln lassen und oft rühren, da die Suppe schäumt und ansetzt."
-  finish: "{Den potato} zu zwei Dritteln in Spalten schneiden und mit {dem pasta+pea} {time} mitkochen, bis alles weich ist."
+  finish: "Zwei Drittel {vom potato} in Spalten schneiden und mit {dem pasta+pea} {time} mitkochen, bis alles weich ist."
   straws: "Den Rest {vom potato} in feine Stifte schneiden und im übrigen Öl knusprig braten.[ Mit {dem parsley} mischen.] Über die Suppe streuen."
   tips: "In Cochabamba röstet man {den macaroni} vorher in etwas Öl."
 it:
   title: Sopa de maní
-  base: "Rosolate {il beef+onion+carrot+garlic+cumin} in un terzo {del oil} per {time}. Frullate {il peanut}, al naturale, con un po' {del water}."
-  simmer: "Unite la purea, l'acqua rimasta e {il salt}. Fate sobbollire {time} mescolando spesso, perché schiuma e si attacca."
-  finish: "Tagliate a spicchi due terzi {del potato} e uniteli con {il pasta+pea}. Cuocete {time}, finché tutto è tenero."
-  straws: "Tagliate il resto a fiammifero e friggetelo nell'olio rimasto. Distribuitelo su ogni piatto[ con {il parsley}]."
+  base: "Rosolate {il beef+onion+carrot+garlic+cumin} in un terzo {del oil} per {time}. Frullate {il peanut}, non {peanut=tostato}, con un po' {del water}."
+  simmer: "Versate in pentola la purea, l'acqua rimasta e {il salt}. Fate sobbollire per {time} mescolando spesso, perché la zuppa tende a fare schiuma e ad attaccarsi."
+  finish: "Tagliate a spicchi due terzi {del potato} e aggiungeteli alla zuppa insieme {al pasta+pea}. Cuocete per {time}, finché tutto è tenero."
+  straws: "Tagliate a fiammifero il resto {del potato} e friggete i bastoncini nell'olio rimasto. Distribuiteli su ogni piatto[ con {il parsley}]."
   tips: "Tostate prima {il macaroni} in poco olio, come a Cochabamba."

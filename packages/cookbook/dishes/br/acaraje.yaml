@@ -55,8 +55,8 @@ de:
   tips: "Den Teig vor dem Ausbacken jeder Portion noch einmal aufschlagen."
 it:
   title: "Acarajé"
-  peel: "Spezzate {il beans} nel mixer e {beans=lasciatelo} in ammollo per {time} in frigorifero. Strofinate per staccare le bucce, eliminatele e scolate bene."
-  beat: "Frullate con {il salt} e metà {del onion} fino a ottenere una pasta liscia, poi sbattete finché è soffice."
-  filling: "[Saltate {il shrimp} in un cucchiaio di {palm}. ]Mescolate il resto {del onion} con {il tomato+cilantro}."
-  fry: "Scaldate {il palm} a {temp}. Friggete poche cucchiaiate alla volta per circa {time}, girandole, finché sono dorate e cotte all'interno. Apritele e farcitele con l'insalata[ e {il shrimp}]."
+  peel: "Spezzettate {il beans} nel mixer e {beans=lasciatelo} in ammollo per {time} in frigorifero. {beans=Strofinatelo} tra le mani per staccare le bucce, eliminate queste ultime e scolate bene."
+  beat: "Frullate {il beans} con {il salt} e metà {del onion} fino a ottenere un impasto liscio, poi sbattetelo finché è soffice."
+  filling: "[Saltate {il shrimp} in un cucchiaio di {palm}. ]Preparate un'insalata mescolando il resto {del onion} con {il tomato+cilantro}."
+  fry: "Scaldate {il palm} a {temp}. Tuffatevi l'impasto a cucchiaiate, poche alla volta, e cuocete le frittelle per circa {time}, girandole, finché sono dorate fuori e cotte dentro. Apritele e farcitele con l'insalata[ e {il shrimp}]."
   tips: "Sbattete di nuovo l'impasto prima di ogni frittura."

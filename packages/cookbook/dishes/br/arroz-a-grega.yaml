@@ -38,10 +38,10 @@ fr:
 de:
   title: Arroz à grega
   fry: "Die Hälfte {vom butter} zerlassen und {den onion} darin {time} dünsten. {Den rice+carrot} einrühren."
-  simmer: "{Den water+salt} zugeben und zugedeckt bei milder Hitze {time} garen, bis alles aufgesogen ist. {time2} ruhen lassen."
-  saute: "{Den pepper+pea+raisin} im übrigen Fett {time} schwenken und mit einer Gabel unter {den rice} heben."
+  simmer: "{Den water+salt} zugeben und {den rice} zugedeckt bei milder Hitze {time} garen, bis die Flüssigkeit aufgesogen ist. {time2} ruhen lassen."
+  saute: "{Den pepper+pea+raisin} im Rest {vom butter} {time} schwenken und mit einer Gabel unter {den rice} heben."
 it:
   title: Arroz à grega
   fry: "Fate appassire {il onion} in metà {del butter} per {time}, poi tostatevi {il rice+carrot}."
-  simmer: "Unite {il water+salt}, coprite e cuocete {time} a fuoco dolce, fino ad assorbimento. Fate riposare {time2}."
+  simmer: "Unite {il water+salt}, coprite e cuocete per {time} a fuoco dolce, finché il liquido è assorbito. Fate riposare per {time2}."
   saute: "Saltate {il pepper+pea+raisin} nel resto {del butter} per {time} e mescolate il tutto {al rice} con una forchetta."

@@ -40,9 +40,9 @@ fr:
 de:
   title: Beijinhos
   aka: [brasilianische Kokoskugeln]
-  cook: "{Den milk+butter} mit der Hälfte {vom coconut} bei mäßiger Hitze {time} rühren, bis sich die Masse am Stück vom Boden löst."
+  cook: "{Den milk+butter} mit der Hälfte {vom coconut} in einem Topf bei mäßiger Hitze {time} rühren, bis sich die Masse im Ganzen vom Topfboden löst."
   cool: "Auf einen gefetteten Teller streichen und zugedeckt {time} abkühlen lassen."
-  roll: "Mit gefetteten Händen Kugeln von {3 cm} rollen und im Rest {vom coconut} wälzen."
+  roll: "Mit gefetteten Händen {3 cm} große Kugeln formen und im Rest {vom coconut} wälzen."
   tips: "Traditionell steckt obenauf eine {clove.sg}, die man nicht mitisst."
 it:
   title: Beijinhos

@@ -37,7 +37,7 @@ pt:
   sauce: "Refogue {o garlic} em uma colher {do oil}, junte {o sauce} e uma pitada {do salt} e apure por {time}."
   coat: "Bata {o meat} até a espessura de {1 cm} e tempere com o resto {do salt}. Passe {no flour}, {no egg} e {no crumbs}."
   fry: "Frite aos poucos no resto {do oil}, em fogo médio-alto, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra."
-  bake: "Disponha em uma travessa de forno, sobre um pouco do molho. Cubra com o restante, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
+  bake: "Espalhe um pouco do molho em uma travessa de forno e disponha a carne por cima. Cubra com o restante do molho, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
   serve: "Com {rice} e {fries}."
 fr:
   title: Steak à la parmegiana
@@ -57,10 +57,10 @@ de:
 it:
   title: Bife à parmegiana
   aka: [cotoletta alla parmigiana brasiliana]
-  sauce: "Soffriggete {il garlic} in un cucchiaio {del oil}, unite {il sauce} e un pizzico {del salt} e cuocete {time}."
-  coat: "Battete {il meat} fino a uno spessore di {1 cm} e condite con il resto {del salt}. Passate le fette {nel flour}, {nel egg} e {nel crumbs}."
-  fry: "Friggete in più riprese nel resto {del oil}, {time} per lato, fino a doratura e cottura completa. Scolate."
-  bake: "Disponete le fette in una pirofila su poco sugo. Coprite con il resto, distribuite {il cheese+oregano} e gratinate {time}."
+  sauce: "Soffriggete {il garlic} in un cucchiaio di {oil}, unite {il sauce} e un pizzico di {salt} e cuocete per {time}."
+  coat: "Battete {il meat} fino a uno spessore di {1 cm} e {meat=conditelo} con il resto {del salt}. Passate la carne {nel flour}, {nel egg} e {nel crumbs}."
+  fry: "Friggete le fette in più riprese nel resto {del oil}, {time} per lato, finché sono dorate e ben cotte, poi scolatele."
+  bake: "Disponete le fette in una pirofila su un velo di sugo. Copritele con il sugo rimasto, distribuitevi sopra {il cheese+oregano} e fate gratinare per {time}."
   serve: "Con {rice} e {fries}."
 variants:
   chicken:

@@ -44,11 +44,11 @@ de:
   title: Brasilianisches Zwiebelsteak
   season: "{Den steak} trocken tupfen und mit {dem garlic+salt+pepper} einreiben."
   sear: "{Den oil} in einer schweren Pfanne stark erhitzen. Das Fleisch portionsweise pro Seite {time} braten, ohne es zu bewegen. Warm stellen."
-  onions: "{Den onion+butter+vinegar} mit einem Schuss Wasser {time} goldbraun braten und den Bratensatz lösen. Den Fleischsaft zugeben und alles auf dem Fleisch verteilen."
+  onions: "{Den onion+butter+vinegar} in die Pfanne geben und den Bratensatz mit einem Schuss Wasser lösen. {Den onion} {time} goldbraun braten. Den ausgetretenen Fleischsaft zugeben und alles auf dem Fleisch verteilen."
   serve: "Mit {rice}, {beans} und {fries}."
 it:
   title: Bistecca con cipolle alla brasiliana
   season: "Asciugate {il steak} e {steak=conditelo} con {il garlic+salt+pepper}."
   sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate la carne in più riprese, {time} per lato, senza muoverla. Tenete in caldo."
-  onions: "Unite {il onion+butter+vinegar}, più un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete i succhi rimasti nel piatto e versate sulla carne."
+  onions: "Mettete nella stessa padella {il onion+butter+vinegar} con un goccio d'acqua. Fate dorare per {time}, staccando il fondo di cottura. Aggiungete i succhi rilasciati dalla carne e versate il tutto {sul steak}."
   serve: "Con {rice}, {beans} e {fries}."

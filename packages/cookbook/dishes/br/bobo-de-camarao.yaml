@@ -50,8 +50,8 @@ fr:
 de:
   title: Bobó de camarão
   aka: [brasilianischer Garneleneintopf]
-  blend: "{Den cassava} vom holzigen Kern befreien und mit {dem coconut} und einem Glas heißem Wasser dick pürieren."
-  sear: "{Den main} {im oil} {time} scharf anbraten und herausnehmen. {Den onion+garlic+pepper+tomato} {time2} weich schmoren."
+  blend: "{Den cassava} vom holzigen Kern befreien und mit {dem coconut} und einem Glas heißem Wasser zu einem dicken Püree mixen."
+  sear: "{Den main} {im oil} {time} scharf anbraten und herausnehmen. {Den onion+garlic+pepper+tomato} im Bratfett {time2} weich schmoren."
   finish: "Das Püree und {den salt} zugeben und unter Rühren aufkochen. {Den main} darin sanft gar ziehen lassen.[ Mit {dem cilantro} bestreuen.]"
   tips: "Der Eintopf dickt nach und lässt sich mit heißem Wasser verdünnen."
   serve: "Mit {rice}."

@@ -28,9 +28,9 @@ es:
 pt:
   title: Bolinho de arroz
   aka: [bolinho de arroz frito, bolinho de sobra de arroz]
-  mix: "Amasse de leve {o rice} com {o egg}. Misture {o flour+salt+cheese+parsley+powder}, até a massa ficar firme na colher."
+  mix: "Amasse de leve {o rice} com {o egg}. Junte {o flour+salt+cheese+parsley+powder} e misture até obter uma massa firme, que não escorra da colher."
   fry: "Molde bolinhos com duas colheres e frite poucos de cada vez por {time}, virando, até dourarem e aquecerem por dentro. Escorra em papel absorvente."
-  tips: "Frite um para testar: se desmanchar, junte mais uma colher de {flour}."
+  tips: "Frite primeiro um bolinho para testar: se ele se desmanchar, junte mais uma colher de {flour} à massa."
 fr:
   title: Beignets de riz brésiliens
   mix: "Écrasez grossièrement {le rice} avec {le egg}. Ajoutez {le flour+salt+cheese+parsley+powder} : la pâte doit tenir sur la cuillère."
@@ -44,5 +44,5 @@ de:
 it:
   title: Frittelle di riso salate brasiliane
   mix: "Schiacciate un po' {il rice} con {il egg}. Unite {il flour+salt+cheese+parsley+powder}: il composto deve reggersi sul cucchiaio."
-  fry: "Formate quenelle e friggetene poche alla volta per {time}, finché sono dorate e calde al centro. Scolate su carta da cucina."
+  fry: "Formate delle quenelle e friggetele poche alla volta per {time}, finché sono dorate e calde al centro. Scolatele su carta da cucina."
   tips: "Friggetene una di prova: se si sfalda, unite un altro cucchiaio di {flour}."

@@ -37,11 +37,11 @@ pt:
       bolo de cenoura de liquidificador,
       bolo de cenoura com cobertura de chocolate,
     ]
-  blend: "Triture {o carrot+egg+oil+sugar} no liquidificador por {time}, até ficar bem liso."
-  mix: "Passe para uma tigela, misture {o flour} à mão, sem bater demais, e por último {o powder}."
+  blend: "Bata {o carrot+egg+oil+sugar} no liquidificador por {time}, até obter um creme bem liso."
+  mix: "Passe o creme para uma tigela e incorpore {o flour} com uma espátula, sem bater demais. Por último, junte {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
-  top: "Deixe amornar por {time}.[ Derreta {o chocolate+cream} em fogo bem baixo e espalhe sobre o bolo.]"
-  tips: "Pese {o carrot}: em excesso, o bolo fica pesado e não cresce."
+  top: "Deixe o bolo amornar por {time}.[ Derreta {o chocolate} com {o cream} em fogo bem baixo e espalhe a cobertura por cima.]"
+  tips: "Pese {o carrot}: se passar da quantidade indicada, o bolo fica pesado e não cresce."
 fr:
   title: Gâteau à la carotte brésilien
   blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."
@@ -53,14 +53,14 @@ de:
   title: Brasilianischer Karottenkuchen
   aka: [brasilianischer Möhrenkuchen]
   blend: "{Den carrot+egg+oil+sugar} im Mixer {time} ganz glatt pürieren."
-  mix: "In eine Schüssel gießen, {den flour} nur kurz unterrühren und zuletzt {den powder} unterziehen."
-  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis ein Holzstäbchen sauber bleibt."
+  mix: "Die Masse in eine Schüssel gießen, {den flour} nur kurz unterrühren und zuletzt {den powder} unterziehen."
+  bake: "Den Teig in einer gefetteten Form ({pan 20x30}) {time} backen, bis ein Holzstäbchen sauber bleibt."
   top: "{time} abkühlen lassen.[ {Den chocolate+cream} bei kleinster Hitze schmelzen und auf den Kuchen streichen.]"
   tips: "{Den carrot} abwiegen: Zu viel davon macht den Kuchen speckig."
 it:
   title: Torta di carote brasiliana
   blend: "Frullate {il carrot+egg+oil+sugar} per {time}, fino ad avere una crema liscissima."
-  mix: "Versate in una ciotola, incorporate {il flour} senza lavorare troppo e infine {il powder}."
+  mix: "Versate la crema in una ciotola e incorporate {il flour}, senza lavorare troppo l'impasto; unite infine {il powder}."
   bake: "Infornate per {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
-  top: "Fate intiepidire {time}.[ Sciogliete {il chocolate+cream} a fuoco bassissimo e spalmate sulla torta.]"
+  top: "Fate intiepidire la torta per {time}.[ Sciogliete {il chocolate} con {il cream} a fuoco bassissimo e spalmate la glassa sulla superficie.]"
   tips: "Pesate {il carrot}: un eccesso fa afflosciare la torta."

@@ -54,6 +54,6 @@ it:
   title: Bolo de fubá
   aka: [ciambella di mais brasiliana]
   blend: "Frullate {il egg+sugar+milk+oil+cornmeal+salt} per {time}, finché il composto è liscio."
-  mix: "Versate in una ciotola, incorporate {il flour} e infine {il powder+aniseed}. L'impasto resta liquido."
+  mix: "Versate il composto in una ciotola e incorporate prima {il flour}, poi {il powder+aniseed}. L'impasto deve restare liquido."
   bake: "Infornate per {time} in uno stampo a ciambella da {pan 24} ben unto, finché uno stecchino esce asciutto."
-  tips: "Prima di infornare distribuite cubetti infarinati di {guava-paste}."
+  tips: "Prima di infornare, potete distribuire sull'impasto dei cubetti di {guava-paste} leggermente infarinati."

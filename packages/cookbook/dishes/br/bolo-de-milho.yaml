@@ -44,14 +44,14 @@ fr:
 de:
   title: Bolo de milho
   aka: [brasilianischer Maiskuchen]
-  blend: "{Den corn+egg+milk+oil+sugar} {time} mixen, bis keine Schalen mehr zu sehen sind."
+  blend: "{Den corn+egg+milk+oil+sugar} {time} mixen, bis die Masse ganz glatt ist und keine Stückchen mehr zu sehen sind."
   mix: "{Den cornmeal} untermixen, dann {den powder+coconut} einrühren. Der Teig ist sehr flüssig."
-  bake: "In einer gut gefetteten Kranzform ({pan 22}) {time} goldbraun backen, bis ein Holzstäbchen feucht, aber ohne Teigreste herauskommt."
-  tips: "Heiß bricht der Kuchen leicht, also nicht zu früh stürzen."
+  bake: "Den Teig in einer gut gefetteten Kranzform ({pan 22}) {time} goldbraun backen, bis ein Holzstäbchen feucht, aber ohne Teigreste herauskommt."
+  tips: "Den Kuchen nicht zu früh stürzen, denn heiß bricht er leicht."
 it:
   title: Bolo de milho
   aka: [torta di mais brasiliana]
   blend: "Frullate {il corn+egg+milk+oil+sugar} per {time}, finché non si vedono più bucce."
-  mix: "Unite {il cornmeal}, frullate ancora e incorporate {il powder+coconut}. L'impasto è molto liquido."
+  mix: "Unite {il cornmeal}, frullate ancora e incorporate {il powder+coconut}. L'impasto risulterà molto liquido."
   bake: "Infornate per {time} in uno stampo a ciambella da {pan 22} ben unto, finché uno stecchino esce umido ma pulito."
-  tips: "Da calda è fragile: non sformatela troppo presto."
+  tips: "Da calda la torta è fragile: non sformatela troppo presto."

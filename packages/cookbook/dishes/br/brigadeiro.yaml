@@ -50,6 +50,6 @@ it:
   title: Brigadeiros
   aka: [tartufini brasiliani]
   cook: "Cuocete {il milk+cocoa+butter} per circa {time} a fuoco medio-basso in un pentolino dal fondo spesso, mescolando sempre, finché il composto si stacca in blocco dal fondo."
-  cool: "Stendete su un piatto unto, coprite con pellicola a contatto e fate raffreddare {time}."
+  cool: "Stendete il composto su un piatto unto, copritelo con pellicola a contatto e fatelo raffreddare per {time}."
   roll: "Con le mani unte formate palline di {3 cm}[, passatele {nel sprinkles}] e mettetele nei pirottini."
   tips: "Per gustare il brigadeiro al cucchiaio, spegnete appena la spatola lascia un solco."

@@ -54,5 +54,5 @@ it:
   aka: [dolce di mais bianco brasiliano]
   boil: "Fate sobbollire {il corn+stick+clove} {nel water} per {time}, finché i chicchi sono teneri e resta poco liquido. Aggiungete acqua se si asciuga troppo presto."
   simmer: "Unite {il milk+coconut+sugar} e cuocete {time} senza coperchio, mescolando spesso, finché la canjica è cremosa."
-  finish: "Togliete le spezie e servitela tiepida o fredda[, con {il peanut}]."
+  finish: "Togliete le spezie e servite la canjica tiepida o fredda[, con {il peanut}]."
   tips: "È più ricca se la dolcificate con {condensed-milk}."

@@ -41,9 +41,9 @@ de:
   title: Brasilianische Cocada
   aka: [brasilianisches Kokoskonfekt]
   syrup: "{Den sugar} {im water} auflösen[, {den clove} zugeben] und ohne Rühren {time} kochen, bis der Sirup Fäden zieht."
-  cook: "{Den coconut} zugeben und bei mittlerer Hitze {time} rühren, bis der Topfboden sichtbar und der Rand weiß wird."
+  cook: "{Den coconut} zugeben und bei mittlerer Hitze {time} rühren, bis dabei der Topfboden sichtbar wird und sich die Masse am Rand weiß färbt."
   set: "Die Masse neben dem Herd eine Minute schlagen, bis sie matt ist. Häufchen auf ein mit {dem oil} gefettetes Blech setzen und {time} fest werden lassen."
-  tips: "Der Sirup ist sehr heiß und erstarrt schnell: Blech und zwei Löffel bereitlegen."
+  tips: "Der Sirup ist sehr heiß und erstarrt schnell, deshalb das Blech und zwei Löffel vorher bereitlegen."
 it:
   title: Cocada brasiliana
   syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e fate bollire per {time} senza mescolare, finché lo sciroppo fa il filo."

@@ -68,8 +68,8 @@ de:
   poach: "{Den chicken} {im stock} zugedeckt {time} durchgaren. Fein zerzupfen und den Sud aufheben."
   filling: "{Den onion} in der Hälfte {vom butter} dünsten. Das Fleisch, {den salt+cheese+parsley} sowie etwas Sud unterrühren und abkühlen lassen."
   dough: "Den übrigen Sud mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig vom Topfboden löst. {time2} abkühlen lassen und glatt kneten."
-  shape: "Golfballgroße Teigstücke flach drücken, füllen und zu Tropfen verschließen. In {dem egg} und dann in {dem crumbs} wenden."
-  fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
+  shape: "Golfballgroße Teigstücke flach drücken, etwas Füllung daraufgeben, verschließen und tropfenförmig modellieren. Erst {im egg}, dann {im crumbs} wenden."
+  fry: "Die Coxinhas portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
   tips: "Alle Risse gut verschließen, sonst platzen die Coxinhas auf."
 it:
   title: Coxinhas di pollo

@@ -51,5 +51,5 @@ it:
   aka: [omelette di tapioca]
   mix: "Sbattete {il egg+starch+water+salt} con una forchetta, eliminando i grumi."
   cook: "Ungete un padellino antiaderente con {il oil}, versate una porzione di pastella alla volta e fate rapprendere {time} a fuoco medio-basso."
-  fold: "Girate[, farcite con {il cheese}] e piegate a metà. Coprite e cuocete ancora {time}."
-  tips: "Mescolate subito prima di versare, perché l'amido si deposita."
+  fold: "Girate la crepioca[, farcitela con {il cheese}] e piegatela a metà. Coprite e cuocete ancora per {time}."
+  tips: "Mescolate la pastella subito prima di versarla, perché l'amido si deposita sul fondo."

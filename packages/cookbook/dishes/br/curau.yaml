@@ -50,6 +50,6 @@ it:
   title: Curau
   aka: [budino di mais brasiliano]
   blend: "Frullate finemente {il corn} con {il milk}. Filtrate in una pentola, premendo bene."
-  cook: "Unite {il sugar+salt+butter} e mescolate {time} a fuoco medio-basso, finché si addensa e non sa più di crudo."
+  cook: "Unite {il sugar+salt+butter} e mescolate per {time} a fuoco medio-basso, finché la crema si addensa e non sa più di crudo."
   pour: "Versate in coppette[ e spolverate con {il cinnamon}]. Servite tiepido o freddo."
-  tips: "I chicchi molto dolci o in scatola legano poco: aggiungete due cucchiai di {cornstarch} dopo averli stemperati in poca acqua fredda."
+  tips: "I chicchi molto dolci o in scatola legano poco: in quel caso aggiungete due cucchiai di {cornstarch} stemperati in poca acqua fredda."

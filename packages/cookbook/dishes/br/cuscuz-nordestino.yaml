@@ -28,8 +28,8 @@ pt:
   title: Cuscuz nordestino
   aka: [cuscuz, cuscuz de flocão, cuscuz na cuscuzeira]
   wet: "Misture {o corn+salt} com {o water} até parecer areia molhada. Deixe hidratar por {time}."
-  steam: "Ponha na cuscuzeira, com água no fundo, sem apertar. Tampe e cozinhe no vapor por {time}, até ficar macio e perfumado."
-  finish: "Desenforme e espalhe {o butter} enquanto está quente."
+  steam: "Ponha água no fundo da cuscuzeira e encha o cesto com a massa, sem apertar. Tampe e cozinhe no vapor por {time}, até a massa ficar macia e perfumada."
+  finish: "Desenforme ainda quente e espalhe {o butter} por cima."
   serve: "De manhã, com {egg.sg} ou {coalho-cheese} na chapa."
 fr:
   title: Cuscuz nordestino
@@ -49,6 +49,6 @@ it:
   title: Cuscuz nordestino
   aka: [cuscus di mais brasiliano]
   wet: "Mescolate {il corn+salt} con {il water} fino a ottenere la consistenza della sabbia umida. Fate gonfiare {time}."
-  steam: "Versate senza premere in una couscoussiera, o in un colino foderato con un telo sopra acqua bollente. Coprite e cuocete a vapore {time}, finché il cuscuz è soffice."
+  steam: "Versate il composto, senza premerlo, in una couscoussiera oppure in un colino foderato con un telo e posto su una pentola di acqua bollente. Coprite e cuocete a vapore per {time}, finché il cuscuz è soffice."
   finish: "Sformate e condite subito con {il butter}."
   serve: "A colazione, con {egg} o {coalho-cheese} alla piastra."

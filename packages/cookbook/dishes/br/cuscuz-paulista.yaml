@@ -33,9 +33,9 @@ es:
 pt:
   title: "Cuscuz paulista"
   aka: [cuscuz de sardinha]
-  base: "Refogue {o onion} {no oil} por {time}. Junte {o sauce+stock+pea+salt}, depois a maior parte {do palm+sardine}, e cozinhe por {time2}."
+  base: "Refogue {o onion} {no oil} por {time}. Junte {o sauce+stock+pea+salt}. Acrescente a maior parte {do palm+sardine} e cozinhe por {time2}."
   thicken: "Acrescente {o meal} aos poucos e mexa por {time}, até a massa se soltar da panela."
-  mould: "Decore uma forma com furo no meio untada com rodelas de {tomato.sg}[ e {egg.sg}] e com o restante {do palm+sardine}. Aperte a massa, deixe esfriar por {time2} e desenforme."
+  mould: "Unte uma forma com furo no meio e decore-a com rodelas de {tomato.sg}[ e de {egg.sg}]. Distribua também o restante {do palm+sardine}. Encha a forma com a massa, apertando bem, deixe esfriar por {time2} e desenforme."
   tips: "Ponha na forma a massa ainda quente, para a decoração aderir."
 fr:
   title: "Cuscuz paulista"
@@ -53,5 +53,5 @@ it:
   title: "Cuscuz paulista"
   base: "Fate appassire {il onion} {nel oil} per {time}. Unite {il sauce+stock+pea+salt}, poi gran parte {del palm+sardine}, e cuocete {time2}."
   thicken: "Versate {il meal} a pioggia e mescolate {time}, finché il tutto si stacca dalla pentola."
-  mould: "Foderate uno stampo a ciambella unto con {il tomato+egg} a fette e il resto {del palm+sardine}. Pressate il composto, fate raffreddare {time2} e sformate."
-  tips: "Riempite lo stampo a caldo, così la decorazione aderisce."
+  mould: "Rivestite uno stampo a ciambella unto con {il tomato+egg} a fette e con il resto {del palm+sardine}. Riempitelo con il composto, premendo bene, fate raffreddare per {time2} e sformate."
+  tips: "Riempite lo stampo quando il composto è ancora caldo, così la decorazione aderisce."

@@ -52,9 +52,9 @@ fr:
 de:
   title: Empadão de palmito
   aka: [brasilianische Palmherzenpastete]
-  dough: "{Den butter} mit {dem flour} und zwei Dritteln {vom salt} verreiben. {Den egg} verquirlen, einen Löffel zum Bestreichen aufheben und den Teig mit dem Rest nur kurz zusammendrücken. {time2} kalt stellen."
-  fry: "{Den onion+tomato} {im oil} dünsten, {den filling+olive} zugeben. {Den starch} mit {dem milk} anrühren, zugießen und dick einkochen. Den Rest {vom salt} zugeben und abkühlen lassen."
-  line: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auskleiden und füllen. Den übrigen Teig zwischen Folie ausrollen, auflegen, andrücken und bestreichen."
+  dough: "{Den butter} mit {dem flour} und zwei Dritteln {vom salt} verreiben. {Den egg} verquirlen und einen Löffel davon zum Bestreichen aufheben. Den Rest zur Mehlmischung geben und alles rasch zu einem Teig zusammendrücken. {time2} kalt stellen."
+  fry: "Für die Füllung {den onion+tomato} {im oil} dünsten und {den filling+olive} zugeben. {Den starch} mit {dem milk} anrühren, zugießen und alles dick einkochen. Mit dem Rest {vom salt} würzen und abkühlen lassen."
+  line: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auskleiden und die Füllung hineingeben. Den übrigen Teig zwischen Folie ausrollen, als Deckel auflegen, am Rand andrücken und mit dem aufgehobenen {egg.sg} bestreichen."
   bake: "{time} goldbraun backen und erst nach {time2} aus der Form lösen."
   tips: "Der Teig ist brüchig, Risse einfach mit den Fingern flicken."
 it:

@@ -45,8 +45,8 @@ fr:
   tips: "Pressez bien la farce pour ne pas détremper la pâte."
 de:
   title: "Brasilianische Esfihas"
-  knead: "{Den flour+yeast+sugar+water+oil} mit der Hälfte {vom salt} {time} kneten."
-  fill: "{Den meat+onion+tomato+lime+spice} mit dem Rest {vom salt} mischen und abtropfen lassen. Den Teig zu Kugeln formen, diese zu Fladen von {10 cm} mit Rand drücken und dünn belegen."
+  knead: "{Den flour+yeast+sugar+water+oil} mit der Hälfte {vom salt} {time} zu einem glatten Teig kneten."
+  fill: "{Den meat+onion+tomato+lime+spice} mit dem Rest {vom salt} mischen und in einem Sieb abtropfen lassen. Den Teig zu Kugeln formen und zu {10 cm} großen Fladen mit leicht erhöhtem Rand drücken. Die Füllung dünn darauf verteilen."
   bake: "{time} backen, bis der Rand goldbraun und das Fleisch durchgegart ist."
   tips: "Die Füllung gut ausdrücken, sonst weicht der Boden durch."
 it:

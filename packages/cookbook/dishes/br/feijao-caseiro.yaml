@@ -56,9 +56,9 @@ de:
 it:
   title: Fagioli alla brasiliana
   aka: [riso e fagioli brasiliano]
-  boil: "Mettete {il beans+bay} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}, finché un chicco si schiaccia tra le dita."
+  boil: "Mettete {il beans+bay} in pentola con {il water}. Fate bollire per {time} a fuoco vivo, poi lasciate sobbollire per {time2}, finché i legumi si schiacciano facilmente tra le dita."
   fry: "Dorate {il onion} {nel oil} per {time} a fuoco medio, unendo {il garlic} all'ultimo minuto."
-  finish: "Schiacciate un mestolo di {beans} nel soffritto e versate in pentola con {il salt}. Cuocete {time} senza coperchio, finché il brodo è cremoso."
+  finish: "Schiacciate un mestolo di {beans} nel soffritto, versate il tutto nella pentola e aggiungete {il salt}. Cuocete per {time} senza coperchio, finché il brodo è cremoso."
   tips: "In pentola a pressione basta un terzo del tempo."
   serve: "Con {rice}."
 variants:
@@ -88,8 +88,8 @@ variants:
     de:
       title: Schnelle brasilianische Bohnen
       tips: "Reste portionsweise mit dem Sud einfrieren."
-      finish: "{Den beans+bay+water+salt} zugeben und {time} köcheln lassen, dabei einen Teil zum Binden zerdrücken."
+      finish: "{Den beans+bay+water+salt} zugeben und {time} köcheln lassen. Dabei einen Teil {vom beans} zerdrücken, damit der Sud sämig wird."
     it:
       title: Fagioli alla brasiliana veloci
       tips: "Congelate gli avanzi in porzioni, con il loro liquido."
-      finish: "Unite {il beans+bay+water+salt} e cuocete {time}, schiacciandone un mestolo per addensare."
+      finish: "Unite {il beans+bay+water+salt} e cuocete per {time}, schiacciando un mestolo di {beans} per addensare il fondo."

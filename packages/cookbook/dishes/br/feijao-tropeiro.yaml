@@ -59,7 +59,7 @@ it:
   title: Feijão tropeiro
   aka: [fagioli tropeiro]
   meats: "Rosolate {il bacon+sausage} {nel oil} per {time}, in una padella larga."
-  soften: "Fatevi dorare {il onion+garlic}. Spostate tutto di lato, rompete {il egg} in padella e {egg=strapazzatelo} grossolanamente, facendo rapprendere bene."
+  soften: "Unite {il onion+garlic} e fate dorare. Spostate tutto di lato, rompete {il egg} in padella e {egg=strapazzatelo} grossolanamente, {egg=facendolo} rapprendere bene."
   beans: "Unite {il beans+greens} e scaldate {time}, mescolando con delicatezza."
   finish: "Versate {il flour} a pioggia e mescolate {time} a fuoco basso: il tutto deve restare sgranato ma umido. Regolate di {salt}."
   serve: "Con {rice} e {pork-crackling}."

@@ -70,7 +70,7 @@ de:
   serve: "Mit {rice}, {collard-greens} in feinen Streifen, {farofa} und {orange~scheiben}."
 it:
   title: Feijoada brasiliana
-  steep: "Lasciate {il beans}[ e {il cured}, separatamente,] in ammollo in abbondante acqua fredda per {time} in frigorifero[, cambiando tre volte l'acqua {del cured}]. Scolate."
+  steep: "Mettete in ammollo in abbondante acqua fredda {il beans}[ e, a parte, {il cured}]. Lasciate in frigorifero per {time}[, cambiando tre volte l'acqua {del cured}], poi scolate."
   boil: "Mettete {il beans+cured+ribs+bay} in una pentola capiente con {il water}. Fate bollire {time} a fuoco vivo, schiumate e lasciate sobbollire {time2} con il coperchio socchiuso."
   meats: "Unite {il sausage} e cuocete altri {time}, finché fagioli e carne sono teneri. Aggiungete acqua calda quando il liquido non li copre più."
   fry: "Rosolate {il bacon} per {time}. Unite {il onion+garlic} e fate dorare {time2}."

@@ -53,7 +53,7 @@ fr:
 de:
   title: Frango com quiabo
   aka: [Hähnchen mit Okra]
-  pods: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
+  pods: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis {okra=er} keine Fäden mehr {okra=zieht/ziehen}. Herausnehmen."
   brown: "{Den chicken} mit {dem salt} würzen und im Rest {vom oil} {time} kräftig anbraten."
   simmer: "{Den onion+garlic+annatto} {time} mitbraten. {Den water} angießen und zugedeckt {time2} schmoren, bis das Fleisch durchgegart ist."
   finish: "{Den okra} zugeben und offen {time} köcheln lassen, ohne zu rühren.[ Mit {dem parsley} bestreuen.]"

@@ -35,7 +35,7 @@ pt:
   aka: [arroz com galinha, galinhada caipira]
   brown: "Tempere {o chicken} com {o salt} e doure muito bem {no oil}, em fogo médio-alto, por {time}."
   braise: "Refogue na mesma panela {o onion+garlic+turmeric+tomato} por {time}. Regue com um quarto {do water}, raspe o fundo, tampe e cozinhe por {time2}."
-  rice: "Junte {o rice+corn}, mais o resto {do water}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e a carne estar bem cozida. Deixe descansar com tampa por {time2}.[ Finalize com {o parsley}.]"
+  rice: "Junte {o rice+corn}. Acrescente o resto {do water}, tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e a carne, bem cozida. Deixe descansar por {time2}, com a panela tampada.[ Finalize com {o parsley}.]"
   tips: "É a crostinha do fundo da panela que dá cor e sabor."
 fr:
   title: Galinhada

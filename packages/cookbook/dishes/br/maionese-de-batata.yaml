@@ -42,13 +42,13 @@ fr:
   tips: "Attendez que les légumes soient froids pour les mélanger à la sauce, sinon elle risque de tourner."
 de:
   title: "Brasilianischer {potato~salat}"
-  boil: "{Den potato+carrot+egg} in Wasser mit {dem salt} {time} kochen, bis die Würfel gar, aber noch fest sind."
-  cool: "Abgießen, mit {dem vinegar} beträufeln und ausgebreitet {time} abkühlen lassen.[ {Den egg} pellen und hacken.]"
-  mix: "Einige Löffel Gemüse mit {dem mayo} zerdrücken und den Rest unterheben.[ {Den egg+corn+onion+parsley} zugeben.]"
-  tips: "Erst nach dem Abkühlen mischen, sonst wird die Sauce ölig."
+  boil: "{Den potato+carrot+egg} in Wasser mit {dem salt} {time} kochen, bis das Gemüse gar, aber noch fest ist."
+  cool: "Abgießen, das Gemüse mit {dem vinegar} beträufeln und ausgebreitet {time} abkühlen lassen.[ {Den egg} pellen und hacken.]"
+  mix: "Einige Löffel Gemüse mit {dem mayo} zerdrücken und das übrige Gemüse unterheben.[ {Den egg+corn+onion+parsley} zugeben.]"
+  tips: "Das Gemüse erst nach dem Abkühlen mit {dem mayo} mischen, sonst wird der Salat ölig."
 it:
   title: Insalata di patate brasiliana
-  boil: "Lessate {il potato+carrot+egg} in acqua con {il salt} per {time}, finché i dadini sono teneri ma interi."
-  cool: "Scolate, spruzzate con {il vinegar} e allargate il tutto su un vassoio a raffreddare per {time}.[ Sgusciate e tritate {il egg}.]"
-  mix: "Schiacciate qualche cucchiaiata di verdure con {il mayo} e incorporate il resto.[ Unite {il egg+corn+onion+parsley}.]"
+  boil: "Lessate {il potato+carrot+egg} in acqua con {il salt} per {time}, finché le verdure sono tenere ma non sfatte."
+  cool: "Scolate le verdure, spruzzatele con {il vinegar}, allargatele su un vassoio e fatele raffreddare per {time}.[ Sgusciate e tritate {il egg}.]"
+  mix: "Schiacciate qualche cucchiaiata di verdure con {il mayo} e condite con questa crema le verdure rimaste.[ Unite {il egg+corn+onion+parsley}.]"
   tips: "Condite le verdure solo quando sono fredde, o la salsa si separa."

@@ -39,6 +39,6 @@ de:
   tips: "{Den cassava} so lange kochen, bis die Stücke aufplatzen: An den Rissen werden sie beim Frittieren besonders knusprig."
 it:
   title: Manioca fritta alla brasiliana
-  cut: "Fate asciugare i pezzi {time}. Apriteli per il lungo, togliete la fibra centrale e tagliate grossi bastoncini."
-  fry: "Friggeteli in più riprese per {time}, finché sono dorati e croccanti. Scolate su carta da cucina e cospargete con {il salt}."
-  tips: "Lessate i pezzi finché iniziano ad aprirsi: le crepe diventano la parte più croccante."
+  cut: "Fate asciugare i pezzi di {cassava} per {time}. Apriteli per il lungo, togliete la fibra centrale e tagliateli a bastoncini grossi."
+  fry: "Friggete i bastoncini in più riprese per {time}, finché sono dorati e croccanti. Scolateli su carta da cucina e cospargeteli con {il salt}."
+  tips: "Lessate {il cassava} finché i pezzi iniziano ad aprirsi: friggendo, le crepe diventano la parte più croccante."

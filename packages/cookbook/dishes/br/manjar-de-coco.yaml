@@ -46,7 +46,7 @@ de:
   tips: "Den Pudding lange genug kochen, sonst wird er nicht fest."
 it:
   title: "Biancomangiare brasiliano al cocco"
-  cook: "Stemperate a freddo {il milk+coconut+starch} con poco più di metà {del sugar}. Fate addensare a fuoco medio, fate bollire qualche minuto e versate in uno stampo a ciambella bagnato."
+  cook: "Mescolate a freddo {il milk+coconut+starch} con poco più di metà {del sugar}. Fate addensare la crema a fuoco medio, lasciatela bollire per qualche minuto e versatela in uno stampo a ciambella inumidito."
   syrup: "Fate dorare il resto {del sugar}. Unite {il water+prune}, facendo attenzione agli schizzi, e fate restringere fino a ottenere uno sciroppo leggero."
-  turn: "Sformate e irrorate con lo sciroppo freddo."
+  turn: "Sformate il dolce e irroratelo con lo sciroppo freddo."
   tips: "Non abbreviate la bollitura, o il dolce non si rassoda."

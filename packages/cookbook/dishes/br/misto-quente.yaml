@@ -35,7 +35,7 @@ fr:
   tips: "Un couvercle aide le cœur à fondre."
 de:
   title: "Schinken-Käse-Toast"
-  build: "{Den bread} mit {dem ham+cheese} belegen, zuklappen und außen mit {dem butter} bestreichen."
+  build: "Die Hälfte der Brotscheiben mit {dem ham+cheese} belegen und mit dem Rest {vom bread} bedecken. Die Toasts außen mit {dem butter} bestreichen."
   toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten, dabei andrücken."
   tips: "Mit Deckel schmilzt die Füllung schneller."
 it:

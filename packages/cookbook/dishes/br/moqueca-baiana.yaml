@@ -59,9 +59,9 @@ de:
 it:
   title: Moqueca di pesce
   aka: [zuppa di pesce brasiliana]
-  season: "Condite {il fish} con {il garlic+salt}, più il succo {del lime}. Fate insaporire {time}."
-  layer: "Versate metà {del oil} in un tegame largo e stendete metà delle verdure: {onion+pepper+tomato}. Adagiate {il fish} e coprite con il resto."
-  simmer: "Versate {il coconut}, coprite e fate sobbollire {time}, finché tutto è tenero. Scuotete il tegame senza mescolare, per non rompere i pezzi."
+  season: "Condite {il fish} con {il garlic}, {il salt} e il succo {del lime}. Fate insaporire per {time}."
+  layer: "Versate metà {del oil} in un tegame largo e fate uno strato con metà {del onion+pepper+tomato}. Adagiatevi {il fish} e coprite con le verdure rimaste."
+  simmer: "Versate {il coconut}, coprite e fate sobbollire per {time}, finché tutto è tenero. Scuotete il tegame invece di mescolare, per non rompere {il fish}."
   finish: "Unite il resto {del oil} e cuocete {time}.[ Completate con {il cilantro}.]"
   serve: "Con {rice} e {farofa}."
 variants:

@@ -41,9 +41,9 @@ fr:
 de:
   title: "Moqueca capixaba"
   season: "{Den fish} mit {dem lime+garlic+salt} würzen und {time} ziehen lassen."
-  layer: "{Den oil+annatto} in einem weiten Topf erwärmen. Jeweils die Hälfte von {onion+tomato+cilantro} einschichten, den Fisch darauflegen und mit dem übrigen Gemüse bedecken."
-  simmer: "Zugedeckt ohne Wasser {time} köcheln lassen, bis der Fisch gar ist."
-  tips: "Den Topf nur rütteln und nicht umrühren, so bleiben die Stücke ganz."
+  layer: "{Den oil+annatto} in einem weiten Topf erwärmen. Jeweils die Hälfte {vom onion+tomato+cilantro} einschichten, den Fisch darauflegen und mit dem übrigen Gemüse bedecken."
+  simmer: "Zugedeckt im eigenen Saft {time} köcheln lassen, bis der Fisch gar ist."
+  tips: "Den Topf nur rütteln und nicht umrühren, so bleiben die Fischstücke ganz."
 it:
   title: "Moqueca capixaba"
   season: "Condite {il fish} con {il lime+garlic+salt} e lasciate insaporire per {time}."

@@ -25,9 +25,9 @@ es:
 pt:
   title: Paçoca de amendoim
   aka: [paçoca caseira, paçoca rolha]
-  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e a mistura ficar ligada ao ser apertada."
-  press: "Aperte com força em um aro pequeno, para dar a forma de rolha, ou em uma forma forrada, com {2 cm} de altura, e corte em quadrados."
-  tips: "Se esfarelar, triture um pouco mais, mas pare antes de se formar uma pasta."
+  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até a mistura começar a soltar óleo e dar liga ao ser apertada na mão."
+  press: "Aperte a mistura com força em um aro pequeno, para moldar paçocas em formato de rolha. Se preferir, compacte-a em uma forma forrada, em uma camada de {2 cm}, e corte em quadrados."
+  tips: "Se a paçoca se esfarelar, triture a mistura um pouco mais, mas pare antes que se forme uma pasta."
 fr:
   title: Paçoca
   aka: [confiserie brésilienne aux cacahuètes]

@@ -34,10 +34,10 @@ es:
 pt:
   title: Panqueca de carne
   aka: [panqueca, panqueca de liquidificador, panqueca salgada]
-  batter: "Triture no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
-  filling: "Doure {o meat} em uma colher {do oil}. Junte {o onion+garlic}, o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozido e sequinho."
+  batter: "Bata no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
+  filling: "Doure {o meat} em uma colher {do oil}. Junte {o onion+garlic}. Acrescente o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozido e sequinho."
   fry: "Unte uma frigideira de {20 cm} e espalhe uma concha pequena de massa. Doure em fogo médio, um minuto de cada lado, e repita."
-  bake: "Recheie, enrole e disponha em uma travessa de forno. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
+  bake: "Recheie as panquecas, enrole-as e disponha-as em uma travessa de forno. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
   serve: "Com {rice}."
 fr:
   title: Panquecas à la viande
@@ -59,7 +59,7 @@ it:
   title: Panquecas di carne
   aka: [crespelle di carne brasiliane]
   batter: "Frullate {il milk+egg+flour} con un terzo {del oil+salt}."
-  filling: "Rosolate {il meat} in un cucchiaio {del oil}. Unite {il onion+garlic}, il resto {del salt} e un quarto {del sauce} e fate restringere fino a completa cottura."
-  fry: "Ungete una padella da {20 cm} e stendete un mestolino di pastella. Cuocete un minuto per lato a fuoco medio e ripetete."
+  filling: "Rosolate {il meat} in un cucchiaio di {oil}. Unite {il onion}, {il garlic}, il resto {del salt} e un quarto {del sauce} e fate restringere, finché il ripieno è ben cotto."
+  fry: "Ungete una padella da {20 cm} e distribuitevi un mestolino di pastella. Cuocete la crespella a fuoco medio, un minuto per lato, e ripetete fino a esaurire la pastella."
   bake: "Farcite le crespelle, arrotolatele e allineatele in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate per {time}."
   serve: "Con {rice}."

@@ -1,6 +1,7 @@
 home: [BR]
 family: dessert
 serves: 8
+least: 4
 prep: 5
 aka: [pavê, pavê de chocolate, pavê de biscoito]
 items:

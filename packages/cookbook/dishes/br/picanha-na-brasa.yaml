@@ -32,9 +32,9 @@ pt:
   aka: [churrasco, picanha na churrasqueira, picanha grelhada, picanha assada]
   fire: "Acenda a churrasqueira e espere cerca de {time}, até a brasa se cobrir de cinza. Deixe um lado com menos calor."
   cut: "Faça cortes na gordura {do meat} sem atingir a carne. Corte postas de {4 cm} no sentido da fibra e tempere com {o salt}, de preferência grosso."
-  grill: "Doure a borda de gordura por {time} no lado mais fraco. Depois grelhe sobre a brasa por {time2} de cada lado, até formar crosta, com o centro rosado."
+  grill: "Doure a capa de gordura por {time} no lado menos quente da churrasqueira. Depois, grelhe a carne sobre a brasa por {time2} de cada lado, até ficar tostada por fora e rosada no centro."
   rest: "Deixe descansar por {time}, sacuda o excesso de sal e fatie fino, contra a fibra."
-  tips: "A gordura levanta labaredas: afaste a carne até baixarem."
+  tips: "A gordura que pinga na brasa levanta labaredas; afaste a carne até que elas baixem."
   serve: "Com {farofa} e {rice}."
 fr:
   title: Picanha au barbecue
@@ -61,5 +61,5 @@ it:
   cut: "Incidete il grasso {del meat} senza toccare la polpa. Tagliate tranci di {4 cm} lungo la fibra e cospargeteli con {il salt}, meglio se grosso."
   grill: "Dorate il bordo di grasso per {time} nella zona meno calda, poi grigliate sulla brace {time2} per lato, lasciando il cuore rosato."
   rest: "Fate riposare {time}, scuotete via il sale in eccesso e tagliate a fette sottili, controfibra."
-  tips: "Il grasso che cola alza la fiamma: spostate la carne finché si calma."
+  tips: "Il grasso che cola può provocare delle fiammate: spostate la carne finché non si spengono."
   serve: "Con {farofa} e {rice}."

@@ -2,6 +2,7 @@ home: [BR, PT]
 family: custard
 classic: true
 serves: 8
+least: 6
 difficulty: medium
 prep: 5
 aka: [pudim, pudim de leite condensado, pudim de leite]
@@ -31,10 +32,10 @@ es:
 pt:
   title: Pudim de leite condensado
   aka: [pudim de leite moça, pudim sem furinhos]
-  caramel: "Derreta {o sugar} em fogo médio-baixo até ficar cor de âmbar. Junte {o water} com cuidado, pois pode salpicar, e mexa até dissolver. Espalhe a calda em uma forma de pudim de {pan 20}."
-  mix: "Bata rapidamente {o condensed+milk+egg} e passe pela peneira para a forma."
+  caramel: "Derreta {o sugar} em fogo médio-baixo até ficar cor de âmbar. Junte {o water} com cuidado, pois a calda pode espirrar, e mexa até o caramelo se dissolver. Espalhe a calda em uma forma de pudim de {pan 20}."
+  mix: "Bata rapidamente {o condensed+milk+egg}. Passe a mistura por uma peneira e despeje-a na forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar, com o centro ainda tremendo de leve."
-  set: "Deixe esfriar e leve à geladeira por {time}. Mergulhe o fundo em água quente, solte a borda e desenforme em um prato fundo."
+  set: "Deixe esfriar e leve à geladeira por {time}. Mergulhe o fundo da forma em água quente, solte as bordas do pudim e desenforme-o em um prato fundo."
   tips: "Para um pudim sem furinhos, não deixe a água do banho-maria ferver."
 fr:
   title: Flan brésilien au lait concentré
@@ -58,5 +59,5 @@ it:
   caramel: "Sciogliete {il sugar} a fuoco medio-basso fino a ottenere un colore ambrato. Unite {il water}, facendo attenzione agli schizzi, e mescolate. Caramellate uno stampo a ciambella da {pan 20}."
   mix: "Frullate brevemente {il condensed+milk+egg} e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché il budino è rappreso e trema appena."
-  set: "Fate raffreddare e tenete in frigorifero per {time}. Immergete il fondo in acqua calda, staccate il bordo e sformate su un piatto fondo."
-  tips: "Per un budino senza buchi, l'acqua non deve bollire."
+  set: "Fate raffreddare il budino e tenetelo in frigorifero per {time}. Immergete la base dello stampo in acqua calda, staccate i bordi con un coltello e sformate su un piatto fondo."
+  tips: "Per un budino senza buchi, l'acqua del bagnomaria non deve bollire."

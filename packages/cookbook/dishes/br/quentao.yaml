@@ -40,5 +40,5 @@ de:
 it:
   title: "Quentão"
   melt: "Fate dorare {il sugar} in una casseruola a fuoco medio e unite {il ginger+cinnamon+clove+orange}."
-  simmer: "Versate {il water} con cautela e fate sobbollire {time}. Fuori dal fuoco unite {il cachaca}, scaldate piano per {time2}, filtrate e servite ben caldo."
+  simmer: "Versate {il water} con cautela e fate sobbollire per {time}. Fuori dal fuoco unite {il cachaca}, poi rimettete sul fornello e scaldate piano per {time2}. Filtrate e servite ben caldo."
   tips: "Non versate mai alcolici vicino alla fiamma."

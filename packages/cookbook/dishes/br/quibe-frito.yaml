@@ -50,7 +50,7 @@ de:
   tips: "Risse glatt streichen, sonst platzen die Kibbeh auf."
 it:
   title: "Kibbeh fritti"
-  swell: "Coprite {il bulgur} con {il water} per {time}, poi {bulgur=strizzatelo} in un canovaccio."
-  shape: "Impastate con {il meat+onion+garlic+mint+allspice+salt} finché il composto lega. Con le mani bagnate formate piccoli ovali compatti e appuntiti."
-  fry: "Friggetene pochi alla volta per circa {time}, finché sono bruni e ben cotti, senza parti rosa. Scolate su una gratella."
-  tips: "Lisciate ogni crepa, o si apriranno in cottura."
+  swell: "Lasciate {il bulgur} in ammollo {nel water} per {time}, poi {bulgur=strizzatelo} in un canovaccio."
+  shape: "{bulgur=Impastatelo} con {il meat+onion+garlic+mint+allspice+salt} finché il composto è ben legato. Con le mani bagnate formate delle polpettine ovali, compatte e appuntite alle estremità."
+  fry: "Friggete pochi kibbeh alla volta per circa {time}, finché sono bruni fuori e ben cotti dentro, senza parti rosa. Scolateli su una gratella."
+  tips: "Chiudete bene ogni crepa, altrimenti i kibbeh si apriranno in cottura."

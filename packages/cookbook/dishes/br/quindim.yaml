@@ -30,8 +30,8 @@ es:
 pt:
   title: Quindim
   aka: [quindim de coco]
-  mix: "Passe {o yolk} pela peneira, sem raspar. Misture {o coconut+liquid}, quase todo {o sugar} e metade {do butter} e deixe descansar por {time2}."
-  fill: "Unte bem as forminhas com o resto {do butter} e polvilhe com o resto {do sugar}. Mexa a mistura e distribua."
+  mix: "Passe {o yolk} pela peneira, sem raspar. Junte quase todo {o sugar}, metade {do butter}, {o coconut+liquid}. Misture e deixe descansar por {time2}."
+  fill: "Unte bem as forminhas com o resto {do butter} e polvilhe com o resto {do sugar}. Mexa a massa e distribua-a pelas forminhas."
   bake: "Asse em banho-maria por {time}, até firmar e dourar por cima."
   turn: "Deixe amornar, solte as bordas e desenforme. Leve à geladeira por {time}."
   tips: "Misture sem bater: as bolhas de ar tiram o brilho."

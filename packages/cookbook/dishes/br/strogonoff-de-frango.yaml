@@ -66,7 +66,7 @@ it:
   aka: [pollo alla Stroganoff, stroganoff brasiliano]
   brown: "Condite {il meat} con {il salt} e {meat=rosolatelo} {nel oil} per {time} a fuoco vivo, in due riprese. Tenete da parte."
   soften: "Nella stessa padella fate appassire {il onion+garlic+mushroom} per {time} a fuoco medio."
-  simmer: "Unite {il meat+ketchup+mustard}, più un goccio d'acqua. Cuocete {time}, finché la carne è cotta all'interno."
+  simmer: "Rimettete in padella {il meat} e unite {il ketchup+mustard}, più un goccio d'acqua. Cuocete per {time}, finché la carne è cotta all'interno."
   finish: "Abbassate la fiamma, incorporate {il cream} e scaldate {time} senza far bollire.[ Servite con {il sticks}.]"
   tips: "In una padella troppo piena gli ingredienti non rosolano e la salsa resta acquosa."
   serve: "Con {rice}."
@@ -87,6 +87,7 @@ variants:
       title: Brasilianisches Rinder-Stroganoff
     it:
       title: Stroganoff di manzo brasiliano
+      simmer: "Rimettete in padella {il meat} e unite {il ketchup+mustard}, più un goccio d'acqua. Proseguite per {time}, fino a completa cottura."
   vegetarian:
     items:
       meat: chickpea 500 g, core, drained

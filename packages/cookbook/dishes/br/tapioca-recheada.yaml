@@ -42,10 +42,10 @@ fr:
 de:
   title: Brasilianische Tapioka-Crêpes
   aka: [Tapioka-Fladen]
-  wet: "{Den starch+salt} nach und nach mit {dem water} verreiben, bis die Masse in der Faust klumpt, aber leicht zerkrümelt."
-  set: "Eine beschichtete Pfanne ohne Fett mittelstark erhitzen. Die Masse {4 mm} hoch hineinsieben und {time} warten, bis sie zusammenhält und sich der Rand hebt."
+  wet: "{Den starch+salt} nach und nach mit {dem water} verreiben, bis sich die Masse in der Hand zusammendrücken lässt, aber leicht wieder zerkrümelt."
+  set: "Eine beschichtete Pfanne ohne Fett auf mittlerer Stufe erhitzen. Eine Portion der Masse {4 mm} hoch hineinsieben und {time} backen, bis ein zusammenhängender Fladen entsteht und sich der Rand hebt."
   fill: "Wenden[, mit {dem cheese+coconut} bestreuen] und zusammenklappen. {time} erwärmen, mit {dem butter} bestreichen und die übrigen Fladen ebenso backen."
-  tips: "Der Fladen soll weiß bleiben, sonst wird er hart. Mit {hydrated-tapioca} entfällt das Wasser."
+  tips: "Der Fladen soll weiß bleiben, sonst wird er hart. Wer {hydrated-tapioca} verwendet, lässt das Wasser weg."
 it:
   title: Crêpe di tapioca brasiliane
   aka: [tapioca brasiliana]

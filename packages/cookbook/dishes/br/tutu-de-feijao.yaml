@@ -34,8 +34,8 @@ pt:
   title: Tutu de feijão
   aka: [tutu, tutu mineiro, virado de feijão]
   blend: "Triture {o beans} com {o water} no liquidificador até ficar quase liso."
-  fry: "Doure {o bacon+onion+garlic} {no oil} em fogo médio por {time}. Junte o creme e deixe ferver."
-  thicken: "Acrescente {o flour} em chuva, mexendo sem parar, e cozinhe em fogo baixo por {time}, até cair devagar da colher. Acerte {o salt}.[ Finalize com {o parsley}.]"
+  fry: "Doure {o bacon+onion+garlic} {no oil} em fogo médio por {time}. Junte {o beans} que triturou e deixe ferver."
+  thicken: "Acrescente {o flour} em chuva, mexendo sem parar, e cozinhe em fogo baixo por {time}, até o tutu engrossar e cair devagar da colher. Acerte {o salt}.[ Finalize com {o parsley}.]"
   tips: "Retire do fogo ainda um pouco mole, pois o tutu engrossa no prato."
   serve: "Com {rice} e {collard-greens} refogada."
 fr:
@@ -52,7 +52,7 @@ de:
   blend: "{Den beans} mit {dem water} fast glatt pürieren."
   fry: "{Den bacon+onion+garlic} {im oil} bei mittlerer Hitze {time} goldgelb braten. Das Püree zugeben und aufkochen."
   thicken: "{Den flour} unter ständigem Rühren einrieseln lassen und {time} sanft kochen, bis die Masse schwer vom Löffel fällt. Mit {salt} abschmecken.[ Mit {dem parsley} bestreuen.]"
-  tips: "Das Püree lieber etwas weicher halten, es zieht auf dem Teller an."
+  tips: "Das Püree lieber etwas weicher lassen, denn es dickt auf dem Teller nach."
   serve: "Mit {rice} und {collard-greens} in feinen Streifen."
 it:
   title: Tutu de feijão

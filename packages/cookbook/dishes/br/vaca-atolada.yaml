@@ -43,12 +43,12 @@ fr:
 de:
   title: "Vaca atolada"
   brown: "{Den ribs} {im oil} {time} scharf anbraten. {Den onion+garlic+tomato} {time2} mitbraten."
-  simmer: "{Den water+salt} zugeben und zugedeckt {time} fast weich schmoren. Das Fett abschöpfen."
-  thicken: "{Den cassava} zugeben und {time} kochen, bis die Stücke zerfallen und den Sud binden.[ Mit {parsley} bestreuen.]"
+  simmer: "{Den water+salt} zugeben und zugedeckt {time} schmoren, bis das Fleisch fast weich ist. Das Fett abschöpfen."
+  thicken: "{Den cassava} zugeben und {time} kochen, bis {cassava=er} {cassava=zerfällt/zerfallen} und der Sud sämig wird.[ Mit {parsley} bestreuen.]"
   tips: "Gegen Ende oft rühren, der dicke Sud setzt leicht an."
 it:
   title: "Vaca atolada"
   brown: "Rosolate {il ribs} {nel oil} per {time} a fuoco vivo. Unite {il onion+garlic+tomato} e soffriggete {time2}."
   simmer: "Aggiungete {il water+salt}, coprite e fate sobbollire {time}, finché la carne è quasi tenera. Sgrassate."
-  thicken: "Unite {il cassava} e cuocete {time}, finché i pezzi si sfaldano e addensano il fondo.[ Completate con {il parsley}.]"
-  tips: "Verso la fine mescolate spesso, perché tende ad attaccarsi."
+  thicken: "Unite {il cassava} e cuocete per {time}, finché {cassava=si sfalda/sfaldano} e il fondo si addensa.[ Completate con {il parsley}.]"
+  tips: "Verso la fine mescolate spesso, perché lo stufato tende ad attaccarsi."

@@ -34,9 +34,9 @@ pt:
   title: Vatapá
   aka: [vatapá de camarão, vatapá de pão]
   steep: "Pique {o bread} e deixe de molho {no coconut}, com {o water}, por {time}."
-  blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} com a mistura que ficou de molho e continue a triturar até ficar liso."
-  cook: "Cozinhe em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e se soltar do fundo. Prove antes de pôr {salt}."
-  tips: "O vatapá salpica ao engrossar: use uma colher de cabo longo."
+  blend: "Triture {o peanut+cashew+dried}. Junte {o onion+ginger}, acrescente {o bread} com o líquido em que ficou de molho e triture de novo, até obter um creme liso."
+  cook: "Cozinhe o creme em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e se soltar do fundo da panela. Prove antes de pôr {salt}."
+  tips: "O vatapá espirra ao engrossar, por isso use uma colher de cabo longo."
   serve: "Com {rice} ou no acarajé."
 fr:
   title: Vatapá

@@ -43,12 +43,12 @@ fr:
 de:
   title: Virado à paulista
   chops: "{Den pork} mit etwas {salt} würzen und in etwas {oil} {time} von beiden Seiten braten, bis das Fleisch durchgegart ist. Warm halten."
-  mash: "{Den onion+garlic} im Bratfett {time} dünsten. {Den beans+water} sowie das übrige Salz zugeben, grob zerdrücken und aufkochen. {Den meal} einrieseln lassen und {time2} zu einem saftigen Brei rühren."
+  mash: "{Den onion+garlic} im Bratfett {time} dünsten. {Den beans+water} sowie das übrige Salz zugeben, {den beans} grob zerdrücken und alles aufkochen. {Den meal} einrieseln lassen und {time2} rühren, bis ein geschmeidiger Brei entsteht."
   sides: "In einer zweiten Pfanne im übrigen Öl {den greens} kurz schwenken, dann {den banana+egg} braten. Alles nebeneinander anrichten."
   serve: "Mit {rice}."
 it:
   title: Virado à paulista
   chops: "Condite {il pork} con metà {del salt} e {pork=rosolatelo} sui due lati in parte {del oil} per {time}, finché la carne è ben cotta. Tenete in caldo."
-  mash: "Soffriggete {il onion+garlic} nella stessa padella per {time}. Unite {il beans+water} e il sale rimasto, schiacciate un po' e portate a bollore. Versate {il meal} a pioggia e mescolate {time2}, senza far asciugare."
+  mash: "Soffriggete {il onion+garlic} nella stessa padella per {time}. Unite {il beans}, {il water} e il sale rimasto, schiacciate un po' i legumi e portate a bollore. Versate {il meal} a pioggia e mescolate per {time2}, senza far asciugare troppo il composto."
   sides: "In un'altra padella, con l'olio rimasto, saltate {il greens}, poi friggete {il banana+egg}. Mettete un po' di tutto in ogni piatto."
   serve: "Con {rice}."

@@ -44,6 +44,6 @@ de:
 it:
   title: Bannock canadese
   mix: "Mescolate {il flour+baking-powder+salt}. Unite {il water} e metà {del oil}, impastate appena e formate un disco alto {2 cm}."
-  fry: "Bucherellatelo e cuocetelo in una padella pesante con il resto {del oil}, {time} per lato a fuoco medio-basso, finché è dorato e suona a vuoto."
+  fry: "Bucherellatelo e cuocetelo in una padella pesante con il resto {del oil}, {time} per lato a fuoco medio-basso, finché è dorato e, battendolo, suona vuoto."
   tips: "Meno lavorate l'impasto, più resta morbido."
   serve: "Tiepido, con {jam}."

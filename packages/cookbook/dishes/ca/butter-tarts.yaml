@@ -47,6 +47,6 @@ de:
 it:
   title: Butter tarts canadesi
   line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero per {time2}."
-  fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite i gusci fino a poco oltre la metà."
+  fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} sul fondo delle tartellette. ]Versate il composto nei gusci, riempiendoli fino a poco oltre la metà."
   bake: "Cuocete {time} nella parte bassa del forno, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
   tips: "Con una cottura più breve il cuore resta fluido, con una più lunga si rassoda."

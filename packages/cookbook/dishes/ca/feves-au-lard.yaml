@@ -42,7 +42,7 @@ de:
   bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und die Bohnen dabei mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
   tips: "Erst süßen, wenn die Bohnen fast weich sind, sonst bleiben sie hart."
 it:
-  title: Fagioli al forno all'acero
+  title: "Fagioli al forno con sciroppo d'acero"
   boil: "Fate bollire {il beans} a fuoco vivo {nel water} per {time}, in una casseruola da forno, poi lasciate sobbollire per {time2} con il coperchio."
-  bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate con il coperchio per {time}, mantenendo il liquido a filo con acqua calda, poi senza coperchio per {time2}, finché il sugo si addensa."
-  tips: "Dolcificate i fagioli solo quando sono quasi teneri, o restano duri."
+  bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate con il coperchio per {time}, aggiungendo acqua calda quando serve per tenere {il beans} appena {beans=coperto}. Togliete il coperchio e proseguite per {time2}, finché il sugo si addensa."
+  tips: "Aggiungete {il syrup} solo quando i fagioli sono quasi teneri, altrimenti restano duri."

@@ -47,4 +47,4 @@ it:
   title: Manzo allo zenzero di Calgary
   fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."
   glaze: "Saltate {il ginger+garlic+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, fate restringere fino a una consistenza sciropposa e rigiratevi la carne."
-  tips: "Tagliate la carne semicongelata, controfibra, e friggetela una seconda volta perché resti croccante nella salsa."
+  tips: "Tagliate la carne controfibra quando è parzialmente congelata. Perché resti croccante anche nella salsa, friggetela due volte."

@@ -24,8 +24,8 @@ es:
   tips: "Mezcla la masa lo justo, o quedará pesada. Mantén el fuego suave: el almíbar se desborda con facilidad."
 pt:
   title: Grands-pères em calda
-  dough: "Esfarele {o butter} com {o flour+powder} e junte {o milk} até obter uma massa pegajosa."
-  poach: "Ferva {o syrup+water} em uma panela larga e funda e junte a massa às colheradas. Tampe e cozinhe em fogo baixo por {time2}, sem abrir, até crescerem. Sirva com a calda."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+powder}. Junte {o milk} e mexa até obter uma massa pegajosa."
+  poach: "Ferva {o syrup+water} em uma panela larga e funda e junte a massa às colheradas. Tampe e cozinhe em fogo baixo por {time2}, sem abrir a panela, até os bolinhos crescerem. Sirva-os com a calda."
   tips: "Misture a massa só até ligar, ou os bolinhos ficam pesados. Mantenha o fogo baixo: a calda transborda com facilidade."
 fr:
   title: Grands-pères au sirop d'érable
@@ -40,5 +40,5 @@ de:
 it:
   title: Grands-pères allo sciroppo d'acero
   dough: "Sabbiate {il butter} con {il flour+powder} e unite {il milk} fino a ottenere un impasto appiccicoso."
-  poach: "Fate bollire {il syrup+water} in una pentola larga e alta e tuffatevi l'impasto a cucchiaiate. Fate sobbollire {time2} senza sollevare il coperchio, finché gli gnocchi sono gonfi. Servite con lo sciroppo."
-  tips: "Lavorate l'impasto il meno possibile, o verranno pesanti. Tenete il fuoco basso: lo sciroppo trabocca facilmente."
+  poach: "Fate bollire {il syrup+water} in una pentola larga e alta e tuffatevi l'impasto a cucchiaiate. Coprite e fate sobbollire per {time2} senza sollevare il coperchio, finché gli gnocchi sono gonfi. Serviteli con lo sciroppo."
+  tips: "Lavorate l'impasto il meno possibile, altrimenti gli gnocchi risulteranno pesanti. Tenete il fuoco basso: lo sciroppo trabocca facilmente."

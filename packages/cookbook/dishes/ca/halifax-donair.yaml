@@ -58,5 +58,5 @@ it:
   loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+cayenne+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornatelo per {time2}, finché è ben cotto."
   sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché la salsa si addensa. Lasciate la salsa e la carne intiepidita in frigorifero per {time2}."
   sear: "Affettate la carne fredda il più sottile possibile e rosolatela in una padella ben calda, finché i bordi sono croccanti."
-  build: "Inumidite e scaldate {il pitta}, farcite con la carne, aggiungete {il tomato+onion}, condite con la salsa e arrotolate."
+  build: "Inumidite e scaldate {il pitta}, {pitta=farcitelo} con la carne, aggiungete {il tomato+onion}, condite con la salsa e arrotolate."
   tips: "Cuocete la carne il giorno prima: ben fredda si affetta più sottile. Non sbattete la salsa, o diventa liquida."

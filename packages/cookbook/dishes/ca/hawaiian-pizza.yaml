@@ -29,7 +29,7 @@ pt:
   aka: [pizza de presunto com abacaxi, pizza de ananás]
   top: "Estenda {o dough} em uma assadeira forrada e espalhe {o sauce}. Seque bem {o pineapple} e cubra a base com {o cheese+ham+pineapple+oregano}."
   bake: "Asse na parte baixa do forno por {time}, até a borda dourar e a cobertura borbulhar."
-  tips: "Doure antes a fruta na frigideira: a pizza fica mais doce e crocante."
+  tips: "Doure {o pineapple} na frigideira antes de montar a pizza: a fruta fica mais doce e a massa, mais crocante."
 fr:
   title: Pizza hawaïenne
   aka: [pizza jambon ananas, pizza à l'ananas]

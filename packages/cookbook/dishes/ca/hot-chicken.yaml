@@ -46,7 +46,7 @@ de:
   tips: "Das Gericht ist ideal für Bratenreste. Dann auch den Bratensaft mit in die Sauce geben. Am besten auf vorgewärmten Tellern servieren."
 it:
   title: Hot chicken del Québec
-  sauce: "Fate scurire {il flour} {nel butter} per {time}, mescolando. Unite {il stock+ketchup+paprika} con la frusta e cuocete {time2}."
+  sauce: "Fate scurire {il flour} {nel butter} per {time}, mescolando. Incorporate con la frusta {il stock+ketchup+paprika} e cuocete per {time2}."
   warm: "Scaldate bene {il chicken} in un terzo della salsa. Lessate {il pea} per {time} e scolate."
   build: "Farcite {il bread} con la carne, coprite con la salsa rimasta e completate con {il pea}."
   tips: "Usate gli avanzi di un arrosto e unite il suo fondo alla salsa. Servite in piatti caldi."

@@ -35,7 +35,7 @@ fr:
   tips: "Épongez bien le poisson pour que la laque adhère."
 de:
   title: Lachs mit Ahornglasur
-  glaze: "{Den syrup+soy+mustard+garlic} {time} einkochen. {Den salmon} auf ein Blech mit Backpapier legen, mit {pepper} würzen und mit der Hälfte der Glasur bestreichen."
+  glaze: "{Den syrup+soy+mustard+garlic} {time} zu einer Glasur einkochen. {Den salmon} auf ein Blech mit Backpapier legen, mit {pepper} würzen und mit der Hälfte der Glasur bestreichen."
   bake: "{time} backen, bis sich der Fisch leicht zerteilen lässt, und die übrige Glasur darübergeben."
   tips: "Den Fisch trocken tupfen, damit die Glasur haftet."
 it:

@@ -45,8 +45,8 @@ fr:
   tips: "Coupez avec une lame chaude et sèche pour ne pas fendre le glaçage."
 de:
   title: Nanaimo Bars
-  base: "{Den butter+cocoa+sugar} sanft schmelzen. {Den egg} einrühren und erhitzen, bis die Masse bindet. {Den biscuit+coconut} untermischen, in eine ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."
-  fill: "{Den soft+icing+custard+milk} luftig schlagen, auf den Boden streichen und {time2} kühlen."
+  base: "{Den butter+cocoa+sugar} bei kleiner Hitze schmelzen. {Den egg} einrühren und die Masse erhitzen, bis sie andickt. {Den biscuit+coconut} untermischen, alles in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."
+  fill: "Für die Füllung {den soft+icing+custard+milk} luftig aufschlagen, auf den Boden streichen und {time2} kühlen."
   top: "{Den chocolate} mit {dem oil} schmelzen, lauwarm werden lassen und zügig daraufstreichen."
   tips: "Mit einem heißen, trockenen Messer schneiden, dann bricht der Guss nicht."
 it:

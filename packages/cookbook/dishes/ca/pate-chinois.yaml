@@ -47,16 +47,16 @@ fr:
 de:
   title: Pâté chinois aus Québec
   brown: "{Den onion+meat} in einem Drittel {vom butter} {time} kräftig braten, bis alles durchgegart ist. Mit {pepper} und der Hälfte {vom salt} würzen und in eine Form ({pan 20x30}) drücken."
-  mash: "Je die Hälfte von {corn+milk} pürieren, mit den ganzen Körnern mischen und daraufgeben. {Den potato} mit dem Rest von {milk+butter+salt} stampfen und darüberstreichen."
+  mash: "{Den corn+milk} jeweils zur Hälfte in einen Mixer geben und pürieren. Das Püree mit den übrigen Körnern mischen und in der Form verteilen. {Den potato} mit dem Rest {vom milk+butter+salt} stampfen und darüberstreichen."
   bake: "[Mit {dem paprika} bestäuben. ]{time} goldbraun backen und {time2} ruhen lassen."
-  tips: "Nach dem Ruhen halten die Schichten beim Schneiden."
+  tips: "Den Auflauf vor dem Anschneiden ruhen lassen, dann halten die Schichten besser zusammen."
   serve: "Mit {ketchup}."
 it:
   title: Pâté chinois del Québec
   brown: "Rosolate {il onion+meat} in un terzo {del butter} per {time} a fuoco vivo, finché tutto è ben cotto. Condite con {pepper} e metà {del salt} e pressate in una pirofila da {pan 20x30}."
   mash: "Frullate metà {del corn} con metà {del milk}, unite i chicchi interi e distribuite il tutto sul primo strato. Schiacciate {il potato} con quel che resta di {milk+butter+salt} e stendete il purè in superficie."
   bake: "[Spolverate con {il paprika}. ]Fate dorare in forno per {time} e lasciate riposare {time2}."
-  tips: "Il riposo mantiene netti gli strati al taglio."
+  tips: "Non saltate il riposo: serve a mantenere gli strati ben distinti al taglio."
   serve: "Con {ketchup}."
 variants:
   vegan:

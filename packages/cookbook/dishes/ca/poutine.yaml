@@ -40,9 +40,9 @@ es:
 pt:
   title: "Poutine"
   rinse: "Deixe {o potato} de molho em água fria por {time} e seque muito bem."
-  gravy: "Toste {o butter+flour} em fogo médio por {time}, mexendo, até escurecer. Junte {o stock+soy} aos poucos, ferva por {time2} e tempere com {pepper}."
+  gravy: "Derreta {o butter} em fogo médio, junte {o flour} e mexa por {time}, até escurecer. Acrescente {o stock+soy} aos poucos, ferva por {time2} e tempere com {pepper}."
   fry: "Frite {o potato} aos poucos, por {time} de cada vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe com {salt}."
-  build: "Distribua em pratos fundos, espalhe {o curd} em pedaços e regue com o molho fervente."
+  build: "Distribua {o potato} em pratos fundos, espalhe por cima {o curd} em pedaços e regue com o molho fervente."
   tips: "O queijo deve amolecer sem perder a forma: não o rale."
 pt-PT: { title: Poutine canadiana }
 fr:

@@ -46,10 +46,10 @@ de:
   soften: "{Den pork+onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
   simmer: "{Den peas+savory+bay+water} zugeben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln lassen, bis alles zerfällt. Ab und zu umrühren."
   finish: "[{Den bay} entfernen. ]Die Suppe kräftig durchrühren, bis sie sämig ist, und mit {salt+pepper} abschmecken."
-  tips: "Über Nacht wird sie fest, also mit etwas Wasser aufwärmen."
+  tips: "Über Nacht dickt die Suppe stark nach, deshalb beim Aufwärmen etwas Wasser zugeben."
 it:
   title: Zuppa di piselli del Québec
   soften: "Fate appassire {il pork+onion+carrot+celery} {nel butter} per {time} a fuoco medio."
   simmer: "Unite {il peas+savory+bay+water}. Fate bollire {time}, schiumate e lasciate sobbollire {time2}, mescolando ogni tanto, finché tutto si disfa."
   finish: "[Togliete {il bay}. ]Mescolate con energia per addensare e regolate di {salt+pepper}."
-  tips: "Raffreddandosi si rassoda: scaldatela con un po' d'acqua."
+  tips: "Raffreddandosi la zuppa si rassoda: riscaldatela con un po' d'acqua."

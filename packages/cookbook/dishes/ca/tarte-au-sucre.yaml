@@ -41,5 +41,5 @@ de:
 it:
   title: Crostata allo zucchero del Québec
   fill: "Foderate uno stampo da {pan 23} con {il pastry}. Mescolate {il sugar+flour}, incorporate {il cream+egg+vanilla} con la frusta e versate nello stampo."
-  bake: "Cuocete {time} nella parte bassa del forno, finché il bordo sobbolle e il centro trema appena. Fate rassodare {time2}."
+  bake: "Cuocete per {time} nella parte bassa del forno, finché il ripieno sobbolle ai bordi e trema appena al centro. Lasciate rassodare per {time2}."
   tips: "Non bucherellate la base, o il ripieno cola sotto. Cuocete su una teglia già calda per un fondo croccante."

@@ -60,5 +60,5 @@ it:
   cream: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il carrot}, {il almond}, {il flour}, {il powder} e la scorza {del lemon}."
   fold: "Montate a neve gli albumi con {il salt} e incorporateli delicatamente. Versate in uno stampo a cerniera foderato da {pan 24}."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} su una gratella."
-  ice: "Mescolate {il icing} con il succo necessario a ottenere una glassa densa e stendetela sulla torta."
+  ice: "Mescolate {il icing} con il succo {del lemon}, quanto basta per ottenere una glassa densa, e stendetela sulla torta."
   tips: "Dopo un giorno o due è ancora più morbida."

@@ -54,5 +54,5 @@ it:
   aka: [maccheroni dell'alpe]
   onions: "Rosolate {il onion} {nel butter} per {time} a fuoco medio, mescolando ogni tanto, fino a ottenere un bel colore bruno."
   boil: "Intanto lessate {il potato} per qualche minuto in acqua salata, unite {il pasta} e portate tutto a cottura. Scolate."
-  melt: "Scaldate {il cream} nella stessa pentola con {il pepper+nutmeg}. Rimettete tutto con {il cheese} e coprite finché il formaggio fonde. Guarnite con {il onion}[ e servite con {il apple}]."
+  melt: "Scaldate {il cream} nella stessa pentola con {il pepper+nutmeg}. Rimettete in pentola {il pasta+potato}, unite {il cheese} e tenete coperto finché il formaggio fonde. Guarnite con {il onion}[ e servite con {il apple}]."
   tips: "Tenete un po' di acqua di cottura per allungare la salsa."

@@ -31,7 +31,7 @@ pt:
   line: "Forre uma forma baixa de {pan 28} com {o pastry} e fure o fundo.[ Polvilhe com {o nuts}.] Disponha {o apple} em círculos apertados."
   custard: "Bata {o egg+cream+sugar+cinnamon} e despeje sobre a fruta."
   bake: "Asse na parte baixa do forno por {time}, até o recheio firmar e dourar. Passe para uma grade e deixe amornar por {time2}."
-  tips: "No verão, faça com {apricot.pl} ou {plum.pl}, com o corte para cima."
+  tips: "No verão, faça a torta com metades de {apricot.pl} ou de {plum.pl}, dispostas com o lado cortado para cima."
 pt-PT:
   title: "Tarte suíça de maçã (Apfelwähe)"
 fr:

@@ -41,7 +41,7 @@ de:
   title: "Basler Brunsli"
   mix: "{Den almond+sugar+cocoa+cinnamon} mischen. {Den white} schaumig schlagen und mit {chocolate+kirsch} einarbeiten."
   cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen und Plätzchen ausstechen. Auf Blechen mit Backpapier {time2} trocknen lassen."
-  bake: "Nur {time} backen, damit sie innen feucht bleiben, und auf dem Blech auskühlen lassen."
+  bake: "Die Brunsli nur {time} backen, damit sie innen feucht bleiben, und auf dem Blech auskühlen lassen."
   tips: "Die Förmchen in Zucker tauchen, dann klebt nichts."
 it:
   title: "Brunsli di Basilea"

@@ -34,7 +34,7 @@ pt:
   steep: "Misture {o oats} com {o milk} e deixe hidratar por {time}, ou de um dia para o outro na geladeira."
   grate: "Junte {o yogurt+lemon+honey}. Rale por cima {o apple} com casca, mexendo logo para não escurecer."
   finish: "Distribua em tigelas[ e finalize com {o nuts+berries}]."
-  tips: "Engrossa com o tempo: dilua com mais um pouco de líquido."
+  tips: "O muesli engrossa com o tempo; se precisar, junte mais um pouco de {milk}."
 fr:
   title: "Bircher muesli"
   aka: [muesli suisse]

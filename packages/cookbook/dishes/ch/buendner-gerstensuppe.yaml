@@ -36,8 +36,8 @@ pt:
   aka: [sopa suíça de cevadinha]
   sweat: "Refogue {o onion+carrot+leek+celeriac+cured} {no butter} por {time}, em fogo médio. Junte {o barley}."
   simmer: "Acrescente {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os grãos ficarem macios e a sopa encorpar."
-  finish: "Misture {o cream}, aqueça e acerte {o salt}.[ Polvilhe com {o chives}.]"
-  tips: "Engrossa ao esfriar: junte água quando for aquecer."
+  finish: "Junte {o cream}, deixe aquecer e acerte {o salt}.[ Polvilhe com {o chives}.]"
+  tips: "A sopa engrossa ao esfriar; junte um pouco de água quando for reaquecê-la."
 fr:
   title: "Soupe à l'orge des Grisons"
   aka: [soupe d'orge, potage des Grisons]

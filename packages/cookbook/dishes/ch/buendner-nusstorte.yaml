@@ -31,11 +31,11 @@ es:
   tips: "Está mejor al cabo de un par de días, bien envuelta."
 pt:
   title: "Torta de nozes da Engadina"
-  dough: "Esfarele {o butter} com {o flour+sugar}, ligue com {o egg} e leve à geladeira por {time2}."
-  filling: "Derreta {o caramel} até ficar âmbar. Junte com cuidado {o cream}, ferva até ficar liso, misture {o walnut+honey} e deixe esfriar."
-  fill: "Forre uma forma de aro removível de {pan 24} com dois terços da massa, com {4 cm} de borda. Recheie, dobre a borda, umedeça e cubra com o resto. Feche e fure."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+sugar}. Junte {o egg}, amasse só até dar liga e leve a massa à geladeira por {time2}."
+  filling: "Derreta {o caramel} até ficar cor de âmbar. Junte com cuidado {o cream} e ferva até obter um caramelo liso. Misture {o walnut+honey} e deixe esfriar."
+  fill: "Forre uma forma de aro removível de {pan 24} com dois terços da massa, formando uma borda de {4 cm} de altura. Espalhe o recheio, dobre a borda sobre ele e umedeça-a. Abra o resto da massa, cubra a torta, aperte a borda para fechar e fure a superfície com um garfo."
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma."
-  tips: "Fica melhor após uns dois dias, bem embrulhada."
+  tips: "A torta fica ainda melhor depois de uns dois dias; guarde-a bem embrulhada."
 fr:
   title: "Tourte aux noix des Grisons"
   aka: [tourte de l'Engadine]

@@ -37,9 +37,9 @@ fr:
   fry: "Faites-les dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
 de:
   title: Cordon bleu
-  fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln, auf das Fleisch legen, dieses zuklappen und mit Holzspießchen feststecken."
-  coat: "Nacheinander in {flour+egg+crumbs} wenden, auch die Ränder."
-  fry: "{Oil} {1 cm} hoch erhitzen und das Fleisch bei mittlerer Hitze pro Seite {time} goldbraun backen, bis es durchgegart ist. Abtropfen lassen und die Spießchen entfernen."
+  fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln und auf die Schnitzel verteilen. Die Schnitzel zuklappen und mit Holzspießchen feststecken."
+  coat: "Die gefüllten Schnitzel nacheinander {im flour}, {im egg} und {im crumbs} wenden, dabei auch die Ränder gut panieren."
+  fry: "{Den oil} {1 cm} hoch in eine Pfanne gießen und erhitzen. Das Fleisch darin bei mittlerer Hitze pro Seite {time} goldbraun backen, bis es durchgegart ist. Abtropfen lassen und die Spießchen entfernen."
 it:
   title: Cordon bleu
   fill: "Condite {il meat} con {il salt}. Avvolgete {il cheese} {nel ham}, mettete un pacchetto su ogni fetta, ripiegate e chiudete con stecchini."

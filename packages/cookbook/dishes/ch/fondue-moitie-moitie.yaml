@@ -55,5 +55,5 @@ it:
   aka: [fonduta svizzera, fondue di formaggio]
   warm: "Strofinate il caquelon con {il garlic}. Stemperate {il starch} {nel wine}, versate nel caquelon e portate a leggero bollore."
   melt: "Unite {il gruyere} e fate fondere a fuoco medio, mescolando sempre. Abbassate la fiamma, aggiungete {il soft}, che fonde prima, e mescolate finché la crema è liscia, senza far bollire."
-  finish: "Insaporite con {il pepper}[ e {il kirsch}]. Tenete in caldo sul fornelletto e intingete {il bread}, mescolando fino al fondo."
+  finish: "Insaporite con {il pepper}[ e {il kirsch}]. Tenete la fondue in caldo sul fornelletto e intingetevi {il bread}, mescolando ogni volta fino al fondo del caquelon."
   tips: "Per la vera moitié-moitié, il secondo formaggio è il Vacherin friburghese."

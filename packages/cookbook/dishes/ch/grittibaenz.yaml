@@ -30,9 +30,9 @@ es:
 pt:
   title: "Grittibänz (bonecos de São Nicolau)"
   knead: "Sove {o flour+milk+yeast+butter+sugar+salt} por {time}, até a massa ficar lisa e elástica."
-  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e afaste-os sobre uma assadeira forrada.[ Faça os olhos e os botões com {o raisin}.] Deixe por {time2}."
+  shape: "Faça um rolo de massa por pessoa e aperte-o perto de uma das pontas, para formar a cabeça do boneco. Passe para uma assadeira forrada e, com uma tesoura, corte os braços e as pernas, afastando-os do corpo.[ Faça os olhos e os botões com {o raisin}.] Deixe crescer por {time2}."
   bake: "Pincele com {o egg}[, polvilhe com {o pearl}] e asse por {time}, até dourar."
-  tips: "Faça os bonecos finos: crescem no forno."
+  tips: "Modele bonecos bem finos, pois eles crescem bastante no forno."
 fr:
   title: "Bonshommes de Saint-Nicolas"
   aka: [mannele, manala]
@@ -50,6 +50,6 @@ de:
 it:
   title: "Grittibänz (omini di San Nicolao)"
   knead: "Impastate {il flour+milk+yeast+butter+sugar+salt} per {time}, finché l'impasto è liscio ed elastico."
-  shape: "Formate un filone a testa e strozzatelo in alto per formare il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate lievitare per {time2}."
+  shape: "Formate un filoncino per persona e stringetelo in alto per ricavare il collo e la testa. Ritagliate braccia e gambe con le forbici e disponete gli omini su una teglia foderata, allargando bene gli arti.[ Fate gli occhi e i bottoni con {il raisin}, premendo bene.] Lasciate lievitare per {time2}."
   bake: "Spennellate con {il egg}[, cospargete di {pearl}] e infornate per {time}, fino a doratura."
-  tips: "Fateli snelli: in forno ingrassano."
+  tips: "Modellate omini piuttosto sottili, perché in forno si gonfiano molto."

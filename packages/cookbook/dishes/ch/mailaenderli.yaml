@@ -49,6 +49,6 @@ it:
   title: "Milanesini di Natale"
   aka: [milanesini]
   mix: "Lavorate {il butter+sugar+salt}, poi unite {il egg} e montate finché il composto è chiaro. Incorporate {il flour} e la scorza {del lemon} senza impastare."
-  cut: "Stendete a {7 mm}, ritagliate le forme e disponetele su teglie foderate. Mettetele un poco in frigo e spennellatele con {il yolk}."
+  cut: "Stendete l'impasto a uno spessore di {7 mm}, ritagliate i biscotti con le formine e disponeteli su teglie foderate. Teneteli qualche minuto in frigo, poi spennellateli con {il yolk}."
   bake: "Infornate per {time}, finché i biscotti sono appena dorati, e fateli raffreddare su una griglia."
   tips: "Stendete poco impasto alla volta e tenete il resto al freddo."

@@ -46,6 +46,6 @@ de:
 it:
   title: "Raclette"
   aka: [raclette svizzera]
-  table: "Scaldate l'apparecchio in tavola e disponete {il cheese+gherkin+onion+ham}. Tenete {il potato} in caldo in un cestino foderato con un panno."
-  melt: "Fate fondere una fetta alla volta nei tegamini per {time}, finché fa le bolle. Fatela scivolare {sul potato} e insaporite con {pepper+paprika}."
-  tips: "Senza apparecchio, fondete le fette in una pirofila sotto il grill del forno."
+  table: "Portate in tavola l'apparecchio da raclette, fatelo scaldare e disponetevi intorno {il cheese+gherkin+onion+ham}. Tenete {il potato} in caldo in un cestino foderato con un panno."
+  melt: "Fate fondere {il cheese} nei tegamini, una fetta alla volta, per {time}, finché fa le bolle. {cheese=Fatelo} scivolare {sul potato} e insaporite con {pepper+paprika}."
+  tips: "Se non avete l'apparecchio, fate fondere {il cheese} in una pirofila sotto il grill del forno."

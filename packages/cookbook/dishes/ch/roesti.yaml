@@ -2,6 +2,7 @@ home: [CH, LI, DE, AT]
 family: potatoes
 classic: true
 serves: 4
+least: 2
 prep: 5
 aka: [rösti, roesti, rosti, röschti]
 items:
@@ -28,11 +29,11 @@ es:
 pt:
   title: "Batata rösti"
   aka: [batata suíça, batata rosti]
-  boil: "Cozinhe {o potato} por {time}, deixando o centro firme. Escorra e leve à geladeira por pelo menos {time2}, ou de um dia para o outro."
-  grate: "Descasque, rale grosso e misture de leve com {o salt}."
+  boil: "Cozinhe {o potato} por {time}, de modo que o centro continue firme. Escorra e leve à geladeira por pelo menos {time2}, ou de um dia para o outro."
+  grate: "Descasque {o potato}, rale no ralo grosso e misture de leve com {o salt}."
   fry: "Aqueça metade {do butter} em uma frigideira antiaderente de {pan 28}. Salteie a batata por {time}, forme um disco e deixe em fogo médio por {time2}, até dourar por baixo."
-  flip: "Vire com um prato, derreta o resto {do butter} e deslize o disco para a frigideira. Doure por {time}, até ficar crocante."
-  tips: "Depois de formar o disco, não mexa mais: é assim que se forma a crosta."
+  flip: "Vire o disco sobre um prato, derreta o resto {do butter} na frigideira e deslize-o de volta para ela. Doure o outro lado por {time}, até ficar crocante."
+  tips: "Depois de moldar o disco, não mexa mais: é assim que se forma a crosta."
 fr:
   title: "Rösti"
   aka: [röstis, rösti de pommes de terre]

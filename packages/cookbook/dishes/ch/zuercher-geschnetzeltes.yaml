@@ -69,5 +69,5 @@ it:
   soften: "Fate appassire {il onion+mushroom} nel resto {del butter} per {time} a fuoco medio."
   reduce: "Sfumate con {il wine} e riducete della metà. Unite {il stock+cream} e cuocete finché la salsa vela il cucchiaio."
   finish: "Rimettete la carne con il suo succo e scaldate {time} a fuoco dolce, finché è cotta al cuore. Completate con {pepper+parsley}."
-  tips: "Una volta rimessa la carne non fate più bollire, o diventerà dura."
+  tips: "Dopo aver rimesso la carne in padella non fate più bollire la salsa, altrimenti le listarelle diventano dure."
   serve: "Con il rösti."

@@ -38,7 +38,7 @@ de:
   steam: "{Den water+salt} zugeben und zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und mit einer Gabel lockern."
   tips: "Sobald der Deckel aufliegt, nicht mehr rühren."
 it:
-  title: Arroz graneado (riso all'aglio cileno)
+  title: "Arroz graneado (riso cileno all'aglio)"
   toast: "Tostate {il rice+garlic+carrot} {nel oil} per {time} a fuoco medio, finché i chicchi sono opachi."
-  steam: "Unite {il water+salt}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate con la forchetta."
+  steam: "Unite {il water+salt}, coprite e cuocete per {time} con la fiamma al minimo. Fate riposare per {time2} e sgranate {il rice} con la forchetta."
   tips: "Una volta messo il coperchio, non mescolate più."

@@ -44,7 +44,7 @@ de:
   tips: "Ein Löffel Wasser unter dem Deckel beschleunigt das Schmelzen."
 it:
   title: "Barros Luco"
-  toast: "Aprite {il roll}[, spalmate con {il butter}] e tostate in padella dal lato della mollica."
-  sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, girando una volta, e condite con {salt}."
+  toast: "Aprite {il roll}[, {roll=spalmatelo} con {il butter}] e {roll=tostatelo} in padella dal lato della mollica."
+  sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, {beef=girandolo} una volta, e condite con {salt}."
   melt: "Formate un mucchietto di carne per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite il tutto nel pane."
   tips: "Un cucchiaio d'acqua sotto il coperchio aiuta il formaggio a fondere."

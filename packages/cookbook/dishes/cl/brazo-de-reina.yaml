@@ -45,6 +45,6 @@ de:
 it:
   title: "Brazo de reina (rotolo cileno)"
   whisk: "Montate {il egg} con {il sugar} fino a triplicare il volume. Setacciate {il flour} e {flour=incorporatelo} con delicatezza."
-  bake: "Stendete in una teglia foderata da {pan 30x40} e infornate per {time}. Capovolgete su un telo umido, togliete la carta, arrotolate e fate raffreddare {time2}."
-  fill: "Srotolate, spalmate {il filling} e riarrotolate. Pareggiate le estremità[ e spolverate con {il icing}]."
-  tips: "Se cuoce troppo, si spezza quando lo arrotolate."
+  bake: "Stendete l'impasto in una teglia foderata da {pan 30x40} e infornate per {time}. Capovolgete la base su un telo umido, togliete la carta, arrotolatela e fatela raffreddare per {time2}."
+  fill: "Srotolate la base, spalmatevi {il filling} e arrotolatela di nuovo. Pareggiate le estremità del rotolo[ e spolveratelo con {il icing}]."
+  tips: "Non cuocete troppo la base, altrimenti si spezza quando la arrotolate."

@@ -60,9 +60,9 @@ de:
   serve: "Mit {mashed-potato} oder {spaghetti}."
 it:
   title: "Carne mechada cilena"
-  stud: "Incidete a fondo {il beef} e inserite {il garlic} e metà {del carrot}. Strofinate con {il salt}."
+  stud: "Praticate dei tagli profondi {nel beef} e inseritevi {il garlic} e metà {del carrot}. Strofinate la superficie con {il salt}."
   brown: "Rosolate la carne su ogni lato {nel oil} a fuoco vivo, poi unite {il onion} e il resto {del carrot}."
   braise: "Aggiungete {il wine+stock+oregano+bay}. Coprite e stufate {time}, girando ogni tanto, finché la carne è tenerissima."
-  slice: "Fatela riposare mentre il sugo si restringe, affettatela e scaldatela nel sugo."
+  slice: "Togliete la carne dalla pentola e fatela riposare mentre il sugo si restringe, poi affettatela e scaldatela nel sugo."
   tips: "Sfilacciate gli avanzi per un sandwich con {avocado.sg}."
   serve: "Con {mashed-potato} o {spaghetti}."

@@ -54,7 +54,7 @@ de:
   brown: "{Den beef} in einem großen Topf {im oil} {time} anbraten, dann {den onion+carrot+oregano} zugeben."
   simmer: "Mit {dem water+salt} aufkochen und abschäumen. Zugedeckt {time} köcheln lassen."
   veg: "{Den potato+pumpkin+corn} {time} mitkochen."
-  finish: "{Den rice+green} zufügen und alles in {time} weich garen. In jeden Teller von allem ein Stück und reichlich Sud geben.[ Mit {dem cilantro} bestreuen.]"
+  finish: "{Den rice+green} zufügen und alles in {time} weich garen. Fleisch und Gemüse gleichmäßig auf tiefe Teller verteilen und reichlich Sud darübergeben.[ Mit {dem cilantro} bestreuen.]"
   tips: "Nur leise köcheln lassen, dann bleibt die Suppe klar."
 it:
   title: Cazuela cilena

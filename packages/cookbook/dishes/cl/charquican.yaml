@@ -52,5 +52,5 @@ it:
   title: Charquicán
   base: "Fate appassire {il onion+carrot} {nel oil} per {time} con {il paprika+cumin}.[ Unite {il beef} e portate a completa cottura.]"
   simmer: "Aggiungete {il potato+pumpkin+water+salt}. Coprite e cuocete {time}, finché tutto è molto tenero."
-  mash: "Unite {il corn+pea}, cuocete {time} e schiacciate grossolanamente.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
+  mash: "Unite {il corn+pea}, cuocete per {time} e schiacciate grossolanamente il tutto.[ Friggete {il egg} e {egg=adagiatelo} sullo stufato.]"
   serve: "Con {pickled-onion.pl} o pebre."

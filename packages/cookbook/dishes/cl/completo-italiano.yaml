@@ -28,9 +28,9 @@ pt:
   title: Completo italiano
   aka: [cachorro-quente chileno]
   heat: "Aqueça {o sausage} em água quase fervente por {time} e aqueça ligeiramente {o bun}."
-  mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o resto e escorra."
-  build: "Recheie cada pão com {o sausage.sg}, depois {o tomato}, uma camada farta de {avocado.sg} e uma faixa de {mayonnaise}."
-  tips: "No completo clássico, a camada verde dá lugar {ao sauerkraut}."
+  mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o sal restante e escorra o líquido que se formar."
+  build: "Recheie cada pão com {o sausage.sg} e cubra com {o tomato}, uma camada farta de {avocado.sg} e um pouco de {mayonnaise}."
+  tips: "No completo clássico, usa-se {sauerkraut} no lugar {do avocado.sg}."
 fr:
   title: Completo italiano
   aka: [hot-dog chilien]

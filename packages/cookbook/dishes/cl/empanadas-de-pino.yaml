@@ -59,5 +59,5 @@ it:
   aka: [empanadas cilene]
   pino: "Rosolate {il beef} {nel oil} per {time}. Unite {il onion+paprika+cumin}, metà {del salt} e un goccio d'acqua e stufate {time2}, finché il ripieno è ben cotto."
   dough: "Impastate {il flour+fat+water} con il sale rimasto per {time}. Formate due palline a testa e stendetele in dischi di {20 cm}."
-  bake: "[Tagliate {il egg} in quarti. ]Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate per {time2}, fino a doratura."
+  bake: "[Tagliate {il egg} in quarti. ]Farcite i dischi con il ripieno freddo[ e distribuitevi {il egg+olive+raisin}]. Inumidite il bordo, chiudete le empanadas a mezzaluna e ripiegate l'orlo su tre lati. Spennellatele con {il glaze} e infornatele per {time2}, fino a doratura."
   tips: "Il ripieno è più buono preparato il giorno prima."

@@ -32,10 +32,10 @@ es:
 pt:
   title: "Humitas chilenas"
   fry: "Refogue {o onion} {no fat} por {time} e junte {o paprika}. Escalde {o husk} para amolecer."
-  grind: "Debulhe {o corn} e triture com {o basil} até formar uma pasta grossa. Misture com o refogado e {o salt}."
-  wrap: "Sobreponha as palhas aos pares, ponha a pasta no centro, dobre lados e pontas e amarre no meio."
-  boil: "Ferva em água com sal por {time}, até firmar, e escorra bem."
-  tips: "Grãos maduros firmam melhor; se a pasta ficar rala, engrosse com {polenta}."
+  grind: "Debulhe {o corn} e triture os grãos com {o basil} até formar uma pasta grossa. Misture com o refogado e {o salt}."
+  wrap: "Sobreponha as palhas duas a duas e ponha uma porção da pasta no centro. Dobre as laterais e as pontas, formando um pacotinho, e amarre-o no meio."
+  boil: "Cozinhe as humitas em água fervente com sal por {time}, até ficarem firmes, e escorra bem."
+  tips: "Com grãos bem maduros, as humitas ficam mais firmes. Se a pasta ficar rala, engrosse-a com {polenta}."
 fr:
   title: "Humitas chiliennes"
   fry: "Faites fondre {le onion} {time} dans {le fat} et ajoutez {le paprika}. Ébouillantez {le husk} pour les assouplir."
@@ -54,6 +54,6 @@ it:
   title: "Humitas cilene"
   fry: "Fate appassire {il onion} {nel fat} per {time} e unite {il paprika}. Sbollentate {il husk}."
   grind: "Sgranate {il corn} e frullate i chicchi con {il basil} fino a ottenere una crema densa. Mescolatela con il soffritto e {il salt}."
-  wrap: "Sovrapponete le foglie a coppie, farcite, ripiegate lati e punte e legate al centro."
+  wrap: "Sovrapponete le foglie a due a due, farcitele con il composto, ripiegate i lati e le punte e legate ogni pacchetto al centro."
   boil: "Lessate le humitas per {time} in acqua salata, finché sono sode, e scolate bene."
-  tips: "I chicchi maturi e farinosi legano meglio; se serve, addensate con {polenta}."
+  tips: "I chicchi maturi e farinosi legano meglio; se serve, addensate il composto con un po' di {polenta}."

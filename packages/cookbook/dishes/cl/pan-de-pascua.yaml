@@ -32,10 +32,10 @@ es:
   tips: "Envuélvelo y espera dos días antes de cortarlo."
 pt:
   title: "Pan de Pascua (bolo de Natal chileno)"
-  cream: "Bata {o butter+sugar+honey} até ficar fofo e junte {o egg} aos poucos."
-  fold: "Incorpore {o flour+powder+spice} alternando com {o milk+rum}, e depois {o fruit+raisin+walnut}."
-  bake: "Passe para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Cubra se escurecer depressa demais."
-  tips: "Embrulhe e espere dois dias para cortar."
+  cream: "Bata {o butter+sugar+honey} até obter um creme fofo. Junte {o egg} aos poucos."
+  fold: "Incorpore {o flour+powder+spice}, alternando com {o milk+rum}. Por último, junte {o fruit+raisin+walnut}."
+  bake: "Passe a massa para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Se o bolo escurecer depressa demais, cubra-o com papel-alumínio."
+  tips: "Depois de frio, embrulhe o bolo e espere dois dias antes de cortá-lo."
 fr:
   title: "Pan de Pascua (gâteau de Noël chilien)"
   cream: "Battez {le butter+sugar+honey} en mousse, puis ajoutez {le egg} peu à peu."

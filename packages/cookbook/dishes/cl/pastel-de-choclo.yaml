@@ -52,10 +52,10 @@ fr:
 de:
   title: Pastel de choclo
   aka: [chilenischer Maisauflauf]
-  pino: "{Den onion} {im oil} {time} dünsten. {Den beef+paprika+cumin} zugeben, {den salt} zur Hälfte einstreuen und {time2} braten, bis alles durchgegart ist."
+  pino: "Für die Füllung {den onion} {im oil} {time} dünsten. {Den beef+paprika+cumin} sowie die Hälfte {vom salt} zugeben und {time2} braten, bis alles gar ist."
   paste: "{Den corn+basil+milk} grob pürieren. Mit {dem butter} und dem übrigen Salz bei mittlerer Hitze unter Rühren {time} dick einkochen."
   bake: "[{Den egg} vierteln. ]Die Füllung in eine Form ({pan 20x30}) geben[ und {den chicken+egg+olive+raisin} darauf verteilen]. Mit dem Püree bedecken, mit {dem sugar} bestreuen und {time} kräftig braun backen."
-  tips: "Bleibt das Püree flüssig, mit ein paar Löffeln {polenta} binden."
+  tips: "Bleibt das Püree zu flüssig, lässt es sich mit ein paar Löffeln {polenta} binden."
 it:
   title: Pastel de choclo
   aka: [pasticcio di mais cileno]

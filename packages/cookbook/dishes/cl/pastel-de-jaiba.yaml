@@ -48,8 +48,8 @@ de:
   bake: "In Förmchen füllen, mit {dem cheese} bestreuen und {time} goldbraun überbacken."
   tips: "Das Fleisch vorher auf Schalenreste abtasten."
 it:
-  title: "Pastel de jaiba (gratin di granchio cileno)"
+  title: "Pastel de jaiba (gratin cileno di granchio)"
   fry: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic+merken} {nel butter} per {time}[ e sfumate con {il wine}]."
-  simmer: "Schiacciate la mollica e unitela con {il crab+cream}. Fate addensare {time} a fuoco dolce e regolate di {salt}."
+  simmer: "Schiacciate {il bread} e {bread=unitelo} al soffritto insieme {al crab+cream}. Fate addensare per {time} a fuoco dolce e regolate di {salt}."
   bake: "Distribuite in cocottine, coprite con {il cheese} e gratinate per {time}."
-  tips: "Controllate prima che nella polpa non restino pezzi di guscio."
+  tips: "Prima di iniziare, controllate che nella polpa non siano rimasti frammenti di guscio."

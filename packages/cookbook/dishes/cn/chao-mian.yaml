@@ -35,9 +35,9 @@ es:
 pt:
   title: "Chow mein"
   aka: [macarrão chinês, massa chinesa]
-  fry: "Aqueça metade {do oil} em uma wok em fogo alto.[ Salteie {o chicken} até cozinhar por completo.] Junte {o garlic+carrot+cabbage}, mexa só até murchar e retire tudo."
+  fry: "Aqueça metade {do oil} em uma wok em fogo alto.[ Salteie {o chicken} até cozinhar por completo.] Junte {o garlic+carrot+cabbage} e mexa só até os legumes murcharem. Retire tudo e reserve."
   crisp: "Ponha o resto do óleo, espalhe {o noodles} e frite por {time}, virando uma vez, até tostar em alguns pontos."
-  toss: "Ponha tudo de novo na panela com {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até a cor ficar uniforme."
+  toss: "Devolva o refogado à wok, junte {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até o molho cobrir tudo por igual."
   tips: "Deixe a massa secar antes de fritar, para não grudar."
 fr:
   title: "Chow mein"

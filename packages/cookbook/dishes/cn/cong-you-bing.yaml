@@ -55,7 +55,7 @@ it:
   title: "Focaccine cinesi al cipollotto"
   aka: [pancake cinesi al cipollotto]
   dough: "Mescolate {il water} con {il flour}. Fate intiepidire, impastate {time}, coprite e lasciate riposare {time2}."
-  coil: "Ricavate un pezzo di impasto a testa e stendetelo sottilissimo. Spennellate con metà {del oil}, distribuite {il salt+green}, arrotolate e avvolgete a spirale."
-  flatten: "Fate riposare {time} e stendete a {5 mm} di spessore."
+  coil: "Dividete l'impasto in pezzi, uno per persona, e stendeteli in sfoglie sottilissime. Spennellatele con metà {del oil}, cospargetele con {il salt+green}, arrotolatele e avvolgete ogni rotolo a spirale."
+  flatten: "Fate riposare le spirali per {time} e stendetele a uno spessore di {5 mm}."
   fry: "Friggete le focaccine una alla volta nell'olio rimasto per {time} a fuoco medio, girandole una volta, finché sono dorate."
-  tips: "Stropicciatele in un telo per separare gli strati."
+  tips: "Appena cotte, avvolgete le focaccine in un telo e stropicciatele leggermente per separare gli strati."

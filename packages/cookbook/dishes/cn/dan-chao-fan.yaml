@@ -31,10 +31,10 @@ es:
 pt:
   title: "Arroz chau-chau"
   aka: [arroz chop suey, arroz frito chinês, arroz chinês, yakimeshi]
-  scramble: "Aqueça metade {do oil} em uma wok em fogo alto. Mexa {o egg} por {time}, só até firmar, e retire."
+  scramble: "Aqueça metade {do oil} em uma wok, em fogo alto. Junte {o egg} e mexa por {time}, só até firmar. Retire e reserve."
   fry: "Junte o resto do óleo e depois {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
-  finish: "Junte de novo {o egg}, acrescente {o salt} e despeje {o soy} pela lateral da panela. Mexa com {o green} por {time}."
-  tips: "Fica melhor com arroz da véspera, guardado logo na geladeira."
+  finish: "Junte de novo {o egg}, acrescente {o salt} e despeje {o soy} pela lateral da wok. Adicione {o green} e salteie por {time}."
+  tips: "O prato fica melhor com arroz cozido na véspera e levado à geladeira logo depois de pronto."
 fr:
   title: "Riz cantonais"
   aka: [riz sauté aux œufs, riz frit chinois]
@@ -45,9 +45,9 @@ fr:
 de:
   title: "Gebratener Eierreis"
   aka: [Eierreis, gebratener Reis mit Ei, chinesischer Bratreis]
-  scramble: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den egg} darin {time} unter Rühren knapp stocken lassen und herausnehmen."
+  scramble: "Die Hälfte {vom oil} im Wok stark erhitzen. {Den egg} darin {time} unter Rühren gerade eben stocken lassen und herausnehmen."
   fry: "Das übrige Öl erhitzen und {den rice+pea+ham} zugeben. {time} unter Rühren braten und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
-  finish: "{Den egg+salt} zufügen und {den soy} am Wokrand angießen. {time} mit {dem green} schwenken."
+  finish: "{Den egg+salt} zufügen und {den soy} am Wokrand angießen. {Den green} zugeben und alles {time} durchschwenken."
   tips: "Am besten gelingt das Gericht mit rasch gekühltem Reis vom Vortag."
 it:
   title: "Riso alla cantonese"

@@ -44,13 +44,13 @@ de:
   title: "Eierblumensuppe"
   aka: [chinesische Eiersuppe]
   thicken: "{Den stock} zum Sieden bringen. {Den starch} kalt anrühren und die Suppe damit leicht binden."
-  drop: "Die Hitze senken, langsam im Kreis rühren und {den egg} in dünnem Strahl einlaufen lassen. {time} stocken lassen."
+  drop: "Die Hitze senken, die Suppe langsam im Kreis rühren und {den egg} in dünnem Strahl einlaufen lassen. {time} stocken lassen."
   finish: "Mit {dem salt+white+sesame} abschmecken.[ Mit {dem green} bestreuen.]"
-  tips: "Langsames Rühren ergibt breite Bänder, schnelles feine Fäden."
+  tips: "Rührt man langsam, stockt das Ei zu breiten Bändern, rührt man schnell, entstehen feine Fäden."
 it:
   title: "Zuppa cinese all'uovo"
   aka: [zuppa di fiori d'uovo]
-  thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda e versate in pentola mescolando, finché la zuppa si addensa appena."
+  thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda, {starch=versatelo} in pentola e mescolate finché la zuppa si addensa appena."
   drop: "Abbassate il fuoco, mescolate in tondo e versate {il egg} a filo. Lasciate rapprendere {time}."
   finish: "Condite con {il salt+white+sesame}.[ Completate con {il green}.]"
-  tips: "Mescolate piano per avere nastri larghi, in fretta per fili sottili."
+  tips: "Se mescolate lentamente, {il egg} {egg=formerà/formeranno} dei nastri larghi; se mescolate in fretta, dei fili sottili."

@@ -58,5 +58,5 @@ it:
   scramble: "Sbattete {il egg} con metà {del salt}. Scaldate bene gran parte {del oil} nel wok, versate il composto e fatelo rapprendere per {time} in fiocchi grandi e morbidi. Toglietelo dal wok."
   soften: "Saltate {il tomato} per {time} nell'olio rimasto con {il sugar} e il resto del sale, finché si forma un sughetto."
   finish: "Rimettete {il egg} e mescolate {time}.[ Completate con {il green}.]"
-  tips: "Se si asciuga, unite un goccio d'acqua: il sughetto è la parte migliore."
+  tips: "Se il fondo si asciuga, unite un goccio d'acqua: il sughetto è la parte migliore."
   serve: "Con {rice}."

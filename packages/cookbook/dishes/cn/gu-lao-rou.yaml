@@ -39,9 +39,9 @@ es:
 pt:
   title: "Porco agridoce"
   aka: [carne de porco agridoce]
-  coat: "Misture {o meat} com {o soy+egg} e deixe por {time}. Reserve uma colher {do starch} e passe os pedaços no resto."
-  fry: "Frite aos poucos por {time}, até cozinhar por completo. Reaqueça o óleo e frite de novo por {time2}, até ficar crocante."
-  sauce: "Salteie {o bell+onion+pineapple} por {time} em uma colher do óleo. Dissolva a colher reservada de {starch} com {o water+ketchup+vinegar+sugar}, despeje e ferva por {time2}, até brilhar."
+  coat: "Misture {o meat} com {o soy+egg} e deixe marinar por {time}. Reserve uma colher {do starch} e use o restante para empanar os pedaços de carne."
+  fry: "Frite a carne aos poucos por {time}, até cozinhar por completo. Reaqueça o óleo e frite-a de novo por {time2}, até ficar crocante."
+  sauce: "Salteie {o bell+onion+pineapple} por {time} em uma colher do óleo. Misture a colher reservada de {starch} com {o water+ketchup+vinegar+sugar}. Despeje sobre os legumes e ferva por {time2}, até o molho engrossar e ficar brilhante."
   toss: "Envolva a carne no molho e sirva na hora."
   tips: "A segunda fritura mantém a casquinha crocante sob o molho."
   serve: "Com {rice}."
@@ -66,8 +66,8 @@ de:
 it:
   title: "Maiale in agrodolce"
   aka: [maiale agrodolce]
-  coat: "Mescolate {il meat} con {il soy+egg} e lasciate marinare per {time}. Tenete da parte un cucchiaio di {starch} e passate i pezzi nel resto."
-  fry: "Friggetene pochi per volta per {time}, fino a cottura completa. Riscaldate l'olio e friggeteli ancora per {time2}, finché sono croccanti."
+  coat: "Mescolate {il meat} con {il soy+egg} e lasciate marinare per {time}. Tenete da parte un cucchiaio di {starch} e usate il resto per infarinare i bocconcini."
+  fry: "Friggete i bocconcini pochi per volta per {time}, fino a cottura completa, e scolateli. Riportate l'olio a temperatura e friggeteli ancora per {time2}, finché sono croccanti."
   sauce: "Saltate {il bell+onion+pineapple} per {time} in un cucchiaio d'olio. Stemperate il cucchiaio di {starch} con {il water+ketchup+vinegar+sugar}, versate in padella e fate bollire {time2}."
   toss: "Rigirate la carne nella salsa e servite subito."
   tips: "La seconda frittura mantiene la crosta croccante sotto la salsa."

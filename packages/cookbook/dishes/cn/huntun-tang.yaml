@@ -58,7 +58,7 @@ it:
   title: "Zuppa di wonton"
   aka: [wonton in brodo]
   fill: "Grattugiate metà {del ginger}. {ginger=Impastatelo} con {il pork+shrimp+sesame}, più metà {del soy+green}, finché il ripieno lega."
-  fold: "Distribuitelo {sul wrapper}, un cucchiaino alla volta. Inumidite i bordi, piegate facendo uscire l'aria e unite le punte."
+  fold: "Mettete un cucchiaino di ripieno al centro di ciascuna {del wrapper}. Inumidite i bordi, piegate ogni sfoglia a metà facendo uscire l'aria e unite le due punte."
   broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger}, a fettine, e il resto {del soy}.[ Unite {il greens} verso la fine.]"
   boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Serviteli nel brodo con il resto {del green}."
-  tips: "Lessati a parte non intorbidano il brodo."
+  tips: "Se li lessate a parte, i wonton non intorbidano il brodo."

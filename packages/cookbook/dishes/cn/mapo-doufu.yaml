@@ -39,9 +39,9 @@ pt:
   aka: [tofu mapo]
   steep: "Deixe {o tofu} em água bem quente por {time} e escorra com cuidado."
   fry: "Doure {o meat} {no oil} por {time} em fogo alto, até cozinhar por completo. Reduza o fogo, junte {o paste+garlic+ginger} e mexa por {time2}, até o óleo ficar vermelho."
-  simmer: "Acrescente {o stock+soy+tofu} e cozinhe por {time}, mexendo o mínimo."
-  thicken: "Dissolva {o starch} em um pouco de água fria e junte aos poucos, até engrossar. Polvilhe com {o sichuan+green}."
-  tips: "A água quente ajuda os cubos a ficarem inteiros."
+  simmer: "Acrescente {o stock+soy+tofu} e cozinhe por {time}, mexendo o mínimo possível."
+  thicken: "Dissolva {o starch} em um pouco de água fria e junte aos poucos, até o molho engrossar. Polvilhe com {o sichuan+green}."
+  tips: "Deixar {o tofu} em água quente ajuda a manter os cubos inteiros durante o cozimento."
   serve: "Com {rice}."
 fr:
   title: "Mapo tofu"
@@ -66,8 +66,8 @@ it:
   steep: "Lasciate {il tofu} per {time} in acqua molto calda e {tofu=scolatelo} con delicatezza."
   fry: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, fino a cottura completa. Abbassate il fuoco, unite {il paste+garlic+ginger} e mescolate {time2}, finché l'olio è rosso."
   simmer: "Aggiungete {il stock+soy+tofu} e fate sobbollire {time}, mescolando il meno possibile."
-  thicken: "Stemperate {il starch} in poca acqua fredda e versate a poco a poco, finché la salsa vela il cucchiaio. Cospargete con {il sichuan+green}."
-  tips: "Il bagno caldo aiuta i cubetti a restare interi."
+  thicken: "Stemperate {il starch} in poca acqua fredda e {starch=versatelo} in padella a poco a poco, finché la salsa vela il cucchiaio. Cospargete con {il sichuan+green}."
+  tips: "Il passaggio in acqua calda aiuta i cubetti di {tofu} a restare interi."
   serve: "Con {rice}."
 variants:
   vegan:

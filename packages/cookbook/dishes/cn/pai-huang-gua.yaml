@@ -47,11 +47,11 @@ de:
   smash: "{Den cucumber} mit einem Teigroller der Länge nach klopfen, bis die Schale aufplatzt, und in grobe Stücke schneiden."
   drain: "Mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
   dress: "{Den garlic+vinegar+soy+sugar+sesame+chilli} verrühren und erst kurz vor dem Servieren untermischen."
-  tips: "An den Bruchkanten haftet die Sauce viel besser als an Scheiben."
+  tips: "An den rauen Bruchkanten haftet die Sauce viel besser als an glatten Schnittflächen."
 it:
   title: "Insalata cinese di cetrioli"
   aka: [cetrioli schiacciati]
   smash: "Battete {il cucumber} con un matterello fino a spaccare la polpa, poi {cucumber=tagliatelo} a pezzi irregolari."
-  drain: "Mescolate i pezzi con {il salt}, lasciateli spurgare per {time} ed eliminate il liquido."
+  drain: "Mescolate {il cucumber} con {il salt}, {cucumber=lasciatelo} spurgare per {time} ed eliminate il liquido."
   dress: "Mescolate {il garlic+vinegar+soy+sugar+sesame+chilli} e condite {il cucumber} al momento di servire."
-  tips: "I bordi spezzati trattengono il condimento meglio delle fette."
+  tips: "I pezzi irregolari trattengono il condimento meglio delle fette lisce."

@@ -37,11 +37,11 @@ es:
 pt:
   title: "{Eggplant.sg} à moda de Sichuan"
   aka: [berinjela chinesa, berinjela yu xiang]
-  mix: "Misture {o soy+vinegar+sugar+starch+water}."
-  fry: "Frite {o eggplant} aos poucos na maior parte {do oil}, em fogo médio-alto, até dourar e amaciar. Retire."
+  mix: "Para o molho, misture {o soy+vinegar+sugar+starch+water}."
+  fry: "Frite {o eggplant} aos poucos na maior parte {do oil}, em fogo médio-alto, até que {eggplant=fique/fiquem} {eggplant=dourado} e {eggplant=macio}. Retire e reserve."
   base: "Junte o resto do óleo e refogue {o paste+garlic+ginger} por {time} em fogo médio, até o óleo ficar vermelho."
-  simmer: "Despeje o molho, junte de novo {o eggplant} e cozinhe por {time}, até brilhar.[ Misture {o green}.]"
-  tips: "Aqueça bem o óleo, para os pedaços não encharcarem."
+  simmer: "Despeje o molho, junte de novo {o eggplant} e cozinhe por {time}, até o molho engrossar e ficar brilhante.[ Misture {o green}.]"
+  tips: "Aqueça bem o óleo antes de fritar, para {o eggplant} não {eggplant=ficar/ficarem} {eggplant=encharcado}."
   serve: "Com {rice}."
 fr:
   title: "Aubergines à la sichuanaise"

@@ -31,9 +31,9 @@ pt:
   title: "Congee"
   aka: [mingau de arroz chinês, canja chinesa]
   simmer: "Ferva {o water} com {o rice} e metade {do ginger}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta e mexendo às vezes, até os grãos se abrirem."
-  whisk: "Bata com força até ficar cremoso e junte {o salt}.[ Acrescente {o chicken} fatia por fatia e deixe cozinhar por completo.]"
+  whisk: "Mexa vigorosamente até o congee ficar cremoso e junte {o salt}.[ Acrescente {o chicken}, fatia por fatia, e deixe cozinhar por completo.]"
   bowl: "Sirva em tigelas com o resto {do ginger} e finalize com {o soy+sesame+green}."
-  tips: "Engrossa ao descansar: dilua com água fervente."
+  tips: "O congee engrossa com o tempo; se precisar, dilua-o com água fervente."
 fr:
   title: "Congee"
   aka: [bouillie de riz chinoise, porridge de riz]

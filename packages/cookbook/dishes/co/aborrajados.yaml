@@ -26,10 +26,10 @@ es:
   tips: "La cáscara debe estar casi negra."
 pt:
   title: "Aborrajados"
-  fry: "Descasque {o plantain}, corte em pedaços grossos e frite por {time}, até dourar e amaciar."
-  fill: "Achate entre duas folhas de papel. Una os pedaços aos pares, com {o cheese} no meio, e feche as bordas."
-  coat: "Bata {o flour+egg+milk+sugar} até obter uma massa grossa. Mergulhe nela os pedaços e frite por {time}, virando uma vez, até dourar."
-  tips: "A casca deve estar quase preta."
+  fry: "Descasque {o plantain}, corte em pedaços grossos e frite-os por {time}, até ficarem dourados e macios."
+  fill: "Achate os pedaços entre duas folhas de papel-manteiga. Una-os dois a dois, com {o cheese} no meio, e aperte as bordas para fechar."
+  coat: "Bata {o flour+egg+milk+sugar} até obter uma massa grossa. Mergulhe nela os bolinhos e frite-os por {time}, virando uma vez, até dourarem."
+  tips: "Use {plantain.pl} com a casca já quase preta, sinal de que a polpa está doce e macia."
 fr:
   title: "Aborrajados"
   fry: "Pelez {le plantain}, coupez en gros tronçons et faites dorer {time} dans la friture."
@@ -45,6 +45,6 @@ de:
 it:
   title: "Aborrajados"
   fry: "Sbucciate {il plantain}, {plantain=tagliatelo} a tocchi e friggete i pezzi per {time}, fino a doratura."
-  fill: "Schiacciateli tra due fogli di carta forno. Accoppiateli con {il cheese} in mezzo e sigillate i bordi."
+  fill: "Schiacciateli tra due fogli di carta forno. Uniteli a due a due, mettendo in mezzo {il cheese}, e sigillate i bordi."
   coat: "Sbattete {il flour+egg+milk+sugar} fino a ottenere una pastella densa. Immergetevi gli aborrajados e friggeteli per {time}, girandoli una volta, fino a doratura."
-  tips: "La buccia deve essere quasi nera."
+  tips: "Scegliete {plantain.pl} dalla buccia quasi nera: è segno che la polpa è ben matura."

@@ -39,4 +39,4 @@ it:
   title: "Aguapanela"
   boil: "Fate sobbollire {il panela+water+cinnamon} per {time}, mescolando, finché lo zucchero è sciolto."
   finish: "Filtrate[, unite il succo {del lime}] e servite la bevanda calda o ben fredda."
-  tips: "Spezzate prima il blocco: si scioglie in metà del tempo."
+  tips: "Spezzettate {il panela} prima di iniziare: si scioglierà in metà tempo."

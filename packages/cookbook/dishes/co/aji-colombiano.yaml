@@ -41,5 +41,5 @@ de:
 it:
   title: Ají colombiano
   pound: "Pestate {il chilli} con {il salt} e diluite con {il vinegar+water}.[ Spremetevi {il lime}.]"
-  mix: "Unite {il scallion+cilantro+tomato} e fate riposare {time}. La salsa deve restare liquida, da versare nelle empanadas."
+  mix: "Unite {il scallion+cilantro+tomato} e fate riposare per {time}. La salsa deve restare abbastanza liquida da poterla versare nelle empanadas."
   tips: "In un vasetto dura tre giorni in frigorifero."

@@ -53,6 +53,6 @@ de:
 it:
   title: Ajiaco colombiano
   poach: "Fate sobbollire {il chicken+corn+scallion+garlic+salt} {nel water} per {time}, finché la carne è ben cotta. Toglietela e sfilacciatela; eliminate {il scallion}."
-  thicken: "Unite {il potato+criolla} e cuocete {time} senza coperchio, mescolando spesso, finché buona parte si disfa e addensa la zuppa."
+  thicken: "Unite {il potato+criolla} e cuocete per {time} senza coperchio, mescolando spesso, finché si disfano in buona parte e addensano la zuppa."
   finish: "Aggiungete {il guascas} e cuocete altri {time}. Servite con la carne sopra.[ Portate in tavola {il cream+caper+avocado}.]"
   tips: "Se la zuppa resta liquida, schiacciate un mestolo di patate e rimettetelo in pentola."

@@ -25,9 +25,9 @@ es:
   tips: "Espera a que la superficie se vea seca para darles la vuelta."
 pt:
   title: "Arepas de choclo"
-  blend: "Triture {o corn+milk+sugar+salt} grosseiramente. Junte {o flour} e deixe engrossar alguns minutos."
-  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas de massa com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra as arepas ainda quentes com {o cheese}.]"
-  tips: "Só vire quando a superfície estiver seca."
+  blend: "Triture grosseiramente {o corn} com {o milk+sugar+salt}. Junte {o flour} e deixe a massa descansar por alguns minutos, para engrossar."
+  cook: "Derreta {o butter} em duas frigideiras, em fogo médio-baixo. Despeje conchas de massa, formando discos de {1 cm} de altura, e doure-os por {time}, virando uma vez.[ Cubra as arepas ainda quentes com {o cheese}.]"
+  tips: "Só vire as arepas quando a superfície estiver seca."
 fr:
   title: "Arepas de choclo"
   blend: "Mixez grossièrement {le corn+milk+sugar+salt}. Ajoutez {le flour} et laissez épaissir quelques minutes."

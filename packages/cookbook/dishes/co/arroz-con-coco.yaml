@@ -28,9 +28,9 @@ es:
   serve: "Con patacones y {fish} frito."
 pt:
   title: Arroz de coco colombiano
-  reduce: "Ferva {o coconut} em panela grossa por {time}, mexendo mais à medida que reduz, até se separar em óleo e grumos castanhos."
+  reduce: "Ferva {o coconut} em uma panela de fundo grosso por {time}, mexendo com mais frequência à medida que reduz, até o óleo se separar e se formarem grumos dourados."
   boil: "Junte {o sugar+raisin} e, com cuidado, {o water+salt+rice}. Ferva sem tampa por {time}, até surgirem furos na superfície."
-  steam: "Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} e solte com um garfo."
+  steam: "Tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2} e solte os grãos com um garfo."
   tips: "Use {coconut-milk} integral e sem espessantes, ou o óleo não se separa."
   serve: "Com patacones e {fish} frito."
 fr:
@@ -43,9 +43,9 @@ fr:
 de:
   title: Kolumbianischer Kokosreis
   reduce: "{Den coconut} in einem schweren Topf unter Rühren {time} einkochen, bis sich das Öl absetzt und nussbraune Krümel entstehen."
-  boil: "{Den sugar+raisin} einrühren, dann vorsichtig {den water+salt+rice} zugeben. Offen {time} kochen, bis sich oben Löcher bilden."
+  boil: "{Den sugar+raisin} einrühren, dann vorsichtig {den water+salt+rice} zugeben. Offen {time} kochen, bis sich an der Oberfläche kleine Löcher bilden."
   steam: "Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
-  tips: "Nur vollfette {coconut-milk} ohne Verdickungsmittel trennt sich richtig."
+  tips: "Vollfette {coconut-milk} ohne Verdickungsmittel verwenden, sonst setzt sich das Öl nicht ab."
   serve: "Mit Patacones und gebratenem {fish}."
 it:
   title: Riso al cocco colombiano

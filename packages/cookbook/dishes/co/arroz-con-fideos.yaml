@@ -45,5 +45,5 @@ it:
   title: Riso colombiano con capellini
   toast: "Spezzettate {il noodles} e {noodles=doratelo} {nel oil} per {time} a fuoco medio, mescolando."
   boil: "Unite {il rice+onion}, poi {il water+salt}, e fate bollire senza coperchio finché in superficie si formano dei buchi."
-  steam: "Coprite, cuocete {time} al minimo e sgranate con la forchetta."
+  steam: "Coprite, cuocete per {time} con la fiamma al minimo e sgranate {il rice} con la forchetta."
   tips: "I capellini bruciano in pochi secondi: mescolate sempre."

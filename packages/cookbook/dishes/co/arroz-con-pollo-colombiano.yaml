@@ -37,8 +37,8 @@ pt:
   title: Arroz com frango colombiano
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   base: "Refogue {o onion+bell+garlic} {no oil} por {time} e junte {o paste+annatto}."
-  boil: "Acrescente {o rice+carrot+green} com duas medidas de caldo para cada uma de arroz. Ferva sem tampa por {time}, até a superfície secar."
-  steam: "Junte {o pea}, tampe e cozinhe em fogo mínimo por {time}. Misture a carne com um garfo e deixe tampado por {time2}."
+  boil: "Acrescente {o rice+carrot+green}. Junte o caldo reservado, na proporção de duas medidas de caldo para uma de arroz. Ferva sem tampa por {time}, até a superfície secar."
+  steam: "Junte {o pea}, tampe e cozinhe em fogo mínimo por {time}. Acrescente a carne desfiada, misture com um garfo e deixe descansar por {time2}, com a panela tampada."
   serve: "Com {crisps} e {ketchup}, como nas festas de aniversário."
 fr:
   title: Riz au poulet colombien

@@ -51,11 +51,11 @@ fr:
   tips: "La couenne provoque des projections en grillant : couvrez la poêle à demi."
 de:
   title: Bandeja paisa
-  crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und knapp mit Wasser bedecken. Das Wasser verkochen lassen und das Fleisch im eigenen Fett braten, insgesamt {time}, bis es knusprig und durchgegart ist."
-  stew: "{Den scallion+tomato+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} schmoren. Die Hälfte beiseitestellen, den Rest mit {dem beans} und einem Glas Wasser {time2} köcheln lassen."
-  meats: "Erst {den chorizo}, dann {den beef} mit der übrigen Sauce braten, insgesamt {time}, bis nichts mehr rosa ist."
+  crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und in einer Pfanne knapp mit Wasser bedecken. Das Wasser verkochen lassen und das Fleisch im eigenen Fett braten, bis es knusprig und durchgegart ist. Das dauert insgesamt etwa {time}."
+  stew: "{Den scallion+tomato+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} zu einer Sauce schmoren. Die Hälfte der Sauce beiseitestellen, den Rest mit {dem beans} und einem Glas Wasser {time2} köcheln lassen."
+  meats: "Erst {den chorizo} braten. Dann {den beef} mit der beiseitegestellten Sauce braten, bis das Fleisch nicht mehr rosa ist. Das dauert insgesamt etwa {time}."
   plate: "{Den plantain} im restlichen Öl bräunen, danach {den egg} darin braten. Alles nebeneinander auf großen Tellern anrichten[, dazu {den avocado+arepa} reichen]."
-  tips: "Die Schwarte spritzt: den Deckel schräg auflegen."
+  tips: "Beim Braten der Schwarte spritzt es, deshalb einen Deckel schräg auflegen."
 it:
   title: Bandeja paisa
   crackling: "Incidete {il belly} fino alla cotenna, {belly=strofinatelo} con un terzo {del salt} e {belly=copritelo} a filo con acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."

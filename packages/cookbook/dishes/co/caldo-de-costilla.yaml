@@ -51,8 +51,8 @@ de:
   serve: "Mit {arepa}."
 it:
   title: "Caldo de costilla"
-  simmer: "Portate a bollore {il rib+water} e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire con il coperchio per {time}."
-  cook: "Togliete i gambi, aggiungete {il potato} e cuocete {time}, finché tutto è tenerissimo."
+  simmer: "Mettete {il rib} in una pentola con {il water}, portate a bollore e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire con il coperchio per {time}."
+  cook: "Togliete {il onion} dal brodo, aggiungete {il potato} e cuocete per {time}, finché tutto è tenerissimo."
   finish: "Tritate il resto {del onion}, {onion=distribuitelo} nelle scodelle con {il cilantro} e versate sopra la zuppa."
   tips: "Cuocete la carne la sera prima: il brodo sarà pronto per colazione."
   serve: "Con {arepa}."

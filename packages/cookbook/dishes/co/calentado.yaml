@@ -38,7 +38,7 @@ de:
   title: Kolumbianischer Calentado
   hogao: "{Den scallion+tomato+cumin} {im oil} bei mittlerer Hitze {time} schmoren."
   heat: "{Den beans} mit etwas Kochflüssigkeit zugeben, dann {den rice}. {time} rühren, bis alles dampfend heiß und noch saftig ist, und mit {salt} abschmecken.[ {Den egg} separat braten und daraufsetzen.]"
-  tips: "Nur rasch gekühlte Reste vom Vortag verwenden."
+  tips: "Nur Reste vom Vortag verwenden, die nach dem Kochen rasch gekühlt wurden."
 it:
   title: Calentado colombiano
   hogao: "Stufate {il scallion+tomato+cumin} {nel oil} per {time} a fuoco medio."

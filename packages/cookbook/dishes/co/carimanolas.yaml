@@ -28,9 +28,9 @@ es:
 pt:
   title: "Carimañolas"
   filling: "Doure {o beef} em uma frigideira, junte {o onion+tomato+garlic+cumin} e cozinhe por {time}, até a carne ficar seca e bem cozida."
-  shape: "Tire o fio central {do cassava}, esmague antes de esfriar e sove com {o salt}. Faça bolas, abra uma cavidade em cada uma, recheie e feche com as pontas afinadas."
-  fry: "Frite aos poucos, virando, até ficarem douradas e crocantes."
-  tips: "Deixe o vapor sair bem: massa úmida estoura no óleo."
+  shape: "Tire a fibra central {do cassava}, {cassava=amasse-o} ainda {cassava=quente} e sove com {o salt}. Faça bolas, abra uma cavidade em cada uma e recheie. Feche, formando bolinhos alongados, de pontas finas."
+  fry: "Frite as carimañolas aos poucos, virando-as, até ficarem douradas e crocantes."
+  tips: "Depois de escorrer {o cassava}, deixe sair bem o vapor: se a massa ficar úmida, os bolinhos estouram no óleo."
 fr:
   title: "Carimañolas"
   filling: "Faites dorer {le beef} à la poêle, ajoutez {le onion+tomato+garlic+cumin} et cuisez {time}, jusqu'à ce que la farce soit sèche et cuite à cœur."

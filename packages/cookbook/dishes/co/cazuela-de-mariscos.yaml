@@ -52,6 +52,6 @@ de:
 it:
   title: "Cazuela de mariscos"
   fry: "Fate appassire {il onion+red-pepper+carrot+garlic} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il paste+stock+coconut} e fate sobbollire {time}. Frullatene metà per addensare."
+  simmer: "Unite {il paste+stock+coconut} e fate sobbollire per {time}. Frullate metà della zuppa per renderla più densa."
   finish: "Aggiungete {il seafood+fish} e cuocete {time} a fuoco dolce, finché tutto è opaco e ben cotto. Regolate di {salt}[ e cospargete di {cilantro}]."
   tips: "Non fate bollire forte, o i frutti di mare induriscono."

@@ -28,7 +28,7 @@ pt:
   title: Changua
   simmer: "Aqueça {o milk+water+scallion+salt} e cozinhe em fogo baixo por {time}, sem deixar transbordar."
   poach: "Quebre {o egg} na panela e cozinhe sem mexer por {time}, até a clara firmar. Sirva[ sobre {o bread}] com {o cilantro} por cima."
-  tips: "Cubos de {fresh-cheese} no prato amolecem com o calor."
+  tips: "Se quiser, ponha alguns cubos de {fresh-cheese} em cada prato: eles amolecem com o calor da sopa."
 fr:
   title: Changua
   simmer: "Faites frémir {le milk+water+scallion+salt} {time}, sans laisser déborder."
@@ -41,6 +41,6 @@ de:
   tips: "Ein paar Würfel {fresh-cheese} werden in der heißen Suppe schön weich."
 it:
   title: Changua
-  simmer: "Fate sobbollire {il milk+water+scallion+salt} per {time}, senza far traboccare."
-  poach: "Rompetevi {il egg} e cuocete {time} senza mescolare, finché l'albume si rapprende. Servite[ {sul bread}] e cospargete con {il cilantro}."
-  tips: "Qualche cubetto di {fresh-cheese} si ammorbidisce nella ciotola."
+  simmer: "Fate sobbollire {il milk+water+scallion+salt} per {time}, badando che il liquido non trabocchi."
+  poach: "Rompete {il egg} nella pentola e cuocete per {time} senza mescolare, finché l'albume si rapprende. Servite la zuppa[ {sul bread}] e cospargetela con {il cilantro}."
+  tips: "Aggiungete nelle ciotole qualche cubetto di {fresh-cheese}: si ammorbidirà con il calore della zuppa."

@@ -29,9 +29,9 @@ es:
 pt:
   title: "Chicharrón colombiano"
   score: "Faça cortes {no pork} a cada {2 cm}, sem chegar à pele. Esfregue a pele com {o salt+soda}."
-  simmer: "Ponha em uma panela funda com {o water} e cozinhe sem tampa por {time}, até secar."
+  simmer: "Ponha a carne em uma panela funda com {o water} e cozinhe sem tampa por {time}, até a água secar."
   fry: "Deixe fritar na própria gordura por {time} em fogo médio, virando, até a carne ficar bem cozida e a pele, crocante. Escorra[ e sirva com {o lime}]."
-  tips: "A gordura salpica muito: use uma tampa de rede."
+  tips: "A gordura espirra muito, por isso cubra a panela com uma tela antirrespingos."
   serve: "Com {arepa} ou {cassava}."
 fr:
   title: "Chicharrón (porc frit croustillant)"

@@ -49,15 +49,15 @@ de:
   title: Kolumbianische Empanadas
   filling: "{Den scallion+tomato} mit {dem cumin} und der Hälfte {vom salt} {im fat} weich dünsten.[ {Den beef} mitbraten, bis alles durchgegart ist.] {Den potato} grob zerdrücken, untermischen und die Füllung abkühlen lassen."
   dough: "{Den meal+water+annatto} mit dem übrigen Salz verkneten und {time} ruhen lassen."
-  shape: "Kleine Teigkugeln zwischen Folie auf {3 mm} flach drücken. Füllen, mithilfe der Folie zuklappen und mit einem Tassenrand abstechen."
-  fry: "Portionsweise {time} knusprig frittieren und abtropfen lassen."
+  shape: "Kleine Teigkugeln zwischen Folie {3 mm} dünn drücken. Etwas Füllung daraufgeben, den Teig mithilfe der Folie zuklappen und mit dem Rand einer Tasse Halbmonde ausstechen."
+  fry: "Die Empanadas portionsweise {time} knusprig frittieren und abtropfen lassen."
   serve: "Mit kolumbianischem Ají und {lime.sg}."
 it:
   title: Empanadas colombiane
-  filling: "Stufate {il scallion+tomato} {nel fat} con {il cumin} e metà {del salt}.[ Unite {il beef} e portate a completa cottura.] Schiacciatevi grossolanamente {il potato} e fate raffreddare."
+  filling: "Stufate {il scallion+tomato} {nel fat} con {il cumin} e metà {del salt}.[ Unite {il beef} e portate a completa cottura.] Aggiungete {il potato}, {potato=schiacciatelo} grossolanamente e fate raffreddare il ripieno."
   dough: "Impastate {il meal+water+annatto} con il sale rimasto e fate riposare {time}."
-  shape: "Appiattite palline di impasto a {3 mm} tra due fogli di pellicola. Farcite, ripiegate e sigillate con il bordo di una tazza."
-  fry: "Friggetene poche alla volta per {time}, finché sono dorate, e scolate."
+  shape: "Dividete l'impasto in palline e appiattitele tra due fogli di pellicola fino a {3 mm} di spessore. Farcite i dischi, piegateli a mezzaluna e sigillateli con il bordo di una tazza."
+  fry: "Friggete le empanadas poche alla volta per {time}, finché sono dorate, e scolatele."
   serve: "Con ají colombiano e {lime.sg}."
 variants:
   vegan:

@@ -33,9 +33,9 @@ es:
 pt:
   title: Feijão à moda de Antioquia
   aka: [feijão colombiano]
-  boil: "Ponha {o beans+pork+carrot} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até quase amaciar."
+  boil: "Ponha {o beans+pork+carrot} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até os grãos ficarem quase macios."
   hogao: "Enquanto isso, refogue {o scallion+garlic+tomato+cumin} {no oil} por {time}, até formar um molho espesso."
-  finish: "Junte-o à panela com {o plantain+salt}. Cozinhe sem tampa por {time}, até tudo ficar macio e o caldo engrossar."
+  finish: "Despeje o molho na panela {do beans} e junte {o plantain+salt}. Cozinhe sem tampa por {time}, até tudo ficar macio e o caldo engrossar."
   serve: "Com {rice}, {avocado.sg} e arepa."
 fr:
   title: Haricots à la colombienne

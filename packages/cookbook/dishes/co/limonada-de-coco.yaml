@@ -39,4 +39,4 @@ it:
   title: Limonata al cocco colombiana
   squeeze: "Spremete {il lime} nel frullatore e unite {il coconut+sugar+ice}."
   blend: "Frullate {time}, finché la bevanda è cremosa e spumosa, e servite subito."
-  tips: "Spremete all'ultimo: riposando il succo diventa amaro."
+  tips: "Spremete {il lime} all'ultimo momento: se riposa, il succo diventa amaro."

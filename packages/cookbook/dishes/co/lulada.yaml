@@ -23,8 +23,8 @@ es:
 pt:
   title: "Lulada"
   crush: "Corte {o lulo} ao meio, passe a polpa para uma jarra e amasse com um garfo, deixando pedaços."
-  stir: "Junte {o water+sugar} com o suco {do lime} e mexa até dissolver. Acrescente {o ice} e sirva com colher."
-  tips: "Não triture: a graça está nos pedaços."
+  stir: "Junte o suco {do lime}, {o water+sugar}. Mexa até {o sugar} se dissolver, acrescente {o ice} e sirva com uma colher."
+  tips: "Não bata no liquidificador: a graça desta bebida está nos pedacinhos de fruta."
 fr:
   title: "Lulada"
   crush: "Ouvrez {le lulo}, videz la pulpe dans un pichet et écrasez-la à la fourchette en laissant des morceaux."

@@ -46,7 +46,7 @@ de:
   serve: "In Würfel schneiden und mit Buñuelos servieren."
 it:
   title: Natilla colombiana
-  infuse: "Stemperate {il cornstarch} in un quarto {del milk}. Scaldate il resto con {il panela+stick} per {time} a fuoco dolce, poi togliete la spezia."
-  thicken: "Versate il composto freddo e mescolate {time} a fuoco medio-basso, finché si vede il fondo della pentola. Incorporate {il butter+coconut}."
+  infuse: "Stemperate {il cornstarch} in un quarto {del milk}. Scaldate il resto {del milk} con {il panela+stick} per {time} a fuoco dolce, poi togliete {il stick}."
+  thicken: "Versate in pentola {il cornstarch} {cornstarch=stemperato} e mescolate per {time} a fuoco medio-basso, finché al passaggio del cucchiaio si vede il fondo. Incorporate {il butter+coconut}."
   set: "Versate in uno stampo inumidito, fate intiepidire e tenete in frigorifero per {time}.[ Spolverate con {il cinnamon}.]"
   serve: "A quadrotti, con i buñuelos."

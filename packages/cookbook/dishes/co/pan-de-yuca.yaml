@@ -38,6 +38,6 @@ de:
   tips: "In einer warmen Küche die Hufeisen vor dem Backen kühlen, dann halten sie die Form."
 it:
   title: "Pan de yuca"
-  knead: "Impastate {il starch+cheese+egg+butter+powder+salt} fino a ottenere un composto liscio, con un cucchiaio d'acqua se si sbriciola."
+  knead: "Impastate {il starch+cheese+egg+butter+powder+salt} fino a ottenere un composto liscio; se si sbriciola, aggiungete un cucchiaio d'acqua."
   bake: "Formate filoncini spessi un dito e curvateli a ferro di cavallo su una teglia foderata. Infornate per {time}, finché sono gonfi e dorati."
-  tips: "Se fa caldo, passateli in frigo prima di cuocerli."
+  tips: "Se fa caldo, fate rassodare i filoncini in frigo prima di cuocerli."

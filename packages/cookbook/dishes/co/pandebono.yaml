@@ -26,9 +26,9 @@ es:
   tips: "Esconde un cubo de {guava-paste} en cada bola."
 pt:
   title: Pandebono
-  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Molde bolas de {4 cm} ou roscas pequenas."
+  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas, até obter uma massa macia. Molde bolas de {4 cm} ou roscas pequenas."
   bake: "Asse-as bem espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
-  tips: "Esconda um cubo de {guava-paste} em cada bola."
+  tips: "Para variar, recheie cada bola com um cubo de {guava-paste}."
 fr:
   title: Pandebono
   dough: "Pétrissez {le starch+meal+cheese+sugar+butter+egg} en ajoutant {le milk} par cuillerées, jusqu'à obtenir une pâte souple. Formez des boules de {4 cm} ou de petites couronnes."

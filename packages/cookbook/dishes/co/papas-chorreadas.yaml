@@ -26,8 +26,8 @@ es:
 pt:
   title: Papas chorreadas
   base: "Enquanto isso, refogue {o scallion+tomato+cumin+salt} {no butter} em fogo baixo por {time}."
-  sauce: "Junte {o cream+cheese} e mexa por {time} sem ferver, até começar a derreter. Despeje sobre {o potato}."
-  tips: "Em Bogotá, tira-se só parte da casca, em faixas."
+  sauce: "Junte {o cream+cheese} e mexa por {time}, sem deixar ferver, até {o cheese} começar a derreter. Despeje o molho sobre {o potato}."
+  tips: "Em Bogotá, costuma-se descascar {o potato} só em parte, deixando faixas de casca."
 fr:
   title: Papas chorreadas
   base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."

@@ -48,6 +48,6 @@ it:
   title: Patacones
   aka: [platano fritto]
   soften: "Tagliate {il plantain} a tronchetti di {4 cm} e friggete i pezzi per {time}, finché sono teneri ma non dorati. Scolate."
-  smash: "Ancora caldi, schiacciateli a {5 mm} tra due taglieri unti.[ Strofinateli con {il garlic}.]"
+  smash: "Mentre sono ancora caldi, schiacciateli tra due taglieri unti fino a {5 mm} di spessore.[ Strofinateli con {il garlic}.]"
   crisp: "Portate l'olio a {temp} e friggeteli di nuovo per {time}, finché sono croccanti. Scolate e cospargete con {il salt}."
   tips: "Per sbucciare il platano, togliete le punte, incidete la buccia e sollevatela con un cucchiaio."

@@ -50,7 +50,7 @@ de:
   brown: "{Den panela} {im oil} bei mittlerer Hitze schmelzen. Das Fleisch trocken tupfen und darin {time} rundum sehr dunkel anbraten."
   braise: "{Den onion+tomato+cola+clove} samt Marinade zugeben und Wasser angießen, bis das Fleisch halb bedeckt ist. Zugedeckt {time} weich schmoren, ab und zu wenden."
   reduce: "Das Fleisch aufschneiden. Die Sauce durchsieben, {time} einkochen und darübergießen."
-  tips: "Dunkelbraun genügt, verbrannter Zucker macht die Sauce bitter."
+  tips: "{Den panela} nur dunkelbraun werden lassen, denn verbrannter Zucker macht die Sauce bitter."
 it:
   title: "Posta negra di Cartagena"
   marinate: "Strofinate {il beef} con {garlic+worcester+salt} e tenete in frigo per {time}."

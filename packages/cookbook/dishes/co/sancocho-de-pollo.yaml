@@ -59,5 +59,5 @@ it:
   broth: "Portate a bollore {il water} con {il chicken+scallion+garlic+cumin+annatto+salt} e schiumate. Unite {il plantain+corn} e fate sobbollire {time2}."
   roots: "Aggiungete {il cassava+potato} e cuocete {time} con il coperchio socchiuso, finché la carne è ben cotta e i tuberi sono morbidi."
   finish: "Unite {il cilantro}, coprite e fate riposare {time} a fuoco spento."
-  tips: "Eliminate prima il filamento legnoso {del cassava}."
+  tips: "Prima di cuocere {il cassava}, eliminate il filamento legnoso centrale."
   serve: "Con {rice} e {avocado.sg}."

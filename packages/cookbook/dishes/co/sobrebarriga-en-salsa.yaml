@@ -30,9 +30,9 @@ es:
   serve: "Con {rice}, {potato} y {avocado.sg}."
 pt:
   title: "Sobrebarriga ao molho crioulo"
-  simmer: "Corte {o beef} em porções e cozinhe com {o water+garlic+salt} por {time}, com tampa e em fogo baixo, até ceder ao garfo."
+  simmer: "Corte {o beef} em porções e cozinhe com {o water+garlic+salt} por {time}, em fogo baixo e com a panela tampada, até um garfo entrar com facilidade."
   fry: "Refogue {o onion} {no oil}, junte {o tomato+cumin+annatto} e cozinhe por {time}, até encorpar."
-  finish: "Acrescente a carne e duas conchas do líquido. Cozinhe por {time}, regando sempre."
+  finish: "Acrescente a carne e duas conchas do caldo do cozimento. Cozinhe por {time}, regando-a com o molho de vez em quando."
   tips: "Deixe uma camada fina de gordura, para a carne ficar suculenta."
   serve: "Com {rice}, {potato} e {avocado.sg}."
 fr:
@@ -44,9 +44,9 @@ fr:
   serve: "Avec {du rice}, {du potato} et {du avocado}."
 de:
   title: "Sobrebarriga in kreolischer Sauce"
-  simmer: "{Den beef} in Portionen schneiden und mit {water+garlic+salt} zugedeckt {time} sehr weich köcheln."
-  fry: "{Den onion} {im oil} andünsten, {den tomato+cumin+annatto} zugeben und {time} dick einkochen."
-  finish: "Das Fleisch und zwei Kellen Sud zugeben. {time} schmoren und oft begießen."
+  simmer: "{Den beef} in Portionsstücke schneiden und mit {dem water+garlic+salt} zugedeckt {time} köcheln lassen, bis das Fleisch sehr weich ist."
+  fry: "{Den onion} {im oil} andünsten, {den tomato+cumin+annatto} zugeben und alles {time} zu einer dicken Sauce einkochen."
+  finish: "Das Fleisch und zwei Kellen Sud zugeben. {time} schmoren und das Fleisch dabei oft mit der Sauce begießen."
   tips: "Eine dünne Fettschicht hält das Fleisch saftig."
   serve: "Mit {rice}, {potato} und {avocado.sg}."
 it:

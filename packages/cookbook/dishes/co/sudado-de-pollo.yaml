@@ -34,8 +34,8 @@ pt:
   title: Sudado de pollo
   aka: [frango ensopado colombiano]
   base: "Refogue {o onion+garlic+tomato+cumin+annatto} {no oil} em fogo médio por {time}, até formar um molho."
-  turn: "Junte {o chicken+salt} e envolva no molho por {time}."
-  simmer: "Acomode {o potato+cassava} e despeje {o water}. Tampe e cozinhe em fogo baixo por {time}, até a carne estar bem cozida e tudo macio.[ Finalize com {o cilantro}.]"
+  turn: "Junte {o chicken+salt} e refogue por {time}, virando os pedaços no molho."
+  simmer: "Acrescente {o potato+cassava} e despeje {o water}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida e os legumes, macios.[ Finalize com {o cilantro}.]"
   serve: "Com {rice} e {avocado.sg}."
 fr:
   title: Sudado de pollo

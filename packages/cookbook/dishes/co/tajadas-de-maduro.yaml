@@ -37,5 +37,5 @@ de:
 it:
   title: Tajadas (platano maturo fritto)
   cut: "Sbucciate {il plantain} e {plantain=tagliatelo} di sbieco a fette lunghe, spesse {1 cm}."
-  fry: "Scaldate {il oil} a fuoco medio e friggetele poche alla volta, girandole, finché sono morbide e ben dorate ai bordi. Scolate su carta."
-  tips: "Aspettate che la buccia sia quasi nera."
+  fry: "Scaldate {il oil} a fuoco medio e friggete poche fette alla volta, girandole, finché sono morbide e ben dorate ai bordi. Scolatele su carta da cucina."
+  tips: "Prima di usare {il plantain}, aspettate che la buccia sia quasi nera."

@@ -61,5 +61,5 @@ it:
   marinate: "Frullate {il onion+garlic+cumin+annatto+salt} con poca acqua. Condite {il pork+chicken} con due terzi di questa marinata e tenete in frigo per {time}."
   dough: "Mescolate {il flour} con {il stock} e la marinata tenuta da parte, fino a ottenere un impasto morbido."
   wrap: "Ammorbidite {il leaf} sulla fiamma. Stendete un po' di impasto su ogni foglia, unite la carne con {potato+carrot+pea}, coprite con altro impasto, chiudete bene e legate."
-  steam: "Cuocete i tamales a vapore per {time}, con il coperchio e rabboccando l'acqua, finché l'impasto è sodo e la carne ben cotta."
+  steam: "Cuocete i tamales a vapore per {time} con il coperchio, rabboccando l'acqua quando serve, finché l'impasto è sodo e la carne ben cotta."
   tips: "Se un fagotto si rompe, avvolgetelo nell'alluminio."

@@ -50,6 +50,6 @@ de:
 it:
   title: Gallo pinto
   base: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} a fuoco medio."
-  warm: "Unite {il beans+sauce} con un mestolo del liquido di cottura e fate quasi asciugare per {time}."
+  warm: "Unite {il beans+sauce} con un mestolo del liquido di cottura dei legumi e cuocete per {time}, finché il fondo è quasi asciutto."
   toss: "Incorporate {il rice} e saltate {time}, finché il colore è uniforme e tutto è bollente. Regolate di {salt} e unite {il cilantro}."
   serve: "A colazione, con {plantain.sg} fritto e {egg.pl}."

@@ -39,9 +39,9 @@ pt:
   title: "Ropa vieja cubana"
   aka: [carne desfiada cubana]
   boil: "Cubra {o beef} com água, junte {o bay} e metade {do salt+onion} e cozinhe com tampa por {time}, até a carne se desfazer."
-  shred: "Deixe amornar e desfie. Guarde o caldo."
+  shred: "Deixe a carne amornar e desfie-a. Reserve o caldo."
   sofrito: "Refogue {o bell} e o resto {do onion} {no oil} por {time} em fogo médio. Junte {o garlic+cumin+oregano}."
-  simmer: "Acrescente a carne com {o tomato+wine+olive}, depois o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até ficar suculenta, sem sobrar líquido."
+  simmer: "Acrescente a carne, {o tomato+wine+olive}. Junte o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até o líquido ser absorvido e a carne ficar suculenta."
   tips: "Aproveite o resto do caldo em uma sopa."
   serve: "Com {rice} e {black-bean}."
 fr:

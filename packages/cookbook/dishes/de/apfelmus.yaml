@@ -25,9 +25,9 @@ es:
 pt:
   title: Purê de maçã caseiro
   aka: [purê de maçã]
-  stew: "Ferva {o apple+water+lemon+cinnamon}, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a fruta se desfazer."
-  mash: "[Retire {o cinnamon}. ]Esmague ou triture até ficar liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
-  tips: "Fica mais saboroso com variedades ácidas e doces misturadas."
+  stew: "Leve ao fogo {o apple+water+lemon+cinnamon}. Quando ferver, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a fruta se desfazer."
+  mash: "[Retire {o cinnamon}. ]Amasse ou triture a fruta até obter um purê liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
+  tips: "O purê fica mais saboroso se misturar {apple.pl} de variedades ácidas e doces."
 fr:
   title: Purée de pommes maison
   aka: [purée de pommes]
@@ -44,5 +44,5 @@ it:
   title: Purea di mele fatta in casa
   aka: [purea di mele, mousse di mele]
   stew: "Portate a bollore {il apple+water+lemon+cinnamon}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché la frutta si disfa."
-  mash: "[Eliminate {il cinnamon}. ]Schiacciate o frullate.[ Addolcite a piacere con {il sugar}.] Servite la purea tiepida o fredda."
-  tips: "Viene più profumata mescolando varietà acidule e dolci."
+  mash: "[Eliminate {il cinnamon}. ]Schiacciate o frullate la frutta.[ Addolcite a piacere con {il sugar}.] Servite la purea tiepida o fredda."
+  tips: "La purea viene più profumata se usate insieme varietà acidule e dolci."

@@ -30,12 +30,12 @@ es:
   tips: "Cuanto más secas estén las rebanadas, más absorben sin romperse."
   serve: "Con {apple-sauce} o {custard}."
 pt:
-  title: Arme Ritter
+  title: "Rabanada alemã (Arme Ritter)"
   aka: [rabanada alemã]
-  dip: "Bata {o milk+egg+salt} com um terço {do sugar} em um prato fundo. Embeba bem {o bread} dos dois lados."
-  fry: "Doure aos poucos {no butter} por {time} de cada lado, em fogo médio, até o centro firmar."
-  finish: "Misture o resto {do sugar} com {o cinnamon} e polvilhe ainda quente."
-  tips: "Quanto mais secas as fatias, mais absorvem sem quebrar."
+  dip: "Em um prato fundo, bata {o milk+egg+salt} com um terço {do sugar}. Mergulhe {o bread} nessa mistura, molhando bem os dois lados."
+  fry: "Doure as fatias {no butter}, poucas de cada vez, por {time} de cada lado, em fogo médio, até ficarem firmes no centro."
+  finish: "Misture o resto {do sugar} com {o cinnamon} e polvilhe as fatias ainda quentes."
+  tips: "Quanto mais secas estiverem as fatias, mais líquido absorvem sem se desmanchar."
   serve: "Com {apple-sauce} ou {custard}."
 fr:
   title: Arme Ritter

@@ -59,6 +59,6 @@ it:
   aka: [pane di segale tedesco]
   knead: "Impastate {il flour+rye+yeast+water+vinegar+caraway+salt} per {time}. L'impasto resta appiccicoso."
   shape: "Formate una palla ben tesa e lasciatela lievitare per {time2}, con la chiusura sotto, in una ciotola con un telo infarinato. Mettete in forno una pentola di ghisa con il coperchio."
-  bake: "Rovesciate la pagnotta nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché il pane è scuro e suona a vuoto."
+  bake: "Rovesciate la pagnotta nella pentola calda, coprite e cuocete per {time}. Scoprite e proseguite a {temp} per {time2}, finché il pane è scuro e, battuto sul fondo, suona vuoto."
   cool: "Fate raffreddare {time} su una gratella prima di affettare."
-  tips: "Lavorate con le mani bagnate invece di aggiungere {flour}."
+  tips: "Se l'impasto si attacca, lavoratelo con le mani bagnate invece di infarinarlo."

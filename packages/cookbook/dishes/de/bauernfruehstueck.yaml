@@ -28,9 +28,9 @@ es:
   serve: "Con {rye-bread}."
 pt:
   title: Omelete camponesa alemã
-  fry: "Faça uma omelete para cada duas porções, em uma frigideira grande. Doure {o potato} {no oil} por {time}, em fogo médio-alto. Junte {o onion+bacon} e frite por {time2}."
-  set: "Bata {o egg+salt+pepper} e despeje por cima. Cozinhe em fogo baixo por {time}, empurrando das bordas para o centro, até firmar."
-  fold: "Dobre e passe para um prato.[ Sirva com {o chives+gherkin}.]"
+  fry: "Use uma frigideira grande e prepare uma omelete para cada duas pessoas. Doure {o potato} {no oil} por {time}, em fogo médio-alto. Junte {o onion+bacon} e frite por {time2}."
+  set: "Bata {o egg} com {o salt+pepper} e despeje na frigideira. Cozinhe em fogo baixo por {time}, puxando as bordas para o centro, até a omelete firmar."
+  fold: "Dobre a omelete e passe-a para um prato.[ Sirva com {o chives+gherkin}.]"
   serve: "Com {rye-bread}."
 fr:
   title: Omelette paysanne allemande

@@ -33,13 +33,13 @@ es:
   fill: "Rellénalas por un lado con {el jam}, usando una boquilla larga, y espolvoréalas con {el icing}."
   tips: "La franja clara indica que han crecido lo suficiente."
 pt:
-  title: Berliner alemão
+  title: "Sonho alemão (Berliner)"
   aka: [sonho alemão]
   knead: "Sove {o flour+milk+yeast+sugar+egg+salt} com {o butter} por {time}, até a massa ficar macia e brilhante."
   shape: "Molde bolas lisas de {6 cm}, achate um pouco e deixe crescer bem sob um pano por {time2}."
-  fry: "Frite poucas de cada vez, por {time} de cada lado, até dourarem com uma faixa clara no meio. Escorra."
-  fill: "Recheie pela lateral com {o jam}, usando um bico longo, e polvilhe com {o icing}."
-  tips: "A faixa clara mostra que cresceram o suficiente."
+  fry: "Frite poucas bolas de cada vez, por {time} de cada lado, até ficarem douradas, com uma faixa clara no meio. Escorra."
+  fill: "Com um saco de confeitar de bico longo, recheie as bolas pela lateral com {o jam}. Polvilhe com {o icing}."
+  tips: "A faixa clara que se forma no meio, ao fritar, é sinal de que a massa cresceu o suficiente."
 fr:
   title: Boules de Berlin
   aka: [beignets à la confiture]
@@ -60,6 +60,6 @@ it:
   title: Krapfen
   knead: "Impastate {il flour+milk+yeast+sugar+egg+salt} con {il butter} per {time}, finché l'impasto è morbido e lucido."
   shape: "Formate palline lisce di {6 cm}, schiacciatele appena e fatele gonfiare {time2} sotto un telo."
-  fry: "Friggetene poche per volta, {time} per lato, finché sono dorate con un anello chiaro. Scolate."
+  fry: "Friggete pochi krapfen alla volta, {time} per lato, finché sono dorati e hanno un anello chiaro tutto intorno. Scolateli."
   fill: "Farcite i krapfen di lato con {il jam}, usando una bocchetta lunga, e spolverate con {il icing}."
   tips: "L'anello chiaro indica che hanno lievitato abbastanza."

@@ -51,7 +51,7 @@ de:
 it:
   title: Mele al forno ripiene alla tedesca
   aka: [mele ripiene al forno]
-  fill: "Tagliate una calotta {dal apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite i frutti."
-  bake: "Mettete la frutta in una piccola pirofila, distribuite {il butter}, rimettete le calotte e versate {il juice}. Cuocete {time}, finché la polpa è morbida."
+  fill: "Tagliate la calotta {del apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite i frutti con questo composto."
+  bake: "Mettete {il apple} in una piccola pirofila, distribuitevi sopra {il butter}, rimettete le calotte e versate {il juice} sul fondo. Infornate per {time}, finché la polpa è morbida."
   tips: "Incidete la buccia tutto intorno, così non scoppia."
   serve: "Calde, con {custard}."

@@ -51,7 +51,7 @@ it:
   slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=tagliatelo} a fette di {5 mm}."
   fry: "Scaldate {il oil} in una padella molto larga a fuoco medio-alto e distribuite le fette. Non toccatele per {time}, poi giratele e doratele per altri {time2}."
   finish: "Unite {il onion+bacon} e rosolate {time}. Condite solo ora con {il salt+pepper+marjoram}."
-  tips: "Lessate il giorno prima vengono più croccanti. Non coprite mai la padella."
+  tips: "Se lessate {il potato} il giorno prima, le fette verranno più croccanti. Non coprite mai la padella."
 variants:
   quick:
     items: { potato: "boiled-potato 900 g, core, cold" }
@@ -61,4 +61,4 @@ variants:
     pt: { title: Batatas salteadas alemãs com sobras, cut: "Descasque {o potato} e corte em rodelas de {5 mm}." }
     fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et {potato=coupez-le} en rondelles de {5 mm}." }
     de: { title: Schnelle Bratkartoffeln, cut: "{Den potato} pellen und in {5 mm} dicke Scheiben schneiden." }
-    it: { title: Bratkartoffeln veloci, cut: "Pelate {il potato} e tagliate a fette di {5 mm}." }
+    it: { title: "Patate saltate alla tedesca veloci", cut: "Pelate {il potato} e {potato=tagliatelo} a fette di {5 mm}." }

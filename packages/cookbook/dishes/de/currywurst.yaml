@@ -33,10 +33,10 @@ es:
 pt:
   title: Currywurst
   aka: [salsicha com curry]
-  soften: "Refogue {o onion} em metade {do oil} por {time} e junte a maior parte {do curry}, até soltar o aroma."
-  simmer: "Acrescente {o passata+ketchup+sugar+vinegar}, cozinhe por {time} até engrossar e triture até ficar liso."
-  fry: "Enquanto isso, doure {o sausage} na gordura restante por {time} em fogo médio, até cozinhar por completo."
-  dish: "Corte em rodelas grossas, cubra com o molho e polvilhe com o resto {do curry}."
+  soften: "Refogue {o onion} em metade {do oil} por {time}. Junte a maior parte {do curry} e mexa até soltar o aroma."
+  simmer: "Acrescente {o passata+ketchup+sugar+vinegar} e cozinhe por {time}, até engrossar. Triture até obter um molho liso."
+  fry: "Enquanto isso, doure {o sausage} no restante {do oil} por {time}, em fogo médio, até {sausage=ficar/ficarem} bem {sausage=cozido} por dentro."
+  dish: "Corte {o sausage} em rodelas grossas, cubra com o molho e polvilhe com o resto {do curry}."
   serve: "Com {fries}."
 fr:
   title: Currywurst
@@ -57,8 +57,8 @@ de:
 it:
   title: Currywurst
   aka: [salsiccia al curry]
-  soften: "Fate appassire {il onion} per {time} in metà {del oil}, poi tostatevi un attimo gran parte {del curry}."
+  soften: "Fate appassire {il onion} per {time} in metà {del oil}, poi unite gran parte {del curry} e fate tostare per qualche istante."
   simmer: "Unite {il passata+ketchup+sugar+vinegar}, fate addensare {time} e frullate."
   fry: "Intanto rosolate {il sausage} nell'olio rimasto per {time} a fuoco medio, fino a completa cottura."
-  dish: "{sausage=Tagliatelo} a rondelle spesse, coprite di salsa e spolverate con il resto {del curry}."
+  dish: "Tagliate {il sausage} a rondelle spesse, copritele di salsa e spolveratele con il resto {del curry}."
   serve: "Con {fries}."

@@ -64,12 +64,12 @@ de:
   title: Donauwelle
   aka: [Donauwellen]
   batter: "Die weiche {butter} mit drei Vierteln {vom sugar} schaumig schlagen. {Den egg} unterrühren, dann {den flour+baking}."
-  layer: "Die Hälfte des Teigs in eine ausgelegte Form ({pan 20x30}) streichen. Den Rest mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
+  layer: "Die Hälfte des Teigs in eine mit Backpapier ausgelegte Form ({pan 20x30}) streichen. Den übrigen Teig mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
   bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. {time2} in der Form auskühlen lassen."
-  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Folie direkt auflegen und die Creme auf Zimmertemperatur abkühlen lassen."
+  custard: "Inzwischen {den powder} mit dem Rest {vom milk+sugar} verquirlen und unter Rühren zu einer dicken Creme kochen. Frischhaltefolie direkt auf die Oberfläche legen und die Creme auf Zimmertemperatur abkühlen lassen."
   spread: "{Den fat} für die Füllung hell aufschlagen und die Creme löffelweise unterrühren. Die Füllung auf den Kuchen streichen und {time2} kalt stellen."
   glaze: "{Den chocolate} mit {dem oil} schmelzen, lauwarm aufstreichen und mit einer Gabel Wellen ziehen. {time2} fest werden lassen."
-  tips: "Beide Teile der Füllung müssen zimmerwarm sein, sonst gerinnt sie."
+  tips: "Für die Füllung müssen {der fat} und die gekochte Creme zimmerwarm sein, sonst gerinnt die Masse."
 it:
   title: Donauwelle
   aka: [torta onde del Danubio]

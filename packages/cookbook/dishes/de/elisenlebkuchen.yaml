@@ -57,7 +57,7 @@ it:
   title: Lebkuchen di Norimberga
   aka: [panpepato di Norimberga]
   whisk: "Montate {il egg+sugar+salt} per {time}, finché il composto è chiaro e gonfio. Incorporate {il hazelnut+almond+peel+spice}."
-  shape: "Distribuitelo a cucchiaiate su teglie foderate e lisciatelo con un coltello bagnato, formando cupole di {7 cm}, alte {1 cm}. Fate asciugare {time2}."
+  shape: "Distribuite l'impasto a cucchiaiate su teglie foderate e lisciatelo con un coltello bagnato, formando cupolette larghe {7 cm} e alte {1 cm}. Fatele asciugare per {time2}."
   bake: "Cuocete {time}, finché i biscotti sono asciutti sopra e morbidi dentro. Fate raffreddare {time2} sulla carta."
   glaze: "[Spennellate con {il chocolate} e fate rapprendere. ]Conservate in una scatola di latta."
   tips: "Dopo una settimana sono più buoni."

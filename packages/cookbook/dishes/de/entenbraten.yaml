@@ -51,15 +51,15 @@ de:
   title: Entenbraten
   aka: [Weihnachtsente, gebratene Ente, Ente im Ofen]
   stuff: "{Den duck} innen und außen mit {dem salt+marjoram} einreiben. Mit {dem apple+onion} füllen, zustecken und die Haut unter den Keulen einstechen. Was von der Füllung nicht hineinpasst, in den Bräter geben."
-  roast: "Den Braten mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte der Zeit wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
+  roast: "{Den duck} mit der Brust nach unten in den Bräter legen und {den stock} angießen. {time} braten, bis die Keulen weich sind und klarer Saft austritt. Dabei öfter begießen und nach der Hälfte der Zeit wenden."
   crisp: "Den Bratensaft in einen Topf abgießen. Den Braten bei {temp} {time} knusprig bräunen, dann ruhen lassen."
-  gravy: "Den Bratensaft entfetten und aufkochen. {Den starch} kalt anrühren und die Sauce damit binden. Den Braten tranchieren."
+  gravy: "Den Bratensaft entfetten und aufkochen. {Den starch} mit etwas kaltem Wasser anrühren und die Sauce damit binden. Den Braten tranchieren."
   serve: "Dazu passen {red-cabbage} und {potato-dumpling}."
 it:
   title: Anatra arrosto alla tedesca
   aka: [anatra arrosto, anatra al forno]
-  stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. Farcite con {il apple+onion}, chiudete con stecchini e bucate la pelle sotto le cosce. Mettete nella teglia il ripieno che avanza."
-  roast: "{duck=Adagiatelo} con il petto verso il basso in una teglia con {il stock}. Infornate per {time}, girando a metà cottura e bagnando con il fondo, finché le cosce sono tenere e i succhi limpidi."
+  stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. {duck=Farcitelo} con {il apple+onion}, chiudete l'apertura con degli stecchini e bucate la pelle sotto le cosce. Mettete in una teglia il ripieno che avanza."
+  roast: "Adagiate {il duck} nella teglia con il petto verso il basso e versate {il stock}. Infornate per {time}, {duck=girandolo} a metà cottura e {duck=bagnandolo} con il fondo, finché le cosce sono tenere e i succhi limpidi."
   crisp: "Versate il fondo in un pentolino. Rosolate {il duck} a {temp} per {time}, finché la pelle è croccante, poi lasciate riposare."
   gravy: "Sgrassate il fondo, portate a bollore e legate con {il starch} {starch=sciolto} in acqua fredda. Tagliate la carne e servitela con la salsa."
   serve: "Con {red-cabbage} e {potato-dumpling}."

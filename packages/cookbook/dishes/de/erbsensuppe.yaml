@@ -50,7 +50,7 @@ de:
   simmer: "{Den pea+stock} zugeben, {time} sprudelnd kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
   veg: "{Den potato+carrot+celeriac+marjoram} zugeben und {time} sämig kochen, dabei oft umrühren."
   finish: "[{Den sausage} in der Suppe erwärmen. ]Mit {salt} abschmecken."
-  tips: "Über Nacht dickt sie stark nach: beim Aufwärmen mit Wasser verdünnen."
+  tips: "Über Nacht dickt die Suppe stark nach, deshalb beim Aufwärmen mit etwas Wasser verdünnen."
 it:
   title: Zuppa di piselli secchi alla tedesca
   fry: "Rosolate {il bacon+leek} {nel oil} per {time}."

@@ -58,7 +58,7 @@ de:
 it:
   title: Polpettone alla tedesca
   mix: "Ammollate {il roll} in acqua e {roll=strizzatelo}. {roll=Impastatelo} con {il meat+onion+egg+mustard+paprika+salt+pepper} finché il composto lega."
-  shape: "Con le mani bagnate formate un filone liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, {boiled=disponetelo} in fila al centro e richiudete bene.]"
+  shape: "Con le mani bagnate formate un polpettone ben liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, {boiled=disponetelo} in fila al centro e richiudete bene l'impasto.]"
   bake: "Infornate per {time}, versate intorno {il stock} e proseguite per {time2}, bagnando con il fondo, finché il polpettone è ben cotto e non più rosa all'interno."
-  sauce: "Fate riposare {time}. Fate bollire il fondo[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda e servite con le fette."
+  sauce: "Lasciate riposare il polpettone per {time}. Fate bollire il fondo di cottura[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda, poi servite la salsa con il polpettone a fette."
   serve: "Con {mashed-potato}, {pea} e {carrot.pl}."

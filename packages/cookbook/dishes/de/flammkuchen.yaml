@@ -33,7 +33,7 @@ pt:
   title: Flammkuchen
   aka: [torta flambada alsaciana]
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}. Ponha uma assadeira no forno."
-  top: "Divida a massa em uma porção para cada duas pessoas e estenda cada parte sobre papel, com {2 mm} de espessura. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
+  top: "Divida a massa em porções, uma para cada duas pessoas, e abra cada uma sobre papel-manteiga, até ficar com {2 mm} de espessura. Tempere {o cream} com o sal restante, {o pepper+nutmeg}. Espalhe uma camada fina sobre a massa e distribua por cima {o onion+bacon}."
   bake: "Deslize uma base de cada vez para a assadeira quente e asse na parte baixa do forno por {time}, até a borda tostar e a cobertura cozinhar por completo."
   tips: "Use pouca cobertura, para a base ficar crocante."
 fr:

@@ -45,7 +45,7 @@ de:
   aka: [Grüne Sauce]
   blend: "{Den parsley+chives+chervil+sorrel+cress} hacken und mit {dem yogurt} kurz pürieren."
   stir: "{Den cream+mustard+vinegar} von Hand unterrühren, mit {salt} abschmecken und {time} kalt stellen."
-  finish: "Kalt servieren[, {den egg} halbiert hineinsetzen]."
+  finish: "[{Den egg} halbieren und in die Sauce setzen. ]Kalt servieren."
   serve: "Mit gekochten {potato.pl}."
 it:
   title: Salsa verde di Francoforte

@@ -56,9 +56,9 @@ de:
   title: Gänsebraten
   aka: [Martinigansl, gefüllte Gans, Gans im Ofen]
   stuff: "{Den goose} von Innereien und losem Fett befreien. Innen und außen mit {salt+pepper} einreiben, mit {dem apple+onion+marjoram} füllen und zustecken. Die Haut unter den Keulen einstechen."
-  roast: "Mit der Brust nach unten in einen Bräter legen, mit {dem stock} übergießen und {time} garen. Wenden und {time2} braten, bis das Fleisch durchgegart ist und klarer Saft austritt. Ab und zu Fett abschöpfen."
+  roast: "{Den goose} mit der Brust nach unten in einen Bräter legen, mit {dem stock} übergießen und {time} garen. Wenden und weitere {time2} braten, bis das Fleisch durchgegart ist und klarer Saft austritt. Ab und zu Fett abschöpfen."
   crisp: "Den Braten auf einen Rost über einem Blech setzen und bei {temp} in {time} knusprig braten."
-  sauce: "Vor dem Tranchieren {time} ruhen lassen. Den Bratensaft entfetten und durchsieben, {den starch} kalt anrühren und darin aufkochen."
+  sauce: "Den Braten vor dem Tranchieren {time} ruhen lassen. Den Bratensaft entfetten, durch ein Sieb gießen und aufkochen. {Den starch} mit etwas kaltem Wasser anrühren und die Sauce damit binden."
   tips: "Das Fett im Glas aufheben und {potato.pl} darin braten."
   serve: "Dazu {red-cabbage} und {potato-dumpling}."
 it:

@@ -27,8 +27,8 @@ es:
 pt:
   title: Amêndoas caramelizadas
   boil: "Ferva {o water+sugar+cinnamon} em uma frigideira. Junte {o almond} e mexa por {time} em fogo médio-alto, até a calda secar e ficar arenosa."
-  glaze: "Reduza o fogo e mexa por {time}, até voltar a derreter em parte e brilhar."
-  cool: "Despeje sobre um tapete de silicone e separe com garfos, pois o caramelo fica muito quente. Deixe esfriar por {time}."
+  glaze: "Reduza o fogo e mexa por {time}, até parte {do sugar} voltar a derreter e {o almond} {almond=ficar/ficarem} {almond=brilhante}."
+  cool: "Despeje {o almond} sobre um tapete de silicone e {almond=separe-o} com dois garfos, sem usar as mãos, pois o caramelo fica muito quente. Deixe esfriar por {time}."
   tips: "Para limpar a frigideira, ferva água nela."
 fr:
   title: Amandes caramélisées
@@ -40,8 +40,8 @@ fr:
 de:
   title: Gebrannte Mandeln
   boil: "{Den water+sugar+cinnamon} in einer Pfanne aufkochen. {Den almond} zugeben und bei kräftiger Hitze {time} rühren, bis der Überzug trocken und krümelig wird."
-  glaze: "Die Hitze senken und {time} weiterrühren, bis er wieder leicht schmilzt und glänzt."
-  cool: "Die Mandeln auf Backpapier geben und mit Gabeln trennen, die Masse ist sehr heiß. {time} abkühlen lassen."
+  glaze: "Die Hitze senken und {time} weiterrühren, bis {der sugar} wieder leicht schmilzt und glänzt."
+  cool: "Die Mandeln auf Backpapier geben und mit zwei Gabeln voneinander trennen. Vorsicht, sie sind sehr heiß! {time} abkühlen lassen."
   tips: "Zum Reinigen der Pfanne etwas Wasser darin aufkochen."
 it:
   title: Mandorle pralinate

@@ -30,8 +30,8 @@ es:
 pt:
   title: Chucrute refogado à alemã
   fry: "Refogue {o onion+bacon} {no fat} por {time}, em fogo médio."
-  braise: "Solte {o kraut} com um garfo e junte com {o apple+stock+bay+juniper+caraway}. Tampe e cozinhe em fogo baixo por {time}."
-  finish: "Deixe secar quase todo o líquido, equilibre com {o sugar} e retire {o bay}."
+  braise: "Solte {o kraut} com um garfo e junte ao refogado. Acrescente {o apple+stock+bay+juniper+caraway}. Tampe e cozinhe em fogo baixo por {time}."
+  finish: "Deixe secar quase todo o líquido, corrija a acidez com {o sugar} e retire {o bay}."
   serve: "Com {sausage.pl} e {mashed-potato}."
 fr:
   title: Choucroute braisée à l'allemande

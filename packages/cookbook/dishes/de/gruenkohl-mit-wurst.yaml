@@ -48,12 +48,12 @@ de:
   wilt: "{Den onion} in einem großen Topf {im fat} {time} dünsten. {Den kale} nach und nach zugeben und {time2} zusammenfallen lassen."
   stew: "{Den stock} angießen und zugedeckt bei milder Hitze {time} schmoren."
   meats: "{Den sausage+pork} darauflegen und zugedeckt {time} durchgaren. Herausnehmen und in Scheiben schneiden."
-  finish: "{Den mustard+oats} einrühren, {time} sämig kochen und mit {salt} abschmecken. Die Scheiben darauf anrichten."
-  serve: "Mit gekochten oder gebratenen {potato.pl}."
+  finish: "{Den mustard+oats} einrühren, {time} sämig kochen und mit {salt} abschmecken. {Den sausage+pork} darauf anrichten."
+  serve: "Dazu passen gekochte oder gebratene {potato.pl}."
 it:
   title: Cavolo riccio stufato alla tedesca
   wilt: "Fate appassire {il onion} {nel fat} per {time}. Unite {il kale} a manciate e mescolate {time2}."
   stew: "Versate {il stock}, coprite e stufate {time} a fuoco dolce."
-  meats: "Adagiate sopra {il sausage+pork}, coprite e cuocete {time}, fino a completa cottura. Togliete le carni e affettatele."
-  finish: "Incorporate {il mustard+oats}, fate addensare {time} e regolate di {salt}. Servite con le fette sopra."
+  meats: "Adagiate sopra {il sausage+pork}, coprite e proseguite per {time}, fino a completa cottura. Prelevate {il sausage+pork} e {sausage+pork=tagliatelo} a fette."
+  finish: "Incorporate {il mustard+oats}, fate addensare per {time} e regolate di {salt}. Servite {il kale} disponendovi sopra {il sausage+pork} a fette."
   serve: "Con {potato.pl} lesse o saltate."

@@ -29,9 +29,9 @@ es:
 pt:
   title: Salada de pepino alemã
   draw: "Misture {o cucumber} com {o salt}, espere {time} e escorra o líquido."
-  dress: "Bata {o vinegar+sugar+oil+cream+pepper} e junte {o onion+dill}."
-  toss: "Envolva as rodelas no molho e espere {time} antes de servir."
-  tips: "Use uma mandolina: as rodelas devem ficar quase transparentes."
+  dress: "Bata {o vinegar+sugar+oil+cream+pepper}. Junte {o onion+dill}."
+  toss: "Misture {o cucumber} com o molho e espere {time} antes de servir."
+  tips: "Fatie {o cucumber} com um fatiador de legumes: as rodelas devem ficar quase transparentes."
 fr:
   title: Salade de concombre à l'allemande
   draw: "Faites dégorger {le cucumber} {time} avec {le salt}, puis égouttez."
@@ -42,8 +42,8 @@ de:
   title: Gurkensalat mit Dill
   draw: "{Den cucumber} mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
   dress: "{Den vinegar+sugar+oil+cream+pepper} verrühren und {den onion+dill} zugeben."
-  toss: "Mit den Gurkenscheiben mischen und vor dem Servieren {time} durchziehen lassen."
-  tips: "Am besten hobeln, die Scheiben sollen fast durchsichtig sein."
+  toss: "Das Dressing mit den Gurkenscheiben mischen und den Salat vor dem Servieren {time} durchziehen lassen."
+  tips: "{Den cucumber} am besten hobeln, denn die Scheiben sollen fast durchsichtig sein."
 it:
   title: Insalata di cetrioli alla tedesca
   draw: "Mescolate {il cucumber} con {il salt}, lasciate spurgare {time} e scolate."

@@ -61,4 +61,4 @@ it:
   knead: "Impastate {il flour+milk+yeast+sugar+salt} per {time}, unendo a metà lavorazione {il butter}, finché l'impasto è liscio ed elastico.[ Incorporate {il raisin}.]"
   plait: "Formate tre cordoni di {40 cm}, intrecciateli senza stringere e ripiegate sotto le punte. Mettete la treccia su una teglia foderata, copritela e fatela lievitare per {time2}."
   bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, finché la treccia è dorata e suona a vuoto. Fate raffreddare {time2} su una gratella."
-  tips: "Se è troppo stretta, si strappa lievitando."
+  tips: "Non intrecciate i cordoni troppo stretti, altrimenti l'impasto si strappa lievitando."

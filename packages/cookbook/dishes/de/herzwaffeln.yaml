@@ -32,9 +32,9 @@ es:
   serve: "Con {icing-sugar}, o con {sour-cherry.pl} calientes y {whipped-cream}."
 pt:
   title: Waffles alemães
-  beat: "Bata {o butter+sugar+vanilla+salt} até ficar fofo e junte {o egg} aos poucos."
-  mix: "Misture {o flour+powder} alternando com {o milk}, até obter uma massa espessa."
-  bake: "Unte a máquina quente com {o oil}, ponha uma concha pequena e doure por {time}."
+  beat: "Bata {o butter+sugar+vanilla+salt} até obter um creme fofo. Junte {o egg} aos poucos."
+  mix: "Acrescente {o flour+powder}, alternando com {o milk}, e misture até obter uma massa espessa."
+  bake: "Aqueça a máquina de waffles e unte-a com {o oil}. Despeje uma concha pequena de massa e deixe dourar por {time}."
   repeat: "Repita com o resto da massa e deixe os waffles sobre uma grade, sem empilhar, para não amolecerem."
   serve: "Com {icing-sugar}, ou com {sour-cherry.pl} quentes e {whipped-cream}."
 fr:

@@ -51,7 +51,7 @@ de:
 it:
   title: Himmel und Erde
   aka: [cielo e terra]
-  stew: "Intanto stufate {il apple} con {il sugar} e un goccio d'acqua per {time}, con il coperchio, lasciando qualche pezzo."
+  stew: "Intanto stufate {il apple} con {il sugar} e un goccio d'acqua per {time}, con il coperchio: deve restare qualche pezzetto intero."
   fry: "Fate brunire {il onion} in metà {del butter} per {time} a fuoco medio.[ Spostate tutto di lato e rosolate {il pudding} sui due lati, fino a completa cottura.]"
-  mash: "Schiacciate {il potato} con {il milk+salt}, più il resto {del butter}. Amalgamate appena con la frutta e completate con il contenuto della padella."
+  mash: "Schiacciate {il potato} con {il milk}, {il salt} e il resto {del butter}. Unite {il apple} al purè, mescolando appena, e completate con {il onion+pudding}."
   tips: "Con una varietà di {apple.sg} acidula il piatto non risulta troppo dolce."

@@ -35,8 +35,8 @@ es:
 pt:
   title: Sopa de galinha alemã
   simmer: "Leve {o chicken+onion+bay+water+salt} ao fogo até ferver e retire a espuma. Deixe {time2} em fogo baixo, com a tampa entreaberta, até a carne cozinhar por completo e se soltar do osso."
-  pick: "Retire a carne e coe o caldo. Descarte a pele e os ossos e desfie a carne."
-  veg: "Cozinhe {o carrot+celeriac+leek} no caldo por {time}, até amaciar.[ Na metade do tempo, junte {o pasta}.]"
+  pick: "Retire {o chicken} da panela e coe o caldo. Descarte a pele e os ossos e desfie a carne."
+  veg: "Cozinhe {o carrot+celeriac+leek} no caldo por {time}, até os legumes ficarem macios.[ Na metade do tempo, junte {o pasta}.]"
   finish: "Junte de novo a carne, aqueça bem e finalize com {o pepper+parsley}."
   tips: "Comece com água fria e evite a fervura forte, para o caldo ficar límpido."
 fr:

@@ -28,9 +28,9 @@ pt:
   title: Knödel de batata
   aka: [bolinhos de batata alemães]
   press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor, espalhe e deixe o vapor sair por {time}."
-  shape: "Amasse rapidamente com {o starch+yolk+butter+nutmeg+salt} e molde bolas lisas de {6 cm}."
-  poach: "Ponha em água fervente com sal, reduza o fogo ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
-  tips: "Use uma variedade farinhenta e não deixe a água voltar a ferver."
+  shape: "Junte {o starch+yolk+butter+nutmeg+salt} e amasse rapidamente. Molde bolas lisas de {6 cm}."
+  poach: "Ponha as bolas em água fervente com sal, reduza o fogo ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
+  tips: "Use uma variedade farinhenta de {potato.sg}. Depois de pôr as bolas na panela, não deixe a água voltar a ferver."
 fr:
   title: Knödel de pommes de terre
   aka: [quenelles de pommes de terre]
@@ -42,12 +42,12 @@ de:
   title: Kartoffelklöße
   aka: [Klöße, Erdäpfelknödel]
   press: "{Den potato} heiß pellen, durch die Presse drücken und ausgebreitet {time} ausdampfen lassen."
-  shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten und glatte Klöße von {6 cm} ohne Risse formen."
+  shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten. Aus dem Teig {6 cm} große, glatte Klöße ohne Risse formen."
   poach: "Die Klöße in kochendes Salzwasser legen und bei stark reduzierter Hitze offen {time} ziehen lassen, bis sie aufsteigen."
   tips: "Eine mehligkochende Sorte nehmen und das Wasser nicht mehr kochen lassen."
 it:
   title: Canederli di patate
-  press: "Pelate {il potato} ancora {potato=caldo}, {potato=passatelo} allo schiacciapatate e lasciate la purea ben allargata per {time}, così il vapore esce."
-  shape: "Impastate brevemente con {il starch+yolk+butter+nutmeg+salt} e formate palle di {6 cm}, ben lisce."
-  poach: "Tuffatele in acqua bollente salata, abbassate al minimo e cuocete {time} senza coperchio, finché galleggiano."
-  tips: "Usate una varietà farinosa e non fate più bollire l'acqua."
+  press: "Pelate {il potato} ancora {potato=caldo} e {potato=passatelo} allo schiacciapatate. Allargate la purea sul piano di lavoro e lasciatela riposare per {time}, perché perda il vapore."
+  shape: "Impastate brevemente la purea con {il starch+yolk+butter+nutmeg+salt} e formate delle palle ben lisce di {6 cm}."
+  poach: "Tuffatele in acqua bollente salata, abbassate la fiamma al minimo e cuocete per {time} senza coperchio, finché vengono a galla."
+  tips: "Scegliete {potato} di una varietà farinosa e, una volta tuffati i canederli, non lasciate che l'acqua riprenda il bollore."

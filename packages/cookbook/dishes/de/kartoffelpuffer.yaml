@@ -57,6 +57,6 @@ it:
   aka: [frittelle di patate]
   mix: "Strizzate {il potato} in un canovaccio e {potato=mescolatelo} con {il onion+egg+flour+salt+nutmeg}."
   fry: "Scaldate metà {del oil} in una padella larga a fuoco medio-alto. Versate cucchiaiate colme di impasto, appiattitele e friggetele {time} per lato, finché sono dorate e croccanti."
-  drain: "Scolate su carta da cucina e friggete il resto, rabboccando l'olio."
-  tips: "Raccogliete il liquido, fatelo decantare e rimettete nell'impasto l'amido rimasto sul fondo."
+  drain: "Scolate le frittelle su carta da cucina e friggete l'impasto rimasto, aggiungendo il resto dell'olio."
+  tips: "Quando strizzate {il potato}, raccogliete il liquido, fatelo decantare e unite all'impasto l'amido rimasto sul fondo."
   serve: "Con {apple-sauce}."

@@ -42,12 +42,12 @@ de:
   title: "{Potato~salat} mit Mayonnaise"
   aka: [norddeutscher Kartoffelsalat, rheinischer Kartoffelsalat, Mayonnaisesalat]
   slice: "{Den potato} {time} abkühlen lassen, pellen und in Scheiben schneiden."
-  dress: "{Den mayo+yogurt+mustard+salt+pepper} mit einem guten Schuss Lake {vom gherkin} verrühren."
-  fold: "Die Scheiben mit {dem gherkin+onion} vorsichtig unterheben.[ {Den egg} hacken und zugeben.]"
-  serve: "Dazu {frankfurter.pl}, wie an Heiligabend."
+  dress: "{Den mayo+yogurt+mustard+salt+pepper} mit einem guten Schuss Einlegesud der {gherkin.pl} verrühren."
+  fold: "{Den potato+gherkin+onion} vorsichtig unterheben.[ {Den egg} hacken und zugeben.]"
+  serve: "Dazu passen {frankfurter.pl}, ein Klassiker zu Weihnachten."
 it:
   title: Insalata di patate tedesca con maionese
   slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=affettatelo}."
   dress: "Mescolate {il mayo+yogurt+mustard+salt+pepper} con un po' del liquido {del gherkin}."
-  fold: "Incorporate con delicatezza le fette con {il gherkin+onion}.[ Tritate e unite {il egg}.]"
-  serve: "Con {frankfurter.pl}, come alla vigilia di Natale."
+  fold: "Unite alla salsa {il potato+gherkin+onion} e mescolate con delicatezza.[ Tritate {il egg} e {egg=aggiungetelo} all'insalata.]"
+  serve: "Con {frankfurter.pl}, come si usa in Germania alla vigilia di Natale."

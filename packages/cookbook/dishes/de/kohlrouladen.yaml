@@ -35,11 +35,11 @@ es:
   tips: "Deja que las hojas se tuesten: la salsa gana sabor."
 pt:
   title: "Rolinhos alemães de {cabbage.sg}"
-  blanch: "Escalde as folhas maiores {do cabbage} por {time} e apare os talos. Pique o resto."
-  roll: "Amasse {o meat+crumbs+egg+onion+mustard+caraway+salt}. Enrole porções em folhas sobrepostas, dobrando as laterais, e amarre."
-  braise: "Doure bem {no oil} por {time}. Junte as folhas picadas e {o stock}, tampe e deixe {time2} em fogo baixo, até o recheio cozinhar por completo."
-  sauce: "Retire os rolos. Engrosse o molho com {o starch} {starch=dissolvido} em água fria, fervendo por {time}."
-  tips: "Deixe as folhas tostarem: o molho ganha sabor."
+  blanch: "Escalde as folhas maiores {do cabbage} por {time} e apare os talos. Pique as folhas restantes."
+  roll: "Amasse {o meat+crumbs+egg+onion+mustard+caraway+salt}. Sobreponha as folhas escaldadas duas a duas e ponha uma porção de recheio no centro. Dobre as laterais, enrole e amarre."
+  braise: "Doure bem os rolinhos {no oil} por {time}. Junte as folhas picadas e {o stock}, tampe e deixe por {time2} em fogo baixo, até o recheio cozinhar por completo."
+  sauce: "Retire os rolinhos. Junte ao molho {o starch} {starch=dissolvido} em água fria e ferva por {time}, até engrossar."
+  tips: "Deixe os rolinhos dourarem bem, pois isso dá mais sabor ao molho."
 fr:
   title: Roulades de chou à l'allemande
   aka: [feuilles de chou farcies]
@@ -51,11 +51,11 @@ fr:
 de:
   title: Kohlrouladen
   aka: [Krautrouladen, Wirsingrouladen]
-  blanch: "Die größten Blätter {vom cabbage} {time} blanchieren und die Rippen flach schneiden. Den Rest hacken."
-  roll: "{Den meat+crumbs+egg+onion+mustard+caraway+salt} verkneten. Portionen auf überlappende Blätter setzen, die Seiten einschlagen, aufrollen und binden."
+  blanch: "Die größten Blätter {vom cabbage} {time} blanchieren und die Rippen flach schneiden. Die übrigen Blätter hacken."
+  roll: "{Den meat+crumbs+egg+onion+mustard+caraway+salt} verkneten. Die blanchierten Blätter überlappend auslegen und je eine Portion Füllung daraufsetzen. Die Seiten einschlagen, die Blätter aufrollen und mit Küchengarn binden."
   braise: "Die Rouladen im Bräter {im oil} {time} kräftig anbraten. Die gehackten Blätter und {den stock} zugeben und zugedeckt {time2} schmoren, bis die Füllung durchgegart ist."
   sauce: "Die Rouladen herausheben. {Den starch} kalt anrühren, in den Sud geben und {time} kochen."
-  tips: "Die Blätter stellenweise dunkel werden lassen, das gibt die beste Sauce."
+  tips: "Die Rouladen beim Anbraten stellenweise dunkel werden lassen, das gibt die beste Sauce."
 it:
   title: Involtini di cavolo alla tedesca
   blanch: "Sbollentate le foglie più grandi {del cabbage} per {time} e assottigliate le coste. Tritate il resto."

@@ -31,8 +31,8 @@ pt:
   title: "Salada bávara de {cabbage.sg}"
   knead: "Amasse com força {o cabbage} com {o salt} por {time}, até murchar."
   dress: "Refogue {o onion+bacon} {no oil} por {time}. Junte {o vinegar+water+sugar+caraway} e deixe ferver."
-  steep: "Despeje ainda quente sobre a salada, misture e espere pelo menos {time}."
-  tips: "Fica melhor depois de uma noite na geladeira."
+  steep: "Despeje o molho ainda quente sobre {o cabbage}, misture e deixe descansar por pelo menos {time}."
+  tips: "A salada fica ainda melhor depois de uma noite na geladeira."
 fr:
   title: Salade de chou bavaroise
   knead: "Malaxez vigoureusement {le cabbage} {time} avec {le salt}, pour l'attendrir."

@@ -28,8 +28,8 @@ es:
 pt:
   title: Schupfnudeln com chucrute
   brown: "Doure {o noodles} na maior parte {do oil} por {time}, em fogo médio-alto. Reserve."
-  fry: "Refogue {o onion+bacon} na gordura restante por {time}. Junte {o kraut+stock+caraway} e cozinhe por {time2}, até secar e começar a dourar."
-  toss: "Salteie tudo junto por {time} e tempere com {pepper}."
+  fry: "Refogue {o onion+bacon} no restante {do oil} por {time}. Junte {o kraut+stock+caraway} e cozinhe por {time2}, até o líquido secar e tudo começar a dourar."
+  toss: "Devolva {o noodles} à frigideira, salteie por {time} e tempere com {pepper}."
   tips: "Para um sabor mais suave, lave antes {o kraut}."
 fr:
   title: Schupfnudeln à la choucroute
@@ -48,5 +48,5 @@ it:
   title: Schupfnudeln con crauti
   brown: "Dorate {il noodles} in gran parte {del oil} per {time} a fuoco medio-alto. Tenete da parte."
   fry: "Rosolate {il onion+bacon} nell'olio rimasto per {time}. Unite {il kraut+stock+caraway} e fate asciugare {time2}."
-  toss: "Saltate tutto insieme per {time} e completate con {pepper}."
+  toss: "Rimettete in padella {il noodles}, saltate tutto insieme per {time} e completate con {pepper}."
   tips: "Per un gusto più delicato, sciacquate prima {il kraut}."

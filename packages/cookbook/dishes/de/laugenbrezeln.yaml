@@ -59,7 +59,7 @@ it:
   title: Brezel bavaresi
   aka: [pretzel, bretzel]
   knead: "Impastate {il flour+water+yeast+butter+sugar} con gran parte {del salt} per {time}, finché l'impasto è sodo e liscio."
-  shape: "Formate cordoni di {55 cm}, più spessi al centro. Incrociate le punte e fissatele sull'anello. Tenete in frigorifero per {time2}, senza coprire."
-  dip: "Versate {il soda} poco per volta {nel bath} bollente, in una pentola alta perché fa schiuma. Scottate ogni pezzo per {time} e mettetelo su una teglia foderata."
+  shape: "Formate dei cordoncini lunghi {55 cm}, più spessi al centro. Curvateli a U, incrociate le estremità e ripiegatele sulla parte centrale, premendo per fissarle. Tenete i brezel in frigorifero per {time2}, senza coprirli."
+  dip: "Versate {il soda} poco per volta {nel bath} bollente, in una pentola alta perché fa schiuma. Scottate ogni brezel per {time} e mettetelo su una teglia foderata."
   bake: "Incidete la parte spessa, cospargete con il sale rimasto e cuocete {time}, finché i brezel sono di un bel colore bruno."
-  tips: "Evitate l'alluminio: il bagno lo corrode."
+  tips: "Non usate pentole di alluminio: {il soda} le corrode."

@@ -59,6 +59,6 @@ it:
   aka: [ciambella marmorizzata]
   beat: "Montate {il butter+sugar+vanilla+salt} per {time}, poi unite {il egg} poco per volta."
   mix: "Incorporate brevemente {il flour+powder} con due terzi {del milk}."
-  swirl: "Versate due terzi dell'impasto in uno stampo a ciambella da {pan 24} unto. Mescolate il resto con {il cocoa} e il resto {del milk}, distribuite sopra e tracciate spirali con una forchetta."
+  swirl: "Versate due terzi dell'impasto in uno stampo a ciambella da {pan 24} già unto. Incorporate all'impasto rimasto {il cocoa} e il resto {del milk}, distribuitelo su quello chiaro e disegnate delle spirali con una forchetta."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto."
   tips: "Con gli ingredienti a temperatura ambiente l'impasto non si separa."

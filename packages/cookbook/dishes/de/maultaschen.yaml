@@ -62,6 +62,6 @@ it:
   aka: [ravioli svevi]
   knead: "Impastate {il flour+egg} per {time}, con un cucchiaio d'acqua se serve. Avvolgete l'impasto e fatelo riposare per {time2}."
   filling: "Dorate {il onion} {nel butter} per {time}. Fatene raffreddare metà e amalgamatela con {il meat+spinach+crumbs+bind+nutmeg+salt}."
-  shape: "Tirate strisce sottili larghe {15 cm}. Spalmate il ripieno, inumidite il bordo e piegate in tre per il lungo. Premete ogni {6 cm} con il manico di un cucchiaio e tagliate."
-  poach: "Fate sobbollire {nel stock} per {time}, finché il ripieno è ben cotto. Servite nel brodo con il resto {del onion}."
-  tips: "Affettate gli avanzi e saltateli con {egg.pl}."
+  shape: "Tirate l'impasto in strisce sottili larghe {15 cm}. Spalmatevi il ripieno, inumidite un bordo e piegatele in tre per il lungo. Premete ogni {6 cm} con il manico di un cucchiaio e tagliate lungo i solchi."
+  poach: "Fate sobbollire i Maultaschen {nel stock} per {time}, finché il ripieno è ben cotto. Serviteli nel brodo con il resto {del onion}."
+  tips: "Se ne avanzano, tagliateli a fette e saltateli in padella con qualche {egg.sg}."

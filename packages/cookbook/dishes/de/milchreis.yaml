@@ -47,6 +47,6 @@ de:
 it:
   title: Riso al latte alla tedesca
   boil: "Portate a bollore {il milk+butter+vanilla+salt} con metà {del sugar} in una pentola dal fondo spesso e versate {il rice}."
-  swell: "Coprite e cuocete {time} a fuoco minimo, mescolando ogni tanto sul fondo, finché il tutto è morbido e cremoso."
+  swell: "Coprite e cuocete per {time} con la fiamma al minimo, mescolando ogni tanto fin sul fondo, finché {il rice} è morbido e cremoso."
   top: "Mescolate il resto {del sugar} con {il cinnamon} e spolverate ogni piatto."
   serve: "Caldo, con {apple-sauce} o {sour-cherry.pl} sciroppate."

@@ -27,9 +27,9 @@ es:
   tips: "Elige {potato.pl} del mismo tamaño para que se hagan a la vez."
 pt:
   title: Batatas com quark de ervas
-  boil: "Cozinhe {o potato} com casca em água com sal por {time}, até amaciar."
-  stir: "Enquanto isso, bata {o quark+milk} até ficar cremoso e junte {o onion+chives+salt+pepper}."
-  peel: "Escorra, deixe o vapor sair e descasque à mesa. Sirva com o molho[ e um fio de {oil}]."
+  boil: "Cozinhe {o potato} com casca em água com sal por {time}, até que {potato=fique/fiquem} {potato=macio}."
+  stir: "Enquanto isso, bata {o quark+milk} até obter um molho cremoso. Junte {o onion+chives+salt+pepper}."
+  peel: "Escorra {o potato}, deixe o vapor sair e leve à mesa ainda com casca, para descascar na hora de comer. Sirva com o molho[ e um fio de {oil}]."
   tips: "Escolha {potato.pl} do mesmo tamanho, para cozinharem por igual."
 fr:
   title: Pommes de terre au fromage blanc et aux herbes
@@ -49,5 +49,5 @@ it:
   title: Patate lesse con quark alle erbe
   boil: "Lessate {il potato} con la buccia in acqua salata per {time}, finché una lama entra facilmente."
   stir: "Intanto lavorate {il quark+milk} e unite {il onion+chives+salt+pepper}."
-  peel: "Scolate, fate uscire il vapore e pelate a tavola. Servite con la salsa[ e un filo di {oil}]."
+  peel: "Scolate {il potato} e lasciate uscire il vapore. {potato=Servitelo} con la salsa[ e un filo di {oil}]: la buccia si toglie direttamente in tavola."
   tips: "Scegliete patate della stessa misura, così cuociono insieme."

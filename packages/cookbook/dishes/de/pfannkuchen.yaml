@@ -60,6 +60,6 @@ it:
   mix: "Sbattete con la frusta {il flour+milk+sugar+salt} fino a eliminare i grumi, poi incorporate {il egg}."
   rest: "Fate riposare la pastella {time}."
   fry: "Scaldate un po' di {butter} in una padella larga a fuoco medio e distribuitevi un mestolo di pastella. Fate rapprendere {time}, girate e cuocete ancora {time2}."
-  repeat: "Proseguite allo stesso modo, impilando tutto sotto un piatto per tenere in caldo."
+  repeat: "Proseguite allo stesso modo fino a esaurire la pastella, impilando le crespelle e coprendole con un piatto per tenerle in caldo."
   tips: "Un goccio di {sparkling-water} alleggerisce la pastella."
   serve: "Con {apple-sauce}, oppure con {sugar} e {cinnamon}."

@@ -43,5 +43,5 @@ de:
 it:
   title: Quarkbällchen (frittelle tedesche)
   mix: "Montate {il egg+sugar}. Unite {il quark}, poi {il flour+powder}: l'impasto resta appiccicoso."
-  fry: "Friggete pochi cucchiaini di impasto alla volta per {time}, girando le frittelle, fino a doratura. Aprite una frittella per controllare il centro."
+  fry: "Tuffate l'impasto nell'olio a cucchiaini, pochi alla volta, e cuocete le frittelle per {time}, girandole, finché sono dorate. Apritene una per controllare che sia cotta al centro."
   coat: "Scolatele e passatele ancora calde in {coat+cinnamon}."

@@ -47,7 +47,7 @@ de:
   serve: "Dazu gekochte {potato.pl} und gebratene {egg.pl}."
 it:
   title: Spinaci alla panna alla tedesca
-  wilt: "Fate appassire {il spinach} a fuoco vivo in una pentola coperta. Raffreddate sotto l'acqua, strizzate e tritate."
+  wilt: "Fate appassire {il spinach} a fuoco vivo in una pentola coperta. {spinach=Raffreddatelo} sotto l'acqua, {spinach=strizzatelo} e {spinach=tritatelo}."
   sauce: "Stufate {il onion+garlic} {nel butter} per {time}. Unite {il flour}, poi {il cream} e un mestolo d'acqua, e fate sobbollire {time2}."
-  finish: "Aggiungete la verdura, scaldate {time} e condite con {il salt+pepper+nutmeg}. Frullate appena se la volete più fine."
+  finish: "Aggiungete {il spinach}, scaldate per {time} e condite con {il salt+pepper+nutmeg}. Se preferite una consistenza più fine, frullate brevemente."
   serve: "Con {potato.pl} lesse e {egg.pl} al tegamino."

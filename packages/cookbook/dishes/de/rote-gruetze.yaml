@@ -47,7 +47,7 @@ de:
   title: Rote Grütze
   aka: [Beerengrütze]
   mix: "{Den starch} mit etwas {juice} glatt rühren. Den übrigen Saft mit {dem sugar+vanilla} aufkochen."
-  thicken: "Die kalte Mischung einrühren und {time} kochen, bis alles klar und dick ist."
+  thicken: "{Den starch} in den kochenden Saft rühren und {time} köcheln lassen, bis die Flüssigkeit klar und dick ist."
   fruit: "{Den berries} unterheben, einmal aufwallen lassen und in eine Schüssel füllen."
   pour: "Kalt servieren[ und {den cream} darübergießen]."
   tips: "Tiefgekühlte Früchte unaufgetaut zugeben und kurz durchkochen."

@@ -41,9 +41,9 @@ es:
 pt:
   title: Sauerbraten
   aka: [carne marinada alemã]
-  marinate: "Ferva {o wine+vinegar+water} com {o onion+carrot+bay+clove+juniper} e deixe esfriar. Despeje sobre {o beef} e leve à geladeira por {time}, virando todos os dias."
-  sear: "Coe e guarde a marinada. Seque a carne, esfregue {o salt} e doure {no oil} por {time}. Junte os legumes e refogue por {time2}."
-  braise: "Regue com a marinada até meia altura, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até ficar macia."
+  marinate: "Ferva {o wine+vinegar+water} com {o onion+carrot+bay+clove+juniper}. Deixe a marinada esfriar, despeje-a sobre {o beef} e leve à geladeira por {time}, virando a carne todos os dias."
+  sear: "Coe a marinada e reserve o líquido e os legumes. Seque a carne, esfregue-a com {o salt} e doure-a {no oil} por {time}. Junte os legumes e refogue por {time2}."
+  braise: "Despeje a marinada até a metade da altura da carne. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne ficar macia."
   sauce: "Retire a carne. Coe o líquido e ferva com {o cake+sugar+raisin} por {time}, mexendo até engrossar. Sirva a carne fatiada com o molho."
   serve: "Com {potato-dumpling.pl} e {red-cabbage}."
 fr:

@@ -53,5 +53,5 @@ it:
   title: Insalata di patate tedesca
   slice: "Pelate {il potato} ancora {potato=caldo} e {potato=tagliatelo} a fette sottili in una ciotola."
   dress: "Fate sobbollire {il onion} {nel stock} per {time}. Unite {il vinegar+mustard+salt+pepper}, versate il tutto bollente sulle fette e mescolate con delicatezza."
-  steep: "Lasciate assorbire {time} e solo allora incorporate {il oil+chives}."
-  tips: "Deve risultare lucida e morbida: se è asciutta, aggiungete poca acqua calda."
+  steep: "Lasciate assorbire il condimento per {time} e solo allora incorporate {il oil+chives}."
+  tips: "L'insalata deve risultare lucida e morbida: se è asciutta, aggiungete poca acqua calda."

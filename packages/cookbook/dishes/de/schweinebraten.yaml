@@ -33,11 +33,11 @@ es:
   tips: "Pide la pieza con piel y no la riegues por encima."
 pt:
   title: Assado de porco bávaro
-  start: "Esfregue {o pork} com {o garlic+caraway}, mais metade {do salt}. Ponha com a pele para baixo em uma assadeira com {o onion+carrot+stock} e asse por {time}."
-  roast: "Vire, faça cortes em losango na pele e esfregue o sal restante. Asse por {time}, até amaciar e cozinhar por completo[, juntando {o beer} à assadeira aos poucos]."
-  crisp: "Aumente para {temp} e asse por {time}, até a pele estalar."
-  gravy: "Deixe descansar por {time} sem cobrir. Coe o molho, tire a gordura e reduza."
-  tips: "Compre a peça com pele e não a regue por cima."
+  start: "Esfregue {o pork} com metade {do salt}, {o garlic+caraway}. Ponha a peça em uma assadeira, com a pele para baixo, e junte {o onion+carrot+stock}. Asse por {time}."
+  roast: "Vire a carne, faça cortes em losango na pele e esfregue-a com o sal restante. Asse por {time}, até a carne ficar macia e bem cozida[, juntando {o beer} à assadeira aos poucos]."
+  crisp: "Aumente a temperatura do forno para {temp} e asse por {time}, até a pele ficar crocante."
+  gravy: "Deixe a carne descansar por {time}, sem cobrir. Coe o molho, retire a gordura e ferva-o até reduzir."
+  tips: "Compre a peça com pele e evite molhá-la ao regar o assado, para que fique crocante."
 fr:
   title: Porc rôti à la bavaroise
   start: "Frottez {le pork} avec {le garlic+caraway}, puis la moitié {du salt}. Posez le rôti, couenne dessous, dans un plat avec {le onion+carrot+stock} et enfournez {time}."

@@ -54,10 +54,10 @@ de:
   title: Schnitzel Wiener Art
   aka: [paniertes Schnitzel, paniertes Schweineschnitzel, Schweinsschnitzel]
   pound: "{Den pork} unter Backpapier {5 mm} dünn klopfen und mit {salt+pepper} würzen."
-  coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und mit {dem crumbs} panieren. Lose Reste abschütteln."
-  fry: "{Den oil} in einer weiten Pfanne gut erhitzen. Die Hälfte der Schnitzel {time} backen, wenden und in {time2} goldbraun durchgaren."
-  finish: "Auf Küchenpapier abtropfen lassen und die übrigen ausbacken.[ Mit {dem lemon} servieren.]"
-  tips: "Die Panade nicht andrücken und die Pfanne schwenken, damit Fett darüberschwappt."
+  coat: "Jedes Schnitzel {im flour} wenden, durch {den egg} ziehen und mit {dem crumbs} panieren. Überschüssige Panade abschütteln."
+  fry: "{Den oil} in einer weiten Pfanne gut erhitzen. Die Hälfte der Schnitzel darin {time} backen, wenden und weitere {time2} backen, bis sie goldbraun und durchgegart sind."
+  finish: "Auf Küchenpapier abtropfen lassen und die übrigen Schnitzel ebenso ausbacken.[ Mit {dem lemon} servieren.]"
+  tips: "Die Panade nicht andrücken und die Pfanne beim Ausbacken schwenken, damit das heiße Fett über die Schnitzel schwappt."
   serve: "Dazu {potato~salat} oder {fries}."
 it:
   title: Schnitzel di maiale
@@ -65,6 +65,6 @@ it:
   pound: "Battete {il pork} sotto la carta forno fino a uno spessore di {5 mm} e condite con {il salt+pepper}."
   coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel crumbs}, scuotendo via l'eccesso."
   fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Friggete metà delle fette {time} da un lato e {time2} dall'altro, finché sono dorate e ben cotte."
-  finish: "Scolate su carta da cucina e friggete le altre.[ Servite con {il lemon}.]"
+  finish: "Scolatele su carta da cucina e friggete le altre.[ Servite con {il lemon}.]"
   tips: "Non premete la panatura e muovete la padella perché il grasso la ricopra."
   serve: "Con {potato.pl} saltate o {fries}."

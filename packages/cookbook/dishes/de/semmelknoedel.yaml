@@ -30,10 +30,10 @@ es:
 pt:
   title: Semmelknödel
   aka: [bolinhos de pão alemães]
-  steep: "Refogue {o onion} {no butter} por {time}. Junte {o milk}, aqueça sem ferver e despeje sobre {o roll}. Tampe por {time2}."
-  shape: "Misture de leve com {o egg+parsley+nutmeg+salt} e molde bolas firmes de {6 cm} com as mãos molhadas."
-  poach: "Cozinhe por {time} em água com sal quase fervendo, sem tampa, até boiarem e firmarem."
-  tips: "Teste antes com uma bola pequena; se desmanchar, junte {breadcrumbs}."
+  steep: "Refogue {o onion} {no butter} por {time}. Junte {o milk}, aqueça sem ferver e despeje sobre {o roll}. Tampe e deixe descansar por {time2}."
+  shape: "Junte {o egg+parsley+nutmeg+salt} e misture de leve. Com as mãos molhadas, molde bolas firmes de {6 cm}."
+  poach: "Cozinhe as bolas por {time} em água quase fervente com sal, sem tampa, até boiarem e ficarem firmes."
+  tips: "Cozinhe primeiro uma bola pequena, para testar; se ela se desmanchar, junte {breadcrumbs} à massa."
 fr:
   title: Knödel au pain
   aka: [quenelles de pain]

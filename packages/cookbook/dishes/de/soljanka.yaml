@@ -53,14 +53,14 @@ de:
   aka: [DDR-Soljanka, Wurstsoljanka]
   brown: "{Den sausage+salami} in einem großen Topf {im oil} bei kräftiger Hitze {time} anbraten."
   fry: "{Den onion+bell} {time} mitbraten, gegen Ende {den paste+paprika} einrühren."
-  simmer: "{Den stock+gherkin} mit einer Kelle Lake zugeben und zugedeckt {time} köcheln lassen."
-  finish: "Mit {sugar+salt} sowie mehr Lake süßsauer abschmecken.[ {Den cream} daraufgeben.]"
-  tips: "Jeder Aufschnittrest darf hinein, und aufgewärmt schmeckt die Suppe noch besser."
+  simmer: "{Den stock+gherkin} sowie eine Kelle Einlegesud aus dem Glas zugeben und alles zugedeckt {time} köcheln lassen."
+  finish: "Mit {sugar+salt} sowie etwas Einlegesud süßsauer abschmecken.[ {Den cream} daraufgeben.]"
+  tips: "In der Soljanka lassen sich Wurstreste aller Art verwerten. Aufgewärmt schmeckt sie noch besser."
 it:
   title: Solianka alla tedesca
   aka: [solianka]
   brown: "Rosolate {il sausage+salami} in pentola {nel oil} per {time} a fuoco medio-alto."
   fry: "Unite {il onion+bell} e soffriggete {time}; verso la fine incorporate {il paste+paprika}."
   simmer: "Aggiungete {il stock+gherkin} con un mestolo del liquido del vasetto, coprite e fate sobbollire {time}."
-  finish: "Regolate con {il sugar+salt}, più altro liquido, fino a ottenere un gusto agrodolce.[ Servite con {il cream}.]"
-  tips: "Va bene qualsiasi avanzo di salumi, e il giorno dopo è più buona."
+  finish: "Regolate di {sugar+salt} e aggiungete altro liquido del vasetto, fino a ottenere un gusto agrodolce.[ Servite con {il cream}.]"
+  tips: "Potete usare qualsiasi avanzo di salumi. Il giorno dopo la zuppa è ancora più buona."

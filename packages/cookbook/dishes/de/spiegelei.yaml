@@ -31,10 +31,10 @@ fr:
   fry: "Laissez cuire {time}, jusqu'à ce que les blancs soient pris ; couvrez à la fin pour un jaune plus ferme. Assaisonnez avec {le salt+pepper}."
 de:
   title: Spiegeleier
-  heat: "{Den fat} in einer beschichteten Pfanne auf mittlerer Stufe erhitzen. {Den egg} dicht über dem Boden hineinschlagen."
-  fry: "{time} braten, bis das Weiße gestockt ist; für festere Dotter zum Schluss den Deckel auflegen. Mit {salt+pepper} würzen."
+  heat: "{Den fat} in einer beschichteten Pfanne auf mittlerer Stufe erhitzen. {Den egg} aufschlagen und vorsichtig hineingleiten lassen."
+  fry: "{time} braten, bis das Eiweiß gestockt ist. Wer die Dotter fester mag, legt zum Schluss den Deckel auf. Mit {salt+pepper} würzen."
 it:
   title: Uova al tegamino
   aka: [uovo al tegamino, uova all'occhio di bue, uovo fritto]
-  heat: "Scaldate {il fat} a fuoco medio in una padella antiaderente. Sgusciatevi {il egg} vicino al fondo."
-  fry: "Cuocete {time}, finché il bianco è rappreso; coprite alla fine per un tuorlo più sodo. Condite con {salt+pepper}."
+  heat: "Scaldate {il fat} a fuoco medio in una padella antiaderente. Rompetevi {il egg} con delicatezza, {egg=tenendolo} vicino al fondo."
+  fry: "Cuocete per {time}, finché l'albume è rappreso; se preferite il tuorlo più sodo, coprite la padella verso la fine. Condite con {salt+pepper}."

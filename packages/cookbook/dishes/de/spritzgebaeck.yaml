@@ -52,6 +52,6 @@ it:
   title: Frollini montati tedeschi
   aka: [biscotti spritz]
   beat: "Montate {il butter+sugar+vanilla+salt} per {time}, finché il composto è chiarissimo. Incorporate brevemente {il flour+almond+milk}."
-  pipe: "Con una grossa bocchetta a stella formate bastoncini, anelli ed esse di {6 cm} su teglie foderate. Tenete in frigorifero per {time2}."
-  bake: "Cuocete {time}, finché i bordi sono dorati, e fate raffreddare {time2} su una gratella.[ Tuffate le punte {nel chocolate} e fate rapprendere.]"
-  tips: "Riempite poco la tasca: si preme molto più facilmente."
+  pipe: "Con una tasca da pasticciere dotata di una grossa bocchetta a stella formate su teglie foderate dei biscotti di {6 cm}: a bastoncino, ad anello o a forma di S. Teneteli in frigorifero per {time2}."
+  bake: "Cuocete i biscotti per {time}, finché i bordi sono dorati, e fateli raffreddare per {time2} su una gratella.[ Intingetene le estremità {nel chocolate} e lasciate rapprendere.]"
+  tips: "Mettete nella tasca poco impasto alla volta: farlo uscire sarà molto più facile."

@@ -50,10 +50,10 @@ fr:
 de:
   title: Streuselkuchen
   aka: [Streuselkuchen vom Blech, Butterstreuselkuchen]
-  knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
+  knead: "Für den Teig {den flour+milk+yeast+sugar+butter+salt} {time} glatt verkneten."
   crumbs: "{Den top+fat+sweet+cinnamon} für den Belag mit den Fingern zu dicken Streuseln verkneten."
-  spread: "Den Teig in einer ausgelegten Form ({pan 25x35}) ausrollen, mit Wasser bepinseln und die Streusel darauf verteilen. {time2} gehen lassen."
-  bake: "In {time} goldgelb backen."
+  spread: "Den Teig in einer mit Backpapier ausgelegten Form ({pan 25x35}) ausrollen, mit Wasser bepinseln und die Streusel darauf verteilen. {time2} gehen lassen."
+  bake: "Den Kuchen in {time} goldgelb backen."
   tips: "Saftiger wird der Kuchen mit einer Schicht {sour-cherry.pl} unter den Streuseln."
 it:
   title: Streuselkuchen

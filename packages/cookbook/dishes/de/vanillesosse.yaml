@@ -25,7 +25,7 @@ es:
 pt:
   title: Calda de baunilha
   mix: "Misture {o starch+sugar+yolk} com algumas colheres {do milk}, até ficar liso."
-  cook: "Ferva o restante com {o vanilla}. Fora do fogo, junte a mistura e mexa em fogo baixo por {time2}, até cobrir a colher."
+  cook: "Ferva o restante {do milk} com {o vanilla}. Fora do fogo, junte a mistura de {starch}. Volte ao fogo baixo e mexa por {time2}, até a calda cobrir as costas da colher."
   tips: "Mexa de vez em quando enquanto esfria, para não formar película."
 pt-PT:
   title: "Molho de baunilha"

@@ -34,8 +34,8 @@ es:
 pt:
   title: Bolo de maçã alemão
   beat: "Bata {o butter+sugar+zest+salt} por {time}, até clarear, e junte {o egg} aos poucos."
-  mix: "Misture {o flour+powder+milk} e espalhe em uma forma untada de {pan 26}."
-  top: "Tire o miolo {do apple}, faça cortes finos no lado curvo e afunde de leve os pedaços na massa, com os cortes para cima."
+  mix: "Junte {o flour+powder+milk} e misture. Espalhe a massa em uma forma untada de {pan 26}."
+  top: "Tire o miolo {do apple} e faça vários cortes finos no lado arredondado de cada pedaço. Afunde os pedaços de leve na massa, com os cortes para cima."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
   tips: "Pincele com {apricot-jam} quente para dar brilho."
 fr:
@@ -52,11 +52,11 @@ de:
   mix: "{Den flour+powder+milk} kurz unterrühren und den Teig in eine gefettete Springform ({pan 26}) streichen."
   top: "{Den apple} entkernen, auf der runden Seite dicht einritzen und mit der Wölbung nach oben leicht in den Teig drücken."
   bake: "{time} goldbraun backen, bis ein Holzstäbchen sauber bleibt."
-  tips: "Damit der Kuchen glänzt, ihn noch warm mit {apricot-jam} bestreichen."
+  tips: "Den noch warmen Kuchen mit {apricot-jam} bestreichen, dann glänzt er schön."
 it:
   title: Torta di mele tedesca
   beat: "Montate {il butter+sugar+zest+salt} per {time}, poi unite {il egg} poco per volta."
-  mix: "Incorporate {il flour+powder+milk} e livellate in uno stampo unto da {pan 26}."
-  top: "Togliete il torsolo {al apple}, incidete fittamente il lato tondo e affondate appena i pezzi nell'impasto, con i tagli verso l'alto."
+  mix: "Incorporate {il flour+powder+milk}, versate l'impasto in uno stampo unto da {pan 26} e livellatelo."
+  top: "Togliete il torsolo {al apple}, praticate tanti tagli ravvicinati sul dorso di ogni spicchio e affondate appena gli spicchi nell'impasto, con i tagli verso l'alto."
   bake: "Cuocete {time}, finché la torta è dorata e uno stecchino esce asciutto."
-  tips: "Lucidatela con {apricot-jam} tiepida."
+  tips: "Lucidate la torta con un velo di {apricot-jam} tiepida."

@@ -29,8 +29,8 @@ de:
   title: Weißwurstfrühstück
   aka: [Weißwürste, Münchner Weißwurst]
   boil: "Reichlich leicht gesalzenes Wasser aufkochen, vom Herd nehmen und warten, bis es nicht mehr sprudelt."
-  steep: "{Den wurst} darin zugedeckt {time} ziehen lassen, bis alles durch und durch heiß ist. Nicht kochen, sonst platzt die Haut. Jede Wurst längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
+  steep: "{Den wurst} darin zugedeckt {time} ziehen lassen, bis {wurst=er} durch und durch heiß {wurst=ist/sind}. Das Wasser darf nicht kochen, sonst platzt die Haut. Jede Wurst längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
 it:
   title: Weisswurst con brezel
   boil: "Portate a bollore abbondante acqua poco salata, togliete dal fuoco e aspettate che smetta di bollire."
-  steep: "Immergete {il wurst}, coprite e lasciate scaldare fino al cuore per {time}: il bollore spaccherebbe la pelle. Incidete, spellate e servite con {il mustard+pretzel}."
+  steep: "Immergete {il wurst}, coprite e {wurst=lasciatelo} scaldare per {time} a fuoco spento, perché il bollore spaccherebbe la pelle. Quando {wurst=è caldo} fino al cuore, {wurst=incidetelo}, {wurst=spellatelo} e {wurst=servitelo} con {il mustard+pretzel}."

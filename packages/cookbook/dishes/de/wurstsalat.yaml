@@ -54,6 +54,6 @@ it:
   title: Wurstsalat
   aka: [insalata di würstel]
   dress: "Emulsionate {il vinegar+oil+mustard} con un po' del liquido {del gherkin} e regolate di {salt+pepper}."
-  toss: "Mescolate con {il sausage+cheese+gherkin+onion} e fate riposare almeno {time}.[ Cospargete con {il chives}.]"
+  toss: "Mescolate il condimento con {il sausage+cheese+gherkin+onion} e fate riposare per almeno {time}.[ Cospargete con {il chives}.]"
   tips: "Più le listarelle sono sottili, meglio assorbono il condimento."
   serve: "Con {rye-bread}."

@@ -43,14 +43,14 @@ fr:
 de:
   title: Zimtsterne
   whisk: "{Den white.sg} mit {dem salt} steif schlagen und {den icing} nach und nach unterschlagen, bis die Masse glänzt. Ein Viertel für den Guss abnehmen."
-  mix: "{Den almond+cinnamon} unter den Rest arbeiten, bis ein fester Teig entsteht."
-  cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen. Mit einem nassen Förmchen Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
+  mix: "{Den almond+cinnamon} unter den übrigen Eischnee arbeiten, bis ein fester Teig entsteht."
+  cut: "Den Teig zwischen Backpapier {1 cm} dick ausrollen. Mit einem nassen Förmchen Sterne ausstechen, auf Bleche mit Backpapier setzen und mit dem Guss bestreichen."
   bake: "Auf der unteren Schiene {time} backen. Der Guss soll weiß und das Innere weich bleiben."
   tips: "Klebt der Teig zu sehr, noch etwas {almond} unterkneten."
 it:
   title: Stelle alla cannella
-  whisk: "Montate a neve {il white} con {il salt}, poi unite poco per volta {il icing}. Tenetene da parte un quarto per la glassa."
-  mix: "Incorporate al resto {il almond+cinnamon}, fino a ottenere un impasto sodo."
-  cut: "Stendete a {1 cm} tra due fogli di carta forno. Ritagliate stelle con uno stampino bagnato, mettetele su teglie foderate e glassatele."
+  whisk: "Montate a neve {il white} con {il salt}, poi unite poco per volta {il icing}. Tenete da parte un quarto del composto per la glassa."
+  mix: "Incorporate al composto rimasto {il almond+cinnamon}, fino a ottenere un impasto sodo."
+  cut: "Stendete l'impasto a {1 cm} di spessore tra due fogli di carta forno. Ritagliate delle stelle con uno stampino bagnato, mettetele su teglie foderate e glassatele."
   bake: "Cuocete {time} nella parte bassa del forno: devono restare bianche sopra e morbide dentro."
   tips: "Se l'impasto appiccica troppo, aggiungete un po' di {almond}."

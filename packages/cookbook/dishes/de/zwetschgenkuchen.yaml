@@ -49,6 +49,6 @@ de:
 it:
   title: Torta di prugne tedesca
   knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."
-  top: "Stendete in una teglia foderata da {pan 30x40}[ e cospargete con {il crumbs}]. Aprite {il plum} e {plum=disponetelo} in file fitte, con il taglio verso l'alto."
+  top: "Stendete l'impasto in una teglia foderata da {pan 30x40}[ e cospargetelo con {il crumbs}]. Aprite {il plum} e {plum=disponetelo} in file fitte, con il taglio verso l'alto."
   bake: "Cuocete {time}, finché il bordo è dorato. Mescolate il resto {del sugar} con {il cinnamon} e spolverate la torta ancora calda."
   tips: "Scegliete frutti ovali e sodi: quelli tondi bagnano la base."

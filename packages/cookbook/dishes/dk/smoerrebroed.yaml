@@ -51,6 +51,6 @@ it:
   title: Smørrebrød danese
   aka: [tartine danesi]
   spread: "Spalmate {il butter} {sul bread}, fino ai bordi."
-  pile: "[Affettate {il egg} e distribuite sopra le fette. ]Disponete {il top} in abbondanza, fino a nascondere la base."
+  pile: "[Affettate {il egg} e {egg=distribuitelo} {sul bread}. ]Disponete sopra {il top} in abbondanza, in modo che il pane non si veda più."
   finish: "Aggiungete ciuffi di {mayo} e completate con {il onion+dill+pepper}."
   tips: "Componeteli all'ultimo e mangiateli con le posate."

@@ -30,9 +30,9 @@ es:
 pt:
   title: "Mangú"
   aka: [purê de banana verde dominicano]
-  onions: "Deixe {o onion} {no vinegar} com uma pitada de {salt} e refogue {no oil} em fogo baixo, juntando o líquido no fim."
-  mash: "Amasse {o plantain} ainda {plantain=quente} com {o butter} e junte {o water} aos poucos, até ficar bem liso. Tempere e cubra com {o onion} e o molho da frigideira."
-  tips: "A água fria mantém a massa macia ao esfriar."
+  onions: "Deixe {o onion} marinar um pouco {no vinegar}, com uma pitada de {salt}. Escorra e refogue {no oil}, em fogo baixo. No fim, junte o líquido da marinada."
+  mash: "Amasse {o plantain} ainda {plantain=quente} com {o butter} e junte {o water} aos poucos, até obter um purê bem liso. Acerte o sal e cubra com {o onion} e o molho da frigideira."
+  tips: "A água fria evita que o purê endureça ao esfriar."
   serve: "De manhã, com {egg.sg} frito e {salami}."
 fr:
   title: "Mangú"

@@ -33,8 +33,8 @@ es:
 pt:
   title: Ceviche equatoriano de camarão
   pickle: "Lave {o onion}, junte {o salt}, esprema {o lime} por cima e espere {time}."
-  poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até a carne ficar opaca. Deixe esfriar rapidamente e guarde uma concha do líquido."
-  mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte o líquido frio. Leve à geladeira por pelo menos {time}."
+  poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até {shrimp=ficar/ficarem} {shrimp=opaco}. Escorra, reservando uma concha da água do cozimento, e deixe esfriar."
+  mix: "Misture {o shrimp+onion} com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte a água reservada, já fria. Leve à geladeira por pelo menos {time}."
   serve: "Em tigelas, com patacones ou {popcorn}."
 fr:
   title: Ceviche de crevettes équatorien
@@ -51,6 +51,6 @@ de:
 it:
   title: Ceviche di gamberi ecuadoriano
   pickle: "Sciacquate {il onion}, {onion=conditelo} con {il salt} e il succo {del lime} e lasciate marinare per {time}."
-  poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. Raffreddate subito e tenete da parte un mestolo del liquido."
-  mix: "Mescolate tutto con {il tomato+orange+ketchup+mustard+cilantro+oil}, poi unite il liquido freddo. Tenete in frigorifero almeno {time}."
+  poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. {shrimp=Raffreddatelo} subito e tenete da parte un mestolo del liquido di cottura."
+  mix: "Mescolate {il shrimp+onion} con {il tomato+orange+ketchup+mustard+cilantro+oil}, poi unite il liquido di cottura ormai freddo. Tenete in frigorifero per almeno {time}."
   serve: "In ciotole, con patacones o {popcorn}."

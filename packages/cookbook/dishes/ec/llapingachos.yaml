@@ -51,7 +51,7 @@ de:
   serve: "Mit Spiegelei und {avocado.sg}."
 it:
   title: Llapingachos
-  base: "Fate appassire {il scallion+annatto} in metà {del oil} per {time} e toglietene metà. Unite in padella {il peanut+milk} e mescolate {time2}, fino ad avere una salsa."
+  base: "Fate appassire {il scallion} con {il annatto} in metà {del oil} per {time}, poi tenete da parte metà del soffritto. Unite in padella {il peanut+milk} e mescolate per {time2}, fino a ottenere una salsa."
   shape: "Schiacciate {il potato} con il soffritto tenuto da parte e {il salt} e fate raffreddare {time}. Formate delle palline, farcitele con {il cheese} e appiattitele."
   cook: "Dorate i tortini nell'olio rimasto, {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
   tips: "Sono fragili: girateli una volta sola."

@@ -43,9 +43,9 @@ de:
   title: Alioli
   aka: [Knoblauchmayonnaise]
   load: "{Den egg+garlic+lemon+salt} in einen hohen, schmalen Becher geben und {den oil} daraufgießen."
-  blend: "Den Stabmixer auf den Boden stellen und {time} laufen lassen, ohne ihn zu bewegen."
-  lift: "Den Mixer langsam hochziehen, bis alles Öl gebunden ist. Die Sauce kalt stellen und am selben Tag verbrauchen."
-  tips: "Die Sauce bleibt roh: Für Kinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
+  blend: "Den Stabmixer auf den Becherboden stellen und {time} laufen lassen, ohne ihn zu bewegen."
+  lift: "Den Mixer langsam hochziehen, bis das gesamte Öl gebunden ist. Die Sauce kalt stellen und am selben Tag verbrauchen."
+  tips: "Die Sauce wird nicht erhitzt. Für Kinder, Schwangere und Menschen mit geschwächtem Immunsystem deshalb pasteurisierte {egg.pl} verwenden."
 it:
   title: Alioli spagnola
   aka: [maionese all'aglio]

@@ -32,7 +32,7 @@ pt:
   cook: "Doure {o garlic} em uma colher {do oil}. Refogue {o rice}, junte {o water+salt}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2}."
   fry: "Aqueça {o sauce}. No restante {do oil},[ doure {o banana} e] frite {o egg} até a clara firmar."
   plate: "Molde {o rice} em uma xícara, cubra com {o sauce} e sirva com {o egg+banana}."
-  tips: "Molhe a xícara para desenformar sem grudar."
+  tips: "Molhe a xícara antes de enchê-la, para o arroz se soltar com facilidade."
 fr:
   title: "Riz à la cubaine"
   cook: "Faites blondir {le garlic} dans une cuillerée {de oil}. Nacrez {le rice}, ajoutez {le water+salt}, couvrez et cuisez {time} à feu doux. Laissez reposer {time2}."
@@ -49,5 +49,5 @@ it:
   title: "Riso alla cubana"
   cook: "Dorate {il garlic} in un cucchiaio di {oil}. Tostate {il rice}, unite {il water+salt}, coprite e cuocete piano per {time}. Fate riposare {time2}."
   fry: "Scaldate {il sauce}. Nel resto {del oil}[ dorate {il banana}, poi] friggete {il egg}."
-  plate: "Sformate {il rice} con una tazza, coprite con {il sauce} e servite con {il egg+banana}."
-  tips: "Bagnate la tazza, così si sforma bene."
+  plate: "Pressate ogni porzione di {rice} in una tazza e capovolgetela sul piatto. Coprite con {il sauce} e servite con {il egg+banana}."
+  tips: "Bagnate la tazza prima di riempirla: {il rice} si staccherà più facilmente."

@@ -32,9 +32,9 @@ pt:
   aka: [arroz-doce espanhol]
   infuse: "Aqueça {o milk} com {o stick}[ e umas tiras da casca {do lemon}] até levantar fervura."
   simmer: "Junte {o rice} e cozinhe em fogo baixo por {time}, mexendo com frequência, até os grãos ficarem bem macios."
-  sweeten: "Acrescente {o sugar} e cozinhe por mais {time}. Deve ficar mole, pois engrossa ao esfriar."
-  cool: "Retire os aromáticos e distribua em tigelas[; polvilhe com {o cinnamon}]. Sirva morno ou leve logo à geladeira."
-  tips: "Adoce só no fim, para não pegar no fundo."
+  sweeten: "Acrescente {o sugar} e cozinhe por mais {time}. O doce deve ficar bem cremoso, pois engrossa ao esfriar."
+  cool: "Retire {o stick}[ e as tiras de casca {do lemon}]. Distribua o doce em tigelas[ e polvilhe com {o cinnamon}]. Sirva morno ou leve logo à geladeira."
+  tips: "Adoce só no fim, para o doce não pegar no fundo da panela."
 fr:
   title: Arroz con leche
   aka: [riz au lait espagnol, riz au lait à la cannelle]
@@ -56,6 +56,6 @@ it:
   aka: [riso al latte spagnolo]
   infuse: "Portate a leggero bollore {il milk} con {il stick}[ e qualche striscia di scorza {del lemon}]."
   simmer: "Unite {il rice} e cuocete {time} a fuoco bassissimo, mescolando spesso, finché i chicchi sono morbidissimi."
-  sweeten: "Aggiungete {il sugar} e cuocete altri {time}. Deve restare fluido, perché raffreddandosi si addensa."
-  cool: "Togliete gli aromi e dividete in coppette[, poi spolverate con {il cinnamon}]. Servite tiepido o mettete presto in frigo."
+  sweeten: "Aggiungete {il sugar} e cuocete per altri {time}. Il dolce deve restare fluido, perché raffreddandosi si addensa."
+  cool: "Togliete gli aromi e distribuite il dolce nelle coppette[, poi spolveratelo con {il cinnamon}]. Servitelo tiepido oppure mettetelo subito in frigo."
   tips: "Zuccherate solo alla fine, altrimenti il riso si attacca."

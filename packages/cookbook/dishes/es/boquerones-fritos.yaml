@@ -44,5 +44,5 @@ it:
   title: "Alici fritte all'andalusa"
   aka: [alici fritte]
   coat: "Asciugate {il fish}, {fish=conditelo} con {il salt} e {fish=passatelo} {nel flour}. {fish=Scuotetelo} in un setaccio."
-  fry: "Friggetene una manciata alla volta, fino a una doratura leggera e croccante. Scolate e servite subito[ con {il lemon}]."
+  fry: "Friggete {il fish} una manciata alla volta, finché {fish=è croccante} e appena {fish=dorato}. {fish=Scolatelo} e {fish=servitelo} subito[ con {il lemon}]."
   tips: "Fate tornare l'olio a temperatura tra una frittura e l'altra."

@@ -40,7 +40,7 @@ de:
   title: "Asturischer Cachopo"
   fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."
   coat: "Die Cachopos {im flour}, {im egg} und {im breadcrumbs} wenden."
-  fry: "{Den oil} in einer großen, tiefen Pfanne {2 cm} hoch auf {temp} erhitzen. Die Cachopos einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
+  fry: "{Den oil} {2 cm} hoch in eine große, tiefe Pfanne gießen und auf {temp} erhitzen. Die Cachopos einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
   tips: "Die Ränder doppelt panieren, damit nichts ausläuft."
 it:
   title: "Cachopo asturiano"

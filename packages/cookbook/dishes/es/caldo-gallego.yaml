@@ -38,8 +38,8 @@ fr:
 de:
   title: "Galicischer Eintopf"
   boil: "{Den beans+hock+fat} {im water} {time} sprudelnd kochen. Abschäumen und {time2} köcheln lassen, bis alles weich und durchgegart ist."
-  finish: "{Den potato+chorizo+greens} zugeben und offen {time} köcheln lassen. Das Fleisch klein schneiden, etwas Einlage zum Binden zerdrücken und mit {salt} abschmecken."
-  tips: "Sehr bittere Blätter vorher blanchieren."
+  finish: "{Den potato+chorizo+greens} zugeben und offen {time} köcheln lassen. Das Fleisch klein schneiden. Einen Teil {vom potato} zerdrücken, damit der Eintopf sämig wird, und alles mit {salt} abschmecken."
+  tips: "Wer es weniger bitter mag, blanchiert {den greens} vorher kurz."
 it:
   title: "Zuppa galiziana"
   boil: "Fate bollire {il beans+hock+fat} {nel water} per {time} a fuoco vivo. Schiumate e fate sobbollire {time2}, finché tutto è tenero e ben cotto."

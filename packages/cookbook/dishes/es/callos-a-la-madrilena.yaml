@@ -32,10 +32,10 @@ es:
   finish: "Vierte el sofrito en la olla con {el chorizo+pudding} y cuece {time} sin tapar, hasta que la salsa esté melosa. Corta el embutido en rodajas y ajusta de {salt}."
   tips: "De un día para otro ganan mucho."
 pt:
-  title: "Callos à madrilena"
+  title: "Dobradinha à madrilena"
   blanch: "Ferva {o tripe+trotter} por {time} e escorra. Cubra com água limpa, junte {o bay} e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido. Desosse e pique {o trotter}."
   fry: "Refogue {o onion+garlic+ham} {no oil} por {time}. Misture {o paprika} fora do fogo."
-  finish: "Passe para a panela com {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Fatie as carnes e acerte {o salt}."
+  finish: "Despeje o refogado na panela {do tripe}, junte {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Corte os embutidos em rodelas e acerte {o salt}."
   tips: "Fica ainda melhor no dia seguinte."
 fr:
   title: "Tripes à la madrilène"

@@ -56,8 +56,8 @@ de:
   serve: "Mit {mashed-potato}."
 it:
   title: Guance al vino rosso alla spagnola
-  brown: "Passate {il cheek} in {flour+salt}, {cheek=rosolatelo} {nel oil} per {time} e {cheek=tenetelo} da parte."
+  brown: "Condite {il cheek} con {il salt}, {cheek=passatelo} {nel flour}, {cheek=rosolatelo} {nel oil} per {time} e {cheek=tenetelo} da parte."
   fry: "Fate appassire {il onion+carrot+garlic} nella stessa pentola per {time}. Versate {il wine} e fate bollire {time2}."
   braise: "Rimettete la carne con {il stock+bay}. Coprite e cuocete {time} a fuoco dolce, finché è così tenera da poterla tagliare con il cucchiaio."
-  sauce: "Togliete {il cheek+bay}, frullate il fondo e fatelo restringere. Scaldatevi la carne."
+  sauce: "Togliete {il cheek+bay}, frullate il fondo e fatelo restringere. Rimettete la carne nella salsa e fatela scaldare."
   serve: "Con {mashed-potato}."

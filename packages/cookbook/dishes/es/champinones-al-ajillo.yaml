@@ -47,7 +47,7 @@ de:
   tips: "Erst am Ende salzen, sonst ziehen die Pilze Wasser."
 it:
   title: Funghi all'aglio alla spagnola
-  fry: "Fate imbiondire {il garlic} {nel oil} per {time} e tenete da parte."
-  brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché l'acqua evapora e tutto prende colore."
+  fry: "Fate imbiondire {il garlic} {nel oil} per {time}, poi {garlic=toglietelo} e {garlic=tenetelo} da parte."
+  brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché {mushroom=è ben dorato} e l'acqua è evaporata."
   finish: "Unite {il garlic+chilli+wine+salt}, saltate {time} e cospargete con {il parsley}."
   tips: "Salate solo alla fine, o i funghi si lessano nella loro acqua."

@@ -26,7 +26,7 @@ pt:
   title: "Chocolate quente cremoso"
   aka: [chocolate quente]
   warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
-  thicken: "Derreta ali {o chocolate}, junte a mistura fria e mexa em fogo baixo por {time}, até cobrir a colher."
+  thicken: "Junte {o chocolate} à panela e mexa até derreter. Acrescente {o starch} {starch=dissolvido} e cozinhe em fogo baixo por {time}, mexendo sempre, até a bebida engrossar e cobrir as costas da colher."
   tips: "O chocolate engrossa ao descansar: retire-o do fogo ainda fluido."
 fr:
   title: "Chocolat chaud à l'espagnole"

@@ -28,8 +28,8 @@ es:
 pt:
   title: "{lamb} assado à castelhana"
   aka: [cordeiro assado]
-  roast: "Esfregue {o lamb} com {o lard+salt+garlic} e ponha com a pele para baixo em assadeira com {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando, até a carne se soltar do osso."
-  crisp: "Aumente o forno para {temp} e asse por {time}, até a pele tostar. Sirva com o molho."
+  roast: "Esfregue {o lamb} com {o lard+salt+garlic}. Ponha a carne em uma assadeira, com a pele para baixo, e despeje em volta {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando de vez em quando, até a carne se soltar do osso."
+  crisp: "Aumente a temperatura do forno para {temp} e asse por {time}, até a pele tostar. Sirva com o molho da assadeira."
   tips: "Junte água sempre que a assadeira secar."
 fr:
   title: "Agneau rôti à la castillane"

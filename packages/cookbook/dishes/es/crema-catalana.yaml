@@ -52,7 +52,7 @@ de:
 it:
   title: Crema catalana
   infuse: "Portate quasi a bollore {il milk} con {il stick} e qualche striscia di scorza {del lemon}. Coprite e lasciate in infusione {time2}."
-  whisk: "Sbattete {il yolk+cornstarch} con due terzi {del sugar} e versate l'infuso filtrato."
-  thicken: "Fate addensare {time} a fuoco dolce, mescolando, senza far bollire. Dividete in cocotte basse."
+  whisk: "Sbattete {il yolk+cornstarch} con due terzi {del sugar} e versatevi {il milk} {milk=filtrato}."
+  thicken: "Fate addensare la crema per {time} a fuoco dolce, mescolando, senza farla bollire. Distribuitela in cocotte basse."
   burn: "Al momento di servire cospargete con il resto {del sugar} e caramellate con il cannello."
-  tips: "Tamponate prima la superficie: la crosta sarà più croccante."
+  tips: "Prima di zuccherarla, tamponate la superficie con carta da cucina: la crosta sarà più croccante."

@@ -35,11 +35,11 @@ es:
   tips: "Con el relleno caliente, la base queda húmeda."
 pt:
   title: Empanada galega de atum
-  fry: "Refogue {o onion+red-pepper} {no oil} por {time}. Escorra, guarde o azeite e cozinhe com {o passata} por {time2}. Junte {o tuna} e deixe esfriar."
-  knead: "Sove {o flour+yeast+paprika+salt+water} com dois terços do azeite já morno, até a massa ficar lisa."
-  fill: "Estenda a massa em duas placas finas de {pan 30x35}. Ponha uma na assadeira forrada, espalhe o recheio, cubra com a outra e feche torcendo a borda."
+  fry: "Refogue {o onion+red-pepper} {no oil} por {time}. Escorra o azeite e reserve-o. Junte {o passata} ao refogado e cozinhe por {time2}. Acrescente {o tuna} e deixe esfriar."
+  knead: "Sove {o flour+yeast+paprika+salt+water} com dois terços do azeite reservado, já morno, até a massa ficar lisa."
+  fill: "Divida a massa ao meio e abra dois retângulos finos de {pan 30x35}. Ponha um deles na assadeira forrada, espalhe o recheio, cubra com o outro e feche, torcendo a borda."
   bake: "Faça um furo no centro[, pincele com {o egg}] e asse por {time}, até dourar. Sirva morna ou fria."
-  tips: "Recheio quente deixa a base encharcada."
+  tips: "Espere o recheio esfriar bem: se estiver quente, ele encharca a massa de baixo."
 fr:
   title: Empanada galicienne au thon
   fry: "Faites fondre {le onion+red-pepper} {time} dans {le oil}. Égouttez les légumes en gardant l'huile, puis faites-les cuire {time2} avec {le passata}. Ajoutez {le tuna} et laissez refroidir."
@@ -56,8 +56,8 @@ de:
   tips: "Heiße Füllung weicht den Boden auf."
 it:
   title: Empanada galiziana al tonno
-  fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate tenendo l'olio e cuocete {time2} con {il passata}. Unite {il tuna} e fate raffreddare."
+  fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate le verdure, tenendo da parte l'olio, e cuocetele per {time2} con {il passata}. Unite {il tuna} e fate raffreddare."
   knead: "Impastate {il flour+yeast+paprika+salt+water} con due terzi dell'olio intiepidito, fino a ottenere una pasta liscia."
   fill: "Stendete due sfoglie sottili da {pan 30x35}. Mettetene una su una teglia foderata, farcite, coprite con l'altra e arrotolate i bordi."
-  bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate per {time}, fino a doratura. Servitela tiepida o fredda."
-  tips: "Il ripieno caldo inumidisce il fondo."
+  bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate per {time}, fino a doratura. Servite l'empanada tiepida o fredda."
+  tips: "Fate raffreddare bene il ripieno prima di usarlo: se è caldo, inumidisce la base."

@@ -45,6 +45,6 @@ de:
   tips: "Der Salat schmeckt noch besser, wenn er im Kühlschrank durchgezogen ist."
 it:
   title: Insalata campera spagnola
-  dress: "Sbattete {il oil+vinegar+salt}, versate {sul potato} ancora {potato=caldo} e lasciate raffreddare {time}."
+  dress: "Sbattete {il oil+vinegar+salt}, versate il condimento {sul potato} ancora {potato=caldo} e lasciate raffreddare per {time}."
   mix: "Unite con delicatezza {il tomato+pepper+onion+tuna+olive}[ e completate con {il egg}]."
   tips: "Migliora con un paio d'ore in frigorifero."

@@ -39,10 +39,10 @@ fr:
 de:
   title: Escalivada
   aka: [katalanisches Ofengemüse]
-  roast: "{Den eggplant} einstechen und wie {den red-pepper+onion} mit etwas {vom oil} einreiben. Im Ganzen {time} dunkel und weich rösten, einmal wenden."
-  sweat: "In einer Schüssel zugedeckt {time} schwitzen lassen."
+  roast: "{Den eggplant} einstechen und ebenso wie {den red-pepper+onion} mit etwas {oil} einreiben. Das Gemüse im Ganzen {time} rösten, bis es dunkel und weich ist, dabei einmal wenden."
+  sweat: "Das Gemüse in einer Schüssel zugedeckt {time} ruhen lassen, damit sich die Haut löst."
   dress: "Das Gemüse häuten, entkernen und in Streifen zupfen. Mit {dem salt}[, {dem garlic}], dem übrigen Öl und dem Röstsaft anmachen."
-  tips: "Nicht unter Wasser häuten, das spült den Geschmack weg."
+  tips: "Das Gemüse nicht unter fließendem Wasser häuten, sonst geht das Röstaroma verloren."
 it:
   title: Escalivada
   roast: "Bucherellate {il eggplant}. {eggplant=Ungetelo} con poco {oil}, fate lo stesso con {il red-pepper+onion}, e infornate per {time}, girando una volta, finché tutto è morbido e abbrustolito."

@@ -53,8 +53,8 @@ de:
   serve: "Mit geröstetem {bread}."
 it:
   title: Ceci e spinaci alla sivigliana
-  fry: "Dorate {il garlic+bread} {nel oil} per {time} e togliete dalla padella."
-  pound: "Pestate il tutto nel mortaio con {il cumin}, {il vinegar}, {il salt} e un po' {del water}."
+  fry: "Dorate {il garlic+bread} {nel oil} per {time} e toglieteli dalla padella."
+  pound: "Pestateli nel mortaio con {il cumin}, {il vinegar}, {il salt} e un po' {del water}."
   wilt: "Versate {il paprika} nell'olio tiepido, unite subito {il spinach} e fate appassire {time}."
   simmer: "Aggiungete {il chickpea}, il composto pestato e l'acqua rimasta. Cuocete {time}, finché il fondo è cremoso."
   serve: "Con fette di {bread} fritto."

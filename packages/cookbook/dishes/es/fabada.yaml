@@ -44,10 +44,10 @@ de:
   boil: "{Den beans} mit {dem water} in einem weiten Topf {time} sprudelnd kochen und abschäumen."
   simmer: "{Den chorizo+black-pudding+pork+saffron} zugeben und {time} ganz leise köcheln lassen, bis alles weich ist. Ab und zu einen Schuss kaltes Wasser zugießen."
   rest: "Mit {salt} abschmecken und {time} ruhen lassen. Fleisch und Wurst aufschneiden und auf den Bohnen anrichten."
-  tips: "Den Topf nur rütteln und nicht umrühren, dann zerfällt nichts."
+  tips: "Den Topf nur rütteln und nicht umrühren, dann bleiben {der beans} ganz."
 it:
   title: Fabada asturiana
   boil: "Mettete {il beans} in una pentola larga con {il water}. Fate bollire {time} a fuoco vivo e schiumate."
   simmer: "Unite {il chorizo+black-pudding+pork+saffron} e fate sobbollire piano per {time}, finché tutto è tenero. Aggiungete due o tre volte un goccio di acqua fredda."
-  rest: "Regolate di {salt} e fate riposare {time}. Affettate le carni e servitele sopra."
-  tips: "Scuotete la pentola invece di mescolare, così non si rompe nulla."
+  rest: "Regolate di {salt} e fate riposare per {time}. Affettate i salumi e serviteli {sul beans}."
+  tips: "Scuotete la pentola invece di mescolare, per non rompere {il beans}."

@@ -27,11 +27,11 @@ es:
   tips: "Media hora de frío antes de freírlos evita que se abran."
 pt:
   title: Flamenquín de Córdoba
-  roll: "Sobreponha {o pork} formando um retângulo fino por pessoa. Distribua {o ham} e enrole bem apertado, com uns {3 cm} de espessura."
+  roll: "Sobreponha ligeiramente {o pork}, formando um retângulo fino por pessoa. Distribua {o ham} por cima e enrole bem apertado, em rolos de uns {3 cm} de espessura."
   coat: "Passe os rolos {no flour}, {no egg} e {no crumbs}, fechando bem as pontas."
   fry: "Frite por {time}, virando, até ficarem dourados e bem cozidos por dentro. Escorra e corte na diagonal."
   serve: "Com {fries} e {mayonnaise}."
-  tips: "Meia hora na geladeira antes de fritar evita que se abram."
+  tips: "Deixe os rolos meia hora na geladeira antes de fritar, para que não se abram."
 fr:
   title: Flamenquín de Cordoue
   roll: "Disposez {le pork} de façon à former un fin rectangle par personne. Répartissez {le ham} dessus et formez des rouleaux bien serrés de {3 cm} de diamètre."
@@ -41,11 +41,11 @@ fr:
   tips: "Placez les rouleaux une demi-heure au frais avant de les faire frire : ils ne s'ouvriront pas."
 de:
   title: Flamenquín aus Córdoba
-  roll: "{Den pork} überlappend zu einem dünnen Rechteck pro Person auslegen. {Den ham} darauf verteilen und straff etwa {3 cm} dick aufrollen."
-  coat: "Die Rollen nacheinander in {flour+egg+crumbs} wenden, auch die Enden."
-  fry: "Unter Wenden {time} ausbacken, bis sie goldbraun und durchgegart sind. Abtropfen lassen und schräg aufschneiden."
+  roll: "{Den pork} leicht überlappend so auslegen, dass pro Person ein dünnes Rechteck entsteht. {Den ham} darauf verteilen und das Fleisch straff zu etwa {3 cm} dicken Rollen aufwickeln."
+  coat: "Die Rollen nacheinander {im flour}, {im egg} und {im crumbs} wenden, dabei auch die Enden gut panieren."
+  fry: "Die Rollen unter Wenden {time} ausbacken, bis sie goldbraun und durchgegart sind. Abtropfen lassen und schräg aufschneiden."
   serve: "Mit {fries} und {mayonnaise}."
-  tips: "Eine halbe Stunde gekühlt, gehen die Rollen beim Ausbacken nicht auf."
+  tips: "Die panierten Rollen eine halbe Stunde kalt stellen, dann öffnen sie sich beim Ausbacken nicht."
 it:
   title: Flamenquín di Cordova
   roll: "Sovrapponete {il pork} formando un rettangolo sottile a persona. Distribuite {il ham} e arrotolate stretto, a circa {3 cm} di spessore."

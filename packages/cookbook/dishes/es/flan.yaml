@@ -2,6 +2,7 @@ home: [ES, AR, MX, UY, CL, CO, PE]
 family: custard
 classic: true
 serves: 6
+least: 4
 prep: 5
 aka: [flan de huevo, flan casero]
 items:
@@ -55,7 +56,7 @@ it:
   title: Flan spagnolo
   aka: [flan di uova]
   caramel: "Per il caramello, sciogliete {il burnt} a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
-  mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con il resto {del sugar} senza montare, unite il liquido e filtrate nello stampo."
+  mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con il resto {del sugar} senza montare, unite {il milk} e versate il composto nello stampo attraverso un colino."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché una lama esce pulita."
-  cool: "Fate raffreddare e tenete in frigo per {time}. Staccate il bordo e sformate su un piatto fondo."
+  cool: "Fate raffreddare il flan e tenetelo in frigo per {time}. Staccatelo dal bordo dello stampo e sformatelo su un piatto fondo."
   tips: "L'acqua del bagnomaria non deve bollire, o il flan si riempie di buchi."

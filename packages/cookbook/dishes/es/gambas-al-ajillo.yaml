@@ -30,8 +30,8 @@ pt:
   title: Gambas al ajillo
   aka: [camarão al ajillo, camarão ao alho espanhol]
   infuse: "Ponha {o garlic+chilli} em uma frigideira com {o oil} e aqueça em fogo baixo por {time}, até começar a dourar."
-  cook: "Aumente o fogo, junte {o shrimp+salt} e cozinhe por {time}, virando uma vez, até perder a transparência."
-  finish: "[Polvilhe com {o parsley}. ]Leve à mesa enquanto ainda borbulha."
+  cook: "Aumente o fogo, junte {o shrimp+salt} e cozinhe por {time}, virando uma vez, até {o shrimp} {shrimp=ficar/ficarem} {shrimp=opaco}."
+  finish: "[Polvilhe com {o parsley}. ]Leve à mesa com o azeite ainda borbulhando."
   serve: "Com {bread} para molhar no azeite."
 fr:
   title: Gambas al ajillo

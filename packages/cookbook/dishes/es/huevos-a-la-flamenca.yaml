@@ -38,4 +38,4 @@ de:
 it:
   title: Uova alla flamenca
   sauce: "Soffriggete {il onion+ham} {nel oil} per {time}. Unite {il tomato+pea}, fate restringere {time2} e regolate di {salt}."
-  bake: "Dividete in tegamini da forno, formate degli incavi e rompetevi {il egg}.[ Disponete intorno {il chorizo}.] Infornate per {time}, finché il bianco è rappreso."
+  bake: "Dividete il sugo in tegamini da forno, formate degli incavi e rompetevi {il egg}.[ Disponete intorno {il chorizo}.] Infornate per {time}, finché l'albume è rappreso."

@@ -33,4 +33,4 @@ de:
 it:
   title: "Uova ripiene al tonno"
   fill: "Tagliate {il egg} per il lungo e schiacciate quasi tutti i tuorli con {il tuna}, {il sauce} e un cucchiaio di {mayonnaise}. Riempite gli albumi, coprite con il resto {del mayonnaise} e grattugiate sopra i tuorli rimasti.[ Decorate con {il olive}.]"
-  tips: "Togliete una fettina dalla base, così le uova stanno ferme."
+  tips: "Togliete una fettina dalla base di ogni metà, così le uova non si rovesciano nel piatto."

@@ -40,13 +40,13 @@ fr:
 de:
   title: Huevos rotos
   fry: "{Den potato} {im oil} bei mittlerer Hitze {time} weich garen, dann bei starker Hitze {time2} bräunen. Auf eine Platte heben und mit {salt} bestreuen."
-  eggs: "Das Öl vorsichtig fast ganz abgießen und {den egg} im Rest braten, bis der Rand kross und die Mitte noch flüssig ist."
+  eggs: "Das Öl vorsichtig bis auf einen kleinen Rest abgießen und {den egg} darin braten, bis der Rand knusprig, die Mitte aber noch flüssig ist."
   break: "Die Eier auf die Platte setzen[, {den ham} darüber verteilen] und alles bei Tisch grob zerschneiden."
   tips: "Die Platte vorwärmen, das Gericht kühlt schnell aus."
 it:
   title: Huevos rotos
   aka: [uova rotte alla spagnola]
-  fry: "Friggete {il potato} {nel oil} per {time} a fuoco medio, poi {time2} a fuoco vivo per dorare. Scolate su un piatto e cospargete di {salt}."
+  fry: "Friggete {il potato} {nel oil} per {time} a fuoco medio, poi per {time2} a fuoco vivo per {potato=farlo} dorare. {potato=Scolatelo} su un piatto e {potato=cospargetelo} di {salt}."
   eggs: "Togliete con cautela quasi tutto l'olio e friggete {il egg} in quello rimasto, lasciando il bordo croccante e il centro liquido."
-  break: "{egg=Adagiatelo} sopra[, unite {il ham}] e {egg=rompetelo} in tavola."
-  tips: "Scaldate prima il piatto: si raffreddano in fretta."
+  break: "Adagiate {il egg} {sul potato}[ e aggiungete {il ham}]. Rompete i tuorli direttamente in tavola."
+  tips: "Scaldate prima il piatto, perché gli huevos rotos si raffreddano in fretta."

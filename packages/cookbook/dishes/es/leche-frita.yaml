@@ -38,9 +38,9 @@ fr:
 de:
   title: "Leche frita"
   aka: [frittierte Milch]
-  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und bei milder Hitze unter Rühren in etwa {time} zu einer sehr dicken Creme kochen. {2 cm} hoch in eine gefettete Form streichen."
-  fry: "Die Masse in Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} in etwa {time} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
-  tips: "Die Stücke gut gekühlt ausbacken, so bleiben sie in Form."
+  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest {vom milk} mit {dem zest} und dem Großteil {vom sugar} erhitzen. {Den starch} einrühren und alles bei milder Hitze unter Rühren in etwa {time} zu einer sehr dicken Creme kochen. Die Creme {2 cm} hoch in eine gefettete Form streichen."
+  fry: "Die feste Creme in Quadrate schneiden und erst {im flour}, dann {im egg} wenden. {Im oil} bei {temp} in etwa {time} goldbraun ausbacken. {Den cinnamon} mit dem Rest {vom sugar} mischen und die Schnitten darin wälzen."
+  tips: "Die Schnitten gut gekühlt ausbacken, so bleiben sie in Form."
 it:
   title: "Latte fritto spagnolo"
   aka: [latte fritto]

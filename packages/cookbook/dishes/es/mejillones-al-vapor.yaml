@@ -21,8 +21,8 @@ es:
   steam: "Pon a hervir {el wine+bay} en una olla ancha, añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo una vez. Desecha las piezas que no se abran y sirve en media valva con {el lemon}."
 pt:
   title: Mexilhões ao vapor
-  sort: "Retire as barbas {do mussel}. Descarte as conchas quebradas e as que não fecharem com um leve toque."
-  steam: "Ferva {o wine+bay} em uma panela larga, junte as conchas, tampe e cozinhe por {time} em fogo alto, sacudindo uma vez. Descarte as que não abrirem e sirva com {o lemon}."
+  sort: "Retire as barbas {do mussel}. Descarte os que estiverem com a concha quebrada e os que não se fecharem com uma leve batida."
+  steam: "Ferva {o wine+bay} em uma panela larga. Junte {o mussel}, tampe e cozinhe por {time} em fogo alto, sacudindo a panela uma vez. Descarte os que não abrirem e sirva com {o lemon}."
 fr:
   title: Moules à la vapeur
   sort: "Ébarbez {le mussel}. Jetez les coquilles cassées et celles qui restent ouvertes quand on les tapote."
@@ -30,8 +30,8 @@ fr:
 de:
   title: Gedämpfte Miesmuscheln
   sort: "{Den mussel} entbarten. Beschädigte Muscheln aussortieren, ebenso alle, die sich beim Anklopfen nicht schließen."
-  steam: "{Den wine+bay} in einem weiten Topf aufkochen. Die Muscheln darin zugedeckt bei starker Hitze {time} garen, einmal rütteln. Geschlossene Muscheln wegwerfen, die übrigen mit {dem lemon} servieren."
+  steam: "{Den wine+bay} in einem weiten Topf aufkochen. Die Muscheln darin zugedeckt bei starker Hitze {time} garen und den Topf dabei einmal rütteln. Geschlossene Muscheln wegwerfen, die übrigen mit {dem lemon} servieren."
 it:
   title: Cozze al vapore
-  sort: "Togliete il bisso {al mussel}. Scartate i gusci rotti e quelli che non si chiudono con un colpetto."
+  sort: "Togliete il bisso {al mussel}. Scartate i molluschi con il guscio rotto e quelli che non si chiudono dopo un colpetto."
   steam: "Fate bollire {il wine+bay} in una pentola larga, unite i molluschi, coprite e cuocete {time} a fuoco vivo, scuotendo una volta. Scartate quelli rimasti chiusi e servite a mezzo guscio con {il lemon}."

@@ -56,6 +56,6 @@ it:
   aka: [nasello in salsa verde]
   fry: "Scaldate {il garlic} {nel oil} per {time} in un tegame largo, senza far dorare. Unite {il flour} e mescolate {time2}."
   sauce: "Aggiungete {il wine}, {il stock}[, {il pea}] e metà {del parsley}. Fate sobbollire {time}."
-  poach: "Unite {il fish+clam+salt}, coprite e cuocete {time} a fuoco dolce, girando una volta, finché la polpa si sfalda.[ Scartate i gusci rimasti chiusi{?clam}.]"
+  poach: "Unite {il fish+clam+salt}, coprite e cuocete per {time} a fuoco dolce, girando il pesce una volta, finché la polpa si sfalda.[ Scartate i molluschi rimasti chiusi{?clam}.]"
   finish: "Aggiungete il resto {del parsley} e roteate il tegame per legare la salsa."
-  tips: "Lasciate la pelle: dà corpo alla salsa."
+  tips: "Non togliete la pelle al pesce: dà corpo alla salsa."

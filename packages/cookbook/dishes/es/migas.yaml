@@ -48,13 +48,13 @@ de:
   title: Spanische Migas
   damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."
   fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben und das Fett in der Pfanne lassen."
-  stir: "Vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und dabei zerteilen, bis die Krumen locker und goldbraun sind."
+  stir: "Die Pfanne vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} unter ständigem Wenden braten und die Würfel dabei zerteilen, bis lockere, goldbraune Krümel entstehen."
   finish: "{Den garlic+pancetta+chorizo} wieder untermischen und heiß[ mit {dem grape}] servieren."
   tips: "Am besten eignet sich ein festes Landbrot, zwei bis drei Tage alt."
 it:
   title: Migas spagnole
-  damp: "Sciogliete {il salt} {nel water} e spruzzate {il bread}, senza {bread=inzupparlo}. Lasciate riposare per {time} sotto un telo."
+  damp: "Sciogliete {il salt} {nel water} e usatela per inumidire {il bread}, senza {bread=inzupparlo}. Lasciate riposare per {time} sotto un telo."
   fry: "Rosolate {il garlic+pancetta+chorizo} {nel oil} per {time}, in una padella alta. Togliete il tutto, lasciando il grasso sul fondo."
-  stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Girate e sminuzzate per {time} a fuoco medio-basso, finché le briciole sono sgranate e dorate."
-  finish: "Rimettete {il garlic+pancetta+chorizo} e servite ben caldo[, con {il grape}]."
+  stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Cuocete per {time} a fuoco medio-basso, rigirando e sminuzzando {il bread} con il cucchiaio, finché le briciole sono sgranate e dorate."
+  finish: "Rimettete in padella {il garlic+pancetta+chorizo} e servite le migas ben calde[, con {il grape}]."
   tips: "Usate una pagnotta a mollica fitta, di due o tre giorni."

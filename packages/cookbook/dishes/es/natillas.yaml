@@ -45,14 +45,14 @@ de:
   title: Natillas
   aka: [spanische Vanillecreme]
   warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
-  whisk: "{Den yolk+sugar+cornstarch} glatt rühren und die heiße Flüssigkeit nach und nach unterschlagen."
+  whisk: "{Den yolk+sugar+cornstarch} glatt rühren und nach und nach {den milk} unterschlagen."
   thicken: "Bei schwacher Hitze {time} rühren, bis die Creme den Löffel dick überzieht. Nicht kochen."
   top: "In Schälchen füllen[, {den biscuit} auflegen] und mit {dem cinnamon} bestäuben."
-  tips: "Klümpchen verschwinden mit dem Stabmixer."
+  tips: "Klümpchen in der Creme lassen sich mit dem Stabmixer beseitigen."
 it:
   title: Natillas
   warm: "Scaldate {il milk+vanilla} senza far bollire."
-  whisk: "Sbattete {il yolk+sugar+cornstarch} e versate a poco a poco il liquido caldo, mescolando."
+  whisk: "Sbattete {il yolk+sugar+cornstarch} e versatevi a poco a poco {il milk} {milk=caldo}, mescolando."
   thicken: "Mescolate {time} a fuoco dolce, senza far bollire, finché la crema vela bene il cucchiaio."
-  top: "Dividete in coppette[, appoggiate sopra {il biscuit}] e spolverate con {il cinnamon}."
+  top: "Distribuite la crema nelle coppette[, appoggiatevi sopra {il biscuit}] e spolverate con {il cinnamon}."
   tips: "Se si formano grumi, basta un colpo di frullatore."

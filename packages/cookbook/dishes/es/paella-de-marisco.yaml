@@ -63,8 +63,8 @@ de:
 it:
   title: Paella di pesce
   aka: [paella ai frutti di mare]
-  sear: "Scaldate {il oil} in un'ampia paellera, scottate {il shrimp} per {time} e tenete da parte."
+  sear: "Scaldate {il oil} in un'ampia paellera, scottate {il shrimp} per {time} e {shrimp=tenetelo} da parte."
   fry: "Rosolate {il squid} per {time}. Unite {il garlic+paprika}, poi {il tomato}, e fate restringere {time2}."
   cook: "Tostate {il rice}, aggiungete {il stock+saffron} e regolate di {salt}. Fate bollire {time} senza mescolare."
-  finish: "Disponete sopra {il shrimp+mussel} e cuocete {time} a fuoco basso, finché il fondo è asciutto. Fate riposare {time2} sotto un telo[ e scartate i gusci rimasti chiusi{?mussel}]."
+  finish: "Disponete {il shrimp+mussel} {sul rice} e cuocete per {time} a fuoco basso, finché il liquido è assorbito. Fate riposare per {time2} sotto un telo[ e scartate i molluschi rimasti chiusi{?mussel}]."
   tips: "Fate prima sobbollire teste e gusci nel brodo: sarà più saporito."

@@ -29,10 +29,10 @@ es:
 pt:
   title: Papas arrugadas com mojo picón
   aka: [batatas das Canárias]
-  boil: "Ponha água só até cobrir {o potato}, junte um bom punhado de {salt} e cozinhe por {time}, até amaciar."
-  mojo: "Esmague {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e ligue com {o oil}."
-  dry: "Escorra e sacuda a panela em fogo baixo por {time}, até a casca enrugar e ficar branca. Sirva com o molho."
-  tips: "Escolha batatas pequenas, do mesmo tamanho e com a casca inteira."
+  boil: "Ponha {o potato} em uma panela com água apenas suficiente para cobrir. Junte um bom punhado de {salt} e cozinhe por {time}, até que {potato=fique/fiquem} {potato=macio}."
+  mojo: "Para o molho, esmague {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e incorpore {o oil} aos poucos."
+  dry: "Escorra a água e deixe {o potato} em fogo baixo por {time}, sacudindo a panela, até a casca enrugar e ficar esbranquiçada. Sirva com o molho."
+  tips: "Escolha batatas pequenas, do mesmo tamanho e com a casca intacta."
 fr:
   title: Papas arrugadas au mojo picón
   aka: [pommes de terre canariennes]
@@ -50,7 +50,7 @@ de:
 it:
   title: Papas arrugadas con mojo picón
   aka: [patate delle Canarie]
-  boil: "Coprite a filo d'acqua {il potato}, unite una bella manciata di {salt} e lessate per {time}, finché sono tenere."
-  mojo: "Pestate {il garlic+chilli+cumin} con un pizzico di {salt}. Unite {il paprika+vinegar} e legate con {il oil}."
-  dry: "Scolate e scuotete la pentola per {time} a fuoco basso, finché la buccia raggrinzisce e diventa bianca. Servite con la salsa."
-  tips: "Sceglietele piccole, uguali e con la buccia intatta."
+  boil: "Mettete {il potato} in pentola, {potato=copritelo} a filo con acqua, unite una bella manciata di {salt} e {potato=lessatelo} per {time}, finché sono tenere."
+  mojo: "Per la salsa, pestate {il garlic+chilli+cumin} con un pizzico di {salt}. Unite {il paprika+vinegar} e legate con {il oil}."
+  dry: "Scolate {il potato}, {potato=rimettetelo} in pentola e {potato=fatelo} asciugare per {time} a fuoco basso, scuotendo spesso, finché la buccia raggrinzisce e diventa bianca. Servite con la salsa."
+  tips: "Scegliete {potato} piccole, tutte della stessa misura e con la buccia intatta."

@@ -32,9 +32,9 @@ es:
 pt:
   title: Batatas à riojana
   fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o chorizo} e frite por {time2}."
-  crack: "Parta {o potato} em lascas: enfie a faca e parta cada pedaço, para soltar amido. Misture na panela com {o paprika}."
-  simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até ficar bem macio."
-  rest: "Amasse alguns pedaços no caldo e deixe descansar por {time}."
+  crack: "Parta {o potato} em pedaços irregulares: comece o corte com a faca e termine quebrando, para que soltem mais amido. Junte os pedaços à panela, acrescente {o paprika} e misture."
+  simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até {o potato} {potato=ficar/ficarem} bem {potato=macio}."
+  rest: "Amasse alguns pedaços de {potato.sg} para engrossar o caldo e deixe descansar por {time}."
   serve: "Com {pickled-chilli}."
 fr:
   title: Pommes de terre à la riojana

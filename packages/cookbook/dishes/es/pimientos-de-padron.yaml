@@ -37,7 +37,7 @@ de:
   heat: "{Den oil} in einer großen Pfanne stark erhitzen."
   fry: "{Den padron} im Ganzen {time} braten und schwenken, bis die Haut Blasen wirft."
   finish: "Abtropfen lassen, mit {dem salt} bestreuen und heiß servieren."
-  tips: "Die meisten sind mild, einzelne aber feurig."
+  tips: "Die meisten Schoten sind mild, einzelne können aber sehr scharf sein."
 it:
   title: Peperoncini di Padrón fritti
   heat: "Scaldate bene {il oil} in una padella ampia."

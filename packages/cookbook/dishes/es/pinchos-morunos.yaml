@@ -45,4 +45,4 @@ it:
   title: "Pinchos morunos"
   marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero per {time}."
   grill: "Infilzate i cubetti sugli spiedini e cuoceteli sulla piastra calda per {time}, girando, finché la carne è dorata e ben cotta."
-  tips: "I cubetti piccoli cuociono prima che le spezie brucino."
+  tips: "Tagliate la carne a cubetti piccoli: cuocerà prima che le spezie brucino."

@@ -33,7 +33,7 @@ pt:
   infuse: "Doure {o garlic} {no oil} em fogo baixo por {time} e reserve."
   brown: "Tempere {o chicken} com {o salt} e frite em fogo alto por {time}, até dourar bem."
   simmer: "Junte {o garlic+wine+bay}, tampe e cozinhe por {time}, até a carne estar bem cozida junto ao osso."
-  reduce: "Destampe e reduza por {time}, balançando a panela para ligar o molho.[ Polvilhe com {o parsley}.]"
+  reduce: "Destampe e deixe o molho reduzir por {time}, balançando a panela para que ele encorpe.[ Polvilhe com {o parsley}.]"
   tips: "Pedaços pequenos douram melhor e ganham mais sabor."
 fr:
   title: Poulet à l'ail à l'espagnole

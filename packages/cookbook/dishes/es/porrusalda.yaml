@@ -40,5 +40,5 @@ de:
 it:
   title: Porrusalda basca
   sweat: "Fate appassire {il leek+carrot} {nel oil} per {time} a fuoco dolce."
-  simmer: "Incidete {il potato} e {potato=spezzatelo} a tocchi: la zuppa legherà meglio. Unite i tocchi con {il stock} e fate sobbollire {time}."
-  finish: "[Aggiungete {il cod}. ]Schiacciate qualche pezzo, cuocete altri {time} e regolate di {salt}."
+  simmer: "Incidete {il potato} con il coltello e {potato=spezzatelo} a tocchetti, così la zuppa si addenserà meglio. {potato=Mettetelo} in pentola con {il stock} e fate sobbollire per {time}."
+  finish: "[Aggiungete {il cod}. ]Schiacciate qualche pezzo di {potato.sg}, cuocete per altri {time} e regolate di {salt}."

@@ -46,13 +46,13 @@ fr:
 de:
   title: Potaje de vigilia
   aka: [spanischer Fasteneintopf]
-  fry: "{Den bread+garlic} in einem Topf {im oil} goldbraun braten. Herausnehmen und im Mörser zerstoßen."
+  fry: "{Den bread+garlic} in einem Topf {im oil} goldbraun braten. Herausnehmen und im Mörser zu einer Paste zerstoßen."
   simmer: "{Den onion} im Topf {time} dünsten. {Den paprika} einrühren, sofort {den water+chickpea} sowie die Paste zugeben und {time2} köcheln lassen."
   finish: "{Den spinach+cod} zugeben und {time} sanft garen, bis der Fisch blättrig zerfällt. Erst jetzt mit {salt} abschmecken[ und {den egg} darauflegen]."
   tips: "Aufgewärmt schmeckt der Eintopf noch besser."
 it:
   title: Potaje de vigilia
-  fry: "Dorate {il bread+garlic} in una pentola con {il oil}. Prelevate il tutto e pestatelo nel mortaio."
+  fry: "Dorate {il bread+garlic} in una pentola con {il oil}, poi prelevateli e pestateli nel mortaio."
   simmer: "Fate appassire {il onion} nella pentola per {time}. Unite {il paprika} e subito dopo {il water+chickpea}, insieme al composto pestato. Fate sobbollire {time2}."
   finish: "Aggiungete {il spinach+cod} e cuocete {time}, finché il pesce si sfalda. Solo ora regolate di {salt}[ e servite con {il egg}]."
   tips: "Il giorno dopo è ancora più buono."

@@ -28,11 +28,11 @@ es:
   tips: "Si es fresco, congélalo dos días antes para ablandarlo."
 pt:
   title: Polvo à galega
-  dip: "Ferva água sem sal em uma panela grande. Com uma pinça, mergulhe e retire {o octopus} três vezes, para os tentáculos enrolarem."
-  simmer: "Cozinhe por {time}, até um palito entrar com facilidade na parte mais grossa[; junte {o potato} na metade do tempo]. Deixe na água por {time2}."
-  slice: "Corte com tesoura em rodelas de {1 cm} e ponha em um prato quente[, sobre {o potato} em fatias]."
+  dip: "Ferva água sem sal em uma panela grande. Com uma pinça, mergulhe {o octopus} na água três vezes seguidas, para que os tentáculos se enrolem."
+  simmer: "Cozinhe {o octopus} por {time}, até um palito entrar com facilidade na parte mais grossa[; junte {o potato} na metade do tempo]. Desligue o fogo e deixe descansar na água por {time2}."
+  slice: "Com uma tesoura, corte os tentáculos em rodelas de {1 cm} e arrume-as em um prato quente[, sobre {o potato} em fatias]."
   dress: "Polvilhe com {o salt+paprika} e regue com {o oil}."
-  tips: "Se for fresco, congele por dois dias antes, para amaciar."
+  tips: "Se comprar {o octopus} fresco, congele-o por dois dias antes de cozinhar, para que fique mais macio."
 fr:
   title: Poulpe à la galicienne
   dip: "Faites bouillir une marmite d'eau non salée. À la pince, plongez-y trois fois {le octopus}, pour enrouler les tentacules."
@@ -53,6 +53,6 @@ it:
   aka: [polpo alla galiziana]
   dip: "Fate bollire una pentola d'acqua non salata. Con le pinze immergete tre volte {il octopus}, per arricciare i tentacoli."
   simmer: "{octopus=Calatelo} in pentola e fate sobbollire per {time}, finché uno stecchino entra facilmente[; unite {il potato} a metà cottura]. Lasciate riposare per {time2} nell'acqua."
-  slice: "Tagliate con le forbici rondelle di {1 cm} e disponetele su un piatto caldo[, sopra {il potato} a fette]."
+  slice: "Con le forbici tagliate i tentacoli a rondelle di {1 cm} e disponetele su un piatto caldo[, sopra {il potato} a fette]."
   dress: "Cospargete con {il salt+paprika} e irrorate con {il oil}."
-  tips: "Se è fresco, congelatelo per due giorni per intenerirlo."
+  tips: "Se {il octopus} è fresco, congelatelo per due giorni: diventerà più tenero."

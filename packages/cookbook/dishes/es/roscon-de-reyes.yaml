@@ -55,7 +55,7 @@ de:
 it:
   title: Roscón de Reyes
   aka: [ciambella dei Re Magi]
-  knead: "Sbattete {il egg} e tenetene un po' per spennellare, con un cucchiaio di {sugar}. Impastate il resto di entrambi con {il flour+yeast+milk+zest+blossom+salt} per {time}, poi con {il butter} per {time2}, finché la pasta è elastica."
+  knead: "Sbattete {il egg} e tenetene da parte un po' per spennellare; mettete da parte anche un cucchiaio di {sugar}. Impastate per {time} il resto {del egg+sugar} con {il flour+yeast+milk+zest+blossom+salt}, poi incorporate {il butter} e lavorate ancora per {time2}, finché l'impasto è elastico."
   shape: "Formate una palla, bucatela e allargatela ad anello su una teglia foderata. Coprite e fate lievitare per {time}, fino al raddoppio."
-  bake: "Spennellate[, decorate con {il fruit+almond}] e cospargete con il resto {del sugar} appena inumidito. Infornate per {time}, fino a doratura."
-  tips: "Fate un buco molto largo, perché lievitando si chiude."
+  bake: "Spennellate la ciambella con {il egg.sg}[, decoratela con {il fruit+almond}] e cospargetela con il resto {del sugar} appena inumidito. Infornate per {time}, fino a doratura."
+  tips: "Fate un buco molto largo, perché durante la lievitazione tende a chiudersi."

@@ -47,4 +47,4 @@ it:
   puree: "Frullate {il tomato}, {tomato=passatelo} al setaccio {sul bread} e lasciate ammorbidire {time2}."
   blend: "Frullate di nuovo per {time} con {il garlic+salt}, versando {il oil} a filo, fino a ottenere una crema liscia e densa."
   cool: "Tenete in frigo per {time} e servite in ciotole[, guarnendo con {il egg+ham}]."
-  tips: "Niente acqua: se è troppo denso, aggiungete altro {tomato.sg}."
+  tips: "Se il salmorejo è troppo denso, non allungatelo con acqua: aggiungete altro {tomato.sg}."

@@ -47,6 +47,6 @@ de:
 it:
   title: Sangria
   dissolve: "Affettate un terzo {del orange}. Spremete il resto in una caraffa e scioglietevi {il sugar}."
-  mix: "Unite le fette con {il wine+lemon+peach+brandy+stick}."
+  mix: "Aggiungete nella caraffa le fette di {orange.sg}, {il wine+lemon+peach+brandy+stick}."
   pour: "Aggiungete {il soda+ice} al momento di servire."
   tips: "Meglio un rosso giovane e fruttato che uno barricato."

@@ -54,6 +54,6 @@ it:
   title: Zuppa d'aglio castigliana
   fry: "Fate imbiondire {il garlic+ham} {nel oil} per {time}, a fuoco dolce."
   toast: "Unite {il bread} e mescolate {time}. Aggiungete {il paprika} fuori dal fuoco."
-  simmer: "Versate {il stock} e fate sobbollire {time}, spezzando le fette con il cucchiaio."
-  finish: "[Versate {il egg} a filo e mescolate finché si formano dei fili. ]Regolate di {salt} e servite bollente."
+  simmer: "Versate {il stock} e fate sobbollire per {time}, spezzettando {il bread} con il cucchiaio."
+  finish: "[Versate {il egg} poco alla volta e mescolate finché si formano dei filamenti. ]Regolate di {salt} e servite la zuppa bollente."
   tips: "Scegliete un pane dalla mollica compatta: quello soffice si disfa nel brodo."

@@ -43,11 +43,11 @@ fr:
   tips: "Sortez le gâteau du réfrigérateur une heure avant de le servir : il sera plus crémeux."
 de:
   title: Baskischer Käsekuchen
-  line: "Backpapier anfeuchten, zerknüllen und eine Springform ({pan 20}) so auslegen, dass es übersteht."
+  line: "Backpapier anfeuchten, zerknüllen und eine Springform ({pan 20}) so damit auslegen, dass es über den Rand hinausragt."
   mix: "{Den cheese+sugar} glatt rühren. {Den egg} einzeln unterrühren, dann {den cream+flour}."
   bake: "Die Masse einfüllen und {time} backen, bis die Oberfläche dunkelbraun ist und die Mitte noch wackelt."
   cool: "In der Form {time} abkühlen lassen, dann {time2} kalt stellen. Der Kuchen sinkt dabei ein."
-  tips: "Eine Stunde vor dem Servieren aus dem Kühlschrank nehmen, dann ist er am cremigsten."
+  tips: "Den Kuchen eine Stunde vor dem Servieren aus dem Kühlschrank nehmen, dann ist er am cremigsten."
 it:
   title: Cheesecake basca
   line: "Bagnate e strizzate un foglio di carta forno e foderate uno stampo a cerniera da {pan 20}, lasciandolo sporgere."

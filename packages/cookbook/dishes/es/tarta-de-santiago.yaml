@@ -47,7 +47,7 @@ de:
   title: Tarta de Santiago
   aka: [spanischer Mandelkuchen]
   mix: "{Den egg} mit {dem sugar} nur verrühren, nicht schaumig schlagen."
-  fold: "{Den almond+zest+cinnamon} unterheben und den Teig in eine ausgelegte Form ({pan 24}) füllen."
+  fold: "{Den almond+zest+cinnamon} unterheben und den Teig in eine mit Backpapier ausgelegte Form ({pan 24}) füllen."
   bake: "{time} goldbraun backen, bis an einem Stäbchen kein Teig mehr klebt."
   cool: "Auskühlen lassen und aus der Form lösen.[ Ein Papierkreuz auflegen, den Kuchen mit {dem icing} bestäuben und das Kreuz abheben.]"
   tips: "Eingepackt bleibt der Kuchen vier Tage saftig."

@@ -31,9 +31,9 @@ es:
 pt:
   title: Misir wot
   aka: [lentilha etíope]
-  sweat: "Cozinhe {o onion} sem gordura em fogo baixo, mexendo, até secar. Junte {o oil} e deixe dourar."
-  fry: "Acrescente {o garlic+ginger+spice+paste} e refogue por {time}, com um pouco de água se pegar no fundo."
-  simmer: "Junte {o lentil+water+salt} e cozinhe por {time}, mexendo com frequência, até amaciar e engrossar bem."
+  sweat: "Cozinhe {o onion} em uma panela sem gordura, em fogo baixo, mexendo até o líquido secar. Junte {o oil} e deixe dourar."
+  fry: "Acrescente {o garlic+ginger+spice+paste} e refogue por {time}. Se começar a pegar no fundo, junte um pouco de água."
+  simmer: "Junte {o lentil+water+salt} e cozinhe por {time}, mexendo com frequência, até os grãos ficarem macios e o caldo engrossar bem."
   serve: "Sobre injera ou com {rice}."
 fr:
   title: Misir wot
@@ -45,7 +45,7 @@ fr:
 de:
   title: Misir Wot
   aka: [äthiopischer Linseneintopf]
-  sweat: "{Den onion} ohne Fett bei mäßiger Hitze rühren, bis die Feuchtigkeit verdampft ist. {Den oil} zugeben und goldgelb braten."
+  sweat: "{Den onion} ohne Fett bei mäßiger Hitze unter Rühren dünsten, bis die Feuchtigkeit verdampft ist. {Den oil} zugeben und {den onion} goldgelb braten."
   fry: "{Den garlic+ginger+spice+paste} {time} sanft mitrösten, bei Bedarf mit einem Schuss Wasser."
   simmer: "{Den lentil+water+salt} zugeben und {time} köcheln lassen, bis alles weich und sämig ist, dabei oft rühren."
   serve: "Auf Injera oder mit {rice}."

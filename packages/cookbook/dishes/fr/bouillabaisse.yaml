@@ -38,11 +38,11 @@ es:
 pt:
   title: Bouillabaisse
   aka: [caldeirada de Marselha]
-  base: "Refogue {o onion+fennel+garlic} em metade {do oil}. Junte {o tomato+bones} e mexa em fogo alto até desmanchar."
+  base: "Refogue {o onion+fennel+garlic} em metade {do oil}. Junte {o tomato+bones} e mexa em fogo alto até {o tomato} se {tomato=desmanchar/desmancharem}."
   broth: "Acrescente {o water+salt} e cozinhe por {time}. Passe por uma peneira fina, apertando bem."
   boil: "Junte ao caldo {o potato}, {o saffron} e o azeite restante e ferva em fogo alto por {time}."
-  poach: "Baixe o fogo, junte {o fish} e cozinhe por {time}, até o centro ficar opaco."
-  tips: "Combine várias espécies, de preferência alguma de rocha."
+  poach: "Abaixe o fogo, junte {o fish} e cozinhe por {time}, até os pedaços ficarem opacos no centro."
+  tips: "Se puder, combine várias espécies de peixe e inclua algum peixe de rocha."
   serve: "Primeiro o caldo, com {bread} torrado e molho rouille, depois o peixe."
 fr:
   title: Bouillabaisse

@@ -30,8 +30,8 @@ es:
 pt:
   title: "Brandade de bacalhau"
   desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água várias vezes."
-  poach: "Escalde o peixe com {o garlic} {no milk} por {time}, sem ferver. Guarde o líquido e desfie, sem pele nem espinhas."
-  beat: "Amasse o peixe e o alho em fogo baixo, juntando {o oil} em fio. Incorpore {o potato}, amassando, amacie com o líquido e tempere com {pepper}."
+  poach: "Cozinhe o peixe com {o garlic} {no milk} por {time}, sem deixar ferver. Escorra e reserve o líquido. Retire a pele e as espinhas e desfie o peixe."
+  beat: "Em uma panela em fogo baixo, amasse o peixe e o alho, juntando {o oil} em fio. Acrescente {o potato} e continue a amassar. Junte o líquido reservado aos poucos, até obter um purê cremoso, e tempere com {pepper}."
   bake: "Espalhe em uma travessa de forno[, polvilhe com {o crumbs}] e asse por {time}, até dourar."
   tips: "Prove antes de salgar."
 fr:
@@ -45,14 +45,14 @@ fr:
 de:
   title: "Brandade (Stockfischpüree)"
   desalt: "{Den cod} {time} im Kühlschrank wässern, das Wasser mehrmals wechseln."
-  poach: "Den Fisch mit {dem garlic} in {dem milk} {time} sanft ziehen lassen. Den Sud aufheben, den Fisch ohne Haut und Gräten zerpflücken."
-  beat: "Fisch und Knoblauch bei milder Hitze zerstampfen und {den oil} einlaufen lassen. {Den potato} unterstampfen, mit Sud cremig rühren und mit {pepper} würzen."
+  poach: "Den Fisch mit {dem garlic} in {dem milk} {time} sanft ziehen lassen. Herausheben und den Sud aufbewahren. Haut und Gräten entfernen und den Fisch zerpflücken."
+  beat: "Den Fisch mit {dem garlic} bei milder Hitze zerstampfen und dabei {den oil} einlaufen lassen. {Den potato} zugeben und mitstampfen. Das Püree mit etwas Sud cremig rühren und mit {pepper} würzen."
   bake: "Das Püree in eine Form streichen[, mit {crumbs} bestreuen] und {time} goldbraun backen."
-  tips: "Vor dem Salzen probieren."
+  tips: "Das Püree vor dem Nachsalzen probieren, denn der Fisch ist oft schon salzig genug."
 it:
   title: "Brandade di baccalà"
   desalt: "Tenete {il cod} in ammollo in frigo per {time}, cambiando l'acqua più volte."
-  poach: "Cuocete il pesce con {il garlic} {nel milk} per {time}, senza far bollire. Tenete da parte il liquido e sfaldate la polpa, senza pelle né lische."
-  beat: "Pestate pesce e aglio a fuoco dolce, versando {il oil} a filo. Schiacciatevi {il potato}, ammorbidite con il liquido e condite con {pepper}."
-  bake: "Stendete in una pirofila[, cospargete con {il crumbs}] e gratinate per {time}."
+  poach: "Cuocete il pesce con {il garlic} {nel milk} per {time}, senza far bollire. Tenete da parte il liquido di cottura e sfaldate la polpa, eliminando pelle e lische."
+  beat: "In una casseruola, a fuoco dolce, schiacciate il pesce con {il garlic}, versando {il oil} a filo. Unite {il potato} e {potato=schiacciatelo}, poi ammorbidite il composto con il liquido di cottura e condite con {pepper}."
+  bake: "Stendete il composto in una pirofila[, cospargetelo con {il crumbs}] e fatelo gratinare per {time}."
   tips: "Assaggiate prima di salare."

@@ -37,9 +37,9 @@ fr:
   tips: "Laissez-les refroidir sur une grille : c'est là que la croûte durcit."
 de:
   title: "Cannelés"
-  mix: "{Den milk+butter+vanilla} aufkochen und etwas abkühlen lassen. {Den flour+sugar+egg+yolk} verrühren, die Flüssigkeit langsam einrühren, ohne Schaum zu schlagen, dann {den rum} zugeben."
-  bake: "Cannelé-Förmchen mit {dem grease} fetten, den Teig umrühren und fast randvoll einfüllen. {time} backen, dann {time2} bei {temp}, bis die Cannelés dunkelbraun sind. Heiß stürzen."
-  tips: "Auf einem Gitter abkühlen lassen, erst dann wird die Kruste hart."
+  mix: "{Den milk+butter+vanilla} aufkochen und etwas abkühlen lassen. {Den flour+sugar+egg+yolk} verrühren. {Den milk} langsam einrühren, ohne dass Schaum entsteht, dann {den rum} zugeben."
+  bake: "Cannelé-Förmchen mit {dem grease} fetten. Den Teig umrühren und die Förmchen fast bis zum Rand damit füllen. {time} backen, dann den Ofen auf {temp} herunterschalten und {time2} weiterbacken, bis die Cannelés dunkelbraun sind. Noch heiß aus den Förmchen stürzen."
+  tips: "Die Cannelés auf einem Gitter abkühlen lassen, erst dann wird die Kruste knusprig."
 it:
   title: "Cannelés di Bordeaux"
   mix: "Portate a bollore {il milk+butter+vanilla} e fate intiepidire. Mescolate {il flour+sugar+egg+yolk}, unite il liquido poco alla volta senza fare schiuma, poi {il rum}."

@@ -45,5 +45,5 @@ it:
   title: Carote alla Vichy
   aka: [carote glassate]
   simmer: "Mettete {il carrot} in un tegame con {il water+butter+sugar+salt}. Cuocete {time} a tegame semicoperto."
-  glaze: "Scoprite e fate restringere {time}, scuotendo, finché resta una glassa lucida.[ Unite {il parsley}.]"
-  tips: "Attenzione alla fine: la glassa deve brillare senza scurire."
+  glaze: "Scoprite e fate restringere per {time}, scuotendo il tegame, finché resta una glassa lucida.[ Unite {il parsley}.]"
+  tips: "Fate attenzione negli ultimi minuti: la glassa deve diventare lucida senza scurirsi."

@@ -31,10 +31,10 @@ es:
   tips: "No añadas sal: basta con la de las carnes."
 pt:
   title: "Chucrute à alsaciana"
-  layer: "Refogue {o onion} {no fat} em uma panela grande. Junte {o kraut+juniper} e enterre {o pork} no meio."
+  layer: "Refogue {o onion} {no fat} em uma panela grande. Junte {o kraut+juniper} e acomode {o pork} no meio."
   braise: "Regue com {o wine} e dois copos de água. Tampe e cozinhe em fogo baixo por {time}."
   add: "Ponha por cima {o smoked+potato} e cozinhe tampado por {time}, até tudo ficar macio e bem cozido."
-  warm: "Aqueça {o frankfurter} por {time} em água sem ferver. Fatie as carnes e sirva tudo em uma travessa."
+  warm: "Aqueça {o frankfurter} por {time} em água bem quente, sem deixar ferver. Fatie as carnes e sirva tudo em uma travessa."
   tips: "Não salgue: o sal das carnes já basta."
 fr:
   title: "Choucroute garnie"

@@ -48,7 +48,7 @@ de:
 it:
   title: "Confit d'anatra"
   aka: [anatra confit]
-  cure: "Strofinate {il duck} con {salt+thyme}. Coprite, tenete in frigo per {time} e asciugate la carne."
+  cure: "Strofinate {il duck} con {salt+thyme}. Coprite la carne e tenetela in frigo per {time}, poi asciugatela."
   cook: "Sciogliete {il fat} in una casseruola stretta e immergete la carne con {il garlic}. Infornate per {time}, finché la polpa si stacca dall'osso."
   crisp: "Scolate la carne e rosolatela per {time} dal lato della pelle in padella a fuoco medio."
   tips: "Filtrate il grasso e tenetelo in frigo per rosolare {il potato}."

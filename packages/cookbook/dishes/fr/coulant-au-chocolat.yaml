@@ -50,7 +50,7 @@ de:
 it:
   title: Tortino al cioccolato dal cuore morbido
   aka: [tortino al cioccolato, tortino cuore fondente]
-  melt: "Ungete uno stampino a testa con un po' {del butter}. Fondete il resto con {il chocolate} a fuoco dolce."
+  melt: "Ungete uno stampino a testa con un po' di {butter}. Fondete il resto {del butter} con {il chocolate} a fuoco dolce."
   mix: "Sbattete {il egg} con {il sugar}. Incorporate il composto fuso e {il flour} e riempite gli stampini per tre quarti."
   bake: "Infornate per {time}, finché il bordo è sodo e il centro trema ancora. Aspettate {time2} e sformate."
-  tips: "Un minuto fa la differenza: se potete, cuocetene uno di prova."
+  tips: "Un minuto fa la differenza: se potete, cuocete prima un tortino di prova."

@@ -53,6 +53,6 @@ it:
   aka: [salsa alla vaniglia]
   warm: "Portate {il milk+vanilla} a sfiorare il bollore."
   whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce."
-  cook: "Unite il liquido caldo e mescolate a fuoco basso, senza far bollire, finché un dito lascia una traccia netta sul cucchiaio."
+  cook: "Unite {il milk} {milk=caldo} e cuocete a fuoco basso, mescolando e senza far bollire, finché la crema vela il cucchiaio: passandoci un dito deve restare una traccia netta."
   cool: "Filtrate subito in una ciotola immersa in acqua ghiacciata e fate raffreddare mescolando ogni tanto."
   tips: "Se la crema si straccia, frullatela immediatamente."

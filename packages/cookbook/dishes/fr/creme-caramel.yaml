@@ -27,8 +27,8 @@ es:
   tips: "No dejes que hierva el agua del baño maría, o el flan quedará lleno de agujeros."
 pt:
   title: "Crème caramel"
-  melt: "Aqueça {o caramel} com uma colher de água, sem mexer, até ficar âmbar. Distribua logo em forminhas."
-  mix: "Aqueça {o milk} com {o vanilla}. Misture {o egg+sugar}, junte o líquido aos poucos e coe sobre as forminhas."
+  melt: "Aqueça {o caramel} com uma colher de água, sem mexer, até ficar cor de âmbar. Distribua logo o caramelo pelas forminhas."
+  mix: "Aqueça {o milk} com {o vanilla}. Misture {o egg} com {o sugar} e junte aos poucos {o milk} quente. Coe o creme e distribua-o pelas forminhas."
   bake: "Asse em banho-maria por {time}, só até firmar, e deixe esfriar."
   turn: "Para servir, passe uma faca na borda de cada forminha e desenforme sobre um prato."
   tips: "Não deixe a água do banho-maria ferver, ou o pudim ficará cheio de furos."
@@ -43,9 +43,9 @@ fr:
 de:
   title: "Crème caramel"
   aka: [Karamellköpfli]
-  melt: "{Den caramel} mit einem Löffel Wasser ohne Rühren bernsteinfarben kochen. Sofort in Förmchen gießen."
-  mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, die Flüssigkeit langsam zugießen und alles durch ein Sieb in die Förmchen füllen."
-  bake: "Im heißen Wasserbad {time} backen, bis die Masse gerade stockt, und abkühlen lassen."
+  melt: "Für den Karamell {den caramel} mit einem Löffel Wasser ohne Rühren bernsteinfarben kochen. Sofort in Förmchen gießen."
+  mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, langsam {den milk} zugießen und alles durch ein Sieb in die Förmchen füllen."
+  bake: "Die Creme im heißen Wasserbad {time} im Ofen garen, bis sie gerade gestockt ist, und abkühlen lassen."
   turn: "Zum Servieren die Creme mit einem Messer vom Rand lösen und auf Teller stürzen."
   tips: "Das Wasserbad darf nicht kochen, sonst bekommt die Creme Löcher."
 it:

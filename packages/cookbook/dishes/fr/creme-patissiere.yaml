@@ -30,9 +30,9 @@ pt:
   aka: [creme pasteleiro, creme de pasteleiro]
   warm: "Aqueça {o milk+vanilla} até começar a ferver."
   whisk: "Bata {o yolk} com {o sugar} até clarear e misture {o starch}."
-  cook: "Junte o líquido quente, batendo, leve de novo ao fogo médio e deixe ferver sem parar de bater. Cozinhe por {time2}, até engrossar e brilhar."
+  cook: "Junte {o milk} quente aos poucos, batendo sempre. Devolva tudo à panela e leve ao fogo médio, sem parar de bater, até ferver. Cozinhe por {time2}, até o creme ficar espesso e brilhante."
   cool: "Passe para uma travessa, cubra com filme plástico rente ao creme e leve à geladeira por {time}. Bata antes de usar."
-  tips: "Precisa mesmo ferver, senão amolece depois de frio."
+  tips: "O creme precisa mesmo ferver; caso contrário, amolece depois de frio."
 pt-PT: { title: Creme de pasteleiro }
 fr:
   title: Crème pâtissière
@@ -52,8 +52,8 @@ de:
 it:
   title: Crema pasticcera
   aka: [crema pasticciera]
-  warm: "Portate {il milk+vanilla} a sfiorare il bollore."
+  warm: "Scaldate {il milk+vanilla} fino a sfiorare il bollore."
   whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce e incorporate {il starch}."
-  cook: "Versate il liquido caldo mescolando, rimettete su fuoco medio e portate a bollore lavorando con la frusta. Cuocete {time2}, finché la crema è densa e lucida."
+  cook: "Versate {il milk} {milk=caldo} sul composto mescolando, rimettete tutto sul fuoco, a fiamma media, e portate a bollore lavorando con la frusta. Cuocete per {time2}, finché la crema è densa e lucida."
   cool: "Stendete in una pirofila, coprite con pellicola a contatto e tenete in frigo per {time}. Lisciate con la frusta prima dell'uso."
-  tips: "Deve bollire davvero, altrimenti raffreddandosi torna liquida."
+  tips: "La crema deve arrivare a pieno bollore, altrimenti raffreddandosi torna liquida."

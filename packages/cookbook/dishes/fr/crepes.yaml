@@ -32,7 +32,7 @@ pt:
   aka: [massa de crepe, crepes franceses]
   mix: "Coloque {o flour+sugar+salt} em uma tigela, junte {o egg} e um terço {do milk} e bata até ficar liso."
   thin: "Acrescente aos poucos o restante {do milk} e {o butter}. A massa deve ficar bem fluida."
-  cook: "Unte uma frigideira com {o oil} e aqueça bem. Espalhe uma concha pequena de massa, espere a borda dourar e soltar e vire por alguns segundos. Repita com o restante."
+  cook: "Unte uma frigideira com {o oil} e aqueça bem. Espalhe uma concha pequena de massa e espere a borda dourar e se soltar. Vire o crepe e deixe o outro lado cozinhar por alguns segundos. Repita com o restante da massa."
   tips: "Se tiver tempo, deixe a massa uma hora na geladeira: os crepes ficam mais macios."
 fr:
   title: Crêpes

@@ -52,18 +52,18 @@ fr:
 de:
   title: "Selbst gemachte {croissant.pl}"
   aka: [Gipfeli, Buttercroissants]
-  knead: "{Den flour+sugar+yeast+salt+milk+water} {time} glatt kneten. Flach drücken, einwickeln und {time2} kühlen."
-  lock: "{Den butter} zwischen Backpapier zu einem biegsamen, {1 cm} dicken Quadrat klopfen. Den Teig doppelt so lang ausrollen, das Quadrat darin einschlagen und die Ränder verschließen."
-  turns: "Den Teig dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um eine Vierteldrehung versetzt."
-  shape: "{4 mm} dick ausrollen, lange Dreiecke mit {10 cm} breiter Basis schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis die Hörnchen beim Rütteln am Blech wackeln."
+  knead: "{Den flour+sugar+yeast+salt+milk+water} {time} zu einem glatten Teig kneten. Flach drücken, einwickeln und {time2} kühlen."
+  lock: "{Den butter} zwischen Backpapier zu einer biegsamen, {1 cm} dicken, quadratischen Platte klopfen. Den Teig auf die doppelte Länge der Platte ausrollen. Die Platte darin einschlagen und die Ränder verschließen."
+  turns: "Den Teig dreimal so lang wie breit ausrollen, wie einen Brief in drei Lagen falten und eingewickelt {time2} kühlen. Diesen Vorgang noch zweimal wiederholen und den Teig vorher jeweils um ein Viertel drehen."
+  shape: "Den Teig {4 mm} dick ausrollen, in lange Dreiecke mit {10 cm} breiter Basis schneiden und diese aufrollen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen, bis die Hörnchen leicht wackeln, wenn man am Blech rüttelt."
   bake: "Mit {dem egg} bestreichen und {time} goldbraun backen."
-  tips: "Die Hörnchen nicht zu warm gehen lassen, sonst schmelzen die Schichten."
+  tips: "Die Hörnchen nicht zu warm gehen lassen, sonst schmilzt {der butter} zwischen den Teigschichten."
 it:
   title: Croissant fatti in casa
   aka: [cornetti sfogliati]
-  knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite, avvolgete e tenete in frigo per {time2}."
-  lock: "Battete {il butter} tra due fogli fino a ottenere un quadrato flessibile spesso {1 cm}. Stendete l'impasto in un rettangolo lungo il doppio, racchiudetevi il quadrato e sigillate."
-  turns: "Stendete una sfoglia tre volte più lunga che larga, piegatela in tre, avvolgetela e fatela raffreddare per {time2}. Ripetete due volte, ruotando di un quarto di giro."
-  shape: "Stendete a {4 mm}, tagliate triangoli lunghi con la base di {10 cm} e arrotolateli. Coprite e fate lievitare {time2} su teglie foderate, finché sono ben gonfi."
+  knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite il panetto, avvolgetelo nella pellicola e tenetelo in frigo per {time2}."
+  lock: "Battete {il butter} tra due fogli di carta forno fino a ottenere un quadrato flessibile spesso {1 cm}. Stendete l'impasto in un rettangolo lungo il doppio, racchiudetevi {il butter} e sigillate i bordi."
+  turns: "Stendete una sfoglia tre volte più lunga che larga, piegatela in tre, avvolgetela e fatela raffreddare in frigo per {time2}. Ripetete altre due volte, ruotando ogni volta il panetto di un quarto di giro."
+  shape: "Stendete l'impasto a {4 mm} di spessore, tagliate dei triangoli allungati con la base di {10 cm} e arrotolateli. Disponeteli su teglie foderate, copriteli e fateli lievitare per {time2}, finché sono ben gonfi."
   bake: "Spennellate con {il egg} e infornate per {time}, fino a piena doratura."
-  tips: "Fateli lievitare lontano dal calore, che scioglie gli strati."
+  tips: "Fate lievitare i croissant lontano da fonti di calore, altrimenti {il butter} tra gli strati si scioglie."

@@ -51,15 +51,15 @@ fr:
 de:
   title: "Schokoladen-Éclairs"
   aka: [Liebesknochen]
-  custard: "{Den yolk+sugar+starch} mit {dem milk} verrühren und unter Rühren dick aufkochen. {Den chocolate} zur Hälfte darin schmelzen, Folie direkt auflegen und die Creme kühlen."
+  custard: "{Den yolk+sugar+starch} mit {dem milk} verquirlen und unter Rühren zu einer dicken Creme kochen. Die Hälfte {vom chocolate} darin schmelzen. Frischhaltefolie direkt auf die Oberfläche legen und die Creme kalt stellen."
   choux: "{Den water} mit {dem butter} aufkochen. {Den flour} auf einmal zugeben und rühren, bis sich eine Kugel bildet. Etwas abkühlen lassen und {den egg} nach und nach einarbeiten."
   bake: "Aus dem Teig Streifen von {12 cm} auf Backpapier spritzen. {time} braun und fest backen, ohne den Ofen zu öffnen, dann {time2} auskühlen lassen."
-  fill: "Die Éclairs von unten einstechen und mit der Creme füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Oberseiten eintauchen."
+  fill: "Die Éclairs von unten einstechen und mit der Creme füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Éclairs mit der Oberseite hineintauchen."
   tips: "Kühl stellen und am selben Tag essen."
 it:
   title: "Éclair al cioccolato"
   custard: "Sbattete {il yolk+sugar+starch}, unite {il milk} e portate a bollore mescolando, finché la crema si addensa. Scioglietevi metà {del chocolate}, coprite con pellicola a contatto e mettete in frigo."
   choux: "Fate bollire {il water} con {il butter}. Versate {il flour} in un colpo solo e mescolate sul fuoco fino a formare una palla. Fate intiepidire e incorporate {il egg} poco alla volta."
-  bake: "Con la tasca formate bastoncini di {12 cm} su una teglia foderata. Cuoceteli {time} senza aprire il forno, finché sono dorati e sodi, e fate raffreddare {time2}."
-  fill: "Forate la base degli éclair e farciteli. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingetevi la parte superiore degli éclair."
+  bake: "Con una tasca da pasticciere formate dei bastoncini di {12 cm} su una teglia foderata. Cuoceteli per {time} senza aprire il forno, finché sono dorati e sodi, e fateli raffreddare per {time2}."
+  fill: "Forate la base degli éclair e farciteli con la crema. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingete nella glassa la parte superiore degli éclair."
   tips: "Teneteli in frigo e mangiateli in giornata."

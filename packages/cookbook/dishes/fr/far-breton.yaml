@@ -27,10 +27,10 @@ es:
   tips: "Enharina la fruta para que quede bien repartida."
 pt:
   title: "Far bretão"
-  mix: "Bata {o egg+sugar+salt}, junte {o flour} e, aos poucos, {o milk+rum}, até obter uma massa rala e lisa."
+  mix: "Bata {o egg+sugar+salt}. Junte {o flour} e acrescente aos poucos {o milk+rum}, mexendo até obter uma massa rala e lisa."
   bake: "Unte uma travessa de forno de {pan 20x30} com {o butter}, espalhe {o prune} e despeje a massa. Asse por {time}, até dourar e firmar."
-  cool: "Deixe amornar por {time}: o doce baixa e ganha corpo."
-  tips: "Enfarinhe a fruta para que fique bem distribuída."
+  cool: "Deixe amornar por {time}; nesse tempo, o doce murcha um pouco e fica mais firme."
+  tips: "Passe {o prune} em um pouco de {flour} antes de usar, para que não se {prune=acumule/acumulem} no fundo."
 fr:
   title: "Far breton aux pruneaux"
   aka: [far]
@@ -48,5 +48,5 @@ it:
   title: "Far bretone"
   mix: "Sbattete {il egg+sugar+salt}, unite {il flour} e poco alla volta {il milk+rum}, fino a ottenere una pastella fluida e liscia."
   bake: "Ungete una pirofila da {pan 20x30} con {il butter}, distribuite {il prune} e versate la pastella. Infornate per {time}, finché il dolce è dorato e rappreso."
-  cool: "Fate intiepidire {time}: si abbassa e si rassoda."
+  cool: "Fate intiepidire il dolce per {time}: si abbasserà e diventerà più sodo."
   tips: "Infarinate la frutta perché resti ben distribuita."

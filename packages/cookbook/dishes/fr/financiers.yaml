@@ -39,9 +39,9 @@ fr:
 de:
   title: "Financiers"
   brown: "{Den butter} bei mittlerer Hitze {time} nussbraun werden lassen. Umfüllen und etwas abkühlen lassen."
-  mix: "{Den almond+sugar+flour} mischen, {den white} ungeschlagen einrühren, dann {den butter}."
+  mix: "{Den almond+sugar+flour} mischen. Erst {den white} ungeschlagen unterrühren, dann {den butter}."
   bake: "Gefettete Förmchen zu drei Vierteln mit Teig füllen und {time} backen, bis die Ränder bräunen."
-  tips: "Ein Blech für Mini-Muffins geht auch."
+  tips: "Statt der Förmchen eignet sich auch ein Blech für Mini-Muffins."
 it:
   title: "Financier"
   brown: "Scaldate {il butter} per {time} a fuoco medio, fino a ottenere un colore ambrato. Versate in una ciotola e fate intiepidire."

@@ -33,10 +33,10 @@ pt:
   title: Galette des rois
   aka: [galette de reis]
   beat: "Bata {o butter} com {o sugar} e misture {o almond+egg+rum}."
-  fill: "Corte dois discos de {pan 28} {do pastry}. Espalhe o recheio sobre um deles, em uma assadeira forrada, deixando {2 cm} de borda. Molhe a borda, cubra com o outro e feche."
-  score: "Pincele com {o yolk}, sem tocar na lateral, e leve à geladeira por {time2}. Risque um desenho e faça alguns furos."
+  fill: "Corte {o pastry} em dois discos de {pan 28}. Ponha um deles em uma assadeira forrada e espalhe o recheio, deixando {2 cm} livres na borda. Umedeça a borda, cubra com o outro disco e aperte para fechar."
+  score: "Pincele a superfície com {o yolk}, sem deixar escorrer pelas laterais, e leve à geladeira por {time2}. Com a ponta de uma faca, risque um desenho na massa e faça alguns furos."
   bake: "Asse por {time}, até crescer e dourar bem. Sirva morna."
-  tips: "Se esconder uma prenda, avise os convidados e verifique as fatias das crianças."
+  tips: "Se esconder um brinde no recheio, como manda a tradição, avise os convidados e verifique as fatias das crianças."
 fr:
   title: Galette des rois
   aka: [galette à la frangipane, galette frangipane]

@@ -30,10 +30,10 @@ es:
 pt:
   title: Galettes bretãs
   aka: [crepe de trigo-sarraceno]
-  mix: "Bata com força {o flour+salt} com metade {do water} até a massa ficar lisa e elástica, e dilua com o restante."
-  cook: "Unte uma frigideira grande bem quente com um pouco {do butter}. Espalhe uma concha de massa, espere a borda soltar e vire por instantes. Repita."
-  fill: "Doure cada galette no restante {do butter}[, distribuindo por cima {o egg+ham+cheese}, até o recheio cozinhar]. Dobre os lados, formando um quadrado."
-  tips: "Se não surgirem furinhos logo, dilua a massa e aqueça mais a frigideira."
+  mix: "Bata vigorosamente {o flour+salt} com metade {do water}, até a massa ficar lisa e elástica. Dilua com o restante {do water}."
+  cook: "Unte uma frigideira grande bem quente com um pouco {do butter}. Espalhe uma concha de massa e espere a borda se soltar. Vire e deixe o outro lado cozinhar por alguns instantes. Repita com o restante da massa."
+  fill: "Doure cada galette no restante {do butter}.[ Distribua por cima {o egg+ham+cheese} e deixe no fogo até o recheio cozinhar.] Dobre as bordas para dentro, formando um quadrado."
+  tips: "Se não surgirem furinhos assim que espalhar a massa, dilua-a um pouco e aqueça mais a frigideira."
 fr:
   title: Galettes de sarrasin
   aka: [galettes de blé noir, crêpes salées, crêpes au sarrasin]
@@ -44,14 +44,14 @@ fr:
 de:
   title: Bretonische Galettes
   aka: [Buchweizen-Crêpes, Buchweizenpfannkuchen]
-  mix: "{Den flour+salt} mit der Hälfte {vom water} kräftig zu einem zähen Teig schlagen, dann mit dem Rest verdünnen."
-  cook: "Eine große, sehr heiße Pfanne mit etwas {butter} fetten. Eine Kelle Teig darin verteilen, backen, bis sich der Rand löst, und kurz wenden. Den übrigen Teig ebenso backen."
-  fill: "Jede Galette im Rest {vom butter} knusprig braten[, dabei mit {egg+ham+cheese} belegen und den Belag garen]. Die Seiten zum Quadrat einschlagen."
-  tips: "Bilden sich nicht sofort kleine Löcher, den Teig verdünnen und die Hitze erhöhen."
+  mix: "{Den flour+salt} mit der Hälfte {vom water} kräftig zu einem zähen Teig schlagen, dann mit dem übrigen Wasser verdünnen."
+  cook: "Eine große, sehr heiße Pfanne mit etwas {butter} fetten. Eine Kelle Teig darin verteilen und backen, bis sich der Rand löst. Die Galette wenden und kurz fertig backen. Den übrigen Teig ebenso verarbeiten."
+  fill: "Die Galettes nacheinander im Rest {vom butter} knusprig braten[, dabei {den egg+ham+cheese} darauf verteilen und mitgaren]. Die Ränder so einschlagen, dass ein Quadrat entsteht."
+  tips: "Bilden sich in der Pfanne nicht sofort kleine Löcher im Teig, etwas mehr Wasser unterrühren und die Hitze erhöhen."
 it:
   title: Galette bretoni
   aka: [crêpes di grano saraceno]
   mix: "Sbattete con forza {il flour+salt} con metà {del water} fino a ottenere una pastella liscia ed elastica, poi diluite con il resto."
-  cook: "Ungete una padella grande e rovente con un po' {del butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi e girate la galette per un attimo. Ripetete."
-  fill: "Rendete croccante ogni galette nel resto {del butter}[, distribuendovi sopra {il egg+ham+cheese}, finché il ripieno è cotto]. Ripiegate i lati a quadrato."
+  cook: "Ungete una padella grande e rovente con un po' di {butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi, girate la galette e cuocetela per un attimo dall'altro lato. Ripetete fino a esaurire la pastella."
+  fill: "Rimettete in padella una galette alla volta con un po' {del butter} {butter=rimasto} e fatela diventare croccante.[ Intanto distribuitevi sopra {il egg+ham+cheese} e aspettate che il ripieno sia cotto.] Ripiegate i bordi verso il centro, formando un quadrato."
   tips: "Se non si formano subito dei forellini, diluite la pastella e scaldate di più la padella."

@@ -44,7 +44,7 @@ de:
   bake: "Den Teig in eine gefettete Form ({pan 22}) füllen und {time} backen, bis an einem Stäbchen nichts mehr klebt."
   tips: "Mit gewürfeltem {apple.sg} wird der Kuchen noch saftiger."
 it:
-  title: Torta allo yogurt francese
+  title: "Torta allo yogurt alla francese"
   aka: [torta 7 vasetti, torta dei sette vasetti]
   whisk: "Sbattete {il egg} con {il sugar} fino a ottenere un composto spumoso e unite {il yogurt+zest}."
   fold: "Incorporate {il flour+baking-powder} e poi {il oil}, mescolando il meno possibile."

@@ -52,4 +52,4 @@ it:
   paste: "Portate a bollore {il water+butter+salt}. Versate {il flour} in un colpo solo e mescolate a fuoco dolce finché l'impasto si stacca."
   beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché il composto è lucido. Unite {il cheese+nutmeg}, tenendo da parte una manciata di formaggio."
   bake: "Formate mucchietti distanziati su una teglia foderata e cospargeteli con il formaggio rimasto. Infornate per {time}, finché sono gonfi e ben dorati."
-  tips: "Non aprite il forno, o si sgonfiano."
+  tips: "Non aprite il forno durante la cottura, altrimenti le gougères si sgonfiano."

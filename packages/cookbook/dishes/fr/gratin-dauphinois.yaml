@@ -48,4 +48,4 @@ it:
   aka: [patate alla delfinese, patate dauphinoise]
   simmer: "Portate a leggero bollore {il milk+cream+garlic+nutmeg+salt}. Unite {il potato} e cuocete {time} a fuoco dolce, mescolando perché il composto non si attacchi."
   bake: "Ungete una pirofila da {pan 20x30} con {il butter}, versate tutto e livellate. Infornate per {time}, finché il gratin è dorato e il coltello entra senza fatica. Fate riposare {time2}."
-  tips: "Non sciacquate le fette: l'amido addensa la salsa."
+  tips: "Non sciacquate {il potato} dopo il taglio: l'amido serve ad addensare la salsa."

@@ -22,9 +22,9 @@ es:
   tips: "Mucha agua y un hervor fuerte conservan el color."
 pt:
   title: "{Beans} com alho à francesa"
-  boil: "Cozinhe {o beans} em água fervente com sal por {time}, sem tampa, até amaciar. Passe por água fria e escorra."
+  boil: "Cozinhe {o beans} em água fervente com sal por {time}, sem tampa, até {beans=ficar/ficarem} {beans=macio}. Passe por água fria e escorra."
   toss: "Aqueça {o garlic} {no oil} sem dourar. Junte {o beans}, salteie por {time} em fogo médio e finalize com {o parsley+salt}."
-  tips: "Muita água e fervura forte conservam a cor."
+  tips: "Cozinhe {o beans} em bastante água, em fervura forte, para manter a cor viva."
 fr:
   title: Haricots verts persillés
   aka: [haricots verts en persillade]

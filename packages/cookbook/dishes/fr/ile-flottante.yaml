@@ -52,7 +52,7 @@ de-AT:
 it:
   title: "Île flottante (uova alla neve)"
   aka: [isola galleggiante]
-  custard: "Scaldate {il milk} con {il vanilla}. Versate {sul yolk} con due terzi {del sugar}, sbattendo, e mescolate a fuoco dolce finché la crema vela il cucchiaio, senza farla bollire. Filtrate."
-  poach: "Montate {il white} a neve con lo zucchero rimasto. Cuocetene grosse cucchiaiate per {time2} in acqua che sobbolle appena, girando una volta, e scolate su un telo."
+  custard: "Scaldate {il milk} con {il vanilla}. Sbattete {il yolk} con due terzi {del sugar} e versate a filo {il milk}, continuando a sbattere. Cuocete a fuoco dolce, mescolando, finché la crema vela il cucchiaio, senza farla bollire, poi filtratela."
+  poach: "Montate {il white} a neve con lo zucchero rimasto. Formate le isole calando grosse cucchiaiate di composto in acqua che sobbolle appena; cuocetele per {time2}, girandole una volta, e scolatele su un telo."
   finish: "Sciogliete {il caramel} a secco fino a ottenere un colore ambrato. Posate le isole sulla crema e irrorate di caramello[, poi cospargete di {almond}]."
   tips: "Se l'acqua bolle, le isole si gonfiano e crollano."

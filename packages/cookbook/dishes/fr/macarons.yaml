@@ -38,11 +38,11 @@ pt:
   aka: [macaron de chocolate]
   sift: "Triture rapidamente {o almond+icing} e peneire."
   whip: "Bata {o white} até espumar, junte {o sugar} aos poucos e continue até formar picos firmes e brilhantes."
-  fold: "Envolva os ingredientes secos, pressionando contra a tigela, só até a massa cair em uma fita lenta e contínua."
-  pipe: "Faça discos de {3 cm} em assadeiras forradas, bata-as na bancada e espere {time2}, até secarem ao toque."
-  bake: "Asse por {time}, até não se mexerem ao toque. Deixe esfriar no papel."
-  fill: "Aqueça {o cream}, derreta ali {o chocolate} e deixe engrossar. Una os discos aos pares com o recheio."
-  tips: "Pese tudo: aqui qualquer erro se nota."
+  fold: "Incorpore os ingredientes secos com uma espátula, pressionando a massa contra a lateral da tigela, só até ela escorrer devagar, como uma fita contínua."
+  pipe: "Com um saco de confeitar, faça discos de {3 cm} em assadeiras forradas. Bata as assadeiras na bancada e espere {time2}, até a superfície dos discos ficar seca ao toque."
+  bake: "Asse por {time}, até os discos ficarem firmes ao toque. Deixe-os esfriar sobre o papel."
+  fill: "Aqueça {o cream}, junte {o chocolate} e mexa até derreter. Espere o recheio ganhar consistência e use-o para unir os discos dois a dois."
+  tips: "Pese todos os ingredientes: nesta receita, qualquer diferença altera o resultado."
 fr:
   title: Macarons parisiens
   aka: [macarons au chocolat]
@@ -68,8 +68,8 @@ it:
   aka: [macarons al cioccolato]
   sift: "Frullate brevemente {il almond+icing} e setacciate."
   whip: "Sbattete {il white} fino a ottenere una schiuma, unite {il sugar} poco alla volta e montate a neve ferma e lucida."
-  fold: "Incorporate le polveri con la spatola, schiacciando contro la ciotola, solo finché l'impasto scende a nastro."
-  pipe: "Formate dischi di {3 cm} su teglie foderate, battetele sul piano e fate asciugare {time2}."
+  fold: "Incorporate le polveri con la spatola, schiacciando l'impasto contro le pareti della ciotola, e fermatevi appena ricade a nastro."
+  pipe: "Con una tasca da pasticciere formate dei dischi di {3 cm} su teglie foderate. Battete le teglie sul piano di lavoro e lasciate asciugare i dischi per {time2}."
   bake: "Infornate per {time}, finché i gusci non si muovono più al tocco. Fate raffreddare sulla carta."
-  fill: "Scaldate {il cream}, scioglietevi {il chocolate} e fate rassodare. Farcite e accoppiate i gusci."
-  tips: "Pesate tutto: qui ogni errore si vede."
+  fill: "Scaldate {il cream}, scioglietevi {il chocolate} e fate rassodare la ganache. Farcite i gusci e accoppiateli."
+  tips: "Pesate gli ingredienti con precisione: i macaron non perdonano errori."

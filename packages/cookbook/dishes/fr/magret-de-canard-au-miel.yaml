@@ -39,8 +39,8 @@ fr:
   tips: "Gardez la graisse pour faire sauter {du potato}."
 de:
   title: "Entenbrust mit Honig"
-  render: "Die Haut {vom duck} rautenförmig einritzen und mit {salt+pepper} würzen. Das Fleisch mit der Hautseite nach unten in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten, das Fett abgießen."
-  turn: "Wenden und {time} braten, für durchgegartes Fleisch länger. {time2} ruhen lassen."
+  render: "{Den duck} auf der Hautseite rautenförmig einritzen und mit {salt+pepper} würzen. Mit der Haut nach unten in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten. Das Fett abgießen."
+  turn: "Das Fleisch wenden und {time} weiterbraten. Wer es durchgegart mag, brät es etwas länger. Herausnehmen und {time2} ruhen lassen."
   sauce: "{Den honey+vinegar} in der entfetteten Pfanne sirupartig einkochen. Das Fleisch aufschneiden und damit beträufeln."
   tips: "Das Fett zum Braten von {potato} aufheben."
 it:

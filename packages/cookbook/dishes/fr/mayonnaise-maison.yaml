@@ -45,7 +45,7 @@ de:
   start: "{Den yolk} mit {mustard+salt} in einer Schüssel verrühren, die auf einem feuchten Tuch steht."
   whisk: "{Den oil} tropfenweise unterschlagen. Sobald die Masse bindet, den Rest in dünnem Strahl einrühren."
   finish: "{Den vinegar} unterrühren. Kühl stellen und am selben Tag verbrauchen."
-  tips: ["Geronnene Mayonnaise tropfenweise unter einen Löffel warmes Wasser schlagen.", "Die Sauce ist roh: für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."]
+  tips: ["Ist die Mayonnaise geronnen, einen Löffel warmes Wasser in eine saubere Schüssel geben und die Mayonnaise tropfenweise unterschlagen.", "Die Sauce wird nicht erhitzt. Für Kleinkinder, Schwangere und Menschen mit geschwächtem Immunsystem deshalb pasteurisierte {egg.pl} verwenden."]
 it:
   title: Maionese fatta in casa
   aka: [maionese]

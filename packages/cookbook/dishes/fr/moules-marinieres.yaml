@@ -49,7 +49,7 @@ de:
 it:
   title: "Cozze alla marinière"
   aka: [cozze al vino bianco]
-  clean: "Raschiate {il mussel} e togliete il bisso. Scartate i gusci rotti o che non si chiudono con un colpetto."
+  clean: "Raschiate {il mussel} e togliete il bisso. Scartate i molluschi con il guscio rotto e quelli che non si chiudono dopo un colpetto."
   sweat: "In una pentola fate appassire {il shallot} {nel butter}, versate {il wine} e portate a bollore."
-  steam: "Unite {il mussel}, coprite e fate aprire {time} a fuoco vivo, scuotendo. Scartate i gusci chiusi e aggiungete {il parsley+pepper}."
+  steam: "Unite {il mussel}, coprite e {mussel=fatelo} aprire per {time} a fuoco vivo, scuotendo la pentola. Scartate i molluschi rimasti chiusi e aggiungete {il parsley+pepper}."
   serve: "Nel loro sugo, con patatine fritte."

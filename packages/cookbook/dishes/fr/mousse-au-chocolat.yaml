@@ -47,7 +47,7 @@ it:
   melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire. Incorporate i tuorli {del egg}."
   whip: "Montate gli albumi a neve morbida con {il salt+sugar}."
   fold: "Ammorbidite il cioccolato con un terzo della spuma, poi incorporate il resto dal basso verso l'alto. Dividete in coppette."
-  tips: "È cruda: consumatela entro un giorno e usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."
+  tips: "La mousse contiene {egg.pl} crude: consumatela entro un giorno e, se la servite a bambini, donne incinte o persone fragili, sceglietele pastorizzate."
 variants:
   vegan:
     drop: [egg]

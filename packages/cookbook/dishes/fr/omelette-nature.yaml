@@ -52,4 +52,4 @@ it:
   beat: "Sbattete {il egg} con {chives+salt+pepper} fino a ottenere un composto uniforme."
   stir: "Fate un'omelette a testa. Per ciascuna scaldate una parte {del butter} a fuoco medio in un padellino antiaderente, versate una porzione di composto e mescolate in fretta finché si rapprende restando cremoso."
   roll: "Livellate e fate rassodare la base senza colorirla. Inclinate la padella, arrotolate l'omelette e rovesciatela nel piatto."
-  tips: "Fermatevi quando è ancora umida: finisce di cuocere nel piatto."
+  tips: "Togliete l'omelette dal fuoco quando è ancora umida: finirà di cuocere nel piatto."

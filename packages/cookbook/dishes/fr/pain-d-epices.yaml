@@ -52,4 +52,4 @@ it:
   warm: "Scaldate {il honey+milk+butter+sugar} finché tutto è sciolto, senza far bollire."
   mix: "Mescolate {il flour+soda+spice+aniseed} e unite il liquido poco alla volta, fino a ottenere un impasto liscio."
   bake: "Versate in uno stampo da plumcake foderato da {pan 24} e infornate per {time}, finché uno stecchino esce asciutto."
-  tips: "Avvolgetelo e aspettate un paio di giorni: si ammorbidisce."
+  tips: "Avvolgete il dolce nella pellicola e aspettate un paio di giorni prima di mangiarlo: diventerà più morbido."

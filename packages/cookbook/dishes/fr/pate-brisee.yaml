@@ -26,9 +26,9 @@ es:
 pt:
   title: Massa brisée
   aka: [massa podre, massa quebrada, massa para quiche]
-  rub: "Esfregue {o butter} com {o flour+salt} com a ponta dos dedos até obter uma areia grossa."
+  rub: "Com a ponta dos dedos, misture {o butter} com {o flour+salt} até obter uma textura de areia grossa."
   bind: "Junte {o water} e misture sem sovar. Esmague a massa uma vez com a palma da mão e forme um disco."
-  roll: "Estenda com {3 mm} de espessura, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita."
+  roll: "Estenda a massa com {3 mm} de espessura, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita que escolher."
   tips: "Quanto menos trabalhar a massa, menos ela encolhe no forno."
 fr:
   title: Pâte brisée maison
@@ -41,7 +41,7 @@ de:
   title: Herzhafter Mürbeteig
   aka: [Quicheteig, Tarteteig]
   rub: "{Den butter} mit {dem flour+salt} zwischen den Fingern zu groben Bröseln verreiben."
-  bind: "{Den water} zugeben und alles ohne Kneten zu einem Teig zusammenfügen. Einmal mit dem Handballen ausstreichen und zu einer Scheibe formen."
+  bind: "{Den water} zugeben und alles rasch zu einem Teig zusammendrücken, ohne zu kneten. Den Teig einmal mit dem Handballen über die Arbeitsfläche streichen und zu einer Scheibe formen."
   roll: "Den Teig {3 mm} dick ausrollen, eine Tarteform ({pan 26}) damit auslegen und den Boden einstechen. Nach Rezept belegen und backen."
   tips: "Je weniger der Teig bearbeitet wird, desto weniger schrumpft er."
 it:

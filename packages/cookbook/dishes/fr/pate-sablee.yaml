@@ -49,7 +49,7 @@ de:
 it:
   title: Pasta sablée
   aka: [frolla sablé]
-  rub: "Lavorate {il butter} con {il flour+sugar+salt} fino a ottenere una sabbia fine."
+  rub: "Lavorate {il butter} con {il flour+sugar+salt} fino a ottenere un composto sabbioso."
   bind: "Unite {il egg}, impastate il minimo indispensabile e formate un disco."
-  bake: "Stendete a {3 mm}, foderate uno stampo da {pan 26} e bucherellate. Cuocete {time} con carta e pesi, poi {time2} senza, fino a doratura."
-  tips: "È fragile: stendetela tra fogli di carta forno e chiudete le crepe con le dita."
+  bake: "Stendete l'impasto a uno spessore di {3 mm}, foderatevi uno stampo da {pan 26} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi toglieteli e proseguite per {time2}, fino a doratura."
+  tips: "L'impasto è fragile: stendetelo tra due fogli di carta forno e chiudete le crepe con le dita."

@@ -29,9 +29,9 @@ es:
 pt:
   title: "Petit salé (lentilhas com porco salgado)"
   desalt: "Deixe {o pork} de molho na geladeira por {time}, trocando a água uma vez."
-  simmer: "Cubra com água limpa, ferva e retire a espuma. Junte {o onion+clove+bouquet} e cozinhe em fogo baixo por {time}."
-  finish: "Deixe só o líquido para cobrir e acrescente {o lentil+carrot+sausage}. Cozinhe por {time}, até tudo ficar macio e bem cozido, repondo líquido se precisar. Tempere com {pepper} e sirva a carne fatiada por cima."
-  tips: "Se o líquido estiver muito salgado, troque metade por água antes de juntar as lentilhas."
+  simmer: "Escorra a carne, cubra-a com água limpa, deixe ferver e retire a espuma. Junte {o onion+clove+bouquet} e cozinhe em fogo baixo por {time}."
+  finish: "Deixe na panela apenas caldo suficiente para cobrir os ingredientes e acrescente {o lentil+carrot+sausage}. Cozinhe por {time}, até tudo ficar macio e bem cozido, juntando mais caldo se precisar. Tempere com {pepper} e sirva com a carne fatiada por cima."
+  tips: "Se o caldo estiver muito salgado, troque metade dele por água antes de juntar as lentilhas."
 fr:
   title: "Petit salé aux lentilles"
   desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en la changeant une fois."

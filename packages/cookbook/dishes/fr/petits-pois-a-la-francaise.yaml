@@ -25,7 +25,7 @@ es:
 pt:
   title: Ervilhas à francesa
   soften: "Refogue {o onion} {no butter} por {time} em fogo baixo, junte {o lettuce} e deixe murchar."
-  braise: "Acrescente {o pea+sugar+salt+water}, tampe e cozinhe por {time}, até amaciar. Destampe no fim para reduzir o líquido."
+  braise: "Acrescente {o pea+sugar+salt+water}, tampe e cozinhe por {time}, até {o pea} {pea=ficar/ficarem} {pea=macio}. No fim, destampe a panela para o líquido reduzir."
   tips: "Com ervilhas congeladas, basta metade do tempo."
 fr:
   title: Petits pois à la française

@@ -27,9 +27,9 @@ es:
 pt:
   title: "{leek.sg} ao vinagrete francês"
   boil: "Lave bem {o leek}, amarre em um maço e cozinhe em água com sal por {time}, até a faca entrar com facilidade."
-  dress: "Bata {o mustard+vinegar+salt}, junte {o oil} em fio[ e depois {o shallot}]."
-  finish: "Escorra, aperte em um pano e abra ao comprido. Tempere antes de esfriar[ e polvilhe com {o parsley}]."
-  tips: "Os mais finos são os mais macios."
+  dress: "Para o vinagrete, bata {o mustard+vinegar+salt}. Junte {o oil} em fio[ e, por último, {o shallot}]."
+  finish: "Escorra {o leek}, {leek=aperte-o} de leve em um pano e {leek=corte-o} ao meio, no sentido do comprimento. Regue com o vinagrete antes que {leek=esfrie/esfriem}[ e polvilhe com {o parsley}]."
+  tips: "Escolha {leek.pl} de talo fino, que ficam mais macios."
 fr:
   title: "Poireaux vinaigrette"
   boil: "Lavez bien {le leek}, {leek=ficelez-le} en botte et {leek=faites-le} cuire {time} à l'eau salée, jusqu'à ce qu'une lame s'y enfonce sans résistance."

@@ -54,7 +54,7 @@ de:
   simmer: "{Den onion+clove+herbs+salt} zugeben und halb zugedeckt {time} leise sieden lassen."
   veg: "{Den carrot+leek+turnip} einlegen und noch {time} garen, bis das Fleisch sehr weich ist."
   plate: "Das Fleisch aufschneiden, mit allem Gemüse anrichten und mit Sud beträufeln."
-  serve: "Erst den Sud, dann das Fleisch mit {mustard} und {gherkin}."
+  serve: "Zuerst gibt es den Sud als Suppe, dann das Fleisch mit {mustard} und {gherkin}."
 it:
   title: Pot-au-feu
   aka: [bollito alla francese]

@@ -45,15 +45,15 @@ fr:
 de:
   title: Französisches Brathuhn
   aka: [französisches Brathähnchen]
-  rub: "{Den chicken} mit {butter+salt+pepper} einreiben und seitlich mit {dem garlic+thyme} in einen nicht zu großen Bräter legen."
+  rub: "{Den chicken} mit {butter+salt+pepper} einreiben und auf der Seite liegend mit {dem garlic+thyme} in einen nicht zu großen Bräter geben."
   sides: "{time} braten, nach der Hälfte der Zeit auf die andere Seite drehen und begießen."
   breast: "Mit der Brust nach oben noch {time} braten, bis an der Keule klarer Saft austritt."
-  jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratensatz mit {dem water} loskochen und dazu reichen."
-  tips: "Die weichen Zehen in den Bratensaft drücken."
+  jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratensatz mit {dem water} loskochen und als Sauce dazu reichen."
+  tips: "Die weich gegarten {garlic~zehen} aus der Schale drücken und in den Bratensaft rühren."
 it:
   title: Pollo arrosto alla francese
   rub: "Massaggiate {il chicken} con {butter+salt+pepper} e {chicken=adagiatelo} su un fianco in una teglia stretta con {il garlic+thyme}."
-  sides: "Infornate per {time}; a metà cottura {chicken=giratelo} sull'altro fianco e irrorate."
+  sides: "Infornate per {time}; a metà cottura girate {il chicken} sull'altro fianco e {chicken=irroratelo} con il fondo di cottura."
   breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro."
-  jus: "Fate riposare {time}. Sgrassate in parte la teglia, deglassate con {il water} e fate bollire il sugo."
-  tips: "Spremete nel sugo la polpa degli spicchi arrostiti."
+  jus: "Fate riposare {il chicken} su un tagliere per {time}. Eliminate parte del grasso dalla teglia, deglassate con {il water} e fate bollire il sugo."
+  tips: "Spremete nel sugo la polpa degli spicchi di {garlic} arrostiti."

@@ -43,7 +43,7 @@ de:
   beat: "{Den egg} trennen. Das Eigelb mit {dem sugar} hell aufschlagen, dann {den butter+flour+powder} einrühren."
   fold: "Das Eiweiß mit {dem salt} steif schlagen und behutsam unterheben."
   bake: "Den Teig in eine gefettete Kastenform ({pan 26}) füllen und {time} backen, bis ein Stäbchen sauber bleibt."
-  tips: "Die Eier mit Schale wiegen und die drei anderen Hauptzutaten danach bemessen."
+  tips: "Die Eier mit Schale wiegen und {den butter+sugar+flour} jeweils in derselben Menge abwiegen."
 it:
   title: "Torta quattro quarti"
   aka: [quattro quarti]

@@ -51,4 +51,4 @@ it:
   blind: "Foderate uno stampo da {pan 26} con {il pastry} e bucherellate il fondo. Coprite con carta forno e dei pesi, cuocete {time2} e togliete pesi e carta."
   fry: "Rosolate {il lardons} per {time} senza grassi e {lardons=scolatelo}. Sbattete {il egg} con {il cream+milk+nutmeg+pepper}."
   bake: "Distribuite {il lardons} sul fondo, versate il composto e infornate per {time}, finché il ripieno è dorato e appena rappreso."
-  tips: "Non serve salare il ripieno: basta il salume."
+  tips: "Non serve salare il ripieno: {il lardons} {lardons=è} già abbastanza {lardons=saporito}."

@@ -58,5 +58,5 @@ it:
   fry: "In un tegame largo rosolate separatamente {il eggplant.pl} e {il zucchini} a fuoco vivace, ogni volta con un terzo {del oil}. Tenete da parte."
   base: "Fate appassire {il onion+bell} nell'olio rimasto per {time}, poi unite {il garlic+tomato+herbs+salt}."
   stew: "Riunite tutte le verdure e stufate {time} a tegame semicoperto, finché sono tenere e il fondo è ristretto."
-  tips: "Se rosolate a parte, le verdure non si disfano."
+  tips: "Rosolare le verdure separatamente evita che si disfino in cottura."
   serve: "Calda con {rice}, o fredda il giorno dopo."

@@ -42,7 +42,7 @@ de:
   tips: "Den Milchreis noch flüssig vom Herd nehmen, er dickt nach."
 it:
   title: "Riso al latte alla francese"
-  blanch: "Sbollentate {il rice} in acqua e scolate."
-  simmer: "Scaldate {il milk} con {il vanilla}. Unite i chicchi e cuocete {time} a fuoco dolcissimo, mescolando spesso, finché sono morbidi."
+  blanch: "Sbollentate {il rice} in acqua e {rice=scolatelo}."
+  simmer: "Scaldate {il milk} con {il vanilla}. Unite {il rice} e cuocete per {time} a fuoco dolcissimo, mescolando spesso, finché i chicchi sono morbidi."
   finish: "Aggiungete {il sugar} e cuocete altri {time}. Servite tiepido o freddo."
   tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa."

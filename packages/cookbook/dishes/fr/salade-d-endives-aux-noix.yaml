@@ -42,4 +42,4 @@ it:
   title: Insalata di indivia belga e noci
   dress: "Sbattete {il mustard+vinegar+salt} in un'insalatiera e versate {il oil} a filo."
   toss: "Unite {il endive+apple+walnut+cheese} e mescolate al momento di servire."
-  tips: "Eliminate il cono alla base, che è la parte amara."
+  tips: "Eliminate il torsolo alla base {del endive}: è la parte più amara."

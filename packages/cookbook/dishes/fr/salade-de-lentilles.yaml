@@ -29,10 +29,10 @@ es:
   tips: "La variedad verde de Puy es la que mejor conserva la forma."
 pt:
   title: Salada francesa de lentilhas
-  simmer: "Cozinhe {o lentil+carrot+bay} {no water} por {time}, até amaciar sem desmanchar. Escorra.[ Retire {o bay}.]"
+  simmer: "Cozinhe {o lentil+carrot+bay} {no water} por {time}, até os grãos ficarem macios, mas inteiros. Escorra.[ Retire {o bay}.]"
   dress: "Bata {o mustard+vinegar+salt} com {o oil} e junte {o shallot}."
-  toss: "Misture tudo ainda quente.[ Junte {o parsley}.] Sirva morna ou fria."
-  tips: "A variedade verde de Puy é a que melhor mantém a forma."
+  toss: "Misture o molho com {o lentil} ainda {lentil=quente}.[ Junte {o parsley}.] Sirva a salada morna ou fria."
+  tips: "As lentilhas verdes de Puy são as que melhor mantêm a forma."
 fr:
   title: Salade de lentilles à l'échalote
   aka: [salade de lentilles du Puy, lentilles vinaigrette]
@@ -50,5 +50,5 @@ it:
   title: Insalata di lenticchie alla francese
   simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché le lenticchie non si sfaldino. Scolate.[ Eliminate {il bay}.]"
   dress: "Sbattete {il mustard+vinegar+salt} con {il oil} e unite {il shallot}."
-  toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite l'insalata tiepida o fredda."
+  toss: "Condite {il lentil} ancora {lentil=caldo} con la vinaigrette.[ Unite {il parsley}.] Servite l'insalata tiepida o fredda."
   tips: "Le lenticchie verdi di Puy tengono meglio la cottura."

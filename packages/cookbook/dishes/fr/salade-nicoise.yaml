@@ -32,8 +32,8 @@ es:
 pt:
   title: Salada niçoise
   drain: "Tempere {o tomato} com {salt} e deixe escorrer.[ Esfregue uma travessa com {o garlic}.]"
-  arrange: "Corte {o egg} em quartos. Arrume {o tomato+bell+onion+radish} na travessa, cubra com {o tuna+egg+anchovy+olive+basil} e regue com {o oil}."
-  tips: "Em Nice os legumes são todos crus; fora de lá, é comum cozinhar e juntar {green-bean} e {potato}."
+  arrange: "Corte {o egg} em quartos. Arrume {o tomato+bell+onion+radish} na travessa. Cubra com {o tuna+egg+anchovy+olive+basil}. Por fim, regue com {o oil}."
+  tips: "Em Nice, a salada só leva legumes crus; em outros lugares, é comum levar também {green-bean} e {potato} {potato=cozido}."
 fr:
   title: Salade niçoise
   drain: "Faites dégorger {le tomato} avec {du salt}.[ Frottez un grand plat avec {le garlic}.]"
@@ -44,7 +44,7 @@ de:
   aka: [Nizzasalat, Salat Nizza]
   drain: "{Den tomato} mit {salt} bestreuen und abtropfen lassen.[ Eine Platte mit {dem garlic} ausreiben.]"
   arrange: "{Den egg} vierteln. {Den tomato+bell+onion+radish} auf der Platte anrichten, mit {dem tuna+egg+anchovy+olive+basil} belegen und mit {dem oil} beträufeln."
-  tips: "In Nizza bleibt alles Gemüse roh, anderswo kommen auch {green-bean} und {potato} gekocht dazu."
+  tips: "In Nizza kommt nur rohes Gemüse in den Salat, anderswo gibt man auch gekochte {green-bean.pl} und {potato.pl} dazu."
 it:
   title: Insalata nizzarda
   aka: [nizzarda]

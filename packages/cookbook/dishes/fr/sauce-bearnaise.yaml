@@ -50,7 +50,7 @@ de:
 it:
   title: Salsa bernese
   aka: [bernese]
-  reduce: "Fate ridurre {il shallot+vinegar} con metà {del tarragon} finché resta un cucchiaio di liquido. Filtrate in una ciotola."
-  whisk: "Unite {il yolk+water} e montate a bagnomaria dolce finché la frusta lascia il segno."
+  reduce: "Fate ridurre {il vinegar} con {il shallot} e metà {del tarragon}, finché resta un cucchiaio di liquido. Filtratelo in una ciotola."
+  whisk: "Unite {il yolk+water} e montate a bagnomaria, a fuoco dolce, finché la frusta lascia il segno."
   mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Unite il resto {del tarragon}, regolate di {salt+pepper} e servite la salsa tiepida."
-  tips: "Se accenna a separarsi, sbattete con un cucchiaio di acqua fredda."
+  tips: "Se la salsa accenna a separarsi, aggiungete un cucchiaio di acqua fredda e sbattete energicamente."

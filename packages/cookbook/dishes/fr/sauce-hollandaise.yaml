@@ -53,7 +53,7 @@ de-AT:
 it:
   title: Salsa olandese
   melt: "Sciogliete {il butter} a fuoco dolce e schiumate."
-  whisk: "Montate {il yolk+water} a bagnomaria dolce finché la frusta lascia il segno."
+  whisk: "Montate {il yolk} con {il water} a bagnomaria, a fuoco dolce, finché la frusta lascia il segno."
   mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Condite con {lemon+salt} e servite la salsa tiepida."
-  tips: "Se impazzisce, montatela poco alla volta su un cucchiaio di acqua tiepida."
+  tips: "Se la salsa impazzisce, mettete un cucchiaio di acqua tiepida in una ciotola pulita e versatevela poco alla volta, sbattendo con la frusta."
   serve: "Con {asparagus}."

@@ -29,9 +29,9 @@ pt:
   title: Linguado à meunière
   aka: [peixe à meunière]
   coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
-  fry: "Aqueça bem {o oil} com um terço {do butter} em uma frigideira grande. Doure o peixe por {time} de cada lado, regando, até o centro ficar opaco. Passe para pratos quentes."
-  sauce: "Limpe a frigideira e aqueça o restante {do butter} até dourar. Fora do fogo, junte {o lemon+parsley} e despeje por cima."
-  tips: "Enfarinhe só na hora, para a crosta não ficar pastosa."
+  fry: "Aqueça bem {o oil} com um terço {do butter} em uma frigideira grande. Doure o peixe por {time} de cada lado, regando-o com a gordura, até o centro ficar opaco. Passe para pratos quentes."
+  sauce: "Limpe a frigideira e aqueça o restante {do butter} até dourar. Fora do fogo, junte {o lemon+parsley}. Despeje o molho sobre o peixe."
+  tips: "Enfarinhe o peixe só na hora de fritar, para a crosta não ficar pastosa."
 fr:
   title: Sole meunière
   aka: [poisson meunière]
@@ -48,7 +48,7 @@ de:
   tips: "Erst direkt vor dem Braten mehlieren, sonst wird die Kruste pappig."
 it:
   title: Sogliola alla mugnaia
-  coat: "Asciugate {il fish}, {fish=conditelo} con {il salt} e {fish=passatelo} {nel flour}, scuotendo via l'eccesso."
+  coat: "Asciugate {il fish}, {fish=conditelo} con {il salt} e {fish=passatelo} {nel flour}, eliminando quella in eccesso."
   fry: "Scaldate bene {il oil} con un terzo {del butter} in una padella ampia. Dorate il pesce per {time} per lato, irrorandolo con il fondo, finché la polpa è opaca. Trasferite in piatti caldi."
-  sauce: "Pulite la padella e fatevi imbiondire il resto {del butter}. Fuori dal fuoco unite {il lemon+parsley} e versate sopra."
+  sauce: "Pulite la padella e fatevi imbiondire il resto {del butter}. Fuori dal fuoco unite {il lemon+parsley} e versate il condimento sul pesce."
   tips: "Infarinate all'ultimo, o la crosticina risulterà collosa."

@@ -55,5 +55,5 @@ it:
   aka: [zuppa di cipolle gratinata]
   brown: "Stufate {il onion} {nel butter} per {time} a fuoco medio-basso, mescolando spesso, fino a ottenere un color caramello scuro.[ Incorporate {il flour}.]"
   simmer: "Bagnate con {il wine+stock} raschiando il fondo. Fate sobbollire {time} e regolate di {salt+pepper}."
-  top: "Versate in ciotole da forno e adagiatevi {il bread}.[ Coprite con {il cheese} e gratinate {time} sotto il grill.]"
+  top: "Versate la zuppa in ciotole da forno e adagiatevi le fette di {bread}.[ Coprite con {il cheese} e fate gratinare per {time} sotto il grill.]"
   tips: "Il sapore nasce dalla doratura lenta. Se il fondo si attacca, unite un goccio d'acqua."

@@ -60,7 +60,7 @@ it:
   title: Zuppa al pistou
   aka: [minestrone provenzale]
   simmer: "Fate sobbollire {il green+zucchini+potato+tomato} {nel water} con {il salt} per {time}."
-  pound: "Pestate {il garlic+basil} e incorporate poco alla volta {il oil+cheese}."
+  pound: "Per il pistou, pestate nel mortaio {il garlic+basil} e incorporate poco alla volta {il oil+cheese}."
   add: "Unite {il beans+pasta} alla zuppa e cuocete {time}. Schiacciate un po' di verdure per addensare."
   finish: "Fuori dal fuoco incorporate metà del pistou e portate il resto in tavola."
   tips: "Il pistou non deve mai bollire, o perde il profumo."

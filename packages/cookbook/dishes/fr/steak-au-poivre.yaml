@@ -32,10 +32,10 @@ es:
 pt:
   title: Filé au poivre
   aka: [bife pimenta, filé ao molho de pimenta]
-  coat: "Seque {o steak}, tempere com {o salt} e pressione {o corns} dos dois lados."
-  sear: "Aqueça bem {o oil+butter} em uma frigideira grossa. Sele a carne por {time} de cada lado, para ficar rosada."
-  rest: "Passe para um prato quente e descarte a gordura.[ Fora do fogo, junte {o brandy}; afaste-se, pois pode inflamar.]"
-  sauce: "Com a frigideira em fogo médio-alto, junte {o stock} e reduza à metade, raspando o fundo. Acrescente {o cream} e o líquido do prato, deixe engrossar e cubra a carne."
+  coat: "Seque {o steak}, tempere com {o salt} e cubra os dois lados com {o corns}, pressionando bem."
+  sear: "Aqueça bem {o oil+butter} em uma frigideira de fundo grosso. Sele a carne por {time} de cada lado, para que fique rosada por dentro."
+  rest: "Passe a carne para um prato quente e descarte a gordura da frigideira.[ Fora do fogo, despeje {o brandy} na frigideira e afaste-se, pois o álcool pode pegar fogo.]"
+  sauce: "Com a frigideira em fogo médio-alto, junte {o stock} e deixe reduzir à metade, raspando o fundo. Acrescente {o cream} e o líquido que a carne soltou no prato. Deixe o molho engrossar e despeje-o sobre a carne."
   serve: "Com batata frita."
 pt-PT: { title: Bife pimenta }
 fr:

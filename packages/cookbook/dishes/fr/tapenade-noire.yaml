@@ -27,7 +27,7 @@ pt:
   title: "Tapenade"
   aka: [pasta de azeitona, patê de azeitona]
   chop: "Esmague ou triture {o olive+caper+anchovy+garlic} até obter uma pasta grossa."
-  loosen: "Incorpore {o oil+lemon} aos poucos, até dar para espalhar sem perder a textura."
+  loosen: "Incorpore {o oil+lemon} aos poucos, até a pasta ficar fácil de espalhar, mas ainda com pedacinhos."
   serve: "Sobre {bread} torrado ou com legumes crus."
 fr:
   title: "Tapenade"

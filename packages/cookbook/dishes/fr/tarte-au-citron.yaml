@@ -48,7 +48,7 @@ de:
   blind: "Eine Tarteform ({pan 24}) mit {dem pastry} auslegen und einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} goldgelb backen."
   curd: "{Den egg+sugar+starch} mit {dem lemon+zest} verquirlen. Bei mäßiger Hitze rühren, bis die Creme dick wird und einmal aufwallt."
   fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Die Creme auf dem Boden glatt streichen und auskühlen lassen."
-  tips: "Kurz mit dem Stabmixer bearbeitet wird die Creme seidiger."
+  tips: "Die Creme wird noch seidiger, wenn man sie kurz mit dem Stabmixer aufmixt."
 it:
   title: Crostata al limone francese
   aka: [crostata al limone]

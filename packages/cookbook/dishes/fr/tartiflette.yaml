@@ -47,6 +47,6 @@ de:
 it:
   title: Tartiflette
   fry: "Dorate {il onion+lardons} {nel oil} per {time} a fuoco medio.[ Sfumate con {il wine}.]"
-  layer: "Mescolate con {il potato+cream+pepper} in una pirofila. Tagliate {il cheese} a fette spesse e adagiatele sopra, con la crosta verso l'alto."
+  layer: "In una pirofila mescolate il soffritto con {il potato+cream+pepper}. Tagliate {il cheese} a fette spesse e adagiatele sopra, con la crosta verso l'alto."
   bake: "Infornate per {time}, finché la superficie è ben gratinata."
-  tips: "Lasciate la crosta: diventa croccante mentre l'interno fonde."
+  tips: "Non togliete la crosta {al cheese}: diventa croccante mentre l'interno fonde."

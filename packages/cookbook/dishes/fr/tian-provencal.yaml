@@ -47,7 +47,7 @@ de:
   tips: "Gemüse von ähnlichem Durchmesser wählen."
 it:
   title: Tian di verdure provenzale
-  base: "Fate appassire {il onion+garlic} in un terzo {del oil} per {time} e stendete in una pirofila."
-  arrange: "Disponete in piedi {il zucchini+eggplant+tomato}, alternando le verdure in file strette. Condite con {il herbs}, {il salt} e l'olio rimasto."
-  bake: "Infornate per {time} coprendo con alluminio e per {time2} senza, finché tutto è morbido e dorato ai bordi."
+  base: "Fate appassire {il onion+garlic} in un terzo {del oil} per {time} e distribuite il soffritto sul fondo di una pirofila."
+  arrange: "Disponetevi sopra {il zucchini+eggplant+tomato}, alternando le fette in verticale, in file serrate. Condite con {il herbs}, {il salt} e l'olio rimasto."
+  bake: "Coprite con un foglio di alluminio e infornate per {time}, poi scoprite e proseguite per {time2}, finché le verdure sono morbide e dorate ai bordi."
   tips: "Scegliete verdure dello stesso diametro."

@@ -45,4 +45,4 @@ it:
   aka: [vinaigrette, vinaigrette alla senape]
   mix: "Sciogliete {il salt} {nel vinegar}, poi unite {il mustard+shallot+pepper}."
   whisk: "Versate {il oil} a filo, sbattendo finché la salsa è emulsionata."
-  tips: "Asciugate bene le foglie e conditele all'ultimo."
+  tips: "Asciugate bene l'insalata e conditela solo all'ultimo momento."

@@ -2,6 +2,7 @@ home: [GB, IE, FR, AU, NZ, DE]
 family: crumble
 classic: true
 serves: 6
+least: 2
 prep: 12
 aka: [apple crumble]
 items:
@@ -51,9 +52,9 @@ de:
 it:
   title: Crumble di mele
   fruit: "Mescolate {il apple+cinnamon} con un quarto {del sugar} in una pirofila da {pan 20x25}."
-  rub: "Sfregate {il butter} con {il flour+salt} fino a ottenere grosse briciole, poi unite lo zucchero rimasto."
-  bake: "Distribuitele sulla frutta senza premere e infornate per {time}, finché sono dorate."
-  tips: "Le varietà acidule danno il ripieno più morbido."
+  rub: "Lavorate con la punta delle dita {il butter} con {il flour+salt} fino a ottenere grosse briciole, poi unite lo zucchero rimasto."
+  bake: "Distribuite le briciole sulla frutta senza premere e infornate per {time}, finché sono dorate."
+  tips: "Con {il apple} di una varietà acidula il ripieno viene più morbido."
   serve: "Caldo, con {custard}."
 variants:
   rhubarb:

@@ -43,7 +43,7 @@ de:
   tips: "{Den rice} nicht waschen, denn seine Stärke sorgt für die Bindung. Beim Abkühlen dickt der Milchreis noch nach."
   serve: "Mit einem Löffel {strawberry-jam}."
 it:
-  title: Budino di riso al forno inglese
+  title: "Budino di riso all'inglese"
   mix: "Ungete una pirofila con {il butter}, mescolatevi {il rice+sugar+milk+cream} e spolverate con {il nutmeg}."
   bake: "Infornate per {time}, mescolate e proseguite per {time2}, finché il budino ha una pellicola dorata e trema ancora."
   tips: "Non sciacquate i chicchi: il loro amido addensa il dolce, che si rassoda ancora raffreddandosi."

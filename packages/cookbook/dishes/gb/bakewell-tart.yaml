@@ -43,7 +43,7 @@ de:
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} weiterbacken."
   fill: "{Den butter+sugar} cremig schlagen, {den egg+almond+extract} unterrühren. {Den jam} auf den Boden streichen und bis zum Rand mit der Mandelmasse bedecken."
   bake: "[Mit {dem flakes} bestreuen. ]{time} goldbraun backen, bis die Füllung federt. In der Form abkühlen lassen."
-  tips: "Die Masse in Klecksen verteilen und vom Rand zur Mitte streichen, so mischen sich die Schichten nicht."
+  tips: "Die Mandelmasse in Klecksen verteilen und vom Rand zur Mitte streichen, so vermischt sie sich nicht mit {dem jam}."
 it:
   title: Crostata Bakewell
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."

@@ -43,11 +43,11 @@ de:
   base: "{Den biscuit} mit {dem butter} mischen, als Boden und Rand in eine Tarteform ({pan 23}) drücken und {time2} kalt stellen."
   fill: "Den Boden mit {dem toffee} bestreichen und nochmals {time2} kühlen."
   top: "Mit {dem banana} belegen. {Den cream} halbsteif schlagen und darauf verteilen.[ Mit {dem chocolate} bestreuen.]"
-  tips: "Ganz bedeckt werden die Früchte nicht braun."
+  tips: "{Den banana} vollständig mit {dem cream} bedecken, dann {banana=wird/werden} {banana=er} nicht braun."
 it:
   title: Banoffee pie
   aka: [torta banoffee]
-  base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero per {time2}."
-  fill: "Spalmate {il toffee} e rimettete in frigorifero per {time2}."
+  base: "Mescolate {il biscuit} con {il butter}, pressate il composto sul fondo e sui bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero per {time2}."
+  fill: "Spalmate {il toffee} sulla base e rimettete in frigorifero per {time2}."
   top: "Coprite con {il banana}. Semimontate {il cream} e {cream=distribuitelo} sopra.[ Completate con {il chocolate}.]"
-  tips: "Se è ben coperta, la frutta non annerisce."
+  tips: "Coprite bene {il banana} con {il cream}, così la frutta non annerisce."

@@ -40,4 +40,4 @@ it:
   title: Beans on toast
   warm: "Fate sobbollire {il beans} per {time}, mescolando, finché la salsa si addensa."
   toast: "Tostate bene {il bread} e {bread=spalmatelo} con {il butter}. Coprite con {il beans} e completate con {il cheese+pepper}."
-  tips: "Con la salsa ristretta la base non si inzuppa."
+  tips: "Fate restringere bene la salsa, così il pane non si inzuppa."

@@ -47,7 +47,7 @@ de:
   tips: "Die Spitzen der Dreiecke aus dem Guss ragen lassen, dann werden sie knusprig."
 it:
   title: Bread and butter pudding
-  layer: "Spalmate {il butter} {sul bread}, ricavate dei triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."
-  steep: "Sbattete {il egg+milk+nutmeg} con gran parte {del sugar}, versate sopra e attendete {time2}."
+  layer: "Spalmate {il butter} {sul bread}, ricavate dei triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, distribuendo {il sultana} tra uno strato e l'altro]."
+  steep: "Sbattete {il egg+milk+nutmeg} con gran parte {del sugar}, versate il composto {sul bread} e lasciate riposare per {time2}."
   bake: "Cospargete con lo zucchero rimasto e infornate per {time}, finché il dolce è dorato e appena rappreso."
-  tips: "Lasciate le punte in su: diventeranno croccanti."
+  tips: "Sistemate i triangoli con le punte verso l'alto: in forno diventeranno croccanti."

@@ -38,6 +38,6 @@ de:
   tips: "Jedes Gemüse vom Sonntagsessen darf mit hinein."
 it:
   title: Bubble and squeak
-  soften: "Fate appassire {il onion+cabbage} {nel butter} per {time} in una padella antiaderente. Schiacciate con {il potato} in una ciotola e regolate di {salt}."
+  soften: "Fate appassire {il onion+cabbage} {nel butter} per {time} in una padella antiaderente. Trasferite le verdure in una ciotola, schiacciatele con {il potato} e regolate di {salt}."
   fry: "Scaldate {il oil}, pressate il composto in padella e cuocete {time} senza toccarlo, finché fa la crosta. Giratelo con un piatto e doratelo per altri {time2}."
-  tips: "Va bene qualsiasi verdura avanzata da un arrosto."
+  tips: "Potete usare qualsiasi avanzo di verdure cotte, come il contorno di un arrosto."

@@ -2,6 +2,7 @@ home: [GB, IE, AU, NZ]
 family: gratin
 classic: true
 serves: 4
+least: 2
 prep: 6
 aka: [cauliflower cheese]
 items:
@@ -29,8 +30,8 @@ es:
 pt:
   title: Cauliflower cheese (couve-flor com queijo à inglesa)
   boil: "Ferva {o cauliflower} por {time}, escorra bem e passe para uma travessa de forno de {pan 20x25}."
-  sauce: "Derreta {o butter} e cozinhe {o flour} por {time}. Junte {o milk} batendo e deixe engrossar por {time2}. Desligue, acrescente[ {o mustard} e] a maior parte {do cheese} e acerte {o salt}."
-  bake: "Cubra com o molho e o resto {do cheese} e asse por {time}, até dourar."
+  sauce: "Derreta {o butter}, junte {o flour} e cozinhe por {time}. Acrescente {o milk}, mexendo sem parar, e deixe engrossar por {time2}. Fora do fogo, misture[ {o mustard} e] a maior parte {do cheese}. Acerte {o salt}."
+  bake: "Cubra {o cauliflower} com o molho e o resto {do cheese} e asse por {time}, até dourar."
   tips: "Deixe os floretes secarem bem para o molho não ficar aguado."
 fr:
   title: Cauliflower cheese (chou-fleur gratiné à l'anglaise)
@@ -48,5 +49,5 @@ it:
   title: Cauliflower cheese (cavolfiore gratinato all'inglese)
   boil: "Lessate {il cauliflower} per {time}, {cauliflower=scolatelo} bene e {cauliflower=disponetelo} in una pirofila da {pan 20x25}."
   sauce: "Sciogliete {il butter} e tostate {il flour} per {time}. Versate {il milk} mescolando e fate addensare {time2}. A fuoco spento unite[ {il mustard} e] gran parte {del cheese} e regolate di {salt}."
-  bake: "Coprite con la salsa e il resto {del cheese} e gratinate {time}."
+  bake: "Coprite {il cauliflower} con la salsa e il resto {del cheese} e fate gratinare in forno per {time}."
   tips: "Fate asciugare bene le cimette, o annacqueranno la salsa."

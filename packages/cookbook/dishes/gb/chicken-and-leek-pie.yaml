@@ -31,8 +31,8 @@ pt:
   title: "Torta inglesa de frango com {leek.sg}"
   fry: "Doure {o chicken} {no butter} por {time}. Junte {o leek} e refogue por {time2}."
   sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em uma travessa de forno por {time2}."
-  bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até crescer e dourar."
-  tips: "Deixe a massa na geladeira até o recheio esfriar: sobre um recheio quente, derrete em vez de crescer."
+  bake: "Cubra o recheio com {o pastry}, aperte a borda e faça um corte no centro.[ Pincele com {o egg}.] Asse por {time}, até a massa crescer e dourar."
+  tips: "Deixe a massa na geladeira até o recheio esfriar: se ele estiver quente, a massa amolece e não cresce."
 fr:
   title: Tourte anglaise au poulet et aux poireaux
   fry: "Dorez {le chicken} {time} dans {le butter}. Ajoutez {le leek} et faites fondre {time2}."
@@ -43,8 +43,8 @@ de:
   title: "Englischer Pie mit {chicken} und {leek}"
   fry: "{Den chicken} mit {dem butter} {time} anbraten. {Den leek} {time2} mitdünsten."
   sauce: "{Den flour}, dann {den stock+cream+mustard} einrühren. {time} köcheln lassen, bis die Sauce dick und das Fleisch durchgegart ist. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
-  bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
-  tips: "Den Teig kühlen, bis die Füllung kalt ist: Auf heißer Füllung schmilzt er, statt aufzugehen."
+  bake: "Die Füllung mit {dem pastry} bedecken, den Rand andrücken und den Teigdeckel einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
+  tips: "Den Teig im Kühlschrank lassen, bis die Füllung kalt ist. Auf einer heißen Füllung wird er weich und geht nicht auf."
 it:
   title: Pasticcio inglese di pollo e porri
   fry: "Rosolate {il chicken} {nel butter} per {time}. Unite {il leek} e fate appassire {time2}."

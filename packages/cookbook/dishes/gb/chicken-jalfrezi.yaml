@@ -33,7 +33,7 @@ pt:
   char: "Salteie {o capsicum+onion+hot} em metade {do oil} em fogo alto por {time} e reserve."
   brown: "Doure {o chicken} no restante do óleo por {time}, juntando {o paste+cumin+turmeric} no último minuto."
   simmer: "Acrescente {o tomato+salt} e ferva por {time}, até o molho encorpar e a carne cozinhar por completo. Junte os legumes e {o masala} e salteie por {time2}."
-  tips: "Use a frigideira mais larga, bem quente: os legumes devem tostar e continuar crocantes."
+  tips: "Use a frigideira mais larga que tiver e aqueça-a bem: os legumes devem tostar e continuar crocantes."
 fr:
   title: Poulet jalfrezi
   char: "Saisissez {le capsicum+onion+hot} {time} à feu vif dans la moitié {du oil}, puis réservez."

@@ -50,8 +50,8 @@ de:
   aka: [Plumpudding, englischer Weihnachtspudding]
   steep: "{Den fruit+peel+apple} {time} {im brandy} ziehen lassen."
   mix: "{Den fat+sugar+breadcrumbs+flour+spice+egg} unterrühren. Die Masse in eine gefettete Puddingform ({pan 18}) drücken, mit gefaltetem Backpapier und Alufolie abdecken und zubinden."
-  steam: "Die Form auf einer umgedrehten Untertasse in einen Topf stellen und bis zu ihrer halben Höhe kochendes Wasser angießen. Zugedeckt {time} garen, bis der Pudding dunkel und fest ist, dabei Wasser nachfüllen. Dann stürzen."
-  tips: "Wochen vorher zubereiten, im Kühlschrank lagern und im Wasserbad gut durcherhitzen."
+  steam: "Die Form auf einer umgedrehten Untertasse in einen Topf stellen und so viel kochendes Wasser angießen, dass sie zur Hälfte darin steht. Zugedeckt {time} garen, bis der Pudding dunkel und fest ist, dabei ab und zu Wasser nachfüllen. Dann den Pudding stürzen."
+  tips: "Den Pudding am besten einige Wochen im Voraus zubereiten und im Kühlschrank lagern. Vor dem Servieren im Wasserbad gründlich erhitzen."
 it:
   title: Christmas pudding
   aka: [pudding di Natale]

@@ -29,10 +29,10 @@ es:
   tips: "El relleno va crudo y se cuece en su propio vapor."
 pt:
   title: Cornish pasty
-  fill: "Estenda {o pastry} com {4 mm} de espessura e corte discos de {22 cm}. Na metade de cada um, faça camadas com {o potato+swede+onion+beef} e tempere com {o salt+pepper}.[ Distribua {o butter}.]"
-  crimp: "Molhe a borda, dobre e feche torcendo em cordão. Faça um corte por cima e pincele com {o egg}."
-  bake: "Asse em uma assadeira forrada por {time}, até dourar e o recheio ficar macio. Espere {time2}."
-  tips: "O recheio vai cru e cozinha no próprio vapor."
+  fill: "Estenda {o pastry} com {4 mm} de espessura e corte discos de {22 cm}. Sobre uma das metades de cada disco, disponha em camadas {o potato+swede+onion+beef}. Tempere com {o salt+pepper}.[ Distribua {o butter} por cima.]"
+  crimp: "Umedeça a borda, dobre a massa sobre o recheio e feche, torcendo a borda como uma corda. Faça um pequeno corte na parte de cima e pincele com {o egg}."
+  bake: "Asse em uma assadeira forrada por {time}, até a massa dourar e o recheio ficar macio. Espere {time2} antes de servir."
+  tips: "Não é preciso refogar o recheio: ele cozinha no próprio vapor, dentro da massa."
 fr:
   title: Cornish pasty (chausson de Cornouailles)
   fill: "Étalez {le pastry} sur {4 mm} et découpez des disques de {22 cm}. Superposez {le potato+swede+onion+beef} sur la moitié de chacun et assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"

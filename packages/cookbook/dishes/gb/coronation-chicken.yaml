@@ -53,4 +53,4 @@ variants:
     pt: { title: Salada de grão-de-bico à moda coronation }
     fr: { title: Salade de pois chiches façon coronation }
     de: { title: Coronation-Kichererbsen }
-    it: { title: Insalata di ceci coronation }
+    it: { title: "Insalata di ceci al curry all'inglese" }

@@ -31,11 +31,11 @@ fr:
   tips: "Assemblez à la dernière minute pour garder le croquant."
 de:
   title: Eton Mess
-  crush: "{Den strawberry} zur Hälfte mit {dem sugar} zerdrücken, den Rest halbieren."
+  crush: "Die Hälfte {vom strawberry} mit {dem sugar} zerdrücken, die übrigen Früchte halbieren."
   fold: "{Den cream} halbsteif schlagen. {Den meringue} hineinbröckeln, die Früchte locker unterziehen und alles in Gläser füllen."
   tips: "Erst kurz vor dem Essen mischen, damit das Baiser knusprig bleibt."
 it:
   title: Eton mess
   crush: "Schiacciate metà {del strawberry} con {il sugar} e tagliate il resto a pezzi."
-  fold: "Semimontate {il cream}. Sbriciolate dentro {il meringue}, variegate con la frutta e distribuite nei bicchieri."
+  fold: "Semimontate {il cream} e sbriciolatevi {il meringue}. Unite la frutta, mescolando appena per ottenere un effetto variegato, e distribuite il dolce nei bicchieri."
   tips: "Componetelo all'ultimo, perché resti croccante."

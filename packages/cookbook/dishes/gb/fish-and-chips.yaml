@@ -53,11 +53,11 @@ fr:
 de:
   title: Fish and Chips
   aka: [Backfisch mit Pommes]
-  blanch: "{Den oil} in einem zu einem Drittel gefüllten Topf auf {temp} erhitzen. {Den potato} abspülen, trocknen und portionsweise in insgesamt {time} hell vorfrittieren."
-  batter: "{Den fish} leicht mit {flour} bestäuben. Den Rest mit {dem powder}, {dem beer} und etwas {salt} glatt rühren."
+  blanch: "{Den oil} in einem hohen Topf auf {temp} erhitzen. Der Topf darf höchstens zu einem Drittel gefüllt sein. {Den potato} abspülen, abtrocknen und portionsweise insgesamt {time} vorfrittieren, ohne dass {potato=er} Farbe {potato=annimmt/annehmen}."
+  batter: "{Den fish} leicht mit {flour} bestäuben. Den Rest {vom flour} mit {dem powder}, {dem beer} und etwas {salt} zu einem glatten Teig verrühren."
   fry: "Das Öl auf {temp} erhitzen. Die Filets durch den Teig ziehen und portionsweise in insgesamt {time} goldbraun ausbacken. Auf einem Gitter abtropfen lassen."
   crisp: "{Den potato} nochmals {time} knusprig frittieren und mit {salt} bestreuen."
-  tips: "Den Teig erst im letzten Moment anrühren, damit er noch perlt."
+  tips: "Den Teig erst im letzten Moment anrühren, damit die Kohlensäure erhalten bleibt."
   serve: "Mit {malt-vinegar} und {tartare-sauce}."
 it:
   title: Fish and chips

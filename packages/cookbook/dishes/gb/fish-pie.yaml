@@ -43,8 +43,8 @@ fr:
 de:
   title: Fish Pie (englischer Fischauflauf)
   aka: [englischer Fischauflauf]
-  sauce: "{Den butter} zur Hälfte schmelzen und {den flour} darin {time} anschwitzen. {Den milk} bis auf einen Schuss einrühren, {time2} köcheln lassen und mit {salt} abschmecken."
-  top: "{Den fish+smoked+shrimp+parsley} mit der Sauce in eine Auflaufform ({pan 20x25}) geben. {Den potato} mit dem Rest von {butter+milk} stampfen und daraufstreichen.[ Mit {dem cheese} bestreuen.]"
+  sauce: "Die Hälfte {vom butter} schmelzen und {den flour} darin {time} anschwitzen. {Den milk} bis auf einen Schuss einrühren, die Sauce {time2} köcheln lassen und mit {salt} abschmecken."
+  top: "{Den fish+smoked+shrimp+parsley} mit der Sauce in eine Auflaufform ({pan 20x25}) geben. {Den potato} mit dem Rest {vom butter+milk} stampfen und das Püree daraufstreichen.[ Mit {dem cheese} bestreuen.]"
   bake: "{time} backen, bis der Auflauf goldbraun ist und blubbert."
   serve: "Mit {pea.pl}."
 it:

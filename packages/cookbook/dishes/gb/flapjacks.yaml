@@ -45,9 +45,9 @@ de:
   title: Flapjacks
   aka: [Haferriegel]
   melt: "{Den butter+sugar+syrup} bei kleiner Hitze schmelzen und {den oats+raisin+salt} unterrühren."
-  bake: "Die Masse fest in eine ausgelegte Form ({pan 20x30}) drücken und {time} backen, bis der Rand goldbraun und die Mitte noch weich ist."
+  bake: "Die Masse fest in eine mit Backpapier ausgelegte Form ({pan 20x30}) drücken und {time} backen, bis der Rand goldbraun und die Mitte noch weich ist."
   cool: "Warm in Quadrate schneiden und {time} in der Form fest werden lassen."
-  tips: "Wer sie knusprig mag, bäckt sie ein paar Minuten länger."
+  tips: "Wer die Flapjacks knusprig mag, backt sie ein paar Minuten länger."
 it:
   title: Flapjack all'avena
   aka: [barrette di avena]

@@ -54,6 +54,6 @@ it:
   title: Omini di pan di zenzero
   aka: [biscotti di pan di zenzero, pan di zenzero]
   dough: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e fate intiepidire. Unite {il egg} e incorporate {il flour+ginger+cinnamon+soda}."
-  cut: "Stendete a {5 mm}, ritagliate gli omini e distanziateli su teglie foderate."
+  cut: "Stendete l'impasto a {5 mm} di spessore, ritagliate gli omini e disponeteli ben distanziati su teglie foderate."
   bake: "Infornate per {time}, finché i bordi scuriscono, e fate raffreddare.[ Stemperate {il icing} con poche gocce d'acqua e disegnate visi e bottoni.]"
   tips: "Stendete l'impasto tra due fogli di carta forno, così agli omini non si staccano le braccia."

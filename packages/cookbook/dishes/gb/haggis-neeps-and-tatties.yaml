@@ -46,5 +46,5 @@ it:
   title: Haggis con i due purè
   poach: "Avvolgete {il haggis} nell'alluminio e {haggis=fatelo} sobbollire in acqua per {time}, finché è bollente e ben cotto."
   boil: "Lessate separatamente {il swede} per {time} e {il potato} per {time2}. Scolate bene."
-  mash: "Schiacciate ciascuna verdura con metà {del butter}, unite {il milk} al purè di {potato} e condite con {salt+pepper}. Incidete il budello e servite il ripieno accanto."
-  tips: "Non forate il budello ed evitate il bollore forte, o scoppia. Se la confezione indica un tempo più lungo, rispettatelo."
+  mash: "Schiacciate ciascuna verdura con metà {del butter}, unite {il milk} al purè di {potato} e condite con {salt+pepper}. Incidete il budello e servite il ripieno accanto ai due purè."
+  tips: "Non forate il budello e non fate bollire forte l'acqua, altrimenti {il haggis} scoppia. Se la confezione indica un tempo più lungo, rispettatelo."

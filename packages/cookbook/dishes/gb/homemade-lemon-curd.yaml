@@ -36,11 +36,11 @@ fr:
 de:
   title: Lemon Curd
   aka: [englische Zitronencreme]
-  melt: "{Den sugar+butter} mit {lemon~schale} und Saft über dem Wasserbad schmelzen."
+  melt: "{Den sugar+butter} mit dem Abrieb und dem Saft {vom lemon} über dem heißen Wasserbad schmelzen."
   thicken: "{Den egg} einrühren und {time} weiterrühren, bis die Masse den Löffel dick überzieht. Nicht kochen lassen. In saubere Gläser passieren und abkühlen lassen."
   tips: "Im Kühlschrank lagern und innerhalb einer Woche aufbrauchen."
 it:
   title: Lemon curd
   melt: "Sciogliete a bagnomaria {il sugar+butter} con la scorza e il succo {del lemon}."
-  thicken: "Unite {il egg} con la frusta e mescolate {time} senza far bollire, finché la crema vela bene il cucchiaio. Filtrate in vasetti puliti e fate raffreddare."
-  tips: "Conservatelo in frigorifero e consumatelo entro una settimana."
+  thicken: "Incorporate {il egg} con la frusta e mescolate per {time} senza far bollire, finché la crema vela bene il cucchiaio. Versatela in vasetti puliti attraverso un colino e fatela raffreddare."
+  tips: "Conservate la crema in frigorifero e consumatela entro una settimana."

@@ -59,6 +59,6 @@ it:
   title: Hot cross buns
   knead: "Impastate {il flour+yeast+sugar+spice+salt+milk+egg+butter} per {time}, finché l'impasto è elastico, poi incorporate {il fruit}."
   shape: "Formate delle palline di {6 cm} e disponetele vicine su una teglia foderata. Coprite e fate lievitare {time2}."
-  cross: "Stemperate {il paste} per la copertura con {il water} e disegnate una croce su ognuna con la tasca da pasticciere."
-  bake: "Infornate per {time}, finché sono ben dorate.[ Lucidatele ancora calde con {il jam}.]"
+  cross: "Stemperate {il paste} per la copertura con {il water}, mettete la pastella in una tasca da pasticciere e disegnate una croce su ogni pallina."
+  bake: "Infornate per {time}, finché i dolcetti sono ben dorati.[ Lucidateli ancora caldi con {il jam}.]"
   serve: "Aperti e tostati, con {butter}."

@@ -35,8 +35,8 @@ pt:
   aka: [batata recheada, batata assada recheada]
   rub: "Seque {o potato}, fure a casca com um garfo e esfregue com {o oil+salt}."
   bake: "Asse diretamente na grade por {time}, até a casca ficar crocante e a faca entrar com facilidade."
-  fill: "Faça logo um corte em cruz, aperte para abrir e recheie com {o butter+cheese}."
-  tips: "Escolha as maiores e não as embrulhe: o alumínio amolece a casca."
+  fill: "Assim que tirar {o potato} do forno, faça um corte em cruz, aperte as laterais para abrir e recheie com {o butter+cheese}."
+  tips: "Escolha {potato.pl} grandes e não use papel-alumínio, que amolece a casca."
   serve: "Com {baked-beans} ou {tuna}."
 fr:
   title: Pommes de terre au four en robe des champs
@@ -59,6 +59,6 @@ it:
   aka: [patate al cartoccio]
   rub: "Asciugate {il potato}, bucherellate la buccia e strofinatela con {il oil+salt}."
   bake: "Infornate sulla griglia per {time}, finché la buccia è croccante e la lama entra senza sforzo."
-  fill: "Incidete subito a croce, premete per aprire e farcite con {il butter+cheese}."
+  fill: "Incidete subito {il potato} a croce, {potato=premetelo} ai lati per {potato=aprirlo} e {potato=farcitelo} con {il butter+cheese}."
   tips: "Sceglietele grandi e farinose e non avvolgetele: l'alluminio ammorbidisce la buccia."
   serve: "Con {baked-beans} o {tuna}."

@@ -25,9 +25,9 @@ es:
   serve: "Caliente, con {custard}."
 pt:
   title: Roly-poly inglês
-  roll: "Amasse {o flour+fat+sugar+milk} e estenda um quadrado de {25 cm}. Espalhe {o jam} sem chegar à borda, enrole e feche."
-  bake: "Embrulhe com folga em papel untado e alumínio. Asse na grade, sobre uma assadeira com água fervente, por {time}, até firmar. Espere {time2} e fatie."
-  tips: "Umedeça a borda antes de enrolar e asse com o lado fechado para baixo, para o recheio não escapar."
+  roll: "Amasse {o flour+fat+sugar+milk}. Abra a massa em um quadrado de {25 cm} e espalhe {o jam}, deixando as bordas livres. Enrole e aperte as pontas para fechar."
+  bake: "Embrulhe o rolo, sem apertar, em papel-manteiga untado e depois em papel-alumínio. Ponha-o na grade do forno, acima de uma assadeira com água fervente, e asse por {time}, até firmar. Espere {time2} antes de fatiar."
+  tips: "Umedeça a borda antes de enrolar e asse com a emenda para baixo, para o recheio não escapar."
   serve: "Quente, com {custard}."
 fr:
   title: Roly-poly à la confiture
@@ -38,7 +38,7 @@ fr:
 de:
   title: Jam Roly-Poly
   roll: "{Den flour+fat+sugar+milk} verkneten und zu einem Quadrat von {25 cm} ausrollen. Mit {dem jam} bestreichen, dabei einen Rand frei lassen, aufrollen und zudrücken."
-  bake: "Locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} backen, bis die Rolle fest ist. Nach {time2} aufschneiden."
+  bake: "Die Rolle locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} backen, bis sie fest ist. {time2} ruhen lassen und aufschneiden."
   tips: "Den Rand vor dem Aufrollen anfeuchten und die Rolle mit der Naht nach unten backen, dann läuft nichts aus."
   serve: "Heiß mit {custard}."
 it:

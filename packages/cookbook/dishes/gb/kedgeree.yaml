@@ -27,9 +27,9 @@ es:
   serve: "Con gajos de {lemon.sg}."
 pt:
   title: Kedgeree
-  poach: "Enquanto isso, cozinhe {o fish} {no water} em fogo baixo por {time}. Retire e desfaça em lascas, guardando o líquido."
-  steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry}, {o rice} e o líquido e cozinhe com tampa, em fogo baixo, por {time2}."
-  fold: "Misture {o fish}[ e {o parsley}] e deixe descansar com tampa por {time}. Sirva com {o egg} em quartos."
+  poach: "Enquanto isso, cozinhe {o fish} {no water} em fogo baixo por {time}. Retire o peixe e desfaça-o em lascas. Reserve a água do cozimento."
+  steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry}, {o rice} e a água reservada. Tampe e cozinhe em fogo baixo por {time2}."
+  fold: "Acrescente {o fish}[ e {o parsley}], misture e deixe descansar por {time}, com a panela tampada. Sirva com {o egg} em quartos."
   serve: "Com gomos de {lemon.sg}."
 fr:
   title: Kedgeree
@@ -39,7 +39,7 @@ fr:
   serve: "Avec des quartiers {de lemon.sg}."
 de:
   title: Kedgeree
-  poach: "Inzwischen {den fish} {time} {im water} gar ziehen lassen. Zerpflücken und den Sud aufheben."
+  poach: "Inzwischen {den fish} {time} {im water} gar ziehen lassen, dann herausheben und zerpflücken. Den Sud aufbewahren."
   steam: "{Den onion} {time} {im butter} andünsten. {Den curry+rice} einrühren, den Sud angießen und zugedeckt bei kleinster Hitze {time2} garen."
   fold: "{Den fish}[ und {den parsley}] unterheben und zugedeckt {time} ruhen lassen. {Den egg} vierteln und darauflegen."
   serve: "Mit {lemon~spalten}."

@@ -44,8 +44,8 @@ de:
   top: "Mit {dem chocolate} überziehen und {time} fest werden lassen. Mit einem heißen Messer in Quadrate schneiden."
   tips: "Den Guss anritzen, bevor er ganz fest ist, und bei Zimmertemperatur schneiden, dann bricht er nicht."
 it:
-  title: Shortbread del milionario
-  base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate per {time2}, finché la base è appena dorata."
+  title: "Millionaire's shortbread (quadrotti al caramello e cioccolato)"
+  base: "Lavorate {il butter} con {il flour+sugar} fino a ottenere un composto sabbioso. Pressatelo in uno stampo foderato da {pan 20x20}, bucherellatelo e infornate per {time2}, finché la base è appena dorata."
   boil: "Sciogliete {il fat+brown} con {il milk} e fate sobbollire {time2}, mescolando sempre, finché il caramello è denso e ambrato. Stendetelo sulla base e fate raffreddare."
   top: "Coprite con {il chocolate} e fate solidificare {time}. Tagliate a quadrotti con una lama calda."
-  tips: "Incidete la copertura prima che indurisca e tagliate a temperatura ambiente, perché non si crepi."
+  tips: "Incidete la copertura prima che indurisca e tagliate il dolce a temperatura ambiente, così non si formano crepe."

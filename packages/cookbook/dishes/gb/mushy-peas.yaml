@@ -38,10 +38,10 @@ de:
   aka: [englisches Erbsenpüree]
   boil: "{Den pea} {time} weich kochen. Abgießen und eine Tasse Kochwasser auffangen."
   mash: "Mit {dem butter+mint+lemon+salt} grob stampfen und mit Kochwasser geschmeidig rühren."
-  tips: "Cremiger wird es, wenn man die Hälfte püriert."
+  tips: "Das Püree wird cremiger, wenn man die Hälfte {vom pea} fein mixt."
 it:
   title: Mushy peas
   aka: [purè di piselli]
-  boil: "Lessate {il pea} per {time}. Scolate tenendo da parte una tazza d'acqua."
-  mash: "Schiacciate grossolanamente con {il butter+mint+lemon+salt}, allungando con l'acqua."
+  boil: "Lessate {il pea} per {time} e {pea=scolatelo}, tenendo da parte una tazza d'acqua di cottura."
+  mash: "{pea=Schiacciatelo} grossolanamente con {il butter+mint+lemon+salt}, ammorbidendo la purea con l'acqua tenuta da parte."
   tips: "Frullate metà del composto per un risultato più cremoso."

@@ -35,6 +35,6 @@ de:
   tips: "Dünne Chipolatas eignen sich am besten."
 it:
   title: Pigs in blankets inglesi
-  wrap: "Torcete e tagliate {il sausage} a pezzi di {5 cm}. Assottigliate {il bacon} con il dorso di un coltello e avvolgete ogni pezzo."
+  wrap: "Torcete {il sausage} ogni {5 cm} e {sausage=tagliatelo} in quei punti. Assottigliate {il bacon} con il dorso di un coltello e {bacon=avvolgetelo} intorno a ogni pezzo."
   bake: "Infornate gli involtini per {time} con la chiusura in basso, finché sono croccanti e ben cotti[, spennellando con {il honey} verso la fine]."
   tips: "Vengono meglio con la luganega sottile."

@@ -50,14 +50,14 @@ de:
   title: Englischer Sonntagsbraten (Roast Beef)
   aka: [Roastbeef]
   rub: "{Den beef} mit {dem oil+mustard+salt+pepper} einreiben und im Bräter auf {den onion} setzen."
-  roast: "Das Fleisch {time} braten, den Ofen auf {temp} herunterschalten und weitere {time2} garen, bis der Kern {temp2} hat und rosa ist."
+  roast: "Das Fleisch {time} braten. Den Ofen auf {temp} herunterschalten und den Braten weitere {time2} garen, bis er eine Kerntemperatur von {temp2} hat und innen rosa ist."
   rest: "Locker abgedeckt {time} ruhen lassen und dünn aufschneiden."
   gravy: "Inzwischen den Bräter auf den Herd stellen, erst {den flour}, dann {den stock} einrühren. Die Sauce {time} köcheln lassen und abseihen."
-  tips: "Die Garzeit hängt von der Form des Stücks ab, daher dem Thermometer vertrauen."
+  tips: "Die Garzeit hängt von der Form des Bratens ab, deshalb am besten ein Bratenthermometer verwenden."
 it:
   title: Roast beef all'inglese
-  rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper} e adagiate la carne {sul onion} in una teglia."
-  roast: "Infornate {time}, abbassate a {temp} e proseguite {time2}, fino a {temp2} al cuore per una carne rosata."
-  rest: "Coprite e fate riposare {time} su un tagliere prima di tagliare la carne a fette sottili."
-  gravy: "Intanto mettete la teglia sul fuoco e unite {il flour}, poi {il stock}. Fate sobbollire {time} e filtrate."
+  rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper}, poi {beef=adagiatelo} in una teglia sopra {il onion}."
+  roast: "Infornate per {time}, poi abbassate la temperatura a {temp} e proseguite per {time2}: per una cottura rosata la carne deve raggiungere {temp2} al cuore."
+  rest: "Coprite la carne e fatela riposare per {time} su un tagliere prima di tagliarla a fette sottili."
+  gravy: "Intanto mettete la teglia sul fuoco e unite al fondo di cottura {il flour}, poi {il stock}. Fate sobbollire per {time} e filtrate la salsa."
   tips: "Il tempo dipende dalla forma del pezzo: fidatevi del termometro."

@@ -25,10 +25,10 @@ es:
   tips: "Las variedades harinosas dan la mejor costra."
 pt:
   title: Batatas assadas crocantes à inglesa
-  parboil: "Ferva {o potato} em água com sal por {time}. Escorra, deixe secar por {time2} e sacuda bem para a superfície ficar áspera."
-  coat: "Aqueça bem {o fat} em uma assadeira no forno. Junte os pedaços com cuidado, envolva-os na gordura e deixe espaço entre eles."
+  parboil: "Ferva {o potato} em água com sal por {time}. Escorra, deixe secar por {time2} e sacuda bem a panela, para que a superfície dos pedaços fique áspera."
+  coat: "Ponha {o fat} em uma assadeira e leve ao forno até aquecer bem. Junte {o potato} com cuidado, vire os pedaços na gordura e deixe espaço entre eles."
   roast: "Asse por {time}, virando de vez em quando, até dourar bem.[ Junte {o rosemary} perto do fim.] Tempere com {o salt}."
-  tips: "As variedades mais farinhentas dão a melhor crosta."
+  tips: "Quanto mais farinhenta for a variedade de {potato.sg}, mais crocante fica a crosta."
 fr:
   title: Pommes de terre rôties à l'anglaise
   parboil: "Faites bouillir {le potato} {time} à l'eau salée. Égouttez, laissez sécher {time2} et secouez vivement pour effriter la surface."

@@ -47,6 +47,6 @@ it:
   title: Sausage rolls
   aka: [rotolini di sfoglia e salsiccia]
   fill: "Mescolate {il meat} con {il sage+pepper}. Tagliate {il pastry} a strisce larghe {12 cm} e disponete su ognuna un cordone di ripieno."
-  cut: "Spennellate un bordo con {il egg}, chiudete e sigillate con la forchetta. Tagliate a pezzi di {6 cm}, incidete e spennellate."
+  cut: "Spennellate un bordo di ogni striscia con {il egg}, richiudete la pasta sul ripieno e sigillatela con la forchetta. Tagliate i rotoli a pezzi di {6 cm}, incideteli in superficie e spennellateli."
   bake: "Infornate {time} su carta forno, finché i rotolini sono dorati e cotti all'interno."
-  tips: "Si tagliano meglio dopo un breve passaggio in congelatore."
+  tips: "I rotoli si tagliano meglio dopo un breve passaggio in congelatore."

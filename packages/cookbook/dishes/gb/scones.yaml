@@ -46,8 +46,8 @@ fr:
 de:
   title: Scones
   rub: "{Den flour+powder+salt} mischen und mit {dem butter} zu feinen Krümeln reiben. {Den sugar+sultana} untermischen."
-  cut: "{Den milk} bis auf einen Löffel mit einem Messer einarbeiten. Den Teig ohne Kneten {3 cm} dick flach drücken und Kreise von {6 cm} ausstechen."
-  bake: "Die Scones auf ein Blech mit Backpapier setzen, mit der restlichen Flüssigkeit bestreichen und {time} goldgelb backen."
+  cut: "Einen Löffel {milk} zum Bestreichen beiseitestellen und den Rest mit einem Messer einarbeiten. Den Teig ohne Kneten {3 cm} dick flach drücken und Kreise von {6 cm} ausstechen."
+  bake: "Die Scones auf ein Blech mit Backpapier setzen, mit dem Rest {vom milk} bestreichen und {time} goldgelb backen."
   tips: "Den Ausstecher nicht drehen, sonst gehen die Scones schief auf."
   serve: "Lauwarm mit {jam} und {clotted-cream}."
 it:

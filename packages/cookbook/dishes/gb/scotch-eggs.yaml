@@ -46,7 +46,7 @@ de:
   serve: "Warm oder kalt mit {mustard}."
 it:
   title: Uova alla scozzese
-  boil: "Cuocete {il egg} in acqua bollente per {time}, raffreddate {time2} in acqua ghiacciata e sgusciate."
-  wrap: "Appiattite {il meat} in dischi sottili e avvolgeteli intorno a ogni {egg.sg} senza lasciare buchi. Passate {nel flour}, {nel wash} {wash=sbattuto} e {nel crumbs}."
-  fry: "Friggete per {time}, girando, finché la panatura è ben dorata e la carne è cotta."
+  boil: "Cuocete {il egg} in acqua bollente per {time}, {egg=fatelo} raffreddare in acqua ghiacciata per {time2} e {egg=sgusciatelo}."
+  wrap: "Appiattite {il meat} in dischi sottili e avvolgetene uno intorno a ogni {egg.sg}, senza lasciare buchi. Passate le palline così ottenute {nel flour}, {nel wash} {wash=sbattuto} e {nel crumbs}."
+  fry: "Friggete le palline per {time}, girandole, finché la panatura è ben dorata e la carne è cotta."
   serve: "Tiepide o fredde, con {mustard}."

@@ -46,7 +46,7 @@ de:
 it:
   title: Shortbread scozzesi
   aka: [biscotti scozzesi]
-  mix: "Lavorate {il butter+sugar} e incorporate {il flour+salt} quanto basta per compattare."
-  shape: "Pressate in una teglia foderata da {pan 20x20}, bucherellate e lasciate in frigorifero {time2}."
-  bake: "Infornate {time}, fino a leggera doratura. Tagliate a bastoncini a caldo e fate raffreddare {time2} nella teglia."
+  mix: "Lavorate {il butter} con {il sugar}, poi incorporate {il flour+salt}, mescolando solo quanto basta per compattare l'impasto."
+  shape: "Pressate l'impasto in una teglia foderata da {pan 20x20}, bucherellatelo e lasciatelo in frigorifero per {time2}."
+  bake: "Infornate per {time}, fino a leggera doratura. Tagliate il dolce ancora caldo a bastoncini e fateli raffreddare per {time2} nella teglia."
   tips: "Lavorate l'impasto il meno possibile, o diventa duro."

@@ -46,5 +46,5 @@ it:
   title: Spotted dick
   mix: "Mescolate {il flour+fat+currant+sugar+zest} con {il milk}. Formate un grosso rotolo, avvolgetelo senza stringere in carta forno e alluminio e legate le estremità."
   steam: "Cuocete a vapore {time}, rabboccando l'acqua, finché il dolce è gonfio e sodo. Tagliate a fette spesse."
-  tips: "Lavorate poco l'impasto e rabboccate solo con acqua bollente, o verrà pesante."
+  tips: "Lavorate poco l'impasto e rabboccate la pentola solo con acqua bollente, altrimenti il dolce verrà pesante."
   serve: "Caldo, con {custard}."

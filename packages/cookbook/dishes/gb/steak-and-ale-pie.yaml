@@ -51,6 +51,6 @@ de:
 it:
   title: Steak and ale pie
   brown: "Passate {il beef} {nel flour+salt} e rosolate la carne in più riprese {nel oil}, {time} in tutto. Unite {il onion+mushroom} e cuocete {time2}."
-  simmer: "Versate {il ale+stock}, coprite e fate sobbollire {time}, finché la carne è tenera; alla fine scoprite per addensare. Fate raffreddare {time2} in una pirofila da {pan 20x25}."
+  simmer: "Versate {il ale+stock}, coprite e fate sobbollire per {time}, finché la carne è tenera; verso la fine togliete il coperchio per far addensare il sugo. Lasciate raffreddare lo spezzatino per {time2} in una pirofila da {pan 20x25}."
   bake: "Coprite con {il pastry}, sigillate il bordo, praticate un foro e spennellate con {il egg}. Infornate {time}, fino a doratura."
   tips: "Preparate il ripieno il giorno prima: la crosta verrà più croccante."

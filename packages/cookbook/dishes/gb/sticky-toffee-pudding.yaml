@@ -2,6 +2,7 @@ home: [GB, IE, AU, NZ]
 family: pudding
 classic: true
 serves: 8
+least: 4
 prep: 10
 aka: [sticky toffee pudding, sticky date pudding]
 items:
@@ -56,8 +57,8 @@ de:
 it:
   title: Sticky toffee pudding
   aka: [dolce ai datteri]
-  soften: "Versate {il water} su {date+soda}, attendete {time} e schiacciate."
-  mix: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour}, {il powder} e la frutta."
-  bake: "Infornate {time} in uno stampo unto da {pan 20x20}, finché il centro è elastico."
+  soften: "Versate {il water} {sul date+soda}, attendete {time} e schiacciate il tutto con una forchetta."
+  mix: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour}, {il powder} e la purea di {date}."
+  bake: "Versate l'impasto in uno stampo unto da {pan 20x20} e infornate per {time}, finché il centro è elastico al tatto."
   sauce: "Sciogliete il resto {del butter+sugar} con {il cream} e fate bollire {time}. Bucherellate il dolce caldo, irroratelo con metà della salsa e servite il resto a parte."
   serve: "Tiepido, con {ice-cream}."

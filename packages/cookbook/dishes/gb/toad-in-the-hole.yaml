@@ -27,10 +27,10 @@ es:
   serve: "Con salsa de {onion.sg} y {pea.pl}."
 pt:
   title: Toad in the hole
-  brown: "Asse {o sausage} com {o oil} em uma forma de metal de {pan 20x30} por {time}, até começar a dourar."
+  brown: "Asse {o sausage} com {o oil} em uma forma de metal de {pan 20x30} por {time}, até {sausage=começar/começarem} a dourar."
   batter: "Enquanto isso, bata {o flour+salt+egg+mustard}, juntando {o milk} aos poucos, até obter uma massa lisa."
   bake: "Despeje a massa na forma bem quente e asse por {time} sem abrir o forno, até crescer, dourar e cozinhar por completo."
-  serve: "Com molho de {onion.sg} e {pea.pl}."
+  serve: "Com {pea.pl} e molho de {onion.sg}."
 fr:
   title: Toad in the hole
   brown: "Faites rôtir {le sausage} {time} avec {le oil} dans un moule en métal de {pan 20x30}."

@@ -46,7 +46,7 @@ de:
 it:
   title: Crostata inglese al golden syrup
   aka: [torta di melassa]
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Coprite con carta forno e pesi e cuocete in bianco per {time}, poi togliete carta e pesi e proseguite per {time2}."
   fill: "Intiepidite {il syrup}. Fuori dal fuoco unite scorza e succo {del lemon}, poi {il breadcrumbs+egg}."
   bake: "Versate nel guscio e infornate {time}, finché il ripieno è dorato e appena rappreso. Attendete {time2} prima di tagliare."
-  tips: "Grattugiate la mollica di un pane bianco del giorno prima: quello secco in busta indurisce il ripieno."
+  tips: "Per preparare {il breadcrumbs} grattugiate la mollica di una pagnotta del giorno prima: il prodotto confezionato è troppo secco e indurisce il ripieno."

@@ -25,10 +25,10 @@ es:
   tips: "Haz uno de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
 pt:
   title: Bolinhos galeses
-  dough: "Esfarele {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar} e ligue a massa com {o egg}."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar}. Acrescente {o egg} e amasse só até dar liga."
   cut: "Estenda a massa com {7 mm} de espessura e corte discos de {6 cm}."
-  griddle: "Doure aos poucos em uma frigideira grossa untada, em fogo baixo, {time} de cada lado. Polvilhe o restante {do sugar}."
-  tips: "Faça primeiro um bolinho e parta-o ao meio: se estiver escuro por fora e cru por dentro, reduza o calor."
+  griddle: "Unte uma frigideira de fundo grosso e doure os bolinhos em fogo baixo, poucos de cada vez, por {time} de cada lado. Polvilhe com o restante {do sugar}."
+  tips: "Faça primeiro um bolinho e parta-o ao meio: se estiver escuro por fora e cru por dentro, abaixe o fogo."
 fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."

@@ -24,9 +24,9 @@ es:
   tips: "Cubre bien los bordes para que la corteza no se queme."
 pt:
   title: Welsh rarebit
-  sauce: "Derreta {o butter}, cozinhe {o flour} por {time} e junte {o beer}. Acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até obter um creme grosso e liso."
+  sauce: "Derreta {o butter}, junte {o flour} e cozinhe por {time}. Despeje {o beer}, acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até obter um creme grosso e liso."
   toast: "Deixe amornar, espalhe sobre {o bread} e gratine por {time}, até borbulhar e dourar."
-  tips: "Cubra bem as bordas para a crosta do pão não queimar."
+  tips: "Espalhe o creme até as bordas, para a casca do pão não queimar."
 fr:
   title: Welsh rarebit
   aka: [welsh]

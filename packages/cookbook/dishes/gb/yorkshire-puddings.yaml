@@ -29,7 +29,7 @@ pt:
   aka: [pudim de Yorkshire]
   batter: "Bata {o egg} com {o flour+salt} até obter uma massa lisa e junte {o milk} aos poucos. Deixe descansar por {time2}."
   heat: "Distribua {o fat} pelas cavidades de uma forma de muffins, cerca de uma colher de chá em cada uma, e aqueça no forno por {time}."
-  bake: "Com rapidez e cuidado, encha cada cavidade até a metade. Asse por {time} sem abrir o forno, até crescer e dourar bem."
+  bake: "Com cuidado e sem demora, encha cada cavidade com massa até a metade. Asse por {time}, sem abrir o forno, até a massa crescer e dourar bem."
   tips: "A massa tem de chiar ao cair na forma, senão não cresce."
 fr:
   title: Yorkshire puddings

@@ -44,8 +44,8 @@ de:
   title: Kelewele
   aka: [scharfe frittierte Kochbananen]
   coat: "{Den ginger+onion+cayenne+nutmeg+salt} zu einer Paste zerstoßen, mit {dem plantain} mischen und {time} ziehen lassen."
-  fry: "Die Stücke portionsweise unter Wenden frittieren, bis die Ränder dunkel karamellisiert sind. Auf Küchenpapier abtropfen lassen."
-  tips: "Die Schale soll gelb und stark schwarz gefleckt sein."
+  fry: "{Den plantain} portionsweise unter Wenden frittieren, bis die Ränder dunkel karamellisiert sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Am besten sind {plantain.pl} mit gelber, stark schwarz gefleckter Schale."
   serve: "Heiß, mit einer Handvoll {peanut}."
 it:
   title: Kelewele

@@ -57,9 +57,9 @@ de:
   serve: "Mit Fufu oder {rice~bällchen}."
 it:
   title: Zuppa di arachidi ghanese
-  steam: "Stufate {il chicken+ginger+salt} per {time} con il coperchio e un goccio {del water}."
+  steam: "Fate stufare {il chicken} con {il ginger+salt} e un goccio {del water} per {time}, in una pentola coperta."
   boil: "Unite {il onion+tomato+hot} con l'acqua rimasta e fate bollire {time}."
   blend: "Prelevate le verdure e frullatele con un mestolo di liquido. Unite {il paste+puree}, frullate ancora e rimettete in pentola."
-  simmer: "Fate sobbollire {time}, mescolando spesso, finché la carne è ben cotta e affiora un olio rosso."
-  tips: "Usate {peanut-butter} senza zucchero e raschiate il fondo mescolando: si attacca facilmente."
+  simmer: "Fate sobbollire per {time}, mescolando spesso, finché la carne è ben cotta e in superficie affiora un velo d'olio rosso."
+  tips: "Usate {peanut-butter} senza zucchero e, quando mescolate, raschiate il fondo della pentola: la zuppa si attacca facilmente."
   serve: "Con fufu o palline di {rice}."

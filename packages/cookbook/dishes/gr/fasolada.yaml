@@ -58,7 +58,7 @@ it:
   title: "Fasolada"
   aka: [zuppa greca di fagioli]
   boil: "Coprite {il beans} di acqua pulita, fate bollire {time} a fuoco vivo e scolate."
-  simmer: "Rimettete in pentola con {il water+carrot+celery+onion}. Fate sobbollire {time} con il coperchio socchiuso, finché tutto è tenero."
+  simmer: "Rimettete {il beans} in pentola con {il water+carrot+celery+onion}. Fate sobbollire per {time} con il coperchio socchiuso, finché tutto è tenero."
   thicken: "Unite {il paste+oil+salt+chilli}. Cuocete {time} a fuoco medio senza coperchio, mescolando ogni tanto, finché la zuppa è cremosa."
   tips: "Unite {il tomato-paste} solo alla fine: l'acidità rallenta la cottura."
   serve: "Con {olive}, {feta} e {bread}."

@@ -38,9 +38,9 @@ pt:
   title: "Gyros"
   aka: [churrasco grego, gyros de frango]
   marinate: "Misture {o meat} com {o garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cubra e leve à geladeira por {time}."
-  fry: "Frite em duas levas em uma frigideira bem quente, {time} cada uma, até tostar as bordas e não restar parte rosada. Corte em tiras finas."
+  fry: "Frite a carne em uma frigideira bem quente, metade de cada vez, por {time}, até as bordas tostarem e não restar nenhuma parte rosada. Corte em tiras finas."
   warm: "Aqueça {o pitta} dos dois lados na gordura da frigideira."
-  wrap: "Espalhe {o tzatziki}, recheie com a carne, junte {o tomato+onion} e enrole bem apertado em papel."
+  wrap: "Espalhe {o tzatziki} sobre {o pitta}, recheie com a carne e junte {o tomato+onion}. Enrole bem apertado e embrulhe em papel-manteiga."
   tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
 fr:
   title: "Gyros"

@@ -67,8 +67,8 @@ it:
   roast: "Spennellate {il eggplant+potato} con quasi tutto {il oil} e condite con un terzo {del salt}. Infornate per {time}, girando una volta, finché le fette sono tenere e dorate."
   sauce: "Intanto rosolate {il onion+garlic+mince} nell'olio rimasto per {time}, finché non restano parti rosa. Unite {il tomato}, {il cinnamon} e un altro terzo del sale e fate asciugare {time2}."
   white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo, mescolando. Fate addensare e, fuori dal fuoco, unite il sale rimasto[ e {il yolk}]."
-  bake: "In una pirofila da {pan 20x30} disponete a strati [{il potato}, ]metà {del eggplant}, il ragù e l'altra metà. Coprite con la salsa[ e {il cheese}]. Gratinate {time} a {temp} e fate riposare {time2}."
-  tips: "Rispettate il riposo: si taglia bene solo quando è tiepida."
+  bake: "In una pirofila da {pan 20x30} disponete a strati [{il potato}, ]metà {del eggplant}, il ragù e il resto {del eggplant}. Coprite con la salsa[ e {il cheese}]. Fate gratinare per {time} a {temp} e lasciate riposare per {time2}."
+  tips: "Rispettate il tempo di riposo: la moussaka si taglia bene solo quando è tiepida."
 variants:
   vegan:
     drop: [yolk, cheese]

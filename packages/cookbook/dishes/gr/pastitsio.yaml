@@ -39,11 +39,11 @@ es:
 pt:
   title: "Pastitsio"
   aka: [lasanha grega, macarrão de forno grego]
-  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon}[, {o allspice}] e metade {do salt}. Cozinhe por {time2}, até encorpar."
+  sauce: "Refogue {o onion+mince} {no oil} por {time}, até a carne perder o tom rosado. Junte {o tomato}, {o cinnamon}[, {o allspice}] e metade {do salt}. Cozinhe por {time2}, até o molho encorpar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, deixe amornar e acrescente {o egg}, o sal restante e metade {do cheese}."
-  layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, ponha metade da massa, depois a carne e a outra metade. Cubra com o resto do molho e do queijo."
+  layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, espalhe metade da massa, depois a carne e, por fim, a massa restante. Cubra com o resto do molho e do queijo."
   bake: "Asse por {time}, até firmar e dourar. Espere {time2} antes de cortar."
-  tips: "Deixe a carne quase seca, para as camadas não se desfazerem."
+  tips: "Deixe o molho de carne secar bem, para as camadas não se desfazerem."
 fr:
   title: "Pastitsio"
   aka: [gratin de pâtes grec, lasagnes grecques]

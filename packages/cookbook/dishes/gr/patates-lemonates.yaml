@@ -31,9 +31,9 @@ pt:
   title: "Batatas gregas com limão"
   aka: [batata grega assada, batatas assadas com limão]
   dress: "Arrume {o potato} em uma só camada em uma assadeira. Bata {o lemon+oil+garlic+oregano+mustard+water+salt} e despeje por cima."
-  cover: "Cubra com papel-alumínio e asse por {time}, até quase amaciar."
-  brown: "Descubra, vire e asse por {time}, regando uma vez, até só restar azeite e as bordas dourarem."
-  tips: "Douram melhor em uma assadeira de metal do que em uma de cerâmica."
+  cover: "Cubra com papel-alumínio e asse por {time}, até {o potato} {potato=ficar/ficarem} quase {potato=macio}."
+  brown: "Retire o papel, vire {o potato} e asse por mais {time}, regando uma vez, até as bordas dourarem e só restar azeite na assadeira."
+  tips: "Prefira uma assadeira de metal, na qual {o potato} {potato=doura/douram} melhor do que na cerâmica."
 fr:
   title: "Pommes de terre au citron à la grecque"
   aka: [pommes de terre grecques, patates grecques]
@@ -46,12 +46,12 @@ de:
   aka: [Zitronenkartoffeln, griechische Ofenkartoffeln]
   dress: "{Den potato} nebeneinander in eine Form legen. {Den lemon+oil+garlic+oregano+mustard+water+salt} verrühren und darübergießen."
   cover: "Mit Alufolie bedeckt in {time} fast weich backen."
-  brown: "Die Folie abnehmen, die Stücke wenden und {time} weiterbacken, bis nur noch Öl übrig ist und die Kanten bräunen. Zwischendurch einmal begießen."
-  tips: "In einer Metallform bräunen sie besser als in Keramik."
+  brown: "Die Folie abnehmen, {den potato} wenden und {time} weiterbacken, bis in der Form nur noch Öl übrig ist und die Kanten bräunen. Zwischendurch einmal begießen."
+  tips: "In einer Metallform bräunen die {potato.pl} besser als in einer Keramikform."
 it:
   title: "Patate al limone alla greca"
   aka: [patate greche]
-  dress: "Disponete {il potato} in un solo strato in una teglia. Emulsionate {il lemon+oil+garlic+oregano+mustard+water+salt} e versate sopra."
+  dress: "Disponete {il potato} in un solo strato in una teglia. Emulsionate {il lemon+oil+garlic+oregano+mustard+water+salt} e versate il condimento nella teglia."
   cover: "Coprite con alluminio e infornate per {time}, finché gli spicchi sono quasi teneri."
-  brown: "Scoprite, girate e cuocete altri {time}, bagnando una volta con il fondo, finché resta solo olio e i bordi sono dorati."
-  tips: "In una teglia di metallo si dorano meglio che in ceramica."
+  brown: "Togliete l'alluminio, girate gli spicchi e cuoceteli per altri {time}, bagnandoli una volta con il fondo, finché nella teglia resta solo l'olio e i bordi sono dorati."
+  tips: "In una teglia di metallo {il potato} {potato=si dora/dorano} meglio che in una di ceramica."

@@ -53,7 +53,7 @@ de:
   title: "Souvlaki"
   aka: [Souvlaki-Spieße, griechische Fleischspieße]
   marinate: "Den Saft {vom lemon} mit {dem oil+oregano+pepper} verrühren und ein Drittel beiseitestellen. Den Rest mit {dem meat+garlic} mischen und {time} kalt stellen."
-  thread: "Die Stücke dicht auf Spieße stecken und mit {dem salt} würzen. Grill oder Grillpfanne stark erhitzen."
+  thread: "Die Fleischwürfel dicht auf Spieße stecken und mit {dem salt} würzen. Grill oder Grillpfanne stark erhitzen."
   grill: "Die Spieße unter häufigem Wenden {time} grillen, bis die Ränder gebräunt sind und das Fleisch durchgegart ist."
   finish: "Mit der zurückbehaltenen Marinade beträufeln und {time} ruhen lassen."
   tips: "Holzspieße vorher wässern, damit sie nicht verbrennen."
@@ -62,8 +62,8 @@ it:
   title: "Souvlaki"
   aka: [spiedini greci, souvlaki di pollo, souvlaki di maiale]
   marinate: "Emulsionate il succo {del lemon} con {il oil+oregano+pepper} e tenetene da parte un terzo. Mescolate il resto con {il meat+garlic} e fate marinare {time} in frigorifero."
-  thread: "Infilzate sugli spiedini e condite con {il salt}. Scaldate bene la griglia."
-  grill: "Cuocete {time}, girando spesso, finché la carne è abbrustolita fuori e ben cotta al cuore."
+  thread: "Infilzate la carne sugli spiedini e conditela con {il salt}. Scaldate bene la griglia."
+  grill: "Cuocete gli spiedini per {time}, girandoli spesso, finché la carne è abbrustolita fuori e ben cotta al cuore."
   finish: "Irrorate con l'emulsione tenuta da parte e fate riposare {time}."
   tips: "Bagnate gli stecchi di legno perché non brucino."
-  serve: "Con {pitta}, {tzatziki}, {tomato} e {onion}."
+  serve: "Con {pitta.sg}, {tzatziki}, {tomato} e {onion}."

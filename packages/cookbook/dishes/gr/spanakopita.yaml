@@ -58,11 +58,11 @@ de:
 it:
   title: "Spanakopita"
   aka: [torta greca di spinaci e feta]
-  wilt: "Fate appassire {il onion} in un filo {del oil} per {time}. Unite {il spinach}, fate ridurre di volume, lasciate intiepidire in un colino e strizzate bene."
+  wilt: "Fate appassire {il onion} in poco {oil} per {time}. Unite {il spinach} e {spinach=fatelo} ridurre di volume, poi lasciate intiepidire le verdure in un colino e strizzatele bene."
   fill: "Mescolate le verdure con {il cheese+binder+dill+pepper}."
-  layer: "Foderate una teglia unta da {pan 23x33} con metà {del filo}, ungendo ogni foglio e lasciandolo sbordare. Farcite, ripiegate i bordi e coprite con gli altri fogli, sempre unti."
+  layer: "Foderate una teglia unta da {pan 23x33} con metà {del filo}, ungendo ogni foglio e lasciandolo sbordare. Distribuitevi il ripieno, ripiegate i bordi e coprite con gli altri fogli, ungendoli allo stesso modo."
   bake: "Incidete la superficie a quadrati e spruzzate d'acqua. Cuocete {time} nella parte bassa del forno, fino a doratura, e fate riposare {time2} senza coprire."
-  tips: "Tenete i fogli sotto un panno umido: seccano in un attimo."
+  tips: "Tenete i fogli di {filo} sotto un panno umido: si seccano in un attimo."
 variants:
   vegan:
     drop: [cheese, binder]
@@ -88,4 +88,4 @@ variants:
       fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse sowie {dem semolina+dill+pepper} mischen."
     it:
       title: "Spanakopita di Quaresima"
-      fill: "Strofinate {il leek} con {il salt} per {leek=ammorbidirlo}. Mescolate con le verdure e unite {il semolina+dill+pepper}."
+      fill: "Strofinate {il leek} con {il salt} per {leek=ammorbidirlo}. {leek=Mescolatelo} con le altre verdure e unite {il semolina+dill+pepper}."

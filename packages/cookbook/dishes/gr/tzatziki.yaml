@@ -31,9 +31,9 @@ pt:
   title: "Tzatziki"
   aka: [molho tzatziki, molho grego de iogurte e pepino]
   drain: "Misture {o cucumber} com {o salt} e deixe escorrer por {time} em uma peneira. Esprema muito bem em um pano."
-  mix: "Misture com {o yogurt}, {o garlic}, {o vinegar}[, {o dill}] e metade {do oil}."
+  mix: "Misture {o cucumber} com {o yogurt}, {o garlic}, {o vinegar}[, {o dill}] e metade {do oil}."
   finish: "Leve à geladeira por pelo menos {time} e regue com o azeite restante."
-  tips: "Fica mais forte no dia seguinte: se o preparar com antecedência, use menos {garlic}."
+  tips: "O sabor fica mais forte no dia seguinte; se preparar o tzatziki com antecedência, use menos {garlic}."
 fr:
   title: "Tzatziki"
   aka: [sauce tzatziki]

@@ -52,11 +52,11 @@ fr:
   serve: "Avec {du rice}."
 de:
   title: "Pepián aus Guatemala"
-  simmer: "{Den chicken} {im water} mit {dem salt} {time} köcheln und abschäumen."
-  char: "{Den pepita+sesame} ohne Fett goldgelb rösten, dann kurz {den chilli+tortilla}. {Den tomato+tomatillo+onion} rösten, bis schwarze Flecken entstehen."
+  simmer: "{Den chicken} mit {dem salt} {im water} {time} köcheln lassen und dabei den Schaum abschöpfen."
+  char: "{Den pepita+sesame} ohne Fett goldgelb rösten und herausnehmen. Dann {den chilli+tortilla} kurz anrösten. Zuletzt {den tomato+tomatillo+onion} rösten, bis schwarze Flecken entstehen."
   blend: "Alles Geröstete mit zwei Kellen Sud sehr fein pürieren."
   finish: "Das Püree mit {potato+chayote} in den Topf geben. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist."
-  tips: "Die Saaten beim Rösten ständig rühren, verbrannt schmecken sie bitter."
+  tips: "{Den pepita+sesame} beim Rösten ständig rühren, denn verbrannt schmecken sie bitter."
   serve: "Mit {rice}."
 it:
   title: "Pepián di pollo"

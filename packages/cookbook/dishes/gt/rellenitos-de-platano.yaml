@@ -49,8 +49,8 @@ de:
   tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
 it:
   title: "Rellenitos del Guatemala"
-  boil: "Tagliate a tocchi {il plantain} e {plantain=lessatelo} con la buccia per {time}. Sbucciate, schiacciate e fate raffreddare."
+  boil: "Tagliate a tocchi {il plantain} e {plantain=lessatelo} con la buccia per {time}. {plantain=Sbucciatelo}, {plantain=schiacciatelo} e fate raffreddare la purea."
   paste: "Frullate {il beans} con {il cinnamon} e due terzi {del sugar}. Fate asciugare a fuoco medio[ con {il chocolate}] fino a ottenere una crema soda."
-  shape: "Appiattite delle palline d'impasto, farcitele con un cucchiaino di crema e richiudetele dando una forma ovale."
-  fry: "Dorate {nel oil} per {time} a fuoco medio, girando. Cospargete con lo zucchero rimasto."
+  shape: "Formate delle palline con la purea di {plantain.sg}, appiattitele, farcitele con un cucchiaino di crema e richiudetele dando loro una forma ovale."
+  fry: "Fate dorare i rellenitos {nel oil} per {time} a fuoco medio, girandoli ogni tanto. Cospargeteli con lo zucchero rimasto."
   tips: "Scegliete frutti gialli e macchiati: se sono più maturi, l'impasto viene molle."

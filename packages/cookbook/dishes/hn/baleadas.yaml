@@ -42,10 +42,10 @@ fr:
   tips: "Le matin, ajoutez {du egg.pl} brouillés."
 de:
   title: Baleadas
-  dough: "{Den flour+baking-powder+salt+water+oil} {time} weich kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
+  dough: "{Den flour+baking-powder+salt+water+oil} {time} zu einem weichen Teig kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
   cook: "Die Kugeln zu Fladen von {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
-  fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und die Fladen zuklappen."
-  tips: "Zum Frühstück kommt Rührei mit hinein."
+  fill: "{Den beans} erhitzen und jeden Fladen zur Hälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und die Fladen zuklappen."
+  tips: "Zum Frühstück füllt man die Baleadas zusätzlich mit Rührei."
 it:
   title: Baleadas
   dough: "Impastate {il flour+baking-powder+salt+water+oil} per {time}. Formate due palline a testa, coprite e fate riposare {time2}."

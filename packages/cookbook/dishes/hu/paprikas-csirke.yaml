@@ -33,7 +33,7 @@ pt:
   title: Frango paprikash
   aka: [frango à húngara]
   soften: "Refogue {o onion} {no fat} por {time}, em fogo médio. Junte {o chicken} e doure de leve por {time2}."
-  stew: "Fora do fogo, misture {o paprika} e depois {o bell+tomato+water+salt}. Tampe e deixe por {time} em fogo baixo, até amaciar e cozinhar por completo."
+  stew: "Fora do fogo, misture {o paprika}. Junte {o bell+tomato+water+salt}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia e bem cozida."
   finish: "Bata {o cream+flour} com uma concha do molho quente, despeje na panela e cozinhe por {time}."
   serve: "Com {spaetzle} e salada de {cucumber.sg}."
 fr:

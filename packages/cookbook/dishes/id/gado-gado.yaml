@@ -39,7 +39,7 @@ pt:
   blanch: "Ferva {o bean} por {time}, junte {o cabbage+sprout} e deixe por mais {time2}. Passe por água fria e escorra bem."
   fry: "Doure {o tofu} {no oil} por {time} em fogo médio-alto."
   sauce: "Triture {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue com o molho."
-  tips: "O molho engrossa ao descansar: dilua com mais água quente."
+  tips: "O molho engrossa com o tempo; se precisar, dilua-o com um pouco de água quente."
 fr:
   title: "Gado-gado"
   aka: [salade indonésienne]
@@ -59,5 +59,5 @@ it:
   aka: [insalata indonesiana]
   blanch: "Lessate {il bean} per {time}, unite {il cabbage+sprout} e cuocete ancora per {time2}. Raffreddate e scolate bene."
   fry: "Dorate {il tofu} {nel oil} per {time} a fuoco vivace."
-  sauce: "Sbattete {il peanut+garlic+chilli+sugar+lime+salt} con {il water} fino a ottenere una salsa densa ma fluida. Disponete nei piatti le verdure e {il tofu}[, con {il egg} {egg=tagliato} a metà,] e nappate."
+  sauce: "Sbattete {il peanut+garlic+chilli+sugar+lime+salt} con {il water} fino a ottenere una salsa densa ma fluida. Disponete nei piatti le verdure e {il tofu}[, con {il egg} {egg=tagliato} a metà,] e condite con la salsa."
   tips: "La salsa si addensa riposando: allungatela con acqua calda."

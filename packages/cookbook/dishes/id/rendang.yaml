@@ -54,7 +54,7 @@ fr:
 de:
   title: "Rindfleisch-Rendang"
   aka: [Beef Rendang]
-  paste: "{Den shallot+garlic+chilli+ginger+galangal+coriander+turmeric} zur Paste mixen und in einem weiten, schweren Topf {time} {im oil} braten."
+  paste: "{Den shallot+garlic+chilli+ginger+galangal+coriander+turmeric} zu einer Paste mixen und in einem weiten, schweren Topf {time} {im oil} braten."
   simmer: "{Den beef+coconut+grass+leaf+salt} zugeben. Offen bei milder Hitze {time} köcheln und ab und zu rühren, bis sich das Öl absetzt."
   dry-fry: "[{Den dry} tiefbraun rösten, zerstoßen und einrühren. ]Unter häufigem Wenden noch {time} schmoren, bis das Fleisch mürbe und die Sauce dunkel und fast trocken ist."
   tips: "Wird das Rendang zu früh trocken, etwas heißes Wasser nachgießen."

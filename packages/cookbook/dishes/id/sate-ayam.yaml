@@ -37,8 +37,8 @@ pt:
   title: "Satay de frango"
   aka: [frango satay, espetinho satay]
   marinate: "Misture {o chicken} com {o coriander+salt} e junte metade {do kecap+garlic+oil}. Leve à geladeira por {time} e deixe os espetos de madeira de molho."
-  sauce: "Refogue {o shallot+chilli} por {time} com o resto {do garlic+oil}. Junte {o peanut+water}, mais o resto {do kecap}, cozinhe por {time2}, até ficar cremoso, e acrescente {o lime}."
-  grill: "Monte os espetos e grelhe por {time} na brasa ou na chapa, virando, até tostar e cozinhar por completo. Sirva com o molho."
+  sauce: "Refogue {o shallot+chilli} por {time} com o resto {do garlic+oil}. Junte o resto {do kecap}, {o peanut+water}. Cozinhe por {time2}, até o molho ficar cremoso, e acrescente {o lime}."
+  grill: "Monte os espetos e grelhe-os por {time} na brasa ou na chapa, virando, até a carne ficar tostada e bem cozida. Sirva com o molho."
   tips: "Pedaços pequenos ficam mais suculentos, porque grelham depressa."
   serve: "Com {rice} e {cucumber.sg}."
 fr:
@@ -62,6 +62,6 @@ it:
   aka: [pollo satay, spiedini satay]
   marinate: "Mescolate {il chicken} con {il coriander+salt}, poi unite metà {del kecap+garlic+oil}. Lasciate {time} in frigorifero e ammollate degli stecchi di legno."
   sauce: "Soffriggete {il shallot+chilli} per {time} con il resto {del garlic+oil}. Unite {il peanut+water} con il resto {del kecap}, fate addensare {time2} e aggiungete {il lime}."
-  grill: "Infilzate la carne e grigliatela {time} a fuoco vivo, girando spesso, finché è dorata e ben cotta. Servite con la salsa."
+  grill: "Infilate la carne sugli stecchi e grigliatela per {time} a fuoco vivo, girandola spesso, finché è dorata e ben cotta. Servite gli spiedini con la salsa."
   tips: "I pezzi piccoli cuociono in fretta e restano più succosi."
   serve: "Con {rice} e {cucumber.sg}."

@@ -29,7 +29,7 @@ es:
 pt:
   title: Barmbrack irlandês
   steep: "Deixe {o tea} em infusão {no water} por {time} e coe sobre {o fruit}. Cubra e espere {time2}."
-  mix: "Junte {o sugar+egg} à fruta, sem a escorrer, e incorpore {o flour+powder+spice}."
+  mix: "Sem escorrer {o fruit}, junte {o sugar+egg}. Em seguida, incorpore {o flour+powder+spice}."
   bake: "Passe para uma forma forrada de {pan 11x21} e asse por {time}, até o palito sair limpo."
   serve: "Em fatias com {butter}, no Halloween."
 fr:
@@ -40,13 +40,13 @@ fr:
   serve: "En tranches avec {du butter}, pour Halloween."
 de:
   title: Irisches Barmbrack
-  steep: "{Den tea} {time} {im water} ziehen lassen und den Aufguss über {den fruit} abseihen. Zugedeckt {time2} quellen lassen."
+  steep: "{Den tea} {time} {im water} ziehen lassen und den Aufguss durch ein Sieb über {den fruit} gießen. Zugedeckt {time2} quellen lassen."
   mix: "{Den sugar+egg} unter die Früchte samt Flüssigkeit rühren und {den flour+powder+spice} unterheben."
   bake: "Den Teig in einer mit Backpapier ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
-  serve: "In Scheiben mit {butter}, zu Halloween."
+  serve: "In Scheiben geschnitten und mit {butter} bestrichen, traditionell zu Halloween."
 it:
   title: Barmbrack irlandese
-  steep: "Lasciate {il tea} in infusione {nel water} per {time} e filtrate {sul fruit}. Coprite e lasciate in ammollo per {time2}."
+  steep: "Lasciate {il tea} in infusione {nel water} per {time}, poi filtratelo e versatelo {sul fruit}. Coprite e lasciate in ammollo per {time2}."
   mix: "Unite {il sugar+egg} alla frutta con il suo liquido, poi incorporate {il flour+powder+spice}."
   bake: "Versate in uno stampo da plumcake foderato da {pan 11x21} e infornate {time}, finché lo stecchino esce asciutto."
   serve: "A fette con {butter}, per Halloween."

@@ -45,12 +45,12 @@ de:
   aka: [Guinness-Gulasch]
   brown: "{Den beef} mit {dem salt} würzen und portionsweise {im oil} anbraten, insgesamt {time}. Herausnehmen."
   base: "{Den onion} im Topf {time} andünsten. {Den flour+paste} einrühren, mit {dem stout} ablöschen und den Bratensatz lösen."
-  simmer: "Das Fleisch mit {dem carrot+stock+thyme} zugeben. Zugedeckt {time} sanft weich schmoren, dann offen {time2} einkochen."
+  simmer: "Das Fleisch mit {dem carrot+stock+thyme} zugeben und zugedeckt bei kleiner Hitze {time} weich schmoren. Dann den Eintopf offen {time2} einkochen lassen."
   tips: "Schmeckt der Eintopf zu bitter, hilft eine Prise {sugar}."
 it:
   title: Spezzatino irlandese alla birra scura
   aka: [stufato alla Guinness]
-  brown: "Condite {il beef} con {il salt} e rosolate la carne in più riprese {nel oil}, {time} in tutto. Mettete da parte."
+  brown: "Condite {il beef} con {il salt} e {beef=rosolatelo} {nel oil} in più riprese, per {time} in tutto, poi {beef=mettetelo} da parte."
   base: "Fate appassire {il onion} nella pentola per {time}. Unite {il flour+paste}, poi {il stout}, raschiando il fondo."
-  simmer: "Rimettete la carne con {il carrot+stock+thyme}. Fate sobbollire {time} con il coperchio, finché è tenera, e altri {time2} senza."
+  simmer: "Rimettete la carne in pentola con {il carrot+stock+thyme}. Fate sobbollire con il coperchio per {time}, finché la carne è tenera, poi scoprite e proseguite per {time2}."
   tips: "Se il sugo è troppo amaro, aggiungete un pizzico di {brown-sugar}."

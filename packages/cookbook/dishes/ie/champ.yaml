@@ -39,5 +39,5 @@ de:
 it:
   title: Champ irlandese
   infuse: "Intanto fate sobbollire {il spring-onion} {nel milk} per {time} e lasciate in infusione."
-  mash: "Schiacciate bene {il potato}, incorporate il composto caldo e regolate di {salt}. Servite con {il butter} in un incavo al centro."
-  tips: "Si mangia dal bordo verso il centro, intingendo ogni boccone."
+  mash: "Schiacciate bene {il potato}, incorporate {il milk} {milk=caldo} con {il spring-onion} e regolate di {salt}. Formate un incavo al centro del purè, mettetevi {il butter} e servite."
+  tips: "Si mangia dal bordo verso il centro, intingendo ogni boccone {nel butter} {butter=fuso}."

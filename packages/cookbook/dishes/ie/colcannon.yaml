@@ -26,8 +26,8 @@ es:
 pt:
   title: Colcannon
   aka: [purê irlandês]
-  greens: "Enquanto isso, cozinhe {o kale} com tampa, com um terço {do butter} e um pouco de água, por {time}. Junte {o milk+spring-onion} e aqueça."
-  mash: "Amasse {o potato}, incorpore a verdura com o líquido e acerte {o salt}. Abra uma cova no centro e derreta nela o resto {do butter}."
+  greens: "Enquanto isso, cozinhe {o kale} por {time} em uma panela tampada, com um terço {do butter} e um pouco de água. Junte {o milk+spring-onion} e deixe aquecer."
+  mash: "Amasse {o potato}, incorpore {o kale} com o líquido da panela e acerte {o salt}. Faça uma cavidade no centro do purê e ponha nela o resto {do butter}, para derreter."
   serve: "Com {ham}."
 fr:
   title: Colcannon

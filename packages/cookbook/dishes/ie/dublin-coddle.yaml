@@ -47,4 +47,4 @@ it:
   brown: "Rosolate appena {il bacon+sausage} in una pentola pesante per {time} e mettete da parte."
   layer: "Disponete a strati {il onion}, le carni e {il potato}, condendo con {pepper}. Versate {il stock}."
   simmer: "Coprite e fate sobbollire piano per {time}, finché tutto è tenero e il fondo denso.[ Completate con {il parsley}.]"
-  tips: "Molti dublinesi saltano la rosolatura e lo lasciano bianco."
+  tips: "Molti dublinesi saltano la rosolatura, perché preferiscono il coddle chiaro."

@@ -22,8 +22,8 @@ es:
 pt:
   title: Café irlandês
   stir: "Aqueça as taças com água quente e esvazie-as. Dissolva {o sugar} {no coffee} e junte {o whisky}."
-  float: "Bata {o cream} só até encorpar e despeje sobre as costas de uma colher, para flutuar. Não mexa."
-  tips: "Não deixe de adoçar: assim a bebida fica mais densa e a camada de cima flutua. Para o sabor autêntico, escolha um {whisky} irlandês."
+  float: "Bata {o cream} só até encorpar e despeje devagar em cada taça, sobre as costas de uma colher, para que fique na superfície. Não mexa."
+  tips: "Não deixe de adoçar: assim a bebida fica mais densa e o creme não afunda. Para um sabor autêntico, escolha um {whisky} irlandês."
 fr:
   title: Irish coffee
   stir: "Chauffez des verres à pied à l'eau chaude et videz-les. Dissolvez {le sugar} dans {le coffee} et ajoutez {le whisky}."

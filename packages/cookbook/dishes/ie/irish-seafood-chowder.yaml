@@ -32,9 +32,9 @@ es:
 pt:
   title: Chowder irlandês de peixe
   soften: "Refogue {o leek} {no butter} por {time} e misture {o flour}."
-  simmer: "Junte {o stock} aos poucos, depois {o potato}, e cozinhe por {time}, até amaciar."
+  simmer: "Junte {o stock} aos poucos. Acrescente {o potato} e cozinhe por {time}, até que {potato=fique/fiquem} {potato=macio}."
   poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até o peixe se separar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
-  tips: "Mexa o mínimo possível, para os pedaços não se desfazerem."
+  tips: "Mexa o mínimo possível, para os pedaços de peixe não se desfazerem."
 fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."
@@ -45,11 +45,11 @@ de:
   title: Irische Fischsuppe
   soften: "{Den leek} mit {dem butter} {time} dünsten und {den flour} einrühren."
   simmer: "Nach und nach {den stock} angießen, {den potato} zugeben und {time} weich köcheln."
-  poach: "{Den cream+fish+salmon+smoked} zugeben und {time} gar ziehen lassen, nicht kochen.[ Mit {dem dill} bestreuen.] Mit {salt+pepper} abschmecken."
-  tips: "Die Stücke nicht zu klein schneiden und kaum noch rühren, sonst zerfallen sie."
+  poach: "{Den cream+fish+salmon+smoked} zugeben. Den Fisch {time} gar ziehen lassen, die Suppe soll dabei nicht kochen.[ Mit {dem dill} bestreuen.] Mit {salt+pepper} abschmecken."
+  tips: "Den Fisch nicht zu klein schneiden und nur vorsichtig umrühren, damit er nicht zerfällt."
 it:
   title: Zuppa di pesce irlandese
   soften: "Fate appassire {il leek} {nel butter} per {time} e unite {il flour}."
   simmer: "Versate {il stock} poco alla volta, aggiungete {il potato} e cuocete {time}, finché tutto è tenero."
   poach: "Unite {il cream+fish+salmon+smoked} e cuocete {time} senza far bollire, finché la polpa si sfalda.[ Completate con {il dill}.] Regolate di {salt+pepper}."
-  tips: "Lasciate i pezzi piuttosto grandi e mescolate il meno possibile, o si sfalderanno."
+  tips: "Lasciate il pesce a pezzi piuttosto grandi e mescolate il meno possibile, altrimenti si disfa."

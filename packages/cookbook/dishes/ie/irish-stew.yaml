@@ -31,10 +31,10 @@ es:
 pt:
   title: Ensopado irlandês
   aka: [guisado irlandês]
-  brown: "Doure {o lamb} {no oil}, em uma panela grossa, em fogo alto por {time}."
+  brown: "Em uma panela de fundo grosso, doure {o lamb} {no oil} por {time}, em fogo alto."
   simmer: "Junte {o onion}[, {o thyme}], {o stock} e um terço {do potato}. Cozinhe com tampa, em fogo baixo, por {time}."
   finish: "Acrescente {o carrot} e o resto {do potato} e cozinhe por {time}, até a carne ficar macia. Retire a gordura e acerte {o salt}.[ Finalize com {o parsley}.]"
-  tips: "Os primeiros pedaços de {potato.sg} devem desfazer-se e engrossar o caldo."
+  tips: "Os pedaços de {potato.sg} que entram primeiro na panela servem para engrossar o caldo, por isso deixe que se desfaçam."
 fr:
   title: Irish stew (ragoût irlandais)
   aka: [ragoût irlandais]
@@ -47,7 +47,7 @@ de:
   aka: [irischer Lammeintopf]
   brown: "{Den lamb} in einem Schmortopf {im oil} {time} kräftig anbraten."
   simmer: "{Den onion}[, {den thyme}], {den stock} und ein Drittel der {potato.pl} zugeben. Zugedeckt {time} ganz sanft köcheln lassen."
-  finish: "{Den carrot} und die übrigen {potato.pl} zugeben und {time} köcheln lassen, bis das Fleisch zart ist. Entfetten und mit {salt} abschmecken.[ Mit {dem parsley} bestreuen.]"
+  finish: "{Den carrot} und die übrigen {potato.pl} zugeben und {time} köcheln lassen, bis das Fleisch zart ist. Das Fett abschöpfen und den Eintopf mit {salt} abschmecken.[ Mit {dem parsley} bestreuen.]"
   tips: "Die ersten {potato~stücke} sollen zerfallen und den Eintopf binden."
 it:
   title: Stufato irlandese

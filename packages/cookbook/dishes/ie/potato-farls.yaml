@@ -32,9 +32,9 @@ fr:
   tips: "Les farls sont encore meilleurs poêlés le lendemain matin."
 de:
   title: Irische Potato Farls
-  dough: "{Den potato} mit {dem butter+salt} stampfen und noch warm {den flour} einarbeiten. Zu {8 mm} dicken Fladen ausrollen und vierteln."
+  dough: "{Den potato} mit {dem butter+salt} stampfen und {den flour} unter das noch warme Püree arbeiten. Den Teig zu {8 mm} dicken Fladen ausrollen und diese vierteln."
   cook: "Die Viertel in einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen, bis sie braune Flecken haben, dabei einmal wenden."
-  tips: "Am nächsten Morgen aufgebraten schmecken sie noch besser."
+  tips: "Am nächsten Morgen in der Pfanne aufgebraten, schmecken die Farls noch besser."
 it:
   title: Farls irlandesi di patate
   dough: "Schiacciate {il potato} con {il butter+salt} e incorporate {il flour} a caldo. Stendete dei dischi spessi {8 mm} e tagliateli in quarti."

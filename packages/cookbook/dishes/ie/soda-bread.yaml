@@ -27,8 +27,8 @@ pt:
   title: Pão de soda irlandês
   aka: [pão irlandês]
   mix: "Misture {o flour+soda+salt}. Junte {o buttermilk} e mexa com a mão só até formar uma massa macia."
-  shape: "Sem sovar, molde um disco de {4 cm} de altura em uma assadeira enfarinhada e corte uma cruz funda."
-  bake: "Asse por {time}, até a base soar oca. Deixe esfriar em uma grade por {time2}."
+  shape: "Sem sovar, molde um disco de {4 cm} de altura, ponha-o em uma assadeira enfarinhada e faça um corte fundo em cruz."
+  bake: "Asse por {time}, até o pão soar oco quando se bate na base. Deixe esfriar sobre uma grade por {time2}."
   tips: "Embrulhe o pão ainda quente em um pano, para a casca ficar mais macia."
 fr:
   title: Soda bread irlandais
@@ -47,7 +47,7 @@ de:
 it:
   title: Soda bread irlandese
   aka: [pane irlandese]
-  mix: "Mescolate {il flour+soda+salt}. Unite {il buttermilk} e amalgamate con la mano quanto basta per un impasto morbido."
+  mix: "Mescolate {il flour+soda+salt}. Unite {il buttermilk} e amalgamate con le mani quanto basta per ottenere un impasto morbido."
   shape: "Senza lavorarlo, formate una pagnotta alta {4 cm} su una teglia infarinata e incidete una croce profonda."
-  bake: "Infornate {time}, finché il fondo suona vuoto. Fate raffreddare {time2} su una griglia."
-  tips: "Avvolto caldo in un telo, avrà la crosta più morbida."
+  bake: "Infornate per {time}, finché la pagnotta, battuta sul fondo, suona vuota. Fatela raffreddare per {time2} su una griglia."
+  tips: "Se avvolgete il pane ancora caldo in un telo, la crosta resterà più morbida."

@@ -40,12 +40,12 @@ fr:
 de:
   title: Aloo Tikki
   shape: "{Den potato+starch+hot+ginger+masala+cilantro+salt} verkneten und zu {15 mm} dicken Talern formen."
-  fry: "Die Taler {im oil} bei mittlerer Hitze {time} pro Seite ungestört braten, bis sich eine goldbraune Kruste bildet."
-  tips: "{Den potato} am Vortag mit Schale garen: Eine trockene, kalte Masse hält und wird knuspriger."
+  fry: "Die Taler {im oil} bei mittlerer Hitze pro Seite {time} braten, ohne sie zu bewegen, bis sich eine goldbraune Kruste bildet."
+  tips: "{Den potato} schon am Vortag mit Schale garen. So wird die Masse trockener, die Taler halten besser zusammen und werden knuspriger."
   serve: "Mit grünem Chutney, Tamarindenchutney und {yogurt}."
 it:
   title: Aloo tikki
   shape: "Impastate {il potato+starch+hot+ginger+masala+cilantro+salt} e formate medaglioni spessi {15 mm}."
   fry: "Friggeteli {nel oil} a fuoco medio, {time} per lato e senza muoverli, finché hanno una crosta dorata."
-  tips: "Lessate {il potato} con la buccia il giorno prima: un impasto asciutto e freddo tiene e dora meglio."
+  tips: "Lessate {il potato} con la buccia il giorno prima: con un impasto asciutto e freddo i medaglioni tengono la forma e si dorano meglio."
   serve: "Con chutney verde, chutney di tamarindo e {yogurt}."

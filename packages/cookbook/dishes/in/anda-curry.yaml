@@ -46,5 +46,5 @@ de:
 it:
   title: Curry di uova all'indiana
   fry: "Dorate {il onion} {nel oil} per {time} a fuoco vivace. Unite {il paste+turmeric+masala+cayenne}, poi {il tomato+salt}, e cuocete {time2}, finché l'olio affiora."
-  simmer: "Incidete appena {il egg}, {egg=unitelo} al tegame con {il water} e fate sobbollire {time}, irrorando con il sugo."
-  tips: "Per più sapore, dopo aver tolto il guscio bucherellate {il egg} e {egg=doratelo} in padella prima di {egg=unirlo} al sugo."
+  simmer: "Incidete appena {il egg}, {egg=mettetelo} nel tegame con {il water} e fate sobbollire per {time}, {egg=irrorandolo} con il sugo."
+  tips: "Per un sapore più intenso, dopo aver tolto il guscio bucherellate {il egg} e {egg=doratelo} in padella prima di {egg=unirlo} al sugo."

@@ -52,7 +52,7 @@ de:
 it:
   title: Baingan bharta
   aka: [curry di melanzane]
-  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} sulla fiamma o sotto il grill per {time}, girando, finché la buccia è nera. Fate intiepidire, spellate e tritate la polpa."
+  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} sulla fiamma o sotto il grill per {time}, {eggplant=girandolo} ogni tanto, finché la buccia è nera. {eggplant=Fatelo} intiepidire, {eggplant=spellatelo} e tritate la polpa."
   fry: "Soffriggete {il cumin+onion+garlic+hot} {nel oil} per {time}. Unite {il tomato+salt} e cuocete {time2}."
-  finish: "Aggiungete la polpa[ e {il masala}] e cuocete {time}, schiacciando."
+  finish: "Aggiungete la polpa {del eggplant}[ e {il masala}], poi cuocete per {time}, schiacciando con il cucchiaio."
   tips: "Più la buccia è nera, più il sapore è affumicato."

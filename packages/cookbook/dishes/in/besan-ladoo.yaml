@@ -37,9 +37,9 @@ fr:
   tips: "Goûtez une pincée refroidie avant d'arrêter : elle ne doit plus avoir le goût de cru. Les laddus se gardent deux semaines en boîte hermétique."
 de:
   title: Besan Laddu
-  roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse fließt, goldbraun ist und duftet."
+  roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse dickflüssig und goldbraun ist und duftet."
   cool: "In einer Schüssel {time} lauwarm abkühlen lassen."
-  shape: "{Den sugar+cardamom+nuts} unterkneten und Kugeln von {3 cm} formen. Laufen sie breit, kurz kühlen und nachrollen."
+  shape: "{Den sugar+cardamom+nuts} unterkneten und {3 cm} große Kugeln formen. Verlieren sie die Form, die Kugeln kurz kühlen und noch einmal rund rollen."
   tips: "Ein wenig Masse abkühlen lassen und kosten: Schmeckt sie noch roh, weiterrösten. Luftdicht verpackt halten die Kugeln zwei Wochen."
 it:
   title: Besan laddu

@@ -48,7 +48,7 @@ de:
   tips: "Die Schoten vor dem Schneiden gründlich trocken tupfen und ohne Wasser in der offenen Pfanne garen, denn Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala
-  sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non si formano più filamenti. Tenete da parte."
+  sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché {okra=smette/smettono} di rilasciare filamenti, poi {okra=tenetelo} da parte."
   fry: "Dorate {il onion} nell'olio rimasto per {time}. Unite {il paste+coriander+turmeric+cayenne}, poi {il tomato}, e cuocete {time2}."
   finish: "Aggiungete {il okra+masala+salt} e saltate {time} senza coperchio, finché tutto è tenero."
   tips: "Asciugate bene i baccelli prima di tagliarli e cuocete senza acqua né coperchio: l'umidità li rende viscidi."

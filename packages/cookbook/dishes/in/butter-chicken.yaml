@@ -37,9 +37,9 @@ pt:
   title: Butter chicken (frango na manteiga indiano)
   aka: [frango na manteiga]
   marinate: "Misture {o main} com {o yogurt}, {o salt} e metade {do masala+paprika+garlic+ginger}. Leve à geladeira por {time}."
-  sear: "Doure os pedaços em um terço {do butter}, em fogo alto, por {time}. Retire."
+  sear: "Doure {o main} em um terço {do butter}, em fogo alto, por {time}. Retire e reserve."
   sauce: "Refogue os temperos restantes no resto {do butter} por {time}. Junte {o tomato}[, {o cashew}] e um pouco de água, cozinhe por {time2} e triture até ficar bem liso."
-  finish: "Devolva o molho e os pedaços à panela e junte {o cream+methi}. Deixe em fogo baixo por {time}, até cozinhar por completo."
+  finish: "Devolva o molho e {o main} à panela. Junte {o cream+methi} e deixe em fogo baixo por {time}, até tudo ficar bem cozido."
   serve: "Com {naan} ou {basmati-rice}."
 fr:
   title: Butter chicken (poulet au beurre)
@@ -58,7 +58,7 @@ de:
   finish: "{Den main} mit {dem cream+methi} in die Sauce geben und {time} sanft köcheln lassen, bis {main=er} gar {main=ist/sind}."
   serve: "Mit {naan.sg} oder {basmati-rice}."
 it:
-  title: Butter chicken (pollo al burro indiano)
+  title: "Butter chicken (pollo al burro all'indiana)"
   aka: [pollo al burro]
   marinate: "Mescolate {il main} con {il yogurt+salt} e metà {del masala+paprika+garlic+ginger}. Lasciate in frigorifero {time}."
   sear: "Rosolate i bocconcini a fuoco vivo per {time} in un terzo {del butter} e toglieteli."

@@ -46,4 +46,4 @@ it:
   knead: "Impastate {il flour+salt} con {il water} per {time}. Coprite e fate riposare {time2}."
   roll: "Formate delle sfere grandi come palline da golf e stendetele a {2 mm} sul piano infarinato."
   cook: "Mettete ogni disco in una padella rovente e giratelo alle prime bolle. Quando è macchiettato giratelo ancora e premete con un telo finché si gonfia.[ Spennellate con {il ghee}.]"
-  tips: "Con l'atta, macinata finissima, vengono più morbidi."
+  tips: "Con l'atta, la farina indiana macinata finissima, i chapati vengono più morbidi."

@@ -43,12 +43,12 @@ fr:
 de:
   title: Chicken 65
   marinate: "{Den chicken} mit {dem yogurt+paste+paprika+cayenne+masala+salt} mischen und {time} kalt stellen."
-  fry: "{Den starch} untermischen. Portionsweise {time} frittieren, bis das Fleisch knusprig und durchgegart ist. Abtropfen lassen."
+  fry: "{Den starch} unter das marinierte Fleisch mischen. Das Fleisch portionsweise {time} frittieren, bis es knusprig und durchgegart ist. Abtropfen lassen."
   toss: "{Den leaf+hot} in einer Pfanne in einem Löffel Öl kross braten und das Fleisch darin schwenken."
-  tips: "Die Hülle soll als dicke Paste haften. Tropft sie, noch etwas {starch} untermischen."
+  tips: "Die Marinade soll wie eine dicke Paste am Fleisch haften. Tropft sie ab, noch etwas {starch} untermischen."
 it:
   title: Pollo 65
   marinate: "Mescolate {il chicken} con {il yogurt+paste+paprika+cayenne+masala+salt} e lasciate {time} in frigorifero."
-  fry: "Incorporate {il starch}. Friggete pochi pezzi alla volta per {time}, finché sono croccanti e ben cotti, e scolate."
+  fry: "Incorporate {il starch} alla carne marinata. Friggete pochi bocconcini alla volta per {time}, finché sono croccanti e ben cotti, e scolateli."
   toss: "Soffriggete {il leaf+hot} in padella con un cucchiaio d'olio e saltatevi la carne."
   tips: "La pastella deve essere densa e aderire bene. Se cola, aggiungete un po' di {starch}."

@@ -53,9 +53,9 @@ de:
   title: Chicken Biryani
   aka: [Hähnchen-Biryani]
   marinate: "{Den main} mit {dem yogurt+garlic+ginger+masala+cayenne+salt} mischen und {time} kalt stellen."
-  fry: "{Den onion} in einem schweren Topf {im ghee} {time} tiefbraun braten, die Hälfte herausnehmen. Die marinierte Mischung zugeben und {time2} garen."
+  fry: "{Den onion} in einem schweren Topf {im ghee} {time} tiefbraun braten und die Hälfte herausnehmen. {Den main} samt Marinade in den Topf geben und {time2} garen."
   parboil: "Inzwischen {den rice+cardamom} in reichlich Salzwasser {time} vorkochen, der Kern soll fest bleiben. Abgießen."
-  dum: "{Den rice} im Topf verteilen und die zweite Hälfte der {onion.pl}[ und {den mint}] daraufgeben.[ {Den saffron} in etwas heißem Wasser lösen und darüberträufeln.] Fest verschlossen bei kleinster Hitze {time} durchgaren und {time2} ruhen lassen."
+  dum: "{Den rice} im Topf verteilen und die zweite Hälfte der {onion.pl}[ und {den mint}] daraufgeben.[ {Den saffron} in etwas heißem Wasser lösen und darüberträufeln.] Den Topf fest verschließen und das Biryani bei kleinster Hitze {time} fertig garen, dann {time2} ruhen lassen."
   tips: "Alufolie unter dem Deckel hält den Dampf im Topf."
 it:
   title: Biryani di pollo

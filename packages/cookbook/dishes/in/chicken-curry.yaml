@@ -38,7 +38,7 @@ pt:
   aka: [curry de frango, caril de frango]
   fry: "Aqueça {o oil} em uma panela e refogue {o onion} em fogo médio por {time}, até dourar bem."
   masala: "Junte {o garlic+ginger+hot+curry} e mexa por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até engrossar e a gordura se separar."
-  simmer: "Envolva {o main} no molho, junte {o water}, tampe e deixe em fogo baixo por {time}, até cozinhar por completo.[ Finalize com {o cilantro}.]"
+  simmer: "Acrescente {o main} e misture bem com o molho. Junte {o water}, tampe e deixe em fogo baixo por {time}, até cozinhar por completo.[ Finalize com {o cilantro}.]"
   tips: "Não apresse o refogado: é ele que dá cor e doçura ao molho."
   serve: "Com {basmati-rice} ou {chapati}."
 pt-PT: { title: Caril de frango }
@@ -56,7 +56,7 @@ de:
   fry: "{Den oil} in einem Topf erhitzen und {den onion} bei mittlerer Hitze in {time} goldbraun braten."
   masala: "{Den garlic+ginger+hot+curry} {time} mitbraten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Fett absetzt."
   simmer: "{Den main} in der Sauce wenden, {den water} angießen und zugedeckt {time} köcheln lassen, bis alles durchgegart ist.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Beim ersten Schritt Geduld haben: Er gibt der Sauce Farbe und Süße."
+  tips: "{Den onion} geduldig goldbraun braten, das gibt der Sauce Farbe und Süße."
   serve: "Mit {basmati-rice} oder {chapati}."
 it:
   title: Pollo al curry
@@ -64,7 +64,7 @@ it:
   fry: "Scaldate {il oil} in un tegame e fate dorare bene {il onion} per {time} a fuoco medio."
   masala: "Unite {il garlic+ginger+hot+curry} e mescolate {time}. Aggiungete {il tomato+salt} e cuocete {time2}, finché il grasso affiora."
   simmer: "Rigirate {il main} nella salsa, versate {il water}, coprite e fate sobbollire {time}, finché tutto è ben cotto.[ Completate con {il cilantro}.]"
-  tips: "Non affrettate il soffritto: dà colore e dolcezza alla salsa."
+  tips: "Fate cuocere il soffritto senza fretta: è quello che dà colore e dolcezza alla salsa."
   serve: "Con {basmati-rice} o {chapati}."
 variants:
   vegan:

@@ -50,7 +50,7 @@ de:
   fry: "{Den onion} {time} {im ghee} goldbraun braten und herausheben."
   blend: "Anschließend mit {dem cashew+yogurt+water} zu einer feinen Paste pürieren."
   sear: "{Den main+cardamom+garlic+ginger} im verbliebenen Fett {time} hell anbraten."
-  simmer: "Die Paste mit {dem masala+salt} einrühren und zugedeckt bei kleiner Hitze {time} durchgaren."
+  simmer: "Die Paste mit {dem masala+salt} einrühren und alles zugedeckt bei kleiner Hitze {time} köcheln lassen, bis {der main} gar {main=ist/sind}."
   tips: "Nicht sprudelnd kochen, sonst gerinnt die Sauce."
 it:
   title: Pollo korma

@@ -34,9 +34,9 @@ es:
 pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."
-  chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}, depois {o tomato+chickpea+tamarind+water} com o restante {do salt}. Deixe engrossar por {time2}."
-  fry: "Estenda a massa em ovais de {15 cm}. Frite um pão de cada vez, pressionando até inchar, e vire. Sirva na hora com o ensopado."
-  tips: "Estenda a massa em uma tábua untada, com espessura uniforme: com partes finas ou dobras, os pães não incham."
+  chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}. Em seguida, acrescente {o tomato+chickpea+tamarind+water}. Tempere com o restante {do salt} e deixe o ensopado engrossar por {time2}."
+  fry: "Divida a massa em porções e abra-as em formas ovais de {15 cm}. Frite um pão de cada vez, pressionando-o com a escumadeira até inflar, e vire para dourar o outro lado. Sirva na hora com o ensopado."
+  tips: "Abra a massa em uma tábua untada, com espessura uniforme: se houver partes finas ou dobras, os pães não inflam."
 fr:
   title: Chole bhature
   knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."
@@ -54,4 +54,4 @@ it:
   knead: "Impastate {il flour+yogurt+powder} con un terzo {del salt} per {time}, con un goccio d'acqua se serve. Coprite e fate riposare {time2}."
   chole: "Rosolate bene {il onion} per {time} in qualche cucchiaio {del oil}. Unite {il paste+masala}, poi {il tomato+chickpea+tamarind+water} con il resto {del salt}. Fate addensare {time2}."
   fry: "Stendete l'impasto in ovali di {15 cm}. Friggeteli uno alla volta, premendo finché si gonfiano, e girateli. Servite subito con il curry."
-  tips: "Stendete i bhature a uno spessore uniforme su un piano unto: con punti sottili o pieghe non si gonfiano."
+  tips: "Stendete i bhature a uno spessore uniforme su un piano unto: se hanno pieghe o punti troppo sottili, non si gonfiano."

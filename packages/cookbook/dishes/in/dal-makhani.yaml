@@ -43,7 +43,7 @@ de:
   title: Dal Makhani
   boil: "{Den dal} {im water} {time} sprudelnd kochen, dann zugedeckt {time2} sehr weich köcheln."
   base: "{Den garlic+ginger} {time} {im butter} anbraten. {Den tomato+masala+salt} zugeben und {time2} einkochen."
-  simmer: "Die Mischung[ mit {dem beans}] in den Topf geben. {time} ganz sanft köcheln, oft rühren und zerdrücken, bei Bedarf heißes Wasser nachgießen. {Den cream} einrühren."
+  simmer: "Die Sauce[ mit {dem beans}] zum Dal in den Topf geben und alles {time} ganz sanft köcheln lassen. Dabei oft rühren, einen Teil der Hülsenfrüchte zerdrücken und bei Bedarf heißes Wasser nachgießen. {Den cream} einrühren."
   tips: "Cremig wird das Dal durch das lange Köcheln, am nächsten Tag schmeckt es noch besser."
 it:
   title: Dal makhani

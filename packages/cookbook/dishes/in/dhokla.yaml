@@ -50,5 +50,5 @@ it:
   title: Khaman dhokla
   mix: "Scaldate una vaporiera. Sbattete {il besan+lemon+salt} con due terzi {del water} e metà {del oil}, senza lasciare grumi."
   steam: "Unite {il soda} e, appena il composto fa la schiuma, versate in uno stampo unto da {pan 18}. Cuocete a vapore {time}, finché uno stecchino esce pulito."
-  temper: "Fate scoppiettare {il seed+hot+leaf} nell'olio rimasto. Fuori dal fuoco unite con cautela {il sugar} e l'acqua rimasta, poi fate bollire. Irrorate e tagliate a quadrotti."
-  tips: "Ungete lo stampo prima che la pastella faccia la schiuma e annodate un telo sul coperchio, perché non goccioli."
+  temper: "Soffriggete {il seed+hot+leaf} nell'olio rimasto, finché i semi scoppiettano. Fuori dal fuoco unite con cautela {il sugar} e l'acqua rimasta, poi portate a bollore. Irrorate il dhokla con questo condimento e tagliatelo a quadrotti."
+  tips: "Ungete lo stampo prima di unire {il soda} alla pastella e avvolgete il coperchio in un telo, perché la condensa non goccioli sul dhokla."

@@ -47,4 +47,4 @@ it:
   aka: [halwa di carote]
   simmer: "Cuocete {il carrot} {nel milk} per {time} in un tegame ampio, mescolando spesso, finché il liquido è evaporato."
   fry: "Unite {il sugar+ghee} e mescolate {time} a fuoco medio, finché il composto è lucido e si stacca dalle pareti. Incorporate {il cardamom+cashew+raisin} e servite tiepido."
-  tips: "Usate una grattugia a fori larghi, per mantenere un po' di consistenza."
+  tips: "Usate una grattugia a fori larghi, così il dolce mantiene un po' di consistenza."

@@ -41,7 +41,7 @@ de:
   title: Grünes Chutney
   aka: [Minz-Chutney, Koriander-Chutney]
   pack: "{Den lemon+water+hot+ginger+cumin+salt} in den Mixer geben, darauf {den cilantro+mint}."
-  blend: "Alles in kurzen Intervallen fein pürieren und zwischendurch den Rand abstreifen. Kalt stellen."
+  blend: "Alles in kurzen Intervallen fein pürieren und die Masse zwischendurch vom Rand nach unten schieben. Das Chutney kalt stellen."
   serve: "Zu Samosas, Pakoras oder Kebabs."
 it:
   title: Chutney verde

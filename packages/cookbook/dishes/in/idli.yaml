@@ -50,8 +50,8 @@ de:
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Idli
-  grind: "Ammollate separatamente {il rice+dal} per {time} e scolate. Frullate {il dal} con metà {del water} fino a ottenere una crema spumosa, poi {il rice} con il resto, lasciando una grana fine."
+  grind: "Ammollate separatamente {il rice+dal} per {time} e scolate. Frullate {il dal} con metà {del water} fino a ottenere una crema spumosa, poi frullate {il rice} con l'acqua rimasta, lasciando il composto leggermente granuloso."
   ferment: "Mescolate tutto a mano con {il salt}. Coprite e lasciate fermentare {time} al caldo, finché la pastella è quasi raddoppiata."
   steam: "Ungete degli stampini con {il oil}, riempiteli per due terzi e cuocete a vapore {time}, finché uno stecchino esce pulito. Sformate con un cucchiaio bagnato."
-  tips: "Se fa fresco, fate fermentare nel forno spento con la luce accesa. Poi mescolate la pastella il meno possibile."
+  tips: "Se in casa fa fresco, lasciate fermentare la pastella nel forno spento con la luce accesa. Dopo la fermentazione mescolatela il meno possibile."
   serve: "Con sambar e chutney di cocco."

@@ -41,7 +41,7 @@ de:
   title: Jeera Aloo
   aka: [Bombay-Kartoffeln]
   temper: "{Den oil} in einer weiten Pfanne erhitzen und {den cumin} {time} rösten. Bei kleiner Hitze {den turmeric+coriander+cayenne} einrühren."
-  fry: "Sofort {den potato+salt} zugeben und bei mittlerer Hitze {time} knusprig braten, selten wenden.[ Mit {dem lemon} beträufeln.]"
+  fry: "Sofort {den potato+salt} zugeben und bei mittlerer Hitze {time} knusprig braten, dabei nur selten wenden.[ Mit {dem lemon} beträufeln.]"
   serve: "Mit {chapati} und Dal."
 it:
   title: Jeera aloo

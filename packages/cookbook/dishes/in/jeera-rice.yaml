@@ -23,8 +23,8 @@ es:
   cook: "Añade {el water+salt} y lleva a ebullición. Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta los granos con un tenedor."
   tips: "Lava los granos hasta que el agua salga clara y escúrrelos bien para que queden sueltos."
 pt:
-  title: Arroz jeera com cominho
-  fry: "Frite {o cumin+bay} {no fat} em fogo médio até perfumar e refogue {o rice} com delicadeza."
+  title: "Arroz indiano com cominho (jeera rice)"
+  fry: "Frite {o cumin+bay} {no fat} em fogo médio, até soltar o aroma. Junte {o rice} e refogue, mexendo com delicadeza."
   cook: "Junte {o water+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} sem destampar e solte com um garfo."
   tips: "Lave o arroz até a água sair limpa e escorra bem, para os grãos ficarem soltos."
 fr:

@@ -47,9 +47,9 @@ de:
   title: Kadhi
   whisk: "{Den yogurt+besan+turmeric+ginger+salt} klümpchenfrei verquirlen und mit {dem water} verdünnen."
   simmer: "Unter ständigem Rühren aufkochen, damit nichts gerinnt. {time2} leise köcheln lassen, bis das Kadhi sämig ist."
-  temper: "{Den cumin+fenugreek+hot} {im fat} anrösten und darübergießen."
-  tips: "Das Kadhi soll deutlich säuerlich schmecken. Ist es zu mild, zuletzt einen Spritzer {lemon.sg} zugeben."
-  serve: "Über {rice}. Für Kadhi Pakora zuletzt Pakoras hineingeben."
+  temper: "{Den cumin+fenugreek+hot} {im fat} anrösten und samt dem Fett über das Kadhi gießen."
+  tips: "Das Kadhi soll deutlich säuerlich schmecken. Ist es zu mild, zuletzt einen Spritzer {lemon~saft} zugeben."
+  serve: "Mit {rice}. Für Kadhi Pakora zuletzt Pakoras hineingeben."
 it:
   title: Kadhi
   whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."

@@ -39,11 +39,11 @@ fr:
 de:
   title: Kheer (indischer Milchreis)
   aka: [indischer Milchreis]
-  simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft über Topfboden und Rand schaben, bis die Körner sehr weich sind."
+  simmer: "{Den milk} aufkochen, {den rice} zugeben und {time} sanft köcheln lassen, bis die Körner sehr weich sind. Dabei oft umrühren und den Löffel über Boden und Rand des Topfs ziehen, damit nichts ansetzt."
   sweeten: "{Den sugar+cardamom+saffron} {time} mitkochen. Warm oder kalt[ mit {dem nuts}] servieren."
   tips: "Den Milchreis noch flüssig vom Herd nehmen, beim Abkühlen dickt er nach."
 it:
   title: Kheer (budino di riso indiano)
   simmer: "Portate a bollore {il milk} e unite {il rice}. Fate sobbollire {time}, raschiando spesso fondo e pareti, finché i chicchi sono tenerissimi."
   sweeten: "Aggiungete {il sugar+cardamom+saffron} e cuocete {time}. Servite tiepido o freddo[, con {il nuts}]."
-  tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa."
+  tips: "Spegnete il fuoco quando il kheer è ancora fluido: raffreddandosi si addensa."

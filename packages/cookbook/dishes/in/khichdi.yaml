@@ -25,8 +25,8 @@ es:
   serve: "Con {yogurt} y achar."
 pt:
   title: Khichdi
-  fry: "Deixe chiar {o cumin+ginger} em metade {do ghee}, junte {o rice+lentil+turmeric} e mexa por {time}."
-  simmer: "Acrescente {o water+salt} e cozinhe em fogo baixo por {time}, mexendo às vezes, até ficar bem macio e cremoso. Regue com o resto {do ghee}."
+  fry: "Frite {o cumin+ginger} em metade {do ghee} até começarem a chiar. Junte {o rice+lentil+turmeric} e mexa por {time}."
+  simmer: "Acrescente {o water+salt} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os grãos ficarem bem macios e o khichdi, cremoso. Regue com o resto {do ghee}."
   serve: "Com {yogurt} e picles."
 fr:
   title: Khichdi
@@ -40,6 +40,6 @@ de:
   serve: "Mit {yogurt} und Pickles."
 it:
   title: Khichdi
-  fry: "Fate sfrigolare {il cumin+ginger} in metà {del ghee}, unite {il rice+lentil+turmeric} e tostate {time}."
+  fry: "Fate sfrigolare {il cumin+ginger} in metà {del ghee}, unite {il rice+lentil+turmeric} e fate tostare per {time}."
   simmer: "Aggiungete {il water+salt} e fate sobbollire {time}, mescolando ogni tanto, finché il tutto è morbido e cremoso. Condite con il resto {del ghee}."
   serve: "Con {yogurt} e sottaceti."

@@ -29,7 +29,7 @@ pt:
   reduce: "Ferva {o milk+cream} em fogo baixo por {time} em uma panela larga, mexendo e raspando as laterais, até reduzir a um terço."
   sweeten: "Junte {o sugar+cardamom+pistachio+saffron}, cozinhe por {time} e deixe esfriar."
   freeze: "Congele em forminhas tampadas por {time}. Passe-as por água morna para desenformar."
-  tips: "Copinhos servem de molde. Espete os palitos quando a mistura estiver meio congelada."
+  tips: "Se não tiver forminhas, use copinhos. Espete os palitos quando a mistura estiver meio congelada."
 fr:
   title: Kulfi
   reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce qu'il en reste un tiers."

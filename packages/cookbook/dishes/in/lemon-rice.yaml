@@ -29,9 +29,9 @@ es:
 pt:
   title: Arroz de limão do sul da Índia
   aka: [arroz de limão]
-  temper: "Aqueça {o oil} e deixe estalar {o mustard}.[ Frite {o peanut+leaf+hot} até perfumar.] Junte {o turmeric}."
+  temper: "Aqueça {o oil}, junte {o mustard} e deixe estalar.[ Frite {o peanut+leaf+hot} até soltar o aroma.] Junte {o turmeric}."
   toss: "Acrescente {o rice+salt} e mexa por {time}, até ficar amarelo e bem quente. Desligue e misture {o lemon}."
-  tips: "Junte o suco só no fim, porque amarga com o calor."
+  tips: "Junte o suco só no fim, porque ele fica amargo com o calor."
 fr:
   title: Riz au citron de l'Inde du Sud
   aka: [riz au citron]

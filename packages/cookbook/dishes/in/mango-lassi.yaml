@@ -40,4 +40,4 @@ it:
   title: Lassi al mango
   blend: "Frullate {il mango+yogurt+sugar+cardamom} per {time}, finché il composto è ben liscio."
   pour: "Allungate con {il milk}, frullate finché si forma la schiuma e versate in bicchieri freddi."
-  tips: "Fuori stagione, la polpa surgelata è più saporita di un frutto duro."
+  tips: "Fuori stagione conviene usare la polpa surgelata, più saporita dei frutti acerbi."

@@ -30,8 +30,8 @@ pt:
   title: Masala chai
   aka: [chá indiano]
   spice: "Ferva {o ginger+cardamom+cinnamon+clove} {no water} por {time}. Junte {o tea} e ferva por mais {time2}."
-  boil: "Acrescente {o milk+sugar}. Quando a fervura subir, deixe em fogo baixo por {time} e coe."
-  tips: "Um Assam forte é o que melhor combina com as especiarias."
+  boil: "Acrescente {o milk+sugar}. Quando voltar a ferver, abaixe o fogo, cozinhe por {time} e coe."
+  tips: "Um chá forte, como o de Assam, é o que melhor combina com as especiarias."
 fr:
   title: Masala chaï
   aka: [thé chaï, tchaï]

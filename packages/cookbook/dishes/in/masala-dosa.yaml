@@ -60,9 +60,7 @@ de:
     - "Die Pfanne vor jeder Dosa feucht auswischen, sonst lässt sich der Teig nicht verstreichen."
 it:
   title: Masala dosa
-  grind: "Lasciate in ammollo {il rice+dal} per {time} e scolate. Frullate con {il water} e metà {del salt}. Coprite e fate fermentare {time2} al caldo."
+  grind: "Lasciate in ammollo {il rice+dal} per {time}, poi scolateli e frullateli con {il water} e metà {del salt}. Coprite la pastella e fatela fermentare al caldo per {time2}."
   fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e fate appassire {il onion+hot+leaf} per {time}. Unite {il potato}, {il turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
-  cook: "Stendete a spirale un mestolo di pastella, sottilissima, in una padella calda. Ungete, fate dorare finché il dosa è croccante e ripiegatelo sul ripieno. Ripetete."
-  tips:
-    - "Usate la varietà bianca di {dal}, decorticata."
-    - "Passate ogni volta un panno bagnato sulla padella, o la pastella non si stende."
+  cook: "Versate un mestolo di pastella in una padella calda e stendetela in uno strato sottilissimo con un movimento a spirale. Ungete il dosa, fatelo dorare finché è croccante, farcitelo con il ripieno e ripiegatelo. Preparate gli altri allo stesso modo."
+  tips: ["Usate la varietà bianca di {dal}, decorticata.", "Tra un dosa e l'altro passate un panno bagnato sulla padella, altrimenti la pastella non si stende."]

@@ -30,8 +30,8 @@ pt:
   title: Omelete masala
   aka: [omelete indiana]
   beat: "Bata {o egg} com {o turmeric+salt} até espumar e misture {o onion+tomato+chilli+cilantro}."
-  fry: "Para cada omelete, aqueça parte {do oil} em fogo médio e despeje uma camada fina. Doure a base, vire, deixe firmar e dobre."
-  tips: "Pique tudo bem miúdo, pois há pouco tempo para cozinhar."
+  fry: "Para cada omelete, aqueça parte {do oil} em uma frigideira, em fogo médio, e despeje uma camada fina da mistura. Quando dourar por baixo, vire, deixe firmar e dobre."
+  tips: "Pique tudo bem miúdo, pois a omelete fica pouco tempo no fogo."
 fr:
   title: Omelette masala
   aka: [omelette indienne]
@@ -48,5 +48,5 @@ it:
   title: Omelette masala
   aka: [frittata indiana]
   beat: "Sbattete {il egg} con {il turmeric+salt} fino a ottenere un composto spumoso e unite {il onion+tomato+chilli+cilantro}."
-  fry: "Per ogni omelette scaldate parte {del oil} a fuoco medio e versate uno strato sottile. Dorate la base, girate, fate rapprendere e piegate."
+  fry: "Per ogni omelette scaldate in padella parte {del oil} a fuoco medio e versatevi uno strato sottile di composto. Quando la base è dorata, girate l'omelette, fatela rapprendere e piegatela."
   tips: "Tritate tutto finissimo, perché la cottura è breve."

@@ -40,13 +40,13 @@ fr:
   serve: "Avec du sambar et du chutney de coco."
 de:
   title: Medu Vada
-  grind: "{Den dal} mit wenigen Löffeln {water} zu einer dicken, glatten Paste mixen. Schlagen, bis ein Klecks in Wasser schwimmt, dann {den hot+ginger+leaf+peppercorn+salt} zugeben."
+  grind: "{Den dal} mit wenigen Löffeln {water} zu einer dicken, glatten Paste mixen. Die Paste luftig aufschlagen, bis ein Klecks davon in einem Glas Wasser oben schwimmt. Dann {den hot+ginger+leaf+peppercorn+salt} zugeben."
   fry: "Mit nassen Händen Kugeln formen, flach drücken, ein Loch hineinstechen und die Kringel ins Öl gleiten lassen. Portionsweise {time} goldbraun frittieren, dabei wenden."
   tips: "Hält der Teig die Form nicht, einen Löffel {rice-flour} einrühren. Das Loch nie weglassen, sonst können die Kringel beim Frittieren platzen."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Medu vada
-  grind: "Frullate {il dal} con pochi cucchiai di {water} fino a ottenere un composto denso e liscio. Sbattete finché un fiocco galleggia in acqua, poi unite {il hot+ginger+leaf+peppercorn+salt}."
-  fry: "Con le mani bagnate appiattite una pallina, foratela e fatela scivolare nell'olio. Friggetene poche alla volta per {time}, girando, finché sono dorate."
+  grind: "Frullate {il dal} con pochi cucchiai di {water} fino a ottenere un composto denso e liscio. Sbattetelo finché è così soffice che un pezzetto, lasciato cadere in acqua, galleggia, poi unite {il hot+ginger+leaf+peppercorn+salt}."
+  fry: "Con le mani bagnate appiattite una pallina di impasto, foratela al centro e fatela scivolare nell'olio. Friggete poche ciambelline alla volta per {time}, girandole, finché sono dorate."
   tips: "Se l'impasto non tiene la forma, unite un cucchiaio di {rice-flour}. Fate sempre il foro, o le frittelle possono scoppiare in cottura."
   serve: "Con sambar e chutney di cocco."

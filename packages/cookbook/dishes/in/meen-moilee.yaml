@@ -33,7 +33,7 @@ pt:
   rub: "Tempere {o fish} com {o turmeric+lime+salt}."
   fry: "Refogue {o onion+ginger+hot+leaf} {no oil} em fogo médio por {time}, sem dourar."
   poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe por {time2}, agitando a panela sem mexer, até o peixe se separar em lascas."
-  tips: "Escolha pedaços grossos e firmes e não deixe o molho ferver com força, senão talha."
+  tips: "Escolha pedaços de peixe grossos e firmes. Não deixe o molho ferver com força, pois ele pode talhar."
 fr:
   title: Moilee de poisson du Kerala
   rub: "Frottez {le fish} avec {le turmeric+lime+salt}."
@@ -44,7 +44,7 @@ de:
   title: Fisch-Moilee aus Kerala
   rub: "{Den fish} mit {dem turmeric+lime+salt} einreiben."
   fry: "{Den onion+ginger+hot+leaf} {im oil} bei mittlerer Hitze {time} glasig dünsten."
-  poach: "{Den milk} angießen und zum Simmern bringen. {Den fish+tomato} darin {time2} gar ziehen lassen, dabei nur den Topf schwenken."
+  poach: "{Den milk} angießen und bis zum Siedepunkt erhitzen. {Den fish+tomato} darin {time2} gar ziehen lassen. Dabei nicht umrühren, sondern nur den Topf schwenken."
   tips: "Dicke, feste Filets wählen und die Sauce nie sprudelnd kochen lassen, sonst gerinnt sie."
 it:
   title: Moilee di pesce del Kerala

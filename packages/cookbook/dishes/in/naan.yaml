@@ -50,6 +50,6 @@ it:
   title: Pane naan
   aka: [pane indiano]
   knead: "Impastate {il flour+yeast+sugar+salt} con {il yogurt+water} per {time}, finché l'impasto è morbido e liscio."
-  shape: "Formate una pallina a testa e stendetela a goccia, spessa {5 mm}."
+  shape: "Dividete l'impasto in palline, una per persona, e stendetele a forma di goccia, a uno spessore di {5 mm}."
   cook: "Cuocete i naan uno alla volta in una padella pesante rovente, senza grassi, girandoli quando si formano grosse bolle. Spennellate con {il butter+garlic}."
   tips: "Impilateli in un telo perché restino morbidi."

@@ -29,8 +29,8 @@ pt:
   title: Chutney de coco
   blend: "Triture {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
   temper: "Aqueça {o oil}, junte {o seed+leaf} e deixe estalar. Despeje sobre o chutney e misture."
-  tips: "Se usar flocos secos, hidrate-os na água da receita antes de triturar, ou o chutney fica arenoso."
-  serve: "Com idli ou dosa, no mesmo dia."
+  tips: "Se usar {coconut} desidratado, deixe-o de molho na água da receita antes de triturar, para o chutney não ficar arenoso."
+  serve: "Com idli ou dosa, no dia em que for preparado."
 fr:
   title: Chutney de coco
   blend: "Mixez {le coconut+hot+ginger+salt} avec {le water} en une crème fine."
@@ -46,6 +46,6 @@ de:
 it:
   title: Chutney di cocco
   blend: "Frullate {il coconut+hot+ginger+salt} con {il water} fino a ottenere una crema fine."
-  temper: "Scaldate {il oil}, unite {il seed+leaf} e fate scoppiettare. Versate sul chutney e mescolate."
-  tips: "Se usate scaglie secche, ammollatele nell'acqua della ricetta prima di frullare, o il chutney resta sabbioso."
+  temper: "Scaldate {il oil}, unite {il seed+leaf} e fate scoppiettare. Versate il condimento sul chutney e mescolate."
+  tips: "Se usate {desiccated-coconut}, lasciatelo in ammollo nell'acqua prevista dalla ricetta prima di frullarlo, altrimenti il chutney resta granuloso."
   serve: "Da gustare in giornata, con idli o dosa."

@@ -29,9 +29,9 @@ es:
   tips: "No las aprietes o quedarán crudas por dentro."
 pt:
   title: Pakoras de cebola
-  draw: "Aperte {o onion} com {o salt} e espere {time}, para soltar líquido."
+  draw: "Misture {o onion} com {o salt}, apertando com as mãos, e espere {time}, para que {onion=solte/soltem} líquido."
   batter: "Junte {o flour+cumin+turmeric+hot+cilantro} e, aos poucos, {o water}, até obter uma massa grossa."
-  fry: "Frite colheradas soltas, poucas de cada vez, até dourar bem, {time} ao todo. Escorra em uma grade."
+  fry: "Ponha colheradas de massa no óleo, sem compactá-las, e frite poucas de cada vez, até dourarem bem. A fritura leva cerca de {time} ao todo. Escorra sobre uma grade."
   tips: "Não aperte as pakoras, ou ficam cruas por dentro."
 fr:
   title: Pakoras aux oignons
@@ -44,7 +44,7 @@ de:
   title: Zwiebel-Pakoras
   draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
   batter: "{Den flour+cumin+turmeric+hot+cilantro} untermischen und nur so viel {water} zugeben, dass ein dicker Teig entsteht, der gut haftet."
-  fry: "Den Teig in lockeren Häufchen portionsweise goldbraun frittieren, insgesamt {time}. Auf einem Gitter abtropfen lassen."
+  fry: "Den Teig in lockeren Häufchen ins Öl geben und portionsweise goldbraun frittieren. Das dauert insgesamt etwa {time}. Auf einem Gitter abtropfen lassen."
   tips: "Die Häufchen nicht zusammendrücken, sonst bleiben sie innen teigig."
 it:
   title: Pakora di cipolle

@@ -32,7 +32,7 @@ es:
 pt:
   title: Palak paneer
   blanch: "Escalde {o spinach} por {time} e passe por água fria. Triture[ com {o hot}] até obter um purê, juntando um pouco de água."
-  fry: "Deixe chiar {o cumin} {no ghee} e doure {o onion} por {time}. Junte {o garlic+ginger} e mexa por {time2}."
+  fry: "Frite {o cumin} {no ghee} até chiar, acrescente {o onion} e doure por {time}. Junte {o garlic+ginger} e mexa por {time2}."
   simmer: "Acrescente o purê, junte {o main+masala+salt} e cozinhe em fogo baixo por {time}.[ Finalize com {o cream}.]"
   tips: "Cozinhe sem tampa para o molho continuar bem verde."
 fr:
@@ -46,7 +46,7 @@ de:
   blanch: "{Den spinach} {time} blanchieren und kalt abschrecken. Mit[ {dem hot} und] einem Schuss Wasser pürieren."
   fry: "{Den cumin} {im ghee} anrösten und {den onion} darin {time} goldgelb braten. {Den garlic+ginger} {time2} mitbraten."
   simmer: "Das Püree mit {dem main+masala+salt} zugeben und {time} sanft köcheln lassen.[ {Den cream} unterziehen.]"
-  tips: "Ohne Deckel bleibt die Sauce leuchtend grün."
+  tips: "Ohne Deckel köcheln lassen, dann bleibt die Sauce leuchtend grün."
 it:
   title: Palak paneer
   blanch: "Sbollentate {il spinach} per {time} e raffreddate in acqua fredda. Frullate con[ {il hot} e] un goccio d'acqua."

@@ -54,12 +54,12 @@ fr:
   tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chaque puri au moment de le manger."
 de:
   title: Pani Puri
-  knead: "{Den semolina+warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."
+  knead: "{Den semolina} mit dem lauwarmen {warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."
   pani: "{Den mint+cilantro+hot+tamarind+cumin+water} mit zwei Dritteln {vom salt} mixen. Das Würzwasser abseihen und kalt stellen."
   roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {4 cm} ausstechen."
-  fry: "Die Kreise portionsweise knusprig frittieren und dabei ins Öl drücken, damit sie aufgehen. Abkühlen lassen."
+  fry: "Die Teigkreise portionsweise knusprig frittieren und dabei ins Öl drücken, damit sie sich zu hohlen Kugeln aufblähen. Abkühlen lassen."
   fill: "{Den potato+chickpea} mit dem Rest {vom salt} mischen. Jede Kugel aufstechen, füllen, ins Würzwasser tauchen und im Ganzen essen."
-  tips: "Die Kreise unter einem feuchten Tuch lassen, trocken gehen sie nicht auf. Jede Kugel erst direkt vor dem Essen füllen."
+  tips: "Die Teigkreise bis zum Frittieren mit einem feuchten Tuch abdecken, denn ausgetrocknet gehen sie nicht auf. Jede Kugel erst direkt vor dem Essen füllen."
 it:
   title: Pani puri
   knead: "Lavorate {il semolina+warm} per {time} fino a ottenere un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."

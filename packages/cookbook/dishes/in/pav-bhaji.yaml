@@ -35,11 +35,11 @@ es:
   tips: "Usa masala para pav bhaji si lo encuentras, y termina con unas gotas de {lime.sg}."
 pt:
   title: Pav bhaji
-  boil: "Cozinhe {o potato+cauliflower+pea} {no water} por {time}, com tampa, até amaciar bem."
+  boil: "Cozinhe {o potato+cauliflower+pea} {no water} por {time}, com a panela tampada, até os legumes ficarem bem macios."
   fry: "Enquanto isso, refogue {o onion+capsicum} em dois terços {do butter} por {time}. Junte {o paste+tomato+masala+paprika+salt} e cozinhe por {time2}."
-  mash: "Acrescente os legumes com o líquido e cozinhe por {time}, amassando até ficar espesso e quase liso."
+  mash: "Acrescente os legumes com a água do cozimento e cozinhe por {time}, amassando-os até obter um purê espesso e quase liso."
   toast: "Doure {o roll} na frigideira com o restante {do butter} e sirva ao lado."
-  tips: "Use masala para pav bhaji, se encontrar, e finalize com gotas de {lime.sg}."
+  tips: "Se encontrar, use a mistura de especiarias própria para pav bhaji. Finalize o prato com algumas gotas de {lime.sg}."
 fr:
   title: Pav bhaji
   boil: "Faites cuire {le potato+cauliflower+pea} {time} à couvert dans {le water}, jusqu'à ce que tout soit très tendre."
@@ -51,13 +51,13 @@ de:
   title: Pav Bhaji
   boil: "{Den potato+cauliflower+pea} {im water} zugedeckt {time} sehr weich kochen."
   fry: "Inzwischen {den onion+capsicum} in zwei Dritteln {vom butter} {time} dünsten. {Den paste+tomato+masala+paprika+salt} zugeben und {time2} schmoren."
-  mash: "Das Gemüse samt Kochwasser zugeben, {time} köcheln lassen und dabei zu einem dicken Mus stampfen."
-  toast: "{Den roll} im restlichen Fett in der Pfanne rösten und dazu reichen."
-  tips: "Am besten Pav-Bhaji-Masala verwenden und mit einem Spritzer {lime.sg} abrunden."
+  mash: "Das gekochte Gemüse samt Kochwasser zugeben, {time} köcheln lassen und dabei zu einem dicken Mus stampfen."
+  toast: "{Den roll} in einer Pfanne im Rest {vom butter} rösten und dazu reichen."
+  tips: "Am besten die Gewürzmischung Pav-Bhaji-Masala verwenden und das Gericht mit einem Spritzer {lime~saft} abrunden."
 it:
   title: Pav bhaji
   boil: "Lessate {il potato+cauliflower+pea} {nel water} per {time} con il coperchio, finché tutto è morbidissimo."
   fry: "Intanto fate appassire {il onion+capsicum} per {time} in due terzi {del butter}. Unite {il paste+tomato+masala+paprika+salt} e cuocete {time2}."
   mash: "Aggiungete le verdure con il loro liquido e cuocete {time}, schiacciando fino a ottenere una purea densa."
-  toast: "Tostate {il roll} in padella con il resto {del butter} e servite a parte."
+  toast: "Tostate {il roll} in padella con il resto {del butter} e {roll=servitelo} a parte."
   tips: "Usate il masala per pav bhaji, se lo trovate, e completate con qualche goccia di {lime.sg}."

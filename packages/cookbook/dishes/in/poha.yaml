@@ -29,10 +29,10 @@ es:
   tips: "Compra copos gruesos: los finos se deshacen."
 pt:
   title: Kanda poha
-  rinse: "Passe {o poha} por água em uma peneira, junte {o salt} e deixe amaciar por {time}."
+  rinse: "Lave rapidamente {o poha} em uma peneira, junte {o salt} e deixe descansar por {time}, para amolecer."
   fry: "Frite {o mustard+peanut} {no oil} até as sementes estalarem. Junte {o onion+leaf+hot} e refogue por {time2}."
-  steam: "Acrescente {o turmeric} e os flocos e abafe em fogo baixo por {time}. Finalize com {o lemon}."
-  tips: "Compre flocos grossos: os finos não mantêm a forma."
+  steam: "Acrescente {o turmeric+poha}, misture, tampe e cozinhe em fogo baixo por {time}. Finalize com {o lemon}."
+  tips: "Prefira {o poha} de flocos grossos, pois os finos se desmancham."
 fr:
   title: Kanda poha
   rinse: "Rincez brièvement {le poha} dans une passoire, ajoutez {le salt} et laissez ramollir {time}."
@@ -49,5 +49,5 @@ it:
   title: Kanda poha
   rinse: "Sciacquate {il poha} in un colino, unite {il salt} e lasciate ammorbidire {time}."
   fry: "Soffriggete {il mustard+peanut} {nel oil} finché i semi scoppiettano. Unite {il onion+leaf+hot} e fate appassire {time2}."
-  steam: "Aggiungete {il turmeric} e i fiocchi, coprite e cuocete {time} a fuoco basso. Completate con {il lemon}."
+  steam: "Aggiungete {il turmeric+poha}, coprite e cuocete per {time} a fuoco basso. Completate con {il lemon}."
   tips: "Scegliete fiocchi spessi: quelli sottili si disfano."

@@ -29,8 +29,8 @@ pt:
   title: Puri (pão frito indiano)
   knead: "Sove {o flour+semolina+salt+water} por {time}, até obter uma massa firme e lisa. Cubra e deixe descansar por {time2}."
   roll: "Faça bolinhas e estenda-as em discos de {10 cm} em uma tábua untada, sem enfarinhar."
-  fry: "Frite um de cada vez, pressionando com a escumadeira até inchar. Vire, doure por alguns segundos e escorra."
-  tips: "Teste o calor com um pedacinho de massa: deve subir logo. Se demorar, os puris saem achatados e gordurosos."
+  fry: "Frite um disco de cada vez, pressionando-o com a escumadeira até inflar. Vire, deixe dourar por alguns segundos e escorra."
+  tips: "Teste a temperatura do óleo com um pedacinho de massa, que deve subir logo à superfície. Se demorar, os puris saem achatados e gordurosos."
   serve: "Na hora, com aloo sabzi ou chana masala."
 fr:
   title: Puri (pain frit indien)

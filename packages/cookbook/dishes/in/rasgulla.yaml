@@ -49,8 +49,8 @@ de:
   tips: "Der Bruch soll feucht sein, aber nicht tropfen: Ist er zu nass, zerfallen die Kugeln, ist er zu trocken, werden sie zäh."
 it:
   title: Rasgulla
-  curdle: "Fate bollire {il milk}, spegnete e unite {il lemon} per far cagliare. Filtrate in un telo, sciacquate, strizzate e appendete per {time2}."
-  knead: "Lavorate la cagliata con il palmo per {time}, finché è liscia. Formate palline di {25 mm} senza crepe."
+  curdle: "Fate bollire {il milk}, spegnete e unite {il lemon} per farlo cagliare. Raccogliete la cagliata in un telo, sciacquatela, strizzatela e lasciatela sgocciolare appesa per {time2}."
+  knead: "Lavorate la cagliata con il palmo della mano per {time}, finché è liscia. Formate delle palline di {25 mm}, senza crepe."
   boil: "Fate bollire {il sugar+water+cardamom} in una pentola larga. Unite le palline, coprite e cuocete {time}, finché raddoppiano."
-  cool: "Fate raffreddare nello sciroppo e lasciate {time} in frigorifero."
+  cool: "Fate raffreddare le palline nello sciroppo e lasciatele in frigorifero per {time}."
   tips: "La cagliata deve essere umida senza gocciolare: se è troppo bagnata le palline si disfano, se è troppo asciutta diventano gommose."

@@ -55,7 +55,7 @@ de:
 it:
   title: Agnello rogan josh
   aka: [curry di agnello]
-  brown: "Rosolate {il lamb} {nel oil}[ con {il cardamom}] per {time}. Unite {il onion+garlic} e dorate {time2}."
+  brown: "Rosolate {il lamb} {nel oil}[ con {il cardamom}] per {time}. Unite {il onion+garlic} e fate dorare per {time2}."
   spice: "Abbassate il fuoco e aggiungete {il paprika+ginger+fennel+salt}. Incorporate {il yogurt} un cucchiaio alla volta."
-  simmer: "Versate {il water}, coprite e cuocete {time}, finché la carne è tenera e affiora un olio rosso. Unite {il masala}."
+  simmer: "Versate {il water}, coprite e cuocete per {time}, finché la carne è tenera e l'olio, ormai rosso, affiora in superficie. Unite {il masala}."
   serve: "Con {basmati-rice}."

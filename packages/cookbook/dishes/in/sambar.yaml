@@ -50,7 +50,7 @@ de:
   tips: "Wer Sambar-Gewürzmischung bekommt, ersetzt {den spice} durch die gleiche Menge davon."
 it:
   title: Sambar
-  boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi lasciate sobbollire per {time2}. Sbattete fino a disfare tutto."
+  boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi lasciate sobbollire per {time2}. Sbattete con una frusta fino a ridurre i legumi in crema."
   veg: "Unite {il onion+carrot+tomato+spice+salt} e cuocete {time}. Aggiungete {il tamarind}, allungate con acqua calda e fate sobbollire {time2}."
-  temper: "Scaldate a parte {il oil}, fate scoppiettare {il mustard+hot+leaf} e versate nella pentola."
+  temper: "Scaldate {il oil} in un padellino, fatevi scoppiettare {il mustard+hot+leaf} e versate il tutto nella pentola."
   tips: "Se trovate la miscela di spezie per sambar, usatela nella stessa dose."

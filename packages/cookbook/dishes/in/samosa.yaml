@@ -35,11 +35,11 @@ es:
 pt:
   title: Samosas de legumes
   aka: [chamuças, chamuça]
-  dough: "Esfregue {o fat} {no flour} com um terço {do salt}. Junte {o water}, sove até obter uma massa firme e deixe-a coberta por {time2}."
+  dough: "Com a ponta dos dedos, misture {o fat} com {o flour} e um terço {do salt}. Junte {o water} e sove até obter uma massa firme. Cubra e deixe descansar por {time2}."
   fill: "Frite {o cumin+ginger} em uma colher de {oil}. Junte {o potato}[, {o pea}], {o masala}[, {o lemon}] e o resto do sal, amasse um pouco e cozinhe por {time}. Deixe esfriar."
-  shape: "Estenda a massa em ovais finos de {18 cm} e corte-os ao meio. Forme cones, recheie e feche molhando as bordas."
-  fry: "Frite aos poucos por {time}, virando, até ficarem douradas e crocantes."
-  tips: "Mantenha o calor moderado, senão a massa cria bolhas e amolece."
+  shape: "Divida a massa em porções, abra-as em formas ovais finas de {18 cm} e corte cada uma ao meio. Forme um cone com cada metade, recheie, umedeça as bordas e aperte para fechar."
+  fry: "Frite as samosas aos poucos por {time}, virando-as, até ficarem douradas e crocantes."
+  tips: "Não deixe o óleo aquecer demais, senão a massa cria bolhas e depois amolece."
 pt-PT: { title: Chamuças de legumes }
 fr:
   title: Samoussas aux légumes

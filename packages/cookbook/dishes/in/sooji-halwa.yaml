@@ -47,5 +47,5 @@ it:
   title: Sooji halwa
   roast: "Tostate {il semolina+cashew} {nel ghee} per {time} a fuoco medio-basso, mescolando, fino a doratura."
   syrup: "Intanto portate a bollore {il water+sugar+cardamom+saffron+raisin}."
-  cook: "Versate lo sciroppo piano, perché schizza. Mescolate {time}, finché il composto si stacca dai bordi. Coprite e fate riposare {time2}."
+  cook: "Versate lentamente lo sciroppo {sul semolina}, facendo attenzione agli schizzi. Mescolate per {time}, finché il composto si stacca dalle pareti. Coprite e fate riposare per {time2}."
   tips: "Non accorciate la tostatura, o il dolce diventa colloso. Spegnete quando è ancora morbido: riposando si rassoda."

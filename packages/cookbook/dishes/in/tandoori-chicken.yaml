@@ -31,7 +31,7 @@ pt:
   title: Frango tandoori
   rub: "Faça cortes profundos {no chicken} e esfregue com {o lemon+salt}."
   marinate: "Misture {o yogurt+masala+paprika+garlic+ginger+oil}, espalhe bem na carne e leve à geladeira por pelo menos {time}."
-  roast: "Asse em uma grade sobre uma assadeira por {time}, virando uma vez, até tostar nas pontas e não haver partes rosadas."
+  roast: "Asse em uma grade sobre uma assadeira por {time}, virando uma vez, até as pontas tostarem e a carne perder o tom rosado por dentro."
   serve: "Com {naan} e rodelas de {red-onion.sg}."
 fr:
   title: Poulet tandoori
@@ -49,6 +49,6 @@ de:
 it:
   title: Pollo tandoori
   rub: "Incidete {il chicken} fino all'osso e strofinate la carne con {il lemon+salt}."
-  marinate: "Mescolate {il yogurt+masala+paprika+garlic+ginger+oil}, massaggiate la carne e lasciate in frigorifero almeno {time}."
-  roast: "Arrostite su una griglia sopra una teglia per {time}, girando una volta, finché i bordi sono abbrustoliti e i succhi escono limpidi."
+  marinate: "Mescolate {il yogurt+masala+paprika+garlic+ginger+oil}, massaggiate la carne con questa marinata e lasciatela in frigorifero per almeno {time}."
+  roast: "Arrostite la carne per {time} su una griglia posata sopra una teglia, girandola una volta, finché i bordi sono abbrustoliti e i succhi escono limpidi."
   serve: "Con {naan} e anelli di {red-onion.sg}."

@@ -31,9 +31,9 @@ es:
 pt:
   title: Upma
   toast: "Toste {o semolina} a seco em fogo médio por {time}, sem deixar corar, e reserve."
-  fry: "Deixe estalar {o seed} {no oil} e refogue {o cashew+onion+ginger+hot+leaf} por {time}. Junte {o water+salt} e deixe ferver."
+  fry: "Frite {o seed} {no oil} até começarem a estalar. Acrescente {o cashew+onion+ginger+hot+leaf} e refogue por {time}. Junte {o water+salt} e deixe ferver."
   cook: "Despeje {o semolina} aos poucos, mexendo sempre. Tampe, cozinhe em fogo baixo por {time}, espere {time2} e solte com um garfo."
-  tips: "Toste uma boa quantidade e, depois de fria, guarde-a em um recipiente bem fechado: o upma sai em poucos minutos."
+  tips: "Toste uma boa quantidade de {semolina}, deixe esfriar e guarde em um recipiente bem fechado: assim, o próximo upma fica pronto em poucos minutos."
 fr:
   title: Upma
   toast: "Torréfiez {le semolina} à sec {time} à feu moyen, sans coloration, puis réservez."
@@ -51,4 +51,4 @@ it:
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."
   fry: "Fate scoppiettare {il seed} {nel oil} e rosolate {il cashew+onion+ginger+hot+leaf} per {time}. Unite {il water+salt} e portate a bollore."
   cook: "Versate {il semolina} a pioggia, mescolando. Coprite, cuocete {time} a fuoco basso, fate riposare {time2} e sgranate."
-  tips: "Tostate in anticipo una buona scorta e, una volta fredda, conservatela in un barattolo ben chiuso: l'upma sarà pronto in pochi minuti."
+  tips: "Tostate in anticipo una buona scorta di {semolina} e, una volta fredda, conservatela in un barattolo ben chiuso: l'upma sarà pronto in pochi minuti."

@@ -45,15 +45,15 @@ fr:
   serve: "Avec du chutney vert et du chutney sec à l'ail."
 de:
   title: Vada Pav
-  fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {6 cm} formen."
+  fill: "{Den seed} in einem Löffel {oil} erhitzen, bis {seed=er} {seed=knistert/knistern}, und {den garlic+hot+turmeric} einrühren. {Den potato} und zwei Drittel {vom salt} zugeben und alles zerdrücken. Etwas abkühlen lassen und {6 cm} große Kugeln formen."
   batter: "{Den besan} mit dem Rest {vom salt} mischen und nach und nach mit {dem water} zu einem dicken, glatten Teig rühren."
   fry: "Die Kugeln in den Teig tauchen, {time} goldgelb frittieren und in {den roll} drücken."
   tips: "Der Teig soll am Finger haften, ohne abzulaufen. Teigreste tropfenweise frittieren und als knusprige Krümel mit in die Füllung geben."
   serve: "Mit grünem Chutney und trockenem Knoblauchchutney."
 it:
   title: Vada pav
-  fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Schiacciate con {il potato} e due terzi {del salt}, fate intiepidire e formate palline di {6 cm}."
+  fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Aggiungete {il potato} e due terzi {del salt}, schiacciate il tutto, fate intiepidire e formate delle palline di {6 cm}."
   batter: "Mescolate {il besan} con il resto {del salt} e unite {il water} poco alla volta, fino a ottenere una pastella densa e liscia."
   fry: "Tuffate le palline nella pastella e friggetele {time}, finché sono dorate. Servitele {nel roll}."
-  tips: "La pastella deve velare il dito senza colare. Friggete a gocce quella avanzata e aggiungetela per dare croccantezza."
+  tips: "La pastella deve velare il dito senza colare. Se ne avanza, fatela cadere a gocce nell'olio caldo e aggiungete queste briciole croccanti al ripieno."
   serve: "Con chutney verde e chutney secco all'aglio."

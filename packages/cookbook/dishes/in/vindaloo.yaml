@@ -50,11 +50,11 @@ de:
   aka: [Schweine-Vindaloo]
   marinate: "{Den garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} mit {dem vinegar} pürieren. {Den pork} darin {time2} im Kühlschrank marinieren."
   fry: "{Den onion} {time} {im oil} bräunen. Das Fleisch samt Marinade {time2} mitbraten."
-  simmer: "{Den water+sugar} zugeben und zugedeckt {time} weich schmoren, zuletzt offen einkochen."
-  tips: "Über Nacht wird die Säure milder."
+  simmer: "{Den water+sugar} zugeben und das Fleisch zugedeckt {time} weich schmoren. Zuletzt die Sauce offen einkochen lassen."
+  tips: "Zieht das Vindaloo über Nacht im Kühlschrank durch, wird die Säure milder."
 it:
   title: Maiale vindaloo di Goa
-  marinate: "Frullate {il garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {il vinegar}. Condite {il pork} e lasciate in frigorifero {time2}."
+  marinate: "Frullate {il garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {il vinegar}. Condite {il pork} con questa marinata e lasciate in frigorifero per {time2}."
   fry: "Dorate {il onion} {nel oil} per {time}. Unite la carne con la marinata e rosolate {time2}."
-  simmer: "Aggiungete {il water+sugar}, coprite e cuocete {time}, finché la carne è tenera; alla fine scoprite per addensare."
+  simmer: "Aggiungete {il water+sugar}, coprite e cuocete per {time}, finché la carne è tenera; verso la fine togliete il coperchio per far addensare il sugo."
   tips: "L'acidità si smorza dopo una notte di riposo."

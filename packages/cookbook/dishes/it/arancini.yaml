@@ -70,9 +70,9 @@ de:
 it:
   title: "Arancini siciliani"
   aka: [arancini al ragù]
-  boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, fino ad assorbimento. Mantecate con {il butter}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
+  boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, finché il liquido è assorbito. Mantecate con {il butter}, stendete {il rice} su un vassoio e fate raffreddare per {time2} in frigorifero."
   filling: "Intanto rosolate {il onion+mince} in un cucchiaio di {oil}, finché non restano parti rosa. Unite {il tomato+pea+salt}, fate restringere bene per {time2} e lasciate raffreddare."
   shape: "Con le mani bagnate formate nel palmo una conca di {rice}. Farcite con un cucchiaio di ragù e un po' di {cheese}, chiudete e compattate formando una palla."
   coat: "Sbattete {il flour+water} fino a ottenere una pastella liscia. Tuffatevi gli arancini e passateli {nel crumbs}."
-  fry: "Friggetene pochi alla volta per {time}, finché sono dorati e caldi al cuore. Scolate su carta da cucina."
+  fry: "Friggete pochi arancini alla volta per {time}, finché sono dorati e caldi al cuore. Scolateli su carta da cucina."
   tips: "Sigillate ogni crepa con la pastella, o si apriranno nell'olio."

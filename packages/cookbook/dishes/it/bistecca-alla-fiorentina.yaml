@@ -45,7 +45,7 @@ de:
   tips: "Lieber ein dickes Stück für mehrere Personen kaufen, denn dünne Steaks sind schon durchgegart, bevor sie bräunen."
 it:
   title: "Bistecca alla fiorentina"
-  temper: "Togliete {il steak}, di {5 cm} di spessore, dal frigorifero {time} prima. Preparate una brace molto viva."
-  sear: "Grigliate senza condire né muovere per {time}, girate con le pinze e cuocete per altri {time2}."
+  temper: "Togliete dal frigorifero {il steak}, {steak=alto} {5 cm}, {time} prima della cottura. Preparate una brace molto viva."
+  sear: "Grigliate la carne per {time} senza condirla né muoverla, poi giratela con le pinze e cuocetela per altri {time2}."
   stand: "Mettete la carne in piedi sull'osso per {time}: deve restare al sangue. Fate riposare per {time2}, affettate e condite con {il salt+pepper+oil}."
-  tips: "Prendete tagli alti da dividere: se sono sottili cuociono troppo."
+  tips: "Scegliete un taglio alto, da dividere tra più persone: uno sottile cuocerebbe troppo."

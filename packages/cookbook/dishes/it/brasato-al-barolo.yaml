@@ -53,14 +53,14 @@ de:
   aka: [Rinderbraten in Barolo]
   marinate: "{Den beef} mit {dem wine+onion+carrot+celery+rosemary+clove} {time} im Kühlschrank marinieren."
   brown: "Die Marinade abgießen und auffangen, das Gemüse aufheben. Das Fleisch abtupfen und {im oil} {time} anbraten, das Gemüse {time2} mitbraten."
-  braise: "Die Marinade und {den salt} zugeben, aufkochen und zugedeckt {time} weich schmoren, ab und zu wenden."
-  sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren, einkochen und über den dick aufgeschnittenen Braten geben."
+  braise: "Die Marinade und {den salt} zugeben und aufkochen. Das Fleisch zugedeckt {time} weich schmoren und dabei ab und zu wenden."
+  sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren und einkochen. Den Braten in dicke Scheiben schneiden und mit der Sauce übergießen."
   tips: "Abgekühlt lässt sich der Braten sauberer schneiden."
   serve: "Mit {polenta}."
 it:
   title: "Brasato al Barolo"
   marinate: "Marinate {il beef} {nel wine} con {il onion+carrot+celery+rosemary+clove} per {time} in frigorifero."
-  brown: "Scolate conservando tutto. Asciugate la carne, rosolatela {nel oil} per {time}, poi unite le verdure e fatele insaporire per {time2}."
+  brown: "Scolate la carne e le verdure, conservando la marinata. Asciugate la carne, rosolatela {nel oil} per {time}, poi unite le verdure e fatele insaporire per {time2}."
   braise: "Aggiungete la marinata e {il salt}, portate a bollore, coprite e cuocete piano per {time}, girando ogni tanto."
   sauce: "Togliete la carne dalla casseruola ed eliminate gli aromi. Frullate il fondo di cottura e fatelo restringere finché vela il cucchiaio, poi versatelo sulla carne tagliata a fette spesse."
   tips: "Da freddo si affetta meglio."

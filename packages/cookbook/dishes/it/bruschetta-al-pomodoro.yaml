@@ -45,8 +45,8 @@ de:
   aka: [Tomatenbruschetta]
   dress: "{Den tomato+basil} mit {dem salt} und der Hälfte {vom oil} mischen und {time} ziehen lassen."
   toast: "{Den bread} in einer heißen Grillpfanne knusprig rösten und sofort mit {dem garlic} einreiben."
-  top: "Den Belag etwas abgetropft darauf verteilen, mit dem übrigen Öl beträufeln und gleich servieren."
-  tips: "Dicke Scheiben bleiben innen weich."
+  top: "{Den tomato} etwas abtropfen lassen und auf den Scheiben verteilen. Mit dem übrigen Öl beträufeln und gleich servieren."
+  tips: "{Den bread} in dicke Scheiben schneiden, dann bleiben sie beim Rösten innen weich."
 it:
   title: "Bruschetta al pomodoro"
   dress: "Condite {il tomato+basil} con {il salt} e metà {del oil}. Lasciate insaporire per {time}."

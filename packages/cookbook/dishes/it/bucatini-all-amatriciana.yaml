@@ -28,7 +28,7 @@ es:
 pt:
   title: "Massa à amatriciana"
   aka: [macarrão à matriciana, molho amatriciana]
-  crisp: "Frite {o guanciale}[ com {o chilli}] sem óleo por {time}, em fogo médio-baixo, até ficar crocante. Retire e deixe a gordura na frigideira."
+  crisp: "Frite {o guanciale}[ com {o chilli}] em uma frigideira sem óleo por {time}, em fogo médio-baixo, até ficar crocante. Retire e reserve, deixando a gordura na frigideira."
   sauce: "[Regue com {o wine} e deixe evaporar. ]Junte {o tomato}, esmague com um garfo e cozinhe por {time}, até o molho encorpar."
   toss: "Envolva {o pasta} e {o guanciale} no molho com um pouco da água do cozimento. Fora do fogo, misture {o cheese}."
   tips: "Prove antes de salgar: os outros ingredientes já têm bastante sal."

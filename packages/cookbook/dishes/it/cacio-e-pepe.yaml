@@ -31,9 +31,9 @@ pt:
   aka: [macarrão cacio e pepe]
   boil: "Cozinhe {o pasta} em metade da quantidade habitual de água, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
   toast: "Toste {o pepper} em uma frigideira grande por {time}, em fogo médio, e junte uma concha da água do cozimento."
-  paste: "Deixe amornar outra concha e junte {ao cheese} o suficiente para formar um creme espesso."
-  toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e misture com vigor o creme de queijo, juntando água até ficar cremoso."
-  tips: "Se a frigideira estiver quente demais, o molho forma grumos: espere um pouco."
+  paste: "Deixe amornar outra concha dessa água e junte-a aos poucos {ao cheese}, só até formar um creme espesso."
+  toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e junte o creme de queijo. Mexa vigorosamente, acrescentando água do cozimento até o molho ficar cremoso."
+  tips: "Espere a frigideira esfriar um pouco antes de juntar o creme: se ela estiver quente demais, o molho forma grumos."
 fr:
   title: "Pâtes cacio e pepe"
   boil: "Faites cuire {le pasta} dans moitié moins d'eau que d'habitude, à peine salée, pour concentrer l'amidon. Arrêtez juste avant la cuisson al dente et gardez l'eau."

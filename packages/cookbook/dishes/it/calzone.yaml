@@ -43,8 +43,8 @@ fr:
 de:
   title: "Calzone"
   aka: [Pizzatasche]
-  stretch: "{Den dough} in ein Stück pro Person teilen und jedes rund auf {24 cm} ausziehen."
-  fill: "{Den ricotta} mit {pepper} verrühren und je auf eine Hälfte streichen, einen Rand frei lassen. {Den mozzarella+ham} sowie einen Löffel {vom tomato} daraufgeben, zuklappen und fest zudrücken."
+  stretch: "{Den dough} in Portionen teilen, eine pro Person, und jede zu einem runden Fladen von {24 cm} ausziehen."
+  fill: "{Den ricotta} mit {pepper} verrühren und jeweils auf eine Hälfte der Fladen streichen, dabei einen Rand frei lassen. {Den mozzarella+ham} sowie je einen Löffel {tomato} daraufgeben. Die Fladen zuklappen und die Ränder fest zusammendrücken."
   bake: "Die Teigtaschen auf ein Blech mit Backpapier legen, oben einstechen und mit {dem oil} und dem Rest {vom tomato} bestreichen. In {time} kräftig braun backen."
   tips: "Der Rand muss sauber und trocken bleiben, sonst öffnet sich die Calzone im Ofen."
 it:

@@ -36,10 +36,10 @@ pt:
   title: "Cannoli sicilianos"
   knead: "Sove {o flour+lard+marsala+cocoa} com uma colher {do sugar} por {time}, até obter uma massa firme. Embrulhe e deixe descansar por {time2}."
   cream: "Peneire {o ricotta}, misture com o restante {do sugar}[ e {o chips}] e leve à geladeira."
-  roll: "Estenda a massa com {1 mm} de espessura e corte discos de {10 cm}. Enrole-os em tubos de metal, molhando e apertando bem a junção."
-  fry: "Frite poucos de cada vez, até dourarem e formarem bolhas. Deixe esfriar por {time2} e retire os tubos."
+  roll: "Estenda a massa com {1 mm} de espessura e corte discos de {10 cm}. Enrole-os em tubos de metal, umedeça a emenda e aperte-a bem."
+  fry: "Frite poucos canudos de cada vez, até dourarem e formarem bolhas. Deixe esfriar por {time2} e retire os tubos."
   fill: "Recheie pelas duas pontas[ e decore com {o peel}]."
-  tips: "Recheie só na hora de servir, para ficarem crocantes."
+  tips: "Recheie os cannoli só na hora de servir, para que continuem crocantes."
 fr:
   title: "Cannoli siciliens"
   knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, jusqu'à obtenir une pâte ferme. Filmez et laissez reposer {time2}."

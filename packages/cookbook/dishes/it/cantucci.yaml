@@ -59,5 +59,5 @@ it:
   dough: "Mescolate {il egg+sugar+salt} in una ciotola[ con {il butter+zest}]. Incorporate {il flour+powder}, poi {il almond}, e lavorate finché l'impasto è sodo e un po' appiccicoso."
   logs: "Con le mani umide formate dei filoncini larghi {4 cm}, ben distanziati su una teglia foderata. Infornate per {time}, finché sono dorati e sodi."
   slice: "Fate intiepidire per {time}, poi tagliate in diagonale fette di {15 mm} con un coltello seghettato."
-  dry: "Adagiatele sul lato del taglio e fate biscottare per {time} a {temp}. Induriscono raffreddandosi."
+  dry: "Adagiatele sul lato del taglio e fatele biscottare per {time} a {temp}. I cantucci induriranno raffreddandosi."
   tips: "In una scatola di latta si conservano per settimane."

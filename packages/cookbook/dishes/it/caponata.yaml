@@ -52,7 +52,7 @@ de:
   title: "Sizilianische Caponata"
   fry: "{Den eggplant} portionsweise im Großteil {vom oil} bei kräftiger Hitze goldbraun und weich braten. Abtropfen lassen und mit {dem salt} würzen."
   sauce: "{Den onion+celery} im übrigen Öl {time} dünsten. {Den olive+caper+tomato} zugeben und {time2} köcheln lassen."
-  sour: "{Den sugar+vinegar} einrühren und kurz verdampfen lassen. {Den eggplant} unterheben und {time} sanft schmoren."
+  sour: "{Den sugar+vinegar} einrühren und kurz einkochen lassen. {Den eggplant} unterheben und {time} sanft schmoren."
   cool: "{time} durchziehen lassen und zimmerwarm servieren.[ Mit {dem nuts+basil} bestreuen.]"
   tips: "Nach einer Nacht im Kühlschrank schmeckt die Caponata noch besser."
 it:

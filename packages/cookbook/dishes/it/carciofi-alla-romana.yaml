@@ -45,7 +45,7 @@ de:
   tips: "Backpapier unter dem Deckel hält den Dampf im Topf."
 it:
   title: "Carciofi alla romana"
-  trim: "Togliete le foglie più dure {al artichoke}, tagliate le punte, pelate i gambi ed eliminate la barba interna. Man mano, {artichoke=immergetelo} in una ciotola di acqua con {il lemon}, per evitare l'ossidazione."
+  trim: "Togliete le foglie più dure {al artichoke}, tagliate le punte, pelate i gambi ed eliminate la barba interna. Man mano, {artichoke=immergetelo} in una ciotola di acqua con il succo {del lemon}, per evitare l'ossidazione."
   stuff: "Mescolate {il garlic+mint+parsley+salt}. Allargate un poco le foglie e inserite al centro un po' di questo trito."
-  braise: "{artichoke=Sistematelo} a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete piano per {time}, finché un coltello entra nel fondo."
+  braise: "Sistemate {il artichoke} a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete a fuoco dolce per {time}, finché un coltello entra facilmente nel cuore."
   tips: "Un foglio di carta forno sotto il coperchio trattiene il vapore."

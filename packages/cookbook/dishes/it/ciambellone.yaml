@@ -31,8 +31,8 @@ pt:
   title: "Ciambellone"
   aka: [bolo italiano da nonna]
   whisk: "Bata {o egg+sugar+salt+zest} por {time}, até clarear e triplicar de volume."
-  batter: "Junte {o oil+milk} em fio, batendo sempre. Peneire por cima {o flour+powder} e envolva até a massa ficar lisa."
-  bake: "Despeje em uma forma com furo de {pan 24}, untada e enfarinhada. Asse por {time}, até um palito sair limpo."
+  batter: "Junte {o oil+milk} em fio, batendo sempre. Peneire por cima {o flour+powder} e misture delicadamente até a massa ficar lisa."
+  bake: "Despeje a massa em uma forma com furo no meio, de {pan 24}, untada e enfarinhada. Asse por {time}, até um palito sair limpo."
   tips: "Para marmorizar, misture um pouco de {cocoa} a um terço da massa."
 fr:
   title: "Ciambellone"

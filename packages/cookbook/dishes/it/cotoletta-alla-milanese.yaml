@@ -54,8 +54,8 @@ de:
 it:
   title: "Cotoletta alla milanese"
   aka: [orecchia d'elefante]
-  flatten: "Incidete i bordi {del veal}, lasciando l'osso, e battete a {15 mm} di spessore."
+  flatten: "Incidete i bordi {del veal}, senza togliere l'osso, e battete la carne fino a {15 mm} di spessore."
   coat: "Passate la carne prima {nel egg} e poi {nel crumbs}, premendo con il palmo della mano per far aderire bene la panatura."
-  fry: "Scaldate {il butter} in una padella larga a fuoco medio. Friggete in più riprese, {time} per lato, irrorando vicino all'osso, finché la carne è dorata e cotta al cuore."
+  fry: "Scaldate {il butter} in una padella larga a fuoco medio. Friggete le cotolette in più riprese, {time} per lato, irrorandole con il grasso di cottura vicino all'osso, finché sono dorate e cotte al cuore."
   finish: "Scolate su una gratella e cospargete di {salt}.[ Servite con {il lemon}.]"
   tips: "Salate solo alla fine, o la panatura si stacca."

@@ -33,9 +33,9 @@ es:
 pt:
   title: "Crostata de {jam}"
   aka: [torta italiana de geleia, tarte de compota]
-  dough: "Esfregue {o butter} com {o flour+salt} até ficar como areia. Junte {o sugar+egg+yolk+zest} e ligue depressa a massa, formando um disco."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt} até obter uma textura de areia. Junte {o sugar+egg+yolk+zest}, amasse rapidamente, só até dar liga, e forme um disco."
   line: "Estenda dois terços da massa com {5 mm} de espessura e forre uma forma baixa untada de {pan 24}. Fure o fundo e espalhe {o jam}."
-  lattice: "Estenda o resto, corte-o em tiras e disponha-as em grade, apertando as pontas na borda."
+  lattice: "Estenda o restante da massa, corte-o em tiras e disponha-as sobre o recheio, formando um quadriculado. Aperte as pontas contra a borda."
   bake: "Asse na parte baixa do forno por {time}, até dourar. Espere {time2} antes de desenformar."
   tips: "Se as tiras amolecerem, leve-as um pouco à geladeira."
 fr:

@@ -25,7 +25,7 @@ es:
   tips: "Escurre bien {el mozzarella} para que no suelte agua."
 pt:
   title: "Gattò napolitano de batata"
-  layer: "Amasse {o potato} com a maior parte {do butter} e misture {o egg+parmesan+ham+salt}. Espalhe metade em um refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o restante."
+  layer: "Amasse {o potato} com a maior parte {do butter}. Junte {o egg+parmesan+ham+salt} e misture. Espalhe metade do purê em um refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o purê restante."
   bake: "Finalize com {o breadcrumbs} e o restante {do butter}. Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "Escorra bem {o mozzarella} para não soltar água."
 fr:

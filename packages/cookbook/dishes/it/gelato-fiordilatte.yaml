@@ -28,7 +28,7 @@ pt:
   aka: [sorvete caseiro, sorvete de nata]
   cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em fogo médio até começar a ferver e encorpar. Junte {o cream} e deixe esfriar."
   churn: "Bata na sorveteira por cerca de {time}, até firmar, e congele por {time2}."
-  tips: "Se não tiver máquina, congele a mistura em um recipiente raso e bata a cada meia hora."
+  tips: "Se não tiver sorveteira, congele a mistura em um recipiente raso e bata-a a cada meia hora."
 fr:
   title: "Glace fior di latte"
   aka: [glace maison, glace au lait]
@@ -46,4 +46,4 @@ it:
   aka: [gelato fatto in casa]
   cook: "Sciogliete {il sugar+starch+powder} {nel milk} e scaldate a fuoco medio, mescolando, finché il composto accenna a bollire e si addensa un poco. Unite {il cream} e fate raffreddare."
   churn: "Mantecate in gelatiera per circa {time}, poi fate rassodare per {time2} nel congelatore."
-  tips: "Senza gelatiera, congelate in una vaschetta bassa e mescolate ogni mezz'ora."
+  tips: "Se non avete la gelatiera, congelate il composto in una vaschetta bassa e mescolatelo ogni mezz'ora."

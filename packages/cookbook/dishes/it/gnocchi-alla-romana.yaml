@@ -32,7 +32,7 @@ pt:
   cook: "Ferva {o milk+salt+nutmeg} com metade {do butter}. Junte {o semolina} em chuva e mexa em fogo baixo por {time2}, até engrossar bem."
   spread: "Fora do fogo, misture {o yolk} e metade {do parmesan}. Espalhe a massa com {1 cm} de espessura em uma assadeira molhada e deixe esfriar por {time2}."
   bake: "Corte discos de {5 cm} e sobreponha-os em um refratário untado. Cubra com o restante {do butter+parmesan} e gratine por {time}."
-  tips: "Esconda as aparas sob os discos."
+  tips: "Aproveite as aparas de massa: coloque-as no fundo do refratário, por baixo dos discos."
 fr:
   title: "Gnocchis à la romaine"
   cook: "Faites bouillir {le milk+salt+nutmeg} avec la moitié {du butter}. Versez {le semolina} en pluie et remuez {time2} à feu doux."

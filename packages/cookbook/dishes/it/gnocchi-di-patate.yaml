@@ -36,7 +36,7 @@ pt:
   rice: "Descasque {o potato} ainda {potato=quente} e passe pelo espremedor. Espalhe e deixe o vapor sair por {time}."
   dough: "Junte {o egg+salt+nutmeg} e, em seguida, quase toda {o flour}. Misture depressa, sem sovar, até obter uma massa macia."
   shape: "Com o resto {do flour}, faça rolos de {2 cm} de espessura e corte em pedacinhos. Marque cada um com um garfo."
-  cook: "Cozinhe-os aos poucos em água com sal, em fervura branda, e retire-os logo depois que subirem."
+  cook: "Cozinhe os nhoques aos poucos em água com sal, em fervura branda, e retire-os assim que subirem à superfície."
   tips: "Batatas mais secas deixam a massa mais leve."
   serve: "Com {butter} e {sage}, ou com {tomato-sauce}."
 fr:

@@ -34,7 +34,7 @@ pt:
   knead: "Junte {o salt+oil} e amasse por {time}, até a massa ficar lisa e esticar sem rasgar."
   ball: "Forme uma bola bem firme por pessoa, cubra e deixe descansar por {time}."
   bake: "Estenda a massa com as mãos, do centro para fora, e cubra a gosto. Asse a {temp} por {time}, em uma assadeira já quente, até a borda dourar."
-  tips: "Fica mais saborosa se crescer de um dia para o outro na geladeira."
+  tips: "A massa fica mais saborosa se crescer na geladeira de um dia para o outro."
 fr:
   title: "Pâte à pizza maison"
   aka: [pâte à pizza, pâte à pizza italienne]
@@ -57,5 +57,5 @@ it:
   mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite e fate riposare per {time}."
   knead: "Aggiungete {il salt+oil} e impastate per {time}, finché l'impasto è liscio e si allunga senza strapparsi."
   ball: "Formate un panetto ben teso per persona, coprite e lasciate riposare per {time}."
-  bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete per {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
-  tips: "Sarà più saporito se lievita tutta la notte in frigorifero."
+  bake: "Stendete ogni panetto con le mani, dal centro verso il bordo, e condite la pizza a piacere. Cuocetela per {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
+  tips: "L'impasto sarà più saporito se lievita tutta la notte in frigorifero."

@@ -40,8 +40,8 @@ de:
   title: "Insalata caprese"
   aka: [Tomate-Mozzarella, Tomaten-Mozzarella-Salat, Caprese-Salat]
   drain: "{Den mozzarella.sg} in Scheiben schneiden und {time} auf Küchenpapier abtropfen lassen. Inzwischen {den tomato} mit {dem salt} bestreuen."
-  plate: "Die Scheiben abwechselnd auf eine Platte legen und {den basil} dazwischenstecken. {Den oil+oregano} darübergeben."
-  tips: "Zimmerwarm servieren, denn Kälte nimmt das Aroma."
+  plate: "{Den tomato+mozzarella} abwechselnd auf eine Platte legen und {den basil} dazwischenstecken. {Den oil+oregano} darübergeben."
+  tips: "Den Salat zimmerwarm servieren, denn gekühlt verliert er an Aroma."
 it:
   title: "Insalata caprese"
   aka: [pomodoro e mozzarella]

@@ -40,7 +40,7 @@ pt:
   aka: [sopa minestrone, sopa italiana de legumes]
   soften: "Refogue {o onion+carrot+celery} em metade {do oil}, em uma panela grande, por {time} em fogo médio-baixo."
   simmer: "Junte {o potato+cabbage+tomato+water+salt}. Quando ferver, cozinhe em fogo baixo por {time}, com a tampa entreaberta."
-  more: "Acrescente {o zucchini+beans+pasta} e cozinhe por {time}, mexendo, até tudo amaciar e a sopa encorpar."
+  more: "Acrescente {o zucchini+beans+pasta} e cozinhe por {time}, mexendo, até tudo ficar macio e a sopa encorpar."
   finish: "Espere {time} e sirva com o azeite restante[ e {o cheese}]."
   tips: "Uma casca de {parmesan} na panela dá mais sabor."
 fr:
@@ -66,4 +66,4 @@ it:
   simmer: "Unite {il potato+cabbage+tomato+water+salt}. Portate a bollore e fate sobbollire per {time} con il coperchio socchiuso."
   more: "Aggiungete {il zucchini+beans+pasta} e cuocete per {time} mescolando spesso, finché tutto è tenero e ben legato."
   finish: "Fate riposare per {time} e servite con l'olio rimasto[ e {il cheese}]."
-  tips: "Una crosta di {parmesan} in pentola lo rende più saporito."
+  tips: "Per un minestrone più saporito, aggiungete in pentola una crosta di {parmesan}."

@@ -47,5 +47,5 @@ it:
   title: Mozzarella in carrozza
   fill: "Togliete la crosta {al bread}. Chiudete {il mozzarella} tra le fette lasciando libero il bordo, premete e tagliate a triangoli."
   coat: "Sbattete {il egg} con {il milk}. Passate i triangoli {nel flour}, nel composto e {nel crumbs}, sigillando bene i lati."
-  fry: "Friggetene pochi alla volta, girandoli, finché sono dorati. Scolateli e serviteli caldi."
-  tips: "Con la doppia panatura il ripieno non esce."
+  fry: "Friggete i triangoli pochi alla volta, girandoli, finché sono dorati. Scolateli e serviteli caldi."
+  tips: "Per evitare che il ripieno esca in cottura, fate una doppia panatura."

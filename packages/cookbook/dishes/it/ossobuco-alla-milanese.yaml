@@ -58,10 +58,10 @@ fr:
 de:
   title: "Ossobuco alla milanese"
   aka: [geschmorte Kalbsbeinscheiben]
-  brown: "{Den veal} am Rand mehrmals einschneiden, damit sich nichts wölbt. Mit {dem salt} würzen, {im flour} wenden und {im butter} beidseitig kräftig anbraten. Herausnehmen."
-  soften: "{Den onion+carrot} im Bratfett {time} dünsten. Die Scheiben nebeneinander einlegen, mit {dem wine} ablöschen und einkochen lassen."
+  brown: "{Den veal} am Rand mehrmals einschneiden, damit {veal=er} sich beim Braten nicht {veal=wölbt/wölben}. Mit {dem salt} würzen, {im flour} wenden und {im butter} beidseitig kräftig anbraten. Herausnehmen."
+  soften: "{Den onion+carrot} im Bratfett {time} dünsten. Die Fleischscheiben nebeneinander hineinlegen, mit {dem wine} ablöschen und die Flüssigkeit einkochen lassen."
   braise: "{Den stock+tomato} zugeben. Zugedeckt bei kleiner Hitze {time} schmoren, bis sich das Fleisch vom Knochen löst. Einmal wenden."
-  gremolata: "{Den parsley+garlic} mit der Schale {vom lemon} fein hacken. Diese Gremolata kurz vor dem Servieren aufstreuen."
+  gremolata: "{Den parsley+garlic} fein hacken und mit der abgeriebenen {lemon~schale} mischen. Diese Gremolata kurz vor dem Servieren über das Fleisch streuen."
   tips: "Die Scheiben mit einem breiten Pfannenwender umdrehen, damit das Mark im Knochen bleibt."
   serve: "Mit Safranrisotto oder {polenta}."
 it:

@@ -31,9 +31,9 @@ pt:
   title: "Panzanella"
   aka: [salada toscana de pão]
   steep: "Deixe {o onion} {no vinegar} por {time}. Misture {o tomato} com {o salt} em uma tigela grande."
-  wet: "Molhe {o bread} com água fria só até amaciar, esprema bem e desfaça em pedaços na tigela."
-  toss: "Junte {o onion} com o líquido e depois {o cucumber+basil+oil}. Misture e espere pelo menos {time}."
-  tips: "Prefira um pão rústico, de miolo firme; o macio fica em papa."
+  wet: "Molhe {o bread} com água fria, só até amolecer. Esprema bem, desfaça em pedaços e junte à tigela."
+  toss: "Junte {o onion} com {o vinegar}. Acrescente {o cucumber+basil+oil}, misture e deixe descansar por pelo menos {time}."
+  tips: "Prefira um pão rústico, de miolo firme, pois os pães macios se desmancham."
 fr:
   title: "Panzanella"
   aka: [salade de pain toscane]

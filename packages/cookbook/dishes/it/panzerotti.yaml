@@ -27,8 +27,8 @@ pt:
   title: "Panzerotti"
   aka: [fogazza]
   balls: "Divida {o dough} em bolinhas, cubra e deixe descansar por {time2}. Enquanto isso, escorra {o mozzarella+tomato} e misture com {o oregano+salt}."
-  fill: "Estenda discos de {15 cm} e ponha uma colherada de recheio em cada um. Dobre, tire o ar e feche bem."
-  fry: "Frite aos poucos, virando, até incharem e dourarem. Escorra."
+  fill: "Abra as bolinhas em discos de {15 cm} e ponha uma colherada de recheio em cada um. Dobre ao meio, pressione para tirar o ar e feche bem as bordas."
+  fry: "Frite os panzerotti aos poucos, virando-os, até inflarem e dourarem. Escorra."
   tips: "Mantenha as bordas secas, senão os panzerotti abrem durante a fritura."
 fr:
   title: "Panzerotti des Pouilles"

@@ -50,10 +50,10 @@ fr:
 de:
   title: "Pasta al forno"
   aka: [italienischer Nudelauflauf, Rigatoni al forno]
-  sauce: "{Den onion+mince} {im oil} {time} braten, bis nichts mehr rosa ist. {Den tomato+salt} zugeben und {time2} köcheln lassen."
+  sauce: "{Den onion+mince} {im oil} {time} braten, bis das Fleisch nicht mehr rosa ist. {Den tomato+salt} zugeben und {time2} köcheln lassen."
   boil: "{Den pasta} in Salzwasser zwei Drittel der auf der Packung angegebenen Zeit kochen. Abgießen und mit dem Großteil der Sauce mischen."
-  layer: "Die Hälfte in eine Form ({pan 23x33}) geben, {den mozzarella.sg}[ und {den egg} in Scheiben] darauf verteilen. Mit der zweiten Hälfte, der übrigen Sauce und {dem cheese} bedecken."
-  bake: "{time} backen, bis die Spitzen knusprig sind. {time2} ruhen lassen."
+  layer: "Die Hälfte {vom pasta} in eine Form ({pan 23x33}) geben und {den mozzarella.sg} darauf verteilen.[ {Den egg} in Scheiben schneiden und darauflegen.] Mit dem Rest {vom pasta}, der übrigen Sauce und {dem cheese} bedecken."
+  bake: "{time} backen, bis die Oberfläche knusprig ist. {time2} ruhen lassen."
   tips: "Der Auflauf lässt sich am Vortag schichten und kühlen, er muss dann etwas länger backen."
 it:
   title: "Pasta al forno"

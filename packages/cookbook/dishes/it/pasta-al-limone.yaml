@@ -25,8 +25,8 @@ pt:
   title: Massa ao limão
   aka: [macarrão ao limão, espaguete ao limão]
   infuse: "Derreta {o butter} em fogo baixo em uma frigideira larga e aqueça nela as raspas {do lemon} por {time}, sem dourar."
-  toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até o molho ficar cremoso. Fora do fogo, misture metade do suco com {o cheese+pepper}. Prove antes de pôr mais."
-  tips: "Raspe só a superfície da casca; a parte branca amarga."
+  toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até o molho ficar cremoso. Fora do fogo, acrescente metade do suco {do lemon}, {o cheese+pepper} e misture. Prove e, se quiser, ponha mais suco."
+  tips: "Rale só a superfície da casca, pois a parte branca é amarga."
 fr:
   title: Pâtes au citron
   infuse: "Faites fondre {le butter} à feu doux dans une sauteuse et laissez-y infuser le zeste {du lemon} {time}."

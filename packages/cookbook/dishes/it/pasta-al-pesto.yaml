@@ -51,4 +51,4 @@ it:
   boil: "Portate a bollore abbondante acqua salata.[ Tuffatevi {il potato+beans} e cuocete per qualche minuto.] Buttate {il pasta} e cuocete al dente."
   loosen: "In una zuppiera stemperate {il pesto} con qualche cucchiaio di acqua di cottura."
   toss: "Scolate, tenendo da parte ancora un po' di acqua, e mescolate tutto nella zuppiera finché la pasta è ben condita.[ Servite con {il cheese}.]"
-  tips: "Condite lontano dal fuoco, per non perdere colore e profumo."
+  tips: "Condite la pasta lontano dal fuoco, così {il pesto} non perde colore e profumo."

@@ -52,5 +52,5 @@ it:
   title: "Pasta alla Norma"
   sauce: "Dorate {il garlic} in un filo di {oil}. Unite {il tomato} e metà {del salt}, cuocete per {time} a fuoco dolce ed eliminate {il garlic}."
   fry: "Intanto friggete {il eggplant} nell'olio rimasto, in più riprese e a fuoco vivace, finché i cubetti sono dorati e morbidi. Scolateli su carta da cucina e conditeli con il resto del sale."
-  toss: "Mescolate {il pasta} con il sugo, metà {del eggplant} e poca acqua di cottura. Distribuite sopra il resto[ e completate con {il basil+cheese}]."
+  toss: "Mescolate {il pasta} con il sugo, metà {del eggplant} e poca acqua di cottura. Distribuite sopra il resto {del eggplant}[ e completate con {il basil+cheese}]."
   tips: "Se l'olio è ben caldo, la frittura ne assorbe molto meno."

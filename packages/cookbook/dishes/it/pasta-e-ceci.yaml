@@ -61,4 +61,4 @@ it:
   simmer: "Unite {il chickpea+water+salt} e fate sobbollire per {time}. Eliminate {il garlic+rosemary} e schiacciate un terzo {del chickpea} contro la pentola."
   cook: "Buttate {il pasta} e cuocete al dente per circa {time}, mescolando spesso, finché la minestra è cremosa."
   finish: "Fate riposare per {time} e servite con l'olio rimasto e una macinata di {pepper}."
-  tips: "È perfetta per finire gli avanzi di pasta, spezzettati."
+  tips: "Questa minestra è perfetta per finire i pacchi di pasta già aperti: basta spezzettare i formati più grandi."

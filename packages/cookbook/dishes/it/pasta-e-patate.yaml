@@ -52,14 +52,14 @@ de:
   title: "Neapolitanische Pasta e patate"
   aka: [Nudeln mit Kartoffeln]
   soften: "{Den onion+carrot+celery+pork} {im oil} bei mittlerer Hitze {time} dünsten."
-  simmer: "{Den potato+paste+salt} sowie die Hälfte {vom water} zugeben. Zugedeckt {time} köcheln lassen und einige Stücke zerdrücken."
+  simmer: "{Den potato+paste+salt} sowie die Hälfte {vom water} zugeben. Zugedeckt {time} köcheln lassen und einen Teil {vom potato} zerdrücken."
   cook: "Das übrige Wasser zugießen, aufkochen und {den pasta} zugeben. Unter häufigem Rühren in etwa {time} bissfest kochen, bis alles cremig ist."
   finish: "Vom Herd nehmen[, {den cheese} unterrühren] und zugedeckt {time} ruhen lassen."
   tips: "Wie in Neapel ein Stück Rinde {vom parmesan} mitkochen."
 it:
   title: "Pasta e patate alla napoletana"
   soften: "Fate appassire {il onion+carrot+celery+pork} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il potato+paste+salt} con metà {del water}. Coprite, cuocete per {time} e schiacciate qualche pezzo."
-  cook: "Versate il resto dell'acqua e al bollore buttate {il pasta}. Cuocete per circa {time} mescolando spesso, finché il tutto è al dente e ben legato."
+  simmer: "Unite {il potato+paste+salt} con metà {del water}. Coprite, cuocete per {time} e schiacciate qualche pezzo di {potato.sg}."
+  cook: "Versate il resto dell'acqua e al bollore buttate {il pasta}. Cuocete per circa {time} mescolando spesso, finché {pasta=è} al dente e il tutto è ben legato."
   finish: "Spegnete[, mantecate con {il cheese}] e fate riposare per {time} con il coperchio."
   tips: "Mettete in pentola una crosta di {parmesan}, come si fa a Napoli."

@@ -33,9 +33,9 @@ pt:
   aka: [massa caseira, macarrão caseiro, massa de macarrão, talharim caseiro]
   knead: "Faça um monte com {o flour}, abra uma cova e junte {o egg}. Misture com um garfo e amasse por {time}, até a massa ficar lisa e firme."
   rest: "Embrulhe e deixe descansar por {time} em temperatura ambiente."
-  roll: "Estenda um pedaço de cada vez, na máquina ou com o rolo, até {1 mm} de espessura. Mantenha o resto coberto."
+  roll: "Abra um pedaço de massa de cada vez, na máquina ou com o rolo, até ficar com {1 mm} de espessura. Mantenha o restante coberto."
   cut: "Deixe as folhas secarem por {time}[ e polvilhe com {o semolina}]. Enrole sem apertar, corte tiras de {7 mm} e forme ninhos."
-  boil: "Cozinhe por {time} em bastante água fervente com sal e envolva logo no molho."
+  boil: "Cozinhe a massa por {time} em bastante água fervente com sal. Escorra e misture logo com o molho que preferir."
   tips: "Se a massa se esfarelar, molhe as mãos e continue a amassar; ela fica mais macia com o descanso."
 fr:
   title: "Pâtes fraîches aux œufs"
@@ -51,9 +51,9 @@ de:
   aka: [Nudelteig, Pastateig, selbstgemachte Nudeln, frische Pasta]
   knead: "{Den flour} aufhäufen, eine Mulde formen und {den egg} hineinschlagen. Mit der Gabel verrühren, dann {time} zu einem glatten, festen Teig kneten."
   rest: "Den Teig einwickeln und {time} bei Zimmertemperatur ruhen lassen."
-  roll: "Den Teig portionsweise mit Maschine oder Nudelholz {1 mm} dünn ausrollen. Den Rest abgedeckt lassen."
+  roll: "Den Teig portionsweise mit der Maschine oder dem Nudelholz zu {1 mm} dünnen Bahnen ausrollen. Den übrigen Teig dabei abgedeckt lassen."
   cut: "Die Bahnen {time} antrocknen lassen[ und mit {dem semolina} bestreuen]. Locker aufrollen, in {7 mm} breite Streifen schneiden und zu Nestern legen."
-  boil: "In reichlich kochendem Salzwasser {time} garen und sofort mit der Sauce mischen."
+  boil: "Die Nester in reichlich kochendem Salzwasser {time} garen, abgießen und sofort mit einer Sauce nach Wahl mischen."
   tips: "Bröselt der Teig, mit nassen Händen weiterkneten; beim Ruhen wird er weicher."
 it:
   title: "Pasta fresca all'uovo"

@@ -58,6 +58,6 @@ it:
   title: "Pastiera napoletana"
   grain: "Lessate {il wheat} in acqua abbondante per {time}, finché i chicchi si aprono. Scolate, cuocete {nel milk} per {time2} e fate raffreddare."
   dough: "Lavorate {il butter} con {il flour} e un terzo {del sugar}, finché il composto è sabbioso. Sbattete {il egg} e unitene quanto basta per legare la pasta frolla. Fatela riposare in frigorifero per {time2}."
-  fill: "Passate {il ricotta} al setaccio e {ricotta=mescolatelo} con il resto {del sugar+egg}. Unite i chicchi cotti, poi {il peel+blossom+cinnamon}. Foderate una teglia alta da {pan 26} con gran parte della pasta frolla e versatevi il ripieno. Dal resto ricavate delle strisce e incrociatele sopra per formare delle losanghe."
+  fill: "Passate {il ricotta} al setaccio e {ricotta=mescolatelo} con il resto {del sugar+egg}. Unite {il wheat} {wheat=cotto}, poi {il peel+blossom+cinnamon}. Foderate una teglia alta da {pan 26} con gran parte della pasta frolla e versatevi il ripieno. Dalla frolla rimasta ricavate delle strisce e incrociatele sulla superficie per formare delle losanghe."
   bake: "Infornate in basso per {time}, finché la pastiera è ambrata e soda. Fate raffreddare per {time2} nello stampo."
   tips: "Dà il meglio dopo un giorno in frigorifero."

@@ -34,7 +34,7 @@ pt:
   sizzle: "Refogue {o garlic+chilli} {no oil} por {time}, em fogo médio-baixo, sem deixar escurecer."
   sauce: "Junte {o tomato+salt} e esmague com um garfo. Cozinhe em fogo médio por {time}, até o azeite se separar do molho."
   toss: "Salteie {o pasta} no molho com um pouco da água do cozimento.[ Finalize com {o parsley+cheese}.]"
-  tips: "O molho fica mais forte ao apurar: prove antes de juntar mais picante."
+  tips: "O molho fica mais picante à medida que apura; prove antes de acrescentar mais {chilli}."
 fr:
   title: "Penne all'arrabbiata"
   aka: [pâtes à l'arrabiata, sauce arrabiata]

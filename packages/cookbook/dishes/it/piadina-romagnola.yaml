@@ -32,11 +32,11 @@ es:
 pt:
   title: "Piadina romanhola"
   aka: [massa de piadina]
-  knead: "Esfregue {o fat} com {o flour+salt+soda}, junte {o water} e amasse por {time}, até a massa ficar lisa."
+  knead: "Com a ponta dos dedos, misture {o fat} com {o flour+salt+soda}. Junte {o water} e amasse por {time}, até a massa ficar lisa."
   rest: "Forme uma bola por pessoa, cubra e deixe descansar por {time}."
-  roll: "Estenda cada uma em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
-  cook: "Cozinhe por cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas sem endurecer.[ Recheie com {o ham+cheese+rocket} e dobre.]"
-  tips: "Empilhe-as sob um pano, para continuarem macias."
+  roll: "Abra cada bola em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
+  cook: "Cozinhe cada disco por cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas, sem deixar endurecer.[ Recheie com {o ham+cheese+rocket}. Dobre ao meio.]"
+  tips: "Empilhe as piadinas prontas e cubra-as com um pano, para continuarem macias."
 fr:
   title: "Piadina romagnole"
   aka: [piadine]

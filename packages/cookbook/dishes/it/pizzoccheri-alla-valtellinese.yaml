@@ -29,8 +29,8 @@ pt:
   title: "Pizzoccheri da Valtellina"
   boil: "Ferva {o potato+cabbage} em bastante água com {salt} por {time}. Junte {o pasta} e cozinhe por mais {time2}."
   melt: "Derreta {o butter} com {o garlic} em fogo baixo até dourar."
-  layer: "Passe tudo com a escumadeira para uma travessa quente, em camadas com {o cheese+grana}. Coe por cima {o butter} bem quente."
-  tips: "Não mexa: tampe por um instante e deixe o queijo derreter."
+  layer: "Com uma escumadeira, passe {o pasta} e os legumes para uma travessa quente, alternando camadas com {o cheese+grana}. Retire {o garlic} e regue com {o butter} bem quente."
+  tips: "Depois de montar o prato, não mexa: cubra a travessa por alguns instantes, para o queijo derreter."
 fr:
   title: "Pizzoccheri de la Valteline"
   boil: "Cuisez {le potato+cabbage} {time} à grande eau avec {du salt}. Ajoutez {le pasta} et poursuivez la cuisson {time2}."

@@ -50,12 +50,12 @@ de:
   aka: [italienische Hackbällchen, Hackbällchen in Tomatensauce]
   shape: "{Den bread} {time} {im milk} einweichen und ausdrücken. Mit {dem mince+egg+cheese+parsley} sowie der Hälfte {vom garlic+salt} mischen und zu {4 cm} großen Kugeln formen."
   brown: "Die Bällchen in einer weiten Pfanne {im oil} rundum kräftig anbraten, dann den Rest {vom garlic} zugeben."
-  simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick und in den Bällchen nichts mehr rosa ist.[ Mit {dem basil} bestreuen.]"
+  simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce eingedickt ist und die Bällchen durchgegart sind.[ Mit {dem basil} bestreuen.]"
   tips: "Mit nassen Händen und ohne Druck formen, dann bleiben die Bällchen locker."
 it:
   title: "Polpette al sugo"
   aka: [polpette al pomodoro, polpette di carne]
   shape: "Ammollate {il bread} {nel milk} per {time} e {bread=strizzatelo}. Impastate con {il mince+egg+cheese+parsley}, unendo metà {del garlic+salt}, poi formate delle palline di {4 cm}."
   brown: "Rosolate le polpette {nel oil} in un tegame largo a fuoco vivace, finché sono dorate su tutti i lati, poi unite il resto {del garlic}."
-  simmer: "Aggiungete {il tomato}, il sale rimasto e mezzo bicchiere d'acqua. Fate sobbollire per {time} con il coperchio socchiuso, finché il sugo è denso e l'interno non è più rosa.[ Completate con {il basil}.]"
-  tips: "Formatele con le mani bagnate e senza stringere: resteranno morbide."
+  simmer: "Aggiungete {il tomato}, il sale rimasto e mezzo bicchiere d'acqua. Fate sobbollire per {time} con il coperchio socchiuso, finché il sugo è denso e le polpette non sono più rosa all'interno.[ Completate con {il basil}.]"
+  tips: "Formate le polpette con le mani bagnate e senza stringere: resteranno morbide."

@@ -57,7 +57,7 @@ de:
   aka: [selbstgemachte Ravioli, Spinat-Ricotta-Ravioli]
   dough: "{Den flour} mit {dem egg} {time} zu einem glatten, festen Teig kneten. Eingewickelt {time2} ruhen lassen."
   filling: "Inzwischen {den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, gut ausdrücken und hacken. Mit {dem ricotta+nutmeg+salt} sowie der Hälfte {vom cheese} mischen."
-  roll: "Den Teig zu {1 mm} dünnen Bahnen ausrollen. Auf die Hälfte im Abstand von {4 cm} kleine Häufchen Füllung setzen."
+  roll: "Den Teig zu {1 mm} dünnen Bahnen ausrollen. Auf die Hälfte der Bahnen im Abstand von {4 cm} kleine Häufchen Füllung setzen."
   seal: "Die Zwischenräume befeuchten und die übrigen Bahnen auflegen. Die Luft herausdrücken und Quadrate ausschneiden."
   cook: "Die Ravioli in siedendem Salzwasser {time} garen. {Den butter}[ mit {dem sage}] zerlassen, die Täschchen darin schwenken und mit dem Rest {vom cheese} servieren."
   tips: "Bahn für Bahn ausrollen und füllen, denn trockener Teig klebt nicht mehr."
@@ -66,7 +66,7 @@ it:
   aka: [ravioli di magro, ravioli burro e salvia]
   dough: "Impastate {il flour} con {il egg} per {time}, finché il panetto è liscio e sodo. Avvolgete e fate riposare per {time2}."
   filling: "Intanto fate appassire {il spinach} per qualche minuto in un tegame coperto. Lasciate intiepidire, strizzate bene le foglie e tritatele. Mescolatele con {il ricotta+nutmeg+salt}, poi unite metà {del cheese}."
-  roll: "Tirate delle sfoglie lunghe, spesse {1 mm}. Su metà disponete mucchietti di ripieno a {4 cm} di distanza."
+  roll: "Tirate l'impasto in sfoglie lunghe, spesse {1 mm}. Su metà delle sfoglie disponete dei mucchietti di ripieno a {4 cm} di distanza l'uno dall'altro."
   seal: "Inumidite la pasta tra un mucchietto e l'altro e coprite con le altre sfoglie. Premete intorno al ripieno per far uscire l'aria e ritagliate dei quadrati."
   cook: "Lessate i ravioli per {time} in acqua salata a bollore leggero. Sciogliete {il butter} in padella[ con {il sage}], rigiratevi i ravioli e serviteli con il resto {del cheese}."
   tips: "Tirate e farcite una sfoglia alla volta: se si secca non si sigilla più."

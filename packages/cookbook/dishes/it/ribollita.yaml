@@ -64,5 +64,5 @@ it:
   soften: "Fate appassire {il onion+carrot+celery} in metà {del oil} per {time} a fuoco medio-basso. Stemperatevi {il paste}."
   simmer: "Frullate metà {del beans} con {il water} e versate in pentola con {il kale+cabbage+potato+salt}. Coprite e fate sobbollire per {time}."
   steep: "Aggiungete il resto {del beans} e {il bread} a fette sottili. Fate riposare per {time} a fuoco spento."
-  reboil: "Fate ribollire per {time} mescolando, finché il cucchiaio sta in piedi. Servite con l'olio rimasto e {pepper}."
+  reboil: "Fate ribollire per {time} mescolando, finché la zuppa è così densa che il cucchiaio sta in piedi. Servite con l'olio rimasto e un po' di {pepper}."
   tips: "Dà il meglio il giorno dopo, ribollita ancora una volta."

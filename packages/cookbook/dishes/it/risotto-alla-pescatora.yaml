@@ -55,4 +55,4 @@ it:
   open: "Scaldate {il mussel} in un tegame coperto finché i gusci si aprono, e scartate quelli rimasti chiusi. Sgusciate quasi tutti i molluschi e filtrate il liquido di cottura."
   toast: "Rosolate {il garlic+squid} in metà {del oil} per {time}. Tostate {il rice} e sfumate con {il wine}."
   cook: "Unite il liquido filtrato e cuocete per {time}, aggiungendo {il stock} un mestolo alla volta. Aggiungete {il shrimp} e proseguite per {time2}, poi unite {il mussel+parsley} e mantecate con il resto {del oil}."
-  tips: "Il liquido è già sapido: assaggiate prima di salare."
+  tips: "Il liquido dei molluschi è già sapido: assaggiate prima di salare."

@@ -32,7 +32,7 @@ pt:
   aka: [escalopinho ao limão, escalopes com molho de limão]
   dust: "Bata {o meat} até {meat=ficar/ficarem} com {5 mm} de espessura, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
   fry: "Doure aos poucos {no oil} com metade {do butter}, em fogo médio-alto, por {time} de cada lado, até cozinhar por dentro. Retire."
-  sauce: "Junte {o lemon+water}, raspe o fundo e incorpore o resto {do butter}. Aqueça a carne no molho até este engrossar[ e polvilhe com {o parsley}]."
+  sauce: "Junte {o lemon+water}, raspe o fundo da frigideira e incorpore o resto {do butter}. Devolva a carne à frigideira e aqueça até o molho engrossar.[ Polvilhe com {o parsley}.]"
   tips: "Enfarinhe a carne só na hora, para não ficar pegajosa."
 fr:
   title: "Escalopes au citron à l'italienne"
@@ -47,11 +47,11 @@ de:
   dust: "{Den meat} {5 mm} dünn klopfen, mit {dem salt} würzen, {im flour} wenden und abklopfen."
   fry: "Portionsweise {im oil} und der Hälfte {vom butter} je Seite {time} kräftig braten, bis das Fleisch goldgelb und durchgegart ist. Herausnehmen."
   sauce: "Den Bratsatz mit {dem lemon+water} lösen und den Rest {vom butter} einschwenken. Das Fleisch darin wenden, bis die Sauce bindet.[ Mit {dem parsley} bestreuen.]"
-  tips: "Erst im letzten Moment mehlieren, sonst wird die Hülle klebrig."
+  tips: "Das Fleisch erst im letzten Moment mehlieren, sonst wird die Mehlschicht klebrig."
 it:
   title: "Scaloppine al limone"
   aka: [scaloppine di pollo al limone, scaloppine di vitello]
-  dust: "Battete {il meat} a {5 mm} di spessore, condite le fette con {il salt} e passatele {nel flour}, eliminando l'eccesso."
-  fry: "Rosolate in più riprese {nel oil} con metà {del butter} a fuoco vivace, {time} per lato, finché la carne è dorata e cotta. Tenete da parte."
+  dust: "Battete {il meat} fino a uno spessore di {5 mm}, {meat=conditelo} con {il salt} e {meat=passatelo} {nel flour}, eliminando l'eccesso."
+  fry: "Rosolate le scaloppine in più riprese {nel oil} con metà {del butter}, a fuoco vivace, {time} per lato, finché sono dorate e cotte. Tenetele da parte."
   sauce: "Deglassate con {il lemon+water} e unite il resto {del butter}. Rigirate la carne nella salsa finché si addensa[ e cospargete con {il parsley}]."
   tips: "Infarinate all'ultimo momento, o la superficie diventa collosa."

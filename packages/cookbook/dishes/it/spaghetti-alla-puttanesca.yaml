@@ -50,7 +50,7 @@ de:
 it:
   title: "Spaghetti alla puttanesca"
   aka: [pasta alla puttanesca, pasta olive e capperi]
-  sizzle: "Soffriggete {il garlic+chilli+anchovy} {nel oil} per {time} a fuoco dolce, schiacciando con il cucchiaio."
+  sizzle: "Soffriggete {il garlic+chilli+anchovy} {nel oil} per {time} a fuoco dolce, schiacciando il tutto con il dorso di un cucchiaio."
   sauce: "Unite {il olive+caper}, mescolate e aggiungete {il tomato}. Fate restringere per {time} a fuoco medio."
   toss: "Saltate {il pasta} nel sugo con poca acqua di cottura[ e cospargete con {il parsley}]."
   tips: "Salate poco l'acqua: il sugo è già saporito."

@@ -51,14 +51,14 @@ de:
   aka: [Spaghetti mit Venusmuscheln, Spaghetti mit Muscheln]
   purge: "{Den clam} {time} in kaltem, kräftig gesalzenem Wasser entsanden und abspülen. Beschädigte Exemplare und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
   boil: "{Den pasta} in leicht gesalzenem Wasser knapp bissfest kochen. Abgießen und eine Kelle Wasser aufheben."
-  open: "Inzwischen {den garlic+chilli} {time} {im oil} dünsten. {Den clam+wine} zugeben und zugedeckt bei starker Hitze {time2} garen, bis sich die Schalen öffnen. Herausheben und geschlossene wegwerfen."
+  open: "Inzwischen {den garlic+chilli} {time} {im oil} dünsten. {Den clam+wine} zugeben und zugedeckt bei starker Hitze {time2} garen, bis sich die Schalen öffnen. Die Muscheln herausheben und ungeöffnete wegwerfen."
   toss: "{Den pasta} im Sud fertig garen und mit etwas Kochwasser cremig schwenken. {Den clam+parsley} untermischen."
   tips: "Sandigen Sud vorher durch ein feines Sieb gießen."
 it:
   title: "Spaghetti alle vongole"
   aka: [spaghetti con le vongole]
-  purge: "Fate spurgare {il clam} per {time} in acqua fredda ben salata e sciacquate. Scartate i gusci rotti e quelli che non si chiudono se li battete."
-  boil: "Lessate {il pasta} in acqua poco salata e scolate molto al dente, tenendo da parte un mestolo d'acqua."
-  open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete per {time2} a fuoco vivo, finché i gusci si aprono. Prelevateli e scartate quelli chiusi."
+  purge: "Fate spurgare {il clam} per {time} in acqua fredda ben salata, poi {clam=sciacquatelo}. Scartate i molluschi con il guscio rotto e quelli che non si chiudono se li battete."
+  boil: "Lessate {il pasta} in acqua poco salata e {pasta=scolatelo} molto al dente, tenendo da parte un mestolo d'acqua di cottura."
+  open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete per {time2} a fuoco vivo, finché i molluschi si aprono. Toglieteli dalla padella e scartate quelli rimasti chiusi."
   toss: "Risottate {il pasta} nel fondo con poca acqua di cottura, finché si forma una cremina. Unite {il clam+parsley}."
   tips: "Se il fondo è sabbioso, filtratelo prima con un colino fitto."

@@ -29,10 +29,10 @@ es:
   tips: "Cómelos enseguida, cuando el centro hace hilo."
 pt:
   title: "Supplì romanos"
-  cook: "Refogue {o rice} {no butter}, junte {o passata} e acrescente {o stock} aos poucos por {time}, até ficar al dente e seco. Misture {o parmesan}, espalhe e leve à geladeira por {time2}."
+  cook: "Refogue {o rice} {no butter} e junte {o passata}. Cozinhe por {time}, acrescentando {o stock} aos poucos, até os grãos ficarem al dente e o líquido secar. Misture {o parmesan}, espalhe em uma travessa e leve à geladeira por {time2}."
   shape: "Modele croquetes ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
   fry: "Frite poucos de cada vez, até dourarem bem, e escorra."
-  tips: "Coma na hora, enquanto o recheio ainda faz fios."
+  tips: "Sirva na hora, enquanto o queijo do recheio ainda está derretido."
 fr:
   title: "Supplì romains"
   cook: "Nacrez {le rice} dans {le butter}, ajoutez {le passata}, puis {le stock} louche par louche pendant {time}, jusqu'à ce que ce soit al dente et sec. Ajoutez {le parmesan}, étalez et réservez {time2} au froid."
@@ -41,10 +41,10 @@ fr:
   tips: "Mangez-les aussitôt, tant que le cœur file."
 de:
   title: "Römische Supplì"
-  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} innerhalb von {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, die Masse ausbreiten und {time2} kühlen."
+  cook: "{Den rice} {im butter} andünsten und {den passata} zugeben. Nach und nach {den stock} einrühren und {den rice} {time} garen, bis {rice=er} bissfest und die Flüssigkeit aufgesogen ist. {Den parmesan} unterrühren, die Masse ausbreiten und {time2} kühlen."
   shape: "Aus der Masse längliche Bällchen formen und {den mozzarella} darin einschließen. {Im egg}, dann {im breadcrumbs} wenden."
   fry: "Die Bällchen portionsweise goldbraun frittieren und abtropfen lassen."
-  tips: "Sofort essen, solange die Mitte Fäden zieht."
+  tips: "Die Supplì sofort essen, solange {der mozzarella} noch Fäden zieht."
 it:
   title: "Supplì al telefono"
   cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché il risotto è al dente e asciutto. Mantecate con {il parmesan}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."

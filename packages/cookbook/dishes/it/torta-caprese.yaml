@@ -56,7 +56,7 @@ it:
   title: "Torta caprese"
   aka: [caprese al cioccolato]
   melt: "Sciogliete {il chocolate+butter} a bagnomaria e fate intiepidire."
-  whisk: "Separate {il egg}. Montate gli albumi a neve morbida con {il salt} e metà {del sugar}, poi i tuorli con il resto finché sono chiari."
+  whisk: "Separate {il egg}. Montate gli albumi a neve morbida con {il salt} e metà {del sugar}, poi montate i tuorli con il resto {del sugar}, finché sono chiari."
   fold: "Unite ai tuorli il composto fuso e {il almond}, poi incorporate gli albumi. Versate in uno stampo a cerniera foderato da {pan 24}."
-  bake: "Infornate per {time}, finché si forma una crosticina e lo stecchino esce con briciole umide. Fate raffreddare per {time2} e sformate capovolgendo.[ Spolverate con {il icing}.]"
+  bake: "Infornate per {time}, finché si forma una crosticina e uno stecchino infilato al centro esce con qualche briciola umida. Fate raffreddare la torta per {time2} e sformatela capovolgendola su un piatto.[ Spolverate con {il icing}.]"
   tips: "Da calda è fragile: non abbiate fretta di sformarla."

@@ -47,7 +47,7 @@ de:
   tips: "{Den pine} vorher anfeuchten, damit {pine=er} im Ofen nicht {pine=verbrennt/verbrennen}."
 it:
   title: "Torta della nonna"
-  cook: "Scaldate {il milk} con {il zest} e versate a filo {sul yolk+sugar+starch}, mescolando con la frusta. Cuocete a fuoco medio finché la crema si addensa e sobbolle, poi copritela a contatto e fatela raffreddare per {time2}."
-  fill: "Foderate uno stampo da {pan 24} con poco più di metà {del pastry} e farcite. Coprite con il resto, sigillate, bucherellate e distribuite {il pine}."
+  cook: "Scaldate {il milk} con {il zest} e {milk=versatelo} a filo {sul yolk+sugar+starch}, mescolando con la frusta. Cuocete a fuoco medio finché la crema si addensa e sobbolle, poi copritela con pellicola a contatto e fatela raffreddare per {time2}."
+  fill: "Foderate uno stampo da {pan 24} con poco più di metà {del pastry} e versatevi la crema. Coprite con il resto {del pastry}, sigillate i bordi, bucherellate la superficie e cospargetela con {il pine}."
   bake: "Infornate per {time}. Fate raffreddare per {time2} prima di sformare.[ Spolverate con {il icing}.]"
   tips: "Bagnate prima {il pine}, per evitare che {pine=bruci/brucino}."

@@ -58,7 +58,7 @@ it:
   title: "Torta di mele"
   aka: [torta di mele soffice]
   cut: "Tagliate metà {del apple} a cubetti e il resto a fettine.[ Irrorate con il succo {del lemon}.]"
-  batter: "Montate {il egg+salt} con {il sugar}, tranne un cucchiaio, per {time}, finché il composto è chiaro e gonfio. Unite {il butter+milk}[ con la scorza {del lemon}], poi {il flour+powder}, infine i cubetti."
+  batter: "Tenete da parte un cucchiaio di {sugar} e montate il resto con {il egg+salt} per {time}, finché il composto è chiaro e gonfio. Unite {il butter+milk}[ con la scorza {del lemon}], poi {il flour+powder} e infine i cubetti di {apple.sg}."
   top: "Versate in uno stampo a cerniera foderato da {pan 24}. Disponete le fettine a raggiera e cospargete con il resto {del sugar}."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto."
-  tips: "Se colorisce troppo presto, copritela con un foglio di alluminio."
+  tips: "Se la torta colorisce troppo presto, copritela con un foglio di alluminio."

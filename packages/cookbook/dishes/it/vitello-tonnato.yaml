@@ -62,7 +62,7 @@ it:
   title: "Vitello tonnato"
   aka: [vitello in salsa tonnata]
   poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate sobbollire piano per {time2}, finché il cuore è appena rosato."
-  cool: "Lasciate intiepidire per {time} nel liquido, scolate e tenete per {time2} in frigorifero. Conservate un mestolo di liquido."
+  cool: "Lasciate intiepidire la carne nel suo liquido di cottura per {time}, poi scolatela e tenetela in frigorifero per {time2}. Conservate un mestolo di liquido."
   sauce: "Frullate {il tuna+anchovy+lemon} con metà {del caper} e qualche cucchiaio di liquido. Incorporate {il mayonnaise}."
   plate: "Tagliate la carne a fette sottilissime e disponetela su un vassoio. Coprite con la salsa e il resto {del caper}."
   tips: "Migliora dopo qualche ora in frigorifero sotto la sua salsa."

@@ -48,6 +48,6 @@ it:
   title: "Zabaione"
   aka: [zabaione al marsala, crema allo zabaione]
   whisk: "Montate {il yolk+sugar} in una bastardella per {time}, finché il composto è chiaro, poi unite {il marsala}."
-  cook: "Mettete su un bagnomaria che sobbolle appena, senza che il fondo tocchi l'acqua. Montate senza fermarvi per {time}, finché il composto è caldo, è triplicato di volume e scrive."
+  cook: "Appoggiate la bastardella su una pentola d'acqua che sobbolle appena, senza che il fondo tocchi l'acqua. Montate senza fermarvi per {time}, finché il composto è caldo e triplicato di volume e ricade a nastro dalla frusta."
   pour: "Versate lo zabaione nelle coppette e servitelo ancora tiepido[, con {il biscuits}]."
-  tips: "Se si rapprende ai bordi, togliete dal bagnomaria e continuate a montare."
+  tips: "Se lo zabaione si rapprende ai bordi, toglietelo dal bagnomaria e continuate a montare."

@@ -47,7 +47,7 @@ de:
   tips: "Nur Dosenware verwenden: Die frische Frucht ist unreif oder falsch geputzt giftig."
 it:
   title: Ackee e baccalà
-  desalt: "Ammollate {il cod} in frigorifero per {time}, cambiando l'acqua due volte. Lessate {time2}, scolate e sfaldate la polpa, eliminando pelle e lische."
+  desalt: "Lasciate {il cod} in ammollo in frigorifero per {time}, cambiando l'acqua due volte. {cod=Lessatelo} per {time2}, {cod=scolatelo} e sfaldate la polpa, eliminando pelle e lische."
   fry: "Fate appassire {il onion+capsicum+hot+thyme} {nel oil} per {time} a fuoco medio. Unite {il tomato} e il pesce e rosolate {time2}."
   fold: "Adagiate sopra {il ackee}, coprite e scaldate {time} a fuoco dolce. Mescolate una sola volta, senza rompere i pezzi, e condite con {pepper}."
-  tips: "Usate solo il frutto in scatola: fresco è tossico se non è ben maturo e pulito."
+  tips: "Usate solo il frutto in scatola: quello fresco è tossico se non è ben maturo e pulito con cura."

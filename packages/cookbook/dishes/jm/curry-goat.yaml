@@ -38,7 +38,7 @@ es:
 pt:
   title: "Cabrito à jamaicana"
   aka: [curry de cabrito, caril de cabrito]
-  marinate: "Esfregue {o meat} com {o garlic+ginger+allspice+salt}, além da maior parte {do curry}. Leve à geladeira por pelo menos {time}."
+  marinate: "Tempere {o meat} com a maior parte {do curry} e com {o garlic+ginger+allspice+salt}, esfregando bem. Leve à geladeira por pelo menos {time}."
   brown: "Toste o resto {do curry} {no oil} por alguns segundos. Junte a carne e doure por {time} em fogo médio-alto."
   simmer: "Acrescente {o onion+thyme+chilli+water}. Tampe e cozinhe em fogo baixo por {time}, repondo água se precisar."
   thicken: "Junte {o potato} e cozinhe sem tampa por {time}, até a carne ficar macia e o molho engrossar. Retire {o chilli}."

@@ -49,7 +49,7 @@ fr:
 de:
   title: "{oxtail} auf jamaikanische Art"
   marinate: "{Den oxtail} mit {dem garlic+allspice+soy+salt} einreiben und {time} kalt stellen."
-  brown: "{Den sugar} {im oil} im Schmortopf dunkel karamellisieren. Das Fleisch vorsichtig zugeben und {time} rundum anbraten."
+  brown: "{Den oil} im Schmortopf erhitzen und {den sugar} darin dunkel karamellisieren. Das Fleisch vorsichtig zugeben und {time} rundum anbraten."
   stew: "{Den onion+thyme+hot+water} zugeben. Zugedeckt {time} schmoren, bis sich das Fleisch vom Knochen löst."
   finish: "Die Sauce entfetten[ und {den hot} entfernen]. {Den beans+carrot} zugeben und offen {time} sämig einkochen."
   tips: "{Den hot} beim Rühren nicht verletzen, sonst wird das Gericht sehr scharf."

@@ -51,14 +51,14 @@ fr:
   tips: "Pour une pâte plus feuilletée, abaissez-la et pliez-la plusieurs fois en portefeuille avant de la réfrigérer."
 de:
   title: Jamaikanische Patties
-  dough: "{Den butter} grob mit {dem flour+turmeric} sowie der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
-  filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+thyme+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
+  dough: "{Den butter} grob mit {dem flour+turmeric} sowie der Hälfte {vom salt} verreiben. Mit {dem cold} rasch zu einem Teig verkneten und {time2} kalt stellen."
+  filling: "{Den beef+onion+hot} {time} braten, bis das Fleisch nicht mehr rosa ist. {Den curry+allspice+thyme+breadcrumbs+stock} sowie den Rest {vom salt} zugeben. Die Füllung {time2} einkochen und dann abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, den Rand anfeuchten, die Kreise zuklappen und mit einer Gabel festdrücken."
   bake: "Die Patties einstechen und auf Backpapier {time} knusprig backen."
   tips: "Blättriger wird der Teig, wenn er vor dem Kühlen mehrmals ausgerollt und wie ein Brief gefaltet wird."
 it:
   title: Fagottini giamaicani
-  dough: "Sabbiate {il butter} con {il flour+turmeric}, unendo metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
+  dough: "Lavorate {il butter} con {il flour}, {il turmeric} e metà {del salt}, fino a ottenere un composto sabbioso. Impastate con {il cold} e lasciate in frigorifero per {time2}."
   filling: "Rosolate {il beef+onion+hot} per {time}, finché la carne non è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare per {time2} e lasciate raffreddare."
   shape: "Stendete l'impasto a {3 mm} e ricavate dischi di {15 cm}. Farcite, inumidite il bordo, piegate e sigillate con una forchetta."
   bake: "Bucherellate i fagottini e infornateli su carta forno per {time}, finché sono croccanti."

@@ -52,16 +52,16 @@ fr:
 de:
   title: "Jamaikanisches Jerk Chicken"
   aka: [Jerk-Hähnchen]
-  marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zur Paste mixen. {Den chicken} einschneiden, damit einreiben (Handschuhe tragen) und mindestens {time} kalt stellen."
+  marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zu einer Paste mixen. {Den chicken} mehrmals einschneiden, mit der Paste einreiben (dabei Handschuhe tragen) und mindestens {time} kalt stellen."
   roast: "Das Fleisch mit der Haut nach oben {time} braten, bis es am Knochen durchgegart ist, dabei einmal begießen."
-  char: "Über der Glut oder unter dem heißen Grill {time} stellenweise dunkel rösten. {time2} ruhen lassen."
-  tips: "Für die volle jamaikanische Schärfe die Kerne mitmixen."
+  char: "Das Fleisch über der Glut oder unter dem heißen Grill {time} rösten, bis es stellenweise dunkel wird. {time2} ruhen lassen."
+  tips: "Wer es so scharf wie auf Jamaika mag, entkernt {den chilli} nicht."
   serve: "Mit {rice} und {plantain} aus der Pfanne."
 it:
   title: "Pollo jerk giamaicano"
   aka: [pollo jerk]
   marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, {chicken=massaggiatelo} con il composto usando i guanti e fate marinare almeno {time} in frigorifero."
-  roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
+  roast: "Infornate {il chicken} con la pelle verso l'alto per {time}, {chicken=irrorandolo} una volta con il fondo di cottura, finché la carne è cotta fino all'osso."
   char: "Completate la cottura sulla brace o sotto il grill per {time}, finché la pelle è abbrustolita qua e là. Fate riposare {time2}."
-  tips: "Lasciate i semi se lo volete piccante come in Giamaica."
+  tips: "Per un piatto piccante come in Giamaica, non togliete i semi {al chilli}."
   serve: "Con {rice} e {plantain.sg} fritto."

@@ -47,9 +47,9 @@ de:
   title: "Jamaikanischer Reis mit Bohnen"
   aka: [jamaikanischer Reis]
   infuse: "{Den beans+coconut+water+green+garlic+thyme+allspice+salt} {time} köcheln lassen."
-  cook: "{Den rice} einrühren[ und {den chilli} unversehrt darauflegen]. Gut zugedeckt bei kleinster Hitze {time} garen, bis die Flüssigkeit aufgesogen ist."
+  cook: "{Den rice} einrühren[ und {den chilli} im Ganzen darauflegen]. Gut zugedeckt bei kleinster Hitze {time} garen, bis die Flüssigkeit aufgesogen ist."
   rest: "Vom Herd nehmen und {time} ruhen lassen. Die Würzzutaten entfernen und den Reis auflockern."
-  tips: "Für mehr Farbe einen Teil des Wassers durch den Sud aus der Dose ersetzen."
+  tips: "Für mehr Farbe einen Teil des Wassers durch die Flüssigkeit aus der Bohnendose ersetzen."
 it:
   title: "Riso e fagioli alla giamaicana"
   aka: [riso giamaicano]

@@ -56,7 +56,7 @@ de:
 it:
   title: "Tofu agedashi"
   aka: [tofu fritto giapponese]
-  drain: "Avvolgete {il tofu} in carta da cucina e fate sgocciolare {time} sotto un piatto. Tagliate a cubi grandi."
+  drain: "Avvolgete {il tofu} nella carta da cucina, appoggiatevi sopra un piatto e {tofu=lasciatelo} sgocciolare per {time}, poi {tofu=tagliatelo} a cubi grandi."
   sauce: "Portate a bollore {il dashi+soy+mirin} e tenete in caldo."
   fry: "Passate i cubi {nel starch} e friggeteli subito per {time}, girandoli piano, finché sono croccanti e chiari."
   bowl: "Metteteli nelle ciotole e versate il brodo intorno.[ Completate con {il daikon+green}.]"

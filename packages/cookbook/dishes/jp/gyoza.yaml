@@ -39,10 +39,10 @@ es:
 pt:
   title: "Guioza"
   aka: [guiozas]
-  fill: "Misture {o cabbage} com {o salt}, espere {time} e esprema bem. Amasse com {o meat+green+garlic+ginger+soy+sesame} até ficar homogêneo."
+  fill: "Misture {o cabbage} com {o salt}, espere {time} e esprema bem. Junte {o meat+green+garlic+ginger+soy+sesame} e amasse até obter um recheio homogêneo."
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha em cada. Umedeça a borda, dobre ao meio e feche com pregas."
-  fry: "Doure a base {no oil} por {time} em uma frigideira antiaderente grande. Junte {o water}, tampe e deixe por {time2} em fogo médio, até o recheio cozinhar por completo."
-  crisp: "Destampe e deixe por {time}, até secar e a base ficar crocante."
+  fry: "Em uma frigideira antiaderente grande, doure a base dos guiozas {no oil} por {time}. Junte {o water}, tampe e deixe por {time2} em fogo médio, até o recheio cozinhar por completo."
+  crisp: "Destampe e deixe por {time}, até a água secar e a base dos guiozas ficar crocante."
   tips: "Os guiozas podem ser congelados crus e ir diretamente para a frigideira."
   serve: "Com {soy-sauce} e {rice-vinegar} em partes iguais."
 fr:

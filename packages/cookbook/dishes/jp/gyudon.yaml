@@ -56,8 +56,8 @@ de:
 it:
   title: "Gyudon"
   aka: [ciotola di riso e manzo giapponese]
-  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
+  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in una casseruola con acqua non salata, calcolandone un quarto in più del suo volume. Quando bolle, coprite e cuocete per {time} con la fiamma al minimo, poi lasciate riposare per {time2} a fuoco spento, senza togliere il coperchio."
   base: "Portate a bollore {il dashi+soy+mirin+sugar} in un tegame. Unite {il onion} e fate appassire {time}."
   simmer: "Aggiungete {il beef} separando le fettine. Schiumate e fate sobbollire {time}."
-  bowl: "Servite su ciotole di {rice} con un po' di brodo.[ Completate con {il pickle}.]"
+  bowl: "Distribuite {il rice} nelle ciotole e adagiatevi sopra la carne con un po' del suo brodo.[ Completate con {il pickle}.]"
   tips: "Se è semicongelata, la carne si taglia meglio a fette sottilissime."

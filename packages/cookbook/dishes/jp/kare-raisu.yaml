@@ -34,9 +34,9 @@ pt:
   title: "Karê japonês"
   aka: [karê, curry japonês]
   fry: "Refogue {o onion} {no oil} por {time} em fogo médio. Junte {o meat} e doure por {time2}."
-  simmer: "Acrescente {o potato+carrot+water}. Ferva, retire a espuma e deixe por {time} com a panela semitampada, até amaciar e cozinhar por completo."
+  simmer: "Acrescente {o potato+carrot+water}. Quando ferver, retire a espuma e cozinhe por {time} com a panela semitampada, até tudo ficar macio e bem cozido."
   steam: "Enquanto isso, lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
-  thicken: "Fora do fogo, dissolva {o roux} na panela. Deixe engrossar por {time} em fogo baixo, mexendo, e sirva ao lado {do rice}."
+  thicken: "Tire do fogo a panela dos legumes e dissolva {o roux} no caldo. Volte ao fogo baixo e mexa por {time}, até engrossar. Sirva ao lado {do rice}."
   tips: "Rale um pouco de {apple.sg} no molho para dar a doçura do karê caseiro."
 fr:
   title: "Curry japonais"

@@ -37,10 +37,10 @@ es:
 pt:
   title: "Sushi maki"
   aka: [sushi caseiro, hossomaki, sushi de salmão]
-  cook: "Lave {o rice} até a água sair limpa. Ferva com {o water}, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2}."
-  season: "Dissolva {o sugar+salt} {no vinegar}. Envolva no arroz quente em uma travessa e deixe amornar por {time} sob um pano úmido."
-  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole com firmeza e repita."
-  cut: "Deixe assentar com a junção para baixo e fatie com uma faca afiada e molhada."
+  cook: "Lave {o rice} até a água sair limpa. Leve ao fogo com {o water} e, quando ferver, tampe e cozinhe por {time} em fogo mínimo. Deixe descansar por {time2}."
+  season: "Dissolva {o sugar+salt} {no vinegar}. Passe o arroz quente para uma travessa, regue com esse tempero e misture com delicadeza. Deixe amornar por {time} sob um pano úmido."
+  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {fish+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
+  cut: "Deixe os rolos descansarem um pouco com a emenda para baixo e fatie-os com uma faca afiada e molhada."
   tips: "Coma logo: o frio endurece o arroz."
   serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
 fr:
@@ -64,9 +64,9 @@ de:
 it:
   title: "Sushi maki"
   aka: [sushi fatto in casa, maki al salmone]
-  cook: "Lavate {il rice} finché l'acqua è limpida. Portate a bollore con {il water}, coprite e cuocete {time} al minimo, poi fate riposare {time2}."
-  season: "Sciogliete {il sugar+salt} {nel vinegar}. Incorporate al riso caldo in un piatto largo e fate intiepidire {time} sotto un telo umido."
-  roll: "[{?fish}Il pesce crudo deve essere adatto al sushi e già abbattuto o congelato; tenetelo al freddo fino all'ultimo. ]Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate stretto e ripetete."
+  cook: "Lavate {il rice} finché l'acqua è limpida. {rice=Portatelo} a bollore con {il water}, coprite e cuocete per {time} al minimo, poi fate riposare per {time2}."
+  season: "Sciogliete {il sugar+salt} {nel vinegar}. Trasferite il riso caldo in un piatto largo, incorporatevi il condimento e fate intiepidire per {time} sotto un telo umido."
+  roll: "[{?fish}Il pesce crudo deve essere adatto al sushi e già abbattuto o congelato; tenetelo al freddo fino all'ultimo. ]Posate un foglio di {nori} sulla stuoia, con il lato ruvido verso l'alto. Con le mani bagnate stendetevi uno strato sottile di riso, lasciando libero un bordo di {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate ben stretto e preparate allo stesso modo gli altri rotoli."
   cut: "Fate assestare i rotoli con la chiusura in basso e affettateli con una lama bagnata."
   tips: "Mangiateli subito: il freddo indurisce il riso."
   serve: "Con {soy-sauce}, {wasabi} e {pickled-ginger}."
@@ -83,7 +83,7 @@ variants:
       roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {smoked+cucumber+avocado}, enrolla apretando y repite."
     pt:
       title: "Sushi maki de salmão defumado"
-      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole com firmeza e repita."
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {smoked+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
     fr:
       title: "Makis au saumon fumé"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de smoked+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."
@@ -92,7 +92,7 @@ variants:
       roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf eine Bambusmatte legen. Den Reis mit nassen Händen dünn darauf verteilen, dabei am oberen Rand {2 cm} frei lassen. {Den smoked+cucumber+avocado} in einer Reihe darauflegen und das Blatt fest aufrollen."
     it:
       title: "Sushi maki al salmone affumicato"
-      roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate stretto e ripetete."
+      roll: "Posate un foglio di {nori} sulla stuoia, con il lato ruvido verso l'alto. Con le mani bagnate stendetevi uno strato sottile di riso, lasciando libero un bordo di {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate ben stretto e preparate allo stesso modo gli altri rotoli."
     pt-PT:
       title: "Sushi maki de salmão fumado"
   surimi:
@@ -107,7 +107,7 @@ variants:
       roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {surimi+cucumber+avocado}, enrolla apretando y repite."
     pt:
       title: "Sushi maki com {surimi}"
-      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {surimi+cucumber+avocado}, enrole com firmeza e repita."
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {surimi+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
     fr:
       title: "Makis {au surimi}"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de surimi+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."
@@ -116,4 +116,4 @@ variants:
       roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf eine Bambusmatte legen. Den Reis mit nassen Händen dünn darauf verteilen, dabei am oberen Rand {2 cm} frei lassen. {Den surimi+cucumber+avocado} in einer Reihe darauflegen und das Blatt fest aufrollen."
     it:
       title: "Sushi maki con {surimi}"
-      roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {surimi+cucumber+avocado}, arrotolate stretto e ripetete."
+      roll: "Posate un foglio di {nori} sulla stuoia, con il lato ruvido verso l'alto. Con le mani bagnate stendetevi uno strato sottile di riso, lasciando libero un bordo di {2 cm}. Disponete una fila di {surimi+cucumber+avocado}, arrotolate ben stretto e preparate allo stesso modo gli altri rotoli."

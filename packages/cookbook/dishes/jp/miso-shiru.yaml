@@ -47,5 +47,5 @@ it:
   title: "Zuppa di miso"
   heat: "Portate {il dashi} a leggero bollore in un pentolino."
   warm: "Unite {il tofu+wakame} e scaldate {time} a fuoco dolce."
-  finish: "Spegnete, sciogliete {il miso} in un mestolo di brodo e versate nella zuppa.[ Completate con {il green}.]"
-  tips: "Non fate più bollire la zuppa: perderebbe il profumo."
+  finish: "Spegnete il fuoco, sciogliete {il miso} in un mestolo di brodo e {miso=versatelo} nella zuppa.[ Completate con {il green}.]"
+  tips: "Dopo aver aggiunto {il miso} non fate più bollire la zuppa: perderebbe il suo profumo."

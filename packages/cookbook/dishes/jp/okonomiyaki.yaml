@@ -34,10 +34,10 @@ es:
 pt:
   title: "Okonomiyaki"
   aka: [panqueca japonesa de repolho]
-  mix: "Bata {o flour} com {o dashi} e envolva {o egg+cabbage+green}."
-  fry: "Aqueça {o oil} em fogo médio em uma frigideira grande. Forme discos de {2 cm} de altura[, cubra com {o bacon}] e deixe por {time}, até dourar por baixo."
+  mix: "Bata {o flour} com {o dashi}. Junte {o egg+cabbage+green} e misture delicadamente."
+  fry: "Aqueça {o oil} em uma frigideira grande, em fogo médio. Despeje a massa, formando discos de {2 cm} de altura[, cubra com {o bacon}] e cozinhe por {time}, até dourarem por baixo."
   flip: "Vire, tampe e cozinhe por {time}, até firmar por dentro. Vire de novo e deixe por {time2} sem tampa."
-  top: "Misture {o ketchup+worcester} e pincele por cima.[ Faça um zigue-zague com {o mayo}.]"
+  top: "Misture {o ketchup+worcester} e pincele os discos com esse molho.[ Decore com {o mayo}, em zigue-zague.]"
   tips: "Não aperte com a espátula, ou a massa fica pesada."
 fr:
   title: "Okonomiyaki"
@@ -59,7 +59,7 @@ it:
   title: "Okonomiyaki"
   aka: [frittata giapponese di cavolo]
   mix: "Sbattete {il flour} con {il dashi}, poi incorporate {il egg+cabbage+green}."
-  fry: "Scaldate {il oil} a fuoco medio in un'ampia padella. Formate dei dischi alti {2 cm}[, coprite con {il bacon}] e fate dorare {time}."
-  flip: "Girate, coprite e cuocete {time}, finché il centro è sodo. Girate ancora e lasciate {time2} senza coperchio."
+  fry: "Scaldate {il oil} a fuoco medio in un'ampia padella. Versatevi il composto formando dei dischi alti {2 cm}[, copriteli con {il bacon}] e fateli dorare per {time}."
+  flip: "Girateli, mettete il coperchio e cuocete per {time}, finché il centro è sodo. Girateli di nuovo e proseguite per {time2} senza coperchio."
   top: "Mescolate {il ketchup+worcester} e spennellate la superficie.[ Decorate a zig-zag con {il mayo}.]"
   tips: "Non schiacciate i dischi con la spatola, o diventano compatti."

@@ -48,16 +48,16 @@ fr:
 de:
   title: "Omurice"
   aka: [japanisches Reisomelett]
-  fry: "{Den onion+chicken} in der Hälfte {vom butter} bei mittlerer Hitze {time} durchgaren."
-  season: "{Den ketchup} bis auf einen Rest zugeben und {time} anrösten. {Den rice+pea} {time2} darin schwenken, bis alles dampft, und herausnehmen."
+  fry: "{Den onion+chicken} in der Hälfte {vom butter} bei mittlerer Hitze {time} braten, bis alles gar ist."
+  season: "Etwas {ketchup} zum Verzieren beiseitestellen, den Rest in die Pfanne geben und {time} anrösten. {Den rice+pea} {time2} darin schwenken, bis alles dampft, und herausnehmen."
   wrap: "{Den egg} mit {dem salt} verquirlen. Pro Portion in etwas {butter} ein dünnes Omelett stocken lassen, Reis in die Mitte geben und die Seiten darüberschlagen."
-  plate: "Das Omelett mit der Naht nach unten auf den Teller gleiten lassen und mit dem Rest {ketchup} verzieren."
-  tips: "Das Omelett mit Küchenpapier abdecken und oval in Form drücken."
+  plate: "Das Omelett mit der Naht nach unten auf den Teller gleiten lassen und mit dem Rest {vom ketchup} verzieren."
+  tips: "Das Omelett auf dem Teller mit Küchenpapier abdecken und mit den Händen in eine ovale Form drücken."
 it:
   title: "Omurice"
   aka: [omelette giapponese di riso]
   fry: "Rosolate {il onion+chicken} in metà {del butter} per {time} a fuoco medio, fino a cottura completa."
   season: "Unite gran parte {del ketchup} e fate sfrigolare {time}. Saltatevi {il rice+pea} per {time2} e tenete da parte."
   wrap: "Sbattete {il egg} con {il salt}. Per ogni porzione sciogliete ancora un po' di {butter} e stendete una frittatina; appena si è rappresa, mettete il riso al centro e ripiegate i lati."
-  plate: "Capovolgete sul piatto e decorate con il resto {del ketchup}."
-  tips: "Coprite con carta da cucina e modellate un bell'ovale."
+  plate: "Capovolgete l'omurice sul piatto e decoratelo con il resto {del ketchup}."
+  tips: "Una volta nel piatto, coprite l'omurice con carta da cucina e dategli una bella forma ovale con le mani."

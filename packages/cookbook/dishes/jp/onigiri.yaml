@@ -50,8 +50,8 @@ de:
   aka: [japanische Reisbällchen]
   cook: "{Den rice} gründlich waschen und mit {dem water} aufkochen. Zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
   cool: "Auflockern[, {den sesame} unterheben] und handwarm abkühlen lassen.[ {Den tuna}[ mit {dem mayo}] zerdrücken.]"
-  shape: "Die Hände befeuchten und mit etwas {salt} einreiben. Eine Handvoll Reis nehmen[, einen Löffel {tuna} in die Mitte geben] und unter Drehen sanft zum Dreieck drücken."
-  wrap: "Erst vor dem Essen mit je einem Streifen {nori} umwickeln."
+  shape: "Die Hände befeuchten und mit etwas {salt} einreiben. Eine Handvoll Reis nehmen[, einen Löffel {tuna} in die Mitte geben] und den Reis unter Drehen sanft zu einem Dreieck drücken."
+  wrap: "Die Onigiri erst kurz vor dem Essen mit je einem Streifen {nori} umwickeln."
   tips: "Den Reis warm formen, denn kalt klebt er nicht mehr."
 it:
   title: "Onigiri"

@@ -56,8 +56,8 @@ de:
 it:
   title: "Oyakodon"
   aka: [riso giapponese con pollo e uova]
-  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
+  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in una casseruola con acqua non salata, calcolandone un quarto in più del suo volume. Quando bolle, coprite e cuocete per {time} con la fiamma al minimo, poi lasciate riposare per {time2} a fuoco spento, senza togliere il coperchio."
   simmer: "Fate sobbollire {il onion} con {il dashi+soy+mirin+sugar} per {time} in una padella abbastanza larga da contenere tutto in uno strato basso. Unite {il chicken} e proseguite {time2}, finché la carne è ben cotta."
-  set: "Sbattete appena {il egg}. Versatene la maggior parte e cuocete {time}, poi unite il resto e coprite per {time2}."
+  set: "Sbattete appena {il egg}. Versatene la maggior parte in padella e cuocete per {time}, poi unite il resto, coprite e proseguite per {time2}."
   bowl: "Dividete {il rice} nelle ciotole e fatevi scivolare sopra il tutto con il suo brodo."
-  tips: "Sbattete poco, lasciando delle striature: la consistenza sarà più setosa."
+  tips: "Sbattete poco {il egg}, senza amalgamare del tutto tuorli e albumi: la consistenza sarà più setosa."

@@ -58,6 +58,6 @@ it:
   aka: [maiale allo zenzero]
   mix: "Mescolate {il ginger+soy+mirin+sugar}. Spolverate {il pork} con {il starch}."
   fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivace, girando una volta, finché non sono più rosa. Toglietele."
-  glaze: "Fate appassire {il onion} in padella per {time}. Rimettete la carne, unite la salsa e glassate {time2}."
+  glaze: "Fate appassire {il onion} in padella per {time}. Rimettete la carne, unite la salsa e fate glassare per {time2}."
   tips: "Incidete i bordi perché le fettine non si arriccino."
   serve: "Con {rice} e {cabbage} a julienne."

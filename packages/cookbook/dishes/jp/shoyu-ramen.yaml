@@ -35,7 +35,7 @@ pt:
   title: "Lámen shoyu"
   aka: [lámen caseiro]
   broth: "Refogue {o ginger+garlic} {no sesame} por {time}. Junte {o stock} e cozinhe com tampa por {time2}."
-  toppings: "Enquanto isso, aqueça as tigelas.[ Cozinhe {o egg} por {time} em água fervente, até a clara firmar, com a gema ainda cremosa; passe por água fria, descasque e corte ao meio.][ Doure {o pork} em fogo alto até cozinhar por completo.]"
+  toppings: "Enquanto isso, aqueça as tigelas.[ Cozinhe {o egg} por {time} em água fervente, para a clara ficar firme e a gema, cremosa. Passe por água fria, descasque e corte ao meio.][ Doure {o pork} em fogo alto até cozinhar por completo.]"
   bowl: "Divida {o soy+mirin} pelas tigelas e coe por cima o caldo fervente. Junte {o noodles} e cubra com {o pork+egg+green+nori}."
   tips: "Deixe tudo pronto antes: a massa amolece depressa no caldo."
 fr:

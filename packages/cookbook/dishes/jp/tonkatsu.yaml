@@ -32,10 +32,10 @@ es:
 pt:
   title: "Tonkatsu"
   aka: [porco empanado japonês]
-  coat: "Faça cortes na gordura {do pork}, bata de leve e tempere com {o salt}. Passe {no flour}, {no egg} e por fim {no panko}, apertando bem."
+  coat: "Faça pequenos cortes na gordura {do pork}, bata as fatias de leve com um martelo e tempere com {o salt}. Passe-as {no flour}, {no egg} e por fim {no panko}, apertando bem."
   fry: "Frite por {time}, virando uma vez, até dourar e cozinhar por completo."
-  rest: "Deixe descansar por {time} em uma grade e corte em tiras. Misture {o ketchup+worcester} para o molho."
-  tips: "Escorra as peças em pé, para não amolecerem por baixo."
+  rest: "Deixe descansar por {time} sobre uma grade e corte em tiras. Para o molho, misture {o ketchup+worcester}."
+  tips: "Depois de fritar, deixe as fatias escorrerem em pé, para a crosta não amolecer por baixo."
   serve: "Com {rice} e {cabbage} em tiras bem finas."
 fr:
   title: "Tonkatsu"
@@ -50,14 +50,14 @@ de:
   aka: [japanisches Schnitzel]
   coat: "{Den pork} am Fettrand einschneiden, leicht klopfen und mit {dem salt} würzen. Nacheinander in {flour}, {egg.sg} und {panko} wenden und die Panade gut andrücken."
   fry: "Die Schnitzel {time} frittieren, bis sie goldbraun und durchgegart sind, dabei einmal wenden."
-  rest: "{time} auf einem Gitter ruhen lassen und in Streifen schneiden. {Den ketchup+worcester} zur Sauce verrühren."
-  tips: "Hochkant abtropfen lassen, dann bleibt auch die Unterseite knusprig."
+  rest: "{time} auf einem Gitter ruhen lassen und in Streifen schneiden. {Den ketchup+worcester} zu einer Sauce verrühren und dazu reichen."
+  tips: "Die Schnitzel hochkant abtropfen lassen, dann bleibt auch die Unterseite knusprig."
   serve: "Mit {rice} und {cabbage} in feinen Streifen."
 it:
   title: "Tonkatsu"
   aka: [cotoletta giapponese]
   coat: "Incidete il bordo grasso {del pork}, battete leggermente la carne e insaporitela con {il salt}. Passatela {nel flour}, {nel egg} e infine {nel panko}, premendo bene."
   fry: "Friggete {time}, girando una volta, finché la carne è dorata e ben cotta."
-  rest: "Fate riposare {time} su una griglia e tagliate a strisce. Mescolate {il ketchup+worcester} per la salsa."
+  rest: "Fate riposare le cotolette su una griglia per {time} e tagliatele a strisce. Mescolate {il ketchup+worcester} e usate il composto come condimento."
   tips: "Scolate le cotolette in verticale: restano croccanti anche sotto."
   serve: "Con {rice} e {cabbage} a julienne."

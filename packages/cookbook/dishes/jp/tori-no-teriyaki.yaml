@@ -53,6 +53,6 @@ it:
   title: "Pollo teriyaki"
   mix: "Mescolate {il soy+mirin+sugar+ginger}. Incidete le parti più spesse {del chicken} per pareggiare lo spessore."
   fry: "Rosolate la carne {nel oil} per {time} a fuoco vivace. Girate, coprite e cuocete altri {time2}, finché non è più rosa all'interno."
-  glaze: "Asciugate il grasso, versate la salsa e fatela ridurre {time}, irrorando, finché è densa e lucida. Affettate la carne e nappatela."
+  glaze: "Asciugate il grasso rimasto in padella, versate la salsa e fatela ridurre per {time}, irrorando spesso la carne, finché la glassa è densa e lucida. Affettate la carne e nappatela con la glassa."
   tips: "Fate attenzione verso la fine: la glassa brucia in fretta."
   serve: "Con {rice} e {cabbage} a julienne."

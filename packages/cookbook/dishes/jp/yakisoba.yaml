@@ -51,10 +51,10 @@ fr:
 de:
   title: "Yakisoba"
   aka: [japanische Bratnudeln]
-  mix: "{Den worcester+soy+ketchup+sugar} verrühren."
-  fry: "{Den meat} im Wok {im oil} bei starker Hitze {time} bräunen und durchgaren. {Den onion+carrot+cabbage} zugeben und {time2} pfannenrühren."
-  toss: "{Den noodles} zufügen und {time} leicht anrösten. Die Sauce angießen und {time2} schwenken, bis sie aufgesogen ist."
-  tips: "Alles gut abtropfen lassen, sonst dünstet es, statt zu braten."
+  mix: "Für die Sauce {den worcester+soy+ketchup+sugar} verrühren."
+  fry: "{Den meat} im Wok {im oil} bei starker Hitze {time} braten, bis {meat=er} gebräunt und gar {meat=ist/sind}. {Den onion+carrot+cabbage} zugeben und {time2} unter Rühren mitbraten."
+  toss: "{Den noodles} zufügen und {time} leicht anrösten. Die Sauce angießen und alles {time2} schwenken, bis die Flüssigkeit aufgesogen ist."
+  tips: "Alle Zutaten gut abtropfen lassen, sonst dünsten sie im Wok, statt zu braten."
   serve: "Mit {pickled-ginger}."
 it:
   title: "Yakisoba"

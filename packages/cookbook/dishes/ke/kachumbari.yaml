@@ -26,7 +26,7 @@ es:
 pt:
   title: Kachumbari
   tame: "Esfregue {o onion} com metade {do salt}, espere {time}, lave e esprema."
-  toss: "Misture com {o tomato+hot+cilantro+lime} na hora de servir e junte o restante do sal."
+  toss: "Na hora de servir, misture {o onion} com {o tomato+hot+cilantro+lime}. Tempere com o restante do sal."
   tips: "Retire as sementes {do tomato} se houver muito líquido, para a salada não ficar aguada."
   serve: "Com pilau ou ugali."
 fr:

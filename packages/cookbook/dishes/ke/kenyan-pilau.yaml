@@ -30,9 +30,9 @@ es:
   tips: "Si falta líquido de cocción, completa con agua caliente. Una vez tapado, no lo muevas, o se romperá el grano."
 pt:
   title: Pilau queniano
-  boil: "Cozinhe {o beef} {no water} com {o salt} por {time}, com tampa, até amaciar. Escorra e guarde o líquido."
-  fry: "Frite {o onion} {no oil} por {time}, até escurecer bem: daí vem a cor. Junte {o cumin+cardamom+cinnamon+clove+paste} com a carne e refogue por {time2}."
-  cook: "Acrescente {o rice} e líquido suficiente para ficar {15 mm} acima dos grãos. Quando ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
+  boil: "Cozinhe {o beef} {no water} com {o salt} por {time}, com a panela tampada, até a carne ficar macia. Escorra e reserve o caldo."
+  fry: "Frite {o onion} {no oil} por {time}, até escurecer bem, pois é isso que dá cor ao prato. Junte a carne, {o cumin+cardamom+cinnamon+clove+paste} e refogue por {time2}."
+  cook: "Acrescente {o rice} e cubra com o caldo reservado, até ficar {15 mm} acima dos grãos. Quando ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
   tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
 fr:
   title: Pilau kényan
@@ -49,6 +49,6 @@ de:
 it:
   title: Pilau keniota
   boil: "Lessate {il beef} {nel water} con {il salt} per {time}, con il coperchio, finché la carne si ammorbidisce. Scolate tenendo da parte il liquido."
-  fry: "Fate scurire bene {il onion} {nel oil} per {time}: darà il colore. Unite {il cumin+cardamom+cinnamon+clove+paste} con la carne e rosolate {time2}."
+  fry: "Fate scurire bene {il onion} {nel oil} per {time}: è così che il pilau prende il suo colore. Unite la carne, {il cumin+cardamom+cinnamon+clove+paste} e rosolate per {time2}."
   cook: "Aggiungete {il rice} e tanto liquido da superare i chicchi di {15 mm}. Al bollore coprite, cuocete {time} al minimo e fate riposare {time2}."
   tips: "Se il liquido non basta, completate con acqua calda. Dopo aver coperto non mescolate, o i chicchi si spezzano."

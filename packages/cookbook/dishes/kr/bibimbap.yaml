@@ -62,8 +62,8 @@ de:
 it:
   title: "Bibimbap"
   aka: [ciotola di riso coreana]
-  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
-  blanch: "Sbollentate {il spinach+sprout}. Raffreddate, strizzate e condite con metà {del garlic+soy+sesame}."
+  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con una volta e un quarto il suo volume d'acqua, senza sale. Al bollore coprite e cuocete per {time} al minimo, poi lasciate riposare per {time2} a fuoco spento, senza scoprire."
+  blanch: "Sbollentate {il spinach+sprout}. Raffreddate le verdure, strizzatele e conditele con metà {del garlic+soy+sesame}."
   fry: "Saltate {nel oil}, a fuoco vivo, prima {il carrot} e poi {il mushroom+beef} con il resto {del garlic+soy}, fino a cottura completa. Tenete tutto separato.[ Cuocete {il egg} al tegamino.]"
   bowl: "Diluite {il paste} con {il sugar}, il resto {del sesame} e un goccio d'acqua. Disponete tutto a mucchietti {sul rice} e aggiungete un cucchiaio di salsa."
   tips: "Mescolate bene a tavola prima di assaggiare."

@@ -52,11 +52,11 @@ fr:
 de:
   title: "Bulgogi"
   aka: [koreanisches Feuerfleisch]
-  marinate: "{Den soy+pear+sugar+garlic+sesame+pepper} verrühren. Mit {dem beef+onion} verkneten und mindestens {time} kalt stellen."
-  sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. Die Scheiben darin in kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
+  marinate: "{Den soy+pear+sugar+garlic+sesame+pepper} zu einer Marinade verrühren. {Den beef+onion} gründlich damit vermengen und mindestens {time} kalt stellen."
+  sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. {Den beef} darin in kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
   finish: "Alles[ mit {dem green}] zurück in die Pfanne geben und kurz schwenken.[ Mit {dem seeds} bestreuen.]"
   tips: "Angefroren lässt sich das Fleisch sehr dünn schneiden."
-  serve: "In {lettuce.sg} gewickelt, mit {rice} und {kimchi}."
+  serve: "In Salatblätter gewickelt, mit {rice} und {kimchi}."
 it:
   title: "Bulgogi"
   aka: [manzo marinato coreano]

@@ -50,6 +50,6 @@ it:
   title: "Riso saltato al kimchi"
   aka: [riso fritto al kimchi]
   fry: "Rosolate {il kimchi+green} {nel oil} per {time} a fuoco vivace, finché i bordi scuriscono."
-  toss: "Unite {il soy+paste} con qualche cucchiaio del liquido del barattolo. Saltatevi {il rice} per {time}, finché il tutto è rosso e bollente."
-  crust: "Aggiungete {il sesame}, compattate e lasciate {time} perché faccia la crosta.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.][ Cospargete con {il nori}.]"
+  toss: "Unite {il soy+paste} con qualche cucchiaio del liquido {del kimchi}. Aggiungete {il rice} e saltate per {time}, finché il tutto è rosso e ben caldo."
+  crust: "Aggiungete {il sesame}, compattate {il rice} e cuocete per {time} senza mescolare, perché sul fondo si formi una crosticina.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.][ Cospargete con {il nori}.]"
   tips: "Un pizzico di {sugar} smorza l'acidità."

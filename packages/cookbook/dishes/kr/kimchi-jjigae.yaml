@@ -36,9 +36,9 @@ pt:
   title: "Kimchi jjigae"
   aka: [ensopado de kimchi, sopa de kimchi]
   fry: "Refogue {o pork+kimchi+onion} {no oil} por {time} em fogo médio-alto."
-  simmer: "Junte {o garlic+chilli+sugar+water} com o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
+  simmer: "Junte {o garlic+chilli+sugar+water}. Acrescente também o líquido {do kimchi}, tampe e cozinhe por {time}, até tudo ficar macio."
   finish: "Disponha {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
-  tips: "Quanto mais fermentado e ácido o {kimchi}, melhor."
+  tips: "Quanto mais fermentado e ácido estiver o {kimchi}, mais saboroso fica o ensopado."
   serve: "Bem quente, com {rice}."
 fr:
   title: "Kimchi jjigae"
@@ -52,7 +52,7 @@ de:
   title: "Kimchi-Jjigae"
   aka: [Kimchi-Eintopf, Kimchisuppe]
   fry: "{Den pork+kimchi+onion} {im oil} bei kräftiger Hitze {time} anbraten."
-  simmer: "{Den garlic+chilli+sugar+water} sowie den Saft aus dem Glas zugeben. Zugedeckt {time} köcheln, bis alles weich ist."
+  simmer: "{Den garlic+chilli+sugar+water} sowie die Lake {vom kimchi} zugeben. Zugedeckt {time} köcheln lassen, bis alles weich ist."
   finish: "{Den tofu+green} darauflegen, {time} mitköcheln und mit dem Sud begießen."
   tips: "Je älter und saurer das {kimchi}, desto besser."
   serve: "Brodelnd heiß mit {rice}."
@@ -60,7 +60,7 @@ it:
   title: "Kimchi jjigae"
   aka: [stufato di kimchi, zuppa di kimchi]
   fry: "Rosolate {il pork+kimchi+onion} {nel oil} per {time} a fuoco vivace."
-  simmer: "Unite {il garlic+chilli+sugar+water} con il liquido del barattolo. Coprite e fate sobbollire {time}, finché tutto è tenero."
+  simmer: "Unite {il garlic+chilli+sugar+water}, insieme al liquido di conserva {del kimchi}. Coprite e fate sobbollire per {time}, finché tutto è tenero."
   finish: "Adagiate sopra {il tofu+green} e cuocete {time}, irrorando con il brodo."
   tips: "Più il {kimchi} è maturo e acido, più il piatto è buono."
   serve: "Bollente, con {rice}."

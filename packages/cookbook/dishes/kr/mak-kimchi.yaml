@@ -36,10 +36,10 @@ pt:
   title: "Kimchi caseiro"
   aka: [kimchi coreano]
   brine: "Molhe {o cabbage}, misture com {o salt} e deixe por {time} sob um prato com peso, virando às vezes, até os talos dobrarem sem quebrar."
-  rinse: "Lave em várias águas e escorra por {time}."
-  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. De luvas, envolva {o cabbage+daikon+green}. Aperte em um frasco bem limpo até o líquido cobrir tudo, deixando espaço no topo."
-  ferment: "Deixe por {time} em lugar fresco, sem fechar de todo e apertando todos os dias, até borbulhar e azedar. Depois, leve à geladeira."
-  tips: "Dura um mês na geladeira, coberto pelo líquido. Descarte-o se aparecer bolor."
+  rinse: "Lave as folhas várias vezes, trocando a água, e deixe escorrer por {time}."
+  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. Usando luvas, misture essa pasta com {o cabbage+daikon+green}. Passe para um frasco bem limpo, sem encher até a boca, e aperte até o líquido cobrir tudo."
+  ferment: "Deixe fermentar por {time} em lugar fresco, com a tampa apenas apoiada, até o kimchi borbulhar e ficar ácido. Pressione os legumes todos os dias, para que fiquem submersos. Depois, leve à geladeira."
+  tips: "O kimchi dura um mês na geladeira, desde que fique coberto pelo líquido. Descarte-o se aparecer bolor."
 fr:
   title: "Kimchi maison"
   aka: [kimchi coréen]

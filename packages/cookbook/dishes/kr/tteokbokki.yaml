@@ -31,10 +31,10 @@ es:
 pt:
   title: "Tteokbokki"
   aka: [bolinhos de arroz coreanos picantes]
-  steep: "Deixe {o cakes} em água morna por {time}, separe e escorra."
-  sauce: "Ferva {o stock} em uma panela larga e dissolva nela {o paste+chilli+sugar+soy+garlic}."
-  simmer: "Junte {o cakes+cabbage} e cozinhe por {time}, mexendo sempre, até amaciar e o molho ficar grosso e brilhante.[ Misture {o green}.]"
-  tips: "Coma na hora: depois de frios, endurecem."
+  steep: "Deixe {o cakes} de molho em água morna por {time}. Separe os pedaços e escorra."
+  sauce: "Ferva {o stock} em uma panela larga. Junte {o paste+chilli+sugar+soy+garlic} e mexa bem."
+  simmer: "Junte {o cakes+cabbage} e cozinhe por {time}, mexendo sempre, até tudo ficar macio e o molho, grosso e brilhante.[ Misture {o green}.]"
+  tips: "Sirva na hora, pois {o cakes} {cakes=endurece/endurecem} ao esfriar."
 fr:
   title: "Tteokbokki"
   aka: [gâteaux de riz épicés]

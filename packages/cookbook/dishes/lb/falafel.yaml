@@ -34,10 +34,10 @@ es:
 pt:
   title: "Falafel caseiro"
   aka: [bolinho de grão-de-bico]
-  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma mistura granulada que se mantenha unida ao apertar. Leve à geladeira por {time2}."
+  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma massa granulada, que não se desfaça ao ser apertada na mão. Leve à geladeira por {time2}."
   shape: "[Misture {o powder}. ]Modele discos pequenos de {2 cm} de altura, sem apertar muito."
   fry: "Frite aos poucos por {time}, virando, até dourar bem e cozinhar por dentro. Escorra em uma grade."
-  tips: "Use o grão só demolhado: o de conserva não mantém a forma no óleo."
+  tips: "Use {o chickpea} cru, apenas deixado de molho: com o de conserva, os bolinhos se desmancham no óleo."
   serve: "Em {pitta}, com {tomato.sg} e {tahini}."
 fr:
   title: "Falafels maison"
@@ -58,8 +58,8 @@ de:
 it:
   title: "Falafel di ceci"
   aka: [polpette di ceci]
-  grind: "Asciugate bene {il chickpea}. Tritate nel mixer con {il onion+garlic+parsley+cumin+coriander+salt} fino a ottenere un composto granuloso che si compatta se lo stringete. Lasciate {time2} in frigorifero."
+  grind: "Asciugate bene {il chickpea} e {chickpea=tritatelo} nel mixer con {il onion+garlic+parsley+cumin+coriander+salt}, fino a ottenere un composto granuloso che si compatta se lo stringete. Lasciatelo in frigorifero per {time2}."
   shape: "[Unite {il powder}. ]Formate dei dischetti spessi {2 cm}, senza premere troppo."
-  fry: "Friggetene pochi alla volta per {time}, girandoli, finché sono bruni e cotti dentro. Scolate su una griglia."
+  fry: "Friggete i falafel pochi alla volta per {time}, girandoli, finché sono ben dorati fuori e cotti dentro. Scolateli su una griglia."
   tips: "I legumi si usano ammollati ma non lessati: quelli in scatola si sfaldano nell'olio."
-  serve: "In {pitta}, con {tomato} e {tahini}."
+  serve: "{Nel pitta.sg}, con {tomato} e {tahini}."

@@ -50,8 +50,8 @@ de:
   aka: [libanesischer Brotsalat, Fattusch]
   crisp: "{Den bread} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun und kross braten."
   dress: "Das übrige Öl mit {dem lemon+molasses+garlic+sumac+salt} verrühren."
-  toss: "{Den lettuce+tomato+cucumber+radish+mint} damit anmachen und die krossen Stücke erst zuletzt zugeben."
-  tips: "In seine dünnen Lagen geteilt wird das Brot knuspriger."
+  toss: "{Den lettuce+tomato+cucumber+radish+mint} mit dem Dressing anmachen und {den bread} erst zuletzt zugeben."
+  tips: "Das Brot wird knuspriger, wenn man es vor dem Braten in seine beiden dünnen Lagen teilt."
 it:
   title: "Fattoush"
   aka: [insalata libanese]

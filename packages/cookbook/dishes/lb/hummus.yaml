@@ -63,6 +63,6 @@ it:
   simmer: "Fate sobbollire {il chickpea} per {time} in acqua pulita, per {chickpea=ammorbidirlo} bene. Scolate ed eliminate le pellicine."
   cream: "Frullate {il garlic+lemon+tahini+salt+cumin} con metà {del water}, finché il composto schiarisce."
   blend: "Unite {il chickpea} e frullate {time}, versando l'acqua rimasta, finché l'hummus è vellutato."
-  plate: "Stendete in un piatto fondo, tracciate un solco e versatevi {il oil}."
+  plate: "Stendete l'hummus in un piatto fondo, tracciate un solco con il cucchiaio e versatevi {il oil}."
   tips: "Lasciatelo un po' morbido: raffreddandosi si rassoda."
   serve: "Con {pitta.sg}."

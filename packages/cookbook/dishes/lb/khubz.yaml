@@ -50,6 +50,6 @@ it:
   title: "Pane pita fatto in casa"
   aka: [pane pita, pane arabo]
   knead: "Mescolate {il flour+yeast+sugar+salt+water+oil} e impastate {time}, fino a ottenere una pasta liscia ed elastica."
-  shape: "Scaldate in forno una teglia capovolta. Formate una pallina a testa e stendetela in modo uniforme a {5 mm}. Coprite e fate riposare {time2}."
+  shape: "Scaldate in forno una teglia capovolta. Dividete l'impasto in palline, una per persona, e stendetele in dischi uniformi, spessi {5 mm}. Coprite e fate riposare per {time2}."
   bake: "Posate pochi dischi alla volta sulla teglia rovente e cuocete {time}, finché si gonfiano senza quasi colorire. Avvolgeteli in un telo."
-  tips: "Una piega o un punto sottile impediscono alla tasca di formarsi."
+  tips: "Stendete i dischi con cura: basta una piega o un punto troppo sottile perché la tasca interna non si formi."

@@ -58,8 +58,8 @@ de:
   tips: "Am besten über Nacht marinieren."
 it:
   title: "Shawarma di pollo"
-  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, unendo metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
-  roast: "Arrostite {time} su una teglia, finché la carne è dorata e ben cotta."
+  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, unendo metà {del yogurt+lemon+garlic}, e lasciate marinare in frigorifero per almeno {time}. Per la salsa, mescolate il resto {del yogurt+lemon+garlic}[ con {il tahini}]."
+  roast: "Arrostite la carne su una teglia per {time}, finché è dorata e ben cotta."
   crisp: "Tagliatela a fettine sottili e saltatela {time} in padella con il fondo, finché i bordi sono croccanti."
   roll: "Spalmate la salsa {sul bread}, unite la carne con {il tomato+pickle} e arrotolate stretto. Tostate un attimo in padella."
   tips: "Se potete, marinate per tutta la notte."

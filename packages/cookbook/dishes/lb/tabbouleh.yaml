@@ -60,5 +60,5 @@ it:
   swell: "Mescolate {il bulgur} con {il lemon+tomato} e fate ammorbidire {time}."
   chop: "Lavate e asciugate con cura {il parsley+mint}. Stringete le erbe a mazzetti e tagliatele finissime con un coltello affilato."
   toss: "Mescolate tutto con {il green+oil+salt} al momento di servire."
-  tips: "Scegliete la varietà a grana fine; quella a grana grossa va prima ammollata in acqua bollente."
+  tips: "Scegliete {il bulgur} a grana fine; se è a grana grossa, va prima ammollato in acqua bollente."
   serve: "Con foglie di {romaine} da usare come cucchiaio."

@@ -39,8 +39,8 @@ pt:
   aka: [sopa marroquina]
   base: "Refogue {o lamb+onion+celery} {no oil} por {time}, em fogo médio, e misture {o ginger+turmeric+salt}."
   simmer: "Junte {o tomato}, {o lentil}, {o chickpea}, {o water} e metade {do cilantro}. Tampe e cozinhe por {time}, até tudo ficar macio."
-  thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio, mexendo.[ Junte {o vermicelli}.] Cozinhe por {time}, até a sopa ficar aveludada, e acrescente as ervas restantes."
-  serve: "Com {lemon.sg} para espremer e {date}."
+  thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio na panela, mexendo sempre.[ Junte {o vermicelli}.] Cozinhe por {time}, até a sopa ficar aveludada, e acrescente o restante {do cilantro}."
+  serve: "Com {date} e gomos de {lemon.sg}."
 fr:
   title: Harira
   aka: [soupe marocaine, harira marocaine]
@@ -60,5 +60,5 @@ it:
   aka: [zuppa marocchina]
   base: "Rosolate {il lamb+onion+celery} {nel oil} per {time} a fuoco medio, poi unite {ginger+turmeric+salt}."
   simmer: "Aggiungete {il tomato}, {il lentil}, {il chickpea}, {il water} e metà {del cilantro}. Coprite e cuocete {time}, finché tutto è tenero."
-  thicken: "Stemperate {il flour} in un bicchiere di acqua fredda e versate a filo, mescolando.[ Unite {il vermicelli}.] Fate addensare {time} e aggiungete le erbe rimaste."
+  thicken: "Stemperate {il flour} in un bicchiere di acqua fredda e versate il composto a filo nella zuppa, mescolando.[ Unite {il vermicelli}.] Fate addensare per {time} e aggiungete il resto {del cilantro}."
   serve: "Con {lemon.sg} da spremere e {date}."

@@ -35,11 +35,11 @@ es:
   tips: "El relleno debe quedar seco, o la base se ablanda."
 pt:
   title: "Pastilla de frango"
-  braise: "Cozinhe {o chicken+onion+cilantro+spice+salt} por {time}, com tampa, com um terço {do butter} e um copo de água, até a carne ficar bem cozida. Retire e desfie."
+  braise: "Ponha em uma panela {o chicken+onion+cilantro+spice+salt}. Junte um terço {do butter} e um copo de água, tampe e cozinhe por {time}, até a carne ficar bem cozida. Retire-a da panela e desfie."
   reduce: "Reduza o molho até quase secar, junte {o egg}, mexa até firmar e deixe esfriar. Triture {o almond} com metade {do sugar+cinnamon}."
-  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, deixando a massa sobrar nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as folhas reservadas."
+  build: "Pincele {o pastry} com o resto {do butter}. Reserve duas folhas e forre uma forma de {pan 26} com as outras, sobrepondo-as e deixando a massa sobrar nas bordas. Disponha em camadas a carne, {o egg+almond}. Dobre as sobras de massa para dentro e cubra com as folhas reservadas."
   bake: "Asse por {time}, até dourar. Desenforme e decore com o resto {do sugar+cinnamon}."
-  tips: "O recheio deve ficar seco, ou a base amolece."
+  tips: "O recheio deve ficar bem seco, para não amolecer a massa de baixo."
 fr:
   title: "Pastilla au poulet"
   braise: "Faites mijoter {le chicken+onion+cilantro+spice+salt} {time} à couvert, avec un tiers {du butter} et un verre d'eau, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et effilochez-la."
@@ -57,7 +57,7 @@ de:
 it:
   title: "Pastilla di pollo"
   braise: "Stufate in un tegame coperto {il chicken+onion+cilantro+spice+salt} per {time}, con un terzo {del butter} e un bicchiere d'acqua, finché la carne è ben cotta. Toglietela e sfilacciatela."
-  reduce: "Fate quasi asciugare il fondo, fatevi rapprendere {il egg} e fate raffreddare. Pestate {il almond} con metà di {sugar+cinnamon}."
-  build: "Spennellate {il pastry} con il resto {del butter} e sovrapponete i fogli in uno stampo da {pan 26}, lasciandoli sbordare; tenetene da parte due. Fate strati di carne, uova e mandorle, richiudete e coprite con gli ultimi fogli."
-  bake: "Infornate per {time}, fino a doratura. Sformate e decorate con il resto di {sugar+cinnamon}."
+  reduce: "Fate restringere il fondo finché è quasi asciutto, unite {il egg}, {egg=fatelo} rapprendere e lasciate raffreddare. Pestate {il almond} con metà {del sugar+cinnamon}."
+  build: "Spennellate {il pastry} con il resto {del butter}. Tenete da parte due fogli e sovrapponete gli altri in uno stampo da {pan 26}, lasciandoli sbordare. Disponete a strati la carne, le uova e le mandorle, ripiegate i lembi sul ripieno e coprite con i fogli tenuti da parte."
+  bake: "Infornate per {time}, fino a doratura. Sformate la pastilla e decoratela con il resto {del sugar+cinnamon}."
   tips: "Il ripieno deve essere asciutto, o la base si inzuppa."

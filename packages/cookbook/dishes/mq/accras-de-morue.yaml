@@ -60,8 +60,8 @@ de:
 it:
   title: "Accras di baccalà"
   aka: [frittelle di baccalà antillane]
-  desalt: "Dissalate {il cod} per {time} in acqua fredda, in frigorifero, cambiandola più volte."
-  poach: "Lessate {time} in acqua pulita. Scolate, togliete pelle e lische e sbriciolate finemente la polpa."
+  desalt: "Dissalate {il cod} {cod=lasciandolo} a bagno in frigorifero per {time} e cambiando più volte l'acqua."
+  poach: "{cod=Lessatelo} per {time} in acqua pulita. {cod=Scolatelo}, togliete pelle e lische e sbriciolate finemente la polpa."
   batter: "Sbattete {il flour+powder+water} fino a ottenere una pastella densa. Unite il pesce con {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
   fry: "Friggete il composto a cucchiaini, pochi alla volta, per {time}, finché gli accras sono gonfi e dorati. Scolate su carta."
-  tips: "Assaggiate il primo prima di salare la pastella: spesso non serve."
+  tips: "Prima di salare la pastella, friggete e assaggiate una frittella: spesso è già abbastanza saporita."

@@ -53,10 +53,10 @@ fr:
 de:
   title: "Colombo mit {chicken}"
   marinate: "{Den chicken} mit {garlic+salt} sowie je der Hälfte von {curry} und {lime~saft} einreiben. {time} kühl stellen."
-  brown: "Das Fleisch {im oil} bei mittlerer Hitze {time} anbraten, zuletzt {den onion} und das übrige Gewürz zugeben."
+  brown: "Das Fleisch {im oil} bei mittlerer Hitze {time} anbraten, zuletzt {den onion} und den Rest {vom curry} zugeben."
   simmer: "{Den water+potato+thyme} zugeben und zugedeckt {time} schmoren."
-  finish: "{Den zucchini+chilli} zugeben und {time} schmoren, bis das Fleisch bis zum Knochen durchgegart ist. Den übrigen Saft einrühren[ und {den chilli} unversehrt entfernen]."
-  tips: "Am besten passt Colombo-Pulver, die milde Mischung der Antillen."
+  finish: "{Den zucchini+chilli} zugeben und {time} schmoren, bis das Fleisch bis zum Knochen durchgegart ist. Den übrigen {lime~saft} einrühren[ und {den chilli} vorsichtig herausnehmen]."
+  tips: "Am besten passt Colombo-Pulver, eine milde Gewürzmischung von den Antillen."
   serve: "Mit {rice}."
 it:
   title: "Colombo di pollo"

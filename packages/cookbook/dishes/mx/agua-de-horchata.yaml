@@ -47,6 +47,6 @@ de:
 it:
   title: "Horchata messicana"
   steep: "Portate a bollore metà {del water} e versatela {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
-  blend: "Frullate molto finemente e filtrate con un telo in una caraffa."
-  finish: "Unite il resto dell'acqua con {il milk+sugar+vanilla}. Servite ben fredda[ con {ice}]."
-  tips: "Tende a depositarsi: mescolate prima di versare."
+  blend: "Frullate il tutto molto finemente e filtrate attraverso un telo, raccogliendo il liquido in una caraffa."
+  finish: "Unite il resto dell'acqua, {il milk+sugar+vanilla}. Servite l'horchata ben fredda[, con {ice}]."
+  tips: "Mescolate l'horchata prima di versarla, perché tende a formare un deposito sul fondo."

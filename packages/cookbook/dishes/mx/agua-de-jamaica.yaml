@@ -48,6 +48,6 @@ it:
   title: Agua de jamaica
   aka: [karkadè freddo]
   boil: "Portate a bollore {il hibiscus} con un terzo {del water} e fate sobbollire {time2}."
-  steep: "Fuori dal fuoco sciogliete {il sugar}, coprite e lasciate in infusione {time}."
+  steep: "Fuori dal fuoco unite {il sugar} e mescolate per {sugar=scioglierlo}, poi coprite e lasciate in infusione per {time}."
   dilute: "Filtrate in una caraffa e unite l'acqua rimasta, ben fredda, con {il ice}."
   tips: "Se bolle più a lungo, la bevanda diventa amara."

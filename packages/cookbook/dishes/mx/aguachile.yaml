@@ -39,7 +39,7 @@ fr:
   serve: "Avec {du avocado} et {du tortilla-chips}."
 de:
   title: Aguachile
-  poach: "{Den shrimp} längs einschneiden, aufklappen und {time} in siedendem Wasser garen, bis nichts mehr glasig ist. Eiskalt abschrecken und abtropfen lassen."
+  poach: "{Den shrimp} längs einschneiden, aufklappen und {time} in siedendem Wasser garen, bis {shrimp=er} nicht mehr glasig {shrimp=ist/sind}. Eiskalt abschrecken und abtropfen lassen."
   blend: "{Den lime+chilli+cilantro+salt} mit ein paar {cucumber~scheiben} fein pürieren."
   dress: "{Den shrimp+cucumber+onion} auf einer Platte auslegen, mit der Sauce übergießen und {time} kalt stellen."
   serve: "Mit {avocado} und {tortilla-chips}."

@@ -60,6 +60,6 @@ it:
   aka: [riso messicano]
   toast: "Scolate bene {il rice} e tostatelo {nel oil} per {time}, finché è appena dorato."
   blend: "Frullate {il tomato+onion+garlic+salt}."
-  fry: "Versate la salsa nel tegame e fate assorbire {time}."
-  steam: "Unite {il stock+carrot+pea}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
+  fry: "Versate la salsa {sul rice} e fatela assorbire per {time}."
+  steam: "Unite {il stock+carrot+pea}, coprite e cuocete per {time} con la fiamma al minimo. Fate riposare per {time2} e sgranate {il rice} con una forchetta."
   tips: "Dopo aver coperto non mescolate, o il riso diventa colloso."

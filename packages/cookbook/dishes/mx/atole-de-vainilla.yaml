@@ -38,6 +38,6 @@ de:
   tips: "Das Getränk bleibt lange heiß, also vorsichtig trinken."
 it:
   title: "Atole alla vaniglia"
-  warm: "Scaldate {il milk+cinnamon+sugar}. Stemperate {il masa} {nel water}."
-  thicken: "Filtrate nella pentola e mescolate {time} a fuoco dolce, finché la bevanda si addensa un poco. Unite {il vanilla}."
+  warm: "Scaldate in una pentola {il milk} con {il cinnamon+sugar}. A parte, stemperate {il masa} {nel water}."
+  thicken: "Versate il composto nella pentola attraverso un colino e mescolate per {time} a fuoco dolce, finché la bevanda si addensa un poco. Unite {il vanilla}."
   tips: "Resta bollente a lungo: attenzione al primo sorso."

@@ -50,5 +50,5 @@ it:
   aka: [barbacoa]
   braise: "Mettete {il beef+garlic+bay+oregano+salt+water} in una casseruola con metà {del onion}. Sigillate con alluminio e coperchio e infornate per {time}, finché la carne si sfalda."
   shred: "Sfilacciatela e bagnatela con il fondo sgrassato. Scaldate {il tortilla} e {tortilla=farcitelo} con la carne e il resto {del onion}.[ Servite con {il cilantro+lime}.]"
-  tips: "Servite il fondo avanzato in tazza."
+  tips: "Il fondo di cottura che avanza si può servire in tazza, come un brodo."
 es-MX: { aka: [barbacoa] }

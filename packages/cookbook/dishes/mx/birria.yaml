@@ -38,12 +38,12 @@ es:
   tips: "Para tacos, moja {el corn-tortilla} en la grasa roja, rellena y dora en el comal."
 pt:
   title: Birria
-  toast: "Toste {o tomato+onion+garlic} em uma frigideira seca por {time}. Toste {o guajillo+ancho} por uns segundos e deixe em água quente por {time2}."
-  blend: "Escorra e triture tudo com {o cumin}, {o oregano}, {o vinegar}[, {o cinnamon}] e um terço {do water}. Coe."
+  toast: "Toste {o tomato+onion+garlic} em uma frigideira seca por {time}. Toste {o guajillo+ancho} por alguns segundos e deixe de molho em água quente por {time2}."
+  blend: "Escorra a água e triture todos os ingredientes tostados com {o cumin}, {o oregano}, {o vinegar}[, {o cinnamon}] e um terço {do water}. Coe o molho."
   brown: "Tempere {o meat} com {o salt} e doure {no oil} por {time}, em uma panela grande."
   simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até a carne se desfazer."
-  finish: "Desfie e sirva no próprio caldo."
-  tips: "Para tacos, molhe {o corn-tortilla} na gordura vermelha, recheie e doure na frigideira."
+  finish: "Desfie a carne e sirva-a no próprio caldo."
+  tips: "Para fazer tacos, passe {o corn-tortilla} na gordura vermelha do caldo, recheie com a carne e doure na frigideira."
 fr:
   title: Birria
   toast: "Grillez {le tomato+onion+garlic} à sec {time}. Grillez {le guajillo+ancho} quelques secondes et faites tremper {time2} dans l'eau chaude."
@@ -63,9 +63,9 @@ de:
   tips: "Für Tacos {corn-tortilla} ins rote Fett tauchen, füllen und knusprig braten."
 it:
   title: Birria
-  toast: "Abbrustolite {il tomato+onion+garlic} in padella per {time}. Tostate {il guajillo+ancho} per pochi secondi e ammollate {time2} in acqua calda."
-  blend: "Scolate e frullate tutto con {il cumin}, {il oregano}, {il vinegar}[, {il cinnamon}] e un terzo {del water}. Setacciate."
-  brown: "Condite {il meat} con {il salt} e rosolate {nel oil} per {time}, in una pentola."
+  toast: "Abbrustolite {il tomato+onion+garlic} in padella per {time}. Tostate {il guajillo+ancho} per pochi secondi e lasciateli in ammollo in acqua calda per {time2}."
+  blend: "Scolateli e frullateli con le verdure abbrustolite, {il cumin}, {il oregano}, {il vinegar}[, {il cinnamon}] e un terzo {del water}. Passate la salsa al setaccio."
+  brown: "Condite {il meat} con {il salt} e {meat=rosolatelo} in una pentola con {il oil} per {time}."
   simmer: "Unite la salsa e l'acqua rimasta. Coprite e cuocete {time} a fuoco basso, finché la carne si sfalda."
   finish: "Sfilacciatela e servitela nel suo brodo."
-  tips: "Per i tacos, intingete {il corn-tortilla} nel grasso rosso, farcite e dorate in padella."
+  tips: "Per preparare i tacos, intingete {il corn-tortilla} nel grasso rosso che affiora sul brodo, farcitele con la carne e doratele in padella."

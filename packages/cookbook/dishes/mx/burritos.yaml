@@ -43,5 +43,5 @@ de:
 it:
   title: "Burritos messicani"
   fry: "Rosolate {il beef} {nel oil} per {time} a fuoco vivo. Unite {il onion+tomato+chilli+salt} e fate restringere {time2}."
-  roll: "Scaldate {il tortilla} sulla piastra e spalmatevi {il beans}. Aggiungete il ripieno[ e {il cheese}], ripiegate le estremità, arrotolate e tostate dal lato della chiusura."
+  roll: "Scaldate {il tortilla} sulla piastra e spalmatevi {il beans}. Aggiungete il ripieno[ e {il cheese}], poi ripiegate i lati, arrotolate i burritos e tostateli dalla parte della chiusura."
   tips: "Fate asciugare bene il ripieno, così non cola."

@@ -47,7 +47,7 @@ de:
   tips: "Den Sirup langsam angießen, damit sich auch die obere Lage vollsaugt."
 it:
   title: "Capirotada"
-  toast: "Spennellate le fette {del bread} con {il butter} e tostatele in forno per {time}."
+  toast: "Spennellate le fette di {bread.sg} con {il butter} e tostatele in forno per {time}."
   syrup: "Fate sobbollire {il panela+cinnamon+clove} {nel water} per {time} e filtrate."
   bake: "Alternate le fette con {il raisin+peanut+cheese} in una pirofila, bagnando ogni strato di sciroppo. Coprite e infornate per {time}, poi scoprite e proseguite per {time2}."
   tips: "Versate lo sciroppo lentamente, così si inzuppa anche la superficie."

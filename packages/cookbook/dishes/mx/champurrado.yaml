@@ -40,6 +40,6 @@ de:
   tips: "Beim Rühren immer über den Topfboden fahren, das Getränk setzt leicht an."
 it:
   title: "Champurrado"
-  infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nel resto."
-  thicken: "Filtrate nella pentola e unite {il milk+chocolate}. Mescolate {time} a fuoco dolce, finché la bevanda si addensa, poi montate con la frusta."
+  infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nell'acqua rimasta."
+  thicken: "Versate {il masa} {masa=stemperato} nella pentola attraverso un colino e unite {il milk+chocolate}. Mescolate per {time} a fuoco dolce, finché la bevanda si addensa, poi montatela con la frusta."
   tips: "Raschiate di continuo il fondo della pentola: la bevanda tende ad attaccarsi."

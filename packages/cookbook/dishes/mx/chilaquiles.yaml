@@ -55,5 +55,5 @@ it:
   boil: "Lessate {il tomatillo+chilli+garlic} per {time}, finché le verdure si ammorbidiscono."
   fry: "Intanto friggete {il tortilla} {nel oil}, poche alla volta, finché sono croccanti. Scolate e lasciate un cucchiaio d'olio in padella."
   sauce: "Frullate le verdure con {il salt} e un mestolo della loro acqua. Versate con cautela in padella e cuocete {time2}."
-  toss: "Girate i triangoli nella salsa per {time} e servite subito con {il cream+cheese+onion}."
+  toss: "Rigirate {il tortilla} nella salsa per {time} e servite subito con {il cream+cheese+onion}."
   serve: "Con un {egg.sg} fritto o {refried-beans}."

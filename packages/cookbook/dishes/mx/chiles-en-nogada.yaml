@@ -39,10 +39,10 @@ es:
   tips: "Prepara la nogada al final para que no se oscurezca."
 pt:
   title: "Chiles en nogada"
-  char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele, abra de um lado e retire as sementes."
+  char: "Toste {o poblano} diretamente na chama por {time} e {poblano=deixe-o} em uma tigela tampada por {time2}. Tire a pele, faça um corte lateral e retire as sementes."
   fry: "Refogue {o onion+meat} {no oil} por {time}, até a carne ficar bem cozida. Junte {o tomato+apple+peach+raisin+cinnamon+salt} e cozinhe por {time2}, até quase secar."
   nogada: "Escalde {o walnut} e tire a pele. Triture com {o cheese+milk+sugar} até obter um molho grosso e liso."
-  fill: "Recheie {o poblano}, cubra com o molho frio e decore com {o seeds+parsley}."
+  fill: "Recheie {o poblano} com o refogado, cubra com o molho frio e decore com {o seeds+parsley}."
   tips: "Triture o molho só no último momento, para não escurecer."
 fr:
   title: "Chiles en nogada"
@@ -62,6 +62,6 @@ it:
   title: "Chiles en nogada"
   char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare in una ciotola coperta per {time2}. {poblano=Spellatelo}, {poblano=incidetelo} su un lato e togliete i semi."
   fry: "Rosolate {il onion+meat} {nel oil} per {time}, finché la carne è ben cotta. Unite {il tomato+apple+peach+raisin+cinnamon+salt} e fate asciugare {time2}."
-  nogada: "Sbollentate e spellate {il walnut}. Frullate con {il cheese+milk+sugar} fino a ottenere una salsa densa e liscia."
-  fill: "Farcite {il poblano}, coprite con la salsa fredda e decorate con {il seeds+parsley}."
+  nogada: "Sbollentate e spellate {il walnut}, poi {walnut=frullatelo} con {il cheese+milk+sugar} fino a ottenere una salsa densa e liscia."
+  fill: "Farcite {il poblano} con il ripieno, {poblano=copritelo} con la salsa fredda e decorate con {il seeds+parsley}."
   tips: "Frullate la salsa all'ultimo, così resta bianca."

@@ -33,9 +33,9 @@ es:
   tips: "Aplana los discos entre dos hojas de plástico para que no se peguen."
 pt:
   title: "Conchas mexicanas"
-  knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
-  shape: "Faça bolas do tamanho de um punho e ponha-as em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar de volume por {time2}."
-  bake: "Asse por {time}, até a base dourar, com a crosta ainda pálida."
+  knead: "Sove {o flour+yeast+sugar+salt+milk+egg}. Incorpore {o butter} e continue a sovar até a massa ficar elástica e se soltar da tigela."
+  shape: "Faça bolas do tamanho de um punho e ponha-as em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}. Abra essa pasta em discos finos e ponha um sobre cada bola. Risque com uma faca o desenho de uma concha e deixe crescer por {time2}, até dobrarem de volume."
+  bake: "Asse por {time}, até a base dourar; a cobertura deve continuar clara."
   tips: "Estenda os discos entre duas folhas de plástico para não grudarem."
 fr:
   title: "Conchas mexicaines"

@@ -40,5 +40,5 @@ de:
 it:
   title: "Pannocchie alla messicana"
   boil: "Lessate {il corn} per {time}. {corn=Scolatelo} e {corn=infilzatelo} su stecchi."
-  dress: "Spalmatevi {il mayonnaise}, {corn=passatelo} {nel cheese} e cospargete con {il chilli+salt}. Spremete sopra {il lime}."
-  tips: "Fate asciugare un momento, così il condimento aderisce."
+  dress: "{corn=Spalmatelo} con {il mayonnaise}, {corn=passatelo} {nel cheese} e {corn=cospargetelo} con {il chilli+salt}. Completate con il succo {del lime}."
+  tips: "Dopo la cottura lasciate asciugare un momento {il corn}, così il condimento aderisce meglio."

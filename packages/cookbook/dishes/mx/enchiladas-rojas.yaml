@@ -51,5 +51,5 @@ it:
   title: "Enchiladas rosse"
   simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."
   sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} {filling=tagliato} a pezzetti."
-  roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa; completate con {il cheese+onion}."
-  tips: "Il passaggio in padella evita che le enchiladas si rompano."
+  roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. {tortilla=Farcitelo} con {il filling}, {tortilla=arrotolatelo} e {tortilla=copritelo} con altra salsa; completate con {il cheese+onion}."
+  tips: "Il passaggio nell'olio caldo evita che le enchiladas si rompano quando le arrotolate."

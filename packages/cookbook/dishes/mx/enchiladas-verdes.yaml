@@ -63,8 +63,8 @@ it:
   boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il salt}[, {il cilantro}], metà {del onion} e un mestolo dell'acqua di cottura."
   sauce: "Cuocete la salsa {time} in un cucchiaio di {oil}. Scaldate bene {il filling} in un po' di salsa."
   soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato, perché non si spezzino."
-  roll: "Farcite, arrotolate e coprite di salsa calda. Completate con[ {il cream+cheese}, poi] il resto {del onion}."
-  tips: "Fate solo sobbollire: se i frutti scoppiano, la salsa diventa amara."
+  roll: "{tortilla=Farcitelo} con {il filling}, {tortilla=arrotolatelo} e {tortilla=copritelo} di salsa calda. Completate con[ {il cream+cheese}, poi con] il resto {del onion}."
+  tips: "Fate sobbollire {il tomatillo} dolcemente: se la buccia si spacca, la salsa diventa amara."
 variants:
   vegan:
     drop: [cheese, cream]

@@ -55,5 +55,5 @@ it:
   blend: "Dorate {il garlic} e metà {del onion} per {time} in un cucchiaio di {oil}. Frullate con {il beans+chipotle+water+salt}."
   simmer: "Rimettete in padella e cuocete {time}, finché la salsa vela il cucchiaio."
   soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato."
-  fold: "Immergetele nella salsa, piegatele nei piatti e coprite con altra salsa. Completate con[ {il cheese+avocado}, poi] il resto {del onion}."
+  fold: "Immergetele nella salsa, piegatele, disponetele nei piatti e copritele con altra salsa. Completate con[ {il cheese+avocado} e, per finire, con] il resto {del onion}."
   tips: "La salsa si addensa in fretta: tenete pronta dell'acqua calda."

@@ -54,7 +54,7 @@ de:
 it:
   title: Entomatadas
   boil: "Lessate {il tomato+chilli} per {time}, finché la buccia si apre. Scolate e frullate con {il onion+garlic+salt}."
-  sauce: "Versate in padella con un cucchiaio {del oil} e fate sobbollire {time}."
+  sauce: "Versate la salsa in padella con un cucchiaio di {oil} e fatela sobbollire per {time}."
   soften: "Passate {il tortilla} nell'olio rimasto, ben caldo, pochi secondi per lato: devono restare morbide."
-  fold: "Immergetele nella salsa, farcite con parte {del cheese} e piegate. Coprite con la salsa e il ripieno rimasti[, poi con {il cream}]."
+  fold: "Immergetele nella salsa, farcitele con parte {del cheese} e piegatele a metà. Copritele con la salsa rimasta e il resto {del cheese}[, poi completate con {il cream}]."
   tips: "Componetele all'ultimo, altrimenti si disfano."

@@ -56,4 +56,4 @@ it:
   fry: "Fate appassire {il onion+chilli} {nel butter} per {time}. Unite {il corn} e rosolate {time2}."
   simmer: "Aggiungete {il water+epazote+salt}, coprite e cuocete {time}."
   dress: "Servite in bicchieri con un po' di brodo. Completate con {il mayonnaise+cheese+powder} e spremete {il lime}."
-  tips: "I chicchi bianchi, quelli tradizionali, richiedono il triplo del tempo."
+  tips: "Se usate {il corn} a chicchi bianchi, come vuole la tradizione, triplicate il tempo di cottura."

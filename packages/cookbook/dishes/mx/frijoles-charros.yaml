@@ -30,8 +30,8 @@ es:
 pt:
   title: "Feijão charro"
   fry: "Frite {o bacon+chorizo+sausage} por {time}, até tudo ficar dourado e bem cozido. Junte {o onion+tomato+chilli} e refogue por {time2}."
-  simmer: "Acrescente {o beans+water} e cozinhe por {time}, mantendo bastante caldo. Finalize com {salt+cilantro}."
-  tips: "Amasse uma colherada para encorpar o caldo."
+  simmer: "Acrescente {o beans+water} e cozinhe por {time}, sem deixar o caldo secar. Finalize com {salt+cilantro}."
+  tips: "Amasse uma colherada dos grãos para encorpar o caldo."
 fr:
   title: "Frijoles charros"
   fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} et poursuivez la cuisson {time2}."

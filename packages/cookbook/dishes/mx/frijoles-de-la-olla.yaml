@@ -28,8 +28,8 @@ es:
 pt:
   title: Feijão de panela mexicano
   boil: "Ponha {o beans+onion+garlic+oil} em uma panela com {o water} e ferva em fogo alto por {time}."
-  simmer: "Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciar. Complete com água quente se precisar."
-  season: "Junte {o salt+epazote} e cozinhe por {time}, até o caldo encorpar. Retire os temperos."
+  simmer: "Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até os grãos ficarem macios. Complete com água quente, se precisar."
+  season: "Junte {o salt+epazote} e cozinhe por {time}, até o caldo encorpar. Retire {o onion+garlic+epazote}."
   tips: "Congele uma parte com o caldo, para amassar e refogar em outro dia."
 fr:
   title: Frijoles de la olla

@@ -49,6 +49,6 @@ it:
   title: Frijoles refritos
   aka: [fagioli rifritti]
   fry: "Dorate {il onion} {nel fat} per {time} a fuoco medio."
-  mash: "Unite {il beans+water} e schiacciate sul fuoco, più o meno finemente."
+  mash: "Unite {il beans+water} e, tenendo la padella sul fuoco, schiacciate il tutto fino alla consistenza che preferite."
   thicken: "Mescolate {time}, finché la purea si stacca dalla padella. Regolate di {salt}[ e completate con {il cheese}]."
-  tips: "Se avete il loro brodo di cottura, usatelo al posto dell'acqua."
+  tips: "Se avete il brodo di cottura {del beans}, usatelo al posto dell'acqua."

@@ -52,6 +52,6 @@ it:
   title: Gorditas messicane
   dough: "Impastate {il masa+salt} con {il water} fino a ottenere un impasto morbido, che non si crepi quando lo premete."
   shape: "Formate due palline a testa e appiattitele a {8 mm}."
-  cook: "Cuocetele {time} in una padella larga a secco, a fuoco medio, girandole più volte, finché sono macchiate e un po' gonfie. Intanto scaldate {il beans}."
+  cook: "Cuocetele per {time} in una padella larga senza grassi, a fuoco medio, girandole più volte, finché sono dorate a chiazze e un po' gonfie. Intanto scaldate {il beans}."
   fill: "Apritele di lato ancora calde e farcitele con {il beans+cheese+salsa}."
-  tips: "Tenetele in un canovaccio: si apriranno senza rompersi."
+  tips: "Appena cotte, avvolgete le gorditas in un canovaccio: si apriranno senza rompersi."

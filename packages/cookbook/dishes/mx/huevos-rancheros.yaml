@@ -32,8 +32,8 @@ pt:
   aka: [ovos rancheiros]
   char: "Toste {o tomato+chilli} em uma frigideira seca por {time} e triture rapidamente com {o onion+garlic+salt}."
   sauce: "Refogue o molho em um terço {do oil} por {time}, até escurecer e engrossar."
-  soften: "Em outra frigideira, passe {o tortilla} no restante do óleo quente por uns segundos e ponha nos pratos."
-  fry: "Na mesma frigideira, frite {o egg} por {time}, até a clara firmar. Ponha por cima e cubra com o molho."
+  soften: "Em outra frigideira, aqueça o restante do óleo e passe nele {o tortilla} por alguns segundos. Distribua pelos pratos."
+  fry: "Na mesma frigideira, frite {o egg} por {time}, até a clara firmar. {egg=Coloque-o} sobre {o tortilla} e cubra com o molho."
   serve: "Com {refried-beans}."
 fr:
   title: Huevos rancheros
@@ -56,5 +56,5 @@ it:
   char: "Abbrustolite {il tomato+chilli} in padella per {time} e frullate grossolanamente con {il onion+garlic+salt}."
   sauce: "Fate addensare la salsa {time} in un terzo {del oil}."
   soften: "In un'altra padella passate {il tortilla} per pochi secondi nel resto dell'olio caldo e mettetele nei piatti."
-  fry: "Nella stessa padella friggete {il egg} per {time}, finché l'albume è rappreso. {egg=Adagiatelo} nei piatti e coprite di salsa."
+  fry: "Nella stessa padella friggete {il egg} per {time}, finché l'albume è rappreso. {egg=Adagiatelo} {sul tortilla} e {egg=copritelo} di salsa."
   serve: "Con {refried-beans}."

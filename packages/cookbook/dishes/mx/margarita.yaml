@@ -34,7 +34,7 @@ fr:
 de:
   title: "Margarita"
   rim: "Die Glasränder mit etwas {lime} befeuchten und in {salt} tauchen."
-  shake: "{Den tequila+liqueur+lime} mit der Hälfte {vom ice} kräftig schütteln, bis der Shaker beschlägt. Die übrigen Würfel in die Gläser geben und den Drink darüber abseihen."
+  shake: "{Den tequila+liqueur+lime} mit der Hälfte {vom ice} kräftig schütteln, bis der Shaker beschlägt. Den Rest {vom ice} auf die Gläser verteilen und den Drink durch ein Sieb hineingießen."
   tips: "Die Gläser vorher ins Gefrierfach stellen."
 it:
   title: "Margarita"

@@ -36,4 +36,4 @@ de:
 it:
   title: Michelada
   rim: "Bagnate il bordo di bicchieri alti con un po' di {lime} e passatelo {nel salt}."
-  pour: "Mescolate il succo rimasto nei bicchieri con {il hot+dark+tomato}. Unite {il ice} e colmate piano con {il beer}."
+  pour: "Versate nei bicchieri il succo rimasto e mescolatelo con {il hot+dark+tomato}. Unite {il ice} e colmate lentamente con {il beer}."

@@ -75,9 +75,9 @@ de:
 it:
   title: Pollo al mole poblano
   poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Tenete da parte il brodo."
-  chillies: "Friggete {il ancho+pasilla} per pochi secondi in metà {del fat}. Ammollate {time2} in acqua calda e scolate."
+  chillies: "Friggete {il ancho+pasilla} per pochi secondi in metà {del fat}. Lasciateli in ammollo in acqua calda per {time2} e scolateli."
   fry: "Nella stessa padella dorate separatamente {il almond+raisin+tortilla}, poi {il onion+garlic+tomato}."
-  blend: "Frullate finemente tutto ciò che avete fritto con {il cinnamon+aniseed}, gran parte {del sesame} e metà del brodo. Setacciate."
-  simmer: "Soffriggete la crema {time} nel resto {del fat}, mescolando. Unite {il chocolate+sugar} e cuocete {time2}, allungando con brodo finché vela il cucchiaio."
+  blend: "Frullate finemente tutto ciò che avete fritto insieme a metà del brodo e a gran parte {del sesame}, aggiungendo anche {il cinnamon+aniseed}. Passate la crema al setaccio."
+  simmer: "Soffriggete la crema per {time} nel resto {del fat}, mescolando. Unite {il chocolate+sugar} e cuocete per {time2}, allungando con altro brodo, finché la salsa vela il cucchiaio."
   finish: "Scaldate la carne {time} nella salsa e cospargete con il resto {del sesame}."
-  tips: "Scartate i pezzi che si bruciano, o tutta la salsa sarà amara."
+  tips: "Se friggendo qualche ingrediente si brucia, scartatelo: renderebbe amara tutta la salsa."

@@ -49,6 +49,6 @@ de:
 it:
   title: "Molletes messicani"
   toast: "Togliete un po' di mollica {dal bread}, spalmatevi {il butter} e tostate in forno per {time}."
-  melt: "Stendete {il beans}, coprite con {il cheese} e gratinate {time}."
-  top: "Mescolate {il tomato+onion+chilli+cilantro} con {salt} e distribuite sopra."
-  tips: "Farcite fino ai bordi, così non si bruciano."
+  melt: "Spalmate {il beans} {sul bread}, coprite con {il cheese} e fate gratinare per {time}."
+  top: "Mescolate {il tomato+onion+chilli+cilantro}, condite con {salt} e distribuite questa salsa sui molletes."
+  tips: "Distribuite la farcitura fino ai bordi, così il pane non si brucia."

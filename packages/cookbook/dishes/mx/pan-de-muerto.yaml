@@ -35,9 +35,9 @@ pt:
   aka: [pão dos mortos]
   knead: "Sove {o flour+yeast+egg+milk+zest+blossom+salt} com dois terços {do sugar} por {time}. Junte três quartos {do butter} e sove por {time2}, até a massa ficar lisa."
   shape: "Separe um quarto da massa e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze os ossinhos sobre os pães e ponha uma bolinha no topo de cada um. Deixe crescer por {time2}."
-  bake: "Asse por {time}, até os pães dourarem e a base soar oca."
+  bake: "Asse por {time}, até os pães dourarem e soarem ocos quando se bate na base."
   coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele os pães e cubra-os com o restante {do sugar}."
-  tips: "No começo a massa gruda: continue a trabalhá-la, sem acrescentar nada."
+  tips: "No começo, a massa gruda nas mãos; continue a sovar, sem acrescentar mais {flour}."
 fr:
   title: Pan de muerto
   aka: [pain des morts]

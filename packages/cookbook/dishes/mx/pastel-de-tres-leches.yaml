@@ -56,7 +56,7 @@ de:
 it:
   title: Torta tres leches
   whisk: "Separate {il egg} e montate gli albumi unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."
-  bake: "Infornate {time} in una teglia foderata da {pan 23x33}, finché la torta è elastica al tatto. Fate intiepidire {time2} e bucherellate."
-  drench: "Mescolate {il condensed+evaporated} con un terzo {del cream} e versate lentamente, anche sui bordi."
+  bake: "Versate l'impasto in una teglia foderata da {pan 23x33} e infornate per {time}, finché la torta è elastica al tatto. Fatela intiepidire per {time2} e bucherellatela."
+  drench: "Mescolate {il condensed+evaporated} con un terzo {del cream} e versate lentamente questa bagna sulla torta, anche lungo i bordi."
   top: "Montate il resto {del cream} e {cream=spalmatelo} sulla torta[, poi spolverate con {il cinnamon}]."
   tips: "Mescolate con delicatezza: è l'aria dell'impasto a trattenere la bagna."

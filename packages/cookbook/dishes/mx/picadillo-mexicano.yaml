@@ -35,7 +35,7 @@ pt:
   title: Picadillo mexicano
   brown: "Frite {o meat+onion} {no oil} em fogo alto por {time}, soltando os grumos, até dourar."
   blend: "Triture {o tomato+garlic+chilli+salt} com {o water}."
-  simmer: "Junte à panela com {o potato+carrot}. Tampe e cozinhe por {time}, até tudo ficar macio e bem cozido."
+  simmer: "Despeje esse molho na panela e junte {o potato+carrot}. Tampe e cozinhe por {time}, até tudo ficar macio e bem cozido."
   finish: "[Acrescente {o pea}. ]Cozinhe sem tampa por {time}, até o molho encorpar."
   serve: "Com {rice} e {corn-tortilla} quentes."
 fr:
@@ -56,6 +56,6 @@ it:
   title: Picadillo messicano
   brown: "Rosolate {il meat+onion} {nel oil} per {time} a fuoco vivo, sgranando bene."
   blend: "Frullate {il tomato+garlic+chilli+salt} con {il water}."
-  simmer: "Versate in padella con {il potato+carrot}. Coprite e cuocete {time}, finché tutto è tenero e ben cotto."
+  simmer: "Versate la salsa in padella e unite {il potato+carrot}. Coprite e cuocete per {time}, finché tutto è tenero e ben cotto."
   finish: "[Unite {il pea}. ]Fate restringere {time} senza coperchio."
   serve: "Con {rice} e {corn-tortilla} calde."

@@ -43,4 +43,4 @@ it:
   title: Pico de gallo
   steep: "Spremete {il lime} su {onion+chilli}, unite {il salt} e lasciate riposare {time}, così il sapore si addolcisce."
   mix: "Incorporate {il tomato+cilantro} e fate riposare {time} prima di servire."
-  tips: "Tagliate tutto al coltello: nel mixer diventa acquoso."
+  tips: "Tagliate tutto al coltello: nel mixer la salsa diventa acquosa."

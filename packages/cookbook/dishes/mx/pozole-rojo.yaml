@@ -58,7 +58,7 @@ de:
 it:
   title: Pozole rosso
   broth: "Fate sobbollire {il meat+onion+garlic+salt} {nel water} per {time}, schiumando."
-  paste: "Ammollate {il guajillo} in acqua calda per {time}. Frullate con {il onion+garlic}, da prelevare dalla pentola insieme a un mestolo di brodo."
+  paste: "Ammollate {il guajillo} in acqua calda per {time}. Prelevate dalla pentola {il onion+garlic} e frullateli con {il guajillo} e un mestolo di brodo."
   simmer: "Setacciate la salsa nella pentola, unite {il hominy} e cuocete {time}, finché tutto è tenerissimo."
   finish: "Sfilacciate la carne, rimettetela in pentola e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
   tips: "Riscaldato il giorno dopo è ancora più buono."

@@ -26,10 +26,10 @@ es:
   tips: "No enjuagues {el poblano} al {poblano=pelarlo}, para conservar el sabor ahumado."
 pt:
   title: "Rajas con crema"
-  char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele e as sementes e corte em tiras."
+  char: "Toste {o poblano} diretamente na chama por {time} e {poblano=deixe-o} em uma tigela tampada por {time2}. Tire a pele e as sementes e corte em tiras."
   soften: "Refogue {o onion+corn} {no oil} por {time}."
-  finish: "Junte as tiras com {o cream+salt} e cozinhe em fogo baixo por {time}.[ Derreta por cima {o cheese}.]"
-  tips: "Tire a pele sem lavar, para manter o sabor defumado."
+  finish: "Junte {o poblano+cream+salt} e cozinhe em fogo baixo por {time}.[ Espalhe {o cheese} por cima e deixe derreter.]"
+  tips: "Tire a pele {do poblano} sem usar água, para manter o sabor defumado."
 fr:
   title: "Rajas con crema"
   char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, épépinez et coupez en lanières."

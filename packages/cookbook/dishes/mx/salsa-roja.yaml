@@ -50,7 +50,7 @@ de:
 it:
   title: Salsa roja
   aka: [salsa messicana]
-  char: "Abbrustolite {il tomato+chilli+onion+garlic} in una padella asciutta per {time}, girando. Togliete ogni pezzo quando è morbido e annerito a chiazze."
+  char: "Abbrustolite {il tomato+chilli+onion+garlic} in una padella senza grassi per {time}, girando spesso. Togliete le verdure man mano che diventano morbide e annerite a chiazze."
   grind: "Sbucciate {il garlic} e {garlic=pestatelo} con {il chilli+onion+salt} nel mortaio, o frullate a impulsi."
   finish: "Unite {il tomato} con la buccia e schiacciate grossolanamente.[ Aggiungete {il cilantro}.]"
   tips: "Si conserva tre giorni in frigo."

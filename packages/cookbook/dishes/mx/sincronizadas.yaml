@@ -32,4 +32,4 @@ de:
 it:
   title: Sincronizadas
   fill: "Farcite metà {del tortilla} con {il cheese+ham} e coprite con le altre."
-  toast: "Dorate in padella senza grassi a fuoco medio-basso, {time} per lato, premendo un po', finché il ripieno fonde. Tagliate a spicchi[ e servite con {il salsa}]."
+  toast: "Fate dorare le sincronizadas in una padella senza grassi a fuoco medio-basso, {time} per lato, premendole un po', finché il ripieno fonde. Tagliatele a spicchi[ e servitele con {il salsa}]."

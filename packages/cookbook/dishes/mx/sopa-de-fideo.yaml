@@ -47,9 +47,9 @@ de:
   title: Mexikanische Nudelsuppe
   blend: "{Den tomato+onion+garlic} mit einer Kelle {stock} pürieren."
   toast: "{Den pasta} {im oil} bei mittlerer Hitze unter Rühren in {time} goldbraun rösten."
-  fry: "Das Püree durch ein Sieb dazustreichen und {time} einkochen."
+  fry: "Das Püree durch ein Sieb in den Topf streichen und {time} einkochen."
   simmer: "Den Rest {vom stock} zugießen und {time} köcheln lassen. Mit {salt} abschmecken."
-  serve: "Mit {avocado.sg} und einem Spritzer {lime.sg}."
+  serve: "Mit {avocado.sg} und einem Spritzer {lime~saft}."
 it:
   title: Minestrina messicana
   blend: "Frullate {il tomato+onion+garlic} con un mestolo di {stock}."

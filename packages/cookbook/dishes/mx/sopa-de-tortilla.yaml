@@ -33,10 +33,10 @@ es:
 pt:
   title: Sopa de tortilha
   aka: [sopa asteca]
-  fry: "Frite {o tortilla} aos poucos {no oil}, até as tiras ficarem crocantes, e depois {o chilli} por uns segundos. Escorra."
-  base: "Triture {o tomato+onion+garlic} com metade {do chilli}. Refogue em uma colher do óleo por {time}, até escurecer."
+  fry: "Frite {o tortilla} {no oil}, aos poucos, até as tiras ficarem crocantes. Em seguida, frite {o chilli} por alguns segundos. Escorra tudo em papel-toalha."
+  base: "Triture {o tomato+onion+garlic} com metade {do chilli}. Refogue esse molho em uma colher do óleo da fritura por {time}, até escurecer."
   simmer: "Junte {o stock}, cozinhe por {time} e acerte {o salt}."
-  assemble: "Sirva sobre as tiras[, junte {o avocado+cheese}] e esfarele por cima o restante {do chilli}."
+  assemble: "Distribua as tiras fritas pelos pratos, despeje a sopa[, junte {o avocado+cheese}] e esfarele por cima o restante {do chilli}."
   tips: "As tiras cortadas na véspera ficam mais crocantes e absorvem menos óleo."
 fr:
   title: Soupe aztèque

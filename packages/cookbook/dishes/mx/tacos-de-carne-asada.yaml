@@ -34,10 +34,10 @@ es:
 pt:
   title: Tacos de carne asada
   aka: [tacos de carne]
-  season: "Esfregue {o steak} com {o garlic+oil+salt} e esprema um terço {do lime}. Deixe marinar por {time}."
+  season: "Esfregue {o steak} com {o garlic+oil+salt}. Esprema por cima um terço {do lime} e deixe marinar por {time}."
   sear: "Seque a carne e grelhe na brasa ou em uma frigideira bem quente por {time} de cada lado."
   rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie a carne contra as fibras e pique-a."
-  fill: "Monte os tacos com {o onion+cilantro+sauce} e esprema o restante {do lime}."
+  fill: "Recheie {o tortilla} com a carne, {o onion+cilantro+sauce}. Esprema por cima o restante {do lime}."
   serve: "Com {guacamole} e {spring-onion} na brasa."
 fr:
   title: Tacos de carne asada
@@ -61,5 +61,5 @@ it:
   season: "Strofinate {il steak} con {il garlic+oil+salt} e spremete sopra un terzo {del lime}. Lasciate marinare {time}."
   sear: "Asciugate la carne e scottatela sulla brace o in una padella rovente {time} per lato."
   rest: "Fate riposare {time} mentre scaldate {il tortilla}, poi affettate la carne controfibra e sminuzzatela."
-  fill: "Farcite, completate con {il onion+cilantro+sauce} e spremete il resto {del lime}."
+  fill: "Farcite {il tortilla} con la carne, completate con {il onion+cilantro+sauce} e spremetevi sopra il resto {del lime}."
   serve: "Con {guacamole} e {spring-onion} alla brace."

@@ -51,10 +51,10 @@ de:
 it:
   title: Flautas di pollo
   warm: "Scaldate {il tortilla} in padella e tenetele in un telo, perché non si spezzino."
-  roll: "Condite {il filling} con {il salt}. Farcite, arrotolate stretto e fermate con uno stecchino."
+  roll: "Condite {il filling} con {il salt}. Farcite {il tortilla}, arrotolatele ben strette e fermatele con uno stecchino."
   fry: "Scaldate {il oil} in una padella profonda a fuoco medio-alto e friggete pochi rotoli alla volta per {time}, prima dal lato della chiusura, fino a doratura."
   top: "Scolate, togliete gli stecchini e servite con {il lettuce+cheese+sauce}."
-  tips: "Scolateli in piedi, così l'olio esce."
+  tips: "Fate sgocciolare i rotoli in verticale, così perdono l'olio in eccesso."
 variants:
   vegan:
     drop: [cheese]

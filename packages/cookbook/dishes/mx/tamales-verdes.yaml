@@ -59,10 +59,10 @@ de:
 it:
   title: Tamales messicani di pollo
   husks: "Ammollate {il husk} in acqua calda per {time} o, in mancanza, ritagliate quadrati di carta forno."
-  beat: "Montate {il fat} per {time}. Unite {il masa+powder+salt+stock} e sbattete {time2}, finché una pallina galleggia in acqua."
+  beat: "Montate {il fat} per {time}. Unite {il masa+powder+salt+stock} e sbattete per {time2}: l'impasto è pronto quando una pallina immersa in acqua resta a galla."
   wrap: "Spalmate una cucchiaiata di impasto su ogni foglia e farcite con {il filling+sauce}. Ripiegate i lati e poi la punta."
-  steam: "Cuocete i tamales in piedi al vapore per {time}, coperti, rabboccando con acqua bollente, finché la foglia si stacca."
-  rest: "Fate rassodare {time}."
+  steam: "Sistemate i tamales in verticale nella vaporiera, coprite e cuoceteli per {time}, rabboccando con acqua bollente, finché la foglia si stacca dall'impasto."
+  rest: "Lasciateli rassodare per {time} prima di servirli."
   tips: "Si congelano bene e si riscaldano al vapore."
 variants:
   vegan:

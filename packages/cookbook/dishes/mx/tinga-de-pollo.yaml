@@ -54,7 +54,7 @@ it:
   poach: "Lessate {il base} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   fry: "Fate appassire {il onion} {nel oil} per {time}."
   blend: "Frullate {il tomato+chipotle+garlic+salt} con un mestolo di brodo."
-  simmer: "Unite in padella la salsa e {il base} e fate restringere {time}, finché tutto è sugoso ma non brodoso."
+  simmer: "Unite in padella la salsa e {il base} e fate restringere per {time}: la tinga deve risultare sugosa, ma non brodosa."
   serve: "Su {corn-tortilla} fritte, con {lettuce} e {avocado.sg}."
 variants:
   vegan:

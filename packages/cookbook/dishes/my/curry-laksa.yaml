@@ -64,10 +64,10 @@ de:
 it:
   title: "Laksa"
   aka: [zuppa laksa]
-  fry: "Frullate {il shallot+garlic+chilli+grass+ginger+paste+curry} con un goccio d'acqua. Soffriggete {nel oil} per {time} a fuoco medio-basso, finché l'olio si separa."
+  fry: "Frullate {il shallot+garlic+chilli+grass+ginger+paste+curry} con un goccio d'acqua. Soffriggete il composto {nel oil} per {time} a fuoco medio-basso, finché il grasso affiora in superficie."
   simmer: "Versate {il stock} e fate sobbollire {time}. Unite {il coconut+sugar+salt+shrimp+sprout} e proseguite per {time2} a fuoco dolce, fino a cottura completa."
   bowl: "Dividete {il noodles} in ciotole fonde e versate la zuppa."
-  tips: "Non affrettate il soffritto, o la zuppa saprà di crudo."
+  tips: "Fate cuocere il soffritto senza fretta, altrimenti le spezie sapranno di crudo."
   serve: "Con {lime.sg} e {mint}."
 variants:
   vegan:

@@ -47,6 +47,6 @@ de:
 it:
   title: Akara
   peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
-  blend: "Frullate con {il onion+hot}, usando meno {water} possibile, fino a ottenere un composto denso e liscio. Montate {time2}, poi unite {il salt}."
-  fry: "Friggete a cucchiaiate per {time}, girando una volta, finché le frittelle sono dorate e cotte dentro. Scolate su carta."
+  blend: "{beans=Frullatelo} con {il onion+hot}, usando meno {water} possibile, fino a ottenere un composto denso e liscio. Montatelo per {time2}, poi unite {il salt}."
+  fry: "Versate il composto nell'olio a cucchiaiate e friggete per {time}, girando le frittelle una volta, finché sono dorate e cotte all'interno. Scolatele su carta da cucina."
   tips: "Per staccare più in fretta le bucce, frullate {il beans} a brevissimi impulsi con molta acqua."

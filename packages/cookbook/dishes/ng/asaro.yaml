@@ -27,9 +27,9 @@ es:
   tips: "Usa {yam.sg} de la variedad africana, de pulpa blanca y piel leñosa, y pélalo con guantes: en crudo puede irritar las manos."
 pt:
   title: Asaro (ensopado de inhame)
-  boil: "Triture {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."
-  mash: "Amasse um terço dos pedaços no molho.[ Misture {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
-  tips: "Use o tubérculo africano, branco e de casca grossa, e descasque com luvas: cru, pode irritar as mãos."
+  boil: "Triture {o capsicum+tomato+onion+hot}. Ponha {o yam} em uma panela e cubra com esse molho. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até os pedaços ficarem macios."
+  mash: "Amasse um terço {do yam} no próprio molho.[ Junte {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
+  tips: "Prefira {o yam} de polpa branca e casca grossa. Use luvas para descascar, pois a polpa crua pode irritar as mãos."
 fr:
   title: Asaro (ragoût d'igname)
   boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à ce que les morceaux soient tendres."
@@ -37,9 +37,9 @@ fr:
   tips: "Prenez le tubercule blanc d'Afrique de l'Ouest et pelez-le avec des gants : cru, il peut irriter les mains."
 de:
   title: Asaro (Yamseintopf)
-  boil: "{Den capsicum+tomato+onion+hot} pürieren und im Topf über {den yam} gießen. {Den stock+palm+salt} zugeben und zugedeckt {time} weich kochen."
-  mash: "Ein Drittel der Stücke in der Sauce zerdrücken.[ {Den fish+spinach} unterrühren.] Bei milder Hitze {time} eindicken lassen."
-  tips: "Die weiße westafrikanische Knolle verwenden und mit Handschuhen schälen, roh kann sie die Haut reizen."
+  boil: "{Den capsicum+tomato+onion+hot} pürieren. {Den yam} in einen Topf geben und das Püree darübergießen. {Den stock+palm+salt} zugeben und alles zugedeckt {time} kochen, bis {der yam} weich {yam=ist/sind}."
+  mash: "Ein Drittel {vom yam} in der Sauce zerdrücken.[ {Den fish+spinach} unterrühren.] Den Eintopf bei milder Hitze {time} eindicken lassen."
+  tips: "Am besten eignet sich die weiße westafrikanische Sorte. Beim Schälen Handschuhe tragen, denn die rohe Knolle kann die Haut reizen."
 it:
   title: Asaro (stufato di igname)
   boil: "Frullate {il capsicum+tomato+onion+hot} e versate in pentola {sul yam}. Unite {il stock+palm+salt}, coprite e cuocete {time}, finché tutto è tenero."

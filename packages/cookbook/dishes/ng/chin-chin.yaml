@@ -41,8 +41,8 @@ de:
   title: Chin-Chin
   dough: "{Den butter} mit {dem flour+sugar+nutmeg+powder} verreiben. Mit {dem milk} zu einem festen Teig kneten und zugedeckt {time2} ruhen lassen."
   cut: "Den Teig {5 mm} dick ausrollen und in Quadrate von {1 cm} schneiden."
-  fry: "Die Stücke in kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden die Stücke knusprig."
-  tips: "Die Stücke etwas heller als gewünscht herausnehmen, sie dunkeln nach. Abgekühlt halten sie sich im Glas wochenlang."
+  fry: "Die Teigstücke in kleinen Portionen je {time} unter Rühren goldgelb frittieren und auf Küchenpapier ausbreiten. Beim Abkühlen werden sie knusprig."
+  tips: "Das Gebäck herausnehmen, solange es noch etwas hell ist, denn es dunkelt nach. Abgekühlt hält es sich in einem verschlossenen Glas wochenlang."
 it:
   title: Chin chin
   dough: "Sabbiate {il butter} con {il flour+sugar+nutmeg+powder}. Unite {il milk}, formate un impasto sodo, coprite e fate riposare {time2}."

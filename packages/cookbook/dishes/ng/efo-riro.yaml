@@ -31,8 +31,8 @@ pt:
   title: Efo riro
   blanch: "Escalde {o greens} com água fervente, passe por água fria e esprema bem."
   fry: "Triture grosseiramente {o capsicum+onion+hot} e refogue {no palm} em fogo alto por {time}, até a gordura se separar."
-  finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Misture as folhas e cozinhe só por {time2}, sem tampa."
-  tips: "Uma colher de iru (sementes de néré fermentadas) dá o sabor autêntico."
+  finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Acrescente {o greens}, misture e cozinhe só por mais {time2}, sem tampa."
+  tips: "Para um sabor mais autêntico, junte uma colher de iru, um tempero nigeriano feito de sementes fermentadas."
 fr:
   title: Efo riro
   blanch: "Ébouillantez {le greens}, {greens=passez-le} sous l'eau froide et {greens=pressez-le} fortement."
@@ -49,5 +49,5 @@ it:
   title: Efo riro
   blanch: "Scottate {il greens} con acqua bollente, poi raffreddate le foglie e strizzatele bene."
   fry: "Frullate grossolanamente {il capsicum+onion+hot} e soffriggete {time} {nel palm} a fuoco vivace, finché l'olio affiora."
-  finish: "Unite {il stock+meat+fish+salt} e cuocete {time}. Incorporate le foglie e cuocetele solo per {time2}, senza coperchio."
+  finish: "Unite {il stock+meat+fish+salt} e cuocete per {time}. Incorporate {il greens} e proseguite solo per {time2}, senza coperchio."
   tips: "Un cucchiaio di iru (semi di néré fermentati) dà il sapore autentico."

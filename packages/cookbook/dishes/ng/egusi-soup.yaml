@@ -63,7 +63,7 @@ it:
   title: Zuppa di egusi
   boil: "Lessate {il meat} con {il water}, {il salt} e metà {del onion} per {time} con il coperchio, finché la carne si ammorbidisce. Tenete da parte il brodo."
   fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
-  curds: "Inumidite {il egusi} fino a ottenere un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
+  curds: "Inumidite {il egusi} con poca acqua fino a ottenere un composto denso e versatelo a cucchiaiate nel sugo. Coprite e fate rapprendere per {time} senza mescolare."
   finish: "Aggiungete {il meat+shrimp+fish} con altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
-  tips: "Il composto deve reggersi sul cucchiaio. Se è troppo umido, si scioglie invece di rapprendersi."
+  tips: "Il composto di {egusi} deve reggersi sul cucchiaio. Se è troppo umido, si scioglie invece di rapprendersi."
   serve: "Con igname pestato o eba."

@@ -21,9 +21,9 @@ es:
   serve: "Con egusi o efo riro."
 pt:
   title: Iyan (inhame pilado)
-  boil: "Cozinhe {o yam} {no water} por {time}, sem salgar, até amaciar por completo. Escorra e guarde um pouco do líquido."
-  pound: "Soque ainda quente no pilão ou triture no processador, juntando colheradas do líquido, até ficar liso e elástico. Faça bolas com as mãos molhadas."
-  tips: "Desfaça todos os grumos antes de juntar líquido: com a massa molhada, já não saem."
+  boil: "Cozinhe {o yam} {no water} por {time}, sem sal, até os pedaços ficarem bem macios. Escorra e reserve um pouco da água do cozimento."
+  pound: "Soque {o yam} ainda {yam=quente} no pilão ou triture no processador, juntando colheradas da água reservada, até obter uma massa lisa e elástica. Faça bolas com as mãos molhadas."
+  tips: "Desfaça todos os grumos antes de juntar a água, pois depois fica muito difícil eliminá-los."
   serve: "Com egusi ou efo riro."
 fr:
   title: Igname pilée

@@ -38,9 +38,9 @@ es:
 pt:
   title: Arroz jollof
   blend: "Triture {o tomato+bell+chilli} com metade {do onion} no liquidificador."
-  fry: "Refogue o restante {do onion} {no oil} em uma panela grossa. Junte {o paste+curry+thyme+bay} e frite até escurecer."
-  reduce: "Despeje o purê e cozinhe em fogo médio por {time}, até engrossar e soltar o óleo."
-  steam: "Junte {o stock+salt+rice} e deixe ferver. Vede com papel-alumínio e a tampa e cozinhe em fogo baixo por {time}, mexendo uma vez, até o grão amaciar."
+  fry: "Em uma panela de fundo grosso, refogue o restante {do onion} {no oil}. Junte {o paste+curry+thyme+bay} e frite até escurecer."
+  reduce: "Junte o molho triturado e cozinhe em fogo médio por {time}, até engrossar e o óleo se separar."
+  steam: "Junte {o stock+salt+rice} e deixe ferver. Vede a panela com papel-alumínio, tampe e cozinhe em fogo baixo por {time}, mexendo uma vez, até os grãos ficarem macios."
   finish: "Aumente o fogo por {time} para tostar de leve o fundo e deixe descansar por {time2}, com tampa."
   serve: "Com fatias fritas de {plantain.sg}."
 fr:

@@ -50,6 +50,6 @@ de:
 it:
   title: Moi moi
   peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
-  blend: "Frullate molto finemente con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate in stampini unti[, affondandovi {il egg}]."
-  steam: "Coprite con alluminio e mettete in pentola con acqua bollente fino a un terzo dell'altezza. Fate bollire {time2} a fuoco vivo con il coperchio, poi {time} a fuoco medio, rabboccando, finché una lama esce pulita."
+  blend: "Frullate molto finemente {il beans} con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate il composto in stampini unti[, affondandovi {il egg}]."
+  steam: "Coprite gli stampini con alluminio e metteteli in una pentola con acqua bollente fino a un terzo della loro altezza. Cuocete con il coperchio per {time2} a fuoco vivo, poi per {time} a fuoco medio, rabboccando l'acqua, finché la lama di un coltello esce pulita."
   tips: "Lasciate spazio negli stampini, perché il composto cresce, e attendete un po' prima di sformare: intiepidendo si rassoda."

@@ -48,9 +48,9 @@ fr:
   tips: "La farce doit être moelleuse mais bien froide, sinon elle ramollit la pâte et les bords s'ouvrent."
 de:
   title: Nigerianische Fleischtaschen
-  dough: "Einen Löffel {flour} aufheben. Den Rest mit {dem butter} und der Hälfte {vom salt} verreiben, mit {dem cold} binden und {time2} kühlen."
-  filling: "{Den beef+onion} {time} braten, bis nichts mehr rosa ist. Den aufgehobenen Löffel {flour}, dann {den potato+carrot+curry+stock} sowie den Rest {vom salt} einrühren. {time2} weich köcheln und abkühlen lassen."
-  shape: "Den Teig {4 mm} dick ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, die Kreise zuklappen, mit einer Gabel festdrücken und einstechen."
+  dough: "Einen Löffel {flour} für die Füllung aufheben. Den Rest mit {dem butter} und der Hälfte {vom salt} verreiben und mit {dem cold} rasch zu einem Teig verkneten. {time2} kalt stellen."
+  filling: "{Den beef+onion} {time} braten, bis das Fleisch nicht mehr rosa ist. Den aufgehobenen Löffel {flour}, dann {den potato+carrot+curry+stock} sowie den Rest {vom salt} einrühren. {time2} köcheln lassen, bis das Gemüse weich ist, und die Füllung abkühlen lassen."
+  shape: "Den Teig {4 mm} dick ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben und die Kreise zuklappen. Die Ränder mit einer Gabel festdrücken und die Taschen oben einstechen."
   bake: "Die Taschen mit {dem egg} bestreichen und {time} goldgelb backen."
   tips: "Die Füllung soll saftig, aber ganz kalt sein, sonst weicht der Teig auf und die Ränder öffnen sich."
 it:

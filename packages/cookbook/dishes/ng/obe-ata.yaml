@@ -52,8 +52,8 @@ de:
   tips: "Schmeckt die Sauce noch sauer, muss sie länger einkochen. Den Topf dabei halb zudecken, denn sie spritzt."
 it:
   title: Obe ata (stufato rosso nigeriano)
-  boil: "Lessate {il chicken} con {il curry+thyme+salt+water} per {time}, con il coperchio. Intanto frullate {il tomato+capsicum+hot+onion}."
+  boil: "Lessate {il chicken} {nel water} con {il curry+thyme+salt} per {time}, a pentola coperta. Intanto frullate {il tomato+capsicum+hot+onion}."
   brown: "Prelevate la carne, tenendo da parte il liquido, e asciugatela. Doratela {nel oil} per {time} e toglietela, lasciando il grasso in pentola."
-  fry: "Versate con cautela la purea nell'olio e fate restringere {time} a fuoco medio, mescolando, finché l'olio affiora."
-  finish: "Unite la carne e il suo liquido e fate sobbollire {time}, finché è ben cotta."
-  tips: "Se il sugo è ancora acido, fatelo restringere di più. Coprite a metà, perché schizza."
+  fry: "Versate con cautela le verdure frullate nella pentola e fatele restringere per {time} a fuoco medio, mescolando, finché l'olio affiora."
+  finish: "Unite la carne con il suo liquido di cottura e fatela sobbollire per {time}, finché è ben cotta."
+  tips: "Se il sugo è ancora acido, fatelo restringere di più. Tenete la pentola semicoperta, perché schizza."

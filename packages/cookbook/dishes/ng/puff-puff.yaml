@@ -28,7 +28,7 @@ pt:
   title: Puff-puff
   aka: [micates, bolinho frito africano]
   mix: "Bata {o flour+sugar+yeast+nutmeg+salt} com {o water} até obter uma massa grossa, lisa e elástica."
-  fry: "Com uma colher úmida, deixe cair bolinhas de massa bem perto da superfície do óleo. Frite aos poucos, virando sempre, até dourarem e cozinharem por dentro. Escorra."
+  fry: "Com uma colher úmida, coloque bolinhas de massa no óleo, soltando-as bem perto da superfície. Frite poucas de cada vez, virando sempre, até dourarem e cozinharem por dentro. Escorra."
   tips: "As bolinhas devem flutuar no óleo, senão ficam achatadas."
 fr:
   title: Puff-puff

@@ -51,7 +51,7 @@ de:
   serve: "Mit rohen {onion~ringen} und {tomato~scheiben}."
 it:
   title: Suya (spiedini nigeriani)
-  spice: "Tritate {il peanut} a impulsi, tamponate e mescolate con {il cayenne+paprika+ginger+garlic+salt}. Tenetene da parte un cucchiaio."
+  spice: "Tritate {il peanut} nel mixer a impulsi, tamponate il trito con carta da cucina e mescolatelo con {il cayenne+paprika+ginger+garlic+salt}. Tenete da parte un cucchiaio di questa miscela."
   coat: "Infilzate {il beef} a fisarmonica, spennellate gli spiedini con {il oil} e premeteli nelle spezie. Lasciate {time} in frigorifero."
   grill: "Cuocete {time} sulla brace o alla piastra, girando, finché i bordi sono croccanti. Spolverate con le spezie rimaste."
   tips: "Fate congelare parzialmente la carne per affettarla sottilissima e ammollate gli stecchi di legno perché non brucino."

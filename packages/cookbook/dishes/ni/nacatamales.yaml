@@ -58,8 +58,8 @@ de:
   tips: "Vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
 it:
   title: "Nacatamales"
-  marinate: "Condite {il pork} con {achiote+salt} e con metà del succo {del orange}. Tenete in frigo {time}."
-  dough: "Fate addensare {il masa+stock+lard} con il succo rimasto per {time} a fuoco medio, mescolando."
+  marinate: "Condite {il pork} con {il achiote}, {il salt} e metà del succo {del orange}. Lasciate marinare in frigo per {time}."
+  dough: "Riunite in un tegame {il masa}, {il stock}, {il lard} e il succo rimasto e fate addensare per {time} a fuoco medio, mescolando."
   wrap: "Ammorbidite {il leaf} sulla fiamma. Mettete un po' di impasto su ognuna, poi la carne con {rice+potato+tomato+onion+mint}. Chiudete, avvolgete nell'alluminio e legate."
-  boil: "Impilate i fagottini su una griglia in pentola, versate acqua bollente fino a metà e fate sobbollire con il coperchio per {time}, rabboccando, finché la carne è ben cotta."
+  boil: "Impilate i fagottini su una griglia dentro una pentola e versate acqua bollente fino a metà della loro altezza. Coprite e fate sobbollire per {time}, rabboccando l'acqua quando serve, finché la carne è ben cotta."
   tips: "Aspettate un po' prima di aprirli: l'impasto si rassoda."

@@ -42,5 +42,5 @@ de:
 it:
   title: "Vigorón"
   slaw: "Condite {il cabbage+tomato+onion+chilli} con {vinegar+salt} e lasciate riposare {time}."
-  plate: "Togliete la fibra centrale {del cassava} e distribuite nei piatti. Aggiungete {il crackling} e l'insalata con il suo succo."
-  tips: "Componete all'ultimo, perché tutto resti croccante."
+  plate: "Distribuite {il cassava} nei piatti, dopo averne eliminato la fibra centrale. Aggiungete {il crackling} e l'insalata con il suo succo."
+  tips: "Componete il piatto all'ultimo momento, perché tutto resti croccante."

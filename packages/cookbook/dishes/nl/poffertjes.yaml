@@ -31,9 +31,9 @@ pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
   mix: "Bata {o flour+buckwheat+yeast+salt} com {o milk+egg} até a massa ficar lisa e espessa."
-  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha as cavidades de massa quase até a borda. Cozinhe por {time}, vire os poffertjes com um garfo enquanto ainda estão úmidos e deixe por mais {time2}."
-  finish: "Faça os restantes e sirva-os quentes, com o resto {do butter} e {o icing}."
-  tips: "Se não tiver a frigideira própria, ponha colherinhas de massa em uma comum."
+  fry: "Aqueça uma frigideira própria para poffertjes em fogo médio, unte as cavidades com um pouco {do butter} e encha-as de massa quase até a borda. Cozinhe por {time}, vire os poffertjes com um garfo enquanto ainda estão úmidos por cima e deixe por mais {time2}."
+  finish: "Repita até acabar a massa. Sirva os poffertjes quentes, com o resto {do butter} e {o icing}."
+  tips: "Se não tiver a frigideira própria, use uma frigideira comum e despeje a massa em pequenas colheradas."
 fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]

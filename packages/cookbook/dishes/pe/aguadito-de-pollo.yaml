@@ -50,7 +50,7 @@ de:
   tips: "Die Suppe dickt nach: mit heißem Wasser verdünnen."
 it:
   title: "Aguadito (zuppa verde peruviana)"
-  brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete {time2}, aggiungendo alla fine la purea verde."
+  brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete per {time2}, aggiungendo alla fine {il cilantro} {cilantro=frullato}."
   simmer: "Versate l'acqua rimasta con {il salt} e fate sobbollire {time}."
   finish: "Unite {il rice+potato+carrot+pea} e cuocete {time}, finché tutto è tenero e la carne ben cotta."
   tips: "Riposando la zuppa si addensa: allungatela con acqua calda."

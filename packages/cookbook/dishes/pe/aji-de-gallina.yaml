@@ -60,5 +60,5 @@ it:
   poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   base: "Intanto fate appassire {il onion+garlic} {nel oil} per {time}. Unite {il paste} e cuocete {time2} a fuoco dolce, finché l'olio si separa."
   blend: "Frullate {il bread+milk+nuts} con metà del brodo."
-  finish: "Versate sul soffritto e fate addensare {time} a fuoco basso, mescolando. Unite la carne[ e {il parmesan}] e allungate con altro brodo.[ Decorate con {il olive}.]"
+  finish: "Versate la crema ottenuta sul soffritto e fatela addensare per {time} a fuoco basso, mescolando. Unite la carne[ e {il parmesan}], poi allungate con altro brodo.[ Decorate con {il olive}.]"
   serve: "Su fette di {potato} lesse, con {rice} e {egg.pl} sode."

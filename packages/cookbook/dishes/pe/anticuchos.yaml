@@ -46,7 +46,7 @@ de:
   serve: "Mit gebratenen {potato~scheiben} und {corn-cob}."
 it:
   title: Anticuchos
-  marinate: "Mescolate {il panca+vinegar+garlic+cumin+oregano+oil+salt} e tenetene da parte un quarto. Tagliate {il heart} a pezzi di {4 cm}, spessi {1 cm}, e marinateli nel resto per {time} in frigorifero."
+  marinate: "Mescolate {il panca+vinegar+garlic+cumin+oregano+oil+salt} e tenete da parte un quarto di questa marinata. Tagliate {il heart} a pezzi di {4 cm}, spessi {1 cm}, e lasciateli nella marinata rimasta per {time} in frigorifero."
   thread: "Infilate tre o quattro pezzi ben distesi su ogni stecco bagnato."
-  grill: "Grigliate a fuoco molto vivo {time} per lato, spennellando con la marinata tenuta da parte, finché i bordi sono abbrustoliti."
-  serve: "Con fette dorate di {potato} e {corn-cob}."
+  grill: "Grigliate gli spiedini a fuoco molto vivo, {time} per lato, spennellandoli con la marinata tenuta da parte, finché i bordi sono abbrustoliti."
+  serve: "Con {corn-cob} e fette di {potato} rosolate."

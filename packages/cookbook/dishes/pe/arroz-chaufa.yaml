@@ -32,10 +32,10 @@ es:
   tips: "Deja que el grano toque el metal caliente entre vuelta y vuelta: así sabe a chifa."
 pt:
   title: Arroz chaufa
-  first: "Aqueça {o oil} em uma wok.[ Frite {o egg} em camada fina, retire e pique.] Salteie {o chicken} em fogo alto por {time2}, até dourar e cozinhar por completo."
+  first: "Aqueça {o oil} em uma wok.[ Frite {o egg} como uma omelete fina, retire e pique.] Salteie {o chicken} em fogo alto por {time2}, até dourar e cozinhar por completo."
   fry: "Junte {o ginger+garlic+bell} e, após {time}, {o rice}. Salteie por {time2}, desfazendo os grumos, até ficar bem quente."
   finish: "Despeje {o soy-sauce} pela borda da wok e misture {o egg+scallion+sesame-oil}."
-  tips: "Deixe os grãos uns instantes sobre o metal quente, sem mexer, para ganharem um sabor defumado."
+  tips: "Deixe {o rice} alguns instantes no fundo quente da wok, sem mexer, para ganhar um sabor defumado."
 fr:
   title: Arroz chaufa
   aka: [riz sauté péruvien]
@@ -46,7 +46,7 @@ fr:
 de:
   title: Arroz chaufa
   aka: [peruanischer Bratreis]
-  first: "{Den oil} im Wok erhitzen.[ {Den egg} dünn stocken lassen, herausnehmen und hacken.] {Den chicken} {time2} scharf braten, bis alles gebräunt und durchgegart ist."
+  first: "{Den oil} im Wok erhitzen.[ {Den egg} darin in einer dünnen Schicht stocken lassen, herausnehmen und hacken.] {Den chicken} {time2} scharf braten, bis {chicken=er} gebräunt und gar {chicken=ist/sind}."
   fry: "{Den ginger+garlic+bell} {time} mitbraten, dann {den rice} zugeben. {time2} schwenken, bis alles locker und dampfend heiß ist."
   finish: "{Den soy-sauce} am Rand angießen und {den egg+scallion+sesame-oil} untermischen."
   tips: "Den Reis zwischendurch am heißen Wokboden anrösten lassen."
@@ -54,9 +54,9 @@ it:
   title: Arroz chaufa
   aka: [riso saltato peruviano]
   first: "Scaldate {il oil} nel wok.[ Fate rapprendere {il egg} in uno strato sottile, poi togliete la frittatina e tritatela.] Saltate {il chicken} per {time2} a fuoco vivo, fino a completa cottura."
-  fry: "Unite {il ginger+garlic+bell} e, dopo {time}, {il rice}. Saltate {time2} sgranando, finché tutto è bollente."
-  finish: "Versate {il soy-sauce} lungo il bordo e mescolate con {il egg+scallion+sesame-oil}."
-  tips: "Lasciate tostare i chicchi contro il metallo caldo, per ottenere il sapore affumicato."
+  fry: "Unite {il ginger+garlic+bell} e, dopo {time}, {il rice}. Saltate per {time2}, sgranando i chicchi, finché tutto è ben caldo."
+  finish: "Versate {il soy-sauce} lungo il bordo del wok, unite {il egg+scallion+sesame-oil} e mescolate."
+  tips: "Lasciate tostare i chicchi a contatto con il wok rovente: prenderanno il tipico sapore affumicato."
 variants:
   vegan:
     drop: [egg]

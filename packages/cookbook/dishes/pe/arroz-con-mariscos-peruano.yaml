@@ -34,9 +34,9 @@ es:
 pt:
   title: "Arroz de mariscos peruano"
   fry: "Refogue {o onion+garlic+red-pepper} {no oil} em fogo médio. Junte {o amarillo+panca} e frite até o óleo se separar."
-  cook: "Aumente o fogo, acrescente {o seafood+wine+stock+pea} e cozinhe por {time}, até tudo ficar opaco e bem cozido."
-  mix: "Envolva {o rice} por {time}, até ficar úmido. Acerte {o salt}[ e junte {o cilantro}]."
-  tips: "Deixe o arroz bem solto, pois ele absorve o molho."
+  cook: "Aumente o fogo, acrescente {o seafood+wine+stock+pea} e cozinhe por {time}, até {o seafood} {seafood=ficar/ficarem} {seafood=opaco} e bem {seafood=cozido}."
+  mix: "Junte {o rice} e misture por {time}, até absorver o molho e ficar úmido. Acerte {o salt}[ e acrescente {o cilantro}]."
+  tips: "Cozinhe o arroz de modo que fique bem solto, pois ele ainda vai absorver o molho."
 fr:
   title: "Riz péruvien aux fruits de mer"
   fry: "Faites fondre {le onion+garlic+red-pepper} dans {le oil} à feu moyen. Ajoutez {le amarillo+panca} et cuisez jusqu'à ce que l'huile se sépare."

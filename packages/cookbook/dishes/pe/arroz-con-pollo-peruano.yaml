@@ -50,15 +50,15 @@ fr:
   serve: "Avec de la sarza criolla."
 de:
   title: Peruanisches Arroz con pollo
-  brown: "{Den chicken} mit der Hälfte {vom salt} würzen, {im oil} {time} anbraten und herausnehmen. {Den cilantro} mit etwas {vom water} pürieren."
-  base: "{Den onion+garlic+paste} im selben Topf {time} braten, das grüne Püree zugeben und dunkler werden lassen."
-  simmer: "Das Fleisch mit dem übrigen Wasser und Salz zufügen.[ {Den beer} angießen.] Zugedeckt {time} köcheln, bis es durchgegart ist, dann herausheben."
-  steam: "{Den rice+carrot+pea+bell} zugeben; alles soll knapp bedeckt sein. Zugedeckt {time} sanft garen, das Fleisch auflegen und {time2} ruhen lassen."
-  serve: "Mit Sarza criolla."
+  brown: "{Den chicken} mit der Hälfte {vom salt} würzen, {im oil} {time} anbraten und herausnehmen. {Den cilantro} mit einem kleinen Teil {vom water} pürieren."
+  base: "{Den onion+garlic+paste} im selben Topf {time} braten. Das grüne Püree zugeben und mitbraten, bis es dunkler wird."
+  simmer: "Das Fleisch mit dem übrigen Wasser und Salz zufügen.[ {Den beer} angießen.] Zugedeckt {time} köcheln lassen, bis das Fleisch durchgegart ist, und es dann herausheben."
+  steam: "{Den rice+carrot+pea+bell} zugeben; alles soll knapp mit Sud bedeckt sein. Zugedeckt {time} sanft garen, das Fleisch darauflegen und {time2} ruhen lassen."
+  serve: "Mit Salsa criolla, einem peruanischen Zwiebelsalat."
 it:
   title: Riso con pollo peruviano
   brown: "Condite {il chicken} con metà {del salt}, rosolate la carne {nel oil} per {time} e toglietela. Frullate {il cilantro} con un po' {del water}."
-  base: "Soffriggete {il onion+garlic+paste} nella stessa pentola per {time}, unite la purea verde e fatela scurire."
-  simmer: "Rimettete la carne con l'acqua e il sale rimasti.[ Versate {il beer}.] Coprite, cuocete {time}, finché è ben cotta, e toglietela."
-  steam: "Unite {il rice+carrot+pea+bell}: il liquido deve coprire a filo. Cuocete con il coperchio {time} a fuoco basso, adagiate sopra la carne e attendete {time2}."
+  base: "Soffriggete {il onion+garlic+paste} nella stessa pentola per {time}, poi unite {il cilantro} {cilantro=frullato} e cuocete finché il colore si scurisce."
+  simmer: "Rimettete la carne in pentola con l'acqua e il sale rimasti.[ Versate {il beer}.] Coprite e cuocete per {time}, finché la carne è ben cotta, poi toglietela."
+  steam: "Unite {il rice+carrot+pea+bell}: il liquido deve coprirli a filo. Cuocete con il coperchio per {time} a fuoco basso, adagiatevi sopra la carne e lasciate riposare per {time2}."
   serve: "Con sarza criolla."

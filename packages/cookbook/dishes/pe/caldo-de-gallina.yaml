@@ -31,10 +31,10 @@ es:
   tips: "No quites toda la grasa dorada: ahí está el sabor."
 pt:
   title: "Caldo de gallina peruano"
-  simmer: "Ferva {o hen+water} e retire a espuma. Junte {o celery+ginger+salt} e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar macia e bem cozida. Retire os aromáticos."
+  simmer: "Leve {o hen} ao fogo com {o water} e, quando ferver, retire a espuma. Junte {o celery+ginger+salt} e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar macia e bem cozida. Retire {o celery+ginger}."
   cook: "Acrescente {o potato} e cozinhe por {time}; junte {o pasta} e cozinhe por mais {time2}."
   finish: "Sirva em pratos fundos, com um pedaço de carne em cada um[, e complete com {o egg+onion+lime}]."
-  tips: "Não tire toda a gordura dourada: o sabor está nela."
+  tips: "Não tire toda a gordura que sobe à superfície, pois é ela que dá sabor ao caldo."
 fr:
   title: "Caldo de gallina (soupe de poule péruvienne)"
   simmer: "Portez {le hen+water} à ébullition et écumez. Ajoutez {le celery+ginger+salt} et laissez frémir {time} à demi couvert, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."

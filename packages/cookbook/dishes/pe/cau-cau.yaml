@@ -53,8 +53,8 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Cau cau"
-  boil: "Lessate {il tripe} per {time} in molta acqua con metà {del mint}. Scolate e tagliate a quadretti di {1 cm}."
+  boil: "Lessate {il tripe} per {time} in abbondante acqua con metà {del mint}. {tripe=Scolatelo} e {tripe=tagliatelo} a quadretti di {1 cm}."
   fry: "Soffriggete {il onion+garlic+amarillo+turmeric} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete {time}, finché tutto è tenero e denso. Tritate il resto {del mint} e {mint=unitelo} al tutto."
+  simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete per {time}, finché tutto è tenero e il sugo è denso. Tritate il resto {del mint} e {mint=unitelo} allo stufato."
   tips: "Tagliate tutto a pezzi della stessa misura."
   serve: "Con {rice}."

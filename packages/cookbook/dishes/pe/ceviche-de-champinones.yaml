@@ -40,6 +40,6 @@ de:
   serve: "Mit gekochten {sweet-potato.pl}."
 it:
   title: Ceviche di funghi
-  blanch: "Sbollentate {il mushroom} per {time}, raffreddate in acqua gelata e asciugate. Sciacquate {il onion}."
-  marinate: "Condite {il mushroom+celery+chilli+ginger+salt} con il succo {del lime} e tenete in frigorifero {time}. Unite {il onion+cilantro} e servite freddo."
+  blanch: "Sbollentate {il mushroom} per {time}, {mushroom=raffreddatelo} in acqua ghiacciata e {mushroom=asciugatelo}. Sciacquate {il onion}."
+  marinate: "Mescolate {il mushroom+celery+chilli+ginger}, condite con {il salt} e il succo {del lime} e tenete in frigorifero per {time}. Unite {il onion+cilantro} e servite il ceviche freddo."
   serve: "Con {sweet-potato.pl} lesse."

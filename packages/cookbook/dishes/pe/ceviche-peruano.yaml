@@ -58,6 +58,6 @@ it:
   aka: [ceviche di pesce]
   rinse: "Sciacquate {il onion} in acqua gelata e scolate."
   season: "In una ciotola fredda mescolate {il fish} con {il salt+chilli+garlic} e attendete {time}."
-  cure: "Spremete sopra {il lime} senza premere troppo, per evitare l'amaro. Mescolate {time}, finché i bordi sbiancano, unite {il onion+cilantro} e servite subito."
-  tips: "Il pesce resta crudo: usatelo solo abbattuto ed evitatelo per bambini piccoli, donne incinte e persone fragili."
+  cure: "Spremete {il lime} sul pesce senza premere troppo, perché il succo non diventi amaro. Mescolate per {time}, finché i cubetti sbiancano ai bordi, unite {il onion+cilantro} e servite subito."
+  tips: "Il pesce resta crudo: usatelo solo se è stato abbattuto e non servitelo a bambini piccoli, donne incinte e persone fragili."
   serve: "Con {sweet-potato} e {corn-cob}, da lessare a parte."

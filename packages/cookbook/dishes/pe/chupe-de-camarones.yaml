@@ -39,10 +39,10 @@ pt:
   title: Chupe de camarones
   aka: [chupe de camarão]
   base: "Refogue {o onion+garlic+panca+oregano} {no oil} em fogo baixo por {time}."
-  simmer: "Junte {o stock+potato+rice+corn} e cozinhe por {time}, até amaciar."
-  poach: "Acrescente {o shrimp+pea}.[ Quebre {o egg} na panela, deixando espaço.] Cozinhe sem mexer por {time}, até tudo estar cozido."
+  simmer: "Junte {o stock+potato+rice+corn} e cozinhe por {time}, até tudo ficar macio."
+  poach: "Acrescente {o shrimp+pea}.[ Quebre {o egg} diretamente na sopa, em pontos diferentes da panela.] Cozinhe sem mexer por {time}, até tudo estar cozido."
   finish: "Misture {o milk+cheese}, aqueça sem ferver e acerte {o salt}."
-  tips: "Ferva primeiro as cabeças e as cascas no caldo, para dar mais sabor."
+  tips: "Para dar mais sabor, ferva antes no caldo as cabeças e as cascas {do shrimp}."
 fr:
   title: Chupe de camarones
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."
@@ -54,13 +54,13 @@ de:
   title: Chupe de camarones
   base: "{Den onion+garlic+panca+oregano} {im oil} {time} sanft braten."
   simmer: "{Den stock+potato+rice+corn} zugeben und in {time} weich köcheln."
-  poach: "{Den shrimp+pea} zufügen.[ {Den egg} mit Abstand hineinschlagen.] Ohne Rühren {time} gar ziehen lassen."
-  finish: "{Den milk+cheese} einrühren, erhitzen, aber nicht kochen, und mit {salt} abschmecken."
-  tips: "Köpfe und Schalen vorher im Fond auskochen."
+  poach: "{Den shrimp+pea} zufügen.[ {Den egg} mit etwas Abstand zueinander in die Suppe schlagen.] Alles {time} gar ziehen lassen, ohne zu rühren."
+  finish: "{Den milk+cheese} einrühren. Die Suppe erhitzen, aber nicht mehr kochen lassen, und mit {salt} abschmecken."
+  tips: "Für mehr Aroma die Köpfe und Schalen der {shrimp.pl} vorher {im stock} auskochen."
 it:
   title: Chupe de camarones
   base: "Soffriggete {il onion+garlic+panca+oregano} {nel oil} per {time} a fuoco dolce."
   simmer: "Unite {il stock+potato+rice+corn} e fate sobbollire {time}, finché tutto è tenero."
-  poach: "Aggiungete {il shrimp+pea}.[ Rompetevi {il egg}, lasciando spazio tra i tuorli.] Cuocete {time} senza mescolare."
+  poach: "Aggiungete {il shrimp+pea}.[ Rompete {il egg} nella zuppa, lasciando spazio tra i tuorli.] Cuocete per {time} senza mescolare."
   finish: "Incorporate {il milk+cheese}, scaldate senza far bollire e regolate di {salt}."
   tips: "Fate prima bollire teste e gusci nel brodo, per insaporirlo."

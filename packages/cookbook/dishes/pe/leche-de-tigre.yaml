@@ -44,7 +44,7 @@ de:
   aka: [Tigermilch]
   blend: "Ein Viertel {vom fish} mit {lime+stock+celery+garlic+ginger+salt} kurz pürieren und durch ein Sieb gießen."
   mix: "Den Rest {vom fish} einrühren, dann {den onion+chilli+cilantro}. {time} kühlen und in Gläsern mit Löffeln servieren."
-  tips: "Der Fisch bleibt roh: nur dafür geeignete, zuvor tiefgefrorene Ware kaufen."
+  tips: "Der Fisch bleibt roh, deshalb nur Ware kaufen, die für den Rohverzehr geeignet ist und zuvor tiefgefroren war."
 it:
   title: Leche de tigre
   aka: [latte di tigre]

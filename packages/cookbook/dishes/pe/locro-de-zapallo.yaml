@@ -53,5 +53,5 @@ it:
   title: Locro de zapallo
   base: "Fate appassire {il onion+garlic+paste} {nel oil} per {time}."
   stew: "Unite {il pumpkin+potato+water+salt}. Coprite e cuocete {time} a fuoco basso, finché {il pumpkin} si disfa."
-  finish: "Schiacciate un poco, aggiungete {il corn+pea+huacatay} e cuocete {time} mescolando.[ Fuori dal fuoco incorporate {il milk+cheese}.]"
+  finish: "Schiacciate un poco le verdure, aggiungete {il corn+pea+huacatay} e cuocete per {time} mescolando.[ Fuori dal fuoco incorporate {il milk+cheese}.]"
   serve: "Con {rice}."

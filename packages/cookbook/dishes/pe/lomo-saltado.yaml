@@ -36,8 +36,8 @@ es:
 pt:
   title: Lomo saltado
   crisp: "Asse {o fries} por {time}, até dourar."
-  sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok, sele a carne aos poucos, {time} de cada vez, e retire."
-  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, devolva a carne com o líquido e salteie por mais {time2}. Fora do fogo, misture {o fries+cilantro}."
+  sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok e sele a carne em pequenas porções, por {time} cada uma. Retire e reserve."
+  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, devolva a carne à wok, com o líquido que ela soltou, e salteie por mais {time2}. Fora do fogo, misture {o fries+cilantro}."
   tips: "Não encha a wok: o sabor defumado vem do calor forte."
   serve: "Com {rice}."
 fr:

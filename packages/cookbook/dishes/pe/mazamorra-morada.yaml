@@ -43,10 +43,10 @@ fr:
   tips: "Au Pérou, on la lie à la fécule {de sweet-potato.sg} : prenez-en si vous en trouvez."
 de:
   title: "Mazamorra morada"
-  boil: "{Den pineapple} waschen und schälen. Die Schale mit {corn+cinnamon+clove+water} {time} tiefviolett kochen und abseihen."
-  fruit: "Das Fruchtfleisch würfeln und mit {apple+prune+sugar} {time} im Sud köcheln."
-  thicken: "{Den starch} kalt anrühren, zugießen und {time} rühren, bis alles dick ist und glänzt. Den Saft {vom lime} zugeben und warm oder kalt servieren."
-  tips: "In Peru bindet man mit Süßkartoffelstärke."
+  boil: "{Den pineapple} waschen und schälen. Die Schale mit {dem corn+cinnamon+clove+water} {time} kochen, bis der Sud tiefviolett ist, dann abseihen."
+  fruit: "{Den pineapple} würfeln und mit {dem apple+prune+sugar} {time} im Sud köcheln lassen."
+  thicken: "{Den starch} mit etwas kaltem Wasser anrühren und zugießen. {time} unter Rühren köcheln lassen, bis die Masse dick ist und glänzt. Den Saft {vom lime} zugeben und das Dessert warm oder kalt servieren."
+  tips: "In Peru bindet man das Dessert mit Süßkartoffelstärke."
 it:
   title: "Mazamorra morada"
   boil: "Lavate e sbucciate {il pineapple}. Bollite la buccia con {corn+cinnamon+clove+water} per {time}, finché il liquido è di un viola intenso, e filtrate."

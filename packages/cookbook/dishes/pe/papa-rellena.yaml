@@ -34,9 +34,9 @@ pt:
   title: Papa rellena
   aka: [batata recheada peruana]
   filling: "Refogue {o onion+garlic+panca} {no fat} por {time}. Junte {o beef} e metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o raisin+olive}.]"
-  shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Achate porções na mão, recheie, feche em forma oval e passe {no flour}."
-  fry: "Aqueça {2 cm} de {oil} em fogo médio-alto. Frite de duas em duas por {time}, virando com cuidado, até dourar."
-  tips: "Modele só na hora de fritar: a massa amolece com a espera."
+  shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Achate uma porção de massa na mão, ponha o recheio no centro e feche, formando um bolinho oval. Repita com o restante da massa e passe os bolinhos {no flour}."
+  fry: "Aqueça {2 cm} de {oil} em fogo médio-alto. Frite dois bolinhos de cada vez por {time}, virando-os com cuidado, até dourarem."
+  tips: "Modele os bolinhos só na hora de fritar, pois a massa amolece com o tempo."
 fr:
   title: Papa rellena
   filling: "Faites fondre {le onion+garlic+panca} dans {le fat} {time}. Ajoutez {le beef} et la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le raisin+olive}.]"

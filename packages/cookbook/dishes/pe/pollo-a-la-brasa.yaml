@@ -54,7 +54,7 @@ de:
   title: Pollo a la brasa
   aka: [peruanisches Brathähnchen]
   marinate: "{Den panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt} pürieren. {Den chicken} außen, innen und unter der Haut damit einreiben und {time} kalt stellen."
-  roast: "Das Fleisch auf dem Rost über einem Blech mit Wasser {time} braten, nach der Hälfte der Zeit wenden und begießen. An der Keule muss klarer Saft austreten."
+  roast: "Ein Blech mit Wasser unter den Rost schieben. {Den chicken} auf dem Rost {time} braten, nach der Hälfte der Zeit wenden und begießen. Das Fleisch ist gar, wenn beim Einstechen an der Keule klarer Saft austritt."
   rest: "{time} ruhen lassen und vierteln."
   tips: "Bräunt die Haut zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {fries} und Salat."

@@ -34,10 +34,10 @@ es:
   tips: "Cuantas más veces cambies el agua, menos picante quedará el plato."
 pt:
   title: "Rocoto relleno"
-  blanch: "Corte o topo {do rocoto}, para servir de tampa, e tire as sementes e as nervuras. Escalde em água com {o vinegar}. Se a variedade for picante, use luvas e repita duas vezes, trocando a água."
+  blanch: "Corte o topo {do rocoto}, para servir de tampa, e tire as sementes e as nervuras. {rocoto=Escalde-o} em água com {o vinegar}. Se a variedade for picante, use luvas e escalde mais duas vezes, trocando a água."
   filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até tudo ficar bem cozido e misture {o salt+peanut+raisin}."
-  bake: "Recheie, cubra com {o cheese} e tampe. Ponha em um refratário, bata {o egg} com {o milk}, despeje em volta e asse por {time}, até firmar e dourar."
-  tips: "Cada troca de água suaviza mais o picante."
+  bake: "Recheie {o rocoto} com o refogado, cubra com {o cheese}, recoloque as tampas e arrume em um refratário. Bata {o egg} com {o milk}, despeje em volta e asse por {time}, até o creme firmar e dourar."
+  tips: "Quanto mais vezes trocar a água ao escaldar, menos picante fica o prato."
 fr:
   title: "Rocoto relleno"
   blanch: "Décalottez {le rocoto} et ôtez graines et membranes. Blanchissez à l'eau avec {le vinegar}. Pour une variété piquante, mettez des gants et recommencez deux fois en changeant l'eau."

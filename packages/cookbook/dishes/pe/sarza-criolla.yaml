@@ -25,8 +25,8 @@ es:
 pt:
   title: Sarza criolla
   crisp: "Deixe {o onion} em água bem gelada por {time}, escorra e seque."
-  dress: "Misture com {o salt+chilli+cilantro+oil}, esprema {o lime} por cima e sirva em seguida."
-  tips: "Corte da raiz para a ponta, para as tiras ficarem crocantes."
+  dress: "Misture {o onion} com {o salt+chilli+cilantro+oil}. Esprema {o lime} por cima e sirva em seguida."
+  tips: "Corte {o onion} no sentido do comprimento, para as fatias ficarem crocantes."
 fr:
   title: Sarza criolla
   crisp: "Plongez {le onion} {time} dans de l'eau très froide, puis {onion=égouttez-le} et {onion=séchez-le}."
@@ -39,6 +39,6 @@ de:
   tips: "{Den onion} längs von der Wurzel zur Spitze schneiden, dann bleiben die Streifen knackig."
 it:
   title: Sarza criolla
-  crisp: "Lasciate {il onion} in acqua molto fredda per {time}, scolate e asciugate."
-  dress: "Mescolate con {il salt+chilli+cilantro+oil}, spremete sopra {il lime} e servite subito."
-  tips: "Affettate dalla radice alla punta, per mantenere la croccantezza."
+  crisp: "Lasciate {il onion} in acqua molto fredda per {time}, poi {onion=scolatelo} e {onion=asciugatelo}."
+  dress: "{onion=Mescolatelo} con {il salt+chilli+cilantro+oil}, spremetevi sopra {il lime} e servite subito."
+  tips: "Affettate {il onion} per il lungo, dalla radice alla punta: le fette restano più croccanti."

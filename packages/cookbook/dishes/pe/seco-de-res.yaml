@@ -57,6 +57,6 @@ it:
   title: Seco de res
   brown: "Condite {il beef} con {il salt}, rosolate la carne {nel oil} per {time} a fuoco vivo e toglietela. Frullate {il cilantro} con {il water}."
   base: "Soffriggete {il onion+garlic+paste+cumin} nella stessa pentola per {time}. Versate {il beer} e fate bollire {time2}."
-  stew: "Unite la carne e la purea verde. Coprite e stufate {time}."
+  stew: "Rimettete la carne in pentola e unite {il cilantro} {cilantro=frullato}. Coprite e lasciate stufare per {time}."
   finish: "Aggiungete {il carrot+pea} e cuocete {time} senza coperchio, finché la carne è tenerissima e il sugo denso."
   serve: "Con {rice} e {white-bean.pl}."

@@ -43,6 +43,6 @@ de:
   serve: "Mit gekochten {potato.pl}."
 it:
   title: Solterito
-  boil: "Lessate {il beans+corn} per {time}. Raffreddate sotto l'acqua e togliete le bucce dure."
-  toss: "Mescolate con {il tomato+onion+rocoto+cheese+olive+parsley}, condite con {il vinegar+oil+salt} e fate riposare {time}."
+  boil: "Lessate {il beans+corn} per {time} e raffreddate il tutto sotto l'acqua. Togliete la pellicina {al beans}."
+  toss: "Mescolate {il beans+corn} con {il tomato+onion+rocoto+cheese+olive+parsley}, condite con {il vinegar+oil+salt} e fate riposare per {time}."
   serve: "Con {potato.pl} lesse."

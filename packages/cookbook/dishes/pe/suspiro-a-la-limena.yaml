@@ -48,5 +48,5 @@ it:
   title: Suspiro a la limeña
   reduce: "Mescolate {il condensed+evaporated} a fuoco basso per {time}, finché il composto imbiondisce e si vede il fondo della pentola."
   yolks: "Sbattete i tuorli {del egg} con un cucchiaio del composto, versateli in pentola e mescolate {time} senza far bollire.[ Unite {il vanilla}.] Dividete in bicchierini."
-  top: "Fate bollire {il sugar+port} per {time}, fino a {temp}. Montate metà degli albumi, versate lo sciroppo a filo e montate finché la meringa è fredda. Decorate i bicchieri.[ Spolverate con {il cinnamon}.]"
+  top: "Fate bollire {il sugar+port} per {time}, fino a {temp}. Montate metà degli albumi, versatevi lo sciroppo a filo e continuate a montare finché la meringa è fredda. Distribuitela a ciuffi sulla crema.[ Spolverate con {il cinnamon}.]"
   tips: "È molto dolce: bastano porzioni piccole."

@@ -28,8 +28,8 @@ es:
 pt:
   title: Tacu tacu
   base: "Refogue {o onion+garlic+paste} em um terço {do oil} por {time}."
-  mix: "Junte {o beans}, amasse com um pouco de água e misture {o rice+salt} até formar uma massa firme."
-  crust: "Doure cada porção no óleo restante por {time}, em fogo médio-alto, dando forma oval e virando uma vez, até criar crosta e ficar bem quente.[ Frite {o egg} e sirva por cima.]"
+  mix: "Junte {o beans} e amasse com um pouco de água. Acrescente {o rice+salt} e misture até formar uma massa firme."
+  crust: "Divida a massa em porções de formato oval. Doure cada uma no óleo restante por {time}, em fogo médio-alto, virando uma vez, até criar uma crosta e ficar bem quente por dentro.[ Frite {o egg} e sirva por cima.]"
   serve: "Com sarza criolla e {plantain.sg} frita."
 fr:
   title: Tacu tacu
@@ -46,6 +46,6 @@ de:
 it:
   title: Tacu tacu
   base: "Fate appassire {il onion+garlic+paste} in un terzo {del oil} per {time}."
-  mix: "Unite {il beans}, schiacciate con un goccio d'acqua e incorporate {il rice+salt} fino ad avere un composto sodo."
-  crust: "Rosolate ogni porzione nell'olio rimasto per {time}, dandole forma ovale e girandola una volta, finché è croccante e bollente.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
+  mix: "Unite {il beans}, {beans=schiacciatelo} con un goccio d'acqua e incorporate {il rice+salt} fino a ottenere un composto sodo."
+  crust: "Rosolate ogni porzione nell'olio rimasto per {time}, dandole una forma ovale e girandola una volta, finché è croccante fuori e ben calda dentro.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
   serve: "Con sarza criolla e {plantain.sg} fritto."

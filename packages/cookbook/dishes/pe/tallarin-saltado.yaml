@@ -42,13 +42,13 @@ fr:
   tips: "Gardez un feu très vif pour des légumes croquants."
 de:
   title: "Tallarín saltado"
-  sear: "{Den beef} in zwei Portionen im sehr heißen Wok {im oil} braten, bis alles gebräunt und durchgegart ist. Herausnehmen."
-  veg: "{Den onion+aji+garlic} {time} pfannenrühren, dann {den tomato+vinegar} zugeben."
-  toss: "Alles mit {pasta+soy+spring} im Wok {time} schwenken."
+  sear: "{Den oil} im Wok sehr stark erhitzen. {Den beef} darin in zwei Portionen braten, bis {beef=er} gebräunt und durchgegart {beef=ist/sind}. Herausnehmen."
+  veg: "{Den onion+aji+garlic} {time} unter Rühren braten, dann {den tomato+vinegar} zugeben."
+  toss: "{Den beef} zurück in den Wok geben, {den pasta+soy+spring} zufügen und alles {time} schwenken."
   tips: "Bei voller Hitze bleibt das Gemüse knackig."
 it:
   title: "Tallarín saltado"
-  sear: "Saltate {il beef} {nel oil} in un wok rovente, in due riprese, finché tutto è dorato e ben cotto. Mettete da parte."
+  sear: "Saltate {il beef} {nel oil} in un wok rovente, in due riprese, finché {beef=è dorato} e ben {beef=cotto}. {beef=Mettetelo} da parte."
   veg: "Saltate {il onion+aji+garlic} per {time}, poi unite {il tomato+vinegar}."
-  toss: "Rimettete tutto nel wok con {il pasta+soy+spring} e saltate {time}."
+  toss: "Rimettete {il beef} nel wok, unite {il pasta+soy+spring} e saltate per {time}."
   tips: "Tenete la fiamma al massimo perché le verdure restino croccanti."

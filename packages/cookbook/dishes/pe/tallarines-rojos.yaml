@@ -35,7 +35,7 @@ pt:
   title: Tallarines rojos
   brown: "Tempere {o chicken} com {o salt}, doure {no oil} por {time} e retire."
   base: "Refogue {o onion+garlic+panca} na mesma panela por {time}. Triture {o tomato+carrot} com um pouco de água e junte ao refogado."
-  simmer: "Devolva a carne à panela com {o bay-leaf+porcini}. Cozinhe com a panela meio tampada por {time}, até ela estar bem cozida e o molho, espesso."
+  simmer: "Devolva {o chicken} à panela e junte {o bay-leaf+porcini}. Cozinhe com a tampa entreaberta por {time}, até a carne ficar bem cozida e o molho engrossar."
   toss: "Envolva {o pasta} no molho e sirva com a carne por cima."
   serve: "Com papa a la huancaína no mesmo prato."
 fr:
@@ -54,7 +54,7 @@ de:
   serve: "Mit Papa a la huancaína auf demselben Teller."
 it:
   title: Tallarines rojos
-  brown: "Condite {il chicken} con {il salt}, rosolate la carne {nel oil} per {time} e toglietela."
+  brown: "Condite {il chicken} con {il salt}, {chicken=rosolatelo} in una pentola con {il oil} per {time} e {chicken=tenetelo} da parte."
   base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate la salsa sul soffritto."
   simmer: "Rimettete la carne con {il bay-leaf+porcini}. Cuocete {time} con il coperchio socchiuso, finché è ben cotta e il sugo è denso."
   toss: "Condite {il pasta} con il sugo e servite con la carne sopra."

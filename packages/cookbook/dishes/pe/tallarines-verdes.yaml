@@ -32,8 +32,8 @@ pt:
   title: Tallarines verdes
   aka: [macarrão verde peruano]
   wilt: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o spinach+basil} e deixe murchar por {time2}."
-  blend: "Triture com {o cheese+milk+nuts} até obter um molho liso e acerte {o salt}."
-  toss: "Misture com {o pasta} em fogo baixo por {time}, sem deixar ferver."
+  blend: "Triture o refogado com {o cheese+milk+nuts} até obter um molho liso. Acerte {o salt}."
+  toss: "Misture o molho com {o pasta} e aqueça em fogo baixo por {time}, sem deixar ferver."
   serve: "Sem acompanhamento ou com {beef-steak.sg} feito na frigideira."
 fr:
   title: Tallarines verdes
@@ -50,6 +50,6 @@ de:
 it:
   title: Tallarines verdes
   wilt: "Intanto fate appassire {il onion+garlic} {nel oil} per {time}. Unite {il spinach+basil} e saltate {time2}."
-  blend: "Frullate con {il cheese+milk+nuts} e regolate di {salt}."
-  toss: "Mantecate con {il pasta} per {time} a fuoco basso, senza far bollire."
-  serve: "Da soli o con {beef-steak.sg} in padella."
+  blend: "Frullate le verdure con {il cheese+milk+nuts} e regolate di {salt}."
+  toss: "Mantecate {il pasta} con la salsa per {time} a fuoco basso, senza far bollire."
+  serve: "Da soli o con una {beef-steak.sg} cotta in padella."

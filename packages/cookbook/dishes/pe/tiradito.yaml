@@ -27,7 +27,7 @@ pt:
   title: "Tiradito"
   blend: "Triture o suco {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe e mantenha gelado."
   slice: "Fatie {o fish} na diagonal, com {3 mm} de espessura, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
-  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não o sirva a crianças, grávidas ou pessoas de saúde frágil."
+  tips: "Como o peixe é servido cru, compre-o congelado e próprio para esse tipo de consumo. Não sirva o prato a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: "Tiradito"
   blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."
@@ -35,9 +35,9 @@ fr:
   tips: "Le poisson reste cru : choisissez-le préalablement congelé, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: "Tiradito"
-  blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Durch ein Sieb streichen und kalt stellen."
+  blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Die Sauce durch ein Sieb streichen und kalt stellen."
   slice: "{Den fish} schräg in Scheiben von {3 mm} schneiden und auf kalte Teller legen. Mit dem übrigen Salz würzen, mit der Sauce übergießen[, mit {cilantro} bestreuen] und sofort servieren."
-  tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder geschwächten Menschen servieren."
+  tips: "Der Fisch bleibt roh, deshalb tiefgekühlte Ware kaufen, die für den Rohverzehr geeignet ist. Kinder, Schwangere und Menschen mit geschwächtem Immunsystem sollten auf das Gericht verzichten."
 it:
   title: "Tiradito"
   blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, unendo metà {del salt}. Filtrate e tenete al freddo."

@@ -60,6 +60,6 @@ it:
   aka: [adobo filippino]
   brown: "Rosolate {il chicken} {nel oil} per {time} a fuoco vivace. Unite {il garlic} e soffriggete {time2}."
   simmer: "Aggiungete {il soy+vinegar+water+bay+peppercorn} e fate bollire {time} senza coprire né mescolare. Coprite e fate sobbollire {time2}, finché la carne è tenera e ben cotta."
-  reduce: "Scoprite[, unite {il sugar}] e fate ridurre {time}, irrorando, finché la salsa è lucida."
+  reduce: "Togliete il coperchio[, unite {il sugar}] e fate restringere la salsa per {time}, versandola spesso sulla carne, finché è lucida."
   tips: "Il giorno dopo è ancora più buono."
   serve: "Con abbondante {rice}."

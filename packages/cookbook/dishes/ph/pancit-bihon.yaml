@@ -38,10 +38,10 @@ pt:
   title: "Pancit bihon"
   aka: [macarrão filipino]
   fry: "Deixe {o noodles} em água morna até amolecer um pouco e escorra. Refogue {o onion+garlic} {no oil} em uma wok.[ Junte {o meat} e frite até cozinhar por completo.]"
-  veg: "Acrescente {o carrot+bean+cabbage}, salteie por {time} em fogo alto e retire tudo."
-  simmer: "Ferva {o stock+soy} na mesma panela. Junte {o noodles} e mexa por {time}, até absorver o líquido."
-  toss: "Devolva o refogado à panela e tempere com {pepper}."
-  tips: "Use a massa mais fina que houver. Nos aniversários filipinos, os fios ficam inteiros, para desejar uma vida longa."
+  veg: "Acrescente {o carrot+bean+cabbage} e salteie por {time} em fogo alto. Retire o refogado e reserve."
+  simmer: "Ferva {o stock+soy} na mesma wok. Junte {o noodles} e mexa por {time}, até o líquido ser absorvido."
+  toss: "Devolva o refogado à wok, misture e tempere com {pepper}."
+  tips: "Use a massa mais fina que encontrar. Nas Filipinas, este prato é servido nos aniversários com os fios inteiros, símbolo de vida longa."
   serve: "Com {lime.sg} para espremer."
 fr:
   title: "Pancit bihon"
@@ -67,6 +67,6 @@ it:
   fry: "Ammorbidite {il noodles} in acqua tiepida e scolate. Fate appassire {il onion+garlic} nel wok con {il oil}.[ Unite {il meat} e saltate fino a cottura completa.]"
   veg: "Aggiungete {il carrot+bean+cabbage}, saltate {time} a fuoco vivo e togliete tutto."
   simmer: "Fate bollire {il stock+soy} nel wok. Unite {il noodles} e mescolate {time}, finché il liquido è assorbito."
-  toss: "Rimettete il condimento e insaporite con {pepper}."
-  tips: "Usate il formato più sottile. Nelle Filippine, ai compleanni i fili si lasciano interi come augurio di lunga vita."
+  toss: "Rimettete nel wok gli ingredienti saltati, mescolate e insaporite con {pepper}."
+  tips: "Scegliete {il noodles} del formato più sottile. Nelle Filippine, ai compleanni, non si spezzano mai: sono un augurio di lunga vita."
   serve: "Con {lime.sg} da spremere."

@@ -62,5 +62,5 @@ it:
   simmer: "Portate a bollore {il pork} con {il water} e schiumate bene. Unite {il onion+tomato}, coprite e fate sobbollire {time}, finché la carne è tenera."
   veg: "Aggiungete {il tamarind+daikon+bean+eggplant} e cuocete {time}, finché le verdure sono morbide."
   finish: "Condite con {il fish} e assaggiate: la zuppa deve essere ben acida. Immergete {il greens}, coprite e lasciate {time} a fuoco spento."
-  tips: "L'acidità cambia da una marca all'altra: cominciate con metà dose e assaggiate."
+  tips: "L'acidità {del tamarind} cambia da una marca all'altra: cominciate con metà dose e assaggiate."
   serve: "Con {rice}."

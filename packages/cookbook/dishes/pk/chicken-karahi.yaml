@@ -45,7 +45,7 @@ de:
   title: Chicken Karahi
   sear: "{Den chicken} im Wok {time} {im oil} scharf anbraten. {Den garlic}, {den salt} und die Hälfte {vom ginger} einrühren."
   soften: "{Den tomato+cumin+coriander} zugeben und zugedeckt bei mittlerer Hitze {time} schmoren."
-  reduce: "Offen[ mit {dem yogurt}] bei starker Hitze {time} einkochen, bis die Sauce haftet und das Fleisch durchgegart ist. {Den hot}, {den pepper} und den Rest {ginger} zugeben."
+  reduce: "Den Deckel abnehmen[, {den yogurt} einrühren] und alles bei starker Hitze {time} einkochen, bis das Fleisch durchgegart ist und die Sauce daran haftet. {Den hot}, {den pepper} und den Rest {vom ginger} zugeben."
   serve: "Direkt aus dem Wok, mit {naan}."
 it:
   title: Pollo karahi

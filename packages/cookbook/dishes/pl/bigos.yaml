@@ -63,6 +63,6 @@ it:
   aka: [stufato polacco del cacciatore]
   boil: "Fate sobbollire {il kraut+cabbage+porcini+bay} {nel water} per {time}, con il coperchio."
   brown: "Intanto rosolate {il pork} {nel fat} per {time}. Unite {il sausage+onion} e cuocete per altri {time2}."
-  stew: "Versate nella pentola[ con {il prune}] e stufate {time}, mescolando, finché la carne è ben cotta e tenerissima."
+  stew: "Trasferite il tutto nella pentola {del kraut}[, unite {il prune}] e fate stufare per {time}, mescolando ogni tanto, finché la carne è ben cotta e tenerissima."
   finish: "Aggiungete {il paste}, fate restringere {time} senza coperchio e regolate di {salt+pepper}."
   tips: "Preparatelo il giorno prima: diventa più scuro e dolce."

@@ -61,6 +61,6 @@ it:
   aka: [ravioli polacchi]
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
   fill: "Dorate {il onion} {nel butter} per {time} a fuoco dolce. Schiacciatene metà con {il potato+cheese+pepper}, unite il sale rimasto e fate raffreddare."
-  shape: "Stendete l'impasto a {2 mm} e ricavate dischi di {8 cm}. Farcite con un cucchiaio di ripieno, piegate e sigillate bene."
+  shape: "Stendete l'impasto a uno spessore di {2 mm} e ricavate dei dischi di {8 cm}. Mettete su ciascuno un cucchiaio di ripieno, piegatelo a mezzaluna e sigillate bene i bordi."
   boil: "Lessate i pierogi pochi per volta in acqua salata, per {time} da quando affiorano. Condite con il resto {del onion}."
   tips: "Il giorno dopo ripassate gli avanzi in padella."

@@ -27,8 +27,8 @@ es:
 pt:
   title: "Aletria"
   cook: "Ferva {o milk+sugar+zest+butter}. Junte {o pasta} em pedaços e mexa em fogo baixo por {time2}, até ficar cremoso."
-  finish: "[Misture {o yolk} com uma concha do líquido, junte e deixe engrossar sem ferver. ]Espalhe em uma travessa, deixe esfriar por {time2} e decore com {o cinnamon}."
-  tips: "Retire a aletria ainda com líquido, porque firma depois."
+  finish: "[Misture {o yolk} com uma concha do líquido quente, despeje na panela e mexa até engrossar, sem deixar ferver. ]Espalhe a aletria em uma travessa, deixe esfriar por {time2} e decore com {o cinnamon}."
+  tips: "Tire a aletria do fogo ainda com um pouco de líquido, pois ela fica mais firme ao esfriar."
 fr:
   title: "Aletria"
   aka: [vermicelles au lait portugais]

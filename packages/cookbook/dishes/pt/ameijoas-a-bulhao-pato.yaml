@@ -55,8 +55,8 @@ de:
 it:
   title: Vongole alla Bulhão Pato
   aka: [vongole alla portoghese]
-  check: "Lavate {il clam} cambiando più volte l'acqua. Scartate i gusci rotti e quelli che non si chiudono al tocco."
+  check: "Lavate {il clam} cambiando più volte l'acqua. Scartate i molluschi con il guscio rotto e quelli che non si chiudono al tocco."
   fry: "Scaldate {il garlic} {nel oil} per {time} in una padella larga, senza {garlic=farlo} colorire."
-  steam: "Unite {il clam+wine}, coprite e cuocete per {time} a fuoco vivo, finché i molluschi si aprono; scartate i gusci rimasti chiusi. Aggiungete {il cilantro+pepper} e spremete {il lemon}."
+  steam: "Unite {il clam+wine}, coprite e cuocete per {time} a fuoco vivo, finché i molluschi si aprono; scartate quelli rimasti chiusi. Aggiungete {il cilantro+pepper} e irrorate con il succo {del lemon}."
   tips: "Se non sono già spurgate, tenetele prima un paio d'ore in acqua fredda salata."
   serve: "Con {bread} per la scarpetta."

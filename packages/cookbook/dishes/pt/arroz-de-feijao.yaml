@@ -48,6 +48,6 @@ de:
 it:
   title: Riso e fagioli alla portoghese
   soften: "Soffriggete {il onion+garlic+bay+chorizo} {nel oil} per {time} a fuoco medio."
-  beans: "Unite {il beans+tomato}, schiacciatene qualche cucchiaiata per legare e portate a bollore con {il water+salt}."
+  beans: "Unite {il beans+tomato} e schiacciate qualche cucchiaiata di {beans} per legare il fondo. Aggiungete {il water+salt} e portate a bollore."
   cook: "Versate {il rice} e fate sobbollire {time}, mescolando ogni tanto, finché il tutto è cotto e ancora brodoso. Servite subito."
   tips: "Se si asciuga, unite un mestolo di acqua bollente."

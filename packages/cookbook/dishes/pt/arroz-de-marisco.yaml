@@ -35,11 +35,11 @@ es:
 pt:
   title: Arroz de marisco
   aka: [arroz de marisco malandrinho, arroz de frutos do mar]
-  broth: "Descasque {o shrimp}. Ferva as cabeças e as cascas {no water} por {time}, esmague-as e coe."
+  broth: "Descasque {o shrimp}. Ferva as cabeças e as cascas {no water} por {time}, esmague-as e coe o caldo."
   base: "Refogue {o onion+garlic} {no oil}, junte {o tomato+wine} e deixe apurar até engrossar."
   rice: "Adicione {o rice+salt} com o caldo quente. Cozinhe em fogo médio por {time}, mexendo de vez em quando."
   finish: "Junte {o clam+shrimp}, tampe e cozinhe por {time}; descarte as conchas que não abrirem.[ Misture {o cilantro}.] Sirva logo, ainda com bastante caldo."
-  tips: "Chame todos para a mesa antes de o arroz ficar pronto: o caldo desaparece em minutos."
+  tips: "Sirva o arroz assim que ficar pronto, pois ele absorve o caldo em poucos minutos."
 fr:
   title: Riz aux fruits de mer à la portugaise
   broth: "Décortiquez {le shrimp}. Faites frémir les têtes et les carapaces {time} dans {le water}, écrasez-les, puis filtrez le bouillon."
@@ -59,5 +59,5 @@ it:
   broth: "Sgusciate {il shrimp}. Bollite teste e gusci {nel water} per {time}, schiacciateli e filtrate."
   base: "Fate appassire {il onion+garlic} {nel oil}, unite {il tomato+wine} e fate restringere."
   rice: "Aggiungete {il rice+salt} con il brodo caldo. Cuocete {time}, mescolando ogni tanto."
-  finish: "Unite {il clam+shrimp}, coprite e cuocete {time}; scartate i gusci rimasti chiusi.[ Aggiungete {il cilantro}.] Servite subito, ben brodoso."
-  tips: "Chiamate prima tutti a tavola: il brodo sparisce in pochi minuti."
+  finish: "Unite {il clam+shrimp}, coprite e cuocete per {time}; scartate i molluschi rimasti chiusi.[ Aggiungete {il cilantro}.] Servite subito il riso, ancora ben brodoso."
+  tips: "Chiamate tutti a tavola prima che sia pronto: il riso assorbe il brodo in pochi minuti."

@@ -52,7 +52,7 @@ de:
   aka: [Entenreis]
   simmer: "{Den duck+chorizo+bay} mit der Hälfte {vom onion} sowie {dem water+salt} zugedeckt {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
   shred: "Den Sud abseihen und das Fett abschöpfen, beides aufheben. Das Fleisch zerzupfen, {den chorizo} in Scheiben schneiden."
-  rice: "Den Rest {vom onion} hacken und mit {dem garlic} in etwas Fett dünsten. {Den rice} und das doppelte Volumen Sud zugeben und zugedeckt {time2} sanft garen."
+  rice: "Den Rest {vom onion} hacken und mit {dem garlic} in etwas abgeschöpftem Fett dünsten. {Den rice} zugeben, mit der doppelten Menge Sud (nach Volumen) aufgießen und zugedeckt {time2} sanft garen."
   bake: "Das Fleisch in einer Auflaufform zwischen zwei Lagen {rice} schichten. Mit {dem chorizo} belegen und {time} knusprig backen."
   serve: "Mit {orange~scheiben}."
 it:

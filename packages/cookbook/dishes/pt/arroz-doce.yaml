@@ -48,15 +48,15 @@ fr:
   tips: "Ne sucrez que lorsque les grains sont tendres."
 de:
   title: Portugiesischer Milchreis
-  open: "Zwei Streifen Schale {vom lemon} abschälen. Mit {dem rice+water+salt+stick} {time} köcheln lassen, bis fast alles aufgesogen ist."
-  simmer: "{Den milk} kellenweise zugeben und bei kleiner Hitze {time} unter häufigem Rühren cremig kochen."
-  sweeten: "{Den sugar} einrühren, {time} kochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel der Masse verquirlen, einrühren und eine Minute andicken, aber nicht kochen lassen.]"
+  open: "{Den lemon} waschen und zwei Streifen Schale abschneiden. Die Schale mit {dem rice+water+salt+stick} {time} köcheln lassen, bis die Flüssigkeit fast aufgesogen ist."
+  simmer: "{Den milk} kellenweise zugeben und {den rice} bei kleiner Hitze {time} unter häufigem Rühren cremig kochen."
+  sweeten: "{Den sugar} einrühren, {time} weiterkochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel Milchreis verquirlen und einrühren. Eine Minute andicken lassen, aber nicht mehr kochen.]"
   cool: "Den Milchreis noch flüssig in flache Schalen füllen und {time} abkühlen lassen. Mit {dem cinnamon} ein Muster daraufstreuen."
   tips: "Erst süßen, wenn die Körner weich sind."
 it:
   title: Riso al latte portoghese
   open: "Prelevate due strisce di scorza {dal lemon}. Fatele sobbollire con {il rice+water+salt+stick} per {time}, finché il liquido è quasi assorbito."
   simmer: "Unite {il milk} un mestolo alla volta e cuocete {time} a fuoco basso, mescolando spesso, finché il tutto è cremoso."
-  sweeten: "Aggiungete {il sugar}, cuocete {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio del composto, versate in pentola e fate addensare un minuto senza far bollire.]"
+  sweeten: "Aggiungete {il sugar}, cuocete per {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio di riso al latte, {yolk=versatelo} in pentola e fate addensare per un minuto senza far bollire.]"
   cool: "Versate il dolce ancora fluido nei piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
   tips: "Zuccherate solo quando i chicchi sono teneri."

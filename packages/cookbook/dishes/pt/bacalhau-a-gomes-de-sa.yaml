@@ -43,9 +43,9 @@ fr:
 de:
   title: Bacalhau à Gomes de Sá
   aka: [Stockfisch mit Kartoffeln]
-  scald: "{Den cod} mit kochendem Wasser übergießen und zugedeckt {time} ziehen lassen. Ohne Haut und Gräten zerpflücken.[ {time2} {im milk} ziehen lassen und abgießen.]"
+  scald: "{Den cod} mit kochendem Wasser übergießen und zugedeckt {time} ziehen lassen. Haut und Gräten entfernen und den Fisch zerpflücken.[ Anschließend {time2} {im milk} ziehen lassen und abgießen.]"
   onions: "{Den onion+garlic} {im oil} {time} hellgelb dünsten. {Den potato} pellen, in Scheiben schneiden und mit {dem cod} und etwas {pepper} unterheben."
-  bake: "Alles in einer Auflaufform {time} backen, bis es brutzelt. {Den egg} in Scheiben[ mit {dem olive+parsley}] darauf verteilen."
+  bake: "Alles in einer Auflaufform {time} backen, bis es brutzelt. {Den egg} in Scheiben schneiden und[ mit {dem olive+parsley}] darauf verteilen."
   tips: "Den Fisch nie kochen lassen, sonst wird er trocken."
 it:
   title: Baccalà alla Gomes de Sá

@@ -59,8 +59,8 @@ de:
 it:
   title: Bifanas
   aka: [panino portoghese con maiale]
-  season: "Battete {il pork} il più possibile, condite con {il garlic+paprika+salt} e fate riposare {time}."
+  season: "Battete {il pork} per {pork=assottigliarlo} il più possibile, {pork=conditelo} con {il garlic+paprika+salt} e fate riposare per {time}."
   fry: "Scaldate {il fat} in una padella larga e scottate la carne {time} a fuoco vivo."
-  simmer: "Unite {il wine+bay+hot} e fate sobbollire {time}, finché la carne è tenera e ben cotta e il sugo è dimezzato."
+  simmer: "Unite {il wine+bay+hot} e fate sobbollire per {time}, finché la carne è tenera e ben cotta e il sugo si è ridotto della metà."
   fill: "Aprite {il roll}, intingete la mollica nel sugo e farcite con la carne.[ Aggiungete {il mustard}.]"
   tips: "Se avete tempo, marinate la carne una notte in frigorifero {nel wine}."

@@ -34,7 +34,7 @@ pt:
   title: "Bitoque"
   aka: [bife a cavalo]
   sear: "Tempere {o steak} com {o salt}. Doure por {time} de cada lado em fogo alto, em metade {do oil}, com {o garlic+bay}, e passe para os pratos."
-  sauce: "Junte {o wine+mustard}, reduza à metade e ligue com {o butter}."
+  sauce: "Na mesma frigideira, junte {o wine+mustard} e deixe reduzir à metade. Acrescente {o butter} e mexa até o molho encorpar."
   fry: "Frite {o egg} no restante {do oil}, ponha sobre a carne e regue com o molho."
   tips: "Tenha os acompanhamentos prontos antes de começar."
   serve: "Com {fries} e {rice}."
@@ -56,7 +56,7 @@ de:
 it:
   title: "Bitoque"
   sear: "Condite {il steak} con {il salt}. Scottate la carne {time} per lato in metà {del oil} con {il garlic+bay} e impiattate."
-  sauce: "Sfumate con {il wine+mustard}, fate ridurre della metà e legate con {il butter}."
+  sauce: "Unite {il wine+mustard} al fondo di cottura, fate ridurre della metà e legate la salsa con {il butter}."
   fry: "Friggete {il egg} nel resto {del oil}, {egg=adagiatelo} sulla carne e irrorate con la salsa."
   tips: "Preparate prima i contorni."
   serve: "Con {fries} e {rice}."

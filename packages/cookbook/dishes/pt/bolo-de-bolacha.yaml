@@ -41,9 +41,9 @@ de:
   title: Bolo de bolacha
   aka: [portugiesische Kekstorte]
   beat: "{Den butter+sugar} {time} hell und luftig schlagen, dann zwei Löffel {vom coffee} tropfenweise unterrühren."
-  layer: "Einen kleinen Teil {vom biscuit} beiseitelegen. Den Rest einzeln in {den coffee} tauchen und je sieben als Blüte auf eine Platte legen. Dünn mit Creme bestreichen und auf diese Weise Schicht für Schicht fortfahren."
-  cover: "Die Torte mit der übrigen Creme einstreichen und die beiseitegelegten Stücke darüberbröseln."
-  tips: "Nur eine Sekunde eintauchen, sonst sacken die Schichten zusammen."
+  layer: "Einen kleinen Teil {vom biscuit} beiseitelegen. Die übrigen einzeln in {den coffee} tauchen. Sieben davon wie eine Blume auf einer Platte anordnen und dünn mit Creme bestreichen. Auf diese Weise Schicht für Schicht fortfahren."
+  cover: "Die Torte mit der übrigen Creme einstreichen und die beiseitegelegten {biscuit.pl} darüberbröseln."
+  tips: "{Den biscuit} jeweils nur eine Sekunde eintauchen, sonst sacken die Schichten zusammen."
 it:
   title: Bolo de bolacha
   aka: [torta di biscotti portoghese]

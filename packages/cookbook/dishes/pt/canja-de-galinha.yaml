@@ -31,8 +31,8 @@ es:
 pt:
   title: Canja de galinha
   aka: [canja de frango, sopa de galinha]
-  simmer: "Leve {o chicken+onion} a ferver devagar {no water}, com {o salt}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne se soltar dos ossos."
-  shred: "Coe o caldo de volta para a panela. Desfie a carne, sem pele nem ossos."
+  simmer: "Ponha {o chicken+onion} em uma panela com {o water+salt}. Aqueça devagar até ferver, retire a espuma e cozinhe em fogo baixo por {time}, até a carne se soltar dos ossos."
+  shred: "Coe o caldo e devolva-o à panela. Descarte a pele e os ossos e desfie a carne."
   cook: "Junte {o rice+carrot} e cozinhe por {time} no máximo, até tudo ficar macio."
   finish: "Adicione a carne e deixe aquecer.[ Ponha {o mint} nos pratos e sirva a canja por cima.]"
   tips: "A canja engrossa de um dia para o outro: acrescente água ao aquecer."

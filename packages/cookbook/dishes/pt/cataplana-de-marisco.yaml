@@ -40,10 +40,10 @@ fr:
 de:
   title: "Cataplana mit Meeresfrüchten"
   base: "{Den onion+pepper+garlic} in der Cataplana oder einem Topf {im oil} {time} dünsten. {Den tomato+wine+salt} zugeben und {time2} köcheln."
-  steam: "{Den fish+shrimp+clam} darauflegen und geschlossen bei mittlerer Hitze {time} garen. Ungeöffnete Exemplare wegwerfen.[ Mit {cilantro} bestreuen.]"
-  tips: "Den Deckel erst am Tisch öffnen, Vorsicht vor dem Dampf."
+  steam: "{Den fish+shrimp+clam} darauflegen und zugedeckt bei mittlerer Hitze {time} garen. Muscheln, die sich nicht geöffnet haben, wegwerfen.[ Mit {cilantro} bestreuen.]"
+  tips: "Den Deckel erst am Tisch öffnen und dabei auf den heißen Dampf achten."
 it:
   title: "Cataplana di frutti di mare"
   base: "Fate appassire {il onion+pepper+garlic} {nel oil} per {time}, nella cataplana o in un tegame. Unite {il tomato+wine+salt} e cuocete {time2}."
-  steam: "Adagiate {il fish+shrimp+clam}, chiudete e cuocete {time} a fuoco medio. Scartate i gusci chiusi.[ Completate con {il cilantro}.]"
-  tips: "Apritela in tavola, facendo attenzione al vapore."
+  steam: "Adagiate sulle verdure {il fish+shrimp+clam}, chiudete con il coperchio e cuocete per {time} a fuoco medio. Scartate i molluschi rimasti chiusi.[ Completate con {il cilantro}.]"
+  tips: "Aprite la cataplana direttamente in tavola, facendo attenzione al vapore."

@@ -44,8 +44,8 @@ pt:
   brown: "Doure {o pork} {no oil} por {time}, em uma panela grande. Junte {o onion+garlic+bay} e refogue por {time2}."
   simmer: "Adicione {o tomato+water+chorizo}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar tenra."
   greens: "Junte {o cabbage+carrot+blood} e cozinhe por {time}. Retire {o chorizo+blood} e corte em rodelas."
-  finish: "Envolva {o beans+cumin} e deixe apurar sem tampa por {time}, até o caldo engrossar. Acerte {o salt} e disponha as rodelas por cima."
-  tips: "Fica melhor reaquecida no dia seguinte."
+  finish: "Junte {o beans+cumin} e deixe apurar sem tampa por {time}, até o caldo engrossar. Acerte {o salt} e disponha as rodelas de embutidos por cima."
+  tips: "A feijoada fica ainda melhor reaquecida no dia seguinte."
   serve: "Com {rice}."
 fr:
   title: Feijoada portugaise
@@ -62,7 +62,7 @@ de:
   brown: "{Den pork} in einem großen Topf {im oil} {time} anbraten. {Den onion+garlic+bay} {time2} mitdünsten."
   simmer: "{Den tomato+water+chorizo} zugeben und zugedeckt {time} köcheln lassen, bis das Fleisch weich ist."
   greens: "{Den cabbage+carrot+blood} {time} mitgaren. {Den chorizo+blood} herausnehmen und in Scheiben schneiden."
-  finish: "{Den beans+cumin} einrühren und offen {time} sämig kochen. Mit {salt} abschmecken und die Scheiben darauflegen."
+  finish: "{Den beans+cumin} einrühren und offen {time} sämig kochen. Mit {salt} abschmecken und die Wurstscheiben darauflegen."
   tips: "Aufgewärmt schmeckt die Feijoada am nächsten Tag noch besser."
   serve: "Mit {rice}."
 it:
@@ -70,7 +70,7 @@ it:
   brown: "Rosolate {il pork} {nel oil} per {time}, in una pentola capiente. Unite {il onion+garlic+bay} e fate appassire {time2}."
   simmer: "Aggiungete {il tomato+water+chorizo}, coprite e fate sobbollire {time}, finché la carne è tenera."
   greens: "Unite {il cabbage+carrot+blood} e cuocete {time}. Prelevate e affettate {il chorizo+blood}."
-  finish: "Incorporate {il beans+cumin} e fate addensare {time} senza coperchio. Regolate di {salt} e disponete sopra le fette."
+  finish: "Incorporate {il beans+cumin} e fate addensare per {time} senza coperchio. Regolate di {salt} e disponete sopra i salumi affettati."
   tips: "Riscaldata il giorno dopo è più buona."
   serve: "Con {rice}."
 variants:
@@ -94,7 +94,7 @@ variants:
     pt:
       title: Feijoada de cogumelos
       greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tampe e cozinhe por {time}."
-      finish: "Envolva {o beans+cumin} e deixe apurar sem tampa por {time}. Acerte {o salt}."
+      finish: "Junte {o beans+cumin} e deixe apurar sem tampa por {time}. Acerte {o salt}."
     fr:
       title: Feijoada portugaise aux champignons
       greens: "Ajoutez {le chorizo+tomato+cabbage+carrot+water}, couvrez et laissez mijoter {time}."

@@ -33,9 +33,9 @@ es:
   tips: "Las masas dulces crecen despacio: guíate por el volumen."
 pt:
   title: Folar da Páscoa
-  knead: "Reserve uma colher {do egg} para pincelar. Amasse o resto com {o flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorpore {o butter}, por {time} ao todo, até a massa ficar elástica."
-  shape: "Separe um pedaço de massa e molde o resto em bola, em uma assadeira forrada. Afunde {o whole}, já {whole=cozido} e com casca, e prenda com tiras de massa em cruz. Deixe crescer por {time2}."
-  bake: "Pincele e asse por {time}, até ficar bem dourado e soar oco."
+  knead: "Reserve uma colher {do egg} para pincelar. Amasse o restante com {o flour+yeast+milk+sugar+aniseed+cinnamon+salt}. Incorpore {o butter} e continue a amassar até a massa ficar elástica, o que leva cerca de {time} ao todo."
+  shape: "Separe um pedaço da massa. Com o restante, forme uma bola e ponha-a em uma assadeira forrada. Encaixe no centro {o whole}, já {whole=cozido} e com casca, e {whole=prenda-o} com tiras da massa separada, dispostas em cruz. Deixe crescer por {time2}."
+  bake: "Pincele com {o egg.sg} que reservou e asse por {time}, até o folar ficar bem dourado e soar oco quando se bate na base."
   tips: "A massa doce cresce devagar: guie-se pelo volume."
 fr:
   title: Folar (brioche de Pâques portugaise)

@@ -63,7 +63,7 @@ it:
   title: Francesinha
   aka: [panino di Porto]
   sauce: "Dorate {il onion} in metà {del oil} per {time}. Unite {il tomato+beer+stock+port+hot} e fate sobbollire {time2}."
-  thicken: "Frullate. Stemperate {il starch} in acqua fredda, versate in pentola e fate bollire finché la salsa vela il cucchiaio."
+  thicken: "Frullate la salsa. Stemperate {il starch} in acqua fredda, {starch=versatelo} in pentola e fate bollire finché la salsa vela il cucchiaio."
   meats: "Tostate {il bread}. Rosolate {il sausage} nel resto {del oil} e scottate {il steak} un minuto per lato."
-  bake: "Componete i sandwich con {il ham+steak+sausage} in piatti fondi da forno e avvolgeteli con {il cheese}. Infornate {time} e coprite di salsa bollente."
+  bake: "Farcite {il bread} con {il ham+steak+sausage}, mettete i sandwich in piatti fondi da forno e ricopriteli con {il cheese}. Infornate per {time} e versatevi sopra la salsa bollente."
   serve: "Con {fries} e, a piacere, un {egg.sg} al tegamino."

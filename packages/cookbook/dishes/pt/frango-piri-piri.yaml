@@ -63,9 +63,9 @@ de:
 it:
   title: Pollo piri-piri
   aka: [pollo alla portoghese]
-  paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenetene un terzo in frigorifero, da usare alla fine."
-  marinate: "Aprite {il chicken} lungo la schiena, {chicken=appiattitelo} e incidete le cosce. Spalmate con il resto della marinata[, unite {il bay}] e tenete al fresco {time}."
-  grill: "Grigliate {time} sulla brace a calore medio, prima dal lato delle ossa e girando spesso, finché dalla coscia esce un succo limpido."
+  paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenete in frigorifero un terzo di questa marinata, da usare alla fine."
+  marinate: "Aprite {il chicken} lungo la schiena, {chicken=appiattitelo} e incidete le cosce. {chicken=Spalmatelo} con il resto della marinata[, unite {il bay}] e {chicken=lasciatelo} in frigorifero per {time}."
+  grill: "Grigliate {il chicken} per {time} sulla brace a calore medio, cominciando dal lato delle ossa e {chicken=girandolo} spesso, finché dalla coscia esce un succo limpido."
   brush: "Fate bollire per un minuto la marinata tenuta da parte e spalmatela sulla carne con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
-  tips: "Senza brace, arrostite in forno caldo con la pelle in alto, all'incirca per lo stesso tempo."
+  tips: "Se non avete la griglia, cuocete {il chicken} in forno caldo con la pelle verso l'alto, all'incirca per lo stesso tempo."
   serve: "Con {fries} e insalata di {tomato}."

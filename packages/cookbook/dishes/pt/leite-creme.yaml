@@ -46,11 +46,11 @@ fr:
 de:
   title: Leite-creme
   aka: [portugiesische Crème brûlée]
-  infuse: "{Den milk+stick} mit zwei Streifen Schale {vom lemon} erhitzen, bis es dampft, und durch ein Sieb gießen."
-  mix: "{Den yolk+starch} mit zwei Dritteln {vom sugar} verrühren und die heiße Flüssigkeit langsam unterschlagen."
+  infuse: "{Den milk+stick} mit zwei Streifen {lemon~schale} bis kurz vor den Siedepunkt erhitzen und durch ein Sieb gießen."
+  mix: "{Den yolk+starch} mit zwei Dritteln {vom sugar} verrühren und langsam {den milk} unterschlagen."
   thicken: "Bei kleiner Hitze {time} rühren, bis die Creme dick ist und gerade aufwallt. In flache Schalen füllen und {time2} abkühlen lassen."
   burn: "Mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."
-  tips: "Erst kurz vor dem Servieren abflämmen, die Kruste weicht schnell auf."
+  tips: "Die Creme erst kurz vor dem Servieren karamellisieren, denn die Kruste weicht schnell auf."
 it:
   title: Leite-creme
   aka: [crema bruciata portoghese]

@@ -31,10 +31,10 @@ es:
 pt:
   title: Bolinhos de bacalhau
   aka: [pastel de bacalhau]
-  poach: "Cozinhe {o cod} em água por {time}. Retire a pele e as espinhas e esfregue dentro de um pano até ficar em fios."
-  mix: "Descasque e esmague {o potato}. Misture com {o cod+onion+parsley+pepper} e junte {o egg} aos poucos, mantendo a massa firme. Molde com duas colheres."
+  poach: "Cozinhe {o cod} em água por {time}. Retire a pele e as espinhas, embrulhe as lascas em um pano e esfregue até ficarem bem desfiadas."
+  mix: "Descasque e amasse {o potato}. Misture com {o cod+onion+parsley+pepper}. Junte {o egg} aos poucos, sem deixar a massa amolecer demais. Molde os bolinhos com duas colheres."
   fry: "Frite poucos de cada vez por {time}, virando, até ficarem bem dourados. Escorra em papel-toalha."
-  tips: "Se a massa estiver úmida, abre na fritura: deixe sair todo o vapor antes de misturar."
+  tips: "Deixe sair todo o vapor {do potato} antes de misturar: se a massa ficar úmida, os bolinhos se abrem na fritura."
 pt-PT:
   title: Pastéis de bacalhau
 fr:
@@ -50,7 +50,7 @@ de:
   poach: "{Den cod} {time} sanft kochen. Von Haut und Gräten befreien und in einem Küchentuch zu feinen Fasern reiben."
   mix: "{Den potato} pellen und zerdrücken. Mit {dem cod+onion+parsley+pepper} mischen und {den egg} nach und nach einarbeiten, die Masse soll fest bleiben. Mit zwei Löffeln Nocken formen."
   fry: "Die Nocken portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
-  tips: "Feuchte Masse platzt beim Frittieren, deshalb alles gut ausdampfen lassen."
+  tips: "Ist die Masse zu feucht, platzen die Nocken beim Frittieren. Deshalb {den potato+cod} gut ausdampfen lassen."
 it:
   title: Crocchette di baccalà portoghesi
   aka: [polpette di baccalà portoghesi]

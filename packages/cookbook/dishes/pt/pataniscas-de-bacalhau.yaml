@@ -28,8 +28,8 @@ es:
   tips: "Fríe una patanisca y pruébala antes de salar la masa."
 pt:
   title: Pataniscas de bacalhau
-  poach: "Cozinhe {o cod} em água por {time}, em fogo baixo. Escorra e desfie, sem pele nem espinhas."
-  batter: "Bata {o flour+egg+water} até formar um polme espesso. Junte o peixe com {o onion+parsley+pepper}."
+  poach: "Cozinhe {o cod} em água por {time}, em fogo baixo. Escorra, retire a pele e as espinhas e desfie."
+  batter: "Bata {o flour+egg+water} até obter uma massa espessa. Junte o peixe, {o onion+parsley+pepper}."
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Coloque colheradas de massa, achate e frite aos poucos, até dourar dos dois lados. Escorra."
   tips: "Prove a primeira patanisca antes de salgar a massa."
 fr:
@@ -40,7 +40,7 @@ fr:
   tips: "Goûtez le premier beignet avant de saler la pâte."
 de:
   title: Pataniscas de bacalhau
-  poach: "{Den cod} {time} in siedendem Wasser garen. Abgießen und ohne Haut und Gräten zerpflücken."
+  poach: "{Den cod} {time} in siedendem Wasser garen und abgießen. Haut und Gräten entfernen und den Fisch zerpflücken."
   batter: "{Den flour+egg+water} zu einem dicken Teig verrühren. Den Fisch mit {dem onion+parsley+pepper} untermischen."
   fry: "{Oil} {1 cm} hoch in einer Pfanne erhitzen. Den Teig löffelweise hineingeben, flach drücken und von beiden Seiten goldbraun ausbacken. Abtropfen lassen."
   tips: "Erst ein Küchlein probieren, dann den Teig nach Bedarf salzen."

@@ -49,7 +49,7 @@ de:
 it:
   title: Peixinhos da horta
   aka: [fagiolini in pastella]
-  blanch: "Lessate {il beans} per {time}, al dente. Raffreddate in acqua e asciugate bene."
+  blanch: "Lessate {il beans} per {time}, {beans=lasciandolo} al dente. {beans=Raffreddatelo} in acqua e {beans=asciugatelo} bene."
   batter: "Sbattete {il flour+salt+egg} versando {il water} poco alla volta, finché la pastella vela il cucchiaio."
   fry: "Immergete {il beans} nella pastella e friggete in più riprese per {time}, fino a doratura. Scolate su carta da cucina."
   tips: "Sulle verdure umide la pastella scivola: asciugatele con un telo."

@@ -32,9 +32,9 @@ es:
 pt:
   title: Polvo à lagareiro
   aka: [polvo assado no forno, polvo com batatas a murro]
-  simmer: "Cozinhe {o octopus+onion} em água sem sal por {time}, com tampa, até um garfo entrar na parte mais grossa. Escorra e separe os tentáculos."
+  simmer: "Cozinhe {o octopus+onion} em água sem sal por {time}, com a panela tampada, até um garfo entrar com facilidade na parte mais grossa dos tentáculos. Escorra e separe os tentáculos."
   potatoes: "Envolva {o potato} {no salt} e asse por {time}. Com um pano, dê um murro leve em cada uma."
-  roast: "Junte os tentáculos com {o garlic+bay}, cubra com {o oil} e leve ao forno por {time}, regando uma vez, até as pontas tostarem.[ Polvilhe com {o cilantro}.]"
+  roast: "Junte à assadeira os tentáculos, {o garlic+bay}. Cubra com {o oil} e leve ao forno por {time}, regando uma vez, até as pontas dos tentáculos tostarem.[ Polvilhe com {o cilantro}.]"
   tips: "Compre o polvo congelado: fica mais tenro."
 fr:
   title: Polvo à lagareiro
@@ -47,9 +47,9 @@ de:
   title: Polvo à lagareiro
   aka: [portugiesischer Oktopus aus dem Ofen]
   simmer: "{Den octopus+onion} in ungesalzenem Wasser zugedeckt {time} köcheln lassen, bis eine Gabel leicht in die dickste Stelle gleitet. Abgießen und die Arme abtrennen."
-  potatoes: "{Den potato} mit {dem salt} mischen und {time} weich backen. Ein Tuch darüberlegen und mit der Faust andrücken, bis die Schale aufplatzt."
-  roast: "Die Arme mit {dem garlic+bay} zugeben, {den oil} darübergießen und {time} backen, bis die Spitzen knusprig sind.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Tiefkühlware wird zarter als frische."
+  potatoes: "{Den potato} in einer Auflaufform mit {dem salt} mischen und {time} weich backen. Ein Tuch darüberlegen und {den potato} mit der Faust andrücken, bis die Schale aufplatzt."
+  roast: "Die Arme {vom octopus} mit {dem garlic+bay} in die Form geben, {den oil} darübergießen und alles {time} backen, bis die Spitzen knusprig sind.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Tiefgekühlter {octopus} wird beim Garen zarter als frischer."
 it:
   title: Polpo alla lagareiro
   aka: [polpo al forno alla portoghese]

@@ -39,9 +39,9 @@ pt:
   aka: [risole de camarão]
   dough: "Ferva {o water} com metade {do butter+salt}. Junte de uma vez {o flour} da massa e mexa até formar uma bola. Amasse-a ainda morna e cubra."
   filling: "Refogue {o onion} no restante {do butter}. Junte {o thick+milk} e deixe engrossar bem. Cozinhe nesse molho {o shrimp+parsley} com o restante {do salt} e deixe esfriar por {time2}."
-  shape: "Estenda a massa com {3 mm} de espessura, dobre sobre colheradas de recheio e corte meias-luas com um copo. Feche e passe {no egg} e {no breadcrumbs}."
+  shape: "Estenda a massa com {3 mm} de espessura e distribua sobre ela colheradas de recheio. Dobre a massa por cima e corte meias-luas com um copo. Aperte bem as bordas e passe os rissóis {no egg} e {no breadcrumbs}."
   fry: "Frite aos poucos, por cerca de {time}, até dourarem, e escorra."
-  tips: "Podem ser congelados antes de fritar."
+  tips: "Os rissóis podem ser congelados já empanados, antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
   dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à ce qu'une boule se forme. Pétrissez-la encore tiède et couvrez-la."
@@ -60,6 +60,6 @@ it:
   title: "Rissóis di gamberi"
   dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una sola volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela quando è tiepida e copritela."
   filling: "Fate appassire {il onion} nel resto {del butter}. Unite {il thick+milk} e fate addensare bene. Cuocetevi {il shrimp+parsley} con il resto {del salt} e fate raffreddare {time2}."
-  shape: "Stendete l'impasto a {3 mm}, ripiegatelo su cucchiaiate di ripieno e ritagliate mezzelune. Sigillatele e passatele {nel egg} e {nel breadcrumbs}."
+  shape: "Stendete l'impasto a uno spessore di {3 mm}, distribuitevi il ripieno a cucchiaiate, ripiegate la sfoglia e ritagliate delle mezzelune. Sigillatele e passatele {nel egg} e {nel breadcrumbs}."
   fry: "Friggete pochi rissóis alla volta per circa {time}, fino a doratura, e scolate."
   tips: "Si possono congelare prima della frittura."

@@ -55,6 +55,6 @@ it:
   title: Sopa da pedra
   aka: [zuppa di pietra]
   meats: "Fate sobbollire {il pork+onion+garlic+bay} {nel water} per {time}, con il coperchio. Unite {il chorizo+morcela} e cuocete altri {time2}, finché la carne è tenera. Prelevate le carni."
-  simmer: "Schiacciate un terzo {del beans}. Versate la purea in pentola con il resto, unite {il potato} e cuocete {time}."
+  simmer: "Schiacciate un terzo {del beans}. Versate in pentola la purea e {il beans} {beans=rimasto}, unite {il potato} e cuocete per {time}."
   finish: "Tagliate le carni, scaldatele {time} nella zuppa e completate con {salt+cilantro}."
   tips: "Bucherellate gli insaccati perché non scoppino."

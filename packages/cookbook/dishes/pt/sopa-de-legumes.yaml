@@ -31,9 +31,9 @@ pt:
   title: Sopa de legumes à portuguesa
   aka: [sopa de legumes, sopa de hortaliça, sopa de couve]
   boil: "Cozinhe {o potato+carrot+pumpkin+onion+turnip} {no water}, com {o salt}, por {time}, com tampa, até tudo ficar bem macio."
-  blend: "Triture até ficar aveludado, junte água quente se for preciso e deixe levantar fervura."
+  blend: "Triture até obter um creme aveludado, junte água quente se for preciso e deixe levantar fervura."
   finish: "Adicione {o greens} e cozinhe por {time} no máximo, até as folhas ficarem tenras. Regue com {o oil} fora do fogo."
-  tips: "O azeite entra cru, no fim, para se sentir o sabor."
+  tips: "Junte o azeite só no fim, sem o cozinhar, para realçar o sabor."
 fr:
   title: Soupe de légumes portugaise
   boil: "Faites cuire {le potato+carrot+pumpkin+onion+turnip} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que tout soit très tendre."
@@ -51,4 +51,4 @@ it:
   boil: "Lessate {il potato+carrot+pumpkin+onion+turnip} {nel water} con {il salt} per {time}, con il coperchio, finché tutto è tenerissimo."
   blend: "Frullate finemente, allungate con acqua calda se serve e riportate a bollore."
   finish: "Unite {il greens} e cuocete al massimo {time}, finché le foglie sono tenere. Aggiungete {il oil} a fuoco spento."
-  tips: "L'olio va a crudo, alla fine, perché si senta."
+  tips: "Aggiungete l'olio solo alla fine, a crudo, perché se ne senta tutto il sapore."

@@ -40,7 +40,7 @@ de:
   title: Chipa
   dough: "{Den fat+egg+cheese+aniseed+salt} verrühren. {Den starch+baking-powder} einarbeiten und {den milk} nach und nach zugeben, bis der Teig glatt ist und nicht klebt."
   bake: "Kugeln von {4 cm} oder Kringel formen und {time} backen, bis sie aufreißen und leicht bräunen. Warm essen."
-  tips: "Die Chipas lassen sich roh einfrieren und müssen gefroren nur ein paar Minuten länger backen."
+  tips: "Die Chipas lassen sich roh einfrieren. Sie kommen dann unaufgetaut in den Ofen und brauchen nur ein paar Minuten länger."
 it:
   title: Chipa
   dough: "Lavorate {il fat+egg+cheese+aniseed+salt}. Incorporate {il starch+baking-powder}, versando {il milk} poco alla volta, finché l'impasto è liscio e non appiccica."

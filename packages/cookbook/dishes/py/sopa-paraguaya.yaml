@@ -47,6 +47,6 @@ de:
 it:
   title: Sopa paraguaya
   soften: "Stufate {il onion} {nel fat} con {il salt} per {time}, senza far colorire. Fate intiepidire {time2}."
-  mix: "Montate {il egg} e unite {il onion+cheese}. Incorporate {il cornmeal+milk}, alternando."
+  mix: "Montate {il egg} e unite {il onion+cheese}. Incorporate {il cornmeal} poco alla volta, {cornmeal=alternandolo} {al milk}."
   bake: "Versate in una teglia unta da {pan 20x30} e infornate {time}, finché la torta è dorata e appena soda. Attendete {time2} e tagliate a quadrotti."
-  tips: "La pastella deve sembrare troppo liquida: così la torta resta umida."
+  tips: "Non preoccupatevi se l'impasto sembra troppo liquido: è così che la torta resta umida."

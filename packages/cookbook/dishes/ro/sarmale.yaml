@@ -36,10 +36,10 @@ es:
   serve: "Con {polenta} y {sour-cream}."
 pt:
   title: Sarmale romeno
-  blanch: "Escalde as folhas {do cabbage} por {time}. Tire os talos e divida as maiores."
+  blanch: "Escalde as folhas {do cabbage} por {time}. Tire os talos e corte as folhas maiores ao meio."
   filling: "Refogue {o onion} {no oil} por {time}, deixe esfriar e misture com {o meat+rice+paprika+thyme+salt}."
-  roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Disponha os rolos em uma panela entre camadas de {kraut+bacon}."
-  stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe por {time} em fogo baixo, até cozinhar por completo e amaciar."
+  roll: "Ponha uma colherada de recheio em cada folha e enrole sem apertar, fechando as pontas. Disponha os rolinhos em uma panela, entre camadas de {kraut+bacon}."
+  stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e cozinhe em fogo baixo por {time}, até os rolinhos ficarem macios e bem cozidos."
   serve: "Com polenta e {sour-cream}."
 fr:
   title: Sarmale roumains
@@ -58,8 +58,8 @@ de:
   serve: "Mit {polenta} und {sour-cream}."
 it:
   title: Sarmale rumene
-  blanch: "Sbollentate le foglie {del cabbage} per {time}. Togliete le coste e dividete le più grandi."
-  filling: "Fate appassire {il onion} {nel oil} per {time}, raffreddate e amalgamate con {il meat+rice+paprika+thyme+salt}."
+  blanch: "Sbollentate le foglie {del cabbage} per {time}. Eliminate le coste e tagliate a metà le foglie più grandi."
+  filling: "Fate appassire {il onion} {nel oil} per {time}, {onion=lasciatelo} raffreddare e {onion=amalgamatelo} con {il meat+rice+paprika+thyme+salt}."
   roll: "Mettete un cucchiaio di ripieno su ogni foglia e arrotolatela senza stringere, chiudendo le estremità. Sistemate le sarmale in pentola tra strati di {kraut+bacon}."
   stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché le sarmale sono ben cotte e tenerissime."
   serve: "Con polenta e {sour-cream}."

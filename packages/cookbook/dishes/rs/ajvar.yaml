@@ -43,8 +43,8 @@ de:
   aka: [Aivar]
   roast: "{Den bell+eggplant} einstechen und {time} rösten, bis die Haut schwarz wird, einmal wenden. Zugedeckt {time2} ruhen lassen."
   peel: "Das Gemüse häuten, entkernen, {time} abtropfen lassen und sehr fein hacken."
-  cook: "Mit {dem oil+garlic} bei kleiner Hitze {time} einkochen und oft rühren, bis der Löffel eine Spur zieht. Mit {vinegar+salt} würzen."
-  tips: "Im Kühlschrank binnen einer Woche verbrauchen oder einfrieren."
+  cook: "Mit {dem oil+garlic} bei kleiner Hitze {time} einkochen und oft rühren, bis der Löffel am Topfboden eine Spur hinterlässt. Mit {vinegar+salt} würzen."
+  tips: "Das Ajvar im Kühlschrank aufbewahren und innerhalb einer Woche verbrauchen oder einfrieren."
 it:
   title: Ajvar fatto in casa
   roast: "Bucate {il bell+eggplant} e arrostite le verdure {time}, girando una volta, finché la pelle annerisce. Lasciatele in una ciotola coperta per {time2}."

@@ -39,7 +39,7 @@ pt:
   sear: "Sele {o beef} aos poucos {no oil} por {time}, em fogo alto. Retire e tempere com {o salt+pepper}."
   fry: "Doure {o onion+mushroom} {no butter} por {time}, em fogo médio."
   sauce: "Junte {o flour}, depois {o stock+mustard}, e cozinhe por {time}."
-  finish: "Reduza o calor, acrescente {o cream} e a carne e aqueça por {time} sem ferver."
+  finish: "Abaixe o fogo, acrescente {o cream} e a carne e aqueça por {time}, sem deixar ferver."
   serve: "Com {mashed-potato} ou {rice}."
 fr:
   title: Bœuf Stroganoff

@@ -36,9 +36,9 @@ pt:
   aka: [ravióli russo]
   knead: "Sove {o flour+egg+water} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
   filling: "Misture {o meat+onion+pepper} com o sal restante e um pouco de água fria."
-  shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Recheie com uma colherinha, feche em meia-lua e una as pontas."
-  boil: "Ferva em água com sal por {time} depois de subirem à superfície, até cozinharem por completo. Misture com {o butter}.[ Sirva com {o cream}.]"
-  tips: "Congele crus os que sobrarem e ferva-os sem descongelar, por um pouco mais de tempo."
+  shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Ponha uma colherinha de recheio em cada um, feche em meia-lua e una as pontas."
+  boil: "Ponha os pelmeni em água fervente com sal. Quando subirem à superfície, deixe por mais {time}, até cozinharem por completo. Escorra e misture com {o butter}.[ Sirva com {o cream}.]"
+  tips: "Se sobrarem pelmeni, congele-os ainda crus. Depois, cozinhe-os sem descongelar, por um pouco mais de tempo."
 fr:
   title: Pelmeni
   aka: [raviolis russes]

@@ -36,9 +36,9 @@ pt:
   title: Pãezinhos de canela suecos
   knead: "Sove {o flour+milk+yeast+sugar+cardamom+salt} com {o butter} por {time}, até a massa ficar lisa e elástica."
   fill: "Estenda a massa em um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe sobre a massa e dobre em três."
-  twist: "Corte tiras de {2 cm}, torça e enrole em nós. Ponha-os em uma assadeira forrada, cubra e deixe crescer por {time2}."
+  twist: "Corte tiras de {2 cm}, torça cada uma e enrole-a, formando um nó. Ponha os pãezinhos em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar."
-  tips: "Deixe os pãezinhos esfriar sob um pano, para continuarem macios."
+  tips: "Deixe os pãezinhos esfriarem sob um pano, para continuarem macios."
 fr:
   title: Roulés suédois à la cannelle
   aka: [brioches suédoises à la cannelle]
@@ -58,7 +58,7 @@ de:
 it:
   title: Girelle svedesi alla cannella
   knead: "Impastate {il flour+milk+yeast+sugar+cardamom+salt} con {il butter} per {time}, finché l'impasto è liscio ed elastico."
-  fill: "Stendete un rettangolo spesso {5 mm}. Mescolate {il spread+sweet+cinnamon} per il ripieno, spalmatelo sull'impasto e piegate in tre."
+  fill: "Stendete l'impasto in un rettangolo spesso {5 mm}. Preparate il ripieno mescolando {il spread+sweet+cinnamon}, spalmatelo sul rettangolo e piegate quest'ultimo in tre."
   twist: "Tagliate strisce di {2 cm}, attorcigliatele e annodatele. Fatele lievitare {time2}, coperte, su una teglia foderata."
   bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, fino a doratura."
-  tips: "Fatele raffreddare sotto un telo: resteranno morbide."
+  tips: "Fate raffreddare le girelle sotto un telo: resteranno morbide."

@@ -52,6 +52,6 @@ de:
 it:
   title: Polpette svedesi
   shape: "Ammollate {il crumbs} {nel milk} per {time}. Impastate con {il meat+onion+egg+allspice+salt} e formate palline di {3 cm} con le mani bagnate."
-  fry: "Rosolatele {nel butter} per {time} a fuoco medio, scuotendo la padella, finché sono ben cotte. Toglietele."
-  sauce: "Tostate {il flour} nel fondo, unite {il stock+cream+soy} mescolando con la frusta e fate sobbollire {time}. Rimettete la carne nella salsa."
+  fry: "Rosolatele {nel butter} per {time} a fuoco medio, scuotendo la padella, finché sono ben cotte, poi mettetele da parte."
+  sauce: "Tostate {il flour} nel fondo di cottura, unite {il stock+cream+soy} mescolando con la frusta e fate sobbollire per {time}. Rimettete le polpette in padella con la salsa."
   serve: "Con {mashed-potato} e mirtilli rossi."

@@ -58,6 +58,6 @@ it:
   title: Pollo yassa
   marinate: "Mescolate {il chicken+onion} con {il lemon+mustard+garlic+salt} e marinate in frigo almeno {time}."
   brown: "Prelevate la carne, asciugatela e rosolatela bene {nel oil} in una casseruola. Tenete da parte."
-  melt: "Scolate {il onion} conservando la marinata e stufate {time} a fuoco medio, fino a doratura."
+  melt: "Scolate {il onion}, conservando la marinata, e {onion=fatelo} stufare nella casseruola per {time} a fuoco medio, fino a doratura."
   simmer: "Unite la carne e la marinata con {il water+chilli+olive}. Portate a bollore, coprite e cuocete {time}, finché la carne è ben cotta."
   serve: "Con {rice}."

@@ -42,6 +42,6 @@ de:
   tips: "Am nächsten Tag schmeckt der Salat am besten; gekühlt hält er sich fünf Tage."
 it:
   title: Curtido salvadoregno
-  scald: "Coprite {il cabbage} di acqua bollente per {time} e scolate bene."
-  steep: "Mescolate con {il carrot+onion+jalapeno+oregano+salt+vinegar+water}. Pressate in un vaso e tenete in frigorifero almeno {time}."
+  scald: "Coprite {il cabbage} di acqua bollente, attendete {time} e {cabbage=scolatelo} bene."
+  steep: "{cabbage=Mescolatelo} con {il carrot+onion+jalapeno+oregano+salt+vinegar+water}. Pressate il tutto in un barattolo e tenete in frigorifero per almeno {time}."
   tips: "È migliore il giorno dopo e in frigorifero si conserva per cinque giorni."

@@ -28,9 +28,9 @@ es:
 pt:
   title: Pupusas
   dough: "Amasse {o masa+salt} com {o water} até obter uma massa bem macia, que não rache. Espere {time}."
-  shape: "Molhe as mãos com água e {o oil}. Faça duas bolas por pessoa, abra uma cova e recheie com {o beans+cheese}. Feche e achate até ficarem com {1 cm} de espessura."
-  cook: "Doure na chapa em fogo médio-alto por {time} de cada lado, até incharem um pouco."
-  serve: "Com curtido e {tomato-sauce}."
+  shape: "Umedeça as mãos com água e {o oil}. Faça duas bolas de massa por pessoa, abra uma cavidade em cada uma e recheie com {o beans+cheese}. Feche as bolas e achate-as até ficarem com {1 cm} de espessura."
+  cook: "Doure as pupusas na chapa, em fogo médio-alto, por {time} de cada lado, até inflarem um pouco."
+  serve: "Com {tomato-sauce} e curtido, a conserva de legumes típica de El Salvador."
 fr:
   title: Pupusas
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte très souple qui ne se fend pas. Laissez reposer {time}."
@@ -39,8 +39,8 @@ fr:
   serve: "Avec du curtido et {du tomato-sauce}."
 de:
   title: Pupusas
-  dough: "{Den masa+salt} mit {dem water} zu einem sehr weichen, rissfreien Teig kneten. {time} ruhen lassen."
-  shape: "Die Hände mit Wasser und {dem oil} benetzen. Pro Person zwei Kugeln formen, eindrücken und mit {dem beans+cheese} füllen. Verschließen und auf {1 cm} flach klopfen."
+  dough: "{Den masa+salt} mit {dem water} zu einem sehr weichen Teig kneten, der keine Risse bildet. {time} ruhen lassen."
+  shape: "Die Hände mit Wasser und {dem oil} benetzen. Pro Person zwei Kugeln formen, in jede eine Mulde drücken und mit {dem beans+cheese} füllen. Den Teig darüber verschließen und zu {1 cm} dicken Fladen klopfen."
   cook: "Die Fladen in einer heißen Pfanne je Seite {time} backen, bis sie braune Flecken haben und sich leicht wölben."
   serve: "Mit Curtido und {tomato-sauce}."
 it:

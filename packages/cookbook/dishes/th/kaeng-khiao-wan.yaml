@@ -37,11 +37,11 @@ es:
 pt:
   title: "Curry verde tailandês"
   aka: [curry verde, caril verde, curry tailandês]
-  fry: "Reduza uma concha de {coconut} com {o oil}. Junte {o paste} e frite em fogo médio até a gordura se separar, por {time} ao todo."
-  coat: "Acrescente {o chicken} e envolva por {time}."
-  simmer: "Despeje o resto {do coconut} e junte {o water+eggplant+leaf}. Deixe em fogo baixo por {time}, até amaciar e cozinhar por completo."
+  fry: "Ferva uma concha de {coconut} com {o oil} até reduzir. Junte {o paste} e frite em fogo médio até a gordura se separar, o que leva cerca de {time} ao todo."
+  coat: "Acrescente {o chicken} e refogue por {time}, mexendo para cobrir bem os pedaços com o tempero."
+  simmer: "Despeje o resto {do coconut} e junte {o water+eggplant+leaf}. Deixe em fogo baixo por {time}, até tudo ficar macio e bem cozido."
   finish: "Tempere com {o fish+sugar}.[ Misture {o basil} fora do fogo.]"
-  tips: "O picante e o sal variam com a marca: prove antes de temperar."
+  tips: "Conforme a marca, {o paste} pode ser mais ou menos picante e ter mais ou menos sal; prove o molho antes de temperar."
   serve: "Com {jasmine-rice}."
 fr:
   title: "Curry vert thaï"
@@ -55,11 +55,11 @@ fr:
 de:
   title: "Grünes Thai-Curry"
   aka: [grünes Curry, Thai-Curry]
-  fry: "Eine Kelle {coconut} mit {dem oil} einkochen. {Den paste} darin bei mittlerer Hitze braten, bis sich das Fett absetzt, insgesamt {time}."
+  fry: "Eine Kelle {coconut} mit {dem oil} einkochen. {Den paste} einrühren und bei mittlerer Hitze braten, bis sich das Fett absetzt. Das dauert insgesamt etwa {time}."
   coat: "{Den chicken} zugeben und {time} darin wenden."
-  simmer: "Den Rest {coconut} sowie {den water+eggplant+leaf} zufügen. {time} sanft köcheln, bis alles weich und durchgegart ist."
+  simmer: "Den Rest {vom coconut} sowie {den water+eggplant+leaf} zufügen. {time} sanft köcheln lassen, bis alles gar ist."
   finish: "Mit {dem fish+sugar} abschmecken.[ Vom Herd nehmen und {den basil} unterrühren.]"
-  tips: "Pasten sind unterschiedlich scharf und salzig, also vor dem Würzen probieren."
+  tips: "Currypasten sind unterschiedlich scharf und salzig, deshalb das Gericht vor dem Würzen probieren."
   serve: "Mit {jasmine-rice}."
 it:
   title: "Curry verde thailandese"

@@ -37,8 +37,8 @@ es:
 pt:
   title: "Curry massaman"
   aka: [caril massaman]
-  fry: "Reduza uma concha de {coconut}. Junte {o paste+cumin+cinnamon+cardamom} e frite em fogo médio até a gordura se separar."
-  braise: "Envolva {o beef}, acrescente {o water} e o resto {do coconut} e cozinhe em fogo baixo por {time}, com a panela semitampada."
+  fry: "Ferva uma concha de {coconut} em uma panela até reduzir. Junte {o paste+cumin+cinnamon+cardamom} e frite em fogo médio até a gordura se separar."
+  braise: "Junte {o beef} e misture bem. Acrescente {o water} e o resto {do coconut} e cozinhe em fogo baixo por {time}, com a panela semitampada."
   simmer: "Junte {o potato+onion+peanut+fish+sugar} e cozinhe por {time}, até tudo ficar macio."
   finish: "Misture {o tamarind} e prove: o molho deve ficar encorpado, doce e levemente ácido."
   tips: "Se encontrar pasta massaman pronta, use-a e dispense as especiarias."

@@ -33,8 +33,8 @@ pt:
   aka: [arroz doce tailandês com manga]
   steam: "Cozinhe {o rice} no vapor, sobre um pano, por {time}, até ficar translúcido e macio."
   warm: "Aqueça {o coconut} com {o sugar+salt} sem ferver. Reserve uma concha para a calda."
-  absorb: "Misture o resto com o arroz quente, tampe e deixe absorver por {time}."
-  plate: "[Dissolva {o starch} em um pouco de água e engrosse a calda no fogo. ]Sirva o arroz com {o mango} e regue com a calda.[ Polvilhe com {o seeds}.]"
+  absorb: "Misture o restante {do coconut} com o arroz quente, tampe e deixe descansar por {time}, até o líquido ser absorvido."
+  plate: "[Dissolva {o starch} em um pouco de água, junte à calda reservada e leve ao fogo até engrossar. ]Sirva o arroz com {o mango} e regue com a calda.[ Polvilhe com {o seeds}.]"
   tips: "Sirva morno: o frio endurece os grãos."
 fr:
   title: "Riz gluant à la mangue"
@@ -57,6 +57,6 @@ it:
   aka: [riso al cocco e mango]
   steam: "Cuocete {il rice} a vapore in un telo per {time}, finché è traslucido e tenero."
   warm: "Scaldate {il coconut} con {il sugar+salt} senza far bollire. Tenetene da parte un mestolo per la salsa."
-  absorb: "Unite il resto al riso caldo, coprite e fate assorbire {time}."
+  absorb: "Versate sul riso caldo il resto {del coconut}, coprite e lasciate assorbire per {time}."
   plate: "[Stemperate {il starch} in poca acqua e fate addensare la salsa sul fuoco. ]Servite il riso con {il mango} e nappate con la salsa.[ Cospargete con {il seeds}.]"
   tips: "Servite tiepido: il freddo indurisce i chicchi."

@@ -53,10 +53,10 @@ fr:
 de:
   title: "Pad Kra Pao"
   aka: [Thai-Basilikum-Pfanne]
-  pound: "{Den garlic+chilli} im Mörser grob zerstoßen. {Den oil} im Wok stark erhitzen.[ {Den egg} darin mit knusprigem Rand braten und herausnehmen. Etwa die Hälfte des Bratfetts vorsichtig abgießen.]"
-  fry: "Die Paste kurz anbraten, {den meat} zugeben und {time} krümelig durchgaren."
+  pound: "{Den garlic+chilli} im Mörser zu einer groben Paste zerstoßen. {Den oil} im Wok stark erhitzen.[ {Den egg} darin braten, bis der Rand knusprig ist, und herausnehmen. Etwa die Hälfte des Bratfetts vorsichtig abgießen.]"
+  fry: "Die Paste kurz anbraten, {den meat} zugeben und {time} krümelig braten, bis alles durchgegart ist."
   finish: "{Den oyster+soy+fish+sugar} sowie einen Schuss Wasser zufügen. Den Herd ausschalten und {den basil} unterheben.[ {Den egg} daraufsetzen.]"
-  tips: "Am besten ist das pfeffrige Heilige Basilikum aus dem Asialaden."
+  tips: "Am besten passt das pfeffrige Heilige Basilikum (Kra Pao) aus dem Asialaden."
   serve: "Auf {jasmine-rice}."
 it:
   title: "Pad kra pao"

@@ -55,4 +55,4 @@ it:
   fry: "Scaldate metà {del oil} nel wok a fuoco vivo. Saltate {il meat+garlic} per {time}, fino a cottura completa, poi {il greens} per {time2}.[ Strapazzatevi {il egg}.] Togliete tutto dal wok."
   char: "Scaldate al massimo l'olio rimasto. Unite {il noodles+soy+sweet}, mescolate e lasciate tostare {time} senza toccare."
   toss: "Rimettete tutto nel wok e saltate[ con {il vinegar}]."
-  tips: "Scegliete il formato più largo che trovate e mescolate il meno possibile."
+  tips: "Scegliete {il noodles} del formato più largo che trovate e {noodles=mescolatelo} il meno possibile."

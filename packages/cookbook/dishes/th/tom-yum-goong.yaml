@@ -36,9 +36,9 @@ pt:
   title: "Sopa tom yum"
   aka: [sopa tailandesa picante]
   infuse: "Ferva {o stock} com {o grass+galangal+leaf+chilli} por {time} em fogo baixo."
-  simmer: "Junte {o mushroom+tomato} e cozinhe por {time}. Acrescente {o shrimp} e deixe por {time2}, só até mudar de cor."
-  finish: "Fora do fogo, tempere com {o fish+sugar+lime}, até a sopa ficar bem ácida e saborosa.[ Junte {o cilantro}.] Os aromáticos fibrosos não se comem."
-  tips: "Se tiver as cabeças e as cascas, ferva-as antes no caldo e coe."
+  simmer: "Junte {o mushroom+tomato} e cozinhe por {time}. Acrescente {o shrimp} e cozinhe por {time2}, só até {shrimp|mudar|mudar|mudarem|mudarem} de cor."
+  finish: "Fora do fogo, tempere com {o fish+sugar+lime}, até a sopa ficar bem ácida e saborosa.[ Junte {o cilantro}.] Ao comer, deixe de lado {o grass+galangal+leaf}, que servem só para perfumar o caldo."
+  tips: "Se tiver as cabeças e as cascas {do shrimp}, ferva-as antes no caldo e coe."
 fr:
   title: "Soupe tom yum"
   aka: [soupe thaïe aux crevettes, soupe de crevettes à la citronnelle]

@@ -50,8 +50,8 @@ de:
   aka: [Brik mit Ei, Brik mit Thunfisch]
   mix: "{Den tuna+onion+parsley+caper} mischen und mit {salt} würzen."
   heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
-  fill: "Jedes Brik einzeln füllen: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und das Blatt zum Dreieck falten."
-  fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Eiweiß fest ist. Abtropfen lassen."
+  fill: "{Den wrapper} Blatt für Blatt füllen: Jeweils ein Blatt in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, ein {egg.sg} hineinschlagen und das Blatt zu einem Dreieck falten."
+  fry: "Die Teigtasche sofort ins Öl gleiten lassen und die Ränder andrücken. Von beiden Seiten goldbraun braten, bis das Eiweiß fest ist, und abtropfen lassen."
   tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
 it:
   title: Brik tunisino

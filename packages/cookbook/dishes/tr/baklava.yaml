@@ -33,7 +33,7 @@ pt:
   title: "Baklava"
   aka: [baclava, baklava turca]
   syrup: "Ferva {o sugar+water} por {time} em fogo baixo, junte {o lemon} e deixe esfriar bem."
-  layer: "Corte {o filo} na medida de uma forma de {pan 20x30}. Empilhe metade das folhas, pincelando cada uma com {o butter}. Espalhe {o nuts} e cubra do mesmo modo com o resto."
+  layer: "Corte {o filo} na medida de uma forma de {pan 20x30}. Empilhe nela metade das folhas, pincelando cada uma com {o butter}. Espalhe {o nuts} e cubra com as folhas restantes, pincelando-as do mesmo modo."
   bake: "Corte em losangos até o fundo, regue com o que sobrou {do butter} e asse por {time}, até dourar bem."
   steep: "Despeje a calda fria sobre o doce quente e deixe sem cobrir por pelo menos {time}."
   tips: "Guarde o doce em temperatura ambiente: na geladeira, amolece."
@@ -48,16 +48,16 @@ fr:
 de:
   title: "Baklava"
   aka: [türkisches Baklava]
-  syrup: "{Den sugar+water} {time} köcheln, {den lemon} zugeben und ganz abkühlen lassen."
-  layer: "{Den filo} passend für eine Form ({pan 20x30}) zuschneiden. Die Hälfte der Blätter einschichten und jedes mit {dem butter} bestreichen. {Den nuts} darauf verteilen und den Rest ebenso schichten."
-  bake: "Bis zum Boden in Rauten schneiden, mit dem Rest {butter} übergießen und {time} goldbraun backen."
+  syrup: "{Den sugar+water} {time} zu einem Sirup einkochen. {Den lemon} zugeben und den Sirup ganz abkühlen lassen."
+  layer: "{Den filo} passend für eine Form ({pan 20x30}) zuschneiden. Die Hälfte der Blätter einschichten und jedes mit etwas {butter} bestreichen. {Den nuts} darauf verteilen und die übrigen Blätter ebenso daraufschichten."
+  bake: "Die Teigschichten bis zum Boden in Rauten schneiden, mit dem Rest {vom butter} übergießen und {time} goldbraun backen."
   steep: "Den kalten Sirup über das heiße Gebäck gießen und offen mindestens {time} ziehen lassen."
   tips: "Bei Zimmertemperatur lagern, im Kühlschrank weicht das Gebäck durch."
 it:
   title: "Baklava"
   aka: [baklava turca]
   syrup: "Fate sobbollire {il sugar+water} per {time}, unite {il lemon} e lasciate raffreddare del tutto."
-  layer: "Rifilate {il filo} per adattare i fogli a una teglia da {pan 20x30}. Sovrapponete metà dei fogli, spennellando ognuno con {il butter}. Distribuite {il nuts} e coprite allo stesso modo con il resto."
+  layer: "Rifilate {il filo} per adattare i fogli a una teglia da {pan 20x30}. Sovrapponete metà dei fogli, spennellando ognuno con {il butter}. Distribuite {il nuts} e coprite con i fogli rimasti, spennellandoli allo stesso modo."
   bake: "Tagliate a rombi fino in fondo, irrorate con il resto {del butter} e infornate per {time}, fino a doratura intensa."
   steep: "Versate lo sciroppo freddo sul dolce bollente e lasciatelo riposare, scoperto, per almeno {time}."
-  tips: "Conservate a temperatura ambiente: in frigorifero si ammolla."
+  tips: "Conservate il dolce a temperatura ambiente: in frigorifero perde la sua croccantezza."

@@ -61,8 +61,8 @@ de:
 it:
   title: "Döner kebab fatto in casa"
   aka: [kebab fatto in casa]
-  knead: "Strizzate {il onion}. Impastate {time} con {il meat+cumin+paprika+oregano+salt}, un cucchiaio di {yogurt} e gran parte {del garlic}, finché il composto è ben legato."
+  knead: "Strizzate {il onion} e {onion=mettetelo} in una ciotola con {il meat+cumin+paprika+oregano+salt}. Aggiungete un cucchiaio di {yogurt} e gran parte {del garlic}, poi impastate per {time}, finché il composto è ben legato."
   bake: "Formate un cilindro compatto, stringetelo nell'alluminio e infornate in una teglia per {time}, finché il rotolo è ben cotto. Fate riposare {time2}."
   crisp: "Tagliatelo a fettine sottili e rosolatele {nel oil} a fuoco vivo, finché i bordi sono croccanti."
-  fill: "Mescolate il resto {del yogurt+garlic}. Scaldate {il bread} e farcite con la carne e la salsa, poi con {il lettuce+tomato}."
-  tips: "Dopo una notte in frigorifero si affetta ancora più sottile."
+  fill: "Preparate la salsa mescolando il resto {del yogurt+garlic}. Scaldate {il bread} e {bread=farcitelo} con la carne e la salsa, poi aggiungete {il lettuce+tomato}."
+  tips: "Dopo una notte in frigorifero, il rotolo si taglia a fette ancora più sottili."

@@ -35,10 +35,10 @@ es:
 pt:
   title: "Köfte turco"
   aka: [kafta turca, cafta, almôndegas turcas]
-  knead: "Esprema bem {o onion}. Sove com {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} por {time}, até ficar homogêneo."
+  knead: "Esprema bem {o onion}. Junte {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} e amasse por {time}, até obter uma mistura homogênea."
   shape: "Com as mãos molhadas, modele bolinhos ovais e achatados, com {1.5 cm} de espessura. Leve à geladeira por {time2}."
-  grill: "Pincele com {o oil} e grelhe em uma chapa quente por {time}, virando uma vez, até dourar e cozinhar por completo."
-  tips: "Amassar bem deixa a carne firme e evita que rache."
+  grill: "Pincele os bolinhos com {o oil} e grelhe-os em uma chapa quente por {time}, virando uma vez, até ficarem dourados e bem cozidos por dentro."
+  tips: "Amasse bem a mistura, para que os bolinhos fiquem firmes e não rachem."
   serve: "Com {bulgur}, {tomato.sg} e {yogurt}."
 fr:
   title: "Köfte"
@@ -59,8 +59,8 @@ de:
 it:
   title: "Köfte"
   aka: [polpette turche]
-  knead: "Strizzate bene {il onion}. Impastate {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto è ben legato."
-  shape: "Con le mani bagnate formate piccoli ovali piatti, spessi {1.5 cm}. Lasciate {time2} in frigorifero."
-  grill: "Spennellateli con {il oil} e grigliateli {time} a fuoco vivo, girando una volta, finché sono dorati e ben cotti."
-  tips: "Impastare a lungo li rende elastici ed evita le crepe."
+  knead: "Strizzate bene {il onion} e {onion=impastatelo} per {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto è ben legato."
+  shape: "Con le mani bagnate formate delle polpettine ovali e appiattite, spesse {1.5 cm}. Lasciatele in frigorifero per {time2}."
+  grill: "Spennellatele con {il oil} e grigliatele per {time} a fuoco vivo, girandole una volta, finché sono dorate e ben cotte."
+  tips: "Lavorate a lungo l'impasto: le polpettine saranno più elastiche e non si spaccheranno."
   serve: "Con {bulgur}, {tomato} e {yogurt}."

@@ -63,5 +63,5 @@ it:
   swell: "Versate {il water} {sul bulgur+salt}, coprite e fate gonfiare {time}."
   knead: "Unite {il paste+red+cumin+oil} e sfregate con le mani finché ogni chicco è rosso."
   fold: "Fate intiepidire e incorporate {il green+parsley+cucumber+lemon+molasses}."
-  tips: "Scegliete la varietà a grana fine: quella a grana grossa va lessata."
+  tips: "Scegliete {il bulgur} a grana fine: se è a grana grossa, va lessato."
   serve: "In foglie di {lettuce}."

@@ -68,8 +68,8 @@ it:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Impastate {il flour+yeast+water} con metà {del salt} per {time}, fino a ottenere una pasta liscia."
-  topping: "Tritate molto finemente {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes} e con il sale rimasto."
-  shape: "Scaldate una teglia in forno. Stendete delle palline di pasta a {2 mm} su carta forno e spalmate un velo di carne fino al bordo."
+  topping: "Tritate molto finemente {il onion+tomato+bell+garlic+parsley} ed eliminate il liquido in eccesso. Amalgamate il trito con {il meat+paste+flakes}, poi aggiungete il sale rimasto."
+  shape: "Scaldate una teglia in forno. Dividete l'impasto in palline, stendetele su carta forno a {2 mm} di spessore e spalmatevi un velo del composto di carne, fino al bordo."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché la carne è ben cotta. Impilate i lahmacun sotto un telo."
   tips: "Sfornateli quando sono ancora flessibili."
   serve: "Arrotolato con {parsley}, {onion.sg} e qualche goccia di {lemon.sg}."

@@ -49,9 +49,9 @@ de:
   title: "Menemen"
   aka: [türkisches Rührei]
   soften: "{Den bell+onion} {im oil} bei mittlerer Hitze {time} dünsten."
-  simmer: "{Den tomato+salt} zugeben und {time} weich, aber noch saftig schmoren."
+  simmer: "{Den tomato+salt} zugeben und {time} schmoren, bis das Gemüse weich, aber noch saftig ist."
   set: "{Den egg} hineinschlagen und bei milder Hitze unter langsamem Rühren {time} cremig stocken lassen.[ Mit {dem flakes} bestreuen.]"
-  tips: "Etwas früher vom Herd nehmen, in der heißen Pfanne gart alles nach."
+  tips: "Das Menemen etwas früher vom Herd nehmen, denn in der heißen Pfanne gart es nach."
   serve: "Aus der Pfanne, mit {bread}."
 it:
   title: "Menemen"

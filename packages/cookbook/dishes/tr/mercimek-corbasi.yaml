@@ -62,5 +62,5 @@ it:
   soften: "Fate appassire {il onion+carrot} per {time} in metà {del butter}, poi unite {il paste+cumin}."
   simmer: "Aggiungete {il lentil+stock}. Portate a bollore, schiumate e cuocete {time}, finché tutto si disfa."
   blend: "Frullate finemente, allungate con acqua calda se serve e regolate di {salt}."
-  sizzle: "Scaldate il resto {del butter}, unite {il flakes} fuori dal fuoco e versate a filo nei piatti.[ Servite con {il lemon}.]"
-  tips: "È tradizione far sfrigolare anche un pizzico di {mint} secca."
+  sizzle: "Scaldate il resto {del butter}, unite {il flakes} fuori dal fuoco e versate questo condimento a filo sulla zuppa, nei piatti.[ Servite con {il lemon}.]"
+  tips: "La tradizione vuole che nel condimento si faccia sfrigolare anche un pizzico di {mint} secca."

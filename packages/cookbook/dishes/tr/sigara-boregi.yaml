@@ -28,9 +28,9 @@ pt:
   title: "Sigara böreği"
   aka: [rolinhos turcos de queijo]
   mix: "Amasse {o feta} com {o parsley+pepper}."
-  roll: "Corte {o filo} em triângulos longos, duplos se as folhas forem muito finas. Ponha um pouco de recheio na base, dobre os lados, enrole e cole a ponta com água."
-  fry: "Aqueça {1 cm} de {oil} em fogo médio e frite aos poucos por {time}, virando, até dourar. Escorra em papel absorvente."
-  tips: "Cubra as folhas com um pano úmido. A yufka turca é a mais fácil de enrolar."
+  roll: "Corte {o filo} em triângulos compridos; se as folhas forem muito finas, use duas sobrepostas. Ponha um pouco de recheio na base de cada triângulo, dobre as laterais, enrole e cole a ponta com água."
+  fry: "Aqueça {1 cm} de {oil} em fogo médio e frite os rolinhos aos poucos por {time}, virando-os, até dourarem. Escorra em papel absorvente."
+  tips: "Enquanto trabalha, mantenha as folhas cobertas com um pano úmido. Se encontrar yufka, a massa turca, prefira-a, pois é mais fácil de enrolar."
 fr:
   title: "Böreks au fromage"
   aka: [cigares turcs au fromage]

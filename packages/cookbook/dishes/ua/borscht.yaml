@@ -58,7 +58,7 @@ de:
   simmer: "Inzwischen {den potato} {time} {im stock} kochen. {Den cabbage} zugeben und {time2} mitgaren."
   join: "Das geschmorte Gemüse einrühren und {time} ganz leise köcheln lassen. {Den garlic} zugeben und mit {salt} abschmecken."
   rest: "Zugedeckt neben dem Herd {time} ziehen lassen.[ {Den cream+dill} darauf anrichten.]"
-  tips: "Zum Schluss nicht mehr sprudelnd kochen, sonst wird das Rot braun."
+  tips: "Die Suppe zum Schluss nicht mehr sprudelnd kochen lassen, sonst verliert sie ihre rote Farbe und wird bräunlich."
 it:
   title: Borsch ucraino
   aka: [zuppa di barbabietole]

@@ -43,14 +43,14 @@ fr:
 de:
   title: Syrniki
   aka: [Quarkpuffer, Quarktaler]
-  mix: "{Den quark} in einem Tuch ausdrücken und mit {dem egg+sugar+salt+raisin} sowie zwei Dritteln {flour} vermengen."
-  shape: "Aus der Masse {2 cm} dicke Taler formen und im Rest {flour} wenden."
+  mix: "{Den quark} in einem Tuch ausdrücken und mit {dem egg+sugar+salt+raisin} sowie zwei Dritteln {vom flour} vermengen."
+  shape: "Aus der Masse {2 cm} dicke Taler formen und im Rest {vom flour} wenden."
   fry: "Die Taler {im oil} bei mäßiger Hitze {time} goldbraun braten. Wenden und zugedeckt {time2} fertig garen."
   serve: "Mit {sour-cream} und {jam}."
 it:
   title: Syrniki
   aka: [frittelle di ricotta russe]
-  mix: "Strizzate {il quark} in un telo e amalgamate con {il egg+sugar+salt+raisin}, unendo due terzi {del flour}."
+  mix: "Strizzate {il quark} in un telo e {quark=amalgamatelo} con {il egg+sugar+salt+raisin}, unendo due terzi {del flour}."
   shape: "Formate dischi alti {2 cm} e passateli nel resto {del flour}."
-  fry: "Dorateli {nel oil} per {time} a fuoco medio-basso. Girate, coprite e cuocete altri {time2}."
+  fry: "Dorateli {nel oil} per {time} a fuoco medio-basso. Girateli, coprite e cuocete per altri {time2}."
   serve: "Con {sour-cream} e {jam}."

@@ -58,15 +58,15 @@ de:
   dough: "{Den butter} mit {dem flour+salt} grob verreiben. Mit {dem water} rasch zu einem Teig verkneten, diesen halbieren, flach drücken und {time2} kühlen."
   fill: "Eine Hälfte ausrollen und eine Pieform ({pan 23}) damit auslegen. {Den apple} mit {dem sugar+cornstarch+cinnamon+lemon} mischen und dicht einschichten."
   close: "Den übrigen Teig ausrollen, auflegen, den Rand zusammendrücken und den Deckel einschneiden."
-  bake: "Den Pie unten im Ofen {time} backen, dann {time2} bei {temp}, bis der Teig goldbraun ist und der Saft blubbert."
+  bake: "Den Pie unten im Ofen {time} backen. Dann auf {temp} herunterschalten und {time2} weiterbacken, bis der Teig goldbraun ist und der Saft blubbert."
   rest: "{time} abkühlen lassen, damit die Füllung fest wird."
-  tips: "Säuerliche und süße Sorten mischen und ein Blech unter die Form schieben."
+  tips: "Am besten säuerliche und süße {apple~sorten} mischen. Ein Blech unter der Form fängt überlaufenden Saft auf."
 it:
   title: Apple pie americana
   aka: [torta di mele americana]
-  dough: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, lasciando dei pezzetti visibili. Unite {il water} per legare l'impasto, dividetelo a metà e appiattitelo in dischi. Fateli riposare in frigorifero per {time2}."
+  dough: "Usando la punta delle dita, lavorate {il butter} con {il flour+salt}, lasciando dei pezzetti visibili. Unite {il water} per legare l'impasto, dividetelo a metà e formate due dischi. Fateli riposare in frigorifero per {time2}."
   fill: "Stendete un disco di pasta e foderate uno stampo da {pan 23}. Mescolate {il apple} con {il sugar+cornstarch+cinnamon+lemon} e riempite il guscio senza lasciare vuoti."
   close: "Stendete l'altro disco e adagiatelo sul ripieno. Pizzicate il bordo per sigillarlo e fate qualche taglio in superficie, per far uscire il vapore."
-  bake: "Cuocete in basso per {time}, poi {time2} a {temp}, finché la torta è dorata e il succo sobbolle dai tagli."
+  bake: "Cuocete nella parte bassa del forno per {time}, poi proseguite per {time2} a {temp}, finché la torta è dorata e attraverso i tagli si vede il succo sobbollire."
   rest: "Fate raffreddare per {time}, perché il ripieno si rassodi."
-  tips: "Mescolate varietà aspre e dolci e mettete una teglia sotto lo stampo."
+  tips: "Usate {apple.pl} di varietà diverse, acidule e dolci, e mettete una teglia sotto lo stampo per raccogliere il succo che cola."

@@ -59,11 +59,11 @@ de:
 it:
   title: Cinnamon rolls
   aka: [girelle alla cannella]
-  knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate per {time}, finché la massa è elastica."
-  roll: "Stendete un rettangolo spesso {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare per {time2}, coperte, in una teglia unta da {pan 23x33}."
+  knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e lavorate per {time}, finché l'impasto è elastico."
+  roll: "Stendete l'impasto in un rettangolo spesso {5 mm}, spalmatelo con il resto {del butter} e cospargetelo con {il cinnamon} e il resto {del sugar}. Arrotolatelo e tagliatelo a fette di {4 cm}. Disponetele in una teglia unta da {pan 23x33}, copritele e fatele lievitare per {time2}."
   bake: "Infornate per {time}, fino a leggera doratura."
   ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate la glassa sulle girelle tiepide."
-  tips: "Tagliate con un filo per non schiacciare la spirale."
+  tips: "Tagliate il rotolo con un filo da cucina, per non schiacciare le girelle."
 variants:
   vegan:
     drop: [eggs, frosting]

@@ -49,6 +49,6 @@ de:
 it:
   title: "Hot dog americani"
   soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
-  brown: "Unite {il sausage} e rosolate per {time}, girando, finché anche l'interno è ben caldo."
-  build: "Scaldate {il bun} in padella, {bun=farcitelo} e completate con {il onion+mustard+ketchup+relish}."
+  brown: "Unite {il sausage} e {sausage=rosolatelo} per {time}, {sausage=girandolo} spesso, finché anche l'interno è ben caldo."
+  build: "Scaldate {il bun} in padella, {bun=farcitelo} con {il sausage} e completate con {il onion+mustard+ketchup+relish}."
   tips: "Qualche incisione leggera favorisce la formazione della crosticina."

@@ -58,6 +58,6 @@ it:
   title: Polpettone americano
   mix: "Ammollate {il breadcrumbs} {nel milk} per {time}. Unite {il meat+egg+onion+worcester+salt+pepper} e mescolate con le mani senza compattare."
   bake: "Formate un filone alto {6 cm} su una teglia foderata e infornate per {time}."
-  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate in superficie. Cuocete per altri {time}, finché il polpettone è ben cotto all'interno, e attendete {time2} prima di affettare."
-  tips: "Cotto senza stampo fa più crosta."
+  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate la glassa sul polpettone. Cuocetelo per altri {time}, finché è ben cotto all'interno, e attendete {time2} prima di affettarlo."
+  tips: "Cuocendo senza stampo, il polpettone forma una bella crosticina su tutti i lati."
   serve: "Con {mashed-potato} e {green-bean}."

@@ -46,4 +46,4 @@ it:
   title: Insalata di patate americana
   cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg} per {time2}, {egg=sgusciatelo} e {egg=tritatelo}.]"
   mix: "Mescolate {il mayonnaise+mustard+celery+onion+gherkin}, incorporate {il potato+egg} e regolate di {salt+pepper}."
-  tips: "Schiacciate qualche pezzo nella salsa per legarla meglio."
+  tips: "Schiacciate qualche pezzo di {potato.sg} nella salsa per legarla meglio."

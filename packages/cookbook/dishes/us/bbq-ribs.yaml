@@ -31,7 +31,7 @@ es-419: { title: Costillas BBQ }
 pt:
   title: Costelinha ao molho barbecue
   aka: [costelinha barbecue, costela barbecue, entrecosto barbecue]
-  rub: "Retire a membrana do lado do osso {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper} e esfregue na carne."
+  rub: "Retire a membrana que cobre os ossos {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper}. Esfregue esse tempero na carne."
   bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e se soltar do osso."
   glaze: "Aumente a temperatura do forno para {temp}. Abra o embrulho, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
   tips: "Segure a membrana com papel de cozinha para que saia inteira."
@@ -46,14 +46,14 @@ fr:
 de:
   title: Spareribs aus dem Ofen
   aka: [Spareribs, BBQ-Rippchen]
-  rub: "Die Silberhaut auf der Knochenseite {vom rib} abziehen. {Den sugar+paprika+garlic-powder+salt+pepper} mischen und das Fleisch damit einreiben."
+  rub: "{Den rib} auf der Knochenseite von der Silberhaut befreien. {Den sugar+paprika+garlic-powder+salt+pepper} mischen und das Fleisch damit einreiben."
   bake: "Fest in Alufolie wickeln und auf einem Blech {time} garen, bis das Fleisch durchgegart ist und sich von den Knochen zurückzieht."
   glaze: "Den Ofen auf {temp} stellen. Die Rippchen auspacken, mit {dem sauce} bestreichen und {time} karamellisieren lassen, zwischendurch nochmals bestreichen."
   tips: "Die Silberhaut mit Küchenpapier greifen, dann löst sie sich am Stück."
 it:
   title: Costine in salsa barbecue
   aka: [costine BBQ, costine all'americana]
-  rub: "Togliete la membrana dal lato dell'osso {del rib}. Mescolate {il sugar+paprika+garlic-powder+salt+pepper} e massaggiate la carne."
+  rub: "Togliete {al rib} la membrana che ricopre le ossa. Mescolate {il sugar+paprika+garlic-powder+salt+pepper} e massaggiate la carne con questa miscela."
   bake: "Avvolgete bene nell'alluminio e infornate per {time}, finché la carne è ben cotta e si stacca dall'osso."
   glaze: "Portate il forno a {temp}. Aprite il cartoccio, spennellate la carne con {il sauce} e fatela caramellare per {time}, spennellandola di nuovo a metà cottura."
   tips: "Afferrate la membrana con carta da cucina: verrà via intera."

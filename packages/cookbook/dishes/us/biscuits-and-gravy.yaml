@@ -29,10 +29,10 @@ es:
   tips: "No escurras la grasa: es la base de la salsa."
 pt:
   title: "Biscuits and gravy"
-  dough: "Esfarele {o butter} com {o flour+powder+salt} e junte {o buttermilk}. Dobre a massa algumas vezes, estenda-a com {2.5 cm} de espessura e corte discos."
-  bake: "Asse por {time}, até crescerem e dourarem."
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+powder+salt}. Junte {o buttermilk}. Dobre a massa algumas vezes, estenda-a com {2.5 cm} de espessura e corte discos."
+  bake: "Asse os pãezinhos por {time}, até crescerem e dourarem."
   gravy: "Doure {o sausage} por {time}, até a carne ficar bem cozida. Misture {o thick} do molho, junte aos poucos {o milk+pepper} e cozinhe por {time2}. Abra os pãezinhos e cubra com o molho."
-  tips: "Não escorra a gordura: ela é a base do molho."
+  tips: "Não escorra a gordura que a carne soltar: ela é a base do molho."
 fr:
   title: "Biscuits and gravy"
   dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois, aplatissez à {2.5 cm} et découpez des disques."

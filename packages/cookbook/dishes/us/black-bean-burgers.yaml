@@ -33,8 +33,8 @@ es:
 pt:
   title: Hambúrguer de feijão-preto
   aka: [hambúrguer de feijão, hambúrguer vegetariano]
-  shape: "Seque bem {o beans} e amasse com um garfo. Misture {o breadcrumbs+onion+ketchup+cumin+paprika+salt}, molde um disco firme por pessoa e espere {time2}."
-  fry: "Doure {no oil} em fogo médio por {time} de cada lado, virando uma só vez."
+  shape: "Seque bem {o beans} e amasse com um garfo. Junte {o breadcrumbs+onion+ketchup+cumin+paprika+salt} e misture. Molde um hambúrguer firme por pessoa e deixe descansar por {time2}."
+  fry: "Doure os hambúrgueres {no oil}, em fogo médio, por {time} de cada lado, virando uma só vez."
   build: "Toste {o bun} e monte os hambúrgueres[, juntando {o lettuce+tomato}]."
   tips: "Se a mistura ficar pegajosa, junte mais {breadcrumbs}."
 fr:
@@ -54,7 +54,7 @@ de:
 it:
   title: Burger di fagioli neri
   aka: [burger di fagioli, hamburger vegetariano]
-  shape: "Asciugate bene {il beans} e {beans=schiacciatelo} con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate un disco compatto a testa e fate riposare per {time2}."
+  shape: "Asciugate bene {il beans} e {beans=schiacciatelo} con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate dei burger compatti, uno per persona, e fateli riposare per {time2}."
   fry: "Dorate i burger {nel oil} a fuoco medio {time} per lato, girandoli una sola volta."
   build: "Tostate {il bun} per qualche istante e {bun=farcitelo} con i burger[, aggiungendo {il lettuce+tomato}]."
   tips: "Se il composto si attacca alle mani, unite un po' di {breadcrumbs}."

@@ -26,8 +26,8 @@ es:
 pt:
   title: "Sanduíche BLT"
   fry: "Ponha {o bacon} na frigideira fria e doure em fogo médio por {time}, virando. Escorra."
-  build: "Toste {o bread} e passe {o mayonnaise}. Recheie com {o lettuce+tomato+bacon}, tempere com {pepper}, feche e corte na diagonal."
-  tips: "Deixe as folhas junto ao pão para ele não amolecer."
+  build: "Toste {o bread} e espalhe {o mayonnaise} nas fatias. Recheie com {o lettuce+tomato+bacon}, tempere com {pepper}, feche os sanduíches e corte-os na diagonal."
+  tips: "Ponha {o lettuce} entre o pão e {o tomato}, para o sanduíche não ficar encharcado."
 fr:
   title: "Sandwich BLT"
   fry: "Posez {le bacon} dans une poêle froide et faites dorer {time} à feu moyen, en retournant. Égouttez."

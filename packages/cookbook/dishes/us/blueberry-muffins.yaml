@@ -49,10 +49,10 @@ de:
   tips: "Tiefgekühlte Früchte gefroren unterheben, dann färben sie den Teig nicht."
 it:
   title: Muffin ai mirtilli
-  mix: "Mescolate {il flour+baking-powder+salt} con {il sugar}, tenendone da parte un cucchiaio. Unite {il milk+butter+egg+vanilla} e mescolate solo finché l'impasto sta insieme."
+  mix: "Tenete da parte un cucchiaio di {sugar} e mescolate il resto con {il flour+baking-powder+salt}. Unite {il milk+butter+egg+vanilla} e lavorate l'impasto quel tanto che basta per amalgamarlo."
   fill: "Incorporate {il blueberry}. Riempite quasi fino all'orlo i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}."
   bake: "Infornate per {time}, finché i muffin sono gonfi e dorati."
-  tips: "Unite la frutta surgelata senza scongelarla, così non tinge l'impasto."
+  tips: "Se usate frutta surgelata, unitela senza scongelarla, così non tinge l'impasto."
 variants:
   vegan:
     items: { egg: plant-yogurt or apple-sauce 120 g }

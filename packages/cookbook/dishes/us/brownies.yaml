@@ -54,7 +54,7 @@ de:
 it:
   title: Brownies al cioccolato
   melt: "Sciogliete {il chocolate+butter} a fuoco bassissimo e fate intiepidire. Foderate uno stampo da {pan 20x20}."
-  whisk: "Montate {il egg+sugar} per {time}, poi unite il composto fuso."
+  whisk: "Montate {il egg+sugar} per {time}, poi unite {il chocolate} {chocolate=fuso} con {il butter}."
   fold: "Incorporate {il flour+cocoa+salt+walnut} con una spatola, finché l'impasto è omogeneo, e versatelo nello stampo."
   bake: "Infornate per {time}, finché la superficie si crepa e uno stecchino esce con briciole umide. Fate raffreddare per {time2} prima di tagliare."
   tips: "La crosticina lucida si forma se lo zucchero è ben sciolto."

@@ -56,10 +56,10 @@ de:
 it:
   title: Alette di pollo Buffalo
   aka: [alette di pollo piccanti]
-  dry: "Asciugate bene {il wing}, mescolate con {il baking-powder+salt} e disponete i pezzi su una griglia sopra una teglia."
-  bake: "Infornate per {time}, girando a metà, finché la pelle è croccante e la carne ben cotta."
-  sauce: "Sciogliete {il butter} a fuoco dolce ed emulsionate con {il hot+honey}."
-  toss: "Mescolate tutto in una ciotola capiente e servite subito[, con {il celery}]."
+  dry: "Asciugate bene {il wing}, {wing=mescolatelo} con {il baking-powder+salt} e {wing=disponetelo} su una griglia posata sopra una teglia."
+  bake: "Infornate {il wing} per {time}, {wing=girandolo} a metà cottura, finché la pelle è croccante e la carne ben cotta."
+  sauce: "Sciogliete {il butter} a fuoco dolce ed {butter=emulsionatelo} con {il hot+honey}."
+  toss: "Mescolate {il wing} con la salsa in una ciotola capiente e servite subito[, con {il celery}]."
   tips: "Scegliete una salsa acidula e non troppo forte, o riducete la dose."
 variants:
   vegan:
@@ -92,5 +92,5 @@ variants:
       roast: "{time} knusprig backen, dabei einmal wenden."
     it:
       title: Cavolfiore Buffalo
-      dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete i pezzi su una teglia foderata."
-      roast: "Fate dorare in forno per {time}, girando a metà."
+      dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete le cimette su una teglia foderata."
+      roast: "Fatele dorare in forno per {time}, girandole a metà cottura."

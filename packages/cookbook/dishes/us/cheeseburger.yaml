@@ -35,10 +35,10 @@ es:
 pt:
   title: Cheeseburger clássico
   aka: [hambúrguer caseiro, x-burguer, x-salada]
-  shape: "Sem amassar, molde com {o beef} um hambúrguer por pessoa, com {15 mm} de espessura, e afunde o centro. Tempere por fora com {o salt+pepper}."
-  toast: "Toste {o bun} do lado do corte em uma frigideira grossa e reserve."
-  fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe por {time2} em fogo médio, até não estar mais rosada por dentro."
-  build: "Passe {o ketchup} {no bun} e monte com a carne[, juntando {o lettuce+tomato+gherkin}]."
+  shape: "Sem amassar {o beef}, molde um hambúrguer por pessoa, com {15 mm} de espessura, e faça uma leve cavidade no centro. Tempere por fora com {o salt+pepper}."
+  toast: "Em uma frigideira de fundo grosso, toste {o bun} com o lado cortado para baixo. Reserve."
+  fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe por {time2} em fogo médio, até a carne perder o tom rosado por dentro."
+  build: "Passe {o ketchup} {no bun} e recheie com a carne.[ Complete com {o lettuce+tomato+gherkin}.]"
   tips: "Escolha carne com alguma gordura e não a aperte na frigideira."
 fr:
   title: Cheeseburger maison
@@ -60,7 +60,7 @@ it:
   title: Cheeseburger classico
   aka: [hamburger fatto in casa]
   shape: "Senza impastare, formate con {il beef} un hamburger a testa, spesso {15 mm}, e incavate il centro. Condite l'esterno con {il salt+pepper}."
-  toast: "Tostate {il bun} dal lato del taglio in una padella pesante e tenete da parte."
-  fry: "Scaldate {il oil} a fuoco vivo e rosolate la carne per {time}. Girate, adagiatevi {il cheese}, coprite e cuocete per {time2} a fuoco medio, finché non è più rosa all'interno."
+  toast: "Tostate {il bun} dal lato del taglio in una padella pesante e {bun=tenetelo} da parte."
+  fry: "Scaldate {il oil} a fuoco vivo e rosolate gli hamburger per {time}. Girateli, adagiatevi {il cheese}, coprite e cuocete per {time2} a fuoco medio, finché la carne non è più rosa all'interno."
   build: "Spalmate {il ketchup} {sul bun} e farcite con la carne[, aggiungendo {il lettuce+tomato+gherkin}]."
   tips: "Scegliete carne un po' grassa e non schiacciatela in cottura."

@@ -46,7 +46,7 @@ de:
   title: Chicken Alfredo
   aka: [Pasta Alfredo mit Hähnchen]
   sear: "Inzwischen {den breast} mit {salt} würzen und {im oil} pro Seite {time} braten, bis das Fleisch durchgegart ist. Herausnehmen und aufschneiden."
-  sauce: "{Den garlic} {im butter} sanft andünsten. {Den cream} {time} mitköcheln, vom Herd nehmen und {den parmesan} einrühren."
+  sauce: "{Den garlic} {im butter} sanft andünsten. {Den cream} angießen und {time} köcheln lassen. Die Sauce vom Herd nehmen und {den parmesan} einrühren."
   toss: "Die Sauce mit {dem pasta} und etwas Kochwasser mischen und mit {salt+pepper} würzen.[ {Den breast} darauflegen.]"
   tips: "Die Sauce etwas flüssiger lassen, sie dickt auf dem Teller nach."
 it:

@@ -53,11 +53,11 @@ de:
   coat: "{Den chicken} {1 cm} dünn klopfen und mit {dem salt} würzen. Nacheinander {im flour}, {im egg} und {im breadcrumbs}[ mit {dem parmesan}] wenden."
   fry: "Die Schnitzel {im oil} bei kräftiger Hitze pro Seite {time} goldbraun braten und auf ein Blech legen."
   bake: "{Den sauce+mozzarella} darauf verteilen und {time} überbacken, bis das Fleisch durchgegart ist.[ Mit {dem basil} bestreuen.]"
-  tips: "Die Ränder frei lassen, dann bleiben sie knusprig."
+  tips: "Die Ränder der Schnitzel nicht belegen, dann bleiben sie knusprig."
   serve: "Mit {spaghetti} oder {fries}."
 it:
   title: Pollo alla parmigiana
-  coat: "Battete {il chicken} a {1 cm} di spessore e condite con {il salt}. Passate le fette {nel flour}, poi {nel egg} e infine {nel breadcrumbs}[ con {il parmesan}]."
+  coat: "Battete {il chicken} fino a {1 cm} di spessore e {chicken=conditelo} con {il salt}. Passate le fette {nel flour}, poi {nel egg} e infine {nel breadcrumbs}[ {breadcrumbs=mescolato} con {il parmesan}]."
   fry: "Doratele {nel oil} a fuoco medio-alto {time} per lato e trasferitele su una teglia."
   bake: "Coprite con {il sauce+mozzarella} e infornate per {time}, finché la carne è ben cotta.[ Completate con {il basil}.]"
   tips: "Lasciate scoperti i bordi, così restano croccanti."

@@ -37,9 +37,9 @@ pt:
   title: Torta de frango americana
   soften: "Refogue {o onion+carrot+celery} {no butter} por {time}, em fogo médio, e misture {o flour}."
   sauce: "Junte {o stock+milk} aos poucos e deixe engrossar por {time}. Misture {o filling+pea+salt+pepper} e deixe esfriar por {time2}."
-  fill: "Forre uma forma de {pan 23} com metade {do pastry}. Recheie, cubra com o restante, aperte a borda e faça alguns cortes."
-  bake: "Asse na parte baixa do forno por {time}, até dourar e borbulhar. Espere {time2} para cortar."
-  tips: "Deixe esfriar o recheio: quente, amolece a base."
+  fill: "Forre uma forma de {pan 23} com metade {do pastry}. Espalhe o recheio, cubra com o restante {do pastry}, aperte a borda e faça alguns cortes na superfície."
+  bake: "Asse na parte de baixo do forno por {time}, até a massa dourar e o recheio borbulhar. Espere {time2} antes de cortar."
+  tips: "Espere o recheio esfriar antes de montar a torta: se estiver quente, ele amolece a massa de baixo."
 pt-PT: { title: Empada de frango americana }
 fr:
   title: Tourte au poulet américaine
@@ -70,7 +70,7 @@ variants:
     items: { filling: "chickpea or white-bean 480 g, core, drained-rinsed" }
     en: { title: Vegetable pot pie }
     es: { title: Pot pie de verduras }
-    pt: { title: Pot pie de legumes }
+    pt: { title: "Torta americana de legumes" }
     fr: { title: Pot pie aux légumes }
     de: { title: Gemüse-Pot-Pie }
     it: { title: Pot pie di verdure }

@@ -51,8 +51,8 @@ de:
   aka: [amerikanische Muschelsuppe]
   soften: "{Den bacon+onion+celery} {im butter} bei mittlerer Hitze {time} andünsten und {den flour} einrühren."
   simmer: "Nach und nach {den stock} angießen, {den potato} zugeben und {time} weich köcheln."
-  finish: "{Den cream+clams} zugeben, {time} erhitzen, aber nicht kochen, und mit {salt+pepper} abschmecken."
-  tips: "Den Sud aus der Dose für die Suppe mitverwenden."
+  finish: "{Den cream+clams} zugeben und die Suppe {time} erhitzen, aber nicht mehr kochen lassen. Mit {salt+pepper} abschmecken."
+  tips: "Die Flüssigkeit der Muscheln auffangen und mit in die Suppe geben."
   serve: "Mit {cracker.pl} zum Darüberbröseln."
 it:
   title: Clam chowder

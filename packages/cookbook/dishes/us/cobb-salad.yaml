@@ -45,5 +45,5 @@ de:
 it:
   title: "Insalata Cobb"
   fry: "Rosolate {il bacon} a fuoco medio finché le fette sono croccanti, poi scolatele e sbriciolatele."
-  build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e {egg=disponetelo} a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il condimento rimasto."
+  build: "Emulsionate {il oil+vinegar+mustard} con {salt} e versate metà del condimento {sul romaine}. Tritate {il egg} e {egg=disponetelo} sull'insalata in file ordinate, insieme {al chicken+bacon+avocado+tomato+cheese}. Irrorate con il condimento rimasto."
   tips: "Tagliate tutto a pezzi della stessa misura e mescolate in tavola."

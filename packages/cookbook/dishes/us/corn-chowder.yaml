@@ -46,7 +46,7 @@ de:
   soften: "{Den bacon+onion} {im butter} bei mittlerer Hitze {time} andünsten."
   simmer: "{Den potato+corn+stock+thyme} zugeben und {time} weich köcheln."
   blend: "Ein Drittel der Suppe pürieren und mit {dem cream} wieder einrühren. Erhitzen und mit {salt+pepper} abschmecken."
-  tips: "Bei frischen Körnern die leeren Kolben mitkochen."
+  tips: "Wer die Körner frisch vom Kolben schneidet, kann die Kolben für mehr Aroma mitkochen."
 it:
   title: Chowder di mais
   soften: "Fate appassire {il bacon+onion} {nel butter} per {time} a fuoco medio."

@@ -29,8 +29,8 @@ pt:
   title: "Corn dogs"
   aka: [salsicha empanada no palito]
   batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe essa massa grossa para um copo alto. Espete {o sausage} em palitos."
-  fry: "Mergulhe na massa, girando, e frite aos poucos até dourarem por igual. Escorra sobre uma grade."
-  tips: "A massa escorrega com a umidade: seque tudo bem antes."
+  fry: "Mergulhe {o sausage} na massa, girando o palito para cobrir bem. Frite poucos corn dogs de cada vez, até dourarem por igual. Escorra sobre uma grade."
+  tips: "Seque bem {o sausage} antes de empanar, pois a umidade impede a massa de aderir."
 fr:
   title: "Corn dogs"
   aka: [pogos]

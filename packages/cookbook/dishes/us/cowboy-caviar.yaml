@@ -46,7 +46,7 @@ de:
   title: Cowboy Caviar (texanischer Bohnensalat)
   dress: "{Den lime+oil+cumin+salt} in einer großen Schüssel verrühren."
   toss: "{Den beans+peas+corn+tomato+peppers+onion+jalapeno} untermischen und {time} ziehen lassen.[ Zuletzt {den avocado+cilantro} unterheben.]"
-  tips: "Alles so klein wie die Körner schneiden."
+  tips: "Das Gemüse sehr fein würfeln, damit sich alle Zutaten gut mischen."
   serve: "Mit {tortilla-chips}."
 it:
   title: Cowboy caviar (insalata texana)

@@ -28,7 +28,7 @@ pt:
   syrup: "Ferva {o sugar+water+cinnamon}[ com as raspas e o suco {do orange}]."
   simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e o molho engrossar."
   cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: o molho engrossa ao descansar."
-  tips: "Dura uma semana na geladeira."
+  tips: "O molho dura uma semana na geladeira."
 fr:
   title: "Sauce {au cranberry.pl}"
   aka: [sauce aux canneberges, sauce aux atocas]
@@ -47,5 +47,5 @@ it:
   title: Salsa di mirtilli rossi
   syrup: "In un pentolino portate a bollore {il sugar+water+cinnamon}[ con la scorza e il succo {del orange}]."
   simmer: "Unite {il cranberry} e fate sobbollire per {time}, finché i frutti scoppiano."
-  cool: "Versate in una ciotola e fate intiepidire per almeno {time}: riposando si addensa."
+  cool: "Versate la salsa in una ciotola e fatela intiepidire per almeno {time}: riposando si addensa."
   tips: "Si conserva una settimana in frigorifero."

@@ -26,8 +26,8 @@ es:
 pt:
   title: Ovos recheados à americana
   aka: [ovos à diabo]
-  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse-as com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
-  fill: "Recheie as cavidades com uma colher[ e polvilhe {o paprika}]. Mantenha na geladeira."
+  mash: "Corte {o egg} ao meio, no sentido do comprimento. Retire as gemas e amasse-as com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
+  fill: "Com uma colher, recheie as claras com esse creme[ e polvilhe com {o paprika}]. Mantenha na geladeira até a hora de servir."
   tips: "Passe o recheio por uma peneira para ficar sedoso."
 fr:
   title: Œufs à la diable
@@ -45,5 +45,5 @@ it:
   title: Uova alla diavola
   aka: [uova ripiene americane]
   mash: "Tagliate {il egg} per il lungo. Prelevate i tuorli e schiacciateli finemente con {il mayonnaise+mustard+vinegar+salt}."
-  fill: "Riempite gli albumi di crema con una tasca da pasticciere o un cucchiaino[ e spolverate con {il paprika}]. Tenete in frigorifero fino al momento di servire."
+  fill: "Con una tasca da pasticciere o un cucchiaino, riempite gli albumi con la crema[ e spolverate con {il paprika}]. Tenete in frigorifero fino al momento di servire."
   tips: "Passate il ripieno al setaccio per renderlo vellutato."

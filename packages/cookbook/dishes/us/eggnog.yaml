@@ -26,8 +26,8 @@ es:
 pt:
   title: "Eggnog"
   aka: [gemada americana]
-  temper: "Bata {o yolk+sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e junte aos poucos, batendo."
-  cook: "Mexa em fogo baixo até a mistura chegar a {temp} e cobrir a colher. Coe e misture {o cream+rum+vanilla}."
+  temper: "Bata {o yolk} com {o sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e despeje aos poucos sobre {o yolk}, batendo sempre."
+  cook: "Leve ao fogo baixo e mexa até o creme chegar a {temp} e cobrir as costas da colher. Coe e misture {o cream+rum+vanilla}."
   tips: "Não deixe ferver, ou a mistura talha."
 fr:
   title: "Lait de poule"
@@ -44,4 +44,4 @@ it:
   title: "Eggnog"
   temper: "Montate {il yolk} con {il sugar} finché il composto è chiaro. Scaldate {il milk} con {il nutmeg} senza far bollire e versate a filo sul composto, mescolando con la frusta."
   cook: "Rimettete tutto nel pentolino e mescolate a fuoco dolce, finché la crema raggiunge {temp} e vela il cucchiaio. Filtratela e unite {il cream+rum+vanilla}."
-  tips: "Non fatelo mai bollire, o impazzisce."
+  tips: "Non fate mai bollire la crema, altrimenti impazzisce."

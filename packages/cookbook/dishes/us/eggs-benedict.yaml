@@ -52,11 +52,11 @@ de:
   toast: "{Den muffin} rösten[ und {den ham} in einer Pfanne erwärmen]."
   poach: "{Den vinegar} in knapp siedendes Wasser geben. {Den egg} aus einer Tasse hineingleiten lassen, {time} pochieren, bis das Eiweiß fest ist, und abtropfen lassen."
   build: "{Den ham+egg} auf {den muffin} legen und mit der Sauce überziehen."
-  tips: "Geronnene Sauce tropfenweise in einen Löffel warmes Wasser schlagen."
+  tips: "Ist die Sauce geronnen, einen Löffel warmes Wasser in eine saubere Schüssel geben und die Sauce tropfenweise unterschlagen."
 it:
   title: Uova alla Benedict
   sauce: "Montate {il yolk+lemon} con un cucchiaio d'acqua a bagnomaria per {time}, finché la salsa si addensa. Fuori dal fuoco unite {il butter} a filo e regolate di {salt}."
   toast: "Tostate {il muffin}[ e scaldate {il ham} in padella]."
-  poach: "Versate {il vinegar} in acqua che sobbolle appena. Fatevi scivolare {il egg} da una tazza, cuocete per {time}, finché l'albume è rappreso, e scolate."
+  poach: "Versate {il vinegar} in una pentola d'acqua che sobbolle appena. Fatevi scivolare {il egg} da una tazza, {egg=cuocetelo} per {time}, finché l'albume è rappreso, e {egg=scolatelo}."
   build: "Adagiate {il ham+egg} {sul muffin} e coprite con qualche cucchiaio di salsa."
-  tips: "Se la salsa impazzisce, rimontatela goccia a goccia su un cucchiaio d'acqua tiepida."
+  tips: "Se la salsa impazzisce, mettete un cucchiaio d'acqua tiepida in una ciotola pulita e versatevela goccia a goccia, sbattendo con la frusta."

@@ -58,8 +58,8 @@ de:
 it:
   title: Donuts glassati
   aka: [ciambelle americane]
-  knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e impastate per {time}, finché la massa è liscia."
-  cut: "Stendetela a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare per {time2}."
-  fry: "Friggetene pochi alla volta, {time} per lato, e scolateli su una griglia."
-  glaze: "Mescolate {il icing+water}, immergetevi gli anelli tiepidi e fate asciugare per {time2}."
-  tips: "Una fascia pallida tutto intorno indica una buona lievitazione."
+  knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e lavorate per {time}, finché l'impasto è liscio."
+  cut: "Stendete l'impasto a {12 mm} di spessore e ricavate delle ciambelle di {8 cm}. Posatele su quadrati di carta forno, coprite e fate lievitare per {time2}."
+  fry: "Friggete le ciambelle poche alla volta, {time} per lato, e scolatele su una griglia."
+  glaze: "Mescolate {il icing} con {il water}, immergete nella glassa le ciambelle tiepide e fatele asciugare per {time2}."
+  tips: "Se dopo la frittura le ciambelle hanno una fascia chiara tutto intorno, sono lievitate bene."

@@ -30,7 +30,7 @@ pt:
   title: "Gratinado americano de {green-bean}"
   blanch: "Ferva {o beans} por {time}, passe por água fria e escorra."
   sauce: "Doure {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos {o stock+milk+salt} e cozinhe por {time2}, até engrossar."
-  bake: "Misture com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
+  bake: "Misture o molho com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
   tips: "Pode montar o prato na véspera, sem a cobertura."
 fr:
   title: "Gratin américain de haricots verts"
@@ -46,7 +46,7 @@ de:
   tips: "Ohne den Belag lässt sich der Auflauf am Vortag vorbereiten."
 it:
   title: "Gratin americano di fagiolini"
-  blanch: "Lessate {il beans} per {time}, raffreddate e scolate."
+  blanch: "Lessate {il beans} per {time}, {beans=raffreddatelo} in acqua fredda e {beans=scolatelo}."
   sauce: "Rosolate {il mushroom} {nel butter} per {time}. Unite {il flour}, poi poco alla volta {il stock+milk+salt}, e fate addensare per {time2}."
-  bake: "Mescolate con {il beans} in una pirofila e infornate per {time}. Coprite con {il onion} e cuocete per altri {time2}."
-  tips: "Si può assemblare il giorno prima, senza la copertura."
+  bake: "Mescolate la salsa con {il beans} in una pirofila e infornate per {time}. Coprite con {il onion} e cuocete per altri {time2}."
+  tips: "Potete comporre il gratin il giorno prima e aggiungere {il onion} solo a fine cottura."

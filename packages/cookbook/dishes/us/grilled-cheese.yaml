@@ -36,12 +36,12 @@ fr:
 de:
   title: Grilled Cheese Sandwich
   aka: [Käsetoast aus der Pfanne, Käsesandwich]
-  build: "{Den bread} auf einer Seite bis zum Rand mit {dem butter} bestreichen. Mit {dem cheese} füllen, die bestrichenen Seiten zeigen nach außen."
+  build: "{Den bread} auf einer Seite bis zum Rand mit {dem butter} bestreichen. Je zwei Scheiben mit {dem cheese} dazwischen so zusammensetzen, dass die bestrichenen Seiten außen liegen."
   fry: "Die Sandwiches in einer Pfanne bei mäßiger Hitze {time} braten und leicht andrücken. Wenden und {time2} braten, bis die Füllung geschmolzen ist."
   tips: "Kurz den Deckel auflegen, wenn das Sandwich bräunt, bevor die Füllung schmilzt."
 it:
   title: Grilled cheese (toast al formaggio)
   aka: [toast al formaggio]
-  build: "Spalmate {il butter} su un lato {del bread}, fino ai bordi. Farcite con {il cheese}, tenendo il lato unto all'esterno."
-  fry: "Dorate in padella a fuoco medio-basso per {time}, premendo un poco, poi per {time2} dall'altro lato, finché l'interno fila."
-  tips: "Coprite un momento se l'esterno si dora prima che l'interno si sciolga."
+  build: "Spalmate {il butter} su un lato di ogni fetta di {bread}, fino ai bordi. Accoppiate le fette farcendole con {il cheese} e tenendo il lato unto all'esterno."
+  fry: "Dorate i toast in padella a fuoco medio-basso per {time}, premendoli un poco, poi girateli e cuocete ancora per {time2}, finché il ripieno è filante."
+  tips: "Se i toast si dorano prima che il ripieno sia fuso, coprite la padella per qualche istante."

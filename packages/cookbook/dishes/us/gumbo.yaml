@@ -37,11 +37,11 @@ es:
   serve: "Sobre {rice}."
 pt:
   title: Gumbo da Louisiana
-  roux: "Mexa sem parar {o oil+flour} em uma panela grossa, em fogo baixo, por {time}, até a mistura ficar bem escura."
+  roux: "Em uma panela de fundo grosso, cozinhe {o flour} {no oil} por {time}, em fogo baixo e mexendo sem parar, até obter um roux bem escuro."
   soften: "Junte com cuidado {o onion+peppers+celery}, mexa por {time} e acrescente {o garlic+spice}."
   simmer: "Despeje {o stock} aos poucos. Junte {o chicken+sausage} e cozinhe por {time}, retirando a gordura, até a carne estar bem cozida."
   finish: "Desfie {o chicken} e devolva à panela[ com {o okra}]. Cozinhe por {time} e acerte {o salt}."
-  tips: "Pontinhos pretos indicam que o roux queimou: comece de novo."
+  tips: "Se aparecerem pontinhos pretos, o roux queimou e é preciso começar de novo."
   serve: "Sobre {rice}."
 fr:
   title: Gumbo de Louisiane

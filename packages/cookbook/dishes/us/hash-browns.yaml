@@ -41,5 +41,5 @@ de:
 it:
   title: Hash browns
   wring: "Sciacquate {il potato} finché l'acqua è limpida. Strizzate con forza {il potato+onion} in un canovaccio e mescolate con {il salt+pepper}."
-  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate un pezzo alla volta e cuocete per altri {time2}."
-  tips: "Più strizzate, più la crosta sarà croccante."
+  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressatevi {il potato} in uno strato di {1 cm} e fate dorare per {time} senza mescolare. Dividete in porzioni, giratele una alla volta e cuocete per altri {time2}."
+  tips: "Più strizzate {il potato}, più la crosta sarà croccante."

@@ -37,12 +37,12 @@ fr:
 de:
   title: "Hausgemachte Zitronenlimonade"
   aka: [Limonade, Zitronenlimonade]
-  syrup: "{Den sugar} mit einem Glas {vom water} {time} erwärmen und auflösen. {time2} abkühlen lassen."
+  syrup: "Ein Glas {vom water} abnehmen und mit {dem sugar} {time} erwärmen, bis ein klarer Sirup entsteht. {time2} abkühlen lassen."
   mix: "Den Saft {vom lemon} in einen Krug seihen und mit dem Sirup und dem übrigen, sehr kalten Wasser verrühren.[ {Den ice+mint} zugeben.]"
-  tips: "Etwas Schale im heißen Sirup gibt mehr Aroma."
+  tips: "Für mehr Aroma etwas {lemon~schale} im heißen Sirup ziehen lassen."
 it:
   title: "Limonata fatta in casa"
   aka: [limonata]
-  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a ottenere uno sciroppo limpido. Fate raffreddare per {time2}."
+  syrup: "Scaldate {il sugar} con un bicchiere di {water} per {time}, fino a ottenere uno sciroppo limpido. Fate raffreddare per {time2}."
   mix: "Filtrate il succo {del lemon} in una caraffa e unite lo sciroppo e il resto dell'acqua, ben fredda.[ Aggiungete {il ice+mint}.]"
   tips: "Qualche scorza nello sciroppo caldo dà più profumo."

@@ -31,8 +31,8 @@ pt:
   title: Molho ranch caseiro
   aka: [molho ranch]
   mix: "Bata {o mayonnaise+cream+lemon} e dilua com {o milk}."
-  herbs: "Misture {o garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "Para servir com petiscos, use só um pouco do líquido."
+  herbs: "Junte {o garlic-powder+onion-powder+dill+chives+salt+pepper} e misture bem."
+  tips: "Para um molho mais espesso, bom para acompanhar petiscos, use só uma parte {do milk}."
 fr:
   title: Sauce ranch maison
   aka: [sauce ranch, vinaigrette ranch]

@@ -60,7 +60,7 @@ it:
   brown: "Rosolate {il sausage+chicken} {nel oil} per {time}, in una casseruola a fuoco vivo."
   soften: "Unite {il onion+peppers+celery} e cuocete per {time}, raschiando il fondo. Aggiungete {il garlic+spice+rice}."
   simmer: "Versate {il tomato+stock}, portate a bollore, coprite e cuocete per {time} a fuoco basso."
-  finish: "[Affondate {il shrimp} e coprite di nuovo. ]Proseguite per {time}, finché tutto è ben cotto. Fate riposare per {time2}, sgranate e regolate di {salt}."
+  finish: "[Unite {il shrimp}, {shrimp=affondandolo} {nel rice}, e coprite di nuovo. ]Proseguite la cottura per {time}, finché tutto è ben cotto. Fate riposare per {time2}, sgranate {il rice} e regolate di {salt}."
   tips: "Non mescolate dopo aver coperto, o il piatto diventa colloso."
 variants:
   vegan:

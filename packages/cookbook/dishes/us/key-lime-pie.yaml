@@ -46,10 +46,10 @@ de:
   title: Key Lime Pie
   aka: [Limettentarte]
   base: "{Den biscuit+butter} mischen, an Boden und Rand einer Pieform ({pan 23}) drücken und {time} backen."
-  fill: "{Den yolk} mit einem Löffel Abrieb dick schlagen. {Den milk} und den Saft {vom lime} einrühren und die Masse auf den Boden gießen."
+  fill: "{Den yolk} mit einem Löffel {lime~abrieb} dickcremig aufschlagen. {Den milk} und den Saft {vom lime} einrühren und die Masse auf den Boden gießen."
   bake: "{time} backen, bis die Füllung gerade fest ist, und {time2} abkühlen lassen."
   cool: "Mindestens {time} kalt stellen.[ {Den cream} steif schlagen und daraufgeben.]"
-  tips: "Nur die grüne Schale abreiben, die weiße ist bitter."
+  tips: "Nur die grüne Schale abreiben, denn die weiße Haut darunter ist bitter."
 it:
   title: Key lime pie
   aka: [torta al lime]

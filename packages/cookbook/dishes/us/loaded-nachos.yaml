@@ -29,8 +29,8 @@ es:
   tips: "Añade los ingredientes jugosos después de hornear, para que nada se ablande."
 pt:
   title: Nachos gratinados
-  layer: "Espalhe metade {do chips} em uma assadeira forrada e cubra com metade {do beans+cheese+jalapeno}. Repita."
-  bake: "Asse por {time}, até derreter e borbulhar."
+  layer: "Espalhe metade {do chips} em uma assadeira forrada e cubra com metade {do beans+cheese+jalapeno}. Repita as camadas."
+  bake: "Asse por {time}, até {o cheese} derreter e borbulhar."
   top: "Cubra com {o tomato+onion+avocado+sour-cream} e sirva na hora."
   tips: "Só junte os ingredientes que soltam líquido depois de tirar os nachos do forno."
 fr:
@@ -41,8 +41,8 @@ fr:
   tips: "Les garnitures humides s'ajoutent après cuisson, pour garder le croquant."
 de:
   title: Überbackene Nachos
-  layer: "Je die Hälfte von {dem chips+beans+cheese+jalapeno} auf ein Blech mit Backpapier schichten, dann den Rest."
-  bake: "{time} überbacken, bis es blubbert."
+  layer: "Jeweils die Hälfte {vom chips+beans+cheese+jalapeno} auf einem Blech mit Backpapier verteilen. Die andere Hälfte ebenso daraufschichten."
+  bake: "{time} überbacken, bis {der cheese} geschmolzen ist und Blasen wirft."
   top: "{Den tomato+onion+avocado+sour-cream} darauf verteilen und sofort servieren."
   tips: "Feuchter Belag kommt erst nach dem Backen darauf, so bleibt alles knusprig."
 it:

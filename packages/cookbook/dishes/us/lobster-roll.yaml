@@ -54,4 +54,4 @@ it:
   poach: "Lessate {il lobster} in acqua salata per {time}, o più a lungo per le pezzature grandi, finché la polpa è opaca. Raffreddate per {time2} in acqua ghiacciata."
   dress: "Estraete la polpa, tagliatela a pezzi grossi e conditela con {il mayonnaise+celery+lemon}. Regolate di {salt}."
   toast: "Tostate {il bun} in padella {nel butter}, finché la superficie è dorata, e farcite con la polpa condita.[ Completate con {il chives}.]"
-  tips: "Asciugate bene i pezzi, così la salsa aderisce."
+  tips: "Asciugate bene la polpa prima di condirla, così la salsa aderisce meglio."

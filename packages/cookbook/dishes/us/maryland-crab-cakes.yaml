@@ -48,4 +48,4 @@ it:
   aka: [polpette di granchio]
   mix: "Sbattete {il egg+mayonnaise+mustard+sauce+paprika}. Incorporate {il crab+crumbs} e formate medaglioni spessi {2.5 cm}."
   fry: "Cuocete i medaglioni {nel oil} a fuoco medio per {time}, poi girateli e proseguite per {time2}, finché sono dorati e caldi al cuore.[ Servite con {il lemon}.]"
-  tips: "Mescolate con delicatezza per lasciare i pezzi interi."
+  tips: "Mescolate con delicatezza, per non sminuzzare {il crab}."

@@ -54,4 +54,4 @@ it:
   shape: "Formate delle palline grandi come un pugno. Bucatele al centro con un dito e allargate il foro fino a {4 cm}, poi copritele e fatele riposare per {time2}."
   boil: "Fate bollire dell'acqua con il resto {del syrup}. Sbollentate gli anelli un minuto per lato e scolate.[ Cospargete con {il sesame}.]"
   bake: "Infornate su una teglia foderata per {time}, finché sono ben dorati."
-  tips: "Sono pronti da sbollentare quando, messi in acqua fredda, galleggiano."
+  tips: "I bagel sono pronti da sbollentare quando, immersi in acqua fredda, galleggiano."

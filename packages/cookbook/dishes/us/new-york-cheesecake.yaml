@@ -35,8 +35,8 @@ pt:
   aka: [cheesecake assado, cheesecake de forno]
   base: "Misture {o biscuit+butter}, aperte no fundo de uma forma de aro removível de {pan 24} untada e asse por {time}."
   fill: "Bata {o cheese+sugar+starch} em velocidade baixa. Junte {o cream+vanilla+zest} e, aos poucos, {o egg}. Despeje sobre a base."
-  bake: "Baixe o forno para {temp} e asse por {time}, até só o centro tremer. Deixe por {time2} no forno desligado e entreaberto e passe uma faca na borda."
-  tips: "Bata o mínimo possível: é o ar que racha a superfície."
+  bake: "Reduza a temperatura do forno para {temp} e asse por {time}, até as bordas firmarem e só o centro tremer de leve. Deixe o cheesecake por {time2} no forno desligado, com a porta entreaberta, e depois passe uma faca em volta para soltá-lo da forma."
+  tips: "Bata o recheio o mínimo possível: o excesso de ar faz a superfície rachar."
 pt-PT: { title: Cheesecake de Nova Iorque }
 fr:
   title: Cheesecake new-yorkais
@@ -55,7 +55,7 @@ de:
 it:
   title: New York cheesecake
   aka: [cheesecake cotta, cheesecake al forno]
-  base: "Mescolate {il biscuit+butter}, pressate in uno stampo a cerniera unto da {pan 24} e infornate per {time}."
+  base: "Mescolate {il biscuit+butter}, pressate il composto sul fondo di uno stampo a cerniera da {pan 24} già unto e infornate per {time}."
   fill: "Lavorate {il cheese+sugar+starch} con le fruste a bassa velocità, finché la crema è liscia. Unite {il cream+vanilla+zest}, poi {il egg} poco alla volta, e versate il composto sulla base."
-  bake: "Abbassate a {temp} e cuocete per {time}, finché trema solo il centro. Lasciate per {time2} nel forno spento e socchiuso, poi staccate il bordo con un coltello."
-  tips: "Montate il meno possibile: è l'aria a far crepare la superficie."
+  bake: "Abbassate la temperatura a {temp} e cuocete per {time}, finché trema solo il centro. Lasciate la torta per {time2} nel forno spento e socchiuso, poi staccatela dal bordo dello stampo con un coltello."
+  tips: "Lavorate la crema il meno possibile: se incorpora aria, in cottura la superficie si spacca."

@@ -48,4 +48,4 @@ it:
   aka: [biscotti d'avena e uvetta]
   mix: "Montate {il butter} con {il sugar} finché il composto è soffice, poi unite {il egg}. Incorporate {il flour+soda+cinnamon+salt} e infine {il oats+raisin}."
   bake: "Disponete cucchiaiate di impasto a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate per {time2} sulla teglia."
-  tips: "Fate prima rinvenire la frutta in acqua calda e asciugatela."
+  tips: "Prima di usare {il raisin}, {raisin=fatelo} rinvenire in acqua calda e {raisin=asciugatelo}."

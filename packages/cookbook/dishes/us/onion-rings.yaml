@@ -44,6 +44,6 @@ de:
 it:
   title: Anelli di cipolla fritti
   aka: [anelli di cipolla]
-  batter: "Infarinate {il onion} con qualche cucchiaio {del flour}. Per la pastella, mescolate il resto con {il cornstarch+baking-powder+paprika+salt} e versate {il fizz}, mescolando velocemente con la frusta."
-  fry: "Immergete gli anelli e friggetene pochi alla volta per {time}, girandoli, finché sono dorati. Scolate su una griglia."
-  tips: "Più la pastella è fredda, più vengono croccanti."
+  batter: "Infarinate {il onion} con qualche cucchiaio di {flour}. Per la pastella, riunite in una ciotola il resto {del flour}, {il cornstarch+baking-powder+paprika+salt}, poi versate {il fizz}, mescolando velocemente con la frusta."
+  fry: "Immergete gli anelli nella pastella e friggeteli pochi alla volta per {time}, girandoli, finché sono dorati. Scolateli su una griglia."
+  tips: "Più la pastella è fredda, più gli anelli vengono croccanti."

@@ -55,8 +55,8 @@ de:
   tips: "Ein durchwachsenes Stück wählen, magere werden trocken."
 it:
   title: Brasato all'americana
-  sear: "Condite {il beef} con {il salt+pepper} e rosolate la carne {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."
+  sear: "Condite {il beef} con {il salt+pepper} e {beef=rosolatelo} {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."
   braise: "Aggiungete {il paste+stock+thyme}, raschiate il fondo, coprite e infornate per {time}."
   veg: "Unite {il carrot+potato} e cuocete con il coperchio per altri {time}, finché la carne si sfalda con la forchetta."
-  finish: "Trasferite tutto su un piatto e sgrassate il fondo. Fatelo bollire per {time}[ con {il cornstarch}, {cornstarch=sciolto} in acqua fredda,] e versatelo sopra."
+  finish: "Trasferite la carne e le verdure su un piatto e sgrassate il fondo di cottura. Fatelo bollire per {time}[ con {il cornstarch}, {cornstarch=sciolto} in acqua fredda,] e versatelo sul brasato."
   tips: "Scegliete un taglio marezzato: quelli magri si asciugano."

@@ -34,10 +34,10 @@ pt:
   title: Torta de abóbora americana
   aka: [tarte de abóbora]
   roast: "Asse {o pumpkin.sg} por {time}, com papel-alumínio por cima, até ficar bem {pumpkin.sg=macio}."
-  blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
-  blend: "Deixe {o pumpkin.sg} amornar, triture com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
-  bake: "Asse a {temp} por {time}, até só o centro tremer. Deixe esfriar por {time2} e guarde na geladeira."
-  tips: "Se a torta rachar, passou do ponto: o recheio acaba de ganhar consistência ao esfriar."
+  blind: "Forre uma forma de {pan 23} com {o pastry}, cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}."
+  blend: "Deixe {o pumpkin.sg} amornar e triture com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt}. Despeje o creme sobre a massa."
+  bake: "Asse a {temp} por {time}, até as bordas firmarem e só o centro tremer de leve. Deixe esfriar por {time2} e guarde na geladeira."
+  tips: "Tire a torta do forno com o centro ainda mole, pois o recheio termina de firmar ao esfriar. Se assar demais, ela racha."
 pt-PT: { title: Tarte de abóbora americana }
 fr:
   title: Pumpkin pie
@@ -59,7 +59,7 @@ it:
   title: Pumpkin pie
   aka: [torta di zucca americana]
   roast: "Cuocete {il pumpkin.sg} in forno sotto un foglio di alluminio per {time}, finché la polpa si disfa."
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
-  blend: "Fate intiepidire {il pumpkin.sg}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Coprite con carta forno e pesi e cuocete in bianco per {time}, poi toglieteli e proseguite per {time2}."
+  blend: "Fate intiepidire {il pumpkin.sg}, frullatene la polpa con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate la crema nel guscio."
   bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare per {time2} e conservate in frigorifero."
   tips: "Le crepe indicano una cottura eccessiva: la torta finisce di rassodarsi raffreddandosi."

@@ -34,9 +34,9 @@ pt:
   title: Red beans and rice da Louisiana
   aka: [feijão vermelho com arroz cajun]
   fry: "Refogue {o sausage+onion+peppers+celery} {no oil} por {time}, em fogo médio, até dourar de leve."
-  simmer: "Junte {o garlic+spice+thyme+beans+stock} e ferva por {time}, amassando um quarto dos grãos até ficar cremoso."
-  mash: "Acerte {o salt} e sirva sobre {o rice}."
-  tips: "Leve {hot-sauce} à mesa."
+  simmer: "Junte {o garlic+spice+thyme+beans+stock} e ferva por {time}, amassando um quarto dos grãos para engrossar o caldo."
+  mash: "Acerte {o salt} e sirva {o beans} sobre {o rice}."
+  tips: "Sirva com {hot-sauce} à parte, para cada um temperar a gosto."
 fr:
   title: Riz aux haricots rouges de Louisiane
   fry: "Faites revenir {le sausage+onion+peppers+celery} {time} dans {le oil}, à feu assez vif."
@@ -54,5 +54,5 @@ it:
   title: Riso e fagioli rossi della Louisiana
   fry: "Rosolate {il sausage+onion+peppers+celery} {nel oil} per {time} a fuoco medio-alto."
   simmer: "Unite {il garlic+spice+thyme+beans+stock} e fate bollire per {time}, schiacciando un quarto dei legumi per rendere tutto cremoso."
-  mash: "Regolate di {salt} e servite {sul rice}."
+  mash: "Regolate di {salt} e servite {il beans} {sul rice}."
   tips: "Portate in tavola {il hot-sauce}."

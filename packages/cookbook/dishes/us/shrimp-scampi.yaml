@@ -41,12 +41,12 @@ fr:
   serve: "Sur {du linguine} ou avec {du bread}."
 de:
   title: Shrimp Scampi
-  sear: "{Den shrimp} mit {dem salt} würzen und {im oil} bei starker Hitze {time} braten, bis nichts mehr glasig ist. Herausnehmen."
+  sear: "{Den shrimp} mit {dem salt} würzen und {im oil} bei starker Hitze {time} braten, bis {shrimp=er} nicht mehr glasig {shrimp=ist/sind}. Herausnehmen."
   sauce: "Die Hitze senken und {den garlic+chilli} kurz andünsten. Mit {dem wine} ablöschen und auf die Hälfte einkochen."
   finish: "Vom Herd nehmen und {den butter} einrühren. {Den shrimp+lemon+parsley} darin schwenken."
   serve: "Auf {linguine} oder mit {bread}."
 it:
-  title: Shrimp scampi
+  title: "Gamberi all'aglio all'americana (shrimp scampi)"
   sear: "Condite {il shrimp} con {il salt} e {shrimp=scottatelo} {nel oil} per {time} a fuoco vivo, finché la polpa è opaca. Tenete da parte."
   sauce: "Abbassate il fuoco e fate insaporire {il garlic+chilli}. Sfumate con {il wine} e fate ridurre della metà."
   finish: "Fuori dal fuoco legate con {il butter}. Unite {il shrimp+lemon+parsley}."

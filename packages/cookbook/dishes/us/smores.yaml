@@ -36,5 +36,5 @@ de:
 it:
   title: "S'mores"
   lay: "Disponete metà {del biscuit} su un piatto e distribuitevi {il chocolate}."
-  toast: "Infilzate {il marshmallow} su degli spiedini e {marshmallow=tostatelo} sopra la brace, girando, finché la superficie è dorata. {marshmallow=Adagiatelo} sulle basi, chiudete con il resto {del biscuit} e sfilate lo spiedino."
+  toast: "Infilzate {il marshmallow} su degli spiedini e {marshmallow=tostatelo} sopra la brace, {marshmallow=girandolo}, finché la superficie è dorata. {marshmallow=Adagiatelo} {sul chocolate}, chiudete con il resto {del biscuit} e sfilate gli spiedini."
   tips: "Aspettate un minuto prima di mordere: il cuore scotta."

@@ -29,9 +29,9 @@ es:
   tips: "Si la masa se pega, enfríala media hora."
 pt:
   title: Snickerdoodles
-  mix: "Bata {o butter+sugar} até ficar fofo. Junte {o egg} e depois {o flour+tartar+soda+salt}."
+  mix: "Bata {o butter+sugar} até obter um creme fofo. Junte {o egg} e depois {o flour+tartar+soda+salt}."
   roll: "Faça bolinhas de {3 cm} e passe-as por uma mistura de {cinnamon+coat}. Disponha-as bem espaçadas em assadeiras forradas."
-  bake: "Asse por {time}, até racharem, com a borda firme e o centro macio. Deixe na assadeira por {time2}."
+  bake: "Asse por {time}, até a superfície rachar; as bordas devem ficar firmes e o centro, macio. Deixe descansar na assadeira por {time2}."
   tips: "Se a massa grudar, deixe-a meia hora na geladeira."
 fr:
   title: Snickerdoodles
@@ -49,5 +49,5 @@ it:
   title: Snickerdoodles
   mix: "Montate {il butter+sugar}. Unite {il egg}, poi {il flour+tartar+soda+salt}."
   roll: "Formate palline di {3 cm} e passatele in un misto di {cinnamon+coat}. Distanziatele su teglie foderate."
-  bake: "Infornate per {time}, finché sono screpolate, sode ai bordi e morbide al centro. Lasciatele {time2} sulla teglia."
+  bake: "Infornate per {time}, finché i biscotti sono screpolati, sodi ai bordi e morbidi al centro. Lasciateli per {time2} sulla teglia."
   tips: "Se l'impasto appiccica, raffreddatelo per mezz'ora."

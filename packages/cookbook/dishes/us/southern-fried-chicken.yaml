@@ -36,8 +36,8 @@ pt:
   aka: [frango frito crocante]
   marinate: "Cubra {o chicken} com {o buttermilk} e metade {do salt} e deixe na geladeira por pelo menos {time}."
   coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o restante {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço na mistura, apertando bem."
-  fry: "Frite aos poucos, {time} de cada vez, virando na metade do tempo, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
-  tips: "Espere o óleo recuperar o calor entre uma fritura e outra."
+  fry: "Frite poucos pedaços de cada vez por {time}, virando-os na metade do tempo, até ficarem dourados e bem cozidos junto ao osso. Escorra sobre uma grade."
+  tips: "Espere o óleo voltar à temperatura certa entre uma fritura e outra."
 fr:
   title: Poulet frit à l'américaine
   aka: [poulet frit, poulet frit croustillant]
@@ -56,6 +56,6 @@ it:
   title: Pollo fritto all'americana
   aka: [pollo fritto americano, pollo fritto croccante]
   marinate: "Coprite {il chicken} con {il buttermilk} e metà {del salt} e lasciate in frigorifero per almeno {time}."
-  coat: "Mescolate {il flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con il resto {del salt} e qualche cucchiaio di marinata, formando dei grumi. Passatevi ogni pezzo premendo bene."
-  fry: "Friggete pochi pezzi alla volta per {time}, girandoli a metà, finché sono dorati e ben cotti fino all'osso. Scolate su una griglia."
+  coat: "Mescolate {il flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con il resto {del salt} e qualche cucchiaio di marinata, in modo che si formino dei piccoli grumi. Passate {il chicken} in questa panatura, premendo bene."
+  fry: "Friggete pochi pezzi alla volta per {time}, girandoli a metà cottura, finché sono dorati e ben cotti fino all'osso. Scolateli su una griglia."
   tips: "Tra una frittura e l'altra riportate l'olio in temperatura."

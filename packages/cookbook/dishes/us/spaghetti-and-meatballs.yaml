@@ -35,10 +35,10 @@ es:
 pt:
   title: "{spaghetti} com almôndegas"
   aka: [macarrão com almôndegas]
-  shape: "Molhe {o breadcrumbs} com {o milk}. Misture {o meat+egg+parmesan} e depois metade {do salt}, e enrole bolas de {4 cm}."
+  shape: "Umedeça {o breadcrumbs} com {o milk}. Junte {o meat+egg+parmesan}, tempere com metade {do salt} e misture. Molde almôndegas de {4 cm}."
   brown: "Doure-as {no oil} por {time}, em uma panela larga em fogo médio, juntando {o garlic} no final."
-  simmer: "Acrescente {o tomato+oregano} e depois o restante {do salt}. Deixe em fogo baixo por {time}, até as almôndegas estarem bem cozidas."
-  toss: "Envolva {o spaghetti} na maior parte do molho e sirva por cima as almôndegas com o restante."
+  simmer: "Acrescente {o tomato+oregano} e tempere com o restante {do salt}. Deixe em fogo baixo por {time}, até as almôndegas estarem bem cozidas."
+  toss: "Misture {o spaghetti} com a maior parte do molho. Sirva com as almôndegas e o restante do molho por cima."
   tips: "Molde as almôndegas com as mãos molhadas e sem apertar."
 fr:
   title: Spaghettis aux boulettes
@@ -62,4 +62,4 @@ it:
   brown: "Rosolatele {nel oil} per {time} a fuoco medio-alto, aggiungendo {il garlic} alla fine."
   simmer: "Unite {il tomato+oregano}, poi il resto {del salt}. Fate sobbollire per {time}, con il coperchio socchiuso, finché le polpette sono ben cotte."
   toss: "Condite {il spaghetti} con gran parte del sugo e disponete sopra le polpette con il sugo rimasto."
-  tips: "Formatele con le mani bagnate, senza premere."
+  tips: "Formate le polpette con le mani bagnate, senza comprimerle."

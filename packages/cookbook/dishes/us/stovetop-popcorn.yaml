@@ -34,11 +34,11 @@ fr:
   season: "Versez aussitôt dans un saladier et mélangez avec {le butter+salt}."
 de:
   title: Popcorn aus dem Topf
-  test: "{Den oil} mit ein paar Körnern {vom kernels} in einem großen Topf zugedeckt auf mittlerer Stufe erhitzen, bis sie platzen."
-  pop: "Den Rest zugeben und {time} aufplatzen lassen, dabei den Deckel einen Spalt offen halten. Oft rütteln, bis es nur noch alle paar Sekunden knallt."
+  test: "{Den oil} in einen großen Topf geben, ein paar Körner {kernels} zufügen und zugedeckt auf mittlerer Stufe erhitzen, bis die Körner aufplatzen."
+  pop: "Die übrigen Körner zugeben und {time} aufplatzen lassen, dabei den Deckel einen Spalt offen halten. Den Topf oft rütteln, bis es nur noch alle paar Sekunden knallt."
   season: "Sofort in eine Schüssel geben und mit {dem butter+salt} mischen."
 it:
   title: Popcorn in pentola
-  test: "Scaldate {il oil} a fuoco medio in una pentola grande coperta, con qualche chicco di {kernels}, finché i chicchi scoppiano."
-  pop: "Unite il resto e cuocete {time} con il coperchio appena scostato, scuotendo spesso, finché gli scoppi si diradano."
+  test: "Mettete {il oil} e qualche chicco di {kernels} in una pentola grande, coprite e scaldate a fuoco medio finché i chicchi scoppiano."
+  pop: "Unite il resto {del kernels} e cuocete per {time} con il coperchio appena scostato, scuotendo spesso la pentola, finché gli scoppi si diradano."
   season: "Versate subito in una ciotola e condite con {il butter+salt}."

@@ -27,9 +27,9 @@ es:
   tips: "Hunde el cortador sin girarlo para que suban rectos."
 pt:
   title: "Shortcake de morango"
-  dough: "Misture {o strawberry} com metade {do sugar}. Esfarele {o butter} com {o flour+powder+salt}, misture o restante {do sugar} e junte {o milk}. Estenda a massa com {2.5 cm} de espessura e corte discos."
+  dough: "Misture {o strawberry} com metade {do sugar} e reserve. Em outra tigela, misture com a ponta dos dedos {o butter+flour+powder+salt}. Junte o restante {do sugar} e {o milk}. Estenda a massa com {2.5 cm} de espessura e corte discos."
   bake: "Asse em uma assadeira forrada por {time}, até dourar, e deixe esfriar por {time2}."
-  fill: "Bata {o cream} em picos moles. Abra os discos e recheie com a fruta, a calda e {o cream}."
+  fill: "Bata {o cream} até formar picos moles. Corte os discos ao meio e recheie-os com {o strawberry}, a calda que se formou e o creme batido."
   tips: "Aperte o cortador sem girar, para os discos crescerem por igual."
 fr:
   title: "Shortcake aux fraises"

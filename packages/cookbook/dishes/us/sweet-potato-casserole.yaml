@@ -36,8 +36,8 @@ fr:
 de:
   title: "Amerikanischer Süßkartoffelauflauf"
   mash: "{Den potato} mit {dem butter+sugar+milk+cinnamon+salt} stampfen und in eine Form ({pan 20x30}) streichen."
-  bake: "Mit {dem pecan} bestreuen und {time} backen.[ {Den marshmallow} nur die letzten Minuten mitbräunen.]"
-  tips: "Die Stücke vor dem Stampfen gut ausdampfen lassen."
+  bake: "Mit {dem pecan} bestreuen und {time} backen.[ {Den marshmallow} erst in den letzten Minuten darauf verteilen und bräunen lassen.]"
+  tips: "{Den potato} vor dem Stampfen gut ausdampfen lassen."
 it:
   title: "Sformato americano di patate dolci"
   mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete in una pirofila da {pan 20x30}."

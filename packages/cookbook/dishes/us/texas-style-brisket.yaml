@@ -54,4 +54,4 @@ it:
   roast: "Infornate per {time} su una griglia sopra una teglia, con il grasso in alto, finché la crosta è scura."
   wrap: "Avvolgete bene la carne nell'alluminio e cuocetela per altre {time}, finché raggiunge {temp} al cuore e uno stecco entra senza resistenza."
   rest: "Fate riposare la carne nel cartoccio per {time}. Affettatela controfibra e bagnatela con il sugo di cottura."
-  tips: "Osservate il verso delle fibre prima che la crosta lo nasconda."
+  tips: "Prima di infornare la carne, osservate il verso delle fibre: dopo la cottura la crosta le nasconde e sarà più difficile capire come affettarla."

@@ -44,6 +44,6 @@ de:
 it:
   title: "Tuna melt"
   aka: [toast al tonno]
-  build: "Mescolate {il tuna+mayonnaise+celery+gherkin}. Farcite {il bread}, aggiungete {il cheddar} e spalmate {il butter} all'esterno."
-  toast: "Dorate in padella a fuoco medio-basso {time} per lato."
-  tips: "Sgocciolate bene il pesce, o bagnerà tutto."
+  build: "Mescolate {il tuna+mayonnaise+celery+gherkin}. Farcite {il bread} con questo composto e con {il cheddar}, poi spalmate {il butter} sull'esterno dei sandwich."
+  toast: "Fate dorare i sandwich in padella a fuoco medio-basso, {time} per lato."
+  tips: "Sgocciolate bene {il tuna}, altrimenti il pane si inzuppa."

@@ -25,8 +25,8 @@ pt:
   title: "Milk-shake de baunilha"
   aka: [batido de baunilha]
   soften: "Deixe {o icecream} amolecer por {time} enquanto os copos gelam no congelador."
-  blend: "Triture rapidamente com {o milk+vanilla} e sirva em seguida.[ Cubra com {o top}.]"
-  tips: "Se triturar demais, a bebida aquece e fica líquida."
+  blend: "Bata {o icecream} rapidamente no liquidificador com {o milk+vanilla} e distribua pelos copos.[ Cubra com {o top}.] Sirva em seguida."
+  tips: "Não bata demais, ou a bebida perde a cremosidade e fica rala."
 fr:
   title: "Milk-shake à la vanille"
   soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."
@@ -42,5 +42,5 @@ it:
   title: "Milkshake alla vaniglia"
   aka: [frappè]
   soften: "Fate ammorbidire {il icecream} per {time} e mettete i bicchieri nel congelatore."
-  blend: "Frullate con {il milk+vanilla} per pochi secondi, finché il composto è cremoso, e versatelo subito nei bicchieri.[ Completate con {il top}.]"
+  blend: "Frullate {il icecream} con {il milk+vanilla} per pochi secondi, finché il composto è cremoso, e versatelo subito nei bicchieri.[ Completate con {il top}.]"
   tips: "Se frullate a lungo, il milkshake si scalda e diventa liquido."

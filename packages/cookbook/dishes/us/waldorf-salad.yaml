@@ -30,9 +30,9 @@ fr:
   mix: "Arrosez {le apple} avec {le lemon}. Incorporez {le celery+grape+mayo}, rectifiez en {salt} et ajoutez {le walnut} au moment de servir."
 de:
   title: Waldorfsalat
-  toast: "{Den walnut} ohne Fett bei mittlerer Hitze {time} rösten. Abkühlen lassen und zerbrechen."
-  mix: "{Den apple} mit {dem lemon} mischen, damit nichts braun wird. {Den celery+grape+mayo} unterheben, mit {salt} abschmecken und {den walnut} erst zum Servieren zugeben."
+  toast: "{Den walnut} ohne Fett bei mittlerer Hitze {time} rösten. Abkühlen lassen und in grobe Stücke brechen."
+  mix: "{Den apple} mit {dem lemon} mischen, damit {apple=er} nicht braun {apple=wird/werden}. {Den celery+grape+mayo} unterheben, den Salat mit {salt} abschmecken und {den walnut} erst zum Servieren zugeben."
 it:
   title: Insalata Waldorf
-  toast: "Tostate {il walnut} in padella per {time} a fuoco medio. Fate raffreddare e spezzettate."
+  toast: "Tostate {il walnut} in padella per {time} a fuoco medio, poi {walnut=fatelo} raffreddare e {walnut=spezzettatelo}."
   mix: "Irrorate {il apple} con {il lemon}. Unite {il celery+grape+mayo}, regolate di {salt} e aggiungete {il walnut} al momento di servire."

@@ -34,9 +34,9 @@ pt:
   title: Pascualina uruguaia
   wilt: "Escalde {o chard} por {time}, deixe esfriar, esprema bem e pique."
   mix: "Refogue {o onion+bell} {no oil} por {time}. Fora do fogo, misture {o chard+cheese+nutmeg+salt} e junte cerca de um terço {do egg}."
-  fill: "Forre uma forma de {pan 26} com pouco mais da metade {do pastry} e recheie. Abra covas e quebre nelas os ovos restantes. Cubra com o resto da massa, feche e fure."
+  fill: "Forre uma forma de {pan 26} com pouco mais da metade {do pastry} e espalhe o recheio. Abra cavidades com uma colher e quebre nelas os ovos restantes. Cubra com o resto da massa, feche as bordas e fure a superfície com um garfo."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para cortar."
-  tips: "Torça as folhas em um pano para a base não encharcar."
+  tips: "Esprema bem {o chard} em um pano, para a massa de baixo não ficar encharcada."
 fr:
   title: Pascualina uruguayenne
   wilt: "Faites blanchir {le chard} {time}, {chard=passez-le} sous l'eau froide, puis {chard=essorez-le} bien et {chard=hachez-le}."
@@ -55,6 +55,6 @@ it:
   title: Pascualina uruguaiana
   wilt: "Sbollentate {il chard} per {time}, poi raffreddate le foglie, strizzatele bene e tritatele."
   mix: "Fate appassire {il onion+bell} {nel oil} per {time}. Fuori dal fuoco unite {il chard+cheese+nutmeg+salt}, poi circa un terzo {del egg}."
-  fill: "Foderate uno stampo da {pan 26} con poco più di metà {del pastry} e farcite. Scavate delle fossette e rompetevi le uova rimaste. Coprite con il resto della pasta, sigillate e bucherellate."
+  fill: "Foderate uno stampo da {pan 26} con poco più di metà {del pastry} e distribuitevi il ripieno. Scavate delle fossette e rompetevi le uova rimaste. Coprite con il resto della pasta, sigillate i bordi e bucherellate la superficie."
   bake: "Infornate {time}, fino a doratura. Attendete {time2} prima di tagliare."
   tips: "Strizzate le foglie in un canovaccio, o il fondo resta umido."

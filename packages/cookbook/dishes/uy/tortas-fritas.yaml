@@ -47,6 +47,6 @@ de:
 it:
   title: Tortas fritas
   dough: "Mescolate {il flour+baking-powder+salt}, unite {il fat+water} e impastate {time}. Coprite e fate riposare {time2}."
-  shape: "Stendete dischi di {14 cm}, spessi {4 mm}, e incideteli al centro."
-  fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati, e scolateli.[ Cospargete subito con {il sugar}.]"
-  tips: "Il taglio evita che si gonfino come palloncini."
+  shape: "Stendete l'impasto in dischi di {14 cm}, spessi {4 mm}, e incideteli al centro."
+  fry: "Friggete i dischi uno alla volta, {time} per lato, finché sono gonfi e dorati, e scolateli.[ Cospargeteli subito con {il sugar}.]"
+  tips: "Il taglio al centro evita che le tortas fritas si gonfino come palloncini."

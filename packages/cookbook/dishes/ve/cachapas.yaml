@@ -48,6 +48,6 @@ de:
 it:
   title: Cachapas
   batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} fino a ottenere una pastella densa e grossolana. Fate riposare {time}."
-  cook: "Ungete una padella con un po' {del butter} a fuoco medio. Stendete un mestolo abbondante di pastella allo spessore di {1 cm} e dorate {time} per lato."
-  fill: "Spalmate il resto {del butter}, mettete {il cheese} su una metà e ripiegate."
+  cook: "Scaldate una padella a fuoco medio e ungetela con un po' di {butter}. Stendetevi un mestolo abbondante di pastella allo spessore di {1 cm} e fate dorare la cachapa per {time} per lato."
+  fill: "Spalmate ogni cachapa con un po' {del butter} {butter=rimasto}, mettete {il cheese} su una metà e ripiegatela."
   tips: "Girate la cachapa solo quando la superficie è asciutta, o si rompe."

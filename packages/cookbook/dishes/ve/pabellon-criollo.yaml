@@ -58,7 +58,7 @@ de:
 it:
   title: Pabellón criollo
   boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate la carne e tenete da parte il brodo."
-  base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Spostatene un terzo in un pentolino."
+  base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Trasferite un terzo del soffritto in un pentolino."
   stew: "Al soffritto rimasto unite la carne, {il tomato} e due mestoli di brodo; nel pentolino mettete {il beans} e un mestolo di brodo. Fate restringere entrambi i sughi per {time}."
   plate: "Dorate {il plantain} nell'olio rimasto, {time} per lato. Servite tutto nello stesso piatto."
   tips: "Con un {egg.sg} fritto sopra si chiama «a caballo»."

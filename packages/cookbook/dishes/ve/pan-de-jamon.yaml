@@ -33,9 +33,9 @@ es:
 pt:
   title: "Pan de jamón venezuelano"
   knead: "Sove {o flour+milk+yeast+sugar+butter+salt} com metade {do egg} por {time}, até a massa ficar lisa e elástica."
-  roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe crescer por {time2} em uma assadeira forrada, com o lado fechado para baixo."
-  bake: "Fure, pincele com o resto {do egg} e asse por {time}, até ficar dourado e bem cozido."
-  tips: "Deixe amornar antes de fatiar, para não se desfazer."
+  roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe crescer por {time2} em uma assadeira forrada, com a emenda para baixo."
+  bake: "Fure a massa com um garfo, pincele com o resto {do egg} e asse por {time}, até o pão ficar dourado e bem assado."
+  tips: "Deixe o pão amornar antes de fatiar, para que não se desfaça."
 fr:
   title: "Pan de jamón (pain de Noël vénézuélien)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."

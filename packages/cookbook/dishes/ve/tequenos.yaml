@@ -53,7 +53,7 @@ de:
 it:
   title: Tequeños
   dough: "Impastate {il flour+sugar+salt+butter+egg+water} per {time}. Coprite e fate riposare {time2}."
-  wind: "Stendete a {2 mm} e tagliate strisce larghe {2 cm}. Avvolgetele a spirale su ogni bastoncino di {cheese}, sovrapponendo i bordi, e sigillate le punte."
-  fry: "Friggetene pochi alla volta per {time}, fino a doratura, e scolate."
+  wind: "Stendete l'impasto a {2 mm} di spessore e tagliatelo a strisce larghe {2 cm}. Avvolgetene una a spirale intorno a ogni bastoncino di {cheese}, sovrapponendo i bordi, e sigillate le estremità."
+  fry: "Friggete i tequeños pochi alla volta per {time}, fino a doratura, e scolateli."
   tips: "Non lasciate fessure, o il ripieno cola nell'olio."
   serve: "Con guasacaca."

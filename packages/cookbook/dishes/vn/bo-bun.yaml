@@ -57,7 +57,7 @@ de:
 it:
   title: "Bò bún"
   aka: [insalata vietnamita di noodles]
-  marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate marinare per {time}. Unite il resto con {il sugar+water+lime} per la salsa."
+  marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate marinare per {time}. Per il condimento, mescolate il resto {del garlic+fish} con {il sugar+water+lime}."
   sear: "Saltate {il onion} e la carne {nel oil} per {time} a fuoco molto vivo, giusto per rosolare."
-  bowl: "Dividete {il lettuce+noodles+carrot+mint} nelle ciotole. Aggiungete la carne calda[ e {il peanut}] e irrorate con la salsa."
+  bowl: "Dividete {il lettuce+noodles+carrot+mint} nelle ciotole. Aggiungete la carne calda[ e {il peanut}] e irrorate con il condimento."
   tips: "Saltate poca carne alla volta, così si rosola senza lessarsi."

@@ -32,10 +32,10 @@ es:
 pt:
   title: "Rolinhos vietnamitas"
   aka: [rolinho de papel de arroz, rolinhos de verão]
-  sauce: "Bata {o hoisin+peanut} com {o water} para o molho."
+  sauce: "Para o molho, misture bem {o hoisin+peanut} com {o water}."
   fill: "Molhe {o paper.pl} rapidamente em água morna, uma de cada vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
   roll: "Dobre a borda sobre o recheio, feche os lados e enrole, apertando bem. Mantenha os rolinhos separados sob um pano úmido e sirva com o molho."
-  tips: "Tire cada folha da água ainda firme: acaba de amolecer na tábua."
+  tips: "Tire cada folha da água enquanto ainda estiver firme, pois ela termina de amolecer na tábua."
 fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]
@@ -53,7 +53,7 @@ de:
 it:
   title: "Involtini vietnamiti"
   aka: [involtini estivi, involtini di carta di riso]
-  sauce: "Sbattete {il hoisin+peanut} con {il water} per la salsa."
+  sauce: "Preparate la salsa sbattendo {il hoisin+peanut} con {il water}."
   fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete ogni foglio su un tagliere umido. Disponete sul lato più vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
   roll: "Ripiegate il bordo sul ripieno, chiudete i lati e arrotolate stretto. Tenete gli involtini distanziati sotto un telo umido e serviteli con la salsa."
   tips: "Togliete ogni foglio dall'acqua quando è ancora un po' rigido: si ammorbidisce mentre lo farcite."

@@ -63,6 +63,6 @@ it:
   aka: [polpettone sudafricano]
   soften: "Ammollate {il bread} {nel milk} e {bread=strizzatelo}, conservando il liquido."
   fry: "Soffriggete {il onion} {nel oil} e unite {il curry}. Aggiungete {il meat} e rosolate finché perde il colore rosa."
-  fill: "Incorporate {il bread+chutney+raisin+vinegar+salt} e pressate in una pirofila."
-  bake: "Sbattete {il egg} con il liquido tenuto da parte e versate sopra.[ Decorate con {il bay}.] Infornate per {time}, finché il composto è rappreso e dorato."
+  fill: "Incorporate {il bread+chutney+raisin+vinegar+salt} e compattate il composto in una pirofila."
+  bake: "Sbattete {il egg} con il liquido tenuto da parte e {egg=versatelo} nella pirofila.[ Decorate con {il bay}.] Infornate per {time}, finché la superficie è rappresa e dorata."
   serve: "Con {rice} {al turmeric}."

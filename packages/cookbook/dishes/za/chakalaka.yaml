@@ -29,10 +29,10 @@ es:
   serve: "Caliente o fría, con gachas espesas (pap) o {bread}."
 pt:
   title: Chakalaka
-  base: "Refogue {o onion} {no oil} em fogo médio e misture {o garlic+chilli+curry}."
-  veg: "Junte {o carrot+bell} e refogue por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até engrossar, com os legumes ainda firmes."
+  base: "Refogue {o onion} {no oil} em fogo médio. Junte {o garlic+chilli+curry} e misture."
+  veg: "Junte {o carrot+bell} e refogue por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até o molho engrossar; os legumes devem continuar firmes."
   finish: "Misture {o beans} e aqueça bem."
-  serve: "Quente ou frio, com pap (papa firme) ou {bread}."
+  serve: "Quente ou frio, com {bread} ou pap, uma papa firme típica da África do Sul."
 fr:
   title: Chakalaka
   base: "Faites fondre {le onion} dans {le oil} à feu moyen, puis ajoutez {le garlic+chilli+curry}."

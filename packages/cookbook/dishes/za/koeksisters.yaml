@@ -54,8 +54,8 @@ de:
   tips: "Den Sirup ins Eiswasserbad stellen, er muss kalt bleiben."
 it:
   title: Koeksisters
-  syrup: "Fate bollire {il sugar+water+ginger+lemon} per {time}. Fate raffreddare e lasciate {time2} in frigorifero."
+  syrup: "Fate bollire {il sugar+water+ginger+lemon} per {time}. Lasciate raffreddare lo sciroppo e tenetelo in frigorifero per {time2}."
   dough: "Sabbiate {il butter} con {il flour+powder}, unite {il milk} e impastate bene. Coprite e fate riposare {time2}."
   plait: "Stendete l'impasto a {5 mm} e tagliate strisce lunghe {8 cm} e larghe {1 cm}. Intrecciatele a tre a tre, sigillando le estremità."
-  fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e tuffatele subito nello sciroppo freddo. Lasciatele inzuppare un momento e scolatele su una gratella."
+  fry: "Friggete poche treccine alla volta per {time}, finché sono ben dorate, e tuffatele subito nello sciroppo freddo. Lasciatele inzuppare un momento e scolatele su una gratella."
   tips: "Tenete lo sciroppo sul ghiaccio: deve restare freddo."

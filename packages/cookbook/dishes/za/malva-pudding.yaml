@@ -2,6 +2,7 @@ home: [ZA]
 family: pudding
 classic: true
 serves: 8
+least: 4
 prep: 5
 aka: [malva pudding, malvapoeding, malva]
 items:
@@ -43,11 +44,11 @@ de:
   title: Malva Pudding
   mix: "{Den egg+jam} mit der Hälfte {vom sugar} schaumig schlagen. {Den milk+vinegar}, dann {den flour+soda} unterrühren."
   bake: "Den Teig in einer gefetteten Form ({pan 20x25}) {time} backen, bis der Kuchen tiefbraun ist und federt."
-  drench: "Den Rest {vom sugar} mit {dem cream+butter} erhitzen und auflösen. Den heißen Kuchen einstechen, mit der Sauce übergießen und {time2} durchziehen lassen."
+  drench: "Den Rest {vom sugar} mit {dem cream+butter} erhitzen, bis er sich aufgelöst hat. Den heißen Kuchen mehrmals einstechen, mit der Sauce übergießen und {time2} durchziehen lassen."
   tips: "Die Sauce nach und nach aufgießen. Es sieht nach zu viel aus, doch der heiße Kuchen saugt alles auf."
 it:
   title: Malva pudding
   mix: "Montate {il egg+jam} con metà {del sugar}. Unite {il milk+vinegar}, poi {il flour+soda}."
   bake: "Infornate per {time} in una pirofila unta da {pan 20x25}, finché il dolce è scuro ed elastico."
-  drench: "Sciogliete sul fuoco il resto {del sugar} con {il cream+butter}. Bucherellate il dolce caldo, irroratelo e lasciate assorbire {time2}."
+  drench: "Sciogliete sul fuoco il resto {del sugar} con {il cream+butter}. Bucherellate il dolce caldo, irroratelo con questa salsa e lasciatela assorbire per {time2}."
   tips: "Versate la salsa poco alla volta. Sembra troppa, ma il dolce caldo la assorbe tutta."

@@ -28,9 +28,9 @@ es:
   tips: "Deja que el relleno llegue a hervir, o no cuajará. Si hace grumos, pásalo por un colador."
 pt:
   title: Melktert (torta de leite sul-africana)
-  blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles, até dourar."
-  thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e junte aos poucos. Mexa em fogo baixo por {time2}, até engrossar e borbulhar. Misture {o butter+vanilla}."
-  set: "Despeje na base e polvilhe {o cinnamon}. Deixe esfriar e leve à geladeira por {time}."
+  blind: "Forre uma forma de {pan 23} com {o pastry}, cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}, até dourar."
+  thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e junte aos poucos, sem parar de bater. Leve ao fogo baixo e mexa por {time2}, até o creme engrossar e borbulhar. Misture {o butter+vanilla}."
+  set: "Despeje o creme sobre a massa assada e polvilhe com {o cinnamon}. Deixe esfriar e leve à geladeira por {time}."
   tips: "Deixe o recheio ferver bem, senão não ganha firmeza. Se formar grumos, passe-o por uma peneira."
 fr:
   title: Melktert (tarte au lait sud-africaine)
