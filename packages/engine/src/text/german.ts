@@ -63,7 +63,9 @@ export function caseAfter(before: string): Case {
 
 /** After these, "der Butter" reads better than "von der Butter". */
 export const governsGenitive = (before: string): boolean =>
-  /(?:Hälfte|Rest|Dritteln?|Vierteln?|Teil|Großteil|Wasser|Saft) $/.test(before);
+  /(?:Hälfte|Rest|Dritteln?|Vierteln?|Teil|Großteil|Wasser|Saft|Schale|Fruchtfleisch|Kerne|Haut|Flüssigkeit) $/.test(
+    before,
+  );
 
 function stemOf({ short, stem }: FoodName): string {
   return stem ?? formOf(short, short.gender === "f" && /e$/.test(short.one ?? ""));
