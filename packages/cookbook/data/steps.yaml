@@ -12,7 +12,7 @@ heat-oven:
 boil-pasta:
   en: "Bring a large pan of salted water to the boil and cook {the x} for the shortest time on the packet. Save a mugful of the cooking water in case you need it, then drain."
   en-US: "Bring a large pot of salted water to a boil and cook {the x} for the shortest time on the package. Save a cup of the cooking water in case you need it, then drain."
-  es: "Cuece {el x} en abundante agua hirviendo con sal durante el tiempo mínimo que indique el paquete. Guarda un vaso del agua de cocción por si hace falta y {x=escúrrelo}."
+  es: "Cuece {el x} en abundante agua hirviendo con sal durante el tiempo mínimo que indique el paquete. {x=Escúrrelo} y guarda un vaso del agua de cocción por si hace falta."
   pt: "Cozinhe {o x} em bastante água fervente com sal, pelo tempo mínimo indicado na embalagem. Reserve um copo da água do cozimento, caso seja preciso, e escorra."
   fr: "Faites cuire {le x} dans un grand volume d'eau bouillante salée pendant le temps minimum indiqué sur le paquet. Prélevez un verre d'eau de cuisson, qui pourra servir, puis {x=égouttez-le}."
   de: "{Den x} in reichlich kochendem Salzwasser nach Packungsangabe bissfest garen. Abgießen und dabei eine Tasse Kochwasser auffangen."
@@ -33,7 +33,7 @@ cook-rice:
   it: "Sciacquate {il x} e mettetelo in un pentolino con una volta e mezza il suo volume di acqua leggermente salata. Al bollore coprite e cuocete per {time} a fuoco bassissimo, poi lasciate riposare per {time2} senza togliere il coperchio."
 boil-until-tender:
   en: "Cover {the x} with cold salted water, bring to the boil and simmer for {time}, until a knife slides in easily. Drain well."
-  es: "Pon {el x} en una olla con agua fría y sal. Cuando hierva, cuece {time}, hasta que un cuchillo entre sin resistencia, y {x=escúrrelo} bien."
+  es: "Pon {el x} en una olla con agua fría y sal. Cuando el agua hierva, {x=cuécelo} {time}, hasta que un cuchillo entre sin resistencia, y {x=escúrrelo} bien."
   pt: "Cubra {o x} com água fria, junte sal, deixe ferver e cozinhe por {time}, até uma faca entrar com facilidade. Escorra bem."
   fr: "Couvrez {le x} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce qu'un couteau s'y enfonce sans résistance. {x=Égouttez-le} bien."
   de: "{Den x} mit kaltem Salzwasser bedecken, aufkochen und {time} garen, bis ein Messer leicht hineingleitet. Abgießen und gut abtropfen lassen."
@@ -75,7 +75,7 @@ chill:
   it: "Coprite e lasciate in frigorifero per almeno {time}."
 cool-in-tin:
   en: "Leave to cool in the tin for {time}, then turn out onto a rack."
-  es: "Deja templar {time} en el molde y desmolda sobre una rejilla."
+  es: "Espera {time} antes de desmoldar sobre una rejilla."
   pt: "Deixe amornar por {time} na forma e desenforme sobre uma grade."
   fr: "Laissez tiédir {time} dans le moule, puis démoulez sur une grille."
   de: "{time} in der Form abkühlen lassen, dann herauslösen und auf ein Gitter setzen."

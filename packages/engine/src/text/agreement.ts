@@ -17,7 +17,7 @@ const IRREGULAR: Record<Language, Map<string, string[]>> = {
   pt: irregular(
     "esteja/estejam está/estão estiver/estiverem fique/fiquem ficar/ficarem estar/estarem " +
       "dourar/dourarem murchar/murcharem amolecer/amolecerem amaciar/amaciarem bem/bem e/e se/se " +
-      "ele/ela/eles/elas",
+      "ele/ela/eles/elas cru/crua/crus/cruas",
   ),
   fr: irregular(
     "soit/soient est/sont il/elle/ils/elles le/la/les/les bien/bien et/et frais/fraîche/frais/fraîches " +
