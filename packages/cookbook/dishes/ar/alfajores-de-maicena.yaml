@@ -38,9 +38,9 @@ pt:
   tips: "Os alfajores ficam mais macios depois de uma noite em um pote fechado."
 fr:
   title: Alfajores
-  dough: "Crémez {le butter} avec {le sugar} et ajoutez {le yolk+zest}. Tamisez dessus {le starch+flour+baking-powder} et rassemblez sans pétrir."
-  bake: "Étalez la pâte sur {6 mm} et découpez des disques de {5 cm}. Enfournez {time2} sur une plaque chemisée : ils doivent rester pâles."
-  fill: "Laissez refroidir, puis assemblez-les deux par deux avec {le dulce}.[ Roulez la tranche dans {le coconut}.]"
+  dough: "Battez {le butter} avec {le sugar} jusqu'à obtenir un mélange crémeux, puis ajoutez {le yolk+zest}. Tamisez par-dessus {le starch+flour+baking-powder}, puis rassemblez la pâte sans la pétrir."
+  bake: "Étalez la pâte sur {6 mm} d'épaisseur et découpez des disques de {5 cm}. Enfournez-les {time2} sur une plaque tapissée de papier cuisson : ils doivent rester pâles."
+  fill: "Laissez-les refroidir, puis assemblez-les deux par deux avec {le dulce}.[ Roulez les bords dans {le coconut}.]"
   tips: "Ils sont plus fondants après une nuit en boîte hermétique."
 de:
   title: Alfajores

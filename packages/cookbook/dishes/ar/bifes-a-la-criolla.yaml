@@ -24,15 +24,15 @@ en:
   tips: "Shake the pan instead of stirring, to keep the layers."
 es:
   title: "Bifes a la criolla"
-  sear: "Sella {el beef} en {el oil} en una cazuela ancha y retira la carne."
+  sear: "Calienta {el oil} en una cazuela ancha, sella {el beef} por ambos lados y {beef=retíralo}."
   layer: "Pon en capas {el onion+red-pepper}, la carne y luego {el potato+tomato}, condimentando con {el garlic+oregano+salt}."
-  simmer: "Vierte {el stock}, tapa y cocina {time} a fuego suave, hasta que todo esté tierno[, con {el pea} al final]."
+  simmer: "Vierte {el stock}, tapa y cocina {time} a fuego suave, hasta que todo esté tierno.[ Añade {el pea} en los últimos minutos.]"
   tips: "Sacude la cazuela en vez de remover, para no deshacer las capas."
 pt:
   title: "Bifes a la criolla"
   sear: "Sele {o beef} {no oil} em uma panela larga e retire."
-  layer: "Faça camadas com {o onion+red-pepper}, a carne e depois {o potato+tomato}, temperando com {o garlic+oregano+salt}."
-  simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}, até tudo amaciar[, juntando {o pea} no fim]."
+  layer: "Na mesma panela, faça uma camada com {o onion+red-pepper}, outra com a carne e a última com {o potato+tomato}. Tempere cada camada com {o garlic+oregano+salt}."
+  simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar macio.[ Junte {o pea} nos minutos finais.]"
   tips: "Sacuda a panela em vez de mexer, para manter as camadas."
 fr:
   title: "Bifes a la criolla"

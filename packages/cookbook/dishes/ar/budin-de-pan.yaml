@@ -26,8 +26,8 @@ es:
   title: Budín de pan
   aka: [budín de pan casero]
   steep: "Remoja {el bread} en {el milk} {time}. Deshaz bien la miga y bátela con {el egg+sugar+vanilla+zest}.[ Agrega {el raisin}.]"
-  melt: "Para el caramelo, derrite {el burnt} a fuego medio hasta que tome color ámbar y cubre con cuidado una budinera de {pan 24}."
-  bake: "Vierte la mezcla y hornea al baño maría {time}, hasta que un cuchillo salga limpio."
+  melt: "Para el caramelo, derrite {el burnt} a fuego medio hasta que tome color ámbar y cubre con él, con cuidado, el interior de una budinera de {pan 24}."
+  bake: "Vierte la mezcla en la budinera y hornea al baño maría {time}, hasta que, al pinchar el centro con un cuchillo, este salga limpio."
   set: "Deja enfriar, refrigera {time} y desmolda en un plato hondo."
   serve: "Con una cucharada de {dulce-de-leche}."
 pt:
@@ -39,9 +39,9 @@ pt:
   serve: "Com uma colherada de {dulce-de-leche}."
 fr:
   title: Pudding de pain argentin
-  steep: "Faites tremper {le bread} {time} dans {le milk}. Écrasez et battez avec {le egg+sugar+vanilla+zest}.[ Ajoutez {le raisin}.]"
+  steep: "Faites tremper {le bread} {time} dans {le milk}. Écrasez le tout, puis incorporez au fouet {le egg+sugar+vanilla+zest}.[ Ajoutez {le raisin}.]"
   melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée et nappez-en prudemment un moule couronne de {pan 24}."
-  bake: "Versez l'appareil et enfournez {time} au bain-marie : une lame doit ressortir propre."
+  bake: "Versez l'appareil dans le moule et enfournez {time} au bain-marie : la lame d'un couteau doit ressortir propre."
   set: "Laissez tiédir, réfrigérez {time} et démoulez sur un plat creux."
   serve: "Avec une cuillerée {de dulce-de-leche}."
 de:

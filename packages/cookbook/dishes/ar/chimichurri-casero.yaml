@@ -24,7 +24,7 @@ es:
   title: Chimichurri casero
   aka: [salsa chimichurri]
   steep: "Pon {el oregano+chilli-flakes+salt} en un frasco, agrega {el water} y deja hidratar {time}."
-  mix: "Mezcla con {el parsley+garlic+vinegar} y, al final, con {el oil}. Deja reposar al menos {time}; refrigerado dura hasta cuatro días."
+  mix: "Incorpora {el parsley+garlic+vinegar} y, al final, {el oil}. Deja reposar el chimichurri al menos {time}. En la nevera se conserva hasta cuatro días."
   tips: "Pica todo a cuchillo: si lo trituras, queda una pasta amarga."
 pt:
   title: Molho chimichurri

@@ -18,16 +18,16 @@ en:
   tips: "Dip for a second only, or the layers collapse."
 es:
   title: Chocotorta
-  mix: "Bate {el dulce} con {el cheese} solo hasta que el color quede parejo."
-  layer: "Moja apenas {el biscuit} en {el coffee} y cubre el fondo de una fuente de {pan 20x20}. Unta una capa fina de relleno y repite, terminando con relleno."
+  mix: "Bate {el dulce} con {el cheese} solo hasta obtener una crema de color uniforme."
+  layer: "Moja ligeramente {el biscuit} en {el coffee} y cubre con una capa el fondo de una fuente de {pan 20x20}. Extiende encima un poco de relleno y sigue alternando capas; la última debe ser de relleno."
   set: "Refrigera al menos {time}.[ Espolvorea con {el cocoa} antes de cortar.]"
-  tips: "Basta un segundo de remojo; si no, las capas se desarman."
+  tips: "Basta con mojar {el biscuit} un segundo; si {biscuit=se empapa/empapan}, las capas se deshacen."
 pt:
   title: Chocotorta
   mix: "Bata {o dulce} com {o cheese} só até a cor ficar uniforme."
-  layer: "Molhe rapidamente {o biscuit} {no coffee} e forre uma travessa de {pan 20x20}. Espalhe uma camada fina de recheio e repita, terminando com recheio."
+  layer: "Molhe rapidamente {o biscuit} {no coffee} e use uma parte para forrar uma travessa de {pan 20x20}. Espalhe por cima uma camada fina do creme e repita as camadas, terminando com o creme."
   set: "Leve à geladeira por pelo menos {time}.[ Polvilhe com {o cocoa} antes de cortar.]"
-  tips: "Molhe só por um segundo, ou as camadas desmancham."
+  tips: "Molhe {o biscuit} só por um segundo, senão as camadas se desmancham."
 fr:
   title: Chocotorta
   mix: "Fouettez {le dulce} avec {le cheese}, juste pour obtenir une couleur uniforme."

@@ -29,9 +29,9 @@ pt:
   tips: "Não fure a pele, para não ressecar."
 fr:
   title: Choripán
-  grill: "Faites griller {le sausage} {time} à feu modéré, en retournant souvent, jusqu'à cuisson à cœur, sans trace rosée."
-  split: "Fendez en portefeuille et saisissez {time} côté chair. Ouvrez {le roll} et faites griller la mie à côté."
-  fill: "Garnissez, arrosez avec {le chimichurri} et servez aussitôt."
+  grill: "Faites griller {le sausage} {time} à feu modéré, en {sausage|le|la|les|les} retournant souvent, jusqu'à ce que la chair soit cuite à cœur, sans trace rosée."
+  split: "{sausage=Fendez-le} en portefeuille et {sausage=saisissez-le} {time} côté chair. Ouvrez {le roll} et {roll=faites-le} griller en même temps, côté mie."
+  fill: "Glissez {le sausage} dans {le roll}, arrosez {de chimichurri} et servez aussitôt."
   tips: "Ne piquez pas la peau : le jus s'échapperait."
 de:
   title: Choripán

@@ -18,17 +18,17 @@ en:
   tips: "Stop while it still pours: it thickens a lot as it cools."
 es:
   title: "{Dulce-de-leche} casero"
-  dissolve: "Calienta {el milk+sugar} en una olla alta y gruesa, removiendo para disolver. Justo antes del hervor agrega {el soda}; hará espuma."
-  reduce: "Cocina {time} a fuego bajo y sin tapar; remueve cada tanto al principio y sin parar cuando espese. Está listo cuando esté marrón y una gota no se deslice en un plato frío."
+  dissolve: "Calienta {el milk} con {el sugar} en una olla alta de fondo grueso, removiendo hasta que {sugar=se disuelva/disuelvan}. Justo antes de que hierva, agrega {el soda}; verás que se forma espuma."
+  reduce: "Cocina {time} a fuego bajo y sin tapar; remueve de vez en cuando al principio y sin parar cuando empiece a espesar. El dulce estará listo cuando tenga color marrón y una gota no se deslice sobre un plato frío."
   cool: "Fuera del fuego,[ agrega {el vanilla} y] remueve hasta que se entibie. Refrigerado en un frasco limpio dura dos semanas."
   tips: "Retíralo cuando aún fluya: espesa mucho al enfriarse."
 pt:
   title: Doce de leite argentino
   aka: [doce de leite caseiro]
-  dissolve: "Aqueça {o milk+sugar} em panela alta e grossa, mexendo para dissolver. Pouco antes de ferver, junte {o soda}; vai espumar."
-  reduce: "Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando e, ao engrossar, sem parar. Está pronto quando fica castanho e uma gota não escorre em um pires frio."
-  cool: "Fora do fogo,[ junte {o vanilla} e] mexa até amornar. Dura duas semanas na geladeira, em pote limpo."
-  tips: "Retire do fogo com o doce ainda fluido: engrossa muito ao esfriar."
+  dissolve: "Aqueça {o milk+sugar} em uma panela alta de fundo grosso, mexendo até {o sugar} se dissolver. Pouco antes de ferver, junte {o soda}; a mistura vai espumar."
+  reduce: "Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando; quando começar a engrossar, mexa sem parar. O doce está pronto quando fica castanho e uma gota posta em um pires frio já não escorre."
+  cool: "Fora do fogo,[ junte {o vanilla} e] mexa até amornar. Guardado em um pote limpo, o doce dura duas semanas na geladeira."
+  tips: "Retire o doce do fogo ainda um pouco mole, porque ele engrossa muito ao esfriar."
 fr:
   title: Dulce de leche maison
   aka: [confiture de lait]

@@ -29,7 +29,7 @@ es:
   fry: "Rehoga {el onion} en {el fat} {time} a fuego medio. Agrega {el beef+paprika+cumin+salt} y cocina {time2}, hasta que la carne pierda el color rosado pero siga jugosa."
   cool: "Extiende el relleno en una fuente y refrigera {time}.[ Pica {el egg} e {egg=incorpóralo}.][ Agrega {el olive}.]"
   fill: "Reparte el relleno sobre {el discs}. Humedece el borde, dobla por la mitad y cierra con un repulgue."
-  bake: "Hornea {time} en una bandeja engrasada, hasta que la masa se ampolle y se dore."
+  bake: "Hornea las empanadas {time} en una bandeja engrasada, hasta que la masa se dore y forme ampollas."
   tips: "El relleno frío no moja la masa y recupera su jugo en el horno."
 pt:
   title: Empanadas argentinas de carne
@@ -43,8 +43,8 @@ fr:
   title: Empanadas argentines au bœuf
   aka: [empanadas à la viande]
   fry: "Faites fondre {le onion} dans {le fat} {time} à feu moyen. Ajoutez {le beef+paprika+cumin+salt} et cuisez {time2} : la viande ne doit plus être rosée, mais rester juteuse."
-  cool: "Étalez dans un plat et réfrigérez {time}.[ Hachez et incorporez {le egg}.][ Ajoutez {le olive}.]"
-  fill: "Répartissez la farce sur {le discs}. Humectez le bord, pliez en deux et fermez par de petits plis."
+  cool: "Étalez la farce dans un plat et réfrigérez-la {time}.[ Hachez et incorporez {le egg}.][ Ajoutez {le olive}.]"
+  fill: "Répartissez la farce sur {le discs}. Humectez les bords, pliez chaque disque en deux et fermez-le en formant de petits plis."
   bake: "Enfournez {time} sur une plaque graissée, jusqu'à ce que la pâte cloque et dore."
   tips: "Une farce bien froide ne détrempe pas la pâte."
 de:

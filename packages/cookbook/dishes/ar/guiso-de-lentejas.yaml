@@ -30,13 +30,13 @@ es:
   fry: "Calienta {el oil} en una olla grande y rehoga {el bacon+chorizo+onion+bell+carrot} {time} a fuego medio, hasta que todo tome color."
   simmer: "Agrega {el paprika} y enseguida {el passata+lentil+bay-leaf+stock}. Cocina {time} a fuego bajo, con la olla medio tapada."
   finish: "Suma {el potato+pumpkin} y cocina {time}, hasta que todo esté tierno y el guiso espese. Ajusta de {salt} y deja reposar {time2}."
-  tips: "Espesa de un día para otro: agrega agua al recalentarlo."
+  tips: "El guiso se espesa de un día para otro: agrégale un poco de agua al recalentarlo."
 pt:
   title: Guisado de lentilha argentino
   fry: "Aqueça {o oil} em uma panela grande e refogue {o bacon+chorizo+onion+bell+carrot} em fogo médio por {time}, até dourar de leve."
   simmer: "Junte {o paprika} e, em seguida, {o passata+lentil+bay-leaf+stock}. Cozinhe com a panela meio tampada por {time}."
-  finish: "Acrescente {o potato+pumpkin} e cozinhe por {time}, até tudo amaciar e o caldo engrossar. Acerte {o salt} e espere {time2}."
-  tips: "Engrossa de um dia para o outro: junte água ao reaquecer."
+  finish: "Acrescente {o potato+pumpkin} e cozinhe por {time}, até tudo ficar macio e o caldo engrossar. Acerte {o salt} e espere {time2} antes de servir."
+  tips: "O caldo engrossa de um dia para o outro: junte um pouco de água ao reaquecer."
 fr:
   title: Ragoût de lentilles argentin
   fry: "Chauffez {le oil} dans une cocotte et faites revenir {le bacon+chorizo+onion+bell+carrot} {time} à feu moyen."

@@ -22,9 +22,9 @@ en:
 es:
   title: "Matambre a la pizza"
   simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y añade agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre con facilidad."
-  brown: "Escurre, seca y hornea {time} con la grasa hacia arriba."
-  top: "Da la vuelta a la carne, úntala con {el sauce} y cúbrela con {el cheese+oregano+olive}. Hornea {time}, hasta que burbujee."
-  tips: "Pide al carnicero el corte fino que cubre el costillar, el matambre, y córtalo a contrafibra."
+  brown: "Escurre la carne, sécala y hornéala {time} con la grasa hacia arriba."
+  top: "Da la vuelta a la carne, úntala con {el sauce} y cúbrela con {el cheese+oregano+olive}. Hornea {time}, hasta que el queso burbujee."
+  tips: "El matambre es la capa fina de carne que cubre el costillar. Al servirlo, córtalo en sentido contrario a la fibra."
 pt:
   title: "Matambre a la pizza"
   aka: [matambre à pizzaiolo]

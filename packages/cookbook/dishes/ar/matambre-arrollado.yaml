@@ -24,10 +24,10 @@ en:
   tips: "Roll with the grain running lengthways, so that the slices cut across it."
 es:
   title: "Matambre arrollado"
-  roll: "Extiende {el beef} en una capa fina. Cubre con {el salt+oregano+garlic+parsley+gelatine}, luego con {el carrot+roasted}, y alinea {el egg} en un extremo. Arrolla apretando y ata a lo largo."
-  simmer: "Cubre el rollo con agua con sal y cocínalo {time} a fuego suave, hasta que un pincho entre con facilidad."
-  press: "Escurre, deja templar {time} y refrigera {time2} bajo una tabla con peso. Desata y corta en rodajas finas."
-  tips: "Pide al carnicero el matambre, el corte fino que cubre el costillar, y arróllalo con la fibra a lo largo."
+  roll: "Extiende {el beef} sobre la mesa de modo que quede una capa fina. Reparte por encima {el salt+oregano+garlic+parsley+gelatine}. Cubre con {el carrot+roasted} y coloca {el egg} en fila en un extremo. Enrolla la carne bien apretada y átala con hilo de cocina."
+  simmer: "Pon el rollo en una olla, cúbrelo de agua con sal y cocínalo {time} a fuego suave, hasta que se pueda pinchar con facilidad."
+  press: "Escurre el rollo, deja que se entibie {time} y refrigéralo {time2} bajo una tabla con peso encima. Quítale el hilo y córtalo en rodajas finas."
+  tips: "Pide al carnicero matambre, el corte fino que cubre el costillar, y enróllalo de modo que las fibras queden a lo largo del rollo."
 pt:
   title: "Matambre recheado"
   aka: [matambre enrolado]

@@ -26,10 +26,10 @@ en:
   tips: "For a plain milanesa, stop after frying and serve with wedges of {lemon.sg}."
 es:
   title: Milanesa a la napolitana
-  marinate: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y refrigera {time}."
-  coat: "Pasa cada pieza por {el breadcrumbs}, apretando fuerte con la palma."
+  marinate: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} en esta mezcla y refrigera {time}."
+  coat: "Pasa {el beef} por {el breadcrumbs}, apretando bien con la palma de la mano."
   fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Fríe las milanesas {time} por lado, hasta que estén doradas, y escúrrelas."
-  top: "Ponlas en una bandeja y cúbrelas con {el sauce+ham+mozzarella+oregano}, en ese orden. Gratina {time}, hasta que burbujeen."
+  top: "Ponlas en una bandeja y cúbrelas con {el sauce+ham+mozzarella+oregano}, en ese orden. Gratina {time}, hasta que el queso burbujee."
   tips: "Para una milanesa clásica, sírvela recién frita, con {lemon.sg}."
 pt:
   title: Milanesa à napolitana

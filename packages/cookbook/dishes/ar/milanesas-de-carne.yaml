@@ -22,8 +22,8 @@ en:
   serve: "With {lemon.sg} and {mashed-potato}."
 es:
   title: "Milanesas de carne"
-  dip: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y deja reposar {time}."
-  coat: "Pasa cada pieza por {el crumbs}, apretando bien con la palma."
+  dip: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} en esta mezcla y {beef=déjalo} reposar {time}."
+  coat: "Pasa {el beef} por {el crumbs}, apretando bien con la palma de la mano."
   fry: "Calienta {el oil} en dos sartenes a fuego medio-alto y fríe las milanesas {time}, dándoles la vuelta una sola vez, hasta que se doren bien. Escúrrelas sobre papel."
   tips: "Haz unos cortes en los bordes para que no se arqueen."
   serve: "Con {lemon.sg} y {mashed-potato}."
@@ -72,7 +72,7 @@ variants:
     es:
       title: "Milanesas de berenjena"
       sweat: "Espolvorea {el eggplant} con {el salt}, deja reposar {time} y seca las rodajas."
-      dip: "Bate {el egg} con {el garlic+parsley}. Moja cada rodaja y pásala por {el crumbs}, apretando."
+      dip: "Bate {el egg} con {el garlic+parsley}. Moja cada rodaja en esta mezcla y pásala por {el crumbs}, apretando bien."
       sizzle: "Fríelas en {el oil} {time} a fuego medio, dándoles la vuelta una vez, hasta que estén doradas y tiernas."
       tips: "Corta las rodajas finas para que se ablanden a tiempo."
     pt:

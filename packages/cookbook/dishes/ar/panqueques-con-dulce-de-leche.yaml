@@ -21,16 +21,16 @@ en:
 es:
   title: "Panqueques con {dulce-de-leche}"
   aka: [panqueques celestinos]
-  batter: "Bate {el egg+flour+salt}, agregando {el milk} de a poco y, al final, la mitad {del butter}. Deja reposar {time}."
-  cook: "Engrasa con el resto una sartén de {22 cm} a fuego medio. Extiende un cucharón pequeño de mezcla y cocina {time} por lado, hasta que tenga manchas doradas. Repite."
+  batter: "Bate {el egg+flour+salt} y ve agregando {el milk} poco a poco. Al final, añade la mitad {del butter}. Deja reposar la masa {time}."
+  cook: "Calienta una sartén de {22 cm} a fuego medio y engrásala con el resto {del butter}. Extiende un cucharón pequeño de masa y cocina el panqueque {time} por lado, hasta que tenga manchas doradas. Repite la operación hasta terminar la masa."
   roll: "Unta los panqueques tibios con {el dulce} y enróllalos."
-  tips: "En los restaurantes se espolvorean con {sugar} y se queman con soplete."
+  tips: "En los restaurantes se espolvorean con {sugar} y se caramelizan con un soplete."
 pt:
   title: Panquecas de doce de leite
   batter: "Bata {o egg+flour+salt}, juntando {o milk} aos poucos e, por fim, metade {do butter}. Deixe descansar por {time}."
-  cook: "Unte com o restante uma frigideira de {22 cm} em fogo médio. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita."
+  cook: "Aqueça uma frigideira de {22 cm} em fogo médio e unte-a com o restante {do butter}. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita até a massa acabar."
   roll: "Recheie as panquecas ainda mornas com {o dulce} e enrole."
-  tips: "Nos restaurantes, polvilha-se {sugar} e queima-se com maçarico."
+  tips: "Nos restaurantes, as panquecas são polvilhadas com {sugar} e caramelizadas com um maçarico."
 fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]

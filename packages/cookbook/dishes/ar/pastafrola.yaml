@@ -25,16 +25,16 @@ en:
 es:
   title: Pastafrola
   aka: [pasta frola de membrillo]
-  dough: "Bate {el butter+sugar+zest} y agrega {el egg}. Suma {el flour+baking-powder} y une sin amasar."
-  fill: "Aplasta {el quince} con {el water} hasta obtener una pasta untable. Forra un molde engrasado de {pan 26} con dos tercios de la masa y rellena."
-  bake: "Haz tiras finas con el resto y arma un enrejado. Hornea {time}, hasta que esté apenas dorada.[ Decora el borde con {el coconut}.]"
+  dough: "Bate {el butter+sugar+zest} y agrega {el egg}. Incorpora {el flour+baking-powder} y une los ingredientes sin amasar."
+  fill: "Aplasta {el quince} con {el water} hasta obtener una pasta untable. Forra un molde engrasado de {pan 26} con dos tercios de la masa y extiende encima el relleno."
+  bake: "Haz tiras finas con el resto de la masa y colócalas encima formando un enrejado. Hornea {time}, hasta que la pastafrola esté ligeramente dorada.[ Decora el borde con {el coconut}.]"
   cool: "Deja enfriar en el molde al menos {time} antes de cortar."
   tips: "Si las tiras se rompen, enfría de nuevo la masa y córtalas sobre papel de horno."
 pt:
   title: Pastafrola
   dough: "Bata {o butter+sugar+zest} e junte {o egg}. Acrescente {o flour+baking-powder} e misture sem sovar."
-  fill: "Amasse {o quince} com {o water} até dar para espalhar. Forre uma forma untada de {pan 26} com dois terços da massa e recheie."
-  bake: "Faça tiras finas com o resto e monte uma grade. Asse por {time}, até dourar de leve.[ Polvilhe a borda com {o coconut}.]"
+  fill: "Amasse {o quince} com {o water} até obter uma pasta fácil de espalhar. Forre uma forma untada de {pan 26} com dois terços da massa e recheie com essa pasta."
+  bake: "Faça tiras finas com o restante da massa e disponha-as sobre o recheio, formando um quadriculado. Asse por {time}, até dourar de leve.[ Polvilhe a borda com {o coconut}.]"
   cool: "Deixe esfriar na forma por pelo menos {time} antes de cortar."
   tips: "Se as tiras quebrarem, leve a massa de novo à geladeira."
 fr:

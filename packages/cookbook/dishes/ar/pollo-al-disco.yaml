@@ -42,8 +42,8 @@ fr:
   title: "Pollo al disco"
   brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre sauteuse la plus large. Poussez les morceaux vers le bord."
   fry: "Faites revenir au centre {le onion+red-pepper+carrot+garlic} {time}. Versez {le wine} et portez à ébullition."
-  simmer: "Ajoutez {le tomato+potato+paprika+salt} avec un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur[, avec {le pea} vers la fin]."
-  tips: "Servez dans la sauteuse, avec {du bread} pour la sauce."
+  simmer: "Ajoutez {le tomato+potato+paprika+salt} avec un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur.[ Ajoutez {le pea} quelques minutes avant la fin de la cuisson.]"
+  tips: "Servez dans la sauteuse, avec {du bread} pour saucer."
 de:
   title: "Pollo al disco"
   brown: "{Den chicken} in einer sehr weiten Pfanne {im oil} scharf anbraten und an den Rand schieben."

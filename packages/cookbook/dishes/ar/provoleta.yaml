@@ -31,9 +31,9 @@ pt:
   serve: "Na própria frigideira, com {bread}."
 fr:
   title: Provoleta
-  dust: "Épongez {le provolone} et poudrez les deux faces avec {le flour}. Chauffez fortement une poêle en fonte."
-  sear: "Saisissez {time} sans y toucher, jusqu'à formation d'une croûte. Retournez, ajoutez {le oregano+chilli-flakes+oil} et laissez fondre le cœur {time2}."
-  tips: "Des tranches de {2 cm}, séchées une nuit au réfrigérateur, se tiennent mieux."
+  dust: "Épongez {le provolone} et {provolone=saupoudrez-le} {de flour} sur les deux faces. Chauffez une poêle en fonte à feu vif."
+  sear: "Saisissez {le provolone} {time} sans y toucher, jusqu'à ce qu'une croûte se forme. {provolone=Retournez-le}, ajoutez {le oregano+chilli-flakes+oil}, puis poursuivez la cuisson {time2}, jusqu'à ce que le cœur soit fondant."
+  tips: "Coupez des tranches de {2 cm} et laissez-les sécher une nuit au réfrigérateur : elles se tiendront mieux."
   serve: "Dans la poêle, avec {du bread}."
 de:
   title: Provoleta

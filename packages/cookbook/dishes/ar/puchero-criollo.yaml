@@ -24,9 +24,9 @@ en:
   serve: "With {mustard} and a drizzle of oil."
 es:
   title: "Puchero criollo"
-  simmer: "Hierve {el water+salt}, añade {el beef} y retira la espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
-  veg: "Añade {el carrot+corn+potato} y cocina {time}; suma {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa a una fuente."
-  tips: "Cuela el líquido y cuece en él, como primer plato, {soup-pasta}."
+  simmer: "Hierve {el water} con {el salt}, añade {el beef} y retira la espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, con la olla medio tapada."
+  veg: "Añade {el carrot+corn+potato} y cocina {time}; agrega {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa la carne y las verduras a una fuente."
+  tips: "Cuela el caldo y cuece en él un puñado de {soup-pasta}: así tendrás también un primer plato."
   serve: "Con {mustard} y un hilo de aceite."
 pt:
   title: "Puchero argentino"

@@ -20,16 +20,16 @@ en:
   tips: "Serve at once, while there is still some crunch."
 es:
   title: "Revuelto Gramajo"
-  fry: "Enjuaga y seca {el potato}. {potato=Fríelo} en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y escurre."
+  fry: "Enjuaga y seca {el potato}. {potato=Fríelo} en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y {potato=escúrrelo}."
   soften: "Deja una cucharada de aceite en la sartén y saltea {el onion+ham+pea} {time} a fuego medio."
-  set: "Añade {el egg} y remueve {time}, hasta que apenas cuaje todo. Incorpora {el potato} y sazona con {salt}."
-  tips: "Sírvelo enseguida, antes de que deje de estar crujiente."
+  set: "Añade {el egg} y remueve {time}, hasta que {egg=esté} apenas {egg=cuajado}. Incorpora {el potato} y sazona con {salt}."
+  tips: "Sírvelo enseguida, antes de que {el potato} {potato=se ablande/ablanden}."
 pt:
   title: "Revuelto Gramajo"
-  fry: "Lave e seque {o potato}. Frite {no oil} em fogo alto por {time}, até dourar bem, e escorra."
+  fry: "Lave e seque {o potato}. {potato=Frite-o} {no oil}, em fogo alto, por {time}, até {potato=dourar/dourarem} bem, e escorra."
   soften: "Deixe uma colher de óleo na frigideira e refogue {o onion+ham+pea} por {time} em fogo médio."
   set: "Junte {o egg} e mexa por {time}, só até firmar. Incorpore {o potato} e tempere com {salt}."
-  tips: "Sirva na hora, ainda crocante."
+  tips: "Sirva na hora, enquanto {o potato} ainda {potato=está/estão} {potato=crocante}."
 fr:
   title: "Revuelto Gramajo"
   fry: "Rincez et séchez {le potato}. Faites frire {time} dans {le oil} à feu vif, puis égouttez."

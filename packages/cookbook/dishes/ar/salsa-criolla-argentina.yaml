@@ -28,7 +28,7 @@ pt:
   title: Salsa criolla argentina
   aka: [molho crioulo]
   steep: "Misture {o onion} com {o salt+vinegar} e espere {time} para tirar o ardor."
-  mix: "Junte {o red+green+tomato+oregano+oil} e deixe descansar ao menos {time}."
+  mix: "Junte {o red+green+tomato+oregano+oil} e deixe descansar por pelo menos {time}."
   serve: "Com tudo o que sair da churrasqueira."
 fr:
   title: Salsa criolla argentine

@@ -28,9 +28,9 @@ pt:
   tips: "Até a hora de servir, guarde os sanduíches na geladeira, cobertos com um pano levemente úmido."
 fr:
   title: "Sandwichs de miga"
-  spread: "Écroûtez {le bread} et affinez chaque tranche au rouleau. Tartinez jusqu'aux bords avec {le mayo+butter}."
-  stack: "Empilez les tranches par trois, avec {le ham} à un étage et {le cheese} à l'autre. Pressez, égalisez et coupez en deux."
-  tips: "Gardez-les au frais sous un linge à peine humide."
+  spread: "Retirez la croûte {du bread} et aplatissez chaque tranche au rouleau. Tartinez les tranches jusqu'aux bords avec {le mayo+butter}."
+  stack: "Empilez les tranches par trois, avec {le ham} à un étage et {le cheese} à l'autre. Pressez les sandwichs, égalisez les bords et coupez-les en deux."
+  tips: "Gardez les sandwichs au frais sous un linge à peine humide."
 de:
   title: "Sándwiches de miga"
   spread: "{Den bread} entrinden und jede Scheibe mit dem Nudelholz flach rollen. Bis zum Rand mit {mayo+butter} bestreichen."

@@ -23,9 +23,9 @@ en:
 es:
   title: "Rogel"
   knead: "Amasa {el flour+yolk+butter+water} hasta tener una masa lisa y firme."
-  bake: "Divide en ocho y estira muy fino. Corta discos de {pan 22}, pínchalos y hornea por tandas {time}, hasta que estén apenas dorados y crujientes. Deja enfriar."
-  stack: "Apila los discos untando {el filling} entre ellos."
-  top: "Bate {el white} con {el sugar} al baño maría hasta que la mezcla esté muy caliente, y luego fuera del fuego hasta que quede firme y fría. Cubre formando picos."
+  bake: "Divide la masa en ocho porciones y estíralas hasta dejarlas muy finas. Corta discos de {pan 22}, pínchalos con un tenedor y hornéalos por tandas {time}, hasta que estén crujientes y apenas dorados. Déjalos enfriar."
+  stack: "Apila los discos, con una capa de {filling} entre uno y otro."
+  top: "Bate {el white} con {el sugar} al baño maría hasta que la mezcla esté muy caliente. Sigue batiendo fuera del fuego hasta que esté firme y fría, y cubre con ella el rogel, formando picos."
   tips: "Usa {el filling} de tipo repostero, que no se escurre."
 pt:
   title: "Rogel argentino"

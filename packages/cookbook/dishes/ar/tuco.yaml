@@ -26,8 +26,8 @@ es:
   title: "Tuco casero"
   aka: [salsa tuco]
   fry: "Calienta {el oil} en una olla gruesa[ y dora {el beef}]. Añade {el onion+red-pepper+carrot} y rehoga {time} a fuego medio."
-  simmer: "[Vierte {el wine} y deja evaporar. ]Agrega {el tomato+oregano+bay+salt} con un vaso de agua. Cocina {time} a fuego suave, a medio tapar, hasta que espese[ y {el beef} se {beef=deshaga/deshagan}]."
-  tips: "Añade agua caliente si empieza a pegarse."
+  simmer: "[Vierte {el wine} y deja que se evapore. ]Agrega {el tomato+oregano+bay+salt} con un vaso de agua. Cocina {time} a fuego suave, con la olla medio tapada, hasta que la salsa espese[ y {el beef} se {beef=deshaga/deshagan}]."
+  tips: "Añade un poco de agua caliente si la salsa empieza a pegarse."
   serve: "Sobre {gnocchi} o {tagliatelle}."
 pt:
   title: "Tuco (molho de tomate argentino)"

@@ -20,8 +20,8 @@ en:
 es:
   title: Zapallitos salteados
   soften: "Rehoga {el onion+pepper+garlic} en {el oil} {time} a fuego medio, en una sartén amplia."
-  fry: "Sube el fuego, añade {el squash} y saltea {time}, hasta que todo esté tierno y sin líquido. Condimenta con {el oregano+salt}."
-  tips: "Sala al final para que no suelten tanta agua."
+  fry: "Sube el fuego, añade {el squash} y saltea {time}, hasta que todo esté tierno y el líquido se haya evaporado. Condimenta con {el oregano+salt}."
+  tips: "Añade la sal al final para que las verduras no suelten tanta agua."
 pt:
   title: "{Squash} à moda argentina"
   soften: "Refogue {o onion+pepper+garlic} {no oil} por {time} em fogo médio, em uma frigideira larga."

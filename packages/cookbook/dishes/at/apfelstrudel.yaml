@@ -27,11 +27,11 @@ en:
   serve: "Warm, dusted with {icing-sugar}."
 es:
   title: Strudel de manzana
-  knead: "Amasa {el flour+water+oil+salt} {time}, hasta obtener una masa sedosa. Deja reposar {time2} bajo un bol tibio."
+  knead: "Amasa {el flour+water+oil+salt} {time}, hasta obtener una masa sedosa. Cúbrela con un bol tibio y déjala reposar {time2}."
   filling: "Dora {el crumbs} en la mitad {del butter}. Mezcla {el apple} con {el sugar+cinnamon+raisin}."
   stretch: "Extiende la masa sobre un paño enharinado y estírala con el dorso de las manos hasta que se transparente. Recorta los bordes gruesos."
-  roll: "Pinta con parte {del butter} y pon en un extremo {el crumbs} y, encima, el relleno. Dobla los lados y enrolla levantando el paño."
-  bake: "Pasa a una bandeja con papel, con el cierre abajo, pinta con el resto {del butter} y hornea {time}, hasta que se dore."
+  roll: "Pinta la masa con parte {del butter}. Reparte {el crumbs} en un extremo y pon encima el relleno. Dobla los lados hacia dentro y enrolla el strudel con ayuda del paño."
+  bake: "Pasa el strudel a una bandeja con papel de horno, con la unión hacia abajo. Píntalo con el resto {del butter} y hornéalo {time}, hasta que se dore."
   serve: "Tibio, con {icing-sugar}."
 pt:
   title: Strudel de maçã

@@ -26,9 +26,9 @@ es:
   title: Buchteln
   aka: [bollos austriacos rellenos]
   knead: "Amasa {el flour+milk+yeast+sugar+egg+butter+salt} {time}, hasta obtener una masa suave y brillante."
-  fill: "Estira a {1 cm} y corta cuadrados de {7 cm}. Pon un poco {del jam} en cada uno y cierra bien."
-  pack: "Pásalos por {el dip} {dip=derretido} y colócalos juntos, con el cierre abajo, en una fuente de {pan 20x30}. Tapa y deja crecer {time}."
-  bake: "Hornea {time}, hasta que se doren."
+  fill: "Estira la masa hasta que tenga {1 cm} de grosor y corta cuadrados de {7 cm}. Pon un poco {del jam} en cada uno y ciérralos bien, formando bollos."
+  pack: "Pásalos por {el dip} {dip=derretido} y colócalos juntos, con la unión hacia abajo, en una fuente de {pan 20x30}. Tápalos y déjalos crecer {time}."
+  bake: "Hornea los bollos {time}, hasta que se doren."
   serve: "Tibios, con {custard}."
 pt:
   title: Buchteln

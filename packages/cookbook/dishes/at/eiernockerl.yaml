@@ -24,9 +24,9 @@ es:
   title: Eiernockerl
   aka: [ñoquis vieneses con huevo]
   mix: "Mezcla brevemente {el flour+milk+egg+salt} hasta obtener una masa blanda y pegajosa."
-  boil: "Desde una tabla mojada, echa trocitos en agua hirviendo con sal, por tandas. Cuécelos {time}, hasta que floten, escúrrelos y enjuágalos."
+  boil: "Pon la masa en una tabla mojada y, con un cuchillo, ve echando trocitos en agua hirviendo con sal. Cuécelos por tandas {time}, hasta que floten; después, escúrrelos y enjuágalos."
   toss: "Saltéalos en una sartén grande con {el butter}."
-  set: "Vierte {el more} y remueve {time} a fuego medio, hasta que todo cuaje. Termina con {el pepper+chives}."
+  set: "Vierte {el more} {more=batido} y remueve {time} a fuego medio, hasta que {more=cuaje/cuajen}. Termina con {el pepper+chives}."
   serve: "Con ensalada de {lettuce.sg}."
 pt:
   title: Eiernockerl

@@ -29,7 +29,7 @@ es:
   fry: "Dora {el onion} en {el oil} {time} a fuego medio."
   spice: "Fuera del fuego, añade {el paprika} y, enseguida, {el vinegar+stock}."
   simmer: "Agrega {el potato+garlic+marjoram+caraway} y cuece {time} a medio tapar, hasta que todo esté tierno."
-  finish: "Aplasta unos trozos para espesar[, añade {el sausage}] y cuece {time}. Ajusta de {salt}."
+  finish: "Aplasta unos trozos de {potato.sg} para espesar la salsa[, añade {el sausage}] y cuece {time}. Ajusta de {salt}."
   serve: "Con {rye-bread} y {gherkin.pl}."
 pt:
   title: Goulash de batata

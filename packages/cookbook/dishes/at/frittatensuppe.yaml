@@ -25,10 +25,10 @@ es:
   title: Sopa austriaca de tiras de crepe
   aka: [sopa de crepes]
   batter: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time2}."
-  fry: "Engrasa una sartén con un poco {del butter} a fuego medio-alto y dora capas finas de masa por ambos lados, una tras otra."
-  slice: "Deja templar las crepes, enróllalas y córtalas en tiras de {5 mm}. Reparte en los platos."
-  ladle: "Lleva a ebullición {el stock} y vierte encima.[ Espolvorea con {el chives}.]"
-  tips: "Añade las tiras directamente en el plato, o se ablandarán."
+  fry: "Calienta una sartén a fuego medio-alto y engrásala con un poco {del butter}. Haz crepes finas con la masa, una tras otra, dorándolas por ambos lados."
+  slice: "Deja templar las crepes, enróllalas y córtalas en tiras de {5 mm}. Repártelas en platos hondos."
+  ladle: "Lleva a ebullición {el stock} y {stock=viértelo} sobre las tiras.[ Espolvorea con {el chives}.]"
+  tips: "Pon las tiras de crepe directamente en el plato, no en la olla, para que no se ablanden."
 pt:
   title: Sopa austríaca de tiras de panqueca
   aka: [sopa de panqueca]
@@ -41,9 +41,9 @@ fr:
   title: Consommé célestine à l'autrichienne
   aka: [consommé célestine, soupe aux crêpes]
   batter: "Fouettez {le flour+milk+salt}, ajoutez {le egg} et laissez reposer {time2}."
-  fry: "Graissez une poêle avec un peu {de butter}, à feu assez vif, et faites dorer de fins disques de pâte sur les deux faces."
-  slice: "Laissez-les tiédir, roulez-les et taillez-les en lanières de {5 mm}. Répartissez dans les assiettes."
-  ladle: "Portez {le stock} à ébullition et versez sur les lanières.[ Parsemez {de chives}.]"
+  fry: "Chauffez une poêle à feu assez vif, graissez-la avec un peu {de butter} et versez-y une fine couche de pâte. Faites dorer la galette sur les deux faces, puis recommencez avec le reste de la pâte."
+  slice: "Laissez tiédir les galettes, roulez-les et taillez-les en lanières de {5 mm}. Répartissez-les dans les assiettes."
+  ladle: "Portez {le stock} à ébullition et versez-le sur les lanières.[ Parsemez {de chives}.]"
   tips: "N'ajoutez les lanières que dans l'assiette, sinon elles se détrempent."
 de:
   title: Frittatensuppe

@@ -35,18 +35,18 @@ pt:
   title: Germknödel
   aka: [bolinhos austríacos no vapor]
   knead: "Sove {o flour+milk+yeast+salt} com um quarto {do butter+sugar} por {time}, até a massa ficar lisa."
-  fill: "Achate uma porção por pessoa, ponha no centro uma colherada {do jam} e feche. Cubra e deixe por {time2} sobre quadrados de papel, com a emenda para baixo."
-  steam: "Cozinhe os bolinhos no vapor, sobre o papel, por {time}, afastados e com tampa, até crescerem e firmarem. Fure logo com um palito, para não murcharem."
-  top: "Regue com o resto {do butter}. Misture {o poppy} com o resto {do sugar} e polvilhe."
-  tips: "Envolva a tampa em um pano, para não pingar."
+  fill: "Divida a massa em porções, uma por pessoa. Achate cada porção, ponha no centro uma colherada {do jam} e feche, formando uma bola. Disponha as bolas sobre quadrados de papel-manteiga, com a emenda para baixo, cubra e deixe crescer por {time2}."
+  steam: "Cozinhe os bolinhos no vapor, sobre o papel e afastados uns dos outros, com a panela tampada, por {time}, até crescerem e ficarem firmes. Fure-os logo com um palito, para não murcharem."
+  top: "Regue os bolinhos com o restante {do butter}. Misture {o poppy} com o restante {do sugar} e polvilhe por cima."
+  tips: "Envolva a tampa em um pano, para que a água não pingue sobre os bolinhos."
 fr:
   title: Germknödel
   aka: [brioches vapeur au pavot]
   knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec un quart {du butter+sugar}, jusqu'à obtenir une pâte lisse."
-  fill: "Aplatissez un pâton par personne, garnissez-le d'une cuillerée {de jam} et refermez-le. Laissez lever {time2} à couvert sur des carrés de papier cuisson, soudure dessous."
+  fill: "Divisez la pâte en un pâton par personne. Aplatissez chacun, garnissez-le d'une cuillerée {de jam} et refermez-le. Posez les boules sur des carrés de papier cuisson, soudure en dessous, couvrez-les et laissez-les lever {time2}."
   steam: "Cuisez les knödel {time} à la vapeur sur le papier, à couvert et en les espaçant, jusqu'à ce qu'ils soient gonflés et souples. Piquez-les aussitôt pour qu'ils ne retombent pas."
   top: "Arrosez du reste {du butter}. Mêlez {le poppy} au reste {du sugar} et saupoudrez-en les knödel."
-  tips: "Enveloppez le couvercle d'un torchon pour éviter les gouttes."
+  tips: "Enveloppez le couvercle d'un torchon pour que la condensation ne goutte pas sur la pâte."
 de:
   title: Germknödel
   aka: [Germknödel mit Powidl, Hefeknödel]

@@ -28,11 +28,11 @@ es:
   tips: "Para comprobar el punto, abre una bolita: no debe tener el centro duro."
 pt:
   title: "Sopa de bolinhos de {semolina}"
-  mix: "Bata {o butter} até ficar leve e junte {o egg+semolina+salt+nutmeg}. Deixe descansar por {time2}."
+  mix: "Bata {o butter} até obter um creme leve. Junte {o egg+semolina+salt+nutmeg}, misture e deixe descansar por {time2}."
   shape: "Molde bolinhos ovais com duas colheres pequenas molhadas."
-  poach: "Cozinhe por {time} em água com sal, em fogo baixo; tampe e deixe inchar por {time2} fora do fogo."
+  poach: "Cozinhe os bolinhos em água com sal por {time}, em fogo baixo. Tampe a panela e deixe-os inchar por {time2}, fora do fogo."
   ladle: "Aqueça {o stock} e sirva com os bolinhos.[ Polvilhe com {o chives}.]"
-  tips: "Abra um: o centro não deve estar duro."
+  tips: "Para ver se os bolinhos estão prontos, corte um ao meio: o centro não deve estar duro."
 fr:
   title: Potage aux quenelles de semoule
   mix: "Travaillez {le butter} en pommade, puis ajoutez {le egg+semolina+salt+nutmeg}. Laissez reposer {time2}."

@@ -37,10 +37,10 @@ pt:
   title: Gugelhupf vienense
   aka: [bolo vienense]
   beat: "Bata {o butter+sugar+zest+salt} por {time}, até ficar fofo, e junte {o egg} aos poucos."
-  fold: "Misture {o flour+baking} alternando com {o milk}.[ Acrescente {o raisin}.] Despeje em uma forma com furo no meio de {pan 22}, bem untada e enfarinhada."
+  fold: "Incorpore {o flour+baking}, alternando com {o milk}.[ Acrescente {o raisin}.] Despeje a massa em uma forma de {pan 22} com furo no meio, bem untada e enfarinhada."
   bake: "Asse na parte baixa do forno por {time}, até um palito sair limpo."
   dust: "Deixe esfriar por mais {time}.[ Polvilhe com {o icing}.]"
-  tips: "Se não soltar, envolva a forma virada em um pano frio e molhado."
+  tips: "Se o bolo não se soltar, envolva a forma, virada para baixo, em um pano frio e molhado."
 fr:
   title: Gugelhupf viennois
   beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."

@@ -27,8 +27,8 @@ es:
   aka: [tortitas del emperador]
   mix: "Bate {el flour+milk} con las yemas hasta que no queden grumos."
   fold: "Bate las claras {del egg} a punto de nieve con {el salt} y la mitad {del sugar}, e incorpóralas con suavidad."
-  cook: "Derrite la mitad {del butter} en una sartén grande y vierte la masa[, con {el raisin} por encima]. Tapa y cocina {time} a fuego medio-bajo; corta en cuartos, gíralos y deja {time2} más."
-  tear: "Trocea con tenedores. Añade el resto {del butter+sugar} y saltea {time} a fuego fuerte para caramelizar.[ Espolvorea con {el icing-sugar}.]"
+  cook: "Derrite la mitad {del butter} en una sartén grande y vierte la masa[, con {el raisin} por encima]. Tapa y cocina {time} a fuego medio-bajo. Corta la masa en cuartos, dales la vuelta y cocínalos {time2} más."
+  tear: "Rompe la masa en trozos con dos tenedores. Añade el resto {del butter+sugar} y saltea los trozos {time} a fuego fuerte para que se caramelicen.[ Espolvoréalos con {el icing-sugar}.]"
   tips: "Empieza con poco fuego, o la base se quemará antes de que cuaje el centro."
 pt:
   title: Kaiserschmarrn

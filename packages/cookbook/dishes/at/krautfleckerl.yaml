@@ -24,9 +24,9 @@ es:
   title: Krautfleckerl
   aka: [pasta con col a la vienesa]
   caramel: "Carameliza {el sugar} con {el fat} en una olla ancha y dora ahí {el onion}."
-  braise: "Añade {el cabbage+salt+caraway} y rehoga {time} a fuego medio, removiendo, hasta que tome un color tostado. Agrega un poco de agua si se pega."
-  toss: "Saltea con {el pasta} {time} y sazona generosamente con {pepper}."
-  tips: "La pasta tradicional tiene forma de cuadraditos; también valen cintas anchas partidas."
+  braise: "Añade {el cabbage+salt+caraway} y rehoga {time} a fuego medio, removiendo, hasta que {el cabbage} {cabbage=tome/tomen} un color tostado. Agrega un poco de agua si {cabbage=se pega/pegan}."
+  toss: "Añade {el pasta} a la olla, saltea todo junto {time} y sazona generosamente con {pepper}."
+  tips: "La pasta tradicional tiene forma de cuadraditos, pero también puedes usar cintas anchas partidas en trozos."
 pt:
   title: Krautfleckerl
   aka: [macarrão com repolho]
@@ -38,9 +38,9 @@ fr:
   title: Krautfleckerl
   aka: [pâtes au chou]
   caramel: "Faites blondir {le sugar} dans {le fat}, en cocotte, puis faites-y dorer {le onion}."
-  braise: "Ajoutez {le cabbage+salt+caraway} et laissez fondre et brunir {time} à feu moyen, en remuant. Mouillez un peu si cela attache."
-  toss: "Faites sauter {time} avec {le pasta} et relevez généreusement {de pepper}."
-  tips: "La forme traditionnelle est le petit carré ; de larges rubans cassés font l'affaire."
+  braise: "Ajoutez {le cabbage+salt+caraway}, puis laissez fondre et brunir {time} à feu moyen, en remuant. Ajoutez un peu d'eau si le fond attache."
+  toss: "Ajoutez {le pasta} dans la cocotte, faites sauter le tout {time} et relevez généreusement {de pepper}."
+  tips: "Ce plat se prépare traditionnellement avec de petites pâtes carrées ; à défaut, cassez des pâtes larges en morceaux."
 de:
   title: Krautfleckerl
   aka: [Krautnudeln]

@@ -25,10 +25,10 @@ en:
 es:
   title: Tarta Linzer
   knead: "Amasa rápido {el flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Presiona dos tercios de la masa en un molde forrado de {pan 26} y unta con {el jam}, sin llegar al borde."
-  lattice: "Forma cordones finos con el resto y colócalos en rejilla y alrededor.[ Esparce {el flakes} por el borde.]"
-  bake: "Hornea {time}, hasta que se dore, y deja enfriar {time2} en el molde."
-  tips: "Envuélvela y espera un par de días: queda más tierna y aromática."
+  fill: "Extiende dos tercios de la masa en un molde forrado de {pan 26}, presionando con los dedos, y úntala con {el jam} sin llegar al borde."
+  lattice: "Forma cordones finos con el resto de la masa. Colócalos encima a modo de enrejado y pon el último alrededor del borde.[ Esparce {el flakes} por el contorno.]"
+  bake: "Hornea {time}, hasta que la masa se dore, y deja enfriar {time2} en el molde."
+  tips: "Si la envuelves y la dejas reposar un par de días, quedará más tierna y aromática."
 pt:
   title: Torta Linzer
   knead: "Amasse rapidamente {o flour+nuts+butter+sugar+egg+cinnamon+clove}."

@@ -23,7 +23,7 @@ en:
 es:
   title: Liptauer
   aka: [crema de queso con pimentón]
-  beat: "Bate {el butter} hasta que esponje y añade {el quark+paprika+mustard+caraway}."
+  beat: "Bate {el butter} hasta que {butter=esté cremoso} y añade {el quark+paprika+mustard+caraway}."
   mix: "Incorpora {el onion+gherkin+caper}, ajusta de {salt} y refrigera {time}."
   serve: "Sobre {rye-bread}, con {chives}."
 pt:

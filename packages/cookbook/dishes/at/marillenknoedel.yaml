@@ -27,9 +27,9 @@ en:
 es:
   title: "Knödel de {apricot.sg}"
   dough: "Mezcla {el quark+butter+egg+flour+semolina+salt} hasta obtener una masa blanda."
-  wrap: "Abre {el apricot} lo justo para sacar el hueso. Envuelve cada fruta en una capa fina de masa y sella bien."
+  wrap: "Abre {el apricot} lo justo para poder {apricot=deshuesarlo}. Envuelve cada fruta en una capa fina de masa y ciérrala bien, formando una bola."
   poach: "Cuece las bolas {time} en agua que hierva suavemente, hasta que floten."
-  toast: "Dora {el crumbs+sugar} en {el fat} durante {time} y reboza ahí las bolas escurridas."
+  toast: "Dora {el crumbs} con {el sugar} en {el fat} durante {time}. Escurre las bolas y rebózalas en esta mezcla."
   tips: "Si la fruta es ácida, rellénala con un terrón de {sugar}."
 pt:
   title: "Knödel de {apricot.sg}"

@@ -29,9 +29,9 @@ es:
 pt:
   title: Mohnnudeln
   dough: "Esprema {o potato} e deixe esfriar por {time}. Amasse rapidamente com {o flour+semolina+yolk+salt} e faça rolinhos do tamanho de um dedo, com as pontas finas."
-  poach: "Cozinhe em água com pouco sal por {time}, até subirem. Retire."
-  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e envolva os rolinhos. Polvilhe com o restante."
-  tips: "Cozinhe-os sem demora, pois a massa amolece se esperar."
+  poach: "Cozinhe os rolinhos em água com pouco sal por {time}, até subirem à superfície. Retire-os da água."
+  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e passe os rolinhos nessa mistura. Polvilhe com o restante {do sugar}."
+  tips: "Cozinhe os rolinhos logo depois de modelados, pois a massa amolece com o tempo."
 fr:
   title: Mohnnudeln
   dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement avec {le flour+semolina+yolk+salt}, puis façonnez de petits fuseaux."

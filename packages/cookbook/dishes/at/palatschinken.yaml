@@ -24,9 +24,9 @@ es:
   title: Palatschinken
   aka: [crepes austriacas]
   mix: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time}."
-  fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y reparte una capa muy fina de masa. Cocina {time}, dale la vuelta y déjala {time2} más."
-  fill: "Haz el resto, unta con {el jam} y enrolla.[ Espolvorea con {el icing}.]"
-  tips: "Si sobran sin rellenar, córtalas en tiras para una sopa."
+  fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y extiende una capa muy fina de masa. Cocínala {time}, dale la vuelta y déjala {time2} más."
+  fill: "Repite la operación con el resto de la masa. Unta los palatschinken con {el jam} y enróllalos.[ Espolvoréalos con {el icing}.]"
+  tips: "Si te sobran palatschinken sin rellenar, córtalos en tiras y sírvelos en una sopa."
 pt:
   title: Palatschinken
   aka: [panquecas austríacas]

@@ -27,9 +27,9 @@ es:
   title: Salzburger Nockerl
   aka: [suflé de Salzburgo]
   whisk: "Unta una fuente de {pan 18x26} con {el butter} y cubre el fondo con {el milk+jam}. Bate {el white} a punto de nieve, añadiendo {el sugar} poco a poco."
-  fold: "Mezcla {el yolk+vanilla} e incorpora la mezcla a las claras junto con {el flour}, con pocos movimientos. Forma en la fuente tres picos altos."
-  bake: "Hornea {time}, hasta que esté dorado por fuera y cremoso por dentro.[ Espolvorea con {el icing}.] Sirve al momento."
-  tips: "No abras el horno y ten a todos en la mesa: se baja en minutos."
+  fold: "Mezcla {el yolk} con {el vanilla} y añade esta mezcla a las claras junto con {el flour}, con unos pocos movimientos envolventes. Pasa la masa a la fuente formando tres montañas altas."
+  bake: "Hornea {time}, hasta que el suflé esté dorado por fuera y cremoso por dentro.[ Espolvoréalo con {el icing}.] Sírvelo al momento."
+  tips: "No abras el horno durante la cocción y procura que todos estén ya sentados a la mesa: el suflé se baja en pocos minutos."
 pt:
   title: Salzburger Nockerl
   aka: [suflê de Salzburgo]

@@ -36,8 +36,8 @@ pt:
   title: Goulash de Szeged
   aka: [goulash com chucrute]
   fry: "Doure {o onion} {no fat} por {time}, em fogo médio. Junte {o pork} e mexa por {time2}."
-  stew: "Fora do fogo, misture {o paprika+garlic+caraway+salt}. Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}."
-  cabbage: "Junte {o kraut} e deixe mais {time}, até a carne amaciar e cozinhar por completo."
+  stew: "Fora do fogo, junte {o paprika+garlic+caraway+salt} e mexa. Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}."
+  cabbage: "Junte {o kraut} e cozinhe por mais {time}, até a carne ficar macia e bem cozida."
   bind: "Bata {o cream+flour} com uma concha do molho, despeje na panela e cozinhe por {time}."
   serve: "Com {potato.pl} cozidas ou {bread-dumpling}."
 fr:

@@ -26,7 +26,7 @@ es:
   fry: "Dora {el potato} con la mayor parte {del oil} {time} a fuego medio-alto, removiendo poco."
   add: "Añade {el onion+meat} y saltea {time}, hasta que todo esté dorado y bien hecho. Sazona con {el marjoram+caraway+salt+pepper}."
   top: "[Fríe {el egg} {time} en el resto del aceite y {egg=colócalo} encima. ]Sirve en la misma sartén."
-  tips: "Admite cualquier resto de asado."
+  tips: "Este plato es ideal para aprovechar las sobras de cualquier asado."
 pt:
   title: Gröstl tirolês
   fry: "Doure {o potato} na maior parte {do oil} por {time}, em fogo médio-alto, mexendo pouco."

@@ -25,10 +25,10 @@ en:
 es:
   title: Strudel de queso austriaco
   aka: [strudel de requesón]
-  mix: "Separa {el egg}. Mezcla las yemas con {el quark+cream+semolina+raisin+zest}. Bate las claras a punto de nieve con {el sugar} e incorpóralas."
-  roll: "Apila {el filo} sobre un paño, pintando cada capa con {el butter}. Extiende el relleno en el primer tercio, dobla los lados y enrolla sin apretar."
-  bake: "Pasa a una fuente engrasada con el cierre abajo, pinta de nuevo y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
-  tips: "Deja holgura al enrollar: el relleno crece."
+  mix: "Separa las claras de las yemas {del egg}. Mezcla las yemas con {el quark+cream+semolina+raisin+zest}. Bate las claras a punto de nieve con {el sugar} e incorpóralas a la mezcla."
+  roll: "Apila las hojas de {filo} sobre un paño, pintando cada una con {el butter}. Extiende el relleno sobre el primer tercio de la masa, dobla los lados hacia dentro y enrolla sin apretar."
+  bake: "Pasa el strudel a una fuente engrasada, con la unión hacia abajo. Píntalo con {butter} y hornéalo {time}, hasta que esté dorado y el relleno haya cuajado. Espera {time2} antes de cortarlo."
+  tips: "No enrolles el strudel demasiado apretado, porque el relleno crece en el horno."
   serve: "Tibio, con {custard}."
 pt:
   title: Strudel de queijo austríaco

@@ -24,10 +24,10 @@ es:
   title: Vanillekipferl
   aka: [medialunas de vainilla]
   knead: "Amasa rápido {el flour+butter+nuts+sugar+salt} hasta obtener una masa lisa."
-  shape: "Forma rollitos de {6 cm} con las puntas finas y cúrvalos sobre bandejas con papel."
+  shape: "Forma rollitos de {6 cm} de largo con las puntas finas, cúrvalos en forma de media luna y colócalos en bandejas forradas con papel de horno."
   bake: "Hornea {time}, hasta que solo las puntas tomen color."
-  toss: "Espera {time} y pásalos con cuidado por una mezcla de {coat+vanilla}."
-  tips: "Mejoran tras una semana en una lata."
+  toss: "Déjalos reposar {time} y pásalos con cuidado por una mezcla de {coat+vanilla}."
+  tips: "Están aún mejor después de una semana guardados en una lata bien cerrada."
 pt:
   title: Vanillekipferl
   aka: [meias-luas de baunilha]

@@ -30,7 +30,7 @@ es:
   aka: [gulash, gulash de ternera]
   brown: "Dora {el onion} en una olla con {el fat} {time} a fuego medio, removiendo a menudo."
   spice: "Fuera del fuego, añade {el paste+paprika} y, enseguida, {el vinegar+water}."
-  stew: "Agrega {el beef+garlic+caraway+marjoram+salt}. Guisa {time} a fuego muy suave y a medio tapar, hasta que la carne esté tierna; añade agua si se seca."
+  stew: "Agrega {el beef+garlic+caraway+marjoram+salt}. Guisa {time} a fuego muy suave, con la olla medio tapada, hasta que la carne esté tierna; añade agua si el guiso se queda seco."
   reduce: "Destapa y reduce {time}, hasta que la salsa esté espesa y brillante."
   tips: "Recalentado al día siguiente está aún mejor."
 pt:

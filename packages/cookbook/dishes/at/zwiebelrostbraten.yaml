@@ -37,9 +37,9 @@ pt:
   title: Zwiebelrostbraten
   aka: [bife acebolado austríaco]
   onions: "Passe dois terços {do onion} {no flour} e frite aos poucos {no oil}, em fogo médio-alto, até dourar. Escorra e deixe só um fio de gordura na frigideira."
-  sear: "Corte {o beef} em uma fatia por pessoa. Bata a carne de leve, faça cortes na borda, tempere com {o salt+pepper} e espalhe {o mustard}. Sele por {time} de cada lado, em fogo alto, e reserve."
-  sauce: "Doure ali o resto {do onion} por {time}. Junte {o wine+stock} e ferva por {time2}, até reduzir à metade."
-  finish: "Misture {o butter} e aqueça a carne no molho por {time}. Cubra com a parte crocante na hora de servir."
+  sear: "Divida {o beef} em porções individuais. Bata a carne de leve, faça pequenos cortes nas bordas, tempere com {o salt+pepper} e besunte com {o mustard}. Sele por {time} de cada lado, em fogo alto, e reserve."
+  sauce: "Na mesma frigideira, doure o restante {do onion} por {time}. Junte {o wine+stock} e ferva por {time2}, até o líquido reduzir à metade."
+  finish: "Incorpore {o butter} ao molho e aqueça nele a carne por {time}. Na hora de servir, cubra com {o onion} {onion=frito}."
   serve: "Com {potato.pl} salteadas e {gherkin.pl}."
 fr:
   title: Steak aux oignons à la viennoise

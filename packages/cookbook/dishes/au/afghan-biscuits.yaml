@@ -20,18 +20,18 @@ en:
   tips: "They are fragile while warm, so do not move them early."
 es:
   title: Galletas Afghan de Nueva Zelanda
-  mix: "Bate {el butter+sugar}, añade {el flour+cocoa} e incorpora {el cornflakes}. Forma montoncitos apretados sobre papel de horno y aplánalos un poco."
-  bake: "Hornea {time}, hasta que estén firmes, y deja enfriar {time2} en la bandeja.[ Cubre con {el chocolate}[ y corona con {el walnut}].]"
-  tips: "En caliente son frágiles: no las muevas antes de tiempo."
+  mix: "Bate {el butter} con {el sugar}, añade {el flour+cocoa} e incorpora {el cornflakes}. Forma montoncitos compactos en una bandeja con papel de horno y aplánalos un poco."
+  bake: "Hornea las galletas {time}, hasta que estén firmes, y déjalas enfriar {time2} en la bandeja.[ Cúbrelas con {el chocolate}[ y decóralas con {el walnut}].]"
+  tips: "Recién horneadas, las galletas son muy frágiles: no las muevas hasta que se enfríen."
 pt:
   title: Biscoitos Afghan da Nova Zelândia
-  mix: "Bata {o butter+sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Disponha montinhos bem apertados em uma assadeira forrada e achate um pouco."
+  mix: "Bata {o butter} com {o sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Faça montinhos compactos de massa, disponha-os em uma assadeira forrada e achate-os um pouco."
   bake: "Asse por {time}, até firmar, e deixe esfriar na assadeira por {time2}.[ Cubra com {o chocolate}[ e enfeite com {o walnut}].]"
-  tips: "Enquanto quentes, são frágeis: não mexa neles antes de esfriarem."
+  tips: "Enquanto estão quentes, os biscoitos são frágeis: não mexa neles antes de esfriarem."
 fr:
-  title: Biscuits Afghan de Nouvelle-Zélande
+  title: "Biscuits afghans de Nouvelle-Zélande"
   mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez-les un peu."
-  bake: "Enfournez {time} et laissez refroidir {time2} sur la plaque.[ Nappez {de chocolate}[ et décorez {de walnut}].]"
+  bake: "Enfournez {time}, puis laissez refroidir les biscuits {time2} sur la plaque.[ Nappez-les {de chocolate}[ et décorez-les {de walnut}].]"
   tips: "Tièdes, ils sont fragiles : ne les déplacez pas trop tôt."
 de:
   title: Neuseeländische Afghan-Kekse

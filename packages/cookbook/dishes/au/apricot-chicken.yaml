@@ -21,15 +21,15 @@ en:
 es:
   title: "Pollo australiano con {apricot}"
   brown: "Dora {el chicken} en {el oil} {time} en una cazuela. Añade {el onion} y rehoga {time2}."
-  simmer: "Escurre {el apricot} y guarda el almíbar. Tritura la mitad de la fruta con ese almíbar, añade {el mix+water} y vierte sobre la carne. Tapa y cuece {time}, hasta que esté bien hecha."
-  reduce: "Añade el resto de la fruta y reduce {time} sin tapa."
+  simmer: "Escurre {el apricot} y guarda el almíbar. Tritura la mitad de la fruta con ese almíbar, añade {el mix+water} y vierte la salsa sobre el pollo. Tapa y cuece {time}, hasta que la carne esté bien hecha."
+  reduce: "Añade el resto de la fruta y deja reducir la salsa {time} sin tapar."
   tips: "Si la salsa queda muy dulce, corrígela con unas gotas de {vinegar}."
   serve: "Sobre {rice}."
 pt:
   title: "Frango australiano com {apricot}"
   brown: "Doure {o chicken} {no oil} por {time}. Junte {o onion} e refogue por {time2}."
-  simmer: "Escorra {o apricot} e guarde a calda. Triture metade da fruta com essa calda, junte {o mix+water} e despeje sobre a carne. Tampe e deixe por {time}, até cozinhar por completo."
-  reduce: "Junte o restante da fruta e reduza sem tampa por {time}."
+  simmer: "Escorra {o apricot} e guarde a calda. Triture metade da fruta com essa calda, junte {o mix+water} e despeje sobre a carne. Tampe e deixe no fogo por {time}, até a carne cozinhar por completo."
+  reduce: "Junte o restante da fruta e deixe o molho reduzir, sem tampa, por {time}."
   tips: "Se o molho ficar doce demais, equilibre com gotas de {vinegar}."
   serve: "Sobre {rice}."
 fr:

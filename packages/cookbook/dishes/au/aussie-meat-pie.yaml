@@ -32,24 +32,24 @@ es:
   title: Pastel de carne australiano
   brown: "Dora {el onion+meat} en {el oil} {time} a fuego fuerte y añade {el flour}."
   simmer: "Agrega {el stock+paste+worcester+extract+pepper}. Cuece {time}, hasta que el relleno esté espeso y bien cocido, y deja enfriar {time2}."
-  fill: "Forra moldes individuales engrasados con {el base} y rellénalos. Cúbrelos con {el lid}, sella con un tenedor y haz un corte[; pinta con {el egg}]."
-  bake: "Hornea {time} en la parte baja, hasta que suban y se doren."
-  tips: "Sobre una bandeja ya caliente, la base queda crujiente."
+  fill: "Forra moldes individuales engrasados con {el base} y rellénalos. Cúbrelos con {el lid}, sella los bordes con un tenedor y haz un corte en el centro.[ Pinta la superficie con {el egg}.]"
+  bake: "Hornea los pasteles {time} en la parte baja del horno, hasta que la masa suba y se dore."
+  tips: "Si los horneas sobre una bandeja ya caliente, la base quedará crujiente."
   serve: "Con {ketchup}."
 pt:
   title: Torta de carne australiana
-  brown: "Doure {o onion+meat} {no oil} por {time}, em fogo alto, e misture {o flour}."
-  simmer: "Junte {o stock+paste+worcester+extract+pepper}. Deixe apurar por {time}, até estar espesso e bem cozido, e depois deixe esfriar por {time2}."
-  fill: "Forre forminhas untadas com {o base} e recheie. Cubra com {o lid}, feche com um garfo e faça um corte[; pincele com {o egg}]."
+  brown: "Doure {o onion+meat} {no oil} por {time}, em fogo alto. Junte {o flour} e mexa."
+  simmer: "Junte {o stock+paste+worcester+extract+pepper}. Deixe apurar por {time}, até o recheio ficar espesso e bem cozido. Deixe esfriar por {time2}."
+  fill: "Forre forminhas untadas com {o base} e recheie. Cubra com {o lid}, aperte as bordas com um garfo e faça um corte no centro.[ Pincele com {o egg}.]"
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar."
-  tips: "Sobre uma assadeira já quente, a base fica crocante."
+  tips: "Para a base ficar crocante, ponha as forminhas sobre uma assadeira já quente."
   serve: "Com {ketchup}."
 pt-PT: { title: Empada de carne australiana }
 fr:
   title: Tourte à la viande australienne
   brown: "Faites dorer {le onion+meat} {time} dans {le oil} à feu vif, puis ajoutez {le flour}."
-  simmer: "Ajoutez {le stock+paste+worcester+extract+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit épais et bien cuit, puis laissez refroidir {time2}."
-  fill: "Foncez des moules individuels graissés avec {le base} et garnissez. Couvrez avec {le lid}, soudez à la fourchette et entaillez[, puis dorez avec {le egg}]."
+  simmer: "Ajoutez {le stock+paste+worcester+extract+pepper}. Laissez mijoter {time}, jusqu'à ce que la garniture soit épaisse et bien cuite, puis laissez-la refroidir {time2}."
+  fill: "Foncez des moules individuels graissés avec {le base} et répartissez-y la garniture. Couvrez avec {le lid}, soudez les bords à la fourchette et entaillez le dessus[, puis dorez les tourtes avec {le egg}]."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que le dessus soit gonflé et doré."
   tips: "Posez les moules sur une plaque préchauffée pour un fond croustillant."
   serve: "Avec {du ketchup}."

@@ -24,13 +24,13 @@ es:
   title: Rissoles australianos de carne
   shape: "Mezcla {el onion+carrot+breadcrumbs} y añade {el meat+egg+ketchup+worcester+salt}. Forma discos pequeños de {2 cm} de grosor."
   fry: "Fríelos en {el oil} a fuego medio {time} por lado, hasta que estén dorados y bien cocidos."
-  tips: "Hunde un poco el centro para que no se abomben."
+  tips: "Hunde un poco el centro de cada disco para que no se abombe al freírlo."
   serve: "Con {mashed-potato} y {pea}."
 pt:
   title: Bolinhos de carne australianos
-  shape: "Misture {o onion+carrot+breadcrumbs} e junte {o meat+egg+ketchup+worcester+salt}. Molde discos pequenos de {2 cm} de altura."
-  fry: "Frite {no oil} em fogo médio por {time} de cada lado, até ficarem dourados e bem cozidos."
-  tips: "Faça uma pequena cova no centro de cada um, para não incharem."
+  shape: "Misture {o onion+carrot+breadcrumbs}. Junte {o meat+egg+ketchup+worcester+salt} e amasse. Modele bolinhos achatados, com {2 cm} de altura."
+  fry: "Frite os bolinhos {no oil}, em fogo médio, por {time} de cada lado, até ficarem dourados e bem cozidos."
+  tips: "Afunde ligeiramente o centro de cada bolinho com o dedo, para que não inche ao fritar."
   serve: "Com {mashed-potato} e {pea}."
 fr:
   title: Galettes de bœuf australiennes

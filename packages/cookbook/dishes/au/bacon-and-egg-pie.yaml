@@ -21,10 +21,10 @@ en:
   tips: "It travels well, and is traditionally eaten cold at picnics."
 es:
   title: "Pastel neozelandés de huevo y {bacon}"
-  fill: "Forra un molde de {pan 20x30} con algo más de la mitad {del pastry} y reparte {el bacon+onion+pea}. Casca encima {el egg}, pincha las yemas sin batir y sazona con {pepper}."
-  close: "Cubre con el resto {del pastry}, sella, haz unos cortes y pinta con {el milk}."
-  bake: "Hornea {time} en la parte baja, hasta que esté dorado y cuajado. Deja reposar {time2}."
-  tips: "Se transporta bien y suele comerse frío."
+  fill: "Forra un molde de {pan 20x30} con algo más de la mitad {del pastry} y reparte en el fondo {el bacon+onion+pea}. Casca encima {el egg}, pincha las yemas sin batirlas y sazona con {pepper}."
+  close: "Cubre el pastel con el resto {del pastry} y sella los bordes. Haz unos cortes en la superficie y píntala con {el milk}."
+  bake: "Hornea el pastel {time} en la parte baja del horno, hasta que esté dorado y el relleno haya cuajado. Déjalo reposar {time2}."
+  tips: "Este pastel suele comerse frío y es ideal para llevar de excursión."
 pt:
   title: Torta neozelandesa de bacon e ovos
   fill: "Forre uma forma de {pan 20x30} com pouco mais da metade {do pastry} e espalhe {o bacon+onion+pea}. Quebre {o egg} por cima, fure as gemas sem mexer e tempere com {pepper}."

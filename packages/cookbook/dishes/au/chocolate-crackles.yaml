@@ -17,15 +17,15 @@ en:
   spoon: "Spoon into paper cases, stirring from the bottom as you go."
   tips: "Copha is the traditional fat. Keep them in the fridge, as they soften in the warmth."
 es:
-  title: Crujientes australianos de cacao
-  mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave y mezcla hasta que todo quede bien impregnado."
-  spoon: "Reparte en cápsulas de papel, removiendo desde el fondo."
-  tips: "Guárdalos en frío: se ablandan con el calor."
+  title: "Bocaditos crujientes australianos de cacao"
+  mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave, {fat=viértelo} por encima y remueve hasta que todo quede bien impregnado."
+  spoon: "Reparte la mezcla en cápsulas de papel, removiéndola de vez en cuando desde el fondo."
+  tips: "Guarda los bocaditos en la nevera, porque se ablandan con el calor."
 pt:
   title: Crocantes australianos de cacau
-  mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo, junte e misture bem."
-  spoon: "Distribua em forminhas de papel, mexendo bem a mistura do fundo da tigela."
-  tips: "Guarde na geladeira: amolecem no calor."
+  mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo, despeje na tigela e mexa bem."
+  spoon: "Distribua a mistura em forminhas de papel, mexendo-a de vez em quando para incorporar o que se acumula no fundo da tigela."
+  tips: "Guarde os docinhos na geladeira, porque amolecem com o calor."
 fr:
   title: Croustillants australiens au cacao
   mix: "Mélangez {le puffed+cocoa+sugar+coconut} dans un grand bol. Faites fondre {le fat} à feu doux et enrobez-en le tout."

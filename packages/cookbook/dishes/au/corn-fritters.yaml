@@ -24,9 +24,11 @@ en:
 es:
   title: "Tortitas australianas de {sweetcorn}"
   mix: "Bate {el flour+baking-powder+salt+egg+milk} hasta tener una masa espesa e incorpora {el corn+spring-onion+cilantro}."
-  fry: "Calienta {el oil} a fuego medio, pon cucharadas colmadas y aplánalas un poco. Fríe por tandas {time} por lado, hasta que se doren."
+  fry: "Calienta {el oil} en una sartén a fuego medio, echa cucharadas colmadas de masa y aplánalas un poco. Fríe las tortitas por tandas, {time} por lado, hasta que se doren."
   tips: "Seca bien los granos para que no salten."
-  serve: "Con {avocado} y {sweet-chilli-sauce}."
+  serve: "Con {avocado.sg} y {sweet-chilli-sauce}."
+es-MX:
+  title: "Tortitas australianas de elote"
 pt:
   title: Panquequinhas australianas de milho
   mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa. Junte {o corn+spring-onion+cilantro}."
@@ -58,6 +60,8 @@ variants:
     items: { egg: chickpea-flour 40 g, milk: plant-milk 180 ml }
     en: { title: Vegan corn fritters }
     es: { title: "Tortitas veganas de {sweetcorn}" }
+    es-MX:
+      title: "Tortitas veganas de elote"
     pt: { title: Panquequinhas veganas de milho }
     fr: { title: Galettes de maïs véganes }
     de: { title: "Vegane Maispuffer" }

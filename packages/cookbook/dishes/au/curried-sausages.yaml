@@ -24,8 +24,8 @@ es:
   title: "{sausage} al curry a la australiana"
   brown: "Dora {el sausage} en {el oil} {time}, {sausage=sácalo} y {sausage=córtalo} en rodajas gruesas."
   fry: "Rehoga {el onion+carrot} {time} en esa grasa. Añade {el curry+flour} y, poco a poco, {el stock}."
-  simmer: "Devuelve las rodajas y cuece {time}, hasta que estén bien hechas. Agrega {el pea} y cuece {time2} más."
-  tips: "Sazona solo al final: la carne y el líquido ya son salados."
+  simmer: "Incorpora de nuevo {el sausage} y cuece {time}, hasta que {sausage=esté bien hecho}. Agrega {el pea} y cuece {time2} más."
+  tips: "Sazona solo al final, porque {el sausage+stock} ya llevan sal."
   serve: "Sobre {mashed-potato} o {rice}."
 pt:
   title: "{sausage} à australiana com {curry}"

@@ -17,18 +17,18 @@ en:
 es:
   title: Pan de hadas australiano
   spread: "Unta {el bread} hasta los bordes con {el butter}."
-  press: "Extiende {el sprinkles} en un plato, presiona encima el lado untado y corta en triángulos."
-  tips: "Usa las bolitas diminutas y prepáralo en el último momento, antes de que destiñan."
+  press: "Extiende {el sprinkles} en un plato y presiona encima cada rebanada por el lado untado. Corta las rebanadas en triángulos."
+  tips: "Si puedes, decóralo con bolitas de colores diminutas, y prepáralo en el último momento para que no destiñan."
 pt:
   title: Pão de fada australiano
   spread: "Passe {o butter} {no bread} até as bordas."
-  press: "Espalhe {o sprinkles} em um prato, pressione cada fatia virada para baixo e corte em triângulos."
-  tips: "Use as bolinhas miúdas e prepare pouco antes de servir, antes que soltem a cor."
+  press: "Espalhe {o sprinkles} em um prato e pressione sobre {sprinkles|ele|ela|eles|elas} o lado untado de cada fatia. Corte em triângulos."
+  tips: "Prefira confeitos redondos e bem pequenos, e prepare as fatias pouco antes de servir, para que eles não soltem a cor."
 fr:
   title: Pain des fées australien
   spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."
-  press: "Versez {le sprinkles} dans une assiette, pressez-y la face tartinée et coupez en triangles."
-  tips: "Prenez les toutes petites billes et tartinez au dernier moment, pour qu'elles ne déteignent pas."
+  press: "Versez {le sprinkles} dans une assiette, pressez-y la face tartinée de chaque tranche, puis coupez les tranches en triangles."
+  tips: "Choisissez de préférence de toutes petites billes multicolores et préparez les tartines au dernier moment, pour que les couleurs ne déteignent pas."
 de:
   title: Australisches Feenbrot
   spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."

@@ -38,9 +38,9 @@ pt:
 fr:
   title: "Lamingtons"
   batter: "Battez {le butter+sugar} en crème et ajoutez peu à peu {le egg}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
-  bake: "Enfournez {time} dans un moule chemisé de {pan 20x30}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} et coupez en carrés de {5 cm}."
+  bake: "Versez la pâte dans un moule chemisé de {pan 20x30} et enfournez {time}, jusqu'à ce que la lame d'un couteau ressorte sèche. Laissez refroidir le gâteau {time2}, puis coupez-le en carrés de {5 cm}."
   dip: "Fouettez {le icing+cocoa+water}. Trempez-y chaque carré à la fourchette, égouttez-le, roulez-le dans {le coconut} et laissez sécher {time2} sur une grille."
-  tips: "Passés un moment au congélateur, les carrés ne s'émiettent pas."
+  tips: "Placez les carrés un moment au congélateur avant de les tremper : ils ne s'émietteront pas."
 de:
   title: "Lamingtons"
   batter: "{Den butter+sugar} hell aufschlagen und nach und nach {den egg} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."

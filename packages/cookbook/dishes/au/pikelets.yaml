@@ -19,20 +19,20 @@ en:
 es:
   title: Pikelets
   mix: "Bate {el egg+milk+flour+sugar} hasta obtener una masa espesa y lisa."
-  fry: "Unta una sartén con {el butter} a fuego medio y echa la masa a cucharadas. Da la vuelta a las tortitas cuando revienten las burbujas y dóralas por el otro lado."
-  tips: "Deja caer la masa desde la punta de la cuchara para que salgan redondos, y tápalos con un paño para que no se sequen."
+  fry: "Calienta una sartén a fuego medio, úntala con {el butter} y echa la masa a cucharadas. Da la vuelta a las tortitas cuando revienten las burbujas y dóralas por el otro lado."
+  tips: "Deja caer la masa desde la punta de la cuchara para que las tortitas salgan redondas, y tápalas con un paño para que no se sequen."
   serve: "Con {strawberry-jam} y {whipped-cream}."
 pt:
   title: Pikelets
   mix: "Bata {o egg+milk+flour+sugar} até obter uma massa grossa e lisa."
-  fry: "Unte uma frigideira com {o butter} em fogo médio e ponha colheradas de massa. Vire quando as bolhas estourarem e doure o outro lado."
-  tips: "Para ficarem redondos, deixe a massa cair da ponta da colher. Cubra os que estiverem prontos com um pano, para não secarem."
+  fry: "Aqueça uma frigideira em fogo médio, unte-a com {o butter} e ponha nela colheradas de massa. Quando as bolhas estourarem, vire os pikelets e doure o outro lado."
+  tips: "Para os pikelets ficarem redondos, deixe a massa cair da ponta da colher. Cubra com um pano os que já estiverem prontos, para não ressecarem."
   serve: "Com {strawberry-jam} e {whipped-cream}."
 fr:
   title: Pikelets
   mix: "Fouettez {le egg+milk+flour+sugar} en une pâte épaisse et lisse."
-  fry: "Graissez une poêle avec {le butter} à feu moyen et déposez des cuillerées de pâte. Retournez quand les bulles éclatent et dorez l'autre face."
-  tips: "Versez la pâte par la pointe de la cuillère pour qu'ils soient bien ronds, et gardez-les moelleux sous un linge."
+  fry: "Chauffez une poêle à feu moyen, graissez-la avec {le butter} et déposez-y des cuillerées de pâte. Retournez les pikelets quand les bulles éclatent et faites dorer l'autre face."
+  tips: "Versez la pâte par la pointe de la cuillère pour obtenir des pikelets bien ronds, et gardez-les sous un linge pour qu'ils restent moelleux."
   serve: "Avec {du strawberry-jam} et {du whipped-cream}."
 de:
   title: Pikelets

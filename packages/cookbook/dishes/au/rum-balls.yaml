@@ -26,7 +26,7 @@ pt:
   title: Bolinhas de rum australianas
   mix: "Misture {o biscuit+cocoa+milk+rum} com metade {do coconut}. Deixe firmar na geladeira por {time2}."
   roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe-as no restante {do coconut}."
-  tips: "Ficam melhores no dia seguinte e duram uma semana na geladeira. O álcool não evapora, por isso são para adultos."
+  tips: "As bolinhas ficam melhores no dia seguinte e duram uma semana na geladeira. Como o álcool não evapora, sirva-as só a adultos."
 fr:
   title: Boules au rhum australiennes
   mix: "Mélangez {le biscuit+cocoa+milk+rum} avec la moitié {du coconut}. Laissez raffermir {time2} au frais."

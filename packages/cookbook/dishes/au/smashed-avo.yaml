@@ -22,9 +22,9 @@ en:
 es:
   title: "Tostada de {avocado.sg}"
   aka: [tostada de aguacate, tostada con palta]
-  toast: "Tuesta {el bread} y rocía con {el oil}."
-  smash: "Aplasta la pulpa {del avocado} con {el lemon+salt}, reparte por encima y termina con {el feta+chilli-flakes+pepper}."
-  tips: "Deja algunos trozos y prepara la tostada al momento para que no se oscurezca."
+  toast: "Tuesta {el bread} y {bread=rocíalo} con {el oil}."
+  smash: "Aplasta la pulpa {del avocado} con {el lemon+salt} y extiéndela sobre las tostadas. Reparte por encima {el feta+chilli-flakes+pepper}."
+  tips: "No aplastes {el avocado} del todo y prepara las tostadas justo antes de servirlas, para que la pulpa no se oscurezca."
 pt:
   title: Torrada com abacate
   aka: [tosta de abacate]

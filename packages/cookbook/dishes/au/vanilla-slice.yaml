@@ -40,9 +40,9 @@ pt:
   tips: "Corte a placa de cima em porções antes de a colocar, para o recheio não escapar ao servir."
 fr:
   title: Millefeuille australien à la vanille
-  bake: "Taillez {le pastry} en deux abaisses pour un moule de {pan 22x22}. Piquez-les et faites-les bien dorer {time} entre deux plaques."
+  bake: "Découpez dans {le pastry} deux abaisses aux dimensions d'un moule de {pan 22x22}. Piquez-les et faites-les bien dorer {time} au four, entre deux plaques."
   thicken: "Fouettez {le yolk+sugar+starch} avec {le cream}, puis ajoutez {le milk+vanilla}. Fouettez {time} à feu moyen, jusqu'à ce que l'appareil soit très épais et bouillonne."
-  set: "Posez une abaisse dans le moule chemisé, étalez l'appareil chaud et couvrez de l'autre. Laissez refroidir et réfrigérez {time}."
+  set: "Posez une abaisse dans le moule chemisé, étalez l'appareil chaud et recouvrez-le de la seconde abaisse. Laissez refroidir et réfrigérez {time}."
   glaze: "Délayez {le icing} avec [la pulpe {du passion}//un peu d'eau] et étalez ce glaçage sur le dessus. Une fois le glaçage pris, coupez au couteau-scie."
   tips: "Prédécoupez l'abaisse du dessus avant de la poser : la garniture ne s'échappera pas à la coupe."
 de:

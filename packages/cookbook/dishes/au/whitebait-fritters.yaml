@@ -21,9 +21,9 @@ es:
   fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que las tortitas cuajen y el pescado se vuelva blanco."
   tips: "Usa pescaditos diminutos y translúcidos."
 pt:
-  title: Bolinhos neozelandeses de peixinhos
-  mix: "Bata {o egg+flour+salt} e envolva {o whitebait}."
-  fry: "Frite às colheradas {no butter} em fogo médio, por {time} de cada lado, até firmar e o peixe ficar branco."
+  title: "Fritada de peixinhos da Nova Zelândia"
+  mix: "Bata {o egg+flour+salt}. Junte {o whitebait} e misture com cuidado."
+  fry: "Frite colheradas da massa {no butter}, em fogo médio, por {time} de cada lado, até a massa firmar e o peixe ficar branco."
   tips: "Use peixinhos minúsculos e translúcidos."
 fr:
   title: Galettes de blanchaille néo-zélandaises

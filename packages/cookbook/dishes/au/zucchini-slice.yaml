@@ -22,19 +22,19 @@ en:
   tips: "It is just as good cold, and freezes well for lunchboxes."
 es:
   title: "Pastel australiano de {zucchini.sg}"
-  mix: "Bate {el egg+flour+baking-powder+oil+salt}. Escurre {el zucchini} apretando e {zucchini=incorpóralo} junto con {el onion+bacon+cheese}."
-  bake: "Vierte en un molde forrado de {pan 20x30} y hornea {time}, hasta que esté dorado y firme. Espera {time2} y corta en cuadrados."
-  tips: "Frío está igual de bueno, y se congela bien."
+  mix: "Bate {el egg+flour+baking-powder+oil+salt}. Escurre {el zucchini} {zucchini=apretándolo} con las manos e {zucchini=incorpóralo} junto con {el onion+bacon+cheese}."
+  bake: "Vierte la mezcla en un molde forrado de {pan 20x30} y hornea {time}, hasta que el pastel esté dorado y firme. Déjalo reposar {time2} y córtalo en cuadrados."
+  tips: "Este pastel está igual de bueno frío y, además, se puede congelar."
 pt:
   title: "Torta australiana de {zucchini.sg}"
   mix: "Bata {o egg+flour+baking-powder+oil+salt}. Esprema bem {o zucchini} e misture à massa com {o onion+bacon+cheese}."
   bake: "Despeje em uma forma forrada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
-  tips: "Fria também é ótima, e congela bem."
+  tips: "Também fica ótima servida fria e pode ser congelada."
 fr:
   title: Carrés australiens aux courgettes
-  mix: "Fouettez {le egg+flour+baking-powder+oil+salt}. Pressez bien {le zucchini} et incorporez à la pâte avec {le onion+bacon+cheese}."
+  mix: "Fouettez {le egg+flour+baking-powder+oil+salt}. Pressez bien {le zucchini} et {zucchini=incorporez-le} à la pâte avec {le onion+bacon+cheese}."
   bake: "Versez dans un moule chemisé de {pan 20x30} et enfournez {time}, jusqu'à ce que le centre soit ferme. Attendez {time2} et coupez en carrés."
-  tips: "Ils sont aussi bons froids et se congèlent bien."
+  tips: "Ces carrés sont tout aussi bons froids et se congèlent bien."
 de:
   title: "Australische {zucchini~schnitten}"
   mix: "{Den egg+flour+baking-powder+oil+salt} glatt rühren. {Den zucchini} gut ausdrücken und mit {dem onion+bacon+cheese} unterheben."

@@ -21,9 +21,9 @@ en:
   serve: "With {yogurt} to drink."
 es:
   title: Burek bosnio
-  filling: "Mezcla {el meat+onion+salt+pepper}. Aparte, bate {el oil+water}."
-  roll: "Extiende {el filo} en capas dobles, pintando cada una con el líquido. Pon un cordón de relleno en un lado largo, enrolla sin apretar y enrosca en un molde engrasado de {pan 30}."
-  bake: "Pinta y hornea {time}, hasta que esté dorado y bien hecho. Rocía con un poco de agua caliente y tapa con un paño {time2}."
+  filling: "Para el relleno, mezcla {el meat+onion+salt+pepper}. Aparte, bate {el oil} con {el water}."
+  roll: "Extiende las hojas de {filo} de dos en dos y úntalas con la mezcla de aceite y agua. Pon un cordón de relleno a lo largo de un borde y enrolla sin apretar. Coloca los rollos en espiral en un molde engrasado de {pan 30}."
+  bake: "Pinta el burek con el resto de la mezcla de aceite y hornéalo {time}, hasta que esté dorado y la carne esté bien hecha. Rocíalo con un poco de agua caliente y déjalo reposar {time2} tapado con un paño."
   serve: "Con {yogurt} para beber."
 pt:
   title: Burek bósnio

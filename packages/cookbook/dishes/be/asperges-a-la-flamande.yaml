@@ -18,9 +18,9 @@ en:
   tips: "Peel generously, from just below the tip."
 es:
   title: "Espárragos a la flamenca"
-  boil: "Corta la base {del asparagus} y hierve {time} en agua con sal, hasta que el cuchillo entre con facilidad. Escurre sobre un paño."
-  sauce: "Derrite {el butter} a fuego suave y aplasta dentro {el egg} con un tenedor. Añade {el parsley+nutmeg+salt} y reparte por encima, sin cubrir las puntas."
-  tips: "Pela los espárragos sin miedo, desde justo debajo de la punta."
+  boil: "Corta la base {del asparagus} y {asparagus=hiérvelo} {time} en agua con sal, hasta que un cuchillo entre con facilidad. {asparagus=Escúrrelo} sobre un paño."
+  sauce: "Derrite {el butter} a fuego suave, agrega {el egg} y {egg=aplástalo} con un tenedor. Añade {el parsley+nutmeg+salt} y reparte la salsa sobre {el asparagus}, sin cubrir las puntas."
+  tips: "Pela a fondo los espárragos, empezando justo por debajo de la punta."
 pt:
   title: "{asparagus} à flamenga"
   boil: "Apare {o asparagus} e cozinhe em água com sal por {time}, até a faca entrar com facilidade na base. Escorra em um pano."

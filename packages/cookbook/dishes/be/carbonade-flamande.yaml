@@ -27,11 +27,11 @@ en:
 es:
   title: Carbonada flamenca
   aka: [estofado a la cerveza, estofado belga]
-  brown: "Dora {el beef} por tandas con {el butter} en una olla y reserva."
-  onions: "Rehoga ahí {el onion} con {el sugar} {time}, hasta que {onion=tome/tomen} color. Devuelve la carne con {el beer+herbs+salt}."
-  stew: "Unta {el bread} con {el mustard} y {bread=ponlo} encima. Tapa y cuece {time} a fuego mínimo, removiendo a ratos, hasta que la carne esté tierna."
-  finish: "Cuece {time} sin tapa, hasta que espese.[ Realza el sabor con {el vinegar}.]"
-  tips: "Elige una cerveza tostada belga: las muy lupuladas amargan."
+  brown: "Dora {el beef} por tandas en una olla con {el butter} y {beef=resérvalo}."
+  onions: "En la misma olla, rehoga {el onion} con {el sugar} {time}, hasta que {onion=tome/tomen} color. Incorpora de nuevo la carne y añade {el beer+herbs+salt}."
+  stew: "Unta {el bread} con {el mustard} y {bread=ponlo} sobre la carne. Tapa y cuece {time} a fuego mínimo, removiendo de vez en cuando, hasta que la carne esté tierna."
+  finish: "Cuece {time} sin tapa, hasta que la salsa espese.[ Añade {el vinegar} para realzar el sabor.]"
+  tips: "Elige una cerveza tostada belga: las que llevan mucho lúpulo amargan el guiso."
 pt:
   title: Carbonnade flamande
   aka: [carne na cerveja belga]

@@ -22,9 +22,9 @@ en:
 es:
   title: "Gofres de Bruselas"
   aka: [waffles de Bruselas]
-  mix: "Separa {el egg}. Bate las yemas con {el flour+yeast+milk+water} y añade {el butter}. Monta las claras con {el salt} e incorpóralas."
+  mix: "Separa las claras y las yemas {del egg}. Bate las yemas con {el flour+yeast+milk+water} y añade {el butter}. Bate las claras a punto de nieve con {el salt} e incorpóralas a la masa."
   cook: "Vierte la masa por tandas en una gofrera honda, engrasada y muy caliente, y cocina unos minutos, hasta que esté dorada y crujiente.[ Espolvorea con {el icing}.]"
-  tips: "Déjalos en una rejilla: apilados se ablandan."
+  tips: "Ve dejándolos sobre una rejilla, porque se ablandan si los apilas."
 es-419:
   title: "Waffles de Bruselas"
 pt:
@@ -35,9 +35,9 @@ pt:
 fr:
   title: "Gaufres de Bruxelles"
   aka: [gaufre bruxelloise]
-  mix: "Clarifiez {le egg}. Fouettez les jaunes avec {le flour+yeast+milk+water}, puis ajoutez {le butter}. Montez les blancs avec {le salt} et incorporez-les."
+  mix: "Cassez {le egg} en séparant les blancs des jaunes. Fouettez les jaunes avec {le flour+yeast+milk+water}, puis ajoutez {le butter}. Montez les blancs en neige avec {le salt} et incorporez-les à la pâte."
   cook: "Versez la pâte dans un gaufrier profond, graissé et très chaud, et cuisez chaque gaufre quelques minutes, jusqu'à ce qu'elle soit dorée et croustillante.[ Saupoudrez {de icing}.]"
-  tips: "Posez-les sur une grille : empilées, elles ramollissent."
+  tips: "Posez les gaufres sur une grille : empilées, elles ramollissent."
 de:
   title: "Brüsseler Waffeln"
   mix: "{Den egg} trennen. Das Eigelb mit {flour+yeast+milk+water} verrühren, dann {den butter} zugeben. Das Eiweiß mit {dem salt} steif schlagen und unterheben."

@@ -25,10 +25,10 @@ es:
   title: Gofres de Lieja
   aka: [gofres belgas, gofres, waffles belgas]
   knead: "Amasa {el flour+yeast+milk+egg+vanilla+salt} e incorpora poco a poco {el butter}, hasta obtener una masa pegajosa y elástica."
-  shape: "Incorpora {el pearl}, forma una bola por ración y deja reposar {time}."
-  cook: "Cocina cada bola unos minutos en la gofrera a temperatura media, hasta que caramelice. Saca el gofre con un tenedor y déjalo entibiar: la superficie quema."
-  tips: "Baja la temperatura según avanzas, para que no se queme el almíbar de las placas."
-es-419: { title: Waffles de Lieja, cook: "Cocina cada bola unos minutos en la wafflera a temperatura media, hasta que caramelice. Saca con un tenedor y deja entibiar: la superficie quema." }
+  shape: "Incorpora {el pearl}, forma una bola por ración y deja reposar la masa {time}."
+  cook: "Cocina cada bola unos minutos en la gofrera a temperatura media, hasta que se caramelice. Saca el gofre con un tenedor y déjalo templar, porque el caramelo quema."
+  tips: "Ve bajando la temperatura entre tanda y tanda para que no se queme el caramelo que queda en las placas."
+es-419: { title: Waffles de Lieja, cook: "Cocina cada bola unos minutos en la waflera a temperatura media, hasta que se caramelice. Saca el waffle con un tenedor y déjalo entibiar, porque el caramelo quema." }
 pt:
   title: Waffles de Liège
   aka: [waffle belga, gofres]

@@ -21,9 +21,9 @@ en:
 es:
   title: "Ensalada de Lieja"
   boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
-  fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta que {onion=esté tierno}. Vuelca sobre las verduras."
-  toss: "Desglasa la sartén con {el vinegar}, vierte encima y mezcla con {pepper}. Sirve la ensalada tibia."
-  tips: "Aliña en caliente para que se impregne bien."
+  fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta que {onion=esté tierno}. Vierte el sofrito sobre las verduras."
+  toss: "Desglasa la sartén con {el vinegar} y vierte el jugo sobre la ensalada. Sazónala con {pepper}, mézclala y sírvela tibia."
+  tips: "Aliña las verduras cuando aún estén calientes para que absorban bien el sabor."
 pt:
   title: "Salada de Liège"
   boil: "Cozinhe {o potato+bean} em água com sal por {time}, até amaciar, e escorra."

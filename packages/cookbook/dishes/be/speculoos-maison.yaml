@@ -22,9 +22,9 @@ en:
 es:
   title: "Speculoos caseros"
   mix: "Bate {el butter+sugar}, añade {el milk} e integra {el flour+cinnamon+spice+soda} solo hasta que se una la masa."
-  cut: "Estira a {4 mm} y corta rectángulos, o usa moldes de madera enharinados. Colócalos separados en bandejas con papel."
-  bake: "Hornea {time}, hasta que tengan un tono tostado uniforme, y déjalos enfriar en una rejilla."
-  tips: "Salen blandos y se vuelven crujientes al enfriarse."
+  cut: "Estira la masa hasta que tenga {4 mm} de grosor y córtala en rectángulos, o dale forma con moldes de madera enharinados. Coloca los speculoos separados en bandejas con papel de horno."
+  bake: "Hornéalos {time}, hasta que tengan un tono tostado uniforme, y déjalos enfriar en una rejilla."
+  tips: "Los speculoos salen blandos del horno y se vuelven crujientes al enfriarse."
 pt:
   title: "Speculoos caseiros"
   mix: "Bata {o butter+sugar}, junte {o milk} e incorpore {o flour+cinnamon+spice+soda} só até formar uma massa."

@@ -27,11 +27,11 @@ en:
 es:
   title: "Volovanes de pollo"
   aka: [volovanes]
-  cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Recorta el centro de la mitad de ellos para formar aros, pégalos con agua sobre el resto y hornea {time2}, hasta que suban y se doren."
-  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince}, añádelas a media cocción y sigue hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
-  sauce: "Dora {el mushroom} en {el butter}. Añade {el flour} y, poco a poco, el líquido, hasta que espese. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
+  cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Recorta el centro de la mitad de ellos para formar aros y pégalos con agua sobre los discos enteros. Hornea los volovanes {time2}, hasta que suban y se doren."
+  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince}, añádelas a media cocción y sigue cocinando hasta que todo esté bien hecho. Cuela el caldo, resérvalo y desmenuza {el chicken}."
+  sauce: "Dora {el mushroom} en {el butter}. Añade {el flour}, vierte poco a poco el caldo reservado y cuece hasta que la salsa espese. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
   fill: "Rellena con generosidad los volovanes calientes."
-  tips: "Rellénalos al final para que sigan crujientes."
+  tips: "Rellena los volovanes justo antes de servirlos para que sigan crujientes."
 pt:
   title: "Vol-au-vent de frango"
   cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Recorte o centro de metade deles e cole esses aros sobre os discos inteiros com um pouco de água. Asse por {time2}, até crescerem e dourarem."
@@ -42,11 +42,11 @@ pt:
 fr:
   title: "Vol-au-vent"
   aka: [bouchée à la reine]
-  cases: "Découpez dans {le pastry} des disques de {10 cm}, deux par personne. Évidez-en la moitié en anneaux, collez-les à l'eau sur les autres et faites dorer {time2} au four."
-  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes et ajoutez-les à mi-cuisson ; poursuivez jusqu'à ce que tout soit cuit à cœur. Filtrez en gardant le liquide et effilochez {le chicken}."
-  sauce: "Dorez {le mushroom} dans {le butter}. Ajoutez {le flour}, mouillez peu à peu avec le liquide et laissez épaissir. Ajoutez les viandes et {le cream}, puis assaisonnez {de salt}[ et du jus {du lemon}]."
-  fill: "Garnissez généreusement les croûtes chaudes."
-  tips: "Garnissez au dernier moment pour garder le croustillant."
+  cases: "Découpez dans {le pastry} des disques de {10 cm}, deux par personne. Évidez la moitié des disques pour obtenir des anneaux et collez ceux-ci sur les disques pleins avec un peu d'eau. Faites dorer ces croûtes {time2} au four."
+  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes, ajoutez-les à mi-cuisson et laissez frémir jusqu'à ce que tout soit cuit à cœur. Filtrez et réservez {le stock}, puis effilochez {le chicken}."
+  sauce: "Faites dorer {le mushroom} dans {le butter}. Ajoutez {le flour}, mouillez peu à peu avec {le stock} et laissez épaissir. Ajoutez les viandes et {le cream}, puis assaisonnez avec {le salt}[ et le jus {du lemon}]."
+  fill: "Garnissez généreusement les croûtes chaudes de cette préparation."
+  tips: "Garnissez les croûtes au dernier moment pour qu'elles restent croustillantes."
 de:
   title: "Königinpastetchen"
   aka: [Königinpastete, Pastetli]

@@ -25,21 +25,21 @@ en:
   serve: "In deep plates, with {bread}."
 es:
   title: Waterzooi de pollo
-  sweat: "Rehoga {el leek+carrot+celery} con {el butter} {time} a fuego suave, sin dorar."
+  sweat: "Rehoga {el leek+carrot+celery} con {el butter} {time} a fuego suave, sin que las verduras lleguen a dorarse."
   poach: "Añade {el stock+potato+chicken}, tapa y cuece {time} a fuego suave, hasta que la carne esté bien hecha. Sácala y trocéala."
-  enrich: "Bate {el cream+yolk} con un cucharón de caldo, vierte en la olla y calienta sin hervir. Devuelve la carne y sazona con {salt+parsley}."
+  enrich: "Bate {el cream+yolk} con un cucharón de caldo, vierte la mezcla en la olla y calienta sin dejar que hierva. Vuelve a poner la carne en la olla y sazona con {salt+parsley}."
   serve: "En plato hondo, con {bread}."
 pt:
   title: Waterzooi de frango
   sweat: "Refogue {o leek+carrot+celery} {no butter} por {time}, em fogo baixo, sem dourar."
   poach: "Junte {o stock+potato+chicken}, tampe e cozinhe por {time}, até a carne cozinhar por dentro. Retire-a e corte em pedaços."
-  enrich: "Bata {o cream+yolk} com uma concha de caldo, despeje na panela e aqueça sem ferver. Junte a carne e tempere com {salt+parsley}."
+  enrich: "Bata {o cream+yolk} com uma concha de caldo, despeje na panela e aqueça sem deixar ferver. Junte a carne e tempere com {salt+parsley}."
   serve: "Em prato fundo, com {bread}."
 fr:
   title: Waterzooi de poulet
   aka: [waterzooi à la gantoise]
   sweat: "Faites suer {le leek+carrot+celery} {time} à feu doux dans {le butter}."
-  poach: "Ajoutez {le stock+potato+chicken}, couvrez et laissez frémir {time}, jusqu'à cuisson à cœur. Sortez la viande et coupez-la en gros morceaux."
+  poach: "Ajoutez {le stock+potato+chicken}, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur. Sortez-la et coupez-la en gros morceaux."
   enrich: "Fouettez {le cream+yolk} avec une louche de bouillon, versez dans la cocotte et chauffez sans faire bouillir. Remettez la viande et ajoutez {du salt+parsley}."
   serve: "En assiette creuse, avec {du bread}."
 de:

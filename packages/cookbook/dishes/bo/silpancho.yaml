@@ -24,9 +24,9 @@ en:
 es:
   title: Silpancho
   pound: "Sazona {el beef} con la mayor parte {del salt}. Golpea la carne sobre {el breadcrumbs}, dándole la vuelta a menudo, hasta que quede muy fina y casi del tamaño del plato."
-  fry: "Corta {el potato} en rodajas y dóralas en parte {del oil}. Fríe la carne con otro poco, {time} por lado a fuego fuerte, y después {el egg}."
+  fry: "Corta {el potato} en rodajas y dóralas en parte {del oil}. Fríe la carne con un poco más de aceite, {time} por lado a fuego fuerte, y después fríe {el egg}."
   plate: "Mezcla {el tomato+onion+rocoto} con la sal restante. Pon la carne sobre {el rice+potato} y corona con {el egg} y la ensalada."
-  tips: "Metido en un pan se convierte en trancapecho."
+  tips: "Si lo sirves dentro de un pan, tendrás un trancapecho, el sándwich típico de Cochabamba."
 pt:
   title: Silpancho
   pound: "Tempere {o beef} com quase todo {o salt}. Ponha a carne sobre {o breadcrumbs} e bata com um martelo, virando várias vezes, até ficar bem fina e quase do tamanho do prato."

@@ -38,16 +38,16 @@ es:
 pt:
   title: Sopa de amendoim boliviana
   base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Triture {o peanut}, ao natural e sem sal, com um pouco {do water}."
-  simmer: "Junte o purê, o resto da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, pois a sopa tende a subir e a grudar."
-  finish: "Corte dois terços {do potato} em gomos e junte com {o pasta+pea}. Cozinhe por {time}, até tudo amaciar."
-  straws: "Corte o resto em palitos finos e frite no óleo restante até ficarem crocantes. Espalhe sobre cada prato[ com {o parsley}]."
+  simmer: "Junte à panela {o peanut} {peanut=triturado}, o restante da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo com frequência, pois a sopa tende a subir e a grudar."
+  finish: "Corte dois terços {do potato} em gomos e junte-os à sopa, com {o pasta+pea}. Cozinhe por {time}, até tudo ficar macio."
+  straws: "Corte o restante {do potato} em palitos finos e frite-os no óleo que sobrou, até ficarem crocantes. Espalhe-os sobre cada prato de sopa[ e finalize com {o parsley}]."
   tips: "Doure antes {o macaroni} em um pouco de óleo, como em Cochabamba."
 fr:
   title: Sopa de maní
   base: "Faites revenir {le beef+onion+carrot+garlic+cumin} {time} dans un tiers {du oil}. Mixez {le peanut}, ni {peanut=grillé} ni {peanut=salé}, avec un peu {de water}."
-  simmer: "Ajoutez cette purée, le reste de l'eau et {le salt}. Laissez mijoter {time} en remuant souvent, car cela mousse et attache."
+  simmer: "Ajoutez cette purée, le reste de l'eau et {le salt}. Laissez mijoter {time} en remuant souvent, car la soupe a tendance à mousser et à attacher."
   finish: "Coupez les deux tiers {du potato} en quartiers et ajoutez-les avec {le pasta+pea}. Cuisez {time}, jusqu'à ce que tout soit tendre."
-  straws: "Taillez le reste en allumettes et faites-les frire dans l'huile restante. Parsemez-en chaque bol[ avec {le parsley}]."
+  straws: "Taillez le reste {du potato} en allumettes et faites-les frire dans l'huile restante. Répartissez-les sur les bols de soupe[ et parsemez {de parsley}]."
   tips: "Faites d'abord dorer {le macaroni} dans un peu d'huile, comme à Cochabamba."
 de:
   title: Sopa de maní

@@ -18,8 +18,8 @@ en:
 es:
   title: Bol de açaí
   aka: [tazón de açaí]
-  blend: "Trocea {el acai} y tritura, sin descongelar, con {el honey} y la mitad {del banana}, hasta lograr la textura de un sorbete."
-  top: "Reparte en cuencos fríos. Cubre con el resto {del banana} en rodajas[, añade {el granola+strawberry}] y sirve enseguida."
+  blend: "Trocea {el acai} y {acai=tritúralo}, sin descongelar, con {el honey} y la mitad {del banana}, hasta lograr la textura de un sorbete."
+  top: "Reparte la crema en cuencos fríos. Cúbrela con el resto {del banana} en rodajas[, añade {el granola+strawberry}] y sirve enseguida."
   tips: "Si las cuchillas se atascan, añade agua a cucharadas, solo la justa."
 pt:
   title: Açaí na tigela

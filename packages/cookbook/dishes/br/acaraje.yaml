@@ -25,10 +25,10 @@ en:
   tips: "Beat the batter again before each batch to keep it airy."
 es:
   title: "Acarajé"
-  peel: "Parte {el beans} en la procesadora y deja en remojo {time} en la nevera. Frota para soltar las pieles, retíralas y escurre bien."
-  beat: "Muele con {el salt} y la mitad {del onion} hasta tener una pasta lisa y bate con fuerza hasta que esponje."
+  peel: "Tritura {el beans} unos segundos en el robot de cocina, solo para {beans=partirlo}, y {beans=déjalo} en remojo {time} en la nevera. {beans=Frótalo} entre las manos, retira las pieles que se desprendan y escurre bien."
+  beat: "Muele {el beans} con {el salt} y la mitad {del onion} hasta obtener una masa lisa, y bátela con fuerza hasta que esté esponjosa."
   filling: "[Saltea {el shrimp} en una cucharada {del palm}. ]Mezcla el resto {del onion} con {el tomato+cilantro}."
-  fry: "Calienta {el palm} a {temp}. Fríe cucharadas de masa por tandas unos {time}, girándolas, hasta que estén doradas y cocidas por dentro. Ábrelas y rellénalas con la ensalada[ y {el shrimp}]."
+  fry: "Calienta {el palm} a {temp}. Echa cucharadas de masa y fríe los buñuelos por tandas unos {time}, dándoles la vuelta, hasta que estén dorados y cocidos por dentro. Ábrelos y rellénalos con la ensalada[ y {el shrimp}]."
   tips: "Vuelve a batir la masa antes de cada tanda."
 pt:
   title: "Acarajé"
@@ -41,11 +41,11 @@ pt:
 fr:
   title: "Acarajé"
   aka: [beignets de Bahia]
-  peel: "Concassez {le beans} au robot et laissez tremper {time} au réfrigérateur. Frottez pour détacher les peaux, retirez-les et égouttez bien."
-  beat: "Mixez en une pâte lisse avec {le salt} et la moitié {du onion}, puis battez vivement pour l'aérer."
+  peel: "Concassez {le beans} au robot et laissez-les tremper {time} au réfrigérateur. Frottez-les pour détacher les peaux, retirez celles-ci et égouttez bien."
+  beat: "Mixez {le beans} avec {le salt} et la moitié {du onion} pour obtenir une pâte lisse, puis battez-la vivement pour l'aérer."
   filling: "[Faites revenir {le shrimp} dans une cuillerée {de palm}. ]Mélangez le reste {du onion} avec {le tomato+cilantro}."
   fry: "Chauffez {le palm} à {temp}. Faites frire des quenelles de pâte par fournées, environ {time}, en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Fendez-les et garnissez-les avec la salade[ et {le shrimp}]."
-  tips: "Rebattez la pâte avant chaque fournée."
+  tips: "Battez de nouveau la pâte avant chaque tournée de friture."
 de:
   title: "Acarajé"
   peel: "{Den beans} im Mixer grob schroten und {time} im Kühlschrank in Wasser einweichen. Die Häutchen abreiben und mit reichlich Wasser abspülen. {Den beans} gut abtropfen lassen."

@@ -27,23 +27,23 @@ es:
   title: Baião de dois
   aka: [arroz con frijoles del nordeste de Brasil]
   fry: "Derrite {el butter} en una olla a fuego medio[ y dora {el sausage}]. Sofríe {el onion+garlic+pepper}."
-  cook: "Rehoga {el rice} y añade {el beans+water+salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo."
+  cook: "Agrega {el rice}, rehoga un momento y añade {el beans+water+salt}. Tapa y cuece {time} a fuego suave, hasta que el arroz esté tierno y jugoso."
   rest: "[Incorpora {el cheese}. ]Deja reposar {time} con la olla tapada y suelta los granos con un tenedor.[ Termina con {el cilantro}.]"
-  tips: "Si cueces tú las legumbres, usa su líquido en lugar del agua."
+  tips: "Si preparas {el beans} en casa, usa su caldo de cocción en lugar del agua."
 pt:
   title: Baião de dois
   aka: [baião, baião de dois nordestino]
   fry: "Derreta {o butter} em fogo médio[ e doure {o sausage}]. Junte {o onion+garlic+pepper} e refogue até murchar."
-  cook: "Misture {o rice} e depois {o beans+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e ainda úmidos."
-  rest: "[Misture {o cheese}. ]Deixe descansar com tampa por {time} fora do fogo e solte com um garfo.[ Finalize com {o cilantro}.]"
+  cook: "Acrescente {o rice}, mexa e junte {o beans+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios, mas ainda úmidos."
+  rest: "[Junte {o cheese} e misture. ]Deixe descansar por {time} fora do fogo, com a panela tampada, e solte os grãos com um garfo.[ Finalize com {o cilantro}.]"
   tips: "Se cozinhar o feijão em casa, use o caldo dele no lugar da água."
 fr:
   title: Baião de dois
   aka: [riz aux haricots du Nordeste]
-  fry: "Faites fondre {le butter} à feu moyen dans une cocotte[ et faites dorer {le sausage}]. Faites-y revenir {le onion+garlic+pepper}."
-  cook: "Ajoutez {le rice}, remuez, puis ajoutez {le beans+water+salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres."
-  rest: "[Incorporez {le cheese}. ]Laissez reposer {time} à couvert et égrainez.[ Parsemez {de cilantro}.]"
-  tips: "Si vous cuisez vous-même les légumes secs, leur jus remplace l'eau."
+  fry: "Faites fondre {le butter} à feu moyen dans une cocotte[ et faites-y dorer {le sausage}]. Ajoutez {le onion+garlic+pepper} et faites-les revenir."
+  cook: "Versez {le rice}, remuez, puis ajoutez {le beans+water+salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que {le rice} {rice=soit} tendre."
+  rest: "[Incorporez {le cheese}. ]Laissez reposer {time} à couvert, puis égrenez {le rice} à la fourchette.[ Parsemez {de cilantro}.]"
+  tips: "Si vous faites cuire vous-même les haricots, utilisez leur jus de cuisson à la place de l'eau."
 de:
   title: Baião de dois
   aka: [brasilianischer Bohnenreis]

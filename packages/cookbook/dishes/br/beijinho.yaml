@@ -19,10 +19,10 @@ en:
 es:
   title: Beijinhos
   aka: [besitos de coco brasileños]
-  cook: "Remueve {el milk+butter} con la mitad {del coconut} durante {time} a fuego medio-bajo, hasta que la mezcla se despegue del fondo en bloque."
-  cool: "Extiende en un plato engrasado, tapa y deja enfriar {time}."
+  cook: "Cocina {el milk+butter} con la mitad {del coconut} durante {time} a fuego medio-bajo, sin dejar de remover, hasta que la mezcla se despegue del fondo de la olla."
+  cool: "Extiende la mezcla en un plato engrasado, tápala y déjala enfriar {time}."
   roll: "Con las manos engrasadas, forma bolitas de {3 cm} y pásalas por el resto {del coconut}."
-  tips: "Se suelen adornar con un {clove.sg}, que se quita antes de comer."
+  tips: "Cada beijinho se suele adornar con un {clove.sg}, que se quita antes de comerlo."
 pt:
   title: Beijinho de coco
   aka: [branquinho, docinho de coco]

@@ -27,9 +27,9 @@ es:
   title: Bife a la parmegiana
   aka: [filete a la parmesana brasileño]
   sauce: "Sofríe {el garlic} en una cucharada {del oil}, añade {el sauce} y una pizca {del salt} y cuece {time}."
-  coat: "Aplana {el meat} a {1 cm} y sazona con el resto {del salt}. Pasa cada pieza por {el flour}, {el egg} y {el crumbs}."
-  fry: "Fríe por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta que las piezas estén doradas y hechas por dentro. Escúrrelas."
-  bake: "Colócalas en una fuente de horno sobre un poco de salsa. Cúbrelas con el resto, reparte {el cheese+oregano} y hornea {time}, hasta que burbujee."
+  coat: "Aplana {el meat} hasta {meat=dejarlo} de {1 cm} de grosor y {meat=sazónalo} con el resto {del salt}. Pasa cada filete por {el flour}, {el egg} y {el crumbs}."
+  fry: "Fríe los filetes por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta que estén dorados y hechos por dentro. Escúrrelos."
+  bake: "Colócalos en una fuente de horno sobre un poco de salsa. Cúbrelos con el resto de la salsa, reparte por encima {el cheese+oregano} y hornea {time}, hasta que el queso burbujee."
   serve: "Con {rice} y {fries}."
 pt:
   title: Bife à parmegiana
@@ -70,7 +70,7 @@ variants:
     en:
       title: Frango à parmegiana
     es:
-      title: Pollo a la parmegiana brasileño
+      title: "Pollo a la parmegiana al estilo brasileño"
     pt:
       title: Frango à parmegiana
     fr:

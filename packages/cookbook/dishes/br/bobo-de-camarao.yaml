@@ -42,10 +42,10 @@ pt:
 fr:
   title: Bobó de crevettes
   aka: [crevettes au manioc]
-  blend: "Ôtez la fibre centrale {du cassava} et mixez avec {le coconut} et un verre d'eau chaude en une purée lisse."
+  blend: "Ôtez la fibre centrale {du cassava}, puis mixez la chair avec {le coconut} et un verre d'eau chaude pour obtenir une purée lisse."
   sear: "Saisissez {le main} {time} dans {le oil} à feu vif et réservez. Faites compoter {le onion+garlic+pepper+tomato} {time2}."
   finish: "Ajoutez la purée et {le salt} et remuez jusqu'à ébullition. Remettez {le main} et terminez la cuisson à feu doux.[ Parsemez {de cilantro}.]"
-  tips: "Il épaissit en reposant : détendez-le à l'eau chaude."
+  tips: "Le bobó épaissit en reposant : détendez-le avec un peu d'eau chaude."
   serve: "Avec {du rice}."
 de:
   title: Bobó de camarão

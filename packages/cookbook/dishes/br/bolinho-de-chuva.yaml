@@ -23,9 +23,9 @@ en:
 es:
   title: Bolinhos de chuva
   aka: [buñuelos de lluvia, buñuelos brasileños]
-  batter: "Bate {el egg+milk+salt} con la mitad {del sugar}. Añade {el flour+powder}, hasta que la masa caiga despacio de la cuchara."
-  fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que estén doradas y hechas por dentro."
-  roll: "Escúrrelas y pásalas en caliente por el resto {del sugar} con {el cinnamon}."
+  batter: "Bate {el egg+milk+salt} con la mitad {del sugar}. Añade {el flour+powder} y mezcla hasta obtener una masa que caiga despacio de la cuchara."
+  fry: "Echa cucharaditas de masa en el aceite y fríe los buñuelos por tandas {time}, dándoles la vuelta, hasta que estén dorados y cocidos por dentro."
+  roll: "Mezcla el resto {del sugar} con {el cinnamon}. Escurre los buñuelos y pásalos por esta mezcla mientras aún están calientes."
   tips: "Haz los buñuelos pequeños y fríelos a fuego moderado, o quedarán crudos por dentro."
 pt:
   title: Bolinho de chuva

@@ -25,10 +25,10 @@ es:
   title: Bizcocho de zanahoria brasileño
   aka: [pastel de zanahoria brasileño, torta de zanahoria brasileña]
   blend: "Tritura {el carrot+egg+oil+sugar} {time}, hasta obtener una crema muy fina."
-  mix: "Pasa a un bol, incorpora {el flour} sin batir de más y, por último, {el powder}."
-  bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que un palillo salga limpio."
-  top: "Deja templar {time}.[ Funde {el chocolate+cream} a fuego muy bajo y extiende por encima.]"
-  tips: "Pesa {el carrot}: con demasiada cantidad, la masa se hunde."
+  mix: "Pasa la crema a un bol e incorpora {el flour}, sin batir demasiado. Por último, añade {el powder}."
+  bake: "Vierte la masa en un molde engrasado de {pan 20x30} y hornéala {time}, hasta que al pincharla con un palillo este salga limpio."
+  top: "Deja templar el bizcocho {time}.[ Funde {el chocolate} con {el cream} a fuego muy bajo y extiende esta cobertura por encima.]"
+  tips: "Pesa {el carrot}: si pones demasiada cantidad, el bizcocho se hundirá."
 pt:
   title: Bolo de cenoura com cobertura
   aka:

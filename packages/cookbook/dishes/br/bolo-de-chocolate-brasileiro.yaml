@@ -40,8 +40,8 @@ fr:
   title: Gâteau au chocolat brésilien
   aka: [gâteau brigadeiro]
   mix: "Fouettez {le egg+sugar+oil} avec les trois quarts {du cocoa}. Ajoutez {le flour} et {le water} en alternant, puis {le powder}."
-  bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
-  top: "Remuez {le condensed+butter} avec le reste {du cocoa} {time} à feu doux, jusqu'à obtenir une consistance nappante. Étalez sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
+  bake: "Versez la pâte dans un moule graissé de {pan 20x30} et enfournez {time} : la lame d'un couteau doit ressortir sèche."
+  top: "Faites chauffer {le condensed+butter} avec le reste {du cocoa} {time} à feu doux, en remuant, jusqu'à obtenir une consistance nappante. Étalez ce glaçage sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
   tips: "Piquez d'abord le gâteau à la fourchette, pour que le glaçage y pénètre."
 de:
   title: Brasilianischer Schokoladenkuchen

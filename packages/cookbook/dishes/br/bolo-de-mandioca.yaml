@@ -20,9 +20,9 @@ en:
   tips: "It is meant to be moist and cuts best when cold."
 es:
   title: "Bizcocho brasileño de {cassava}"
-  mix: "Exprime {el cassava} con un paño. Bate {el egg+sugar+butter+milk+salt} y añade {el cassava+coconut}."
-  bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que esté bien dorado y firme en el centro."
-  tips: "Queda húmedo y se corta mejor en frío."
+  mix: "Envuelve {el cassava} en un paño y aprieta para extraer el líquido. Bate {el egg+sugar+butter+milk+salt} y añade {el cassava+coconut}."
+  bake: "Vierte la masa en un molde engrasado de {pan 20x30} y hornea {time}, hasta que el bizcocho esté bien dorado y firme en el centro."
+  tips: "Este bizcocho queda húmedo, así que se corta mejor cuando está frío."
 pt:
   title: "Bolo de mandioca"
   mix: "Esprema {o cassava} em um pano. Bata {o egg+sugar+butter+milk+salt} e misture {o cassava+coconut}."

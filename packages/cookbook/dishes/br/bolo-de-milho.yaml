@@ -30,17 +30,17 @@ es:
 pt:
   title: Bolo de milho
   aka: [bolo de milho cremoso, bolo de milho de lata]
-  blend: "Triture {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até não se notarem as casquinhas."
-  mix: "Junte {o cornmeal}, triture de novo e misture {o powder+coconut} com uma colher. A massa fica bem líquida."
-  bake: "Asse em uma forma com furo no meio de {pan 22}, bem untada, por {time}, até dourar e o palito sair úmido, mas limpo."
+  blend: "Bata {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até as casquinhas dos grãos desaparecerem."
+  mix: "Junte {o cornmeal} e bata de novo. Acrescente {o powder+coconut} e misture com uma colher. A massa fica bem líquida."
+  bake: "Despeje a massa em uma forma de {pan 22} com furo no meio, bem untada, e asse por {time}, até o bolo dourar e um palito sair úmido, mas limpo."
   tips: "Enquanto está quente, o bolo é frágil: não tenha pressa de desenformar."
 fr:
   title: Bolo de milho
   aka: [gâteau de maïs brésilien]
-  blend: "Mixez {le corn+egg+milk+oil+sugar} {time}, jusqu'à ce qu'on ne voie plus de peaux."
+  blend: "Mixez {le corn+egg+milk+oil+sugar} {time}, jusqu'à ce que la peau des grains ne soit plus visible."
   mix: "Ajoutez {le cornmeal}, mixez encore, puis incorporez {le powder+coconut}. La pâte est très liquide."
-  bake: "Enfournez {time} dans un moule à couronne de {pan 22} bien graissé : une lame doit ressortir humide mais propre."
-  tips: "Chaud, il est fragile : ne le démoulez pas trop tôt."
+  bake: "Versez la pâte dans un moule à couronne de {pan 22} bien graissé et enfournez {time} : la lame d'un couteau doit ressortir humide, mais propre."
+  tips: "Ce gâteau est fragile tant qu'il est chaud : ne le démoulez pas trop tôt."
 de:
   title: Bolo de milho
   aka: [brasilianischer Maiskuchen]

@@ -22,9 +22,9 @@ es:
   title: Brigadeiros
   aka: [trufas brasileñas, brigadeiro de chocolate]
   cook: "Cuece {el milk+cocoa+butter} {time} a fuego medio-bajo en una olla de fondo grueso, sin dejar de remover, hasta que la mezcla se despegue en bloque al inclinar la olla."
-  cool: "Extiende en un plato engrasado, cubre con film transparente y deja enfriar {time}."
+  cool: "Extiende la mezcla en un plato engrasado, cúbrela con film transparente y déjala enfriar {time}."
   roll: "Con las manos engrasadas, forma bolitas de {3 cm}[, pásalas por {el sprinkles}] y ponlas en cápsulas de papel."
-  tips: "Para comerlo con cuchara, apaga el fuego en cuanto la espátula deje un surco."
+  tips: "Si prefieres comer el brigadeiro con cuchara, apaga el fuego en cuanto la espátula deje un surco en la mezcla."
 pt:
   title: Brigadeiro
   aka: [negrinho, brigadeiro de panela, brigadeiro de colher]

@@ -24,8 +24,8 @@ en:
 es:
   title: Canjica
   aka: [postre de maíz blanco brasileño]
-  boil: "Cuece {el corn+stick+clove} en {el water} {time}, medio tapado, hasta que el grano esté tierno y quede poco líquido. Añade más agua si se seca antes."
-  simmer: "Agrega {el milk+coconut+sugar} y cuece {time} sin tapar, removiendo a menudo, hasta que esté cremosa."
+  boil: "Cuece {el corn+stick+clove} en {el water} {time}, con la olla medio tapada, hasta que el grano esté tierno y quede poco líquido. Si el agua se evapora antes, añade un poco más."
+  simmer: "Agrega {el milk+coconut+sugar} y cuece {time} sin tapar, removiendo a menudo, hasta que la canjica esté cremosa."
   finish: "Retira las especias y sírvela tibia o fría[, con {el peanut}]."
   tips: "Queda más cremosa si endulzas con {condensed-milk}."
 pt:
@@ -33,8 +33,8 @@ pt:
   aka: [canjica cremosa, canjica com amendoim, canjica de festa junina]
   boil: "Cozinhe {o corn+stick+clove} {no water} por {time}, com a tampa entreaberta, até os grãos ficarem macios e sobrar pouco líquido. Junte mais água se secar antes."
   simmer: "Junte {o milk+coconut+sugar} e cozinhe sem tampa por {time}, mexendo sempre, até ficar cremoso."
-  finish: "Retire as especiarias e sirva morna ou bem fria[, com {o peanut}]."
-  tips: "Fica ainda mais cremosa adoçada com {condensed-milk}."
+  finish: "Retire as especiarias e sirva o doce morno ou bem frio[, com {o peanut}]."
+  tips: "O doce fica ainda mais cremoso se for adoçado com {condensed-milk}."
 fr:
   title: Canjica
   aka: [maïs au lait brésilien]

@@ -30,15 +30,15 @@ es:
   brown: "Sazona {el beef} con {el salt} y {beef=dóralo} por tandas en {el oil} {time} a fuego fuerte."
   base: "Añade {el onion+garlic}, luego {el tomato+annatto+bay}, y sofríe {time} raspando el fondo."
   simmer: "Agrega {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna."
-  finish: "Añade {el potato+carrot} y cuece {time} a medio tapar, hasta que todo esté tierno y la salsa espese."
-  tips: "En olla a presión, a la carne le basta una media hora."
+  finish: "Añade {el potato+carrot} y cuece {time} con la olla medio tapada, hasta que todo esté tierno y la salsa espese."
+  tips: "En una olla a presión, la carne se cuece en una media hora."
 pt:
   title: Carne de panela
   aka: [carne de panela de pressão, carne cozida com batata, picadinho]
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, em fogo alto, por {time}."
   base: "Junte {o onion+garlic}, depois {o tomato+annatto+bay}, e refogue por {time}, raspando o fundo."
   simmer: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne estar quase macia."
-  finish: "Junte {o potato+carrot} e cozinhe por {time}, com a tampa entreaberta, até tudo amaciar e o molho encorpar."
+  finish: "Junte {o potato+carrot} e cozinhe por {time}, com a tampa entreaberta, até tudo ficar macio e o molho encorpar."
   tips: "Na panela de pressão, a carne leva cerca de meia hora."
 fr:
   title: Carne de panela

@@ -21,15 +21,15 @@ en:
 es:
   title: Cocada brasileña
   syrup: "Disuelve {el sugar} en {el water}[ con {el clove}] y hierve {time} sin remover, hasta que el almíbar forme un hilo."
-  cook: "Añade {el coconut} y remueve {time} a fuego medio, hasta que se vea el fondo y los bordes se blanqueen."
-  set: "Fuera del fuego, bate un minuto hasta que pierda el brillo. Pon cucharadas en una bandeja untada con {el oil} y deja endurecer {time}."
-  tips: "El almíbar quema y se endurece rápido: ten la bandeja lista y usa dos cucharas."
+  cook: "Añade {el coconut} y remueve {time} a fuego medio, hasta que se vea el fondo de la olla y la mezcla empiece a ponerse blanca por los bordes."
+  set: "Fuera del fuego, bate la mezcla un minuto, hasta que pierda el brillo. Repártela a cucharadas en una bandeja untada con {el oil} y deja que las cocadas se endurezcan durante {time}."
+  tips: "El almíbar está muy caliente y se endurece enseguida: ten la bandeja lista y forma las cocadas con dos cucharas para no quemarte."
 pt:
   title: Cocada branca
   aka: [cocada, cocada caseira, cocada de corte]
   syrup: "Dissolva {o sugar} {no water}[, com {o clove},] e ferva sem mexer por {time}, até o ponto de fio."
   cook: "Junte {o coconut} e mexa em fogo médio por {time}, até aparecer o fundo da panela e as bordas açucararem."
-  set: "Fora do fogo, bata por um minuto, até perder o brilho. Ponha colheradas em uma assadeira untada com {o oil} e deixe endurecer por {time}."
+  set: "Fora do fogo, bata o doce por um minuto, até perder o brilho. Ponha colheradas em uma assadeira untada com {o oil} e deixe endurecer por {time}."
   tips: "A calda fica muito quente e endurece depressa: deixe tudo pronto e use duas colheres."
 fr:
   title: Cocada brésilienne

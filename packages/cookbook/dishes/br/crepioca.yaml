@@ -24,7 +24,7 @@ es:
   mix: "Bate {el egg+starch+water+salt} con un tenedor hasta que no haya grumos."
   cook: "Unta una sartén antiadherente pequeña con {el oil}, vierte una ración de mezcla cada vez y cuájala {time} a fuego medio-bajo."
   fold: "Dale la vuelta[, añade {el cheese}] y dóblala. Tapa y cocina {time} más."
-  tips: "Remueve justo antes de verter, porque el almidón se va al fondo."
+  tips: "Remueve la mezcla justo antes de verterla, porque el almidón se va al fondo."
 pt:
   title: Crepioca
   aka: [crepioca de queijo, crepioca simples]

@@ -38,7 +38,7 @@ fr:
   blend: "Mixez très finement {le corn} avec {le milk}. Filtrez au-dessus d'une casserole en pressant bien."
   cook: "Ajoutez {le sugar+salt+butter} et remuez {time} à feu moyen-doux, jusqu'à ce que le mélange épaississe et perde son goût de cru."
   pour: "Versez dans des coupelles[ et saupoudrez {de cinnamon}]. Servez tiède ou bien froid."
-  tips: "Les grains très sucrés ou en conserve lient peu : ajoutez deux cuillerées {de cornstarch}, à délayer dans un peu d'eau froide."
+  tips: "Si {le corn} est très sucré ou en conserve, le curau épaissira mal : ajoutez deux cuillerées {de cornstarch}, délayées dans un peu d'eau froide."
 de:
   title: Curau
   aka: [brasilianischer Maispudding]

@@ -24,16 +24,16 @@ en:
 es:
   title: Farofa brasileña
   aka: [harina de mandioca tostada]
-  fry: "Derrite {el butter} en una sartén amplia a fuego medio[ y dora {el bacon}]. Sofríe {el onion+garlic} hasta que tomen color.[ Añade {el egg} y remueve hasta que cuaje.]"
+  fry: "Derrite {el butter} en una sartén amplia a fuego medio[ y dora {el bacon}]. Sofríe {el onion+garlic} hasta que tomen color.[ Añade {el egg} y remueve hasta que {egg=cuaje/cuajen}.]"
   toast: "Baja el fuego, echa {el flour} en forma de lluvia y remueve {time}, hasta que la mezcla esté suelta y crujiente y huela a tostado."
-  finish: "Añade {el salt+parsley} y pasa enseguida a un bol para que no se queme."
+  finish: "Añade {el salt+parsley} y pasa enseguida la farofa a un bol para que no se queme."
   serve: "Sobre {rice} y {beans}."
 pt:
   title: Farofa caseira
   aka: [farofa de bacon, farofa de ovo, farofa simples, farofa de cebola]
   fry: "Derreta {o butter} em uma frigideira larga, em fogo médio[, e frite {o bacon}]. Junte {o onion+garlic} e deixe dourar.[ Acrescente {o egg} e mexa até firmar.]"
   toast: "Reduza o fogo, junte {o flour} aos poucos e mexa por {time}, até a farofa ficar solta, crocante e com aroma tostado."
-  finish: "Misture {o salt+parsley} e passe logo para uma tigela, para não queimar no calor da frigideira."
+  finish: "Junte {o salt+parsley}, misture e passe logo a farofa para uma tigela, para que não queime com o calor da frigideira."
   serve: "Com {rice} e {beans}."
 fr:
   title: Farofa brésilienne

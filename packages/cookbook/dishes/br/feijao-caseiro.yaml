@@ -24,9 +24,9 @@ en:
 es:
   title: "{beans} a la brasileña"
   aka: [frijoles brasileños, feijão brasileño]
-  boil: "Pon {el beans+bay} en una olla con {el water}. Hierve {time} a fuego fuerte y cuece {time2} a fuego suave, hasta poder aplastar un grano con los dedos."
+  boil: "Pon {el beans+bay} en una olla con {el water}. Hierve {time} a fuego fuerte y cuece {time2} a fuego suave, hasta que {el beans} se {beans=pueda/puedan} aplastar con los dedos."
   fry: "Dora {el onion} en {el oil} {time} a fuego medio y añade {el garlic} en el último minuto."
-  finish: "Aplasta un cucharón de {beans} en el sofrito y pásalo a la olla con {el salt}. Cuece {time} sin tapar, hasta que el caldo esté cremoso."
+  finish: "Añade un cucharón de {beans} al sofrito, {beans=aplástalo} y vierte todo en la olla junto con {el salt}. Cuece {time} sin tapar, hasta que el caldo esté cremoso."
   tips: "En olla a presión basta un tercio del tiempo."
   serve: "Sobre {rice}."
 pt:
@@ -42,7 +42,7 @@ fr:
   aka: [haricots brésiliens]
   boil: "Mettez {le beans+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce qu'un grain s'écrase entre les doigts."
   fry: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, en ajoutant {le garlic} à la dernière minute."
-  finish: "Écrasez une louche {de beans} dans la poêle et reversez dans le faitout avec {le salt}. Laissez mijoter {time} à découvert, jusqu'à ce que le jus soit crémeux."
+  finish: "Écrasez une louche {de beans} dans la poêle et reversez le tout dans le faitout avec {le salt}. Laissez mijoter {time} à découvert, jusqu'à ce que le jus soit crémeux."
   tips: "À l'autocuiseur, un tiers du temps suffit."
   serve: "Sur {du rice}."
 de:
@@ -75,8 +75,8 @@ variants:
       finish: "Add {the beans+bay+water+salt} and simmer for {time}, mashing a ladleful to make the broth creamy."
     es:
       title: "{beans} a la brasileña en versión rápida"
-      tips: "Congela lo que sobre en porciones, con su líquido."
-      finish: "Añade {el beans+bay+water+salt} y cuece {time}, aplastando una parte para espesar el caldo."
+      tips: "Si sobra, congela el guiso en porciones, con su caldo."
+      finish: "Añade {el beans+bay+water+salt} y cuece {time}, aplastando parte {del beans} para espesar el caldo."
     pt:
       title: Feijão rápido
       tips: "Congele o que sobrar em porções, com o caldo."
@@ -84,7 +84,7 @@ variants:
     fr:
       title: Haricots à la brésilienne express
       tips: "Congelez les restes en portions, avec leur jus."
-      finish: "Ajoutez {le beans+bay+water+salt} et laissez mijoter {time}, en écrasant une louche de grains pour lier le jus."
+      finish: "Ajoutez {le beans+bay+water+salt}, puis laissez mijoter {time}, en écrasant une louche {de beans} pour lier le jus."
     de:
       title: Schnelle brasilianische Bohnen
       tips: "Reste portionsweise mit dem Sud einfrieren."

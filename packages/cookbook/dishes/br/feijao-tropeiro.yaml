@@ -27,9 +27,9 @@ es:
   title: Feijão tropeiro
   aka: [frijol tropeiro]
   meats: "Dora {el bacon+sausage} en {el oil} {time}, en una sartén amplia."
-  soften: "Sofríe ahí {el onion+garlic}. Aparta todo a un lado, añade {el egg} y remueve hasta que cuaje en trozos grandes."
+  soften: "En la misma sartén, sofríe {el onion+garlic}. Aparta todo a un lado, añade {el egg} y remueve hasta que {egg=cuaje/cuajen} en trozos grandes."
   beans: "Incorpora {el beans+greens} y calienta {time}, sin romper los granos."
-  finish: "Echa {el flour} en forma de lluvia y mezcla {time} a fuego suave, hasta que quede suelto pero húmedo. Ajusta de {salt}."
+  finish: "Echa {el flour} en forma de lluvia y remueve {time} a fuego suave, hasta que la mezcla quede suelta, pero húmeda. Ajusta de {salt}."
   serve: "Con {rice} y {pork-crackling}."
 pt:
   title: Feijão tropeiro

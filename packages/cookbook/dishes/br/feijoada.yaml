@@ -30,11 +30,11 @@ en:
   serve: "With {rice}, shredded {collard-greens}, {farofa} and slices of {orange.sg}."
 es:
   title: Feijoada brasileña
-  steep: "Deja {el beans}[ y {el cured}, por separado,] en remojo en abundante agua fría durante {time} en la nevera[, cambiando tres veces el agua {del cured}]. Escurre."
-  boil: "Pon {el beans+cured+ribs+bay} en una olla grande con {el water}. Hierve {time} a fuego fuerte, espuma y cuece {time2} a fuego suave con la olla medio tapada."
-  meats: "Añade {el sausage} y cuece {time} más, hasta que todo esté tierno. Agrega agua caliente si el líquido deja de cubrir."
+  steep: "Deja {el beans}[ y {el cured}, por separado,] en remojo en abundante agua fría durante {time} en la nevera[, cambiando tres veces el agua {del cured}]. Pasado ese tiempo, escurre bien."
+  boil: "Pon {el beans+cured+ribs+bay} en una olla grande con {el water}. Hierve {time} a fuego fuerte, retira la espuma y cuece {time2} a fuego suave con la olla medio tapada."
+  meats: "Añade {el sausage} y cuece {time} más, hasta que todo esté tierno. Agrega agua caliente si el caldo deja de cubrir los ingredientes."
   fry: "Fríe {el bacon} {time}, hasta que suelte la grasa. Añade {el onion+garlic} y sofríe {time2}, hasta que se doren."
-  finish: "Aplasta un cucharón de {beans} en el sofrito y vuélcalo en la olla. Cuece {time} sin tapar, hasta que espese, y solo entonces ajusta de {salt}."
+  finish: "Añade un cucharón de {beans} al sofrito, {beans=aplástalo} y vierte todo en la olla. Cuece {time} sin tapar, hasta que el caldo espese, y solo entonces ajusta de {salt}."
   tips: "Al día siguiente está aún mejor."
   serve: "Con {rice}, {collard-greens} en tiras, {farofa} y rodajas de {orange.sg}."
 pt:
@@ -104,7 +104,7 @@ variants:
       quick: "Add {the sausage} and brown lightly, then add {the beans+bay+water}. Simmer for {time}, mashing some of the beans to thicken the stew, and season with {salt}."
     es:
       title: Feijoada rápida
-      quick: "Añade {el sausage}, deja que tome color y agrega {el beans+bay+water}. Cuece {time}, aplastando una parte para espesar el caldo, y ajusta de {salt}."
+      quick: "Añade {el sausage}, deja que {sausage=tome/tomen} color y agrega {el beans+bay+water}. Cuece {time}, aplastando parte {del beans} para espesar el caldo, y ajusta de {salt}."
     pt:
       title: Feijoada rápida
       quick: "Junte {o sausage}, deixe dourar e acrescente {o beans+bay+water}. Cozinhe por {time}, amassando parte do feijão para engrossar o caldo, e acerte {o salt}."

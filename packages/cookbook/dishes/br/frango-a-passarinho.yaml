@@ -22,10 +22,10 @@ en:
   tips: "Small, even pieces cook through as they crisp."
 es:
   title: "Pollo a passarinho"
-  marinate: "Mezcla {el chicken} con {el lime+salt} y añade la mitad {del garlic}. Refrigera {time} y seca bien.[ Espolvorea {el starch}.]"
-  fry: "Fríe por tandas unos {time}, hasta que la carne esté dorada y bien cocida junto al hueso. Escurre."
-  top: "Dora aparte el resto {del garlic} en una cucharada del aceite y reparte encima[ con {el parsley}]."
-  tips: "Los trozos pequeños e iguales se hacen a la vez que se doran."
+  marinate: "Mezcla {el chicken} con {el lime+salt} y añade la mitad {del garlic}. Refrigera {time} y después seca bien la carne.[ Espolvoréala con {el starch}.]"
+  fry: "Fríe el pollo por tandas unos {time}, hasta que esté dorado y bien cocido junto al hueso, y escúrrelo."
+  top: "Dora aparte el resto {del garlic} en una cucharada del aceite y repártelo sobre el pollo[ junto con {el parsley}]."
+  tips: "Corta el pollo en trozos pequeños e iguales para que se cocinen por dentro en el tiempo que tardan en dorarse."
 pt:
   title: "Frango a passarinho"
   marinate: "Tempere {o chicken} com {o lime+salt} e junte metade {do garlic}. Deixe na geladeira por {time} e seque bem.[ Polvilhe {o starch}.]"
@@ -34,10 +34,10 @@ pt:
   tips: "Pedaços pequenos e iguais cozinham enquanto douram."
 fr:
   title: "Poulet frit à l'ail à la brésilienne"
-  marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Réservez {time} au froid, puis épongez[ et poudrez {de starch}]."
-  fry: "Faites frire par fournées environ {time}, jusqu'à ce que la viande soit dorée et cuite à cœur. Égouttez."
-  top: "Dorez à part le reste {du garlic} dans une cuillerée d'huile et parsemez-en le plat[ avec {le parsley}]."
-  tips: "Coupez de petits morceaux réguliers : ils cuiront à cœur le temps de dorer."
+  marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Laissez mariner {time} au frais, puis épongez la viande[ et saupoudrez-la {de starch}]."
+  fry: "Faites frire la viande environ {time}, en plusieurs fois, jusqu'à ce qu'elle soit dorée et cuite à cœur. Égouttez-la."
+  top: "Faites dorer à part le reste {du garlic} dans une cuillerée d'huile et répartissez-le sur la viande.[ Parsemez {de parsley}.]"
+  tips: "Coupez la viande en petits morceaux réguliers : ils seront cuits à cœur dès qu'ils seront bien dorés."
 de:
   title: "Frango a passarinho"
   marinate: "{Den chicken} mit {dem lime+salt} sowie der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."

@@ -26,11 +26,11 @@ en:
 es:
   title: "Pollo con {okra.sg} a la mineira"
   aka: [pollo con okra, pollo con quimbombó]
-  pods: "Fríe {el okra} en la mitad {del oil} {time} a fuego medio-alto, removiendo poco, hasta que no haya baba. Reserva."
+  pods: "Fríe {el okra} en la mitad {del oil} {time} a fuego medio-alto, sin remover mucho, hasta que {okra=deje/dejen} de soltar baba. {okra=Resérvalo}."
   brown: "Sazona {el chicken} con {el salt} y {chicken=dóralo} bien {time} en el resto {del oil}."
   simmer: "Sofríe {el onion+garlic+annatto} {time}. Añade {el water}, tapa y cuece {time2}, hasta que la carne esté tierna y bien hecha."
   finish: "Incorpora {el okra} y cuece {time} sin tapar ni remover.[ Termina con {el parsley}.]"
-  tips: "Seca del todo las vainas antes de cortarlas: el agua provoca la baba."
+  tips: "Seca muy bien {el okra} antes de {okra=cortarlo}: con la humedad {okra=suelta/sueltan} más baba."
   serve: "Con {polenta} o {rice}."
 pt:
   title: Frango com quiabo

@@ -19,7 +19,7 @@ es:
   title: Limonada brasileña
   aka: [limonada suiza]
   trim: "Corta {el lime} en cuartos, sin pelar. Quita las puntas y el centro blanco, que amargan."
-  blend: "Tritura con {el water+sugar} solo unos segundos y cuela.[ Incorpora {el condensed}.] Sirve enseguida con {el ice}, porque amarga al reposar."
+  blend: "{lime=Tritúralo} con {el water+sugar} solo unos segundos y cuela la limonada.[ Incorpora {el condensed}.] Sírvela enseguida con {el ice}, porque se vuelve amarga al reposar."
 pt:
   title: Limonada suíça
   trim: "Corte {o lime} em quartos, com casca. Retire as pontas e o miolo branco, que amargam."

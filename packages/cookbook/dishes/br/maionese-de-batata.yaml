@@ -23,10 +23,10 @@ en:
 es:
   title: "Ensalada de {potato} brasileña"
   aka: [maionese brasileña]
-  boil: "Cuece {el potato+carrot+egg} en agua con {el salt} {time}, hasta que los cubos estén tiernos pero enteros."
-  cool: "Escurre, rocía con {el vinegar}, extiéndelo todo y deja enfriar {time}.[ Pela y pica {el egg}.]"
-  mix: "Aplasta unas cucharadas de verdura con {el mayo} y mezcla con el resto.[ Añade {el egg+corn+onion+parsley}.]"
-  tips: "Mezcla solo en frío, o la salsa se corta."
+  boil: "Cuece {el potato+carrot+egg} en agua con {el salt} durante {time}, hasta que las verduras estén tiernas, pero sin que se deshagan."
+  cool: "Escurre las verduras, rocíalas con {el vinegar}, extiéndelas en una fuente y déjalas enfriar {time}.[ Pela y pica {el egg}.]"
+  mix: "Aplasta unas cucharadas de verdura con {el mayo} y mezcla esta crema con el resto de las verduras.[ Añade {el egg+corn+onion+parsley}.]"
+  tips: "Espera a que las verduras estén frías antes de añadir {el mayo}; de lo contrario, se cortará."
 pt:
   title: Maionese de batata
   aka: [maionese de legumes, salada de batata com maionese]

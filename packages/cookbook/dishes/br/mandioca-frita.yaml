@@ -16,21 +16,21 @@ en:
   tips: "Boil until the pieces start to split: the cracks become the crunchiest part."
 es:
   title: "{cassava} frita a la brasileña"
-  cut: "Deja que los trozos se sequen {time}. Ábrelos a lo largo, quita la fibra central y corta bastones gruesos."
-  fry: "Fríelos por tandas {time}, hasta que estén dorados y crujientes. Escurre sobre papel de cocina y añade {el salt}."
-  tips: "Cuece hasta que los trozos empiecen a abrirse: las grietas quedan más crujientes."
+  cut: "Deja que los trozos de {cassava} se sequen durante {time}. Ábrelos a lo largo, quita la fibra central y córtalos en bastones gruesos."
+  fry: "Fríe los bastones por tandas durante {time}, hasta que estén dorados y crujientes. Escúrrelos sobre papel de cocina y sazónalos con {el salt}."
+  tips: "Cuece {el cassava} hasta que empiece a abrirse: las partes agrietadas quedan más crujientes al freírlas."
 pt:
   title: Mandioca frita
   aka: [mandioca frita crocante]
-  cut: "Deixe os pedaços secarem por {time}. Abra ao comprido, retire o fio central e corte em palitos grossos."
-  fry: "Frite aos poucos por {time}, até ficarem dourados e crocantes. Escorra em papel absorvente e tempere com {o salt}."
-  tips: "Cozinhe até os pedaços começarem a rachar: as fendas são a parte mais crocante."
+  cut: "Deixe {o cassava} secar por {time}. Abra os pedaços ao meio, no sentido do comprimento, retire a fibra central e corte-os em palitos grossos."
+  fry: "Frite os palitos aos poucos, por {time}, até ficarem dourados e crocantes. Escorra em papel absorvente e tempere com {o salt}."
+  tips: "Cozinhe {o cassava} até começar a rachar: as partes rachadas são as que ficam mais crocantes na fritura."
 fr:
   title: Manioc frit à la brésilienne
   aka: [frites de manioc]
   cut: "Laissez sécher les morceaux {time}. Fendez-les, ôtez la fibre centrale et coupez-les en gros bâtonnets."
-  fry: "Faites-les frire {time} en plusieurs fois, jusqu'à ce qu'ils soient dorés et croustillants. Égouttez et ajoutez {le salt}."
-  tips: "Attendez que les morceaux se fendent dans l'eau : ce sont les fissures qui deviennent les plus croustillantes."
+  fry: "Faites frire les bâtonnets {time}, en plusieurs fois, jusqu'à ce qu'ils soient dorés et croustillants. Égouttez-les et saupoudrez-les {de salt}."
+  tips: "Laissez cuire les morceaux dans l'eau jusqu'à ce qu'ils se fendillent : ils n'en seront que plus croustillants."
 de:
   title: Frittierter Maniok auf brasilianische Art
   aka: [Maniok-Pommes]

@@ -19,9 +19,9 @@ en:
 es:
   title: "Sándwich mixto"
   aka: [bikini, tostado de jamón y queso]
-  build: "Rellena {el bread} con {el ham+cheese} y unta el exterior con {el butter}."
-  toast: "Dora en la sartén a fuego medio-bajo {time} por lado, presionando, hasta que se funda el interior."
-  tips: "Con tapa, el centro se funde antes de que se queme el exterior."
+  build: "Prepara los sándwiches con {el bread}, {el ham} y {el cheese}, y úntalos por fuera con {el butter}."
+  toast: "Dóralos en una sartén a fuego medio-bajo, {time} por lado, presionándolos un poco, hasta que el queso se derrita."
+  tips: "Tapa la sartén para que el queso se derrita antes de que el pan se tueste demasiado."
 pt:
   title: "Misto-quente"
   build: "Recheie {o bread} com {o ham+cheese} e passe {o butter} por fora."

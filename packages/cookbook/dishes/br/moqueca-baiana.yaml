@@ -27,9 +27,9 @@ en:
 es:
   title: Moqueca de pescado
   aka: [moqueca bahiana, guiso de pescado brasileño]
-  season: "Adoba {el fish} con {el garlic+salt}, más el zumo {del lime}. Deja reposar {time}."
-  layer: "Pon la mitad {del oil} en una cazuela ancha y haz una cama con la mitad de las verduras: {onion+pepper+tomato}. Coloca {el fish} y cubre con el resto."
-  simmer: "Vierte {el coconut}, tapa y cuece {time} a fuego medio-bajo, hasta que todo esté tierno. Mueve la cazuela en vez de remover, para no romper los trozos."
+  season: "Adoba {el fish} con {el garlic}, {el salt} y el zumo {del lime}. Deja reposar {time}."
+  layer: "Pon la mitad {del oil} en una cazuela ancha y haz una cama con la mitad de las verduras: {onion+pepper+tomato}. Coloca encima {el fish} y cubre con el resto de las verduras."
+  simmer: "Vierte {el coconut}, tapa y cuece {time} a fuego medio-bajo, hasta que todo esté tierno. Mueve la cazuela en vez de remover, para que {el fish} no {fish=se deshaga/deshagan}."
   finish: "Añade el resto {del oil} y deja hervir {time}.[ Termina con {el cilantro}.]"
   serve: "Con {rice} y {farofa}."
 pt:

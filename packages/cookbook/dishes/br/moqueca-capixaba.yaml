@@ -23,9 +23,9 @@ en:
 es:
   title: "Moqueca capixaba"
   season: "Sazona {el fish} con {el lime+garlic+salt} y deja reposar {time}."
-  layer: "Calienta {el oil+annatto} en una cazuela ancha. Pon la mitad {del onion+tomato+cilantro}, el pescado en una capa y, encima, el resto."
-  simmer: "Tapa y cuece {time} a fuego suave, sin añadir agua, hasta que el pescado se separe en lascas."
-  tips: "Mueve la cazuela en vez de remover para no romper los trozos."
+  layer: "Calienta {el oil} con {el annatto} en una cazuela ancha. Cubre el fondo con la mitad {del onion+tomato+cilantro}. Coloca encima el pescado en una sola capa y cúbrelo con el resto de las verduras."
+  simmer: "Tapa y cuece {time} a fuego suave, sin añadir agua, hasta que el pescado se desmenuce con facilidad."
+  tips: "Para que el pescado no se rompa, no uses la cuchara: mueve la cazuela con un suave vaivén."
 pt:
   title: "Moqueca capixaba"
   season: "Tempere {o fish} com {o lime+garlic+salt} e deixe marinar por {time}."
@@ -35,9 +35,9 @@ pt:
 fr:
   title: "Moqueca capixaba"
   season: "Assaisonnez {le fish} avec {le lime+garlic+salt} et laissez mariner {time}."
-  layer: "Chauffez {le oil+annatto} dans une large cocotte. Étalez la moitié {du onion+tomato+cilantro}, posez le poisson dessus, puis couvrez du reste."
-  simmer: "Couvrez et laissez mijoter {time} sans eau, jusqu'à ce que la chair s'effeuille."
-  tips: "Secouez la cocotte au lieu de remuer."
+  layer: "Chauffez {le oil+annatto} dans une large cocotte. Étalez-y la moitié {du onion+tomato+cilantro}, posez le poisson dessus, puis recouvrez-le de l'autre moitié."
+  simmer: "Couvrez et laissez mijoter {time} sans ajouter d'eau, jusqu'à ce que la chair du poisson s'effeuille."
+  tips: "Secouez la cocotte au lieu de remuer, pour ne pas briser le poisson."
 de:
   title: "Moqueca capixaba"
   season: "{Den fish} mit {dem lime+garlic+salt} würzen und {time} ziehen lassen."

@@ -20,8 +20,8 @@ es:
   title: Paçoca
   aka: [dulce de maní brasileño, dulce de cacahuete brasileño]
   grind: "Muele {el peanut+sugar+salt+flour} en el robot de cocina unos {time}, hasta que empiece a salir la grasa y la mezcla se compacte al apretarla."
-  press: "Prénsala con fuerza en un aro pequeño, o bien en un molde forrado, en una capa de {2 cm} que luego cortarás en cuadrados."
-  tips: "Si se desmorona, muele un poco más, sin llegar a hacer una crema."
+  press: "Presiónala con fuerza dentro de un aro pequeño para formar cada dulce, o bien compáctala en un molde forrado, en una capa de {2 cm}, y córtala en cuadrados."
+  tips: "Si la mezcla se desmorona, muélela un poco más, sin que llegue a convertirse en crema."
 pt:
   title: Paçoca de amendoim
   aka: [paçoca caseira, paçoca rolha]
@@ -32,8 +32,8 @@ fr:
   title: Paçoca
   aka: [confiserie brésilienne aux cacahuètes]
   grind: "Broyez {le peanut+sugar+salt+flour} au robot environ {time}, jusqu'à ce que l'huile commence à sortir et que le mélange s'agglomère entre les doigts."
-  press: "Tassez fortement dans un petit emporte-pièce, ou sur {2 cm} dans un moule chemisé, puis coupez en carrés."
-  tips: "Si tout s'effrite, mixez encore un peu, sans aller jusqu'à la purée."
+  press: "Tassez fermement le mélange dans un petit emporte-pièce. Vous pouvez aussi le tasser sur {2 cm} d'épaisseur dans un moule chemisé, puis le couper en carrés."
+  tips: "Si le mélange s'effrite, mixez-le encore un peu, sans le réduire en purée."
 de:
   title: Paçoca
   aka: [brasilianisches Erdnusskonfekt]

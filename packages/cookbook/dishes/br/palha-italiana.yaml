@@ -28,9 +28,9 @@ pt:
   cut: "Corte em quadrados e passe-os {no sugar}."
 fr:
   title: Palha italiana
-  cook: "Remuez {le condensed+cocoa+butter} {time} à feu assez doux, jusqu'à ce que le mélange se détache du fond."
-  press: "Hors du feu, incorporez {le biscuit}. Tassez sur {2 cm} dans un moule chemisé."
-  cut: "Coupez en carrés et roulez-les dans {le sugar}."
+  cook: "Dans une casserole, faites chauffer {le condensed+cocoa+butter} {time} à feu assez doux, en remuant, jusqu'à ce que le mélange se détache du fond."
+  press: "Hors du feu, incorporez {le biscuit}. Tassez la préparation sur {2 cm} d'épaisseur dans un moule chemisé."
+  cut: "Découpez des carrés et roulez-les dans {le sugar}."
 de:
   title: Palha italiana
   cook: "{Den condensed+cocoa+butter} bei mäßiger Hitze {time} rühren, bis sich die Masse vom Topfboden löst."

@@ -20,10 +20,10 @@ en:
   tips: "Use starchy, mature ears: very juicy ones will not set."
 es:
   title: "Pamonha"
-  blend: "Deshoja {el corn} y escalda las hojas más anchas. Desgrana y tritura con {el milk+sugar+butter+salt} hasta tener una masa espesa."
-  wrap: "Enrolla una hoja en forma de vaso, dobla la base y rellénala. Ciérrala con otra hoja y ata bien."
-  boil: "Cuece los paquetes en agua hirviendo {time}, hasta que estén firmes y las hojas amarilleen. Escúrrelos y déjalos templar antes de abrirlos."
-  tips: "Usa grano maduro y harinoso: el muy jugoso no cuaja."
+  blend: "Quita las hojas {al corn} y escalda las más anchas. Separa los granos con un cuchillo y tritúralos con {el milk+sugar+butter+salt} hasta obtener una masa espesa."
+  wrap: "Enrolla una hoja en forma de vaso, dobla la base y rellénala con la masa. Cierra el paquete con otra hoja y átalo bien. Repite la operación con el resto de la masa."
+  boil: "Cuece las pamonhas en agua hirviendo {time}, hasta que estén firmes y las hojas se pongan amarillas. Escúrrelas y deja que se entibien antes de abrirlas."
+  tips: "Elige {corn.pl} de grano maduro y harinoso: si el grano es muy jugoso, la masa no cuaja."
 pt:
   title: "Pamonha doce"
   aka: [pamonha de milho]

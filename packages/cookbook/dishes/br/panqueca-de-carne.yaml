@@ -43,9 +43,9 @@ fr:
   title: Panquecas à la viande
   aka: [crêpes brésiliennes à la viande]
   batter: "Mixez {le milk+egg+flour} avec un tiers {du oil+salt}."
-  filling: "Faites dorer {le meat} dans une cuillerée {de oil}. Ajoutez {le onion+garlic}, le reste {du salt} et un quart {du sauce}, et laissez réduire jusqu'à cuisson complète."
-  fry: "Graissez une poêle de {20 cm} et étalez une petite louche de pâte. Faites cuire une minute par face à feu moyen et recommencez."
-  bake: "Garnissez, roulez et rangez dans un plat. Nappez du reste {du sauce}[, parsemez {de cheese}] et enfournez {time}."
+  filling: "Faites dorer {le meat} dans une cuillerée {de oil}. Ajoutez {le onion+garlic}, le reste {du salt} et un quart {du sauce}, puis laissez réduire jusqu'à ce que la farce soit bien cuite."
+  fry: "Graissez une poêle de {20 cm} et étalez-y une petite louche de pâte. Faites cuire une minute par face à feu moyen, puis recommencez avec le reste de la pâte."
+  bake: "Garnissez les panquecas de farce, roulez-les et rangez-les dans un plat. Nappez-les du reste {du sauce}[, parsemez-les {de cheese}] et enfournez {time}."
   serve: "Avec {du rice}."
 de:
   title: Panquecas mit Fleischfüllung

@@ -22,10 +22,10 @@ en:
 es:
   title: Pão de queijo
   aka: [pan de queso brasileño, panecillos de queso, pan de queso]
-  scald: "Hierve {el milk+oil+salt}, vierte sobre {el starch} y remueve hasta formar grumos húmedos. Deja templar {time2}."
-  knead: "Bate {el egg} e {egg=incorpóralo} poco a poco, amasando, solo hasta tener una masa blanda y algo pegajosa. Añade {el cheese}."
+  scald: "Lleva a ebullición {el milk} con {el oil+salt}. Vierte la mezcla sobre {el starch} y remueve hasta que se formen grumos húmedos. Deja templar {time2}."
+  knead: "Bate {el egg} e {egg=incorpóralo} poco a poco mientras amasas; añade solo la cantidad necesaria para obtener una masa blanda y algo pegajosa. Agrega {el cheese}."
   bake: "Con las manos aceitadas, forma bolas de {4 cm} y ponlas separadas en una bandeja de horno. Hornea {time}, hasta que se inflen y tengan motas doradas."
-  tips: "Congela las bolas crudas y hornéalas sin descongelar, unos minutos más."
+  tips: "Puedes congelar las bolas crudas y hornearlas sin descongelar; solo necesitarán unos minutos más."
 pt:
   title: Pão de queijo
   aka: [pãozinho de queijo, pão de queijo caseiro]

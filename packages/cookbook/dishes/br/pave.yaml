@@ -23,15 +23,15 @@ en:
 es:
   title: Pavê
   aka: [pavé brasileño, postre de galletas brasileño]
-  thicken: "Disuelve {el starch} en dos tercios {del milk}, añade {el condensed+yolk} y remueve {time} a fuego medio, hasta que espese y hierva. Deja templar {time2}."
-  layer: "Moja un instante {el biscuit} en el resto {del milk} y alterna capas con el relleno en una fuente de {pan 20x20}, terminando con relleno."
-  top: "Calienta {el cream}, vierte sobre {el chocolate} y remueve hasta que brille. Extiende por encima."
+  thicken: "Disuelve {el starch} en dos tercios {del milk}, añade {el condensed+yolk} y remueve {time} a fuego medio, hasta que el relleno espese y hierva. Déjalo templar {time2}."
+  layer: "Moja un instante {el biscuit} en el resto {del milk}. En una fuente de {pan 20x20}, alterna capas de {biscuit} y de relleno; la última debe ser de relleno."
+  top: "Calienta {el cream}, {cream=viértelo} sobre {el chocolate} y remueve hasta obtener una cobertura lisa y brillante. Extiéndela sobre el postre."
   tips: "Se corta mejor tras una noche en la nevera."
 pt:
   title: Pavê
   aka: [pavê tradicional, pavê de bolacha, pavê simples]
   thicken: "Dissolva {o starch} em dois terços {do milk}, junte {o condensed+yolk} e mexa em fogo médio por {time}, até engrossar e ferver. Deixe amornar por {time2}."
-  layer: "Molhe rapidamente {o biscuit} no resto {do milk} e alterne camadas com o creme em uma travessa de {pan 20x20}, terminando com creme."
+  layer: "Molhe rapidamente {o biscuit} no restante {do milk}. Em uma travessa de {pan 20x20}, alterne camadas de {biscuit} e de creme, terminando com o creme."
   top: "Aqueça {o cream}, despeje sobre {o chocolate} e mexa até ficar brilhante. Espalhe por cima."
   tips: "Fica mais fácil de cortar depois de uma noite na geladeira."
 fr:

@@ -26,8 +26,8 @@ es:
   tips: "La mezcla quema mucho: extiéndela con espátula, nunca con las manos."
 pt:
   title: "Pé de moleque"
-  melt: "Unte uma assadeira com {o oil}. Ferva {o sugar+water} sem mexer até ficar cor de âmbar."
-  spread: "Fora do fogo, misture {o peanut+soda} e espalhe com {1 cm} de espessura. Corte ainda morno e deixe endurecer por {time2}."
+  melt: "Unte uma assadeira com {o oil}. Em uma panela, ferva {o sugar+water}, sem mexer, até obter uma calda cor de âmbar."
+  spread: "Fora do fogo, junte {o peanut+soda} e mexa. Espalhe o doce na assadeira, com {1 cm} de espessura. Corte-o ainda morno e deixe endurecer por {time2}."
   tips: "A calda fica muito quente: espalhe com espátula, nunca com as mãos."
 fr:
   title: "Pé de moleque"

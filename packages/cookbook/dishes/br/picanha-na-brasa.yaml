@@ -22,10 +22,10 @@ es:
   title: "{picanha} a la parrilla"
   aka: [picaña, picanha a la brasa, asado brasileño]
   fire: "Enciende la parrilla y espera unos {time}, hasta que las brasas se cubran de ceniza. Deja una zona con menos calor."
-  cut: "Haz cortes en la grasa {del meat}, solo por encima. Corta piezas de {4 cm} siguiendo la fibra y reparte {el salt}, mejor gruesa."
-  grill: "Dora el borde de grasa {time} en la zona suave. Asa después sobre las brasas {time2} por lado, hasta que la carne tenga costra y el centro rosado."
+  cut: "Haz unos cortes superficiales en la capa de grasa {del meat}. Divide la pieza en trozos de {4 cm} de grosor, siguiendo la fibra, y sazónalos con {el salt}, de preferencia gruesa."
+  grill: "Dora el borde de grasa {time} en la zona de menos calor. Después, asa la carne sobre las brasas {time2} por lado, hasta que esté bien dorada por fuera y rosada en el centro."
   rest: "Deja reposar {time}, sacude el exceso de sal y corta la carne en lonchas finas, contra la fibra."
-  tips: "La grasa aviva las llamas: aparta la carne hasta que bajen."
+  tips: "Si la grasa gotea y aviva las llamas, aparta la carne hasta que bajen."
   serve: "Con {farofa} y {rice}."
 pt:
   title: Picanha na brasa
@@ -40,9 +40,9 @@ fr:
   title: Picanha au barbecue
   aka: [picanha grillée, barbecue brésilien]
   fire: "Allumez le barbecue et attendez environ {time}, jusqu'à ce que les braises blanchissent. Gardez une zone moins chaude."
-  cut: "Quadrillez le gras {du meat} sans entamer la chair. Coupez des pavés de {4 cm} dans le sens des fibres et ajoutez {le salt}, gros de préférence."
-  grill: "Dorez le côté gras {time} sur la zone douce, puis grillez {time2} par face sur les braises, pour un cœur rosé."
-  rest: "Laissez reposer {time}, ôtez l'excès de sel et tranchez finement en travers des fibres."
+  cut: "Quadrillez le gras {du meat} sans entamer la chair. Coupez des pavés de {4 cm} dans le sens des fibres et frottez-les avec {le salt} (du gros sel, de préférence)."
+  grill: "Faites dorer les pavés {time} côté gras sur la zone la moins chaude, puis faites-les griller {time2} par face au-dessus des braises, pour un cœur rosé."
+  rest: "Laissez reposer la viande {time}, ôtez l'excès de sel et tranchez-la finement, perpendiculairement aux fibres."
   tips: "Le gras ravive les flammes : écartez la viande le temps qu'elles retombent."
   serve: "Avec {du farofa} et {du rice}."
 de:

@@ -40,8 +40,8 @@ pt:
 fr:
   title: Flan brésilien au lait concentré
   aka: [flan brésilien, flan au lait concentré]
-  caramel: "Faites fondre {le sugar} à feu moyen-doux jusqu'à obtenir une couleur ambrée. Ajoutez {le water}, en prenant garde aux projections, et lissez. Chemisez de caramel un moule à savarin de {pan 20}."
-  mix: "Mixez brièvement {le condensed+milk+egg} et filtrez dans le moule."
+  caramel: "Faites fondre {le sugar} à feu moyen-doux jusqu'à obtenir une couleur ambrée. Ajoutez {le water}, en prenant garde aux projections, et remuez pour lisser le caramel. Chemisez-en un moule à savarin de {pan 20}."
+  mix: "Mixez brièvement {le condensed+milk+egg}, puis versez la préparation dans le moule à travers une passoire fine."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit pris et à peine tremblotant."
   set: "Laissez refroidir, puis réfrigérez {time}. Trempez le fond du moule dans l'eau chaude, décollez le bord et démoulez sur un plat creux."
   tips: "Pour un flan sans trous, l'eau du bain-marie ne doit pas bouillir."

@@ -26,9 +26,9 @@ es:
   title: Salpicão brasileño
   aka: [ensalada de pollo brasileña]
   dress: "Mezcla {el mayo} con el zumo {del lime} y sazona con {salt+pepper}."
-  mix: "Escurre {el carrot} apretando con las manos y {carrot=mézclalo} con la salsa y con {el chicken+corn+apple+raisin}."
+  mix: "Escurre {el carrot} {carrot=apretándolo} con las manos y {carrot=mézclalo} con la salsa, {el chicken+corn+apple+raisin}."
   top: "Refrigera al menos {time} y cubre con {el sticks} justo antes de servir."
-  tips: "Puedes hacerlo la víspera, pero añade lo crujiente en la mesa."
+  tips: "Puedes prepararlo la víspera, pero añade {el sticks} en el momento de servir."
 pt:
   title: Salpicão de frango
   aka: [salpicão de Natal, salpicão simples]

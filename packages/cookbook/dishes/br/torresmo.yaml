@@ -16,9 +16,9 @@ en:
   crisp: "Heat the fat to {temp} and fry in small batches for {time}, until the skin puffs. It spits, so use a splatter guard and stand back. Drain."
 es:
   title: Torresmo brasileño
-  render: "Frota {el pork}, sin quitar la piel, con {el salt}. Cocina con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo a ratos, hasta que la carne esté bien hecha y apenas dorada."
+  render: "Frota {el pork} con {el salt}, sin quitar la piel. {pork=Cocínalo} con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo de vez en cuando, hasta que la carne esté bien hecha y apenas dorada."
   cool: "Saca los trozos y déjalos enfriar y secar {time}."
-  crisp: "Calienta la grasa a {temp} y fríelos en tandas pequeñas {time}, hasta que la piel se infle. Salpica mucho: usa una tapa antisalpicaduras y apártate. Escurre."
+  crisp: "Calienta la grasa a {temp} y fríe los trozos en tandas pequeñas {time}, hasta que la piel se infle. La grasa salta mucho, así que usa una tapa antisalpicaduras y no te acerques demasiado. Sácalos y escúrrelos."
 pt:
   title: Torresmo pururuca
   aka: [torresmo mineiro]

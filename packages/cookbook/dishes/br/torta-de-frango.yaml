@@ -28,8 +28,8 @@ es:
   aka: [pastel de pollo de licuadora, pastel salado brasileño]
   fry: "Sofríe {el onion+tomato} en una cucharada {del oil}. Desmenuza {el filling}, {filling=añádelo} a la sartén con una pizca {del salt}[ y {el corn}] y cocina hasta que el relleno esté casi seco."
   batter: "Tritura {el egg+milk+flour} con el resto {del oil+salt} y añade al final {el powder}."
-  bake: "Vierte la mitad de la masa en un molde engrasado de {pan 20x30}, reparte el relleno y cubre con el resto[ y {el cheese}]. Hornea {time}, hasta que se dore y cuaje, y espera {time2} antes de cortar."
-  tips: "Un relleno húmedo deja el centro crudo."
+  bake: "Vierte la mitad de la masa en un molde engrasado de {pan 20x30}, reparte el relleno y cúbrelo con el resto de la masa[ y {el cheese}]. Hornea {time}, hasta que la masa esté dorada y cuajada, y espera {time2} antes de cortar."
+  tips: "Procura que el relleno quede bien seco; si está húmedo, la masa quedará cruda en el centro."
 pt:
   title: Torta de frango de liquidificador
   aka: [torta salgada, torta salgada de liquidificador]
@@ -40,10 +40,10 @@ pt:
 fr:
   title: Torta de frango
   aka: [tourte brésilienne au poulet]
-  fry: "Faites fondre {le onion+tomato} dans une cuillerée {du oil}. Émiettez-y {le filling}, ajoutez une pincée {du salt}[ et {le corn}] et laissez réduire presque à sec."
+  fry: "Faites fondre {le onion+tomato} dans une cuillerée {de oil}. Émiettez-y {le filling}, ajoutez une pincée {de salt}[ et {le corn}], puis laissez cuire jusqu'à ce qu'il ne reste presque plus de jus."
   batter: "Mixez {le egg+milk+flour} avec le reste {du oil+salt}, puis ajoutez {le powder}."
-  bake: "Versez-en la moitié dans un moule graissé de {pan 20x30}, étalez la garniture et couvrez du reste[ et {de cheese}]. Faites dorer {time} au four et attendez {time2} avant de couper."
-  tips: "Une garniture trop humide laisse le centre pâteux."
+  bake: "Versez la moitié de la pâte dans un moule graissé de {pan 20x30}, étalez la garniture et couvrez-la du reste de la pâte.[ Parsemez {de cheese}.] Faites dorer {time} au four et attendez {time2} avant de couper."
+  tips: "Faites bien réduire la garniture : si elle est trop humide, la pâte cuira mal au centre."
 de:
   title: Torta de frango
   aka: [brasilianischer Hähnchenkuchen]

@@ -25,10 +25,10 @@ en:
 es:
   title: Tutu de feijão
   aka: [puré de frijoles brasileño]
-  blend: "Tritura {el beans} con {el water} hasta tener un puré casi fino."
+  blend: "Tritura {el beans} con {el water} hasta obtener un puré casi liso."
   fry: "Dora {el bacon+onion+garlic} en {el oil} {time} a fuego medio. Añade el puré y lleva a ebullición."
-  thicken: "Echa {el flour} en forma de lluvia, sin dejar de remover, y cuece {time} a fuego suave, hasta que caiga despacio de la cuchara. Ajusta de {salt}.[ Termina con {el parsley}.]"
-  tips: "Déjalo algo suelto, porque espesa en el plato."
+  thicken: "Echa {el flour} en forma de lluvia, sin dejar de remover, y cuece {time} a fuego suave, hasta que el puré caiga lentamente de la cuchara. Ajusta de {salt}.[ Termina con {el parsley}.]"
+  tips: "Deja el tutu algo líquido, porque sigue espesando en el plato."
   serve: "Con {rice} y {collard-greens} en tiras."
 pt:
   title: Tutu de feijão

@@ -40,10 +40,10 @@ pt:
   serve: "Com {rice} ou no acarajé."
 fr:
   title: Vatapá
-  steep: "Déchirez {le bread} et laissez tremper {time} dans {le coconut+water}."
-  blend: "Broyez {le peanut+cashew+dried}, ajoutez {le onion+ginger} avec le mélange trempé, puis mixez finement."
-  cook: "Faites cuire {time} à feu moyen-doux en remuant sans cesse et en versant {le palm} peu à peu, jusqu'à ce que la masse brille et se détache des parois. Goûtez avant d'ajouter {du salt}."
-  tips: "Il éclabousse en épaississant : prenez une longue cuillère."
+  steep: "Déchirez {le bread} en morceaux et faites-les tremper {time} dans {le coconut+water}."
+  blend: "Broyez {le peanut+cashew+dried}. Ajoutez {le onion+ginger}, puis {le bread} avec son liquide de trempage, et mixez finement."
+  cook: "Faites cuire {time} à feu moyen-doux en remuant sans cesse et en versant {le palm} peu à peu, jusqu'à ce que la préparation soit brillante et se détache des parois. Goûtez avant d'ajouter {du salt}."
+  tips: "Le vatapá éclabousse en épaississant : remuez-le avec une cuillère à long manche."
   serve: "Avec {du rice} ou dans un acarajé."
 de:
   title: Vatapá

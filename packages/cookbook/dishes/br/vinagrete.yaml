@@ -22,9 +22,9 @@ en:
 es:
   title: Vinagrete brasileño
   aka: [salsa vinagrete]
-  rinse: "Deja {el onion} {time} en agua fría para suavizar el sabor y escurre bien."
+  rinse: "Deja {el onion} {time} en agua fría para suavizar su sabor y {onion=escúrrelo} bien."
   mix: "Disuelve {el salt} en {el vinegar}, bate con {el oil} y añade {el tomato+onion+pepper+parsley}."
-  rest: "Deja reposar {time}, hasta que suelte jugo, y remueve de nuevo."
+  rest: "Deja reposar {time}, hasta que las verduras suelten su jugo, y remueve de nuevo."
   serve: "Con cualquier asado, o con {rice} y {farofa}."
 pt:
   title: Vinagrete
@@ -37,7 +37,7 @@ fr:
   title: Vinagrete brésilien
   aka: [salsa brésilienne]
   rinse: "Faites tremper {le onion} {time} dans l'eau froide pour en adoucir le goût, puis égouttez bien."
-  mix: "Dissolvez {le salt} dans {le vinegar}, fouettez avec {le oil} et ajoutez {le tomato+onion+pepper+parsley}."
+  mix: "Faites dissoudre {le salt} dans {le vinegar}, incorporez {le oil} en fouettant, puis ajoutez {le tomato+onion+pepper+parsley}."
   rest: "Laissez reposer {time}, le temps qu'un jus se forme, et remuez de nouveau."
   serve: "Avec des grillades, ou avec {du rice} et {du farofa}."
 de:

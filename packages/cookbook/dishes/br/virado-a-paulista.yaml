@@ -30,14 +30,14 @@ es:
   serve: "Con {rice}."
 pt:
   title: Virado à paulista
-  chops: "Tempere {o pork} com metade {do salt} e frite em parte {do oil} por {time} em fogo médio-alto, virando uma vez, até cozinhar por dentro. Mantenha quente."
-  mash: "Refogue {o onion+garlic} na mesma frigideira por {time}. Junte {o beans+water} e o resto do sal, amasse um pouco e deixe ferver. Acrescente {o meal} aos poucos e mexa por {time2}, até engrossar sem secar."
+  chops: "Tempere {o pork} com metade {do salt} e {pork=frite-o} em parte {do oil} por {time}, em fogo médio-alto, virando uma vez, até a carne cozinhar por dentro. Reserve em local aquecido."
+  mash: "Refogue {o onion+garlic} na mesma frigideira por {time}. Junte {o beans}, {o water} e o restante do sal, amasse um pouco os grãos e deixe ferver. Acrescente {o meal} aos poucos e mexa por {time2}, até o virado engrossar, sem ficar seco."
   sides: "Em outra frigideira, com a gordura restante, refogue {o greens} e depois frite {o banana+egg}. Monte os pratos com um pouco de tudo."
   serve: "Com {rice}."
 fr:
   title: Virado à paulista
-  chops: "Assaisonnez {le pork} avec la moitié {du salt} et faites dorer {time} des deux côtés dans une partie {du oil}, jusqu'à cuisson à cœur. Gardez au chaud."
-  mash: "Faites revenir {le onion+garlic} {time} dans la même poêle. Ajoutez {le beans+water} avec le reste du sel, écrasez un peu et portez à ébullition. Versez {le meal} en pluie et remuez {time2}, sans laisser sécher."
+  chops: "Assaisonnez {le pork} avec la moitié {du salt} et {pork=faites-le} dorer {time} des deux côtés dans une partie {du oil}, jusqu'à ce que la viande soit cuite à cœur. Gardez au chaud."
+  mash: "Faites revenir {le onion+garlic} {time} dans la même poêle. Ajoutez {le beans+water} avec le reste du sel, écrasez grossièrement le tout et portez à ébullition. Versez {le meal} en pluie et remuez {time2}, sans laisser la purée se dessécher."
   sides: "Dans une autre poêle, avec le reste d'huile, faites tomber {le greens}, puis faites frire {le banana+egg}. Servez un peu de tout dans chaque assiette."
   serve: "Avec {du rice}."
 de:

@@ -18,9 +18,9 @@ en:
   serve: "Warm, with {jam}."
 es:
   title: Bannock canadiense
-  mix: "Mezcla {el flour+baking-powder+salt}. Añade {el water} y la mitad {del oil}, amasa apenas y forma un disco de {2 cm} de grosor."
-  fry: "Pínchalo y cocínalo en una sartén gruesa con el resto {del oil}, {time} por lado a fuego medio-bajo, hasta que se dore y suene hueco."
-  tips: "Cuanto menos trabajes la masa, más tierno queda."
+  mix: "Mezcla {el flour+baking-powder+salt}. Añade {el water} y la mitad {del oil}, amasa lo justo para unir los ingredientes y forma un disco de {2 cm} de grosor."
+  fry: "Pínchalo con un tenedor y cocínalo en una sartén de fondo grueso con el resto {del oil}, {time} por lado a fuego medio-bajo, hasta que se dore y suene hueco al golpearlo."
+  tips: "Cuanto menos trabajes la masa, más tierno quedará el pan."
   serve: "Tibio, con {jam}."
 pt:
   title: Bannock do Canadá

@@ -28,9 +28,9 @@ es:
   tips: "Con menos horno el centro queda fluido; con más, cuajado."
 pt:
   title: Butter tarts do Canadá
-  line: "Corte discos de {10 cm} {do pastry}, forre uma forma de muffins untada e leve à geladeira por {time2}."
-  fill: "Misture {o sugar+butter+syrup+egg+vinegar+salt}. [Distribua {o raisin} nas bases. ]Encha as bases até pouco mais da metade."
-  bake: "Asse na parte baixa do forno por {time}, até crescer e borbulhar. Solte as bordas e deixe esfriar na forma por {time2}."
+  line: "Corte {o pastry} em discos de {10 cm}, forre com eles as cavidades de uma forma de muffins untada e leve à geladeira por {time2}."
+  fill: "Para o recheio, misture {o sugar+butter+syrup+egg+vinegar+salt}. [Distribua {o raisin} sobre a massa. ]Despeje o recheio nas cavidades, até pouco mais da metade da altura."
+  bake: "Asse na parte baixa do forno por {time}, até o recheio crescer e borbulhar. Solte as bordas e deixe esfriar na forma por {time2}."
   tips: "Com menos tempo de forno, o centro fica cremoso; com mais, firme."
 fr:
   title: Tartelettes au beurre

@@ -22,13 +22,13 @@ en:
 es:
   title: Cóctel Bloody Caesar
   edge: "Moja el borde de unos vasos altos con {el lime}, pásalo por {el rim} y llena los vasos con {el ice}."
-  stir: "Añade {el vodka+juice+sauce+hot}; después, solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
-  tips: "Mézclalo con cuchara: en coctelera queda espumoso y aguado."
+  stir: "Añade {el vodka+juice+sauce+hot}. Cuela el líquido {del clam} y agrégalo a los vasos, sin {el clam}. Remueve bien[ y decora con {el celery}]."
+  tips: "Mezcla el cóctel con una cuchara: en la coctelera queda espumoso y aguado."
 pt:
   title: Bloody Caesar
-  edge: "Molhe a borda de copos altos com {o lime}, passe-a {no rim} e encha os copos com {o ice}."
-  stir: "Junte {o vodka+juice+sauce+hot}, depois só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
-  tips: "Misture com colher: se for agitado, fica espumoso e aguado."
+  edge: "Escolha copos altos, molhe as bordas com {o lime} e passe-as {no rim}. Encha os copos com {o ice}."
+  stir: "Junte {o vodka+juice+sauce+hot}. Coe a conserva {do clam} e acrescente só o líquido. Mexa bem[ e decore com {o celery}]."
+  tips: "Misture com uma colher: se for batida na coqueteleira, a bebida fica espumosa e aguada."
 fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."

@@ -22,9 +22,9 @@ en:
   serve: "For breakfast, on toasted {bread} with {mustard}."
 es:
   title: Cretons de Quebec
-  simmer: "Deshaz {el pork+onion+cinnamon+allspice+salt+pepper} en {el milk}, en frío. Tapa y cuece {time} a fuego mínimo, removiendo a menudo, hasta que la carne esté bien hecha sin dorarse."
-  thicken: "Añade {el breadcrumbs} y cuece {time} sin tapa. Aplasta bien, reparte en tarros y deja enfriar."
-  tips: "Sazona bien, porque el frío apaga el sabor. Consúmelos en un plazo de cuatro días o congélalos en porciones."
+  simmer: "En una olla, aún fuera del fuego, mezcla {el pork+onion+cinnamon+allspice+salt+pepper} con {el milk}, deshaciendo bien la carne. Tapa y cuece {time} a fuego mínimo, removiendo a menudo, hasta que la carne esté bien hecha, pero sin que llegue a dorarse."
+  thicken: "Añade {el breadcrumbs} y cuece {time} sin tapa. Aplasta bien la mezcla, repártela en frascos y déjala enfriar."
+  tips: "Sazona bien los cretons, porque en frío el sabor se nota menos. Consúmelos en un plazo de cuatro días o congélalos en porciones."
   serve: "En el desayuno, sobre {bread} con {mustard}."
 pt:
   title: Cretons do Quebec

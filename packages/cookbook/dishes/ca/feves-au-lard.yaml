@@ -28,14 +28,14 @@ es:
 pt:
   title: Feijão assado do Quebec
   boil: "Ferva {o beans} {no water} em fogo alto por {time}, em uma panela que vá ao forno. Tampe e cozinhe em fogo baixo por {time2}."
-  bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Asse com tampa por {time}, repondo água quente para não secar, e sem tampa por {time2}, até engrossar."
-  tips: "Só adoce quando os grãos estiverem quase macios, senão ficam duros."
+  bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Tampe e asse por {time}, juntando água quente sempre que preciso, para não secar. Destampe e asse por mais {time2}, até o caldo engrossar."
+  tips: "Só junte {o syrup} quando os grãos estiverem quase macios, senão eles ficam duros."
 fr:
   title: "Fèves au lard"
   aka: [bines, fèves au lard à l'érable]
-  boil: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}, en cocotte, puis laissez mijoter {time2} à couvert."
-  bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en rajoutant de l'eau chaude à hauteur au besoin, puis {time2} à découvert pour épaissir."
-  tips: "Ne sucrez qu'une fois les grains presque tendres, sinon ils restent fermes."
+  boil: "Dans une cocotte, faites cuire {le beans} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert."
+  bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en rajoutant de l'eau chaude à hauteur au besoin, puis poursuivez la cuisson {time2} à découvert pour faire épaissir la sauce."
+  tips: "Ne sucrez que lorsque {le beans} sont presque tendres, sinon ils resteront fermes."
 de:
   title: Gebackene Bohnen mit Ahornsirup
   boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} köcheln lassen, bis sie fast weich sind."

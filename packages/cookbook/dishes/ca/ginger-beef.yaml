@@ -24,10 +24,10 @@ en:
   glaze: "Stir-fry {the ginger+garlic+carrot+capsicum} in a little of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
   tips: "Cut the meat across the grain while half frozen, and fry it a second time for a crust that survives the sauce."
 es:
-  title: "Carne con {ginger} de Calgary"
-  fry: "Bate {el egg+starch} y mezcla con {el beef}. Fríe por tandas de {time}, separando las tiras, hasta que estén crujientes. Escurre."
-  glaze: "Saltea {el ginger+garlic+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce hasta obtener un almíbar y mezcla con la carne."
-  tips: "Corta la carne medio congelada y contra la fibra, y fríela por segunda vez para que siga crujiente con la salsa."
+  title: "Carne al {ginger} estilo Calgary"
+  fry: "Bate {el egg} con {el starch} y reboza {el beef} en esta mezcla. Fríe la carne por tandas durante {time}, separando las tiras, hasta que estén crujientes, y escúrrelas."
+  glaze: "Saltea {el ginger+garlic+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, deja que la salsa se reduzca hasta que parezca un almíbar y mézclala con la carne."
+  tips: "Corta la carne cuando esté medio congelada y en sentido contrario a la fibra. Si la fríes dos veces, seguirá crujiente al mezclarla con la salsa."
 pt:
   title: Carne com gengibre de Calgary
   fry: "Bata {o egg+starch} e passe {o beef} nessa massa. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."

@@ -19,8 +19,8 @@ en:
   tips: "Stir the dough only until it holds together, or the dumplings will be heavy. Keep the heat low, as the liquid boils over easily."
 es:
   title: Grands-pères en almíbar
-  dough: "Frota {el butter} con {el flour+powder} y añade {el milk} hasta obtener una masa pegajosa."
-  poach: "Hierve {el syrup+water} en una olla ancha y honda y echa la masa a cucharadas. Tapa y cuece {time2} a fuego suave sin destapar, hasta que las bolas se inflen. Sirve con el almíbar."
+  dough: "Trabaja {el butter} con {el flour+powder} usando la punta de los dedos. Añade {el milk} y mezcla hasta obtener una masa pegajosa."
+  poach: "Hierve {el syrup+water} en una olla ancha y honda y echa la masa a cucharadas. Tapa y cuece {time2} a fuego suave, sin abrir la olla, hasta que las bolas de masa se inflen. Sírvelas con el almíbar."
   tips: "Mezcla la masa lo justo, o quedará pesada. Mantén el fuego suave: el almíbar se desborda con facilidad."
 pt:
   title: Grands-pères em calda

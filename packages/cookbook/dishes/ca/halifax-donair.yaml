@@ -27,10 +27,10 @@ en:
   tips: "Bake the meat the day before, as it slices thinnest when fully cold. Do not beat the sauce, or it turns runny."
 es:
   title: Donair de Halifax
-  loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+cayenne+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
-  sauce: "Mezcla con suavidad {el vinegar}, el resto {del garlic} y {el milk} hasta que espese. Refrigera {time2} la salsa y la carne ya templada."
+  loaf: "Amasa durante {time} {el beef+breadcrumbs+oregano+paprika+cayenne+salt} con tres cuartas partes {del garlic}. Forma un rollo compacto y hornéalo {time2}, hasta que esté bien cocido."
+  sauce: "Mezcla con suavidad {el vinegar}, el resto {del garlic} y {el milk} hasta obtener una salsa espesa. Deja templar la carne y refrigérala {time2}, al igual que la salsa."
   sear: "Corta la carne fría lo más fina que puedas y dórala en una sartén bien caliente, hasta que los bordes estén crujientes."
-  build: "Humedece y calienta {el pitta}, rellena con la carne y con {el tomato+onion}, añade la salsa y enrolla."
+  build: "Humedece y calienta {el pitta}. {pitta=Rellénalo} con la carne, {el tomato+onion}, añade la salsa y {pitta=enróllalo}."
   tips: "Hornea la carne la víspera: bien fría se corta más fina. No batas la salsa, o se volverá líquida."
 pt:
   title: Donair de Halifax

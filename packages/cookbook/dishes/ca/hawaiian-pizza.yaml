@@ -22,8 +22,8 @@ es:
   title: Pizza hawaiana
   aka: [pizza de jamón y piña, pizza con piña, pizza de ananá]
   top: "Estira {el dough} en una bandeja con papel y {dough=úntalo} con {el sauce}. Seca bien {el pineapple} y cubre la base con {el cheese+ham+pineapple+oregano}."
-  bake: "Hornea {time} en la parte baja, hasta que el borde se dore y la superficie burbujee."
-  tips: "Dora antes la fruta en una sartén: la pizza queda más dulce y crujiente."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el borde se dore y el queso burbujee."
+  tips: "Dora antes {el pineapple} en una sartén: la pizza quedará más dulce y crujiente."
 pt:
   title: Pizza havaiana
   aka: [pizza de presunto com abacaxi, pizza de ananás]

@@ -37,7 +37,7 @@ fr:
   title: Ketchup aux fruits
   simmer: "Portez à ébullition {le tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Laissez mijoter {time} à découvert, en remuant surtout à la fin, jusqu'à épaississement."
   pot: "Versez dans des pots ébouillantés et laissez refroidir. Gardez au réfrigérateur un mois au plus."
-  tips: "Attendez quelques jours avant d'ouvrir un pot : l'acidité s'adoucit."
+  tips: "Attendez quelques jours avant d'ouvrir un pot : l'acidité s'atténue avec le temps."
   serve: "Avec la tourtière ou le pâté chinois."
 de:
   title: Früchteketchup aus Québec

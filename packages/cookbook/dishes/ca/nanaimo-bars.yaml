@@ -32,10 +32,10 @@ es:
   tips: "Corta las barritas con un cuchillo caliente y seco para no romper la cobertura."
 pt:
   title: Barras de Nanaimo
-  base: "Derreta {o butter+cocoa+sugar} em fogo baixo. Junte {o egg}, mexendo, e cozinhe até engrossar. Misture {o biscuit+coconut}, aperte em uma forma forrada de {pan 20x20} e leve à geladeira por {time2}."
-  fill: "Bata {o soft+icing+custard+milk} até ficar fofo, espalhe sobre a base e leve de novo à geladeira por {time2}."
+  base: "Derreta {o butter} com {o cocoa+sugar} em fogo baixo. Junte {o egg}, mexendo, e cozinhe até engrossar. Acrescente {o biscuit+coconut}. Pressione a massa no fundo de uma forma forrada de {pan 20x20} e leve à geladeira por {time2}."
+  fill: "Para o recheio, bata {o soft+icing+custard+milk} até obter um creme fofo. Espalhe-o sobre a base e leve de novo à geladeira por {time2}."
   top: "Derreta {o chocolate} com {o oil}, deixe amornar e espalhe depressa por cima."
-  tips: "Corte com faca quente e seca para não rachar a cobertura."
+  tips: "Corte as barras com uma faca quente e seca, para não rachar a cobertura."
 fr:
   title: Barres Nanaimo
   aka: [carrés Nanaimo]

@@ -24,9 +24,9 @@ en:
   tips: "Put a tray underneath, as the sauce bubbles up."
 es:
   title: Pouding chômeur (pudin de arce)
-  boil: "Lleva {el syrup+cream} a ebullición y aparta."
-  batter: "Bate {el butter+sugar}, añade {el egg} y luego {el flour+baking-powder+salt}, alternando con {el milk}. Extiende en una fuente honda de {pan 23x23} engrasada."
-  bake: "Vierte encima la salsa caliente, sin remover. Hornea {time}, hasta que esté dorado y firme, y deja reposar {time2}."
+  boil: "Lleva {el syrup+cream} a ebullición y retira la salsa del fuego."
+  batter: "Bate {el butter+sugar}, añade {el egg} y luego {el flour+baking-powder+salt}, alternando con {el milk}. Extiende la masa en una fuente honda de {pan 23x23} engrasada."
+  bake: "Vierte encima la salsa caliente, sin remover. Hornea {time}, hasta que el pudin esté dorado y firme, y déjalo reposar {time2}."
   tips: "Pon una bandeja debajo: la salsa puede desbordarse."
 pt:
   title: Pouding chômeur do Quebec

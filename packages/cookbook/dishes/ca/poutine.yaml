@@ -33,9 +33,9 @@ en:
 es:
   title: "Poutine"
   rinse: "Remoja {el potato} {time} en agua fría y {potato=sécalo} muy bien."
-  gravy: "Tuesta {el butter+flour} {time} a fuego medio, removiendo, hasta que tome color marrón. Añade {el stock+soy} batiendo, cuece {time2} y sazona con {pepper}."
-  fry: "Fríe {el potato} por tandas de {time}, sin dorar. Sube el aceite a {temp}, fríe de nuevo {time2}, hasta que {potato=esté crujiente}, y añade {salt}."
-  build: "Reparte en platos hondos, cubre con {el curd} en trozos y baña con la salsa hirviendo."
+  gravy: "Derrite {el butter} a fuego medio y tuesta {el flour} {time}, removiendo, hasta que tome un color marrón. Añade {el stock+soy} sin dejar de batir, cuece la salsa {time2} y sazónala con {pepper}."
+  fry: "Fríe {el potato} por tandas durante {time}, sin que {potato=llegue/lleguen} a dorarse. Sube la temperatura del aceite a {temp} y {potato=fríelo} de nuevo {time2}, hasta que {potato=esté crujiente}. Sazona con {salt}."
+  build: "Reparte {el potato} en platos hondos, pon encima {el curd} en trozos y báñalo todo con la salsa muy caliente."
   tips: "El queso debe ablandarse sin perder la forma: no lo ralles."
 pt:
   title: "Poutine"

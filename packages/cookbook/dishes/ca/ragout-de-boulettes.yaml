@@ -31,17 +31,17 @@ es:
   serve: "Con {potato} y {pickled-beetroot}."
 pt:
   title: Ensopado de almôndegas do Quebec
-  toast: "Toste {o flour} a seco em fogo médio por {time}, mexendo, até escurecer. Deixe esfriar."
-  brown: "Misture {o pork+onion+cinnamon+allspice+nutmeg+salt}, faça bolas de {3 cm} e doure {no butter} por {time2}."
-  simmer: "Dissolva {o flour} {no stock} e despeje na panela. Deixe em fogo baixo por {time}, mexendo às vezes, até engrossar e a carne cozinhar por completo."
-  tips: "Quanto mais tostar, mais saboroso e menos espesso fica o molho. Se surgirem pontos pretos, recomece: amargam."
+  toast: "Toste {o flour} em uma frigideira sem gordura, em fogo médio, por {time}, mexendo sempre, até escurecer. Deixe esfriar."
+  brown: "Misture {o pork+onion+cinnamon+allspice+nutmeg+salt}. Modele bolinhas de {3 cm} e doure-as {no butter}, em uma panela, por {time2}."
+  simmer: "Dissolva {o flour} {no stock} e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho engrossar e a carne cozinhar por completo."
+  tips: "Quanto mais tostada a farinha, mais saboroso e menos espesso fica o molho. Se surgirem pontos pretos, recomece, porque a farinha queimada amarga."
   serve: "Com {potato} e {pickled-beetroot}."
 fr:
   title: Ragoût de boulettes québécois
   toast: "Faites griller {le flour} à sec {time} à feu moyen, en remuant, jusqu'à obtenir une teinte brun clair. Laissez refroidir."
   brown: "Mélangez {le pork+onion+cinnamon+allspice+nutmeg+salt}, roulez des boulettes de {3 cm} et dorez-les {time2} en cocotte dans {le butter}."
-  simmer: "Délayez {le flour} avec {le stock} et versez sur les boulettes. Laissez mijoter {time} en remuant parfois, jusqu'à ce que la sauce nappe et que la viande soit cuite à cœur."
-  tips: "Plus la torréfaction est poussée, plus la sauce est corsée et fluide. Si des points noirs apparaissent, recommencez : ils sont amers."
+  simmer: "Délayez {le flour} dans {le stock} et versez ce mélange sur les boulettes. Laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que la sauce nappe la cuillère et que la viande soit cuite à cœur."
+  tips: "Plus {le flour} est grillée, plus la sauce est corsée et fluide. Si des points noirs apparaissent, recommencez : ils rendraient la sauce amère."
   serve: "Avec {du potato} à l'eau et {du pickled-beetroot}."
 de:
   title: Fleischbällchenragout aus Québec

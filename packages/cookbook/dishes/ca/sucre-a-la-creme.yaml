@@ -21,9 +21,9 @@ en:
   tips: "If it turns grainy or will not set, melt it again with a splash of {cream} and boil once more."
 es:
   title: Sucre à la crème de Quebec
-  boil: "Disuelve al fuego {el brown+sugar+cream} en una olla honda. Hierve sin remover hasta alcanzar {temp} o hasta que una gota forme una bola blanda en agua fría."
-  cool: "Añade {el butter+vanilla} y deja templar {time} sin tocar."
-  beat: "Bate hasta que espese y pierda el brillo. Extiende enseguida en un molde forrado de {pan 10x20}, espera {time2} y corta en cuadrados."
+  boil: "Calienta {el cream+sugar+brown} en una olla honda hasta que no queden cristales. Deja hervir la mezcla sin remover hasta que alcance {temp} o hasta que una gota forme una bola blanda en agua fría."
+  cool: "Añade {el butter+vanilla} y deja templar {time} sin remover."
+  beat: "Bate la mezcla hasta que espese y pierda el brillo. Extiéndela enseguida en un molde forrado de {pan 10x20}, déjala reposar {time2} y córtala en cuadrados."
   tips: "Si queda granuloso o no se endurece, fúndelo con un chorrito de {cream} y vuelve a hervirlo."
 pt:
   title: Sucre à la crème do Quebec

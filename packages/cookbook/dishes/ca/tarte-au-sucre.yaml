@@ -21,18 +21,18 @@ en:
 es:
   title: Tarta de azúcar de Quebec
   fill: "Forra un molde de {pan 23} con {el pastry}. Mezcla {el sugar+flour}, incorpora {el cream+egg+vanilla} sin dejar grumos y vierte la mezcla en el molde."
-  bake: "Hornea {time} en la parte baja, hasta que el borde burbujee y el centro tiemble apenas. Deja cuajar {time2}."
-  tips: "No pinches la base, o el relleno se colará debajo. Hornea sobre una bandeja precalentada para que el fondo quede crujiente."
+  bake: "Hornea la tarta {time} en la parte baja del horno, hasta que el relleno burbujee por los bordes y el centro tiemble solo un poco. Déjala reposar {time2} para que cuaje."
+  tips: "No pinches la base, porque el relleno se saldría por debajo. Hornea la tarta sobre una bandeja precalentada para que el fondo quede crujiente."
 pt:
   title: Torta de açúcar do Quebec
-  fill: "Forre uma forma de {pan 23} com {o pastry}. Misture {o sugar+flour}, incorpore {o cream+egg+vanilla} até ficar liso e despeje."
-  bake: "Asse na parte baixa do forno por {time}, até a borda borbulhar e o centro tremer de leve. Deixe firmar por {time2}."
-  tips: "Não fure a base, ou o recheio escorre por baixo. Asse sobre uma assadeira já quente para o fundo ficar crocante."
+  fill: "Forre uma forma de {pan 23} com {o pastry}. Misture {o sugar+flour}, junte {o cream+egg+vanilla} e mexa até obter um creme liso. Despeje-o sobre a massa."
+  bake: "Asse na parte baixa do forno por {time}, até o recheio borbulhar nas bordas e tremer só de leve no centro. Deixe firmar por {time2}."
+  tips: "Não fure a massa, senão o recheio vaza. Para o fundo ficar crocante, coloque a forma sobre uma assadeira já quente."
 fr:
   title: Tarte au sucre québécoise
   fill: "Foncez un moule de {pan 23} avec {le pastry}. Mélangez {le sugar+flour}, incorporez {le cream+egg+vanilla} au fouet et versez sur la pâte."
   bake: "Cuisez {time} dans le bas du four, jusqu'à ce que le bord bouillonne et que le centre tremble à peine. Laissez figer {time2}."
-  tips: "Ne piquez pas le fond, la garniture passerait dessous. Cuisez sur une plaque préchauffée pour qu'il soit croustillant."
+  tips: "Ne piquez pas la pâte : la garniture passerait dessous. Posez le moule sur une plaque préchauffée pour obtenir un fond croustillant."
 de:
   title: Zuckertarte aus Québec
   fill: "Eine Form ({pan 23}) mit {dem pastry} auslegen. {Den sugar+flour} mischen, mit {dem cream+egg+vanilla} glatt rühren und einfüllen."

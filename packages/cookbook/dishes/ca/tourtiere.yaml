@@ -30,26 +30,26 @@ es:
   title: Tourtière (pastel de carne de Quebec)
   brown: "Sofríe {el onion+meat} en {el oil} {time} a fuego medio-alto, deshaciendo los grumos."
   simmer: "Añade {el potato+stock+cinnamon+clove+salt+pepper}. Cuece {time}, hasta que el relleno esté bien cocido y casi seco, y deja enfriar {time2}."
-  fill: "Forra un molde de {pan 23} con la mitad {del pastry}, rellena y cubre con el resto. Sella el borde y abre un agujero[; pinta con {el egg}]."
-  bake: "Hornea {time} en la parte baja, hasta que se dore bien."
-  tips: "Se congela bien antes de hornear."
+  fill: "Forra un molde de {pan 23} con la mitad {del pastry}, reparte el relleno y cúbrelo con la otra mitad. Sella el borde y haz un agujero en el centro para que salga el vapor.[ Pinta la superficie con {el egg}.]"
+  bake: "Hornea {time} en la parte baja del horno, hasta que la masa esté bien dorada."
+  tips: "Puedes congelar la tourtière antes de hornearla."
   serve: "Con {ketchup} y {pickled-beetroot}."
 pt:
   title: Tourtière do Quebec
   aka: [torta de carne canadense]
   brown: "Refogue {o onion+meat} {no oil} por {time}, em fogo alto, desfazendo os grumos."
-  simmer: "Junte {o potato+stock+cinnamon+clove+salt+pepper}. Deixe em fogo baixo por {time}, até estar bem cozido e quase seco, e espere esfriar por {time2}."
-  fill: "Forre uma forma de {pan 23} com metade {do pastry}, recheie e cubra com o restante. Aperte a borda e faça um furo[; pincele com {o egg}]."
+  simmer: "Junte {o potato+stock+cinnamon+clove+salt+pepper}. Cozinhe em fogo baixo por {time}, até o recheio ficar bem cozido e quase seco. Deixe esfriar por {time2}."
+  fill: "Forre uma forma de {pan 23} com metade {do pastry}, espalhe o recheio e cubra com a outra metade. Aperte as bordas e faça um furo no centro, para o vapor sair.[ Pincele com {o egg}.]"
   bake: "Asse na parte baixa do forno por {time}, até dourar bem."
-  tips: "Congela bem antes de assar."
+  tips: "A tourtière pode ser congelada já montada, antes de ir ao forno."
   serve: "Com {ketchup} e {pickled-beetroot}."
 fr:
   title: "Tourtière"
   aka: [pâté à la viande]
-  brown: "Faites revenir {le onion+meat} {time} dans {le oil} à feu assez vif, en égrenant."
+  brown: "Faites revenir {le onion+meat} {time} dans {le oil} à feu assez vif, en égrenant la viande."
   simmer: "Ajoutez {le potato+stock+cinnamon+clove+salt+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et presque sec, puis laissez refroidir {time2}."
-  fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}, garnissez et couvrez du reste. Pincez le bord et percez une cheminée[, puis dorez avec {le egg}]."
-  bake: "Faites cuire {time} en bas du four, jusqu'à belle coloration."
+  fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}, étalez-y la garniture et couvrez-la du reste de la pâte. Pincez le bord et percez une cheminée[, puis dorez avec {le egg}]."
+  bake: "Faites cuire {time} dans le bas du four, jusqu'à ce que la tourtière soit bien dorée."
   tips: "Elle se congèle très bien avant cuisson."
   serve: "Avec {du ketchup} et {du pickled-beetroot}."
 de:

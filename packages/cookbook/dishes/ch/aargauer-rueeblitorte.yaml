@@ -25,18 +25,18 @@ en:
 es:
   title: "Pastel suizo de zanahoria (Rüeblitorte)"
   aka: [tarta de zanahoria suiza]
-  cream: "Separa {el egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el carrot}, {el almond}, {el flour}, {el powder} y la ralladura {del lemon}."
-  fold: "Bate las claras a punto de nieve con {el salt} e incorpóralas con suavidad. Vierte en un molde desmontable forrado de {pan 24}."
-  bake: "Hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2} sobre una rejilla."
-  ice: "Mezcla {el icing} con el zumo justo para un glaseado espeso y extiéndelo por encima."
+  cream: "Separa las claras de las yemas {del egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el carrot}, {el almond}, {el flour}, {el powder} y la ralladura {del lemon}."
+  fold: "Bate las claras a punto de nieve con {el salt} e incorpóralas con suavidad. Vierte la masa en un molde desmontable de {pan 24} forrado con papel de horno."
+  bake: "Hornea el pastel {time}, hasta que al pincharlo con un palillo este salga limpio. Déjalo enfriar {time2} sobre una rejilla."
+  ice: "Mezcla {el icing} con el zumo necesario para obtener un glaseado espeso y extiéndelo sobre el pastel."
   tips: "Está aún más jugoso al cabo de uno o dos días."
 pt:
   title: "Bolo suíço de cenoura (Rüeblitorte)"
   aka: [bolo de cenoura com amêndoas]
-  cream: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o carrot}, {o almond}, {o flour}, {o powder} e as raspas {do lemon}."
-  fold: "Bata as claras com {o salt} até ficarem firmes e envolva com delicadeza. Espalhe em uma forma de aro removível de {pan 24}, forrada."
-  bake: "Asse por {time}, até um palito sair limpo. Deixe por {time2} sobre uma grade."
-  ice: "Misture {o icing} com gotas {do lemon}, espremendo só o suficiente para uma cobertura espessa, e espalhe sobre o bolo."
+  cream: "Separe as claras das gemas {do egg}. Bata as gemas com {o sugar} até obter um creme claro e junte {o carrot}, {o almond}, {o flour}, {o powder} e as raspas {do lemon}."
+  fold: "Bata as claras em neve firme com {o salt} e incorpore-as delicadamente. Espalhe a massa em uma forma de aro removível de {pan 24}, forrada."
+  bake: "Asse por {time}, até um palito sair limpo. Deixe esfriar sobre uma grade por {time2}."
+  ice: "Esprema {o lemon} aos poucos sobre {o icing}, mexendo, só até obter uma cobertura espessa. Espalhe-a sobre o bolo."
   tips: "Fica ainda melhor depois de um ou dois dias."
 fr:
   title: "Gâteau aux carottes d'Argovie"
@@ -44,7 +44,7 @@ fr:
   cream: "Séparez les blancs et les jaunes {du egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le carrot}, {le almond}, {le flour}, {le powder} et le zeste {du lemon}."
   fold: "Montez les blancs en neige avec {le salt} et incorporez-les délicatement. Versez dans un moule à charnière chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} sur une grille."
-  ice: "Délayez {le icing} avec juste assez de jus pour obtenir un glaçage épais et nappez-en le gâteau."
+  ice: "Délayez {le icing} avec juste assez de jus {de lemon.sg} pour obtenir un glaçage épais et nappez-en le gâteau."
   tips: "Il est encore plus moelleux après un jour ou deux."
 de:
   title: "Aargauer Rüeblitorte"

@@ -22,8 +22,8 @@ en:
 es:
   title: "Tarta suiza de manzana (Apfelwähe)"
   line: "Forra un molde de {pan 28} con {el pastry} y pincha el fondo.[ Espolvorea con {el nuts}.] Coloca {el apple} en círculos apretados."
-  custard: "Bate {el egg+cream+sugar+cinnamon} y vierte sobre la fruta."
-  bake: "Hornea {time} en la parte baja, hasta que el relleno cuaje y se dore. Pasa a una rejilla y deja templar {time2}."
+  custard: "Bate {el egg+cream+sugar+cinnamon} y vierte la mezcla sobre la fruta."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el relleno cuaje y se dore. Pasa la tarta a una rejilla y déjala templar {time2}."
   tips: "En verano, hazla con {apricot.pl} o {plum.pl}, con el corte hacia arriba."
 pt:
   title: "Torta suíça de maçã (Apfelwähe)"

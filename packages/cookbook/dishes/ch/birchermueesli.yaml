@@ -25,9 +25,9 @@ es:
   title: "Muesli Bircher"
   aka: [muesli suizo]
   steep: "Mezcla {el oats} con {el milk} y deja en remojo {time}, o toda la noche en la nevera."
-  grate: "Añade {el yogurt+lemon+honey}. Ralla encima {el apple} con piel, removiendo para evitar que se oxide la pulpa."
-  finish: "Reparte en cuencos[ y termina con {el nuts+berries}]."
-  tips: "Espesa al reposar: aligéralo con un poco más de líquido."
+  grate: "Añade {el yogurt+lemon+honey}. Ralla encima {el apple} sin pelar y mezcla enseguida para que no {apple=se oxide/oxiden}."
+  finish: "Sirve en cuencos individuales[ y decora con {el nuts+berries}]."
+  tips: "La mezcla se espesa al reposar; si hace falta, aligérala con un poco más de {milk}."
 pt:
   title: "Muesli Bircher"
   aka: [muesli suíço]

@@ -43,8 +43,8 @@ fr:
   aka: [soupe d'orge, potage des Grisons]
   sweat: "Faites suer {le onion+carrot+leek+celeriac+cured} dans {le butter} {time} à feu moyen. Ajoutez {le barley}."
   simmer: "Ajoutez {le stock+bay}. Couvrez et laissez mijoter {time} en remuant de temps en temps, jusqu'à ce que les grains soient tendres et la soupe épaisse."
-  finish: "Incorporez {le cream}, réchauffez et rectifiez en {salt}.[ Parsemez {de chives}.]"
-  tips: "Elle épaissit en refroidissant : allongez-la d'eau pour la réchauffer."
+  finish: "Incorporez {le cream} et réchauffez la soupe. Goûtez et ajoutez {du salt} si nécessaire.[ Parsemez {de chives}.]"
+  tips: "La soupe épaissit en refroidissant : allongez-la d'un peu d'eau au moment de la réchauffer."
 de:
   title: "Bündner Gerstensuppe"
   aka: [Gerstensuppe, Engadiner Gerstensuppe]

@@ -24,11 +24,11 @@ en:
   tips: "It is best after a couple of days, well wrapped."
 es:
   title: "Tarta de nueces de Engadina"
-  dough: "Frota {el butter} con {el flour+sugar}, une con {el egg} y refrigera {time2}."
-  filling: "Para el caramelo, funde {el caramel} hasta que tome un color ámbar. Añade con cuidado {el cream}, hierve hasta que quede liso, incorpora {el walnut+honey} y deja enfriar."
-  fill: "Forra un molde desmontable de {pan 24} con dos tercios de la masa, con {4 cm} de borde. Rellena, dobla el borde, humedécelo y tapa con el resto. Sella y pincha."
-  bake: "Hornea {time}, hasta que se dore, y deja enfriar del todo en el molde."
-  tips: "Está mejor al cabo de un par de días, bien envuelta."
+  dough: "Mezcla {el butter} con {el flour+sugar} con la punta de los dedos, hasta obtener una textura arenosa. Añade {el egg}, une la masa y refrigérala {time2}."
+  filling: "Para el caramelo, funde {el caramel} hasta que tome un color ámbar. Añade con cuidado {el cream} y deja hervir hasta que el caramelo quede liso. Incorpora {el walnut+honey} y deja enfriar."
+  fill: "Forra un molde desmontable de {pan 24} con dos tercios de la masa, formando un borde de {4 cm}. Extiende el relleno, dobla el borde hacia dentro y humedécelo. Estira el resto de la masa, cubre con ella la tarta, sella los bordes y pincha la superficie con un tenedor."
+  bake: "Hornea la tarta {time}, hasta que se dore, y déjala enfriar por completo en el molde."
+  tips: "La tarta está aún mejor si la guardas bien envuelta un par de días."
 pt:
   title: "Torta de nozes da Engadina"
   dough: "Com a ponta dos dedos, misture {o butter} com {o flour+sugar}. Junte {o egg}, amasse só até dar liga e leve a massa à geladeira por {time2}."
@@ -39,11 +39,11 @@ pt:
 fr:
   title: "Tourte aux noix des Grisons"
   aka: [tourte de l'Engadine]
-  dough: "Sablez {le butter} avec {le flour+sugar}, liez avec {le egg} et réfrigérez {time2}."
-  filling: "Faites fondre {le caramel} jusqu'à obtenir une couleur ambrée. Versez prudemment {le cream}, laissez bouillir pour lisser, ajoutez {le walnut+honey} et laissez refroidir."
-  fill: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte, sur {4 cm} de haut. Garnissez, rabattez le bord, humectez-le et couvrez du reste. Soudez et piquez."
+  dough: "Sablez {le butter} avec {le flour+sugar}, incorporez {le egg} et réfrigérez la pâte {time2}."
+  filling: "Faites fondre {le caramel} jusqu'à obtenir un caramel ambré. Versez prudemment {le cream} et laissez bouillir jusqu'à ce que le caramel soit lisse. Ajoutez {le walnut+honey}, puis laissez refroidir."
+  fill: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte, en formant un bord de {4 cm} de haut. Étalez la garniture, rabattez le bord dessus et humectez-le. Couvrez avec le reste de la pâte abaissée, soudez le pourtour et piquez le dessus à la fourchette."
   bake: "Faites dorer {time} au four et laissez refroidir dans le moule."
-  tips: "Elle est meilleure après deux jours, bien emballée."
+  tips: "Cette tourte est encore meilleure après deux jours de repos, bien emballée."
 de:
   title: "Bündner Nusstorte"
   aka: [Nusstorte]

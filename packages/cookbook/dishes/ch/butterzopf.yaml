@@ -41,9 +41,9 @@ fr:
   title: "Tresse au beurre"
   aka: [tresse du dimanche, tresse suisse]
   knead: "Mélangez {le flour+yeast+sugar+salt} avec {le milk}. Incorporez {le butter} et pétrissez {time}, jusqu'à ce que la pâte soit souple et lisse."
-  plait: "Roulez deux longs boudins effilés et posez-les en croix. Croisez les bouts de celui du dessous, puis ceux de l'autre, et continuez jusqu'à la pointe. Repliez-la dessous."
+  plait: "Façonnez deux longs boudins effilés et posez-les en croix. Croisez les extrémités du boudin du dessous, puis celles de l'autre, et continuez ainsi jusqu'au bout. Repliez la pointe sous la tresse."
   prove: "Posez la tresse sur une plaque chemisée, couvrez-la et laissez-la lever {time}.[ Dorez deux fois avec {le egg}.]"
-  bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir sur une grille."
+  bake: "Enfournez la tresse {time} dans le bas du four, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez-la refroidir sur une grille."
   tips: "Pour le dimanche matin, faites lever la pâte une nuit au réfrigérateur."
 de:
   title: "Butterzopf"

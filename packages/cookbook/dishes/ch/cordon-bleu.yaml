@@ -32,9 +32,9 @@ pt:
   fry: "Frite em {1 cm} de {oil} em fogo médio, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra e tire os palitos."
 fr:
   title: Cordon bleu
-  fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham}, posez un paquet sur chaque escalope, repliez et fermez avec des piques."
+  fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham} et répartissez le tout sur les escalopes. Repliez-les et fermez-les avec des cure-dents."
   coat: "Passez les cordons bleus dans {le flour+egg+crumbs}, dans cet ordre, en soignant les bords."
-  fry: "Faites-les dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
+  fry: "Faites-les dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à ce qu'ils soient cuits à cœur. Égouttez-les et retirez les cure-dents."
 de:
   title: Cordon bleu
   fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln und auf die Schnitzel verteilen. Die Schnitzel zuklappen und mit Holzspießchen feststecken."

@@ -25,10 +25,10 @@ en:
 es:
   title: "Fondue suiza de queso"
   aka: [fondue de queso]
-  warm: "Frota la olla de fondue con {el garlic}. Disuelve {el starch} en {el wine}, vierte la mezcla en la olla y lleva a un hervor suave."
-  melt: "Añade {el gruyere} y funde a fuego medio sin dejar de remover. Baja el fuego, agrega {el soft}, que se funde antes, y remueve hasta que quede liso, sin que hierva."
-  finish: "Sazona con {pepper}[ y {el kirsch}]. Mantén caliente sobre el hornillo y moja {el bread}, removiendo hasta el fondo."
-  tips: "Para la auténtica moitié-moitié, el segundo queso es el Vacherin Fribourgeois."
+  warm: "Frota la olla de fondue con {el garlic}. Disuelve {el starch} en {el wine}, vierte la mezcla en la olla y caliéntala hasta que hierva suavemente."
+  melt: "Añade {el gruyere} y deja que se funda a fuego medio, sin dejar de remover. Baja el fuego, agrega {el soft}, que se derrite más rápido, y remueve hasta obtener una crema lisa, sin dejar que hierva."
+  finish: "Sazona con {pepper}[ y añade {el kirsch}]. Mantén la fondue caliente sobre el hornillo y moja en ella {el bread}, removiendo hasta el fondo."
+  tips: "La auténtica fondue moitié-moitié lleva Vacherin Fribourgeois en lugar de {soft}."
 pt:
   title: "Fondue suíço de queijo"
   aka: [fondue de queijo]
@@ -39,7 +39,7 @@ pt:
 fr:
   title: "Fondue au fromage"
   aka: [fondue suisse, fondue fribourgeoise, fondue savoyarde]
-  warm: "Frottez le caquelon avec {le garlic}. Délayez {le starch} dans {le wine}, versez dans le caquelon et portez à frémissement."
+  warm: "Frottez le caquelon avec {le garlic}. Délayez {le starch} dans {le wine}, versez ce mélange dans le caquelon et portez à frémissement."
   melt: "Ajoutez {le gruyere} et faites fondre à feu moyen sans cesser de remuer. Baissez le feu, ajoutez {le soft}, qui fond plus vite, et remuez jusqu'à ce que la fondue soit lisse, sans faire bouillir."
   finish: "Relevez {de pepper}[ et ajoutez {le kirsch}]. Posez le caquelon sur le réchaud et trempez-y {le bread} en remuant jusqu'au fond."
   tips: "Pour une vraie moitié-moitié, prenez du vacherin fribourgeois comme second fromage."

@@ -26,16 +26,16 @@ en:
   tips: "Let the meat brown before you stir, for a darker gravy."
 es:
   title: "Hörnli suizos con carne"
-  brown: "Dora {el beef} en {el oil} a fuego fuerte, hasta que todo esté bien cocido. Añade {el onion+paste+paprika} y sofríe un momento."
+  brown: "Dora {el beef} en {el oil} a fuego fuerte, hasta que {beef=esté} bien {beef=cocido}. Añade {el onion+paste+paprika} y sofríe un momento."
   simmer: "Vierte {el wine+stock} y cocina {time} a fuego suave, hasta que la salsa ligue. Sazona con {salt+pepper}."
-  plate: "Sirve sobre {el pasta}[ y espolvorea con {el cheese}].[ Acompaña con {el apple}.]"
+  plate: "Sirve la salsa sobre {el pasta}[ y espolvorea con {el cheese}].[ Acompaña con {el apple}.]"
   tips: "Deja que la carne se dore antes de removerla: la salsa saldrá más oscura."
 pt:
   title: "Hörnli suíço com carne"
   brown: "Doure {o beef} {no oil} em fogo alto, até tudo ficar bem cozido. Junte {o onion+paste+paprika} e refogue um pouco."
   simmer: "Regue com {o wine+stock} e cozinhe em fogo baixo por {time}, até o molho encorpar. Tempere com {salt+pepper}."
-  plate: "Sirva sobre {o pasta}[ e polvilhe com {o cheese}].[ Acompanhe com {o apple}.]"
-  tips: "Deixe dourar antes de mexer: o molho fica mais escuro."
+  plate: "Sirva o molho sobre {o pasta}[ e polvilhe com {o cheese}].[ Acompanhe com {o apple}.]"
+  tips: "Deixe {o beef} dourar bem antes de mexer: assim o molho fica mais escuro."
 fr:
   title: "Cornettes à la viande hachée"
   brown: "Saisissez {le beef} dans {le oil} à feu vif, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+paste+paprika} et faites revenir un instant."

@@ -28,7 +28,7 @@ es:
 pt:
   title: "Torta suíça de queijo"
   line: "Forre uma forma de {pan 28} com {o pastry}, fure o fundo e espalhe {o cheese}."
-  mix: "Bata {o flour+milk+cream+egg+nutmeg} até ficar liso e despeje por cima."
+  mix: "Bata {o flour+milk+cream+egg+nutmeg} até obter uma mistura lisa e despeje-a sobre {o cheese}."
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar bem."
   tips: "Combine um queijo curado com outro suave."
 fr:

@@ -29,15 +29,15 @@ es:
 pt:
   title: "Mailänderli de Natal"
   mix: "Bata {o butter+sugar+salt} e junte {o egg}, batendo até clarear. Incorpore, sem sovar, {o flour} e as raspas {do lemon}."
-  cut: "Estenda com {7 mm} de espessura, recorte figuras e ponha em assadeiras forradas. Leve um pouco à geladeira e pincele com {o yolk}."
+  cut: "Estenda a massa com {7 mm} de espessura, corte-a com cortadores de vários formatos e ponha os biscoitos em assadeiras forradas. Leve-os à geladeira por alguns minutos e pincele-os com {o yolk}."
   bake: "Asse por {time}, até dourar de leve, e deixe esfriar em uma grade."
   tips: "Estenda a massa aos poucos e mantenha o resto na geladeira."
 fr:
   title: "Milanais de Noël"
   aka: [milanais]
-  mix: "Battez {le butter+sugar+salt}, puis ajoutez {le egg} et faites blanchir. Incorporez {le flour} et le zeste {du lemon} sans pétrir."
+  mix: "Battez {le butter+sugar+salt}, puis ajoutez {le egg} et fouettez jusqu'à ce que le mélange blanchisse. Incorporez {le flour} et le zeste {du lemon} sans pétrir."
   cut: "Abaissez la pâte à {7 mm}, découpez des biscuits à l'emporte-pièce et posez-les sur des plaques chemisées. Placez-les un moment au frais, puis dorez-les avec {le yolk}."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient blond doré, et laissez refroidir sur une grille."
+  bake: "Enfournez les biscuits {time}, jusqu'à ce qu'ils soient légèrement dorés, puis laissez-les refroidir sur une grille."
   tips: "Abaissez la pâte par portions et gardez le reste au frais."
 de:
   title: "Mailänderli"

@@ -38,9 +38,9 @@ es:
 pt:
   title: "Zürcher Geschnetzeltes"
   aka: [vitela à moda de Zurique, picadinho de Zurique]
-  sear: "Polvilhe {o meat} com {o flour+salt}. Doure depressa, aos poucos e em fogo alto, em metade {do butter}, e reserve."
+  sear: "Polvilhe {o meat} com {o flour+salt}. Aqueça metade {do butter} em fogo alto e doure a carne rapidamente, um pouco de cada vez. Reserve."
   soften: "Refogue {o onion+mushroom} no resto {do butter} por {time}, em fogo médio."
-  reduce: "Regue com {o wine} e reduza à metade. Junte {o stock+cream} e cozinhe até o molho cobrir a colher."
+  reduce: "Regue com {o wine} e deixe reduzir à metade. Junte {o stock+cream} e cozinhe até o molho cobrir as costas de uma colher."
   finish: "Junte a carne com o líquido que soltou e aqueça em fogo baixo por {time}, até cozinhar por dentro. Finalize com {pepper+parsley}."
   tips: "Depois de juntar a carne, não deixe ferver, senão ela endurece."
   serve: "Com rösti."

@@ -21,7 +21,7 @@ es:
   title: Arroz graneado
   toast: "Sofríe {el rice+garlic+carrot} en {el oil} {time} a fuego medio, removiendo, hasta que el grano se vea blanco."
   steam: "Añade {el water+salt}, tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
-  tips: "Una vez tapado, no lo toques."
+  tips: "Una vez tapada la olla, no la destapes ni remuevas el arroz."
 pt:
   title: Arroz graneado chileno
   toast: "Refogue {o rice+garlic+carrot} {no oil} por {time} em fogo médio, até os grãos ficarem opacos."

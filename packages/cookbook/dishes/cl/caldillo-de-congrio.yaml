@@ -30,13 +30,13 @@ es:
   base: "Sofríe {el onion+carrot+garlic} en {el oil} {time}. Agrega {el tomato+paprika+wine} y hierve {time2}."
   simmer: "Añade {el potato+stock} y cocina {time}, hasta que todo esté casi blando."
   poach: "Sazona {el fish} con {salt}, {fish=ponlo} en la olla y cocina {time} a fuego suave, hasta que la carne esté opaca.[ Termina con {el cream+cilantro}.]"
-  tips: "Pide la cabeza y las espinas: dan el mejor caldo."
+  tips: "Pide en la pescadería la cabeza y las espinas del pescado: con ellas se hace el mejor caldo."
 pt:
   title: Caldillo de congrio
   base: "Refogue {o onion+carrot+garlic} {no oil} por {time}. Junte {o tomato+paprika+wine} e ferva por {time2}."
-  simmer: "Acrescente {o potato+stock} e cozinhe por {time}, até quase amaciar."
-  poach: "Tempere {o fish} com {salt}, ponha na panela e cozinhe em fogo baixo por {time}, até a carne ficar opaca.[ Finalize com {o cream+cilantro}.]"
-  tips: "Peça a cabeça e as espinhas: dão o melhor caldo."
+  simmer: "Acrescente {o potato+stock} e cozinhe por {time}, até os legumes ficarem quase macios."
+  poach: "Tempere {o fish} com {salt}, {fish=ponha-o} na panela e cozinhe em fogo baixo por {time}, até o peixe ficar opaco.[ Finalize com {o cream+cilantro}.]"
+  tips: "Peça ao peixeiro a cabeça e as espinhas do peixe: elas rendem um ótimo caldo."
 fr:
   title: Caldillo de congrio
   base: "Faites fondre {le onion+carrot+garlic} dans {le oil} {time}. Ajoutez {le tomato+paprika+wine} et faites bouillir {time2}."

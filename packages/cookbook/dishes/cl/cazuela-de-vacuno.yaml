@@ -39,7 +39,7 @@ pt:
   brown: "Doure {o beef} {no oil} por {time} em uma panela grande e junte {o onion+carrot+oregano}."
   simmer: "Acrescente {o water+salt}, deixe ferver e retire a espuma. Tampe e cozinhe em fogo baixo por {time}."
   veg: "Junte {o potato+pumpkin+corn} e cozinhe por {time}."
-  finish: "Adicione {o rice+green} e cozinhe mais {time}, até tudo amaciar. Sirva um pedaço de cada coisa por prato, com bastante caldo.[ Finalize com {o cilantro}.]"
+  finish: "Adicione {o rice+green} e cozinhe por mais {time}, até tudo ficar macio. Sirva em cada prato um pedaço de carne e um de cada legume, com bastante caldo.[ Finalize com {o cilantro}.]"
   tips: "Mantenha a fervura branda para o caldo ficar claro."
 fr:
   title: Cazuela chilienne

@@ -23,7 +23,7 @@ es:
   title: "Chacarero"
   boil: "Hierve {el bean} en agua con sal hasta que {bean=esté tierno}, {bean=enfríalo} en agua y {bean=escúrrelo}."
   sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, {beef=dándole/dándoles} la vuelta una vez, y sazona con {salt}."
-  build: "Abre y calienta {el roll}. Rellena con la carne y luego con {el tomato+bean+chilli+mayo}."
+  build: "Abre y calienta {el roll}. {roll=Rellénalo} primero con la carne y luego con {el tomato+bean+chilli+mayo}."
   tips: "Seca bien las verduras para no mojar el pan."
 pt:
   title: "Chacarero"

@@ -28,7 +28,7 @@ es:
   title: Charquicán
   base: "Sofríe {el onion+carrot} en {el oil} {time} con {el paprika+cumin}.[ Agrega {el beef} y cocina hasta que pierda el color rosado.]"
   simmer: "Añade {el potato+pumpkin+water+salt}. Tapa y cocina {time} a fuego bajo, hasta que todo esté muy blando."
-  mash: "Agrega {el corn+pea}, cocina {time} y aplasta un poco: debe quedar húmedo y con trozos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
+  mash: "Agrega {el corn+pea}, cocina {time} y aplasta un poco las verduras: el guiso debe quedar jugoso y con algunos trozos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   serve: "Con {pickled-onion.pl} o pebre."
 pt:
   title: Charquicán

@@ -20,9 +20,9 @@ en:
 es:
   title: Chorrillana
   crisp: "Hornea {el fries} {time} en una sola capa, hasta que {fries=esté crujiente}."
-  soften: "Mientras tanto, dora {el onion} en la mitad {del oil} {time} a fuego medio y reserva. Saltea {el beef} en el resto {time2} a fuego fuerte. Sazona todo con {el salt}."
-  pile: "Fríe {el egg}. Amontona {el fries} en una fuente y cubre con {el onion}, la carne y, al final, {el egg}."
-  tips: "En Valparaíso, {el egg.pl} se revuelven con {el onion.sg}."
+  soften: "Mientras tanto, dora {el onion} en la mitad {del oil} {time} a fuego medio y {onion=resérvalo}. Saltea {el beef} en el resto del aceite {time2} a fuego fuerte. Sazona todo con {el salt}."
+  pile: "Fríe {el egg}. Amontona {el fries} en una fuente y pon encima {el onion}, la carne y, por último, {el egg}."
+  tips: "En Valparaíso, {el egg.pl} se preparan revueltos con {el onion.sg}."
 pt:
   title: Chorrillana
   crisp: "Asse {o fries} em uma só camada por {time}, até dourar."
@@ -32,8 +32,8 @@ pt:
 fr:
   title: Chorrillana
   crisp: "Faites dorer {le fries} {time} au four, en une seule couche."
-  soften: "Pendant ce temps, faites blondir {le onion} {time} dans la moitié {du oil} et réservez. Saisissez {le beef} {time2} à feu vif dans le reste. Assaisonnez avec {le salt}."
-  pile: "Cuisez {le egg} au plat. Entassez {le fries} sur un plat et couvrez avec {le onion}, la viande et enfin {le egg}."
+  soften: "Pendant ce temps, faites blondir {le onion} {time} dans la moitié {du oil} et {onion=réservez-le}. Saisissez {le beef} {time2} à feu vif dans le reste de l'huile. Assaisonnez avec {le salt}."
+  pile: "Faites cuire {le egg} au plat. Dressez {le fries} en dôme sur une grande assiette et disposez par-dessus {le onion}, la viande et enfin {le egg}."
   tips: "À Valparaíso, on brouille {le egg.pl} avec {le onion}."
 de:
   title: Chorrillana

@@ -35,9 +35,9 @@ fr:
   title: Completo italiano
   aka: [hot-dog chilien]
   heat: "Pochez {le sausage} {time} dans l'eau frémissante et tiédissez {le bun}."
-  mash: "Écrasez {le avocado} avec la moitié {du salt}. Assaisonnez {le tomato} avec le reste et égouttez."
-  build: "Garnissez chaque pain avec {le sausage.sg}, puis {le tomato}, une couche épaisse {de avocado.sg} et un trait {de mayonnaise}."
-  tips: "Pour le completo classique, remplacez la couche verte par {du sauerkraut}."
+  mash: "Écrasez {le avocado} avec la moitié {du salt}. Assaisonnez {le tomato} avec le sel restant et {tomato=égouttez-le}."
+  build: "Glissez une {sausage.sg} dans chaque pain, puis ajoutez {le tomato}, une couche épaisse {de avocado.sg} et un trait {de mayonnaise}."
+  tips: "Pour le completo classique, remplacez {le avocado.sg} par {du sauerkraut}."
 de:
   title: Completo italiano
   aka: [chilenischer Hotdog]

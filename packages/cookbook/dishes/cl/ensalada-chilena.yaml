@@ -24,7 +24,7 @@ es:
   serve: "Con humitas o con un asado."
 pt:
   title: Salada chilena
-  mellow: "Esfregue {o onion} com metade {do salt}, cubra com água quente por {time}, enxágue e esprema."
+  mellow: "Esfregue {o onion} com metade {do salt} e {onion=deixe-o} de molho em água quente por {time}. Enxágue e esprema."
   toss: "Descasque e fatie {o tomato}. Misture com {o onion+cilantro+chilli+oil}. Tempere com o resto do sal na hora de servir."
   serve: "Com humitas ou churrasco."
 fr:

@@ -25,8 +25,8 @@ en:
 es:
   title: "Humitas chilenas"
   fry: "Sofríe {el onion} en {el fat} {time} y añade {el paprika}. Escalda {el husk} para {husk=ablandarlo}."
-  grind: "Desgrana {el corn} y muele los granos con {el basil} hasta tener una pasta espesa. Mezcla con el sofrito y {el salt}."
-  wrap: "Solapa las hojas de dos en dos, pon la pasta en el centro, dobla lados y puntas y amarra por la mitad."
+  grind: "Desgrana {el corn} y muele los granos con {el basil} hasta obtener una pasta espesa. Mézclala con el sofrito y {el salt}."
+  wrap: "Superpón las hojas de dos en dos y pon una porción de pasta en el centro. Dobla los lados y las puntas y ata cada humita por la mitad."
   boil: "Hierve las humitas {time} en agua con sal, hasta que estén firmes, y escúrrelas bien."
   tips: "El grano maduro y harinoso cuaja mejor; si la pasta queda líquida, espésala con {polenta}."
 pt:

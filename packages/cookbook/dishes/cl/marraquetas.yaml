@@ -21,15 +21,15 @@ en:
 es:
   title: "Marraquetas"
   knead: "Amasa {el flour+water+yeast+salt} {time}, hasta tener una masa lisa y elástica."
-  shape: "Forma bolas de {6 cm} y júntalas de dos en dos. Píntalas con {el oil} y hunde a lo largo el mango de una cuchara, casi hasta el fondo. Déjalas reposar {time2} boca abajo sobre un paño."
-  bake: "Pásalas a una bandeja con la hendidura hacia arriba. Hornea {time} con una fuente de agua hirviendo debajo, hasta que estén doradas y crujientes."
-  tips: "Retira el agua a media cocción para que queden más crujientes."
+  shape: "Forma bolas de {6 cm} y júntalas de dos en dos. Píntalas con {el oil} y marca una hendidura a lo largo de cada par con el mango de una cuchara, presionando casi hasta el fondo. Déjalas reposar {time2} boca abajo sobre un paño."
+  bake: "Coloca las marraquetas en una bandeja, con la hendidura hacia arriba. Pon una fuente con agua hirviendo en la base del horno y hornéalas {time}, hasta que estén doradas y crujientes."
+  tips: "Saca del horno la fuente con agua a media cocción para que las marraquetas queden más crujientes."
 pt:
   title: "Marraquetas (pães chilenos)"
   knead: "Sove {o flour+water+yeast+salt} por {time}, até a massa ficar lisa e elástica."
-  shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele com {o oil} e afunde o cabo de uma colher ao comprido, quase até o fundo. Deixe por {time2} sobre um pano, com o sulco para baixo."
-  bake: "Vire sobre uma assadeira. Asse por {time} com uma forma de água fervente por baixo, até dourar bem."
-  tips: "Tire a água na metade do tempo para a casca ficar mais crocante."
+  shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele com {o oil} e pressione o cabo de uma colher de pau ao longo de cada par, formando um sulco bem fundo. Deixe os pães crescerem por {time2} sobre um pano, com o sulco para baixo."
+  bake: "Passe os pães para uma assadeira, com o sulco para cima. Ponha uma forma com água fervente na parte de baixo do forno e asse por {time}, até dourarem bem."
+  tips: "Na metade do tempo, tire do forno a forma com água, para a casca ficar mais crocante."
 fr:
   title: "Marraquetas (petits pains chiliens)"
   knead: "Pétrissez {le flour+water+yeast+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."

@@ -20,9 +20,9 @@ en:
 es:
   title: Mote con huesillo
   steep: "Lava {el peach} y {peach=remójalo} en {el water} {time}, en la nevera."
-  simmer: "Cocina en esa misma agua con {el panela+stick} {time} a fuego bajo, hasta que la fruta esté hinchada y blanda."
-  grain: "Aparte, hierve {el wheat} en abundante agua unos {time}, hasta que el grano esté tierno. Escurre y enjuaga con agua fría."
-  cool: "Refrigera todo {time}. Reparte el mote en vasos altos, agrega la fruta y llena con el almíbar bien frío."
+  simmer: "{peach=Cocínalo} en esa misma agua con {el panela+stick} durante {time} a fuego bajo, hasta que la fruta esté hinchada y blanda."
+  grain: "Aparte, hierve {el wheat} en abundante agua unos {time}, hasta que {wheat=esté tierno}. {wheat=Escúrrelo} y {wheat=enjuágalo} con agua fría."
+  cool: "Refrigera todo {time}. Reparte el mote en vasos altos, agrega la fruta y termina de llenarlos con el almíbar bien frío."
   tips: "Sírvelo con cuchara: es mitad bebida, mitad postre."
 pt:
   title: Mote con huesillo
@@ -33,10 +33,10 @@ pt:
   tips: "Sirva com colher: é meio bebida, meio sobremesa."
 fr:
   title: Mote con huesillo
-  steep: "Rincez {le peach} et faites tremper {time} au frais dans {le water}."
-  simmer: "Faites frémir {time} dans cette eau avec {le panela+stick}, jusqu'à ce que les fruits soient gonflés et tendres."
-  grain: "À part, cuisez {le wheat} environ {time} à grande eau. Égouttez et rincez à froid."
-  cool: "Réfrigérez le tout {time}. Répartissez les grains dans de grands verres, ajoutez les fruits et complétez de sirop froid."
+  steep: "Rincez {le peach} et {peach=faites-le} tremper {time} au frais dans {le water}."
+  simmer: "Faites cuire les fruits {time} à petits frémissements dans leur eau de trempage, avec {le panela+stick}, jusqu'à ce qu'ils soient gonflés et tendres."
+  grain: "À part, faites cuire {le wheat} environ {time} dans un grand volume d'eau. {wheat=Égouttez-le} et {wheat=rincez-le} à l'eau froide."
+  cool: "Réfrigérez le tout {time}. Répartissez {le wheat} dans de grands verres, ajoutez les fruits et complétez avec le sirop bien froid."
   tips: "Servez avec une cuillère : c'est à la fois une boisson et un dessert."
 de:
   title: Mote con huesillo

@@ -21,8 +21,8 @@ en:
 es:
   title: Pan amasado
   knead: "Mezcla {el flour+yeast+sugar+salt}, agrega {el water+fat} y amasa {time}, hasta tener una masa firme y lisa."
-  shape: "Forma bollos de {6 cm}, aplánalos a {2 cm} y pínchalos con un tenedor. Deja reposar {time2} en una bandeja, bajo un paño."
-  bake: "Hornea {time}, hasta que estén apenas dorados y suenen huecos. Envuélvelos en un paño para que sigan blandos."
+  shape: "Forma bollos de {6 cm}, aplánalos hasta que tengan {2 cm} de grosor y pínchalos con un tenedor. Déjalos reposar {time2} en una bandeja, cubiertos con un paño."
+  bake: "Hornéalos {time}, hasta que estén ligeramente dorados y suenen huecos al golpear la base. Envuélvelos en un paño para que se mantengan blandos."
   serve: "Caliente, con pebre o {avocado.sg}."
 pt:
   title: Pan amasado

@@ -39,8 +39,8 @@ pt:
 fr:
   title: "Pan de Pascua (gâteau de Noël chilien)"
   cream: "Battez {le butter+sugar+honey} en mousse, puis ajoutez {le egg} peu à peu."
-  fold: "Incorporez {le flour+powder+spice} en alternant avec {le milk+rum}, puis {le fruit+raisin+walnut}."
-  bake: "Versez dans un moule haut chemisé de {pan 22} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Couvrez le gâteau s'il brunit trop vite."
+  fold: "Incorporez {le flour+powder+spice} en alternant avec {le milk+rum}. Ajoutez ensuite {le fruit+raisin+walnut}."
+  bake: "Versez la pâte dans un moule haut de {pan 22} de diamètre, préalablement chemisé, et enfournez {time}, jusqu'à ce que la lame d'un couteau ressorte sèche. Couvrez le gâteau s'il brunit trop vite."
   tips: "Emballez-le et attendez deux jours avant de le couper."
 de:
   title: "Pan de Pascua (chilenischer Weihnachtskuchen)"

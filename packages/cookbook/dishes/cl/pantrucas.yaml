@@ -26,14 +26,14 @@ es:
   title: "Pantrucas"
   knead: "Amasa {el flour+water+salt} hasta tener una masa lisa y déjala reposar tapada."
   fry: "Sofríe {el onion+carrot+beef+oregano} en {el oil} {time}, hasta que todo esté dorado y bien cocido. Añade {el stock+potato} y cocina {time2}."
-  cook: "Estira la masa a {2 mm}, corta cuadrados de {3 cm} y échalos de uno en uno. Cocina {time2}, hasta que estén tiernos[, y añade {el parsley}]."
-  tips: "Sirve enseguida, antes de que la masa absorba la sopa."
+  cook: "Estira la masa hasta que tenga {2 mm} de grosor, corta cuadrados de {3 cm} y échalos al caldo de uno en uno. Cocínalos {time2}, hasta que estén tiernos[, y añade {el parsley}]."
+  tips: "Sirve la sopa enseguida, antes de que la masa absorba el caldo."
 pt:
   title: "Pantrucas"
   knead: "Sove {o flour+water+salt} até a massa ficar lisa e deixe-a coberta."
   fry: "Refogue {o onion+carrot+beef+oregano} {no oil} por {time}, até tudo ficar dourado e bem cozido. Junte {o stock+potato} e cozinhe por {time2}."
-  cook: "Estenda a massa com {2 mm} de espessura, corte quadrados de {3 cm} e junte um a um. Cozinhe por {time2}, até amaciar[, e polvilhe com {o parsley}]."
-  tips: "Sirva logo, antes que a massa absorva a sopa."
+  cook: "Estenda a massa com {2 mm} de espessura, corte-a em quadrados de {3 cm} e junte-os à sopa, um a um. Cozinhe por {time2}, até ficarem macios[, e polvilhe com {o parsley}]."
+  tips: "Sirva logo, antes que a massa absorva o caldo."
 fr:
   title: "Pantrucas"
   knead: "Pétrissez {le flour+water+salt} en une pâte lisse et couvrez."

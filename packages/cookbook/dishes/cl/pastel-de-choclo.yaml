@@ -45,8 +45,8 @@ pt:
 fr:
   title: Pastel de choclo
   aka: [gratin de maïs chilien]
-  pino: "Faites fondre {le onion} dans {le oil} {time}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur."
-  paste: "Mixez grossièrement {le corn+basil+milk}. Faites épaissir {time} à feu moyen avec {le butter} et le reste du sel, en remuant."
+  pino: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt} et faites revenir {time2}, jusqu'à ce que la farce soit cuite à cœur."
+  paste: "Mixez grossièrement {le corn+basil+milk}. Faites épaissir cette purée {time} à feu moyen avec {le butter} et le reste du sel, en remuant."
   bake: "[Coupez {le egg} en quartiers. ]Étalez la farce dans un plat de {pan 20x30}[ et répartissez {le chicken+egg+olive+raisin}]. Couvrez de purée, saupoudrez avec {le sugar} et faites bien dorer {time} au four."
   tips: "Si la purée reste liquide, liez-la avec quelques cuillerées {de polenta}."
 de:

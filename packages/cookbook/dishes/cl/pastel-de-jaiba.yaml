@@ -26,13 +26,13 @@ en:
 es:
   title: "Pastel de jaiba"
   fry: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic+merken} en {el butter} {time}[, añade {el wine} y deja evaporar]."
-  simmer: "Deshaz la miga y agrégala con {el crab+cream}. Remueve {time} a fuego suave, hasta que espese, y ajusta de {salt}."
-  bake: "Reparte en cazuelitas, cubre con {el cheese} y gratina {time}."
+  simmer: "Deshaz el pan remojado y agrégalo al sofrito con {el crab+cream}. Remueve {time} a fuego suave, hasta que la mezcla espese, y ajusta de {salt}."
+  bake: "Reparte la mezcla en cazuelitas, cúbrela con {el cheese} y gratínala {time}."
   tips: "Revisa antes la carne con los dedos por si quedan trozos de caparazón."
 pt:
   title: "Pastel de jaiba"
-  fry: "Demolhe {o bread} {no milk}. Refogue {o onion+garlic+merken} {no butter} por {time}[, junte {o wine} e deixe evaporar]."
-  simmer: "Desmanche o miolo e acrescente-o com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
+  fry: "Deixe {o bread} de molho {no milk}. Refogue {o onion+garlic+merken} {no butter} por {time}[, junte {o wine} e deixe evaporar]."
+  simmer: "Desmanche {o bread} e {bread=junte-o} ao refogado, com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
   bake: "Distribua em tigelinhas que possam ir ao forno, cubra com {o cheese} e gratine por {time}."
   tips: "Verifique antes se não ficaram pedaços de casca na carne."
 fr:

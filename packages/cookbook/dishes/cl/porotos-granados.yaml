@@ -41,8 +41,8 @@ fr:
   title: Porotos granados
   base: "Faites fondre {le onion+garlic} dans {le oil} {time} et ajoutez {le paprika}."
   simmer: "Ajoutez {le pumpkin+beans+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
-  thicken: "Mixez {le corn+basil} avec une louche de jus et versez dans la cocotte. Faites épaissir {time} à feu doux en remuant souvent."
-  tips: "En été, prenez des grains fraîchement écossés, cuits d'abord à l'eau."
+  thicken: "Mixez {le corn+basil} avec une louche de jus de cuisson et versez cette purée dans la cocotte. Faites épaissir {time} à feu doux en remuant souvent."
+  tips: "En été, utilisez {du corn} tout juste {corn=égrené}, que vous ferez d'abord cuire à l'eau."
   serve: "Avec une ensalada chilena."
 de:
   title: Porotos granados

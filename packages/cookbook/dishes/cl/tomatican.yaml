@@ -22,7 +22,7 @@ en:
 es:
   title: Tomaticán
   fry: "Calienta {el oil} en una olla ancha.[ Dora {el beef} a fuego fuerte.] Agrega {el onion+garlic} y sofríe {time} a fuego medio."
-  simmer: "Añade {el tomato+corn+paprika+oregano+salt}. Cocina {time} con la olla medio tapada, hasta que espese sin secarse."
+  simmer: "Añade {el tomato+corn+paprika+oregano+salt}. Cocina {time} con la olla medio tapada, hasta que el guiso esté espeso, pero aún jugoso."
   serve: "Con {potato.pl} cocidas o {rice}."
 pt:
   title: Tomaticán

@@ -28,9 +28,9 @@ en:
 es:
   title: "Chow mein"
   aka: [fideos chinos salteados, tallarines chinos]
-  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte.[ Saltea {el chicken} hasta que se haga por dentro.] Añade {el garlic+carrot+cabbage}, saltea sin que se ablanden del todo y retira."
-  crisp: "Agrega el resto del aceite, extiende {el noodles} y {noodles=fríelo} {time}, {noodles=dándole/dándoles} la vuelta una vez, hasta que haya partes tostadas."
-  toss: "Devuelve todo al wok con {el sprout+green+soy+oyster+sugar+sesame} y saltea {time}, hasta que el color sea uniforme."
+  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte.[ Saltea {el chicken} hasta que {chicken=esté} bien {chicken=cocido}.] Añade {el garlic+carrot+cabbage}, saltea sin que las verduras se ablanden del todo y pasa el salteado a un plato."
+  crisp: "Agrega el resto del aceite, extiende {el noodles} y {noodles=fríelo} {time}, {noodles=dándole/dándoles} la vuelta una vez, hasta que {noodles=empiece/empiecen} a tostarse."
+  toss: "Devuelve el salteado al wok, añade {el sprout+green+soy+oyster+sugar+sesame} y saltea {time}, hasta que todo tenga un color uniforme."
   tips: "Deja secar la pasta antes de saltearla para que no se apelmace."
 pt:
   title: "Chow mein"

@@ -24,18 +24,18 @@ en:
 es:
   title: "Char siu"
   aka: [cerdo asado cantonés, cerdo barbacoa chino]
-  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Úntalas con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey}, y refrigera {time}."
-  roast: "Asa {time} en una rejilla, sobre una bandeja con un poco de agua, dándoles la vuelta a media cocción. Mientras, hierve bien la marinada con el resto {del honey} hasta que espese."
-  glaze: "Sube el horno a {temp} y asa {time} más, pincelando a menudo con el glaseado, hasta que los bordes se tuesten y la carne esté bien hecha."
-  rest: "Deja reposar {time} y corta a contrafibra."
-  tips: "Las sobras, en dados, son ideales para un salteado."
+  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Mezcla {el hoisin+soy+wine+spice+garlic} con la mitad {del honey}, unta la carne con esta marinada y refrigérala {time}."
+  roast: "Hornea la carne {time} en una rejilla colocada sobre una bandeja con un poco de agua, dándole la vuelta a media cocción. Mientras tanto, hierve bien la marinada con el resto {del honey} hasta obtener un glaseado espeso."
+  glaze: "Sube el horno a {temp} y hornea la carne {time} más, pincelándola a menudo con el glaseado, hasta que esté bien hecha y tenga los bordes tostados."
+  rest: "Deja reposar la carne {time} y córtala en sentido contrario a la fibra."
+  tips: "Si sobra carne, córtala en dados y aprovéchala en un salteado."
   serve: "Sobre {rice}."
 pt:
   title: "Char siu"
   aka: [porco assado cantonês]
-  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic}, mais metade {do honey}, e leve à geladeira por {time}."
-  roast: "Asse por {time} em uma grade, sobre uma assadeira com um pouco de água, virando na metade do tempo. Enquanto isso, ferva bem a marinada com o resto {do honey} até engrossar."
-  glaze: "Aumente o forno para {temp} e asse por mais {time}, pincelando várias vezes, até tostar nas bordas e cozinhar por completo."
+  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Tempere-as com {o hoisin+soy+wine+spice+garlic}. Junte metade {do honey}, misture e deixe marinar na geladeira por {time}."
+  roast: "Ponha a carne em uma grade, sobre uma assadeira com um pouco de água, e asse por {time}, virando na metade do tempo. Enquanto isso, ferva bem a marinada com o restante {do honey}, até engrossar."
+  glaze: "Aumente o forno para {temp} e asse por mais {time}, pincelando a carne várias vezes com a marinada fervida, até tostar nas bordas e cozinhar por completo."
   rest: "Deixe descansar por {time} e fatie contra as fibras."
   tips: "As sobras, em cubinhos, dão um ótimo salteado."
   serve: "Sobre {rice}."
@@ -44,9 +44,9 @@ fr:
   aka: [porc laqué]
   marinate: "Coupez {le pork} en longues bandes de {4 cm} d'épaisseur. Enrobez-les avec {le hoisin+soy+wine+spice+garlic}, ainsi que la moitié {du honey}, et laissez mariner {time} au frais."
   roast: "Faites rôtir la viande {time} sur une grille, au-dessus d'un plat contenant un peu d'eau, en la retournant à mi-cuisson. Faites bouillir la marinade avec le reste {du honey} jusqu'à ce qu'elle soit sirupeuse."
-  glaze: "Montez le four à {temp} et poursuivez {time} en laquant souvent, jusqu'à ce que la viande soit caramélisée et cuite à cœur."
-  rest: "Laissez reposer {time} et tranchez en travers des fibres."
-  tips: "Les restes, en dés, sont parfaits dans un sauté."
+  glaze: "Montez le four à {temp} et poursuivez la cuisson {time}, en badigeonnant souvent la viande de marinade, jusqu'à ce qu'elle soit caramélisée et cuite à cœur."
+  rest: "Laissez reposer la viande {time}, puis tranchez-la perpendiculairement aux fibres."
+  tips: "Coupés en dés, les restes sont parfaits dans un plat sauté au wok."
   serve: "Sur {du rice}."
 de:
   title: "Char Siu"

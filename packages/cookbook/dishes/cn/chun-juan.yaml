@@ -27,10 +27,10 @@ en:
 es:
   title: "Rollitos de primavera"
   aka: [rollos primavera, arrollados primavera]
-  fill: "Saltea {el pork+mushroom+ginger} a fuego fuerte con una cucharada {del oil} y añade {el cabbage+carrot+soy}. Cocina {time} en total, hasta que todo esté hecho y seco. Deja enfriar {time2} en un colador."
-  roll: "Disuelve {el starch} en un poco de agua. Reparte el relleno sobre {el wrapper}, cerca de una esquina; enrolla hasta la mitad, dobla los lados, termina de enrollar y sella con esa mezcla."
+  fill: "Saltea {el pork+mushroom+ginger} a fuego fuerte con una cucharada {del oil} y añade {el cabbage+carrot+soy}. Cocina {time} en total, hasta que todo esté hecho y no quede líquido. Deja enfriar el relleno {time2} en un colador."
+  roll: "Disuelve {el starch} en un poco de agua. Reparte el relleno sobre {el wrapper}, cerca de una esquina. Enrolla cada una hasta la mitad, dobla los lados hacia dentro, termina de enrollarla y sella la punta con {el starch} {starch=disuelto}."
   fry: "Fríe los rollitos por tandas {time}, girándolos, hasta que estén dorados y crujientes. Escúrrelos de pie."
-  tips: "Un relleno caliente o húmedo los hace reventar."
+  tips: "Si el relleno está caliente o húmedo, los rollitos reventarán al freírlos."
   serve: "Con {sweet-and-sour-sauce}."
 pt:
   title: "Rolinho primavera"

@@ -22,11 +22,11 @@ en:
 es:
   title: "Tortas chinas de {green.sg}"
   aka: [panqueques chinos de cebollín]
-  dough: "Mezcla {el water} con {el flour}. Cuando no queme, amasa {time}, tapa y deja reposar {time2}."
-  coil: "Haz una porción por persona y estírala muy fina. Pinta con la mitad {del oil}, reparte {el salt+green}, enrolla y enrosca en espiral."
-  flatten: "Deja reposar {time} y estira hasta {5 mm} de grosor."
+  dough: "Mezcla {el water} con {el flour}. Cuando la masa ya no queme, amásala {time}, tápala y déjala reposar {time2}."
+  coil: "Divide la masa en una porción por persona y estíralas hasta que queden muy finas. Píntalas con la mitad {del oil} y reparte por encima {el salt+green}. Enrolla cada una y enrosca el rollo en espiral."
+  flatten: "Deja reposar las espirales {time} y estíralas hasta que tengan {5 mm} de grosor."
   fry: "Fríe las tortas de una en una en el resto del aceite, {time} a fuego medio y dándoles la vuelta una vez, hasta que estén doradas y crujientes."
-  tips: "Estrújalas dentro de un paño para separar las capas."
+  tips: "Una vez fritas, envuelve las tortas en un paño y apriétalas un poco por los lados para separar las capas."
 pt:
   title: "Panqueca chinesa de {green.sg}"
   aka: [pão chinês de cebolinha]
@@ -39,7 +39,7 @@ fr:
   title: "Galettes chinoises à la ciboule"
   aka: [crêpes chinoises aux oignons verts]
   dough: "Mélangez {le water} et {le flour}. Laissez tiédir, pétrissez {time}, couvrez et laissez reposer {time2}."
-  coil: "Faites un pâton par personne et étalez-le très finement. Badigeonnez de la moitié {du oil}, répartissez {le salt+green}, roulez en boudin puis en spirale."
+  coil: "Formez un pâton par personne et étalez chacun très finement. Badigeonnez-les de la moitié {du oil} et répartissez dessus {le salt+green}. Roulez chaque abaisse en boudin, puis enroulez celui-ci en spirale."
   flatten: "Laissez reposer les spirales {time} et étalez-les sur {5 mm} d'épaisseur."
   fry: "Dorez les galettes une à une dans le reste d'huile, {time} à feu moyen, en les retournant une fois."
   tips: "Froissez les galettes chaudes dans un linge pour détacher les feuillets."

@@ -24,10 +24,10 @@ en:
 es:
   title: "Arroz frito tres delicias"
   aka: [arroz tres delicias, arroz chino, arroz frito con huevo, arroz cantonés]
-  scramble: "Calienta la mitad {del oil} en un wok a fuego fuerte. Revuelve {el egg} {time}, sin que llegue a secarse la mezcla, y retira."
+  scramble: "Calienta la mitad {del oil} en un wok a fuego fuerte. Añade {el egg} y {egg=revuélvelo} {time}, sin que {egg=llegue/lleguen} a secarse. {egg=Retíralo} del wok."
   fry: "Añade el resto del aceite y luego {el rice+pea+ham}. Saltea {time}, deshaciendo los grumos, hasta que los granos estén sueltos y muy calientes."
-  finish: "Devuelve {el egg}, añade {el salt} y vierte {el soy} por la pared del wok. Saltea {time} con {el green}."
-  tips: "Sale mejor con arroz de la víspera, enfriado enseguida y guardado en la nevera."
+  finish: "Vuelve a poner {el egg} en el wok, añade {el salt} y vierte {el soy} por el borde. Incorpora {el green} y saltea {time}."
+  tips: "Queda mejor con arroz del día anterior, enfriado rápidamente y guardado en la nevera."
 pt:
   title: "Arroz chau-chau"
   aka: [arroz chop suey, arroz frito chinês, arroz chinês, yakimeshi]

@@ -22,10 +22,10 @@ en:
 es:
   title: "Sopa china de huevo"
   aka: [sopa de flor de huevo]
-  thicken: "Lleva {el stock} a un hervor suave. Disuelve {el starch} en un poco de agua fría e incorpora la mezcla, removiendo hasta que espese un poco."
+  thicken: "Calienta {el stock} hasta que hierva suavemente. Disuelve {el starch} en un poco de agua fría, {starch=incorpóralo} y remueve hasta que la sopa espese un poco."
   drop: "Baja el fuego, remueve en círculo y vierte {el egg} en un hilo fino. Deja cuajar {time}."
   finish: "Sazona con {el salt+white+sesame}.[ Reparte {el green} por encima.]"
-  tips: "Remueve despacio para obtener hebras anchas, y deprisa para hilos finos."
+  tips: "Si remueves despacio, el huevo formará hebras anchas; si lo haces deprisa, hilos finos."
 pt:
   title: "Sopa chinesa de ovo"
   aka: [sopa de flor de ovo]
@@ -36,7 +36,7 @@ pt:
 fr:
   title: "Soupe chinoise aux œufs"
   aka: [soupe aux fleurs d'œuf]
-  thicken: "Portez {le stock} à frémissement. Délayez {le starch} dans un peu d'eau froide et versez en remuant, pour lier légèrement."
+  thicken: "Portez {le stock} à frémissement. Délayez {le starch} dans un peu d'eau froide et {starch=versez-le} dans la casserole en remuant, pour lier légèrement la soupe."
   drop: "Baissez le feu, remuez lentement et versez {le egg} en mince filet. Laissez prendre {time}."
   finish: "Assaisonnez avec {le salt+white+sesame}.[ Parsemez {de green}.]"
   tips: "Remuez lentement pour obtenir de larges rubans, vite pour de fins filaments."

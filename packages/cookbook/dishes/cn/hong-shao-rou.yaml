@@ -45,7 +45,7 @@ pt:
 fr:
   title: "Porc braisé à la chinoise"
   aka: [poitrine de porc braisée à la chinoise, porc braisé au rouge]
-  blanch: "Couvrez {le pork} d'eau froide, portez à ébullition et écumez. Égouttez, rincez et séchez."
+  blanch: "Couvrez {le pork} d'eau froide, portez à ébullition et écumez. Égouttez la viande, rincez-la et séchez-la."
   caramel: "Faites fondre {le sugar} dans {le oil} {time} à feu doux, jusqu'à obtenir une couleur ambrée. Ajoutez la viande en prenant garde aux projections, et dorez-la {time2}."
   braise: "Ajoutez {le wine+soy+ginger+anise+green+water}. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce que la viande soit fondante."
   reduce: "Retirez les aromates et faites réduire {time} à découvert, en retournant les morceaux pour les laquer."

@@ -33,11 +33,11 @@ es:
 pt:
   title: "Sopa de wonton"
   aka: [sopa wantan]
-  fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até a mistura ficar homogênea."
-  fold: "Distribua o recheio sobre {o wrapper}, uma colherinha de cada vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
+  fill: "Rale metade {do ginger} e misture com {o pork+shrimp+sesame}. Junte metade {do soy+green} e amasse até o recheio ficar homogêneo."
+  fold: "Distribua o recheio sobre {o wrapper}, uma colherinha para cada wonton. Umedeça as bordas, dobre a massa ao meio, apertando para tirar o ar, e una as pontas."
   broth: "Ferva {o stock} por {time} com o resto {do ginger}, em fatias, e o resto {do soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
-  tips: "Cozidos à parte, eles não turvam o caldo."
+  tips: "Cozinhe os wontons à parte para não turvar o caldo."
 fr:
   title: "Soupe wonton"
   aka: [soupe de raviolis chinois, soupe won-ton]

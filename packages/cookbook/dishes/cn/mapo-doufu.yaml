@@ -46,11 +46,11 @@ pt:
 fr:
   title: "Mapo tofu"
   aka: [tofu mapo]
-  steep: "Plongez {le tofu} {time} dans de l'eau très chaude, puis égouttez délicatement."
+  steep: "Plongez {le tofu} {time} dans de l'eau très chaude, puis égouttez-le délicatement."
   fry: "Dorez {le meat} dans {le oil} {time} à feu vif, jusqu'à cuisson complète. Baissez le feu, ajoutez {le paste+garlic+ginger} et remuez {time2}, jusqu'à ce que l'huile rougisse."
   simmer: "Ajoutez {le stock+soy+tofu} et laissez frémir {time} en remuant le moins possible."
-  thicken: "Délayez {le starch} dans un peu d'eau froide et versez peu à peu, jusqu'à ce que la sauce nappe. Parsemez {de sichuan+green}."
-  tips: "Le bain chaud aide les cubes à rester entiers."
+  thicken: "Délayez {le starch} dans un peu d'eau froide et {starch=versez-le} peu à peu dans la sauce, jusqu'à ce que celle-ci nappe la cuillère. Parsemez {de sichuan+green}."
+  tips: "Le passage dans l'eau chaude raffermit {le tofu} et évite que les cubes ne se brisent."
   serve: "Avec {du rice}."
 de:
   title: "Mapo-Tofu"

@@ -30,16 +30,16 @@ es:
 pt:
   title: "Salada chinesa de pepino"
   aka: [pepino esmagado]
-  smash: "Bata {no cucumber} com um rolo até rachar e corte em pedaços irregulares."
-  drain: "Misture com {o salt}, deixe por {time} e descarte o líquido."
+  smash: "Bata {no cucumber} com um rolo de massa até {cucumber=rachar/racharem} e {cucumber=corte-o} em pedaços irregulares."
+  drain: "Misture os pedaços com {o salt}, deixe descansar por {time} e descarte o líquido que se formar."
   dress: "Misture {o garlic+vinegar+soy+sugar+sesame+chilli} e tempere a salada na hora de servir."
   tips: "Os pedaços irregulares absorvem muito mais molho que as rodelas."
 fr:
   title: "Salade chinoise de concombre"
   aka: [concombre écrasé, concombre frappé]
-  smash: "Frappez {le cucumber} au rouleau pour faire éclater la chair, puis coupez en morceaux irréguliers."
-  drain: "Mélangez avec {le salt}, laissez dégorger {time} et jetez l'eau."
-  dress: "Réunissez {le garlic+vinegar+soy+sugar+sesame+chilli} et assaisonnez au moment de servir."
+  smash: "Frappez {le cucumber} avec un rouleau à pâtisserie pour faire éclater la chair, puis {cucumber=coupez-le} en morceaux irréguliers."
+  drain: "{cucumber=Mélangez-le} avec {le salt}, laissez dégorger {time} et jetez l'eau rendue."
+  dress: "Mélangez {le garlic+vinegar+soy+sugar+sesame+chilli}. Versez cette sauce sur {le cucumber} au moment de servir."
   tips: "La chair éclatée retient bien mieux la sauce que des rondelles."
 de:
   title: "Chinesischer Gurkensalat"

@@ -25,9 +25,9 @@ es:
   title: "Sopa agripicante"
   aka: [sopa agria y picante]
   simmer: "Lleva {el stock} a ebullición. Añade {el mushroom+bamboo+tofu+soy} y cuece {time2}."
-  thicken: "Disuelve {el starch} en un poco de agua fría, incorpora la mezcla y cuece hasta que espese.[ Vierte {el egg} en un hilo y deja cuajar antes de remover.]"
-  finish: "Fuera del fuego, añade {el vinegar+white} y prueba: debe quedar ácida y picante.[ Reparte {el green} por encima.]"
-  tips: "Sazona justo al final: el hervor apaga la acidez y el picor."
+  thicken: "Disuelve {el starch} en un poco de agua fría, {starch=añádelo} a la sopa y cuece hasta que espese.[ Vierte {el egg} en forma de hilo y deja que {egg=cuaje/cuajen} antes de remover.]"
+  finish: "Fuera del fuego, añade {el vinegar+white} y prueba la sopa: debe quedar ácida y picante.[ Reparte {el green} por encima.]"
+  tips: "Sazona la sopa justo al final, porque al hervir pierde acidez y picante."
 pt:
   title: "Sopa agripicante"
   aka: [sopa ácida e picante]

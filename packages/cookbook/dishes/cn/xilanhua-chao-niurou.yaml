@@ -27,19 +27,19 @@ en:
 es:
   title: "Carne con {broccoli} al estilo chino"
   aka: [ternera con brócoli, ternera con salsa de ostras]
-  marinate: "Mezcla {el beef} con {el soy} y la mitad {del starch} y deja reposar {time}. Disuelve el resto con {el oyster+sugar+water}."
-  blanch: "Escalda {el broccoli} {time} en agua hirviendo y escurre bien."
+  marinate: "Mezcla {el beef} con {el soy} y la mitad {del starch} y deja reposar {time}. Para la salsa, mezcla el resto {del starch} con {el oyster+sugar+water}."
+  blanch: "Escalda {el broccoli} {time} en agua hirviendo y {broccoli=escúrrelo} bien."
   sear: "Calienta {el oil} en un wok hasta que casi humee. Dora la carne por tandas, en una sola capa."
-  finish: "Devuélvela toda al wok con {el garlic+ginger} y añade {el broccoli} y la salsa. Saltea {time}, hasta que brille."
-  tips: "Corta la carne a contrafibra para que quede tierna."
+  finish: "Vuelve a poner toda la carne en el wok con {el garlic+ginger}. Añade {el broccoli} y la salsa y saltea {time}, hasta que la salsa espese y quede brillante."
+  tips: "Corta la carne en sentido contrario a la fibra para que quede tierna."
   serve: "Con {rice}."
 pt:
   title: "Carne com {broccoli} à chinesa"
   aka: [carne com brócolis]
-  marinate: "Misture {o beef} com {o soy} e metade {do starch} e deixe por {time}. Dissolva o resto com {o oyster+sugar+water}."
+  marinate: "Misture {o beef} com {o soy} e metade {do starch} e deixe marinar por {time}. Para o molho, misture o restante {do starch} com {o oyster+sugar+water}."
   blanch: "Escalde {o broccoli} por {time} em água fervente e escorra bem."
   sear: "Aqueça muito bem {o oil} em uma wok. Doure a carne aos poucos, em uma só camada."
-  finish: "Ponha toda a carne de novo na panela com {o garlic+ginger} e junte {o broccoli} e o molho. Salteie por {time}, até brilhar."
+  finish: "Devolva toda a carne à panela, com {o garlic+ginger}. Junte {o broccoli} e o molho e salteie por {time}, até o molho ficar brilhante."
   tips: "Fatie a carne contra as fibras, para ficar macia."
   serve: "Com {rice}."
 fr:

@@ -28,11 +28,11 @@ en:
 es:
   title: "Berenjenas al estilo de Sichuan"
   aka: [berenjenas yu xiang, berenjena china]
-  mix: "Mezcla {el soy+vinegar+sugar+starch+water}."
-  fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que los trozos estén dorados y tiernos. Retira."
-  base: "Añade el resto del aceite y sofríe {el paste+garlic+ginger} {time} a fuego medio, hasta que se tiña de rojo."
-  simmer: "Vierte la salsa, devuelve {el eggplant} y cuece {time}, hasta que brille.[ Incorpora {el green}.]"
-  tips: "Calienta bien el aceite para que los trozos absorban menos."
+  mix: "Para la salsa, mezcla {el soy+vinegar+sugar+starch+water}."
+  fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que {eggplant=esté dorado} y {eggplant=tierno}. {eggplant=Retíralo} y {eggplant=resérvalo}."
+  base: "Añade el resto del aceite y sofríe {el paste+garlic+ginger} {time} a fuego medio, hasta que el aceite se tiña de rojo."
+  simmer: "Vierte la salsa, incorpora de nuevo {el eggplant} y cuece {time}, hasta que la salsa quede espesa y brillante.[ Agrega {el green}.]"
+  tips: "Calienta bien el aceite para que {el eggplant} {eggplant=absorba/absorban} menos grasa."
   serve: "Con {rice}."
 pt:
   title: "{Eggplant.sg} à moda de Sichuan"

@@ -32,10 +32,10 @@ pt:
   tips: "Use {plantain.pl} com a casca já quase preta, sinal de que a polpa está doce e macia."
 fr:
   title: "Aborrajados"
-  fry: "Pelez {le plantain}, coupez en gros tronçons et faites dorer {time} dans la friture."
-  fill: "Aplatissez les tronçons entre deux feuilles de papier cuisson. Assemblez-les par deux autour {du cheese} et pincez les bords."
+  fry: "Pelez {le plantain}, {plantain=coupez-le} en gros tronçons et faites dorer ceux-ci {time} dans l'huile chaude."
+  fill: "Aplatissez les tronçons entre deux feuilles de papier cuisson. Assemblez-les deux par deux en glissant {le cheese} au milieu, puis pincez les bords."
   coat: "Fouettez {le flour+egg+milk+sugar} en une pâte épaisse. Trempez-y les beignets et faites-les dorer {time} dans la friture, en les retournant une fois."
-  tips: "La peau des fruits doit être presque noire."
+  tips: "Choisissez {du plantain.pl} à la peau presque noire."
 de:
   title: "Aborrajados"
   fry: "{Den plantain} schälen, in dicke Stücke schneiden und {time} goldgelb und weich frittieren."

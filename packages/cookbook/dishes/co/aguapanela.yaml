@@ -27,9 +27,9 @@ pt:
   tips: "Quebre {o panela} em pedaços antes de levar ao fogo: assim, {panela=ele} se dissolve na metade do tempo."
 fr:
   title: "Aguapanela"
-  boil: "Faites frémir {le panela+water+cinnamon} {time} en remuant, jusqu'à dissolution."
+  boil: "Faites frémir {le water} avec {le panela+cinnamon} {time} en remuant, jusqu'à ce que {le panela} {panela|soit dissous|soit dissoute|soient dissous|soient dissoutes}."
   finish: "Filtrez[, ajoutez le jus {du lime}] et servez chaud ou bien frais."
-  tips: "Concassez d'abord le bloc : il fond deux fois plus vite."
+  tips: "Concassez d'abord {le panela} : les morceaux fondront deux fois plus vite."
 de:
   title: "Aguapanela"
   boil: "{Den panela+water+cinnamon} {time} unter Rühren köcheln lassen, bis sich der Zucker gelöst hat."

@@ -25,8 +25,8 @@ es:
   tips: "Refrigerado en un frasco dura tres días."
 pt:
   title: Ají colombiano
-  pound: "Esmague {o chilli} com {o salt} e misture {o vinegar+water}.[ Esprema {o lime}.]"
-  mix: "Junte {o scallion+cilantro+tomato} e deixe descansar por {time}. Deve ficar líquido, para regar empanadas."
+  pound: "Amasse {o chilli} com {o salt}. Junte {o vinegar+water} e misture.[ Esprema {o lime} por cima.]"
+  mix: "Junte {o scallion+cilantro+tomato} e deixe descansar por {time}. O molho deve ficar líquido, bom para regar empanadas."
   tips: "Dura três dias em pote fechado na geladeira."
 fr:
   title: Ají colombien

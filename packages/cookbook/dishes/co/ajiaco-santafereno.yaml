@@ -29,9 +29,9 @@ es:
   title: Ajiaco santafereño
   aka: [ajiaco colombiano, ajiaco de pollo]
   poach: "Cocina {el chicken+corn+scallion+garlic+salt} en {el water} {time}, hasta que la carne esté bien cocida. Sácala y desmenúzala; desecha {el scallion}."
-  thicken: "Agrega {el potato+criolla} y cocina {time} sin tapar, removiendo seguido, hasta que buena parte se deshaga y espese la sopa."
+  thicken: "Agrega {el potato+criolla} y cocina {time} sin tapar, removiendo a menudo, hasta que buena parte {del potato} se deshaga y la sopa espese."
   finish: "Añade {el guascas} y hierve {time} más. Sirve con la carne encima.[ Lleva a la mesa {el cream+caper+avocado}.]"
-  tips: "Si queda aguado, aplasta un cucharón de la sopa y devuélvelo a la olla."
+  tips: "Si el ajiaco queda muy líquido, saca un cucharón de {potato.pl}, aplástalas y devuélvelas a la olla."
 pt:
   title: Ajiaco colombiano
   poach: "Cozinhe {o chicken+corn+scallion+garlic+salt} {no water} por {time}, até a carne estar bem cozida. Retire-a e desfie; descarte {o scallion}."

@@ -20,8 +20,8 @@ en:
   tips: "If the dough cracks, work in a spoonful of water."
 es:
   title: "Almojábanas"
-  knead: "Muele bien {el cheese} y amasa con {el flour+egg+butter+sugar+powder+salt} hasta tener una masa suave y lisa."
-  bake: "Forma bolas de {5 cm}, aplánalas un poco en una bandeja con papel y hornea {time}, hasta que crezcan y se doren."
+  knead: "Muele bien {el cheese} y {cheese=amásalo} con {el flour+egg+butter+sugar+powder+salt} hasta obtener una masa suave y lisa."
+  bake: "Forma bolas de {5 cm}, colócalas en una bandeja con papel de horno y aplánalas un poco. Hornéalas {time}, hasta que crezcan y se doren."
   tips: "Si la masa se agrieta, añade una cucharada de agua."
 pt:
   title: "Almojábanas"
@@ -30,7 +30,7 @@ pt:
   tips: "Se a massa rachar, junte uma colher de água."
 fr:
   title: "Almojábanas"
-  knead: "Mixez finement {le cheese} et pétrissez avec {le flour+egg+butter+sugar+powder+salt} en une pâte souple et lisse."
+  knead: "Mixez finement {le cheese}, puis {cheese=pétrissez-le} avec {le flour+egg+butter+sugar+powder+salt}, jusqu'à obtenir une pâte souple et lisse."
   bake: "Formez des boules de {5 cm}, aplatissez-les un peu sur une plaque chemisée et enfournez {time}, jusqu'à ce qu'elles gonflent et dorent."
   tips: "Si la pâte se fendille, ajoutez une cuillerée d'eau."
 de:

@@ -20,16 +20,16 @@ en:
   tips: "Smooth over every crack, or they will not puff."
 es:
   title: "Arepa de huevo"
-  dough: "Amasa {el flour+water+salt} hasta que no haya grietas. Reserva un poco y forma discos de {5 mm}, uno por huevo."
+  dough: "Amasa {el flour+water+salt} hasta obtener una masa lisa, sin grietas. Reserva un poco y forma con el resto discos de {5 mm} de grosor, uno por cada huevo."
   puff: "Fríe las arepas de una en una, bañándolas con el aceite, hasta que se inflen sin dorarse. Escúrrelas y déjalas templar."
-  fill: "Abre un lado, vierte dentro {el egg} con una taza, uno por arepa, y sella con la masa reservada. Fríelas {time}, dándoles la vuelta una vez, hasta que se doren y cuajen por dentro."
-  tips: "Alisa bien los bordes o no se inflarán."
+  fill: "Haz una abertura en el borde de cada arepa, vierte dentro {el egg} con ayuda de una taza, uno por arepa, y séllalas con la masa reservada. Fríelas {time}, dándoles la vuelta una vez, hasta que estén doradas y el huevo haya cuajado."
+  tips: "Alisa bien los bordes de las arepas; si tienen grietas, no se inflarán."
 pt:
   title: "Arepa de huevo (arepa com ovo)"
-  dough: "Amasse {o flour+water+salt} até a massa ficar lisa. Reserve um pouco e faça discos de {5 mm}, um para cada ovo."
+  dough: "Amasse {o flour+water+salt} até a massa ficar lisa. Reserve um pouco dela e, com o restante, faça discos de {5 mm} de espessura, um para cada ovo."
   puff: "Frite as arepas uma a uma, regando com o óleo, até incharem sem dourar. Escorra e deixe amornar."
-  fill: "Abra a lateral, despeje {o egg} com uma xícara, um em cada, e feche com a massa reservada. Frite por {time}, virando uma vez, até dourar e firmar por dentro."
-  tips: "Alise todas as fendas, ou as arepas não incham."
+  fill: "Faça uma abertura na lateral de cada arepa, despeje dentro um {egg.sg} com a ajuda de uma xícara e feche com a massa reservada. Frite por {time}, virando uma vez, até a massa dourar e o recheio ficar firme."
+  tips: "Alise bem as rachaduras da massa, senão as arepas não incham."
 fr:
   title: "Arepa de huevo (arepa à l'œuf)"
   dough: "Pétrissez {le flour+water+salt} en une pâte lisse. Réservez-en un peu et formez des disques de {5 mm}, un par œuf."

@@ -22,8 +22,8 @@ es:
   title: Arepas colombianas
   aka: [arepas con queso, arepas asadas]
   mix: "Disuelve {el salt} en {el water}, agrega {el meal} en forma de lluvia y deja reposar {time}."
-  shape: "Amasa con {el butter+cheese} hasta que no queden grumos. Forma dos bolas por persona y aplánalas a {1 cm} de grosor."
-  cook: "Ásalas en una plancha apenas engrasada, a fuego medio, {time} por lado, hasta que tengan costra y manchas doradas."
+  shape: "Añade {el butter+cheese} y amasa hasta que no queden grumos. Forma dos bolas por persona y aplánalas hasta que tengan {1 cm} de grosor."
+  cook: "Asa las arepas en una plancha ligeramente engrasada, a fuego medio, {time} por lado, hasta que se forme una costra con manchas doradas."
   tips: "Si los bordes se agrietan, mójate las manos y vuelve a amasar."
 pt:
   title: Arepas colombianas

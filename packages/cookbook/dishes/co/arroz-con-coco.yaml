@@ -21,7 +21,7 @@ en:
 es:
   title: Arroz con coco
   aka: [arroz con coco costeño]
-  reduce: "Hierve {el coconut} en una olla gruesa {time}, removiendo más a medida que se reduce, hasta que se separe en aceite y grumos dorados: el titoté."
+  reduce: "Hierve {el coconut} en una olla de fondo grueso {time}, removiendo cada vez más a menudo, hasta que suelte el aceite y se formen unos grumos dorados, llamados titoté."
   boil: "Agrega {el sugar+raisin} y, con cuidado, {el water+salt+rice}. Hierve {time} sin tapar, hasta que se formen huecos en la superficie."
   steam: "Tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
   tips: "Usa {coconut-milk} con toda su grasa y sin espesantes, o no saldrá el titoté."

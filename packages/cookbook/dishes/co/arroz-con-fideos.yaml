@@ -28,7 +28,7 @@ pt:
   toast: "Quebre {o noodles} em pedaços curtos e doure {no oil} por {time} em fogo médio, mexendo."
   boil: "Junte {o rice+onion}, depois {o water+salt}, e ferva sem tampa até surgirem furos na superfície."
   steam: "Tampe, cozinhe em fogo baixo por {time} e solte com um garfo."
-  tips: "Os fios queimam em segundos: não pare de mexer."
+  tips: "Não pare de mexer enquanto doura {o noodles}, porque os fios queimam em segundos."
 fr:
   title: Riz colombien aux vermicelles
   toast: "Brisez {le noodles} et faites brunir {time} dans {le oil} à feu moyen, en remuant."

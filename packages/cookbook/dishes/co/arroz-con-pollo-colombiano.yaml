@@ -31,8 +31,8 @@ es:
   poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Desmenúzala y guarda el caldo."
   base: "Sofríe {el onion+bell+garlic} en {el oil} {time} y agrega {el paste+annatto}."
   boil: "Añade {el rice+carrot+green} con dos medidas de caldo por cada una de arroz. Hierve {time} sin tapar, hasta que se seque la superficie."
-  steam: "Agrega {el pea}, tapa y cocina {time} a fuego mínimo. Incorpora la carne con ayuda de un tenedor y deja tapado {time2}."
-  serve: "Con {crisps} y {ketchup}, como en todo cumpleaños."
+  steam: "Agrega {el pea}, tapa y cocina {time} a fuego mínimo. Incorpora el pollo con ayuda de un tenedor y deja reposar el arroz tapado {time2}."
+  serve: "Con {crisps} y {ketchup}, como en los cumpleaños colombianos."
 pt:
   title: Arroz com frango colombiano
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."

@@ -31,8 +31,8 @@ en:
 es:
   title: Bandeja paisa
   crackling: "Haz cortes en {el belly} hasta la piel, frota la carne con un tercio {del salt} y cúbrela apenas con agua en una olla. Cocina hasta que el agua se evapore y deja que se fría en su grasa, unos {time} en total, hasta que esté crujiente y bien cocida."
-  stew: "Haz un hogao con {el scallion+tomato+cumin} en la mitad {del oil}, con el resto de la sal, durante {time}. Aparta la mitad; al resto agrégale {el beans} y un vaso de agua, y cocina {time2}."
-  meats: "Dora {el chorizo} en una sartén y luego {el beef} con el hogao reservado, {time} en total, hasta que nada quede rosado."
+  stew: "Haz un hogao: sofríe {el scallion+tomato+cumin} en la mitad {del oil}, con el resto de la sal, durante {time}. Aparta la mitad; al resto agrégale {el beans} y un vaso de agua, y cocina {time2}."
+  meats: "Dora {el chorizo} en una sartén y luego {el beef} con el hogao reservado, {time} en total, hasta que la carne pierda el color rosado."
   plate: "Dora {el plantain} en el aceite restante y después fríe {el egg}. Sirve todo junto en platos grandes[, con {el avocado+arepa}]."
   tips: "La piel salpica al tostarse: deja la olla medio tapada."
 pt:

@@ -25,8 +25,8 @@ es:
   title: Buñuelos colombianos
   aka: [buñuelos navideños]
   dough: "Mezcla {el cheese+cornstarch+tapioca+sugar+baking-powder} con {el egg}. Agrega {el milk} a cucharadas, solo hasta tener una masa suave y sin grietas, y forma bolas de {3 cm}."
-  fry: "Fríe pocos buñuelos a la vez {time}, hasta que estén redondos y dorados; se voltean solos. Escurre."
-  tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar hasta diez."
+  fry: "Fríe los buñuelos en tandas pequeñas durante {time}, hasta que estén redondos y dorados; se darán la vuelta solos. Sácalos y escúrrelos."
+  tips: "Vigila la temperatura y no te acerques demasiado: si el aceite está muy caliente, los buñuelos pueden estallar. Haz la prueba con una bolita de masa: debe hundirse y subir a la superficie en lo que tardas en contar hasta diez."
 pt:
   title: Buñuelos colombianos
   dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem fendas, e faça bolas de {3 cm}."

@@ -30,16 +30,16 @@ es:
 pt:
   title: "Caldo de costilla colombiano"
   aka: [caldo de costela]
-  simmer: "Ferva {o rib+water} e retire a espuma. Junte {o garlic+salt} com metade {do onion} e cozinhe tampado, em fogo baixo, por {time}."
-  cook: "Retire os talos, acrescente {o potato} e cozinhe por {time}, até {potato=começar/começarem} a perder a forma."
+  simmer: "Ferva {o rib} {no water} e retire a espuma. Junte {o garlic}, {o salt} e metade {do onion}, tampe e cozinhe em fogo baixo por {time}."
+  cook: "Retire {o onion} da panela, acrescente {o potato} e cozinhe por {time}, até {potato=começar/começarem} a se desmanchar."
   finish: "Pique o resto {do onion}, distribua nos pratos com {o cilantro} e sirva a sopa por cima."
-  tips: "Cozinhe a carne na véspera e sirva logo de manhã."
+  tips: "Cozinhe a carne na véspera para poder servir o caldo logo de manhã."
   serve: "Com {arepa}."
 fr:
   title: "Caldo de costilla"
-  simmer: "Portez {le rib+water} à ébullition et écumez. Ajoutez {le garlic+salt} avec la moitié {du onion} et laissez frémir {time} à couvert."
-  cook: "Retirez les tiges, ajoutez {le potato} et cuisez {time}, jusqu'à ce que tout soit fondant."
-  finish: "Ciselez le reste {du onion}, répartissez dans les bols avec {le cilantro} et versez la soupe dessus."
+  simmer: "Mettez {le rib} dans {le water}, portez à ébullition et écumez. Ajoutez {le garlic+salt} avec la moitié {du onion} et laissez frémir {time} à couvert."
+  cook: "Retirez {le onion} du bouillon, ajoutez {le potato} et faites cuire {time}, jusqu'à ce que tout soit fondant."
+  finish: "Ciselez le reste {du onion} et répartissez-le dans les bols avec {le cilantro}, puis versez la soupe par-dessus."
   tips: "Cuisez la viande la veille : le bouillon sera prêt pour le petit-déjeuner."
   serve: "Avec {du arepa}."
 de:

@@ -27,8 +27,8 @@ es:
 pt:
   title: Calentado colombiano
   hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até formar um molho."
-  heat: "Junte {o beans} com um pouco do líquido e depois {o rice}. Mexa por {time}, até ficar bem quente e ainda úmido, e acerte {o salt}.[ Frite {o egg} à parte e sirva por cima.]"
-  tips: "Use sobras com um dia, no máximo, guardadas logo na geladeira."
+  heat: "Junte {o beans}, com um pouco do seu caldo, e depois {o rice}. Mexa por {time}, até tudo ficar bem quente, mas ainda úmido, e acerte {o salt}.[ Frite {o egg} à parte e sirva por cima.]"
+  tips: "Use sobras de no máximo um dia, que tenham ido para a geladeira logo depois do preparo."
 fr:
   title: Calentado colombien
   hogao: "Faites compoter {le scallion+tomato+cumin} dans {le oil} {time} à feu moyen."

@@ -33,15 +33,15 @@ es:
 pt:
   title: "Cazuela de mariscos colombiana"
   fry: "Refogue {o onion+red-pepper+carrot+garlic} {no oil} por {time} em fogo médio."
-  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Triture metade e junte de novo à panela para engrossar."
+  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Para engrossar o caldo, triture metade dele com os legumes e devolva à panela."
   finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e polvilhe com {o cilantro}]."
-  tips: "Não deixe ferver com força, ou tudo endurece."
+  tips: "Evite a fervura forte, senão {o seafood} {seafood=fica/ficam} {seafood=borrachudo}."
 fr:
   title: "Cazuela de mariscos"
   aka: [cassolette colombienne]
   fry: "Faites fondre {le onion+red-pepper+carrot+garlic} {time} dans {le oil} à feu moyen."
-  simmer: "Ajoutez {le paste+stock+coconut} et laissez mijoter {time}. Mixez-en la moitié pour lier."
-  finish: "Ajoutez {le seafood+fish} et laissez frémir {time}, jusqu'à ce que tout soit opaque et cuit à cœur. Rectifiez en {salt}[ et parsemez {de cilantro}]."
+  simmer: "Ajoutez {le paste+stock+coconut}, puis laissez mijoter {time}. Mixez la moitié de la soupe pour la lier."
+  finish: "Ajoutez {le seafood+fish}, puis laissez frémir {time}, jusqu'à ce que leur chair soit opaque et cuite à cœur. Goûtez et ajoutez {du salt} si nécessaire.[ Parsemez {de cilantro}.]"
   tips: "Évitez la forte ébullition, qui durcit les fruits de mer."
 de:
   title: "Cazuela de mariscos"

@@ -21,9 +21,9 @@ en:
 es:
   title: Changua
   aka: [changua con huevo]
-  simmer: "Calienta {el milk+water+scallion+salt} y cocina {time} a fuego bajo, cuidando que no se derrame."
-  poach: "Casca dentro {el egg} y cocina {time} sin revolver, hasta que cuaje la clara. Sirve[ sobre {el bread}] con {el cilantro} por encima."
-  tips: "Unos cubos de {fresh-cheese} en el plato se ablandan con el calor."
+  simmer: "Calienta {el milk+water+scallion+salt} en una olla y cocina {time} a fuego bajo, cuidando que el caldo no se derrame."
+  poach: "Casca {el egg} sobre el caldo y cocina {time} sin remover, hasta que cuajen las claras. Sirve la changua[ sobre {el bread}] con {el cilantro} por encima."
+  tips: "Pon unos cubos de {fresh-cheese} en cada plato: se ablandarán con el calor de la sopa."
 pt:
   title: Changua
   simmer: "Aqueça {o milk+water+scallion+salt} e cozinhe em fogo baixo por {time}, sem deixar transbordar."

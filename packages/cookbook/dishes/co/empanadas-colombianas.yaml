@@ -26,9 +26,9 @@ en:
   serve: "With Colombian ají and wedges of {lime.sg}."
 es:
   title: Empanadas colombianas
-  filling: "Haz un hogao con {el scallion+tomato+fat+cumin} y sazona con la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que {beef=esté bien cocido}.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
+  filling: "Para el hogao, sofríe {el scallion+tomato+cumin} en {el fat} y sazona con la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que {beef=esté bien cocido}.] Incorpora {el potato}, {potato=aplástalo} un poco y deja enfriar el relleno."
   dough: "Amasa {el meal+water+annatto} con el resto de la sal y deja reposar {time}."
-  shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y, por último, corta y sella con el borde de una taza."
+  shape: "Forma bolitas de masa y aplánalas entre dos láminas de plástico hasta que tengan {3 mm} de grosor. Pon un poco de relleno en cada disco y dóblalo con ayuda del plástico. Por último, recorta y sella las empanadas presionando con el borde de una taza."
   fry: "Fríe las empanadas por tandas {time}, hasta que estén doradas y crujientes, y escúrrelas."
   serve: "Con {chilli.sg} casero y {lime.sg}."
 pt:
@@ -40,10 +40,10 @@ pt:
   serve: "Com ají colombiano e {lime.sg}."
 fr:
   title: Empanadas colombiennes
-  filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et cuisez à cœur.] Écrasez-y grossièrement {le potato} et laissez refroidir."
+  filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et {beef=faites-le} cuire à cœur.] Incorporez {le potato} en les écrasant grossièrement, puis laissez refroidir."
   dough: "Pétrissez {le meal+water+annatto} avec le reste du sel et laissez reposer {time}."
-  shape: "Aplatissez des boulettes de pâte à {3 mm} entre deux feuilles de film alimentaire. Garnissez, repliez à l'aide du film et soudez avec le bord d'une tasse."
-  fry: "Faites frire les empanadas {time} par petites quantités, jusqu'à ce qu'elles soient dorées, et égouttez."
+  shape: "Aplatissez des boulettes de pâte sur {3 mm} d'épaisseur entre deux feuilles de film alimentaire. Garnissez chaque disque de farce, repliez-le en vous aidant de la feuille du dessous et soudez-le avec le bord d'une tasse."
+  fry: "Faites frire les empanadas {time}, par petites quantités, jusqu'à ce qu'elles soient dorées, puis égouttez-les."
   serve: "Avec de l'ají colombien et {du lime.sg}."
 de:
   title: Kolumbianische Empanadas

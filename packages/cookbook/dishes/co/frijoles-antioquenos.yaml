@@ -26,7 +26,7 @@ en:
 es:
   title: "Frijoles antioqueños"
   aka: [fríjoles con garra]
-  boil: "Pon {el beans+pork+carrot} en una olla con {el water}. Hierve {time} a fuego alto y cocina {time2} a fuego bajo, con la olla medio tapada, hasta que el grano se ablande."
+  boil: "Pon {el beans+pork+carrot} en una olla con {el water}. Hierve {time} a fuego alto y cocina {time2} a fuego bajo, con la olla medio tapada, hasta que {el beans} {beans=se ablande/ablanden}."
   hogao: "Mientras tanto, haz un hogao: sofríe {el scallion+garlic+tomato+cumin} en {el oil} {time} a fuego bajo."
   finish: "Agrégalo a la olla con {el plantain+salt}. Cocina {time} sin tapar, hasta que todo esté tierno y el caldo, espeso."
   serve: "Con {rice}, {avocado.sg} y arepa."

@@ -18,7 +18,7 @@ en:
   serve: "With a hot arepa."
 es:
   title: Huevos pericos
-  soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se seque el jugo."
+  soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se evapore el jugo."
   scramble: "Bate un poco {el egg} con {el salt}, vierte la mezcla en la sartén y revuelve {time} a fuego bajo, hasta que {egg=cuaje/cuajen} sin secarse."
   serve: "Con una arepa caliente."
 pt:
@@ -31,7 +31,7 @@ fr:
   title: Huevos pericos
   aka: [œufs brouillés colombiens]
   soften: "Faites fondre {le butter} à feu moyen et cuisez {le scallion+tomato} {time}, jusqu'à évaporation du jus."
-  scramble: "Battez légèrement {le egg} avec {le salt}, versez dans la poêle et remuez {time} à feu doux, jusqu'à ce que ce soit juste pris."
+  scramble: "Battez légèrement {le egg} avec {le salt}, versez-les dans la poêle et remuez {time} à feu doux, jusqu'à ce qu'ils soient tout juste pris."
   serve: "Avec une arepa chaude."
 de:
   title: Huevos pericos

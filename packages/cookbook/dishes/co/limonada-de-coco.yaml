@@ -17,14 +17,14 @@ en:
   tips: "Squeeze at the last moment, as the juice turns bitter on standing."
 es:
   title: Limonada de coco
-  squeeze: "Exprime {el lime} y añade {el coconut+sugar+ice}."
+  squeeze: "Exprime {el lime} y pon el zumo en la batidora de vaso con {el coconut+sugar+ice}."
   blend: "Tritura {time} a máxima potencia, hasta que la limonada quede cremosa y espumosa, y sirve enseguida."
-  tips: "Exprime la fruta en el último momento: con el reposo se pone amarga."
+  tips: "Exprime {el lime} en el último momento, porque el zumo se pone amargo con el reposo."
 pt:
   title: Limonada de coco
   squeeze: "Esprema {o lime} no liquidificador e junte {o coconut+sugar+ice}."
-  blend: "Triture por {time}, até ficar cremosa e espumante, e sirva na hora."
-  tips: "Esprema no último momento: se esperar, a limonada amarga."
+  blend: "Bata por {time}, até a limonada ficar cremosa e espumante, e sirva na hora."
+  tips: "Só esprema {o lime} na hora de servir, porque a limonada amarga com o tempo."
 fr:
   title: Limonada de coco
   squeeze: "Pressez {le lime} dans un blender et ajoutez {le coconut+sugar+ice}."

@@ -22,9 +22,9 @@ en:
 es:
   title: Natilla colombiana
   aka: [natilla paisa, natilla de panela]
-  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta que {panela=se disuelva/disuelvan}, y retira {el stick}."
-  thicken: "Vierte la mezcla fría y revuelve {time} a fuego medio-bajo, hasta que espese y se vea el fondo de la olla. Incorpora {el butter+coconut}."
-  set: "Pasa a un molde humedecido, deja enfriar y refrigera {time}.[ Espolvorea con {el cinnamon}.]"
+  infuse: "Disuelve {el cornstarch} en una cuarta parte {del milk} y reserva. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta que {el panela} {panela=se disuelva/disuelvan}, y retira {el stick}."
+  thicken: "Vierte en la olla la mezcla de {cornstarch} y remueve {time} a fuego medio-bajo, hasta que espese y se vea el fondo. Incorpora {el butter+coconut}."
+  set: "Pasa la natilla a un molde humedecido, déjala enfriar y refrigérala {time}.[ Espolvoréala con {el cinnamon}.]"
   serve: "En cuadrados, con buñuelos."
 pt:
   title: Natilla colombiana

@@ -21,9 +21,9 @@ en:
 es:
   title: Pandebono
   aka: [pandebono valluno]
-  dough: "Amasa {el starch+meal+cheese+sugar+butter+egg}, agregando {el milk} a cucharadas hasta tener una masa suave. Forma bolas de {4 cm} o roscas pequeñas."
-  bake: "Sepáralas en una bandeja forrada y hornea {time}, hasta que crezcan y tengan motas doradas. Sírvelas calientes."
-  tips: "Esconde un cubo de {guava-paste} en cada bola."
+  dough: "Amasa {el starch+meal+cheese+sugar+butter+egg} y ve agregando {el milk} a cucharadas hasta obtener una masa suave. Forma bolas de {4 cm} o roscas pequeñas."
+  bake: "Coloca los pandebonos bien separados en una bandeja con papel de horno y hornéalos {time}, hasta que crezcan y tengan manchitas doradas. Sírvelos calientes."
+  tips: "Puedes rellenar cada bola con un trocito de {guava-paste}."
 pt:
   title: Pandebono
   dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas, até obter uma massa macia. Molde bolas de {4 cm} ou roscas pequenas."

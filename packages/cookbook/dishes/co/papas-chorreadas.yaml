@@ -21,8 +21,8 @@ en:
 es:
   title: Papas chorreadas
   base: "Mientras tanto, sofríe {el scallion+tomato+cumin+salt} en {el butter} {time} a fuego bajo."
-  sauce: "Agrega {el cream+cheese} y revuelve {time} sin que hierva, hasta que empiece a fundirse. Vierte sobre {el potato}."
-  tips: "En Bogotá se pelan solo a medias, a franjas."
+  sauce: "Agrega {el cream+cheese} y remueve {time}, sin dejar que hierva, hasta que la salsa empiece a quedar cremosa. Viértela sobre {el potato}."
+  tips: "En Bogotá, {el potato.pl} se pelan solo a medias, dejando franjas de piel."
 pt:
   title: Papas chorreadas
   base: "Enquanto isso, refogue {o scallion+tomato+cumin+salt} {no butter} em fogo baixo por {time}."

@@ -20,10 +20,10 @@ en:
 es:
   title: Patacones
   aka: [plátano verde frito, tostón]
-  soften: "Corta {el plantain} en trozos de {4 cm} y fríelos {time}, hasta que estén blandos y amarillos, sin dorarse. Escurre."
-  smash: "Aún calientes, aplástalos a {5 mm} entre dos tablas aceitadas.[ Frótalos con {el garlic}.]"
-  crisp: "Sube el aceite a {temp} y fríelos de nuevo {time}, hasta que estén crujientes. Escurre y espolvorea con {el salt}."
-  tips: "Para pelar, corta las puntas, raja la cáscara a lo largo y levántala con una cuchara."
+  soften: "Corta {el plantain} en trozos de {4 cm} y fríelos {time}, hasta que estén blandos y amarillos, sin que lleguen a dorarse. Escúrrelos."
+  smash: "Mientras aún están calientes, aplástalos entre dos tablas aceitadas hasta que tengan {5 mm} de grosor.[ Frótalos con {el garlic}.]"
+  crisp: "Sube la temperatura del aceite a {temp} y fríelos de nuevo {time}, hasta que estén crujientes. Escúrrelos y espolvoréalos con {el salt}."
+  tips: "Para pelar {el plantain}, corta las puntas, haz un corte a lo largo de la cáscara y levántala con una cuchara."
 pt:
   title: Patacones
   soften: "Corte {o plantain} em pedaços de {4 cm} e frite por {time}, até amaciar sem dourar. Escorra."

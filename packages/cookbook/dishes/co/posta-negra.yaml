@@ -41,9 +41,9 @@ fr:
   title: "Posta negra de Carthagène"
   marinate: "Frottez {le beef} avec {le garlic+worcester+salt} et laissez mariner {time} au frais."
   brown: "Faites fondre {le panela} dans {le oil} à feu moyen. Épongez la viande et faites-la brunir {time} dans ce caramel, sur toutes les faces."
-  braise: "Ajoutez {le onion+tomato+cola+clove}, avec la marinade et de l'eau à mi-hauteur. Couvrez et laissez mijoter {time} en retournant parfois, jusqu'à ce que la viande soit tendre."
+  braise: "Ajoutez {le onion+tomato+cola+clove}, puis la marinade et de l'eau jusqu'à mi-hauteur. Couvrez et laissez mijoter {time}, en retournant la viande de temps en temps, jusqu'à ce qu'elle soit tendre."
   reduce: "Tranchez la viande. Filtrez la sauce, réduisez-la {time} et nappez-en les tranches."
-  tips: "Visez un brun foncé : brûlé, le sucre rend la sauce amère."
+  tips: "Le caramel doit être brun foncé, sans brûler, sinon la sauce sera amère."
 de:
   title: "Posta negra (Schmorbraten aus Cartagena)"
   marinate: "{Den beef} mit {garlic+worcester+salt} einreiben und {time} kühlen."

@@ -36,9 +36,9 @@ es:
 pt:
   title: Sancocho colombiano
   broth: "Ferva {o water} com {o chicken+scallion+garlic+cumin+annatto+salt} e retire a espuma. Junte {o plantain+corn} e cozinhe por {time2}."
-  roots: "Acrescente {o cassava+potato} e cozinhe com a panela meio tampada por {time}, até a carne estar bem cozida, tudo macio e o caldo encorpado."
+  roots: "Acrescente {o cassava+potato} e cozinhe por {time}, com a tampa entreaberta, até a carne ficar bem cozida, os legumes amolecerem e o caldo encorpar."
   finish: "Junte {o cilantro}, tampe e espere {time} fora do fogo."
-  tips: "Retire o fio duro do centro {do cassava} antes de cozinhar."
+  tips: "Retire a fibra dura do centro {do cassava} antes de cozinhar."
   serve: "Com {rice} e {avocado.sg}."
 fr:
   title: Sancocho colombien

@@ -25,8 +25,8 @@ es:
   title: "Sobrebarriga en salsa criolla"
   simmer: "Corta {el beef} en porciones y cocínalas {time} con {el water+garlic+salt}, con tapa y a fuego suave, hasta que la carne ceda al pincharla con un tenedor."
   fry: "Sofríe {el onion} en {el oil}, añade {el tomato+cumin+annatto} y cocina {time}, hasta tener un guiso espeso."
-  finish: "Agrega la carne y dos cucharones de su líquido. Cocina {time} a fuego suave, bañándola a menudo."
-  tips: "Déjale una capa fina de grasa para que quede jugosa."
+  finish: "Agrega la carne y dos cucharones de su caldo. Cocínala {time} a fuego suave, bañándola a menudo con la salsa."
+  tips: "Al limpiar la carne, déjale una capa fina de grasa para que quede jugosa."
   serve: "Con {rice}, {potato} y {avocado.sg}."
 pt:
   title: "Sobrebarriga ao molho crioulo"
@@ -37,11 +37,11 @@ pt:
   serve: "Com {rice}, {potato} e {avocado.sg}."
 fr:
   title: "Sobrebarriga en sauce créole"
-  simmer: "Détaillez {le beef} en portions et laissez frémir {time} à couvert avec {le water+garlic+salt}, jusqu'à ce que la viande cède sous la fourchette."
+  simmer: "Détaillez {le beef} en portions et faites-les mijoter {time} à couvert avec {le water+garlic+salt}, jusqu'à ce que la viande cède sous la fourchette."
   fry: "Faites fondre {le onion} dans {le oil}, ajoutez {le tomato+cumin+annatto} et laissez compoter {time}."
   finish: "Ajoutez la viande et deux louches de son bouillon de cuisson. Laissez mijoter {time} en arrosant souvent."
-  tips: "Gardez une fine couche de gras pour le moelleux."
-  serve: "Avec {du rice}, {du potato} et {du avocado}."
+  tips: "Laissez une fine couche de gras sur la viande : elle restera plus moelleuse."
+  serve: "Avec {du rice}, {du potato} et {du avocado.sg}."
 de:
   title: "Sobrebarriga in kreolischer Sauce"
   simmer: "{Den beef} in Portionsstücke schneiden und mit {dem water+garlic+salt} zugedeckt {time} köcheln lassen, bis das Fleisch sehr weich ist."

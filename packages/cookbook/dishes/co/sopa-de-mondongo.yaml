@@ -35,7 +35,7 @@ es:
   serve: "Con {rice}, {avocado.sg} y {banana.sg}."
 pt:
   title: "Sopa de mondongo colombiana"
-  boil: "Esfregue {o tripe} com o suco {do lime} e enxágue. Cozinhe {no water} por {time}, com tampa, até amaciar. Pique em cubinhos e ponha de novo na panela."
+  boil: "Esfregue {o tripe} com o suco {do lime} e enxágue. {tripe=Cozinhe-o} {no water} por {time}, com a panela tampada, até {tripe=ficar macio}. {tripe=Corte-o} em cubinhos e {tripe=devolva-o} à panela."
   fry: "Refogue {o onion+tomato+cumin} {no oil} por {time} e junte à panela."
   simmer: "Acrescente {o pork+potato+carrot+salt}. Cozinhe por {time}, até a carne ficar bem cozida e a sopa engrossar.[ Finalize com {o cilantro}.]"
   tips: "Na panela de pressão, o primeiro cozimento leva um terço do tempo."

@@ -26,9 +26,9 @@ pt:
   tips: "Espere a casca ficar quase preta."
 fr:
   title: Tajadas (plantains mûrs frits)
-  cut: "Pelez {le plantain} et coupez en biais, en longues tranches de {1 cm}."
-  fry: "Chauffez {le oil} à feu moyen et faites frire les tranches en plusieurs fois, en les retournant, jusqu'à ce que les bords caramélisent. Égouttez sur du papier."
-  tips: "Attendez que la peau soit presque noire."
+  cut: "Pelez {le plantain} et {plantain=coupez-le} en biais, en longues tranches de {1 cm} d'épaisseur."
+  fry: "Chauffez {le oil} à feu moyen et faites frire les tranches en plusieurs fois, en les retournant, jusqu'à ce que les bords caramélisent. Égouttez-les sur du papier absorbant."
+  tips: "Laissez mûrir {le plantain.pl} jusqu'à ce que leur peau soit presque noire."
 de:
   title: Tajadas (gebratene reife Kochbananen)
   cut: "{Den plantain} schälen und schräg in lange, {1 cm} dicke Scheiben schneiden."

@@ -32,8 +32,8 @@ es:
   title: "Tamales colombianos"
   marinate: "Tritura {el onion+garlic+cumin+annatto+salt} con un poco de agua. Adoba {el pork+chicken} con dos tercios de este aliño y refrigera {time}."
   dough: "Mezcla {el flour} con {el stock} y el aliño reservado hasta tener una masa blanda."
-  wrap: "Pasa {el leaf} por la llama para {leaf=ablandarlo}. Extiende masa en cada hoja, pon carne con {el potato+carrot+pea}, cubre con más masa, cierra bien y amarra."
-  steam: "Cocina al vapor {time}, con tapa y reponiendo agua, hasta que la masa esté firme y la carne bien cocida."
+  wrap: "Pasa {el leaf} por la llama para {leaf=ablandarlo}. Extiende una porción de masa en cada hoja, reparte encima la carne, {el potato+carrot+pea} y cubre con más masa. Cierra bien los tamales y amárralos."
+  steam: "Cocina los tamales al vapor {time} en una olla tapada, reponiendo el agua cuando haga falta, hasta que la masa esté firme y la carne, bien cocida."
   tips: "Si un envoltorio se rompe, refuérzalo con papel de aluminio."
 pt:
   title: "Tamales colombianos"

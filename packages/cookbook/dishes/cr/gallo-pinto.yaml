@@ -26,7 +26,7 @@ es:
   title: Gallo pinto
   aka: [pinto tico]
   base: "Sofríe {el onion+bell+garlic} en {el oil} {time} a fuego medio."
-  warm: "Agrega {el beans+sauce} con un cucharón del líquido de cocción y cocina {time}, hasta que casi se seque."
+  warm: "Agrega {el beans} con un cucharón de su caldo de cocción[ y {el sauce}]. Cocina {time}, hasta que el líquido se haya evaporado casi por completo."
   toss: "Incorpora {el rice} y sofríe {time}, hasta que tome un color parejo y esté muy caliente. Ajusta de {salt} y agrega {el cilantro}."
   serve: "En el desayuno, con {plantain.sg} frito y {egg.pl}."
 pt:

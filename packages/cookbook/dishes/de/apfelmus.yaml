@@ -20,8 +20,8 @@ es:
   title: Puré de manzana casero
   aka: [puré de manzana]
   stew: "Lleva a ebullición {el apple+water+lemon+cinnamon}, tapa y cuece {time} a fuego suave, removiendo alguna vez, hasta que la fruta se deshaga."
-  mash: "[Retira {el cinnamon}. ]Aplasta o tritura.[ Endulza al gusto con {el sugar}.] Sirve tibio o frío."
-  tips: "Sabe mejor si mezclas variedades ácidas y dulces."
+  mash: "[Retira {el cinnamon}. ]Aplasta o tritura la fruta hasta obtener un puré.[ Endúlzalo al gusto con {el sugar}.] Sírvelo tibio o frío."
+  tips: "El puré sabe mejor si combinas variedades de manzana ácidas y dulces."
 pt:
   title: Purê de maçã caseiro
   aka: [purê de maçã]

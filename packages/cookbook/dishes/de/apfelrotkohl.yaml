@@ -27,11 +27,11 @@ en:
 es:
   title: Rotkohl con manzana
   aka: [lombarda con manzana, repollo morado agridulce]
-  knead: "Masajea {el cabbage} con {el vinegar+salt} hasta que brille."
-  fry: "Rehoga {el onion+apple} con {el sugar} en una olla con {el fat} {time}."
-  braise: "Añade {el cabbage+juice+bay+clove}, tapa y estofa {time} a fuego suave, removiendo a veces, hasta que se ablande."
+  knead: "Añade {el vinegar+salt} {al cabbage} y {cabbage=estrújalo} con las manos hasta que {cabbage=esté brillante}."
+  fry: "Calienta {el fat} en una olla y rehoga {el onion+apple} con {el sugar} durante {time}."
+  braise: "Añade {el cabbage+juice+bay+clove}, tapa y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que {el cabbage} {cabbage=esté tierno}."
   finish: "Deja evaporar el líquido y retira las especias.[ Incorpora {el jelly}.]"
-  tips: "Gana al recalentarse y se congela bien."
+  tips: "Esta guarnición está aún mejor recalentada y se puede congelar."
 pt:
   title: "{Cabbage} agridoce à alemã"
   aka: [repolho roxo com maçã]

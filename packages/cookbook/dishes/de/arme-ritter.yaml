@@ -26,8 +26,8 @@ es:
   aka: [torrijas alemanas]
   dip: "Bate {el milk+egg+salt} con un tercio {del sugar} en un plato hondo. Empapa bien {el bread} por ambos lados."
   fry: "Dora las rebanadas por tandas en {el butter} {time} por lado a fuego medio, hasta que el centro cuaje."
-  finish: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea en caliente."
-  tips: "Cuanto más secas estén las rebanadas, más absorben sin romperse."
+  finish: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea con esta mezcla las rebanadas aún calientes."
+  tips: "Cuanto más secas estén las rebanadas, más líquido absorberán sin romperse."
   serve: "Con {apple-sauce} o {custard}."
 pt:
   title: "Rabanada alemã (Arme Ritter)"

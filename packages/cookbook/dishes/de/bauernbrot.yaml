@@ -34,8 +34,8 @@ pt:
   title: Pão camponês alemão
   aka: [pão alemão de centeio]
   knead: "Sove {o flour+rye+yeast+water+vinegar+caraway+salt} por {time}. A massa fica pegajosa."
-  shape: "Forme uma bola firme e deixe por {time2}, com a emenda para baixo, em uma tigela com pano enfarinhado. Ponha no forno uma panela de ferro com tampa."
-  bake: "Vire a massa para dentro da panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até escurecer e soar oco."
+  shape: "Forme uma bola firme e deixe-a crescer por {time2}, com a emenda para baixo, em uma tigela forrada com um pano enfarinhado. Ponha no forno uma panela de ferro com tampa."
+  bake: "Vire a massa para dentro da panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até a crosta escurecer e fazer um som oco quando se bate nela."
   cool: "Deixe esfriar sobre uma grade por {time} antes de cortar."
   tips: "Trabalhe com as mãos molhadas em vez de juntar mais {flour}."
 fr:

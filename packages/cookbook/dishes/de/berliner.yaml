@@ -29,7 +29,7 @@ es:
   aka: [berlinas, berlines, bolas de fraile]
   knead: "Amasa {el flour+milk+yeast+sugar+egg+salt} con {el butter} {time}, hasta obtener una masa suave y brillante."
   shape: "Forma bolas lisas de {6 cm}, aplánalas un poco y déjalas {time2} bajo un paño, hasta que estén muy hinchadas."
-  fry: "Fríe pocas a la vez, {time} por lado, hasta que se doren y quede una franja clara. Escurre."
+  fry: "Fríe las berlinesas en tandas pequeñas, {time} por lado, hasta que estén doradas y les quede una franja clara alrededor. Escúrrelas."
   fill: "Rellénalas por un lado con {el jam}, usando una boquilla larga, y espolvoréalas con {el icing}."
   tips: "La franja clara indica que han crecido lo suficiente."
 pt:

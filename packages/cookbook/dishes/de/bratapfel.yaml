@@ -23,9 +23,9 @@ en:
 es:
   title: Manzanas asadas rellenas a la alemana
   aka: [manzanas rellenas al horno]
-  fill: "Corta la parte superior {del apple} a modo de tapa y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena la fruta."
-  bake: "Colócala en una fuente pequeña, reparte {el butter}, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
-  tips: "Marca la piel alrededor con un cuchillo para que no reviente."
+  fill: "Corta la parte superior {del apple} a modo de tapa y {apple=quítale/quítales} el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y reparte este relleno en los huecos."
+  bake: "Coloca {el apple} en una fuente pequeña, reparte {el butter} por encima, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
+  tips: "Haz un corte superficial alrededor de cada manzana para que la piel no reviente."
   serve: "Recién salidas del horno, con {custard}."
 pt:
   title: Maçãs assadas recheadas à alemã

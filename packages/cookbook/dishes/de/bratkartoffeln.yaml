@@ -29,10 +29,10 @@ es:
   tips: "Quedan más crujientes si las hierves la víspera. No tapes la sartén."
 pt:
   title: Batatas salteadas alemãs
-  slice: "Deixe {o potato} esfriar por {time}, descasque e corte em rodelas de {5 mm}."
+  slice: "Deixe {o potato} {potato=esfriar/esfriarem} por {time}, {potato=descasque-o} e corte em rodelas de {5 mm}."
   fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto, e espalhe as rodelas. Não mexa por {time}; vire e doure por mais {time2}."
   finish: "Junte {o onion+bacon} e frite por {time}, até dourar. Tempere só no fim com {o salt+pepper+marjoram}."
-  tips: "Ficam mais crocantes se forem cozidas na véspera. Não tampe a frigideira."
+  tips: "Para um resultado mais crocante, cozinhe {o potato} na véspera e não tampe a frigideira."
 fr:
   title: Pommes de terre sautées à l'allemande
   slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles de {5 mm}."

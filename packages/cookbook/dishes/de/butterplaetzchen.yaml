@@ -23,15 +23,15 @@ en:
 es:
   title: Galletas alemanas de Navidad
   knead: "Amasa rápido {el flour+butter+sugar+yolk+vanilla+salt} hasta obtener una masa lisa."
-  cut: "Estira por partes a {4 mm}, corta figuras y pásalas a bandejas con papel."
-  bake: "Hornea {time}, hasta que los bordes se doren apenas, y deja enfriar {time2}.[ Mezcla {el icing} con {el lemon} y píntalas.]"
+  cut: "Estira la masa por partes hasta que tenga {4 mm} de grosor, corta figuras y pásalas a bandejas forradas con papel de horno."
+  bake: "Hornéalas {time}, hasta que los bordes empiecen a dorarse, y déjalas enfriar {time2}.[ Mezcla {el icing} con {el lemon} y cúbrelas con este glaseado.]"
   tips: "Mantén en frío la masa que no estés estirando."
 pt:
   title: Amanteigados alemães de Natal
   aka: [bolacha pintada]
   knead: "Amasse rapidamente {o flour+butter+sugar+yolk+vanilla+salt} até a massa ficar lisa."
-  cut: "Estenda aos poucos, com {4 mm} de espessura, corte as figuras e passe para assadeiras forradas."
-  bake: "Asse por {time}, até as bordas corarem, e deixe esfriar por {time2}.[ Misture {o icing} com {o lemon} e pincele.]"
+  cut: "Estenda uma parte da massa de cada vez, com {4 mm} de espessura. Corte os biscoitos com cortadores e passe-os para assadeiras forradas."
+  bake: "Asse por {time}, até as bordas dourarem, e deixe esfriar por {time2}.[ Misture {o icing} com {o lemon} e pincele os biscoitos com esse glacê.]"
   tips: "Mantenha na geladeira a massa que ainda não for estender."
 fr:
   title: Sablés de Noël allemands

@@ -33,17 +33,17 @@ pt:
   title: Dampfnudeln
   aka: [pãezinhos alemães no vapor]
   knead: "Sove {o flour+milk+yeast+salt} com metade {do butter+sugar} por {time}, até a massa ficar lisa e elástica."
-  shape: "Molde bolas lisas de {5 cm} e deixe sob um pano por {time2}."
-  steam: "Ferva {o water} com o resto {do butter+sugar} em uma panela larga e grossa e arrume as bolas. Tampe bem e cozinhe em fogo baixo por {time}, até ouvir o fundo estalar. Deixe {time2} fora do fogo, sem abrir."
-  tips: "Não levante a tampa enquanto cozinham, ou murcham."
-  serve: "Com a crosta para cima e {custard}."
+  shape: "Modele bolas lisas de {5 cm}, cubra-as com um pano e deixe crescer por {time2}."
+  steam: "Em uma panela larga de fundo grosso, ferva {o water} com o restante {do butter+sugar} e arrume nela as bolas. Tampe bem e cozinhe em fogo baixo por {time}, até ouvir estalos no fundo da panela. Deixe descansar por {time2} fora do fogo, sem destampar."
+  tips: "Não levante a tampa durante o cozimento, senão os pãezinhos murcham."
+  serve: "Com a crosta virada para cima, acompanhados de {custard}."
 fr:
   title: Dampfnudeln
   aka: [dampfnudle]
   knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec la moitié {du butter+sugar}, jusqu'à obtenir une pâte lisse et élastique."
   shape: "Formez des boules lisses de {5 cm} et laissez gonfler {time2} sous un torchon."
   steam: "Faites frémir {le water} avec le reste {du butter+sugar} dans une large cocotte et rangez-y les boules. Couvrez bien et cuisez {time} à feu doux, jusqu'à ce que le fond grésille. Attendez {time2} hors du feu, sans ouvrir."
-  tips: "Ne soulevez pas le couvercle pendant la cuisson : elles retomberaient."
+  tips: "Ne soulevez pas le couvercle pendant la cuisson : les boules retomberaient."
   serve: "Croûte vers le haut, avec {du custard}."
 de:
   title: Dampfnudeln

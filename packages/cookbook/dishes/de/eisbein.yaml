@@ -31,8 +31,8 @@ pt:
 fr:
   title: Eisbein (jarret à la berlinoise)
   simmer: "Couvrez {le hock} d'eau froide, portez à ébullition et écumez. Ajoutez {le onion+bay+allspice} et laissez frémir {time} à couvert, sans saler, jusqu'à ce que la viande se détache de l'os."
-  kraut: "Vers la fin, faites étuver {le kraut} {time} avec une louche du jus de cuisson. Servez la viande dessus."
-  serve: "Avec {du boiled-potato} et {du mustard}."
+  kraut: "Vers la fin de la cuisson, faites étuver {le kraut} {time} avec une louche de bouillon. Servez la viande par-dessus."
+  serve: "Avec {du potato.pl} à l'eau et {du mustard}."
 de:
   title: Eisbein mit Sauerkraut
   aka: [Berliner Eisbein, Surhaxe]

@@ -42,10 +42,10 @@ pt:
 fr:
   title: Canard rôti à l'allemande
   aka: [canard rôti]
-  stuff: "Frottez {le duck} dedans et dehors avec {le salt+marjoram}. Garnissez avec {le apple+onion}, fermez avec des piques et piquez la peau sous les cuisses. Mettez dans le plat à rôtir le surplus de garniture."
-  roast: "Posez la volaille, poitrine dessous, dans un plat avec {le stock}. Enfournez {time}, en la retournant à mi-cuisson et en l'arrosant, jusqu'à ce que les cuisses soient tendres et le jus clair."
+  stuff: "Frottez l'intérieur et l'extérieur {du duck} avec {le salt+marjoram}. Garnissez la volaille avec {le apple+onion}, fermez-la avec des cure-dents et piquez la peau sous les cuisses. Mettez le surplus de garniture dans un plat à rôtir."
+  roast: "Posez la volaille dans le plat, poitrine vers le bas, et versez {le stock}. Enfournez {time}, en la retournant à mi-cuisson et en l'arrosant, jusqu'à ce que les cuisses soient tendres et que le jus qui s'en écoule soit clair."
   crisp: "Versez le jus dans une casserole. Faites dorer {le duck} {time} à {temp}, jusqu'à ce que la peau croustille, puis laissez reposer."
-  gravy: "Dégraissez le jus, portez à ébullition et liez avec {le starch} {starch=délayé} à l'eau froide. Découpez et servez avec la sauce."
+  gravy: "Dégraissez le jus, portez-le à ébullition et liez-le avec {le starch} {starch=délayé} dans un peu d'eau froide. Découpez la volaille et servez-la avec la sauce."
   serve: "Avec {du red-cabbage} et {du potato-dumpling}."
 de:
   title: Entenbraten

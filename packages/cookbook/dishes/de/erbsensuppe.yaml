@@ -34,9 +34,9 @@ pt:
   title: Sopa de ervilha alemã
   fry: "Refogue {o bacon+leek} {no oil} por {time}."
   simmer: "Junte {o pea+stock}, ferva em fogo alto por {time} e retire a espuma. Tampe e cozinhe em fogo baixo por {time2}."
-  veg: "Acrescente {o potato+carrot+celeriac+marjoram} e cozinhe por {time}, mexendo sempre, até engrossar."
+  veg: "Acrescente {o potato+carrot+celeriac+marjoram} e cozinhe por {time}, mexendo com frequência, até a sopa engrossar."
   finish: "[Aqueça {o sausage} na sopa. ]Acerte {o salt}."
-  tips: "Ao esfriar, engrossa muito: reaqueça com um pouco de água."
+  tips: "A sopa engrossa muito ao esfriar: reaqueça-a com um pouco de água."
 fr:
   title: Soupe de pois cassés à l'allemande
   fry: "Faites revenir {le bacon+leek} {time} dans {le oil}."

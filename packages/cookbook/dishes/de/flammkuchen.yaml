@@ -40,7 +40,7 @@ fr:
   title: Tarte flambée
   aka: [flammekueche alsacienne, flamme]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}. Glissez une plaque dans le four."
-  top: "Formez un pâton pour deux personnes et abaissez chacun à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, ajoutez le reste du sel, étalez finement ce mélange sur la pâte et répartissez {le onion+bacon}."
+  top: "Divisez la pâte en comptant un pâton pour deux personnes, et abaissez chaque pâton à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, puis ajoutez le reste du sel. Étalez ce mélange en fine couche sur la pâte et répartissez dessus {le onion+bacon}."
   bake: "Enfournez une tarte à la fois, pendant {time}, sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur."
   tips: "Garnissez peu, pour que la pâte croustille."
 de:

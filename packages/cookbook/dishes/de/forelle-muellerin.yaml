@@ -25,8 +25,8 @@ es:
   aka: [trucha meunière]
   dust: "Seca {el trout}, {trout=sazónalo} por dentro y por fuera con {el salt+pepper} y {trout=pásalo} por {el flour}."
   fry: "{trout=Fríelo} en una sartén grande con {el oil} {time} a fuego medio. Da la vuelta al pescado con cuidado y déjalo {time2} más, hasta que la piel esté crujiente y la carne, opaca junto a la espina."
-  sauce: "Pásalo a platos calientes y limpia la sartén. Tuesta ahí {el butter}, añade {el lemon+parsley} y vierte por encima."
-  tips: "Está en su punto cuando la aleta dorsal sale sin esfuerzo."
+  sauce: "Pásalo a platos calientes y limpia la sartén. Calienta en ella {el butter} hasta que se tueste, añade {el lemon+parsley} y vierte esta salsa sobre el pescado."
+  tips: "El pescado está en su punto cuando la aleta dorsal se desprende sin esfuerzo."
 pt:
   title: Truta à meunière
   aka: [truta à moleira]

@@ -36,9 +36,9 @@ pt:
   serve: "Com {potato.pl} cozidas."
 fr:
   title: Sauce verte de Francfort
-  blend: "Hachez {le parsley+chives+chervil+sorrel+cress} et mixez brièvement avec {le yogurt}."
-  stir: "Incorporez à la cuillère {le cream+mustard+vinegar}, rectifiez en {salt} et réfrigérez {time}."
-  finish: "Servez froid[, avec {le egg} {egg=coupé} en deux]."
+  blend: "Hachez {le parsley+chives+chervil+sorrel+cress}, puis mixez-les brièvement avec {le yogurt}."
+  stir: "Incorporez à la cuillère {le cream+mustard+vinegar}. Goûtez, ajoutez {du salt} si nécessaire et réfrigérez {time}."
+  finish: "Servez la sauce bien froide[, avec {le egg} {egg=coupé} en deux]."
   serve: "Avec {du potato.pl} à l'eau."
 de:
   title: Frankfurter Grüne Soße

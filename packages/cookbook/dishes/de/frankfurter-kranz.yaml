@@ -26,20 +26,20 @@ en:
   tips: "It slices best the next day."
 es:
   title: Corona de Fráncfort
-  bake: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} y luego {el flour+powder}. Hornea {time} en un molde de corona de {pan 24} engrasado, hasta que un palillo salga limpio. Desmolda y deja enfriar."
-  cook: "Disuelve {el custard} y la mitad del azúcar restante en {el milk} y hierve, removiendo, hasta que espese. Cubre con film pegado a la superficie y deja enfriar a temperatura ambiente."
-  brittle: "Funde el azúcar que queda hasta que se dore y añade {el nuts}. Deja enfriar sobre papel de horno y machaca."
-  whip: "Bate el resto {del butter} hasta que blanquee y añade la mezcla cocida a cucharadas. Todo debe estar a la misma temperatura, o se corta."
-  fill: "Corta la corona en tres capas y rellénala con {el jelly} y la mitad del relleno. Cúbrela con el resto y pega el crocante."
+  bake: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} y luego {el flour+powder}. Vierte la masa en un molde de corona de {pan 24} engrasado y hornea {time}, hasta que, al pincharla con un palillo, este salga limpio. Desmolda la corona y déjala enfriar."
+  cook: "Disuelve {el custard} y la mitad del azúcar restante en {el milk} y hierve, removiendo, hasta obtener una crema espesa. Cúbrela con film pegado a la superficie y déjala enfriar a temperatura ambiente."
+  brittle: "Funde el azúcar que queda hasta que se dore y añade {el nuts}. Deja enfriar este crocante sobre papel de horno y machácalo."
+  whip: "Bate el resto {del butter} hasta que blanquee y añade la crema a cucharadas. Ambas deben estar a la misma temperatura para que la mezcla no se corte."
+  fill: "Corta la corona en tres capas y rellénala con {el jelly} y la mitad de la crema. Cúbrela con la crema restante y reparte el crocante por toda la superficie."
   tips: "Se corta mejor al día siguiente."
 pt:
   title: Coroa de Frankfurt
-  bake: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e depois {o flour+powder}. Asse por {time} em forma de anel de {pan 24} untada, até o palito sair limpo. Desenforme e deixe esfriar."
+  bake: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e depois {o flour+powder}. Asse por {time} em uma forma de {pan 24} com furo no meio, untada, até o palito sair limpo. Desenforme e deixe esfriar."
   cook: "Dissolva {o custard} e metade do açúcar restante {no milk} e ferva, mexendo, até engrossar. Cubra a superfície do creme e deixe chegar à temperatura ambiente."
   brittle: "Derreta o açúcar que sobrou até dourar e junte {o nuts}. Deixe esfriar sobre um tapete de silicone e parta em pedacinhos."
-  whip: "Bata o resto {do butter} até clarear e junte a mistura cozida às colheradas. Tudo deve estar à mesma temperatura, senão o creme talha."
-  fill: "Corte o bolo em três camadas e recheie com {o jelly} e metade do recheio. Cubra com o resto e aplique o crocante."
-  tips: "No dia seguinte, é mais fácil de cortar."
+  whip: "Bata o restante {do butter} até clarear e junte o creme cozido às colheradas. Os dois devem estar à mesma temperatura, senão a mistura talha."
+  fill: "Corte o bolo em três camadas e recheie-o com {o jelly} e metade do creme. Cubra-o com o restante do creme e espalhe o crocante por toda a superfície."
+  tips: "O bolo fica mais fácil de cortar no dia seguinte."
 fr:
   title: Couronne de Francfort
   bake: "Fouettez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder}. Enfournez {time} dans un moule à savarin graissé de {pan 24} : une lame doit ressortir sèche. Démoulez et laissez refroidir."

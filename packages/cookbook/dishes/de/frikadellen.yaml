@@ -26,8 +26,8 @@ es:
   title: Frikadellen
   aka: [albóndigas alemanas, hamburguesas alemanas]
   soften: "Remoja {el roll} en agua tibia. Mientras, sofríe {el onion} {time} con un poco {del oil}."
-  shape: "Exprime el pan y amásalo con {el meat+onion+egg+mustard+marjoram+salt+pepper} hasta que ligue. Con las manos mojadas, forma discos de {2 cm} de grosor."
-  fry: "Fríelos en el resto del aceite {time} a fuego medio y {time2} por el otro lado, hasta que estén bien hechos, sin partes rosadas."
+  shape: "Escurre bien el pan y amásalo con {el meat+onion+egg+mustard+marjoram+salt+pepper} hasta obtener una mezcla homogénea. Con las manos mojadas, forma discos de {2 cm} de grosor."
+  fry: "Fríelos en el resto del aceite a fuego medio, {time} por un lado y {time2} por el otro, hasta que estén bien hechos, sin partes rosadas."
   tips: "Espera a que formen costra antes de girarlos y no se romperán."
 pt:
   title: Frikadellen
@@ -42,7 +42,7 @@ fr:
   soften: "Faites tremper {le roll} dans l'eau tiède. Pendant ce temps, faites fondre {le onion} {time} dans un peu {de oil}."
   shape: "Essorez le pain et malaxez-le avec {le meat+onion+egg+mustard+marjoram+salt+pepper}. Les mains mouillées, formez des palets de {2 cm} d'épaisseur."
   fry: "Poêlez-les dans le reste d'huile {time} à feu moyen, puis {time2} sur l'autre face, jusqu'à ce qu'ils soient cuits à cœur, sans trace rosée."
-  tips: "Attendez qu'une croûte se forme pour les retourner : ils ne casseront pas."
+  tips: "Attendez qu'une croûte se forme avant de retourner les palets : ils ne se déferont pas."
 de:
   title: Frikadellen
   aka: [Bouletten, Fleischküchle, Fleischlaberl, faschierte Laibchen, Hacktätschli, Klopse]

@@ -28,10 +28,10 @@ en:
 es:
   title: Ganso asado a la alemana
   aka: [oca asada, ganso de Navidad]
-  stuff: "Retira los menudos y la grasa suelta {del goose}. Frota por dentro y por fuera con {el salt+pepper}, rellena con {el apple+onion+marjoram} y cierra con palillos. Pincha la piel bajo las patas."
-  roast: "Asa el ave {time} boca abajo en una fuente honda con {el stock}. Dale la vuelta y ásala {time2} más, retirando la grasa a ratos, hasta que la carne esté bien hecha y el jugo salga claro."
+  stuff: "Retira los menudos y la grasa suelta {del goose}. {goose=Frótalo} por dentro y por fuera con {el salt+pepper} y {goose=rellénalo} con {el apple+onion+marjoram}. Cierra la abertura con palillos y pincha la piel por debajo de los muslos."
+  roast: "Hornea el ave {time} con la pechuga hacia abajo en una fuente honda con {el stock}. Dale la vuelta y hornéala {time2} más, retirando la grasa de vez en cuando, hasta que la carne esté bien hecha y el jugo salga claro."
   crisp: "Pásala a una rejilla sobre una bandeja y ásala a {temp} durante {time}, hasta que la piel esté crujiente."
-  sauce: "Deja reposar {time} antes de trinchar. Mientras, desgrasa y cuela el jugo y hiérvelo con {el starch} {starch=disuelto} en agua fría."
+  sauce: "Déjala reposar {time} antes de trincharla. Mientras tanto, desgrasa y cuela el jugo y hiérvelo con {el starch} {starch=disuelto} en agua fría."
   tips: "Guarda la grasa para dorar {potato.pl}."
   serve: "Con {red-cabbage} y {potato-dumpling}."
 pt:
@@ -46,9 +46,9 @@ pt:
 fr:
   title: Oie rôtie de Noël
   aka: [oie rôtie aux pommes, oie de la Saint-Martin]
-  stuff: "Ôtez les abats et l'excès de gras {du goose}. Frottez dedans et dehors avec {le salt+pepper}, garnissez avec {le apple+onion+marjoram} et fermez avec des piques. Piquez la peau sous les cuisses."
+  stuff: "Ôtez les abats et l'excès de gras {du goose}. Frottez l'intérieur et l'extérieur de la volaille avec {le salt+pepper}, garnissez-la avec {le apple+onion+marjoram}, puis fermez-la avec des cure-dents. Piquez la peau sous les cuisses."
   roast: "Enfournez la volaille {time}, dos vers le haut, dans un plat creux avec {le stock}. Retournez-la et faites-la rôtir {time2} en retirant le gras de temps en temps, jusqu'à cuisson à cœur : le jus doit couler clair."
-  crisp: "Posez-la sur une grille au-dessus d'une plaque et faites croustiller {time} à {temp}."
+  crisp: "Posez-la sur une grille au-dessus d'une plaque et enfournez-la {time} à {temp}, jusqu'à ce que la peau croustille."
   sauce: "Laissez reposer {time} avant de découper. Dégraissez et filtrez le jus, puis faites-le bouillir avec {le starch} {starch=délayé} à l'eau froide."
   tips: "Gardez le gras pour faire sauter {du potato.pl}."
   serve: "Avec {du red-cabbage} et {du potato-dumpling}."

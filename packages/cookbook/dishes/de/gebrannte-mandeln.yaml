@@ -34,8 +34,8 @@ fr:
   title: Amandes caramélisées
   aka: [chouchous aux amandes]
   boil: "Portez {le water+sugar+cinnamon} à ébullition dans une poêle. Ajoutez {le almond} et remuez {time} à feu assez vif, jusqu'à ce que le sirop devienne sableux."
-  glaze: "Baissez le feu et remuez {time}, jusqu'à ce qu'il refonde en partie et brille."
-  cool: "Versez sur du papier cuisson et séparez à la fourchette, car c'est brûlant. Laissez refroidir {time}."
+  glaze: "Baissez le feu et remuez {time}, jusqu'à ce que {le sugar} fonde de nouveau en partie et devienne brillant."
+  cool: "Versez {le almond} sur du papier cuisson et séparez-les à la fourchette, sans les toucher : elles sont brûlantes. Laissez refroidir {time}."
   tips: "Pour nettoyer la poêle, faites-y bouillir de l'eau."
 de:
   title: Gebrannte Mandeln

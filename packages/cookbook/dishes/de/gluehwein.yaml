@@ -23,8 +23,8 @@ es:
   aka: [vino caliente, vino especiado]
   heat: "Calienta {el wine} con {el orange+sugar+cinnamon+clove+anise} {time} a fuego suave, hasta que humee, sin que llegue a hervir."
   steep: "Tapa y deja reposar {time} fuera del fuego."
-  strain: "Vuelve a calentar y cuela en tazas."
-  tips: "Sin alcohol, hazlo con {grape-juice} y no lo endulces."
+  strain: "Vuelve a calentar {el wine}, {wine=cuélalo} y {wine=sírvelo} en tazas."
+  tips: "Para una versión sin alcohol, prepáralo con {grape-juice} y no lo endulces."
 pt:
   title: Vinho quente alemão
   aka: [vinho quente]
@@ -37,8 +37,8 @@ fr:
   aka: [vin chaud]
   heat: "Chauffez {le wine} {time} à feu doux avec {le orange+sugar+cinnamon+clove+anise}, sans laisser bouillir."
   steep: "Couvrez et laissez infuser {time} hors du feu."
-  strain: "Réchauffez et filtrez dans des tasses."
-  tips: "Sans alcool, préparez-le avec {du grape-juice}, sans sucrer."
+  strain: "Réchauffez le vin, filtrez-le et servez-le dans des tasses."
+  tips: "Pour une version sans alcool, remplacez le vin par {du grape-juice} et ne sucrez pas."
 de:
   title: Glühwein
   aka: [Gewürzwein]

@@ -21,9 +21,9 @@ en:
 es:
   title: Crema dulce de sémola
   aka: [sémola con leche]
-  boil: "Lleva a ebullición {el milk+sugar+salt}."
-  cook: "Añade {el semolina} en forma de lluvia, batiendo, y remueve {time} a fuego suave. Tapa y deja {time2} fuera del fuego."
-  finish: "Bate bien[ con {el butter}] y reparte en platos.[ Espolvorea con {el cinnamon}.]"
+  boil: "Lleva a ebullición {el milk} con {el sugar+salt}."
+  cook: "Añade {el semolina} en forma de lluvia, sin dejar de batir, y remueve {time} a fuego suave. Tapa y deja reposar {time2} fuera del fuego."
+  finish: "Bate bien la crema[ con {el butter}] y repártela en platos.[ Espolvoréala con {el cinnamon}.]"
   serve: "Con {apple-sauce} o fruta cocida."
 pt:
   title: "Mingau de {semolina}"

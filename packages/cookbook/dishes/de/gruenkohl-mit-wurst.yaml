@@ -32,8 +32,8 @@ pt:
   title: "Ensopado alemão de {kale}"
   wilt: "Refogue {o onion} {no fat} por {time}. Junte {o kale} aos punhados e deixe murchar por {time2}."
   stew: "Acrescente {o stock}, tampe e cozinhe em fogo baixo por {time}."
-  meats: "Ponha por cima {o sausage+pork}, tampe e deixe {time}, até cozinhar por completo. Retire e fatie."
-  finish: "Misture {o mustard+oats}, deixe engrossar por {time} e acerte {o salt}. Sirva com as fatias por cima."
+  meats: "Ponha por cima {o sausage+pork}, tampe e deixe no fogo por {time}, até que cozinhem por completo. Retire-os e corte em fatias."
+  finish: "Junte {o mustard+oats} à panela, deixe engrossar por {time} e acerte {o salt}. Sirva com {o sausage+pork} por cima."
   serve: "Com {potato.pl} cozidas ou salteadas."
 fr:
   title: Potée de chou kale à l'allemande

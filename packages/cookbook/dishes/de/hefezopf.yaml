@@ -38,9 +38,9 @@ pt:
   title: Trança doce alemã
   aka: [trança de Páscoa alemã]
   knead: "Sove {o flour+milk+yeast+sugar+salt} por {time}, juntando {o butter} na metade do tempo, até a massa ficar lisa e elástica.[ Incorpore {o raisin}.]"
-  plait: "Faça três cordões de {40 cm}, trance sem apertar e esconda as pontas. Ponha em uma assadeira forrada, cubra e deixe crescer por {time2}."
-  bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar e soar oca. Deixe esfriar sobre uma grade por {time2}."
-  tips: "Se a trança ficar apertada, rasga ao crescer."
+  plait: "Faça três cordões de massa de {40 cm}, trance-os sem apertar e dobre as pontas para baixo. Ponha a trança em uma assadeira forrada, cubra e deixe crescer por {time2}."
+  bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até a trança dourar e fazer um som oco quando se bate no fundo. Deixe esfriar sobre uma grade por {time2}."
+  tips: "Não aperte demais a trança, senão a massa rasga ao crescer."
 fr:
   title: Tresse briochée allemande
   aka: [tresse de Pâques]

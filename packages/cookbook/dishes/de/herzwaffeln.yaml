@@ -38,10 +38,10 @@ pt:
   repeat: "Repita com o resto da massa e deixe os waffles sobre uma grade, sem empilhar, para não amolecerem."
   serve: "Com {icing-sugar}, ou com {sour-cherry.pl} quentes e {whipped-cream}."
 fr:
-  title: Gaufres cœur allemandes
+  title: "Gaufres allemandes en forme de cœur"
   beat: "Battez {le butter+sugar+vanilla+salt} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   mix: "Incorporez {le flour+powder} en alternant avec {le milk}, pour obtenir une pâte épaisse."
-  bake: "Graissez le gaufrier chaud avec {le oil}, versez une petite louche et faites dorer {time}."
+  bake: "Graissez le gaufrier chaud avec {le oil}, versez-y une petite louche de pâte et faites dorer {time}."
   repeat: "Cuisez le reste de la pâte et posez les gaufres côte à côte sur une grille pour qu'elles restent croustillantes."
   serve: "Avec {du icing-sugar}, ou {du sour-cherry.pl} et {du whipped-cream}."
 de:

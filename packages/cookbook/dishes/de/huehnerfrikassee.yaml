@@ -24,9 +24,9 @@ en:
   serve: "With {rice}."
 es:
   title: Fricasé de pollo alemán
-  poach: "Cuece {el chicken+carrot+asparagus} en {el stock} {time} a fuego suave, hasta que la carne esté bien hecha. Cuela, guarda el líquido y trocea la carne."
-  roux: "Rehoga {el mushroom} en {el butter} {time}. Añade {el flour}, luego el líquido poco a poco, y cuece {time2}."
-  finish: "Agrega {el pea+cream}, la carne y las verduras y calienta {time}. Sazona con {el lemon+salt}."
+  poach: "Cuece {el chicken+carrot+asparagus} en {el stock} {time} a fuego suave, hasta que la carne esté bien hecha. Cuela el caldo y resérvalo. Corta la carne en trozos."
+  roux: "Rehoga {el mushroom} en {el butter} {time}. Añade {el flour}, vierte poco a poco el caldo reservado y cuece {time2}."
+  finish: "Incorpora {el pea+cream}. Añade también la carne y las verduras cocidas y calienta todo {time}. Sazona con {el lemon+salt}."
   serve: "Con {rice}."
 pt:
   title: Fricassê de frango alemão

@@ -27,11 +27,11 @@ en:
 es:
   title: Käsekuchen
   aka: [tarta de queso alemana, kuchen de queso]
-  dough: "Amasa rápido {el flour+butter+sugar+yolk}. Forra con la masa el fondo y {4 cm} de pared de un molde desmontable de {pan 26}."
-  fill: "Mezcla {el quark+egg+sweet+cream+starch+zest} sin meter aire y vierte en el molde."
-  bake: "Hornea {time} en la parte baja, hasta que el borde se dore y el centro tiemble un poco."
-  cool: "Deja la tarta {time} en el horno apagado y entreabierto, y déjala enfriar {time2} antes de desmoldar."
-  tips: "Pasa un cuchillo por el borde a media cocción y no se agrietará."
+  dough: "Amasa rápidamente {el flour+butter+sugar+yolk}. Forra con la masa el fondo de un molde desmontable de {pan 26} y las paredes hasta una altura de {4 cm}."
+  fill: "Mezcla {el quark+egg+sweet+cream+starch+zest}, procurando no incorporar aire, y vierte el relleno en el molde."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el borde se dore y el centro solo tiemble un poco."
+  cool: "Deja la tarta {time} en el horno apagado, con la puerta entreabierta. Después, sácala y déjala enfriar {time2} antes de desmoldarla."
+  tips: "Para que la tarta no se agriete, pasa un cuchillo por el borde a media cocción."
 pt:
   title: Käsekuchen
   aka: [cheesecake alemão, torta de queijo alemã]

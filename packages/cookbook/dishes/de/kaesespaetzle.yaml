@@ -27,16 +27,16 @@ es:
   aka: [spätzle con queso]
   beat: "Bate {el flour+egg+water+salt} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
   brown: "Mientras, dora bien {el onion} en {el butter} {time} a fuego medio."
-  boil: "Pasa la masa por tandas por un colador de agujeros grandes sobre agua hirviendo con sal. Saca cada tanda cuando flote."
-  layer: "Alterna enseguida capas de pasta con {el cheese+pepper} en una fuente caliente, tapa {time} para que {el cheese} {cheese=se funda/fundan} y corona con {el onion}."
-  tips: "Una cucharada del agua de cocción entre capas aporta cremosidad."
+  boil: "Pon un colador de agujeros grandes sobre una olla de agua hirviendo con sal y haz pasar la masa por él, por tandas. Saca los spätzle en cuanto suban a la superficie."
+  layer: "Colócalos enseguida por capas en una fuente caliente, alternándolos con {el cheese+pepper}. Tapa {time} para que {el cheese} {cheese=se derrita/derritan} y reparte {el onion} por encima."
+  tips: "Para que queden más cremosos, añade una cucharada del agua de cocción entre capa y capa."
 pt:
   title: Käsespätzle
   aka: [spätzle com queijo]
-  beat: "Bata {o flour+egg+water+salt} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
+  beat: "Bata {o flour+egg+water+salt} com uma colher de pau por {time}, até a massa formar bolhas. Deixe descansar por {time2}."
   brown: "Enquanto isso, doure bem {o onion} {no butter} por {time}, em fogo médio."
-  boil: "Passe a massa aos poucos por um escorredor de furos grandes sobre água fervente com sal. Retire cada porção quando boiar."
-  layer: "Disponha logo em uma travessa quente, em camadas alternadas com {o cheese+pepper}, tampe por {time} para derreter e cubra com {o onion}."
+  boil: "Passe a massa aos poucos por um escorredor de furos grandes, deixando-a cair em uma panela de água fervente com sal. Retire os spätzle à medida que boiarem."
+  layer: "Disponha logo os spätzle em uma travessa quente, em camadas alternadas com {o cheese+pepper}. Tampe por {time}, para {o cheese} derreter, e cubra com {o onion}."
   tips: "Uma colher da água do cozimento entre as camadas dá mais cremosidade."
 fr:
   title: Spätzle au fromage

@@ -24,10 +24,10 @@ en:
 es:
   title: Kartoffelpuffer
   aka: [tortitas de patata alemanas, tortitas de papa alemanas]
-  mix: "Exprime {el potato} en un paño y mezcla con {el onion+egg+flour+salt+nutmeg}."
-  fry: "Calienta la mitad {del oil} en una sartén grande a fuego medio-alto. Echa cucharadas colmadas, aplánalas y fríelas {time} por lado, hasta que estén doradas y crujientes."
-  drain: "Escurre sobre papel de cocina y fríe el resto, reponiendo el aceite."
-  tips: "Recoge el líquido, decántalo y devuelve a la masa el almidón del fondo."
+  mix: "Escurre bien {el potato} {potato=apretándolo} en un paño y {potato=mézclalo} con {el onion+egg+flour+salt+nutmeg}."
+  fry: "Calienta la mitad {del oil} en una sartén grande a fuego medio-alto. Echa cucharadas colmadas de masa, aplánalas y fríe las tortitas {time} por lado, hasta que estén doradas y crujientes."
+  drain: "Escúrrelas sobre papel de cocina y fríe el resto de la masa, añadiendo más aceite cuando haga falta."
+  tips: "Recoge el líquido que {potato=suelte/suelten} {el potato}, déjalo reposar y añade a la masa el almidón que quede en el fondo."
   serve: "Con {apple-sauce}."
 pt:
   title: Panquecas de batata alemãs

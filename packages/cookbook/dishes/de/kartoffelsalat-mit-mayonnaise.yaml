@@ -28,10 +28,10 @@ es:
   serve: "Con {frankfurter.pl}, como en Nochebuena."
 pt:
   title: Salada de batata alemã com maionese
-  slice: "Deixe {o potato} esfriar por {time}, descasque e corte em rodelas."
+  slice: "Deixe {o potato} {potato=esfriar/esfriarem} por {time}, {potato=descasque-o} e corte em rodelas."
   dress: "Misture {o mayo+yogurt+mustard+salt+pepper} com um pouco do líquido {do gherkin}."
-  fold: "Envolva as rodelas no molho, com {o gherkin+onion}.[ Pique e junte {o egg}.]"
-  serve: "Com {frankfurter.pl}, como na véspera de Natal."
+  fold: "Junte ao molho {o potato+gherkin+onion} e misture com cuidado.[ Pique {o egg} e {egg=acrescente-o} à salada.]"
+  serve: "Com {frankfurter.pl}, como se faz na Alemanha na véspera de Natal."
 fr:
   title: Salade de pommes de terre allemande à la mayonnaise
   slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles."

@@ -27,14 +27,14 @@ es:
   title: "Sopa alemana de {potato}"
   sweat: "Rehoga {el leek+carrot+celeriac} en una olla con {el butter} {time} a fuego medio."
   simmer: "Añade {el potato+stock+marjoram}, tapa y cuece {time}, hasta que todo esté tierno."
-  finish: "Aplasta la mitad en la misma olla y sazona con {salt+pepper+nutmeg}.[ Calienta {el sausage} en la sopa.]"
+  finish: "Aplasta la mitad de las verduras en la misma olla y sazona con {salt+pepper+nutmeg}.[ Calienta {el sausage} en la sopa.]"
   tips: "Aplasta las verduras a mano: si trituras la sopa, queda gomosa."
 pt:
   title: Sopa de batata alemã
   sweat: "Refogue {o leek+carrot+celeriac} {no butter} por {time}, em fogo médio."
   simmer: "Junte {o potato+stock+marjoram}, tampe e cozinhe por {time}, até tudo ficar macio."
-  finish: "Amasse cerca de metade na própria panela e tempere com {salt+pepper+nutmeg}.[ Aqueça {o sausage} na sopa.]"
-  tips: "Amasse à mão: triturada, a sopa fica com textura de cola."
+  finish: "Amasse cerca de metade dos legumes na própria panela e tempere com {salt+pepper+nutmeg}.[ Aqueça {o sausage} na sopa.]"
+  tips: "Amasse os legumes à mão: se for batida no liquidificador, a sopa fica pegajosa."
 fr:
   title: Soupe de pommes de terre à l'allemande
   sweat: "Faites suer {le leek+carrot+celeriac} {time} dans {le butter}, à feu moyen."

@@ -20,8 +20,8 @@ en:
   tips: "Freeze it in slices, to take out as needed."
 es:
   title: "{Butter} de hierbas casera"
-  mix: "Bate {el butter} con {el salt+garlic+lemon} hasta que esponje. Incorpora {el parsley+chives}, sin rastro de humedad."
-  roll: "Forma un rulo con papel de horno y retuerce los extremos."
+  mix: "Bate {el butter} con {el salt+garlic+lemon} hasta obtener una crema esponjosa. Incorpora {el parsley+chives}; las hierbas deben estar bien secas."
+  roll: "Pon la mezcla sobre papel de horno, enróllala formando un rulo y retuerce los extremos del papel."
   tips: "Congela el rulo en rodajas y saca solo las que necesites."
 pt:
   title: Manteiga de ervas caseira

@@ -22,7 +22,7 @@ en:
 es:
   title: Schupfnudeln con chucrut
   brown: "Dora {el noodles} en la mayor parte {del oil} {time} a fuego medio-alto. Reserva."
-  fry: "Sofríe {el onion+bacon} {time} en el resto del aceite. Añade {el kraut+stock+caraway} y cocina {time2}, hasta que se seque y empiece a dorarse."
+  fry: "Sofríe {el onion+bacon} {time} en el resto del aceite. Añade {el kraut+stock+caraway} y cocina {time2}, hasta que el líquido se evapore y {el kraut} empiece a dorarse."
   toss: "Saltéalo todo junto {time} y sazona con {pepper}."
   tips: "Para un sabor más suave, enjuaga antes {el kraut}."
 pt:

@@ -23,16 +23,16 @@ en:
   tips: "Taste before seasoning further: the meat and the brine are salty."
 es:
   title: Labskaus de Hamburgo
-  fry: "Mientras, sofríe {el onion} en la mitad {del butter} {time}. Añade {el beef} y remueve {time2}, hasta que todo se deshaga y esté bien hecho."
-  mash: "Aplasta {el potato} sin hacer un puré fino y mezcla con la carne y con {el beet+pepper}. Aligera con líquido {del gherkin} y calienta bien."
+  fry: "Mientras tanto, sofríe {el onion} en la mitad {del butter} {time}. Añade {el beef} y remueve {time2}, hasta que la carne se deshaga y esté bien cocida."
+  mash: "Aplasta {el potato} dejando algunos trozos y {potato=mézclalo} con la carne, {el beet+pepper}. Aligera el puré con un poco del líquido {del gherkin} y caliéntalo bien."
   eggs: "Fríe {el egg} {time} en el resto {del butter} y {egg=colócalo} encima. Sirve con {el gherkin+herring}."
-  tips: "Prueba antes de sazonar: la carne y el líquido ya aportan mucho sabor."
+  tips: "Prueba el puré antes de sazonarlo: la carne y el líquido {del gherkin} ya aportan mucha sal."
 pt:
   title: Labskaus de Hamburgo
   fry: "Enquanto isso, refogue {o onion} em metade {do butter} por {time}. Junte {o beef} e mexa por {time2}, até se desfazer e cozinhar por completo."
-  mash: "Esmague {o potato} grosseiramente e misture com {o beef+beet+pepper}. Junte um pouco do líquido {do gherkin}, até ficar cremoso, e aqueça bem."
-  eggs: "Frite {o egg} no resto {do butter} por {time} e ponha por cima. Sirva com {o gherkin+herring}."
-  tips: "Prove antes de temperar mais: a carne e a conserva são salgadas."
+  mash: "Amasse {o potato} grosseiramente e misture com {o beef+beet+pepper}. Junte um pouco do líquido {do gherkin}, até a mistura ficar cremosa, e aqueça bem."
+  eggs: "Frite {o egg} no restante {do butter} por {time} e {egg=ponha-o} sobre o labskaus. Sirva com {o gherkin+herring}."
+  tips: "Prove antes de acrescentar sal, porque a carne e as conservas já são salgadas."
 fr:
   title: Labskaus de Hambourg
   fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à cuisson à cœur : la viande doit se défaire."

@@ -27,10 +27,10 @@ es:
   title: Pretzels alemanes
   aka: [bretzel, pretzel]
   knead: "Amasa {el flour+water+yeast+butter+sugar} con la mayor parte {del salt} {time}, hasta obtener una masa firme y lisa."
-  shape: "Forma cordones de {55 cm}, más gruesos en el centro. Cruza las puntas y pégalas al lazo. Refrigera sin tapar {time2}."
-  dip: "Añade {el soda} poco a poco {al bath} hirviendo en una olla alta, porque hace espuma. Escalda cada pieza {time} y pásala a una bandeja con papel."
-  bake: "Haz un corte en la parte gruesa, esparce la sal restante y hornea {time}, hasta que tomen un color oscuro."
-  tips: "No uses una olla de aluminio: el baño la corroe."
+  shape: "Forma cordones de {55 cm}, más gruesos en el centro. Curva cada uno en forma de herradura, cruza las puntas y pégalas sobre la parte gruesa. Refrigera los pretzels sin tapar {time2}."
+  dip: "En una olla alta, añade {el soda} {al bath} hirviendo; hazlo poco a poco, porque se forma espuma. Escalda cada pretzel {time} y pásalo a una bandeja forrada con papel de horno."
+  bake: "Haz un corte en la parte gruesa de los pretzels, espolvoréalos con la sal restante y hornéalos {time}, hasta que tomen un color dorado oscuro."
+  tips: "No uses una olla de aluminio para escaldarlos, porque {el soda} la corroe."
 pt:
   title: Pretzels alemães
   aka: [pretzel]

@@ -41,9 +41,9 @@ fr:
   title: Foie à la berlinoise
   aka: [foie de veau aux pommes et aux oignons]
   onions: "Faites dorer {le onion} {time} dans la moitié {du butter}, à feu moyen. Gardez au chaud."
-  apples: "Poêlez {le apple} {time} dans le reste {du butter}, en retournant une fois, et réservez aussi."
-  fry: "Épongez {le liver}, passez dans {le flour} et poêlez {time} par face dans {le oil}, à feu moyen, juste jusqu'à cuisson à cœur."
-  finish: "Assaisonnez seulement alors avec {le salt+pepper} et garnissez avec {le apple+onion}."
+  apples: "Poêlez les anneaux {de apple.sg} {time} dans le reste {du butter}, en les retournant une fois, et gardez-les également au chaud."
+  fry: "Épongez les tranches {de liver}, passez-les dans {le flour} et poêlez-les {time} par face dans {le oil}, à feu moyen, jusqu'à ce qu'elles soient tout juste cuites à cœur."
+  finish: "Une fois la viande cuite, assaisonnez-la avec {le salt+pepper}, puis garnissez-la avec {le apple+onion}."
   serve: "Avec {du mashed-potato}."
 de:
   title: Leber Berliner Art

@@ -22,8 +22,8 @@ en:
 es:
   title: Arroz con leche alemán
   boil: "Lleva a ebullición {el milk+butter+vanilla+salt} con la mitad {del sugar} en una olla gruesa y añade {el rice}."
-  swell: "Tapa y cuece {time} a fuego mínimo, removiendo desde el fondo de vez en cuando, hasta que esté tierno y cremoso."
-  top: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea cada plato."
+  swell: "Tapa y cuece {time} a fuego mínimo, removiendo desde el fondo de vez en cuando, hasta que el arroz esté tierno y cremoso."
+  top: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea un poco sobre cada porción."
   serve: "Caliente, con {apple-sauce} o {sour-cherry.pl} en almíbar."
 pt:
   title: Arroz-doce alemão
@@ -33,8 +33,8 @@ pt:
   serve: "Quente, com {apple-sauce} ou {sour-cherry.pl} em calda."
 fr:
   title: Riz au lait à l'allemande
-  boil: "Portez à ébullition {le milk+butter+vanilla+salt} avec la moitié {du sugar} dans une casserole épaisse et versez {le rice}."
-  swell: "Couvrez et laissez gonfler {time} à feu très doux, en raclant parfois le fond, jusqu'à ce que le grain soit fondant."
+  boil: "Dans une casserole à fond épais, portez à ébullition {le milk+butter+vanilla+salt} avec la moitié {du sugar}, puis versez {le rice}."
+  swell: "Couvrez et laissez gonfler {time} à feu très doux, en raclant le fond de temps en temps, jusqu'à ce que {le rice} soit fondant."
   top: "Mélangez le reste {du sugar} avec {le cinnamon} et saupoudrez-en chaque assiette."
   serve: "Chaud, avec {du apple-sauce} ou {du sour-cherry.pl} au sirop."
 de:

@@ -23,10 +23,10 @@ en:
   tips: "It soaks up the dressing, so loosen it with more brine before serving."
 es:
   title: Ensalada de pasta alemana
-  boil: "Cuece {el pasta} en agua con sal {time}, añade {el pea} y deja {time2} más. Escurre y enfría con agua."
+  boil: "Cuece {el pasta} {time} en agua con sal, añade {el pea} y cuece {time2} más. Escurre todo y pásalo por agua fría."
   dress: "Mezcla {el mayo+yogurt+mustard} con un buen chorro del líquido {del gherkin} y sazona con {salt+pepper}."
-  toss: "Mézclalo todo con {el gherkin+sausage}.[ Pica e incorpora {el egg}.]"
-  tips: "Absorbe la salsa: aligérala con más líquido del frasco antes de servir."
+  toss: "Mezcla {el pasta+pea} con la salsa y añade {el gherkin+sausage}.[ Pica {el egg} e {egg=incorpóralo}.]"
+  tips: "La pasta absorbe la salsa al reposar: antes de servir, añade un poco más del líquido {del gherkin}."
 pt:
   title: "Salada de {pasta} alemã"
   aka: [macarronese alemã]

@@ -33,10 +33,10 @@ es:
 pt:
   title: Nussecken
   aka: [triângulos alemães de avelã]
-  base: "Amasse {o flour+baking+milk} com metade {do butter} e um terço {do sugar}. Pressione em uma forma forrada de {pan 20x30} e espalhe {o jam}."
-  top: "Ferva rapidamente o resto {do butter+sugar} com {o water}, junte {o hazelnut} e espalhe por cima."
+  base: "Amasse {o flour+baking+milk} com metade {do butter} e um terço {do sugar}. Pressione a massa no fundo de uma forma forrada de {pan 20x30} e espalhe {o jam} por cima."
+  top: "Ferva rapidamente o restante {do butter+sugar} com {o water}, junte {o hazelnut} e espalhe essa cobertura sobre {o jam}."
   bake: "Asse por {time}, até dourar. Deixe amornar por {time2}, corte em quadrados e depois em triângulos."
-  dip: "Depois de frios, mergulhe as pontas {no chocolate} e deixe sobre o papel por {time2}."
+  dip: "Quando os triângulos estiverem frios, mergulhe as pontas {no chocolate} e deixe-os secar sobre papel-manteiga por {time2}."
   tips: "Corte com a massa ainda morna: depois de fria, a cobertura racha."
 fr:
   title: Nussecken

@@ -22,8 +22,8 @@ en:
 es:
   title: "{Potato.pl} con quark a las hierbas"
   boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
-  stir: "Mientras, bate {el quark+milk} hasta que quede cremoso y añade {el onion+chives+salt+pepper}."
-  peel: "Escurre y deja salir el vapor; la piel se quita en la mesa. Sirve con la salsa[ y un hilo de {oil}]."
+  stir: "Mientras tanto, bate {el quark+milk} hasta obtener una salsa cremosa y añade {el onion+chives+salt+pepper}."
+  peel: "Escurre {el potato} y deja que {potato=suelte/suelten} el vapor. {potato=Sírvelo} con la salsa[ y un chorrito de {oil}]; cada comensal {potato|lo|la|los|las} pela en su plato."
   tips: "Elige {potato.pl} del mismo tamaño para que se hagan a la vez."
 pt:
   title: Batatas com quark de ervas
@@ -36,7 +36,7 @@ fr:
   aka: [bibeleskaes]
   boil: "Cuisez {le potato} avec la peau {time} à l'eau salée, jusqu'à ce qu'une lame y entre facilement."
   stir: "Pendant ce temps, battez {le quark+milk} et ajoutez {le onion+chives+salt+pepper}."
-  peel: "Égouttez, laissez la vapeur s'échapper et pelez à table. Servez avec la sauce[ et un filet {de oil}]."
+  peel: "Égouttez {le potato} et laissez la vapeur s'échapper. Servez-les avec la sauce[ et un filet {de oil}] ; chacun les pèle à table."
   tips: "Choisissez des pommes de terre de même calibre pour une cuisson uniforme."
 de:
   title: Pellkartoffeln mit Kräuterquark

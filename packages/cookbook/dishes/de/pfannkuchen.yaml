@@ -26,7 +26,7 @@ es:
   mix: "Bate {el flour+milk+sugar+salt} hasta que no queden grumos e incorpora {el egg}."
   rest: "Deja reposar la masa {time}."
   fry: "Calienta un poco {del butter} en una sartén grande a fuego medio y reparte un cucharón de masa. Cocina {time}, hasta que cuaje, dale la vuelta y déjala {time2} más."
-  repeat: "Repite con el resto y ve apilando bajo un plato para conservar el calor."
+  repeat: "Haz lo mismo con el resto de la masa. Ve apilando los Pfannkuchen y tápalos con un plato para que no se enfríen."
   tips: "Un chorrito de {sparkling-water} aligera la masa."
   serve: "Con {apple-sauce}, o con {sugar} y {cinnamon}."
 pt:

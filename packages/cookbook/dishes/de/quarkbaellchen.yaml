@@ -21,13 +21,13 @@ en:
   coat: "Drain the balls and, while they are still warm, roll them in {the coat} for coating[, mixed with {the cinnamon}]."
 es:
   title: Quarkbällchen (buñuelos alemanes)
-  mix: "Bate {el egg+sugar} hasta que espume. Añade {el quark} y luego {el flour+powder}; la masa queda pegajosa."
-  fry: "Echa cucharaditas colmadas, pocas cada vez, y fríelas {time}, girándolas, hasta que estén bien doradas. Abre una para ver si el centro está hecho."
-  coat: "Escurre los buñuelos y pásalos en caliente por {coat+cinnamon}."
+  mix: "Bate {el egg+sugar} hasta que la mezcla esté espumosa. Añade {el quark} y luego {el flour+powder}; la masa quedará pegajosa."
+  fry: "Echa en el aceite cucharaditas colmadas de masa, pocas cada vez, y fríe los buñuelos {time}, dándoles la vuelta, hasta que estén bien dorados. Abre uno para comprobar que está cocido por dentro."
+  coat: "Escurre los buñuelos y pásalos, aún calientes, por una mezcla de {coat+cinnamon}."
 pt:
   title: Quarkbällchen (bolinhos fritos alemães)
   mix: "Bata {o egg+sugar} até espumar. Junte {o quark} e depois {o flour+powder}; a massa fica pegajosa."
-  fry: "Coloque pequenas colheradas, poucas de cada vez, e frite por {time}, virando, até dourar bem. Abra um bolinho para ver se o centro está cozido."
+  fry: "Coloque pequenas colheradas de massa no óleo, poucas de cada vez, e frite por {time}, virando, até dourarem bem. Abra um bolinho para ver se o centro está cozido."
   coat: "Escorra e passe os bolinhos ainda quentes por uma mistura feita com {o coat+cinnamon}."
 fr:
   title: Quarkbällchen (beignets allemands)

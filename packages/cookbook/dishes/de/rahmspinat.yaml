@@ -21,10 +21,10 @@ en:
   finish: "Add the leaves, heat for {time} and season with {the salt+pepper+nutmeg}. Blend briefly for a smoother finish."
   serve: "With boiled {potato.pl} and fried {egg.pl}."
 es:
-  title: Espinacas a la crema alemanas
-  wilt: "Cocina {el spinach} en una olla tapada a fuego fuerte hasta que baje el volumen. {spinach=Enfríalo} con agua, {spinach=exprímelo} y {spinach=pícalo} finamente."
+  title: "Espinacas a la crema al estilo alemán"
+  wilt: "Cocina {el spinach} en una olla tapada a fuego fuerte hasta que {spinach=pierda/pierdan} volumen. {spinach=Enfríalo} con agua, {spinach=escúrrelo} apretando con las manos y {spinach=pícalo} finamente."
   sauce: "Rehoga {el onion+garlic} en {el butter} {time}. Añade {el flour}, luego {el cream} y un cucharón de agua, y cuece {time2}."
-  finish: "Incorpora la verdura, calienta {time} y sazona con {el salt+pepper+nutmeg}. Tritura un poco si la quieres más fina."
+  finish: "Incorpora {el spinach}, calienta {time} y sazona con {el salt+pepper+nutmeg}. Si prefieres una textura más fina, tritura un poco la mezcla."
   serve: "Con {potato.pl} cocidas y {egg.pl} fritos."
 pt:
   title: Creme de espinafre à alemã

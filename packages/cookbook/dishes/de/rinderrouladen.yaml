@@ -31,11 +31,11 @@ en:
 es:
   title: Rouladen alemanes
   aka: [rollos de carne alemanes]
-  roll: "Aplana y alarga {el beef}, {beef=sazónalo} con {el salt+pepper} y {beef=úntalo} con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
-  sear: "Dora los rollos en una olla con {el oil} {time} a fuego fuerte y sácalos. Sofríe el resto {del onion} con {el carrot+paste} {time2}."
-  braise: "Desglasa el fondo con {el wine+stock}, devuelve los rollos, tapa y guisa {time} a fuego suave, hasta que estén muy tiernos."
+  roll: "Aplana {el beef} hasta que {beef=quede/queden} bien {beef=fino}, {beef=sazónalo} con {el salt+pepper} y {beef=úntalo} con {el mustard}. Reparte por encima {el bacon}, {el gherkin} y la mitad {del onion}. Enrolla la carne y ata los rollos con hilo de cocina."
+  sear: "Dora los rollos {time} a fuego fuerte en una olla con {el oil} y sácalos. Sofríe el resto {del onion} con {el carrot+paste} durante {time2}."
+  braise: "Desglasa el fondo con {el wine+stock} y vuelve a poner los rollos en la olla. Tapa y guísalos {time} a fuego suave, hasta que estén muy tiernos."
   sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese. Sirve la carne con la salsa."
-  tips: "Dóralos a conciencia: de ahí sale el sabor de la salsa."
+  tips: "Dora muy bien los rollos: de ello depende el sabor de la salsa."
 pt:
   title: Rouladen alemães
   aka: [bife à rolê alemão]

@@ -22,11 +22,11 @@ en:
 es:
   title: Rote Grütze
   aka: [compota alemana de frutos rojos]
-  mix: "Disuelve {el starch} en un poco {del juice}. Hierve el resto con {el sugar+vanilla}."
-  thicken: "Añade la mezcla fría, sin dejar de batir, y hierve {time}, hasta que espese y se aclare."
-  fruit: "Incorpora {el berries}, deja que vuelva a hervir y pasa a un bol."
+  mix: "Disuelve {el starch} en un poco {del juice}. Lleva a ebullición el resto {del juice} con {el sugar+vanilla}."
+  thicken: "Añade {el starch} {starch=disuelto}, sin dejar de batir, y hierve {time}, hasta que el líquido espese y se vuelva translúcido."
+  fruit: "Incorpora {el berries}, deja que vuelva a hervir y pasa la compota a un bol."
   pour: "Sirve la compota fría[, con {el cream} por encima]."
-  tips: "La fruta congelada se añade sin descongelar; dale un buen hervor."
+  tips: "Si usas fruta congelada, añádela sin descongelar y deja que hierva bien."
 pt:
   title: Rote Grütze
   aka: [compota alemã de frutas vermelhas]

@@ -33,9 +33,9 @@ en:
 es:
   title: Sauerbraten
   aka: [asado agridulce alemán]
-  marinate: "Hierve {el wine+vinegar+water} con {el onion+carrot+bay+clove+juniper} y deja enfriar del todo. Vierte sobre {el beef} y refrigera {time}, girando la pieza a diario."
-  sear: "Cuela y guarda el adobo. Seca la carne, frótala con {el salt} y dórala en una olla con {el oil} {time}. Añade las verduras y sofríe {time2}."
-  braise: "Moja con el adobo hasta media altura, tapa y guisa {time} a fuego suave, girándola una vez, hasta que esté tierna."
+  marinate: "Para el adobo, hierve {el wine+vinegar+water} con {el onion+carrot+bay+clove+juniper}. Déjalo enfriar del todo y viértelo sobre {el beef}. Refrigera {time}, dándole la vuelta a la carne cada día."
+  sear: "Saca la carne, cuela el adobo y reserva el líquido y las verduras. Seca la carne, frótala con {el salt} y dórala {time} en una olla con {el oil}. Añade las verduras y sofríelas {time2}."
+  braise: "Vierte el adobo hasta cubrir la carne por la mitad. Tapa y guísala {time} a fuego suave, dándole la vuelta una vez, hasta que esté tierna."
   sauce: "Saca la carne. Cuela el jugo y cuécelo {time} con {el cake+sugar+raisin}, batiendo hasta que espese. Sirve la carne en rodajas con la salsa."
   serve: "Con {potato-dumpling.pl} y {red-cabbage}."
 pt:

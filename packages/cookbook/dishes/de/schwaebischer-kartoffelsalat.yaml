@@ -33,7 +33,7 @@ pt:
   title: Salada de batata alemã
   slice: "Descasque {o potato} ainda {potato=quente} e corte em rodelas finas sobre uma tigela."
   dress: "Ferva {o onion} {no stock} por {time}. Junte {o vinegar+mustard+salt+pepper}, despeje bem quente sobre as rodelas e misture com cuidado."
-  steep: "Deixe absorver por {time} e só então acrescente {o oil+chives}."
+  steep: "Deixe a salada absorver o tempero por {time} e só então acrescente {o oil+chives}."
   tips: "A salada deve ficar brilhante e cremosa; se parecer seca, junte um pouco de água quente."
 fr:
   title: Salade de pommes de terre souabe

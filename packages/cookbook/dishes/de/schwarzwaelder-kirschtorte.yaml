@@ -32,12 +32,12 @@ en:
 es:
   title: Tarta Selva Negra
   aka: [selva negra, torta selva negra, pastel selva negra]
-  sponge: "Bate {el egg+sugar} {time}, hasta que la mezcla esté pálida y muy espesa. Tamiza {el flour+cocoa+powder} e incorpora con suavidad."
-  bake: "Hornea {time} en un molde desmontable de {pan 26} con papel en la base, hasta que el bizcocho esté elástico. Déjalo enfriar {time2} y córtalo en tres capas."
-  fruit: "Aparta un puñado {del cherry}. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que espese, y deja enfriar."
-  layer: "Bate {el cream+icing} a punto firme. [Moja las capas con {el kirsch}. ]Cubre la primera capa con la fruta y un cuarto {del cream}, la segunda con otro cuarto, y tapa con la tercera."
-  coat: "Recubre con casi todo lo que queda y pega {el chocolate}. Decora con rosetones y la fruta reservada."
-  tips: "Sirve también la fruta en conserva: usa su almíbar para el relleno."
+  sponge: "Bate {el egg+sugar} {time}, hasta que la mezcla esté pálida y muy espesa. Tamiza por encima {el flour+cocoa+powder} y mezcla con movimientos envolventes."
+  bake: "Vierte la masa en un molde desmontable de {pan 26} con la base forrada y hornea {time}, hasta que el bizcocho recupere su forma al presionarlo. Déjalo enfriar {time2} y córtalo en tres capas."
+  fruit: "Reserva un puñado de {cherry} para decorar. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que el líquido espese, y deja enfriar."
+  layer: "Bate {el cream} con {el icing} hasta que forme picos firmes. [Humedece las capas de bizcocho con {el kirsch}. ]Cubre la primera capa con la fruta cocida y una cuarta parte {del cream}. Coloca encima la segunda, úntala con otra cuarta parte y termina con la tercera."
+  coat: "Cubre la superficie y los lados con {el cream} restante, reservando un poco, y reparte {el chocolate} por encima. Decora con unos rosetones de {cream} y con la fruta reservada."
+  tips: "También puedes usar fruta en conserva; en ese caso, aprovecha su almíbar para el relleno."
 pt:
   title: Bolo floresta negra
   aka: [floresta negra]

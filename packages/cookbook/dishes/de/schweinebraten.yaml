@@ -26,11 +26,11 @@ en:
   tips: "Ask for a piece with the rind on, and never baste the top, or it will not crisp."
 es:
   title: Asado de cerdo bávaro
-  start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca la carne con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
-  roast: "Gira la pieza, marca la piel en rombos y frótala con la sal restante. Hornea {time}, hasta que la carne esté tierna y bien hecha[, añadiendo {el beer} a la fuente poco a poco]."
+  start: "Frota {el pork} con {el garlic}[, {el caraway}] y la mitad {del salt}. Coloca la carne con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
+  roast: "Voltea la carne, haz cortes en forma de rombo en la piel y frótala con la sal restante. Hornea {time}, hasta que la carne esté tierna y bien hecha[; durante la cocción, ve añadiendo {el beer} a la fuente poco a poco]."
   crisp: "Sube el horno a {temp} y hornea {time}, hasta que la piel esté crujiente."
-  gravy: "Deja reposar {time} sin tapar. Cuela el jugo, desgrásalo y redúcelo."
-  tips: "Pide la pieza con piel y no la riegues por encima."
+  gravy: "Deja reposar la carne {time} sin tapar. Mientras tanto, cuela el jugo de la fuente, desgrásalo y redúcelo al fuego."
+  tips: "Pide la carne con piel y no la bañes con el jugo mientras se hornea, para que la piel quede crujiente."
 pt:
   title: Assado de porco bávaro
   start: "Esfregue {o pork} com metade {do salt}, {o garlic+caraway}. Ponha a peça em uma assadeira, com a pele para baixo, e junte {o onion+carrot+stock}. Asse por {time}."
@@ -40,11 +40,11 @@ pt:
   tips: "Compre a peça com pele e evite molhá-la ao regar o assado, para que fique crocante."
 fr:
   title: Porc rôti à la bavaroise
-  start: "Frottez {le pork} avec {le garlic+caraway}, puis la moitié {du salt}. Posez le rôti, couenne dessous, dans un plat avec {le onion+carrot+stock} et enfournez {time}."
-  roast: "Retournez-le, quadrillez la couenne et frottez-la du reste de sel. Rôtissez {time}, jusqu'à cuisson à cœur[, en versant peu à peu {le beer} dans le plat]."
+  start: "Frottez {le pork} avec {le garlic+caraway}, puis avec la moitié {du salt}. Posez le rôti dans un plat, couenne vers le bas, avec {le onion+carrot+stock}. Enfournez {time}."
+  roast: "Retournez le rôti, quadrillez la couenne et frottez-la avec le reste du sel. Poursuivez la cuisson {time}[, en versant peu à peu {le beer} dans le plat], jusqu'à ce que la viande soit cuite à cœur."
   crisp: "Montez le four à {temp} pendant {time}, pour faire souffler la couenne."
   gravy: "Laissez reposer {time} à découvert. Filtrez le jus, dégraissez-le et faites-le réduire."
-  tips: "Demandez un morceau avec sa couenne, et ne l'arrosez pas."
+  tips: "Demandez au boucher un morceau avec sa couenne, et n'arrosez pas celle-ci pendant la cuisson."
 de:
   title: Bayerischer Schweinebraten
   start: "{Den pork} mit {dem garlic+caraway} sowie der halben Menge {salt} einreiben. Das Fleisch mit der Schwarte nach unten zusammen mit {dem onion+carrot+stock} in einen Bräter geben und {time} garen."

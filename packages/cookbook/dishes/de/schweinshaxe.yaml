@@ -35,16 +35,16 @@ es:
 pt:
   title: "{pork-knuckle.sg} à bávara"
   aka: [joelho de porco assado, joelho de porco alemão]
-  rub: "Faça cortes em losango na pele {do pork} e esfregue {o salt}. Tempere a carne exposta com {o garlic+caraway}."
-  roast: "Ponha com o osso para cima em uma assadeira com {o onion+carrot+water}. Asse por {time}, juntando {o beer} ao fundo aos poucos, até cozinhar por completo e se soltar do osso."
-  crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele estalar."
-  sauce: "Enquanto isso, coe o molho, tire a gordura e reduza."
+  rub: "Faça cortes em losango na pele e esfregue-a com {o salt}. Tempere as partes sem pele {do pork} com {o garlic+caraway}."
+  roast: "Ponha a carne em uma assadeira, com o osso para cima, e junte {o onion+carrot+water}. Asse por {time}, despejando {o beer} aos poucos no fundo da assadeira, até a carne cozinhar por completo e se soltar do osso."
+  crisp: "Passe a carne para uma grade apoiada sobre outra assadeira e asse a {temp} por {time}, até a pele formar bolhas e ficar crocante."
+  sauce: "Enquanto isso, coe o molho, retire a gordura e ferva-o até reduzir."
   tips: "Não regue a pele, ou ela fica dura."
 fr:
   title: Jarret de porc rôti à la bavaroise
   aka: [jarret de porc à la bière, jambonneau grillé]
   rub: "Quadrillez la couenne {du pork} et frottez-la avec {le salt}. Enduisez la chair avec {le garlic+caraway}."
-  roast: "Placez la viande debout, os vers le haut, dans un plat avec {le onion+carrot+water}. Rôtissez {time} en versant peu à peu {le beer} au fond, jusqu'à cuisson à cœur : la viande se détache de l'os."
+  roast: "Placez la viande debout, os vers le haut, dans un plat avec {le onion+carrot+water}. Faites-la rôtir {time} en versant peu à peu {le beer} au fond du plat, jusqu'à ce qu'elle soit cuite à cœur et se détache de l'os."
   crisp: "Posez la viande sur une grille au-dessus d'une plaque et enfournez {time} à {temp}, jusqu'à ce que la couenne souffle."
   sauce: "Pendant ce temps, filtrez le jus, dégraissez-le et faites-le réduire."
   tips: "N'arrosez pas la couenne : elle deviendrait coriace."

@@ -23,10 +23,10 @@ en:
 es:
   title: Semmelknödel
   aka: [albóndigas de pan, knödel de pan]
-  steep: "Sofríe {el onion} en {el butter} {time}. Añade {el milk}, calienta sin hervir y vierte sobre {el roll}. Tapa y deja reposar {time2}."
-  shape: "Mezcla sin apretar con {el egg+parsley+nutmeg+salt} y forma bolas firmes de {6 cm} con las manos mojadas."
-  poach: "Cuécelas {time} en agua con sal que apenas hierva, sin tapar, hasta que floten y estén elásticas."
-  tips: "Prueba antes con una pequeña; si se deshace, añade {breadcrumbs}."
+  steep: "Sofríe {el onion} en {el butter} {time}. Añade {el milk}, calienta sin que llegue a hervir y vierte todo sobre {el roll}. Tapa y deja reposar {time2}."
+  shape: "Añade {el egg+parsley+nutmeg+salt} y mezcla sin apretar demasiado. Con las manos mojadas, forma bolas firmes de {6 cm}."
+  poach: "Cuécelas {time} en agua con sal, a hervor muy suave y sin tapar, hasta que floten y estén elásticas al tacto."
+  tips: "Haz primero una prueba con una bola pequeña: si se deshace en el agua, añade un poco de {breadcrumbs} a la masa."
 pt:
   title: Semmelknödel
   aka: [bolinhos de pão alemães]

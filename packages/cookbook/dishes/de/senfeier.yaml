@@ -31,16 +31,16 @@ es:
 pt:
   title: Ovos ao molho de mostarda
   boil: "Cozinhe {o egg} por {time} e passe por água fria."
-  roux: "Enquanto isso, cozinhe {o flour} {no butter} sem dourar, junte {o stock+milk} mexendo sempre e ferva por {time}."
-  season: "Fora do fogo, misture {o mustard+sugar} e acerte {o salt}."
+  roux: "Enquanto isso, cozinhe {o flour} {no butter}, sem deixar dourar. Junte {o stock+milk}, mexendo sempre, e ferva por {time}."
+  season: "Fora do fogo, incorpore ao molho {o mustard+sugar}. Acerte {o salt}."
   finish: "Descasque {o egg} e aqueça no molho.[ Polvilhe com {o chives}.]"
   serve: "Com {potato.pl} cozidas."
 fr:
   title: Œufs sauce moutarde
-  boil: "Cuisez {le egg} {time} à l'eau bouillante, puis rafraîchissez."
+  boil: "Faites cuire {le egg} {time} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide."
   roux: "Pendant ce temps, faites un roux blanc avec {le butter+flour}, délayez avec {le stock+milk} et laissez frémir {time}."
-  season: "Hors du feu, ajoutez {le mustard+sugar} et rectifiez en {salt}."
-  finish: "Écalez {le egg} et réchauffez dans la sauce.[ Parsemez {de chives}.]"
+  season: "Hors du feu, ajoutez {le mustard+sugar}. Goûtez et ajoutez {du salt} si nécessaire."
+  finish: "Écalez {le egg} et {egg=réchauffez-le} dans la sauce.[ Parsemez {de chives}.]"
   serve: "Avec {du potato.pl} à l'eau."
 de:
   title: Senfeier

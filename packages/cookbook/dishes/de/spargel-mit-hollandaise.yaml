@@ -22,7 +22,7 @@ en:
 es:
   title: Espárragos blancos con salsa holandesa
   cook: "Corta la base dura {del asparagus}. {asparagus=Cuécelo} {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre con facilidad."
-  whisk: "Mientras, bate {el yolk+wine} al baño maría {time}, hasta obtener una espuma espesa."
+  whisk: "Mientras tanto, bate {el yolk+wine} al baño maría {time}, hasta obtener una crema espesa y espumosa."
   mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre {el asparagus} y {asparagus=cúbrelo} con la salsa."
   tips: "Si la salsa se corta, bátela con una cucharada de agua muy fría."
 pt:
@@ -33,9 +33,9 @@ pt:
   tips: "Se o molho talhar, junte uma colherada de água bem fria e volte a bater."
 fr:
   title: Asperges blanches sauce hollandaise
-  cook: "Coupez le talon {du asparagus}. Cuisez {time} à l'eau frémissante avec {le sugar} et l'essentiel {du salt}, jusqu'à ce qu'une lame y entre sans résistance."
+  cook: "Coupez le talon {du asparagus}. Faites-les cuire {time} à l'eau frémissante avec {le sugar} et presque tout {le salt}, jusqu'à ce que la pointe d'un couteau s'y enfonce sans résistance."
   whisk: "Pendant ce temps, fouettez {le yolk+wine} {time} au bain-marie, jusqu'à obtenir une mousse épaisse."
-  mount: "Hors du feu, incorporez {le butter} en mince filet. Relevez avec {le lemon} et le reste du sel. Égouttez {le asparagus} et nappez de sauce."
+  mount: "Hors du feu, incorporez {le butter} en mince filet. Relevez avec {le lemon} et le reste du sel. Égouttez {le asparagus} et nappez-les de sauce."
   tips: "Si la sauce tranche, fouettez-la avec une cuillerée d'eau très froide."
 de:
   title: Spargel mit Sauce hollandaise

@@ -22,7 +22,7 @@ es:
 pt:
   title: Ovos fritos
   aka: [ovo frito, ovo estrelado, ovos estrelados]
-  heat: "Aqueça {o fat} em fogo médio em uma frigideira antiaderente. Quebre {o egg} bem perto do fundo."
+  heat: "Aqueça {o fat} em uma frigideira antiaderente, em fogo médio. Quebre {o egg} bem perto da frigideira, para não romper as gemas."
   fry: "Frite por {time}, até as claras firmarem; tampe no fim se quiser a gema mais firme. Tempere com {salt+pepper}."
 fr:
   title: Œufs au plat

@@ -23,24 +23,26 @@ en:
 es:
   title: Pastas rizadas alemanas
   aka: [galletas spritz]
-  beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que blanquee. Incorpora brevemente {el flour+almond+milk}."
-  pipe: "Con una boquilla de estrella grande, forma bastones, aros y eses de {6 cm} en bandejas con papel. Refrigera {time2}."
-  bake: "Hornea {time}, hasta que los bordes se doren, y deja enfriar {time2} en una rejilla.[ Baña las puntas en {el chocolate} y deja endurecer.]"
-  tips: "Llena poco la manga: cuesta mucho menos apretar."
+  beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que la mezcla blanquee. Añade {el flour+almond+milk} y mezcla solo hasta integrar."
+  pipe: "Pon la masa en una manga pastelera con boquilla de estrella grande y forma bastones, aros y eses de {6 cm} sobre bandejas forradas con papel de horno. Refrigera {time2}."
+  bake: "Hornea {time}, hasta que los bordes se doren, y deja enfriar {time2} en una rejilla.[ Baña las puntas en {el chocolate} y espera a que se endurezca.]"
+  tips: "No llenes mucho la manga: así te costará menos apretarla."
+es-419:
+  title: "Galletas rizadas alemanas"
 pt:
   title: Spritzgebäck
   aka: [biscoitos spritz]
-  beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até clarear bem. Misture rapidamente {o flour+almond+milk}."
-  pipe: "Com um bico estrela grande, faça bastões, argolas e esses de {6 cm} em assadeiras forradas. Leve à geladeira por {time2}."
+  beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até obter um creme bem claro. Incorpore rapidamente {o flour+almond+milk}."
+  pipe: "Ponha a massa em um saco de confeitar com bico estrela grande e faça biscoitos de {6 cm}, em forma de bastão, de argola ou de S, sobre assadeiras forradas. Leve à geladeira por {time2}."
   bake: "Asse por {time}, até as bordas dourarem, e deixe esfriar sobre uma grade por {time2}.[ Mergulhe as pontas {no chocolate} e deixe firmar.]"
   tips: "Ponha pouca massa no saco de cada vez: fica mais fácil apertar."
 fr:
   title: Sablés spritz
   aka: [spritz de Noël, spritzbredele]
   beat: "Battez {le butter+sugar+vanilla+salt} {time} jusqu'à ce que le mélange blanchisse. Incorporez rapidement {le flour+almond+milk}."
-  pipe: "À la grosse douille cannelée, dressez des bâtonnets, des anneaux et des S de {6 cm} sur des plaques chemisées. Réfrigérez {time2}."
-  bake: "Enfournez {time}, jusqu'à ce que les bords dorent, et laissez refroidir {time2} sur une grille.[ Trempez les bouts dans {le chocolate} et laissez prendre.]"
-  tips: "Remplissez peu la poche : elle sera bien plus facile à presser."
+  pipe: "À l'aide d'une poche munie d'une grosse douille cannelée, dressez des bâtonnets, des anneaux et des S de {6 cm} sur des plaques tapissées de papier cuisson. Réfrigérez {time2}."
+  bake: "Enfournez {time}, jusqu'à ce que les bords dorent, et laissez refroidir {time2} sur une grille.[ Trempez les extrémités des sablés dans {le chocolate} et laissez prendre.]"
+  tips: "Ne remplissez pas trop la poche : elle sera bien plus facile à presser."
 de:
   title: Spritzgebäck
   aka: [Omas Spritzgebäck]

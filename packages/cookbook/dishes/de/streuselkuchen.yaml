@@ -29,7 +29,7 @@ es:
   knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} durante {time}, hasta obtener una masa lisa."
   crumbs: "Para la cobertura, frota con los dedos {el top+fat+sweet+cinnamon} y aprieta hasta formar migas gruesas."
   spread: "Extiende la masa en un molde forrado de {pan 25x35}, humedécela y cúbrela con las migas. Deja reposar {time2}."
-  bake: "Hornea {time}, hasta que se dore ligeramente."
+  bake: "Hornea {time}, hasta que las migas se doren ligeramente."
   tips: "Queda más jugoso con una capa de {apple.pl} bajo las migas."
 pt:
   title: Cuca alemã
@@ -43,10 +43,10 @@ fr:
   title: Gâteau au streusel
   aka: [streusel]
   knead: "Pour la pâte, pétrissez {le flour+milk+yeast+sugar+butter+salt} {time}, jusqu'à ce qu'elle soit lisse."
-  crumbs: "Sablez {le top+fat+sweet+cinnamon} pour le dessus et pressez en grosses miettes."
-  spread: "Étalez la pâte dans un moule chemisé de {pan 25x35}, humectez-la et couvrez de miettes. Laissez lever {time2}."
-  bake: "Enfournez {time}, jusqu'à légère coloration."
-  tips: "Une couche {de apple.pl} sous les miettes le rend plus moelleux."
+  crumbs: "Pour le streusel, sablez {le top+fat+sweet+cinnamon}, puis pressez le mélange entre vos doigts pour former de grosses miettes."
+  spread: "Étalez la pâte dans un moule chemisé de {pan 25x35}, humectez-la et couvrez-la de streusel. Laissez lever {time2}."
+  bake: "Enfournez {time}, jusqu'à ce que le gâteau soit légèrement doré."
+  tips: "Pour un gâteau plus moelleux, ajoutez une couche {de apple.pl} sous le streusel."
 de:
   title: Streuselkuchen
   aka: [Streuselkuchen vom Blech, Butterstreuselkuchen]

@@ -22,13 +22,13 @@ es:
   title: Tostada Hawái
   aka: [tostada hawaiana]
   build: "Tuesta un poco {el bread}, {bread=úntalo} con {el butter} y {bread=ponlo} en una bandeja con papel. Cubre cada rebanada con {el ham}, un aro de {pineapple} y {el cheese}."
-  bake: "Hornea {time}, hasta que se funda y empiece a dorarse.[ Coloca {el cherry} en los huecos.]"
-  tips: "Seca bien la fruta para que la base siga crujiente."
+  bake: "Hornea {time}, hasta que el queso se derrita y empiece a dorarse.[ Coloca {el cherry} en el centro de las tostadas.]"
+  tips: "Seca bien la fruta para que el pan se mantenga crujiente."
 pt:
   title: Torrada Havaí
   aka: [torrada havaiana]
-  build: "Toste de leve {o bread}, espalhe {o butter} e ponha em uma assadeira forrada. Cubra cada fatia com {o ham}, uma rodela de {pineapple} e {o cheese}."
-  bake: "Asse por {time}, até derreter e começar a dourar.[ Ponha {o cherry} no centro.]"
+  build: "Toste de leve {o bread}, passe {o butter} nas fatias e ponha-as em uma assadeira forrada. Cubra cada uma com {o ham}, uma rodela de {pineapple} e {o cheese}."
+  bake: "Asse por {time}, até {o cheese} derreter e começar a dourar.[ Decore o centro das torradas com {o cherry}.]"
   tips: "Seque bem a fruta para a base continuar crocante."
 fr:
   title: Toast Hawaï

@@ -32,8 +32,8 @@ pt-PT:
 fr:
   title: Sauce à la vanille
   mix: "Délayez {le starch+sugar+yolk} avec quelques cuillerées {de milk}."
-  cook: "Portez le reste à ébullition avec {le vanilla}. Hors du feu, incorporez le mélange au fouet, puis remuez {time2} à feu doux, jusqu'à ce que la sauce nappe la cuillère."
-  tips: "Remuez pendant qu'elle refroidit, pour éviter qu'une peau se forme."
+  cook: "Portez le reste {du milk} à ébullition avec {le vanilla}. Hors du feu, incorporez la préparation précédente au fouet, puis remuez {time2} à feu doux, jusqu'à ce que la sauce nappe la cuillère."
+  tips: "Remuez la sauce pendant qu'elle refroidit, pour éviter qu'une peau ne se forme."
 de:
   title: Vanillesauce
   mix: "{Den starch+sugar+yolk} mit ein paar Löffeln {milk} glatt rühren."

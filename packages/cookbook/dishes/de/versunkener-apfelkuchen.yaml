@@ -24,13 +24,15 @@ en:
   bake: "Bake for {time}, until golden and a skewer comes out clean."
   tips: "Brush with warm {apricot-jam} for a shine."
 es:
-  title: Kuchen de manzana alemán
+  title: "Tarta de manzana alemana"
   aka: [kuchen de manzana, tarta de manzana alemana]
-  beat: "Bate {el butter+sugar+zest+salt} {time}, hasta que blanquee, y añade {el egg} de uno en uno."
-  mix: "Incorpora {el flour+powder+milk} y extiende en un molde engrasado de {pan 26}."
-  top: "Descorazona {el apple}, haz cortes finos en el lado curvo y hunde un poco la fruta en la masa, con los cortes hacia arriba."
-  bake: "Hornea {time}, hasta que se dore y un palillo salga limpio."
-  tips: "Píntalo con {apricot-jam} caliente para darle brillo."
+  beat: "Bate {el butter+sugar+zest+salt} {time}, hasta que la mezcla blanquee, y añade {el egg} de uno en uno."
+  mix: "Incorpora {el flour+powder+milk} y extiende la masa en un molde engrasado de {pan 26}."
+  top: "Quita el corazón {al apple}, haz unos cortes finos en el lado curvo de cada trozo y húndelos un poco en la masa, con los cortes hacia arriba."
+  bake: "Hornea {time}, hasta que la masa esté dorada y, al pincharla con un palillo, este salga limpio."
+  tips: "Pinta la superficie con {apricot-jam} caliente para darle brillo."
+es-419:
+  title: "Kuchen de manzana alemán"
 pt:
   title: Bolo de maçã alemão
   beat: "Bata {o butter+sugar+zest+salt} por {time}, até clarear, e junte {o egg} aos poucos."

@@ -16,7 +16,7 @@ en:
 es:
   title: Weisswurst con pretzels
   boil: "Hierve abundante agua ligeramente salada, retírala del fuego y espera a que deje de burbujear."
-  steep: "Mete {el wurst}, tapa y deja {time}, hasta que el centro esté bien caliente; si hierve, la piel revienta. Abre cada pieza a lo largo, pélala y sírvela con {el mustard+pretzel}."
+  steep: "Sumerge {el wurst} en el agua, tapa y deja reposar {time}, hasta que {wurst=esté} bien {wurst=caliente} por dentro. El agua no debe hervir, porque la piel reventaría. Abre {el wurst} a lo largo, {wurst=pélalo} y {wurst=sírvelo} con {el mustard+pretzel}."
 pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."

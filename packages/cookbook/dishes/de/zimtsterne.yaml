@@ -21,10 +21,10 @@ en:
   tips: "If the dough is too sticky to roll, work in a little more {almond}."
 es:
   title: Estrellas de canela
-  whisk: "Bate {el white+salt} a punto de nieve y añade poco a poco {el icing}, hasta que brille. Aparta un cuarto para glasear."
-  mix: "Mezcla el resto con {el almond+cinnamon} hasta obtener una masa firme."
-  cut: "Estira a {1 cm} entre papeles de horno. Corta estrellas con un molde mojado, pásalas a bandejas con papel y píntalas con el glaseado."
-  bake: "Hornea {time} en la parte baja: deben quedar blancas por arriba y tiernas por dentro."
+  whisk: "Bate {el white} a punto de nieve con {el salt} y añade poco a poco {el icing}, hasta obtener un merengue brillante. Reserva una cuarta parte para el glaseado."
+  mix: "Mezcla el resto del merengue con {el almond+cinnamon} hasta obtener una masa firme."
+  cut: "Estira la masa entre dos hojas de papel de horno hasta que tenga {1 cm} de grosor. Corta estrellas con un cortador mojado, pásalas a bandejas forradas con papel y píntalas con el glaseado."
+  bake: "Hornea las estrellas {time} en la parte baja del horno: deben quedar blancas por arriba y tiernas por dentro."
   tips: "Si la masa se pega demasiado, añade más {almond}."
 pt:
   title: Estrelas de canela

@@ -36,9 +36,9 @@ pt:
 fr:
   title: Gâteau aux quetsches à l'allemande
   knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec la moitié {du sugar}."
-  top: "Étalez la pâte sur une plaque chemisée de {pan 30x40}[ et parsemez {de crumbs}]. Ouvrez {le plum} et disposez les fruits en rangs serrés, chair vers le haut."
+  top: "Étalez la pâte sur une plaque de {pan 30x40} tapissée de papier cuisson[ et parsemez-la {de crumbs}]. Ouvrez {le plum} et {plum=disposez-le} en rangs serrés, chair vers le haut."
   bake: "Enfournez {time}, jusqu'à ce que le bord brunisse. Mêlez le reste {du sugar} {au cinnamon} et saupoudrez-en le gâteau encore chaud."
-  tips: "Prenez des fruits ovales et fermes : les ronds détrempent la pâte."
+  tips: "Choisissez des fruits ovales et fermes : les variétés rondes, plus juteuses, détrempent la pâte."
 de:
   title: Zwetschgendatschi
   aka: [Zwetschkenfleck, Quetschekuchen, Pflaumenkuchen mit Hefeteig]

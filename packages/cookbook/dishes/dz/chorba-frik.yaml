@@ -31,7 +31,7 @@ es:
   fry: "Rehoga {el lamb+onion+spice+salt} en {el oil} {time} a fuego medio. Añade {el tomato+paste} con la mitad {del cilantro} y cocina {time2}."
   simmer: "Vierte {el water}, tapa y cocina {time} a fuego suave."
   finish: "Agrega {el frik+chickpea} y cocina {time}, removiendo a menudo, hasta que todo esté tierno. Termina con el resto {del cilantro}[ y {el mint}]."
-  tips: "Usa grano partido fino, o tritúralo un instante."
+  tips: "Usa {frik} de grano partido fino; si es de grano entero, tritúralo un instante."
 pt:
   title: "Chorba frik"
   aka: [sopa argelina]

@@ -27,8 +27,8 @@ es:
   title: "Ceviche ecuatoriano de {shrimp.sg}"
   aka: [ceviche de gambas]
   pickle: "Enjuaga {el onion}, agrega {el salt}, exprime encima {el lime} y deja encurtir {time}."
-  poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que la carne esté opaca. Enfríala enseguida y guarda un cucharón del líquido."
-  mix: "Mezcla todo con {el tomato+orange+ketchup+mustard+cilantro+oil}. Agrega el líquido ya frío. Refrigera al menos {time}."
+  poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que {shrimp=esté opaco}. {shrimp=Enfríalo} enseguida y guarda un cucharón del agua de cocción."
+  mix: "Mezcla {el shrimp+onion} con {el tomato+orange+ketchup+mustard+cilantro+oil}. Agrega el agua de cocción ya fría y refrigera al menos {time}."
   serve: "En plato hondo, con patacones o {popcorn}."
 pt:
   title: Ceviche equatoriano de camarão

@@ -42,11 +42,11 @@ pt:
   plate: "Distribua {o cassava+fish} em tigelas, cubra com o caldo fervente e finalize com a conserva."
 fr:
   title: Encebollado équatorien
-  base: "Faites fondre un quart {du onion} avec {le tomato+garlic+cumin+paprika} dans {le oil} {time}."
-  poach: "Ajoutez {le water} et presque tout {le salt}. Pochez-y {le fish} {time}, puis sortez la chair et effeuillez-la."
-  roots: "Cuisez {le cassava} {time} dans le bouillon. Sortez les morceaux, ôtez la fibre et coupez-les en dés ; mixez-en quelques-uns avec le bouillon."
-  pickle: "Pendant ce temps, rincez le reste {du onion} et faites mariner dans le jus {du lime} avec {le cilantro} et le sel restant."
-  plate: "Répartissez {le cassava+fish} dans des bols, couvrez de bouillon brûlant et couronnez de la marinade."
+  base: "Faites revenir {time} dans {le oil} un quart {du onion} avec {le tomato+garlic+cumin+paprika}."
+  poach: "Ajoutez {le water} et presque tout {le salt}. Pochez-y {le fish} {time}, puis sortez le poisson et effeuillez-le."
+  roots: "Faites cuire {le cassava} {time} dans le bouillon. Sortez les morceaux, ôtez-en la fibre centrale et coupez-les en dés ; mixez-en quelques-uns avec le bouillon."
+  pickle: "Pendant ce temps, rincez le reste {du onion} et faites-le mariner dans le jus {du lime} avec {le cilantro} et le sel restant."
+  plate: "Répartissez {le cassava+fish} dans des bols, couvrez de bouillon brûlant et garnissez {de onion} {onion=mariné}."
 de:
   title: Encebollado
   base: "{Den onion} aufteilen und ein Viertel davon mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."

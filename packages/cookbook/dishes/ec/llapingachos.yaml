@@ -30,10 +30,10 @@ es:
   serve: "Con {egg.sg} frito y {avocado.sg}."
 pt:
   title: Llapingachos
-  base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e separe metade. Junte à frigideira {o peanut+milk} e mexa por {time2}, até formar um molho."
+  base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e reserve metade do refogado. Junte à frigideira {o peanut+milk} e mexa por {time2}, até formar um molho."
   shape: "Amasse {o potato} com o refogado reservado e {o salt} e deixe esfriar por {time}. Faça bolas, recheie com {o cheese} e achate."
-  cook: "Doure no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
-  tips: "São frágeis: vire-os uma só vez."
+  cook: "Doure os llapingachos no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
+  tips: "Os llapingachos são frágeis: vire-os uma só vez."
   serve: "Com {egg.sg} frito e {avocado.sg}."
 fr:
   title: Llapingachos

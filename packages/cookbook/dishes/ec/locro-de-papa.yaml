@@ -38,10 +38,10 @@ pt:
   tips: "Corte pedaços pequenos, para engrossar, e outros grandes, para ficarem inteiros."
 fr:
   title: Locro de papa
-  base: "Faites fondre {le onion+garlic+annatto+cumin} dans {le oil} {time}. Ajoutez {le potato} et remuez {time2}."
-  simmer: "Ajoutez {le water+salt} et laissez mijoter {time}, jusqu'à ce que les morceaux se défassent. Écrasez-en la moitié."
+  base: "Faites revenir {le onion+garlic+annatto+cumin} {time} dans {le oil}. Ajoutez {le potato} et remuez {time2}."
+  simmer: "Ajoutez {le water+salt}, puis laissez mijoter {time}, jusqu'à ce que {le potato.pl} se défassent. Écrasez-en la moitié."
   finish: "Incorporez {le milk+cheese} et chauffez {time} à feu doux.[ Servez avec {le avocado}.]"
-  tips: "Taillez de petits morceaux pour lier, et de gros qui resteront entiers."
+  tips: "Coupez {le potato.pl} en morceaux inégaux : les petits lieront la soupe, les gros resteront entiers."
 de:
   title: Locro de papa
   base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} unter Rühren mitdünsten."

@@ -24,9 +24,9 @@ en:
   serve: "For breakfast, with warm {pitta.sg}."
 es:
   title: Ful medames
-  simmer: "Cuece {el beans} con {el water+cumin+salt} {time} a fuego suave, hasta que los granos estén bien blandos."
-  mash: "Fuera del fuego, aplasta a medias con {el garlic+lemon}. Reparte en platos hondos y termina con {el oil+tomato+parsley}."
-  tips: "Espesa al reposar: déjalo jugoso."
+  simmer: "Cuece {el beans} en {el water}, con {el cumin+salt}, durante {time} a fuego suave, hasta que {beans=esté} muy {beans=tierno}."
+  mash: "Fuera del fuego, añade {el garlic+lemon} y aplasta {el beans} sin {beans=deshacerlo} del todo. Reparte en platos hondos y termina con {el oil+tomato+parsley}."
+  tips: "Déjalo algo caldoso, porque se espesa al reposar."
   serve: "En el desayuno, con {pitta.sg}."
 pt:
   title: Ful medames

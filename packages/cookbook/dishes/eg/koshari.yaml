@@ -37,12 +37,12 @@ es:
   tips: "Extiende bien {el onion} sobre el papel: al enfriarse, {onion=queda/quedan} {onion=crujiente/crujientes}."
 pt:
   title: "Koshari"
-  boil: "Ferva {o lentil} em bastante água por {time}, até quase amaciar, e escorra."
-  fry: "Frite {o onion} {no oil} em fogo médio até escurecer. Escorra em papel e guarde o óleo."
+  boil: "Ferva {o lentil} em bastante água por {time}, até {lentil=ficar/ficarem} quase {lentil=macio}, e escorra."
+  fry: "Frite {o onion} {no oil}, em fogo médio, até {onion=ficar/ficarem} bem {onion=dourado}. Escorra em papel absorvente e reserve o óleo."
   steam: "Ponha {o rice+lentil+water} em uma panela com uma colher desse óleo e metade {do cumin+salt}. Tampe e cozinhe em fogo baixo por {time}."
-  sauce: "Refogue {o garlic} em outra colher do óleo. Junte {o vinegar+tomato+chilli} com o resto do tempero e cozinhe por {time}."
-  plate: "Aqueça {o chickpea}. Sirva sobre o arroz com {o pasta} e cubra com o molho e {o onion}."
-  tips: "Espalhe bem a cebola: fica crocante ao esfriar."
+  sauce: "Para o molho, refogue {o garlic} em outra colher do óleo. Junte {o vinegar+tomato+chilli}, tempere com o restante {do cumin+salt} e cozinhe por {time}."
+  plate: "Aqueça {o chickpea}. Distribua o arroz nos pratos, ponha por cima {o pasta+chickpea} e cubra com o molho e {o onion}."
+  tips: "Espalhe bem a cebola frita sobre o papel: ela fica crocante ao esfriar."
 fr:
   title: "Koshari"
   aka: [kochari]

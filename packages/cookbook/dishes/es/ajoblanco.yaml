@@ -24,16 +24,16 @@ en:
 es:
   title: Ajoblanco
   aka: [ajoblanco malagueño]
-  steep: "Remoja {el bread}, sin corteza, y {el almond} {time} en la mitad {del water}."
-  blend: "Tritura {time} con {el garlic+vinegar+salt}, hasta que quede muy fino, y añade {el oil} en un hilo."
+  steep: "Quita la corteza {al bread} y {bread=déjalo} en remojo con {el almond} en la mitad {del water} durante {time}."
+  blend: "Añade {el garlic+vinegar+salt} y tritura {time}, hasta obtener una crema muy fina. Incorpora {el oil} poco a poco, en forma de hilo."
   thin: "Incorpora el resto del agua y cuela."
   cool: "Refrigera {time} y sirve muy frío[, con {el grape}]."
-  tips: "Quita el germen {del garlic} para que no repita."
+  tips: "Quita el germen {del garlic} para que resulte más fácil de digerir."
 pt:
   title: Ajoblanco
   aka: [sopa fria de amêndoas]
   steep: "Deixe {o bread}, sem casca, e {o almond} de molho em metade {do water} por {time}."
-  blend: "Triture com {o garlic+vinegar+salt} por {time}, até ficar bem fino, e junte {o oil} em fio."
+  blend: "Triture tudo com {o garlic+vinegar+salt} por {time}, até obter um creme bem liso. Junte {o oil} em fio."
   thin: "Acrescente o restante da água e coe."
   cool: "Leve à geladeira por {time} e sirva bem frio[, com {o grape}]."
   tips: "Tire o germe {do garlic} para um sabor mais suave."

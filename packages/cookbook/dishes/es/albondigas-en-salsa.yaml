@@ -36,16 +36,16 @@ es:
 pt:
   title: Almôndegas à espanhola
   shape: "Misture {o meat+breadcrumbs+egg+garlic+parsley+salt}. Faça bolas do tamanho de uma noz e passe-as {no flour}."
-  brown: "Doure {no oil} por {time} e reserve."
-  sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine}, ferva por {time2}, acrescente {o stock} e triture."
+  brown: "Doure as almôndegas {no oil} por {time} e reserve."
+  sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine} e ferva por {time2}. Acrescente {o stock} e triture tudo, até obter um molho liso."
   simmer: "Junte as almôndegas ao molho, tampe e cozinhe por {time}, até ficarem bem cozidas por dentro."
   serve: "Com {fries} ou {rice}."
 fr:
   title: Albóndigas à l'espagnole
   aka: [boulettes espagnoles]
   shape: "Mélangez {le meat+breadcrumbs+egg+garlic+parsley+salt}. Formez des boulettes grosses comme une noix et roulez-les dans {le flour}."
-  brown: "Faites-les dorer {time} dans {le oil} et réservez."
-  sauce: "Faites fondre {le onion+carrot} {time} dans la même sauteuse. Ajoutez {le wine}, réduisez {time2}, versez {le stock} et mixez."
+  brown: "Dans une sauteuse, faites-les dorer {time} dans {le oil}, puis réservez-les."
+  sauce: "Faites fondre {le onion+carrot} {time} dans la même sauteuse. Ajoutez {le wine}, laissez réduire {time2}, versez {le stock} et mixez la sauce."
   simmer: "Remettez les boulettes et laissez mijoter {time} à couvert, jusqu'à ce qu'elles soient cuites à cœur."
   serve: "Avec {du fries} ou {du rice}."
 de:

@@ -29,9 +29,9 @@ pt:
   title: Alioli espanhol
   aka: [maionese de alho]
   load: "Ponha {o egg+garlic+lemon+salt} em um copo alto e estreito e despeje {o oil} por cima."
-  blend: "Apoie o mixer no fundo e triture por {time}, sem sair do lugar, até emulsionar."
-  lift: "Suba devagar, sem parar de triturar, para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
-  tips: "Não vai ao fogo: use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
+  blend: "Apoie o mixer no fundo do copo e bata por {time}, sem movê-lo, até a mistura emulsionar."
+  lift: "Levante o mixer devagar, sem parar de bater, para incorporar o restante do óleo. Guarde na geladeira e use no mesmo dia."
+  tips: "Como o molho não vai ao fogo, use {egg.pl} pasteurizados se for servi-lo a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: Allioli espagnol
   aka: [mayonnaise à l'ail]

@@ -25,8 +25,8 @@ es:
   infuse: "Calienta {el milk} con {el stick}[ y unas tiras de piel {del lemon}] hasta que empiece a hervir."
   simmer: "Añade {el rice} y cuece {time} a fuego muy suave, removiendo a menudo, hasta que el grano esté muy tierno."
   sweeten: "Incorpora {el sugar} y cuece {time} más. Debe quedar algo caldoso, porque espesa al enfriarse."
-  cool: "Retira los ingredientes aromáticos y reparte en cuencos[; espolvorea con {el cinnamon}]. Sírvelo tibio o refrigéralo pronto."
-  tips: "Endulza solo al final para que no se pegue al fondo."
+  cool: "Retira {el stick}[ y la piel {del lemon}] y reparte el arroz en cuencos.[ Espolvoréalo con {el cinnamon}.] Sírvelo tibio o refrigéralo pronto."
+  tips: "Añade {el sugar} solo al final para que el arroz no se pegue al fondo."
 pt:
   title: Arroz con leche
   aka: [arroz-doce espanhol]

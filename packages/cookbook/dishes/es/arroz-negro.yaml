@@ -33,9 +33,9 @@ es:
 pt:
   title: "Arroz negro espanhol"
   fry: "Doure {o cuttlefish} {no oil} por {time} em uma paellera. Junte {o onion+garlic+tomato} e refogue em fogo baixo por {time2}."
-  cook: "Misture {o rice} e despeje {o stock} com {o ink+salt}. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, sem mexer."
+  cook: "Junte {o rice}, mexa e acrescente {o stock}, {o ink+salt}. Cozinhe, sem mexer, por {time} em fogo alto e depois por {time2} em fogo baixo."
   rest: "Cubra com um pano e deixe descansar por {time}."
-  tips: "A cor não deixa ver se está queimado: retire do fogo ao ouvir o fundo estalar de leve."
+  tips: "A cor escura não deixa ver se o arroz está queimando: retire-o do fogo quando ouvir leves estalos no fundo."
   serve: "Com {aioli}."
 fr:
   title: "Arroz negro"

@@ -25,7 +25,7 @@ es:
 pt:
   title: "Peixinho frito à andaluza"
   aka: [manjubinha frita]
-  coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda na peneira para deixar uma camada fina."
+  coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda os peixes em uma peneira, para tirar o excesso."
   fry: "Frite um punhado de cada vez, até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
   tips: "Deixe a gordura voltar a aquecer entre uma fritura e outra."
 fr:

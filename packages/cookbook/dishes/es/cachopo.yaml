@@ -20,9 +20,9 @@ en:
   tips: "Coat the edges a second time so that nothing leaks."
 es:
   title: "Cachopo asturiano"
-  fill: "Reparte {el ham+cheese} sobre la mitad {del beef}, dejando un margen. Cubre con el resto y aprieta los bordes."
+  fill: "Reparte {el ham+cheese} sobre la mitad {del beef}, dejando libres los bordes. Cubre con el resto de la carne y presiona los bordes para sellarlos."
   coat: "Pasa cada cachopo por {el flour}, por {el egg} y por {el breadcrumbs}."
-  fry: "Calienta {2 cm} de {oil} a {temp} en una sartén amplia y honda. Fríelos de uno en uno, {time} por lado, hasta que estén dorados y el relleno se haya fundido. Escúrrelos."
+  fry: "Calienta {2 cm} de {oil} a {temp} en una sartén amplia y honda. Fríe los cachopos de uno en uno, {time} por lado, hasta que estén dorados y el queso se haya fundido. Escúrrelos."
   tips: "Empana los bordes otra vez para que no se salga el relleno."
 pt:
   title: "Cachopo asturiano"

@@ -29,10 +29,10 @@ es:
 pt:
   title: Lulas à romana
   aka: [lula à dorê, anéis de lula empanados]
-  batter: "Passe {o squid} em uma colher {do flour}. Bata o restante com {o powder+salt+fizz} até ter uma massa espessa."
+  batter: "Passe {o squid} em uma colher {do flour}. Bata o restante {do flour} com {o powder+salt+fizz} até obter uma massa espessa."
   fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, até dourar."
   drain: "Escorra sobre uma grade e sirva logo[, com {o lemon}]."
-  tips: "Seque muito bem os anéis, senão a gordura salta e a massa se solta."
+  tips: "Seque muito bem os anéis, senão a gordura espirra e a massa se solta."
 pt-PT:
   tips: "Seque muito bem os anéis, senão a gordura salta e a massa não agarra."
 fr:

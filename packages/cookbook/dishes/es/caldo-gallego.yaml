@@ -32,9 +32,9 @@ pt:
   tips: "Se {o greens} {greens=estiver/estiverem} muito {greens=amargo}, {greens=escalde-o} antes de usar."
 fr:
   title: "Soupe galicienne"
-  boil: "Faites bouillir {le beans+hock+fat} {time} à gros bouillons dans {le water}. Écumez et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur."
-  finish: "Ajoutez {le potato+chorizo+greens} et cuisez {time} à découvert. Coupez la viande, écrasez quelques morceaux {de potato} pour lier et rectifiez en {salt}."
-  tips: "Blanchissez d'abord la verdure si elle est très amère."
+  boil: "Faites cuire {le beans+hock+fat} {time} à gros bouillons dans {le water}. Écumez et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur."
+  finish: "Ajoutez {le potato+chorizo+greens}, puis laissez cuire {time} à découvert. Coupez la viande et écrasez quelques morceaux {de potato} pour lier la soupe. Goûtez et ajoutez {du salt} si nécessaire."
+  tips: "Faites d'abord blanchir {le greens} pour en atténuer l'amertume, si elle est très prononcée."
 de:
   title: "Galicischer Eintopf"
   boil: "{Den beans+hock+fat} {im water} {time} sprudelnd kochen. Abschäumen und {time2} köcheln lassen, bis alles weich und durchgegart ist."

@@ -30,7 +30,7 @@ es:
   blanch: "Hierve {el tripe+trotter} {time} y escurre. Añade agua limpia, la justa para cubrir, agrega {el bay} y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido. Deshuesa y trocea {el trotter}."
   fry: "Sofríe {el onion+garlic+ham} en {el oil} {time}. Añade {el paprika} fuera del fuego."
   finish: "Vierte el sofrito en la olla con {el chorizo+pudding} y cuece {time} sin tapar, hasta que la salsa esté melosa. Corta el embutido en rodajas y ajusta de {salt}."
-  tips: "De un día para otro ganan mucho."
+  tips: "Este guiso está mucho mejor de un día para otro."
 pt:
   title: "Dobradinha à madrilena"
   blanch: "Ferva {o tripe+trotter} por {time} e escorra. Cubra com água limpa, junte {o bay} e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido. Desosse e pique {o trotter}."
@@ -39,10 +39,10 @@ pt:
   tips: "Fica ainda melhor no dia seguinte."
 fr:
   title: "Tripes à la madrilène"
-  blanch: "Blanchissez {le tripe+trotter} {time} et égouttez. Couvrez d'eau à hauteur, ajoutez {le bay} et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur. Désossez et coupez {le trotter}."
+  blanch: "Faites blanchir {le tripe+trotter} {time}, puis égouttez-les. Couvrez-les d'eau à hauteur dans une marmite, ajoutez {le bay} et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur. Désossez {le trotter} et coupez la chair en morceaux."
   fry: "Faites revenir {le onion+garlic+ham} {time} dans {le oil}. Ajoutez {le paprika} hors du feu."
-  finish: "Versez dans la marmite avec {le chorizo+pudding} et laissez réduire {time}, jusqu'à ce que la sauce nappe. Tranchez la charcuterie et rectifiez en {salt}."
-  tips: "Elles sont meilleures le lendemain."
+  finish: "Versez ce mélange dans la marmite, ajoutez {le chorizo+pudding} et laissez réduire {time}, jusqu'à ce que la sauce nappe la cuillère. Tranchez la charcuterie, goûtez et ajoutez {du salt} si nécessaire."
+  tips: "Ce plat est encore meilleur le lendemain."
 de:
   title: "Kutteln nach Madrider Art"
   blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln lassen, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."

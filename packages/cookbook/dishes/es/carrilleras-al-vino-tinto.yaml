@@ -26,10 +26,10 @@ en:
 es:
   title: Carrilleras al vino tinto
   aka: [carrilleras de cerdo, carrillada en salsa]
-  brown: "Pasa {el cheek} por {el flour+salt}, {cheek=dóralo} {time} en {el oil} y {cheek=resérvalo}."
+  brown: "Sazona {el cheek} con {el salt} y {cheek=pásalo} por {el flour}. {cheek=Dóralo} {time} en una olla con {el oil} y {cheek=resérvalo}."
   fry: "Pocha {el onion+carrot+garlic} {time} en la misma olla. Añade {el wine} y hierve {time2}."
-  braise: "Devuelve la carne con {el stock+bay}. Tapa y cuece {time} a fuego suave, hasta que esté tierna y se pueda cortar con cuchara."
-  sauce: "Saca {el cheek+bay}, tritura la salsa y redúcela hasta que brille. Calienta en ella la carne."
+  braise: "Vuelve a poner la carne en la olla y añade {el stock+bay}. Tapa y cuece {time} a fuego suave, hasta que la carne esté tan tierna que se pueda cortar con una cuchara."
+  sauce: "Saca {el cheek+bay}, tritura la salsa y redúcela hasta que quede brillante. Calienta la carne en la salsa antes de servir."
   serve: "Con {mashed-potato}."
 pt:
   title: Bochechas ao vinho tinto à espanhola

@@ -19,9 +19,9 @@ en:
 es:
   title: "Chocolate a la taza"
   aka: [chocolate caliente]
-  warm: "Disuelve {el starch} en un poco {del milk}. Calienta el resto con {el sugar} hasta que humee."
-  thicken: "Funde dentro {el chocolate}, añade la mezcla fría y remueve {time} a fuego suave, hasta que cubra la cuchara."
-  tips: "Espesa al reposar: apártalo cuando aún esté fluido."
+  warm: "Disuelve {el starch} en un poco {del milk}. Calienta el resto {del milk} con {el sugar} hasta que empiece a humear."
+  thicken: "Añade {el chocolate} y deja que se derrita. Incorpora {el starch} {starch=disuelto} y remueve {time} a fuego suave, hasta que el chocolate cubra el dorso de una cuchara."
+  tips: "El chocolate espesa al reposar, así que retíralo del fuego cuando aún esté algo líquido."
 pt:
   title: "Chocolate quente cremoso"
   aka: [chocolate quente]

@@ -25,7 +25,7 @@ es:
   aka: [churros con chocolate, churros caseros]
   dough: "Hierve {el water} con {el salt}. Fuera del fuego, añade {el flour} de golpe y remueve hasta tener una masa firme y lisa. Deja entibiar {time2}."
   pipe: "Llena con la masa una churrera o una manga resistente con boquilla de estrella, sin dejar aire dentro. Forma tiras de {12 cm} sobre una tabla."
-  fry: "Fríe los churros por tandas {time}, sin acercar la cara y girándolos una vez, hasta que estén dorados y crujientes."
+  fry: "Fríe los churros por tandas {time}, dándoles la vuelta una vez, hasta que estén dorados y crujientes. No acerques la cara, porque el aceite puede saltar."
   coat: "Escúrrelos sobre papel de cocina y pásalos por {el sugar+cinnamon}."
   tips: "Usa siempre boquilla de estrella: los churros lisos retienen vapor y pueden estallar."
 pt:

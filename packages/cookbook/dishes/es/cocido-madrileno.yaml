@@ -30,11 +30,11 @@ en:
 es:
   title: Cocido madrileño
   aka: [cocido, cocido de garbanzos]
-  boil: "Lleva a ebullición {el beef+bone+pork} con {el water} y retira la espuma. Añade {el chickpeas}, hierve {time} a fuego fuerte y cuece {time2} a fuego suave."
+  boil: "Pon {el beef+bone+pork} en una olla con {el water}, lleva a ebullición y retira la espuma. Añade {el chickpeas}, hierve {time} a fuego fuerte y cuece {time2} a fuego suave."
   roots: "Agrega {el chicken+potato+carrot} y cuece {time}, hasta que todo esté tierno y bien cocido. Ajusta de {salt}."
-  greens: "Mientras, cuece {el cabbage+chorizo} {time} en otra olla con agua y escurre."
-  soup: "Cuela el caldo[ y cuece en él {el vermicelli} {time}]. Sirve primero la sopa, después la legumbre con la verdura y, al final, las carnes."
-  tips: "Si falta líquido, añade agua hirviendo: la fría endurece la legumbre."
+  greens: "Mientras tanto, cuece {el cabbage+chorizo} {time} en otra olla con agua y escúrrelos."
+  soup: "Cuela el caldo[ y cuece en él {el vermicelli} durante {time}]. Sirve primero la sopa, después {el chickpeas} con las verduras y, al final, las carnes."
+  tips: "Si falta líquido, añade agua hirviendo: el agua fría endurece {el chickpeas}."
 pt:
   title: Cozido madrilenho
   boil: "Ferva {o beef+bone+pork} com {o water} e retire a espuma. Junte {o chickpeas}, ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}."

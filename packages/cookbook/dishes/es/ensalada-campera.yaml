@@ -24,9 +24,9 @@ en:
   tips: "A couple of hours in the fridge improves it."
 es:
   title: Ensalada campera
-  dress: "Bate {el oil+vinegar+salt}, vierte sobre {el potato} aún en caliente y deja enfriar {time}."
+  dress: "Bate {el oil+vinegar+salt}, vierte el aliño sobre {el potato} aún {potato=caliente} y deja enfriar {time}."
   mix: "Incorpora con cuidado {el tomato+pepper+onion+tuna+olive}[ y corona con {el egg}]."
-  tips: "Gana con un par de horas de reposo en frío."
+  tips: "La ensalada está aún mejor si reposa un par de horas en la nevera."
 pt:
   title: Salada campera espanhola
   dress: "Bata {o oil+vinegar+salt}, despeje sobre {o potato} ainda {potato=morno} e deixe esfriar por {time}."

@@ -25,24 +25,24 @@ en:
   serve: "With fingers of fried {bread}."
 es:
   title: "{spinach} con {chickpea} a la sevillana"
-  fry: "Dora {el garlic+bread} {time} en {el oil} y retira."
+  fry: "Dora {el garlic+bread} {time} en {el oil} y sácalos de la sartén."
   pound: "Machácalo todo en el mortero con {el cumin}, {el vinegar}, {el salt} y un poco {del water}."
   wilt: "Echa {el paprika} en el aceite tibio, añade enseguida {el spinach} y rehoga {time}."
-  simmer: "Incorpora {el chickpea}, el majado y el resto del agua. Cocina {time}, hasta que el guiso quede ligado y jugoso."
+  simmer: "Incorpora {el chickpea}, la mezcla del mortero y el resto del agua. Cocina {time}, hasta que el guiso quede ligado y jugoso."
   serve: "Con unas rebanadas de {bread} frito."
 pt:
   title: Grão-de-bico com espinafre à sevilhana
-  fry: "Doure {o garlic+bread} {no oil} por {time} e retire."
-  pound: "Esmague no pilão com {o cumin}, {o vinegar}, {o salt} e um pouco {do water}."
+  fry: "Doure {o garlic+bread} {no oil} por {time} e retire-os da panela."
+  pound: "Soque-os no pilão com {o cumin}, {o vinegar}, {o salt} e um pouco {do water}, até obter uma pasta."
   wilt: "Ponha {o paprika} no azeite morno, junte logo {o spinach} e refogue por {time}."
   simmer: "Acrescente {o chickpea}, a pasta e o restante da água. Cozinhe por {time}, até encorpar."
   serve: "Com fatias de {bread} frito."
 fr:
   title: Épinards aux pois chiches à la sévillane
-  fry: "Faites dorer {le garlic+bread} {time} dans {le oil} et retirez de la poêle."
+  fry: "Faites dorer {le garlic+bread} {time} dans {le oil}, puis retirez-les de la poêle."
   pound: "Pilez le tout au mortier avec {le cumin}, {le vinegar}, {le salt} et un peu {de water}."
-  wilt: "Versez {le paprika} dans l'huile tiède, ajoutez aussitôt {le spinach} et faites tomber {time}."
-  simmer: "Ajoutez {le chickpea}, la pâte et le reste d'eau. Laissez mijoter {time}, jusqu'à ce que le jus soit lié."
+  wilt: "Versez {le paprika} dans l'huile tiède, ajoutez aussitôt {le spinach} et {spinach=faites-le} tomber {time}."
+  simmer: "Ajoutez {le chickpea}, le contenu du mortier et le reste de l'eau. Laissez mijoter {time}, jusqu'à ce que le jus soit lié."
   serve: "Avec {du bread} frit."
 de:
   title: Andalusischer Spinat mit Kichererbsen

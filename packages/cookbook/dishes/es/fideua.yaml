@@ -37,8 +37,8 @@ pt:
   aka: [paella de macarrão]
   toast: "Se necessário, quebre {o noodles} em pedaços curtos. Sele {o shrimp} em metade {do oil} por {time}, em uma paellera, e reserve. Doure {o noodles} por {time2} e reserve também."
   fry: "Refogue {o squid} no restante do azeite por {time}. Junte {o garlic+paprika+tomato} e cozinhe por {time2}."
-  cook: "Acrescente {o noodles+stock+saffron} e acerte {o salt}. Ferva sem mexer por {time}, até secar; na metade do tempo, ponha {o shrimp} por cima."
-  rest: "Deixe descansar sob um pano por {time}."
+  cook: "Acrescente {o noodles+stock+saffron} e acerte {o salt}. Ferva sem mexer por {time}, até o líquido secar; na metade do tempo, ponha {o shrimp} por cima."
+  rest: "Cubra com um pano e deixe descansar por {time}."
   serve: "Com {aioli}."
 fr:
   title: Fideuà

@@ -20,11 +20,11 @@ en:
   tips: "Chilling the coated rolls for half an hour keeps them from opening."
 es:
   title: Flamenquín cordobés
-  roll: "Solapa {el pork} formando un rectángulo fino por persona. Reparte {el ham} a lo largo y enrolla apretando, con unos {3 cm} de grosor."
+  roll: "Extiende {el pork}, {pork=superponiéndolo} un poco, para formar un rectángulo fino por persona. Reparte {el ham} a lo largo y enrolla la carne bien apretada, formando rollos de unos {3 cm} de grosor."
   coat: "Pasa los rollos por {el flour+egg+crumbs}, en ese orden, sellando bien las puntas."
   fry: "Fríelos {time}, dándoles vueltas, hasta que estén dorados y bien hechos por dentro. Escúrrelos y córtalos al bies."
   serve: "Con {fries} y {mayonnaise}."
-  tips: "Media hora de frío antes de freírlos evita que se abran."
+  tips: "Deja los flamenquines media hora en la nevera antes de freírlos para que no se abran."
 pt:
   title: Flamenquín de Córdoba
   roll: "Sobreponha ligeiramente {o pork}, formando um retângulo fino por pessoa. Distribua {o ham} por cima e enrole bem apertado, em rolos de uns {3 cm} de espessura."

@@ -24,15 +24,15 @@ es:
   title: Flan de huevo
   aka: [flan, flan de vainilla]
   caramel: "Para el caramelo, funde {el burnt} a fuego medio, sin remover, hasta que tome color ámbar. Viértelo con cuidado en una flanera de {pan 18} y cubre el fondo."
-  mix: "Entibia {el milk+vanilla}. Mezcla {el egg} con el resto {del sugar} sin hacer espuma, añade el líquido y cuela sobre el molde."
-  bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que un cuchillo salga limpio."
+  mix: "Calienta ligeramente {el milk+vanilla}. Mezcla {el egg} con el resto {del sugar} sin hacer espuma, añade {el milk} y vierte la mezcla en el molde a través de un colador."
+  bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que, al pinchar el flan con un cuchillo, este salga limpio."
   cool: "Deja enfriar y refrigera {time}. Pasa un cuchillo por el borde y desmolda en un plato hondo."
   tips: "El agua del baño no debe hervir, o el flan saldrá con agujeros."
 pt:
   title: Flan de ovos
   aka: [flan, pudim flan]
-  caramel: "Para o caramelo, derreta {o burnt} em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
-  mix: "Aqueça ligeiramente {o milk+vanilla}. Misture {o egg} com o restante {do sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
+  caramel: "Para o caramelo, derreta {o burnt} em fogo médio, sem mexer, até ficar cor de âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
+  mix: "Aqueça ligeiramente {o milk+vanilla}. Misture {o egg} com o restante {do sugar}, sem fazer espuma, e junte {o milk}. Passe a mistura por uma peneira e despeje-a na forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até uma faca sair limpa."
   cool: "Deixe esfriar e leve à geladeira por {time}. Passe uma faca pela borda e desenforme em um prato fundo."
   tips: "A água do banho-maria não deve ferver, senão o flan fica com furinhos."

@@ -22,7 +22,7 @@ en:
 es:
   title: "{shrimp} al ajillo"
   aka: [langostinos al ajillo, gambas al pil pil]
-  infuse: "Pon {el garlic+chilli} en una sartén con {el oil} y calienta {time} a fuego suave, hasta que todo empiece a tomar color."
+  infuse: "Pon {el garlic+chilli} en una sartén con {el oil} y calienta {time} a fuego suave, hasta que {el garlic} {garlic=empiece/empiecen} a tomar color."
   cook: "Sube el fuego, añade {el shrimp+salt} y cocina {time}, {shrimp=dándole/dándoles} la vuelta una vez, hasta que {shrimp=pierda/pierdan} la transparencia."
   finish: "[Espolvorea con {el parsley}. ]Lleva la sartén a la mesa mientras aún chisporrotea."
   serve: "Con {bread} para mojar en el aceite."
@@ -37,8 +37,8 @@ fr:
   title: Gambas al ajillo
   aka: [gambas à l'ail, crevettes à l'ail]
   infuse: "Mettez {le garlic+chilli} dans un poêlon avec {le oil} et laissez blondir {time} à feu doux."
-  cook: "Passez à feu vif, ajoutez {le shrimp+salt} et cuisez {time} en retournant une fois, jusqu'à ce que la chair soit opaque."
-  finish: "[Parsemez {de parsley}. ]Servez encore grésillant."
+  cook: "Passez à feu vif, ajoutez {le shrimp+salt} et faites cuire {time}, en retournant {le shrimp} une fois, jusqu'à ce que leur chair soit opaque."
+  finish: "[Parsemez {de parsley}. ]Servez aussitôt, pendant que l'huile grésille encore."
   serve: "Avec {du bread} pour saucer."
 de:
   title: Gambas al ajillo

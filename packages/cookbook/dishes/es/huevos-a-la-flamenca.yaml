@@ -20,16 +20,16 @@ en:
   bake: "Divide between small baking dishes, make hollows and crack in {the egg}.[ Tuck {the chorizo} around the edges.] Bake for {time}, until the whites are set."
 es:
   title: Huevos a la flamenca
-  sauce: "Sofríe {el onion+ham} en {el oil} {time}. Añade {el tomato+pea}, cocina {time2}, hasta que espese, y ajusta de {salt}."
-  bake: "Reparte en cazuelitas, haz unos huecos y casca dentro {el egg}.[ Coloca {el chorizo} alrededor.] Hornea {time}, hasta que cuajen las claras."
+  sauce: "Sofríe {el onion+ham} en {el oil} {time}. Añade {el tomato+pea} y cocina {time2}, hasta que la salsa espese. Ajusta de {salt}."
+  bake: "Reparte la salsa en cazuelitas, haz unos huecos y casca dentro {el egg}.[ Coloca {el chorizo} alrededor.] Hornea {time}, hasta que cuajen las claras."
 pt:
   title: Ovos à flamenca
   sauce: "Refogue {o onion+ham} {no oil} por {time}. Junte {o tomato+pea}, cozinhe por {time2}, até engrossar, e acerte {o salt}."
   bake: "Distribua o molho em travessas de forno individuais, abra cavidades e quebre {o egg} dentro delas.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
 fr:
   title: Œufs à la flamenca
-  sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, laissez réduire {time2} et rectifiez en {salt}."
-  bake: "Répartissez dans des cassolettes, creusez des puits et cassez-y {le egg}.[ Disposez {le chorizo} autour.] Enfournez {time}, jusqu'à ce que les blancs soient pris."
+  sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, puis laissez réduire {time2}. Goûtez et ajoutez {du salt} si nécessaire."
+  bake: "Répartissez la sauce dans des cassolettes, creusez des puits et cassez-y {le egg}.[ Disposez {le chorizo} autour.] Enfournez {time}, jusqu'à ce que les blancs soient pris."
 de:
   title: Huevos a la flamenca
   aka: [Flamenco-Eier]

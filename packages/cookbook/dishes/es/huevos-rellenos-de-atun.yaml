@@ -20,8 +20,8 @@ es:
   tips: "Corta una lámina de la base para que no bailen."
 pt:
   title: "Ovos recheados com atum"
-  fill: "Corte {o egg} ao comprido e amasse quase todas as gemas com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima as gemas reservadas.[ Decore com {o olive}.]"
-  tips: "Tire uma lasquinha da base para não tombarem."
+  fill: "Corte {o egg} ao meio, no sentido do comprimento, e retire as gemas. Reserve um pouco delas e amasse o restante com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima a gema reservada.[ Decore com {o olive}.]"
+  tips: "Corte uma lasquinha da base de cada clara, para que não tombe no prato."
 fr:
   title: "Œufs farcis au thon"
   fill: "Coupez {le egg} en deux dans la longueur et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs de cette farce, nappez-les du reste {du mayonnaise} et râpez par-dessus les jaunes restants.[ Décorez avec {le olive}.]"

@@ -20,22 +20,22 @@ en:
 es:
   title: Huevos rotos
   aka: [huevos rotos con jamón]
-  fry: "Fríe {el potato} en {el oil} {time} a fuego medio, hasta que {potato=esté tierno}, y {time2} a fuego fuerte para {potato=dorarlo}. Pasa a una fuente y añade {salt}."
-  eggs: "Retira con cuidado casi todo el aceite y fríe {el egg} en el resto, hasta que tengan puntilla y la yema siga líquida."
-  break: "Ponlos encima[, reparte {el ham}] y rómpelos en la mesa."
-  tips: "Calienta antes la fuente: se enfrían enseguida."
+  fry: "Fríe {el potato} en {el oil} {time} a fuego medio, hasta que {potato=esté tierno}, y luego {time2} a fuego fuerte para {potato=dorarlo}. {potato=Pásalo} a una fuente y {potato=sazónalo} con {salt}."
+  eggs: "Retira con cuidado casi todo el aceite y fríe {el egg} en el que quede, hasta que la clara tenga puntilla, pero con la yema aún líquida."
+  break: "Pon {el egg} sobre {el potato}[ y reparte {el ham} por encima]. Rompe las yemas en la mesa, justo antes de comer."
+  tips: "Calienta la fuente de antemano, porque este plato se enfría enseguida."
 pt:
-  title: Ovos rotos
-  fry: "Frite {o potato} {no oil} em fogo médio por {time}, até amaciar, e em fogo alto por {time2}, para dourar. Passe para uma travessa e tempere com {salt}."
-  eggs: "Retire com cuidado quase todo o azeite e frite {o egg} no restante, com a borda crocante e o centro mole."
-  break: "Ponha por cima[, junte {o ham}] e corte tudo à mesa."
+  title: "Huevos rotos (ovos com batata frita)"
+  fry: "Frite {o potato} {no oil} em fogo médio por {time}, até {potato=ficar macio}. Aumente o fogo e frite por mais {time2}, para dourar. Passe para uma travessa e tempere com {salt}."
+  eggs: "Retire com cuidado quase todo o azeite e frite {o egg} no que sobrar, deixando a borda crocante e a gema mole."
+  break: "Ponha {o egg} sobre {o potato}[ e junte {o ham}]. À mesa, corte {o egg} em pedaços, para a gema escorrer."
   tips: "Aqueça a travessa antes, pois o prato esfria depressa."
 fr:
   title: Huevos rotos
   aka: [œufs cassés à l'espagnole]
-  fry: "Faites frire {le potato} dans {le oil} {time} à feu moyen, puis {time2} à feu vif pour dorer. Égouttez sur un plat et saupoudrez {de salt}."
-  eggs: "Retirez prudemment presque toute l'huile et faites frire {le egg} dans le reste : bords dentelés, cœur coulant."
-  break: "Déposez le tout sur le plat[, ajoutez {le ham}] et crevez les jaunes à table."
+  fry: "Faites frire {le potato} dans {le oil} {time} à feu moyen, puis {time2} à feu vif pour les dorer. Égouttez-les, disposez-les sur un plat et saupoudrez-les {de salt}."
+  eggs: "Retirez prudemment presque toute l'huile et faites frire {le egg} dans la même poêle, jusqu'à ce que les bords soient croustillants, en gardant le jaune coulant."
+  break: "Déposez {le egg} sur {le potato}[, ajoutez {le ham}] et crevez les jaunes à table."
   tips: "Chauffez le plat, car tout refroidit vite."
 de:
   title: Huevos rotos

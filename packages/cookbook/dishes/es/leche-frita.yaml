@@ -26,8 +26,8 @@ es:
   tips: "Fríe las porciones bien frías para que no se rompan."
 pt:
   title: "Leite frito"
-  cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo por cerca de {time}, até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
-  fry: "Corte em quadrados e passe {no flour} e {no egg}. Doure {no oil} a {temp} por cerca de {time}, escorra e passe {no cinnamon} com o restante {do sugar}."
+  cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante {do milk} com {o zest} e a maior parte {do sugar}. Junte {o starch} {starch=dissolvido} e mexa em fogo baixo por cerca de {time}, até engrossar bem. Espalhe o creme em uma travessa untada, formando uma camada de {2 cm}."
+  fry: "Corte o creme em quadrados e passe-os {no flour} e {no egg}. Frite-os {no oil} a {temp} por cerca de {time}, até dourarem. Escorra e passe-os {no cinnamon} {cinnamon=misturado} com o restante {do sugar}."
   tips: "Frite os quadrados bem frios, para não se desfazerem."
 fr:
   title: "Leche frita"

@@ -37,8 +37,8 @@ es:
       potaje de lentejas,
     ]
   fry: "Sofríe {el onion+green-pepper+garlic+carrot} en una olla con {el oil} durante {time}. Añade {el paprika} fuera del fuego."
-  start: "Incorpora {el lentil+chorizo+bay+water}. Lleva a ebullición, retira la espuma y cuece {time} a fuego suave, a medio tapar."
-  simmer: "Agrega {el potato+salt} y cuece {time} más, hasta que todo esté tierno. Añade agua si se seca."
+  start: "Incorpora {el lentil+chorizo+bay+water}. Lleva a ebullición, retira la espuma y cuece {time} a fuego suave, con la olla medio tapada."
+  simmer: "Agrega {el potato+salt} y cuece {time} más, hasta que todo esté tierno. Añade agua si el guiso se queda seco."
   rest: "Aplasta un cucharón del guiso, devuélvelo a la olla para espesar el caldo y deja reposar {time}."
   tips: "Unas gotas de {vinegar} en el plato avivan el sabor."
 pt:
@@ -90,7 +90,7 @@ variants:
     es:
       {
         title: Lentejas rápidas,
-        warm: "Añade {el lentil+chorizo+bay+water} y cuece {time}. Aplasta un cucharón para espesar y sazona con {el salt}.",
+        warm: "Añade {el lentil+chorizo+bay+water} y cuece {time}. Aplasta un cucharón del guiso, devuélvelo a la olla para espesar el caldo y sazona con {el salt}.",
       }
     pt:
       {

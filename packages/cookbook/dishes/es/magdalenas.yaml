@@ -21,16 +21,16 @@ en:
   tips: "Cold batter in a hot oven is what makes the peak."
 es:
   title: Magdalenas caseras
-  whisk: "Aparta una cucharada {del sugar}. Bate el resto con {el egg} {time}, hasta que blanquee y triplique su volumen."
+  whisk: "Aparta una cucharada {del sugar}. Bate el resto con {el egg} {time}, hasta que la mezcla blanquee y triplique su volumen."
   mix: "Añade {el oil+milk+zest}, tamiza encima {el flour+powder} y mezcla con suavidad."
-  bake: "Llena tres cuartos de cada cápsula, dentro de un molde rígido, y espolvorea {el sugar} que apartaste. Hornea {time}, hasta que suban y se doren."
-  tips: "El copete sale del contraste entre masa fría y horno fuerte."
+  bake: "Coloca las cápsulas en un molde rígido, llénalas de masa hasta tres cuartos de su altura y espolvorea con {el sugar} que apartaste. Hornea {time}, hasta que las magdalenas suban y se doren."
+  tips: "El copete se forma gracias al contraste entre la masa fría y el horno bien caliente."
 pt:
   title: Magdalenas espanholas
   whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} por {time}, até clarear e triplicar de volume."
   mix: "Junte {o oil+milk+zest}, peneire {o flour+powder} por cima e misture com delicadeza."
-  bake: "Encha três quartos de cada forminha e polvilhe com {o sugar} que reservou. Asse por {time}, até crescerem e dourarem."
-  tips: "É a massa bem fria no forno quente que as faz crescer em bico."
+  bake: "Encha as forminhas até três quartos da altura e polvilhe com {o sugar} que reservou. Asse por {time}, até os bolinhos crescerem e dourarem."
+  tips: "É o choque da massa bem fria com o forno quente que deixa as magdalenas altas no centro."
 fr:
   title: Magdalenas espagnoles
   aka: [madeleines espagnoles]

@@ -35,9 +35,9 @@ pt:
   title: Marmitako
   aka: [ensopado basco de atum]
   fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o paprika+tomato} e cozinhe por {time2}."
-  crack: "Parta {o potato} em pedaços irregulares, para soltar amido, e misture."
-  simmer: "Cubra com {o stock} e cozinhe por {time}, até amaciar. Amasse alguns pedaços para engrossar."
-  finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta."
+  crack: "Parta {o potato} em pedaços irregulares, para que soltem o amido, e junte-os ao refogado."
+  simmer: "Cubra com {o stock} e cozinhe por {time}, até {o potato} {potato=ficar macio}. Amasse alguns pedaços para engrossar o caldo."
+  finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta para cozinhar o peixe."
   tips: "Ao reaquecer, não deixe ferver, senão o peixe fica seco."
 fr:
   title: Marmitako

@@ -17,16 +17,16 @@ en:
   steam: "Bring {the wine+bay} to the boil in a wide pot. Add the shellfish, cover and cook over a high heat for {time}, shaking the pot once, until the shells open. Discard any that stay shut, and serve on the half shell with {the lemon}."
 es:
   title: "{Mussel.pl} al vapor"
-  sort: "Quita las barbas {al mussel}. Desecha las piezas rotas y las que no se cierren al darles un golpecito."
-  steam: "Pon a hervir {el wine+bay} en una olla ancha, añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo una vez. Desecha las piezas que no se abran y sirve en media valva con {el lemon}."
+  sort: "Quita las barbas {al mussel}. Desecha los que estén rotos y los que no se cierren al darles un golpecito."
+  steam: "Pon a hervir {el wine+bay} en una olla ancha, añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla una vez. Desecha los que no se abran y sirve los demás en media concha, con {el lemon}."
 pt:
   title: Mexilhões ao vapor
   sort: "Retire as barbas {do mussel}. Descarte os que estiverem com a concha quebrada e os que não se fecharem com uma leve batida."
   steam: "Ferva {o wine+bay} em uma panela larga. Junte {o mussel}, tampe e cozinhe por {time} em fogo alto, sacudindo a panela uma vez. Descarte os que não abrirem e sirva com {o lemon}."
 fr:
   title: Moules à la vapeur
-  sort: "Ébarbez {le mussel}. Jetez les coquilles cassées et celles qui restent ouvertes quand on les tapote."
-  steam: "Faites bouillir {le wine+bay} dans un faitout, ajoutez les coquillages, couvrez et cuisez {time} à feu vif en secouant une fois. Jetez ceux qui restent fermés et servez avec {le lemon}."
+  sort: "Ébarbez {le mussel}. Jetez celles qui sont cassées ou qui restent ouvertes quand on les tapote."
+  steam: "Faites bouillir {le wine+bay} dans un faitout, ajoutez {le mussel}, couvrez et faites cuire {time} à feu vif en secouant une fois le récipient. Jetez celles qui sont restées fermées et servez avec {le lemon}."
 de:
   title: Gedämpfte Miesmuscheln
   sort: "{Den mussel} entbarten. Beschädigte Muscheln aussortieren, ebenso alle, die sich beim Anklopfen nicht schließen."

@@ -26,9 +26,9 @@ es:
   title: Merluza en salsa verde
   fry: "Sofríe {el garlic} {time} en una cazuela ancha con {el oil}, sin dorar. Añade {el flour} y rehoga {time2}."
   sauce: "Agrega {el wine}, {el stock}[, {el pea}] y la mitad {del parsley}. Cuece {time}, removiendo."
-  poach: "Incorpora {el fish+clam+salt}, tapa y cocina {time} a fuego suave, dando la vuelta al pescado una vez, hasta que se separen las lascas.[ Desecha las conchas cerradas{?clam}.]"
+  poach: "Incorpora {el fish+clam+salt}, tapa y cocina {time} a fuego suave, dando la vuelta al pescado una vez, hasta que su carne se separe con facilidad.[ Desecha {el clam} que no se {clam=haya/hayan} abierto.]"
   finish: "Añade el resto {del parsley} y mueve la cazuela en vaivén para ligar la salsa."
-  tips: "No quites la piel: da cuerpo a la salsa."
+  tips: "No le quites la piel al pescado, porque da cuerpo a la salsa."
 pt:
   title: Pescada em molho verde à basca
   fry: "Refogue {o garlic} {no oil} por {time}, em uma panela larga, sem dourar. Junte {o flour} e mexa por {time2}."

@@ -32,10 +32,10 @@ es:
   tips: "Lo mejor es una hogaza de miga prieta, de dos o tres días."
 pt:
   title: Migas espanholas
-  damp: "Dissolva {o salt} {no water} e borrife {o bread}, só para umedecer. Deixe sob um pano por {time}."
-  fry: "Doure {o garlic+pancetta+chorizo} {no oil} por {time}, em uma frigideira funda. Retire, deixando a gordura."
-  stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Mexa, desfazendo os pedaços, em fogo baixo por {time}, até as migas ficarem soltas e douradas."
-  finish: "Misture de novo {o garlic+pancetta+chorizo} e sirva bem quente[, com {o grape}]."
+  damp: "Dissolva {o salt} {no water} e borrife sobre {o bread}, só para umedecer. Cubra com um pano e deixe descansar por {time}."
+  fry: "Doure {o garlic+pancetta+chorizo} {no oil} por {time}, em uma frigideira funda. Retire e reserve, deixando a gordura na frigideira."
+  stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Leve ao fogo baixo e mexa por {time}, desfazendo os pedaços, até as migas ficarem soltas e douradas."
+  finish: "Devolva {o garlic+pancetta+chorizo} à frigideira, misture e sirva bem quente[, com {o grape}]."
   tips: "Prefira um pão rústico de miolo denso, de dois ou três dias."
 fr:
   title: Migas espagnoles

@@ -22,18 +22,18 @@ en:
   tips: "If lumps form, a quick blitz with a hand blender saves it."
 es:
   title: Natillas caseras
-  warm: "Calienta {el milk+vanilla} hasta que humee."
-  whisk: "Bate {el yolk+sugar+cornstarch} y añade el líquido caliente poco a poco, sin dejar de batir."
-  thicken: "Remueve {time} a fuego suave, sin que hierva, hasta que cubra bien la cuchara."
-  top: "Reparte en cuencos[, pon encima {el biscuit}] y espolvorea con {el cinnamon}."
-  tips: "Si salen grumos, se arreglan con un golpe de batidora."
+  warm: "Calienta {el milk} con {el vanilla} hasta que empiece a humear."
+  whisk: "Bate {el yolk} con {el sugar+cornstarch} y añade {el milk} caliente poco a poco, sin dejar de batir."
+  thicken: "Cocina la crema {time} a fuego suave, removiendo y sin dejar que hierva, hasta que cubra el dorso de una cuchara."
+  top: "Reparte la crema en cuencos[, pon encima {el biscuit}] y espolvorea con {el cinnamon}."
+  tips: "Si se forman grumos, pasa la crema unos segundos por la batidora."
 pt:
   title: Natillas
   warm: "Aqueça {o milk+vanilla} até soltar vapor."
-  whisk: "Bata {o yolk+sugar+cornstarch} e junte o líquido quente aos poucos, sem parar de mexer."
-  thicken: "Mexa em fogo baixo por {time}, sem ferver, até cobrir bem a colher."
+  whisk: "Bata {o yolk+sugar+cornstarch}. Junte {o milk} quente aos poucos, sem parar de mexer."
+  thicken: "Leve ao fogo baixo e mexa por {time}, sem deixar ferver, até o creme cobrir bem as costas da colher."
   top: "Distribua em tigelas[, ponha {o biscuit} por cima] e polvilhe com {o cinnamon}."
-  tips: "Se formar grumos, passe por uma peneira."
+  tips: "Se o creme formar grumos, passe-o por uma peneira."
 fr:
   title: Natillas
   warm: "Chauffez {le milk+vanilla} sans faire bouillir."

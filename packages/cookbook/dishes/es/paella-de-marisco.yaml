@@ -29,11 +29,11 @@ en:
 es:
   title: Paella de marisco
   aka: [paella de mariscos, arroz con marisco]
-  sear: "Calienta {el oil} en una paellera amplia, marca {el shrimp} {time} y reserva."
+  sear: "Calienta {el oil} en una paellera amplia, dora {el shrimp} {time} y {shrimp=resérvalo}."
   fry: "Sofríe {el squid} {time}. Añade {el garlic+paprika}, luego {el tomato}, y cocina {time2}, hasta tener un sofrito oscuro."
   cook: "Rehoga {el rice}, agrega {el stock+saffron} y ajusta de {salt}. Cuece {time} a fuego vivo sin remover."
-  finish: "Coloca encima {el shrimp+mussel} y cuece {time} más a fuego suave, hasta que se absorba el líquido. Deja reposar {time2} bajo un paño[ y desecha las conchas cerradas{?mussel}]."
-  tips: "Hierve antes las cabezas y las cáscaras en el caldo: ganará mucho sabor."
+  finish: "Coloca encima {el shrimp+mussel} y cuece {time} más a fuego suave, hasta que se absorba el líquido. Deja reposar {time2} bajo un paño[ y desecha {el mussel} que no se {mussel=haya/hayan} abierto]."
+  tips: "Hierve antes las cabezas y las cáscaras {del shrimp} en el caldo: ganará mucho sabor."
 es-419: { title: Paella de mariscos }
 pt:
   title: Paella de frutos do mar
@@ -49,9 +49,9 @@ fr:
   aka: [paella de la mer]
   sear: "Chauffez {le oil} dans une grande poêle à paella, saisissez {le shrimp} {time} et réservez."
   fry: "Faites revenir {le squid} {time}. Ajoutez {le garlic+paprika}, puis {le tomato}, et laissez réduire {time2}."
-  cook: "Nacrez {le rice}, ajoutez {le stock+saffron} et rectifiez en {salt}. Laissez bouillir {time} sans remuer."
-  finish: "Disposez {le shrimp+mussel} dessus et cuisez {time} à feu doux, jusqu'à absorption. Laissez reposer {time2} sous un linge[ et jetez les coquillages restés fermés{?mussel}]."
-  tips: "Faites d'abord frémir têtes et carapaces dans le fumet pour le corser."
+  cook: "Faites nacrer {le rice}, puis ajoutez {le stock+saffron}. Goûtez, ajoutez {du salt} si nécessaire et laissez bouillir {time} sans remuer."
+  finish: "Disposez {le shrimp+mussel} sur le riz et faites cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé. Laissez reposer {time2} sous un linge[ et jetez les coquillages restés fermés{?mussel}]."
+  tips: "Pour corser le fumet, faites-y d'abord frémir les têtes et les carapaces {du shrimp.pl}."
 de:
   title: Paella mit Meeresfrüchten
   aka: [Meeresfrüchtepaella]

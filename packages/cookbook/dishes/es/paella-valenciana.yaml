@@ -49,12 +49,12 @@ pt:
 fr:
   title: Paella valencienne
   aka: [paella au poulet]
-  brown: "Chauffez {le oil} dans une grande poêle à paella. Assaisonnez {le chicken+rabbit} avec {le salt} et faites bien dorer {time} à feu moyen."
+  brown: "Chauffez {le oil} dans une grande poêle à paella. Assaisonnez {le chicken+rabbit} avec {le salt}, puis faites bien dorer la viande {time} à feu moyen."
   fry: "Poussez la viande vers le bord et faites revenir {le green} {time}. Ajoutez {le paprika}, puis aussitôt {le tomato}, et cuisez {time2}."
   broth: "Ajoutez {le water+saffron+butter-bean}. Laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur et le bouillon réduit d'un tiers."
   cook: "Répartissez {le rice} et ne remuez plus. Cuisez {time} à feu vif, puis {time2} à feu doux, jusqu'à ce que le fond soit sec et crépite."
   rest: "Laissez reposer {time} hors du feu."
-  tips: "La couche de riz ne doit pas dépasser un doigt : prenez deux poêles au besoin."
+  tips: "La couche de riz ne doit pas dépasser l'épaisseur d'un doigt : prenez deux poêles au besoin."
 de:
   title: Paella valenciana
   aka: [valencianische Paella, Hähnchenpaella]

@@ -21,8 +21,8 @@ es:
   title: Pan con tomate
   aka: [tostada con tomate, pantumaca]
   toast: "Tuesta {el bread} hasta que {bread=esté crujiente} por fuera[ y {bread=frótalo} ligeramente con {el garlic}]."
-  rub: "Restriega {el tomato} por el lado del corte, apretando hasta que solo quede la piel."
-  dress: "Reparte {el salt}, riega con {el oil} y sirve enseguida."
+  rub: "Restriega {el tomato} sobre el pan por el lado del corte, apretando hasta que solo quede la piel."
+  dress: "Espolvorea {el salt} por encima, riega con {el oil} y sirve enseguida."
   serve: "Tal cual o con {serrano-ham}."
 pt:
   title: Pão com tomate à catalã
@@ -33,7 +33,7 @@ pt:
 fr:
   title: Pan con tomate
   aka: [pain à la tomate]
-  toast: "Faites griller {le bread}[, puis frottez légèrement avec {le garlic}]."
+  toast: "Faites griller {le bread}[, puis {bread=frottez-le} légèrement avec {le garlic}]."
   rub: "Frottez les tranches avec {le tomato}, côté chair, en pressant jusqu'à ce qu'il ne reste que la peau."
   dress: "Saupoudrez {de salt}, arrosez avec {le oil} et servez aussitôt."
   serve: "Nature ou avec {du serrano-ham}."

@@ -23,7 +23,7 @@ es:
   title: "{potato} a lo pobre"
   start: "Calienta {el oil} en una sartén amplia y añade {el potato+green-pepper+onion+garlic+salt}."
   cook: "Tapa y cocina {time} a fuego medio-bajo, removiendo con cuidado de vez en cuando, hasta que todo esté muy tierno."
-  brown: "Retira casi todo el aceite y dora {time} a fuego fuerte, sin tapa.[ Rocía con {el vinegar}.]"
+  brown: "Retira casi todo el aceite y dora {el potato} {time} a fuego fuerte, sin tapa.[ Rocía con {el vinegar}.]"
   serve: "Con {egg.pl} fritos."
 pt:
   title: Batatas a lo pobre
@@ -35,7 +35,7 @@ fr:
   title: Patatas a lo pobre
   aka: [pommes de terre du pauvre]
   start: "Chauffez {le oil} dans une grande poêle et ajoutez {le potato+green-pepper+onion+garlic+salt}."
-  cook: "Couvrez et laissez confire {time} à feu moyen-doux, en retournant délicatement de temps en temps."
+  cook: "Couvrez et laissez confire {time} à feu moyen-doux, en retournant délicatement les légumes de temps en temps."
   brown: "Retirez presque toute l'huile et faites dorer {time} à feu vif, à découvert.[ Arrosez avec {le vinegar}.]"
   serve: "Avec {du egg.pl} au plat."
 de:

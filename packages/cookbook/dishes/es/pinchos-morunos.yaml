@@ -23,8 +23,8 @@ en:
 es:
   title: "Pinchos morunos"
   marinate: "Mezcla {el pork} con {el paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} y refrigera {time}."
-  grill: "Ensarta los dados en brochetas y ásalas en la plancha caliente {time}, dándoles vueltas, hasta que la carne esté dorada y bien cocida."
-  tips: "Corta dados pequeños para que se hagan antes de que se queme el adobo."
+  grill: "Ensarta la carne en brochetas y ásalas en la plancha caliente {time}, dándoles la vuelta varias veces, hasta que estén doradas y bien cocidas."
+  tips: "Corta la carne en dados pequeños para que se cocine antes de que se queme el adobo."
 pt:
   title: "Pinchos morunos"
   marinate: "Misture {o pork} com {o paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e leve à geladeira por {time}."
@@ -32,9 +32,9 @@ pt:
   tips: "Corte cubos pequenos, para cozinharem antes de o tempero queimar."
 fr:
   title: "Pinchos morunos"
-  marinate: "Mélangez {le pork} avec {le paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} et réservez {time} au froid."
-  grill: "Embrochez les morceaux et faites-les griller {time} à feu vif en les retournant, jusqu'à ce que la viande soit dorée et cuite à cœur."
-  tips: "De petits cubes cuisent avant que les épices ne brûlent."
+  marinate: "Mélangez {le pork} avec {le paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt}. Laissez mariner {time} au frais."
+  grill: "Enfilez la viande sur des brochettes et faites-les griller {time} à feu vif en les retournant, jusqu'à ce que la viande soit dorée et cuite à cœur."
+  tips: "Coupez la viande en petits cubes : elle sera cuite avant que les épices ne brûlent."
 de:
   title: "Pinchos morunos"
   aka: [maurische Spieße]

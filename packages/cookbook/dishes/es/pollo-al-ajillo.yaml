@@ -22,11 +22,11 @@ en:
   tips: "Small pieces brown better and take up more sauce."
 es:
   title: Pollo al ajillo
-  infuse: "Dora {el garlic} {time} en {el oil}, a fuego suave, y reserva."
+  infuse: "Dora {el garlic} {time} en {el oil}, a fuego suave, y {garlic=resérvalo}."
   brown: "Sazona {el chicken} con {el salt} y {chicken=fríelo} {time} a fuego medio-alto, hasta que la piel esté bien dorada."
   simmer: "Añade {el garlic+wine+bay}, tapa y cocina {time}, hasta que la carne esté bien cocida junto al hueso."
   reduce: "Destapa y reduce {time}, moviendo la sartén para ligar la salsa.[ Espolvorea con {el parsley}.]"
-  tips: "En trozos pequeños se dora mejor y toma más sabor."
+  tips: "Si cortas el pollo en trozos pequeños, se dora mejor y toma más sabor."
 pt:
   title: Frango al ajillo
   aka: [frango ao alho espanhol]

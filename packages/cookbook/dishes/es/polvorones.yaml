@@ -27,11 +27,11 @@ es:
   tips: "No los toques en caliente: se deshacen."
 pt:
   title: "Polvorones espanhóis"
-  toast: "Toste {o flour+almond} em assadeira por {time}, mexendo sempre, até ficar cor de marfim. Deixe esfriar por {time2}."
-  shape: "Misture com {o lard}, {o cinnamon} e a maior parte {do sugar}. Estenda com {1.5 cm} de espessura, corte discos de {4 cm} e leve à geladeira, em assadeira forrada, por {time2}."
-  bake: "Asse a {temp} por {time}, até corarem de leve."
+  toast: "Espalhe {o flour+almond} em uma assadeira e toste no forno por {time}, mexendo com frequência, até a mistura ficar cor de marfim. Deixe esfriar por {time2}."
+  shape: "Junte {o lard}, {o cinnamon} e a maior parte {do sugar} e amasse. Estenda a massa com {1.5 cm} de espessura, corte discos de {4 cm} e leve-os à geladeira, em uma assadeira forrada, por {time2}."
+  bake: "Asse os polvorones a {temp} por {time}, até dourarem de leve."
   cool: "Deixe esfriar por completo na assadeira e polvilhe com o restante {do sugar}."
-  tips: "Não mexa neles enquanto estiverem quentes, pois se desfazem."
+  tips: "Não mexa nos polvorones enquanto estiverem quentes, pois eles se desfazem."
 fr:
   title: "Polvorones espagnols"
   toast: "Torréfiez {le flour+almond} {time} sur une plaque, en remuant souvent. Laissez refroidir {time2}."

@@ -27,10 +27,10 @@ en:
 es:
   title: Potaje de vigilia
   aka: [potaje, potaje de Semana Santa, potaje de garbanzos, garbanzos con bacalao]
-  fry: "Dora {el bread+garlic} en una olla con {el oil}. Sácalo todo y májalo en el mortero."
+  fry: "Dora {el bread+garlic} en una olla con {el oil}. Sácalos y machácalos en el mortero."
   simmer: "Pocha {el onion} {time} en la olla. Añade {el paprika} y, enseguida, {el water+chickpea}, junto con el majado. Cuece {time2} a fuego suave."
   finish: "Incorpora {el spinach+cod} y cuece {time}, hasta que el pescado se separe en lascas. Ajusta de {salt} solo al final[ y sirve con {el egg}]."
-  tips: "Está mejor de un día para otro."
+  tips: "El potaje está aún mejor de un día para otro."
 pt:
   title: Potaje de vigilia
   fry: "Doure {o bread+garlic} {no oil}, em uma panela grande. Retire e amasse até obter uma pasta."

@@ -23,9 +23,9 @@ es:
   title: Pulpo a la gallega
   dip: "Hierve agua sin sal en una olla grande. Con unas pinzas, mete y saca {el octopus} tres veces, para que se ricen los tentáculos."
   simmer: "Sumérgelo y cuece {time}, hasta que un palillo entre con facilidad en la parte más gruesa[; añade {el potato} a media cocción]. Deja reposar {time2} en el agua."
-  slice: "Corta con tijeras rodajas de {1 cm} y ponlas en un plato caliente[, sobre {el potato} en rodajas]."
+  slice: "Corta el pulpo con unas tijeras en rodajas de {1 cm} y ponlas en un plato caliente[, sobre {el potato} en rodajas]."
   dress: "Espolvorea con {el salt+paprika} y riega con {el oil}."
-  tips: "Si es fresco, congélalo dos días antes para ablandarlo."
+  tips: "Si el pulpo es fresco, congélalo con dos días de antelación para que se ablande."
 pt:
   title: Polvo à galega
   dip: "Ferva água sem sal em uma panela grande. Com uma pinça, mergulhe {o octopus} na água três vezes seguidas, para que os tentáculos se enrolem."

@@ -28,11 +28,11 @@ en:
 es:
   title: "Rabo de toro a la cordobesa"
   aka: [rabo de toro estofado]
-  brown: "Pasa {el oxtail} por {el flour+salt}, {oxtail=dóralo} bien en {el oil} y {oxtail=retíralo}."
+  brown: "Sazona {el oxtail} con {el salt} y {oxtail=pásalo} por {el flour}. {oxtail=Dóralo} bien en {el oil} y {oxtail=retíralo}."
   soften: "Sofríe {el onion+carrot+garlic+tomato} {time} en la misma olla."
-  braise: "Devuelve la carne con {el wine} y hierve {time}. Añade {el water+bay}, tapa y cuece {time2} a fuego suave, hasta que la carne se despegue del hueso."
-  sauce: "Saca la carne y desgrasa. Pasa la salsa por el pasapurés, redúcela y viértela por encima."
-  tips: "Tras una noche en frío, la grasa se retira sin esfuerzo."
+  braise: "Devuelve la carne a la olla, vierte {el wine} y deja que hierva {time}. Añade {el water+bay}, tapa y cuece {time2} a fuego suave, hasta que la carne se despegue del hueso."
+  sauce: "Saca la carne y desgrasa la salsa. Pásala por el pasapurés, redúcela y viértela sobre la carne."
+  tips: "Si dejas el guiso una noche en la nevera, podrás retirar la grasa sin esfuerzo."
 pt:
   title: "Rabo de toro à espanhola"
   brown: "Tempere {o oxtail} com {o salt}, passe {no flour}, doure bem {no oil} e retire."

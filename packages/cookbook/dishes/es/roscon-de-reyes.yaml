@@ -26,11 +26,11 @@ en:
   tips: "Make the hole far bigger than looks right, as it closes up."
 es:
   title: Roscón de Reyes
-  knead: "Bate {el egg} y aparta un poco para pintar; aparta también una cucharada {del sugar}. Amasa el resto de ambos {time} con {el flour+yeast+milk+zest+blossom+salt}; añade {el butter} y sigue amasando {time2}, hasta que la masa esté elástica."
-  shape: "Forma una bola, abre un agujero y estírala en un aro amplio sobre una bandeja con papel. Tapa y deja reposar {time}, hasta que doble su volumen."
-  bake: "Pinta el roscón[, decora con {el fruit+almond}] y reparte {el sugar} que apartaste, con unas gotas de agua. Hornea {time}, hasta que se dore."
-  tips: "Haz el agujero muy grande, porque se cierra al crecer."
-es-419: { title: Rosca de Reyes }
+  knead: "Bate {el egg} y reserva un poco para pintar la masa; aparta también una cucharada {del sugar}. Amasa el resto de ambos ingredientes con {el flour+yeast+milk+zest+blossom+salt} durante {time}. Añade {el butter} y sigue amasando {time2}, hasta que la masa esté elástica."
+  shape: "Forma una bola, hazle un agujero en el centro y ve agrandándolo hasta obtener un aro amplio. Ponlo en una bandeja con papel de horno, tápalo y déjalo reposar {time}, hasta que doble su volumen."
+  bake: "Pinta el roscón con {el egg.sg} que reservaste[, decóralo con {el fruit+almond}] y reparte por encima {el sugar} que apartaste, {sugar=humedecido} con unas gotas de agua. Hornéalo {time}, hasta que se dore."
+  tips: "Haz el agujero muy grande, porque tiende a cerrarse cuando la masa crece."
+es-419: { title: Rosca de Reyes, bake: "Pinta la rosca con {el egg.sg} que reservaste[, decórala con {el fruit+almond}] y reparte por encima {el sugar} que apartaste, {sugar=humedecido} con unas gotas de agua. Hornéala {time}, hasta que se dore." }
 pt:
   title: Rosca de Reis espanhola
   aka: [rosca de reis]

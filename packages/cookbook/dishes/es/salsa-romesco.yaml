@@ -32,8 +32,8 @@ pt:
   tips: "Fica melhor depois de algumas horas na geladeira."
 fr:
   title: "Sauce romesco"
-  roast: "Faites tremper {le nora} dans l'eau chaude. Rôtissez {le tomato+garlic} {time}, puis pelez."
-  blend: "Raclez la pulpe {du nora} et mixez avec {le tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versez {le oil} en filet, en gardant du grain."
+  roast: "Faites tremper {le nora} dans l'eau chaude. Faites rôtir {le tomato+garlic} {time} au four, puis pelez-les."
+  blend: "Raclez la pulpe {du nora} et mixez-la avec {le tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Incorporez {le oil} en filet, sans trop mixer : la sauce doit rester légèrement granuleuse."
   tips: "Elle est meilleure après quelques heures au frais."
 de:
   title: "Romesco-Sauce"

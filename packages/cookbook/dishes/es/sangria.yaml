@@ -22,10 +22,10 @@ en:
   tips: "A young, fruity wine works better than an oaked one."
 es:
   title: Sangría
-  dissolve: "Corta en rodajas un tercio {del orange}. Exprime el resto en una jarra y disuelve ahí {el sugar}."
+  dissolve: "Corta en rodajas un tercio {del orange}. Exprime el resto en una jarra y disuelve {el sugar} en el zumo."
   mix: "Añade las rodajas con {el wine+lemon+peach+brandy+stick}."
   pour: "Incorpora {el soda+ice} justo antes de servir."
-  tips: "Mejor un tinto joven y afrutado que uno con madera."
+  tips: "Elige un tinto joven y afrutado antes que uno con crianza en barrica."
 pt:
   title: Sangria
   dissolve: "Fatie um terço {do orange}. Esprema o restante em uma jarra e dissolva {o sugar} no suco."

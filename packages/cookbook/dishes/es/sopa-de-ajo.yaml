@@ -27,7 +27,7 @@ es:
   toast: "Añade {el bread} y rehoga {time}. Incorpora {el paprika} fuera del fuego."
   simmer: "Vierte {el stock} y cuece {time} a fuego suave, rompiendo las rebanadas con la cuchara."
   finish: "[Añade {el egg} en un hilo y remueve hasta que se formen hebras. ]Ajusta de {salt} y sirve muy caliente."
-  tips: "Una hogaza de miga densa queda melosa; una tierna se deshace."
+  tips: "Usa una hogaza de miga densa, que da una textura melosa; el pan de miga blanda se deshace."
 pt:
   title: Sopa de alho castelhana
   fry: "Doure de leve {o garlic+ham} {no oil} por {time}, em fogo baixo."

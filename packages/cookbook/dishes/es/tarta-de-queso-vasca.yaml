@@ -29,11 +29,11 @@ es:
 pt:
   title: Cheesecake basco
   aka: [torta basca, tarte de queijo basca]
-  line: "Molhe e amarrote uma folha de papel-manteiga e forre uma forma de fundo removível de {pan 20}, deixando sobrar nas bordas."
+  line: "Molhe e amasse uma folha de papel-manteiga e forre com ela uma forma de fundo removível de {pan 20}, deixando o papel ultrapassar a borda."
   mix: "Bata {o cheese+sugar} até ficar liso. Junte {o egg} aos poucos e depois {o cream+flour}."
-  bake: "Despeje na forma e asse por {time}, até ficar bem tostado, com o centro ainda mole."
-  cool: "Deixe esfriar na forma por {time} e leve à geladeira por {time2}. É normal afundar."
-  tips: "Tire da geladeira uma hora antes, para ficar mais cremoso."
+  bake: "Despeje a massa na forma e asse por {time}, até a superfície ficar bem tostada, com o centro ainda mole."
+  cool: "Deixe esfriar na forma por {time} e leve à geladeira por {time2}. É normal que o centro afunde."
+  tips: "Tire o cheesecake da geladeira uma hora antes de servir, para que fique mais cremoso."
 fr:
   title: Cheesecake basque
   line: "Mouillez et froissez du papier cuisson, puis chemisez-en un moule à charnière de {pan 20} en le laissant dépasser."

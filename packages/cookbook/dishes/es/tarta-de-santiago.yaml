@@ -22,18 +22,18 @@ en:
 es:
   title: Tarta de Santiago
   aka: [tarta de almendra]
-  mix: "Bate {el egg} con {el sugar} solo hasta mezclar, sin montar."
-  fold: "Incorpora {el almond+zest+cinnamon} y vierte en un molde forrado de {pan 24}."
-  bake: "Hornea {time}, hasta que la tarta esté dorada y un palillo salga húmedo pero limpio."
-  cool: "Deja enfriar y desmolda.[ Pon una cruz de papel en el centro, espolvorea con {el icing} y retírala.]"
-  tips: "Bien envuelta, sigue jugosa cuatro días."
+  mix: "Bate {el egg} con {el sugar} lo justo para que se mezclen, sin que lleguen a espumar."
+  fold: "Incorpora {el almond+zest+cinnamon} y vierte la masa en un molde de {pan 24} forrado con papel de horno."
+  bake: "Hornea {time}, hasta que la tarta esté dorada y, al pincharla con un palillo, este salga húmedo pero limpio."
+  cool: "Deja enfriar la tarta y desmóldala.[ Pon en el centro una plantilla de papel con la cruz de Santiago, espolvorea {el icing} por encima y retira la plantilla.]"
+  tips: "Bien envuelta, la tarta se mantiene jugosa durante cuatro días."
 pt:
   title: Torta de Santiago
   aka: [tarte de Santiago]
   mix: "Bata {o egg} com {o sugar} só até misturar, sem incorporar ar."
-  fold: "Envolva {o almond+zest+cinnamon} e despeje em uma forma forrada de {pan 24}."
+  fold: "Incorpore {o almond+zest+cinnamon}. Despeje a massa em uma forma forrada de {pan 24}."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
-  cool: "Deixe esfriar e desenforme.[ Ponha uma cruz de papel no centro, polvilhe com {o icing} e retire-a.]"
+  cool: "Deixe esfriar e desenforme.[ Ponha um molde de papel em forma de cruz no centro, polvilhe com {o icing} e retire o molde.]"
   tips: "Bem embrulhada, continua macia por quatro dias."
 fr:
   title: Tarte de Santiago

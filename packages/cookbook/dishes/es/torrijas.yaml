@@ -33,10 +33,10 @@ pt:
   title: Torrijas
   aka: [rabanada espanhola]
   infuse: "Aqueça {o milk+stick} com metade {do sugar}[ e tiras da casca {do lemon}]. Deixe amornar por {time2}."
-  steep: "Coe sobre {o bread} em uma travessa funda e deixe embeber por {time}, virando uma vez."
+  steep: "Disponha {o bread} em uma travessa funda, coe {o milk} por cima e deixe as fatias de molho por {time}, virando-as uma vez."
   fry: "Aqueça bem {o oil}. Passe cada fatia {no egg} e frite por {time} de cada lado, até dourar."
-  coat: "Escorra e passe no restante {do sugar} com {o cinnamon}."
-  tips: "Depois de uma noite na geladeira, ficam ainda mais cremosas."
+  coat: "Escorra as torrijas e passe-as no restante {do sugar} misturado com {o cinnamon}."
+  tips: "Depois de uma noite na geladeira, as torrijas ficam ainda mais cremosas."
 fr:
   title: Torrijas
   aka: [pain perdu espagnol]

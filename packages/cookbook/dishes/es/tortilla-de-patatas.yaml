@@ -33,11 +33,11 @@ es:
 pt:
   title: Tortilha espanhola
   aka: [tortilha de batata, omelete espanhola]
-  poach: "Aqueça {o oil} em uma frigideira antiaderente de {pan 24}. Junte {o potato+onion} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até amaciar sem dourar."
-  mix: "Escorra e guarde o azeite. Bata {o egg} com {o salt}, envolva {o potato+onion} e deixe descansar por {time}."
+  poach: "Aqueça {o oil} em uma frigideira antiaderente de {pan 24}. Junte {o potato+onion} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até tudo ficar macio, sem dourar."
+  mix: "Escorra os legumes e reserve o azeite. Bata {o egg} com {o salt}, junte {o potato+onion}, misture e deixe descansar por {time}."
   set: "Aqueça uma colher do azeite na mesma frigideira, despeje a mistura e cozinhe em fogo baixo por {time}, arredondando a borda com uma espátula."
   flip: "Vire a tortilha com um prato largo e deslize-a de volta para a frigideira. Cozinhe por mais {time}, até o centro firmar."
-  tips: "Vire sobre a pia, com um movimento rápido e decidido."
+  tips: "Vire a tortilha sobre a pia, com um movimento rápido e firme."
   serve: "Morna, com {bread} e salada de {tomato.sg}."
 fr:
   title: Tortilla espagnole

@@ -27,8 +27,8 @@ es:
 pt:
   title: "Tortillitas de camarão"
   batter: "Bata {o gram+flour+salt} com {o water} até obter uma massa rala. Junte {o shrimp+onion+parsley}."
-  fry: "Aqueça {1 cm} de {oil} a {temp}. Despeje colheradas bem espalhadas e frite dos dois lados até ficarem rendadas e douradas. Escorra."
-  tips: "Se não formar furinhos, dilua a massa com mais água."
+  fry: "Em uma frigideira, aqueça {1 cm} de {oil} a {temp}. Despeje colheradas de massa, espalhando-as bem, e frite dos dois lados, até as tortillitas ficarem rendadas e douradas. Escorra."
+  tips: "Se a massa não formar furinhos ao fritar, dilua-a com mais água."
 fr:
   title: "Galettes de crevettes de Cadix"
   batter: "Fouettez {le gram+flour+salt} avec {le water} en une pâte fluide. Ajoutez {le shrimp+onion+parsley}."

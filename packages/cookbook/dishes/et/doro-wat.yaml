@@ -28,17 +28,17 @@ es:
   title: Doro wat
   aka: [pollo etíope]
   sweat: "Cocina {el onion} sin grasa en una olla gruesa {time} a fuego medio-bajo, removiendo a menudo, hasta formar una pasta dorada."
-  fry: "Añade {el fat+spice+garlic+ginger} y sofríe {time} a fuego suave, con chorritos de agua, hasta que la mezcla se oscurezca."
+  fry: "Añade {el fat+spice+garlic+ginger} y sofríe {time} a fuego suave, agregando un chorrito de agua de vez en cuando, hasta que el sofrito se oscurezca."
   simmer: "Haz unos cortes {al chicken} y {chicken=agrégalo} junto con {el water+salt}. Tapa y cuece {time}, hasta que la carne esté tierna."
   finish: "[Pincha {el egg} y {egg=añádelo} a la olla. ]Cuece {time} sin tapa, hasta que la salsa espese y brille.[ Incorpora {el cardamom}.]"
   serve: "Sobre injera o con {rice}."
 pt:
   title: Doro wat
   aka: [frango etíope]
-  sweat: "Cozinhe {o onion} sem gordura em uma panela grossa por {time}, em fogo baixo, mexendo com frequência, até desmanchar e dourar."
-  fry: "Junte {o fat+spice+garlic+ginger} e refogue por {time}, juntando umas gotas de água, até escurecer."
-  simmer: "Faça cortes {no chicken} e junte com {o water+salt}. Tampe e cozinhe por {time}, até a carne amaciar."
-  finish: "[Fure {o egg} e junte à panela. ]Cozinhe sem tampa por {time}, até o molho engrossar e brilhar.[ Misture {o cardamom}.]"
+  sweat: "Em uma panela de fundo grosso, cozinhe {o onion} sem gordura por {time}, em fogo baixo, mexendo com frequência, até {onion=ficar dourado} e {onion=começar/começarem} a se desmanchar."
+  fry: "Junte {o fat+spice+garlic+ginger} e refogue por {time}, pingando um pouco de água de vez em quando, até o refogado escurecer."
+  simmer: "Faça alguns cortes {no chicken} e {chicken=junte-o} à panela, com {o water+salt}. Tampe e cozinhe por {time}, até a carne ficar macia."
+  finish: "[Faça furinhos {no egg} e {egg=junte-o} à panela. ]Cozinhe sem tampa por {time}, até o molho ficar espesso e brilhante.[ Acrescente {o cardamom} e mexa.]"
   serve: "Sobre injera ou com {rice}."
 fr:
   title: Doro wat

@@ -30,8 +30,8 @@ es:
 pt:
   title: Sopa finlandesa de salmão
   soften: "Refogue {o leek} {no butter} por {time}, em fogo médio."
-  simmer: "Junte {o potato+carrot+stock} e cozinhe por {time}, até amaciar."
-  poach: "Acrescente {o cream+salmon} e cozinhe por {time} sem ferver, até o peixe se separar em lascas. Misture {o dill} e tempere com {salt+pepper}."
+  simmer: "Junte {o potato+carrot+stock} e cozinhe por {time}, até os legumes ficarem macios."
+  poach: "Acrescente {o cream+salmon} e cozinhe por {time}, sem deixar ferver, até o peixe se separar em lascas. Junte {o dill} e tempere com {salt+pepper}."
   serve: "Com {rye-bread}."
 fr:
   title: Soupe finlandaise au saumon

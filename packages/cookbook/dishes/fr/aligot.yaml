@@ -19,8 +19,8 @@ en:
 es:
   title: "Aligot"
   mash: "Pasa {el potato} por el pasapurés sobre la olla. Incorpora {el butter+cream+garlic} y sazona con {salt}."
-  stretch: "A fuego suave, añade {el cheese} a puñados. Bate y levanta con una cuchara de madera {time}, hasta que forme hebras largas."
-  tips: "Usa un queso muy tierno y retira del fuego en cuanto haga hebra."
+  stretch: "Con la olla a fuego suave, añade {el cheese} a puñados. Bate el puré con una cuchara de madera durante {time}, levantándolo una y otra vez, hasta que forme hilos largos."
+  tips: "Usa un queso muy tierno y retira el puré del fuego en cuanto forme hilos."
 pt:
   title: "Aligot"
   mash: "Passe {o potato} pelo espremedor sobre a panela. Misture {o butter+cream+garlic} e tempere com {salt}."

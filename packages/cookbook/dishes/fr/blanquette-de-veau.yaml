@@ -43,7 +43,7 @@ pt:
 fr:
   title: Blanquette de veau
   aka: [blanquette à l'ancienne]
-  poach: "Portez {le veal} à ébullition dans {le water} et écumez. Ajoutez {le carrot+onion+herbs+salt}, couvrez et laissez frémir {time2}, jusqu'à ce que la viande soit tendre. Égouttez en gardant le bouillon."
+  poach: "Mettez {le veal} dans {le water}, portez à ébullition et écumez. Ajoutez {le carrot+onion+herbs+salt}, couvrez et laissez frémir {time2}, jusqu'à ce que la viande soit tendre. Égouttez le tout en réservant le bouillon."
   sauce: "Faites un roux blanc avec {le butter+flour}, puis versez les deux tiers du bouillon en fouettant.[ Ajoutez {le mushroom}.] Laissez cuire {time}."
   finish: "[Retirez {le herbs}. ]Réchauffez la viande et les légumes dans la sauce. Fouettez {le cream+yolk+lemon} avec une louche de sauce, puis incorporez ce mélange hors du feu."
   tips: "Une fois liée, la sauce ne doit plus bouillir."

@@ -22,11 +22,11 @@ en:
 es:
   title: "Brandada de bacalao"
   aka: [brandada]
-  desalt: "Remoja {el cod} {time} en agua fría en la nevera, cambiándola varias veces."
+  desalt: "Deja {el cod} en remojo {time} en la nevera y cambia el agua varias veces."
   poach: "Escalfa el pescado con {el garlic} en {el milk} {time}, sin que llegue a hervir. Guarda el líquido y desmiga el pescado, sin piel ni espinas."
-  beat: "Machaca el pescado y el ajo a fuego suave, añadiendo {el oil} en hilo. Aplasta dentro {el potato}, aligera con el líquido y sazona con {pepper}."
-  bake: "Extiende en una fuente[, espolvorea con {el crumbs}] y hornea {time}, hasta que se dore."
-  tips: "Prueba antes de salar."
+  beat: "Machaca el pescado y el ajo en una olla a fuego suave, añadiendo {el oil} en hilo. Incorpora {el potato} y {potato=aplástalo}. Aligera el puré con el líquido reservado y sazona con {pepper}."
+  bake: "Extiende la brandada en una fuente[, espolvoréala con {el crumbs}] y hornéala {time}, hasta que se dore."
+  tips: "Prueba la brandada antes de añadir sal, porque el pescado ya es salado."
 pt:
   title: "Brandade de bacalhau"
   desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água várias vezes."

@@ -35,15 +35,15 @@ pt:
   aka: [pão brioche]
   knead: "Sove {o flour+sugar+yeast+salt+egg+milk} por {time}, de preferência na batedeira. Junte {o butter} aos poucos e sove por {time2}, até a massa se soltar da tigela."
   cold: "Pressione a massa para tirar o ar, cubra e leve à geladeira por pelo menos {time}."
-  shape: "Forme bolas firmes e arrume lado a lado em uma forma retangular untada de {pan 25}. Cubra e deixe crescer por {time2}, até a borda."
+  shape: "Forme bolas firmes e arrume-as lado a lado em uma forma retangular de {pan 25}, untada. Cubra e deixe crescer por {time2}, até a massa chegar à borda."
   bake: "Pincele com {o yolk} e asse por {time}, até dourar bem e um palito sair seco."
-  tips: "No início a massa é muito pegajosa: continue a sovar sem juntar nada."
+  tips: "No início a massa é muito pegajosa: continue a sovar, sem acrescentar mais farinha."
 fr:
   title: Brioche maison
   aka: [brioche Nanterre, brioche au beurre]
   knead: "Pétrissez {le flour+sugar+yeast+salt+egg+milk} {time}, de préférence au robot. Ajoutez {le butter} peu à peu et pétrissez {time2}, jusqu'à ce que la pâte se décolle de la cuve."
-  cold: "Dégazez, couvrez et réfrigérez au moins {time}."
-  shape: "Façonnez des boules serrées et rangez-les dans un moule à cake graissé de {pan 25}. Couvrez et laissez pousser {time2}, jusqu'au bord."
+  cold: "Dégazez la pâte, couvrez-la et réfrigérez-la au moins {time}."
+  shape: "Façonnez des boules serrées et rangez-les dans un moule à cake graissé de {pan 25}. Couvrez et laissez lever {time2}, jusqu'à ce que la pâte atteigne le bord du moule."
   bake: "Dorez avec {le yolk} et enfournez {time} : la brioche doit être bien dorée et une lame doit ressortir sèche."
   tips: "La pâte colle beaucoup au début : continuez de pétrir sans rien ajouter."
 de:

@@ -38,10 +38,10 @@ pt:
 fr:
   title: "Bûche de Noël au chocolat"
   aka: [bûche, bûche au chocolat, bûche roulée]
-  ganache: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Réfrigérez {time2}, jusqu'à ce que la ganache puisse se tartiner."
-  bake: "Clarifiez {le egg}. Montez les blancs avec {le sugar}, puis incorporez les jaunes et {le flour}. Étalez sur une plaque chemisée de {pan 30x40} et enfournez {time2} : le biscuit doit rester souple."
+  ganache: "Chauffez {le cream}, {cream=versez-le} sur {le chocolate} et remuez jusqu'à obtenir une ganache lisse. Réfrigérez-la {time2}, jusqu'à ce qu'elle soit assez ferme pour être étalée."
+  bake: "Cassez {le egg} en séparant les blancs des jaunes. Montez les blancs en neige avec {le sugar}, puis incorporez les jaunes et {le flour}. Étalez la pâte sur une plaque de {pan 30x40} tapissée de papier cuisson et enfournez {time2} : le biscuit doit rester souple."
   roll: "Retournez-le sur un linge humide, ôtez le papier, roulez-le dans le linge et laissez refroidir."
-  fill: "Fouettez brièvement la ganache. Déroulez le biscuit, étalez-y la moitié de la ganache et roulez-le de nouveau. Masquez avec le reste et striez à la fourchette[, puis saupoudrez {de icing}]."
+  fill: "Fouettez brièvement la ganache. Déroulez le biscuit, étalez-y la moitié de la ganache et roulez-le de nouveau. Recouvrez la bûche du reste de ganache et striez-la à la fourchette[, puis saupoudrez-la {de icing}]."
   tips: "Coupez une extrémité en biais et collez-la sur le côté pour figurer une branche."
 de:
   title: "Bûche de Noël"

@@ -32,9 +32,9 @@ pt:
   tips: "Deixe esfriar sobre uma grade, para a casca endurecer."
 fr:
   title: "Cannelés bordelais"
-  mix: "Faites frémir {le milk+butter+vanilla} et laissez tiédir. Mélangez {le flour+sugar+egg+yolk}, délayez peu à peu avec le liquide sans faire mousser, puis ajoutez {le rum}."
-  bake: "Graissez des moules à cannelés avec {le grease}, remuez la pâte et remplissez-en les moules presque à ras. Enfournez {time}, puis {time2} à {temp}, jusqu'à obtenir une couleur acajou. Démoulez à chaud."
-  tips: "Laissez-les refroidir sur une grille : c'est là que la croûte durcit."
+  mix: "Faites frémir {le milk+butter+vanilla}, puis laissez tiédir. Mélangez {le flour+sugar+egg+yolk}, délayez peu à peu avec {le milk} tiède sans faire mousser, puis ajoutez {le rum}."
+  bake: "Graissez des moules à cannelés avec {le grease}, remuez la pâte et remplissez-les presque à ras bord. Enfournez {time}, puis poursuivez la cuisson {time2} à {temp}, jusqu'à obtenir une couleur acajou. Démoulez les cannelés encore chauds."
+  tips: "Laissez refroidir les cannelés sur une grille : c'est en refroidissant que leur croûte durcit."
 de:
   title: "Cannelés"
   mix: "{Den milk+butter+vanilla} aufkochen und etwas abkühlen lassen. {Den flour+sugar+egg+yolk} verrühren. {Den milk} langsam einrühren, ohne dass Schaum entsteht, dann {den rum} zugeben."

@@ -19,9 +19,9 @@ en:
   tips: "The finer the shreds, the juicier the salad."
 es:
   title: Ensalada francesa de zanahoria rallada
-  dress: "Bate {el lemon+mustard+salt} en una ensaladera y liga con {el oil}."
-  toss: "Mezcla con {el carrot+parsley} y deja reposar {time}."
-  tips: "Cuanto más fino el rallado, más jugosa queda la ensalada."
+  dress: "Bate {el lemon+mustard+salt} en una ensaladera y añade {el oil}, sin dejar de batir, hasta que el aliño emulsione."
+  toss: "Añade {el carrot+parsley}, mezcla bien y deja reposar {time}."
+  tips: "Cuanto más {carrot=fino} ralles {el carrot}, más jugosa quedará la ensalada."
 pt:
   title: Salada francesa de cenoura ralada
   dress: "Bata {o lemon+mustard+salt} em uma saladeira e incorpore {o oil}."

@@ -28,13 +28,13 @@ pt:
   aka: [cenoura glaceada]
   simmer: "Coloque {o carrot} em uma panela larga com {o water+butter+sugar+salt}. Cozinhe por {time} com a tampa entreaberta."
   glaze: "Tire a tampa e ferva por {time}, sacudindo a panela, até restar uma calda brilhante.[ Junte {o parsley}.]"
-  tips: "Vigie o final: a calda deve brilhar sem dourar."
+  tips: "Preste atenção nos minutos finais: a calda deve ficar brilhante, sem chegar a dourar."
 fr:
   title: Carottes Vichy
   aka: [carottes glacées]
   simmer: "Mettez {le carrot} dans une sauteuse avec {le water+butter+sugar+salt}. Laissez frémir {time} à demi couvert."
-  glaze: "Découvrez et faites réduire {time} en secouant, jusqu'à ce que le jus enrobe les rondelles.[ Ajoutez {le parsley}.]"
-  tips: "Surveillez la fin : le glaçage doit briller sans colorer."
+  glaze: "Découvrez et faites réduire {time} en secouant la sauteuse, jusqu'à ce que le jus enrobe les rondelles.[ Ajoutez {le parsley}.]"
+  tips: "Surveillez bien la fin de la cuisson : le glaçage doit briller sans colorer."
 de:
   title: "Glasierte {carrot.pl} nach Vichy-Art"
   aka: [Vichy-Karotten, glasierte Möhren]

@@ -43,9 +43,9 @@ pt:
 fr:
   title: Cassoulet
   aka: [cassoulet toulousain, cassoulet de Castelnaudary]
-  simmer: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}. Ajoutez {le carrot+herbs} et laissez frémir {time2}. Égouttez en gardant le jus."
-  brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse et réservez. Dans cette graisse, faites dorer {le pork+sausage}, retirez la viande, puis faites revenir {le onion+garlic+paste}."
-  layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Alternez avec les viandes dans une cassole et mouillez à hauteur avec le jus."
+  simmer: "Faites cuire {le beans} {time} à gros bouillons dans {le water}. Ajoutez {le carrot+herbs}, puis laissez frémir {time2}. Égouttez {le beans} en réservant le jus de cuisson."
+  brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse, puis {duck=réservez-le}. Dans cette graisse, faites dorer {le pork+sausage}. Retirez-les, puis faites revenir {le onion+garlic+paste}."
+  layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Disposez-les dans une cassole en couches alternées avec les viandes, et mouillez à hauteur avec le jus de cuisson."
   bake: "Enfournez {time} à découvert, jusqu'à ce que les viandes soient fondantes. Enfoncez la croûte dès qu'elle se forme et rajoutez du jus au besoin."
   tips: "Il est meilleur le lendemain, réchauffé avec un peu de jus."
 de:

@@ -23,19 +23,19 @@ en:
 es:
   title: Champiñones a la griega
   base: "Rehoga {el onion+coriander} en {el oil} {time}. Añade {el wine+paste+lemon+bay+salt} y lleva a ebullición."
-  simmer: "Agrega {el mushroom}, tapa y cocina {time}. Destapa y reduce {time2}, hasta que la salsa ligue."
-  cool: "Pasa a una fuente y sirve tibio, o refrigera."
-  tips: "Fríos, al día siguiente, están aún mejor."
+  simmer: "Agrega {el mushroom}, tapa y cocina {time}. Destapa y deja reducir {time2}, hasta que la salsa espese."
+  cool: "Pasa {el mushroom} con su salsa a una fuente. {mushroom=Sírvelo} {mushroom=tibio} o {mushroom=déjalo} enfriar en la nevera."
+  tips: "Este plato está aún mejor frío, al día siguiente."
 pt:
   title: Cogumelos à grega
   base: "Refogue {o onion+coriander} {no oil} por {time}. Junte {o wine+paste+lemon+bay+salt} e deixe ferver."
-  simmer: "Acrescente {o mushroom}, tampe e cozinhe por {time}. Destampe e reduza por {time2}, até o molho encorpar."
+  simmer: "Acrescente {o mushroom}, tampe e cozinhe por {time}. Destampe e deixe o molho reduzir por {time2}, até encorpar."
   cool: "Passe para uma travessa e sirva morno, ou leve à geladeira."
-  tips: "Frios, no dia seguinte, ficam ainda melhores."
+  tips: "O prato fica ainda melhor no dia seguinte, servido frio."
 fr:
   title: Champignons à la grecque
   base: "Faites revenir {le onion+coriander} {time} dans {le oil}. Ajoutez {le wine+paste+lemon+bay+salt} et portez à ébullition."
-  simmer: "Ajoutez {le mushroom} et laissez mijoter {time} à couvert. Faites réduire {time2} à découvert, jusqu'à ce que la sauce nappe."
+  simmer: "Ajoutez {le mushroom} et laissez mijoter {time} à couvert. Faites réduire {time2} à découvert, jusqu'à ce que la sauce soit nappante."
   cool: "Versez dans un plat et servez tiède, ou mettez au frais."
   tips: "Ils sont encore meilleurs froids, le lendemain."
 de:

@@ -39,11 +39,11 @@ pt:
 fr:
   title: "Choucroute garnie"
   aka: [choucroute]
-  layer: "Faites fondre {le onion} dans {le fat} dans une grande cocotte. Ajoutez {le kraut+juniper} et enfouissez {le pork} au centre."
+  layer: "Dans une grande cocotte, faites fondre {le onion} dans {le fat}. Ajoutez {le kraut+juniper}, puis enfouissez {le pork} au centre."
   braise: "Mouillez avec {le wine} et deux verres d'eau. Couvrez et laissez mijoter {time}."
-  add: "Posez dessus {le smoked+potato} et poursuivez {time} à couvert, jusqu'à ce que tout soit tendre et cuit à cœur."
-  warm: "Pochez {le frankfurter} {time} à l'eau frémissante. Tranchez les viandes et dressez sur un grand plat."
-  tips: "Ne salez pas : les viandes s'en chargent."
+  add: "Posez par-dessus {le smoked+potato}, puis poursuivez la cuisson {time} à couvert, jusqu'à ce que tout soit tendre et cuit à cœur."
+  warm: "Pochez {le frankfurter} {time} à l'eau frémissante. Tranchez les viandes et dressez le tout sur un grand plat."
+  tips: "Inutile de saler : les viandes sont déjà bien salées."
 de:
   title: "Elsässer Sauerkrautplatte"
   layer: "{Den onion} in einem Bräter {im fat} andünsten. {Den kraut+juniper} zugeben und {den pork} in die Mitte betten."

@@ -22,7 +22,7 @@ es:
   title: "Clafoutis de {cherry.pl}"
   dish: "Unta una fuente de {pan 26} con la mitad {del butter} y reparte {el cherry}."
   batter: "Bate {el egg} con {el sugar}, añade {el flour} y, poco a poco, {el milk}[, {el vanilla}] y el resto {del butter}."
-  bake: "Vierte sobre la fruta y hornea {time}, hasta que suba, se dore y cuaje. Deja entibiar {time2}."
+  bake: "Vierte la masa sobre la fruta y hornea {time}, hasta que el clafoutis suba, se dore y cuaje. Déjalo templar {time2}."
   tips: "Es normal que baje al enfriarse."
 pt:
   title: "Clafoutis de {cherry.pl}"

@@ -34,9 +34,9 @@ pt:
 fr:
   title: "Confit de canard"
   aka: [cuisses de canard confites, canard confit]
-  cure: "Frottez {le duck} avec {le salt+thyme}. Couvrez, réservez {time} au frais, puis essuyez."
-  cook: "Faites fondre {le fat} dans une petite cocotte et immergez la viande avec {le garlic}. Enfournez {time}, jusqu'à ce qu'elle se détache de l'os."
-  crisp: "Égouttez et faites croustiller {time} côté peau dans une poêle à feu moyen."
+  cure: "Frottez {le duck} avec {le salt+thyme}. Couvrez et réservez {time} au frais, puis essuyez la viande."
+  cook: "Faites fondre {le fat} dans une petite cocotte et plongez-y {le duck} avec {le garlic}. Enfournez {time}, jusqu'à ce que la viande se détache de l'os."
+  crisp: "Égouttez {le duck} et {duck=faites-le} dorer {time} côté peau dans une poêle, à feu moyen, jusqu'à ce que la peau croustille."
   tips: "Filtrez la graisse et gardez-la au frais pour faire sauter {du potato}."
 de:
   title: "Entenconfit"

@@ -44,9 +44,9 @@ fr:
   title: Coq au vin
   aka: [poulet au vin rouge]
   garnish: "Dans une cocotte, faites dorer {le lardons+onion+mushroom} {time} dans {le oil}, puis réservez."
-  brown: "Assaisonnez {le chicken} avec {le salt+pepper} et faites colorer sur toutes les faces. Ajoutez {le garlic+flour} et remuez."
+  brown: "Assaisonnez {le chicken} avec {le salt+pepper} et {chicken=faites-le} colorer sur toutes les faces. Ajoutez {le garlic+flour}, puis remuez."
   braise: "Ajoutez {le wine+herbs} et portez à ébullition. Couvrez et laissez mijoter {time}."
-  finish: "Remettez la garniture et poursuivez {time} à découvert, jusqu'à ce que la viande soit tendre et la sauce brillante."
+  finish: "Remettez la garniture dans la cocotte et poursuivez la cuisson {time} à découvert, jusqu'à ce que la viande soit tendre et la sauce brillante."
   tips: "Pour plus de goût, faites mariner la viande une nuit au frais dans le vin et épongez-la bien avant de la saisir."
 de:
   title: Coq au vin

@@ -22,17 +22,17 @@ es:
   title: Coulant de chocolate
   aka: [volcán de chocolate, coulant]
   melt: "Engrasa un molde individual por persona con un poco {del butter}. Funde el resto con {el chocolate} a fuego suave."
-  mix: "Bate {el egg} con {el sugar} hasta que {egg=espume/espumen}. Incorpora la mezcla fundida y {el flour} y llena tres cuartos de cada molde."
-  bake: "Hornea {time}, hasta que el borde cuaje y el centro aún tiemble. Espera {time2} y desmolda."
-  tips: "Un minuto lo cambia todo: si puedes, hornea primero uno de prueba."
+  mix: "Bate {el egg} con {el sugar} hasta obtener una mezcla espumosa. Incorpora {el chocolate} derretido y {el flour} y llena los moldes hasta tres cuartos de su altura."
+  bake: "Hornea {time}, hasta que los bordes estén cuajados y el centro aún tiemble. Espera {time2} antes de desmoldar."
+  tips: "Un minuto de horno de más o de menos cambia el resultado: si puedes, haz primero una prueba con un solo molde."
 es-419: { title: Volcán de chocolate }
 pt:
   title: Petit gâteau
   aka: [petit gateau de chocolate, fondant de chocolate]
-  melt: "Unte uma forminha por pessoa com um pouco {do butter}. Derreta o restante com {o chocolate} em fogo baixo."
-  mix: "Bata {o egg} com {o sugar} até espumar. Envolva a mistura derretida e {o flour} e encha três quartos das forminhas."
-  bake: "Asse por {time}, até a borda firmar e o centro ainda tremer. Espere {time2} e desenforme."
-  tips: "Um minuto faz diferença: se puder, asse primeiro um, para testar."
+  melt: "Unte forminhas individuais com um pouco {do butter}. Derreta o restante com {o chocolate} em fogo baixo."
+  mix: "Bata {o egg} com {o sugar} até espumar. Incorpore {o chocolate} {chocolate=derretido} e {o flour}. Encha as forminhas até três quartos da altura."
+  bake: "Asse por {time}, até as bordas ficarem firmes, mas com o centro ainda mole. Espere {time2} e desenforme."
+  tips: "Um minuto de forno faz diferença: se puder, asse primeiro um só bolinho, para testar."
 fr:
   title: "Fondant au chocolat"
   aka: [moelleux au chocolat, mi-cuit au chocolat, cœur coulant au chocolat]

@@ -20,19 +20,19 @@ en:
 es:
   title: Crema inglesa
   aka: [salsa de vainilla]
-  warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
+  warm: "Calienta {el milk} con {el vanilla} hasta que empiece a hervir."
   whisk: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee."
-  cook: "Añade el líquido caliente y remueve a fuego suave, sin que hierva, hasta que al pasar el dedo por la cuchara quede un surco."
-  cool: "Cuela enseguida en un bol sobre agua helada y remueve a ratos hasta que se enfríe."
+  cook: "Añade poco a poco {el milk} caliente y cocina a fuego suave, removiendo y sin dejar que hierva, hasta que la crema cubra la cuchara y al pasar el dedo quede un surco."
+  cool: "Cuela enseguida la crema en un bol colocado sobre agua helada y remueve de vez en cuando hasta que se enfríe."
   tips: "Si se corta un poco, tritúrala de inmediato."
 pt:
   title: Creme inglês
   aka: [molho de baunilha]
   warm: "Aqueça {o milk+vanilla} até começar a ferver."
   whisk: "Bata {o yolk} com {o sugar} até clarear."
-  cook: "Junte o líquido quente e mexa em fogo baixo, sem ferver, até o dedo deixar um risco nas costas da colher."
-  cool: "Coe logo para uma tigela sobre água gelada e mexa de vez em quando até esfriar."
-  tips: "Se começar a talhar, triture imediatamente no liquidificador."
+  cook: "Junte {o milk} quente e mexa em fogo baixo, sem deixar ferver, até o creme cobrir as costas da colher: ao passar o dedo, deve ficar um risco."
+  cool: "Coe logo o creme para uma tigela apoiada em um recipiente com água gelada e mexa de vez em quando, até esfriar."
+  tips: "Se o creme começar a talhar, bata-o imediatamente no liquidificador."
 fr:
   title: Crème anglaise
   warm: "Portez {le milk+vanilla} à frémissement."

@@ -27,10 +27,10 @@ es:
   tips: "Caramelízala justo antes de servir: en la nevera, la costra se ablanda."
 pt:
   title: Crème brûlée
-  mix: "Aqueça {o cream+vanilla} sem ferver. Misture {o yolk} com {o sugar} e junte o líquido quente sem fazer espuma."
-  bake: "Coe para ramequins e asse em banho-maria por {time}, até firmar mas ainda tremer no centro. Deixe esfriar por {time2}."
+  mix: "Aqueça {o cream+vanilla}, sem deixar ferver. Misture {o yolk} com {o sugar} e junte {o cream} quente, mexendo sem fazer espuma."
+  bake: "Coe o creme, distribua-o em ramequins e asse em banho-maria por {time}, até ficar firme nas bordas, mas ainda trêmulo no centro. Deixe esfriar por {time2}."
   burn: "Seque a superfície, polvilhe com {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
-  tips: "Queime só na hora de servir: no frio a crosta amolece."
+  tips: "Só queime a cobertura na hora de servir, porque a crosta amolece na geladeira."
 fr:
   title: Crème brûlée
   mix: "Chauffez {le cream+vanilla} sans faire bouillir. Mélangez {le yolk} avec {le sugar}, puis versez le liquide chaud sans faire mousser."

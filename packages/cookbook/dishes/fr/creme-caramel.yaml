@@ -35,11 +35,11 @@ pt:
 fr:
   title: "Crème caramel"
   aka: [œufs au lait, crème aux œufs, flan au caramel]
-  melt: "Cuisez {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à obtenir une couleur ambrée. Versez aussitôt dans des ramequins."
-  mix: "Chauffez {le milk} avec {le vanilla}. Mélangez {le egg+sugar}, versez le liquide peu à peu et filtrez dans les ramequins."
-  bake: "Enfournez {time} au bain-marie, jusqu'à ce que ce soit juste pris, puis laissez refroidir."
+  melt: "Pour le caramel, faites cuire {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à obtenir une couleur ambrée. Versez-le aussitôt dans des ramequins."
+  mix: "Chauffez {le milk} avec {le vanilla}. Mélangez {le egg+sugar}, puis versez peu à peu {le milk} par-dessus. Filtrez la préparation et répartissez-la dans les ramequins."
+  bake: "Enfournez {time} au bain-marie, jusqu'à ce que la préparation soit tout juste prise, puis laissez refroidir."
   turn: "Pour servir, passez une lame sur le pourtour de chaque ramequin et retournez-le sur une assiette."
-  tips: "Ne laissez pas bouillir l'eau du bain-marie, sinon la texture sera pleine de trous."
+  tips: "Ne laissez pas bouillir l'eau du bain-marie, sinon les flans seront pleins de petits trous."
 de:
   title: "Crème caramel"
   aka: [Karamellköpfli]

@@ -21,10 +21,10 @@ en:
   tips: "Top with a fried {egg.sg} for a croque madame."
 es:
   title: Croque monsieur
-  sauce: "Derrite {el butter}, incorpora {el flour} y vierte {el milk} poco a poco, batiendo. Cuece hasta que espese y sazona con {pepper}."
-  build: "Unta {el bread} con la mitad de la salsa y forma sándwiches con {el ham} y la mitad {del cheese}. Cubre con el resto de la salsa y del queso."
-  bake: "Hornea {time} en una bandeja con papel, hasta que se gratinen."
-  tips: "Con un {egg.sg} frito encima es un croque madame."
+  sauce: "Derrite {el butter}, incorpora {el flour} y vierte {el milk} poco a poco, sin dejar de batir. Cuece la salsa hasta que espese y sazónala con {pepper}."
+  build: "Unta {el bread} con la mitad de la salsa y forma sándwiches con {el ham} y la mitad {del cheese}. Cúbrelos con el resto de la salsa y del queso."
+  bake: "Hornea los sándwiches {time} en una bandeja con papel de horno, hasta que estén gratinados."
+  tips: "Si le pones un {egg.sg} frito encima, tendrás un croque madame."
 pt:
   title: Croque monsieur
   sauce: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Cozinhe até engrossar e tempere com {pepper}."
@@ -57,7 +57,7 @@ variants:
       oil: 2 tsp
     steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10, top: "4, during" }
     en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the whites are set, and lay one on top of each sandwich.", tips: "Keep the yolk runny: it makes a second sauce." }
-    es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja la yema líquida: hace de segunda salsa." }
+    es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y pon uno sobre cada sándwich.", tips: "Deja la yema líquida: hace de segunda salsa." }
     pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole, para que ela escorra como um segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
     de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, es ist die zweite Sauce." }

@@ -36,9 +36,9 @@ fr:
   title: "Escargots de Bourgogne"
   aka: [escargots au beurre persillé]
   mix: "Travaillez {le butter} avec {le garlic+shallot+parsley+salt}."
-  fill: "Prenez {du snail} en conserve. Glissez chaque escargot dans une coquille propre ou un godet et bouchez avec le mélange."
+  fill: "Prenez {du snail} en conserve. Glissez chacun d'eux dans une coquille propre ou un godet, puis comblez l'ouverture avec {le butter} ainsi préparé."
   bake: "Enfournez {time}, ouverture vers le haut, jusqu'à ce que le beurre mousse sans brunir."
-  tips: "Un lit de gros sel cale les coquilles."
+  tips: "Posez les coquilles sur un lit de gros sel pour les caler."
   serve: "Avec {du baguette.sg}."
 de:
   title: "Schnecken auf Burgunder Art"

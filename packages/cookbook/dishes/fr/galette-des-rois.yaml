@@ -24,11 +24,11 @@ en:
 es:
   title: Galette des rois
   aka: [galette de reyes, roscón francés]
-  beat: "Bate {el butter} con {el sugar} e incorpora {el almond+egg+rum}."
-  fill: "Corta dos discos de {pan 28} {del pastry}. Extiende el relleno sobre uno, en una bandeja con papel, dejando {2 cm} de borde. Moja el borde, cubre con el otro y sella."
-  score: "Pinta con {el yolk}, sin tocar el canto, y enfría {time2}. Marca un dibujo con un cuchillo y pincha la superficie varias veces."
-  bake: "Hornea {time}, hasta que suba y se dore bien. Sirve tibia."
-  tips: "Si escondes una figurita, avisa a todos y revisa las porciones de los niños."
+  beat: "Para el relleno, bate {el butter} con {el sugar} e incorpora {el almond+egg+rum}."
+  fill: "Corta {el pastry} en dos discos de {pan 28}. Pon uno en una bandeja con papel de horno y extiende encima el relleno, dejando libre un borde de {2 cm}. Humedece el borde, cubre con el otro disco y presiona para sellarlo."
+  score: "Pinta la galette con {el yolk}, sin tocar los laterales, y refrigérala {time2}. Marca un dibujo con un cuchillo y pincha la superficie varias veces."
+  bake: "Hornea la galette {time}, hasta que suba y se dore bien. Sírvela tibia."
+  tips: "Si escondes una figurita en el relleno, avisa a todos y revisa las porciones de los niños."
 pt:
   title: Galette des rois
   aka: [galette de reis]

@@ -24,9 +24,9 @@ es:
   title: Galettes bretonas
   aka: [crepes de trigo sarraceno, crepes salados]
   mix: "Bate con fuerza {el flour+salt} con la mitad {del water} hasta que la masa esté lisa y elástica, y aligérala con el resto."
-  cook: "Engrasa una sartén grande muy caliente con un poco {del butter}. Extiende un cucharón de masa, espera a que se despegue el borde y cocina un momento el otro lado. Repite."
-  fill: "Dora cada galette con el resto {del butter}[, repartiendo encima {el egg+ham+cheese}, hasta que el relleno esté hecho]. Dobla los lados formando un cuadrado."
-  tips: "Si no salen agujeritos enseguida, aligera la masa y calienta más la sartén."
+  cook: "Engrasa una sartén grande muy caliente con un poco {del butter}. Extiende un cucharón de masa, espera a que se despegue el borde y cocina un momento el otro lado. Haz lo mismo con el resto de la masa."
+  fill: "Dora las galettes de una en una con el resto {del butter}[; reparte encima {el egg+ham+cheese} y cocina hasta que el relleno esté listo]. Dobla los lados formando un cuadrado."
+  tips: "Si no se forman agujeritos nada más extender la masa, aligérala con un poco de agua y calienta más la sartén."
 pt:
   title: Galettes bretãs
   aka: [crepe de trigo-sarraceno]

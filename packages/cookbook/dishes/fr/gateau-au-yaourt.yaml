@@ -21,10 +21,12 @@ en:
   tips: "Fold in diced {apple} for a moister cake."
 es:
   title: Bizcocho de yogur francés
-  whisk: "Bate {el egg} con {el sugar} hasta que la mezcla espume y añade {el yogurt+zest}."
+  whisk: "Bate {el egg} con {el sugar} hasta que la mezcla esté espumosa y añade {el yogurt+zest}."
   fold: "Incorpora {el flour+baking-powder} y después {el oil}, mezclando lo justo."
-  bake: "Vierte en un molde engrasado de {pan 22} y hornea {time}, hasta que un cuchillo salga seco."
-  tips: "Queda más húmedo con unos cubos de {apple.sg}."
+  bake: "Vierte la masa en un molde engrasado de {pan 22} y hornea {time}, hasta que, al pinchar el centro con un cuchillo, este salga seco."
+  tips: "Queda más húmedo si añades a la masa unos cubos de {apple.sg}."
+es-MX:
+  title: "Panqué francés de yogur"
 pt:
   title: Bolo de iogurte francês
   whisk: "Bata {o egg} com {o sugar} até espumar e junte {o yogurt+zest}."

@@ -22,9 +22,9 @@ en:
 es:
   title: Gratin dauphinois
   aka: [gratén delfinés, patatas a la crema, papas a la crema]
-  simmer: "Calienta {el milk+cream+garlic+nutmeg+salt} hasta que hierva. Añade {el potato} y cuece {time} a fuego suave, removiendo para que no se pegue."
-  bake: "Unta una fuente de {pan 20x30} con {el butter}, vierte todo y nivela. Hornea {time}, hasta que se dore y el cuchillo entre sin resistencia. Deja reposar {time2}."
-  tips: "No laves las rodajas: su almidón espesa la salsa."
+  simmer: "Lleva a ebullición {el milk+cream} con {el garlic+nutmeg+salt}. Añade {el potato} y cuece {time} a fuego suave, removiendo para que no se {potato=pegue/peguen}."
+  bake: "Unta una fuente de {pan 20x30} con {el butter}, vierte en ella {el potato} con su salsa y nivela la superficie. Hornea {time}, hasta que el gratinado esté dorado y un cuchillo entre sin resistencia. Déjalo reposar {time2}."
+  tips: "No laves {el potato} después de {potato=cortarlo}: su almidón espesa la salsa."
 pt:
   title: Gratin dauphinois
   aka: [batata dauphinoise, batata gratinada francesa]

@@ -24,16 +24,16 @@ en:
 es:
   title: "Conejo a la mostaza"
   brown: "Dora {el rabbit} en {el oil} {time} a fuego medio-alto. Retira la carne y úntala con la mitad {del mustard}."
-  braise: "Rehoga {el shallot}, añade {el wine+thyme} con un vaso de agua y devuelve la carne. Tapa y guisa {time}, hasta que esté bien cocida y se separe del hueso."
+  braise: "Rehoga {el shallot}, añade {el wine+thyme} con un vaso de agua e incorpora de nuevo la carne. Tapa y guisa {time}, hasta que esté bien cocida y se separe del hueso."
   sauce: "Incorpora {el cream} y la mostaza restante. Calienta {time} sin que hierva y ajusta de {salt}."
-  tips: "Saca el lomo antes, porque se seca más que las patas."
+  tips: "Saca los trozos de lomo un poco antes que los demás, porque se secan más que las patas."
   serve: "Con {tagliatelle}."
 pt:
   title: "Coelho com mostarda"
   brown: "Doure {o rabbit} {no oil} por {time} em fogo médio-alto. Retire e pincele com metade {do mustard}."
-  braise: "Refogue {o shallot}, junte {o wine+thyme} com um copo de água e ponha de novo a carne. Tampe e cozinhe em fogo baixo por {time}, até ficar bem cozida e se soltar do osso."
-  sauce: "Misture {o cream} e a mostarda restante. Aqueça por {time} sem ferver e acerte {o salt}."
-  tips: "Tire o lombo antes, pois seca mais que as pernas."
+  braise: "Na mesma panela, refogue {o shallot}. Junte um copo de água, {o wine+thyme} e devolva a carne à panela. Tampe e cozinhe em fogo baixo por {time}, até ela ficar bem cozida e se soltar do osso."
+  sauce: "Incorpore ao molho {o cream} e a mostarda restante. Aqueça por {time}, sem deixar ferver, e acerte {o salt}."
+  tips: "Retire os pedaços do lombo da panela um pouco antes, pois ressecam mais depressa do que as coxas."
   serve: "Com {tagliatelle}."
 fr:
   title: "Lapin à la moutarde"

@@ -26,13 +26,13 @@ en:
 es:
   title: Macarons franceses
   aka: [macarons de chocolate]
-  sift: "Tritura un momento {el almond+icing} y tamiza."
-  whip: "Bate {el white} hasta que {white=espume/espumen}, añade {el sugar} poco a poco y sigue hasta lograr picos firmes y brillantes."
-  fold: "Incorpora los ingredientes secos con una espátula, aplastando contra el bol, solo hasta que la masa caiga en una cinta lenta y continua."
-  pipe: "Forma discos de {3 cm} con la manga en bandejas con papel, golpéalas y espera {time2}, hasta que los discos no se peguen al dedo."
-  bake: "Hornea {time}, hasta que no se muevan al tocarlos. Deja enfriar sobre el papel."
-  fill: "Calienta {el cream}, funde dentro {el chocolate} y deja espesar. Une las tapas de dos en dos con el relleno."
-  tips: "Pésalo todo: aquí se nota cualquier error."
+  sift: "Tritura un momento {el almond+icing} y tamiza la mezcla."
+  whip: "Bate {el white} hasta que {white=esté espumoso}, añade {el sugar} poco a poco y sigue batiendo hasta lograr picos firmes y brillantes."
+  fold: "Incorpora los ingredientes secos con una espátula, presionando la masa contra las paredes del bol, solo hasta que caiga despacio, formando una cinta continua."
+  pipe: "Con una manga pastelera, forma discos de {3 cm} sobre bandejas forradas con papel de horno. Golpea las bandejas contra la mesa y deja secar los discos {time2}, hasta que no se peguen al dedo."
+  bake: "Hornéalos {time}, hasta que no se muevan al tocarlos, y déjalos enfriar sobre el papel."
+  fill: "Calienta {el cream}, añade {el chocolate} y remueve hasta que se funda. Deja espesar este relleno y une con él los discos de dos en dos."
+  tips: "Pesa todos los ingredientes con precisión: en esta receta se nota cualquier error."
 pt:
   title: Macarons franceses
   aka: [macaron de chocolate]

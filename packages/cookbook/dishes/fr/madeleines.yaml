@@ -28,9 +28,9 @@ es:
 pt:
   title: Madeleines
   aka: [madalenas francesas]
-  mix: "Bata {o egg} com {o sugar+honey+zest} até clarear. Incorpore delicadamente {o flour+baking-powder} e depois {o butter}, menos uma colherada."
-  fill: "Unte formas de concha com o restante {do butter} e encha três quartos, sem espalhar a massa."
-  bake: "Asse por {time}, até formar a barriguinha e dourar as bordas. Desenforme logo."
+  mix: "Bata {o egg} com {o sugar+honey+zest} até obter um creme claro. Incorpore delicadamente {o flour+baking-powder}. Por fim, junte {o butter}, reservando uma colherada."
+  fill: "Unte forminhas de madeleine com o restante {do butter} e encha-as até três quartos da altura, sem espalhar a massa."
+  bake: "Asse por {time}, até as madeleines formarem uma barriguinha no centro e dourarem nas bordas. Desenforme logo."
   tips: "A barriguinha vem do choque da massa fria com o forno quente."
 fr:
   title: Madeleines

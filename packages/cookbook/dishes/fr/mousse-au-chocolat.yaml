@@ -25,16 +25,16 @@ es:
 pt:
   title: Mousse de chocolate
   aka: [musse de chocolate]
-  melt: "Derreta {o chocolate} em banho-maria e deixe amornar. Misture as gemas {do egg}."
+  melt: "Derreta {o chocolate} em banho-maria e deixe amornar. Junte as gemas {do egg} e misture."
   whip: "Bata as claras com {o salt+sugar} até formar picos suaves e brilhantes."
-  fold: "Misture um terço da espuma ao chocolate e envolva o restante com delicadeza. Distribua em taças."
-  tips: "Não vai ao fogo: consuma em um dia e use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
+  fold: "Misture um terço da espuma ao chocolate e incorpore o restante delicadamente. Distribua em taças."
+  tips: "Como a mousse não vai ao fogo, consuma-a em até um dia e use {egg.pl} pasteurizados se for servi-la a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: Mousse au chocolat
   melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir. Incorporez les jaunes {du egg}."
   whip: "Montez les blancs en neige souple avec {le salt+sugar}."
   fold: "Détendez le chocolat avec un tiers des blancs, puis incorporez le reste délicatement à la maryse. Répartissez dans des ramequins."
-  tips: "Elle est crue : mangez-la dans les vingt-quatre heures, et prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
+  tips: "Cette mousse n'est pas cuite : consommez-la dans les vingt-quatre heures, et utilisez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: Mousse au Chocolat
   aka: [Schokoladenmousse, Schokomousse]
@@ -55,7 +55,7 @@ variants:
       aquafaba: 200 ml, core
     en: { title: Vegan chocolate mousse, melt: "Melt {the chocolate} over barely simmering water and cool until just warm.", whip: "Whip {the aquafaba} with {the salt+sugar} in a mixer until very stiff.", tips: "Have the foam at room temperature, or the chocolate sets in flecks." }
     es: { title: Mousse de chocolate vegana, melt: "Funde {el chocolate} a baño maría y deja entibiar.", whip: "Bate {el aquafaba} con {el salt+sugar} a máquina hasta obtener una espuma muy firme.", tips: "La espuma debe estar a temperatura ambiente para que no salgan grumos." }
-    pt: { title: Mousse de chocolate vegana, melt: "Derreta {o chocolate} em banho-maria e deixe amornar.", whip: "Bata {o aquafaba} com {o salt+sugar} na batedeira até ficar bem firme.", tips: "A espuma deve estar em temperatura ambiente para não formar grumos." }
-    fr: { title: Mousse au chocolat végane, melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir.", whip: "Au batteur, montez {le aquafaba} en neige très ferme avec {le salt+sugar}.", tips: "La neige doit être à température ambiante, sinon le mélange graine." }
+    pt: { title: Mousse de chocolate vegana, melt: "Derreta {o chocolate} em banho-maria e deixe amornar.", whip: "Bata {o aquafaba} com {o salt+sugar} na batedeira até ficar bem firme.", tips: "A espuma deve estar em temperatura ambiente, senão o chocolate forma grumos." }
+    fr: { title: Mousse au chocolat végane, melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir.", whip: "Au batteur, montez {le aquafaba} en neige très ferme avec {le salt+sugar}.", tips: "Utilisez {le aquafaba} à température ambiante, sinon la mousse deviendra granuleuse.", fold: "Détendez le chocolat avec un tiers {du aquafaba} en neige, puis incorporez le reste délicatement à la maryse. Répartissez la mousse dans des ramequins." }
     de: { title: Vegane Mousse au Chocolat, melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen.", whip: "{Den aquafaba} mit {salt+sugar} mit dem Mixer zu sehr steifem Schnee schlagen.", tips: "Der Schnee soll zimmerwarm sein, sonst wird die Masse grießig." }
     it: { title: Mousse al cioccolato vegana, melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire.", whip: "Con le fruste elettriche montate {il aquafaba} a neve fermissima con {il salt+sugar}.", tips: "La spuma deve essere a temperatura ambiente, altrimenti si formano grumi." }

@@ -17,9 +17,9 @@ en:
   tips: "Trim a sliver from each base so that the halves sit flat."
 es:
   title: "Huevos mimosa"
-  mix: "Corta los huevos a lo largo y saca las yemas. Aplasta dos tercios con {el mayo+mustard+salt}."
-  fill: "Rellena las claras y pasa por encima el resto de las yemas con un colador[; termina con {el chives}]."
-  tips: "Recorta un poco la base para que no bailen."
+  mix: "Corta los huevos por la mitad a lo largo y saca las yemas. Aplasta dos tercios de las yemas con {el mayo+mustard+salt}."
+  fill: "Rellena las claras con la mezcla. Pasa el resto de las yemas por un colador, dejándolas caer sobre el relleno[, y decora con {el chives}]."
+  tips: "Recorta un poco la base de las claras para que se mantengan estables en el plato."
 pt:
   title: "Ovos mimosa"
   mix: "Corte os ovos ao comprido e retire as gemas. Amasse dois terços delas com {o mayo+mustard+salt}."

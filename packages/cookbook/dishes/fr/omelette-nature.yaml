@@ -21,10 +21,10 @@ es:
   title: Tortilla francesa
   aka: [omelette francés, omelet francés]
   beat: "Bate {el egg} con {el chives+salt+pepper} hasta que la mezcla sea uniforme."
-  stir: "Cuaja cada ración por separado, repartiendo {el butter} y la mezcla. Calienta la grasa a fuego medio en una sartén antiadherente pequeña. Vierte la mezcla y remueve deprisa hasta que empiece a cuajar, aún cremosa."
-  roll: "Extiende y deja que cuaje la base sin dorarse. Inclina la sartén, enrolla la tortilla y pásala al plato."
-  tips: "Retírala con la superficie aún húmeda: termina de cuajar en el plato."
-es-419: { title: Omelette francés }
+  stir: "Prepara cada ración por separado. Derrite una parte {del butter} a fuego medio en una sartén antiadherente pequeña, vierte una porción de la mezcla y remueve rápidamente hasta que empiece a cuajar, pero siga cremosa."
+  roll: "Extiende la mezcla por la sartén y deja que cuaje por debajo sin que llegue a dorarse. Inclina la sartén, enrolla la tortilla y pásala al plato."
+  tips: "Retira la tortilla cuando la superficie aún esté húmeda: terminará de cuajar en el plato."
+es-419: { title: Omelette francés, roll: "Extiende la mezcla por la sartén y deja que cuaje por debajo sin que llegue a dorarse. Inclina la sartén, enrolla el omelette y pásalo al plato.", tips: "Retira el omelette cuando la superficie aún esté húmeda: terminará de cuajar en el plato." }
 pt:
   title: Omelete francesa
   aka: [omelete simples]
@@ -36,9 +36,9 @@ fr:
   title: "Omelette nature"
   aka: [omelette baveuse, omelette roulée, omelette aux fines herbes]
   beat: "Battez {le egg} à la fourchette avec {le chives+salt+pepper}."
-  stir: "Faites une omelette par personne, en répartissant {le butter} et le mélange. Chauffez la matière grasse à feu moyen dans une petite poêle antiadhésive. Versez le mélange et remuez vivement en secouant la poêle, jusqu'à ce qu'il prenne en restant crémeux."
-  roll: "Étalez et laissez prendre le dessous sans coloration. Inclinez la poêle, roulez l'omelette et renversez-la sur l'assiette."
-  tips: "Arrêtez quand elle est encore baveuse : elle finit de cuire dans l'assiette."
+  stir: "Préparez une omelette par personne. Pour chacune, faites chauffer une part {du butter} à feu moyen dans une petite poêle antiadhésive. Versez une portion {de egg.pl} battus et remuez vivement en secouant la poêle, jusqu'à ce qu'ils commencent à prendre tout en restant crémeux."
+  roll: "Étalez l'omelette et laissez prendre le dessous sans coloration. Inclinez la poêle, roulez l'omelette et renversez-la sur l'assiette."
+  tips: "Arrêtez la cuisson quand l'omelette est encore baveuse : elle finira de cuire dans l'assiette."
 de:
   title: Französisches Omelett
   aka: [Omelett natur, klassisches Omelett]

@@ -29,8 +29,8 @@ pt:
   title: Pain perdu
   aka: [french toast, rabanada francesa, torrada francesa]
   mix: "Bata {o egg} com {o milk}[, {o vanilla}] e metade {do sugar} em um prato fundo."
-  dip: "Molhe {o bread} dos dois lados, até encharcar sem desmanchar."
-  fry: "Doure aos poucos {no butter}, em fogo médio. Polvilhe com o restante {do sugar} e vire mais uma vez para caramelizar."
+  dip: "Molhe {o bread} nessa mistura, dos dois lados, até as fatias ficarem bem embebidas, mas sem se desmancharem."
+  fry: "Doure poucas fatias de cada vez {no butter}, em fogo médio. Polvilhe-as com o restante {do sugar} e vire-as mais uma vez, para caramelizar."
   tips: "Quanto mais secas as fatias, mais tempo precisam ficar de molho."
 fr:
   title: Pain perdu

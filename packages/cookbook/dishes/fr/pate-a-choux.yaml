@@ -23,19 +23,19 @@ en:
 es:
   title: Pasta choux
   aka: [masa choux, masa bomba, petisús]
-  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe; vuelve a poner la mezcla a fuego medio y remueve {time2}, hasta formar una bola."
-  beat: "Deja entibiar e incorpora {el egg} poco a poco, hasta que la masa brille y caiga de la cuchara formando un pico."
-  pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.[ Para hacer chouquettes, reparte {el pearl}.]"
-  bake: "Hornea {time}, hasta que estén inflados, dorados y firmes. Déjalos enfriar sobre una rejilla."
-  tips: "No abras el horno hasta que tomen color, o se bajarán."
+  panade: "Lleva a ebullición {el water} con {el butter+salt}. Fuera del fuego, echa {el flour} de golpe; vuelve a poner la mezcla a fuego medio y remueve {time2}, hasta que se forme una bola."
+  beat: "Deja entibiar la masa e incorpora {el egg} poco a poco, hasta que quede brillante y caiga de la cuchara formando un pico."
+  pipe: "Con una manga pastelera, forma montoncitos de {3 cm}, bien separados, en bandejas con papel de horno.[ Para hacer chouquettes, reparte por encima {el pearl}.]"
+  bake: "Hornéalos {time}, hasta que estén inflados, dorados y firmes. Déjalos enfriar sobre una rejilla."
+  tips: "No abras el horno hasta que la masa esté dorada, porque se bajaría."
 pt:
   title: Massa choux
   aka: [carolinas, massa de carolina]
   panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez; leve de novo ao fogo médio e mexa por {time2}, até formar uma bola."
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa brilhar e cair da colher formando um bico."
   pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe com {o pearl}.]"
-  bake: "Asse por {time}, até crescerem, dourarem e firmarem. Deixe esfriar sobre uma grade."
-  tips: "Não abra o forno antes de dourarem, senão murcham."
+  bake: "Asse por {time}, até os choux ficarem crescidos, dourados e firmes. Deixe esfriar sobre uma grade."
+  tips: "Não abra o forno antes de a massa dourar, senão ela murcha."
 fr:
   title: Pâte à choux et chouquettes
   panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à ce que la pâte forme une boule."
@@ -69,7 +69,7 @@ variants:
       cream: 200 ml
     steps: { heat-oven: 190C, panade: 5 + 2, beat: 8, pipe: 5, bake: 25-30 + 20, fill: 10 }
     en: { title: Profiteroles, pipe: "Pipe {3 cm} mounds well apart on lined trays.", fill: "Heat {the cream} and stir in {the chocolate} until smooth. Split the buns, fill with {the ice} and pour the hot sauce over them." }
-    es: { title: Profiteroles, pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.", fill: "Calienta {el cream} y funde dentro {el chocolate}. Abre los profiteroles, rellena con {el ice} y baña con la salsa caliente." }
+    es: { title: Profiteroles, pipe: "Con una manga pastelera, forma montoncitos de {3 cm}, bien separados, en bandejas con papel de horno.", fill: "Calienta {el cream}, añade {el chocolate} y remueve hasta que se derrita. Abre los profiteroles, rellénalos con {el ice} y báñalos con la salsa caliente." }
     pt: { title: Profiteroles, pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.", fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie com {o ice} e regue com a calda quente." }
     fr: { title: Profiteroles, pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.", fill: "Chauffez {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez avec {le ice} et nappez de sauce chaude." }
     de: { title: Profiteroles, pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.", fill: "{Den cream} erhitzen und {den chocolate} darin schmelzen. Die Windbeutel aufschneiden, mit {dem ice} füllen und mit der heißen Sauce übergießen." }

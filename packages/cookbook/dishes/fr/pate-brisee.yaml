@@ -34,7 +34,7 @@ fr:
   title: Pâte brisée maison
   aka: [pâte à tarte, pâte à quiche]
   rub: "Sablez {le butter} avec {le flour+salt} du bout des doigts."
-  bind: "Ajoutez {le water} et rassemblez sans pétrir. Fraisez une fois avec la paume et formez un disque."
+  bind: "Ajoutez {le water} et rassemblez la pâte sans la pétrir. Fraisez-la une fois avec la paume de la main et formez un disque."
   roll: "Étalez la pâte sur {3 mm}, foncez un moule de {pan 26} et piquez le fond. Garnissez et faites cuire selon votre recette."
   tips: "Moins la pâte est travaillée, moins elle se rétracte à la cuisson."
 de:

@@ -21,10 +21,10 @@ en:
 es:
   title: Masa sablé
   aka: [masa sablée, masa dulce para tartas]
-  rub: "Frota {el butter} con {el flour+sugar+salt} hasta obtener una textura de arena fina."
-  bind: "Añade {el egg}, mezcla lo justo para unir y forma un disco."
-  bake: "Estira a {3 mm}, forra un molde de {pan 26} y pincha el fondo. Hornea {time} con papel y un peso, y {time2} más sin ellos, hasta que se dore."
-  tips: "Es frágil: estírala entre hojas de papel de horno y repara las grietas con los dedos."
+  rub: "Mezcla {el flour+sugar+salt} e incorpora {el butter} con la punta de los dedos, hasta obtener una textura de arena fina."
+  bind: "Añade {el egg}, mezcla lo justo para que la masa se una y forma un disco."
+  bake: "Estira la masa hasta que tenga {3 mm} de grosor, forra con ella un molde de {pan 26} y pincha el fondo. Cúbrela con papel de horno, pon peso encima y hornéala {time}. Retira el papel y el peso y hornéala {time2} más, hasta que se dore."
+  tips: "Esta masa es frágil: estírala entre dos hojas de papel de horno y cierra las grietas con los dedos."
 pt:
   title: Massa sablée
   aka: [massa areada, massa para torta doce]

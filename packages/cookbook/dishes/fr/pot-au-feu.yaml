@@ -28,9 +28,9 @@ es:
   title: Pot-au-feu
   aka: [cocido francés, puchero francés]
   skim: "Pon {el beef} en una olla grande con {el water}, lleva despacio a ebullición y retira la espuma hasta que el caldo quede limpio."
-  simmer: "Añade {el onion+clove+herbs+salt} y cuece {time} a fuego mínimo, a medio tapar."
+  simmer: "Añade {el onion+clove+herbs+salt} y cuece {time} a fuego mínimo, con la olla medio tapada."
   veg: "Agrega {el carrot+leek+turnip} y cuece {time} más, hasta que la carne esté muy tierna."
-  plate: "Corta la carne, rodéala con todas las verduras y riega con caldo."
+  plate: "Corta la carne, sírvela rodeada de todas las verduras y báñala con un poco de caldo."
   serve: "Primero el caldo y luego la carne, con {mustard} y {gherkin}."
 pt:
   title: Pot-au-feu

@@ -25,8 +25,8 @@ en:
 es:
   title: Pollo a la vasca
   brown: "Sazona {el chicken} con {el salt}, {chicken=dóralo} por todos lados con {el oil} en una olla y {chicken=resérvalo}."
-  soften: "Sofríe ahí {el onion+bell+garlic+ham} {time} a fuego medio y añade {el wine+tomato+spice}."
-  braise: "Devuelve la carne, tapa y cuece {time}, hasta que esté bien hecha. Destapa y reduce la salsa {time2}."
+  soften: "En la misma olla, sofríe {el onion+bell+garlic+ham} {time} a fuego medio y añade {el wine+tomato+spice}."
+  braise: "Incorpora de nuevo el pollo, tapa y cuece {time}, hasta que esté bien hecho. Destapa y deja reducir la salsa {time2}."
   serve: "Con {rice}."
 pt:
   title: Frango à basca
@@ -36,9 +36,9 @@ pt:
   serve: "Com {rice}."
 fr:
   title: Poulet basquaise
-  brown: "Assaisonnez {le chicken} avec {le salt}, faites dorer en cocotte dans {le oil} et réservez."
+  brown: "Assaisonnez {le chicken} avec {le salt}. Dans une cocotte, {chicken=faites-le} dorer dans {le oil}, puis {chicken=réservez-le}."
   soften: "Dans la même cocotte, faites fondre {le onion+bell+garlic+ham} {time} à feu moyen, puis ajoutez {le wine+tomato+spice}."
-  braise: "Remettez la viande, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur. Découvrez et faites réduire {time2}."
+  braise: "Remettez la viande, couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur. Découvrez et faites réduire la sauce {time2}."
   serve: "Avec {du rice}."
 de:
   title: "{chicken} auf baskische Art"

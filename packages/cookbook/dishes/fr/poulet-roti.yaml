@@ -22,11 +22,11 @@ en:
   tips: "Squeeze the soft roasted cloves into the jus."
 es:
   title: Pollo asado a la francesa
-  rub: "Unta {el chicken} con {el butter+salt+pepper} y coloca el ave de lado en una fuente del tamaño justo con {el garlic+thyme}."
-  sides: "Asa {time}; a media cocción, cámbiala de lado y riégala con la grasa."
-  breast: "Pon la pechuga hacia arriba y asa {time} más, hasta que al pinchar el muslo salga un líquido claro."
-  jus: "Deja reposar {time}. Retira parte de la grasa, añade {el water} a la fuente, raspa bien y hierve para hacer la salsa."
-  tips: "Aplasta en la salsa la pulpa de los dientes asados."
+  rub: "Unta {el chicken} con {el butter+salt+pepper} y {chicken=colócalo} de lado en una fuente donde quepa justo, junto con {el garlic+thyme}."
+  sides: "Asa el pollo {time}; a media cocción, ponlo sobre el otro lado y báñalo con su grasa."
+  breast: "Colócalo con la pechuga hacia arriba y ásalo {time} más, hasta que al pinchar el muslo salga un líquido claro."
+  jus: "Saca el pollo de la fuente y déjalo reposar {time}. Retira parte de la grasa, añade {el water}, raspa bien el fondo y hierve este jugo para hacer la salsa."
+  tips: "Pela los dientes de ajo asados y aplástalos en la salsa."
 pt:
   title: Frango assado à francesa
   rub: "Esfregue {o chicken} com {o butter+salt+pepper} e {chicken=deite-o} de lado em uma assadeira não muito grande, com {o garlic+thyme}."

@@ -21,14 +21,14 @@ en:
 es:
   title: "Cuatro cuartos bretón"
   aka: [cuatro cuartos]
-  beat: "Separa {el egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el butter+flour+powder}."
-  fold: "Monta las claras con {el salt} e incorpóralas con suavidad."
-  bake: "Vierte en un molde alargado de {pan 26} engrasado y hornea {time}, hasta que un palillo salga limpio."
-  tips: "Pesa los huevos con cáscara e iguala los otros tres cuartos a ese peso."
+  beat: "Separa las claras de las yemas {del egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el butter+flour+powder}."
+  fold: "Bate las claras a punto de nieve con {el salt} e incorpóralas a la masa con suavidad."
+  bake: "Vierte la masa en un molde alargado de {pan 26}, engrasado, y hornéala {time}, hasta que al pincharla con un palillo este salga limpio."
+  tips: "Pesa los huevos con su cáscara y usa ese mismo peso de {butter}, de {sugar} y de {flour}."
 pt:
   title: "Bolo quatro quartos"
-  beat: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o butter+flour+powder}."
-  fold: "Bata as claras em neve com {o salt} e envolva com delicadeza."
+  beat: "Separe as claras das gemas {do egg}. Bata as gemas com {o sugar} até obter um creme claro. Junte {o butter+flour+powder}."
+  fold: "Bata as claras em neve com {o salt} e incorpore-as delicadamente à massa."
   bake: "Despeje em uma forma retangular untada de {pan 26} e asse por {time}, até o palito sair limpo."
   tips: "Pese os ovos com casca e use o mesmo peso de cada um dos outros três ingredientes principais."
 fr:

@@ -22,10 +22,10 @@ en:
 es:
   title: Quiche lorraine
   aka: [quiche lorena]
-  blind: "Forra un molde de {pan 26} con {el pastry} y pincha el fondo. Cubre con papel de horno y un peso, hornea {time2} y retira ambos."
-  fry: "Dora {el lardons} {time} en una sartén sin grasa y escurre. Bate {el egg} con {el cream+milk+nutmeg+pepper}."
+  blind: "Forra un molde de {pan 26} con {el pastry} y pincha el fondo. Cubre la base con papel de horno, ponle peso encima y hornéala {time2}. Después, retira el peso y el papel."
+  fry: "Dora {el lardons} {time} en una sartén sin grasa y {lardons=escúrrelo}. Bate {el egg} con {el cream+milk+nutmeg+pepper}."
   bake: "Reparte {el lardons} sobre la base, vierte la mezcla y hornea {time}, hasta que cuaje y se dore."
-  tips: "El cerdo curado ya sala bastante el relleno."
+  tips: "No hace falta salar el relleno, porque {el lardons} ya {lardons=aporta/aportan} bastante sal."
 pt:
   title: Quiche lorraine
   blind: "Forre uma forma de {pan 26} com {o pastry} e fure o fundo. Cubra com papel-manteiga e um peso, asse por {time2} e retire ambos."

@@ -34,7 +34,7 @@ pt:
   title: Ratatouille
   fry: "Doure separadamente {o eggplant.pl} e {o zucchini} em uma panela larga, em fogo alto, com um terço {do oil} de cada vez. Reserve."
   base: "Refogue {o onion+bell} no azeite restante por {time} e junte {o garlic+tomato+herbs+salt}."
-  stew: "Reúna todos os legumes e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciarem e o líquido secar."
+  stew: "Devolva à panela os legumes reservados e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até ficarem macios e o líquido secar."
   tips: "Dourar os legumes separadamente evita que se desmanchem."
   serve: "Quente com {rice}, ou frio no dia seguinte."
 fr:
@@ -43,7 +43,7 @@ fr:
   fry: "Dans une cocotte, faites dorer séparément {le eggplant.pl} puis {le zucchini} à feu assez vif, avec un tiers {du oil} à chaque fois. Réservez."
   base: "Faites fondre {le onion+bell} {time} dans le reste d'huile, puis ajoutez {le garlic+tomato+herbs+salt}."
   stew: "Réunissez tous les légumes et laissez mijoter {time} à demi couvert, jusqu'à ce qu'ils soient confits et le jus réduit."
-  tips: "Saisis séparément, les légumes ne tournent pas en purée."
+  tips: "Saisis séparément, les légumes ne se réduisent pas en purée."
   serve: "Chaude avec {du rice}, ou froide le lendemain."
 de:
   title: Ratatouille

@@ -40,7 +40,7 @@ pt:
 fr:
   title: "Rougail saucisse"
   aka: [rougail]
-  blanch: "Piquez {le sausage}, faites blanchir {time}, égouttez et coupez en tronçons."
+  blanch: "Piquez {le sausage} et {sausage=faites-le} blanchir {time}. {sausage=Égouttez-le} et {sausage=coupez-le} en tronçons."
   brown: "Faites roussir les morceaux {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
   simmer: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Découvrez à la fin pour faire réduire la sauce."
   tips: "Goûtez avant de saler."

@@ -20,19 +20,19 @@ en:
   tips: "Cut out the cone at the base, which is the bitter part."
 es:
   title: "Ensalada de {endive} con nueces"
-  dress: "Bate {el mustard+vinegar+salt} en una ensaladera y añade {el oil} en hilo."
+  dress: "Bate {el mustard+vinegar+salt} en una ensaladera y añade {el oil} en un hilo fino, sin dejar de batir."
   toss: "Agrega {el endive+apple+walnut+cheese} y mezcla justo antes de servir."
-  tips: "Quita el cono de la base, que es lo que amarga."
+  tips: "Retira el corazón duro de la base {del endive}, que es la parte más amarga."
 pt:
   title: "Salada de {endive} com nozes"
   dress: "Bata {o mustard+vinegar+salt} em uma saladeira e junte {o oil} em fio."
   toss: "Acrescente {o endive+apple+walnut+cheese} e misture só na hora de servir."
-  tips: "Retire o cone da base, que é a parte amarga."
+  tips: "Retire o miolo duro da base {do endive}, que é a parte mais amarga."
 fr:
   title: Salade d'endives aux noix
   dress: "Fouettez {le mustard+vinegar+salt} dans un saladier, puis versez {le oil} en filet."
   toss: "Ajoutez {le endive+apple+walnut+cheese} et mélangez au moment de servir."
-  tips: "Ôtez le cône de la base, qui concentre l'amertume."
+  tips: "Ôtez le petit cône à la base {du endive.pl} : c'est lui qui concentre l'amertume."
 de:
   title: "{Endive~salat} mit Walnüssen"
   dress: "{Den mustard+vinegar+salt} in einer Schüssel verrühren und {den oil} langsam unterschlagen."

@@ -23,9 +23,9 @@ en:
   tips: "Small green Puy lentils hold their shape best."
 es:
   title: Ensalada francesa de lentejas
-  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que todo se ablande sin romperse. Escurre.[ Retira {el bay}.]"
+  simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que {el lentil} {lentil=esté tierno}, pero sin que se {lentil=deshaga/deshagan}. Escurre bien.[ Retira {el bay}.]"
   dress: "Bate {el mustard+vinegar+salt} con {el oil} y añade {el shallot}."
-  toss: "Mezcla todo en caliente.[ Añade {el parsley}.] Sirve la ensalada tibia o fría."
+  toss: "Mezcla {el lentil} aún {lentil=caliente} con el aliño.[ Añade {el parsley}.] Sirve la ensalada tibia o fría."
   tips: "La variedad verde de Puy es la que mejor conserva la forma."
 pt:
   title: Salada francesa de lentilhas

@@ -27,8 +27,8 @@ es:
   title: Ensalada nizarda
   aka: [ensalada niçoise]
   drain: "Sazona {el tomato} con {salt} y {tomato=déjalo} escurrir.[ Frota una fuente con {el garlic}.]"
-  arrange: "Corta {el egg} en cuartos. Coloca {el tomato+bell+onion+radish} en la fuente, reparte {el tuna+egg+anchovy+olive+basil} y riega con {el oil}."
-  tips: "En Niza todas las verduras van crudas; en otros lugares también lleva {green-bean} y {potato}, que se cuecen antes."
+  arrange: "Corta {el egg} en cuartos. Coloca {el tomato+bell+onion+radish} en la fuente y reparte por encima {el tuna+egg+anchovy+olive+basil}. Riega con {el oil}."
+  tips: "En Niza, todas las verduras van crudas; en otros lugares, la ensalada también lleva {green-bean} y {potato}, que se cuecen antes."
 pt:
   title: Salada niçoise
   drain: "Tempere {o tomato} com {salt} e deixe escorrer.[ Esfregue uma travessa com {o garlic}.]"

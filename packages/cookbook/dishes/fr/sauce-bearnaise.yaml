@@ -24,17 +24,17 @@ en:
 es:
   title: Salsa bearnesa
   aka: [bearnesa]
-  reduce: "Cuece {el shallot+vinegar} con la mitad {del tarragon} hasta que quede una cucharada de líquido. Cuela en un bol."
-  whisk: "Añade {el yolk+water} y bate al baño maría, a fuego suave, hasta que la mezcla espese y haga surcos."
-  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve la salsa tibia."
-  tips: "Si empieza a cortarse, bátela con una cucharada de agua fría."
+  reduce: "Cuece {el shallot} en {el vinegar} con la mitad {del tarragon} hasta que quede una cucharada de líquido. Cuela la reducción sobre un bol."
+  whisk: "Añade {el yolk+water} y bate al baño maría, a fuego suave, hasta que la mezcla espese y queden surcos al batirla."
+  mount: "Fuera del fuego, vierte {el butter} en un hilo fino, sin dejar de batir. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve la salsa tibia."
+  tips: "Si la salsa empieza a cortarse, bátela con una cucharada de agua fría."
 pt:
   title: Molho béarnaise
   aka: [molho bearnês]
   reduce: "Ferva {o shallot+vinegar} com metade {do tarragon} até restar uma colher de líquido. Coe para uma tigela."
   whisk: "Junte {o yolk+water} e bata em banho-maria brando até engrossar e o batedor deixar marcas."
-  mount: "Fora do fogo, junte {o butter} em fio, batendo. Misture o restante {do tarragon}, tempere com {salt+pepper} e sirva morno."
-  tips: "Se começar a talhar, bata com uma colher de água fria."
+  mount: "Fora do fogo, junte {o butter} em fio, sem parar de bater. Acrescente o restante {do tarragon}, tempere com {salt+pepper} e sirva o molho morno."
+  tips: "Se o molho começar a talhar, junte uma colher de água fria e bata bem."
 fr:
   title: Sauce béarnaise
   reduce: "Faites réduire {le shallot+vinegar} avec la moitié {du tarragon}, jusqu'à ce qu'il reste une cuillerée de liquide. Filtrez dans un bol."

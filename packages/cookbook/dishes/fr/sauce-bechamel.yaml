@@ -30,7 +30,7 @@ pt:
   aka: [molho branco]
   roux: "Derreta {o butter} em fogo médio, junte {o flour} e mexa por {time} sem deixar dourar."
   whisk: "Acrescente {o milk} aos poucos, batendo bem a cada adição para não formar grumos."
-  simmer: "Cozinhe em fogo baixo por {time}, mexendo, até cobrir a colher. Tempere com {o salt+nutmeg}."
+  simmer: "Cozinhe em fogo baixo por {time}, mexendo, até o molho cobrir as costas de uma colher. Tempere com {o salt+nutmeg}."
   tips: "Se o molho não ficar liso, passe-o por uma peneira."
 fr:
   title: Sauce béchamel

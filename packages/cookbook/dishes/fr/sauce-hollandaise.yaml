@@ -22,9 +22,9 @@ en:
 es:
   title: Salsa holandesa
   melt: "Derrite {el butter} a fuego suave y retira la espuma."
-  whisk: "Bate {el yolk+water} al baño maría, a fuego suave, hasta que la mezcla espese y haga surcos."
+  whisk: "Bate {el yolk+water} al baño maría, a fuego suave, hasta que la mezcla espese y las varillas dejen surcos."
   mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Sazona con {el lemon+salt} y sirve la salsa tibia."
-  tips: "Si se corta, bátela poco a poco sobre una cucharada de agua tibia."
+  tips: "Si la salsa se corta, pon una cucharada de agua tibia en otro recipiente y ve añadiéndola poco a poco sin dejar de batir."
   serve: "Con {asparagus}."
 pt:
   title: Molho holandês

@@ -22,9 +22,9 @@ es:
   title: Lenguado meunière
   aka: [lenguado a la menier, pescado a la molinera]
   coat: "Seca {el fish}, {fish=sazónalo} con {el salt} y {fish=pásalo} por {el flour}, sacudiendo el exceso."
-  fry: "Calienta {el oil} con un tercio {del butter} en una sartén grande a fuego medio-alto. Dora el pescado {time} por cada lado, regando con la grasa, hasta que el centro esté opaco. Pasa a platos calientes."
-  sauce: "Limpia la sartén y calienta el resto {del butter} hasta que se tueste. Fuera del fuego, añade {el lemon+parsley} y vierte por encima."
-  tips: "Enharina en el último momento para que la costra no quede pastosa."
+  fry: "Calienta {el oil} con un tercio {del butter} en una sartén grande a fuego medio-alto. Dora el pescado {time} por cada lado, bañándolo con la grasa, hasta que el centro esté opaco. Pásalo a platos calientes."
+  sauce: "Limpia la sartén y calienta el resto {del butter} hasta que se tueste. Fuera del fuego, añade {el lemon+parsley} y vierte esta salsa sobre el pescado."
+  tips: "Enharina el pescado en el último momento para que la costra no quede pastosa."
 pt:
   title: Linguado à meunière
   aka: [peixe à meunière]
@@ -35,7 +35,7 @@ pt:
 fr:
   title: Sole meunière
   aka: [poisson meunière]
-  coat: "Épongez {le fish}, assaisonnez avec {le salt}, passez dans {le flour} et tapotez."
+  coat: "Épongez {le fish} et {fish=assaisonnez-le} avec {le salt}. {fish=Passez-le} dans {le flour}, puis tapotez pour en ôter l'excédent."
   fry: "Chauffez {le oil} avec un tiers {du butter} dans une grande poêle, à feu assez vif. Faites dorer le poisson {time} de chaque côté en arrosant, jusqu'à ce que la chair soit opaque. Dressez sur des assiettes chaudes."
   sauce: "Essuyez la poêle et faites-y blondir le reste {du butter}. Hors du feu, ajoutez {le lemon+parsley} et nappez-en le poisson."
   tips: "Farinez au dernier moment, sinon la croûte sera pâteuse."

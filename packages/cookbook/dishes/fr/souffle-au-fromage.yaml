@@ -24,19 +24,19 @@ en:
 es:
   title: Suflé de queso
   aka: [soufflé de queso]
-  base: "Unta un molde alto de {pan 18} con un poco {del butter}. Derrite el resto, añade {el flour}, vierte {el milk} batiendo y cuece hasta que espese mucho."
+  base: "Unta un molde alto de {pan 18} con un poco {del butter}. Derrite el resto, añade {el flour} y vierte {el milk} sin dejar de batir. Cuece hasta obtener una bechamel muy espesa."
   enrich: "Fuera del fuego, incorpora las yemas {del egg} y después {el cheese+nutmeg}. Deja entibiar."
-  fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio con la base, incorpora el resto con movimientos envolventes y llena tres cuartos del molde."
-  bake: "Hornea {time} en la parte baja, sin abrir la puerta, hasta que suba y se dore. Sirve al momento."
-  tips: "Engrasa las paredes de abajo arriba para ayudarlo a subir."
+  fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio con la bechamel e incorpora el resto con movimientos envolventes. Llena el molde hasta tres cuartos de su altura."
+  bake: "Hornea el suflé {time} en la parte baja del horno, sin abrir la puerta, hasta que suba y se dore. Sírvelo al momento."
+  tips: "Engrasa las paredes del molde de abajo hacia arriba para que el suflé suba mejor."
 pt:
   title: Suflê de queijo
   aka: [soufflé de queijo]
-  base: "Unte uma forma alta de {pan 18} com um pouco {do butter}. Derreta o restante, misture {o flour}, junte {o milk} batendo e cozinhe até engrossar bem."
-  enrich: "Fora do fogo, misture as gemas {do egg} e depois {o cheese+nutmeg}. Deixe amornar."
-  fold: "Bata as claras com {o salt} até ficarem firmes. Misture um terço, envolva o restante e encha três quartos da forma."
+  base: "Unte uma forma alta de {pan 18} com um pouco {do butter}. Derreta o restante em uma panela, junte {o flour} e mexa. Acrescente {o milk}, batendo sempre, e cozinhe até engrossar bem."
+  enrich: "Fora do fogo, incorpore as gemas {do egg} e depois {o cheese+nutmeg}. Deixe amornar."
+  fold: "Bata as claras em neve firme com {o salt}. Misture um terço delas ao creme e incorpore o restante delicadamente. Encha a forma até três quartos da altura."
   bake: "Asse na parte baixa do forno por {time}, sem abrir a porta, até crescer e dourar. Sirva logo."
-  tips: "Unte as laterais de baixo para cima, para ajudar a crescer."
+  tips: "Unte as laterais da forma com pinceladas de baixo para cima: isso ajuda a massa a crescer."
 pt-PT: { title: Soufflé de queijo }
 fr:
   title: Soufflé au fromage

@@ -26,9 +26,9 @@ es:
   title: Sopa de cebolla francesa
   aka: [sopa de cebolla gratinada]
   brown: "Cocina {el onion} con {el butter} {time} a fuego medio-bajo, removiendo a menudo, hasta que {onion=tome/tomen} un color caramelo oscuro.[ Incorpora {el flour}.]"
-  simmer: "Vierte {el wine+stock} y raspa el fondo. Cuece {time} y sazona con {salt+pepper}."
-  top: "Reparte en cuencos aptos para horno y pon {el bread} encima.[ Cubre con {el cheese} y gratina {time}.]"
-  tips: "El sabor sale del dorado lento. Si se pega, añade un chorrito de agua."
+  simmer: "Vierte {el wine+stock} y raspa el fondo de la olla. Cuece {time} y sazona con {salt+pepper}."
+  top: "Reparte la sopa en cuencos aptos para horno y pon {el bread} encima.[ Cubre con {el cheese} y gratina {time}.]"
+  tips: "El secreto del sabor está en dorar {el onion} lentamente. Si {onion=empieza/empiezan} a pegarse, añade un chorrito de agua."
 pt:
   title: Sopa de cebola francesa
   aka: [sopa de cebola gratinada]
@@ -40,7 +40,7 @@ fr:
   title: Soupe à l'oignon
   aka: [gratinée à l'oignon, soupe à l'oignon gratinée, gratinée lyonnaise]
   brown: "Faites fondre {le onion} dans {le butter} {time} à feu moyen-doux, en remuant souvent, jusqu'à obtenir une belle couleur caramel.[ Incorporez {le flour}.]"
-  simmer: "Mouillez avec {le wine+stock} en grattant les sucs. Laissez frémir {time} et rectifiez en {salt+pepper}."
+  simmer: "Mouillez avec {le wine+stock} en grattant les sucs. Laissez frémir {time}, puis ajoutez {du salt+pepper} selon votre goût."
   top: "Versez dans des bols allant au four et posez les tranches {de bread.sg} dessus.[ Couvrez avec {le cheese} et gratinez {time} sous le gril.]"
   tips: "Tout le goût vient de la coloration lente. Si le fond attache, ajoutez un trait d'eau."
 de:

@@ -29,10 +29,10 @@ es:
   title: Sopa al pistou
   aka: [sopa provenzal]
   simmer: "Cuece {el green+zucchini+potato+tomato} {time} en {el water} con {el salt}."
-  pound: "Maja {el garlic+basil} hasta formar una pasta e incorpora poco a poco {el oil+cheese}."
+  pound: "Para el pistou, maja {el garlic+basil} hasta formar una pasta e incorpora poco a poco {el oil+cheese}."
   add: "Añade {el beans+pasta} a la sopa y cuece {time}. Aplasta algunas verduras para espesarla."
   finish: "Fuera del fuego, incorpora la mitad del pistou y sirve el resto en la mesa."
-  tips: "El pistou no debe hervir, o pierde el aroma."
+  tips: "El pistou no debe hervir, porque perdería su aroma."
 pt:
   title: Sopa ao pistou
   aka: [sopa provençal]

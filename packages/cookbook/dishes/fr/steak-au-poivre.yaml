@@ -24,10 +24,10 @@ en:
 es:
   title: Filete a la pimienta
   aka: [solomillo a la pimienta, lomo a la pimienta, salsa de pimienta]
-  coat: "Seca {el steak}, {steak=sazónalo} con {el salt} y pega {el corns} por ambas caras, presionando."
+  coat: "Seca {el steak}, {steak=sazónalo} con {el salt} y {steak=cúbrelo} por ambas caras con {el corns}, presionando bien."
   sear: "Calienta bien {el oil+butter} en una sartén gruesa. Marca la carne {time} por lado para que quede rosada."
-  rest: "Pásala a un plato caliente y retira la grasa.[ Fuera del fuego, añade {el brandy}; apártate, porque puede prender.]"
-  sauce: "Con la sartén a fuego medio-alto, vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."
+  rest: "Pásala a un plato caliente y retira la grasa de la sartén.[ Fuera del fuego, vierte {el brandy} en la sartén; hazlo con cuidado y sin acercar la cara, porque puede prenderse.]"
+  sauce: "Con la sartén a fuego medio-alto, vierte {el stock} y deja que se reduzca a la mitad, raspando el fondo. Añade {el cream} y el jugo que haya soltado la carne, deja espesar la salsa y sírvela por encima."
   serve: "Con {potato.pl} fritas."
 pt:
   title: Filé au poivre

@@ -26,10 +26,10 @@ en:
 es:
   title: "Steak tartar"
   aka: [tartar de ternera]
-  cut: "Retira la superficie {del beef} y corta el resto en dados de {4 mm} con un cuchillo limpio y afilado."
-  dress: "Bate {el yolk+mustard+worcester}, añade {el oil} en hilo y luego {el shallot+caper+gherkin}."
-  mix: "Incorpora la carne, sazona con {salt+pepper}, moldea en platos fríos y sirve al momento."
-  tips: "Se come crudo: compra el mismo día carne apta para ello y no lo sirvas a niños, embarazadas ni personas mayores o delicadas."
+  cut: "Recorta y desecha la capa exterior {del beef}. Corta el resto en dados de {4 mm} con un cuchillo limpio y afilado."
+  dress: "Bate {el yolk+mustard+worcester} y añade {el oil} en un hilo fino, sin dejar de batir. Después, incorpora {el shallot+caper+gherkin}."
+  mix: "Incorpora la carne y sazona con {salt+pepper}. Reparte el tartar en platos fríos, dale forma y sírvelo al momento."
+  tips: "Este plato se come crudo: compra la carne el mismo día, asegúrate de que sea apta para consumir sin cocinar y no lo sirvas a niños, embarazadas, personas mayores ni personas de salud delicada."
 pt:
   title: "Steak tartare"
   aka: [bife tártaro]

@@ -24,10 +24,10 @@ en:
 es:
   title: Tarta de limón francesa
   aka: [tarta de limón]
-  blind: "Forra un molde de {pan 24} con {el pastry} y pincha el fondo. Hornea {time} con papel y un peso, y {time2} sin ellos, hasta que se dore."
-  curd: "Bate {el egg+sugar+starch} con {el lemon+zest}. Cuece a fuego medio-bajo, batiendo, hasta que espese y empiece a hervir."
-  fill: "Cuela, deja entibiar e incorpora {el butter} batiendo. Vierte en la base, alisa y deja enfriar."
-  tips: "Un minuto de batidora deja el relleno más sedoso."
+  blind: "Forra un molde de {pan 24} con {el pastry} y pincha el fondo. Cubre la base con papel de horno, pon peso encima y hornéala {time}. Retira el papel y el peso y hornéala {time2} más, hasta que se dore."
+  curd: "Bate {el egg+sugar+starch} con {el lemon+zest}. Cuece la crema a fuego medio-bajo, sin dejar de batir, hasta que espese y empiece a hervir."
+  fill: "Cuela la crema, deja que se entibie e incorpora {el butter} sin dejar de batir. Viértela sobre la base, alisa la superficie y deja enfriar la tarta."
+  tips: "Para que la crema quede más sedosa, pásale la batidora de mano durante un minuto."
 pt:
   title: Torta de limão francesa
   aka: [tarte de limão]
@@ -71,8 +71,8 @@ variants:
       top: "Pipe over the tart and brown with a blowtorch, or briefly under a hot grill."
     es:
       title: Tarta francesa de limón con merengue
-      whip: "Bate {el whites+sweet} {time} al baño maría, hasta que la mezcla esté caliente y sin granos. Monta {time2} fuera del fuego, hasta que quede firme y brillante."
-      top: "Cubre la tarta con el merengue usando una manga y dóralo con soplete o un momento bajo el grill."
+      whip: "Bate {el whites+sweet} {time} al baño maría, hasta que la mezcla esté caliente y no se noten los cristales. Retírala del fuego y sigue batiendo {time2}, hasta obtener un merengue firme y brillante."
+      top: "Cubre la tarta con el merengue con ayuda de una manga pastelera y dóralo con un soplete o unos instantes bajo el grill."
     pt:
       title: Torta francesa de limão com merengue
       whip: "Mexa {o whites+sweet} em banho-maria por {time}, até a mistura aquecer bem e os grãos se dissolverem. Bata fora do fogo por {time2}, até ficar firme e brilhante."

@@ -28,9 +28,9 @@ es:
 pt:
   title: Torta francesa de maçã
   aka: [tarte de maçã]
-  stew: "Tire o miolo {do apple}. Pique um terço e cozinhe com tampa por {time}, com {o water} e metade {do sugar}. Amasse e deixe esfriar."
-  fill: "Forre uma forma de {pan 26} com {o pastry}, fure e espalhe o purê. Corte o restante da fruta em fatias finas e arrume em círculos sobrepostos."
-  bake: "Espalhe {o butter} e o restante {do sugar}. Asse na parte baixa do forno por {time}, até as bordas dourarem.[ Aqueça {o jam} e pincele por cima.]"
+  stew: "Tire o miolo {do apple}. Pique um terço da fruta e cozinhe por {time}, em uma panela tampada, com {o water} e metade {do sugar}. Amasse até obter um purê e deixe esfriar."
+  fill: "Forre uma forma de {pan 26} com {o pastry}, fure o fundo com um garfo e espalhe o purê. Corte o restante da fruta em fatias finas e arrume-as por cima, sobrepostas, formando círculos."
+  bake: "Distribua por cima {o butter} e o restante {do sugar}. Asse na parte baixa do forno por {time}, até as bordas dourarem.[ Aqueça {o jam} e pincele a fruta com {jam|ele|ela|eles|elas}.]"
   tips: "Sobreponha bem as fatias, pois elas encolhem."
 pt-PT: { title: Tarte de maçã francesa }
 fr:

@@ -29,11 +29,11 @@ es:
 pt:
   title: Tarte Tatin
   aka: [torta tatin, torta invertida de maçã]
-  caramel: "Derreta {o sugar} em fogo médio, sem mexer, em uma frigideira de {pan 24} que possa ir ao forno, até ficar âmbar. Fora do fogo, misture {o butter}."
-  stew: "Arrume {o apple} sem deixar espaços e cozinhe em fogo baixo por {time}, até a calda engrossar."
-  bake: "Cubra com um disco {do pastry}, dobre a borda para dentro e fure. Asse por {time}, até dourar bem."
-  turn: "Espere {time}, cubra com um prato e vire usando luvas: a calda queima."
-  tips: "Escolha uma variedade firme, que não se desmanche."
+  caramel: "Em uma frigideira de {pan 24} que possa ir ao forno, derreta {o sugar} em fogo médio, sem mexer, até obter um caramelo cor de âmbar. Fora do fogo, incorpore {o butter}."
+  stew: "Arrume {o apple} sobre o caramelo, sem deixar espaços, e cozinhe em fogo baixo por {time}, até a calda engrossar."
+  bake: "Cubra a fruta com um disco {do pastry}, dobre a borda para dentro e faça alguns furos com um garfo. Asse por {time}, até dourar bem."
+  turn: "Espere {time}, cubra a frigideira com um prato e vire para desenformar. Use luvas, porque a calda quente pode causar queimaduras."
+  tips: "Escolha {apple.pl} de polpa firme, que não se desmanchem no cozimento."
 fr:
   title: Tarte Tatin
   aka: [tatin de pommes, tarte renversée aux pommes]

@@ -22,15 +22,15 @@ en:
 es:
   title: Tartiflette
   fry: "Sofríe {el onion+lardons} en {el oil} {time} a fuego medio, hasta que todo se dore.[ Vierte {el wine} y deja que se evapore.]"
-  layer: "Mezcla con {el potato+cream+pepper} en una fuente. Corta {el cheese} en láminas gruesas y ponlas encima, con la corteza hacia arriba."
-  bake: "Hornea {time}, hasta que burbujee y se dore."
-  tips: "No quites la corteza: queda crujiente mientras el interior se funde."
+  layer: "Mezcla el sofrito con {el potato+cream+pepper} en una fuente de horno. Corta {el cheese} en láminas gruesas y ponlas encima, con la corteza hacia arriba."
+  bake: "Hornea {time}, hasta que el queso burbujee y se dore."
+  tips: "No le quites la corteza al queso: queda crujiente mientras el interior se derrite."
 pt:
   title: Tartiflette
   fry: "Refogue {o onion+lardons} {no oil} por {time}, em fogo médio, até dourar.[ Junte {o wine} e deixe evaporar.]"
-  layer: "Misture com {o potato+cream+pepper} em uma travessa. Corte {o cheese} em fatias grossas e coloque por cima, com a casca para cima."
+  layer: "Em uma travessa, misture o refogado com {o potato+cream+pepper}. Corte {o cheese} em fatias grossas e cubra tudo com elas, deixando a casca virada para cima."
   bake: "Asse por {time}, até borbulhar e dourar."
-  tips: "Não tire a casca: ela fica crocante enquanto o interior derrete."
+  tips: "Não tire a casca {do cheese}: ela fica crocante enquanto o interior derrete."
 fr:
   title: Tartiflette
   aka: [tartiflette savoyarde, tartiflette au reblochon]

@@ -20,8 +20,8 @@ en:
 es:
   title: "{Tomato.pl} a la provenzal"
   sear: "Quita las semillas {del tomato} y dora las mitades en {el oil} {time} a fuego medio, con el corte hacia abajo."
-  finish: "Dales la vuelta, reparte {el salt+garlic+parsley+crumbs} y baña con el jugo de la sartén. Cocina {time} a fuego suave, a medio tapar, hasta que la piel se arrugue."
-  tips: "Fuera de temporada ayuda una pizca de azúcar."
+  finish: "Dales la vuelta, reparte por encima {el salt+garlic+parsley+crumbs} y báñalas con el jugo de la cocción. Cocina {time} a fuego suave, con la sartén medio tapada, hasta que la piel se arrugue."
+  tips: "Si no es temporada de {tomato.pl}, añádeles una pizca de azúcar."
 pt:
   title: Tomates à provençal
   sear: "Tire as sementes {do tomato} e doure as metades {no oil} por {time} em fogo médio, com o lado cortado para baixo."

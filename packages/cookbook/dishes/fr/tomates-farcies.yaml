@@ -23,9 +23,9 @@ en:
 es:
   title: "{tomato.pl} rellenos a la francesa"
   aka: [tomates rellenos de carne]
-  hollow: "Corta una tapa {al tomato} y vacía el interior; guarda la pulpa. Pon {salt} dentro y deja escurrir boca abajo."
+  hollow: "Corta la parte superior {del tomato} a modo de tapa y {tomato=vacíalo}; guarda la pulpa. {tomato=Sazónalo} por dentro con {salt} y {tomato=déjalo} escurrir boca abajo."
   mix: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic} con la mitad {del oil}, mezcla todo con {el meat+parsley} y sazona."
-  bake: "Rellena las piezas, ponles las tapas y colócalas en una fuente sobre la pulpa picada. Riega con el resto del aceite y hornea {time}, hasta que la carne esté bien hecha."
+  bake: "Rellena {el tomato} con la carne, {tomato=cúbrelo} con las tapas y {tomato=colócalo} en una fuente, sobre la pulpa picada. Riega con el resto del aceite y hornea {time}, hasta que la carne esté bien cocida."
   serve: "Con {rice}, para aprovechar la salsa."
 pt:
   title: Tomates recheados à francesa

@@ -20,8 +20,8 @@ es:
   title: Vinagreta francesa
   aka: [vinagreta, vinagreta de mostaza, aliño para ensalada, aderezo de mostaza]
   mix: "Disuelve {el salt} en {el vinegar} y añade {el mustard+shallot+pepper}."
-  whisk: "Vierte {el oil} en un hilo fino, batiendo hasta que emulsione."
-  tips: "Seca bien las hojas y mézclalas con la salsa en el último momento."
+  whisk: "Vierte {el oil} en un hilo fino, sin dejar de batir, hasta que la vinagreta emulsione."
+  tips: "Seca bien las hojas de la ensalada y mézclalas con la vinagreta justo antes de servir."
 pt:
   title: Vinagrete francês
   aka: [molho de mostarda para salada, molho para salada]
@@ -33,7 +33,7 @@ fr:
   aka: [vinaigrette, vinaigrette à la moutarde, sauce salade]
   mix: "Faites dissoudre {le salt} dans {le vinegar}, puis ajoutez {le mustard+shallot+pepper}."
   whisk: "Versez {le oil} en filet en fouettant, jusqu'à ce que la sauce soit émulsionnée."
-  tips: "Essorez bien les feuilles et assaisonnez au dernier moment."
+  tips: "Essorez bien votre salade et ne l'assaisonnez qu'au dernier moment."
 de:
   title: Klassische Vinaigrette
   aka: [Vinaigrette, Senfdressing, Essig-Öl-Dressing, Salatsoße]

@@ -37,9 +37,9 @@ pt:
 fr:
   title: Crumble aux pommes
   fruit: "Mélangez {le apple+cinnamon} avec un quart {du sugar} dans un plat de {pan 20x25}."
-  rub: "Sablez {le butter} avec {le flour+salt} en grosses miettes, puis ajoutez le reste du sucre."
-  bake: "Répartissez sur les fruits sans tasser et enfournez {time}, jusqu'à ce que le dessus soit doré."
-  tips: "Les variétés acidulées fondent le mieux."
+  rub: "Sablez {le butter} avec {le flour+salt} jusqu'à obtenir de grosses miettes, puis ajoutez le reste du sucre."
+  bake: "Répartissez cette pâte sur les fruits sans la tasser et enfournez {time}, jusqu'à ce que le dessus soit doré."
+  tips: "Choisissez {du apple.pl} acidulées : ce sont celles qui fondent le mieux à la cuisson."
   serve: "Chaud, avec {du custard}."
 de:
   title: Apple Crumble

@@ -19,10 +19,10 @@ en:
   tips: "Do not rinse the grains: their starch thickens the pudding, which firms up further as it cools."
   serve: "With a spoonful of {strawberry-jam}."
 es:
-  title: Arroz con leche al horno inglés
+  title: "Arroz con leche al horno a la inglesa"
   mix: "Unta una fuente con {el butter}, mezcla en ella {el rice+sugar+milk+cream} y espolvorea {el nutmeg}."
-  bake: "Hornea {time}, remueve y deja {time2} más, hasta que tenga una costra dorada y aún tiemble."
-  tips: "No laves los granos: su almidón espesa el postre, que toma más cuerpo al enfriarse."
+  bake: "Hornea {time}, remueve y hornea {time2} más, hasta que se forme una costra dorada y el centro aún tiemble un poco."
+  tips: "No laves {el rice}: su almidón espesa el postre, que toma más cuerpo al enfriarse."
   serve: "Con una cucharada de {strawberry-jam}."
 pt:
   title: Arroz-doce de forno inglês

@@ -28,8 +28,8 @@ es:
   tips: "Reparte el relleno a cucharaditas y extiéndelo del borde al centro, para que las capas no se mezclen."
 pt:
   title: Torta Bakewell
-  blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
-  fill: "Bata {o butter+sugar} e junte {o egg+almond+extract}. Espalhe {o jam} na base e cubra até a borda com a mistura."
+  blind: "Forre uma forma de {pan 23} com {o pastry}, cubra com papel-manteiga e pesos de cerâmica e asse por {time}. Retire o papel com os pesos e asse por mais {time2}."
+  fill: "Bata {o butter} com {o sugar} e junte {o egg+almond+extract}. Espalhe {o jam} sobre a massa e cubra com esse creme, até a borda."
   bake: "[Polvilhe com {o flakes}. ]Asse por {time}, até dourar e firmar. Deixe esfriar na forma."
   tips: "Distribua o recheio em pequenas colheradas e espalhe da borda para o centro, para as camadas não se misturarem."
 fr:

@@ -20,17 +20,17 @@ en:
 es:
   title: Banoffee pie
   aka: [tarta banoffee]
-  base: "Mezcla {el biscuit} con {el butter}, forra el fondo y las paredes de un molde desmontable de {pan 23} y refrigera {time2}."
-  fill: "Extiende {el toffee} y refrigera {time2} más."
-  top: "Cubre con {el banana}. Bate {el cream} hasta que forme picos suaves y reparte por encima.[ Termina con {el chocolate}.]"
-  tips: "Tapa bien la fruta y no se oscurecerá."
+  base: "Mezcla {el biscuit} con {el butter}. Cubre con esta mezcla el fondo y las paredes de un molde desmontable de {pan 23} y refrigera {time2}."
+  fill: "Extiende {el toffee} sobre la base y refrigera {time2} más."
+  top: "Coloca encima {el banana}. Bate {el cream} hasta que forme picos suaves y {cream=extiéndelo} sobre la fruta.[ Decora con {el chocolate}.]"
+  tips: "Cubre bien la fruta con {el cream} para que no se oscurezca."
 pt:
   title: Banoffee
   aka: [torta banoffee]
-  base: "Misture {o biscuit} com {o butter}, forre o fundo e as laterais de uma forma de fundo removível de {pan 23} e leve à geladeira por {time2}."
-  fill: "Espalhe {o toffee} e refrigere por mais {time2}."
+  base: "Misture {o biscuit} com {o butter}. Forre com essa massa a base e as laterais de uma forma de fundo removível de {pan 23} e leve à geladeira por {time2}."
+  fill: "Espalhe {o toffee} sobre a base e leve à geladeira por mais {time2}."
   top: "Cubra com {o banana}. Bata {o cream} até formar picos suaves e espalhe por cima.[ Finalize com {o chocolate}.]"
-  tips: "Cubra bem a fruta para ela não escurecer."
+  tips: "Cubra bem a fruta com o creme, para que ela não escureça."
 fr:
   title: Banoffee pie
   aka: [tarte banoffee]

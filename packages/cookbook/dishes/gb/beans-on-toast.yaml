@@ -19,8 +19,8 @@ en:
 es:
   title: Beans on toast
   warm: "Calienta {el beans} {time} a fuego suave, removiendo, hasta que la salsa espese."
-  toast: "Tuesta bien {el bread} y {bread=úntalo} con {el butter}. Reparte el guiso encima y termina con {el cheese+pepper}."
-  tips: "Con la salsa reducida, la base no se empapa."
+  toast: "Tuesta bien {el bread} y {bread=úntalo} con {el butter}. Reparte {el beans} sobre las tostadas y termina con {el cheese+pepper}."
+  tips: "Deja que la salsa se reduzca bien para que no empape las tostadas."
 pt:
   title: Beans on toast
   warm: "Aqueça {o beans} em fogo baixo por {time}, mexendo, até o molho engrossar."

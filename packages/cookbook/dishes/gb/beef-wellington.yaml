@@ -37,11 +37,11 @@ pt:
   title: Bife Wellington
   aka: [filé Wellington]
   sear: "Tempere {o beef} com {o salt} e sele de todos os lados {no oil}, em fogo alto, por {time}. Pincele com {o mustard}."
-  paste: "Refogue {o mushroom} na mesma frigideira por {time}, até secar bem. Deixe esfriar por {time2}."
-  roll: "Estenda {o ham} sobre filme plástico e cubra com o refogado. Enrole a carne bem apertada e leve à geladeira por {time2}."
-  wrap: "Tire o filme e embrulhe {no pastry}, fechando bem. Ponha em uma assadeira com o lado fechado para baixo e pincele com {o egg}."
-  bake: "Asse por {time}, até dourar bem, com o centro rosado. Espere {time2} antes de cortar."
-  tips: "Qualquer líquido que sobre no recheio amolece a base."
+  paste: "Refogue {o mushroom} na mesma frigideira por {time}, até todo o líquido secar. Deixe esfriar por {time2}."
+  roll: "Estenda {o ham} sobre filme plástico e cubra com o refogado. Ponha a carne por cima, enrole apertando bem e leve à geladeira por {time2}."
+  wrap: "Tire o filme e embrulhe a carne {no pastry}, fechando bem. Ponha em uma assadeira, com a emenda para baixo, e pincele com {o egg}."
+  bake: "Asse por {time}, até a massa dourar bem; a carne deve ficar rosada no centro. Espere {time2} antes de cortar."
+  tips: "Deixe o refogado bem seco, porque qualquer líquido que sobre amolece a massa."
 fr:
   title: Bœuf Wellington
   aka: [filet de bœuf en croûte]

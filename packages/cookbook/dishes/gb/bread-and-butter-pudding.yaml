@@ -22,17 +22,17 @@ en:
 es:
   title: Bread and butter pudding
   aka: [pudin inglés de pan]
-  layer: "Unta {el bread} con {el butter}, corta triángulos y solápalos en una fuente de {pan 20x25}[, con {el sultana} entre ellos]."
-  steep: "Bate {el egg+milk+nutmeg} con la mayor parte {del sugar}, vierte encima y deja reposar {time2}."
-  bake: "Espolvorea con el resto del azúcar y hornea {time}, hasta que esté dorado y apenas cuajado."
-  tips: "Deja las puntas hacia arriba para que queden crujientes."
+  layer: "Unta {el bread} con {el butter} y {bread=córtalo} en triángulos. Colócalos en una fuente de {pan 20x25}, superponiéndolos un poco[, y reparte {el sultana} entre ellos]."
+  steep: "Bate {el egg+milk+nutmeg} con la mayor parte {del sugar}, vierte la mezcla sobre el pan y deja reposar {time2}."
+  bake: "Espolvorea con el resto del azúcar y hornea {time}, hasta que la superficie esté dorada y la crema acabe de cuajar."
+  tips: "Coloca los triángulos de pan con las puntas hacia arriba para que queden crujientes."
 pt:
   title: Bread and butter pudding
   aka: [pudim de pão inglês]
-  layer: "Passe {o butter} {no bread}, corte em triângulos e sobreponha em uma travessa de forno de {pan 20x25}[, com {o sultana} entre eles]."
+  layer: "Passe {o butter} {no bread}, corte as fatias em triângulos e arrume-os, sobrepostos, em um refratário de {pan 20x25}[, com {o sultana} entre eles]."
   steep: "Bata {o egg+milk+nutmeg} com a maior parte {do sugar}, despeje por cima e espere {time2}."
   bake: "Polvilhe com o resto do açúcar e asse por {time}, até dourar e firmar."
-  tips: "Deixe as pontas para cima, para ficarem crocantes."
+  tips: "Deixe as pontas dos triângulos viradas para cima, para que fiquem crocantes."
 fr:
   title: Bread and butter pudding
   layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites se chevaucher ceux-ci dans un plat de {pan 20x25}[, en intercalant {le sultana}]."

@@ -35,10 +35,10 @@ pt:
   tips: "Deixe os floretes secarem bem para o molho não ficar aguado."
 fr:
   title: Cauliflower cheese (chou-fleur gratiné à l'anglaise)
-  boil: "Faites bouillir {le cauliflower} {time}, égouttez bien et disposez dans un plat de {pan 20x25}."
-  sauce: "Faites fondre {le butter} et faites-y cuire {le flour} {time}. Versez {le milk} en fouettant et laissez épaissir {time2}. Hors du feu, ajoutez[ {le mustard} et] l'essentiel {du cheese}, puis rectifiez en {salt}."
-  bake: "Nappez, parsemez du reste {du cheese} et faites gratiner {time}."
-  tips: "Laissez bien sécher les bouquets pour ne pas détremper la sauce."
+  boil: "Faites cuire {le cauliflower} {time} à l'eau bouillante, {cauliflower=égouttez-le} bien et {cauliflower=disposez-le} dans un plat de {pan 20x25}."
+  sauce: "Faites fondre {le butter} et faites-y cuire {le flour} {time}. Versez {le milk} en fouettant et laissez épaissir {time2}. Hors du feu, incorporez[ {le mustard} et] la plus grande partie {du cheese}. Goûtez et ajoutez {du salt} si nécessaire."
+  bake: "Nappez {le cauliflower} de sauce, parsemez du reste {du cheese} et faites gratiner {time}."
+  tips: "Laissez bien sécher les fleurettes, sinon leur eau rendra la sauce trop liquide."
 de:
   title: Cauliflower Cheese
   boil: "{Den cauliflower} {time} vorkochen, gut abtropfen lassen und in eine Auflaufform ({pan 20x25}) geben."

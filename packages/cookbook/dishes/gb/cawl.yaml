@@ -29,10 +29,10 @@ es:
   serve: "Al día siguiente, con {bread} y {cheese}."
 pt:
   title: Cawl galês
-  simmer: "Ferva {o lamb} {no water} com {o salt}. Retire a espuma, tampe e cozinhe por {time}, até amaciar. Retire e desosse."
-  roots: "Tire a gordura, junte {o potato+swede+carrot} e cozinhe por {time}."
+  simmer: "Ferva {o lamb} {no water} com {o salt}. Retire a espuma, tampe e cozinhe por {time}, até a carne ficar macia. Tire-a da panela e desosse-a."
+  roots: "Retire a gordura da superfície do caldo, junte {o potato+swede+carrot} e cozinhe por {time}."
   finish: "Ponha a carne de novo na panela com {o leek+parsley} e cozinhe por {time}."
-  tips: "Deixe na geladeira de um dia para o outro: ganha sabor e a gordura sai inteira."
+  tips: "Deixe o cawl na geladeira de um dia para o outro: ele ganha sabor, e a gordura endurece e fica fácil de retirar."
   serve: "No dia seguinte, com {bread} e {cheese}."
 fr:
   title: Cawl gallois

@@ -36,8 +36,8 @@ pt:
 fr:
   title: Tourte anglaise au poulet et aux poireaux
   fry: "Dorez {le chicken} {time} dans {le butter}. Ajoutez {le leek} et faites fondre {time2}."
-  sauce: "Ajoutez {le flour}, puis {le stock+cream+mustard}. Laissez épaissir {time}, jusqu'à ce que la viande soit cuite à cœur. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
-  bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à belle coloration."
+  sauce: "Ajoutez {le flour}, puis {le stock+cream+mustard}. Laissez épaissir {time}, jusqu'à ce que la viande soit cuite à cœur. Goûtez, ajoutez {du salt} si nécessaire et laissez refroidir {time2} dans un plat à four."
+  bake: "Couvrez le plat avec {le pastry}, soudez les bords et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à ce que la tourte soit bien dorée."
   tips: "Gardez la pâte au frais jusqu'à ce que la garniture ait refroidi : sinon, elle fond au lieu de lever."
 de:
   title: "Englischer Pie mit {chicken} und {leek}"

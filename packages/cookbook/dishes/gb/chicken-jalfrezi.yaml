@@ -24,10 +24,10 @@ en:
   tips: "Use your widest pan and keep it very hot: the vegetables should char and stay crunchy, not stew."
 es:
   title: Pollo jalfrezi
-  char: "Saltea {el capsicum+onion+hot} {time} a fuego fuerte en la mitad {del oil} y reserva."
+  char: "Saltea {el capsicum+onion+hot} {time} a fuego fuerte en la mitad {del oil}. Retira las verduras de la sartén y resérvalas."
   brown: "Dora {el chicken} {time} en el resto del aceite y añade {el paste+cumin+turmeric} en el último minuto."
   simmer: "Agrega {el tomato+salt} y cuece {time}, hasta que la salsa espese y la carne esté bien hecha. Incorpora las verduras y {el masala} y saltea {time2}."
-  tips: "Usa tu sartén más ancha, muy caliente: las verduras deben tostarse y seguir crujientes."
+  tips: "Usa la sartén más ancha que tengas y caliéntala muy bien: las verduras deben tostarse sin dejar de estar crujientes."
 pt:
   title: Frango jalfrezi
   char: "Salteie {o capsicum+onion+hot} em metade {do oil} em fogo alto por {time} e reserve."

@@ -28,8 +28,8 @@ es:
   title: Pollo tikka masala
   marinate: "Mezcla {el main} con {el yogurt}, {el salt} y la mitad {del masala+garlic+ginger}. Refrigera {time}."
   sauce: "Dora {el onion} en {el oil} {time}. Añade {el paprika} y el resto de los condimentos, agrega {el tomato} y cuece {time2} a fuego suave."
-  char: "Mientras, extiende los trozos marinados en una bandeja y ásalos {time} bajo el grill bien caliente, girándolos una vez, hasta que se tuesten los bordes."
-  finish: "Pásalos a la salsa con {el cream} y cuece {time}, hasta que estén hechos por dentro."
+  char: "Mientras tanto, extiende {el main} en una bandeja y {main=ásalo} {time} bajo el grill bien caliente, {main=dándole/dándoles} la vuelta una vez, hasta que se tuesten los bordes."
+  finish: "Incorpora {el main+cream} a la salsa y cuece {time}, hasta que {el main} {main=esté} bien {main=cocido}."
   serve: "Con {basmati-rice} o {naan}."
 pt:
   title: Frango tikka masala

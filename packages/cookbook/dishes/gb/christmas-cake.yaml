@@ -26,16 +26,16 @@ en:
 es:
   title: Pastel de Navidad inglés
   steep: "Macera {el fruit+cherry} {time} en dos tercios {del brandy}."
-  mix: "Bate {el butter+sugar+treacle} y añade {el egg} poco a poco. Incorpora {el flour+spice} con lo macerado. Pasa la masa a un molde alto de {pan 20} con doble papel y alísala."
-  bake: "Hornea {time}, hasta que un palillo salga limpio; tapa si se oscurece."
-  feed: "Pincha el pastel, riégalo con el resto {del brandy} y deja enfriar en el molde."
-  tips: "Cubre con {marzipan} y glaseado unos días antes de servir."
+  mix: "Bate {el butter+sugar+treacle} y añade {el egg} poco a poco. Incorpora {el flour+spice} junto con la fruta macerada. Pasa la masa a un molde alto de {pan 20}, forrado con dos capas de papel de horno, y alísala."
+  bake: "Hornea {time}, hasta que, al pinchar el centro con un palillo, este salga limpio. Si el pastel se oscurece demasiado, cúbrelo con papel de aluminio."
+  feed: "Pincha el pastel, báñalo con el resto {del brandy} y déjalo enfriar en el molde."
+  tips: "Cubre el pastel con {marzipan} y glaseado unos días antes de servirlo."
 pt:
   title: Bolo de Natal inglês
-  steep: "Deixe {o fruit+cherry} macerar em dois terços {do brandy} por {time}."
-  mix: "Bata {o butter+sugar+treacle} e junte {o egg} aos poucos. Envolva {o flour+spice} com as frutas. Nivele em uma forma alta de {pan 20} com papel duplo."
-  bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
-  feed: "Fure, regue com o restante {do brandy} e deixe esfriar na forma."
+  steep: "Deixe {o fruit+cherry} de molho em dois terços {do brandy} por {time}."
+  mix: "Bata {o butter+sugar+treacle} e junte {o egg} aos poucos. Incorpore {o flour+spice} e, por fim, as frutas. Passe a massa para uma forma alta de {pan 20}, forrada com duas camadas de papel-manteiga, e alise a superfície."
+  bake: "Asse por {time}, até um palito sair limpo. Se o bolo escurecer demais, cubra-o com papel-alumínio."
+  feed: "Faça furinhos no bolo, regue-o com o restante {do brandy} e deixe esfriar na forma."
   tips: "Cubra com {marzipan} e glacê alguns dias antes de servir."
 fr:
   title: Gâteau de Noël anglais

@@ -19,15 +19,15 @@ en:
   mix: "Fold in {the main+sultana} and season with {salt}.[ Scatter with {the almond}.]"
   serve: "In sandwiches, or on a baked {potato.sg}."
 es:
-  title: Pollo coronación
-  toast: "Tuesta {el curry} {time} en una sartén seca y bate con {el mayonnaise+yogurt+chutney}."
+  title: "Ensalada inglesa de pollo al curry (coronation chicken)"
+  toast: "Tuesta {el curry} {time} en una sartén seca y {curry=mézclalo} bien con {el mayonnaise+yogurt+chutney}."
   mix: "Incorpora {el main+sultana} y ajusta de {salt}.[ Termina con {el almond}.]"
   serve: "En sándwiches o sobre una {potato.sg} asada."
 pt:
   title: Coronation chicken
   aka: [frango da coroação]
   toast: "Toste {o curry} em uma frigideira seca por {time} e bata com {o mayonnaise+yogurt+chutney}."
-  mix: "Misture {o main+sultana} e acerte {o salt}.[ Finalize com {o almond}.]"
+  mix: "Junte ao molho {o main+sultana}, misture e acerte {o salt}.[ Finalize com {o almond}.]"
   serve: "Em sanduíches ou sobre uma {potato.sg} assada."
 fr:
   title: Coronation chicken
@@ -49,8 +49,8 @@ variants:
   vegan:
     items: { main: "chickpea 480 g, core, drained-rinsed" }
     en: { title: Coronation chickpeas }
-    es: { title: Ensalada de garbanzos estilo coronación }
-    pt: { title: Salada de grão-de-bico à moda coronation }
+    es: { title: "Ensalada inglesa de garbanzos al curry" }
+    pt: { title: "Salada inglesa de grão-de-bico ao curry" }
     fr: { title: Salade de pois chiches façon coronation }
     de: { title: Coronation-Kichererbsen }
     it: { title: "Insalata di ceci al curry all'inglese" }

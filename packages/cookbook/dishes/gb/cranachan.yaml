@@ -18,16 +18,16 @@ en:
   tips: "Stop whipping early, as the mixture stiffens further with folding."
 es:
   title: Cranachan
-  toast: "Tuesta {el oats} en seco {time} a fuego medio, hasta que {oats=desprenda/desprendan} aroma, y deja enfriar."
+  toast: "Tuesta {el oats} en una sartén sin grasa {time} a fuego medio, hasta que {oats=desprenda/desprendan} su aroma, y {oats=déjalo} enfriar."
   whip: "Bate {el cream} hasta que forme picos suaves e incorpora {el honey+whisky}. Aplasta la mitad {del raspberry}."
-  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, antes de que deje de estar crujiente."
-  tips: "Deja de batir pronto: la mezcla se endurece más al incorporar el resto."
+  layer: "Reparte en vasos la fruta aplastada, {el cream} y {el oats}, alternando las capas, y decora con la fruta entera. Sirve enseguida para que {el oats} {oats=siga/sigan} {oats=crujiente}."
+  tips: "No batas demasiado {el cream}, porque se espesa aún más al añadir los demás ingredientes."
 pt:
   title: Cranachan
-  toast: "Toste {o oats} a seco em fogo médio por {time}, até soltar o aroma, e deixe esfriar."
-  whip: "Bata {o cream} até formar picos suaves e envolva {o honey+whisky}. Amasse metade {do raspberry}."
-  layer: "Alterne em taças camadas de fruta esmagada, mistura batida e {oats}, e termine com as frutas inteiras. Sirva logo, ainda crocante."
-  tips: "Pare de bater cedo: a mistura ainda encorpa ao envolver o resto."
+  toast: "Toste {o oats} em uma frigideira sem gordura, em fogo médio, por {time}, até soltar o aroma. Deixe esfriar."
+  whip: "Bata {o cream} até formar picos suaves e incorpore {o honey+whisky}. À parte, amasse metade {do raspberry}."
+  layer: "Em taças, alterne camadas de fruta amassada, creme batido e {oats}. Termine com as frutas inteiras. Sirva logo, enquanto {o oats} {oats=está/estão} {oats=crocante}."
+  tips: "Não bata demais {o cream}, porque ainda vai encorpar quando receber os outros ingredientes."
 fr:
   title: Cranachan
   toast: "Torréfiez {le oats} à sec {time} à feu moyen, puis laissez refroidir."

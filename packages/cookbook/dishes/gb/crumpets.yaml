@@ -20,18 +20,18 @@ en:
   tips: "If no holes appear, thin the batter with a spoonful of water."
 es:
   title: Crumpets
-  beat: "Bate {el flour+yeast+sugar+salt} con {el water} {time}. Tapa y deja {time2} en un lugar cálido, hasta que espume, y añade {el powder}."
-  cook: "Engrasa una sartén y aros de {9 cm} con {el oil}. Llénalos hasta {15 mm} de altura y cocina a fuego medio-bajo durante {time}, hasta que la superficie esté seca y agujereada; desmolda y cocina un momento el otro lado. Repite."
+  beat: "Bate {el flour+yeast+sugar+salt} con {el water} durante {time}. Tapa la masa y déjala reposar {time2} en un lugar cálido, hasta que esté espumosa. Después, añade {el powder}."
+  cook: "Engrasa con {el oil} una sartén y unos aros de {9 cm}. Coloca los aros en la sartén, llénalos de masa hasta {15 mm} de altura y cocina a fuego medio-bajo durante {time}, hasta que la superficie esté seca y llena de agujeros. Desmolda los crumpets y dóralos un momento por el otro lado. Repite la operación con el resto de la masa."
   tips: "Si no salen agujeros, aligera la masa con una cucharada de agua."
 pt:
   title: Crumpets
-  beat: "Bata {o flour+yeast+sugar+salt} com {o water} por {time}. Cubra e deixe em lugar morno por {time2}, até espumar, e junte {o powder}."
-  cook: "Unte uma frigideira e aros de {9 cm} com {o oil}. Encha os aros com {15 mm} de massa e cozinhe em fogo baixo por {time}, até o topo ficar seco e furadinho; desenforme e vire por um instante. Repita."
+  beat: "Bata {o flour+yeast+sugar+salt} com {o water} por {time}. Cubra e deixe em lugar morno por {time2}, até a massa espumar. Junte então {o powder}."
+  cook: "Unte com {o oil} uma frigideira e alguns aros de {9 cm}. Ponha os aros na frigideira, encha-os com {15 mm} de massa e cozinhe em fogo baixo por {time}, até a superfície ficar seca e cheia de furinhos. Retire os aros, vire os crumpets e doure rapidamente o outro lado. Repita com o restante da massa."
   tips: "Se não surgirem furos, dilua a massa com uma colher de água."
 fr:
   title: Crumpets
-  beat: "Battez {le flour+yeast+sugar+salt} {time} avec {le water}. Couvrez et laissez mousser {time2} au chaud, puis ajoutez {le powder}."
-  cook: "Graissez une poêle et des cercles de {9 cm} avec {le oil}. Remplissez les cercles sur {15 mm} et faites cuire {time} à feu assez doux, jusqu'à ce que le dessus soit sec et troué ; décerclez et retournez un instant. Recommencez."
+  beat: "Battez {le flour+yeast+sugar+salt} {time} avec {le water}. Couvrez et laissez reposer {time2} dans un endroit tiède, jusqu'à ce que la pâte mousse, puis ajoutez {le powder}."
+  cook: "Graissez une poêle et des cercles de {9 cm} avec {le oil}. Versez la pâte dans les cercles sur {15 mm} de hauteur et faites cuire {time} à feu assez doux, jusqu'à ce que le dessus soit sec et criblé de trous. Retirez les cercles et retournez les crumpets un instant. Recommencez avec le reste de la pâte."
   tips: "Si les trous ne se forment pas, détendez la pâte d'une cuillerée d'eau."
 de:
   title: Crumpets

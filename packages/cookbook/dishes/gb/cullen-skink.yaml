@@ -36,9 +36,9 @@ fr:
   title: Cullen skink
   aka: [soupe écossaise au haddock]
   simmer: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le potato+water}, couvrez et faites cuire {time2}."
-  poach: "Pendant ce temps, pochez {le fish} {time} dans {le milk}. Effeuillez en ôtant peau et arêtes."
-  finish: "Écrasez une partie des légumes, ajoutez {le fish} avec son liquide et chauffez sans faire bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
-  tips: "Goûtez avant de saler : le fumage s'en est chargé."
+  poach: "Pendant ce temps, pochez {le fish} {time} dans {le milk}. {fish=Effeuillez-le} en ôtant la peau et les arêtes."
+  finish: "Écrasez une partie des légumes, ajoutez {le fish} avec {le milk} de cuisson et chauffez sans faire bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
+  tips: "Goûtez avant de saler : le poisson fumé est déjà bien salé."
 de:
   title: Cullen Skink
   aka: [schottische Fischsuppe]

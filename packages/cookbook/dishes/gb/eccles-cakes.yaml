@@ -34,8 +34,8 @@ fr:
   title: Eccles cakes
   mix: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}."
   shape: "Découpez {le pastry} en disques fins de {12 cm}, garnissez-les et fermez-les en bourse. Retournez-les et aplatissez-les jusqu'à ce qu'on devine les fruits."
-  bake: "Incisez-les, badigeonnez-les avec {le milk} et poudrez du reste {du sugar}. Faites dorer {time} au four et laissez refroidir."
-  tips: "Passez-les au frais avant la cuisson : ils fuient moins et feuillettent mieux."
+  bake: "Incisez-les, badigeonnez-les {de milk} et saupoudrez-les du reste {du sugar}. Faites-les dorer {time} au four, puis laissez-les refroidir."
+  tips: "Mettez-les au frais avant la cuisson : la garniture coulera moins et le feuilletage lèvera mieux."
 de:
   title: Eccles Cakes
   mix: "{Den currant+peel+butter+spice} mit drei Vierteln {vom sugar} mischen."

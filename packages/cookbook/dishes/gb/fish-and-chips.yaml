@@ -26,9 +26,9 @@ en:
 es:
   title: Fish and chips
   aka: [pescado con patatas fritas, pescado con papas fritas]
-  blanch: "Calienta {el oil} a {temp} en una olla llena solo hasta un tercio. Lava y seca {el potato} y {potato=fríelo} por tandas, {time} en total, sin que {potato=se dore/doren}. Escurre."
-  batter: "Pasa {el fish} por un poco {del flour}. Bate el resto con {el powder}, {el beer} y la mitad {del salt}."
-  fry: "Sube la temperatura a {temp}. Baña los filetes en la masa y fríelos por tandas, {time} en total, hasta que estén bien dorados. Escúrrelos en una rejilla."
+  blanch: "Calienta {el oil} a {temp} en una olla, sin llenarla más de un tercio. Lava y seca {el potato} y {potato=fríelo} por tandas, {time} en total, sin que {potato=se dore/doren}. {potato=Escúrrelo}."
+  batter: "Pasa {el fish} por un poco {del flour}. Para la masa del rebozado, bate el resto {del flour} con {el powder}, {el beer} y la mitad {del salt}."
+  fry: "Sube la temperatura del aceite a {temp}. Baña los filetes en la masa y fríelos por tandas, {time} en total, hasta que estén bien dorados. Escúrrelos en una rejilla."
   crisp: "Fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}, y sazona con el resto {del salt}."
   tips: "Prepara la masa en el último momento, para que conserve las burbujas."
   serve: "Con {malt-vinegar} y {tartare-sauce}."

@@ -36,8 +36,8 @@ pt:
   serve: "Com {pea.pl}."
 fr:
   title: Fish pie (parmentier de poisson à l'anglaise)
-  sauce: "Faites fondre la moitié {du butter} et faites-y cuire {le flour} {time}. Versez {le milk} en fouettant, sauf quelques cuillerées, et laissez épaissir {time2}. Rectifiez en {salt}."
-  top: "Mêlez {le fish+smoked+shrimp+parsley} à la sauce dans un plat de {pan 20x25}. Écrasez {le potato} avec le reste {du butter+milk} et étalez dessus.[ Parsemez {de cheese}.]"
+  sauce: "Faites fondre la moitié {du butter} et faites-y cuire {le flour} {time}. Réservez quelques cuillerées {de milk}, versez le reste en fouettant et laissez épaissir {time2}. Goûtez et ajoutez {du salt} si nécessaire."
+  top: "Mélangez {le fish+smoked+shrimp+parsley} à la sauce dans un plat de {pan 20x25}. Écrasez {le potato} avec le reste {du butter+milk}, puis étalez cette purée par-dessus.[ Parsemez {de cheese}.]"
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré et bouillonnant."
   serve: "Avec {du pea.pl}."
 de:

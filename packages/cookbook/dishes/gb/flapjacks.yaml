@@ -38,8 +38,8 @@ fr:
   title: Flapjacks à l'avoine
   aka: [barres à l'avoine]
   melt: "Faites fondre {le butter+sugar+syrup} à feu doux, puis ajoutez {le oats+raisin+salt}."
-  bake: "Tassez bien dans un moule chemisé de {pan 20x30} et enfournez {time} : les bords doivent dorer et le centre rester tendre."
-  cool: "Prédécoupez des carrés tant que c'est tiède et laissez durcir {time} dans le moule."
+  bake: "Tassez bien la préparation dans un moule chemisé de {pan 20x30} et enfournez {time} : les bords doivent dorer et le centre rester tendre."
+  cool: "Prédécoupez des carrés dans la préparation encore tiède et laissez-les durcir {time} dans le moule."
   tips: "Pour plus de croquant, prolongez la cuisson de quelques minutes."
 de:
   title: Flapjacks

@@ -23,8 +23,8 @@ es:
   aka: [pan con ajo, pan al ajo]
   mix: "Mezcla {el butter} con {el garlic+parsley+salt} usando un tenedor."
   fill: "Haz cortes en {el bread} cada {2 cm}, sin llegar a la base, y úntalos con la mezcla."
-  bake: "Envuelve en papel de aluminio y hornea {time}. Abre el papel y hornea {time2} más, hasta que se dore."
-  tips: "Puedes congelarlo ya relleno y hornearlo sin descongelar, un poco más de tiempo."
+  bake: "Envuelve el pan en papel de aluminio y hornéalo {time}. Abre el papel y hornéalo {time2} más, hasta que se dore."
+  tips: "Puedes congelar el pan ya untado y hornearlo sin descongelar; solo necesitará un poco más de tiempo."
 pt:
   title: Pão de alho de forno
   aka: [pão de alho]

@@ -18,9 +18,9 @@ en:
 es:
   title: Lemon curd
   aka: [crema de limón inglesa]
-  melt: "Derrite al baño maría {el sugar+butter} con la ralladura y el zumo {del lemon}."
-  thicken: "Añade {el egg} batiendo y remueve {time}, sin que hierva, hasta que cubra bien la cuchara. Cuela en frascos limpios y deja enfriar."
-  tips: "Guárdalo en frío y consúmelo en una semana."
+  melt: "Calienta al baño maría {el sugar+butter} con la ralladura y el zumo {del lemon}, hasta que todo se derrita."
+  thicken: "Añade {el egg} sin dejar de batir y remueve {time}, evitando que hierva, hasta que la crema cubra el dorso de una cuchara. Cuélala, repártela en frascos limpios y déjala enfriar."
+  tips: "Guarda el lemon curd en la nevera y consúmelo en el plazo de una semana."
 pt:
   title: Lemon curd
   aka: [curd de limão]
@@ -31,7 +31,7 @@ fr:
   title: Lemon curd
   aka: [crème au citron]
   melt: "Faites fondre {le sugar+butter} au bain-marie avec le zeste et le jus {du lemon}."
-  thicken: "Ajoutez {le egg} en fouettant et remuez {time} sans laisser bouillir, jusqu'à ce que la préparation nappe bien. Filtrez dans des pots propres et laissez refroidir."
+  thicken: "Ajoutez {le egg} en fouettant et remuez {time} sans laisser bouillir, jusqu'à ce que la préparation nappe bien la cuillère. Filtrez-la, versez-la dans des pots propres et laissez-la refroidir."
   tips: "Gardez-le au frais et consommez-le dans la semaine."
 de:
   title: Lemon Curd

@@ -29,9 +29,9 @@ es:
   title: Hot cross buns
   aka: [panecillos de Pascua]
   knead: "Amasa {el flour+yeast+sugar+spice+salt+milk+egg+butter} {time}, hasta que la masa esté elástica, e incorpora {el fruit}."
-  shape: "Forma bolas de {6 cm} y colócalas casi juntas en una bandeja con papel. Tapa y deja reposar {time2}."
-  cross: "Para las cruces, mezcla {el paste} con {el water} y dibuja con manga una cruz sobre cada una."
-  bake: "Hornea {time}, hasta que estén bien doradas.[ Pinta en caliente con {el jam}.]"
+  shape: "Forma bollos de {6 cm} y colócalos casi juntos en una bandeja con papel de horno. Tápalos y déjalos reposar {time2}."
+  cross: "Mezcla {el paste} con {el water}, pasa la mezcla a una manga pastelera y dibuja una cruz sobre cada bollo."
+  bake: "Hornea los bollos {time}, hasta que estén bien dorados.[ Píntalos con {el jam} mientras aún están calientes.]"
   serve: "Abiertos y tostados, con {butter}."
 pt:
   title: Hot cross buns

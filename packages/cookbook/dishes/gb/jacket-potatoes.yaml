@@ -27,8 +27,8 @@ es:
   aka: [patatas asadas, papas asadas, patata asada rellena]
   rub: "Seca {el potato}, pincha la piel con un tenedor y frótala con {el oil+salt}."
   bake: "Hornea sobre la rejilla {time}, hasta que la piel esté crujiente y un cuchillo entre sin resistencia."
-  fill: "Haz enseguida un corte en cruz, aprieta para abrir y rellena con {el butter+cheese}."
-  tips: "Elígelas grandes y harinosas, y no las envuelvas: el aluminio ablanda la piel."
+  fill: "{potato=Hazle/Hazles} enseguida un corte en cruz, {potato=apriétalo} para que {potato=se abra/abran} y {potato=rellénalo} con {el butter+cheese}."
+  tips: "Elige {potato.pl} grandes y harinosas, y no las envuelvas en papel de aluminio, porque la piel se ablanda."
   serve: "Con {baked-beans} o {tuna}."
 pt:
   title: Batata assada com casca

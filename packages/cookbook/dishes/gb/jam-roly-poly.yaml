@@ -19,8 +19,8 @@ en:
   serve: "With hot {custard}."
 es:
   title: Roly-poly de mermelada
-  roll: "Amasa {el flour+fat+sugar+milk} y estira un cuadrado de {25 cm}. Unta con {el jam} sin llegar al borde, enrolla y sella."
-  bake: "Envuelve el rollo con holgura en papel engrasado y aluminio. Hornea {time} en la rejilla, sobre una fuente con agua hirviendo, hasta que esté firme. Espera {time2} y corta."
+  roll: "Amasa {el flour+fat+sugar+milk} y estira la masa hasta formar un cuadrado de {25 cm}. Úntala con {el jam} sin llegar al borde, enróllala y sella los extremos."
+  bake: "Envuelve el rollo sin apretar, primero en papel de horno engrasado y luego en papel de aluminio. Hornéalo {time} en la rejilla, sobre una fuente con agua hirviendo, hasta que esté firme. Déjalo reposar {time2} y córtalo en rodajas."
   tips: "Humedece el borde antes de enrollar y hornea con la unión hacia abajo, para que no se salga el relleno."
   serve: "Caliente, con {custard}."
 pt:

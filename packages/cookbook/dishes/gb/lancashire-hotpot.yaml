@@ -33,10 +33,10 @@ es:
 pt:
   title: Hotpot de Lancashire
   brown: "Tempere {o lamb} com {salt} e doure por {time} em uma caçarola com metade {do butter}."
-  soften: "Refogue {o onion+carrot} por {time}, junte {o flour} e por fim {o stock+sauce}."
-  layer: "Cubra com {o potato} em escamas e pincele com o restante {do butter}. Tampe e asse por {time}."
+  soften: "Junte {o onion+carrot} e refogue por {time}. Polvilhe com {o flour}, mexa e acrescente {o stock+sauce}."
+  layer: "Cubra com {o potato}, sobrepondo as fatias como escamas, e pincele com o restante {do butter}. Tampe e asse por {time}."
   crisp: "Destampe e asse a {temp} por {time}, até a cobertura ficar crocante e a carne macia."
-  tips: "O líquido deve ficar logo abaixo da camada de cima, ou as fatias cozem em vez de dourar."
+  tips: "O líquido deve ficar logo abaixo da camada de {potato.pl}, senão as fatias cozinham em vez de dourar."
   serve: "Com {red-cabbage} em conserva."
 fr:
   title: Hotpot du Lancashire

@@ -20,17 +20,17 @@ en:
   tips: "Do not let the sugar dissolve: it is what makes the crunchy top."
 es:
   title: Lemon drizzle cake
-  mix: "Reserva un tercio {del sugar}. Bate el resto {time} con {el butter} y la ralladura {del lemon}. Añade {el egg} poco a poco e incorpora {el flour+powder}."
-  bake: "Hornea {time} en un molde forrado de {pan 11x21}, hasta que un palillo salga limpio."
-  drizzle: "Exprime {el lemon} sobre el azúcar reservado. Pincha la superficie caliente, báñala con la mezcla y deja enfriar {time} en el molde."
-  tips: "No disuelvas el azúcar: es lo que forma la costra crujiente."
+  mix: "Reserva un tercio {del sugar}. Bate el resto con {el butter} y la ralladura {del lemon} durante {time}. Añade {el egg} poco a poco e incorpora {el flour+powder}."
+  bake: "Vierte la masa en un molde de {pan 11x21} forrado con papel de horno y hornéala {time}, hasta que al pincharla con un palillo este salga limpio."
+  drizzle: "Exprime {el lemon} y mezcla el zumo con el azúcar reservado. Pincha el bizcocho aún caliente, báñalo con esta mezcla y déjalo enfriar {time} en el molde."
+  tips: "No dejes que el azúcar se disuelva en el zumo: es lo que forma la costra crujiente."
 pt:
   title: Lemon drizzle cake
   aka: [bolo inglês de limão]
   mix: "Reserve um terço {do sugar}. Bata o resto com {o butter} e as raspas {do lemon} por {time}. Junte {o egg} aos poucos e incorpore {o flour+powder}."
   bake: "Asse em uma forma forrada de {pan 11x21} por {time}, até o palito sair limpo."
   drizzle: "Esprema {o lemon} sobre o açúcar reservado. Fure o bolo quente, regue com a mistura e deixe esfriar na forma por {time}."
-  tips: "Não dissolva o açúcar: é ele que forma a casquinha."
+  tips: "Não deixe o açúcar se dissolver na calda: são os cristais que formam a casquinha."
 fr:
   title: Lemon drizzle cake
   aka: [cake anglais au citron]

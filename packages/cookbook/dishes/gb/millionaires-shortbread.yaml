@@ -20,11 +20,11 @@ en:
   top: "Cover with {the chocolate} and leave to set for {time}. Cut into squares with a hot knife."
   tips: "Score the top before it is fully hard, and cut at room temperature, so that it does not crack."
 es:
-  title: Shortbread millonario
-  base: "Frota {el butter} con {el flour+sugar}. Compacta en un molde forrado de {pan 20x20}, pincha y hornea {time2}, hasta que tome color."
-  boil: "Funde {el fat+brown} con {el milk} y hierve suavemente {time2}, sin dejar de remover, hasta que espese y se dore. Extiende sobre la base y deja enfriar."
-  top: "Cubre con {el chocolate} y deja endurecer {time}. Corta en cuadrados con un cuchillo caliente."
-  tips: "Marca la cobertura antes de que se endurezca del todo y corta a temperatura ambiente, para que no se agriete."
+  title: "Shortbread de caramelo y chocolate"
+  base: "Mezcla {el butter} con {el flour+sugar} usando la punta de los dedos. Compacta la masa en un molde forrado de {pan 20x20}, pínchala con un tenedor y hornéala {time2}, hasta que tome color."
+  boil: "Funde {el fat+brown} con {el milk} y hierve suavemente {time2}, sin dejar de remover, hasta que la mezcla espese y se dore. Extiéndela sobre la base y deja enfriar."
+  top: "Cubre con {el chocolate} y deja que se endurezca durante {time}. Corta en cuadrados con un cuchillo caliente."
+  tips: "Para que la cobertura no se agriete, marca los cuadrados antes de que se endurezca del todo y córtalos a temperatura ambiente."
 pt:
   title: Shortbread milionário
   base: "Esfarele {o butter} com {o flour+sugar}. Aperte em uma forma forrada de {pan 20x20}, fure e asse por {time2}, até dourar de leve."
@@ -32,11 +32,11 @@ pt:
   top: "Cubra com {o chocolate} e deixe firmar por {time}. Corte em quadrados com uma faca quente."
   tips: "Marque a cobertura antes de endurecer por completo e corte à temperatura ambiente, para não rachar."
 fr:
-  title: Shortbread millionnaire
-  base: "Sablez {le butter} avec {le flour+sugar}. Tassez dans un moule chemisé de {pan 20x20}, piquez et faites blondir {time2} au four."
-  boil: "Faites fondre {le fat+brown} avec {le milk}, puis laissez bouillonner {time2} sans cesser de remuer, jusqu'à obtenir une teinte ambrée. Étalez sur le fond et laissez refroidir."
+  title: "Shortbread du millionnaire"
+  base: "Sablez {le butter} avec {le flour+sugar}. Tassez la pâte dans un moule chemisé de {pan 20x20}, piquez-la à la fourchette et faites-la blondir {time2} au four."
+  boil: "Faites fondre {le fat+brown} avec {le milk}, puis laissez bouillonner {time2} sans cesser de remuer, jusqu'à obtenir une teinte ambrée. Étalez ce caramel sur la pâte cuite et laissez refroidir."
   top: "Nappez avec {le chocolate} et laissez figer {time}. Coupez en carrés avec une lame chaude."
-  tips: "Marquez les parts avant que le nappage ne durcisse et coupez à température ambiante, pour ne pas le fendre."
+  tips: "Marquez les parts avant que le nappage ne durcisse et découpez-les à température ambiante : il ne se fendra pas."
 de:
   title: Millionaire's Shortbread
   base: "{Den butter} mit {dem flour+sugar} verreiben. Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken, mehrmals einstechen und {time2} hellgelb backen."

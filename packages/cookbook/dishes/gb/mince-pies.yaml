@@ -21,10 +21,10 @@ en:
   tips: "Do not overfill them, or they will stick to the tin."
 es:
   title: Mince pies navideños
-  simmer: "Cuece {el fruit+apple+sugar+butter+spice} {time} con la ralladura y el zumo {del orange}, hasta que espese.[ Añade {el brandy}.] Deja enfriar {time2}."
-  fill: "Estira {el pastry} a {3 mm} y forra moldes de tartaleta con discos de {8 cm}. Rellénalos y cúbrelos con estrellas hechas con los recortes."
-  bake: "Hornea {time}, hasta que se doren."
-  tips: "No los llenes demasiado o se pegarán al molde."
+  simmer: "Cuece {el fruit+apple+sugar+butter+spice} con la ralladura y el zumo {del orange} durante {time}, hasta que el relleno espese.[ Añade {el brandy}.] Deja enfriar {time2}."
+  fill: "Estira {el pastry} hasta que tenga {3 mm} de grosor, corta discos de {8 cm} y forra con ellos unos moldes de tartaleta. Reparte el relleno y cúbrelo con estrellas hechas con los recortes de masa."
+  bake: "Hornea las tartaletas {time}, hasta que se doren."
+  tips: "No llenes demasiado las tartaletas, porque el relleno se saldría y se pegarían al molde."
 pt:
   title: Mince pies de Natal
   simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com as raspas e o suco {do orange} por {time}, até apurar.[ Junte {o brandy}.] Deixe esfriar por {time2}."

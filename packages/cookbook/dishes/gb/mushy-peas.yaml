@@ -25,8 +25,8 @@ pt:
   title: Mushy peas
   aka: [purê de ervilha]
   boil: "Ferva {o pea} por {time}. Escorra e guarde um pouco da água."
-  mash: "Amasse com {o butter+mint+lemon+salt}, juntando a água até obter um purê rústico."
-  tips: "Triture metade se quiser um purê mais cremoso."
+  mash: "Amasse {o pea} com {o butter+mint+lemon+salt}, juntando aos poucos a água reservada, até obter um purê rústico."
+  tips: "Se quiser um purê mais cremoso, triture metade {do pea}."
 fr:
   title: Mushy peas
   aka: [écrasée de petits pois]

@@ -20,8 +20,8 @@ en:
 es:
   title: Gravy inglés de cebolla
   aka: [salsa gravy]
-  brown: "Cocina {el onion+sugar} en {el butter} {time} a fuego medio, removiendo a menudo, hasta lograr un dorado oscuro."
-  simmer: "Añade {el flour}, remueve {time} y vierte poco a poco {el stock+vinegar}. Cuece {time2}, hasta que cubra la cuchara, y sazona con {pepper}."
+  brown: "Cocina {el onion+sugar} en {el butter} durante {time} a fuego medio, removiendo a menudo, hasta que {el onion} {onion=tome/tomen} un color dorado oscuro."
+  simmer: "Añade {el flour}, remueve {time} y vierte poco a poco {el stock+vinegar}. Cuece {time2}, hasta que la salsa cubra el dorso de una cuchara, y sazona con {pepper}."
   serve: "Sobre {mashed-potato}."
 pt:
   title: Gravy inglês de cebola

@@ -15,14 +15,14 @@ en:
   tips: "Thin chipolatas work best."
 es:
   title: Pigs in blankets ingleses
-  wrap: "Retuerce y corta {el sausage} en trozos de {5 cm}. Estira {el bacon} con el dorso de un cuchillo y envuelve cada trozo."
-  bake: "Asa los rollitos {time} con el cierre hacia abajo, hasta que estén crujientes y bien hechos[; pinta con {el honey} casi al final]."
-  tips: "Quedan mejor con piezas finas."
+  wrap: "Retuerce {el sausage} cada {5 cm} y {sausage=córtalo} por esos puntos. Estira {el bacon} con el dorso de un cuchillo y {bacon=enróllalo} alrededor de cada trozo."
+  bake: "Hornea los rollitos {time} con la unión hacia abajo, hasta que estén crujientes y bien hechos[; píntalos con {el honey} poco antes de sacarlos]."
+  tips: "Los rollitos quedan mejor si {el sausage} {sausage=es/son} {sausage=fino}."
 pt:
   title: Pigs in blankets ingleses
-  wrap: "Torça e corte {o sausage} em pedaços de {5 cm}. Estique {o bacon} com as costas da faca e enrole cada pedaço."
-  bake: "Asse com a ponta virada para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
-  tips: "Ficam melhores quando o recheio é bem fino."
+  wrap: "Torça {o sausage} a cada {5 cm} e corte nos pontos torcidos. Estique {o bacon} com as costas de uma faca e enrole uma tira em volta de cada pedaço."
+  bake: "Asse os rolinhos, com a emenda para baixo, por {time}, até dourarem e cozinharem por completo.[ Perto do fim, pincele-os com {o honey}.]"
+  tips: "Os rolinhos ficam melhores com {sausage.pl} bem finas."
 fr:
   title: Pigs in blankets anglais
   wrap: "Tordez {le sausage} tous les {5 cm} et coupez à chaque torsion. Étirez {le bacon} avec le dos d'un couteau et enveloppez-en chaque tronçon."

@@ -34,9 +34,9 @@ pt:
   title: Rosbife com molho
   aka: [rosbife]
   rub: "Esfregue {o beef} com {o oil+mustard+salt+pepper} e ponha sobre {o onion} em uma assadeira."
-  roast: "Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até o centro marcar {temp2}, para a carne ficar rosada."
-  rest: "Passe para uma tábua, cubra e espere {time} antes de cortar em fatias finas."
-  gravy: "Enquanto isso, leve a assadeira ao fogo médio e junte {o flour} e depois {o stock}. Ferva por {time} e coe."
+  roast: "Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até o termômetro marcar {temp2} no centro da peça, para a carne ficar rosada."
+  rest: "Passe a carne para uma tábua, cubra-a e espere {time} antes de cortar em fatias finas."
+  gravy: "Enquanto isso, faça o molho: leve a assadeira ao fogo médio, junte {o flour}, mexa e acrescente {o stock}. Ferva por {time} e coe."
   tips: "O tempo varia com o formato da peça: confie mais no termômetro do que no relógio."
 fr:
   title: Rosbif à l'anglaise

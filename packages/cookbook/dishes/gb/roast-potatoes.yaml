@@ -19,10 +19,10 @@ en:
   tips: "Floury varieties give the thickest crust."
 es:
   title: "{Potato.pl} asadas crujientes a la inglesa"
-  parboil: "Hierve {el potato} en agua con sal {time}. Escurre, deja que salga el vapor {time2} y sacude con fuerza para que la superficie quede rugosa."
-  coat: "Calienta bien {el fat} en una bandeja dentro del horno. Añade los trozos con cuidado, gíralos para engrasarlos y sepáralos."
-  roast: "Hornea {time}, girándolos un par de veces, hasta que estén dorados y crujientes.[ Añade {el rosemary} en la última vuelta.] Sazona con {el salt}."
-  tips: "Las variedades harinosas dan la mejor costra."
+  parboil: "Hierve {el potato} en agua con sal {time}. {potato=Escúrrelo}, deja que {potato=suelte/suelten} el vapor {time2} y {potato=sacúdelo} con fuerza en la olla para que la superficie quede rugosa."
+  coat: "Calienta bien {el fat} en una bandeja dentro del horno. Añade {el potato} con cuidado, {potato=muévelo} para que {potato=se impregne/impregnen} de grasa y {potato=repártelo} sin amontonar."
+  roast: "{potato=Hornéalo} {time}, {potato=dándole/dándoles} la vuelta un par de veces, hasta que {potato=esté dorado} y {potato=crujiente}.[ Añade {el rosemary} al darles la última vuelta.] Sazona con {el salt}."
+  tips: "Las variedades harinosas son las que quedan más crujientes."
 pt:
   title: Batatas assadas crocantes à inglesa
   parboil: "Ferva {o potato} em água com sal por {time}. Escorra, deixe secar por {time2} e sacuda bem a panela, para que a superfície dos pedaços fique áspera."

@@ -39,8 +39,8 @@ pt:
 fr:
   title: Scones
   rub: "Mélangez {le flour+powder+salt} et sablez du bout des doigts avec {le butter}. Ajoutez {le sugar+sultana}."
-  cut: "Incorporez {le milk} au couteau, sauf une cuillerée. Aplatissez la pâte sur {3 cm} sans la pétrir et découpez des disques de {6 cm}."
-  bake: "Posez-les sur une plaque chemisée, badigeonnez avec la cuillerée réservée et faites dorer {time} au four."
+  cut: "Réservez une cuillerée {de milk} et incorporez le reste à l'aide d'un couteau. Aplatissez la pâte sur {3 cm} d'épaisseur sans la pétrir et découpez des disques de {6 cm}."
+  bake: "Posez-les sur une plaque tapissée de papier cuisson, badigeonnez-les avec {le milk} réservé et faites-les dorer {time} au four."
   tips: "Enfoncez l'emporte-pièce sans le tourner : les scones lèveront droit."
   serve: "Tièdes, avec {du jam} et {du clotted-cream}."
 de:

@@ -30,7 +30,7 @@ es:
 pt:
   title: Sopa escocesa de cevada
   simmer: "Ferva {o lamb+barley+peas} {no stock} por {time}, retirando a espuma. Tampe e cozinhe em fogo baixo por {time2}."
-  veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo amaciar."
+  veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo ficar macio."
   finish: "[Retire {o lamb}, desfie e devolva à panela. ][Junte {o kale}. ]Cozinhe por mais {time} e acerte {o salt}."
   tips: "A sopa engrossa muito de um dia para o outro: junte água ao reaquecer."
 fr:

@@ -23,13 +23,13 @@ es:
   aka: [huevos escoceses]
   boil: "Cuece {el egg} {time} en agua hirviendo, {egg=enfríalo} {time2} en agua helada y {egg=pélalo}."
   wrap: "Aplana {el meat} en discos finos y envuelve cada {egg.sg} sin dejar huecos. Pasa las bolas por {el flour}, báñalas en {el wash} {wash=batido} y cúbrelas con {el crumbs}."
-  fry: "Fríelas {time}, dándoles vueltas, hasta que estén bien doradas y la carne, hecha."
+  fry: "Fríe las bolas {time}, dándoles vueltas, hasta que estén bien doradas y la carne esté cocida."
   serve: "Tibios o fríos, con {mustard}."
 pt:
   title: Ovos escoceses
   aka: [bolovo]
   boil: "Cozinhe {o egg} em água fervente por {time}, deixe em água gelada por {time2} e descasque."
-  wrap: "Achate {o meat} em discos finos e envolva cada {egg.sg} sem deixar falhas. Passe {no flour}, {no wash} {wash=batido} e {no crumbs}."
+  wrap: "Achate {o meat} em discos finos e envolva cada {egg.sg} em um disco, sem deixar falhas. Passe as bolas {no flour}, {no wash} {wash=batido} e {no crumbs}."
   fry: "Frite por {time}, virando, até dourar bem e a carne cozinhar por completo."
   serve: "Mornos ou frios, com {mustard}."
 fr:

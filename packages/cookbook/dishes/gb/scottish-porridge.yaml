@@ -20,8 +20,8 @@ es:
   title: Porridge escocés
   aka: [gachas de avena]
   toast: "Tuesta {el oats} {time} en un cazo seco a fuego medio."
-  simmer: "Añade {el water+milk+salt} y cuece {time} removiendo, hasta que quede cremoso. Tapa y deja reposar {time2}.[ Termina con {el syrup}.]"
-  tips: "En Escocia se remueve con un palo de madera; sirve el mango de una cuchara."
+  simmer: "Añade {el water+milk+salt} y cuece {time}, removiendo, hasta que la mezcla quede cremosa. Tapa y deja reposar {time2}.[ Sirve con {el syrup} por encima.]"
+  tips: "En Escocia lo preparan removiendo con un palo de madera; puedes usar el mango de una cuchara."
 pt:
   title: Porridge escocês
   toast: "Toste {o oats} em uma panela seca, em fogo médio, por {time}."

@@ -27,11 +27,11 @@ en:
 es:
   title: Shepherd's pie (pastel del pastor)
   aka: [pastel de cordero]
-  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Sube el fuego, añade {el meat} y cocina {time2}, hasta que no quede nada rosado."
-  simmer: "Agrega {el paste+worcester+stock} y cuece {time} a fuego suave, hasta que espese. Ajusta de {salt}."
-  top: "Aplasta {el potato} con {el butter+milk}. Pon el relleno en una fuente de {pan 20x25}, cubre con el puré y ráyalo con un tenedor."
-  bake: "Hornea {time}, hasta que se dore y burbujee por los bordes."
-  tips: "Deja templar el relleno y el puré no se hundirá."
+  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Sube el fuego, añade {el meat} y cocina {time2}, hasta que la carne pierda el color rosado."
+  simmer: "Agrega {el paste+worcester+stock} y cuece {time} a fuego suave, hasta que la salsa espese. Ajusta de {salt}."
+  top: "Aplasta {el potato} con {el butter+milk}. Pon el relleno en una fuente de {pan 20x25}, cúbrelo con el puré y marca unos surcos en la superficie con un tenedor."
+  bake: "Hornea {time}, hasta que el puré se dore y el relleno burbujee por los bordes."
+  tips: "Deja templar el relleno antes de cubrirlo para que el puré no se hunda."
 pt:
   title: Shepherd's pie (torta do pastor)
   aka: [empadão de borrego]

@@ -19,8 +19,8 @@ en:
 es:
   title: Shortbread escocés
   aka: [galletas escocesas]
-  mix: "Bate {el butter+sugar} e incorpora {el flour+salt}, lo justo para unir la masa."
-  shape: "Presiónala en un molde forrado de {pan 20x20}, pínchala y refrigera {time2}."
+  mix: "Bate {el butter} con {el sugar}, añade {el flour+salt} y mezcla lo justo para unir la masa."
+  shape: "Extiéndela en un molde forrado de {pan 20x20}, presionando con los dedos, pínchala con un tenedor y refrigérala {time2}."
   bake: "Hornea {time}, hasta que esté apenas dorada. Córtala en barritas aún caliente y déjalas enfriar {time2} en el molde."
   tips: "Trabaja la masa lo menos posible para que no se endurezca."
 pt:

@@ -20,15 +20,15 @@ en:
   serve: "With hot {custard}."
 es:
   title: Spotted dick
-  mix: "Mezcla {el flour+fat+currant+sugar+zest} con {el milk}. Forma un rollo grueso, envuélvelo con holgura en papel de horno y de aluminio, y ata los extremos."
-  steam: "Cuece al vapor {time}, con tapa y reponiendo agua, hasta que crezca y esté firme. Corta en rodajas gruesas."
-  tips: "Trabaja poco la masa y repón solo con agua hirviendo, o quedará pesado."
+  mix: "Mezcla {el flour+fat+currant+sugar+zest} con {el milk}. Forma un rollo grueso y envuélvelo sin apretar, primero en papel de horno y luego en papel de aluminio. Ata los extremos."
+  steam: "Cuece el rollo al vapor {time} en una olla tapada, reponiendo el agua cuando haga falta, hasta que haya crecido y esté firme. Córtalo en rodajas gruesas."
+  tips: "Para que no quede pesado, trabaja poco la masa y, si hay que añadir agua a la olla, que esté hirviendo."
   serve: "Caliente, con {custard}."
 pt:
   title: Spotted dick
-  mix: "Misture {o flour+fat+currant+sugar+zest} com {o milk}. Modele um rolo grosso, embrulhe com folga em papel-manteiga e alumínio e amarre as pontas."
-  steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até crescer e firmar. Corte em fatias grossas."
-  tips: "Trabalhe pouco a massa e reponha só com água fervente, ou o doce fica pesado."
+  mix: "Misture {o flour+fat+currant+sugar+zest} com {o milk}. Modele um rolo grosso, embrulhe-o sem apertar em papel-manteiga e depois em papel-alumínio e amarre as pontas."
+  steam: "Cozinhe no vapor por {time}, com a panela tampada, até o rolo crescer e ficar firme; reponha a água quando for preciso. Corte em fatias grossas."
+  tips: "Trabalhe pouco a massa e só complete a panela com água fervente, senão o doce fica pesado."
   serve: "Quente, com {custard}."
 fr:
   title: Spotted dick

@@ -24,9 +24,9 @@ en:
 es:
   title: Pastel inglés de carne y riñones
   brown: "Dora {el beef+kidney} por tandas en {el oil} {time}. Añade {el onion} y rehoga {time2}."
-  stew: "Agrega {el flour} y luego {el stock+sauce}. Cuece {time} a medio tapar, hasta que todo esté tierno. Ajusta de {salt} y enfría {time2} en una fuente."
-  bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que se dore y burbujee."
-  tips: "Para un sabor más suave, quita toda la parte blanca {del kidney} y deja antes los trozos en remojo en agua fría."
+  stew: "Agrega {el flour} y luego {el stock+sauce}. Cuece {time} con la olla medio tapada, hasta que la carne esté tierna. Ajusta de {salt}, pasa el guiso a una fuente de horno y déjalo enfriar {time2}."
+  bake: "Cubre la fuente con {el pastry}, sella los bordes y haz un corte en el centro.[ Pinta la superficie con {el egg}.] Hornea {time}, hasta que la masa se dore y el relleno burbujee."
+  tips: "Para que {el kidney} {kidney=tenga/tengan} un sabor más suave, {kidney=quítale/quítales} toda la parte blanca y {kidney=déjalo} en remojo en agua fría antes de {kidney=cocinarlo}."
 pt:
   title: Torta inglesa de carne e rim
   brown: "Doure {o beef+kidney} aos poucos {no oil} por {time}. Junte {o onion} e refogue por {time2}."

@@ -26,10 +26,10 @@ en:
 es:
   title: Sticky toffee pudding
   aka: [pudin de dátiles]
-  soften: "Vierte {el water} sobre {el date+soda}, deja reposar {time} y aplasta."
-  mix: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} e incorpora {el flour}, {el powder} y la fruta."
-  bake: "Hornea {time} en un molde engrasado de {pan 20x20}, hasta que el centro esté firme."
-  sauce: "Derrite el resto {del butter+sugar} con {el cream} y hierve {time}. Pincha la superficie caliente, báñala con la mitad y sirve el resto aparte."
+  soften: "Vierte {el water} sobre {el date+soda} y deja reposar {time}. Después, aplasta {el date} con un tenedor."
+  mix: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} e incorpora {el flour}, {el powder} y el puré de {date}."
+  bake: "Vierte la masa en un molde engrasado de {pan 20x20} y hornéala {time}, hasta que el centro esté firme."
+  sauce: "Para la salsa, derrite el resto {del butter+sugar} con {el cream} y deja hervir {time}. Pincha el bizcocho aún caliente, báñalo con la mitad de la salsa y sirve el resto aparte."
   serve: "Tibio, con {ice-cream}."
 pt:
   title: Sticky toffee pudding
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Sticky toffee pudding
   aka: [gâteau aux dattes]
-  soften: "Versez {le water} sur {le date+soda}, attendez {time} et écrasez."
-  mix: "Battez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour}, {le powder} et les fruits écrasés."
-  bake: "Enfournez {time} dans un moule graissé de {pan 20x20}, jusqu'à ce que le centre soit pris."
+  soften: "Versez {le water} sur {le date+soda}, attendez {time}, puis écrasez le tout à la fourchette."
+  mix: "Battez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour}, {le powder} et la purée {de date}."
+  bake: "Versez la pâte dans un moule graissé de {pan 20x20} et enfournez {time}, jusqu'à ce que le centre soit pris."
   sauce: "Faites fondre le reste {du butter+sugar} avec {le cream} et laissez bouillonner {time}. Piquez le gâteau chaud, nappez-le de la moitié de la sauce et servez le reste à part."
   serve: "Tiède, avec {du ice-cream}."
 de:

@@ -21,9 +21,9 @@ en:
   serve: "With {onion.sg} gravy and {pea.pl}."
 es:
   title: Toad in the hole
-  brown: "Asa {el sausage} con {el oil} en un molde metálico de {pan 20x30} durante {time}, hasta que {sausage=empiece/empiecen} a dorarse."
-  batter: "Mientras, bate {el flour+salt+egg+mustard} añadiendo {el milk} poco a poco, hasta que no haya grumos."
-  bake: "Vierte la masa en el molde muy caliente y hornea {time} sin abrir, hasta que suba, se dore y todo esté bien cocido."
+  brown: "Hornea {el sausage} con {el oil} en un molde metálico de {pan 20x30} durante {time}, hasta que {sausage=empiece/empiecen} a dorarse."
+  batter: "Mientras tanto, bate {el flour+salt+egg+mustard} y ve añadiendo {el milk} poco a poco, hasta obtener una masa sin grumos."
+  bake: "Vierte la masa en el molde muy caliente y hornea {time} sin abrir el horno, hasta que la masa haya subido y esté dorada y todo esté bien cocido."
   serve: "Con salsa de {onion.sg} y {pea.pl}."
 pt:
   title: Toad in the hole

@@ -17,12 +17,12 @@ en:
   bake: "Pour into the case and bake for {time}, until golden and just set. Cool for {time2} before slicing."
   tips: "Grate the crumbs from a day-old white loaf: the dried, packet kind sets hard."
 es:
-  title: Tarta inglesa treacle
+  title: "Tarta de melaza inglesa (treacle tart)"
   aka: [tarta de melaza]
-  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
-  fill: "Entibia {el syrup}. Fuera del fuego, añade la ralladura {del lemon}, exprime la fruta encima e incorpora {el breadcrumbs+egg}."
+  blind: "Forra un molde de {pan 23} con {el pastry}. Cubre la base con papel de horno, pon peso encima y hornéala {time}. Retira el papel y el peso y hornea {time2} más."
+  fill: "Calienta ligeramente {el syrup}. Fuera del fuego, añade la ralladura y el zumo {del lemon} e incorpora {el breadcrumbs+egg}."
   bake: "Vierte el relleno en la base y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
-  tips: "Ralla la miga de un pan blanco del día anterior: el seco de paquete deja duro el relleno."
+  tips: "Ralla en casa la miga de un pan blanco del día anterior: con el que se vende ya rallado, el relleno queda duro."
 pt:
   title: Treacle tart inglesa
   aka: [torta de melaço]
@@ -33,10 +33,10 @@ pt:
 fr:
   title: Tarte anglaise au golden syrup
   aka: [tarte à la mélasse]
-  blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
+  blind: "Foncez un moule de {pan 23} avec {le pastry}. Couvrez de papier cuisson et de billes de cuisson, faites cuire à blanc {time}, puis {time2} à découvert."
   fill: "Tiédissez {le syrup}. Hors du feu, ajoutez le zeste et le jus {du lemon}, puis {le breadcrumbs+egg}."
-  bake: "Versez sur le fond et enfournez {time}, jusqu'à ce que la garniture soit dorée et juste prise. Attendez {time2} avant de couper."
-  tips: "Émiettez la mie d'un pain blanc de la veille : la version sèche en paquet durcit la garniture."
+  bake: "Versez la garniture sur la pâte précuite et enfournez {time}, jusqu'à ce qu'elle soit dorée et juste prise. Attendez {time2} avant de couper la tarte."
+  tips: "Préparez vous-même {le breadcrumbs} avec la mie d'un pain blanc de la veille : celle du commerce, trop sèche, durcit la garniture."
 de:
   title: Englische Siruptarte
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} backen."

@@ -31,8 +31,8 @@ pt:
   title: Bolo Victoria
   mix: "Bata {o butter+sugar} por {time}, até clarear. Junte {o egg} aos poucos e incorpore {o flour+powder} com delicadeza."
   bake: "Divida a massa entre duas formas forradas de {pan 20} e asse por {time}, até os bolos dourarem e ficarem elásticos ao toque. Desenforme e deixe esfriar por {time2}."
-  fill: "Cubra um dos discos com {o jam}[ e {o cream} em ponto de chantili] e ponha o outro por cima.[ Polvilhe com {o icing}.]"
-  tips: "Use tudo em temperatura ambiente para a massa não talhar."
+  fill: "Cubra um dos discos com {o jam}[ e {o cream} {cream=batido} em ponto de chantili] e ponha o outro disco por cima.[ Polvilhe com {o icing}.]"
+  tips: "Use os ingredientes da massa em temperatura ambiente, para que ela não talhe."
 fr:
   title: Victoria sponge cake
   aka: [gâteau Victoria]

@@ -19,10 +19,10 @@ en:
   tips: "Cook one first and break it open: if it is dark outside and doughy inside, lower the heat."
 es:
   title: Pastelitos galeses
-  dough: "Frota {el butter} con {el flour+spice}. Añade {el currant} y tres cuartos {del sugar}, y liga con {el egg}."
-  cut: "Estira la masa a {7 mm} y corta discos de {6 cm}."
-  griddle: "Hazlos por tandas en una sartén gruesa apenas engrasada, a fuego medio-bajo, {time} por lado, hasta que se doren. Espolvoréalos con el resto {del sugar}."
-  tips: "Haz uno de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
+  dough: "Mezcla {el butter} con {el flour+spice} con la punta de los dedos, hasta obtener una textura arenosa. Añade {el currant} y tres cuartas partes {del sugar}. Incorpora {el egg} y une la masa."
+  cut: "Estira la masa hasta que tenga {7 mm} de grosor y corta discos de {6 cm}."
+  griddle: "Cocina los pastelitos por tandas en una sartén de fondo grueso ligeramente engrasada, a fuego medio-bajo, {time} por lado, hasta que se doren. Espolvoréalos con el resto {del sugar}."
+  tips: "Haz un pastelito de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
 pt:
   title: Bolinhos galeses
   dough: "Com a ponta dos dedos, misture {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar}. Acrescente {o egg} e amasse só até dar liga."

@@ -20,10 +20,10 @@ en:
 es:
   title: Yorkshire pudding
   aka: [pudin de Yorkshire]
-  batter: "Bate {el egg} con {el flour+salt} hasta que no haya grumos y añade {el milk} poco a poco. Deja reposar {time2} en una jarra."
-  heat: "Reparte {el fat} en los huecos de un molde para muffins, a razón de una cucharadita por hueco, y caliéntalo {time} en el horno."
-  bake: "Con rapidez y cuidado, llena cada hueco hasta la mitad. Hornea {time} sin abrir, hasta que suban y se doren bien."
-  tips: "La masa debe chisporrotear al caer en el molde, o no subirá."
+  batter: "Bate {el egg} con {el flour+salt} hasta que no haya grumos y añade {el milk} poco a poco. Pasa la masa a una jarra y déjala reposar {time2}."
+  heat: "Reparte {el fat} en un molde para muffins, a razón de una cucharadita por hueco, y calienta el molde {time} en el horno."
+  bake: "Rápidamente, pero con cuidado, llena de masa cada hueco hasta la mitad. Hornea {time} sin abrir el horno, hasta que los puddings suban y se doren bien."
+  tips: "La masa debe chisporrotear al caer en el molde; de lo contrario, no subirá."
 pt:
   title: Yorkshire pudding
   aka: [pudim de Yorkshire]

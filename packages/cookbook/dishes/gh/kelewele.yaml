@@ -22,9 +22,9 @@ en:
 es:
   title: Kelewele
   aka: [plátano frito picante]
-  coat: "Maja {el ginger+onion+cayenne+nutmeg+salt}, mezcla con {el plantain} y deja reposar {time}."
-  fry: "Fríe los trozos por tandas, dándoles la vuelta, hasta que los bordes estén oscuros y caramelizados. Escurre sobre papel."
-  tips: "La piel debe estar amarilla y con muchas manchas negras."
+  coat: "Maja {el ginger+onion+cayenne+nutmeg+salt}. Mezcla este adobo con {el plantain} y deja reposar {time}."
+  fry: "Fríe {el plantain} por tandas, {plantain=dándole/dándoles} la vuelta, hasta que los bordes estén oscuros y caramelizados. {plantain=Escúrrelo} sobre papel de cocina."
+  tips: "Elige {plantain.pl} con la piel amarilla y muchas manchas negras."
   serve: "Caliente, con un puñado de {peanut}."
 pt:
   title: Kelewele

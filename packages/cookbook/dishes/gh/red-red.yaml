@@ -37,10 +37,10 @@ pt:
   tips: "Escolha frutas de casca quase preta: fritas, ficam macias e doces, em contraste com o picante."
 fr:
   title: Red red ghanéen
-  fry: "Faites fondre {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt} et cuisez {time2}, jusqu'à ce que l'huile remonte."
-  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en écrasant quelques cuillerées pour lier."
-  brown: "Pendant ce temps, dorez {le plantain} {time} sur les deux faces dans {le oil}, et servez à côté."
-  tips: "Choisissez des fruits à la peau presque noire : frits, ils sont fondants et adoucissent le piquant."
+  fry: "Faites revenir {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt}, puis laissez cuire {time2}, jusqu'à ce que l'huile remonte à la surface."
+  simmer: "Ajoutez {le beans+water}, puis laissez mijoter {time}, en écrasant quelques cuillerées {de beans} pour lier la sauce."
+  brown: "Pendant ce temps, faites dorer {le plantain} {time} sur les deux faces dans {le oil}. {plantain=Servez-le} en accompagnement."
+  tips: "Choisissez {du plantain.pl} à la peau presque noire : une fois frites, elles sont fondantes et adoucissent le piquant du plat."
 de:
   title: Red-Red aus Ghana
   fry: "{Den onion+ginger+hot} {im palm} bei mittlerer Hitze {time} dünsten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."

@@ -25,16 +25,16 @@ en:
 es:
   title: "Fasolada"
   aka: [sopa griega de alubias, sopa griega de frijoles]
-  boil: "Cubre {el beans} con agua limpia, hierve {time} a fuego fuerte y escurre."
-  simmer: "{beans=Devuélvelo} a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave y a medio tapar, hasta que todo esté tierno."
-  thicken: "Añade {el paste+oil+salt+chilli}. Cuece {time} a fuego medio sin tapar, removiendo de vez en cuando, hasta que el caldo ligue."
+  boil: "Cubre {el beans} con agua limpia, {beans=hiérvelo} {time} a fuego fuerte y {beans=escúrrelo}."
+  simmer: "{beans=Devuélvelo} a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave, con la olla medio tapada, hasta que todo esté tierno."
+  thicken: "Añade {el paste+oil+salt+chilli}. Cuece {time} a fuego medio sin tapar, removiendo de vez en cuando, hasta que el caldo espese."
   tips: "Añade {el tomato-paste} solo al final: la acidez retrasa la cocción."
   serve: "Con {olive}, {feta} y {bread}."
 pt:
   title: "Fasolada"
   aka: [sopa grega de feijão branco]
   boil: "Cubra {o beans} com água limpa, ferva em fogo alto por {time} e escorra."
-  simmer: "Leve de novo à panela com {o water+carrot+celery+onion}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciar."
+  simmer: "Devolva {o beans} à panela, com {o water+carrot+celery+onion}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até os grãos ficarem macios."
   thicken: "Junte {o paste+oil+salt+chilli}. Deixe ferver sem tampa por {time} em fogo médio, mexendo de vez em quando, até a sopa ficar cremosa."
   tips: "Só junte {o tomato-paste} no fim: com a acidez, os grãos demoram a amaciar."
   serve: "Com {olive}, {feta} e {bread}."
@@ -79,7 +79,7 @@ variants:
       simmer: "Hierve {el water} con {el carrot+celery+onion} {time} con la olla tapada. Añade {el beans} y aplasta una parte."
     pt:
       title: "Fasolada rápida"
-      simmer: "Ferva {o water} com {o carrot+celery+onion} por {time}, com tampa. Junte {o beans} e esmague uma parte."
+      simmer: "Ferva {o water} com {o carrot+celery+onion} por {time}, com a panela tampada. Junte {o beans} e amasse parte dos grãos."
     fr:
       title: "Fasolada express"
       simmer: "Faites bouillir {le water} avec {le carrot+celery+onion} {time} à couvert. Ajoutez {le beans} et écrasez-en une partie."

@@ -27,9 +27,9 @@ en:
 es:
   title: "Gemista"
   aka: [verduras rellenas a la griega, tomates rellenos griegos]
-  hollow: "Corta una tapa {al tomato+sweet} y vacía el interior. Desecha las semillas secas y tritura la pulpa jugosa."
+  hollow: "Corta la parte superior {del tomato+sweet} y resérvala para usarla como tapa. Vacía las verduras, desecha las semillas {del sweet} y tritura la pulpa {del tomato}."
   filling: "Sofríe {el onion+garlic} en la mitad {del oil} {time}. Añade {el rice}, casi toda la pulpa, la mitad {del water} y la mayor parte {del salt}. Cuece {time2} e incorpora {el parsley+mint}."
-  stuff: "Rellena las verduras hasta tres cuartos, tápalas y colócalas en una fuente[ con {el potato} en los huecos]. Reparte por encima la pulpa, el agua, el aceite y la sal restantes."
+  stuff: "Rellena las verduras hasta tres cuartos de su altura, ponles su tapa y colócalas en una fuente[, con {el potato} en los huecos]. Reparte por encima la pulpa, el agua, el aceite y la sal restantes."
   bake: "Cubre con papel de aluminio y hornea {time}. Destapa y hornea {time2} más, hasta que el relleno esté tierno y la superficie dorada."
   tips: "Las verduras rellenas están mejor a temperatura ambiente o al día siguiente."
 pt:
@@ -43,10 +43,10 @@ pt:
 fr:
   title: "Gemista"
   aka: [légumes farcis à la grecque, tomates farcies au riz]
-  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez les légumes. Jetez les graines sèches et mixez la pulpe."
+  hollow: "Découpez un chapeau sur {le tomato+sweet}, puis évidez les légumes. Jetez les graines {du sweet} et mixez la pulpe {du tomato}."
   filling: "Faites fondre {le onion+garlic} {time} dans la moitié {du oil}. Ajoutez {le rice}, presque toute la pulpe, la moitié {du water} et presque tout {le salt}. Laissez mijoter {time2} et incorporez {le parsley+mint}."
-  stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez-les dans un plat[ avec {le potato} dans les creux]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
-  bake: "Couvrez d'aluminium et enfournez {time}. Découvrez et poursuivez {time2}, jusqu'à ce que la farce soit tendre et le dessus doré."
+  stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez le tout dans un plat[, en glissant {le potato} dans les intervalles]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
+  bake: "Couvrez de papier d'aluminium et enfournez {time}. Découvrez et poursuivez la cuisson {time2}, jusqu'à ce que la farce soit tendre et le dessus doré."
   tips: "Ces légumes farcis sont meilleurs à température ambiante, ou le lendemain."
 de:
   title: "Gemista"

@@ -32,8 +32,8 @@ es:
   marinate: "Mezcla {el meat} con {el garlic+oregano+paprika+cumin+vinegar+oil+salt}. Tapa y refrigera {time}."
   fry: "Dora la carne en dos tandas en una sartén muy caliente, {time} cada una, hasta que los bordes estén crujientes y no queden partes rosadas. Córtala en tiras finas."
   warm: "Calienta {el pitta} por ambos lados en la grasa de la sartén."
-  wrap: "Unta con {el tzatziki}, rellena con la carne y con {el tomato+onion}, y enrolla bien apretado en papel."
-  tips: "La carne a medio congelar se corta fina con más facilidad."
+  wrap: "Unta {el pitta} con {el tzatziki} y {pitta=rellénalo} con la carne, {el tomato+onion}. {pitta=Enróllalo} apretando bien y {pitta=envuélvelo} en papel."
+  tips: "Si la carne está medio congelada, es más fácil cortarla en láminas finas."
 pt:
   title: "Gyros"
   aka: [churrasco grego, gyros de frango]

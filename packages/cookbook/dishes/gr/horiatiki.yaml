@@ -31,7 +31,7 @@ es:
   serve: "Con {bread} para mojar."
 pt:
   title: "Salada grega"
-  toss: "Misture com cuidado {o tomato+cucumber+onion+sweet} com {o salt+vinegar} em uma travessa. Deixe descansar por {time}, para soltar líquido."
+  toss: "Em uma travessa, misture com cuidado {o tomato+cucumber+onion+sweet}. Tempere com {o salt+vinegar} e deixe descansar por {time}, para que os legumes soltem um pouco de líquido."
   top: "Junte {o olive} e ponha {o feta} por cima, em um só pedaço. Regue com {o oil} e polvilhe com {o oregano}."
   tips: "Use os legumes em temperatura ambiente, nunca gelados."
   serve: "Com {bread} para aproveitar o molho."

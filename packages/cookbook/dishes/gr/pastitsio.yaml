@@ -31,11 +31,11 @@ en:
 es:
   title: "Pastitsio"
   aka: [pasticho griego, lasaña griega]
-  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon}[, {el allspice}] y la mitad {del salt}. Cuece {time2}, hasta que espese."
-  white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, deja templar y añade {el egg}, la sal restante y la mitad {del cheese}."
-  layer: "Mezcla {el pasta} con un cucharón de esta salsa. En una fuente de {pan 23x33}, pon la mitad, luego la carne y encima la otra mitad. Cubre con el resto de la salsa y del queso."
-  bake: "Hornea {time}, hasta que cuaje y se dore. Deja reposar {time2} antes de cortar."
-  tips: "Reduce la carne hasta que quede casi seca y las capas se mantendrán."
+  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que la carne pierda el color rosado. Añade {el tomato}, {el cinnamon}[, {el allspice}] y la mitad {del salt}. Cuece {time2}, hasta que el sofrito espese."
+  white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando la salsa espese, déjala templar y añade {el egg}, la sal restante y la mitad {del cheese}."
+  layer: "Mezcla {el pasta} con un cucharón de esta salsa. En una fuente de {pan 23x33}, pon la mitad {del pasta}, luego la carne y encima la otra mitad. Cubre con el resto de la salsa y del queso."
+  bake: "Hornea {time}, hasta que la superficie cuaje y se dore. Deja reposar {time2} antes de cortar."
+  tips: "Cocina la carne hasta que apenas le quede líquido: así las capas no se desmoronarán al cortar."
 pt:
   title: "Pastitsio"
   aka: [lasanha grega, macarrão de forno grego]

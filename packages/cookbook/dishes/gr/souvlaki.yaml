@@ -30,7 +30,7 @@ es:
   grill: "Asa las brochetas {time}, girándolas a menudo, hasta que los bordes se tuesten y el interior esté hecho, sin partes rosadas."
   finish: "Riega con el aliño reservado y deja reposar {time}."
   tips: "Remoja las brochetas de madera para que no se quemen."
-  serve: "Con {pitta}, {tzatziki}, {tomato} y {onion}."
+  serve: "Con {pitta.sg}, {tzatziki}, {tomato.sg} y {onion.sg}."
 pt:
   title: "Souvlaki"
   aka: [espetinho grego, espetadas gregas, souvlaki de frango]

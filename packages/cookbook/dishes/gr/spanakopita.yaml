@@ -34,11 +34,11 @@ es:
 pt:
   title: "Spanakopita"
   aka: [torta grega de espinafre, folhado grego de espinafres]
-  wilt: "Refogue {o onion} em um pouco {do oil} por {time}. Junte {o spinach} e mexa até murchar, deixe amornar em um escorredor e esprema bem."
-  fill: "Misture a verdura com {o cheese+binder+dill+pepper}."
-  layer: "Forre uma forma untada de {pan 23x33} com metade {do filo}, pincelando cada folha com azeite e deixando sobrar nas bordas. Recheie, dobre as sobras e cubra com as outras folhas, também pinceladas."
+  wilt: "Refogue {o onion} em um pouco {do oil} por {time}. Junte {o spinach} e mexa até {spinach=murchar/murcharem}. Deixe o refogado amornar em um escorredor e esprema-o bem."
+  fill: "Misture o refogado com {o cheese+binder+dill+pepper}."
+  layer: "Forre uma forma untada de {pan 23x33} com metade {do filo}, pincelando cada folha com azeite e deixando a massa ultrapassar as bordas. Espalhe o recheio, dobre as sobras de massa sobre ele e cubra com as outras folhas, também pinceladas."
   bake: "Risque quadrados na superfície e borrife com água. Asse na parte baixa do forno por {time}, até dourar bem, e espere {time2} sem cobrir."
-  tips: "Mantenha as folhas sob um pano molhado e torcido, porque secam depressa."
+  tips: "Mantenha as folhas de massa sob um pano úmido, porque elas secam depressa."
 fr:
   title: "Spanakopita"
   aka: [feuilleté grec aux épinards, tourte épinards feta]
@@ -79,7 +79,7 @@ variants:
       fill: "Frota {el leek} con {el salt} hasta que {leek=se ablande/ablanden}. {leek=Mézclalo} con la verdura escurrida y añade {el semolina+dill+pepper}."
     pt:
       title: "Spanakopita da Quaresma"
-      fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura e junte {o semolina+dill+pepper}."
+      fill: "Esfregue {o leek} com {o salt} até {leek=murchar/murcharem}. Junte o refogado, {o semolina+dill+pepper} e misture."
     fr:
       title: "Spanakopita de carême"
       fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, puis ajoutez {le semolina+dill+pepper}."

@@ -28,11 +28,11 @@ en:
   serve: "With {rice}."
 es:
   title: "Pepián de pollo"
-  simmer: "Cocina {el chicken} en {el water} con {el salt} {time}, espumando."
+  simmer: "Cocina {el chicken} en {el water} con {el salt} durante {time}, retirando la espuma que se forme."
   char: "Tuesta en seco {el pepita+sesame} hasta que se doren; después, tuesta {el chilli+tortilla} solo un instante. Asa {el tomato+tomatillo+onion} hasta que aparezcan manchas negras."
-  blend: "Tritura todo lo tostado con dos cucharones del líquido, hasta tener un recado fino."
-  finish: "Viértelo en la olla con {el potato+chayote}. Cocina {time} a fuego suave, hasta que espese y la carne esté bien cocida."
-  tips: "Mueve las semillas sin parar: si se queman, amargan."
+  blend: "Tritura los ingredientes tostados y asados con dos cucharones del caldo de cocción, hasta obtener una salsa fina (el recado)."
+  finish: "Vierte la salsa en la olla y añade {el potato+chayote}. Cocina {time} a fuego suave, hasta que el guiso espese y la carne esté bien cocida."
+  tips: "Remueve las semillas sin parar mientras las tuestas: si se queman, amargan."
   serve: "Con {rice}."
 pt:
   title: "Pepián de frango"

@@ -21,11 +21,11 @@ en:
   tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
 es:
   title: "Rellenitos guatemaltecos"
-  boil: "Trocea {el plantain} y hierve los trozos {time} con cáscara. Pélalos, aplástalos y déjalos enfriar."
-  paste: "Tritura {el beans} con {el cinnamon} y dos tercios {del sugar}. Remueve a fuego medio[ con {el chocolate}] hasta tener una pasta firme."
-  shape: "Aplana bolas de la masa, pon una cucharadita de relleno y cierra en forma de óvalo."
-  fry: "Fríelos en {el oil} {time} a fuego medio, girándolos, hasta que se doren. Espolvoréalos con el azúcar restante."
-  tips: "Elige fruta amarilla con pintas: si está más madura, la masa queda blanda."
+  boil: "Trocea {el plantain} y hierve los trozos con cáscara {time}. Pélalos, aplástalos hasta obtener una masa y déjala enfriar."
+  paste: "Para el relleno, tritura {el beans} con {el cinnamon} y dos tercios {del sugar}. Cocina este puré a fuego medio[ con {el chocolate}], removiendo, hasta obtener una pasta firme."
+  shape: "Forma bolas con la masa y aplánalas. Pon una cucharadita de relleno en cada una y ciérralas dándoles forma ovalada."
+  fry: "Fríe los rellenitos en {el oil} {time} a fuego medio, dándoles la vuelta, hasta que se doren. Espolvoréalos con el azúcar restante."
+  tips: "Elige {plantain.pl} de cáscara amarilla con pintas negras: si están más maduros, la masa queda blanda."
 pt:
   title: "Rellenitos da Guatemala"
   boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."

@@ -25,8 +25,8 @@ es:
   title: Baleadas
   aka: [baleadas hondureñas]
   dough: "Amasa {el flour+baking-powder+salt+water+oil} {time}, hasta que la masa esté suave. Forma dos bolas por persona, tapa y deja reposar {time2}."
-  cook: "Estira cada una a {20 cm} y cocínala en un comal caliente, {time} por lado, hasta que se ampolle. Guárdalas en un paño."
-  fill: "Calienta {el beans} y unta una capa en una mitad de cada tortilla. Agrega {el cream+cheese+avocado} y dobla."
+  cook: "Estira cada bola hasta formar una tortilla de {20 cm} y cocínala en un comal caliente, {time} por lado, hasta que le salgan burbujas. Guarda las tortillas envueltas en un paño."
+  fill: "Calienta {el beans} y extiende una capa sobre la mitad de cada tortilla. Agrega {el cream+cheese+avocado} y dobla las tortillas."
   tips: "Para el desayuno, agrega {egg.pl} revueltos."
 pt:
   title: Baleadas

@@ -35,9 +35,9 @@ pt:
   aka: [pão frito húngaro]
   knead: "Sove {o flour+yeast+water+sugar+salt} por {time}, até obter uma massa mole e pegajosa."
   stretch: "Com as mãos untadas, estenda a massa em discos de {18 cm}, finos no centro e de borda grossa."
-  fry: "Frite um de cada vez, {time} de cada lado, até inchar e dourar. Escorra."
+  fry: "Frite um disco de cada vez, por {time} de cada lado, até inchar e dourar. Escorra."
   top: "Misture {o garlic} com um pouco de água e pincele os lángos.[ Cubra com {o cream+cheese}.]"
-  tips: "Coma na hora, enquanto estão crocantes."
+  tips: "Sirva os lángos na hora, enquanto estão crocantes."
 fr:
   title: Lángos hongrois
   knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, jusqu'à obtenir une pâte molle et collante."

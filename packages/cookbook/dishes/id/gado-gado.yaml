@@ -29,7 +29,7 @@ en:
 es:
   title: "Gado-gado"
   aka: [ensalada indonesia]
-  blanch: "Hierve {el bean} {time}, añade {el cabbage+sprout} y deja {time2} más. Refresca y escurre bien."
+  blanch: "Hierve {el bean} {time}, añade {el cabbage+sprout} y cuece {time2} más. Pasa las verduras por agua fría y escúrrelas bien."
   fry: "Dora {el tofu} en {el oil} {time} a fuego medio-alto."
   sauce: "Bate {el peanut+garlic+chilli+sugar+lime+salt} con {el water} hasta tener una salsa espesa pero fluida. Reparte en platos las verduras y {el tofu}[, con {el egg} en mitades,] y riega con la salsa."
   tips: "La salsa espesa al reposar: aligérala con más agua caliente."

@@ -26,17 +26,17 @@ en:
 es:
   title: "Mie goreng"
   aka: [fideos fritos indonesios]
-  fry: "Mezcla {el noodles} con {el kecap+soy}. Dora {el shallot+garlic+chilli} con {el oil} en un wok.[ Añade {el chicken} y saltea hasta que se haga por dentro.]"
-  veg: "[Haz un hueco y revuelve {el egg}. ]Agrega {el cabbage+carrot} y saltea {time} a fuego fuerte."
+  fry: "Mezcla {el noodles} con {el kecap+soy}. Dora {el shallot+garlic+chilli} en un wok con {el oil}.[ Añade {el chicken} y {chicken=saltéalo} hasta que {chicken=esté hecho} por dentro.]"
+  veg: "[Haz un hueco en el centro del wok, vierte {el egg} y {egg=revuélvelo}. ]Agrega {el cabbage+carrot} y saltea {time} a fuego fuerte."
   toss: "Incorpora {el noodles} y saltea {time}, hasta que la salsa se caramelice un poco."
   tips: "Si aderezas la pasta antes de saltearla, toma un color uniforme."
 pt:
   title: "Mie goreng"
   aka: [macarrão frito indonésio]
   fry: "Misture {o noodles} com {o kecap+soy}. Doure {o shallot+garlic+chilli} {no oil} em uma wok.[ Junte {o chicken} e salteie até cozinhar por completo.]"
-  veg: "[Abra um espaço e mexa {o egg}. ]Acrescente {o cabbage+carrot} e salteie por {time} em fogo alto."
+  veg: "[Abra um espaço no centro da panela, despeje {o egg} e mexa até firmar. ]Acrescente {o cabbage+carrot} e salteie por {time} em fogo alto."
   toss: "Junte {o noodles} e mexa por {time}, até o molho caramelizar um pouco."
-  tips: "Temperar a massa antes de saltear deixa a cor uniforme."
+  tips: "Tempere a massa antes de salteá-la, para que fique com uma cor uniforme."
 fr:
   title: "Mie goreng"
   aka: [nouilles sautées indonésiennes]

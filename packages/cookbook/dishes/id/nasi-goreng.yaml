@@ -28,10 +28,10 @@ en:
 es:
   title: "Nasi goreng"
   aka: [arroz frito indonesio]
-  pound: "Machaca o tritura {el shallot+garlic+chilli+paste+salt}."
-  fry: "Sofríe el majado con {el oil} en un wok a fuego medio, hasta que desprenda su aroma.[ Añade {el chicken} y saltea hasta que se haga por dentro.]"
+  pound: "Machaca o tritura {el shallot+garlic+chilli+paste+salt} hasta obtener una pasta."
+  fry: "Sofríe esta pasta con {el oil} en un wok a fuego medio, hasta que desprenda su aroma.[ Añade {el chicken} y {chicken=saltéalo} hasta que {chicken=esté} bien {chicken=cocido}.]"
   toss: "Sube el fuego, agrega {el rice+kecap} y saltea {time}, hasta que todo esté muy caliente y de color uniforme."
-  top: "Deja que se tueste un poco y reparte en platos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
+  top: "Deja que el arroz se tueste un poco y repártelo en los platos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   tips: "El arroz frío de la nevera queda suelto; el recién hecho se apelmaza."
   serve: "Con rodajas de {cucumber.sg} y {tomato.sg}."
 pt:
@@ -47,10 +47,10 @@ fr:
   title: "Nasi goreng"
   aka: [riz frit indonésien]
   pound: "Pilez ou mixez {le shallot+garlic+chilli+paste+salt}."
-  fry: "Faites revenir cette pâte au wok dans {le oil}, à feu moyen, jusqu'à ce qu'elle embaume.[ Ajoutez {le chicken} et faites sauter jusqu'à cuisson complète.]"
-  toss: "À feu vif, ajoutez {le rice+kecap} et remuez {time}, jusqu'à ce que tout soit brun et brûlant."
-  top: "Laissez attacher un peu, puis dressez.[ Cuisez {le egg} au plat et garnissez-en chaque assiette.]"
-  tips: "Le riz bien froid s'égrène ; tout juste cuit, il s'écrase."
+  fry: "Dans un wok, faites revenir cette pâte dans {le oil}, à feu moyen, jusqu'à ce qu'elle embaume.[ Ajoutez {le chicken} et {chicken=faites-le} sauter jusqu'à cuisson complète.]"
+  toss: "À feu vif, ajoutez {le rice+kecap}, puis remuez {time}, jusqu'à ce que le riz soit uniformément coloré et bien chaud."
+  top: "Laissez le riz attacher légèrement, puis répartissez-le dans les assiettes.[ Faites cuire {le egg} au plat et {egg=déposez-le} sur le riz.]"
+  tips: "Utilisez du riz bien froid : ses grains se détachent, alors que le riz tout juste cuit s'écrase."
   serve: "Avec des rondelles {de cucumber.sg} et {de tomato.sg}."
 de:
   title: "Nasi Goreng"

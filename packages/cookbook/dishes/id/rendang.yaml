@@ -31,10 +31,10 @@ en:
 es:
   title: "Rendang de carne"
   aka: [rendang de ternera]
-  paste: "Tritura {el shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Sofríe la pasta {time} con {el oil} en una olla ancha y gruesa."
-  simmer: "Añade {el beef+coconut+grass+leaf+salt}. Cuece {time} sin tapa, a fuego suave y removiendo a ratos, hasta que espese y suelte el aceite."
-  dry-fry: "[Tuesta bien {el dry}, {dry=machácalo} hasta obtener una pasta e incorpórala. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa, oscura y casi seca."
-  tips: "Si se seca antes de que la carne se ablande, añade un poco de agua caliente."
+  paste: "Tritura {el shallot+garlic+chilli+ginger+galangal+coriander+turmeric} hasta obtener una pasta. Sofríela {time} con {el oil} en una olla ancha de fondo grueso."
+  simmer: "Añade {el beef+coconut+grass+leaf+salt}. Cuece {time} sin tapa, a fuego suave y removiendo de vez en cuando, hasta que la salsa espese y el aceite se separe."
+  dry-fry: "[Tuesta bien {el dry}, {dry=machácalo} hasta obtener una pasta y añádela a la olla. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa quede oscura y casi seca."
+  tips: "Si la salsa se seca antes de que la carne esté tierna, añade un poco de agua caliente."
   serve: "Con {rice}."
 pt:
   title: "Rendang de carne"
@@ -46,10 +46,10 @@ pt:
 fr:
   title: "Bœuf rendang"
   aka: [rendang de bœuf]
-  paste: "Mixez {le shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Faites revenir cette pâte {time} dans {le oil}, dans une large cocotte."
-  simmer: "Ajoutez {le beef+coconut+grass+leaf+salt}. Laissez mijoter {time} à découvert, en remuant parfois, jusqu'à ce que l'huile se sépare."
-  dry-fry: "[Faites bien brunir {le dry} à sec, pilez et incorporez. ]Poursuivez la cuisson {time} en remuant souvent, jusqu'à ce que la viande soit fondante et la sauce sombre, presque sèche."
-  tips: "Si le fond sèche trop tôt, ajoutez un peu d'eau chaude."
+  paste: "Mixez {le shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Dans une large cocotte, faites revenir cette pâte {time} dans {le oil}."
+  simmer: "Ajoutez {le beef+coconut+grass+leaf+salt}. Laissez mijoter {time} à découvert, en remuant de temps en temps, jusqu'à ce que l'huile remonte à la surface."
+  dry-fry: "[Faites bien brunir {le dry} à sec, {dry=pilez-le} et {dry=ajoutez-le} dans la cocotte. ]Poursuivez la cuisson {time} en remuant souvent, jusqu'à ce que la viande soit fondante et la sauce sombre, presque sèche."
+  tips: "Si la sauce réduit trop vite, ajoutez un peu d'eau chaude."
   serve: "Avec {du rice}."
 de:
   title: "Rindfleisch-Rendang"

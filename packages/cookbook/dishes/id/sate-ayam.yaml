@@ -28,9 +28,9 @@ en:
 es:
   title: "Satay de pollo"
   aka: [pollo satay, brochetas satay]
-  marinate: "Mezcla {el chicken} con {el coriander+salt}, más la mitad {del kecap+garlic+oil}. Refrigera {time} y remoja unas brochetas de madera."
-  sauce: "Sofríe {el shallot+chilli} {time} con el resto {del garlic+oil}. Añade {el peanut+water}, más el resto {del kecap}, cuece {time2}, hasta que la salsa esté cremosa, y agrega {el lime}."
-  grill: "Ensarta la carne y ásala {time} a la brasa o a la plancha, girándola, hasta que esté tostada y bien hecha. Sirve con la salsa."
+  marinate: "Sazona {el chicken} con {el coriander+salt} y {chicken=mézclalo} con la mitad {del kecap+garlic+oil}. Refrigera {time} y, mientras tanto, remoja en agua unas brochetas de madera."
+  sauce: "Sofríe {el shallot+chilli} {time} con el resto {del garlic+oil}. Añade {el peanut}, {el water} y el resto {del kecap}. Cuece {time2}, hasta que la salsa esté cremosa, y agrega {el lime}."
+  grill: "Ensarta la carne en las brochetas y ásala {time} a la brasa o a la plancha, girándola de vez en cuando, hasta que esté dorada y bien hecha. Sírvela con la salsa."
   tips: "Los trozos pequeños quedan más jugosos, porque se hacen enseguida."
   serve: "Con {rice} y {cucumber.sg}."
 pt:

@@ -23,10 +23,10 @@ en:
   tips: "If it tastes too bitter, add a pinch of {brown-sugar}."
 es:
   title: "Estofado irlandés de {beef} con {stout}"
-  brown: "Sazona {el beef} con {el salt} y dora la carne por tandas en una olla con {el oil}, {time} en total. Retira."
-  base: "Sofríe {el onion} {time} en la olla. Añade {el flour+paste}, luego {el stout}, raspando el fondo."
-  simmer: "Devuelve la carne a la olla con {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna, y {time2} más sin tapa."
-  tips: "Si amarga demasiado, añade una pizca de {brown-sugar}."
+  brown: "Sazona {el beef} con {el salt} y {beef=dóralo} por tandas en una olla con {el oil}, {time} en total. {beef=Retíralo} de la olla."
+  base: "Sofríe {el onion} {time} en la misma olla. Añade {el flour+paste}; luego vierte {el stout} y raspa bien el fondo."
+  simmer: "Devuelve la carne a la olla y añade {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que la carne esté tierna. Destapa y cuece {time2} más."
+  tips: "Si la salsa queda demasiado amarga, añade una pizca de {brown-sugar}."
 pt:
   title: Ensopado irlandês de carne com cerveja preta
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."

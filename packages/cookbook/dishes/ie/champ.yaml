@@ -17,9 +17,9 @@ en:
   tips: "Eat from the outside in, dipping each forkful in the pool of butter."
 es:
   title: Champ irlandés
-  infuse: "Mientras, cuece {el spring-onion} en {el milk} {time} a fuego suave y deja infusionar."
-  mash: "Aplasta bien {el potato}, incorpora la mezcla caliente y ajusta de {salt}. Sirve con {el butter} en un hueco en el centro."
-  tips: "Se come de fuera hacia dentro, mojando cada bocado en el centro."
+  infuse: "Mientras tanto, cuece {el spring-onion} en {el milk} {time} a fuego suave. Aparta del fuego y deja infusionar."
+  mash: "Aplasta bien {el potato}, incorpora {el milk} caliente con {el spring-onion} y ajusta de {salt}. Al servir, haz un hueco en el centro del puré y pon dentro {el butter}."
+  tips: "Se come desde el borde del plato hacia el centro, mojando cada bocado en {el butter}."
 pt:
   title: Champ irlandês
   infuse: "Enquanto isso, cozinhe {o spring-onion} {no milk} em fogo baixo por {time} e deixe em infusão."

@@ -20,16 +20,16 @@ en:
   tips: "Many Dubliners skip the browning and keep it pale."
 es:
   title: Coddle de Dublín
-  brown: "Dora ligeramente {el bacon+sausage} {time} en una olla gruesa y retira."
-  layer: "Coloca en capas {el onion}, las carnes y {el potato}, sazonando con {pepper}. Vierte {el stock}."
+  brown: "Dora ligeramente {el bacon+sausage} {time} en una olla de fondo grueso. Retira las carnes y resérvalas."
+  layer: "En la misma olla, coloca por capas {el onion}, las carnes y {el potato}, y sazona cada capa con {pepper}. Vierte {el stock}."
   simmer: "Tapa bien y cuece {time} a fuego muy suave, hasta que todo esté tierno y el caldo espese.[ Termina con {el parsley}.]"
-  tips: "Muchos dublineses no doran nada y lo dejan blanco."
+  tips: "Muchos dublineses no doran la carne, porque prefieren que el guiso quede blanco."
 pt:
   title: Coddle de Dublin
-  brown: "Doure de leve {o bacon+sausage} em uma panela grossa por {time} e retire."
-  layer: "Faça camadas com {o onion}, as carnes e {o potato}, temperando com {pepper}. Junte {o stock}."
-  simmer: "Feche bem e cozinhe em fogo baixo por {time}, até tudo ficar macio e o caldo engrossar.[ Finalize com {o parsley}.]"
-  tips: "Em Dublin, muita gente não doura nada e deixa o prato bem claro."
+  brown: "Doure de leve {o bacon+sausage} por {time}, em uma panela de fundo grosso. Retire e reserve."
+  layer: "Na mesma panela, faça camadas com {o onion}, as carnes e {o potato}, temperando com {pepper}. Junte {o stock}."
+  simmer: "Tampe bem e cozinhe em fogo baixo por {time}, até tudo ficar macio e o caldo engrossar.[ Finalize com {o parsley}.]"
+  tips: "Em Dublin, muita gente prefere não dourar as carnes, e o prato fica bem claro."
 fr:
   title: Coddle de Dublin
   brown: "Faites légèrement dorer {le bacon+sausage} {time} dans une cocotte, puis réservez."

@@ -17,8 +17,8 @@ en:
 es:
   title: Café irlandés
   stir: "Templa las copas con agua caliente y vacíalas. Disuelve {el sugar} en {el coffee} y añade {el whisky}."
-  float: "Bate {el cream} hasta que espese sin llegar a montar y vierte una capa sobre el dorso de una cuchara para que flote. No remuevas."
-  tips: "No dejes de endulzarlo: así la bebida es más densa y la capa de arriba flota. Para el sabor auténtico, elige un {whisky} irlandés."
+  float: "Bate {el cream} solo hasta que espese un poco y {cream=viértelo} despacio en cada copa, sobre el dorso de una cuchara, para que flote en la superficie. No remuevas."
+  tips: "No prescindas {del sugar}: hace que la bebida sea más densa y así {el cream} flota mejor. Para lograr el sabor auténtico, elige un {whisky} irlandés."
 pt:
   title: Café irlandês
   stir: "Aqueça as taças com água quente e esvazie-as. Dissolva {o sugar} {no coffee} e junte {o whisky}."
@@ -26,9 +26,9 @@ pt:
   tips: "Não deixe de adoçar: assim a bebida fica mais densa e o creme não afunda. Para um sabor autêntico, escolha um {whisky} irlandês."
 fr:
   title: Irish coffee
-  stir: "Chauffez des verres à pied à l'eau chaude et videz-les. Dissolvez {le sugar} dans {le coffee} et ajoutez {le whisky}."
-  float: "Fouettez à peine {le cream} et {cream=versez-le} sur le dos d'une cuillère pour former une couche. Ne remuez pas."
-  tips: "Ne renoncez pas à sucrer : la boisson devient plus dense et la couche du dessus flotte mieux. Pour un goût authentique, choisissez un {whisky} irlandais."
+  stir: "Réchauffez des verres à pied en les remplissant d'eau chaude, puis videz-les. Faites dissoudre {le sugar} dans {le coffee}, ajoutez {le whisky} et répartissez le tout dans les verres."
+  float: "Fouettez légèrement {le cream} et {cream=versez-le} sur le dos d'une cuillère pour former une couche à la surface. Ne remuez pas."
+  tips: "N'omettez pas {le sugar} : la boisson sucrée est plus dense et {le cream} y flotte mieux. Pour un goût authentique, choisissez un {whisky} irlandais."
 de:
   title: Irish Coffee
   stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen und {den whisky} zugeben."

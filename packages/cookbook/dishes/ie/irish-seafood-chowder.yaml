@@ -40,7 +40,7 @@ fr:
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."
   simmer: "Versez {le stock} peu à peu, ajoutez {le potato} et cuisez {time}, jusqu'à ce que les légumes soient tendres."
   poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans faire bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.] Assaisonnez avec {le salt+pepper}."
-  tips: "Gardez des morceaux assez gros et remuez à peine, sinon ils se défont."
+  tips: "Coupez le poisson en morceaux pas trop petits et remuez à peine, sinon ils se déferont."
 de:
   title: Irische Fischsuppe
   soften: "{Den leek} mit {dem butter} {time} dünsten und {den flour} einrühren."

@@ -22,9 +22,9 @@ es:
   tips: "Están aún mejor fritos a la mañana siguiente."
 pt:
   title: Farls irlandeses de batata
-  dough: "Amasse {o potato} com {o butter+salt} e incorpore {o flour} com a massa ainda morna. Estenda-a em discos de {8 mm} de espessura e corte-os em quartos."
-  cook: "Doure em uma frigideira grossa e seca, em fogo médio, por {time}, virando uma vez."
-  tips: "Ficam ainda melhores fritos na manhã seguinte."
+  dough: "Amasse {o potato} com {o butter+salt} e, com a mistura ainda morna, incorpore {o flour}. Abra a massa em discos de {8 mm} de espessura e corte cada um em quatro."
+  cook: "Doure os farls em uma frigideira de fundo grosso, sem gordura, em fogo médio, por {time}, virando-os uma vez."
+  tips: "Os farls ficam ainda melhores se forem fritos na manhã seguinte."
 fr:
   title: Farls irlandais à la pomme de terre
   dough: "Écrasez {le potato} avec {le butter+salt} et incorporez {le flour} à chaud. Étalez en disques de {8 mm} d'épaisseur et coupez-les en quartiers."

@@ -19,10 +19,10 @@ en:
 es:
   title: Pan de soda irlandés
   aka: [pan de soda]
-  mix: "Mezcla {el flour+soda+salt}. Añade {el buttermilk} y une con la mano, lo justo para formar una masa blanda."
-  shape: "Sin amasar, forma una hogaza de {4 cm} de alto en una bandeja enharinada y hazle una cruz profunda."
-  bake: "Hornea {time}, hasta que la base suene hueca. Deja enfriar {time2} sobre una rejilla."
-  tips: "Si lo envuelves en un paño al enfriar, la corteza queda más blanda."
+  mix: "Mezcla {el flour+soda+salt}. Añade {el buttermilk} y mezcla con la mano lo justo para formar una masa blanda."
+  shape: "Sin amasar, forma una hogaza de {4 cm} de alto en una bandeja enharinada y hazle un corte profundo en forma de cruz."
+  bake: "Hornea el pan {time}, hasta que suene hueco al golpearlo por debajo. Déjalo enfriar {time2} sobre una rejilla."
+  tips: "Si envuelves el pan en un paño mientras se enfría, la corteza quedará más blanda."
 pt:
   title: Pão de soda irlandês
   aka: [pão irlandês]

@@ -36,8 +36,8 @@ pt:
   aka: [curry de couve-flor]
   brown: "Doure {o potato+cauliflower} em metade {do oil}, em uma frigideira larga, por {time}. Retire."
   spice: "Refogue {o cumin+onion} no óleo restante por {time}. Junte {o ginger+hot+turmeric+tomato+salt} e cozinhe por {time2}."
-  steam: "Junte os legumes e cozinhe com tampa, em fogo baixo, por {time}, mexendo às vezes, até ficarem macios. Polvilhe com {o masala}."
-  tips: "É um prato seco: junte uma colher de água só se pegar no fundo."
+  steam: "Devolva {o potato+cauliflower} à frigideira, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os legumes ficarem macios. Polvilhe com {o masala}."
+  tips: "Este é um prato sem molho: só junte uma colher de água se os legumes começarem a pegar no fundo."
 fr:
   title: Aloo gobi
   aka: [curry de chou-fleur]

@@ -23,9 +23,9 @@ en:
   serve: "With {yogurt} and pickle."
 es:
   title: Aloo paratha
-  dough: "Amasa {el flour} con {el water} y la mitad {del salt} {time}. Tapa y deja reposar {time2}."
-  fill: "Aplasta {el potato} con {el masala}[, {el hot}][, {el cilantro}] y el resto de la sal, y deja enfriar. Envuelve bolas de relleno en discos de masa, cierra y estira con cuidado hasta {18 cm}."
-  cook: "Cocina cada pieza en una sartén seca y caliente hasta que le salgan manchas tostadas por ambos lados. Pinta con {el ghee} y dora cada cara."
+  dough: "Amasa {el flour} con {el water} y la mitad {del salt} durante {time}. Tapa la masa y déjala reposar {time2}."
+  fill: "Aplasta {el potato} con {el masala}[, {el hot}][, {el cilantro}] y el resto de la sal, y deja enfriar el relleno. Divide la masa en porciones y aplánalas. Pon una bola de relleno en cada una, ciérrala y estírala con cuidado hasta obtener un disco de {18 cm}."
+  cook: "Cocina cada paratha en una sartén caliente, sin grasa, hasta que le salgan manchas tostadas por ambos lados. Píntalo con {el ghee} y dóralo por las dos caras."
   serve: "Con {yogurt} y achar."
 pt:
   title: Aloo paratha

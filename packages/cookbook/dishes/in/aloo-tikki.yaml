@@ -23,7 +23,7 @@ es:
   title: Aloo tikki
   shape: "Amasa {el potato+starch+hot+ginger+masala+cilantro+salt} y forma discos de {15 mm} de grosor."
   fry: "Fríelos en {el oil} a fuego medio, {time} por lado y sin moverlos, hasta que tengan una costra dorada."
-  tips: "Hierve {el potato} con piel la víspera: una masa seca y fría no se rompe y se dora mejor."
+  tips: "Hierve {el potato} con piel el día anterior: si la masa está seca y fría, los tikkis no se rompen y se doran mejor."
   serve: "Con chutney verde, chutney de tamarindo y {yogurt}."
 pt:
   title: Aloo tikki

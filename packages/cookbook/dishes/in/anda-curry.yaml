@@ -24,8 +24,8 @@ en:
 es:
   title: Curry indio de huevos
   fry: "Dora {el onion} en {el oil} {time} a fuego medio-alto. Añade {el paste+turmeric+masala+cayenne}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
-  simmer: "Haz unos cortes en {el egg}, {egg=pásalo} a la salsa junto con {el water} y cuece {time}, regando de vez en cuando."
-  tips: "Para más sabor, pela, pincha y dora {el egg} en la sartén antes de que {egg=pase/pasen} a la salsa."
+  simmer: "Haz unos cortes superficiales en {el egg} y {egg=añádelo} a la salsa junto con {el water}. Cuece {time}, {egg=bañándolo} con la salsa de vez en cuando."
+  tips: "Para darle más sabor al curry, pincha {el egg} después de {egg=pelarlo} y {egg=dóralo} en la sartén antes de {egg=añadirlo} a la salsa."
 pt:
   title: "Anda curry (curry indiano de ovos)"
   aka: [curry de ovos, caril de ovos]

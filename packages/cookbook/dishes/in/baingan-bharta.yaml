@@ -24,10 +24,10 @@ en:
 es:
   title: Baingan bharta
   aka: [curry de berenjena]
-  char: "Pincha {el eggplant} y {eggplant=ásalo} {time} sobre la llama o bajo el grill, {eggplant=dándole/dándoles} vueltas, hasta que la piel esté negra. Deja templar, quita la piel y pica la pulpa."
+  char: "Pincha {el eggplant} y {eggplant=ásalo} {time} sobre la llama o bajo el grill, {eggplant=dándole/dándoles} vueltas, hasta que la piel esté negra. Deja que se {eggplant=entibie/entibien}, {eggplant=pélalo} y pica la pulpa."
   fry: "Sofríe {el cumin+onion+garlic+hot} en {el oil} {time}. Añade {el tomato+salt} y cocina {time2}."
-  finish: "Agrega la pulpa[ y {el masala}] y cocina {time}, aplastando al remover."
-  tips: "Cuanto más negra la piel, más sabor ahumado."
+  finish: "Agrega la pulpa[ y {el masala}] y cocina {time}, removiendo y aplastando la mezcla con la cuchara."
+  tips: "Cuanto más se queme la piel, más intenso será el sabor ahumado."
 pt:
   title: Baingan bharta
   aka: [curry de berinjela]

@@ -20,15 +20,15 @@ en:
 es:
   title: Besan ladoo
   roast: "Funde {el ghee}, añade {el besan} y tuesta {time} a fuego suave sin dejar de remover, hasta que la mezcla esté fluida, dorada y fragante."
-  cool: "Pásala a un bol y déjala templar {time}."
-  shape: "Incorpora {el sugar+cardamom+nuts} y forma bolas de {3 cm}. Si se aplastan, enfríalas un poco y vuelve a redondearlas."
-  tips: "Prueba una pizca fría antes de apagar el fuego: si sabe a crudo, sigue tostando. Duran dos semanas en un recipiente hermético."
+  cool: "Pásala a un bol y deja que se entibie durante {time}."
+  shape: "Incorpora {el sugar+cardamom+nuts} y forma bolas de {3 cm}. Si pierden la forma, enfríalas un poco y vuelve a redondearlas."
+  tips: "Antes de apagar el fuego, deja enfriar una pizca de la mezcla y pruébala: si sabe a harina cruda, sigue tostándola. Los ladoos se conservan dos semanas en un recipiente hermético."
 pt:
   title: Besan ladoo
   roast: "Derreta {o ghee}, junte {o besan} e toste em fogo baixo por {time}, mexendo sempre, até a mistura ficar fluida, dourada e perfumada."
   cool: "Passe para uma tigela e deixe amornar por {time}."
-  shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se perderem a forma, deixe a massa esfriar um pouco e enrole-as de novo."
-  tips: "Prove uma pitada fria antes de desligar: se ainda parecer crua, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
+  shape: "Junte {o sugar+cardamom+nuts}, misture e faça bolinhas de {3 cm}. Se perderem a forma, deixe a massa esfriar um pouco e enrole-as de novo."
+  tips: "Antes de desligar o fogo, deixe esfriar um pouquinho da mistura e prove: se ainda tiver gosto de farinha crua, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
 fr:
   title: Laddus au besan
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."

@@ -24,16 +24,16 @@ en:
   tips: "Dry the pods completely before cutting, and never add water or cover the pan: moisture makes them slimy."
 es:
   title: Bhindi masala
-  sear: "Saltea {el okra} {time} en la mitad {del oil} a fuego medio-alto, hasta que no quede baba. Reserva."
+  sear: "Saltea {el okra} {time} en la mitad {del oil} a fuego medio-alto, hasta que {okra=pierda/pierdan} la viscosidad, y {okra=resérvalo}."
   fry: "Dora {el onion} {time} en el resto del aceite. Añade {el paste+coriander+turmeric+cayenne}, luego {el tomato}, y cocina {time2}."
   finish: "Incorpora {el okra+masala+salt} y saltea {time} sin tapar, hasta que todo esté tierno."
   tips: "Seca del todo las vainas antes de cortarlas y no añadas agua ni tapes: la humedad las vuelve babosas."
 pt:
   title: Bhindi masala
-  sear: "Frite {o okra} em metade {do oil} em fogo alto por {time}, até dourar e perder a baba. Reserve."
+  sear: "Frite {o okra} em metade {do oil}, em fogo alto, por {time}, até {okra=dourar/dourarem} e {okra=perder/perderem} a baba. Reserve."
   fry: "Doure {o onion} no restante do óleo por {time}. Junte {o paste+coriander+turmeric+cayenne}, depois {o tomato}, e cozinhe por {time2}."
-  finish: "Acrescente {o okra+masala+salt} e salteie sem tampa por {time}, até amaciar."
-  tips: "Seque tudo muito bem antes de cortar e não junte água nem tampe: é a água que solta a baba."
+  finish: "Acrescente {o okra+masala+salt} e salteie sem tampa por {time}, até tudo ficar macio."
+  tips: "Seque muito bem {o okra} antes de cortar, não junte água e não tampe a panela: é o contato com a água que faz soltar a baba."
 fr:
   title: Bhindi masala
   sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce qu'il ne reste plus de filaments. Réservez."

@@ -45,9 +45,9 @@ fr:
   title: Butter chicken (poulet au beurre)
   aka: [poulet au beurre, poulet makhani]
   marinate: "Mélangez {le main} avec {le yogurt}, {le salt} et la moitié {du masala+paprika+garlic+ginger}. Réservez {time} au frais."
-  sear: "Saisissez les morceaux {time} à feu vif dans un tiers {du butter}, puis retirez-les."
+  sear: "Saisissez {le main} {time} à feu vif dans un tiers {du butter}, puis {main=retirez-le} de la poêle."
   sauce: "Faites revenir les aromates restants {time} dans le reste {du butter}. Ajoutez {le tomato}[, {le cashew}] et un peu d'eau, laissez mijoter {time2} et mixez finement."
-  finish: "Remettez la sauce et les morceaux dans la poêle avec {le cream+methi}. Laissez frémir {time}, jusqu'à cuisson à cœur."
+  finish: "Remettez la sauce et {le main} dans la poêle avec {le cream+methi}. Laissez frémir {time}, jusqu'à ce que les morceaux soient cuits à cœur."
   serve: "Avec {du naan} ou {du basmati-rice}."
 de:
   title: Butter Chicken

@@ -26,15 +26,15 @@ es:
 pt:
   title: Chapati
   knead: "Sove {o flour+salt} com {o water} por {time}, até obter uma massa macia. Cubra e deixe descansar por {time2}."
-  roll: "Faça bolinhas do tamanho de uma bola de golfe e estenda-as com {2 mm} de espessura em uma superfície enfarinhada."
-  cook: "Ponha cada disco em uma frigideira seca bem quente e vire quando surgirem bolhas. Quando ganhar manchas douradas, vire de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
-  tips: "Com atta, de moagem bem fina, ficam mais macios."
+  roll: "Divida a massa em porções do tamanho de uma bola de golfe e, em uma superfície enfarinhada, abra-as em discos de {2 mm} de espessura."
+  cook: "Ponha cada disco em uma frigideira bem quente, sem gordura, e vire-o quando surgirem bolhas. Quando ganhar manchas douradas, vire-o de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
+  tips: "Os chapatis ficam mais macios se forem feitos com atta, uma farinha integral indiana de moagem bem fina."
 fr:
   title: Chapatis
   knead: "Pétrissez {le flour+salt} {time} avec {le water} jusqu'à obtenir une pâte souple. Couvrez et laissez reposer {time2}."
-  roll: "Formez des boules grosses comme des balles de golf et étalez-les à {2 mm} d'épaisseur sur un plan fariné."
-  cook: "Posez chaque galette dans une poêle sèche très chaude et retournez-la aux premières bulles. Quand elle est tachetée, retournez-la encore et pressez avec un linge pour qu'elle gonfle.[ Badigeonnez {de ghee}.]"
-  tips: "L'atta, de mouture très fine, donne les galettes les plus souples."
+  roll: "Formez des boules grosses comme des balles de golf et étalez-les sur un plan de travail fariné, à {2 mm} d'épaisseur."
+  cook: "Faites cuire chaque galette à sec dans une poêle très chaude et retournez-la dès les premières bulles. Quand elle est tachetée, retournez-la encore et pressez-la avec un linge pour qu'elle gonfle.[ Badigeonnez-la {de ghee}.]"
+  tips: "L'atta, une farine indienne de mouture très fine, donne les galettes les plus souples."
 de:
   title: Chapati
   knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."

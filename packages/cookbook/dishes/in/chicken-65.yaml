@@ -25,7 +25,7 @@ en:
 es:
   title: Pollo 65
   marinate: "Mezcla {el chicken} con {el yogurt+paste+paprika+cayenne+masala+salt} y refrigera {time}."
-  fry: "Añade {el starch} y mezcla. Fríe por tandas de {time}, hasta que la carne esté crujiente y bien hecha, y escurre."
+  fry: "Añade {el starch} al pollo y mezcla bien. Fríelo por tandas durante {time}, hasta que esté crujiente y bien cocido, y escúrrelo."
   toss: "Fríe {el leaf+hot} en una sartén con una cucharada del aceite y saltea todo con la carne."
   tips: "La cobertura debe ser una pasta espesa que se adhiera. Si gotea, añade un poco más de {starch}."
 pt:

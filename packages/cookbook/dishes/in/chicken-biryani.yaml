@@ -30,16 +30,16 @@ en:
 es:
   title: Biryani de pollo
   marinate: "Mezcla {el main} con {el yogurt+garlic+ginger+masala+cayenne+salt} y refrigera {time}."
-  fry: "Fríe {el onion} en {el ghee} {time} en una olla gruesa, hasta lograr un dorado oscuro, y reserva la mitad. Añade la mezcla marinada y cocina {time2}."
-  parboil: "Mientras, hierve {el rice+cardamom} {time} en abundante agua con sal: el grano debe quedar firme. Escurre."
-  dum: "Extiende {el rice} en la olla y cubre con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} {saffron=disuelto} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
+  fry: "En una olla de fondo grueso, fríe {el onion} en {el ghee} {time}, hasta que {onion=esté} bien {onion=dorado}, y reserva la mitad. Añade a la olla {el main} con su marinada y cocina {time2}."
+  parboil: "Mientras tanto, hierve {el rice+cardamom} {time} en abundante agua con sal: el grano debe quedar firme. Escurre bien."
+  dum: "Extiende {el rice} en la olla y {rice=cúbrelo} con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} {saffron=disuelto} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
   tips: "Una hoja de papel de aluminio bajo la tapa retiene el vapor."
 pt:
   title: Biryani de frango
   marinate: "Misture {o main} com {o yogurt+garlic+ginger+masala+cayenne+salt} e leve à geladeira por {time}."
-  fry: "Frite {o onion} {no ghee}, em uma panela grossa, por {time}, até dourar bem, e reserve metade. Junte a mistura marinada e cozinhe por {time2}."
+  fry: "Em uma panela de fundo grosso, frite {o onion} {no ghee} por {time}, até {onion=dourar/dourarem} bem. Retire metade e reserve. Junte à panela {o main} com a marinada e cozinhe por {time2}."
   parboil: "Enquanto isso, ferva {o rice+cardamom} em bastante água com sal por {time}: o grão deve ficar firme. Escorra."
-  dum: "Espalhe {o rice} na panela e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} em um pouco de água quente.] Feche bem e deixe em fogo baixo por {time}, até cozinhar por completo. Espere {time2} antes de abrir."
+  dum: "Espalhe {o rice} na panela, sobre {o main}, e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} diluído em um pouco de água quente.] Tampe bem e deixe em fogo baixo por {time}, até tudo cozinhar por completo. Espere {time2} antes de destampar."
   tips: "Uma folha de papel-alumínio sob a tampa segura o vapor."
 fr:
   title: Biryani au poulet

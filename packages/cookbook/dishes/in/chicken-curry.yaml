@@ -28,10 +28,10 @@ en:
 es:
   title: Pollo al curry
   aka: [curry de pollo]
-  fry: "Calienta {el oil} en una cazuela y sofríe {el onion} {time} a fuego medio, hasta lograr un dorado intenso."
-  masala: "Añade {el garlic+ginger+hot+curry} y remueve {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que espese y se separe la grasa."
+  fry: "Calienta {el oil} en una cazuela y sofríe {el onion} {time} a fuego medio, hasta que {onion=esté} bien {onion=dorado}."
+  masala: "Añade {el garlic+ginger+hot+curry} y remueve {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que la salsa espese y se separe la grasa."
   simmer: "Mezcla {el main} con la salsa, vierte {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté bien cocido.[ Termina con {el cilantro}.]"
-  tips: "No tengas prisa con el sofrito: de él salen el color y el dulzor de la salsa."
+  tips: "No tengas prisa con el sofrito: es lo que le da color y dulzor a la salsa."
   serve: "Con {basmati-rice} o {chapati}."
 pt:
   title: Frango ao curry

@@ -25,18 +25,18 @@ en:
   tips: "Keep it below a boil, or the sauce may split."
 es:
   title: Pollo korma
-  fry: "Dora {el onion} en {el ghee} {time} y retira, dejando la grasa."
-  blend: "Tritura el sofrito con {el cashew+yogurt+water} hasta que quede fino."
+  fry: "Dora {el onion} en {el ghee} {time} y {onion=retíralo}, dejando la grasa en la sartén."
+  blend: "Tritura {el onion} con {el cashew+yogurt+water} hasta obtener una salsa fina."
   sear: "Saltea {el main+cardamom+garlic+ginger} {time} en la misma sartén, sin dorar."
   simmer: "Baja el fuego, añade la salsa con {el masala+salt}, tapa y cuece {time}, hasta que todo esté bien cocido."
-  tips: "Que no hierva fuerte, o la salsa puede cortarse."
+  tips: "No dejes que la salsa hierva a borbotones, porque puede cortarse."
 pt:
   title: Frango korma
-  fry: "Doure {o onion} {no ghee} por {time} e retire, deixando a gordura."
-  blend: "Triture o refogado com {o cashew+yogurt+water} até ficar liso."
+  fry: "Doure {o onion} {no ghee} por {time} e {onion=retire-o}, deixando a gordura na panela."
+  blend: "Triture {o onion} com {o cashew+yogurt+water} até obter uma pasta lisa."
   sear: "Refogue {o main+cardamom+garlic+ginger} na mesma panela por {time}, sem dourar."
-  simmer: "Junte a pasta com {o masala+salt} e deixe com tampa, em fogo baixo, por {time}, até cozinhar por completo."
-  tips: "Não deixe ferver com força, ou o molho pode talhar."
+  simmer: "Junte a pasta, {o masala+salt}. Tampe e deixe em fogo baixo por {time}, até tudo ficar bem cozido."
+  tips: "Evite a fervura forte, porque o molho pode talhar."
 fr:
   title: Poulet korma
   fry: "Faites dorer {le onion} {time} dans {le ghee} et {onion=retirez-le} en laissant le gras dans la sauteuse."

@@ -27,10 +27,10 @@ en:
   tips: "Roll on a greased board to an even thickness: thin patches and creases stop them puffing."
 es:
   title: Chole bhature
-  knead: "Amasa {el flour+yogurt+powder} con un tercio {del salt} {time}, con un chorrito de agua si hace falta. Tapa y deja reposar {time2}."
-  chole: "Dora bien {el onion} {time} en unas cucharadas {del oil}. Añade {el paste+masala}, luego {el tomato+chickpea+tamarind+water} con el resto {del salt}. Deja espesar {time2}."
-  fry: "Estira la masa en óvalos de {15 cm}. Fríelos de uno en uno, presionando hasta que se inflen, y voltéalos. Sirve enseguida con el guiso."
-  tips: "Estira los óvalos sobre una tabla engrasada y dales un grosor uniforme: con zonas finas o pliegues no se inflan."
+  knead: "Amasa {el flour+yogurt+powder} con un tercio {del salt} durante {time}; añade un chorrito de agua si hace falta. Tapa la masa y déjala reposar {time2}."
+  chole: "Dora bien {el onion} {time} en unas cucharadas {del oil}. Añade {el paste+masala} y, después, {el tomato+chickpea+tamarind+water} con el resto {del salt}. Cocina {time2}, hasta que el guiso espese."
+  fry: "Divide la masa en porciones y estíralas en óvalos de {15 cm}. Fríelos de uno en uno, presionándolos con la espumadera hasta que se inflen, y dóralos por el otro lado. Sírvelos enseguida con el guiso."
+  tips: "Estira los óvalos sobre una tabla engrasada y dales un grosor uniforme: si tienen zonas finas o pliegues, no se inflan."
 pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."

@@ -23,10 +23,10 @@ en:
   tips: "The creaminess comes from the long simmer; it is better still the next day."
 es:
   title: Dal makhani
-  boil: "Hierve {el dal} en {el water} {time} a fuego fuerte, tapa y cuece {time2} a fuego suave, hasta que los granos se aplasten con los dedos."
-  base: "Sofríe {el garlic+ginger} en {el butter} {time}. Añade {el tomato+masala+salt} y reduce {time2}."
-  simmer: "Pásalo a la olla[ con {el beans}]. Cuece {time} a fuego mínimo, removiendo y aplastando a menudo, con más agua caliente si hace falta. Incorpora {el cream}."
-  tips: "La cremosidad viene de la cocción lenta; al día siguiente está aún mejor."
+  boil: "Hierve {el dal} en {el water} {time} a fuego fuerte. Tapa y cuece {time2} a fuego suave, hasta que los granos se puedan aplastar con los dedos."
+  base: "Sofríe {el garlic+ginger} en {el butter} {time}. Añade {el tomato+masala+salt} y deja reducir {time2}."
+  simmer: "Pasa el sofrito a la olla[ y añade {el beans}]. Cuece {time} a fuego mínimo, removiendo a menudo y aplastando parte de los granos; agrega más agua caliente si hace falta. Incorpora {el cream}."
+  tips: "Este plato debe su cremosidad a la cocción lenta, y al día siguiente está aún mejor."
 pt:
   title: Dal makhani
   boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até amaciar bem."
@@ -35,9 +35,9 @@ pt:
   tips: "A cremosidade vem das horas ao fogo; no dia seguinte fica ainda melhor."
 fr:
   title: Dal makhani
-  boil: "Faites bouillir {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que tout soit fondant."
+  boil: "Faites cuire {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que les grains soient fondants."
   base: "Faites revenir {le garlic+ginger} {time} dans {le butter}. Ajoutez {le tomato+masala+salt} et laissez réduire {time2}."
-  simmer: "Versez dans la casserole[ avec {le beans}]. Laissez frémir {time} en remuant et en écrasant souvent, avec un peu d'eau chaude au besoin. Incorporez {le cream}."
+  simmer: "Versez cette sauce sur le dal[ et ajoutez {le beans}]. Laissez frémir {time} en remuant souvent et en écrasant une partie des grains ; ajoutez un peu d'eau chaude au besoin. Incorporez {le cream}."
   tips: "Ce dal doit son onctuosité à la cuisson lente ; il est encore meilleur le lendemain."
 de:
   title: Dal Makhani

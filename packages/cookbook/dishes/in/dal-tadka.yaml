@@ -42,9 +42,9 @@ pt:
   tips: "O dal engrossa ao descansar: dilua-o com água quente."
   serve: "Com {basmati-rice} ou {chapati}."
 fr:
-  title: "Dal tadka de {lentil.pl}"
+  title: "Dal tadka {au lentil.pl}"
   aka: [dahl de lentilles corail, dahl de lentilles, curry de lentilles]
-  simmer: "Portez à ébullition {le lentil+turmeric} avec {le water}. Écumez et laissez fondre {time} à demi couvert. Ajoutez {le salt} et fouettez."
+  simmer: "Portez à ébullition {le lentil+turmeric} avec {le water}. Écumez et laissez mijoter {time}, en couvrant à demi. Ajoutez {le salt} et fouettez pour obtenir un dal crémeux."
   tadka: "Pendant ce temps, faites grésiller {le cumin+hot} dans {le ghee}. Faites-y dorer {le onion+garlic} {time}, puis faites fondre {le tomato} {time2}."
   finish: "Versez ce mélange brûlant sur le dal et laissez reposer {time} à couvert.[ Parsemez {de cilantro}.]"
   tips: "Le dal épaissit en reposant : détendez-le à l'eau chaude."

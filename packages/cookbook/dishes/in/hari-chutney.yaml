@@ -35,7 +35,7 @@ fr:
   title: Chutney vert
   aka: [chutney à la menthe, chutney de coriandre]
   pack: "Mettez {le lemon+water+hot+ginger+cumin+salt} dans un mixeur et tassez {le cilantro+mint} par-dessus."
-  blend: "Mixez par à-coups en raclant les parois, jusqu'à ce que ce soit lisse. Gardez au frais."
+  blend: "Mixez par à-coups en raclant les parois, jusqu'à ce que le chutney soit lisse. Gardez-le au frais."
   serve: "Avec des samoussas, des pakoras ou des kebabs."
 de:
   title: Grünes Chutney

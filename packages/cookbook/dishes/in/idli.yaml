@@ -22,10 +22,10 @@ en:
   serve: "With sambar and coconut chutney."
 es:
   title: Idli
-  grind: "Remoja {el rice+dal} por separado {time} y escurre. Tritura {el dal} con la mitad {del water} hasta que espume, y {el rice} con el resto hasta lograr un grano fino."
-  ferment: "Mezcla todo a mano con {el salt}. Tapa y deja fermentar {time} en un lugar cálido, hasta que casi doble su volumen."
-  steam: "Engrasa moldes pequeños con {el oil}, llénalos a dos tercios y cuece al vapor {time}, hasta que un palillo salga limpio. Desmolda con una cuchara mojada."
-  tips: "Si hace frío, deja fermentar la masa en el horno con solo la luz encendida. Después, mézclala lo menos posible."
+  grind: "Remoja {el rice+dal} por separado durante {time} y escúrrelos. Tritura {el dal} con la mitad {del water} hasta obtener una masa espumosa. Aparte, tritura {el rice} con el resto del agua hasta obtener una masa de grano fino."
+  ferment: "Junta las dos masas, añade {el salt} y mezcla con la mano. Tapa y deja fermentar {time} en un lugar cálido, hasta que la masa casi doble su volumen."
+  steam: "Engrasa unos moldes pequeños con {el oil} y llénalos hasta dos tercios de su altura. Cuece los idlis al vapor {time}, hasta que al pincharlos con un palillo este salga limpio. Desmóldalos con una cuchara mojada."
+  tips: "Si hace frío, deja fermentar la masa en el horno apagado, con la luz encendida. Una vez fermentada, mézclala lo menos posible."
   serve: "Con sambar y chutney de coco."
 pt:
   title: Idli

@@ -37,14 +37,14 @@ pt:
   batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."
   syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
   fry: "Misture {o soda} com a massa e passe-a para uma bisnaga de bico fino. Desenhe poucas espirais de cada vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
-  dip: "Escorra cada leva, passe rapidamente pela calda morna e sirva logo."
-  tips: "Mantenha a calda morna: muito quente, amolece as espirais; fria, não penetra."
+  dip: "Escorra as espirais à medida que ficarem prontas, passe-as rapidamente pela calda morna e sirva logo."
+  tips: "Mantenha a calda morna: se estiver muito quente, amolece as espirais; se estiver fria, não é absorvida."
 fr:
   title: Jalebi
   batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle fasse des bulles."
-  syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'au filé. Gardez au chaud."
-  fry: "Incorporez {le soda} à la pâte et remplissez une poche à douille fine. Tracez quelques spirales dans l'huile, du centre vers l'extérieur, et faites-les frire jusqu'à ce que les deux faces croustillent."
-  dip: "Égouttez chaque fournée, retournez-la brièvement dans le sirop tiède et servez aussitôt."
+  syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'à ce que le sirop forme un fil. Gardez-le au chaud."
+  fry: "Incorporez {le soda} à la pâte et remplissez-en une poche munie d'une douille fine. Tracez quelques spirales dans l'huile, du centre vers l'extérieur, et faites-les frire jusqu'à ce qu'elles soient croustillantes des deux côtés."
+  dip: "Égouttez les jalebis au fur et à mesure, trempez-les brièvement dans le sirop tiède en les retournant et servez aussitôt."
   tips: "Gardez le sirop tiède : brûlant, il ramollit les spirales, et froid, il ne pénètre pas."
 de:
   title: Jalebi

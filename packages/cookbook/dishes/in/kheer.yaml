@@ -27,9 +27,9 @@ es:
 pt:
   title: Kheer (arroz-doce indiano)
   aka: [arroz-doce indiano]
-  simmer: "Ferva {o milk} em uma panela grossa e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando sempre o fundo e as laterais, até o grão ficar bem macio."
+  simmer: "Ferva {o milk} em uma panela de fundo grosso e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando com frequência o fundo e as laterais, até os grãos ficarem bem macios."
   sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
-  tips: "Retire do fogo com o doce ainda fluido, porque engrossa depois."
+  tips: "Retire o doce do fogo ainda um pouco ralo, porque ele engrossa ao esfriar."
 fr:
   title: Kheer (riz au lait indien)
   aka: [riz au lait indien]

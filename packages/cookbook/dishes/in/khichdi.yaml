@@ -20,8 +20,8 @@ en:
   serve: "With {yogurt} and pickle."
 es:
   title: Khichdi
-  fry: "Deja chisporrotear {el cumin+ginger} en la mitad {del ghee}, añade {el rice+lentil+turmeric} y remueve {time}."
-  simmer: "Agrega {el water+salt} y cuece {time} a medio tapar, removiendo a ratos, hasta que quede muy tierno y meloso. Sirve con el resto {del ghee}."
+  fry: "Sofríe {el cumin+ginger} en una olla con la mitad {del ghee}. Cuando chisporroteen, añade {el rice+lentil+turmeric} y remueve {time}."
+  simmer: "Agrega {el water+salt} y cuece {time} con la olla medio tapada, removiendo de vez en cuando, hasta que el khichdi quede muy tierno y meloso. Sírvelo con el resto {del ghee}."
   serve: "Con {yogurt} y achar."
 pt:
   title: Khichdi

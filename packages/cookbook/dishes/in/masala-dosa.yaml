@@ -37,11 +37,9 @@ es:
 pt:
   title: Masala dosa
   grind: "Deixe {o rice+dal} de molho por {time} e escorra. Triture com {o water} e metade {do salt}. Cubra e deixe em lugar morno por {time2}, até borbulhar."
-  fill: "Deixe estalar {o mustard} em um terço {do oil} e refogue {o onion+hot+leaf} por {time}. Junte {o potato}, {o turmeric}, o resto do sal e um pouco de água, amasse e cozinhe por {time2}."
-  cook: "Espalhe em espiral uma concha de massa, bem fina, em uma frigideira quente. Regue com óleo, deixe dourar até ficar crocante e dobre sobre o recheio. Repita."
-  tips:
-    - "Use a variedade branca de {dal}, sem casca."
-    - "Passe um pano molhado na frigideira a cada vez, ou a massa não se espalha."
+  fill: "Aqueça {o mustard} em um terço {do oil} até {mustard=estalar/estalarem}. Junte {o onion+hot+leaf} e refogue por {time}. Acrescente {o potato}, {o turmeric}, o restante do sal e um pouco de água, amasse e cozinhe por {time2}."
+  cook: "Despeje uma concha de massa em uma frigideira quente e espalhe-a em espiral, formando um disco bem fino. Regue com óleo e deixe dourar até ficar crocante. Ponha um pouco do recheio no centro e dobre a dosa. Repita com o restante da massa."
+  tips: ["Use a variedade branca de {dal}, sem casca.", "Passe um pano molhado na frigideira entre uma dosa e outra, senão a massa não se espalha."]
 fr:
   title: Masala dosa
   grind: "Faites tremper {le rice+dal} {time} et égouttez. Mixez finement avec {le water} et la moitié {du salt}. Couvrez et laissez fermenter {time2} au chaud."

@@ -23,9 +23,9 @@ en:
 es:
   title: Omelette masala
   aka: [tortilla india, tortilla masala]
-  beat: "Bate {el egg} con {el turmeric+salt} hasta que haga espuma e incorpora {el onion+tomato+chilli+cilantro}."
-  fry: "Por cada persona, calienta parte {del oil} a fuego medio y vierte una capa fina. Dora la base, da la vuelta al omelette, deja que cuaje y dóblalo."
-  tips: "Pica todo muy fino, porque tiene poco tiempo para hacerse."
+  beat: "Bate {el egg} con {el turmeric+salt} hasta que se forme espuma e incorpora {el onion+tomato+chilli+cilantro}."
+  fry: "Prepara un omelette por persona: calienta parte {del oil} en una sartén a fuego medio y vierte una capa fina de la mezcla. Cuando se dore por debajo, dale la vuelta, deja que cuaje y dóblalo."
+  tips: "Pica las verduras muy finas, porque se cocinan durante muy poco tiempo."
 pt:
   title: Omelete masala
   aka: [omelete indiana]
@@ -36,7 +36,7 @@ fr:
   title: Omelette masala
   aka: [omelette indienne]
   beat: "Battez {le egg} avec {le turmeric+salt} jusqu'à ce que le mélange mousse, puis ajoutez {le onion+tomato+chilli+cilantro}."
-  fry: "Pour chaque omelette, chauffez un peu {de oil} à feu moyen et versez une fine couche. Faites dorer le dessous, retournez, laissez prendre et pliez."
+  fry: "Pour chaque omelette, chauffez un peu {de oil} dans une poêle à feu moyen et versez-y une fine couche de préparation. Quand le dessous est doré, retournez l'omelette, laissez-la prendre et pliez-la."
   tips: "Hachez tout très fin, car la cuisson est courte."
 de:
   title: Masala-Omelett

@@ -22,20 +22,20 @@ en:
   serve: "With sambar and coconut chutney."
 es:
   title: Medu vada
-  grind: "Tritura {el dal} con solo unas cucharadas de {water} hasta obtener una masa espesa y lisa. Bate hasta que una pizca flote en agua y añade {el hot+ginger+leaf+peppercorn+salt}."
+  grind: "Tritura {el dal} con solo unas cucharadas de {water} hasta obtener una masa espesa y lisa. Bátela hasta que, al echar un poquito en un vaso de agua, flote. Añade entonces {el hot+ginger+leaf+peppercorn+salt}."
   fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Repite con el resto y fríe las rosquillas por tandas durante {time}, dándoles la vuelta, hasta que se doren."
-  tips: "Si la masa no mantiene la forma, añade una cucharada de {rice-flour}. Haz siempre el agujero, o pueden reventar al freírse."
+  tips: "Si la masa no mantiene la forma, añade una cucharada de {rice-flour}. No olvides hacer el agujero, o las rosquillas pueden reventar al freírse."
   serve: "Con sambar y chutney de coco."
 pt:
   title: Medu vada
-  grind: "Triture {o dal} com poucas colheradas de {water} até obter uma pasta grossa e lisa. Bata até um pouco de massa boiar na água e junte {o hot+ginger+leaf+peppercorn+salt}."
-  fry: "Com as mãos molhadas, achate uma bola de massa, fure o centro e deixe-a deslizar para o óleo. Frite aos poucos por {time}, virando, até dourar."
+  grind: "Triture {o dal} com poucas colheradas de {water} até obter uma massa grossa e lisa. Bata-a até ficar tão leve que uma pequena porção boie em um copo de água. Junte {o hot+ginger+leaf+peppercorn+salt}."
+  fry: "Com as mãos molhadas, achate uma bola de massa, faça um furo no centro e coloque-a com cuidado no óleo. Frite poucos bolinhos de cada vez, por {time}, virando-os, até dourarem."
   tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, ou os bolinhos podem estourar ao fritar."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Medu vada
-  grind: "Mixez {le dal} en une pâte épaisse et lisse avec quelques cuillerées {de water}. Battez jusqu'à ce qu'un peu de pâte flotte dans l'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
-  fry: "Les mains mouillées, aplatissez une boule de pâte, percez-la et glissez-la dans l'huile. Faites dorer {time} par fournée, en retournant."
+  grind: "Mixez {le dal} avec quelques cuillerées {de water} pour obtenir une pâte épaisse et lisse. Battez-la jusqu'à ce qu'une petite boule de pâte flotte dans un verre d'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
+  fry: "Les mains mouillées, aplatissez des boules de pâte, percez-les au centre et glissez-les dans l'huile, en plusieurs fois. Faites-les dorer {time} en les retournant."
   tips: "Si la pâte ne se tient pas, ajoutez une cuillerée {de rice-flour}. Percez toujours les beignets, sinon ils peuvent éclater à la friture."
   serve: "Avec du sambar et du chutney de coco."
 de:

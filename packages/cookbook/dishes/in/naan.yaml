@@ -25,20 +25,20 @@ es:
   knead: "Mezcla {el flour+yeast+sugar+salt} con {el yogurt+water} y amasa {time}, hasta tener una masa suave."
   shape: "Forma una bola por persona y estírala en forma de lágrima de {5 mm} de grosor."
   cook: "Cocina los panes de uno en uno en una sartén gruesa, seca y muy caliente, girándolos cuando salgan burbujas y la base se tueste. Píntalos con {el butter+garlic}."
-  tips: "Apílalos dentro de un paño para que sigan tiernos."
+  tips: "Ve apilando los panes y envuélvelos en un paño para que se mantengan tiernos."
 pt:
   title: Pão naan
   aka: [pão indiano]
   knead: "Misture {o flour+yeast+sugar+salt} com {o yogurt+water} e sove por {time}, até a massa ficar macia e lisa."
-  shape: "Faça uma bola por pessoa e estenda-a em forma de gota, com {5 mm} de espessura."
-  cook: "Doure um pão de cada vez em uma frigideira grossa, seca e bem quente, virando quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
-  tips: "Empilhe-os dentro de um pano para continuarem macios."
+  shape: "Divida a massa em bolas, uma por pessoa, e abra cada uma em forma de gota, com {5 mm} de espessura."
+  cook: "Doure um pão de cada vez em uma frigideira de fundo grosso bem quente, sem gordura, virando-o quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
+  tips: "Empilhe os pães e embrulhe-os em um pano, para continuarem macios."
 fr:
   title: Naans
   aka: [pain naan, pain indien]
   knead: "Mélangez {le flour+yeast+sugar+salt} avec {le yogurt+water} et pétrissez {time}, jusqu'à obtenir une pâte souple."
-  shape: "Formez une boule par personne et étalez-la en goutte de {5 mm} d'épaisseur."
-  cook: "Faites cuire les naans un par un à sec dans une poêle épaisse très chaude, en les retournant quand de grosses bulles se forment. Badigeonnez avec {le butter+garlic}."
+  shape: "Formez une boule par personne et étalez chacune en forme de goutte, sur {5 mm} d'épaisseur."
+  cook: "Faites cuire les naans un par un, à sec, dans une poêle à fond épais très chaude, en les retournant quand de grosses bulles se forment. Badigeonnez-les avec {le butter+garlic}."
   tips: "Empilez-les dans un linge pour les garder moelleux."
 de:
   title: Naan-Brot

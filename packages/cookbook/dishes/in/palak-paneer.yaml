@@ -25,7 +25,7 @@ en:
   tips: "Leave the pan uncovered and the sauce stays bright green."
 es:
   title: Palak paneer
-  blanch: "Escalda {el spinach} {time} y {spinach=refréscalo} en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
+  blanch: "Escalda {el spinach} {time} y {spinach=refréscalo} en agua fría. {spinach=Tritúralo}[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
   fry: "Deja chisporrotear {el cumin} en {el ghee} y dora {el onion} {time}. Añade {el garlic+ginger} y remueve {time2}."
   simmer: "Agrega el puré junto con {el main+masala+salt} y cuece {time} a fuego suave.[ Termina con {el cream}.]"
   tips: "Cocina sin tapar y la salsa seguirá bien verde."
@@ -37,7 +37,7 @@ pt:
   tips: "Cozinhe sem tampa para o molho continuar bem verde."
 fr:
   title: Palak paneer
-  blanch: "Blanchissez {le spinach} {time} et rafraîchissez à l'eau froide. Mixez[ avec {le hot}] en purée, en ajoutant un peu d'eau."
+  blanch: "Faites blanchir {le spinach} {time}, puis {spinach=rafraîchissez-le} à l'eau froide. {spinach=Mixez-le} en purée[ avec {le hot}], en ajoutant un peu d'eau."
   fry: "Faites grésiller {le cumin} dans {le ghee} et faites-y dorer {le onion} {time}. Ajoutez {le garlic+ginger} et remuez {time2}."
   simmer: "Ajoutez la purée, puis {le main+masala+salt}, et laissez frémir {time}.[ Terminez par {le cream}.]"
   tips: "Ne couvrez pas : la sauce restera bien verte."

@@ -36,11 +36,11 @@ pt:
   fry: "Refogue {o onion+garlic+ginger} {no butter} por {time}."
   simmer: "Junte {o paprika+tomato+cashew+water+salt} e cozinhe por {time}. Triture até ficar bem liso e devolva à panela."
   finish: "Acrescente {o main+masala+cream} e aqueça em fogo baixo por {time}."
-  serve: "Com {naan}."
+  serve: "Com {naan.sg}."
 fr:
   title: Paneer butter masala
   fry: "Faites fondre {le onion+garlic+ginger} {time} dans {le butter}."
-  simmer: "Ajoutez {le paprika+tomato+cashew+water+salt} et laissez mijoter {time}. Mixez finement et reversez dans la sauteuse."
+  simmer: "Ajoutez {le paprika+tomato+cashew+water+salt}, puis laissez mijoter {time}. Mixez finement la sauce et reversez-la dans la sauteuse."
   finish: "Ajoutez {le main+masala+cream} et chauffez {time} à feu doux."
   serve: "Avec {du naan}."
 de:

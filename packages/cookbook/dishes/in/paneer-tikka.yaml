@@ -27,9 +27,9 @@ es:
   tips: "Mucho calor y poco tiempo, o los dados quedan gomosos."
 pt:
   title: Paneer tikka
-  marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Envolva com cuidado {o paneer+capsicum+onion} e deixe marinar por {time}."
+  marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Junte {o paneer+capsicum+onion}, mexa com cuidado e deixe marinar por {time}."
   bake: "Monte os espetos, apoie-os sobre uma assadeira e pincele com {o oil}. Asse no alto do forno por {time}, virando uma vez, até tostar as bordas."
-  tips: "Use muito calor e pouco tempo, ou os cubos ficam borrachudos."
+  tips: "Asse em forno bem quente e por pouco tempo, senão {o paneer} fica {paneer=borrachudo}."
 fr:
   title: Paneer tikka
   marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."

@@ -23,10 +23,10 @@ en:
   tips: "Buy thick flakes: thin ones turn to paste."
 es:
   title: Kanda poha
-  rinse: "Enjuaga {el poha} en un colador, añade {el salt} y deja ablandar {time}."
+  rinse: "Enjuaga {el poha} en un colador, añade {el salt} y deja que se {poha=ablande/ablanden} durante {time}."
   fry: "Fríe {el mustard+peanut} en {el oil} hasta que las semillas salten. Añade {el onion+leaf+hot} y sofríe {time2}."
-  steam: "Agrega {el turmeric} y los copos, tapa y cocina {time} a fuego suave. Termina con {el lemon}."
-  tips: "Compra copos gruesos: los finos se deshacen."
+  steam: "Agrega {el turmeric+poha}, tapa y cocina {time} a fuego suave. Por último, rocía con {el lemon}."
+  tips: "Elige {poha} de la variedad gruesa, porque la fina se deshace."
 pt:
   title: Kanda poha
   rinse: "Lave rapidamente {o poha} em uma peneira, junte {o salt} e deixe descansar por {time}, para amolecer."

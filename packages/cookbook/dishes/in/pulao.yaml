@@ -32,17 +32,17 @@ es:
 pt:
   title: Pulao (arroz pilaf indiano)
   aka: [arroz pilaf, arroz indiano]
-  fry: "Aqueça {o ghee} em uma panela e deixe {o cumin+cardamom+cinnamon} chiar. Junte {o onion} e doure por {time}."
+  fry: "Aqueça {o ghee} em uma panela e frite {o cumin+cardamom+cinnamon} até as especiarias chiarem. Junte {o onion} e doure por {time}."
   toast: "Acrescente {o rice+pea} e mexa com cuidado por {time}, até os grãos brilharem."
   steam: "Junte {o water+salt} e deixe ferver. Tampe bem e cozinhe em fogo baixo por {time}. Deixe descansar por {time2} sem abrir e solte com um garfo."
   tips: "Lave os grãos até a água sair limpa, para ficarem soltos."
 fr:
   title: Pulao (riz pilaf indien)
   aka: [riz pilaf, riz indien]
-  fry: "Chauffez {le ghee} dans une casserole et faites grésiller {le cumin+cardamom+cinnamon}. Ajoutez {le onion} et laissez dorer {time}."
+  fry: "Chauffez {le ghee} dans une casserole et faites-y grésiller {le cumin+cardamom+cinnamon}. Ajoutez {le onion} et laissez dorer {time}."
   toast: "Ajoutez {le rice+pea} et remuez délicatement {time} pour nacrer les grains."
   steam: "Ajoutez {le water+salt} et portez à ébullition. Couvrez et faites cuire {time} à feu très doux. Laissez reposer {time2} à couvert, puis égrainez à la fourchette."
-  tips: "Rincez les grains jusqu'à ce que l'eau soit claire : ils se détacheront mieux."
+  tips: "Rincez {le rice} jusqu'à ce que l'eau soit claire : les grains se détacheront mieux."
 de:
   title: Pulao (indischer Pilaw)
   aka: [Pilaw, Pilawreis, indischer Gewürzreis]

@@ -22,8 +22,8 @@ es:
   title: Puri (pan frito indio)
   knead: "Amasa {el flour+semolina+salt+water} {time}, hasta obtener una masa firme y lisa. Tapa y deja reposar {time2}."
   roll: "Forma bolitas y estíralas en discos de {10 cm} sobre una tabla engrasada, sin enharinar."
-  fry: "Fríelos de uno en uno, presionando con la espumadera hasta que se inflen. Dales la vuelta, dóralos unos segundos y escúrrelos."
-  tips: "Comprueba la temperatura con un trocito de masa: debe subir enseguida. Si tarda, saldrán planos y grasientos."
+  fry: "Fríe los puris de uno en uno, presionándolos con la espumadera hasta que se inflen. Dales la vuelta, dóralos unos segundos y escúrrelos."
+  tips: "Comprueba la temperatura del aceite con un trocito de masa: debe subir enseguida a la superficie. Si tarda, los puris quedarán planos y grasientos."
   serve: "Al momento, con aloo sabzi o chana masala."
 pt:
   title: Puri (pão frito indiano)

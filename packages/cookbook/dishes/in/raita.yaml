@@ -19,7 +19,7 @@ en:
 es:
   title: Raita de pepino
   toast: "Tuesta {el cumin} {time} en una sartén seca a fuego suave."
-  mix: "Bate {el yogurt} con {el salt} y la mayor parte {del cumin}. Escurre {el cucumber}, {cucumber=incorpóralo} a la mezcla[ con {el mint}] y espolvorea con el resto de la especia."
+  mix: "Bate {el yogurt} con {el salt} y la mayor parte {del cumin}. Escurre {el cucumber} e {cucumber=incorpóralo} a la mezcla[ junto con {el mint}]. Espolvorea por encima el resto {del cumin}."
   serve: "Fría, con biryani o cualquier plato picante."
 pt:
   title: Raita de pepino

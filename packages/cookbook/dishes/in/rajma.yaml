@@ -34,9 +34,9 @@ es:
 pt:
   title: Rajma
   aka: [curry de feijão]
-  fry: "Deixe chiar {o cumin} {no oil}, junte {o onion} e doure por {time}."
+  fry: "Frite {o cumin} {no oil} até começar a chiar. Junte {o onion} e doure por {time}."
   reduce: "Acrescente {o garlic+ginger+masala+cayenne}, depois {o tomato+salt}. Cozinhe por {time}, até o óleo se separar."
-  simmer: "Junte {o beans+water} e cozinhe por {time}, amassando uma parte, até o molho ficar cremoso."
+  simmer: "Junte {o beans+water} e cozinhe por {time}, amassando parte dos grãos, até o molho ficar cremoso."
   serve: "Sobre {basmati-rice}."
 fr:
   title: Rajma

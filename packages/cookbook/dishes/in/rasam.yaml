@@ -26,18 +26,18 @@ en:
   serve: "Over {rice}, or sipped from a cup."
 es:
   title: Rasam
-  temper: "Machaca {el peppercorn+cumin+garlic}. Haz crepitar {el seed+leaf} en {el oil} a fuego medio y añade el majado."
-  soften: "Agrega {el tomato+turmeric+salt} y cocina {time}, aplastando hasta que todo se deshaga."
-  heat: "Añade {el tamarind+water} y calienta {time}, hasta que espume. Retira justo antes de que hierva[ y agrega {el cilantro}]."
+  temper: "Machaca {el peppercorn+cumin+garlic} en un mortero. Fríe {el seed+leaf} en {el oil} a fuego medio hasta que las semillas chisporroteen y añade la mezcla del mortero."
+  soften: "Agrega {el tomato+turmeric+salt} y cocina {time}, aplastando con la cuchara, hasta que {el tomato} se {tomato=deshaga/deshagan}."
+  heat: "Añade {el tamarind+water} y calienta {time}, hasta que se forme espuma. Retira el rasam del fuego justo antes de que hierva[ y agrega {el cilantro}]."
   tips: "La acidez de la pasta de tamarindo varía mucho: añade la mitad, prueba y ajusta."
   serve: "Sobre {rice} o en taza."
 pt:
   title: Rasam
-  temper: "Soque {o peppercorn+cumin+garlic} no pilão. Deixe {o seed+leaf} estalar {no oil} em fogo médio e junte os temperos socados."
+  temper: "Soque {o peppercorn+cumin+garlic} no pilão. Frite {o seed+leaf} {no oil}, em fogo médio, até as sementes estalarem, e junte os temperos socados."
   soften: "Acrescente {o tomato+turmeric+salt} e cozinhe por {time}, esmagando até obter uma polpa."
-  heat: "Junte {o tamarind+water} e aqueça por {time}, até espumar. Desligue antes de ferver[ e adicione {o cilantro}]."
+  heat: "Junte {o tamarind+water} e aqueça por {time}, até espumar. Desligue o fogo antes que ferva[ e adicione {o cilantro}]."
   tips: "A acidez da pasta de tamarindo varia muito: junte metade, prove e ajuste."
-  serve: "Sobre {rice} ou na caneca."
+  serve: "Sobre {rice} ou em canecas, para beber."
 fr:
   title: Rasam
   temper: "Pilez grossièrement {le peppercorn+cumin+garlic}. Faites crépiter {le seed+leaf} dans {le oil} à feu moyen, puis ajoutez les épices pilées."

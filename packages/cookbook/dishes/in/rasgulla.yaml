@@ -35,10 +35,10 @@ pt:
   tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas podem desfazer-se; se estiver seca demais, ficam duras."
 fr:
   title: Rasgulla
-  curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."
-  knead: "Écrasez la pâte obtenue sous la paume {time}, jusqu'à ce qu'elle soit lisse. Roulez des boules de {25 mm} sans fissures."
+  curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour le faire cailler. Versez-le dans une étamine, rincez et pressez la pâte obtenue, puis suspendez-la {time2} dans le tissu pour qu'elle s'égoutte."
+  knead: "Travaillez cette pâte {time} avec la paume de la main, jusqu'à ce qu'elle soit lisse. Façonnez des boules de {25 mm}, sans aucune fissure."
   boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent de volume."
-  cool: "Laissez refroidir et réfrigérez {time} dans le sirop."
+  cool: "Laissez refroidir les rasgullas dans leur sirop, puis réfrigérez-les {time}."
   tips: "La pâte doit être humide sans goutter : si elle est trop mouillée, les boules se défont ; si elle est trop sèche, elles durcissent."
 de:
   title: Rasgulla

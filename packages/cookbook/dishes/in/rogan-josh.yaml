@@ -29,14 +29,14 @@ es:
   aka: [curry de cordero]
   brown: "Dora {el lamb} en {el oil}[ con {el cardamom}] {time}. Añade {el onion+garlic} y sofríe {time2}."
   spice: "Baja el fuego y agrega {el paprika+ginger+fennel+salt}. Incorpora {el yogurt} cucharada a cucharada, removiendo bien."
-  simmer: "Vierte {el water}, tapa y cuece {time}, hasta que la carne esté tierna y aflore un aceite rojo. Añade {el masala}."
+  simmer: "Vierte {el water}, tapa y cuece {time}, hasta que la carne esté tierna y aparezca un aceite rojo en la superficie. Añade {el masala}."
   serve: "Con {basmati-rice}."
 pt:
   title: Rogan josh
   aka: [curry de cordeiro, caril de borrego]
   brown: "Doure {o lamb} {no oil}[ com {o cardamom}] por {time}. Junte {o onion+garlic} e refogue por {time2}."
-  spice: "Em fogo baixo, acrescente {o paprika+ginger+fennel+salt}. Incorpore {o yogurt} colher a colher, mexendo bem."
-  simmer: "Junte {o water} e cozinhe com tampa por {time}, até a carne ficar macia e um óleo vermelho subir à superfície. Misture {o masala}."
+  spice: "Em fogo baixo, acrescente {o paprika+ginger+fennel+salt}. Incorpore {o yogurt}, uma colherada de cada vez, mexendo bem."
+  simmer: "Junte {o water}, tampe e cozinhe por {time}, até a carne ficar macia e um óleo vermelho subir à superfície. Acrescente {o masala} e mexa."
   serve: "Com {basmati-rice}."
 fr:
   title: Agneau rogan josh

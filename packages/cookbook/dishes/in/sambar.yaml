@@ -26,16 +26,16 @@ en:
   tips: "If you can buy the South Indian sambar spice blend, use it in the same amount."
 es:
   title: Sambar
-  boil: "Hierve {el dal+turmeric} en {el water} {time} a fuego fuerte y cuece {time2} más a medio tapar. Bate hasta que se deshaga."
+  boil: "Hierve {el dal+turmeric} en {el water} {time} a fuego fuerte y cuece {time2} más con la olla medio tapada. Bate hasta que {el dal} se {dal=deshaga/deshagan}."
   veg: "Añade {el onion+carrot+tomato+spice+salt} y cuece {time}, hasta que todo esté tierno. Agrega {el tamarind}, aligera con agua caliente y cuece {time2}."
-  temper: "Calienta {el oil} aparte, deja chisporrotear {el mustard+hot+leaf} y vierte el sofrito en la olla."
-  tips: "Si encuentras la mezcla de especias para sambar, úsala en la misma cantidad."
+  temper: "Calienta {el oil} en una sartén pequeña, fríe {el mustard+hot+leaf} hasta que las semillas chisporroteen y vierte el sofrito en la olla."
+  tips: "Si encuentras mezcla de especias para sambar, úsala en lugar {del spice}, en la misma cantidad."
 pt:
   title: Sambar
   boil: "Ferva {o dal+turmeric} {no water} em fogo alto por {time} e cozinhe em fogo baixo por mais {time2}. Bata até obter um creme."
-  veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe por {time}, até amaciar. Acrescente {o tamarind}, dilua com água quente e ferva por {time2}."
-  temper: "Aqueça {o oil} à parte, deixe estalar {o mustard+hot+leaf} e despeje na panela."
-  tips: "Se encontrar a mistura de especiarias para sambar, use a mesma quantidade."
+  veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe por {time}, até os legumes ficarem macios. Acrescente {o tamarind}, dilua com água quente e ferva por {time2}."
+  temper: "Aqueça {o oil} em uma frigideira, frite {o mustard+hot+leaf} até os temperos estalarem e despeje tudo na panela."
+  tips: "Se encontrar a mistura de especiarias própria para sambar, use-a no lugar {do spice}, na mesma quantidade."
 fr:
   title: Sambar
   boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à demi couvert. Fouettez pour lisser."

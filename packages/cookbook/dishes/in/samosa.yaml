@@ -27,11 +27,11 @@ en:
   tips: "Keep the heat moderate, or the crust blisters and goes soft."
 es:
   title: Samosas de verduras
-  dough: "Frota {el fat} con {el flour} y un tercio {del salt}. Añade {el water}, amasa hasta tener una masa dura y déjala tapada {time2}."
+  dough: "Mezcla {el flour} con un tercio {del salt} e incorpora {el fat} con la punta de los dedos. Añade {el water} y amasa hasta obtener una masa firme. Tápala y déjala reposar {time2}."
   fill: "Sofríe {el cumin+ginger} en una cucharada de {oil}. Añade {el potato}[, {el pea}], {el masala}[, {el lemon}] y el resto de la sal, aplasta un poco y cocina {time}. Deja enfriar."
-  shape: "Estira óvalos finos de {18 cm} y pártelos por la mitad. Forma conos, rellénalos y sella los bordes humedecidos."
+  shape: "Divide la masa en bolitas, estíralas en óvalos finos de {18 cm} y córtalos por la mitad. Forma un cono con cada mitad, rellénalo, humedece los bordes y séllalos."
   fry: "Fríe las samosas por tandas {time}, girándolas, hasta que estén doradas y crujientes."
-  tips: "Fríe a fuego moderado o la masa hará ampollas y se ablandará."
+  tips: "Fríe las samosas a fuego moderado; si el aceite está demasiado caliente, a la masa le saldrán ampollas y quedará blanda."
 pt:
   title: Samosas de legumes
   aka: [chamuças, chamuça]
@@ -44,10 +44,10 @@ pt-PT: { title: Chamuças de legumes }
 fr:
   title: Samoussas aux légumes
   aka: [samoussa, samossas]
-  dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water}, pétrissez en une pâte ferme et laissez reposer {time2} à couvert."
+  dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water} et pétrissez jusqu'à obtenir une pâte ferme. Laissez-la reposer {time2} à couvert."
   fill: "Faites revenir {le cumin+ginger} dans une cuillerée {de oil}. Ajoutez {le potato}[, {le pea}], {le masala}[, {le lemon}] et le reste du sel, écrasez grossièrement et faites cuire {time}. Laissez refroidir."
-  shape: "Étalez des ovales fins de {18 cm} et coupez-les par le milieu. Formez des cornets, garnissez-les et soudez les bords humectés."
-  fry: "Faites frire {time} par fournées, jusqu'à ce que les samoussas soient dorés et croustillants."
+  shape: "Étalez la pâte en fins ovales de {18 cm} et coupez-les en deux. Roulez chaque moitié en cornet, garnissez-la de farce, puis humectez les bords et soudez-les."
+  fry: "Faites frire les samoussas {time}, en plusieurs fois, jusqu'à ce qu'ils soient dorés et croustillants."
   tips: "Gardez un feu modéré, sinon la pâte cloque et ramollit."
 de:
   title: Gemüse-Samosas

@@ -22,9 +22,9 @@ en:
 es:
   title: Sooji halwa
   roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que la mezcla se dore y desprenda su aroma."
-  syrup: "Mientras, hierve {el water+sugar+cardamom+saffron+raisin}."
-  cook: "Vierte el almíbar despacio, porque salpica. Remueve {time}, hasta que se despegue de los lados. Tapa y deja reposar {time2}."
-  tips: "No acortes el tostado, o quedará pegajoso. Retíralo aún blando, porque se endurece al reposar."
+  syrup: "Mientras tanto, prepara el almíbar: hierve {el water} con {el sugar+cardamom+saffron+raisin}."
+  cook: "Vierte el almíbar sobre {el semolina} despacio, porque salpica. Remueve {time}, hasta que la mezcla se despegue de las paredes. Tapa y deja reposar {time2}."
+  tips: "Tuesta bien {el semolina} para que el halwa no quede pegajoso. Retíralo del fuego cuando aún esté blando, porque se endurece al reposar."
 pt:
   title: Sooji halwa
   roast: "Toste {o semolina+cashew} {no ghee} em fogo baixo por {time}, mexendo, até dourar e perfumar."

@@ -26,8 +26,8 @@ es:
   tips: "Cuece {el rice} hasta que esté muy blando, enfríalo cuanto antes y guárdalo en la nevera."
 pt:
   title: Thayir sadam (arroz com iogurte)
-  mash: "Amasse de leve {o rice} com {o milk} e misture {o yogurt+salt} até ficar cremoso."
-  temper: "Deixe estalar {o seed} {no oil}[ e frite rapidamente {o hot+ginger+leaf}]. Misture na tigela e sirva frio."
+  mash: "Em uma tigela, amasse de leve {o rice} com {o milk}. Junte {o yogurt+salt} e misture até ficar cremoso."
+  temper: "Aqueça {o seed} {no oil} até {seed=estalar/estalarem}.[ Junte {o hot+ginger+leaf} e frite rapidamente.] Despeje sobre {o rice}, misture e sirva frio."
   tips: "Cozinhe os grãos até ficarem bem macios, deixe-os esfriar depressa e guarde-os na geladeira."
 fr:
   title: "Thayir sadam (riz {au yogurt})"

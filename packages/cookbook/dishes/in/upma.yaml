@@ -24,10 +24,10 @@ en:
   tips: "Roast a large batch of semolina and store it in an airtight container once cool: upma then takes only minutes."
 es:
   title: Upma
-  toast: "Tuesta {el semolina} en seco {time} a fuego medio, sin que tome color, y reserva."
-  fry: "Haz saltar {el seed} en {el oil} y sofríe {el cashew+onion+ginger+hot+leaf} {time}. Añade {el water+salt} y lleva a ebullición."
-  cook: "Echa {el semolina} en forma de lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y suelta con un tenedor."
-  tips: "Tuesta una buena cantidad y, ya fría, guárdala bien cerrada: tendrás upma en pocos minutos."
+  toast: "Tuesta {el semolina} en una sartén sin grasa {time} a fuego medio, sin que tome color, y {semolina=resérvalo}."
+  fry: "Calienta {el oil} y fríe {el seed} hasta que {seed=empiece/empiecen} a saltar. Agrega {el cashew+onion+ginger+hot+leaf} y sofríe {time}. Añade {el water+salt} y lleva a ebullición."
+  cook: "Echa {el semolina} en forma de lluvia, sin dejar de remover. Tapa y cuece {time} a fuego suave. Deja reposar el upma {time2} y suelta los granos con un tenedor."
+  tips: "Tuesta una buena cantidad de {semolina} y, cuando se enfríe, {semolina=guárdalo} en un recipiente hermético: así podrás preparar upma en pocos minutos."
 pt:
   title: Upma
   toast: "Toste {o semolina} a seco em fogo médio por {time}, sem deixar corar, e reserve."

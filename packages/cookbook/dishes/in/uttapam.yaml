@@ -33,9 +33,9 @@ pt:
   title: Uttapam
   steep: "Lave {o rice+dal} e deixe de molho em bastante água por {time}. Escorra."
   grind: "Triture com {o water+salt} até obter uma massa grossa e lisa. Cubra e deixe fermentar em lugar morno por {time2}, até crescer e formar bolhas."
-  spread: "Unte uma frigideira com um pouco {do oil} e espalhe uma concha de massa com {1 cm} de altura. Cubra com parte {do onion+tomato+chilli+cilantro}, aperte e doure a base em fogo médio."
-  turn: "Regue com mais um fio de óleo, vire e deixe dourar e firmar no centro. Repita com o resto."
-  tips: "A sobra de massa de dosa, já um pouco ácida, é ideal."
+  spread: "Unte uma frigideira com um pouco {do oil} e espalhe uma concha de massa, formando um disco de {1 cm} de altura. Cubra com parte {do onion+tomato+chilli+cilantro}, aperte de leve e doure a base em fogo médio."
+  turn: "Regue com mais um fio de óleo, vire e deixe dourar e firmar no centro. Repita com o restante da massa."
+  tips: "Se tiver sobras de massa de dosa, já um pouco ácida, aproveite: são ideais para esta receita."
 fr:
   title: Uttapam
   steep: "Rincez {le rice+dal} et laissez tremper {time} à grande eau. Égouttez."

@@ -35,7 +35,7 @@ es:
 pt:
   title: Vindalho de porco à goesa
   aka: [vindalho de porco]
-  marinate: "Triture {o garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} com {o vinegar}. Envolva {o pork} e leve à geladeira por {time2}."
+  marinate: "Triture {o garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} com {o vinegar}. Tempere {o pork} com essa pasta e deixe marinar na geladeira por {time2}."
   fry: "Doure {o onion} {no oil} por {time}. Junte a carne com a marinada e refogue por {time2}."
   simmer: "Acrescente {o water+sugar} e cozinhe com tampa por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa."
   tips: "A acidez fica mais suave de um dia para o outro."

@@ -26,9 +26,9 @@ es:
   aka: [arroz persa]
   steep: "Lava {el rice} hasta que el agua salga limpia y {rice=déjalo} en remojo {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
   parboil: "Hierve el arroz {time} en abundante agua con {salt}, hasta que esté blando por fuera y firme por dentro. Escurre y enjuaga."
-  mound: "Pon {el oil} y la mitad de la infusión en una olla antiadherente. Aprieta una capa de arroz, amontona el resto encima y haz unos agujeros."
-  steam: "Tapa y cocina {time} a fuego medio. Riega con {el butter} y el resto de la infusión, envuelve la tapa en un paño, atado lejos de la llama, y deja {time2} al mínimo."
-  turn: "Apoya la olla un momento en agua fría y desmolda con la costra hacia arriba."
+  mound: "Pon {el oil} y la mitad de la infusión en una olla antiadherente. Cubre el fondo con una capa de arroz bien apretada, amontona el resto encima y hazle unos agujeros para que salga el vapor."
+  steam: "Tapa y cocina {time} a fuego medio. Riega el arroz con {el butter} y el resto de la infusión. Envuelve la tapa en un paño, con las puntas atadas arriba para alejarlas de la llama, tapa de nuevo y cocina {time2} a fuego mínimo."
+  turn: "Sumerge un momento la base de la olla en agua fría y desmolda el arroz con la costra hacia arriba."
   tips: "Gira la olla de vez en cuando para que la costra se dore por igual."
 pt:
   title: "Arroz persa com tahdig"
@@ -42,12 +42,12 @@ pt:
 fr:
   title: "Riz iranien au tahdig"
   aka: [riz iranien, riz persan]
-  steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez tremper {time}. Faites infuser {le saffron} dans quelques cuillerées d'eau chaude."
-  parboil: "Faites bouillir le riz {time} dans beaucoup d'eau avec {du salt} : le cœur doit rester ferme. Égouttez et rincez."
-  mound: "Versez {le oil} et la moitié de l'infusion dans une casserole antiadhésive. Tassez une couche de riz, montez le reste en dôme et percez quelques cheminées."
-  steam: "Couvrez et cuisez {time} à feu moyen. Arrosez avec {le butter} et le reste d'infusion, nouez un linge autour du couvercle, loin de la flamme, et laissez cuire {time2} à feu très doux."
-  turn: "Posez la casserole un instant dans l'eau froide et démoulez, croûte dessus."
-  tips: "Tournez parfois la casserole pour une croûte uniforme."
+  steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez-le tremper {time}. Faites infuser {le saffron} dans quelques cuillerées d'eau chaude."
+  parboil: "Faites cuire le riz {time} dans un grand volume d'eau bouillante additionnée {de salt} : le cœur des grains doit rester ferme. Égouttez-le et rincez-le."
+  mound: "Versez {le oil} et la moitié de l'infusion dans une casserole antiadhésive. Tassez une couche de riz au fond, disposez le reste en dôme et creusez-y quelques trous pour laisser passer la vapeur."
+  steam: "Couvrez et faites cuire {time} à feu moyen. Arrosez avec {le butter} et le reste de l'infusion. Nouez un linge autour du couvercle, en le tenant loin de la flamme, couvrez de nouveau et laissez cuire {time2} à feu très doux."
+  turn: "Trempez un instant le fond de la casserole dans l'eau froide, puis retournez le riz sur un plat, la croûte vers le haut."
+  tips: "Faites pivoter la casserole de temps en temps pour obtenir une croûte uniforme."
 de:
   title: "Persischer Reis mit Tahdig"
   aka: [persischer Reis, persischer Safranreis]

@@ -32,10 +32,10 @@ es:
   title: "Ghormeh sabzi"
   aka: [guiso persa de hierbas]
   brown: "Dora {el onion} {time} en un tercio {del oil}. Añade {el meat+turmeric} y dora {time2}."
-  herbs: "En una sartén amplia, sofríe {el parsley+cilantro+green} {time} en el resto del aceite, a fuego medio, hasta lograr un verde muy oscuro. Agrega {el fenugreek}."
+  herbs: "En una sartén amplia, sofríe {el parsley+cilantro+green} {time} en el resto del aceite, a fuego medio, hasta que las hierbas tomen un color verde muy oscuro. Agrega {el fenugreek}."
   simmer: "Añade las hierbas y {el water} a la carne. Tapa y cuece {time} a fuego muy suave, hasta que la carne esté tierna."
-  finish: "Incorpora {el beans+lime+salt} y cuece {time}, hasta que espese y asome un aceite verde."
-  tips: "Si encuentras limu amani, pincha unos cuantos y cuécelos en el guiso para darle acidez."
+  finish: "Incorpora {el beans+lime+salt} y cuece {time}, hasta que el guiso espese y aparezca un aceite verde en la superficie."
+  tips: "Si encuentras limu amani (un cítrico seco típico de Irán), pincha unos cuantos y cuécelos en el guiso para darle acidez."
   serve: "Con {basmati-rice}."
 pt:
   title: "Ghormeh sabzi"

@@ -15,11 +15,11 @@ en:
   pour: "At the table, pour {the espresso} over the top[, scatter with {the amaretti}] and eat at once."
 es:
   title: Affogato
-  scoop: "Reparte {el gelato} en bolas en tazas pequeñas y congela {time}, para que tarde más en fundirse."
+  scoop: "Forma bolas con {el gelato}, repártelas en tazas pequeñas y congélalas {time} para que tarden más en derretirse."
   pour: "Ya en la mesa, vierte encima {el espresso}[, esparce {el amaretti}] y sirve al momento."
 pt:
   title: Affogato
-  scoop: "Distribua {o gelato} em bolas em xícaras pequenas e congele por {time}, para derreter mais devagar."
+  scoop: "Faça bolas com {o gelato}, distribua-as em xícaras pequenas e leve ao freezer por {time}, para que derretam mais devagar."
   pour: "À mesa, despeje {o espresso} por cima[, espalhe {o amaretti}] e sirva na hora."
 fr:
   title: Affogato

@@ -43,11 +43,11 @@ es:
 pt:
   title: "Arancini sicilianos"
   aka: [bolinho de risoto]
-  boil: "Cozinhe {o rice} {no stock}[ com {o saffron}] por {time}, até secar. Misture {o butter}, espalhe em uma travessa e leve à geladeira por {time2}."
-  filling: "Enquanto isso, refogue {o onion+mince} em uma colher {do oil} até não restar parte rosada. Junte {o tomato+pea+salt}, cozinhe por {time2}, até ficar bem espesso, e deixe amornar."
+  boil: "Cozinhe {o rice} {no stock}[ com {o saffron}] por {time}, até o líquido secar. Incorpore {o butter}, espalhe {o rice} em uma travessa e leve à geladeira por {time2}."
+  filling: "Enquanto isso, refogue {o onion+mince} em uma colher {do oil}, até a carne perder o tom rosado. Junte {o tomato+pea+salt} e cozinhe por {time2}, até o molho ficar bem espesso. Deixe amornar."
   shape: "Com as mãos molhadas, achate um punhado {do rice} na palma da mão. Recheie com uma colher de molho e um pouco {do cheese}, feche e aperte até formar uma bola."
   coat: "Bata {o flour+water} até obter uma massa lisa. Mergulhe nela cada bola e passe-a {no crumbs}."
-  fry: "Frite aos poucos por {time}, até dourar bem e aquecer por dentro. Escorra."
+  fry: "Frite os arancini aos poucos, por {time}, até ficarem bem dourados e quentes por dentro. Escorra."
   tips: "Feche bem todas as fendas, senão as bolas abrem na fritura."
 fr:
   title: "Arancini siciliens"

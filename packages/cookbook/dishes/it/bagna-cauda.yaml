@@ -17,12 +17,12 @@ en:
 es:
   title: Bagna cauda
   aka: [baña cauda]
-  poach: "Cuece {el garlic} en {el milk} {time} a fuego suave, hasta que un tenedor entre con facilidad. Escurre y aplasta."
-  melt: "Añade {el anchovy+oil} y remueve {time} a fuego mínimo, sin que llegue a freírse, hasta obtener una salsa. Mantenla caliente en la mesa."
+  poach: "Cuece {el garlic} en {el milk} {time} a fuego suave, hasta que {garlic=esté} muy {garlic=tierno}. {garlic=Escúrrelo} y {garlic=aplástalo} con un tenedor."
+  melt: "Añade {el anchovy+oil} y remueve {time} a fuego mínimo, sin que {el garlic} {garlic=llegue/lleguen} a freírse, hasta obtener una salsa. Mantenla caliente en la mesa."
   serve: "Con {bell-pepper+celery+boiled-potato+bread} para mojar."
 pt:
   title: Bagna cauda
-  poach: "Cozinhe {o garlic} {no milk} por {time} em fogo baixo, até amaciar. Escorra e amasse."
+  poach: "Cozinhe {o garlic} {no milk} por {time}, em fogo baixo, até ficar macio. Escorra e amasse."
   melt: "Junte {o anchovy+oil} e mexa por {time} em fogo mínimo, sem deixar fritar, até obter um molho. Mantenha quente à mesa."
   serve: "Com {bell-pepper+celery+boiled-potato+bread} para mergulhar."
 fr:

@@ -27,10 +27,10 @@ en:
 es:
   title: "Brasato al Barolo"
   marinate: "Marina {el beef} en {el wine} con {el onion+carrot+celery+rosemary+clove} {time} en la nevera."
-  brown: "Escurre y guarda todo. Seca la carne, dórala en {el oil} {time} y sofríe las verduras {time2}."
-  braise: "Añade la marinada y {el salt}, lleva a ebullición, tapa y cuece {time} a fuego suave, girando la carne a ratos, hasta que esté muy tierna."
-  sauce: "Saca la carne y los aromáticos. Tritura y reduce la salsa, y sírvela sobre la carne cortada en rodajas gruesas."
-  tips: "En frío se corta mejor."
+  brown: "Escurre la carne y las verduras y reserva la marinada. Seca la carne y dórala {time} en una olla con {el oil}. Añade las verduras y sofríelas {time2}."
+  braise: "Añade la marinada y {el salt} y lleva a ebullición. Tapa y cuece {time} a fuego suave, girando la carne de vez en cuando, hasta que esté muy tierna."
+  sauce: "Saca la carne y retira las hierbas y las especias. Tritura la salsa, déjala reducir y sírvela sobre la carne cortada en rodajas gruesas."
+  tips: "La carne se corta mejor cuando está fría."
   serve: "Con {polenta}."
 pt:
   title: "Brasato al Barolo"
@@ -43,9 +43,9 @@ pt:
 fr:
   title: "Bœuf braisé au barolo"
   marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."
-  brown: "Égouttez en gardant la marinade et les légumes. Épongez la viande, dorez-la {time} dans {le oil}, puis faites revenir les légumes {time2}."
-  braise: "Ajoutez la marinade et {le salt}, portez à ébullition, couvrez et laissez mijoter {time} en retournant parfois."
-  sauce: "Retirez la viande, fondante, et les aromates. Mixez et réduisez la sauce, puis nappez-en la viande coupée en tranches épaisses."
+  brown: "Égouttez la viande en réservant la marinade et les légumes. Épongez-la et faites-la dorer {time} dans {le oil}, puis faites revenir les légumes {time2}."
+  braise: "Ajoutez la marinade et {le salt}, portez à ébullition, couvrez et laissez mijoter {time}, en retournant la viande de temps en temps."
+  sauce: "Quand la viande est fondante, sortez-la de la cocotte et retirez les aromates. Mixez la sauce et faites-la réduire, puis nappez-en la viande coupée en tranches épaisses."
   tips: "Refroidie, la viande se tranche mieux."
   serve: "Avec {du polenta}."
 de:

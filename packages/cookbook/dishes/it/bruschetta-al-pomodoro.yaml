@@ -24,7 +24,7 @@ es:
   aka: [brusqueta, bruschettas]
   dress: "Mezcla {el tomato+basil} con {el salt} y la mitad {del oil}. Deja reposar {time}."
   toast: "Tuesta {el bread} en una plancha caliente hasta que {bread=esté crujiente} y frota enseguida las rebanadas con {el garlic}."
-  top: "Reparte la mezcla encima, sin el exceso de jugo. Riega con el resto del aceite y sirve al momento."
+  top: "Escurre un poco {el tomato} y {tomato=repártelo} sobre las tostadas. Riega con el resto del aceite y sirve al momento."
   tips: "Corta rebanadas gruesas para que el centro quede tierno."
 pt:
   title: "Bruschetta de tomate"

@@ -22,7 +22,7 @@ es:
   title: "Pasta a la amatriciana"
   aka: [salsa amatriciana, espaguetis a la amatriciana]
   crisp: "Dora {el guanciale}[ con {el chilli}] sin aceite {time} a fuego medio-bajo, hasta que {guanciale=esté crujiente}. {guanciale=Retíralo} y deja la grasa en la sartén."
-  sauce: "[Vierte {el wine} y deja que se evapore. ]Añade {el tomato}, aplasta con un tenedor y cuece {time}, hasta que la salsa espese y brille."
+  sauce: "[Vierte {el wine} y deja que se evapore. ]Añade {el tomato}, {tomato=aplástalo} con un tenedor y cuece {time}, hasta que la salsa esté espesa y brillante."
   toss: "Saltea {el pasta} y {el guanciale} en la salsa con un poco del agua de cocción. Fuera del fuego, incorpora {el cheese}."
   tips: "Prueba antes de salar: los demás ingredientes ya aportan bastante sal."
 pt:

@@ -21,10 +21,10 @@ en:
 es:
   title: "Pasta cacio e pepe"
   aka: [pasta con queso y pimienta]
-  boil: "Cuece {el pasta} en la mitad del agua habitual, con muy poca sal, para concentrar el almidón. Detén la cocción algo antes del punto y guarda el agua."
+  boil: "Cuece {el pasta} con la mitad del agua que usarías normalmente, para concentrar el almidón, y con muy poca sal. {pasta=Escúrrelo} un poco antes de que {pasta=esté} al dente y reserva el agua de cocción."
   toast: "Tuesta {el pepper} en una sartén grande {time} a fuego medio y añade un cucharón del agua de cocción."
-  paste: "Deja templar otro cucharón de agua y mezcla con {el cheese} la cantidad justa para formar una crema espesa."
-  toss: "Termina de cocer {el pasta} en la sartén. Aparta del fuego, espera a que deje de hervir y remueve enérgicamente con la crema, añadiendo agua hasta que ligue."
+  paste: "Deja templar otro cucharón de agua de cocción y ve añadiéndola {al cheese}, mezclando, hasta formar una crema espesa."
+  toss: "Termina de cocer {el pasta} en la sartén. Aparta la sartén del fuego y espera a que el líquido deje de hervir. Añade la crema y remueve enérgicamente, agregando agua de cocción hasta que la salsa quede ligada."
   tips: "Si la sartén está demasiado caliente se forman grumos: déjala enfriar un momento."
 pt:
   title: "Massa cacio e pepe"

@@ -37,8 +37,8 @@ fr:
   title: "Calzone"
   aka: [pizza chausson, pizza soufflée]
   stretch: "Divisez {le dough} en un pâton par personne et étirez chacun en un disque de {24 cm}."
-  fill: "Écrasez {le ricotta} avec {du pepper} et étalez sur la moitié de chaque disque, en laissant un bord. Ajoutez {le mozzarella+ham}, puis une cuillerée {de tomato}, repliez et soudez bien."
-  bake: "Posez sur une plaque chemisée, piquez le dessus et badigeonnez avec {le oil} et le reste {du tomato}. Enfournez {time}, jusqu'à ce que la pâte soit gonflée et dorée."
+  fill: "Écrasez {le ricotta} avec {du pepper} et {ricotta=étalez-le} sur la moitié de chaque disque, en laissant le bord libre. Ajoutez {le mozzarella+ham}, puis une cuillerée {de tomato}. Repliez la pâte et soudez bien les bords."
+  bake: "Posez les chaussons sur une plaque tapissée de papier cuisson, piquez le dessus et badigeonnez-les avec {le oil} et le reste {du tomato}. Enfournez {time}, jusqu'à ce que la pâte soit gonflée et dorée."
   tips: "Gardez le bord propre et sec, sinon le chausson s'ouvrira à la cuisson."
 de:
   title: "Calzone"

@@ -27,7 +27,7 @@ es:
   title: "Canelones de {ricotta} y {spinach}"
   aka: [canelones de espinacas, canelones de ricota]
   sauce: "Sofríe {el garlic} en {el oil}. Añade {el tomato}, la mitad {del salt} y un vaso de agua, y cuece {time}."
-  filling: "Cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=exprímelo} y {spinach=pícalo}. Mezcla con {el ricotta+egg+nutmeg}, la mitad {del cheese} y la sal restante."
+  filling: "Cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=escúrrelo} bien y {spinach=pícalo}. {spinach=Mézclalo} con {el ricotta+egg+nutmeg} y añade la mitad {del cheese} y la sal restante."
   fill: "Con una manga pastelera, rellena {el tubes} sin cocer. {tubes=Colócalo} en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
   bake: "Hornea {time} con papel de aluminio y {time2} sin tapar, hasta que la superficie se dore y un cuchillo entre con facilidad."
   tips: "Cubre bien los extremos con salsa, o quedarán duros."
@@ -36,17 +36,17 @@ pt:
   aka: [canelone de ricota, canelones de espinafres]
   sauce: "Refogue {o garlic} {no oil}. Junte {o tomato}, metade {do salt} e um copo de água e cozinhe por {time}."
   filling: "Cozinhe {o spinach} em uma panela tampada até {spinach=murchar/murcharem}, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
-  fill: "Recheie {o tubes} sem cozinhar antes. Disponha sobre um terço do molho em uma travessa de {pan 20x30} e cubra com o resto do molho e {do cheese}."
-  bake: "Asse por {time} com papel-alumínio e por {time2} sem cobrir, até dourar e a massa amaciar."
-  tips: "Cubra bem as pontas com molho, senão ficam duras."
+  fill: "Recheie {o tubes} ainda {tubes|cru|crua|crus|cruas}. Espalhe um terço do molho em uma travessa de {pan 20x30}, disponha {o tubes} por cima e cubra com o restante do molho e {do cheese}."
+  bake: "Cubra com papel-alumínio e asse por {time}. Retire o papel e asse por mais {time2}, até a superfície dourar e a massa ficar macia."
+  tips: "Cubra bem as pontas {do tubes} com molho, senão elas ficam duras."
 fr:
   title: "Cannellonis ricotta-épinards"
   aka: [cannellonis aux épinards]
   sauce: "Faites revenir {le garlic} dans {le oil}. Ajoutez {le tomato}, la moitié {du salt} et un verre d'eau, et laissez mijoter {time}."
-  filling: "Faites tomber {le spinach} à couvert, laissez tiédir, pressez et hachez. Mélangez avec {le ricotta+egg+nutmeg}, la moitié {du cheese} et le sel restant."
-  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez les cannellonis sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
+  filling: "Faites tomber {le spinach} à couvert. {spinach=Laissez-le} tiédir, {spinach=pressez-le} et {spinach=hachez-le}. {spinach=Mélangez-le} avec {le ricotta+egg+nutmeg}, puis ajoutez la moitié {du cheese} et le sel restant."
+  fill: "Garnissez {le tubes} de farce à la poche à douille, sans les précuire. Étalez un tiers de la sauce dans un plat de {pan 20x30}, rangez-les dessus et couvrez-les du reste de sauce et {de cheese}."
   bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert, jusqu'à ce que le dessus soit gratiné et la pâte tendre."
-  tips: "Nappez bien les extrémités, sinon elles resteront dures."
+  tips: "Nappez bien de sauce les extrémités des cannellonis, sinon elles resteront dures."
 de:
   title: "Cannelloni mit Ricotta und Spinat"
   aka: [Spinat-Cannelloni]

@@ -43,11 +43,11 @@ pt:
 fr:
   title: "Cannoli siciliens"
   knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, jusqu'à obtenir une pâte ferme. Filmez et laissez reposer {time2}."
-  cream: "Tamisez {le ricotta}, mélangez avec le reste {du sugar}[ et {le chips}] et réservez au froid."
-  roll: "Étalez la pâte sur {1 mm} et découpez des disques de {10 cm}. Enroulez-les sur des tubes en métal, en mouillant et en pressant la jointure."
-  fry: "Faites-les frire par fournées jusqu'à ce qu'ils soient dorés et cloqués. Laissez refroidir {time2} et retirez les tubes."
-  fill: "Garnissez à la poche par les deux bouts[ et décorez avec {le peel}]."
-  tips: "Garnissez au dernier moment pour garder le croustillant."
+  cream: "Passez {le ricotta} au tamis, {ricotta=mélangez-le} avec le reste {du sugar}[ et {le chips}], puis réservez au frais."
+  roll: "Étalez la pâte sur {1 mm} d'épaisseur et découpez des disques de {10 cm}. Enroulez-les sur des tubes en métal, puis humectez les bords et pressez-les pour les souder."
+  fry: "Faites frire les cannoli en plusieurs fois, jusqu'à ce qu'ils soient dorés et cloqués. Laissez-les refroidir {time2} et retirez les tubes."
+  fill: "Garnissez-les à la poche à douille par les deux bouts[ et décorez-les avec {le peel}]."
+  tips: "Garnissez les cannoli au dernier moment pour qu'ils restent croustillants."
 de:
   title: "Sizilianische Cannoli"
   knead: "{Den flour+lard+marsala+cocoa} mit einem Löffel {sugar} {time} zu einem festen Teig kneten. Eingewickelt {time2} ruhen lassen."

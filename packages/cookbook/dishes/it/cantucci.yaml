@@ -34,9 +34,9 @@ pt:
   aka: [biscotti de amêndoa, biscotti]
   dough: "Misture {o egg+sugar+salt}[ com {o butter+zest}]. Incorpore {o flour+powder} e depois {o almond}, até obter uma massa firme e pegajosa."
   logs: "Com as mãos molhadas, forme rolos de {4 cm} de largura, bem afastados, em uma assadeira forrada. Asse por {time}, até dourar e firmar."
-  slice: "Deixe amornar por {time} e corte na diagonal fatias de {15 mm}, com uma faca de serra."
-  dry: "Deite as fatias e asse a {temp} por {time}, até secarem. Endurecem depois de frias."
-  tips: "Duram semanas em um frasco bem fechado."
+  slice: "Deixe os rolos amornarem por {time} e, com uma faca de serra, corte-os na diagonal em fatias de {15 mm}."
+  dry: "Disponha as fatias deitadas na assadeira e asse a {temp} por {time}, até secarem. Elas endurecem ao esfriar."
+  tips: "Os cantucci duram semanas em um frasco bem fechado."
 fr:
   title: "Cantucci aux amandes"
   aka: [croquants italiens aux amandes, biscotti]

@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Caponata sicilienne"
   aka: [caponata d'aubergines]
-  fry: "Faites bien dorer {le eggplant} en plusieurs fois dans presque toute {le oil}, à feu assez vif. Égouttez et assaisonnez avec {le salt}."
+  fry: "Faites bien dorer {le eggplant} en plusieurs fois dans presque toute {le oil}, à feu assez vif. {eggplant=Égouttez-le} et {eggplant=assaisonnez-le} avec {le salt}."
   sauce: "Faites fondre {le onion+celery} {time} dans le reste d'huile. Ajoutez {le olive+caper+tomato} et laissez mijoter {time2}."
   sour: "Ajoutez {le sugar+vinegar} et laissez évaporer un instant. Incorporez {le eggplant} et faites cuire {time} à feu doux."
   cool: "Laissez reposer {time} et servez à température ambiante[, avec {le nuts+basil}]."

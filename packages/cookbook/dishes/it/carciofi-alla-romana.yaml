@@ -21,10 +21,10 @@ en:
   tips: "Baking paper under the lid keeps the steam in."
 es:
   title: "{Artichoke} a la romana"
-  trim: "Quita las hojas duras {del artichoke}, corta las puntas, pela los tallos y retira la pelusa. Reserva en agua con {el lemon}."
-  stuff: "Mezcla {el garlic+mint+parsley+salt} y rellena los centros."
-  braise: "Coloca las piezas con el tallo hacia arriba en una olla estrecha con {el oil+water}. Tapa y cuece {time} a fuego suave, hasta que un cuchillo entre en la base."
-  tips: "Un papel de horno bajo la tapa retiene el vapor."
+  trim: "Quita las hojas duras {del artichoke}, corta las puntas, pela los tallos y retira la pelusa del centro. Ve {artichoke=dejándolo} en un bol de agua con el zumo {del lemon}."
+  stuff: "Mezcla {el garlic+mint+parsley+salt} y rellena con esta mezcla el centro de cada {artichoke.sg}."
+  braise: "Coloca {el artichoke} con el tallo hacia arriba en una olla estrecha y añade {el oil+water}. Tapa y cuece {time} a fuego suave, hasta que un cuchillo entre con facilidad en la base."
+  tips: "Pon una hoja de papel de horno bajo la tapa para que no se escape el vapor."
 pt:
   title: "Alcachofras à romana"
   trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire o feno. Reserve em água com {o lemon}."

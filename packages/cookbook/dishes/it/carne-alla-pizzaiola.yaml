@@ -20,7 +20,7 @@ en:
   tips: "Nick the edges of the slices so that they lie flat."
 es:
   title: "Carne a la pizzaiola"
-  sauce: "Dora {el garlic} en {el oil} en una sartén amplia. Añade {el tomato+oregano+caper+salt} y cuece {time2}, hasta que espese."
+  sauce: "Calienta {el oil} en una sartén amplia y dora {el garlic}. Añade {el tomato+oregano+caper+salt} y cuece {time2}, hasta que la salsa espese."
   meat: "Pon {el beef} en la salsa y {beef=cocínalo} {time}, {beef=dándole/dándoles} la vuelta una vez, solo hasta que la carne pierda el color rojo."
   tips: "Haz unos cortes en los bordes para que la carne no se encoja."
 pt:

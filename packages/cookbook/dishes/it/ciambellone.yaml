@@ -39,7 +39,7 @@ fr:
   aka: [gâteau couronne italien]
   whisk: "Fouettez {le egg+sugar+salt+zest} {time}, jusqu'à ce que le mélange blanchisse et triple de volume."
   batter: "Versez {le oil+milk} en filet sans cesser de fouetter. Tamisez dessus {le flour+powder} et mélangez délicatement."
-  bake: "Versez dans un moule à couronne de {pan 24}, graissé et poudré {de flour}. Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
+  bake: "Versez la pâte dans un moule à couronne de {pan 24}, graissé et saupoudré {de flour}. Enfournez {time}, jusqu'à ce que la lame d'un couteau ressorte sèche."
   tips: "Pour un gâteau marbré, ajoutez un peu {de cocoa} à un tiers de la pâte."
 de:
   title: "Ciambellone"

@@ -32,7 +32,7 @@ pt:
   aka: [costeleta de vitela à milanesa]
   flatten: "Dê pequenos cortes na borda {do veal}, sem tirar o osso, e bata a carne até ficar com {15 mm} de espessura."
   coat: "Passe {no egg} e depois {no crumbs}, apertando bem com a palma da mão."
-  fry: "Aqueça {o butter} em uma frigideira larga, em fogo médio. Frite aos poucos por {time} de cada lado, regando junto ao osso, até dourar e cozinhar por dentro."
+  fry: "Aqueça {o butter} em uma frigideira larga, em fogo médio. Frite a carne aos poucos, por {time} de cada lado, regando a parte junto ao osso com a gordura quente, até dourar e cozinhar por dentro."
   finish: "Escorra sobre uma grade e tempere com {salt}.[ Sirva com {o lemon}.]"
   tips: "Só salgue depois de fritar, senão a crosta se solta."
 fr:

@@ -33,8 +33,8 @@ fr:
   title: "Glace fior di latte"
   aka: [glace maison, glace au lait]
   cook: "Délayez {le sugar+starch+powder} dans {le milk} et remuez à feu moyen jusqu'aux premiers bouillons. Ajoutez {le cream} et laissez refroidir."
-  churn: "Turbinez environ {time}, puis laissez raffermir {time2} au congélateur."
-  tips: "Sans sorbetière, congelez dans un bac plat et fouettez toutes les demi-heures."
+  churn: "Faites prendre la préparation environ {time} en sorbetière, puis laissez-la raffermir {time2} au congélateur."
+  tips: "Sans sorbetière, congelez la préparation dans un bac peu profond et fouettez-la toutes les demi-heures."
 de:
   title: "Fior-di-Latte-Eis"
   aka: [Milcheis]

@@ -42,11 +42,11 @@ pt:
 fr:
   title: "Gnocchis de pommes de terre"
   aka: [gnocchis, gnocchis maison]
-  rice: "Pelez {le potato} à chaud et passez la chair au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper pendant {time}."
-  dough: "Ajoutez {le egg+salt+nutmeg}, ainsi que presque toute {le flour}. Rassemblez vite en une pâte souple, sans pétrir."
-  shape: "Farinez avec le reste {du flour}, roulez des boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
+  rice: "Pelez {le potato} encore chaudes et passez-les au presse-purée au-dessus du plan de travail. Étalez la purée et laissez la vapeur s'échapper pendant {time}."
+  dough: "Ajoutez {le egg+salt+nutmeg}, ainsi que presque toute {le flour}. Rassemblez rapidement le tout en une pâte souple, sans pétrir."
+  shape: "Saupoudrez le plan de travail du reste {du flour}, roulez la pâte en boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
   cook: "Pochez-les en plusieurs fois dans de l'eau salée frémissante et retirez-les peu après qu'ils sont remontés à la surface."
-  tips: "Une variété farineuse donne une pâte plus légère."
+  tips: "Choisissez {du potato.pl} farineuses : la pâte sera plus légère."
   serve: "Avec {du butter} et {du sage}, ou {du tomato-sauce}."
 de:
   title: "{potato~gnocchi}"

@@ -14,10 +14,10 @@ en:
   freeze: "Freeze in a shallow tub for about {time}, whisking hard every half hour, until fine and slushy."
   tips: "If it freezes solid, break it up and pulse in a blender."
 es:
-  title: "Granizado de limón siciliano"
+  title: "Granizado siciliano de limón"
   aka: [granizado de limón]
   syrup: "Calienta {el water+sugar} hasta obtener un almíbar y déjalo enfriar {time2}. Añade el zumo {del lemon}, colado."
-  freeze: "Congela unas {time} en un recipiente bajo, batiendo cada media hora, hasta que quede como nieve fina."
+  freeze: "Congela la mezcla unas {time} en un recipiente poco profundo, batiéndola cada media hora, hasta que tenga la textura de la nieve fina."
   tips: "Si se endurece, trocéalo y tritúralo unos segundos."
 pt:
   title: "Granita de limão"

@@ -34,8 +34,8 @@ fr:
   title: "Salade caprese"
   aka: [tomates mozzarella, salade tomate mozzarella, tomate mozza]
   drain: "Tranchez {le mozzarella.sg} et laissez égoutter les tranches {time} sur du papier absorbant. Pendant ce temps, assaisonnez {le tomato} avec {le salt}."
-  plate: "Alternez les tranches sur un plat en glissant {le basil} entre elles. Terminez avec {le oil+oregano}."
-  tips: "Servez à température ambiante : le froid éteint les saveurs."
+  plate: "Sur un plat, alternez les tranches {de tomato.sg} et {de mozzarella.sg} en glissant {le basil} entre elles. Assaisonnez avec {le oil+oregano}."
+  tips: "Servez à température ambiante : le froid atténue les saveurs."
 de:
   title: "Insalata caprese"
   aka: [Tomate-Mozzarella, Tomaten-Mozzarella-Salat, Caprese-Salat]

@@ -25,10 +25,10 @@ en:
 es:
   title: "Ensalada de arroz italiana"
   aka: [arroz frío a la italiana]
-  boil: "Hierve {el rice} en abundante agua con sal hasta que esté al dente[, con {el pea} en los últimos minutos]. Escurre, enfría con agua y vuelve a escurrir bien."
+  boil: "Hierve {el rice} en abundante agua con sal hasta que esté al dente[; añade {el pea} en los últimos minutos]. Escúrrelo, enfríalo con agua y vuelve a escurrirlo bien."
   cut: "Mientras, trocea {el pickles+olive+egg} y ponlo todo en un bol grande con {el tomato+tuna+cheese}."
   toss: "Añade {el rice+oil}, mezcla y ajusta de {salt}."
-  tips: "Guárdala en la nevera y consúmela como tarde al día siguiente."
+  tips: "Guarda la ensalada en la nevera y consúmela, como máximo, al día siguiente."
 pt:
   title: "Salada de arroz italiana"
   aka: [salada fria de arroz]
@@ -39,9 +39,9 @@ pt:
 fr:
   title: "Salade de riz à l'italienne"
   aka: [salade de riz italienne]
-  boil: "Faites cuire {le rice} al dente dans beaucoup d'eau salée[, en ajoutant {le pea} pour les dernières minutes]. Rafraîchissez à l'eau froide et égouttez bien."
+  boil: "Faites cuire {le rice} al dente dans un grand volume d'eau salée[, en ajoutant {le pea} quelques minutes avant la fin]. Rafraîchissez-le à l'eau froide et égouttez-le bien."
   cut: "Pendant ce temps, coupez {le pickles+olive+egg} en petits morceaux et mettez le tout dans un saladier avec {le tomato+tuna+cheese}."
-  toss: "Ajoutez {le rice+oil}, mélangez et rectifiez en {salt}."
+  toss: "Ajoutez {le rice+oil}, puis mélangez. Goûtez et ajoutez {du salt} si nécessaire."
   tips: "Gardez la salade au frais et mangez-la au plus tard le lendemain."
 de:
   title: "Italienischer Reissalat"

@@ -34,11 +34,11 @@ en:
 es:
   title: "Lasaña a la boloñesa"
   aka: [lasaña, lasaña de carne, lasaña boloñesa, pasticho]
-  brown: "Sofríe {el onion+carrot+celery} en {el oil} {time} a fuego medio. Añade {el meat} y dora {time2}, hasta que no queden partes rosadas."
+  brown: "Sofríe {el onion+carrot+celery} en {el oil} {time} a fuego medio. Añade {el meat} y {meat=dóralo} {time2}, hasta que no queden partes rosadas."
   simmer: "[Vierte {el wine} y deja que se evapore. ]Agrega {el tomato}, un vaso de agua y la mitad {del salt}. Cuece {time} a fuego suave y a medio tapar."
-  white: "Para la bechamel, derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuece hasta que cubra la cuchara y sazona con el resto {del salt}[ y {el nutmeg}]."
-  layer: "Extiende un poco de salsa de carne en una fuente de {pan 20x30}. Alterna {el sheets}, la carne, la bechamel y {el cheese}, y termina con bechamel y queso."
-  bake: "Hornea {time}, hasta que se dore y burbujee. Deja reposar {time2} antes de cortar."
+  white: "Para la bechamel, derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, sin dejar de batir. Cuece la salsa hasta que cubra el dorso de una cuchara y sazónala con el resto {del salt}[ y {el nutmeg}]."
+  layer: "Extiende un poco de salsa de carne en una fuente de {pan 20x30}. Coloca por capas {el sheets}, la carne, la bechamel y {el cheese}, y termina con bechamel y queso."
+  bake: "Hornea la lasaña {time}, hasta que se dore y burbujee. Déjala reposar {time2} antes de cortarla."
   tips: "Deja las dos salsas algo líquidas: la pasta seca absorbe mucho."
 pt:
   title: "Lasanha à bolonhesa"
@@ -101,7 +101,7 @@ variants:
       aka: [lasaña vegetariana, lasaña de vegetales]
       brown: "Sofríe {el onion+carrot} en {el oil} {time} a fuego medio, en una sartén amplia. Sube el fuego, añade {el zucchini+eggplant+sweet} y saltea {time2}, hasta que todo se dore."
       simmer: "Agrega {el tomato}, un vaso de agua y la mitad {del salt}. Cuece {time} a fuego suave y a medio tapar, hasta que las verduras estén tiernas.[ Añade {el basil}.]"
-      layer: "Extiende un poco de la salsa de verduras en una fuente de {pan 20x30}. Alterna {el sheets}, las verduras, la bechamel y {el cheese}, y termina con bechamel y queso."
+      layer: "Extiende un poco de la salsa de verduras en una fuente de {pan 20x30}. Coloca por capas {el sheets}, las verduras, la bechamel y {el cheese}, y termina con bechamel y queso."
     pt:
       title: "Lasanha de legumes"
       aka: [lasanha vegetariana, lasanha de vegetais]

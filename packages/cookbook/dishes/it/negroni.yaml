@@ -16,7 +16,7 @@ en:
   stir: "Fill tumblers with {the ice}. Divide {the gin+bitter+vermouth} among them and stir for {time}, until very cold.[ Garnish each glass with a slice of {orange.sg}.]"
 es:
   title: Negroni
-  stir: "Llena vasos bajos con {el ice}. Vierte {el gin+bitter+vermouth} y remueve {time}, hasta que esté muy frío.[ Añade una rodaja de {orange.sg}.]"
+  stir: "Reparte {el ice} en vasos bajos. Vierte {el gin+bitter+vermouth} y remueve {time}, hasta que la bebida esté muy fría.[ Decora cada vaso con una rodaja de {orange.sg}.]"
 pt:
   title: Negroni
   stir: "Encha copos baixos com {o ice}. Despeje {o gin+bitter+vermouth} e mexa por {time}, até a bebida ficar bem gelada.[ Junte uma fatia de {orange.sg}.]"

@@ -22,10 +22,10 @@ en:
 es:
   title: "Orecchiette con cime di rapa"
   aka: [pasta con grelos, orecchiette con brócoli]
-  boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto al dente. Escurre y guarda una taza del agua de cocción."
-  sizzle: "Mientras, [tuesta {el crumbs} en una sartén grande, reserva y ]sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, sin que nada se queme."
-  toss: "Saltea la pasta y la verdura en el aceite a fuego fuerte con un poco del agua, hasta que la verdura se deshaga en una salsa.[ Espolvorea con {el crumbs}.]"
-  tips: "Usa solo hojas, brotes y tallos finos; los gruesos quedan fibrosos."
+  boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto hasta que la pasta esté al dente. Reserva una taza del agua de cocción y escurre."
+  sizzle: "[Tuesta {el crumbs} en una sartén grande y {crumbs=resérvalo}. ]Mientras se hace la pasta, sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, con cuidado de que nada se queme."
+  toss: "Añade a la sartén la pasta y la verdura con un poco del agua de cocción y saltea a fuego fuerte, hasta que la verdura se deshaga y forme una salsa.[ Espolvorea con {el crumbs}.]"
+  tips: "Usa solo las hojas, los brotes y los tallos finos de la verdura; los tallos gruesos quedan fibrosos."
 pt:
   title: "Orecchiette com cime di rapa"
   aka: [massa com grelos, orecchiette com brócolis]

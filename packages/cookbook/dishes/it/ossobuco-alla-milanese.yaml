@@ -43,7 +43,7 @@ pt:
   brown: "Dê pequenos cortes na borda {do veal}, para a carne não enrolar. Tempere com {o salt}, passe {no flour} e doure dos dois lados {no butter}, em fogo médio-alto. Retire."
   soften: "Refogue {o onion+carrot} na mesma panela por {time}. Disponha a carne em uma só camada, regue com {o wine} e deixe reduzir."
   braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne se soltar do osso."
-  gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata na hora de servir."
+  gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata sobre a carne na hora de servir."
   tips: "Vire as peças com uma espátula larga, para não perder o tutano."
   serve: "Com risoto de açafrão ou polenta."
 fr:

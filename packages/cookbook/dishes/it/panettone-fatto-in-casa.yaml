@@ -31,9 +31,9 @@ es:
   aka: [pan dulce navideño]
   sponge: "Mezcla {el yeast+milk} con un tercio {del flour}. Tapa y deja reposar {time2}."
   knead: "Añade el resto {del flour} con {el egg+sugar+salt} y amasa a máquina {time}, hasta que la masa esté elástica. Integra {el butter} poco a poco y luego {el zest+vanilla+raisin+peel}. Tapa y refrigera {time2}."
-  shape: "Forma una bola tensa, ponla en un molde alto de papel de {pan 18} y deja crecer unas {time2}, casi hasta el borde."
-  bake: "Hazle un corte en cruz y hornea {time} en la parte baja del horno, hasta que un palillo salga seco. Atraviesa la base con pinchos largos y cuelga el panettone boca abajo {time2}."
-  tips: "Cubre con papel de aluminio si se oscurece pronto."
+  shape: "Forma una bola bien tensa, ponla en un molde de papel para panettone de {pan 18} y déjala crecer durante {time2}, hasta que llegue casi al borde."
+  bake: "Hazle un corte en cruz y hornea {time} en la parte baja del horno, hasta que al pinchar el centro con un palillo este salga seco. Atraviesa la base con unas agujas largas y deja enfriar el panettone colgado boca abajo durante {time2}."
+  tips: "Si el panettone se dora demasiado rápido, cúbrelo con papel de aluminio."
 pt:
   title: "Panetone caseiro"
   sponge: "Misture {o yeast+milk} com um terço {do flour}. Cubra e deixe descansar por {time2}."

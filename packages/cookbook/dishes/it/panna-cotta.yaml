@@ -33,7 +33,7 @@ pt:
   title: "Panna cotta"
   aka: [panacota, panna cotta de baunilha]
   bloom: "Hidrate {o gelatine} {no water} por {time}."
-  heat: "Aqueça {o cream+sugar+vanilla} em fogo baixo até soltar vapor, sem ferver."
+  heat: "Aqueça {o cream+sugar+vanilla} em fogo baixo até a mistura soltar vapor, sem deixar ferver."
   pour: "Fora do fogo, dissolva bem {o gelatine} na mistura. Deixe amornar por {time}, mexa e distribua em forminhas."
   turn: "Mergulhe as forminhas rapidamente em água quente e desenforme.[ Sirva com {o berries}.]"
   tips: "Se usar copos, não é preciso desenformar."
@@ -44,7 +44,7 @@ fr:
   heat: "Chauffez doucement {le cream+sugar+vanilla} jusqu'à ce que le mélange fume, sans faire bouillir."
   pour: "Hors du feu, faites-y fondre {le gelatine} en remuant. Laissez tiédir {time}, remuez et versez dans des ramequins."
   turn: "Trempez un instant les ramequins dans l'eau chaude et démoulez.[ Servez avec {le berries}.]"
-  tips: "En verrines, il n'y a rien à démouler."
+  tips: "Vous pouvez aussi la servir en verrines : vous n'aurez rien à démouler."
 de:
   title: "Panna cotta"
   bloom: "{Den gelatine} {time} {im water} quellen lassen."
@@ -74,11 +74,11 @@ variants:
     es:
       title: "Panna cotta de coco"
       heat: "Mezcla en frío {el gelatine} con {el cream+sugar+vanilla}. Lleva a ebullición removiendo y cuece {time2}."
-      pour: "Reparte enseguida en moldes individuales, porque cuaja antes de enfriarse."
+      pour: "Reparte enseguida la mezcla en moldes individuales, porque empieza a cuajar cuando aún está tibia."
     pt:
       title: "Panna cotta de coco"
       heat: "Misture a frio {o gelatine} com {o cream+sugar+vanilla}. Leve ao fogo, mexendo, e deixe ferver por {time2}."
-      pour: "Distribua logo em forminhas, porque a mistura firma ainda morna."
+      pour: "Distribua logo em forminhas, porque a mistura começa a firmar enquanto ainda está morna."
     fr:
       title: "Panna cotta à la noix de coco"
       heat: "Fouettez à froid {le gelatine} avec {le cream+sugar+vanilla}. Portez à ébullition en remuant et laissez frémir {time2}."

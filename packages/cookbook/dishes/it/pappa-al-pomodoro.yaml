@@ -36,10 +36,10 @@ pt:
 fr:
   title: "Pappa al pomodoro"
   aka: [soupe toscane à la tomate et au pain]
-  sauce: "Faites revenir {le garlic} sans coloration dans la moitié {du oil}. Ajoutez {le tomato+salt}, écrasez et laissez mijoter {time}."
+  sauce: "Faites revenir {le garlic} sans coloration dans la moitié {du oil}. Ajoutez {le tomato+salt}, écrasez le tout à la fourchette et laissez mijoter {time}."
   pap: "Ajoutez {le bread} en fines tranches et {le stock}. Faites cuire {time} à feu doux, en fouettant jusqu'à obtenir une bouillie épaisse."
   finish: "Incorporez {le basil}, couvrez et laissez reposer {time}. Servez tiède avec le reste d'huile."
-  tips: "Il faut une miche à mie dense, vieille de quelques jours."
+  tips: "Choisissez une miche à la mie dense, rassise depuis quelques jours."
 de:
   title: "Pappa al pomodoro"
   aka: [toskanische Tomaten-Brot-Suppe]

@@ -41,18 +41,18 @@ pt:
   drain: "Polvilhe {o eggplant} com quase todo {o salt} e deixe por {time} em um escorredor, com um peso em cima. Lave e seque muito bem."
   sauce: "Enquanto isso, doure {o garlic} {no oil}, junte {o tomato} e o sal restante e cozinhe por {time}. Retire {o garlic}."
   fry: "Aqueça {o frying} em uma frigideira larga, em fogo médio-alto, e frite as fatias aos poucos até dourar dos dois lados. Escorra bem."
-  layer: "Espalhe um pouco de molho em uma travessa de {pan 20x30}. Alterne as fatias e o molho com {o mozzarella+cheese+basil}, terminando com molho e {o cheese}."
+  layer: "Espalhe um pouco de molho em uma travessa de {pan 20x30}. Monte camadas alternadas de {eggplant.sg} e molho, distribuindo entre elas {o mozzarella+cheese+basil}. Termine com uma camada de molho e polvilhe com {o cheese}."
   bake: "Asse por {time}, até dourar e borbulhar. Espere {time2} antes de cortar."
-  tips: "Para ficar mais leve, pincele as fatias com azeite e asse-as em vez de as fritar."
+  tips: "Para uma versão mais leve, pincele as fatias com azeite e asse-as em vez de fritar."
 fr:
   title: "Aubergines à la parmigiana"
   aka: [aubergines à la parmesane, parmigiana d'aubergines]
-  drain: "Saupoudrez {le eggplant} avec presque tout {le salt} et laissez dégorger {time} sous un poids. Rincez et épongez bien."
+  drain: "Saupoudrez {le eggplant} de presque tout {le salt} et {eggplant=laissez-le} dégorger {time} sous un poids. {eggplant=Rincez-le} et {eggplant=épongez-le} bien."
   sauce: "Pendant ce temps, faites blondir {le garlic} dans {le oil}, ajoutez {le tomato} et le sel restant, et laissez mijoter {time}. Retirez {le garlic}."
-  fry: "Chauffez {le frying} à feu assez vif dans une grande poêle et dorez-y les tranches des deux côtés, en plusieurs fois. Égouttez sur du papier absorbant."
-  layer: "Étalez un peu de sauce dans un plat de {pan 20x30}. Alternez les tranches, la sauce, puis {le mozzarella+cheese+basil}, en finissant par la sauce et {le cheese}."
+  fry: "Chauffez {le frying} à feu assez vif dans une grande poêle et faites-y dorer les tranches {de eggplant.sg} des deux côtés, en plusieurs fois. Égouttez-les sur du papier absorbant."
+  layer: "Étalez un peu de sauce dans un plat de {pan 20x30}. Disposez en couches successives {le eggplant}, la sauce, puis {le mozzarella+cheese+basil}, en finissant par la sauce et {le cheese}."
   bake: "Faites gratiner {time}. Laissez reposer {time2} avant de couper."
-  tips: "Pour alléger le plat, huilez les tranches et faites-les rôtir au four."
+  tips: "Pour alléger le plat, huilez les tranches {de eggplant.sg} et faites-les rôtir au four au lieu de les frire."
 de:
   title: "Parmigiana di melanzane"
   aka: [Auberginen-Parmigiana, italienischer Auberginenauflauf]

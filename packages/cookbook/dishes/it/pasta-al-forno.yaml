@@ -27,10 +27,10 @@ es:
   title: "Pasta al horno a la italiana"
   aka: [pasta al horno, ziti al horno]
   sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato+salt} y cuece {time2}."
-  boil: "Hierve {el pasta} en agua con sal dos tercios del tiempo que indique el paquete. Escurre y mezcla con casi toda la salsa."
-  layer: "Extiende la mitad en una fuente de {pan 23x33} y reparte {el mozzarella.sg}[ y {el egg} en rodajas]. Cubre con la otra mitad, la salsa restante y {el cheese}."
-  bake: "Hornea {time}, hasta que las puntas estén crujientes. Deja reposar {time2}."
-  tips: "Puedes dejarla montada la víspera en la nevera y hornearla algo más."
+  boil: "Hierve {el pasta} en agua con sal durante dos tercios del tiempo que indique el paquete. {pasta=Escúrrelo} y {pasta=mézclalo} con casi toda la salsa."
+  layer: "Extiende la mitad de la pasta en una fuente de {pan 23x33} y reparte por encima {el mozzarella.sg}[ y {el egg} en rodajas]. Cubre con la otra mitad, la salsa restante y {el cheese}."
+  bake: "Hornea {time}, hasta que la pasta de la superficie esté crujiente. Deja reposar {time2}."
+  tips: "Puedes preparar la fuente el día anterior y guardarla en la nevera; en ese caso, hornéala unos minutos más."
 pt:
   title: "Massa ao forno à italiana"
   aka: [macarrão de forno, massa no forno]

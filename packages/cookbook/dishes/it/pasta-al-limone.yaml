@@ -30,7 +30,7 @@ pt:
 fr:
   title: Pâtes au citron
   infuse: "Faites fondre {le butter} à feu doux dans une sauteuse et laissez-y infuser le zeste {du lemon} {time}."
-  toss: "Ajoutez {le pasta} et une louche d'eau de cuisson, puis remuez {time} pour lier. Hors du feu, incorporez la moitié du jus avec {le cheese+pepper}. Goûtez avant d'en ajouter."
+  toss: "Ajoutez {le pasta} et une louche d'eau de cuisson, puis remuez {time} pour lier la sauce. Hors du feu, incorporez la moitié du jus {de lemon.sg} avec {le cheese+pepper}. Goûtez avant d'ajouter davantage de jus."
   tips: "Ne râpez que le jaune de l'écorce : le blanc est amer."
 de:
   title: Pasta al limone

@@ -34,10 +34,10 @@ pt:
 fr:
   title: "Pâtes au pesto"
   aka: [spaghettis au pesto]
-  boil: "Portez à ébullition un grand volume d'eau salée.[ Plongez-y {le potato+beans} quelques minutes.] Ajoutez {le pasta} et faites cuire al dente."
+  boil: "Portez à ébullition un grand volume d'eau salée.[ Faites-y cuire {le potato+beans} quelques minutes.] Ajoutez {le pasta} et faites-les cuire al dente."
   loosen: "Dans un saladier, détendez {le pesto} avec quelques cuillerées d'eau de cuisson."
-  toss: "Égouttez en gardant encore un peu d'eau et mélangez le tout dans le saladier pour bien enrober.[ Servez avec {le cheese}.]"
-  tips: "Mélangez hors du feu pour garder la couleur et le parfum."
+  toss: "Égouttez {le pasta} en gardant encore un peu d'eau de cuisson, versez le tout dans le saladier et mélangez pour bien répartir la sauce.[ Servez avec {le cheese}.]"
+  tips: "Ne faites pas chauffer {le pesto} : il perdrait sa couleur et son parfum."
 de:
   title: "Pasta mit Pesto"
   aka: [Nudeln mit Pesto, Pestonudeln, Spaghetti mit Pesto]

@@ -38,9 +38,9 @@ fr:
   title: "Pâtes alla Norma"
   aka: [pâtes à la norma, pâtes siciliennes aux aubergines]
   sauce: "Faites blondir {le garlic} dans un peu {de oil}. Ajoutez {le tomato} et la moitié {du salt}, laissez mijoter {time}, puis retirez {le garlic}."
-  fry: "Pendant ce temps, faites bien dorer {le eggplant} en plusieurs fois dans le reste d'huile, à feu assez vif. Égouttez sur du papier absorbant et ajoutez le sel restant."
-  toss: "Mélangez {le pasta} avec la sauce, la moitié {du eggplant} et un peu d'eau de cuisson. Répartissez le reste dessus[, puis {le basil+cheese}]."
-  tips: "Attendez que l'huile soit bien chaude : les morceaux en absorberont moins."
+  fry: "Pendant ce temps, faites bien dorer {le eggplant} en plusieurs fois dans le reste d'huile, à feu assez vif. {eggplant=Égouttez-le} sur du papier absorbant et {eggplant=saupoudrez-le} du sel restant."
+  toss: "Mélangez {le pasta} avec la sauce, la moitié {du eggplant} et un peu d'eau de cuisson. Répartissez par-dessus le reste {du eggplant}[, puis {le basil+cheese}]."
+  tips: "Attendez que l'huile soit bien chaude : {le eggplant.pl} en absorberont moins."
 de:
   title: "Pasta alla Norma"
   aka: [sizilianische Auberginenpasta]

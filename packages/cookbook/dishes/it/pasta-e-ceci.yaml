@@ -34,9 +34,9 @@ es:
 pt:
   title: "Pasta e ceci"
   aka: [macarrão com grão-de-bico, massa com grão]
-  infuse: "Aqueça {o garlic+rosemary+anchovy} em quase todo {o oil} por {time}, em fogo baixo. Misture {o paste}."
+  infuse: "Aqueça {o garlic+rosemary+anchovy} em quase todo {o oil} por {time}, em fogo baixo. Junte {o paste} e mexa."
   simmer: "Junte {o chickpea+water+salt} e cozinhe por {time}. Retire {o garlic+rosemary} e esmague um terço {do chickpea} na panela."
-  cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até {pasta=ficar/ficarem} al dente e o caldo, cremoso."
+  cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até que {pasta=fique} al dente e o caldo esteja cremoso."
   finish: "Espere {time} e sirva com o azeite restante e {pepper}."
   tips: "Esta sopa é ótima para aproveitar restos de massa de vários pacotes, partidos em pedacinhos."
 fr:

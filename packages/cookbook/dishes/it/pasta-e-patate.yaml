@@ -28,8 +28,8 @@ es:
   title: "Pasta e patate napolitana"
   aka: [pasta con patatas, pasta con papas]
   soften: "Sofríe {el onion+carrot+celery+pork} en {el oil} {time} a fuego medio."
-  simmer: "Añade {el potato+paste+salt}, más la mitad {del water}. Tapa, cuece {time} y aplasta algunos trozos."
-  cook: "Vierte el resto del agua y, cuando hierva, echa {el pasta}. Cuece unos {time}, removiendo a menudo, hasta que el conjunto quede cremoso y al dente."
+  simmer: "Añade {el potato+paste+salt} y vierte la mitad {del water}. Tapa, cuece {time} y aplasta parte {del potato} con un tenedor."
+  cook: "Vierte el resto del agua y, cuando hierva, echa {el pasta}. Cuece unos {time}, removiendo a menudo, hasta que {pasta=esté} al dente y el guiso quede cremoso."
   finish: "Aparta del fuego[, incorpora {el cheese}] y deja reposar {time} con la tapa puesta."
   tips: "Añade a la olla una corteza de {parmesan}, como en Nápoles."
 pt:
@@ -38,7 +38,7 @@ pt:
   soften: "Refogue {o onion+carrot+celery+pork} {no oil} por {time}, em fogo médio."
   simmer: "Junte {o potato+paste+salt} com metade {do water}. Tampe, cozinhe por {time} e esmague alguns pedaços."
   cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até a massa ficar al dente e o caldo, cremoso."
-  finish: "Tire do fogo[, misture {o cheese}] e deixe tampado por {time}."
+  finish: "Tire a panela do fogo[, incorpore {o cheese}] e deixe descansar, com tampa, por {time}."
   tips: "Ponha na panela uma casca de {parmesan}, como em Nápoles."
 fr:
   title: "Pasta e patate napolitaine"

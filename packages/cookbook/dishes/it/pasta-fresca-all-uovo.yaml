@@ -24,8 +24,8 @@ es:
   aka: [pasta casera, masa para pasta, tallarines caseros, fideos caseros]
   knead: "Forma un volcán con {el flour} y pon {el egg} en el centro. Mezcla con un tenedor y amasa {time}, hasta que la masa esté lisa y firme."
   rest: "Envuélvela y déjala reposar {time} a temperatura ambiente."
-  roll: "Estírala por porciones, con máquina o rodillo, hasta {1 mm} de grosor. Mantén tapado el resto."
-  cut: "Deja orear las láminas {time}[ y espolvorea con {el semolina}]. Enróllalas sin apretar, corta cintas de {7 mm} y forma nidos."
+  roll: "Estírala por porciones, con máquina o rodillo, hasta que tenga {1 mm} de grosor. Mantén tapada la masa que no estés usando."
+  cut: "Deja orear las láminas {time}[ y espolvoréalas con {el semolina}]. Enróllalas sin apretar, corta cintas de {7 mm} y forma nidos."
   boil: "Cuece la pasta {time} en abundante agua hirviendo con sal y mézclala enseguida con la salsa."
   tips: "Si la masa se desmiga, mójate las manos y sigue amasando; con el reposo se ablanda."
 pt:

@@ -36,8 +36,8 @@ pt:
   title: "Pastiera napolitana"
   aka: [pastiera di grano]
   grain: "Cozinhe {o wheat} em bastante água por {time}, até os grãos abrirem. Escorra, cozinhe {no milk} por {time2} e deixe esfriar."
-  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para ligar a massa. Leve à geladeira por {time2}."
-  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cubra com tiras cruzadas, formando losangos."
+  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} à parte e junte só o bastante para dar liga à massa. Leve à geladeira por {time2}."
+  fill: "Passe {o ricotta} por uma peneira e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa e despeje o recheio. Corte a massa restante em tiras e cruze-as por cima, formando losangos."
   bake: "Asse na parte baixa do forno por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
   tips: "Fica melhor depois de um dia na geladeira."
 fr:

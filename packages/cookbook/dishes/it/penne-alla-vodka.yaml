@@ -23,7 +23,7 @@ en:
 es:
   title: Pasta al vodka
   fry: "Pocha {el onion+chilli} en {el oil} {time}. Añade {el vodka} fuera del fuego, lejos de la llama, y deja reducir {time2}."
-  sauce: "Agrega {el tomato} y cocina {time}, hasta que espese. Incorpora {el cream} y ajusta de {salt}."
+  sauce: "Agrega {el tomato} y cocina {time}, hasta que la salsa espese. Incorpora {el cream} y ajusta de {salt}."
   toss: "Mezcla {el pasta+cheese} con la salsa y un chorrito del agua de cocción."
 pt:
   title: Penne alla vodka

@@ -25,22 +25,22 @@ es:
   aka: [pimientos guisados a la italiana]
   soften: "Sofríe {el onion+garlic} en {el oil} {time} a fuego medio-bajo."
   stew: "Añade {el sweet+salt}, tapa y cocina {time}, removiendo de vez en cuando."
-  simmer: "Agrega {el tomato} y cuece {time} sin tapar, hasta que todo esté meloso.[ Incorpora {el vinegar+basil}.] Sirve templada o fría."
-  tips: "Elige las variedades rojas y amarillas: las verdes amargan."
+  simmer: "Agrega {el tomato} y cuece {time} sin tapar, hasta que las verduras estén muy tiernas.[ Incorpora {el vinegar+basil}.] Sirve la peperonata templada o fría."
+  tips: "Elige {sweet.pl} rojos y amarillos, porque los verdes amargan."
 pt:
   title: "Peperonata"
   aka: [pimentões à italiana]
   soften: "Refogue {o onion+garlic} {no oil} por {time}, em fogo médio-baixo."
   stew: "Junte {o sweet+salt}, tampe e cozinhe por {time}, mexendo de vez em quando."
-  simmer: "Acrescente {o tomato} e cozinhe sem tampa por {time}, até tudo ficar macio e encorpado.[ Misture {o vinegar+basil}.] Sirva morna ou fria."
-  tips: "Escolha os vermelhos e amarelos, porque os verdes amargam."
+  simmer: "Acrescente {o tomato} e cozinhe sem tampa por {time}, até os legumes ficarem macios e o molho encorpar.[ Junte {o vinegar+basil} e mexa.] Sirva a peperonata morna ou fria."
+  tips: "Escolha {sweet.pl} vermelhos e amarelos, porque os verdes amargam."
 fr:
   title: "Peperonata"
   aka: [poivronnade, compotée de poivrons]
   soften: "Faites fondre {le onion+garlic} {time} dans {le oil} à feu moyen-doux."
   stew: "Ajoutez {le sweet+salt}, couvrez et laissez cuire {time} en remuant de temps en temps."
   simmer: "Ajoutez {le tomato} et laissez compoter {time} à découvert.[ Incorporez {le vinegar+basil}.] Servez tiède ou froid."
-  tips: "Choisissez des légumes rouges et jaunes : les verts deviennent amers."
+  tips: "Choisissez {du sweet.pl} rouges et jaunes : les verts deviennent amers à la cuisson."
 de:
   title: "Peperonata"
   aka: [italienisches Paprikagemüse]

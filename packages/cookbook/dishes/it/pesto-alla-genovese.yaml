@@ -23,10 +23,10 @@ en:
 es:
   title: "Pesto genovés"
   aka: [pesto de albahaca, salsa pesto]
-  pound: "Machaca {el garlic+nuts+salt} en un mortero hasta formar una pasta, o tritura a golpes cortos."
+  pound: "Machaca {el garlic+nuts+salt} en un mortero hasta formar una pasta. También puedes usar la batidora de vaso, con pulsaciones cortas."
   leaves: "Seca bien {el basil} y añade las hojas a puñados. Sigue machacando hasta obtener una crema de color verde vivo."
-  finish: "Incorpora {el cheese+sharp} y después {el oil} en hilo. No calientes el pesto."
-  tips: "Si trituras, enfría antes el vaso y la cuchilla: el calor oscurece las hojas."
+  finish: "Incorpora {el cheese+sharp} y después {el oil}, en un hilo fino. No calientes el pesto."
+  tips: "Si usas la batidora de vaso, enfría antes el vaso y las cuchillas: el calor oscurece las hojas."
 pt:
   title: "Pesto genovês"
   aka: [molho pesto, pesto de manjericão]

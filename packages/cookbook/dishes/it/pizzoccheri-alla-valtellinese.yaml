@@ -22,9 +22,9 @@ en:
 es:
   title: "Pizzoccheri de la Valtelina"
   boil: "Hierve {el potato+cabbage} en abundante agua con {salt} {time}. Añade {el pasta} y cuece {time2} más."
-  melt: "Derrite {el butter} con {el garlic} a fuego suave hasta que se tueste."
-  layer: "Pasa todo con una espumadera a una fuente caliente, en capas con {el cheese+grana}. Cuela encima {el butter} bien caliente."
-  tips: "No remuevas: tapa un momento y deja que se funda."
+  melt: "Derrite {el butter} con {el garlic} a fuego suave, hasta que {butter=tome/tomen} un color tostado."
+  layer: "Saca {el pasta} y las verduras con una espumadera y ponlo todo en una fuente caliente, alternando capas con {el cheese+grana}. Vierte por encima {el butter} bien caliente, a través de un colador."
+  tips: "No hace falta mezclar: tapa la fuente un momento y deja que el queso se funda."
 pt:
   title: "Pizzoccheri da Valtellina"
   boil: "Ferva {o potato+cabbage} em bastante água com {salt} por {time}. Junte {o pasta} e cozinhe por mais {time2}."

@@ -28,9 +28,9 @@ es:
 pt:
   title: "Polenta italiana"
   aka: [polenta cremosa, polenta mole]
-  whisk: "Ferva {o water} com {o salt} em uma panela de fundo grosso. Junte {o polenta} em chuva, batendo até engrossar."
-  cook: "Cozinhe em fogo bem baixo por {time}, mexendo bem a cada poucos minutos, até se soltar das laterais e perder a textura arenosa. Junte água fervente se endurecer."
-  finish: "[Misture {o butter+cheese}. ]Sirva na hora, ou vire sobre uma tábua e corte quando firmar."
+  whisk: "Ferva {o water} com {o salt} em uma panela de fundo grosso. Junte {o polenta} aos poucos, mexendo sem parar, até engrossar."
+  cook: "Cozinhe em fogo bem baixo por {time}, mexendo com frequência, até a polenta se soltar das laterais da panela e perder a textura arenosa. Se ficar dura demais, junte água fervente."
+  finish: "[Incorpore {o butter+cheese}. ]Sirva na hora ou despeje sobre uma tábua e corte quando firmar."
   tips: "No dia seguinte, fatie o que sobrar e grelhe ou frite."
 fr:
   title: "Polenta à l'italienne"

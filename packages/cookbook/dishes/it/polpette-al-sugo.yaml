@@ -27,10 +27,10 @@ en:
 es:
   title: "Albóndigas italianas en salsa"
   aka: [albóndigas a la italiana]
-  shape: "Remoja {el bread} en {el milk} {time} y escurre. Mezcla con {el mince+egg+cheese+parsley}, más la mitad {del garlic+salt}, y forma bolas de {4 cm}."
-  brown: "Dóralas en {el oil} en una sartén amplia a fuego medio-alto y añade el resto {del garlic}."
-  simmer: "Agrega {el tomato}, la sal restante y medio vaso de agua. Cuece {time} a fuego suave y a medio tapar, hasta que la salsa espese y el interior no esté rosado.[ Termina con {el basil}.]"
-  tips: "Fórmalas con las manos mojadas y sin apretar para que queden tiernas."
+  shape: "Remoja {el bread} en {el milk} {time} y {bread=escúrrelo}. {bread=Mézclalo} con {el mince+egg+cheese+parsley}. Añade la mitad {del garlic+salt} y forma albóndigas de {4 cm}."
+  brown: "Dóralas a fuego medio-alto en una sartén amplia con {el oil} y añade el resto {del garlic}."
+  simmer: "Agrega {el tomato}, la sal restante y medio vaso de agua. Cuece {time} a fuego suave y a medio tapar, hasta que la salsa espese y las albóndigas ya no estén rosadas por dentro.[ Termina con {el basil}.]"
+  tips: "Forma las albóndigas con las manos mojadas y sin apretarlas, para que queden tiernas."
 pt:
   title: "Almôndegas italianas em molho de tomate"
   aka: [almôndegas ao sugo, porpeta, polpetas]

@@ -38,8 +38,8 @@ es:
       fideos con boloñesa,
     ]
   soften: "Calienta {el oil} en una cazuela y sofríe {el pork+onion+carrot+celery} {time} a fuego suave, hasta que todo esté tierno."
-  brown: "Sube el fuego, añade {el mince} y rehoga {time}, deshaciendo los grumos, hasta que se dore y no queden partes rosadas.[ Vierte {el wine} y deja que se evapore.]"
-  simmer: "Agrega {el tomato+water+salt}. Cuece {time} a fuego suave y a medio tapar, hasta que espese; añade agua si se pega.[ A media cocción, incorpora {el dairy}.]"
+  brown: "Sube el fuego, añade {el mince} y rehoga {time}, deshaciendo los grumos, hasta que la carne se dore y no queden partes rosadas.[ Vierte {el wine} y deja que se evapore.]"
+  simmer: "Agrega {el tomato+water+salt}. Cuece {time} a fuego suave y con la cazuela medio tapada, hasta que la salsa espese; si empieza a pegarse, añade un poco de agua.[ A media cocción, incorpora {el dairy}.]"
   toss: "Mezcla {el pasta} con la salsa y un poco del agua de cocción[ y sirve con {el topping}]."
   tips: "Prepara el doble: la salsa se congela muy bien."
 pt:
@@ -53,11 +53,11 @@ pt:
       espaguete à bolonhesa,
       esparguete à bolonhesa,
     ]
-  soften: "Aqueça {o oil} em uma panela de fundo grosso e refogue {o pork+onion+carrot+celery} em fogo baixo por {time}, até amaciar."
-  brown: "Aumente o fogo, junte {o mince} e frite por {time}, desfazendo os grumos, até dourar e não restar parte rosada.[ Regue com {o wine} e deixe evaporar.]"
-  simmer: "Acrescente {o tomato+water+salt}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar; junte água se secar.[ Na metade do tempo, misture {o dairy}.]"
+  soften: "Aqueça {o oil} em uma panela de fundo grosso e refogue {o pork+onion+carrot+celery} em fogo baixo por {time}, até os legumes ficarem macios."
+  brown: "Aumente o fogo, junte {o mince} e frite por {time}, desfazendo os grumos, até dourar e perder todo o tom rosado.[ Regue com {o wine} e deixe evaporar.]"
+  simmer: "Acrescente {o tomato+water+salt}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar; se começar a secar, junte mais água.[ Na metade do tempo, acrescente {o dairy}.]"
   toss: "Envolva {o pasta} no molho com um pouco da água do cozimento[ e sirva com {o topping}]."
-  tips: "Faça o dobro: o molho congela muito bem."
+  tips: "Faça o dobro da receita, porque o molho pode ser congelado."
 fr:
   title: "Pâtes à la bolognaise"
   aka:
@@ -125,10 +125,10 @@ variants:
       bubble: "Add {the tomato+salt} and simmer uncovered over a medium heat for {time}, until thick."
     es:
       title: "Boloñesa rápida"
-      bubble: "Agrega {el tomato+salt} y cuece {time} a fuego medio sin tapar, hasta que espese."
+      bubble: "Agrega {el tomato+salt} y cuece {time} a fuego medio sin tapar, hasta que la salsa espese."
     pt:
       title: "Bolonhesa rápida"
-      bubble: "Acrescente {o tomato+salt} e cozinhe sem tampa por {time} em fogo médio, até encorpar."
+      bubble: "Acrescente {o tomato+salt} e cozinhe sem tampa por {time}, em fogo médio, até o molho encorpar."
     fr:
       title: "Bolognaise express"
       bubble: "Ajoutez {le tomato+salt} et laissez épaissir {time} à découvert, à feu moyen."

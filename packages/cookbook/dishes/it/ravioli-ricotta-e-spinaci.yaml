@@ -26,14 +26,16 @@ en:
   cook: "Simmer in salted water for {time}. Melt {the butter}[ with {the sage}], turn the parcels in it and serve with the rest of {the cheese}."
   tips: "Roll and fill one sheet at a time: once dry, the dough will not seal."
 es:
-  title: "Ravioli de {ricotta} y {spinach}"
+  title: "Raviolis de {ricotta} y {spinach}"
   aka: [raviolis caseros, ravioles de ricota y espinaca, ravioles caseros]
   dough: "Amasa {el flour} con {el egg} {time}, hasta que la masa esté lisa y firme. Envuélvela y déjala reposar {time2}."
-  filling: "Mientras, cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=exprímelo} bien y {spinach=pícalo}. Mezcla con {el ricotta+nutmeg+salt}, más la mitad {del cheese}."
-  roll: "Estira la masa en láminas largas de {1 mm}. Sobre la mitad, pon cucharaditas de relleno cada {4 cm}."
-  seal: "Humedece los huecos y cubre con las otras láminas. Saca el aire alrededor del relleno y corta cuadrados."
-  cook: "Cuécelos {time} en agua con sal que hierva suavemente. Derrite {el butter}[ con {el sage}], mezcla con cuidado y sirve con el resto {del cheese}."
+  filling: "Mientras tanto, cocina {el spinach} en una olla tapada, {spinach=déjalo} enfriar, {spinach=escúrrelo} bien y {spinach=pícalo}. {spinach=Mézclalo} con {el ricotta+nutmeg+salt} e incorpora la mitad {del cheese}."
+  roll: "Estira la masa en láminas largas de {1 mm} de grosor. Sobre la mitad de ellas, pon cucharaditas de relleno cada {4 cm}."
+  seal: "Humedece la masa alrededor del relleno y cúbrela con las otras láminas. Presiona con los dedos para sacar el aire y corta cuadrados."
+  cook: "Cuécelos {time} en agua con sal que hierva suavemente. Derrite {el butter}[ con {el sage}] en una sartén, añade la pasta escurrida y mezcla con cuidado. Sirve con el resto {del cheese}."
   tips: "Estira y rellena las láminas de una en una: si se secan, no se pegan."
+es-419:
+  title: "Ravioles de {ricotta} y {spinach}"
 pt:
   title: "Ravióli de {ricotta} e espinafre"
   aka: [ravióli caseiro]
@@ -46,12 +48,12 @@ pt:
 fr:
   title: "Raviolis ricotta-épinards"
   aka: [raviolis maison]
-  dough: "Pétrissez {le flour} avec {le egg} {time}, jusqu'à ce que la pâte soit lisse et ferme. Emballez et laissez reposer {time2}."
-  filling: "Pendant ce temps, faites tomber {le spinach} à couvert, laissez tiédir, pressez bien et hachez. Mélangez avec {le ricotta+nutmeg+salt}, ainsi que la moitié {du cheese}."
+  dough: "Pétrissez {le flour} avec {le egg} {time}, jusqu'à ce que la pâte soit lisse et ferme. Emballez-la et laissez-la reposer {time2}."
+  filling: "Pendant ce temps, faites tomber {le spinach} à couvert. {spinach=Laissez-le} tiédir, {spinach=pressez-le} bien et {spinach=hachez-le}. {spinach=Mélangez-le} avec {le ricotta+nutmeg+salt}, ainsi que la moitié {du cheese}."
   roll: "Abaissez la pâte en longues bandes de {1 mm} d'épaisseur. Sur la moitié d'entre elles, déposez de petits tas de farce tous les {4 cm}."
-  seal: "Humectez les intervalles et couvrez des autres bandes. Chassez l'air autour de la farce et découpez en carrés."
+  seal: "Humectez la pâte entre les tas de farce et recouvrez avec les autres bandes. Chassez l'air autour de la farce et découpez des raviolis carrés."
   cook: "Pochez les raviolis {time} à l'eau salée frémissante. Faites fondre {le butter}[ avec {le sage}], enrobez-en les raviolis et servez avec le reste {du cheese}."
-  tips: "Abaissez et garnissez une bande à la fois : sèche, la pâte ne se soude plus."
+  tips: "Abaissez et garnissez une seule bande à la fois : si la pâte sèche, elle ne se soude plus."
 de:
   title: "Ravioli mit Ricotta und Spinat"
   aka: [selbstgemachte Ravioli, Spinat-Ricotta-Ravioli]

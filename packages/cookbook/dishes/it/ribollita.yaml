@@ -33,15 +33,15 @@ es:
   simmer: "Tritura la mitad {del beans} con {el water} y añade el puré a la olla con {el kale+cabbage+potato+salt}. Tapa y cuece {time} a fuego suave."
   steep: "Agrega el resto {del beans} y {el bread} en rebanadas finas. Deja reposar {time} fuera del fuego."
   reboil: "Vuelve a hervir la sopa {time}, removiendo, hasta que quede muy espesa. Sirve con el resto del aceite y {pepper}."
-  tips: "Su nombre significa rehervida: está mejor al día siguiente."
+  tips: "Su nombre significa «hervida de nuevo»: esta sopa sabe aún mejor recalentada al día siguiente."
 pt:
   title: "Ribollita"
   aka: [sopa toscana de feijão e pão]
-  soften: "Refogue {o onion+carrot+celery} em metade {do oil} por {time}, em fogo médio-baixo. Misture {o paste}."
-  simmer: "Triture metade {do beans} com {o water} e junte com {o kale+cabbage+potato+salt}. Tampe e cozinhe em fogo baixo por {time}."
-  steep: "Acrescente o resto {do beans} e {o bread} em fatias finas. Deixe fora do fogo por {time}."
+  soften: "Refogue {o onion+carrot+celery} em metade {do oil} por {time}, em fogo médio-baixo. Junte {o paste} e mexa."
+  simmer: "Triture metade {do beans} com {o water} e despeje na panela. Junte {o kale+cabbage+potato+salt}, tampe e cozinhe em fogo baixo por {time}."
+  steep: "Acrescente o restante {do beans} e {o bread}, em fatias finas. Deixe descansar fora do fogo por {time}."
   reboil: "Ferva de novo por {time}, mexendo, até a sopa ficar bem espessa. Sirva com o azeite restante e {pepper}."
-  tips: "O nome quer dizer refervida: fica melhor no dia seguinte."
+  tips: "Ribollita quer dizer “fervida de novo”: a sopa fica ainda melhor reaquecida no dia seguinte."
 fr:
   title: "Ribollita"
   aka: [soupe toscane]

@@ -29,19 +29,19 @@ en:
 es:
   title: "Risotto ai funghi"
   aka: [risotto de setas, risotto de hongos, risotto de boletus, risotto de champiñones]
-  brown: "[Remoja {el dried} en un cucharón {del stock} y {dried=pícalo}. ]Dora {el mushroom} {mushroom=fresco} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
+  brown: "[Remoja {el dried} {dried=seco} en un cucharón {del stock} y {dried=pícalo}. ]Dora {el mushroom} {mushroom=fresco} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
   toast: "Sofríe {el onion} en el resto del aceite {time} a fuego suave. Añade {el rice}[ con {el dried} ya {dried=hidratado}] y remueve {time2}.[ Vierte {el wine} y deja que se evapore.]"
   ladle: "Agrega {el stock} cucharón a cucharón durante {time}, a fuego medio y removiendo, hasta que el grano esté al dente. A media cocción, incorpora {el mushroom} {mushroom=salteado}."
-  finish: "Fuera del fuego, bate con {el butter+cheese+parsley}. Ajusta de {salt}, tapa y deja reposar {time}."
-  tips: "Mantén el líquido hirviendo suavemente en otra olla para no cortar la cocción."
+  finish: "Fuera del fuego, añade {el butter+cheese+parsley} y remueve con energía. Ajusta de {salt}, tapa y deja reposar {time}."
+  tips: "Mantén el caldo hirviendo suavemente en otra olla para no interrumpir la cocción del arroz al añadirlo."
 pt:
   title: "Risoto ai funghi"
   aka: [risoto de funghi, risoto de cogumelos]
   brown: "[Hidrate {o dried} em uma concha {do stock} e pique. ]Doure {o mushroom} {mushroom=fresco} em metade {do oil} por {time}, em fogo alto, juntando {o garlic} no fim. Reserve."
   toast: "Refogue {o onion} no azeite restante por {time}, em fogo baixo. Junte {o rice}[ com {o dried} já {dried=hidratado}] e mexa por {time2}.[ Regue com {o wine} e deixe evaporar.]"
-  ladle: "Acrescente {o stock} concha a concha por {time}, em fogo médio e mexendo, até o grão ficar al dente. Na metade do tempo, junte {o mushroom} {mushroom=salteado}."
-  finish: "Fora do fogo, misture com vigor {o butter+cheese+parsley}. Acerte {o salt}, tampe e espere {time}."
-  tips: "Mantenha o líquido bem quente em outra panela, para não interromper a fervura."
+  ladle: "Acrescente {o stock}, uma concha de cada vez, e cozinhe em fogo médio por {time}, mexendo sempre, até os grãos ficarem al dente. Na metade do tempo, junte {o mushroom} {mushroom=salteado}."
+  finish: "Fora do fogo, junte {o butter+cheese+parsley} e mexa vigorosamente. Acerte {o salt}, tampe e espere {time}."
+  tips: "Mantenha {o stock} bem quente em outra panela, para não interromper a fervura do risoto."
 fr:
   title: "Risotto ai funghi"
   aka: [risotto aux champignons, risotto aux cèpes]

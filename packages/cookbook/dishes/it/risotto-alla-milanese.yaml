@@ -26,8 +26,8 @@ es:
   aka: [risotto de azafrán, risotto milanés]
   toast: "Infusiona {el saffron} en un cucharón {del stock}. Sofríe {el onion} en la mitad {del butter} {time} a fuego suave, añade {el rice} y remueve {time2}."
   ladle: "[Vierte {el wine} y deja que se evapore. ]Agrega el caldo cucharón a cucharón durante {time}, a fuego medio y removiendo, hasta que el grano esté al dente. A media cocción, añade {el saffron}."
-  finish: "Fuera del fuego, bate con el resto {del butter}[ y {el cheese}]. Ajusta de {salt}, tapa y deja reposar {time}."
-  tips: "Debe ondular al mover la olla; si no, añade un poco más de líquido."
+  finish: "Fuera del fuego, añade el resto {del butter}[ y {el cheese}] y remueve con energía. Ajusta de {salt}, tapa y deja reposar {time}."
+  tips: "El risotto debe quedar tan cremoso que forme ondas al mover la olla; si está muy espeso, añade un poco más de caldo."
 pt:
   title: "Risoto à milanesa"
   aka: [risoto de açafrão, risoto milanês]

@@ -25,17 +25,17 @@ en:
 es:
   title: "Risotto a la pescadora"
   aka: [risotto de marisco]
-  open: "Abre {el mussel} al vapor en una olla tapada y desecha las piezas cerradas. Quita casi todas las conchas y cuela el jugo."
+  open: "Abre {el mussel} al vapor en una olla tapada y desecha {mussel|el|la|los|las} que {mussel=siga/sigan} {mussel=cerrado}. Quita casi todas las conchas y cuela el jugo."
   toast: "Sofríe {el garlic+squid} en la mitad {del oil} {time}. Rehoga {el rice}, añade {el wine} y deja que se evapore."
-  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, durante {time}. Cuece {el shrimp} {time2} y termina con {el mussel+parsley}, más el resto {del oil}."
-  tips: "El jugo ya es salado: prueba antes de sazonar."
+  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, durante {time}. Añade {el shrimp} y cuece {time2} más. Por último, incorpora {el mussel+parsley} junto con el resto {del oil}."
+  tips: "El jugo {del mussel} ya es salado, así que prueba el arroz antes de sazonarlo."
 pt:
   title: "Risoto à pescadora"
   aka: [risoto de frutos do mar]
-  open: "Abra {o mussel} em uma panela tampada e descarte as conchas fechadas. Retire o miolo de quase todas as outras e coe o líquido."
+  open: "Aqueça {o mussel} em uma panela tampada até as conchas se abrirem e descarte as que ficarem fechadas. Retire o miolo de quase todas as outras. Coe o líquido da panela e reserve."
   toast: "Refogue {o garlic+squid} em metade {do oil} por {time}. Junte {o rice}, regue com {o wine} e deixe evaporar."
-  cook: "Acrescente o líquido e depois {o stock} aos poucos, mexendo, por {time}. Cozinhe {o shrimp} por {time2} e finalize com {o mussel+parsley}, mais o restante {do oil}."
-  tips: "O líquido já é salgado: prove antes de temperar."
+  cook: "Acrescente o líquido reservado e depois {o stock}, aos poucos, e cozinhe por {time}, mexendo sempre. Junte {o shrimp} e cozinhe por mais {time2}. Finalize com o restante {do oil}, {o mussel+parsley}."
+  tips: "O líquido {do mussel} já é salgado: prove antes de temperar."
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]

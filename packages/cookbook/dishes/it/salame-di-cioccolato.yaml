@@ -22,9 +22,9 @@ es:
   title: "Salchichón de chocolate"
   aka: [salame de chocolate]
   melt: "Funde {el chocolate+butter} con {el milk} a fuego muy suave. Añade la mayor parte {del sugar} y deja templar."
-  shape: "Trocea {el biscuit} e incorpora los trozos[ junto con {el hazelnut}]. Enrolla la mezcla en papel de horno, apretando, hasta formar un cilindro de {6 cm} de grosor."
+  shape: "Trocea {el biscuit} e {biscuit=incorpóralo}[ junto con {el hazelnut}]. Enrolla la mezcla en papel de horno, apretando, hasta formar un cilindro de {6 cm} de grosor."
   slice: "Desenvuélvelo, frótalo con el resto {del sugar} y córtalo en rodajas."
-  tips: "Deja trozos y no polvo, para que se vean al corte."
+  tips: "No desmenuces demasiado {el biscuit}: los trozos deben verse al cortar las rodajas."
 pt:
   title: "Salame de chocolate"
   melt: "Derreta {o chocolate+butter} com {o milk} em fogo bem baixo. Misture {o sugar}, reservando um pouco, e deixe amornar."

@@ -23,9 +23,9 @@ en:
 es:
   title: "Escalopines al limón"
   aka: [escalopes al limón]
-  dust: "Aplana {el meat} hasta {5 mm}, {meat=sazónalo} con {el salt} y {meat=pásalo} por {el flour}, sacudiendo el exceso."
+  dust: "Aplana {el meat} hasta que {meat=tenga/tengan} {5 mm} de grosor, {meat=sazónalo} con {el salt} y {meat=pásalo} por {el flour}, sacudiendo el exceso."
   fry: "Dora la carne por tandas en {el oil} y la mitad {del butter} a fuego medio-alto, {time} por lado, hasta que no quede rosada. Retírala."
-  sauce: "Vierte {el lemon+water}, raspa el fondo y añade el resto {del butter}. Calienta la carne en la salsa hasta que ligue[ y espolvorea con {el parsley}]."
+  sauce: "Vierte {el lemon+water} en la sartén, raspa el fondo y añade el resto {del butter}. Calienta la carne en la salsa hasta que esta espese[ y espolvorea con {el parsley}]."
   tips: "Enharina la carne en el último momento para que no quede pegajosa."
 pt:
   title: "Escalopes ao limão"

@@ -24,7 +24,7 @@ es:
   title: "{pasta} al pomodoro"
   aka: [espaguetis con tomate, pasta con salsa de tomate, espaguetis a la napolitana, fideos con fileto]
   infuse: "Calienta {el garlic} en {el oil} {time} a fuego medio-bajo, hasta que tome algo de color."
-  sauce: "Añade {el tomato+salt} y aplasta los trozos grandes. Cuece {time} a fuego suave y a medio tapar, hasta que espese, y retira {el garlic}."
+  sauce: "Añade {el tomato+salt} y aplasta los trozos grandes. Cuece {time} a fuego suave y a medio tapar, hasta que la salsa espese, y retira {el garlic}."
   toss: "Saltea {el pasta} en la salsa con un poco del agua de cocción.[ Termina con {el basil+cheese}.]"
   tips: "Si la salsa queda ácida, cuécela un poco más y añade un último chorrito de aceite."
 pt:

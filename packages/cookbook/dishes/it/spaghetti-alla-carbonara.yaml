@@ -23,7 +23,7 @@ es:
   crisp: "Mientras, dora {el guanciale} en una sartén sin aceite {time} a fuego medio-bajo, hasta que {guanciale=esté crujiente}. Aparta del fuego sin retirar la grasa."
   beat: "Bate {el yolk} con {el cheese+pepper} hasta formar una crema espesa y aligérala con una cucharada del agua de la pasta."
   toss: "Saltea {el pasta} en la sartén. Vierte la crema y un chorrito del agua de cocción y remueve sin parar a fuego mínimo, hasta que la salsa esté caliente y cremosa. Sirve enseguida."
-  tips: "Retira del fuego en cuanto la salsa envuelva la pasta, o se cuajará."
+  tips: "Retira la sartén del fuego en cuanto la salsa envuelva la pasta; si no, las yemas se cuajarán."
 pt:
   title: "Espaguete à carbonara"
   aka: [macarrão à carbonara, macarrão carbonara, massa carbonara]

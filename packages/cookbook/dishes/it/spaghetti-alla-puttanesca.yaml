@@ -24,7 +24,7 @@ es:
   title: "{pasta} a la puttanesca"
   aka: [pasta a la putanesca, salsa putanesca]
   sizzle: "Sofríe {el garlic+chilli+anchovy} en {el oil} {time} a fuego suave, aplastando con la cuchara."
-  sauce: "Añade {el olive+caper}, remueve y agrega {el tomato}. Cuece {time} a fuego medio, hasta que espese."
+  sauce: "Añade {el olive+caper}, remueve y agrega {el tomato}. Cuece {time} a fuego medio, hasta que la salsa espese."
   toss: "Saltea {el pasta} en la salsa con un poco del agua de cocción[ y espolvorea con {el parsley}]."
   tips: "Pon poca sal en el agua: la salsa ya es salada."
 pt:

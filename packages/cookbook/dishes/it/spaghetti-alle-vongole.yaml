@@ -25,19 +25,19 @@ en:
 es:
   title: "{pasta} alle vongole"
   aka: [espaguetis con almejas, pasta con almejas]
-  purge: "Deja {el clam} {time} en agua fría bien salada para quitar la arena y enjuaga. Desecha las piezas rotas y las que no se cierren al golpearlas."
-  boil: "Cuece {el pasta} en agua con poca sal hasta algo antes del punto. Escurre y guarda una taza del agua."
-  open: "Mientras, sofríe {el garlic+chilli} en {el oil} {time}. Añade {el clam+wine}, tapa y cocina {time2} a fuego fuerte, hasta que se abran las conchas. Sácalas y desecha las cerradas."
-  toss: "Termina de cocer {el pasta} en el jugo de la sartén, salteando con algo del agua reservada hasta que ligue. Incorpora {el clam+parsley}."
+  purge: "Deja {el clam} {time} en agua fría bien salada para que {clam=suelte/suelten} la arena y {clam=enjuágalo}. Desecha {clam|los|las|los|las} que tengan la concha rota o no se cierren al darles un golpecito."
+  boil: "Cuece {el pasta} en agua con poca sal hasta que {pasta=esté} casi al dente. {pasta=Escúrrelo} y reserva una taza del agua de cocción."
+  open: "Mientras tanto, sofríe {el garlic+chilli} en {el oil} {time}. Añade {el clam+wine}, tapa y cocina {time2} a fuego fuerte, hasta que se abran las conchas. Sácalas de la sartén y desecha las que sigan cerradas."
+  toss: "Termina de cocer {el pasta} en el jugo de la sartén, {pasta=salteándolo} con un poco del agua reservada hasta que la salsa quede ligada. Incorpora {el clam+parsley}."
   tips: "Si ves arena en el jugo, pásalo antes por un colador fino."
 pt:
   title: "{pasta} com {clam}"
   aka: [espaguete ao vôngole, macarrão com vôngole, esparguete com amêijoas]
   purge: "Deixe {o clam} em água fria bem salgada por {time}, para soltar a areia, e lave. Descarte as conchas partidas e as que não fecharem ao toque."
-  boil: "Cozinhe {o pasta} em água com pouco sal até quase ficar no ponto. Escorra e guarde uma concha da água."
-  open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas abrirem. Retire-as e descarte as fechadas."
+  boil: "Cozinhe {o pasta} em água com pouco sal até ficar quase no ponto. Reserve uma concha da água do cozimento e escorra."
+  open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}, em uma frigideira grande. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas se abrirem. Retire-as e descarte as que ficarem fechadas."
   toss: "Termine de cozinhar {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até o molho ficar cremoso. Junte {o clam+parsley}."
-  tips: "Se houver areia no líquido, passe-o antes por uma peneira fina."
+  tips: "Se houver areia no líquido da frigideira, passe-o por uma peneira fina antes de juntar a massa."
 fr:
   title: "Spaghettis alle vongole"
   aka: [spaghettis aux palourdes, pâtes aux palourdes, linguine aux coques]

@@ -28,11 +28,11 @@ en:
 es:
   title: "Spezzatino (estofado italiano)"
   aka: [estofado italiano]
-  brown: "Mezcla {el meat} con {el flour+salt} y dora los trozos por tandas en {el oil} a fuego fuerte. Retira."
-  soften: "Sofríe {el onion+carrot+celery} en la misma cazuela a fuego medio y devuelve la carne.[ Vierte {el wine} y deja que se evapore.]"
+  brown: "Mezcla {el meat} con {el flour+salt}. Dora la carne por tandas en {el oil} a fuego fuerte y retírala."
+  soften: "Sofríe {el onion+carrot+celery} en la misma cazuela a fuego medio e incorpora de nuevo la carne.[ Vierte {el wine} y deja que se evapore.]"
   simmer: "Añade {el paste+stock+rosemary}. Tapa y guisa {time} a fuego suave."
-  finish: "Agrega {el potato} y cuece {time} a medio tapar, hasta que todo esté muy tierno y la salsa espese."
-  tips: "Debe hervir apenas: un hervor fuerte reseca la carne."
+  finish: "Agrega {el potato} y cuece {time} con la cazuela medio tapada, hasta que todo esté muy tierno y la salsa espese."
+  tips: "El guiso debe hervir muy suavemente, porque un hervor fuerte reseca la carne."
 pt:
   title: "Spezzatino (ensopado italiano)"
   aka: [ensopado italiano de carne]

@@ -18,8 +18,8 @@ en:
   tips: "Pour down the side of the glass to keep the bubbles."
 es:
   title: "Spritz veneciano"
-  pour: "Llena copas grandes con {el ice}. Vierte {el wine} y después {el bitter}."
-  stir: "Completa con {el soda} y remueve una vez, con suavidad.[ Añade {el orange}.]"
+  pour: "Reparte {el ice} en copas grandes. Vierte {el wine} y después {el bitter}."
+  stir: "Completa con {el soda} y remueve una vez, con suavidad.[ Decora las copas con {el orange}.]"
   tips: "Vierte las bebidas por la pared de la copa para conservar las burbujas."
 pt:
   title: "Spritz veneziano"

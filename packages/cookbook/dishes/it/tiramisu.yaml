@@ -23,18 +23,18 @@ en:
   tips: "The eggs stay raw, so use pasteurised ones for children and anyone pregnant, elderly or unwell."
 es:
   title: "Tiramisú"
-  cream: "Separa las yemas {del egg} y bate las claras con la mitad {del sugar} a punto de nieve. Aparte, bate las yemas con el resto hasta que blanqueen y espesen."
+  cream: "Separa las claras y las yemas {del egg}. Bate las claras a punto de nieve con la mitad {del sugar}. Aparte, bate las yemas con la otra mitad hasta que blanqueen y espesen."
   fold: "Mezcla {el mascarpone} con las yemas, solo hasta que no haya grumos, e incorpora las claras con movimientos envolventes."
-  layer: "Moja un instante {el ladyfinger} en {el coffee}[ con {el marsala}] y cubre con la mitad una fuente de {pan 20x30}. Extiende la mitad de la crema y repite."
+  layer: "Moja un instante {el ladyfinger} en {el coffee}[ mezclado con {el marsala}] y coloca la mitad en el fondo de una fuente de {pan 20x30}. Extiende encima la mitad de la crema y repite las dos capas."
   dust: "Tamiza {el cocoa} por encima justo antes de servir."
   tips: "El huevo queda crudo: úsalo pasteurizado para niños, embarazadas y personas mayores o enfermas."
 pt:
   title: "Tiramisù"
-  cream: "Separe {o egg} e bata as claras com metade {do sugar} até formar picos firmes. À parte, bata as gemas com o restante até obter um creme claro e espesso."
-  fold: "Misture {o mascarpone} com as gemas só até ficar liso e envolva as claras com delicadeza."
-  layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ com {o marsala}] e use metade para forrar uma travessa de {pan 20x30}. Espalhe metade do creme e repita."
+  cream: "Separe as claras das gemas {do egg}. Bata as claras com metade {do sugar} até formarem picos firmes. À parte, bata as gemas com o restante {do sugar} até obter um creme claro e espesso."
+  fold: "Misture {o mascarpone} ao creme de gemas, só até ficar liso, e incorpore as claras delicadamente."
+  layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ misturado com {o marsala}] e use metade {ladyfinger|dele|dela|deles|delas} para forrar uma travessa de {pan 20x30}. Espalhe por cima metade do creme e repita as camadas."
   dust: "Peneire {o cocoa} por cima na hora de servir."
-  tips: "Os ovos ficam crus: use pasteurizados para crianças, grávidas, idosos e pessoas doentes."
+  tips: "A receita leva ovos crus: use ovos pasteurizados se for servir a crianças, grávidas, idosos ou pessoas doentes."
 fr:
   title: "Tiramisu"
   aka: [tiramisu au café]

@@ -32,10 +32,10 @@ pt:
   title: "Torta caprese"
   aka: [bolo caprese, bolo de chocolate e amêndoa sem farinha]
   melt: "Derreta {o chocolate+butter} em banho-maria e deixe amornar."
-  whisk: "Separe {o egg}. Bata as claras com {o salt} e metade {do sugar} até formar picos moles, e as gemas com o resto até clarear."
-  fold: "Junte às gemas a mistura derretida e {o almond} e envolva as claras. Espalhe em uma forma de aro removível de {pan 24}, forrada."
-  bake: "Asse por {time}, até criar uma crosta fina e o palito sair com algumas migalhas. Espere {time2} e desenforme ao contrário.[ Polvilhe com {o icing}.]"
-  tips: "Ainda quente, a torta é frágil: não tenha pressa de a desenformar."
+  whisk: "Separe as claras das gemas {do egg}. Bata as claras com {o salt} e metade {do sugar} até formarem picos moles. À parte, bata as gemas com o restante {do sugar} até obter um creme claro."
+  fold: "Junte às gemas {o chocolate} {chocolate=derretido} e {o almond}. Incorpore as claras delicadamente e espalhe a massa em uma forma de aro removível de {pan 24}, forrada."
+  bake: "Asse por {time}, até se formar uma crosta fina e o palito sair com algumas migalhas. Espere {time2} e desenforme com o fundo virado para cima.[ Polvilhe com {o icing}.]"
+  tips: "Enquanto está quente, a torta é frágil: não tenha pressa de desenformar."
 fr:
   title: "Torta caprese"
   aka: [gâteau caprese, gâteau chocolat amandes sans farine]

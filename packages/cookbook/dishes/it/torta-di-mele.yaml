@@ -26,11 +26,11 @@ en:
 es:
   title: "Torta di mele"
   aka: [bizcocho italiano de manzana, torta de manzana italiana]
-  cut: "Corta la mitad {del apple} en dados y el resto en láminas.[ Rocía con el zumo {del lemon}.]"
-  batter: "Bate {el egg+salt} con {el sugar}, menos una cucharada, {time}, hasta que la mezcla blanquee. Añade {el butter+milk}[ con la ralladura {del lemon}] y después {el flour+powder}; termina con los dados de fruta."
-  top: "Vierte la masa en un molde desmontable forrado de {pan 24}. Coloca las láminas en abanico y espolvorea con el resto {del sugar}."
-  bake: "Hornea {time}, hasta que un palillo salga limpio."
-  tips: "Si se dora pronto, cubre con papel de aluminio."
+  cut: "Corta la mitad {del apple} en dados y el resto en láminas.[ Rocía la fruta con el zumo {del lemon}.]"
+  batter: "Reserva una cucharada {del sugar} y bate el resto con {el egg+salt} durante {time}, hasta que la mezcla blanquee. Añade {el butter+milk}[ con la ralladura {del lemon}] y después {el flour+powder}. Por último, incorpora los dados de fruta."
+  top: "Vierte la masa en un molde desmontable de {pan 24} forrado con papel de horno. Coloca encima las láminas de fruta en abanico y espolvoréalas con el resto {del sugar}."
+  bake: "Hornea {time}, hasta que al pinchar el centro con un palillo este salga limpio."
+  tips: "Si la superficie se dora demasiado rápido, cúbrela con papel de aluminio."
 pt:
   title: "Bolo italiano de maçã"
   aka: [bolo de maçã da nonna]
@@ -42,9 +42,9 @@ pt:
 fr:
   title: "Gâteau aux pommes à l'italienne"
   aka: [gâteau italien aux pommes]
-  cut: "Coupez la moitié {du apple} en dés et le reste en lamelles.[ Arrosez du jus {du lemon}.]"
-  batter: "Fouettez {le egg+salt} {time} avec {le sugar}, moins une cuillerée, jusqu'à ce que le mélange blanchisse. Ajoutez {le butter+milk}[ avec le zeste {du lemon}], puis {le flour+powder}, et enfin les dés de fruits."
-  top: "Versez dans un moule à charnière chemisé de {pan 24}. Disposez les lamelles en rosace et saupoudrez du reste {du sugar}."
+  cut: "Coupez la moitié {du apple} en dés et le reste en lamelles.[ Arrosez-les de jus {de lemon.sg}.]"
+  batter: "Réservez une cuillerée {de sugar}. Fouettez le reste {time} avec {le egg+salt}, jusqu'à ce que le mélange blanchisse. Ajoutez {le butter+milk}[ avec le zeste {du lemon}], puis {le flour+powder}, et enfin les dés {de apple.sg}."
+  top: "Versez la pâte dans un moule à charnière de {pan 24}, préalablement chemisé. Disposez les lamelles {de apple.sg} en rosace et saupoudrez-les du reste {du sugar}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Si le dessus dore trop vite, couvrez d'aluminium."
 de:

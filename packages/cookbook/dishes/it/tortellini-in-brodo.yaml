@@ -24,8 +24,8 @@ en:
   tips: "Serve the boiled meat as the next course."
 es:
   title: "Tortellini en caldo"
-  broth: "Lleva despacio a ebullición {el beef+chicken+onion+carrot+celery} en {el water}. Espuma y cuece {time2} al mínimo, hasta que la carne esté bien cocida y se deshaga."
-  strain: "Cuela, desgrasa y añade {el salt}."
+  broth: "Pon {el beef+chicken+onion+carrot+celery} en una olla con {el water} y lleva a ebullición poco a poco. Retira la espuma y cuece {time2} a fuego mínimo, hasta que la carne esté bien cocida y se deshaga."
+  strain: "Cuela el caldo, desgrásalo y añade {el salt}."
   cook: "Cuece {el tortellini} en el caldo {time}, con un hervor suave. Sirve en platos calientes[ con {el parmesan}]."
   tips: "Sirve la carne cocida como segundo plato."
 pt:

@@ -37,9 +37,9 @@ es:
 pt:
   title: "Vitello tonnato"
   aka: [vitela com molho de atum]
-  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a peça. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até a carne ficar firme e só levemente rosada no centro."
-  cool: "Deixe amornar no líquido por {time}, retire e leve à geladeira por {time2}. Guarde uma concha do líquido."
-  sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido. Envolva {o mayonnaise}."
+  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a carne. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até a carne ficar firme e só levemente rosada no centro."
+  cool: "Deixe a carne amornar no líquido do cozimento por {time}, retire-a e leve-a à geladeira por {time2}. Reserve uma concha do líquido."
+  sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido reservado. Incorpore {o mayonnaise}."
   plate: "Fatie a carne o mais fino possível e disponha-a em uma travessa. Cubra com o molho e o resto {do caper}."
   tips: "Fica melhor depois de algumas horas na geladeira, já com o molho."
 fr:

@@ -25,8 +25,8 @@ es:
   title: Akí con bacalao
   desalt: "Remoja {el cod} {time} en agua fría, cambiando el agua dos veces. Cuece el pescado {time2} en agua limpia, escúrrelo y desmígalo, sin piel ni espinas."
   fry: "Sofríe {el onion+capsicum+hot+thyme} en {el oil} {time} a fuego medio. Añade {el tomato} y el pescado y cocina {time2}."
-  fold: "Pon encima {el ackee}, tapa y calienta {time} a fuego suave. Mezcla una sola vez, para no deshacer los trozos, y sazona con {pepper}."
-  tips: "Usa solo la fruta en conserva: fresca es tóxica si no está bien madura y limpia."
+  fold: "Pon encima {el ackee}, tapa y calienta {time} a fuego suave. Mezcla una sola vez, para que {el ackee} no {ackee=se deshaga/deshagan}, y sazona con {pepper}."
+  tips: "Usa solo {ackee} en conserva: la fruta fresca es tóxica si no está bien madura y limpia."
 pt:
   title: Ackee com bacalhau
   desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água duas vezes. Cozinhe em água limpa por {time2}, escorra e desfie, descartando a pele e as espinhas."

@@ -27,9 +27,9 @@ en:
 es:
   title: Pollo guisado jamaicano
   marinate: "Mezcla {el chicken} con {el onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} y refrigera {time}."
-  brown: "Aparta el adobo y guárdalo. Fríe la carne en {el oil} {time} a fuego medio-alto, hasta que esté muy dorada."
-  stew: "Rehoga el adobo {time} y añade {el ketchup+water}. Cuece {time2} a medio tapar, hasta que la carne esté bien hecha y la salsa espesa."
-  tips: "Seca las piezas y dora pocas cada vez: el color de la salsa sale de esa costra."
+  brown: "Saca la carne y reserva el adobo. Fríe la carne en {el oil} {time} a fuego medio-alto, hasta que esté muy dorada."
+  stew: "Incorpora el adobo con sus verduras, rehoga {time} y añade {el ketchup+water}. Cuece {time2} con la olla medio tapada, hasta que la carne esté bien hecha y la salsa haya espesado."
+  tips: "Seca bien la carne y dórala por tandas: ese dorado es lo que le da color a la salsa."
 pt:
   title: Frango ensopado jamaicano
   marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
@@ -41,7 +41,7 @@ fr:
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."
   brown: "Égouttez les morceaux en réservant la marinade et ses légumes. Faites bien brunir la viande {time} dans {le oil} à feu assez vif."
   stew: "Ajoutez la marinade et ses légumes, faites revenir {time}, puis versez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
-  tips: "Épongez les morceaux et faites-les dorer par petites quantités : la couleur de la sauce vient de cette croûte."
+  tips: "Épongez la viande et faites-la dorer par petites quantités : c'est en brunissant qu'elle donne sa couleur à la sauce."
 de:
   title: Brown Stew Chicken aus Jamaika
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."

@@ -48,10 +48,10 @@ fr:
   title: "Curry de cabri jamaïcain"
   aka: [curry de chèvre, curry de cabri]
   marinate: "Frottez {le meat} avec {le garlic+ginger+allspice+salt}, ainsi que l'essentiel {du curry}. Laissez mariner au moins {time} au frais."
-  brown: "Torréfiez le reste {du curry} quelques secondes dans {le oil}. Ajoutez la viande et dorez-la {time} à feu assez vif."
+  brown: "Faites revenir le reste {du curry} quelques secondes dans {le oil}. Ajoutez la viande et faites-la dorer {time} à feu assez vif."
   simmer: "Ajoutez {le onion+thyme+chilli+water}. Couvrez et laissez mijoter {time}, en mouillant au besoin."
   thicken: "Ajoutez {le potato} et cuisez {time} à découvert, jusqu'à ce que la viande soit tendre et la sauce épaisse. Retirez {le chilli}."
-  tips: "Avec l'os, la sauce est plus riche."
+  tips: "Choisissez des morceaux avec os : la sauce n'en sera que plus savoureuse."
   serve: "Avec {du rice}."
 de:
   title: "Jamaikanisches Ziegencurry"

@@ -27,10 +27,10 @@ en:
   tips: "Take care not to burst {the hot} as you stir, or the stew turns fiercely hot."
 es:
   title: Estofado de rabo jamaicano
-  marinate: "Adoba {el oxtail} con {el garlic+allspice+soy+salt} y refrigera {time}."
-  brown: "Funde {el sugar} en {el oil} en una olla gruesa hasta que oscurezca. Añade la carne con cuidado y dórala {time}."
+  marinate: "Adoba {el oxtail} con {el garlic+allspice+soy+salt} y {oxtail=refrigéralo} {time}."
+  brown: "Calienta {el oil} en una olla de fondo grueso y funde {el sugar} hasta que se oscurezca. Añade la carne con cuidado y dórala {time}."
   stew: "Agrega {el onion+thyme+hot+water}. Tapa y cuece {time} a fuego suave, hasta que la carne se separe del hueso."
-  finish: "Desgrasa[ y retira {el hot}]. Añade {el beans+carrot} y cuece {time} sin tapa, hasta que la salsa espese."
+  finish: "Desgrasa el guiso[ y retira {el hot}]. Añade {el beans+carrot} y cuece {time} sin tapa, hasta que la salsa espese."
   tips: "Procura no romper {el hot} al mezclar, o el guiso picará muchísimo."
 pt:
   title: "{oxtail} à jamaicana"
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Queue de bœuf à la jamaïcaine
   marinate: "Frottez {le oxtail} avec {le garlic+allspice+soy+salt} et réfrigérez {time}."
-  brown: "Faites brunir {le sugar} dans {le oil} en cocotte. Ajoutez la viande avec précaution et colorez-la {time}."
+  brown: "Dans une cocotte, faites brunir {le sugar} dans {le oil}. Ajoutez la viande avec précaution et faites-la colorer {time}."
   stew: "Ajoutez {le onion+thyme+hot+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se détache de l'os."
-  finish: "Dégraissez[ et retirez {le hot}]. Ajoutez {le beans+carrot} et faites réduire {time} à découvert, jusqu'à obtenir une sauce nappante."
+  finish: "Dégraissez la sauce[ et retirez {le hot}]. Ajoutez {le beans+carrot}, puis faites réduire {time} à découvert, jusqu'à obtenir une consistance nappante."
   tips: "Évitez de percer {le hot} en remuant, sinon le plat devient très piquant."
 de:
   title: "{oxtail} auf jamaikanische Art"

@@ -30,10 +30,10 @@ en:
   tips: "For a flakier crust, roll the dough out and fold it like a letter a few times before chilling."
 es:
   title: Empanadas jamaicanas
-  dough: "Frota {el butter} con {el flour+turmeric}, añadiendo la mitad {del salt}, sin deshacer del todo los trocitos. Liga con {el cold} y refrigera {time2}."
-  filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+thyme+breadcrumbs+stock} con el resto {del salt}, deja espesar {time2} y enfría."
-  shape: "Estira la masa a {3 mm} y corta discos de {15 cm}. Rellena, humedece el borde, dobla y sella con un tenedor."
-  bake: "Pincha las empanadas y hornéalas {time} sobre papel, hasta que estén crujientes."
+  dough: "Mezcla {el flour+turmeric} con la mitad {del salt} e incorpora {el butter} con la punta de los dedos, dejando algunos trocitos enteros. Añade {el cold}, une la masa y refrigérala {time2}."
+  filling: "Sofríe {el beef+onion+hot} {time}, hasta que la carne pierda el color rosado. Añade {el curry+allspice+thyme+breadcrumbs+stock} con el resto {del salt} y cocina {time2}, hasta que el relleno espese. Déjalo enfriar."
+  shape: "Estira la masa hasta que tenga {3 mm} de grosor y corta discos de {15 cm}. Reparte el relleno, humedece los bordes, dobla los discos por la mitad y séllalos con un tenedor."
+  bake: "Pincha las empanadas y hornéalas {time} en una bandeja con papel de horno, hasta que estén crujientes."
   tips: "Para una masa más hojaldrada, estírala y dóblala como una carta varias veces antes de refrigerarla."
 pt:
   title: Pastéis de forno jamaicanos

@@ -36,10 +36,10 @@ es:
 pt:
   title: "Frango jerk jamaicano"
   aka: [frango jerk, frango jamaicano]
-  marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Faça cortes {no chicken}, esfregue com a pasta, usando luvas, e leve à geladeira por pelo menos {time}."
-  roast: "Asse com a pele para cima por {time}, regando uma vez, até cozinhar por completo junto ao osso."
+  marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} até obter uma pasta. Faça cortes {no chicken} e, usando luvas, esfregue a pasta na carne. Leve à geladeira por pelo menos {time}."
+  roast: "Asse {o chicken} com a pele para cima por {time}, regando uma vez com o líquido da assadeira, até a carne ficar bem cozida junto ao osso."
   char: "Termine na brasa ou sob o grill por {time}, até chamuscar em alguns pontos. Deixe descansar por {time2}."
-  tips: "Mantenha as sementes para o prato ficar picante como na Jamaica."
+  tips: "Se quiser o prato tão picante quanto na Jamaica, não retire as sementes {do chilli}."
   serve: "Com {rice} e {plantain.sg} frita."
 fr:
   title: "Poulet jerk"

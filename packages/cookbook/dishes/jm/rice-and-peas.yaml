@@ -26,9 +26,9 @@ es:
   title: "Arroz jamaicano con {beans}"
   aka: [arroz jamaicano]
   infuse: "Cuece {el beans+coconut+water+green+garlic+thyme+allspice+salt} {time} a fuego suave."
-  cook: "Añade {el rice}[ y coloca encima {el chilli}, sin que se rompa]. Tapa bien y cuece {time} al mínimo, hasta que se absorba el líquido."
-  rest: "Deja reposar {time} fuera del fuego. Retira los aromáticos y suelta los granos con un tenedor."
-  tips: "Cambia parte del agua por el líquido de la conserva para dar más color."
+  cook: "Añade {el rice}[ y coloca encima {el chilli}, sin {chilli=romperlo}]. Tapa bien y cuece {time} a fuego mínimo, hasta que se absorba el líquido."
+  rest: "Deja reposar {time} fuera del fuego. Retira los condimentos que hayan quedado enteros y separa los granos de arroz con un tenedor."
+  tips: "Para darle más color al arroz, sustituye parte del agua por el líquido {del beans}."
 pt:
   title: "Arroz jamaicano com feijão e coco"
   aka: [arroz jamaicano]

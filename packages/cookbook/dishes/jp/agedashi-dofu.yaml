@@ -24,18 +24,18 @@ en:
 es:
   title: "Tofu agedashi"
   aka: [tofu frito japonés]
-  drain: "Envuelve {el tofu} en papel de cocina, pon un plato encima y deja escurrir {time}. Corta en dados grandes."
-  sauce: "Da un hervor {al dashi+soy+mirin} y mantén el caldo caliente."
-  fry: "Pasa los dados por {el starch} y fríelos enseguida {time}, girándolos con cuidado, hasta que estén crujientes y apenas dorados."
-  bowl: "Ponlos en cuencos y vierte el caldo alrededor.[ Corona con {el daikon+green}.]"
+  drain: "Envuelve {el tofu} en papel de cocina, ponle un plato encima y {tofu=déjalo} escurrir {time}. {tofu=Córtalo} en dados grandes."
+  sauce: "Lleva a ebullición {el dashi} con {el soy+mirin} y mantén el caldo caliente."
+  fry: "Pasa {el tofu} por {el starch} y {tofu=fríelo} enseguida durante {time}, {tofu=girándolo} con cuidado, hasta que {tofu=esté crujiente} y ligeramente {tofu=dorado}."
+  bowl: "Reparte {el tofu} en cuencos y vierte el caldo alrededor.[ Pon encima {el daikon+green}.]"
   tips: "Mantén los dados separados en el aceite para que no se peguen."
 pt:
   title: "Tofu agedashi"
   aka: [tofu frito japonês]
   drain: "Embrulhe {o tofu} em papel absorvente, ponha um prato por cima e deixe escorrer por {time}. Corte em cubos grandes."
-  sauce: "Ferva {o dashi+soy+mirin} e mantenha quente."
-  fry: "Passe os cubos {no starch} e frite logo por {time}, virando com cuidado, até ficarem crocantes e claros."
-  bowl: "Ponha em tigelas e despeje o caldo em volta.[ Finalize com {o daikon+green}.]"
+  sauce: "Ferva {o dashi+soy+mirin} e mantenha esse caldo quente."
+  fry: "Passe os cubos {no starch} e frite-os em seguida, por {time}, virando com cuidado, até ficarem crocantes, mas ainda claros."
+  bowl: "Distribua {o tofu} em tigelas e despeje o caldo em volta.[ Finalize com {o daikon+green}.]"
   tips: "Mantenha os cubos afastados no óleo, para não colarem."
 fr:
   title: "Tofu agedashi"

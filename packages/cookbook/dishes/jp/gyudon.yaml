@@ -24,11 +24,11 @@ en:
 es:
   title: "Gyudon"
   aka: [bol japonés de carne y arroz]
-  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
-  base: "Hierve {el dashi+soy+mirin+sugar} en una sartén honda. Añade {el onion} y cuece {time}, hasta que se transparente."
-  simmer: "Agrega {el beef}, separando las láminas. Espuma y cuece {time} a fuego suave."
-  bowl: "Sirve sobre cuencos de {rice} y riega con un poco de caldo.[ Corona con {el pickle}.]"
-  tips: "La carne semicongelada se corta finísima sin esfuerzo."
+  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla, sin sal, con una medida y cuarto de agua por cada medida de arroz. Cuando hierva, tapa y cuece {time} a fuego mínimo; deja reposar {time2} fuera del fuego, sin destapar."
+  base: "Hierve {el dashi+soy+mirin+sugar} en una sartén honda. Añade {el onion} y cuece {time}, hasta que {onion=esté transparente}."
+  simmer: "Agrega {el beef}, separando las láminas. Retira la espuma y cuece {time} a fuego suave."
+  bowl: "Reparte {el rice} en cuencos, pon encima la carne y riega con un poco de caldo.[ Decora con {el pickle}.]"
+  tips: "Si la carne está medio congelada, podrás cortarla muy fina sin esfuerzo."
 pt:
   title: "Gyudon"
   aka: [guiudon]

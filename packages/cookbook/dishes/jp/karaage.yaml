@@ -40,7 +40,7 @@ fr:
   title: "Poulet karaage"
   aka: [poulet frit japonais]
   marinate: "Mélangez {le chicken} avec {le soy+sake+ginger+garlic} et laissez mariner {time} au frais."
-  fry: "Égouttez et roulez chaque morceau dans {le starch}. Faites frire {time} par fournées, puis laissez reposer {time2} sur une grille."
+  fry: "Égouttez les morceaux et roulez-les dans {le starch}. Faites-les frire {time}, en plusieurs fois, puis laissez-les reposer {time2} sur une grille."
   crisp: "Montez l'huile à {temp} et replongez-y la viande {time}, jusqu'à ce qu'elle soit dorée et cuite à cœur."
   tips: "Enrobez les morceaux au dernier moment pour une croûte légère."
   serve: "Avec des quartiers {de lemon.sg}."

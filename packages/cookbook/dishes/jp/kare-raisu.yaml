@@ -25,11 +25,11 @@ en:
 es:
   title: "Curry japonés"
   aka: [arroz con curry japonés]
-  fry: "Sofríe {el onion} en {el oil} {time} a fuego medio. Añade {el meat} y dora {time2}."
-  simmer: "Agrega {el potato+carrot+water}. Lleva a ebullición, espuma y cuece {time} a medio tapar, hasta que todo esté tierno y bien hecho."
-  steam: "Mientras, lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
-  thicken: "Fuera del fuego, disuelve {el roux} en la olla. Deja espesar {time} a fuego suave, removiendo, y sirve junto {al rice}."
-  tips: "Ralla un poco de {apple.sg} en la salsa para darle su dulzor casero."
+  fry: "Sofríe {el onion} en {el oil} {time} a fuego medio. Añade {el meat} y {meat=dóralo} {time2}."
+  simmer: "Agrega {el potato+carrot+water}. Lleva a ebullición, retira la espuma y cuece {time} con la olla medio tapada, hasta que todo esté tierno y bien hecho."
+  steam: "Mientras tanto, lava {el rice} hasta que el agua salga limpia. Ponlo en otra olla, sin sal, con una medida y cuarto de agua por cada medida de arroz. Cuando hierva, tapa y cuece {time} a fuego mínimo; déjalo reposar {time2} fuera del fuego, sin destapar."
+  thicken: "Aparta el guiso del fuego y disuelve en él {el roux}. Déjalo espesar {time} a fuego suave, removiendo, y sírvelo con {el rice}."
+  tips: "Ralla un poco de {apple.sg} en la salsa para darle el toque dulce típico del curry casero."
 pt:
   title: "Karê japonês"
   aka: [karê, curry japonês]

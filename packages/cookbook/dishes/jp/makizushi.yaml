@@ -29,8 +29,8 @@ es:
   title: "Sushi maki"
   aka: [sushi casero, makis, rollos de sushi, sushi de salmón]
   cook: "Lava {el rice} hasta que el agua salga limpia. Llévalo a ebullición con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
-  season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
-  roll: "[{?fish}El pescado crudo debe ser apto para sushi y haberse congelado antes; mantenlo en frío hasta el último momento. ]Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
+  season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla este aliño con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
+  roll: "[{?fish}El pescado crudo debe ser apto para sushi y haberse congelado antes; mantenlo en frío hasta el último momento. ]Pon una hoja de {nori} en la esterilla, con la cara rugosa hacia arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres en el borde superior. Coloca una franja de {fish+cucumber+avocado} y enrolla apretando bien. Haz lo mismo con las demás hojas."
   cut: "Deja reposar los rollos con el cierre hacia abajo y córtalos con un cuchillo afilado y húmedo."
   tips: "Cómelos recién hechos: el frío endurece el arroz."
   serve: "Con {soy-sauce}, {wasabi} y {pickled-ginger}."
@@ -80,7 +80,7 @@ variants:
       roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the smoked+cucumber+avocado} across it and roll firmly."
     es:
       title: "Sushi maki de salmón ahumado"
-      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {smoked+cucumber+avocado}, enrolla apretando y repite."
+      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa hacia arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres en el borde superior. Coloca una franja de {smoked+cucumber+avocado} y enrolla apretando bien. Haz lo mismo con las demás hojas."
     pt:
       title: "Sushi maki de salmão defumado"
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {smoked+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
@@ -104,7 +104,7 @@ variants:
       roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the surimi+cucumber+avocado} across it and roll firmly."
     es:
       title: "Sushi maki con {surimi}"
-      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {surimi+cucumber+avocado}, enrolla apretando y repite."
+      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa hacia arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres en el borde superior. Coloca una franja de {surimi+cucumber+avocado} y enrolla apretando bien. Haz lo mismo con las demás hojas."
     pt:
       title: "Sushi maki com {surimi}"
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {surimi+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."

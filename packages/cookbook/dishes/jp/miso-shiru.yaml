@@ -22,7 +22,7 @@ es:
   aka: [sopa miso]
   heat: "Calienta {el dashi} en un cazo hasta que empiece a hervir."
   warm: "Añade {el tofu+wakame} y calienta {time} a fuego suave."
-  finish: "Apaga el fuego. Disuelve {el miso} en un cucharón del caldo y mézclalo todo.[ Reparte {el green} por encima.]"
+  finish: "Apaga el fuego. Disuelve {el miso} en un cucharón del caldo e incorpóralo a la sopa.[ Reparte {el green} por encima.]"
   tips: "No dejes que la sopa vuelva a hervir: perdería el aroma."
 pt:
   title: "Missoshiru"
@@ -35,8 +35,8 @@ fr:
   title: "Soupe miso"
   heat: "Portez {le dashi} à frémissement dans une casserole."
   warm: "Ajoutez {le tofu+wakame} et laissez chauffer {time} à feu doux."
-  finish: "Hors du feu, délayez {le miso} dans une louche de bouillon et reversez dans la casserole.[ Parsemez {de green}.]"
-  tips: "Ne faites plus bouillir la soupe : elle perdrait son parfum."
+  finish: "Hors du feu, délayez {le miso} dans une louche de bouillon et reversez le tout dans la casserole.[ Parsemez {de green}.]"
+  tips: "Une fois {le miso} ajouté, ne faites plus bouillir la soupe : elle perdrait son parfum."
 de:
   title: "Misosuppe"
   heat: "{Den dashi} in einem Topf zum Sieden bringen."

@@ -27,10 +27,10 @@ es:
   title: "Okonomiyaki"
   aka: [tortilla japonesa de col]
   mix: "Bate {el flour} con {el dashi} e incorpora {el egg+cabbage+green}."
-  fry: "Calienta {el oil} a fuego medio en una sartén grande. Forma discos de {2 cm} de grosor[, cubre con {el bacon}] y cocina {time}, hasta que se doren por debajo."
+  fry: "Calienta {el oil} a fuego medio en una sartén grande. Vierte la masa formando discos de {2 cm} de grosor[, cúbrelos con {el bacon}] y cocínalos {time}, hasta que se doren por debajo."
   flip: "Dales la vuelta, tapa y cocina {time}, hasta que cuajen por dentro. Gíralos otra vez y déjalos {time2} sin tapa."
-  top: "Mezcla {el ketchup+worcester} y pinta la superficie.[ Dibuja un zigzag con {el mayo}.]"
-  tips: "No los aplastes con la espátula o quedarán apelmazados."
+  top: "Mezcla {el ketchup+worcester} y pinta los okonomiyakis con esta salsa.[ Dibuja encima un zigzag con {el mayo}.]"
+  tips: "No aplastes los okonomiyakis con la espátula, porque quedarían apelmazados."
 pt:
   title: "Okonomiyaki"
   aka: [panqueca japonesa de repolho]

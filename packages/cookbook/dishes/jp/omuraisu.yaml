@@ -32,11 +32,11 @@ es:
 pt:
   title: "Omurice"
   aka: [omelete japonesa com arroz]
-  fry: "Refogue {o onion+chicken} em metade {do butter} por {time} em fogo médio, até cozinhar por completo."
-  season: "Junte a maior parte {do ketchup} e frite por {time}. Salteie {o rice+pea} por {time2}, até aquecer bem, e reserve."
+  fry: "Refogue {o onion+chicken} em metade {do butter} por {time}, em fogo médio, até tudo ficar bem cozido."
+  season: "Junte a maior parte {do ketchup} e refogue por {time}. Acrescente {o rice+pea}, salteie por {time2}, até aquecer bem, e reserve."
   wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina de ovo; quando firmar, ponha arroz no centro e dobre os lados."
-  plate: "Vire no prato com o lado fechado para baixo e decore com o resto {do ketchup}."
-  tips: "Cubra com papel absorvente e modele a omelete em formato oval."
+  plate: "Vire a omelete no prato, com a emenda para baixo, e decore com o restante {do ketchup}."
+  tips: "Já no prato, cubra a omelete com papel absorvente e ajeite-a com as mãos, para lhe dar um formato oval."
 fr:
   title: "Omurice"
   aka: [omelette japonaise au riz]

@@ -35,12 +35,12 @@ pt:
   cook: "Lave bem {o rice} e ferva com {o water}. Tampe, cozinhe por {time} em fogo mínimo e deixe descansar por {time2}."
   cool: "Solte os grãos[, junte {o sesame}] e espere até conseguir tocar neles.[ Amasse {o tuna}[ com {o mayo}].]"
   shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Tire um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
-  wrap: "Envolva cada um em uma tira de {nori} na hora de comer."
-  tips: "Modele o arroz ainda morno: frio, não se mantém unido."
+  wrap: "Na hora de comer, envolva cada onigiri em uma tira de {nori}."
+  tips: "Modele o arroz ainda morno: depois de frio, ele não dá liga."
 fr:
   title: "Onigiri"
   aka: [boulettes de riz japonaises]
-  cook: "Lavez bien {le rice} et portez à ébullition avec {le water}. Couvrez, cuisez {time} à feu minimal et laissez reposer {time2}."
+  cook: "Lavez bien {le rice} et portez-le à ébullition avec {le water}. Couvrez, faites cuire {time} à feu très doux, puis laissez reposer {time2}."
   cool: "Aérez les grains[, ajoutez {le sesame}] et laissez à peine tiédir.[ Écrasez {le tuna}[ avec {le mayo}].]"
   shape: "Mouillez vos mains et frottez-les d'un peu {de salt}. Prenez une poignée de riz[, glissez au centre une cuillerée {de tuna}] et pressez doucement en tournant pour former un triangle."
   wrap: "Entourez chaque triangle d'une bande {de nori} au dernier moment."

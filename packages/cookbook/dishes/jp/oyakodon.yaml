@@ -24,11 +24,11 @@ en:
 es:
   title: "Oyakodon"
   aka: [arroz japonés con pollo y huevo]
-  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
+  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla, sin sal, con una medida y cuarto de agua por cada medida de arroz. Cuando hierva, tapa y cuece {time} a fuego mínimo; deja reposar {time2} fuera del fuego, sin destapar."
   simmer: "Cuece {el onion} con {el dashi+soy+mirin+sugar} {time} en una sartén donde todo quepa en una capa fina. Añade {el chicken} y cuece {time2}, hasta que la carne esté bien hecha."
-  set: "Bate ligeramente {el egg}. Vierte casi todo en la sartén y cuaja {time}; añade el resto, tapa y deja {time2} más."
+  set: "Bate ligeramente {el egg}. Vierte la mayor parte en la sartén y deja que cuaje {time}; añade el resto, tapa y cocina {time2} más."
   bowl: "Reparte {el rice} en cuencos y desliza encima el guiso con su caldo."
-  tips: "Deja vetas de clara y yema al batir: la textura queda más sedosa."
+  tips: "No batas {el egg} del todo: si quedan vetas de clara y yema, la textura será más sedosa."
 pt:
   title: "Oyakodon"
   aka: [oyako don]

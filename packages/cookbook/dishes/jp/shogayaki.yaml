@@ -24,9 +24,9 @@ en:
 es:
   title: "Shogayaki"
   aka: [cerdo al jengibre]
-  mix: "Mezcla {el ginger+soy+mirin+sugar}. Espolvorea {el pork} con {el starch}."
-  fry: "Dora las láminas en {el oil} {time} a fuego medio-alto, dándoles la vuelta una vez, hasta que no queden rosadas. Retíralas."
-  glaze: "Sofríe {el onion} {time} en la misma sartén. Devuelve la carne, añade la salsa y saltea {time2}, hasta que brille."
+  mix: "Para la salsa, mezcla {el ginger+soy+mirin+sugar}. Espolvorea {el pork} con {el starch}."
+  fry: "Dora las láminas de carne en {el oil} {time} a fuego medio-alto, dándoles la vuelta una vez, hasta que pierdan el color rosado. Retíralas."
+  glaze: "Sofríe {el onion} {time} en la misma sartén. Incorpora de nuevo la carne, añade la salsa y saltea {time2}, hasta que la carne quede glaseada."
   tips: "Haz unos cortes en los bordes para que la carne no se curve."
   serve: "Con {rice} y {cabbage} en juliana."
 pt:

@@ -26,17 +26,17 @@ es:
   title: "Tamagoyaki"
   aka: [tortilla japonesa]
   beat: "Bate {el egg} con {el dashi+sugar+soy+salt}, sin hacer espuma. Se hace un rollo por cada dos raciones, así que divide la mezcla si preparas más."
-  first: "Unta una sartén antiadherente pequeña con parte {del oil} y ponla a fuego medio. Vierte una capa fina y, cuando esté casi cuajada, enróllala hacia un lado."
-  layers: "Engrasa de nuevo y vierte otra capa, levantando el rollo para que pase por debajo. Enróllala sobre la primera y repite hasta terminar."
+  first: "Unta una sartén antiadherente pequeña con parte {del oil} y ponla a fuego medio. Vierte una capa fina de la mezcla y, cuando esté casi cuajada, enróllala hacia un lado."
+  layers: "Engrasa de nuevo la sartén y vierte otra capa, levantando el rollo para que la mezcla pase por debajo. Enrolla esta capa sobre la primera y repite la operación hasta terminar la mezcla."
   rest: "Envuelve el rollo en una esterilla o en papel durante {time} para fijar la forma y córtalo en rodajas gruesas."
   tips: "No importa que se rompan las primeras capas: solo se ve la última."
 pt:
   title: "Tamagoyaki"
   aka: [omelete japonesa]
-  beat: "Bata {o egg} com {o dashi+sugar+soy+salt}, sem fazer espuma. Faz-se um rolo para cada duas porções, por isso divida a mistura se preparar mais."
-  first: "Unte uma frigideira antiaderente pequena com parte {do oil} e leve ao fogo médio. Despeje uma camada fina e, quando estiver quase firme, enrole até a borda."
+  beat: "Bata {o egg} com {o dashi+sugar+soy+salt}, sem fazer espuma. Cada rolo serve duas pessoas: se cozinhar para mais gente, divida a mistura e faça um rolo de cada vez."
+  first: "Unte uma frigideira antiaderente pequena com parte {do oil} e leve ao fogo médio. Despeje uma camada fina da mistura e, quando estiver quase firme, enrole-a até a borda da frigideira."
   layers: "Unte de novo e despeje outra camada, levantando o rolo para ela escorrer por baixo. Enrole-a sobre a primeira e repita até a mistura acabar."
-  rest: "Embrulhe em uma esteira ou em papel por {time} para firmar e corte em fatias grossas."
+  rest: "Embrulhe o rolo em uma esteira de bambu ou em papel absorvente e espere {time}, para que firme. Corte em fatias grossas."
   tips: "Não faz mal se as primeiras camadas rasgarem: só a última aparece."
 fr:
   title: "Tamagoyaki"

@@ -39,7 +39,7 @@ pt:
   dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
   fry: "Passe poucos pedaços de cada vez na massa e frite por {time}, até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
   tips: "Mantenha a massa gelada e mexa-a o mínimo possível, ou ela fica pesada."
-  serve: "Na hora, para molhar em uma mistura de {dashi}, {soy-sauce} e {mirin}."
+  serve: "Na hora, com um molho de {dashi}, {soy-sauce} e {mirin} para mergulhar os pedaços."
 fr:
   title: "Tempura"
   aka: [tempura de légumes, tempura de crevettes]

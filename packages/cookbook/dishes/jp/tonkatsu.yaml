@@ -25,9 +25,9 @@ es:
   title: "Tonkatsu"
   aka: [cerdo empanado japonés]
   coat: "Haz unos cortes en el borde graso {del pork}, aplana un poco la carne y sazónala con {el salt}. Pásala por {flour}, luego por {egg.sg} y por último por {panko}, apretando bien."
-  fry: "Fríe las piezas {time}, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha."
-  rest: "Déjala reposar {time} en una rejilla y córtala en tiras. Mezcla {el ketchup+worcester} para la salsa."
-  tips: "Escurre las piezas de canto y no se ablandarán por debajo."
+  fry: "Fríe los filetes {time}, dándoles la vuelta una vez, hasta que estén dorados por fuera y bien hechos por dentro."
+  rest: "Déjalos reposar {time} en una rejilla y córtalos en tiras. Para la salsa, mezcla {el ketchup+worcester}."
+  tips: "Escurre los filetes apoyados de canto para que el rebozado no se ablande por debajo."
   serve: "Con {rice} y {cabbage} en juliana fina."
 pt:
   title: "Tonkatsu"
@@ -41,9 +41,9 @@ fr:
   title: "Tonkatsu"
   aka: [porc pané japonais]
   coat: "Entaillez le bord gras {du pork}, aplatissez un peu la viande et assaisonnez-la avec {le salt}. Passez-la dans {le flour}, {le egg} puis {le panko}, en pressant bien."
-  fry: "Faites frire {time} en retournant une fois, jusqu'à ce que la viande soit dorée et cuite à cœur."
-  rest: "Laissez reposer {time} sur une grille et coupez en lanières. Mélangez {le ketchup+worcester} pour la sauce."
-  tips: "Égouttez les escalopes sur la tranche : le dessous restera croustillant."
+  fry: "Faites frire la viande {time} en la retournant une fois, jusqu'à ce qu'elle soit dorée et cuite à cœur."
+  rest: "Laissez-la reposer {time} sur une grille, puis coupez-la en lanières. Préparez la sauce en mélangeant {le ketchup+worcester}."
+  tips: "Égouttez les escalopes à la verticale : elles resteront croustillantes des deux côtés."
   serve: "Avec {du rice} et {du cabbage} en fines lanières."
 de:
   title: "Tonkatsu"

@@ -27,10 +27,10 @@ en:
 es:
   title: "Yakisoba"
   aka: [fideos fritos japoneses]
-  mix: "Mezcla {el worcester+soy+ketchup+sugar}."
+  mix: "Para la salsa, mezcla {el worcester+soy+ketchup+sugar}."
   fry: "Dora {el meat} con {el oil} en un wok {time} a fuego fuerte, hasta que {meat=esté bien hecho}. Añade {el onion+carrot+cabbage} y saltea {time2}."
   toss: "Agrega {el noodles} y deja que se tueste todo ligeramente durante {time}. Vierte la salsa y saltea {time2}, hasta que se absorba."
-  tips: "Escurre todo muy bien: con humedad se cuece en vez de saltearse."
+  tips: "Escurre muy bien los fideos y las verduras: si están húmedos, se cuecen en vez de saltearse."
   serve: "Con {pickled-ginger}."
 pt:
   title: "Yakisoba"

@@ -20,8 +20,8 @@ en:
 es:
   title: Kachumbari
   tame: "Frota {el onion} con la mitad {del salt}, {onion=déjalo} reposar {time}, {onion=enjuágalo} y {onion=exprímelo}."
-  toss: "Mezcla con {el tomato+hot+cilantro+lime} justo antes de servir y añade el resto de la sal."
-  tips: "Quita las semillas {del tomato} si hay mucho líquido, para que la ensalada no quede aguada."
+  toss: "Justo antes de servir, {onion=mézclalo} con {el tomato+hot+cilantro+lime} y añade el resto de la sal."
+  tips: "Si {el tomato} {tomato=tiene/tienen} mucho jugo, {tomato=quítale/quítales} las semillas para que la ensalada no quede aguada."
   serve: "Con pilau o ugali."
 pt:
   title: Kachumbari

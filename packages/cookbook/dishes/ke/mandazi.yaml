@@ -21,9 +21,9 @@ en:
 es:
   title: Mandazi
   knead: "Amasa {el flour+sugar+yeast+cardamom} con {el milk} {time}, hasta obtener una masa suave y lisa."
-  cut: "Divide la masa en bolas, estira discos de {6 mm} de grosor y córtalos en cuartos. Déjalos reposar {time2} bajo un paño."
-  fry: "Fríe pocos cada vez, bañándolos con el aceite para que se inflen. Dora ambos lados y escurre."
-  tips: "Sacúdelos antes de freírlos y báñalos desde el primer momento: solo se inflan antes de que se forme costra."
+  cut: "Divide la masa en bolas, estíralas en discos de {6 mm} de grosor y corta cada disco en cuartos. Déjalos reposar {time2} bajo un paño."
+  fry: "Fríe los mandazi en tandas pequeñas, bañándolos con el aceite para que se inflen. Dóralos por ambos lados y escúrrelos."
+  tips: "Sacude el exceso de harina antes de freír los mandazi y báñalos con el aceite desde el primer momento: una vez que se forma la costra, ya no se inflan."
 pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."

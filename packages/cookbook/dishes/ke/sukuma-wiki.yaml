@@ -27,7 +27,7 @@ es:
 pt:
   title: Sukuma wiki
   base: "Doure {o onion} {no oil} em fogo médio. Junte {o garlic+tomato+salt} e cozinhe por {time2}, até obter um molho."
-  wilt: "Acrescente {o greens} aos punhados e refogue sem tampa por {time}, até amaciar sem perder a cor."
+  wilt: "Acrescente {o greens} aos punhados e refogue sem tampa por {time}, até {greens=ficar macio}, sem perder a cor."
   tips: "Enrole bem as folhas para cortá-las fininhas."
   serve: "Com ugali."
 fr:

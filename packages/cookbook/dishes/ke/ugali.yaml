@@ -31,9 +31,9 @@ fr:
   title: Ugali
   aka: [ougali]
   start: "Faites bouillir {le water}, versez-y un quart {du meal} en fouettant et laissez cuire {time2}."
-  beat: "À feu moyen, ajoutez le reste par poignées en écrasant les grumeaux à la cuillère en bois, jusqu'à obtenir une pâte très ferme."
-  steam: "Couvrez et laissez cuire {time} à feu doux en retournant une fois, jusqu'à ce qu'une odeur de grillé se dégage. Renversez et formez un dôme."
-  serve: "À la main, par bouchées, avec des légumes ou un ragoût."
+  beat: "À feu moyen, ajoutez le reste {du meal} par poignées, en écrasant les grumeaux à la cuillère en bois, jusqu'à obtenir une pâte très ferme."
+  steam: "Couvrez et laissez cuire {time} à feu doux, en retournant la pâte une fois, jusqu'à ce qu'une odeur de grillé se dégage. Renversez l'ugali sur un plat et façonnez-le en dôme."
+  serve: "À manger avec les doigts, accompagné de légumes ou d'un ragoût."
 de:
   title: Ugali
   aka: [afrikanischer Maisbrei]

@@ -30,10 +30,10 @@ en:
 es:
   title: "Bibimbap"
   aka: [bol de arroz coreano]
-  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
-  blanch: "Escalda {el spinach+sprout} en agua hirviendo. Enfría, exprime y adereza con la mitad {del garlic+soy+sesame}."
-  fry: "Saltea en {el oil}, a fuego fuerte, primero {el carrot} y después {el mushroom+beef} con el resto {del garlic+soy}, hasta que todo esté bien hecho. Reserva por separado.[ Fríe {el egg}.]"
-  bowl: "Aligera {el paste} con {el sugar}, el resto {del sesame} y un chorrito de agua. Dispón todo en montoncitos sobre {el rice} y añade una cucharada de salsa."
+  steam: "Lava {el rice} hasta que el agua salga limpia. Ponlo en una olla, sin sal, con una medida y cuarto de agua por cada medida de arroz. Cuando hierva, tapa y cuece {time} a fuego mínimo; déjalo reposar {time2} fuera del fuego, sin destapar."
+  blanch: "Escalda {el spinach+sprout} en agua hirviendo. Enfría las verduras, escúrrelas apretando con las manos y aderézalas con la mitad {del garlic+soy+sesame}."
+  fry: "Saltea {el carrot} en {el oil} a fuego fuerte y {carrot=resérvalo}. Después, saltea {el mushroom+beef} con el resto {del garlic+soy}, hasta que todo esté bien hecho, y reserva aparte.[ Fríe {el egg}.]"
+  bowl: "Para la salsa, mezcla {el paste} con {el sugar}, el resto {del sesame} y un chorrito de agua. Reparte {el rice} en cuencos, coloca encima los demás ingredientes en montoncitos y añade una cucharada de salsa."
   tips: "Mézclalo todo bien en la mesa antes del primer bocado."
 pt:
   title: "Bibimbap"

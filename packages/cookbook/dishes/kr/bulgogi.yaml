@@ -28,18 +28,18 @@ en:
 es:
   title: "Bulgogi"
   aka: [carne marinada coreana]
-  marinate: "Mezcla {el soy+pear+sugar+garlic+sesame+pepper}. Masajea con este adobo {el beef+onion} y refrigera al menos {time}."
-  sear: "Calienta mucho {el oil} en una sartén gruesa. Dora la carne en tandas pequeñas, {time} cada una, hasta que el líquido se evapore y los bordes se caramelicen."
-  finish: "Devuelve todo a la sartén[ con {el green}] y saltea un instante.[ Espolvorea con {el seeds}.]"
-  tips: "Congela la carne a medias para cortarla muy fina."
+  marinate: "Mezcla {el soy+pear+sugar+garlic+sesame+pepper}. Añade {el beef+onion}, mezcla con las manos para que se impregnen bien del adobo y refrigera al menos {time}."
+  sear: "Calienta muy bien {el oil} en una sartén de fondo grueso. Dora la carne en tandas pequeñas, {time} cada una, hasta que el líquido se evapore y los bordes se caramelicen."
+  finish: "Vuelve a poner toda la carne en la sartén[ con {el green}] y saltéala unos segundos.[ Espolvorea con {el seeds}.]"
+  tips: "Te será más fácil cortar la carne muy fina si está medio congelada."
   serve: "En hojas de {lettuce}, con {rice} y {kimchi}."
 pt:
   title: "Bulgogi"
   aka: [churrasco coreano]
   marinate: "Misture {o soy+pear+sugar+garlic+sesame+pepper}. Esfregue bem {o beef+onion} com a marinada e leve à geladeira por pelo menos {time}."
-  sear: "Aqueça muito bem {o oil} em uma frigideira pesada. Doure a carne em pequenas porções, por {time} cada uma, até o líquido secar e as bordas caramelizarem."
+  sear: "Aqueça muito bem {o oil} em uma frigideira de fundo grosso. Doure a carne em pequenas porções, por {time} cada uma, até o líquido secar e as bordas caramelizarem."
   finish: "Devolva tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
-  tips: "Deixe a carne meio congelada para a cortar em fatias bem finas."
+  tips: "Congele ligeiramente a carne para conseguir cortá-la em fatias bem finas."
   serve: "Em folhas de {lettuce}, com {rice} e {kimchi}."
 fr:
   title: "Bœuf bulgogi"

@@ -27,9 +27,9 @@ en:
 es:
   title: "Japchae"
   aka: [fideos coreanos salteados]
-  dress: "Mezcla {el soy+sugar+sesame+garlic}. Corta un poco {el noodles} con tijeras y adereza en un bol grande con la mitad de esta salsa."
-  fry: "Saltea por separado {el onion+carrot+mushroom+beef} en {el oil}, a fuego fuerte, y ve pasándolo todo al bol. Por último, rehoga {el spinach} y exprime."
-  toss: "Mezcla todo con el resto de la salsa[ y {el seeds}]. Sirve templado."
+  dress: "Para la salsa, mezcla {el soy+sugar+sesame+garlic}. Pon {el noodles} en un bol grande, {noodles=córtalo} un poco con unas tijeras y {noodles=aderézalo} con la mitad de la salsa."
+  fry: "Saltea por separado {el onion+carrot+mushroom+beef} en {el oil}, a fuego fuerte, y ve pasándolo todo al bol. Por último, rehoga {el spinach}, {spinach=escúrrelo} bien y {spinach=añádelo} también."
+  toss: "Mezcla todo con el resto de la salsa[ y {el seeds}]. Sirve el japchae tibio."
   tips: "Busca los fideos coreanos (dangmyeon): quedan más elásticos."
 pt:
   title: "Japchae"

@@ -28,8 +28,8 @@ es:
   title: "Kimchi jjigae"
   aka: [guiso de kimchi, sopa de kimchi]
   fry: "Sofríe {el pork+kimchi+onion} en {el oil} {time} a fuego medio-alto."
-  simmer: "Añade {el garlic+chilli+sugar+water}, más el líquido del frasco. Tapa y cuece {time}, hasta que todo esté tierno."
-  finish: "Coloca encima {el tofu+green} y cuece {time}, regando con el caldo."
+  simmer: "Añade {el garlic+chilli+sugar+water} junto con el líquido {del kimchi}. Tapa y cuece {time}, hasta que todo esté tierno."
+  finish: "Coloca encima {el tofu+green} y cuece {time}, echando caldo por encima de vez en cuando."
   tips: "Cuanto más fermentado y ácido esté el {kimchi}, mejor."
   serve: "Muy caliente, con {rice}."
 pt:

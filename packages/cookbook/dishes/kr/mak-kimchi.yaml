@@ -43,9 +43,9 @@ pt:
 fr:
   title: "Kimchi maison"
   aka: [kimchi coréen]
-  brine: "Mouillez {le cabbage}, mélangez avec {le salt} et laissez dégorger {time} sous une assiette lestée, en remuant parfois, jusqu'à ce que les côtes plient sans casser."
-  rinse: "Rincez dans plusieurs eaux et égouttez {time}."
-  pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Avec des gants, enduisez-en {le cabbage+daikon+green}. Tassez dans un bocal très propre jusqu'à ce que le jus recouvre le tout, sans remplir à ras bord."
+  brine: "Mouillez {le cabbage}, {cabbage=mélangez-le} avec {le salt} et {cabbage=laissez-le} dégorger {time} sous une assiette lestée, en remuant de temps en temps, jusqu'à ce que les côtes plient sans casser."
+  rinse: "Rincez {le cabbage} dans plusieurs eaux et {cabbage=laissez-le} s'égoutter {time}."
+  pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Enfilez des gants et enduisez de cette pâte {le cabbage+daikon+green}. Tassez les légumes dans un bocal très propre jusqu'à ce que le jus les recouvre, sans remplir à ras bord."
   ferment: "Laissez fermenter {time} dans une pièce fraîche, couvercle simplement posé, en tassant chaque jour, jusqu'à ce que le kimchi pétille. Réfrigérez ensuite."
   tips: "Il se garde un mois au frais, sous son jus. Jetez-le s'il moisit."
 de:

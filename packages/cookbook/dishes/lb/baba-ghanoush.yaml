@@ -24,9 +24,9 @@ en:
 es:
   title: "Baba ganush"
   aka: [paté de berenjena, hummus de berenjena]
-  char: "Pincha {el eggplant} y {eggplant=ásalo} {time} sobre la llama o bajo el gratinador, {eggplant=dándole/dándoles} vueltas, hasta que la piel esté negra y la pulpa se hunda."
-  drain: "Abre la piel, pasa la pulpa a un colador y déjala escurrir {time}."
-  mash: "Aplástala con un tenedor y mézclala con {el tahini+lemon+garlic+salt}. Extiende en un plato y termina con {el oil+seeds}."
+  char: "Pincha {el eggplant} y {eggplant=ásalo} {time} sobre la llama o bajo el gratinador, {eggplant=dándole/dándoles} vueltas, hasta que la piel esté negra y la pulpa, muy blanda."
+  drain: "Abre {el eggplant}, pasa la pulpa a un colador y déjala escurrir {time}."
+  mash: "Aplástala con un tenedor y mézclala con {el tahini+lemon+garlic+salt}. Extiende la crema en un plato y termina con {el oil+seeds}."
   tips: "Quema bien la piel: de ahí sale el sabor ahumado."
   serve: "Con {pitta.sg}."
 pt:

@@ -26,10 +26,10 @@ en:
 es:
   title: "Falafel casero"
   aka: [falafel de garbanzos]
-  grind: "Seca bien {el chickpea}. {chickpea=Pícalo} en un procesador con {el onion+garlic+parsley+cumin+coriander+salt} hasta lograr una mezcla granulosa que ligue al apretarla. Refrigera {time2}."
+  grind: "Seca bien {el chickpea}. {chickpea=Pícalo} en un robot de cocina con {el onion+garlic+parsley+cumin+coriander+salt} hasta obtener una masa granulosa que se mantenga unida al apretarla. Refrigérala {time2}."
   shape: "[Añade {el powder}. ]Forma discos pequeños de {2 cm} de grosor, sin apretar mucho."
-  fry: "Fríelos por tandas {time}, girándolos, hasta que estén bien dorados y hechos por dentro. Escurre en una rejilla."
-  tips: "Los granos se usan remojados, sin cocer: los de conserva se deshacen en el aceite."
+  fry: "Fríe los falafels por tandas durante {time}, girándolos de vez en cuando, hasta que estén bien dorados y hechos por dentro. Escúrrelos en una rejilla."
+  tips: "Usa {el chickpea} solo {chickpea=remojado}, sin cocer: con los de lata, los falafels se deshacen en el aceite."
   serve: "En {pitta}, con {tomato.sg} y {tahini}."
 pt:
   title: "Falafel caseiro"

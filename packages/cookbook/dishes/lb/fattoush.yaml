@@ -27,10 +27,10 @@ en:
 es:
   title: "Fattoush"
   aka: [ensalada libanesa]
-  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que los trozos estén crujientes."
-  dress: "Bate el resto del aceite con {el lemon+molasses+garlic+sumac+salt}."
-  toss: "Adereza {el lettuce+tomato+cucumber+radish+mint} y añade los trozos crujientes en el último momento."
-  tips: "Separa antes las capas del pan y quedará más crujiente."
+  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que {bread=esté crujiente}."
+  dress: "Para el aliño, bate el resto del aceite con {el lemon+molasses+garlic+sumac+salt}."
+  toss: "Mezcla {el lettuce+tomato+cucumber+radish+mint} con el aliño y añade {el bread} justo antes de servir."
+  tips: "Separa las dos capas del pan antes de dorarlo para que quede más crujiente."
 pt:
   title: "Fattoush"
   aka: [salada fatuche, salada libanesa]
@@ -43,8 +43,8 @@ fr:
   aka: [salade libanaise]
   crisp: "Dorez {le bread} {time} dans la moitié {du oil}, à feu moyen, jusqu'à ce que les morceaux croustillent."
   dress: "Fouettez le reste d'huile avec {le lemon+molasses+garlic+sumac+salt}."
-  toss: "Assaisonnez-en {le lettuce+tomato+cucumber+radish+mint} et ajoutez les morceaux dorés au dernier moment."
-  tips: "Dédoublez d'abord le pain : il sera plus croustillant."
+  toss: "Versez cette sauce sur {le lettuce+tomato+cucumber+radish+mint}. Mélangez et ajoutez {le bread} {bread=doré} au dernier moment."
+  tips: "Séparez d'abord les deux épaisseurs de chaque {bread.sg} : les morceaux seront plus croustillants."
 de:
   title: "Fattoush"
   aka: [libanesischer Brotsalat, Fattusch]

@@ -25,19 +25,19 @@ en:
 es:
   title: "Hummus casero"
   aka: [hummus de garbanzos]
-  simmer: "Cuece {el chickpea} {time} en agua limpia, hasta que se aplasten con facilidad. Escurre y retira las pieles sueltas."
+  simmer: "Cuece {el chickpea} {time} en agua limpia, hasta que se puedan aplastar con facilidad. {chickpea=Escúrrelo} y retira las pieles sueltas."
   cream: "Tritura {el garlic+lemon+tahini+salt+cumin} con la mitad {del water}, hasta obtener una crema pálida."
-  blend: "Añade {el chickpea} y tritura {time}, agregando el resto del agua, hasta que quede sedoso."
-  plate: "Extiende en un plato hondo, haz un surco con la cuchara y riega con {el oil}."
-  tips: "Déjalo algo fluido: espesa al enfriarse."
+  blend: "Añade {el chickpea} y tritura {time}, agregando poco a poco el resto del agua, hasta que el hummus quede sedoso."
+  plate: "Extiende el hummus en un plato hondo, haz un surco con la cuchara y riégalo con {el oil}."
+  tips: "Deja el hummus algo ligero, porque espesa al enfriarse."
   serve: "Con {pitta.sg} caliente."
 pt:
   title: "Homus caseiro"
   aka: [homus, húmus, pasta de grão-de-bico]
-  simmer: "Cozinhe {o chickpea} em água limpa por {time}, até amaciar bem. Escorra e descarte as peles soltas."
+  simmer: "Cozinhe {o chickpea} em água por {time}, até os grãos ficarem bem macios. Escorra e descarte as peles soltas."
   cream: "Triture {o garlic+lemon+tahini+salt+cumin} com metade {do water}, até clarear."
   blend: "Junte {o chickpea} e triture por {time}, acrescentando o resto da água, até ficar bem liso."
-  plate: "Espalhe em um prato fundo, faça um sulco com a colher e regue com {o oil}."
+  plate: "Espalhe o homus em um prato fundo, faça um sulco com a colher e regue com {o oil}."
   tips: "Deixe o homus um pouco mole, porque firma ao esfriar."
   serve: "Com {pitta.sg} quente."
 fr:
@@ -46,7 +46,7 @@ fr:
   simmer: "Faites frémir {le chickpea} {time} dans de l'eau, pour bien {chickpea|l'attendrir|l'attendrir|les attendrir|les attendrir}. Égouttez et ôtez les peaux détachées."
   cream: "Mixez {le garlic+lemon+tahini+salt+cumin} avec la moitié {du water}, jusqu'à ce que le mélange pâlisse."
   blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à obtenir une texture soyeuse."
-  plate: "Étalez dans une assiette creuse, tracez un sillon et versez-y {le oil}."
+  plate: "Étalez le houmous dans une assiette creuse, tracez un sillon et versez-y {le oil}."
   tips: "Gardez le houmous un peu souple : il se raffermit en refroidissant."
   serve: "Avec {du pitta.sg} tiède."
 de:

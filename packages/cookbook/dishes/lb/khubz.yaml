@@ -22,23 +22,23 @@ es:
   title: "Pan de pita casero"
   aka: [pan de pita, pan árabe]
   knead: "Mezcla {el flour+yeast+sugar+salt+water+oil} y amasa {time}, hasta tener una masa lisa y elástica."
-  shape: "Calienta en el horno una bandeja boca abajo. Forma una bola por persona y estírala de manera uniforme hasta {5 mm}. Tapa y deja reposar {time2}."
-  bake: "Pon pocos panes cada vez en la bandeja caliente y hornéalos {time}, hasta que se inflen sin apenas dorarse. Envuélvelos en un paño."
-  tips: "Un pliegue o una zona fina impiden que se forme el bolsillo."
+  shape: "Calienta en el horno una bandeja colocada boca abajo. Forma una bola de masa por persona y estira cada una de manera uniforme hasta que tenga {5 mm} de grosor. Tapa los discos y déjalos reposar {time2}."
+  bake: "Hornea los panes por tandas en la bandeja caliente durante {time}, hasta que se inflen, casi sin llegar a dorarse. Envuélvelos en un paño."
+  tips: "Si la masa tiene pliegues o zonas más finas, el pan no se inflará ni quedará hueco por dentro."
 pt:
   title: "{Pitta.sg} caseiro"
   aka: [pão sírio, pão árabe, pão pita]
   knead: "Misture {o flour+yeast+sugar+salt+water+oil} e sove por {time}, até a massa ficar lisa e elástica."
-  shape: "Aqueça no forno uma assadeira de cabeça para baixo. Faça uma bola por pessoa e estenda-a por igual, com {5 mm} de espessura. Cubra e deixe descansar por {time2}."
+  shape: "Aqueça no forno uma assadeira virada para baixo. Divida a massa em bolas, uma por pessoa, e abra-as em discos uniformes, com {5 mm} de espessura. Cubra e deixe descansar por {time2}."
   bake: "Ponha poucos pães de cada vez na assadeira quente e asse por {time}, até incharem, quase sem dourar. Embrulhe em um pano."
-  tips: "Uma dobra ou um ponto fino impede o pão de inchar."
+  tips: "Abra a massa por igual: se ficar com dobras ou partes mais finas, o pão não incha."
 fr:
   title: "Pain pita maison"
   aka: [pain pita, pain libanais]
   knead: "Mélangez {le flour+yeast+sugar+salt+water+oil} et pétrissez {time}, jusqu'à obtenir une pâte lisse et élastique."
-  shape: "Chauffez au four une plaque retournée. Formez une boule par personne et étalez-la régulièrement sur {5 mm}. Couvrez et laissez reposer {time2}."
+  shape: "Faites chauffer une plaque retournée dans le four. Formez une boule par personne et étalez chacune régulièrement sur {5 mm} d'épaisseur. Couvrez et laissez reposer {time2}."
   bake: "Déposez quelques pains sur la plaque brûlante et cuisez {time}, jusqu'à ce qu'ils gonflent en colorant à peine. Enveloppez-les d'un linge."
-  tips: "Un pli ou un endroit trop fin empêche la poche de se former."
+  tips: "Étalez la pâte bien uniformément : un pli ou un endroit trop fin empêcherait le pain de gonfler et de former sa poche."
 de:
   title: "Selbst gebackenes Pitabrot"
   aka: [Pitabrot, arabisches Fladenbrot]

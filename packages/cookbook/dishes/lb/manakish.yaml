@@ -24,16 +24,16 @@ es:
   title: "Manakish de zaatar"
   aka: [pan con zaatar]
   knead: "Amasa {el flour+yeast+sugar+salt+water} con una cucharada {del oil} {time}, hasta tener una masa suave y elástica."
-  top: "Calienta una bandeja en el horno. Estira un disco de {5 mm} de grosor por persona y húndelo con los dedos. Mezcla {el zaatar} con el resto del aceite y unta los discos con la mezcla."
-  bake: "Hornéalos por tandas de {time} en la bandeja caliente, hasta que el borde se dore y aún se puedan doblar."
-  tips: "Los hoyuelos evitan que se inflen y pierdan la cobertura."
+  top: "Calienta una bandeja en el horno. Divide la masa en una porción por persona, estíralas en discos de {5 mm} de grosor y marca unos hoyuelos con los dedos. Mezcla {el zaatar} con el resto del aceite y unta los discos con la mezcla."
+  bake: "Hornéalos por tandas durante {time} en la bandeja caliente, hasta que tengan el borde dorado, pero aún se puedan doblar."
+  tips: "Los hoyuelos evitan que los panes se inflen y pierdan la cobertura."
   serve: "Doblado, con {tomato.sg}, {cucumber.sg} y {mint}."
 pt:
   title: "Manakish de zátar"
   aka: [esfiha de zátar, pão com zátar]
   knead: "Sove {o flour+yeast+sugar+salt+water} com uma colher {do oil} por {time}, até a massa ficar macia e elástica."
-  top: "Aqueça uma assadeira no forno. Estenda um disco de {5 mm} de espessura por pessoa e marque com a ponta dos dedos. Misture {o zaatar} com o resto do azeite e espalhe por cima."
-  bake: "Asse poucos de cada vez na assadeira quente por {time}, até a borda dourar de leve, com a massa ainda flexível."
+  top: "Aqueça uma assadeira no forno. Divida a massa em porções, uma por pessoa, abra-as em discos de {5 mm} de espessura e faça covinhas com a ponta dos dedos. Misture {o zaatar} com o restante do azeite e espalhe por cima."
+  bake: "Asse poucos discos de cada vez na assadeira quente, por {time}, até a borda dourar de leve; a massa deve continuar flexível."
   tips: "As marcas dos dedos impedem que a massa inche."
   serve: "Dobrado, com {tomato.sg}, {cucumber.sg} e {mint}."
 fr:

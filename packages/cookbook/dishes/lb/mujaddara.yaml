@@ -24,11 +24,11 @@ en:
 es:
   title: "Mujaddara"
   aka: [arroz con lentejas libanés]
-  simmer: "Cuece {el lentil} en {el water} {time} con tapa, hasta media cocción."
-  fry: "Mientras, fríe {el onion} en {el oil} {time} a fuego medio, removiendo, hasta lograr un dorado oscuro. Escurre la mitad sobre papel."
+  simmer: "Cuece {el lentil} en {el water} {time} con la olla tapada, hasta que {lentil=esté} a medio cocer."
+  fry: "Mientras tanto, fríe {el onion} en {el oil} {time} a fuego medio, removiendo, hasta que {onion=tome/tomen} un color dorado oscuro. Escurre la mitad sobre papel de cocina."
   cook: "Añade a la olla la otra mitad con su aceite, y luego {el rice+cumin+salt}. Tapa y cuece {time} a fuego suave, hasta que todo esté tierno y seco."
-  rest: "Deja reposar {time}, suelta con un tenedor y corona con el resto {del onion}."
-  tips: "No temas tostar bien el sofrito: de ahí sale todo el sabor."
+  rest: "Deja reposar {time}, separa los granos con un tenedor y reparte por encima el resto {del onion}."
+  tips: "No temas dorar mucho {el onion}: de ahí sale todo el sabor del plato."
   serve: "Con {yogurt} y {cucumber.sg}."
 pt:
   title: "Mjadra"

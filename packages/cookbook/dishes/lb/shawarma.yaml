@@ -35,11 +35,11 @@ es:
   tips: "Si puedes, deja marinar la carne toda la noche."
 pt:
   title: "Shawarma de frango"
-  marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt}, mais metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
-  roast: "Asse por {time}, até dourar e cozinhar por completo."
-  crisp: "Corte em fatias finas e salteie por {time} em fogo alto com o líquido da assadeira, até tostar nas bordas."
-  roll: "Passe o molho {no bread}, junte a carne com {o tomato+pickle} e enrole com firmeza. Toste rapidamente na frigideira."
-  tips: "Se puder, deixe marinar de um dia para o outro."
+  marinate: "Tempere {o chicken} com {o spice+paprika+oil+salt}. Junte metade {do yogurt+lemon+garlic}, misture e leve à geladeira por pelo menos {time}. Para o molho, misture a outra metade desses ingredientes[ com {o tahini}]."
+  roast: "Ponha {o chicken} em uma assadeira e asse por {time}, até a carne dourar e cozinhar por completo."
+  crisp: "Corte a carne em fatias finas e salteie-as em fogo alto por {time}, com o líquido da assadeira, até as bordas tostarem."
+  roll: "Espalhe o molho {no bread}, recheie com a carne, {o tomato+pickle} e enrole com firmeza. Toste os shawarmas rapidamente na frigideira."
+  tips: "Se puder, deixe a carne marinar de um dia para o outro."
 fr:
   title: "Chawarma au poulet"
   aka: [shawarma de poulet]

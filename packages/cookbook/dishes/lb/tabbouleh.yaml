@@ -44,7 +44,7 @@ fr:
   swell: "Mélangez {le bulgur} avec {le lemon+tomato} et laissez gonfler {time}."
   chop: "Lavez et séchez soigneusement {le parsley+mint}. Serrez les herbes en bottes et ciselez-les très finement avec un bon couteau."
   toss: "Mélangez le tout avec {le green+oil+salt} au moment de servir."
-  tips: "Prenez du grain fin ; le gros doit d'abord tremper dans l'eau bouillante."
+  tips: "Choisissez {du bulgur} fin ; le gros doit d'abord tremper dans l'eau bouillante."
   serve: "Avec des feuilles {de romaine} en guise de cuillère."
 de:
   title: "Taboulé"

@@ -28,7 +28,7 @@ es:
   tips: "Si salen pocos agujeros, aligera la masa con un poco de agua."
 pt:
   title: "Baghrir (panquecas de mil furos)"
-  blend: "Triture {o semolina+flour+yeast+powder+water+salt} por {time}, até ficar bem liso. Cubra e deixe por {time2}, até espumar."
+  blend: "Bata {o semolina+flour+yeast+powder+water+salt} no liquidificador por {time}, até obter uma massa bem lisa. Cubra e deixe descansar por {time2}, até espumar."
   cook: "Despeje pequenas conchas de massa em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até a massa se encher de furos e secar por cima."
   dress: "Derreta {o butter} com {o honey} e regue as panquecas."
   tips: "Se surgirem poucos furos, dilua a massa com um pouco de água."

@@ -32,8 +32,8 @@ es:
   aka: [sopa marroquí]
   base: "Sofríe {el lamb+onion+celery} en {el oil} {time} a fuego medio e incorpora {el ginger+turmeric+salt}."
   simmer: "Añade {el tomato}, {el lentil}, {el chickpea}, {el water} y la mitad {del cilantro}. Tapa y cuece {time}, hasta que todo esté tierno."
-  thicken: "Disuelve {el flour} en un vaso de agua fría y vierte la mezcla en hilo, removiendo.[ Añade {el vermicelli}.] Cuece {time}, hasta que espese, y agrega el resto de las hierbas."
-  serve: "Con {lemon.sg} para exprimir y {date}."
+  thicken: "Disuelve {el flour} en un vaso de agua fría y vierte la mezcla en la olla en un hilo fino, sin dejar de remover.[ Añade {el vermicelli}.] Cuece {time}, hasta que la sopa espese, y agrega el resto {del cilantro}."
+  serve: "Con {date} y unos gajos de {lemon.sg} para exprimir."
 pt:
   title: Harira
   aka: [sopa marroquina]

@@ -23,10 +23,10 @@ en:
 es:
   title: Msemen
   aka: [pan marroquí hojaldrado]
-  knead: "Amasa {el flour}, tres cuartos {del semolina}, {el salt} y {el water} {time}, hasta que la masa esté muy blanda y elástica."
-  rest: "Forma bolas como pelotas de golf, úntalas con parte {del oil}, tapa y deja reposar {time}."
-  fold: "Sobre la mesa aceitada, estira cada bola hasta que se transparente. Unta con {el butter}, espolvorea el resto {del semolina} y pliega en tres en ambos sentidos para formar un cuadrado."
-  cook: "Aplana cada cuadrado al doble de su ancho y cocínalo en una sartén a fuego medio durante {time}, dándole la vuelta varias veces, hasta que se dore."
+  knead: "Mezcla {el flour} con tres cuartas partes {del semolina}, {el salt} y {el water}. Amasa {time}, hasta que la masa esté muy blanda y elástica."
+  rest: "Forma bolas del tamaño de una pelota de golf y úntalas con parte {del oil}. Tápalas y déjalas reposar {time}."
+  fold: "Sobre la mesa aceitada, estira cada bola hasta que la masa quede casi transparente. Úntala con {el butter}, espolvoréala con el resto {del semolina} y pliégala en tres, primero a lo largo y luego a lo ancho, para formar un cuadrado."
+  cook: "Aplana cada cuadrado hasta que doble su tamaño y cocínalo en una sartén a fuego medio durante {time}, dándole la vuelta varias veces, hasta que se dore."
   serve: "Caliente, con {honey} o {jam}."
 pt:
   title: Msemen
@@ -41,7 +41,7 @@ fr:
   aka: [crêpes feuilletées marocaines, crêpe marocaine]
   knead: "Pétrissez {le flour}, les trois quarts {du semolina}, {le salt} et {le water} {time}, jusqu'à ce que la pâte soit très souple et élastique."
   rest: "Formez des boules grosses comme des balles de golf, enduisez-les d'une partie {du oil}, couvrez et laissez reposer {time}."
-  fold: "Sur le plan huilé, étirez chaque boule jusqu'à voir au travers. Badigeonnez avec {le butter}, saupoudrez du reste {du semolina} et pliez en trois dans les deux sens pour former un carré."
+  fold: "Sur un plan de travail huilé, étirez chaque boule jusqu'à ce que la pâte soit translucide. Badigeonnez-la {de butter}, saupoudrez-la du reste {du semolina} et pliez-la en trois dans les deux sens pour former un carré."
   cook: "Aplatissez chaque carré pour doubler sa largeur et faites-le dorer {time} à la poêle à feu moyen, en le retournant plusieurs fois."
   serve: "Bien chauds, avec {du honey} ou {du jam}."
 de:

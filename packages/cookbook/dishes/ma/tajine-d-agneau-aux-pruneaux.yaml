@@ -35,10 +35,10 @@ es:
 pt:
   title: Tagine de cordeiro com ameixas
   aka: [tagine de cordeiro, tagine de borrego]
-  brown: "Doure {o lamb} {no oil} em uma panela grossa, em fogo médio. Misture {o onion+ginger+turmeric+salt}."
+  brown: "Em uma panela de fundo grosso, doure {o lamb} {no oil}, em fogo médio. Junte {o onion+ginger+turmeric+salt} e mexa."
   braise: "Junte {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem macia."
   glaze: "Cozinhe à parte {o prune} com {o honey}, {o cinnamon} e uma concha do caldo por {time}, até formar uma calda."
-  finish: "Reduza o molho da carne até engrossar e coloque a fruta por cima.[ Espalhe {o almond}.]"
+  finish: "Deixe o molho da carne reduzir até engrossar e disponha {o prune} por cima.[ Finalize com {o almond}.]"
   tips: "Caramelizada à parte, a fruta fica inteira e não adoça demais o molho."
 pt-PT: { title: Tagine de borrego com ameixas }
 fr:

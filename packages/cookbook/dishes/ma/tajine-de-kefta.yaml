@@ -26,8 +26,8 @@ en:
 es:
   title: "Tajín de kefta"
   sauce: "Cocina {el tomato+garlic+oil} con la mitad {del cumin+paprika+salt} {time} en un tajín o una cazuela ancha."
-  shape: "Amasa {el meat+onion+herb} con el resto del condimento y forma bolitas de {3 cm}."
-  simmer: "Añádelas a la salsa, tapa y guisa {time}, dándoles la vuelta una vez, hasta que estén bien cocidas.[ Hacia el final, casca {el egg} y deja cuajar las claras.]"
+  shape: "Amasa {el meat+onion+herb} con el resto de las especias y de la sal y forma bolitas de {3 cm}."
+  simmer: "Añádelas a la salsa, tapa y guisa {time}, dándoles la vuelta una vez, hasta que estén bien cocidas.[ Hacia el final, casca {el egg} sobre la salsa y deja que cuajen las claras.]"
   tips: "Escurre bien la cebolla para que las bolitas no se deshagan."
   serve: "Con {bread}."
 pt:
@@ -42,7 +42,7 @@ fr:
   aka: [tajine de boulettes]
   sauce: "Faites mijoter {le tomato+garlic+oil} {time} avec la moitié {du cumin+paprika+salt}, dans un tajine ou une sauteuse."
   shape: "Malaxez {le meat+onion+herb} avec le reste de l'assaisonnement et roulez des boulettes de {3 cm}."
-  simmer: "Posez-les dans la sauce, couvrez et cuisez {time} en retournant une fois, jusqu'à ce qu'elles soient cuites à cœur.[ Vers la fin, cassez {le egg} dessus et laissez prendre les blancs.]"
+  simmer: "Posez-les dans la sauce, couvrez et laissez mijoter {time} en les retournant une fois, jusqu'à ce qu'elles soient cuites à cœur.[ En fin de cuisson, cassez {le egg} par-dessus et laissez prendre les blancs.]"
   tips: "Pressez bien l'oignon pour que les boulettes se tiennent."
   serve: "Avec {du bread}."
 de:

@@ -38,10 +38,10 @@ pt:
   title: Tagine de frango com limão e azeitonas
   aka: [tagine de frango, tajine de frango, frango marroquino]
   rub: "Esfregue {o chicken} com {o garlic+ginger+turmeric+saffron+cilantro+salt} e deixe marinar por {time}."
-  brown: "Aqueça {o oil} em uma tagine ou panela grossa, junte {o onion} e a carne e refogue por {time} em fogo médio."
+  brown: "Aqueça {o oil} em uma tagine ou panela de fundo grosso, junte {o onion} e a carne e refogue por {time}, em fogo médio."
   braise: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia."
   finish: "Junte {o lemon+olive} e cozinhe sem tampa por {time}, até o molho engrossar e soltar o azeite."
-  serve: "Na própria panela, com {bread} para o molho."
+  serve: "Na própria panela, com {bread} para passar no molho."
 fr:
   title: Tajine de poulet au citron et aux olives
   aka: [tajine de poulet, tajine de poulet au citron confit, poulet aux olives]

@@ -25,7 +25,7 @@ es:
   title: Zaalouk
   aka: [ensalada marroquí de berenjena]
   stew: "Pon {el eggplant+tomato+garlic} en una sartén con {el cumin}, {el paprika}, {el salt}, {el oil} y {el water}. Tapa y cocina {time} a fuego medio, hasta que todo esté muy blando."
-  mash: "Destapa, aplasta con un tenedor y sofríe {time}, removiendo, hasta que no quede líquido.[ Incorpora {el cilantro+lemon}.]"
+  mash: "Destapa, aplasta las verduras con un tenedor y sofríelas {time}, removiendo, hasta que no quede líquido.[ Incorpora {el cilantro+lemon}.]"
   serve: "Tibio o frío, con {bread}."
 pt:
   title: Zaalouk

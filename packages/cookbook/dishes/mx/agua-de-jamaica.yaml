@@ -20,9 +20,9 @@ es:
   title: Agua de jamaica
   aka: [agua fresca de jamaica]
   boil: "Lleva a ebullición {el hibiscus} con un tercio {del water} y cuece {time2} a fuego suave."
-  steep: "Fuera del fuego, disuelve {el sugar}, tapa y deja reposar {time}."
+  steep: "Retira del fuego, añade {el sugar} y remueve hasta que se disuelva. Tapa y deja reposar {time}."
   dilute: "Cuela la infusión en una jarra y añade el resto del agua, bien fría, con {el ice}."
-  tips: "Si hierve más tiempo, amarga."
+  tips: "No hiervas la infusión más tiempo del indicado, porque se pone amarga."
 pt:
   title: Refresco mexicano de hibisco
   aka: [chá gelado de hibisco]

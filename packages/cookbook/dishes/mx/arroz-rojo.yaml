@@ -36,7 +36,7 @@ pt:
   aka: [arroz mexicano]
   toast: "Escorra bem {o rice} e frite {no oil} por {time}, mexendo, até dourar de leve."
   blend: "Triture {o tomato+onion+garlic+salt} no liquidificador."
-  fry: "Despeje na panela e cozinhe por {time}, até secar."
+  fry: "Despeje esse molho sobre o arroz e cozinhe por {time}, até o líquido secar."
   steam: "Junte {o stock+carrot+pea}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2} e solte com um garfo."
   tips: "Não mexa depois de tampar, senão o arroz fica empapado."
 fr:

@@ -22,7 +22,7 @@ es:
   steep: "Fuera del fuego, añade {el coffee}. Tapa, deja reposar {time} y pasa por un colador fino. No lo hiervas de nuevo, porque amarga."
 pt:
   title: Café de olla mexicano
-  simmer: "Ferva {o water} com {o sugar+cinnamon+clove} por {time} em fogo baixo, até dissolver e perfumar."
+  simmer: "Ferva {o water} com {o sugar+cinnamon+clove} por {time}, em fogo baixo, até {o sugar} se dissolver e a água ficar perfumada."
   steep: "Fora do fogo, junte {o coffee}. Tampe, espere {time} e coe. Não ferva de novo, para não amargar."
 fr:
   title: Café de olla

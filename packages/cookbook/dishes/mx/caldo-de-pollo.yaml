@@ -27,7 +27,7 @@ en:
 es:
   title: Caldo de pollo a la mexicana
   aka: [caldo de pollo]
-  broth: "Lleva a ebullición {el chicken+onion+garlic+salt} con {el water}. Retira la espuma y cuece {time2} a fuego suave."
+  broth: "Pon {el chicken+onion+garlic+salt} en una olla con {el water} y lleva a ebullición. Retira la espuma y cuece {time2} a fuego suave."
   roots: "Añade {el carrot+potato+corn} y cuece {time}."
   soft: "Agrega {el zucchini+cilantro} y cuece {time}, hasta que la verdura esté tierna y la carne bien cocida."
   finish: "Retira {el onion+garlic} y sirve en platos hondos[, con {el lime} aparte]."

@@ -26,9 +26,9 @@ en:
   tips: "A marrow bone in the pot gives more body."
 es:
   title: "Caldo de res"
-  simmer: "Hierve {el beef+onion+garlic+salt} en {el water}. Espuma y cuece {time} a fuego suave, a medio tapar, hasta que la carne esté casi tierna."
-  veg: "Añade {el corn+carrot+potato} y cuece {time}; luego {el zucchini+cabbage+cilantro}, {time2} más, sin que nada se deshaga.[ Sirve con {el lime}.]"
-  tips: "Un hueso con tuétano le da más cuerpo."
+  simmer: "Hierve {el beef+onion+garlic+salt} en {el water}. Retira la espuma y cuece {time} a fuego suave, con la olla medio tapada, hasta que la carne esté casi tierna."
+  veg: "Añade {el corn+carrot+potato} y cuece {time}. Agrega luego {el zucchini+cabbage+cilantro} y cuece {time2} más, cuidando que las verduras no se deshagan.[ Sirve con {el lime}.]"
+  tips: "Añade un hueso con tuétano para darle más cuerpo al caldo."
 pt:
   title: "Caldo de res mexicano"
   simmer: "Ferva {o beef+onion+garlic+salt} {no water}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
@@ -37,9 +37,9 @@ pt:
 fr:
   title: "Caldo de res"
   aka: [pot-au-feu mexicain]
-  simmer: "Portez {le beef+onion+garlic+salt} à ébullition dans {le water}. Écumez et laissez frémir {time}, à demi couvert."
-  veg: "Ajoutez {le corn+carrot+potato} et laissez cuire {time}. Ajoutez ensuite {le zucchini+cabbage+cilantro} et poursuivez {time2}, jusqu'à ce que tout soit tendre.[ Servez avec {le lime}.]"
-  tips: "Un os à moelle donne plus de corps."
+  simmer: "Mettez {le beef+onion+garlic+salt} dans {le water} et portez à ébullition. Écumez et laissez frémir {time}, à demi couvert."
+  veg: "Ajoutez {le corn+carrot+potato} et laissez cuire {time}. Ajoutez ensuite {le zucchini+cabbage+cilantro}, puis poursuivez la cuisson {time2}, jusqu'à ce que tout soit tendre.[ Servez avec {le lime}.]"
+  tips: "Un os à moelle donnera plus de corps au bouillon."
 de:
   title: "Caldo de res"
   aka: [mexikanische Rindfleischsuppe]

@@ -24,15 +24,15 @@ en:
 es:
   title: "Capirotada"
   toast: "Unta {el bread} con {el butter} y {bread=tuéstalo} {time} en el horno."
-  syrup: "Hierve {el panela+cinnamon+clove} en {el water} {time} y cuela."
-  bake: "Acomoda las rebanadas en una fuente honda, en capas con {el raisin+peanut+cheese}, bañando cada una con el almíbar. Hornea {time} con tapa y {time2} sin ella."
-  tips: "Vierte el almíbar despacio para que se empape también lo de arriba."
+  syrup: "Hierve {el panela+cinnamon+clove} en {el water} durante {time} y cuela el almíbar."
+  bake: "Coloca las rebanadas por capas en una fuente honda, alternándolas con {el raisin+peanut+cheese}, y baña cada capa con el almíbar. Hornea {time} con la fuente tapada y {time2} más sin tapar."
+  tips: "Vierte el almíbar despacio para que también se empape la capa de arriba."
 pt:
   title: "Capirotada"
   toast: "Pincele {o bread} com {o butter} e toste no forno por {time}."
   syrup: "Ferva {o panela+cinnamon+clove} {no water} por {time} e coe."
-  bake: "Disponha as fatias em um refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
-  tips: "Regue devagar, para a parte de cima também absorver."
+  bake: "Em um refratário fundo, faça camadas com as fatias tostadas, {o raisin+peanut+cheese}, regando cada camada com a calda. Cubra e asse por {time}; descubra e asse por mais {time2}."
+  tips: "Despeje a calda devagar, para que as fatias de cima também a absorvam."
 fr:
   title: "Capirotada"
   toast: "Badigeonnez les tranches {de bread} avec {le butter} et faites-les griller {time} au four."

@@ -27,10 +27,10 @@ pt:
   title: Carlota de limão
   aka: [pavê de limão]
   blend: "Misture {o condensed+evaporated} no liquidificador. Sem desligar, junte {o lime} em fio; a mistura engrossa na hora."
-  layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} e camadas finas da mistura, terminando com ela."
-  tips: "Feita na véspera, pode ser cortada como um bolo."
+  layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} com camadas finas do creme, terminando com o creme."
+  tips: "Se for feita na véspera, a carlota fica firme e pode ser fatiada como um bolo."
 fr:
-  title: "Carlota mexicaine {au lime}"
+  title: "Carlota de limón"
   blend: "Mixez {le condensed+evaporated}. Sans arrêter l'appareil, versez {le lime} en filet : le mélange épaissit aussitôt."
   layer: "Dans un plat de {pan 20x20}, alternez des couches {de biscuit} et de fines couches du mélange, en terminant par celui-ci."
   tips: "Après une nuit au frais, la carlota se tranche comme un gâteau."

@@ -24,16 +24,16 @@ en:
 es:
   title: Carnitas estilo Michoacán
   aka: [carnitas de puerco]
-  brown: "Calienta {el fat} en una olla gruesa. Frota {el pork} con {el salt} y dora ligeramente la carne {time}."
-  simmer: "Deja que baje el calor y añade con cuidado {el water+onion+garlic+bay}; exprime {el orange}. Cuece {time} a fuego suave, a medio tapar, hasta que la carne esté muy tierna."
-  crisp: "Retira los aromáticos y sube el fuego. Cuando se evapore el agua, deja que la carne se fría {time}, dándole vueltas, hasta que se dore bien."
+  brown: "Calienta {el fat} en una olla de fondo grueso. Frota {el pork} con {el salt} y {pork=dóralo} ligeramente durante {time}."
+  simmer: "Deja que la grasa se enfríe un poco y añade con cuidado {el water+onion+garlic+bay}. Exprime encima {el orange}. Cuece {time} a fuego suave, con la olla medio tapada, hasta que la carne esté muy tierna."
+  crisp: "Retira {el onion+garlic+bay} y sube el fuego. Cuando se evapore el agua, deja que la carne se fría {time}, dándole vueltas, hasta que se dore bien."
   chop: "Escurre y pica la carne."
   serve: "En {corn-tortilla}, con {onion.sg}, {cilantro} y {salsa-verde}."
 pt:
   title: Carnitas
-  brown: "Aqueça {o fat} em uma panela grossa. Esfregue {o pork} com {o salt} e doure de leve por {time}."
-  simmer: "Deixe o calor baixar, junte com cuidado {o water+onion+garlic+bay} e esprema {o orange}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar bem macia."
-  crisp: "Retire os temperos e aumente o fogo. Quando a água secar, deixe fritar por {time}, virando, até dourar bem."
+  brown: "Aqueça {o fat} em uma panela de fundo grosso. Esfregue {o pork} com {o salt} e doure de leve por {time}."
+  simmer: "Deixe a gordura esfriar um pouco e junte com cuidado {o water+onion+garlic+bay}. Esprema {o orange} por cima. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar bem macia."
+  crisp: "Retire os temperos e aumente o fogo. Quando a água secar, deixe a carne fritar por {time}, virando os pedaços, até dourar bem."
   chop: "Escorra e pique a carne."
   serve: "Em {corn-tortilla}, com {onion.sg}, {cilantro} e {salsa-verde}."
 fr:

@@ -20,9 +20,9 @@ en:
   tips: "Keep scraping the bottom, where it tends to stick."
 es:
   title: "Champurrado"
-  infuse: "Hierve {el cinnamon+panela} en la mitad {del water} {time}. Disuelve {el masa} en el resto, en frío."
-  thicken: "Cuela la mezcla sobre la olla y añade {el milk+chocolate}. Remueve {time} a fuego suave, hasta que espese, y bate para sacar espuma."
-  tips: "Raspa siempre la base de la olla, que se pega."
+  infuse: "Hierve {el cinnamon+panela} en la mitad {del water} durante {time}. Aparte, disuelve {el masa} en el resto del agua, sin calentarla."
+  thicken: "Vierte esta mezcla en la olla a través de un colador y añade {el milk+chocolate}. Remueve {time} a fuego suave, hasta que el champurrado espese, y bátelo para que haga espuma."
+  tips: "Al remover, raspa bien el fondo de la olla, porque el champurrado se pega con facilidad."
 pt:
   title: "Champurrado"
   infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} na outra metade, ainda fria."
@@ -30,8 +30,8 @@ pt:
   tips: "Raspe sempre o fundo, porque a bebida queima com facilidade."
 fr:
   title: "Champurrado"
-  infuse: "Faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. Délayez {le masa} à froid dans le reste."
-  thicken: "Filtrez au-dessus de la casserole et ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour faire épaissir, puis faites mousser au fouet."
+  infuse: "Dans une casserole, faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. À part, délayez {le masa} dans le reste de l'eau froide."
+  thicken: "Versez ce mélange dans la casserole à travers une passoire fine, puis ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour faire épaissir, puis faites mousser au fouet."
   tips: "Raclez bien la casserole : le champurrado attache vite."
 de:
   title: "Champurrado"

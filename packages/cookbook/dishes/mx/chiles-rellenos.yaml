@@ -30,9 +30,9 @@ es:
   char: "Asa {el poblano} sobre la llama hasta que la piel se queme y {poblano=déjalo} sudar {time2} en un recipiente tapado."
   sauce: "Licúa {el tomato+onion+garlic+salt} con un vaso de agua y cocina el caldillo {time} en una cucharada {del oil}."
   stuff: "Pela {el poblano}, {poblano=ábrelo} por un lado y quita las semillas. {poblano=Rellénalo} con {el cheese}, {poblano=ciérralo} y {poblano=pásalo} por {el flour}."
-  whip: "Bate las claras {del egg} a punto de nieve e incorpora las yemas."
-  fry: "Capea los chiles y fríelos en el resto del aceite caliente {time} por lado, hasta que se doren. Escúrrelos y sírvelos con el caldillo."
-  tips: "Sécalos bien, o el capeado se resbala."
+  whip: "Separa las claras y las yemas {del egg}. Bate las claras a punto de nieve e incorpora las yemas."
+  fry: "Baña {el poblano} en el huevo batido y {poblano=fríelo} en el resto del aceite caliente {time} por lado, hasta que {poblano=se dore/doren}. {poblano=Escúrrelo} y {poblano=sírvelo} con el caldillo."
+  tips: "Seca bien {el poblano} antes de {poblano=enharinarlo}; de lo contrario, el huevo batido no se adhiere."
 pt:
   title: Chiles rellenos
   char: "Queime a pele {do poblano} na chama e abafe em uma tigela tampada por {time2}."

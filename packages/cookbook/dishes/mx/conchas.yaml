@@ -39,10 +39,10 @@ pt:
   tips: "Estenda os discos entre duas folhas de plástico para não grudarem."
 fr:
   title: "Conchas mexicaines"
-  knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle des parois."
-  shape: "Façonnez des boules de la taille d'un poing sur des plaques. Pour le dessus, amalgamez {le top+icing+fat+vanilla}, aplatissez en disques fins et coiffez-en les boules. Striez et laissez doubler de volume {time2}."
+  knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter} et continuez de pétrir jusqu'à ce que la pâte se décolle des parois."
+  shape: "Façonnez des boules de la taille d'un poing et déposez-les sur des plaques. Pour le dessus, amalgamez {le top+icing+fat+vanilla}. Aplatissez cette pâte en disques fins et coiffez-en les boules. Striez le dessus au couteau et laissez lever {time2}, jusqu'à ce que les conchas doublent de volume."
   bake: "Enfournez {time} : le dessous doit dorer et la croûte rester claire."
-  tips: "Aplatissez les disques sous un film plastique."
+  tips: "Aplatissez les disques sous du film alimentaire pour qu'ils ne collent pas."
 de:
   title: "Mexikanische Conchas"
   knead: "{Den flour+yeast+sugar+salt+milk+egg} glatt kneten, dann {den butter} einarbeiten, bis sich der Teig von der Schüssel löst."

@@ -25,15 +25,15 @@ en:
   tips: "Frying the tortillas briefly stops them from tearing."
 es:
   title: "Enchiladas rojas"
-  simmer: "Cuece {el chilli+tomato} en {el water} {time}. Tritura todo con {el garlic+salt} y cuela."
-  sauce: "Sofríe la salsa en una cucharada {del oil} {time}, hasta que oscurezca. Calienta {el filling} en trocitos."
-  roll: "Pasa {el tortilla} por el resto {del oil}, bien caliente, y luego por la salsa. Rellena, enrolla y cubre con más salsa; termina con {el cheese+onion}."
-  tips: "La pasada por la sartén evita que se rompan."
+  simmer: "Cuece {el chilli+tomato} en {el water} {time}. Tritura todo con {el garlic+salt} y cuela la salsa."
+  sauce: "Sofríe la salsa en una cucharada {del oil} {time}, hasta que se oscurezca. Corta {el filling} en trocitos y caliéntalos."
+  roll: "Pasa {el tortilla} por el resto {del oil}, bien caliente, y luego por la salsa. Rellénalas, enróllalas y cúbrelas con más salsa; termina con {el cheese+onion}."
+  tips: "Pasar {el tortilla} por el aceite caliente evita que se rompan al enrollarlas."
 pt:
   title: "Enchiladas vermelhas"
   simmer: "Cozinhe {o chilli+tomato} {no water} por {time}. Triture tudo com {o garlic+salt} e coe."
-  sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. Aqueça {o filling} em pedacinhos."
-  roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie, enrole e cubra com mais molho; finalize com {o cheese+onion}."
+  sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. À parte, corte {o filling} em pedacinhos e aqueça."
+  roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie com {o filling}, enrole e cubra com mais molho. Finalize com {o cheese+onion}."
   tips: "A fritura rápida evita que as enchiladas se rasguem."
 fr:
   title: "Enchiladas rouges"

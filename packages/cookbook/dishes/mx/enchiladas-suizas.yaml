@@ -19,8 +19,8 @@ en:
 es:
   title: "Enchiladas suizas"
   roll: "Tritura {el salsa+cream}. Pasa {el tortilla} unos segundos por {el oil} a fuego medio, {tortilla=rellénalo} con {el chicken} en trocitos, {tortilla=enróllalo} y {tortilla=acomódalo} en una fuente."
-  bake: "Baña con la salsa, cubre con {el cheese} y gratina {time}, hasta que burbujee."
-  tips: "Báñalas justo antes de hornear, o se deshacen."
+  bake: "Baña las enchiladas con la salsa, cúbrelas con {el cheese} y gratínalas {time}, hasta que el queso burbujee."
+  tips: "Baña las enchiladas con la salsa justo antes de hornearlas para que no se deshagan."
 pt:
   title: "Enchiladas suíças"
   roll: "Triture {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."

@@ -24,18 +24,18 @@ en:
   tips: "The sauce thickens fast, so keep hot water at hand."
 es:
   title: Enfrijoladas
-  blend: "Dora {el garlic} y la mitad {del onion} {time} en una cucharada {del oil}. Licúa con {el beans+chipotle+water+salt}."
+  blend: "Dora {el garlic} y la mitad {del onion} {time} en una cucharada {del oil}. Licúa este sofrito con {el beans+chipotle+water+salt}."
   simmer: "Devuelve la salsa a la sartén y cocina {time}, hasta que cubra la cuchara."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado."
-  fold: "Sumérgelas en la salsa, dóblalas en el plato y báñalas con un poco más. Termina con[ {el cheese+avocado}, más] el resto {del onion}."
-  tips: "La salsa espesa rápido: ten agua caliente a mano."
+  fold: "Sumérgelas en la salsa, dóblalas en el plato y báñalas con un poco más de salsa. Reparte por encima el resto {del onion}[ y termina con {el cheese+avocado}]."
+  tips: "La salsa espesa rápido, así que ten a mano agua caliente para aligerarla."
 pt:
   title: Enfrijoladas
   blend: "Doure {o garlic} e metade {do onion} em uma colher {do oil} por {time}. Triture com {o beans+chipotle+water+salt}."
-  simmer: "Devolva à panela e cozinhe por {time}, até cobrir a colher."
-  soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado."
-  fold: "Mergulhe no molho, dobre no prato e regue com mais molho. Finalize com[ {o cheese+avocado}, mais] o restante {do onion}."
-  tips: "O molho engrossa depressa: tenha água quente à mão."
+  simmer: "Devolva o molho à panela e cozinhe por {time}, até ficar espesso o bastante para cobrir as costas de uma colher."
+  soften: "Aqueça o restante do óleo e passe nele {o tortilla}, por alguns segundos de cada lado."
+  fold: "Mergulhe {o tortilla} no molho, {tortilla=dobre-o} no prato e regue com mais molho. Finalize com o restante {do onion}[ e sirva com {o cheese+avocado} por cima]."
+  tips: "O molho engrossa depressa: tenha água quente à mão para diluí-lo."
 fr:
   title: Enfrijoladas
   blend: "Dorez {le garlic} et la moitié {du onion} {time} dans une cuillerée {de oil}. Mixez avec {le beans+chipotle+water+salt}."

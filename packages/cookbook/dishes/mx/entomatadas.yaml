@@ -25,17 +25,17 @@ en:
 es:
   title: Entomatadas
   aka: [enjitomatadas]
-  boil: "Hierve {el tomato+chilli} {time}, hasta que se abra la piel. Escurre y tritura con {el onion+garlic+salt}."
+  boil: "Hierve {el tomato+chilli} {time}, hasta que se abra la piel {del tomato}. Escurre y tritura todo con {el onion+garlic+salt}."
   sauce: "Vierte la salsa en una sartén con una cucharada {del oil} y cocina {time}, hasta que tome un color más intenso."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, sin que se endurezcan."
-  fold: "Báñalas en la salsa, rellénalas con parte {del cheese} y dóblalas. Cubre con la salsa y el relleno restantes[, y con {el cream}]."
-  tips: "Ármalas justo antes de servir, o se deshacen."
+  fold: "Báñalas en la salsa, rellénalas con parte {del cheese} y dóblalas. Cúbrelas con el resto de la salsa y {del cheese}[ y termina con {el cream}]."
+  tips: "Arma las entomatadas justo antes de servirlas para que no se deshagan."
 pt:
   title: Entomatadas mexicanas
   boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e triture com {o onion+garlic+salt}."
-  sauce: "Despeje em uma frigideira com uma colher {do oil} e cozinhe por {time}, até a cor ficar mais viva."
-  soften: "Passe {o tortilla} na gordura restante, bem quente, alguns segundos de cada lado, sem deixar endurecer."
-  fold: "Mergulhe no molho, recheie com parte {do cheese} e dobre. Cubra com o resto do molho e do recheio[, e com {o cream}]."
+  sauce: "Aqueça uma colher {do oil} em uma frigideira, despeje o molho e cozinhe por {time}, até a cor ficar mais viva."
+  soften: "Aqueça bem o restante {do oil} e frite {o tortilla} por alguns segundos de cada lado, sem deixar endurecer."
+  fold: "Mergulhe {o tortilla} no molho, recheie com parte {do cheese} e dobre. Cubra com o restante do molho e {do cheese}.[ Finalize com {o cream}.]"
   tips: "Monte as entomatadas na hora de servir, para não se desfazerem."
 fr:
   title: Entomatadas

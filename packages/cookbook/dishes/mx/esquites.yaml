@@ -41,8 +41,8 @@ fr:
   aka: [maïs à la mexicaine]
   fry: "Faites suer {le onion+chilli} {time} dans {le butter}. Ajoutez {le corn} et faites revenir {time2}."
   simmer: "Ajoutez {le water+epazote+salt}, couvrez et laissez frémir {time}."
-  dress: "Servez dans des gobelets avec un peu de jus. Garnissez avec {le mayonnaise+cheese+powder} et pressez {le lime}."
-  tips: "Les grains blancs, traditionnels, cuisent trois fois plus longtemps."
+  dress: "Répartissez {le corn} dans des gobelets avec un peu de jus de cuisson. Garnissez avec {le mayonnaise+cheese+powder}, puis pressez {le lime} par-dessus."
+  tips: "La recette traditionnelle utilise une variété à grains blancs, qui demande une cuisson trois fois plus longue."
 de:
   title: Esquites
   aka: [mexikanischer Maissalat]

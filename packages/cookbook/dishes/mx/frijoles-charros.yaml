@@ -25,8 +25,8 @@ en:
 es:
   title: "Frijoles charros"
   fry: "Fríe {el bacon+chorizo+sausage} {time}, hasta que todo esté dorado y bien cocido. Añade {el onion+tomato+chilli} y sofríe {time2}."
-  simmer: "Agrega {el beans+water} y cuece {time}; debe quedar caldoso. Termina con {salt+cilantro}."
-  tips: "Machaca una cucharada para dar cuerpo al caldo."
+  simmer: "Agrega {el beans+water} y cuece {time}; el guiso debe quedar caldoso. Sazona con {salt}[ y añade {el cilantro}]."
+  tips: "Machaca una cucharada de {beans} para darle más cuerpo al caldo."
 pt:
   title: "Feijão charro"
   fry: "Frite {o bacon+chorizo+sausage} por {time}, até tudo ficar dourado e bem cozido. Junte {o onion+tomato+chilli} e refogue por {time2}."

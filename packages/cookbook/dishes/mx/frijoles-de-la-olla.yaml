@@ -22,8 +22,8 @@ en:
 es:
   title: Frijoles de la olla
   boil: "Pon {el beans+onion+garlic+oil} en una olla con {el water} y hierve {time} a fuego fuerte."
-  simmer: "Cuece {time} a fuego suave, a medio tapar, hasta que el grano esté blando. Añade agua caliente si queda al descubierto."
-  season: "Agrega {el salt+epazote} y cuece {time}, hasta que el caldo tome cuerpo. Retira los aromáticos."
+  simmer: "Cuece {time} a fuego suave, con la olla medio tapada, hasta que {el beans} {beans=esté tierno}. Añade agua caliente si {beans=queda/quedan} al descubierto."
+  season: "Agrega {el salt+epazote} y cuece {time}, hasta que el caldo tome cuerpo. Retira {el onion+garlic+epazote}."
   tips: "Congela una parte con su caldo, para refreírla otro día."
 pt:
   title: Feijão de panela mexicano

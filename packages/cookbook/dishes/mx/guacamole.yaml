@@ -21,10 +21,10 @@ en:
   tips: "If it has to wait, press cling film onto the surface to keep it green."
 es:
   title: Guacamole
-  pound: "Machaca {el onion+chilli} con {el salt} en un molcajete o mortero hasta sacar el jugo."
+  pound: "Machaca {el onion+chilli} con {el salt} en un molcajete o mortero hasta que la mezcla suelte jugo."
   mash: "Añade la pulpa {del avocado} y aplástala dejando algunos trozos."
-  finish: "[Incorpora {el tomato+cilantro}. ]Exprime {el lime} poco a poco, probando, y sirve enseguida."
-  tips: "Si tiene que esperar, cúbrelo con film pegado a la superficie para que no se oscurezca."
+  finish: "[Incorpora {el tomato+cilantro}. ]Añade poco a poco el zumo {del lime}, probando hasta que esté a tu gusto, y sirve enseguida."
+  tips: "Si no vas a servirlo enseguida, cúbrelo con film pegado a la superficie para que no se oscurezca."
 pt:
   title: Guacamole
   pound: "Soque {o onion+chilli} com {o salt} em um pilão até soltar líquido."

@@ -22,10 +22,10 @@ en:
   serve: "With {refried-beans}."
 es:
   title: Huevos rancheros
-  char: "Asa {el tomato+chilli} {time} en un comal o sartén y licúa brevemente con {el onion+garlic+salt}."
+  char: "Asa {el tomato+chilli} {time} en un comal o una sartén y tritura todo brevemente con {el onion+garlic+salt}."
   sauce: "Fríe la salsa {time} en un tercio {del oil}, hasta que oscurezca y espese."
   soften: "En otra sartén, pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, y ponlas en los platos."
-  fry: "En la misma sartén, fríe {el egg} {time}, hasta que cuaje la clara. Sirve sobre las tortillas y baña con la salsa."
+  fry: "En la misma sartén, fríe {el egg} {time}, hasta que cuajen las claras. {egg=Sírvelo} sobre las tortillas y {egg=báñalo} con la salsa."
   serve: "Con {refried-beans}."
 pt:
   title: Huevos rancheros

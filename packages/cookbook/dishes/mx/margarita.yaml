@@ -29,7 +29,7 @@ pt:
 fr:
   title: "Margarita"
   rim: "Humectez le bord des verres avec un peu {de lime} et trempez-le dans {le salt}."
-  shake: "Secouez vivement {le tequila+liqueur+lime} avec la moitié {du ice}, jusqu'à ce que le shaker givre. Filtrez dans les verres sur le reste."
+  shake: "Secouez vivement au shaker {le tequila+liqueur+lime} avec la moitié {du ice}, jusqu'à ce que les parois givrent. Répartissez le reste {du ice} dans les verres et filtrez le cocktail par-dessus."
   tips: "Passez d'abord les verres au congélateur."
 de:
   title: "Margarita"

@@ -23,8 +23,8 @@ en:
   tips: "It is even better reheated the next morning."
 es:
   title: "Menudo rojo"
-  boil: "Blanquea {el tripe} {time} y {tripe=enjuágalo}. {tripe=Cuécelo} en {el water} con {el salt} y la mitad {del onion} {time2}, espumando, hasta que la carne esté tierna."
-  sauce: "Remoja {el chilli} en un cucharón de caldo caliente {time} y tritura con {el garlic}."
+  boil: "Blanquea {el tripe} {time} y {tripe=enjuágalo}. {tripe=Cuécelo} en {el water} con {el salt} y la mitad {del onion} durante {time2}, retirando la espuma, hasta que la carne esté tierna."
+  sauce: "Remoja {el chilli} {time} en un cucharón de caldo caliente y {chilli=tritúralo} con {el garlic}."
   finish: "Cuela la salsa sobre la olla[, añade {el hominy}] y cuece {time}. Sirve con {el oregano}, {el lime} y el resto {del onion}."
   tips: "Recalentado a la mañana siguiente sabe aún mejor."
 pt:

@@ -20,10 +20,10 @@ en:
 es:
   title: Michelada
   rim: "Moja el borde de unos vasos altos con un poco {del lime} y escárchalo con {el salt}."
-  pour: "Mezcla el resto en los vasos con {el hot+dark+tomato}. Añade {el ice} y completa despacio con {el beer}."
+  pour: "Reparte el resto {del lime} en los vasos y {lime=mézclalo} con {el hot+dark+tomato}. Añade {el ice} y termina de llenarlos despacio con {el beer}."
 pt:
   title: Michelada
-  rim: "Molhe a borda de copos altos com um pouco {do lime} e passe {no salt}."
+  rim: "Escolha copos altos, molhe as bordas com um pouco {do lime} e passe-as {no salt}."
   pour: "Misture o resto do suco nos copos com {o hot+dark+tomato}. Junte {o ice} e complete devagar com {o beer}."
 fr:
   title: Michelada

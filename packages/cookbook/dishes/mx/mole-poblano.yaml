@@ -38,13 +38,13 @@ en:
 es:
   title: Mole poblano con pollo
   aka: [mole con pollo, pollo en mole]
-  poach: "Cuece {el chicken+salt} en {el water} {time}, hasta que la carne esté bien cocida. Guarda el caldo."
-  chillies: "Fríe {el ancho+pasilla} unos segundos por lado en la mitad {del fat}. Remoja {time2} en agua caliente y escurre."
+  poach: "Cuece {el chicken} en {el water} con {el salt} durante {time}, hasta que la carne esté bien cocida. Reserva el caldo."
+  chillies: "Fríe {el ancho+pasilla} unos segundos por cada lado en la mitad {del fat}. Remójalos {time2} en agua caliente y escúrrelos."
   fry: "En la misma sartén, dora por separado {el almond+raisin+tortilla}, y después {el onion+garlic+tomato}."
-  blend: "Licúa todo lo frito con {el cinnamon+aniseed}, la mayor parte {del sesame} y la mitad del caldo, hasta que quede muy terso. Cuela."
-  simmer: "Fríe la mezcla {time} en el resto {del fat}, sin dejar de mover. Añade {el chocolate+sugar} y cocina {time2} a fuego suave, aligerando con caldo hasta que cubra la cuchara."
-  finish: "Calienta las piezas {time} en la salsa y espolvorea el resto {del sesame}."
-  tips: "Si algo se quema, deséchalo: amarga toda la salsa."
+  blend: "Licúa todos los ingredientes fritos con {el cinnamon+aniseed}. Añade la mayor parte {del sesame} y la mitad del caldo y sigue licuando hasta obtener una salsa muy fina. Cuélala."
+  simmer: "Fríe la salsa {time} en el resto {del fat}, sin dejar de remover. Añade {el chocolate+sugar} y cocina {time2} a fuego suave, agregando caldo poco a poco, hasta que el mole cubra el dorso de una cuchara."
+  finish: "Calienta {el chicken} {time} en el mole y espolvorea por encima el resto {del sesame}."
+  tips: "Si se te quema algún ingrediente al freírlo, deséchalo, porque amargaría todo el mole."
 pt:
   title: Frango com mole poblano
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Guarde o caldo."

@@ -24,9 +24,9 @@ en:
 es:
   title: "Molletes mexicanos"
   toast: "Quita un poco de miga {al bread}, {bread=úntalo} con {el butter} y {bread=tuéstalo} {time} en el horno."
-  melt: "Extiende {el beans}, cubre con {el cheese} y gratina {time}."
-  top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte la mezcla por encima."
-  tips: "Cubre bien hasta las orillas para que no se quemen."
+  melt: "Unta {el bread} con {el beans}, reparte {el cheese} por encima y gratina {time}."
+  top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte este pico de gallo sobre los molletes."
+  tips: "Cubre bien {el bread} hasta los bordes para que no se {bread=queme/quemen}."
 es-MX: { title: Molletes }
 pt:
   title: "Molletes mexicanos"

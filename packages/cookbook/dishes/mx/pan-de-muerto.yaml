@@ -26,8 +26,8 @@ en:
 es:
   title: Pan de muerto
   knead: "Amasa {el flour+yeast+egg+milk+zest+blossom+salt} con dos tercios {del sugar} durante {time}. Añade tres cuartos {del butter} y sigue amasando {time2}, hasta que la masa esté lisa y elástica."
-  shape: "Aparta un cuarto y forma dos bolas con el resto, en una bandeja con papel. Con la masa apartada haz huesitos y dos bolitas; cruza los huesitos sobre cada pan y corónalo con una bolita. Deja crecer {time2}."
-  bake: "Hornea {time}, hasta que estén dorados y suenen huecos por abajo."
+  shape: "Aparta una cuarta parte de la masa. Forma dos bolas con el resto y ponlas en una bandeja con papel de horno. Con la masa apartada, haz unos huesitos y dos bolitas; cruza los huesitos sobre cada pan y corónalo con una bolita. Deja crecer los panes {time2}."
+  bake: "Hornéalos {time}, hasta que estén dorados y suenen huecos al golpearlos por debajo."
   coat: "Deja entibiar {time}. Derrite el resto {del butter}, barniza los panes y cúbrelos con el resto {del sugar}."
   tips: "Al principio la masa se pega: sigue amasando sin añadirle nada."
 pt:

@@ -27,7 +27,7 @@ es:
   title: Pastel de tres leches
   aka: [tarta tres leches, torta de tres leches]
   whisk: "Bate las claras {del egg} a punto de nieve y añade {el sugar} poco a poco. Agrega las yemas y {el vanilla}, e incorpora {el flour+powder} con movimientos envolventes."
-  bake: "Hornea {time} en un molde forrado de {pan 23x33}, hasta que esté esponjoso. Deja entibiar {time2} y pincha toda la superficie."
+  bake: "Vierte la masa en un molde forrado de {pan 23x33} y hornea {time}, hasta que el pastel esté esponjoso. Déjalo templar {time2} y pincha toda la superficie."
   drench: "Mezcla {el condensed+evaporated} con un tercio {del cream} y vierte la mezcla despacio sobre el pastel, también por las orillas."
   top: "Bate el resto {del cream} hasta que forme picos y cubre el pastel[; espolvorea con {el cinnamon}]."
   tips: "Mezcla con suavidad: el aire de la masa es lo que retiene el líquido."

@@ -27,8 +27,8 @@ es:
   title: Picadillo a la mexicana
   aka: [picadillo de res, picadillo con papas]
   brown: "Fríe {el meat+onion} {time} en {el oil}, a fuego fuerte, deshaciendo los grumos, hasta que todo se dore."
-  blend: "Licúa {el tomato+garlic+chilli+salt} con {el water}."
-  simmer: "Vierte la salsa en la sartén con {el potato+carrot}. Tapa y cuece {time}, hasta que todo esté tierno y bien cocido."
+  blend: "Tritura {el tomato+garlic+chilli+salt} con {el water}."
+  simmer: "Vierte la salsa en la sartén y añade {el potato+carrot}. Tapa y cuece {time}, hasta que todo esté tierno y bien cocido."
   finish: "[Añade {el pea}. ]Cocina {time} sin tapar, hasta que espese el caldillo."
   serve: "Con {rice} y {corn-tortilla} calientes."
 pt:

@@ -21,7 +21,7 @@ es:
   title: Pico de gallo
   steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja macerar {time} para suavizar el sabor."
   mix: "Incorpora {el tomato+cilantro} y deja reposar {time} antes de servir."
-  tips: "Pica todo a cuchillo: con máquina se hace agua."
+  tips: "Pica todo a cuchillo: con la picadora, las verduras sueltan demasiada agua."
 pt:
   title: Pico de gallo
   aka: [vinagrete mexicano]

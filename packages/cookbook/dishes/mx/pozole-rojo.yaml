@@ -36,10 +36,10 @@ es:
 pt:
   title: Pozole vermelho
   broth: "Cozinhe {o meat+onion+garlic+salt} {no water} por {time}, retirando a espuma."
-  paste: "Deixe {o guajillo} em água quente por {time}. Triture com {o onion+garlic} da panela e uma concha de caldo."
-  simmer: "Coe o molho sobre a panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
+  paste: "Deixe {o guajillo} de molho em água quente por {time}. Retire {o onion+garlic} da panela e triture-os com {o guajillo} e uma concha do caldo."
+  simmer: "Coe esse molho para dentro da panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
   finish: "Desfie a carne, devolva-a à panela e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
-  tips: "Reaquecido no dia seguinte, fica ainda melhor."
+  tips: "O pozole fica ainda melhor reaquecido no dia seguinte."
 fr:
   title: Pozole rouge
   broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."

@@ -33,9 +33,9 @@ pt:
 fr:
   title: Quesadillas
   aka: [quesadillas au fromage]
-  warm: "Chauffez {le tortilla} dans une poêle sèche, à feu moyen, pour les assouplir."
-  fill: "Répartissez {le cheese+epazote} sur une moitié de chacune et pliez."
-  melt: "Dorez-les par fournées {time} par face, en appuyant un peu, jusqu'à ce que l'intérieur soit fondu."
+  warm: "Chauffez {le tortilla} à sec dans une poêle, à feu moyen, pour les assouplir."
+  fill: "Répartissez {le cheese+epazote} sur une moitié de chacune, puis pliez-les en deux."
+  melt: "Faites dorer les quesadillas en plusieurs fois, {time} par face, en appuyant légèrement dessus, jusqu'à ce que la garniture soit fondue."
   serve: "Avec {du salsa} ou {du guacamole}."
 de:
   title: Quesadillas

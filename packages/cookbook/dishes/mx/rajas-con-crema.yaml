@@ -32,10 +32,10 @@ pt:
   tips: "Tire a pele {do poblano} sem usar água, para manter o sabor defumado."
 fr:
   title: "Rajas con crema"
-  char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, épépinez et coupez en lanières."
-  soften: "Faites fondre {le onion+corn} {time} dans {le oil}."
-  finish: "Ajoutez les lanières avec {le cream+salt} et laissez frémir {time}.[ Faites-y fondre {le cheese}.]"
-  tips: "Pelez sans rincer pour garder le goût fumé."
+  char: "Faites griller {le poblano} {time} sur la flamme, puis {poblano=laissez-le} reposer {time2} à couvert. {poblano=Pelez-le}, {poblano=épépinez-le} et {poblano=coupez-le} en lanières."
+  soften: "Faites revenir doucement {le onion+corn} {time} dans {le oil}."
+  finish: "Ajoutez les lanières {de poblano.sg} avec {le cream+salt} et laissez frémir {time}.[ Faites fondre {le cheese} dans la sauce.]"
+  tips: "Pelez {le poblano.pl} sans les rincer, pour préserver leur goût fumé."
 de:
   title: "Rajas con crema"
   char: "{Den poblano} {time} über der Flamme rösten und {time2} abgedeckt ruhen lassen. Häuten, entkernen und in Streifen schneiden."

@@ -31,14 +31,14 @@ es-MX: { title: Salsa verde }
 pt:
   title: Molho verde mexicano
   boil: "Cozinhe {o tomatillo+chilli} em água por {time}, em fogo baixo, até mudarem de cor sem estourar."
-  cool: "Retire e deixe amornar por {time}; guarde a água."
-  blend: "Triture rapidamente com {o garlic+onion+cilantro+salt}, diluindo com um pouco da água."
-  tips: "Para um sabor defumado, toste os legumes em uma frigideira seca em vez de os ferver."
+  cool: "Escorra, reservando a água do cozimento, e deixe amornar por {time}."
+  blend: "Triture rapidamente os legumes cozidos com {o garlic+onion+cilantro+salt}, diluindo o molho com um pouco da água reservada."
+  tips: "Para um sabor defumado, toste os legumes em uma frigideira sem gordura, em vez de cozinhá-los na água."
 fr:
   title: Salsa verde mexicaine
-  boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, jusqu'à obtenir une teinte vert olive, sans les faire éclater."
-  cool: "Égouttez en gardant l'eau et laissez tiédir {time}."
-  blend: "Mixez par à-coups avec {le garlic+onion+cilantro+salt}, en détendant d'un peu d'eau de cuisson."
+  boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, sans les laisser éclater, jusqu'à ce que leur peau devienne vert olive."
+  cool: "Égouttez-les en réservant l'eau de cuisson et laissez-les tiédir {time}."
+  blend: "Mixez-les par à-coups avec {le garlic+onion+cilantro+salt}, en détendant la sauce avec un peu d'eau de cuisson."
   tips: "Pour un goût fumé, grillez les légumes à sec au lieu de les pocher."
 de:
   title: Mexikanische Salsa verde

@@ -20,7 +20,7 @@ es:
 pt:
   title: Sincronizadas mexicanas
   fill: "Cubra metade {do tortilla} com {o cheese+ham} e feche com as outras."
-  toast: "Doure em uma frigideira seca, em fogo baixo, por {time} de cada lado, apertando de leve, até o recheio derreter. Corte em quartos[ e sirva com {o salsa}]."
+  toast: "Doure as sincronizadas em uma frigideira sem gordura, em fogo baixo, por {time} de cada lado, apertando de leve, até o recheio derreter. Corte cada uma em quatro[ e sirva com {o salsa}]."
 fr:
   title: Sincronizadas
   fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham} et couvrez avec les autres."

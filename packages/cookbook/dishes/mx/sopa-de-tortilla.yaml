@@ -41,10 +41,10 @@ pt:
 fr:
   title: Soupe aztèque
   aka: [soupe de tortillas]
-  fry: "Faites frire {le tortilla} dans {le oil} jusqu'à ce qu'elles croustillent, puis {le chilli} quelques secondes. Égouttez."
-  base: "Mixez {le tomato+onion+garlic} avec la moitié {du chilli}. Faites revenir {time} dans une cuillerée de l'huile de friture."
-  simmer: "Ajoutez {le stock}, laissez frémir {time} et rectifiez en {salt}."
-  assemble: "Versez sur les lanières[, ajoutez {le avocado+cheese}] et émiettez dessus le reste {du chilli}."
+  fry: "Faites frire {le tortilla} dans {le oil} jusqu'à ce qu'elles croustillent, puis faites frire {le chilli} quelques secondes. Égouttez le tout."
+  base: "Mixez {le tomato+onion+garlic} avec la moitié {du chilli}. Faites revenir cette purée {time} dans une cuillerée de l'huile de friture."
+  simmer: "Versez {le stock} et laissez frémir {time}. Goûtez et ajoutez {du salt} si nécessaire."
+  assemble: "Répartissez {le tortilla} dans des bols et versez la soupe par-dessus.[ Ajoutez {le avocado+cheese}.] Terminez en émiettant le reste {du chilli}."
   tips: "Les tortillas de la veille croustillent mieux et boivent moins d'huile."
 de:
   title: Tortillasuppe

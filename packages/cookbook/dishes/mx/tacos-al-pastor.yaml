@@ -28,10 +28,10 @@ en:
 es:
   title: Tacos al pastor
   aka: [carne al pastor, tacos de pastor]
-  paste: "Remoja {el chilli} {time} en agua caliente. Licúa con {el achiote}, {el garlic}, {el vinegar}, {el salt}[, {el oregano}] y el agua justa para tener un adobo espeso."
-  marinate: "Unta {el pork} con el adobo y refrigera {time}."
-  sear: "Asa la carne por tandas en {el oil}, {time} a fuego fuerte, hasta que esté bien cocida y con las orillas tostadas. Dora {el pineapple} {time2} y pica todo."
-  fill: "Calienta {el tortilla} en la misma sartén, rellena y termina con {el onion+cilantro}."
+  paste: "Remoja {el chilli} {time} en agua caliente. {chilli=Tritúralo} con {el achiote}, {el garlic}, {el vinegar}, {el salt}[, {el oregano}] y el agua justa para obtener un adobo espeso."
+  marinate: "Unta {el pork} con el adobo y {pork=refrigéralo} {time}."
+  sear: "Cocina la carne por tandas en una sartén con {el oil}, {time} a fuego fuerte, hasta que esté bien hecha y tenga los bordes tostados. Dora {el pineapple} {time2} y {pineapple=pícalo} junto con la carne."
+  fill: "Calienta {el tortilla} en la misma sartén y {tortilla=rellénalo} con la carne y {el pineapple}. Reparte por encima {el onion+cilantro}."
   serve: "Con {lime.sg} y {salsa-verde}."
 pt:
   title: Tacos al pastor
@@ -42,10 +42,10 @@ pt:
   serve: "Com {lime.sg} e {salsa-verde}."
 fr:
   title: Tacos al pastor
-  paste: "Faites tremper {le chilli} {time} dans l'eau chaude. Mixez avec {le achiote}, {le garlic}, {le vinegar}, {le salt}[, {le oregano}] et juste assez d'eau pour obtenir une pâte."
+  paste: "Faites tremper {le chilli} {time} dans l'eau chaude. {chilli=Mixez-le} avec {le achiote}, {le garlic}, {le vinegar}, {le salt}[, {le oregano}] et juste assez d'eau pour obtenir une pâte."
   marinate: "Enrobez-en {le pork} et réfrigérez {time}."
-  sear: "Saisissez par fournées {time} dans {le oil}, jusqu'à ce que la viande soit cuite à cœur et grillée sur les bords. Dorez {le pineapple} {time2} et hachez le tout."
-  fill: "Chauffez {le tortilla} dans la poêle, garnissez et terminez par {le onion+cilantro}."
+  sear: "Saisissez la viande {time} dans {le oil}, en plusieurs fois, jusqu'à ce qu'elle soit cuite à cœur et grillée sur les bords. Faites dorer {le pineapple} {time2}, puis hachez le tout au couteau."
+  fill: "Chauffez {le tortilla} dans la poêle, garnissez-les de viande et terminez par {le onion+cilantro}."
   serve: "Avec {du lime.sg} et {du salsa-verde}."
 de:
   title: Tacos al pastor

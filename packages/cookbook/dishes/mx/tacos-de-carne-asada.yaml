@@ -28,8 +28,8 @@ es:
   aka: [tacos de asada, tacos de arrachera]
   season: "Frota {el steak} con {el garlic+oil+salt} y exprime encima un tercio {del lime}. Deja reposar {time}."
   sear: "Seca la carne y ásala a las brasas o en una sartén muy caliente {time} por lado, hasta que se dore bien."
-  rest: "Déjala reposar {time} mientras calientas {el tortilla}; córtala contra la fibra y pícala."
-  fill: "Arma los tacos con {el onion+cilantro+sauce} y exprime el resto {del lime}."
+  rest: "Deja reposar la carne {time} mientras calientas {el tortilla}. Después, córtala en sentido contrario a la fibra y pícala."
+  fill: "Rellena {el tortilla} con la carne, añade {el onion+cilantro+sauce} y exprime por encima el resto {del lime}."
   serve: "Con {guacamole} y {spring-onion} a la parrilla."
 pt:
   title: Tacos de carne asada

@@ -26,12 +26,12 @@ en:
 es:
   title: Tamales verdes de pollo
   aka: [tamales mexicanos, tamales de pollo]
-  husks: "Remoja {el husk} {time} en agua caliente o, en su lugar, corta cuadros de papel de horno."
-  beat: "Bate {el fat} {time}, hasta que esponje. Añade {el masa+powder+salt+stock} y bate {time2}, hasta que una bolita flote en agua."
-  wrap: "Unta una cucharada grande de masa en cada hoja y rellena con {el filling+sauce}. Dobla los lados y luego la punta."
-  steam: "Acomoda los tamales de pie en una vaporera, tapa y cuece {time}, reponiendo agua hirviendo, hasta que se despeguen de la hoja."
+  husks: "Remoja {el husk} {time} en agua caliente. Si no tienes, puedes usar cuadrados de papel de horno."
+  beat: "Bate {el fat} {time}, hasta que {fat=esté esponjoso}. Añade {el masa+powder+salt+stock} y bate {time2}, hasta que una bolita de masa flote en un vaso de agua."
+  wrap: "Extiende una cucharada grande de masa en cada hoja y pon en el centro un poco {del filling} y {del sauce}. Dobla los lados de la hoja y luego la punta."
+  steam: "Coloca los tamales de pie en una vaporera, tapa y cuécelos {time}, hasta que la masa se despegue de la hoja. Añade más agua hirviendo cuando haga falta."
   rest: "Déjalos reposar {time} para que tomen firmeza."
-  tips: "Se congelan bien y se recalientan al vapor."
+  tips: "Los tamales se pueden congelar; para recalentarlos, cuécelos de nuevo al vapor."
 pt:
   title: Tamales mexicanos de frango
   husks: "Deixe {o husk} em água quente por {time} ou, se não tiver, corte quadrados de papel-manteiga."

@@ -21,10 +21,10 @@ en:
 es:
   title: Tortillas de harina caseras
   aka: [tortillas de trigo]
-  knead: "Frota {el fat} con {el flour+powder+salt}. Añade {el water} y amasa {time}, hasta que la masa esté lisa."
-  rest: "Forma bolitas como pelotas de golf, tapa y deja reposar {time}."
-  roll: "Estira cada una en un círculo de {20 cm}, casi transparente."
-  cook: "Cuécelas en un comal o sartén caliente {time} por lado, hasta que hagan burbujas y manchitas. Apílalas en un paño."
+  knead: "Mezcla {el flour+powder+salt} e incorpora {el fat} con la punta de los dedos. Añade {el water} y amasa {time}, hasta que la masa esté lisa."
+  rest: "Forma bolitas del tamaño de una pelota de golf, tápalas y déjalas reposar {time}."
+  roll: "Estira cada bolita hasta obtener un disco de {20 cm}, casi transparente."
+  cook: "Cuécelas en un comal o una sartén caliente {time} por lado, hasta que les salgan burbujas y manchitas doradas. Ve apilándolas dentro de un paño."
   tips: "Si la masa se encoge al estirarla, le falta reposo."
 pt:
   title: Tortilhas de trigo caseiras

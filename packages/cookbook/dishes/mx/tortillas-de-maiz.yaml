@@ -28,9 +28,9 @@ pt:
   title: Tortilhas de milho
   aka: [tortilha mexicana]
   knead: "Amasse {o masa+salt} com {o water} por {time}, até a massa ficar macia e se soltar das mãos. Cubra e deixe descansar por {time2}."
-  press: "Faça bolinhas do tamanho de uma bola de golfe. Achate-as entre duas folhas de plástico, com uma prensa ou panela, até ficarem com {2 mm} de espessura."
+  press: "Divida a massa em porções do tamanho de uma bola de golfe. Achate-as entre duas folhas de plástico, com uma prensa ou o fundo de uma panela, até obter discos de {2 mm} de espessura."
   cook: "Ponha cada tortilha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inchar."
-  wrap: "Empilhe-as dentro de um pano, para ficarem maleáveis."
+  wrap: "Empilhe os discos prontos e embrulhe-os em um pano, para continuarem maleáveis."
   tips: "Se a borda rachar ao prensar, falta água na massa."
 fr:
   title: Tortillas de maïs

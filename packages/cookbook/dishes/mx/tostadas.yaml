@@ -38,10 +38,10 @@ pt:
 fr:
   title: Tostadas mexicaines
   aka: [tostadas]
-  fry: "Chauffez {1 cm} {de oil} à feu assez vif. Faites-y frire {le tortilla} une à une, bien à plat, jusqu'à ce qu'elles soient dorées et croustillantes des deux côtés. Égouttez."
-  warm: "Réchauffez {le beans} {time} avec un filet d'eau, pour obtenir une purée souple."
-  top: "Tartinez-en les tostadas, garnissez avec {le chicken+lettuce+cream+cheese+salsa} et servez aussitôt."
-  tips: "Avec {du corn-tortilla} de la veille, elles croustillent davantage."
+  fry: "Chauffez {1 cm} {de oil} à feu assez vif. Faites-y frire {le tortilla} une à une, bien à plat, jusqu'à ce qu'elles soient dorées et croustillantes des deux côtés. Égouttez-les."
+  warm: "Réchauffez {le beans} {time} avec un filet d'eau, pour obtenir une consistance facile à tartiner."
+  top: "Tartinez-en les tostadas, puis garnissez-les avec {le chicken+lettuce+cream+cheese+salsa}. Servez aussitôt."
+  tips: "Utilisez {du corn-tortilla} de la veille : les tostadas seront plus croustillantes."
 de:
   title: Mexikanische Tostadas
   aka: [Tostadas]

@@ -32,24 +32,24 @@ en:
 es:
   title: "Laksa"
   aka: [sopa laksa]
-  fry: "Tritura {el shallot+garlic+chilli+grass+ginger+paste+curry} con un chorrito de agua. Sofríe en {el oil} {time} a fuego medio-bajo, hasta que el aceite se separe."
-  simmer: "Añade {el stock} y cuece {time}. Agrega {el coconut+sugar+salt+shrimp+sprout} y deja {time2} a fuego suave, hasta que todo esté hecho."
-  bowl: "Reparte {el noodles} en cuencos hondos y cubre con la sopa."
-  tips: "No tengas prisa con el sofrito: hasta que suelta el aceite sabe a crudo."
+  fry: "Tritura {el shallot+garlic+chilli+grass+ginger+paste+curry} con un chorrito de agua. Sofríe esta pasta en {el oil} {time} a fuego medio-bajo, hasta que el aceite se separe."
+  simmer: "Añade {el stock} y cuece {time}. Agrega {el coconut+sugar+salt+shrimp+sprout} y cocina {time2} a fuego suave, hasta que todo esté hecho."
+  bowl: "Reparte {el noodles} en cuencos hondos y vierte la sopa por encima."
+  tips: "No tengas prisa con el sofrito: mientras no se separe el aceite, seguirá sabiendo a crudo."
   serve: "Con {lime.sg} y {mint}."
 pt:
   title: "Laksa"
   aka: [sopa laksa]
-  fry: "Triture {o shallot+garlic+chilli+grass+ginger+paste+curry} com um pouco de água. Frite {no oil} por {time} em fogo baixo, até o óleo se separar."
-  simmer: "Junte {o stock} e cozinhe por {time}. Acrescente {o coconut+sugar+salt+shrimp+sprout} e deixe por {time2} em fogo baixo, até cozinhar por completo."
+  fry: "Triture {o shallot+garlic+chilli+grass+ginger+paste+curry} com um pouco de água. Refogue essa pasta {no oil} por {time}, em fogo baixo, até a gordura se separar."
+  simmer: "Junte {o stock} e cozinhe por {time}. Acrescente {o coconut+sugar+salt+shrimp+sprout} e deixe em fogo baixo por {time2}, até tudo ficar bem cozido."
   bowl: "Distribua {o noodles} por tigelas fundas e cubra com a sopa."
   tips: "Não apresse o refogado: enquanto não soltar o óleo, a pasta ainda está crua."
   serve: "Com {lime.sg} e {mint}."
 fr:
   title: "Laksa"
   aka: [soupe laksa]
-  fry: "Mixez {le shallot+garlic+chilli+grass+ginger+paste+curry} avec un filet d'eau. Faites revenir dans {le oil} {time} à feu moyen-doux, jusqu'à ce que l'huile se sépare."
-  simmer: "Versez {le stock} et laissez frémir {time}. Ajoutez {le coconut+sugar+salt+shrimp+sprout} et comptez {time2} à feu doux, jusqu'à cuisson complète."
+  fry: "Mixez {le shallot+garlic+chilli+grass+ginger+paste+curry} avec un filet d'eau. Faites revenir cette pâte dans {le oil} {time} à feu moyen-doux, jusqu'à ce que le gras remonte à la surface."
+  simmer: "Versez {le stock} et laissez frémir {time}. Ajoutez {le coconut+sugar+salt+shrimp+sprout}, puis laissez mijoter {time2} à feu doux, jusqu'à ce que tout soit cuit."
   bowl: "Répartissez {le noodles} dans de grands bols et versez la soupe."
   tips: "Laissez bien revenir la pâte, sinon elle garde un goût de cru."
   serve: "Avec {du lime.sg} et {du mint}."

@@ -22,10 +22,10 @@ en:
   tips: "To loosen the skins faster, pulse {the beans} briefly in a blender with plenty of water."
 es:
   title: Akara
-  peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
-  blend: "Tritura con {el onion+hot}, usando el mínimo de {water}, hasta obtener una masa espesa y lisa. Bate {time2} para airearla y añade {el salt}."
-  fry: "Fríe la masa a cucharadas, {time} por tanda, dando la vuelta a los buñuelos una vez, hasta que estén dorados y hechos por dentro. Escurre sobre papel."
-  tips: "Para soltar antes las pieles, tritura {el beans} a golpes muy cortos con abundante agua."
+  peel: "Remoja {el beans} {time}. Después, {beans=frótalo} con fuerza entre las manos y retira las pieles, cambiando el agua varias veces."
+  blend: "Tritura {el beans} con {el onion+hot}, añadiendo la menor cantidad posible de {water}, hasta obtener una masa espesa y lisa. Bátela {time2} para airearla y añade {el salt}."
+  fry: "Echa cucharadas de masa en el aceite y fríe los buñuelos por tandas durante {time}, dándoles la vuelta una vez, hasta que estén dorados y hechos por dentro. Escúrrelos sobre papel de cocina."
+  tips: "Para que las pieles se suelten más rápido, pasa {el beans} por la batidora de vaso con abundante agua, con pulsaciones muy cortas."
 pt:
   title: Akara nigeriano
   peel: "Deixe {o beans} de molho por {time}, esfregue os grãos entre as mãos e retire as cascas, trocando a água várias vezes."

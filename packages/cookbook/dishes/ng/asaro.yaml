@@ -32,9 +32,9 @@ pt:
   tips: "Prefira {o yam} de polpa branca e casca grossa. Use luvas para descascar, pois a polpa crua pode irritar as mãos."
 fr:
   title: Asaro (ragoût d'igname)
-  boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à ce que les morceaux soient tendres."
-  mash: "Écrasez un tiers des morceaux dans la sauce.[ Incorporez {le fish+spinach}.] Laissez épaissir {time} à feu doux."
-  tips: "Prenez le tubercule blanc d'Afrique de l'Ouest et pelez-le avec des gants : cru, il peut irriter les mains."
+  boil: "Mixez {le capsicum+tomato+onion+hot}, puis versez cette purée sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et faites cuire {time}, jusqu'à ce que les morceaux {de yam} soient tendres."
+  mash: "Écrasez un tiers {du yam} dans la sauce.[ Incorporez {le fish+spinach}.] Laissez épaissir {time} à feu doux."
+  tips: "Choisissez {du yam.sg} blanche d'Afrique de l'Ouest et pelez-la avec des gants : crue, elle peut irriter les mains."
 de:
   title: Asaro (Yamseintopf)
   boil: "{Den capsicum+tomato+onion+hot} pürieren. {Den yam} in einen Topf geben und das Püree darübergießen. {Den stock+palm+salt} zugeben und alles zugedeckt {time} kochen, bis {der yam} weich {yam=ist/sind}."

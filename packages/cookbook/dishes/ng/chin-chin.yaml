@@ -21,22 +21,22 @@ en:
   tips: "Lift them out a shade lighter than you want, as they keep darkening. Once cold, they keep for weeks in a jar."
 es:
   title: Chin chin
-  dough: "Frota {el butter} con {el flour+sugar+nutmeg+powder}. Añade {el milk}, forma una masa firme, tapa y deja reposar {time2}."
-  cut: "Estírala a {5 mm} y corta cuadraditos de {1 cm}, sin que se peguen."
-  fry: "Fríelos en tandas pequeñas, {time} cada una, removiendo, hasta que se doren. Extiéndelos sobre papel: quedan crujientes al enfriarse."
-  tips: "Sácalos algo claros, porque siguen dorándose. Ya fríos, duran semanas en un frasco."
+  dough: "Mezcla {el flour+sugar+nutmeg+powder} e incorpora {el butter} con la punta de los dedos. Añade {el milk} y forma una masa firme. Tápala y déjala reposar {time2}."
+  cut: "Estira la masa hasta que tenga {5 mm} de grosor y córtala en cuadraditos de {1 cm}, procurando que no se peguen entre sí."
+  fry: "Fríelos en tandas pequeñas, {time} cada una, removiendo, hasta que se doren. Extiéndelos sobre papel de cocina: se pondrán crujientes al enfriarse."
+  tips: "Saca los cuadraditos del aceite cuando aún estén algo claros, porque siguen dorándose. Una vez fríos, se conservan semanas en un frasco."
 pt:
   title: Chin chin
   dough: "Esfarele {o butter} com {o flour+sugar+nutmeg+powder}. Junte {o milk}, forme uma massa firme, cubra e deixe descansar por {time2}."
-  cut: "Estenda-a com {5 mm} de espessura e corte quadradinhos de {1 cm}, sem deixar grudar."
-  fry: "Frite pequenas porções por {time} cada uma, mexendo, até dourar. Espalhe os quadradinhos sobre papel: ficam crocantes ao esfriar."
-  tips: "Retire-os ainda um pouco claros, pois continuam a dourar. Frios, duram semanas em um recipiente bem fechado."
+  cut: "Estenda a massa com {5 mm} de espessura e corte-a em quadradinhos de {1 cm}, sem deixar que grudem uns nos outros."
+  fry: "Frite um punhado de cada vez, mexendo, por {time}, até os quadradinhos dourarem. Espalhe-os sobre papel absorvente: eles ficam crocantes ao esfriar."
+  tips: "Retire os quadradinhos do óleo ainda um pouco claros, pois continuam a dourar. Depois de frios, duram semanas em um recipiente bem fechado."
 fr:
   title: Chin chin
   dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} pour obtenir une pâte ferme, couvrez et laissez reposer {time2}."
   cut: "Abaissez la pâte à {5 mm} et détaillez-la en carrés de {1 cm}, bien séparés."
-  fry: "Faites-les dorer par petites fournées, {time} chacune, en remuant. Étalez-les sur du papier : ils durcissent en refroidissant."
-  tips: "Sortez-les un peu pâles, car ils foncent encore. Une fois froids, ils se gardent des semaines en bocal."
+  fry: "Faites dorer les carrés {time}, par petites quantités, en remuant. Égouttez-les sur du papier absorbant : ils durcissent en refroidissant."
+  tips: "Sortez-les de l'huile encore un peu pâles, car ils continuent de foncer. Une fois froids, ils se gardent plusieurs semaines dans un bocal."
 de:
   title: Chin-Chin
   dough: "{Den butter} mit {dem flour+sugar+nutmeg+powder} verreiben. Mit {dem milk} zu einem festen Teig kneten und zugedeckt {time2} ruhen lassen."

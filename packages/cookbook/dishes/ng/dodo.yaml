@@ -18,17 +18,17 @@ es:
   title: Dodo (plátano frito nigeriano)
   cut: "Pela {el plantain}, {plantain=córtalo} al bies en rodajas de {1 cm} y espolvoréalas con {el salt}."
   fry: "Calienta {el oil} en una sartén a fuego medio y fríe las rodajas en una sola capa, {time} por lado, hasta que estén bien doradas. Escurre sobre papel."
-  tips: "La piel debe estar amarilla y con muchas manchas negras."
+  tips: "Elige {plantain.pl} con la piel amarilla y muchas manchas negras."
 pt:
   title: Dodo (banana frita nigeriana)
-  cut: "Descasque {o plantain}, corte na diagonal em fatias de {1 cm} e polvilhe {o salt}."
-  fry: "Aqueça {o oil} em uma frigideira, em fogo médio, e frite as rodelas em uma só camada, por {time} de cada lado, até dourarem bem. Escorra em papel."
-  tips: "A casca deve estar amarela, com muitas manchas pretas."
+  cut: "Descasque {o plantain}, corte na diagonal em fatias de {1 cm} e polvilhe com {o salt}."
+  fry: "Aqueça {o oil} em uma frigideira, em fogo médio, e frite as fatias em uma só camada, por {time} de cada lado, até dourarem bem. Escorra em papel absorvente."
+  tips: "Escolha {plantain.pl} de casca amarela, com muitas manchas pretas."
 fr:
   title: Dodo (plantain frit nigérian)
-  cut: "Pelez {le plantain}, coupez en biais en tranches de {1 cm} et saupoudrez avec {le salt}."
-  fry: "Chauffez {le oil} dans une poêle, à feu moyen, et faites-y bien dorer les tranches en une seule couche, {time} par face. Égouttez sur du papier."
-  tips: "La peau doit être jaune et largement tachée de noir."
+  cut: "Pelez {le plantain}, {plantain=coupez-le} en biais en tranches de {1 cm} et saupoudrez celles-ci {de salt}."
+  fry: "Chauffez {le oil} dans une poêle, à feu moyen, et faites-y bien dorer les tranches en une seule couche, {time} par face. Égouttez-les sur du papier absorbant."
+  tips: "Choisissez {du plantain.pl} à la peau jaune, largement tachée de noir."
 de:
   title: Dodo (nigerianische Kochbananen)
   cut: "{Den plantain} schälen, schräg in {1 cm} dicke Scheiben schneiden und mit {dem salt} bestreuen."

@@ -23,10 +23,10 @@ en:
   tips: "A spoonful of iru (fermented locust beans) in the sauce gives the true flavour."
 es:
   title: Efo riro
-  blanch: "Escalda {el greens} con agua hirviendo, {greens=enfríalo} y {greens=exprímelo} muy bien."
-  fry: "Tritura ligeramente {el capsicum+onion+hot} y sofríe {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
-  finish: "Añade {el stock+meat+fish+salt} y cuece {time}. Incorpora las hojas y cocina solo {time2}, sin tapar."
-  tips: "Una cucharada de iru (semillas de néré fermentadas) le da su sabor auténtico."
+  blanch: "Escalda {el greens} con agua hirviendo, {greens=enfríalo} y {greens=escúrrelo} muy bien, apretando con las manos."
+  fry: "Tritura ligeramente {el capsicum+onion+hot}. Sofríe la mezcla {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
+  finish: "Añade {el stock+meat+fish+salt} y cuece {time}. Incorpora {el greens} y cocina solo {time2}, sin tapar."
+  tips: "Una cucharada de iru (semillas de néré fermentadas) le dará al guiso su sabor auténtico."
 pt:
   title: Efo riro
   blanch: "Escalde {o greens} com água fervente, passe por água fria e esprema bem."

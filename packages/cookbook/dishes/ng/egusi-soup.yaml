@@ -28,9 +28,9 @@ en:
   serve: "With pounded yam or eba."
 es:
   title: Sopa de egusi
-  boil: "Cuece {el meat} con {el water}, {el salt} y la mitad {del onion} {time} con tapa, hasta que se ablande. Guarda el caldo."
-  fry: "Tritura {el capsicum+hot} con el resto {del onion} y sofríe {time} en {el palm} a fuego medio. Añade la mitad del caldo."
-  curds: "Humedece {el egusi} hasta formar una masa espesa y échala a cucharadas. Tapa y cuece {time} sin remover, para que cuaje en grumos."
+  boil: "Pon {el meat} en una olla con {el water}, {el salt} y la mitad {del onion}. Tapa y cuece {time}, hasta que la carne esté tierna. Guarda el caldo."
+  fry: "Tritura {el capsicum+hot} con el resto {del onion} y sofríe este puré {time} en {el palm} a fuego medio. Añade la mitad del caldo."
+  curds: "Humedece {el egusi} hasta formar una masa espesa y échala a cucharadas en la salsa. Tapa y cuece {time} sin remover, para que cuaje en grumos."
   finish: "Agrega {el meat+shrimp+fish}, aligera con más caldo y cuece {time}. Incorpora {el spinach} y cocina {time2}."
   tips: "La masa debe sostenerse en la cuchara. Si queda muy húmeda, se disuelve en vez de cuajar."
   serve: "Con ñame machacado o eba."
@@ -38,8 +38,8 @@ pt:
   title: Sopa de egusi
   boil: "Cozinhe {o meat} com {o water}, {o salt} e metade {do onion} por {time}, com tampa, até amaciar. Guarde o caldo."
   fry: "Triture {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
-  curds: "Umedeça {o egusi} até formar uma pasta grossa e junte às colheradas. Tampe e cozinhe por {time} sem mexer, para firmar em grumos."
-  finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e cozinhe por mais {time2}."
+  curds: "Umedeça {o egusi} com um pouco de água até formar uma pasta grossa e junte-a à panela, às colheradas. Tampe e cozinhe por {time}, sem mexer, para que a pasta firme em pequenos grumos."
+  finish: "Acrescente mais um pouco de caldo, {o meat+shrimp+fish} e cozinhe por {time}. Junte {o spinach} e cozinhe por mais {time2}."
   tips: "A pasta deve ficar firme na colher. Se estiver mole, desfaz-se em vez de formar grumos."
   serve: "Com inhame pilado ou eba."
 fr:

@@ -15,9 +15,9 @@ en:
   serve: "With egusi or efo riro."
 es:
   title: Iyan (ñame machacado)
-  boil: "Cuece {el yam} en {el water} {time}, sin salar, hasta que se ablande del todo. Escurre y guarda algo de líquido."
-  pound: "Machaca en caliente en un mortero o procesador, añadiendo cucharadas del líquido, hasta lograr una masa lisa y elástica. Forma bolas con las manos mojadas."
-  tips: "Deshaz todos los grumos antes de añadir líquido: con la masa ya húmeda no desaparecen."
+  boil: "Cuece {el yam} en {el water} durante {time}, sin sal, hasta que {yam=esté} muy {yam=tierno}. {yam=Escúrrelo} y reserva un poco del agua de cocción."
+  pound: "Sin dejar que se enfríe, machaca {el yam} en un mortero o con un robot de cocina, añadiendo el agua reservada a cucharadas, hasta obtener una masa lisa y elástica. Forma bolas con las manos mojadas."
+  tips: "Deshaz todos los grumos antes de añadir agua: una vez que la masa está húmeda, ya no se pueden eliminar."
   serve: "Con egusi o efo riro."
 pt:
   title: Iyan (inhame pilado)

@@ -23,22 +23,22 @@ en:
   tips: "Fry in batches in a wide pan, so that nothing steams. Cool leftovers quickly and chill them: this dish spoils fast."
 es:
   title: Arroz frito nigeriano
-  cook: "Cuece {el rice} en {el stock} con {el curry+thyme+salt} {time}, con tapa, hasta que se seque. Extiende y deja orear {time2}."
+  cook: "Cuece {el rice} en {el stock} con {el curry+thyme+salt} durante {time}, con la olla tapada, hasta que absorba el líquido. Extiéndelo en una bandeja y déjalo reposar {time2} para que suelte el vapor."
   fry: "Fríe {el onion+liver} en {el oil} {time} a fuego fuerte[{?liver}, hasta que no quede nada rosado]. Añade {el veg+capsicum} y saltea {time2}."
   toss: "Incorpora {el rice} poco a poco y saltea {time}, hasta que esté caliente y suelto."
   tips: "Saltea por tandas en una sartén ancha. Enfría pronto las sobras y refrigéralas: este plato se estropea rápido."
 pt:
   title: Arroz frito nigeriano
-  cook: "Cozinhe {o rice} {no stock} com {o curry+thyme+salt} por {time}, com tampa, até secar. Espalhe e deixe sair o vapor por {time2}."
-  fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até não restar nada rosado]. Junte {o veg+capsicum} e salteie por {time2}."
+  cook: "Cozinhe {o rice} {no stock} com {o curry+thyme+salt} por {time}, com a panela tampada, até o líquido secar. Espalhe os grãos em uma travessa e deixe o vapor sair por {time2}."
+  fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até a carne perder todo o tom rosado]. Junte {o veg+capsicum} e salteie por {time2}."
   toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e bem solto."
   tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato pode azedar depressa."
 fr:
   title: Riz sauté nigérian
-  cook: "Cuisez {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à absorption. Étalez et laissez sécher {time2}."
-  fry: "Saisissez {le onion+liver} {time} dans {le oil} à feu vif[{?liver}, jusqu'à ce que les morceaux ne soient plus rosés]. Ajoutez {le veg+capsicum} et faites sauter {time2}."
+  cook: "Faites cuire {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à ce que le liquide soit absorbé. {rice=Étalez-le} et {rice=laissez-le} sécher {time2}."
+  fry: "Saisissez {le onion+liver} {time} dans {le oil} à feu vif[{?liver}, jusqu'à ce que {le liver} {liver|ne soit plus rosé|ne soit plus rosée|ne soient plus rosés|ne soient plus rosées}]. Ajoutez {le veg+capsicum} et faites sauter {time2}."
   toss: "Incorporez {le rice} peu à peu et faites sauter {time}, jusqu'à ce que les grains se détachent."
-  tips: "Faites sauter en plusieurs fois dans une grande poêle. Réfrigérez vite les restes : ce plat tourne rapidement."
+  tips: "Faites sauter {le rice} en plusieurs fois dans une grande poêle. Mettez vite les restes au réfrigérateur : ce plat se conserve mal."
 de:
   title: "Gebratener Reis auf nigerianische Art"
   cook: "{Den rice} {im stock} mit {dem curry+thyme+salt} zugedeckt {time} garen, bis die Flüssigkeit aufgesogen ist. Auf einem Blech ausbreiten und {time2} ausdampfen lassen."

@@ -27,9 +27,9 @@ en:
   tips: "The filling should be moist but fully cold, or it melts the dough and the seams open."
 es:
   title: Empanadas nigerianas
-  dough: "Aparta una cucharada {del flour}. Frota el resto con {el butter} y la mitad {del salt}, liga con {el cold} y refrigera {time2}."
-  filling: "Sofríe {el beef+onion} {time}, hasta que no quede nada rosado. Añade la cucharada reservada de {flour}, luego {el potato+carrot+curry+stock} con el resto {del salt}. Cuece {time2} y deja enfriar."
-  shape: "Estira la masa a {4 mm} y corta discos de {15 cm}. Rellena, dobla, sella con un tenedor y pincha."
+  dough: "Aparta una cucharada {del flour}. Mezcla el resto con {el butter} y la mitad {del salt}, usando la punta de los dedos. Añade {el cold}, une la masa y refrigérala {time2}."
+  filling: "Sofríe {el beef+onion} {time}, hasta que la carne pierda el color rosado. Añade la cucharada de {flour} reservada y, después, {el potato+carrot+curry+stock} con el resto {del salt}. Cuece {time2} y deja enfriar el relleno."
+  shape: "Estira la masa hasta que tenga {4 mm} de grosor y corta discos de {15 cm}. Rellénalos, dóblalos por la mitad, sella los bordes con un tenedor y pincha la superficie."
   bake: "Pinta las empanadas con {el egg} y hornéalas {time}, hasta que se doren ligeramente."
   tips: "El relleno debe estar jugoso pero bien frío, o ablandará la masa y se abrirán los bordes."
 pt:

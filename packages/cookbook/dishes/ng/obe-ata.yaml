@@ -24,18 +24,18 @@ en:
   tips: "If the sauce still tastes sour, it needs more frying. Half cover the pot, as it spits."
 es:
   title: Obe ata (guiso rojo nigeriano)
-  boil: "Cuece {el chicken} con {el curry+thyme+salt+water} {time}, con tapa. Mientras, tritura {el tomato+capsicum+hot+onion}."
-  brown: "Saca la carne, sécala y guarda el líquido. Dórala {time} en {el oil} y resérvala, dejando la grasa en la olla."
-  fry: "Vierte el puré con cuidado en el aceite y fríelo {time} a fuego medio, removiendo, hasta que oscurezca y suba el aceite."
-  finish: "Añade la carne y su líquido y cuece {time}, hasta que esté bien hecha."
-  tips: "Si la salsa sigue ácida, necesita freírse más. Tapa la olla a medias, porque salpica."
+  boil: "Cuece {el chicken} con {el curry+thyme+salt+water} durante {time} en una olla tapada. Mientras tanto, tritura {el tomato+capsicum+hot+onion} hasta obtener un puré."
+  brown: "Saca la carne y reserva el caldo. Seca la carne, dórala {time} en {el oil} y retírala, dejando la grasa en la olla."
+  fry: "Vierte el puré con cuidado en la olla y fríelo {time} a fuego medio, removiendo, hasta que se oscurezca y el aceite suba a la superficie."
+  finish: "Añade la carne y el caldo reservado y cuece {time}, hasta que la carne esté bien hecha."
+  tips: "Si la salsa sigue ácida, fríela un poco más. Tapa la olla a medias, porque salpica."
 pt:
   title: Obe ata (ensopado nigeriano)
   boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, triture {o tomato+capsicum+hot+onion}."
   brown: "Retire a carne, seque-a e guarde o líquido. Doure a carne {no oil} por {time} e reserve, deixando a gordura na panela."
-  fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir à superfície."
-  finish: "Junte a carne e o líquido e deixe por {time}, até cozinhar por completo."
-  tips: "Se o molho ainda estiver ácido, frite-o por mais tempo. Deixe a tampa entreaberta, porque salpica."
+  fry: "Despeje com cuidado os legumes triturados no óleo e refogue em fogo médio por {time}, mexendo, até o molho escurecer e o óleo subir à superfície."
+  finish: "Junte a carne e o líquido reservado e deixe no fogo por {time}, até a carne cozinhar por completo."
+  tips: "Se o molho ainda estiver ácido, refogue-o por mais tempo. Deixe a tampa entreaberta, porque ele espirra."
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."

@@ -22,13 +22,13 @@ en:
 es:
   title: "Sopa nigeriana de {okra}"
   base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."
-  cook: "Agrega {el okra+shrimp} y cuece {time} sin tapa, hasta que la sopa haga hilos y todo esté hecho.[ Incorpora {el spinach} al final.]"
-  tips: "Cuanto más fina piques la verdura, más ligada queda la sopa."
+  cook: "Agrega {el okra+shrimp} y cuece {time} sin tapa, hasta que todo esté hecho y la sopa quede espesa y algo gelatinosa.[ Incorpora {el spinach} al final.]"
+  tips: "Cuanto más pequeños sean los trozos de {okra.sg}, más espesa quedará la sopa."
 pt:
   title: Sopa de quiabo nigeriana
   base: "Refogue {o onion+hot} {no palm} por {time}. Junte {o stock+fish} e cozinhe por {time2}."
-  cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa fazer fios e tudo estar cozido.[ Misture {o spinach} no fim.]"
-  tips: "Quanto mais fino o corte, mais espessa fica a sopa."
+  cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa ficar viscosa e tudo estar cozido.[ No final, junte {o spinach} e mexa.]"
+  tips: "Quanto mais fino picar {o okra}, mais espessa fica a sopa."
 fr:
   title: Sauce gombo nigériane
   aka: [sauce gombo]

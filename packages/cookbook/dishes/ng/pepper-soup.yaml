@@ -31,10 +31,10 @@ es:
   tips: "Si las encuentras, usa ehuru y uda, las especias nigerianas tradicionales de esta sopa."
 pt:
   title: Sopa picante nigeriana
-  sweat: "Cozinhe {o meat+onion+salt} com tampa em fogo baixo por {time}, até soltar líquido."
-  simmer: "Junte {o water+ginger+garlic}, retire a espuma e cozinhe por {time}, até quase amaciar."
-  spice: "Soque {o peppercorn+nutmeg+allspice}, junte com {o hot} e cozinhe por {time}. A sopa deve ficar rala.[ Misture {o basil} fora do fogo.]"
-  tips: "Se puder, use ehuru e uda como especiarias."
+  sweat: "Cozinhe {o meat} com {o onion+salt} em uma panela tampada, em fogo baixo, por {time}, até a carne soltar líquido."
+  simmer: "Junte {o water+ginger+garlic}, deixe ferver e retire a espuma. Cozinhe por {time}, até a carne ficar quase macia."
+  spice: "Soque {o peppercorn+nutmeg+allspice} no pilão. Junte à panela essas especiarias e {o hot} e cozinhe por {time}. A sopa deve ficar rala.[ Fora do fogo, acrescente {o basil}.]"
+  tips: "Se encontrar, use ehuru e uda, as especiarias nigerianas tradicionais desta sopa."
 fr:
   title: Pépé soupe nigériane
   aka: [pépé soupe]

@@ -23,17 +23,17 @@ en:
   serve: "With sliced raw {onion.sg} and {tomato.sg}."
 es:
   title: Suya (brochetas nigerianas)
-  spice: "Muele {el peanut} a golpes cortos, {peanut=sécalo} con papel y {peanut=mézclalo} con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
-  coat: "Ensarta {el beef} en zigzag, pinta las brochetas con {el oil} y rebózalas en las especias. Refrigera {time}."
-  grill: "Ásalas {time} a la brasa o a la plancha, girándolas, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
-  tips: "Congela a medias la carne para cortarla muy fina y remoja los palitos de madera para que no se quemen."
+  spice: "Muele {el peanut} con pulsaciones cortas, {peanut=sécalo} con papel de cocina y {peanut=mézclalo} con {el cayenne+paprika+ginger+garlic+salt}. Reserva una cucharada de esta mezcla de especias."
+  coat: "Ensarta {el beef} en zigzag en unas brochetas, píntalas con {el oil} y rebózalas en las especias. Refrigéralas {time}."
+  grill: "Ásalas {time} a la brasa o a la plancha, girándolas, hasta que se tuesten los bordes. Espolvoréalas con las especias reservadas."
+  tips: "Congela ligeramente la carne para poder cortarla muy fina. Remoja los palitos de madera para que no se quemen."
   serve: "Con rodajas de {onion.sg} y {tomato.sg}."
 pt:
   title: Suya (espetos nigerianos)
-  spice: "Moa {o peanut} em impulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
-  coat: "Espete {o beef} em zigue-zague, pincele com {o oil} e passe no tempero. Leve à geladeira por {time}."
-  grill: "Asse na brasa ou na chapa por {time}, virando, até tostar as bordas. Polvilhe o tempero reservado."
-  tips: "Deixe a carne meio congelada para a cortar em fatias bem finas e molhe os espetos de madeira para não queimarem."
+  spice: "Triture {o peanut} no processador, no modo pulsar, e tire o excesso de gordura com papel absorvente. Misture com {o cayenne+paprika+ginger+garlic+salt}. Reserve uma colherada desse tempero."
+  coat: "Enfie as fatias {do beef} em espetos, em zigue-zague, pincele-as com {o oil} e passe-as no tempero. Leve à geladeira por {time}."
+  grill: "Asse os espetos na brasa ou na chapa por {time}, virando-os, até as bordas da carne tostarem. Polvilhe com o tempero reservado."
+  tips: "Congele ligeiramente a carne para conseguir cortá-la em fatias bem finas. Deixe os espetos de madeira de molho em água, para não queimarem."
   serve: "Com rodelas de {onion.sg} e {tomato.sg}."
 fr:
   title: Suya (brochettes nigérianes)

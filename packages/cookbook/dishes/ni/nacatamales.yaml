@@ -44,11 +44,11 @@ pt:
   tips: "Espere um pouco antes de abrir, para a massa firmar."
 fr:
   title: "Nacatamales"
-  marinate: "Frottez {le pork} avec {le achiote+salt}, plus la moitié du jus {du orange}. Laissez mariner {time} au frais."
-  dough: "Faites épaissir {le masa+stock+lard} avec le reste du jus {time} à feu moyen, en remuant."
-  wrap: "Assouplissez {le leaf} sur une flamme. Déposez de la pâte sur chaque feuille, puis de la viande avec {le rice+potato+tomato+onion+mint}. Pliez, doublez d'aluminium et ficelez."
+  marinate: "Frottez {le pork} avec {le achiote+salt}, puis arrosez la viande de la moitié du jus {du orange}. Laissez mariner {time} au frais."
+  dough: "Mélangez {le masa+stock+lard} avec le reste du jus, puis faites épaissir cette pâte {time} à feu moyen, en remuant."
+  wrap: "Assouplissez {le leaf} au-dessus d'une flamme. Déposez de la pâte sur chaque feuille, puis de la viande avec {le rice+potato+tomato+onion+mint}. Repliez les feuilles, enveloppez chaque paquet de papier d'aluminium et ficelez-le."
   boil: "Empilez les paquets sur une grille dans une marmite, versez de l'eau bouillante à mi-hauteur et laissez frémir {time} à couvert, en rajoutant de l'eau au besoin, jusqu'à ce que la viande soit cuite à cœur."
-  tips: "Patientez un peu avant d'ouvrir : la pâte se raffermit."
+  tips: "Patientez un peu avant d'ouvrir les paquets, le temps que la pâte se raffermisse."
 de:
   title: "Nacatamales"
   marinate: "{Den pork} mit {achiote+salt} sowie der Hälfte des Safts {vom orange} einreiben. {time} kühlen."

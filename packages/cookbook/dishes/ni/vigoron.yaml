@@ -27,8 +27,8 @@ es:
 pt:
   title: "Vigorón"
   slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe descansar por {time}."
-  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e, por cima, ponha a salada com o tempero."
-  tips: "Monte só no último momento, para tudo continuar crocante."
+  plate: "Tire a fibra central {do cassava} e distribua os pedaços nos pratos. Cubra com {o crackling} e, por cima, ponha a salada com o seu molho."
+  tips: "Monte os pratos só na hora de servir, para que tudo continue crocante."
 fr:
   title: "Vigorón"
   slaw: "Mélangez {le cabbage+tomato+onion+chilli} avec {le vinegar+salt} et laissez reposer {time}."

@@ -27,8 +27,8 @@ es:
   serve: "Con {mustard} y {gherkin.pl}."
 pt:
   title: Stamppot holandês
-  boil: "Ponha {o potato} em uma panela grande com água só até cobrir, junte {o salt} e ponha por cima {o kale}[ e {o sausage}]. Tampe e cozinhe por {time}, até amaciar."
-  mash: "Escorra[, separe {o sausage}] e amasse grosseiramente com {o milk+butter+vinegar+pepper}.[ Sirva com {o sausage} em rodelas.]"
+  boil: "Ponha {o potato} em uma panela grande, com água apenas suficiente para cobrir, e junte {o salt}. Disponha por cima {o kale}[ e {o sausage}]. Tampe e cozinhe por {time}, até os legumes ficarem macios."
+  mash: "Escorra[, retire {o sausage}] e amasse grosseiramente os legumes com {o milk+butter+vinegar+pepper}.[ Sirva com {o sausage} em rodelas.]"
   serve: "Com {mustard} e {gherkin.pl}."
 fr:
   title: Stamppot hollandais

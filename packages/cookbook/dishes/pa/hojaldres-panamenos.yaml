@@ -21,13 +21,13 @@ en:
 es:
   title: "Hojaldras panameñas"
   knead: "Amasa {el flour+powder+sugar+salt+water+fat} {time}, hasta tener una masa suave. Forma bolas pequeñas, tapa y deja reposar {time2}."
-  fry: "Estira cada una con las manos hasta dejarla fina y haz un corte en el centro. Fríelas de una en una, dándoles la vuelta una vez, hasta que se inflen y se doren."
-  tips: "Si la masa se encoge, déjala reposar más."
+  fry: "Estira cada bola con las manos hasta dejarla fina y hazle un corte en el centro. Fríe las hojaldras de una en una, dándoles la vuelta una vez, hasta que se inflen y se doren."
+  tips: "Si la masa se encoge al estirarla, déjala reposar un poco más."
 pt:
   title: "Hojaldras do Panamá"
   knead: "Sove {o flour+powder+sugar+salt+water+fat} por {time}, até a massa ficar macia. Divida em bolinhas, cubra e deixe descansar por {time2}."
-  fry: "Estique cada uma com as mãos até ficar fina e faça um corte no meio. Frite uma a uma, virando, até formar bolhas e dourar."
-  tips: "Se a massa encolher, deixe-a descansar mais."
+  fry: "Estique cada bolinha com as mãos, até obter um disco fino, e faça um corte no meio. Frite os discos um a um, virando-os, até formarem bolhas e dourarem."
+  tips: "Se a massa encolher ao ser esticada, deixe-a descansar mais um pouco."
 fr:
   title: "Hojaldras du Panama"
   knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."

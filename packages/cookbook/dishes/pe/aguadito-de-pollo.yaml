@@ -26,10 +26,10 @@ en:
   tips: "It thickens as it stands: loosen with hot water."
 es:
   title: "Aguadito de pollo"
-  brown: "Tritura {el cilantro} con un poco {del water}. Dora {el chicken} en {el oil} {time}, añade {el onion+garlic+amarillo} y sofríe {time2}, con el licuado verde al final."
+  brown: "Tritura {el cilantro} con un poco {del water}. Dora {el chicken} en {el oil} {time}, añade {el onion+garlic+amarillo} y sofríe {time2}. Al final, incorpora {el cilantro} {cilantro=triturado}."
   simmer: "Agrega el resto del agua y {el salt} y cocina {time} a fuego suave."
   finish: "Añade {el rice+potato+carrot+pea} y cocina {time}, hasta que todo esté tierno y la carne bien cocida."
-  tips: "Espesa al reposar: aligéralo con agua caliente."
+  tips: "El aguadito espesa al reposar; si hace falta, aligéralo con agua caliente."
 pt:
   title: "Aguadito (canja verde peruana)"
   brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, adicione {o onion+garlic+amarillo} e refogue por {time2}, juntando o purê verde no fim."

@@ -22,9 +22,9 @@ en:
   serve: "With browned slices of {potato.sg} and {corn-cob}."
 es:
   title: Anticuchos
-  marinate: "Mezcla {el panca+vinegar+garlic+cumin+oregano+oil+salt} y aparta un cuarto. Corta {el heart} en trozos de {4 cm} y {1 cm} de grosor, y refrigera {time} en el resto del adobo."
-  thread: "Ensarta tres o cuatro trozos, bien extendidos, en cada palito remojado."
-  grill: "Asa los anticuchos a fuego muy fuerte {time} por lado, pintándolos con el adobo reservado, hasta que se tuesten los bordes sin secarse."
+  marinate: "Mezcla {el panca+vinegar+garlic+cumin+oregano+oil+salt} y reserva una cuarta parte de este adobo. Corta {el heart} en trozos de {4 cm} de lado y {1 cm} de grosor, mézclalos con el resto del adobo y refrigéralos {time}."
+  thread: "Ensarta tres o cuatro trozos de carne, bien extendidos, en cada palito previamente remojado en agua."
+  grill: "Asa los anticuchos a fuego muy fuerte {time} por lado, untándolos con el adobo reservado, hasta que estén tostados por los bordes, pero aún jugosos."
   serve: "Con rodajas doradas de {potato.sg} y {corn-cob}."
 pt:
   title: Anticuchos

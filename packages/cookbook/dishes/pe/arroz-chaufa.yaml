@@ -26,10 +26,10 @@ en:
 es:
   title: Arroz chaufa
   aka: [arroz frito peruano]
-  first: "Calienta {el oil} en un wok.[ Cuaja {el egg} en una capa fina, {egg=retíralo} y {egg=pícalo}.] Saltea {el chicken} {time2} a fuego fuerte, hasta que todo esté dorado y bien cocido."
+  first: "Calienta {el oil} en un wok.[ Cuaja {el egg} en una capa fina, {egg=retíralo} y {egg=pícalo}.] Saltea {el chicken} {time2} a fuego fuerte, hasta que {chicken=esté dorado} y bien {chicken=cocido}."
   fry: "Agrega {el ginger+garlic+bell} y, tras {time}, {el rice}. Saltea {time2}, deshaciendo los grumos, hasta que esté muy caliente."
   finish: "Vierte {el soy-sauce} por el borde del wok y mezcla con {el egg+scallion+sesame-oil}."
-  tips: "Deja que el grano toque el metal caliente entre vuelta y vuelta: así sabe a chifa."
+  tips: "Deja que el arroz se tueste un poco contra el wok antes de volver a moverlo: así tendrá el sabor ahumado de los chifas peruanos."
 pt:
   title: Arroz chaufa
   first: "Aqueça {o oil} em uma wok.[ Frite {o egg} como uma omelete fina, retire e pique.] Salteie {o chicken} em fogo alto por {time2}, até dourar e cozinhar por completo."
@@ -39,10 +39,10 @@ pt:
 fr:
   title: Arroz chaufa
   aka: [riz sauté péruvien]
-  first: "Chauffez {le oil} dans un wok.[ Faites prendre {le egg} en couche fine, retirez et hachez.] Saisissez {le chicken} {time2} à feu vif, jusqu'à cuisson à cœur."
-  fry: "Ajoutez {le ginger+garlic+bell} puis, après {time}, {le rice}. Faites sauter {time2} en égrainant, jusqu'à ce que tout soit brûlant."
-  finish: "Versez {le soy-sauce} le long de la paroi et mélangez avec {le egg+scallion+sesame-oil}."
-  tips: "Laissez les grains griller un instant contre le métal, pour le goût fumé."
+  first: "Chauffez {le oil} dans un wok.[ Faites-y cuire {le egg} en une fine omelette, retirez-la et hachez-la.] Saisissez {le chicken} {time2} à feu vif, jusqu'à cuisson complète."
+  fry: "Ajoutez {le ginger+garlic+bell}, faites revenir {time}, puis ajoutez {le rice}. Faites sauter {time2} en séparant bien les grains, jusqu'à ce que tout soit très chaud."
+  finish: "Versez {le soy-sauce} le long de la paroi du wok, puis incorporez {le egg+scallion+sesame-oil}."
+  tips: "Laissez {le rice} griller un instant contre la paroi du wok : il prendra un léger goût fumé."
 de:
   title: Arroz chaufa
   aka: [peruanischer Bratreis]

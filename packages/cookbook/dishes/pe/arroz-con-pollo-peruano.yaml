@@ -29,10 +29,10 @@ en:
 es:
   title: Arroz con pollo peruano
   aka: [arroz verde con pollo]
-  brown: "Sazona {el chicken} con la mitad {del salt}, {chicken=dóralo} en {el oil} {time} y {chicken=retíralo}. Licúa {el cilantro} con un poco {del water}."
-  base: "Haz un aderezo en la misma olla con {el onion+garlic+paste} durante {time}. Agrega lo licuado y deja que oscurezca."
-  simmer: "Devuelve las presas con el resto del agua y de la sal.[ Vierte {el beer}.] Tapa, cocina {time}, hasta que estén bien cocidas, y sácalas."
-  steam: "Agrega {el rice+carrot+pea+bell}; el líquido apenas debe cubrirlo todo. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."
+  brown: "Sazona {el chicken} con la mitad {del salt}, {chicken=dóralo} {time} en una olla con {el oil} y {chicken=retíralo}. Tritura {el cilantro} con un poco {del water}."
+  base: "En la misma olla, sofríe {el onion+garlic+paste} durante {time}. Agrega {el cilantro} y cocina hasta que el sofrito se oscurezca."
+  simmer: "Vuelve a poner {el chicken} en la olla y añade el resto del agua y de la sal.[ Vierte {el beer}.] Tapa y cocina {time}, hasta que la carne esté bien cocida; después, retírala."
+  steam: "Agrega {el rice+carrot+pea+bell}; el líquido apenas debe cubrirlo todo. Tapa y cocina {time} a fuego bajo. Pon {el chicken} encima y deja reposar {time2}."
   serve: "Con sarza criolla."
 pt:
   title: "Arroz com frango à peruana"

@@ -25,7 +25,7 @@ en:
   tips: "Leave some of the golden fat: it carries the flavour."
 es:
   title: "Caldo de gallina peruano"
-  simmer: "Lleva a ebullición {el hen+water} y espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, a medio tapar, hasta que la carne esté tierna y bien cocida. Retira los aromáticos."
+  simmer: "Pon {el hen} en una olla con {el water}, lleva a ebullición y retira la espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, con la olla medio tapada, hasta que la carne esté tierna y bien cocida. Retira {el celery+ginger}."
   cook: "Agrega {el potato} y cocina {time}; añade {el pasta} y cocina {time2} más."
   finish: "Sirve en platos hondos, con un trozo de carne en cada uno[, y acompaña con {el egg+onion+lime}]."
   tips: "No quites toda la grasa dorada: ahí está el sabor."

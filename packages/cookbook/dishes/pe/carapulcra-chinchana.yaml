@@ -28,7 +28,7 @@ es:
   brown: "Dora bien {el pork} en {el oil} {time}. Añade {el onion+garlic+panca+cumin+clove} y sofríe {time2} a fuego medio."
   simmer: "Agrega {el stock}, tapa y cocina {time} a fuego suave."
   add: "Añade {el potato} y cocina {time}, hasta que la carne esté tierna y bien cocida. Muele {el peanut}, {peanut=incorpóralo} al guiso y cocina {time2}, raspando el fondo. Ajusta de {salt}."
-  tips: "Así se hace en Chincha, con {potato.pl} frescas; en la capital se usan secas."
+  tips: "En Chincha, la carapulcra se prepara con {potato.pl} frescas; en la capital se usan secas."
   serve: "Con {rice}."
 pt:
   title: "Carapulcra"

@@ -30,7 +30,7 @@ pt:
   serve: "Com {sweet-potato.sg} cozida."
 fr:
   title: Ceviche de champignons
-  blanch: "Blanchissez {le mushroom} {time}, rafraîchissez et séchez bien. Rincez {le onion}."
+  blanch: "Faites blanchir {le mushroom} {time}, passez-les sous l'eau froide et séchez-les bien. Rincez {le onion}."
   marinate: "Mélangez {le mushroom+celery+chilli+ginger+salt} avec le jus {du lime} et réfrigérez {time}. Ajoutez {le onion+cilantro} et servez frais."
   serve: "Avec {du sweet-potato.pl} à l'eau."
 de:

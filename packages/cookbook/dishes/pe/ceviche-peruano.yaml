@@ -24,10 +24,10 @@ en:
 es:
   title: Ceviche peruano
   aka: [cebiche de pescado, cebiche peruano, ceviche de corvina]
-  rinse: "Enjuaga {el onion} con agua muy fría y escurre bien."
+  rinse: "Enjuaga {el onion} con agua muy fría y {onion=escúrrelo} bien."
   season: "En un recipiente frío, mezcla {el fish} con {el salt+chilli+garlic} y deja reposar {time}."
-  cure: "Exprime encima {el lime} sin apretar a fondo, para que el zumo no amargue. Remueve {time}, hasta que los bordes se pongan blancos, agrega {el onion+cilantro} y sirve enseguida."
-  tips: "El pescado queda crudo: debe ser apto para ello y haberse congelado antes. No lo sirvas a niños pequeños, embarazadas ni personas delicadas de salud."
+  cure: "Exprime encima {el lime} sin apretar a fondo, para que el zumo no amargue. Remueve {time}, hasta que los bordes del pescado se pongan blancos, agrega {el onion+cilantro} y sirve enseguida."
+  tips: "El pescado queda crudo, así que debe ser apto para comerse sin cocinar y haberse congelado antes. No lo sirvas a niños pequeños, embarazadas ni personas delicadas de salud."
   serve: "Hierve {sweet-potato.sg} y {corn-cob.sg} para acompañar."
 pt:
   title: Ceviche peruano
@@ -40,9 +40,9 @@ pt:
 fr:
   title: Ceviche péruvien
   aka: [ceviche de poisson]
-  rinse: "Rincez {le onion} à l'eau très froide et égouttez."
+  rinse: "Rincez {le onion} à l'eau très froide et {onion=égouttez-le}."
   season: "Dans un saladier froid, mélangez {le fish} avec {le salt+chilli+garlic} et attendez {time}."
-  cure: "Pressez {le lime} par-dessus sans forcer, pour éviter l'amertume. Remuez {time}, jusqu'à ce que les bords blanchissent, ajoutez {le onion+cilantro} et servez aussitôt."
+  cure: "Pressez {le lime} par-dessus sans forcer, pour éviter l'amertume. Remuez {time}, jusqu'à ce que les bords des morceaux de poisson blanchissent. Ajoutez {le onion+cilantro}, puis servez aussitôt."
   tips: "Le poisson reste cru : choisissez-le de qualité sashimi et préalablement congelé. À éviter pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
   serve: "Avec {du sweet-potato} et {du corn-cob}, cuits à l'eau."
 de:

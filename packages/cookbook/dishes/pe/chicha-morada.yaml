@@ -21,9 +21,9 @@ en:
   tips: "Put the bare cobs in too: they hold most of the colour."
 es:
   title: "Chicha morada"
-  boil: "Lava y trocea {el pineapple} con su cáscara. Hierve con {el corn+cinnamon+clove+water}, más la mitad {del apple}, durante {time}, hasta que los granos se abran. Cuela, endulza con {el sugar} y deja enfriar."
+  boil: "Lava {el pineapple} y {pineapple=córtalo} en trozos, sin pelar. {pineapple=Ponlo} en una olla con {el corn+cinnamon+clove+water}. Añade la mitad {del apple} y hierve {time}, hasta que los granos se abran. Cuela la chicha, endúlzala con {el sugar} y déjala enfriar."
   finish: "Añade el zumo {del lime}. Pica en cubitos el resto {del apple} y repártelo en los vasos."
-  tips: "Hierve también el corazón de las mazorcas, la coronta: da casi todo el color."
+  tips: "Hierve también la coronta, es decir, el corazón de la mazorca: es lo que aporta casi todo el color."
 pt:
   title: "Chicha morada"
   boil: "Lave e pique {o pineapple} com casca. Junte metade {do apple} e ferva com {o corn+cinnamon+clove+water} por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."

@@ -30,11 +30,11 @@ en:
   tips: "If you have the heads and shells, simmer them in the stock first for a deeper flavour."
 es:
   title: Chupe de camarones
-  base: "Haz un aderezo con {el onion+garlic+panca+oregano} en {el oil}, {time} a fuego bajo."
+  base: "Sofríe {el onion+garlic+panca+oregano} en {el oil} durante {time} a fuego bajo."
   simmer: "Agrega {el stock+potato+rice+corn} y cocina {time}, hasta que todo esté tierno."
-  poach: "Añade {el shrimp+pea}.[ Casca dentro {el egg}, dejando espacio.] Cocina {time} sin mover, hasta que todo esté cocido."
+  poach: "Añade {el shrimp+pea}.[ Casca {el egg} sobre la sopa, dejando espacio entre uno y otro.] Cocina {time} sin remover, hasta que todo esté cocido."
   finish: "Incorpora {el milk+cheese}, calienta sin que hierva y ajusta de {salt}."
-  tips: "Hierve antes las cabezas y las cáscaras en el caldo para darle más sabor."
+  tips: "Para darle más sabor al caldo, hierve antes en él las cabezas y las cáscaras {del shrimp}."
 pt:
   title: Chupe de camarones
   aka: [chupe de camarão]

@@ -32,9 +32,9 @@ pt:
 fr:
   title: "Crema volteada (flan péruvien)"
   caramel: "Faites fondre {le sugar} à feu moyen jusqu'à obtenir un caramel ambré et nappez-en un moule de {pan 20}."
-  mix: "Mélangez {le egg+condensed+evaporated+vanilla} sans faire mousser et filtrez dans le moule."
+  mix: "Mélangez {le egg+condensed+evaporated+vanilla} sans faire mousser, puis versez la préparation dans le moule à travers une passoire fine."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit juste pris. Laissez refroidir {time2}."
-  turn: "Pour servir, passez une lame sur le pourtour et retournez sur un plat creux."
+  turn: "Pour servir, passez une lame sur le pourtour du moule et retournez le flan sur un plat creux."
 de:
   title: "Crema volteada (peruanischer Flan)"
   caramel: "{Den sugar} bei mittlerer Hitze bernsteinfarben schmelzen und eine Form ({pan 20}) damit ausschwenken."

@@ -28,9 +28,9 @@ en:
   serve: "With {rice}."
 es:
   title: "Estofado de pollo peruano"
-  brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto y retira."
+  brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto y {chicken=retíralo}."
   fry: "Sofríe {el onion+garlic+panca}, añade {el tomato+bay+mushroom} y cocina hasta que el aderezo espese."
-  simmer: "Devuelve la carne a la olla con {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que esté bien cocida[, con {el pea} al final]."
+  simmer: "Devuelve el pollo a la olla y agrega {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida.[ Añade {el pea} en los últimos minutos.]"
   tips: "Aplasta un trozo de {potato.sg} en el jugo para espesarlo."
   serve: "Con {rice}."
 pt:

@@ -24,15 +24,15 @@ en:
   tips: "The fish stays raw: buy it fit for eating raw and previously frozen."
 es:
   title: Leche de tigre
-  blend: "Tritura unos segundos la cuarta parte {del fish} con {el lime+stock+celery+garlic+ginger+salt} y cuela."
-  mix: "Añade el resto {del fish} y luego {el onion+chilli+cilantro}. Enfría {time} y sirve en copas, con cuchara."
-  tips: "El pescado queda crudo: cómpralo apto para comer así y previamente congelado."
+  blend: "Tritura unos segundos la cuarta parte {del fish} con {el lime+stock+celery+garlic+ginger+salt}. Cuela el líquido."
+  mix: "Añade el resto {del fish} y luego {el onion+chilli+cilantro}. Refrigera {time} y sirve en copas, con una cuchara."
+  tips: "El pescado no se cocina, así que debe ser apto para consumir en crudo y haberse congelado previamente."
 pt:
   title: Leche de tigre
   aka: [leite de tigre]
   blend: "Triture rapidamente um quarto {do fish} com {o lime+stock+celery+garlic+ginger+salt} e coe."
-  mix: "Junte o resto {do fish} e depois {o onion+chilli+cilantro}. Leve à geladeira por {time} e sirva em copos, com colher."
-  tips: "O peixe fica cru: compre-o próprio para isso e previamente congelado."
+  mix: "Junte ao líquido coado o restante {do fish} e depois {o onion+chilli+cilantro}. Leve à geladeira por {time} e sirva em copos, para comer de colher."
+  tips: "Como o peixe não vai ao fogo, compre um que seja próprio para consumo cru e que tenha sido previamente congelado."
 fr:
   title: Leche de tigre
   aka: [lait de tigre]

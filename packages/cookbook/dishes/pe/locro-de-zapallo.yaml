@@ -39,9 +39,9 @@ pt:
   serve: "Com {rice}."
 fr:
   title: Locro de zapallo
-  base: "Faites fondre {le onion+garlic+paste} dans {le oil} {time}."
+  base: "Faites revenir {le onion+garlic+paste} {time} dans {le oil}."
   stew: "Ajoutez {le pumpkin+potato+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que vous puissiez écraser {le pumpkin} à la cuillère."
-  finish: "Écrasez grossièrement, ajoutez {le corn+pea+huacatay} et cuisez {time} en remuant.[ Hors du feu, incorporez {le milk+cheese}.]"
+  finish: "Écrasez grossièrement les légumes, ajoutez {le corn+pea+huacatay}, puis faites cuire {time} en remuant.[ Hors du feu, incorporez {le milk+cheese}.]"
   serve: "Avec {du rice}."
 de:
   title: Locro de zapallo

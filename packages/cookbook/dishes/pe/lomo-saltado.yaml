@@ -29,9 +29,9 @@ es:
   title: Lomo saltado
   aka: [lomito saltado]
   crisp: "Hornea {el fries} {time}, hasta que {fries=esté crujiente}."
-  sear: "Mientras tanto, sazona {el beef} con {pepper}. Calienta {el oil} en un wok hasta que humee, sella la carne en tandas pequeñas de {time} y retírala."
-  toss: "Saltea {el onion+chilli+garlic} {time}. Agrega {el tomato+vinegar+soy-sauce}, devuelve la carne con su jugo y saltea {time2} más. Fuera del fuego, mezcla con {el fries+cilantro}."
-  tips: "No llenes el wok: el sabor ahumado sale del fuego muy fuerte."
+  sear: "Mientras tanto, sazona {el beef} con {pepper}. Calienta {el oil} en un wok hasta que humee, sella la carne en tandas pequeñas durante {time} y retírala."
+  toss: "Saltea {el onion+chilli+garlic} {time}. Agrega {el tomato+vinegar+soy-sauce}, vuelve a poner la carne con su jugo en el wok y saltea {time2} más. Fuera del fuego, incorpora {el fries+cilantro}."
+  tips: "No llenes demasiado el wok: el sabor ahumado solo se consigue salteando a fuego muy fuerte."
   serve: "Con {rice}."
 pt:
   title: Lomo saltado

@@ -38,9 +38,9 @@ pt:
 fr:
   title: "Mazamorra morada"
   boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à ce que le liquide soit d'un violet profond, puis filtrez."
-  fruit: "Coupez la chair en dés et cuisez-la {time} dans le liquide avec {le apple+prune+sugar}."
-  thicken: "Délayez {le starch} à l'eau froide, versez et remuez {time}, jusqu'à épaississement. Ajoutez le jus {du lime} et servez tiède ou froid."
-  tips: "Au Pérou, on la lie à la fécule {de sweet-potato.sg} : prenez-en si vous en trouvez."
+  fruit: "Coupez la chair {du pineapple} en dés et faites-la cuire {time} dans le jus filtré avec {le apple+prune+sugar}."
+  thicken: "Délayez {le starch} dans un peu d'eau froide, {starch=versez-le} dans la casserole et remuez {time}, jusqu'à épaississement. Ajoutez le jus {du lime} et servez tiède ou froid."
+  tips: "Au Pérou, on lie ce dessert à la fécule {de sweet-potato.sg} : utilisez-en si vous en trouvez."
 de:
   title: "Mazamorra morada"
   boil: "{Den pineapple} waschen und schälen. Die Schale mit {dem corn+cinnamon+clove+water} {time} kochen, bis der Sud tiefviolett ist, dann abseihen."

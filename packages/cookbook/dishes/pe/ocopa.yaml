@@ -26,9 +26,9 @@ en:
 es:
   title: "Ocopa arequipeña"
   fry: "Dora {el aji+onion+garlic} en {el oil} {time} a fuego medio. Añade {el huacatay} fuera del fuego."
-  blend: "Tritura con {el peanut+cheese+milk+cracker} hasta tener una crema espesa y ajusta de {salt}."
+  blend: "Tritura el sofrito con {el peanut+cheese+milk+cracker} hasta obtener una crema espesa y ajusta de {salt}."
   plate: "Pela {el potato}, {potato=córtalo} en rodajas y cúbrelas con la salsa[; decora con {el olive}]."
-  tips: "Usa solo las hojas de la hierba: los tallos amargan."
+  tips: "Usa solo las hojas {del huacatay}, porque los tallos amargan."
 pt:
   title: "Ocopa"
   fry: "Doure {o aji+onion+garlic} {no oil} por {time} em fogo médio. Junte {o huacatay} fora do fogo."

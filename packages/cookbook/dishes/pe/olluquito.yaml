@@ -36,7 +36,7 @@ fr:
   title: "Olluquito"
   fry: "Chauffez {le oil}[ et faites dorer {le beef}]. Ajoutez {le onion+garlic+panca+cumin} et faites revenir {time} à feu moyen."
   simmer: "Rincez {le ulluco} et {ulluco=ajoutez-le} avec {le salt} et un filet d'eau. Couvrez et cuisez {time} à feu doux, jusqu'à ce que tout soit tendre.[ Incorporez {le parsley}.]"
-  tips: "Mouillez peu : les tubercules rendent beaucoup d'eau."
+  tips: "Ajoutez très peu d'eau : les tubercules en rendent beaucoup à la cuisson."
   serve: "Avec {du rice}."
 de:
   title: "Olluquito"

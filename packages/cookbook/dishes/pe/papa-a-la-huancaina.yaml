@@ -24,9 +24,9 @@ en:
   tips: "For a milder sauce, scrape out every white vein along with the seeds."
 es:
   title: Papa a la huancaína
-  blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa con {el cheese+milk+cracker} hasta tener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
+  blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa este sofrito con {el cheese+milk+cracker} hasta obtener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
   plate: "Deja entibiar {el potato}, {potato=córtalo} en rodajas gruesas y repártelas en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Corta {el egg} en cuartos.][ Decora con {el egg+olive}.]"
-  tips: "Para que pique menos, quita bien las venas junto con las semillas."
+  tips: "Para que la salsa pique menos, quita bien las venas y las semillas {del aji}."
 pt:
   title: Papa a la huancaína
   aka: [batata à huancaína]

@@ -27,8 +27,8 @@ en:
 es:
   title: Papa rellena
   filling: "Sofríe {el onion+garlic+panca} en {el fat} {time}. Agrega {el beef} y la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Añade {el raisin+olive}.]"
-  shape: "Pela y prensa {el potato}, deja enfriar y amasa con el resto de la sal. Aplana porciones en la palma, rellena, cierra en forma de óvalo y pasa por {el flour}."
-  fry: "Calienta {2 cm} de {oil} a fuego medio-alto. Fríe las piezas de dos en dos {time}, girándolas con cuidado, hasta que se forme una costra dorada."
+  shape: "Pela {el potato}, haz un puré, déjalo enfriar y amásalo con el resto de la sal. Aplana cada porción en la palma de la mano, pon relleno en el centro, ciérrala dándole forma ovalada y pásala por {el flour}."
+  fry: "Calienta {2 cm} de {oil} a fuego medio-alto. Fríe {el potato.pl} rellenas de dos en dos durante {time}, dándoles la vuelta con cuidado, hasta que se forme una costra dorada."
   tips: "Ármalas justo antes de freírlas: la masa se ablanda con la espera."
 pt:
   title: Papa rellena
@@ -39,10 +39,10 @@ pt:
   tips: "Modele os bolinhos só na hora de fritar, pois a massa amolece com o tempo."
 fr:
   title: Papa rellena
-  filling: "Faites fondre {le onion+garlic+panca} dans {le fat} {time}. Ajoutez {le beef} et la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le raisin+olive}.]"
-  shape: "Pelez et écrasez {le potato}, laissez refroidir et pétrissez avec le reste du sel. Aplatissez des portions dans la main, garnissez, refermez en ovales et roulez dans {le flour}."
+  filling: "Faites revenir {le onion+garlic+panca} {time} dans {le fat}. Ajoutez {le beef} et la moitié {du salt}, puis faites revenir {time2}, jusqu'à ce que la farce soit cuite à cœur.[ Incorporez {le raisin+olive}.]"
+  shape: "Pelez et écrasez {le potato}. Laissez refroidir la purée, puis pétrissez-la avec le reste du sel. Aplatissez-en des portions dans le creux de la main, garnissez-les de farce et refermez-les en croquettes ovales. Roulez celles-ci dans {le flour}."
   fry: "Chauffez {2 cm} {de oil} à feu assez vif. Faites dorer les croquettes deux par deux pendant {time}, en les retournant délicatement."
-  tips: "Façonnez au dernier moment : la purée ramollit en attendant."
+  tips: "Façonnez les croquettes au dernier moment : la purée ramollit si elle attend."
 de:
   title: Papa rellena
   filling: "{Den onion+garlic+panca} {im fat} {time} dünsten. {Den beef} mit der Hälfte {vom salt} {time2} mitbraten, bis alles durchgegart ist.[ {Den raisin+olive} untermischen.]"

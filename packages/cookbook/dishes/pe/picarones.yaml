@@ -28,10 +28,10 @@ en:
 es:
   title: Picarones
   boil: "Hierve {el pumpkin+sweet+aniseed} {time}, hasta que todo esté blando. Escurre, guarda el líquido, haz un puré y deja entibiar."
-  dough: "Agrega {el yeast+flour+salt} y bate a mano, con el líquido tibio necesario para obtener una masa pegajosa y elástica."
+  dough: "Agrega {el yeast+flour+salt} al puré y bate a mano, añadiendo poco a poco el líquido de cocción tibio, hasta obtener una masa pegajosa y elástica."
   syrup: "Hierve {el panela+stick+clove} en {el water} {time}, hasta tener un almíbar espeso, y cuela."
   fry: "Con los dedos húmedos, toma un poco de masa, abre un hueco con el pulgar y suéltala con cuidado en el aceite. Dora los picarones {time} por lado y sírvelos con el almíbar."
-  tips: "Gira un palito dentro del hueco para que no se cierre."
+  tips: "Mientras se fríe cada picarón, haz girar un palito dentro del hueco para que no se cierre."
 pt:
   title: Picarones
   boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até os legumes ficarem macios. Escorra, guardando a água do cozimento, amasse os legumes e deixe amornar."

@@ -29,9 +29,9 @@ en:
 es:
   title: Pollo a la brasa
   aka: [pollo a la brasa peruano]
-  marinate: "Licúa {el panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Unta {el chicken} por fuera, por dentro y bajo la piel, y refrigera {time}."
-  roast: "Hornea {time} en una rejilla sobre una bandeja con agua; a media cocción, da la vuelta al ave y báñala con su jugo. Está lista cuando la piel está oscura y el jugo del muslo sale transparente."
-  rest: "Déjala reposar {time} y córtala en cuartos."
+  marinate: "Tritura {el panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Unta {el chicken} con este adobo por fuera, por dentro y bajo la piel, y {chicken=refrigéralo} {time}."
+  roast: "Hornea {el chicken} {time} en una rejilla colocada sobre una bandeja con agua; a media cocción, dale la vuelta y {chicken=báñalo} con su jugo. Estará {chicken=listo} cuando la piel esté bien tostada y el jugo del muslo salga transparente."
+  rest: "{chicken=Déjalo} reposar {time} y {chicken=córtalo} en cuartos."
   tips: "Si la piel se oscurece muy rápido, cúbrela con papel de aluminio."
   serve: "Con {potato.pl} fritas y ensalada."
 pt:
@@ -45,9 +45,9 @@ pt:
 fr:
   title: Pollo a la brasa
   aka: [poulet rôti péruvien]
-  marinate: "Mixez {le panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Enduisez-en {le chicken}, dedans et sous la peau, et réfrigérez {time}."
-  roast: "Faites rôtir {time} sur une grille, au-dessus d'un plat d'eau, en retournant et en arrosant à mi-cuisson. Le jus de la cuisse doit être clair."
-  rest: "Laissez reposer {time} et coupez en quartiers."
+  marinate: "Mixez {le panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Enduisez-en {le chicken}, y compris à l'intérieur et sous la peau, et réfrigérez {time}."
+  roast: "Faites rôtir la volaille {time} sur une grille, au-dessus d'un plat rempli d'eau, en la retournant et en l'arrosant à mi-cuisson. Le jus qui s'écoule de la cuisse doit être clair."
+  rest: "Laissez-la reposer {time}, puis découpez-la en quatre."
   tips: "Si la peau fonce trop vite, couvrez-la d'aluminium."
   serve: "Avec {du potato.pl} frites et une salade."
 de:

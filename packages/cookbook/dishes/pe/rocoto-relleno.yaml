@@ -40,10 +40,10 @@ pt:
   tips: "Quanto mais vezes trocar a água ao escaldar, menos picante fica o prato."
 fr:
   title: "Rocoto relleno"
-  blanch: "Décalottez {le rocoto} et ôtez graines et membranes. Blanchissez à l'eau avec {le vinegar}. Pour une variété piquante, mettez des gants et recommencez deux fois en changeant l'eau."
-  filling: "Faites fondre {le onion+panca} dans {le oil}. Ajoutez {le beef}, faites cuire à cœur, puis incorporez {le salt+peanut+raisin}."
-  bake: "Farcissez, couvrez avec {le cheese} et remettez les chapeaux. Rangez le tout dans un plat, battez {le egg} avec {le milk}, versez autour et faites dorer {time} au four."
-  tips: "Chaque changement d'eau ôte du piquant."
+  blanch: "Découpez un chapeau sur chaque {rocoto.sg} et ôtez les graines et les membranes. Faites blanchir {le rocoto} dans de l'eau additionnée {de vinegar}. S'il s'agit d'une variété piquante, portez des gants et répétez deux fois l'opération en changeant l'eau."
+  filling: "Faites revenir {le onion+panca} dans {le oil}. Ajoutez {le beef}, {beef=faites-le} cuire à cœur, puis incorporez {le salt+peanut+raisin}."
+  bake: "Farcissez {le rocoto}, couvrez la farce {de cheese} et remettez les chapeaux. Rangez le tout dans un plat. Battez {le egg} avec {le milk}, versez ce mélange dans le plat et faites dorer {time} au four."
+  tips: "Avec une variété forte, plus vous changez l'eau, plus le piquant s'atténue."
 de:
   title: "Rocoto relleno"
   blanch: "{Vom rocoto} jeweils einen Deckel abschneiden, Kerne und Trennwände entfernen. Die Schoten kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und die Schoten noch zweimal in frischem Wasser blanchieren."

@@ -19,9 +19,9 @@ en:
   tips: "Slice from root to tip, so that the slivers stay crisp."
 es:
   title: Sarza criolla
-  crisp: "Deja {el onion} {time} en agua muy fría, escurre y seca bien."
-  dress: "Mezcla con {el salt+chilli+cilantro+oil}, exprime encima {el lime} y sirve enseguida."
-  tips: "Corta a la pluma, de la raíz a la punta, para que quede crujiente."
+  crisp: "Deja {el onion} {time} en agua muy fría; después, {onion=escúrrelo} y {onion=sécalo} bien."
+  dress: "{onion=Mézclalo} con {el salt+chilli+cilantro+oil}, exprime encima {el lime} y sirve enseguida."
+  tips: "Corta {el onion} a lo largo, de la raíz a la punta, para que {onion=quede/queden} {onion=crujiente}."
 pt:
   title: Sarza criolla
   crisp: "Deixe {o onion} em água bem gelada por {time}, escorra e seque."

@@ -33,8 +33,8 @@ pt:
   serve: "Com {potato.pl} cozidas."
 fr:
   title: Solterito
-  boil: "Faites cuire {le beans+corn} {time} à l'eau bouillante. Rafraîchissez et ôtez les peaux épaisses."
-  toss: "Mélangez avec {le tomato+onion+rocoto+cheese+olive+parsley}, assaisonnez avec {le vinegar+oil+salt} et laissez reposer {time}."
+  boil: "Faites cuire {le beans+corn} {time} à l'eau bouillante. Passez-les sous l'eau froide et ôtez la peau {du beans} si elle est épaisse."
+  toss: "Mélangez le tout avec {le tomato+onion+rocoto+cheese+olive+parsley}. Assaisonnez avec {le vinegar+oil+salt}, puis laissez reposer {time}."
   serve: "Avec {du potato.pl} à l'eau."
 de:
   title: Solterito

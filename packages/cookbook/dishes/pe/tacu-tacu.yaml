@@ -22,7 +22,7 @@ en:
 es:
   title: Tacu tacu
   base: "Sofríe {el onion+garlic+paste} en un tercio {del oil} {time}."
-  mix: "Agrega {el beans}, aplasta con un chorrito de agua y mezcla con {el rice+salt} hasta tener una masa firme."
+  mix: "Agrega {el beans}, {beans=aplástalo} con un chorrito de agua y {beans=mézclalo} con {el rice+salt} hasta obtener una masa firme. Divídela en porciones."
   crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteándola una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   serve: "Con sarza criolla y {plantain.sg} frito."
 pt:
@@ -33,9 +33,9 @@ pt:
   serve: "Com sarza criolla e {plantain.sg} frita."
 fr:
   title: Tacu tacu
-  base: "Faites fondre {le onion+garlic+paste} {time} dans un tiers {du oil}."
-  mix: "Ajoutez {le beans}, écrasez avec un filet d'eau et incorporez {le rice+salt} pour obtenir une masse ferme."
-  crust: "Dorez chaque portion {time} à feu assez vif dans le reste d'huile, en formant un ovale et en retournant une fois : il doit être croustillant et brûlant.[ Cuisez {le egg} au plat et garnissez-en chaque portion.]"
+  base: "Faites revenir {le onion+garlic+paste} {time} dans un tiers {du oil}."
+  mix: "Ajoutez {le beans}, écrasez-les avec un filet d'eau et incorporez {le rice+salt} pour obtenir une préparation ferme."
+  crust: "Façonnez chaque portion en ovale et faites-la dorer {time} à feu assez vif dans le reste de l'huile, en la retournant une fois : elle doit être croustillante et bien chaude à cœur.[ Faites cuire {le egg} au plat et garnissez-en chaque portion.]"
   serve: "Avec de la sarza criolla et {du plantain.sg} frite."
 de:
   title: Tacu tacu

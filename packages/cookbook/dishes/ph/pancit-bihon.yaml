@@ -28,7 +28,7 @@ en:
 es:
   title: "Pancit bihon"
   aka: [fideos filipinos]
-  fry: "Remoja {el noodles} en agua tibia, sin que {noodles=se ablande/ablanden} del todo, y escurre. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y saltea hasta que se haga por dentro.]"
+  fry: "Remoja {el noodles} en agua tibia, sin que {noodles=se ablande/ablanden} del todo, y {noodles=escúrrelo}. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y {meat=saltéalo} hasta que {meat=esté} bien {meat=cocido}.]"
   veg: "Agrega {el carrot+bean+cabbage}, saltea {time} a fuego fuerte y retira todo."
   simmer: "Hierve {el stock+soy} en el wok. Añade {el noodles} y remueve {time}, hasta que se absorba el líquido."
   toss: "Incorpora el salteado y sazona con {pepper}."
@@ -46,9 +46,9 @@ pt:
 fr:
   title: "Pancit bihon"
   aka: [nouilles philippines]
-  fry: "Assouplissez {le noodles} dans de l'eau tiède et égouttez. Faites fondre {le onion+garlic} au wok dans {le oil}.[ Ajoutez {le meat} et faites sauter jusqu'à cuisson complète.]"
+  fry: "Faites ramollir {le noodles} dans de l'eau tiède, puis égouttez-les. Dans un wok, faites fondre {le onion+garlic} dans {le oil}.[ Ajoutez {le meat} et {meat=faites-le} sauter jusqu'à cuisson complète.]"
   veg: "Ajoutez {le carrot+bean+cabbage}, faites sauter {time} à feu vif et réservez le tout."
-  simmer: "Faites bouillir {le stock+soy} dans le wok. Ajoutez {le noodles} et remuez {time}, jusqu'à absorption."
+  simmer: "Portez {le stock+soy} à ébullition dans le wok. Ajoutez {le noodles} et remuez {time}, jusqu'à ce que le liquide soit absorbé."
   toss: "Remettez la garniture et relevez {de pepper}."
   tips: "Prenez les nouilles les plus fines. Aux Philippines, on les laisse entières pour les anniversaires, en signe de longue vie."
   serve: "Avec {du lime.sg} à presser."

@@ -27,17 +27,17 @@ en:
 es:
   title: "Sinigang de cerdo"
   aka: [sopa agria filipina]
-  simmer: "Lleva {el pork} a ebullición con {el water} y espuma bien. Añade {el onion+tomato}, tapa y cuece {time}, hasta que la carne esté tierna."
+  simmer: "Pon {el pork} en una olla con {el water}, lleva a ebullición y retira bien la espuma. Añade {el onion+tomato}, tapa y cuece {time}, hasta que la carne esté tierna."
   veg: "Agrega {el tamarind+daikon+bean+eggplant} y cuece {time}, hasta que las verduras estén en su punto."
   finish: "Sazona con {el fish} y prueba: la sopa debe quedar bien ácida. Sumerge {el greens}, tapa y deja reposar {time} fuera del fuego."
-  tips: "La acidez varía según la marca: añade primero la mitad y prueba."
+  tips: "La acidez {del tamarind} varía según la marca: añade primero la mitad y prueba la sopa."
   serve: "Con {rice}."
 pt:
   title: "Sinigang de porco"
   aka: [sopa azeda filipina]
   simmer: "Ferva {o pork} com {o water} e retire bem a espuma. Junte {o onion+tomato}, tampe e cozinhe por {time}, até a carne ficar macia."
   veg: "Acrescente {o tamarind+daikon+bean+eggplant} e cozinhe por {time}, até os legumes amaciarem."
-  finish: "Tempere com {o fish} e prove: a sopa deve ficar bem ácida. Mergulhe {o greens}, tampe e deixe por {time} fora do fogo."
+  finish: "Tempere com {o fish} e prove: a sopa deve ficar bem ácida. Junte {o greens}, tampe e deixe descansar por {time}, fora do fogo."
   tips: "A acidez do tamarindo varia com a marca: junte metade primeiro e prove."
   serve: "Com {rice}."
 fr:

@@ -22,14 +22,14 @@ en:
   tips: "Fatty meat and a dry mixture keep them on the skewer."
 es:
   title: Seekh kebab
-  knead: "Amasa {el meat} con {el onion+garlic+ginger+hot+cilantro+masala+salt} {time}, hasta que la mezcla se pegue. Refrigera {time2}."
-  shape: "Con las manos mojadas, forma cilindros de {25 mm} de grosor sobre brochetas y píntalos con {el oil}."
+  knead: "Amasa {el meat} con {el onion+garlic+ginger+hot+cilantro+masala+salt} durante {time}, hasta que la mezcla quede pegajosa. Refrigérala {time2}."
+  shape: "Con las manos mojadas, moldea la carne alrededor de unas brochetas, formando cilindros de {25 mm} de grosor, y píntalos con {el oil}."
   cook: "Ásalos {time} a la brasa o bajo el grill, girándolos, hasta que estén tostados y cocidos por dentro."
-  tips: "Con carne grasa y una mezcla seca no se caen de la brocheta."
+  tips: "Para que los kebabs no se caigan de la brocheta, usa carne con algo de grasa y procura que la mezcla no quede húmeda."
 pt:
   title: Seekh kebab
-  knead: "Amasse {o meat} com {o onion+garlic+ginger+hot+cilantro+masala+salt} por {time}, até ficar homogêneo. Leve à geladeira por {time2}."
-  shape: "Com as mãos molhadas, molde rolos de {25 mm} de espessura em espetos e pincele com {o oil}."
+  knead: "Amasse {o meat} com {o onion+garlic+ginger+hot+cilantro+masala+salt} por {time}, até a mistura ficar homogênea. Leve à geladeira por {time2}."
+  shape: "Com as mãos molhadas, modele a carne em volta de espetos, formando rolos de {25 mm} de espessura. Pincele-os com {o oil}."
   cook: "Asse na brasa ou no grill por {time}, virando, até tostar e cozinhar por dentro."
   tips: "Com carne gorda e uma mistura bem seca, os rolos não caem do espeto."
 fr:

@@ -31,7 +31,7 @@ es:
   aka: [guiso polaco del cazador]
   boil: "Cuece {el kraut+cabbage+porcini+bay} con {el water} {time} en una olla tapada."
   brown: "Mientras, dora {el pork} en {el fat} {time}. Añade {el sausage+onion} y sofríe {time2}."
-  stew: "Pásalo a la olla[ con {el prune}] y guisa {time} a fuego suave, removiendo, hasta que la carne esté bien hecha y muy tierna."
+  stew: "Pasa este sofrito a la olla[, añade {el prune}] y guisa {time} a fuego suave, removiendo de vez en cuando, hasta que la carne esté bien hecha y muy tierna."
   finish: "Agrega {el paste}, deja espesar {time} sin tapar y sazona con {salt+pepper}."
   tips: "Hazlo la víspera: gana color y suavidad."
 pt:

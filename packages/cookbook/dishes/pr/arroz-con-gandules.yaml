@@ -36,16 +36,16 @@ es:
 pt:
   title: "Arroz con gandules"
   aka: [arroz com feijão-guandu, arroz porto-riquenho]
-  sofrito: "Triture {o onion+bell+garlic+herb}. Refogue por {time} em uma panela pesada com {o oil+annatto+ham}, em fogo médio."
+  sofrito: "Triture {o onion+bell+garlic+herb}. Em uma panela de fundo grosso, refogue essa pasta {no oil} com {o annatto+ham} por {time}, em fogo médio."
   boil: "Junte {o tomato+peas+olive+water+salt} e deixe ferver. Acrescente {o rice} e ferva sem tampa até a superfície secar."
-  cook: "Amontoe o arroz, tampe e cozinhe em fogo baixo por {time}, virando uma vez. Deixe descansar por {time2}."
-  tips: "Raspe a crosta do fundo, o pegao, e divida-a entre todos."
+  cook: "Junte o arroz no centro da panela, formando um monte, tampe e cozinhe em fogo baixo por {time}, revirando os grãos uma vez. Deixe descansar por {time2}."
+  tips: "Raspe a crosta do fundo da panela, chamada pegao, e divida-a entre todos."
 fr:
   title: "Arroz con gandules"
   aka: [riz aux pois d'Angole, riz portoricain]
-  sofrito: "Mixez grossièrement {le onion+bell+garlic+herb}. Faites revenir {time} en cocotte avec {le oil+annatto+ham}, à feu moyen."
+  sofrito: "Mixez grossièrement {le onion+bell+garlic+herb}. Dans une cocotte, faites revenir ce mélange {time} à feu moyen avec {le oil+annatto+ham}."
   boil: "Ajoutez {le tomato+peas+olive+water+salt} et portez à ébullition. Versez {le rice} et faites bouillir à découvert jusqu'à ce que la surface soit sèche."
-  cook: "Rassemblez le riz en dôme, couvrez et cuisez {time} à feu doux, en retournant une fois. Laissez reposer {time2}."
+  cook: "Rassemblez le riz en dôme, couvrez et faites cuire {time} à feu doux, en le retournant une fois. Laissez reposer {time2}."
   tips: "Grattez la croûte du fond, le pegao, et partagez-la."
 de:
   title: "Arroz con Gandules"

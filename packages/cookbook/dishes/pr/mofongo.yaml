@@ -23,10 +23,10 @@ en:
 es:
   title: "Mofongo"
   aka: [mofongo puertorriqueño]
-  fry: "Fríe {el plantain} {time}, hasta que los trozos estén tiernos y apenas dorados. Escurre."
+  fry: "Fríe {el plantain} {time}, hasta que {plantain=esté tierno} y apenas {plantain=dorado}, y {plantain=escúrrelo}."
   pound: "Maja {el garlic+salt} en un pilón o mortero grande y añade {el olive}."
-  mash: "Maja ahí los trozos calientes por tandas[ con {el crackling}], añadiendo cucharadas de {stock} hasta que liguen. Moldea la masa en tazas, desmóldala y sírvela con el caldo restante."
-  tips: "Májalo en caliente y cómelo enseguida: se endurece al enfriarse."
+  mash: "En el mismo mortero, machaca por tandas {el plantain} aún {plantain=caliente}[ con {el crackling}], añadiendo cucharadas de {stock} hasta obtener una masa compacta. Moldéala en tazas, desmóldala y sírvela con el caldo restante."
+  tips: "Prepara el mofongo con {el plantain} recién {plantain=frito} y cómelo enseguida, porque se endurece al enfriarse."
 pt:
   title: "Mofongo"
   aka: [mofongo porto-riquenho]

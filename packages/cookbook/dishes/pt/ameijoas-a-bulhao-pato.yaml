@@ -39,9 +39,9 @@ pt:
 fr:
   title: Palourdes à la Bulhão Pato
   aka: [palourdes à la portugaise]
-  check: "Lavez {le clam} dans plusieurs eaux. Jetez les coquilles cassées et celles qui ne se referment pas."
-  fry: "Chauffez {le garlic} {time} dans {le oil}, dans une sauteuse, sans colorer."
-  steam: "Ajoutez {le clam+wine}, couvrez et faites ouvrir {time} à feu vif ; jetez les coquilles restées fermées. Ajoutez {le cilantro+pepper} et pressez {le lemon}."
+  check: "Lavez {le clam} dans plusieurs eaux. Jetez celles qui sont cassées ou qui ne se referment pas."
+  fry: "Dans une sauteuse, faites revenir {le garlic} {time} dans {le oil}, sans le laisser colorer."
+  steam: "Ajoutez {le clam+wine}, couvrez et faites cuire {time} à feu vif, jusqu'à ce que les coquillages s'ouvrent ; jetez ceux qui sont restés fermés. Ajoutez {le cilantro+pepper}, puis pressez {le lemon} par-dessus."
   tips: "Si les coquillages sont sableux, faites-les d'abord dégorger deux heures dans l'eau froide salée."
   serve: "Avec {du bread} pour saucer."
 de:

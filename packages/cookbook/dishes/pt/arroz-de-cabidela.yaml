@@ -28,11 +28,11 @@ en:
   tips: "Order the blood from a butcher. If it comes already soured, add vinegar only to taste."
 es:
   title: Arroz de cabidela
-  brown: "Mezcla {el blood} con {el vinegar} y guarda en frío. Sofríe {el onion+garlic+bay} en {el oil} {time} y dora {el chicken} {time2}."
+  brown: "Mezcla {el blood} con {el vinegar} y {blood=guárdalo} en la nevera. Sofríe {el onion+garlic+bay} en {el oil} {time}. Añade {el chicken} y {chicken=dóralo} {time2}."
   stew: "Añade {el wine+water+salt}, tapa y guisa {time}, hasta que la carne esté bien cocida."
   grains: "Agrega {el rice} y cuece {time}, hasta que esté casi tierno y aún caldoso."
-  finish: "Incorpora la mezcla reservada y hierve suavemente {time}, removiendo, hasta que toda la salsa se oscurezca. Sirve enseguida."
-  tips: "Encarga la sangre en la carnicería. Si ya viene avinagrada, añade vinagre solo al gusto."
+  finish: "Incorpora {el blood} y deja hervir suavemente {time}, removiendo, hasta que todo el caldo se oscurezca. Sirve enseguida."
+  tips: "Encarga la sangre en la carnicería. Si ya viene mezclada con vinagre, añade solo el que haga falta, al gusto."
 pt:
   title: Arroz de cabidela
   aka: [cabidela de galinha, arroz de frango ao molho pardo]

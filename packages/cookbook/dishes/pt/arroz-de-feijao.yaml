@@ -30,13 +30,13 @@ es:
 pt:
   title: Arroz de feijão malandrinho
   soften: "Refogue {o onion+garlic+bay+chorizo} {no oil} em fogo médio por {time}, até começar a dourar."
-  beans: "Junte {o beans+tomato}, esmague umas colheradas para engrossar e deixe levantar fervura com {o water+salt}."
+  beans: "Junte {o beans+tomato} e amasse algumas colheradas dos grãos, para engrossar o caldo. Acrescente {o water+salt} e deixe levantar fervura."
   cook: "Adicione {o rice} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até ficar no ponto e ainda com caldo. Sirva logo."
-  tips: "Se secar, junte uma concha de água bem quente."
+  tips: "Se o caldo começar a secar, junte uma concha de água bem quente."
 fr:
   title: Riz aux haricots à la portugaise
-  soften: "Faites blondir {le onion+garlic+bay+chorizo} {time} dans {le oil} à feu moyen."
-  beans: "Ajoutez {le beans+tomato}, écrasez-en quelques cuillerées pour lier et portez à ébullition avec {le water+salt}."
+  soften: "Faites revenir {le onion+garlic+bay+chorizo} {time} dans {le oil} à feu moyen."
+  beans: "Ajoutez {le beans+tomato}, puis écrasez quelques cuillerées {de beans} pour lier la sauce. Ajoutez {le water+salt}, puis portez à ébullition."
   cook: "Versez {le rice} et laissez mijoter {time} à demi couvert, en remuant parfois : il doit rester du jus. Servez aussitôt."
   tips: "Si le plat se dessèche, ajoutez une louche d'eau bouillante."
 de:

@@ -27,11 +27,11 @@ en:
 es:
   title: "Arroz de {seafood} portugués"
   aka: [arroz caldoso portugués]
-  broth: "Pela {el shrimp}. Cuece cabezas y cáscaras en {el water} {time}, aplástalas y cuela."
-  base: "Pocha {el onion+garlic} en {el oil}, añade {el tomato+wine} y reduce hasta que espese."
+  broth: "Pela {el shrimp}. Cuece las cabezas y las cáscaras en {el water} {time}, aplástalas bien y cuela el caldo."
+  base: "Pocha {el onion+garlic} en {el oil}, añade {el tomato+wine} y cocina hasta que el sofrito espese."
   rice: "Agrega {el rice+salt} con el caldo caliente. Cuece {time}, removiendo de vez en cuando."
-  finish: "Añade {el clam+shrimp}, tapa y cuece {time}; desecha las conchas que no se abran.[ Agrega {el cilantro}.] Sirve enseguida, bien caldoso."
-  tips: "Que todos estén ya en la mesa: el caldo se absorbe en minutos."
+  finish: "Añade {el clam+shrimp}, tapa y cuece {time}; desecha {el clam} que no se {clam=haya/hayan} abierto.[ Agrega {el cilantro}.] Sirve el arroz enseguida, bien caldoso."
+  tips: "Procura que todos estén ya sentados a la mesa, porque el arroz absorbe el caldo en pocos minutos."
 pt:
   title: Arroz de marisco
   aka: [arroz de marisco malandrinho, arroz de frutos do mar]

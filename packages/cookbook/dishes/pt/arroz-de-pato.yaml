@@ -26,17 +26,17 @@ en:
   serve: "With slices of {orange.sg}."
 es:
   title: Arroz de pato portugués
-  simmer: "Cuece {el duck+chorizo+bay} y la mitad {del onion} con {el water+salt} durante {time}, con tapa, hasta que la carne se separe del hueso."
+  simmer: "Pon en una olla la mitad {del onion} junto con {el duck+chorizo+bay+water+salt}. Tapa y cuece {time}, hasta que la carne se separe del hueso."
   shred: "Cuela el caldo y separa la grasa; guarda ambos. Desmenuza la carne y corta {el chorizo} en rodajas."
   rice: "Pica el resto {del onion} y {onion=sofríelo} con {el garlic} en un poco de la grasa. Rehoga {el rice}, añade el doble de su volumen de caldo, tapa y cuece {time2} a fuego suave."
-  bake: "En una fuente de horno, pon la carne entre dos capas de {rice}. Cubre con {el chorizo} y hornea {time}, hasta que se tueste."
+  bake: "En una fuente de horno, pon la carne entre dos capas de {rice}. Cubre con {el chorizo} y hornea {time}, hasta que se dore la superficie."
   serve: "Con rodajas de {orange.sg}."
 pt:
   title: Arroz de pato
   aka: [arroz de pato no forno, arroz de pato à portuguesa]
   simmer: "Ponha {o duck+chorizo+bay} em uma panela com metade {do onion}, junte {o water+salt} e cozinhe por {time}, com tampa, até a carne se soltar dos ossos."
   shred: "Coe o caldo e separe a gordura, guardando ambos. Desfie a carne e corte {o chorizo} em rodelas."
-  rice: "Pique o resto {do onion} e refogue com {o garlic} em um pouco da gordura. Envolva {o rice}, junte o dobro do volume de caldo, tampe e cozinhe em fogo baixo por {time2}."
+  rice: "Pique o restante {do onion} e refogue com {o garlic} em um pouco da gordura. Junte {o rice} e mexa. Acrescente duas medidas de caldo para cada medida de {rice}, tampe e cozinhe em fogo baixo por {time2}."
   bake: "Em um refratário, disponha a carne entre duas camadas de {rice}. Cubra com {o chorizo} e leve ao forno por {time}, até tostar."
   serve: "Com rodelas de {orange.sg}."
 fr:

@@ -26,11 +26,11 @@ en:
 es:
   title: Arroz doce portugués
   aka: [arroz con leche portugués]
-  open: "Corta dos tiras de piel {del lemon}. Cuécelas con {el rice+water+salt+stick} {time}, hasta que casi no quede líquido."
-  simmer: "Añade {el milk} poco a poco y cuece {time} a fuego suave, removiendo a menudo, hasta que esté cremoso."
-  sweeten: "Agrega {el sugar}, cuece {time} y retira los aromáticos.[ Bate {el yolk} con una cucharada de la mezcla, incorpora a la olla y deja que espese un minuto sin hervir.]"
-  cool: "Reparte en platos mientras sigue fluido y deja enfriar {time}. Haz dibujos por encima con pellizcos de {cinnamon}."
-  tips: "Endulza solo cuando el grano esté tierno."
+  open: "Corta dos tiras de piel {del lemon} y ponlas en una olla con {el rice+water+salt+stick}. Cuece {time}, hasta que casi no quede líquido."
+  simmer: "Añade {el milk} poco a poco y cuece {time} a fuego suave, removiendo a menudo, hasta que el arroz esté cremoso."
+  sweeten: "Agrega {el sugar}, cuece {time} y retira la piel {del lemon}[ y {el stick}].[ Bate {el yolk} con una cucharada del arroz, vierte esta mezcla en la olla y deja que espese un minuto, sin que hierva.]"
+  cool: "Reparte el arroz en platos antes de que se espese y déjalo enfriar {time}. Decóralo haciendo dibujos con {el cinnamon}."
+  tips: "No añadas {el sugar} hasta que el arroz esté tierno."
 pt:
   title: Arroz-doce
   aka: [arroz doce cremoso, arroz doce à portuguesa]

@@ -16,11 +16,11 @@ en:
 es:
   title: "Baba de camelo"
   mix: "Separa las yemas {del egg} y bátelas con {el dulce}. Bate las claras a punto de nieve, incorpóralas con suavidad y reparte en copas.[ Decora con {el almond}.]"
-  tips: "No se cocina: usa {egg.pl} pasteurizados y consúmela en un día."
+  tips: "Este postre no se cocina, así que usa {egg.pl} pasteurizados y consúmelo en un plazo de un día."
 pt:
   title: "Baba de camelo"
-  mix: "Separe {o egg} e bata as gemas com {o dulce}. Bata as claras até ficarem bem firmes, envolva com cuidado e distribua em taças.[ Polvilhe {o almond}.]"
-  tips: "Não vai ao fogo: use {egg.pl} pasteurizados e consuma em um dia."
+  mix: "Separe as claras das gemas {do egg} e bata as gemas com {o dulce}. Bata as claras em neve bem firme, incorpore-as ao creme com cuidado e distribua em taças.[ Polvilhe com {o almond}.]"
+  tips: "Como o doce não vai ao fogo, use {egg.pl} pasteurizados e consuma-o em até um dia."
 fr:
   title: "Baba de camelo"
   mix: "Clarifiez {le egg} et battez les jaunes avec {le dulce}. Montez les blancs en neige ferme, incorporez-les délicatement et répartissez en verrines.[ Parsemez {de almond}.]"

@@ -25,10 +25,10 @@ en:
 es:
   title: Bacalao a Brás
   aka: [bacalao dorado, bacalao a la portuguesa]
-  soften: "Pocha {el onion+garlic} en {el oil} {time} a fuego medio-bajo. Mientras, desmiga {el cod}, sin piel ni espinas."
+  soften: "Pocha {el onion+garlic} en {el oil} {time} a fuego medio-bajo. Mientras tanto, quita la piel y las espinas {al cod} y {cod=desmenúzalo}."
   fish: "Añade {el cod}, rehoga {time} e incorpora {el sticks}."
-  eggs: "Vierte {el egg} y remueve {time} a fuego suave, hasta que el revuelto cuaje y siga cremoso. Sazona con {pepper}.[ Termina con {el olive+parsley}.]"
-  tips: "Para desalar {el salt-cod}, déjalo en agua uno o dos días en la nevera, cambiándola varias veces."
+  eggs: "Vierte {el egg} y remueve {time} a fuego suave, hasta que el revuelto esté cuajado, pero aún cremoso. Sazona con {pepper}.[ Termina con {el olive+parsley}.]"
+  tips: "Para desalar {el salt-cod}, déjalo en remojo uno o dos días en la nevera y cambia el agua varias veces."
 pt:
   title: Bacalhau à Brás
   soften: "Refogue {o onion+garlic} {no oil} em fogo médio-baixo por {time}, sem deixar dourar. Desfie {o cod}, sem pele nem espinhas."

@@ -24,9 +24,9 @@ en:
   tips: "Never let the fish boil, or the flakes turn dry and stringy."
 es:
   title: Bacalao a la Gomes de Sá
-  scald: "Cubre {el cod} con agua hirviendo y deja reposar {time} con tapa, fuera del fuego. Separa el pescado en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
+  scald: "Cubre {el cod} con agua hirviendo, tapa y deja reposar {time} fuera del fuego. Quita la piel y las espinas y separa el pescado en lascas.[ Déjalas {time2} en {el milk} y escúrrelas.]"
   onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela {el potato}, {potato=córtalo} en rodajas y añádelas con {el cod} y algo de {pepper}."
-  bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y termina con {el olive+parsley}]."
+  bake: "Pasa todo a una fuente y hornea {time}, hasta que el aceite chisporrotee. Decora con {el egg} en rodajas[ y termina con {el olive+parsley}]."
   tips: "No dejes hervir el pescado, o quedará seco."
 pt:
   title: Bacalhau à Gomes de Sá

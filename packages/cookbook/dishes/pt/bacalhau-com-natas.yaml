@@ -47,11 +47,11 @@ pt:
 fr:
   title: Bacalhau com natas
   aka: [morue à la crème, gratin de morue portugais]
-  potatoes: "Faites rissoler {le potato} {time} à feu moyen dans les deux tiers {du oil}, sans trop colorer."
-  poach: "Pochez {le cod} {time} dans {le milk}. Filtrez, gardez le liquide et effeuillez la chair en retirant la peau et les arêtes."
+  potatoes: "Faites rissoler {le potato} {time} à feu moyen dans les deux tiers {du oil}, sans trop les laisser colorer."
+  poach: "Pochez {le cod} {time} dans {le milk}. Filtrez et réservez {le milk}, puis effeuillez le poisson en retirant la peau et les arêtes."
   onions: "Faites fondre {le onion} {time} dans le reste {du oil}, puis ajoutez {le cod+potato}."
-  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis le liquide réservé en fouettant. Laissez épaissir, ajoutez {le cream+nutmeg} et rectifiez en {salt}."
-  bake: "Incorporez les deux tiers de la sauce, étalez dans un plat et couvrez du reste[ et {de cheese}]. Faites gratiner {time}."
+  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis versez {le milk} réservé en fouettant. Laissez épaissir et incorporez {le cream+nutmeg}. Goûtez et ajoutez {du salt} si nécessaire."
+  bake: "Mélangez les deux tiers de la sauce avec le poisson et les légumes. Étalez le tout dans un plat et nappez du reste de sauce.[ Parsemez {de cheese}.] Faites gratiner {time}."
   serve: "Avec {du lettuce}."
 de:
   title: Bacalhau com natas

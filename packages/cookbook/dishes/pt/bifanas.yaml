@@ -30,7 +30,7 @@ es:
   season: "Aplana {el pork} todo lo posible, {pork=frótalo} con {el garlic+paprika+salt} y {pork=déjalo} reposar {time}."
   fry: "Calienta {el fat} en una sartén amplia y marca la carne {time} a fuego fuerte."
   simmer: "Añade {el wine+bay+hot} y cuece {time} a fuego suave, hasta que la carne esté tierna y bien hecha y la salsa se reduzca a la mitad."
-  fill: "Abre {el roll}, moja la miga en la salsa y rellena con la carne.[ Añade {el mustard}.]"
+  fill: "Abre {el roll} y {roll=mójalo} en la salsa por el lado de la miga. {roll=Rellénalo} con la carne.[ Añade {el mustard}.]"
   tips: "Si tienes tiempo, marina la carne toda la noche en la nevera con {el wine}."
 pt:
   title: Bifanas
@@ -43,7 +43,7 @@ pt:
 fr:
   title: Bifanas
   aka: [sandwich au porc portugais]
-  season: "Aplatissez {le pork} au maximum, frottez avec {le garlic+paprika+salt} et laissez reposer {time}."
+  season: "Aplatissez {le pork} le plus finement possible, {pork=frottez-le} avec {le garlic+paprika+salt}, puis laissez reposer {time}."
   fry: "Chauffez {le fat} dans une grande poêle et saisissez la viande {time} à feu vif."
   simmer: "Ajoutez {le wine+bay+hot} et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et la sauce réduite de moitié."
   fill: "Ouvrez {le roll}, trempez la mie dans la sauce et garnissez de viande.[ Ajoutez {le mustard}.]"

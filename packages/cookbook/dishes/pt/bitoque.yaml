@@ -25,10 +25,10 @@ en:
   serve: "With {fries} and {rice}."
 es:
   title: "Bitoque"
-  sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, {time} por cada lado, y emplata."
-  sauce: "Añade {el wine+mustard}, reduce a la mitad y liga con {el butter}."
+  sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, {time} por cada lado, y pásala a los platos."
+  sauce: "Añade {el wine+mustard} a la sartén, deja que el líquido se reduzca a la mitad y liga la salsa con {el butter}."
   fry: "Fríe {el egg} en el resto {del oil}, {egg=ponlo} sobre la carne y riega con la salsa."
-  tips: "Ten lista antes la guarnición."
+  tips: "Ten lista la guarnición antes de empezar a cocinar la carne."
   serve: "Con {fries} y {rice}."
 pt:
   title: "Bitoque"

@@ -20,9 +20,9 @@ es:
   title: Bolo de bolacha
   aka: [tarta de galletas portuguesa]
   beat: "Bate {el butter+sugar} {time}, hasta que la mezcla blanquee, y añade gota a gota dos cucharadas {del coffee}."
-  layer: "Reserva una parte pequeña {del biscuit}. Moja el resto en {el coffee}, pieza a pieza, y coloca siete en forma de flor en un plato. Unta una capa fina de relleno y repite."
-  cover: "Cubre con el relleno restante y desmenuza por encima lo reservado."
-  tips: "Moja cada pieza apenas un segundo, o las capas se hunden."
+  layer: "Reserva una pequeña parte {del biscuit} para decorar. Ve mojando las demás en {el coffee}, una por una, y coloca siete en un plato, en forma de flor. Úntalas con un poco de relleno y sigue alternando capas."
+  cover: "Cubre todo con el relleno restante y desmenuza por encima {el biscuit} {biscuit=reservado}."
+  tips: "Moja {el biscuit} solo un segundo, o las capas se hundirán."
 pt:
   title: Bolo de bolacha
   aka: [bolo de bolacha tradicional]
@@ -33,10 +33,10 @@ pt:
 fr:
   title: Bolo de bolacha
   aka: [gâteau de biscuits portugais]
-  beat: "Fouettez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse, puis ajoutez goutte à goutte deux cuillerées {du coffee}."
-  layer: "Réservez une petite partie {du biscuit}. Trempez le reste dans {le coffee}, biscuit par biscuit, et disposez-en sept en fleur sur un plat. Étalez une fine couche de garniture et recommencez."
-  cover: "Masquez le gâteau du reste de garniture et émiettez dessus ce que vous avez réservé."
-  tips: "Trempez à peine une seconde, sinon les étages s'affaissent."
+  beat: "Fouettez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse, puis ajoutez goutte à goutte deux cuillerées {de coffee}."
+  layer: "Réservez quelques {biscuit.pl} pour le décor. Trempez les autres un à un dans {le coffee} et disposez-en sept en forme de fleur sur un plat. Couvrez-les d'une fine couche de garniture et continuez en alternant les couches."
+  cover: "Recouvrez le gâteau du reste de garniture et émiettez par-dessus {le biscuit.pl} réservés."
+  tips: "Ne trempez {le biscuit.pl} qu'une seconde, sinon le gâteau s'affaissera."
 de:
   title: Bolo de bolacha
   aka: [portugiesische Kekstorte]

@@ -27,10 +27,10 @@ en:
   tips: "A greased ramekin in the middle keeps the hole open."
 es:
   title: "Bolo-rei portugués"
-  knead: "Pica la mitad {del fruit} y mezcla con {el raisin+port}. Amasa {el flour+yeast+milk+sugar+salt} con la mayor parte {del egg}. Integra {el butter}, lo picado y la mayor parte {del nuts}."
-  shape: "Forma una corona de agujero amplio en una bandeja forrada y déjala crecer {time2}. Pinta con el resto {del egg} y decora con el resto {del fruit+nuts}."
-  bake: "Hornea {time}, hasta que esté bien dorado."
-  tips: "Un aro engrasado en el centro evita que se cierre."
+  knead: "Pica la mitad {del fruit} y {fruit=mézclalo} con {el raisin+port}. Amasa {el flour+yeast+milk+sugar+salt} con la mayor parte {del egg}. Incorpora {el butter}, la mezcla de frutas y la mayor parte {del nuts}."
+  shape: "Forma una corona con un agujero amplio en una bandeja con papel de horno y déjala crecer {time2}. Píntala con el resto {del egg} y decórala con el resto {del fruit+nuts}."
+  bake: "Hornea el bolo-rei {time}, hasta que esté bien dorado."
+  tips: "Coloca un aro engrasado en el centro de la corona para que el agujero no se cierre."
 pt:
   title: "Bolo-rei"
   knead: "Pique metade {do fruit} e misture com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, as frutas maceradas e a maior parte {do nuts}."

@@ -26,10 +26,10 @@ es:
   title: Caldo verde portugués
   aka: [sopa de col portuguesa]
   boil: "Cuece {el potato+onion+garlic+chorizo} en {el water} con {el salt} y la mitad {del oil} {time}, hasta que todo esté muy tierno."
-  shred: "Mientras, quita los tallos {del greens}, enrolla las hojas y córtalas en hilos muy finos."
+  shred: "Mientras tanto, quita los tallos {del greens}, enrolla las hojas y córtalas en tiras muy finas."
   blend: "[Saca {el chorizo} y {chorizo=córtalo} en rodajas. ]Tritura la sopa y llévala de nuevo a ebullición."
   finish: "Añade {el greens} y cuece {time} sin tapar. Sirve con el resto {del oil}[ y las rodajas de {chorizo}]."
-  tips: "No tapes la olla al final, para conservar el color."
+  tips: "No tapes la olla al final, para que {el greens} {greens=conserve/conserven} su color verde."
 pt:
   title: Caldo verde
   aka: [sopa de caldo verde, caldo verde à portuguesa]

@@ -29,8 +29,8 @@ es:
 pt:
   title: Ervilhas com ovos escalfados
   fry: "Refogue {o onion+garlic+chorizo} {no oil}, em uma panela larga, por {time} em fogo médio."
-  simmer: "Junte {o tomato+pea+water+salt}, tampe e cozinhe por {time}, até amaciar."
-  poach: "Abra covas e quebre nelas {o egg}. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem.[ Polvilhe {o cilantro}.]"
+  simmer: "Junte {o tomato+pea+water+salt}, tampe e cozinhe por {time}, até {o pea} {pea=ficar macio}."
+  poach: "Abra pequenas cavidades com uma colher e quebre {o egg} dentro delas. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem.[ Polvilhe com {o cilantro}.]"
 fr:
   title: "{Pea.pl} aux œufs pochés à la portugaise"
   fry: "Faites revenir {le onion+garlic+chorizo} {time} à feu moyen dans une sauteuse avec {le oil}."

@@ -36,7 +36,7 @@ es:
   simmer: "Agrega {el tomato+water+chorizo}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna."
   greens: "Añade {el cabbage+carrot+blood} y cuece {time}. Saca {el chorizo+blood} y córtalos en rodajas."
   finish: "Incorpora {el beans+cumin} y cuece {time} sin tapar, hasta que el caldo espese. Ajusta de {salt} y pon las rodajas encima."
-  tips: "Recalentada al día siguiente está mejor."
+  tips: "La feijoada está aún mejor recalentada al día siguiente."
   serve: "Con {rice}."
 pt:
   title: Feijoada à transmontana
@@ -90,7 +90,7 @@ variants:
     es:
       title: "Feijoada portuguesa de {pork}"
       greens: "Añade {el chorizo+tomato+cabbage+carrot+water}, tapa y cuece {time}."
-      finish: "Incorpora {el beans+cumin} y cuece {time} sin tapar, hasta que espese. Ajusta de {salt}."
+      finish: "Incorpora {el beans+cumin} y cuece {time} sin tapar, hasta que el caldo espese. Ajusta de {salt}."
     pt:
       title: Feijoada de cogumelos
       greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tampe e cozinhe por {time}."

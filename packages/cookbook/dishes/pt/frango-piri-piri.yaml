@@ -27,29 +27,29 @@ en:
 es:
   title: Pollo piri-piri
   aka: [pollo peri peri, pollo a la brasa portugués]
-  paste: "Tritura {el chilli+garlic+paprika+salt+oil} con el zumo {del lemon}. Guarda un tercio en la nevera para el final."
-  marinate: "Abre {el chicken} por el espinazo, {chicken=aplánalo} y haz cortes en los muslos. Unta con el resto del adobo[, añade {el bay}] y refrigera {time}."
+  paste: "Tritura {el chilli+garlic+paprika+salt+oil} con el zumo {del lemon}. Guarda un tercio de este adobo en la nevera para el final."
+  marinate: "Abre {el chicken} por el espinazo, {chicken=aplánalo} y haz cortes en los muslos. {chicken=Úntalo} con el resto del adobo[, añade {el bay}] y refrigera {time}."
   grill: "Asa la carne {time} sobre brasas a fuego medio, primero por el lado del hueso y dándole la vuelta a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
-  brush: "Hierve un minuto el adobo reservado y úntalo con un pincel limpio. Deja reposar {time} y trocea."
+  brush: "Hierve un minuto el adobo reservado y úntalo sobre el pollo con un pincel limpio. Deja reposar el pollo {time} y trocéalo."
   tips: "Si no tienes parrilla, asa la carne en el horno fuerte, con la piel hacia arriba, durante un tiempo parecido."
   serve: "Con {fries} y ensalada de {tomato.sg}."
 pt:
   title: Frango de churrasco com piri-piri
   aka: [frango no churrasco, frango assado na brasa]
-  paste: "Triture {o chilli+garlic+paprika+salt+oil} com o suco {do lemon}. Guarde um terço na geladeira para o fim."
-  marinate: "Abra {o chicken} pelas costas, espalme e dê uns golpes nas coxas. Esfregue com o resto do tempero[, junte {o bay}] e deixe na geladeira por {time}."
-  grill: "Asse em brasas médias por {time}, primeiro do lado dos ossos e virando várias vezes, até a pele tostar e o líquido da coxa sair transparente."
-  brush: "Ferva um minuto o molho reservado e aplique-o com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
-  tips: "Sem brasas, asse em forno bem quente, com a pele para cima, mais ou menos o mesmo tempo."
+  paste: "Triture {o chilli+garlic+paprika+salt+oil} com o suco {do lemon}. Reserve um terço desse molho na geladeira, para usar no final."
+  marinate: "Abra {o chicken} pelas costas, achate-o e faça alguns cortes nas coxas. Esfregue-o com o restante do molho[, junte {o bay}] e deixe marinar na geladeira por {time}."
+  grill: "Asse na brasa, em calor médio, por {time}, começando pelo lado dos ossos e virando várias vezes, até a pele tostar e sair um líquido transparente ao furar a coxa."
+  brush: "Ferva o molho reservado por um minuto e espalhe-o sobre {o chicken} com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
+  tips: "Se não tiver churrasqueira, asse em forno bem quente, com a pele para cima, por mais ou menos o mesmo tempo."
   serve: "Com {fries} e salada de {tomato.sg}."
 fr:
   title: Poulet piri-piri
   aka: [poulet grillé à la portugaise, poulet portugais]
   paste: "Mixez {le chilli+garlic+paprika+salt+oil} avec le jus {du lemon}. Réservez-en un tiers au frais pour la fin."
   marinate: "Fendez {le chicken} par le dos, aplatissez la volaille et entaillez les cuisses. Enduisez-la du reste de marinade[, ajoutez {le bay}] et réfrigérez {time}."
-  grill: "Grillez {time} sur des braises modérées, côté os d'abord, en retournant souvent, jusqu'à ce que le jus de la cuisse soit clair."
-  brush: "Faites bouillir une minute la marinade réservée et appliquez-la avec un pinceau propre. Laissez reposer {time} et découpez."
-  tips: "Sans barbecue, faites rôtir à four chaud, peau dessus, à peu près aussi longtemps."
+  grill: "Faites griller la volaille {time} sur des braises modérées, en commençant par le côté des os et en la retournant souvent, jusqu'à ce que le jus qui s'écoule de la cuisse soit clair."
+  brush: "Faites bouillir une minute la marinade réservée et badigeonnez-en la volaille avec un pinceau propre. Laissez reposer {time} avant de découper."
+  tips: "Sans barbecue, faites rôtir la volaille à four chaud, peau vers le haut, pendant à peu près le même temps."
   serve: "Avec {du fries} et une salade {de tomato}."
 de:
   title: "Piri-Piri-{chicken}"

@@ -22,19 +22,19 @@ en:
 es:
   title: Leite-creme
   aka: [crema quemada portuguesa]
-  infuse: "Calienta {el milk+stick} con dos tiras de piel {del lemon} hasta que humee, y cuela."
-  mix: "Bate {el yolk+starch} con dos tercios {del sugar} y añade poco a poco el líquido caliente."
-  thicken: "Remueve {time} a fuego suave, hasta que espese y esté a punto de hervir. Reparte en platos bajos y deja enfriar {time2}."
-  burn: "Espolvorea el resto {del sugar} y quémalo con un soplete o una pala."
+  infuse: "Calienta {el milk}[ con {el stick}] y añade dos tiras de piel {del lemon}. Cuando empiece a humear, {milk=cuélalo}."
+  mix: "Bate {el yolk+starch} con dos tercios {del sugar} y añade poco a poco {el milk} caliente."
+  thicken: "Cocina la crema {time} a fuego suave, removiendo, hasta que espese y esté a punto de hervir. Repártela en platos poco hondos y déjala enfriar {time2}."
+  burn: "Espolvorea por encima el resto {del sugar} y quémalo con un soplete o un quemador de hierro."
   tips: "Quema la superficie justo antes de servir, porque la costra se ablanda pronto."
 pt:
   title: Leite-creme
   aka: [leite creme caseiro]
   infuse: "Aqueça {o milk+stick} com duas tiras de casca {do lemon} até fumegar, e coe."
-  mix: "Bata {o yolk+starch} com dois terços {do sugar} e junte o líquido quente em fio, mexendo sempre."
-  thicken: "Mexa em fogo baixo por {time}, até engrossar e começar a borbulhar. Distribua por taças baixas e deixe repousar por {time2}."
+  mix: "Bata {o yolk+starch} com dois terços {do sugar} e junte {o milk} quente em fio, mexendo sempre."
+  thicken: "Leve ao fogo baixo e mexa por {time}, até o creme engrossar e começar a borbulhar. Distribua em taças rasas e deixe repousar por {time2}."
   burn: "Polvilhe com o resto {do sugar} e queime com um ferro quente ou um maçarico."
-  tips: "Queime só na hora de servir, porque a crosta amolece depressa."
+  tips: "Só queime {o sugar} na hora de servir, porque a crosta amolece depressa."
 fr:
   title: Leite-creme
   aka: [crème brûlée portugaise]

@@ -41,8 +41,8 @@ fr:
   title: Beignets de morue portugais
   aka: [croquettes de morue]
   poach: "Pochez {le cod} {time}. Ôtez peau et arêtes, puis frottez la chair dans un torchon pour obtenir de fins filaments."
-  mix: "Pelez et écrasez {le potato}. Mélangez avec {le cod+onion+parsley+pepper} et ajoutez {le egg} peu à peu, en gardant une pâte ferme. Formez des quenelles à l'aide de deux cuillères."
-  fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient bien dorées. Égouttez."
+  mix: "Pelez et écrasez {le potato}. Mélangez la purée avec {le cod+onion+parsley+pepper}, puis ajoutez {le egg} peu à peu : la pâte doit rester ferme. Formez des quenelles à l'aide de deux cuillères."
+  fry: "Faites frire les quenelles {time}, par petites quantités, jusqu'à ce qu'elles soient bien dorées. Égouttez-les."
   tips: "Une pâte humide éclate à la friture : laissez la vapeur s'échapper avant de mélanger."
 de:
   title: Portugiesische Stockfischbällchen

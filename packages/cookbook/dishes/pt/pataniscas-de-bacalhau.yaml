@@ -34,9 +34,9 @@ pt:
   tips: "Prove a primeira patanisca antes de salgar a massa."
 fr:
   title: Pataniscas de morue
-  poach: "Pochez {le cod} {time} à l'eau frémissante. Égouttez et effeuillez la chair en retirant la peau et les arêtes."
+  poach: "Pochez {le cod} {time} à l'eau frémissante. {cod=Égouttez-le} et effeuillez la chair en retirant la peau et les arêtes."
   batter: "Fouettez {le flour+egg+water} en une pâte épaisse. Ajoutez le poisson avec {le onion+parsley+pepper}."
-  fry: "Chauffez {1 cm} {de oil} à feu assez vif. Déposez des cuillerées de pâte, aplatissez-les et faites-les dorer des deux côtés, par fournées. Égouttez."
+  fry: "Chauffez {1 cm} {de oil} à feu assez vif. Déposez-y des cuillerées de pâte, aplatissez-les et faites-les dorer des deux côtés, en plusieurs fois. Égouttez les beignets."
   tips: "Goûtez le premier beignet avant de saler la pâte."
 de:
   title: Pataniscas de bacalhau

@@ -35,10 +35,10 @@ pt:
 fr:
   title: Peixinhos da horta
   aka: [beignets de haricots verts]
-  blanch: "Faites bouillir {le beans} {time}, en gardant du croquant. Rafraîchissez et séchez bien."
+  blanch: "Faites cuire {le beans} {time} à l'eau bouillante, en les gardant croquants. Passez-les sous l'eau froide et séchez-les bien."
   batter: "Fouettez {le flour+salt+egg} en versant {le water} peu à peu, jusqu'à ce que la pâte nappe la cuillère."
-  fry: "Trempez-y {le beans} et faites frire {time} par petites quantités, jusqu'à ce que les beignets soient bien dorés. Égouttez."
-  tips: "La pâte glisse sur des légumes humides : séchez-les dans un torchon."
+  fry: "Trempez {le beans} dans la pâte et faites-les frire {time}, par petites quantités, jusqu'à ce que les beignets soient bien dorés. Égouttez-les."
+  tips: "Séchez bien les légumes dans un torchon : s'ils sont humides, la pâte n'adhère pas."
 de:
   title: Peixinhos da horta
   aka: [grüne Bohnen im Backteig]

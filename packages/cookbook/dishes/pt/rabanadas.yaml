@@ -39,11 +39,11 @@ pt:
 fr:
   title: Rabanadas
   aka: [pain perdu portugais]
-  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon.sg}], sans faire bouillir, et versez dans un plat."
-  dip: "Coupez {le bread} en tranches de {2 cm}. Imbibez-les un instant, égouttez-les et passez-les dans {le egg}."
+  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {de lemon.sg}], sans faire bouillir, puis {milk=versez-le} dans un plat."
+  dip: "Coupez {le bread} en tranches de {2 cm}. Trempez-les un instant dans {le milk}, égouttez-les et passez-les dans {le egg}."
   fry: "Faites-les frire en plusieurs fois dans {le oil} à feu moyen, {time} par face. Égouttez."
-  coat: "Roulez-les dans le reste {du sugar} avec {le cinnamon}."
-  tips: "Des tranches de l'avant-veille s'imbibent sans se défaire."
+  coat: "Mélangez le reste {du sugar} avec {le cinnamon} et roulez-y les tranches."
+  tips: "Utilisez {du bread} de l'avant-veille : les tranches s'imbiberont sans se défaire."
 de:
   title: Rabanadas
   aka: [portugiesische Arme Ritter]

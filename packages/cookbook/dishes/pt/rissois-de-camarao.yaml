@@ -44,10 +44,10 @@ pt:
   tips: "Os rissóis podem ser congelados já empanados, antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
-  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à ce qu'une boule se forme. Pétrissez-la encore tiède et couvrez-la."
-  filling: "Faites fondre {le onion} dans le reste {du butter}. Ajoutez {le thick}, puis {le milk}, et faites bien épaissir. Cuisez-y {le shrimp+parsley} avec le reste {du salt} et laissez refroidir {time2}."
-  shape: "Étalez la pâte sur {3 mm}, repliez-la sur des cuillerées de farce et découpez des demi-lunes. Soudez, passez dans {le egg}, puis {le breadcrumbs}."
-  fry: "Faites dorer par fournées environ {time} et égouttez."
+  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} prévue pour la pâte et remuez jusqu'à ce qu'une boule se forme. Pétrissez-la encore tiède et couvrez-la."
+  filling: "Faites fondre {le onion} dans le reste {du butter}. Ajoutez {le thick}, puis {le milk}, et faites bien épaissir. Incorporez {le shrimp+parsley} avec le reste {du salt} et faites cuire le tout, puis laissez refroidir {time2}."
+  shape: "Étalez la pâte sur {3 mm} d'épaisseur, déposez-y des cuillerées de farce, repliez-la et découpez des demi-lunes. Soudez les bords, puis passez les rissoles dans {le egg} et dans {le breadcrumbs}."
+  fry: "Faites dorer les rissoles environ {time}, en plusieurs fois, puis égouttez-les."
   tips: "Les rissoles se congèlent bien avant friture."
 de:
   title: "Portugiesische Rissóis"

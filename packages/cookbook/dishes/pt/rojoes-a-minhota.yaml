@@ -23,9 +23,9 @@ en:
 es:
   title: "Rojões à minhota"
   marinate: "Marina {el pork} con {el wine+garlic+bay+paprika+salt} {time} en la nevera."
-  cook: "Cuece todo con {el lard} {time}, hasta que la carne esté tierna y bien cocida y no quede líquido. Dórala en la grasa {time2} y retira."
-  fry: "Fríe {el potato} en la misma grasa {time}. Devuelve la carne y espolvorea {el cumin}."
-  tips: "Elige una pieza veteada: la magra se seca."
+  cook: "Pon la carne con su marinada y {el lard} en una cazuela y cuece {time}, hasta que esté tierna y bien cocida y no quede líquido. Dórala en la grasa {time2} y retírala."
+  fry: "Fríe {el potato} en la misma grasa {time}. Vuelve a poner la carne en la cazuela y espolvorea {el cumin} por encima."
+  tips: "Elige carne con vetas de grasa, porque la magra queda seca."
 pt:
   title: "Rojões à minhota"
   aka: [rojões à moda do Minho]

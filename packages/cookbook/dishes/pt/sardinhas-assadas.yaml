@@ -24,7 +24,7 @@ es:
   title: "Sardinas asadas"
   aka: [sardinas a la brasa]
   season: "Espolvorea {el sardine} con {el salt} y deja reposar {time}."
-  char: "Asa {el pepper} en la parrilla, {pepper=pélalo} y {pepper=córtalo} en tiras. Mezcla con {el onion+oil+vinegar}."
+  char: "Asa {el pepper} en la parrilla, {pepper=pélalo} y {pepper=córtalo} en tiras. {pepper=Mézclalo} con {el onion+oil+vinegar} para hacer la ensalada."
   grill: "Asa el pescado sobre brasas sin llama {time} por un lado y {time2} por el otro, hasta que se despegue de la espina. Sirve[ sobre {el bread}] con la ensalada."
   tips: "No quites las escamas: evitan que el pescado se pegue."
 pt:

@@ -28,9 +28,9 @@ pt:
   layer: "Alterne em taças camadas da mistura e do pó, terminando com o pó."
 fr:
   title: Serradura
-  crush: "Mixez {le biscuit} en poudre fine comme de la sciure."
+  crush: "Mixez {le biscuit} en une poudre aussi fine que de la sciure."
   whip: "Montez {le cream} en chantilly bien ferme et incorporez délicatement {le condensed}."
-  layer: "Alternez le mélange et la poudre dans des verres, en terminant par la poudre."
+  layer: "Dans des verres, alternez les couches {de cream} et {de biscuit.pl} en poudre, en terminant par {le biscuit.pl}."
 de:
   title: Serradura
   crush: "{Den biscuit} fein wie Sägespäne mahlen."

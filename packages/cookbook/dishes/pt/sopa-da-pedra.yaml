@@ -40,8 +40,8 @@ pt:
 fr:
   title: Sopa da pedra
   aka: [soupe à la pierre, soupe au caillou]
-  meats: "Faites mijoter {le pork+onion+garlic+bay} {time} à couvert dans {le water}. Ajoutez {le chorizo+morcela} et poursuivez {time2}, jusqu'à ce que la viande soit tendre. Sortez les viandes."
-  simmer: "Écrasez un tiers {du beans}. Versez dans la marmite avec le reste et {le potato}, puis laissez cuire {time}."
+  meats: "Faites mijoter {le pork+onion+garlic+bay} {time} à couvert dans {le water}. Ajoutez {le chorizo+morcela} et poursuivez la cuisson {time2}, jusqu'à ce que tout soit tendre. Sortez les viandes de la marmite."
+  simmer: "Écrasez un tiers {du beans}. Versez cette purée dans la marmite, ajoutez le reste {du beans} et {le potato}, puis laissez cuire {time}."
   finish: "Découpez les viandes, réchauffez-les {time} dans la soupe et terminez avec {le salt+cilantro}."
   tips: "Piquez la charcuterie pour qu'elle n'éclate pas."
 de:

@@ -23,10 +23,10 @@ en:
   tips: "The oil goes in raw, at the end, so that you can taste it."
 es:
   title: Sopa de verduras portuguesa
-  boil: "Cuece {el potato+carrot+pumpkin+onion+turnip} en {el water} con {el salt} {time}, con tapa, hasta que todo esté muy tierno."
-  blend: "Tritura bien, aligera con agua caliente si hace falta y lleva de nuevo a ebullición."
+  boil: "Pon {el potato+carrot+pumpkin+onion+turnip} en una olla con {el water+salt}. Tapa y cuece {time}, hasta que todo esté muy tierno."
+  blend: "Tritura bien la sopa, aligérala con agua caliente si hace falta y llévala de nuevo a ebullición."
   finish: "Añade {el greens} y cuece {time} como máximo, lo justo para ablandar las hojas. Agrega {el oil} fuera del fuego."
-  tips: "El aceite va en crudo, al final, para que se note."
+  tips: "El aceite se añade en crudo, al final, para que se note su sabor."
 pt:
   title: Sopa de legumes à portuguesa
   aka: [sopa de legumes, sopa de hortaliça, sopa de couve]

@@ -24,8 +24,8 @@ es:
   title: Chipa
   aka: [chipa paraguaya, chipá correntino]
   dough: "Bate {el fat+egg+cheese+aniseed+salt}. Incorpora {el starch+baking-powder} y agrega {el milk} poco a poco, hasta tener una masa lisa que no se pegue."
-  bake: "Forma bolitas de {4 cm} o argollas y hornea {time} en una bandeja, hasta que se agrieten y se doren apenas. Sirve caliente."
-  tips: "Puedes congelarlas crudas y hornearlas sin descongelar, unos minutos más."
+  bake: "Forma bolitas de {4 cm} o rosquitas y hornéalas {time} en una bandeja, hasta que se agrieten y se doren ligeramente. Sírvelas calientes."
+  tips: "Puedes congelar las bolitas crudas y hornearlas sin descongelar; solo necesitarán unos minutos más."
 pt:
   title: Chipa paraguaia
   dough: "Bata {o fat+egg+cheese+aniseed+salt}. Incorpore {o starch+baking-powder}, juntando {o milk} aos poucos, até a massa ficar lisa e não grudar."

@@ -22,16 +22,16 @@ en:
   tips: "The batter should look too runny: that is what keeps it moist."
 es:
   title: Sopa paraguaya
-  soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin dorar. Deja entibiar {time2}."
-  mix: "Bate {el egg} hasta que {egg=espume/espumen} y agrega {el onion+cheese}. Incorpora {el cornmeal+milk}, alternando, hasta tener una mezcla fluida."
-  bake: "Viértela en una asadera engrasada de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Espera {time2} y corta en cuadrados."
-  tips: "La mezcla debe parecer demasiado líquida: así queda húmeda."
+  soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin que {onion=se dore/doren}. Deja templar {time2}."
+  mix: "Bate {el egg} hasta que {egg=esté espumoso} y agrega {el onion+cheese}. Incorpora {el cornmeal+milk} de forma alternada, hasta obtener una mezcla fluida."
+  bake: "Viértela en un molde engrasado de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Déjala reposar {time2} y córtala en cuadrados."
+  tips: "No te preocupes si la mezcla parece demasiado líquida: así quedará húmeda después de hornearla."
 pt:
   title: Sopa paraguaia
   soften: "Refogue {o onion} {no fat} com {o salt} em fogo baixo por {time}, sem dourar. Deixe amornar por {time2}."
   mix: "Bata {o egg} até espumar e junte {o onion+cheese}. Acrescente {o cornmeal+milk}, alternando, até obter uma massa mole."
   bake: "Despeje em uma assadeira untada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
-  tips: "A massa deve parecer líquida demais: é o que a deixa úmida."
+  tips: "É normal a massa parecer líquida demais: é isso que deixa a sopa paraguaia úmida depois de assada."
 fr:
   title: Sopa paraguaya
   soften: "Faites fondre {le onion} dans {le fat} avec {le salt} {time}, sans coloration. Laissez tiédir {time2}."

@@ -23,8 +23,8 @@ en:
 es:
   title: Prebranac serbio
   soften: "Dora {el onion} en {el oil} {time} a fuego medio-bajo. Fuera del fuego, añade {el paprika+garlic+salt}."
-  layer: "Alterna el sofrito en una fuente con {el beans+bay} y vierte {el water}, hasta casi cubrirlo todo."
-  bake: "Hornea {time}, hasta que espese y se forme costra."
+  layer: "En una fuente de horno, alterna capas de sofrito y de {beans}. Añade {el bay+water}, de modo que el líquido casi lo cubra todo."
+  bake: "Hornea {time}, hasta que el líquido espese y se forme una costra en la superficie."
   serve: "Caliente o frío, con {bread}."
 pt:
   title: Prebranac sérvio

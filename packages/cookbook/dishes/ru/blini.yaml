@@ -23,7 +23,7 @@ es:
   title: Blinis rusos
   mix: "Bate {el flour+buckwheat+yeast+salt+milk} con {egg|la yema|la yema|las yemas|las yemas} {del egg} y la mitad {del butter}."
   fold: "Bate {egg|la clara|la clara|las claras|las claras} a punto de nieve e {egg|incorpórala|incorpórala|incorpóralas|incorpóralas} a la masa."
-  fry: "Engrasa una sartén con parte {del butter} a fuego medio. Cocina cucharadas de masa {time}, hasta que salgan agujeros; dales la vuelta y déjalas {time2}."
+  fry: "Calienta una sartén a fuego medio y engrásala con parte {del butter}. Vierte la masa a cucharadas y cocina los blinis {time}, hasta que aparezcan agujeros en la superficie; dales la vuelta y déjalos {time2} más."
   repeat: "Haz el resto de los blinis y mantenlos calientes bajo un paño."
   serve: "Con {sour-cream} y {smoked-salmon}, o con {jam}."
 pt:

@@ -24,7 +24,7 @@ en:
 es:
   title: Ensalada Olivier
   boil: "Hierve {el potato+carrot} sin pelar {time} y añade {el pea} en los últimos {time2}.[ Cuece aparte {el egg} hasta que {egg=esté duro}.]"
-  dice: "Escurre, enfría del todo, pela y corta {el potato+carrot+egg} en dados pequeños."
+  dice: "Escurre las verduras y déjalas enfriar por completo. Pela y corta en dados pequeños {el potato+carrot+egg}."
   mix: "Mézclalo todo con {el gherkin+ham+mayo} y sazona con {salt+pepper}."
   tips: "Todo debe estar frío antes de mezclar, o la salsa se corta."
 pt:

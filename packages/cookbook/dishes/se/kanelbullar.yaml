@@ -43,10 +43,10 @@ fr:
   title: Roulés suédois à la cannelle
   aka: [brioches suédoises à la cannelle]
   knead: "Pétrissez {le flour+milk+yeast+sugar+cardamom+salt} avec {le butter} {time}, jusqu'à obtenir une pâte lisse et élastique."
-  fill: "Étalez un rectangle de {5 mm} d'épaisseur. Mélangez {le spread+sweet+cinnamon} pour la garniture, tartinez-en la pâte et pliez-la en trois."
-  twist: "Taillez des bandes de {2 cm}, torsadez-les et nouez-les. Laissez lever {time2} à couvert sur une plaque chemisée."
+  fill: "Étalez la pâte en un rectangle de {5 mm} d'épaisseur. Pour la garniture, mélangez {le spread+sweet+cinnamon}. Tartinez-en la pâte, puis pliez-la en trois."
+  twist: "Taillez des bandes de {2 cm}, torsadez-les et nouez-les. Déposez-les sur une plaque tapissée de papier cuisson, couvrez-les et laissez-les lever {time2}."
   bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce que les roulés soient bien dorés."
-  tips: "Laissez refroidir sous un torchon pour garder le moelleux."
+  tips: "Laissez refroidir les roulés sous un torchon pour qu'ils restent moelleux."
 de:
   title: Schwedische Zimtschnecken
   aka: [Zimtknoten, Zimtschnecken]

@@ -27,7 +27,7 @@ en:
 es:
   title: Mafé
   aka: [guiso de cacahuete, guiso de maní, mafe senegalés]
-  brown: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+paste} y sofríe hasta que oscurezca."
+  brown: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+paste} y cocina hasta que el sofrito se oscurezca."
   simmer: "Agrega {el water+salt}, tapa y cuece {time}."
   thicken: "Diluye {el peanut} con un cucharón de caldo e incorpora la mezcla al guiso. Añade {el sweet+carrot+chilli} y cuece {time} a fuego suave, removiendo a menudo, hasta que todo esté tierno y aflore el aceite.[ Retira {el chilli} antes de servir.]"
   serve: "Sobre {rice}."
@@ -68,7 +68,7 @@ variants:
       water: 750 ml
     steps: { brown: 7, simmer: 10, thicken: 25 }
     en: { title: Vegetable mafé, brown: "Soften {the onion+garlic} in {the oil}, add {the paste} and fry until it darkens.", simmer: "Add {the cabbage+water+salt}, cover and simmer for {time}." }
-    es: { title: Mafé de verduras, brown: "Sofríe {el onion+garlic} en {el oil}, añade {el paste} y fríe hasta que oscurezca.", simmer: "Agrega {el cabbage+water+salt}, tapa y cuece {time}." }
+    es: { title: Mafé de verduras, brown: "Sofríe {el onion+garlic} en {el oil}, añade {el paste} y cocina hasta que el sofrito se oscurezca.", simmer: "Agrega {el cabbage+water+salt}, tapa y cuece {time}." }
     pt: { title: Mafé de legumes, brown: "Refogue {o onion+garlic} {no oil}, junte {o paste} e frite até escurecer.", simmer: "Acrescente {o cabbage+water+salt}, tampe e cozinhe por {time}." }
     fr: { title: Mafé de légumes, brown: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le paste} et laissez foncer.", simmer: "Ajoutez {le cabbage+water+salt}, couvrez et laissez mijoter {time}." }
     de: { title: Gemüse-Mafé, brown: "{Den onion+garlic} {im oil} dünsten und {den paste} dunkel mitrösten.", simmer: "{Den cabbage+water+salt} zufügen und zugedeckt {time} köcheln lassen." }

@@ -26,10 +26,10 @@ en:
   serve: "With {rice}."
 es:
   title: Pollo yassa
-  marinate: "Mezcla {el chicken+onion} con {el lemon+mustard+garlic+salt} y deja marinar al menos {time} en frío."
-  brown: "Saca la carne, sécala y dórala bien con {el oil} en una olla. Reserva."
-  melt: "Escurre {el onion}, guardando el adobo, y cocina en la olla {time} a fuego medio, hasta que {onion=tome/tomen} color."
-  simmer: "Añade la carne y el adobo junto con {el water+chilli+olive}. Lleva a ebullición, tapa y cuece {time}, hasta que esté bien hecha."
+  marinate: "Mezcla {el chicken+onion} con {el lemon+mustard+garlic+salt} y deja marinar al menos {time} en la nevera."
+  brown: "Saca la carne del adobo, sécala y dórala bien en una olla con {el oil}. Resérvala."
+  melt: "Escurre {el onion} y reserva el adobo. {onion=Cocínalo} en la misma olla {time} a fuego medio, hasta que {onion=tome/tomen} color."
+  simmer: "Añade la carne y el adobo junto con {el water+chilli+olive}. Lleva a ebullición, tapa y cuece {time}, hasta que la carne esté bien hecha."
   serve: "Con {rice}."
 pt:
   title: Frango yassa

@@ -22,9 +22,9 @@ en:
   tips: "It is best the next day, and keeps for five days in the fridge."
 es:
   title: Curtido salvadoreño
-  scald: "Cubre {el cabbage} con agua hirviendo {time} y escurre bien."
-  steep: "Mezcla con {el carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aprieta en un frasco y refrigera al menos {time}."
-  tips: "Sabe mejor al día siguiente y, refrigerado, dura cinco días."
+  scald: "Cubre {el cabbage} con agua hirviendo, {cabbage=déjalo} reposar {time} y {cabbage=escúrrelo} bien."
+  steep: "{cabbage=Mézclalo} con {el carrot+onion+jalapeno+oregano+salt+vinegar+water}. Pasa el curtido a un frasco, apretándolo bien, y refrigéralo al menos {time}."
+  tips: "El curtido sabe mejor al día siguiente y se conserva cinco días en la nevera."
 pt:
   title: Curtido salvadorenho
   scald: "Cubra {o cabbage} com água fervente por {time} e escorra bem."
@@ -32,8 +32,8 @@ pt:
   tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
 fr:
   title: Curtido salvadorien
-  scald: "Couvrez {le cabbage} d'eau bouillante, laissez reposer {time}, puis égouttez bien."
-  steep: "Mélangez avec {le carrot+onion+jalapeno+oregano+salt+vinegar+water}. Tassez dans un bocal et réfrigérez au moins {time}."
+  scald: "Couvrez {le cabbage} d'eau bouillante, laissez reposer {time}, puis {cabbage=égouttez-le} bien."
+  steep: "{cabbage=Mélangez-le} avec {le carrot+onion+jalapeno+oregano+salt+vinegar+water}. Tassez le tout dans un bocal et réfrigérez au moins {time}."
   tips: "Meilleur le lendemain, le curtido se garde cinq jours au frais."
 de:
   title: Curtido

@@ -22,7 +22,7 @@ es:
   title: Pupusas
   aka: [pupusas salvadoreñas]
   dough: "Amasa {el masa+salt} con {el water} hasta tener una masa muy suave que no se agriete. Deja reposar {time}."
-  shape: "Mójate las manos con agua y {el oil}. Forma dos bolas por persona, ahuécalas y rellénalas con {el beans+cheese}. Ciérralas y palméalas hasta dejarlas de {1 cm}."
+  shape: "Humedécete las manos con un poco de agua mezclada con {el oil}. Forma dos bolas por persona, ahuécalas y rellénalas con {el beans+cheese}. Ciérralas y aplánalas entre las palmas hasta que tengan {1 cm} de grosor."
   cook: "Cocínalas en un comal a fuego medio-alto, {time} por lado, hasta que tengan manchas doradas y se inflen un poco."
   serve: "Con curtido y una salsa ligera de {tomato.sg}."
 pt:

@@ -28,11 +28,11 @@ en:
 es:
   title: "Curry verde tailandés"
   aka: [curry verde, curry tailandés]
-  fry: "Reduce un cucharón de {coconut} con {el oil}. Añade {el paste} y sofríe a fuego medio hasta que se separe la grasa, {time} en total."
+  fry: "Calienta {el oil} con un cucharón de {coconut} y deja que se reduzca. Añade {el paste} y sofríe a fuego medio hasta que se separe la grasa; tardará unos {time} en total."
   coat: "Agrega {el chicken} y rehoga {time}."
   simmer: "Vierte el resto {del coconut} y añade {el water+eggplant+leaf}. Cuece {time} a fuego suave, hasta que todo esté tierno y bien hecho."
   finish: "Sazona con {el fish+sugar}.[ Incorpora {el basil} fuera del fuego.]"
-  tips: "El picante y la sal varían según la marca: prueba antes de sazonar."
+  tips: "Según la marca, {el paste} puede ser más o menos picante y {paste=salado}: prueba la salsa antes de sazonarla."
   serve: "Con {jasmine-rice}."
 pt:
   title: "Curry verde tailandês"

@@ -28,11 +28,11 @@ en:
   serve: "With {jasmine-rice}."
 es:
   title: "Curry massaman"
-  fry: "Reduce un cucharón de {coconut}. Añade {el paste+cumin+cinnamon+cardamom} y sofríe a fuego medio hasta que se separe la grasa."
-  braise: "Rehoga {el beef}, agrega {el water} y el resto {del coconut} y cuece {time} a fuego suave, a medio tapar."
+  fry: "Calienta un cucharón de {coconut} en una olla y deja que se reduzca. Añade {el paste+cumin+cinnamon+cardamom} y sofríe a fuego medio hasta que se separe la grasa."
+  braise: "Añade {el beef} y rehoga un momento. Agrega {el water} y el resto {del coconut} y cuece {time} a fuego suave, con la olla medio tapada."
   simmer: "Añade {el potato+onion+peanut+fish+sugar} y cuece {time}, hasta que todo esté tierno."
-  finish: "Incorpora {el tamarind} y prueba: debe quedar untuoso, dulce y algo ácido."
-  tips: "Si encuentras pasta massaman, úsala y omite las especias secas."
+  finish: "Incorpora {el tamarind} y prueba la salsa: debe quedar cremosa, dulce y algo ácida."
+  tips: "Si encuentras pasta massaman, úsala en lugar {del paste} y omite las especias secas."
   serve: "Con {jasmine-rice}."
 pt:
   title: "Curry massaman"

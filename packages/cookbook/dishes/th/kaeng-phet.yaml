@@ -38,10 +38,10 @@ pt:
   title: "Curry vermelho tailandês"
   aka: [curry vermelho, caril vermelho]
   fry: "Frite {o paste} {no oil} por {time} em fogo médio, juntando aos poucos uma concha de {coconut}, até soltar um óleo vermelho."
-  coat: "Envolva {o chicken} nessa base por {time}."
-  simmer: "Despeje o resto {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe ferver de leve por {time}, até cozinhar por completo."
-  finish: "Tempere com {o fish+sugar}: o molho deve ficar salgado e só um pouco doce.[ Misture {o basil}.]"
-  tips: "O molho deve ser fluido, para embeber o arroz."
+  coat: "Junte {o chicken} e refogue por {time}, mexendo para envolver os pedaços no tempero."
+  simmer: "Despeje o restante {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe em fervura branda por {time}, até tudo ficar bem cozido."
+  finish: "Tempere com {o fish+sugar}: o prato deve ficar salgado e só um pouco doce.[ Junte {o basil} e mexa.]"
+  tips: "O molho deve ficar ralo, para que o arroz o absorva bem."
   serve: "Com {jasmine-rice}."
 fr:
   title: "Curry rouge thaï"

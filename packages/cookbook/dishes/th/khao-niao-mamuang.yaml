@@ -26,7 +26,7 @@ es:
   steam: "Cuece {el rice} al vapor sobre un paño {time}, hasta que esté translúcido y tierno."
   warm: "Calienta {el coconut} con {el sugar+salt} sin que hierva. Reserva un cucharón para la salsa."
   absorb: "Mezcla el resto con el arroz caliente, tapa y deja reposar {time} para que lo absorba."
-  plate: "[Disuelve {el starch} en un poco de agua y espesa con ello la salsa al fuego. ]Sirve el arroz con {el mango} y riega con la salsa.[ Espolvorea con {el seeds}.]"
+  plate: "[Disuelve {el starch} en un poco de agua, {starch=añádelo} a la salsa reservada y calienta hasta que espese. ]Sirve el arroz con {el mango} y riega con la salsa.[ Espolvorea con {el seeds}.]"
   tips: "Sírvelo tibio: el frío endurece los granos."
 pt:
   title: "Arroz glutinoso com manga"
@@ -41,8 +41,8 @@ fr:
   aka: [riz gluant mangue coco]
   steam: "Cuisez {le rice} {time} à la vapeur dans un linge, jusqu'à ce qu'il soit translucide et tendre."
   warm: "Chauffez {le coconut} avec {le sugar+salt} sans faire bouillir. Réservez-en une louche pour la sauce."
-  absorb: "Mélangez le reste au riz chaud, couvrez et laissez absorber {time}."
-  plate: "[Délayez {le starch} dans un peu d'eau et liez-en la sauce sur le feu. ]Servez le riz avec {le mango} et nappez de sauce.[ Parsemez {de seeds}.]"
+  absorb: "Mélangez le reste {du coconut} au riz chaud, couvrez et laissez reposer {time}, le temps qu'il soit absorbé."
+  plate: "[Délayez {le starch} dans un peu d'eau, {starch=ajoutez-le} à la sauce et faites épaissir sur le feu. ]Servez le riz avec {le mango} et nappez-le de sauce.[ Parsemez {de seeds}.]"
   tips: "Servez tiède : le froid durcit les grains."
 de:
   title: "Klebreis mit Mango"

@@ -27,10 +27,10 @@ en:
 es:
   title: "Pad kra pao"
   aka: [salteado tailandés con albahaca]
-  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} hasta que se formen puntillas y retira. Quita con cuidado la mitad del aceite del wok.]"
-  fry: "Sofríe el majado unos segundos, añade {el meat} y saltea {time}, desmenuzando, hasta que se haga del todo."
-  finish: "Agrega {el oyster+soy+fish+sugar}, más un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Corona con {el egg}.]"
-  tips: "Si la encuentras, usa la variedad sagrada (kaphrao), más picante."
+  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} hasta que los bordes estén crujientes y {egg=retíralo}. Quita con cuidado la mitad del aceite del wok.]"
+  fry: "Sofríe unos segundos la mezcla del mortero, añade {el meat} y saltea {time}, deshaciendo los grumos, hasta que la carne esté bien cocida."
+  finish: "Agrega {el oyster+soy+fish+sugar} junto con un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Sirve con {el egg} encima.]"
+  tips: "Si la encuentras, usa {basil} de la variedad sagrada (kaphrao), que es más picante."
   serve: "Sobre {jasmine-rice}."
 pt:
   title: "Pad kra pao"

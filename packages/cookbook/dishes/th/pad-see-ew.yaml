@@ -38,9 +38,9 @@ pt:
 fr:
   title: "Pad see ew"
   aka: [nouilles thaïes à la sauce soja]
-  fry: "Chauffez la moitié {du oil} au wok, à feu vif. Faites sauter {le meat+garlic} {time}, jusqu'à cuisson complète, puis {le greens} {time2}.[ Brouillez-y {le egg}.] Réservez."
-  char: "Chauffez le reste d'huile au maximum. Ajoutez {le noodles+soy+sweet}, mélangez et laissez griller {time} sans y toucher."
-  toss: "Remettez le tout dans le wok et faites sauter[ avec {le vinegar}]."
+  fry: "Chauffez la moitié {du oil} dans un wok, à feu vif. Faites-y sauter {le meat+garlic} {time}, jusqu'à cuisson complète, puis ajoutez {le greens} et faites sauter encore {time2}.[ Cassez {le egg} dans le wok et {egg=brouillez-le}.] Réservez cette garniture."
+  char: "Chauffez le reste de l'huile à feu très vif. Ajoutez {le noodles+soy+sweet}, mélangez et laissez griller {time} sans remuer."
+  toss: "Remettez la garniture dans le wok[, ajoutez {le vinegar}] et faites sauter le tout."
   tips: "Choisissez les nouilles les plus larges et remuez-les le moins possible."
 de:
   title: "Pad See Ew"

@@ -48,10 +48,10 @@ pt:
 fr:
   title: "Pad thaï"
   aka: [nouilles sautées thaïes]
-  steep: "Faites tremper {le noodles} {time} dans de l'eau chaude, juste pour assouplir, et égouttez. Mélangez {le tamarind+fish+sugar} avec quelques cuillerées d'eau."
-  fry: "Chauffez {le oil} au wok, à feu vif. Faites sauter {le shallot+tofu+shrimp} {time}, jusqu'à cuisson complète."
-  toss: "Ajoutez {le noodles} et la sauce et remuez {time}, jusqu'à absorption, avec un filet d'eau au besoin."
-  finish: "[Dégagez un côté, brouillez-y {le egg} et mélangez. ]Faites sauter un dernier instant[ avec {le sprout+green}].[ Parsemez {de peanut}.]"
+  steep: "Faites tremper {le noodles} {time} dans de l'eau chaude, juste pour les assouplir, puis égouttez-les. Pour la sauce, mélangez {le tamarind+fish+sugar} avec quelques cuillerées d'eau."
+  fry: "Chauffez {le oil} dans un wok, à feu vif. Faites-y sauter {le shallot+tofu+shrimp} {time}, jusqu'à cuisson complète."
+  toss: "Ajoutez {le noodles} et la sauce, puis remuez {time}, jusqu'à ce que celle-ci soit absorbée. Versez un filet d'eau au besoin."
+  finish: "[Poussez {le noodles} sur un côté du wok, brouillez {le egg} dans l'espace libéré, puis mélangez. ]Faites sauter le tout encore un instant[ avec {le sprout+green}].[ Parsemez {de peanut}.]"
   tips: "Si les convives sont plus nombreux, procédez par fournées : dans un wok trop plein, les nouilles collent."
   serve: "Avec des quartiers {de lime.sg} et {du chilli-flakes}."
 de:

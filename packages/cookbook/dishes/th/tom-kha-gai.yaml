@@ -28,9 +28,9 @@ es:
   title: "Tom kha gai"
   aka: [sopa tailandesa de coco]
   infuse: "Cuece {el stock} {time} con {el galangal+grass+leaf+chilli}."
-  simmer: "Añade {el coconut+chicken+mushroom} y cuece {time} muy suavemente, hasta que todo esté bien hecho."
-  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}.[ Reparte {el cilantro}.] Los aromáticos leñosos no se comen."
-  tips: "Si hierve fuerte, la sopa se corta."
+  simmer: "Añade {el coconut+chicken+mushroom} y cuece {time} a fuego muy suave, hasta que todo esté bien cocido."
+  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}.[ Esparce {el cilantro} por encima.] Al comer, aparta {el galangal+grass+leaf}, que solo sirven para aromatizar."
+  tips: "No dejes que la sopa hierva a borbotones, porque se corta."
 pt:
   title: "Tom kha gai"
   aka: [sopa tailandesa de coco]
@@ -42,7 +42,7 @@ fr:
   title: "Tom kha kaï"
   aka: [soupe thaïe au lait de coco]
   infuse: "Faites frémir {le stock} {time} avec {le galangal+grass+leaf+chilli}."
-  simmer: "Ajoutez {le coconut+chicken+mushroom} et laissez cuire {time} à tout petit feu, jusqu'à cuisson complète."
+  simmer: "Ajoutez {le coconut+chicken+mushroom}, puis laissez mijoter {time} à tout petit feu, jusqu'à ce que tout soit cuit."
   finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime}.[ Parsemez {de cilantro}.] Les aromates fibreux ne se mangent pas."
   tips: "Évitez les gros bouillons : la soupe trancherait."
 de:

@@ -26,24 +26,24 @@ es:
   aka: [brik de huevo, brik de atún]
   mix: "Mezcla {el tuna+onion+parsley+caper} y sazona con {salt}."
   heat: "Calienta {el oil} en una sartén ancha a fuego medio-alto."
-  fill: "Trabaja de uno en uno: extiende {el wrapper} en un plato hondo, forma un aro de relleno en una mitad, casca dentro {el egg.sg} y dobla en triángulo."
-  fry: "Desliza enseguida el brik en el aceite, presiona los bordes y fríelo por ambos lados hasta que se dore y cuaje la clara. Escurre."
+  fill: "Prepara los briks de uno en uno: extiende una lámina de {wrapper} en un plato hondo, forma un aro de relleno sobre una mitad, casca dentro {el egg.sg} y dobla la masa en forma de triángulo."
+  fry: "Desliza enseguida el brik en el aceite, presiona los bordes y fríelo por ambos lados hasta que esté dorado y la clara haya cuajado. Sácalo y escúrrelo."
   tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freírla."
 pt:
   title: Brik da Tunísia
   aka: [brik de ovo, brik de atum]
   mix: "Misture {o tuna+onion+parsley+caper} e tempere com {salt}."
   heat: "Aqueça bem {o oil} em uma frigideira larga."
-  fill: "Faça um de cada vez: estenda {o wrapper} em um prato fundo, forme um anel de recheio em uma metade, quebre {o egg.sg} no meio e dobre em triângulo."
-  fry: "Faça-o deslizar logo para o óleo, aperte as bordas e frite dos dois lados até dourar e a clara firmar. Escorra."
+  fill: "Monte um brik de cada vez: estenda uma folha de massa em um prato fundo e forme um anel de recheio sobre uma das metades. Quebre {o egg.sg} no centro do anel e dobre {o wrapper} em triângulo."
+  fry: "Passe o brik imediatamente do prato para o óleo, aperte as bordas e frite dos dois lados, até a massa dourar e a clara firmar. Escorra."
   tips: "Use folhas de brik (malsouka), se encontrar, e recheie só na hora de fritar."
 fr:
   title: Brick à l'œuf
   aka: [brick au thon, brick tunisienne, bricks]
   mix: "Mélangez {le tuna+onion+parsley+caper} et ajoutez {du salt}."
   heat: "Chauffez {le oil} dans une grande poêle à feu assez vif."
-  fill: "Procédez brick par brick : étalez {le wrapper} dans une assiette creuse, formez un anneau de farce sur une moitié, cassez-y {le egg.sg} et pliez en triangle."
-  fry: "Glissez aussitôt dans l'huile, pressez les bords et faites dorer des deux côtés en arrosant, jusqu'à ce que le blanc soit pris. Égouttez."
+  fill: "Préparez les bricks un par un : étalez {le wrapper.sg} dans une assiette creuse, formez un anneau de farce sur une moitié, cassez un {egg.sg} au centre et repliez la feuille en triangle."
+  fry: "Glissez aussitôt le brick dans la poêle, pressez les bords et faites-le dorer des deux côtés en l'arrosant d'huile, jusqu'à ce que le blanc soit pris. Égouttez-le."
   tips: "Prenez de préférence des feuilles de brick rondes (malsouka), et ne les garnissez que juste avant de les frire."
 de:
   title: Tunesisches Brik

@@ -28,12 +28,12 @@ es:
   aka: [sopa tunecina de garbanzos]
   simmer: "Cuece {el chickpea} {time} en {el water} con {el garlic}, {el salt} y la mitad {del cumin}."
   ladle: "Reparte {el bread} en cuencos y vierte encima la sopa hirviendo."
-  top: "Termina con {el harissa}, {el lemon}[, {el caper}][, {el tuna}], {el oil} y el resto {del cumin}. Mezcla bien en la mesa."
-  tips: "Con un {egg.sg} escalfado por persona es una comida completa."
+  top: "Reparte por encima {el harissa}, {el lemon}[, {el caper}][, {el tuna}], {el oil} y el resto {del cumin}. Ya en la mesa, mézclalo todo bien."
+  tips: "Añade un {egg.sg} escalfado por persona y tendrás una comida completa."
 pt:
   title: Lablabi
   aka: [sopa tunisiana de grão-de-bico]
-  simmer: "Cozinhe {o chickpea} {no water} por {time}, com {o garlic}, {o salt} e metade {do cumin}, até amaciar bem."
+  simmer: "Cozinhe {o chickpea} {no water} por {time}, com {o garlic}, {o salt} e metade {do cumin}, até os grãos ficarem bem macios."
   ladle: "Distribua {o bread} em tigelas e despeje por cima a sopa bem quente."
   top: "Finalize com {o harissa}, {o lemon}[, {o caper}][, {o tuna}], {o oil} e o restante {do cumin}. Misture bem à mesa."
   tips: "Com um {egg.sg} escalfado por pessoa, é uma refeição completa."
@@ -43,7 +43,7 @@ fr:
   simmer: "Faites mijoter {le chickpea} {time} dans {le water} avec {le garlic}, {le salt} et la moitié {du cumin}."
   ladle: "Répartissez {le bread} dans de grands bols et versez la soupe bouillante dessus."
   top: "Garnissez avec {le harissa}, {le lemon}[, {le caper}][, {le tuna}], {le oil} et le reste {du cumin}. Chacun mélange à table."
-  tips: "Un {egg.sg} poché par bol en fait un repas complet."
+  tips: "Ajoutez un {egg.sg} poché dans chaque bol pour en faire un repas complet."
 de:
   title: Lablabi
   aka: [tunesische Kichererbsensuppe]

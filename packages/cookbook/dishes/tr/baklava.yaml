@@ -41,8 +41,8 @@ fr:
   title: "Baklava"
   aka: [baklavas, baklava turc]
   syrup: "Faites frémir {le sugar+water} {time}, ajoutez {le lemon} et laissez refroidir complètement."
-  layer: "Recoupez {le filo} à la taille d'un moule de {pan 20x30}. Superposez la moitié des feuilles en badigeonnant chacune {de butter}. Étalez {le nuts} et couvrez de même avec le reste."
-  bake: "Coupez en losanges jusqu'au fond, arrosez du reste {du butter} et enfournez {time}, jusqu'à ce que le dessus soit bien doré."
+  layer: "Recoupez {le filo} à la taille d'un moule de {pan 20x30}. Superposez-y la moitié des feuilles en les badigeonnant une à une {de butter}. Répartissez {le nuts} et couvrez avec les feuilles restantes, en les badigeonnant de la même façon."
+  bake: "Découpez le baklava en losanges jusqu'au fond du moule, arrosez-le du reste {du butter} et enfournez {time}, jusqu'à ce que le dessus soit bien doré."
   steep: "Versez le sirop froid sur le baklava brûlant et laissez reposer au moins {time} à découvert."
   tips: "Gardez-le à température ambiante : au froid, il ramollit."
 de:

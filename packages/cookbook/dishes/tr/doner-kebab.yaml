@@ -37,10 +37,10 @@ es:
 pt:
   title: "Döner kebab caseiro"
   aka: [kebab caseiro, churrasco grego]
-  knead: "Esprema {o onion}. Sove por {time} com {o meat+cumin+paprika+oregano+salt}, uma colher {do yogurt} e a maior parte {do garlic}, até ficar bem homogêneo."
-  bake: "Modele um rolo compacto, embrulhe em papel-alumínio e asse por {time} em uma assadeira, até cozinhar por completo. Deixe descansar por {time2}."
-  crisp: "Corte em fatias finas e doure {no oil} em fogo alto, até as bordas ficarem crocantes."
-  fill: "Misture o resto {do yogurt+garlic}. Aqueça {o bread} e recheie com a carne e o molho; finalize com {o lettuce+tomato}."
+  knead: "Esprema {o onion} e {onion=junte-o} {ao meat}. Tempere com {o cumin+paprika+oregano+salt}, acrescente uma colher {do yogurt} e a maior parte {do garlic} e amasse por {time}, até a mistura ficar bem homogênea."
+  bake: "Modele um rolo compacto, embrulhe-o em papel-alumínio e asse em uma assadeira por {time}, até a carne cozinhar por completo. Deixe descansar por {time2}."
+  crisp: "Corte o rolo em fatias finas e doure-as {no oil}, em fogo alto, até as bordas ficarem crocantes."
+  fill: "Para o molho, misture o restante {do yogurt+garlic}. Aqueça {o bread} e {bread=recheie-o} com a carne e o molho. Finalize com {o lettuce+tomato}."
   tips: "Depois de uma noite na geladeira, a carne pode ser cortada em fatias ainda mais finas."
 fr:
   title: "Kebab maison"

@@ -25,27 +25,27 @@ en:
 es:
   title: "İmam bayıldı"
   aka: [berenjenas rellenas turcas]
-  fry: "Pela {el eggplant} a franjas. Fríe las piezas enteras {time} en la mitad {del oil}, a fuego medio y dándoles vueltas, hasta que se doren."
+  fry: "Pela {el eggplant} a franjas alternas. {eggplant=Fríelo} {eggplant=entero} {time} en la mitad {del oil}, a fuego medio y {eggplant=dándole/dándoles} vueltas, hasta que {eggplant=se dore/doren}."
   filling: "Sofríe {el onion+garlic} {time} en el resto del aceite, sin que tomen color. Añade {el tomato+sugar+salt} y cocina {time2}."
-  simmer: "Haz un corte a lo largo en {el eggplant}, {eggplant=ábrelo} y {eggplant=rellénalo}. Coloca las piezas en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
+  simmer: "Haz un corte a lo largo en {el eggplant}, {eggplant=ábrelo} y {eggplant=rellénalo} con el sofrito. {eggplant=Colócalo} en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que {eggplant=esté} muy {eggplant=tierno}."
   cool: "Deja enfriar en la olla y sirve a temperatura ambiente[, con {el parsley}]."
-  tips: "Elige piezas pequeñas y alargadas y, si puedes, hazlo la víspera."
+  tips: "Elige {eggplant.pl} pequeñas y alargadas y, si puedes, prepara el plato la víspera."
 pt:
   title: "İmam bayıldı"
   aka: [berinjela recheada turca]
-  fry: "Descasque {o eggplant} em listras. Frite sem cortar em metade {do oil} por {time}, em fogo médio e virando, até dourar."
+  fry: "Descasque {o eggplant} em tiras alternadas. {eggplant=Frite-o} {eggplant=inteiro} em metade {do oil} por {time}, em fogo médio, virando de vez em quando, até {eggplant=dourar/dourarem}."
   filling: "Refogue {o onion+garlic} no resto do azeite por {time}, sem dourar. Junte {o tomato+sugar+salt} e cozinhe por {time2}."
-  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Disponha em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
+  simmer: "Faça um corte {no eggplant}, no sentido do comprimento, {eggplant=abra-o} e recheie com o refogado. {eggplant=Disponha-o} em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
   cool: "Deixe esfriar na panela e sirva em temperatura ambiente[, com {o parsley}]."
-  tips: "Escolha as pequenas e finas e, se puder, faça o prato na véspera."
+  tips: "Escolha {eggplant.pl} pequenas e finas e, se puder, faça o prato na véspera."
 fr:
   title: "İmam bayıldı"
   aka: [aubergines farcies à la turque]
-  fry: "Pelez {le eggplant} en retirant une bande de peau sur deux. Faites dorer les légumes entiers {time} dans la moitié {du oil}, à feu moyen, en retournant."
-  filling: "Faites fondre {le onion+garlic} {time} dans le reste d'huile, sans colorer. Ajoutez {le tomato+sugar+salt} et cuisez {time2}."
-  simmer: "Fendez {le eggplant} en long, écartez et farcissez. Rangez dans une sauteuse avec {le water}, couvrez et laissez confire {time} à feu doux."
+  fry: "Pelez {le eggplant} en retirant une bande de peau sur deux. Sans {eggplant|le|la|les|les} couper, {eggplant=faites-le} dorer {time} de tous côtés dans la moitié {du oil}, à feu moyen."
+  filling: "Faites fondre {le onion+garlic} {time} dans le reste d'huile, sans les laisser colorer. Ajoutez {le tomato+sugar+salt}, puis laissez cuire {time2}."
+  simmer: "Fendez {le eggplant} dans la longueur, écartez la chair et garnissez l'ouverture de farce. {eggplant=Rangez-le} dans une sauteuse avec {le water}, couvrez et laissez confire {time} à feu doux."
   cool: "Laissez refroidir dans la sauteuse et servez à température ambiante[, avec {le parsley}]."
-  tips: "Choisissez des légumes petits et fins, et préparez le plat la veille si possible."
+  tips: "Choisissez de petites {eggplant.pl} bien fines et, si possible, préparez le plat la veille."
 de:
   title: "İmam bayıldı"
   aka: [türkische gefüllte Auberginen]

@@ -45,9 +45,9 @@ fr:
   title: "Kısır"
   aka: [salade turque de boulgour, taboulé turc]
   swell: "Versez {le water} sur {le bulgur+salt}, couvrez et laissez gonfler {time}."
-  knead: "Ajoutez {le paste+red+cumin+oil} et frottez à la main jusqu'à ce que chaque grain soit rouge."
+  knead: "Ajoutez {le paste+red+cumin+oil}, puis malaxez à la main jusqu'à ce que tous les grains soient bien rouges."
   fold: "Laissez tiédir et incorporez {le green+parsley+cucumber+lemon+molasses}."
-  tips: "Choisissez le grain fin : le gros doit être cuit à l'eau bouillante."
+  tips: "Choisissez {du bulgur} fin : le gros doit être cuit à l'eau bouillante."
   serve: "Dans des feuilles {de lettuce}."
 de:
   title: "Kısır"

@@ -32,9 +32,9 @@ es:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Amasa {el flour+yeast+water} con la mitad {del salt} {time}, hasta tener una masa lisa."
-  topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes}, más el resto de la sal, hasta obtener una pasta."
-  shape: "Calienta una bandeja en el horno. Estira bolitas de masa hasta {2 mm} de grosor sobre papel de horno y unta una capa fina de carne hasta el borde."
-  bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apila los lahmacun bajo un paño."
+  topping: "Pica finamente {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Añade el resto de la sal y mezcla las verduras con {el meat+paste+flakes} hasta obtener una pasta."
+  shape: "Calienta una bandeja en el horno. Divide la masa en bolitas y estíralas sobre papel de horno hasta que tengan {2 mm} de grosor. Cúbrelas hasta el borde con una capa fina de carne."
+  bake: "Hornea los lahmacun por tandas durante {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apílalos y cúbrelos con un paño."
   tips: "Sácalos cuando aún se puedan doblar."
   serve: "Enrollado con {parsley}, {onion.sg} y unas gotas de {lemon.sg}."
 pt:

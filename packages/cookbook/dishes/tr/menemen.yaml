@@ -41,9 +41,9 @@ fr:
   title: "Menemen"
   aka: [œufs brouillés à la turque]
   soften: "Faites fondre {le bell+onion} dans {le oil} {time} à feu moyen."
-  simmer: "Ajoutez {le tomato+salt} et laissez compoter {time} sans dessécher."
+  simmer: "Ajoutez {le tomato+salt}, puis laissez compoter {time}, sans laisser tout le jus s'évaporer."
   set: "Cassez-y {le egg} et remuez lentement {time} à feu doux, jusqu'à ce que le mélange soit juste pris.[ Parsemez {de flakes}.]"
-  tips: "Retirez du feu un peu tôt : la poêle finit la cuisson."
+  tips: "Retirez la poêle du feu un peu avant la fin : sa chaleur suffira à terminer la cuisson."
   serve: "Dans la poêle, avec {du bread}."
 de:
   title: "Menemen"

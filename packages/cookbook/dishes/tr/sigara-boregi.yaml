@@ -21,9 +21,9 @@ es:
   title: "Sigara böreği"
   aka: [rollitos turcos de queso]
   mix: "Aplasta {el feta} con {el parsley+pepper}."
-  roll: "Corta {el filo} en triángulos largos, dobles si las hojas son muy finas. Pon un poco de relleno en la base, dobla los lados, enrolla y pega la punta con agua."
-  fry: "Calienta {1 cm} de {oil} a fuego medio y fríe los rollitos por tandas {time}, girándolos, hasta que se doren. Escurre sobre papel."
-  tips: "Cubre las hojas con un paño húmedo. La yufka turca es la más fácil de enrollar."
+  roll: "Corta {el filo} en triángulos largos; si las hojas son muy finas, superpón dos. Pon un poco de relleno en la base de cada triángulo, dobla los lados hacia dentro, enróllalo y pega la punta con agua."
+  fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio y fríe los rollitos por tandas durante {time}, girándolos, hasta que se doren. Escúrrelos sobre papel de cocina."
+  tips: "Cubre las hojas de masa con un paño húmedo para que no se sequen. La masa yufka turca es la más fácil de enrollar."
 pt:
   title: "Sigara böreği"
   aka: [rolinhos turcos de queijo]
@@ -35,8 +35,8 @@ fr:
   title: "Böreks au fromage"
   aka: [cigares turcs au fromage]
   mix: "Écrasez {le feta} avec {le parsley+pepper}."
-  roll: "Coupez {le filo} en longs triangles, doublés si les feuilles sont très fines. Déposez un peu de farce à la base, repliez les côtés, roulez serré et collez la pointe à l'eau."
-  fry: "Chauffez {1 cm} {de oil} à feu moyen et dorez les rouleaux {time} par fournées, en les tournant. Égouttez sur du papier absorbant."
+  roll: "Coupez {le filo} en longs triangles, en superposant deux feuilles si elles sont très fines. Déposez un peu de farce à la base de chaque triangle, repliez les côtés, roulez bien serré et collez la pointe avec un peu d'eau."
+  fry: "Chauffez {1 cm} {de oil} à feu moyen et faites-y dorer les rouleaux {time}, en plusieurs fois, en les retournant. Égouttez-les sur du papier absorbant."
   tips: "Gardez les feuilles sous un linge humide. La yufka turque est la plus facile à rouler."
 de:
   title: "Sigara Böreği"

@@ -30,11 +30,11 @@ en:
 es:
   title: Borsch ucraniano
   aka: [sopa de remolacha]
-  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Añade {el beet+paste+vinegar}, más un cucharón de agua, tapa y estofa {time2}."
+  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Añade {el beet+paste+vinegar} junto con un cucharón de agua, tapa y cocina {time2}."
   simmer: "Mientras, cuece {el potato} en {el stock} {time}. Agrega {el cabbage} y cuece {time2}."
-  join: "Incorpora el sofrito y deja {time} a fuego muy suave. Añade {el garlic} y ajusta de {salt}."
+  join: "Incorpora el sofrito al caldo y cuece {time} a fuego muy suave. Añade {el garlic} y ajusta de {salt}."
   rest: "Tapa y deja reposar {time} fuera del fuego.[ Sirve con {el cream+dill}.]"
-  tips: "No dejes que hierva fuerte al final, o perderá el color rojo."
+  tips: "No dejes que la sopa hierva a borbotones al final, o perderá su color rojo."
 pt:
   title: Borsch ucraniano
   aka: [sopa de beterraba]
@@ -48,9 +48,9 @@ fr:
   aka: [bortsch, bortch]
   fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le beet+paste+vinegar}, puis une louche d'eau, couvrez et laissez étuver {time2}."
   simmer: "Pendant ce temps, cuisez {le potato} {time} dans {le stock}. Ajoutez {le cabbage} et comptez encore {time2}."
-  join: "Versez-y les légumes étuvés et laissez à peine frémir {time}. Ajoutez {le garlic} et rectifiez en {salt}."
+  join: "Ajoutez les légumes étuvés à la soupe et laissez à peine frémir {time}. Incorporez {le garlic}, goûtez et ajoutez {du salt} si nécessaire."
   rest: "Laissez reposer {time} à couvert, hors du feu.[ Servez avec {le cream+dill}.]"
-  tips: "Évitez les gros bouillons à la fin : le rouge virerait au brun."
+  tips: "Évitez de faire bouillir la soupe en fin de cuisson : sa belle couleur rouge virerait au brun."
 de:
   title: Ukrainischer Borschtsch
   aka: [Borschtsch, Borscht]

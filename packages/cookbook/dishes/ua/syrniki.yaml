@@ -22,9 +22,9 @@ en:
 es:
   title: Syrniki
   aka: [tortitas de requesón]
-  mix: "Exprime {el quark} en un paño y mezcla con {el egg+sugar+salt+raisin}, más dos tercios {del flour}."
+  mix: "Escurre bien {el quark} {quark=apretándolo} en un paño. {quark=Mézclalo} con {el egg+sugar+salt+raisin} e incorpora dos tercios {del flour}."
   shape: "Forma discos de {2 cm} de grosor y pásalos por el resto {del flour}."
-  fry: "Dóralos en {el oil} {time} a fuego medio-bajo. Gíralos, tapa y cocínalos {time2}, hasta que estén firmes."
+  fry: "Dóralos en {el oil} {time} a fuego medio-bajo. Dales la vuelta, tapa y cocínalos {time2} más, hasta que estén firmes."
   serve: "Con {sour-cream} y {jam}."
 pt:
   title: Syrniki
@@ -36,9 +36,9 @@ pt:
 fr:
   title: Syrniki
   aka: [galettes au fromage blanc]
-  mix: "Pressez {le quark} dans un torchon et écrasez avec {le egg+sugar+salt+raisin}, puis les deux tiers {du flour}."
+  mix: "Pressez {le quark} dans un torchon, puis {quark=travaillez-le} à la fourchette avec {le egg+sugar+salt+raisin}. Incorporez les deux tiers {du flour}."
   shape: "Formez des palets de {2 cm} d'épaisseur et passez-les dans le reste {du flour}."
-  fry: "Faites dorer {time} dans {le oil}, à feu moyen-doux. Retournez, couvrez et comptez {time2}."
+  fry: "Faites-les dorer {time} dans {le oil}, à feu moyen-doux. Retournez-les, couvrez et poursuivez la cuisson {time2}."
   serve: "Avec {du sour-cream} et {du jam}."
 de:
   title: Syrniki

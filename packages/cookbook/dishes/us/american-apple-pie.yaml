@@ -28,12 +28,12 @@ en:
 es:
   title: Apple pie (pastel de manzana americano)
   aka: [tarta de manzana americana, pay de manzana, pie de manzana]
-  dough: "Frota {el butter} con {el flour+salt}, dejando trocitos visibles. Une con {el water}, forma dos discos y refrigera {time2}."
-  fill: "Estira un disco y forra un molde de {pan 23}. Mezcla {el apple} con {el sugar+cornstarch+cinnamon+lemon} y rellena sin dejar huecos."
-  close: "Estira el otro disco, cubre, sella el borde y haz unos cortes para que salga el vapor."
-  bake: "Hornea en la parte baja del horno {time} y luego {time2} a {temp}, hasta que se dore y el relleno burbujee por los cortes."
+  dough: "Mezcla {el butter} con {el flour+salt} usando la punta de los dedos, de modo que aún se vean algunos trocitos. Añade {el water}, une la masa, forma dos discos y refrigéralos {time2}."
+  fill: "Estira un disco y forra con él un molde de {pan 23}. Mezcla {el apple} con {el sugar+cornstarch+cinnamon+lemon} y rellena el molde sin dejar huecos."
+  close: "Estira el otro disco y cubre con él el relleno. Sella el borde y haz unos cortes para que salga el vapor."
+  bake: "Hornea en la parte baja del horno {time} y luego {time2} a {temp}, hasta que la masa se dore y el relleno burbujee por los cortes."
   rest: "Deja enfriar {time} para que el relleno se asiente."
-  tips: "Combina variedades ácidas y dulces, y pon una bandeja debajo por si gotea."
+  tips: "Combina variedades de manzana ácidas y dulces, y pon una bandeja debajo del molde por si gotea el relleno."
 pt:
   title: Torta de maçã americana
   dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Junte {o water} para dar liga, divida a massa em dois discos e leve à geladeira por {time2}."

@@ -28,9 +28,9 @@ es:
   title: Meatloaf (pastel de carne americano)
   aka: [pan de carne americano]
   mix: "Remoja {el breadcrumbs} en {el milk} {time}. Añade {el meat+egg+onion+worcester+salt+pepper} y mezcla con las manos sin apretar."
-  bake: "Forma una barra de {6 cm} de alto en una bandeja con papel de horno y hornea {time}."
-  glaze: "Mezcla {el ketchup+sugar+mustard} y extiende la salsa por encima. Hornea {time} más, hasta que esté bien cocido por dentro, y deja reposar {time2} antes de cortar."
-  tips: "Sin molde queda con más costra."
+  bake: "Pon la mezcla en una bandeja con papel de horno, dale forma de barra de {6 cm} de alto y hornéala {time}."
+  glaze: "Mezcla {el ketchup+sugar+mustard} y extiende la salsa por encima. Hornea {time} más, hasta que el pastel esté bien cocido por dentro, y déjalo reposar {time2} antes de cortarlo."
+  tips: "Al hornearlo sin molde, el pastel se dora por todos los lados."
   serve: "Con {mashed-potato} y {green-bean}."
 pt:
   title: Bolo de carne americano

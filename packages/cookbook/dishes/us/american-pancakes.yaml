@@ -37,8 +37,8 @@ fr:
   title: Pancakes américains
   aka: [pancakes moelleux, crêpes américaines]
   mix: "Mélangez {le flour+sugar+baking-powder+salt}. Ajoutez {le milk+eggs}, puis les trois quarts {du butter}, remuez à peine et laissez reposer {time2}."
-  fry: "Graissez une poêle à feu moyen avec le reste {du butter} et versez de petites louches de pâte. Retournez quand les bulles éclatent et dorez l'autre face.[ Empilez et arrosez {de maple-syrup}.]"
-  tips: "Laissez les grumeaux : une pâte trop travaillée ne gonfle pas."
+  fry: "Chauffez une poêle à feu moyen, graissez-la avec le reste {du butter} et versez-y de petites louches de pâte. Retournez les pancakes quand les bulles éclatent et faites dorer l'autre face.[ Empilez-les et arrosez-les {de maple-syrup}.]"
+  tips: "Ne cherchez pas à éliminer les grumeaux : une pâte trop travaillée ne gonfle pas."
 de:
   title: Amerikanische Pancakes
   aka: [fluffige Pancakes, amerikanische Pfannkuchen]

@@ -23,14 +23,14 @@ en:
   tips: "Crush a few pieces into the dressing to help it cling."
 es:
   title: "Ensalada de {potato} americana"
-  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} {time2}, hasta que {egg=esté duro}, {egg=pélalo} y {egg=pícalo}.]"
+  cool: "Rocía {el potato} aún {potato=caliente} con {el vinegar} y {potato=déjalo} enfriar {time}.[ Mientras tanto, cuece {el egg} {time2}, hasta que {egg=esté duro}. Después, {egg=pélalo} y {egg=pícalo}.]"
   mix: "Mezcla {el mayonnaise+mustard+celery+onion+gherkin}, incorpora {el potato+egg} y sazona bien con {salt+pepper}."
-  tips: "Aplasta algunos trozos con la salsa para que ligue mejor."
+  tips: "Aplasta algunos trozos de {potato.sg} con la salsa para que la ensalada quede más cremosa."
 pt:
   title: Salada de batata americana
   cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe {o egg} por {time2}, descasque e pique.]"
-  mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}, envolva {o potato+egg} e tempere bem com {salt+pepper}."
-  tips: "Amasse alguns pedaços no molho para o deixar mais cremoso."
+  mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}. Junte {o potato+egg}, mexa com cuidado e tempere bem com {salt+pepper}."
+  tips: "Amasse alguns pedaços de {potato.sg} no molho, para deixá-lo mais cremoso."
 fr:
   title: Salade de pommes de terre américaine
   cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg} {time2}, écalez et hachez.]"

@@ -31,9 +31,9 @@ pt:
   title: "Purê de maçã com canela"
   aka: [molho de maçã, compota de maçã com canela]
   simmer: "Leve {o apple+water+lemon+salt} ao fogo em uma panela de fundo grosso. Quando ferver, tampe e cozinhe em fogo baixo por {time2}, mexendo de vez em quando, até a fruta se desfazer."
-  mash: "Esmague a fruta, se quiser um purê com pedaços, ou triture-a, se o preferir liso. Misture {o cinnamon}.[ Prove e adoce a gosto com {o sugar}.]"
+  mash: "Amasse a fruta, se quiser um purê com pedaços, ou triture-a, se o preferir liso. Junte {o cinnamon} e misture.[ Prove e adoce a gosto com {o sugar}.]"
   cool: "Espere {time}, para engrossar um pouco. Sirva morno ou frio."
-  tips: "Dura cinco dias na geladeira e congela bem."
+  tips: "O purê dura cinco dias na geladeira e pode ser congelado."
   serve: "Como lanche ou com {pork-chop.pl}."
 pt-PT: { title: Puré de maçã com canela }
 fr:

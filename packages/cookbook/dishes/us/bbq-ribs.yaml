@@ -23,10 +23,10 @@ en:
 es:
   title: Costillas a la barbacoa
   aka: [costillas BBQ, costillar barbacoa, ribs de cerdo]
-  rub: "Retira la membrana del lado del hueso {del rib}. Mezcla {el sugar+paprika+garlic-powder+salt+pepper} y frota toda la carne."
+  rub: "Retira la membrana que cubre {el rib} por el lado del hueso. Mezcla {el sugar+paprika+garlic-powder+salt+pepper} y frota toda la carne con este adobo."
   bake: "Envuélvela bien en papel de aluminio y hornea {time}, hasta que la carne esté bien cocida y se separe del hueso."
-  glaze: "Sube el horno a {temp}. Destapa, pinta con {el sauce} y hornea {time}, pintando otra vez a media cocción, hasta que se caramelice."
-  tips: "Sujeta la membrana con papel de cocina y saldrá entera."
+  glaze: "Sube el horno a {temp}. Destapa la carne, úntala con {el sauce} y hornéala {time}, hasta que se caramelice; vuelve a untarla a media cocción."
+  tips: "Sujeta la membrana con papel de cocina al tirar de ella y saldrá entera."
 es-419: { title: Costillas BBQ }
 pt:
   title: Costelinha ao molho barbecue

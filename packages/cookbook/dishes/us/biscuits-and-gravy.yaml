@@ -35,10 +35,10 @@ pt:
   tips: "Não escorra a gordura que a carne soltar: ela é a base do molho."
 fr:
   title: "Biscuits and gravy"
-  dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois, aplatissez à {2.5 cm} et découpez des disques."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés et dorés."
-  gravy: "Faites dorer {le sausage} {time}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le thick} pour la sauce, puis peu à peu {le milk+pepper}, et laissez épaissir {time2}. Ouvrez les petits pains et nappez-les."
-  tips: "Gardez la graisse : c'est la base de la sauce."
+  dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois la pâte sur elle-même, étalez-la sur {2.5 cm} d'épaisseur et découpez-y des disques."
+  bake: "Déposez les disques sur une plaque et enfournez-les {time}, jusqu'à ce qu'ils soient gonflés et dorés."
+  gravy: "Faites dorer {le sausage} {time}, jusqu'à ce que la viande soit cuite à cœur. Saupoudrez {de thick}, ajoutez peu à peu {le milk}, puis {le pepper}, et laissez épaissir {time2}. Ouvrez les petits pains en deux et nappez-les de sauce."
+  tips: "Ne jetez pas la graisse rendue par la viande : c'est la base de la sauce."
 de:
   title: "Biscuits and Gravy"
   dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Den Teig mehrmals falten, auf {2.5 cm} flach drücken und Kreise ausstechen."

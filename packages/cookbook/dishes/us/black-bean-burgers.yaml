@@ -26,9 +26,9 @@ en:
 es:
   title: "Hamburguesas de {black-bean}"
   aka: [hamburguesa vegetariana, hamburguesa vegana]
-  shape: "Seca bien {el beans} y aplasta con un tenedor. Mezcla con {el breadcrumbs+onion+ketchup+cumin+paprika+salt}, forma un disco apretado por persona y deja reposar {time2}."
-  fry: "Dóralos en {el oil} a fuego medio {time} por lado, girándolos una sola vez."
-  build: "Tuesta {el bun} y rellena[, añadiendo {el lettuce+tomato}]."
+  shape: "Seca bien {el beans} y {beans=aplástalo} con un tenedor. {beans=Mézclalo} con {el breadcrumbs+onion+ketchup+cumin+paprika+salt}. Forma una hamburguesa bien compacta por persona y déjalas reposar {time2}."
+  fry: "Dora las hamburguesas en {el oil} a fuego medio, {time} por lado, girándolas una sola vez."
+  build: "Tuesta {el bun} y {bun=rellénalo} con las hamburguesas.[ Añade {el lettuce+tomato}.]"
   tips: "Si la mezcla se pega a las manos, añade más {breadcrumbs}."
 pt:
   title: Hambúrguer de feijão-preto

@@ -20,9 +20,9 @@ en:
   tips: "Put the leaves next to the toast so that it stays crisp."
 es:
   title: "Sándwich BLT"
-  fry: "Pon {el bacon} en una sartén fría y {bacon=dóralo} {time} a fuego medio, por ambos lados. Escurre."
-  build: "Tuesta {el bread} y {bread=úntalo} con {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
-  tips: "Pon las hojas junto al pan para que no se humedezca."
+  fry: "Pon {el bacon} en una sartén fría y {bacon=dóralo} {time} a fuego medio, por ambos lados. {bacon=Escúrrelo} sobre papel de cocina."
+  build: "Tuesta {el bread} y {bread=úntalo} con {el mayonnaise}. Reparte {el lettuce+tomato+bacon} sobre la mitad de las rebanadas y sazona con {pepper}. Cierra los sándwiches y córtalos en diagonal."
+  tips: "Pon {el lettuce} entre el pan y {el tomato} para que el pan no se humedezca."
 pt:
   title: "Sanduíche BLT"
   fry: "Ponha {o bacon} na frigideira fria e doure em fogo médio por {time}, virando. Escorra."

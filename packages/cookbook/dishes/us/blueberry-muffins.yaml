@@ -23,9 +23,9 @@ en:
   tips: "Add frozen fruit straight from the freezer, so that it does not stain the batter."
 es:
   title: "Muffins de {blueberry.pl}"
-  mix: "Mezcla {el flour+baking-powder+salt} con {el sugar}, salvo una cucharada. Añade {el milk+butter+egg+vanilla} y remueve lo justo."
+  mix: "Reserva una cucharada {del sugar} y mezcla el resto con {el flour+baking-powder+salt}. Añade {el milk+butter+egg+vanilla} y remueve solo hasta integrar los ingredientes."
   fill: "Incorpora {el blueberry}. Llena casi hasta arriba las cápsulas de un molde para muffins y espolvorea con el resto {del sugar}."
-  bake: "Hornea {time}, hasta que suban y se doren."
+  bake: "Hornea los muffins {time}, hasta que suban y se doren."
   tips: "Si la fruta es congelada, añádela sin descongelar para que no tiña la masa."
 pt:
   title: "Muffins de {blueberry.sg}"

@@ -32,10 +32,10 @@ es:
 pt:
   title: Brownie de chocolate
   melt: "Derreta {o chocolate+butter} em fogo bem baixo e deixe amornar. Forre uma forma de {pan 20x20}."
-  whisk: "Bata {o egg+sugar} por {time}, até clarear, e junte a mistura derretida."
+  whisk: "Bata {o egg+sugar} por {time}, até obter um creme claro, e junte {o chocolate} {chocolate=derretido}."
   fold: "Incorpore {o flour+cocoa+salt+walnut} com uma espátula e despeje na forma."
   bake: "Asse por {time}, até a superfície rachar e um palito sair com migalhas úmidas. Deixe esfriar por {time2} antes de cortar."
-  tips: "Bata até dissolver o açúcar: é assim que se forma a crosta fina e brilhante."
+  tips: "Bata {o egg} até o açúcar se dissolver: é isso que dá ao brownie a casquinha fina e brilhante."
 fr:
   title: Brownie au chocolat
   melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."

@@ -24,11 +24,11 @@ en:
 es:
   title: Alitas búfalo
   aka: [alitas buffalo, alitas picantes, alitas de pollo picantes]
-  dry: "Seca muy bien {el wing}, mezcla con {el baking-powder+salt} y reparte en una rejilla sobre una bandeja."
-  bake: "Hornea {time}, dando la vuelta a las piezas a media cocción, hasta que la piel esté crujiente y la carne, bien cocida."
-  sauce: "Derrite {el butter} a fuego suave y bate con {el hot+honey}."
-  toss: "Mezcla todo en un bol grande y sirve enseguida[, con {el celery}]."
-  tips: "Va mejor una salsa suave y avinagrada; si la tuya pica mucho, usa menos."
+  dry: "Seca muy bien {el wing}, {wing=mézclalo} con {el baking-powder+salt} y {wing=repártelo} sobre una rejilla colocada encima de una bandeja."
+  bake: "Hornea {el wing} {time}, {wing=dándole/dándoles} la vuelta a media cocción, hasta que la piel esté crujiente y la carne, bien cocida."
+  sauce: "Derrite {el butter} a fuego suave y {butter=bátelo} con {el hot+honey}."
+  toss: "Mezcla {el wing} con la salsa en un bol grande y sirve enseguida[, con {el celery}]."
+  tips: "Lo ideal es usar una salsa avinagrada y no demasiado picante; si la tuya pica mucho, pon menos cantidad."
 pt:
   title: Buffalo wings (asinhas picantes)
   aka: [asinhas de frango picantes, asinha apimentada]
@@ -76,8 +76,8 @@ variants:
       roast: "Bake for {time}, turning halfway, until crisp and browned."
     es:
       title: Coliflor búfalo
-      dip: "Bate {el flour+salt+water}, baña {el wing} en esa masa y reparte en una bandeja con papel de horno."
-      roast: "Hornea {time}, dando la vuelta a las piezas a media cocción, hasta que el rebozado se dore."
+      dip: "Bate {el flour+salt+water}. Baña {el wing} en esa masa y {wing=repártelo} en una bandeja con papel de horno."
+      roast: "Hornea {el wing} {time}, {wing=dándole/dándoles} la vuelta a media cocción, hasta que el rebozado se dore."
     pt:
       title: Couve-flor buffalo
       dip: "Misture {o flour+salt+water}, passe {o wing} nessa massa e espalhe em uma assadeira forrada."

@@ -21,10 +21,10 @@ en:
 es:
   title: Biscuits americanos
   aka: [bísquets, panecillos americanos]
-  rub: "Mezcla {el flour+baking-powder+sugar+salt} y frota con {el butter}, dejando trocitos. Añade {el milk} y une sin amasar."
-  fold: "Aplana la masa, dóblala por la mitad y repite varias veces. Déjala de {25 mm} de grosor y corta discos de {6 cm}."
-  bake: "Ponlos juntos en una bandeja con papel de horno y hornea {time}, hasta que suban y se doren."
-  tips: "Corta sin girar el cortador, para no sellar las capas."
+  rub: "Mezcla {el flour+baking-powder+sugar+salt} e incorpora {el butter} con la punta de los dedos, dejando algunos trocitos enteros. Añade {el milk} y une la masa sin amasarla."
+  fold: "Aplana la masa y dóblala por la mitad; repite la operación varias veces. Estírala hasta que tenga {25 mm} de grosor y corta discos de {6 cm}."
+  bake: "Ponlos juntos en una bandeja con papel de horno y hornéalos {time}, hasta que suban y se doren."
+  tips: "Hunde el cortador sin girarlo; si lo giras, las capas se pegan y la masa sube menos."
 pt:
   title: Biscuits americanos
   aka: [pãezinhos americanos]

@@ -23,14 +23,14 @@ en:
 es:
   title: "Waffles americanos"
   aka: [gofres americanos, wafles]
-  mix: "Calienta la gofrera. Bate {el egg+buttermilk+butter} y mezcla con {el flour+sugar+powder+salt}, dejando algún grumo."
-  cook: "Engrasa las placas y cocina un cucharón de masa cada vez, hasta que se dore y apenas salga vapor.[ Sirve con {el syrup}.]"
-  tips: "Mantenlos en una rejilla en el horno suave; apilados se ablandan."
+  mix: "Calienta la gofrera. Bate {el egg+buttermilk+butter}. Añade {el flour+sugar+powder+salt} y mezcla lo justo; no importa que quede algún grumo."
+  cook: "Engrasa las placas, vierte un cucharón de masa y cocina hasta que el waffle esté dorado y apenas salga vapor. Repite la operación con el resto de la masa.[ Sirve los waffles con {el syrup}.]"
+  tips: "Mantén los waffles calientes sobre una rejilla, con el horno a baja temperatura; si los apilas, se ablandan."
 pt:
   title: "Waffles americanos"
-  mix: "Aqueça a máquina. Bata {o egg+buttermilk+butter} e misture com {o flour+sugar+powder+salt}, deixando alguns grumos."
+  mix: "Aqueça a máquina de waffles. Bata {o egg+buttermilk+butter}. Junte {o flour+sugar+powder+salt} e misture pouco, deixando alguns grumos."
   cook: "Unte as chapas e asse uma concha de massa de cada vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
-  tips: "Mantenha os waffles sobre uma grade, no forno em temperatura baixa; empilhados, amolecem."
+  tips: "Mantenha os waffles prontos sobre uma grade, no forno em temperatura baixa; se forem empilhados, eles amolecem."
 fr:
   title: "Gaufres américaines"
   mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."

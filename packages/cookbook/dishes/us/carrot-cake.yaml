@@ -30,7 +30,7 @@ es:
   mix: "Bate {el egg+sugar+oil}. Incorpora {el flour+baking-powder+cinnamon+salt} y después {el carrot+walnut}."
   bake: "Vierte la masa en un molde forrado de {pan 23x33} y hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2}."
   frost: "Bate {el butter+icing} hasta que la mezcla blanquee, añade {el frosting}, bate un momento y extiende la crema por encima."
-  tips: "Deja de batir la cobertura en cuanto esté lisa, o se licuará."
+  tips: "Deja de batir la cobertura en cuanto esté lisa, o se volverá líquida."
 pt:
   title: Bolo de cenoura americano
   mix: "Bata {o egg+sugar+oil}. Incorpore {o flour+baking-powder+cinnamon+salt} e depois {o carrot+walnut}."

@@ -27,10 +27,10 @@ en:
 es:
   title: Hamburguesa clásica con queso
   aka: [hamburguesa, hamburguesa con queso, hamburguesas caseras]
-  shape: "Sin amasar, forma con {el beef} una hamburguesa de {15 mm} por persona y hunde un poco el centro. Sazona por fuera con {el salt+pepper}."
-  toast: "Tuesta {el bun} por el lado del corte en una sartén gruesa y reserva."
-  fry: "Calienta {el oil} a fuego fuerte y dora la carne {time}. Dale la vuelta, cubre con {el cheese}, tapa y cocina {time2} a fuego medio, hasta que no quede rosada por dentro."
-  build: "Unta {el bun} con {el ketchup} y rellena con la carne[, y añade {el lettuce+tomato+gherkin}]."
+  shape: "Divide {el beef} en una porción por persona y, sin amasar, forma hamburguesas de {15 mm} de grosor. Húndelas un poco en el centro y sazónalas por fuera con {el salt+pepper}."
+  toast: "Tuesta {el bun} por el lado del corte en una sartén de fondo grueso y {bun=resérvalo}."
+  fry: "Calienta {el oil} a fuego fuerte y dora la carne {time}. Dale la vuelta, cúbrela con {el cheese}, tapa y cocina {time2} a fuego medio, hasta que la carne ya no esté rosada por dentro."
+  build: "Unta {el bun} con {el ketchup} y {bun=rellénalo} con la carne.[ Añade {el lettuce+tomato+gherkin}.]"
   tips: "Elige carne con algo de grasa y no la aplastes mientras se hace."
 pt:
   title: Cheeseburger clássico

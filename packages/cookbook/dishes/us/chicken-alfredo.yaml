@@ -34,7 +34,7 @@ pt:
   sear: "Enquanto isso, tempere {o breast} com {salt} e doure {no oil} por {time} de cada lado, até a carne estar bem cozida. Retire e fatie."
   sauce: "Refogue {o garlic} {no butter} em fogo baixo. Junte {o cream}, deixe apurar por {time} e misture {o parmesan} fora do fogo."
   toss: "Envolva {o pasta} no molho, com um pouco da água do cozimento, e tempere com {salt+pepper}.[ Sirva com {o breast} por cima.]"
-  tips: "Deixe o molho mais fluido: ele engrossa no prato."
+  tips: "Deixe o molho um pouco ralo, porque ele engrossa no prato."
 fr:
   title: Pâtes Alfredo au poulet
   aka: [poulet Alfredo]

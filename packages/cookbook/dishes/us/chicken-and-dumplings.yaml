@@ -26,9 +26,9 @@ es:
   title: "Guiso de pollo con dumplings"
   soften: "Sofríe {el onion+carrot+celery} en la mitad {del butter} {time}. Añade unas cucharadas {del flour}."
   simmer: "Vierte {el stock}, añade {el chicken} y cuece {time}, hasta que la carne esté bien cocida. Desmenúzala y devuélvela a la olla."
-  dough: "Derrite el resto {del butter} y mezcla con {el milk+powder+salt}, más el resto {del flour}, sin amasar."
-  steam: "Echa cucharaditas de masa, tapa y cuece {time} a fuego suave, hasta que se inflen y estén secas por dentro."
-  tips: "No destapes: el vapor las cuece por arriba."
+  dough: "Derrite el resto {del butter} y {butter=mézclalo} con {el milk+powder+salt}. Incorpora el resto {del flour} y remueve, sin amasar, hasta formar una masa."
+  steam: "Echa cucharaditas de masa sobre el guiso, tapa y cuece {time} a fuego suave, hasta que las bolitas se inflen y estén cocidas por dentro."
+  tips: "No destapes la olla mientras se cuecen las bolitas, porque la parte de arriba se hace con el vapor."
 pt:
   title: "Ensopado de frango com dumplings"
   soften: "Refogue {o onion+carrot+celery} em metade {do butter} por {time}. Misture algumas colheres {do flour}."

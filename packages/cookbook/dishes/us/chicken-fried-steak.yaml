@@ -27,15 +27,15 @@ es:
   tips: "No limpies el fondo tostado: da sabor a la salsa."
 pt:
   title: "Chicken fried steak"
-  coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres. Passe {o steak} no restante, {no egg} e de novo na mistura, apertando."
-  fry: "Aqueça {1 cm} de {oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
-  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk}, batendo, cozinhe até engrossar e sirva sobre a carne."
-  tips: "Não limpe o fundo tostado: ele dá sabor ao molho."
+  coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres para o molho. Passe {o steak} na farinha temperada, depois {no egg} e de novo na farinha, apertando bem."
+  fry: "Em uma frigideira, aqueça {1 cm} de {oil} a {temp} e frite a carne aos poucos, até dourar dos dois lados. Escorra."
+  gravy: "Deixe só uma camada fina de gordura na frigideira e toste nela a farinha reservada. Junte {o milk}, mexendo sem parar, e cozinhe até engrossar. Sirva o molho sobre a carne."
+  tips: "Não limpe a crosta dourada do fundo da frigideira: ela dá sabor ao molho."
 fr:
   title: "Chicken fried steak"
-  coat: "Mélangez {le flour+paprika+salt+pepper} et réservez-en quelques cuillerées. Passez {le steak} dans le reste, dans {le egg}, puis à nouveau dans le mélange, en pressant."
-  fry: "Chauffez {1 cm} {de oil} à {temp} et faites dorer des deux côtés, par fournées. Égouttez."
-  gravy: "Ne gardez qu'un film de graisse et faites-y blondir le mélange réservé. Versez {le milk} en fouettant, laissez épaissir et nappez-en la viande."
+  coat: "Mélangez {le flour+paprika+salt+pepper}, puis réservez quelques cuillerées de ce mélange pour la sauce. Passez {le steak} dans {le flour} assaisonnée, dans {le egg}, puis de nouveau dans {le flour}, en pressant bien."
+  fry: "Chauffez {1 cm} {de oil} à {temp} dans une poêle et faites-y dorer la viande des deux côtés, en plusieurs fois. Égouttez-la."
+  gravy: "Ne gardez qu'une fine couche d'huile dans la poêle et faites-y blondir {le flour} réservée. Versez {le milk} en fouettant, laissez épaissir et nappez la viande de cette sauce."
   tips: "Gardez les sucs : ils parfument la sauce."
 de:
   title: "Chicken Fried Steak"

@@ -27,10 +27,10 @@ en:
 es:
   title: Sopa americana de pollo y fideos
   soften: "Sofríe {el onion+carrot+celery} en {el butter} {time} a fuego medio."
-  poach: "Añade {el stock+chicken+thyme} y cuece {time} a fuego suave, hasta que la carne esté bien cocida. Sácala."
+  poach: "Añade {el stock+chicken+thyme} y cuece {time} a fuego suave, hasta que la carne esté bien cocida. Sácala de la olla."
   noodles: "Agrega {el noodles} y cuece unos {time}, mientras desmenuzas la carne."
   finish: "Devuelve la carne a la olla y sazona con {salt+pepper+parsley}."
-  tips: "Si la haces con antelación, cuece {el noodles} aparte."
+  tips: "Si preparas la sopa con antelación, cuece {el noodles} aparte."
 pt:
   title: Sopa americana de frango com massa
   aka: [sopa de frango com macarrão]

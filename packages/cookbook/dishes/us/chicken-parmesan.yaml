@@ -27,9 +27,9 @@ en-AU: { title: Chicken parmigiana }
 es:
   title: Pollo a la parmesana
   aka: [pollo parmesano, pechuga a la parmesana]
-  coat: "Aplana {el chicken} hasta {1 cm} y {chicken=sazónalo} con {el salt}. {chicken=Pásalo} por {el flour}, {el egg} y {el breadcrumbs}[ con {el parmesan}]."
-  fry: "Fríe las piezas en {el oil} a fuego medio-alto {time} por lado y pásalas a una bandeja de horno."
-  bake: "Cubre con {el sauce+mozzarella} y hornea {time}, hasta que burbujee y la carne esté bien cocida.[ Termina con {el basil}.]"
+  coat: "Aplana {el chicken} hasta que {chicken=tenga/tengan} {1 cm} de grosor y {chicken=sazónalo} con {el salt}. {chicken=Pásalo} por {el flour}, luego por {el egg} y, al final, por {el breadcrumbs}[ {breadcrumbs=mezclado} con {el parmesan}]."
+  fry: "Fríe {el chicken} en {el oil} a fuego medio-alto, {time} por lado, y {chicken=pásalo} a una bandeja de horno."
+  bake: "{chicken=Cúbrelo} con {el sauce+mozzarella} y hornea {time}, hasta que el queso burbujee y la carne esté bien cocida.[ Termina con {el basil}.]"
   tips: "Deja los bordes sin cubrir para que sigan crujientes."
   serve: "Con {spaghetti} o {fries}."
 pt:
@@ -42,10 +42,10 @@ pt:
 fr:
   title: Poulet parmigiana
   aka: [poulet parmesan]
-  coat: "Aplatissez {le chicken} à {1 cm} et assaisonnez avec {le salt}. Passez la viande dans {le flour}, {le egg}, puis {le breadcrumbs}[ avec {le parmesan}]."
-  fry: "Faites dorer {time} par face dans {le oil}, à feu assez vif, et déposez sur une plaque."
+  coat: "Aplatissez {le chicken} à {1 cm} d'épaisseur et {chicken=assaisonnez-le} avec {le salt}. Passez la viande dans {le flour}, dans {le egg}, puis dans {le breadcrumbs}[ {breadcrumbs=mélangé} avec {le parmesan}]."
+  fry: "Faites dorer les escalopes {time} par face dans {le oil}, à feu assez vif, puis déposez-les sur une plaque."
   bake: "Couvrez avec {le sauce+mozzarella} et enfournez {time}, jusqu'à ce que la viande soit cuite à cœur.[ Parsemez {de basil}.]"
-  tips: "Laissez les bords à nu pour qu'ils restent croustillants."
+  tips: "Ne couvrez pas de sauce les bords des escalopes : ils resteront croustillants."
   serve: "Avec {du spaghetti} ou {du fries}."
 de:
   title: Chicken Parmesan

@@ -46,9 +46,9 @@ fr:
   aka: [pâté au poulet, tourte au poulet]
   soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le flour}."
   sauce: "Délayez avec {le stock+milk} et laissez épaissir {time}. Ajoutez {le filling+pea+salt+pepper} et laissez tiédir {time2}."
-  fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}. Garnissez, couvrez du reste, pincez le bord et entaillez le dessus."
+  fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}. Versez-y la garniture et couvrez-la du reste de la pâte. Pincez le bord et entaillez le dessus."
   bake: "Faites dorer {time} en bas du four. Attendez {time2} avant de couper."
-  tips: "Une garniture chaude détrempe le fond : laissez-la tiédir."
+  tips: "Laissez tiédir la garniture : trop chaude, elle détremperait la pâte."
 de:
   title: Chicken Pot Pie
   aka: [amerikanische Hühnerpastete]
@@ -71,6 +71,6 @@ variants:
     en: { title: Vegetable pot pie }
     es: { title: Pot pie de verduras }
     pt: { title: "Torta americana de legumes" }
-    fr: { title: Pot pie aux légumes }
+    fr: { title: "Tourte américaine aux légumes" }
     de: { title: Gemüse-Pot-Pie }
     it: { title: Pot pie di verdure }

@@ -34,20 +34,20 @@ es:
   brown: "Calienta {el oil} en una olla y dora {el meat} {time} a fuego fuerte, deshaciendo los grumos."
   soften: "Añade {el onion+bell-pepper} y sofríe {time}. Agrega {el garlic+cumin+paprika+chilli} y remueve {time2}."
   simmer: "Incorpora {el tomato+water+salt} y cuece {time} a fuego suave, con la olla medio tapada."
-  finish: "Añade {el beans} y cuece {time} sin tapa, hasta que espese y todo esté bien cocido."
+  finish: "Añade {el beans} y cuece {time} sin tapa, hasta que la salsa espese y todo esté bien cocido."
   tips: "Al día siguiente está aún mejor."
   serve: "Con {rice} o {tortilla-chips}."
 pt:
   title: Chili com carne
-  brown: "Aqueça {o oil} em uma panela grossa e doure {o meat} em fogo alto por {time}, desfazendo os grumos."
+  brown: "Aqueça {o oil} em uma panela de fundo grosso e doure {o meat} em fogo alto por {time}, mexendo para que {meat=fique solto}."
   soften: "Junte {o onion+bell-pepper} e refogue por {time}. Acrescente {o garlic+cumin+paprika+chilli} e mexa por {time2}."
   simmer: "Adicione {o tomato+water+salt} e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
-  finish: "Junte {o beans} e deixe apurar sem tampa por {time}, até engrossar e tudo estar bem cozido."
+  finish: "Junte {o beans} e deixe apurar sem tampa por {time}, até o molho engrossar e tudo estar bem cozido."
   tips: "Fica ainda melhor no dia seguinte."
   serve: "Com {rice} ou {tortilla-chips}."
 fr:
   title: Chili con carne
-  brown: "Chauffez {le oil} dans une cocotte et faites dorer {le meat} {time} à feu vif, en égrenant à la cuillère."
+  brown: "Chauffez {le oil} dans une cocotte et faites-y dorer {le meat} {time} à feu vif, en {meat|l'|l'|les |les }égrenant à la cuillère."
   soften: "Ajoutez {le onion+bell-pepper} et faites revenir {time}. Ajoutez {le garlic+cumin+paprika+chilli} et remuez {time2}."
   simmer: "Versez {le tomato+water}, ajoutez {le salt} et laissez mijoter {time} à demi couvert."
   finish: "Ajoutez {le beans} et laissez épaissir {time} à découvert, jusqu'à ce que tout soit bien cuit."

@@ -22,14 +22,14 @@ es:
   title: Sándwich club
   crisp: "Fríe {el bacon} {time} a fuego medio, hasta que {bacon=esté crujiente}."
   toast: "Tuesta {el bread} y {bread=úntalo} con {el mayonnaise}."
-  stack: "Monta cada sándwich: una rebanada, {el lettuce+poultry}, otra rebanada, {el tomato+bacon}, algo de {pepper} y la tapa. Sujeta con palillos y corta en triángulos."
-  tips: "Corta con cuchillo de sierra y sin apretar."
+  stack: "Para cada sándwich, cubre una rebanada con {el lettuce+poultry}. Pon encima otra rebanada con {el tomato+bacon}, sazona con un poco de {pepper} y cierra con una tercera. Sujeta los sándwiches con palillos y córtalos en triángulos."
+  tips: "Córtalos con un cuchillo de sierra y sin apretar."
 pt:
   title: Club sandwich
   aka: [sanduíche club]
   crisp: "Frite {o bacon} em fogo médio por {time}, até ficar crocante."
-  toast: "Toste {o bread} e passe {o mayonnaise}."
-  stack: "Monte em camadas: uma fatia, {o lettuce+poultry}, outra fatia, {o tomato+bacon}, um pouco de {pepper} e a última fatia. Prenda com palitos e corte em triângulos."
+  toast: "Toste {o bread} e espalhe {o mayonnaise} sobre as fatias."
+  stack: "Para montar cada sanduíche, cubra uma fatia de pão com {o lettuce+poultry}. Ponha por cima outra fatia, cubra com {o tomato+bacon}, tempere com um pouco de {pepper} e feche com a terceira fatia. Prenda com palitos e corte em triângulos."
   tips: "Corte com faca de serra, sem apertar."
 fr:
   title: Club sandwich

@@ -30,10 +30,10 @@ es:
 pt:
   title: Salada coleslaw
   aka: [salada de repolho americana]
-  draw: "Esfregue {o cabbage} com {o salt}, espere {time} e esprema o líquido."
+  draw: "Esfregue {o cabbage} com {o salt}, espere {time} e esprema bem, para tirar o líquido."
   dress: "Misture {o mayonnaise+vinegar+mustard+sugar} em uma tigela grande."
-  toss: "Junte {o cabbage+carrot+onion}, envolva bem e mantenha na geladeira até servir."
-  tips: "Salgar antes evita que o molho fique aguado."
+  toss: "Junte {o cabbage+carrot+onion}, misture bem e mantenha na geladeira até a hora de servir."
+  tips: "Salgar {o cabbage} com antecedência evita que o molho fique aguado."
 fr:
   title: Salade coleslaw
   aka: [salade de chou crémeuse]

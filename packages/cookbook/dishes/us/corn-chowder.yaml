@@ -26,8 +26,8 @@ es:
   aka: [sopa cremosa de maíz]
   soften: "Sofríe {el bacon+onion} en {el butter} {time} a fuego medio."
   simmer: "Añade {el potato+corn+stock+thyme} y cuece {time}, hasta que todo esté tierno."
-  blend: "Tritura un tercio de la sopa y devuélvelo a la olla con {el cream}. Calienta y sazona con {salt+pepper}."
-  tips: "No la tritures entera: debe quedar con trozos."
+  blend: "Tritura un tercio de la sopa y devuélvelo a la olla junto con {el cream}. Calienta la sopa y sazónala con {salt+pepper}."
+  tips: "No tritures toda la sopa: deben quedar trozos enteros."
 pt:
   title: Chowder de milho
   soften: "Refogue {o bacon+onion} {no butter} por {time}, em fogo médio."

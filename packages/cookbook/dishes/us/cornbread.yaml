@@ -31,9 +31,9 @@ es:
 pt:
   title: Cornbread (pão de milho americano)
   melt: "Derreta {o butter} no forno, em uma frigideira de ferro ou forma de {pan 24}, e espalhe pelas laterais."
-  mix: "Misture {o cornmeal+flour+sugar+baking-powder+salt}. Junte {o milk+egg}, depois a maior parte {do butter} e mexa só até ligar."
+  mix: "Misture {o cornmeal+flour+sugar+baking-powder+salt}. Junte {o milk+egg}. Acrescente a maior parte {do butter} {butter=derretido} e mexa só até incorporar."
   bake: "Despeje no recipiente quente e asse por {time}, até dourar e um palito sair limpo. Sirva morno."
-  tips: "A massa deve chiar ao cair: é o que forma a crosta."
+  tips: "A massa deve chiar ao cair no recipiente quente: é assim que se forma a crosta."
 fr:
   title: Cornbread (pain de maïs)
   aka: [pain de maïs]

@@ -22,7 +22,7 @@ es:
   syrup: "Lleva a ebullición {el sugar+water+cinnamon}[ con la ralladura y el zumo {del orange}]."
   simmer: "Añade {el cranberry} y cuece {time} a fuego suave, hasta que la fruta reviente y la salsa espese."
   cool: "Pásala a un bol y déjala templar al menos {time}: espesa al reposar."
-  tips: "Dura una semana en frío."
+  tips: "La salsa se conserva una semana en la nevera."
 pt:
   title: "Molho de {cranberry.sg}"
   syrup: "Ferva {o sugar+water+cinnamon}[ com as raspas e o suco {do orange}]."

@@ -20,8 +20,8 @@ en-US: { title: Deviled eggs }
 es:
   title: Huevos a la diabla
   aka: [huevos endiablados]
-  mash: "Parte {el egg} a lo largo. Saca las yemas y aplástalas con {el mayonnaise+mustard+vinegar+salt} hasta obtener una crema lisa."
-  fill: "Rellena los huecos con una manga o una cuchara[ y espolvorea con {el paprika}]. Guarda en frío."
+  mash: "Corta {el egg} por la mitad a lo largo. Saca las yemas y aplástalas con {el mayonnaise+mustard+vinegar+salt} hasta obtener una crema lisa."
+  fill: "Rellena las claras con la crema, con ayuda de una manga pastelera o una cuchara[, y espolvoréalas con {el paprika}]. Guárdalas en la nevera hasta el momento de servir."
   tips: "Pasa el relleno por un colador para que quede sedoso."
 pt:
   title: Ovos recheados à americana

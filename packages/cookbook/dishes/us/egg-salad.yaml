@@ -20,12 +20,12 @@ en:
   serve: "Between slices of {sandwich-bread}, with {lettuce}."
 es:
   title: Ensalada de huevo
-  mix: "Cuando estén frías, aplasta las yemas con {el mayo+mustard}. Pica las claras, incorpóralas con {el celery+chives+pepper} y ajusta de {salt}. Guarda en frío."
+  mix: "Separa las yemas, ya frías, y aplástalas con {el mayo+mustard}. Pica las claras, incorpóralas con {el celery+chives+pepper} y ajusta de {salt}. Guarda la ensalada en la nevera."
   serve: "Entre rebanadas de {sandwich-bread}, con {lettuce}."
 pt:
   title: Salada de ovo
   aka: [patê de ovo]
-  mix: "Amasse as gemas, já frias, com {o mayo+mustard}. Pique as claras, misture com {o celery+chives+pepper} e acerte {o salt}. Guarde na geladeira."
+  mix: "Amasse as gemas, já frias, com {o mayo+mustard}. Pique as claras e junte-as às gemas, com {o celery+chives+pepper}. Misture, acerte {o salt} e guarde na geladeira."
   serve: "Entre fatias de {sandwich-bread}, com {lettuce}."
 fr:
   title: Salade aux œufs à l'américaine

@@ -20,9 +20,9 @@ en:
 es:
   title: "Ponche de huevo"
   aka: [ponche navideño americano]
-  temper: "Bate {el yolk+sugar} hasta que la mezcla blanquee. Calienta {el milk+nutmeg} hasta que humee y añade el líquido a la mezcla poco a poco, batiendo."
-  cook: "Remueve a fuego suave hasta que alcance {temp} y cubra la cuchara. Cuela y añade {el cream+rum+vanilla}."
-  tips: "No dejes que hierva, o se cortará."
+  temper: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee. Calienta {el milk} con {el nutmeg} hasta que humee y {milk=viértelo} poco a poco sobre la mezcla, sin dejar de batir."
+  cook: "Calienta el ponche a fuego suave, removiendo, hasta que alcance {temp} y cubra el dorso de una cuchara. Cuélalo y añade {el cream+rum+vanilla}."
+  tips: "No dejes que el ponche hierva, porque se cortaría."
 pt:
   title: "Eggnog"
   aka: [gemada americana]

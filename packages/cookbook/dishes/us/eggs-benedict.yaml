@@ -42,9 +42,9 @@ fr:
   aka: [œufs bénédictine]
   sauce: "Fouettez {le yolk+lemon} avec une cuillerée d'eau, {time} au bain-marie, jusqu'à épaississement. Hors du feu, incorporez {le butter} en filet et assaisonnez {de salt}."
   toast: "Faites griller {le muffin}[ et tiédir {le ham} à la poêle]."
-  poach: "Versez {le vinegar} dans une casserole d'eau frémissante. Faites-y glisser {le egg} depuis une tasse, pochez {time}, jusqu'à ce que le blanc soit pris, et égouttez."
+  poach: "Versez {le vinegar} dans une casserole d'eau frémissante. Cassez {le egg} un à un dans une tasse et faites-les glisser dans l'eau. Pochez-les {time}, jusqu'à ce que le blanc soit pris, puis égouttez-les."
   build: "Posez {le ham+egg} sur {le muffin} et nappez de sauce."
-  tips: "Si la sauce tranche, remontez-la goutte à goutte sur une cuillerée d'eau tiède."
+  tips: "Si la sauce tranche, rattrapez-la en la versant goutte à goutte sur une cuillerée d'eau tiède, tout en fouettant."
 de:
   title: Eggs Benedict
   aka: [Eier Benedikt]

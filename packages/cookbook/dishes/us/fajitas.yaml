@@ -29,11 +29,11 @@ en:
 es:
   title: Fajitas tex-mex
   aka: [fajitas de pollo]
-  season: "Mezcla {el filling} con {el cumin+paprika+garlic+salt}, más la mitad {del oil}."
-  char: "Saltea {el peppers+onion} {time} a fuego muy fuerte en el resto {del oil}, hasta que se tuesten los bordes, y retira."
+  season: "Mezcla {el filling} con {el cumin+paprika+garlic+salt} y añade la mitad {del oil}."
+  char: "Saltea {el peppers+onion} {time} a fuego muy fuerte en el resto {del oil}, hasta que se tuesten los bordes, y retira las verduras de la sartén."
   sear: "Dora {el filling} {time}, hasta que {filling=esté bien cocido}. Devuelve las verduras a la sartén y rocía con el zumo {del lime}."
-  wrap: "Calienta {el tortilla} en una sartén seca y rellena en la mesa[, con {el sour-cream} por encima]."
-  tips: "Cocina por tandas si no cabe todo con holgura: debe dorarse, no hervir."
+  wrap: "Calienta {el tortilla} en una sartén seca y {tortilla=llévalo} a la mesa para que cada comensal {tortilla|lo|la|los|las} rellene[ y añada {el sour-cream}]."
+  tips: "Si la sartén queda muy llena, cocina por tandas: el relleno debe dorarse, no cocerse en su jugo."
   serve: "Con {guacamole}."
 pt:
   title: Fajitas tex-mex

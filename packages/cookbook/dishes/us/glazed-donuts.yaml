@@ -28,10 +28,10 @@ es:
   title: Donuts glaseados
   aka: [donas, donas glaseadas, donuts caseros]
   knead: "Mezcla {el flour+yeast+sugar+salt+milk+egg}, añade {el butter} y amasa {time}, hasta que la masa esté lisa y elástica."
-  cut: "Estírala a {12 mm} y corta aros de {8 cm}. Pon cada uno sobre un trozo de papel de horno, tapa y deja crecer {time2}."
-  fry: "Fríelos en tandas pequeñas {time} por lado, hasta que se doren, y escurre sobre una rejilla."
-  glaze: "Mezcla {el icing+water}, baña los aros tibios y deja secar {time2}."
-  tips: "Una franja pálida alrededor indica que han crecido bien."
+  cut: "Estira la masa hasta que tenga {12 mm} de grosor y corta aros de {8 cm}. Pon cada uno sobre un trozo de papel de horno, tápalos y déjalos crecer {time2}."
+  fry: "Fríe los aros en tandas pequeñas, {time} por lado, hasta que se doren, y escúrrelos sobre una rejilla."
+  glaze: "Mezcla {el icing} con {el water}, baña los aros aún tibios en este glaseado y déjalos secar {time2}."
+  tips: "Si al freír los aros les queda una franja pálida alrededor, es señal de que la masa ha crecido bien."
 es-419: { title: Donas glaseadas }
 pt:
   title: Donuts americanos

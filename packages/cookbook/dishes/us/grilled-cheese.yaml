@@ -17,14 +17,14 @@ en:
 es:
   title: Sándwich de queso a la plancha
   aka: [sándwich de queso fundido, sándwich de queso]
-  build: "Unta {el butter} en una cara {del bread}, hasta el borde. Cierra los sándwiches con {el cheese} dentro y la cara untada hacia fuera."
-  fry: "Dóralos en una sartén a fuego medio-bajo {time}, presionando un poco, y {time2} por el otro lado, hasta que el interior se funda."
-  tips: "Tapa la sartén un momento si se doran antes de que se funda el relleno."
+  build: "Unta {el bread} con {el butter} por una sola cara, hasta los bordes. Forma los sándwiches con {el cheese} dentro y la cara untada hacia fuera."
+  fry: "Dóralos en una sartén a fuego medio-bajo {time}, presionándolos un poco. Dales la vuelta y cocínalos {time2} más, hasta que el queso se derrita."
+  tips: "Si el pan se dora antes de que se derrita el queso, tapa la sartén un momento."
 pt:
   title: Queijo quente americano
   aka: [queijo quente, tosta de queijo]
-  build: "Passe {o butter} em um lado {do bread}, até a borda. Recheie com {o cheese}, deixando o lado untado para fora."
-  fry: "Doure em uma frigideira em fogo baixo por {time}, apertando de leve, e por {time2} do outro lado, até o recheio derreter."
+  build: "Passe {o butter} em um dos lados de cada fatia, até a borda. Monte os sanduíches com {o cheese}, deixando o lado untado {do bread} para fora."
+  fry: "Doure os sanduíches em uma frigideira, em fogo baixo, por {time}, apertando de leve. Vire-os e doure o outro lado por {time2}, até o recheio derreter."
   tips: "Tampe a frigideira um instante se o pão dourar antes de o recheio derreter."
 pt-PT: { title: Tosta de queijo americana }
 fr:

@@ -18,9 +18,9 @@ en:
 es:
   title: Hash browns
   aka: [papas hash brown, patatas hash brown]
-  wring: "Lava {el potato} hasta que el agua salga limpia. Pon {el potato+onion} en un paño, exprime con fuerza y mezcla con {el salt+pepper}."
-  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende una capa de {1 cm} y dórala {time} sin tocarla. Dale la vuelta por partes y dórala {time2} más."
-  tips: "Cuanto más seca esté la ralladura, más crujiente queda."
+  wring: "Lava {el potato} hasta que el agua salga limpia. Pon {el potato+onion} en un paño y retuércelo con fuerza para eliminar el líquido. Después, sazona con {el salt+pepper}."
+  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende {el potato} en una capa de {1 cm} y deja que se dore {time} sin tocarla. Divídela en porciones, dales la vuelta y dóralas {time2} más."
+  tips: "Cuanto mejor escurras {el potato}, más {potato=crujiente} {potato=quedará/quedarán}."
 pt:
   title: Hash browns
   aka: [batata hash brown]

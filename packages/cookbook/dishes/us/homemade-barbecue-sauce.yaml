@@ -24,8 +24,8 @@ es:
   title: "{barbecue-sauce} casera"
   aka: [salsa barbacoa, salsa BBQ]
   mix: "Mezcla {el ketchup+sugar+vinegar+worcester+water} en una olla pequeña, añade {el paprika+mustard+garlic-powder+pepper} y lleva a ebullición."
-  simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que esté oscura y brillante."
-  tips: "Úsala solo al final de la cocción: se quema con facilidad."
+  simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la salsa esté oscura y brillante."
+  tips: "Si la usas para asar, úntala solo al final de la cocción, porque se quema con facilidad."
 pt:
   title: Molho barbecue caseiro
   aka: [molho barbecue]

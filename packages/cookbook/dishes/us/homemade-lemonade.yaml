@@ -20,14 +20,14 @@ es:
   title: "Limonada casera"
   aka: [limonada, agua de limón]
   syrup: "Calienta {el sugar} con una cuarta parte {del water} {time}, hasta obtener un almíbar ligero. Deja enfriar {time2}."
-  mix: "Cuela el jugo {del lemon} en una jarra y mezcla con el almíbar y el resto del agua, muy fría.[ Añade {el ice+mint}.]"
-  tips: "Unas tiras de cáscara en el almíbar caliente dan más aroma."
+  mix: "Cuela el jugo {del lemon} en una jarra y mézclalo con el almíbar y el resto del agua, muy fría.[ Añade {el ice+mint}.]"
+  tips: "Para darle más aroma, pon unas tiras de cáscara de {lemon.sg} en el almíbar caliente."
 pt:
   title: "Limonada caseira"
   aka: [limonada]
   syrup: "Aqueça {o sugar} com um copo {do water} por {time}, até dissolver. Deixe esfriar por {time2}."
-  mix: "Coe o suco {do lemon} em uma jarra e misture a calda e o restante da água, bem gelada.[ Junte {o ice+mint}.]"
-  tips: "Umas tiras de casca na calda quente dão mais aroma."
+  mix: "Coe o suco {do lemon} para uma jarra e misture-o com a calda e o restante da água, bem gelada.[ Junte {o ice+mint}.]"
+  tips: "Para dar mais aroma, ponha algumas tiras da casca {do lemon} na calda ainda quente."
 fr:
   title: "Citronnade maison"
   aka: [citronnade, limonade]

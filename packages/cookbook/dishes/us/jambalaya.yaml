@@ -32,14 +32,14 @@ es:
   brown: "Dora {el sausage+chicken} en {el oil} {time}, en una olla gruesa a fuego fuerte."
   soften: "Añade {el onion+peppers+celery} y sofríe {time}, raspando el fondo. Incorpora {el garlic+spice+rice}."
   simmer: "Agrega {el tomato+stock}, lleva a ebullición, tapa y cuece {time} a fuego suave."
-  finish: "[Hunde {el shrimp} y vuelve a tapar. ]Cuece {time} más, hasta que todo esté bien cocido. Deja reposar {time2}, suelta con un tenedor y ajusta de {salt}."
-  tips: "No remuevas una vez tapado, o quedará pastoso."
+  finish: "[Incorpora {el shrimp} al arroz y vuelve a tapar. ]Cuece {time} más, hasta que todo esté bien cocido. Deja reposar {time2}, separa los granos con un tenedor y ajusta de {salt}."
+  tips: "No remuevas el arroz después de tapar la olla, o quedará pastoso."
 pt:
   title: Jambalaya
-  brown: "Doure {o sausage+chicken} {no oil} por {time}, em uma panela grossa em fogo alto."
-  soften: "Junte {o onion+peppers+celery} e refogue por {time}, raspando o fundo. Misture {o garlic+spice+rice}."
+  brown: "Em uma panela de fundo grosso, doure {o sausage+chicken} {no oil} por {time}, em fogo alto."
+  soften: "Junte {o onion+peppers+celery} e refogue por {time}, raspando o fundo da panela. Acrescente {o garlic+spice+rice} e misture."
   simmer: "Acrescente {o tomato+stock}, deixe ferver, tampe e cozinhe em fogo baixo por {time}."
-  finish: "[Mergulhe {o shrimp} e tampe de novo. ]Cozinhe por mais {time}, até tudo estar bem cozido. Espere {time2}, solte com um garfo e acerte {o salt}."
+  finish: "[Junte {o shrimp}, afundando-{shrimp|o|a|os|as} {no rice}, e tampe de novo. ]Cozinhe por mais {time}, até tudo estar bem cozido. Espere {time2}, solte os grãos com um garfo e acerte {o salt}."
   tips: "Não mexa depois de tampar, senão o arroz fica empapado."
 fr:
   title: Jambalaya

@@ -21,9 +21,9 @@ en:
   top: "Top with {the tomato+onion+avocado+sour-cream} and serve at once."
   tips: "Wet toppings go on after baking, so that nothing turns soggy."
 es:
-  title: "{tortilla-chips} tex-mex al horno"
+  title: "Nachos tex-mex al horno"
   aka: [nachos con queso]
-  layer: "Extiende la mitad {del chips} en una bandeja con papel de horno y cubre con la mitad {del beans+cheese+jalapeno}. Repite."
+  layer: "Extiende la mitad {del chips} en una bandeja con papel de horno y reparte por encima la mitad {del beans+cheese+jalapeno}. Forma una segunda capa igual con el resto."
   bake: "Hornea {time}, hasta que {el cheese} se funda y burbujee."
   top: "Reparte por encima {el tomato+onion+avocado+sour-cream} y sirve enseguida."
   tips: "Añade los ingredientes jugosos después de hornear, para que nada se ablande."

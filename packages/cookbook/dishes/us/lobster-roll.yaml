@@ -23,10 +23,10 @@ en:
 es:
   title: "Lobster roll"
   aka: [sándwich de langosta]
-  poach: "Cuece {el lobster} en agua salada {time}, o más si la pieza es grande, hasta que el centro esté opaco. Enfría {time2} en agua helada."
+  poach: "Cuece {el lobster} en agua con sal durante {time}, o algo más si es grande, hasta que la carne esté opaca en el centro. {lobster=Enfríalo} {time2} en agua helada."
   dress: "Saca la carne, córtala en trozos grandes y mézclala con {el mayonnaise+celery+lemon}. Ajusta de {salt}."
-  toast: "Dora {el bun} en {el butter} y rellena.[ Termina con {el chives}.]"
-  tips: "Seca bien los trozos para que la salsa se adhiera."
+  toast: "Dora {el bun} en {el butter} y {bun=rellénalo} con la mezcla.[ Espolvorea {el chives} por encima.]"
+  tips: "Seca bien la carne {del lobster} para que la salsa se adhiera mejor."
 pt:
   title: "Lobster roll"
   aka: [sanduíche de lagosta]

@@ -26,7 +26,7 @@ es:
   aka: [macarrones con queso]
   sauce: "Derrite {el butter} a fuego medio y cocina {el flour} {time}. Vierte {el milk} poco a poco, batiendo, y cuece {time2}, hasta que la salsa cubra la cuchara."
   melt: "Fuera del fuego, incorpora {el cheddar} a puñados y sazona con {mustard+paprika+salt}."
-  toss: "Mezcla con {el macaroni} y deja reposar {time} para que espese."
+  toss: "Mezcla la salsa con {el macaroni} y deja reposar {time} para que espese."
   tips: "La salsa no debe hervir una vez añadido el queso, o quedará granulosa."
 pt:
   title: Mac and cheese (macarrão com queijo)

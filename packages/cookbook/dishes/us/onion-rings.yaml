@@ -21,12 +21,12 @@ en:
 es:
   title: Aros de cebolla
   batter: "Enharina {el onion} con unas cucharadas {del flour}. Mezcla el resto con {el cornstarch+baking-powder+paprika+salt} y añade {el fizz}, batiendo lo justo."
-  fry: "Baña los aros y fríelos en tandas pequeñas {time}, girándolos una vez, hasta que se doren. Escurre sobre una rejilla."
-  tips: "Cuanto más fría la masa, más crujientes quedan."
+  fry: "Baña los aros en la masa y fríelos en tandas pequeñas {time}, dándoles la vuelta una vez, hasta que se doren. Escúrrelos sobre una rejilla."
+  tips: "Cuanto más fría esté la masa, más crujientes quedarán los aros."
 pt:
   title: Anéis de cebola empanados
   aka: [anéis de cebola, aros de cebola, cebola empanada]
-  batter: "Passe {o onion} em umas colheradas {do flour}. Misture o restante com {o cornstarch+baking-powder+paprika+salt} e junte {o fizz}, mexendo pouco."
+  batter: "Passe {o onion} em algumas colheradas {do flour}. Misture o restante {do flour} com {o cornstarch+baking-powder+paprika+salt}. Junte {o fizz}, mexendo pouco."
   fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, virando uma vez, até dourar. Escorra sobre uma grade."
   tips: "Quanto mais gelada a massa, mais crocantes ficam os anéis."
 fr:

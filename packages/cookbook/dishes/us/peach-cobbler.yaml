@@ -25,18 +25,18 @@ es:
   fruit: "Calienta {el peach+cinnamon} con un tercio {del sugar} {time}, hasta que la fruta suelte líquido."
   batter: "Derrite {el butter} en el horno, en una fuente de {pan 20x30}. Bate {el flour+baking-powder+salt+milk} con el resto {del sugar}, vierte la masa en la fuente y reparte la fruta encima, sin remover."
   bake: "Hornea {time}, hasta que la masa suba y se dore. Deja reposar {time2}."
-  tips: "Si la fruta es en almíbar, escúrrela y endulza solo la masa."
+  tips: "Si usas fruta en almíbar, escúrrela y endulza solo la masa."
 pt:
   title: Cobbler de pêssego
-  fruit: "Aqueça {o peach+cinnamon} com um terço {do sugar} por {time}, até soltar calda."
+  fruit: "Aqueça {o peach+cinnamon} com um terço {do sugar} por {time}, até se formar uma calda."
   batter: "Derreta {o butter} no forno, em uma travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, despeje na travessa e espalhe a fruta por cima, sem mexer."
-  bake: "Asse por {time}, até a massa subir e dourar. Espere {time2}."
-  tips: "Se a fruta for em calda, escorra-a e adoce só a massa."
+  bake: "Asse por {time}, até a massa subir e dourar. Espere {time2} antes de servir."
+  tips: "Se usar fruta em calda, escorra-a e adoce só a massa."
 fr:
   title: Cobbler aux pêches
-  fruit: "Chauffez {le peach+cinnamon} {time} avec le tiers {du sugar}, pour faire rendre le jus."
-  batter: "Faites fondre {le butter} au four dans un plat de {pan 20x30}. Fouettez {le flour+baking-powder+salt+milk} avec le reste {du sugar}, versez et répartissez les fruits dessus, sans mélanger."
-  bake: "Enfournez {time}, jusqu'à ce que la pâte soit montée et dorée. Laissez tiédir {time2}."
+  fruit: "Chauffez {le peach+cinnamon} {time} avec le tiers {du sugar}, pour que les fruits rendent leur jus."
+  batter: "Faites fondre {le butter} au four dans un plat de {pan 20x30}. Fouettez {le flour+baking-powder+salt+milk} avec le reste {du sugar}. Versez cette pâte dans le plat et répartissez les fruits dessus, sans mélanger."
+  bake: "Enfournez {time}, jusqu'à ce que la pâte soit gonflée et dorée. Laissez tiédir {time2}."
   tips: "Si vous utilisez des fruits au sirop, égouttez-les et ne sucrez que la pâte."
 de:
   title: Pfirsich-Cobbler

@@ -15,8 +15,8 @@ en:
   close: "Spoon {the jam} over half of the slices, close with the others and cut diagonally."
 es:
   title: "Sándwich de {peanut-butter} y {jam}"
-  spread: "Unta todas las rebanadas {del bread} con {el spread}, hasta los bordes, para que no se empapen."
-  close: "Reparte {el jam} sobre la mitad, cierra con las demás y corta en diagonal."
+  spread: "Unta todas las rebanadas {del bread} con {el spread} hasta los bordes; así no se empaparán con {el jam}."
+  close: "Reparte {el jam} sobre la mitad de las rebanadas, cúbrelas con las demás y corta los sándwiches en diagonal."
 pt:
   title: "Sanduíche de {peanut-butter} com {jam}"
   spread: "Passe {o spread} em todas as fatias {do bread}, até as bordas, para não encharcarem."

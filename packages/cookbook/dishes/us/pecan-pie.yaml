@@ -28,17 +28,17 @@ es:
   tips: "Si la superficie se oscurece demasiado, cúbrela con papel de aluminio a media cocción."
 pt:
   title: "Pecan pie (torta de {pecan.sg})"
-  line: "Forre uma forma de {pan 23} com {o pastry}, belisque a borda e leve à geladeira por {time2}."
-  fill: "Misture {o egg+syrup+sugar+butter+vanilla+salt} sem fazer espuma. Espalhe {o pecan} na base e despeje a mistura."
-  bake: "Asse na parte baixa do forno por {time}, até crescer e quase não tremer. Deixe esfriar por {time2} antes de cortar."
-  tips: "Cubra com papel-alumínio na metade do tempo, se escurecer."
+  line: "Forre uma forma de {pan 23} com {o pastry}, ondule a borda com os dedos e leve à geladeira por {time2}."
+  fill: "Misture {o egg+syrup+sugar+butter+vanilla+salt}, sem fazer espuma. Espalhe {o pecan} sobre a massa e despeje a mistura por cima."
+  bake: "Asse na parte baixa do forno por {time}, até o recheio crescer e ficar quase firme no centro. Deixe esfriar por {time2} antes de cortar."
+  tips: "Se a superfície dourar depressa demais, cubra-a com papel-alumínio na metade do tempo de forno."
 pt-PT: { title: "Tarte de {pecan.sg}" }
 fr:
   title: "Tarte {au pecan.pl}"
   line: "Foncez un moule de {pan 23} avec {le pastry}, pincez le bord et réfrigérez {time2}."
-  fill: "Mélangez {le egg+syrup+sugar+butter+vanilla+salt} sans faire mousser. Répartissez {le pecan} sur le fond et versez l'appareil."
+  fill: "Mélangez {le egg+syrup+sugar+butter+vanilla+salt} sans faire mousser. Répartissez {le pecan} sur la pâte et versez l'appareil par-dessus."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que la garniture gonfle et tremble à peine. Laissez refroidir {time2}."
-  tips: "Couvrez d'aluminium à mi-cuisson si le dessus fonce."
+  tips: "Si la tarte dore trop vite, couvrez-la de papier d'aluminium à mi-cuisson."
 de:
   title: Pecan Pie
   aka: [Pekannusskuchen]

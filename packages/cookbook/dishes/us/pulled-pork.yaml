@@ -28,24 +28,24 @@ es:
   title: Pulled pork (cerdo desmenuzado)
   aka: [cerdo desmechado, cerdo deshebrado BBQ, bondiola desmenuzada]
   rub: "Frota {el pork} con {el sugar+paprika+cumin+salt+pepper}. Coloca la carne sobre {el onion} en una olla para horno y vierte alrededor {el juice+vinegar}."
-  braise: "Hornea {time} con tapa y {time2} sin ella, hasta que la carne esté oscura, bien cocida y se deshaga."
-  pull: "Deja reposar {time} y desmenuza con tenedores. Desgrasa el líquido de cocción y mezcla una parte con la carne y {el sauce}."
-  tips: "Si se resiste al tenedor, solo le falta tiempo."
+  braise: "Hornea {time} con la olla tapada y {time2} más sin tapar, hasta que la carne esté bien cocida, tenga un color oscuro y se deshaga."
+  pull: "Deja reposar la carne {time} y desmenúzala con dos tenedores. Desgrasa el líquido de cocción y mezcla una parte con la carne y {el sauce}."
+  tips: "Si cuesta desmenuzar la carne con el tenedor, solo necesita un rato más de horno."
   serve: "En {burger-bun}, con coleslaw."
 pt:
   title: Pulled pork (porco desfiado)
   aka: [porco desfiado com barbecue]
   rub: "Esfregue {o pork} com {o sugar+paprika+cumin+salt+pepper}. Ponha sobre {o onion} em uma panela que vá ao forno e despeje {o juice+vinegar} em volta."
-  braise: "Asse por {time} com tampa e por {time2} sem ela, até a carne ficar escura e bem cozida e se desfazer."
-  pull: "Espere {time} e desfie com garfos. Tire a gordura do líquido e misture parte dele com a carne, juntando {o sauce}."
-  tips: "Se a carne resistir ao garfo, só precisa de mais tempo."
+  braise: "Asse por {time} com tampa e por {time2} sem ela, até a carne ficar escura, bem cozida e desmanchando."
+  pull: "Espere {time} e desfie a carne com dois garfos. Retire a gordura do caldo da panela e misture parte dele à carne, junto com {o sauce}."
+  tips: "Se a carne não desfiar com facilidade, basta deixá-la mais tempo no forno."
   serve: "Em {burger-bun}, com coleslaw."
 fr:
   title: Pulled pork (porc effiloché)
   aka: [porc effiloché, effiloché de porc]
   rub: "Frottez {le pork} avec {le sugar+paprika+cumin+salt+pepper}. Posez la viande sur {le onion} dans une cocotte et versez {le juice+vinegar} autour."
   braise: "Enfournez {time} à couvert, puis {time2} à découvert, jusqu'à ce que la viande soit cuite à cœur et se défasse."
-  pull: "Laissez reposer {time} et effilochez à la fourchette. Dégraissez le jus et mêlez-en une partie à la viande, avec {le sauce}."
+  pull: "Laissez reposer la viande {time}, puis effilochez-la à la fourchette. Dégraissez le jus et mélangez-en une partie à la viande, avec {le sauce}."
   tips: "Si la viande résiste à la fourchette, prolongez simplement la cuisson."
   serve: "Dans {du burger-bun}, avec du coleslaw."
 de:

@@ -25,11 +25,11 @@ en:
 es:
   title: "Pumpkin pie (pastel de {pumpkin.sg})"
   aka: [tarta de calabaza, pay de calabaza, pie de zapallo]
-  roast: "Asa {el pumpkin.sg} bajo papel de aluminio {time}, hasta que se deshaga."
-  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
+  roast: "Cubre {el pumpkin.sg} con papel de aluminio y hornea {time}, hasta que la pulpa esté muy blanda."
+  blind: "Forra un molde de {pan 23} con {el pastry}. Cubre la base con papel de horno, ponle peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más."
   blend: "Deja templar {el pumpkin.sg}, tritura con {el egg+sugar+milk+cinnamon+ginger+nutmeg+salt} y vierte el relleno en la base."
   bake: "Hornea {time} a {temp}, hasta que solo tiemble el centro. Deja enfriar {time2} y refrigera."
-  tips: "Si se agrieta, le ha sobrado horno: termina de cuajar al enfriarse."
+  tips: "Si el relleno se agrieta, es que se ha horneado de más. Sácalo cuando el centro aún tiemble, porque termina de cuajar al enfriarse."
 pt:
   title: Torta de abóbora americana
   aka: [tarte de abóbora]

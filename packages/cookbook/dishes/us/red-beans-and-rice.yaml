@@ -27,7 +27,7 @@ es:
   title: Red beans and rice de Luisiana
   aka: [frijoles rojos con arroz estilo cajún]
   fry: "Sofríe {el sausage+onion+peppers+celery} en {el oil} {time} a fuego medio-alto."
-  simmer: "Añade {el garlic+spice+thyme+beans+stock} y cuece {time}, aplastando una cuarta parte contra la olla hasta que quede cremoso."
+  simmer: "Añade {el garlic+spice+thyme+beans+stock} y cuece {time}. Aplasta una cuarta parte {del beans} contra la pared de la olla para que el guiso quede cremoso."
   mash: "Ajusta de {salt} y sirve sobre {el rice}."
   tips: "Lleva {hot-sauce} a la mesa."
 pt:
@@ -40,8 +40,8 @@ pt:
 fr:
   title: Riz aux haricots rouges de Louisiane
   fry: "Faites revenir {le sausage+onion+peppers+celery} {time} dans {le oil}, à feu assez vif."
-  simmer: "Ajoutez {le garlic+spice+thyme+beans+stock} et laissez bouillonner {time}, en écrasant un quart de la préparation pour lier."
-  mash: "Rectifiez en {salt} et servez sur {le rice}."
+  simmer: "Ajoutez {le garlic+spice+thyme+beans+stock}, puis laissez bouillonner {time}, en écrasant un quart {du beans} pour lier la sauce."
+  mash: "Goûtez {le beans}, ajoutez {du salt} si nécessaire et servez-les sur {le rice}."
   tips: "Proposez {du hot-sauce} à table."
 de:
   title: Red Beans and Rice aus Louisiana

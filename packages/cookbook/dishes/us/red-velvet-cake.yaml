@@ -28,17 +28,21 @@ en:
 es:
   title: "Tarta red velvet"
   aka: [pastel red velvet, torta red velvet, pastel de terciopelo rojo]
-  mix: "Bate {el sugar+oil+egg+buttermilk+vinegar} y tiñe de rojo intenso con {el colour}. Tamiza encima {el flour+cocoa+soda} y mezcla lo justo."
-  bake: "Reparte la masa en dos moldes forrados de {pan 22} y hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en una rejilla."
-  frost: "Bate {el butter+icing} hasta que la mezcla blanquee e incorpora {el cheese}. Nivela las capas, rellena y cubre."
-  tips: "Desmenuza los recortes por encima."
+  mix: "Bate {el sugar+oil+egg+buttermilk+vinegar} y tiñe la mezcla de rojo intenso con {el colour}. Tamiza encima {el flour+cocoa+soda} y remueve solo hasta integrar."
+  bake: "Reparte la masa en dos moldes forrados de {pan 22} y hornea {time}, hasta que, al pinchar el centro con un palillo, este salga limpio. Deja enfriar las capas {time2} sobre una rejilla."
+  frost: "Bate {el butter+icing} hasta que la mezcla blanquee e incorpora {el cheese}. Nivela las capas con un cuchillo, únelas con parte de esta crema y cúbrelas con el resto."
+  tips: "Desmenuza los recortes que sobren al nivelar las capas y úsalos para decorar."
+es-AR:
+  title: "Torta red velvet"
+es-MX:
+  title: "Pastel red velvet"
 pt:
   title: "Bolo red velvet"
   aka: [bolo veludo vermelho]
   mix: "Bata {o sugar+oil+egg+buttermilk+vinegar} e tinja de vermelho vivo com {o colour}. Peneire por cima {o flour+cocoa+soda} e misture só até ficar liso."
   bake: "Divida a massa por duas formas forradas de {pan 22} e asse por {time}, até o palito sair limpo. Deixe esfriar por {time2}."
-  frost: "Bata {o butter+icing} até clarear e incorpore {o cheese}. Nivele os bolos, recheie e cubra."
-  tips: "Esfarele as aparas por cima."
+  frost: "Bata {o butter+icing} até obter um creme claro e incorpore {o cheese}. Nivele os bolos com uma faca, recheie com parte do creme e cubra com o restante."
+  tips: "Para decorar, esfarele sobre a cobertura as aparas que sobraram dos bolos."
 fr:
   title: "Gâteau red velvet"
   mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar}, puis teintez le mélange en rouge vif avec {le colour}. Tamisez par-dessus {le flour+cocoa+soda} et mélangez sans trop travailler la pâte."

@@ -20,7 +20,7 @@ en:
   tips: "Cover the pan at first so that the middle heats through."
 es:
   title: "Sándwich Reuben"
-  build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread} con esta salsa. Rellena con {el cheese+beef+sauerkraut}, cierra y unta por fuera con {el butter}."
+  build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread} con esta salsa. Rellena los sándwiches con {el cheese+beef+sauerkraut}, ciérralos y úntalos por fuera con {el butter}."
   toast: "Dora cada sándwich en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que el pan esté crujiente y el relleno, fundido."
   tips: "Tapa la sartén al principio para que se caliente el centro."
 pt:

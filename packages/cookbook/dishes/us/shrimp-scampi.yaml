@@ -23,15 +23,15 @@ en:
   serve: "Over {linguine}, or with {bread}."
 es:
   title: Shrimp scampi
-  sear: "Sazona {el shrimp} con {el salt} y {shrimp=saltéalo} en {el oil} {time} a fuego fuerte, hasta que la carne esté opaca. Reserva."
-  sauce: "Baja el fuego y rehoga {el garlic+chilli} sin dorar. Añade {el wine} y reduce a la mitad."
+  sear: "Sazona {el shrimp} con {el salt} y {shrimp=saltéalo} en {el oil} {time} a fuego fuerte, hasta que {shrimp=esté opaco}. {shrimp=Resérvalo}."
+  sauce: "Baja el fuego y rehoga {el garlic+chilli}, sin dejar que el sofrito se dore. Añade {el wine} y deja que se reduzca a la mitad."
   finish: "Fuera del fuego, liga la salsa con {el butter}. Incorpora {el shrimp+lemon+parsley}."
   serve: "Sobre {linguine} o con {bread}."
 pt:
   title: Shrimp scampi
   sear: "Tempere {o shrimp} com {o salt} e salteie {no oil} por {time} em fogo alto, até a carne ficar opaca. Reserve."
-  sauce: "Baixe o fogo e refogue {o garlic+chilli} sem dourar. Junte {o wine} e reduza à metade."
-  finish: "Fora do fogo, incorpore {o butter}. Misture {o shrimp+lemon+parsley}."
+  sauce: "Baixe o fogo e refogue {o garlic+chilli}, sem deixar dourar. Junte {o wine} e deixe reduzir à metade."
+  finish: "Fora do fogo, incorpore {o butter} ao molho. Junte {o shrimp+lemon+parsley} e misture."
   serve: "Sobre {linguine} ou com {bread}."
 fr:
   title: "Crevettes à l'ail à l'américaine"

@@ -25,9 +25,9 @@ en:
 es:
   title: Sloppy joes
   brown: "Sofríe {el meat+onion+peppers} en {el oil} {time} a fuego medio-alto, removiendo a menudo."
-  simmer: "Añade {el ketchup+sugar+mustard+worcester+water+salt} y cuece {time}, hasta que todo esté bien cocido y espeso."
-  fill: "Tuesta {el bun} y rellena con generosidad."
-  tips: "El relleno se congela bien: haz de más."
+  simmer: "Añade {el ketchup+sugar+mustard+worcester+water+salt} y cuece {time}, hasta que la carne esté bien cocida y la salsa haya espesado."
+  fill: "Tuesta {el bun} y {bun=rellénalo} generosamente con la mezcla."
+  tips: "El relleno se congela bien, así que vale la pena preparar más cantidad."
 pt:
   title: Sloppy joes
   aka: [sanduíche de carne moída]
@@ -38,9 +38,9 @@ pt:
 fr:
   title: Sloppy joes
   brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en remuant souvent."
-  simmer: "Ajoutez {le ketchup+sugar+mustard+worcester+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et épais."
-  fill: "Faites griller {le bun} et garnissez généreusement."
-  tips: "La garniture se congèle bien : faites-en plus."
+  simmer: "Ajoutez {le ketchup+sugar+mustard+worcester+water+salt}, puis laissez mijoter {time}, jusqu'à ce que la viande soit bien cuite et la sauce épaisse."
+  fill: "Faites griller {le bun} et {bun=garnissez-le} généreusement de cette préparation."
+  tips: "La garniture se congèle bien : n'hésitez pas à en préparer davantage."
 de:
   title: Sloppy Joes
   brown: "{Den meat+onion+peppers} {im oil} bei kräftiger Hitze {time} unter Rühren braten."

@@ -16,12 +16,12 @@ en:
 es:
   title: "S'mores"
   lay: "Coloca la mitad {del biscuit} en un plato y reparte encima {el chocolate}."
-  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, sin dejar de girarlos, hasta que se dore la superficie. Pon cada pieza sobre una base, tapa con el resto {del biscuit} y saca el palito."
-  tips: "Espera un minuto antes de morder: el centro quema."
+  toast: "Ensarta {el marshmallow} en unos palitos y {marshmallow=tuéstalo} sobre las brasas, sin dejar de {marshmallow=girarlo}, hasta que se {marshmallow=dore/doren}. {marshmallow=Colócalo} sobre {el chocolate}, tapa con el resto {del biscuit} y retira los palitos."
+  tips: "Espera un minuto antes de dar el primer bocado, porque el relleno quema."
 pt:
   title: "S'mores"
   lay: "Disponha metade {do biscuit} em um prato e distribua {o chocolate} por cima."
-  toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até dourar. Ponha por cima, feche com o restante {do biscuit} e puxe o espeto."
+  toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até {marshmallow=dourar/dourarem}. {marshmallow=Ponha-o} sobre {o chocolate}, feche com o restante {do biscuit} e puxe o espeto."
   tips: "Espere um minuto antes de morder: o recheio fica muito quente."
 fr:
   title: "S'mores"

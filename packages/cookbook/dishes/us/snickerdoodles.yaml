@@ -25,7 +25,7 @@ es:
   aka: [galletas de canela]
   mix: "Bate {el butter+sugar} hasta que la mezcla esté esponjosa. Añade {el egg} y después {el flour+tartar+soda+salt}."
   roll: "Forma bolas de {3 cm} y pásalas por una mezcla de {cinnamon+coat}. Colócalas separadas en bandejas con papel de horno."
-  bake: "Hornea {time}, hasta que se agrieten y tengan el borde firme y el centro blando. Déjalas {time2} en la bandeja."
+  bake: "Hornea las galletas {time}, hasta que se agrieten y tengan el borde firme y el centro blando. Déjalas reposar {time2} en la bandeja."
   tips: "Si la masa se pega, enfríala media hora."
 pt:
   title: Snickerdoodles

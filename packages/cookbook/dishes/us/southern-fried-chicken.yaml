@@ -29,7 +29,7 @@ es:
   aka: [pollo frito crujiente, pollo frito estilo sureño, pollo estilo Kentucky]
   marinate: "Cubre {el chicken} con {el buttermilk} y la mitad {del salt} y refrigera al menos {time}."
   coat: "Mezcla {el flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con el resto {del salt} y unas cucharadas de marinada, para que se formen grumos. Reboza cada pieza apretando bien."
-  fry: "Fríe por tandas de {time}, dando la vuelta a las piezas una vez, hasta que estén doradas y bien cocidas junto al hueso. Escurre sobre una rejilla."
+  fry: "Fríe el pollo por tandas durante {time}, dando la vuelta a las piezas una vez, hasta que estén doradas y bien cocidas junto al hueso. Escúrrelas sobre una rejilla."
   tips: "Deja que el aceite recupere el calor entre tandas."
 pt:
   title: Frango frito americano
@@ -42,8 +42,8 @@ fr:
   title: Poulet frit à l'américaine
   aka: [poulet frit, poulet frit croustillant]
   marinate: "Couvrez {le chicken} avec {le buttermilk} et la moitié {du salt}, et laissez mariner au moins {time} au réfrigérateur."
-  coat: "Mélangez {le flour+cornstarch+paprika+garlic-powder+cayenne+pepper}, le reste {du salt} et quelques cuillerées de marinade pour former des grumeaux. Enrobez-en chaque morceau en pressant."
-  fry: "Faites frire par fournées, {time} chacune, en retournant une fois, jusqu'à ce que les morceaux soient dorés et cuits à cœur. Égouttez sur une grille."
+  coat: "Mélangez {le flour+cornstarch+paprika+garlic-powder+cayenne+pepper}. Ajoutez le reste {du salt} et quelques cuillerées de marinade pour former des grumeaux. Enrobez chaque morceau {de chicken} de ce mélange en pressant bien."
+  fry: "Faites frire les morceaux {time}, par petites quantités, en les retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez-les sur une grille."
   tips: "Laissez l'huile remonter en température entre les fournées."
 de:
   title: Southern Fried Chicken

@@ -27,11 +27,11 @@ en:
   tips: "Roll with wet hands and a light touch to keep them tender."
 es:
   title: "{spaghetti} con albóndigas"
-  shape: "Humedece {el breadcrumbs} con {el milk}. Mezcla con {el meat+egg+parmesan}, más la mitad {del salt}, y forma bolas de {4 cm}."
+  shape: "Humedece {el breadcrumbs} con {el milk}. Añade la mitad {del salt}, mezcla con {el meat+egg+parmesan} y forma albóndigas de {4 cm}."
   brown: "Dóralas en {el oil} {time} a fuego medio-alto, en una sartén amplia, y añade {el garlic} al final."
-  simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave y a medio tapar, hasta que estén bien cocidas."
-  toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve por encima las albóndigas con el resto."
-  tips: "Fórmalas con las manos mojadas y sin apretar."
+  simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave, con la sartén medio tapada, hasta que las albóndigas estén bien cocidas."
+  toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve por encima las albóndigas con la salsa restante."
+  tips: "Forma las albóndigas con las manos mojadas y sin apretarlas."
 pt:
   title: "{spaghetti} com almôndegas"
   aka: [macarrão com almôndegas]
@@ -42,7 +42,7 @@ pt:
   tips: "Molde as almôndegas com as mãos molhadas e sem apertar."
 fr:
   title: Spaghettis aux boulettes
-  shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}, et roulez des boules de {4 cm}."
+  shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}. Mélangez et façonnez des boulettes de {4 cm}."
   brown: "Faites-les dorer {time} dans {le oil} à feu assez vif, en ajoutant {le garlic} à la fin."
   simmer: "Ajoutez {le tomato+oregano}, puis le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce que les boulettes soient cuites à cœur."
   toss: "Mélangez {le spaghetti} à l'essentiel de la sauce, puis disposez dessus les boulettes et le reste de sauce."

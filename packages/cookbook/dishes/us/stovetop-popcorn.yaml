@@ -18,9 +18,9 @@ en:
 es:
   title: "{Popcorn} en olla"
   aka: [palomitas, palomitas de maíz, pochoclo, cabritas, crispetas]
-  test: "Calienta {el oil} a fuego medio en una olla grande tapada, con unos granos {del kernels}, hasta que revienten."
-  pop: "Añade el resto y cocina {time} con la tapa apenas entreabierta, sacudiendo a menudo, hasta que pasen unos segundos entre estallidos."
-  season: "Vuelca enseguida en un bol y mezcla con {el butter+salt}."
+  test: "Pon {el oil} y unos pocos granos {del kernels} en una olla grande. Tápala y calienta a fuego medio hasta que los granos revienten."
+  pop: "Añade el resto de los granos y cocina {time} con la tapa apenas entreabierta, sacudiendo la olla a menudo, hasta que pasen unos segundos entre un estallido y otro."
+  season: "Pásalo todo enseguida a un bol y mezcla con {el butter+salt}."
 pt:
   title: "{Popcorn} de panela"
   aka: [pipoca, pipocas]
@@ -30,7 +30,7 @@ pt:
 fr:
   title: "{Popcorn} à la casserole"
   test: "Chauffez {le oil} à feu moyen dans une grande casserole couverte, avec quelques grains {de kernels}, jusqu'à ce qu'ils éclatent."
-  pop: "Ajoutez le reste et laissez cuire {time}, couvercle à peine entrouvert, en secouant souvent, jusqu'à ce que les éclatements s'espacent."
+  pop: "Ajoutez le reste des grains et laissez cuire {time}, couvercle à peine entrouvert, en secouant souvent la casserole, jusqu'à ce que les éclatements s'espacent."
   season: "Versez aussitôt dans un saladier et mélangez avec {le butter+salt}."
 de:
   title: Popcorn aus dem Topf

@@ -21,10 +21,10 @@ en:
   tips: "Press the cutter straight down, without twisting, for an even rise."
 es:
   title: "Shortcake de {strawberry}"
-  dough: "Mezcla {el strawberry} con la mitad {del sugar}. Frota {el butter} con {el flour+powder+salt}, más el resto {del sugar}, y añade {el milk}. Aplana la masa a {2.5 cm} y corta discos."
+  dough: "Mezcla {el strawberry} con la mitad {del sugar}. Aparte, combina el resto {del sugar} con {el flour+powder+salt}, incorpora {el butter} con la punta de los dedos y añade {el milk}. Estira la masa hasta que tenga {2.5 cm} de grosor y corta discos."
   bake: "Hornéalos {time} en una bandeja forrada, hasta que se doren, y déjalos enfriar {time2}."
-  fill: "Bate {el cream} hasta formar picos suaves. Abre los discos y rellénalos con la fruta, su jugo y {el cream}."
-  tips: "Hunde el cortador sin girarlo para que suban rectos."
+  fill: "Bate {el cream} hasta que forme picos suaves. Abre los discos por la mitad y rellénalos con {el strawberry}, su jugo y {el cream}."
+  tips: "Hunde el cortador sin girarlo para que los discos crezcan de manera uniforme."
 pt:
   title: "Shortcake de morango"
   dough: "Misture {o strawberry} com metade {do sugar} e reserve. Em outra tigela, misture com a ponta dos dedos {o butter+flour+powder+salt}. Junte o restante {do sugar} e {o milk}. Estenda a massa com {2.5 cm} de espessura e corte discos."
@@ -33,10 +33,10 @@ pt:
   tips: "Aperte o cortador sem girar, para os discos crescerem por igual."
 fr:
   title: "Shortcake aux fraises"
-  dough: "Mêlez {le strawberry} à la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt}, ainsi que le reste {du sugar}, puis ajoutez {le milk}. Aplatissez à {2.5 cm} et découpez des disques."
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que le dessus soit doré, puis laissez tiédir {time2}."
-  fill: "Fouettez {le cream}. Ouvrez les disques et garnissez avec les fruits, leur jus et {le cream}."
-  tips: "Enfoncez l'emporte-pièce sans le tourner pour que les disques lèvent droit."
+  dough: "Mélangez {le strawberry} avec la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt}, ainsi que le reste {du sugar}, puis ajoutez {le milk}. Étalez la pâte sur {2.5 cm} d'épaisseur et découpez-y des disques."
+  bake: "Déposez les disques sur une plaque tapissée de papier cuisson et enfournez-les {time}, jusqu'à ce que le dessus soit doré. Laissez-les tiédir {time2}."
+  fill: "Fouettez {le cream}. Ouvrez les shortcakes en deux et garnissez-les avec les fruits, leur jus et {le cream}."
+  tips: "Enfoncez l'emporte-pièce sans le tourner, pour que la pâte gonfle régulièrement."
 de:
   title: "Erdbeer-Shortcake"
   dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. Den Teig auf {2.5 cm} flach drücken und Kreise ausstechen."

@@ -21,8 +21,8 @@ en:
 es:
   title: "Cazuela americana de {sweet-potato.sg}"
   mash: "Aplasta {el potato} con {el butter+sugar+milk+cinnamon+salt} y extiende el puré en una fuente de {pan 20x30}."
-  bake: "Reparte {el pecan} y hornea {time}, hasta que se tueste la superficie.[ Añade {el marshmallow} en los últimos minutos, solo para dorar.]"
-  tips: "Deja que los trozos suelten el vapor antes de aplastarlos, o quedará aguada."
+  bake: "Reparte {el pecan} por encima y hornea {time}, hasta que se tueste la superficie.[ Añade {el marshmallow} en los últimos minutos, solo para que {marshmallow=se dore/doren}.]"
+  tips: "Deja que {el potato} {potato=suelte/suelten} el vapor antes de {potato=aplastarlo}, o el puré quedará aguado."
 pt:
   title: "Gratinado americano de batata-doce"
   mash: "Amasse {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe em um refratário de {pan 20x30}."
@@ -30,9 +30,9 @@ pt:
   tips: "Deixe os pedaços secarem no vapor antes de amassar, ou o purê fica aguado."
 fr:
   title: "Gratin américain de patates douces"
-  mash: "Écrasez {le potato} avec {le butter+sugar+milk+cinnamon+salt} et étalez dans un plat de {pan 20x30}."
-  bake: "Parsemez {de pecan} et enfournez {time}.[ Ajoutez {le marshmallow} dans les dernières minutes, juste pour dorer.]"
-  tips: "Laissez la vapeur s'échapper avant d'écraser, sinon le gratin rend de l'eau."
+  mash: "Écrasez {le potato} avec {le butter+sugar+milk+cinnamon+salt}, puis étalez la purée dans un plat de {pan 20x30}."
+  bake: "Parsemez {de pecan} et enfournez {time}.[ Ajoutez {le marshmallow} quelques minutes avant la fin, juste le temps de {marshmallow|le|la|les|les} faire dorer.]"
+  tips: "Laissez la vapeur s'échapper avant d'écraser {le potato.pl}, sinon le gratin rendra de l'eau."
 de:
   title: "Amerikanischer Süßkartoffelauflauf"
   mash: "{Den potato} mit {dem butter+sugar+milk+cinnamon+salt} stampfen und in eine Form ({pan 20x30}) streichen."

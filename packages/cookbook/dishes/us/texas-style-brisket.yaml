@@ -22,11 +22,11 @@ en:
   tips: "Note which way the grain runs before the crust hides it."
 es:
   title: "Brisket texano al horno"
-  rub: "Recorta la grasa {del beef} hasta dejar {6 mm} y frota toda la pieza con {el salt+pepper+paprika+garlic}."
-  roast: "Hornea {time} sobre una rejilla con bandeja debajo, con la grasa hacia arriba, hasta que la costra oscurezca."
-  wrap: "Envuelve bien la carne en papel de aluminio y hornea {time} más, hasta que el centro llegue a {temp} y se pinche sin resistencia."
+  rub: "Recorta la grasa {del beef} hasta dejar una capa de {6 mm} y frota toda la pieza con {el salt+pepper+paprika+garlic}."
+  roast: "Coloca la carne sobre una rejilla, con la grasa hacia arriba y una bandeja debajo, y hornéala {time}, hasta que se forme una costra oscura."
+  wrap: "Envuelve bien la carne en papel de aluminio y hornéala {time} más, hasta que el centro llegue a {temp} y un cuchillo entre sin resistencia."
   rest: "Déjala reposar {time} sin desenvolver. Córtala a contrafibra y riégala con el jugo."
-  tips: "Fíjate en el sentido de la fibra antes de que la tape la costra."
+  tips: "Fíjate en el sentido de la fibra antes de hornear la carne, porque después la costra no deja verlo."
 pt:
   title: "Brisket texano de forno"
   rub: "Apare a gordura {do beef}, deixando uma camada de {6 mm}, e esfregue a carne com {o salt+pepper+paprika+garlic}."

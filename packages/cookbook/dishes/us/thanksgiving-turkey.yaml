@@ -35,10 +35,10 @@ es:
 pt:
   title: Peru de Ação de Graças
   cure: "Esfregue {o turkey} com {o salt} e deixe na geladeira, sem cobrir, por pelo menos {time}."
-  dress: "Misture {o butter+sage+pepper} e passe por baixo e por cima da pele. Ponha {o onion} dentro, amarre as coxas e apoie a ave em uma grade, sobre a assadeira com um terço {do stock}."
-  roast: "Asse por {time} e depois a {temp} por cerca de {time2}, até a carne estar bem cozida e a coxa soltar um líquido claro."
-  gravy: "Deixe descansar por {time}. Enquanto isso, doure {o flour} em um pouco da gordura, junte o líquido da assadeira e o restante {do stock} e deixe engrossar."
-  tips: "A ave congelada leva vários dias para descongelar na geladeira."
+  dress: "Misture {o butter+sage+pepper} e espalhe por baixo e por cima da pele. Ponha {o onion} na cavidade da ave e amarre as coxas. Despeje um terço {do stock} em uma assadeira, encaixe nela uma grade e ponha a ave por cima."
+  roast: "Asse por {time}. Baixe o forno para {temp} e asse por cerca de {time2}, até a carne ficar bem cozida e sair um líquido claro ao furar a coxa."
+  gravy: "Deixe a ave descansar por {time}. Enquanto isso, faça o molho: doure {o flour} em um pouco da gordura do assado, junte o líquido da assadeira e o restante {do stock} e deixe engrossar."
+  tips: "Se comprar a ave congelada, lembre-se de que ela leva vários dias para descongelar na geladeira."
 fr:
   title: Dinde de Thanksgiving
   aka: [dinde de l'Action de grâce]

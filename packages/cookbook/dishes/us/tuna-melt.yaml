@@ -20,14 +20,14 @@ en:
 es:
   title: "Tuna melt"
   aka: [sándwich de atún y queso]
-  build: "Mezcla {el tuna+mayonnaise+celery+gherkin}. Rellena {el bread} con la mezcla, añade {el cheddar} y unta por fuera con {el butter}."
-  toast: "Dora cada sándwich en la sartén a fuego medio-bajo {time} por lado, hasta que se funda el relleno."
+  build: "Mezcla {el tuna+mayonnaise+celery+gherkin}. Prepara los sándwiches con {el bread}, rellenándolos con esta mezcla y {el cheddar}, y úntalos por fuera con {el butter}."
+  toast: "Dora cada sándwich en una sartén a fuego medio-bajo, {time} por lado, hasta que el queso se derrita."
   tips: "Escurre muy bien el pescado para que no empape el sándwich."
 pt:
   title: "Tuna melt"
   aka: [tosta de atum]
-  build: "Misture {o tuna+mayonnaise+celery+gherkin}. Recheie {o bread}, junte {o cheddar} e passe {o butter} por fora."
-  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, até o recheio derreter."
+  build: "Misture {o tuna+mayonnaise+celery+gherkin}. Monte os sanduíches, recheando {o bread} com essa pasta e {o cheddar}, e passe {o butter} do lado de fora."
+  toast: "Doure os sanduíches em uma frigideira, em fogo baixo, por {time} de cada lado, até {o cheddar} derreter."
   tips: "Escorra muito bem o peixe para não encharcar o pão."
 fr:
   title: "Tuna melt"

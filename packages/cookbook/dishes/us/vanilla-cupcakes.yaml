@@ -30,13 +30,13 @@ pt:
   title: Cupcakes de baunilha
   mix: "Bata {o butter} da massa com {o sugar} até clarear e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Encha as forminhas até pouco mais da metade e asse por {time}, até um palito sair limpo. Deixe esfriar por {time2}."
-  frost: "Para a cobertura, bata {o soft+icing} com o restante {do vanilla} até ficar bem fofo e decore."
+  frost: "Para a cobertura, bata {o soft+icing} com o restante {do vanilla} até obter um creme bem fofo. Decore os cupcakes com ele."
   tips: "Só decore os cupcakes quando estiverem completamente frios."
 fr:
   title: Cupcakes à la vanille
   mix: "Pour la pâte, battez en mousse {le butter} avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
-  bake: "Remplissez un peu plus qu'à moitié les caissettes d'un moule à muffins et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2}."
-  frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla} et dressez à la poche sur les gâteaux."
+  bake: "Garnissez un moule à muffins de caissettes et remplissez-les de pâte un peu plus qu'à moitié. Enfournez {time}, jusqu'à ce que la lame d'un couteau ressorte sèche. Laissez refroidir {time2}."
+  frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla}, puis décorez-en les cupcakes à la poche à douille."
   tips: "Ne décorez qu'une fois les gâteaux bien froids."
 de:
   title: Vanille-Cupcakes

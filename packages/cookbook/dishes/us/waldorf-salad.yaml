@@ -18,8 +18,8 @@ en:
   mix: "Toss {the apple} with {the lemon} to prevent browning. Fold in {the celery+grape+mayo}, season with {salt} and add {the walnut} just before serving."
 es:
   title: Ensalada Waldorf
-  toast: "Tuesta {el walnut} {time} en una sartén sin grasa, a fuego medio. Deja enfriar y trocea."
-  mix: "Rocía {el apple} con {el lemon} para evitar que se {apple=oscurezca/oscurezcan}. Mezcla con {el celery+grape+mayo}, ajusta de {salt} y añade {el walnut} al servir."
+  toast: "Tuesta {el walnut} {time} en una sartén sin grasa, a fuego medio. {walnut=Déjalo} enfriar y {walnut=pícalo} en trozos grandes."
+  mix: "Rocía {el apple} con {el lemon} para evitar que se {apple=oscurezca/oscurezcan}. {apple=Mézclalo} con {el celery+grape+mayo}, ajusta de {salt} y añade {el walnut} al servir."
 pt:
   title: Salada Waldorf
   toast: "Toste {o walnut} em uma frigideira seca por {time}, em fogo médio. Deixe esfriar e parta em pedaços."

@@ -26,9 +26,9 @@ en:
 es:
   title: Chivito uruguayo
   aka: [chivito canadiense]
-  fry: "Calienta {el oil} en una sartén grande.[ Dora {el bacon} y retira.] Fríe {el egg} hasta que cuaje la clara y reserva al calor."
-  sear: "Sazona {el beef} con {salt} y {beef=séllalo} {time} a fuego fuerte. Da la vuelta a la carne, cúbrela con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
-  build: "Abre y tuesta {el roll} y {roll=úntalo} con {el mayonnaise}. Arma el chivito con {el lettuce+tomato}, luego la carne y, encima, {el bacon+egg}."
+  fry: "Calienta {el oil} en una sartén grande.[ Dora {el bacon} y {bacon=retíralo}.] Fríe {el egg} hasta que cuaje la clara y {egg=resérvalo} en un plato caliente."
+  sear: "Sazona {el beef} con {salt} y {beef=séllalo} {time} a fuego fuerte. Da la vuelta a la carne, cúbrela con {el ham+mozzarella} y tapa la sartén {time2}, hasta que el queso se derrita."
+  build: "Abre {el roll}, {roll=tuéstalo} y {roll=úntalo} con {el mayonnaise}. Coloca primero {el lettuce+tomato}, luego la carne y, por último, {el bacon+egg}."
   serve: "Con {potato.pl} fritas y {olive.pl}."
 pt:
   title: Chivito uruguaio
@@ -38,9 +38,9 @@ pt:
   serve: "Com {potato.pl} fritas e {olive.pl}."
 fr:
   title: Chivito uruguayen
-  fry: "Chauffez {le oil} dans une grande poêle.[ Faites dorer {le bacon} et réservez.] Cuisez {le egg} au plat et gardez au chaud."
-  sear: "Assaisonnez {le beef} {de salt} et saisissez {time} à feu vif. Retournez, posez dessus {le ham+mozzarella} et laissez fondre {time2} à couvert."
-  build: "Ouvrez et toastez {le roll}, puis tartinez avec {le mayonnaise}. Empilez {le lettuce+tomato}, puis la viande, et enfin {le bacon+egg}."
+  fry: "Chauffez {le oil} dans une grande poêle.[ Faites-y dorer {le bacon} et {bacon=réservez-le}.] Faites cuire {le egg} au plat et {egg=gardez-le} au chaud."
+  sear: "Assaisonnez les tranches {de beef} avec {du salt} et saisissez-les {time} à feu vif. Retournez-les, posez dessus {le ham+mozzarella}, puis laissez fondre {time2} à couvert."
+  build: "Ouvrez {le roll}, {roll=faites-le} griller et {roll=tartinez-le} {de mayonnaise}. Disposez-y {le lettuce+tomato}, puis la viande, et enfin {le bacon+egg}."
   serve: "Avec {du potato.pl} frites et {du olive.pl}."
 de:
   title: Chivito aus Uruguay

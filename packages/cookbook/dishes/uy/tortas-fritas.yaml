@@ -29,8 +29,8 @@ pt:
   title: Tortas fritas
   aka: [bolo frito gaúcho]
   dough: "Misture {o flour+baking-powder+salt}, junte {o fat+water} e sove por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
-  shape: "Estenda-a em discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro."
-  fry: "Frite um de cada vez, {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
+  shape: "Abra a massa em discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro de cada um."
+  fry: "Frite um disco de cada vez, por {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe logo com {o sugar}.]"
   tips: "O corte evita que as tortas inchem demais e fiquem cruas."
 fr:
   title: Tortas fritas

@@ -26,11 +26,11 @@ en:
 es:
   title: Arepas reina pepiada
   aka: [reina pepeada]
-  dough: "Disuelve dos tercios {del salt} en {el water}, agrega {el meal} en forma de lluvia y amasa hasta que no haya grumos. Deja reposar un momento y forma una arepa de {15 mm} por persona."
+  dough: "Disuelve dos tercios {del salt} en {el water}, agrega {el meal} en forma de lluvia y amasa hasta que no haya grumos. Deja reposar la masa un momento y forma una arepa por persona, de {15 mm} de grosor."
   cook: "Engrasa un budare o una plancha con {el oil} y asa las arepas {time} por lado a fuego medio, hasta que tengan costra y suenen huecas."
-  filling: "Mientras tanto, aplasta {el avocado} y mezcla con {el chicken+mayonnaise+onion+cilantro}. Sazona con el resto de la sal."
+  filling: "Mientras tanto, aplasta {el avocado} y {avocado=mézclalo} con {el chicken+mayonnaise+onion+cilantro}. Sazona con el resto de la sal."
   fill: "Abre cada arepa como un bolsillo y rellénala bien."
-  tips: "Si siguen húmedas por dentro, dales unos minutos de horno fuerte."
+  tips: "Si las arepas siguen húmedas por dentro, mételas unos minutos en el horno bien caliente."
 pt:
   title: Arepas reina pepiada
   aka: [arepa venezuelana]

@@ -24,14 +24,14 @@ en:
 es:
   title: Cachapas
   batter: "Licúa brevemente {el corn+meal+egg+milk+sugar+salt}: la mezcla debe quedar espesa y con trocitos. Deja reposar {time}."
-  cook: "Engrasa una sartén con un poco {del butter} a fuego medio. Extiende un cucharón grande de mezcla a {1 cm} de grosor y cocina {time} por lado, hasta que tenga manchas doradas."
-  fill: "Unta cada cachapa con lo que queda {del butter}, pon {el cheese} en una mitad y dobla."
-  tips: "Voltéala solo cuando la superficie se vea seca, o se romperá."
+  cook: "Calienta una sartén a fuego medio y engrásala con un poco {del butter}. Vierte un cucharón grande de mezcla, extiéndela hasta que tenga {1 cm} de grosor y cocínala {time} por lado, hasta que aparezcan manchas doradas."
+  fill: "Unta las cachapas con el resto {del butter}, pon {el cheese} sobre una mitad de cada una y dóblalas."
+  tips: "Dale la vuelta a la cachapa solo cuando la superficie se vea seca, o se romperá."
 pt:
   title: Cachapas
   batter: "Triture rapidamente {o corn+meal+egg+milk+sugar+salt}, deixando a massa grossa e com pedacinhos. Espere {time}."
-  cook: "Unte uma frigideira com um pouco {do butter} em fogo médio. Espalhe uma concha grande com {1 cm} de espessura e doure por {time} de cada lado."
-  fill: "Passe o resto {do butter}, ponha {o cheese} em uma metade e dobre."
+  cook: "Aqueça uma frigideira em fogo médio e unte-a com um pouco {do butter}. Espalhe uma concha grande de massa, formando um disco de {1 cm} de espessura, e doure por {time} de cada lado."
+  fill: "Passe o restante {do butter} nas cachapas, cubra metade de cada uma com {o cheese} e dobre."
   tips: "Só vire quando a superfície estiver seca, ou a cachapa se parte."
 fr:
   title: Cachapas

@@ -24,10 +24,10 @@ en:
   tips: "Fry the leftovers until dry, to fill arepas."
 es:
   title: Caraotas negras
-  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano se ablande."
+  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que {beans=esté tierno}."
   base: "Mientras tanto, sofríe {el onion+sweet+garlic+cumin} en {el oil} {time}, hasta que todo se dore."
   finish: "Agrega el sofrito a la olla con {el salt+panela}. Cocina {time} sin tapar, hasta que el caldo espese.[ Termina con {el cilantro}.]"
-  tips: "Refríe lo que sobre para rellenar arepas."
+  tips: "Si te sobran {beans}, puedes {beans=sofreírlo} y {beans=usarlo} para rellenar arepas."
 pt:
   title: Caraotas negras
   boil: "Ponha {o beans} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até amaciar."

@@ -28,8 +28,8 @@ es:
   serve: "Con una parrillada o con {cassava}."
 pt:
   title: Guasacaca
-  blend: "Triture {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até ficar bem fino."
-  finish: "Junte {o avocado} e triture de novo, com {o oil} em fio e água suficiente para obter um molho cremoso."
+  blend: "Triture {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até obter uma pasta fina."
+  finish: "Junte {o avocado} e triture de novo, acrescentando {o oil} em fio e água suficiente para obter um molho cremoso."
   serve: "Com grelhados ou {cassava} cozida."
 fr:
   title: Guasacaca

@@ -34,11 +34,11 @@ en:
 es:
   title: "Hallacas"
   colour: "Calienta {el oil} con {el annatto} a fuego suave, hasta que tome color."
-  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Tapa y guisa {time} a fuego suave, añadiendo un poco de agua si se seca, hasta que espese y la carne esté bien cocida, y deja enfriar."
+  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt} junto con una cuarta parte {del stock}. Tapa y cocina {time} a fuego suave, hasta que el guiso espese y la carne esté bien cocida; agrega un poco de agua si se seca. Déjalo enfriar."
   dough: "Amasa {el flour} con el resto {del stock} y del aceite hasta tener una masa suave."
-  wrap: "Ablanda {el leaf} sobre la llama, {leaf=córtalo} en cuadrados y engrásalos. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
+  wrap: "Ablanda {el leaf} sobre la llama, {leaf=córtalo} en cuadrados y engrásalos. Extiende sobre cada uno una bola de masa hasta dejarla bien fina y pon encima un poco de guiso con {el raisin+olive}. Dobla la hoja, envuelve el paquete con otro trozo de hoja y amárralo."
   boil: "Hierve las hallacas {time} en agua con sal y escúrrelas antes de abrirlas."
-  tips: "Haz el guiso la víspera: frío se envuelve mejor."
+  tips: "Prepara el guiso la víspera: si está frío, es más fácil envolver las hallacas."
 pt:
   title: "Hallacas"
   colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até ganhar cor."

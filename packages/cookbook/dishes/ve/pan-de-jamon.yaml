@@ -26,10 +26,10 @@ en:
   tips: "Let it cool a little before slicing, so that the spiral holds."
 es:
   title: "Pan de jamón"
-  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} con la mitad {del egg} {time}, hasta tener una masa lisa y elástica."
-  roll: "[Fríe un poco {el bacon}. ]Estira la masa en un rectángulo de {5 mm} y cubre con {el ham+bacon+raisin+olive}. Enrolla, sella las puntas y deja reposar {time2} en una bandeja con papel, con el cierre abajo."
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} con la mitad {del egg} durante {time}, hasta obtener una masa lisa y elástica."
+  roll: "[Fríe un poco {el bacon}. ]Estira la masa en un rectángulo de {5 mm} de grosor y cúbrela con {el ham+bacon+raisin+olive}. Enróllala, sella los extremos y deja reposar el pan {time2} en una bandeja con papel de horno, con la unión hacia abajo."
   bake: "Pincha el pan, píntalo con el resto {del egg} y hornéalo {time}, hasta que esté dorado y bien cocido."
-  tips: "Déjalo templar antes de cortar para que no se desarme."
+  tips: "Deja que el pan se entibie antes de cortarlo para que no se deshaga."
 pt:
   title: "Pan de jamón venezuelano"
   knead: "Sove {o flour+milk+yeast+sugar+butter+salt} com metade {do egg} por {time}, até a massa ficar lisa e elástica."

@@ -50,9 +50,9 @@ pt:
 fr:
   title: "Nems au porc"
   aka: [nems vietnamiens, pâtés impériaux]
-  fill: "Faites tremper {le noodles+ear} {time} dans de l'eau chaude, égouttez et hachez. Mélangez avec {le pork+carrot+shallot+egg+pepper}, ainsi qu'une cuillerée {de fish}."
-  roll: "Humectez à peine {le paper.pl}, une à une. Déposez un petit boudin de farce, repliez les côtés et roulez serré."
-  fry: "Faites frire les rouleaux {time} par fournées, sans qu'ils se touchent, jusqu'à ce qu'ils soient cuits à cœur. Mélangez le reste {du fish} avec {le sugar+water+lime} pour la sauce."
+  fill: "Faites tremper {le noodles+ear} {time} dans de l'eau chaude, puis égouttez-les et hachez-les. Mélangez-les avec {le pork+carrot+shallot+egg+pepper}, ainsi qu'une cuillerée {de fish}."
+  roll: "Humectez à peine {le paper.pl}, une à une. Déposez sur chacune un petit boudin de farce, repliez les côtés et roulez en serrant bien."
+  fry: "Faites frire les nems {time}, en plusieurs fois et sans qu'ils se touchent, jusqu'à ce qu'ils soient cuits à cœur. Pour la sauce, mélangez le reste {du fish} avec {le sugar+water+lime}."
   crisp: "Montez l'huile à {temp} et replongez-y les nems {time}, jusqu'à ce qu'ils croustillent."
   tips: "Laissez les nems sécher un peu avant la friture : ils cloqueront moins."
   serve: "Roulés dans {du lettuce} avec {du mint}."

@@ -25,10 +25,10 @@ en:
 es:
   title: "Rollitos vietnamitas"
   aka: [rollitos de verano, rollitos de papel de arroz]
-  sauce: "Bate {el hoisin+peanut} con {el water} para la salsa."
-  fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiéndelas en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
-  roll: "Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guarda los rollitos separados bajo un paño húmedo y sírvelos con la salsa."
-  tips: "Saca cada hoja aún algo rígida: se ablanda mientras la rellenas."
+  sauce: "Para la salsa, bate {el hoisin+peanut} con {el water}."
+  fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiéndelas en una tabla húmeda. Pon en la parte inferior de cada una un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
+  roll: "Dobla el borde inferior sobre el relleno, cierra los lados y enrolla apretando bien. Guarda los rollitos bajo un paño húmedo, sin que se toquen, y sírvelos con la salsa."
+  tips: "Saca {el paper.pl} del agua cuando aún estén algo rígidas: terminan de ablandarse mientras las rellenas."
 pt:
   title: "Rolinhos vietnamitas"
   aka: [rolinho de papel de arroz, rolinhos de verão]

@@ -44,12 +44,12 @@ es:
 pt:
   title: "Pho bo"
   aka: [sopa pho, sopa vietnamita]
-  blanch: "Cubra {o bones+brisket} com água fria e deixe ferver por instantes. Escorra e lave bem."
+  blanch: "Ponha {o bones} em uma panela com a peça de carne que vai ser cozida, cubra com água fria e deixe ferver por instantes. Escorra e lave bem {o bones+brisket}."
   char: "Toste {o onion+ginger} em uma frigideira seca até chamuscar; depois toste rapidamente {o anise+cinnamon}."
   simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve-a à geladeira. Cozinhe o caldo por mais {time2}."
-  strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Corte a carne em fatias bem finas."
+  strain: "Coe o caldo, tempere-o com {o fish+sugar+salt} e ferva de novo. Corte a carne cozida em fatias bem finas."
   bowl: "Distribua em tigelas {o noodles} e a carne cozida.[{?steak} Ponha por cima a carne crua, em fatias finíssimas.] Cubra com o caldo fervente e finalize com {o green+cilantro}."
-  tips: "Não deixe ferver com força, ou o caldo fica turvo."
+  tips: "Evite a fervura forte, senão o caldo fica turvo."
   serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."
 fr:
   title: "Phở au bœuf"

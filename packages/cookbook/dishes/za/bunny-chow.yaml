@@ -33,9 +33,9 @@ es:
 pt:
   title: Bunny chow
   fry: "Doure {o onion+leaf} {no oil} por {time}. Junte {o paste+curry+cayenne}, depois {o meat}, e refogue por {time2}."
-  simmer: "Acrescente {o tomato+water+salt}, tampe e cozinhe por {time}. Junte {o potato} e cozinhe por mais {time2}, até tudo amaciar."
-  fill: "Corte {o bread} em um bloco por pessoa e retire o miolo, deixando o fundo. Recheie com o ensopado e ponha o miolo por cima."
-  tips: "Use um pão branco assado em forma, sem fatiar."
+  simmer: "Acrescente {o tomato+water+salt}, tampe e cozinhe por {time}. Junte {o potato} e cozinhe por mais {time2}, até tudo ficar macio."
+  fill: "Corte {o bread} em pedaços grandes, um por pessoa, e retire o miolo sem furar o fundo. Recheie com o ensopado e ponha o miolo por cima."
+  tips: "Use um pão branco inteiro, não fatiado, dos que são assados em forma."
 fr:
   title: Bunny chow
   fry: "Dorez {le onion+leaf} {time} dans {le oil}. Ajoutez {le paste+curry+cayenne}, puis {le meat}, et faites revenir {time2}."

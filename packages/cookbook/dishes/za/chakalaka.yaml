@@ -24,7 +24,7 @@ en:
 es:
   title: Chakalaka
   base: "Sofríe {el onion} en {el oil} a fuego medio e incorpora {el garlic+chilli+curry}."
-  veg: "Añade {el carrot+bell} y saltea {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que espese y las verduras sigan algo firmes."
+  veg: "Añade {el carrot+bell} y saltea {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que la salsa espese; las verduras deben quedar algo firmes."
   finish: "Incorpora {el beans} y calienta bien."
   serve: "Caliente o fría, con gachas espesas (pap) o {bread}."
 pt:

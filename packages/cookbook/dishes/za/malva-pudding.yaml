@@ -37,7 +37,7 @@ pt:
 fr:
   title: Malva pudding
   mix: "Faites mousser {le egg+jam} avec la moitié {du sugar}. Ajoutez {le milk+vinegar}, puis {le flour+soda}."
-  bake: "Enfournez {time} dans un plat graissé de {pan 20x25}, jusqu'à ce que le gâteau soit bien brun et souple."
+  bake: "Versez la pâte dans un plat graissé de {pan 20x25} et enfournez {time}, jusqu'à ce que le gâteau soit bien brun et souple au toucher."
   drench: "Faites fondre le reste {du sugar} avec {le cream+butter}. Piquez le gâteau chaud, arrosez-le de sauce et laissez-le s'imbiber {time2}."
   tips: "Versez la sauce peu à peu. Elle semble trop abondante, mais le gâteau chaud boit tout."
 de:

@@ -34,10 +34,10 @@ pt:
   tips: "Deixe o recheio ferver bem, senão não ganha firmeza. Se formar grumos, passe-o por uma peneira."
 fr:
   title: Melktert (tarte au lait sud-africaine)
-  blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez {time} sous du papier lesté, puis dorez {time2} à découvert."
-  thicken: "Fouettez {le egg+sugar+starch}. Chauffez {le milk} et versez peu à peu. Faites épaissir {time2} à feu moyen-doux en remuant, jusqu'aux premières bulles. Incorporez {le butter+vanilla}."
-  set: "Versez sur le fond et poudrez avec {le cinnamon}. Laissez refroidir, puis réfrigérez {time}."
-  tips: "Laissez la garniture bouillir vraiment, sinon elle ne prendra pas. En cas de grumeaux, passez-la au tamis."
+  blind: "Foncez un moule de {pan 23} avec {le pastry}. Couvrez de papier cuisson lesté de billes et faites cuire à blanc {time}, puis retirez le papier et laissez dorer {time2}."
+  thicken: "Fouettez {le egg+sugar+starch}. Chauffez {le milk} et versez-le peu à peu sur ce mélange. Remettez le tout dans la casserole et faites épaissir {time2} à feu moyen-doux en remuant, jusqu'aux premières bulles. Incorporez {le butter+vanilla}."
+  set: "Versez la garniture sur la pâte cuite et saupoudrez-la {de cinnamon}. Laissez refroidir, puis réfrigérez {time}."
+  tips: "Veillez à ce que la garniture atteigne l'ébullition, sinon elle ne prendra pas. En cas de grumeaux, passez-la au tamis."
 de:
   title: Melktert (südafrikanische Milchtarte)
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} goldgelb backen."

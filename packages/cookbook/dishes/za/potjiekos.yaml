@@ -32,14 +32,14 @@ pt:
   title: Potjiekos
   brown: "Doure {o meat} {no oil} por {time} em uma panela de ferro, na brasa ou no fogão. Junte {o onion+coriander+salt} e refogue por {time2}."
   simmer: "Acrescente {o wine+tomato}, tampe e cozinhe em fogo mínimo por {time}."
-  layer: "Disponha por cima, em camadas, {o carrot+potato+squash}. Tampe e cozinhe por {time}, até amaciar. Só mexa na hora de servir."
-  tips: "Ouça a panela: deve apenas borbulhar de leve. Se secar, junte um pouco de água quente pela lateral."
+  layer: "Disponha por cima, em camadas, {o carrot+potato+squash}. Tampe e cozinhe por {time}, até os legumes ficarem macios. Só mexa na hora de servir."
+  tips: "Preste atenção ao som da panela: o ensopado deve apenas borbulhar de leve. Se começar a secar, junte um pouco de água quente pela lateral."
 fr:
   title: Potjiekos
-  brown: "Dorez {le meat} {time} dans {le oil}, dans une marmite en fonte, sur la braise ou le feu. Ajoutez {le onion+coriander+salt} et faites revenir {time2}."
+  brown: "Chauffez {le oil} dans une marmite en fonte, sur la braise ou sur la cuisinière, et faites-y dorer {le meat} {time}. Ajoutez {le onion+coriander+salt}, puis faites revenir {time2}."
   simmer: "Ajoutez {le wine+tomato}, couvrez et laissez à peine frémir {time}."
   layer: "Disposez dessus, en couches, {le carrot+potato+squash}. Couvrez et cuisez {time}, jusqu'à ce que tout soit tendre. Ne remuez qu'au moment de servir."
-  tips: "Écoutez la marmite : elle doit à peine murmurer. Si elle sèche, versez un peu d'eau chaude le long de la paroi."
+  tips: "Fiez-vous au bruit : le ragoût doit à peine frémir. S'il se dessèche, versez un peu d'eau chaude le long de la paroi de la marmite."
 de:
   title: Potjiekos
   brown: "{Den meat} in einem Gusstopf über Glut oder auf dem Herd {time} {im oil} anbraten. {Den onion+coriander+salt} {time2} mitbraten."

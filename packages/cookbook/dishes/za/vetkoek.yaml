@@ -35,9 +35,9 @@ pt:
 fr:
   title: Vetkoek
   knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, jusqu'à obtenir une pâte souple et élastique."
-  shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez-les à {2 cm}. Laissez reposer {time2}."
-  fry: "Faites frire les beignets par fournées {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez."
-  tips: "Ouvrez le premier : s'il est pâteux à cœur, baissez le feu et aplatissez un peu plus les autres."
+  shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez-les à {2 cm} d'épaisseur. Laissez-les reposer {time2}."
+  fry: "Faites frire les beignets en plusieurs fois, {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez-les."
+  tips: "Ouvrez le premier beignet : s'il est pâteux à cœur, baissez le feu et aplatissez un peu plus les autres."
   serve: "Fendus et garnis {de ground-beef} au curry ou {de apricot-jam}."
 de:
   title: Vetkoek
