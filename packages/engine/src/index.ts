@@ -7,6 +7,7 @@ export { chosenFor, type Plan, planItems } from "./planning/plan";
 export { planTechnique } from "./planning/techniques";
 export { minutesOf } from "./planning/timing";
 export { keysOf } from "./scope";
+export { agree } from "./text/agreement";
 export { textOf } from "./text/layers";
 export { allNodes, type Node, parseTemplate } from "./text/template";
 export { writeTitle } from "./title";

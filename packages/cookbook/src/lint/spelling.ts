@@ -1,6 +1,6 @@
 import { createRequire } from "node:module";
 import { fold, LANGUAGES, type Language, type Locale, memo, wordsOf } from "@finder/core";
-import { allNodes, type Formula, parseTemplate } from "@finder/engine";
+import { agree, allNodes, type Formula, type Node, parseTemplate } from "@finder/engine";
 import { getDictionary, mergeSettings, readSettings } from "cspell-lib";
 import * as z from "zod";
 import type { Compiled } from "../compile/compile";
@@ -29,6 +29,16 @@ async function loadDictionary(language: Language): Promise<(word: string) => boo
   return (word) => dictionary.has(word) || dictionary.has(word.toLowerCase());
 }
 
+/** What a node can print besides names and figures: its text, or every form of an agreement. */
+function proseOf(node: Node, language: Language): string[] {
+  if (node.type === "text") return [node.text];
+  if (node.type === "pick") return node.forms;
+  if (node.type !== "agree") return [];
+  return (["m", "f"] as const).flatMap((gender) =>
+    [false, true].map((plural) => agree(node.words, { gender, plural }, language)),
+  );
+}
+
 /** The words that an author spelt out in a language, apart from titles, which are often foreign. */
 function wordsIn({ text }: Formula, language: Language): string[] {
   const own = (Object.keys(text) as Locale[]).filter((locale) => locale.startsWith(language));
@@ -42,9 +52,8 @@ function wordsIn({ text }: Formula, language: Language): string[] {
         parseTemplate(template.replace(/\}\p{L}+|\p{L}+\{/gu, (it) => it.replace(/\p{L}/gu, ""))),
       ),
     )
-    .flatMap((node) =>
-      node.type === "text" ? (node.text.match(/\p{L}{4,}(?!['\p{L}])/gu) ?? []) : [],
-    );
+    .flatMap((node) => proseOf(node, language))
+    .flatMap((prose) => prose.match(/\p{L}{4,}(?!['\p{L}])/gu) ?? []);
 }
 
 /** Checks prose against each language's dictionary, our food and dish names, and `spelling.yaml`. */

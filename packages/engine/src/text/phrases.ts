@@ -58,7 +58,8 @@ export const PHRASES: Record<Language, Phrases> = {
     },
     brand: "comprueba que {x=sea} %",
     extras: "Queda aún mejor con {x}, si tienes.",
-    smallestBatch: "Esta es la cantidad mínima para que la receta salga bien. Da para unas % personas.",
+    smallestBatch:
+      "Esta es la cantidad mínima para que la receta salga bien. Da para unas % personas.",
     roundedUp:
       "Las cantidades están redondeadas al alza para que la receta salga bien. Da para unas % personas.",
     otherTime: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
