@@ -25,9 +25,9 @@ en:
 es:
   title: Alfajores de maicena
   aka: [alfajorcitos]
-  dough: "Bate {el butter} con {el sugar} y agrega {el yolk+zest}. Tamiza encima {el starch+flour+baking-powder} y une sin amasar."
-  bake: "Estira a {6 mm} y corta discos de {5 cm}. Hornea {time2} en una bandeja forrada: deben quedar secos pero blancos."
-  fill: "Deja enfriar por completo y une las tapas de dos en dos con {el dulce}.[ Pasa los bordes por {el coconut}.]"
+  dough: "Bate {el butter} con {el sugar} y agrega {el yolk+zest}. Tamiza encima {el starch+flour+baking-powder} y une los ingredientes sin amasar."
+  bake: "Estira la masa hasta que tenga {6 mm} de grosor y corta discos de {5 cm}. Hornéalos {time2} en una bandeja forrada: deben quedar secos, pero blancos."
+  fill: "Déjalos enfriar por completo y únelos de dos en dos con {el dulce}.[ Pasa los bordes por {el coconut}.]"
   tips: "Quedan más tiernos tras una noche en un recipiente cerrado."
 pt:
   title: Alfajores argentinos

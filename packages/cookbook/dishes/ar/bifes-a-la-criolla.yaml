@@ -36,10 +36,10 @@ pt:
   tips: "Sacuda a panela em vez de mexer, para manter as camadas."
 fr:
   title: "Bifes a la criolla"
-  sear: "Saisissez {le beef} dans {le oil} dans une large cocotte et réservez."
+  sear: "Dans une large cocotte, saisissez {le beef} dans {le oil}, puis {beef=réservez-le}."
   layer: "Disposez en couches {le onion+red-pepper}, la viande, puis {le potato+tomato}, en assaisonnant avec {le garlic+oregano+salt}."
-  simmer: "Versez {le stock}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre[, avec {le pea} vers la fin]."
-  tips: "Secouez la cocotte au lieu de remuer, pour garder les couches."
+  simmer: "Versez {le stock}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre.[ Ajoutez {le pea} vers la fin de la cuisson.]"
+  tips: "Secouez la cocotte au lieu de remuer, pour ne pas mélanger les couches."
 de:
   title: "Bifes a la criolla"
   sear: "{Den beef} in einem weiten Topf {im oil} kurz anbraten und herausnehmen."

@@ -55,6 +55,6 @@ it:
   title: Budino di pane argentino
   steep: "Ammollate {il bread} {nel milk} per {time}. Schiacciate il tutto e sbattetelo con {il egg+sugar+vanilla+zest}.[ Unite {il raisin}.]"
   melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e usatelo, con cautela, per rivestire uno stampo a ciambella da {pan 24}."
-  bake: "Versate il composto e infornate a bagnomaria per {time}, finché una lama esce pulita."
+  bake: "Versate il composto nello stampo e cuocetelo in forno a bagnomaria per {time}, finché la lama di un coltello infilata al centro esce pulita."
   set: "Fate intiepidire, tenete in frigorifero per {time} e sformate."
   serve: "Con un cucchiaio di {dulce-de-leche}."

@@ -29,7 +29,7 @@ es:
   brown: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+paprika} y rehoga {time2}."
   simmer: "Vierte {el stock}, tapa y cocina {time} a fuego suave."
   finish: "Agrega {el pumpkin+potato+sweet+corn+peach}. Cocina {time}, hasta que todo esté tierno y el guiso espese, y ajusta de {salt}."
-  tips: "En las fiestas se sirve dentro {del pumpkin.sg} al horno."
+  tips: "En las fiestas, la carbonada se sirve dentro de {pumpkin.sg|un|una|un|una} {pumpkin.sg} {pumpkin.sg=asado} al horno."
 pt:
   title: "Carbonada criolla"
   brown: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+paprika} e refogue por {time2}."
@@ -49,10 +49,10 @@ de:
   brown: "{Den beef} {im oil} {time} scharf anbraten. {Den onion+tomato+paprika} {time2} mitdünsten."
   simmer: "{Den stock} angießen und zugedeckt {time} schmoren."
   finish: "{Den pumpkin+potato+sweet+corn+peach} zugeben. {time} garen, bis alles weich und sämig ist, und mit {salt} abschmecken."
-  tips: "An Festtagen wird sie in einem gebackenen Kürbis serviert."
+  tips: "An Festtagen wird der Eintopf in einem ausgehöhlten, gebackenen Kürbis serviert."
 it:
   title: "Carbonada criolla"
   brown: "Rosolate {il beef} {nel oil} per {time} a fuoco vivo. Unite {il onion+tomato+paprika} e cuocete {time2}."
   simmer: "Versate {il stock}, coprite e fate sobbollire {time}."
-  finish: "Aggiungete {il pumpkin+potato+sweet+corn+peach}. Cuocete {time}, finché tutto è tenero e denso, e regolate di {salt}."
-  tips: "Nelle feste si serve dentro {il pumpkin.sg} al forno."
+  finish: "Aggiungete {il pumpkin+potato+sweet+corn+peach}. Cuocete per {time}, finché le verdure sono tenere e il sugo è denso, poi regolate di {salt}."
+  tips: "Nei giorni di festa la carbonada si serve dentro una {pumpkin.sg} svuotata e cotta al forno."

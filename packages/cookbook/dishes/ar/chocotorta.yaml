@@ -30,10 +30,10 @@ pt:
   tips: "Molhe {o biscuit} só por um segundo, senão as camadas se desmancham."
 fr:
   title: Chocotorta
-  mix: "Fouettez {le dulce} avec {le cheese}, juste pour obtenir une couleur uniforme."
-  layer: "Trempez rapidement {le biscuit} dans {le coffee} et tapissez un plat de {pan 20x20}. Étalez une fine couche de garniture et recommencez, en terminant par la garniture."
-  set: "Réfrigérez au moins {time}.[ Saupoudrez {de cocoa} avant de couper.]"
-  tips: "Une seconde de trempage suffit, sinon les couches s'affaissent."
+  mix: "Fouettez {le dulce} avec {le cheese}, juste assez pour obtenir une garniture de couleur uniforme."
+  layer: "Trempez rapidement {le biscuit} dans {le coffee} et tapissez-en le fond d'un plat de {pan 20x20}. Étalez une fine couche de garniture, puis continuez à alterner les couches, en terminant par la garniture."
+  set: "Placez le gâteau au moins {time} au réfrigérateur.[ Saupoudrez-le {de cocoa} avant de le découper.]"
+  tips: "Ne trempez {le biscuit} qu'une seconde, sinon les couches s'affaisseront."
 de:
   title: Chocotorta
   mix: "{Den dulce} mit {dem cheese} kurz zu einer glatten Creme verrühren."
@@ -43,6 +43,6 @@ de:
 it:
   title: Chocotorta
   mix: "Lavorate {il dulce} con {il cheese} solo finché il colore è uniforme."
-  layer: "Bagnate appena {il biscuit} {nel coffee} e coprite il fondo di una pirofila da {pan 20x20}. Spalmate un velo di crema e ripetete, finendo con la crema."
+  layer: "Bagnate appena {il biscuit} {nel coffee} e usatene una parte per coprire il fondo di una pirofila da {pan 20x20}. Spalmatevi un velo di crema e continuate ad alternare gli strati, finendo con la crema."
   set: "Tenete in frigorifero almeno {time}.[ Spolverate con {il cocoa} prima di tagliare.]"
-  tips: "Basta un secondo di inzuppo, o gli strati cedono."
+  tips: "Inzuppate i biscotti solo per un secondo, altrimenti gli strati cedono."

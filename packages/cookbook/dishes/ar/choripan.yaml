@@ -17,10 +17,10 @@ en:
   tips: "Do not prick the skins, or the juices run out."
 es:
   title: Choripán
-  grill: "Asa {el sausage} a la parrilla o a la plancha {time} a fuego medio-bajo, dando vueltas a menudo, hasta que el centro esté bien cocido y no quede rosado."
-  split: "{sausage=Ábrelo} a lo largo, en mariposa, y {sausage=dóralo} {time} del lado del corte. Abre {el roll} y tuesta la miga al lado."
-  fill: "Arma los choripanes, báñalos con {el chimichurri} y sírvelos enseguida."
-  tips: "No pinches la piel: se escapa el jugo."
+  grill: "Asa {el sausage} a la parrilla o a la plancha {time} a fuego medio-bajo, {sausage=girándolo} a menudo, hasta que el centro esté bien cocido y no quede rosado."
+  split: "{sausage=Ábrelo} a lo largo, en mariposa, y {sausage=dóralo} {time} por el lado del corte. Mientras tanto, abre {el roll} y {roll=tuéstalo} por el lado de la miga."
+  fill: "Rellena {el roll} con {el sausage}, añade {el chimichurri} por encima y sirve los choripanes enseguida."
+  tips: "No pinches {el sausage} durante la cocción, para que no se escape el jugo."
 pt:
   title: Choripán
   grill: "Asse {o sausage} na grelha ou na chapa, em fogo moderado, por {time}, virando sempre, até cozinhar por completo, sem partes rosadas."
@@ -35,9 +35,9 @@ fr:
   tips: "Ne piquez pas la peau : le jus s'échapperait."
 de:
   title: Choripán
-  grill: "{Den sausage} bei mäßiger Hitze {time} grillen und oft wenden, bis alles durchgegart und innen nicht mehr rosa ist."
-  split: "Jede Wurst längs aufklappen und die Schnittfläche {time} bräunen. {Den roll} aufschneiden und daneben anrösten."
-  fill: "Die Wurst hineinlegen, mit {dem chimichurri} beträufeln und sofort essen."
+  grill: "{Den sausage} bei mäßiger Hitze {time} grillen und oft wenden, bis {sausage=er} durchgegart und innen nicht mehr rosa {sausage=ist/sind}."
+  split: "Jede Wurst längs einschneiden, aufklappen und auf der Schnittfläche {time} bräunen. {Den roll} aufschneiden und daneben anrösten."
+  fill: "{Den sausage} in {den roll} legen, mit {dem chimichurri} beträufeln und sofort servieren."
   tips: "Die Haut nicht einstechen, sonst läuft der Saft aus."
 it:
   title: Choripán

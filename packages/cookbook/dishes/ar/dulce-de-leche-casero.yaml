@@ -39,9 +39,9 @@ fr:
 de:
   title: Selbst gemachte Dulce de Leche
   aka: [Milchkaramell]
-  dissolve: "{Den milk+sugar} in einem hohen, schweren Topf unter Rühren erhitzen. Kurz vor dem Kochen {den soda} zugeben; es schäumt auf."
+  dissolve: "{Den milk+sugar} in einem hohen, schweren Topf unter Rühren erhitzen. Kurz vor dem Aufkochen {den soda} zugeben (Vorsicht, es schäumt)."
   reduce: "Offen {time} köcheln lassen, anfangs gelegentlich, später ständig rühren, bis die Masse braun ist und ein Tropfen auf einem kalten Teller nicht verläuft."
-  cool: "Vom Herd nehmen[, {den vanilla} zugeben] und lauwarm rühren. In einem sauberen Glas hält die Creme gekühlt zwei Wochen."
+  cool: "Vom Herd nehmen[, {den vanilla} zugeben] und weiterrühren, bis die Creme nur noch lauwarm ist. In einem sauberen Glas hält sie sich gekühlt zwei Wochen."
   tips: "Die Creme vom Herd nehmen, solange sie noch fließt, denn sie dickt stark nach."
 it:
   title: Dulce de leche fatto in casa

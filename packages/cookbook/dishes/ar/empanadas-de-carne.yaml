@@ -51,7 +51,7 @@ de:
   title: Argentinische Empanadas
   aka: [Empanadas mit Hackfleisch]
   fry: "{Den onion} {im fat} bei mittlerer Hitze {time} dünsten. {Den beef+paprika+cumin+salt} zugeben und {time2} braten, bis das Fleisch nicht mehr rosa, aber noch saftig ist."
-  cool: "In einer Form ausbreiten und {time} kalt stellen.[ {Den egg} hacken und unterheben.][ {Den olive} zugeben.]"
+  cool: "Die Füllung in einer flachen Form ausbreiten und {time} kalt stellen.[ {Den egg} hacken und unterheben.][ {Den olive} zugeben.]"
   fill: "Die Füllung auf {den discs} verteilen. Den Rand anfeuchten, den Teig zusammenklappen und mit kleinen Falten verschließen."
   bake: "Die Empanadas auf einem gefetteten Blech {time} goldbraun backen."
   tips: "Eine kalte Füllung weicht den Teig nicht auf."

@@ -40,6 +40,6 @@ de:
   bake: "Den Teigdeckel einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Zwiebelspitzen bräunen. {time2} ruhen lassen."
 it:
   title: Fugazzeta
-  steep: "Coprite {il onion} di acqua calda con {il salt} per {time}. Scolate, asciugate e condite con {il oregano} e metà {del oil}."
+  steep: "Coprite {il onion} di acqua calda, unite {il salt} e lasciate in ammollo per {time}. {onion=Scolatelo}, {onion=asciugatelo} e {onion=conditelo} con {il oregano} e metà {del oil}."
   fill: "Ungete con l'olio rimasto una teglia da {pan 30}. Stendetevi due terzi {del dough}, distribuite {il mozzarella}, coprite con il resto dell'impasto tirato sottile e sigillate."
   bake: "Bucherellate, coprite con {il onion} e cuocete {time} nella parte bassa del forno, finché il fondo è croccante e la superficie è abbrustolita. Attendete {time2} prima di tagliare."

@@ -25,8 +25,8 @@ en:
 es:
   title: Humita en olla
   aka: [humita norteña, humita al plato]
-  fry: "Rehoga {el onion+bell} en {el oil} {time} y agrega {el paprika}. Mientras, procesa {el corn} con {el milk}, sin que quede muy fino."
-  simmer: "Añade esa pasta al sofrito, junto con {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo seguido, hasta que espese y no sepa a crudo."
+  fry: "Rehoga {el onion+bell} en {el oil} {time} y agrega {el paprika}. Mientras, tritura {el corn} con {el milk} hasta obtener una pasta no demasiado fina."
+  simmer: "Añade esa pasta al sofrito, junto con {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo a menudo, hasta que espese y no sepa a crudo."
   finish: "Retira del fuego[, incorpora {el cheese}] y sirve en platos hondos[ con {el basil}]."
   tips: "Si usas mazorcas enteras, ralla los granos y raspa bien todo el jugo."
 pt:
@@ -48,7 +48,7 @@ de:
   fry: "{Den onion+bell} {im oil} {time} dünsten und {den paprika} einrühren. Inzwischen {den corn} mit {dem milk} grob pürieren."
   simmer: "Das Püree sowie {den pumpkin+salt} zugeben. Bei milder Hitze unter häufigem Rühren {time} dick einkochen."
   finish: "Vom Herd nehmen[, {den cheese} unterheben] und in Schalen[ mit {dem basil}] servieren."
-  tips: "Frische Kolben abreiben und den Saft gründlich herausschaben."
+  tips: "Wer frische Kolben verwendet, reibt die Körner auf einer Reibe ab und schabt auch den Saft gründlich vom Kolben."
 it:
   title: Humita en olla
   fry: "Fate appassire {il onion+bell} {nel oil} per {time} e unite {il paprika}. Intanto frullate grossolanamente {il corn} con {il milk}."

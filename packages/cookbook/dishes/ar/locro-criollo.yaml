@@ -56,10 +56,10 @@ de:
 it:
   title: Locro argentino
   steep: "Lasciate {il corn+beans} in ammollo per {time} e scolate."
-  boil: "Mettete tutto in una pentola capiente con {il water}, fate bollire {time} a fuoco vivo e schiumate.[ Unite {il pork+bacon}.] Fate sobbollire {time2}."
-  stew: "Aggiungete {il pumpkin+chorizo} e cuocete {time} mescolando spesso, finché tutto è ben cotto e cremoso. Condite con {il salt}."
+  boil: "Mettete {il corn+beans} in una pentola capiente con {il water}, fate bollire per {time} a fuoco vivo e schiumate.[ Unite {il pork+bacon}.] Fate sobbollire per {time2}."
+  stew: "Aggiungete {il pumpkin+chorizo} e cuocete per {time}, mescolando spesso, finché tutto è ben cotto e il locro è cremoso. Condite con {il salt}."
   sauce: "Fate appassire {il scallion} {nel oil} per {time}, unite {il paprika+chilli-flakes} fuori dal fuoco e versate un cucchiaio di questa salsa su ogni piatto."
-  tips: "Verso la fine si attacca: raschiate il fondo e allungate con acqua calda."
+  tips: "Verso fine cottura il locro tende ad attaccarsi: raschiate il fondo della pentola e allungate con acqua calda."
 variants:
   vegan:
     drop: [pork, bacon, chorizo]

@@ -49,7 +49,7 @@ de:
   tips: "Das Fleisch so aufrollen, dass die Fasern in Längsrichtung der Rolle verlaufen. So wird es später quer zur Faser geschnitten."
 it:
   title: "Matambre arrotolato"
-  roll: "Aprite {il beef} a libro in uno strato sottile. Coprite con {salt+oregano+garlic+parsley+gelatine}, poi con {carrot+roasted}, e allineate {il egg} a un'estremità. Arrotolate stretto e legate."
-  simmer: "Coprite d'acqua salata e fate sobbollire {time}, finché uno spiedo entra facilmente."
-  press: "Scolate, fate intiepidire per {time} e tenete in frigo per {time2} sotto un peso. Slegate il rotolo e tagliatelo a fette sottili."
-  tips: "Arrotolate con le fibre per il lungo, così taglierete controfibra."
+  roll: "Aprite {il beef} a libro, in modo da ottenere una fetta larga e sottile. Cospargetela con {salt+oregano+garlic+parsley+gelatine}, distribuitevi {il carrot+roasted} e allineate {il egg} a un'estremità. Arrotolatela ben stretta e legatela."
+  simmer: "Coprite il rotolo di acqua salata e fatelo sobbollire per {time}, finché uno spiedino vi entra facilmente."
+  press: "Scolate il rotolo, fatelo intiepidire per {time} e tenetelo in frigo per {time2} sotto un peso. Slegatelo e tagliatelo a fette sottili."
+  tips: "Arrotolate la carne in modo che le fibre corrano lungo il rotolo: così le fette saranno tagliate controfibra."

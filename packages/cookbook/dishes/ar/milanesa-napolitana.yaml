@@ -40,11 +40,11 @@ pt:
   tips: "Para a milanesa simples, sirva logo depois de fritar, com {lemon.sg}."
 fr:
   title: Milanesa napolitana
-  marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et réfrigérez {time}."
+  marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et laissez mariner {time} au réfrigérateur."
   coat: "Passez chaque tranche dans {le breadcrumbs} en appuyant fort avec la paume."
   fry: "Chauffez {1 cm} {de oil} dans une poêle à feu assez vif. Faites dorer les tranches {time} par face et égouttez-les."
   top: "Posez-les sur une plaque et couvrez-les avec {le sauce+ham+mozzarella+oregano}, dans cet ordre. Gratinez {time}."
-  tips: "Pour une milanesa nature, servez dès la sortie de la poêle, avec {du lemon.sg}."
+  tips: "Pour une milanesa nature, servez la viande dès sa sortie de la poêle, avec {du lemon.sg}."
 de:
   title: Milanesa napolitana
   marinate: "{Den egg} mit {dem garlic+parsley+salt} verquirlen. {Den beef} darin {time} im Kühlschrank ziehen lassen."

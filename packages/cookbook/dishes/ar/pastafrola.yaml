@@ -48,7 +48,7 @@ de:
   title: Pastafrola
   aka: [argentinischer Quittenkuchen]
   dough: "{Den butter+sugar+zest} cremig schlagen, {den egg} einrühren. {Den flour+baking-powder} nur kurz unterarbeiten."
-  fill: "{Den quince} mit {dem water} streichfähig zerdrücken. Eine gefettete Form ({pan 26}) mit zwei Dritteln des Teigs auslegen und füllen."
+  fill: "{Den quince} mit {dem water} zu einer streichfähigen Masse zerdrücken. Eine gefettete Form ({pan 26}) mit zwei Dritteln des Teigs auslegen und die Masse darauf verstreichen."
   bake: "Den übrigen Teig in Streifen schneiden und als Gitter auflegen. {time} goldgelb backen.[ Den Rand mit {dem coconut} bestreuen.]"
   cool: "Vor dem Anschneiden mindestens {time} in der Form abkühlen lassen."
   tips: "Brechen die Streifen, den Teig noch einmal kühlen."

@@ -31,7 +31,7 @@ es:
   fry: "Mientras tanto, rehoga {el onion+bell} en {el oil} {time}. Agrega {el beef+paprika+cumin} con la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Suma {el olive}.]"
   mash: "Haz un puré con {el potato+butter+milk}. Sazona con el resto de la sal."
   bake: "Extiende el relleno en una fuente de {pan 20x30}, cubre con el puré y ráyalo con un tenedor.[ Reparte encima {el cheese}.] Gratina {time} y deja reposar {time2}."
-  tips: "En el noroeste se espolvorea con {sugar} antes de hornear."
+  tips: "En el noroeste argentino se espolvorea con {sugar} antes de hornearlo."
 pt:
   title: Pastel de papa argentino
   fry: "Enquanto isso, refogue {o onion+bell} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o olive}.]"
@@ -41,10 +41,10 @@ pt:
 fr:
   title: Pastel de papa argentin
   aka: [parmentier argentin]
-  fry: "Pendant ce temps, faites fondre {le onion+bell} dans {le oil} {time}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le olive}.]"
+  fry: "Pendant ce temps, faites fondre {le onion+bell} {time} dans {le oil}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt}, puis faites revenir {time2}, jusqu'à ce que la farce soit bien cuite.[ Ajoutez {le olive}.]"
   mash: "Écrasez {le potato} avec {le butter+milk}, puis ajoutez le reste du sel."
-  bake: "Étalez la farce dans un plat de {pan 20x30}, couvrez de purée et striez à la fourchette.[ Parsemez {de cheese}.] Gratinez {time} et laissez reposer {time2}."
-  tips: "Dans le nord-ouest, on saupoudre le dessus {de sugar} avant d'enfourner."
+  bake: "Étalez la farce dans un plat de {pan 20x30}, couvrez-la de purée et striez le dessus à la fourchette.[ Parsemez {de cheese}.] Faites gratiner {time} et laissez reposer {time2}."
+  tips: "Dans le nord-ouest de l'Argentine, on saupoudre le dessus {de sugar} avant d'enfourner."
 de:
   title: Argentinischer Pastel de papa
   fry: "Inzwischen {den onion+bell} {im oil} {time} dünsten. {Den beef+paprika+cumin} sowie die Hälfte {vom salt} zugeben und {time2} braten, bis alles durchgegart ist.[ {Den olive} untermischen.]"

@@ -29,8 +29,8 @@ es:
   title: "Pollo al disco"
   brown: "Dora bien {el chicken} en {el oil} a fuego fuerte, en un disco de arado o en tu cazuela más ancha. Aparta la carne hacia el borde."
   fry: "Rehoga en el centro {el onion+red-pepper+carrot+garlic} {time}. Vierte {el wine} y deja que hierva."
-  simmer: "Añade {el tomato+potato+paprika+salt} con un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[, con {el pea} al final]."
-  tips: "Sirve directamente del disco, con {bread} para la salsa."
+  simmer: "Añade {el tomato+potato+paprika+salt} con un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[; agrega {el pea} en los últimos minutos]."
+  tips: "Sirve directamente del disco, con {bread} para mojar en la salsa."
 pt:
   title: "Frango no disco de arado à argentina"
   aka: [frango no disco de arado]

@@ -50,5 +50,5 @@ it:
   title: "Puchero (bollito argentino)"
   simmer: "Portate a bollore {il water+salt}, immergete {il beef} e schiumate. Unite {il onion+leek} e fate sobbollire con il coperchio socchiuso per {time}."
   veg: "Aggiungete {il carrot+corn+potato} e cuocete per {time}, poi unite {il sweet+pumpkin} e proseguite per altri {time2}, finché tutto è tenero. Disponete su un vassoio."
-  tips: "Filtrate il liquido e cuocetevi {il soup-pasta} come primo."
+  tips: "Filtrate il brodo e cuocetevi {il soup-pasta}, da servire come primo."
   serve: "Con {mustard} e un filo d'olio."

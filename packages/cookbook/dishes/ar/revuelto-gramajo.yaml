@@ -32,10 +32,10 @@ pt:
   tips: "Sirva na hora, enquanto {o potato} ainda {potato=está/estão} {potato=crocante}."
 fr:
   title: "Revuelto Gramajo"
-  fry: "Rincez et séchez {le potato}. Faites frire {time} dans {le oil} à feu vif, puis égouttez."
+  fry: "Rincez et séchez {le potato}. {potato=Faites-le} frire {time} dans {le oil} à feu vif, puis {potato=égouttez-le}."
   soften: "Gardez une cuillerée d'huile dans la poêle et faites revenir {le onion+ham+pea} {time} à feu moyen."
-  set: "Versez {le egg} et remuez {time}, juste le temps que cela prenne. Incorporez {le potato} et assaisonnez {de salt}."
-  tips: "Servez aussitôt, tant que c'est croustillant."
+  set: "Versez {le egg} et remuez {time}, jusqu'à ce {egg=qu'il soit} tout juste {egg|pris|prise|pris|prises}. Incorporez {le potato} et assaisonnez {de salt}."
+  tips: "Servez aussitôt, avant que {le potato} ne {potato=ramollisse/ramollissent}."
 de:
   title: "Revuelto Gramajo"
   fry: "{Den potato} abspülen und abtrocknen. {Im oil} bei starker Hitze {time} knusprig braten und abtropfen lassen."
@@ -47,4 +47,4 @@ it:
   fry: "Sciacquate e asciugate {il potato}. {potato=Friggetelo} {nel oil} per {time} a fuoco vivo, fino a doratura, e {potato=scolatelo}."
   soften: "Lasciate un cucchiaio d'olio in padella e rosolate {il onion+ham+pea} per {time} a fuoco medio."
   set: "Versate {il egg} e mescolate {time}, finché tutto si rapprende appena. Unite {il potato} e regolate di {salt}."
-  tips: "Servite subito, finché è croccante."
+  tips: "Servite subito, quando le patate sono ancora croccanti."

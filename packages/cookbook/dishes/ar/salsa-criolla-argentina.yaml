@@ -21,7 +21,7 @@ en:
 es:
   title: Salsa criolla argentina
   aka: [criolla para asado]
-  steep: "Mezcla {el onion} con {el salt+vinegar} y deja reposar {time} para suavizar su sabor."
+  steep: "Mezcla {el onion} con {el salt+vinegar} y {onion=déjalo} reposar {time} para suavizar su sabor."
   mix: "Agrega {el red+green+tomato+oregano+oil} y deja reposar al menos {time}."
   serve: "Con todo lo que salga de la parrilla."
 pt:

@@ -47,7 +47,7 @@ de:
   bake: "Den Teig achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je {time} hell und knusprig backen. Auskühlen lassen."
   stack: "Die Böden mit {dem filling} bestreichen und stapeln."
   top: "{Den white} mit {dem sugar} über dem Wasserbad schlagen, bis die Masse sehr heiß ist. Vom Herd nehmen und weiterschlagen, bis sie steif und kalt ist. In Spitzen auf die Torte setzen."
-  tips: "Für die Füllung die feste Konditorsorte nehmen, sie läuft nicht heraus."
+  tips: "Für die Füllung am besten die festere Sorte zum Backen („repostero“) nehmen, denn sie läuft nicht heraus."
 it:
   title: "Torta rogel"
   knead: "Impastate {il flour+yolk+butter+water} fino a ottenere un impasto liscio e sodo."

@@ -51,7 +51,7 @@ it:
   title: "Tuco (sugo argentino)"
   fry: "Scaldate {il oil} in una casseruola[ e rosolate {il beef}]. Unite {il onion+red-pepper+carrot} e fate appassire {time} a fuoco medio."
   simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} con il coperchio socchiuso, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
-  tips: "Aggiungete acqua calda se tende ad attaccarsi."
+  tips: "Se il sugo tende ad attaccarsi, aggiungete un po' di acqua calda."
   serve: "Su {gnocchi} o {tagliatelle}."
 variants:
   quick:

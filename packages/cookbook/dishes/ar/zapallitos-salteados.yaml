@@ -30,9 +30,9 @@ pt:
 pt-PT: { title: Curgetes salteadas à argentina }
 fr:
   title: Courgettes sautées à l'argentine
-  soften: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, à feu moyen, dans une grande poêle."
+  soften: "Dans une grande poêle, faites fondre {le onion+pepper+garlic} {time} dans {le oil}, à feu moyen."
   fry: "Montez le feu, ajoutez {le squash} et faites sauter {time}, jusqu'à évaporation du jus. Assaisonnez avec {le oregano+salt}."
-  tips: "Ne salez qu'à la fin, sinon la poêle se remplit d'eau."
+  tips: "Ne salez qu'à la fin, sinon les légumes rendront trop d'eau."
 de:
   title: Argentinische Zucchinipfanne
   soften: "{Den onion+pepper+garlic} in einer großen Pfanne {im oil} bei mittlerer Hitze {time} dünsten."
@@ -41,5 +41,5 @@ de:
 it:
   title: Zucchine saltate all'argentina
   soften: "Fate appassire {il onion+pepper+garlic} {nel oil} per {time} a fuoco medio, in una padella larga."
-  fry: "Alzate il fuoco, unite {il squash} e saltate {time}, finché tutto è tenero e asciutto. Condite con {il oregano+salt}."
-  tips: "Salate solo alla fine, o la padella si riempie d'acqua."
+  fry: "Alzate il fuoco, unite {il squash} e saltate per {time}, finché le verdure sono tenere e il liquido è evaporato. Condite con {il oregano+salt}."
+  tips: "Salate solo alla fine, altrimenti le verdure rilasciano troppa acqua."

@@ -45,9 +45,9 @@ fr:
   title: Strudel aux pommes
   knead: "Pétrissez {le flour+water+oil+salt} {time}, jusqu'à obtenir une pâte soyeuse. Laissez reposer {time2} sous un saladier tiède."
   filling: "Faites dorer {le crumbs} dans la moitié {du butter}. Mélangez {le apple} avec {le sugar+cinnamon+raisin}."
-  stretch: "Abaissez la pâte sur un torchon fariné, puis étirez-la sur le dos des mains jusqu'à voir au travers. Coupez les bords épais."
-  roll: "Badigeonnez d'un peu {de butter} et disposez à un bout {le crumbs}, puis la garniture. Rabattez les côtés et roulez en soulevant le torchon."
-  bake: "Posez le strudel sur une plaque chemisée, soudure dessous, badigeonnez-le du reste {de butter} et faites dorer {time} au four."
+  stretch: "Abaissez la pâte sur un torchon fariné, puis étirez-la sur le dos de vos mains jusqu'à ce qu'elle soit presque transparente. Coupez les bords épais."
+  roll: "Badigeonnez la pâte d'un peu {de butter}, puis répartissez {le crumbs} et la garniture à une extrémité. Rabattez les côtés et roulez le strudel en soulevant le torchon."
+  bake: "Posez le strudel sur une plaque chemisée, soudure en dessous, badigeonnez-le du reste {de butter} et faites-le dorer {time} au four."
   serve: "Tiède, saupoudré {de icing-sugar}."
 de:
   title: Wiener Apfelstrudel
@@ -63,5 +63,5 @@ it:
   filling: "Dorate {il crumbs} in metà {del butter}. Mescolate {il apple} con {il sugar+cinnamon+raisin}."
   stretch: "Stendete l'impasto su un telo infarinato e tiratelo con il dorso delle mani finché è trasparente. Eliminate i bordi spessi."
   roll: "Spennellate con un po' di {butter} e disponete a un'estremità {il crumbs}, poi il ripieno. Ripiegate i lati e arrotolate sollevando il telo."
-  bake: "Adagiate su una teglia foderata, con la chiusura sotto, spennellate con il resto {del butter} e dorate in forno per {time}."
+  bake: "Adagiate lo strudel su una teglia foderata, con la chiusura verso il basso, spennellatelo con il resto {del butter} e fatelo dorare in forno per {time}."
   serve: "Tiepido, con {icing-sugar}."

@@ -47,11 +47,11 @@ de:
   aka: [steirisches Backhendl, Backhähnchen]
   season: "{Den chicken} an den dicksten Stellen bis zum Knochen einschneiden, mit {dem salt} einreiben und {time} ziehen lassen."
   coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und mit {dem crumbs} panieren."
-  fry: "Die Stücke in zwei Durchgängen je {time} goldbraun ausbacken und einmal wenden, bis das Fleisch durchgegart und am Knochen nicht mehr rosa ist. Auf einem Gitter abtropfen lassen.[ Mit {dem lemon} servieren.]"
+  fry: "Die Stücke in zwei Durchgängen je {time} goldbraun ausbacken, bis das Fleisch durchgegart und am Knochen nicht mehr rosa ist, dabei einmal wenden. Auf einem Gitter abtropfen lassen.[ Mit {dem lemon} servieren.]"
   tips: "Nicht zu heiß backen, sonst ist die Panade braun, bevor das Innere gar ist."
 it:
   title: Pollo fritto alla viennese
   season: "Incidete fino all'osso le parti spesse {del chicken}, strofinate la carne con {il salt} e fate riposare {time}."
   coat: "Passate ogni pezzo {nel flour}, poi {nel egg} e infine {nel crumbs}."
-  fry: "Friggete in due riprese da {time}, girando una volta, finché la carne è dorata e ben cotta, non più rosa all'osso. Scolate su una gratella.[ Servite con {il lemon}.]"
+  fry: "Friggete i pezzi in due riprese, per {time} ciascuna, girandoli una volta, finché sono dorati e la carne non è più rosa vicino all'osso. Scolateli su una gratella.[ Servite con {il lemon}.]"
   tips: "Tenete il fuoco moderato, o la crosta scurisce prima che l'interno sia cotto."

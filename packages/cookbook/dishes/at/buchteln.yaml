@@ -42,9 +42,9 @@ fr:
   title: Buchteln
   aka: [brioche Buchty]
   knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, jusqu'à obtenir une pâte souple et brillante."
-  fill: "Abaissez-la à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
-  pack: "Roulez-les dans {le dip} {dip=fondu} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
-  bake: "Faites dorer {time} au four."
+  fill: "Abaissez-la à {1 cm} d'épaisseur et taillez-y des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez-les en formant des boules."
+  pack: "Roulez les boules dans {le dip} {dip=fondu} et rangez-les bien serrées, soudure en dessous, dans un plat de {pan 20x30}. Couvrez et laissez lever {time}."
+  bake: "Faites dorer les buchteln {time} au four."
   serve: "Tièdes, avec {du custard}."
 de:
   title: Buchteln

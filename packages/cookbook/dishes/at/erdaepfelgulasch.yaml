@@ -50,7 +50,7 @@ de:
   fry: "{Den onion} {im oil} bei mittlerer Hitze {time} goldgelb rösten."
   spice: "Vom Herd ziehen, {den paprika} einrühren und sofort mit {dem vinegar+stock} ablöschen."
   simmer: "{Den potato+garlic+marjoram+caraway} zugeben und halb zugedeckt {time} weich köcheln."
-  finish: "Einige Stücke zum Binden zerdrücken[, {den sausage} zugeben] und noch {time} köcheln lassen. Mit {salt} abschmecken."
+  finish: "Einen kleinen Teil {vom potato} zum Binden zerdrücken[, {den sausage} zugeben] und alles noch {time} köcheln lassen. Mit {salt} abschmecken."
   serve: "Mit {rye-bread} und {gherkin.pl}."
 it:
   title: Gulasch di patate

@@ -24,9 +24,9 @@ en:
 es:
   title: "Ensalada vienesa de {potato}"
   slice: "Pela {el potato} en caliente, {potato=córtalo} en rodajas y añade {el onion}."
-  dress: "Bate {el stock+vinegar+sugar+mustard+salt}, vierte encima y remueve {time}, hasta que ligue. Deja reposar {time2}."
+  dress: "Bate {el stock+vinegar+sugar+mustard+salt}. Vierte este aliño sobre {el potato} y remueve {time}, hasta que espese un poco. Deja reposar la ensalada {time2}."
   finish: "Incorpora {el oil} y sirve la ensalada tibia[, sobre {el leaves}]."
-  tips: "Debe quedar claramente agridulce."
+  tips: "La ensalada debe tener un marcado sabor agridulce."
 pt:
   title: Salada de batata vienense
   slice: "Descasque {o potato} ainda {potato=quente}, corte em rodelas e junte {o onion}."

@@ -49,10 +49,10 @@ de:
   title: Frittatensuppe
   aka: [Flädlisuppe, Eierkuchensuppe, Frittaten]
   batter: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time2} quellen lassen."
-  fry: "Eine Pfanne mit etwas {butter} gut erhitzen und den Teig nach und nach hauchdünn von beiden Seiten goldgelb backen."
+  fry: "Etwas {butter} in einer Pfanne gut erhitzen und aus dem Teig nacheinander hauchdünne Palatschinken backen, bis sie auf beiden Seiten goldgelb sind."
   slice: "Die Palatschinken etwas abkühlen lassen, aufrollen und in {5 mm} breite Streifen schneiden. Auf Teller verteilen."
   ladle: "{Den stock} aufkochen und darüberschöpfen.[ Mit {dem chives} bestreuen.]"
-  tips: "Die Streifen erst im Teller übergießen, sonst weichen sie auf."
+  tips: "Die Frittaten erst kurz vor dem Servieren übergießen, sonst weichen sie auf."
 it:
   title: Frittatine in brodo
   aka: [minestra di frittatine]

@@ -59,7 +59,7 @@ it:
   title: Germknödel
   aka: [canederli dolci lievitati]
   knead: "Impastate {il flour+milk+yeast+salt} con un quarto {del butter+sugar} per {time}, finché l'impasto è liscio."
-  fill: "Appiattite un pezzo di impasto a persona, farcitelo con un cucchiaio di {jam} e chiudete. Fate lievitare {time2}, coperti, su quadrati di carta forno con la chiusura sotto."
+  fill: "Dividete l'impasto in tanti pezzi quanti sono i commensali, appiattiteli, farcite ciascuno con un cucchiaio di {jam} e richiudeteli a palla. Disponeteli su quadrati di carta forno con la chiusura verso il basso, copriteli e fateli lievitare per {time2}."
   steam: "Cuoceteli a vapore sulla carta per {time}, distanziati e coperti, finché sono gonfi ed elastici. Bucateli subito, così non si sgonfiano."
-  top: "Irrorate con il resto {del butter}. Mescolate {il poppy} con il resto {del sugar} e cospargete."
-  tips: "Avvolgete il coperchio in un telo, così non gocciola."
+  top: "Irrorateli con il resto {del butter}, poi cospargeteli con {il poppy} {poppy=mescolato} con il resto {del sugar}."
+  tips: "Avvolgete il coperchio in un telo, così la condensa non gocciola sui Germknödel."

@@ -41,18 +41,18 @@ pt:
 fr:
   title: Kaiserschmarrn
   aka: [crêpe de l'empereur]
-  mix: "Fouettez {le flour+milk} avec les jaunes {du egg} en une pâte lisse."
-  fold: "Montez les blancs en neige avec {le salt} et la moitié {du sugar}, puis incorporez-les délicatement."
-  cook: "Faites fondre la moitié {du butter} dans une grande poêle et versez la pâte[, puis {le raisin}]. Couvrez et cuisez {time} à feu moyen-doux ; coupez en quartiers, retournez et comptez encore {time2}."
-  tear: "Déchirez à la fourchette. Ajoutez le reste {du butter+sugar} et faites caraméliser {time} à feu vif.[ Saupoudrez {de icing-sugar}.]"
-  tips: "Commencez doucement, sinon le dessous brûle avant que le centre ne prenne."
+  mix: "Séparez les blancs et les jaunes {du egg}. Fouettez les jaunes avec {le flour+milk}, jusqu'à obtenir une pâte lisse."
+  fold: "Montez les blancs en neige avec {le salt} et la moitié {du sugar}, puis incorporez-les délicatement à la pâte."
+  cook: "Faites fondre la moitié {du butter} dans une grande poêle et versez-y la pâte[, puis ajoutez {le raisin}]. Couvrez et laissez cuire {time} à feu moyen-doux. Coupez la galette en quatre, retournez les quartiers et poursuivez la cuisson {time2}."
+  tear: "Déchirez la galette en morceaux à la fourchette. Ajoutez le reste {du butter+sugar} et faites caraméliser {time} à feu vif.[ Saupoudrez {de icing-sugar}.]"
+  tips: "Commencez la cuisson à feu modéré, sinon le dessous brûlera avant que le centre soit pris."
 de:
   title: Kaiserschmarrn
   aka: [Schmarrn]
   mix: "{Den egg} trennen. Die Dotter mit {dem flour+milk} glatt rühren."
-  fold: "Das Eiweiß mit {dem salt} steif schlagen, dabei {den sugar} zur Hälfte einrieseln lassen. Locker unter den Teig heben."
-  cook: "{Den butter} zur Hälfte in einer großen Pfanne zerlassen und den Teig eingießen[, {den raisin} darüberstreuen]. Zugedeckt bei mäßiger Hitze {time} backen, vierteln, wenden und noch {time2} backen."
-  tear: "Mit Gabeln in Stücke reißen. Den Rest von {butter+sugar} zugeben und bei starker Hitze {time} karamellisieren.[ Mit {dem icing-sugar} bestäuben.]"
+  fold: "Das Eiweiß mit {dem salt} steif schlagen, dabei die Hälfte {vom sugar} einrieseln lassen. Locker unter den Teig heben."
+  cook: "Die Hälfte {vom butter} in einer großen Pfanne zerlassen und den Teig hineingießen.[ {Den raisin} darüberstreuen.] Zugedeckt bei mäßiger Hitze {time} backen, dann vierteln, wenden und noch {time2} backen."
+  tear: "Den Schmarrn mit zwei Gabeln in Stücke reißen. Den Rest von {butter+sugar} zugeben und alles bei starker Hitze {time} karamellisieren lassen.[ Mit {dem icing-sugar} bestäuben.]"
   tips: "Anfangs nicht zu heiß backen, sonst verbrennt der Boden, bevor die Mitte stockt."
 it:
   title: Kaiserschmarrn

@@ -52,6 +52,6 @@ it:
   title: Krautfleckerl
   aka: [pasta al cavolo viennese]
   caramel: "Fate caramellare {il sugar} {nel fat} in un tegame largo e doratevi {il onion}."
-  braise: "Unite {il cabbage+salt+caraway} e fate appassire e brunire {time} a fuoco medio, mescolando. Bagnate con poca acqua se si attacca."
-  toss: "Saltate con {il pasta} per {time} e completate con abbondante {pepper}."
-  tips: "Il formato tradizionale è a quadretti; vanno bene anche nastri larghi spezzati."
+  braise: "Unite {il cabbage+salt+caraway} e cuocete per {time} a fuoco medio, mescolando, finché {il cabbage} {cabbage=è/sono} {cabbage=morbido} e ben {cabbage=dorato}. Se il fondo si attacca, bagnate con poca acqua."
+  toss: "Unite {il pasta} {al cabbage}, saltate per {time} e completate con abbondante {pepper}."
+  tips: "Per tradizione si usa una pasta a quadretti, ma va bene anche un formato lungo e largo, spezzettato."

@@ -22,10 +22,10 @@ en:
   tips: "Cook them straight away, since the dough softens as it stands."
 es:
   title: Mohnnudeln
-  dough: "Aplasta bien {el potato} y deja enfriar {time}. Amasa brevemente con {el flour+semolina+yolk+salt} y forma rollitos de un dedo, con las puntas finas."
+  dough: "Aplasta bien {el potato} y deja enfriar el puré {time}. Amásalo brevemente con {el flour+semolina+yolk+salt} y forma rollitos del grosor de un dedo, con las puntas finas."
   poach: "Cuécelos {time} en agua con poca sal, hasta que floten. Sácalos."
-  toss: "Funde {el butter}, añade {el poppy} y la mitad {del sugar} y saltea ahí los rollitos. Espolvorea con el resto."
-  tips: "Cuécelos enseguida: la masa se ablanda si espera."
+  toss: "Funde {el butter} en una sartén, añade {el poppy} y la mitad {del sugar} y saltea los rollitos. Espolvoréalos con el resto {del sugar}."
+  tips: "Hierve los rollitos en cuanto los formes, porque la masa se ablanda con el reposo."
 pt:
   title: Mohnnudeln
   dough: "Esprema {o potato} e deixe esfriar por {time}. Amasse rapidamente com {o flour+semolina+yolk+salt} e faça rolinhos do tamanho de um dedo, com as pontas finas."
@@ -34,16 +34,16 @@ pt:
   tips: "Cozinhe os rolinhos logo depois de modelados, pois a massa amolece com o tempo."
 fr:
   title: Mohnnudeln
-  dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement avec {le flour+semolina+yolk+salt}, puis façonnez de petits fuseaux."
-  poach: "Pochez-les {time} à l'eau peu salée, jusqu'à ce qu'ils remontent. Égouttez."
-  toss: "Faites fondre {le butter}, ajoutez {le poppy} et la moitié {du sugar}, et roulez-y les fuseaux. Saupoudrez du reste."
-  tips: "Pochez-les sans attendre : la pâte ramollit vite."
+  dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement cette purée avec {le flour+semolina+yolk+salt}, puis façonnez la pâte en petits fuseaux."
+  poach: "Pochez-les {time} dans de l'eau légèrement salée, jusqu'à ce qu'ils remontent à la surface. Égouttez-les."
+  toss: "Faites fondre {le butter}, ajoutez {le poppy} et la moitié {du sugar}, puis roulez les fuseaux dans ce mélange. Saupoudrez-les du reste {de sugar}."
+  tips: "Pochez les fuseaux sans attendre : la pâte ramollit vite."
 de:
   title: Waldviertler Mohnnudeln
   dough: "{Den potato} durchpressen und {time} abkühlen lassen. Rasch mit {dem flour+semolina+yolk+salt} verkneten und fingerdicke, spitze Röllchen formen."
-  poach: "In leicht gesalzenem Wasser {time} sieden lassen, bis sie aufsteigen. Herausheben."
+  poach: "Die Röllchen in leicht gesalzenem Wasser {time} sieden lassen, bis sie aufsteigen, dann herausheben."
   toss: "{Den butter} zerlassen, {den poppy} und die Hälfte {vom sugar} einrühren und die Röllchen darin schwenken. Mit dem übrigen Zucker bestäuben."
-  tips: "Gleich garen, denn der Teig wird beim Liegen weich."
+  tips: "Den Teig sofort verarbeiten und garen, denn er wird beim Liegen weich."
 it:
   title: Mohnnudeln
   aka: [gnocchi al papavero]

@@ -28,10 +28,10 @@ en:
 es:
   title: Tarta Sacher
   aka: [torta Sacher, pastel Sacher]
-  batter: "Bate {el butter} con la mitad {del sugar} y añade {el chocolate} {chocolate=derretido} y las yemas {del egg}. Bate las claras a punto de nieve con la otra mitad e incorpóralas con {el flour}."
-  bake: "Hornea {time} en un molde forrado de {pan 24}, hasta que un palillo salga limpio. Deja enfriar el bizcocho boca abajo {time2}."
-  fill: "Ábrelo por la mitad. Calienta y cuela {el jam}, rellena y cubre la tarta y déjala secar {time}."
-  ice: "Hierve {el syrup+water} {time}, deja templar y mezcla poco a poco con {el glaze}, hasta que brille. Vierte de una vez, alisa los lados y deja endurecer {time2}."
+  batter: "Bate {el butter} con la mitad {del sugar} y añade {el chocolate} {chocolate=derretido} y las yemas {del egg}. Bate las claras a punto de nieve con el resto {del sugar} e incorpóralas a la mezcla junto con {el flour}."
+  bake: "Vierte la masa en un molde forrado de {pan 24} y hornéala {time}, hasta que al pincharla el palillo salga limpio. Deja enfriar el bizcocho boca abajo {time2}."
+  fill: "Córtalo en dos capas. Calienta y cuela {el jam}, y {jam=úsalo} para rellenar y cubrir la tarta. Déjala secar {time}."
+  ice: "Hierve {el syrup+water} {time}. Cuando el almíbar esté tibio, mézclalo poco a poco con {el glaze} hasta obtener un glaseado brillante. Viértelo de una vez sobre la tarta, alisa los lados y deja que se endurezca {time2}."
   serve: "Con {whipped-cream} sin endulzar."
 pt:
   title: Torta Sacher
@@ -52,9 +52,9 @@ fr:
 de:
   title: Sachertorte
   batter: "{Den egg} trennen. {Den butter} mit der halben Menge {sugar} schaumig rühren, die Dotter und die geschmolzene {chocolate} einrühren. Das Eiweiß mit dem übrigen Zucker zu Schnee schlagen und mit {dem flour} unterheben."
-  bake: "In einer ausgelegten Springform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Gestürzt {time2} auskühlen lassen."
+  bake: "Die Masse in eine mit Backpapier ausgelegte Springform ({pan 24}) füllen und {time} backen, bis an einem Holzstäbchen nichts mehr haftet. Stürzen und {time2} auskühlen lassen."
   fill: "Den Boden waagerecht halbieren. {Den jam} erwärmen und passieren, die Torte damit füllen und rundum bestreichen. {time} antrocknen lassen."
-  ice: "{Den syrup+water} {time} sprudelnd kochen, überkühlen lassen und nach und nach mit {dem glaze} glänzend rühren. Die Torte in einem Zug damit übergießen, den Rand glätten und {time2} fest werden lassen."
+  ice: "{Den syrup+water} {time} sprudelnd kochen, etwas abkühlen lassen und nach und nach mit {dem glaze} zu einer glänzenden Glasur verrühren. Die Torte in einem Zug damit übergießen, den Rand glatt streichen und die Glasur {time2} fest werden lassen."
   serve: "Dazu {whipped-cream} ohne Zucker."
 it:
   title: Torta Sacher

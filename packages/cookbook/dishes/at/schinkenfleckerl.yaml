@@ -26,8 +26,8 @@ en:
 es:
   title: Pasta con jamón al horno a la vienesa
   fry: "Mientras, rehoga {el onion+ham} en {el butter} {time}."
-  mix: "Bate {el egg+cream+nutmeg+salt+pepper}, mezcla con {el pasta} y el sofrito y extiende en una fuente engrasada de {pan 20x30}."
-  bake: "[Reparte {el cheese}. ]Hornea {time}, hasta que cuaje y se dore."
+  mix: "Bate {el egg+cream+nutmeg+salt+pepper}. Incorpora {el pasta} y el sofrito, y extiende la mezcla en una fuente engrasada de {pan 20x30}."
+  bake: "[Reparte {el cheese} por encima. ]Hornea {time}, hasta que la mezcla cuaje y se dore."
   tips: "La pasta tradicional tiene forma de cuadraditos planos."
   serve: "Con ensalada de {lettuce}."
 pt:

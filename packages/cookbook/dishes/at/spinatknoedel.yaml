@@ -38,8 +38,8 @@ pt:
   tips: "Cozinhe primeiro uma bola, para testar; se desmanchar, junte um pouco de {breadcrumbs}."
 fr:
   title: Knödel aux épinards
-  wilt: "Faites fondre {le onion} dans une partie {du butter}. Faites-y tomber {le spinach}, pressez bien et mixez avec {le milk+egg}."
-  mix: "Malaxez avec {le bread+flour+salt} et laissez reposer {time}."
+  wilt: "Faites fondre {le onion} dans une partie {du butter}. Faites-y tomber {le spinach}, puis pressez bien le tout et mixez-le avec {le milk+egg}."
+  mix: "Malaxez cette purée avec {le bread+flour+salt}, puis laissez reposer {time}."
   poach: "Les mains mouillées, formez des boules fermes de {5 cm}. Pochez-les {time} à l'eau salée à peine frémissante."
   finish: "Faites blondir le reste {du butter} et arrosez-en les knödel égouttés.[ Parsemez {de cheese}.]"
   tips: "Pochez d'abord un knödel pour tester ; s'il se défait, ajoutez un peu {de breadcrumbs}."
@@ -52,8 +52,8 @@ de:
   tips: "Erst einen Probeknödel garen; zerfällt er, noch {breadcrumbs} einarbeiten."
 it:
   title: Canederli agli spinaci
-  wilt: "Fate appassire {il onion} in una parte {del butter}. Saltatevi {il spinach}, {spinach=strizzatelo} bene e {spinach=frullatelo} con {il milk+egg}."
-  mix: "Impastate con {il bread+flour+salt} e lasciate riposare {time}."
-  poach: "Con le mani bagnate formate palline compatte di {5 cm}. Cuocetele {time} in acqua salata che freme appena."
+  wilt: "Fate appassire {il onion} in una parte {del butter}. Unite {il spinach} e {spinach=saltatelo}, poi {spinach=strizzatelo} bene e {spinach=frullatelo} con {il milk+egg}."
+  mix: "Impastate la purea con {il bread+flour+salt} e lasciate riposare per {time}."
+  poach: "Con le mani bagnate formate delle palline compatte di {5 cm}. Cuocetele per {time} in acqua salata a leggerissimo bollore."
   finish: "Fate dorare il resto {del butter} e condite i canederli scolati.[ Cospargete con {il cheese}.]"
-  tips: "Cuocetene uno di prova; se si sfalda, aggiungete un po' di {breadcrumbs}."
+  tips: "Cuocete prima un canederlo di prova: se si sfalda, aggiungete all'impasto un po' di {breadcrumbs}."

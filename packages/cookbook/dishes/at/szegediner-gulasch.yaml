@@ -43,10 +43,10 @@ pt:
 fr:
   title: Goulasch de Szeged
   aka: [goulasch à la choucroute]
-  fry: "Faites dorer {le onion} {time} en cocotte dans {le fat}, à feu moyen. Ajoutez {le pork} et remuez {time2}."
+  fry: "Dans une cocotte, faites dorer {le onion} {time} dans {le fat}, à feu moyen. Ajoutez {le pork} et remuez {time2}."
   stew: "Hors du feu, incorporez {le paprika+garlic+caraway+salt}. Versez {le water}, couvrez et laissez mijoter {time}."
-  cabbage: "Ajoutez {le kraut} et poursuivez {time}, jusqu'à ce que la viande soit fondante et cuite à cœur."
-  bind: "Fouettez {le cream+flour} avec une louche de sauce, versez dans la cocotte et laissez frémir {time}."
+  cabbage: "Ajoutez {le kraut} et poursuivez la cuisson {time}, jusqu'à ce que la viande soit fondante et cuite à cœur."
+  bind: "Fouettez {le cream+flour} avec une louche de sauce, versez ce mélange dans la cocotte et laissez frémir {time}."
   serve: "Avec {du potato.pl} à l'eau ou {du bread-dumpling}."
 de:
   title: Szegediner Gulasch

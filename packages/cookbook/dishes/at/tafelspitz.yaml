@@ -31,10 +31,10 @@ en:
 es:
   title: Tafelspitz
   aka: [carne hervida a la vienesa]
-  char: "Tuesta mucho {el onion} por el corte en una olla sin grasa. Añade {el water+bone+peppercorn} y lleva a ebullición."
-  simmer: "Agrega {el beef} y cuece {time} sin tapar, a fuego mínimo, espumando a menudo."
+  char: "En una olla sin grasa, tuesta bien {el onion} por el lado del corte. Añade {el water+bone+peppercorn} y lleva a ebullición."
+  simmer: "Agrega {el beef} y cuece {time} sin tapar, a fuego mínimo, retirando la espuma a menudo."
   veg: "Añade {el carrot+celeriac+leek+salt} y cuece {time}, hasta que la carne esté muy tierna."
-  relish: "Mezcla {el apple+kren+lemon}."
+  relish: "Para la salsa, mezcla {el apple+kren+lemon}."
   carve: "Corta la carne a contrafibra, mójala con el caldo y sírvela con las verduras y la salsa."
   tips: "Sirve el caldo colado como primer plato."
 pt:
@@ -49,11 +49,11 @@ pt:
 fr:
   title: Tafelspitz
   aka: [bœuf bouilli à la viennoise]
-  char: "Faites presque noircir {le onion} à sec dans une marmite, côté coupé. Ajoutez {le water+bone+peppercorn} et portez à ébullition."
+  char: "Coupez {le onion} en deux et {onion=faites-le} presque noircir à sec dans une marmite, face coupée vers le bas. Ajoutez {le water+bone+peppercorn}, puis portez à ébullition."
   simmer: "Plongez-y {le beef} et laissez à peine frémir {time} à découvert, en écumant."
-  veg: "Ajoutez {le carrot+celeriac+leek+salt} et poursuivez {time}, jusqu'à ce que la viande soit très tendre."
-  relish: "Mélangez {le apple+kren+lemon}."
-  carve: "Tranchez la viande à contre-fil, arrosez de bouillon et servez avec les légumes et le condiment."
+  veg: "Ajoutez {le carrot+celeriac+leek+salt}, puis poursuivez la cuisson {time}, jusqu'à ce que la viande soit très tendre."
+  relish: "Pour le condiment, mélangez {le apple+kren+lemon}."
+  carve: "Tranchez la viande perpendiculairement aux fibres, arrosez-la de bouillon et servez-la avec les légumes et le condiment."
   tips: "Servez le bouillon filtré en entrée."
 de:
   title: Wiener Tafelspitz

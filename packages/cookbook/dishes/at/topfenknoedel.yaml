@@ -24,7 +24,7 @@ es:
   title: Knödel dulces de quark
   mix: "Mezcla {el quark+egg+semolina+zest+salt} con la mitad {del sugar}."
   poach: "Forma bolas de {5 cm} con las manos mojadas y cuécelas {time} en agua que apenas hierva, hasta que floten."
-  toast: "Dora {el crumbs} en {el butter} {time}. Añade el resto {del sugar}[ y {el cinnamon}] y reboza las bolas escurridas."
+  toast: "Dora {el crumbs} en {el butter} {time}. Añade el resto {del sugar}[ y {el cinnamon}]. Escurre las bolas y rebózalas en esta mezcla."
   serve: "Con compota de {plum.pl}."
 pt:
   title: Knödel doce de quark

@@ -41,9 +41,9 @@ pt:
 fr:
   title: Strudel au fromage blanc
   mix: "Séparez les blancs et les jaunes {du egg}. Mélangez les jaunes avec {le quark+cream+semolina+raisin+zest}. Montez les blancs avec {le sugar} et incorporez-les."
-  roll: "Superposez {le filo} sur un torchon en badigeonnant chaque couche {de butter}. Étalez la garniture sur le premier tiers, rabattez les côtés et roulez sans serrer."
-  bake: "Posez le strudel dans un plat graissé, soudure dessous, badigeonnez-le encore et faites dorer {time} au four. Attendez {time2} avant de trancher."
-  tips: "Laissez du jeu en roulant : la garniture gonfle."
+  roll: "Superposez les feuilles {de filo} sur un torchon, en badigeonnant chacune {de butter}. Étalez la garniture sur le premier tiers, rabattez les côtés et roulez sans serrer."
+  bake: "Posez le strudel dans un plat graissé, soudure en dessous, badigeonnez-le à son tour {de butter} et faites-le dorer {time} au four. Attendez {time2} avant de le trancher."
+  tips: "Ne roulez pas le strudel trop serré : la garniture gonfle à la cuisson."
   serve: "Tiède, avec {du custard}."
 de:
   title: Topfenstrudel

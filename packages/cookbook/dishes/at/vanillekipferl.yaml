@@ -51,7 +51,7 @@ de:
   shape: "Den Teig zu {6 cm} langen Röllchen mit spitzen Enden formen und gebogen auf Bleche mit Backpapier legen."
   bake: "{time} backen, bis nur die Spitzen Farbe annehmen."
   toss: "{time} abkühlen lassen. {Den coat+vanilla} mischen und das warme Gebäck vorsichtig darin wenden."
-  tips: "Nach einer Woche in der Dose sind sie am mürbsten."
+  tips: "Nach einer Woche in der Dose sind die Kipferl besonders mürb."
 it:
   title: Vanillekipferl
   aka: [cornetti alla vaniglia]

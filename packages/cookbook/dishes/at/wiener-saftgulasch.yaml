@@ -44,11 +44,11 @@ pt:
 fr:
   title: Goulasch viennois
   aka: [goulasch, goulasch de bœuf, goulache]
-  brown: "Faites dorer {le onion} {time} en cocotte dans {le fat}, à feu moyen, en remuant souvent."
+  brown: "Dans une cocotte, faites dorer {le onion} {time} dans {le fat}, à feu moyen, en remuant souvent."
   spice: "Hors du feu, ajoutez {le paste+paprika}, puis aussitôt {le vinegar+water}."
-  stew: "Ajoutez {le beef+garlic+caraway+marjoram+salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit fondante ; mouillez si cela attache."
+  stew: "Ajoutez {le beef+garlic+caraway+marjoram+salt}. Couvrez à demi et laissez mijoter {time}, jusqu'à ce que la viande soit fondante ; ajoutez un peu d'eau si la sauce attache."
   reduce: "Faites réduire {time} à découvert, jusqu'à obtenir une sauce épaisse et brillante."
-  tips: "Il est encore meilleur réchauffé le lendemain."
+  tips: "Le goulasch est encore meilleur réchauffé le lendemain."
 de:
   title: Wiener Saftgulasch
   aka: [Rindergulasch, Rindsgulasch, Wiener Gulasch]

@@ -24,11 +24,11 @@ en:
 es:
   title: Schnitzel vienés
   aka: [escalope vienés, milanesa vienesa]
-  pound: "Aplana {el meat} entre dos papeles de horno hasta unos {4 mm} y sazona con {el salt}."
-  coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el breadcrumbs}, sin apretar."
-  fry: "Calienta {el fat} en una sartén honda hasta que una miga chisporrotee. Fríe una pieza {time}, moviendo la sartén para que la grasa la bañe, y {time2} por el otro lado, hasta que esté dorada y bien hecha."
-  drain: "Escurre sobre papel de cocina y fríe las demás. Sirve enseguida[ con {el lemon}]."
-  tips: "Empana en el último momento y deja que los filetes floten: así la costra se ondula."
+  pound: "Aplana {el meat} entre dos hojas de papel de horno hasta que {meat=tenga/tengan} unos {4 mm} de grosor y {meat=sazónalo} con {el salt}."
+  coat: "{meat=Pásalo} por {el flour}, luego por {el egg} y, por último, por {el breadcrumbs}, sin apretar."
+  fry: "Calienta {el fat} en una sartén honda hasta que, al echar una miga, chisporrotee. Fríe un schnitzel {time}, moviendo la sartén para que la grasa lo bañe, y {time2} por el otro lado, hasta que esté dorado y bien hecho."
+  drain: "Escúrrelo sobre papel de cocina y fríe los demás. Sírvelos enseguida[ con {el lemon}]."
+  tips: "Reboza la carne en el último momento y fríela en grasa suficiente para que flote: así la costra queda ondulada."
 pt:
   title: Schnitzel vienense
   aka: [escalope vienense]

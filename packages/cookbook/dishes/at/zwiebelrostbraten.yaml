@@ -28,10 +28,10 @@ en:
 es:
   title: Zwiebelrostbraten
   aka: [filete con cebolla crujiente]
-  onions: "Mezcla dos tercios {del onion} con {el flour} y fríe por tandas en {el oil} a fuego medio-alto, hasta que todo esté crujiente. Escurre y deja solo un velo de grasa en la sartén."
-  sear: "Corta {el beef} en una porción por persona. Aplana un poco la carne, haz cortes en el borde, sazona con {el salt+pepper} y unta con {el mustard}. Sella {time} por lado a fuego fuerte y reserva."
-  sauce: "Dora ahí el resto {del onion} {time}. Añade {el wine+stock} y reduce a la mitad {time2}."
-  finish: "Liga con {el butter} y calienta la carne en la salsa {time}. Corona con la fritura en el último momento."
+  onions: "Pasa dos tercios {del onion} por {el flour} y fríe las tiras por tandas en {el oil}, a fuego medio-alto, hasta que estén crujientes. Escúrrelas y deja solo una capa fina de grasa en la sartén."
+  sear: "Corta {el beef} en porciones, una por persona. Aplánalas un poco, hazles unos cortes en el borde, sazónalas con {el salt+pepper} y úntalas con {el mustard}. Séllalas a fuego fuerte, {time} por cada lado, y resérvalas."
+  sauce: "En la misma sartén, dora el resto {del onion} durante {time}. Añade {el wine+stock} y hierve {time2}, hasta que el líquido se reduzca a la mitad."
+  finish: "Liga la salsa con {el butter} y calienta en ella la carne durante {time}. Justo antes de servir, reparte por encima {el onion} {onion=crujiente}."
   serve: "Con {potato.pl} salteadas y {gherkin.pl}."
 pt:
   title: Zwiebelrostbraten

@@ -23,10 +23,10 @@ en:
   tips: "Bake for a little less time if you like them chewy, or a little longer if you like them crunchy."
 es:
   title: Galletas Anzac
-  melt: "Derrite {el butter+syrup} a fuego suave. Disuelve {el soda} en {el water} y añade la mezcla: hará espuma."
-  shape: "Mezcla con {el oats+flour+coconut+sugar}. Pon cucharadas a {5 cm} de distancia sobre papel de horno y aplánalas un poco."
+  melt: "Derrite {el butter+syrup} a fuego suave. Disuelve {el soda} en {el water} y viértelo en la mezcla, que hará espuma."
+  shape: "Incorpora {el oats+flour+coconut+sugar}. Pon cucharadas de masa en una bandeja con papel de horno, a {5 cm} unas de otras, y aplánalas un poco."
   bake: "Hornea {time}, hasta que se doren bien, y deja que se endurezcan en la bandeja."
-  tips: "Con menos horno quedan tiernas; con más, crujientes."
+  tips: "Si las horneas un poco menos, quedan tiernas; si las dejas un poco más, crujientes."
 pt:
   title: Biscoitos Anzac
   melt: "Derreta {o butter} com {o syrup} em fogo baixo. Dissolva {o soda} {no water} e despeje na panela; a mistura vai espumar."
@@ -41,13 +41,13 @@ fr:
   tips: "Moins cuits, ils sont moelleux ; plus cuits, croquants."
 de:
   title: Anzac-Kekse
-  melt: "{Den butter+syrup} sanft schmelzen. {Den soda} {im water} auflösen und einrühren, es schäumt auf."
+  melt: "{Den butter+syrup} bei schwacher Hitze schmelzen. {Den soda} {im water} auflösen und einrühren. Die Mischung schäumt dabei auf."
   shape: "Mit {dem oats+flour+coconut+sugar} mischen. Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und etwas flach drücken."
   bake: "{time} goldbraun backen und auf dem Blech fest werden lassen."
   tips: "Kürzer gebacken bleiben die Kekse weich, länger gebacken werden sie knusprig."
 it:
   title: Biscotti Anzac
-  melt: "Sciogliete {il butter+syrup} a fuoco dolce. Stemperate {il soda} {nel water} e unite al composto: farà la schiuma."
-  shape: "Mescolate con {il oats+flour+coconut+sugar}. Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e appiattitele un poco."
-  bake: "Fate dorare in forno per {time} e lasciate rassodare sulla teglia."
+  melt: "Sciogliete {il butter+syrup} a fuoco dolce. Stemperate {il soda} {nel water} e {soda=unitelo} al composto, che farà la schiuma."
+  shape: "Incorporate {il oats+flour+coconut+sugar}. Con un cucchiaio formate dei mucchietti di impasto su teglie foderate di carta forno, a {5 cm} l'uno dall'altro, e appiattiteli un poco."
+  bake: "Fate dorare i biscotti in forno per {time} e lasciateli rassodare sulla teglia."
   tips: "Con una cottura più breve restano morbidi, con una più lunga diventano croccanti."

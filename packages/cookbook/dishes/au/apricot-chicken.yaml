@@ -34,8 +34,8 @@ pt:
   serve: "Sobre {rice}."
 fr:
   title: Poulet aux abricots à l'australienne
-  brown: "Dorez {le chicken} {time} en cocotte dans {le oil}. Ajoutez {le onion} et faites revenir {time2}."
-  simmer: "Égouttez {le apricot} en gardant le sirop. Mixez la moitié des fruits avec ce sirop, ajoutez {le mix+water}, puis versez sur la viande. Couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
+  brown: "Dans une cocotte, faites dorer {le chicken} {time} dans {le oil}. Ajoutez {le onion} et {onion=faites-le} revenir {time2}."
+  simmer: "Égouttez {le apricot} en gardant le sirop. Mixez la moitié des fruits avec ce sirop, ajoutez {le mix+water}, puis versez cette sauce dans la cocotte. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
   reduce: "Ajoutez le reste des fruits et faites réduire {time}."
   tips: "Si la sauce est trop sucrée, relevez-la de quelques gouttes {de vinegar}."
   serve: "Sur {du rice}."

@@ -46,7 +46,7 @@ de:
   serve: "Mit {mashed-potato} und {pea}."
 it:
   title: Rissoles australiane di manzo
-  shape: "Mescolate {il onion+carrot+breadcrumbs} e incorporate {il meat+egg+ketchup+worcester+salt}. Formate dischetti spessi {2 cm}."
-  fry: "Rosolateli {nel oil} a fuoco medio, {time} per lato, finché sono dorati e ben cotti."
-  tips: "Incavate il centro perché restino piatti."
+  shape: "Mescolate {il onion+carrot+breadcrumbs} e incorporate {il meat+egg+ketchup+worcester+salt}. Formate delle polpette schiacciate, spesse {2 cm}."
+  fry: "Rosolatele {nel oil} a fuoco medio, {time} per lato, finché sono dorate e ben cotte."
+  tips: "Fate un piccolo incavo al centro di ogni polpetta, perché resti piatta in cottura."
   serve: "Con {mashed-potato} e {pea}."

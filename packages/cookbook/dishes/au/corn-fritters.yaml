@@ -53,7 +53,7 @@ it:
   title: Frittelle australiane di mais
   mix: "Sbattete {il flour+baking-powder+salt+egg+milk} fino a ottenere una pastella densa e incorporate {il corn+spring-onion+cilantro}."
   fry: "Scaldate {il oil} a fuoco medio, versate la pastella a cucchiaiate colme e appiattitela un poco. Dorate le frittelle a più riprese, {time} per lato."
-  tips: "Asciugate bene i chicchi per evitare schizzi."
+  tips: "Asciugate bene {il corn} per evitare schizzi."
   serve: "Con {avocado} e {sweet-chilli-sauce}."
 variants:
   vegan:

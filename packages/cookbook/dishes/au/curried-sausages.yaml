@@ -36,10 +36,10 @@ pt:
   serve: "Sobre {mashed-potato} ou {rice}."
 fr:
   title: Saucisses au curry à l'australienne
-  brown: "Dorez {le sausage} {time} dans {le oil}, puis retirez du feu et détaillez en tronçons."
+  brown: "Faites dorer {le sausage} {time} dans {le oil}, puis {sausage=retirez-le} de la poêle et {sausage=coupez-le} en tronçons."
   fry: "Faites fondre {le onion+carrot} {time} dans la graisse. Ajoutez {le curry+flour}, puis {le stock} peu à peu."
-  simmer: "Remettez les tronçons et laissez mijoter {time}, jusqu'à cuisson à cœur. Ajoutez {le pea} et poursuivez {time2}."
-  tips: "N'assaisonnez qu'à la fin : la viande et le liquide sont déjà salés."
+  simmer: "Remettez {le sausage} dans la sauce et laissez mijoter {time}, jusqu'à ce {sausage=qu'il soit cuit} à cœur. Ajoutez {le pea} et poursuivez la cuisson {time2}."
+  tips: "Ne salez qu'à la fin : {le sausage+stock} contiennent déjà beaucoup de sel."
   serve: "Sur {du mashed-potato} ou {du rice}."
 de:
   title: Australisches Bratwurstcurry
@@ -52,6 +52,6 @@ it:
   title: Salsicce al curry australiane
   brown: "Rosolate {il sausage} {nel oil} per {time}, poi {sausage=toglietelo} dalla padella e {sausage=tagliatelo} a rondelle spesse."
   fry: "Fate appassire {il onion+carrot} nel fondo per {time}. Unite {il curry+flour} e, poco alla volta, {il stock}."
-  simmer: "Rimettete le rondelle e fate sobbollire {time}, finché sono ben cotte. Aggiungete {il pea} e cuocete per {time2}."
-  tips: "Salate solo alla fine: la carne e il liquido sono già saporiti."
+  simmer: "Rimettete in padella {il sausage} e fate sobbollire per {time}, finché {sausage=è/sono} ben {sausage=cotto}. Aggiungete {il pea} e cuocete per {time2}."
+  tips: "Salate solo alla fine: {il sausage+stock} sono già saporiti."
   serve: "Con {mashed-potato} o {rice}."

@@ -18,9 +18,9 @@ en:
   serve: "With {golden-syrup}."
 es:
   title: Damper (pan australiano)
-  mix: "Mezcla {el flour+baking-powder+salt}, frota con {el butter} y añade {el milk}. Amasa apenas y forma una hogaza de {5 cm} de alto sobre papel de horno."
-  bake: "Marca las porciones y hornea {time}, hasta que se dore y suene hueca."
-  tips: "Cómelo tibio y en el día."
+  mix: "Mezcla {el flour+baking-powder+salt}. Incorpora {el butter} frotando con los dedos y añade {el milk}. Amasa lo justo y forma una hogaza de {5 cm} de alto sobre papel de horno."
+  bake: "Marca las porciones con un cuchillo y hornea la hogaza {time}, hasta que se dore y suene a hueco al golpearla."
+  tips: "Cómelo tibio, el mismo día en que lo hagas."
   serve: "Con {golden-syrup}."
 pt:
   title: Damper (pão australiano do campo)

@@ -19,10 +19,10 @@ en:
   tips: "Leave room between the balls and keep the lid on: the steam cooks their tops."
 es:
   title: Bolitas australianas en almíbar
-  dough: "Frota la mitad {del butter} con {el flour}, añade {el milk} y forma bolas de {3 cm} sin apretar."
+  dough: "Mezcla la mitad {del butter} con {el flour}, frotando con los dedos. Añade {el milk} y forma bolas de {3 cm} sin apretar la masa."
   sauce: "Hierve {el syrup+sugar+water} con el resto {del butter} en una olla ancha."
-  poach: "Añade las bolas, tapa y cuece {time} a fuego suave, hasta que doblen su tamaño y un palillo salga limpio. Sirve con la salsa."
-  tips: "Deja espacio entre las bolas y no destapes: el vapor las cocina por arriba."
+  poach: "Añade las bolas, tapa y cuece {time} a fuego suave, hasta que doblen su tamaño y, al pincharlas, el palillo salga limpio. Sírvelas con su salsa."
+  tips: "Deja espacio entre las bolas y no destapes la olla, porque el vapor las cocina por arriba."
 pt:
   title: Bolinhos australianos em calda
   dough: "Com a ponta dos dedos, misture metade {do butter} com {o flour}. Junte {o milk} e faça bolinhas de {3 cm}, sem apertar a massa."
@@ -31,16 +31,16 @@ pt:
   tips: "Deixe espaço entre as bolinhas e não abra a panela: é o vapor que cozinha a parte de cima."
 fr:
   title: Dumplings australiens au sirop
-  dough: "Sablez la moitié {du butter} avec {le flour}, ajoutez {le milk} et roulez des boules de {3 cm} sans tasser."
+  dough: "Sablez la moitié {du butter} avec {le flour}, puis ajoutez {le milk}. Façonnez la pâte en boules de {3 cm}, sans les tasser."
   sauce: "Faites bouillir {le syrup+sugar+water} avec le reste {du butter} dans une sauteuse."
-  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent de volume et qu'une lame ressorte propre. Servez dans la sauce."
+  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles aient doublé de volume et que la lame d'un couteau en ressorte propre. Servez-les avec leur sauce."
   tips: "Espacez les boules et ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus."
 de:
   title: Australische Sirupklößchen
-  dough: "Die Hälfte {vom butter} mit {dem flour} verreiben, {den milk} einrühren und lockere Kugeln von {3 cm} rollen."
+  dough: "Die Hälfte {vom butter} mit {dem flour} verreiben und {den milk} einrühren. Aus dem Teig mit wenig Druck {3 cm} große Kugeln formen."
   sauce: "{Den syrup+sugar+water} mit dem Rest {vom butter} in einem weiten Topf aufkochen."
-  poach: "Die Kugeln darin zugedeckt {time} leise köcheln lassen, bis sie doppelt so groß sind und ein Stäbchen sauber bleibt. In der Sauce servieren."
-  tips: "Die Kugeln mit Abstand einlegen und den Deckel nicht heben: Der Dampf gart die Oberseite."
+  poach: "Die Kugeln darin zugedeckt {time} leise köcheln lassen, bis sie doppelt so groß sind und an einem Holzstäbchen kein Teig mehr haftet. In der Sauce servieren."
+  tips: "Die Kugeln mit Abstand in den Topf legen und den Deckel nicht anheben, denn der Dampf gart sie von oben."
 it:
   title: Gnocchi dolci australiani allo sciroppo
   dough: "Sabbiate metà {del butter} con {il flour}, unite {il milk} e formate palline di {3 cm} senza pressarle."

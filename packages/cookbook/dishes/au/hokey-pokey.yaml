@@ -16,8 +16,8 @@ en:
   tips: "Store in an airtight container, or it turns sticky."
 es:
   title: Hokey pokey
-  boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta alcanzar {temp} o hasta que una gota se quiebre en agua fría."
-  foam: "Fuera del fuego, añade rápido {el soda}: cuidado, sube mucho y está muy caliente. Vuelca sin extender, deja endurecer {time} y trocea."
+  boil: "Forra una bandeja con papel de horno. Funde {el sugar+syrup} a fuego suave en una olla honda y deja hervir el caramelo hasta que alcance {temp} o hasta que, al echar una gota en agua fría, quede dura y quebradiza."
+  foam: "Fuera del fuego, incorpora rápidamente {el soda}; ten cuidado, porque el caramelo sube mucho y está muy caliente. Viértelo en la bandeja sin extenderlo, deja que se endurezca {time} y trocéalo."
   tips: "Guárdalo en un recipiente hermético o se vuelve pegajoso."
 pt:
   title: Hokey pokey

@@ -26,7 +26,7 @@ en:
 es:
   title: "Lamingtons"
   batter: "Bate {el butter+sugar} hasta que la mezcla blanquee y añade {el egg} poco a poco. Incorpora {el flour+baking-powder}, alternando con {el milk}."
-  bake: "Hornea {time} en un molde forrado de {pan 20x30}, hasta que un palillo salga limpio. Deja enfriar {time2} y corta cuadrados de {5 cm}."
+  bake: "Vierte la masa en un molde forrado de {pan 20x30} y hornéala {time}, hasta que al pincharla con un palillo este salga limpio. Deja enfriar el bizcocho {time2} y córtalo en cuadrados de {5 cm}."
   dip: "Bate {el icing+cocoa+water}. Baña cada cuadrado con ayuda de dos tenedores, escúrrelo, pásalo por {el coconut} y déjalo secar {time2} en una rejilla."
   tips: "Congela un rato los cuadrados y no se romperán al bañarlos."
 pt:
@@ -44,9 +44,9 @@ fr:
 de:
   title: "Lamingtons"
   batter: "{Den butter+sugar} hell aufschlagen und nach und nach {den egg} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
-  bake: "In einer ausgelegten Form ({pan 20x30}) {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen und in Würfel von {5 cm} schneiden."
+  bake: "Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x30}) füllen und {time} backen, bis ein Stäbchen sauber herauskommt. Den Kuchen {time2} auskühlen lassen und in Würfel von {5 cm} schneiden."
   dip: "{Den icing+cocoa+water} glatt rühren. Die Würfel mit Gabeln eintauchen, abtropfen lassen, {im coconut} wälzen und auf einem Gitter {time2} trocknen lassen."
-  tips: "Kurz angefroren krümeln die Würfel beim Tauchen nicht."
+  tips: "Die Würfel kurz anfrieren, dann krümeln sie beim Eintauchen in die Glasur nicht."
 it:
   title: "Lamingtons"
   batter: "Montate {il butter+sugar} e unite a poco a poco {il egg}. Incorporate {il flour+baking-powder} alternando con {il milk}."

@@ -27,10 +27,10 @@ es:
   title: Pavlova
   aka: [tarta pavlova]
   whisk: "Bate {el white} a punto de nieve. Añade {el sugar} a cucharadas y bate hasta que el merengue esté firme, brillante y sin granos. Incorpora {el cornstarch+vinegar}."
-  shape: "Forma un disco alto de {pan 20} sobre papel de horno y alisa la superficie."
-  bake: "Hornea {time}, hasta que esté seco al tacto, y deja {time2} en el horno apagado."
-  top: "Justo antes de servir, bate {el cream} hasta que espese, reparte por encima y corona con {el berry+kiwi}.[ Termina con la pulpa {del passion-fruit}.]"
-  tips: "Frota un poco de mezcla entre los dedos: si notas azúcar, sigue batiendo."
+  shape: "Forma con el merengue un disco grueso de {pan 20} sobre papel de horno y alisa la superficie."
+  bake: "Hornéalo {time}, hasta que esté seco al tacto, y déjalo {time2} dentro del horno apagado."
+  top: "Justo antes de servir, bate {el cream} hasta que espese, {cream=repártelo} sobre el merengue y decora con {el berry+kiwi}.[ Termina con la pulpa {del passion-fruit}.]"
+  tips: "Frota un poco de merengue entre los dedos: si notas granos de azúcar, sigue batiendo."
 pt:
   title: Pavlova
   whisk: "Bata {o white} em neve. Junte {o sugar} às colheradas e continue a bater até obter um merengue firme, brilhante e sem cristais. Incorpore {o cornstarch+vinegar}."
@@ -58,7 +58,7 @@ it:
   title: Pavlova
   aka: [torta pavlova]
   whisk: "Montate {il white} a neve morbida. Unite {il sugar} a cucchiaiate e montate finché la massa è soda, lucida e senza granelli. Incorporate {il cornstarch+vinegar}."
-  shape: "Formate un disco alto da {pan 20} su una teglia foderata e livellate la cima."
-  bake: "Infornate per {time}, finché è asciutto al tatto, e lasciate {time2} nel forno spento."
+  shape: "Su una teglia foderata di carta forno formate con la meringa un disco alto, di {pan 20} di diametro, e livellatene la superficie."
+  bake: "Infornate per {time}, finché la meringa è asciutta al tatto, e lasciatela per {time2} nel forno spento."
   top: "Al momento di servire montate {il cream}, {cream=distribuitelo} sulla meringa e completate con {il berry+kiwi}.[ Irrorate con la polpa {del passion-fruit}.]"
   tips: "Strofinate un po' di composto tra le dita: se sentite lo zucchero, montate ancora."

@@ -34,9 +34,9 @@ pt:
 fr:
   title: Avocado toast
   aka: [tartine à l'avocat, toast à l'avocat]
-  toast: "Faites griller {le bread} et arrosez {de oil}."
+  toast: "Faites griller {le bread} et {bread=arrosez-le} {de oil}."
   smash: "Écrasez grossièrement la chair {du avocado} avec {le lemon+salt}, répartissez-la sur les tartines et terminez par {le feta+chilli-flakes+pepper}."
-  tips: "Gardez des morceaux et préparez la garniture au dernier moment, pour qu'elle reste verte."
+  tips: "Ne réduisez pas la garniture en purée lisse, et préparez-la au dernier moment pour qu'elle reste bien verte."
 de:
   title: Avocado-Toast
   aka: [Avocadobrot]

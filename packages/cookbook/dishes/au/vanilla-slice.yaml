@@ -26,10 +26,10 @@ en:
   tips: "Cut the top sheet into portions before laying it on, and the filling will not squeeze out when you slice."
 es:
   title: Milhojas australiano de vainilla
-  bake: "Corta {el pastry} en dos láminas para un molde de {pan 22x22}. Pínchalas y hornéalas {time} entre dos bandejas, hasta que se doren bien."
+  bake: "Corta {el pastry} en dos láminas del tamaño de un molde de {pan 22x22}. Pínchalas y hornéalas {time} entre dos bandejas, hasta que se doren bien."
   thicken: "Bate {el yolk+sugar+starch} con {el cream} y añade {el milk+vanilla}. Cuece {time} a fuego medio, batiendo, hasta que espese mucho y borbotee."
-  set: "Pon una lámina en el molde forrado, extiende el relleno caliente y cubre con la otra. Deja enfriar y refrigera {time}."
-  glaze: "Mezcla {el icing} con [la pulpa {del passion}//un poco de agua] y extiende encima. Cuando se seque, corta con un cuchillo de sierra."
+  set: "Pon una lámina en el molde forrado, extiende encima el relleno caliente y cúbrelo con la otra lámina. Deja enfriar el milhojas y refrigéralo {time}."
+  glaze: "Mezcla {el icing} con [la pulpa {del passion}//un poco de agua] y extiende este glaseado por encima. Cuando se seque, corta el milhojas con un cuchillo de sierra."
   tips: "Corta la lámina de arriba en porciones antes de colocarla y el relleno no se saldrá al servir."
 pt:
   title: Mil-folhas australiano de baunilha

@@ -18,7 +18,7 @@ en:
 es:
   title: Tortitas neozelandesas de pescaditos
   mix: "Bate {el egg+flour+salt} e incorpora {el whitebait}."
-  fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que las tortitas cuajen y el pescado se vuelva blanco."
+  fry: "Calienta {el butter} a fuego medio y ve echando cucharadas de la mezcla. Fríe las tortitas {time} por cada lado, hasta que cuajen y el pescado se vuelva blanco."
   tips: "Usa pescaditos diminutos y translúcidos."
 pt:
   title: "Fritada de peixinhos da Nova Zelândia"

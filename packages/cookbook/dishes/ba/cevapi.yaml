@@ -24,8 +24,8 @@ en:
   serve: "In warm {pitta}, with {ajvar}."
 es:
   title: Ćevapi
-  knead: "Amasa {el meat+garlic+water+soda+paprika+salt+pepper} {time}, hasta que ligue."
-  shape: "Con las manos mojadas, forma cilindros de {8 cm} por {2 cm} y píntalos con {el oil}."
+  knead: "Amasa {el meat+garlic+water+soda+paprika+salt+pepper} durante {time}, hasta obtener una mezcla compacta."
+  shape: "Con las manos mojadas, forma cilindros de {8 cm} de largo y {2 cm} de grosor y píntalos con {el oil}."
   grill: "Ásalos a la parrilla o a la plancha {time} a fuego medio-alto, girándolos, hasta que estén bien hechos. Sirve con {el onion}."
   serve: "En {pitta}, con {ajvar}."
 pt:
@@ -36,9 +36,9 @@ pt:
   serve: "Com {pitta} e {ajvar}."
 fr:
   title: Ćevapi
-  knead: "Malaxez {le meat+garlic+water+soda+paprika+salt+pepper} {time}, jusqu'à ce que la farce colle."
-  shape: "Les mains mouillées, roulez des bâtonnets de {8 cm} sur {2 cm} et badigeonnez-les {de oil}."
-  grill: "Faites-les griller {time} à feu assez vif en les retournant souvent, jusqu'à cuisson à cœur. Servez avec {le onion}."
+  knead: "Malaxez {le meat+garlic+water+soda+paprika+salt+pepper} pendant {time}, jusqu'à ce que la farce devienne collante."
+  shape: "Avec les mains mouillées, façonnez la farce en rouleaux de {8 cm} de long et {2 cm} d'épaisseur, puis badigeonnez-les {de oil}."
+  grill: "Faites-les griller {time} à feu assez vif en les retournant souvent, jusqu'à ce qu'ils soient cuits à cœur. Servez-les avec {le onion}."
   serve: "Avec {du pitta} et {du ajvar}."
 de:
   title: Ćevapčići

@@ -28,9 +28,9 @@ pt:
   tips: "Descasque bem, começando logo abaixo da ponta."
 fr:
   title: "Asperges à la flamande"
-  boil: "Parez {le asparagus} et cuisez {time} à l'eau salée, jusqu'à ce qu'une lame entre dans le pied. Égouttez sur un linge."
-  sauce: "Faites fondre {le butter} à feu doux et écrasez-y {le egg} à la fourchette. Ajoutez {le parsley+nutmeg+salt} et nappez-en les tiges sans couvrir les pointes."
-  tips: "Épluchez généreusement, en partant sous la pointe."
+  boil: "Parez {le asparagus} et {asparagus=faites-le} cuire {time} à l'eau salée, jusqu'à ce que la pointe d'un couteau s'enfonce facilement dans le pied. {asparagus=Égouttez-le} sur un linge."
+  sauce: "Faites fondre {le butter} à feu doux et écrasez-y {le egg} à la fourchette. Ajoutez {le parsley+nutmeg+salt}, puis nappez {le asparagus} de cette sauce, sans couvrir les pointes."
+  tips: "Épluchez {le asparagus} généreusement, en partant juste sous la pointe."
 de:
   title: "Spargel auf flämische Art"
   boil: "{Den asparagus} von den holzigen Enden befreien und in Salzwasser {time} weich köcheln. Auf einem Tuch abtropfen lassen."

@@ -35,10 +35,10 @@ pt:
 fr:
   title: Endives au jambon
   aka: [gratin d'endives, gratin de chicons]
-  braise: "Faites dorer {le endive} dans un tiers {du butter}, ajoutez un fond d'eau, couvrez et braisez {time}. Égouttez en pressant bien."
+  braise: "Faites dorer {le endive} dans un tiers {du butter}, ajoutez un fond d'eau, couvrez et laissez braiser {time}. {endive=Égouttez-le} en pressant bien."
   sauce: "Faites un roux avec {le flour} et le reste {du butter}, versez {le milk} en fouettant et laissez épaissir. Ajoutez {le salt}[, {le nutmeg}] et la moitié {du cheese}."
-  bake: "Roulez chaque {endive.sg} dans une tranche {de ham}, rangez dans un plat, nappez de sauce et couvrez du reste de fromage. Faites gratiner {time}."
-  tips: "Égouttez longuement, sinon la sauce sera noyée."
+  bake: "Roulez chaque {endive.sg} dans une tranche {de ham}. Rangez les rouleaux dans un plat, nappez-les de sauce et couvrez-les du reste de fromage. Faites gratiner {time}."
+  tips: "Égouttez longuement {le endive}, sinon la sauce sera trop liquide."
 de:
   title: Überbackener Chicorée im Schinkenmantel
   aka: [Chicorée mit Schinken]

@@ -41,15 +41,15 @@ fr:
   aka: [gaufres liégeoises, gaufres au sucre]
   knead: "Pétrissez {le flour+yeast+milk+egg+vanilla+salt}, puis incorporez {le butter} peu à peu, jusqu'à obtenir une pâte collante et élastique."
   shape: "Incorporez {le pearl}, formez un pâton par personne et laissez reposer {time}."
-  cook: "Faites cuire chaque pâton quelques minutes au gaufrier à chaleur moyenne, jusqu'à caramélisation. Sortez les gaufres à la fourchette et laissez-les tiédir : la surface est brûlante."
-  tips: "Baissez le thermostat au fil des fournées, sinon le sirop brûle sur les plaques."
+  cook: "Faites cuire chaque pâton quelques minutes dans un gaufrier moyennement chaud, jusqu'à ce qu'il soit caramélisé. Sortez les gaufres à la fourchette et laissez-les tiédir : leur surface est brûlante."
+  tips: "Baissez le thermostat au fil de la cuisson, sinon le caramel brûlera sur les plaques."
 de:
   title: Lütticher Waffeln
   aka: [belgische Waffeln]
   knead: "{Den flour+yeast+milk+egg+vanilla+salt} glatt kneten, dann {den butter} stückweise einarbeiten, bis der Teig klebrig und elastisch ist."
   shape: "{Den pearl} unterkneten, pro Portion eine Kugel formen und {time} ruhen lassen."
   cook: "Die Waffeln im Waffeleisen bei mittlerer Hitze je einige Minuten backen, bis sie karamellisieren. Mit einer Gabel herausheben und kurz abkühlen lassen: Die Kruste ist sehr heiß."
-  tips: "Die Hitze nach und nach senken, sonst verbrennt der Sirup im Eisen."
+  tips: "Die Temperatur nach und nach senken, sonst verbrennt der geschmolzene Zucker im Waffeleisen."
 it:
   title: Gaufre di Liegi
   aka: [waffle belgi, gaufre]

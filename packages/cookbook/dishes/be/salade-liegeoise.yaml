@@ -45,6 +45,6 @@ de:
 it:
   title: "Insalata di Liegi"
   boil: "Lessate {il potato+bean} in acqua salata per {time}, finché tutto è tenero, e scolate."
-  fry: "Rosolate {il lardons} {nel oil}, unite {il onion} e fate appassire. Versate sulle verdure."
+  fry: "Rosolate {il lardons} {nel oil}, unite {il onion} e {onion=fatelo} appassire. Versate il tutto sulle verdure."
   toss: "Deglassate la padella con {il vinegar}, versate il fondo sull'insalata e condite con {pepper}. Servitela tiepida."
   tips: "Condite l'insalata ancora calda, così si insaporisce bene."

@@ -34,9 +34,9 @@ pt:
 fr:
   title: "Spéculoos maison"
   mix: "Crémez {le butter+sugar}, ajoutez {le milk}, puis incorporez {le flour+cinnamon+spice+soda} sans trop travailler la pâte."
-  cut: "Abaissez-la à {4 mm} et découpez des rectangles, ou pressez-la dans des moules en bois farinés. Espacez les biscuits sur des plaques chemisées."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient uniformément bruns, et laissez refroidir sur une grille."
-  tips: "Ils sortent mous et durcissent en refroidissant."
+  cut: "Abaissez la pâte à {4 mm} d'épaisseur et découpez-y des rectangles, ou pressez-la dans des moules en bois farinés. Disposez les biscuits, bien espacés, sur des plaques chemisées."
+  bake: "Enfournez-les pour {time}, jusqu'à ce qu'ils soient uniformément bruns, puis laissez-les refroidir sur une grille."
+  tips: "Les spéculoos sont encore mous à la sortie du four : ils durcissent en refroidissant."
 de:
   title: "Belgische Speculoos"
   mix: "{Den butter+sugar} cremig rühren, {den milk} zugeben und {den flour+cinnamon+spice+soda} nur kurz unterkneten."
@@ -46,6 +46,6 @@ de:
 it:
   title: "Speculoos fatti in casa"
   mix: "Lavorate {il butter+sugar}, unite {il milk} e incorporate {il flour+cinnamon+spice+soda} senza impastare troppo."
-  cut: "Stendete a {4 mm} e tagliate rettangoli, o usate stampi di legno infarinati. Distanziateli su teglie foderate."
+  cut: "Stendete l'impasto a uno spessore di {4 mm} e tagliatelo a rettangoli, oppure modellatelo con stampi di legno infarinati. Disponete i biscotti ben distanziati su teglie foderate di carta forno."
   bake: "Infornate per {time}, finché sono dorati in modo uniforme, e fateli raffreddare su una griglia."
-  tips: "Escono morbidi e diventano croccanti raffreddandosi."
+  tips: "Appena sfornati gli speculoos sono morbidi: diventano croccanti raffreddandosi."

@@ -39,19 +39,19 @@ fr:
   aka: [stoemp bruxellois]
   stew: "Faites suer {le leek+carrot} dans la moitié {du butter}. Ajoutez un fond d'eau, couvrez et laissez fondre à feu doux."
   mash: "Ajoutez {le potato}, {le milk} et le reste {du butter}, puis écrasez grossièrement sur feu doux. Assaisonnez avec {du salt+pepper+nutmeg}."
-  tips: "Gardez des morceaux : les légumes doivent se voir."
+  tips: "N'écrasez pas trop le stoemp : on doit encore voir des morceaux de légumes."
   serve: "Avec {du sausage} ou {du bacon}."
 de:
   title: Stoemp
   aka: [belgischer Stampf]
   stew: "{Den leek+carrot} in der Hälfte {vom butter} andünsten und mit einem Schuss Wasser zugedeckt weich garen."
   mash: "{Den potato}, {den milk} und den Rest {vom butter} zugeben und bei kleiner Hitze grob stampfen. Mit {salt+pepper+nutmeg} würzen."
-  tips: "Stückig lassen: Das Gemüse soll noch zu sehen sein."
+  tips: "Nicht zu fein stampfen, denn die Gemüsestückchen sollen noch zu sehen sein."
   serve: "Mit {sausage} oder {bacon}."
 it:
   title: Stoemp
   aka: [purè belga]
   stew: "Fate appassire {il leek+carrot} in metà {del butter}. Unite un goccio d'acqua, coprite e stufate finché tutto è tenero."
   mash: "Aggiungete {il potato}, {il milk} e il resto {del butter} e schiacciate grossolanamente a fuoco basso. Condite con {salt+pepper+nutmeg}."
-  tips: "Lasciatelo rustico: le verdure devono vedersi."
+  tips: "Lasciate allo stoemp una consistenza rustica: i pezzetti di verdura devono vedersi."
   serve: "Con {sausage} o {bacon}."

@@ -50,11 +50,14 @@ fr:
 de:
   title: "Königinpastetchen"
   aka: [Königinpastete, Pastetli]
-  cases: "Aus {dem pastry} pro Person zwei Kreise von {10 cm} stechen. Die Hälfte zu Ringen ausstechen, mit Wasser auf die übrigen kleben und {time2} goldbraun backen."
-  poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und nach der Hälfte der Zeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und {den chicken} zerpflücken."
-  sauce: "{Den mushroom} in {dem butter} anbraten. {Den flour} einrühren, nach und nach den Sud zugießen und dicklich einkochen. Fleisch, Kügelchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
+  cases: "Aus {dem pastry} pro Person zwei Kreise von {10 cm} Durchmesser ausstechen. Bei der Hälfte der Kreise die Mitte ausstechen, sodass Ringe entstehen. Die Ringe mit etwas Wasser auf die übrigen Kreise kleben und die Pastetchen {time2} goldbraun backen."
+  poach: "{Den chicken} {im stock} {time} köcheln lassen. {Den mince} zu Klößchen rollen, nach der Hälfte der Zeit zugeben und mitkochen, bis alles durchgegart ist. Abgießen, den Sud auffangen und {den chicken} zerpflücken."
+  sauce: "{Den mushroom} {im butter} anbraten. {Den flour} einrühren, nach und nach den Sud zugießen und dicklich einkochen. Das Fleisch, die Klößchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
   fill: "Das Ragout großzügig in die heißen Pastetchen füllen."
   tips: "Die Pastetchen erst zuletzt füllen, damit sie knusprig bleiben."
+de-AT:
+  poach: "{Den chicken} {im stock} {time} köcheln lassen. {Den mince} zu kleinen Bällchen rollen, nach der Hälfte der Zeit dazugeben und mitkochen, bis alles durchgegart ist. Abgießen, den Sud auffangen und {den chicken} zerpflücken."
+  sauce: "{Den mushroom} {im butter} anbraten. {Den flour} einrühren, nach und nach den Sud zugießen und dicklich einkochen. Das Fleisch, die Bällchen und {den cream} dazugeben und mit {salt}[ und {lemon~saft}] abschmecken."
 it:
   title: "Vol-au-vent di pollo"
   cases: "Ritagliate {dal pastry} dischi di {10 cm}, due a testa. Ricavate degli anelli da metà dei dischi, incollateli con acqua sugli altri e infornate per {time2}, fino a doratura."

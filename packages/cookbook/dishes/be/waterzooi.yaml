@@ -46,11 +46,11 @@ de:
   title: Genter Waterzooi
   sweat: "{Den leek+carrot+celery} {im butter} bei milder Hitze {time} farblos dünsten."
   poach: "{Den stock+potato+chicken} zugeben und zugedeckt {time} sanft durchgaren. Das Fleisch herausnehmen und grob zerteilen."
-  enrich: "{Den cream+yolk} mit einer Kelle Sud verquirlen, einrühren und erhitzen, aber nicht kochen. Das Fleisch wieder in den Topf geben und alles mit {salt+parsley} abschmecken."
+  enrich: "{Den cream+yolk} mit einer Kelle Sud verquirlen, in die Suppe rühren und erhitzen, aber nicht mehr kochen lassen. Das Fleisch wieder in den Topf geben und alles mit {salt+parsley} abschmecken."
   serve: "In tiefen Tellern mit {bread}."
 it:
   title: Waterzooi di pollo
   sweat: "Fate appassire {il leek+carrot+celery} {nel butter} per {time} a fuoco dolce."
   poach: "Unite {il stock+potato+chicken}, coprite e fate sobbollire {time}, finché la carne è ben cotta. Prelevatela e tagliatela a pezzi."
-  enrich: "Sbattete {il cream+yolk} con un mestolo di brodo, versate in pentola e scaldate senza bollire. Rimettete la carne e completate con {salt+parsley}."
+  enrich: "Sbattete {il cream+yolk} con un mestolo di brodo, versate il composto in pentola e scaldate senza far bollire. Rimettete la carne e completate con {salt+parsley}."
   serve: "Nei piatti fondi, con {bread}."

@@ -49,4 +49,4 @@ it:
   aka: [insalata bulgara]
   toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar}, aggiungete poco {salt} e distribuite nelle ciotole."
   top: "Grattugiate sopra {il feta} in uno strato spesso, senza mescolare.[ Completate con {il parsley}.]"
-  tips: "Condite l'insalata all'ultimo, o farà acqua."
+  tips: "Condite l'insalata all'ultimo momento, altrimenti le verdure rilasceranno acqua."

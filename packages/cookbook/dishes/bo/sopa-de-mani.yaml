@@ -30,10 +30,10 @@ en:
 es:
   title: Sopa de maní
   aka: [sopa de maní boliviana]
-  base: "Sofríe {el beef+onion+carrot+garlic+cumin} en un tercio {del oil} {time}. Licúa {el peanut}, sin tostar ni salar, con un poco {del water}."
-  simmer: "Agrega lo licuado, el resto del agua y {el salt}. Cocina {time} a fuego bajo, removiendo seguido, porque sube y se pega."
+  base: "Sofríe {el beef+onion+carrot+garlic+cumin} en un tercio {del oil} {time}. Tritura {el peanut}, {peanut=crudo} y sin sal, con un poco {del water}."
+  simmer: "Agrega esta pasta a la olla, junto con el resto del agua y {el salt}. Cocina {time} a fuego bajo, removiendo a menudo, porque la sopa tiende a subir y a pegarse."
   finish: "Corta dos tercios {del potato} en gajos y agrégalos con {el pasta+pea}. Cocina {time}, hasta que todo esté tierno."
-  straws: "Corta el resto en hilos y fríelos en el aceite restante hasta que estén crujientes. Repártelos sobre cada plato[ con {el parsley}]."
+  straws: "Corta el resto {del potato} en tiras muy finas y fríelas en el aceite restante hasta que estén crujientes. Repártelas sobre cada plato[ con {el parsley}]."
   tips: "Dora antes {el macaroni} en un poco de aceite, como en Cochabamba."
 pt:
   title: Sopa de amendoim boliviana

@@ -22,9 +22,9 @@ en:
   saute: "Fry {the pepper+pea+raisin} in the rest of {the butter} for {time}, and fork through {the rice}."
 es:
   title: Arroz a la griega brasileño
-  fry: "Pocha {el onion} {time} con la mitad {del butter} y rehoga ahí {el rice+carrot}."
+  fry: "Pocha {el onion} {time} con la mitad {del butter}. Añade {el rice+carrot} y rehoga todo junto."
   simmer: "Añade {el water+salt}, tapa y cuece {time} a fuego suave, hasta que se absorba el líquido. Deja reposar {time2}."
-  saute: "Saltea {el pepper+pea+raisin} {time} con el resto {del butter} y mezcla con {el rice} usando un tenedor."
+  saute: "Saltea {el pepper+pea+raisin} {time} con el resto {del butter} y mézclalo todo con {el rice}, con ayuda de un tenedor."
 pt:
   title: Arroz à grega
   fry: "Refogue {o onion} em metade {do butter} por {time} e junte {o rice+carrot}, mexendo."

@@ -25,10 +25,10 @@ en:
 es:
   title: Arroz carreteiro
   aka: [arroz carretero]
-  brown: "Dora {el meat+sausage} en {el oil} {time} a fuego fuerte, en una olla gruesa."
-  soften: "Sofríe {el onion+garlic+tomato} {time}, raspando el fondo, e incorpora {el rice}."
-  cook: "Añade {el water}, prueba y ajusta de {salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo. Deja reposar {time2}.[ Añade {el parsley}.]"
-  tips: "Son ideales las sobras de un asado, o {el carne-seca} tras una noche de remojo y un buen hervor."
+  brown: "En una olla de fondo grueso, dora {el meat+sausage} en {el oil} {time} a fuego fuerte."
+  soften: "Añade {el onion+garlic+tomato} y sofríe {time}, raspando el fondo de la olla. Incorpora {el rice}."
+  cook: "Añade {el water}, prueba y ajusta de {salt}. Tapa y cuece {time} a fuego suave, hasta que {el rice} esté tierno y jugoso. Déjalo reposar {time2}.[ Termina con {el parsley}.]"
+  tips: "Las sobras de un asado son ideales para este plato. También puedes usar {carne-seca}, tras una noche de remojo y un buen hervor."
 pt:
   title: Arroz carreteiro
   aka: [carreteiro gaúcho, carreteiro de churrasco, carreteiro de charque]
@@ -39,10 +39,10 @@ pt:
 fr:
   title: Arroz carreteiro
   aka: [riz du charretier]
-  brown: "Faites dorer {le meat+sausage} {time} dans {le oil} à feu vif, dans une cocotte."
+  brown: "Dans une cocotte, faites dorer {le meat+sausage} {time} dans {le oil}, à feu vif."
   soften: "Faites revenir {le onion+garlic+tomato} {time} en grattant les sucs, puis ajoutez {le rice}."
-  cook: "Versez {le water}, goûtez et rectifiez en {salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient moelleux. Laissez reposer {time2}.[ Ajoutez {le parsley}.]"
-  tips: "Les restes de grillades sont parfaits, tout comme {le carne-seca}, après une nuit de dessalage et une longue cuisson à l'eau."
+  cook: "Versez {le water}, goûtez et ajoutez {du salt} si nécessaire. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient moelleux. Laissez reposer {time2}.[ Ajoutez {le parsley}.]"
+  tips: "Ce plat est idéal pour finir des restes de grillades. Vous pouvez aussi utiliser {du carne-seca}, à faire dessaler une nuit puis cuire longuement à l'eau."
 de:
   title: Arroz carreteiro
   aka: [brasilianischer Fuhrmannsreis]

@@ -50,4 +50,4 @@ it:
   cook: "Mescolate {il milk+butter} con metà {del coconut} per {time} a fuoco medio-basso, finché il composto si stacca in blocco dal fondo."
   cool: "Stendete su un piatto unto, coprite e fate raffreddare {time}."
   roll: "Con le mani unte formate palline di {3 cm} e passatele nel resto {del coconut}."
-  tips: "Per tradizione si decorano con un {clove.sg}, da togliere prima di mangiarle."
+  tips: "Per tradizione ogni pallina si decora con un {clove.sg}, da togliere prima di mangiarla."

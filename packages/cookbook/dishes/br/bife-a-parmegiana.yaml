@@ -42,17 +42,17 @@ pt:
 fr:
   title: Steak à la parmegiana
   sauce: "Faites revenir {le garlic} dans une cuillerée {de oil}, ajoutez {le sauce} et une pincée {de salt} et laissez mijoter {time}."
-  coat: "Aplatissez {le meat} à {1 cm} et assaisonnez du reste {du salt}. Passez les tranches dans {le flour}, {le egg}, puis {le crumbs}."
-  fry: "Faites-les dorer en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Égouttez."
-  bake: "Rangez-les dans un plat sur un peu de sauce. Couvrez du reste, ajoutez {le cheese+oregano}, puis faites gratiner {time}."
+  coat: "Aplatissez {le meat} à {1 cm} d'épaisseur et {meat=assaisonnez-le} avec le reste {du salt}. Passez les tranches dans {le flour}, puis dans {le egg} et enfin dans {le crumbs}."
+  fry: "Faites dorer les tranches panées en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à ce qu'elles soient cuites à cœur. Égouttez-les."
+  bake: "Rangez-les dans un plat, sur un peu de sauce. Nappez-les du reste de sauce, ajoutez {le cheese+oregano}, puis faites gratiner {time}."
   serve: "Avec {du rice} et {du fries}."
 de:
   title: Bife à parmegiana
   aka: [brasilianisches überbackenes Schnitzel]
-  sauce: "{Den garlic} in einem Löffel {vom oil} andünsten, {den sauce} und eine Prise {vom salt} zugeben und {time} köcheln lassen."
-  coat: "{Den meat} {1 cm} dünn klopfen und mit dem Rest {vom salt} würzen. In {dem flour}, {dem egg} und {dem crumbs} wenden."
-  fry: "Portionsweise im Rest {vom oil} pro Seite {time} goldbraun und gar braten. Abtropfen lassen."
-  bake: "Auf etwas Sauce in eine Auflaufform legen. Mit der übrigen Sauce bedecken, {den cheese+oregano} daraufgeben und {time} überbacken."
+  sauce: "{Den garlic} in einem Löffel {oil} andünsten, {den sauce} und eine Prise {salt} zugeben und {time} köcheln lassen."
+  coat: "{Den meat} {1 cm} dünn klopfen und mit dem Rest {vom salt} würzen. Nacheinander in {flour}, {egg.sg} und {crumbs} wenden."
+  fry: "Das Fleisch portionsweise im Rest {vom oil} pro Seite {time} braten, bis es goldbraun und gar ist. Abtropfen lassen."
+  bake: "Etwas Sauce in einer Auflaufform verteilen und das Fleisch darauflegen. Mit der übrigen Sauce bedecken, {den cheese+oregano} daraufgeben und {time} überbacken."
   serve: "Mit {rice} und {fries}."
 it:
   title: Bife à parmegiana

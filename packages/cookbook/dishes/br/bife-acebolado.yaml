@@ -24,8 +24,8 @@ es:
   title: Bife acebolado
   aka: [bistec encebollado brasileño]
   season: "Seca {el steak} y {steak=frótalo} con {el garlic+salt+pepper}."
-  sear: "Calienta mucho {el oil} en una sartén gruesa. Dora la carne por tandas, sin moverla, {time} por lado. Reserva en un plato caliente."
-  onions: "Añade {el onion+butter+vinegar}, más un chorrito de agua. Remueve {time}, raspando el fondo, hasta que todo tome color. Agrega el jugo del plato y reparte sobre la carne."
+  sear: "Calienta bien {el oil} en una sartén de fondo grueso. Dora la carne por tandas, sin moverla, {time} por cada lado. Resérvala en un plato caliente."
+  onions: "Pon en la sartén {el onion+butter+vinegar} con un chorrito de agua. Remueve {time}, raspando el fondo, hasta que todo tome color. Agrega el jugo que haya soltado la carne y reparte {el onion} por encima de los bistecs."
   serve: "Con {rice}, {beans} y {fries}."
 pt:
   title: Bife acebolado

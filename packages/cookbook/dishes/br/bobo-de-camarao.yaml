@@ -27,9 +27,9 @@ es:
   title: Bobó de camarão
   aka: [bobó de camarón, bobó de gambas]
   blend: "Quita la fibra central {del cassava} y {cassava=tritúralo} con {el coconut} y un vaso de agua caliente hasta obtener un puré fino."
-  sear: "Saltea {el main} en {el oil} {time} a fuego fuerte y reserva. Sofríe {el onion+garlic+pepper+tomato} {time2}."
+  sear: "Saltea {el main} en {el oil} {time} a fuego fuerte y {main=resérvalo}. En la misma olla, sofríe {el onion+garlic+pepper+tomato} {time2}."
   finish: "Añade el puré y {el salt} y remueve hasta que hierva. Incorpora {el main} y termina la cocción a fuego suave.[ Añade {el cilantro}.]"
-  tips: "Espesa al reposar: aligéralo con agua caliente."
+  tips: "El bobó espesa al reposar; si hace falta, aligéralo con agua caliente."
   serve: "Con {rice}."
 pt:
   title: Bobó de camarão

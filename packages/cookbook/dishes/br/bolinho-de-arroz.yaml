@@ -22,8 +22,8 @@ en:
 es:
   title: Buñuelos de arroz brasileños
   aka: [bolitas de arroz fritas]
-  mix: "Aplasta un poco {el rice} con {el egg}. Añade {el flour+salt+cheese+parsley+powder}, hasta que la mezcla se sostenga en la cuchara."
-  fry: "Forma porciones con dos cucharas y fríelas por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  mix: "Aplasta un poco {el rice} con {el egg}. Añade {el flour+salt+cheese+parsley+powder} y mezcla hasta obtener una masa que mantenga la forma en la cuchara."
+  fry: "Forma los buñuelos con dos cucharas y fríelos por tandas {time}, hasta que estén dorados por fuera y calientes por dentro. Escúrrelos sobre papel de cocina."
   tips: "Fríe uno de prueba: si se deshace, añade otra cucharada de {flour}."
 pt:
   title: Bolinho de arroz

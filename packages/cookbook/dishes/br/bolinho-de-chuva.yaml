@@ -46,12 +46,12 @@ de:
   aka: [brasilianische Regenkrapfen]
   batter: "{Den egg+milk+salt} mit der Hälfte {vom sugar} verquirlen. {Den flour+powder} einrühren, bis der Teig schwer vom Löffel fällt."
   fry: "Mit einem Teelöffel Teig abstechen und die Bällchen portionsweise {time} unter Wenden frittieren, bis sie goldbraun und innen gar sind."
-  roll: "Abtropfen lassen und noch warm im Rest {vom sugar} mit {dem cinnamon} wälzen."
-  tips: "Die Bällchen klein halten und nicht zu heiß backen, sonst bleiben sie innen roh."
+  roll: "Den Rest {vom sugar} mit {dem cinnamon} mischen. Die Bällchen abtropfen lassen und noch warm darin wälzen."
+  tips: "Die Bällchen nicht zu groß abstechen und nicht zu heiß ausbacken, sonst bleiben sie innen roh."
 it:
   title: Bolinhos de chuva
   aka: [frittelle dolci brasiliane]
   batter: "Sbattete {il egg+milk+salt} con metà {del sugar}. Unite {il flour+powder}: la pastella deve cadere lenta dal cucchiaio."
-  fry: "Friggetela a piccole cucchiaiate, in più riprese, per {time}, finché le frittelle sono dorate e cotte dentro."
-  roll: "Scolatele e passatele calde nel resto {del sugar} con {il cinnamon}."
-  tips: "Fatele piccole e a fuoco moderato, o restano crude dentro."
+  fry: "Friggete la pastella a piccole cucchiaiate, in più riprese, per {time}, finché le frittelle sono dorate e cotte all'interno."
+  roll: "Scolatele e passatele ancora calde nel resto {del sugar} mescolato con {il cinnamon}."
+  tips: "Fate delle frittelle piccole e friggetele a fuoco moderato, altrimenti resteranno crude all'interno."

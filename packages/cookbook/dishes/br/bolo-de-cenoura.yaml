@@ -45,10 +45,10 @@ pt:
 fr:
   title: Gâteau à la carotte brésilien
   blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."
-  mix: "Versez dans un saladier, incorporez {le flour} sans trop travailler la pâte, puis {le powder}."
-  bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
+  mix: "Versez-la dans un saladier et incorporez {le flour} sans trop travailler la pâte, puis ajoutez {le powder}."
+  bake: "Versez la pâte dans un moule graissé de {pan 20x30} et enfournez pour {time} : la lame d'un couteau doit ressortir sèche."
   top: "Laissez tiédir {time}.[ Faites fondre {le chocolate+cream} à feu très doux et nappez-en le gâteau.]"
-  tips: "Pesez {le carrot} : un excès fait retomber le gâteau."
+  tips: "Pesez bien {le carrot} : si vous en mettez trop, le gâteau retombera."
 de:
   title: Brasilianischer Karottenkuchen
   aka: [brasilianischer Möhrenkuchen]

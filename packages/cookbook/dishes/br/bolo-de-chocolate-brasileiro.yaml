@@ -47,13 +47,13 @@ de:
   title: Brasilianischer Schokoladenkuchen
   aka: [Brigadeiro-Kuchen]
   mix: "{Den egg+sugar+oil} mit drei Vierteln {vom cocoa} verquirlen. Abwechselnd {den flour} und {den water} einrühren, zuletzt {den powder}."
-  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis ein Holzstäbchen sauber bleibt."
+  bake: "Den Teig in eine gefettete Form ({pan 20x30}) füllen und {time} backen, bis an einem Holzstäbchen nichts mehr kleben bleibt."
   top: "{Den condensed+butter} mit dem Rest {vom cocoa} bei kleiner Hitze {time} dickflüssig rühren. Auf den warmen Kuchen streichen[, mit {dem sprinkles} bestreuen] und {time2} anziehen lassen."
-  tips: "Den Kuchen vorher mit einer Gabel einstechen, damit etwas Guss einzieht."
+  tips: "Den Kuchen vor dem Bestreichen mehrmals mit einer Gabel einstechen, damit etwas Guss einzieht."
 it:
   title: Torta al cioccolato brasiliana
   aka: [torta brigadeiro]
-  mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour} alternando con {il water}, e infine {il powder}."
-  bake: "Infornate per {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
+  mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour}, {flour=alternandolo} con {il water}, e infine {il powder}."
+  bake: "Versate l'impasto in una teglia unta da {pan 20x30} e infornate per {time}, finché uno stecchino infilato al centro esce asciutto."
   top: "Mescolate {il condensed+butter} con il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmatela sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
   tips: "Bucherellate prima la torta, perché assorba un po' di glassa."

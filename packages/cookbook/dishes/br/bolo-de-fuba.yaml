@@ -26,8 +26,8 @@ es:
   title: Bolo de fubá
   aka: [bizcocho de harina de maíz brasileño]
   blend: "Tritura {el egg+sugar+milk+oil+cornmeal+salt} {time}, hasta que no queden grumos."
-  mix: "Pasa a un bol, mezcla con {el flour} y añade {el powder+aniseed}. La masa queda líquida."
-  bake: "Hornea {time} en un molde de corona de {pan 24} bien engrasado, hasta que se dore y un palillo salga limpio."
+  mix: "Pasa la mezcla a un bol, incorpora {el flour} y añade {el powder+aniseed}. La masa quedará bastante líquida."
+  bake: "Viértela en un molde de corona de {pan 24} bien engrasado y hornéala {time}, hasta que se dore y, al pincharla, el palillo salga limpio."
   tips: "Reparte cubitos de {guava-paste} enharinados sobre la masa antes de hornear."
 pt:
   title: Bolo de fubá
@@ -39,10 +39,10 @@ pt:
 fr:
   title: Bolo de fubá
   aka: [gâteau brésilien à la farine de maïs]
-  blend: "Mixez {le egg+sugar+milk+oil+cornmeal+salt} {time}, jusqu'à ce que tout soit lisse."
-  mix: "Versez dans un saladier, incorporez {le flour}, puis {le powder+aniseed}. La pâte est liquide."
-  bake: "Enfournez {time} dans un moule à couronne de {pan 24} bien graissé : une lame doit ressortir sèche."
-  tips: "Parsemez la pâte de dés {de guava-paste} farinés avant d'enfourner."
+  blend: "Mixez {le egg+sugar+milk+oil+cornmeal+salt} pendant {time}, jusqu'à obtenir une préparation lisse."
+  mix: "Versez-la dans un saladier et incorporez {le flour}, puis {le powder+aniseed}. Il est normal que la pâte soit liquide."
+  bake: "Versez la pâte dans un moule à couronne de {pan 24} bien graissé et enfournez pour {time} : la lame d'un couteau doit ressortir sèche."
+  tips: "Avant d'enfourner, parsemez le gâteau de dés {de guava-paste} légèrement farinés."
 de:
   title: Bolo de fubá
   aka: [brasilianischer Maismehlkuchen]

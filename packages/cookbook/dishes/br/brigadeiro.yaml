@@ -35,10 +35,10 @@ pt:
 fr:
   title: Brigadeiros
   aka: [truffes brésiliennes]
-  cook: "Faites cuire {le milk+cocoa+butter} environ {time} à feu moyen-doux dans une casserole épaisse, en remuant sans cesse, jusqu'à ce que la masse se détache d'un bloc."
-  cool: "Étalez sur une assiette graissée, filmez au contact et laissez refroidir {time}."
+  cook: "Faites cuire {le milk+cocoa+butter} environ {time} à feu moyen-doux dans une casserole à fond épais, en remuant sans cesse, jusqu'à ce que la préparation se détache du fond d'un seul bloc."
+  cool: "Étalez-la sur une assiette graissée, filmez au contact et laissez refroidir {time}."
   roll: "Les mains graissées, formez des boules de {3 cm}[, roulez-les dans {le sprinkles}] et posez-les dans des caissettes."
-  tips: "Pour une version à la cuillère, arrêtez dès que la spatule laisse un sillon."
+  tips: "Pour une version à déguster à la cuillère, arrêtez la cuisson dès que la spatule laisse un sillon."
 de:
   title: Brigadeiros
   aka: [brasilianische Schokokugeln, brasilianische Pralinen]

@@ -17,9 +17,9 @@ en:
   tips: "Crushing the peel too hard makes the drink bitter."
 es:
   title: "Caipiriña"
-  muddle: "Retira el centro blanco {del lime}. Reparte en vasos bajos con {el sugar} y presiona con una mano de mortero, lo justo para sacar el jugo."
-  stir: "Llena con {ice}, vierte {el cachaca} y mezcla bien."
-  tips: "Si machacas demasiado la cáscara, amarga."
+  muddle: "Retira la parte blanca del centro {del lime}. Reparte los gajos en vasos bajos con {el sugar} y presiónalos con una mano de mortero, lo justo para que suelten el zumo."
+  stir: "Llena los vasos de {ice}, vierte {el cachaca} y mezcla bien."
+  tips: "No machaques demasiado la cáscara, o el cóctel quedará amargo."
 pt:
   title: "Caipirinha"
   aka: [caipirinha de limão, caipiroska]
@@ -39,6 +39,6 @@ de:
   tips: "Zu stark gequetschte Schale macht den Drink bitter."
 it:
   title: "Caipirinha"
-  muddle: "Eliminate la parte bianca centrale {del lime}. Distribuite i pezzi nei bicchieri con {il sugar} e pestate quanto basta a estrarre il succo."
-  stir: "Riempite di {ice}, versate {il cachaca} e mescolate bene."
+  muddle: "Eliminate la parte bianca centrale {del lime}. Distribuite gli spicchi nei bicchieri con {il sugar} e pestateli quanto basta per estrarne il succo."
+  stir: "Riempite i bicchieri di {ice}, versate {il cachaca} e mescolate bene."
   tips: "Se pestate troppo la buccia, il cocktail diventa amaro."

@@ -22,8 +22,8 @@ en:
 es:
   title: "Caldinho de feijão"
   fry: "Calienta {el oil}[, dora {el bacon} y {bacon=retíralo}]. Sofríe {el onion+garlic} hasta que tomen color."
-  simmer: "Tritura {el beans+stock}, vierte en la olla y cuece {time}. Ajusta de {salt} y sirve en tazas[ con {el bacon+green}]."
-  tips: "Cuélalo para que quede tan fino como en los bares."
+  simmer: "Tritura {el beans} con {el stock}, vierte la mezcla en la olla y cuece {time}. Ajusta de {salt} y sirve el caldinho en tazas[ con {el bacon+green}]."
+  tips: "Cuélalo para que quede tan fino como el de los bares de Brasil."
 pt:
   title: "Caldinho de feijão"
   fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."

@@ -47,6 +47,6 @@ de:
 it:
   title: Cocada brasiliana
   syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e fate bollire per {time} senza mescolare, finché lo sciroppo fa il filo."
-  cook: "Unite {il coconut} e mescolate {time} a fuoco medio, finché si vede il fondo e i bordi sbiancano."
+  cook: "Unite {il coconut} e mescolate per {time} a fuoco medio, finché si vede il fondo della pentola e il composto diventa bianco ai bordi."
   set: "Fuori dal fuoco sbattete un minuto, finché il composto diventa opaco. Mettetelo a cucchiaiate su una teglia unta con {il oil} e fate indurire {time}."
-  tips: "Lo sciroppo scotta e indurisce in fretta: tenete pronti teglia e due cucchiai."
+  tips: "Lo sciroppo scotta e indurisce in fretta: tenete a portata di mano la teglia e due cucchiai."

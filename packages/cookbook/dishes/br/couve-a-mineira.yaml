@@ -33,9 +33,9 @@ pt:
 fr:
   title: Chou sauté à la brésilienne
   shred: "Ôtez les grosses côtes {du greens}. Empilez les feuilles, roulez-les serré et taillez-les en très fins rubans."
-  fry: "Faites blondir {le garlic} {time} dans {le oil}, dans une grande poêle."
+  fry: "Dans une grande poêle, faites blondir {le garlic} {time} dans {le oil}."
   toss: "Ajoutez {le greens} et faites sauter {time} à feu vif, juste pour assouplir les feuilles. Ajoutez {le salt} hors du feu."
-  tips: "Séchez bien les feuilles, pour qu'elles sautent sans rendre d'eau."
+  tips: "Séchez bien les feuilles pour qu'elles ne rendent pas d'eau à la cuisson."
 de:
   title: Brasilianischer Knoblauchkohl
   shred: "{Den greens} von den dicken Stielen befreien. Die Blätter stapeln, fest aufrollen und in feinste Streifen schneiden."

@@ -39,11 +39,11 @@ es:
   title: Coxinhas de pollo
   aka: [croquetas de pollo brasileñas]
   poach: "Cuece {el chicken} en {el stock} {time} con tapa, hasta que la carne no esté rosada por dentro. Desmenúzala y guarda el líquido."
-  filling: "Sofríe {el onion} en la mitad {del butter}. Añade la carne con {el salt+cheese+parsley}, humedece con un poco del líquido y deja enfriar."
-  dough: "Hierve el líquido de cocción que queda con el resto {del butter}. Echa {el flour} de golpe y remueve {time} a fuego suave, hasta que la masa se despegue. Deja templar {time2} y amasa."
-  shape: "Aplana porciones del tamaño de una nuez grande, rellénalas y ciérralas en forma de gota. Pásalas por {el egg} y por {el crumbs}."
-  fry: "Fríelas por tandas {time}, hasta que estén bien doradas, y escúrrelas sobre papel de cocina."
-  tips: "Sella bien las grietas o se abrirán al freír."
+  filling: "Sofríe {el onion} en la mitad {del butter}. Añade la carne con {el salt+cheese+parsley}, humedece el relleno con un poco del líquido de cocción y déjalo enfriar."
+  dough: "Hierve el líquido de cocción que queda con el resto {del butter}. Echa {el flour} de golpe y remueve {time} a fuego suave, hasta que la masa se despegue de la olla. Deja templar la masa {time2} y amásala."
+  shape: "Toma porciones de masa del tamaño de una nuez grande, aplánalas, rellénalas y ciérralas en forma de gota. Pásalas por {el egg} y por {el crumbs}."
+  fry: "Fríe las coxinhas por tandas {time}, hasta que estén bien doradas, y escúrrelas sobre papel de cocina."
+  tips: "Sella bien cualquier grieta, o las coxinhas se abrirán al freírlas."
 pt:
   title: Coxinha de frango
   aka: [coxinha de galinha, coxinha com catupiry]

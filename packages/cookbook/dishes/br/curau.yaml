@@ -44,8 +44,8 @@ de:
   aka: [brasilianischer Maispudding]
   blend: "{Den corn} mit {dem milk} sehr fein pürieren und kräftig durch ein Sieb in einen Topf drücken."
   cook: "{Den sugar+salt+butter} zugeben und bei mäßiger Hitze {time} rühren, bis die Masse dick ist und nicht mehr roh schmeckt."
-  pour: "In Schälchen füllen[ und mit {dem cinnamon} bestäuben]. Warm essen oder kalt fest werden lassen."
-  tips: "Sehr süße Körner und Dosenware binden kaum: Dann zwei Löffel {cornstarch} kalt anrühren und zugeben."
+  pour: "Die Creme in Schälchen füllen[ und mit {dem cinnamon} bestäuben]. Warm servieren oder im Kühlschrank fest werden lassen."
+  tips: "Sehr süße Maissorten und Dosenware binden kaum. In diesem Fall zwei Löffel {cornstarch} kalt anrühren und zugeben."
 it:
   title: Curau
   aka: [budino di mais brasiliano]

@@ -34,9 +34,9 @@ pt:
 fr:
   title: Cuscuz nordestino
   aka: [couscous de maïs brésilien]
-  wet: "Mélangez {le corn+salt} avec {le water} pour obtenir un sable humide. Laissez gonfler {time}."
-  steam: "Versez sans tasser dans un couscoussier, ou dans une passoire garnie d'un linge au-dessus d'une casserole d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que ce soit moelleux."
-  finish: "Démoulez et ajoutez {le butter} aussitôt."
+  wet: "Mélangez {le corn+salt} avec {le water}, jusqu'à obtenir une texture de sable humide. Laissez gonfler {time}."
+  steam: "Versez la préparation, sans la tasser, dans un couscoussier ou dans une passoire garnie d'un linge et posée sur une casserole d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que le cuscuz soit moelleux."
+  finish: "Démoulez le cuscuz et ajoutez aussitôt {le butter}."
   serve: "Le matin, avec {du egg} ou {du coalho-cheese} à la poêle."
 de:
   title: Cuscuz nordestino

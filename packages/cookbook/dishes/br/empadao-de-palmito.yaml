@@ -60,9 +60,9 @@ de:
 it:
   title: Empadão de palmito
   aka: [torta salata ai cuori di palma]
-  dough: "Sabbiate {il butter} con {il flour} e due terzi {del salt}. Sbattete {il egg}, tenetene un cucchiaio per spennellare e legate l'impasto con il resto, senza lavorarlo. Tenete in frigorifero {time2}."
+  dough: "Sabbiate {il butter} con {il flour} e due terzi {del salt}. Sbattete {il egg}, tenetene da parte un cucchiaio per spennellare e usate il resto per legare l'impasto, senza lavorarlo troppo. Fatelo riposare in frigorifero per {time2}."
   fry: "Fate appassire {il onion+tomato} {nel oil} e unite {il filling+olive}. Stemperate {il starch} {nel milk}, versate sul ripieno e fate addensare. Unite il resto {del salt} e fate raffreddare."
-  line: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto e farcite. Stendete il resto tra due pellicole, coprite, sigillate e spennellate."
+  line: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto e versatevi il ripieno. Stendete l'impasto rimasto tra due fogli di pellicola e usatelo per coprire la torta. Sigillate i bordi e spennellate con l'uovo tenuto da parte."
   bake: "Infornate per {time}, finché l'empadão è ben dorato. Aspettate {time2} prima di sformare."
   tips: "L'impasto è friabile: chiudete le crepe con le dita."
 variants:

@@ -53,8 +53,8 @@ de:
 it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]
-  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} con metà {del salt} e fate restringere fino a completa cottura."
-  mash: "Schiacciate {il root} ancora {root=caldo}, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
+  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} con metà {del salt} e proseguite finché il ripieno è ben cotto e il sugo si è ristretto."
+  mash: "Schiacciate {il root} ancora {root=caldo}, togliendo le fibre dure. Incorporate {il butter}, {il milk} e il resto {del salt}."
   bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo sotto il purè rimasto.[ Cospargete con {il cheese}.] Infornate per {time}, fino a doratura."
   tips: "Tenete il purè morbido, perché in forno si rassoda."
 variants:

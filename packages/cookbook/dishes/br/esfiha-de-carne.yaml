@@ -26,8 +26,8 @@ en:
 es:
   title: "Esfihas de carne"
   aka: [fatay, empanadas árabes]
-  knead: "Amasa {el flour+yeast+sugar+water+oil} con la mitad {del salt} {time}."
-  fill: "Mezcla {el meat+onion+tomato+lime+spice} con el resto {del salt} y escurre. Aplana bolitas de masa en discos de {10 cm} con borde y cubre con una capa fina de relleno."
+  knead: "Amasa durante {time} {el flour+yeast+sugar+water+oil} con la mitad {del salt}."
+  fill: "Mezcla {el meat+onion+tomato+lime+spice} con el resto {del salt} y escurre este relleno. Divide la masa en bolitas y aplánalas en discos de {10 cm}, con el borde algo más grueso. Cúbrelos con una capa fina de relleno."
   bake: "Hornea {time}, hasta que el borde se dore y la carne esté bien cocida."
   tips: "Exprime bien el relleno para que no moje la base."
 pt:

@@ -38,9 +38,9 @@ pt:
 fr:
   title: Farofa brésilienne
   aka: [farine de manioc grillée]
-  fry: "Faites fondre {le butter} à feu moyen dans une grande poêle[ et faites rissoler {le bacon}]. Ajoutez {le onion+garlic} et laissez dorer.[ Versez {le egg} et brouillez jusqu'à ce que tout soit pris.]"
-  toast: "Baissez le feu, versez {le flour} en pluie et remuez {time}, jusqu'à obtenir un sable croustillant qui sent le grillé."
-  finish: "Ajoutez {le salt+parsley} et transvasez aussitôt, pour que rien ne brûle."
+  fry: "Faites fondre {le butter} à feu moyen dans une grande poêle[ et faites-y rissoler {le bacon}]. Ajoutez {le onion+garlic} et laissez dorer.[ Versez {le egg} et remuez jusqu'à ce {egg=qu'il soit} {egg|pris|prise|pris|prises}.]"
+  toast: "Baissez le feu, versez {le flour} en pluie et remuez {time}, jusqu'à ce que la farofa soit sableuse, croustillante et sente bon le grillé."
+  finish: "Ajoutez {le salt+parsley}, puis versez aussitôt la farofa dans un plat pour qu'elle ne brûle pas."
   serve: "Sur {du rice} et {du beans}."
 de:
   title: Brasilianische Farofa

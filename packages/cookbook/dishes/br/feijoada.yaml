@@ -54,9 +54,9 @@ fr:
   steep: "Faites tremper {le beans}[ et {le cured}, séparément,] {time} au réfrigérateur dans beaucoup d'eau froide[, en changeant trois fois l'eau {du cured}]. Égouttez."
   boil: "Mettez {le beans+cured+ribs+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, écumez, puis laissez mijoter {time2} à demi couvert."
   meats: "Ajoutez {le sausage} et laissez mijoter encore {time}, jusqu'à ce que tout soit tendre. Rajoutez de l'eau chaude dès que le liquide ne couvre plus les ingrédients."
-  fry: "Faites rissoler {le bacon} {time}. Ajoutez {le onion+garlic} et laissez dorer {time2}."
-  finish: "Écrasez une louche de haricots dans la poêle et reversez le tout dans le faitout. Laissez épaissir {time} à découvert, et rectifiez seulement alors en {salt}."
-  tips: "Elle est encore meilleure le lendemain."
+  fry: "Dans une poêle, faites rissoler {le bacon} {time}. Ajoutez {le onion+garlic}, puis laissez dorer {time2}."
+  finish: "Écrasez une louche de haricots dans la poêle et reversez le tout dans le faitout. Laissez épaissir {time} à découvert. Goûtez à ce moment-là seulement, et ajoutez {du salt} si nécessaire."
+  tips: "La feijoada est encore meilleure le lendemain."
   serve: "Avec {du rice}, {du collard-greens} en lanières, {du farofa} et des tranches {de orange.sg}."
 de:
   title: Brasilianische Feijoada
@@ -110,7 +110,7 @@ variants:
       quick: "Junte {o sausage}, deixe dourar e acrescente {o beans+bay+water}. Cozinhe por {time}, amassando parte do feijão para engrossar o caldo, e acerte {o salt}."
     fr:
       title: Feijoada express
-      quick: "Ajoutez {le sausage}, laissez colorer, puis ajoutez {le beans+bay+water}. Laissez mijoter {time} en écrasant une partie des haricots pour lier, et rectifiez en {salt}."
+      quick: "Ajoutez {le sausage} et {sausage=laissez-le} colorer, puis ajoutez {le beans+bay+water}. Laissez mijoter {time} en écrasant une partie des haricots pour lier la sauce. Goûtez et ajoutez {du salt} si nécessaire."
     de:
       title: Schnelle Feijoada
       quick: "{Den sausage} kurz mitbraten, dann {den beans+bay+water} zugeben. {time} köcheln lassen, einen Teil der Bohnen zum Binden zerdrücken und mit {salt} abschmecken."

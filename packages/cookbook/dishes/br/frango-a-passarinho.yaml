@@ -43,7 +43,7 @@ de:
   marinate: "{Den chicken} mit {dem lime+salt} sowie der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."
   fry: "Portionsweise etwa {time} frittieren, bis das Fleisch goldbraun und am Knochen durchgegart ist. Abtropfen lassen."
   top: "Den Rest {vom garlic} separat in einem Löffel Öl goldgelb braten und[ mit {dem parsley}] darüberstreuen."
-  tips: "Die Stücke klein und gleich groß schneiden, dann sind sie gar, sobald sie braun sind."
+  tips: "Das Fleisch in kleine, gleich große Stücke teilen, dann ist es gar, sobald es braun ist."
 it:
   title: "Pollo fritto all'aglio brasiliano"
   marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."

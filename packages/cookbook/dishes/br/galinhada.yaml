@@ -27,9 +27,9 @@ es:
   title: Galinhada
   aka: [arroz con pollo brasileño]
   brown: "Sazona {el chicken} con {el salt} y {chicken=dóralo} bien en {el oil} {time} a fuego medio-alto."
-  braise: "Sofríe {el onion+garlic+turmeric+tomato} {time}. Añade un cuarto {del water}, raspa el fondo, tapa y cuece {time2}."
-  rice: "Agrega {el rice+corn}, más el resto {del water}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y la carne bien hecha. Deja reposar {time2}.[ Termina con {el parsley}.]"
-  tips: "El sabor sale del tostado que queda en el fondo de la olla."
+  braise: "Agrega {el onion+garlic+turmeric+tomato} y sofríe {time}. Vierte una cuarta parte {del water}, raspa el fondo de la olla, tapa y cuece {time2}."
+  rice: "Agrega {el rice+corn} junto con el resto {del water}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y la carne, bien hecha. Deja reposar {time2}.[ Termina con {el parsley}.]"
+  tips: "Raspa bien el fondo de la olla: los jugos tostados son los que dan sabor al plato."
 pt:
   title: Galinhada
   aka: [arroz com galinha, galinhada caipira]
@@ -55,6 +55,6 @@ it:
   title: Galinhada
   aka: [riso con pollo brasiliano]
   brown: "Condite {il chicken} con {il salt} e {chicken=rosolatelo} bene {nel oil} per {time} a fuoco medio-alto."
-  braise: "Fate insaporire {il onion+garlic+turmeric+tomato} per {time}. Versate un quarto {del water}, staccate il fondo, coprite e cuocete {time2}."
-  rice: "Unite {il rice+corn}, più il resto {del water}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e la carne ben cotta. Fate riposare {time2}.[ Completate con {il parsley}.]"
+  braise: "Unite {il onion+garlic+turmeric+tomato} e fate insaporire per {time}. Versate un quarto {del water}, raschiate il fondo con un cucchiaio di legno, coprite e cuocete per {time2}."
+  rice: "Unite {il rice+corn} e versate il resto {del water}. Coprite e cuocete per {time} a fuoco basso, finché il riso è tenero e la carne ben cotta. Fate riposare per {time2}.[ Completate con {il parsley}.]"
   tips: "Il sapore viene dalla crosticina sul fondo della pentola."

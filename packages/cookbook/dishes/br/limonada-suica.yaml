@@ -35,4 +35,4 @@ de:
 it:
   title: Limonata brasiliana
   trim: "Tagliate {il lime} in quarti, con la buccia. Eliminate le estremità e il cuore bianco, che sono amari."
-  blend: "Frullate i quarti solo per pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando la limonata diventa amara."
+  blend: "Frullate {il lime} con {il water+sugar} solo per pochi secondi, poi filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: se riposa, la limonata diventa amara."

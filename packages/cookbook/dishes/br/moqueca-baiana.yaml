@@ -43,9 +43,9 @@ pt:
 fr:
   title: Moqueca de poisson
   aka: [ragoût de poisson brésilien, moqueca de Bahia]
-  season: "Frottez {le fish} avec {le garlic+salt} ainsi que le jus {du lime}. Laissez mariner {time}."
-  layer: "Versez la moitié {du oil} dans une cocotte et étalez la moitié des légumes : {onion+pepper+tomato}. Posez {le fish} dessus et couvrez du reste des légumes."
-  simmer: "Versez {le coconut}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Secouez la cocotte sans remuer, pour garder les morceaux entiers."
+  season: "Frottez {le fish} avec {le garlic+salt}, puis {fish=arrosez-le} du jus {du lime}. Laissez mariner {time}."
+  layer: "Versez la moitié {du oil} dans une cocotte et étalez-y la moitié {du onion+pepper+tomato}. Posez {le fish} dessus et couvrez avec le reste des légumes."
+  simmer: "Versez {le coconut}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Secouez la cocotte au lieu de remuer, pour garder les morceaux entiers."
   finish: "Ajoutez le reste {du oil} et laissez frémir {time}.[ Parsemez {de cilantro}.]"
   serve: "Avec {du rice} et {du farofa}."
 de:

@@ -43,4 +43,4 @@ it:
   aka: [mousse di maracujá]
   juice: "Prelevate la polpa {del fruit} e tenetene da parte due cucchiaiate. Frullate il resto un istante, per staccare i semi, e filtrate."
   blend: "Frullate {il condensed+cream} con il succo per {time}, finché il composto è denso e arioso. Dividete in coppette e decorate con la polpa rimasta."
-  tips: "È l'acidità a farla rassodare: non diluite il succo."
+  tips: "È l'acidità della frutta a far rassodare la mousse: non diluite il succo."

@@ -33,16 +33,16 @@ pt:
   tips: "Use espigas de grãos bem formados: se estiverem muito aguados, a massa não firma."
 fr:
   title: "Pamonha"
-  blend: "Épluchez {le corn} et ébouillantez les enveloppes les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt} en une pâte épaisse."
-  wrap: "Roulez une enveloppe en forme de gobelet, repliez la base et remplissez-la. Fermez-la avec une autre et ficelez."
-  boil: "Cuisez {time} à l'eau bouillante, jusqu'à ce que les paquets soient fermes et jaunes. Égouttez-les et laissez-les tiédir avant de les ouvrir."
-  tips: "Prenez des épis mûrs et farineux : trop juteux, ils ne prennent pas."
+  blend: "Épluchez {le corn} et ébouillantez les feuilles les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt}, jusqu'à obtenir une pâte épaisse."
+  wrap: "Roulez une feuille en forme de gobelet, repliez-en la base et remplissez-la de pâte. Fermez ce paquet avec une autre feuille et ficelez-le. Continuez jusqu'à épuisement de la pâte."
+  boil: "Faites cuire les paquets {time} à l'eau bouillante, jusqu'à ce qu'ils soient fermes et jaunes. Égouttez-les et laissez-les tiédir avant de les ouvrir."
+  tips: "Choisissez des épis mûrs et farineux : s'ils sont trop juteux, la pâte ne prendra pas."
 de:
   title: "Pamonha"
-  blend: "{Den corn} schälen und die breitesten Blätter überbrühen. Die Körner abschneiden und mit {dem milk+sugar+butter+salt} dick pürieren."
-  wrap: "Ein Blatt zum Becher rollen, unten umknicken und mit dem Püree füllen. Mit einem weiteren Blatt schließen und fest binden."
+  blend: "{Den corn} schälen und die breitesten Blätter überbrühen. Die Körner abschneiden und mit {dem milk+sugar+butter+salt} zu einer dicken Masse pürieren."
+  wrap: "Jeweils ein Blatt zu einem Becher rollen, unten umknicken und mit dem Püree füllen. Mit einem zweiten Blatt verschließen und fest zubinden."
   boil: "In kochendem Wasser {time} garen, bis die Päckchen fest und gelb sind. Abtropfen und vor dem Öffnen etwas abkühlen lassen."
-  tips: "Reife, mehlige Kolben nehmen, sehr saftige binden nicht."
+  tips: "Reife Kolben mit mehligen Körnern nehmen. Sind die Körner sehr saftig, wird die Masse nicht fest."
 it:
   title: "Pamonha"
   blend: "Sfogliate {il corn} e sbollentate le foglie più larghe. Staccate i chicchi e frullateli con {il milk+sugar+butter+salt} fino a ottenere un composto denso."

@@ -28,7 +28,7 @@ es:
   aka: [panquecas de carne]
   batter: "Tritura {el milk+egg+flour} con un tercio {del oil+salt}."
   filling: "Dora {el meat} en una cucharada {del oil}. Añade {el onion+garlic}, el resto {del salt} y un cuarto {del sauce}, y cuece hasta que el relleno esté espeso y bien hecho."
-  fry: "Engrasa una sartén de {20 cm} y extiende un cucharón pequeño de masa. Cocina un minuto por lado a fuego medio y repite."
+  fry: "Engrasa una sartén de {20 cm} y extiende en ella un cucharón pequeño de masa. Cocina el panqueque a fuego medio, un minuto por cada lado, y repite la operación hasta terminar la masa."
   bake: "Rellena los panqueques, enróllalos y colócalos en una fuente de horno. Cúbrelos con el resto {del sauce}[ y {el cheese}] y hornea {time}."
   serve: "Con {rice}."
 pt:

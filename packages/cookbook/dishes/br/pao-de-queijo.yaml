@@ -50,7 +50,7 @@ de:
 it:
   title: Pão de queijo
   aka: [panini al formaggio brasiliani, pane al formaggio brasiliano]
-  scald: "Portate a bollore {il milk+oil+salt}, versate {sul starch} e mescolate fino ad avere grumi umidi. Fate intiepidire {time2}."
+  scald: "Portate a bollore {il milk+oil+salt}, versate il liquido {sul starch} e mescolate fino a ottenere un composto umido e grumoso. Fate intiepidire per {time2}."
   knead: "Sbattete {il egg} e {egg=incorporatelo} poco alla volta, quanto basta per ottenere un impasto morbido e un po' appiccicoso. Unite {il cheese}."
-  bake: "Con le mani unte formate palline di {4 cm} e distanziatele su una teglia. Infornate per {time}, finché sono gonfie e punteggiate d'oro."
+  bake: "Con le mani unte formate delle palline di {4 cm} e disponetele ben distanziate su una teglia. Infornatele per {time}, finché sono gonfie e leggermente dorate."
   tips: "Congelate le palline crude e infornatele senza scongelarle, cuocendole qualche minuto in più."

@@ -46,7 +46,7 @@ de:
   title: Pastel de feira
   aka: [brasilianische Teigtaschen]
   dough: "{Den flour+salt+fat+spirit+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
-  shape: "Den Teig {1 mm} dünn ausrollen und in Quadrate von {15 cm} schneiden. {Den cheese+oregano} auf eine Hälfte geben, die Ränder anfeuchten, zuklappen und mit einer Gabel festdrücken."
+  shape: "Den Teig {1 mm} dünn ausrollen und in Quadrate von {15 cm} schneiden. {Den cheese+oregano} jeweils auf eine Hälfte geben und die Ränder anfeuchten. Den Teig zusammenklappen und die Ränder mit einer Gabel festdrücken."
   fry: "Die Taschen einzeln {time} frittieren und mit heißem Öl begießen, bis sie goldgelb sind und Blasen werfen. Aufrecht abtropfen lassen."
   tips: "Jede Füllung passt, wenn sie gegart, trocken und kalt ist."
 it:

@@ -52,4 +52,4 @@ it:
   thicken: "Stemperate {il starch} in due terzi {del milk}, unite {il condensed+yolk} e fate addensare per {time} a fuoco medio, mescolando. Fate intiepidire {time2}."
   layer: "Bagnate appena {il biscuit} nel resto {del milk} e {biscuit=alternatelo} a strati con la crema in una pirofila da {pan 20x20}, finendo con la crema."
   top: "Scaldate {il cream}, {cream=versatelo} {sul chocolate} e mescolate finché la glassa è lucida. Stendetela in superficie."
-  tips: "Si taglia meglio dopo una notte in frigorifero."
+  tips: "Il dolce si taglia meglio dopo una notte in frigorifero."

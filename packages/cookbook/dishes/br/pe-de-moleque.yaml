@@ -22,7 +22,7 @@ es:
   title: "Pé de moleque"
   aka: [palanqueta, crocante de maní]
   melt: "Engrasa una bandeja con {el oil}. Hierve {el sugar+water} sin remover hasta que el almíbar tome un tono ámbar."
-  spread: "Fuera del fuego, añade {el peanut+soda} y extiende con un grosor de {1 cm}. Corta antes de que se enfríe y deja endurecer {time2}."
+  spread: "Fuera del fuego, incorpora {el peanut+soda} y extiende la mezcla en la bandeja, en una capa de {1 cm} de grosor. Córtala en trozos antes de que se enfríe y deja que se endurezca {time2}."
   tips: "La mezcla quema mucho: extiéndela con espátula, nunca con las manos."
 pt:
   title: "Pé de moleque"

@@ -41,6 +41,6 @@ de:
   tips: "Der Pirão dickt nach, deshalb lieber etwas flüssiger halten."
 it:
   title: "Pirão"
-  fry: "Fate appassire {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate il resto in pentola e portate a bollore."
-  thicken: "Unite il composto con la frusta e mescolate {time} a fuoco dolce. Completate con {salt+cilantro}."
-  tips: "Raffreddandosi si addensa: lasciatelo morbido."
+  fry: "Soffriggete {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate in pentola il resto {del stock} e portate a bollore."
+  thicken: "Unite {il flour} {flour=stemperato}, mescolando con la frusta, e cuocete per {time} a fuoco dolce senza smettere di girare. Completate con {salt+cilantro}."
+  tips: "Raffreddandosi, il pirão si addensa: toglietelo dal fuoco quando è ancora morbido."

@@ -25,10 +25,10 @@ es:
   title: Flan brasileño de leche condensada
   aka: [pudín de leche condensada, flan brasileño]
   caramel: "Funde {el sugar} a fuego medio-bajo hasta que tome color ámbar. Añade {el water} con cuidado, porque salpica, y remueve hasta que se disuelva el caramelo. Carameliza un molde de corona de {pan 20}."
-  mix: "Bate un momento {el condensed+milk+egg} y cuela sobre el molde."
-  bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que cuaje y apenas tiemble."
-  set: "Deja enfriar y refrigera {time}. Sumerge la base en agua caliente, despega el borde y desmolda en un plato hondo."
-  tips: "Para que no tenga agujeros, el agua del baño no debe hervir."
+  mix: "Bate un momento {el condensed+milk+egg}. Cuela la mezcla y viértela en el molde."
+  bake: "Tapa el molde con papel de aluminio y hornea el flan al baño maría {time}, hasta que cuaje y apenas tiemble."
+  set: "Déjalo enfriar y refrigéralo {time}. Sumerge la base del molde en agua caliente, despega el borde y desmolda el flan en un plato hondo."
+  tips: "Para que el flan no tenga agujeros, el agua del baño maría no debe hervir."
 pt:
   title: Pudim de leite condensado
   aka: [pudim de leite moça, pudim sem furinhos]

@@ -30,7 +30,7 @@ pt:
 fr:
   title: "Quentão"
   melt: "Faites blondir {le sugar} à feu moyen dans une casserole haute et ajoutez {le ginger+cinnamon+clove+orange}."
-  simmer: "Versez {le water} avec prudence et laissez frémir {time}. Hors du feu, ajoutez {le cachaca}, puis chauffez doucement {time2}. Filtrez et servez chaud."
+  simmer: "Versez {le water} avec prudence et laissez frémir {time}. Hors du feu, ajoutez {le cachaca}, puis remettez à chauffer {time2} à feu doux. Filtrez et servez chaud."
   tips: "Ne versez jamais d'alcool près d'une flamme."
 de:
   title: "Quentão"

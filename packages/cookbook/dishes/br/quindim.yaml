@@ -22,11 +22,11 @@ en:
 es:
   title: Quindim
   aka: [flan de coco y yemas brasileño]
-  mix: "Pasa {el yolk} por un colador sin raspar. Mezcla con {el coconut+liquid}, casi todo {el sugar} y la mitad {del butter}, y deja reposar {time2}."
-  fill: "Unta moldes pequeños con el resto {del butter} y espolvorea el resto {del sugar}. Remueve la mezcla y llénalos."
-  bake: "Hornea al baño maría {time}, hasta que estén firmes y dorados."
-  turn: "Deja templar, despega los bordes y desmolda. Refrigera {time}."
-  tips: "Mezcla sin batir: las burbujas quitan el brillo."
+  mix: "Pasa {el yolk} por un colador, sin presionar. {yolk=Mézclalo} con {el coconut+liquid}. Añade casi todo {el sugar} y la mitad {del butter}, y deja reposar {time2}."
+  fill: "Unta unos moldes pequeños con el resto {del butter} y espolvoréalos con el resto {del sugar}. Remueve la mezcla y repártela en los moldes."
+  bake: "Hornea los quindins al baño maría {time}, hasta que estén firmes y dorados."
+  turn: "Cuando estén tibios, despega los bordes y desmóldalos. Refrigéralos {time}."
+  tips: "Mezcla sin batir, porque las burbujas le quitan brillo al dulce."
 pt:
   title: Quindim
   aka: [quindim de coco]
@@ -38,11 +38,11 @@ pt:
 fr:
   title: Quindim
   aka: [flan coco brésilien]
-  mix: "Passez {le yolk} au tamis sans racler. Ajoutez {le coconut+liquid}, presque tout {le sugar} et la moitié {du butter}, puis laissez reposer {time2}."
-  fill: "Enduisez de petits moules du reste {du butter} et chemisez-les du reste {du sugar}. Remuez l'appareil et versez-le dans les moules."
+  mix: "Laissez {le yolk} s'écouler à travers un tamis, sans le racler. Ajoutez {le coconut+liquid}, presque tout {le sugar} et la moitié {du butter}, puis laissez reposer {time2}."
+  fill: "Graissez de petits moules avec le reste {du butter} et saupoudrez-les du reste {du sugar}. Remuez la préparation et répartissez-la dans les moules."
   bake: "Enfournez {time} au bain-marie, jusqu'à ce que les flans soient fermes et dorés."
-  turn: "Laissez tiédir, décollez les bords et démoulez. Réfrigérez {time}."
-  tips: "Mélangez sans fouetter : les bulles ternissent le brillant."
+  turn: "Laissez tiédir les flans, décollez-en les bords et démoulez-les. Placez-les {time} au réfrigérateur."
+  tips: "Mélangez sans fouetter : les bulles d'air rendraient les flans moins brillants."
 de:
   title: Quindim
   aka: [brasilianische Kokostörtchen]
@@ -54,8 +54,8 @@ de:
 it:
   title: Quindim
   aka: [budino al cocco brasiliano]
-  mix: "Passate {il yolk} al colino senza raschiarne il fondo. Unite {il coconut+liquid}, quasi tutto {il sugar} e metà {del butter} e fate riposare {time2}."
-  fill: "Ungete degli stampini con il resto {del butter} e spolverateli con il resto {del sugar}. Mescolate il composto e riempiteli."
+  mix: "Passate {il yolk} attraverso un colino, senza raschiarlo. Unite {il coconut+liquid}, poi quasi tutto {il sugar} e metà {del butter}. Fate riposare per {time2}."
+  fill: "Ungete degli stampini con il resto {del butter} e spolverateli con il resto {del sugar}. Mescolate il composto e versatelo negli stampini."
   bake: "Infornate a bagnomaria per {time}, finché i dolcetti sono sodi e dorati."
   turn: "Fate intiepidire, staccate i bordi e sformate. Tenete in frigorifero per {time}."
-  tips: "Mescolate senza montare: le bolle tolgono lucentezza."
+  tips: "Mescolate il composto senza montarlo: le bolle d'aria renderebbero i dolcetti meno lucidi."

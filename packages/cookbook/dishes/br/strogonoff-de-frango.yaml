@@ -30,7 +30,7 @@ es:
   aka: [stroganoff de pollo, pollo strogonoff]
   brown: "Sazona {el meat} con {el salt} y {meat=dóralo} en {el oil} {time} a fuego fuerte, en dos tandas. Reserva."
   soften: "En la misma sartén, sofríe {el onion+garlic+mushroom} {time} a fuego medio."
-  simmer: "Añade {el meat+ketchup+mustard}, más un chorrito de agua. Cuece {time}, hasta que la carne esté hecha por dentro."
+  simmer: "Devuelve {el meat} a la sartén y añade {el ketchup}, {el mustard} y un chorrito de agua. Cuece {time}, hasta que {meat=esté hecho} por dentro."
   finish: "Baja el fuego, incorpora {el cream} y calienta {time} sin que hierva.[ Sirve con {el sticks}.]"
   tips: "Si llenas demasiado la sartén, nada se dora y la salsa queda aguada."
   serve: "Con {rice}."
@@ -98,8 +98,8 @@ variants:
       simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a little water. Simmer for {time}."
     es:
       title: Strogonoff de garbanzos
-      tips: "Seca bien {el meat} antes de dorar: así el aceite no salpica."
-      simmer: "Añade {el meat+ketchup+mustard}, más un buen chorro de agua. Cuece {time}."
+      tips: "Seca bien {el meat} antes de {meat=dorarlo}: así el aceite no salpica."
+      simmer: "Devuelve {el meat} a la sartén y añade {el ketchup}, {el mustard} y un buen chorro de agua. Cuece {time}."
     pt:
       title: Strogonoff de grão-de-bico
       tips: "Seque bem {o meat} antes de dourar, para a gordura não espirrar."

@@ -49,7 +49,7 @@ de:
 it:
   title: Crêpe di tapioca brasiliane
   aka: [tapioca brasiliana]
-  wet: "Sfregate {il starch+salt} con {il water}, versandola poco alla volta, finché il composto si compatta nel pugno ma si sbriciola al tocco."
-  set: "Scaldate una padella antiaderente asciutta a fuoco medio. Setacciatevi uno strato di {4 mm} e aspettate {time}, finché si compatta e il bordo si alza."
-  fill: "Girate[, farcite con {il cheese+coconut}] e piegate a metà. Scaldate {time}, spennellate con {il butter} e ripetete."
-  tips: "Deve restare bianca: se colorisce, indurisce. Con {il hydrated-tapioca} l'acqua non serve."
+  wet: "Lavorate con le dita {il starch+salt}, versando {il water} poco alla volta, finché il composto si compatta se lo stringete nel pugno ma si sbriciola appena lo toccate."
+  set: "Scaldate a fuoco medio una padella antiaderente, senza ungerla. Setacciatevi il composto in uno strato di {4 mm} e aspettate {time}, finché si compatta e il bordo si solleva."
+  fill: "Girate la crêpe[, farcitela con {il cheese+coconut}] e piegatela a metà. Scaldatela per {time} e spennellatela con {il butter}. Preparate le altre allo stesso modo."
+  tips: "La crêpe deve restare bianca: se prende colore, diventa dura. Se usate {il hydrated-tapioca}, l'acqua non serve."

@@ -38,8 +38,8 @@ fr:
   title: "Vaca atolada"
   brown: "Faites dorer {le ribs} {time} à feu vif dans {le oil}. Ajoutez {le onion+garlic+tomato} et faites revenir {time2}."
   simmer: "Ajoutez {le water+salt}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit presque tendre. Dégraissez."
-  thicken: "Ajoutez {le cassava} et cuisez {time}, jusqu'à ce que les morceaux fondent et lient le bouillon.[ Parsemez {de parsley}.]"
-  tips: "Remuez souvent à la fin : le bouillon épais attache vite."
+  thicken: "Ajoutez {le cassava} et laissez cuire {time}, jusqu'à ce {cassava=qu'il commence/commencent} à se défaire et à lier le bouillon.[ Parsemez {de parsley}.]"
+  tips: "Remuez souvent en fin de cuisson : une fois épaissi, le bouillon attache vite."
 de:
   title: "Vaca atolada"
   brown: "{Den ribs} {im oil} {time} scharf anbraten. {Den onion+garlic+tomato} {time2} mitbraten."

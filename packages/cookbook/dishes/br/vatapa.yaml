@@ -26,9 +26,9 @@ en:
 es:
   title: Vatapá
   steep: "Trocea {el bread} y {bread=déjalo} {time} en remojo con {el coconut+water}."
-  blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} junto con la mezcla remojada y tritura hasta que quede fino."
-  cook: "Cuece {time} a fuego medio-bajo, sin dejar de remover y añadiendo {el palm} poco a poco, hasta que brille y se despegue del fondo. Prueba antes de añadir {salt}."
-  tips: "Salpica al espesar: usa una cuchara larga."
+  blend: "Muele {el peanut+cashew+dried}. Añade {el onion+ginger} junto con {el bread} y su líquido, y tritura hasta obtener una crema fina."
+  cook: "Cuece la crema {time} a fuego medio-bajo, sin dejar de remover y añadiendo {el palm} poco a poco, hasta que brille y se despegue del fondo. Pruébala antes de añadir {salt}."
+  tips: "El vatapá salpica al espesar, así que usa una cuchara larga."
   serve: "Con {rice} o dentro del acarajé."
 pt:
   title: Vatapá
@@ -55,7 +55,7 @@ de:
 it:
   title: Vatapá
   steep: "Spezzettate {il bread} e {bread=lasciatelo} in ammollo per {time} con {il coconut+water}."
-  blend: "Macinate {il peanut+cashew+dried}, unite {il onion+ginger} con il composto ammollato e frullate finemente."
+  blend: "Macinate {il peanut+cashew+dried}, unite {il onion+ginger}, aggiungete {il bread} con il liquido dell'ammollo e frullate finemente."
   cook: "Cuocete {time} a fuoco medio-basso, mescolando sempre e unendo {il palm} a filo, finché il composto è lucido e si stacca dal fondo. Assaggiate prima di aggiungere {salt}."
-  tips: "Addensandosi schizza: usate un cucchiaio lungo."
+  tips: "Mentre si addensa, il vatapá tende a schizzare: usate un cucchiaio dal manico lungo."
   serve: "Con {rice} o nell'acarajé."

@@ -22,10 +22,10 @@ en:
   tips: "The shorter time gives a runny centre, the longer a set one."
 es:
   title: Butter tarts canadienses
-  line: "Corta discos de {10 cm} {del pastry}, forra con ellos un molde de muffins engrasado y refrigera {time2}."
-  fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llena las tartaletas hasta un poco más de la mitad."
-  bake: "Hornea {time} en la parte baja, hasta que se inflen y burbujeen. Despega los bordes y deja enfriar {time2} en el molde."
-  tips: "Con menos horno el centro queda fluido; con más, cuajado."
+  line: "Corta {el pastry} en discos de {10 cm}, forra con ellos los huecos de un molde de muffins engrasado y refrigéralo {time2}."
+  fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llena las tartaletas con la mezcla hasta un poco más de la mitad."
+  bake: "Hornéalas {time} en la parte baja del horno, hasta que se inflen y burbujeen. Despega los bordes y déjalas enfriar {time2} en el molde."
+  tips: "Si las horneas un poco menos, el centro queda fluido; si las dejas un poco más, cuajado."
 pt:
   title: Butter tarts do Canadá
   line: "Corte {o pastry} em discos de {10 cm}, forre com eles as cavidades de uma forma de muffins untada e leve à geladeira por {time2}."

@@ -42,7 +42,7 @@ de:
   title: Cretons aus Québec
   simmer: "{Den pork+onion+cinnamon+allspice+salt+pepper} im kalten Topf mit {dem milk} verrühren. Zugedeckt {time} ganz leise köcheln lassen und oft rühren, bis das Fleisch durchgegart, aber nicht gebräunt ist."
   thicken: "{Den breadcrumbs} einrühren und offen {time} kochen. Gut zerdrücken, in Töpfchen füllen und abkühlen lassen."
-  tips: "Kräftig würzen, Kälte dämpft den Geschmack. Binnen vier Tagen essen oder portionsweise einfrieren."
+  tips: "Kräftig würzen, denn kalt schmeckt der Aufstrich milder. Innerhalb von vier Tagen verbrauchen oder portionsweise einfrieren."
   serve: "Zum Frühstück auf {bread} mit {mustard}."
 it:
   title: Cretons del Québec

@@ -35,9 +35,9 @@ pt:
   tips: "Corte a carne ainda meio congelada, no sentido contrário ao das fibras. Frite as tiras duas vezes, para que continuem crocantes no molho."
 fr:
   title: Bœuf au gingembre de Calgary
-  fry: "Battez {le egg+starch} et enrobez-en {le beef}. Faites frire {time} par fournée en séparant les lanières, jusqu'à ce qu'elles croustillent. Égouttez."
-  glaze: "Faites sauter {le ginger+garlic+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, faites réduire en sirop et enrobez-en la viande."
-  tips: "Tranchez la viande à demi congelée, à contre-fil, et repassez-la dans la friture pour qu'elle reste croustillante en sauce."
+  fry: "Battez {le egg} avec {le starch}, puis enrobez {le beef} de cette pâte. Faites frire les lanières en plusieurs fois, en les séparant bien, {time} à chaque fois, jusqu'à ce qu'elles soient croustillantes. Égouttez-les."
+  glaze: "Faites sauter {le ginger+garlic+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, laissez réduire jusqu'à obtenir une sauce sirupeuse et enrobez-en la viande."
+  tips: "Tranchez la viande à demi congelée, perpendiculairement aux fibres. Faites-la frire une seconde fois pour qu'elle reste croustillante dans la sauce."
 de:
   title: Ginger Beef aus Calgary
   fry: "{Den egg+starch} verquirlen und {den beef} darin wenden. Die Streifen einzeln ins Öl geben und portionsweise {time} kross frittieren. Abtropfen lassen."

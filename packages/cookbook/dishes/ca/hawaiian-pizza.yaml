@@ -41,7 +41,7 @@ de:
   aka: [Hawaiipizza, Ananaspizza]
   top: "{Den dough} auf einem Blech mit Backpapier dünn ausziehen und mit {dem sauce} bestreichen. {Den pineapple} trocken tupfen und den Boden mit {cheese+ham+pineapple+oregano} belegen."
   bake: "Auf der untersten Schiene {time} backen, bis der Rand braun ist und der Belag Blasen wirft."
-  tips: "Die Früchte vorher ohne Fett anbraten, dann wird die Pizza knuspriger."
+  tips: "{Den pineapple} vor dem Belegen ohne Fett anbraten, dann wird die Pizza knuspriger."
 it:
   title: Pizza hawaiana
   aka: [pizza all'ananas]

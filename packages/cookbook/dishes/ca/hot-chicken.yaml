@@ -35,8 +35,8 @@ fr:
   title: Hot chicken québécois
   aka: [hot chicken]
   sauce: "Faites brunir {le flour} {time} dans {le butter} en remuant. Incorporez {le stock+ketchup+paprika} au fouet et laissez mijoter {time2}."
-  warm: "Réchauffez bien {le chicken} dans un tiers de la sauce. Faites bouillir {le pea} {time} et égouttez."
-  build: "Garnissez {le bread} de viande, refermez, nappez du reste de sauce et couronnez avec {le pea}."
+  warm: "Réchauffez bien {le chicken} dans un tiers de la sauce. Faites cuire {le pea} {time} à l'eau bouillante, puis {pea=égouttez-le}."
+  build: "Répartissez la viande sur la moitié des tranches {de bread} et couvrez avec les autres. Nappez les sandwichs du reste de sauce et garnissez-les {de pea}."
   tips: "Utilisez les restes d'un rôti et ajoutez son jus à la sauce. Servez dans des assiettes chaudes."
 de:
   title: Hot Chicken aus Québec

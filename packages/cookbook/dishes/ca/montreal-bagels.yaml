@@ -26,10 +26,10 @@ en:
 es:
   title: Bagels de Montreal
   knead: "Amasa {el flour+yeast+sugar+egg+oil+warm+salt} {time}, hasta obtener una masa firme. Tapa y deja reposar {time2}."
-  shape: "Forma cordones de {23 cm} de largo y {2 cm} de grosor. Une los extremos haciéndolos rodar y deja un agujero grande."
+  shape: "Forma cilindros de masa de {23 cm} de largo y {2 cm} de grosor. Ciérralos en aros con un agujero grande y haz rodar la unión sobre la mesa para sellarla."
   poach: "Hierve {el water+honey}. Escalda los aros {time} por lado, escúrrelos y rebózalos en {el sesame}."
-  bake: "Hornea {time} sobre papel, dándoles la vuelta a media cocción, hasta que estén bien dorados."
-  tips: "Se endurecen en un día. Congela abiertos los que sobren y tuéstalos sin descongelar."
+  bake: "Hornea los bagels {time} sobre papel de horno, dándoles la vuelta a media cocción, hasta que estén bien dorados."
+  tips: "Se endurecen en un día. Abre por la mitad los que sobren, congélalos y tuéstalos después sin descongelar."
 pt:
   title: Bagels de Montreal
   knead: "Sove {o flour+yeast+sugar+egg+oil+warm+salt} por {time}, até obter uma massa firme. Cubra e deixe descansar por {time2}."

@@ -39,10 +39,10 @@ pt:
 fr:
   title: Barres Nanaimo
   aka: [carrés Nanaimo]
-  base: "Faites fondre {le butter+cocoa+sugar} à feu doux. Ajoutez {le egg} en fouettant et faites épaissir. Incorporez {le biscuit+coconut}, tassez dans un moule chemisé de {pan 20x20} et réfrigérez {time2}."
-  fill: "Battez {le soft+icing+custard+milk} en mousse, étalez sur le fond et réfrigérez {time2}."
-  top: "Faites fondre {le chocolate} avec {le oil}, laissez tiédir et étalez vite sur le dessus."
-  tips: "Coupez avec une lame chaude et sèche pour ne pas fendre le glaçage."
+  base: "Faites fondre {le butter+cocoa+sugar} à feu doux. Ajoutez {le egg} en fouettant et laissez épaissir. Incorporez {le biscuit+coconut}, tassez la préparation dans un moule chemisé de {pan 20x20} et réfrigérez-la {time2}."
+  fill: "Battez {le soft+icing+custard+milk} jusqu'à obtenir une garniture légère. Étalez-la sur la première couche et réfrigérez {time2}."
+  top: "Faites fondre {le chocolate} avec {le oil}. Laissez tiédir ce glaçage, puis étalez-le rapidement sur la garniture."
+  tips: "Découpez les barres avec une lame chaude et sèche pour ne pas fendre le glaçage."
 de:
   title: Nanaimo Bars
   base: "{Den butter+cocoa+sugar} bei kleiner Hitze schmelzen. {Den egg} einrühren und die Masse erhitzen, bis sie andickt. {Den biscuit+coconut} untermischen, alles in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."

@@ -25,8 +25,8 @@ en:
   serve: "With {ketchup}."
 es:
   title: Pâté chinois de Quebec
-  brown: "Dora {el onion+meat} {time} a fuego fuerte en un tercio {del butter}, hasta que todo esté bien cocido. Sazona con {pepper} y la mitad {del salt} y extiende en una fuente de {pan 20x30}."
-  mash: "Tritura la mitad {del corn} con la mitad {del milk}, mezcla con los granos enteros y reparte encima. Aplasta {el potato} con lo que queda de {milk+butter+salt} y cubre la fuente con este puré."
+  brown: "Dora {el onion+meat} {time} a fuego fuerte en un tercio {del butter}, hasta que todo esté bien cocido. Sazona con {pepper} y la mitad {del salt} y extiende la mezcla en una fuente de {pan 20x30}."
+  mash: "Tritura la mitad {del corn} con la mitad {del milk}, añade los granos enteros y reparte esta crema en la fuente. Aplasta {el potato} con lo que queda de {milk+butter+salt} y cúbrelo todo con este puré."
   bake: "[Espolvorea con {el paprika}. ]Hornea {time}, hasta que se dore, y deja reposar {time2}."
   tips: "El reposo mantiene las capas separadas al cortar."
   serve: "Con {ketchup}."
@@ -39,8 +39,8 @@ pt:
   serve: "Com {ketchup}."
 fr:
   title: Pâté chinois
-  brown: "Faites revenir {le onion+meat} {time} à feu vif dans le tiers {du butter}, jusqu'à ce que tout soit bien cuit. Ajoutez {du pepper} et la moitié {du salt}, et tassez dans un plat de {pan 20x30}."
-  mash: "Mixez la moitié {du corn} avec la moitié {du milk}, ajoutez les grains entiers et étalez dans le plat. Écrasez {le potato} avec le reste {de milk+butter+salt} et étalez cette purée par-dessus."
+  brown: "Faites revenir {le onion+meat} {time} à feu vif dans le tiers {du butter}, jusqu'à ce que tout soit bien cuit. Ajoutez {du pepper} et la moitié {du salt}, puis tassez cette préparation dans un plat de {pan 20x30}."
+  mash: "Mixez la moitié {du corn} avec la moitié {du milk}, ajoutez les grains entiers et étalez ce mélange dans le plat. Écrasez {le potato} avec le reste {du milk+butter+salt}, puis étalez cette purée par-dessus."
   bake: "[Saupoudrez {de paprika}. ]Faites dorer {time} au four et laissez reposer {time2}."
   tips: "Grâce au repos, les couches restent bien nettes à la découpe."
   serve: "Avec {du ketchup}."

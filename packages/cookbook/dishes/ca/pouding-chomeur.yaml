@@ -37,9 +37,9 @@ pt:
 fr:
   title: "Pouding chômeur"
   boil: "Portez {le syrup+cream} à ébullition et réservez."
-  batter: "Battez {le butter+sugar}, ajoutez {le egg}, puis {le flour+baking-powder+salt} en alternant avec {le milk}. Étalez dans un plat profond graissé de {pan 23x23}."
+  batter: "Battez {le butter+sugar}, puis ajoutez {le egg}. Incorporez {le flour+baking-powder+salt} en alternant avec {le milk}. Étalez la pâte dans un plat profond graissé de {pan 23x23}."
   bake: "Versez doucement la sauce chaude dessus, sans remuer. Enfournez {time}, jusqu'à ce que le gâteau soit doré et ferme, et laissez tiédir {time2}."
-  tips: "Glissez une plaque dessous : la sauce peut déborder."
+  tips: "Glissez une plaque sous le plat : la sauce peut déborder."
 de:
   title: Pouding chômeur mit Ahornsirup
   boil: "{Den syrup+cream} einmal aufkochen und beiseitestellen."

@@ -64,6 +64,6 @@ it:
   title: "Poutine"
   rinse: "Lasciate {il potato} in acqua fredda per {time} e {potato=asciugatelo} con cura."
   gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a ottenere un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
-  fry: "Friggete {il potato} a più riprese per {time}, senza far dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."
-  build: "Distribuite nelle ciotole, unite {il curd} a pezzetti e irrorate con la salsa bollente."
+  fry: "Friggete {il potato} a più riprese per {time}, senza {potato=farlo} dorare. Portate l'olio a {temp}, {potato=friggetelo} di nuovo per {time2} e {potato=cospargetelo} di {salt}."
+  build: "Distribuite {il potato} nelle ciotole, unite {il curd} a pezzetti e irrorate con la salsa bollente."
   tips: "Il formaggio deve ammorbidirsi restando a pezzi: non grattugiatelo."

@@ -40,7 +40,7 @@ fr:
 de:
   title: Kanadische Biberschwänze
   knead: "{Den flour+yeast+milk+butter+salt} mit einem Viertel {vom sugar} {time} glatt kneten."
-  fry: "Teigstücke zu dünnen Ovalen von {18 cm} ziehen und einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und das heiße Gebäck darin wenden."
+  fry: "Den Teig in Portionen teilen, zu dünnen, {18 cm} langen Ovalen ausziehen und diese einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und das heiße Gebäck darin wenden."
   tips: "Die Fladen mit einer Zange ins Öl drücken, so bleiben sie flach und bräunen gleichmäßig."
   serve: "Mit einem Spritzer {lemon.sg}."
 it:

@@ -26,9 +26,9 @@ en:
 es:
   title: "Sopa quebequense de {pea.pl}"
   soften: "Sofríe {el pork+onion+carrot+celery} en {el butter} {time} a fuego medio."
-  simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, retira la espuma y cuece {time2} a fuego suave, removiendo a ratos, hasta que la legumbre se deshaga."
+  simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, retira la espuma y cuece {time2} a fuego suave, removiendo de vez en cuando, hasta que {el peas} {peas=se deshaga/deshagan}."
   finish: "[Retira {el bay}. ]Remueve con energía para espesar y sazona con {salt+pepper}."
-  tips: "Al enfriarse espesa mucho: recaliéntala con agua."
+  tips: "La sopa espesa mucho al enfriarse: añade un poco de agua al recalentarla."
 pt:
   title: Sopa de ervilha do Quebec
   soften: "Refogue {o pork+onion+carrot+celery} {no butter} por {time}, em fogo médio."

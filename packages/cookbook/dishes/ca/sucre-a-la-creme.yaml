@@ -39,13 +39,13 @@ fr:
   tips: "S'il est granuleux ou ne fige pas, refondez-le avec un trait {de cream} et faites-le bouillir de nouveau."
 de:
   title: Sucre à la crème aus Québec
-  boil: "{Den brown+sugar+cream} in einem hohen Topf unter Rühren auflösen. Ohne Rühren auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser eine weiche Kugel bildet."
+  boil: "{Den brown+sugar} mit {dem cream} in einem hohen Topf unter Rühren erwärmen, bis sich die Kristalle aufgelöst haben. Ohne Rühren auf {temp} erhitzen, bis ein Tropfen der Masse in kaltem Wasser eine weiche Kugel bildet."
   cool: "{Den butter+vanilla} zugeben und {time} ohne Rühren abkühlen lassen."
-  beat: "Die Masse schlagen, bis sie dick und matt wird. Sofort in eine ausgelegte Form ({pan 10x20}) streichen und nach {time2} in Würfel schneiden."
-  tips: "Wird die Masse körnig oder nicht fest, sie mit einem Schuss {cream} schmelzen und erneut kochen."
+  beat: "Die Masse schlagen, bis sie dick und matt wird. Sofort in eine mit Backpapier ausgelegte Form ({pan 10x20}) streichen und nach {time2} in Würfel schneiden."
+  tips: "Ist die Masse körnig geraten oder wird sie nicht fest, kann man sie mit einem Schuss {cream} wieder schmelzen und erneut kochen."
 it:
   title: Sucre à la crème del Québec
-  boil: "Sciogliete sul fuoco {il brown+sugar+cream} in una pentola alta. Fate bollire senza mescolare fino a {temp}, quando una goccia forma una pallina morbida in acqua fredda."
-  cool: "Unite {il butter+vanilla} e fate intiepidire {time} senza toccare."
+  boil: "Scaldate {il brown+sugar+cream} in una pentola alta, finché i cristalli si sciolgono. Fate bollire senza mescolare fino a {temp}: una goccia di composto versata in acqua fredda deve formare una pallina morbida."
+  cool: "Unite {il butter+vanilla} e fate intiepidire per {time} senza mescolare."
   beat: "Sbattete finché il composto si addensa e diventa opaco. Stendetelo subito in uno stampo foderato da {pan 10x20}, attendete {time2} e tagliate a cubetti."
-  tips: "Se viene granuloso o non solidifica, scioglietelo con un goccio di {cream} e fatelo bollire di nuovo."
+  tips: "Se il composto risulta granuloso o non si solidifica, scioglietelo con un goccio di {cream} e fatelo bollire di nuovo."

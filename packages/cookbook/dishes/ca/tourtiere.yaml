@@ -65,7 +65,7 @@ it:
   title: Tourtière del Québec
   brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco medio-alto, sgranando il composto."
   simmer: "Unite {il potato+stock+cinnamon+clove+salt+pepper}. Fate sobbollire {time}, finché il ripieno è ben cotto e quasi asciutto, e lasciate raffreddare {time2}."
-  fill: "Foderate uno stampo da {pan 23} con metà {del pastry}, farcite e coprite con il resto. Sigillate e praticate un foro[, poi spennellate con {il egg}]."
+  fill: "Foderate uno stampo da {pan 23} con metà {del pastry}, versatevi il ripieno e coprite con l'altra metà. Sigillate i bordi e praticate un foro al centro[, poi spennellate con {il egg}]."
   bake: "Fate dorare nella parte bassa del forno per {time}."
-  tips: "Si congela bene da cruda."
+  tips: "Potete congelare la tourtière prima di cuocerla."
   serve: "Con {ketchup} e {pickled-beetroot}."

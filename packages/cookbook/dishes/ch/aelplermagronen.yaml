@@ -24,9 +24,9 @@ en:
 es:
   title: "Älplermagronen"
   aka: [macarrones alpinos, macarrones suizos]
-  onions: "Fríe {el onion} en {el butter} {time} a fuego medio, removiendo de vez en cuando, hasta lograr un dorado intenso."
+  onions: "Fríe {el onion} en {el butter} {time} a fuego medio, removiendo de vez en cuando, hasta que {onion=esté bien dorado}."
   boil: "Mientras, hierve {el potato} unos minutos en agua con sal, añade {el pasta} y cuece hasta que todo esté en su punto. Escurre."
-  melt: "Calienta {el cream} en la misma olla con {el pepper+nutmeg}. Incorpora lo escurrido y {el cheese} y tapa hasta que se funda. Reparte encima {el onion}[ y sirve con {el apple}]."
+  melt: "Calienta {el cream} en la misma olla con {el pepper+nutmeg}. Incorpora {el pasta+potato+cheese} y tapa hasta que el queso se funda. Reparte encima {el onion}[ y sirve con {el apple}]."
   tips: "Guarda un poco del agua de cocción para aligerar la salsa."
 pt:
   title: "Älplermagronen"
@@ -39,8 +39,8 @@ fr:
   title: "Macaronis de l'alpage"
   aka: [macaronis du chalet, macaronis de l'armailli]
   onions: "Faites bien brunir {le onion} dans {le butter}, {time} à feu moyen, en remuant de temps en temps."
-  boil: "Pendant ce temps, faites bouillir {le potato} quelques minutes à l'eau salée, ajoutez {le pasta} et cuisez jusqu'à ce que tout soit juste tendre. Égouttez."
-  melt: "Faites frémir {le cream} dans la même casserole avec {le pepper+nutmeg}. Remettez le tout avec {le cheese} dans la casserole, couvrez et laissez fondre. Garnissez avec {le onion}[ et servez avec {le apple}]."
+  boil: "Pendant ce temps, faites cuire {le potato} quelques minutes à l'eau bouillante salée. Ajoutez {le pasta} et poursuivez la cuisson jusqu'à ce que tout soit juste tendre, puis égouttez."
+  melt: "Dans la même casserole, faites frémir {le cream} avec {le pepper+nutmeg}. Remettez-y {le pasta+potato}, ajoutez {le cheese}, couvrez et laissez fondre. Garnissez {de onion}[ et servez avec {le apple}]."
   tips: "Gardez un peu d'eau de cuisson pour détendre la sauce."
 de:
   title: "Älplermagronen"

@@ -51,6 +51,6 @@ de:
 it:
   title: "Crostata svizzera di mele (Apfelwähe)"
   line: "Foderate una tortiera da {pan 28} con {il pastry} e bucherellate il fondo.[ Cospargete con {il nuts}.] Disponete {il apple} in cerchi concentrici ben fitti."
-  custard: "Sbattete {il egg+cream+sugar+cinnamon} e versate sulla frutta."
+  custard: "Sbattete {il egg+cream+sugar+cinnamon} e versate la crema sulla frutta."
   bake: "Cuocete {time} sul ripiano più basso, finché la crema è rappresa e dorata. Fate intiepidire {time2} su una gratella."
-  tips: "D'estate preparatela con {apricot.pl} o {plum.pl}, con il taglio verso l'alto."
+  tips: "D'estate preparatela con {apricot.pl} o {plum.pl} divise a metà, disponendole con la parte tagliata verso l'alto."

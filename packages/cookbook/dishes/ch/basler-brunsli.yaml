@@ -46,7 +46,7 @@ de:
 it:
   title: "Brunsli di Basilea"
   aka: [bruni di Basilea]
-  mix: "Mescolate {il almond+sugar+cocoa+cinnamon}. Sbattete {il white} fino a ottenere una schiuma e incorporatela insieme con {il chocolate+kirsch}."
-  cut: "Stendete a {1 cm} tra due fogli di carta forno e ritagliate le forme. Fatele asciugare per {time2} su teglie foderate."
+  mix: "Mescolate {il almond+sugar+cocoa+cinnamon}. Sbattete {il white} finché {white=è/sono} {white=spumoso} e {white=incorporatelo} insieme {al chocolate+kirsch}."
+  cut: "Stendete l'impasto a uno spessore di {1 cm} tra due fogli di carta forno e ritagliate i biscotti con gli stampini. Fateli asciugare per {time2} su teglie foderate."
   bake: "Infornate solo per {time}, così i biscotti restano umidi dentro, e fateli raffreddare sulla teglia."
   tips: "Passate lo stampino nello zucchero perché l'impasto non si attacchi."

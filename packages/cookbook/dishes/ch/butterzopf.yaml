@@ -49,7 +49,7 @@ de:
   title: "Butterzopf"
   aka: [Sonntagszopf, Berner Züpfe, Schweizer Zopf]
   knead: "{Den flour+yeast+sugar+salt} mit {dem milk} mischen. {Den butter} einarbeiten und {time} zu einem weichen, glatten Teig kneten."
-  plait: "Zwei lange, an den Enden dünnere Stränge rollen und über Kreuz legen. Abwechselnd die Enden des unteren und des oberen Strangs übereinanderschlagen. Die Spitze unterschieben."
+  plait: "Aus dem Teig zwei lange, an den Enden dünnere Stränge rollen und über Kreuz legen. Abwechselnd die Enden des unteren und des oberen Strangs übereinanderschlagen. Zum Schluss die Spitzen zusammendrücken und unter den Zopf schieben."
   prove: "Den Zopf auf ein Blech mit Backpapier legen und zugedeckt {time} gehen lassen.[ Zweimal mit {dem egg} bestreichen.]"
   bake: "Unten im Ofen {time} backen, bis der Zopf goldbraun ist und beim Klopfen hohl klingt. Auf einem Gitter auskühlen lassen."
   tips: "Für den Sonntagmorgen den Teig über Nacht im Kühlschrank gehen lassen."
@@ -57,7 +57,7 @@ it:
   title: "Treccia svizzera"
   aka: [treccia al burro, treccia della domenica]
   knead: "Mescolate {il flour+yeast+sugar+salt} con {il milk}. Incorporate {il butter} e lavorate per {time}, finché l'impasto è morbido e liscio."
-  plait: "Formate due lunghi filoni, più sottili alle estremità, e disponeteli a croce. Incrociate i capi di quello sotto, poi quelli dell'altro, fino in fondo. Ripiegate sotto la punta."
+  plait: "Formate due lunghi filoni, più sottili alle estremità, e disponeteli a croce. Incrociate i due capi del filone inferiore, poi quelli del filone superiore, e continuate così fino a completare la treccia. Ripiegate le estremità sotto la treccia."
   prove: "Trasferite su una teglia foderata, coprite e fate riposare {time}.[ Spennellate due volte con {il egg}.]"
   bake: "Cuocete {time} nella parte bassa del forno, finché la treccia è dorata e, battuta sul fondo, suona a vuoto. Fate raffreddare su una gratella."
-  tips: "Per la domenica mattina, fate lievitare l'impasto tutta la notte in frigorifero."
+  tips: "Per sfornare la treccia la domenica mattina, preparate l'impasto la sera prima e fatelo lievitare in frigorifero."

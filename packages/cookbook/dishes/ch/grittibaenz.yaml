@@ -37,9 +37,9 @@ fr:
   title: "Bonshommes de Saint-Nicolas"
   aka: [mannele, manala]
   knead: "Pétrissez {le flour+milk+yeast+butter+sugar+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."
-  shape: "Roulez un pâton allongé par personne et marquez le cou. Entaillez bras et jambes aux ciseaux et écartez-les sur une plaque chemisée.[ Enfoncez {le raisin} pour les yeux et les boutons.] Laissez lever {time2}."
-  bake: "Dorez avec {le egg}[, parsemez {de pearl}] et enfournez {time}, jusqu'à belle coloration."
-  tips: "Façonnez-les minces : ils grossissent au four."
+  shape: "Façonnez un pâton allongé par personne et pincez-le pour former le cou. Découpez les bras et les jambes aux ciseaux, posez les bonshommes sur une plaque chemisée et écartez leurs membres.[ Enfoncez {le raisin} dans la pâte pour faire les yeux et les boutons.] Laissez lever {time2}."
+  bake: "Badigeonnez les bonshommes avec {le egg}[, parsemez-les {de pearl}] et enfournez-les pour {time}, jusqu'à ce qu'ils soient bien dorés."
+  tips: "Façonnez des bonshommes assez minces : ils gonflent au four."
 de:
   title: "Grittibänz"
   aka: [Weckmann, Stutenkerl]

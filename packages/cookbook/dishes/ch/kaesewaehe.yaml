@@ -20,10 +20,10 @@ en:
   bake: "Bake low in the oven for {time}, until puffed and well browned."
   tips: "Mix a mature cheese with a mild one."
 es:
-  title: "Tarta suiza de queso salada"
+  title: "Tarta salada suiza de queso"
   line: "Forra un molde de {pan 28} con {el pastry}, pincha el fondo y reparte {el cheese}."
-  mix: "Bate {el flour+milk+cream+egg+nutmeg} hasta que no haya grumos y vierte encima."
-  bake: "Hornea {time} en la parte baja, hasta que suba y se dore bien."
+  mix: "Bate {el flour+milk+cream+egg+nutmeg} hasta que no haya grumos y vierte la mezcla sobre el queso."
+  bake: "Hornea la tarta {time} en la parte baja del horno, hasta que suba y se dore bien."
   tips: "Combina un queso curado con otro suave."
 pt:
   title: "Torta suíça de queijo"
@@ -45,10 +45,10 @@ de:
   line: "Ein Wähenblech ({pan 28}) mit {dem pastry} auslegen, den Boden dicht einstechen und {den cheese} darauf verteilen."
   mix: "{Den flour+milk+cream+egg+nutmeg} glatt verquirlen und darübergießen."
   bake: "Auf der untersten Schiene {time} backen, bis der Guss aufgeht und schön bräunt."
-  tips: "Rezenten und milden Käse mischen."
+  tips: "Am besten würzigen und milden Käse mischen."
 it:
   title: "Torta svizzera al formaggio"
   line: "Foderate una tortiera da {pan 28} con {il pastry}, bucherellate il fondo e distribuite {il cheese}."
-  mix: "Sbattete {il flour+milk+cream+egg+nutmeg} e versate sopra."
+  mix: "Sbattete {il flour+milk+cream+egg+nutmeg} e versate il composto {sul cheese}."
   bake: "Cuocete nella parte bassa del forno per {time}, finché la torta è gonfia e ben dorata."
-  tips: "Mescolate un formaggio stagionato e uno dolce."
+  tips: "Per un gusto più ricco, mescolate un formaggio stagionato e uno dolce."

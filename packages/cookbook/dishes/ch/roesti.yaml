@@ -55,9 +55,9 @@ it:
   aka: [rösti di patate]
   boil: "Lessate {il potato} per {time}, lasciando sodo il cuore. Scolate e tenete in frigorifero almeno {time2}, o tutta la notte."
   grate: "{potato=Pelatelo}, {potato=grattugiatelo} a fori larghi e {potato=mescolatelo} delicatamente con {il salt}."
-  fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate il tutto {time}, compattatelo in un tortino e fate dorare {time2} a fuoco medio."
+  fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate {il potato} per {time}, poi {potato=compattatelo} in un tortino e fatelo dorare per {time2} a fuoco medio."
   flip: "Capovolgete su un piatto, sciogliete il resto {del butter} e fate scivolare il rösti in padella. Cuocete {time}, finché è croccante."
-  tips: "Una volta formato, non mescolatelo più: così nasce la crosta."
+  tips: "Una volta formato il tortino, non mescolate più: solo così si forma la crosticina."
 variants:
   quick:
     prep: 5

@@ -29,11 +29,11 @@ en:
 es:
   title: "Zürcher Geschnetzeltes"
   aka: [ternera a la zuriquesa, ternera al estilo de Zúrich]
-  sear: "Espolvorea {el meat} con {el flour+salt}. Dora la carne deprisa, por tandas y a fuego fuerte, en la mitad {del butter}, y reserva."
+  sear: "Espolvorea {el meat} con {el flour+salt}. Dora la carne rápidamente en la mitad {del butter}, por tandas y a fuego fuerte, y resérvala."
   soften: "Sofríe {el onion+mushroom} en el resto {del butter} {time} a fuego medio."
-  reduce: "Vierte {el wine} y reduce a la mitad. Añade {el stock+cream} y cuece hasta que la salsa cubra la cuchara."
-  finish: "Devuelve la carne con su jugo y calienta {time} a fuego suave, hasta que esté hecha por dentro. Termina con {pepper+parsley}."
-  tips: "Con la carne dentro, no dejes que la salsa hierva, o la carne quedará dura."
+  reduce: "Vierte {el wine} y deja que se reduzca a la mitad. Añade {el stock+cream} y cuece hasta que la salsa cubra el dorso de una cuchara."
+  finish: "Devuelve la carne a la sartén con su jugo y caliéntala {time} a fuego suave, hasta que esté hecha por dentro. Termina con {pepper+parsley}."
+  tips: "Una vez incorporada la carne, no dejes que la salsa hierva, porque las tiras quedarían duras."
   serve: "Con rösti."
 pt:
   title: "Zürcher Geschnetzeltes"

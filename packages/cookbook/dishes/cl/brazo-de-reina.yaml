@@ -19,10 +19,10 @@ en:
   tips: "Do not overbake, or it will crack as you roll."
 es:
   title: "Brazo de reina"
-  whisk: "Bate {el egg} con {el sugar} hasta triplicar el volumen. Tamiza {el flour} e {flour=incorpóralo} con movimientos envolventes."
-  bake: "Extiende en una bandeja de {pan 30x40} con papel y hornea {time}, hasta que el bizcocho esté esponjoso. Vuélcalo sobre un paño húmedo, quita el papel, enróllalo y déjalo enfriar {time2}."
-  fill: "Desenrolla, unta con {el filling} y vuelve a enrollar. Recorta las puntas[ y espolvorea con {el icing}]."
-  tips: "No lo hornees de más o se quebrará al enrollar."
+  whisk: "Bate {el egg} con {el sugar} hasta que la mezcla triplique su volumen. Tamiza {el flour} e {flour=incorpóralo} con movimientos envolventes."
+  bake: "Extiende la masa en una bandeja de {pan 30x40} con papel de horno y hornea {time}, hasta que el bizcocho esté esponjoso. Vuélcalo sobre un paño húmedo, quita el papel, enróllalo y déjalo enfriar {time2}."
+  fill: "Desenrolla el bizcocho, úntalo con {el filling} y vuelve a enrollarlo. Recorta las puntas[ y espolvoréalo con {el icing}]."
+  tips: "No hornees de más el bizcocho, o se quebrará al enrollarlo."
 pt:
   title: "Rocambole de doce de leite"
   whisk: "Bata {o egg} com {o sugar} até triplicar de volume. Peneire {o flour} e envolva com delicadeza."
@@ -32,10 +32,10 @@ pt:
 pt-PT: { title: "Torta enrolada de doce de leite" }
 fr:
   title: "Brazo de reina (roulé chilien)"
-  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange triple de volume. Tamisez {le flour} et incorporez délicatement."
-  bake: "Étalez la pâte sur une plaque chemisée de {pan 30x40} et enfournez {time}. Retournez le biscuit sur un linge humide, ôtez le papier, roulez-le et laissez-le refroidir {time2}."
-  fill: "Déroulez-le, étalez {le filling} et roulez-le de nouveau. Égalisez les bouts[ et saupoudrez {de icing}]."
-  tips: "Trop cuit, le biscuit casse au roulage."
+  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange triple de volume. Tamisez {le flour} et {flour=incorporez-le} délicatement."
+  bake: "Étalez la pâte sur une plaque chemisée de {pan 30x40} et enfournez pour {time}. Retournez le biscuit sur un linge humide et ôtez le papier. Roulez le biscuit et laissez-le refroidir {time2}."
+  fill: "Déroulez-le, tartinez-le {de filling} et roulez-le de nouveau. Égalisez les extrémités[ et saupoudrez {de icing}]."
+  tips: "Ne faites pas trop cuire le biscuit : il se casserait au moment de le rouler."
 de:
   title: "Brazo de reina (chilenische Biskuitrolle)"
   whisk: "{Den egg} mit {dem sugar} auf das dreifache Volumen aufschlagen. {Den flour} darübersieben und unterheben."

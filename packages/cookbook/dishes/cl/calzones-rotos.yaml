@@ -35,15 +35,15 @@ pt:
 fr:
   title: Calzones rotos
   dough: "Pétrissez {le flour+baking-powder+sugar+zest+butter+egg} en ajoutant {le milk} peu à peu, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
-  shape: "Étalez la pâte sur {5 mm} et taillez des bandes de {5 cm} sur {10 cm}. Fendez-les au centre et passez une extrémité dans la fente."
-  fry: "Faites dorer les beignets par petites quantités, {time} par face. Égouttez et saupoudrez avec {le icing}."
-  tips: "Dans une huile plus chaude, le nœud resterait cru."
+  shape: "Étalez la pâte sur {5 mm} d'épaisseur et taillez-y des bandes de {5 cm} sur {10 cm}. Fendez-les au centre et passez une extrémité dans la fente."
+  fry: "Faites dorer les beignets par petites quantités, {time} par face. Égouttez-les et saupoudrez-les {de icing}."
+  tips: "Ne faites pas trop chauffer l'huile, sinon le centre des beignets restera cru."
 de:
   title: Calzones rotos
   dough: "{Den flour+baking-powder+sugar+zest+butter+egg} verkneten und {den milk} nach und nach zugeben, bis der Teig glatt und fest ist. Zugedeckt {time2} ruhen lassen."
-  shape: "Den Teig {5 mm} dick ausrollen und in Streifen von {5 cm} mal {10 cm} schneiden. Mittig einschlitzen und ein Ende durchziehen."
-  fry: "Portionsweise je Seite {time} goldbraun ausbacken. Abtropfen lassen und mit {dem icing} bestäuben."
-  tips: "In heißerem Öl bleibt der Knoten roh."
+  shape: "Den Teig {5 mm} dick ausrollen und in Streifen von {5 cm} mal {10 cm} schneiden. Jeden Streifen in der Mitte längs einschneiden und ein Ende durch den Schlitz ziehen."
+  fry: "Die Teigschleifen portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen und mit {dem icing} bestäuben."
+  tips: "Das Öl nicht zu heiß werden lassen, sonst bleibt das Gebäck in der Mitte roh."
 it:
   title: Calzones rotos
   dough: "Impastate {il flour+baking-powder+sugar+zest+butter+egg}, unendo {il milk} poco alla volta finché l'impasto è liscio e sodo. Coprite e fate riposare {time2}."

@@ -32,7 +32,7 @@ es:
   brown: "Dora {el beef} en {el oil} {time} en una olla grande y agrega {el onion+carrot+oregano}."
   simmer: "Añade {el water+salt}, deja que hierva y retira la espuma. Tapa y cocina {time} a fuego bajo, hasta que la carne esté casi blanda."
   veg: "Agrega {el potato+pumpkin+corn} y cocina {time}."
-  finish: "Añade {el rice+green} y cocina {time} más, hasta que todo esté blando. Sirve un trozo de cada cosa por plato, con bastante caldo.[ Termina con {el cilantro}.]"
+  finish: "Añade {el rice+green} y cocina {time} más, hasta que todo esté tierno. Sirve en cada plato un trozo de carne y uno de cada verdura, con abundante caldo.[ Termina con {el cilantro}.]"
   tips: "Mantén un hervor suave para que el caldo quede claro."
 pt:
   title: Cazuela chilena

@@ -21,7 +21,7 @@ es:
   title: "Chancho en piedra"
   pound: "Machaca {el garlic+chilli+salt} en un mortero grande hasta tener una pasta."
   crush: "Pela y pica {el tomato}, {tomato=añádelo} poco a poco y muele hasta lograr una salsa rústica. Aliña con {el oil+oregano}."
-  tips: "A máquina queda pálido y espumoso: mejor el mortero."
+  tips: "Es mejor usar el mortero: con la batidora de vaso, la salsa queda pálida y espumosa."
   serve: "En el mismo mortero, con {bread}."
 pt:
   title: "Chancho en piedra"

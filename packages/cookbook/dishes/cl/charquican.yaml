@@ -45,7 +45,7 @@ fr:
 de:
   title: Charquicán
   base: "{Den onion+carrot} mit {dem paprika+cumin} {im oil} {time} dünsten.[ {Den beef} mitbraten, bis nichts mehr rosa ist.]"
-  simmer: "{Den potato+pumpkin+water+salt} zugeben und zugedeckt in {time} sehr weich köcheln."
+  simmer: "{Den potato+pumpkin+water+salt} zugeben und zugedeckt {time} köcheln lassen, bis das Gemüse sehr weich ist."
   mash: "{Den corn+pea} {time} mitgaren und alles grob zerstampfen.[ {Den egg} braten und daraufsetzen.]"
   serve: "Mit {pickled-onion.pl} oder Pebre."
 it:

@@ -21,9 +21,9 @@ en:
 es:
   title: Completo italiano
   heat: "Calienta {el sausage} {time} en agua a punto de hervir y entibia {el bun}."
-  mash: "Muele {el avocado} con la mitad {del salt}. Sazona {el tomato} con el resto y escurre."
-  build: "Rellena cada pan con {el sausage.sg}, luego {el tomato}, una buena capa de {avocado.sg} y una franja de {mayonnaise}."
-  tips: "Para el completo clásico, cambia la capa verde por {sauerkraut}."
+  mash: "Aplasta {el avocado} con la mitad {del salt}. Sazona {el tomato} con la sal restante y {tomato=escúrrelo}."
+  build: "Pon {el sausage} en los panes y añade {el tomato}, una buena capa de {avocado.sg} y, por último, una franja de {mayonnaise}."
+  tips: "Para preparar el completo clásico, cambia {el avocado.sg} por {sauerkraut}."
 pt:
   title: Completo italiano
   aka: [cachorro-quente chileno]

@@ -51,7 +51,7 @@ de:
   title: Empanadas de pino
   aka: [chilenische Empanadas]
   pino: "{Den beef} {im oil} {time} anbraten. {Den onion+paprika+cumin}, die Hälfte {vom salt} und einen Schuss Wasser zugeben und {time2} schmoren, bis alles durchgegart ist."
-  dough: "{Den flour+fat+water} mit dem übrigen Salz {time} kneten. Pro Person zwei Kugeln zu Kreisen von {20 cm} ausrollen."
+  dough: "{Den flour+fat+water} mit dem übrigen Salz {time} kneten. Aus dem Teig pro Person zwei Kugeln formen und zu Kreisen von {20 cm} Durchmesser ausrollen."
   bake: "[{Den egg} vierteln. ]Die kalte Füllung auf die Teigkreise geben[ und {den egg+olive+raisin} in Stücken darauf verteilen]. Die Ränder anfeuchten, den Teig zuklappen und drei Seiten einschlagen. Mit {dem glaze} bestreichen und {time2} goldbraun backen."
   tips: "Die Füllung am besten schon am Vortag kochen."
 it:

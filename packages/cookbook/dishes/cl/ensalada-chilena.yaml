@@ -29,8 +29,8 @@ pt:
   serve: "Com humitas ou churrasco."
 fr:
   title: Salade chilienne
-  mellow: "Frottez {le onion} avec la moitié {du salt}, couvrez d'eau chaude pendant {time}, rincez à froid et pressez."
-  toss: "Pelez et tranchez {le tomato}. Mélangez avec {le onion+cilantro+chilli+oil}, puis ajoutez le reste du sel au moment de servir."
+  mellow: "Frottez {le onion} avec la moitié {du salt} et {onion=faites-le} tremper {time} dans de l'eau chaude. {onion=Rincez-le} à l'eau froide et {onion=pressez-le} bien."
+  toss: "Pelez et tranchez {le tomato}. {tomato=Mélangez-le} avec {le onion+cilantro+chilli+oil}, puis ajoutez le reste du sel au moment de servir."
   serve: "Avec des humitas ou des grillades."
 de:
   title: Ensalada chilena

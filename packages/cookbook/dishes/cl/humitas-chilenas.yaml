@@ -46,10 +46,10 @@ fr:
 de:
   title: "Chilenische Humitas"
   fry: "{Den onion} {im fat} {time} dünsten und {den paprika} einrühren. {Den husk} mit kochendem Wasser überbrühen."
-  grind: "Die Körner {vom corn} abschneiden und mit {dem basil} dick pürieren. Mit der Zwiebelmischung und {dem salt} verrühren."
-  wrap: "Je zwei Blätter überlappend auslegen, die Masse daraufgeben, Seiten und Enden einschlagen und mittig zubinden."
+  grind: "Die Körner {vom corn} schneiden und mit {dem basil} zu einer dicken Masse pürieren. Mit der Zwiebelmischung und {dem salt} verrühren."
+  wrap: "Je zwei Blätter überlappend auslegen und etwas Masse daraufgeben. Die Blätter von allen Seiten darüberschlagen und die Päckchen in der Mitte zusammenbinden."
   boil: "Die Päckchen in Salzwasser {time} kochen, bis sie fest sind, und gut abtropfen lassen."
-  tips: "Reife, mehlige Körner binden am besten; dünne Masse mit {polenta} andicken."
+  tips: "Reife, mehlige Körner binden am besten. Ist die Masse zu dünn, lässt sie sich mit {polenta} andicken."
 it:
   title: "Humitas cilene"
   fry: "Fate appassire {il onion} {nel fat} per {time} e unite {il paprika}. Sbollentate {il husk}."

@@ -20,9 +20,9 @@ en:
 es:
   title: Leche asada
   melt: "Para el caramelo, derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y viértelo en una fuente de {pan 20x30}."
-  mix: "Bate {el egg+sugar+vanilla} sin hacer espuma, agrega {el milk} y cuela sobre la fuente."
-  bake: "Hornea {time}, sin tapar y sin baño maría, hasta que tenga manchas tostadas y el centro apenas tiemble. Deja enfriar."
-  tips: "Los agujeritos y la capa tostada son su sello, no un defecto."
+  mix: "Bate {el egg+sugar+vanilla} sin hacer espuma y agrega {el milk}. Cuela la mezcla y viértela en la fuente."
+  bake: "Hornea el postre {time}, sin tapar y sin baño maría, hasta que tenga manchas tostadas y el centro apenas tiemble. Déjalo enfriar."
+  tips: "Los agujeritos y la capa tostada no son un defecto, sino lo típico de este postre."
 pt:
   title: Leche asada
   melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e despeje em uma travessa de {pan 20x30}."
@@ -31,10 +31,10 @@ pt:
   tips: "Os furinhos e a película tostada são característicos deste doce."
 fr:
   title: Leche asada
-  melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée et versez dans un plat de {pan 20x30}."
-  mix: "Battez {le egg+sugar+vanilla} sans faire mousser, ajoutez {le milk} et filtrez au-dessus du plat."
+  melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée, puis versez-le dans un plat de {pan 20x30}."
+  mix: "Battez {le egg+sugar+vanilla} sans faire mousser, ajoutez {le milk}, puis versez la préparation dans le plat à travers une passoire."
   bake: "Enfournez {time}, sans bain-marie, jusqu'à ce que le dessus soit taché de brun et le centre à peine tremblotant. Laissez refroidir."
-  tips: "Les petits trous et la peau grillée sont sa signature."
+  tips: "Les petits trous et le dessus bien grillé sont typiques de ce dessert."
 de:
   title: Leche asada
   melt: "Für den Karamell {den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und in eine Form ({pan 20x30}) gießen."

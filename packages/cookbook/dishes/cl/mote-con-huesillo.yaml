@@ -48,7 +48,7 @@ de:
 it:
   title: Mote con huesillo
   steep: "Sciacquate {il peach} e {peach=lasciatelo} in ammollo {nel water} per {time} in frigorifero."
-  simmer: "Fate sobbollire nella stessa acqua con {il panela+stick} per {time}, finché la frutta è gonfia e tenera."
+  simmer: "Fate sobbollire {il peach} nell'acqua dell'ammollo con {il panela+stick} per {time}, finché la frutta è gonfia e tenera."
   grain: "A parte lessate {il wheat} in abbondante acqua per circa {time}. Scolate e sciacquate."
-  cool: "Tenete tutto in frigorifero per {time}. Mettete i chicchi in bicchieri alti, unite la frutta e riempite con lo sciroppo freddo."
-  tips: "Servite con il cucchiaio: è metà bibita e metà dolce."
+  cool: "Tenete tutto in frigorifero per {time}. Distribuite {il wheat} in bicchieri alti, unite la frutta e riempiteli con lo sciroppo freddo."
+  tips: "Servitelo con un cucchiaio: è a metà strada tra una bibita e un dolce."

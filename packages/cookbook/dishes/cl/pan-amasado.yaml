@@ -46,6 +46,6 @@ de:
 it:
   title: Pan amasado
   knead: "Mescolate {il flour+yeast+sugar+salt}, unite {il water+fat} e lavorate per {time}, finché l'impasto è sodo e liscio."
-  shape: "Formate palline di {6 cm}, schiacciatele a {2 cm} e bucherellatele. Lasciatele riposare coperte sulla teglia per {time2}."
+  shape: "Formate delle palline di {6 cm}, schiacciatele fino a uno spessore di {2 cm} e bucherellatele. Lasciatele riposare coperte sulla teglia per {time2}."
   bake: "Infornate per {time}, finché i panini sono appena dorati e suonano a vuoto. Avvolgeteli in un telo perché restino morbidi."
   serve: "Caldo, con pebre o {avocado.sg}."

@@ -51,6 +51,6 @@ de:
 it:
   title: "Pan de Pascua (dolce di Natale cileno)"
   cream: "Montate {il butter+sugar+honey} e unite {il egg} poco alla volta."
-  fold: "Incorporate {il flour+powder+spice} alternando con {il milk+rum}, poi {il fruit+raisin+walnut}."
+  fold: "Incorporate {il flour+powder+spice}, alternandoli con {il milk+rum}, poi unite {il fruit+raisin+walnut}."
   bake: "Versate in uno stampo alto foderato da {pan 22} e infornate per {time}, finché uno stecchino esce asciutto. Coprite il dolce se scurisce troppo presto."
   tips: "Avvolgetelo e aspettate due giorni prima di tagliarlo."

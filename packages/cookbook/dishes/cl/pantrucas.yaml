@@ -36,10 +36,10 @@ pt:
   tips: "Sirva logo, antes que a massa absorva o caldo."
 fr:
   title: "Pantrucas"
-  knead: "Pétrissez {le flour+water+salt} en une pâte lisse et couvrez."
+  knead: "Pétrissez {le flour+water+salt} jusqu'à obtenir une pâte lisse, puis couvrez-la."
   fry: "Faites revenir {le onion+carrot+beef+oregano} {time} dans {le oil}, jusqu'à ce que tout soit doré et cuit à cœur. Ajoutez {le stock+potato} et laissez frémir {time2}."
-  cook: "Abaissez la pâte à {2 mm}, taillez des carrés de {3 cm} et plongez-les un à un dans la soupe. Cuisez {time2}[ et ajoutez {le parsley}]."
-  tips: "Servez aussitôt, avant que la pâte ne boive la soupe."
+  cook: "Abaissez la pâte à {2 mm} d'épaisseur, taillez-y des carrés de {3 cm} et plongez-les un à un dans la soupe. Laissez cuire {time2}[, puis ajoutez {le parsley}]."
+  tips: "Servez aussitôt, avant que les pantrucas n'absorbent tout le bouillon."
 de:
   title: "Pantrucas"
   knead: "{Den flour+water+salt} glatt kneten und zudecken."

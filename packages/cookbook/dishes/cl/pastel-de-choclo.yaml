@@ -31,9 +31,9 @@ en:
 es:
   title: Pastel de choclo
   aka: [pastel de choclo chileno]
-  pino: "Para el pino, sofríe {el onion} en {el oil} {time}. Agrega {el beef+paprika+cumin} con la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido."
-  paste: "Muele {el corn+basil+milk} sin que quede muy fino. Cocina en una olla con {el butter} y el resto de la sal {time} a fuego medio, removiendo, hasta que espese."
-  bake: "[Corta {el egg} en cuartos. ]Extiende el pino en una fuente de {pan 20x30}[ y reparte {el chicken+egg+olive+raisin}]. Cubre con la pastelera, espolvorea con {el sugar} y hornea {time}, hasta que esté bien dorado."
+  pino: "Para el relleno, o pino, sofríe {el onion} en {el oil} {time}. Agrega {el beef+paprika+cumin} con la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido."
+  paste: "Para la cubierta, o pastelera, muele {el corn+basil+milk} hasta obtener una pasta no muy fina. Cocínala {time} a fuego medio en una olla con {el butter} y el resto de la sal, removiendo, hasta que espese."
+  bake: "[Corta {el egg} en cuartos. ]Extiende el pino en una fuente de {pan 20x30}[ y reparte encima {el chicken+egg+olive+raisin}]. Cubre con la pastelera, espolvorea con {el sugar} y hornea {time}, hasta que la superficie esté bien dorada."
   tips: "Si la pastelera queda líquida, espésala con unas cucharadas de {polenta}."
 pt:
   title: Pastel de choclo
@@ -61,7 +61,7 @@ it:
   aka: [pasticcio di mais cileno]
   pino: "Fate appassire {il onion} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto."
   paste: "Frullate grossolanamente {il corn+basil+milk}. Fate addensare {time} a fuoco medio con {il butter} e il sale rimasto, mescolando."
-  bake: "[Tagliate {il egg} in quarti. ]Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuite {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate per {time}, fino a doratura intensa."
+  bake: "[Tagliate {il egg} in quarti. ]Stendete il ripieno in una pirofila da {pan 20x30}[ e distribuitevi sopra {il chicken+egg+olive+raisin}]. Coprite con la purea, spolverate con {il sugar} e infornate per {time}, finché la superficie è ben dorata."
   tips: "Se la purea resta liquida, addensatela con qualche cucchiaio di {polenta}."
 variants:
   vegan:

@@ -22,8 +22,8 @@ en:
   serve: "With warm {bread}, or over sopaipillas."
 es:
   title: Pebre chileno
-  rinse: "Cubre {el onion} con agua caliente {time} para suavizar su sabor, enjuaga con agua fría y escurre bien."
-  mix: "Mezcla con {el tomato+cilantro+chilli+garlic}, condimenta con {el salt+vinegar+oil} y deja reposar {time}."
+  rinse: "Deja {el onion} {time} en agua caliente para suavizar su sabor. Después, {onion=enjuágalo} con agua fría y {onion=escúrrelo} bien."
+  mix: "{onion=Mézclalo} con {el tomato+cilantro+chilli+garlic}. Condimenta con {el salt+vinegar+oil} y deja reposar el pebre {time}."
   serve: "Con {bread} o sobre unas sopaipillas."
 pt:
   title: Pebre chileno
@@ -32,8 +32,8 @@ pt:
   serve: "Com {bread} ou sobre sopaipillas."
 fr:
   title: Pebre chilien
-  rinse: "Couvrez {le onion} d'eau chaude pendant {time} pour en ôter le piquant, rincez à froid et égouttez bien."
-  mix: "Mélangez avec {le tomato+cilantro+chilli+garlic}, assaisonnez avec {le salt+vinegar+oil} et laissez reposer {time}."
+  rinse: "Faites tremper {le onion} {time} dans de l'eau chaude pour en atténuer le piquant, puis {onion=rincez-le} à l'eau froide et {onion=égouttez-le} bien."
+  mix: "{onion=Mélangez-le} avec {le tomato+cilantro+chilli+garlic}. Assaisonnez avec {le salt+vinegar+oil}, puis laissez reposer {time}."
   serve: "Avec {du bread} ou sur des sopaipillas."
 de:
   title: Chilenisches Pebre

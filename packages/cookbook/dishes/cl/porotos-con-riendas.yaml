@@ -26,10 +26,10 @@ en:
   serve: "With pebre."
 es:
   title: Porotos con riendas
-  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano se ablande."
+  boil: "Pon {el beans} en una olla con {el water}. {beans=Hiérvelo} {time} a fuego fuerte y luego {beans=cocínalo} {time2} a fuego bajo, hasta que {beans=esté tierno}."
   fry: "Mientras tanto, sofríe {el onion+garlic+sausage} en {el oil} {time} y agrega {el paprika+oregano}."
-  stew: "Pasa el sofrito a la olla con {el pumpkin+salt}. Cocina {time} y aplasta parte {del pumpkin} para espesar."
-  finish: "Parte {el pasta} por la mitad, {pasta=agrégalo} a la olla y cocina {time}, revolviendo; añade agua caliente si se pega."
+  stew: "Pasa el sofrito a la olla y añade {el pumpkin+salt}. Cocina {time} y aplasta parte {del pumpkin} para espesar el guiso."
+  finish: "Parte {el pasta} por la mitad, {pasta=agrégalo} a la olla y cocina {time}, revolviendo; añade agua caliente si el guiso se pega."
   serve: "Con pebre."
 pt:
   title: Porotos con riendas

@@ -27,7 +27,7 @@ es:
   title: Porotos granados
   base: "Sofríe {el onion+garlic} en {el oil} {time} y agrega {el paprika}."
   simmer: "Añade {el pumpkin+beans+water+salt} y cocina {time}, hasta que todo esté blando."
-  thicken: "Muele {el corn+basil} con un cucharón del líquido y vierte en la olla. Cocina {time} a fuego bajo, revolviendo seguido, hasta que quede cremoso."
+  thicken: "Muele {el corn+basil} con un cucharón del líquido de cocción y vierte la mezcla en la olla. Cocina {time} a fuego bajo, revolviendo a menudo, hasta que el guiso quede cremoso."
   tips: "En verano usa porotos recién desgranados y hiérvelos antes hasta que estén blandos."
   serve: "Con ensalada chilena."
 pt:

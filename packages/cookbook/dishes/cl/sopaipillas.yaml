@@ -19,8 +19,8 @@ en:
   serve: "Hot, with pebre or {mustard}."
 es:
   title: Sopaipillas chilenas
-  dough: "Haz puré {el pumpkin} y únelo con {el fat+flour+baking-powder+salt} hasta tener una masa suave; agrega agua tibia solo si está seca. Estira a {5 mm}, corta discos de {9 cm} y pínchalos con un tenedor."
-  fry: "Fríelos por tandas, {time} por lado, hasta que se inflen y se doren. Escúrrelos sobre papel absorbente."
+  dough: "Haz un puré con {el pumpkin} y mézclalo con {el fat+flour+baking-powder+salt} hasta obtener una masa suave; agrega agua tibia solo si está seca. Estírala hasta que tenga {5 mm} de grosor, corta discos de {9 cm} y pínchalos con un tenedor."
+  fry: "Fríe las sopaipillas por tandas, {time} por cada lado, hasta que se inflen y se doren. Escúrrelas sobre papel absorbente."
   serve: "Calientes, con pebre o {mustard}."
 pt:
   title: Sopaipillas chilenas
@@ -35,7 +35,7 @@ fr:
 de:
   title: Chilenische Sopaipillas
   dough: "{Den pumpkin} zerstampfen und mit {dem fat+flour+baking-powder+salt} zu einem weichen Teig kneten, bei Bedarf mit etwas warmem Wasser. {5 mm} dick ausrollen, Kreise von {9 cm} ausstechen und mit der Gabel einstechen."
-  fry: "Portionsweise je Seite {time} goldgelb frittieren und auf Küchenpapier abtropfen lassen."
+  fry: "Die Fladen portionsweise pro Seite {time} goldgelb frittieren und auf Küchenpapier abtropfen lassen."
   serve: "Heiß, mit Pebre oder {mustard}."
 it:
   title: Sopaipillas cilene

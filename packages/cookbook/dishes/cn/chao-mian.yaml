@@ -56,7 +56,7 @@ de:
 it:
   title: "Chow mein"
   aka: [spaghetti cinesi saltati, noodles cinesi]
-  fry: "Scaldate metà {del oil} nel wok a fuoco vivo.[ Saltate {il chicken} fino a cottura completa.] Unite {il garlic+carrot+cabbage}, fate appena appassire e togliete tutto."
-  crisp: "Versate l'olio rimasto, allargate {il noodles} nel wok e fate tostare {time}, girando una volta."
-  toss: "Rimettete tutto con {il sprout+green+soy+oyster+sugar+sesame} e saltate {time}, finché il colore è uniforme."
-  tips: "Fate asciugare la pasta prima di saltarla, così non si ammassa."
+  fry: "Scaldate metà {del oil} nel wok a fuoco vivo.[ Saltate {il chicken} fino a cottura completa.] Unite {il garlic+carrot+cabbage}, fate appena appassire le verdure e trasferite tutto in un piatto."
+  crisp: "Versate l'olio rimasto, allargate {il noodles} nel wok e {noodles=fatelo} rosolare per {time}, {noodles=girandolo} una volta."
+  toss: "Rimettete nel wok gli ingredienti tenuti da parte, unite {il sprout+green+soy+oyster+sugar+sesame} e saltate per {time}, finché il condimento è ben distribuito."
+  tips: "Fate asciugare {il noodles} prima di {noodles=saltarlo}, così non si {noodles=incolla/incollano}."

@@ -51,8 +51,8 @@ fr:
 de:
   title: "Frühlingsrollen"
   aka: [chinesische Frühlingsrollen]
-  fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und trocken ist. {time2} im Sieb abkühlen lassen."
-  roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und mit der angerührten Stärke zukleben."
+  fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und die Flüssigkeit verdampft ist. Die Füllung {time2} in einem Sieb abkühlen lassen."
+  roll: "{Den starch} mit wenig Wasser anrühren. Auf {den wrapper} jeweils nahe einer Ecke etwas Füllung setzen. Die Blätter bis zur Mitte aufrollen, die Seiten einschlagen, fest zu Ende rollen und mit der angerührten Stärke zukleben."
   fry: "Die Rollen portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
   tips: "Eine warme oder nasse Füllung lässt die Rollen platzen."
   serve: "Dazu passt {sweet-and-sour-sauce}."

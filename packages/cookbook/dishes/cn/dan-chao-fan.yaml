@@ -52,7 +52,7 @@ de:
 it:
   title: "Riso alla cantonese"
   aka: [riso cantonese, riso saltato con uova]
-  scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza far asciugare, e tenete da parte."
+  scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza {egg=farlo} asciugare, e {egg=tenetelo} da parte."
   fry: "Unite l'olio rimasto, poi {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
   finish: "Rimettete {il egg}, unite {il salt} e versate {il soy} lungo la parete del wok. Saltate {time} con {il green}."
-  tips: "Riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."
+  tips: "Il piatto riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."

@@ -23,10 +23,10 @@ en:
 es:
   title: "Huevos con {tomato.sg} al estilo chino"
   aka: [huevo con tomate chino]
-  scramble: "Bate {el egg} con la mitad {del salt}. Calienta bien casi todo {el oil} en un wok, vierte la mezcla y cuájala {time} en trozos grandes y tiernos. Retira."
+  scramble: "Bate {el egg} con la mitad {del salt}. Calienta bien casi todo {el oil} en un wok, vierte la mezcla y remueve {time}, hasta que cuaje en trozos grandes y tiernos. Pasa el revuelto a un plato."
   soften: "Saltea {el tomato} {time} en el aceite restante con {el sugar} y el resto de la sal, hasta que se forme una salsa."
   finish: "Incorpora {el egg} y mezcla {time}.[ Reparte {el green} por encima.]"
-  tips: "Si queda seco, añade un chorrito de agua: la salsa es lo mejor."
+  tips: "Si el salteado queda seco, añade un chorrito de agua: la salsa es lo mejor del plato."
   serve: "Sobre {rice}."
 pt:
   title: "Ovos com tomate à chinesa"

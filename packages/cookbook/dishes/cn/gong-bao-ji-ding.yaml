@@ -30,9 +30,9 @@ en:
 es:
   title: "Pollo kung pao"
   aka: [pollo gong bao]
-  marinate: "Mezcla {el chicken} con la mitad {del soy+starch} y deja reposar {time}. Une la otra mitad con {el vinegar+sugar+water} para la salsa."
-  sizzle: "Fríe {el chilli+sichuan} con {el oil} {time} en un wok caliente, sin que nada se queme."
-  fry: "Añade {el chicken} y saltea {time} a fuego fuerte, hasta que se haga por dentro; a media cocción, agrega {el garlic+ginger+green}."
+  marinate: "Mezcla {el chicken} con la mitad {del soy+starch} y {chicken=déjalo} reposar {time}. Para la salsa, mezcla la otra mitad de ambos ingredientes con {el vinegar+sugar+water}."
+  sizzle: "Calienta {el oil} en un wok y fríe {el chilli+sichuan} durante {time}, con cuidado de que no se quemen."
+  fry: "Añade {el chicken} y {chicken=saltéalo} {time} a fuego fuerte, hasta que {chicken=esté hecho} por dentro; a media cocción, agrega {el garlic+ginger+green}."
   finish: "Vierte la salsa, saltea hasta que brille e incorpora {el peanut}."
   tips: "Ten todo a mano antes de calentar el wok."
   serve: "Con {rice}."
@@ -48,8 +48,8 @@ pt:
 fr:
   title: "Poulet kung pao"
   aka: [poulet impérial]
-  marinate: "Mélangez {le chicken} avec la moitié {du soy+starch} et laissez mariner {time}. Délayez le reste avec {le vinegar+sugar+water} pour la sauce."
-  sizzle: "Faites grésiller {le chilli+sichuan} {time} au wok dans {le oil}, sans laisser brûler."
+  marinate: "Mélangez {le chicken} avec la moitié {du soy+starch}, puis laissez mariner {time}. Pour la sauce, délayez le reste {du starch+soy} avec {le vinegar+sugar+water}."
+  sizzle: "Dans un wok, faites grésiller {le chilli+sichuan} {time} dans {le oil}, sans laisser brûler."
   fry: "Ajoutez {le chicken} et faites sauter {time} à feu vif, jusqu'à cuisson complète, en ajoutant {le garlic+ginger+green} à mi-cuisson."
   finish: "Versez la sauce, remuez jusqu'à ce qu'elle brille et ajoutez {le peanut}."
   tips: "Ayez tout sous la main avant de chauffer le wok."
@@ -66,9 +66,9 @@ de:
 it:
   title: "Pollo kung pao"
   aka: [pollo gong bao]
-  marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate marinare per {time}. Stemperate il resto con {il vinegar+sugar+water} per la salsa."
-  sizzle: "Fate sfrigolare {il chilli+sichuan} {nel oil} per {time} nel wok caldo, senza far bruciare."
-  fry: "Unite {il chicken} e saltate {time} a fuoco vivo, fino a cottura completa; a metà aggiungete {il garlic+ginger+green}."
+  marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate marinare per {time}. Per la salsa, stemperate il resto {del starch+soy} con {il vinegar+sugar+water}."
+  sizzle: "Scaldate {il oil} nel wok e fatevi sfrigolare {il chilli+sichuan} per {time}, badando che le spezie non brucino."
+  fry: "Unite {il chicken} e {chicken=saltatelo} per {time} a fuoco vivo, finché {chicken=è/sono} ben {chicken=cotto}; a metà cottura aggiungete {il garlic+ginger+green}."
   finish: "Versate la salsa, saltate finché diventa lucida e unite {il peanut}."
   tips: "Tenete tutto a portata di mano prima di scaldare il wok."
   serve: "Con {rice}."

@@ -46,13 +46,13 @@ pt:
   tips: "A segunda fritura mantém a casquinha crocante sob o molho."
   serve: "Com {rice}."
 fr:
-  title: "Porc à l'aigre-douce"
+  title: "Porc à la sauce aigre-douce"
   aka: [porc aigre-doux, porc sauce aigre-douce]
-  coat: "Mélangez {le meat} avec {le soy+egg} et laissez mariner {time}. Réservez une cuillerée {de starch} et roulez les morceaux dans le reste."
-  fry: "Faites-les frire {time} par fournées, jusqu'à cuisson complète. Réchauffez l'huile et replongez-les {time2} pour qu'ils croustillent."
-  sauce: "Faites sauter {le bell+onion+pineapple} {time} dans une cuillerée d'huile. Délayez la cuillerée {de starch} avec {le water+ketchup+vinegar+sugar}, versez et faites bouillir {time2}."
+  coat: "Mélangez {le meat} avec {le soy+egg}, puis laissez mariner {time}. Réservez une cuillerée {de starch} et roulez les morceaux de viande dans le reste."
+  fry: "Faites frire les morceaux de viande {time}, en plusieurs fois, jusqu'à ce qu'ils soient cuits à cœur. Laissez l'huile remonter en température et replongez-les-y {time2} pour les rendre croustillants."
+  sauce: "Faites sauter {le bell+onion+pineapple} {time} dans une cuillerée d'huile. Délayez la cuillerée {de starch} réservée avec {le water+ketchup+vinegar+sugar}, versez cette sauce sur les légumes et faites bouillir {time2}."
   toss: "Enrobez la viande de sauce et servez aussitôt."
-  tips: "La seconde friture garde la croûte croustillante sous la sauce."
+  tips: "Grâce à la seconde friture, l'enrobage reste croustillant sous la sauce."
   serve: "Avec {du rice}."
 de:
   title: "Schweinefleisch süßsauer"
@@ -79,6 +79,6 @@ variants:
     en: { title: "Sweet and sour chicken" }
     es: { title: "Pollo agridulce" }
     pt: { title: "Frango agridoce" }
-    fr: { title: "Poulet à l'aigre-douce" }
+    fr: { title: "Poulet à la sauce aigre-douce" }
     de: { title: "Huhn süßsauer" }
     it: { title: "Pollo in agrodolce" }

@@ -63,7 +63,7 @@ de:
 it:
   title: "Maiale brasato alla cinese"
   aka: [pancetta brasata alla cinese, maiale brasato rosso]
-  blanch: "Coprite {il pork} di acqua fredda, portate a bollore e schiumate. Scolate, sciacquate e asciugate."
+  blanch: "Coprite {il pork} di acqua fredda, portate a bollore e schiumate. Scolate la carne, sciacquatela e asciugatela."
   caramel: "Sciogliete {il sugar} {nel oil} per {time} a fuoco dolce, fino a ottenere un colore ambrato. Unite la carne, facendo attenzione agli schizzi, e rosolatela {time2}."
   braise: "Aggiungete {il wine+soy+ginger+anise+green+water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."
   reduce: "Togliete gli aromi e fate ridurre {time} senza coperchio, rigirando i pezzi per glassarli."

@@ -25,8 +25,8 @@ en:
 es:
   title: "Sopa wantán"
   aka: [sopa wonton]
-  fill: "Ralla la mitad {del ginger}. {ginger=Amásalo} con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
-  fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece los bordes, dobla sacando el aire y une las puntas."
+  fill: "Ralla la mitad {del ginger} y {ginger=mézclalo} con {el pork+shrimp+sesame}. Añade la mitad {del soy+green} y amasa hasta obtener un relleno compacto."
+  fold: "Extiende {el wrapper} y pon una cucharadita de relleno en el centro de cada {wrapper|uno|una|uno|una}. Humedece los bordes, {wrapper=dóblalo} sacando el aire y une las puntas."
   broth: "Cuece {el stock} {time} con el resto {del ginger}, en láminas, y el resto {del soy}.[ Añade {el greens} en los últimos minutos.]"
   boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sírvelos en el caldo con el resto {del green}."
   tips: "Al hervirlos aparte, el caldo no se enturbia."

@@ -66,7 +66,7 @@ it:
   aka: [ravioli cinesi]
   dough: "Impastate {il flour} con {il water} per {time}, fino a ottenere una pasta soda e liscia. Coprite e fate riposare {time2}."
   fill: "Fate spurgare {il cabbage} con {il salt} e {cabbage=strizzatelo}. Mescolate {il pork+soy+ginger+sesame} in un solo verso finché il composto lega, poi unite {il cabbage+green}."
-  shape: "Formate dei filoncini, tagliateli a tocchetti e stendete dischi di {8 cm}, più sottili al bordo. Farcite, piegate e sigillate bene."
-  boil: "Lessate poco per volta in abbondante acqua per {time}, mescolando all'inizio, finché sono gonfi e ben cotti."
-  tips: "Unite un goccio d'acqua fredda quando il bollore sale, perché non si rompano."
+  shape: "Dividete la pasta in filoncini, tagliateli a tocchetti e stendeteli in dischi di {8 cm}, più sottili ai bordi. Farciteli, piegateli a metà e sigillateli bene."
+  boil: "Lessate i jiaozi, pochi alla volta, in abbondante acqua per {time}, mescolando all'inizio, finché sono gonfi e ben cotti."
+  tips: "Quando il bollore si fa troppo forte, unite un goccio d'acqua fredda, perché i jiaozi non si rompano."
   serve: "Con {black-vinegar}."

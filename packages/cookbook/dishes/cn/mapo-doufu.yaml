@@ -28,11 +28,11 @@ en:
 es:
   title: "Mapo tofu"
   aka: [tofu mapo]
-  steep: "Deja {el tofu} {time} en agua muy caliente y escurre con cuidado."
+  steep: "Deja {el tofu} {time} en agua muy caliente y {tofu=escúrrelo} con cuidado."
   fry: "Dora {el meat} en {el oil} {time} a fuego fuerte, hasta que {meat=esté bien hecho}. Baja el fuego, añade {el paste+garlic+ginger} y remueve {time2}, hasta que el aceite se tiña de rojo."
   simmer: "Agrega {el stock+soy+tofu} y cuece {time}, moviendo la sartén sin remover."
   thicken: "Disuelve {el starch} en un poco de agua fría y añade la mezcla poco a poco, hasta que la salsa espese. Espolvorea con {el sichuan+green}."
-  tips: "El baño caliente ayuda a que los dados no se rompan."
+  tips: "Remojar {el tofu} en agua caliente ayuda a que no se rompa durante la cocción."
   serve: "Con {rice}."
 pt:
   title: "Mapo tofu"

@@ -23,10 +23,10 @@ en:
 es:
   title: "Ensalada china de pepino"
   aka: [pepino machacado]
-  smash: "Golpea {el cucumber} con un rodillo hasta abrir la pulpa y {cucumber=córtalo} en trozos irregulares."
-  drain: "Mezcla con {el salt}, deja reposar {time} y tira el líquido."
-  dress: "Une {el garlic+vinegar+soy+sugar+sesame+chilli} y adereza justo antes de servir."
-  tips: "Los bordes rotos retienen mucho más sabor que las rodajas."
+  smash: "Golpea {el cucumber} con un rodillo hasta que {cucumber=se abra/abran} y {cucumber=córtalo} en trozos irregulares."
+  drain: "Mezcla los trozos con {el salt}, déjalos reposar {time} y desecha el líquido que suelten."
+  dress: "Mezcla {el garlic+vinegar+soy+sugar+sesame+chilli}. Aliña la ensalada con esta salsa justo antes de servirla."
+  tips: "Los trozos irregulares absorben la salsa mucho mejor que las rodajas."
 pt:
   title: "Salada chinesa de pepino"
   aka: [pepino esmagado]

@@ -48,7 +48,7 @@ de:
   simmer: "{Den stock} aufkochen. {Den mushroom+bamboo+tofu+soy} zugeben und {time2} köcheln lassen."
   thicken: "{Den starch} kalt anrühren, zugeben und die Suppe sämig kochen.[ {Den egg} in dünnem Strahl einlaufen lassen und vor dem Umrühren stocken lassen.]"
   finish: "Vom Herd nehmen und mit {dem vinegar+white} kräftig sauer und scharf abschmecken.[ Mit {dem green} bestreuen.]"
-  tips: "Erst ganz zum Schluss würzen: Kochen nimmt Säure und Schärfe."
+  tips: "Die Suppe erst ganz zum Schluss würzen, denn beim Kochen gehen Säure und Schärfe verloren."
 it:
   title: "Zuppa agropiccante"
   aka: [zuppa pechinese]

@@ -45,10 +45,10 @@ pt:
 fr:
   title: "Bœuf sauté au brocoli à la chinoise"
   aka: [bœuf au brocoli, bœuf sauce huître]
-  marinate: "Mélangez {le beef} avec {le soy} et la moitié {du starch} et laissez mariner {time}. Délayez le reste avec {le oyster+sugar+water}."
-  blanch: "Blanchissez {le broccoli} {time} à l'eau bouillante et égouttez bien."
-  sear: "Chauffez fortement {le oil} au wok. Saisissez la viande par fournées, en une seule couche."
-  finish: "Remettez-la avec {le garlic+ginger}, puis ajoutez {le broccoli} et la sauce. Remuez {time}, jusqu'à ce que celle-ci soit nappante."
+  marinate: "Mélangez {le beef} avec {le soy} et la moitié {du starch}, puis laissez mariner {time}. Pour la sauce, délayez le reste {du starch} avec {le oyster+sugar+water}."
+  blanch: "Blanchissez {le broccoli} {time} à l'eau bouillante et {broccoli=égouttez-le} bien."
+  sear: "Faites chauffer {le oil} à feu vif dans un wok. Saisissez-y la viande en plusieurs fois, en une seule couche, puis réservez-la."
+  finish: "Remettez toute la viande dans le wok avec {le garlic+ginger}, puis ajoutez {le broccoli} et la sauce. Remuez {time}, jusqu'à ce que la sauce épaississe."
   tips: "Tranchez la viande en travers des fibres pour qu'elle reste tendre."
   serve: "Avec {du rice}."
 de:
@@ -63,9 +63,9 @@ de:
 it:
   title: "Manzo e broccoli alla cinese"
   aka: [manzo con broccoli, manzo in salsa di ostriche]
-  marinate: "Mescolate {il beef} con {il soy} e metà {del starch} e lasciate marinare per {time}. Stemperate il resto con {il oyster+sugar+water}."
+  marinate: "Mescolate {il beef} con {il soy} e metà {del starch} e lasciate marinare per {time}. Stemperate il resto {del starch} con {il oyster+sugar+water}."
   blanch: "Sbollentate {il broccoli} per {time} e scolate bene."
   sear: "Scaldate molto bene {il oil} nel wok. Rosolate la carne poco per volta, in un solo strato."
-  finish: "Rimettetela tutta con {il garlic+ginger}, poi unite {il broccoli} e la salsa. Saltate per {time}, finché la salsa è lucida."
+  finish: "Rimettete tutta la carne nel wok con {il garlic+ginger}, poi unite {il broccoli} e la salsa. Saltate per {time}, finché la salsa è lucida."
   tips: "Tagliate la carne controfibra perché resti tenera."
   serve: "Con {rice}."

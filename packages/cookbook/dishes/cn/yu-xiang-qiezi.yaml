@@ -65,8 +65,8 @@ it:
   title: "Melanzane alla sichuanese"
   aka: [melanzane yu xiang, melanzane alla cinese]
   mix: "Mescolate {il soy+vinegar+sugar+starch+water}."
-  fry: "Friggete {il eggplant} poco per volta in gran parte {del oil}, a fuoco vivace, finché i pezzi sono dorati e morbidi. Teneteli da parte."
+  fry: "Friggete {il eggplant} a più riprese in gran parte {del oil}, a fuoco vivace, finché {eggplant=è/sono} {eggplant=dorato} e {eggplant=morbido}. {eggplant=Tenetelo} da parte."
   base: "Unite l'olio rimasto e soffriggete {il paste+garlic+ginger} per {time} a fuoco medio, finché l'olio si tinge di rosso."
-  simmer: "Versate la salsa, rimettete {il eggplant} e fate sobbollire {time}.[ Incorporate {il green}.]"
+  simmer: "Versate la salsa, rimettete in padella {il eggplant} e fate sobbollire per {time}.[ Unite infine {il green}.]"
   tips: "Scaldate bene l'olio: le melanzane ne assorbiranno meno."
   serve: "Con {rice}."

@@ -23,10 +23,10 @@ en:
 es:
   title: "Congee"
   aka: [gachas chinas de arroz]
-  simmer: "Lleva a ebullición {el water} con {el rice} y la mitad {del ginger}. Cuece {time} a fuego suave y a medio tapar, removiendo a ratos, hasta que los granos se abran."
-  whisk: "Bate con fuerza hasta obtener una textura cremosa y añade {el salt}.[ Agrega {el chicken} lámina a lámina y cuece hasta que se haga por dentro.]"
+  simmer: "Lleva a ebullición {el water} con {el rice} y la mitad {del ginger}. Cuece {time} a fuego suave, con la olla medio tapada y removiendo de vez en cuando, hasta que los granos se abran."
+  whisk: "Bate con fuerza hasta obtener una textura cremosa y añade {el salt}.[ Agrega {el chicken}, separando bien las láminas, y cuece hasta que {chicken=esté hecho} por dentro.]"
   bowl: "Sirve en cuencos con el resto {del ginger} y termina con {el soy+sesame+green}."
-  tips: "Espesa al reposar: aligéralo con agua hirviendo."
+  tips: "El congee espesa al reposar: aligéralo con agua hirviendo."
 pt:
   title: "Congee"
   aka: [mingau de arroz chinês, canja chinesa]
@@ -38,9 +38,9 @@ fr:
   title: "Congee"
   aka: [bouillie de riz chinoise, porridge de riz]
   simmer: "Portez {le water} à ébullition avec {le rice} et la moitié {du ginger}. Laissez frémir {time} à demi couvert, en remuant parfois, jusqu'à ce que les grains éclatent."
-  whisk: "Fouettez vivement pour rendre le congee onctueux et ajoutez {le salt}.[ Plongez-y {le chicken} tranche par tranche et laissez cuire à cœur.]"
+  whisk: "Fouettez vivement pour rendre le congee onctueux, puis ajoutez {le salt}.[ Plongez {le chicken} dans la casserole, tranche par tranche, et {chicken=laissez-le} cuire à cœur.]"
   bowl: "Servez dans des bols avec le reste {du ginger}, puis ajoutez {le soy+sesame+green}."
-  tips: "Il épaissit en reposant : détendez-le à l'eau bouillante."
+  tips: "Le congee épaissit en reposant : détendez-le à l'eau bouillante."
 de:
   title: "Congee"
   aka: [chinesischer Reisbrei]
@@ -54,4 +54,4 @@ it:
   simmer: "Portate a bollore {il water} con {il rice} e metà {del ginger}. Fate sobbollire per {time} con il coperchio socchiuso, mescolando ogni tanto, finché i chicchi si aprono."
   whisk: "Sbattete con energia finché il congee è cremoso e unite {il salt}.[ Aggiungete {il chicken} una fettina alla volta e portate a cottura completa.]"
   bowl: "Servite nelle ciotole con il resto {del ginger} e completate con {il soy+sesame+green}."
-  tips: "Riposando si addensa: allungatelo con acqua bollente."
+  tips: "Riposando, il congee si addensa: se serve, allungatelo con acqua bollente."

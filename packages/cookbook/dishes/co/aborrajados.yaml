@@ -21,9 +21,9 @@ en:
 es:
   title: "Aborrajados"
   fry: "Pela {el plantain}, {plantain=córtalo} en trozos gruesos y fríelos {time}, hasta que estén dorados y blandos."
-  fill: "Aplástalos entre dos papeles de horno. Únelos de dos en dos con {el cheese} en medio y sella los bordes."
-  coat: "Bate {el flour+egg+milk+sugar} hasta tener una mezcla espesa. Báñalos en ella y fríelos {time}, dándoles la vuelta una vez, hasta que se doren."
-  tips: "La cáscara debe estar casi negra."
+  fill: "Aplástalos entre dos hojas de papel de horno. Únelos de dos en dos con {el cheese} en medio y sella los bordes."
+  coat: "Bate {el flour+egg+milk+sugar} hasta obtener una mezcla espesa. Baña en ella los aborrajados y fríelos {time}, dándoles la vuelta una vez, hasta que se doren."
+  tips: "Elige {plantain.pl} con la cáscara casi negra."
 pt:
   title: "Aborrajados"
   fry: "Descasque {o plantain}, corte em pedaços grossos e frite-os por {time}, até ficarem dourados e macios."

@@ -17,9 +17,9 @@ en:
   tips: "Break the block up first and it melts in half the time."
 es:
   title: "Aguapanela"
-  boil: "Hierve {el panela+water+cinnamon} {time} a fuego medio, removiendo, hasta que se disuelva el bloque."
-  finish: "Cuela[, añade el zumo {del lime}] y sirve caliente o bien fría."
-  tips: "Si partes antes el bloque, se disuelve en la mitad de tiempo."
+  boil: "Hierve {el water} con {el panela+cinnamon} {time} a fuego medio, removiendo, hasta que {el panela} se disuelva."
+  finish: "Cuela la bebida[, añade el zumo {del lime}] y sírvela caliente o bien fría."
+  tips: "Si partes antes {el panela} en trozos, se disolverá en la mitad de tiempo."
 pt:
   title: "Aguapanela"
   boil: "Ferva {o panela+water+cinnamon} por {time}, mexendo, até dissolver."

@@ -20,8 +20,8 @@ en:
   tips: "It keeps for three days in a jar in the fridge."
 es:
   title: Ají colombiano
-  pound: "Machaca {el chilli} con {el salt} y mezcla con {el vinegar+water}.[ Exprime {el lime}.]"
-  mix: "Agrega {el scallion+cilantro+tomato} y deja reposar {time}. Debe quedar líquido, para echarlo a cucharaditas en la empanada."
+  pound: "Machaca {el chilli} con {el salt} y añade {el vinegar+water}.[ Exprime {el lime} por encima.]"
+  mix: "Agrega {el scallion+cilantro+tomato} y deja reposar {time}. La salsa debe quedar líquida, para poder echarla a cucharaditas en las empanadas."
   tips: "Refrigerado en un frasco dura tres días."
 pt:
   title: Ají colombiano
@@ -32,12 +32,12 @@ fr:
   title: Ají colombien
   pound: "Pilez {le chilli} avec {le salt} et délayez avec {le vinegar+water}.[ Pressez-y {le lime}.]"
   mix: "Ajoutez {le scallion+cilantro+tomato} et laissez reposer {time}. La sauce doit rester assez liquide pour arroser une empanada."
-  tips: "Elle se garde trois jours en bocal, au frais."
+  tips: "Cette sauce se garde trois jours au frais, dans un bocal."
 de:
   title: Kolumbianisches Ají
   pound: "{Den chilli} mit {dem salt} zerstoßen und mit {dem vinegar+water} verrühren.[ {Den lime} dazupressen.]"
   mix: "{Den scallion+cilantro+tomato} untermischen und {time} ziehen lassen. Die Sauce soll so flüssig sein, dass man sie in Empanadas löffeln kann."
-  tips: "Im Glas hält sie gekühlt drei Tage."
+  tips: "In einem verschlossenen Glas hält sich die Sauce im Kühlschrank drei Tage."
 it:
   title: Ají colombiano
   pound: "Pestate {il chilli} con {il salt} e diluite con {il vinegar+water}.[ Spremetevi {il lime}.]"

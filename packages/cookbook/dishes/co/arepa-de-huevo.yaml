@@ -32,10 +32,10 @@ pt:
   tips: "Alise bem as rachaduras da massa, senão as arepas não incham."
 fr:
   title: "Arepa de huevo (arepa à l'œuf)"
-  dough: "Pétrissez {le flour+water+salt} en une pâte lisse. Réservez-en un peu et formez des disques de {5 mm}, un par œuf."
-  puff: "Faites-les frire un à un en les arrosant d'huile, jusqu'à ce qu'ils gonflent sans colorer. Égouttez et laissez tiédir."
-  fill: "Fendez le côté, versez-y {le egg} à l'aide d'une tasse, un par arepa, et rebouchez avec la pâte réservée. Faites dorer les arepas {time} dans la friture en les retournant, jusqu'à ce que l'intérieur soit pris."
-  tips: "Lissez toute fissure, sinon la pâte ne gonfle pas."
+  dough: "Pétrissez {le flour+water+salt} jusqu'à obtenir une pâte lisse. Réservez-en un peu et façonnez le reste en disques de {5 mm} d'épaisseur, à raison d'un par œuf."
+  puff: "Faites frire les disques un à un en les arrosant d'huile, jusqu'à ce qu'ils gonflent sans colorer. Égouttez-les et laissez-les tiédir."
+  fill: "Fendez chaque arepa sur le côté, glissez-y un {egg.sg} préalablement cassé dans une tasse et rebouchez l'ouverture avec la pâte réservée. Faites de nouveau frire les arepas {time} en les retournant, jusqu'à ce qu'elles soient dorées et que l'intérieur soit pris."
+  tips: "Lissez la moindre fissure, sinon les arepas ne gonfleront pas."
 de:
   title: "Arepa de huevo (Arepa mit Ei)"
   dough: "{Den flour+water+salt} glatt kneten. Etwas Teig zurückbehalten und pro Ei einen {5 mm} dicken Fladen formen."

@@ -31,8 +31,8 @@ pt:
 fr:
   title: "Arepas de choclo"
   blend: "Mixez grossièrement {le corn+milk+sugar+salt}. Ajoutez {le flour} et laissez épaissir quelques minutes."
-  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Versez la pâte à la louche, en galettes de {1 cm} d'épaisseur, et faites-les dorer {time} en les retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
-  tips: "Attendez que le dessus soit sec pour les retourner."
+  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Versez-y la pâte à la louche pour former des galettes de {1 cm} d'épaisseur, et faites-les dorer {time} en les retournant une fois.[ Garnissez-les {de cheese} tant qu'elles sont chaudes.]"
+  tips: "Attendez que le dessus des arepas soit sec pour les retourner."
 de:
   title: "Arepas de choclo (süße Maisfladen)"
   blend: "{Den corn+milk+sugar+salt} grob pürieren. {Den flour} einrühren und einige Minuten quellen lassen."

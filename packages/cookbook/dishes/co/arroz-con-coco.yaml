@@ -36,8 +36,8 @@ pt:
 fr:
   title: Riz coco colombien
   reduce: "Faites réduire {le coconut} {time} dans une cocotte en remuant, jusqu'à ce que l'huile se sépare et qu'il reste de petits grains couleur noisette."
-  boil: "Ajoutez {le sugar+raisin} puis, prudemment, {le water+salt+rice}. Laissez bouillir {time} à découvert, jusqu'à ce que des trous se forment."
-  steam: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrainez."
+  boil: "Ajoutez {le sugar+raisin} puis, prudemment, {le water+salt+rice}. Laissez bouillir {time} à découvert, jusqu'à ce que de petits trous se forment à la surface."
+  steam: "Couvrez et laissez cuire {time} à feu très doux. Laissez reposer {time2}, puis égrenez {le rice} à la fourchette."
   tips: "Prenez {du coconut-milk} entier, sans épaississant, sinon l'huile ne se séparera pas."
   serve: "Avec des patacones et {du fish} frit."
 de:
@@ -49,7 +49,7 @@ de:
   serve: "Mit Patacones und gebratenem {fish}."
 it:
   title: Riso al cocco colombiano
-  reduce: "Fate ridurre {il coconut} in una pentola pesante per {time}, mescolando, finché si separa in olio e grumi color nocciola."
+  reduce: "Fate ridurre {il coconut} in una pentola dal fondo spesso per {time}, mescolando, finché la parte oleosa si separa e si formano dei grumi color nocciola."
   boil: "Unite {il sugar+raisin} e, con cautela, {il water+salt+rice}. Fate bollire {time} senza coperchio, finché in superficie si formano dei buchi."
   steam: "Coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
   tips: "Scegliete {coconut-milk} intero e senza addensanti, o non si separa."

@@ -58,8 +58,8 @@ de:
   tips: "Beim Braten der Schwarte spritzt es, deshalb einen Deckel schräg auflegen."
 it:
   title: Bandeja paisa
-  crackling: "Incidete {il belly} fino alla cotenna, {belly=strofinatelo} con un terzo {del salt} e {belly=copritelo} a filo con acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
-  stew: "Stufate {il scallion+tomato+cumin} con il sale rimasto in metà {del oil} per {time}. Tenetene da parte metà; al resto unite {il beans} e un bicchiere d'acqua e cuocete {time2}."
-  meats: "Rosolate {il chorizo}, poi {il beef} con il sugo tenuto da parte, {time} in tutto, finché non restano parti rosa."
+  crackling: "Incidete {il belly} fino alla cotenna, {belly=strofinatelo} con un terzo {del salt} e {belly=mettetelo} in padella con acqua a filo. Fate evaporare l'acqua, poi lasciate rosolare la carne finché è croccante e ben cotta: ci vorranno {time} in tutto."
+  stew: "Stufate {il scallion+tomato+cumin} con il sale rimasto in metà {del oil} per {time}. Tenete da parte metà del sugo; all'altra metà unite {il beans} e un bicchiere d'acqua e cuocete per {time2}."
+  meats: "Rosolate prima {il chorizo} e poi {il beef} con il sugo tenuto da parte, per {time} in tutto, finché la carne non è più rosa."
   plate: "Dorate {il plantain} nell'olio rimasto, poi friggete {il egg}. Disponete tutto in piatti grandi[, con {il avocado+arepa}]."
   tips: "La cotenna schizza: tenete il coperchio socchiuso."

@@ -40,7 +40,7 @@ fr:
 de:
   title: Kolumbianische Buñuelos
   dough: "{Den cheese+cornstarch+tapioca+sugar+baking-powder} mit {dem egg} mischen. {Den milk} löffelweise zugeben, bis der Teig weich und rissfrei ist, und Kugeln von {3 cm} rollen."
-  fry: "Portionsweise {time} goldbraun frittieren; sie drehen sich von selbst. Abtropfen lassen."
+  fry: "Die Kugeln portionsweise {time} goldbraun frittieren. Sie drehen sich dabei von selbst. Abtropfen lassen."
   tips: "Auf die Temperatur achten und Abstand halten: In zu heißem Öl platzen die Kugeln. Eine Probekugel soll erst sinken und wieder aufsteigen, wenn man bis zehn gezählt hat."
 it:
   title: Buñuelos colombiani

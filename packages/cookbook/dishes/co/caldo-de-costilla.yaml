@@ -22,10 +22,10 @@ en:
   serve: "With {arepa}."
 es:
   title: "Caldo de costilla"
-  simmer: "Lleva a ebullición {el rib+water} y retira la espuma. Añade {el garlic+salt} con la mitad {del onion} y cocina {time} tapado, a fuego suave."
-  cook: "Retira los tallos, agrega {el potato} y cocina {time}, hasta que {potato=empiece/empiecen} a deshacerse."
+  simmer: "Pon a hervir {el rib} en {el water} y retira la espuma. Añade {el garlic+salt} con la mitad {del onion}, tapa y cocina {time} a fuego suave."
+  cook: "Retira {el onion}, agrega {el potato} y {potato=cocínalo} {time}, hasta que {potato=empiece/empiecen} a deshacerse."
   finish: "Pica el resto {del onion} y repártelo en los platos con {el cilantro}. Sirve encima el caldo, bien caliente."
-  tips: "Cocina la carne la víspera y lo tendrás para el desayuno."
+  tips: "Si cocinas la carne la víspera, podrás tener el caldo listo para el desayuno."
   serve: "Con {arepa}."
 pt:
   title: "Caldo de costilla colombiano"

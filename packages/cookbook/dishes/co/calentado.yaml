@@ -21,9 +21,9 @@ en:
   tips: "Use leftovers that were chilled promptly and are no more than a day old."
 es:
   title: Calentado paisa
-  hogao: "Sofríe {el scallion+tomato+cumin} en {el oil} {time} a fuego medio, hasta formar un hogao."
-  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que esté muy caliente y aún húmedo, y ajusta de {salt}.[ Fríe aparte {el egg} y {egg=sírvelo} encima.]"
-  tips: "Usa sobras refrigeradas enseguida y de no más de un día."
+  hogao: "Prepara el hogao: sofríe {el scallion+tomato+cumin} en {el oil} {time} a fuego medio, hasta obtener una salsa espesa."
+  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que todo esté muy caliente, pero aún jugoso, y ajusta de {salt}.[ Fríe aparte {el egg} y {egg=sírvelo} encima.]"
+  tips: "Usa sobras que se hayan refrigerado enseguida y que no tengan más de un día."
 pt:
   title: Calentado colombiano
   hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até formar um molho."

@@ -27,9 +27,9 @@ en:
 es:
   title: "Cazuela de mariscos"
   fry: "Sofríe {el onion+red-pepper+carrot+garlic} en {el oil} {time} a fuego medio."
-  simmer: "Añade {el paste+stock+coconut} y cocina {time}. Tritura la mitad y devuélvela para espesar."
+  simmer: "Añade {el paste+stock+coconut} y cocina {time}. Para espesar la sopa, tritura la mitad y devuélvela a la olla."
   finish: "Agrega {el seafood+fish} y cocina {time} a fuego suave, hasta que todo esté opaco y bien cocido. Ajusta de {salt}[ y termina con {el cilantro}]."
-  tips: "Que no hierva fuerte, o el marisco se endurece."
+  tips: "No dejes que la sopa hierva con fuerza, o los mariscos se endurecerán."
 pt:
   title: "Cazuela de mariscos colombiana"
   fry: "Refogue {o onion+red-pepper+carrot+garlic} {no oil} por {time} em fogo médio."

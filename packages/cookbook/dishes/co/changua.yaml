@@ -32,12 +32,12 @@ pt:
 fr:
   title: Changua
   simmer: "Faites frémir {le milk+water+scallion+salt} {time}, sans laisser déborder."
-  poach: "Cassez-y {le egg} et pochez {time} sans remuer, jusqu'à ce que le blanc soit pris. Servez[ sur {le bread}] et parsemez {de cilantro}."
-  tips: "Des dés {de fresh-cheese} ajoutés dans le bol y ramolliront agréablement."
+  poach: "Cassez-y {le egg} et {egg=faites-le} pocher {time} sans remuer, jusqu'à ce que le blanc soit pris. Servez la soupe[ sur {le bread}] et parsemez-la {de cilantro}."
+  tips: "Ajoutez quelques dés {de fresh-cheese} dans chaque bol : la chaleur de la soupe les rendra fondants."
 de:
   title: Changua
   simmer: "{Den milk+water+scallion+salt} erhitzen und {time} leise köcheln lassen, ohne dass die Suppe überkocht."
-  poach: "{Den egg} hineinschlagen und ohne Rühren {time} stocken lassen. In Schalen[ über {den bread}] schöpfen und mit {dem cilantro} bestreuen."
+  poach: "{Den egg} hineinschlagen und ohne Rühren {time} stocken lassen. [{Den bread} auf Schalen verteilen und die Suppe darüberschöpfen//Die Suppe in Schalen füllen]. Mit {dem cilantro} bestreuen."
   tips: "Ein paar Würfel {fresh-cheese} werden in der heißen Suppe schön weich."
 it:
   title: Changua

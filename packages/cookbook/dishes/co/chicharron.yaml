@@ -23,8 +23,8 @@ es:
   aka: [chicharrón de cerdo, chicharrón de chancho]
   score: "Haz cortes en {el pork} cada {2 cm} por el lado de la carne, sin llegar a la piel. Frota la piel con {el salt+soda}."
   simmer: "Pon la carne en una olla honda con {el water} y cocina {time} sin tapar, hasta que se evapore el líquido."
-  fry: "Deja que se fría en su grasa {time} a fuego medio, dándole vueltas, hasta que la carne esté bien cocida y la piel se infle. Escurre[ y sirve con {el lime}]."
-  tips: "Salpica mucho: cubre con una malla."
+  fry: "Deja que la carne se fría en su propia grasa {time} a fuego medio, dándole la vuelta de vez en cuando, hasta que esté bien cocida y la piel se infle. Escúrrela[ y sírvela con {el lime}]."
+  tips: "La grasa salpica mucho: cubre la olla con una tapa de malla."
   serve: "Con {arepa} o {cassava}."
 pt:
   title: "Chicharrón colombiano"
@@ -36,16 +36,16 @@ pt:
 fr:
   title: "Chicharrón (porc frit croustillant)"
   score: "Entaillez {le pork} tous les {2 cm} côté chair, sans couper la couenne. Frottez celle-ci avec {le salt+soda}."
-  simmer: "Mettez la viande dans une cocotte avec {le water} et laissez frémir {time} à découvert, jusqu'à évaporation."
+  simmer: "Mettez la viande dans une cocotte avec {le water} et laissez frémir {time} à découvert, jusqu'à ce que tout le liquide se soit évaporé."
   fry: "Laissez frire {time} dans la graisse rendue, à feu moyen, en retournant les morceaux, jusqu'à ce que la viande soit cuite à cœur et la couenne soufflée. Égouttez[ et servez avec {le lime}]."
-  tips: "Attention aux éclaboussures : couvrez d'une grille anti-projections."
+  tips: "Attention aux éclaboussures : couvrez la cocotte d'une grille anti-projections."
   serve: "Avec {du arepa} ou {du cassava}."
 de:
   title: "Chicharrón (knuspriger Schweinebauch)"
   score: "{Den pork} auf der Fleischseite alle {2 cm} bis kurz vor die Schwarte einschneiden. Die Schwarte mit {salt+soda} einreiben."
-  simmer: "Mit {dem water} in einem hohen Topf offen {time} köcheln lassen, bis die Flüssigkeit verdampft ist."
+  simmer: "Das Fleisch mit {dem water} in einem hohen Topf offen {time} köcheln lassen, bis die Flüssigkeit verdampft ist."
   fry: "Im eigenen Fett bei mittlerer Hitze {time} braten und wenden, bis das Fleisch durchgegart ist und die Schwarte Blasen wirft. Abtropfen lassen[ und mit {lime} servieren]."
-  tips: "Es spritzt stark, daher einen Spritzschutz auflegen."
+  tips: "Beim Braten spritzt es stark, daher einen Spritzschutz auflegen."
   serve: "Mit {arepa} oder {cassava}."
 it:
   title: "Chicharrón (pancia di maiale croccante)"

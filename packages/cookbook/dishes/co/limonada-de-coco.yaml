@@ -27,9 +27,9 @@ pt:
   tips: "Só esprema {o lime} na hora de servir, porque a limonada amarga com o tempo."
 fr:
   title: Limonada de coco
-  squeeze: "Pressez {le lime} dans un blender et ajoutez {le coconut+sugar+ice}."
+  squeeze: "Pressez {le lime} et versez le jus dans un blender. Ajoutez {le coconut+sugar+ice}."
   blend: "Mixez {time}, jusqu'à obtenir une boisson mousseuse, et servez aussitôt."
-  tips: "Pressez les fruits au dernier moment : le jus devient amer en attendant."
+  tips: "Pressez {le lime} au dernier moment : le jus devient amer s'il attend."
 de:
   title: Kolumbianische Kokoslimonade
   squeeze: "{Den lime} in den Mixer pressen und {den coconut+sugar+ice} zugeben."

@@ -18,8 +18,8 @@ en:
 es:
   title: "Lulada"
   crush: "Parte {el lulo}, saca la pulpa a una jarra y machácala con un tenedor, dejando trozos."
-  stir: "Añade {el water+sugar} con el zumo {del lime} y remueve hasta que todo se disuelva. Agrega {el ice} y sirve con cuchara."
-  tips: "No la tritures: la gracia está en los trozos."
+  stir: "Añade {el water+sugar} con el zumo {del lime} y remueve hasta que el azúcar se disuelva. Agrega {el ice} y sirve la lulada en vasos, con una cuchara."
+  tips: "No tritures la pulpa: la gracia está en los trozos."
 pt:
   title: "Lulada"
   crush: "Corte {o lulo} ao meio, passe a polpa para uma jarra e amasse com um garfo, deixando pedaços."
@@ -33,7 +33,7 @@ fr:
 de:
   title: "Lulada"
   crush: "{Den lulo} halbieren, das Fruchtfleisch in einen Krug löffeln und mit einer Gabel grob zerdrücken."
-  stir: "{Den water+sugar} samt {lime~saft} einrühren, bis sich der Zucker gelöst hat. {Den ice} zugeben und mit Löffeln servieren."
+  stir: "{Den water+sugar} sowie den {lime~saft} zugeben und rühren, bis sich der Zucker gelöst hat. {Den ice} hineingeben und das Getränk in Gläsern mit einem Löffel servieren."
   tips: "Nicht pürieren, die Stückchen gehören dazu."
 it:
   title: "Lulada"

@@ -18,9 +18,9 @@ en:
   tips: "In a warm kitchen, chill them before baking so that they keep their shape."
 es:
   title: "Pandeyuca"
-  knead: "Amasa {el starch+cheese+egg+butter+powder+salt} hasta obtener una masa lisa, con una cucharada de agua si se desmorona."
-  bake: "Forma rollitos del grosor de un dedo y cúrvalos en herradura sobre una bandeja con papel. Hornea {time}, hasta que se inflen y se doren."
-  tips: "Si hace calor, enfríalos antes de hornear para que no se desparramen."
+  knead: "Amasa {el starch+cheese+egg+butter+powder+salt} hasta obtener una masa lisa. Si se desmorona, añade una cucharada de agua."
+  bake: "Forma rollitos del grosor de un dedo y dales forma de herradura sobre una bandeja con papel de horno. Hornéalos {time}, hasta que se inflen y se doren."
+  tips: "Si hace calor, enfría los rollitos antes de hornearlos para que no pierdan la forma."
 pt:
   title: "Pan de yuca"
   knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até a massa ficar lisa, juntando uma colher de água se esfarelar."

@@ -42,5 +42,5 @@ de:
 it:
   title: Pandebono
   dough: "Impastate {il starch+meal+cheese+sugar+butter+egg}, unendo {il milk} a cucchiaiate finché l'impasto è morbido. Formate palline di {4 cm} o ciambelline."
-  bake: "Distanziatele su carta forno e infornatele per {time}, finché sono gonfie e dorate a chiazze. Servitele calde."
+  bake: "Disponetele ben distanziate su una teglia foderata di carta forno e infornatele per {time}, finché sono gonfie e dorate qua e là. Servitele calde."
   tips: "Nascondete un cubetto di {guava-paste} in ogni pallina."

@@ -41,7 +41,7 @@ de:
   title: Patacones
   aka: [frittierte Kochbananen]
   soften: "{Den plantain} in Stücke von {4 cm} schneiden und {time} weich frittieren, ohne sie zu bräunen. Abtropfen lassen."
-  smash: "Noch heiß zwischen zwei geölten Brettern auf {5 mm} flach drücken.[ Mit {dem garlic} einreiben.]"
+  smash: "Die Stücke noch heiß zwischen zwei geölten Brettern zu {5 mm} dicken Scheiben flach drücken.[ Mit {dem garlic} einreiben.]"
   crisp: "Das Öl auf {temp} erhitzen und die Scheiben in {time} knusprig frittieren. Abtropfen lassen und mit {dem salt} bestreuen."
   tips: "Zum Schälen die Enden kappen, die Schale längs einritzen und mit einem Löffel abhebeln."
 it:

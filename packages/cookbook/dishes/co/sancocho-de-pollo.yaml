@@ -42,8 +42,8 @@ pt:
   serve: "Com {rice} e {avocado.sg}."
 fr:
   title: Sancocho colombien
-  broth: "Portez {le water} à ébullition avec {le chicken+scallion+garlic+cumin+annatto+salt} et écumez. Ajoutez {le plantain+corn} et laissez frémir {time2}."
-  roots: "Ajoutez {le cassava+potato} et poursuivez {time} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et les racines fondantes."
+  broth: "Portez {le water} à ébullition avec {le chicken+scallion+garlic+cumin+annatto+salt}, puis écumez. Ajoutez {le plantain+corn} et laissez frémir {time2}."
+  roots: "Ajoutez {le cassava+potato}, puis poursuivez la cuisson {time} en couvrant à demi, jusqu'à ce que la viande soit cuite à cœur et que les légumes soient fondants."
   finish: "Ajoutez {le cilantro}, couvrez et laissez reposer {time} hors du feu."
   tips: "Ôtez la fibre centrale {du cassava} avant cuisson."
   serve: "Avec {du rice} et {du avocado.sg}."
@@ -51,7 +51,7 @@ de:
   title: Kolumbianischer Sancocho
   broth: "{Den water} mit {dem chicken+scallion+garlic+cumin+annatto+salt} aufkochen und abschäumen. {Den plantain+corn} zugeben und {time2} köcheln lassen."
   roots: "{Den cassava+potato} halb zugedeckt {time} mitkochen, bis das Fleisch durchgegart und das Gemüse weich ist."
-  finish: "{Den cilantro} einrühren und zugedeckt {time} ohne Hitze ziehen lassen."
+  finish: "{Den cilantro} einrühren und die Suppe zugedeckt auf der ausgeschalteten Herdplatte {time} ziehen lassen."
   tips: "Den holzigen Strang vorher aus {dem cassava} schneiden."
   serve: "Mit {rice} und {avocado.sg}."
 it:

@@ -51,8 +51,8 @@ de:
   serve: "Mit {rice}, {potato} und {avocado.sg}."
 it:
   title: "Sobrebarriga in salsa creola"
-  simmer: "Tagliate {il beef} in porzioni e fatele sobbollire, a pentola coperta, con {water+garlic+salt} per {time}, finché la carne cede alla forchetta."
+  simmer: "Tagliate {il beef} in porzioni e fatele sobbollire, a pentola coperta, con {water+garlic+salt} per {time}, finché sono tenere alla prova della forchetta."
   fry: "Fate appassire {il onion} {nel oil}, unite {il tomato+cumin+annatto} e fate restringere per {time}."
-  finish: "Aggiungete la carne e due mestoli del suo liquido. Stufate {time}, irrorando spesso."
+  finish: "Aggiungete la carne e due mestoli del suo brodo. Stufatela per {time}, irrorandola spesso con il sugo."
   tips: "Lasciate un velo di grasso perché la carne resti succosa."
   serve: "Con {rice}, {potato} e {avocado.sg}."

@@ -41,8 +41,8 @@ fr:
   title: Sudado de pollo
   aka: [ragoût de poulet colombien]
   base: "Faites compoter {le onion+garlic+tomato+cumin+annatto} dans {le oil} {time} à feu moyen."
-  turn: "Ajoutez {le chicken+salt} et remuez pendant {time} pour bien enrober de sauce."
-  simmer: "Ajoutez {le potato+cassava+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et le reste tendre.[ Parsemez {de cilantro}.]"
+  turn: "Ajoutez {le chicken+salt}, puis remuez pendant {time} pour bien enrober la viande de sauce."
+  simmer: "Ajoutez {le potato+cassava+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et que les légumes soient tendres.[ Parsemez {de cilantro}.]"
   serve: "Avec {du rice} et {du avocado.sg}."
 de:
   title: Sudado de pollo

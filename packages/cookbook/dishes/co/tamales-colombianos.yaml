@@ -45,10 +45,10 @@ pt:
 fr:
   title: "Tamales colombiens"
   marinate: "Mixez {le onion+garlic+cumin+annatto+salt} avec un peu d'eau. Enrobez {le pork+chicken} des deux tiers de ce mélange et laissez mariner {time} au frais."
-  dough: "Délayez {le flour} avec {le stock} et la marinade réservée, en une pâte molle."
-  wrap: "Assouplissez {le leaf} sur une flamme. Étalez de la pâte sur chaque morceau, ajoutez de la viande avec {le potato+carrot+pea}, couvrez de pâte, pliez serré et ficelez."
-  steam: "Cuisez {time} à la vapeur, à couvert, en rajoutant de l'eau, jusqu'à ce que la pâte soit ferme et la viande cuite à cœur."
-  tips: "Doublez de papier d'aluminium tout paquet qui se fend."
+  dough: "Délayez {le flour} avec {le stock} et le reste de la marinade, jusqu'à obtenir une pâte molle."
+  wrap: "Assouplissez {le leaf} au-dessus d'une flamme. Étalez de la pâte sur chaque feuille, ajoutez de la viande ainsi qu'un peu {de potato+carrot+pea}, puis couvrez de pâte. Repliez les feuilles en paquets bien serrés et ficelez-les."
+  steam: "Faites cuire les tamales {time} à la vapeur, à couvert, en rajoutant de l'eau au besoin, jusqu'à ce que la pâte soit ferme et la viande cuite à cœur."
+  tips: "Si une feuille se fend, enveloppez le paquet de papier d'aluminium."
 de:
   title: "Kolumbianische Tamales"
   marinate: "{Den onion+garlic+cumin+annatto+salt} mit etwas Wasser pürieren. {Den pork+chicken} in zwei Dritteln davon {time} im Kühlschrank marinieren."

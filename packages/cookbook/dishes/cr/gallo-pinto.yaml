@@ -38,8 +38,8 @@ pt:
 fr:
   title: Gallo pinto
   base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} à feu moyen."
-  warm: "Ajoutez {le beans+sauce} avec une louche du jus de cuisson et laissez réduire {time}, presque à sec."
-  toss: "Incorporez {le rice} et faites sauter {time}, jusqu'à ce que tout soit teinté et brûlant. Rectifiez en {salt} et ajoutez {le cilantro}."
+  warm: "Ajoutez {le beans+sauce} avec une louche du jus de cuisson {du beans}. Laissez réduire {time}, jusqu'à ce qu'il ne reste presque plus de liquide."
+  toss: "Incorporez {le rice} et faites sauter {time}, jusqu'à ce que les grains soient uniformément colorés et bien chauds. Rectifiez l'assaisonnement avec {du salt} et ajoutez {le cilantro}."
   serve: "Le matin, avec {du plantain.sg} {plantain.sg=frit} et {du egg.pl}."
 de:
   title: Gallo pinto

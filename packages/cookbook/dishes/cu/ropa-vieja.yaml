@@ -66,7 +66,7 @@ it:
   title: "Ropa vieja cubana"
   aka: [manzo sfilacciato alla cubana]
   boil: "Coprite {il beef} d'acqua, unite {il bay} e metà {del salt+onion} e fate sobbollire {time} con il coperchio, finché la carne si sfalda."
-  shred: "Fatela intiepidire e sfilacciatela. Conservate il brodo."
+  shred: "Fate intiepidire la carne e sfilacciatela. Conservate il brodo."
   sofrito: "Fate appassire {il bell} e il resto {del onion} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}."
   simmer: "Aggiungete la carne con {il tomato+wine+olive}, poi il sale rimasto e un bel mestolo di brodo. Cuocete {time}, finché il sugo è ristretto."
   tips: "Il brodo avanzato è ottimo per una minestra."

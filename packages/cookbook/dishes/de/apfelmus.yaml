@@ -29,10 +29,10 @@ pt:
   mash: "[Retire {o cinnamon}. ]Amasse ou triture a fruta até obter um purê liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
   tips: "O purê fica mais saboroso se misturar {apple.pl} de variedades ácidas e doces."
 fr:
-  title: Purée de pommes maison
+  title: "Compote de pommes maison"
   aka: [purée de pommes]
-  stew: "Portez à ébullition {le apple+water+lemon+cinnamon}, couvrez et laissez fondre {time} à feu doux, en remuant parfois."
-  mash: "[Retirez {le cinnamon}. ]Écrasez ou mixez.[ Adoucissez à votre goût avec {le sugar}.] Servez tiède ou froid."
+  stew: "Mettez {le apple+water+lemon+cinnamon} dans une casserole. Portez à ébullition, couvrez et laissez compoter {time} à feu doux, en remuant de temps en temps."
+  mash: "[Retirez {le cinnamon}. ]Écrasez ou mixez les fruits.[ Ajoutez {le sugar} selon votre goût.] Servez la compote tiède ou froide."
   tips: "Un mélange de variétés acidulées et douces donne plus de goût."
 de:
   title: Selbst gemachtes Apfelmus

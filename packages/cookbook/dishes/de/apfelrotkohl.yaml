@@ -44,10 +44,10 @@ fr:
   title: Chou rouge aux pommes
   aka: [chou rouge braisé]
   knead: "Malaxez {le cabbage} avec {le vinegar+salt} pour l'assouplir."
-  fry: "Faites revenir {le onion+apple} {time} en cocotte avec {le sugar}, dans {le fat}."
+  fry: "Dans une cocotte, faites revenir {le onion+apple} {time} dans {le fat}, avec {le sugar}."
   braise: "Ajoutez {le cabbage+juice+bay+clove}, couvrez et laissez fondre {time} à feu doux, en remuant parfois."
   finish: "Faites évaporer le liquide et retirez les épices.[ Incorporez {le jelly}.]"
-  tips: "Il est meilleur réchauffé et se congèle bien."
+  tips: "Ce plat est encore meilleur réchauffé et se congèle bien."
 de:
   title: "{Cabbage} mit Äpfeln"
   aka: [Rotkraut, Blaukraut, Rotkabis, Apfelrotkraut]

@@ -22,9 +22,9 @@ en:
   serve: "With {rye-bread}."
 es:
   title: Desayuno campesino alemán
-  fry: "Prepara el plato en una sartén grande por cada dos raciones. Dora {el potato} en {el oil} {time} a fuego medio-alto. Añade {el onion+bacon} y sofríe {time2}."
-  set: "Bate {el egg+salt+pepper} y vierte encima. Cuaja {time} a fuego suave, empujando desde el borde."
-  fold: "Dobla y pasa a un plato.[ Sirve con {el chives+gherkin}.]"
+  fry: "Usa una sartén grande por cada dos raciones. Dora {el potato} en {el oil} {time} a fuego medio-alto. Añade {el onion+bacon} y sofríe {time2}."
+  set: "Bate {el egg} con {el salt+pepper} y vierte la mezcla en la sartén. Deja que cuaje {time} a fuego suave, empujándola del borde hacia el centro."
+  fold: "Cuando haya cuajado, dóblala por la mitad y pásala a un plato.[ Sirve con {el chives+gherkin}.]"
   serve: "Con {rye-bread}."
 pt:
   title: Omelete camponesa alemã
@@ -48,6 +48,6 @@ de:
 it:
   title: Frittata contadina tedesca
   fry: "Preparate una frittata ogni due porzioni, in una padella grande. Rosolate {il potato} {nel oil} per {time} a fuoco medio-alto. Unite {il onion+bacon} e cuocete per altri {time2}."
-  set: "Sbattete {il egg+salt+pepper} e versate sopra. Fate rapprendere {time} a fuoco dolce, spingendo il composto dai bordi verso il centro."
+  set: "Sbattete {il egg} con {il salt+pepper} e versate il composto in padella. Fatelo rapprendere per {time} a fuoco dolce, spingendolo dai bordi verso il centro."
   fold: "Piegate la frittata e fatela scivolare nel piatto.[ Servite con {il chives+gherkin}.]"
   serve: "Con {rye-bread}."

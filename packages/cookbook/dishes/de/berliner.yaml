@@ -52,10 +52,10 @@ de:
   title: Berliner
   aka: [Berliner Pfannkuchen, Kreppel, Faschingskrapfen, Berliner Ballen]
   knead: "{Den flour+milk+yeast+sugar+egg+salt} mit {dem butter} {time} zu einem weichen, glänzenden Teig kneten."
-  shape: "Glatte Kugeln von {6 cm} formen, etwas flach drücken und unter einem Tuch {time2} gut aufgehen lassen."
+  shape: "Aus dem Teig glatte, {6 cm} große Kugeln formen, etwas flach drücken und unter einem Tuch {time2} gut aufgehen lassen."
   fry: "Die Kugeln portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen."
   fill: "{Den jam} mit einer langen Tülle seitlich einspritzen und die Berliner mit {dem icing} bestäuben."
-  tips: "Der helle Kragen zeigt, dass der Teig lange genug gegangen ist."
+  tips: "Der helle Streifen rund um die Mitte zeigt, dass der Teig lange genug gegangen ist."
 it:
   title: Krapfen
   knead: "Impastate {il flour+milk+yeast+sugar+egg+salt} con {il butter} per {time}, finché l'impasto è morbido e lucido."

@@ -34,11 +34,11 @@ es:
   title: Bienenstich
   aka: [pastel picadura de abeja]
   knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} durante {time}, hasta que la masa quede lisa."
-  top: "Extiende en un molde desmontable forrado de {pan 26}. Para la cobertura, da un hervor {al fat+honey}, añade {el almond}, deja templar y reparte encima. Deja crecer {time2}."
+  top: "Extiende la masa en un molde desmontable forrado de {pan 26}. Para la cobertura, da un hervor {al fat+honey} y añade {el almond}. Cuando la mezcla esté tibia, repártela sobre la masa. Deja levar {time2}."
   bake: "Hornea {time}, hasta que la superficie tome color ámbar. Deja enfriar {time2}."
-  custard: "Mientras, bate a fuego medio {el base+powder+sweet} para el relleno hasta que hierva y espese. Cubre la superficie y deja enfriar del todo."
-  fill: "Bate {el cream} a punto firme, remueve el relleno y une ambas preparaciones. Abre el pastel por la mitad, rellénalo, corta la tapa en porciones y colócala."
-  tips: "Si cortas antes la tapa, el relleno no se sale al servir."
+  custard: "Mientras, prepara el relleno: calienta a fuego medio {el base+powder+sweet}, sin dejar de batir, hasta que la mezcla hierva y espese. Cúbrela con film y déjala enfriar del todo."
+  fill: "Bate {el cream} a punto firme, remueve el relleno y une ambas preparaciones. Corta el bizcocho en dos capas y extiende el relleno sobre la de abajo. Corta la de arriba en porciones y colócalas encima."
+  tips: "Si cortas la capa de arriba antes de colocarla, el relleno no se saldrá al servir."
 pt:
   title: Bienenstich
   aka: [bolo picada de abelha]
@@ -70,8 +70,8 @@ it:
   title: Bienenstich
   aka: [torta puntura d'ape]
   knead: "Per l'impasto, lavorate {il flour+milk+yeast+sugar+butter+salt} per {time}, finché il composto è liscio."
-  top: "Stendetelo in uno stampo foderato da {pan 26}. Fate bollire per un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite il composto sull'impasto. Fate lievitare {time2}."
+  top: "Stendete l'impasto in uno stampo da {pan 26} foderato di carta forno. Per la copertura, fate bollire per un attimo {il fat+honey}, unite {il almond}, lasciate intiepidire e distribuite il composto sull'impasto. Fate lievitare per {time2}."
   bake: "Cuocete {time}, finché la superficie è ambrata. Fate raffreddare {time2}."
   custard: "Intanto mescolate a fuoco medio {il base+powder+sweet} per il ripieno, finché il composto bolle e si addensa. Coprite con pellicola a contatto e fate raffreddare."
-  fill: "Montate {il cream} e {cream=incorporatelo} al ripieno ben lavorato. Tagliate la torta in due dischi, farcite e appoggiate il disco superiore già diviso a fette."
-  tips: "Con il disco già tagliato il ripieno non esce."
+  fill: "Lavorate la crema fredda con la frusta, poi montate {il cream} e {cream=incorporatelo}. Tagliate la torta in due dischi, spalmate la crema su quello inferiore e appoggiatevi sopra l'altro, già diviso in fette."
+  tips: "Dividete in fette il disco superiore prima di appoggiarlo: così la crema non uscirà quando taglierete la torta."

@@ -38,13 +38,13 @@ fr:
   title: Pommes au four à l'allemande
   aka: [pommes farcies au four]
   fill: "Découpez un chapeau sur {le apple} et évidez le cœur sans percer le fond. Mélangez {le almond+raisin+marzipan+honey+cinnamon} et garnissez-en les fruits."
-  bake: "Rangez-les dans un petit plat, répartissez {le butter}, remettez les chapeaux et versez {le juice}. Enfournez {time}, jusqu'à ce que la chair soit fondante."
+  bake: "Rangez-les dans un petit plat, répartissez {le butter} sur la farce, remettez les chapeaux et versez {le juice} au fond du plat. Enfournez pour {time}, jusqu'à ce que la chair soit fondante."
   tips: "Incisez la peau tout autour pour qu'elle n'éclate pas."
   serve: "Bien chaudes, avec {du custard}."
 de:
   title: Bratäpfel
   aka: [gefüllter Bratapfel, Bratapfel mit Marzipan]
-  fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse herauslösen, den Boden ganz lassen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und hineindrücken."
+  fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse herauslösen, ohne den Boden zu durchstechen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und in die Öffnungen drücken."
   bake: "Die Früchte in eine kleine Form setzen, {den butter} in Flöckchen daraufgeben, die Deckel auflegen und {den juice} angießen. {time} backen, bis das Fruchtfleisch weich ist."
   tips: "Die Schale rundum einritzen, dann platzt sie nicht."
   serve: "Heiß, mit {custard}."

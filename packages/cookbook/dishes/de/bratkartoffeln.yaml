@@ -45,7 +45,7 @@ de:
   slice: "{Den potato} {time} abkühlen lassen, pellen und in {5 mm} dicke Scheiben schneiden."
   fry: "{Den oil} in einer weiten Pfanne gut erhitzen und die Scheiben darin verteilen. {time} braten, ohne zu rühren, dann wenden und in {time2} knusprig bräunen."
   finish: "{Den onion+bacon} zugeben und {time} goldgelb mitbraten. Erst jetzt mit {salt+pepper+marjoram} würzen."
-  tips: "Am Vortag gekocht werden die Knollen am knusprigsten. Keinen Deckel auflegen."
+  tips: "Am knusprigsten werden {der potato}, wenn man sie schon am Vortag kocht. Beim Braten keinen Deckel auflegen."
 it:
   title: Patate saltate alla tedesca
   slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=tagliatelo} a fette di {5 mm}."
@@ -57,7 +57,7 @@ variants:
     items: { potato: "boiled-potato 900 g, core, cold" }
     steps: { cut: 3, fry: 6 + 8, finish: 5 }
     en: { title: German fried potatoes from leftovers, cut: "Peel {the potato} and cut into {5 mm} slices." }
-    es: { title: Bratkartoffeln de aprovechamiento, cut: "Pela {el potato} y corta en rodajas de {5 mm}." }
+    es: { title: Bratkartoffeln de aprovechamiento, cut: "Pela {el potato} y {potato=córtalo} en rodajas de {5 mm}." }
     pt: { title: Batatas salteadas alemãs com sobras, cut: "Descasque {o potato} e corte em rodelas de {5 mm}." }
     fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et {potato=coupez-le} en rondelles de {5 mm}." }
     de: { title: Schnelle Bratkartoffeln, cut: "{Den potato} pellen und in {5 mm} dicke Scheiben schneiden." }

@@ -41,10 +41,10 @@ pt:
 fr:
   title: Currywurst
   aka: [saucisse au curry]
-  soften: "Faites fondre {le onion} {time} dans la moitié {du oil}, puis faites-y revenir un instant l'essentiel {du curry}."
-  simmer: "Ajoutez {le passata+ketchup+sugar+vinegar}, laissez épaissir {time} à feu doux et mixez."
-  fry: "Pendant ce temps, faites dorer {le sausage} {time} à feu moyen dans le reste d'huile, jusqu'à cuisson à cœur."
-  dish: "Coupez en tronçons, nappez de sauce et saupoudrez du reste {de curry}."
+  soften: "Faites fondre {le onion} {time} dans la moitié {du oil}, puis ajoutez la plus grande partie {du curry} et faites revenir un instant."
+  simmer: "Ajoutez {le passata+ketchup+sugar+vinegar}. Laissez épaissir la sauce {time} à feu doux, puis mixez-la."
+  fry: "Pendant ce temps, faites dorer {le sausage} {time} à feu moyen dans le reste d'huile, jusqu'à ce {sausage=qu'il soit cuit} à cœur."
+  dish: "{sausage=Coupez-le} en tronçons, {sausage=nappez-le} de sauce et saupoudrez du reste {de curry}."
   serve: "Avec {du fries}."
 de:
   title: Currywurst

@@ -59,5 +59,5 @@ it:
   knead: "Impastate {il flour+milk+yeast+salt} con metà {del butter+sugar} per {time}, finché l'impasto è liscio ed elastico."
   shape: "Formate palline lisce di {5 cm} e fatele gonfiare {time2} sotto un telo."
   steam: "Portate a leggero bollore {il water} con il resto {del butter+sugar} in un tegame largo dal fondo spesso e sistematevi le palline. Coprite bene e cuocete {time} a fuoco dolce, finché il fondo sfrigola. Aspettate {time2} a fuoco spento, senza aprire."
-  tips: "Non sollevate il coperchio in cottura, o si sgonfiano."
-  serve: "Con la crosticina verso l'alto e {custard}."
+  tips: "Non sollevate il coperchio durante la cottura, altrimenti i Dampfnudeln si sgonfiano."
+  serve: "Con la crosticina rivolta verso l'alto, accompagnati da {custard}."

@@ -54,12 +54,12 @@ fr:
   title: Donauwelle
   aka: [vagues du Danube]
   batter: "Battez {le butter} {butter=ramolli} avec les trois quarts {du sugar}. Ajoutez {le egg}, puis {le flour+baking}."
-  layer: "Étalez-en la moitié dans un moule chemisé de {pan 20x30}. Mêlez au reste {le cocoa} et un trait {de milk}, étalez dessus et enfoncez {le cherry}."
+  layer: "Étalez la moitié de la pâte dans un moule chemisé de {pan 20x30}. Incorporez {le cocoa} et un trait {de milk} à l'autre moitié, étalez-la sur la première et enfoncez-y {le cherry}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} dans le moule."
-  custard: "Pendant ce temps, délayez {le powder} avec le reste {du milk+sugar} et faites épaissir en fouettant. Filmez et laissez revenir à température ambiante."
-  spread: "Pour la garniture, fouettez {le fat} en pommade, puis incorporez la préparation par cuillerées. Étalez sur le gâteau et réfrigérez {time2}."
-  glaze: "Faites fondre {le chocolate} avec {le oil}, étalez ce glaçage tiède et dessinez des vagues à la fourchette. Laissez prendre {time2}."
-  tips: "Les deux éléments de la garniture doivent être à la même température, sinon elle tranche."
+  custard: "Pendant ce temps, délayez {le powder} avec le reste {du milk+sugar}, puis faites épaissir sur le feu en fouettant. Filmez au contact et laissez revenir à température ambiante."
+  spread: "Pour la garniture, fouettez {le fat} en pommade, puis incorporez la crème pâtissière cuillerée par cuillerée. Étalez cette garniture sur le gâteau et réfrigérez {time2}."
+  glaze: "Faites fondre {le chocolate} avec {le oil}. Étalez ce glaçage tiède sur le gâteau et dessinez-y des vagues à la fourchette. Laissez prendre {time2}."
+  tips: "Veillez à ce que {le fat} et la crème pâtissière soient à la même température, sinon la garniture risque de trancher."
 de:
   title: Donauwelle
   aka: [Donauwellen]

@@ -21,7 +21,7 @@ es:
   title: Eisbein (codillo cocido con chucrut)
   aka: [codillo con chucrut]
   simmer: "Cubre {el hock} con agua fría, lleva a ebullición y retira la espuma. Añade {el onion+bay+allspice} y cuece {time} con tapa a fuego muy suave, hasta que la carne se separe del hueso. Al ser curada, no hace falta sazonarla."
-  kraut: "Hacia el final, estofa {el kraut} {time} con un cucharón del líquido de cocción. Sirve la carne encima."
+  kraut: "Cuando a la carne le falte poco, estofa {el kraut} {time} en otra olla, con un cucharón del líquido de cocción. Sirve la carne encima."
   serve: "Con {boiled-potato} y {mustard}."
 pt:
   title: Eisbein com chucrute

@@ -26,9 +26,9 @@ es:
   title: Lebkuchen de Núremberg
   aka: [galletas alemanas de especias]
   whisk: "Bate {el egg+sugar+salt} {time}, hasta que la mezcla esté espesa y pálida. Incorpora {el hazelnut+almond+peel+spice}."
-  shape: "Pon cucharadas en bandejas con papel y alísalas con un cuchillo mojado hasta formar discos de {7 cm} por {1 cm} de alto. Deja secar {time2}."
+  shape: "Pon cucharadas de masa en bandejas con papel de horno y alísalas con un cuchillo mojado hasta formar discos de {7 cm} de diámetro y {1 cm} de grosor. Déjalos secar {time2}."
   bake: "Hornea {time}, hasta que estén secos por fuera y tiernos por dentro. Déjalos enfriar {time2} sobre el papel."
-  glaze: "[Pinta con {el chocolate} y deja endurecer. ]Guarda en una lata hermética."
+  glaze: "[Pinta los lebkuchen con {el chocolate} y deja que se endurezca. ]Guárdalos en una lata hermética."
   tips: "Están en su punto al cabo de una semana."
 pt:
   title: Lebkuchen de Nuremberg
@@ -52,7 +52,7 @@ de:
   shape: "Die Masse löffelweise auf Bleche mit Backpapier setzen und mit einem nassen Messer zu {7 cm} breiten, {1 cm} hohen Kuppeln streichen. {time2} antrocknen lassen."
   bake: "{time} backen, bis die Lebkuchen oben trocken und innen noch weich sind. {time2} auf dem Papier auskühlen lassen."
   glaze: "[Mit {dem chocolate} überziehen und fest werden lassen. ]In einer dicht schließenden Dose aufbewahren."
-  tips: "Nach einer Woche schmecken sie am besten."
+  tips: "Nach einer Woche schmecken die Lebkuchen am besten."
 it:
   title: Lebkuchen di Norimberga
   aka: [panpepato di Norimberga]

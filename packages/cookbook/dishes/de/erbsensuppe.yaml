@@ -41,9 +41,9 @@ fr:
   title: Soupe de pois cassés à l'allemande
   fry: "Faites revenir {le bacon+leek} {time} dans {le oil}."
   simmer: "Ajoutez {le pea+stock}, faites bouillir {time} à gros bouillons et écumez. Couvrez et laissez frémir {time2}."
-  veg: "Ajoutez {le potato+carrot+celeriac+marjoram} et cuisez {time} en remuant souvent, jusqu'à épaississement."
-  finish: "[Réchauffez {le sausage} dans la soupe. ]Rectifiez en {salt}."
-  tips: "Elle fige en refroidissant : détendez-la à l'eau pour la réchauffer."
+  veg: "Ajoutez {le potato+carrot+celeriac+marjoram}, puis laissez cuire {time} en remuant souvent, jusqu'à ce que la soupe épaississe."
+  finish: "[Réchauffez {le sausage} dans la soupe. ]Goûtez et ajoutez {du salt} si nécessaire."
+  tips: "La soupe fige en refroidissant : détendez-la avec un peu d'eau pour la réchauffer."
 de:
   title: Deftige Erbsensuppe
   fry: "{Den bacon+leek} in einem großen Topf {im oil} {time} andünsten."

@@ -51,9 +51,9 @@ de:
   title: Falscher Hase
   aka: [Hackbraten mit Ei, faschierter Braten]
   mix: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+mustard+paprika+salt+pepper} verkneten, bis die Masse bindet."
-  shape: "Die Masse mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, der Länge nach hineindrücken und gut umschließen.]"
+  shape: "Die Masse mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, in einer Reihe hineindrücken und rundum mit der Masse bedecken.]"
   bake: "{time} backen, {den stock} angießen und weitere {time2} braten, bis der Hackbraten durchgegart und innen nicht mehr rosa ist. Ab und zu begießen."
-  sauce: "Den Braten {time} ruhen lassen. {Den starch} kalt anrühren, mit dem Bratensaft[ und {dem cream}] aufkochen und zu den dicken Scheiben reichen."
+  sauce: "Den Braten {time} ruhen lassen. {Den starch} kalt anrühren und mit dem Bratensaft[ und {dem cream}] aufkochen. Den Braten in dicke Scheiben schneiden und mit der Sauce servieren."
   serve: "Dazu {mashed-potato}, {pea} und {carrot.pl}."
 it:
   title: Polpettone alla tedesca

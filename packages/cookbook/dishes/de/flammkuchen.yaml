@@ -25,10 +25,10 @@ en:
 es:
   title: Flammkuchen
   aka: [tarta flambeada alsaciana]
-  knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}. Mete una bandeja en el horno."
-  top: "Divide la masa en una porción por cada dos personas y estira cada base a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
-  bake: "Desliza las bases, de una en una, sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho."
-  tips: "No la cargues demasiado, para que la base quede crujiente."
+  knead: "Amasa durante {time} {el flour+water+oil} con la mitad {del salt}. Tapa la masa y déjala reposar {time2}. Mete una bandeja en el horno."
+  top: "Divide la masa en porciones, una por cada dos personas, y estíralas sobre papel de horno hasta que tengan {2 mm} de grosor. Sazona {el cream} con {el pepper+nutmeg} y añade la sal restante. Unta una capa fina sobre cada base y reparte encima {el onion+bacon}."
+  bake: "Desliza las bases, de una en una, sobre la bandeja caliente y hornéalas {time} en la parte baja del horno, hasta que el borde se tueste y todo esté bien hecho."
+  tips: "No pongas demasiados ingredientes sobre la base, para que quede crujiente."
 pt:
   title: Flammkuchen
   aka: [torta flambada alsaciana]

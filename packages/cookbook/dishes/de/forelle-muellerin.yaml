@@ -36,9 +36,9 @@ pt:
   tips: "O peixe está no ponto quando a barbatana dorsal se solta com facilidade."
 fr:
   title: Truite meunière
-  dust: "Épongez {le trout}, assaisonnez dedans et dehors avec {le salt+pepper} et passez dans {le flour}."
-  fry: "Faites dorer {time} dans {le oil}, dans une grande poêle à feu moyen. Retournez délicatement et comptez {time2}, jusqu'à ce que la chair soit opaque à l'arête."
-  sauce: "Dressez sur des assiettes chaudes et essuyez la poêle. Faites-y blondir {le butter}, ajoutez {le lemon+parsley} et nappez-en le poisson."
+  dust: "Épongez {le trout}, {trout=assaisonnez-le} {de salt+pepper} à l'intérieur comme à l'extérieur, puis {trout=passez-le} dans {le flour}."
+  fry: "Dans une grande poêle, {trout=faites-le} dorer {time} dans {le oil}, à feu moyen. {trout=Retournez-le} délicatement et poursuivez la cuisson {time2}, jusqu'à ce que la chair soit opaque près de l'arête."
+  sauce: "Dressez {le trout} sur des assiettes chaudes et essuyez la poêle. Faites-y blondir {le butter}, ajoutez {le lemon+parsley}, puis nappez le poisson de cette sauce."
   tips: "Le poisson est cuit quand la nageoire dorsale se détache sans effort."
 de:
   title: Forelle Müllerin

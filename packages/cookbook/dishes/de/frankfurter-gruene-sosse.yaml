@@ -24,9 +24,9 @@ en:
   serve: "With hot boiled {potato.pl}."
 es:
   title: Salsa verde de Fráncfort
-  blend: "Pica {el parsley+chives+chervil+sorrel+cress} y tritura brevemente con {el yogurt}."
-  stir: "Mezcla a mano con {el cream+mustard+vinegar}, ajusta de {salt} y refrigera {time}."
-  finish: "Sirve la salsa fría[, con {el egg} en mitades]."
+  blend: "Pica {el parsley+chives+chervil+sorrel+cress}. Tritura brevemente estas hierbas con {el yogurt}."
+  stir: "Incorpora con una cuchara {el cream+mustard+vinegar}, ajusta de {salt} y refrigera la salsa {time}."
+  finish: "Sírvela fría[, con {el egg} {egg=cortado} por la mitad]."
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Molho verde de Frankfurt

@@ -42,12 +42,12 @@ pt:
   tips: "O bolo fica mais fácil de cortar no dia seguinte."
 fr:
   title: Couronne de Francfort
-  bake: "Fouettez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder}. Enfournez {time} dans un moule à savarin graissé de {pan 24} : une lame doit ressortir sèche. Démoulez et laissez refroidir."
+  bake: "Fouettez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder}. Versez la pâte dans un moule à savarin graissé de {pan 24} et enfournez pour {time} : la lame d'un couteau doit ressortir sèche. Démoulez le gâteau et laissez-le refroidir."
   cook: "Délayez {le custard} et la moitié du sucre restant dans {le milk}, puis faites épaissir sur le feu en fouettant. Filmez au contact et laissez revenir à température ambiante."
-  brittle: "Faites blondir le reste du sucre et ajoutez {le nuts}. Laissez durcir sur du papier cuisson et concassez."
-  whip: "Fouettez le reste {du butter}, puis incorporez l'appareil cuillerée par cuillerée. Tout doit être à la même température, sinon le mélange tranche."
-  fill: "Coupez la couronne en trois disques et fourrez-la avec {le jelly} et la moitié de la garniture. Masquez-la avec le reste et couvrez-la de pralin."
-  tips: "Elle se tranche mieux le lendemain."
+  brittle: "Faites fondre le reste du sucre en un caramel blond et ajoutez {le nuts}. Laissez durcir ce pralin sur du papier cuisson, puis concassez-le."
+  whip: "Fouettez le reste {du butter}, puis incorporez la crème pâtissière cuillerée par cuillerée. Tout doit être à la même température, sinon la garniture risque de trancher."
+  fill: "Coupez la couronne en trois dans l'épaisseur et fourrez-la avec {le jelly} et la moitié de la garniture. Recouvrez-la du reste de garniture, puis de pralin."
+  tips: "Ce gâteau se découpe plus facilement le lendemain."
 de:
   title: Frankfurter Kranz
   bake: "{Den butter+sugar} je zur Hälfte schaumig schlagen. {Den egg}, dann {den flour+powder} unterrühren. In einer gefetteten Kranzform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Stürzen und auskühlen lassen."

@@ -55,5 +55,5 @@ it:
   aka: [polpette tedesche]
   soften: "Ammollate {il roll} in acqua tiepida. Intanto fate appassire {il onion} per {time} con un po' di {oil}."
   shape: "Strizzate il pane e impastatelo con {il meat+onion+egg+mustard+marjoram+salt+pepper}. Con le mani bagnate formate polpette schiacciate, alte {2 cm}."
-  fry: "Rosolatele nell'olio rimasto per {time} a fuoco medio e {time2} sull'altro lato, finché sono ben cotte e non più rosa all'interno."
+  fry: "Rosolatele nell'olio rimasto, a fuoco medio, per {time} da un lato e {time2} dall'altro, finché sono ben cotte e non più rosa all'interno."
   tips: "Giratele solo quando hanno fatto la crosta, così non si rompono."

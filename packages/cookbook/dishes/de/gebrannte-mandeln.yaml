@@ -47,6 +47,6 @@ it:
   title: Mandorle pralinate
   aka: [mandorle caramellate]
   boil: "Portate a bollore {il water+sugar+cinnamon} in padella. Unite {il almond} e mescolate {time} a fuoco vivace, finché lo sciroppo diventa sabbioso."
-  glaze: "Abbassate il fuoco e mescolate {time}, finché lo zucchero torna in parte a sciogliersi e a brillare."
-  cool: "Versate su carta forno e separate le praline con le forchette, perché scottano molto. Fate raffreddare {time}."
+  glaze: "Abbassate il fuoco e mescolate per {time}, finché lo zucchero si scioglie di nuovo in parte e diventa lucido."
+  cool: "Versate {il almond} su un foglio di carta forno e {almond=separatelo} con due forchette, senza {almond=toccarlo}, perché il caramello scotta molto. Fate raffreddare per {time}."
   tips: "Per pulire la padella, fatevi bollire dell'acqua."

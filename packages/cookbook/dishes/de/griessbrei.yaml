@@ -38,7 +38,7 @@ fr:
   title: Semoule au lait
   boil: "Portez à ébullition {le milk+sugar+salt}."
   cook: "Versez {le semolina} en pluie et fouettez {time} à feu doux. Couvrez et laissez gonfler {time2} hors du feu."
-  finish: "Fouettez bien[ avec {le butter}] et répartissez dans des bols.[ Saupoudrez {de cinnamon}.]"
+  finish: "[Ajoutez {le butter}. ]Fouettez bien la préparation et répartissez-la dans des bols.[ Saupoudrez {de cinnamon}.]"
   serve: "Avec {du apple-sauce} ou des fruits pochés."
 de:
   title: Grießbrei
@@ -51,5 +51,5 @@ it:
   title: Semolino dolce al latte
   boil: "Portate a bollore {il milk+sugar+salt}."
   cook: "Versate {il semolina} a pioggia e mescolate {time} a fuoco dolce. Coprite e fate gonfiare {time2} a fuoco spento."
-  finish: "Lavorate con la frusta[ insieme {al butter}] e distribuite nelle ciotole.[ Spolverate con {il cinnamon}.]"
+  finish: "Lavorate la crema con la frusta[, incorporando {il butter},] e distribuitela nelle ciotole.[ Spolverate con {il cinnamon}.]"
   serve: "Con {apple-sauce} o frutta cotta."

@@ -22,9 +22,9 @@ en:
   tips: "Use a mandoline: the slices should be almost see-through."
 es:
   title: Ensalada alemana de pepino
-  draw: "Mezcla {el cucumber} con {el salt}, deja reposar {time} y tira el líquido."
+  draw: "Mezcla {el cucumber} con {el salt}, {cucumber=déjalo} reposar {time} y desecha el líquido que {cucumber=suelte/suelten}."
   dress: "Bate {el vinegar+sugar+oil+cream+pepper} y añade {el onion+dill}."
-  toss: "Mezcla con las rodajas y espera {time} antes de servir."
+  toss: "Mezcla el aliño con {el cucumber} y deja reposar la ensalada {time} antes de servirla."
   tips: "Usa una mandolina: las rodajas deben quedar casi transparentes."
 pt:
   title: Salada de pepino alemã
@@ -46,7 +46,7 @@ de:
   tips: "{Den cucumber} am besten hobeln, denn die Scheiben sollen fast durchsichtig sein."
 it:
   title: Insalata di cetrioli alla tedesca
-  draw: "Mescolate {il cucumber} con {il salt}, lasciate spurgare {time} e scolate."
+  draw: "Mescolate {il cucumber} con {il salt}, {cucumber=lasciatelo} spurgare per {time} e {cucumber=scolatelo}."
   dress: "Emulsionate {il vinegar+sugar+oil+cream+pepper} e unite {il onion+dill}."
-  toss: "Condite le fette e aspettate {time} prima di servire."
+  toss: "Condite {il cucumber} con la salsa e aspettate {time} prima di servire."
   tips: "Usate la mandolina: le fette devono essere quasi trasparenti."

@@ -25,9 +25,9 @@ en:
 es:
   title: Waffles alemanes
   aka: [gofres alemanes, wafles alemanes]
-  beat: "Bate {el butter+sugar+vanilla+salt} hasta que esponje y añade {el egg} de uno en uno."
+  beat: "Bate {el butter+sugar+vanilla+salt} hasta obtener una crema esponjosa y añade {el egg} de uno en uno."
   mix: "Incorpora {el flour+powder} alternando con {el milk}, hasta obtener una masa espesa."
-  bake: "Unta la gofrera caliente con {el oil}, vierte un cucharón pequeño y dora {time}."
+  bake: "Unta la gofrera caliente con {el oil}, vierte un cucharón pequeño de masa y cocínala {time}, hasta que se dore."
   repeat: "Haz el resto de los waffles y colócalos en una rejilla, sin apilar, para que sigan crujientes."
   serve: "Con {icing-sugar}, o con {sour-cherry.pl} calientes y {whipped-cream}."
 pt:

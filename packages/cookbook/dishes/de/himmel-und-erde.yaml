@@ -46,7 +46,7 @@ de:
   aka: [Himmel und Ääd]
   stew: "Inzwischen {den apple} mit {dem sugar} und einem Schuss Wasser zugedeckt {time} weich, aber noch stückig dünsten."
   fry: "{Den onion} in der halben Menge {butter} bei mittlerer Hitze {time} bräunen.[ An den Rand schieben und {den pudding} von beiden Seiten knusprig braten und durchgaren.]"
-  mash: "{Den potato} mit {dem milk+salt} sowie dem Rest {butter} stampfen. Das Kompott locker unterziehen und den Pfanneninhalt darauf anrichten."
+  mash: "{Den potato} mit {dem milk+salt} sowie dem Rest {vom butter} stampfen. Das Kompott locker unterziehen und {den onion+pudding} darauf anrichten."
   tips: "Säuerliche {apple.pl} wie Boskoop passen am besten."
 it:
   title: Himmel und Erde

@@ -27,11 +27,11 @@ en:
   tips: "Start with cold water and never let it boil hard, and the broth stays clear."
 es:
   title: Sopa de pollo alemana
-  simmer: "Lleva despacio a ebullición {el chicken+onion+bay+water+salt} y retira la espuma. Cuece {time2} a fuego mínimo y a medio tapar, hasta que la carne esté bien hecha y se suelte del hueso."
-  pick: "Saca la carne y cuela el caldo. Quita la piel y los huesos y trocea la carne."
+  simmer: "Pon en una olla {el chicken+onion+bay+water+salt}, lleva a ebullición lentamente y retira la espuma. Cuece {time2} a fuego mínimo, con la olla medio tapada, hasta que la carne esté bien hecha y se separe del hueso."
+  pick: "Saca {el chicken} y cuela el caldo. Retira la piel y los huesos y trocea la carne."
   veg: "Cuece {el carrot+celeriac+leek} en el caldo {time}, hasta que todo esté tierno.[ A media cocción, añade {el pasta}.]"
-  finish: "Devuelve la carne, calienta bien y termina con {el pepper+parsley}."
-  tips: "Empieza en frío y evita el hervor fuerte: el caldo quedará claro."
+  finish: "Devuelve la carne a la olla, calienta bien la sopa y termina con {el pepper+parsley}."
+  tips: "Empieza la cocción con agua fría y evita que hierva con fuerza: así el caldo quedará claro."
 pt:
   title: Sopa de galinha alemã
   simmer: "Leve {o chicken+onion+bay+water+salt} ao fogo até ferver e retire a espuma. Deixe {time2} em fogo baixo, com a tampa entreaberta, até a carne cozinhar por completo e se soltar do osso."
@@ -56,7 +56,7 @@ de:
   tips: "Die Suppe kalt aufsetzen und nie sprudelnd kochen, dann bleibt der Sud klar."
 it:
   title: Minestra di pollo alla tedesca
-  simmer: "Portate lentamente a bollore {il chicken+onion+bay+water+salt} e schiumate. Fate sobbollire piano per {time2} con il coperchio socchiuso, finché la carne è ben cotta e si stacca dall'osso."
+  simmer: "Mettete {il chicken+onion+bay} in una pentola con {il water+salt}, portate lentamente a bollore e schiumate. Fate sobbollire piano per {time2} con il coperchio socchiuso, finché la carne è ben cotta e si stacca dall'osso."
   pick: "Togliete la carne e filtrate il brodo. Eliminate pelle e ossa e spezzettate la polpa."
   veg: "Cuocete {il carrot+celeriac+leek} nel brodo per {time}, finché tutto è tenero.[ A metà cottura unite {il pasta}.]"
   finish: "Rimettete la carne, scaldate e completate con {il pepper+parsley}."

@@ -29,8 +29,8 @@ es:
   aka: [escalope a la cazadora]
   sear: "Sazona {el pork} con {el salt+pepper} y {pork=pásalo} por {el flour}. {pork=Dóralo} en la mitad {del oil} {time} por lado a fuego medio-alto, hasta que la carne esté bien hecha. Reserva."
   brown: "Dora {el mushroom+onion} en el resto del aceite {time} a fuego fuerte.[ Añade {el paste}.]"
-  sauce: "Agrega {el stock+cream}, raspa el fondo y hierve {time}, hasta que la salsa cubra la cuchara."
-  finish: "Calienta en ella la carne con su jugo.[ Espolvorea con {el parsley}.]"
+  sauce: "Agrega {el stock+cream}, raspa el fondo de la sartén y hierve {time}, hasta que la salsa cubra el dorso de una cuchara."
+  finish: "Calienta la carne en la salsa, junto con el jugo que haya soltado.[ Espolvorea con {el parsley}.]"
   serve: "Con {spaetzle} o {fries}."
 pt:
   title: Jägerschnitzel

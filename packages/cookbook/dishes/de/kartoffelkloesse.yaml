@@ -20,10 +20,10 @@ en:
   tips: "Use a floury variety, and never let the water boil once the dumplings are in."
 es:
   title: "Knödel de {potato}"
-  press: "Pela {el potato} en caliente, haz un puré fino y extiéndelo {time} para que suelte el vapor."
-  shape: "Amasa brevemente con {el starch+yolk+butter+nutmeg+salt} y forma bolas de {6 cm}, lisas y sin grietas."
-  poach: "Échalas en agua hirviendo con sal, baja el fuego al mínimo y cuece {time} sin tapar, hasta que floten."
-  tips: "Usa una variedad harinosa y no dejes que el agua vuelva a hervir."
+  press: "Pela {el potato} en caliente y haz un puré fino. Extiéndelo y déjalo reposar {time} para que suelte el vapor."
+  shape: "Amásalo brevemente con {el starch+yolk+butter+nutmeg+salt} y forma bolas de {6 cm}, lisas y sin grietas."
+  poach: "Échalas en agua hirviendo con sal, baja el fuego al mínimo y déjalas cocer {time} sin tapar, hasta que floten."
+  tips: "Usa una variedad harinosa de {potato.sg} y no dejes que el agua vuelva a hervir después de echar las bolas."
 pt:
   title: Knödel de batata
   aka: [bolinhos de batata alemães]
@@ -34,10 +34,10 @@ pt:
 fr:
   title: Knödel de pommes de terre
   aka: [quenelles de pommes de terre]
-  press: "Pelez {le potato} à chaud, passez au presse-purée et étalez {time} pour laisser la vapeur s'échapper."
-  shape: "Pétrissez brièvement avec {le starch+yolk+butter+nutmeg+salt} et formez des boules bien lisses de {6 cm}."
-  poach: "Plongez-les dans l'eau bouillante salée, baissez le feu au minimum et pochez {time} à découvert, jusqu'à ce qu'elles flottent."
-  tips: "Choisissez une variété farineuse et ne laissez plus l'eau bouillir."
+  press: "Pelez {le potato} encore {potato=chaud} et {potato=passez-le} au presse-purée. Étalez la purée et attendez {time} pour laisser la vapeur s'échapper."
+  shape: "Pétrissez-la brièvement avec {le starch+yolk+butter+nutmeg+salt}, puis formez des boules bien lisses de {6 cm}."
+  poach: "Plongez-les dans de l'eau bouillante salée, baissez le feu au minimum et laissez-les pocher {time} à découvert, jusqu'à ce qu'elles flottent."
+  tips: "Choisissez {du potato} à chair farineuse et, une fois les knödel dans la casserole, ne laissez plus l'eau bouillir."
 de:
   title: Kartoffelklöße
   aka: [Klöße, Erdäpfelknödel]

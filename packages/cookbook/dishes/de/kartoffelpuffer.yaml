@@ -39,10 +39,10 @@ pt:
 fr:
   title: Galettes de pommes de terre allemandes
   aka: [galettes de pommes de terre, grumbeerekiechle]
-  mix: "Pressez {le potato} dans un torchon, puis mélangez avec {le onion+egg+flour+salt+nutmeg}."
-  fry: "Chauffez la moitié {du oil} dans une grande poêle à feu assez vif. Déposez de grosses cuillerées, aplatissez-les et faites-les dorer {time} par face."
-  drain: "Égouttez sur du papier absorbant et cuisez le reste en rajoutant de l'huile."
-  tips: "Recueillez le jus, laissez-le décanter et remettez l'amidon du fond dans la pâte."
+  mix: "Pressez {le potato} dans un torchon, puis {potato=mélangez-le} avec {le onion+egg+flour+salt+nutmeg}."
+  fry: "Chauffez la moitié {du oil} dans une grande poêle à feu assez vif. Déposez-y de grosses cuillerées de pâte, aplatissez-les et faites-les dorer {time} par face."
+  drain: "Égouttez les galettes sur du papier absorbant et faites cuire le reste de la pâte de la même façon, en rajoutant de l'huile."
+  tips: "Recueillez le jus {du potato}, laissez-le décanter et incorporez à la pâte l'amidon qui s'est déposé au fond."
   serve: "Avec {du apple-sauce}."
 de:
   title: Kartoffelpuffer
@@ -50,7 +50,7 @@ de:
   mix: "{Den potato} in einem Tuch kräftig ausdrücken und mit {dem onion+egg+flour+salt+nutmeg} vermengen."
   fry: "Die Hälfte {vom oil} in einer großen Pfanne gut erhitzen. Je einen gehäuften Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
   drain: "Auf Küchenpapier abtropfen lassen. Den übrigen Teig ebenso ausbacken und dabei Öl nachgießen."
-  tips: "Die Flüssigkeit auffangen, vorsichtig abgießen und den weißen Bodensatz zurück in den Teig rühren."
+  tips: "Den ausgedrückten Saft auffangen und kurz stehen lassen. Dann vorsichtig abgießen und die Stärke, die sich am Boden abgesetzt hat, in den Teig rühren."
   serve: "Mit {apple-sauce}."
 it:
   title: Frittelle di patate tedesche

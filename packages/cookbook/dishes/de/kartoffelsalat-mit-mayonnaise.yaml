@@ -24,8 +24,8 @@ es:
   title: "Ensalada alemana de {potato} con mayonesa"
   slice: "Deja enfriar {el potato} {time}, {potato=pélalo} y {potato=córtalo} en rodajas."
   dress: "Mezcla {el mayo+yogurt+mustard+salt+pepper} con un buen chorro del líquido {del gherkin}."
-  fold: "Incorpora con cuidado las rodajas con {el gherkin+onion}.[ Pica y añade {el egg}.]"
-  serve: "Con {frankfurter.pl}, como en Nochebuena."
+  fold: "Incorpora con cuidado {el potato+gherkin+onion}.[ Pica {el egg} y {egg=añádelo} a la ensalada.]"
+  serve: "Con {frankfurter.pl}, como se hace en Alemania en Nochebuena."
 pt:
   title: Salada de batata alemã com maionese
   slice: "Deixe {o potato} {potato=esfriar/esfriarem} por {time}, {potato=descasque-o} e corte em rodelas."

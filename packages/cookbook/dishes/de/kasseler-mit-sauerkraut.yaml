@@ -24,8 +24,8 @@ en:
 es:
   title: Kassler con chucrut
   aka: [chuletas de Sajonia con chucrut]
-  brown: "Dora ligeramente {el pork} en una olla ancha con {el fat} {time} y reserva."
-  kraut: "Rehoga ahí {el onion+apple} {time}. Añade {el kraut+juice+bay+juniper}, tapa y cuece {time2}."
+  brown: "En una olla ancha, dora ligeramente {el pork} en {el fat} durante {time} y {pork=resérvalo}."
+  kraut: "En la misma olla, rehoga {el onion+apple} {time}. Añade {el kraut+juice+bay+juniper}, tapa y cuece {time2}."
   braise: "Coloca la carne encima, tapa y cocina {time} a fuego suave, hasta que esté bien hecha. Retira las especias."
   tips: "La carne ya viene curada: prueba antes de añadir {salt}."
   serve: "Con {mashed-potato} y {mustard}."

@@ -43,10 +43,10 @@ pt:
 fr:
   title: Roulades de chou à l'allemande
   aka: [feuilles de chou farcies]
-  blanch: "Blanchissez {time} les grandes feuilles {du cabbage} et amincissez les côtes. Hachez le reste."
-  roll: "Malaxez {le meat+crumbs+egg+onion+mustard+caraway+salt}. Roulez des portions dans des feuilles superposées, côtés rabattus, et ficelez."
-  braise: "Faites bien dorer les roulades {time} en cocotte dans {le oil}. Ajoutez les feuilles hachées et {le stock}, couvrez et braisez {time2}, jusqu'à cuisson à cœur."
-  sauce: "Retirez les roulades. Liez la sauce avec {le starch} {starch=délayé} à l'eau froide, en faisant bouillir {time}."
+  blanch: "Blanchissez les grandes feuilles {du cabbage} pendant {time} et amincissez leurs côtes. Hachez les feuilles restantes."
+  roll: "Malaxez {le meat+crumbs+egg+onion+mustard+caraway+salt}. Déposez chaque portion de farce sur des feuilles superposées, rabattez les côtés, puis roulez et ficelez."
+  braise: "Dans une cocotte, faites bien dorer les roulades {time} dans {le oil}. Ajoutez les feuilles hachées et {le stock}, couvrez et laissez braiser {time2}, jusqu'à ce que la farce soit cuite à cœur."
+  sauce: "Retirez les roulades. Liez la sauce avec {le starch} {starch=délayé} dans un peu d'eau froide et laissez-la bouillir {time}."
   tips: "Laissez brunir les feuilles : la sauce n'en sera que meilleure."
 de:
   title: Kohlrouladen

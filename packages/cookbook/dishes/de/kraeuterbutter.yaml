@@ -39,7 +39,7 @@ de:
   title: Selbst gemachte Kräuterbutter
   mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken tupfen und untermischen."
   roll: "Die Masse in Backpapier zu einer Rolle formen und die Enden eindrehen."
-  tips: "In Scheiben einfrieren und nach Bedarf entnehmen."
+  tips: "Die Rolle in Scheiben schneiden und einfrieren, dann lassen sich die Portionen einzeln entnehmen."
 it:
   title: Burro alle erbe fatto in casa
   aka: [burro aromatizzato]

@@ -33,9 +33,9 @@ pt:
   tips: "Para um sabor mais suave, lave antes {o kraut}."
 fr:
   title: Schupfnudeln à la choucroute
-  brown: "Faites dorer {le noodles} {time} dans l'essentiel {du oil}, à feu assez vif. Réservez."
-  fry: "Faites revenir {le onion+bacon} {time} dans le reste d'huile. Ajoutez {le kraut+stock+caraway} et cuisez {time2}, jusqu'à évaporation."
-  toss: "Faites sauter le tout {time} et relevez {de pepper}."
+  brown: "Faites dorer {le noodles} {time} à feu assez vif dans la plus grande partie {du oil}, puis {noodles=réservez-le}."
+  fry: "Faites revenir {le onion+bacon} {time} dans le reste d'huile. Ajoutez {le kraut+stock+caraway}, puis laissez cuire {time2}, jusqu'à ce que le liquide se soit évaporé."
+  toss: "Remettez {le noodles} dans la poêle, faites sauter le tout {time} et assaisonnez {de pepper}."
   tips: "Pour plus de douceur, rincez d'abord {le kraut}."
 de:
   title: Schupfnudeln mit Sauerkraut

@@ -48,7 +48,7 @@ de:
   tips: "Vor dem Nachwürzen probieren, Fleisch und Lake sind schon salzig."
 it:
   title: Labskaus di Amburgo
-  fry: "Intanto fate appassire {il onion} in metà {del butter} per {time}. Unite {il beef} e mescolate {time2}, finché la carne si sfalda ed è ben cotta."
+  fry: "Intanto fate appassire {il onion} in metà {del butter} per {time}. Unite {il beef} e mescolate per {time2}, finché si {beef=sfalda/sfaldano} e {beef=risulta/risultano} ben {beef=cotto}."
   mash: "Schiacciate grossolanamente {il potato} e incorporate la carne, poi {il beet+pepper}. Ammorbidite con il liquido {del gherkin} e scaldate bene."
-  eggs: "Cuocete {il egg} al tegamino nel resto {del butter} per {time} e {egg=adagiatelo} sopra. Servite con {il gherkin+herring}."
-  tips: "Assaggiate prima di condire ancora: carne e salamoia sono già sapide."
+  eggs: "Cuocete {il egg} al tegamino nel resto {del butter} per {time} e {egg=adagiatelo} sul labskaus. Servite con {il gherkin+herring}."
+  tips: "Assaggiate prima di salare: la carne e la salamoia sono già sapide."

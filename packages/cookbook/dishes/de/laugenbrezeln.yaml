@@ -51,10 +51,10 @@ de:
   title: Laugenbrezeln
   aka: [Laugenbrezel, Brezen, Laugengebäck]
   knead: "{Den flour+water+yeast+butter+sugar} mit dem Großteil {vom salt} {time} zu einem festen, glatten Teig kneten."
-  shape: "Den Teig zu {55 cm} langen Strängen mit dickem Bauch rollen. Die Enden verschlingen und andrücken. Offen {time2} kalt stellen, bis sich eine Haut bildet."
-  dip: "{Den soda} in einem hohen Topf nach und nach in das kochende {bath} geben, es schäumt. Jeden Teigling {time} darin sieden und auf Backpapier legen."
-  bake: "Den Bauch einschneiden, die Brezeln mit dem übrigen Salz bestreuen und in {time} kräftig braun backen."
-  tips: "Keinen Topf und kein blankes Blech aus Aluminium verwenden, die Lauge greift es an."
+  shape: "Den Teig zu {55 cm} langen Strängen rollen, die in der Mitte dicker sind. Jeden Strang zu einer Brezel schlingen und die Enden andrücken. Offen {time2} kalt stellen, bis sich eine Haut bildet."
+  dip: "{Den soda} in einem hohen Topf nach und nach in das kochende {bath} geben (Vorsicht, es schäumt). Jeden Teigling {time} darin sieden lassen und auf Backpapier legen."
+  bake: "Die Brezeln an der dicksten Stelle einschneiden, mit dem übrigen Salz bestreuen und in {time} kräftig braun backen."
+  tips: "Keinen Topf und kein blankes Blech aus Aluminium verwenden, denn die Lauge greift das Metall an."
 it:
   title: Brezel bavaresi
   aka: [pretzel, bretzel]

@@ -23,8 +23,8 @@ pt:
   eggs: "Frite {o egg} na mesma frigideira por {time}, até a clara firmar. Coloque sobre as fatias e sirva com {o mustard}."
 fr:
   title: Leberkäse et œuf au plat
-  brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites-les dorer dans {le oil} à feu moyen, {time} par face, et gardez au chaud."
-  eggs: "Cassez {le egg} dans la poêle et laissez cuire {time}, jusqu'à ce que le blanc soit pris. Déposez sur les tranches et servez avec {le mustard}."
+  brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites-les dorer dans {le oil} à feu moyen, {time} par face, puis gardez-les au chaud."
+  eggs: "Cassez {le egg} dans la poêle et laissez cuire {time}, jusqu'à ce que le blanc soit pris. {egg=Déposez-le} sur les tranches et servez avec {le mustard}."
 de:
   title: "{Leberkaese} mit Spiegelei"
   brown: "{Den loaf} am Rand einschneiden, damit sich die Scheiben nicht wölben. {Im oil} bei mittlerer Hitze pro Seite {time} braten und warm halten."

@@ -43,9 +43,9 @@ fr:
   aka: [gâteau marbré]
   beat: "Battez {le butter+sugar+vanilla+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
   mix: "Incorporez rapidement {le flour+powder}, ainsi que les deux tiers {du milk}."
-  swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le reste avec {le cocoa} et le reste {du milk}, étalez dessus et tracez des spirales à la fourchette."
+  swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le dernier tiers avec {le cocoa} et le reste {du milk}, étalez-le sur la pâte claire et tracez des spirales à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
-  tips: "Avec des ingrédients à température ambiante, la pâte ne tranche pas."
+  tips: "Utilisez des ingrédients à température ambiante pour que la pâte reste bien homogène."
 de:
   title: Marmorkuchen
   aka: [Marmorcake]

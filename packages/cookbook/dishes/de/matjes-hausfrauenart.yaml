@@ -48,11 +48,11 @@ de:
   dress: "{Den cream+yogurt+sugar+pepper} mit einem guten Schuss Lake {vom gherkin} verrühren."
   fold: "{Den herring+apple+onion+gherkin+dill} unterheben."
   tips: "Sehr salzige Filets vorher in kaltes Wasser legen."
-  serve: "Mit heißen gekochten {potato.pl}."
+  serve: "Dazu passen heiße gekochte {potato.pl}."
 it:
   title: Aringhe con panna e mele
   aka: [insalata di aringhe tedesca]
   dress: "Mescolate {il cream+yogurt+sugar+pepper} con un po' del liquido {del gherkin}."
   fold: "Incorporate {il herring+apple+onion+gherkin+dill}."
   tips: "Se il pesce è molto sapido, lasciatelo prima a bagno in acqua fredda."
-  serve: "Con {potato.pl} lesse calde."
+  serve: "Con {potato.pl} lesse ancora calde."

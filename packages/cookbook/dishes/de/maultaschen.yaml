@@ -53,9 +53,9 @@ de:
   title: Schwäbische Maultaschen
   aka: [Herrgottsbscheißerle]
   knead: "{Den flour+egg} {time} kneten, bei Bedarf einen Löffel Wasser zugeben. Eingewickelt {time2} ruhen lassen."
-  filling: "{Den onion} {im butter} {time} goldbraun braten. Die Hälfte abgekühlt mit {dem meat+spinach+crumbs+bind+nutmeg+salt} vermengen."
-  shape: "Den Teig zu dünnen, {15 cm} breiten Bahnen ausrollen. Die Füllung aufstreichen, den Rand befeuchten und die Bahnen längs dreilagig falten. Alle {6 cm} mit einem Kochlöffelstiel abdrücken und durchschneiden."
-  poach: "Die Maultaschen {im stock} {time} ziehen lassen, bis die Füllung durchgegart ist. Im Sud mit dem Rest {onion} servieren."
+  filling: "{Den onion} {im butter} {time} goldbraun braten. Die Hälfte davon abkühlen lassen und mit {dem meat+spinach+crumbs+bind+nutmeg+salt} vermengen."
+  shape: "Den Teig zu dünnen, {15 cm} breiten Bahnen ausrollen. Die Füllung aufstreichen, den Rand befeuchten und die Bahnen der Länge nach zweimal umschlagen. Alle {6 cm} mit einem Kochlöffelstiel eindrücken und an diesen Stellen durchschneiden."
+  poach: "Die Maultaschen {im stock} {time} ziehen lassen, bis die Füllung durchgegart ist. Mit {dem stock} und dem Rest {vom onion} servieren."
   tips: "Reste in Streifen schneiden und mit {egg.sg} braten."
 it:
   title: Maultaschen

@@ -51,5 +51,5 @@ it:
   title: Insalata di pasta alla tedesca
   boil: "Lessate {il pasta} in acqua salata per {time}, unite {il pea} e cuocete altri {time2}. Scolate e raffreddate sotto l'acqua."
   dress: "Mescolate {il mayo+yogurt+mustard} con un po' del liquido {del gherkin} e regolate di {salt+pepper}."
-  toss: "Amalgamate tutto con {il gherkin+sausage}.[ Tritate e unite {il egg}.]"
-  tips: "L'insalata assorbe il condimento: prima di servire aggiungete altro liquido del vasetto."
+  toss: "Mescolate {il pasta} con la salsa e unite {il gherkin+sausage}.[ Tritate {il egg} e {egg=aggiungetelo} all'insalata.]"
+  tips: "L'insalata assorbe il condimento: prima di servirla, aggiungete ancora un po' del liquido {del gherkin}."

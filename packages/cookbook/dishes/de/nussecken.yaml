@@ -25,11 +25,11 @@ en:
 es:
   title: Nussecken
   aka: [triángulos alemanes de avellana]
-  base: "Amasa {el flour+baking+milk} con la mitad {del butter} y un tercio {del sugar}. Presiona en un molde forrado de {pan 20x30} y unta con {el jam}."
-  top: "Hierve un momento el resto {del butter+sugar} con {el water}, añade {el hazelnut} y extiende encima."
+  base: "Amasa {el flour+baking+milk} con la mitad {del butter} y un tercio {del sugar}. Extiende la masa en un molde forrado de {pan 20x30}, presionándola bien, y úntala con {el jam}."
+  top: "Hierve un momento el resto {del butter+sugar} con {el water}, añade {el hazelnut} y extiende la mezcla sobre la masa."
   bake: "Hornea {time}, hasta que se dore. Deja templar {time2}, corta cuadrados y pártelos en triángulos."
   dip: "Cuando estén fríos, baña las puntas en {el chocolate} y déjalos {time2} sobre papel de horno."
-  tips: "Córtalos tibios: en frío, la cobertura se quiebra."
+  tips: "Corta los triángulos cuando aún estén tibios, porque en frío la cobertura se quiebra."
 pt:
   title: Nussecken
   aka: [triângulos alemães de avelã]

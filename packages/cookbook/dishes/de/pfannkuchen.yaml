@@ -41,8 +41,8 @@ fr:
   title: Crêpes allemandes
   mix: "Fouettez {le flour+milk+sugar+salt} en une pâte lisse, puis incorporez {le egg}."
   rest: "Laissez reposer {time}."
-  fry: "Chauffez un peu {de butter} dans une grande poêle à feu moyen et étalez-y une louche de pâte. Laissez prendre {time}, retournez et comptez encore {time2}."
-  repeat: "Continuez de même, en empilant les crêpes sous une assiette pour les garder au chaud."
+  fry: "Chauffez un peu {de butter} dans une grande poêle à feu moyen et étalez-y une louche de pâte. Laissez-la prendre {time}, retournez-la et comptez encore {time2}."
+  repeat: "Continuez jusqu'à épuisement de la pâte, en empilant les crêpes et en les couvrant d'une assiette pour les garder au chaud."
   tips: "Un trait {de sparkling-water} allège la pâte."
   serve: "Avec {du apple-sauce}, ou {du sugar} et {du cinnamon}."
 de:

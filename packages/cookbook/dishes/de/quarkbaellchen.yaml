@@ -31,9 +31,9 @@ pt:
   coat: "Escorra e passe os bolinhos ainda quentes por uma mistura feita com {o coat+cinnamon}."
 fr:
   title: Quarkbällchen (beignets allemands)
-  mix: "Fouettez {le egg+sugar} en mousse. Ajoutez {le quark}, puis {le flour+powder} : la pâte reste collante."
-  fry: "Faites frire de petites cuillerées de pâte {time}, par fournées, en les retournant. Ouvrez un beignet bien doré pour vérifier la cuisson."
-  coat: "Égouttez-les et roulez-les encore chauds dans {le coat+cinnamon}."
+  mix: "Fouettez {le egg+sugar} jusqu'à ce que le mélange soit mousseux. Ajoutez {le quark}, puis {le flour+powder} : la pâte doit rester collante."
+  fry: "Faites frire de petites cuillerées de pâte {time}, en plusieurs fois, en les retournant. Ouvrez un beignet bien doré pour vérifier la cuisson."
+  coat: "Égouttez les beignets et roulez-les encore chauds dans {le coat+cinnamon}."
 de:
   title: "{Quark~bällchen}"
   aka: [Topfenbällchen, Quarkini]

@@ -54,8 +54,8 @@ fr:
 de:
   title: Rinderrouladen
   aka: [Rindsrouladen, Rinderroulade]
-  roll: "{Den beef} flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
-  sear: "Im Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {onion} mit {dem carrot+paste} {time2} rösten."
+  roll: "{Den beef} flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der Hälfte {vom onion} belegen, fest aufrollen und mit Küchengarn binden."
+  sear: "Die Rouladen in einem Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {vom onion} mit {dem carrot+paste} {time2} rösten."
   braise: "Mit {dem wine+stock} ablöschen, das Fleisch einlegen und zugedeckt bei milder Hitze {time} schmoren, bis eine Gabel leicht hineingleitet."
   sauce: "Die Rouladen herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, zugeben und alles aufkochen. Die Rouladen in der Sauce servieren."
   tips: "Die Rouladen richtig dunkel anbraten, davon lebt die Sauce."

@@ -54,8 +54,8 @@ de:
 it:
   title: Rote Grütze
   aka: [composta tedesca di frutti rossi]
-  mix: "Sciogliete {il starch} in un po' di {juice}. Portate a bollore il resto con {il sugar+vanilla}."
-  thicken: "Unite con la frusta il composto freddo e fate addensare {time}."
+  mix: "Sciogliete {il starch} in un po' di {juice}. Portate a bollore il resto {del juice} con {il sugar+vanilla}."
+  thicken: "Versate {il starch} {starch=sciolto} nel liquido bollente, mescolando con la frusta, e fate addensare per {time}."
   fruit: "Aggiungete {il berries}, fate riprendere il bollore e versate in una ciotola."
   pour: "Servite la composta ben fredda[, con {il cream}]."
-  tips: "La frutta surgelata si usa senza scongelarla; fatela bollire un momento."
+  tips: "Potete usare la frutta surgelata senza scongelarla: in tal caso fatela bollire per qualche istante."

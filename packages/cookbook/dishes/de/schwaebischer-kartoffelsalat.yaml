@@ -38,9 +38,9 @@ pt:
 fr:
   title: Salade de pommes de terre souabe
   aka: [salade de pommes de terre allemande]
-  slice: "Pelez {le potato} encore {potato=chaud} et coupez en fines rondelles dans un saladier."
-  dress: "Faites frémir {le onion} {time} dans {le stock}. Ajoutez {le vinegar+mustard+salt+pepper}, versez bien chaud sur les rondelles et mélangez délicatement."
-  steep: "Laissez absorber {time}, et seulement alors incorporez {le oil+chives}."
+  slice: "Pelez {le potato} encore {potato=chaud} et {potato=coupez-le} en fines rondelles au-dessus d'un saladier."
+  dress: "Faites frémir {le onion} {time} dans {le stock}. Ajoutez {le vinegar+mustard+salt+pepper}, versez ce mélange bien chaud sur {le potato} et remuez délicatement."
+  steep: "Laissez reposer {time} pour que le liquide soit absorbé, avant d'incorporer {le oil+chives}."
   tips: "La salade doit être brillante et onctueuse ; si elle paraît sèche, ajoutez un peu d'eau chaude."
 de:
   title: Schwäbischer Kartoffelsalat

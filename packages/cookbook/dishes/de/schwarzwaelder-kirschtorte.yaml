@@ -50,11 +50,11 @@ pt:
 fr:
   title: Forêt-noire
   aka: [gâteau forêt-noire]
-  sponge: "Fouettez {le egg+sugar} {time}, jusqu'au ruban. Tamisez {le flour+cocoa+powder} et incorporez délicatement."
-  bake: "Cuisez {time} dans un moule de {pan 26} au fond chemisé, jusqu'à ce que le biscuit soit souple. Laissez refroidir {time2} et coupez-le en trois disques."
-  fruit: "Réservez une poignée {de cherry}. Faites épaissir le reste {time} avec {le starch} {starch=délayé} dans {le juice}, puis laissez refroidir."
-  layer: "Montez {le cream} avec {le icing}. [Imbibez les disques {de kirsch}. ]Garnissez le premier disque des fruits et d'un quart de la crème, le deuxième d'un autre quart, et couvrez du dernier."
-  coat: "Masquez le gâteau avec presque tout le reste et appliquez {le chocolate}. Décorez de rosaces et des fruits réservés."
+  sponge: "Fouettez {le egg+sugar} {time}, jusqu'à ce que le mélange forme un ruban. Tamisez {le flour+cocoa+powder}, puis incorporez-les délicatement."
+  bake: "Versez la pâte dans un moule de {pan 26} au fond chemisé et enfournez pour {time}, jusqu'à ce que le gâteau soit souple sous le doigt. Laissez-le refroidir {time2} et coupez-le en trois disques."
+  fruit: "Réservez une poignée {de cherry}. Faites cuire le reste des fruits {time} avec {le starch} {starch=délayé} dans {le juice}, jusqu'à ce que la préparation épaississe, puis laissez-la refroidir."
+  layer: "Montez {le cream} avec {le icing}. [Imbibez les disques {de kirsch}. ]Étalez les fruits cuits et un quart de la crème sur le premier disque. Posez le deuxième par-dessus, garnissez-le d'un autre quart de la crème et couvrez avec le dernier disque."
+  coat: "Recouvrez le gâteau de presque toute la crème restante, puis parsemez-le {de chocolate}. Décorez-le de rosaces de crème et des fruits réservés."
   tips: "Des fruits en bocal conviennent : utilisez leur jus pour la garniture."
 de:
   title: Schwarzwälder Kirschtorte
@@ -69,8 +69,8 @@ it:
   title: Torta Foresta Nera
   aka: [foresta nera]
   sponge: "Montate {il egg+sugar} per {time}, finché il composto è chiaro e gonfio. Setacciate {il flour+cocoa+powder} e incorporate il tutto con delicatezza."
-  bake: "Cuocete {time} in uno stampo da {pan 26} con il fondo foderato, finché la base è elastica al tatto. Fate raffreddare {time2} e tagliate in tre dischi."
-  fruit: "Tenete da parte una manciata di {cherry}. Addensate il resto per {time} con {il starch} {starch=sciolto} {nel juice} e fate raffreddare."
-  layer: "Montate {il cream} con {il icing}. [Bagnate i dischi con {il kirsch}. ]Farcite il primo disco con la frutta e un quarto della crema, il secondo con un altro quarto, e chiudete con il terzo."
-  coat: "Rivestite la torta con quasi tutto il resto e applicate {il chocolate}. Decorate con ciuffi e la frutta tenuta da parte."
+  bake: "Versate l'impasto in uno stampo da {pan 26} con il fondo foderato di carta forno e cuocete per {time}, finché la torta è elastica al tatto. Fatela raffreddare per {time2} e tagliatela in tre dischi."
+  fruit: "Tenete da parte una manciata di {cherry}. Cuocete le altre per {time} con {il starch} {starch=sciolto} {nel juice}, finché il liquido si addensa, e lasciate raffreddare."
+  layer: "Montate {il cream} con {il icing}. [Bagnate i dischi con {il kirsch}. ]Farcite il primo disco con la frutta cotta e un quarto {del cream}, sovrapponete il secondo, spalmatelo con un altro quarto e chiudete con il terzo disco."
+  coat: "Rivestite la torta con il resto {del cream}, tenendone un po' per la decorazione, e fatevi aderire {il chocolate}. Decorate con ciuffi di {cream} e con la frutta tenuta da parte."
   tips: "Va bene anche la frutta sciroppata: usate il suo succo per la farcitura."

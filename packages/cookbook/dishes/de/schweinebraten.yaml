@@ -47,15 +47,15 @@ fr:
   tips: "Demandez au boucher un morceau avec sa couenne, et n'arrosez pas celle-ci pendant la cuisson."
 de:
   title: Bayerischer Schweinebraten
-  start: "{Den pork} mit {dem garlic+caraway} sowie der halben Menge {salt} einreiben. Das Fleisch mit der Schwarte nach unten zusammen mit {dem onion+carrot+stock} in einen Bräter geben und {time} garen."
+  start: "{Den pork} mit {dem garlic+caraway} sowie der Hälfte {vom salt} einreiben. Mit der Schwarte nach unten in einen Bräter legen, {den onion+carrot+stock} zugeben und im Ofen {time} garen."
   roast: "Wenden, die weiche Schwarte rautenförmig einschneiden und mit dem übrigen Salz einreiben. {time} braten, bis das Fleisch weich und durchgegart ist[, dabei nach und nach {den beer} angießen]."
-  crisp: "Auf {temp} hochschalten und {time} braten, bis die Kruste aufplatzt."
+  crisp: "Den Ofen auf {temp} hochschalten und das Fleisch noch {time} braten, bis die Schwarte knusprig aufplatzt."
   gravy: "Offen {time} ruhen lassen. Den Bratensaft durchsieben, entfetten und einkochen."
   tips: "Ein Stück mit Schwarte kaufen und die Kruste nicht begießen."
 it:
   title: Arrosto di maiale alla bavarese
-  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete la carne in teglia con la cotenna verso il basso, insieme {al onion+carrot+stock}, e infornate per {time}."
+  start: "Strofinate {il pork} con {il garlic}[, {il caraway}] e metà {del salt}. Mettete la carne in una teglia con la cotenna verso il basso, insieme {al onion+carrot+stock}, e infornate per {time}."
   roast: "Girate, incidete la cotenna a rombi e cospargetela con il sale rimasto. Arrostite {time}, finché la carne è tenera e ben cotta[, versando man mano {il beer} nella teglia]."
-  crisp: "Alzate il forno a {temp} per {time}, finché la cotenna è croccante."
+  crisp: "Alzate il forno a {temp} e proseguite la cottura per {time}, finché la cotenna è croccante."
   gravy: "Fate riposare {time} senza coprire. Filtrate il fondo, sgrassatelo e fatelo restringere."
-  tips: "Chiedete un pezzo con la cotenna e non bagnatela mai."
+  tips: "Chiedete al macellaio un pezzo con la cotenna e non bagnatela mai mentre arrostisce."

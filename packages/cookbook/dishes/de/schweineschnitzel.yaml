@@ -44,11 +44,11 @@ pt:
 fr:
   title: Schnitzel de porc
   aka: [escalope de porc panée]
-  pound: "Aplatissez {le pork} à {5 mm} sous du papier cuisson et assaisonnez avec {le salt+pepper}."
-  coat: "Passez chaque escalope dans {le flour}, puis {le egg} et enfin {le crumbs}, en secouant l'excédent."
-  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Faites dorer la moitié des escalopes {time}, puis {time2} sur l'autre face, jusqu'à cuisson à cœur."
-  finish: "Égouttez sur du papier absorbant et faites frire le reste.[ Servez avec {le lemon}.]"
-  tips: "N'appuyez pas sur la panure et agitez la poêle pour napper les escalopes de gras."
+  pound: "Aplatissez {le pork} à {5 mm} d'épaisseur sous du papier cuisson et {pork=assaisonnez-le} {de salt+pepper}."
+  coat: "Passez chaque escalope dans {le flour}, puis dans {le egg} et enfin dans {le crumbs}, en la secouant pour retirer l'excédent."
+  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Faites-y dorer la moitié des escalopes {time} d'un côté, puis {time2} de l'autre, jusqu'à ce qu'elles soient cuites à cœur."
+  finish: "Égouttez-les sur du papier absorbant et faites frire les autres de la même façon.[ Servez avec {le lemon}.]"
+  tips: "N'appuyez pas sur la panure et, pendant la cuisson, agitez la poêle pour que la matière grasse recouvre les escalopes."
   serve: "Avec {du potato.pl} sautées ou {du fries}."
 de:
   title: Schnitzel Wiener Art

@@ -37,8 +37,8 @@ pt:
 fr:
   title: Knödel au pain
   aka: [quenelles de pain]
-  steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, chauffez sans faire bouillir et versez sur {le roll}. Laissez gonfler {time2} à couvert."
-  shape: "Incorporez légèrement {le egg+parsley+nutmeg+salt} et façonnez des boules fermes de {6 cm}, les mains mouillées."
+  steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, faites chauffer sans laisser bouillir et versez le tout sur {le roll}. Couvrez et laissez gonfler {time2}."
+  shape: "Incorporez délicatement {le egg+parsley+nutmeg+salt}. Avec les mains mouillées, façonnez des boules fermes de {6 cm}."
   poach: "Pochez-les {time} à découvert dans l'eau salée à peine frémissante : elles doivent flotter et être souples."
   tips: "Faites d'abord un essai avec une petite boule ; si elle se défait, ajoutez {du breadcrumbs}."
 de:

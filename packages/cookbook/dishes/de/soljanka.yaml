@@ -43,11 +43,11 @@ pt:
 fr:
   title: Solianka à l'allemande
   aka: [solianka]
-  brown: "Faites dorer {le sausage+salami} {time} dans {le oil}, dans une marmite à feu assez vif."
+  brown: "Dans une marmite, faites dorer {le sausage+salami} {time} dans {le oil}, à feu assez vif."
   fry: "Ajoutez {le onion+bell} et faites revenir {time} ; vers la fin, incorporez {le paste+paprika}."
   simmer: "Ajoutez {le stock+gherkin} avec une louche du jus du bocal, couvrez et laissez frémir {time}."
-  finish: "Rectifiez avec {le sugar+salt}, puis un peu de jus, pour un goût aigre-doux.[ Servez avec {le cream}.]"
-  tips: "Tous les restes de charcuterie y passent, et elle est meilleure le lendemain."
+  finish: "Assaisonnez avec {le sugar+salt}, puis ajoutez un peu de jus du bocal pour obtenir un goût aigre-doux.[ Servez avec {le cream}.]"
+  tips: "Cette soupe permet d'utiliser tous les restes de charcuterie, et elle est encore meilleure le lendemain."
 de:
   title: Soljanka
   aka: [DDR-Soljanka, Wurstsoljanka]

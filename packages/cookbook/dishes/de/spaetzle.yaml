@@ -49,6 +49,6 @@ it:
   title: Spätzle fatti in casa
   aka: [spatzle]
   beat: "Sbattete {il flour+egg+water+salt+nutmeg} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
-  boil: "Fatelo cadere poco per volta dall'apposita grattugia in acqua bollente salata. Raccogliete gli spätzle appena affiorano."
+  boil: "Con l'apposita grattugia fate cadere l'impasto, poco per volta, in acqua bollente salata. Raccogliete gli spätzle appena vengono a galla."
   toss: "Scolateli bene e saltateli {nel butter} per {time} a fuoco medio."
-  tips: "Sciacquate gli utensili con acqua fredda: quella calda incolla l'impasto."
+  tips: "Sciacquate gli utensili con acqua fredda: con quella calda l'impasto diventa colloso."

@@ -47,8 +47,8 @@ de:
   title: Spritzgebäck
   aka: [Omas Spritzgebäck]
   beat: "{Den butter+sugar+vanilla+salt} {time} hellcremig schlagen. {Den flour+almond+milk} nur kurz unterrühren."
-  pipe: "Aus dem Teig mit großer Sterntülle Stangen, Kränze und S-Formen von {6 cm} auf Bleche mit Backpapier spritzen. {time2} kalt stellen."
-  bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} auf einem Gitter auskühlen lassen.[ Die Enden in {den chocolate} tauchen und fest werden lassen.]"
+  pipe: "Den Teig in einen Spritzbeutel mit großer Sterntülle füllen und etwa {6 cm} große Stangen, Kränze und S-Formen auf mit Backpapier belegte Bleche spritzen. {time2} kalt stellen."
+  bake: "Das Gebäck {time} backen, bis die Ränder goldgelb sind, und {time2} auf einem Gitter auskühlen lassen.[ Jeweils mit einem Ende in {den chocolate} tauchen und trocknen lassen.]"
   tips: "Immer nur wenig Teig in den Beutel füllen, dann spritzt es sich leichter."
 it:
   title: Frollini montati tedeschi

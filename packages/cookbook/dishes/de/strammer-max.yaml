@@ -38,8 +38,8 @@ fr:
   tips: "Gardez le jaune coulant : il sert de sauce."
 de:
   title: Strammer Max
-  toast: "{Den bread} in der halben Menge {butter} bei mittlerer Hitze {time} rösten, einmal wenden. Auf Teller legen und mit {dem ham} belegen."
-  fry: "{Den egg} im Rest {butter} {time} braten, bis das Eiweiß fest ist, und daraufsetzen. Mit {pepper+chives} bestreuen.[ {Den gherkin} dazu reichen.]"
+  toast: "{Den bread} in der Hälfte {vom butter} bei mittlerer Hitze {time} rösten, dabei einmal wenden. Auf Teller legen und mit {dem ham} belegen."
+  fry: "{Den egg} im Rest {vom butter} {time} braten, bis das Eiweiß fest ist, und auf die Brote setzen. Mit {pepper+chives} bestreuen.[ {Den gherkin} dazu reichen.]"
   tips: "Das Eigelb flüssig lassen, es ersetzt die Sauce."
 it:
   title: Strammer Max

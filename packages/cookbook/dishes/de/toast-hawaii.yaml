@@ -33,14 +33,14 @@ pt:
 fr:
   title: Toast Hawaï
   aka: [croque hawaïen, croque Hawaï]
-  build: "Faites à peine griller {le bread}, tartinez {de butter} et posez sur une plaque chemisée. Garnissez chaque tranche avec {le ham}, une rondelle {de pineapple} et {le cheese}."
-  bake: "Faites gratiner {time} au four.[ Placez {le cherry} dans les creux.]"
-  tips: "Épongez bien les fruits pour garder une base croustillante."
+  build: "Faites légèrement griller {le bread}, {bread=tartinez-le} {de butter} et posez les tranches sur une plaque chemisée. Garnissez chacune {de ham}, d'une rondelle {de pineapple} et {de cheese}."
+  bake: "Faites gratiner {time} au four.[ Déposez {le cherry} au centre des toasts.]"
+  tips: "Épongez bien {le pineapple} pour que les toasts restent croustillants."
 de:
   title: Toast Hawaii
   build: "{Den bread} hell vorrösten, mit {dem butter} bestreichen und auf ein Blech mit Backpapier legen. Jede Scheibe mit {ham}, einem Ring {pineapple} und {cheese} belegen."
-  bake: "{time} überbacken, bis alles geschmolzen und leicht gebräunt ist.[ {Den cherry} in die Mulden setzen.]"
-  tips: "Die Ringe gut trocken tupfen, damit der Boden knusprig bleibt."
+  bake: "{time} überbacken, bis der Käse geschmolzen und leicht gebräunt ist.[ {Den cherry} jeweils in die Mitte setzen.]"
+  tips: "{Den pineapple} gut trocken tupfen, damit der Toast knusprig bleibt."
 it:
   title: Toast Hawaii
   aka: [toast hawaiano]

@@ -42,5 +42,5 @@ de:
 it:
   title: Salsa alla vaniglia
   mix: "Stemperate {il starch+sugar+yolk} con qualche cucchiaio di {milk}."
-  cook: "Portate a bollore il resto con {il vanilla}. Fuori dal fuoco unite il composto, poi mescolate {time2} a fuoco dolce, finché la salsa vela il cucchiaio."
-  tips: "Mescolate ogni tanto mentre si raffredda, così non fa la pellicina."
+  cook: "Portate a bollore il resto {del milk} con {il vanilla}. Fuori dal fuoco unite il composto, poi mescolate per {time2} a fuoco dolce, finché la salsa vela il cucchiaio."
+  tips: "Mescolate ogni tanto la salsa mentre si raffredda, così non si forma la pellicina."

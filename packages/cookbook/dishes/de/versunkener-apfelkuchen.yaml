@@ -43,10 +43,10 @@ pt:
 fr:
   title: Gâteau aux pommes allemand
   beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
-  mix: "Incorporez {le flour+powder+milk} et étalez dans un moule graissé de {pan 26}."
-  top: "Épépinez {le apple}, striez le côté bombé et enfoncez légèrement les morceaux dans la pâte, stries vers le haut."
+  mix: "Incorporez {le flour+powder+milk}, puis étalez la pâte dans un moule graissé de {pan 26}."
+  top: "Épépinez {le apple}, striez le côté bombé des quartiers et enfoncez-les légèrement dans la pâte, stries vers le haut."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
-  tips: "Lustrez avec {du apricot-jam} tiède."
+  tips: "Pour faire briller le gâteau, badigeonnez-le {de apricot-jam} tiède."
 de:
   title: Versunkener Apfelkuchen
   aka: [Omas Apfelkuchen, Apfelkuchen sehr fein]

@@ -26,8 +26,8 @@ es:
   title: Wurstsalat
   aka: [ensalada alemana de embutido]
   dress: "Bate {el vinegar+oil+mustard} con un buen chorro del líquido {del gherkin} y sazona con {salt+pepper}."
-  toss: "Mezcla con {el sausage+cheese+gherkin+onion} y deja reposar al menos {time}.[ Espolvorea con {el chives}.]"
-  tips: "Corta las tiras muy finas para que tomen bien el sabor."
+  toss: "Mezcla la vinagreta con {el sausage+cheese+gherkin+onion} y deja reposar la ensalada al menos {time}.[ Espolvoréala con {el chives}.]"
+  tips: "Corta las tiras muy finas para que absorban bien la vinagreta."
   serve: "Con {rye-bread}."
 pt:
   title: Wurstsalat
@@ -39,9 +39,9 @@ pt:
 fr:
   title: Salade de cervelas
   aka: [salade alsacienne, salade cervelas gruyère]
-  dress: "Fouettez {le vinegar+oil+mustard} avec un bon trait du jus {du gherkin} et assaisonnez avec {le salt+pepper}."
-  toss: "Mêlez avec {le sausage+cheese+gherkin+onion} et laissez reposer au moins {time}.[ Parsemez {de chives}.]"
-  tips: "Taillez des lanières très fines : elles prendront mieux la sauce."
+  dress: "Fouettez {le vinegar+oil+mustard} avec un bon trait du jus {du gherkin}, puis assaisonnez {de salt+pepper}."
+  toss: "Mélangez cette vinaigrette avec {le sausage+cheese+gherkin+onion}, puis laissez reposer au moins {time}.[ Parsemez {de chives}.]"
+  tips: "Taillez des lanières très fines : elles s'imprégneront mieux de vinaigrette."
   serve: "Avec {du rye-bread}."
 de:
   title: Wurstsalat

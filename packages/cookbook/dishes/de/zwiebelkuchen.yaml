@@ -25,9 +25,9 @@ en:
   serve: "Warm, with a glass of young {white-wine}."
 es:
   title: Tarta alemana de cebolla
-  knead: "Amasa {el flour+yeast+milk} con la mitad {del butter+salt} {time}. Tapa y deja crecer {time2}."
-  soften: "Mientras, rehoga {el onion+bacon} en el resto {del butter} {time}, sin dorar. Deja templar."
-  fill: "Forra con la masa un molde de {pan 28}. Mezcla el sofrito con {el cream+egg+caraway}, más la sal restante, y rellena la base."
+  knead: "Amasa durante {time} {el flour+yeast+milk} con la mitad {del butter+salt}. Tapa la masa y déjala levar {time2}."
+  soften: "Mientras, rehoga {el onion+bacon} en el resto {del butter} durante {time}, sin que se doren. Deja templar el sofrito."
+  fill: "Forra con la masa un molde de {pan 28}. Mezcla el sofrito con la sal restante, {el cream+egg+caraway}, y viértelo sobre la base."
   bake: "Hornea {time}, hasta que cuaje y se dore."
   serve: "Tibia, con una copa de {white-wine} joven."
 pt:
@@ -40,10 +40,10 @@ pt:
 fr:
   title: Tarte à l'oignon allemande
   knead: "Pétrissez {le flour+yeast+milk} {time} avec la moitié {du butter+salt}. Laissez lever {time2} à couvert."
-  soften: "Pendant ce temps, faites fondre {le onion+bacon} {time} dans le reste {du butter}, sans colorer. Laissez tiédir."
-  fill: "Foncez un moule de {pan 28} avec la pâte. Mêlez à la garniture {le cream+egg+caraway}, ajoutez le reste du sel, puis étalez-la."
+  soften: "Pendant ce temps, faites revenir doucement {le onion+bacon} {time} dans le reste {du butter}, sans laisser colorer. Laissez tiédir."
+  fill: "Foncez un moule de {pan 28} avec la pâte. Mélangez {le onion} avec {le cream+egg+caraway}, ajoutez le reste du sel, puis étalez cette garniture sur la pâte."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."
-  serve: "Tiède, avec un verre {de white-wine} nouveau."
+  serve: "Tiède, avec un verre {de white-wine} de l'année."
 de:
   title: Schwäbischer Zwiebelkuchen
   knead: "{Den flour+yeast+milk} mit der Hälfte von {butter+salt} {time} kneten. Zugedeckt {time2} gehen lassen."

@@ -62,6 +62,6 @@ it:
   aka: [fagioli alla dominicana]
   sofrito: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} a fuoco medio, poi unite {il paste+oregano}."
   simmer: "Aggiungete {il beans+pumpkin+water+salt} e fate sobbollire {time}, finché tutto è tenero."
-  finish: "Schiacciatene un mestolo contro la pentola e fate addensare. Unite {il cilantro+vinegar}."
+  finish: "Schiacciate una parte {del beans} contro la parete della pentola e fate addensare il sugo. Unite {il cilantro+vinegar}."
   tips: "Lasciate i fagioli brodosi, perché bagnino il riso."
   serve: "Con {rice} e {avocado.sg}."

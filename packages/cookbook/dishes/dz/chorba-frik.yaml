@@ -42,10 +42,10 @@ pt:
 fr:
   title: "Chorba frik"
   aka: [chorba algérienne]
-  fry: "Faites revenir {le lamb+onion+spice+salt} {time} dans {le oil} à feu moyen. Ajoutez {le tomato+paste} avec la moitié {du cilantro} et cuisez {time2}."
+  fry: "Faites revenir {le lamb+onion+spice+salt} {time} dans {le oil} à feu moyen. Ajoutez {le tomato+paste} avec la moitié {du cilantro}, puis laissez cuire {time2}."
   simmer: "Versez {le water}, couvrez et laissez mijoter {time}."
-  finish: "Ajoutez {le frik+chickpea} et cuisez {time} en remuant souvent, jusqu'à ce que tout soit tendre. Terminez avec le reste {du cilantro}[ et {le mint}]."
-  tips: "Prenez un grain concassé fin, ou mixez-le un instant."
+  finish: "Ajoutez {le frik+chickpea}, puis laissez cuire {time} en remuant souvent, jusqu'à ce que tout soit tendre. Terminez avec le reste {du cilantro}[ et {le mint}]."
+  tips: "Choisissez {du frik} finement {frik=concassé}, ou {frik=mixez-le} un instant."
 de:
   title: "Chorba frik"
   aka: [algerische Suppe]

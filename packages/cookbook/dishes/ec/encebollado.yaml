@@ -49,7 +49,7 @@ fr:
   plate: "Répartissez {le cassava+fish} dans des bols, couvrez de bouillon brûlant et garnissez {de onion} {onion=mariné}."
 de:
   title: Encebollado
-  base: "{Den onion} aufteilen und ein Viertel davon mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."
+  base: "Ein Viertel {vom onion} mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."
   poach: "{Den water} und den Großteil {vom salt} zugeben. {Den fish} darin {time} gar ziehen lassen, herausheben und grob zerteilen."
   roots: "{Den cassava} im Sud {time} weich kochen. Herausheben, vom holzigen Strang befreien und würfeln. Einige Stücke mit dem Sud pürieren."
   pickle: "Inzwischen den Rest {vom onion} abspülen, {den lime} darüber auspressen und alles mit {dem cilantro} und dem übrigen Salz mischen."
@@ -58,6 +58,6 @@ it:
   title: Encebollado
   base: "Fate appassire un quarto {del onion} con {il tomato+garlic+cumin+paprika} {nel oil} per {time}."
   poach: "Unite {il water} e quasi tutto {il salt}. Lessatevi {il fish} per {time}, poi {fish=scolatelo} e {fish=dividetelo} a scaglie."
-  roots: "Cuocete {il cassava} nel brodo per {time}. {cassava=Scolatelo}, eliminate il filamento e {cassava=tagliatelo} a dadi; frullatene alcuni con il brodo."
-  pickle: "Intanto sciacquate il resto {del onion} e fatelo marinare nel succo {del lime} con {il cilantro} e il sale rimasto."
-  plate: "Dividete {il cassava+fish} nelle ciotole, coprite di brodo bollente e completate con la marinata."
+  roots: "Cuocete {il cassava} nel brodo per {time}. {cassava=Scolatelo}, eliminate la fibra centrale e {cassava=tagliatelo} a dadi; frullatene una parte con il brodo."
+  pickle: "Intanto sciacquate {il onion} {onion=rimasto} e {onion=fatelo} marinare nel succo {del lime} con {il cilantro} e il resto del sale."
+  plate: "Distribuite {il cassava+fish} nelle ciotole, coprite con il brodo bollente e completate con {il onion} {onion=marinato}."

@@ -23,10 +23,10 @@ en:
   serve: "With a fried {egg.sg} and {avocado.sg}."
 es:
   title: Llapingachos
-  base: "Haz un refrito con {el scallion+annatto} en la mitad {del oil} durante {time} y aparta la mitad. Agrega a la sartén {el peanut+milk} y remueve {time2}, hasta tener una salsa fluida."
-  shape: "Haz un puré con {el potato}, el refrito reservado y {el salt}, y deja enfriar {time}. Forma bolas, rellénalas con {el cheese} y aplánalas."
+  base: "Sofríe {el scallion+annatto} en la mitad {del oil} durante {time} y reserva la mitad de este sofrito. Agrega a la sartén {el peanut+milk} y remueve {time2}, hasta obtener una salsa fluida."
+  shape: "Haz un puré con {el potato}, el sofrito reservado y {el salt}, y déjalo enfriar {time}. Forma bolas, rellénalas con {el cheese} y aplánalas."
   cook: "Dóralas en el aceite restante, {time} por lado a fuego medio-alto. Sirve con la salsa tibia."
-  tips: "Son frágiles: voltea los llapingachos una sola vez."
+  tips: "Los llapingachos son frágiles: dales la vuelta una sola vez."
   serve: "Con {egg.sg} frito y {avocado.sg}."
 pt:
   title: Llapingachos

@@ -51,6 +51,6 @@ de:
 it:
   title: Locro de papa
   base: "Fate appassire {il onion+garlic+annatto+cumin} {nel oil} per {time}. Unite {il potato} e mescolate {time2}."
-  simmer: "Aggiungete {il water+salt} e cuocete {time}, finché i pezzi si disfano. Schiacciatene metà."
+  simmer: "Aggiungete {il water+salt} e cuocete per {time}, finché {il potato} {potato=comincia/cominciano} a disfarsi. Schiacciatene la metà."
   finish: "Incorporate {il milk+cheese} e scaldate {time} a fuoco dolce.[ Servite con {il avocado}.]"
-  tips: "Tagliate alcuni pezzi piccoli, che addensano, e altri grandi, che restano interi."
+  tips: "Tagliate {il potato} a pezzi di grandezza diversa: quelli piccoli addenseranno la zuppa, quelli grandi resteranno interi."

@@ -46,17 +46,17 @@ pt:
 fr:
   title: "Koshari"
   aka: [kochari]
-  boil: "Cuisez {le lentil} {time} à grande eau, en gardant un peu de fermeté, et égouttez."
-  fry: "Faites brunir {le onion} dans {le oil} à feu moyen. Égouttez sur du papier et gardez l'huile."
-  steam: "Réunissez {le rice+lentil+water} avec une cuillerée de cette huile et la moitié {du cumin+salt}. Couvrez et cuisez {time} à feu doux."
+  boil: "Faites cuire {le lentil} {time} dans un grand volume d'eau, en {lentil|le|la|les|les} gardant un peu {lentil=ferme}, puis {lentil=égouttez-le}."
+  fry: "Faites brunir {le onion} dans {le oil} à feu moyen. {onion=Égouttez-le} sur du papier absorbant et conservez l'huile."
+  steam: "Dans une casserole, réunissez {le rice+lentil+water} avec une cuillerée de cette huile et la moitié {du cumin+salt}. Couvrez et laissez cuire {time} à feu doux."
   sauce: "Faites revenir {le garlic} dans une autre cuillerée d'huile. Ajoutez {le vinegar+tomato+chilli} avec le reste de l'assaisonnement et laissez mijoter {time}."
-  plate: "Réchauffez {le chickpea}. Dressez sur le riz avec {le pasta}, nappez de sauce et ajoutez {le onion}."
-  tips: "Étalez bien les oignons : ils croustillent en refroidissant."
+  plate: "Réchauffez {le chickpea} et {chickpea=disposez-le} sur le riz avec {le pasta}. Nappez de sauce et terminez par {le onion}."
+  tips: "Étalez bien {le onion} après la friture : {onion|il deviendra croustillant|elle deviendra croustillante|ils deviendront croustillants|elles deviendront croustillantes} en refroidissant."
 de:
   title: "Koshari"
   aka: [Koschari]
   boil: "{Den lentil} in reichlich Wasser {time} knapp gar kochen und abgießen."
-  fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Küchenpapier abtropfen lassen, das Öl aufheben."
+  fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Küchenpapier abtropfen lassen und das Öl aufbewahren."
   steam: "{Den rice+lentil+water} mit einem Löffel des Öls und der Hälfte von {cumin+salt} zugedeckt {time} sanft garen."
   sauce: "{Den garlic} in einem weiteren Löffel Öl anbraten. {Den vinegar+tomato+chilli} mit den übrigen Gewürzen zugeben und {time} köcheln lassen."
   plate: "{Den chickpea} erwärmen. Mit {dem pasta} auf den Reis schichten, die Sauce und {den onion} daraufgeben."

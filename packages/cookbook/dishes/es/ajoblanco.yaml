@@ -40,9 +40,9 @@ pt:
 fr:
   title: Ajoblanco
   aka: [gaspacho blanc, soupe froide aux amandes]
-  steep: "Faites tremper {le bread}, sans croûte, et {le almond} {time} dans la moitié {du water}."
-  blend: "Mixez très finement {time} avec {le garlic+vinegar+salt}, puis versez {le oil} en filet."
-  thin: "Ajoutez le reste d'eau et passez au tamis."
+  steep: "Retirez la croûte {du bread} et faites tremper la mie {time} dans la moitié {du water}, avec {le almond}."
+  blend: "Ajoutez {le garlic+vinegar+salt}, mixez très finement pendant {time}, puis versez {le oil} en filet."
+  thin: "Ajoutez le reste d'eau et passez la soupe au tamis."
   cool: "Réfrigérez {time} et servez très frais[, avec {le grape}]."
   tips: "Dégermez {le garlic} pour une soupe plus douce."
 de:
@@ -58,6 +58,6 @@ it:
   aka: [gazpacho bianco, zuppa fredda di mandorle]
   steep: "Ammollate {il bread}, senza crosta, e {il almond} in metà {del water} per {time}."
   blend: "Frullate finemente per {time} con {il garlic+vinegar+salt}, poi versate {il oil} a filo."
-  thin: "Unite l'acqua rimasta e setacciate."
-  cool: "Tenete in frigo per {time} e servite ben freddo[, con {il grape}]."
+  thin: "Unite l'acqua rimasta e passate la zuppa al setaccio."
+  cool: "Tenete l'ajoblanco in frigo per {time} e servitelo ben freddo[, con {il grape}]."
   tips: "Togliete l'anima {al garlic} per un gusto più delicato."

@@ -24,7 +24,7 @@ es:
   load: "Pon {el egg+garlic+lemon+salt} en un vaso alto y estrecho y vierte encima {el oil}."
   blend: "Apoya la batidora de mano en el fondo y bate {time} sin moverla, hasta que emulsione."
   lift: "Súbela despacio para ligar el resto del aceite. Guarda el alioli en frío y consúmelo en el día."
-  tips: "No se cocina: usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
+  tips: "Como el alioli no se cocina, usa {egg.pl} pasteurizados si es para niños, embarazadas o personas de salud delicada."
 pt:
   title: Alioli espanhol
   aka: [maionese de alho]
@@ -47,9 +47,9 @@ de:
   lift: "Den Mixer langsam hochziehen, bis das gesamte Öl gebunden ist. Die Sauce kalt stellen und am selben Tag verbrauchen."
   tips: "Die Sauce wird nicht erhitzt. Für Kinder, Schwangere und Menschen mit geschwächtem Immunsystem deshalb pasteurisierte {egg.pl} verwenden."
 it:
-  title: Alioli spagnola
+  title: "Salsa alioli spagnola"
   aka: [maionese all'aglio]
   load: "Mettete {il egg+garlic+lemon+salt} in un bicchiere alto e stretto e versate sopra {il oil}."
   blend: "Appoggiate il frullatore a immersione sul fondo e azionatelo per {time} senza muoverlo."
-  lift: "Sollevatelo piano per legare il resto dell'olio. Tenete in frigo e consumate in giornata."
+  lift: "Sollevatelo lentamente per emulsionare il resto dell'olio. Tenete la salsa in frigo e consumatela in giornata."
   tips: "La salsa non viene cotta: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."

@@ -42,9 +42,9 @@ fr:
 de:
   title: "Reis auf kubanische Art"
   cook: "{Den garlic} in etwas {oil} anbraten. {Den rice} einrühren und mit {dem water+salt} zugedeckt {time} sanft garen. {time2} ruhen lassen."
-  fry: "{Den sauce} erwärmen. Im Rest {vom oil}[ {den banana} bräunen, dann] {den egg} mit knusprigem Rand braten."
-  plate: "{Den rice} aus einer Tasse auf Teller stürzen, {den sauce} darübergeben und mit {dem egg+banana} anrichten."
-  tips: "Die Tasse vorher kalt ausspülen."
+  fry: "{Den sauce} erwärmen. Im Rest {vom oil}[ erst {den banana} bräunen, dann] {den egg} braten, bis der Rand knusprig ist."
+  plate: "{Den rice} portionsweise in eine Tasse drücken und auf Teller stürzen. {Den sauce} darübergeben und alles mit {dem egg+banana} anrichten."
+  tips: "Die Tasse vor dem Füllen kalt ausspülen, dann löst sich der Reis leichter."
 it:
   title: "Riso alla cubana"
   cook: "Dorate {il garlic} in un cucchiaio di {oil}. Tostate {il rice}, unite {il water+salt}, coprite e cuocete piano per {time}. Fate riposare {time2}."

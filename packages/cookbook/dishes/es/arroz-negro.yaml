@@ -59,5 +59,5 @@ it:
   fry: "Rosolate {il cuttlefish} {nel oil} per {time} in una paellera. Unite {il onion+garlic+tomato} e soffriggete piano per {time2}."
   cook: "Tostate {il rice} e versate {il stock} con {il ink+salt}. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, senza mescolare."
   rest: "Coprite con un canovaccio e fate riposare {time}."
-  tips: "Il colore nasconde il bruciato: ascoltate il leggero crepitio."
+  tips: "Il colore nero non fa vedere se il riso sta bruciando, quindi regolatevi a orecchio: dovete sentire solo un leggero crepitio."
   serve: "Con {aioli}."

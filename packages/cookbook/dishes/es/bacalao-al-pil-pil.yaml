@@ -36,9 +36,9 @@ pt:
     - "Se o molho talhar, misture uma colher de água fria."
 fr:
   title: "Morue au pil-pil"
-  infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux et réservez. Laissez tiédir l'huile {time2}."
-  confit: "Faites confire {le cod} dans cette huile {time} à feu minimal, peau dessus, jusqu'à ce que la chair s'effeuille. Réservez et transvasez l'huile, en laissant le jus blanc au fond."
-  emulsify: "Hors du feu, faites tourner le dos d'une passoire dans ce jus en versant l'huile tiède en filet, jusqu'à épaississement. Remettez le poisson et ajoutez {le garlic+chilli}."
+  infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux, puis retirez le tout à l'écumoire et réservez. Laissez tiédir l'huile {time2}."
+  confit: "Faites confire {le cod} dans cette huile {time} à feu très doux, peau vers le haut, jusqu'à ce que la chair s'effeuille. Réservez le poisson et transvasez l'huile dans un bol, en laissant le jus blanc au fond de la casserole."
+  emulsify: "Hors du feu, remuez ce jus en décrivant des cercles avec le dos d'une petite passoire, tout en versant l'huile tiède en filet, jusqu'à ce que la sauce épaississe. Remettez-y le poisson et ajoutez {le garlic+chilli}."
   tips:
     - "Gardez la peau : c'est elle qui lie la sauce. Si le poisson n'est pas dessalé, faites-le d'abord tremper deux jours au frais en changeant souvent l'eau."
     - "Si la sauce tranche, ajoutez une cuillerée d'eau froide."
@@ -46,15 +46,11 @@ de:
   title: "Bacalao al pil pil"
   infuse: "{Den garlic+chilli} {im oil} {time} sanft goldgelb braten und herausnehmen. Das Öl {time2} abkühlen lassen."
   confit: "{Den cod} mit der Haut nach oben ins Öl legen und bei kleinster Hitze {time} ziehen lassen, bis sich der Fisch leicht zerteilen lässt. Herausheben und das Öl in ein Kännchen abgießen, den weißen Saft im Topf lassen."
-  emulsify: "Vom Herd nehmen, ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
-  tips:
-    - "Stücke mit Haut kaufen, sie bindet die Sauce. Noch gesalzene Ware vorher zwei Tage im Kühlschrank wässern und das Wasser oft wechseln."
-    - "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."
+  emulsify: "Den Topf vom Herd nehmen. Den Saft mit dem Boden eines kleinen Siebs kreisend verrühren und dabei das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch hineinlegen und {den garlic+chilli} daraufgeben."
+  tips: ["Fischstücke mit Haut kaufen, denn die Haut bindet die Sauce. Ist der Fisch noch gesalzen, ihn vorher zwei Tage im Kühlschrank wässern und das Wasser oft wechseln.", "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."]
 it:
   title: "Baccalà al pil pil"
-  infuse: "Imbiondite {il garlic+chilli} {nel oil} per {time} a fuoco dolce e tenete da parte. Fate intiepidire l'olio {time2}."
-  confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché la polpa si sfalda. Togliete il pesce e travasate l'olio, lasciando il liquido bianco nel tegame."
-  emulsify: "Fuori dal fuoco, ruotate il fondo di un colino nel liquido versando l'olio tiepido a filo, finché la salsa si addensa. Rimettete il pesce e completate con {il garlic+chilli}."
-  tips:
-    - "Compratelo con la pelle, che lega la salsa. Se non è già dissalato, tenetelo prima in ammollo in frigo per due giorni, cambiando spesso l'acqua."
-    - "Se la salsa impazzisce, unite un cucchiaio di acqua fredda."
+  infuse: "Fate imbiondire {il garlic+chilli} {nel oil} per {time} a fuoco dolce, poi scolateli e teneteli da parte. Fate intiepidire l'olio per {time2}."
+  confit: "Adagiate {il cod} nell'olio con la pelle verso l'alto e cuocete per {time} a fuoco minimo, finché la polpa si sfalda. Togliete il pesce e travasate l'olio, lasciando nel tegame il liquido biancastro."
+  emulsify: "Fuori dal fuoco, mescolate il liquido con il fondo di un colino, con movimenti circolari, versando a filo l'olio tiepido finché la salsa si addensa. Rimettete il pesce nel tegame e completate con {il garlic+chilli}."
+  tips: ["Comprate {il cod} con la pelle, che serve a legare la salsa. Se non è già dissalato, tenetelo prima in ammollo in frigo per due giorni, cambiando spesso l'acqua.", "Se la salsa impazzisce, unite un cucchiaio di acqua fredda."]

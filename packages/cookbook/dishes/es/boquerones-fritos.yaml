@@ -20,7 +20,7 @@ en:
 es:
   title: "Boquerones fritos"
   coat: "Seca {el fish}, {fish=sazónalo} con {el salt} y {fish=pásalo} por {el flour}. {fish=Sacúdelo} en un colador para dejar una capa fina."
-  fry: "{fish=Fríelo} a puñados hasta que el rebozado esté crujiente y apenas dorado. Escurre y sirve enseguida[ con {el lemon}]."
+  fry: "{fish=Fríelo} a puñados hasta que el rebozado esté crujiente y ligeramente dorado. {fish=Escúrrelo} y {fish=sírvelo} enseguida[ con {el lemon}]."
   tips: "Deja que el aceite recupere el calor entre tandas."
 pt:
   title: "Peixinho frito à andaluza"
@@ -31,8 +31,8 @@ pt:
 fr:
   title: "Friture d'anchois à l'andalouse"
   aka: [anchois frits]
-  coat: "Épongez {le fish}, assaisonnez avec {le salt} et roulez dans {le flour}. Secouez dans un tamis."
-  fry: "Faites frire par poignées jusqu'à ce que l'enrobage soit blond et croustillant. Égouttez et servez aussitôt[ avec {le lemon}]."
+  coat: "Épongez {le fish}, {fish=assaisonnez-le} {de salt} et {fish=roulez-le} dans {le flour}. {fish=Secouez-le} dans un tamis pour en retirer l'excédent."
+  fry: "Faites frire {le fish} par poignées, jusqu'à ce {fish=qu'il soit doré et croustillant}. {fish=Égouttez-le} et servez aussitôt[ avec {le lemon}]."
   tips: "Laissez l'huile remonter en température entre les fournées."
 de:
   title: "Boquerones fritos"

@@ -22,9 +22,9 @@ en:
 es:
   title: Calamares a la romana
   aka: [calamares rebozados]
-  batter: "Pasa {el squid} por una cucharada {del flour}. Bate el resto con {el powder+salt+fizz} hasta tener una pasta espesa."
-  fry: "Baña los aros en la pasta y fríelos por tandas {time}, hasta que se inflen y se doren."
-  drain: "Escurre sobre una rejilla y sirve enseguida[, con {el lemon}]."
+  batter: "Espolvorea {el squid} con una cucharada {del flour}. Bate el resto {del flour} con {el powder+salt+fizz} hasta obtener una masa espesa."
+  fry: "Baña los aros en la masa y fríelos por tandas {time}, hasta que se inflen y se doren."
+  drain: "Escúrrelos sobre una rejilla y sírvelos enseguida[, con {el lemon}]."
   tips: "Seca muy bien los aros, o saltarán y perderán el rebozado."
 pt:
   title: Lulas à romana
@@ -52,7 +52,7 @@ de:
 it:
   title: Calamari in pastella alla spagnola
   aka: [anelli di calamaro in pastella]
-  batter: "Passate {il squid} in un cucchiaio di {flour}. Sbattete il resto con {il powder+salt+fizz} fino a ottenere una pastella densa."
-  fry: "Immergetevi gli anelli e friggeteli pochi alla volta per {time}, finché sono gonfi e dorati."
+  batter: "Passate {il squid} in un cucchiaio di {flour}. Sbattete il resto {del flour} con {il powder+salt+fizz} fino a ottenere una pastella densa."
+  fry: "Immergete gli anelli nella pastella e friggeteli pochi alla volta per {time}, finché sono gonfi e dorati."
   drain: "Scolate su una gratella e servite subito[, con {il lemon}]."
   tips: "Asciugate benissimo gli anelli, o schizzano e perdono la pastella."

@@ -22,9 +22,9 @@ en:
   tips: "Blanch the leaves first if they are very bitter."
 es:
   title: "Caldo gallego"
-  boil: "Hierve {el beans+hock+fat} en {el water} {time} a fuego fuerte. Espuma y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido."
+  boil: "Hierve {el beans+hock+fat} en {el water} {time} a fuego fuerte. Retira la espuma y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido."
   finish: "Añade {el potato+chorizo+greens} y cuece {time} sin tapar. Trocea la carne, aplasta unos trozos de {potato.sg} para espesar y ajusta de {salt}."
-  tips: "Escalda antes las hojas si amargan mucho."
+  tips: "Si {el greens} {greens=amarga/amargan} mucho, {greens=escáldalo} antes."
 pt:
   title: "Caldo galego"
   boil: "Ferva {o beans+hock+fat} {no water} em fogo alto por {time}. Retire a espuma e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido."
@@ -44,4 +44,4 @@ it:
   title: "Zuppa galiziana"
   boil: "Fate bollire {il beans+hock+fat} {nel water} per {time} a fuoco vivo. Schiumate e fate sobbollire {time2}, finché tutto è tenero e ben cotto."
   finish: "Unite {il potato+chorizo+greens} e cuocete {time} senza coperchio. Tagliate la carne, schiacciate qualche pezzo di {potato.sg} per addensare e regolate di {salt}."
-  tips: "Sbollentate prima le foglie, se sono molto amare."
+  tips: "Se {il greens} {greens=è/sono} molto {greens=amaro}, {greens=sbollentatelo} prima di {greens=unirlo} alla zuppa."

@@ -46,8 +46,8 @@ fr:
 de:
   title: "Kutteln nach Madrider Art"
   blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln lassen, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."
-  fry: "{Den onion+garlic+ham} {im oil} {time} dünsten. {Den paprika} abseits der Hitze einrühren."
-  finish: "Die Mischung mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und den Eintopf mit {salt} abschmecken."
+  fry: "{Den onion+garlic+ham} in einer Pfanne {im oil} {time} dünsten. Vom Herd nehmen und {den paprika} einrühren."
+  finish: "Den Pfanneninhalt mit {dem chorizo+pudding} in den Topf geben und alles offen {time} köcheln lassen, bis die Sauce sämig ist. Die Wurst in Scheiben schneiden und den Eintopf mit {salt} abschmecken."
   tips: "Am nächsten Tag schmecken die Kutteln noch besser."
 it:
   title: "Trippa alla madrilena"

@@ -37,12 +37,12 @@ fr:
 de:
   title: "Spanische heiße Schokolade"
   aka: [heiße Schokolade]
-  warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest mit {dem sugar} erhitzen, bis Dampf aufsteigt."
-  thicken: "{Den chocolate} darin schmelzen, die kalte Mischung zugeben und bei schwacher Hitze {time} dicklich rühren."
+  warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest {vom milk} mit {dem sugar} erhitzen, bis Dampf aufsteigt."
+  thicken: "{Den chocolate} darin schmelzen, die angerührte Stärke zugeben und bei schwacher Hitze {time} rühren, bis das Getränk dickflüssig ist."
   tips: "Die Schokolade vom Herd nehmen, solange sie noch gut fließt, denn sie dickt nach."
 it:
   title: "Cioccolata calda densa"
   aka: [cioccolata calda, cioccolata in tazza]
   warm: "Stemperate {il starch} in un po' di {milk}. Scaldate il resto con {il sugar} fino a sfiorare il bollore."
-  thicken: "Scioglietevi {il chocolate}, unite il composto freddo e mescolate {time} a fuoco dolce, finché la cioccolata vela il cucchiaio."
-  tips: "Riposando si addensa: spegnete quando è ancora fluida."
+  thicken: "Sciogliete {il chocolate} {nel milk} {milk=caldo}, unite {il starch} {starch=stemperato} e mescolate per {time} a fuoco dolce, finché la cioccolata vela il cucchiaio."
+  tips: "Riposando, la cioccolata si addensa: spegnete il fuoco quando è ancora fluida."

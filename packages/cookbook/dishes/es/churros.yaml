@@ -38,9 +38,9 @@ pt:
 fr:
   title: Churros
   aka: [chichis]
-  dough: "Faites bouillir {le water} avec {le salt}. Hors du feu, versez {le flour} d'un coup et travaillez en une pâte ferme et lisse. Laissez tiédir {time2}."
+  dough: "Faites bouillir {le water} avec {le salt}. Hors du feu, versez {le flour} d'un coup et mélangez jusqu'à obtenir une pâte ferme et lisse. Laissez-la tiédir {time2}."
   pipe: "Tassez la pâte dans une poche solide à douille cannelée, en chassant tout l'air. Formez des bâtons de {12 cm} sur une planche."
-  fry: "Faites-les frire {time} par petites fournées, en gardant vos distances, jusqu'à ce qu'ils soient dorés et croustillants."
+  fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'ils soient dorés et croustillants. Attention aux projections : tenez-vous à distance."
   coat: "Égouttez-les sur du papier absorbant et roulez-les dans {le sugar+cinnamon}."
   tips: "La douille cannelée est indispensable : un churro lisse peut éclater dans l'huile."
 de:

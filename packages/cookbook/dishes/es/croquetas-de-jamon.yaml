@@ -61,7 +61,7 @@ it:
   title: Croquetas spagnole
   aka: [crocchette al prosciutto]
   roux: "Sciogliete {il butter} a fuoco dolce[ e fate appassire {il onion} per {time}]. Unite {il ham+flour} e mescolate {time2}."
-  sauce: "Versate {il milk} poco alla volta e mescolate {time}, finché il composto si stacca dalle pareti. Condite con {salt+nutmeg} e stendete in una pirofila."
+  sauce: "Versate {il milk} poco alla volta e mescolate per {time}, finché il composto si stacca dalle pareti. Conditelo con {salt+nutmeg} e stendetelo in una pirofila."
   shape: "Formate dei cilindretti. Passateli {nel egg} e poi {nel breadcrumbs}, coprendoli bene."
-  fry: "Friggetene pochi alla volta per {time}, fino a doratura, e scolate su carta da cucina."
-  tips: "Se friggete troppe crocchette insieme, l'olio si raffredda e si aprono."
+  fry: "Friggete le crocchette, poche alla volta, per {time}, finché sono dorate, e scolatele su carta da cucina."
+  tips: "Non friggete troppe crocchette insieme: l'olio si raffredderebbe e rischierebbero di aprirsi."

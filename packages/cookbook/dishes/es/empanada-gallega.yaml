@@ -28,11 +28,11 @@ en:
   tips: "Let the filling cool completely, or it will make the base soggy."
 es:
   title: Empanada gallega de atún
-  fry: "Pocha {el onion+red-pepper} {time} en {el oil}. Escurre, guarda el aceite y cocina {time2} con {el passata}. Añade {el tuna} y deja enfriar."
+  fry: "Pocha {el onion+red-pepper} {time} en {el oil}. Escurre las verduras, guarda el aceite y cocínalas {time2} más con {el passata}. Añade {el tuna} y deja enfriar el relleno."
   knead: "Amasa {el flour+yeast+paprika+salt+water} con dos tercios del aceite ya tibio, hasta tener una masa lisa."
-  fill: "Estira dos láminas finas de {pan 30x35}. Pon una en una bandeja con papel, reparte el relleno, cubre con la otra y cierra con un repulgo."
-  bake: "Abre un agujero en el centro[, pinta con {el egg}] y hornea {time}, hasta que se dore. Sírvela tibia o fría."
-  tips: "Con el relleno caliente, la base queda húmeda."
+  fill: "Divide la masa en dos y estírala en láminas finas de {pan 30x35}. Pon una en una bandeja con papel de horno, reparte el relleno, cúbrelo con la otra y cierra los bordes con un repulgo."
+  bake: "Haz un agujero en el centro de la empanada[, pinta la superficie con {el egg}] y hornéala {time}, hasta que se dore. Sírvela tibia o fría."
+  tips: "Deja enfriar bien el relleno: si lo pones caliente, la base quedará húmeda."
 pt:
   title: Empanada galega de atum
   fry: "Refogue {o onion+red-pepper} {no oil} por {time}. Escorra o azeite e reserve-o. Junte {o passata} ao refogado e cozinhe por {time2}. Acrescente {o tuna} e deixe esfriar."
@@ -49,11 +49,11 @@ fr:
   tips: "Laissez bien refroidir la farce, sinon elle détrempe la pâte."
 de:
   title: Galicische Thunfisch-Empanada
-  fry: "{Den onion+red-pepper} {im oil} {time} dünsten. Abgießen, das Öl auffangen und das Gemüse mit {dem passata} {time2} einkochen. {Den tuna} untermischen, abkühlen lassen."
+  fry: "{Den onion+red-pepper} {im oil} {time} dünsten. In ein Sieb geben und das Öl auffangen. Das Gemüse mit {dem passata} {time2} einkochen, {den tuna} untermischen und die Füllung abkühlen lassen."
   knead: "{Den flour+yeast+paprika+salt+water} mit zwei Dritteln des lauwarmen Öls glatt kneten."
   fill: "Den Teig zu zwei dünnen Platten ({pan 30x35}) ausrollen. Eine auf Backpapier legen, die Füllung darauf verteilen, die zweite Platte auflegen und den Rand einrollen."
-  bake: "Mittig ein Loch stechen[, mit {dem egg} bestreichen] und {time} goldbraun backen. Lauwarm oder kalt servieren."
-  tips: "Heiße Füllung weicht den Boden auf."
+  bake: "In die Mitte des Teigdeckels ein Loch stechen. Die Empanada[ mit {dem egg} bestreichen und] {time} goldbraun backen. Lauwarm oder kalt servieren."
+  tips: "Die Füllung gut abkühlen lassen, sonst weicht sie den Boden auf."
 it:
   title: Empanada galiziana al tonno
   fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate le verdure, tenendo da parte l'olio, e cuocetele per {time2} con {il passata}. Unite {il tuna} e fate raffreddare."

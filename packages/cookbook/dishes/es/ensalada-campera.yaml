@@ -34,9 +34,9 @@ pt:
   tips: "Fica melhor depois de algumas horas na geladeira."
 fr:
   title: Salade campera espagnole
-  dress: "Fouettez {le oil+vinegar+salt}, versez sur {le potato} encore {potato=chaud} et laissez refroidir {time}."
+  dress: "Fouettez {le oil+vinegar+salt}. Versez cette vinaigrette sur {le potato} encore {potato=chaud} et laissez refroidir {time}."
   mix: "Incorporez délicatement {le tomato+pepper+onion+tuna+olive}[ et garnissez avec {le egg}]."
-  tips: "Elle gagne à reposer quelques heures au frais."
+  tips: "Cette salade gagne à reposer quelques heures au frais."
 de:
   title: Ensalada campera
   aka: [spanischer Kartoffelsalat]

@@ -24,9 +24,9 @@ en:
 es:
   title: Ensaladilla rusa
   boil: "Cuece {el potato+carrot} en agua, sin trocear, durante {time}, hasta que todo esté tierno[; añade {el pea} cuando falten {time2}]."
-  dice: "Escurre, deja enfriar, pela y corta en dados pequeños, aplastando un poco con el tenedor."
+  dice: "Escurre las verduras y déjalas enfriar. Pela {el potato} y {potato=córtalo} en dados pequeños, al igual que {el carrot}. Aplasta todo ligeramente con un tenedor."
   mix: "Incorpora {el egg+tuna+green-olive+mayonnaise} y ajusta de {salt}."
-  tips: "Mezcla solo cuando la verdura esté fría, o la salsa se cortará."
+  tips: "No añadas {el mayonnaise} hasta que las verduras estén frías, o se cortará."
 pt:
   title: Ensaladilla espanhola
   aka: [salada russa espanhola]
@@ -45,7 +45,7 @@ de:
   title: Ensaladilla rusa
   aka: [spanischer Kartoffelsalat]
   boil: "{Den potato+carrot} im Ganzen in Wasser {time} weich kochen[, {den pea} die letzten {time2} mitgaren]."
-  dice: "Abgießen, auskühlen lassen, pellen und klein würfeln. Mit der Gabel leicht andrücken."
+  dice: "Das Gemüse abgießen und auskühlen lassen. {Den potato} pellen, ebenso wie {den carrot} klein würfeln und alles mit einer Gabel leicht zerdrücken."
   mix: "{Den egg+tuna+green-olive+mayonnaise} unterheben und mit {salt} abschmecken."
   tips: "Das Gemüse muss kalt sein, sonst gerinnt die Sauce."
 it:

@@ -21,8 +21,8 @@ en:
 es:
   title: Escalivada
   roast: "Pincha {el eggplant}. {eggplant=Úntalo} con un poco {del oil}, igual que {el red-pepper+onion}, y asa las verduras enteras {time}, dándoles la vuelta una vez, hasta que todo esté tostado y tierno."
-  sweat: "Deja sudar {time} en un recipiente tapado."
-  dress: "Pela las verduras, quítales las semillas y sepáralas en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo del asado."
+  sweat: "Deja sudar las verduras {time} en un recipiente tapado."
+  dress: "Pélalas, quítales las semillas y sepáralas en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo que hayan soltado."
   tips: "No peles la verdura bajo el agua: pierde sabor."
 pt:
   title: Escalivada
@@ -32,10 +32,10 @@ pt:
   tips: "Não descasque os legumes em água corrente, para que não percam sabor."
 fr:
   title: Escalivade
-  roast: "Piquez {le eggplant}. Ajoutez {le red-pepper+onion}, enduisez le tout d'un peu {de oil} et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."
+  roast: "Piquez {le eggplant} et {eggplant=posez-le} sur une plaque avec {le red-pepper+onion}. Enduisez les légumes d'un peu {de oil} et enfournez-les pour {time}, en les retournant une fois, jusqu'à ce qu'ils soient tendres et que leur peau ait noirci."
   sweat: "Laissez reposer les légumes {time} dans un saladier couvert."
   dress: "Pelez-les, épépinez-les et déchirez-les en lanières. Assaisonnez avec {le salt}[, {le garlic}], le reste d'huile et le jus de cuisson."
-  tips: "Ne les pelez pas sous le robinet, le goût partirait avec l'eau."
+  tips: "Ne pelez pas les légumes sous le robinet : ils perdraient de leur goût."
 de:
   title: Escalivada
   aka: [katalanisches Ofengemüse]
@@ -45,7 +45,7 @@ de:
   tips: "Das Gemüse nicht unter fließendem Wasser häuten, sonst geht das Röstaroma verloren."
 it:
   title: Escalivada
-  roast: "Bucherellate {il eggplant}. {eggplant=Ungetelo} con poco {oil}, fate lo stesso con {il red-pepper+onion}, e infornate per {time}, girando una volta, finché tutto è morbido e abbrustolito."
+  roast: "Bucherellate {il eggplant} e {eggplant=ungetelo} con poco {oil}; ungete anche {il red-pepper+onion}. Infornate le verdure per {time}, girandole una volta, finché sono morbide e abbrustolite."
   sweat: "Lasciate riposare le verdure per {time} in una ciotola coperta."
-  dress: "Spellate, togliete i semi e dividete a falde. Condite con {il salt}[, {il garlic}], l'olio rimasto e il succo di cottura."
+  dress: "Spellatele, togliete i semi e dividetele in falde. Conditele con {il salt}[, {il garlic}], l'olio rimasto e il succo di cottura."
   tips: "Non spellate le verdure sotto l'acqua, che porta via il sapore."

@@ -27,10 +27,10 @@ en:
 es:
   title: Fideuá
   aka: [fideuá de marisco]
-  toast: "Si hace falta, parte {el noodles} en trozos cortos. Marca {el shrimp} {time} en una paellera con la mitad {del oil} y reserva. Tuesta {el noodles} {time2}, hasta que {noodles=se dore/doren}, y reserva también."
+  toast: "Si hace falta, parte {el noodles} en trozos cortos. Marca {el shrimp} {time} en una paellera con la mitad {del oil} y {shrimp=resérvalo}. Tuesta {el noodles} {time2}, hasta que {noodles=se dore/doren}, y {noodles=resérvalo} también."
   fry: "Sofríe {el squid} {time} en el resto del aceite. Añade {el garlic+paprika+tomato} y cocina {time2}."
   cook: "Incorpora {el noodles+stock+saffron} y ajusta de {salt}. Cuece {time} sin remover, hasta que se absorba el líquido; a media cocción, pon encima {el shrimp}."
-  rest: "Deja reposar {time} bajo un paño, para que las puntas se levanten."
+  rest: "Cubre la fideuá con un paño y déjala reposar {time}, para que se levanten las puntas {del noodles}."
   serve: "Con {aioli}."
 pt:
   title: Fideuá
@@ -59,7 +59,7 @@ de:
 it:
   title: Fideuà
   aka: [paella di pasta]
-  toast: "Se serve, spezzate {il noodles} in pezzi corti. Scottate {il shrimp} per {time} in una paellera con metà {del oil} e tenete da parte. Dorate {il noodles} per {time2} e togliete dalla padella."
+  toast: "Se serve, spezzettate {il noodles}. Scottate {il shrimp} per {time} in una paellera con metà {del oil} e {shrimp=tenetelo} da parte. Dorate {il noodles} per {time2} e {noodles=toglietelo} dalla padella."
   fry: "Rosolate {il squid} nell'olio rimasto per {time}. Unite {il garlic+paprika+tomato} e cuocete {time2}."
   cook: "Aggiungete {il noodles+stock+saffron} e regolate di {salt}. Fate asciugare {time} senza mescolare; a metà cottura adagiate sopra {il shrimp}."
   rest: "Fate riposare {time} sotto un telo."

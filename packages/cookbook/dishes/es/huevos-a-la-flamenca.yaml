@@ -34,7 +34,7 @@ de:
   title: Huevos a la flamenca
   aka: [Flamenco-Eier]
   sauce: "{Den onion+ham} {im oil} {time} anbraten. {Den tomato+pea} zugeben, {time2} dicklich einkochen und mit {salt} abschmecken."
-  bake: "Die Sauce auf Förmchen verteilen, Mulden eindrücken und {den egg} hineinschlagen.[ {Den chorizo} darum verteilen.] {time} backen, bis das Weiße gestockt ist."
+  bake: "Die Sauce auf ofenfeste Förmchen verteilen, Mulden eindrücken und {den egg} hineinschlagen.[ {Den chorizo} rundherum verteilen.] {time} backen, bis das Eiweiß gestockt ist."
 it:
   title: Uova alla flamenca
   sauce: "Soffriggete {il onion+ham} {nel oil} per {time}. Unite {il tomato+pea}, fate restringere {time2} e regolate di {salt}."

@@ -16,8 +16,8 @@ en:
   tips: "Shave a sliver off each base so that the halves sit flat."
 es:
   title: "Huevos rellenos de atún"
-  fill: "Parte {el egg} a lo largo y aplasta casi todas las yemas con {el tuna}, {el sauce} y una cucharada {del mayonnaise}. Rellena las claras, cubre con el resto {del mayonnaise} y ralla encima las yemas reservadas.[ Decora con {el olive}.]"
-  tips: "Corta una lámina de la base para que no bailen."
+  fill: "Parte {el egg} a lo largo y aplasta casi todas las yemas con {el tuna}, {el sauce} y una cucharada {del mayonnaise}. Rellena las claras con esta mezcla, cúbrelas con el resto {del mayonnaise} y ralla encima las yemas reservadas.[ Decora con {el olive}.]"
+  tips: "Corta una lámina fina de la base de cada clara para que no se muevan en el plato."
 pt:
   title: "Ovos recheados com atum"
   fill: "Corte {o egg} ao meio, no sentido do comprimento, e retire as gemas. Reserve um pouco delas e amasse o restante com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima a gema reservada.[ Decore com {o olive}.]"

@@ -21,7 +21,7 @@ en:
   tips: "Fry the squares while cold so that they hold their shape."
 es:
   title: "Leche frita"
-  cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve {time} a fuego suave, hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
+  cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto {del milk} con {el zest} y la mayor parte {del sugar}, añade {el starch} {starch=disuelto} y remueve {time} a fuego suave, hasta que la crema espese mucho. Extiéndela en una fuente engrasada, en una capa de {2 cm}."
   fry: "Corta la crema en cuadrados y pásalos por {el flour+egg}. Dóralos {time} en {el oil} a {temp}, escúrrelos y rebózalos en {el cinnamon} con el resto {del sugar}."
   tips: "Fríe las porciones bien frías para que no se rompan."
 pt:

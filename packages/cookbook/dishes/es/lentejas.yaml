@@ -60,11 +60,11 @@ fr:
 de:
   title: Spanischer Linseneintopf
   aka: [Linsen mit Chorizo]
-  fry: "{Den onion+green-pepper+garlic+carrot} in einem Topf {im oil} {time} andünsten. {Den paprika} neben dem Herd einrühren."
+  fry: "{Den onion+green-pepper+garlic+carrot} in einem Topf {im oil} {time} andünsten. Den Topf kurz vom Herd ziehen und {den paprika} einrühren."
   start: "{Den lentil+chorizo+bay+water} zugeben. Aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen."
   simmer: "{Den potato+salt} zugeben und weitere {time} köcheln lassen, bis alles weich ist. Bei Bedarf Wasser nachgießen."
   rest: "Eine Kelle Eintopf zerdrücken, zum Binden wieder einrühren und {time} ziehen lassen."
-  tips: "Ein paar Tropfen {vinegar} im Teller heben den Geschmack."
+  tips: "Ein paar Tropfen {vinegar} im Teller runden den Geschmack ab."
 it:
   title: Lenticchie alla spagnola
   aka: [lenticchie con chorizo]
@@ -105,7 +105,7 @@ variants:
     de:
       {
         title: Schneller spanischer Linseneintopf,
-        warm: "{Den lentil+chorizo+bay+water} zugeben und {time} köcheln lassen. Eine Kelle Eintopf zum Binden zerdrücken und mit {dem salt} würzen.",
+        warm: "{Den lentil+chorizo+bay+water} zugeben und {time} köcheln lassen. Einen kleinen Teil {vom lentil} zum Binden zerdrücken und den Eintopf mit {dem salt} würzen.",
       }
     it:
       {

@@ -44,10 +44,10 @@ de:
   whisk: "Einen Löffel {sugar} beiseitestellen. Den Rest mit {dem egg} {time} hell und dickschaumig schlagen."
   mix: "{Den oil+milk+zest} einrühren, {den flour+powder} darübersieben und unterheben."
   bake: "Papierförmchen im Muffinblech zu drei Vierteln mit Teig füllen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen."
-  tips: "Kalter Teig im heißen Ofen ergibt die typische Kuppe."
+  tips: "Die typische Kuppe entsteht, wenn der Teig gut gekühlt in den heißen Ofen kommt."
 it:
   title: Magdalenas spagnole
   whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché il composto triplica di volume."
   mix: "Unite {il oil+milk+zest}, setacciate sopra {il flour+powder} e amalgamate con delicatezza."
-  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate per {time}, finché le magdalenas sono gonfie e dorate."
-  tips: "La cupola nasce dall'impasto freddo nel forno ben caldo."
+  bake: "Sistemate i pirottini in uno stampo da muffin, riempiteli per tre quarti e cospargete la superficie con il resto {del sugar}. Infornate per {time}, finché le magdalenas sono gonfie e dorate."
+  tips: "Per ottenere la tipica cupoletta, infornate l'impasto ancora freddo nel forno ben caldo."

@@ -27,10 +27,10 @@ es:
   title: Marmitako
   aka: [marmitako de atún]
   fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el paprika+tomato} y cocina {time2}."
-  crack: "Chasca {el potato} en trozos, para que suelten almidón, y rehógalos."
-  simmer: "Cubre con {el stock} y cuece {time}, hasta que todo esté tierno. Aplasta unos trozos para espesar."
+  crack: "Trocea {el potato} clavando el cuchillo y quebrando cada trozo, para que {potato=suelte/suelten} el almidón. {potato=Añádelo} a la olla y rehoga un momento."
+  simmer: "Cubre con {el stock} y cuece {time}, hasta que todo esté tierno. Aplasta unos trozos de {potato.sg} para espesar el caldo."
   finish: "Incorpora {el fish+salt}, tapa y apaga el fuego. Deja reposar {time}: el pescado se hace con el calor del guiso."
-  tips: "Al recalentarlo, que no hierva, o el pescado quedará seco."
+  tips: "Al recalentar el guiso, no dejes que hierva, o el pescado quedará seco."
 pt:
   title: Marmitako
   aka: [ensopado basco de atum]

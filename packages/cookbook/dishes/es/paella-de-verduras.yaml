@@ -64,4 +64,4 @@ it:
   fry: "Unite {il garlic+paprika}, poi {il tomato}, e fate asciugare {time}."
   cook: "Aggiungete {il rice+stock+saffron} e regolate di {salt}. Senza più mescolare, cuocete {time} a fuoco vivo e {time2} a fuoco basso."
   rest: "Quando il fondo è asciutto e sfrigola, fate riposare {time} fuori dal fuoco."
-  tips: "Rosolate bene le verdure: il sapore viene da lì."
+  tips: "Rosolate bene le verdure: sono loro a dare sapore alla paella."

@@ -32,11 +32,11 @@ es:
   title: Paella valenciana
   aka: [paella de pollo, paella de pollo y conejo]
   brown: "Calienta {el oil} en una paellera amplia. Sazona {el chicken+rabbit} con {el salt} y dora bien la carne {time} a fuego medio."
-  fry: "Apártala hacia el borde y sofríe {el green} {time}. Añade {el paprika}, enseguida {el tomato}, y cocina {time2}."
+  fry: "Apártala hacia el borde y sofríe {el green} {time}. Añade {el paprika} y, enseguida, {el tomato}, y cocina {time2}."
   broth: "Agrega {el water+saffron+butter-bean} y cuece {time}, hasta que la carne esté bien cocida y el caldo se reduzca un tercio."
-  cook: "Reparte {el rice} y ya no remuevas. Cuece {time} a fuego fuerte y {time2} a fuego suave, hasta que se absorba el caldo y el fondo crepite: es el socarrat."
+  cook: "Reparte {el rice} y no lo remuevas más. Cuece {time} a fuego fuerte y {time2} a fuego suave, hasta que se absorba el caldo y el fondo crepite, señal de que se está formando el socarrat."
   rest: "Deja reposar {time} fuera del fuego."
-  tips: "La capa de arroz no debe pasar de un dedo; si hace falta, usa dos sartenes."
+  tips: "La capa de arroz no debe tener más de un dedo de grosor; si hace falta, usa dos paelleras."
 pt:
   title: Paella valenciana
   aka: [paella de frango, paelha]

@@ -47,7 +47,7 @@ de:
 it:
   title: Pan con tomate
   aka: [pane e pomodoro alla catalana]
-  toast: "Tostate {il bread} finché la superficie è croccante[ e strofinate appena con {il garlic}]."
+  toast: "Tostate {il bread} finché la superficie è croccante[ e {bread=strofinatelo} appena con {il garlic}]."
   rub: "Sfregatevi sopra {il tomato} dal lato del taglio, premendo finché resta solo la buccia."
   dress: "Condite con {il salt+oil} e servite subito."
   serve: "Così com'è o con {serrano-ham}."

@@ -44,7 +44,7 @@ de:
   title: Papas arrugadas mit Mojo picón
   aka: [Runzelkartoffeln, kanarische Kartoffeln]
   boil: "{Den potato} knapp mit Wasser bedecken, eine gute Handvoll {salt} zugeben und {time} weich kochen."
-  mojo: "{Den garlic+chilli+cumin} mit einer Prise {salt} zerstoßen. {Den paprika+vinegar}, dann {den oil} einarbeiten."
+  mojo: "Für die Sauce {den garlic+chilli+cumin} mit einer Prise {salt} im Mörser zerstoßen. Erst {den paprika+vinegar}, dann {den oil} einarbeiten."
   dry: "Das Kochwasser abgießen und den Topf bei schwacher Hitze {time} rütteln, bis die Schale runzlig und weiß wird. Mit der Sauce servieren."
   tips: "Kleine, gleich große Knollen mit unverletzter Schale wählen."
 it:

@@ -40,21 +40,21 @@ fr:
   title: Pommes de terre à la riojana
   aka: [ragoût de pommes de terre au chorizo]
   fry: "Faites fondre {le onion+green-pepper+garlic} {time} dans {le oil}. Ajoutez {le chorizo} et faites revenir {time2}."
-  crack: "Entaillez {le potato} et détachez des morceaux en cassant la chair : leur amidon liera la sauce. Ajoutez-les avec {le paprika}."
+  crack: "Entaillez {le potato} au couteau, puis faites levier pour en détacher des morceaux : l'amidon ainsi libéré liera la sauce. Ajoutez-les avec {le paprika}."
   simmer: "Ajoutez {le water+bay+salt} et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit fondant."
-  rest: "Écrasez quelques morceaux dans le jus et laissez reposer {time}."
+  rest: "Écrasez quelques morceaux {de potato} dans la sauce et laissez reposer {time}."
   serve: "Avec {du pickled-chilli}."
 de:
   title: "Rioja-Eintopf mit {potato} und Chorizo"
   fry: "{Den onion+green-pepper+garlic} {im oil} {time} dünsten. {Den chorizo} {time2} mitbraten."
-  crack: "{Den potato} nur einschneiden und Stücke abbrechen, so bindet der Eintopf besser. Mit {dem paprika} unterrühren."
-  simmer: "{Den water+bay+salt} zugeben und halb zugedeckt {time} ganz weich köcheln."
-  rest: "Einige Stücke im Sud zerdrücken und den Eintopf {time} ziehen lassen."
+  crack: "{Den potato} mit dem Messer nur einschneiden und in Stücke brechen, so wird der Eintopf sämiger. Mit {dem paprika} unterrühren."
+  simmer: "{Den water+bay+salt} zugeben und halb zugedeckt {time} köcheln lassen, bis alles ganz weich ist."
+  rest: "Einen kleinen Teil {vom potato} im Sud zerdrücken und den Eintopf {time} ziehen lassen."
   serve: "Dazu {pickled-chilli} reichen."
 it:
   title: Patate alla riojana
   fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il chorizo} e rosolate {time2}."
-  crack: "Incidete {il potato} e staccate i pezzi facendo leva, così rilasciano amido. Uniteli con {il paprika}."
+  crack: "Riducete {il potato} a pezzi, affondando il coltello solo in parte e facendo leva per {potato=spezzarlo}: in questo modo si libera più amido. {potato=Unitelo} al soffritto insieme {al paprika}."
   simmer: "Aggiungete {il water+bay+salt} e cuocete {time} con il coperchio socchiuso, finché tutto è tenerissimo."
-  rest: "Schiacciate qualche pezzo nel sugo e fate riposare {time}."
+  rest: "Schiacciate qualche pezzo di {potato.sg} nel sugo e fate riposare per {time}."
   serve: "Con {pickled-chilli}."

@@ -25,10 +25,10 @@ en:
 es:
   title: "{potato} bravas"
   aka: [salsa brava]
-  poach: "Confita {el potato} {time}, hasta que {potato=esté tierno}, sin tomar color, y {potato=sácalo}."
-  sauce: "Mientras, pocha {el onion} {time} en {el olive}. Fuera del fuego, añade {el flour+paprika+cayenne}. Vierte poco a poco {el stock}, vuelve a poner al fuego, cuece {time2} y tritura."
-  crisp: "Sube el aceite de freír a {temp} y fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}."
-  dress: "Escurre, sazona con {salt} y reparte la salsa por encima."
+  poach: "Confita {el potato} {time}, hasta que {potato=esté tierno}, pero sin que {potato=tome/tomen} color, y {potato=sácalo}."
+  sauce: "Mientras, pocha {el onion} {time} en {el olive}. Fuera del fuego, añade {el flour+paprika+cayenne}. Vierte poco a poco {el stock}, vuelve a poner la sartén al fuego y cuece {time2}. Tritura la salsa."
+  crisp: "Sube la temperatura del aceite a {temp} y fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}."
+  dress: "{potato=Escúrrelo}, {potato=sazónalo} con {salt} y reparte la salsa por encima."
   tips: "Añade las especias fuera del fuego: se queman y amargan en segundos."
 pt:
   title: Batatas bravas

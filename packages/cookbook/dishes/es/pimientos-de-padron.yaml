@@ -30,8 +30,8 @@ fr:
   title: Piments de Padrón poêlés
   heat: "Chauffez bien {le oil} dans une grande poêle."
   fry: "Faites sauter {le padron} {time}, jusqu'à ce que la peau cloque et s'affaisse."
-  finish: "Égouttez, parsemez {de salt} et servez chaud."
-  tips: "Presque tous sont doux, mais l'un d'eux peut piquer fort."
+  finish: "{padron=Égouttez-le}, {padron=parsemez-le} {de salt} et servez aussitôt."
+  tips: "{Le padron} sont presque tous doux, mais il arrive d'en croquer un très piquant."
 de:
   title: Gebratene Pimientos de Padrón
   heat: "{Den oil} in einer großen Pfanne stark erhitzen."

@@ -40,9 +40,9 @@ fr:
   title: Pisto manchego
   aka: [ratatouille espagnole]
   fry: "Faites fondre {le onion+green-pepper+red-pepper} {time} dans {le oil}, à feu moyen-doux."
-  add: "Ajoutez {le zucchini+salt} et cuisez {time} en remuant de temps en temps."
+  add: "Ajoutez {le zucchini+salt}, puis laissez cuire {time} en remuant de temps en temps."
   stew: "Ajoutez {le tomato+sugar} et laissez compoter {time} à découvert, jusqu'à ce que l'huile remonte."
-  tips: "Il est meilleur le lendemain, chaud ou froid."
+  tips: "Le pisto est encore meilleur le lendemain, chaud ou froid."
   serve: "Avec un {egg.sg} au plat."
 de:
   title: Pisto manchego

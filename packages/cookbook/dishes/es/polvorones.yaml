@@ -20,11 +20,11 @@ en:
   tips: "Do not touch them while warm, or they will fall apart."
 es:
   title: "Polvorones de almendra"
-  toast: "Tuesta {el flour+almond} en una bandeja {time}, removiendo a menudo, hasta obtener un tono marfil. Deja enfriar {time2}."
-  shape: "Une con {el lard}, {el cinnamon} y la mayor parte {del sugar}. Aplana a {1.5 cm}, corta discos de {4 cm} y refrigera {time2} en una bandeja forrada."
-  bake: "Hornea {time} a {temp}, hasta que apenas tomen color."
-  cool: "Deja enfriar del todo en la bandeja y espolvorea el resto {del sugar}."
-  tips: "No los toques en caliente: se deshacen."
+  toast: "Tuesta {el flour+almond} en el horno, en una bandeja, durante {time}, removiendo a menudo, hasta que tomen un tono marfil. Deja enfriar {time2}."
+  shape: "Añade {el lard}, {el cinnamon} y la mayor parte {del sugar} y amasa. Extiende la masa hasta que tenga {1.5 cm} de grosor, corta discos de {4 cm} y refrigéralos {time2} en una bandeja forrada."
+  bake: "Hornea los polvorones {time} a {temp}, solo hasta que empiecen a tomar color."
+  cool: "Déjalos enfriar del todo en la bandeja y espolvoréalos con el resto {del sugar}."
+  tips: "No toques los polvorones mientras estén calientes, porque se deshacen."
 pt:
   title: "Polvorones espanhóis"
   toast: "Espalhe {o flour+almond} em uma assadeira e toste no forno por {time}, mexendo com frequência, até a mistura ficar cor de marfim. Deixe esfriar por {time2}."
@@ -34,11 +34,11 @@ pt:
   tips: "Não mexa nos polvorones enquanto estiverem quentes, pois eles se desfazem."
 fr:
   title: "Polvorones espagnols"
-  toast: "Torréfiez {le flour+almond} {time} sur une plaque, en remuant souvent. Laissez refroidir {time2}."
-  shape: "Amalgamez avec {le lard}, {le cinnamon} et l'essentiel {du sugar}. Aplatissez à {1.5 cm}, découpez des disques de {4 cm} et réservez {time2} au froid sur une plaque."
-  bake: "Enfournez {time} à {temp} : les biscuits doivent à peine colorer."
-  cool: "Laissez refroidir sur la plaque et poudrez du reste {du sugar}."
-  tips: "N'y touchez pas à chaud : ils s'effritent."
+  toast: "Étalez {le flour+almond} sur une plaque et faites-les griller {time} au four, en remuant souvent. Laissez refroidir {time2}."
+  shape: "Ajoutez {le lard}, {le cinnamon} et la plus grande partie {du sugar}, puis amalgamez le tout. Aplatissez la pâte à {1.5 cm} d'épaisseur et découpez-y des disques de {4 cm}. Posez-les sur une plaque et réservez-les {time2} au frais."
+  bake: "Enfournez pour {time} à {temp} : les biscuits doivent être à peine colorés."
+  cool: "Laissez-les refroidir sur la plaque et saupoudrez-les du reste {de sugar}."
+  tips: "Ne touchez pas aux polvorones tant qu'ils sont chauds : ils s'effriteraient."
 de:
   title: "Spanische Polvorones"
   toast: "{Den flour+almond} auf einem Blech {time} hell rösten, oft wenden. {time2} abkühlen lassen."
@@ -49,7 +49,7 @@ de:
 it:
   title: "Polvorones spagnoli"
   toast: "Tostate {il flour+almond} in teglia per {time}, mescolando spesso. Fate raffreddare {time2}."
-  shape: "Compattate con {il lard}, {il cinnamon} e gran parte {del sugar}. Appiattite a {1.5 cm}, ritagliate dischi di {4 cm} e tenete in frigorifero su una teglia per {time2}."
+  shape: "Unite {il lard}, {il cinnamon} e gran parte {del sugar} e compattate l'impasto. Appiattitelo a uno spessore di {1.5 cm}, ritagliate dei dischi di {4 cm} e teneteli in frigorifero su una teglia per {time2}."
   bake: "Infornate a {temp} per {time}: devono colorirsi appena."
   cool: "Fate raffreddare sulla teglia e spolverate con il resto {del sugar}."
-  tips: "Non toccateli da caldi: si sbriciolano."
+  tips: "Non toccate i polvorones finché sono caldi, perché si sbriciolano."

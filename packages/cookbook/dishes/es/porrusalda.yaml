@@ -30,8 +30,8 @@ pt:
 fr:
   title: Porrusalda basque
   sweat: "Faites suer {le leek+carrot} {time} à feu doux dans {le oil}."
-  simmer: "Entaillez {le potato} et détachez-en des morceaux en cassant la chair : la soupe se liera mieux. Ajoutez-les avec {le stock} et laissez mijoter {time}."
-  finish: "[Ajoutez {le cod}. ]Écrasez quelques morceaux, laissez frémir encore {time} et rectifiez en {salt}."
+  simmer: "Entaillez {le potato} au couteau, puis faites levier pour en détacher des morceaux : la soupe sera ainsi mieux liée. Ajoutez-les avec {le stock} et laissez mijoter {time}."
+  finish: "[Ajoutez {le cod}. ]Écrasez quelques morceaux {de potato} et laissez frémir encore {time}. Goûtez et ajoutez {du salt} si nécessaire."
 de:
   title: Baskische Porrusalda
   sweat: "{Den leek+carrot} {im oil} bei milder Hitze {time} farblos dünsten."

@@ -41,8 +41,8 @@ fr:
   title: Potaje de vigilia
   fry: "Faites dorer {le bread+garlic} dans une cocotte avec {le oil}. Retirez le tout et pilez-le au mortier."
   simmer: "Faites fondre {le onion} {time} dans la cocotte. Ajoutez {le paprika} puis, aussitôt, {le water+chickpea}, avec le contenu du mortier. Laissez mijoter {time2}."
-  finish: "Ajoutez {le spinach+cod} et laissez frémir {time}, jusqu'à ce que le poisson s'effeuille. Rectifiez alors en {salt}[ et servez avec {le egg}]."
-  tips: "Il est meilleur le lendemain."
+  finish: "Ajoutez {le spinach+cod}, puis laissez frémir {time}, jusqu'à ce que le poisson s'effeuille. Goûtez, ajoutez {du salt} si nécessaire[ et servez avec {le egg}]."
+  tips: "Ce plat est encore meilleur le lendemain."
 de:
   title: Potaje de vigilia
   aka: [spanischer Fasteneintopf]

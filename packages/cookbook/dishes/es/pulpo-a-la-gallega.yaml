@@ -35,11 +35,11 @@ pt:
   tips: "Se comprar {o octopus} fresco, congele-o por dois dias antes de cozinhar, para que fique mais macio."
 fr:
   title: Poulpe à la galicienne
-  dip: "Faites bouillir une marmite d'eau non salée. À la pince, plongez-y trois fois {le octopus}, pour enrouler les tentacules."
-  simmer: "Immergez entièrement le poulpe et laissez frémir {time}, jusqu'à ce qu'une pique entre sans effort[ ; ajoutez {le potato} à mi-cuisson]. Laissez reposer {time2} dans l'eau."
-  slice: "Coupez aux ciseaux des rondelles de {1 cm} et dressez sur un plat chaud[, sur {le potato} en tranches]."
-  dress: "Saupoudrez avec {le salt+paprika} et arrosez avec {le oil}."
-  tips: "S'il est frais, congelez-le deux jours pour l'attendrir."
+  dip: "Faites bouillir une marmite d'eau non salée. À l'aide d'une pince, plongez-y {le octopus} trois fois de suite, pour que les tentacules s'enroulent."
+  simmer: "Immergez entièrement le poulpe et laissez-le frémir {time}, jusqu'à ce que la pointe d'un couteau s'y enfonce sans effort[ ; ajoutez {le potato} à mi-cuisson]. Laissez reposer {time2} dans l'eau."
+  slice: "Avec des ciseaux, coupez les tentacules en rondelles de {1 cm} et dressez-les dans un plat chaud[, sur {le potato} {potato=coupé} en tranches]."
+  dress: "Saupoudrez {de salt+paprika}, puis arrosez {de oil}."
+  tips: "Si le poulpe est frais, congelez-le deux jours pour l'attendrir."
 de:
   title: Pulpo a la gallega
   aka: [galicischer Oktopus]

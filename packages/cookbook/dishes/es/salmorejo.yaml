@@ -32,10 +32,10 @@ pt:
   tips: "O salmorejo não leva água: se ficar muito grosso, junte mais {tomato.sg}."
 fr:
   title: Salmorejo
-  puree: "Mixez {le tomato}, passez au tamis sur {le bread} et laissez tremper {time2}."
+  puree: "Mixez {le tomato}, passez ce coulis au tamis et versez-le sur {le bread}. Laissez tremper {time2}."
   blend: "Mixez de nouveau {time} avec {le garlic+salt}, en versant {le oil} en filet, pour obtenir une crème lisse et épaisse."
   cool: "Réfrigérez {time} et servez dans des bols[, avec {le egg+ham} en garniture]."
-  tips: "Pas d'eau : s'il est trop épais, ajoutez un peu {de tomato.sg}."
+  tips: "N'ajoutez pas d'eau : si le salmorejo est trop épais, détendez-le avec un peu {de tomato.sg}."
 de:
   title: Salmorejo
   puree: "{Den tomato} pürieren und durch ein Sieb auf {den bread} passieren. {Den bread} {time2} darin einweichen."

@@ -37,11 +37,11 @@ fr:
   tips: "Elle est meilleure après quelques heures au frais."
 de:
   title: "Romesco-Sauce"
-  roast: "{Den nora} heiß einweichen. {Den tomato+garlic} {time} weich rösten und häuten."
+  roast: "{Den nora} in heißem Wasser einweichen. {Den tomato+garlic} im Ofen {time} weich rösten und häuten."
   blend: "Das Mark {vom nora} abschaben und mit {dem tomato+garlic+almond+hazelnut+bread+vinegar+salt} mixen. {Den oil} einlaufen lassen, die Sauce soll etwas körnig bleiben."
-  tips: "Nach einigen Stunden im Kühlschrank schmeckt sie runder."
+  tips: "Nach einigen Stunden im Kühlschrank schmeckt die Sauce noch runder."
 it:
   title: "Salsa romesco"
   roast: "Ammollate {il nora} in acqua calda. Intanto arrostite {il tomato+garlic} per {time} ed eliminate le bucce."
   blend: "Raschiate la polpa {del nora} e frullatela con {il tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versate {il oil} a filo, lasciando la salsa un po' granulosa."
-  tips: "Migliora dopo qualche ora in frigorifero."
+  tips: "La salsa è ancora più buona dopo qualche ora in frigorifero."

@@ -34,8 +34,8 @@ pt:
   tips: "Um tinto jovem e frutado funciona melhor que um amadeirado."
 fr:
   title: Sangria
-  dissolve: "Tranchez un tiers {du orange}. Pressez le reste dans un pichet et dissolvez-y {le sugar}."
-  mix: "Ajoutez les tranches avec {le wine+lemon+peach+brandy+stick}."
+  dissolve: "Coupez un tiers {du orange} en tranches et pressez le reste. Versez le jus dans un pichet et faites-y dissoudre {le sugar}."
+  mix: "Ajoutez les tranches {de orange.sg}, puis {le wine+lemon+peach+brandy+stick}."
   pour: "Ajoutez {le soda+ice} au moment de servir."
   tips: "Préférez un rouge jeune et fruité à un rouge boisé."
 de:

@@ -46,10 +46,10 @@ de:
   title: Kastilische Knoblauchsuppe
   aka: [spanische Knoblauchsuppe]
   fry: "{Den garlic+ham} {im oil} bei milder Hitze {time} hell anbraten."
-  toast: "{Den bread} {time} mitrösten. {Den paprika} neben dem Herd einrühren."
-  simmer: "{Den stock} zugießen und {time} köcheln lassen, dabei die Scheiben zerteilen."
+  toast: "{Den bread} {time} mitrösten. Den Topf vom Herd nehmen und {den paprika} einrühren."
+  simmer: "{Den stock} zugießen und alles {time} köcheln lassen, dabei {den bread} mit dem Kochlöffel zerteilen."
   finish: "[{Den egg} einlaufen lassen und unter Rühren stocken lassen. ]Mit {salt} abschmecken und sehr heiß servieren."
-  tips: "Brot mit fester Krume wird seidig, lockeres zerfällt."
+  tips: "Brot mit fester Krume wird in der Suppe schön zart, lockeres Brot zerfällt dagegen."
 it:
   title: Zuppa d'aglio castigliana
   fry: "Fate imbiondire {il garlic+ham} {nel oil} per {time}, a fuoco dolce."

@@ -21,11 +21,11 @@ en:
 es:
   title: Tarta de queso vasca
   aka: [tarta de queso al horno, tarta de queso cremosa]
-  line: "Moja y arruga un papel de horno y forra un molde desmontable de {pan 20}, dejando que sobresalga."
+  line: "Moja y arruga una hoja de papel de horno y forra con ella un molde desmontable de {pan 20}, dejando que sobresalga por los bordes."
   mix: "Bate {el cheese+sugar} hasta que no haya grumos. Añade {el egg} de uno en uno y después {el cream+flour}."
-  bake: "Vierte en el molde y hornea {time}, hasta que la tarta esté muy tostada y el centro aún tiemble."
-  cool: "Deja enfriar {time} en el molde y refrigera {time2}. Es normal que baje."
-  tips: "Sácala del frío una hora antes y estará más cremosa."
+  bake: "Vierte la mezcla en el molde y hornea {time}, hasta que la tarta esté muy tostada y el centro aún tiemble."
+  cool: "Déjala enfriar {time} en el molde y refrigérala {time2}. Es normal que se hunda un poco."
+  tips: "Saca la tarta de la nevera una hora antes de servirla y estará más cremosa."
 pt:
   title: Cheesecake basco
   aka: [torta basca, tarte de queijo basca]

@@ -22,7 +22,7 @@ en:
 es:
   title: "Tortillitas de camarones"
   batter: "Bate {el gram+flour+salt} con {el water} hasta tener una masa líquida. Añade {el shrimp+onion+parsley}."
-  fry: "Calienta {1 cm} de {oil} a {temp}. Vierte cucharadas bien extendidas y fríelas por ambos lados hasta que estén doradas y con puntilla. Escurre."
+  fry: "Calienta {1 cm} de {oil} a {temp}. Vierte cucharadas de masa, extendiéndolas bien, y fríe las tortillitas por ambos lados hasta que estén doradas y con los bordes crujientes. Escúrrelas."
   tips: "Si no salen agujeritos, aclara la masa con más agua."
 pt:
   title: "Tortillitas de camarão"
@@ -32,13 +32,13 @@ pt:
 fr:
   title: "Galettes de crevettes de Cadix"
   batter: "Fouettez {le gram+flour+salt} avec {le water} en une pâte fluide. Ajoutez {le shrimp+onion+parsley}."
-  fry: "Chauffez {1 cm} {de oil} à {temp}. Versez des cuillerées en les étalant et faites dorer des deux côtés, en fine dentelle. Égouttez."
-  tips: "Si aucun trou ne se forme, allongez la pâte d'un peu d'eau."
+  fry: "Chauffez {1 cm} {de oil} à {temp}. Versez-y des cuillerées de pâte en les étalant finement, pour obtenir des galettes ajourées comme de la dentelle. Faites-les dorer des deux côtés, puis égouttez-les."
+  tips: "Si aucun trou ne se forme dans les galettes, allongez la pâte d'un peu d'eau."
 de:
   title: "Tortillitas de camarones"
   batter: "{Den gram+flour+salt} mit {dem water} zu einem dünnen Teig rühren. {Den shrimp+onion+parsley} untermischen."
-  fry: "{Den oil} {1 cm} hoch auf {temp} erhitzen. Den Teig löffelweise dünn hineinlaufen lassen und beidseitig knusprig ausbacken. Abtropfen lassen."
-  tips: "Bilden sich keine Löcher, den Teig mit Wasser verdünnen."
+  fry: "{Den oil} {1 cm} hoch in eine Pfanne gießen und auf {temp} erhitzen. Den Teig löffelweise hineingeben, dünn auseinanderlaufen lassen und von beiden Seiten knusprig ausbacken. Abtropfen lassen."
+  tips: "Die Fladen sollen beim Ausbacken dünn und löchrig werden. Gelingt das nicht, den Teig mit etwas Wasser verdünnen."
 it:
   title: "Frittelle di gamberetti andaluse"
   batter: "Sbattete {il gram+flour+salt} con {il water} fino a ottenere una pastella fluida. Unite {il shrimp+onion+parsley}."

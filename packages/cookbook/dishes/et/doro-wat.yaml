@@ -51,10 +51,10 @@ fr:
 de:
   title: Doro Wat
   aka: [äthiopischer Hühnereintopf]
-  sweat: "{Den onion} ohne Fett im Schmortopf bei mäßiger Hitze {time} musig und hellbraun garen, dabei oft rühren."
+  sweat: "{Den onion} ohne Fett im Schmortopf bei mäßiger Hitze {time} dünsten, bis ein hellbraunes Mus entsteht, dabei oft rühren."
   fry: "{Den fat+spice+garlic+ginger} zugeben und {time} sanft schmoren, bis die Masse dunkelrot ist, dabei ab und zu etwas Wasser angießen."
   simmer: "{Den chicken} einschneiden und mit {dem water+salt} zugeben. Zugedeckt {time} weich schmoren."
-  finish: "[{Den egg} einritzen und einlegen. ]Offen {time} dick einkochen.[ {Den cardamom} einrühren.]"
+  finish: "[{Den egg} schälen, einritzen und in den Topf geben. ]Die Sauce offen {time} dick einkochen.[ {Den cardamom} einrühren.]"
   serve: "Auf Injera oder mit {rice}."
 it:
   title: Doro wat

@@ -25,8 +25,8 @@ es:
   title: Misir wot
   aka: [lentejas etíopes]
   sweat: "Cocina {el onion} sin grasa a fuego medio-bajo, removiendo, hasta que se evapore el agua. Añade {el oil} y deja que {onion=tome/tomen} color."
-  fry: "Agrega {el garlic+ginger+spice+paste} y sofríe {time} a fuego suave, con un chorrito de agua si se pega."
-  simmer: "Añade {el lentil+water+salt} y cuece {time}, removiendo a menudo, hasta obtener un guiso tierno y espeso."
+  fry: "Agrega {el garlic+ginger+spice+paste} y sofríe {time} a fuego suave. Si el sofrito se pega, añade un chorrito de agua."
+  simmer: "Añade {el lentil+water+salt} y cuece {time}, removiendo a menudo, hasta que {el lentil} {lentil=esté tierno} y el guiso haya espesado."
   serve: "Sobre injera o con {rice}."
 pt:
   title: Misir wot
@@ -38,8 +38,8 @@ pt:
 fr:
   title: Misir wot
   aka: [lentilles à l'éthiopienne]
-  sweat: "Faites suer {le onion} à sec à feu moyen-doux en remuant, jusqu'à évaporation de l'eau. Ajoutez {le oil} et laissez dorer."
-  fry: "Ajoutez {le garlic+ginger+spice+paste} et faites revenir {time} à feu doux, avec un trait d'eau si cela attache."
+  sweat: "Faites suer {le onion} sans matière grasse, à feu moyen-doux et en remuant, jusqu'à ce que l'eau de végétation se soit évaporée. Ajoutez {le oil} et laissez dorer."
+  fry: "Ajoutez {le garlic+ginger+spice+paste}, puis faites revenir {time} à feu doux, en versant un filet d'eau si la préparation attache."
   simmer: "Ajoutez {le lentil+water+salt} et laissez mijoter {time} en remuant souvent, jusqu'à obtenir un ragoût fondant et épais."
   serve: "Sur une injera ou avec {du rice}."
 de:

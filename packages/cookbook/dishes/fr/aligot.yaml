@@ -41,4 +41,4 @@ it:
   title: "Aligot"
   mash: "Passate {il potato} allo schiacciapatate nella pentola. Incorporate {il butter+cream+garlic} e regolate di {salt}."
   stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate per {time} con un cucchiaio di legno, sollevando il composto, finché fila in lunghi nastri."
-  tips: "Usate un formaggio giovanissimo e fermatevi appena fila."
+  tips: "Usate un formaggio giovanissimo e smettete di mescolare appena l'aligot fila."

@@ -34,15 +34,15 @@ pt:
 fr:
   title: Baguettes maison
   aka: [baguette tradition, pain français]
-  mix: "Mélangez {le flour+yeast+salt+water} et couvrez. Pendant {time2}, étirez et rabattez la pâte sur elle-même à trois reprises."
-  shape: "Divisez en pâtons, un pour deux personnes, et laissez détendre {time}. Aplatissez-les, roulez-les serré et allongez-les à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
+  mix: "Mélangez {le flour+yeast+salt+water}, couvrez et laissez reposer {time2}. Pendant ce repos, étirez la pâte et rabattez-la sur elle-même à trois reprises."
+  shape: "Divisez la pâte en pâtons, à raison d'un pour deux personnes, et laissez-les se détendre {time}. Aplatissez-les, roulez-les serré et allongez-les à la taille de la plaque. Laissez-les lever {time2} dans les plis d'un linge fariné."
   bake: "Déposez les baguettes sur une plaque chaude et grignez-les. Versez une tasse d'eau chaude dans un plat en métal au bas du four, en prenant garde à la vapeur, et faites cuire {time}, jusqu'à obtenir une croûte bien dorée."
   tips: "Pour plus de goût, faites la première pousse une nuit au réfrigérateur."
 de:
   title: Selbst gebackenes Baguette
   aka: [Stangenbrot]
   mix: "{Den flour+yeast+salt+water} zu einem klebrigen Teig mischen und abdecken. Im Lauf von {time2} dreimal dehnen und falten."
-  shape: "Für je zwei Portionen ein Stück abstechen und {time} ruhen lassen. Flach drücken, straff aufrollen und auf Blechlänge rollen. In den Falten eines bemehlten Tuchs {time2} gehen lassen."
+  shape: "Den Teig in Stücke teilen (eines reicht für zwei Portionen) und {time} ruhen lassen. Jedes Stück flach drücken, straff aufrollen und zu einem Strang in Blechlänge formen. In den Falten eines bemehlten Tuchs {time2} gehen lassen."
   bake: "Die Teiglinge auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform auf dem Ofenboden gießen (Vorsicht, heißer Dampf) und die Baguettes {time} goldbraun backen."
   tips: "Mehr Aroma gibt es, wenn der Teig über Nacht im Kühlschrank geht."
 it:

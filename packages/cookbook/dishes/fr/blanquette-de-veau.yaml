@@ -28,7 +28,7 @@ en:
   serve: "With {rice}."
 es:
   title: Blanquette de ternera
-  poach: "Lleva a ebullición {el veal} con {el water} y retira bien la espuma. Añade {el carrot+onion+herbs+salt}, tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna. Cuela y guarda el caldo."
+  poach: "Pon a hervir {el veal} en {el water} y retira bien la espuma. Añade {el carrot+onion+herbs+salt}, tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna. Cuela el caldo y resérvalo."
   sauce: "Derrite {el butter}, rehoga {el flour} sin que tome color y vierte dos tercios del caldo, batiendo.[ Añade {el mushroom}.] Cuece {time}."
   finish: "[Retira {el herbs}. ]Calienta la carne y las verduras en la salsa. Bate {el cream+yolk+lemon} con un cucharón de salsa e incorpora la mezcla al guiso fuera del fuego."
   tips: "No dejes que hierva la salsa terminada: puede cortarse."

@@ -50,8 +50,8 @@ fr:
   base: "Faites fondre {le onion+fennel+garlic} dans la moitié {du oil}. Ajoutez {le tomato+bones} et remuez à feu vif jusqu'à ce que tout se défasse."
   broth: "Ajoutez {le water+salt} et laissez frémir {time}. Passez au chinois en foulant bien."
   boil: "Ajoutez à la soupe {le potato}, {le saffron} et le reste d'huile, puis faites bouillir vivement {time}."
-  poach: "Baissez le feu, ajoutez {le fish} et pochez {time}, jusqu'à ce que la chair soit opaque."
-  tips: "Variez les espèces, avec si possible de la rascasse et du grondin."
+  poach: "Baissez le feu, ajoutez {le fish} et {fish=laissez-le} pocher {time}, jusqu'à ce que la chair soit opaque."
+  tips: "Variez les espèces de poisson, en choisissant si possible de la rascasse et du grondin."
   serve: "La soupe d'abord, avec {du bread} grillé et de la rouille, puis le poisson."
 de:
   title: Bouillabaisse
@@ -68,6 +68,6 @@ it:
   base: "Fate appassire {il onion+fennel+garlic} in metà {del oil}. Unite {il tomato+bones} e mescolate a fuoco vivo finché tutto si disfa."
   broth: "Aggiungete {il water+salt} e fate sobbollire {time}. Filtrate con un colino fine, premendo bene."
   boil: "Unite al brodo {il potato}, {il saffron} e l'olio rimasto e fate bollire forte per {time}."
-  poach: "Abbassate la fiamma, unite {il fish} e cuocete {time}, finché la polpa è opaca."
-  tips: "Usate più specie, possibilmente con scorfano e gallinella."
+  poach: "Abbassate la fiamma, unite {il fish} e cuocete per {time}, finché la polpa è bianca e soda."
+  tips: "Usate più varietà di pesce, tra cui, se possibile, scorfano e gallinella."
   serve: "Prima il brodo, con {bread} tostato e salsa rouille, poi il pesce."

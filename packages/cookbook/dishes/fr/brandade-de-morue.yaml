@@ -38,9 +38,9 @@ fr:
   title: "Brandade de morue"
   aka: [brandade parmentière]
   desalt: "Faites dessaler {le cod} {time} au frais, en changeant l'eau plusieurs fois."
-  poach: "Pochez le poisson avec {le garlic} dans {le milk} {time}, à tout petit frémissement. Gardez le liquide et effeuillez la chair, sans peau ni arêtes."
-  beat: "Écrasez le poisson et l'ail à feu doux en versant {le oil} en filet. Écrasez-y {le potato}, détendez avec le liquide et assaisonnez {de pepper}."
-  bake: "Étalez dans un plat[, parsemez {de crumbs}] et faites gratiner {time}."
+  poach: "Pochez le poisson {time} dans {le milk} avec {le garlic}, à tout petit frémissement. Réservez le liquide de cuisson et effeuillez la chair en retirant la peau et les arêtes."
+  beat: "Écrasez le poisson et l'ail à feu doux en versant {le oil} en filet. Incorporez {le potato} en écrasant bien, détendez la brandade avec le liquide de cuisson et assaisonnez-la {de pepper}."
+  bake: "Étalez la brandade dans un plat[, parsemez-la {de crumbs}] et faites-la gratiner {time}."
   tips: "Goûtez avant de saler."
 de:
   title: "Brandade (Stockfischpüree)"

@@ -46,10 +46,10 @@ fr:
 de:
   title: "Bûche de Noël"
   aka: [Weihnachtsbaumstamm]
-  ganache: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. {time2} kühlen, bis die Masse streichfähig ist."
+  ganache: "Für die Ganache {den cream} erhitzen, über {den chocolate} gießen und glatt rühren. {time2} kühlen, bis die Masse streichfähig ist."
   bake: "{Den egg} trennen. Das Eiweiß mit {dem sugar} steif schlagen, das Eigelb und {den flour} unterheben. Die Masse auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time2} hell backen."
-  roll: "Auf ein feuchtes Tuch stürzen, das Papier abziehen, mit dem Tuch aufrollen und auskühlen lassen."
-  fill: "Die Ganache kurz aufschlagen. Den Biskuit entrollen, mit der Hälfte bestreichen und aufrollen. Mit dem Rest überziehen und mit einer Gabel Rinde einritzen[, dann mit {icing} bestäuben]."
+  roll: "Die Biskuitplatte auf ein feuchtes Tuch stürzen und das Papier abziehen. Die Platte mit dem Tuch aufrollen und auskühlen lassen."
+  fill: "Die Ganache kurz aufschlagen. Die Biskuitplatte entrollen, mit der Hälfte der Ganache bestreichen und wieder aufrollen. Mit der übrigen Ganache überziehen und mit einer Gabel Rillen ziehen, sodass die Rolle wie ein Baumstamm aussieht.[ Mit {icing} bestäuben.]"
   tips: "Ein Ende schräg abschneiden und als Ast ansetzen."
 it:
   title: "Tronchetto di Natale"

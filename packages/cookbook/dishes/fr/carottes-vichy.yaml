@@ -20,9 +20,9 @@ en:
 es:
   title: Zanahorias Vichy
   aka: [zanahorias glaseadas]
-  simmer: "Pon {el carrot} en una sartén honda con {el water+butter+sugar+salt}. Cuece {time} a medio tapar."
+  simmer: "Pon {el carrot} en una sartén honda con {el water+butter+sugar+salt}. Cuece {time} con la sartén medio tapada."
   glaze: "Destapa y hierve {time}, moviendo la sartén, hasta que solo quede un glaseado brillante.[ Añade {el parsley}.]"
-  tips: "Vigila el final: el glaseado debe brillar sin dorarse."
+  tips: "Vigila los últimos minutos de cocción: el glaseado debe brillar sin llegar a dorarse."
 pt:
   title: Cenouras Vichy
   aka: [cenoura glaceada]
@@ -39,7 +39,7 @@ de:
   title: "Glasierte {carrot.pl} nach Vichy-Art"
   aka: [Vichy-Karotten, glasierte Möhren]
   simmer: "{Den carrot} mit {dem water+butter+sugar+salt} in einem weiten Topf halb zugedeckt {time} fast weich köcheln."
-  glaze: "Offen {time} einkochen und schwenken, bis die Scheiben glänzend überzogen sind.[ {Den parsley} untermischen.]"
+  glaze: "Die Flüssigkeit offen {time} einkochen und den Topf dabei schwenken, bis {der carrot} glänzend überzogen {carrot=ist/sind}.[ {Den parsley} untermischen.]"
   tips: "Zum Schluss aufpassen: Die Glasur soll glänzen, nicht bräunen."
 it:
   title: Carote alla Vichy

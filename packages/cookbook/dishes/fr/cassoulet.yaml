@@ -59,6 +59,6 @@ it:
   title: Cassoulet
   simmer: "Fate bollire forte {il beans} {nel water} per {time}. Unite {il carrot+herbs} e fate sobbollire {time2}. Scolate conservando il brodo."
   brown: "Scaldate {il duck} in padella per scioglierne il grasso e {duck=tenetelo} da parte. Nella stessa padella rosolate {il pork+sausage}, togliete le carni e soffriggete {il onion+garlic+paste}."
-  layer: "Mescolate {il beans} con il soffritto e {il salt}. Alternate con le carni in una pirofila alta e coprite a filo di brodo."
+  layer: "Mescolate {il beans} con il soffritto e {il salt}. {beans=Disponetelo} a strati in una pirofila alta, {beans=alternandolo} con le carni, e coprite a filo con il brodo."
   bake: "Infornate per {time} senza coprire, finché le carni sono tenere. Affondate la crosta ogni volta che si forma e aggiungete brodo se il cassoulet si asciuga."
   tips: "Il giorno dopo, scaldato con poco brodo, è ancora più buono."

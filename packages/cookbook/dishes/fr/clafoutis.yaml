@@ -42,7 +42,7 @@ de:
   dish: "Eine Form ({pan 26}) mit der Hälfte {vom butter} fetten und {den cherry} darin verteilen."
   batter: "{Den egg} mit {dem sugar} verquirlen, {den flour} und nach und nach {den milk+vanilla} sowie den Rest {vom butter} einrühren."
   bake: "Den Teig über die Früchte gießen und {time} backen, bis er goldbraun und gerade fest ist. {time2} abkühlen lassen."
-  tips: "Dass er beim Abkühlen einsinkt, gehört dazu."
+  tips: "Der Clafoutis sinkt beim Abkühlen etwas ein, das ist ganz normal."
 it:
   title: "Clafoutis di {cherry.pl}"
   dish: "Ungete una pirofila da {pan 26} con metà {del butter} e distribuitevi {il cherry}."

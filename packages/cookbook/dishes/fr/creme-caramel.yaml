@@ -19,11 +19,11 @@ en:
   turn: "To serve, run a knife around the edge of each ramekin and turn it out onto a plate."
   tips: "Do not let the water bath boil, or the texture will be full of holes."
 es:
-  title: "Crème caramel francesa"
-  melt: "Para el caramelo, calienta {el caramel} con una cucharada de agua, sin remover, hasta que tome un color ámbar. Reparte enseguida en flaneras."
-  mix: "Calienta {el milk} con {el vanilla}. Mezcla {el egg+sugar}, añade el líquido poco a poco y cuela sobre los moldes."
-  bake: "Hornea {time} al baño maría, hasta que apenas cuaje, y deja enfriar."
-  turn: "Para servir, pasa un cuchillo por el borde de cada molde y desmolda sobre un plato."
+  title: "Crème caramel (flan francés)"
+  melt: "Para el caramelo, calienta {el caramel} con una cucharada de agua, sin remover, hasta que tome un color ámbar. Repártelo enseguida en flaneras individuales."
+  mix: "Calienta {el milk} con {el vanilla}. Mezcla {el egg+sugar} y añade poco a poco {el milk} caliente. Cuela la mezcla y repártela en los moldes."
+  bake: "Hornea los flanes {time} al baño maría, justo hasta que cuajen, y déjalos enfriar."
+  turn: "Para servir, pasa un cuchillo por el borde de cada molde y vuelca el flan sobre un plato."
   tips: "No dejes que hierva el agua del baño maría, o el flan quedará lleno de agujeros."
 pt:
   title: "Crème caramel"
@@ -50,8 +50,8 @@ de:
   tips: "Das Wasserbad darf nicht kochen, sonst bekommt die Creme Löcher."
 it:
   title: "Crème caramel"
-  melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino a ottenere un colore ambrato. Versate subito negli stampini."
-  mix: "Scaldate {il milk} con {il vanilla}. Mescolate {il egg+sugar}, unite il liquido poco alla volta e filtrate negli stampini."
+  melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino a ottenere un caramello ambrato. Versatelo subito negli stampini."
+  mix: "Scaldate {il milk} con {il vanilla}. Mescolate {il egg+sugar}, unite poco alla volta {il milk} {milk=caldo} e versate il composto negli stampini, filtrandolo con un colino."
   bake: "Infornate a bagnomaria per {time}, finché il composto è appena rappreso, e fate raffreddare."
   turn: "Per servire, passate una lama lungo il bordo di ogni stampino e capovolgetelo su un piatto."
   tips: "Non fate bollire l'acqua del bagnomaria, altrimenti la crema si riempie di buchi."

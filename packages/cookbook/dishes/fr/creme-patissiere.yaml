@@ -38,9 +38,9 @@ fr:
   title: Crème pâtissière
   warm: "Portez {le milk+vanilla} à frémissement."
   whisk: "Blanchissez {le yolk} avec {le sugar} au fouet, puis incorporez {le starch}."
-  cook: "Versez le liquide chaud en fouettant, remettez sur feu moyen et portez à ébullition sans cesser de fouetter. Laissez bouillir {time2}, jusqu'à ce que le mélange soit épais et brillant."
-  cool: "Étalez dans un plat, filmez au contact et réfrigérez {time}. Lissez au fouet avant emploi."
-  tips: "Elle doit vraiment bouillir, sinon elle se relâche en refroidissant."
+  cook: "Versez {le milk} {milk=chaud} sur ce mélange en fouettant. Reversez le tout dans la casserole et portez à ébullition à feu moyen, sans cesser de fouetter. Laissez bouillir {time2}, jusqu'à ce que la crème pâtissière soit épaisse et brillante."
+  cool: "Étalez-la dans un plat, filmez au contact et réfrigérez {time}. Lissez-la au fouet avant de l'utiliser."
+  tips: "La crème pâtissière doit vraiment bouillir, sinon elle redeviendra liquide en refroidissant."
 de:
   title: Konditorcreme
   aka: [Vanillecreme, Patisseriecreme]

@@ -17,7 +17,7 @@ en:
   tips: "If the caramel seizes, keep stirring: it will melt again."
 es:
   title: "Crepes Suzette"
-  sauce: "Funde {el sugar} en una sartén amplia a fuego medio hasta que tome un color dorado claro. Añade {el butter} y, con cuidado, la ralladura y el zumo {del orange}. Reduce {time2}, hasta que tenga punto de jarabe."
+  sauce: "Funde {el sugar} en una sartén amplia a fuego medio hasta que tome un color dorado claro. Añade {el butter} y, con cuidado, la ralladura y el zumo {del orange}. Deja reducir la salsa {time2}, hasta que tenga consistencia de almíbar."
   fold: "Baña {el crepe} en la salsa y {crepe=dóblalo} en cuatro.[ Fuera del fuego y con la campana apagada, riega con {el liqueur} y flambea con una cerilla larga.]"
   tips: "Si el caramelo se endurece, sigue removiendo: volverá a fundirse."
 pt:

@@ -54,4 +54,4 @@ it:
   mix: "Mettete {il flour+sugar+salt} in una ciotola, unite {il egg} e un terzo {del milk} e lavorate con la frusta fino a eliminare i grumi."
   thin: "Aggiungete a filo il resto {del milk} e {il butter}. La pastella deve essere molto fluida."
   cook: "Ungete una padella con {il oil} e scaldatela bene. Distribuite un mestolino di pastella, aspettate che il bordo si dori e si stacchi, poi girate la crêpe e cuocetela per pochi secondi. Continuate così, impilando le crêpes."
-  tips: "Se avete tempo, un'ora di riposo in frigo le rende più morbide."
+  tips: "Se avete tempo, fate riposare la pastella in frigo per un'ora: le crêpes verranno più morbide."

@@ -43,12 +43,12 @@ pt:
 fr:
   title: Croissants maison
   aka: [croissants au beurre]
-  knead: "Pétrissez {le flour+sugar+yeast+salt+milk+water} {time}. Aplatissez, filmez et réfrigérez {time2}."
-  lock: "Tapez {le butter} entre deux feuilles de papier cuisson en un carré souple épais de {1 cm}. Étalez la pâte en un rectangle deux fois plus long, enfermez-y le carré et soudez."
-  turns: "Abaissez la pâte en un rectangle trois fois plus long que large, pliez en trois, filmez et réfrigérez {time2}. Recommencez deux fois, en tournant d'un quart de tour."
-  shape: "Abaissez à {4 mm}, taillez de longs triangles de {10 cm} de base et roulez-les. Couvrez et laissez pousser {time2} sur des plaques chemisées, jusqu'à ce qu'ils tremblotent."
-  bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils soient bien colorés."
-  tips: "Faites-les pousser loin de toute source de chaleur, qui ferait fondre le feuilletage."
+  knead: "Pétrissez {le flour+sugar+yeast+salt+milk+water} pendant {time}. Aplatissez la pâte, couvrez-la de film alimentaire et réfrigérez-la {time2}."
+  lock: "Placez {le butter} entre deux feuilles de papier cuisson et {butter=aplatissez-le} au rouleau pour former un carré souple de {1 cm} d'épaisseur. Étalez la pâte en un rectangle deux fois plus long, enfermez-y le carré et soudez les bords."
+  turns: "Abaissez la pâte en un rectangle trois fois plus long que large et pliez-la en trois. Couvrez-la de film alimentaire et réfrigérez-la {time2}. Recommencez deux fois, en tournant à chaque fois la pâte d'un quart de tour."
+  shape: "Abaissez la pâte à {4 mm} d'épaisseur, taillez-y de longs triangles de {10 cm} de base et roulez-les. Posez-les sur des plaques chemisées, couvrez-les et laissez-les lever {time2}, jusqu'à ce qu'ils tremblotent quand on secoue la plaque."
+  bake: "Dorez les croissants avec {le egg} et enfournez-les pour {time}, jusqu'à ce qu'ils soient bien colorés."
+  tips: "Laissez lever les croissants loin de toute source de chaleur, sinon {le butter} du feuilletage fondra."
 de:
   title: "Selbst gemachte {croissant.pl}"
   aka: [Gipfeli, Buttercroissants]

@@ -21,8 +21,8 @@ en:
 es:
   title: "Caracoles a la borgoñona"
   mix: "Trabaja {el butter} con {el garlic+shallot+parsley+salt}."
-  fill: "Reparte {el snail} (en conserva) en conchas limpias o en una fuente con huecos y tapa con la mezcla."
-  bake: "Hornea {time} con la abertura hacia arriba, hasta que {el butter} burbujee sin tostarse."
+  fill: "Reparte {el snail} (en conserva) en conchas limpias o en una fuente con huecos y {snail=cúbrelo} con {el butter} que has preparado."
+  bake: "Coloca las conchas con la abertura hacia arriba y hornea {time}, hasta que {el butter} burbujee sin tostarse."
   tips: "Una cama de sal gruesa mantiene derechas las conchas."
   serve: "Con {bread}."
 pt:
@@ -44,14 +44,14 @@ de:
   title: "Schnecken auf Burgunder Art"
   aka: [Weinbergschnecken]
   mix: "{Den butter} mit {garlic+shallot+parsley+salt} verkneten."
-  fill: "{Den snail} (vorgegart, aus der Dose) in saubere Häuschen oder ein Schneckenpfännchen setzen und mit der Mischung verschließen."
+  fill: "{Den snail} (vorgegart, aus der Dose) in saubere Häuschen oder in die Mulden eines Schneckenpfännchens setzen und die Öffnungen mit der Buttermischung verschließen."
   bake: "Mit der Öffnung nach oben {time} backen, bis die Butter schäumt, aber nicht bräunt."
   tips: "Auf grobem Salz kippen die Häuschen nicht um."
   serve: "Mit {baguette.sg}."
 it:
   title: "Lumache alla borgognona"
   mix: "Lavorate {il butter} con {garlic+shallot+parsley+salt}."
-  fill: "Usate {il snail} in conserva. {snail=Inseritelo} in gusci puliti o nell'apposito tegamino e chiudete con il composto."
-  bake: "Infornate per {time} con l'apertura verso l'alto, finché il condimento spumeggia senza scurire."
+  fill: "Per questa ricetta usate {snail} in conserva. {snail=Inseritelo} in gusci puliti o negli incavi dell'apposito tegamino e {snail=copritelo} con il burro aromatizzato."
+  bake: "Infornate per {time}, tenendo l'apertura dei gusci verso l'alto, finché il burro spumeggia, senza farlo scurire."
   tips: "Un letto di sale grosso tiene dritti i gusci."
   serve: "Con {bread}."

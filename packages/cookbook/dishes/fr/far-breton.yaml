@@ -23,7 +23,7 @@ es:
   title: "Far bretón"
   mix: "Bate {el egg+sugar+salt}, añade {el flour} y, poco a poco, {el milk+rum}, hasta tener una masa líquida y lisa."
   bake: "Unta una fuente de {pan 20x30} con {el butter}, reparte {el prune} y vierte la masa. Hornea {time}, hasta que se dore y cuaje."
-  cool: "Deja templar {time} en la fuente: bajará y tomará cuerpo."
+  cool: "Deja templar el far {time} en la fuente: bajará un poco y quedará más firme."
   tips: "Enharina la fruta para que quede bien repartida."
 pt:
   title: "Far bretão"

@@ -22,9 +22,9 @@ en:
 es:
   title: "Flan parisino"
   line: "Forra un molde alto de {pan 22} con {el pastry}, hasta el borde, y guárdalo en el congelador."
-  cook: "Calienta {el milk+cream+vanilla}. Bate {el egg+sugar+starch}, cuela encima el líquido y bate a fuego medio hasta que espese y borbotee."
-  bake: "Vierte en el molde y hornea {time}, hasta que tenga manchas tostadas y aún tiemble. Deja enfriar {time2}."
-  tips: "Desmolda solo cuando esté bien frío."
+  cook: "Calienta {el milk+cream+vanilla}. Aparte, bate {el egg+sugar+starch} y añade el líquido caliente, pasándolo por un colador. Cocina la mezcla a fuego medio, sin dejar de batir, hasta que espese y borbotee."
+  bake: "Vierte la mezcla en el molde y hornea {time}, hasta que el flan tenga manchas tostadas y aún tiemble. Déjalo enfriar {time2}."
+  tips: "No desmoldes el flan hasta que esté bien frío."
 pt:
   title: "Flan parisiense"
   line: "Forre uma forma alta de {pan 22} com {o pastry}, até a borda, e deixe no congelador."

@@ -41,18 +41,18 @@ fr:
   title: Galette des rois
   aka: [galette à la frangipane, galette frangipane]
   beat: "Travaillez {le butter} avec {le sugar}, puis incorporez {le almond+egg+rum}."
-  fill: "Découpez deux disques de {pan 28} dans {le pastry}. Sur une plaque chemisée, garnissez-en un en laissant {2 cm} de bord. Mouillez ce bord, couvrez du second et soudez."
-  score: "Dorez avec {le yolk} sans toucher la tranche et réfrigérez {time2}. Rayez au couteau et percez quelques trous."
+  fill: "Découpez deux disques de {pan 28} dans {le pastry}. Posez le premier sur une plaque chemisée et étalez-y la garniture en laissant un bord libre de {2 cm}. Humectez ce bord, couvrez avec le second disque et soudez bien."
+  score: "Dorez le dessus de la galette avec {le yolk}, sans en faire couler sur les côtés, et réfrigérez-la {time2}. Dessinez des motifs avec la pointe d'un couteau et percez quelques trous."
   bake: "Enfournez {time}, jusqu'à ce que la galette soit gonflée et bien dorée. Servez tiède."
-  tips: "Si vous y cachez un sujet, prévenez les convives et vérifiez la part des petits."
+  tips: "Si vous cachez une figurine dans la galette, prévenez les convives et vérifiez la part des jeunes enfants."
 de:
   title: Galette des Rois
   aka: [französischer Dreikönigskuchen]
   beat: "{Den butter} mit {dem sugar} cremig rühren, dann {den almond+egg+rum} untermischen."
-  fill: "Aus {dem pastry} zwei Kreise ({pan 28}) schneiden. Einen auf Backpapier mit der Füllung bestreichen, {2 cm} Rand frei lassen und anfeuchten. Den anderen auflegen und andrücken."
+  fill: "Aus {dem pastry} zwei Kreise ({pan 28}) schneiden. Einen Kreis auf Backpapier legen und mit der Füllung bestreichen, dabei {2 cm} Rand frei lassen. Den Rand anfeuchten, den zweiten Kreis auflegen und andrücken."
   score: "Die Galette mit {dem yolk} bestreichen, ohne die Schnittkante zu benetzen, und {time2} kühlen. Ein Muster einritzen und einige Male einstechen."
   bake: "{time} goldbraun backen und lauwarm servieren."
-  tips: "Wer eine Figur versteckt, sagt allen Bescheid und kontrolliert die Stücke für kleine Kinder."
+  tips: "Wer nach französischem Brauch eine kleine Figur einbäckt, sollte alle am Tisch darauf hinweisen und die Stücke für kleine Kinder vorher kontrollieren."
 it:
   title: Galette des rois
   aka: [torta dei re magi]

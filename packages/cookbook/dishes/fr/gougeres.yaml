@@ -22,10 +22,10 @@ en:
   tips: "Keep the oven shut, or they will sink."
 es:
   title: "Gougères de queso"
-  paste: "Hierve {el water+butter+salt}. Echa {el flour} de golpe y remueve a fuego suave hasta que la masa se despegue."
-  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que la masa brille. Añade {el cheese+nutmeg}, reservando un puñado de queso."
-  bake: "Forma montoncitos separados en una bandeja con papel y espolvorea con lo reservado. Hornea {time}, hasta que se inflen y se doren bien."
-  tips: "No abras el horno o se bajarán."
+  paste: "Hierve {el water} con {el butter+salt}. Echa {el flour} de golpe y remueve a fuego suave hasta que la masa se despegue de las paredes."
+  beat: "Deja templar la masa e incorpora {el egg} poco a poco, hasta que quede brillante. Añade {el cheese+nutmeg}, reservando un puñado de queso."
+  bake: "Forma montoncitos separados en una bandeja con papel de horno y espolvoréalos con el queso reservado. Hornéalos {time}, hasta que se inflen y se doren bien."
+  tips: "No abras el horno durante la cocción, o las gougères se desinflarán."
 pt:
   title: "Gougères de queijo"
   aka: [carolinas de queijo]
@@ -35,9 +35,9 @@ pt:
   tips: "Não abra o forno enquanto as gougères assam, senão elas murcham."
 fr:
   title: "Gougères au fromage"
-  paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup et desséchez à feu doux, jusqu'à ce que la pâte se détache des parois."
+  paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup, puis desséchez la pâte à feu doux en remuant, jusqu'à ce qu'elle se détache des parois."
   beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte brille. Ajoutez {le cheese+nutmeg} en réservant une poignée de fromage."
-  bake: "Dressez de petits tas espacés sur une plaque chemisée et parsemez du reste. Enfournez {time}, jusqu'à ce qu'ils soient gonflés et bien dorés."
+  bake: "Dressez de petits tas de pâte bien espacés sur une plaque chemisée et parsemez-les du fromage réservé. Enfournez pour {time}, jusqu'à ce qu'ils soient gonflés et bien dorés."
   tips: "N'ouvrez pas le four, les gougères retomberaient."
 de:
   title: "Gougères"

@@ -17,9 +17,9 @@ en:
   tips: "Plenty of fast-boiling water keeps the colour bright."
 es:
   title: "{Beans} con ajo y perejil"
-  boil: "Hierve {el beans} {time} en agua con sal, sin tapar, hasta que {beans=esté tierno}. Pasa por agua fría y escurre."
-  toss: "Calienta {el garlic} en {el oil} sin dorar. Añade {el beans}, saltea {time} a fuego medio y termina con {el parsley+salt}."
-  tips: "Mucha agua y un hervor fuerte conservan el color."
+  boil: "Hierve {el beans} {time} en agua con sal, sin tapar, hasta que {beans=esté tierno}. {beans=Pásalo} por agua fría y {beans=escúrrelo}."
+  toss: "Calienta {el garlic} en {el oil}, sin que {garlic=llegue/lleguen} a dorarse. Añade {el beans}, {beans=saltéalo} {time} a fuego medio y termina con {el parsley+salt}."
+  tips: "Para que {el beans} {beans=conserve/conserven} el color, usa mucha agua y mantén un hervor fuerte."
 pt:
   title: "{Beans} com alho à francesa"
   boil: "Cozinhe {o beans} em água fervente com sal por {time}, sem tampa, até {beans=ficar/ficarem} {beans=macio}. Passe por água fria e escorra."
@@ -35,7 +35,7 @@ de:
   title: "Grüne {beans} mit Knoblauch und {parsley}"
   boil: "{Den beans} in Salzwasser offen {time} gar kochen, abschrecken und abtropfen lassen."
   toss: "{Den garlic} {im oil} farblos andünsten. {Den beans} darin bei mittlerer Hitze {time} schwenken und mit {parsley+salt} würzen."
-  tips: "Viel sprudelndes Wasser erhält die Farbe."
+  tips: "In reichlich sprudelnd kochendem Wasser behält das Gemüse seine grüne Farbe."
 it:
   title: Fagiolini aglio e prezzemolo
   boil: "Lessate {il beans} per {time} in acqua salata, senza coperchio. {beans=Passatelo} in acqua fredda e {beans=scolatelo}."

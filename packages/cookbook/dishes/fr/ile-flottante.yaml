@@ -23,10 +23,10 @@ en:
 es:
   title: "Isla flotante"
   aka: [huevos a la nieve]
-  custard: "Calienta {el milk} con {el vanilla}. Vierte sobre {el yolk} con dos tercios {del sugar}, batiendo, y remueve a fuego suave hasta que cubra la cuchara, sin que hierva. Cuela."
-  poach: "Monta {el white} con el resto del azúcar. Escalfa cucharadas grandes {time2} en agua que apenas hierva, dándoles la vuelta una vez, y escúrrelas sobre un paño."
-  finish: "Funde {el caramel} en seco hasta que tome color ámbar. Pon las islas sobre la crema y riégalas con el caramelo[ y {el almond}]."
-  tips: "Si el agua hierve, las islas se hinchan y se desploman."
+  custard: "Calienta {el milk} con {el vanilla}. Bate {el yolk} con dos tercios {del sugar} y vierte encima {el milk}, sin dejar de batir. Cocina la crema a fuego suave, removiendo y sin que hierva, hasta que cubra el dorso de una cuchara, y cuélala."
+  poach: "Bate {el white} a punto de nieve con el resto del azúcar. Escalfa cucharadas grandes de este merengue durante {time2} en agua que apenas hierva, dándoles la vuelta una vez, y escúrrelas sobre un paño."
+  finish: "Funde {el caramel} en seco hasta que tome color ámbar. Pon las islas de merengue sobre la crema y termina con el caramelo[ y {el almond}] por encima."
+  tips: "Si el agua hierve con fuerza, las islas se hinchan y después se desinflan."
 pt:
   title: "Ovos nevados"
   aka: [ilha flutuante]

@@ -54,5 +54,5 @@ it:
   brown: "Rosolate {il rabbit} {nel oil} per {time} a fuoco vivace. Togliete la carne e spennellatela con metà {del mustard}."
   braise: "Fate appassire {il shallot}, unite {il wine+thyme} con un bicchiere d'acqua e rimettete la carne. Coprite e stufate {time}, finché è ben cotta e si stacca dall'osso."
   sauce: "Incorporate {il cream} e la senape rimasta. Scaldate {time} senza far bollire e regolate di {salt}."
-  tips: "Togliete prima la sella, che si asciuga più delle cosce."
+  tips: "Togliete dal tegame i pezzi di sella un po' prima delle cosce, perché si asciugano più in fretta."
   serve: "Con {tagliatelle}."

@@ -46,12 +46,12 @@ pt:
 fr:
   title: Macarons parisiens
   aka: [macarons au chocolat]
-  sift: "Mixez brièvement {le almond+icing} et tamisez."
-  whip: "Faites mousser {le white}, ajoutez {le sugar} peu à peu et fouettez jusqu'à obtenir un bec ferme et brillant."
+  sift: "Mixez brièvement {le almond+icing}, puis tamisez ce mélange."
+  whip: "Faites mousser {le white}, ajoutez {le sugar} peu à peu et fouettez jusqu'à obtenir une neige ferme et brillante, qui forme un bec d'oiseau."
   fold: "Incorporez les poudres et macaronnez à la maryse, juste jusqu'à ce que la pâte retombe en ruban continu."
-  pipe: "Pochez des ronds de {3 cm} sur des plaques chemisées, tapez-les et laissez croûter {time2}."
+  pipe: "À l'aide d'une poche à douille, dressez des ronds de {3 cm} sur des plaques chemisées. Tapez les plaques sur le plan de travail et laissez croûter {time2}."
   bake: "Enfournez {time} : les macarons ne doivent plus bouger sous le doigt. Laissez refroidir sur le papier."
-  fill: "Chauffez {le cream}, faites-y fondre {le chocolate} et laissez épaissir. Garnissez et assemblez les macarons par deux."
+  fill: "Chauffez {le cream}, faites-y fondre {le chocolate} et laissez épaissir cette ganache. Garnissez-en la moitié des coques et couvrez-les avec les autres."
   tips: "Pesez tout : ici, le moindre écart se voit."
 de:
   title: Französische Macarons

@@ -22,9 +22,9 @@ es:
   title: Madeleines francesas
   aka: [magdalenas francesas]
   mix: "Bate {el egg} con {el sugar+honey+zest} hasta que la mezcla blanquee. Incorpora {el flour+baking-powder} y luego {el butter}, menos una cucharada."
-  fill: "Unta moldes de concha con el resto {del butter} y llénalos hasta tres cuartos, sin extender la masa."
-  bake: "Hornea {time}, hasta que salga el copete y se doren los bordes. Desmolda enseguida."
-  tips: "El copete sale del choque entre la masa fría y el horno caliente."
+  fill: "Unta unos moldes con forma de concha con el resto {del butter} y llénalos hasta tres cuartos de su capacidad, sin extender la masa."
+  bake: "Hornea las madeleines {time}, hasta que les salga el copete y se doren los bordes. Desmóldalas enseguida."
+  tips: "El copete se forma por el contraste entre la masa fría y el horno caliente."
 pt:
   title: Madeleines
   aka: [madalenas francesas]

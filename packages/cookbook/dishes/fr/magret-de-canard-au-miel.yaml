@@ -20,9 +20,9 @@ en:
 es:
   title: "Magret de pato con miel"
   aka: [magret de pato]
-  render: "Marca en rombos la piel {del duck} y sazona con {salt+pepper}. Pon la carne en una sartén fría, con la piel hacia abajo, y cocina {time} a fuego medio, retirando la grasa, hasta que la piel esté crujiente."
-  turn: "Dale la vuelta y cocina {time}, o más si quieres la carne bien cocida. Deja reposar {time2}."
-  sauce: "Quita la grasa de la sartén y reduce en ella {el honey+vinegar}. Corta la carne y salsea."
+  render: "Haz cortes en forma de rombo en la piel {del duck} y sazona con {salt+pepper}. Pon la carne en una sartén fría, con la piel hacia abajo, y cocínala {time} a fuego medio, retirando la grasa que suelte, hasta que la piel esté crujiente."
+  turn: "Dale la vuelta y cocínala {time}, o algo más si la prefieres bien hecha. Sácala y déjala reposar {time2}."
+  sauce: "Retira la grasa de la sartén, añade {el honey+vinegar} y deja que se reduzcan. Corta la carne en lonchas y sírvela con la salsa por encima."
   tips: "Guarda la grasa para saltear {potato}."
 pt:
   title: "Magret de pato com mel"
@@ -48,4 +48,4 @@ it:
   render: "Incidete a rombi la pelle {del duck} e insaporite con {salt+pepper}. Mettete la carne in una padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché la pelle è croccante."
   turn: "Girate e cuocete {time}, o di più per una carne ben cotta. Fate riposare {time2}."
   sauce: "Sgrassate la padella e fatevi restringere {il honey+vinegar}. Affettate la carne e irroratela con la salsa."
-  tips: "Tenete il grasso per rosolare {il potato}."
+  tips: "Conservate il grasso di cottura: è ottimo per rosolare {il potato}."

@@ -38,7 +38,7 @@ fr:
   start: "Fouettez {le yolk} avec {le mustard+salt} dans un bol calé sur un linge humide."
   whisk: "Ajoutez {le oil} goutte à goutte sans cesser de fouetter. Dès que la sauce prend, versez le reste en mince filet."
   finish: "Incorporez {le vinegar}. Gardez au frais et consommez dans la journée."
-  tips: ["Si elle tourne, remontez-la goutte à goutte sur une cuillerée d'eau tiède.", "La sauce est crue : prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."]
+  tips: ["Si la sauce tourne, rattrapez-la en la versant goutte à goutte sur une cuillerée d'eau tiède, sans cesser de fouetter.", "La sauce est crue : prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."]
 de:
   title: Selbst gemachte Mayonnaise
   aka: [Mayonnaise, Majonäse]
@@ -52,4 +52,4 @@ it:
   start: "Sbattete {il yolk} con {il mustard+salt} in una ciotola posata su un panno umido."
   whisk: "Unite {il oil} goccia a goccia, senza smettere di sbattere. Quando la salsa lega, versate il resto a filo."
   finish: "Incorporate {il vinegar}. Tenete in frigo e consumate in giornata."
-  tips: ["Se impazzisce, montatela goccia a goccia su un cucchiaio di acqua tiepida.", "La salsa è cruda: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."]
+  tips: ["Se la maionese impazzisce, mettete un cucchiaio di acqua tiepida in una ciotola pulita e unitevi la salsa goccia a goccia, sbattendo.", "La salsa è cruda: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."]

@@ -18,10 +18,10 @@ en:
   tips: "It is not cooked: eat it within a day, and use pasteurised {egg.pl} for young children and anyone pregnant or frail."
 es:
   title: Mousse de chocolate
-  melt: "Funde {el chocolate} al baño maría y deja entibiar. Incorpora las yemas {del egg}."
+  melt: "Funde {el chocolate} al baño maría y déjalo entibiar. Incorpora las yemas {del egg}."
   whip: "Bate las claras con {el salt+sugar} hasta que formen picos suaves y brillantes."
-  fold: "Mezcla un tercio de la espuma con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte en vasos."
-  tips: "No se cocina: consúmela en un día y usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
+  fold: "Mezcla un tercio de las claras batidas con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte la mousse en vasos."
+  tips: "Como esta mousse no se cocina, consúmela en el plazo de un día. Si es para niños, embarazadas o personas de salud delicada, usa {egg.pl} pasteurizados."
 pt:
   title: Mousse de chocolate
   aka: [musse de chocolate]
@@ -54,7 +54,7 @@ variants:
     items:
       aquafaba: 200 ml, core
     en: { title: Vegan chocolate mousse, melt: "Melt {the chocolate} over barely simmering water and cool until just warm.", whip: "Whip {the aquafaba} with {the salt+sugar} in a mixer until very stiff.", tips: "Have the foam at room temperature, or the chocolate sets in flecks." }
-    es: { title: Mousse de chocolate vegana, melt: "Funde {el chocolate} a baño maría y deja entibiar.", whip: "Bate {el aquafaba} con {el salt+sugar} a máquina hasta obtener una espuma muy firme.", tips: "La espuma debe estar a temperatura ambiente para que no salgan grumos." }
+    es: { title: Mousse de chocolate vegana, melt: "Funde {el chocolate} al baño maría y déjalo entibiar.", whip: "Con una batidora de varillas, bate {el aquafaba} con {el salt+sugar} hasta obtener una espuma muy firme.", tips: "La espuma debe estar a temperatura ambiente para que no salgan grumos.", fold: "Mezcla un tercio de la espuma con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte la mousse en vasos." }
     pt: { title: Mousse de chocolate vegana, melt: "Derreta {o chocolate} em banho-maria e deixe amornar.", whip: "Bata {o aquafaba} com {o salt+sugar} na batedeira até ficar bem firme.", tips: "A espuma deve estar em temperatura ambiente, senão o chocolate forma grumos." }
     fr: { title: Mousse au chocolat végane, melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir.", whip: "Au batteur, montez {le aquafaba} en neige très ferme avec {le salt+sugar}.", tips: "Utilisez {le aquafaba} à température ambiante, sinon la mousse deviendra granuleuse.", fold: "Détendez le chocolat avec un tiers {du aquafaba} en neige, puis incorporez le reste délicatement à la maryse. Répartissez la mousse dans des ramequins." }
     de: { title: Vegane Mousse au Chocolat, melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen.", whip: "{Den aquafaba} mit {salt+sugar} mit dem Mixer zu sehr steifem Schnee schlagen.", tips: "Der Schnee soll zimmerwarm sein, sonst wird die Masse grießig." }

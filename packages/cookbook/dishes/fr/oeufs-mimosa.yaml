@@ -33,8 +33,8 @@ fr:
 de:
   title: "Mimosa-Eier"
   mix: "Die Eier längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."
-  fill: "Die Hälften mit der Masse füllen und die übrigen Dotter durch ein Sieb darüberdrücken[, mit {chives} bestreuen]."
-  tips: "Die Hälften unten etwas flach schneiden, dann kippen sie nicht."
+  fill: "Die Eihälften mit der Masse füllen und die übrigen Dotter durch ein Sieb darüberdrücken.[ Mit {chives} bestreuen.]"
+  tips: "Die Eihälften unten etwas flach schneiden, dann kippen sie nicht um."
 it:
   title: "Uova mimosa"
   mix: "Tagliate le uova per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."

@@ -25,8 +25,8 @@ es:
   aka: [pan de especias]
   warm: "Calienta {el honey+milk+butter+sugar} hasta que todo se funda, sin que hierva."
   mix: "Mezcla {el flour+soda+spice+aniseed} y añade el líquido poco a poco, batiendo hasta que no haya grumos."
-  bake: "Vierte en un molde alargado de {pan 24} con papel y hornea {time}, hasta que un palillo salga limpio."
-  tips: "Envuélvelo y espera un par de días: se vuelve más tierno."
+  bake: "Vierte la masa en un molde alargado de {pan 24} forrado con papel de horno y hornéala {time}, hasta que al pincharla el palillo salga limpio."
+  tips: "Envuélvelo y espera un par de días antes de comerlo: estará más tierno."
 pt:
   title: "Pão de especiarias francês"
   warm: "Aqueça {o honey+milk+butter+sugar} até derreter, sem ferver."
@@ -35,10 +35,10 @@ pt:
   tips: "Embrulhe e espere um ou dois dias: fica mais macio."
 fr:
   title: "Pain d'épices"
-  warm: "Faites fondre {le honey+milk+butter+sugar} à feu doux, sans faire bouillir."
-  mix: "Mélangez {le flour+soda+spice+aniseed} et délayez peu à peu avec le liquide, jusqu'à obtenir une pâte lisse."
-  bake: "Versez dans un moule à cake chemisé de {pan 24} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
-  tips: "Emballez-le et patientez un jour ou deux : il gagne en moelleux."
+  warm: "Faites chauffer {le honey+milk+butter+sugar} à feu doux, sans faire bouillir, jusqu'à ce que tout soit fondu."
+  mix: "Mélangez {le flour+soda+spice+aniseed}, puis incorporez peu à peu la préparation chaude, jusqu'à obtenir une pâte lisse."
+  bake: "Versez la pâte dans un moule à cake chemisé de {pan 24} et enfournez pour {time}, jusqu'à ce que la lame d'un couteau ressorte sèche."
+  tips: "Emballez le gâteau et patientez un jour ou deux avant de le déguster : il gagnera en moelleux."
 de:
   title: "Französischer Gewürzkuchen"
   aka: [Honigkuchen]

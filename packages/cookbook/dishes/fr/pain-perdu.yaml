@@ -22,8 +22,8 @@ es:
   title: Tostadas francesas
   aka: [pan francés dulce, french toast, pan perdido]
   mix: "Bate {el egg} con {el milk}[, {el vanilla}] y la mitad {del sugar} en un plato hondo."
-  dip: "Empapa {el bread} por ambos lados, sin que llegue a romperse."
-  fry: "Dora las rebanadas por tandas con {el butter} a fuego medio. Espolvorea el resto {del sugar} y dales la vuelta una vez más para caramelizarlas."
+  dip: "Empapa {el bread} en la mezcla por ambos lados, sin que llegue a romperse."
+  fry: "Dora las rebanadas por tandas con {el butter} a fuego medio. Espolvoréalas con el resto {del sugar} y dales la vuelta una vez más para caramelizarlas."
   tips: "Cuanto más secas estén las rebanadas, más remojo necesitan."
 pt:
   title: Pain perdu
@@ -45,7 +45,7 @@ de:
   mix: "{Den egg} mit {dem milk}[, {dem vanilla}] und der Hälfte {vom sugar} in einer flachen Schale verquirlen."
   dip: "{Den bread} darin von beiden Seiten tränken, ohne dass die Scheiben zerfallen."
   fry: "Portionsweise {im butter} bei mittlerer Hitze goldbraun braten. Mit dem Rest {vom sugar} bestreuen und zum Karamellisieren noch einmal wenden."
-  tips: "Je trockener die Scheiben, desto länger müssen sie ziehen."
+  tips: "Je trockener die Brotscheiben sind, desto länger müssen sie einweichen."
 it:
   title: French toast
   aka: [toast alla francese]

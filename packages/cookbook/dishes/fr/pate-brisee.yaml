@@ -19,10 +19,10 @@ en:
 es:
   title: Masa quebrada casera
   aka: [masa quebrada, masa brisa, pasta brisa, masa para quiche]
-  rub: "Frota {el butter} con {el flour+salt} entre los dedos hasta obtener una arena gruesa."
-  bind: "Añade {el water} y une sin amasar. Aplasta la masa una vez con la palma y forma un disco."
-  roll: "Estira a {3 mm}, forra un molde de {pan 26} y pincha el fondo. Rellena y hornea según tu receta."
-  tips: "Cuanto menos la trabajes, menos encoge en el horno."
+  rub: "Mezcla {el butter} con {el flour+salt}, frotando con los dedos, hasta obtener una textura de arena gruesa."
+  bind: "Añade {el water} y mezcla lo justo, sin amasar. Aplasta la masa una vez con la palma de la mano y forma un disco."
+  roll: "Estira la masa hasta que tenga {3 mm} de grosor, forra con ella un molde de {pan 26} y pincha el fondo. Rellénala y hornéala según indique tu receta."
+  tips: "Cuanto menos trabajes la masa, menos encogerá en el horno."
 pt:
   title: Massa brisée
   aka: [massa podre, massa quebrada, massa para quiche]
@@ -49,5 +49,5 @@ it:
   aka: [pasta brisée, pasta brisè]
   rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, fino a ottenere un composto sabbioso."
   bind: "Unite {il water} e compattate senza impastare. Schiacciate una volta con il palmo e formate un disco."
-  roll: "Stendete a {3 mm}, foderate uno stampo da {pan 26} e bucherellate il fondo. Farcite e cuocete secondo la ricetta."
-  tips: "Meno la lavorate, meno si ritira in forno."
+  roll: "Stendete la pasta a uno spessore di {3 mm}, foderate uno stampo da {pan 26} e bucherellate il fondo. Farcite e cuocete secondo la ricetta scelta."
+  tips: "Meno lavorate la pasta, meno si ritirerà in forno."

@@ -43,7 +43,7 @@ de:
   title: Französischer süßer Mürbeteig
   aka: [süßer Tarteteig, Tarteboden]
   rub: "{Den butter} mit {dem flour+sugar+salt} zu feinen Bröseln verreiben."
-  bind: "{Den egg} zugeben, nur kurz zusammenkneten und flach drücken."
+  bind: "{Den egg} zugeben, alles nur kurz zu einem Teig verkneten und diesen flach drücken."
   bake: "Den Teig {3 mm} dick ausrollen, eine Tarteform ({pan 26}) damit auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} goldgelb backen."
   tips: "Den zarten Teig zwischen Backpapier ausrollen und Risse mit den Fingern schließen."
 it:

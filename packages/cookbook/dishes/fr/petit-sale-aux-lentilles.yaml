@@ -22,9 +22,9 @@ en:
   tips: "If the broth tastes very salty, replace half with water before the lentils go in."
 es:
   title: "Petit salé (lentejas con cerdo salado)"
-  desalt: "Remoja {el pork} {time} en agua fría en la nevera, cambiándola una vez."
-  simmer: "Cubre con agua limpia, lleva a ebullición y retira la espuma. Añade {el onion+clove+bouquet} y cocina {time} a fuego suave."
-  finish: "Deja solo el líquido justo para cubrir y agrega {el lentil+carrot+sausage}. Cocina {time}, hasta que todo esté tierno y bien cocido, con más líquido si hace falta. Sazona con {pepper} y sirve la carne cortada encima."
+  desalt: "Deja {el pork} en remojo en la nevera durante {time}, en agua fría, y cambia el agua una vez."
+  simmer: "Pon la carne en una olla, cúbrela con agua limpia, lleva a ebullición y retira la espuma. Añade {el onion+clove+bouquet} y cocina {time} a fuego suave."
+  finish: "Deja solo el líquido justo para cubrir la carne y agrega {el lentil+carrot+sausage}. Cocina {time}, añadiendo más líquido si hace falta, hasta que todo esté tierno y bien cocido. Sazona con {pepper}, corta la carne y sírvela sobre {el lentil}."
   tips: "Si el líquido está muy salado, cambia la mitad por agua antes de echar las lentejas."
 pt:
   title: "Petit salé (lentilhas com porco salgado)"
@@ -34,21 +34,21 @@ pt:
   tips: "Se o caldo estiver muito salgado, troque metade dele por água antes de juntar as lentilhas."
 fr:
   title: "Petit salé aux lentilles"
-  desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en la changeant une fois."
-  simmer: "Couvrez d'eau fraîche, portez à ébullition et écumez. Ajoutez {le onion+clove+bouquet} et laissez frémir {time}."
-  finish: "Ne gardez que le liquide nécessaire pour couvrir la viande et ajoutez {le lentil+carrot+sausage}. Laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur, en mouillant au besoin. Assaisonnez {de pepper} et servez la viande tranchée dessus."
+  desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en changeant l'eau une fois."
+  simmer: "Égouttez la viande, couvrez-la d'eau fraîche, portez à ébullition et écumez. Ajoutez {le onion+clove+bouquet}, puis laissez frémir {time}."
+  finish: "Ne gardez que le liquide nécessaire pour couvrir la viande et ajoutez {le lentil+carrot+sausage}. Laissez mijoter {time}, en ajoutant de l'eau au besoin, jusqu'à ce que tout soit tendre et cuit à cœur. Assaisonnez {de pepper}, tranchez la viande et servez-la sur {le lentil}."
   tips: "Si le liquide est très salé, remplacez-en la moitié par de l'eau avant d'ajouter les lentilles."
 de:
   title: "Petit salé (Pökelfleisch mit Linsen)"
   desalt: "{Den pork} {time} im Kühlschrank wässern, das Wasser einmal wechseln."
-  simmer: "Mit frischem Wasser bedeckt aufkochen und abschäumen. {Den onion+clove+bouquet} zugeben und {time} köcheln lassen."
+  simmer: "Das Fleisch in einem Topf mit frischem Wasser bedecken, aufkochen und abschäumen. {Den onion+clove+bouquet} zugeben und alles {time} köcheln lassen."
   finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln lassen, bis alles weich und durchgegart ist, bei Bedarf Sud nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
   tips: "Sehr salzigen Sud vor dem Zugeben der Linsen zur Hälfte durch Wasser ersetzen."
 it:
   title: "Petit salé (maiale salato con lenticchie)"
   desalt: "Tenete {il pork} in acqua fredda in frigo per {time}, cambiando l'acqua una volta."
-  simmer: "Coprite d'acqua pulita, portate a bollore e schiumate. Unite {il onion+clove+bouquet} e fate sobbollire {time}."
-  finish: "Lasciate solo il liquido necessario a coprire e unite {il lentil+carrot+sausage}. Cuocete {time}, finché tutto è tenero e ben cotto, allungando se serve. Condite con {pepper} e servite con la carne a fette."
+  simmer: "Scolate la carne, copritela di acqua pulita, portate a bollore e schiumate. Unite {il onion+clove+bouquet} e fate sobbollire per {time}."
+  finish: "Lasciate in pentola solo il liquido necessario a coprire la carne e unite {il lentil+carrot+sausage}. Cuocete per {time}, finché tutto è tenero e ben cotto, aggiungendo acqua se serve. Condite con {pepper} e servite con la carne a fette."
   tips: "Se il liquido è molto salato, sostituitene metà con acqua prima di unire le lenticchie."
 variants:
   quick:
@@ -79,16 +79,16 @@ variants:
       tips: "Prove antes de salgar."
     fr:
       title: "Saucisses aux lentilles express"
-      brown: "Faites dorer {le sausage} en cocotte à feu moyen, puis faites revenir {le onion+carrot} dans la graisse."
+      brown: "Faites dorer {le sausage} dans une cocotte à feu moyen, puis faites revenir {le onion+carrot} dans la graisse rendue."
       stew: "Ajoutez {le lentil+bouquet+water}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Assaisonnez {de pepper}."
       tips: "Goûtez avant de saler."
     de:
       title: "Schnelle französische Linsen mit Wurst"
       brown: "{Den sausage} in einem Topf bei mittlerer Hitze anbraten und {den onion+carrot} im Fett andünsten."
       stew: "{Den lentil+bouquet+water} zugeben und zugedeckt {time} köcheln lassen, bis alles weich und durchgegart ist. Mit {pepper} würzen."
-      tips: "Vor dem Salzen probieren."
+      tips: "Vor dem Salzen probieren, denn {der sausage} {sausage=gibt/geben} schon viel Salz ab."
     it:
       title: "Salsiccia e lenticchie veloci alla francese"
-      brown: "Rosolate {il sausage} in casseruola a fuoco medio e fate appassire {il onion+carrot} nel grasso."
+      brown: "Rosolate {il sausage} in una casseruola a fuoco medio, poi fate appassire {il onion+carrot} nel grasso rilasciato."
       stew: "Unite {il lentil+bouquet+water}, coprite e cuocete {time}, finché tutto è tenero e ben cotto. Condite con {pepper}."
       tips: "Assaggiate prima di salare."

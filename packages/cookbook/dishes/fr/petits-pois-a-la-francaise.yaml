@@ -41,4 +41,4 @@ it:
   title: Piselli alla francese
   soften: "Fate appassire {il onion} {nel butter} per {time} a fuoco dolce, poi unite {il lettuce} e {lettuce=lasciatelo} ammorbidire."
   braise: "Aggiungete {il pea+sugar+salt+water}, coprite e stufate {time}. Scoprite alla fine per restringere il fondo."
-  tips: "Se sono surgelati basta metà del tempo."
+  tips: "Se usate {pea} surgelati, basta metà del tempo di cottura."

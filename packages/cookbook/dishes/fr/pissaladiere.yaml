@@ -35,16 +35,16 @@ pt:
 fr:
   title: Pissaladière
   stew: "Faites compoter {le onion} à feu doux avec {le oil+thyme+salt}, {time} à couvert puis {time2} à découvert, jusqu'à évaporation du jus."
-  spread: "Étalez {le dough} à {5 mm} d'épaisseur sur une plaque huilée, laissez reposer {time} et couvrez de la compotée."
-  bake: "Disposez {le anchovy+olive} et enfournez {time}, jusqu'à ce que le dessous soit doré."
-  tips: "La compotée doit blondir sans brunir, et être aussi épaisse que la pâte."
+  spread: "Étalez {le dough} sur une plaque huilée, à {5 mm} d'épaisseur. {dough=Laissez-le} reposer {time}, puis {dough=couvrez-le} de compotée."
+  bake: "Disposez {le anchovy+olive} sur la pissaladière, puis enfournez-la pour {time}, jusqu'à ce que le dessous soit doré."
+  tips: "La compotée doit blondir sans brunir, et former une couche aussi épaisse que la pâte."
 de:
   title: Pissaladière
   aka: [provenzalischer Zwiebelkuchen]
   stew: "{Den onion} mit {dem oil+thyme+salt} bei kleiner Hitze zugedeckt {time} schmoren, dann offen {time2}, bis der Saft verdampft ist."
-  spread: "{Den dough} auf einem geölten Blech {5 mm} dick ausziehen, {time} ruhen lassen und den Belag darauf verteilen."
+  spread: "{Den dough} auf einem geölten Blech {5 mm} dick ausziehen, {time} ruhen lassen und {den onion} darauf verteilen."
   bake: "Mit {dem anchovy+olive} belegen und {time} backen, bis der Boden unten goldbraun ist."
-  tips: "Der Belag soll ganz weich werden, nicht bräunen, und so dick sein wie der Boden."
+  tips: "{Den onion} ganz weich schmoren, aber nicht bräunen. Der Belag soll etwa so dick sein wie der Boden."
 it:
   title: Pissaladière
   stew: "Stufate {il onion} con {il oil+thyme+salt} a fuoco basso, {time} con il coperchio e {time2} senza, finché il fondo è asciutto."

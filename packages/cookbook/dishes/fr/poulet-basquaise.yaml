@@ -45,7 +45,7 @@ de:
   aka: [baskisches Hähnchen]
   brown: "{Den chicken} mit {salt} würzen, im Schmortopf {im oil} rundum anbraten und herausnehmen."
   soften: "{Den onion+bell+garlic+ham} darin bei mittlerer Hitze {time} dünsten, dann {den wine+tomato+spice} zugeben."
-  braise: "Das Fleisch einlegen und zugedeckt {time} durchgaren. Die Sauce offen {time2} einkochen."
+  braise: "Das Fleisch zurück in den Topf geben und zugedeckt {time} schmoren, bis es durchgegart ist. Die Sauce offen {time2} einkochen."
   serve: "Mit {rice}."
 it:
   title: Pollo alla basca

@@ -38,10 +38,10 @@ fr:
   title: "Poulet rôti"
   aka: [poulet au four]
   rub: "Massez {le chicken} avec {le butter+salt+pepper} et couchez la volaille sur une cuisse dans un plat à sa taille, avec {le garlic+thyme}."
-  sides: "Enfournez {time} ; à mi-cuisson, retournez-la sur l'autre cuisse et arrosez-la."
-  breast: "Mettez la volaille sur le dos et poursuivez {time}, jusqu'à ce que le jus de la cuisse soit clair."
-  jus: "Laissez reposer {time}. Dégraissez en partie le plat, déglacez avec {le water} et faites bouillir ce jus."
-  tips: "Pressez les gousses confites dans le jus."
+  sides: "Enfournez la volaille pour {time} ; au bout de la moitié de ce temps, retournez-la sur l'autre cuisse et arrosez-la."
+  breast: "Mettez la volaille sur le dos et poursuivez la cuisson {time}, jusqu'à ce que le jus qui s'écoule de la cuisse soit clair."
+  jus: "Laissez reposer la volaille {time}. Dégraissez en partie le plat, déglacez-le avec {le water} et faites bouillir ce jus."
+  tips: "Pressez les gousses {de garlic} confites pour mêler leur pulpe au jus."
 de:
   title: Französisches Brathuhn
   aka: [französisches Brathähnchen]

@@ -47,7 +47,7 @@ de:
 it:
   title: "Torta quattro quarti"
   aka: [quattro quarti]
-  beat: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il butter+flour+powder}."
+  beat: "Separate i tuorli dagli albumi {del egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il butter+flour+powder}."
   fold: "Montate gli albumi a neve con {il salt} e incorporateli con delicatezza."
   bake: "Versate in uno stampo da plumcake unto da {pan 26} e infornate per {time}, finché uno stecchino esce asciutto."
-  tips: "Pesate le uova con il guscio e regolate su quel peso gli altri tre quarti."
+  tips: "Pesate le uova con il guscio e usate lo stesso peso per ciascuno degli altri tre ingredienti principali."

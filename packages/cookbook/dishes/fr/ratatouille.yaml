@@ -25,9 +25,9 @@ en:
 es:
   title: Ratatouille
   aka: [pisto francés, ratatuille]
-  fry: "Dora por separado {el eggplant.pl} y {el zucchini} en una olla ancha, a fuego vivo, con un tercio {del oil} cada vez. Reserva."
+  fry: "En una olla ancha, a fuego vivo, dora primero {el eggplant.pl} y después {el zucchini}, con un tercio {del oil} cada vez. Retira las verduras y resérvalas."
   base: "Sofríe {el onion+bell} {time} en el resto del aceite y añade {el garlic+tomato+herbs+salt}."
-  stew: "Junta todas las verduras y cuece {time} a fuego suave, a medio tapar, hasta que estén tiernas y sin caldo."
+  stew: "Devuelve a la olla las verduras reservadas y cuece todo {time} a fuego suave, con la olla medio tapada, hasta que estén tiernas y no quede líquido."
   tips: "Dorar las verduras por separado evita que se deshagan."
   serve: "Caliente con {rice}, o fría al día siguiente."
 pt:

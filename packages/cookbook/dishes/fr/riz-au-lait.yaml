@@ -37,7 +37,7 @@ fr:
 de:
   title: "Französischer Vanille-Milchreis"
   blanch: "{Den rice} kurz in Wasser aufkochen und abgießen."
-  simmer: "{Den milk} mit {dem vanilla} erhitzen. Die Körner zugeben und bei kleinster Hitze {time} weich köcheln, oft umrühren."
+  simmer: "{Den milk} mit {dem vanilla} erhitzen. {Den rice} zugeben und bei kleinster Hitze {time} weich köcheln, dabei oft umrühren."
   finish: "{Den sugar} einrühren und noch {time} köcheln lassen. Lauwarm oder kalt servieren."
   tips: "Den Milchreis noch flüssig vom Herd nehmen, er dickt nach."
 it:

@@ -55,7 +55,7 @@ de:
 it:
   title: "Rougail di salsiccia della Riunione"
   blanch: "Bucherellate {il sausage}, {sausage=sbollentatelo} per {time}, {sausage=scolatelo} e {sausage=tagliatelo} a tocchi."
-  brown: "Rosolate i tocchi {nel oil} per {time} a fuoco vivace. Unite {il onion+garlic+ginger+chilli+turmeric+thyme} e soffriggete {time2}."
+  brown: "Rosolate {il sausage} {nel oil} per {time} a fuoco vivace. Unite {il onion+garlic+ginger+chilli+turmeric+thyme} e soffriggete per {time2}."
   simmer: "Aggiungete {il tomato}, coprite e stufate {time}, finché la carne è ben cotta. Scoprite alla fine per far restringere il sugo."
   tips: "Assaggiate prima di salare."
   serve: "Con {rice} e {lentil}."

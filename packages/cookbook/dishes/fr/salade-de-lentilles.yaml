@@ -36,9 +36,9 @@ pt:
 fr:
   title: Salade de lentilles à l'échalote
   aka: [salade de lentilles du Puy, lentilles vinaigrette]
-  simmer: "Faites cuire {le lentil+carrot+bay} {time} à frémissement dans {le water} : les grains doivent être tendres mais entiers. Égouttez.[ Retirez {le bay}.]"
+  simmer: "Faites cuire {le lentil+carrot+bay} dans {le water} pendant {time}, à petits bouillons : {le lentil} {lentil=doit/doivent} être {lentil=tendre} sans se défaire. Égouttez.[ Retirez {le bay}.]"
   dress: "Fouettez {le mustard+vinegar+salt} avec {le oil} et ajoutez {le shallot}."
-  toss: "Mélangez le tout encore chaud.[ Ajoutez {le parsley}.] Servez tiède ou froid."
+  toss: "Mélangez {le lentil} encore {lentil=chaud} avec la vinaigrette.[ Ajoutez {le parsley}.] Servez la salade tiède ou froide."
   tips: "Les lentilles vertes du Puy sont celles qui se tiennent le mieux."
 de:
   title: Französischer Linsensalat

@@ -37,7 +37,7 @@ pt:
 fr:
   title: Salade niçoise
   drain: "Faites dégorger {le tomato} avec {du salt}.[ Frottez un grand plat avec {le garlic}.]"
-  arrange: "Coupez {le egg} en quartiers. Disposez {le tomato+bell+onion+radish} dans le plat, ajoutez {le tuna+egg+anchovy+olive+basil} et arrosez avec {le oil}."
+  arrange: "Coupez {le egg} en quartiers. Disposez {le tomato+bell+onion+radish} dans le plat, puis ajoutez {le tuna+egg+anchovy+olive+basil}. Arrosez la salade {de oil}."
   tips: "À Nice, tous les légumes sont crus ; ailleurs, on ajoute {du green-bean} et {du potato} cuits à l'eau."
 de:
   title: Salade niçoise
@@ -48,6 +48,6 @@ de:
 it:
   title: Insalata nizzarda
   aka: [nizzarda]
-  drain: "Cospargete {il tomato} di {salt} e fate sgocciolare.[ Strofinate un piatto da portata con {il garlic}.]"
+  drain: "Cospargete {il tomato} di {salt} e {tomato=fatelo} sgocciolare.[ Strofinate un piatto da portata con {il garlic}.]"
   arrange: "Tagliate {il egg} in quarti. Disponete {il tomato+bell+onion+radish} nel piatto, aggiungete {il tuna+egg+anchovy+olive+basil} e condite con {il oil}."
   tips: "A Nizza le verdure sono tutte crude; altrove si aggiungono {green-bean} e {potato} lessati."

@@ -23,7 +23,7 @@ es:
   aka: [besamel, salsa blanca]
   roux: "Derrite {el butter} a fuego medio, añade {el flour} y remueve {time} sin que tome color."
   whisk: "Vierte {el milk} poco a poco, batiendo bien cada vez para que no salgan grumos."
-  simmer: "Cuece {time} a fuego suave, removiendo, hasta que cubra la cuchara. Sazona con {el salt+nutmeg}."
+  simmer: "Cuece la salsa {time} a fuego suave, removiendo, hasta que cubra el dorso de una cuchara. Sazónala con {el salt+nutmeg}."
   tips: "Si quedan grumos, tritúrala o cuélala."
 pt:
   title: Molho bechamel

@@ -35,10 +35,10 @@ pt:
   serve: "Com {asparagus}."
 fr:
   title: Sauce hollandaise
-  melt: "Faites fondre {le butter} à feu doux et écumez."
-  whisk: "Fouettez {le yolk+water} au bain-marie doux, jusqu'à obtenir un sabayon où le fouet laisse des traces."
+  melt: "Faites fondre {le butter} à feu doux et retirez l'écume."
+  whisk: "Fouettez {le yolk+water} au bain-marie, à feu doux, jusqu'à obtenir un sabayon dans lequel le fouet laisse des traces."
   mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez {le lemon+salt} et servez tiède."
-  tips: "Si elle tranche, remontez-la peu à peu sur une cuillerée d'eau tiède."
+  tips: "Si la sauce tourne, rattrapez-la en la versant peu à peu sur une cuillerée d'eau tiède, sans cesser de fouetter."
   serve: "Avec {du asparagus}."
 de:
   title: Sauce hollandaise

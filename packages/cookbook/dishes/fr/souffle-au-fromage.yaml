@@ -40,11 +40,11 @@ pt:
 pt-PT: { title: Soufflé de queijo }
 fr:
   title: Soufflé au fromage
-  base: "Graissez un moule à soufflé de {pan 18} avec un peu {de butter}. Faites un roux avec le reste et {le flour}, versez {le milk} en fouettant et laissez bien épaissir."
-  enrich: "Hors du feu, incorporez les jaunes {du egg}, puis {le cheese+nutmeg}. Laissez tiédir."
-  fold: "Montez les blancs en neige ferme avec {le salt}. Mélangez-en un tiers, incorporez délicatement le reste et remplissez le moule aux trois quarts."
+  base: "Graissez un moule à soufflé de {pan 18} avec un peu {de butter}. Préparez un roux avec le reste {du butter} et {le flour}, puis versez {le milk} en fouettant et laissez bien épaissir."
+  enrich: "Séparez les blancs et les jaunes {du egg}. Hors du feu, incorporez les jaunes à la sauce, puis ajoutez {le cheese+nutmeg}. Laissez tiédir."
+  fold: "Montez les blancs en neige ferme avec {le salt}. Mélangez-en un tiers à la préparation, puis incorporez délicatement le reste. Remplissez le moule aux trois quarts."
   bake: "Faites cuire {time} dans le bas du four, sans ouvrir la porte, jusqu'à ce que le soufflé soit gonflé et doré. Servez aussitôt."
-  tips: "Graissez les parois de bas en haut pour l'aider à monter."
+  tips: "Graissez les parois du moule de bas en haut pour aider le soufflé à monter."
 de:
   title: Käsesoufflé
   base: "Eine Souffléform ({pan 18}) mit etwas {butter} fetten. Den Rest {vom butter} in einem Topf zerlassen und {den flour} darin anschwitzen. {Den milk} einrühren und zu einer sehr dicken Sauce kochen."
@@ -54,8 +54,8 @@ de:
   tips: "Den Rand der Form von unten nach oben einfetten, dann geht das Soufflé besser auf."
 it:
   title: Soufflé al formaggio
-  base: "Ungete uno stampo alto da {pan 18} con un po' {del butter}. Sciogliete il resto, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
+  base: "Ungete uno stampo alto da {pan 18} con un po' di {butter}. Sciogliete il resto in un pentolino, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
   enrich: "Fuori dal fuoco incorporate i tuorli {del egg}, poi {il cheese+nutmeg}. Fate intiepidire."
   fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo al composto, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
   bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché il soufflé è gonfio e dorato. Servite subito."
-  tips: "Ungete le pareti dal basso verso l'alto per aiutarlo a salire."
+  tips: "Ungete le pareti dello stampo dal basso verso l'alto, per aiutare il soufflé a crescere."

@@ -21,9 +21,9 @@ en:
 es:
   title: "Tarta francesa de {apple.sg}"
   aka: [tarta de manzana, tarta fina de manzana]
-  stew: "Descorazona {el apple}. Trocea un tercio y cuécelo tapado {time} con {el water} y la mitad {del sugar}. Aplasta y deja enfriar."
+  stew: "Descorazona {el apple}. Trocea una tercera parte y ponla a cocer {time} en una olla tapada, con {el water} y la mitad {del sugar}. Aplasta la fruta hasta obtener un puré y déjalo enfriar."
   fill: "Forra un molde de {pan 26} con {el pastry}, pincha el fondo y extiende el puré. Corta el resto de la fruta en láminas finas y colócalas en círculos apretados."
-  bake: "Reparte {el butter} y el resto {del sugar}. Hornea {time} en la parte baja, hasta que los bordes se doren.[ Calienta {el jam} y pinta la superficie.]"
+  bake: "Reparte por encima {el butter} y el resto {del sugar}. Hornea la tarta {time} en la parte baja del horno, hasta que los bordes se doren.[ Calienta {el jam} y pinta con ella la superficie.]"
   tips: "Solapa bien las láminas, porque encogen."
 pt:
   title: Torta francesa de maçã
@@ -43,9 +43,9 @@ de:
   title: Französische Apfeltarte
   aka: [französischer Apfelkuchen]
   stew: "{Den apple} entkernen. Ein Drittel würfeln und mit {dem water} und der Hälfte {vom sugar} zugedeckt {time} dünsten. Zerdrücken und abkühlen lassen."
-  fill: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen, einstechen und mit dem Mus bestreichen. Das übrige Obst in dünnen Spalten dicht als Rosette auflegen."
+  fill: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen, den Boden einstechen und mit dem Mus bestreichen. Den Rest {vom apple} in dünne Spalten schneiden und dicht als Rosette auflegen."
   bake: "{Den butter} und den Rest {vom sugar} darauf verteilen. Unten im Ofen {time} backen, bis die Ränder bräunen.[ {Den jam} erwärmen und die Tarte damit bestreichen.]"
-  tips: "Die Spalten weit überlappen lassen, sie schrumpfen."
+  tips: "Die {apple~spalten} weit überlappen lassen, denn sie schrumpfen beim Backen."
 it:
   title: Crostata di mele alla francese
   stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuoceteli per {time}, a tegame coperto, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."

@@ -22,10 +22,10 @@ es:
   title: Tarta Tatin
   aka: [tatin de manzana, tarta invertida de manzana]
   caramel: "Funde {el sugar} a fuego medio y sin remover en una sartén de {pan 24} apta para horno, hasta que tome color ámbar. Fuera del fuego, incorpora {el butter}."
-  stew: "Coloca {el apple} sin dejar huecos y cocina {time} a fuego medio-bajo, hasta que el líquido parezca almíbar."
-  bake: "Cubre con un disco {del pastry}, mete el borde hacia dentro y pincha. Hornea {time}, hasta que se dore bien."
-  turn: "Espera {time}, tapa con un plato y da la vuelta a la tarta usando guantes: el almíbar quema."
-  tips: "Elige una variedad firme que no se deshaga, como la golden."
+  stew: "Coloca {el apple} sobre el caramelo, sin dejar huecos, y cocina {time} a fuego medio-bajo, hasta que el líquido tenga consistencia de almíbar."
+  bake: "Cubre la fruta con un disco de {pastry}, mete el borde hacia dentro y pínchalo con un tenedor. Hornea {time}, hasta que se dore bien."
+  turn: "Espera {time}, tapa la sartén con un plato y da la vuelta a la tarta. Usa guantes, porque el almíbar quema."
+  tips: "Elige una variedad de {apple.sg} firme, que no se deshaga, como la golden."
 pt:
   title: Tarte Tatin
   aka: [torta tatin, torta invertida de maçã]
@@ -56,5 +56,5 @@ it:
   caramel: "In una padella da {pan 24} adatta al forno sciogliete {il sugar} a fuoco medio, senza mescolare, fino a ottenere un colore ambrato. Fuori dal fuoco unite {il butter}."
   stew: "Disponete {il apple} senza lasciare spazi e cuocete {time} a fuoco medio-basso, finché il succo è sciropposo."
   bake: "Coprite con un disco di {pastry}, rimboccate il bordo e bucherellate. Infornate per {time}, fino a piena doratura."
-  turn: "Aspettate {time}, coprite con un piatto e capovolgete con i guanti: lo sciroppo scotta."
-  tips: "Scegliete una varietà soda che tenga la cottura, come la golden."
+  turn: "Aspettate {time}, coprite la padella con un piatto e capovolgetela usando i guanti da forno, perché il caramello scotta."
+  tips: "Scegliete mele sode che tengano la cottura, come le golden."

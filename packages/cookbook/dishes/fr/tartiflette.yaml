@@ -41,7 +41,7 @@ fr:
 de:
   title: Tartiflette
   fry: "{Den onion+lardons} {im oil} bei mittlerer Hitze {time} goldbraun braten.[ Mit {dem wine} ablöschen und einkochen.]"
-  layer: "Mit {dem potato+cream+pepper} in einer Auflaufform mischen. {Den cheese} in dicke Scheiben teilen und mit der Rinde nach oben darauflegen."
+  layer: "{Den onion+lardons} in einer Auflaufform mit {dem potato+cream+pepper} mischen. {Den cheese} in dicke Scheiben teilen und mit der Rinde nach oben darauflegen."
   bake: "{time} backen, bis alles blubbert und gebräunt ist."
   tips: "Die Rinde dranlassen: Sie wird knusprig, während das Innere schmilzt."
 it:

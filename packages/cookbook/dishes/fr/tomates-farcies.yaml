@@ -36,21 +36,21 @@ pt:
   serve: "Com {rice}, para aproveitar o molho."
 fr:
   title: Tomates farcies
-  hollow: "Coupez un chapeau {au tomato} et évidez en gardant la pulpe. Mettez {du salt} à l'intérieur et laissez dégorger à l'envers."
-  mix: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic} dans la moitié {du oil}, mélangez le tout avec {le meat+parsley} et assaisonnez."
+  hollow: "Découpez un chapeau sur {le tomato} et {tomato=évidez-le} en gardant la pulpe. Saupoudrez l'intérieur {de salt}, puis {tomato=retournez-le} et {tomato=laissez-le} dégorger."
+  mix: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic} dans la moitié {du oil}. Mélangez le tout avec {le meat+parsley}, puis assaisonnez."
   bake: "Farcissez les tomates, remettez les chapeaux et rangez-les dans un plat sur la pulpe hachée. Arrosez du reste d'huile et enfournez {time}, jusqu'à ce que la farce soit cuite à cœur."
-  serve: "Avec {du rice} pour boire le jus."
+  serve: "Avec {du rice}, qui s'imprégnera du jus de cuisson."
 de:
   title: "Gefüllte {tomato.pl} auf französische Art"
   aka: [gefüllte Tomaten mit Hackfleisch]
-  hollow: "{Vom tomato} Deckel abschneiden und das Innere herauslöffeln. Die Früchte innen mit {salt} bestreuen und kopfüber abtropfen lassen."
+  hollow: "{Vom tomato} jeweils einen Deckel abschneiden und das Innere herauslöffeln. Die Früchte innen mit {salt} bestreuen und kopfüber abtropfen lassen."
   mix: "{Den bread} {im milk} einweichen. {Den onion+garlic} in der Hälfte {vom oil} dünsten, alles mit {dem meat+parsley} verkneten und würzen."
   bake: "Das Fruchtfleisch hacken und in einer Form verteilen. {Den tomato} füllen, hineinsetzen und die Deckel auflegen. Mit dem übrigen Öl beträufeln und {time} backen, bis die Füllung durchgegart ist."
-  serve: "Mit {rice}, der den Saft aufnimmt."
+  serve: "Dazu passt {rice}, der den Bratensaft gut aufnimmt."
 it:
   title: Pomodori ripieni alla francese
   aka: [pomodori ripieni di carne]
-  hollow: "Tagliate la calotta {al tomato} e {tomato=svuotatelo}, conservando la polpa. Cospargete l'interno di {salt} e fate scolare a testa in giù."
-  mix: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic} in metà {del oil}, mescolate tutto con {il meat+parsley} e condite."
-  bake: "Farcite, rimettete le calotte e disponete in pirofila sulla polpa tritata. Irrorate con l'olio rimasto e infornate per {time}, finché il ripieno è ben cotto."
+  hollow: "Tagliate la calotta {al tomato} e {tomato=svuotatelo}, conservando la polpa. Cospargete l'interno di {salt} e {tomato=lasciatelo} scolare {tomato=capovolto}."
+  mix: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic} in metà {del oil}, poi mescolate il tutto con {il meat+parsley} e regolate di {salt}."
+  bake: "Farcite {il tomato}, rimettete le calotte e {tomato=disponetelo} in una pirofila sopra la polpa tritata. Irrorate con l'olio rimasto e infornate per {time}, finché il ripieno è ben cotto."
   serve: "Con {rice}, per raccogliere il sugo."

@@ -23,9 +23,9 @@ en:
 es:
   title: Crumble de manzana
   fruit: "Mezcla {el apple+cinnamon} con una cuarta parte {del sugar} en una fuente de {pan 20x25}."
-  rub: "Frota {el butter} con {el flour+salt} hasta formar migas gruesas y añade el resto del azúcar."
-  bake: "Repártelas sobre la fruta sin apretar y hornea {time}, hasta que se doren y los bordes burbujeen."
-  tips: "Las variedades ácidas dan el relleno más tierno."
+  rub: "Mezcla {el butter} con {el flour+salt}, frotando con los dedos, hasta formar migas gruesas, y añade el resto del azúcar."
+  bake: "Reparte las migas sobre la fruta, sin apretarlas, y hornea {time}, hasta que se doren y los bordes burbujeen."
+  tips: "Con una variedad ácida de {apple.sg}, el relleno queda más tierno."
   serve: "Caliente, con {custard}."
 pt:
   title: Crumble de maçã

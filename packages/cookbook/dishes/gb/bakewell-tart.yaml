@@ -22,9 +22,9 @@ en:
   tips: "Dot the filling over the jam in small spoonfuls and spread it from the edge inwards, so that the layers do not mix."
 es:
   title: Tarta Bakewell
-  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
+  blind: "Forra un molde de {pan 23} con {el pastry}. Cubre la base con papel de horno, ponle peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más."
   fill: "Bate {el butter+sugar} y añade {el egg+almond+extract}. Unta la base con {el jam} y cubre hasta el borde con la mezcla."
-  bake: "[Reparte {el flakes}. ]Hornea {time}, hasta que esté dorada y firme. Deja enfriar en el molde."
+  bake: "[Reparte {el flakes} por encima. ]Hornea la tarta {time}, hasta que esté dorada y firme. Déjala enfriar en el molde."
   tips: "Reparte el relleno a cucharaditas y extiéndelo del borde al centro, para que las capas no se mezclen."
 pt:
   title: Torta Bakewell
@@ -34,10 +34,10 @@ pt:
   tips: "Distribua o recheio em pequenas colheradas e espalhe da borda para o centro, para as camadas não se misturarem."
 fr:
   title: Tarte Bakewell
-  blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
-  fill: "Crémez {le butter+sugar}, puis incorporez {le egg+almond+extract}. Étalez {le jam} sur le fond et couvrez d'appareil jusqu'au bord."
-  bake: "[Répartissez {le flakes}. ]Enfournez {time}, jusqu'à ce que la tarte soit dorée et souple au toucher. Laissez refroidir dans le moule."
-  tips: "Déposez l'appareil par petites cuillerées et étalez du bord vers le centre, pour ne pas mêler les couches."
+  blind: "Foncez un moule de {pan 23} avec {le pastry}. {pastry=Couvrez-le} de papier cuisson et de billes de cuisson, puis {pastry=faites-le} cuire à blanc {time}. Retirez le papier et les billes, et poursuivez la cuisson {time2}."
+  fill: "Battez {le butter+sugar} en crème, puis incorporez {le egg+almond+extract}. Étalez {le jam} sur la pâte précuite et recouvrez de cette préparation jusqu'au bord."
+  bake: "[Parsemez le dessus {de flakes}. ]Enfournez pour {time}, jusqu'à ce que la tarte soit dorée et souple au toucher. Laissez-la refroidir dans le moule."
+  tips: "Déposez la garniture par petites cuillerées et étalez-la du bord vers le centre, pour ne pas mélanger les couches."
 de:
   title: Bakewell Tart
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} weiterbacken."
@@ -46,7 +46,7 @@ de:
   tips: "Die Mandelmasse in Klecksen verteilen und vom Rand zur Mitte streichen, so vermischt sie sich nicht mit {dem jam}."
 it:
   title: Crostata Bakewell
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Coprite con carta forno e pesi e cuocete in bianco per {time}, poi toglieteli e proseguite per altri {time2}."
   fill: "Montate {il butter+sugar} e unite {il egg+almond+extract}. Spalmate {il jam} sul fondo e coprite fino al bordo con il composto."
-  bake: "[Distribuite {il flakes}. ]Infornate per {time}, finché la superficie è dorata ed elastica. Fate raffreddare nello stampo."
+  bake: "[Cospargete con {il flakes}. ]Infornate per {time}, finché la superficie è dorata ed elastica al tatto. Fate raffreddare nello stampo."
   tips: "Distribuite il composto a cucchiaini e stendetelo dal bordo al centro, perché gli strati non si mescolino."

@@ -38,9 +38,9 @@ pt:
   serve: "Com {pea.pl} e {mustard}."
 fr:
   title: Bangers and mash (saucisses-purée à l'anglaise)
-  fry: "Faites dorer {le sausage} {time} dans {le oil} à feu moyen, en retournant souvent, jusqu'à cuisson à cœur. Gardez au chaud."
+  fry: "Faites dorer {le sausage} {time} dans {le oil} à feu moyen, en {sausage|le|la|les|les} retournant souvent, jusqu'à ce {sausage=qu'il soit cuit} à cœur. {sausage=Gardez-le} au chaud."
   gravy: "Faites brunir {le onion} {time} dans la même poêle. Ajoutez {le flour}, puis {le stock}, et laissez épaissir {time2}."
-  mash: "Écrasez {le potato} avec {le butter+milk} et rectifiez en {salt}. Posez {le sausage} dessus et nappez de sauce."
+  mash: "Écrasez {le potato} avec {le butter+milk}, puis ajoutez {du salt} si nécessaire. Posez {le sausage} sur la purée et nappez de sauce."
   serve: "Avec {du pea.pl} et {du mustard}."
 de:
   title: Bangers and Mash
@@ -52,7 +52,7 @@ de:
 it:
   title: Bangers and mash
   aka: [salsicce e purè]
-  fry: "Rosolate {il sausage} {nel oil} a fuoco medio per {time}, girando spesso, fino a cottura completa. Tenete in caldo."
+  fry: "Rosolate {il sausage} {nel oil} a fuoco medio per {time}, {sausage=girandolo} spesso, fino a cottura completa. {sausage=Tenetelo} in caldo."
   gravy: "Fate imbiondire {il onion} nella stessa padella per {time}. Unite {il flour}, poi {il stock}, e fate addensare {time2}."
   mash: "Schiacciate {il potato} con {il butter+milk} e regolate di {salt}. Servite con {il sausage} e la salsa."
   serve: "Con {pea.pl} e {mustard}."

@@ -29,8 +29,8 @@ pt:
 fr:
   title: Beans on toast
   warm: "Faites frémir {le beans} {time} en remuant, jusqu'à ce que la sauce épaississe."
-  toast: "Faites bien griller {le bread} et tartinez avec {le butter}. Couvrez avec {le beans} et terminez par {le cheese+pepper}."
-  tips: "Une sauce réduite ne détrempe pas les tartines."
+  toast: "Faites bien griller {le bread} et {bread=tartinez-le} {de butter}. Répartissez {le beans} par-dessus et terminez par {le cheese+pepper}."
+  tips: "Laissez bien réduire la sauce pour qu'elle ne détrempe pas les tartines."
 de:
   title: Beans on Toast
   warm: "{Den beans} unter Rühren {time} sanft köcheln lassen, bis die Sauce dicklich ist."

@@ -28,8 +28,8 @@ es:
   aka: [filete Wellington, lomo Wellington]
   sear: "Sazona {el beef} con {el salt} y {beef=séllalo} por todos lados en {el oil} {time} a fuego fuerte. {beef=Píntalo} con {el mustard}."
   paste: "Saltea {el mushroom} {time} en la misma sartén, hasta que no quede líquido. Deja enfriar {time2}."
-  roll: "Extiende {el ham} sobre film y cubre con el salteado. Enrolla la carne bien apretada y refrigera {time2}."
-  wrap: "Quita el film y envuelve la carne en {el pastry}, sellando bien. Pon el rollo en una bandeja con la unión hacia abajo y pinta con {el egg}."
+  roll: "Extiende {el ham} sobre una lámina de film y reparte encima {el mushroom}. Coloca la carne en el centro, forma un rollo bien apretado y refrigéralo {time2}."
+  wrap: "Quita el film y envuelve la carne en {el pastry}, sellando bien los bordes. Pon el rollo en una bandeja con la unión hacia abajo y píntalo con {el egg}."
   bake: "Hornea {time}, hasta que esté bien dorado, con el centro rosado. Deja reposar {time2} antes de cortar."
   tips: "Si queda humedad en el relleno, la base se ablanda."
 es-419: { title: Filete Wellington }
@@ -65,7 +65,7 @@ it:
   aka: [filetto in crosta]
   sear: "Condite {il beef} con {il salt} e {beef=rosolatelo} su ogni lato {nel oil} per {time} a fuoco vivo. Spennellate con {il mustard}."
   paste: "Saltate {il mushroom} nella stessa padella per {time}, finché non resta liquido. Fate raffreddare {time2}."
-  roll: "Stendete {il ham} sulla pellicola e coprite con il trito. Avvolgete stretta la carne e lasciate in frigorifero per {time2}."
+  roll: "Stendete {il ham} su un foglio di pellicola e distribuitevi sopra {il mushroom}. Adagiatevi la carne, arrotolate ben stretto e lasciate in frigorifero per {time2}."
   wrap: "Togliete la pellicola e chiudete bene il rotolo {nel pastry}. Mettetelo su una teglia con la giuntura sotto e spennellate con {il egg}."
   bake: "Infornate per {time}, finché la crosta è dorata e il cuore ancora rosa. Fate riposare {time2} prima di affettare."
-  tips: "Se il trito è umido, il fondo si inzuppa."
+  tips: "Fate asciugare bene {il mushroom} in padella, altrimenti la base della crosta si inzupperà."

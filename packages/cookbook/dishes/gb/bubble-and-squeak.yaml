@@ -18,8 +18,8 @@ en:
   tips: "Any vegetables left from a roast can go in."
 es:
   title: Bubble and squeak
-  soften: "Sofríe {el onion+cabbage} en {el butter} {time} en una sartén antiadherente. Aplasta con {el potato} en un bol y ajusta de {salt}."
-  fry: "Calienta {el oil}, presiona la mezcla en la sartén y cocina {time} sin tocarla, hasta que haga costra. Dale la vuelta con un plato y dórala {time2} más."
+  soften: "Sofríe {el onion+cabbage} en {el butter} {time} en una sartén antiadherente. Pasa el sofrito a un bol, aplástalo con {el potato} y ajusta de {salt}."
+  fry: "Calienta {el oil} en la sartén, extiende la mezcla presionándola bien y cocínala {time} sin tocarla, hasta que se forme una costra. Dale la vuelta con un plato y dórala {time2} más."
   tips: "Admite cualquier verdura que haya sobrado de un asado."
 pt:
   title: Bubble and squeak
@@ -35,7 +35,7 @@ de:
   title: Bubble and Squeak
   soften: "{Den onion+cabbage} in einer beschichteten Pfanne {time} {im butter} weich braten. In einer Schüssel mit {dem potato} zerdrücken und mit {salt} abschmecken."
   fry: "{Den oil} erhitzen, die Masse in die Pfanne drücken und {time} ohne Rühren knusprig braten. Mithilfe eines Tellers wenden und weitere {time2} braten."
-  tips: "Jedes Gemüse vom Sonntagsessen darf mit hinein."
+  tips: "Auch andere Gemüsereste vom Vortag lassen sich gut untermischen."
 it:
   title: Bubble and squeak
   soften: "Fate appassire {il onion+cabbage} {nel butter} per {time} in una padella antiaderente. Trasferite le verdure in una ciotola, schiacciatele con {il potato} e regolate di {salt}."

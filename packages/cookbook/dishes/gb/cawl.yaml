@@ -24,8 +24,8 @@ es:
   title: Cawl galés
   simmer: "Hierve {el lamb} en {el water} con {el salt}. Retira la espuma, tapa y cuece {time}, hasta que la carne se ablande. Sácala y deshuésala."
   roots: "Desgrasa el caldo, añade {el potato+swede+carrot} y cuece {time}."
-  finish: "Devuelve la carne con {el leek+parsley} y cuece {time}."
-  tips: "Refrigéralo toda la noche: gana sabor y la grasa se retira de una pieza."
+  finish: "Devuelve la carne a la olla, añade {el leek+parsley} y cuece {time}."
+  tips: "Refrigera el guiso toda la noche: ganará sabor y podrás retirar fácilmente la capa de grasa."
   serve: "Al día siguiente, con {bread} y {cheese}."
 pt:
   title: Cawl galês
@@ -47,11 +47,11 @@ de:
   roots: "Den Sud entfetten, {den potato+swede+carrot} zugeben und {time} köcheln lassen."
   finish: "Das Fleisch mit {dem leek+parsley} zugeben und {time} garen."
   tips: "Über Nacht kalt stellen: Der Geschmack wird voller, und das Fett lässt sich am Stück abheben."
-  serve: "Am nächsten Tag, mit {bread} und {cheese}."
+  serve: "Am besten am nächsten Tag aufwärmen und mit {bread} und {cheese} servieren."
 it:
   title: Cawl gallese
   simmer: "Portate a bollore {il lamb} {nel water} con {il salt}. Schiumate, coprite e cuocete {time}, finché la carne è tenera. Prelevatela e disossatela."
-  roots: "Sgrassate, unite {il potato+swede+carrot} e cuocete {time}."
+  roots: "Sgrassate il brodo, unite {il potato+swede+carrot} e cuocete per {time}."
   finish: "Rimettete la carne con {il leek+parsley} e cuocete {time}."
-  tips: "Tenetelo una notte in frigorifero: acquista sapore e il grasso si toglie in blocco."
+  tips: "Lasciate il cawl in frigorifero per una notte: acquisterà sapore e potrete togliere facilmente il grasso rappreso."
   serve: "Il giorno dopo, con {bread} e {cheese}."

@@ -24,9 +24,9 @@ en:
 es:
   title: "Pastel inglés de pollo y {leek.sg}"
   fry: "Dora {el chicken} en {el butter} {time}. Añade {el leek} y rehoga {time2}."
-  sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que espese y la carne esté bien hecha. Ajusta de {salt} y deja enfriar {time2} en una fuente."
-  bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que suba y se dore."
-  tips: "Guarda la masa en frío hasta que el relleno se enfríe: sobre uno caliente se derrite en vez de subir."
+  sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que la salsa espese y la carne esté bien hecha. Ajusta de {salt}, pasa el relleno a una fuente y déjalo enfriar {time2}."
+  bake: "Cubre la fuente con {el pastry}, sella los bordes y haz un corte en el centro.[ Pinta la superficie con {el egg}.] Hornea {time}, hasta que la masa suba y se dore."
+  tips: "Guarda la masa en la nevera hasta que el relleno se enfríe: si la pones sobre el relleno caliente, se derretirá en vez de subir."
 pt:
   title: "Torta inglesa de frango com {leek.sg}"
   fry: "Doure {o chicken} {no butter} por {time}. Junte {o leek} e refogue por {time2}."
@@ -50,4 +50,4 @@ it:
   fry: "Rosolate {il chicken} {nel butter} per {time}. Unite {il leek} e fate appassire {time2}."
   sauce: "Aggiungete {il flour}, poi {il stock+cream+mustard}. Fate addensare {time}, finché la carne è ben cotta. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
   bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché il pasticcio è gonfio e dorato."
-  tips: "Tenete la pasta in frigorifero finché il ripieno è freddo: su un ripieno caldo si scioglie invece di gonfiarsi."
+  tips: "Tenete la pasta in frigorifero finché il ripieno non si è raffreddato: su un ripieno caldo si scioglierebbe invece di gonfiarsi."

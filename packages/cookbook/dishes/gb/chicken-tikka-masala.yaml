@@ -48,14 +48,14 @@ fr:
 de:
   title: Chicken Tikka Masala
   aka: [Hähnchen Tikka Masala]
-  marinate: "{Den masala+garlic+ginger} zur Hälfte mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
+  marinate: "Jeweils die Hälfte von {masala+garlic+ginger} mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
   sauce: "{Den onion} {time} {im oil} goldgelb braten. {Den paprika} und die übrigen Gewürze einrühren, {den tomato} zugeben und {time2} köcheln lassen."
-  char: "Inzwischen die marinierten Stücke auf einem Blech unter dem heißen Backofengrill {time} kräftig bräunen, einmal wenden."
-  finish: "Die Stücke mit {dem cream} in die Sauce geben und {time} köcheln lassen, bis sie durchgegart sind."
+  char: "Inzwischen {den main} auf einem Blech unter dem heißen Backofengrill {time} kräftig bräunen, dabei einmal wenden."
+  finish: "{Den main} mit {dem cream} in die Sauce geben und {time} köcheln lassen, bis {main=er} durchgegart {main=ist/sind}."
   serve: "Mit {basmati-rice} oder {naan.sg}."
 it:
   title: Pollo tikka masala
-  marinate: "Mescolate {il main} con {il yogurt+salt} e metà {del masala+garlic+ginger}. Lasciate in frigorifero per {time}."
+  marinate: "Mescolate {il main} con {il yogurt+salt}, poi unite metà {del masala+garlic+ginger}. Lasciate marinare in frigorifero per {time}."
   sauce: "Fate dorare {il onion} {nel oil} per {time}. Unite {il paprika} e gli aromi rimasti, poi {il tomato}, e fate sobbollire {time2}."
   char: "Intanto abbrustolite i bocconcini marinati su una teglia sotto il grill ben caldo per {time}, girandoli una volta."
   finish: "Uniteli alla salsa con {il cream} e fate sobbollire {time}, finché sono cotti all'interno."

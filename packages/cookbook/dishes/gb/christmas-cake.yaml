@@ -40,10 +40,10 @@ pt:
 fr:
   title: Gâteau de Noël anglais
   steep: "Faites macérer {le fruit+cherry} {time} dans les deux tiers {du brandy}."
-  mix: "Battez {le butter+sugar+treacle} et ajoutez {le egg} peu à peu. Incorporez {le flour+spice} avec les fruits. Lissez dans un moule haut de {pan 20} doublement chemisé."
-  bake: "Enfournez {time}, jusqu'à ce qu'une pique ressorte sèche, en couvrant si le dessus fonce."
-  feed: "Piquez le gâteau, arrosez-le du reste {du brandy} et laissez refroidir dans le moule."
-  tips: "Couvrez-le {de marzipan} et de glaçage quelques jours avant de servir."
+  mix: "Battez {le butter+sugar+treacle}, puis ajoutez {le egg} peu à peu. Incorporez {le flour+spice}, puis les fruits macérés. Versez la pâte dans un moule haut de {pan 20}, chemisé d'une double épaisseur de papier cuisson, et lissez la surface."
+  bake: "Enfournez pour {time}, jusqu'à ce qu'une pique ressorte sèche. Couvrez le gâteau s'il colore trop vite."
+  feed: "Piquez le gâteau, arrosez-le du reste {du brandy} et laissez-le refroidir dans son moule."
+  tips: "Recouvrez le gâteau {de marzipan} et de glaçage quelques jours avant de le servir."
 de:
   title: Englischer Weihnachtskuchen
   steep: "{Den fruit+cherry} {time} in zwei Dritteln {vom brandy} ziehen lassen."

@@ -29,8 +29,8 @@ en-US:
 es:
   title: Pudin de Navidad inglés
   steep: "Macera {el fruit+peel+apple} en {el brandy} {time}."
-  mix: "Incorpora {el fat+sugar+breadcrumbs+flour+spice+egg}. Compacta en un molde hondo de {pan 18} engrasado, cubre con papel de horno y de aluminio con un pliegue, y ata bien."
-  steam: "Ponlo sobre un plato invertido en una olla con agua hirviendo hasta media altura. Tapa y cuece {time}, reponiendo agua, hasta que esté oscuro y firme. Desmolda."
+  mix: "Incorpora {el fat+sugar+breadcrumbs+flour+spice+egg}. Pasa la mezcla a un molde hondo de {pan 18} engrasado y presiónala bien. Cúbrelo con papel de horno y papel de aluminio, haciéndoles un pliegue en el centro, y átalos con un cordel."
+  steam: "Pon el molde en una olla, sobre un plato invertido, y añade agua hirviendo hasta la mitad de su altura. Tapa y cuece {time}, reponiendo el agua, hasta que el pudin esté oscuro y firme. Desmóldalo."
   tips: "Hazlo semanas antes, guárdalo en frío y recaliéntalo bien al vapor."
 pt:
   title: Pudim de Natal inglês

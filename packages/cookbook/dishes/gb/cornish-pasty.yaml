@@ -23,9 +23,9 @@ en:
   tips: "The filling goes in raw and makes its own juices."
 es:
   title: Cornish pasty (empanada de Cornualles)
-  fill: "Estira {el pastry} a {4 mm} y corta discos de {22 cm}. Pon en la mitad de cada uno capas con {el potato+swede+onion+beef} y sazona con {el salt+pepper}.[ Reparte {el butter}.]"
-  crimp: "Humedece el borde, dobla y haz un repulgo. Abre un corte y pinta con {el egg}."
-  bake: "Hornea {time} en una bandeja con papel, hasta que las empanadas estén doradas y el relleno tierno. Deja reposar {time2}."
+  fill: "Estira {el pastry} hasta que tenga {4 mm} de grosor y corta discos de {22 cm}. Sobre una mitad de cada disco, coloca en capas {el potato+swede+onion+beef}, y sazona con {el salt+pepper}.[ Reparte {el butter} por encima.]"
+  crimp: "Humedece los bordes, dobla los discos y ciérralos con un repulgo. Haz un corte en la parte superior de las empanadas y píntalas con {el egg}."
+  bake: "Hornéalas {time} en una bandeja con papel de horno, hasta que estén doradas y el relleno, tierno. Déjalas reposar {time2}."
   tips: "El relleno va crudo y se cuece en su propio vapor."
 pt:
   title: Cornish pasty
@@ -48,6 +48,6 @@ de:
 it:
   title: Cornish pasty
   fill: "Stendete {il pastry} a {4 mm} e ritagliate dischi di {22 cm}. Su metà di ognuno disponete a strati {il potato+swede+onion+beef} e condite con {il salt+pepper}.[ Aggiungete {il butter} a fiocchetti.]"
-  crimp: "Inumidite il bordo, ripiegate e chiudete a cordoncino. Incidete e spennellate con {il egg}."
-  bake: "Infornate su carta forno per {time}, finché i fagotti sono dorati e il ripieno è tenero. Fate riposare {time2}."
+  crimp: "Inumidite il bordo dei dischi, ripiegateli a mezzaluna e sigillateli pizzicando il bordo a cordoncino. Praticate un taglietto in superficie e spennellate con {il egg}."
+  bake: "Infornate i fagottini su una teglia foderata di carta forno per {time}, finché sono dorati e il ripieno è tenero. Fateli riposare per {time2}."
   tips: "Il ripieno va messo crudo e cuoce nel proprio succo."

@@ -30,10 +30,10 @@ pt:
   tips: "Não bata demais {o cream}, porque ainda vai encorpar quando receber os outros ingredientes."
 fr:
   title: Cranachan
-  toast: "Torréfiez {le oats} à sec {time} à feu moyen, puis laissez refroidir."
-  whip: "Montez {le cream} en pics souples et incorporez {le honey+whisky}. Écrasez la moitié {du raspberry}."
-  layer: "Alternez dans des verres les fruits écrasés, le mélange fouetté et {le oats}, et terminez par les fruits entiers. Servez vite, pour garder le croquant."
-  tips: "Cessez de fouetter tôt : le mélange se raffermit encore quand on incorpore le reste."
+  toast: "Faites griller {le oats} à sec {time} à feu moyen, puis {oats=laissez-le} refroidir."
+  whip: "Fouettez {le cream} jusqu'à la formation de pics souples, puis incorporez {le honey+whisky}. Écrasez la moitié {du raspberry}."
+  layer: "Dans des verres, alternez les fruits écrasés, {le cream} et {le oats}, puis terminez par les fruits entiers. Servez sans attendre, pour garder tout le croquant."
+  tips: "Ne fouettez pas trop {le cream}, qui se raffermira encore quand vous incorporerez les autres ingrédients."
 de:
   title: Cranachan
   toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} goldbraun rösten und abkühlen lassen."

@@ -45,7 +45,7 @@ de:
   simmer: "{Den onion} {time} {im butter} andünsten. {Den potato+water} zugeben und zugedeckt {time2} weich köcheln."
   poach: "Inzwischen {den fish} {time} {im milk} gar ziehen lassen. Den Fisch von Haut und Gräten befreien und zerpflücken."
   finish: "Einen Teil des Gemüses zerdrücken, {den fish} samt Sud zugeben und erhitzen, nicht kochen. Mit {pepper} abschmecken.[ Mit {dem chives} bestreuen.]"
-  tips: "Vor dem Salzen probieren, Geräuchertes bringt viel Würze mit."
+  tips: "Vor dem Salzen probieren, denn der geräucherte Fisch bringt schon viel Würze mit."
 it:
   title: Cullen skink
   simmer: "Fate appassire {il onion} {nel butter} per {time}. Unite {il potato+water}, coprite e cuocete {time2}."

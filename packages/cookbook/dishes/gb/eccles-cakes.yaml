@@ -22,7 +22,7 @@ es:
   title: Pastelitos de Eccles
   mix: "Mezcla {el currant+peel+butter+spice} con tres cuartos {del sugar}."
   shape: "Corta {el pastry} en discos finos de {12 cm}, rellénalos y ciérralos juntando los bordes. Dales la vuelta y aplánalos hasta que se transparente la fruta."
-  bake: "Haz unos cortes, pinta con {el milk} y espolvorea el resto {del sugar}. Hornea {time}, hasta que se doren, y deja enfriar."
+  bake: "Hazles unos cortes, píntalos con {el milk} y espolvoréalos con el resto {del sugar}. Hornéalos {time}, hasta que se doren, y déjalos enfriar."
   tips: "Refrigéralos un rato antes de hornear: pierden menos relleno y suben mejor."
 pt:
   title: Folhados de Eccles

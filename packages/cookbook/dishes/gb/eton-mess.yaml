@@ -27,8 +27,8 @@ pt:
 fr:
   title: Eton mess
   crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."
-  fold: "Montez {le cream} en chantilly souple. Émiettez-y {le meringue}, marbrez avec les fruits et répartissez dans des verres."
-  tips: "Assemblez à la dernière minute pour garder le croquant."
+  fold: "Montez {le cream} en chantilly souple. Émiettez-y {le meringue}, incorporez les fruits sans trop mélanger pour obtenir un effet marbré, puis répartissez le tout dans des verres."
+  tips: "Assemblez ce dessert à la dernière minute pour qu'il garde son croquant."
 de:
   title: Eton Mess
   crush: "Die Hälfte {vom strawberry} mit {dem sugar} zerdrücken, die übrigen Früchte halbieren."

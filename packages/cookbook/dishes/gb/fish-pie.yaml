@@ -24,8 +24,8 @@ en:
   serve: "With {pea.pl}."
 es:
   title: Fish pie (gratinado inglés de pescado)
-  sauce: "Derrite la mitad {del butter} y cocina {el flour} {time}. Añade {el milk} batiendo, salvo un chorrito, y cuece {time2}. Ajusta de {salt}."
-  top: "Mezcla {el fish+smoked+shrimp+parsley} con la salsa en una fuente de {pan 20x25}. Aplasta {el potato} con el resto {del butter+milk} y extiende encima.[ Reparte {el cheese}.]"
+  sauce: "Derrite la mitad {del butter} y cocina {el flour} {time}. Reserva un chorrito {del milk} y añade el resto sin dejar de batir. Cuece la salsa {time2} y ajusta de {salt}."
+  top: "Mezcla {el fish+smoked+shrimp+parsley} con la salsa en una fuente de {pan 20x25}. Aplasta {el potato} con el resto {del butter+milk} y extiende el puré por encima.[ Espolvoréalo con {el cheese}.]"
   bake: "Hornea {time}, hasta que se dore y burbujee."
   serve: "Con {pea.pl}."
 pt:
@@ -49,7 +49,7 @@ de:
   serve: "Mit {pea.pl}."
 it:
   title: Fish pie (pasticcio inglese di pesce)
-  sauce: "Sciogliete metà {del butter} e tostate {il flour} per {time}. Versate {il milk} mescolando, tenendone da parte un goccio, e fate addensare {time2}. Regolate di {salt}."
-  top: "Unite {il fish+smoked+shrimp+parsley} alla salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e stendete il purè sul ripieno.[ Cospargete con {il cheese}.]"
-  bake: "Infornate per {time}, finché il pasticcio è dorato e sobbolle."
+  sauce: "Sciogliete metà {del butter} e tostatevi {il flour} per {time}. Tenete da parte un goccio di {milk}, versate il resto mescolando e fate addensare per {time2}. Regolate di {salt}."
+  top: "Mescolate {il fish+smoked+shrimp+parsley} con la salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e stendete il purè sul ripieno.[ Cospargete con {il cheese}.]"
+  bake: "Infornate per {time}, finché la superficie è dorata e la salsa sobbolle ai bordi."
   serve: "Con {pea.pl}."

@@ -24,8 +24,8 @@ es:
   title: Flapjacks de avena
   aka: [barritas de avena]
   melt: "Derrite {el butter+sugar+syrup} a fuego suave y añade {el oats+raisin+salt}."
-  bake: "Presiona bien en un molde forrado de {pan 20x30} y hornea {time}, hasta que los bordes se doren y el centro siga blando."
-  cool: "Marca cuadrados con un cuchillo antes de que se enfríe y deja endurecer {time} en el molde."
+  bake: "Extiende la mezcla en un molde forrado de {pan 20x30}, presiónala bien y hornéala {time}, hasta que los bordes estén dorados y el centro, todavía blando."
+  cool: "Marca cuadrados con un cuchillo antes de que se enfríe y deja que se endurezca {time} en el molde."
   tips: "Si los prefieres crujientes, hornea unos minutos más."
 pt:
   title: Flapjacks de aveia
@@ -52,6 +52,6 @@ it:
   title: Flapjack all'avena
   aka: [barrette di avena]
   melt: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e unite {il oats+raisin+salt}."
-  bake: "Pressate bene in una teglia foderata da {pan 20x30} e infornate per {time}, finché i bordi sono dorati e il centro è ancora morbido."
+  bake: "Pressate bene il composto in una teglia da {pan 20x30} foderata di carta forno e infornate per {time}, finché i bordi sono dorati e il centro è ancora morbido."
   cool: "Incidete dei quadrati quando il dolce è ancora tiepido e fate rassodare {time} nella teglia."
-  tips: "Per averli croccanti, cuocete qualche minuto in più."
+  tips: "Se preferite i flapjack croccanti, cuoceteli qualche minuto in più."

@@ -36,9 +36,9 @@ fr:
   title: Pain à l'ail
   aka: [baguette à l'ail]
   mix: "Écrasez {le butter} avec {le garlic+parsley+salt}."
-  fill: "Entaillez {le bread} tous les {2 cm} sans aller jusqu'au fond et garnissez les fentes du mélange."
-  bake: "Emballez dans du papier d'aluminium et enfournez {time}. Ouvrez le papier et laissez dorer {time2}."
-  tips: "Congelez-le garni et emballé : il suffira de le cuire un peu plus longtemps."
+  fill: "Entaillez {le bread} tous les {2 cm} sans détacher les tranches, puis garnissez les fentes de ce mélange."
+  bake: "Enveloppez {le bread} de papier d'aluminium et {bread=enfournez-le} pour {time}. Ouvrez le papier et laissez dorer {time2}."
+  tips: "Vous pouvez congeler {le bread} une fois {bread=garni et emballé} : il suffira de prolonger un peu la cuisson."
 de:
   title: Knoblauchbrot
   aka: [Knoblauchbaguette]

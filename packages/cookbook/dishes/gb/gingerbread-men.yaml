@@ -42,7 +42,7 @@ fr:
   dough: "Faites fondre {le butter+sugar+syrup} à feu doux et laissez tiédir. Ajoutez {le egg}, puis incorporez {le flour+ginger+cinnamon+soda}."
   cut: "Abaissez la pâte sur {5 mm}, découpez les bonshommes et espacez-les sur des plaques chemisées."
   bake: "Enfournez {time}, jusqu'à ce que les bords foncent, et laissez refroidir.[ Délayez {le icing} avec quelques gouttes d'eau et dessinez visages et boutons.]"
-  tips: "Étalez la pâte entre deux feuilles de papier cuisson pour ne pas casser les bras."
+  tips: "Étalez la pâte entre deux feuilles de papier cuisson : vous déplacerez ainsi les bonshommes sans leur casser les bras."
 de:
   title: Lebkuchenmännchen
   aka: [Lebkuchenmann, Lebkuchenmänner]

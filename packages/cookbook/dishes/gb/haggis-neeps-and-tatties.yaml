@@ -21,8 +21,8 @@ en:
 es:
   title: Haggis con purés escoceses
   poach: "Envuelve {el haggis} en papel de aluminio y cuécelo {time} en agua que apenas hierva, hasta que esté bien hecho y muy caliente."
-  boil: "Hierve por separado {el swede} {time} y {el potato} {time2}. Escurre bien."
-  mash: "Haz cada puré con la mitad {del butter}, añade {el milk} al de {potato} y sazona con {salt+pepper}. Abre la tripa y sirve el relleno al lado."
+  boil: "Hierve {el swede} durante {time} y, en otra olla, {el potato} durante {time2}. Escurre bien ambas verduras."
+  mash: "Haz un puré con cada verdura, repartiendo {el butter} entre los dos. Añade {el milk} al de {potato} y sazona ambos con {salt+pepper}. Abre {el haggis} y sirve el relleno junto a los purés."
   tips: "No pinches la tripa ni dejes que el agua hierva fuerte, o reventará. Si el envase indica más tiempo, respétalo."
 pt:
   title: Haggis à escocesa
@@ -33,15 +33,15 @@ pt:
 fr:
   title: Haggis et ses deux purées
   poach: "Emballez {le haggis} dans du papier d'aluminium et pochez-le {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."
-  boil: "Faites bouillir séparément {le swede} {time} et {le potato} {time2}. Égouttez bien."
-  mash: "Écrasez chaque légume en purée avec la moitié {du butter}, ajoutez {le milk} à celle {de potato} et assaisonnez avec {le salt+pepper}. Fendez la panse et servez la farce à côté."
-  tips: "Ne piquez pas la panse et évitez les gros bouillons, elle éclaterait. Si l'emballage indique un temps plus long, respectez-le."
+  boil: "Dans deux casseroles d'eau bouillante, faites cuire {le swede} {time} et {le potato} {time2}. Égouttez-les bien."
+  mash: "Écrasez séparément les deux légumes, chacun avec la moitié {du butter}. Ajoutez {le milk} à la purée {de potato}, puis assaisonnez les deux purées {de salt+pepper}. Fendez la panse et servez la farce avec les purées."
+  tips: "Ne piquez pas la panse et évitez les gros bouillons : elle risquerait d'éclater. Si l'emballage indique un temps de cuisson plus long, respectez-le."
 de:
   title: Haggis mit Neeps and Tatties
-  poach: "{Den haggis} in Alufolie wickeln und in siedendem Wasser {time} ziehen lassen, bis alles heiß und durchgegart ist."
+  poach: "{Den haggis} in Alufolie wickeln und in siedendem Wasser {time} ziehen lassen, bis {haggis=er} heiß und durchgegart ist."
   boil: "{Den swede} {time} und {den potato} {time2} getrennt kochen. Abgießen und ausdampfen lassen."
-  mash: "{Den milk} {zum potato} geben. Beide Gemüse getrennt mit {dem butter} stampfen und mit {salt+pepper} würzen. Die Hülle aufschneiden und die Füllung dazu anrichten."
-  tips: "Die Hülle nicht einstechen und das Wasser nie sprudelnd kochen lassen, sonst platzt sie. Nennt die Packung eine längere Zeit, gilt diese."
+  mash: "{Den milk} {zum potato} geben. Beide Gemüse getrennt mit {dem butter} stampfen und mit {salt+pepper} würzen. {Den haggis} aufschneiden und die Füllung mit den Pürees anrichten."
+  tips: "Die Hülle nicht einstechen und das Wasser nie sprudelnd kochen lassen, sonst platzt sie. Steht auf der Packung eine längere Garzeit, diese einhalten."
 it:
   title: Haggis con i due purè
   poach: "Avvolgete {il haggis} nell'alluminio e {haggis=fatelo} sobbollire in acqua per {time}, finché è bollente e ben cotto."

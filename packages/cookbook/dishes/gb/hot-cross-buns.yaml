@@ -44,10 +44,10 @@ fr:
   title: Hot cross buns
   aka: [brioches du Vendredi saint]
   knead: "Pétrissez {le flour+yeast+sugar+spice+salt+milk+egg+butter} {time}, jusqu'à ce que la pâte soit élastique, puis incorporez {le fruit}."
-  shape: "Façonnez des boules de {6 cm} et alignez-les, presque jointives, sur une plaque chemisée. Couvrez et laissez lever {time2}."
-  cross: "Délayez {le paste} du dessus avec {le water} et pochez une croix sur chacune."
-  bake: "Enfournez {time}, jusqu'à ce qu'elles soient bien dorées.[ Lustrez à chaud avec {le jam}.]"
-  serve: "Fendus et grillés, avec {du butter}."
+  shape: "Façonnez des boules de {6 cm} et alignez-les sur une plaque chemisée, de façon qu'elles se touchent presque. Couvrez-les et laissez-les lever {time2}."
+  cross: "Délayez {le paste} {paste=prévu} pour le dessus avec {le water}. À l'aide d'une poche à douille, dessinez une croix sur chaque boule avec cette pâte."
+  bake: "Enfournez pour {time}, jusqu'à ce que les buns soient bien dorés.[ Badigeonnez-les {de jam} tant qu'ils sont chauds.]"
+  serve: "Coupés en deux et grillés, avec {du butter}."
 de:
   title: Hot Cross Buns
   knead: "{Den flour+yeast+sugar+spice+salt+milk+egg+butter} {time} zu einem elastischen Teig kneten, dann {den fruit} einarbeiten."

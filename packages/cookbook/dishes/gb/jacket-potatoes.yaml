@@ -42,8 +42,8 @@ fr:
   title: Pommes de terre au four en robe des champs
   aka: [pomme de terre au four, pommes de terre en robe des champs]
   rub: "Séchez {le potato}, piquez la peau à la fourchette et frottez-la avec {le oil+salt}."
-  bake: "Enfournez {time} à même la grille, jusqu'à ce que la peau croustille et qu'une lame s'enfonce sans résister."
-  fill: "Fendez aussitôt en croix, pressez pour ouvrir et garnissez avec {le butter+cheese}."
+  bake: "Enfournez {le potato} à même la grille pour {time}, jusqu'à ce que la peau soit croustillante et que la lame d'un couteau s'enfonce sans résistance."
+  fill: "{potato=Fendez-le} aussitôt en croix, {potato=pressez-le} légèrement pour dégager la chair et {potato=garnissez-le} {de butter+cheese}."
   tips: "Choisissez de grosses pommes de terre farineuses, et ne les emballez pas : l'aluminium ramollit la peau."
   serve: "Avec {du baked-beans} ou {du tuna}."
 de:

@@ -43,7 +43,7 @@ de:
   serve: "Heiß mit {custard}."
 it:
   title: Roly-poly alla confettura
-  roll: "Impastate {il flour+fat+sugar+milk} e stendete un quadrato di {25 cm}. Spalmate {il jam} lasciando un bordo, arrotolate e sigillate."
-  bake: "Avvolgete senza stringere in carta unta e alluminio. Cuocete {time} sulla griglia, sopra una teglia d'acqua bollente, finché il rotolo è sodo. Attendete {time2} e affettate."
+  roll: "Impastate {il flour+fat+sugar+milk} e stendete l'impasto in un quadrato di {25 cm} di lato. Spalmatevi {il jam} lasciando libero il bordo, poi arrotolate e sigillate."
+  bake: "Avvolgete il rotolo, senza stringerlo, prima in carta forno unta e poi in un foglio di alluminio. Cuocetelo per {time} sulla griglia del forno, sopra una teglia piena di acqua bollente, finché è sodo. Attendete {time2} e affettatelo."
   tips: "Inumidite il bordo prima di arrotolare e cuocete con la chiusura in basso, perché il ripieno non esca."
   serve: "Caldo, con {custard}."

@@ -21,8 +21,8 @@ en:
   serve: "With wedges of {lemon.sg}."
 es:
   title: Kedgeree
-  poach: "Mientras, escalfa {el fish} en {el water} {time}. Saca el pescado y desmígalo, guardando el líquido."
-  steam: "Sofríe {el onion} en {el butter} {time}. Añade {el curry}, {el rice} y el líquido, tapa y cuece {time2} a fuego mínimo."
+  poach: "Mientras, escalfa {el fish} en {el water} {time}. Saca el pescado, desmígalo y reserva el líquido de cocción."
+  steam: "Sofríe {el onion} en {el butter} {time}. Añade {el curry}, {el rice} y el líquido reservado, tapa y cuece {time2} a fuego mínimo."
   fold: "Incorpora {el fish}[ y {el parsley}], tapa y deja reposar {time}. Sirve con {el egg} en cuartos."
   serve: "Con gajos de {lemon.sg}."
 pt:
@@ -33,8 +33,8 @@ pt:
   serve: "Com gomos de {lemon.sg}."
 fr:
   title: Kedgeree
-  poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez la chair et gardez le liquide."
-  steam: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le curry}, {le rice} et le liquide, couvrez et faites cuire {time2} à feu très doux."
+  poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez la chair et conservez l'eau de cuisson."
+  steam: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le curry}, {le rice} et l'eau de cuisson réservée, puis couvrez et faites cuire {time2} à feu très doux."
   fold: "Incorporez {le fish}[ et {le parsley}] et laissez reposer {time} à couvert. Servez avec {le egg} en quartiers."
   serve: "Avec des quartiers {de lemon.sg}."
 de:
@@ -46,6 +46,6 @@ de:
 it:
   title: Kedgeree
   poach: "Intanto fate sobbollire {il fish} {nel water} per {time}. Sfaldate la polpa e tenete da parte il liquido."
-  steam: "Fate appassire {il onion} {nel butter} per {time}. Unite {il curry}, {il rice} e il liquido, coprite e cuocete {time2} al minimo."
+  steam: "Fate appassire {il onion} {nel butter} per {time}. Unite {il curry}, {il rice} e il liquido tenuto da parte, coprite e cuocete per {time2} a fuoco minimo."
   fold: "Incorporate {il fish}[ e {il parsley}] e fate riposare {time} con il coperchio. Servite con {il egg} a spicchi."
   serve: "Con spicchi di {lemon.sg}."

@@ -40,11 +40,11 @@ pt:
   serve: "Com {red-cabbage} em conserva."
 fr:
   title: Hotpot du Lancashire
-  brown: "Assaisonnez {le lamb} {de salt} et faites dorer {time} en cocotte dans la moitié {du butter}."
-  soften: "Faites suer {le onion+carrot} {time}, ajoutez {le flour} et enfin {le stock+sauce}."
-  layer: "Disposez {le potato} en écailles et badigeonnez du reste {du butter}. Couvrez et enfournez {time}."
-  crisp: "Découvrez et poursuivez {time} à {temp}, jusqu'à ce que le dessus croustille et que la viande soit tendre."
-  tips: "Le liquide doit s'arrêter juste sous la couche du dessus, sinon les tranches bouillent au lieu de dorer."
+  brown: "Assaisonnez {le lamb} {de salt}. Dans une cocotte, faites dorer la viande {time} dans la moitié {du butter}."
+  soften: "Ajoutez {le onion+carrot} et faites-les suer {time}. Saupoudrez {de flour}, puis versez {le stock+sauce}."
+  layer: "Disposez {le potato} en écailles par-dessus et {potato=badigeonnez-le} du reste {de butter}. Couvrez et enfournez pour {time}."
+  crisp: "Retirez le couvercle et poursuivez la cuisson {time} à {temp}, jusqu'à ce que le dessus soit croustillant et la viande tendre."
+  tips: "Le liquide doit arriver juste sous {le potato}, sinon les rondelles bouilliront au lieu de dorer."
   serve: "Avec {du red-cabbage} au vinaigre."
 de:
   title: Lancashire Hotpot

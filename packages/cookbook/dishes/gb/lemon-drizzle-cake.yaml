@@ -49,6 +49,6 @@ it:
   title: Lemon drizzle cake
   aka: [plumcake inglese al limone]
   mix: "Tenete da parte un terzo {del sugar}. Montate il resto con {il butter} e la scorza {del lemon} per {time}. Unite {il egg} poco alla volta, poi {il flour+powder}."
-  bake: "Infornate per {time} in uno stampo da plumcake foderato da {pan 11x21}, finché lo stecchino esce asciutto."
-  drizzle: "Mescolate il succo con lo zucchero rimasto. Bucherellate il dolce caldo, irroratelo e fate raffreddare {time} nello stampo."
-  tips: "Non fate sciogliere lo zucchero: forma la crosticina."
+  bake: "Versate l'impasto in uno stampo da plumcake da {pan 11x21} foderato di carta forno e infornate per {time}, finché uno stecchino infilato al centro esce asciutto."
+  drizzle: "Mescolate il succo {del lemon} con lo zucchero rimasto. Bucherellate il dolce ancora caldo, irroratelo con il composto e fatelo raffreddare nello stampo per {time}."
+  tips: "Non fate sciogliere del tutto lo zucchero nel succo: sono i granelli a formare la crosticina."

@@ -34,9 +34,9 @@ pt:
 fr:
   title: Mince pies de Noël
   simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."
-  fill: "Étalez {le pastry} sur {3 mm} et foncez des moules à tartelettes de disques de {8 cm}. Garnissez et couvrez d'étoiles découpées dans les chutes."
+  fill: "Étalez {le pastry} sur {3 mm} d'épaisseur, découpez-y des disques de {8 cm} et foncez-en des moules à tartelettes. Garnissez-les de la préparation aux fruits et couvrez-les d'étoiles découpées dans les chutes de pâte."
   bake: "Enfournez {time}, jusqu'à ce que les tartelettes soient dorées."
-  tips: "Ne les remplissez pas trop, elles colleraient au moule."
+  tips: "Ne remplissez pas trop les tartelettes : elles déborderaient et colleraient au moule."
 de:
   title: Mince Pies
   simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einkochen.[ {Den brandy} einrühren.] {time2} abkühlen lassen."

@@ -38,7 +38,7 @@ de:
   aka: [Krabbencocktail, Shrimpscocktail]
   sauce: "{Den mayonnaise+ketchup+lemon+hot} verrühren und {den prawn} unterheben."
   build: "{Den lettuce} auf Gläser verteilen und die Mischung daraufgeben.[ Mit {dem paprika} bestäuben.] Kalt servieren."
-  tips: "Alles gut trocknen und erst kurz vor dem Servieren anrichten, sonst verwässert die Sauce."
+  tips: "{Den prawn+lettuce} gut trocken tupfen und den Cocktail erst kurz vor dem Servieren anrichten, sonst verwässert die Sauce."
 it:
   title: Cocktail di gamberetti
   aka: [cocktail di gamberi]

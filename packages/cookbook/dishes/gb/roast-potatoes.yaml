@@ -31,15 +31,15 @@ pt:
   tips: "Quanto mais farinhenta for a variedade de {potato.sg}, mais crocante fica a crosta."
 fr:
   title: Pommes de terre rôties à l'anglaise
-  parboil: "Faites bouillir {le potato} {time} à l'eau salée. Égouttez, laissez sécher {time2} et secouez vivement pour effriter la surface."
-  coat: "Faites bien chauffer {le fat} au four dans un grand plat. Déposez-y les morceaux avec précaution, enrobez-les et espacez-les."
-  roast: "Faites rôtir {time} en retournant de temps en temps, jusqu'à obtenir une croûte dorée.[ Ajoutez {le rosemary} vers la fin.] Saupoudrez {de salt}."
+  parboil: "Faites cuire {le potato} {time} à l'eau bouillante salée. {potato=Égouttez-le}, {potato=laissez-le} sécher {time2}, puis {potato=secouez-le} vivement pour en effriter la surface."
+  coat: "Faites bien chauffer {le fat} au four dans un grand plat. Déposez-y {le potato} avec précaution, {potato=enrobez-le} de matière grasse et espacez bien les morceaux."
+  roast: "Faites-les rôtir {time} en les retournant de temps en temps, jusqu'à ce qu'ils soient dorés et croustillants.[ Ajoutez {le rosemary} vers la fin de la cuisson.] Saupoudrez {de salt}."
   tips: "Les variétés farineuses donnent la plus belle croûte."
 de:
   title: "Knusprige {potato.pl} auf englische Art"
   aka: [Röstkartoffeln, Roast Potatoes]
   parboil: "{Den potato} {time} in Salzwasser vorkochen. Abgießen, {time2} ausdampfen lassen und kräftig schütteln, bis die Oberfläche rau ist."
-  coat: "{Den fat} auf einem tiefen Blech im Ofen sehr heiß werden lassen. Die Stücke vorsichtig darin wenden und mit Abstand verteilen."
+  coat: "{Den fat} auf einem tiefen Blech im Ofen sehr heiß werden lassen. {Den potato} vorsichtig darin wenden und mit Abstand verteilen."
   roast: "{time} goldbraun und knusprig rösten, ab und zu wenden.[ Gegen Ende {den rosemary} zugeben.] Mit {dem salt} bestreuen."
   tips: "Mehligkochende Sorten bekommen die dickste Kruste."
 it:

@@ -24,10 +24,10 @@ en:
 es:
   title: Scones ingleses
   aka: [escones, scons]
-  rub: "Mezcla {el flour+powder+salt} y frota con {el butter} hasta obtener migas finas. Añade {el sugar+sultana}."
-  cut: "Incorpora {el milk} con un cuchillo, reservando una cucharada. Aplana la masa a {3 cm} sin amasar y corta discos de {6 cm}."
-  bake: "Ponlos en una bandeja con papel, píntalos con la cucharada reservada y hornea {time}, hasta que suban y se doren."
-  tips: "Hunde el cortador sin girarlo para que suban rectos."
+  rub: "Mezcla {el flour+powder+salt}. Incorpora {el butter} frotando con los dedos, hasta obtener migas finas, y añade {el sugar+sultana}."
+  cut: "Reserva una cucharada {del milk} e incorpora el resto, mezclando con un cuchillo. Sin amasar, aplana la masa hasta que tenga {3 cm} de grosor y corta discos de {6 cm}."
+  bake: "Ponlos en una bandeja con papel de horno, píntalos con {el milk} que reservaste y hornéalos {time}, hasta que suban y se doren."
+  tips: "Hunde el cortador sin girarlo para que los scones suban rectos."
   serve: "Tibios, con {jam} y {clotted-cream}."
 pt:
   title: Scones
@@ -53,7 +53,7 @@ de:
 it:
   title: Scones
   rub: "Mescolate {il flour+powder+salt} e sabbiate con {il butter}. Unite {il sugar+sultana}."
-  cut: "Incorporate {il milk} con un coltello, tenendone da parte un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
-  bake: "Disponeteli su una teglia foderata, spennellateli con il cucchiaio di liquido tenuto da parte e infornate {time}, finché sono gonfi e dorati."
-  tips: "Affondate il coppapasta senza ruotarlo: cresceranno dritti."
+  cut: "Tenete da parte un cucchiaio di {milk} e incorporate il resto mescolando con un coltello. Appiattite l'impasto a uno spessore di {3 cm}, senza lavorarlo, e ricavate dei dischi da {6 cm}."
+  bake: "Disponeteli su una teglia foderata, spennellateli con {il milk} {milk=tenuto} da parte e infornateli per {time}, finché sono gonfi e dorati."
+  tips: "Affondate il coppapasta senza ruotarlo: così gli scones cresceranno dritti."
   serve: "Tiepidi, con {jam} e {clotted-cream}."

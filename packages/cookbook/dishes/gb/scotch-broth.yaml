@@ -23,10 +23,10 @@ en:
   tips: "It thickens a lot overnight, so loosen it with water when reheating."
 es:
   title: Sopa escocesa de cebada
-  simmer: "Hierve {el lamb+barley+peas} en {el stock} {time}, espumando. Tapa y cuece {time2} a fuego suave."
+  simmer: "Hierve {el lamb+barley+peas} en {el stock} {time}, retirando la espuma. Tapa y cuece {time2} a fuego suave."
   veg: "Añade {el carrot+swede+leek} y cuece {time}, hasta que todo esté tierno."
   finish: "[Saca {el lamb}, desmenuza la carne y devuélvela a la olla. ][Agrega {el kale}. ]Cuece {time} más y ajusta de {salt}."
-  tips: "Espesa mucho de un día para otro: aligérala con agua al recalentar."
+  tips: "La sopa espesa mucho de un día para otro: aligérala con agua al recalentarla."
 pt:
   title: Sopa escocesa de cevada
   simmer: "Ferva {o lamb+barley+peas} {no stock} por {time}, retirando a espuma. Tampe e cozinhe em fogo baixo por {time2}."

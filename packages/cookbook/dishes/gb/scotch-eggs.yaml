@@ -34,9 +34,9 @@ pt:
   serve: "Mornos ou frios, com {mustard}."
 fr:
   title: Œufs à l'écossaise
-  boil: "Plongez {le egg} {time} dans l'eau bouillante, refroidissez {time2} dans l'eau glacée et écalez."
-  wrap: "Aplatissez {le meat} en fines galettes et enveloppez-en chaque {egg.sg} sans laisser de trou. Roulez dans {le flour}, trempez dans {le wash} {wash=battu} et enrobez {de crumbs}."
-  fry: "Faites-les frire {time} en les retournant, jusqu'à ce qu'ils soient bien dorés et la viande cuite à cœur."
+  boil: "Plongez {le egg} {time} dans l'eau bouillante, {egg=faites-le} refroidir {time2} dans de l'eau glacée, puis {egg=écalez-le}."
+  wrap: "Aplatissez {le meat} en fines galettes et enveloppez-en entièrement chaque {egg.sg}. Roulez ces boules dans {le flour}, trempez-les dans {le wash} {wash=battu}, puis enrobez-les {de crumbs}."
+  fry: "Faites frire les boules {time} en les retournant, jusqu'à ce qu'elles soient bien dorées et que la viande soit cuite à cœur."
   serve: "Tièdes ou froids, avec {du mustard}."
 de:
   title: Schottische Eier

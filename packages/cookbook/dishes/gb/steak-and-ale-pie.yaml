@@ -25,9 +25,9 @@ en:
   tips: "Make the filling the day before: a cold filling gives a crisper lid."
 es:
   title: Steak and ale pie
-  brown: "Pasa {el beef} por {el flour+salt} y dora la carne por tandas en {el oil}, {time} en total. Añade {el onion+mushroom} y sofríe {time2}."
-  simmer: "Vierte {el ale+stock}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna; destapa al final para espesar. Deja enfriar {time2} en una fuente de {pan 20x25}."
-  bake: "Cubre con {el pastry}, sella el borde, abre una chimenea y pinta con {el egg}. Hornea {time}, hasta que se dore."
+  brown: "Pasa {el beef} por {el flour+salt} y {beef=dóralo} por tandas en {el oil}, {time} en total. Añade {el onion+mushroom} y sofríe {time2}."
+  simmer: "Vierte {el ale+stock}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna; destapa al final para que espese la salsa. Pasa el guiso a una fuente de {pan 20x25} y déjalo enfriar {time2}."
+  bake: "Cubre la fuente con {el pastry}, sella el borde, haz un agujero en el centro para que salga el vapor y pinta la superficie con {el egg}. Hornea {time}, hasta que se dore."
   tips: "Haz el relleno la víspera: si está frío, la cubierta queda más crujiente."
 pt:
   title: Steak and ale pie
@@ -38,9 +38,9 @@ pt:
 fr:
   title: Steak and ale pie
   aka: [tourte au bœuf et à la bière]
-  brown: "Roulez {le beef} dans {le flour+salt} et faites dorer par fournées dans {le oil}, {time} en tout. Ajoutez {le onion+mushroom} et poursuivez {time2}."
-  simmer: "Versez {le ale+stock}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour faire épaissir la sauce. Laissez refroidir {time2} dans un plat de {pan 20x25}."
-  bake: "Couvrez avec {le pastry}, pincez le bord, percez une cheminée et dorez avec {le egg}. Enfournez {time}."
+  brown: "Roulez {le beef} dans {le flour+salt}. Faites dorer la viande dans {le oil} en plusieurs fois, {time} en tout. Ajoutez {le onion+mushroom}, puis poursuivez la cuisson {time2}."
+  simmer: "Versez {le ale+stock}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; retirez le couvercle en fin de cuisson pour faire épaissir la sauce. Versez cette garniture dans un plat de {pan 20x25} et laissez-la refroidir {time2}."
+  bake: "Couvrez le plat avec {le pastry}, pincez le bord et percez une cheminée au centre. Badigeonnez avec {le egg}, puis enfournez pour {time}."
   tips: "Préparez la garniture la veille : la croûte sera plus croustillante."
 de:
   title: Steak and Ale Pie

@@ -35,7 +35,7 @@ fr:
   title: Toad in the hole
   brown: "Faites rôtir {le sausage} {time} avec {le oil} dans un moule en métal de {pan 20x30}."
   batter: "Pendant ce temps, fouettez {le flour+salt+egg+mustard} en versant peu à peu {le milk}."
-  bake: "Versez la pâte dans le moule brûlant et enfournez {time} sans ouvrir, jusqu'à ce que tout soit gonflé, doré et cuit à cœur."
+  bake: "Versez la pâte dans le moule brûlant et faites cuire {time} sans ouvrir le four, jusqu'à ce que tout soit gonflé, doré et cuit à cœur."
   serve: "Avec une sauce {au onion.pl} et {du pea.pl}."
 de:
   title: Toad in the Hole
@@ -47,5 +47,5 @@ it:
   title: Toad in the hole
   brown: "Rosolate in forno {il sausage} con {il oil} in una teglia di metallo da {pan 20x30} per {time}."
   batter: "Intanto sbattete {il flour+salt+egg+mustard}, versando {il milk} a filo."
-  bake: "Versate la pastella nella teglia rovente e infornate {time} senza aprire, finché tutto è gonfio, dorato e ben cotto."
+  bake: "Versate la pastella nella teglia rovente e cuocete per {time} senza aprire il forno, finché è gonfia e dorata e {il sausage} {sausage=è/sono} ben {sausage=cotto}."
   serve: "Con salsa di {onion.pl} e {pea.pl}."

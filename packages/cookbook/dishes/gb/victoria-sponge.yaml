@@ -24,8 +24,8 @@ es:
   title: Bizcocho Victoria
   aka: [tarta Victoria]
   mix: "Bate {el butter+sugar} {time}, hasta que la mezcla blanquee. Añade {el egg} poco a poco e incorpora {el flour+powder} con suavidad."
-  bake: "Reparte la masa en un par de moldes forrados de {pan 20} y hornea {time}, hasta que los bizcochos estén dorados y elásticos. Desmolda y deja enfriar {time2}."
-  fill: "Cubre una capa con {el jam}[ y con {el cream} {cream=batido}] y coloca la otra encima.[ Espolvorea con {el icing}.]"
+  bake: "Reparte la masa en dos moldes forrados de {pan 20} y hornea {time}, hasta que los bizcochos estén dorados y elásticos. Desmóldalos y déjalos enfriar {time2}."
+  fill: "Cubre uno de los bizcochos con {el jam}[ y con {el cream} {cream=batido}] y coloca el otro encima.[ Espolvorea con {el icing}.]"
   tips: "Ten todo a temperatura ambiente para que la masa no se corte."
 pt:
   title: Bolo Victoria
@@ -43,8 +43,8 @@ fr:
 de:
   title: Victoria Sponge Cake
   mix: "{Den butter+sugar} {time} hell und cremig schlagen. Nach und nach {den egg} einrühren, dann {den flour+powder} unterheben."
-  bake: "Den Teig je zur Hälfte in mit Backpapier ausgelegte Formen ({pan 20}) füllen und {time} backen, bis die Böden goldgelb sind und federn. Stürzen und {time2} abkühlen lassen."
-  fill: "Einen Boden mit {dem jam} bestreichen[, {den cream} aufschlagen und daraufgeben] und den anderen auflegen.[ Mit {dem icing} bestäuben.]"
+  bake: "Den Teig auf zwei mit Backpapier ausgelegte Formen ({pan 20}) verteilen und {time} backen, bis die Böden goldgelb sind und auf leichten Druck zurückfedern. Stürzen und {time2} abkühlen lassen."
+  fill: "Einen Boden mit {dem jam} bestreichen.[ {Den cream} steif schlagen und darauf verteilen.] Den zweiten Boden auflegen.[ Mit {dem icing} bestäuben.]"
   tips: "Alle Zutaten sollten zimmerwarm sein, damit der Teig nicht gerinnt."
 it:
   title: Victoria sponge
@@ -52,4 +52,4 @@ it:
   mix: "Montate {il butter+sugar} per {time}, finché il composto è chiaro. Unite {il egg} poco alla volta e incorporate {il flour+powder}."
   bake: "Dividete l'impasto in due tortiere foderate da {pan 20} e infornate per {time}, finché i dischi sono dorati ed elastici. Sformate e fate raffreddare {time2}."
   fill: "Spalmate {il jam} su un disco[, aggiungete {il cream} {cream=montato}] e coprite con l'altro.[ Spolverate con {il icing}.]"
-  tips: "Tenete tutto a temperatura ambiente, così l'impasto non impazzisce."
+  tips: "Usate ingredienti a temperatura ambiente, così l'impasto non impazzisce."

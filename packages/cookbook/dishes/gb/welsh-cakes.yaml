@@ -44,6 +44,6 @@ de:
 it:
   title: Welsh cakes
   dough: "Sabbiate {il butter} con {il flour+spice}. Unite {il currant} e tre quarti {del sugar} e legate con {il egg}."
-  cut: "Stendete a {7 mm} e ricavate dischi di {6 cm}."
-  griddle: "Dorateli pochi alla volta in una padella pesante appena unta, a fuoco medio-basso, {time} per lato. Spolverate con il resto {del sugar}."
+  cut: "Stendete l'impasto a uno spessore di {7 mm} e ricavate dei dischi di {6 cm}."
+  griddle: "Dorateli pochi alla volta in una padella dal fondo spesso appena unta, a fuoco medio-basso, {time} per lato. Spolverateli con il resto {del sugar}."
   tips: "Cuocetene uno di prova e apritelo: se è scuro fuori e crudo dentro, abbassate il fuoco."

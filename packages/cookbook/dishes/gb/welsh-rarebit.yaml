@@ -19,7 +19,7 @@ en:
   tips: "Spread it right to the edges so that the crusts do not burn."
 es:
   title: Welsh rarebit
-  sauce: "Derrite {el butter}, cocina {el flour} {time} y vierte {el beer}. Añade {el cheese+mustard+worcester} y remueve a fuego suave hasta que quede espeso y liso."
+  sauce: "Derrite {el butter}, cocina {el flour} {time} y vierte {el beer}. Añade {el cheese+mustard+worcester} y remueve a fuego suave hasta obtener una crema espesa y lisa."
   toast: "Deja templar la mezcla, extiéndela sobre {el bread} y gratina {time}, hasta que burbujee y se dore."
   tips: "Cubre bien los bordes para que la corteza no se queme."
 pt:

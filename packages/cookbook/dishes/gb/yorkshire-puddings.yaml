@@ -33,9 +33,9 @@ pt:
   tips: "A massa tem de chiar ao cair na forma, senão não cresce."
 fr:
   title: Yorkshire puddings
-  batter: "Fouettez {le egg} avec {le flour+salt}, puis délayez peu à peu avec {le milk}. Laissez reposer {time2} dans un pichet."
-  heat: "Répartissez {le fat} dans un moule à muffins, à raison d'une cuillerée à café par alvéole, et faites-le chauffer {time} au four."
-  bake: "Vite et avec précaution, remplissez les alvéoles à moitié. Enfournez {time} sans ouvrir la porte, jusqu'à ce que les puddings soient gonflés et bien dorés."
+  batter: "Fouettez {le egg} avec {le flour+salt}, puis délayez peu à peu avec {le milk}. Versez la pâte dans un pichet et laissez-la reposer {time2}."
+  heat: "Répartissez {le fat} dans un moule à muffins, à raison d'une cuillerée à café par alvéole, et faites chauffer le moule {time} au four."
+  bake: "Remplissez rapidement les alvéoles de pâte jusqu'à mi-hauteur, en prenant garde aux projections. Faites cuire {time} sans ouvrir le four, jusqu'à ce que les puddings soient gonflés et bien dorés."
   tips: "La pâte doit grésiller dans le moule, sinon elle ne montera pas."
 de:
   title: Yorkshire Pudding

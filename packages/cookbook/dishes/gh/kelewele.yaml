@@ -51,6 +51,6 @@ it:
   title: Kelewele
   aka: [platano fritto piccante]
   coat: "Pestate {il ginger+onion+cayenne+nutmeg+salt}, mescolate con {il plantain} e fate riposare {time}."
-  fry: "Friggete in più riprese, girando, finché i bordi sono scuri e caramellati. Scolate su carta."
-  tips: "La buccia deve essere gialla con molte macchie nere."
+  fry: "Friggete {il plantain} in più riprese, {plantain=girandolo}, finché i bordi sono scuri e caramellati. {plantain=Scolatelo} su carta da cucina."
+  tips: "Scegliete {plantain.pl} dalla buccia gialla, con molte macchie nere."
   serve: "Caldo, con una manciata di {peanut}."

@@ -25,10 +25,10 @@ en:
   tips: "Choose plantain with a mostly black skin: it turns soft and sweet when fried, which balances the spicy stew."
 es:
   title: Red red ghanés
-  fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que suba el aceite."
-  simmer: "Agrega {el beans+water} y cuece {time}, aplastando unas cucharadas para espesar."
-  brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta dorar ambos lados, y {plantain=sírvelo} al lado."
-  tips: "Elige fruta de piel casi negra: al freírla queda blanda y dulce, en contraste con el picante."
+  fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que el aceite suba a la superficie."
+  simmer: "Agrega {el beans+water} y cuece {time}. Aplasta una parte {del beans} para espesar el guiso."
+  brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta que {plantain=se dore/doren} por ambos lados, y {plantain=sírvelo} junto al guiso."
+  tips: "Elige {plantain.pl} de piel casi negra: al freírlos quedan blandos y dulces, en contraste con el picante."
 pt:
   title: Red red ganês
   fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir à superfície."

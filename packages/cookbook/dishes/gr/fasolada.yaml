@@ -41,8 +41,8 @@ pt:
 fr:
   title: "Fasolada"
   aka: [soupe grecque aux haricots blancs]
-  boil: "Couvrez {le beans} d'eau fraîche, faites bouillir {time} à gros bouillons et égouttez."
-  simmer: "Remettez dans la casserole avec {le water+carrot+celery+onion}. Laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre."
+  boil: "Couvrez {le beans} d'eau fraîche, {beans=faites-le} cuire {time} à gros bouillons, puis {beans=égouttez-le}."
+  simmer: "{beans=Remettez-le} dans la casserole avec {le water+carrot+celery+onion}. Couvrez à demi et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
   thicken: "Ajoutez {le paste+oil+salt+chilli}. Laissez bouillonner {time} à découvert, en remuant de temps en temps, jusqu'à ce que la soupe soit liée."
   tips: "N'ajoutez {le tomato-paste} qu'à la fin : l'acidité ralentit la cuisson."
   serve: "Avec {du olive}, {du feta} et {du bread}."

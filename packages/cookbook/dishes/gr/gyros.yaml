@@ -62,7 +62,7 @@ it:
   title: "Pita gyros"
   aka: [gyros di pollo, gyros di maiale]
   marinate: "Mescolate {il meat} con {il garlic+oregano+paprika+cumin+vinegar+oil+salt}. Coprite e lasciate {time} in frigorifero."
-  fry: "Rosolate in due riprese in una padella rovente, {time} per volta, finché la carne è croccante ai bordi e ben cotta. Tagliate a striscioline."
+  fry: "Rosolate la carne in due riprese in una padella rovente, {time} per volta, finché è croccante ai bordi e ben cotta. Tagliatela a striscioline."
   warm: "Scaldate {il pitta} sui due lati nel grasso della padella."
-  wrap: "Spalmate {il tzatziki}, farcite con la carne, aggiungete {il tomato+onion} e arrotolate stretto nella carta."
+  wrap: "Spalmate {il tzatziki} {sul pitta}, farcite con la carne, aggiungete {il tomato+onion} e arrotolate ben stretto in un foglio di carta forno."
   tips: "La carne semicongelata si affetta sottile più facilmente."

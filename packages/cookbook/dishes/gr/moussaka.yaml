@@ -33,11 +33,11 @@ en:
 es:
   title: "Musaka"
   aka: [musaca]
-  roast: "Pinta {el eggplant+potato} con la mayor parte {del oil} y sazona con un tercio {del salt}. Asa en bandejas {time}, dando la vuelta a las rodajas una vez, hasta que todo esté tierno y dorado."
-  sauce: "Mientras, sofríe {el onion+garlic+mince} en el resto del aceite {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
-  white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, aparta del fuego y añade la sal restante[ y {el yolk}]."
-  bake: "En una fuente de {pan 20x30}, pon en capas [{el potato}, ]la mitad {del eggplant}, el relleno y la otra mitad. Cubre con la salsa[ y {el cheese}]. Hornea {time} a {temp}, hasta que se dore, y deja reposar {time2}."
-  tips: "Respeta el reposo: solo se corta bien cuando está templada."
+  roast: "Pinta {el eggplant+potato} con la mayor parte {del oil} y sazona con un tercio {del salt}. Reparte las rodajas en bandejas y ásalas {time}, dándoles la vuelta una vez, hasta que estén tiernas y doradas."
+  sauce: "Mientras, sofríe {el onion+garlic+mince} en el resto del aceite {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que el relleno quede casi seco."
+  white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando la salsa espese, apártala del fuego y añade la sal restante[ y {el yolk}]."
+  bake: "En una fuente de {pan 20x30}, pon en capas [{el potato}, ]la mitad {del eggplant}, el relleno y el resto {del eggplant}. Cubre con la salsa[ y {el cheese}]. Hornea la musaka {time} a {temp}, hasta que se dore, y déjala reposar {time2}."
+  tips: "Respeta el reposo: la musaka solo se corta bien cuando está tibia."
 pt:
   title: "Moussaka"
   aka: [mussacá]
@@ -79,7 +79,7 @@ variants:
       sauce: "Meanwhile, soften {the onion+garlic} in the remaining oil for {time}. Add {the mince}, {the tomato}, {the cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
     es:
       title: "Musaka de lentejas"
-      sauce: "Mientras, sofríe {el onion+garlic} en el resto del aceite {time}. Añade {el mince}, {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
+      sauce: "Mientras, sofríe {el onion+garlic} en el resto del aceite {time}. Añade {el mince}, {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que el relleno quede casi seco."
     pt:
       title: "Moussaka de lentilha"
       sauce: "Enquanto isso, refogue {o onion+garlic} no azeite restante por {time}. Junte {o mince}, {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."

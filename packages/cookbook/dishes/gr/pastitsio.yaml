@@ -48,10 +48,10 @@ fr:
   title: "Pastitsio"
   aka: [gratin de pâtes grec, lasagnes grecques]
   sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+cinnamon+allspice}, ainsi que la moitié {du salt}, et laissez réduire {time2}."
-  white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Faites épaissir, laissez tiédir et incorporez {le egg}, le sel restant et la moitié {du cheese}."
-  layer: "Mélangez {le pasta} avec une louche de cette sauce. Dans un plat de {pan 23x33}, étalez-en la moitié, puis la viande et l'autre moitié. Couvrez du reste de sauce et de fromage."
-  bake: "Enfournez {time}, jusqu'à ce que le dessus soit pris et doré. Laissez reposer {time2} avant de couper."
-  tips: "Faites réduire la viande presque à sec : les couches se tiendront."
+  white: "Faites fondre {le butter}, ajoutez {le flour}, puis versez {le milk} peu à peu en fouettant. Faites épaissir la sauce, laissez-la tiédir et incorporez {le egg}, le sel restant et la moitié {du cheese}."
+  layer: "Mélangez {le pasta} avec une louche de cette sauce. Étalez-en la moitié dans un plat de {pan 23x33}, recouvrez de viande, puis ajoutez le reste {du pasta}. Terminez par le reste de sauce et de fromage."
+  bake: "Enfournez pour {time}, jusqu'à ce que le dessus soit pris et doré. Laissez reposer le gratin {time2} avant de le découper."
+  tips: "Faites réduire la sauce à la viande presque à sec : les couches se tiendront mieux."
 de:
   title: "Pastitsio"
   aka: [griechischer Nudelauflauf]
@@ -63,8 +63,8 @@ de:
 it:
   title: "Pastitsio"
   aka: [pasticcio greco, pasta al forno greca]
-  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato}, {il cinnamon}[, {il allspice}] e metà {del salt}. Fate restringere {time2}."
+  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché la carne non è più rosa. Unite {il tomato}, {il cinnamon}[, {il allspice}] e metà {del salt}. Fate restringere per {time2}."
   white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo. Fate addensare, lasciate intiepidire e incorporate {il egg}, il sale rimasto e metà {del cheese}."
-  layer: "Condite {il pasta} con un mestolo di questa salsa. In una pirofila da {pan 23x33} stendetene metà, poi il ragù e l'altra metà. Coprite con la salsa e il formaggio rimasti."
+  layer: "Condite {il pasta} con un mestolo di questa salsa. Distribuitene metà in una pirofila da {pan 23x33}, versatevi sopra il ragù e aggiungete l'altra metà. Coprite con la salsa e il formaggio rimasti."
   bake: "Infornate per {time}, finché la superficie è soda e dorata. Fate riposare {time2} prima di tagliare."
   tips: "Se il ragù è ben asciutto, gli strati restano compatti."

@@ -25,7 +25,7 @@ es:
   aka: [patatas al limón, papas al limón]
   dress: "Coloca {el potato} en una sola capa en una fuente de horno. Bate {el lemon+oil+garlic+oregano+mustard+water+salt} y vierte la mezcla por encima."
   cover: "Cubre con papel de aluminio y hornea {time}, hasta que un cuchillo entre casi sin resistencia."
-  brown: "Destapa, da la vuelta a los trozos y ásalos {time}, regándolos una vez con su jugo, hasta que solo quede aceite y los bordes se doren."
+  brown: "Destapa la fuente, da la vuelta a los gajos y ásalos {time}, bañándolos una vez con su jugo, hasta que solo quede aceite y los bordes se doren."
   tips: "En una fuente de metal se doran mejor que en una de cerámica."
 pt:
   title: "Batatas gregas com limão"

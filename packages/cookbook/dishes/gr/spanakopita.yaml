@@ -42,11 +42,11 @@ pt:
 fr:
   title: "Spanakopita"
   aka: [feuilleté grec aux épinards, tourte épinards feta]
-  wilt: "Faites fondre {le onion} {time} dans un peu {de oil}. Faites-y tomber {le spinach}, laissez tiédir dans une passoire et pressez bien."
+  wilt: "Faites fondre {le onion} {time} dans un peu {de oil}. Faites-y tomber {le spinach}, puis laissez tiédir les légumes dans une passoire et pressez-les bien."
   fill: "Mélangez les légumes avec {le cheese+binder+dill+pepper}."
-  layer: "Tapissez un moule huilé de {pan 23x33} avec la moitié {du filo}, en huilant chaque feuille et en laissant déborder. Garnissez, rabattez les bords et couvrez des autres feuilles, huilées aussi."
-  bake: "Entaillez le dessus en carrés et aspergez d'eau. Faites bien dorer {time} en bas du four et laissez reposer {time2} sans couvrir."
-  tips: "Gardez les feuilles sous un linge humide : elles sèchent très vite."
+  layer: "Tapissez un moule huilé de {pan 23x33} avec la moitié {du filo}, en huilant chaque feuille et en la laissant déborder. Étalez la farce, rabattez les bords et couvrez avec les autres feuilles, huilées elles aussi."
+  bake: "Entaillez le dessus en carrés et aspergez-le d'un peu d'eau. Faites cuire {time} dans le bas du four, jusqu'à ce que la spanakopita soit bien dorée, puis laissez-la reposer {time2} sans la couvrir."
+  tips: "Gardez les feuilles de pâte sous un linge humide : elles sèchent très vite."
 de:
   title: "Spanakopita"
   aka: [griechischer Spinatkuchen, Spinat-Feta-Pita]
@@ -82,7 +82,7 @@ variants:
       fill: "Esfregue {o leek} com {o salt} até {leek=murchar/murcharem}. Junte o refogado, {o semolina+dill+pepper} e misture."
     fr:
       title: "Spanakopita de carême"
-      fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, puis ajoutez {le semolina+dill+pepper}."
+      fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. {leek=Mélangez-le} aux autres légumes, puis ajoutez {le semolina+dill+pepper}."
     de:
       title: "Fasten-Spanakopita"
       fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse sowie {dem semolina+dill+pepper} mischen."

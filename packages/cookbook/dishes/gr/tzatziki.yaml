@@ -23,10 +23,10 @@ en:
 es:
   title: "Tzatziki"
   aka: [salsa tzatziki, salsa griega de yogur y pepino]
-  drain: "Mezcla {el cucumber} con {el salt} y deja escurrir {time} en un colador. Exprime muy bien con un paño."
-  mix: "Mezcla con {el yogurt}, {el garlic}, {el vinegar}[, {el dill}] y la mitad {del oil}."
-  finish: "Refrigera al menos {time} y riega con el resto del aceite."
-  tips: "De un día para otro gana fuerza: si lo preparas con antelación, pon menos {garlic}."
+  drain: "Mezcla {el cucumber} con {el salt} y {cucumber=déjalo} escurrir {time} en un colador. Después, {cucumber=exprímelo} muy bien con un paño."
+  mix: "{cucumber=Mézclalo} con {el yogurt}, {el garlic}, {el vinegar}[, {el dill}] y la mitad {del oil}."
+  finish: "Refrigera el tzatziki al menos {time} y, antes de servirlo, rocíalo con el resto del aceite."
+  tips: "El sabor se intensifica de un día para otro: si preparas el tzatziki con antelación, pon menos {garlic}."
 pt:
   title: "Tzatziki"
   aka: [molho tzatziki, molho grego de iogurte e pepino]

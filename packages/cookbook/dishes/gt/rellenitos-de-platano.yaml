@@ -42,11 +42,11 @@ fr:
   tips: "Choisissez des fruits jaunes tachetés : s'ils sont plus mûrs, la pâte sera trop molle."
 de:
   title: "Rellenitos aus Guatemala"
-  boil: "{Den plantain} in Stücken mit Schale {time} kochen. Schälen, zerstampfen und abkühlen lassen."
+  boil: "{Den plantain} ungeschält in Stücke schneiden und {time} in Wasser kochen. Dann schälen, zu einem Teig zerstampfen und abkühlen lassen."
   paste: "{Den beans} mit {dem cinnamon} und zwei Dritteln {vom sugar} pürieren. Bei mittlerer Hitze[ mit {dem chocolate}] zu einer festen Paste einkochen."
-  shape: "Aus dem Teig Kugeln formen, flach drücken, mit je einem Teelöffel Paste füllen und oval verschließen."
+  shape: "Aus dem Teig Kugeln formen, flach drücken und mit je einem Teelöffel Paste füllen. Den Teig über der Füllung verschließen und zu Ovalen formen."
   fry: "Die Rellenitos {im oil} bei mittlerer Hitze {time} rundum goldbraun braten. Mit dem übrigen Zucker bestreuen."
-  tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
+  tips: "Am besten eignen sich gelbe Früchte mit dunklen Flecken. Sind sie noch reifer, wird der Teig zu weich."
 it:
   title: "Rellenitos del Guatemala"
   boil: "Tagliate a tocchi {il plantain} e {plantain=lessatelo} con la buccia per {time}. {plantain=Sbucciatelo}, {plantain=schiacciatelo} e fate raffreddare la purea."

@@ -49,6 +49,6 @@ de:
 it:
   title: Baleadas
   dough: "Impastate {il flour+baking-powder+salt+water+oil} per {time}. Formate due palline a testa, coprite e fate riposare {time2}."
-  cook: "Stendetele a {20 cm} e cuocetele su una piastra calda, {time} per lato, finché fanno le bolle. Tenetele in un telo."
+  cook: "Stendete le palline in dischi di {20 cm} e cuoceteli su una piastra calda, {time} per lato, finché si formano delle bolle. Teneteli in caldo in un telo."
   fill: "Scaldate {il beans} e {beans=spalmatelo} su metà di ogni disco. Aggiungete {il cream+cheese+avocado} e ripiegate."
   tips: "A colazione aggiungete {egg.pl} strapazzate."

@@ -33,7 +33,7 @@ es:
   sear: "Añade {el beef} y remueve {time} a fuego fuerte. Fuera del fuego, incorpora {el paprika+caraway+garlic}."
   simmer: "Agrega {el tomato+bell+salt+water}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna."
   veg: "Añade {el carrot+potato} y cuece {time}, hasta que todo esté blando."
-  tips: "Aparta siempre la olla para añadir {el paprika}: si se quema, amarga."
+  tips: "Aparta siempre la olla del fuego para añadir {el paprika}: si se quema, amarga."
 pt:
   title: Sopa goulash húngara
   aka: [goulash húngaro]
@@ -45,11 +45,11 @@ pt:
 fr:
   title: Soupe goulasch hongroise
   aka: [goulasch hongrois]
-  soften: "Faites blondir {le onion} {time} dans {le fat}, dans une marmite à feu moyen-doux."
+  soften: "Dans une marmite, faites blondir {le onion} {time} dans {le fat}, à feu moyen-doux."
   sear: "Ajoutez {le beef} et remuez {time} à feu vif. Hors du feu, incorporez {le paprika+caraway+garlic}."
   simmer: "Ajoutez {le tomato+bell+salt+water}, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit presque tendre."
-  veg: "Ajoutez {le carrot+potato} et poursuivez {time}, jusqu'à ce que tout soit fondant."
-  tips: "Ajoutez toujours {le paprika} hors du feu, sous peine d'amertume."
+  veg: "Ajoutez {le carrot+potato}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit fondant."
+  tips: "Ajoutez toujours {le paprika} hors du feu, pour éviter {paprika=qu'il devienne/deviennent} {paprika|amer|amère|amers|amères}."
 de:
   title: Ungarische Gulaschsuppe
   aka: [Gulaschsuppe, Kesselgulasch]

@@ -26,9 +26,9 @@ es:
   title: Lángos húngaro
   aka: [pan frito húngaro]
   knead: "Amasa {el flour+yeast+water+sugar+salt} {time}, hasta obtener una masa blanda y pegajosa."
-  stretch: "Con las manos aceitadas, estira discos de {18 cm}, finos en el centro y con el borde grueso."
-  fry: "Fríelos de uno en uno, {time} por lado, hasta que se inflen y se doren. Escurre."
-  top: "Mezcla {el garlic} con un poco de agua y pinta los panes con la mezcla.[ Cubre con {el cream+cheese}.]"
+  stretch: "Con las manos aceitadas, divide la masa en porciones y estíralas en discos de {18 cm}, finos en el centro y con el borde grueso."
+  fry: "Fríelos de uno en uno, {time} por cada lado, hasta que se inflen y se doren, y escúrrelos."
+  top: "Mezcla {el garlic} con un poco de agua y pinta los panes con la mezcla.[ Cúbrelos con {el cream+cheese}.]"
   tips: "Cómelos recién hechos, mientras estén crujientes."
 pt:
   title: Lángos húngaro
@@ -41,8 +41,8 @@ pt:
 fr:
   title: Lángos hongrois
   knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, jusqu'à obtenir une pâte molle et collante."
-  stretch: "Les mains huilées, étirez des disques de {18 cm}, fins au centre et épais au bord."
-  fry: "Faites-les frire un à un, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
+  stretch: "Avec les mains huilées, étirez la pâte en disques de {18 cm}, fins au centre et plus épais sur les bords."
+  fry: "Faites-les frire un à un, {time} par face, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez-les."
   top: "Délayez {le garlic} dans un peu d'eau et badigeonnez-en les lángos.[ Garnissez avec {le cream+cheese}.]"
   tips: "Mangez-les sans attendre, bien croustillants."
 de:

@@ -36,7 +36,7 @@ fr:
   title: Lecsó hongrois
   aka: [ratatouille hongroise]
   fry: "Faites revenir {le onion+sausage} {time} dans {le oil}. Hors du feu, ajoutez {le paprika}."
-  soften: "Ajoutez {le bell+salt}, couvrez et cuisez {time} à feu moyen."
+  soften: "Ajoutez {le bell+salt}, couvrez et laissez cuire {time} à feu moyen."
   stew: "Ajoutez {le tomato} et laissez compoter {time} à découvert."
   serve: "Avec {du bread} ou {du rice}."
 de:

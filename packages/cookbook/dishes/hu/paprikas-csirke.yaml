@@ -25,8 +25,8 @@ en:
 es:
   title: Pollo paprikash
   aka: [pollo a la húngara, pollo a la páprika]
-  soften: "Sofríe {el onion} en {el fat} {time} a fuego medio. Añade {el chicken} y dora ligeramente {time2}."
-  stew: "Fuera del fuego, agrega {el paprika} y luego {el bell+tomato+water+salt}. Tapa y guisa {time}, hasta que la carne esté tierna y bien hecha."
+  soften: "Sofríe {el onion} en {el fat} {time} a fuego medio. Añade {el chicken} y {chicken=dóralo} ligeramente durante {time2}."
+  stew: "Fuera del fuego, agrega {el paprika} y luego {el bell+tomato+water+salt}. Vuelve a poner la olla al fuego, tápala y guisa {time}, hasta que la carne esté tierna y bien hecha."
   finish: "Bate {el cream+flour} con un cucharón de salsa caliente, vierte la mezcla en la olla y cuece {time}."
   serve: "Con {spaetzle} y ensalada de {cucumber.sg}."
 pt:
@@ -51,7 +51,7 @@ de:
   finish: "{Den cream+flour} mit einer Kelle heißer Sauce glatt rühren, in den Topf geben und {time} köcheln lassen."
   serve: "Dazu {spaetzle} und {cucumber~salat}."
 it:
-  title: Pollo alla paprika ungherese
+  title: "Pollo alla paprika all'ungherese"
   aka: [pollo alla paprika]
   soften: "Fate appassire {il onion} {nel fat} per {time} a fuoco medio. Unite {il chicken} e fate colorire {time2}."
   stew: "Fuori dal fuoco aggiungete {il paprika}, poi {il bell+tomato+water+salt}. Coprite e stufate {time}, finché la carne è tenera e ben cotta."

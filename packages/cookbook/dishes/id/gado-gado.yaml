@@ -43,9 +43,9 @@ pt:
 fr:
   title: "Gado-gado"
   aka: [salade indonésienne]
-  blanch: "Faites bouillir {le bean} {time}, ajoutez {le cabbage+sprout} et comptez encore {time2}. Rafraîchissez et égouttez."
+  blanch: "Faites cuire {le bean} {time} à l'eau bouillante, ajoutez {le cabbage+sprout} et comptez encore {time2}. Passez les légumes sous l'eau froide et égouttez-les."
   fry: "Dorez {le tofu} dans {le oil} {time} à feu assez vif."
-  sauce: "Fouettez {le peanut+garlic+chilli+sugar+lime+salt} avec {le water} en une sauce nappante. Dressez les légumes et {le tofu}[, avec {le egg} en moitiés,] et nappez."
+  sauce: "Fouettez {le peanut+garlic+chilli+sugar+lime+salt} avec {le water}, jusqu'à obtenir une sauce onctueuse. Disposez les légumes et {le tofu} sur un plat[, avec {le egg} {egg=coupé} en deux], puis nappez le tout de sauce."
   tips: "La sauce épaissit en reposant : détendez-la à l'eau chaude."
 de:
   title: "Gado-Gado"

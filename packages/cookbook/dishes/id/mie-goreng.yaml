@@ -40,8 +40,8 @@ pt:
 fr:
   title: "Mie goreng"
   aka: [nouilles sautées indonésiennes]
-  fry: "Mélangez {le noodles} avec {le kecap+soy}. Dorez {le shallot+garlic+chilli} au wok dans {le oil}.[ Ajoutez {le chicken} et faites sauter jusqu'à cuisson complète.]"
-  veg: "[Dégagez un côté et brouillez-y {le egg}. ]Ajoutez {le cabbage+carrot} et faites sauter {time} à feu vif."
+  fry: "Mélangez {le noodles} avec {le kecap+soy}. Dans un wok, faites revenir {le shallot+garlic+chilli} dans {le oil}.[ Ajoutez {le chicken} et {chicken=faites-le} sauter jusqu'à cuisson complète.]"
+  veg: "[Poussez le tout sur un côté du wok et brouillez {le egg} dans l'espace libéré. ]Ajoutez {le cabbage+carrot}, puis faites sauter {time} à feu vif."
   toss: "Ajoutez {le noodles} et remuez {time}, jusqu'à ce que la sauce caramélise un peu."
   tips: "Assaisonnées avant de passer au wok, les nouilles se colorent uniformément."
 de:
@@ -50,7 +50,7 @@ de:
   fry: "{Den noodles} mit {dem kecap+soy} mischen. {Den shallot+garlic+chilli} im Wok {im oil} goldgelb braten.[ {Den chicken} zugeben und durchgaren.]"
   veg: "[Alles zur Seite schieben und {den egg} daneben stocken lassen. ]{Den cabbage+carrot} zufügen und bei starker Hitze {time} pfannenrühren."
   toss: "{Den noodles} zugeben und {time} schwenken, bis die Sauce leicht karamellisiert."
-  tips: "Vorab gewürzt färben sich die Nudeln gleichmäßig."
+  tips: "Mischt man {den noodles} schon vor dem Braten mit den Würzsaucen, färben sie sich schön gleichmäßig."
 it:
   title: "Mie goreng"
   aka: [noodles fritti indonesiani]

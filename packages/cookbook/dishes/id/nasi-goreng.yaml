@@ -60,7 +60,7 @@ de:
   toss: "Bei starker Hitze {den rice+kecap} zufügen und {time} schwenken, bis alles gleichmäßig braun und sehr heiß ist."
   top: "Kurz anrösten lassen und auf Teller häufen.[ {Den egg} braten und daraufsetzen.]"
   tips: "Gekühlter Reis bleibt körnig, frisch gekochter wird matschig."
-  serve: "Mit Scheiben von {cucumber.sg} und {tomato.sg}."
+  serve: "Dazu {cucumber.sg} und {tomato.sg} in Scheiben reichen."
 it:
   title: "Nasi goreng"
   aka: [riso fritto indonesiano]

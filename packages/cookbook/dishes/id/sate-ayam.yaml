@@ -53,7 +53,7 @@ de:
   title: "Saté-Spieße"
   aka: [Satay-Spieße, Hähnchenspieße mit Erdnusssauce]
   marinate: "{Den chicken} mit {dem coriander+salt} sowie jeweils der Hälfte von {kecap+garlic+oil} mischen. {time} kalt stellen und Holzspieße wässern."
-  sauce: "{Den shallot+chilli} mit dem Rest {garlic+oil} {time} anbraten. {Den peanut+water} sowie den Rest {kecap} zugeben, {time2} cremig köcheln und mit {dem lime} abschmecken."
+  sauce: "{Den shallot+chilli} mit dem Rest von {garlic+oil} {time} anbraten. {Den peanut+water} sowie den Rest {kecap} zugeben. Die Sauce {time2} köcheln lassen, bis sie cremig ist, und mit {dem lime} abschmecken."
   grill: "Das Fleisch aufspießen und bei starker Hitze {time} grillen, dabei oft wenden, bis es gebräunt und durchgegart ist. Mit der Sauce servieren."
   tips: "Kleine Stücke garen schnell und bleiben am saftigsten."
   serve: "Mit {rice} und {cucumber.sg}."

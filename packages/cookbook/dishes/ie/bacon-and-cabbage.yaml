@@ -21,9 +21,9 @@ en:
   tips: "Soak a very salty piece of meat overnight in the fridge, and taste the cooking water before it goes into the sauce."
 es:
   title: "Lacón irlandés con {cabbage.sg}"
-  simmer: "Cubre {el joint} con agua fría, lleva a ebullición y escurre. Cuece {time2} a fuego suave en agua limpia, hasta que la carne esté bien hecha, y sácala."
-  greens: "Hierve {el cabbage} {time} en esa agua y escurre, guardando una taza."
-  sauce: "Rehoga {el flour} en {el butter}, añade batiendo {el milk} y el líquido reservado y deja espesar. Agrega {el parsley} y sirve la salsa sobre la carne cortada."
+  simmer: "Cubre {el joint} con agua fría, dale un hervor y {joint=escúrrelo}. Cuece la carne {time2} a fuego suave en agua limpia, hasta que esté bien hecha, y sácala."
+  greens: "Hierve {el cabbage} {time} en esa misma agua y {cabbage=escúrrelo}. Reserva una taza del líquido de cocción."
+  sauce: "Rehoga {el flour} en {el butter}. Añade {el milk} y el líquido reservado, sin dejar de batir, y deja que la salsa espese. Agrega {el parsley}. Corta la carne en lonchas y sírvela con la salsa por encima."
   tips: "Si la pieza es muy salada, remójala en agua fría toda la noche, y prueba el agua de cocción antes de añadirla a la salsa."
 pt:
   title: "Porco curado irlandês com {cabbage.sg}"
@@ -33,10 +33,10 @@ pt:
   tips: "Se a peça for muito salgada, deixe-a de molho na geladeira durante a noite, e prove a água antes de a juntar ao molho."
 fr:
   title: Porc salé au chou à l'irlandaise
-  simmer: "Couvrez {le joint} d'eau froide, faites bouillir et égouttez. Laissez frémir {time2} dans une eau renouvelée, jusqu'à cuisson à cœur, puis réservez."
-  greens: "Faites bouillir {le cabbage} {time} dans cette eau et égouttez en réservant une louche de liquide."
-  sauce: "Faites un roux avec {le butter+flour}, ajoutez {le milk} et l'eau réservée au fouet, et laissez épaissir. Ajoutez {le parsley} et nappez la viande tranchée."
-  tips: "Dessalez une nuit au frais une pièce très salée, et goûtez l'eau de cuisson avant de l'ajouter à la sauce."
+  simmer: "Couvrez {le joint} d'eau froide, portez à ébullition, puis jetez l'eau. Couvrez de nouveau la viande d'eau et laissez-la frémir {time2}, jusqu'à ce qu'elle soit cuite à cœur, puis réservez-la."
+  greens: "Faites cuire {le cabbage} {time} dans la même eau, puis {cabbage=égouttez-le} en réservant une louche d'eau de cuisson."
+  sauce: "Préparez un roux avec {le butter+flour}, versez {le milk} et l'eau réservée en fouettant, puis laissez épaissir. Ajoutez {le parsley}. Tranchez la viande et nappez-la de cette sauce."
+  tips: "Si la viande est très salée, faites-la dessaler une nuit au frais, et goûtez l'eau de cuisson avant de l'ajouter à la sauce."
 de:
   title: Irisches Pökelfleisch mit Kohl
   simmer: "{Den joint} kalt aufsetzen, aufkochen und abgießen. In frischem Wasser {time2} köcheln, bis das Fleisch durchgegart ist. Herausheben."
@@ -45,7 +45,7 @@ de:
   tips: "Ein sehr salziges Stück über Nacht im Kühlschrank wässern und den Sud kosten, bevor er in die Sauce kommt."
 it:
   title: Maiale salato e cavolo all'irlandese
-  simmer: "Coprite {il joint} d'acqua fredda, fate bollire e scolate. Fate sobbollire {time2} in acqua pulita, finché la carne è ben cotta, e prelevatela."
+  simmer: "Coprite {il joint} di acqua fredda, portate a bollore e scolate. Coprite di nuovo la carne con acqua pulita e fatela sobbollire per {time2}, finché è ben cotta, poi toglietela dalla pentola."
   greens: "Lessate {il cabbage} per {time} nella stessa acqua e scolate, tenendo da parte un mestolo di liquido."
-  sauce: "Tostate {il flour} {nel butter}, unite {il milk} e l'acqua tenuta da parte e fate addensare. Aggiungete {il parsley} e versate sulla carne affettata."
-  tips: "Se il pezzo è molto salato, ammollatelo una notte in frigorifero, e assaggiate l'acqua prima di unirla alla salsa."
+  sauce: "Tostate {il flour} {nel butter}, unite {il milk} e l'acqua tenuta da parte e fate addensare. Aggiungete {il parsley}, versate la salsa sulla carne affettata e servite con {il cabbage}."
+  tips: "Se la carne è molto salata, lasciatela in ammollo per una notte in frigorifero. Assaggiate l'acqua di cottura prima di unirla alla salsa."

@@ -24,8 +24,8 @@ es:
   title: Barmbrack irlandés
   steep: "Infusiona {el tea} en {el water} {time} y cuela la infusión sobre {el fruit}. Tapa y deja reposar {time2}."
   mix: "Añade {el sugar+egg} a la fruta con su líquido e incorpora {el flour+powder+spice}."
-  bake: "Vierte la masa en un molde forrado de {pan 11x21} y hornea {time}, hasta que un palillo salga limpio."
-  serve: "En rebanadas con {butter}, por Halloween."
+  bake: "Vierte la masa en un molde forrado de {pan 11x21} y hornéala {time}, hasta que al pincharla el palillo salga limpio."
+  serve: "En rebanadas con {butter}, como es tradición en Halloween."
 pt:
   title: Barmbrack irlandês
   steep: "Deixe {o tea} em infusão {no water} por {time} e coe sobre {o fruit}. Cubra e espere {time2}."

@@ -20,8 +20,8 @@ en:
   serve: "With {bacon} and fried {egg.pl}."
 es:
   title: Boxty irlandés
-  mix: "Exprime {el potato} en un paño. Mezcla con {el mash+flour+powder+salt} y añade {el milk} hasta tener una masa espesa."
-  fry: "Derrite {el butter} en una sartén grande a fuego medio. Echa cucharadas grandes de masa, aplánalas a {1 cm} y cocínalas {time} por lado, hasta que estén bien doradas y cuaje el centro."
+  mix: "Exprime {el potato} en un paño y {potato=mézclalo} con {el mash+flour+powder+salt}. Añade {el milk} hasta obtener una masa espesa."
+  fry: "Derrite {el butter} en una sartén grande a fuego medio. Echa cucharadas grandes de masa, aplánalas hasta que tengan {1 cm} de grosor y cocínalas {time} por cada lado, hasta que estén bien doradas y el centro haya cuajado."
   serve: "Con {bacon} y {egg.pl} fritos."
 pt:
   title: Boxty irlandês

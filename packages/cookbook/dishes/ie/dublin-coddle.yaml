@@ -33,9 +33,9 @@ pt:
 fr:
   title: Coddle de Dublin
   brown: "Faites légèrement dorer {le bacon+sausage} {time} dans une cocotte, puis réservez."
-  layer: "Superposez {le onion}, les viandes et {le potato} en assaisonnant {de pepper}. Versez {le stock}."
+  layer: "Dans la cocotte, disposez en couches {le onion}, les viandes et {le potato}, en assaisonnant {de pepper}. Versez {le stock}."
   simmer: "Couvrez et laissez frémir {time}, jusqu'à ce que tout soit tendre et le bouillon lié.[ Parsemez {de parsley}.]"
-  tips: "Bien des Dublinois ne font rien dorer et le servent tout blanc."
+  tips: "Bien des Dublinois préparent ce plat sans rien faire dorer : il reste alors tout blanc."
 de:
   title: Dublin Coddle
   brown: "{Den bacon+sausage} in einem Schmortopf {time} leicht anbraten und herausnehmen."

@@ -27,8 +27,8 @@ es:
   title: Chowder irlandés de pescado
   soften: "Rehoga {el leek} en {el butter} {time} y añade {el flour}."
   simmer: "Vierte {el stock} poco a poco, agrega {el potato} y cuece {time}, hasta que todo esté tierno."
-  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time} sin hervir, hasta que el pescado se separe en lascas.[ Termina con {el dill}.] Sazona con {salt+pepper}."
-  tips: "Deja los trozos más bien grandes y muévelos lo mínimo, o se desharán."
+  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time}, sin que llegue a hervir, hasta que el pescado se separe en lascas.[ Agrega {el dill}.] Sazona con {salt+pepper}."
+  tips: "No cortes el pescado demasiado pequeño y muévelo lo menos posible, o se deshará."
 pt:
   title: Chowder irlandês de peixe
   soften: "Refogue {o leek} {no butter} por {time} e misture {o flour}."

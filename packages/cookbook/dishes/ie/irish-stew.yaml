@@ -24,7 +24,7 @@ en:
   tips: "The first pieces of {potato.sg} are meant to break down and thicken the broth."
 es:
   title: Estofado irlandés
-  brown: "Dora {el lamb} en {el oil} {time} a fuego fuerte en una olla gruesa."
+  brown: "En una olla de fondo grueso, dora {el lamb} en {el oil} {time} a fuego fuerte."
   simmer: "Añade {el onion}[, {el thyme}], {el stock} y un tercio {del potato}. Tapa y cuece {time} a fuego muy suave."
   finish: "Agrega {el carrot} y el resto {del potato} y cuece {time}, hasta que la carne esté tierna. Desgrasa y ajusta de {salt}.[ Termina con {el parsley}.]"
   tips: "Los primeros trozos de {potato.sg} deben deshacerse para espesar el caldo."

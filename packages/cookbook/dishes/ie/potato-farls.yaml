@@ -17,8 +17,8 @@ en:
   tips: "They are even better fried the next morning."
 es:
   title: Farls irlandeses
-  dough: "Aplasta {el potato} con {el butter+salt} e incorpora {el flour} en caliente. Estira discos de {8 mm} de grosor y córtalos en cuartos."
-  cook: "Cocínalos {time} en una sartén gruesa sin grasa, a fuego medio, girándolos una vez, hasta que se tuesten."
+  dough: "Aplasta {el potato} con {el butter+salt} e incorpora {el flour} mientras el puré siga caliente. Estira la masa en discos de {8 mm} de grosor y córtalos en cuartos."
+  cook: "Cocínalos {time} en una sartén de fondo grueso, sin grasa y a fuego medio, dándoles la vuelta una vez, hasta que se tuesten."
   tips: "Están aún mejor fritos a la mañana siguiente."
 pt:
   title: Farls irlandeses de batata

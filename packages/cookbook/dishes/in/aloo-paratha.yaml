@@ -36,8 +36,8 @@ pt:
 fr:
   title: Aloo paratha
   dough: "Pétrissez {le flour} {time} avec {le water} et la moitié {du salt}. Couvrez et laissez reposer {time2}."
-  fill: "Écrasez {le potato} avec {le masala}[, {le hot}][, {le cilantro}] et le reste du sel, puis laissez refroidir. Enfermez des boules de farce dans des disques de pâte et étalez doucement à {18 cm}."
-  cook: "Faites cuire chaque galette à sec dans une poêle chaude, puis badigeonnez {de ghee} et faites dorer chaque face."
+  fill: "Écrasez {le potato} avec {le masala}[, {le hot}][, {le cilantro}] et le reste du sel, puis laissez refroidir. Divisez la pâte en portions, aplatissez-les et enfermez une boule de farce dans chacune. Étalez-les délicatement en galettes de {18 cm}."
+  cook: "Faites cuire chaque galette à sec dans une poêle chaude, puis badigeonnez-la {de ghee} et faites-la dorer des deux côtés."
   serve: "Avec {du yogurt} et des achards."
 de:
   title: Aloo Paratha

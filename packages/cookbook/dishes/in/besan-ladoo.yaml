@@ -31,10 +31,10 @@ pt:
   tips: "Antes de desligar o fogo, deixe esfriar um pouquinho da mistura e prove: se ainda tiver gosto de farinha crua, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
 fr:
   title: Laddus au besan
-  roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
-  cool: "Versez dans un bol et laissez tiédir {time}."
+  roast: "Faites fondre {le ghee}, ajoutez {le besan} et {besan=faites-le} griller {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
+  cool: "Versez la pâte dans un bol et laissez-la tiédir {time}."
   shape: "Incorporez {le sugar+cardamom+nuts} et formez des boules de {3 cm}. Si elles s'affaissent, passez-les au frais et roulez-les de nouveau."
-  tips: "Goûtez une pincée refroidie avant d'arrêter : elle ne doit plus avoir le goût de cru. Les laddus se gardent deux semaines en boîte hermétique."
+  tips: "Avant d'arrêter la cuisson, faites refroidir un peu de pâte et goûtez-la : elle ne doit plus avoir un goût de cru. Les laddus se gardent deux semaines dans une boîte hermétique."
 de:
   title: Besan Laddu
   roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse dickflüssig und goldbraun ist und duftet."
@@ -46,4 +46,4 @@ it:
   roast: "Sciogliete {il ghee}, unite {il besan} e tostate {time} a fuoco basso, mescolando sempre, finché il composto è fluido, dorato e profumato."
   cool: "Trasferite in una ciotola e fate intiepidire {time}."
   shape: "Incorporate {il sugar+cardamom+nuts} e formate palline di {3 cm}. Se si appiattiscono, raffreddatele un poco e arrotondatele di nuovo."
-  tips: "Prima di spegnere, fatene raffreddare un pizzico e assaggiatelo: se sa di crudo, tostate ancora. In un contenitore ben chiuso i laddu si conservano due settimane."
+  tips: "Prima di spegnere il fuoco, fate raffreddare un pizzico di composto e assaggiatelo: se sa di crudo, tostatelo ancora. In un contenitore ben chiuso i laddu si conservano per due settimane."

@@ -52,12 +52,12 @@ de:
   aka: [Kichererbsencurry]
   fry: "{Den onion} {im oil} bei kräftiger Hitze {time} bräunen. {Den garlic+ginger+hot+cumin+coriander} {time2} mitbraten."
   reduce: "{Den tomato+salt} zugeben und {time} einkochen, bis sich das Öl absetzt."
-  simmer: "{Den chickpea+water} zugeben und {time} köcheln lassen, dabei eine Kelle voll zum Binden zerdrücken. {Den masala+lemon} einrühren."
+  simmer: "{Den chickpea+water} zugeben und {time} köcheln lassen. Dabei etwa eine Kelle {chickpea} zerdrücken, damit die Sauce bindet. {Den masala+lemon} einrühren."
   serve: "Mit {chapati} oder {basmati-rice} und rohen {onion~ringen}."
 it:
   title: Chana masala (curry di ceci)
   aka: [curry di ceci, ceci al curry]
   fry: "Fate dorare {il onion} {nel oil} per {time} a fuoco vivace. Unite {il garlic+ginger+hot+cumin+coriander} e mescolate {time2}."
   reduce: "Aggiungete {il tomato+salt} e cuocete {time}, finché l'olio affiora."
-  simmer: "Unite {il chickpea+water} e fate sobbollire {time}, schiacciando un mestolo di legumi per addensare. Completate con {il masala+lemon}."
+  simmer: "Unite {il chickpea+water} e fate sobbollire per {time}, schiacciando una parte {del chickpea} per addensare il sugo. Completate con {il masala+lemon}."
   serve: "Con {chapati} o {basmati-rice} e anelli di {onion.sg}."

@@ -38,9 +38,9 @@ fr:
 de:
   title: Chapati
   knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."
-  roll: "Golfballgroße Kugeln formen und auf bemehlter Fläche {2 mm} dünn ausrollen."
+  roll: "Aus dem Teig golfballgroße Kugeln formen und auf bemehlter Fläche {2 mm} dünn ausrollen."
   cook: "Die Fladen einzeln in eine sehr heiße, trockene Pfanne legen und bei den ersten Bläschen wenden. Sobald braune Flecken entstehen, erneut wenden und mit einem Tuch andrücken, bis sich der Fladen aufbläht.[ Mit {dem ghee} bestreichen.]"
-  tips: "Mit fein gemahlenem Atta werden die Fladen am weichsten."
+  tips: "Mit Atta, dem fein gemahlenen indischen Vollkornmehl, werden die Fladen am weichsten."
 it:
   title: Chapati
   knead: "Impastate {il flour+salt} con {il water} per {time}. Coprite e fate riposare {time2}."

@@ -45,9 +45,9 @@ fr:
   title: Biryani au poulet
   aka: [poulet biryani]
   marinate: "Mélangez {le main} avec {le yogurt+garlic+ginger+masala+cayenne+salt} et réservez {time} au frais."
-  fry: "Faites brunir {le onion} {time} dans une cocotte avec {le ghee} et réservez-en la moitié. Ajoutez le mélange mariné et faites cuire {time2}."
-  parboil: "Pendant ce temps, faites bouillir {le rice+cardamom} {time} dans beaucoup d'eau salée : le grain doit rester ferme. Égouttez."
-  dum: "Étalez {le rice} dans la cocotte et ajoutez le reste {de onion}[ et {le mint}].[ Arrosez avec {le saffron} {saffron=infusé} dans un peu d'eau chaude.] Fermez bien et laissez cuire {time} à feu très doux, jusqu'à cuisson à cœur. Laissez reposer {time2}."
+  fry: "Dans une cocotte, faites brunir {le onion} {time} dans {le ghee} et réservez-en la moitié. Ajoutez {le main} et la marinade, puis faites cuire {time2}."
+  parboil: "Pendant ce temps, faites cuire {le rice+cardamom} {time} dans un grand volume d'eau bouillante salée : les grains doivent rester fermes. Égouttez."
+  dum: "Étalez {le rice} dans la cocotte et ajoutez le reste {du onion}[, ainsi que {le mint}].[ Arrosez avec {le saffron} {saffron=infusé} dans un peu d'eau chaude.] Fermez bien la cocotte et laissez-la {time} sur feu très doux, jusqu'à ce que tout soit cuit à cœur. Laissez reposer {time2}."
   tips: "Une feuille d'aluminium sous le couvercle retient la vapeur."
 de:
   title: Chicken Biryani

@@ -47,7 +47,7 @@ de:
   tips: "Cremig wird das Dal durch das lange Köcheln, am nächsten Tag schmeckt es noch besser."
 it:
   title: Dal makhani
-  boil: "Fate bollire {il dal} {nel water} a fuoco vivo per {time}, poi coprite e fate sobbollire {time2}, finché tutto è tenerissimo."
+  boil: "Fate bollire {il dal} {nel water} a fuoco vivo per {time}, poi coprite e fate sobbollire per {time2}, finché i legumi sono tenerissimi."
   base: "Soffriggete {il garlic+ginger} {nel butter} per {time}. Unite {il tomato+masala+salt} e fate restringere {time2}."
-  simmer: "Versate nella pentola[ con {il beans}]. Cuocete {time} al minimo, mescolando e schiacciando spesso, con altra acqua calda se serve. Incorporate {il cream}."
-  tips: "La cremosità viene dalla cottura lenta; il giorno dopo è ancora più buono."
+  simmer: "Versate il sugo nella pentola[ e unite {il beans}]. Cuocete per {time} a fuoco minimo, mescolando spesso e schiacciando i legumi; se serve, aggiungete altra acqua calda. Incorporate {il cream}."
+  tips: "È la cottura lenta a rendere cremoso il dal, che il giorno dopo è ancora più buono."

@@ -52,10 +52,10 @@ fr:
 de:
   title: Dal Tadka aus roten Linsen
   aka: [Linsen-Dal, Rote-Linsen-Dal, Linsencurry]
-  simmer: "{Den lentil+turmeric} mit {dem water} aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen, bis alles zerfällt. {Den salt} kräftig einrühren."
+  simmer: "{Den lentil+turmeric} mit {dem water} aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen, bis alles zerfällt. {Den salt} zugeben und kräftig umrühren."
   tadka: "Inzwischen {den cumin+hot} {im ghee} anrösten. {Den onion+garlic} darin {time} goldbraun braten, dann {den tomato} {time2} mitschmoren."
   finish: "Die heiße Mischung ins Dal geben und zugedeckt {time} ziehen lassen.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Das Dal dickt nach: einfach mit heißem Wasser verdünnen."
+  tips: "Das Dal dickt beim Stehen nach und lässt sich mit heißem Wasser wieder verdünnen."
   serve: "Mit {basmati-rice} oder {chapati}."
 it:
   title: Dal tadka di lenticchie rosse

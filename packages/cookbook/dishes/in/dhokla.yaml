@@ -25,8 +25,8 @@ en:
 es:
   title: Khaman dhokla
   mix: "Pon agua a hervir en una vaporera. Bate {el besan+lemon+salt} con dos tercios {del water} y la mitad {del oil}, sin dejar grumos."
-  steam: "Añade {el soda} y, en cuanto espume, vierte la masa en un molde engrasado de {pan 18}. Cuece al vapor {time}, hasta que un palillo salga limpio."
-  temper: "Haz crepitar {el seed+hot+leaf} en el resto del aceite. Fuera del fuego, añade con cuidado {el sugar} y el agua restante, y da un hervor. Riega el dhokla con este líquido y córtalo en cuadrados."
+  steam: "Añade {el soda} y, en cuanto la masa haga espuma, viértela en un molde engrasado de {pan 18}. Cocínala al vapor {time}, hasta que al pincharla el palillo salga limpio."
+  temper: "Fríe {el seed+hot+leaf} en el resto del aceite hasta que chisporroteen. Fuera del fuego, añade con cuidado {el sugar} y el agua restante, y dale un hervor a la mezcla. Riega el dhokla con este líquido y córtalo en cuadrados."
   tips: "Engrasa el molde antes de que la masa espume y envuelve la tapa en un paño, anudado arriba, para que no gotee."
 pt:
   title: Khaman dhokla
@@ -37,15 +37,15 @@ pt:
 fr:
   title: Khaman dhokla
   mix: "Faites chauffer un cuit-vapeur. Fouettez {le besan+lemon+salt} avec les deux tiers {du water} et la moitié {du oil}."
-  steam: "Ajoutez {le soda} et, dès que la pâte mousse, versez dans un moule huilé de {pan 18}. Cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche."
-  temper: "Faites crépiter {le seed+hot+leaf} dans le reste d'huile. Hors du feu, ajoutez prudemment {le sugar} et l'eau restante, puis faites bouillir. Arrosez-en le dhokla et coupez-le en carrés."
-  tips: "Huilez le moule avant que la pâte ne mousse, et nouez un linge sur le couvercle pour qu'il ne goutte pas."
+  steam: "Ajoutez {le soda} et, dès que la pâte mousse, versez-la dans un moule huilé de {pan 18}. Faites-la cuire {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche."
+  temper: "Faites crépiter {le seed+hot+leaf} dans le reste d'huile. Hors du feu, ajoutez prudemment {le sugar} et l'eau restante, puis portez à ébullition. Arrosez le dhokla de ce sirop et coupez-le en carrés."
+  tips: "Huilez le moule à l'avance, et nouez un linge autour du couvercle pour que la condensation ne retombe pas sur la pâte."
 de:
   title: Khaman Dhokla
   mix: "Einen Dämpftopf aufsetzen. {Den besan+lemon+salt} mit zwei Dritteln {vom water} und der Hälfte {vom oil} glatt rühren."
-  steam: "{Den soda} einrühren und den schäumenden Teig sofort in eine geölte Form ({pan 18}) gießen. {time} dämpfen, bis ein Stäbchen sauber bleibt."
-  temper: "{Den seed+hot+leaf} im übrigen Öl knistern lassen. Vom Herd nehmen, vorsichtig {den sugar} und das restliche Wasser zugeben, dann aufkochen. Den Sud über das Dhokla träufeln und es in Quadrate schneiden."
-  tips: "Die Form ölen, bevor der Teig schäumt, und ein Tuch um den Deckel knoten, damit nichts herabtropft."
+  steam: "{Den soda} einrühren und den schäumenden Teig sofort in eine geölte Form ({pan 18}) gießen. {time} dämpfen, bis an einem Holzstäbchen nichts mehr haftet."
+  temper: "{Den seed+hot+leaf} im übrigen Öl anrösten, bis es knistert. Vom Herd nehmen, vorsichtig {den sugar} und das restliche Wasser zugeben, dann aufkochen. Das Dhokla mit dem Sud beträufeln und in Quadrate schneiden."
+  tips: "Die Form schon vor dem Anrühren des Teigs einölen und ein Tuch um den Topfdeckel knoten, damit kein Kondenswasser auf den Teig tropft."
 it:
   title: Khaman dhokla
   mix: "Scaldate una vaporiera. Sbattete {il besan+lemon+salt} con due terzi {del water} e metà {del oil}, senza lasciare grumi."

@@ -33,15 +33,15 @@ pt:
 fr:
   title: Gajar ka halwa
   aka: [halwa de carottes]
-  simmer: "Faites cuire {le carrot} {time} avec {le milk} dans une sauteuse, en remuant souvent, jusqu'à évaporation."
-  fry: "Ajoutez {le sugar+ghee} et remuez {time} à feu moyen, jusqu'à ce que la masse brille et se détache des parois. Incorporez {le cardamom+cashew+raisin} et servez tiède."
+  simmer: "Faites cuire {le carrot} {time} avec {le milk} dans une sauteuse, en remuant souvent, jusqu'à ce que le liquide se soit évaporé."
+  fry: "Ajoutez {le sugar+ghee}, puis remuez {time} à feu moyen, jusqu'à ce que la préparation soit brillante et se détache des parois. Incorporez {le cardamom+cashew+raisin}. Servez tiède."
   tips: "Utilisez une râpe à gros trous pour garder de la texture."
 de:
   title: Gajar ka Halwa
   aka: [Karotten-Halwa]
   simmer: "{Den carrot} in einem weiten Topf {time} {im milk} köcheln lassen und oft rühren, bis die Flüssigkeit verkocht ist."
   fry: "{Den sugar+ghee} zugeben und bei mittlerer Hitze {time} rühren, bis die Masse glänzt und sich vom Rand löst. {Den cardamom+cashew+raisin} untermischen und warm servieren."
-  tips: "Grob raspeln, dann bleibt etwas Biss."
+  tips: "{Den carrot} grob raspeln, dann behält das Dessert etwas Biss."
 it:
   title: Gajar ka halwa
   aka: [halwa di carote]

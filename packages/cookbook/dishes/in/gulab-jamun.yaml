@@ -27,11 +27,11 @@ en:
   tips: "If they brown quickly, the heat is too high and the centres will be raw."
 es:
   title: Gulab jamun
-  syrup: "Hierve {el sugar+cardamom} en {el water} {time}, hasta tener un almíbar ligero.[ Añade {el rose}.] Mantenlo caliente."
-  shape: "Frota {el ghee} con {el powder+flour+raising} y añade {el milk} poco a poco, hasta tener una masa blanda. Forma bolas de {25 mm} sin grietas."
-  fry: "Fríelas {time} sin dejar de girarlas, hasta que estén bien doradas."
+  syrup: "Hierve {el sugar+cardamom} en {el water} {time}, hasta obtener un almíbar ligero.[ Añade {el rose}.] Mantén el almíbar caliente."
+  shape: "Mezcla con los dedos {el ghee+powder+flour+raising}. Añade {el milk} poco a poco, hasta obtener una masa blanda, y forma bolas de {25 mm} sin grietas."
+  fry: "Fríe las bolas {time} sin dejar de girarlas, hasta que estén bien doradas."
   steep: "Pásalas al almíbar tibio y déjalas {time} para que se hinchen."
-  tips: "Si se doran enseguida, el fuego está muy alto y quedarán crudas."
+  tips: "Si las bolas se doran enseguida, el aceite está demasiado caliente y quedarán crudas por dentro."
 pt:
   title: Gulab jamun
   syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha-a morna."
@@ -42,10 +42,10 @@ pt:
 fr:
   title: Gulab jamun
   syrup: "Faites bouillir {le sugar+cardamom} {time} dans {le water}.[ Ajoutez {le rose}.] Gardez ce sirop au chaud."
-  shape: "Sablez {le powder+flour+raising} avec {le ghee} et liez peu à peu avec {le milk} pour obtenir une pâte souple. Roulez des boules de {25 mm} sans fissure."
-  fry: "Faites-les frire {time} en les tournant sans cesse, jusqu'à ce qu'elles soient bien brunes."
-  steep: "Plongez-les dans le sirop tiède et laissez gonfler {time}."
-  tips: "Si elles brunissent vite, le feu est trop fort et le cœur restera cru."
+  shape: "Sablez {le powder+flour+raising} avec {le ghee}, puis ajoutez peu à peu {le milk} pour obtenir une pâte souple. Façonnez des boules de {25 mm} bien lisses, sans fissure."
+  fry: "Faites frire les boules {time} en les tournant sans cesse, jusqu'à ce qu'elles soient bien brunes."
+  steep: "Plongez-les dans le sirop tiède et laissez-les gonfler {time}."
+  tips: "Si les boules brunissent vite, baissez le feu, sinon leur cœur restera cru."
 de:
   title: Gulab Jamun
   syrup: "{Den sugar+cardamom} {time} {im water} zu einem leichten Sirup kochen.[ {Den rose} zugeben.] Warm halten."

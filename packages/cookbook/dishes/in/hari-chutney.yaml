@@ -23,7 +23,7 @@ es:
   title: Chutney verde
   aka: [chutney de menta, chutney de cilantro]
   pack: "Pon {el lemon+water+hot+ginger+cumin+salt} en la batidora y, encima, {el cilantro+mint}."
-  blend: "Tritura a golpes cortos, rebañando las paredes del vaso, hasta que quede fino. Guarda en frío."
+  blend: "Tritura a intervalos cortos, raspando las paredes del vaso, hasta que el chutney quede fino. Guárdalo en la nevera."
   serve: "Con samosas, pakoras o kebabs."
 pt:
   title: Chutney verde

@@ -28,10 +28,10 @@ en:
 es:
   title: Jalebi
   batter: "Bate {el flour+starch+yogurt+warm} hasta obtener una masa espesa pero fluida. Tapa y deja fermentar {time}, hasta que burbujee."
-  syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén el almíbar templado."
+  syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta obtener un almíbar a punto de hebra. Mantenlo tibio."
   fry: "Añade {el soda} a la masa y pásala a una manga de boquilla fina. Traza unas pocas espirales en el aceite, del centro hacia fuera, y fríelas hasta que estén crujientes por ambos lados."
-  dip: "Escurre cada tanda, pásala un momento por el almíbar tibio y sirve enseguida."
-  tips: "Mantén el almíbar tibio: muy caliente ablanda las espirales, y frío no penetra."
+  dip: "Escurre las espirales, pásalas un momento por el almíbar tibio y sírvelas enseguida."
+  tips: "El almíbar debe estar tibio: si está muy caliente, ablanda las espirales, y si está frío, no lo absorben."
 pt:
   title: Jalebi
   batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."

@@ -18,8 +18,8 @@ en:
   cook: "Add {the water+salt} and bring to the boil. Cover tightly and cook over a very low heat for {time}. Leave covered for {time2} and fluff with a fork."
   tips: "Rinse until the water runs clear and drain well, so that the grains stay separate."
 es:
-  title: Arroz jeera con comino
-  fry: "Fríe {el cumin+bay} en {el fat} a fuego medio hasta que se note el aroma y rehoga {el rice} con suavidad."
+  title: "Arroz con comino (jeera rice)"
+  fry: "Fríe {el cumin+bay} en {el fat} a fuego medio hasta que se note el aroma. Añade {el rice} y mézclalo con suavidad."
   cook: "Añade {el water+salt} y lleva a ebullición. Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta los granos con un tenedor."
   tips: "Lava los granos hasta que el agua salga clara y escúrrelos bien para que queden sueltos."
 pt:

@@ -24,10 +24,10 @@ en:
   serve: "Over {rice}. For kadhi pakora, drop in pakoras shortly before serving."
 es:
   title: Kadhi
-  whisk: "Bate {el yogurt+besan+turmeric+ginger+salt} sin dejar grumos y aligera con {el water}."
-  simmer: "Lleva a ebullición sin dejar de remover, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra la cuchara."
+  whisk: "Bate {el yogurt+besan+turmeric+ginger+salt} hasta que no queden grumos y aligera la mezcla con {el water}."
+  simmer: "Llévala a ebullición sin dejar de remover, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra el dorso de una cuchara."
   temper: "Fríe {el cumin+fenugreek+hot} en {el fat} y vierte el sofrito por encima."
-  tips: "Debe ser claramente ácido. Si queda suave, añade unas gotas de {lemon.sg} al final."
+  tips: "El kadhi debe tener un sabor bien ácido. Si le falta acidez, añade unas gotas de {lemon.sg} al final."
   serve: "Sobre {rice}. Para un kadhi pakora, añade pakoras al final."
 pt:
   title: Kadhi
@@ -54,6 +54,6 @@ it:
   title: Kadhi
   whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."
   simmer: "Portate a bollore mescolando sempre, perché il composto non si separi. Fate sobbollire {time2}, finché la salsa vela il cucchiaio."
-  temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate sopra."
-  tips: "Deve essere decisamente acidulo. Se sa di poco, unite alla fine qualche goccia di {lemon.sg}."
+  temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate il condimento sul kadhi."
+  tips: "Il kadhi deve essere decisamente acidulo. Se non lo è abbastanza, unite alla fine qualche goccia di {lemon.sg}."
   serve: "Con {rice}. Per il kadhi pakora, unite dei pakora alla fine."

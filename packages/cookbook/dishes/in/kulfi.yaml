@@ -22,8 +22,8 @@ es:
   title: Kulfi
   reduce: "Cuece {el milk+cream} {time} a fuego suave en una olla ancha, removiendo y raspando los lados, hasta que el líquido se reduzca a un tercio."
   sweeten: "Añade {el sugar+cardamom+pistachio+saffron}, cuece {time} y deja enfriar del todo."
-  freeze: "Congela {time} en moldes tapados. Para desmoldar, pásalos por agua tibia."
-  tips: "Unos vasitos sirven de molde. Clava los palitos cuando la mezcla esté medio congelada."
+  freeze: "Reparte la mezcla en moldes, tápalos y congélalos {time}. Para desmoldar los kulfis, pasa los moldes por agua tibia."
+  tips: "Puedes usar vasitos como moldes. Clava los palitos cuando la mezcla esté medio congelada."
 pt:
   title: Kulfi
   reduce: "Ferva {o milk+cream} em fogo baixo por {time} em uma panela larga, mexendo e raspando as laterais, até reduzir a um terço."

@@ -23,9 +23,9 @@ en:
 es:
   title: Arroz al limón del sur de la India
   aka: [arroz al limón]
-  temper: "Calienta {el oil} y deja saltar {el mustard}.[ Fríe {el peanut+leaf+hot} un momento.] Añade {el turmeric}."
-  toss: "Agrega {el rice+salt} y saltea {time}, hasta que esté amarillo y muy caliente. Fuera del fuego, incorpora {el lemon}."
-  tips: "El cítrico amarga si se cocina: añádelo al final."
+  temper: "Calienta {el oil}, añade {el mustard} y espera a que {mustard=empiece/empiecen} a saltar.[ Fríe {el peanut+leaf+hot} un momento.] Agrega {el turmeric}."
+  toss: "Incorpora {el rice+salt} y saltea {time}, hasta que {el rice} esté amarillo y muy caliente. Fuera del fuego, añade {el lemon}."
+  tips: "Añade {el lemon} al final, porque amarga si se cocina."
 pt:
   title: Arroz de limão do sul da Índia
   aka: [arroz de limão]
@@ -37,13 +37,13 @@ fr:
   aka: [riz au citron]
   temper: "Chauffez {le oil} et faites éclater {le mustard}.[ Faites revenir {le peanut+leaf+hot} un instant.] Ajoutez {le turmeric}."
   toss: "Ajoutez {le rice+salt} et faites sauter {time}, jusqu'à ce que tout soit jaune et bien chaud. Hors du feu, incorporez {le lemon}."
-  tips: "Le jus devient amer à la cuisson : ajoutez-le en dernier."
+  tips: "N'ajoutez {le lemon} qu'à la fin : la cuisson lui donnerait de l'amertume."
 de:
   title: Südindischer Zitronenreis
   aka: [Zitronenreis]
-  temper: "{Den oil} erhitzen und {den mustard} darin springen lassen.[ {Den peanut+leaf+hot} kurz mitrösten.] {Den turmeric} einrühren."
+  temper: "{Den oil} erhitzen und {den mustard} darin rösten, bis es in der Pfanne knistert.[ {Den peanut+leaf+hot} kurz mitrösten.] {Den turmeric} einrühren."
   toss: "{Den rice+salt} zugeben und {time} wenden, bis alles gelb und dampfend heiß ist. Vom Herd nehmen und {den lemon} untermischen."
-  tips: "Mitgekocht wird der Saft bitter, daher kommt er zuletzt dazu."
+  tips: "{Den lemon} erst ganz zum Schluss zugeben, denn beim Kochen wird er bitter."
 it:
   title: Riso al limone dell'India del Sud
   aka: [riso al limone]

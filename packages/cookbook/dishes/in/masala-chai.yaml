@@ -24,8 +24,8 @@ es:
   title: Masala chai
   aka: [té chai]
   spice: "Cuece {el ginger+cardamom+cinnamon+clove} en {el water} {time}. Añade {el tea} y hierve {time2}."
-  boil: "Agrega {el milk+sugar}. Cuando suba, baja el fuego, cuece {time} y cuela en las tazas."
-  tips: "Un Assam fuerte es el que mejor aguanta las especias."
+  boil: "Agrega {el milk+sugar}. Cuando el chai empiece a subir, baja el fuego y déjalo cocer {time}. Cuélalo y sírvelo en tazas."
+  tips: "Un té de Assam fuerte es el que mejor combina con las especias."
 pt:
   title: Masala chai
   aka: [chá indiano]

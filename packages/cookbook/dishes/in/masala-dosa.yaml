@@ -28,12 +28,10 @@ en:
     - "Wipe the pan with a wet cloth each time, or the batter will not spread."
 es:
   title: Masala dosa
-  grind: "Remoja {el rice+dal} {time} y escurre. Tritura con {el water} y la mitad {del salt}. Tapa y deja reposar {time2} en un lugar cálido, hasta que burbujee."
-  fill: "Haz saltar {el mustard} en un tercio {del oil} y sofríe {el onion+hot+leaf} {time}. Añade {el potato}, {el turmeric}, el resto de la sal y un chorrito de agua, aplasta y cocina {time2}."
-  cook: "Extiende en espiral un cucharón de masa, muy fina, en una sartén caliente. Rocía con aceite, cocina hasta que esté dorada y crujiente y dóblala sobre el relleno. Repite."
-  tips:
-    - "Usa la variedad blanca de {dal}, sin piel."
-    - "Pasa un paño mojado por la sartén cada vez, o la masa no se extenderá."
+  grind: "Remoja {el rice+dal} {time} y escúrrelos. Tritúralos con {el water} y la mitad {del salt}. Tapa la masa y déjala reposar {time2} en un lugar cálido, hasta que burbujee."
+  fill: "Calienta {el mustard} en un tercio {del oil} hasta que {mustard=empiece/empiecen} a saltar. Agrega {el onion+hot+leaf} y sofríe {time}. Añade {el potato}, {el turmeric}, el resto de la sal y un chorrito de agua. Aplasta todo y cocina el relleno {time2}."
+  cook: "Vierte un cucharón de masa en una sartén caliente y extiéndela en espiral hasta que quede muy fina. Rocíala con aceite y cocínala hasta que esté dorada y crujiente; pon un poco de relleno en el centro y dóblala. Repite la operación con el resto de la masa."
+  tips: ["Usa la variedad blanca de {dal}, sin piel.", "Pasa un paño mojado por la sartén antes de hacer cada dosa; de lo contrario, la masa no se extenderá."]
 pt:
   title: Masala dosa
   grind: "Deixe {o rice+dal} de molho por {time} e escorra. Triture com {o water} e metade {do salt}. Cubra e deixe em lugar morno por {time2}, até borbulhar."
@@ -42,17 +40,15 @@ pt:
   tips: ["Use a variedade branca de {dal}, sem casca.", "Passe um pano molhado na frigideira entre uma dosa e outra, senão a massa não se espalha."]
 fr:
   title: Masala dosa
-  grind: "Faites tremper {le rice+dal} {time} et égouttez. Mixez finement avec {le water} et la moitié {du salt}. Couvrez et laissez fermenter {time2} au chaud."
-  fill: "Faites éclater {le mustard} dans un tiers {du oil} et faites fondre {le onion+hot+leaf} {time}. Ajoutez {le potato}, {le turmeric}, le reste du sel et un peu d'eau, écrasez et faites cuire {time2}."
-  cook: "Étalez finement une louche de pâte en spirale dans une poêle chaude. Arrosez d'huile, laissez dorer et croustiller, puis repliez sur la garniture. Recommencez."
-  tips:
-    - "Prenez la variété blanche {de dal}, décortiquée."
-    - "Passez un linge mouillé sur la poêle à chaque fois, sinon la pâte ne s'étale pas."
+  grind: "Faites tremper {le rice+dal} {time}, puis égouttez-les. Mixez-les finement avec {le water} et la moitié {du salt}. Couvrez la pâte et laissez-la fermenter {time2} au chaud."
+  fill: "Faites éclater {le mustard} dans un tiers {du oil}, puis faites-y revenir {le onion+hot+leaf} pendant {time}. Ajoutez {le potato}, {le turmeric}, le reste du sel et un peu d'eau. Écrasez le tout et laissez cuire {time2}."
+  cook: "Dans une poêle chaude, étalez finement une louche de pâte en décrivant une spirale. Arrosez la galette d'un filet d'huile, laissez-la dorer jusqu'à ce qu'elle soit croustillante, puis garnissez-la et repliez-la. Continuez jusqu'à épuisement de la pâte."
+  tips: ["Prenez la variété blanche {de dal}, décortiquée.", "Passez un linge mouillé sur la poêle avant chaque dosa, sinon la pâte s'étalera mal."]
 de:
   title: Masala Dosa
   grind: "{Den rice+dal} {time} einweichen und abgießen. Mit {dem water} und der Hälfte {vom salt} fein pürieren. Zugedeckt {time2} warm stellen, bis der Teig Blasen wirft."
-  fill: "{Den mustard} in einem Drittel {vom oil} springen lassen, {den onion+hot+leaf} {time} mitdünsten. {Den potato}, {den turmeric}, das übrige Salz und etwas Wasser zugeben, zerdrücken und {time2} garen."
-  cook: "Je eine Kelle Teig in einer heißen Pfanne spiralförmig dünn verstreichen. Mit Öl beträufeln, goldbraun und knusprig backen und um etwas Füllung klappen."
+  fill: "{Den mustard} in einem Drittel {vom oil} rösten, bis es knistert, dann {den onion+hot+leaf} {time} mitdünsten. {Den potato}, {den turmeric}, das übrige Salz und etwas Wasser zugeben, alles grob zerdrücken und {time2} garen."
+  cook: "Je eine Kelle Teig in einer heißen Pfanne spiralförmig dünn verstreichen. Mit Öl beträufeln und goldbraun und knusprig backen. Etwas Füllung daraufgeben und den Fladen zusammenklappen."
   tips:
     - "Weißes, geschältes {dal} verwenden."
     - "Die Pfanne vor jeder Dosa feucht auswischen, sonst lässt sich der Teig nicht verstreichen."

@@ -43,7 +43,7 @@ de:
   aka: [indisches Omelett]
   beat: "{Den egg} mit {turmeric+salt} schaumig verquirlen und {den onion+tomato+chilli+cilantro} einrühren."
   fry: "Pro Omelett etwas {oil} auf mittlerer Stufe erhitzen und eine dünne Schicht der Masse hineingießen. Die Unterseite bräunen, das Omelett wenden, stocken lassen und zusammenklappen."
-  tips: "Alles sehr fein schneiden, die Garzeit ist kurz."
+  tips: "Alle Zutaten sehr fein schneiden, denn die Garzeit ist kurz."
 it:
   title: Omelette masala
   aka: [frittata indiana]

@@ -25,10 +25,10 @@ en:
   tips: "To keep the browned cubes soft, leave them in warm water while you make the sauce."
 es:
   title: Matar paneer
-  brown: "Dora ligeramente {el paneer} en {el oil} {time} a fuego medio y reserva."
-  fry: "Sofríe ahí {el onion} {time}. Añade {el paste+cumin+turmeric}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
+  brown: "Dora ligeramente {el paneer} en {el oil} {time} a fuego medio y {paneer=resérvalo}."
+  fry: "En la misma sartén, sofríe {el onion} {time}. Añade {el paste+cumin+turmeric} y, a continuación, {el tomato+salt}. Cocina {time2}, hasta que el aceite se separe del sofrito."
   simmer: "Agrega {el pea+water} y cuece {time}. Incorpora {el paneer+masala+cream} y calienta {time2} a fuego suave."
-  tips: "Deja los cubos dorados en agua tibia mientras haces la salsa y seguirán tiernos."
+  tips: "Para que {el paneer} siga tierno después de dorarlo, déjalo en agua tibia mientras haces la salsa."
 pt:
   title: Matar paneer
   brown: "Doure levemente {o paneer} {no oil} em fogo médio por {time} e reserve."

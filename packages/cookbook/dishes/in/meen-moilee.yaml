@@ -25,9 +25,9 @@ en:
 es:
   title: Moilee de pescado de Kerala
   rub: "Frota {el fish} con {el turmeric+lime+salt}."
-  fry: "Sofríe {el onion+ginger+hot+leaf} en {el oil} {time} a fuego medio, sin dorar."
-  poach: "Añade {el milk} y calienta hasta que hierva suavemente. Agrega {el fish+tomato} y cuece {time2}, meciendo la olla sin remover, hasta que el pescado se separe en lascas."
-  tips: "Elige piezas gruesas y firmes, y no dejes que la salsa hierva fuerte, o se cortará."
+  fry: "Sofríe {el onion+ginger+hot+leaf} en {el oil} {time} a fuego medio, sin que se doren."
+  poach: "Añade {el milk} y calienta hasta que hierva suavemente. Agrega {el fish+tomato} y cuece {time2}, moviendo la olla con suavidad en lugar de remover, hasta que el pescado se separe en lascas."
+  tips: "Elige un pescado de carne gruesa y firme, y no dejes que la salsa hierva con fuerza, o se cortará."
 pt:
   title: Moilee de peixe de Kerala
   rub: "Tempere {o fish} com {o turmeric+lime+salt}."
@@ -38,7 +38,7 @@ fr:
   title: Moilee de poisson du Kerala
   rub: "Frottez {le fish} avec {le turmeric+lime+salt}."
   fry: "Faites suer {le onion+ginger+hot+leaf} {time} dans {le oil} à feu moyen, sans coloration."
-  poach: "Versez {le milk} et portez à frémissement. Pochez-y {le fish+tomato} {time2}, en secouant la sauteuse sans remuer, jusqu'à ce que la chair s'effeuille."
+  poach: "Versez {le milk} et portez à frémissement. Pochez-y {le fish+tomato} pendant {time2}, en secouant la sauteuse au lieu de remuer, jusqu'à ce que la chair {du fish} s'effeuille."
   tips: "Choisissez des filets épais et fermes, et ne laissez pas la sauce bouillir fort : elle trancherait."
 de:
   title: Fisch-Moilee aus Kerala
@@ -50,5 +50,5 @@ it:
   title: Moilee di pesce del Kerala
   rub: "Massaggiate {il fish} con {il turmeric+lime+salt}."
   fry: "Fate appassire {il onion+ginger+hot+leaf} {nel oil} per {time} a fuoco medio, senza far colorire."
-  poach: "Versate {il milk} e portate a leggero bollore. Unite {il fish+tomato} e cuocete {time2}, scuotendo il tegame senza mescolare, finché la polpa si sfalda."
+  poach: "Versate {il milk} e portate a leggero bollore. Unite {il fish+tomato} e cuocete per {time2}, scuotendo il tegame senza mescolare, finché il pesce si sfalda facilmente."
   tips: "Scegliete filetti spessi e sodi e non fate bollire forte la salsa, o si separa."

@@ -22,9 +22,9 @@ en:
 es:
   title: Chutney de coco
   blend: "Tritura {el coconut+hot+ginger+salt} con {el water} hasta obtener una crema fina."
-  temper: "Calienta {el oil}, añade {el seed+leaf} y deja crepitar. Vierte el sofrito sobre el chutney y mezcla."
-  tips: "Si usas ralladura seca, remójala en el agua de la receta antes de triturar, o el chutney quedará arenoso."
-  serve: "Con idli o dosa, el mismo día."
+  temper: "Calienta {el oil}, añade {el seed+leaf} y espera a que chisporroteen. Vierte este sofrito sobre el chutney y mezcla."
+  tips: "Si usas coco deshidratado, remójalo en el agua de la receta antes de triturarlo; de lo contrario, el chutney quedará arenoso."
+  serve: "Recién hecho, con idli o dosa."
 pt:
   title: Chutney de coco
   blend: "Triture {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
@@ -33,9 +33,9 @@ pt:
   serve: "Com idli ou dosa, no dia em que for preparado."
 fr:
   title: Chutney de coco
-  blend: "Mixez {le coconut+hot+ginger+salt} avec {le water} en une crème fine."
-  temper: "Chauffez {le oil}, ajoutez {le seed+leaf} et laissez crépiter. Versez sur le chutney et mélangez."
-  tips: "Si vous utilisez des copeaux séchés, faites-les gonfler dans l'eau de la recette avant de mixer, sinon le chutney est granuleux."
+  blend: "Mixez {le coconut+hot+ginger+salt} avec {le water}, jusqu'à obtenir une purée fine."
+  temper: "Chauffez {le oil}, ajoutez {le seed+leaf} et laissez crépiter. Versez le tout sur le chutney et mélangez."
+  tips: "Si vous utilisez {du coconut} {coconut=séché}, {coconut=faites-le} gonfler dans l'eau de la recette avant de mixer, sinon le chutney sera granuleux."
   serve: "Le jour même, avec des idlis ou des dosas."
 de:
   title: Kokoschutney

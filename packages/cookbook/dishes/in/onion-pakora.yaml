@@ -23,10 +23,10 @@ en:
   tips: "Keep them ragged: tight balls stay doughy inside."
 es:
   title: Pakoras de cebolla
-  draw: "Estruja {el onion} con {el salt} y deja reposar {time} para que salga el líquido."
+  draw: "Estruja {el onion} con {el salt} y {onion=déjalo} reposar {time} para que {onion=suelte/suelten} su jugo."
   batter: "Añade {el flour+cumin+turmeric+hot+cilantro} y, poco a poco, {el water}, hasta tener una masa espesa."
-  fry: "Fríe cucharadas sueltas de masa por tandas, girándolas una vez, hasta que estén bien doradas, {time} en total. Escurre en una rejilla."
-  tips: "No las aprietes o quedarán crudas por dentro."
+  fry: "Echa cucharadas de masa en el aceite y fríe las pakoras por tandas, girándolas una vez, hasta que estén bien doradas; tardarás {time} en total. Escúrrelas en una rejilla."
+  tips: "No compactes la masa al formar las pakoras, o quedarán crudas por dentro."
 pt:
   title: Pakoras de cebola
   draw: "Misture {o onion} com {o salt}, apertando com as mãos, e espere {time}, para que {onion=solte/soltem} líquido."
@@ -38,8 +38,8 @@ fr:
   aka: [beignets d'oignon indiens]
   draw: "Malaxez {le onion} avec {le salt} et laissez dégorger {time}."
   batter: "Ajoutez {le flour+cumin+turmeric+hot+cilantro}, puis {le water} peu à peu, pour obtenir un enrobage épais."
-  fry: "Faites frire des cuillerées de préparation peu tassées par fournées, jusqu'à ce qu'elles soient bien dorées, {time} en tout. Égouttez sur une grille."
-  tips: "Trop serrés, les pakoras restent pâteux à l'intérieur."
+  fry: "Déposez des cuillerées de préparation dans l'huile, sans les tasser, et faites-les frire en plusieurs fois jusqu'à ce qu'elles soient bien dorées ; comptez {time} en tout. Égouttez les pakoras sur une grille."
+  tips: "S'ils sont trop compacts, les pakoras restent pâteux à l'intérieur."
 de:
   title: Zwiebel-Pakoras
   draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
@@ -51,4 +51,4 @@ it:
   draw: "Massaggiate {il onion} con {il salt} e lasciate spurgare {time}."
   batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a ottenere una pastella densa."
   fry: "Friggete il composto a cucchiaiate, poche per volta, finché le frittelle sono ben dorate, {time} in tutto. Scolate su una griglia."
-  tips: "Non compattatele, o restano crude dentro."
+  tips: "Non compattate troppo le frittelle, altrimenti resteranno crude all'interno."

@@ -49,7 +49,7 @@ de:
   tips: "Ohne Deckel köcheln lassen, dann bleibt die Sauce leuchtend grün."
 it:
   title: Palak paneer
-  blanch: "Sbollentate {il spinach} per {time} e raffreddate in acqua fredda. Frullate con[ {il hot} e] un goccio d'acqua."
+  blanch: "Sbollentate {il spinach} per {time} e {spinach=passatelo} in acqua fredda. {spinach=Frullatelo} con[ {il hot} e] un goccio d'acqua."
   fry: "Fate sfrigolare {il cumin} {nel ghee} e dorate {il onion} per {time}. Unite {il garlic+ginger} e mescolate {time2}."
   simmer: "Aggiungete la purea con {il main+masala+salt} e fate sobbollire {time}.[ Completate con {il cream}.]"
   tips: "Cuocete senza coperchio e la salsa resterà verde brillante."

@@ -28,7 +28,7 @@ en:
 es:
   title: Paneer butter masala
   fry: "Sofríe {el onion+garlic+ginger} en {el butter} {time}."
-  simmer: "Añade {el paprika+tomato+cashew+water+salt} y cuece {time}. Tritura muy fino y devuelve la salsa a la sartén."
+  simmer: "Añade {el paprika+tomato+cashew+water+salt} y cuece {time}. Tritura la salsa hasta que quede muy fina y devuélvela a la sartén."
   finish: "Agrega {el main+masala+cream} y calienta {time} a fuego suave."
   serve: "Con {naan}."
 pt:
@@ -48,7 +48,7 @@ de:
   fry: "{Den onion+garlic+ginger} {time} {im butter} andünsten."
   simmer: "{Den paprika+tomato+cashew+water+salt} zugeben und {time} köcheln lassen. Fein pürieren und zurück in den Topf geben."
   finish: "{Den main+masala+cream} zugeben und {time} sanft erhitzen."
-  serve: "Mit {naan}."
+  serve: "Mit {naan.sg}."
 it:
   title: Paneer butter masala
   fry: "Fate appassire {il onion+garlic+ginger} {nel butter} per {time}."

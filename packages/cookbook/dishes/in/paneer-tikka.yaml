@@ -24,7 +24,7 @@ es:
   title: Paneer tikka
   marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Incorpora con cuidado {el paneer+capsicum+onion}, hasta que todo quede bien cubierto, y deja marinar {time}."
   bake: "Ensarta los trozos en brochetas, apóyalas sobre una fuente y píntalas con {el oil}. Ásalas {time} en la parte alta del horno, girándolas una vez, hasta que se tuesten los bordes."
-  tips: "Mucho calor y poco tiempo, o los dados quedan gomosos."
+  tips: "Asa las brochetas a temperatura alta y durante poco tiempo; de lo contrario, {el paneer} quedará gomoso."
 pt:
   title: Paneer tikka
   marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Junte {o paneer+capsicum+onion}, mexa com cuidado e deixe marinar por {time}."
@@ -42,6 +42,6 @@ de:
   tips: "Die Spieße nur kurz bei starker Hitze garen, sonst wird {der paneer} zäh."
 it:
   title: Paneer tikka
-  marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Rigiratevi con cura {il paneer+capsicum+onion} e fate marinare {time}."
+  marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Unite {il paneer+capsicum+onion}, rigirateli con delicatezza e lasciateli marinare per {time}."
   bake: "Formate gli spiedini, appoggiateli su una teglia e spennellate con {il oil}. Cuocete {time} nella parte alta del forno, girando una volta, finché i bordi sono abbrustoliti."
   tips: "Cuocete ad alta temperatura e per poco tempo, o i cubetti diventano gommosi."

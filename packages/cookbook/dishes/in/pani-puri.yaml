@@ -63,8 +63,8 @@ de:
 it:
   title: Pani puri
   knead: "Lavorate {il semolina+warm} per {time} fino a ottenere un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."
-  pani: "Frullate {il mint+cilantro+hot+tamarind+cumin+water} con due terzi {del salt}. Filtrate e mettete al fresco."
-  roll: "Stendete l'impasto a {1 mm} e ricavate dischi di {4 cm}."
-  fry: "Friggeteli tenendoli immersi perché si gonfino, finché sono croccanti. Fate raffreddare."
+  pani: "Frullate {il mint+cilantro+hot+tamarind+cumin+water} con due terzi {del salt}. Filtrate l'acqua speziata e mettetela al fresco."
+  roll: "Stendete l'impasto a uno spessore di {1 mm} e ricavate dei dischi di {4 cm}."
+  fry: "Friggete i dischi, tenendoli immersi nell'olio con la schiumarola perché si gonfino, finché sono croccanti. Fateli raffreddare."
   fill: "Mescolate {il potato+chickpea} con il resto {del salt}. Forate ogni sfera, farcitela, tuffatela nell'acqua speziata e mangiatela in un boccone."
   tips: "Tenete i dischi sotto un telo umido: se seccano non si gonfiano. Farciteli solo al momento di mangiarli."

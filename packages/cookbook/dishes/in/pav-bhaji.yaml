@@ -43,9 +43,9 @@ pt:
 fr:
   title: Pav bhaji
   boil: "Faites cuire {le potato+cauliflower+pea} {time} à couvert dans {le water}, jusqu'à ce que tout soit très tendre."
-  fry: "Pendant ce temps, faites fondre {le onion+capsicum} {time} dans les deux tiers {du butter}. Ajoutez {le paste+tomato+masala+paprika+salt} et cuisez {time2}."
-  mash: "Ajoutez les légumes et leur eau, puis laissez mijoter {time} en écrasant pour obtenir une purée épaisse."
-  toast: "Dorez {le roll} à la poêle dans le reste {du butter} et servez à côté."
+  fry: "Pendant ce temps, faites fondre {le onion+capsicum} {time} dans les deux tiers {du butter}. Ajoutez {le paste+tomato+masala+paprika+salt}, puis laissez cuire {time2}."
+  mash: "Ajoutez les légumes avec leur eau de cuisson, puis laissez mijoter {time} en les écrasant, jusqu'à obtenir une purée épaisse."
+  toast: "Faites dorer {le roll} à la poêle dans le reste {du butter} et {roll=servez-le} en accompagnement."
   tips: "Prenez du masala à pav bhaji si vous en trouvez, et terminez par un filet de {lime.sg}."
 de:
   title: Pav Bhaji

@@ -38,7 +38,7 @@ fr:
   rinse: "Rincez brièvement {le poha} dans une passoire, ajoutez {le salt} et laissez ramollir {time}."
   fry: "Faites revenir {le mustard+peanut} dans {le oil} jusqu'à ce que les graines éclatent. Ajoutez {le onion+leaf+hot} et laissez fondre {time2}."
   steam: "Ajoutez {le turmeric} et les flocons, couvrez et laissez cuire {time} à feu doux. Terminez par {le lemon}."
-  tips: "Prenez des flocons épais : les fins se délitent."
+  tips: "Choisissez des flocons épais : trop fins, ils se délitent."
 de:
   title: Kanda Poha
   rinse: "{Den poha} im Sieb kurz abspülen, mit {dem salt} bestreuen und {time} quellen lassen."

@@ -40,5 +40,5 @@ de:
 it:
   title: Raita di cetrioli
   toast: "Tostate {il cumin} a secco per {time} a fuoco basso."
-  mix: "Sbattete {il yogurt} con {il salt} e gran parte {del cumin}. Strizzate {il cucumber}, {cucumber=incorporatelo}[ con {il mint}] e spolverate con la spezia rimasta."
+  mix: "Sbattete {il yogurt} con {il salt} e gran parte {del cumin}. Strizzate {il cucumber}, {cucumber=incorporatelo}[ insieme {al mint}] e spolverate con il resto {del cumin}."
   serve: "Fredda, con biryani o piatti piccanti."

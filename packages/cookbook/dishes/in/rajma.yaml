@@ -27,9 +27,9 @@ en:
 es:
   title: Rajma
   aka: [curry de alubias, curry de frijoles]
-  fry: "Deja chisporrotear {el cumin} en {el oil}, añade {el onion} y dora {time}."
-  reduce: "Agrega {el garlic+ginger+masala+cayenne}, luego {el tomato+salt}. Cocina {time}, hasta que se separe el aceite."
-  simmer: "Añade {el beans+water} y cuece {time}, aplastando una parte, hasta que la salsa quede cremosa."
+  fry: "Calienta {el cumin} en {el oil} hasta que chisporrotee, añade {el onion} y {onion=dóralo} {time}."
+  reduce: "Agrega {el garlic+ginger+masala+cayenne} y, a continuación, {el tomato+salt}. Cocina {time}, hasta que el aceite se separe del sofrito."
+  simmer: "Añade {el beans+water} y cuece {time}, aplastando una parte {del beans}, hasta que la salsa quede cremosa."
   serve: "Sobre {basmati-rice}."
 pt:
   title: Rajma

@@ -41,9 +41,9 @@ pt:
 fr:
   title: Rasam
   temper: "Pilez grossièrement {le peppercorn+cumin+garlic}. Faites crépiter {le seed+leaf} dans {le oil} à feu moyen, puis ajoutez les épices pilées."
-  soften: "Ajoutez {le tomato+turmeric+salt} et faites fondre {time} en écrasant."
+  soften: "Ajoutez {le tomato+turmeric+salt}, puis laissez fondre {time} en écrasant {le tomato} à la cuillère."
   heat: "Ajoutez {le tamarind+water} et chauffez {time}, jusqu'à ce que la surface mousse. Retirez du feu juste avant l'ébullition[ et ajoutez {le cilantro}]."
-  tips: "L'acidité des pâtes de tamarin varie beaucoup : mettez-en la moitié, goûtez et ajustez."
+  tips: "L'acidité des pâtes de tamarin varie beaucoup : commencez par la moitié de la quantité indiquée, puis goûtez et ajustez."
   serve: "Sur {du rice}, ou à boire dans une tasse."
 de:
   title: Rasam

@@ -21,8 +21,8 @@ en:
   tips: "The curds should be moist but not dripping: too wet and the balls break up, too dry and they turn rubbery."
 es:
   title: Rasgulla
-  curdle: "Hierve {el milk}, retira del fuego y añade {el lemon} hasta que se corte. Cuela con un paño, enjuaga la cuajada, exprímela y déjala colgada {time2}."
-  knead: "Amasa la cuajada con la palma {time}, hasta que quede lisa. Forma bolas de {25 mm} sin grietas."
+  curdle: "Hierve {el milk}, {milk=retíralo} del fuego y añade {el lemon} poco a poco, hasta que se corte. Cuela la cuajada con un paño, enjuágala, exprímela y déjala colgada {time2} para que escurra."
+  knead: "Amasa la cuajada con la palma de la mano durante {time}, hasta que quede lisa. Forma bolas de {25 mm} sin grietas."
   boil: "Hierve {el sugar+water+cardamom} en una olla ancha. Añade las bolas, tapa y hierve {time}, hasta que doblen su tamaño."
   cool: "Déjalas enfriar y refrigéralas {time} en el almíbar."
   tips: "La cuajada debe estar húmeda sin gotear: si está muy mojada, las bolas se deshacen, y si está muy seca, quedan gomosas."

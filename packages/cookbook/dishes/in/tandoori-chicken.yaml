@@ -24,8 +24,8 @@ en:
 es:
   title: Pollo tandoori
   rub: "Haz cortes hasta el hueso en {el chicken} y {chicken=frótalo} con {el lemon+salt}."
-  marinate: "Mezcla {el yogurt+masala+paprika+garlic+ginger+oil}, unta bien la carne y refrigera al menos {time}."
-  roast: "Ásala {time} en una rejilla sobre una bandeja, dándole la vuelta una vez, hasta que los bordes se tuesten y los jugos salgan claros."
+  marinate: "Mezcla {el yogurt+masala+paprika+garlic+ginger+oil}. Unta bien la carne con este adobo y refrigérala al menos {time}."
+  roast: "Asa la carne {time} en una rejilla colocada sobre una bandeja, dándole la vuelta una vez, hasta que los bordes se tuesten y los jugos salgan claros."
   serve: "Con {naan} y aros de {red-onion.sg}."
 pt:
   title: Frango tandoori

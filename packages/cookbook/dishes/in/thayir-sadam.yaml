@@ -32,8 +32,8 @@ pt:
 fr:
   title: "Thayir sadam (riz {au yogurt})"
   mash: "Écrasez légèrement {le rice} avec {le milk}, puis incorporez {le yogurt+salt}."
-  temper: "Faites éclater {le seed} dans {le oil}[ et saisissez-y {le hot+ginger+leaf}]. Mélangez au reste et servez frais."
-  tips: "Faites cuire les grains jusqu'à ce qu'ils soient très tendres, refroidissez-les vite et gardez-les au frais."
+  temper: "Faites éclater {le seed} dans {le oil}[, puis faites-y revenir un instant {le hot+ginger+leaf}]. Versez le tout sur {le rice}, mélangez et servez frais."
+  tips: "Pour cette recette, faites cuire {le rice} jusqu'à ce que les grains soient très tendres, puis {rice=refroidissez-le} rapidement et {rice=gardez-le} au frais."
 de:
   title: Südindischer Joghurtreis
   mash: "{Den rice} mit {dem milk} leicht zerdrücken und mit {dem yogurt+salt} cremig rühren."

@@ -24,11 +24,11 @@ en:
   tips: "Leftover dosa batter, a little sour, is ideal."
 es:
   title: Uttapam
-  steep: "Lava {el rice+dal} y deja en remojo {time} en abundante agua. Escurre."
-  grind: "Tritura con {el water+salt} hasta tener una masa espesa y lisa. Tapa y deja fermentar {time2} en un lugar templado, hasta que suba y burbujee."
-  spread: "Engrasa una sartén con un poco {del oil} y extiende un cucharón de masa a {1 cm} de grosor. Reparte encima parte {del onion+tomato+chilli+cilantro}, presiona y dora la base a fuego medio."
-  turn: "Rocía con más aceite, dale la vuelta y cocínalo hasta que se dore y cuaje el centro. Repite con el resto."
-  tips: "La masa de dosa que sobra, algo ácida, es ideal."
+  steep: "Lava {el rice+dal}, déjalos en remojo {time} en abundante agua y escúrrelos."
+  grind: "Tritúralos con {el water+salt} hasta obtener una masa espesa y lisa. Tápala y déjala fermentar {time2} en un lugar templado, hasta que suba y burbujee."
+  spread: "Engrasa una sartén con un poco {del oil} y extiende un cucharón de masa en un disco de {1 cm} de grosor. Reparte encima parte {del onion+tomato+chilli+cilantro}, presiona ligeramente y deja que la base se dore a fuego medio."
+  turn: "Rocía el uttapam con un poco más de aceite, dale la vuelta y cocínalo hasta que se dore y el centro cuaje. Repite la operación con el resto de la masa."
+  tips: "Si te ha sobrado masa de dosa y ya está algo ácida, es ideal para esta receta."
 pt:
   title: Uttapam
   steep: "Lave {o rice+dal} e deixe de molho em bastante água por {time}. Escorra."
@@ -38,11 +38,11 @@ pt:
   tips: "Se tiver sobras de massa de dosa, já um pouco ácida, aproveite: são ideais para esta receita."
 fr:
   title: Uttapam
-  steep: "Rincez {le rice+dal} et laissez tremper {time} à grande eau. Égouttez."
-  grind: "Mixez avec {le water+salt} en une pâte épaisse et lisse. Couvrez et laissez fermenter {time2} au chaud, jusqu'à ce qu'elle gonfle et fasse des bulles."
-  spread: "Graissez une poêle avec un peu {de oil} et étalez une louche de pâte sur {1 cm}. Parsemez d'une partie {du onion+tomato+chilli+cilantro}, appuyez et faites dorer le dessous à feu moyen."
-  turn: "Arrosez d'un filet d'huile, retournez et laissez dorer jusqu'à ce que le centre soit pris. Recommencez avec le reste."
-  tips: "Un reste de pâte à dosa, un peu acide, est idéal."
+  steep: "Rincez {le rice+dal}, laissez-les tremper {time} dans un grand volume d'eau, puis égouttez-les."
+  grind: "Mixez-les avec {le water+salt}, jusqu'à obtenir une pâte épaisse et lisse. Couvrez-la et laissez-la fermenter {time2} au chaud, jusqu'à ce qu'elle gonfle et fasse des bulles."
+  spread: "Graissez une poêle avec un peu {de oil} et étalez-y une louche de pâte sur {1 cm} d'épaisseur. Parsemez d'une partie {du onion+tomato+chilli+cilantro}, appuyez légèrement sur cette garniture et faites dorer le dessous à feu moyen."
+  turn: "Arrosez la galette d'un filet d'huile, retournez-la et laissez-la dorer jusqu'à ce que le centre soit pris. Recommencez avec le reste de la pâte et de la garniture."
+  tips: "Un reste de pâte à dosa, devenu un peu acide, convient parfaitement pour cette recette."
 de:
   title: Uttapam
   steep: "{Den rice+dal} waschen, {time} in reichlich Wasser einweichen und abgießen."
@@ -52,8 +52,8 @@ de:
   tips: "Übriger, leicht säuerlicher Dosa-Teig ist ideal."
 it:
   title: Uttapam
-  steep: "Sciacquate {il rice+dal} e lasciate in ammollo {time} in molta acqua. Scolate."
+  steep: "Sciacquate {il rice+dal}, lasciateli in ammollo per {time} in abbondante acqua e scolateli."
   grind: "Frullate con {il water+salt} fino a ottenere una pastella densa e liscia. Coprite e fate fermentare {time2} al caldo, finché è gonfia e piena di bolle."
-  spread: "Ungete una padella con un po' {del oil} e stendete un mestolo di pastella allo spessore di {1 cm}. Cospargete con parte {del onion+tomato+chilli+cilantro}, premete e dorate la base a fuoco medio."
-  turn: "Irrorate con un filo d'olio, girate e cuocete finché l'uttapam è dorato e sodo al centro. Ripetete con il resto."
-  tips: "La pastella per dosa avanzata, un po' acidula, è ideale."
+  spread: "Ungete una padella con un po' di {oil} e stendetevi un mestolo di pastella a uno spessore di {1 cm}. Cospargete con parte {del onion+tomato+chilli+cilantro}, premete e dorate la base a fuoco medio."
+  turn: "Irrorate con un filo d'olio, girate l'uttapam e cuocetelo finché è dorato e sodo al centro. Preparate gli altri allo stesso modo."
+  tips: "Se vi avanza della pastella per dosa, ormai un po' acidula, è ideale per gli uttapam."

@@ -24,10 +24,10 @@ en:
   serve: "With green chutney and dry garlic chutney."
 es:
   title: Vada pav
-  fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta el sofrito con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {6 cm}."
+  fill: "Calienta {el seed} en una cucharada {del oil} hasta que {seed=empiece/empiecen} a saltar y añade {el garlic+hot+turmeric}. Aplasta {el potato} con este sofrito y dos tercios {del salt}. Cuando la mezcla esté tibia, forma bolas de {6 cm}."
   batter: "Mezcla {el besan} con el resto {del salt} y añade {el water} poco a poco, hasta obtener una masa espesa y lisa."
-  fry: "Baña las bolas y fríelas {time}, hasta que se doren. Sírvelas dentro {del roll}."
-  tips: "La masa debe cubrir el dedo sin escurrirse. Fríe también las gotas que sobren y añádelas como toque crujiente."
+  fry: "Baña las bolas en la masa y fríelas {time}, hasta que se doren. Sírvelas dentro {del roll}."
+  tips: "La masa debe ser tan espesa que cubra el dedo sin escurrirse. Si sobra, fríela en gotas y añádelas para dar un toque crujiente."
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
   title: Vada pav

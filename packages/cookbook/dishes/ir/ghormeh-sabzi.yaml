@@ -49,20 +49,20 @@ pt:
 fr:
   title: "Ghormeh sabzi"
   aka: [ragoût persan aux herbes]
-  brown: "Dorez {le onion} {time} dans un tiers {du oil}. Ajoutez {le meat+turmeric} et colorez {time2}."
+  brown: "Faites dorer {le onion} {time} dans un tiers {du oil}. Ajoutez {le meat+turmeric}, puis laissez colorer {time2}."
   herbs: "Dans une grande poêle, faites revenir {le parsley+cilantro+green} {time} dans le reste d'huile, à feu moyen, jusqu'à ce que les herbes soient d'un vert très sombre. Ajoutez {le fenugreek}."
   simmer: "Versez les herbes et {le water} sur la viande. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce qu'elle soit tendre."
-  finish: "Ajoutez {le beans+lime+salt} et poursuivez {time}, jusqu'à ce qu'une huile verte remonte."
-  tips: "Si vous trouvez des limou amani, percez-en quelques-uns et faites-les mijoter à la place du jus."
+  finish: "Ajoutez {le beans+lime+salt}, puis poursuivez la cuisson {time}, jusqu'à ce qu'une huile verte remonte à la surface."
+  tips: "Si vous trouvez des limou amani, ces petits agrumes séchés iraniens, percez-en quelques-uns et faites-les mijoter dans le ragoût à la place {du lime}."
   serve: "Avec {du basmati-rice}."
 de:
   title: "Ghormeh Sabzi"
   aka: [persischer Kräutereintopf]
   brown: "{Den onion} in einem Drittel {vom oil} {time} goldgelb braten. {Den meat+turmeric} zugeben und {time2} bräunen."
-  herbs: "{Den parsley+cilantro+green} in einer weiten Pfanne im übrigen Öl bei mittlerer Hitze {time} trocken und dunkelgrün braten. {Den fenugreek} einrühren."
+  herbs: "{Den parsley+cilantro+green} in einer weiten Pfanne im übrigen Öl bei mittlerer Hitze {time} braten, bis die Kräuter dunkelgrün sind und ihre Flüssigkeit verdampft ist. {Den fenugreek} einrühren."
   simmer: "Die Kräuter und {den water} zum Fleisch geben. Zugedeckt {time} ganz sanft weich schmoren."
   finish: "{Den beans+lime+salt} zufügen und {time} köcheln, bis sich grünes Öl absetzt."
-  tips: "Wer Limu Amani bekommt, sticht einige an und kocht sie statt des Safts mit."
+  tips: "Wer Limu Amani (getrocknete persische Zitrusfrüchte) bekommt, sticht einige davon an, kocht sie mit und lässt dafür {den lime} weg."
   serve: "Mit {basmati-rice}."
 it:
   title: "Ghormeh sabzi"
@@ -70,6 +70,6 @@ it:
   brown: "Dorate {il onion} per {time} in un terzo {del oil}. Unite {il meat+turmeric} e rosolate {time2}."
   herbs: "In un'ampia padella soffriggete {il parsley+cilantro+green} nell'olio rimasto per {time}, a fuoco medio, finché le erbe diventano di un verde scurissimo. Unite {il fenugreek}."
   simmer: "Aggiungete alla carne le erbe e {il water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."
-  finish: "Unite {il beans+lime+salt} e proseguite {time}, finché affiora un olio verde."
-  tips: "Se trovate i limu amani, bucatene qualcuno e cuoceteli al posto del succo."
+  finish: "Unite {il beans+lime+salt} e proseguite la cottura per {time}, finché in superficie affiora un velo di olio verde."
+  tips: "Se trovate i limu amani, i lime essiccati persiani, bucatene qualcuno e cuoceteli nello stufato al posto del succo."
   serve: "Con {basmati-rice}."

@@ -27,10 +27,10 @@ en:
 es:
   title: "Kuku sabzi"
   aka: [tortilla persa de hierbas]
-  mix: "Bate {el egg} con {el turmeric+salt} e incorpora {el parsley+cilantro+dill+green+walnut+barberry}. Debe verse más verde que amarillo."
-  set: "Calienta casi todo {el oil} en una sartén antiadherente de {pan 24}. Extiende la mezcla, tapa y cuaja {time} a fuego medio-bajo."
-  flip: "Corta en porciones, dales la vuelta, añade el resto del aceite y cocina {time} sin tapa."
-  tips: "Seca muy bien las hierbas antes de picarlas, o quedará aguado."
+  mix: "Bate {el egg} con {el turmeric+salt} e incorpora {el parsley+cilantro+dill+green+walnut+barberry}. La mezcla debe quedar más verde que amarilla."
+  set: "Calienta casi todo {el oil} en una sartén antiadherente de {pan 24}. Extiende la mezcla, tapa y deja que cuaje {time} a fuego medio-bajo."
+  flip: "Corta el kuku en porciones, dales la vuelta, añade el resto del aceite y cocínalas {time} sin tapar."
+  tips: "Seca muy bien las hierbas antes de picarlas, o el kuku quedará aguado."
   serve: "Templado o frío, con {yogurt}."
 pt:
   title: "Kuku sabzi"

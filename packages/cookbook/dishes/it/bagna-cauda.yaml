@@ -33,7 +33,7 @@ fr:
 de:
   title: Bagna cauda
   poach: "{Den garlic} {im milk} {time} weich köcheln. Abgießen und zerdrücken."
-  melt: "{Den anchovy+oil} zugeben und bei kleinster Hitze {time} rühren, bis alles zu einer Sauce zerfällt. Sie darf nie brutzeln. Am Tisch warm halten."
+  melt: "{Den anchovy+oil} zugeben und bei kleinster Hitze {time} rühren, bis eine glatte Sauce entsteht. Sie darf dabei nicht so heiß werden, dass sie brutzelt. Am Tisch warm halten."
   serve: "Zum Eintunken {bell-pepper+celery+boiled-potato+bread} reichen."
 it:
   title: Bagna cauda

@@ -36,11 +36,11 @@ pt:
   tips: "Espere a frigideira esfriar um pouco antes de juntar o creme: se ela estiver quente demais, o molho forma grumos."
 fr:
   title: "Pâtes cacio e pepe"
-  boil: "Faites cuire {le pasta} dans moitié moins d'eau que d'habitude, à peine salée, pour concentrer l'amidon. Arrêtez juste avant la cuisson al dente et gardez l'eau."
+  boil: "Faites cuire {le pasta} dans deux fois moins d'eau que d'habitude, pour concentrer l'amidon, en la salant à peine. {pasta=Égouttez-le} juste avant {pasta=qu'il soit} al dente, en conservant l'eau de cuisson."
   toast: "Torréfiez {le pepper} {time} à feu moyen dans une grande poêle, puis ajoutez une louche d'eau de cuisson."
-  paste: "Laissez tiédir une autre louche et versez-en juste assez sur {le cheese} pour former une crème épaisse."
-  toss: "Finissez de cuire {le pasta} dans la poêle. Hors du feu, attendez que le grésillement cesse, puis mélangez vivement avec la crème en détendant à l'eau de cuisson."
-  tips: "Dans une poêle trop chaude, la sauce fait des grumeaux : laissez-la tiédir un instant."
+  paste: "Laissez tiédir une autre louche d'eau de cuisson et versez-en juste assez sur {le cheese} pour former une crème épaisse."
+  toss: "Terminez la cuisson {du pasta} dans la poêle. Hors du feu, attendez que le grésillement cesse, puis ajoutez la crème {de cheese} et mélangez vivement, en détendant la sauce avec un peu d'eau de cuisson."
+  tips: "Laissez tiédir la poêle un instant : si elle est trop chaude, la sauce fera des grumeaux."
 de:
   title: "Cacio e pepe"
   boil: "{Den pasta} in halb so viel Wasser wie sonst und mit wenig Salz knapp bissfest kochen. Das stärkehaltige Wasser aufheben."
@@ -50,8 +50,8 @@ de:
   tips: "In einer zu heißen Pfanne klumpt die Sauce, also lieber etwas länger warten."
 it:
   title: "Spaghetti cacio e pepe"
-  boil: "Lessate {il pasta} in metà della solita acqua, poco salata, perché sia ricca di amido. Scolate molto al dente, conservando l'acqua."
+  boil: "Lessate {il pasta} in metà dell'acqua che usate di solito, poco salata, perché risulti ricca di amido. {pasta=Scolatelo} molto al dente, conservando l'acqua di cottura."
   toast: "Tostate {il pepper} in una padella larga per {time} a fuoco medio e bagnate con un mestolo di acqua di cottura."
-  paste: "Fatene intiepidire un altro mestolo e unitene {al cheese} quanto basta per una crema densa."
-  toss: "Finite di cuocere {il pasta} in padella. Spegnete, aspettate che smetta di sfrigolare e mantecate energicamente con la crema, aggiungendo acqua se serve."
+  paste: "Fate intiepidire un altro mestolo di acqua di cottura e versatene {sul cheese} quanto basta per ottenere una crema densa, mescolando bene."
+  toss: "Finite di cuocere {il pasta} in padella. Spegnete il fuoco, aspettate che il fondo smetta di sfrigolare e mantecate energicamente con la crema, aggiungendo altra acqua di cottura se serve."
   tips: "Se la padella è troppo calda il formaggio fila: aspettate qualche istante."

@@ -22,10 +22,10 @@ en:
 es:
   title: "Calzone"
   aka: [pizza cerrada]
-  stretch: "Divide {el dough} en una porción por persona y estira cada una en un disco de {24 cm}."
-  fill: "Aplasta {el ricotta} con {pepper} y extiende la mezcla sobre la mitad de cada disco, dejando un borde. Añade {el mozzarella+ham} y después una cucharada {del tomato}, dobla y sella bien."
-  bake: "Pasa los calzones a una bandeja forrada, pincha la superficie y pinta con {el oil} y el resto {del tomato}. Hornea {time}, hasta que se inflen y se doren."
-  tips: "Mantén el borde limpio y seco, o se abrirá en el horno."
+  stretch: "Divide {el dough} en porciones, una por persona, y estíralas en discos de {24 cm}."
+  fill: "Aplasta {el ricotta} con {pepper} y extiende la mezcla sobre la mitad de cada disco, dejando el borde libre. Añade {el mozzarella+ham} y después una cucharada {del tomato}. Dobla los discos y séllalos bien."
+  bake: "Pasa los calzones a una bandeja forrada, pincha la superficie y píntalos con {el oil} y el resto {del tomato}. Hornéalos {time}, hasta que se inflen y se doren."
+  tips: "Mantén el borde limpio y seco, o el calzone se abrirá en el horno."
 pt:
   title: "Calzone"
   aka: [pizza fechada]
@@ -50,7 +50,7 @@ de:
 it:
   title: "Calzone al forno"
   aka: [calzone napoletano, pizza ripiena]
-  stretch: "Dividete {il dough} in un panetto a testa e stendete dei dischi di {24 cm}."
-  fill: "Lavorate {il ricotta} con {pepper} e spalmate la crema su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
+  stretch: "Dividete {il dough} in panetti, uno a testa, e stendeteli in dischi di {24 cm}."
+  fill: "Lavorate {il ricotta} con un po' di {pepper} e spalmate la crema su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
   bake: "Trasferite su una teglia foderata, bucate la superficie e spennellate con {il oil} e il resto {del tomato}. Infornate per {time}, finché i calzoni sono gonfi e ben dorati."
   tips: "Tenete il bordo pulito e asciutto, o il calzone si aprirà in cottura."

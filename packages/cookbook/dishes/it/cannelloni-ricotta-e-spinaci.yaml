@@ -52,9 +52,9 @@ de:
   aka: [Spinat-Cannelloni]
   sauce: "{Den garlic} {im oil} andünsten. {Den tomato}, die Hälfte {vom salt} und ein Glas Wasser zugeben und {time} köcheln lassen."
   filling: "{Den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, ausdrücken und hacken. Mit {dem ricotta+egg+nutmeg}, der Hälfte {vom cheese} und dem übrigen Salz mischen."
-  fill: "{Den tubes} ungekocht mit dem Spritzbeutel füllen. In einer Form ({pan 20x30}) auf ein Drittel der Sauce legen, mit der übrigen Sauce und dem Rest {vom cheese} bedecken."
+  fill: "{Den tubes} nicht vorkochen, sondern direkt mit einem Spritzbeutel füllen. Ein Drittel der Sauce in einer Form ({pan 20x30}) verteilen, die Rollen hineinlegen und mit der übrigen Sauce und dem Rest {vom cheese} bedecken."
   bake: "Mit Alufolie bedeckt {time} backen, dann offen {time2}, bis die Oberfläche bräunt und die Rollen weich sind."
-  tips: "Die Enden gut mit Sauce bedecken, sonst bleiben sie hart."
+  tips: "Auch die Enden der Rollen gut mit Sauce bedecken, sonst bleiben sie hart."
 it:
   title: "Cannelloni ricotta e spinaci"
   aka: [cannelloni di magro]

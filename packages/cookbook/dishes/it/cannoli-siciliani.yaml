@@ -26,11 +26,11 @@ en:
   tips: "Fill just before serving to keep the shells crisp."
 es:
   title: "Cannoli sicilianos"
-  knead: "Amasa {el flour+lard+marsala+cocoa} con una cucharada {del sugar} {time}, hasta tener una masa firme. Envuélvela y déjala reposar {time2}."
-  cream: "Tamiza {el ricotta}, mezcla con el resto {del sugar}[ y {el chips}] y refrigera."
-  roll: "Estira la masa a {1 mm} y corta discos de {10 cm}. Enróllalos en tubos metálicos, mojando y apretando bien la unión."
-  fry: "Fríelos por tandas hasta que estén dorados y con burbujas. Deja enfriar {time2} y saca los tubos."
-  fill: "Rellénalos con una manga por ambos extremos[ y decora con {el peel}]."
+  knead: "Amasa durante {time} {el flour+lard+marsala+cocoa} con una cucharada {del sugar}, hasta obtener una masa firme. Envuélvela y déjala reposar {time2}."
+  cream: "Tamiza {el ricotta} y {ricotta=mézclalo} con el resto {del sugar}[ y {el chips}]. Guarda este relleno en la nevera."
+  roll: "Estira la masa hasta que tenga {1 mm} de grosor y corta discos de {10 cm}. Enróllalos alrededor de tubos metálicos, mojando y apretando bien la unión."
+  fry: "Fríe los cannoli por tandas hasta que estén dorados y con burbujas. Déjalos enfriar {time2} y saca los tubos."
+  fill: "Rellénalos por ambos extremos con una manga pastelera[ y decóralos con {el peel}]."
   tips: "Rellénalos justo antes de servir para que sigan crujientes."
 pt:
   title: "Cannoli sicilianos"

@@ -26,7 +26,7 @@ es:
   aka: [biscotti de almendra, biscotti]
   dough: "Mezcla {el egg+sugar+salt}[ con {el butter+zest}]. Incorpora {el flour+powder} y después {el almond}, hasta tener una masa firme y pegajosa."
   logs: "Con las manos húmedas, forma barras de {4 cm} de ancho, bien separadas en una bandeja forrada. Hornea {time}, hasta que estén doradas y firmes."
-  slice: "Deja templar {time} y corta en diagonal rebanadas de {15 mm} con un cuchillo de sierra."
+  slice: "Cuando las barras hayan reposado {time}, córtalas en diagonal con un cuchillo de sierra, en rebanadas de {15 mm}."
   dry: "Colócalas con el corte hacia arriba y hornea {time} a {temp}, hasta que se sequen. Se endurecen al enfriarse."
   tips: "Se conservan semanas en un frasco hermético."
 pt:

@@ -36,8 +36,8 @@ fr:
 de:
   title: "Rindfleisch alla pizzaiola"
   sauce: "{Den garlic} in einer weiten Pfanne {im oil} andünsten. {Den tomato+oregano+caper+salt} zugeben und {time2} einkochen."
-  meat: "{Den beef} einlegen und {time} garen, dabei einmal wenden."
-  tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
+  meat: "{Den beef} in die Sauce legen und {time} garen, dabei einmal wenden."
+  tips: "Das Fleisch am Rand einschneiden, damit es sich beim Garen nicht wölbt."
 it:
   title: "Carne alla pizzaiola"
   sauce: "Imbiondite {il garlic} {nel oil} in una padella larga. Unite {il tomato+oregano+caper+salt} e fate restringere per {time2}."

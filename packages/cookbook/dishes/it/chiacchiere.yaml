@@ -44,9 +44,9 @@ fr:
 de:
   title: "Chiacchiere"
   knead: "{Den flour+egg+sugar+butter+grappa+zest} {time} glatt kneten. Abgedeckt {time2} ruhen lassen."
-  roll: "Den Teig ausrollen, falten und erneut {1 mm} dünn ausrollen. {5 cm} breite Rechtecke ausrädeln und mittig einschneiden."
-  fry: "Portionsweise etwa {time} unter Wenden blasig und hellgolden ausbacken. Abtropfen und abkühlen lassen, mit {dem icing} bestäuben."
-  tips: "Je dünner der Teig, desto mehr Blasen."
+  roll: "Den Teig ausrollen, falten und erneut {1 mm} dünn ausrollen. Mit einem Teigrädchen {5 cm} breite Rechtecke ausschneiden und jeweils in der Mitte einschneiden."
+  fry: "Die Teigstreifen portionsweise etwa {time} unter Wenden ausbacken, bis sie Blasen werfen und goldgelb sind. Abtropfen und abkühlen lassen, dann mit {dem icing} bestäuben."
+  tips: "Je dünner der Teig ausgerollt ist, desto mehr Blasen wirft er beim Ausbacken."
 it:
   title: "Chiacchiere di Carnevale"
   knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare per {time2}."

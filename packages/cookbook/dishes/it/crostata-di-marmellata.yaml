@@ -25,10 +25,10 @@ en:
 es:
   title: "Crostata de mermelada"
   aka: [tarta italiana de mermelada]
-  dough: "Frota {el butter} con {el flour+salt} hasta lograr una textura arenosa. Añade {el sugar+egg+yolk+zest} y une la masa deprisa hasta formar un disco."
-  line: "Estira dos tercios de la masa a {5 mm} y forra un molde engrasado de {pan 24}. Pincha el fondo y extiende {el jam}."
-  lattice: "Estira el resto, corta tiras y colócalas en forma de rejilla, pegando los extremos al borde."
-  bake: "Hornea {time} en la parte baja, hasta que se dore. Deja enfriar {time2} antes de desmoldar."
+  dough: "Mezcla {el butter} con {el flour+salt}, frotando con los dedos, hasta lograr una textura arenosa. Añade {el sugar+egg+yolk+zest}, une la masa rápidamente y dale forma de disco."
+  line: "Estira dos tercios de la masa hasta que tenga {5 mm} de grosor y forra con ella un molde engrasado de {pan 24}. Pincha el fondo y extiende encima {el jam}."
+  lattice: "Estira el resto de la masa, córtala en tiras y colócalas en forma de rejilla, pegando los extremos al borde."
+  bake: "Hornea la crostata {time} en la parte baja del horno, hasta que se dore. Déjala enfriar {time2} antes de desmoldarla."
   tips: "Si las tiras se ablandan, enfríalas un poco antes de moverlas."
 pt:
   title: "Crostata de {jam}"

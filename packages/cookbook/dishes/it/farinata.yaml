@@ -43,13 +43,13 @@ de:
   title: "Farinata"
   aka: [ligurischer Kichererbsenfladen]
   whisk: "{Den water} nach und nach klümpchenfrei unter {den flour} rühren. Zugedeckt {time} kühl stehen lassen."
-  pour: "Den Schaum abschöpfen und {den salt} einrühren. {Den oil} auf einem tiefen Blech ({pan 30x40}) verteilen, den Teig eingießen und mit einer Gabel leicht verziehen.[ Mit {dem rosemary} bestreuen.]"
+  pour: "Den Schaum abschöpfen und {den salt} einrühren. {Den oil} auf einem tiefen Blech ({pan 30x40}) verteilen, den Teig daraufgießen und beides mit einer Gabel leicht verrühren.[ Mit {dem rosemary} bestreuen.]"
   bake: "{time} backen, erst unten, dann oben im Ofen, bis der Fladen fest und goldbraun ist. {time2} ruhen lassen und mit reichlich {pepper} servieren."
-  tips: "Das Blech muss gerade stehen, denn die Schicht ist sehr dünn."
+  tips: "Das Blech muss genau waagerecht im Ofen stehen, damit sich die dünne Teigschicht gleichmäßig verteilt."
 it:
   title: "Farinata di ceci"
   aka: [torta di ceci, farinata ligure]
   whisk: "Versate {il water} a filo {sul flour}, mescolando con la frusta per evitare grumi. Coprite e fate riposare per {time} al fresco."
   pour: "Schiumate e unite {il salt}. Distribuite {il oil} in una teglia di metallo da {pan 30x40}, versate la pastella e mescolate appena con una forchetta.[ Spargete {il rosemary}.]"
-  bake: "Infornate per {time}, prima in basso e poi in alto, finché la farinata è rappresa e dorata. Aspettate {time2} e servite con abbondante {pepper}."
-  tips: "La teglia deve stare bene in piano, perché lo strato è molto sottile."
+  bake: "Infornate per {time}, prima nella parte bassa del forno e poi in quella alta, finché la farinata è rappresa e dorata. Aspettate {time2} e servite con abbondante {pepper}."
+  tips: "La teglia deve stare bene in piano, perché lo strato di pastella è molto sottile."

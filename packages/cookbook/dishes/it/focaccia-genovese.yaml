@@ -24,9 +24,9 @@ es:
   title: "Focaccia"
   aka: [focaccia de romero, pan focaccia]
   knead: "Mezcla {el flour+yeast+water} e incorpora un tercio {del oil} y la mayor parte {del salt}. Amasa {time}, hasta tener una masa blanda y elástica."
-  spread: "Aceita bien un molde de {pan 30x40} y extiende la masa. Tapa, espera {time} y estírala hasta las esquinas."
-  dimple: "Disuelve la sal restante en medio vasito de agua y viértela encima con el resto del aceite. Hunde los dedos por toda la superficie[, reparte {el rosemary}] y deja levar {time}."
-  bake: "Hornea {time} en la parte baja, hasta que se dore. Pásala a una rejilla para que la base siga crujiente."
+  spread: "Aceita bien un molde de {pan 30x40} y extiende en él la masa. Tápala, déjala reposar {time} y estírala hasta las esquinas."
+  dimple: "Disuelve la sal restante en medio vasito de agua y vierte esta salmuera sobre la masa, junto con el resto del aceite. Hunde los dedos por toda la superficie[, reparte {el rosemary}] y deja levar {time}."
+  bake: "Hornea la focaccia {time} en la parte baja del horno, hasta que se dore. Pásala a una rejilla para que la base siga crujiente."
   tips: "Parece demasiada salmuera, pero es lo que deja tiernos los hoyuelos."
 pt:
   title: "Focaccia"
@@ -57,6 +57,6 @@ it:
   aka: [focaccia ligure, focaccia al rosmarino]
   knead: "Mescolate {il flour+yeast+water}, poi incorporate un terzo {del oil} e quasi tutto {il salt}. Lavorate per {time}, finché l'impasto è morbido ed elastico."
   spread: "Ungete bene una teglia da {pan 30x40} e allargatevi l'impasto. Coprite e fate riposare per {time}, poi stendetelo fino agli angoli."
-  dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versatelo sopra con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare per {time}."
+  dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versate la salamoia sull'impasto con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare per {time}."
   bake: "Cuocete nella parte bassa del forno per {time}, fino a doratura. Trasferite su una gratella, così il fondo resta croccante."
-  tips: "La salamoia sembra troppa, ma è quella che lascia morbidi i buchi."
+  tips: "La salamoia vi sembrerà troppa, ma serve a mantenere morbide le fossette."

@@ -20,7 +20,7 @@ en:
   tips: "Drain {the mozzarella} well, or the middle will be wet."
 es:
   title: "Gattò napolitano de {potato}"
-  layer: "Aplasta {el potato} con la mayor parte {del butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
+  layer: "Aplasta {el potato} con la mayor parte {del butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad del puré en una fuente engrasada de {pan 24}, reparte encima {el mozzarella} y cubre con el puré restante."
   bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta que se dore, y deja reposar {time2}."
   tips: "Escurre bien {el mozzarella} para que no suelte agua."
 pt:
@@ -35,9 +35,9 @@ fr:
   tips: "Égouttez bien {le mozzarella} pour ne pas détremper le plat."
 de:
   title: "Neapolitanischer {potato~auflauf}"
-  layer: "{Den potato} mit dem Großteil {vom butter} stampfen, {den egg+parmesan+ham+salt} untermischen. Die Hälfte in eine gefettete Form ({pan 24}) streichen, {den mozzarella} darauf verteilen und mit dem Rest bedecken."
+  layer: "{Den potato} mit dem Großteil {vom butter} stampfen und {den egg+parmesan+ham+salt} untermischen. Die Hälfte der Masse in eine gefettete Form ({pan 24}) streichen, {den mozzarella} darauf verteilen und mit der übrigen Masse bedecken."
   bake: "{Den breadcrumbs} und den Rest {vom butter} daraufgeben. {time} goldbraun backen und {time2} ruhen lassen."
-  tips: "{Den mozzarella} gut abtropfen lassen, sonst wird die Mitte nass."
+  tips: "{Den mozzarella} gut abtropfen lassen, sonst wird der Auflauf in der Mitte wässrig."
 it:
   title: "Gattò di patate"
   aka: [gâteau di patate napoletano, sformato di patate]

@@ -23,9 +23,9 @@ es:
   title: "Ñoquis a la romana"
   aka: [ñoquis de sémola]
   cook: "Hierve {el milk+salt+nutmeg} con la mitad {del butter}. Añade {el semolina} en forma de lluvia y remueve {time2} a fuego suave, hasta que espese mucho."
-  spread: "Fuera del fuego, incorpora {el yolk} y la mitad {del parmesan}. Extiende la masa a {1 cm} en una bandeja mojada y enfría {time2}."
-  bake: "Corta discos de {5 cm} y solápalos en una fuente engrasada. Cubre con el resto {del butter+parmesan} y gratina {time}."
-  tips: "Esconde los recortes bajo los discos."
+  spread: "Fuera del fuego, incorpora {el yolk} y la mitad {del parmesan}. Extiende la masa en una bandeja humedecida, en una capa de {1 cm} de grosor, y déjala enfriar {time2}."
+  bake: "Corta discos de {5 cm} y colócalos en una fuente engrasada, ligeramente superpuestos. Cúbrelos con el resto {del butter+parmesan} y gratínalos {time}."
+  tips: "Aprovecha los recortes de masa colocándolos en el fondo de la fuente, debajo de los discos."
 pt:
   title: "Nhoque à romana"
   aka: [nhoque de semolina]
@@ -49,6 +49,6 @@ de:
 it:
   title: "Gnocchi alla romana"
   cook: "Portate a bollore {il milk+salt+nutmeg} con metà {del butter}. Versate {il semolina} a pioggia e mescolate per {time2} a fuoco basso, finché il composto è ben sodo."
-  spread: "Fuori dal fuoco unite {il yolk} e metà {del parmesan}. Stendete a {1 cm} su una teglia bagnata e fate raffreddare per {time2}."
+  spread: "Fuori dal fuoco unite {il yolk} e metà {del parmesan}. Stendete il composto a uno spessore di {1 cm} su una teglia inumidita e fatelo raffreddare per {time2}."
   bake: "Ritagliate dischi di {5 cm} e accavallateli in una pirofila unta. Coprite con il resto {del butter+parmesan} e gratinate per {time}."
   tips: "Nascondete i ritagli sotto i dischi."

@@ -38,7 +38,7 @@ fr:
   title: "Gnocchis à la sorrentine"
   aka: [gratin de gnocchis tomate mozzarella]
   sauce: "Faites blondir {le garlic} dans {le oil}, ajoutez {le tomato+salt+basil} et laissez mijoter {time}. Retirez {le garlic}."
-  boil: "Pendant ce temps, pochez {le gnocchi} à l'eau salée et déposez-les dans la sauce dès qu'ils remontent."
+  boil: "Pendant ce temps, pochez {le gnocchi} à l'eau salée et déposez-les dans la sauce dès qu'ils remontent à la surface."
   bake: "Disposez-les dans un plat en alternant avec {le mozzarella+cheese}. Faites gratiner {time} en haut du four."
   tips: "Égouttez bien {le mozzarella.sg} pour ne pas détremper la sauce."
 de:

@@ -60,9 +60,9 @@ de:
 it:
   title: "Gnocchi di patate"
   aka: [gnocchi fatti in casa]
-  rice: "Pelate {il potato} ancora {potato=caldo} e {potato=passatelo} allo schiacciapatate sulla spianatoia. Allargate e fate uscire il vapore per {time}."
+  rice: "Pelate {il potato} ancora {potato=caldo} e {potato=passatelo} allo schiacciapatate sulla spianatoia. {potato=Allargatelo} e lasciate uscire il vapore per {time}."
   dough: "Unite {il egg+salt+nutmeg}, poi quasi tutta {il flour}. Impastate in fretta, solo finché il composto sta insieme."
-  shape: "Con il resto {del flour} formate dei filoncini spessi {2 cm} e tagliateli a tocchetti. Rigateli sui rebbi di una forchetta."
-  cook: "Tuffateli pochi alla volta in acqua salata che sobbolle e scolateli poco dopo che vengono a galla."
+  shape: "Infarinate la spianatoia con il resto {del flour}, formate dei filoncini spessi {2 cm} e tagliateli a tocchetti. Rigateli sui rebbi di una forchetta."
+  cook: "Tuffate gli gnocchi, pochi alla volta, in acqua salata a leggero bollore e scolateli poco dopo che sono venuti a galla."
   tips: "Le patate vecchie e farinose danno un impasto più leggero."
   serve: "Con {butter} e {sage}, o con {tomato-sauce}."

@@ -38,10 +38,10 @@ pt:
 fr:
   title: "Pâte à pizza maison"
   aka: [pâte à pizza, pâte à pizza italienne]
-  mix: "Délayez {le yeast} dans {le water} et mélangez avec {le flour} jusqu'à ce qu'il ne reste rien de sec. Couvrez et laissez reposer {time}."
+  mix: "Délayez {le yeast} dans {le water}, puis ajoutez {le flour} et mélangez jusqu'à obtenir une pâte homogène. Couvrez et laissez reposer {time}."
   knead: "Ajoutez {le salt+oil} et pétrissez {time}, jusqu'à ce que la pâte soit lisse et s'étire sans se déchirer."
   ball: "Façonnez une boule bien serrée par personne, couvrez et laissez reposer {time}."
-  bake: "Étirez chaque boule à la main du centre vers le bord et garnissez. Faites cuire {time} à {temp} sur une plaque préchauffée, jusqu'à ce que le bord soit doré."
+  bake: "Étirez chaque boule à la main, du centre vers le bord, et garnissez-la à votre goût. Faites cuire {time} à {temp} sur une plaque préchauffée, jusqu'à ce que le bord soit doré."
   tips: "La pâte aura plus de goût si elle lève une nuit au réfrigérateur."
 de:
   title: "Italienischer Pizzateig"

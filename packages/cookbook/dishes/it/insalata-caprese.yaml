@@ -22,7 +22,7 @@ es:
   title: "Ensalada caprese"
   aka: [ensalada de tomate y mozzarella, ensalada capresse]
   drain: "Corta {el mozzarella.sg} en rodajas y déjalas escurrir {time} sobre papel de cocina. Mientras, sazona {el tomato} con {el salt}."
-  plate: "Alterna las rodajas en un plato e intercala {el basil}. Termina con {el oil+oregano}."
+  plate: "Alterna en un plato las rodajas de {tomato.sg} y de {mozzarella.sg} e intercala {el basil}. Termina con {el oil+oregano}."
   tips: "Sírvela a temperatura ambiente: el frío apaga el sabor."
 pt:
   title: "Salada caprese"
@@ -46,5 +46,5 @@ it:
   title: "Insalata caprese"
   aka: [pomodoro e mozzarella]
   drain: "Affettate {il mozzarella.sg} e fate scolare le fette per {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
-  plate: "Disponete le fette su un piatto da portata, alternandole, e infilate {il basil} tra l'una e l'altra. Completate con {il oil+oregano}."
+  plate: "Disponete su un piatto da portata le fette di {tomato.sg} e di {mozzarella.sg}, alternandole, e infilate {il basil} tra l'una e l'altra. Completate con {il oil+oregano}."
   tips: "Servitela a temperatura ambiente: il freddo spegne i sapori."

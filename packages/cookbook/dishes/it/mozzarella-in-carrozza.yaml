@@ -21,7 +21,7 @@ en:
   tips: "Coat them twice and nothing will leak out."
 es:
   title: Mozzarella in carrozza
-  fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin llegar al borde, presiona y corta en triángulos."
+  fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin que llegue al borde, presiónalas bien y córtalas en triángulos."
   coat: "Bate {el egg} con {el milk}. Pasa los triángulos por {el flour}, la mezcla batida y {el crumbs}, sellando bien los lados."
   fry: "Fríelos por tandas, por ambas caras, hasta que se doren. Escúrrelos y sírvelos calientes."
   tips: "Con un doble rebozado no se escapa el relleno."
@@ -33,10 +33,10 @@ pt:
   tips: "Se os triângulos forem empanados duas vezes, o recheio não escapa."
 fr:
   title: Mozzarella in carrozza
-  fill: "Écroûtez {le bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez et coupez en triangles."
+  fill: "Retirez la croûte {du bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez bien et coupez les sandwichs en triangles."
   coat: "Battez {le egg} avec {le milk}. Passez les triangles dans {le flour}, dans ce mélange, puis dans {le crumbs}, sans oublier les côtés."
-  fry: "Faites-les dorer par petites fournées, en les retournant une fois. Égouttez et servez chaud."
-  tips: "Avec une double panure, rien ne s'échappe."
+  fry: "Faites dorer les triangles par petites quantités, en les retournant une fois. Égouttez-les et servez-les bien chauds."
+  tips: "Panez les triangles deux fois pour que la garniture ne s'échappe pas à la cuisson."
 de:
   title: Mozzarella in carrozza
   fill: "{Den bread} entrinden. {Den mozzarella} zwischen je zwei Scheiben legen und dabei einen Rand frei lassen. Die Brote zusammendrücken und in Dreiecke schneiden."

@@ -31,11 +31,11 @@ en:
 es:
   title: "Osobuco a la milanesa"
   aka: [osobuco]
-  brown: "Haz unos cortes en el borde {del veal} para que la carne no se curve. Sazónala con {el salt}, pásala por {el flour} y dórala por ambos lados en {el butter} a fuego medio-alto. Retira."
-  soften: "Sofríe {el onion+carrot} en la misma cazuela {time}. Coloca la carne en una capa, vierte {el wine} y deja reducir."
+  brown: "Haz unos cortes en el borde {del veal} para que la carne no se curve. Sazónala con {el salt}, pásala por {el flour} y dórala por ambos lados en {el butter} a fuego medio-alto. Retírala."
+  soften: "Sofríe {el onion+carrot} en la misma cazuela {time}. Coloca la carne en una sola capa, vierte {el wine} y deja que se reduzca."
   braise: "Añade {el stock+tomato}. Tapa y guisa {time} a fuego suave, dando la vuelta a las piezas una vez, hasta que la carne se separe del hueso."
   gremolata: "Pica fino {el parsley+garlic} con la ralladura {del lemon}. Esparce esta gremolata justo antes de servir."
-  tips: "Gira las piezas con una espátula ancha para no perder el tuétano."
+  tips: "Gira la carne con una espátula ancha para que no se salga el tuétano."
   serve: "Con risotto de azafrán o {polenta}."
 pt:
   title: "Ossobuco à milanesa"
@@ -49,11 +49,11 @@ pt:
 fr:
   title: "Osso buco à la milanaise"
   aka: [osso buco de veau]
-  brown: "Entaillez le pourtour {du veal} pour que les tranches restent plates. Assaisonnez-les avec {le salt}, passez-les dans {le flour} et dorez-les des deux côtés dans {le butter} à feu assez vif. Réservez."
+  brown: "Entaillez le pourtour des tranches {de veal} pour qu'elles restent plates. Assaisonnez-les {de salt} et passez-les dans {le flour}. Dans une cocotte, faites-les dorer des deux côtés dans {le butter}, à feu assez vif, puis réservez-les."
   soften: "Faites fondre {le onion+carrot} {time} dans la même cocotte. Remettez la viande à plat, versez {le wine} et laissez réduire."
-  braise: "Ajoutez {le stock+tomato}. Couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande se détache de l'os."
+  braise: "Ajoutez {le stock+tomato}. Couvrez et laissez mijoter {time} en retournant les tranches une fois, jusqu'à ce que la viande se détache de l'os."
   gremolata: "Hachez finement {le parsley+garlic} avec le zeste {du lemon}. Parsemez la viande de cette gremolata au moment de servir."
-  tips: "Retournez les tranches à la spatule large pour garder la moelle."
+  tips: "Retournez les tranches avec une large spatule pour que la moelle reste dans l'os."
   serve: "Avec un risotto au safran ou {du polenta}."
 de:
   title: "Ossobuco alla milanese"

@@ -45,8 +45,8 @@ fr:
   title: "Panettone maison"
   sponge: "Mélangez {le yeast+milk} avec un tiers {du flour}. Couvrez et laissez lever {time2}."
   knead: "Ajoutez le reste {du flour} avec {le egg+sugar+salt} et pétrissez {time} au robot. Incorporez {le butter} peu à peu, puis {le zest+vanilla+raisin+peel}. Couvrez et réservez {time2} au froid."
-  shape: "Boulez la pâte, déposez-la dans un moule haut en papier de {pan 18} et laissez lever environ {time2}, presque jusqu'au bord."
-  bake: "Incisez en croix et enfournez {time} en bas du four : une pique doit ressortir sèche. Embrochez la base et suspendez le panettone {time2} à l'envers."
+  shape: "Façonnez la pâte en boule, déposez-la dans un moule haut en papier de {pan 18} et laissez-la lever environ {time2}, jusqu'à ce qu'elle atteigne presque le bord."
+  bake: "Incisez le dessus en croix et faites cuire {time} dans le bas du four : une pique doit ressortir sèche. Transpercez la base du panettone avec de longues brochettes et suspendez-le à l'envers pendant {time2}."
   tips: "Couvrez le panettone d'aluminium s'il colore trop vite."
 de:
   title: "Hausgemachter Panettone"

@@ -19,10 +19,10 @@ en:
   tips: "Keep the edges dry, or the panzerotti will open and spit."
 es:
   title: "Panzerotti de Apulia"
-  balls: "Divide {el dough} en bolitas, tapa y deja reposar {time2}. Mientras, escurre {el mozzarella+tomato} y mezcla con {el oregano+salt}."
-  fill: "Estira discos de {15 cm} y pon una cucharada de relleno en cada uno. Dóblalos, saca el aire y séllalos bien."
-  fry: "Fríelos por tandas, dándoles la vuelta, hasta que se inflen y se doren. Escurre."
-  tips: "Mantén secos los bordes, o se abrirán y salpicarán."
+  balls: "Divide {el dough} en bolitas, tápalas y déjalas reposar {time2}. Mientras, escurre {el mozzarella+tomato} y mézclalos con {el oregano+salt}."
+  fill: "Estira las bolitas en discos de {15 cm} y pon una cucharada de relleno en cada uno. Dóblalos, saca el aire y séllalos bien."
+  fry: "Fríe los panzerotti por tandas, dándoles la vuelta, hasta que se inflen y se doren, y escúrrelos."
+  tips: "Procura que el relleno no moje los bordes, o los panzerotti se abrirán y el aceite salpicará."
 pt:
   title: "Panzerotti"
   aka: [fogazza]
@@ -32,10 +32,10 @@ pt:
   tips: "Mantenha as bordas secas, senão os panzerotti abrem durante a fritura."
 fr:
   title: "Panzerotti des Pouilles"
-  balls: "Divisez {le dough} en petites boules, couvrez et laissez reposer {time2}. Égouttez {le mozzarella+tomato} et mélangez avec {le oregano+salt}."
-  fill: "Étalez des disques de {15 cm} et garnissez-les d'une cuillerée de farce. Pliez, chassez l'air et soudez bien."
-  fry: "Faites frire les chaussons par fournées, en les retournant, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez."
-  tips: "Gardez les bords secs, sinon les chaussons s'ouvrent et éclaboussent."
+  balls: "Divisez {le dough} en petites boules, couvrez-les et laissez-les reposer {time2}. Égouttez {le mozzarella+tomato}, puis mélangez-les avec {le oregano+salt}."
+  fill: "Étalez les boules en disques de {15 cm} et garnissez chacun d'une cuillerée de farce. Pliez-les en deux, chassez l'air et soudez bien les bords."
+  fry: "Faites frire les chaussons en plusieurs fois, en les retournant, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez-les."
+  tips: "Veillez à garder les bords bien secs, sinon les chaussons s'ouvriront à la friture et provoqueront des éclaboussures."
 de:
   title: "Apulische Panzerotti"
   balls: "{Den dough} zu kleinen Kugeln formen und abgedeckt {time2} ruhen lassen. {Den mozzarella+tomato} abtropfen lassen und mit {dem oregano+salt} mischen."

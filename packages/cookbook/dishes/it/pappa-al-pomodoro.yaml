@@ -22,9 +22,9 @@ en:
 es:
   title: "Pappa al pomodoro"
   aka: [sopa toscana de tomate y pan]
-  sauce: "Sofríe {el garlic} en la mitad {del oil} sin que se dore. Añade {el tomato+salt}, aplasta y cuece {time}."
+  sauce: "Sofríe {el garlic} en la mitad {del oil} sin que se dore. Añade {el tomato+salt} y cuece {time}, aplastando {el tomato} con la cuchara."
   pap: "Agrega {el bread} en rebanadas finas y {el stock}. Cuece {time} a fuego suave, batiendo hasta obtener una papilla espesa."
-  finish: "Incorpora {el basil}, tapa y deja reposar {time}. Sirve templada con el resto del aceite."
+  finish: "Incorpora {el basil}, tapa y deja reposar {time}. Sirve la sopa tibia, con el resto del aceite por encima."
   tips: "Hace falta una hogaza de miga densa, de hace unos días."
 pt:
   title: "Pappa al pomodoro"
@@ -51,5 +51,5 @@ it:
   title: "Pappa al pomodoro"
   sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete per {time}."
   pap: "Aggiungete {il bread} a fette sottili e {il stock}. Cuocete per {time} a fuoco dolce, lavorando con la frusta fino a ottenere una pappa densa."
-  finish: "Unite {il basil}, coprite e fate riposare per {time}. Servite tiepida con l'olio rimasto."
+  finish: "Unite {il basil}, coprite e fate riposare per {time}. Servite la pappa tiepida, condita con l'olio rimasto."
   tips: "Ci vuole una pagnotta toscana di qualche giorno."

@@ -64,9 +64,9 @@ de:
   tips: "Leichter wird die Parmigiana, wenn man die {eggplant~scheiben} mit Öl bestreicht und im Ofen backt."
 it:
   title: "Parmigiana di melanzane"
-  drain: "Cospargete {il eggplant} con quasi tutto {il salt} e fate spurgare per {time} in un colapasta, sotto un peso. Sciacquate e asciugate bene."
+  drain: "Cospargete {il eggplant} con quasi tutto {il salt} e {eggplant=fatelo} spurgare per {time} in un colapasta, sotto un peso. {eggplant=Sciacquatelo} e {eggplant=asciugatelo} bene."
   sauce: "Intanto dorate {il garlic} {nel oil}, unite {il tomato} e il sale rimasto e cuocete per {time}. Eliminate {il garlic}."
   fry: "Scaldate {il frying} in una padella larga a fuoco vivace e friggete poche fette alla volta, dorandole sui due lati. Scolate su carta da cucina."
-  layer: "Velate di sugo una pirofila da {pan 20x30}. Alternate le fette e il sugo con {il mozzarella+cheese+basil}, terminando con il sugo e {il cheese}."
+  layer: "Velate di sugo una pirofila da {pan 20x30}. Alternate strati di {eggplant+mozzarella+cheese+basil}, coprendo ciascuno con un po' di sugo. Terminate con il sugo e {il cheese}."
   bake: "Infornate per {time}, finché si forma la crosticina. Fate riposare per {time2} prima di tagliare."
   tips: "Per una versione più leggera, ungete le fette e cuocetele in forno."

@@ -18,9 +18,9 @@ en:
   tips: "Grate only the yellow skin; the white beneath is bitter."
 es:
   title: Pasta al limón
-  infuse: "Funde {el butter} a fuego suave en una sartén amplia y calienta ahí la ralladura {del lemon} {time}, sin dorar."
-  toss: "Añade {el pasta} y un cucharón del agua de cocción, y saltea {time}, hasta que ligue. Fuera del fuego, incorpora la mitad del zumo con {el cheese+pepper}. Prueba antes de añadir más."
-  tips: "Ralla solo la superficie de la piel; lo blanco amarga."
+  infuse: "Funde {el butter} a fuego suave en una sartén amplia, añade la ralladura {del lemon} y caliéntala {time}, sin que se dore."
+  toss: "Añade {el pasta} y un cucharón del agua de cocción, y saltea {time}, hasta que la salsa quede cremosa. Fuera del fuego, incorpora la mitad del zumo con {el cheese+pepper}. Prueba la salsa antes de añadir más zumo."
+  tips: "Ralla solo la parte amarilla de la piel, porque la blanca amarga."
 pt:
   title: Massa ao limão
   aka: [macarrão ao limão, espaguete ao limão]
@@ -42,4 +42,4 @@ it:
   title: Pasta al limone
   infuse: "Sciogliete {il butter} a fuoco dolce in una padella ampia e scaldatevi la scorza {del lemon} per {time}, senza farla colorire."
   toss: "Unite {il pasta} e un mestolo di acqua di cottura e saltate per {time}. Fuori dal fuoco mantecate con metà del succo e con {il cheese+pepper}. Assaggiate prima di aggiungere altro succo."
-  tips: "Grattugiate solo la parte gialla: quella bianca è amara."
+  tips: "Grattugiate solo la parte gialla della scorza: quella bianca è amara."

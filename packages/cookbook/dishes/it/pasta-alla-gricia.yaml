@@ -32,8 +32,8 @@ fr:
 de:
   title: "Pasta alla gricia"
   render: "Inzwischen {den guanciale} ohne Fett bei mäßiger Hitze {time} knusprig auslassen. Herausnehmen und {den pepper} im Fett anrösten."
-  toss: "{Den pasta} mit einer Kelle Kochwasser darin schwenken. Vom Herd nehmen, {den pecorino} cremig einrühren und {den guanciale} zugeben."
-  tips: "Die Pfanne erst kurz abkühlen lassen, sonst klumpt die Sauce."
+  toss: "{Den pasta} mit einer Kelle Kochwasser im Fett schwenken. Vom Herd nehmen, {den pecorino} einrühren, bis eine cremige Sauce entsteht, und {den guanciale} zugeben."
+  tips: "Die Pfanne kurz abkühlen lassen, bevor der Käse dazukommt, sonst klumpt die Sauce."
 it:
   title: "Pasta alla gricia"
   render: "Intanto rosolate {il guanciale} senza grassi per {time} a fuoco medio-basso. Tenete da parte e tostate {il pepper} nel grasso rimasto."

@@ -27,10 +27,10 @@ es:
   title: "Pasta e ceci"
   aka: [pasta con garbanzos]
   infuse: "Calienta {el garlic+rosemary+anchovy} en casi todo {el oil} {time} a fuego suave. Incorpora {el paste}."
-  simmer: "Añade {el chickpea+water+salt} y cuece {time}. Retira {el garlic+rosemary} y aplasta un tercio {del chickpea} contra la olla."
+  simmer: "Añade {el chickpea+water+salt} y cuece {time}. Retira {el garlic+rosemary} y aplasta un tercio {del chickpea} contra la pared de la olla."
   cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta que {pasta=esté} al dente y el caldo quede cremoso."
   finish: "Deja reposar {time} y sirve con el resto del aceite y {pepper}."
-  tips: "Es ideal para aprovechar restos de paquetes, bien troceados."
+  tips: "Esta receta es ideal para aprovechar restos de distintos paquetes de pasta, bien troceados."
 pt:
   title: "Pasta e ceci"
   aka: [macarrão com grão-de-bico, massa com grão]

@@ -64,4 +64,4 @@ it:
   simmer: "Unite {il beans+tomato+rosemary+water+salt} e fate sobbollire per {time}. [Eliminate {il rosemary}. ]Frullate un terzo della minestra e rimettetelo in pentola."
   cook: "Buttate {il pasta} e cuocete al dente per circa {time}, mescolando spesso. Se si asciuga troppo, allungate con acqua calda."
   finish: "Distribuite nei piatti e completate con l'olio rimasto e una generosa macinata di {pepper}."
-  tips: "Spegnete quando è ancora un po' brodosa: nel piatto si addensa subito."
+  tips: "Spegnete il fuoco quando la minestra è ancora un po' brodosa: nel piatto si addensa subito."

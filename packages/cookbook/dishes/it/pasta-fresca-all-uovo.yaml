@@ -59,8 +59,8 @@ it:
   title: "Pasta fresca all'uovo"
   aka: [pasta fatta in casa, sfoglia all'uovo, tagliatelle fatte in casa]
   knead: "Disponete {il flour} a fontana e rompete al centro {il egg}. Amalgamate con la forchetta, poi impastate per {time}, finché il panetto è liscio e sodo."
-  rest: "Avvolgetelo e lasciatelo riposare per {time} a temperatura ambiente."
+  rest: "Avvolgetelo nella pellicola e lasciatelo riposare per {time} a temperatura ambiente."
   roll: "Tirate un pezzo alla volta, con la macchina o il matterello, a {1 mm} di spessore. Tenete coperto il resto."
-  cut: "Fate asciugare le sfoglie per {time}[ e spolverate con {il semolina}]. Arrotolatele senza stringere, tagliate strisce di {7 mm} e formate dei nidi."
+  cut: "Fate asciugare le sfoglie per {time}[ e spolveratele con {il semolina}]. Arrotolatele senza stringere, tagliatele a strisce di {7 mm} e formate dei nidi."
   boil: "Cuocete la pasta per {time} in abbondante acqua bollente salata, poi scolatela e conditela subito con il sugo che preferite."
-  tips: "Se l'impasto si sbriciola, bagnatevi le mani e continuate: con il riposo si ammorbidisce."
+  tips: "Se l'impasto si sbriciola, bagnatevi le mani e continuate a lavorarlo: con il riposo si ammorbidirà."

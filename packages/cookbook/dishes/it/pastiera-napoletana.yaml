@@ -50,9 +50,9 @@ fr:
 de:
   title: "Neapolitanische Pastiera"
   grain: "{Den wheat} in reichlich Wasser {time} kochen, bis die Körner platzen. Abgießen, {time2} {im milk} cremig köcheln und abkühlen lassen."
-  dough: "{Den butter} mit {dem flour} und einem Drittel {vom sugar} verreiben. {Den egg} verquirlen und nur so viel zugeben, dass der Teig bindet. {time2} kühlen."
-  fill: "{Den ricotta} passieren und mit dem Rest {vom sugar+egg}, den Körnern und {dem peel+blossom+cinnamon} mischen. Eine hohe Form ({pan 26}) mit Teig auskleiden, füllen und Teigstreifen rautenförmig auflegen."
-  bake: "Unten im Ofen {time} bernsteinfarben und fest backen. {time2} in der Form auskühlen lassen."
+  dough: "{Den butter} mit {dem flour} und einem Drittel {vom sugar} verreiben. {Den egg} verquirlen und nur so viel davon zugeben, dass der Teig zusammenhält. {time2} kühlen."
+  fill: "{Den ricotta} durch ein Sieb streichen und mit dem Rest {vom sugar+egg} verrühren. {Den wheat+peel+blossom+cinnamon} untermischen. Eine hohe Form ({pan 26}) mit dem Großteil des Teigs auskleiden und die Füllung hineingeben. Den übrigen Teig in Streifen schneiden und als Rautengitter darauflegen."
+  bake: "Die Pastiera auf der unteren Schiene {time} backen, bis sie goldbraun und die Füllung fest ist. {time2} in der Form auskühlen lassen."
   tips: "Nach einem Tag im Kühlschrank schmeckt die Pastiera am besten."
 it:
   title: "Pastiera napoletana"

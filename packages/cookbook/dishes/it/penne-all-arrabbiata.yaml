@@ -54,4 +54,4 @@ it:
   sizzle: "Fate imbiondire {il garlic+chilli} {nel oil} per {time} a fuoco medio-basso."
   sauce: "Unite {il tomato+salt} e schiacciate con la forchetta. Cuocete per {time} a fuoco vivace, finché l'olio affiora."
   toss: "Saltate {il pasta} nel sugo con poca acqua di cottura.[ Completate con {il parsley+cheese}.]"
-  tips: "Il sugo diventa più piccante cuocendo: assaggiate prima di rincarare la dose."
+  tips: "Il sugo diventa più piccante cuocendo: assaggiatelo prima di aggiungere altro {chilli}."

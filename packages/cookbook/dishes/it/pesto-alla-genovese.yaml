@@ -38,7 +38,7 @@ fr:
   title: "Pesto à la génoise"
   aka: [pesto au basilic, sauce pesto, pesto vert]
   pound: "Pilez {le garlic+nuts+salt} au mortier pour obtenir une pâte, ou mixez par à-coups."
-  leaves: "Séchez bien {le basil} et ajoutez les feuilles par poignées. Continuez jusqu'à obtenir une crème d'un vert vif."
+  leaves: "Séchez bien {le basil} et ajoutez les feuilles par poignées. Continuez de piler ou de mixer jusqu'à obtenir une crème d'un vert vif."
   finish: "Incorporez {le cheese+sharp}, puis {le oil} en filet. Ne chauffez pas le pesto."
   tips: "Refroidissez le bol et la lame du mixeur : la chaleur noircit les feuilles."
 de:

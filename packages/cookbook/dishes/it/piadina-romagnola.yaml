@@ -24,11 +24,11 @@ en:
 es:
   title: "Piadina romañola"
   aka: [piadinas]
-  knead: "Frota {el fat} con {el flour+salt+soda}, añade {el water} y amasa {time}, hasta que la masa esté lisa."
-  rest: "Forma una bola por persona, tapa y deja reposar {time}."
+  knead: "Mezcla {el fat} con {el flour+salt+soda}, frotando con los dedos. Añade {el water} y amasa {time}, hasta que la masa esté lisa."
+  rest: "Divide la masa en bolas, una por persona, tápalas y déjalas reposar {time}."
   roll: "Estira cada una en un disco de {2 mm} de grosor. Calienta una sartén amplia sin aceite a fuego medio-alto."
-  cook: "Cocina cada disco unos {time} por lado, pinchando las burbujas, hasta que tenga manchas doradas y siga flexible.[ Rellena con {el ham+cheese+rocket} y dobla.]"
-  tips: "Apílalas bajo un paño para que no se endurezcan."
+  cook: "Cocina cada disco unos {time} por lado, pinchando las burbujas, hasta que tenga manchas doradas, pero siga flexible.[ Rellena las piadinas con {el ham+cheese+rocket} y dóblalas.]"
+  tips: "Apila las piadinas bajo un paño para que no se endurezcan."
 pt:
   title: "Piadina romanhola"
   aka: [massa de piadina]
@@ -42,8 +42,8 @@ fr:
   aka: [piadine]
   knead: "Sablez {le fat} avec {le flour+salt+soda}, ajoutez {le water} et pétrissez {time}, jusqu'à ce que la pâte soit lisse."
   rest: "Formez une boule par personne, couvrez et laissez reposer {time}."
-  roll: "Abaissez chacune en un disque de {2 mm} d'épaisseur. Chauffez une grande poêle à sec, à feu assez vif."
-  cook: "Faites cuire chaque galette environ {time} par face en piquant les bulles, jusqu'à ce qu'elle soit tachetée mais souple.[ Garnissez avec {le ham+cheese+rocket} et pliez.]"
+  roll: "Abaissez chaque boule en un disque de {2 mm} d'épaisseur. Chauffez une grande poêle à sec, à feu assez vif."
+  cook: "Faites cuire chaque galette environ {time} par face en piquant les bulles, jusqu'à ce qu'elle soit tachetée mais encore souple.[ Garnissez-la {de ham+cheese+rocket}, puis pliez-la en deux.]"
   tips: "Empilez les galettes sous un linge pour qu'elles restent souples."
 de:
   title: "Piadina romagnola"

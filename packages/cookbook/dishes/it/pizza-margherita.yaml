@@ -27,8 +27,8 @@ es:
   title: "Pizza margarita"
   aka: [pizza casera, pizza de muzzarella, pizza de queso]
   knead: "Mezcla {el flour+yeast+water} y añade la mayor parte {del salt} y un tercio {del oil}. Amasa {time}, hasta que la masa esté lisa y elástica."
-  shape: "Forma una bola por persona, tapa y deja reposar {time}. Coloca una bandeja boca abajo en la parte alta del horno."
-  top: "Aplasta {el tomato} con la sal restante. Sobre papel para hornear, estira cada bola desde el centro hasta {28 cm}, sin aplastar el borde. Cubre con una capa fina de salsa y {el mozzarella.sg}."
+  shape: "Divide la masa en bolas, una por persona, tápalas y déjalas reposar {time}. Coloca una bandeja boca abajo en la parte alta del horno."
+  top: "Aplasta {el tomato} con la sal restante. Sobre papel de horno, estira cada bola desde el centro hasta formar un disco de {28 cm}, sin aplastar el borde. Cúbrelo con una capa fina de salsa y {el mozzarella.sg}."
   bake: "Hornea las pizzas de una en una sobre la bandeja caliente {time}, hasta que el borde se infle y se dore. Termina con el aceite restante[ y {el herb}]."
   tips: "Escurre bien {el mozzarella.sg} para que el centro no quede aguado."
 pt:
@@ -44,8 +44,8 @@ fr:
   aka: [pizza marguerite, pizza maison, pizza tomate mozzarella]
   knead: "Mélangez {le flour+yeast+water}, puis ajoutez presque tout {le salt} et un tiers {du oil}. Pétrissez {time}, jusqu'à ce que la pâte soit lisse et élastique."
   shape: "Formez une boule par personne, couvrez et laissez reposer {time}. Placez une plaque retournée en haut du four."
-  top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule en un disque de {28 cm} sans aplatir le bord. Garnissez d'une fine couche de sauce et répartissez {le mozzarella.sg}."
-  bake: "Glissez les pizzas une à une sur la plaque brûlante et faites cuire {time}, jusqu'à ce que le bord soit gonflé et doré. Terminez avec le reste d'huile[ et {le herb}]."
+  top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule en un disque de {28 cm}, sans aplatir le bord. Étalez-y une fine couche de sauce et répartissez {le mozzarella.sg} par-dessus."
+  bake: "Glissez les pizzas une à une sur la plaque brûlante et faites-les cuire {time}, jusqu'à ce que le bord soit gonflé et doré. Arrosez-les du reste d'huile[ et ajoutez {le herb}]."
   tips: "Égouttez bien {le mozzarella.sg}, sinon le centre sera détrempé."
 de:
   title: "Pizza Margherita"
@@ -75,13 +75,13 @@ variants:
       top: "Crush {the tomato} with the remaining salt. On baking paper, press each ball out to {28 cm}, keeping a puffy rim. Spread with sauce and scatter with {the garlic+oregano}."
     es:
       title: "Pizza marinara"
-      top: "Aplasta {el tomato} con la sal restante. Sobre papel para hornear, estira cada bola hasta {28 cm} sin aplastar el borde. Cubre con la salsa y reparte {el garlic+oregano}."
+      top: "Aplasta {el tomato} con la sal restante. Sobre papel de horno, estira cada bola hasta formar un disco de {28 cm}, sin aplastar el borde. Cúbrelo con la salsa y reparte encima {el garlic+oregano}."
     pt:
       title: "Pizza marinara"
       top: "Esmague {o tomato} com o sal restante. Sobre papel-manteiga, abra cada bola até obter um disco de {28 cm}, sem achatar a borda. Espalhe o molho e distribua {o garlic+oregano}."
     fr:
       title: "Pizza marinara"
-      top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule à {28 cm} sans aplatir le bord. Nappez de sauce et répartissez {le garlic+oregano}."
+      top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule en un disque de {28 cm}, sans aplatir le bord. Étalez-y la sauce et répartissez {le garlic+oregano} par-dessus."
     de:
       title: "Pizza Marinara"
       top: "{Den tomato} mit dem übrigen Salz zu einer Sauce zerdrücken. Jede Kugel auf Backpapier zu einem Fladen von {28 cm} Durchmesser ausziehen, dabei den Rand dicker lassen. Mit der Sauce bestreichen und mit {dem garlic+oregano} bestreuen."

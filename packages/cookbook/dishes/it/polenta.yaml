@@ -51,5 +51,5 @@ it:
   aka: [polenta morbida, polenta gialla]
   whisk: "Portate a bollore {il water} con {il salt} in un paiolo o in una pentola dal fondo spesso. Versate {il polenta} a pioggia, mescolando con la frusta."
   cook: "Cuocete per {time} a fuoco bassissimo, rimestando spesso, finché la polenta si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
-  finish: "[Mantecate con {il butter+cheese}. ]Servite subito, oppure rovesciate su un tagliere e affettate quando è soda."
-  tips: "Il giorno dopo affettate quella che avanza e abbrustolitela."
+  finish: "[Mantecate con {il butter+cheese}. ]Servite subito la polenta, oppure rovesciatela su un tagliere e affettatela quando è soda."
+  tips: "Se avanza della polenta, il giorno dopo tagliatela a fette e abbrustolitela."

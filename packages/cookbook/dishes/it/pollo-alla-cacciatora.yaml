@@ -29,9 +29,9 @@ en:
 es:
   title: "Pollo a la cazadora"
   aka: [pollo a la cacciatora]
-  brown: "Sazona {el chicken} con {el salt} y dora bien las piezas en {el oil} {time} a fuego medio-alto, primero por la piel."
+  brown: "Sazona {el chicken} con {el salt} y {chicken=dóralo} bien en {el oil} {time} a fuego medio-alto, empezando por el lado de la piel."
   soften: "Baja el fuego, añade {el onion+carrot+celery+garlic+rosemary} y sofríe {time}. Vierte {el wine} y deja que se evapore."
-  braise: "Agrega {el tomato}, tapa y guisa {time}, hasta que la carne esté tierna y suelte jugo claro junto al hueso."
+  braise: "Agrega {el tomato}, tapa y guisa {time}, hasta que la carne esté tierna y, al pincharla junto al hueso, el jugo salga claro."
   reduce: "[Añade {el olive}. ]Cuece {time} sin tapar, hasta que la salsa espese."
   tips: "Los muslos quedan más jugosos que la pechuga."
   serve: "Con {polenta} o {bread}."
@@ -47,8 +47,8 @@ pt:
 fr:
   title: "Poulet alla cacciatora"
   aka: [poulet cacciatore, poulet chasseur à l'italienne]
-  brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans {le oil} à feu assez vif, côté peau d'abord."
-  soften: "Baissez le feu, ajoutez {le onion+carrot+celery+garlic+rosemary} et faites revenir {time}. Versez {le wine} et laissez évaporer."
+  brown: "Assaisonnez {le chicken} {de salt} et {chicken=faites-le} bien dorer {time} dans {le oil} à feu assez vif, en commençant par le côté peau."
+  soften: "Baissez le feu, ajoutez {le onion+carrot+celery+garlic+rosemary}, puis faites revenir {time}. Versez {le wine} et {wine=laissez-le} s'évaporer."
   braise: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la chair soit tendre et le jus clair près de l'os."
   reduce: "[Ajoutez {le olive}. ]Laissez réduire {time} à découvert, jusqu'à ce que la sauce soit nappante."
   tips: "Les cuisses restent plus juteuses que les blancs."

@@ -41,10 +41,10 @@ pt:
 fr:
   title: "Boulettes italiennes à la sauce tomate"
   aka: [boulettes à l'italienne]
-  shape: "Faites tremper {le bread} {time} dans {le milk} et pressez. Mélangez avec {le mince+egg+cheese+parsley}, ainsi que la moitié {du garlic+salt}, puis roulez des boules de {4 cm}."
-  brown: "Dorez-les dans {le oil} dans une sauteuse à feu assez vif, puis ajoutez le reste {du garlic}."
-  simmer: "Ajoutez {le tomato}, le sel restant et un demi-verre d'eau. Laissez mijoter {time} à demi couvert, jusqu'à ce que la sauce épaississe et que le cœur ne soit plus rosé.[ Terminez avec {le basil}.]"
-  tips: "Façonnez-les les mains mouillées, sans serrer : elles resteront moelleuses."
+  shape: "Faites tremper {le bread} {time} dans {le milk}, puis {bread=essorez-le}. {bread=Mélangez-le} avec {le mince+egg+cheese+parsley}, ainsi que la moitié {du garlic+salt}, puis façonnez des boulettes de {4 cm}."
+  brown: "Dans une sauteuse, faites-les dorer dans {le oil} à feu assez vif, puis ajoutez le reste {du garlic}."
+  simmer: "Ajoutez {le tomato}, le sel restant et un demi-verre d'eau. Couvrez à demi et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et que les boulettes ne soient plus rosées à cœur.[ Terminez avec {le basil}.]"
+  tips: "Façonnez les boulettes avec les mains mouillées, sans les tasser : elles resteront moelleuses."
 de:
   title: "Polpette al sugo"
   aka: [italienische Hackbällchen, Hackbällchen in Tomatensauce]

@@ -69,7 +69,7 @@ fr:
       sauce à spaghetti,
     ]
   soften: "Chauffez {le oil} dans une cocotte et faites fondre {le pork+onion+carrot+celery} {time} à feu doux."
-  brown: "Montez le feu, ajoutez {le mince} et faites dorer {time} en égrenant la viande, jusqu'à ce qu'elle ne soit plus rosée.[ Versez {le wine} et laissez évaporer.]"
+  brown: "Montez le feu et ajoutez {le mince}. Faites dorer {time} en émiettant la viande à la spatule, jusqu'à ce qu'elle ne soit plus rosée.[ Versez {le wine} et {wine=laissez-le} s'évaporer.]"
   simmer: "Ajoutez {le tomato+water+salt}. Laissez mijoter {time} à feu doux et à demi couvert, en rajoutant de l'eau si la sauce attache.[ Incorporez {le dairy} à mi-cuisson.]"
   toss: "Mélangez {le pasta} à la sauce avec un peu d'eau de cuisson[ et servez avec {le topping}]."
   tips: "Doublez les quantités : la sauce se congèle très bien."
@@ -86,7 +86,7 @@ it:
   title: "Pasta al ragù alla bolognese"
   aka: [ragù di carne, pasta al ragù, sugo di carne]
   soften: "Scaldate {il oil} in una casseruola e fate appassire {il pork+onion+carrot+celery} per {time} a fuoco dolce."
-  brown: "Alzate la fiamma, unite {il mince} e rosolate per {time} sgranando bene, finché non restano parti rosa.[ Sfumate con {il wine}.]"
+  brown: "Alzate la fiamma, unite {il mince} e rosolate per {time}, sgranando bene, finché la carne non è più rosa.[ Sfumate con {il wine}.]"
   simmer: "Aggiungete {il tomato+water+salt}. Fate sobbollire per {time} con il coperchio socchiuso, bagnando con altra acqua se asciuga troppo.[ A metà cottura unite {il dairy}.]"
   toss: "Condite {il pasta} con il ragù e poca acqua di cottura[ e servite con {il topping}]."
   tips: "Preparatene il doppio: il ragù si congela benissimo."
@@ -109,7 +109,7 @@ variants:
       toast: "Junte {o lentil} e refogue por {time}.[ Regue com {o wine} e deixe evaporar.]"
     fr:
       title: "Bolognaise de lentilles"
-      toast: "Ajoutez {le lentil} et remuez {time}.[ Versez {le wine} et laissez évaporer.]"
+      toast: "Ajoutez {le lentil} et remuez {time}.[ Versez {le wine} et {wine=laissez-le} s'évaporer.]"
     de:
       title: "Linsenbolognese"
       toast: "{Den lentil} {time} mitdünsten.[ Mit {dem wine} ablöschen und einkochen lassen.]"

@@ -46,10 +46,10 @@ fr:
   title: "Ribollita"
   aka: [soupe toscane]
   soften: "Faites fondre {le onion+carrot+celery} {time} à feu moyen-doux dans la moitié {du oil}. Incorporez {le paste}."
-  simmer: "Mixez la moitié {du beans} avec {le water} et versez avec {le kale+cabbage+potato+salt}. Laissez mijoter {time} à couvert."
+  simmer: "Mixez la moitié {du beans} avec {le water} et versez cette purée dans la casserole. Ajoutez {le kale+cabbage+potato+salt}, couvrez et laissez mijoter {time}."
   steep: "Ajoutez le reste {du beans}, puis {le bread} en fines tranches. Laissez reposer {time} hors du feu."
-  reboil: "Refaites bouillir {time} en remuant, jusqu'à ce que la cuillère tienne debout. Servez avec le reste d'huile et {du pepper}."
-  tips: "Son nom signifie rebouillie : elle est meilleure le lendemain."
+  reboil: "Faites de nouveau bouillir la soupe {time} en remuant, jusqu'à ce que la cuillère y tienne debout. Servez-la avec le reste d'huile et {du pepper}."
+  tips: "Ribollita signifie « rebouillie » : cette soupe est encore meilleure réchauffée le lendemain."
 de:
   title: "Ribollita"
   aka: [toskanische Bohnensuppe]

@@ -55,4 +55,4 @@ it:
   toast: "Mettete {il saffron} in infusione in un mestolo di {stock}. Fate appassire {il onion} in metà {del butter} per {time} a fuoco dolce, poi tostate {il rice} per {time2}."
   ladle: "[Sfumate con {il wine}. ]Cuocete per {time} a fuoco medio, unendo il brodo un mestolo alla volta e mescolando, finché il chicco è al dente. A metà cottura aggiungete {il saffron}."
   finish: "Fuori dal fuoco mantecate con il resto {del butter}[ e {il cheese}]. Regolate di {salt}, coprite e fate riposare per {time}."
-  tips: "Deve essere all'onda: se è troppo asciutto, aggiungete ancora un goccio di liquido."
+  tips: "Il risotto deve essere all'onda: se è troppo asciutto, aggiungete ancora un goccio di brodo."

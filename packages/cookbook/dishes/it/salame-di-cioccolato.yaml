@@ -43,11 +43,11 @@ de:
   melt: "{Den chocolate+butter} mit {dem milk} bei kleinster Hitze schmelzen. {Den sugar} bis auf einen Löffel einrühren und lauwarm abkühlen lassen."
   shape: "{Den biscuit} klein brechen und[ mit {dem hazelnut}] unterheben. Die Masse in Backpapier straff zu einer {6 cm} dicken Rolle wickeln."
   slice: "Die Rolle auswickeln, mit dem Rest {vom sugar} einreiben und aufschneiden."
-  tips: "Stückchen statt Krümel ergeben das typische Schnittbild."
+  tips: "{Den biscuit} nicht zu fein zerbröseln, denn erst gröbere Stückchen sorgen im Anschnitt für das typische Muster."
 it:
   title: "Salame di cioccolato"
   aka: [salame dolce, salame turco]
   melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco bassissimo. Unite gran parte {del sugar} e fate intiepidire."
-  shape: "Spezzettate {il biscuit} e {biscuit=incorporatelo}[ insieme {al hazelnut}]. Arrotolate stretto il composto nella carta forno, formando un cilindro di {6 cm}."
+  shape: "Spezzettate {il biscuit} e {biscuit=incorporatelo}[ insieme {al hazelnut}]. Avvolgete il composto nella carta forno, stringendo bene, in modo da formare un cilindro di {6 cm} di diametro."
   slice: "Togliete la carta, passate il rotolo nel resto {del sugar} e tagliatelo a fette al momento di servire."
-  tips: "Lasciate pezzetti e non briciole, per una fetta ben marmorizzata."
+  tips: "Spezzettate i biscotti senza ridurli in briciole: le fette risulteranno ben marmorizzate."

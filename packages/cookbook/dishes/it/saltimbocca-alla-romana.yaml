@@ -23,10 +23,10 @@ en:
 es:
   title: "Saltimbocca a la romana"
   aka: [saltimbocca de ternera, saltimbocca de pollo]
-  pin: "Aplana {el meat} hasta {4 mm} y sazona con {pepper}. Pon {el ham} y {el sage} sobre cada pieza, sujeta con un palillo y pasa la base por {el flour}."
-  fry: "Dora las piezas en la mitad {del butter} a fuego medio-alto, {time} por el lado enharinado. Dales la vuelta, cocínalas {time2}, hasta que no queden rosadas, y pásalas a un plato caliente."
-  sauce: "Vierte {el wine} en la sartén y reduce a la mitad. Liga con el resto {del butter} y riega la carne."
-  tips: "No añadas sal: la cobertura ya aporta suficiente."
+  pin: "Aplana {el meat} hasta que {meat=tenga/tengan} {4 mm} de grosor y {meat=sazónalo} con {pepper}. Reparte encima {el ham} y {el sage}, sujétalo todo con un palillo y pasa la cara inferior por {el flour}."
+  fry: "Dora la carne en la mitad {del butter} a fuego medio-alto, {time} por el lado enharinado. Dale la vuelta, cocínala {time2}, hasta que no quede rosada, y pásala a un plato caliente."
+  sauce: "Vierte {el wine} en la sartén y deja que se reduzca a la mitad. Liga la salsa con el resto {del butter} y viértela sobre la carne."
+  tips: "No añadas sal: {el ham} ya aporta suficiente."
 pt:
   title: "Saltimbocca à romana"
   aka: [saltimboca]
@@ -37,10 +37,10 @@ pt:
 fr:
   title: "Saltimbocca à la romaine"
   aka: [saltimbocca de veau]
-  pin: "Aplatissez {le meat} à {4 mm} et relevez {de pepper}. Posez {le ham} et {le sage} sur chaque tranche, fixez avec une pique et passez le dessous dans {le flour}."
-  fry: "Dorez {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez les tranches, laissez-les cuire {time2}, jusqu'à ce qu'elles soient cuites à cœur, et réservez au chaud."
-  sauce: "Déglacez avec {le wine} et réduisez de moitié. Montez avec le reste {du butter} et nappez la viande."
-  tips: "Ne salez pas : la garniture s'en charge."
+  pin: "Aplatissez {le meat} à {4 mm} d'épaisseur et {meat=assaisonnez-le} {de pepper}. Répartissez {le ham} et {le sage} sur les tranches, fixez le tout avec une pique et passez la face non garnie dans {le flour}."
+  fry: "Faites dorer les tranches {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez-les et poursuivez la cuisson {time2}, jusqu'à ce qu'elles soient cuites à cœur, puis réservez-les au chaud."
+  sauce: "Déglacez la poêle avec {le wine} et laissez réduire de moitié. Montez la sauce avec le reste {du butter} et nappez-en la viande."
+  tips: "Inutile de saler : {le ham} {ham=est/sont} déjà bien {ham=salé}."
 de:
   title: "Saltimbocca alla romana"
   aka: [Kalbsschnitzel mit Salbei und Schinken]

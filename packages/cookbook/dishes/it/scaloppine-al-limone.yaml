@@ -37,9 +37,9 @@ pt:
 fr:
   title: "Escalopes au citron à l'italienne"
   aka: [escalopes de veau au citron, piccata au citron]
-  dust: "Aplatissez {le meat} à {5 mm}, assaisonnez avec {le salt} et passez dans {le flour} en secouant l'excédent."
-  fry: "Dorez les escalopes en plusieurs fois dans {le oil} et la moitié {du butter}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Réservez."
-  sauce: "Déglacez avec {le lemon+water} et ajoutez le reste {du butter}. Retournez la viande dans la sauce jusqu'à ce que celle-ci soit nappante[, et parsemez {de parsley}]."
+  dust: "Aplatissez {le meat} à {5 mm} d'épaisseur, {meat=assaisonnez-le} {de salt} et {meat=passez-le} dans {le flour}, puis secouez pour retirer l'excédent."
+  fry: "Faites dorer les escalopes en plusieurs fois dans {le oil} et la moitié {du butter}, {time} par face à feu assez vif, jusqu'à ce qu'elles soient cuites à cœur. Réservez-les."
+  sauce: "Déglacez la poêle avec {le lemon+water}, puis ajoutez le reste {du butter}. Remettez-y la viande et retournez-la dans la sauce jusqu'à ce que celle-ci soit nappante[, puis parsemez {de parsley}]."
   tips: "Farinez au dernier moment, sinon l'enrobage devient collant."
 de:
   title: "Scaloppine al limone"

@@ -36,10 +36,10 @@ pt-PT:
 fr:
   title: "Spaghettis à la carbonara"
   aka: [pâtes carbonara, pâtes à la carbonara, pâtes carbo]
-  crisp: "Pendant ce temps, faites rissoler {le guanciale} à sec dans une poêle, {time} à feu moyen-doux. Retirez du feu en gardant le gras."
+  crisp: "Pendant ce temps, faites rissoler {le guanciale} à sec dans une poêle, {time} à feu moyen-doux. Retirez la poêle du feu, sans jeter le gras."
   beat: "Battez {le yolk} avec {le cheese+pepper} en une pâte épaisse, puis détendez-la d'une cuillerée d'eau de cuisson."
   toss: "Versez {le pasta} dans la poêle. Ajoutez le mélange et un filet d'eau de cuisson, puis remuez sans arrêt à feu très doux, jusqu'à ce que la sauce soit chaude et crémeuse. Servez aussitôt."
-  tips: "Retirez du feu dès que la sauce nappe les pâtes, sinon elle coagule."
+  tips: "Retirez la poêle du feu dès que la sauce nappe les pâtes, sinon elle risque de coaguler."
 de:
   title: "Spaghetti Carbonara"
   aka: [Nudeln Carbonara]

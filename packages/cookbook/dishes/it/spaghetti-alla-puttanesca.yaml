@@ -37,7 +37,7 @@ pt:
 fr:
   title: "Spaghettis alla puttanesca"
   aka: [pâtes à la puttanesca]
-  sizzle: "Faites revenir {le garlic+chilli+anchovy} dans {le oil} {time} à feu doux, en écrasant à la cuillère."
+  sizzle: "Faites revenir {le garlic+chilli+anchovy} dans {le oil} {time} à feu doux, en écrasant le tout à la cuillère."
   sauce: "Ajoutez {le olive+caper}, remuez, puis versez {le tomato}. Laissez épaissir {time} à feu moyen."
   toss: "Faites sauter {le pasta} dans la sauce avec un peu d'eau de cuisson[ et parsemez {de parsley}]."
   tips: "Salez peu l'eau de cuisson : la sauce est déjà bien salée."

@@ -44,10 +44,10 @@ pt:
 fr:
   title: "Spezzatino (ragoût italien)"
   aka: [ragoût de bœuf à l'italienne]
-  brown: "Mélangez {le meat} avec {le flour+salt} et faites dorer en plusieurs fois dans {le oil} à feu vif. Réservez."
-  soften: "Faites fondre {le onion+carrot+celery} dans la même cocotte à feu moyen, puis remettez la viande.[ Versez {le wine} et laissez évaporer.]"
+  brown: "Mélangez {le meat} avec {le flour+salt}. Dans une cocotte, faites dorer la viande en plusieurs fois dans {le oil}, à feu vif, puis réservez-la."
+  soften: "Faites fondre {le onion+carrot+celery} dans la même cocotte à feu moyen, puis remettez la viande.[ Versez {le wine} et {wine=laissez-le} s'évaporer.]"
   simmer: "Ajoutez {le paste+stock+rosemary}. Couvrez et laissez mijoter {time} à feu doux."
-  finish: "Ajoutez {le potato} et poursuivez {time} à demi couvert, jusqu'à ce que tout soit fondant et la sauce épaisse."
+  finish: "Ajoutez {le potato} et poursuivez la cuisson {time} en couvrant à demi, jusqu'à ce que tout soit fondant et que la sauce ait épaissi."
   tips: "Gardez un simple frémissement : une forte ébullition dessèche la viande."
 de:
   title: "Spezzatino (italienisches Rindsragout)"
@@ -64,4 +64,4 @@ it:
   soften: "Fate appassire {il onion+carrot+celery} nello stesso tegame a fuoco medio, poi rimettete la carne.[ Sfumate con {il wine}.]"
   simmer: "Unite {il paste+stock+rosemary}. Coprite e cuocete per {time} a fuoco dolce."
   finish: "Aggiungete {il potato} e proseguite per {time} con il coperchio socchiuso, finché tutto è tenero e il sugo è denso."
-  tips: "Deve appena sobbollire: un bollore forte asciuga la carne."
+  tips: "Lo spezzatino deve appena sobbollire: un bollore forte asciuga la carne."

@@ -23,10 +23,10 @@ en:
   tips: "Eat at once, while the middle is still stringy."
 es:
   title: "Supplì romanos"
-  cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que quede al dente y seco. Añade {el parmesan}, extiende y enfría {time2} en la nevera."
-  shape: "Forma óvalos con {el mozzarella} en el centro. Pásalos por {el egg} y por {el breadcrumbs}."
-  fry: "Fríelos por tandas hasta que estén bien dorados y escúrrelos."
-  tips: "Cómelos enseguida, cuando el centro hace hilo."
+  cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que {el rice} quede al dente y seco. Incorpora {el parmesan}, extiende la mezcla en una fuente y enfríala {time2} en la nevera."
+  shape: "Forma con {el rice} croquetas ovaladas, con un trozo de {mozzarella} en el centro. Pásalas por {el egg} y por {el breadcrumbs}."
+  fry: "Fríe los supplì por tandas hasta que estén bien dorados y escúrrelos."
+  tips: "Cómelos enseguida, mientras el queso esté fundido y haga hilos."
 pt:
   title: "Supplì romanos"
   cook: "Refogue {o rice} {no butter} e junte {o passata}. Cozinhe por {time}, acrescentando {o stock} aos poucos, até os grãos ficarem al dente e o líquido secar. Misture {o parmesan}, espalhe em uma travessa e leve à geladeira por {time2}."
@@ -35,10 +35,10 @@ pt:
   tips: "Sirva na hora, enquanto o queijo do recheio ainda está derretido."
 fr:
   title: "Supplì romains"
-  cook: "Nacrez {le rice} dans {le butter}, ajoutez {le passata}, puis {le stock} louche par louche pendant {time}, jusqu'à ce que ce soit al dente et sec. Ajoutez {le parmesan}, étalez et réservez {time2} au froid."
-  shape: "Façonnez des ovales en enfermant {le mozzarella} au centre. Passez-les dans {le egg}, puis dans {le breadcrumbs}."
-  fry: "Faites-les frire par fournées jusqu'à ce qu'ils soient bien dorés, puis égouttez-les."
-  tips: "Mangez-les aussitôt, tant que le cœur file."
+  cook: "Nacrez {le rice} dans {le butter} et ajoutez {le passata}. Versez {le stock} louche par louche et laissez cuire {time}, jusqu'à ce que les grains soient al dente et aient absorbé tout le liquide. Incorporez {le parmesan}, étalez la préparation dans un plat et réservez-la {time2} au frais."
+  shape: "Façonnez des croquettes ovales en enfermant {le mozzarella} au centre. Passez-les dans {le egg}, puis dans {le breadcrumbs}."
+  fry: "Faites frire les supplì en plusieurs fois, jusqu'à ce qu'ils soient bien dorés, puis égouttez-les."
+  tips: "Dégustez les supplì aussitôt, tant que leur cœur est encore filant."
 de:
   title: "Römische Supplì"
   cook: "{Den rice} {im butter} andünsten und {den passata} zugeben. Nach und nach {den stock} einrühren und {den rice} {time} garen, bis {rice=er} bissfest und die Flüssigkeit aufgesogen ist. {Den parmesan} unterrühren, die Masse ausbreiten und {time2} kühlen."

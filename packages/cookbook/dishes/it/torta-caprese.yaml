@@ -42,13 +42,13 @@ fr:
   melt: "Faites fondre {le chocolate+butter} au bain-marie et laissez tiédir."
   whisk: "Cassez {le egg} en séparant les blancs des jaunes. Montez les blancs en neige souple avec {le salt} et la moitié {du sugar}, puis blanchissez les jaunes avec le reste."
   fold: "Ajoutez aux jaunes le mélange fondu et {le almond}, puis incorporez les blancs. Versez dans un moule à charnière chemisé de {pan 24}."
-  bake: "Enfournez {time}, jusqu'à ce qu'une fine croûte se forme et qu'une lame ressorte un peu humide. Laissez refroidir {time2} et démoulez à l'envers.[ Saupoudrez {de icing}.]"
+  bake: "Enfournez pour {time}, jusqu'à ce qu'une fine croûte se forme et que la lame d'un couteau ressorte un peu humide. Laissez refroidir le gâteau {time2}, puis démoulez-le en le retournant.[ Saupoudrez-le {de icing}.]"
   tips: "Tiède, la torta est fragile : ne la démoulez pas trop tôt."
 de:
   title: "Torta caprese"
   aka: [Schoko-Mandel-Kuchen ohne Mehl]
   melt: "{Den chocolate+butter} über dem Wasserbad schmelzen und etwas abkühlen lassen."
-  whisk: "{Den egg} trennen. Das Eiweiß mit {dem salt} und der Hälfte {vom sugar} cremig steif schlagen, das Eigelb mit dem Rest hell aufschlagen."
+  whisk: "{Den egg} trennen. Das Eiweiß mit {dem salt} und der Hälfte {vom sugar} zu cremigem Schnee schlagen. Das Eigelb mit dem Rest {vom sugar} hell aufschlagen."
   fold: "Die geschmolzene Masse und {den almond} unter das Eigelb rühren, den Eischnee unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
   bake: "{time} backen, bis sich eine dünne Kruste bildet und am Stäbchen feuchte Krümel hängen. {time2} abkühlen lassen und stürzen.[ Mit {dem icing} bestäuben.]"
   tips: "Warm bricht der Kuchen leicht, deshalb nicht zu früh aus der Form nehmen."

@@ -50,8 +50,8 @@ fr:
 de:
   title: "Italienischer Apfelkuchen"
   cut: "Die Hälfte {vom apple} würfeln, den Rest in dünne Spalten schneiden.[ Mit dem Saft {vom lemon} mischen.]"
-  batter: "{Den egg+salt} mit {dem sugar} bis auf einen Löffel {time} hell aufschlagen. {Den butter+milk}[ sowie die Schale {vom lemon}] einrühren, dann {den flour+powder} sowie die Würfel unterheben."
-  top: "Den Teig in eine mit Backpapier ausgelegte Springform ({pan 24}) füllen. Die Spalten fächerförmig auflegen und mit dem Rest {vom sugar} bestreuen."
+  batter: "Einen Löffel {sugar} beiseitestellen, den Rest mit {dem egg+salt} {time} hell aufschlagen. {Den butter+milk}[ sowie die abgeriebene {lemon~schale}] einrühren, dann {den flour+powder} sowie die {apple~würfel} unterheben."
+  top: "Den Teig in eine mit Backpapier ausgelegte Springform ({pan 24}) füllen. Die {apple~spalten} fächerförmig auflegen und mit dem Rest {vom sugar} bestreuen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Bräunt der Kuchen zu früh, locker mit Alufolie abdecken."
 it:

@@ -50,7 +50,7 @@ de:
   tips: "Das gekochte Fleisch als zweiten Gang reichen."
 it:
   title: "Tortellini in brodo"
-  broth: "Portate lentamente a bollore {il beef+chicken+onion+carrot+celery} {nel water}. Schiumate e fate sobbollire per {time2}, finché la carne è ben cotta e si sfalda."
+  broth: "Mettete {il beef+chicken+onion+carrot+celery} in una pentola con {il water} e portate lentamente a bollore. Schiumate e fate sobbollire per {time2}, finché la carne è ben cotta e si sfalda."
   strain: "Filtrate il brodo con un colino, eliminate gran parte del grasso di superficie e unite {il salt}."
   cook: "Cuocete {il tortellini} nel brodo per {time}, a bollore leggero. Servite in fondine calde[ con {il parmesan}]."
   tips: "Servite il lesso come secondo."

@@ -29,11 +29,11 @@ en:
 es:
   title: "Vitello tonnato"
   aka: [ternera con salsa de atún]
-  poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir la pieza. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que la carne esté firme y el centro apenas rosado."
-  cool: "Deja templar la carne {time} en el líquido, sácala y refrigérala {time2}. Guarda una taza del líquido."
-  sauce: "Tritura {el tuna+anchovy+lemon} con la mitad {del caper} y unas cucharadas del líquido. Incorpora {el mayonnaise}."
-  plate: "Corta la carne lo más fina posible y extiéndela en una fuente. Cubre con la salsa y el resto {del caper}."
-  tips: "Mejora tras unas horas en la nevera con su salsa."
+  poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir después la carne. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que la carne esté firme y el centro, apenas rosado."
+  cool: "Deja templar la carne {time} en el caldo, sácala y refrigérala {time2}. Guarda una taza del caldo."
+  sauce: "Tritura {el tuna+anchovy+lemon} con la mitad {del caper} y unas cucharadas del caldo reservado. Incorpora {el mayonnaise}."
+  plate: "Corta la carne en lonchas lo más finas posible y extiéndelas en una fuente. Cúbrelas con la salsa y el resto {del caper}."
+  tips: "La carne queda aún mejor si reposa unas horas en la nevera, ya cubierta con la salsa."
 pt:
   title: "Vitello tonnato"
   aka: [vitela com molho de atum]

@@ -20,9 +20,12 @@ es:
   title: "Zabaione"
   aka: [sabayón, sambayón]
   whisk: "Bate {el yolk+sugar} en un bol resistente al calor {time}, hasta que la mezcla blanquee, y añade {el marsala}."
-  cook: "Pon el bol al baño maría suave, sin que toque el agua. Bate sin parar {time}, hasta que la crema esté caliente, triplique su volumen y deje rastro."
-  pour: "Reparte en copas y sirve tibio[, con {el biscuits}]."
+  cook: "Pon el bol al baño maría, a fuego suave y sin que toque el agua. Bate sin parar {time}, hasta que la crema esté caliente, triplique su volumen y forme una cinta al caer."
+  pour: "Reparte el zabaione en copas y sírvelo tibio[, con {el biscuits}]."
   tips: "Si empieza a cuajarse en el borde, retira el bol y sigue batiendo."
+es-AR:
+  title: "Sambayón"
+  pour: "Reparte el sambayón en copas y sírvelo tibio[, con {el biscuits}]."
 pt:
   title: "Zabaione"
   aka: [creme zabaione]
@@ -35,7 +38,7 @@ fr:
   aka: [sabayon, sabayon au marsala]
   whisk: "Fouettez {le yolk+sugar} {time} dans un bol résistant à la chaleur, jusqu'à ce que le mélange blanchisse, puis ajoutez {le marsala}."
   cook: "Posez le bol sur un bain-marie frémissant, sans qu'il touche l'eau. Fouettez sans arrêt {time}, jusqu'à ce que le sabayon soit chaud, triple de volume et fasse le ruban."
-  pour: "Versez dans des coupes et servez tiède[, avec {le biscuits}]."
+  pour: "Versez le sabayon dans des coupes et servez-le tiède[, avec {le biscuits}]."
   tips: "Si le sabayon prend sur les bords, retirez-le du bain-marie et continuez de fouetter."
 de:
   title: "Zabaione"

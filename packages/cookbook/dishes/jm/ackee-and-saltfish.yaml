@@ -37,14 +37,14 @@ fr:
   title: Akée à la morue
   desalt: "Dessalez {le cod} {time} au réfrigérateur en changeant l'eau deux fois. Pochez le poisson {time2}, égouttez-le et effeuillez-le en retirant la peau et les arêtes."
   fry: "Faites fondre {le onion+capsicum+hot+thyme} {time} dans {le oil} à feu moyen. Ajoutez {le tomato} et le poisson et faites revenir {time2}."
-  fold: "Déposez {le ackee}, couvrez et chauffez {time} à feu doux. Mélangez une seule fois, sans briser les morceaux, et relevez {de pepper}."
-  tips: "N'utilisez que le fruit en conserve : frais, il est toxique s'il n'est pas bien mûr et paré."
+  fold: "Déposez {le ackee} par-dessus, couvrez et laissez chauffer {time} à feu doux. Mélangez une seule fois, sans briser les morceaux, et assaisonnez {de pepper}."
+  tips: "N'utilisez ce fruit qu'en conserve : frais, il est toxique s'il n'est pas bien mûr et correctement préparé."
 de:
   title: Ackee mit Salzfisch
-  desalt: "{Den cod} {time} im Kühlschrank wässern, das Wasser zweimal wechseln. In frischem Wasser {time2} köcheln, abgießen und ohne Haut und Gräten zerpflücken."
+  desalt: "{Den cod} {time} im Kühlschrank wässern, dabei das Wasser zweimal wechseln. In frischem Wasser {time2} köcheln lassen und abgießen. Haut und Gräten entfernen und den Fisch zerpflücken."
   fry: "{Den onion+capsicum+hot+thyme} {im oil} bei mittlerer Hitze {time} dünsten. {Den tomato} und den Fisch {time2} mitbraten."
-  fold: "{Den ackee} darauflegen und zugedeckt {time} sanft erhitzen. Nur einmal unterheben, damit nichts zerfällt, und mit {pepper} würzen."
-  tips: "Nur Dosenware verwenden: Die frische Frucht ist unreif oder falsch geputzt giftig."
+  fold: "{Den ackee} darauflegen und zugedeckt {time} sanft erhitzen. Nur einmal vorsichtig durchmischen, damit nichts zerfällt, und mit {pepper} würzen."
+  tips: "Nur Dosenware verwenden, denn frische Früchte sind giftig, wenn sie unreif sind oder falsch geputzt werden."
 it:
   title: Ackee e baccalà
   desalt: "Lasciate {il cod} in ammollo in frigorifero per {time}, cambiando l'acqua due volte. {cod=Lessatelo} per {time2}, {cod=scolatelo} e sfaldate la polpa, eliminando pelle e lische."

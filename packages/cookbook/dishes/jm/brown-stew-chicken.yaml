@@ -45,12 +45,12 @@ fr:
 de:
   title: Brown Stew Chicken aus Jamaika
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."
-  brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei kräftiger Hitze {time} rundum dunkel anbraten."
+  brown: "Die Marinade vom Fleisch abstreifen und aufbewahren. Das Fleisch {im oil} bei kräftiger Hitze {time} rundum dunkel anbraten."
   stew: "Die Marinade {time} mitbraten, dann {den ketchup+water} zugeben. Halb zugedeckt {time2} schmoren, bis das Fleisch durchgegart und die Sauce sämig ist."
-  tips: "Die Stücke trocken tupfen und portionsweise anbraten, denn die Kruste gibt der Sauce die Farbe."
+  tips: "Das Fleisch trocken tupfen und portionsweise anbraten, denn die dunkle Kruste gibt der Sauce ihre Farbe."
 it:
   title: Pollo in umido giamaicano
   marinate: "Mescolate {il chicken} con {il onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e lasciate {time} in frigorifero."
-  brown: "Sgocciolate i pezzi e conservate la marinata. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
-  stew: "Fate insaporire la marinata per {time}, poi unite {il ketchup+water}. Cuocete {time2} con il coperchio socchiuso, finché la carne è ben cotta e il sugo denso."
-  tips: "Asciugate i pezzi e rosolatene pochi alla volta: il colore del sugo viene da quella crosta."
+  brown: "Sgocciolate {il chicken} e conservate la marinata. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
+  stew: "Unite la marinata e fate insaporire per {time}, poi aggiungete {il ketchup+water}. Cuocete per {time2} con il coperchio socchiuso, finché la carne è ben cotta e il sugo è denso."
+  tips: "Asciugate i pezzi di pollo e rosolatene pochi alla volta: è la rosolatura a dare colore al sugo."

@@ -56,7 +56,7 @@ de:
 it:
   title: Coda alla giamaicana
   marinate: "Massaggiate {il oxtail} con {il garlic+allspice+soy+salt} e lasciate {time} in frigorifero."
-  brown: "Fate scurire {il sugar} {nel oil} in una casseruola pesante. Unite con cautela la carne e rosolatela {time}."
+  brown: "Fate caramellare {il sugar} {nel oil} in una casseruola dal fondo spesso, finché diventa scuro. Unite con cautela la carne e rosolatela per {time}."
   stew: "Aggiungete {il onion+thyme+hot+water}. Coprite e fate sobbollire {time}, finché la carne si stacca dall'osso."
   finish: "Sgrassate[ e togliete {il hot}]. Unite {il beans+carrot} e fate restringere {time} senza coperchio."
-  tips: "Attenti a non rompere {il hot} mescolando, o il sugo diventa piccantissimo."
+  tips: "Fate attenzione a non rompere {il hot} mescolando, altrimenti il sugo diventerà piccantissimo."

@@ -55,5 +55,5 @@ it:
   aka: [riso giamaicano]
   infuse: "Fate sobbollire {il beans+coconut+water+green+garlic+thyme+allspice+salt} per {time}."
   cook: "Unite {il rice}[ e posate sopra {il chilli}, senza {chilli=romperlo}]. Coprite bene e cuocete {time} al minimo, finché il liquido è assorbito."
-  rest: "Fate riposare {time} a fuoco spento. Togliete gli aromi e sgranate."
-  tips: "Sostituite parte dell'acqua con il liquido di conserva, per dare colore."
+  rest: "Fate riposare per {time} a fuoco spento. Togliete gli aromi e sgranate il riso con una forchetta."
+  tips: "Per dare colore al riso, sostituite parte dell'acqua con il liquido di conservazione {del beans}."

@@ -30,11 +30,11 @@ en:
 es:
   title: "Gyozas"
   aka: [empanadillas japonesas]
-  fill: "Mezcla {el cabbage} con {el salt}, espera {time} y exprime bien. Amasa con {el meat+green+garlic+ginger+soy+sesame} hasta que el relleno ligue."
-  fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece el borde, dobla por la mitad y cierra formando pliegues."
-  fry: "Dora la base {time} con {el oil} en una sartén antiadherente grande. Añade {el water}, tapa y cocina {time2} a fuego medio, hasta que el relleno esté bien hecho."
-  crisp: "Destapa y cocina {time}, hasta que la sartén quede seca y la base, crujiente."
-  tips: "Se congelan bien en crudo y van directas a la sartén."
+  fill: "Mezcla {el cabbage} con {el salt}, {cabbage=déjalo} reposar {time} y {cabbage=exprímelo} bien. Añade {el meat+green+garlic+ginger+soy+sesame} y amasa hasta obtener un relleno compacto."
+  fold: "Extiende {el wrapper} y pon una cucharadita de relleno en el centro de cada {wrapper|uno|una|uno|una}. Humedece los bordes, {wrapper=dóblalo} por la mitad y {wrapper=ciérralo} formando pliegues."
+  fry: "Calienta {el oil} en una sartén antiadherente grande y dora la base de las gyozas durante {time}. Añade {el water}, tapa y cocina {time2} a fuego medio, hasta que el relleno esté bien hecho."
+  crisp: "Destapa la sartén y cocina las gyozas {time} más, hasta que se evapore el líquido y la base quede crujiente."
+  tips: "Puedes congelar las gyozas crudas y cocinarlas después sin descongelar."
   serve: "Con {soy-sauce} y {rice-vinegar} a partes iguales para mojar."
 pt:
   title: "Guioza"
@@ -58,9 +58,9 @@ de:
   title: "Gyoza"
   aka: [japanische Teigtaschen]
   fill: "{Den cabbage} mit {dem salt} mischen, {time} ziehen lassen und ausdrücken. Mit {dem meat+green+garlic+ginger+soy+sesame} verkneten, bis die Masse bindet."
-  fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, den Teig zusammenklappen und in Falten zudrücken."
+  fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, den Teig zusammenklappen und den Rand in kleinen Falten zusammendrücken."
   fry: "Die Gyoza in einer großen beschichteten Pfanne {im oil} {time} von unten bräunen. {Den water} angießen und zugedeckt bei mittlerer Hitze {time2} durchgaren."
-  crisp: "Offen noch {time} braten, bis die Pfanne trocken und der Boden knusprig ist."
+  crisp: "Ohne Deckel noch {time} braten, bis das Wasser verdampft und die Unterseite der Gyoza knusprig ist."
   tips: "Gyoza lassen sich roh einfrieren und gefroren braten."
   serve: "Mit einem Dip aus {soy-sauce} und {rice-vinegar} zu gleichen Teilen."
 it:

@@ -44,8 +44,8 @@ fr:
   aka: [galette japonaise au chou]
   mix: "Fouettez {le flour} avec {le dashi}, puis incorporez {le egg+cabbage+green}."
   fry: "Chauffez {le oil} à feu moyen dans une grande poêle. Formez des galettes de {2 cm} d'épaisseur[, posez {le bacon} dessus] et laissez dorer {time}."
-  flip: "Retournez, couvrez et cuisez {time}, jusqu'à ce que le centre soit pris. Retournez encore et laissez cuire {time2} à découvert."
-  top: "Mélangez {le ketchup+worcester} et badigeonnez-en le dessus.[ Zébrez {de mayo}.]"
+  flip: "Retournez les galettes, couvrez et laissez cuire {time}, jusqu'à ce que le centre soit pris. Retournez-les de nouveau et poursuivez la cuisson {time2} à découvert."
+  top: "Mélangez {le ketchup+worcester}, puis badigeonnez les galettes de cette sauce.[ Décorez-les d'un filet {de mayo}.]"
   tips: "N'appuyez pas avec la spatule : les galettes seraient compactes."
 de:
   title: "Okonomiyaki"

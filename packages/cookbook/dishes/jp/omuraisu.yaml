@@ -25,10 +25,10 @@ es:
   title: "Omurice"
   aka: [tortilla japonesa con arroz]
   fry: "Sofríe {el onion+chicken} con la mitad {del butter} {time} a fuego medio, hasta que todo esté bien hecho."
-  season: "Añade casi {ketchup=todo} {el ketchup} y rehoga {time}. Saltea {el rice+pea} {time2}, hasta que humee, y reserva."
-  wrap: "Bate {el egg} con {el salt}. Para cada ración, funde un poco más de {butter} y extiende una capa fina; cuando cuaje, pon arroz en el centro y dobla los lados encima."
+  season: "Añade casi {ketchup=todo} {el ketchup} y rehoga {time}. Incorpora {el rice+pea} y saltea {time2}, hasta que todo esté bien caliente. Reserva."
+  wrap: "Bate {el egg} con {el salt}. Para cada ración, funde un poco más de {butter} en la sartén y extiende una capa fina de huevo batido; cuando cuaje, pon arroz en el centro y dobla los lados por encima."
   plate: "Vuelca el omurice en el plato con el cierre hacia abajo y decóralo con el resto {del ketchup}."
-  tips: "Cúbrelo con papel de cocina y dale forma ovalada con las manos."
+  tips: "Una vez en el plato, cubre el omurice con papel de cocina y dale forma ovalada con las manos."
 pt:
   title: "Omurice"
   aka: [omelete japonesa com arroz]

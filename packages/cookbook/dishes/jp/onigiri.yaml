@@ -56,8 +56,8 @@ de:
 it:
   title: "Onigiri"
   aka: [polpette di riso giapponesi]
-  cook: "Lavate bene {il rice} e portate a bollore con {il water}. Coprite, cuocete {time} al minimo e fate riposare {time2}."
-  cool: "Sgranate[, unite {il sesame}] e fate appena intiepidire.[ Schiacciate {il tuna}[ con {il mayo}].]"
+  cook: "Lavate bene {il rice}, {rice=mettetelo} in una pentola con {il water} e portate a bollore. Coprite, cuocete per {time} a fuoco minimo e fate riposare per {time2}."
+  cool: "Sgranate il riso[, unite {il sesame}] e fate appena intiepidire.[ Schiacciate {il tuna}[ con {il mayo}].]"
   shape: "Bagnate le mani e strofinatele con poco {salt}. Prendete una manciata di riso[, nascondete al centro un cucchiaino di {tuna}] e premete piano, ruotando, fino a formare un triangolo."
   wrap: "Avvolgete ogni triangolo in una striscia di {nori} all'ultimo momento."
   tips: "Modellate il riso ancora caldo: da freddo non si compatta."

@@ -40,18 +40,18 @@ pt:
 fr:
   title: "Shogayaki"
   aka: [porc au gingembre]
-  mix: "Mélangez {le ginger+soy+mirin+sugar}. Poudrez {le pork} {de starch}."
+  mix: "Pour la sauce, mélangez {le ginger+soy+mirin+sugar}. Saupoudrez {le pork} {de starch}."
   fry: "Dorez les tranches dans {le oil} {time} à feu assez vif, en les retournant, jusqu'à ce qu'elles ne soient plus rosées. Réservez."
-  glaze: "Faites fondre {le onion} {time} dans la poêle. Remettez la viande, versez la sauce et laissez laquer {time2}."
+  glaze: "Faites fondre {le onion} {time} dans la poêle. Remettez la viande, versez la sauce et laissez réduire {time2}, jusqu'à ce que les tranches soient bien laquées."
   tips: "Entaillez le bord des tranches pour qu'elles restent plates."
   serve: "Avec {du rice} et {du cabbage} en fines lanières."
 de:
   title: "Shogayaki"
   aka: [Ingwer-Schweinefleisch]
-  mix: "{Den ginger+soy+mirin+sugar} verrühren. {Den pork} dünn mit {dem starch} bestäuben."
-  fry: "Die Scheiben {im oil} bei kräftiger Hitze {time} braten, bis sie nicht mehr rosa sind, dabei einmal wenden. Herausnehmen."
+  mix: "Für die Sauce {den ginger+soy+mirin+sugar} verrühren. {Den pork} dünn mit {dem starch} bestäuben."
+  fry: "Das Fleisch {im oil} bei kräftiger Hitze {time} braten, bis es nicht mehr rosa ist, dabei einmal wenden. Herausnehmen."
   glaze: "{Den onion} in der Pfanne {time} dünsten. Fleisch und Sauce zugeben und {time2} glasieren."
-  tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
+  tips: "Das Fleisch am Rand einschneiden, damit es sich beim Braten nicht wölbt."
   serve: "Mit {rice} und {cabbage} in feinen Streifen."
 it:
   title: "Shogayaki"

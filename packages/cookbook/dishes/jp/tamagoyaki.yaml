@@ -41,10 +41,10 @@ pt:
 fr:
   title: "Tamagoyaki"
   aka: [omelette japonaise]
-  beat: "Battez {le egg} avec {le dashi+sugar+soy+salt}, sans faire mousser. Comptez un rouleau pour deux personnes et divisez le mélange si vous en préparez davantage."
-  first: "Graissez une petite poêle antiadhésive d'un peu {de oil}, à feu moyen. Versez une fine couche du mélange et, dès qu'elle est presque prise, roulez-la vers un bord."
-  layers: "Graissez de nouveau et versez une autre couche en soulevant le rouleau. Enroulez-la autour de la première et recommencez jusqu'à épuisement."
-  rest: "Serrez le rouleau {time} dans une natte ou du papier pour fixer la forme, puis coupez en tranches épaisses."
+  beat: "Battez {le egg} avec {le dashi+sugar+soy+salt}, sans faire mousser. Comptez un rouleau pour deux personnes : si vous en préparez plusieurs, divisez le mélange en autant de parts."
+  first: "Faites chauffer une petite poêle antiadhésive à feu moyen et graissez-la avec un peu {de oil}. Versez une fine couche du mélange et, dès qu'elle est presque prise, roulez-la vers un bord de la poêle."
+  layers: "Graissez de nouveau la poêle et versez une autre couche, en soulevant le rouleau pour qu'elle passe dessous. Enroulez-la autour de la première et recommencez jusqu'à épuisement du mélange."
+  rest: "Serrez le rouleau {time} dans une natte en bambou ou du papier cuisson pour qu'il garde sa forme, puis coupez-le en tranches épaisses."
   tips: "Peu importe si les premières couches se déchirent : seule la dernière se voit."
 de:
   title: "Tamagoyaki"

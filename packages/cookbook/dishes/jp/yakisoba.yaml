@@ -43,10 +43,10 @@ pt:
 fr:
   title: "Yakisoba"
   aka: [nouilles sautées japonaises]
-  mix: "Mélangez {le worcester+soy+ketchup+sugar}."
-  fry: "Dorez {le meat} au wok dans {le oil} {time} à feu vif, jusqu'à cuisson complète. Ajoutez {le onion+carrot+cabbage} et faites sauter {time2}."
-  toss: "Ajoutez {le noodles} et laissez légèrement griller pendant {time}. Versez la sauce et remuez {time2}, jusqu'à absorption."
-  tips: "Égouttez tout avec soin : l'humidité empêche de saisir."
+  mix: "Pour la sauce, mélangez {le worcester+soy+ketchup+sugar}."
+  fry: "Dans un wok, faites dorer {le meat} {time} dans {le oil} à feu vif, jusqu'à cuisson complète. Ajoutez {le onion+carrot+cabbage}, puis faites sauter {time2}."
+  toss: "Ajoutez {le noodles} et {noodles=laissez-le} légèrement griller pendant {time}. Versez la sauce et remuez {time2}, jusqu'à ce qu'elle soit absorbée."
+  tips: "Égouttez soigneusement tous les ingrédients : s'ils sont humides, ils ne doreront pas."
   serve: "Avec {du pickled-ginger}."
 de:
   title: "Yakisoba"

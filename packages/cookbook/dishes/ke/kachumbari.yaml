@@ -43,7 +43,7 @@ de:
   serve: "Zu Pilau oder Ugali."
 it:
   title: Kachumbari
-  tame: "Massaggiate {il onion} con metà {del salt}, lasciate riposare per {time}, sciacquate e strizzate."
-  toss: "Mescolate con {il tomato+hot+cilantro+lime} appena prima di servire e unite il sale rimasto."
+  tame: "Massaggiate {il onion} con metà {del salt} e {onion=lasciatelo} riposare per {time}, poi {onion=sciacquatelo} e {onion=strizzatelo}."
+  toss: "Poco prima di servire, mescolate {il onion} con {il tomato+hot+cilantro+lime} e unite il sale rimasto."
   tips: "Se c'è molto succo, togliete i semi {dal tomato}, perché l'insalata non si annacqui."
   serve: "Con pilau o ugali."

@@ -24,10 +24,10 @@ en:
   tips: "If the cooking liquid runs short, make it up with hot water. Do not stir once the lid is on, or the grains break."
 es:
   title: Pilau keniano
-  boil: "Cuece {el beef} en {el water} con {el salt} {time}, con tapa, hasta que se ablande. Escurre y guarda el líquido."
-  fry: "Fríe {el onion} en {el oil} {time}, hasta lograr un dorado oscuro, que dará el color. Añade {el cumin+cardamom+cinnamon+clove+paste} con la carne y rehoga {time2}."
-  cook: "Agrega {el rice} y líquido hasta que quede {15 mm} por encima. Cuando hierva, tapa y cuece {time} a fuego mínimo. Deja reposar {time2}."
-  tips: "Si falta líquido de cocción, completa con agua caliente. Una vez tapado, no lo muevas, o se romperá el grano."
+  boil: "Cuece {el beef} en {el water} con {el salt} durante {time}, con la olla tapada, hasta que {beef=esté tierno}. {beef=Escúrrelo} y guarda el líquido."
+  fry: "Fríe {el onion} en {el oil} {time}, hasta que {onion=tome/tomen} un tono dorado oscuro, que es lo que da color al plato. Añade {el cumin+cardamom+cinnamon+clove+paste} con la carne y rehoga {time2}."
+  cook: "Agrega {el rice} y cúbrelo con el líquido reservado, hasta {15 mm} por encima. Cuando hierva, tapa y cuece {time} a fuego mínimo. Deja reposar {time2}."
+  tips: "Si falta líquido de cocción, completa con agua caliente. Una vez tapada la olla, no remuevas {el rice}, o se romperán los granos."
 pt:
   title: Pilau queniano
   boil: "Cozinhe {o beef} {no water} com {o salt} por {time}, com a panela tampada, até a carne ficar macia. Escorra e reserve o caldo."
@@ -43,7 +43,7 @@ fr:
 de:
   title: Kenianischer Pilau
   boil: "{Den beef} {im water} mit {dem salt} zugedeckt {time} weich köcheln. Abgießen und den Sud auffangen."
-  fry: "{Den onion} {im oil} {time} tiefbraun braten, das gibt die Farbe. {Den cumin+cardamom+cinnamon+clove+paste} sowie das Fleisch {time2} mitbraten."
+  fry: "{Den onion} {im oil} {time} tiefbraun braten, so bekommt das Gericht seine Farbe. {Den cumin+cardamom+cinnamon+clove+paste} sowie das Fleisch {time2} mitbraten."
   cook: "{Den rice} zugeben und {15 mm} hoch mit Sud bedecken. Aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
   tips: "Reicht der Sud nicht, mit heißem Wasser ergänzen. Danach nicht mehr rühren, sonst brechen die Körner."
 it:

@@ -33,15 +33,15 @@ pt:
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."
-  cut: "Divisez-la en boules, étalez-les en disques de {6 mm} d'épaisseur et coupez en quartiers. Laissez reposer {time2} sous un linge."
-  fry: "Faites frire les beignets par petites fournées en les arrosant d'huile pour qu'ils gonflent. Dorez les deux faces et égouttez."
-  tips: "Ôtez l'excès de farine des beignets avant de les faire frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
+  cut: "Divisez-la en boules, étalez-les en disques de {6 mm} d'épaisseur et coupez chaque disque en quatre. Laissez reposer {time2} sous un linge."
+  fry: "Faites frire les beignets par petites quantités, en les arrosant d'huile pour qu'ils gonflent. Laissez-les dorer des deux côtés, puis égouttez-les."
+  tips: "Ôtez l'excès de farine des beignets avant de les faire frire, et arrosez-les d'huile aussitôt : une fois la croûte formée, ils ne gonflent plus."
 de:
   title: Mandazi
   knead: "{Den flour+sugar+yeast+cardamom} mit {dem milk} {time} weich und glatt kneten."
   cut: "Den Teig zu Kugeln formen, zu {6 mm} dicken Kreisen ausrollen und vierteln. Unter einem Tuch {time2} ruhen lassen."
-  fry: "Die Stücke portionsweise frittieren und dabei mit Öl übergießen, damit sie aufgehen. Beidseitig goldbraun backen und abtropfen lassen."
-  tips: "Die Stücke vor dem Frittieren abklopfen und im Topf sofort übergießen: Sie gehen nur auf, solange die Oberseite weich ist."
+  fry: "Die Teigecken portionsweise frittieren und dabei mit heißem Öl begießen, damit sie aufgehen. Von beiden Seiten goldbraun backen und abtropfen lassen."
+  tips: "Die Teigecken im Topf sofort mit heißem Öl begießen, denn sie gehen nur auf, solange die Oberseite weich ist. Überschüssiges Mehl vorher abklopfen."
 it:
   title: Mandazi
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."

@@ -38,9 +38,9 @@ de:
   title: Ugali
   aka: [afrikanischer Maisbrei]
   start: "{Den water} aufkochen, ein Viertel {vom meal} einrühren und {time2} blubbern lassen."
-  beat: "Bei mittlerer Hitze den Rest nach und nach zugeben und Klümpchen mit dem Holzlöffel zerdrücken, bis der Brei sehr fest ist."
+  beat: "Bei mittlerer Hitze nach und nach den Rest {vom meal} einrühren, bis der Brei sehr fest ist. Klümpchen dabei mit dem Holzlöffel zerdrücken."
   steam: "Zugedeckt bei kleiner Hitze {time} garen, bis der Brei leicht geröstet duftet, dabei einmal wenden. Stürzen und zur Kuppel formen."
-  serve: "Stücke abzupfen und damit Gemüse oder Eintopf aufnehmen."
+  serve: "Mit den Fingern kleine Stücke abzupfen und damit Gemüse oder Eintopf auftunken."
 it:
   title: Ugali
   start: "Portate a bollore {il water}, versate un quarto {del meal} mescolando e fate sobbollire {time2}."

@@ -60,8 +60,8 @@ de:
 it:
   title: "Bulgogi"
   aka: [manzo marinato coreano]
-  marinate: "Mescolate {il soy+pear+sugar+garlic+sesame+pepper}. Massaggiatevi {il beef+onion} e lasciate almeno {time} in frigorifero."
-  sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate poca carne alla volta per {time}, finché il liquido evapora e i bordi caramellano."
+  marinate: "Mescolate {il soy+pear+sugar+garlic+sesame+pepper}. Massaggiate {il beef+onion} con questa marinata e lasciate riposare in frigorifero per almeno {time}."
+  sear: "Scaldate molto bene {il oil} in una padella dal fondo spesso. Rosolate poca carne alla volta per {time}, finché il liquido evapora e i bordi si caramellano."
   finish: "Rimettete tutto in padella[ con {il green}] e saltate un istante.[ Cospargete con {il seeds}.]"
   tips: "Fate congelare parzialmente la carne per tagliarla a fette sottilissime."
   serve: "In foglie di {lettuce}, con {rice} e {kimchi}."

@@ -51,11 +51,11 @@ de:
   dress: "{Den soy+sugar+sesame+garlic} verrühren. {Den noodles} mit der Schere kürzen und in einer großen Schüssel mit der Hälfte der Sauce mischen."
   fry: "{Den onion+carrot+mushroom+beef} nacheinander {im oil} bei starker Hitze knapp gar braten und in die Schüssel geben. Zuletzt {den spinach} zusammenfallen lassen und ausdrücken."
   toss: "Alles mit der übrigen Sauce[ und {dem seeds}] mischen. Lauwarm servieren."
-  tips: "Die koreanische Sorte (Dangmyeon) bleibt besonders elastisch."
+  tips: "Am besten koreanische {noodles} (Dangmyeon) verwenden, sie bleiben besonders elastisch."
 it:
   title: "Japchae"
   aka: [noodles coreani saltati]
   dress: "Mescolate {il soy+sugar+sesame+garlic}. Accorciate {il noodles} con le forbici e {noodles=conditelo} in una ciotola con metà della salsa."
   fry: "Saltate separatamente {il onion+carrot+mushroom+beef} {nel oil}, a fuoco vivo, trasferendo man mano il tutto nella ciotola. Per finire fate appassire {il spinach} e {spinach=strizzatelo}."
   toss: "Mescolate tutto con la salsa rimasta[ e {il seeds}]. Servite tiepido."
-  tips: "Cercate il tipo coreano (dangmyeon), che resta più elastico."
+  tips: "Se li trovate, usate i dangmyeon coreani, che in cottura restano più elastici."

@@ -23,8 +23,8 @@ en:
 es:
   title: "Arroz frito con kimchi"
   fry: "Sofríe {el kimchi+green} en {el oil} {time} a fuego medio-alto, hasta que los bordes se tuesten."
-  toss: "Añade {el soy+paste}, más unas cucharadas del líquido del frasco. Incorpora {el rice} y saltea {time}, hasta que esté rojo y muy caliente."
-  crust: "Agrega {el sesame}, aplana y deja {time} para que forme costra.[ Fríe aparte {el egg} y {egg=sírvelo} encima.][ Reparte {el nori}.]"
+  toss: "Añade {el soy+paste} junto con unas cucharadas del líquido {del kimchi}. Incorpora {el rice} y {rice=saltéalo} {time}, hasta que esté rojo y muy caliente."
+  crust: "Agrega {el sesame}, aplana {el rice} y {rice=déjalo} {time} sin remover, para que se forme una costra.[ Fríe aparte {el egg} y {egg=sírvelo} encima.][ Termina con {el nori}.]"
   tips: "Una pizca de {sugar} suaviza el exceso de acidez."
 pt:
   title: "Arroz frito com kimchi"
@@ -37,7 +37,7 @@ fr:
   aka: [riz frit au kimchi]
   fry: "Faites revenir {le kimchi+green} dans {le oil} {time} à feu assez vif, jusqu'à ce que les bords colorent."
   toss: "Ajoutez {le soy+paste}, ainsi que quelques cuillerées de jus du bocal. Faites-y sauter {le rice} {time}, jusqu'à ce qu'il soit rouge et brûlant."
-  crust: "Ajoutez {le sesame}, tassez et laissez croûter {time}.[ Cuisez {le egg} au plat et garnissez-en chaque assiette.][ Parsemez {de nori}.]"
+  crust: "Ajoutez {le sesame}, tassez {le rice} et laissez cuire {time} sans remuer, pour qu'une croûte se forme.[ Faites cuire {le egg} au plat et garnissez-en chaque assiette.][ Parsemez {de nori}.]"
   tips: "Une pincée {de sugar} corrige un excès d'acidité."
 de:
   title: "Gebratener Kimchi-Reis"
@@ -45,7 +45,7 @@ de:
   fry: "{Den kimchi+green} {im oil} bei kräftiger Hitze {time} braten, bis die Ränder bräunen."
   toss: "{Den soy+paste} sowie einige Löffel Saft aus dem Glas einrühren. {Den rice} {time} mitbraten, bis er rot und sehr heiß ist."
   crust: "{Den sesame} untermischen, alles flach drücken und {time} braten, bis sich eine Kruste bildet.[ {Den egg} separat braten und daraufsetzen.][ Mit {dem nori} bestreuen.]"
-  tips: "Eine Prise {sugar} mildert zu viel Säure."
+  tips: "Schmeckt das Gericht zu sauer, hilft eine Prise {sugar}."
 it:
   title: "Riso saltato al kimchi"
   aka: [riso fritto al kimchi]

@@ -53,14 +53,14 @@ de:
   aka: [Kimchi selber machen]
   brine: "{Den cabbage} anfeuchten, mit {dem salt} mischen und beschwert {time} ziehen lassen. Ab und zu wenden, bis sich die Rippen biegen, ohne zu brechen."
   rinse: "Mehrmals in frischem Wasser spülen und {time} abtropfen lassen."
-  pack: "{Den chilli+garlic+ginger+fish+sugar} zur Paste rühren. Mit Handschuhen unter {den cabbage+daikon+green} kneten. In ein sehr sauberes Glas drücken, bis Saft darübersteht, und oben Platz lassen."
-  ferment: "Locker verschlossen {time} in einem kühlen Raum gären lassen und täglich nachdrücken, bis das Kimchi perlt und säuerlich schmeckt. Dann kalt stellen."
+  pack: "{Den chilli+garlic+ginger+fish+sugar} zu einer Paste verrühren. Handschuhe anziehen und die Paste unter {den cabbage+daikon+green} kneten. Alles fest in ein sehr sauberes Glas drücken, bis das Gemüse mit Saft bedeckt ist, und oben etwas Platz lassen."
+  ferment: "Das Glas locker verschließen und das Kimchi {time} in einem kühlen Raum gären lassen, bis es Bläschen bildet und säuerlich schmeckt. Dabei das Gemüse täglich wieder unter den Saft drücken. Danach kalt stellen."
   tips: "Mit Saft bedeckt hält sich das Kimchi gekühlt einen Monat. Bei Schimmel wegwerfen."
 it:
   title: "Kimchi fatto in casa"
   aka: [kimchi coreano]
-  brine: "Bagnate {il cabbage}, mescolate con {il salt} e lasciate riposare per {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
-  rinse: "Sciacquate più volte e fate sgocciolare {time}."
-  pack: "Amalgamate {il chilli+garlic+ginger+fish+sugar}. Con i guanti, massaggiatevi {il cabbage+daikon+green}. Pressate in un barattolo pulitissimo finché il liquido copre tutto, lasciando spazio in alto."
-  ferment: "Lasciate {time} in un luogo fresco, senza chiudere del tutto e pressando ogni giorno, finché il kimchi frizza ed è acidulo. Poi mettete in frigorifero."
+  brine: "Bagnate {il cabbage}, {cabbage=mescolatelo} con {il salt} e {cabbage=lasciatelo} riposare per {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
+  rinse: "Sciacquate più volte {il cabbage} e {cabbage=fatelo} sgocciolare per {time}."
+  pack: "Amalgamate {il chilli+garlic+ginger+fish+sugar}. Indossate i guanti e massaggiate {il cabbage+daikon+green} con questa pasta. Pressate le verdure in un barattolo pulitissimo finché sono coperte dal loro liquido, lasciando un po' di spazio sotto il bordo."
+  ferment: "Lasciate il barattolo socchiuso in un luogo fresco per {time}, pressando le verdure ogni giorno, finché il kimchi è acidulo e leggermente frizzante. Poi mettetelo in frigorifero."
   tips: "Dura un mese in frigorifero, coperto dal suo liquido. Buttatelo se compare muffa."

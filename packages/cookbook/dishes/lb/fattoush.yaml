@@ -55,7 +55,7 @@ de:
 it:
   title: "Fattoush"
   aka: [insalata libanese]
-  crisp: "Dorate {il bread} per {time} in metà {del oil}, a fuoco medio, finché i pezzi sono croccanti."
+  crisp: "Dorate {il bread} per {time} in metà {del oil}, a fuoco medio, finché {bread=diventa/diventano} {bread=croccante}."
   dress: "Sbattete l'olio rimasto con {il lemon+molasses+garlic+sumac+salt}."
-  toss: "Condite {il lettuce+tomato+cucumber+radish+mint} e unite i pezzi croccanti all'ultimo momento."
+  toss: "Condite {il lettuce+tomato+cucumber+radish+mint} con la salsa e unite {il bread} solo all'ultimo momento."
   tips: "Separate prima gli strati del pane: verrà più croccante."

@@ -28,11 +28,11 @@ es:
   title: "Kibbeh al horno"
   aka: [kepe, kipe, quibbe]
   steep: "Remoja {el bulgur} {time} en agua fría y {bulgur=exprímelo}."
-  filling: "Dora {time} un tercio {del meat} con la mitad {del onion+spice+salt} en una cucharada {del oil}.[ Añade {el pine}.]"
-  knead: "Amasa la carne cruda con {el bulgur+mint}, más el resto {del onion+spice+salt}, mojándote las manos en agua helada, hasta tener una pasta fina."
-  layer: "Aplasta la mitad en un molde engrasado de {pan 20x30}, extiende el relleno y cubre con el resto. Alisa, marca rombos y riega con el aceite que queda."
+  filling: "Para el relleno, calienta una cucharada {del oil} y dora durante {time} un tercio {del meat} con la mitad {del onion+spice+salt}.[ Añade {el pine}.]"
+  knead: "Mezcla la carne cruda con {el bulgur+mint}. Añade el resto {del onion+spice+salt} y amasa, mojándote las manos en agua helada, hasta obtener una pasta fina."
+  layer: "Extiende la mitad de la pasta en un molde engrasado de {pan 20x30}, reparte encima el relleno y cúbrelo con la otra mitad. Alisa la superficie, marca rombos con un cuchillo y riega con el aceite que queda."
   bake: "Hornea {time}, hasta que esté dorado y bien hecho. Deja reposar {time2} antes de cortar."
-  tips: "Usa el grano más fino, o las capas se desmoronan."
+  tips: "Usa {bulgur} del grano más fino; de lo contrario, las capas se desmoronarán."
   serve: "Con {yogurt} y {cucumber.sg}."
 pt:
   title: "Quibe assado"
@@ -47,12 +47,12 @@ pt:
 fr:
   title: "Kebbé au four"
   aka: [kebbé au plateau]
-  steep: "Faites tremper {le bulgur} {time} à l'eau froide et pressez."
-  filling: "Dorez {time} un tiers {du meat} avec la moitié {du onion+spice+salt} dans une cuillerée {de oil}.[ Ajoutez {le pine}.]"
-  knead: "Pétrissez la viande crue avec {le bulgur+mint}, ainsi que le reste {du onion+spice+salt}, les mains mouillées d'eau glacée, jusqu'à obtenir une pâte fine."
-  layer: "Tassez-en la moitié dans un plat huilé de {pan 20x30}, étalez la farce et couvrez du reste. Lissez, tracez des losanges et arrosez du reste d'huile."
-  bake: "Enfournez {time}, jusqu'à ce que le kebbé soit doré et cuit à cœur. Attendez {time2} avant de couper."
-  tips: "Prenez le grain le plus fin, sinon les couches s'émiettent."
+  steep: "Faites tremper {le bulgur} {time} dans de l'eau froide, puis {bulgur=essorez-le} entre vos mains."
+  filling: "Pour la farce, faites dorer un tiers {du meat} pendant {time} dans une cuillerée {de oil}, avec la moitié {du onion+spice+salt}.[ Ajoutez {le pine}.]"
+  knead: "Mouillez-vous les mains à l'eau glacée et pétrissez la viande crue avec {le bulgur+mint}, ainsi que le reste {du onion+spice+salt}, jusqu'à obtenir une pâte fine."
+  layer: "Tassez la moitié de cette pâte dans un plat huilé de {pan 20x30}, étalez la farce par-dessus et couvrez avec l'autre moitié. Lissez la surface, tracez-y des losanges et arrosez-la du reste d'huile."
+  bake: "Enfournez pour {time}, jusqu'à ce que le kebbé soit doré et cuit à cœur. Attendez {time2} avant de le découper."
+  tips: "Choisissez {du bulgur} à grain très fin, sinon le kebbé s'émiettera."
   serve: "Avec {du yogurt} et {du cucumber.sg}."
 de:
   title: "Kibbeh aus dem Ofen"

@@ -40,9 +40,9 @@ fr:
   title: "Manouché au zaatar"
   aka: [galette au zaatar]
   knead: "Pétrissez {le flour+yeast+sugar+salt+water} avec une cuillerée {de oil} pendant {time}, jusqu'à obtenir une pâte souple."
-  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} d'épaisseur par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez-en les disques."
-  bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude : le bord doit blondir et la galette rester souple."
-  tips: "Les creux empêchent la pâte de gonfler en ballon."
+  top: "Faites chauffer une plaque dans le four. Étalez la pâte en disques de {5 mm} d'épaisseur, à raison d'un par personne, et creusez-y de petits trous du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez-en les disques."
+  bake: "Faites cuire les galettes sur la plaque chaude, {time} par fournée : elles doivent blondir sur les bords tout en restant souples."
+  tips: "Les creux faits du bout des doigts empêchent la pâte de gonfler comme un ballon."
   serve: "Pliée, avec {du tomato}, {du cucumber.sg} et {du mint}."
 de:
   title: "Manakisch mit Zatar"
@@ -56,7 +56,7 @@ it:
   title: "Manakish allo zaatar"
   aka: [focaccia libanese]
   knead: "Impastate {il flour+yeast+sugar+salt+water} con un cucchiaio di {oil} per {time}, fino a ottenere una pasta morbida ed elastica."
-  top: "Scaldate una teglia in forno. Stendete per ogni persona un disco spesso {5 mm} e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate il composto sui dischi."
+  top: "Scaldate una teglia in forno. Stendete la pasta in dischi spessi {5 mm}, uno a persona, e formate delle fossette con i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate il composto sui dischi."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché il bordo è appena dorato."
   tips: "Le fossette impediscono ai dischi di gonfiarsi."
-  serve: "Piegato, con {tomato}, {cucumber.sg} e {mint}."
+  serve: "Piegato a metà e farcito con {tomato}, {cucumber.sg} e {mint}."

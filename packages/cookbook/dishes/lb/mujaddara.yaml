@@ -42,11 +42,11 @@ pt:
 fr:
   title: "Moujaddara"
   aka: [riz aux lentilles libanais]
-  simmer: "Faites frémir {le lentil} {time} à couvert dans {le water}, jusqu'à mi-cuisson."
-  fry: "Pendant ce temps, faites brunir {le onion} {time} dans {le oil}, à feu moyen, en remuant. Égouttez-en la moitié sur du papier."
-  cook: "Versez l'autre moitié et son huile dans la casserole, avec {le rice+cumin+salt}. Couvrez et cuisez {time} à feu doux, jusqu'à absorption."
-  rest: "Laissez reposer {time}, égrenez et couvrez du reste {du onion}."
-  tips: "Poussez la coloration au-delà du doré : tout le goût vient de là."
+  simmer: "Faites cuire {le lentil} {time} dans {le water}, à couvert et à petits bouillons, jusqu'à ce {lentil=qu'il soit} à moitié {lentil=cuit}."
+  fry: "Pendant ce temps, faites brunir {le onion} {time} dans {le oil}, à feu moyen, en remuant. Égouttez-en la moitié sur du papier absorbant."
+  cook: "Versez l'autre moitié dans la casserole avec l'huile de cuisson, puis ajoutez {le rice+cumin+salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé."
+  rest: "Laissez reposer {time}, égrenez à la fourchette et garnissez avec le reste {du onion}."
+  tips: "N'hésitez pas à bien faire brunir {le onion} : tout le goût du plat vient de là."
   serve: "Avec {du yogurt} et {du cucumber.sg}."
 de:
   title: "Mudschaddara"
@@ -62,7 +62,7 @@ it:
   aka: [riso e lenticchie alla libanese]
   simmer: "Fate sobbollire {il lentil} {nel water} per {time} con il coperchio, fino a metà cottura."
   fry: "Intanto friggete {il onion} {nel oil} per {time} a fuoco medio, mescolando, fino a ottenere un colore bruno intenso. Scolatene metà su carta."
-  cook: "Versate in pentola l'altra metà con il suo olio, poi {il rice+cumin+salt}. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero e asciutto."
+  cook: "Versate l'altra metà nella pentola con l'olio di cottura, poi unite {il rice+cumin+salt}. Coprite e cuocete per {time} a fuoco dolce, finché tutto è tenero e il liquido è stato assorbito."
   rest: "Fate riposare {time}, sgranate e completate con il resto {del onion}."
-  tips: "Friggete ben oltre la doratura: il sapore viene tutto da lì."
+  tips: "Friggete {il onion} ben oltre la doratura: è questo che dà sapore al piatto."
   serve: "Con {yogurt} e {cucumber.sg}."

@@ -28,10 +28,10 @@ en:
 es:
   title: "Shawarma de pollo"
   aka: [shawerma, shawarma árabe]
-  marinate: "Unta {el chicken} con {el spice+paprika+oil+salt}, más la mitad {del yogurt+lemon+garlic}. Refrigera al menos {time}. Mezcla la otra mitad[ con {el tahini}] para la salsa."
-  roast: "Asa {time} en una bandeja, hasta que la carne esté dorada y bien hecha."
+  marinate: "Mezcla {el spice+paprika+oil+salt} con la mitad {del yogurt+lemon+garlic}. Unta {el chicken} con este adobo y {chicken=refrigéralo} al menos {time}. Para la salsa, mezcla el resto {del yogurt+lemon+garlic}[ con {el tahini}]."
+  roast: "Asa la carne {time} en una bandeja, hasta que esté dorada y bien hecha."
   crisp: "Córtala en tiras finas y saltéala {time} a fuego fuerte con el jugo que haya soltado, hasta que los bordes estén crujientes."
-  roll: "Unta {el bread} con salsa, añade la carne con {el tomato+pickle} y enrolla. Tuesta un momento en la sartén."
+  roll: "Unta {el bread} con la salsa, reparte encima la carne con {el tomato+pickle} y {bread=enróllalo}. Tuesta los rollos un momento en la sartén."
   tips: "Si puedes, deja marinar la carne toda la noche."
 pt:
   title: "Shawarma de frango"

@@ -22,7 +22,7 @@ en:
   tips: "If few holes form, thin the batter with a little water."
 es:
   title: "Baghrir (crepes de mil agujeros)"
-  blend: "Tritura {el semolina+flour+yeast+powder+water+salt} {time}, hasta que quede muy fino. Tapa y deja reposar {time2}, hasta que espume."
+  blend: "Tritura {el semolina+flour+yeast+powder+water+salt} durante {time}, hasta obtener una masa muy lisa. Tápala y déjala reposar {time2}, hasta que esté espumosa."
   cook: "Vierte cucharones pequeños de masa en una sartén antiadherente seca, a fuego medio. Cocina los baghrir por un solo lado, hasta que se llenen de agujeros y se sequen."
   dress: "Derrite {el butter} con {el honey} y vierte la mezcla por encima."
   tips: "Si salen pocos agujeros, aligera la masa con un poco de agua."

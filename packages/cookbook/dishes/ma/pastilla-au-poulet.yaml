@@ -30,8 +30,8 @@ es:
   aka: [pastela, pastela marroquí]
   braise: "Guisa {el chicken+onion+cilantro+spice+salt} {time} en una olla tapada, con un tercio {del butter} y un vaso de agua, hasta que la carne esté bien cocida. Sácala y desmenúzala."
   reduce: "Reduce la salsa casi del todo, cuaja en ella {el egg} y deja enfriar. Machaca {el almond} con la mitad {del sugar+cinnamon}."
-  build: "Pinta {el pastry} con el resto {del butter} y solapa las hojas en un molde de {pan 26}, dejando que sobresalgan; reserva dos. Pon en capas la carne, el huevo y las almendras, cierra y cubre con las hojas reservadas."
-  bake: "Hornea {time}, hasta que se dore. Desmolda y decora con el resto {del sugar+cinnamon}."
+  build: "Pinta {el pastry} con el resto {del butter}. Reserva dos hojas y forra con las demás un molde de {pan 26}, solapándolas y dejando que sobresalgan. Pon en capas la carne, el huevo y las almendras, dobla los bordes hacia dentro y cubre con las hojas reservadas."
+  bake: "Hornea la pastela {time}, hasta que se dore. Desmóldala y decórala con el resto {del sugar+cinnamon}."
   tips: "El relleno debe quedar seco, o la base se ablanda."
 pt:
   title: "Pastilla de frango"
@@ -50,8 +50,8 @@ fr:
 de:
   title: "Marokkanische Pastilla"
   braise: "{Den chicken+onion+cilantro+spice+salt} mit einem Drittel {vom butter} und einem Glas Wasser zugedeckt {time} schmoren, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen."
-  reduce: "Die Sauce fast trocken einkochen, {den egg} darin stocken und abkühlen lassen. {Den almond} mit der Hälfte von {sugar+cinnamon} zerstoßen."
-  build: "{Den pastry} mit der übrigen Butter bestreichen und bis auf zwei Blätter überhängend in eine Form ({pan 26}) legen. Fleisch, Ei und Mandeln einschichten, zuklappen und mit den letzten Blättern bedecken."
+  reduce: "Die Sauce einkochen, bis die Flüssigkeit fast verdampft ist. {Den egg} darin stocken lassen und die Masse abkühlen lassen. {Den almond} mit der Hälfte von {sugar+cinnamon} zerstoßen."
+  build: "{Den pastry} mit der übrigen Butter bestreichen. Zwei Blätter beiseitelegen und mit den anderen eine Form ({pan 26}) so auslegen, dass der Teig über den Rand hängt. Fleisch, Ei und Mandeln einschichten, den überhängenden Teig darüberklappen und mit den letzten Blättern bedecken."
   bake: "Die Pastilla {time} goldbraun backen. Stürzen und mit dem Rest von {sugar+cinnamon} verzieren."
   tips: "Die Füllung muss trocken sein, sonst weicht der Boden durch."
 it:

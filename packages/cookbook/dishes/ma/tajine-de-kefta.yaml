@@ -55,7 +55,7 @@ de:
 it:
   title: "Tajine di kefta"
   sauce: "Cuocete {il tomato+garlic+oil} con metà di {cumin+paprika+salt} per {time} in una tajine o in un tegame."
-  shape: "Impastate {il meat+onion+herb} con il condimento rimasto e formate polpettine di {3 cm}."
-  simmer: "Unitele al sugo, coprite e cuocete {time} girando una volta, finché sono ben cotte.[ Verso la fine rompetevi {il egg} e fate rapprendere gli albumi.]"
+  shape: "Impastate {il meat+onion+herb} con le spezie e il sale rimasti e formate delle polpettine di {3 cm}."
+  simmer: "Unite le polpettine al sugo, coprite e cuocetele per {time}, girandole una volta, finché sono ben cotte.[ Verso la fine sgusciate {il egg} nel sugo e fate rapprendere gli albumi.]"
   tips: "Strizzate bene la cipolla perché le polpette tengano."
   serve: "Con {bread}."

@@ -29,11 +29,11 @@ en:
 es:
   title: "Tajine de pollo con {lemon.sg} y {olive}"
   aka: [tajín de pollo, tajine de pollo, pollo marroquí]
-  rub: "Frota {el chicken} con {el garlic+ginger+turmeric+saffron+cilantro+salt} y deja reposar {time}."
+  rub: "Frota {el chicken} con {el garlic+ginger+turmeric+saffron+cilantro+salt} y {chicken=déjalo} reposar {time}."
   brown: "Calienta {el oil} en un tajine o una olla, añade {el onion} y la carne y rehoga {time} a fuego medio."
   braise: "Vierte {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna."
   finish: "Añade {el lemon+olive} y cuece {time} sin tapa, hasta que la salsa espese y suelte el aceite."
-  serve: "En el mismo recipiente, con {bread} para la salsa."
+  serve: "En el mismo recipiente, con {bread} para mojar en la salsa."
 pt:
   title: Tagine de frango com limão e azeitonas
   aka: [tagine de frango, tajine de frango, frango marroquino]

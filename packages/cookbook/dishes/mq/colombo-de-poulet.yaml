@@ -44,10 +44,10 @@ pt:
   serve: "Com {rice}."
 fr:
   title: "Colombo de poulet"
-  marinate: "Frottez {le chicken} avec {le garlic+salt}, la moitié {du curry} et la moitié du jus {du lime}. Laissez mariner {time} au frais."
-  brown: "Faites dorer {time} dans {le oil} à feu moyen, en ajoutant à la fin {le onion} et le reste des épices."
+  marinate: "Frottez {le chicken} avec {le garlic+salt}, ainsi que la moitié {du curry} et la moitié du jus {du lime}. Laissez mariner {time} au frais."
+  brown: "Faites dorer la viande {time} dans {le oil} à feu moyen, puis ajoutez {le onion} et le reste {du curry}."
   simmer: "Ajoutez {le water+potato+thyme}, couvrez et laissez mijoter {time}."
-  finish: "Ajoutez {le zucchini+chilli} et cuisez {time}, jusqu'à ce que la viande soit cuite à cœur. Versez le reste du jus[ et retirez {le chilli} sans {chilli=le} percer]."
+  finish: "Ajoutez {le zucchini+chilli}, puis laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Versez le reste du jus {de lime.sg}[ et retirez {le chilli} sans {chilli=le} percer]."
   tips: "Prenez de la vraie poudre à colombo si vous en trouvez."
   serve: "Avec {du rice}."
 de:

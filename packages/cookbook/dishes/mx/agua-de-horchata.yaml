@@ -34,10 +34,10 @@ pt:
   tips: "Mexa antes de servir, porque se forma um depósito no fundo."
 fr:
   title: "Horchata mexicaine"
-  steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis faites tremper {time} au réfrigérateur."
+  steep: "Faites bouillir la moitié {du water} et versez-la sur {le rice+cinnamon}. Laissez refroidir, puis faites tremper {time} au réfrigérateur."
   blend: "Mixez très finement et filtrez dans un linge au-dessus d'une carafe."
   finish: "Ajoutez le reste de l'eau avec {le milk+sugar+vanilla}. Servez très frais[ avec {du ice}]."
-  tips: "La boisson forme un dépôt : remuez-la avant de verser."
+  tips: "Un dépôt se forme au fond de la carafe : remuez avant de servir."
 de:
   title: "Mexikanische Horchata"
   steep: "Die Hälfte {vom water} aufkochen und über {den rice+cinnamon} gießen. Abkühlen und {time} im Kühlschrank ziehen lassen."

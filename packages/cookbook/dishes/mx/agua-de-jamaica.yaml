@@ -33,7 +33,7 @@ pt:
 fr:
   title: Agua de jamaica
   aka: [infusion glacée d'hibiscus]
-  boil: "Portez à ébullition {le hibiscus} dans un tiers {du water} et laissez frémir {time2}."
+  boil: "Mettez {le hibiscus} dans une casserole avec un tiers {du water}, portez à ébullition et laissez frémir {time2}."
   steep: "Hors du feu, ajoutez {le sugar}, couvrez et laissez infuser {time}."
   dilute: "Filtrez dans un pichet et ajoutez le reste d'eau, bien froide, avec {le ice}."
   tips: "Une ébullition plus longue rend la boisson amère."

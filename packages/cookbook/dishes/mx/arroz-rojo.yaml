@@ -28,9 +28,9 @@ es:
   aka: [arroz mexicano, sopa de arroz]
   toast: "Escurre bien {el rice} y fríelo {time} en {el oil}, removiendo, hasta que esté apenas dorado."
   blend: "Licúa {el tomato+onion+garlic+salt}."
-  fry: "Vierte el caldillo en la cazuela y cocina {time}, hasta que se absorba."
-  steam: "Añade {el stock+carrot+pea}, tapa y cuece {time} a fuego mínimo. Deja reposar {time2} y esponja con un tenedor."
-  tips: "Una vez tapado no lo muevas, o se apelmaza."
+  fry: "Vierte esta salsa sobre {el rice} y cocina {time}, hasta que se absorba."
+  steam: "Añade {el stock+carrot+pea}, tapa y cuece {time} a fuego mínimo. Deja reposar {el rice} {time2} y suelta los granos con un tenedor."
+  tips: "Una vez tapada la olla, no remuevas {el rice}, o se apelmazará."
 pt:
   title: Arroz vermelho mexicano
   aka: [arroz mexicano]

@@ -18,9 +18,9 @@ en:
   tips: "It holds its heat, so sip with care."
 es:
   title: "Atole de vainilla"
-  warm: "Calienta {el milk+cinnamon+sugar} hasta que humee. Disuelve {el masa} en {el water}."
+  warm: "Calienta {el milk} con {el cinnamon+sugar} hasta que empiece a soltar vapor. Aparte, disuelve {el masa} en {el water}."
   thicken: "Cuela esta mezcla sobre la olla y remueve {time} a fuego suave, hasta que espese un poco. Añade {el vanilla}."
-  tips: "Guarda mucho el calor: cuidado con el primer sorbo."
+  tips: "El atole conserva mucho el calor: ten cuidado con el primer sorbo."
 pt:
   title: "Atole de baunilha"
   warm: "Aqueça {o milk+cinnamon+sugar} até soltar vapor. Dissolva {o masa} {no water}."

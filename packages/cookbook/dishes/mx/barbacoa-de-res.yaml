@@ -36,8 +36,8 @@ pt:
 fr:
   title: "Barbacoa de bœuf"
   aka: [barbacoa]
-  braise: "Mettez {le beef+garlic+bay+oregano+salt+water} en cocotte avec la moitié {du onion}. Couvrez d'aluminium, posez le couvercle et enfournez {time}, jusqu'à ce que la viande se défasse."
-  shred: "Effilochez-la et arrosez-la de jus dégraissé. Chauffez {le tortilla} et garnissez de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
+  braise: "Mettez {le beef+garlic+bay+oregano+salt+water} dans une cocotte avec la moitié {du onion}. Couvrez de papier d'aluminium, posez le couvercle et enfournez pour {time}, jusqu'à ce que la viande se défasse."
+  shred: "Effilochez la viande et arrosez-la de jus de cuisson dégraissé. Faites chauffer {le tortilla} et {tortilla=garnissez-le} de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
   tips: "Servez le reste du jus dans des tasses."
 de:
   title: "Barbacoa vom Rind"

@@ -30,12 +30,12 @@ en:
 es:
   title: Birria estilo Jalisco
   aka: [birria de chivo]
-  toast: "Asa {el tomato+onion+garlic} {time} en un comal o sartén. Tuesta {el guajillo+ancho} unos segundos y remoja {time2} en agua caliente."
-  blend: "Escurre y licúa todo con {el cumin}, {el oregano}, {el vinegar}[, {el cinnamon}] y un tercio {del water}. Cuela."
+  toast: "Asa {el tomato+onion+garlic} {time} en un comal o una sartén. Tuesta {el guajillo+ancho} unos segundos y remójalos {time2} en agua caliente."
+  blend: "Escúrrelos y licúalos con las verduras asadas, {el cumin}, {el oregano}, {el vinegar}[, {el cinnamon}] y un tercio {del water}. Cuela este adobo."
   brown: "Sazona {el meat} con {el salt} y {meat=dóralo} {time} en una olla con {el oil}."
   simmer: "Añade el adobo y el resto del agua. Tapa y cuece {time} a fuego suave, hasta que la carne se deshaga."
   finish: "Deshébrala y sírvela en su caldo."
-  tips: "Para tacos, moja {el corn-tortilla} en la grasa roja, rellena y dora en el comal."
+  tips: "Para hacer tacos, moja {el corn-tortilla} en la grasa roja del caldo, rellénalas de carne y dóralas en el comal."
 pt:
   title: Birria
   toast: "Toste {o tomato+onion+garlic} em uma frigideira seca por {time}. Toste {o guajillo+ancho} por alguns segundos e deixe de molho em água quente por {time2}."
@@ -46,21 +46,21 @@ pt:
   tips: "Para fazer tacos, passe {o corn-tortilla} na gordura vermelha do caldo, recheie com a carne e doure na frigideira."
 fr:
   title: Birria
-  toast: "Grillez {le tomato+onion+garlic} à sec {time}. Grillez {le guajillo+ancho} quelques secondes et faites tremper {time2} dans l'eau chaude."
-  blend: "Égouttez et mixez le tout avec {le cumin}, {le oregano}, {le vinegar}[, {le cinnamon}] et un tiers {du water}. Tamisez."
-  brown: "Assaisonnez {le meat} avec {le salt} et faites dorer {time} dans {le oil}, en cocotte."
+  toast: "Faites griller {le tomato+onion+garlic} à sec pendant {time}. Faites griller {le guajillo+ancho} quelques secondes, puis laissez-les tremper {time2} dans de l'eau chaude."
+  blend: "Égouttez-les et mixez-les avec les légumes grillés, {le cumin}, {le oregano}, {le vinegar}[, {le cinnamon}] et un tiers {du water}. Passez cette sauce au tamis."
+  brown: "Assaisonnez {le meat} {de salt}. Dans une cocotte, faites dorer la viande {time} dans {le oil}."
   simmer: "Ajoutez la sauce et le reste d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se défasse."
   finish: "Effilochez-la et servez-la dans son bouillon."
-  tips: "Pour des tacos, trempez {du corn-tortilla} dans le gras rouge, garnissez et faites croustiller."
+  tips: "Pour préparer des tacos, trempez {du corn-tortilla} dans la graisse rouge qui surnage, {corn-tortilla=garnissez-le} de viande et {corn-tortilla=faites-le} dorer à la poêle."
 de:
   title: Birria
   aka: [Birria-Tacos]
   toast: "{Den tomato+onion+garlic} {time} ohne Fett rösten. {Den guajillo+ancho} wenige Sekunden rösten und {time2} in heißem Wasser einweichen."
-  blend: "Abgießen, alles mit {dem cumin}, {dem oregano}, {dem vinegar}[, {dem cinnamon}] und einem Drittel {vom water} pürieren und passieren."
+  blend: "Das Einweichwasser abgießen. Alle gerösteten Zutaten mit {dem cumin}, {dem oregano}, {dem vinegar}[, {dem cinnamon}] und einem Drittel {vom water} pürieren und durch ein Sieb streichen."
   brown: "{Den meat} mit {dem salt} würzen und in einem Topf {im oil} {time} anbraten."
   simmer: "Die Sauce und das übrige Wasser zugeben. Zugedeckt {time} schmoren, bis das Fleisch zerfällt."
   finish: "Das Fleisch zerzupfen und im Sud servieren."
-  tips: "Für Tacos {corn-tortilla} ins rote Fett tauchen, füllen und knusprig braten."
+  tips: "Wer Tacos machen möchte, taucht {corn-tortilla} in das rote Fett auf dem Sud, füllt sie mit dem Fleisch und brät sie knusprig."
 it:
   title: Birria
   toast: "Abbrustolite {il tomato+onion+garlic} in padella per {time}. Tostate {il guajillo+ancho} per pochi secondi e lasciateli in ammollo in acqua calda per {time2}."

@@ -18,8 +18,8 @@ en:
   steep: "Off the heat, stir in {the coffee}. Cover, leave for {time} and pour through a fine sieve. Do not boil again, or it turns bitter."
 es:
   title: Café de olla
-  simmer: "Pon a hervir {el water} con {el sugar+cinnamon+clove} y deja {time} a fuego suave, hasta que se disuelva el dulce."
-  steep: "Fuera del fuego, añade {el coffee}. Tapa, deja reposar {time} y pasa por un colador fino. No lo hiervas de nuevo, porque amarga."
+  simmer: "Pon a hervir {el water} con {el sugar+cinnamon+clove} y cocina {time} a fuego suave, hasta que se disuelva {el sugar}."
+  steep: "Fuera del fuego, añade {el coffee}. Tapa la olla, déjalo reposar {time} y pásalo por un colador fino. No lo hiervas de nuevo, porque amarga."
 pt:
   title: Café de olla mexicano
   simmer: "Ferva {o water} com {o sugar+cinnamon+clove} por {time}, em fogo baixo, até {o sugar} se dissolver e a água ficar perfumada."

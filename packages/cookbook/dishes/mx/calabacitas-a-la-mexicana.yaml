@@ -39,7 +39,7 @@ fr:
   title: Courgettes à la mexicaine
   fry: "Faites revenir {le onion+garlic+chilli+corn} {time} dans {le oil}, à feu moyen."
   base: "Ajoutez {le tomato} et laissez fondre {time}."
-  stew: "Ajoutez {le zucchini+salt}, couvrez et cuisez {time} à feu doux : les dés doivent être tendres mais entiers."
+  stew: "Ajoutez {le zucchini+salt}, couvrez et laissez cuire {time} à feu doux : les légumes doivent être tendres, sans se défaire."
   finish: "Retirez du feu[, parsemez {de cheese}] et servez avec le jus."
   tips: "N'ajoutez pas d'eau, les légumes en rendent assez."
 de:

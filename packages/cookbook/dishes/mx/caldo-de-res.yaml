@@ -43,7 +43,7 @@ fr:
 de:
   title: "Caldo de res"
   aka: [mexikanische Rindfleischsuppe]
-  simmer: "{Den beef+onion+garlic+salt} {im water} aufkochen. Abschäumen und halb zugedeckt {time} fast weich köcheln."
+  simmer: "{Den beef+onion+garlic+salt} {im water} aufkochen. Abschäumen und halb zugedeckt {time} köcheln lassen, bis das Fleisch fast weich ist."
   veg: "{Den corn+carrot+potato} {time} mitkochen, dann {den zucchini+cabbage+cilantro} zugeben und {time2} garen.[ Mit {dem lime} servieren.]"
   tips: "Ein Markknochen macht die Suppe kräftiger."
 it:

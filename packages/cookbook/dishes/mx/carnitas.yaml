@@ -47,9 +47,9 @@ fr:
 de:
   title: Carnitas
   brown: "{Den fat} in einem schweren Topf erhitzen. {Den pork} mit {dem salt} einreiben und {time} hell anbraten."
-  simmer: "Etwas abkühlen lassen, vorsichtig {den water+onion+garlic+bay} zugeben und {den orange} hineinpressen. Halb zugedeckt {time} köcheln, bis das Fleisch durchgegart und ganz weich ist."
+  simmer: "Das Fett etwas abkühlen lassen, vorsichtig {den water+onion+garlic+bay} zugeben und {den orange} darüber auspressen. Halb zugedeckt {time} köcheln lassen, bis das Fleisch durchgegart und ganz weich ist."
   crisp: "Die Würzzutaten entfernen und die Hitze erhöhen. Ist das Wasser verdampft, das Fleisch {time} rundum goldbraun braten."
-  chop: "Abtropfen lassen und grob hacken."
+  chop: "Das Fleisch abtropfen lassen und grob hacken."
   serve: "In {corn-tortilla}, mit {onion}, {cilantro} und {salsa-verde}."
 it:
   title: Carnitas

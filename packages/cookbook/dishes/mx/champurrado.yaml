@@ -35,7 +35,7 @@ fr:
   tips: "Raclez bien la casserole : le champurrado attache vite."
 de:
   title: "Champurrado"
-  infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln. {Den masa} kalt mit dem Rest verrühren."
+  infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln lassen. {Den masa} mit dem übrigen kalten Wasser glatt rühren."
   thicken: "Die Mischung durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} rühren, bis das Getränk andickt, dann schaumig schlagen."
   tips: "Beim Rühren immer über den Topfboden fahren, das Getränk setzt leicht an."
 it:

@@ -39,9 +39,9 @@ pt:
 fr:
   title: Chilaquiles
   boil: "Faites pocher {le tomatillo+chilli+garlic} {time} dans de l'eau frémissante."
-  fry: "Pendant ce temps, faites frire {le tortilla} dans {le oil}, par fournées, jusqu'à ce qu'elles croustillent. Égouttez et gardez une cuillerée d'huile dans la poêle."
-  sauce: "Mixez les légumes avec {le salt} et une louche de leur eau. Versez prudemment dans la poêle et laissez mijoter {time2}."
-  toss: "Enrobez les triangles de sauce pendant {time} et servez aussitôt avec {le cream+cheese+onion}."
+  fry: "Pendant ce temps, faites frire {le tortilla} dans {le oil}, en plusieurs fois, jusqu'à ce qu'elles soient croustillantes. Égouttez-les et ne gardez qu'une cuillerée d'huile dans la poêle."
+  sauce: "Mixez les légumes avec {le salt} et une louche de leur eau de cuisson. Versez prudemment cette sauce dans la poêle et laissez-la mijoter {time2}."
+  toss: "Ajoutez {le tortilla} et remuez {time} pour bien les enrober de sauce. Servez aussitôt avec {le cream+cheese+onion}."
   serve: "Avec un {egg.sg} au plat ou {du refried-beans}."
 de:
   title: Chilaquiles

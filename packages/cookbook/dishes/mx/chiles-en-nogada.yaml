@@ -34,7 +34,7 @@ es:
   title: "Chiles en nogada"
   char: "Asa {el poblano} sobre la llama {time} y {poblano=déjalo} sudar {time2} en un recipiente tapado. {poblano=Pélalo}, {poblano=ábrelo} por un costado y quita las semillas."
   fry: "Sofríe {el onion+meat} en {el oil} {time}, hasta que la carne esté bien cocida. Añade {el tomato+apple+peach+raisin+cinnamon+salt} y cocina {time2}, hasta que el relleno quede casi seco."
-  nogada: "Escalda {el walnut} y retira la piel. Tritura con {el cheese+milk+sugar} hasta tener una nogada espesa y lisa."
+  nogada: "Escalda {el walnut} y {walnut=pélalo}. {walnut=Tritúralo} con {el cheese+milk+sugar} hasta obtener una salsa espesa y lisa: la nogada."
   fill: "Rellena {el poblano}, {poblano=báñalo} con la nogada fría y {poblano=adórnalo} con {el seeds+parsley}."
   tips: "Prepara la nogada al final para que no se oscurezca."
 pt:

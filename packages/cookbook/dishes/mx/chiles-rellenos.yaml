@@ -44,12 +44,12 @@ pt:
 fr:
   title: Chiles rellenos
   aka: [piments farcis mexicains]
-  char: "Noircissez {le poblano} à la flamme ou sous le gril, puis laissez reposer {time2} à couvert."
-  sauce: "Mixez {le tomato+onion+garlic+salt} avec un verre d'eau et laissez mijoter {time} dans une cuillerée {de oil}."
-  stuff: "Pelez {le poblano}, fendez un côté et épépinez. Farcissez avec {le cheese}, refermez et passez dans {le flour}."
-  whip: "Montez les blancs {du egg} en neige ferme et incorporez les jaunes."
-  fry: "Enrobez les légumes farcis de cette pâte et dorez-les {time} par face dans le reste d'huile chaude. Égouttez et servez dans la sauce."
-  tips: "Séchez bien les légumes, sinon la pâte glisse."
+  char: "Faites noircir {le poblano} à la flamme ou sous le gril, puis {poblano=laissez-le} reposer {time2} dans un récipient couvert."
+  sauce: "Mixez {le tomato+onion+garlic+salt} avec un verre d'eau. Versez cette sauce dans une casserole avec une cuillerée {de oil} et laissez-la mijoter {time}."
+  stuff: "Pelez {le poblano}, {poblano=fendez-le} sur un côté et {poblano=épépinez-le}. {poblano=Farcissez-le} {de cheese}, {poblano=refermez-le} et {poblano=passez-le} dans {le flour}."
+  whip: "Séparez les blancs et les jaunes {du egg}. Montez les blancs en neige ferme, puis incorporez les jaunes."
+  fry: "Enrobez {le poblano} de cette préparation et {poblano=faites-le} dorer {time} par face dans le reste d'huile chaude. {poblano=Égouttez-le} et {poblano=servez-le} dans la sauce."
+  tips: "Séchez bien {le poblano}, sinon l'enrobage n'adhérera pas."
 de:
   title: Chiles rellenos
   char: "{Den poblano} über der Gasflamme oder unter dem Grill rösten, bis die Haut schwarz ist, und zugedeckt {time2} ruhen lassen."

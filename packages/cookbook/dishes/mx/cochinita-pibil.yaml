@@ -26,10 +26,10 @@ en:
 es:
   title: Cochinita pibil
   aka: [tacos de cochinita]
-  marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} con este adobo y refrigera {time}."
-  bake: "Pasa la carne con su adobo a una olla[ y envuélvela en {el leaf}]. Tapa muy bien y hornea {time}, hasta que esté tierna y se deshaga."
+  marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} con este adobo y {pork=refrigéralo} {time}."
+  bake: "Pasa la carne con su adobo a una olla apta para horno[ y envuélvela en {el leaf}]. Tapa muy bien la olla y hornea {time}, hasta que la carne esté tierna y se deshaga."
   pickle: "Deja encurtir {el onion+chilli} {time} en el resto {del vinegar}."
-  shred: "Deshebra la carne en su jugo y sirve con el encurtido."
+  shred: "Deshebra la carne en su jugo y sírvela con {el onion} {onion=encurtido}."
   serve: "En tacos, con {corn-tortilla} calientes."
 pt:
   title: Cochinita pibil
@@ -57,5 +57,5 @@ it:
   marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Spalmate {il pork} con il composto e tenete in frigo {time}."
   bake: "Mettete carne e marinata in una casseruola[, avvolgendole {nel leaf}]. Chiudete bene e infornate {time}, finché la carne è tenera e si sfalda."
   pickle: "Marinate {il onion+chilli} per {time} nel resto {del vinegar}."
-  shred: "Sfilacciate la carne nel suo sugo e servite con la verdura marinata."
+  shred: "Sfilacciate la carne nel suo sugo e servitela con {il onion} in agro."
   serve: "In {corn-tortilla} calde."

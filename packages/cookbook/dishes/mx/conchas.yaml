@@ -52,6 +52,6 @@ de:
 it:
   title: "Conchas messicane"
   knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} finché l'impasto è incordato."
-  shape: "Formate palline grandi come un pugno su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, formate dei dischi sottili e adagiateli sulle palline. Incidete a conchiglia e fate raddoppiare per {time2}."
+  shape: "Formate delle palline grandi come un pugno e disponetele su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, formate dei dischi sottili e adagiateli sulle palline. Incideteli con un motivo a conchiglia e fate lievitare per {time2}, fino al raddoppio."
   bake: "Infornate per {time}: la base deve dorarsi e la crosta restare pallida."
-  tips: "Appiattite i dischi tra fogli di pellicola."
+  tips: "Appiattite i dischi della copertura tra due fogli di pellicola."

@@ -19,9 +19,9 @@ en:
   tips: "Let them steam dry for a moment so that the coating clings."
 es:
   title: "Elotes preparados"
-  boil: "Hierve {el corn} {time}, hasta que el grano esté tierno. Escurre y clava un palito en cada pieza."
-  dress: "Unta las piezas con {el mayonnaise}, pásalas por {el cheese} y espolvoréalas con {el chilli+salt}. Exprime encima {el lime}."
-  tips: "Deja secar las piezas un momento para que se adhiera todo."
+  boil: "Hierve {el corn} {time}, hasta que los granos estén tiernos. {corn=Escúrrelo} y {corn=ensártalo} en palitos."
+  dress: "{corn=Úntalo} con {el mayonnaise}, {corn=pásalo} por {el cheese} y {corn=espolvoréalo} con {el chilli+salt}. Exprime encima {el lime}."
+  tips: "Deja secar {el corn} un momento antes de {corn=untarlo}, para que todo se adhiera bien."
 pt:
   title: "Milho à mexicana"
   boil: "Cozinhe {o corn} em água por {time}, até os grãos ficarem macios. Escorra e espete um palito em cada espiga."
@@ -29,9 +29,9 @@ pt:
   tips: "Depois de escorrer as espigas, deixe-as secar um instante, para a cobertura aderir melhor."
 fr:
   title: Épis de maïs à la mexicaine
-  boil: "Cuisez {le corn} {time} à l'eau bouillante. Égouttez et piquez un bâtonnet dans chaque épi."
+  boil: "Faites cuire {le corn} {time} à l'eau bouillante. {corn=Égouttez-le} et piquez un bâtonnet dans chaque épi."
   dress: "Enduisez les épis {de mayonnaise}, roulez-les dans {le cheese} et saupoudrez-les avec {le chilli+salt}. Pressez {le lime} dessus."
-  tips: "Laissez sécher un instant pour que l'enrobage tienne."
+  tips: "Laissez sécher les épis un instant après la cuisson, pour que l'enrobage adhère bien."
 de:
   title: "Mexikanische Elotes"
   boil: "{Den corn} {time} weich kochen. Abgießen und auf Holzstäbe stecken."

@@ -44,8 +44,8 @@ fr:
 de:
   title: "Rote Enchiladas"
   simmer: "{Den chilli+tomato} {time} {im water} köcheln. Alles mit {dem garlic+salt} pürieren und passieren."
-  sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} klein geschnitten erwärmen."
-  roll: "{Den tortilla} kurz durch das übrige heiße Öl, dann durch die Sauce ziehen. Füllen, aufrollen, mit Sauce übergießen und {den cheese+onion} daraufgeben."
+  sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} klein schneiden und erwärmen."
+  roll: "{Den tortilla} im übrigen heißen Öl kurz anbraten und durch die Sauce ziehen. Mit {dem filling} füllen, aufrollen, mit Sauce übergießen und {den cheese+onion} daraufgeben."
   tips: "Das kurze Anbraten verhindert, dass die Fladen reißen."
 it:
   title: "Enchiladas rosse"

@@ -38,17 +38,17 @@ pt:
   tips: "O molho engrossa depressa: tenha água quente à mão para diluí-lo."
 fr:
   title: Enfrijoladas
-  blend: "Dorez {le garlic} et la moitié {du onion} {time} dans une cuillerée {de oil}. Mixez avec {le beans+chipotle+water+salt}."
-  simmer: "Reversez dans la poêle et laissez mijoter {time}, jusqu'à ce que la sauce nappe la cuillère."
+  blend: "Faites dorer {le garlic} et la moitié {du onion} {time} à la poêle, dans une cuillerée {de oil}. Mixez-les avec {le beans+chipotle+water+salt}."
+  simmer: "Versez cette sauce dans la poêle et laissez-la mijoter {time}, jusqu'à ce qu'elle nappe la cuillère."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude."
-  fold: "Trempez les galettes dans la sauce, pliez-les sur les assiettes et nappez-les. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
-  tips: "La sauce épaissit vite : gardez de l'eau chaude à portée de main."
+  fold: "Trempez {le tortilla} dans la sauce, pliez-les, disposez-les dans les assiettes et nappez-les. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
+  tips: "La sauce épaissit vite : gardez de l'eau chaude à portée de main pour la détendre."
 de:
   title: Enfrijoladas
-  blend: "{Den garlic} und die Hälfte {vom onion} in einem Löffel {vom oil} {time} bräunen. Mit {dem beans+chipotle+water+salt} pürieren."
+  blend: "{Den garlic} und die Hälfte {vom onion} in einem Löffel {oil} {time} bräunen. Mit {dem beans+chipotle+water+salt} pürieren."
   simmer: "Das Püree zurück in die Pfanne geben und {time} sämig köcheln."
-  soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen."
-  fold: "Die Fladen in die Sauce tauchen, auf Tellern falten und mit mehr Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
+  soften: "{Den tortilla} im übrigen heißen Öl pro Seite wenige Sekunden anbraten."
+  fold: "{Den tortilla} in die Sauce tauchen, auf Tellern zusammenklappen und mit der übrigen Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
   tips: "Die Sauce dickt schnell nach, also heißes Wasser bereithalten."
 it:
   title: Enfrijoladas

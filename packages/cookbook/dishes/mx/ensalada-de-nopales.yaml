@@ -31,8 +31,8 @@ pt:
 fr:
   title: Salade de nopales
   aka: [salade de cactus]
-  boil: "Faites cuire {le nopal} {time} à l'eau bouillante salée. Rincez à l'eau froide jusqu'à ce que les lanières ne soient plus visqueuses, puis égouttez."
-  mix: "Mélangez avec {le tomato+onion+chilli+cilantro}. Assaisonnez avec {le lime+oil+salt}[ et parsemez {de cheese}]."
+  boil: "Faites cuire {le nopal} {time} à l'eau bouillante salée. Rincez les lanières à l'eau froide jusqu'à ce qu'elles ne soient plus visqueuses, puis égouttez-les."
+  mix: "Mélangez-les avec {le tomato+onion+chilli+cilantro}. Assaisonnez la salade avec {le lime+oil+salt}[, puis parsemez-la {de cheese}]."
 de:
   title: Mexikanischer Kaktussalat
   boil: "{Den nopal} in Salzwasser {time} weich kochen. Kalt abspülen, bis die Streifen nicht mehr schleimig sind, und gut abtropfen lassen."

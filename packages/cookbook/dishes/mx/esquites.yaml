@@ -27,8 +27,8 @@ es:
   title: Esquites
   fry: "Sofríe {el onion+chilli} {time} en {el butter}. Añade {el corn} y fríe {time2}."
   simmer: "Agrega {el water+epazote+salt}, tapa y cuece {time}, hasta que el grano esté tierno."
-  dress: "Sirve en vasos con un poco de caldo. Pon encima {el mayonnaise+cheese+powder} y exprime {el lime}."
-  tips: "El grano blanco es el tradicional y tarda el triple en cocerse."
+  dress: "Sirve los esquites en vasos con un poco de su caldo. Pon encima {el mayonnaise+cheese+powder} y termina exprimiendo {el lime}."
+  tips: "Lo tradicional es usar {corn} de la variedad blanca, que tarda el triple en cocerse."
 pt:
   title: Esquites
   aka: [milho mexicano no copo]

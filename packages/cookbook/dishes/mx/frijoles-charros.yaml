@@ -35,8 +35,8 @@ pt:
 fr:
   title: "Frijoles charros"
   fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} et poursuivez la cuisson {time2}."
-  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en gardant du jus. Terminez avec {du salt+cilantro}."
-  tips: "Écrasez une cuillerée de la préparation pour lier le jus."
+  simmer: "Ajoutez {le beans+water}, puis laissez mijoter {time}, en veillant à ce qu'il reste du bouillon. Pour finir, ajoutez {du salt+cilantro}."
+  tips: "Écrasez une cuillerée {de beans} pour épaissir le bouillon."
 de:
   title: "Frijoles charros"
   fry: "{Den bacon+chorizo+sausage} {time} braten, bis alles gebräunt und durchgegart ist. {Den onion+tomato+chilli} {time2} mitbraten."

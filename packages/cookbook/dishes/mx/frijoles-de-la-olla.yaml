@@ -49,6 +49,6 @@ it:
   title: Frijoles de la olla
   aka: [fagioli in pentola alla messicana]
   boil: "Mettete {il beans+onion+garlic+oil} in pentola con {il water} e fate bollire {time} a fuoco vivo."
-  simmer: "Fate sobbollire {time} con il coperchio socchiuso, finché i legumi sono teneri. Teneteli coperti di acqua calda."
+  simmer: "Fate sobbollire per {time} con il coperchio socchiuso, finché i legumi sono teneri. Se serve, aggiungete acqua calda perché restino sempre coperti."
   season: "Unite {il salt+epazote} e cuocete {time}, finché il brodo prende corpo. Togliete gli aromi."
-  tips: "Congelatene una parte nel brodo, da schiacciare e ripassare."
+  tips: "Congelate una parte dei fagioli nel loro brodo: potrete poi schiacciarli e ripassarli in padella."

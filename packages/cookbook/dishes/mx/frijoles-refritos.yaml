@@ -21,9 +21,9 @@ en:
 es:
   title: Frijoles refritos
   fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que {onion=se dore/doren}."
-  mash: "Añade {el beans+water} y machaca mientras se calienta, hasta lograr la textura que te guste."
+  mash: "Añade {el beans+water} y, mientras se calientan, machaca {el beans} hasta lograr la textura que te guste."
   thicken: "Remueve {time}, hasta que la pasta se despegue de la sartén. Ajusta de {salt}[ y sirve con {el cheese}]."
-  tips: "Si tienes su caldo de cocción, úsalo en lugar del agua."
+  tips: "Si tienes el caldo de cocción {del beans}, úsalo en lugar del agua."
 pt:
   title: Feijão refrito mexicano
   aka: [feijão refrito]
@@ -35,14 +35,14 @@ fr:
   title: Frijoles refritos
   aka: [haricots frits mexicains, purée de haricots mexicaine]
   fry: "Faites dorer {le onion} {time} dans {le fat}, à feu moyen."
-  mash: "Ajoutez {le beans+water} et écrasez sur le feu, plus ou moins finement."
-  thicken: "Remuez {time}, jusqu'à ce que la purée se détache de la poêle. Rectifiez en {salt}[ et parsemez {de cheese}]."
+  mash: "Ajoutez {le beans+water}, puis écrasez le tout sur le feu, plus ou moins finement selon votre goût."
+  thicken: "Remuez {time}, jusqu'à ce que la purée se détache de la poêle. Goûtez et ajoutez {du salt} si nécessaire[, puis parsemez {de cheese}]."
   tips: "Si vous avez le jus de cuisson des haricots, utilisez-le à la place de l'eau."
 de:
   title: Frijoles refritos
   aka: [mexikanisches Bohnenmus, Refried Beans]
   fry: "{Den onion} {im fat} bei mittlerer Hitze in {time} goldgelb braten."
-  mash: "{Den beans+water} zugeben und beim Erhitzen nach Belieben fein zerstampfen."
+  mash: "{Den beans+water} zugeben, erhitzen und dabei je nach Geschmack grob oder fein zerstampfen."
   thicken: "{time} rühren, bis sich das Mus von der Pfanne löst. Mit {salt} abschmecken[ und mit {dem cheese} bestreuen]."
   tips: "Wer keine Dosenware verwendet, nimmt statt Wasser den Kochsud."
 it:

@@ -42,7 +42,7 @@ de:
   aka: [Avocadodip, Avocadocreme]
   pound: "{Den onion+chilli} mit {dem salt} im Mörser zerstoßen, bis Saft austritt."
   mash: "{Den avocado} aus der Schale lösen, zugeben und stückig zerdrücken."
-  finish: "[{Den tomato+cilantro} unterheben. ]{Den lime} auspressen, mit dem Saft abschmecken und sofort servieren."
+  finish: "[{Den tomato+cilantro} unterheben. ]{Den lime} auspressen, die Guacamole mit dem Saft abschmecken und sofort servieren."
   tips: "Frischhaltefolie direkt auf der Oberfläche hält die Guacamole grün."
 it:
   title: Guacamole

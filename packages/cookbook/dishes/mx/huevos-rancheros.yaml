@@ -48,7 +48,7 @@ de:
   char: "{Den tomato+chilli} {time} ohne Fett rösten und mit {dem onion+garlic+salt} grob pürieren."
   sauce: "Die Sauce in einem Drittel {vom oil} {time} dick einkochen."
   soften: "{Den tortilla} in einer zweiten Pfanne wenige Sekunden durch das übrige heiße Öl ziehen und auf Teller legen."
-  fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Auf die Fladen setzen und die Sauce darübergeben."
+  fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Auf {den tortilla} setzen und die Sauce darübergeben."
   serve: "Mit {refried-beans}."
 it:
   title: Huevos rancheros

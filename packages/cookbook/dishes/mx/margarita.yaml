@@ -19,7 +19,7 @@ en:
 es:
   title: "Margarita"
   rim: "Moja el borde de las copas con un poco {del lime} y escárchalo con {salt}."
-  shake: "Agita con fuerza {el tequila+liqueur+lime} con la mitad {del ice}, hasta que la coctelera se empañe. Cuela el cóctel en las copas sobre el resto."
+  shake: "Agita con fuerza {el tequila+liqueur+lime} con la mitad {del ice}, hasta que la coctelera se empañe. Reparte el resto {del ice} en las copas y cuela el cóctel por encima."
   tips: "Enfría antes las copas en el congelador."
 pt:
   title: "Margarita"

@@ -28,7 +28,7 @@ pt:
 fr:
   title: Michelada
   rim: "Mouillez le bord de grands verres avec un peu {de lime} et trempez-le dans {le salt}."
-  pour: "Mélangez le reste dans les verres avec {le hot+dark+tomato}. Ajoutez {le ice} et complétez doucement avec {le beer}."
+  pour: "Répartissez le reste {du lime} dans les verres avec {le hot+dark+tomato}, puis mélangez. Ajoutez {le ice} et complétez doucement avec {le beer}."
 de:
   title: Michelada
   rim: "Den Rand hoher Gläser mit etwas {lime} befeuchten und in {den salt} tauchen."

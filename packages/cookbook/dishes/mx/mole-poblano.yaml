@@ -57,12 +57,12 @@ pt:
 fr:
   title: Poulet au mole poblano
   poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce que la chair soit cuite à cœur. Gardez le bouillon."
-  chillies: "Faites frire {le ancho+pasilla} quelques secondes dans la moitié {du fat}. Laissez tremper {time2} dans l'eau chaude et égouttez."
+  chillies: "Faites frire {le ancho+pasilla} quelques secondes dans la moitié {du fat}. Laissez-les tremper {time2} dans de l'eau chaude, puis égouttez-les."
   fry: "Dans la même poêle, dorez tour à tour {le almond+raisin+tortilla}, puis {le onion+garlic+tomato}."
-  blend: "Mixez finement tout ce qui a frit avec {le cinnamon+aniseed}, les trois quarts {du sesame} et la moitié du bouillon. Tamisez."
+  blend: "Mixez finement tous les ingrédients frits avec {le cinnamon+aniseed}, ainsi que les trois quarts {du sesame} et la moitié du bouillon. Passez cette purée au tamis."
   simmer: "Faites revenir la purée {time} dans le reste {du fat}, en remuant. Ajoutez {le chocolate+sugar} et laissez mijoter {time2}, en détendant la sauce avec du bouillon pour qu'elle soit nappante."
   finish: "Réchauffez la viande {time} dans la sauce et parsemez du reste {de sesame}."
-  tips: "Jetez tout ce qui brûle, sinon la sauce sera amère."
+  tips: "Si un ingrédient brûle à la poêle, jetez-le : il rendrait la sauce amère."
 de:
   title: "{chicken} mit Mole poblano"
   poach: "{Den chicken} mit {dem salt} {im water} {time} köcheln, bis das Fleisch durchgegart ist. Den Sud aufheben."

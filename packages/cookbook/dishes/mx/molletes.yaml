@@ -45,7 +45,7 @@ de:
   toast: "{Den bread} etwas aushöhlen, mit {dem butter} bestreichen und {time} im Ofen rösten."
   melt: "{Den beans} daraufstreichen, mit {dem cheese} bestreuen und {time} überbacken."
   top: "{Den tomato+onion+chilli+cilantro} mit {salt} mischen und darauf verteilen."
-  tips: "Bis zum Rand belegen, damit nichts verbrennt."
+  tips: "{Den bread} bis zum Rand belegen, damit die Kanten nicht verbrennen."
 it:
   title: "Molletes messicani"
   toast: "Togliete un po' di mollica {dal bread}, spalmatevi {il butter} e tostate in forno per {time}."

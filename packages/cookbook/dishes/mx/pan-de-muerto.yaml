@@ -57,8 +57,8 @@ de:
 it:
   title: Pan de muerto
   aka: [pane dei morti messicano]
-  knead: "Impastate {il flour+yeast+egg+milk+zest+blossom+salt} con due terzi {del sugar} per {time}, poi con tre quarti {del butter} per {time2}."
+  knead: "Impastate {il flour+yeast+egg+milk+zest+blossom+salt} con due terzi {del sugar} per {time}, poi incorporate tre quarti {del butter} e lavorate ancora per {time2}."
   shape: "Con tre quarti dell'impasto formate due pagnotte su una teglia foderata. Con il resto modellate dei cordoni nodosi da incrociare sopra e una pallina da mettere in cima a ciascuna. Fate lievitare {time2}."
-  bake: "Infornate {time}, finché sono dorate e suonano vuote sul fondo."
+  bake: "Infornate le pagnotte per {time}, finché sono dorate e, battute sul fondo, suonano vuote."
   coat: "Fate intiepidire {time}. Sciogliete il resto {del butter}, spennellate le pagnotte e cospargetele con il resto {del sugar}."
   tips: "All'inizio la pasta appiccica: continuate a lavorarla senza aggiungere nulla."

@@ -41,11 +41,11 @@ pt:
 fr:
   title: Gâteau tres leches
   aka: [gâteau aux trois laits]
-  whisk: "Montez les blancs {du egg} en neige et serrez-les avec {le sugar}. Ajoutez les jaunes et {le vanilla}, puis incorporez {le flour+powder}."
-  bake: "Enfournez {time} dans un moule chemisé de {pan 23x33}, jusqu'à ce que le gâteau soit souple. Laissez tiédir {time2} et piquez toute la surface."
-  drench: "Mélangez {le condensed+evaporated} avec un tiers {du cream} et versez lentement sur le gâteau, bords compris."
-  top: "Fouettez le reste {du cream} et étalez dessus[, puis saupoudrez {de cinnamon}]."
-  tips: "Mélangez délicatement : c'est l'air de la pâte qui retient le liquide."
+  whisk: "Séparez les blancs et les jaunes {du egg}. Montez les blancs en neige et serrez-les avec {le sugar}. Ajoutez les jaunes et {le vanilla}, puis incorporez {le flour+powder}."
+  bake: "Versez la pâte dans un moule chemisé de {pan 23x33} et enfournez pour {time}, jusqu'à ce que le gâteau soit souple sous le doigt. Laissez-le tiédir {time2} et piquez-en toute la surface."
+  drench: "Mélangez {le condensed+evaporated} avec un tiers {du cream}, puis versez lentement ce mélange sur le gâteau, sans oublier les bords."
+  top: "Fouettez le reste {du cream} et recouvrez-en le gâteau[, puis saupoudrez {de cinnamon}]."
+  tips: "Mélangez la pâte délicatement : plus elle est aérée, mieux le gâteau s'imbibe."
 de:
   title: Tres-Leches-Kuchen
   whisk: "{Den egg} trennen, das Eiweiß steif schlagen und {den sugar} einrieseln lassen. Das Eigelb und {den vanilla} einrühren, {den flour+powder} unterheben."

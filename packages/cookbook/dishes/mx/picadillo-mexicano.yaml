@@ -40,9 +40,9 @@ pt:
   serve: "Com {rice} e {corn-tortilla} quentes."
 fr:
   title: Picadillo mexicain
-  brown: "Faites dorer {le meat+onion} {time} dans {le oil}, à feu vif, en égrainant."
+  brown: "Dans une sauteuse, faites dorer {le meat+onion} {time} dans {le oil}, à feu vif, en émiettant {le meat} à la spatule."
   blend: "Mixez {le tomato+garlic+chilli+salt} avec {le water}."
-  simmer: "Versez dans la sauteuse avec {le potato+carrot}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur."
+  simmer: "Versez cette sauce dans la sauteuse et ajoutez {le potato+carrot}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur."
   finish: "[Ajoutez {le pea}. ]Laissez réduire {time} à découvert."
   serve: "Avec {du rice} et {du corn-tortilla} chaudes."
 de:

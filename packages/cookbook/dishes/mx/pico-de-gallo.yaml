@@ -38,7 +38,7 @@ de:
   aka: [frische Tomatensalsa]
   steep: "{Den lime} über {dem onion+chilli} auspressen, {den salt} zugeben und {time} ziehen lassen, das nimmt die Schärfe."
   mix: "{Den tomato+cilantro} unterheben und vor dem Servieren {time} stehen lassen."
-  tips: "Von Hand schneiden, im Mixer wird alles wässrig."
+  tips: "Die Zutaten von Hand schneiden, denn im Mixer wird die Salsa wässrig."
 it:
   title: Pico de gallo
   steep: "Spremete {il lime} su {onion+chilli}, unite {il salt} e lasciate riposare {time}, così il sapore si addolcisce."

@@ -22,10 +22,10 @@ en:
 es:
   title: Salsa roja
   aka: [salsa mexicana, salsa tatemada, salsa para tacos, salsa molcajeteada]
-  char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, dándoles vueltas. Retira cada pieza cuando esté blanda y con manchas negras."
-  grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a golpes cortos en la licuadora."
-  finish: "Añade {el tomato} con su piel y machaca dejando trocitos.[ Incorpora {el cilantro}.]"
-  tips: "Aguanta tres días en frío."
+  char: "Asa {el tomato+chilli+onion+garlic} durante {time} en un comal o una sartén sin grasa, dándoles la vuelta de vez en cuando. Retira cada verdura cuando esté blanda y tenga manchas negras."
+  grind: "Pela {el garlic} y {garlic=muélelo} con {el chilli+onion+salt} en el molcajete o, a intervalos cortos, en la batidora de vaso."
+  finish: "Añade {el tomato} con su piel y {tomato=machácalo} dejando algunos trocitos.[ Incorpora {el cilantro}.]"
+  tips: "Se conserva tres días en la nevera."
 pt:
   title: Salsa roja mexicana
   aka: [molho mexicano]
@@ -43,7 +43,7 @@ fr:
 de:
   title: Salsa roja
   aka: [mexikanische Salsa, Tomatensalsa]
-  char: "{Den tomato+chilli+onion+garlic} in einer trockenen Pfanne {time} unter Wenden rösten. Herausnehmen, was weich und schwarz gefleckt ist."
+  char: "{Den tomato+chilli+onion+garlic} in einer Pfanne ohne Fett {time} unter Wenden rösten. Die Zutaten jeweils herausnehmen, sobald sie weich und schwarz gefleckt sind."
   grind: "{Den garlic} schälen und mit {dem chilli+onion+salt} im Mörser zerreiben oder kurz mixen."
   finish: "{Den tomato} samt Haut zugeben und stückig zerdrücken.[ {Den cilantro} unterrühren.]"
   tips: "Im Kühlschrank hält sich die Salsa drei Tage."

@@ -44,7 +44,7 @@ de:
   title: Mexikanische Salsa verde
   aka: [grüne Salsa]
   boil: "{Den tomatillo+chilli} {time} in Wasser köcheln, bis sie olivgrün, aber nicht geplatzt sind."
-  cool: "Herausheben und {time} abkühlen lassen, das Wasser aufheben."
+  cool: "Das Gemüse herausheben und {time} abkühlen lassen. Das Kochwasser aufbewahren."
   blend: "Mit {dem garlic+onion+cilantro+salt} kurz mixen und mit etwas Kochwasser verdünnen."
   tips: "Rauchiger wird die Salsa, wenn man das Gemüse ohne Fett röstet."
 it:

@@ -25,7 +25,7 @@ en:
   tips: "Day-old tortillas fry crisper and take up less oil."
 es:
   title: Sopa de tortilla
-  fry: "Fríe {el tortilla} por tandas en {el oil} hasta que las tiras estén crujientes, y luego {el chilli} unos segundos. Escurre."
+  fry: "Fríe {el tortilla} por tandas en {el oil}, hasta que las tiras estén crujientes. Después, fríe {el chilli} unos segundos. Escúrrelo todo."
   base: "Licúa {el tomato+onion+garlic} con la mitad {del chilli}. Fríe la salsa {time} en una cucharada del aceite, hasta que oscurezca."
   simmer: "Añade {el stock}, cuece {time} y ajusta de {salt}."
   assemble: "Sirve la sopa sobre las tiras[, añade {el avocado+cheese}] y desmorona encima el resto {del chilli}."
@@ -52,13 +52,13 @@ de:
   fry: "{Den tortilla} portionsweise {im oil} knusprig braten, dann {den chilli} wenige Sekunden anrösten. Abtropfen lassen."
   base: "{Den tomato+onion+garlic} mit der Hälfte {vom chilli} pürieren und in einem Löffel Öl {time} einkochen."
   simmer: "{Den stock} zugießen, {time} köcheln lassen und mit {salt} abschmecken."
-  assemble: "Die Suppe über die Streifen schöpfen[, {den avocado+cheese} zugeben] und den Rest {vom chilli} darüberbröseln."
-  tips: "Fladen vom Vortag werden knuspriger und saugen weniger Öl auf."
+  assemble: "{Den tortilla} auf Teller verteilen und die Suppe darüberschöpfen.[ {Den avocado+cheese} zugeben.] Den Rest {vom chilli} darüberbröseln."
+  tips: "{tortilla} vom Vortag werden knuspriger und saugen weniger Öl auf."
 it:
   title: Zuppa di tortillas
   aka: [zuppa azteca]
-  fry: "Friggete {il tortilla} {nel oil} finché sono croccanti, poi {il chilli} per pochi secondi. Scolate."
-  base: "Frullate {il tomato+onion+garlic} con metà {del chilli}. Soffriggete {time} in un cucchiaio dell'olio."
+  fry: "Friggete {il tortilla} {nel oil} finché sono croccanti, poi friggete {il chilli} per pochi secondi. Scolate tutto su carta da cucina."
+  base: "Frullate {il tomato+onion+garlic} con metà {del chilli}. Soffriggete la salsa per {time} in un cucchiaio dell'olio di frittura."
   simmer: "Unite {il stock}, fate sobbollire {time} e regolate di {salt}."
-  assemble: "Versate sulle striscioline[, aggiungete {il avocado+cheese}] e sbriciolate sopra il resto {del chilli}."
+  assemble: "Mettete {il tortilla} nei piatti e versatevi sopra la zuppa[, aggiungete {il avocado+cheese}] e completate sbriciolandovi il resto {del chilli}."
   tips: "Le tortillas del giorno prima vengono più croccanti e assorbono meno olio."

@@ -48,6 +48,6 @@ de:
 it:
   title: "Sopes messicani"
   knead: "Lavorate {il masa+water+salt} fino a ottenere un impasto morbido. Formate dischi di {8 cm}, spessi {6 mm}."
-  griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché si macchiano sui due lati. Mentre sono ancora caldi, pizzicatene il contorno per formare un bordo."
-  top: "Dorate la base {nel oil}. Spalmate {il beans} e completate con {il salsa+lettuce+cheese+cream}."
+  griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché compaiono delle macchioline scure su entrambi i lati. Mentre sono ancora caldi, pizzicateli tutt'intorno per formare un bordo rialzato."
+  top: "Dorate la base dei sopes {nel oil}. Spalmatevi sopra {il beans} e completate con {il salsa+lettuce+cheese+cream}."
   tips: "Se i bordi si crepano, aggiungete poca acqua all'impasto."

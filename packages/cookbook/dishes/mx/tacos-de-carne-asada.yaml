@@ -42,11 +42,11 @@ pt:
 fr:
   title: Tacos de carne asada
   aka: [tacos au bœuf grillé, tacos mexicains]
-  season: "Frottez {le steak} avec {le garlic+oil+salt} et pressez dessus un tiers {du lime}. Laissez mariner {time}."
+  season: "Frottez {le steak} avec {le garlic+oil+salt}, puis pressez un tiers {du lime} par-dessus. Laissez mariner {time}."
   sear: "Épongez la viande et saisissez-la {time} par face, sur la braise ou dans une poêle brûlante."
-  rest: "Laissez reposer {time} en chauffant {le tortilla}, puis tranchez la viande perpendiculairement aux fibres et hachez-la."
-  fill: "Garnissez les galettes, ajoutez {le onion+cilantro+sauce} et pressez le reste {du lime}."
-  serve: "Avec {du guacamole} et {du spring-onion} à la braise."
+  rest: "Laissez-la reposer {time} et, pendant ce temps, faites chauffer {le tortilla}. Tranchez ensuite la viande perpendiculairement aux fibres et hachez-la."
+  fill: "Garnissez {le tortilla} de viande, ajoutez {le onion+cilantro+sauce}, puis pressez le reste {du lime} par-dessus."
+  serve: "Avec {du guacamole} et {du spring-onion} {spring-onion=grillé} sur la braise."
 de:
   title: Tacos de carne asada
   aka: [Steak-Tacos]

@@ -43,10 +43,10 @@ pt:
 fr:
   title: Tamales mexicains au poulet
   husks: "Faites tremper {le husk} {time} dans l'eau chaude ou, à défaut, découpez des carrés de papier cuisson."
-  beat: "Fouettez {le fat} {time} pour l'aérer. Ajoutez {le masa+powder+salt+stock} et battez {time2}, jusqu'à ce qu'une boulette flotte dans l'eau."
-  wrap: "Étalez une grosse cuillerée sur chaque feuille et garnissez avec {le filling+sauce}. Rabattez les côtés, puis la pointe."
-  steam: "Faites cuire les tamales debout, à la vapeur, {time}, à couvert, en remettant de l'eau bouillante, jusqu'à ce que la feuille se décolle."
-  rest: "Laissez raffermir {time}."
+  beat: "Fouettez {le fat} {time} pour l'aérer. Ajoutez {le masa+powder+salt+stock}, puis battez {time2}, jusqu'à ce qu'une boulette de pâte flotte dans un verre d'eau."
+  wrap: "Étalez une grosse cuillerée de pâte sur chaque feuille et garnissez-la {de filling+sauce}. Rabattez les côtés de la feuille, puis la pointe."
+  steam: "Rangez les tamales debout dans un cuit-vapeur, couvrez et faites-les cuire {time}, jusqu'à ce que la feuille se décolle de la pâte. Rajoutez de l'eau bouillante au besoin."
+  rest: "Laissez reposer les tamales {time} pour qu'ils se raffermissent."
   tips: "Les tamales se congèlent bien et se réchauffent à la vapeur."
 de:
   title: "Mexikanische Tamales mit {chicken}"

@@ -20,10 +20,10 @@ es:
   title: Tortillas de maíz
   aka: [tortillas mexicanas, tortillas hechas a mano]
   knead: "Amasa {el masa+salt} con {el water} durante {time}, hasta que la masa esté suave y no se pegue. Tapa y deja reposar {time2}."
-  press: "Forma bolitas como pelotas de golf. Aplánalas entre dos plásticos, con una prensa o una olla, hasta que tengan {2 mm} de grosor."
-  cook: "Ponlas en un comal o sartén bien caliente, sin grasa, y gíralas en cuanto se seque la orilla. Gíralas otra vez cuando tengan manchitas y presiona un poco para que se inflen."
+  press: "Forma bolitas del tamaño de una pelota de golf. Aplánalas entre dos plásticos, con una prensa o con el fondo de una olla, hasta que tengan {2 mm} de grosor."
+  cook: "Pon las tortillas en un comal o una sartén bien caliente, sin grasa, y dales la vuelta en cuanto se sequen los bordes. Cuando tengan manchitas, dales la vuelta otra vez y presiónalas un poco para que se inflen."
   wrap: "Apílalas dentro de una servilleta de tela para que sigan flexibles."
-  tips: "Si las orillas se agrietan al prensar, a la masa le falta agua."
+  tips: "Si los bordes se agrietan al prensar las tortillas, a la masa le falta agua."
 pt:
   title: Tortilhas de milho
   aka: [tortilha mexicana]
@@ -36,8 +36,8 @@ fr:
   title: Tortillas de maïs
   aka: [galettes de maïs mexicaines]
   knead: "Pétrissez {le masa+salt} avec {le water} pendant {time} : la pâte doit être souple sans coller. Couvrez et laissez reposer {time2}."
-  press: "Formez des boules grosses comme une balle de golf. Aplatissez-les à {2 mm} entre deux feuilles de plastique, à la presse ou sous une casserole."
-  cook: "Posez-les dans une poêle sèche bien chaude et retournez-les dès que le bord sèche. Retournez encore quand le dessous se tache, et appuyez un peu pour les faire gonfler."
+  press: "Formez des boules de la taille d'une balle de golf. Aplatissez-les à {2 mm} d'épaisseur entre deux feuilles de plastique, avec une presse ou le fond d'une casserole."
+  cook: "Faites-les cuire à sec dans une poêle bien chaude et retournez-les dès que le bord sèche. Retournez-les de nouveau quand le dessous est tacheté de brun, et appuyez légèrement dessus pour les faire gonfler."
   wrap: "Empilez-les dans un linge pour qu'elles restent souples."
   tips: "Si le bord se fendille, ajoutez un peu d'eau à la pâte."
 de:

@@ -55,4 +55,4 @@ it:
   fry: "Scaldate {1 cm} di {oil} a fuoco medio-alto. Friggete {il tortilla} una alla volta, tenendole piatte, finché sono dorate e croccanti sui due lati. Scolate."
   warm: "Scaldate {il beans} per {time} con un goccio d'acqua, fino a ottenere una crema spalmabile."
   top: "Spalmatela sulle tostadas, completate con {il chicken+lettuce+cream+cheese+salsa} e servite subito."
-  tips: "Con {corn-tortilla} del giorno prima vengono più croccanti."
+  tips: "Se usate {corn-tortilla} del giorno prima, le tostadas vengono più croccanti."

@@ -46,6 +46,6 @@ de:
 it:
   title: Chin chin
   dough: "Sabbiate {il butter} con {il flour+sugar+nutmeg+powder}. Unite {il milk}, formate un impasto sodo, coprite e fate riposare {time2}."
-  cut: "Stendete a {5 mm} e tagliate quadratini di {1 cm}, tenendoli separati."
-  fry: "Friggetene pochi alla volta per {time}, mescolando, finché sono dorati. Allargateli su carta: raffreddandosi diventano croccanti."
-  tips: "Scolateli un po' chiari, perché scuriscono ancora. Una volta freddi, si conservano per settimane in un barattolo."
+  cut: "Stendete l'impasto a uno spessore di {5 mm} e tagliatelo a quadratini di {1 cm}, tenendoli separati."
+  fry: "Friggete i quadratini, pochi alla volta, per {time}, mescolando, finché sono dorati. Allargateli su carta da cucina: raffreddandosi diventano croccanti."
+  tips: "Scolate i dolcetti quando sono ancora un po' chiari, perché continuano a scurirsi. Una volta freddi, si conservano per settimane in un barattolo."

@@ -33,7 +33,7 @@ de:
   title: Dodo (nigerianische Kochbananen)
   cut: "{Den plantain} schälen, schräg in {1 cm} dicke Scheiben schneiden und mit {dem salt} bestreuen."
   fry: "{Den oil} in einer Pfanne mäßig erhitzen und die Scheiben nebeneinander pro Seite {time} goldbraun braten. Abtropfen lassen."
-  tips: "Die Schale soll gelb und kräftig schwarz gefleckt sein."
+  tips: "Die Früchte haben die richtige Reife, wenn ihre Schale gelb ist und viele schwarze Flecken hat."
 it:
   title: Dodo (platano fritto nigeriano)
   cut: "Sbucciate {il plantain}, tagliate in diagonale a fette di {1 cm} e cospargete con {il salt}."

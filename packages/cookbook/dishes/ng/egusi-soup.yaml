@@ -53,11 +53,11 @@ fr:
   serve: "Avec de l'igname pilée ou de l'eba."
 de:
   title: Egusi-Suppe
-  boil: "Die Hälfte {vom onion} mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
+  boil: "Die Hälfte {vom onion} mit {dem meat+water+salt} aufsetzen und zugedeckt {time} köcheln lassen, bis das Fleisch weich ist. Den Sud aufbewahren."
   fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte des Suds angießen."
-  curds: "{Den egusi} anfeuchten, zu einer dicken Paste rühren und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
+  curds: "{Den egusi} mit wenig Wasser zu einer dicken Paste verrühren und löffelweise in die Suppe setzen. Zugedeckt {time} ohne Rühren stocken lassen."
   finish: "{Den meat+shrimp+fish} sowie etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
-  tips: "Die Paste muss auf dem Löffel stehen. Ist sie zu nass, löst sie sich auf, statt zu stocken."
+  tips: "Die Paste muss so fest sein, dass sie auf dem Löffel ihre Form behält. Ist sie zu feucht, löst sie sich auf, statt zu stocken."
   serve: "Mit gestampftem Yams oder Eba."
 it:
   title: Zuppa di egusi

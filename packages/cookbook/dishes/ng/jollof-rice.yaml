@@ -30,9 +30,9 @@ en:
 es:
   title: Arroz jollof
   blend: "Tritura {el tomato+bell+chilli} con la mitad {del onion}."
-  fry: "Sofríe el resto {del onion} con {el oil} en una olla gruesa. Añade {el paste+curry+thyme+bay} y fríe hasta que oscurezca."
+  fry: "Sofríe el resto {del onion} con {el oil} en una olla de fondo grueso. Añade {el paste+curry+thyme+bay} y cocina hasta que el sofrito se oscurezca."
   reduce: "Vierte el puré y cocina {time} a fuego medio, hasta que espese y suelte el aceite."
-  steam: "Añade {el stock+salt+rice} y lleva a ebullición. Sella con papel de aluminio y la tapa y cuece {time} a fuego suave, removiendo una vez, hasta que el grano esté tierno."
+  steam: "Añade {el stock+salt+rice} y lleva a ebullición. Cubre la olla con papel de aluminio, pon la tapa encima y cuece {time} a fuego suave, removiendo una vez, hasta que el grano esté tierno."
   finish: "Sube el fuego {time} para tostar un poco el fondo y deja reposar {time2} sin destapar."
   serve: "Con tajadas fritas de {plantain.sg}."
 pt:
@@ -47,11 +47,11 @@ fr:
   title: Riz jollof
   aka: [riz wolof, riz au gras]
   blend: "Mixez finement {le tomato+bell+chilli} avec la moitié {du onion}."
-  fry: "Dans une cocotte, faites fondre le reste {du onion} dans {le oil}. Ajoutez {le paste+curry+thyme+bay} et faites frire jusqu'à obtenir une couleur brique."
+  fry: "Dans une cocotte, faites fondre le reste {du onion} dans {le oil}. Ajoutez {le paste+curry+thyme+bay}, puis faites revenir jusqu'à ce que le mélange prenne une couleur rouge brique."
   reduce: "Versez la purée et laissez réduire {time} à feu moyen, jusqu'à ce que l'huile remonte."
-  steam: "Ajoutez {le stock+salt+rice} et portez à ébullition. Fermez avec du papier d'aluminium et le couvercle, puis laissez cuire {time} à feu doux en remuant une fois."
+  steam: "Ajoutez {le stock+salt+rice}, puis portez à ébullition. Couvrez la cocotte de papier d'aluminium, posez le couvercle et laissez cuire {time} à feu doux, en remuant une fois."
   finish: "Montez le feu pendant {time} pour faire légèrement attacher le fond, puis laissez reposer {time2} à couvert."
-  serve: "Avec des tranches frites {de plantain.sg}."
+  serve: "Avec des tranches {de plantain.sg} frites."
 de:
   title: Jollof-Reis
   blend: "{Den tomato+bell+chilli} mit der Hälfte {vom onion} fein pürieren."

@@ -25,9 +25,9 @@ en:
   tips: "Leave room in the moulds for it to swell, and let it stand a little before turning out: it firms as it cools."
 es:
   title: Moi moi
-  peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
-  blend: "Tritura muy fino con {el capsicum+onion+hot+shrimp+water}. Incorpora {el oil+salt} y reparte en moldes engrasados[, con {el egg} dentro]."
-  steam: "Cúbrelos con papel de aluminio y ponlos en una olla con agua hirviendo hasta un tercio de su altura. Tapa, hierve {time2} a fuego fuerte y sigue cociendo {time} a fuego medio, reponiendo agua, hasta que un cuchillo salga limpio."
+  peel: "Remoja {el beans} {time}, {beans=frótalo} con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
+  blend: "Tritura {el beans} con {el capsicum+onion+hot+shrimp+water} hasta obtener una masa muy fina. Incorpora {el oil+salt} y reparte la masa en moldes engrasados[, con {el egg} dentro]."
+  steam: "Cubre los moldes con papel de aluminio y ponlos en una olla con agua hirviendo que les llegue a un tercio de la altura. Tapa, hierve {time2} a fuego fuerte y continúa la cocción {time} a fuego medio, reponiendo el agua, hasta que al pinchar la masa el cuchillo salga limpio."
   tips: "Deja espacio en los moldes, porque la masa crece, y espera un poco antes de desmoldar: se vuelve firme al enfriarse."
 pt:
   title: Moi moi

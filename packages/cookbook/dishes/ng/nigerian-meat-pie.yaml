@@ -41,10 +41,10 @@ pt:
   tips: "O recheio deve estar suculento, mas bem frio, senão a massa amolece e as bordas se abrem."
 fr:
   title: Chaussons à la viande nigérians
-  dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez la cuillerée {de flour} réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Cuisez {time2} et laissez refroidir."
-  shape: "Abaissez la pâte à {4 mm} et découpez des disques de {15 cm}. Garnissez, repliez, soudez à la fourchette et piquez."
-  bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce que les chaussons blondissent."
+  dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, puis ajoutez {le cold} pour former une pâte. Réfrigérez-la {time2}."
+  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez la cuillerée {de flour} réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Faites cuire {time2}, puis laissez refroidir cette farce."
+  shape: "Abaissez la pâte à {4 mm} d'épaisseur et découpez-y des disques de {15 cm}. Garnissez-les de farce, repliez-les, soudez les bords à la fourchette et piquez le dessus."
+  bake: "Badigeonnez les chaussons avec {le egg} et enfournez-les pour {time}, jusqu'à ce qu'ils soient légèrement dorés."
   tips: "La farce doit être moelleuse mais bien froide, sinon elle ramollit la pâte et les bords s'ouvrent."
 de:
   title: Nigerianische Fleischtaschen

@@ -43,5 +43,5 @@ de:
 it:
   title: Zuppa di okra nigeriana
   base: "Fate appassire {il onion+hot} {nel palm} per {time}. Unite {il stock+fish} e fate sobbollire {time2}."
-  cook: "Aggiungete {il okra+shrimp} e cuocete {time} senza coperchio, finché la zuppa fila e tutto è appena cotto.[ Unite infine {il spinach}.]"
-  tips: "Più fine è il trito, più la zuppa fila."
+  cook: "Aggiungete {il okra+shrimp} e cuocete per {time} senza coperchio, finché la zuppa diventa vischiosa e tutto è appena cotto.[ Unite infine {il spinach}.]"
+  tips: "Più finemente tritate {il okra}, più la zuppa sarà densa e vischiosa."

@@ -38,16 +38,16 @@ pt:
 fr:
   title: Pépé soupe nigériane
   aka: [pépé soupe]
-  sweat: "Faites suer {le meat+onion+salt} {time} à couvert, à feu moyen-doux."
+  sweat: "Faites suer {le meat+onion} avec {le salt} pendant {time}, à couvert et à feu moyen-doux."
   simmer: "Ajoutez {le water+ginger+garlic}, écumez et laissez frémir {time}, jusqu'à ce que la viande soit presque tendre."
   spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez ces épices avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
-  tips: "Si possible, épicez avec de l'ehuru (pèbè) et de l'uda."
+  tips: "Si vous en trouvez, utilisez de l'ehuru (pèbè) et de l'uda, deux épices d'Afrique de l'Ouest."
 de:
   title: Nigerianische Pfeffersuppe
   sweat: "{Den meat+onion+salt} zugedeckt bei mäßiger Hitze {time} dünsten, bis Saft austritt."
-  simmer: "{Den water+ginger+garlic} zugeben, abschäumen und {time} fast weich köcheln."
+  simmer: "{Den water+ginger+garlic} zugeben, aufkochen und abschäumen. {time} köcheln lassen, bis das Fleisch fast weich ist."
   spice: "{Den peppercorn+nutmeg+allspice} mörsern, mit {dem hot} zugeben und {time} köcheln lassen. Die Suppe bleibt dünn.[ Zuletzt {den basil} einrühren.]"
-  tips: "Wenn erhältlich, mit Ehuru und Uda würzen."
+  tips: "Wer die westafrikanischen Gewürze Ehuru und Uda bekommt, würzt die Suppe damit."
 it:
   title: Zuppa piccante nigeriana
   sweat: "Stufate {il meat+onion+salt} per {time} con il coperchio, a fuoco medio-basso."

@@ -22,8 +22,8 @@ es:
   title: Puff-puff
   aka: [buñuelos africanos]
   mix: "Bate {el flour+sugar+yeast+nutmeg+salt} con {el water} hasta obtener una masa espesa, lisa y elástica."
-  fry: "Con una cuchara húmeda, deja caer bolitas de masa desde cerca de la superficie del aceite. Fríelas por tandas, girándolas, hasta que estén doradas y hechas por dentro. Escurre."
-  tips: "Deben flotar en el aceite; si no, salen planas."
+  fry: "Con una cuchara húmeda, echa bolitas de masa en el aceite, desde poca altura. Fríelas por tandas, girándolas, hasta que estén doradas y hechas por dentro, y escúrrelas."
+  tips: "Usa aceite suficiente para que las bolitas floten; si no, quedarán planas."
 pt:
   title: Puff-puff
   aka: [micates, bolinho frito africano]
@@ -33,18 +33,18 @@ pt:
 fr:
   title: Puff-puff
   aka: [beignets africains, gbofloto]
-  mix: "Battez {le flour+sugar+yeast+nutmeg+salt} avec {le water} en une pâte épaisse, lisse et élastique."
-  fry: "Avec une cuillère humide, déposez de petites boules au ras de l'huile. Faites frire en plusieurs fois en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Égouttez."
+  mix: "Battez {le flour+sugar+yeast+nutmeg+salt} avec {le water}, jusqu'à obtenir une pâte épaisse, lisse et élastique."
+  fry: "Avec une cuillère humide, faites glisser délicatement de petites boules de pâte dans l'huile. Faites-les frire en plusieurs fois en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Égouttez-les."
   tips: "Les boules doivent flotter dans l'huile, sinon elles s'aplatissent."
 de:
   title: Puff-Puff
   aka: [afrikanische Teigbällchen]
   mix: "{Den flour+sugar+yeast+nutmeg+salt} mit {dem water} zu einem dicken, glatten, zähen Teig schlagen."
-  fry: "Mit einem feuchten Löffel kleine Kugeln abstechen und aus geringer Höhe ins Öl gleiten lassen. Portionsweise unter Wenden ausbacken, bis sie goldbraun und gar sind. Abtropfen lassen."
+  fry: "Mit einem feuchten Löffel kleine Kugeln vom Teig abstechen und aus geringer Höhe ins Öl gleiten lassen. Portionsweise unter Wenden ausbacken, bis sie goldbraun und gar sind. Abtropfen lassen."
   tips: "Die Bällchen müssen im Öl schwimmen, sonst werden sie flach."
 it:
   title: Puff-puff
   aka: [frittelle africane]
   mix: "Sbattete {il flour+sugar+yeast+nutmeg+salt} con {il water} fino a ottenere una pastella densa, liscia ed elastica."
-  fry: "Con un cucchiaio umido fate scivolare delle palline nell'olio, tenendovi vicini alla superficie. Friggetene poche alla volta, girandole, finché sono dorate e cotte al centro. Scolate."
-  tips: "Devono galleggiare nell'olio, altrimenti restano piatte."
+  fry: "Con un cucchiaio umido prelevate delle palline di pastella e fatele scivolare nell'olio da poca altezza, per evitare schizzi. Friggetene poche alla volta, girandole, finché sono dorate e cotte al centro, poi scolatele."
+  tips: "Le frittelle devono poter galleggiare nell'olio, altrimenti restano piatte."

@@ -51,11 +51,11 @@ fr:
   tips: "Patientez un peu avant d'ouvrir les paquets, le temps que la pâte se raffermisse."
 de:
   title: "Nacatamales"
-  marinate: "{Den pork} mit {achiote+salt} sowie der Hälfte des Safts {vom orange} einreiben. {time} kühlen."
+  marinate: "{Den pork} mit {achiote+salt} sowie der Hälfte des {orange~safts} einreiben. {time} kühlen."
   dough: "{Den masa+stock+lard} mit dem übrigen Saft bei mittlerer Hitze {time} zu einem dicken Teig rühren."
   wrap: "{Den leaf} über einer Flamme geschmeidig machen. Jeweils Teig, Fleisch, {rice+potato+tomato+onion+mint} daraufgeben. Einschlagen, in Alufolie wickeln und verschnüren."
-  boil: "Die Päckchen in einem Topf auf einem Rost stapeln, halbhoch kochendes Wasser angießen und zugedeckt {time} köcheln, bis das Fleisch durchgegart ist. Bei Bedarf Wasser nachfüllen."
-  tips: "Vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
+  boil: "Die Päckchen in einem Topf auf einem Rost stapeln und bis zur halben Höhe kochendes Wasser angießen. Zugedeckt {time} köcheln lassen, bis das Fleisch durchgegart ist. Bei Bedarf Wasser nachfüllen."
+  tips: "Die Päckchen vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
 it:
   title: "Nacatamales"
   marinate: "Condite {il pork} con {il achiote}, {il salt} e metà del succo {del orange}. Lasciate marinare in frigo per {time}."

@@ -24,9 +24,9 @@ es:
   title: Poffertjes
   aka: [minitortitas holandesas]
   mix: "Bate {el flour+buckwheat+yeast+salt} con {el milk+egg} hasta obtener una masa lisa y espesa."
-  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y llena los huecos casi hasta el borde. Cocina {time}, gira los poffertjes con un tenedor cuando aún estén húmedos y déjalos {time2}."
-  finish: "Haz los demás y sírvelos calientes con el resto {del butter} y {el icing}."
-  tips: "Sin la sartén especial, echa cucharaditas de masa en una normal."
+  fry: "Calienta a fuego medio una sartén para poffertjes, engrásala con un poco {del butter} y llena los huecos de masa casi hasta el borde. Cocina los poffertjes {time}, gíralos con un tenedor cuando aún estén húmedos por arriba y déjalos {time2} más."
+  finish: "Repite la operación hasta terminar la masa y sírvelos calientes, con {el icing} y el resto {del butter}."
+  tips: "Si no tienes la sartén especial, echa cucharaditas de masa en una sartén normal."
 pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
@@ -52,6 +52,6 @@ it:
   title: Poffertjes
   aka: [frittelline olandesi]
   mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} fino a ottenere una pastella liscia e densa."
-  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempite gli incavi quasi fino al bordo. Cuocete {time}, girate i poffertjes con una forchetta quando sono ancora umidi e cuocete {time2}."
+  fry: "Scaldate a fuoco medio l'apposita padella con gli incavi, ungetela con un po' di {butter} e riempite gli incavi quasi fino al bordo. Cuocete per {time}, girate i poffertjes con una forchetta quando la superficie è ancora umida e proseguite per {time2}."
   finish: "Cuocete gli altri e serviteli caldi con il resto {del butter} e {il icing}."
-  tips: "Senza la padella apposita, versate cucchiaini di pastella in una padella normale."
+  tips: "Se non avete la padella apposita, versate la pastella a cucchiaini in una padella normale."

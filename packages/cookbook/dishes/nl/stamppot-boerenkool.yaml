@@ -32,8 +32,8 @@ pt:
   serve: "Com {mustard} e {gherkin.pl}."
 fr:
   title: Stamppot hollandais
-  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez {le salt} et posez dessus {le kale}[, puis {le sausage}]. Cuisez {time} à couvert, jusqu'à ce que tout soit tendre."
-  mash: "Égouttez[, réservez {le sausage}] et écrasez grossièrement avec {le milk+butter+vinegar+pepper}.[ Servez avec {le sausage} en tranches.]"
+  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez {le salt} et posez dessus {le kale}[, puis {le sausage}]. Laissez cuire {time} à couvert, jusqu'à ce que tout soit tendre."
+  mash: "[Retirez {le sausage}. ]Égouttez les légumes et écrasez-les grossièrement avec {le milk+butter+vinegar+pepper}.[ Servez avec {le sausage} {sausage=coupé} en tranches.]"
   serve: "Avec {du mustard} et {du gherkin.pl}."
 de:
   title: Holländischer Stamppot
@@ -43,6 +43,6 @@ de:
   serve: "Mit {mustard} und {gherkin.pl}."
 it:
   title: Stamppot olandese
-  boil: "Coprite a filo d'acqua {il potato}, unite {il salt} e adagiate sopra {il kale}[, poi {il sausage}]. Coprite e lessate {time}, finché tutto è tenero."
-  mash: "Scolate[, tenete da parte {il sausage}] e schiacciate grossolanamente con {il milk+butter+vinegar+pepper}.[ Servite con {il sausage} a fette.]"
+  boil: "Mettete {il potato} in una pentola con acqua a filo, unite {il salt} e adagiatevi sopra {il kale}[, poi {il sausage}]. Coprite e lessate per {time}, finché le verdure sono tenere."
+  mash: "Scolate[, tenete da parte {il sausage}] e schiacciate grossolanamente le verdure con {il milk+butter+vinegar+pepper}.[ Servite con {il sausage} a fette.]"
   serve: "Con {mustard} e {gherkin.pl}."

@@ -44,10 +44,10 @@ fr:
   tips: "La soupe épaissit en reposant : détendez-la à l'eau chaude."
 de:
   title: "Aguadito (grüne Hühnersuppe aus Peru)"
-  brown: "{Den cilantro} mit etwas {water} pürieren. {Den chicken} {im oil} {time} anbraten, {den onion+garlic+amarillo} {time2} mitbraten, zuletzt auch das grüne Püree."
+  brown: "{Den cilantro} mit etwas {water} pürieren. {Den chicken} {im oil} {time} anbraten, dann {den onion+garlic+amarillo} {time2} mitbraten. Zuletzt das grüne Püree einrühren."
   simmer: "Das übrige Wasser und {den salt} zugeben und {time} köcheln."
   finish: "{Den rice+potato+carrot+pea} zugeben und {time} köcheln, bis alles weich und das Fleisch durchgegart ist."
-  tips: "Die Suppe dickt nach: mit heißem Wasser verdünnen."
+  tips: "Die Suppe dickt beim Stehen nach und lässt sich mit heißem Wasser wieder verdünnen."
 it:
   title: "Aguadito (zuppa verde peruviana)"
   brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete per {time2}, aggiungendo alla fine {il cilantro} {cilantro=frullato}."

@@ -31,7 +31,7 @@ es:
   poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Deshiláchala y guarda el caldo."
   base: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el paste} y cocina {time2} a fuego bajo, hasta que el aceite se separe."
   blend: "Licúa {el bread+milk+nuts} con la mitad del caldo."
-  finish: "Vierte la mezcla sobre el aderezo y remueve {time} a fuego bajo, hasta que espese. Incorpora la carne[ y {el parmesan}] y aligera con más caldo.[ Decora con {el olive}.]"
+  finish: "Vierte la mezcla sobre el sofrito y remueve {time} a fuego bajo, hasta que espese. Incorpora la carne[ y {el parmesan}] y aligera la salsa con más caldo.[ Decora con {el olive}.]"
   serve: "Sobre rodajas de {potato.sg}, con {rice} y {egg.sg} duro."
 pt:
   title: Ají de gallina
@@ -43,10 +43,10 @@ pt:
   serve: "Sobre rodelas de {potato.sg} cozida, com {rice} e {egg.sg} cozido."
 fr:
   title: Ají de gallina
-  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez la viande et gardez le bouillon."
-  base: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le paste} et cuisez {time2} à feu doux, jusqu'à ce que l'huile se sépare."
+  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce que la viande soit cuite à cœur. Effilochez-la et gardez le bouillon."
+  base: "Pendant ce temps, dans une sauteuse, faites fondre {le onion+garlic} {time} dans {le oil}. Ajoutez {le paste} et laissez cuire {time2} à feu doux, jusqu'à ce que l'huile se sépare."
   blend: "Mixez {le bread+milk+nuts} avec la moitié du bouillon."
-  finish: "Versez dans la sauteuse et faites épaissir {time} à feu doux en remuant. Incorporez la viande[ et {le parmesan}] et détendez avec du bouillon.[ Décorez avec {le olive}.]"
+  finish: "Versez ce mélange dans la sauteuse et faites-le épaissir {time} à feu doux en remuant. Incorporez la viande[ et {le parmesan}], puis détendez la sauce avec un peu de bouillon.[ Décorez avec {le olive}.]"
   serve: "Sur des rondelles {de potato}, avec {du rice} et {du egg.pl} durs."
 de:
   title: Ají de gallina

@@ -34,10 +34,10 @@ pt:
   serve: "Com {corn-cob} de milho e rodelas douradas de {potato.sg}."
 fr:
   title: Anticuchos
-  marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste."
-  thread: "Enfilez trois ou quatre morceaux à plat sur chaque pique trempée."
-  grill: "Grillez à feu très vif {time} par face, en badigeonnant de marinade réservée : les bords doivent colorer sans que la viande sèche."
-  serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
+  marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt}, puis réservez un quart de cette marinade. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste de la marinade."
+  thread: "Faites tremper des brochettes en bois dans l'eau, puis enfilez trois ou quatre morceaux de viande à plat sur chacune."
+  grill: "Faites griller les brochettes à feu très vif, {time} par face, en les badigeonnant de la marinade réservée : les bords doivent colorer sans que la viande se dessèche."
+  serve: "Avec des rondelles {de potato} dorées à la poêle et {du corn-cob}."
 de:
   title: Anticuchos
   marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} zu einer Marinade verrühren und ein Viertel davon beiseitestellen. {Den heart} in {4 cm} große, {1 cm} dicke Stücke schneiden und in der übrigen Marinade {time} im Kühlschrank ziehen lassen."

@@ -27,10 +27,10 @@ en:
   tips: "Keep the rice firm, since it soaks up the sauce."
 es:
   title: "Arroz con mariscos peruano"
-  fry: "Sofríe {el onion+garlic+red-pepper} en {el oil} a fuego medio. Añade {el amarillo+panca} y cocina hasta que el aderezo suelte el aceite."
-  cook: "Sube el fuego, agrega {el seafood+wine+stock+pea} y cocina {time}, hasta que todo esté opaco y bien cocido."
+  fry: "Sofríe {el onion+garlic+red-pepper} en {el oil} a fuego medio. Añade {el amarillo+panca} y cocina hasta que el aceite se separe del sofrito."
+  cook: "Sube el fuego, agrega {el seafood+wine+stock+pea} y cocina {time}, hasta que {el seafood} {seafood=esté opaco} y bien {seafood=cocido}."
   mix: "Incorpora {el rice} y mezcla {time}, hasta que quede jugoso. Ajusta de {salt}[ y añade {el cilantro}]."
-  tips: "Deja el arroz bien graneado, porque absorberá la salsa."
+  tips: "Procura que el arroz quede suelto y algo firme, porque después absorberá la salsa."
 pt:
   title: "Arroz de mariscos peruano"
   fry: "Refogue {o onion+garlic+red-pepper} {no oil} em fogo médio. Junte {o amarillo+panca} e frite até o óleo se separar."
@@ -48,10 +48,10 @@ de:
   fry: "{Den onion+garlic+red-pepper} {im oil} bei mittlerer Hitze dünsten. {Den amarillo+panca} mitbraten, bis sich das Öl absetzt."
   cook: "Die Hitze erhöhen, {den seafood+wine+stock+pea} zugeben und {time} kochen, bis alles durchgegart ist."
   mix: "{Den rice} unterheben und {time} mitgaren, bis alles saftig ist. Mit {salt} abschmecken[ und {den cilantro} zugeben]."
-  tips: "Den Reis körnig lassen, er saugt die Sauce auf."
+  tips: "Den Reis nicht zu weich kochen, denn er saugt später noch die Sauce auf."
 it:
   title: "Riso peruviano ai frutti di mare"
   fry: "Fate appassire {il onion+garlic+red-pepper} {nel oil} a fuoco medio. Unite {il amarillo+panca} e soffriggete finché l'olio si separa."
-  cook: "Alzate il fuoco, aggiungete {il seafood+wine+stock+pea} e cuocete {time}, finché tutto è opaco e ben cotto."
+  cook: "Alzate il fuoco, aggiungete {il seafood+wine+stock+pea} e cuocete per {time}, finché {il seafood} {seafood=è/sono} ben {seafood=cotto}."
   mix: "Incorporate {il rice} e mescolate {time}: il tutto deve restare morbido. Regolate di {salt}[ e unite {il cilantro}]."
-  tips: "Tenete il riso al dente, perché assorbe il sugo."
+  tips: "Tenete il riso al dente, perché continuerà a cuocere assorbendo il sugo."

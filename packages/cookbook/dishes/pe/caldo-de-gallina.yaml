@@ -37,10 +37,10 @@ pt:
   tips: "Não tire toda a gordura que sobe à superfície, pois é ela que dá sabor ao caldo."
 fr:
   title: "Caldo de gallina (soupe de poule péruvienne)"
-  simmer: "Portez {le hen+water} à ébullition et écumez. Ajoutez {le celery+ginger+salt} et laissez frémir {time} à demi couvert, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."
-  cook: "Ajoutez {le potato} et cuisez {time}, puis ajoutez {le pasta} et comptez {time2} de plus."
+  simmer: "Mettez {le hen} dans une marmite avec {le water}, portez à ébullition et écumez. Ajoutez {le celery+ginger+salt}, couvrez à demi et laissez frémir {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."
+  cook: "Ajoutez {le potato} et laissez cuire {time}, puis ajoutez {le pasta} et comptez {time2} de plus."
   finish: "Servez dans de grands bols, avec un morceau de viande dans chacun[, et ajoutez {le egg+onion+lime}]."
-  tips: "Gardez un peu de gras doré : c'est lui qui donne du goût."
+  tips: "Ne dégraissez pas complètement le bouillon : c'est le gras qui lui donne son goût."
 de:
   title: "Caldo de gallina (peruanische Hühnersuppe)"
   simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln lassen, bis das Fleisch weich und durchgegart ist. {Den celery+ginger} entfernen."
@@ -49,7 +49,7 @@ de:
   tips: "Die Suppe nicht ganz entfetten, denn das Fett ist ein wichtiger Geschmacksträger."
 it:
   title: "Caldo de gallina (zuppa di gallina peruviana)"
-  simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire con il coperchio socchiuso per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
+  simmer: "Mettete {il hen} in una pentola con {il water}, portate a bollore e schiumate. Unite {il celery+ginger+salt} e fate sobbollire con il coperchio socchiuso per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
   cook: "Aggiungete {il potato} e cuocete {time}, poi buttate {il pasta} e proseguite per altri {time2}."
   finish: "Servite nelle scodelle, mettendo in ciascuna un pezzo di carne[, e completate con {egg+onion+lime}]."
-  tips: "Lasciate un po' di grasso dorato: lì sta il sapore."
+  tips: "Non sgrassate del tutto il brodo: un velo di grasso lo rende più saporito."

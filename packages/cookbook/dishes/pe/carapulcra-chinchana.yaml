@@ -56,5 +56,5 @@ it:
   brown: "Rosolate bene {il pork} {nel oil} per {time}. Unite {il onion+garlic+panca+cumin+clove} e soffriggete {time2} a fuoco medio."
   simmer: "Versate {il stock}, coprite e stufate {time}."
   add: "Aggiungete {il potato} e cuocete {time}, finché la carne è tenera e ben cotta. Macinate {il peanut}, {peanut=unitelo} allo stufato e cuocete {time2} raschiando il fondo. Regolate di {salt}."
-  tips: "È la versione di Chincha, con patate fresche; a Lima si usano secche."
+  tips: "Questa è la versione di Chincha, con patate fresche; a Lima si usano quelle essiccate."
   serve: "Con {rice}."

@@ -25,10 +25,10 @@ en:
   serve: "With {rice}."
 es:
   title: "Cau cau"
-  boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta que la carne esté tierna. Escúrrela y córtala en cuadritos de {1 cm}."
-  fry: "Haz un aderezo con {el onion+garlic+amarillo+turmeric} en {el oil}, {time} a fuego medio."
+  boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta que {tripe=esté tierno}. {tripe=Escúrrelo} y {tripe=córtalo} en cuadritos de {1 cm}."
+  fry: "Sofríe {el onion+garlic+amarillo+turmeric} en {el oil} durante {time} a fuego medio."
   simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y el guiso espese. Pica el resto {del mint} e incorpóralo."
-  tips: "Corta todo del mismo tamaño."
+  tips: "Corta {el tripe+potato} en trozos del mismo tamaño."
   serve: "Con {rice}."
 pt:
   title: "Cau cau"
@@ -39,10 +39,10 @@ pt:
   serve: "Com {rice}."
 fr:
   title: "Cau cau"
-  boil: "Faites frémir {le tripe} {time} à grande eau avec la moitié {du mint}. Égouttez et coupez en carrés de {1 cm}."
+  boil: "Faites cuire {le tripe} {time} dans un grand volume d'eau frémissante, avec la moitié {du mint}. {tripe=Égouttez-le} et {tripe=coupez-le} en carrés de {1 cm}."
   fry: "Faites revenir {le onion+garlic+amarillo+turmeric} {time} dans {le oil} à feu moyen."
-  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez au plat."
-  tips: "Coupez tout à la même taille."
+  simmer: "Ajoutez {le tripe+potato+pea+water+salt}, puis laissez mijoter {time}, jusqu'à ce que tout soit tendre et que la sauce soit liée. Ciselez le reste {du mint} et incorporez-le au plat."
+  tips: "Coupez {le tripe+potato} en morceaux de même taille."
   serve: "Avec {du rice}."
 de:
   title: "Cau cau"

@@ -50,8 +50,8 @@ de:
   aka: [Fisch-Ceviche]
   rinse: "{Den onion} eiskalt abspülen und abtropfen lassen."
   season: "{Den fish} in einer gekühlten Schüssel mit {dem salt+chilli+garlic} mischen und {time} ziehen lassen."
-  cure: "{Den lime} nur sanft darüber auspressen, sonst wird der Saft bitter. {time} rühren, bis die Ränder weiß werden, {den onion+cilantro} unterheben und sofort servieren."
-  tips: "Der Fisch bleibt roh: nur dafür geeignete, zuvor tiefgekühlte Ware nehmen. Nichts für Kleinkinder, Schwangere und geschwächte Menschen."
+  cure: "{Den lime} nur sanft darüber auspressen, sonst wird der Saft bitter. {time} rühren, bis die Fischwürfel an den Rändern weiß werden. {Den onion+cilantro} unterheben und sofort servieren."
+  tips: "Der Fisch bleibt roh, deshalb nur zum Rohverzehr geeignete, zuvor tiefgekühlte Ware verwenden. Für Kleinkinder, Schwangere und Menschen mit geschwächtem Immunsystem ist das Gericht nicht geeignet."
   serve: "Dazu {sweet-potato} und {corn-cob} kochen."
 it:
   title: Ceviche peruviano

@@ -38,7 +38,7 @@ de:
   title: "Chicha morada"
   boil: "{Den pineapple} waschen und samt Schale zerteilen. Mit {corn+cinnamon+clove+water} sowie der Hälfte {vom apple} {time} köcheln, bis die Körner platzen. Abseihen, {den sugar} einrühren und abkühlen lassen."
   finish: "Den Saft {vom lime} einrühren. Den Rest {vom apple} fein würfeln und in die Gläser geben."
-  tips: "Die leeren Kolben mitkochen, sie geben die meiste Farbe."
+  tips: "Auch die entkörnten Kolben mitkochen, denn sie geben die meiste Farbe ab."
 it:
   title: "Chicha morada"
   boil: "Lavate {il pineapple} e {pineapple=tagliatelo} a pezzi con la buccia. {pineapple=Mettetelo} in pentola con metà {del apple}, unite {il corn+cinnamon+clove+water} e fate sobbollire per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."

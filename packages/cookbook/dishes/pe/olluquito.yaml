@@ -24,7 +24,7 @@ es:
   title: "Olluquito"
   fry: "Calienta {el oil}[ y dora {el beef}]. Añade {el onion+garlic+panca+cumin} y sofríe {time} a fuego medio."
   simmer: "Enjuaga {el ulluco} y {ulluco=agrégalo} a la olla con {el salt} y un chorrito de agua. Tapa y cocina {time} a fuego suave, hasta que todo esté tierno.[ Incorpora {el parsley}.]"
-  tips: "Pon poca agua: el guiso suelta bastante."
+  tips: "Añade poca agua, porque {el ulluco} {ulluco=suelta/sueltan} bastante líquido."
   serve: "Con {rice}."
 pt:
   title: "Olluquito"

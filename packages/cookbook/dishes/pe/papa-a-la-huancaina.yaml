@@ -35,9 +35,9 @@ pt:
   tips: "Para o molho ficar menos picante, retire bem as nervuras e as sementes."
 fr:
   title: Papa a la huancaína
-  blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez avec {le cheese+milk+cracker} en une sauce lisse et nappante, et rectifiez en {salt}."
-  plate: "Laissez tiédir {le potato}, coupez en rondelles épaisses et dressez[ sur {le lettuce}]. Nappez de sauce.[ Coupez {le egg} en quartiers.][ Décorez avec {le egg+olive}.]"
-  tips: "Pour une sauce plus douce, ôtez bien les membranes blanches."
+  blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez le tout avec {le cheese+milk+cracker}, jusqu'à obtenir une sauce lisse et onctueuse. Goûtez et ajoutez {du salt} si nécessaire."
+  plate: "Laissez tiédir {le potato}, {potato=coupez-le} en rondelles épaisses et disposez celles-ci dans les assiettes[, sur {le lettuce}]. Nappez-les de sauce.[ Coupez {le egg} en quartiers.][ Décorez avec {le egg+olive}.]"
+  tips: "Pour une sauce plus douce, ôtez bien les membranes blanches {du aji}."
 de:
   title: Papa a la huancaína
   blend: "{Den aji+garlic} {im oil} bei mittlerer Hitze {time} anbraten. Mit {dem cheese+milk+cracker} zu einer dicklichen Sauce pürieren und mit {salt} abschmecken."

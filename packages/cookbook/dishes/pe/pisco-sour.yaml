@@ -29,9 +29,9 @@ pt:
   tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
 fr:
   title: Pisco sour
-  syrup: "Dissolvez {le sugar} dans {le water} et laissez refroidir."
-  shake: "Secouez fort au shaker avec {le pisco+lime+white} pour faire mousser. Ajoutez {le ice}, secouez de nouveau et filtrez dans des verres froids.[ Saupoudrez {de cinnamon}.] Si le shaker est rempli à plus de la moitié, procédez en plusieurs fois."
-  tips: "Le blanc reste cru : prenez-le pasteurisé. À Lima, on termine par quelques gouttes d'angostura."
+  syrup: "Faites dissoudre {le sugar} dans {le water} et laissez refroidir ce sirop."
+  shake: "Versez le sirop dans un shaker avec {le pisco+lime+white}, puis secouez énergiquement pour faire mousser. Ajoutez {le ice}, secouez de nouveau et filtrez dans des verres bien froids.[ Saupoudrez {de cinnamon}.] Si le shaker est rempli à plus de la moitié, procédez en plusieurs fois."
+  tips: "Comme {le white} {white=reste/restent} {white=cru}, {white=choisissez-le} {white=pasteurisé}. À Lima, on termine ce cocktail par quelques gouttes d'angostura."
 de:
   title: Pisco Sour
   syrup: "{Den sugar} {im water} auflösen und abkühlen lassen."
@@ -41,4 +41,4 @@ it:
   title: Pisco sour
   syrup: "Sciogliete {il sugar} {nel water} e fate raffreddare."
   shake: "Agitate con forza lo sciroppo nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.] Se lo shaker si riempie oltre la metà, procedete in più riprese."
-  tips: "L'albume resta crudo: usatelo pastorizzato. A Lima si completa con qualche goccia di angostura."
+  tips: "L'albume resta crudo: usatelo pastorizzato. A Lima il cocktail si completa con qualche goccia di angostura."

@@ -61,8 +61,8 @@ de:
 it:
   title: Pollo a la brasa
   aka: [pollo arrosto peruviano]
-  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate {il chicken} con il composto fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
-  roast: "Arrostite {time} su una griglia sopra una teglia con acqua, girando e bagnando a metà cottura, finché dalla coscia esce un succo limpido."
+  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate {il chicken} con la marinata all'esterno, all'interno e sotto la pelle e {chicken=tenetelo} in frigorifero per {time}."
+  roast: "Arrostite {il chicken} per {time} su una griglia posta sopra una teglia con un po' d'acqua, {chicken=girandolo} e {chicken=bagnandolo} con il fondo a metà cottura, finché dalla coscia esce un succo limpido."
   rest: "Fate riposare {time} e tagliate in quarti."
   tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio."
   serve: "Con {potato.pl} fritte e insalata."

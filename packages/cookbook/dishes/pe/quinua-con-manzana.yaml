@@ -41,5 +41,5 @@ de:
 it:
   title: Bevanda peruviana di quinoa e mela
   simmer: "Fate sobbollire {il quinoa+apple+cinnamon+clove} {nel water} per {time}, finché i chicchi si aprono."
-  finish: "Togliete le spezie e unite {il sugar}.[ Stemperate {il starch} in poca acqua fredda, versate in pentola e fate addensare appena.] Servite calda, nei bicchieri."
+  finish: "Togliete le spezie e unite {il sugar}.[ Stemperate {il starch} in poca acqua fredda, {starch=versatelo} in pentola e fate addensare appena.] Servite la bevanda calda, nei bicchieri."
   tips: "Sciacquate i chicchi finché non fanno più schiuma, o saranno amari."

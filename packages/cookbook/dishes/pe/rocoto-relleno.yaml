@@ -53,6 +53,6 @@ de:
 it:
   title: "Rocoto relleno"
   blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. {rocoto=Sbollentatelo} in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."
-  filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché tutto è ben cotto e aggiungete {il salt+peanut+raisin}."
-  bake: "Farcite, coprite con {il cheese} e richiudete. Mettete in una pirofila, sbattete {il egg} con {il milk}, versate intorno e infornate per {time}, fino a doratura."
+  filling: "Soffriggete {il onion+panca} {nel oil}. Unite {il beef} e rosolate fino a cottura completa, poi aggiungete {il salt+peanut+raisin}."
+  bake: "Farcite {il rocoto} con il ripieno, coprite con {il cheese}, rimettete le calotte e {rocoto=disponetelo} in una pirofila. Sbattete {il egg} con {il milk}, versate il composto tutt'intorno e infornate per {time}, fino a doratura."
   tips: "Ogni cambio d'acqua attenua il piccante."

@@ -38,7 +38,7 @@ fr:
   serve: "Avec {du potato.pl} à l'eau."
 de:
   title: Solterito
-  boil: "{Den beans+corn} in {time} weich kochen, abschrecken und harte Häute abziehen."
+  boil: "{Den beans+corn} in {time} weich kochen und abschrecken. {Den beans} aus der Haut drücken, falls diese hart ist."
   toss: "Mit {dem tomato+onion+rocoto+cheese+olive+parsley} mischen, mit {dem vinegar+oil+salt} anmachen und {time} ziehen lassen."
   serve: "Mit gekochten {potato.pl}."
 it:

@@ -41,8 +41,8 @@ fr:
 de:
   title: Suspiro a la limeña
   reduce: "{Den condensed+evaporated} bei milder Hitze {time} rühren, bis die Masse hellgolden ist und der Topfboden sichtbar wird."
-  yolks: "{Den egg} trennen. Die Eigelbe mit einem Löffel der Masse verquirlen, in den Topf geben und {time} rühren, nicht kochen.[ {Den vanilla} zufügen.] In Gläser füllen."
-  top: "{Den sugar+port} etwa {time} kochen, bis der Sirup {temp} erreicht. Die Hälfte der Eiweiße steif schlagen, den Sirup in dünnem Strahl einlaufen lassen, das Baiser kalt schlagen und aufspritzen.[ Mit {dem cinnamon} bestäuben.]"
+  yolks: "{Den egg} trennen. Die Eigelbe mit einem Löffel der heißen Creme verquirlen, in den Topf geben und {time} weiterrühren, ohne die Creme kochen zu lassen.[ {Den vanilla} zufügen.] In Gläser füllen."
+  top: "{Den sugar+port} etwa {time} kochen, bis der Sirup {temp} erreicht. Die Hälfte der Eiweiße steif schlagen, den Sirup in dünnem Strahl einlaufen lassen und weiterschlagen, bis die Baisermasse kalt ist. Auf die Creme spritzen.[ Mit {dem cinnamon} bestäuben.]"
   tips: "Das Dessert ist sehr süß, kleine Gläser genügen."
 it:
   title: Suspiro a la limeña

@@ -41,7 +41,7 @@ de:
   title: Tacu tacu
   base: "{Den onion+garlic+paste} in einem Drittel {vom oil} {time} dünsten."
   mix: "{Den beans} mit einem Schuss Wasser darin zerdrücken und mit {dem rice+salt} zu einer festen Masse mischen."
-  crust: "Jede Portion im übrigen Öl oval formen und {time} kräftig braten, bis sie knusprig und dampfend heiß ist, dabei einmal wenden.[ {Den egg} braten und daraufsetzen.]"
+  crust: "Die Masse portionsweise ins übrige Öl geben, zu Ovalen formen und {time} kräftig braten, bis sie außen knusprig und innen dampfend heiß ist, dabei einmal wenden.[ {Den egg} braten und daraufsetzen.]"
   serve: "Mit Sarza criolla und gebratener {plantain.sg}."
 it:
   title: Tacu tacu

@@ -25,8 +25,8 @@ en:
 es:
   title: Tallarines verdes
   wilt: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el spinach+basil} y saltea {time2}."
-  blend: "Licúa con {el cheese+milk+nuts} hasta que no queden grumos y ajusta de {salt}."
-  toss: "Mezcla la salsa con {el pasta} {time} a fuego bajo, sin que hierva."
+  blend: "Licúa el sofrito con {el cheese+milk+nuts} hasta que no queden grumos y ajusta de {salt}."
+  toss: "Mezcla la salsa con {el pasta} y calienta todo {time} a fuego bajo, sin que hierva."
   serve: "Solos o con {beef-steak.sg} a la sartén."
 pt:
   title: Tallarines verdes

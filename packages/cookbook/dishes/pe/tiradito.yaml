@@ -30,9 +30,9 @@ pt:
   tips: "Como o peixe é servido cru, compre-o congelado e próprio para esse tipo de consumo. Não sirva o prato a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: "Tiradito"
-  blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."
-  slice: "Tranchez {le fish} en biais, sur {3 mm} d'épaisseur, et étalez les tranches sur des assiettes froides. Ajoutez le reste du sel, nappez de sauce[, parsemez {de cilantro}] et servez aussitôt."
-  tips: "Le poisson reste cru : choisissez-le préalablement congelé, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
+  blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, ainsi que la moitié {du salt}. Filtrez cette sauce et gardez-la au frais."
+  slice: "Coupez {le fish} en biais, en tranches de {3 mm} d'épaisseur, et disposez-les sur des assiettes froides. Saupoudrez-les du reste du sel, nappez-les de sauce[, parsemez-les {de cilantro}] et servez aussitôt."
+  tips: "Le poisson reste cru : choisissez-le préalablement congelé, et n'en servez pas aux enfants, aux femmes enceintes ni aux personnes fragiles."
 de:
   title: "Tiradito"
   blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Die Sauce durch ein Sieb streichen und kalt stellen."
@@ -40,6 +40,6 @@ de:
   tips: "Der Fisch bleibt roh, deshalb tiefgekühlte Ware kaufen, die für den Rohverzehr geeignet ist. Kinder, Schwangere und Menschen mit geschwächtem Immunsystem sollten auf das Gericht verzichten."
 it:
   title: "Tiradito"
-  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, unendo metà {del salt}. Filtrate e tenete al freddo."
-  slice: "Affettate {il fish} in sbieco a {3 mm} e stendete le fettine su piatti freddi. Condite con il sale rimasto, irrorate di salsa[, unite {il cilantro}] e servite subito."
+  blend: "Frullate il succo {del lime} con {il amarillo+garlic+ginger+oil}, unendo metà {del salt}. Filtrate la salsa e tenetela in frigorifero."
+  slice: "Tagliate {il fish} di sbieco a fettine spesse {3 mm} e stendetele su piatti freddi. Conditele con il sale rimasto, irroratele con la salsa[, cospargetele con {il cilantro}] e servite subito."
   tips: "Il pesce resta crudo: compratelo abbattuto e non servitelo a bambini, donne incinte o persone fragili."

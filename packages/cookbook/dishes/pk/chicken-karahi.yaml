@@ -49,7 +49,7 @@ de:
   serve: "Direkt aus dem Wok, mit {naan}."
 it:
   title: Pollo karahi
-  sear: "Rosolate {il chicken} {nel oil} in un wok per {time} a fuoco vivo. Unite {il garlic+salt} e metà {del ginger}."
+  sear: "Rosolate {il chicken} {nel oil} in un wok per {time} a fuoco vivo. Unite {il garlic}, {il salt} e metà {del ginger}."
   soften: "Aggiungete {il tomato+cumin+coriander}, coprite e cuocete {time} a fuoco medio."
   reduce: "Scoprite[, incorporate {il yogurt}] e fate restringere {time} a fuoco vivo, finché la carne è ben cotta. Unite {il hot}, {il pepper} e il resto {del ginger}."
   serve: "Nel wok, con {naan}."

@@ -28,7 +28,7 @@ es:
   title: Keema matar
   aka: [curry de carne picada]
   fry: "Dora {el onion} en {el oil} {time}. Añade {el garlic+ginger+hot+meat} y cocina {time2} a fuego fuerte, deshaciendo los grumos, hasta que no quede nada rosado."
-  simmer: "Agrega {el masala+cayenne+salt}, luego {el tomato+pea+water}. Cuece {time}, hasta que quede casi seco."
+  simmer: "Agrega {el masala+cayenne+salt} y, a continuación, {el tomato+pea+water}. Cuece {time}, hasta que el guiso quede casi seco."
   serve: "Con {chapati}."
 pt:
   title: Keema matar
@@ -46,11 +46,11 @@ de:
   title: Keema Matar
   aka: [Hackfleisch-Curry]
   fry: "{Den onion} {time} {im oil} bräunen. {Den garlic+ginger+hot+meat} zugeben und {time2} krümelig braten, bis nichts mehr rosa ist."
-  simmer: "{Den masala+cayenne+salt} einrühren, dann {den tomato+pea+water}. {time} fast trocken einkochen."
+  simmer: "{Den masala+cayenne+salt} einrühren, dann {den tomato+pea+water} zugeben. {time} köcheln lassen, bis die Flüssigkeit fast verkocht ist."
   serve: "Mit {chapati}."
 it:
   title: Keema matar
   aka: [curry di carne macinata]
-  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+hot+meat} e rosolate {time2} sgranando, finché non restano parti rosa."
+  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+hot+meat} e rosolate per {time2}, sgranando la carne, finché non è più rosa."
   simmer: "Aggiungete {il masala+cayenne+salt}, poi {il tomato+pea+water}. Cuocete {time}, finché il tutto è quasi asciutto."
   serve: "Con {chapati}."

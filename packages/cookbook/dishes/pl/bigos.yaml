@@ -54,8 +54,8 @@ de:
   title: Bigos
   aka: [polnischer Krauteintopf]
   boil: "{Den kraut+cabbage+porcini+bay} mit {dem water} zugedeckt {time} köcheln lassen."
-  brown: "Inzwischen {den pork} {im fat} {time} anbraten. {Den sausage+onion} {time2} mitbraten."
-  stew: "Alles[ mit {dem prune}] in den Topf geben und {time} sanft schmoren, bis das Fleisch durchgegart und sehr weich ist. Öfter umrühren."
+  brown: "Inzwischen {den pork} in einer Pfanne {im fat} {time} anbraten. {Den sausage+onion} {time2} mitbraten."
+  stew: "Den Pfanneninhalt[ und {den prune}] in den Topf geben und alles {time} sanft schmoren, bis das Fleisch durchgegart und sehr weich ist. Öfter umrühren."
   finish: "{Den paste} einrühren, offen {time} einkochen und mit {salt+pepper} abschmecken."
   tips: "Am Vortag kochen, dann wird der Eintopf dunkler und milder."
 it:

@@ -27,11 +27,11 @@ en:
 es:
   title: Pierogi ruskie
   aka: [empanadillas polacas, varenikes]
-  knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
-  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito y con {el cheese+pepper}, más la sal restante, y deja enfriar."
-  shape: "Estira la masa a {2 mm} y corta discos de {8 cm}. Pon una cucharada de relleno en cada uno, dobla y sella bien."
-  boil: "Cuécelos por tandas en agua con sal, {time} desde que floten. Sirve con el resto {del onion}."
-  tips: "Dora en la sartén los que sobren al día siguiente."
+  knead: "Amasa durante {time} {el flour+water+oil} con la mitad {del salt}. Tapa la masa y déjala reposar {time2}."
+  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito y la sal restante. Incorpora {el cheese+pepper} y deja enfriar el relleno."
+  shape: "Estira la masa hasta que tenga {2 mm} de grosor y corta discos de {8 cm}. Pon una cucharada de relleno en cada uno, dóblalos y sella bien los bordes."
+  boil: "Hierve los pierogi por tandas en agua con sal; cuando floten, déjalos {time} más. Sírvelos con el resto {del onion}."
+  tips: "Si sobran pierogi, dóralos en la sartén al día siguiente."
 pt:
   title: Pierogi ruskie
   aka: [pirogue, perohê]
@@ -45,8 +45,8 @@ fr:
   aka: [raviolis polonais, pierogis]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
   fill: "Égouttez bien {le cheese} dans un linge. Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, ajoutez le reste du sel, puis laissez refroidir."
-  shape: "Abaissez la pâte à {2 mm} et découpez des disques de {8 cm}. Garnissez d'une cuillerée de farce, pliez et pincez bien."
-  boil: "Pochez les pierogi par fournées dans de l'eau salée, en comptant {time} une fois qu'ils sont remontés à la surface. Servez avec le reste {du onion}."
+  shape: "Abaissez la pâte à {2 mm} d'épaisseur et découpez-y des disques de {8 cm}. Garnissez chacun d'une cuillerée de farce, pliez-le en deux et pincez bien les bords."
+  boil: "Pochez les pierogi en plusieurs fois dans de l'eau salée, en comptant {time} à partir du moment où ils remontent à la surface. Servez-les avec le reste {du onion}."
   tips: "Le lendemain, faites dorer les restes à la poêle."
 de:
   title: Pierogi ruskie

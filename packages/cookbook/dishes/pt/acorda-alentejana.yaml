@@ -22,10 +22,10 @@ en:
 es:
   title: Açorda alentejana
   aka: [sopa de ajo y cilantro portuguesa]
-  pound: "Machaca {el garlic+cilantro+salt} en el mortero. Pasa el majado a una sopera y mézclalo con {el oil}."
-  boil: "Lleva {el water} a ebullición.[ Baja el fuego, escalfa {el egg} hasta que cuaje la clara y reserva.]"
-  pour: "Vierte el líquido hirviendo en la sopera y remueve. Rebana {el bread}, sumerge las rebanadas, tapa y espera {time}.[ Sirve con {el egg} encima.]"
-  tips: "Usa una hogaza de miga densa: la blanda se deshace."
+  pound: "Machaca {el garlic+cilantro+salt} en el mortero. Pasa esta pasta a una sopera y mézclala con {el oil}."
+  boil: "Lleva {el water} a ebullición.[ Baja el fuego, escalfa {el egg} hasta que cuaje la clara y {egg=resérvalo}.]"
+  pour: "Vierte el agua hirviendo en la sopera y remueve. Corta {el bread} en rebanadas, sumérgelas en el caldo, tapa y espera {time}.[ Sirve con {el egg} encima.]"
+  tips: "Usa una hogaza de miga densa: si es blanda, se deshace."
 pt:
   title: Açorda à alentejana
   aka: [açorda, açorda de coentros]
@@ -44,9 +44,9 @@ de:
   title: Açorda alentejana
   aka: [portugiesische Brotsuppe]
   pound: "{Den garlic+cilantro+salt} im Mörser zerstoßen. In einer Terrine mit {dem oil} verrühren."
-  boil: "{Den water} aufkochen.[ Die Hitze reduzieren, {den egg} darin pochieren, bis das Weiße fest ist, und herausheben.]"
-  pour: "Die kochende Flüssigkeit in die Terrine gießen und umrühren. {Den bread} in Scheiben hineindrücken und zugedeckt {time} ziehen lassen.[ Mit {dem egg} servieren.]"
-  tips: "Ein Laib mit dichter Krume zerfällt nicht."
+  boil: "{Den water} aufkochen.[ Die Hitze reduzieren, {den egg} darin pochieren, bis das Eiweiß fest ist, und herausheben.]"
+  pour: "Das kochende Wasser in die Terrine gießen und umrühren. {Den bread} in Scheiben schneiden, in die Suppe drücken und zugedeckt {time} ziehen lassen.[ Mit {dem egg} servieren.]"
+  tips: "Am besten eignet sich Brot mit dichter Krume, denn es zerfällt in der Suppe nicht."
 it:
   title: Açorda alentejana
   aka: [zuppa di pane portoghese]

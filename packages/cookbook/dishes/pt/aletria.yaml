@@ -21,9 +21,9 @@ en:
   tips: "Stop while it is still runny: it sets as it cools."
 es:
   title: "Aletria portuguesa"
-  cook: "Lleva a ebullición suave {el milk+sugar+zest+butter}. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta que quede cremoso."
-  finish: "[Templa {el yolk} con un cucharón del líquido, incorpora la mezcla y deja que espese sin hervir. ]Extiende en una fuente, enfría {time2} y decora con {el cinnamon}."
-  tips: "Apártala aún caldosa: cuaja al enfriarse."
+  cook: "Calienta {el milk+sugar+zest+butter} hasta que la mezcla empiece a hervir. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta obtener una textura cremosa."
+  finish: "[Mezcla {el yolk} con un cucharón del líquido caliente, {yolk=viértelo} en la olla y deja que la crema espese sin hervir. ]Extiende la aletria en una fuente, déjala enfriar {time2} y decórala con {el cinnamon}."
+  tips: "Apártala del fuego cuando aún esté algo líquida, porque cuaja al enfriarse."
 pt:
   title: "Aletria"
   cook: "Ferva {o milk+sugar+zest+butter}. Junte {o pasta} em pedaços e mexa em fogo baixo por {time2}, até ficar cremoso."
@@ -37,7 +37,7 @@ fr:
   tips: "Arrêtez la cuisson quand la préparation est encore fluide : elle prend en refroidissant."
 de:
   title: "Aletria"
-  cook: "{Den milk+sugar+zest+butter} aufkochen. {Den pasta} hineinbrechen und bei schwacher Hitze {time2} cremig rühren."
+  cook: "{Den milk+sugar+zest+butter} aufkochen. {Den pasta} in Stücke brechen, zugeben und bei schwacher Hitze {time2} unter Rühren garen, bis die Masse cremig ist."
   finish: "[{Den yolk} mit einer Kelle der Flüssigkeit verrühren, zugeben und die Masse damit binden, ohne sie kochen zu lassen. ]Auf eine Platte streichen, {time2} abkühlen lassen und mit {cinnamon} verzieren."
   tips: "Die Aletria noch flüssig vom Herd nehmen, sie wird beim Abkühlen fest."
 it:

@@ -23,10 +23,10 @@ en:
 es:
   title: Almejas a la Bulhão Pato
   aka: [almejas a la portuguesa]
-  check: "Lava {el clam} en varias aguas. Desecha las conchas rotas y las que no se cierren al golpearlas."
-  fry: "Calienta {el garlic} en {el oil} {time} en una sartén amplia, sin dorar."
-  steam: "Añade {el clam+wine}, tapa y cuece {time} a fuego fuerte; desecha las conchas que no se abran. Agrega {el cilantro+pepper} y exprime {el lemon}."
-  tips: "Si no vienen depuradas, déjalas antes un par de horas en agua fría con sal."
+  check: "Lava {el clam} cambiando el agua varias veces. Desecha las que estén rotas y las que no se cierren al darles un golpecito."
+  fry: "En una sartén amplia, sofríe {el garlic} en {el oil} durante {time}, sin que {garlic=llegue/lleguen} a dorarse."
+  steam: "Añade {el clam+wine}, tapa y cuece {time} a fuego fuerte. Desecha las que no se hayan abierto. Agrega {el cilantro+pepper} y exprime {el lemon} por encima."
+  tips: "Si {el clam} no {clam=viene/vienen} {clam=depurado}, {clam=déjalo} antes un par de horas en agua fría con sal."
   serve: "Con {bread} para mojar."
 pt:
   title: Amêijoas à Bulhão Pato

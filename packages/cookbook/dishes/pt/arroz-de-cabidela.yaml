@@ -60,5 +60,5 @@ it:
   brown: "Mescolate {il blood} con {il vinegar} e tenete in frigo. Fate appassire {il onion+garlic+bay} {nel oil} per {time} e rosolate {il chicken} per {time2}."
   stew: "Unite {il wine+water+salt}, coprite e stufate {time}, finché la carne è ben cotta."
   grains: "Versate {il rice} e cuocete {time}, finché è quasi pronto e ancora brodoso."
-  finish: "Incorporate il composto tenuto da parte e fate bollire piano {time}, finché tutto il sugo è bruno. Servite subito."
-  tips: "Ordinate il sangue al macellaio. Se è già acidulato, aggiungete aceto solo a piacere."
+  finish: "Incorporate {il blood} e fate bollire piano per {time}, finché il sugo è di un bruno uniforme. Servite subito."
+  tips: "Ordinate il sangue al macellaio. Se contiene già dell'aceto, assaggiate il piatto a fine cottura prima di aggiungerne altro."

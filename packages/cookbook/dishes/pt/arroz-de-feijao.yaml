@@ -43,7 +43,7 @@ de:
   title: Portugiesischer Bohnenreis
   soften: "{Den onion+garlic+bay+chorizo} {im oil} bei mittlerer Hitze {time} hellgelb braten."
   beans: "{Den beans+tomato} zugeben, einige Löffel davon zum Binden zerdrücken und alles mit {dem water+salt} aufkochen."
-  cook: "{Den rice} einrühren und halb zugedeckt {time} köcheln lassen, bis er gar und noch suppig ist. Sofort servieren."
+  cook: "{Den rice} einrühren und halb zugedeckt {time} köcheln lassen, bis er gar, das Gericht aber noch leicht suppig ist. Sofort servieren."
   tips: "Wird das Gericht zu trocken, eine Kelle kochendes Wasser einrühren."
 it:
   title: Riso e fagioli alla portoghese

@@ -58,8 +58,8 @@ de:
 it:
   title: Riso all'anatra portoghese
   aka: [riso all'anatra]
-  simmer: "Lessate {il duck+chorizo+bay} con {il water+salt} per {time}, unendo metà {del onion}, a pentola coperta, finché la carne si stacca dall'osso."
+  simmer: "Mettete in una pentola {il duck+chorizo+bay} con {il water+salt}, unite metà {del onion}, coprite e lessate per {time}, finché la carne si stacca dall'osso."
   shred: "Filtrate e sgrassate il brodo, tenendo da parte il grasso. Sfilacciate la carne e affettate {il chorizo}."
-  rice: "Tritate il resto {del onion} e soffriggete con {il garlic} in poco grasso. Unite {il rice} e il doppio del suo volume di brodo, coprite e cuocete {time2} a fuoco basso."
+  rice: "Tritate {il onion} {onion=rimasto} e {onion=soffriggetelo} con {il garlic} in un po' del grasso tenuto da parte. Unite {il rice} e il doppio del suo volume di brodo, coprite e cuocete per {time2} a fuoco basso."
   bake: "In una pirofila stendete la carne tra due strati di {rice}. Coprite con {il chorizo} e infornate {time}, finché si forma la crosticina."
   serve: "Con fette di {orange.sg}."

@@ -37,10 +37,10 @@ pt:
 fr:
   title: Riz à la tomate à la portugaise
   aka: [arroz de tomate]
-  soften: "Faites fondre {le onion+garlic+bay} {time} dans {le oil} à feu moyen."
-  sauce: "Ajoutez {le tomato+salt} et laissez compoter {time} en écrasant à la cuillère."
-  cook: "Ajoutez {le rice+water}. Laissez mijoter {time} à demi couvert, en remuant parfois : les grains doivent être tendres et baigner encore dans le jus. Servez aussitôt."
-  tips: "Ne rincez pas les grains, leur amidon lie le jus."
+  soften: "Faites revenir {le onion+garlic+bay} {time} dans {le oil} à feu moyen."
+  sauce: "Ajoutez {le tomato+salt}, puis laissez compoter {time} en écrasant {le tomato} à la cuillère."
+  cook: "Ajoutez {le rice+water}. Couvrez à demi et laissez mijoter {time}, en remuant de temps en temps : les grains doivent être tendres et baigner encore dans le jus. Servez aussitôt."
+  tips: "Ne rincez pas {le rice} : c'est l'amidon qui lie la sauce."
 de:
   title: "Portugiesischer {tomato~reis}"
   aka: [arroz de tomate]
@@ -54,4 +54,4 @@ it:
   soften: "Fate appassire {il onion+garlic+bay} {nel oil} per {time} a fuoco medio."
   sauce: "Unite {il tomato+salt} e cuocete {time}, schiacciando con il cucchiaio."
   cook: "Aggiungete {il rice+water}. Fate sobbollire {time}, mescolando ogni tanto, finché i chicchi sono cotti e il tutto è ancora brodoso. Servite subito."
-  tips: "Non sciacquate i chicchi: l'amido lega il sugo."
+  tips: "Non sciacquate il riso: il suo amido serve a legare il sugo."

@@ -23,13 +23,13 @@ pt:
   tips: "Como o doce não vai ao fogo, use {egg.pl} pasteurizados e consuma-o em até um dia."
 fr:
   title: "Baba de camelo"
-  mix: "Clarifiez {le egg} et battez les jaunes avec {le dulce}. Montez les blancs en neige ferme, incorporez-les délicatement et répartissez en verrines.[ Parsemez {de almond}.]"
-  tips: "Rien ne cuit : prenez des {egg.pl} pasteurisés et servez dans la journée."
+  mix: "Séparez les blancs et les jaunes {du egg}, puis battez les jaunes avec {le dulce}. Montez les blancs en neige ferme, incorporez-les délicatement et répartissez la mousse dans des verrines.[ Parsemez {de almond}.]"
+  tips: "Ce dessert ne cuit pas : utilisez des {egg.pl} pasteurisés et servez-le le jour même."
 de:
   title: "Baba de camelo"
   mix: "{Den egg} trennen und die Eigelbe mit {dem dulce} verrühren. Das Eiweiß steif schlagen, unterheben und die Masse in Gläser füllen.[ Mit {dem almond} bestreuen.]"
   tips: "Da die Creme nicht erhitzt wird, pasteurisierte {egg.pl} verwenden und das Dessert innerhalb eines Tages essen."
 it:
   title: "Baba de camelo"
-  mix: "Separate {il egg} e sbattete i tuorli con {il dulce}. Montate gli albumi a neve ferma, incorporateli con delicatezza e dividete nelle coppette.[ Decorate con {il almond}.]"
-  tips: "Non si cuoce: usate {egg.pl} pastorizzate e consumatela entro un giorno."
+  mix: "Separate {il egg} e sbattete i tuorli con {il dulce}. Montate gli albumi a neve ferma, incorporateli con delicatezza e distribuite la mousse nelle coppette.[ Decorate con {il almond}.]"
+  tips: "Questa mousse non viene cotta: usate {egg.pl} pastorizzate e consumatela entro un giorno."

@@ -38,10 +38,10 @@ pt:
 fr:
   title: Morue à Brás
   aka: [morue à la Brás, morue à la portugaise]
-  soften: "Faites fondre {le onion+garlic} {time} dans {le oil} à feu moyen-doux. Pendant ce temps, effeuillez {le cod}, sans peau ni arêtes."
+  soften: "Faites fondre {le onion+garlic} {time} dans {le oil} à feu moyen-doux. Pendant ce temps, effeuillez {le cod} en retirant la peau et les arêtes."
   fish: "Ajoutez {le cod}, faites revenir {time}, puis incorporez {le sticks}."
   eggs: "Versez {le egg} et remuez {time} à feu doux : le mélange doit être juste pris et crémeux. Assaisonnez {de pepper}.[ Terminez avec {le olive+parsley}.]"
-  tips: "Pour dessaler {le salt-cod}, comptez un à deux jours dans l'eau au réfrigérateur, en la changeant souvent."
+  tips: "Pour dessaler le poisson, faites-le tremper un à deux jours au réfrigérateur, en changeant souvent l'eau."
 de:
   title: Bacalhau à Brás
   aka: [portugiesischer Stockfisch mit Ei]
@@ -55,7 +55,7 @@ it:
   soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio-basso. Intanto sfilacciate {il cod}, senza pelle né lische."
   fish: "Unite {il cod}, cuocete {time} e incorporate {il sticks}."
   eggs: "Versate {il egg} e mescolate {time} a fuoco basso, finché il composto è appena rappreso e cremoso. Insaporite con {pepper}.[ Completate con {il olive+parsley}.]"
-  tips: "Per dissalare {il salt-cod}, tenetelo in acqua in frigorifero uno o due giorni, cambiandola spesso."
+  tips: "Per dissalare {il salt-cod}, tenetelo in ammollo in frigorifero per uno o due giorni, cambiando spesso l'acqua."
 variants:
   vegetarian:
     drop: [cod]

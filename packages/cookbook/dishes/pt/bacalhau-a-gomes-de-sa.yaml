@@ -49,7 +49,7 @@ de:
   tips: "Den Fisch nie kochen lassen, sonst wird er trocken."
 it:
   title: Baccalà alla Gomes de Sá
-  scald: "Coprite {il cod} di acqua bollente e lasciate {time} con il coperchio, a fuoco spento. Sfaldate la polpa, eliminando pelle e lische.[ Lasciate {time2} {nel milk} e scolate.]"
+  scald: "Coprite {il cod} di acqua bollente e {cod=lasciatelo} riposare per {time} con il coperchio, a fuoco spento. Sfaldate la polpa, eliminando pelle e lische.[ Tenetela in ammollo {nel milk} per {time2} e scolatela.]"
   onions: "Fate imbiondire {il onion+garlic} {nel oil} per {time}. Pelate e affettate {il potato} e unite le fette al soffritto con {il cod} e poco {pepper}."
   bake: "Infornate {time} in una pirofila, finché il tutto sfrigola. Guarnite con {il egg} a fette[ e completate con {il olive+parsley}]."
   tips: "Non fate bollire il pesce, o diventa stopposo."

@@ -29,11 +29,11 @@ en:
 es:
   title: Bacalhau com natas
   aka: [bacalao con nata, bacalao con crema, bacalao gratinado portugués]
-  potatoes: "Fríe {el potato} en dos tercios {del oil} {time} a fuego medio, sin dorar demasiado."
-  poach: "Cuece {el cod} en {el milk} {time} a fuego suave. Cuela, guarda el líquido y desmiga el pescado, sin piel ni espinas."
+  potatoes: "Fríe {el potato} en dos tercios {del oil} {time} a fuego medio, sin que {potato=se dore/doren} demasiado."
+  poach: "Cuece {el cod} en {el milk} {time} a fuego suave. Cuela el líquido y resérvalo. Desmiga el pescado, retirando la piel y las espinas."
   onions: "Pocha {el onion} {time} en el resto {del oil} y añade {el cod+potato}."
-  sauce: "Derrite {el butter}, añade {el flour} y, batiendo, el líquido reservado. Deja espesar, agrega {el cream+nutmeg} y ajusta de {salt}."
-  bake: "Mezcla el sofrito con dos tercios de la salsa, pásalo a una fuente de horno y cúbrelo con el resto[ y {el cheese}]. Gratina {time}."
+  sauce: "Derrite {el butter}, añade {el flour} y vierte el líquido reservado sin dejar de batir. Cuando la salsa espese, agrega {el cream+nutmeg} y ajusta de {salt}."
+  bake: "Mezcla el sofrito con dos tercios de la salsa, pásalo a una fuente de horno y cúbrelo con la salsa restante[ y {el cheese}]. Gratina {time}."
   serve: "Con una ensalada de {lettuce.sg}."
 pt:
   title: Bacalhau com natas

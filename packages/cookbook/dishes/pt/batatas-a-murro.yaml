@@ -20,10 +20,10 @@ en:
 es:
   title: Batatas a murro
   aka: [patatas al puñetazo, papas aplastadas portuguesas]
-  roast: "Mezcla {el potato}, sin cortar ni secar, con {el salt}. Hornea {time}, hasta que un cuchillo entre con facilidad."
-  punch: "Sacude la sal suelta. Cubre con un paño doblado y da un golpe suave a cada pieza, solo para abrirla."
+  roast: "Mezcla {el potato}, {potato=entero} y aún {potato=húmedo}, con {el salt}. {potato=Hornéalo} {time}, hasta que un cuchillo entre con facilidad."
+  punch: "Sacude el exceso de sal. Cubre {el potato.pl} con un paño doblado y dales un golpe suave con el puño, lo justo para que se abran."
   finish: "Añade {el garlic+bay}, riega con {el oil} y hornea {time} más, hasta que los bordes estén crujientes."
-  tips: "Elige piezas pequeñas y parejas, para que se hagan a la vez."
+  tips: "Elige {potato.pl} pequeñas y de tamaño parecido, para que se hagan a la vez."
 pt:
   title: Batatas a murro
   aka: [batatas a murro no forno]
@@ -42,13 +42,13 @@ de:
   title: Batatas a murro
   aka: [portugiesische Quetschkartoffeln]
   roast: "{Den potato} ganz und noch nass mit {dem salt} mischen. {time} backen, bis ein Messer leicht hineingleitet."
-  punch: "Loses Salz abschütteln. Ein gefaltetes Tuch auflegen und jede Knolle mit der Faust leicht aufdrücken."
+  punch: "Loses Salz abschütteln. Ein gefaltetes Tuch auflegen und jede Knolle mit der Faust andrücken, sodass sie leicht aufplatzt."
   finish: "{Den garlic+bay} zugeben, {den oil} darübergießen und weitere {time} knusprig backen."
   tips: "Kleine, gleich große Knollen garen gleichmäßig."
 it:
   title: Batatas a murro
   aka: [patate schiacciate alla portoghese]
   roast: "Mescolate {il potato}, senza {potato=tagliarlo} né {potato=asciugarlo}, con {il salt}. Infornate {time}, finché un coltello entra facilmente."
-  punch: "Eliminate il sale in eccesso. Coprite con un telo piegato e date a ogni pezzo un leggero pugno, per aprirlo."
+  punch: "Eliminate il sale in eccesso. Coprite {il potato} con un telo piegato e {potato=schiacciatelo} leggermente con il pugno, quanto basta per {potato=aprirlo}."
   finish: "Unite {il garlic+bay}, irrorate con {il oil} e infornate altri {time}, finché i bordi sono croccanti."
-  tips: "Scegliete tuberi piccoli e della stessa misura."
+  tips: "Scegliete patate piccole e tutte della stessa misura."

@@ -54,7 +54,7 @@ de:
   season: "{Den pork} hauchdünn klopfen, mit {dem garlic+paprika+salt} einreiben und {time} ziehen lassen."
   fry: "{Den fat} in einer großen Pfanne erhitzen und das Fleisch {time} scharf anbraten."
   simmer: "{Den wine+bay+hot} zugeben und {time} köcheln lassen, bis das Fleisch durchgegart und die Sauce zur Hälfte eingekocht ist."
-  fill: "{Den roll} aufschneiden, die Schnittflächen in die Sauce tunken und mit dem Fleisch füllen.[ {Den mustard} daraufgeben.]"
+  fill: "{Den roll} aufschneiden, mit den Schnittflächen in die Sauce tunken und mit dem Fleisch füllen.[ {Den mustard} daraufgeben.]"
   tips: "Wer Zeit hat, mariniert das Fleisch über Nacht im Kühlschrank {im wine}."
 it:
   title: Bifanas

@@ -48,6 +48,6 @@ it:
   title: Bolo de bolacha
   aka: [torta di biscotti portoghese]
   beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite goccia a goccia due cucchiai {del coffee}."
-  layer: "Tenete da parte una manciata {del biscuit}. Bagnate gli altri {nel coffee}, uno alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
-  cover: "Rivestite con la crema rimasta e sbriciolate sopra i biscotti tenuti da parte."
+  layer: "Tenete da parte una manciata di {biscuit}. Bagnate gli altri {nel coffee}, uno alla volta, e disponetene sette a fiore su un piatto. Spalmatevi un velo di crema e continuate ad alternare gli strati."
+  cover: "Rivestite la torta con la crema rimasta e sbriciolatevi sopra i biscotti tenuti da parte."
   tips: "Inzuppate ogni biscotto solo per un secondo, o gli strati cedono."

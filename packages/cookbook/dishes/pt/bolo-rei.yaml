@@ -53,7 +53,7 @@ de:
   tips: "Ein gefettetes Förmchen in der Mitte hält das Loch offen."
 it:
   title: "Bolo-rei"
-  knead: "Tritate metà {del fruit} e mescolate con {il raisin+port}. Impastate {il flour+yeast+milk+sugar+salt} con gran parte {del egg}. Incorporate {il butter}, il trito e gran parte {del nuts}."
-  shape: "Formate una corona dal foro largo su una teglia e fate lievitare {time2}. Spennellate con il resto {del egg} e decorate con il resto {del fruit+nuts}."
+  knead: "Tritate metà {del fruit} e mescolate con {il raisin+port}. Impastate {il flour+yeast+milk+sugar+salt} con gran parte {del egg}. Incorporate {il butter}, la frutta macerata e gran parte {del nuts}."
+  shape: "Su una teglia formate con l'impasto una corona dal foro largo e fatela lievitare per {time2}. Spennellatela con il resto {del egg} e decoratela con il resto {del fruit+nuts}."
   bake: "Infornate per {time}, finché il dolce è ben dorato."
-  tips: "Uno stampino unto al centro tiene aperto il foro."
+  tips: "Mettete uno stampino unto al centro della corona, così il foro non si chiude."

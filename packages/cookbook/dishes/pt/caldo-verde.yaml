@@ -45,7 +45,7 @@ fr:
   shred: "Pendant ce temps, ôtez les côtes {du greens}, roulez les feuilles et émincez-les le plus finement possible."
   blend: "[Retirez et tranchez {le chorizo}. ]Mixez la soupe et ramenez-la à ébullition."
   finish: "Ajoutez {le greens} et laissez cuire {time} à découvert. Servez avec le reste {du oil}[ et les rondelles {de chorizo}]."
-  tips: "Ne couvrez pas à la fin, pour garder la couleur."
+  tips: "Ne couvrez pas la casserole en fin de cuisson, pour préserver la belle couleur verte de la soupe."
 de:
   title: Caldo verde
   aka: [portugiesische Kohlsuppe, portugiesische Grünkohlsuppe]
@@ -61,4 +61,4 @@ it:
   shred: "Intanto togliete le coste {al greens}, arrotolate le foglie e tagliatele a fili sottilissimi."
   blend: "[Prelevate e affettate {il chorizo}. ]Frullate la zuppa e riportatela a bollore."
   finish: "Unite {il greens} e cuocete {time} senza coperchio. Servite con il resto {del oil}[ e le fette di {chorizo}]."
-  tips: "Alla fine non coprite, per mantenere vivo il colore."
+  tips: "Dopo aver unito {il greens}, non coprite la pentola: così le foglie resteranno di un verde vivo."

@@ -23,11 +23,11 @@ en:
 es:
   title: Canja
   aka: [sopa de pollo portuguesa]
-  simmer: "Lleva despacio a ebullición {el chicken+onion} en {el water} con {el salt}. Espuma y cuece {time}, hasta que la carne se separe del hueso."
+  simmer: "Pon {el chicken+onion} en {el water} con {el salt} y lleva a ebullición lentamente. Retira la espuma y cuece {time}, hasta que la carne se separe del hueso."
   shred: "Cuela el caldo y devuélvelo a la olla. Desmenuza la carne, sin piel ni huesos."
   cook: "Añade {el rice+carrot} y cuece {time} como máximo, lo justo para que todo esté tierno."
-  finish: "Incorpora la carne y calienta.[ Pon {el mint} en los platos y sirve la sopa encima.]"
-  tips: "Espesa de un día para otro: aligérala con agua."
+  finish: "Incorpora la carne y deja que se caliente.[ Pon {el mint} en los platos y sirve la sopa encima.]"
+  tips: "La sopa espesa de un día para otro: aligérala con agua."
 pt:
   title: Canja de galinha
   aka: [canja de frango, sopa de galinha]
@@ -51,12 +51,12 @@ de:
   shred: "Den Sud abseihen und zurück in den Topf gießen. Das Fleisch ohne Haut und Knochen zerzupfen."
   cook: "{Den rice+carrot} im Sud höchstens {time} weich kochen."
   finish: "Das Fleisch in der Suppe wieder erhitzen.[ {Den mint} in die Teller legen und die Suppe darüberschöpfen.]"
-  tips: "Über Nacht dickt die Suppe nach, dann mit Wasser verdünnen."
+  tips: "Über Nacht dickt die Suppe nach. Beim Aufwärmen einfach mit etwas Wasser verdünnen."
 it:
   title: Canja
   aka: [minestra di pollo portoghese]
   simmer: "Portate piano a bollore {il chicken+onion} {nel water} con {il salt}. Schiumate e fate sobbollire {time}, finché la carne si stacca dall'osso."
   shred: "Filtrate il brodo e rimettetelo in pentola. Sfilacciate la carne, senza pelle né ossa."
-  cook: "Unite {il rice+carrot} e cuocete per non più di {time}, finché tutto è tenero."
+  cook: "Unite al brodo {il rice+carrot} e cuocete per non più di {time}, finché tutto è tenero."
   finish: "Rimettete la carne e scaldate.[ Mettete {il mint} nei piatti e versatevi la minestra.]"
-  tips: "Durante la notte la minestra si addensa: allungatela con acqua."
+  tips: "Se avanza, il giorno dopo la minestra sarà più densa: allungatela con un po' d'acqua."

@@ -27,11 +27,11 @@ en:
 es:
   title: Cerdo a la alentejana
   aka: [cerdo con almejas]
-  marinate: "Adoba {el pork} con {el paste+garlic+bay+wine} {time} en la nevera."
-  potatoes: "Fríe {el potato} en dos tercios {del fat} {time} a fuego medio-alto, hasta que los trozos se doren."
+  marinate: "Adoba {el pork} con {el paste+garlic+bay+wine} y {pork=déjalo} {time} en la nevera."
+  potatoes: "Fríe {el potato} en dos tercios {del fat} {time} a fuego medio-alto, hasta que {potato=se dore/doren}."
   brown: "Escurre y seca la carne y dórala {time} en el resto {del fat}. Añade el adobo, lleva a ebullición y cuece {time2} con tapa, hasta que esté tierna y bien hecha."
-  clams: "Agrega {el clam}, tapa y cuece {time}; desecha las conchas que no se abran. Ajusta de {salt} y mezcla con {el potato+cilantro}."
-  tips: "Deja {el clam} en agua fría con sal durante el adobo, para quitar la arena."
+  clams: "Agrega {el clam}, tapa y cuece {time}; desecha las que no se abran. Ajusta de {salt} e incorpora {el potato+cilantro}."
+  tips: "Mientras se adoba la carne, deja {el clam} en agua fría con sal para que {clam=suelte/suelten} la arena."
 pt:
   title: Carne de porco à alentejana
   aka: [carne à alentejana, carne de porco com amêijoas]
@@ -61,6 +61,6 @@ it:
   aka: [maiale con le vongole]
   marinate: "Marinate {il pork} con {il paste+garlic+bay+wine} per {time} in frigorifero."
   potatoes: "Rosolate {il potato} in due terzi {del fat} per {time} a fuoco medio-alto, fino a doratura."
-  brown: "Scolate e asciugate la carne e rosolatela {time} nel resto {del fat}. Unite la marinata, portate a bollore e cuocete {time2} con il coperchio, finché è tenera e ben cotta."
-  clams: "Unite {il clam}, coprite e cuocete {time}; scartate i gusci rimasti chiusi. Regolate di {salt} e mescolate con {il potato+cilantro}."
+  brown: "Scolate la carne, asciugatela e rosolatela per {time} nel resto {del fat}. Unite la marinata, portate a bollore e cuocete per {time2} con il coperchio, finché la carne è tenera e ben cotta."
+  clams: "Unite {il clam}, coprite e cuocete per {time}; scartate {clam|quello rimasto chiuso|quella rimasta chiusa|quelli rimasti chiusi|quelle rimaste chiuse}. Regolate di {salt}, aggiungete {il potato+cilantro} e mescolate."
   tips: "Fate spurgare {il clam} in acqua fredda salata durante la marinatura."

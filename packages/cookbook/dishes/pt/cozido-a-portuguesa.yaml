@@ -31,8 +31,8 @@ en:
 es:
   title: Cocido portugués
   aka: [cocido a la portuguesa]
-  meats: "Lleva a ebullición {el beef+pork} en {el water} con {el salt}. Espuma, tapa y cuece {time} a fuego suave."
-  links: "Pincha {el chorizo+blood+farinheira} y cuece {time} en la olla. Saca cada carne cuando esté tierna y reserva con un poco de caldo."
+  meats: "Pon a hervir {el beef+pork} en {el water} con {el salt}. Retira la espuma, tapa y cuece {time} a fuego suave."
+  links: "Pincha {el chorizo+blood+farinheira}, añade estos embutidos a la olla y cuece {time}. Saca las carnes a medida que estén tiernas y resérvalas con un poco de caldo."
   veg: "Cuece {el carrot+turnip+potato} en el caldo {time} y añade {el cabbage} a media cocción."
   finish: "[Cuece {el rice} {time}, con tapa, en el doble de su volumen de caldo. ]Corta las carnes, caliéntalas en la olla y sirve todo en una fuente, con algo de caldo."
   tips: "Guarda el caldo que sobre para la sopa del día siguiente."

@@ -45,4 +45,4 @@ it:
   title: Piselli con uova alla portoghese
   fry: "Soffriggete {il onion+garlic+chorizo} in un tegame con {il oil} per {time} a fuoco medio."
   simmer: "Unite {il tomato+pea+water+salt}, coprite e fate sobbollire {time}."
-  poach: "Formate degli incavi e rompetevi {il egg}. Coprite e cuocete {time} a fuoco dolce, finché l'albume è rappreso.[ Cospargete con {il cilantro}.]"
+  poach: "Formate degli incavi con un cucchiaio e sgusciatevi dentro {il egg}. Coprite e cuocete per {time} a fuoco dolce, finché l'albume è rappreso.[ Cospargete con {il cilantro}.]"

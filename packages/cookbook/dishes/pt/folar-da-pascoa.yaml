@@ -39,16 +39,16 @@ pt:
   tips: "A massa doce cresce devagar: guie-se pelo volume."
 fr:
   title: Folar (brioche de Pâques portugaise)
-  knead: "Gardez une cuillerée {du egg} pour la dorure. Pétrissez le reste avec {le flour+yeast+milk+sugar+aniseed+cinnamon+salt}, puis incorporez {le butter}, {time} en tout, jusqu'à obtenir une pâte élastique."
-  shape: "Réservez un morceau de pâte et boulez le reste sur une plaque chemisée. Enfoncez-y {le whole} {whole=dur}, sans retirer la coquille, et croisez dessus des bandes de pâte. Laissez lever {time2}."
-  bake: "Dorez et enfournez {time}, jusqu'à ce que le folar soit bien brun et sonne creux."
+  knead: "Réservez une cuillerée {de egg.sg} pour la dorure. Pétrissez le reste avec {le flour+yeast+milk+sugar+aniseed+cinnamon+salt}, puis incorporez {le butter}. Comptez {time} de pétrissage en tout, jusqu'à obtenir une pâte élastique."
+  shape: "Réservez un morceau de pâte, façonnez le reste en boule et posez celle-ci sur une plaque chemisée. Enfoncez-y {le whole} {whole=dur}, sans retirer la coquille, et croisez par-dessus des bandes taillées dans la pâte réservée. Laissez lever {time2}."
+  bake: "Badigeonnez le folar de dorure et enfournez-le pour {time}, jusqu'à ce qu'il soit bien brun et sonne creux."
   tips: "Une pâte riche lève lentement : fiez-vous à son volume."
 de:
   title: Folar (portugiesisches Osterbrot)
-  knead: "{Den egg} bis auf einen Löffel zum Bestreichen mit {flour+yeast+milk+sugar+aniseed+cinnamon+salt} verkneten. {Den butter} einarbeiten und insgesamt {time} elastisch kneten."
-  shape: "Ein Stück Teig abnehmen und den Rest auf Backpapier rund formen. {Den whole} hart gekocht und mit Schale hineindrücken und über Kreuz mit Teigstreifen belegen. {time2} gehen lassen."
-  bake: "Den Laib bestreichen und {time} backen, bis er kräftig braun ist und hohl klingt."
-  tips: "Schwerer Teig geht langsam, deshalb auf das Volumen achten."
+  knead: "Einen Löffel verquirltes Ei zum Bestreichen beiseitestellen. Den Rest {vom egg} mit {flour+yeast+milk+sugar+aniseed+cinnamon+salt} verkneten. {Den butter} einarbeiten und den Teig insgesamt {time} kneten, bis er elastisch ist."
+  shape: "Ein Stück Teig abnehmen und den Rest auf Backpapier zu einem runden Laib formen. Die hart gekochten {whole.pl} ungeschält hineindrücken. Aus dem abgenommenen Teig Streifen formen und über Kreuz darüberlegen. {time2} gehen lassen."
+  bake: "Den Laib mit dem beiseitegestellten Ei bestreichen und {time} backen, bis er kräftig braun ist und beim Klopfen hohl klingt."
+  tips: "Der schwere Teig geht nur langsam auf, deshalb lieber auf sein Volumen als auf die Uhr achten."
 it:
   title: Folar (pane di Pasqua portoghese)
   knead: "Tenete da parte un cucchiaio {del egg} per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorporate {il butter}, per {time} in tutto, finché l'impasto è elastico."

@@ -31,9 +31,9 @@ es:
   title: Francesinha
   aka: [sándwich de Oporto]
   sauce: "Dora {el onion} en la mitad {del oil} {time}. Añade {el tomato+beer+stock+port+hot} y cuece {time2}."
-  thicken: "Tritura la salsa. Diluye {el starch} en agua fría, añade la mezcla a la olla y hierve hasta que la salsa cubra apenas la cuchara."
+  thicken: "Tritura la salsa. Diluye {el starch} en agua fría, añade la mezcla a la olla y hierve hasta que la salsa cubra ligeramente el dorso de una cuchara."
   meats: "Tuesta {el bread}. Dora {el sausage} en el resto {del oil} y marca {el steak} un minuto por lado."
-  bake: "Arma los sándwiches con {el ham+steak+sausage} en platos hondos de horno y cúbrelos del todo con {el cheese}. Hornea {time} y baña con la salsa hirviendo."
+  bake: "Prepara los sándwiches con {el ham+steak+sausage}, ponlos en platos hondos aptos para horno y cúbrelos del todo con {el cheese}. Hornéalos {time} y báñalos con la salsa hirviendo."
   serve: "Con {fries} y, si quieres, un {egg.sg} frito encima."
 pt:
   title: Francesinha
@@ -57,7 +57,7 @@ de:
   sauce: "{Den onion} in der Hälfte {vom oil} {time} bräunen. {Den tomato+beer+stock+port+hot} zugeben und {time2} köcheln lassen."
   thicken: "Alles pürieren. {Den starch} kalt anrühren, zugeben und kochen, bis die Sauce leicht bindet."
   meats: "{Den bread} rösten. {Den sausage} im Rest {vom oil} bräunen, dann {den steak} pro Seite eine Minute braten."
-  bake: "Die Sandwiches mit {dem ham+steak+sausage} in tiefen ofenfesten Tellern stapeln und ganz mit {dem cheese} einhüllen. {time} überbacken und mit der kochend heißen Sauce übergießen."
+  bake: "{Den bread} mit {dem ham+steak+sausage} zu Sandwiches zusammensetzen, in tiefe ofenfeste Teller legen und vollständig mit {dem cheese} bedecken. {time} überbacken und mit der kochend heißen Sauce übergießen."
   serve: "Mit {fries} und nach Belieben einem gebratenen {egg.sg}."
 it:
   title: Francesinha

@@ -38,10 +38,10 @@ pt:
 fr:
   title: Leite-creme
   aka: [crème brûlée portugaise]
-  infuse: "Chauffez {le milk+stick} avec deux rubans de zeste {du lemon} jusqu'au frémissement, puis filtrez."
-  mix: "Fouettez {le yolk+starch} avec les deux tiers {du sugar} et versez le liquide chaud en filet."
-  thicken: "Faites épaissir {time} à feu doux en remuant, jusqu'au premier bouillon. Versez dans des coupelles et laissez refroidir {time2}."
-  burn: "Saupoudrez du reste {du sugar} et caramélisez au chalumeau ou au fer."
+  infuse: "Prélevez deux rubans de zeste sur {le lemon}. Faites-les chauffer avec {le milk+stick} jusqu'au frémissement, puis filtrez."
+  mix: "Fouettez {le yolk+starch} avec les deux tiers {du sugar}, puis versez {le milk} {milk=chaud} en filet."
+  thicken: "Faites épaissir la préparation {time} à feu doux en remuant, jusqu'au premier bouillon. Répartissez-la dans des coupelles et laissez-la refroidir {time2}."
+  burn: "Saupoudrez la surface du reste {du sugar} et faites-la caraméliser au chalumeau ou au fer."
   tips: "Caramélisez au dernier moment : la croûte ramollit vite."
 de:
   title: Leite-creme
@@ -54,8 +54,8 @@ de:
 it:
   title: Leite-creme
   aka: [crema bruciata portoghese]
-  infuse: "Scaldate {il milk+stick} con due strisce di scorza {del lemon} finché il liquido fuma, poi filtrate."
-  mix: "Sbattete {il yolk+starch} con due terzi {del sugar} e unite a filo il liquido caldo."
+  infuse: "Scaldate {il milk+stick} con due strisce di scorza di {lemon.sg} fino a sfiorare il bollore, poi filtrate."
+  mix: "Sbattete {il yolk+starch} con due terzi {del sugar} e unite a filo {il milk} ancora {milk=caldo}."
   thicken: "Fate addensare per {time} a fuoco basso, mescolando, fino al primo bollore. Versate in cocotte basse e fate raffreddare {time2}."
   burn: "Cospargete con il resto {del sugar} e caramellate con il cannello."
   tips: "Caramellate all'ultimo, perché la crosta si ammorbidisce presto."

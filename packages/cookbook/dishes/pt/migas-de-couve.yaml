@@ -19,10 +19,10 @@ en:
   tips: "Broa, the dense Portuguese maize loaf, is the one to use if you can find it."
 es:
   title: Migas portuguesas con verdura
-  blanch: "Hierve {el greens} {time} y escurre. Desmenuza {el bread} en migas gruesas."
+  blanch: "Hierve {el greens} {time} y {greens=escúrrelo}. Desmenuza {el bread} en migas gruesas."
   fry: "Calienta {el garlic} en {el oil} en una sartén amplia, añade las migas y remueve {time} a fuego medio, hasta tostarlas un poco."
   toss: "Agrega {el greens+beans+salt} y saltea {time}, hasta que todo esté caliente, jugoso y suelto."
-  tips: "Si la encuentras, usa broa, la densa hogaza portuguesa."
+  tips: "Si la encuentras, usa broa, una hogaza portuguesa de miga densa."
 pt:
   title: Migas de couve
   aka: [migas, migas de couve e feijão]
@@ -46,5 +46,5 @@ it:
   title: Migas portoghesi al cavolo
   blanch: "Lessate {il greens} per {time} e scolate. Sbriciolate grossolanamente {il bread}."
   fry: "Scaldate {il garlic} {nel oil} in una padella larga, unite le briciole e tostatele {time} a fuoco medio."
-  toss: "Aggiungete {il greens+beans+salt} e saltate {time}, finché tutto è caldo, umido e sgranato."
-  tips: "Se la trovate, usate la broa, la compatta pagnotta portoghese."
+  toss: "Aggiungete {il greens+beans+salt} e saltate per {time}, finché le migas sono calde, morbide e ben sgranate."
+  tips: "Se la trovate, usate la broa, una pagnotta portoghese dalla mollica compatta."

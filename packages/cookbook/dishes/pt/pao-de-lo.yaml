@@ -22,9 +22,9 @@ es:
   title: "Pão de ló"
   aka: [bizcocho portugués, bizcochuelo]
   whisk: "Bate {el egg+sugar+salt+zest} {time} a velocidad alta, hasta que la mezcla triplique su volumen y alcance el punto de cinta."
-  fold: "Tamiza {el flour} por tandas e integra con movimientos envolventes. Vierte la masa en un molde forrado de {pan 24}."
-  bake: "Hornea {time}, hasta que esté dorado y elástico al tacto."
-  tips: "No abras el horno hasta el final, o se hundirá."
+  fold: "Tamiza {el flour} sobre la mezcla, en varias tandas, e {flour=incorpóralo} con movimientos envolventes. Vierte la masa en un molde forrado de {pan 24}."
+  bake: "Hornea el bizcocho {time}, hasta que esté dorado y elástico al tacto."
+  tips: "No abras el horno hasta el final, o el bizcocho se hundirá."
 pt:
   title: "Pão de ló"
   whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar de volume e fazer fita."

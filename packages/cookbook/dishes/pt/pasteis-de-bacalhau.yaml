@@ -54,7 +54,7 @@ de:
 it:
   title: Crocchette di baccalà portoghesi
   aka: [polpette di baccalà portoghesi]
-  poach: "Lessate {il cod} per {time}. Togliete pelle e lische e strofinate la polpa in un canovaccio fino ad avere fili sottili."
+  poach: "Lessate {il cod} per {time}. Togliete pelle e lische e strofinate la polpa in un canovaccio fino a sfilacciarla finemente."
   mix: "Pelate e schiacciate {il potato}. Mescolate con {il cod+onion+parsley+pepper} e unite {il egg} poco alla volta, mantenendo il composto sodo. Formate quenelle con due cucchiai."
-  fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
-  tips: "Un impasto umido si apre in frittura: fate asciugare bene tutto prima di mescolare."
+  fry: "Friggete le crocchette, poche alla volta, per {time}, finché sono ben dorate, e scolatele su carta da cucina."
+  tips: "Se l'impasto è umido, le crocchette si aprono in frittura: fate asciugare bene gli ingredienti prima di mescolarli."

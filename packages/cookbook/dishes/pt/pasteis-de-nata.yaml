@@ -28,10 +28,10 @@ es:
   title: Pastéis de nata
   aka: [pasteles de Belém, pasteles de nata, pastelitos de Belém]
   syrup: "Hierve {el sugar+water+stick} tres minutos sin remover, hasta obtener un almíbar ligero."
-  custard: "Mezcla {el flour+zest} con {el milk} y deja que espese a fuego medio, removiendo. Añade el almíbar, deja templar {time2}, incorpora {el yolk} y cuela."
-  line: "Enrolla {el pastry} apretando y corta rodajas de {2 cm}. Ponlas en moldecitos engrasados, con la espiral hacia arriba, y estíralas hasta el borde con los pulgares mojados."
-  bake: "Llena los moldes hasta tres cuartas partes y hornea {time} en la parte alta, hasta que la masa esté crujiente y salgan manchas oscuras."
-  tips: "Calienta la bandeja con el horno para que la base quede crujiente."
+  custard: "Mezcla {el flour+zest} con {el milk} y cocina a fuego medio, removiendo, hasta que espese. Añade el almíbar y deja templar {time2}. Incorpora {el yolk} y cuela la crema."
+  line: "Enrolla {el pastry} bien apretado y córtalo en rodajas de {2 cm}. Ponlas en moldecitos engrasados, con la espiral hacia arriba, y estíralas hasta el borde con los pulgares mojados."
+  bake: "Llena los moldes de crema hasta tres cuartos de su capacidad y hornea {time} en la parte alta del horno, hasta que la masa esté crujiente y salgan manchas oscuras en la superficie."
+  tips: "Deja la bandeja dentro del horno mientras se precalienta, para que la base quede crujiente."
   serve: "Tibios, con {cinnamon}."
 pt:
   title: Pastéis de nata

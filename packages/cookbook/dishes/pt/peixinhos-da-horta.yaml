@@ -44,8 +44,8 @@ de:
   aka: [grüne Bohnen im Backteig]
   blanch: "{Den beans} {time} knapp gar kochen, kalt abschrecken und gut trocknen."
   batter: "{Den flour+salt+egg} mit so viel {vom water} verrühren, dass der Teig einen Löffel überzieht."
-  fry: "Die Schoten einzeln oder paarweise eintauchen und portionsweise {time} goldgelb frittieren. Auf Küchenpapier abtropfen lassen."
-  tips: "An feuchten Schoten haftet der Teig nicht."
+  fry: "{Den beans} einzeln oder paarweise in den Teig tauchen und portionsweise {time} goldgelb frittieren. Auf Küchenpapier abtropfen lassen."
+  tips: "{Den beans} gründlich trocken tupfen, sonst haftet der Teig nicht."
 it:
   title: Peixinhos da horta
   aka: [fagiolini in pastella]

@@ -25,10 +25,10 @@ en:
 es:
   title: Pulpo a lagareiro
   aka: [pulpo al horno portugués]
-  simmer: "Cuece {el octopus+onion} {time} en agua hirviendo sin sal, con tapa, hasta que un tenedor entre en la parte más gruesa. Escurre y separa los tentáculos."
-  potatoes: "Mezcla {el potato} con {el salt} y hornea {time}. Abre cada pieza de un golpe con el puño, protegiéndote la mano con un paño."
+  simmer: "Cuece {el octopus+onion} {time} en una olla tapada, con agua hirviendo sin sal, hasta que un tenedor entre con facilidad en la parte más gruesa. Escurre {el octopus} y separa los tentáculos."
+  potatoes: "Mezcla {el potato} con {el salt} y {potato=hornéalo} {time}. Después, {potato=ábrelo} de un golpe con el puño, protegiéndote la mano con un paño."
   roast: "Añade los tentáculos con {el garlic+bay}, riega con {el oil} y hornea {time}, hasta que las puntas estén crujientes.[ Termina con {el cilantro}.]"
-  tips: "Cómpralo congelado: queda más tierno."
+  tips: "Compra {el octopus} congelado, porque queda más tierno."
 pt:
   title: Polvo à lagareiro
   aka: [polvo assado no forno, polvo com batatas a murro]

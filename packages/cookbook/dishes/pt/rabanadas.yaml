@@ -23,11 +23,11 @@ en:
 es:
   title: Rabanadas portuguesas
   aka: [torrijas portuguesas]
-  warm: "Calienta {el milk} con un tercio {del sugar}[ y una tira de piel {del lemon.sg}], sin hervir, y pasa a una fuente."
-  dip: "Corta {el bread} en rebanadas de {2 cm}. Empápalas un momento, escúrrelas y pásalas por {el egg}."
-  fry: "Fríelas por tandas en {el oil} a fuego medio, {time} por lado, hasta que se doren. Escurre sobre papel de cocina."
-  coat: "Pásalas por el resto {del sugar} con {el cinnamon}."
-  tips: "Con una pieza de hace dos días se empapan sin romperse."
+  warm: "Calienta {el milk} con un tercio {del sugar}[ y una tira de piel {del lemon.sg}], sin que llegue a hervir, y {milk=pásalo} a una fuente."
+  dip: "Corta {el bread} en rebanadas de {2 cm}. Empápalas un momento en {el milk}, escúrrelas y pásalas por {el egg}."
+  fry: "Fríelas por tandas en {el oil} a fuego medio, {time} por cada lado, hasta que se doren. Escúrrelas sobre papel de cocina."
+  coat: "Mezcla el resto {del sugar} con {el cinnamon} y reboza las rabanadas."
+  tips: "Si usas {bread} de hace dos días, las rebanadas se empaparán sin romperse."
 pt:
   title: Rabanadas
   aka: [rabanadas de Natal, rabanadas de leite, fatias paridas]
@@ -58,5 +58,5 @@ it:
   warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon.sg}], senza far bollire, e versate in un piatto fondo."
   dip: "Tagliate {il bread} a fette di {2 cm}. Inzuppatele un attimo, sgocciolatele e passatele {nel egg}."
   fry: "Friggetene poche alla volta {nel oil} a fuoco medio, {time} per lato. Scolate su carta da cucina."
-  coat: "Passatele nel resto {del sugar} con {il cinnamon}."
-  tips: "Le fette di due giorni si inzuppano senza rompersi."
+  coat: "Passatele nel resto {del sugar} mescolato con {il cinnamon}."
+  tips: "Usate pane di due giorni prima: le fette si inzuppano senza rompersi."

@@ -29,11 +29,11 @@ en:
   tips: "They freeze well before frying."
 es:
   title: "Rissóis portugueses"
-  dough: "Hierve {el water} con la mitad {del butter+salt}. Echa de golpe {el flour} para la masa y remueve hasta formar una bola. Amásala aún tibia y tapa."
-  filling: "Sofríe {el onion} en el resto {del butter}. Añade {el thick+milk} y deja que espese bien. Cuece ahí {el shrimp+parsley} con el resto {del salt} y enfría {time2}."
-  shape: "Estira la masa a {3 mm}, dóblala sobre cucharadas de relleno y corta medias lunas con un vaso. Séllalas y pásalas por {el egg+breadcrumbs}."
-  fry: "Fríelas por tandas unos {time}, hasta que se doren, y escúrrelas."
-  tips: "Se congelan bien antes de freírlas."
+  dough: "Hierve {el water} con la mitad {del butter+salt}. Echa de golpe {el flour} para la masa y remueve hasta formar una bola. Amásala mientras aún esté tibia y tápala."
+  filling: "Sofríe {el onion} en el resto {del butter}. Añade {el thick+milk} y deja que la salsa espese bien. Cuece en ella {el shrimp+parsley} con el resto {del salt} y deja enfriar el relleno {time2}."
+  shape: "Estira la masa hasta que tenga {3 mm} de grosor. Pon encima cucharadas de relleno, dobla la masa sobre ellas y corta medias lunas con un vaso. Séllalas y pásalas por {el egg+breadcrumbs}."
+  fry: "Fríe los rissóis por tandas unos {time}, hasta que se doren, y escúrrelos."
+  tips: "Puedes congelar los rissóis antes de freírlos."
 pt:
   title: "Rissóis de camarão"
   aka: [risole de camarão]

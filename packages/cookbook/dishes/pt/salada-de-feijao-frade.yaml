@@ -52,4 +52,4 @@ it:
   steep: "Fate macerare {il onion} con {il vinegar+salt} per {time}.[ Intanto rassodate {il egg}, {egg=raffreddatelo} e {egg=sgusciatelo}.]"
   mix: "Unite {il oil} e poco {pepper}, poi {il beans+parsley}.[ Aggiungete {il tuna} a pezzi grossi.]"
   rest: "Fate insaporire {time}.[ Guarnite con {il egg} a spicchi.]"
-  tips: "Si conserva una notte in frigorifero, ma va servita a temperatura ambiente."
+  tips: "L'insalata si conserva per una notte in frigorifero, ma va servita a temperatura ambiente."

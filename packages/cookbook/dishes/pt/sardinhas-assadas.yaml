@@ -37,16 +37,16 @@ pt:
 fr:
   title: "Sardines grillées à la portugaise"
   aka: [sardines grillées]
-  season: "Saupoudrez {le sardine} avec {le salt} et laissez reposer {time}."
-  char: "Grillez {le pepper} au barbecue, pelez et coupez en lanières. Mélangez avec {le onion+oil+vinegar}."
-  grill: "Grillez le poisson sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair se détache de l'arête. Servez[ sur {le bread}] avec la salade."
+  season: "Saupoudrez {le sardine} {de salt} et {sardine=laissez-le} reposer {time}."
+  char: "Faites griller {le pepper} au barbecue, {pepper=pelez-le} et {pepper=coupez-le} en lanières. {pepper=Mélangez-le} avec {le onion+oil+vinegar}."
+  grill: "Faites griller {le sardine} sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair se détache de l'arête. {sardine=Servez-le}[ sur {le bread}] avec la salade."
   tips: "Gardez les écailles : elles empêchent la peau d'attacher."
 de:
   title: "Portugiesische gegrillte Sardinen"
   aka: [gegrillte Sardinen]
   season: "{Den sardine} mit {dem salt} bestreuen und {time} ziehen lassen."
   char: "{Den pepper} auf dem Grill rösten, häuten und in Streifen schneiden. Mit {dem onion+oil+vinegar} mischen."
-  grill: "Die Fische über flammenloser Glut {time} grillen, wenden und {time2} weitergrillen, bis sie sich von der Gräte lösen. Mit dem Salat[ auf {dem bread}] servieren."
+  grill: "Die Fische über der Glut (ohne offene Flamme) {time} grillen, wenden und {time2} weitergrillen, bis sich das Fleisch von den Gräten löst. Mit dem Salat[ auf {dem bread}] servieren."
   tips: "Die Schuppen nicht entfernen, so klebt nichts am Rost."
 it:
   title: "Sardine alla brace"

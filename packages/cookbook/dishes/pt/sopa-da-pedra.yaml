@@ -28,7 +28,7 @@ es:
   title: Sopa da pedra
   aka: [sopa de piedra]
   meats: "Cuece {el pork+onion+garlic+bay} en {el water} {time}, con tapa. Añade {el chorizo+morcela} y sigue cociendo {time2}, hasta que la carne esté tierna. Saca todas las carnes."
-  simmer: "Aplasta un tercio {del beans}. Échalo a la olla con el resto y {el potato}, y cuece {time}, hasta que todo esté tierno."
+  simmer: "Aplasta un tercio {del beans} y echa este puré a la olla. Añade {el potato} y el resto {del beans}, y cuece {time}, hasta que todo esté tierno."
   finish: "Trocea las carnes, caliéntalas {time} en la sopa y termina con {salt+cilantro}."
   tips: "Pincha los embutidos para que no revienten."
 pt:
@@ -48,7 +48,7 @@ de:
   title: Sopa da pedra
   aka: [Steinsuppe]
   meats: "{Den pork+onion+garlic+bay} {im water} zugedeckt {time} köcheln lassen. {Den chorizo+morcela} noch {time2} mitgaren, bis das Fleisch weich ist. Fleisch und Wurst herausnehmen."
-  simmer: "Ein Drittel {vom beans} zerdrücken, alles mit {dem potato} in den Topf geben und {time} weich köcheln."
+  simmer: "Ein Drittel {vom beans} zerdrücken. Mit den übrigen {beans} und {dem potato} in den Topf geben und {time} köcheln lassen, bis alles weich ist."
   finish: "Fleisch und Wurst klein schneiden, {time} in der Suppe erhitzen und alles mit {salt+cilantro} abschmecken."
   tips: "Die Würste anstechen, damit sie nicht platzen."
 it:

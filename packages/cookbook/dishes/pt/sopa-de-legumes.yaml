@@ -37,7 +37,7 @@ pt:
 fr:
   title: Soupe de légumes portugaise
   boil: "Faites cuire {le potato+carrot+pumpkin+onion+turnip} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que tout soit très tendre."
-  blend: "Mixez finement, allongez d'eau chaude au besoin et ramenez à ébullition."
+  blend: "Mixez finement la soupe, allongez-la d'eau chaude au besoin et ramenez-la à ébullition."
   finish: "Ajoutez {le greens} et laissez cuire {time} au plus, pour attendrir les feuilles. Versez {le oil} hors du feu."
   tips: "L'huile s'ajoute crue, à la fin, pour garder tout son goût."
 de:

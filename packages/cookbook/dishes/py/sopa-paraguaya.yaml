@@ -35,8 +35,8 @@ pt:
 fr:
   title: Sopa paraguaya
   soften: "Faites fondre {le onion} dans {le fat} avec {le salt} {time}, sans coloration. Laissez tiédir {time2}."
-  mix: "Fouettez {le egg} en mousse et ajoutez {le onion+cheese}. Incorporez {le cornmeal+milk} en alternant."
-  bake: "Versez dans un moule graissé de {pan 20x30} et enfournez {time}, jusqu'à ce que ce soit doré et juste pris. Attendez {time2} et coupez en carrés."
+  mix: "Fouettez {le egg} jusqu'à ce {egg=qu'il soit} {egg|mousseux|mousseuse|mousseux|mousseuses}, puis ajoutez {le onion+cheese}. Incorporez en alternance {le cornmeal+milk}."
+  bake: "Versez la pâte dans un moule graissé de {pan 20x30} et enfournez pour {time}, jusqu'à ce que la sopa soit dorée et tout juste prise. Attendez {time2} avant de la couper en carrés."
   tips: "La pâte doit sembler trop liquide : c'est le secret du moelleux."
 de:
   title: Sopa paraguaya

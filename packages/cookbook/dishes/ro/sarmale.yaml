@@ -29,10 +29,10 @@ en:
   serve: "With {polenta} and {sour-cream}."
 es:
   title: Sarmale rumanos
-  blanch: "Escalda las hojas {del cabbage} {time}. Quita los nervios y parte las grandes."
-  filling: "Sofríe {el onion} en {el oil} {time}, enfría y mezcla con {el meat+rice+paprika+thyme+salt}."
-  roll: "Enrolla sin apretar una cucharada de relleno en cada hoja, metiendo las puntas. Acomoda los rollos en una olla entre capas de {kraut+bacon}."
-  stew: "Vierte {el passata+water}, pon un plato encima, tapa y cuece {time} a fuego muy suave, hasta que estén bien hechos y muy tiernos."
+  blanch: "Escalda las hojas {del cabbage} {time}. Quítales el nervio central y corta por la mitad las más grandes."
+  filling: "Sofríe {el onion} en {el oil} {time}. {onion=Déjalo} enfriar y {onion=mézclalo} con {el meat+rice+paprika+thyme+salt}."
+  roll: "Pon una cucharada de relleno en cada hoja y enróllala sin apretar, metiendo los extremos hacia dentro. Acomoda los rollos en una olla entre capas de {kraut+bacon}."
+  stew: "Vierte {el passata+water}, pon un plato encima, tapa y cuece {time} a fuego muy suave, hasta que los rollos estén bien hechos y muy tiernos."
   serve: "Con {polenta} y {sour-cream}."
 pt:
   title: Sarmale romeno
@@ -43,10 +43,10 @@ pt:
   serve: "Com polenta e {sour-cream}."
 fr:
   title: Sarmale roumains
-  blanch: "Blanchissez les feuilles {du cabbage} {time}. Ôtez les côtes et recoupez les plus grandes."
-  filling: "Faites fondre {le onion} {time} dans {le oil}, laissez refroidir et mêlez avec {le meat+rice+paprika+thyme+salt}."
-  roll: "Roulez sans serrer une cuillerée de farce dans chaque feuille, en rentrant les bouts. Rangez en cocotte entre des couches {de kraut+bacon}."
-  stew: "Versez {le passata+water}, lestez d'une assiette, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
+  blanch: "Blanchissez les feuilles {du cabbage} pendant {time}. Ôtez-en les côtes et coupez les plus grandes feuilles en deux."
+  filling: "Faites fondre {le onion} {time} dans {le oil}. {onion=Laissez-le} refroidir, puis {onion=mélangez-le} avec {le meat+rice+paprika+thyme+salt}."
+  roll: "Déposez une cuillerée de farce sur chaque feuille et roulez sans serrer, en rentrant les extrémités. Rangez les rouleaux dans une cocotte, entre des couches {de kraut+bacon}."
+  stew: "Versez {le passata+water} et posez une assiette sur les rouleaux pour les maintenir. Couvrez et laissez mijoter {time}, jusqu'à ce que la farce soit cuite à cœur."
   serve: "Avec {du polenta} et {du sour-cream}."
 de:
   title: Rumänische Sarmale

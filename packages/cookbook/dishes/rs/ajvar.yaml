@@ -24,7 +24,7 @@ es:
   roast: "Pincha {el bell+eggplant} y ásalos {time}, dándoles la vuelta una vez, hasta que la piel ennegrezca. Deja reposar las verduras en un bol tapado {time2}."
   peel: "Pélalas, quita las semillas y déjalas escurrir {time}. Pícalas muy finas."
   cook: "Cocínalas con {el oil+garlic} {time} a fuego suave, removiendo, hasta que la cuchara deje un surco. Sazona con {el vinegar+salt}."
-  tips: "Guárdalo en frío y consúmelo en menos de una semana, o congélalo."
+  tips: "Guarda el ajvar en la nevera y consúmelo en menos de una semana, o congélalo."
 pt:
   title: Ajvar caseiro
   roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Passe para uma tigela, cubra e deixe abafar por {time2}."

@@ -26,12 +26,12 @@ en:
   finish: "Lower the heat, add {the cream} and the meat with its juices, and heat for {time} without boiling."
   serve: "With {mashed-potato} or {rice}."
 es:
-  title: Carne stroganoff
+  title: "Stroganoff de carne"
   aka: [ternera stroganoff, lomo strogonoff, solomillo stroganoff]
   sear: "Sella {el beef} por tandas en {el oil} {time} a fuego muy fuerte. Saca la carne y sazónala con {el salt+pepper}."
   fry: "Dora {el onion+mushroom} en {el butter} {time} a fuego medio."
-  sauce: "Añade {el flour}, luego {el stock+mustard}, y cuece {time}."
-  finish: "Baja el fuego, incorpora {el cream} y la carne con su jugo, y calienta {time} sin hervir."
+  sauce: "Añade {el flour} y, a continuación, {el stock+mustard}. Cuece la salsa {time}."
+  finish: "Baja el fuego, incorpora {el cream} y la carne con su jugo, y calienta {time}, sin que llegue a hervir."
   serve: "Con {mashed-potato} o {rice}."
 pt:
   title: Strogonoff de carne à russa

@@ -26,11 +26,11 @@ en:
 es:
   title: Pelmeni
   aka: [raviolis rusos]
-  knead: "Amasa {el flour+egg+water} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
+  knead: "Amasa durante {time} {el flour+egg+water} con la mitad {del salt}. Tapa la masa y déjala reposar {time2}."
   filling: "Mezcla {el meat+onion+pepper} con la sal restante y un chorrito de agua fría."
-  shape: "Estira la masa a {2 mm} y corta discos de {6 cm}. Pon una cucharadita de relleno en cada uno, ciérralos en forma de media luna y une las puntas."
-  boil: "Hiérvelos en agua con sal {time} desde que floten, hasta que estén bien hechos. Mezcla con {el butter}.[ Sirve con {el cream}.]"
-  tips: "Congela crudos los que sobren y hiérvelos sin descongelar, algo más de tiempo."
+  shape: "Estira la masa hasta que tenga {2 mm} de grosor y corta discos de {6 cm}. Pon una cucharadita de relleno en cada uno, ciérralos en forma de media luna y une las puntas."
+  boil: "Hierve los pelmeni en agua con sal; cuando floten, déjalos {time} más, hasta que estén bien hechos. Escúrrelos y mézclalos con {el butter}.[ Sírvelos con {el cream}.]"
+  tips: "Congela crudos los pelmeni que sobren. Podrás hervirlos sin descongelar, alargando un poco la cocción."
 pt:
   title: Pelmeni
   aka: [ravióli russo]
@@ -42,11 +42,11 @@ pt:
 fr:
   title: Pelmeni
   aka: [raviolis russes]
-  knead: "Pétrissez {le flour+egg+water} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+egg+water} avec la moitié {du salt} pendant {time}. Couvrez la pâte et laissez-la reposer {time2}."
   filling: "Mélangez {le meat+onion+pepper} avec le reste du sel et un trait d'eau froide."
-  shape: "Abaissez la pâte à {2 mm} et découpez des disques de {6 cm}. Garnissez d'une petite cuillerée de farce, fermez en demi-lune et joignez les pointes."
-  boil: "Plongez les pelmeni dans de l'eau bouillante salée. Quand ils remontent à la surface, comptez {time}, jusqu'à cuisson à cœur. Égouttez et mélangez avec {le butter}.[ Servez avec {le cream}.]"
-  tips: "Congelez le surplus cru et cuisez-le sans décongeler, un peu plus longtemps."
+  shape: "Abaissez la pâte à {2 mm} d'épaisseur et découpez-y des disques de {6 cm}. Garnissez chacun d'une petite cuillerée de farce, fermez-le en demi-lune et réunissez les deux pointes."
+  boil: "Plongez les pelmeni dans de l'eau bouillante salée. Quand ils remontent à la surface, comptez encore {time}, jusqu'à ce que la farce soit cuite à cœur. Égouttez-les et mélangez-les avec {le butter}.[ Servez-les avec {le cream}.]"
+  tips: "S'il vous reste des pelmeni crus, congelez-les : vous les ferez cuire un peu plus longtemps, sans les décongeler."
 de:
   title: Pelmeni
   aka: [russische Teigtaschen]

@@ -37,10 +37,10 @@ pt:
 fr:
   title: Salade Olivier
   aka: [salade russe]
-  boil: "Cuisez {le potato+carrot} à l'eau {time} avec la peau, en ajoutant {le pea} {time2} avant la fin.[ Faites durcir {le egg} à part.]"
-  dice: "Égouttez, laissez refroidir, pelez et taillez {le potato+carrot+egg} en petits dés."
-  mix: "Mêlez le tout avec {le gherkin+ham+mayo} et assaisonnez avec {le salt+pepper}."
-  tips: "Tout doit être froid avant le mélange, sinon la sauce tourne."
+  boil: "Faites cuire {le potato+carrot} avec leur peau {time} à l'eau bouillante, en ajoutant {le pea} {time2} avant la fin.[ Faites durcir {le egg} à part.]"
+  dice: "Égouttez le tout et laissez refroidir. Épluchez {le potato+carrot+egg}, puis coupez-les en petits dés."
+  mix: "Mélangez le tout avec {le gherkin+ham+mayo}, puis assaisonnez {de salt+pepper}."
+  tips: "Attendez que tous les ingrédients soient froids pour les mélanger, sinon la sauce risque de tourner."
 de:
   title: Oliviersalat
   aka: [russischer Salat, russischer Kartoffelsalat]

@@ -28,9 +28,9 @@ en:
 es:
   title: Bollos de canela suecos
   knead: "Amasa {el flour+milk+yeast+sugar+cardamom+salt} con {el butter} {time}, hasta obtener una masa brillante y elástica."
-  fill: "Estira un rectángulo de {5 mm} de grosor. Mezcla {el spread+sweet+cinnamon} para el relleno, unta la masa y dóblala en tres."
-  twist: "Corta tiras de {2 cm}, retuércelas y anúdalas. Ponlas en una bandeja con papel, tápalas y déjalas reposar {time2}."
-  bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se doren."
+  fill: "Estira la masa en un rectángulo de {5 mm} de grosor. Mezcla {el spread+sweet+cinnamon} para el relleno, úntalo sobre la masa y dóblala en tres."
+  twist: "Corta tiras de {2 cm}, retuércelas y anúdalas. Pon los bollos en una bandeja con papel de horno, tápalos y déjalos reposar {time2}."
+  bake: "[Pinta los bollos con {el egg}. ][Esparce por encima {el pearl}. ]Hornéalos {time}, hasta que se doren."
   tips: "Deja enfriar los bollos bajo un paño para que sigan tiernos."
 pt:
   title: Pãezinhos de canela suecos

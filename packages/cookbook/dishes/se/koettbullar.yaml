@@ -26,9 +26,9 @@ en:
   serve: "With {mashed-potato} and lingonberries."
 es:
   title: Albóndigas suecas
-  shape: "Remoja {el crumbs} en {el milk} {time}. Mezcla con {el meat+onion+egg+allspice+salt} y forma bolitas de {3 cm} con las manos mojadas."
+  shape: "Remoja {el crumbs} en {el milk} {time}. Añade {el meat+onion+egg+allspice+salt}, mezcla bien y, con las manos mojadas, forma albóndigas de {3 cm}."
   fry: "Dóralas en {el butter} {time} a fuego medio, moviendo la sartén, hasta que estén bien hechas, sin partes rosadas. Sácalas."
-  sauce: "Tuesta {el flour} en la grasa, añade {el stock+cream+soy} sin dejar de batir y cuece {time}. Devuelve las bolitas a la salsa."
+  sauce: "Tuesta {el flour} en la grasa de la sartén, añade {el stock+cream+soy} sin dejar de batir y cuece {time}. Incorpora las albóndigas a la salsa."
   serve: "Con {mashed-potato} y arándanos rojos."
 pt:
   title: Almôndegas suecas

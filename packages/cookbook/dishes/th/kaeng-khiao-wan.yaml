@@ -68,7 +68,7 @@ it:
   coat: "Aggiungete {il chicken} e fate insaporire {time}."
   simmer: "Versate il resto {del coconut} e unite {il water+eggplant+leaf}. Fate sobbollire {time}, finché tutto è tenero e ben cotto."
   finish: "Condite con {il fish+sugar}.[ Unite {il basil} a fuoco spento.]"
-  tips: "Piccantezza e sapidità cambiano con la marca: assaggiate prima di condire."
+  tips: "La pasta di curry è più o meno piccante e salata a seconda della marca: assaggiate prima di condire."
   serve: "Con {jasmine-rice}."
 variants:
   vegan:

@@ -47,10 +47,10 @@ fr:
   title: "Curry massaman"
   aka: [bœuf massaman]
   fry: "Faites réduire une louche {de coconut}. Ajoutez {le paste+cumin+cinnamon+cardamom} et faites revenir à feu moyen jusqu'à ce que le gras se sépare."
-  braise: "Enrobez {le beef} de ce mélange, versez {le water} et le reste {du coconut} et laissez mijoter {time} à demi couvert."
-  simmer: "Ajoutez {le potato+onion+peanut+fish+sugar} et poursuivez {time}, jusqu'à ce que tout soit tendre."
+  braise: "Enrobez {le beef} de ce mélange, puis versez {le water} et le reste {du coconut}. Couvrez à demi et laissez mijoter {time}."
+  simmer: "Ajoutez {le potato+onion+peanut+fish+sugar}, puis poursuivez la cuisson {time}, jusqu'à ce que tout soit tendre."
   finish: "Incorporez {le tamarind} et goûtez : la sauce doit être riche, douce et un peu acidulée."
-  tips: "Avec une pâte massaman toute prête, omettez les épices sèches."
+  tips: "Si vous utilisez une pâte massaman toute prête, inutile d'ajouter les épices sèches."
   serve: "Avec {du jasmine-rice}."
 de:
   title: "Massaman-Curry"
@@ -63,7 +63,7 @@ de:
 it:
   title: "Curry massaman"
   fry: "Fate ridurre un mestolo di {coconut}. Unite {il paste+cumin+cinnamon+cardamom} e soffriggete a fuoco medio finché il grasso si separa."
-  braise: "Insaporitevi {il beef}, versate {il water} e il resto {del coconut} e fate sobbollire {time} con il coperchio socchiuso."
+  braise: "Unite {il beef} e fate insaporire, poi versate {il water} e il resto {del coconut} e lasciate sobbollire per {time} con il coperchio socchiuso."
   simmer: "Aggiungete {il potato+onion+peanut+fish+sugar} e cuocete {time}, finché tutto è tenero."
   finish: "Unite {il tamarind} e assaggiate: il curry deve essere ricco, dolce e appena acidulo."
   tips: "Se trovate la pasta massaman pronta, usatela e omettete le spezie."

@@ -46,7 +46,7 @@ pt:
 fr:
   title: "Curry rouge thaï"
   aka: [curry rouge, poulet au curry rouge]
-  fry: "Faites revenir {le paste} dans {le oil} {time} à feu moyen, en ajoutant peu à peu une louche {de coconut}, jusqu'à ce qu'une huile rouge perle."
+  fry: "Faites revenir {le paste} dans {le oil} {time} à feu moyen, en ajoutant peu à peu une louche {de coconut}, jusqu'à ce qu'une huile rouge perle à la surface."
   coat: "Ajoutez {le chicken} et remuez {time} pour bien {chicken|l'enrober|l'enrober|les enrober|les enrober}."
   simmer: "Versez le reste {du coconut}, puis ajoutez {le water+bamboo+bell+leaf}. Laissez frémir {time}, jusqu'à cuisson complète."
   finish: "Assaisonnez avec {le fish+sugar} : la sauce doit être bien salée et à peine sucrée.[ Ajoutez {le basil}.]"

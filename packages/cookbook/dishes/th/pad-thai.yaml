@@ -57,8 +57,8 @@ fr:
 de:
   title: "Pad Thai"
   aka: [thailändische Bratnudeln]
-  steep: "{Den noodles} {time} in heißem Wasser biegsam werden lassen und abgießen. {Den tamarind+fish+sugar} mit einigen Löffeln Wasser verrühren."
-  fry: "{Den oil} im Wok stark erhitzen. {Den shallot+tofu+shrimp} darin {time} durchgaren."
+  steep: "{Den noodles} {time} in heißem Wasser einweichen, bis sie biegsam sind, und abgießen. Für die Sauce {den tamarind+fish+sugar} mit einigen Löffeln Wasser verrühren."
+  fry: "{Den oil} im Wok stark erhitzen. {Den shallot+tofu+shrimp} darin {time} braten, bis alles gar ist."
   toss: "{Den noodles} und die Sauce zugeben und {time} schwenken, bis die Flüssigkeit aufgesogen ist. Bei Bedarf etwas Wasser zufügen."
   finish: "[Alles zur Seite schieben, {den egg} in der Lücke stocken lassen und untermischen. ]Noch einmal[ mit {dem sprout+green}] heiß durchschwenken.[ Mit {dem peanut} bestreuen.]"
   tips: "Größere Mengen portionsweise braten, sonst klebt alles."

@@ -27,8 +27,8 @@ es:
   aka: [ensalada de papaya verde]
   pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, {bean=añádelo} al mortero y {bean=golpéalo} un poco.]"
   dress: "Incorpora {el sugar+fish+lime}, mezcla hasta que todo se disuelva y aplasta ligeramente {el tomato}."
-  toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda su textura crujiente.[ Reparte {el peanut}.]"
-  tips: "Un bol y la punta de un rodillo sirven de mortero."
+  toss: "Agrega {el papaya} y {papaya=golpéalo} con suavidad mientras mezclas con una cuchara, sin que pierda su textura crujiente.[ Reparte {el peanut} por encima.]"
+  tips: "Si no tienes mortero, usa un bol y el extremo de un rodillo."
   serve: "Con {glutinous-rice}."
 pt:
   title: "Som tam"
@@ -41,10 +41,10 @@ pt:
 fr:
   title: "Som tam"
   aka: [salade de papaye verte]
-  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean} quelques minutes, {bean=ajoutez-le} et écrasez un peu.]"
-  dress: "Incorporez {le sugar+fish+lime}, puis écrasez légèrement {le tomato}."
-  toss: "Ajoutez {le papaya} et pilez doucement en retournant à la cuillère, pour garder du croquant.[ Parsemez {de peanut}.]"
-  tips: "Un saladier et le bout d'un rouleau remplacent le mortier."
+  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean} quelques minutes, {bean=ajoutez-le} et {bean=écrasez-le} un peu.]"
+  dress: "Incorporez {le sugar+fish+lime}, puis ajoutez {le tomato} et {tomato=écrasez-le} légèrement."
+  toss: "Ajoutez {le papaya} et pilez doucement, en retournant la salade à la cuillère, pour qu'elle reste croquante.[ Parsemez {de peanut}.]"
+  tips: "À défaut de mortier, utilisez un saladier et l'extrémité d'un rouleau à pâtisserie."
   serve: "Avec {du glutinous-rice}."
 de:
   title: "Som Tam"

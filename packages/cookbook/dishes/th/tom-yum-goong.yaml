@@ -52,11 +52,11 @@ de:
   infuse: "{Den stock} mit {dem grass+galangal+leaf+chilli} {time} köcheln lassen."
   simmer: "{Den mushroom+tomato} {time} mitköcheln. {Den shrimp} zugeben und {time2} gar ziehen lassen."
   finish: "Vom Herd nehmen und mit {dem fish+sugar+lime} kräftig sauer und salzig abschmecken.[ {Den cilantro} zugeben.] Die holzigen Gewürze isst man nicht mit."
-  tips: "Köpfe und Schalen, falls vorhanden, zuerst im Sud auskochen und abseihen."
+  tips: "Wer ungeschälte {shrimp} kauft, kocht zuerst Köpfe und Schalen {im stock} aus und seiht den Sud dann ab."
 it:
   title: "Zuppa tom yum"
   aka: [zuppa thailandese piccante]
   infuse: "Fate sobbollire {il stock} per {time} con {il grass+galangal+leaf+chilli}."
-  simmer: "Unite {il mushroom+tomato} e cuocete {time}. Aggiungete {il shrimp} e proseguite per {time2}, finché la polpa è opaca."
-  finish: "A fuoco spento condite con {il fish+sugar+lime}: la zuppa deve essere decisamente acidula.[ Unite {il cilantro}.] Gli aromi legnosi non si mangiano."
-  tips: "Se avete teste e gusci, fateli prima bollire nel brodo e filtrate."
+  simmer: "Unite {il mushroom+tomato} e cuocete per {time}. Aggiungete {il shrimp} e proseguite per {time2}, finché la polpa non è più traslucida."
+  finish: "A fuoco spento condite con {il fish+sugar+lime}: la zuppa deve essere decisamente acidula.[ Unite {il cilantro}.] Le radici, i gambi e le foglie coriacee servono solo a profumare il brodo e non si mangiano."
+  tips: "Se avete le teste e i gusci {del shrimp}, fateli prima bollire nel brodo, poi filtratelo."

@@ -24,9 +24,9 @@ en:
 es:
   title: "Baklava"
   aka: [baklava turco]
-  syrup: "Hierve {el sugar+water} {time} a fuego suave, añade {el lemon} y deja enfriar del todo."
-  layer: "Recorta {el filo} a la medida de un molde de {pan 20x30}. Apila la mitad de las hojas, pintando cada una con {el butter}. Extiende {el nuts} y cubre igual con el resto."
-  bake: "Corta en rombos hasta el fondo, riega con lo que quede {del butter} y hornea {time}, hasta que esté bien dorado."
+  syrup: "Hierve {el sugar+water} {time} a fuego suave, añade {el lemon} y deja enfriar el almíbar por completo."
+  layer: "Recorta {el filo} a la medida de un molde de {pan 20x30}. Apila en él la mitad de las hojas, pintando cada una con {el butter}. Extiende {el nuts} y coloca encima las hojas restantes de la misma manera."
+  bake: "Corta el baklava en rombos, llegando hasta el fondo, rocíalo con lo que quede {del butter} y hornéalo {time}, hasta que esté bien dorado."
   steep: "Vierte el almíbar frío sobre el baklava caliente y déjalo reposar al menos {time} sin tapar."
   tips: "Guárdalo a temperatura ambiente: en la nevera se ablanda."
 pt:

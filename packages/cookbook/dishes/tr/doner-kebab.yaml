@@ -55,8 +55,8 @@ de:
   aka: [Döner selber machen, Dönerfleisch, Kebap]
   knead: "{Den onion} ausdrücken. Mit {dem meat+cumin+paprika+oregano+salt}, einem Löffel {yogurt} und dem Großteil {vom garlic} {time} kneten, bis die Masse klebt."
   bake: "Zu einer festen Rolle formen, straff in Alufolie wickeln und in einer Form {time} backen, bis sie durchgegart ist. {time2} ruhen lassen."
-  crisp: "Hauchdünn aufschneiden und {im oil} bei starker Hitze knusprig braten."
-  fill: "Den Rest {yogurt+garlic} verrühren. {Den bread} erwärmen und mit dem Fleisch, {dem lettuce+tomato} sowie der Sauce füllen."
+  crisp: "Das Fleisch hauchdünn aufschneiden und {im oil} bei starker Hitze knusprig braten."
+  fill: "Den Rest von {yogurt+garlic} zu einer Sauce verrühren. {Den bread} erwärmen und mit dem Fleisch, {dem lettuce+tomato} sowie der Sauce füllen."
   tips: "Über Nacht gekühlt lässt sich das Fleisch noch dünner schneiden."
 it:
   title: "Döner kebab fatto in casa"

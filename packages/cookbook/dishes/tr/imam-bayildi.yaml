@@ -57,8 +57,8 @@ de:
 it:
   title: "İmam bayıldı"
   aka: [melanzane ripiene alla turca]
-  fry: "Sbucciate {il eggplant} a strisce. {eggplant=Rosolatelo} {eggplant=intero} in metà {del oil} per {time} a fuoco medio, rigirando."
+  fry: "Sbucciate {il eggplant} a strisce alterne. {eggplant=Rosolatelo} {eggplant=intero} in metà {del oil} per {time} a fuoco medio, {eggplant=rigirandolo} spesso."
   filling: "Stufate {il onion+garlic} nell'olio rimasto per {time}, senza far colorire. Unite {il tomato+sugar+salt} e cuocete {time2}."
-  simmer: "Incidete {il eggplant} per il lungo, allargate il taglio e farcite. {eggplant=Disponetelo} in un tegame con {il water}, coprite e cuocete {time} a fuoco dolce, finché tutto è morbidissimo."
+  simmer: "Incidete {il eggplant} per il lungo, allargate il taglio e {eggplant=farcitelo} con le verdure stufate. {eggplant=Disponetelo} in un tegame con {il water}, coprite e cuocete per {time} a fuoco dolce, finché {eggplant=è/sono} molto {eggplant=morbido}."
   cool: "Fate raffreddare nel tegame e servite a temperatura ambiente[, con {il parsley}]."
-  tips: "Scegliete ortaggi piccoli e affusolati e, se potete, preparate il piatto il giorno prima."
+  tips: "Scegliete {eggplant.pl} piccole e affusolate e, se potete, preparate il piatto il giorno prima."

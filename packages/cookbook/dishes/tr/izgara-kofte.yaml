@@ -27,8 +27,8 @@ en:
 es:
   title: "Köfte turco"
   aka: [albóndigas turcas]
-  knead: "Exprime bien {el onion}. Amasa {time} con {el meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, hasta que la mezcla se pegue."
-  shape: "Con las manos mojadas, forma óvalos planos de {1.5 cm} de grosor. Refrigera {time2}."
+  knead: "Exprime bien {el onion} y {onion=mézclalo} con {el meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}. Amasa {time}, hasta que la mezcla esté compacta y pegajosa."
+  shape: "Con las manos mojadas, forma óvalos planos de {1.5 cm} de grosor. Refrigéralos {time2}."
   grill: "Píntalos con {el oil} y ásalos {time} en una plancha caliente, dándoles la vuelta una vez, hasta que estén dorados y bien hechos."
   tips: "Un buen amasado los deja elásticos y evita que se agrieten."
   serve: "Con {bulgur}, {tomato.sg} y {yogurt}."
@@ -43,9 +43,9 @@ pt:
 fr:
   title: "Köfte"
   aka: [boulettes turques]
-  knead: "Pressez bien {le onion}. Pétrissez {time} avec {le meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, jusqu'à ce que la farce colle."
-  shape: "Les mains mouillées, formez de petits ovales plats de {1.5 cm} d'épaisseur. Laissez reposer {time2} au frais."
-  grill: "Badigeonnez-les {de oil} et faites-les griller {time} à feu vif, en retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  knead: "Pressez bien {le onion} pour en extraire le jus. {onion=Pétrissez-le} {time} avec {le meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, jusqu'à ce que la farce devienne collante."
+  shape: "Avec les mains mouillées, formez de petites galettes ovales de {1.5 cm} d'épaisseur. Laissez-les reposer {time2} au frais."
+  grill: "Badigeonnez les köfte {de oil} et faites-les griller {time} à feu vif, en les retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
   tips: "Un long pétrissage empêche les köfte de se fendre."
   serve: "Avec {du bulgur}, {du tomato} et {du yogurt}."
 de:

@@ -28,10 +28,10 @@ en:
 es:
   title: "Kısır"
   aka: [ensalada turca de bulgur]
-  swell: "Vierte {el water} sobre {el bulgur+salt}, tapa y deja reposar {time}, hasta que se ablande."
+  swell: "Mezcla {el bulgur} con {el salt} y vierte {el water} por encima. Tapa y deja reposar {time}, hasta que el grano se ablande."
   knead: "Añade {el paste+red+cumin+oil} y frota con las manos hasta que todos los granos queden rojos."
   fold: "Deja templar e incorpora {el green+parsley+cucumber+lemon+molasses}."
-  tips: "Compra el de grano fino: el grueso hay que hervirlo."
+  tips: "Compra {bulgur} de grano fino, porque el grueso hay que hervirlo."
   serve: "Sobre hojas de {lettuce}."
 pt:
   title: "Kısır"

@@ -50,20 +50,20 @@ fr:
   title: "Lahmacun"
   aka: [pizza turque]
   dough: "Pétrissez {le flour+yeast+water} avec la moitié {du salt} pendant {time}, jusqu'à obtenir une pâte lisse."
-  topping: "Hachez très finement {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, pour obtenir une farce à tartiner."
-  shape: "Chauffez une plaque au four. Étalez de petites boules de pâte sur {2 mm}, sur du papier cuisson, et couvrez d'une fine couche de farce jusqu'au bord."
-  bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
+  topping: "Hachez très finement {le onion+tomato+bell+garlic+parsley}, puis égouttez ce hachis. Malaxez-le avec {le meat+paste+flakes}, ainsi que le reste du sel, pour obtenir une farce facile à étaler."
+  shape: "Faites chauffer une plaque dans le four. Sur du papier cuisson, étalez de petites boules de pâte en galettes de {2 mm} d'épaisseur, puis couvrez-les d'une fine couche de farce jusqu'au bord."
+  bake: "Faites cuire les galettes sur la plaque chaude, {time} par fournée, jusqu'à ce que la viande soit bien cuite. Empilez-les sous un linge."
   tips: "Sortez les lahmacuns tant qu'ils sont encore souples."
-  serve: "Roulé avec {du parsley}, {du onion.sg} et un filet {de lemon.sg}."
+  serve: "Roulez chaque lahmacun après l'avoir garni {de parsley}, {de onion.sg} et d'un filet {de lemon.sg}."
 de:
   title: "Lahmacun"
   aka: [türkische Pizza]
   dough: "{Den flour+yeast+water} mit der Hälfte {vom salt} {time} glatt kneten."
-  topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} sowie dem übrigen Salz streichfähig verkneten."
+  topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} sowie dem übrigen Salz zu einer streichfähigen Masse verkneten."
   shape: "Ein Blech im Ofen erhitzen. Den Teig in kleine Kugeln teilen, auf Backpapier {2 mm} dünn ausrollen und bis zum Rand dünn mit der Masse bestreichen."
   bake: "Die Fladen nacheinander auf dem heißen Blech je {time} backen, bis das Fleisch durchgegart ist. Unter einem Tuch stapeln."
   tips: "Die Fladen aus dem Ofen nehmen, solange sie sich noch biegen lassen."
-  serve: "Mit {parsley}, {onion.sg} und einem Spritzer {lemon.sg} aufgerollt."
+  serve: "Die Fladen mit {parsley} und {onion.sg} belegen, mit etwas {lemon~saft} beträufeln und aufrollen."
 it:
   title: "Lahmacun"
   aka: [pizza turca]

@@ -26,8 +26,8 @@ es:
   aka: [huevos revueltos turcos]
   soften: "Sofríe {el bell+onion} en {el oil} {time} a fuego medio."
   simmer: "Añade {el tomato+salt} y cocina {time}, hasta obtener un sofrito jugoso."
-  set: "Casca dentro {el egg} y remueve despacio {time} a fuego suave, hasta que cuaje sin secarse.[ Espolvorea con {el flakes}.]"
-  tips: "Retíralo un poco antes: el calor de la sartén hace el resto."
+  set: "Casca {el egg} sobre el sofrito y remueve despacio {time} a fuego suave, hasta que {egg=cuaje/cuajen} sin secarse.[ Espolvorea con {el flakes}.]"
+  tips: "Retira el menemen del fuego un poco antes de que cuaje del todo: terminará de hacerse con el calor de la sartén."
   serve: "En la sartén, con {bread}."
 pt:
   title: "Menemen"
@@ -58,6 +58,6 @@ it:
   aka: [uova strapazzate alla turca]
   soften: "Fate appassire {il bell+onion} {nel oil} per {time} a fuoco medio."
   simmer: "Unite {il tomato+salt} e cuocete {time}, fino ad avere un sugo morbido."
-  set: "Rompetevi {il egg} e mescolate piano per {time} a fuoco dolce, finché il composto è appena rappreso.[ Cospargete con {il flakes}.]"
-  tips: "Togliete dal fuoco un po' prima: il calore della padella completa la cottura."
+  set: "Sgusciate {il egg} nel sugo e mescolate piano per {time} a fuoco dolce, finché il composto è appena rappreso.[ Cospargete con {il flakes}.]"
+  tips: "Spegnete il fuoco quando le uova sono ancora morbide: il calore della padella completerà la cottura."
   serve: "In padella, con {bread}."

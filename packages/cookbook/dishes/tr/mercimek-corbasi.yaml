@@ -28,10 +28,10 @@ es:
   title: "Sopa turca de lentejas rojas"
   aka: [sopa de lentejas turca]
   soften: "Sofríe {el onion+carrot} {time} con la mitad {del butter} e incorpora {el paste+cumin}."
-  simmer: "Añade {el lentil+stock}. Lleva a ebullición, espuma y cuece {time}, hasta que todo se deshaga."
-  blend: "Tritura muy fino, aligera con agua caliente si hace falta y ajusta de {salt}."
-  sizzle: "Calienta el resto {del butter}, añade {el flakes} fuera del fuego y rocía cada plato.[ Sirve con {el lemon}.]"
-  tips: "También es típico añadir {mint} seca a la grasa caliente."
+  simmer: "Añade {el lentil+stock}. Lleva a ebullición, retira la espuma y cuece {time}, hasta que todo se deshaga."
+  blend: "Tritura la sopa hasta que quede muy fina, aligérala con agua caliente si hace falta y ajusta de {salt}."
+  sizzle: "Calienta el resto {del butter} y, fuera del fuego, añade {el flakes}. Vierte un chorrito sobre cada plato de sopa.[ Sirve con {el lemon}.]"
+  tips: "También es típico añadir {mint} seca {al butter} caliente."
 pt:
   title: "Sopa turca de lentilha vermelha"
   aka: [sopa de lentilha turca]

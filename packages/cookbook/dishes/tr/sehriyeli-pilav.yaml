@@ -20,7 +20,7 @@ en:
 es:
   title: "Arroz pilaf turco"
   aka: [arroz pilaf, arroz árabe, arroz con fideos]
-  toast: "Lava {el rice} hasta que el agua salga limpia y escurre. Tuesta {el orzo} en {el butter} {time} a fuego medio; añade el arroz y rehoga {time2}."
+  toast: "Lava {el rice} hasta que el agua salga limpia y escúrrelo. Tuesta {el orzo} en {el butter} {time} a fuego medio; añade el arroz y rehoga {time2}."
   simmer: "Agrega {el stock+salt} y lleva a ebullición. Tapa y cuece {time} al mínimo, hasta que se absorba el líquido."
   rest: "Pon un paño bajo la tapa y deja reposar {time} fuera del fuego. Suelta los granos con un tenedor."
   tips: "No remuevas tras añadir el líquido o los granos se pegarán."
@@ -42,8 +42,8 @@ de:
   title: "Türkischer Reis"
   aka: [Pilaw, Reis mit Nudeln türkisch]
   toast: "{Den rice} waschen, bis das Wasser klar bleibt, und abtropfen lassen. {Den orzo} {im butter} bei mittlerer Hitze {time} bräunen, dann den Reis {time2} mitrösten."
-  simmer: "{Den stock+salt} zugeben und aufkochen. Zugedeckt bei kleinster Hitze {time} garen, bis alles aufgesogen ist."
-  rest: "Ein Tuch unter den Deckel legen und {time} neben dem Herd ruhen lassen. Mit der Gabel auflockern."
+  simmer: "{Den stock+salt} zugeben und aufkochen. Zugedeckt bei kleinster Hitze {time} garen, bis die Flüssigkeit aufgesogen ist."
+  rest: "Den Topf vom Herd nehmen, ein Tuch unter den Deckel legen und den Reis {time} ruhen lassen. Mit einer Gabel auflockern."
   tips: "Nach dem Angießen nicht mehr rühren, sonst kleben die Körner."
 it:
   title: "Riso pilaf alla turca"

@@ -30,9 +30,9 @@ en:
 es:
   title: Doubles de Trinidad
   dough: "Amasa {el flour+yeast+turmeric+warm} con la mitad {del salt} hasta obtener una masa blanda y pegajosa."
-  channa: "Sofríe {el onion+garlic+curry} {time} en una cucharada {del oil}. Añade {el chickpea+water} con el resto {del salt} y cuece {time2}, aplastando una parte, hasta que espese."
-  fry: "Con las manos engrasadas, forma dos discos muy finos de {12 cm} por persona. Fríelos de uno en uno unos segundos por lado, hasta que se inflen, y apílalos bajo un paño."
-  build: "Solapa los discos de dos en dos y cubre con el guiso[ y {el sauce}]."
+  channa: "Sofríe {el onion+garlic+curry} {time} en una cucharada {del oil}. Añade {el chickpea+water} con el resto {del salt} y cuece {time2}, aplastando una parte {del chickpea}, hasta que el guiso espese."
+  fry: "Con las manos engrasadas, forma con la masa los bara: dos discos muy finos de {12 cm} por persona. Fríelos de uno en uno, unos segundos por cada lado, hasta que se inflen, y apílalos bajo un paño."
+  build: "Coloca los discos de dos en dos, ligeramente superpuestos, y cúbrelos con el guiso[ y {el sauce}]."
   tips: "Los bara deben quedar pálidos y flexibles, no crujientes: sácalos antes de que se doren."
   serve: "Con {cucumber.sg} en juliana y chutney de tamarindo."
 pt:
@@ -44,26 +44,26 @@ pt:
   tips: "Os discos, chamados bara, devem ficar claros e maleáveis, e não crocantes: retire-os antes de dourarem."
   serve: "Com {cucumber.sg} em tirinhas e chutney de tamarindo."
 fr:
-  title: Doubles de Trinité
+  title: "Doubles de Trinité-et-Tobago"
   dough: "Travaillez {le flour+yeast+turmeric+warm} avec la moitié {du salt} en une pâte souple et collante."
-  channa: "Faites revenir {le onion+garlic+curry} {time} dans une cuillerée {de oil}. Ajoutez {le chickpea+water} avec le reste {du salt}, puis laissez épaissir {time2} en écrasant un peu."
-  fry: "Les mains huilées, étirez deux disques très fins de {12 cm} par personne. Faites-les frire un à un, quelques secondes par face, et empilez-les sous un linge."
+  channa: "Faites revenir {le onion+garlic+curry} {time} dans une cuillerée {de oil}. Ajoutez {le chickpea+water} avec le reste {du salt}, puis laissez épaissir {time2} en écrasant légèrement {le chickpea}."
+  fry: "Avec les mains huilées, étirez la pâte en disques très fins de {12 cm}, à raison de deux par personne. Faites-les frire un à un, quelques secondes par face, et empilez-les sous un linge."
   build: "Disposez les galettes deux par deux en les faisant se chevaucher et ajoutez la garniture[ et {le sauce}]."
-  tips: "Les baras doivent rester pâles et souples : sortez-les avant qu'ils ne dorent."
+  tips: "Les galettes, appelées baras, doivent rester pâles et souples : sortez-les avant qu'elles ne dorent."
   serve: "Avec {du cucumber.sg} en julienne et un chutney de tamarin."
 de:
   title: Doubles aus Trinidad
   dough: "{Den flour+yeast+turmeric+warm} mit der Hälfte {vom salt} zu einem weichen, klebrigen Teig kneten."
-  channa: "{Den onion+garlic+curry} in einem Löffel {oil} {time} braten. {Den chickpea+water} sowie den Rest {vom salt} zugeben und {time2} dick einkochen, einen Teil zerdrücken."
-  fry: "Mit geölten Händen pro Person zwei hauchdünne Fladen von {12 cm} formen. Einzeln wenige Sekunden pro Seite frittieren und unter einem Tuch stapeln."
+  channa: "{Den onion+garlic+curry} in einem Löffel {oil} {time} braten. {Den chickpea+water} sowie den Rest {vom salt} zugeben und {time2} dick einkochen lassen, dabei einen Teil {vom chickpea} zerdrücken."
+  fry: "Aus dem Teig mit geölten Händen pro Person zwei hauchdünne Fladen von {12 cm} Durchmesser formen. Einzeln wenige Sekunden pro Seite frittieren und unter einem Tuch stapeln."
   build: "Je zwei Fladen überlappend auslegen und mit der Füllung[ und {dem sauce}] anrichten."
-  tips: "Die Bara sollen hell und weich bleiben, deshalb herausnehmen, bevor sie bräunen."
+  tips: "Die Fladen sollen hell und weich bleiben. Deshalb aus dem Öl nehmen, bevor sie bräunen."
   serve: "Mit {cucumber~raspeln} und Tamarindenchutney."
 it:
   title: Doubles di Trinidad
   dough: "Lavorate {il flour+yeast+turmeric+warm} con metà {del salt} fino a ottenere un impasto morbido e appiccicoso."
-  channa: "Soffriggete {il onion+garlic+curry} per {time} in un cucchiaio {del oil}. Unite {il chickpea+water} con il resto {del salt} e fate addensare {time2}, schiacciando un po'."
-  fry: "Con le mani unte stendete due dischi sottilissimi di {12 cm} a persona. Friggeteli uno alla volta, pochi secondi per lato, e impilateli sotto un telo."
+  channa: "Soffriggete {il onion+garlic+curry} per {time} in un cucchiaio di {oil}. Unite {il chickpea+water} con il resto {del salt} e fate addensare per {time2}, schiacciando una parte {del chickpea}."
+  fry: "Con le mani unte stendete l'impasto in dischi sottilissimi di {12 cm}, due a persona. Friggeteli uno alla volta, pochi secondi per lato, e impilateli sotto un telo."
   build: "Sovrapponete i dischi a coppie e completate con il ripieno[ e {il sauce}]."
-  tips: "I bara devono restare chiari e morbidi, non croccanti: scolateli prima che si dorino."
+  tips: "I dischi fritti, detti bara, devono restare chiari e morbidi, non croccanti: scolateli prima che prendano colore."
   serve: "Con {cucumber.sg} a julienne e chutney di tamarindo."

@@ -44,10 +44,10 @@ fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
   knead: "Mélangez {le flour+yeast+milk+eggs+salt} avec le quart {du sugar}. Ajoutez la moitié {du butter} et pétrissez {time}, jusqu'à obtenir une pâte souple."
-  roll: "Étalez-la en un rectangle de {5 mm} d'épaisseur, couvrez du reste {de butter+sugar} et saupoudrez {de cinnamon}. Roulez, coupez en tronçons de {4 cm} et laissez lever {time2} à couvert dans un moule graissé de {pan 23x33}."
+  roll: "Étalez-la en un rectangle de {5 mm} d'épaisseur, couvrez-la du reste {de butter+sugar}, puis saupoudrez-la {de cinnamon}. Roulez-la et coupez-la en tronçons de {4 cm}. Rangez-les dans un moule graissé de {pan 23x33}, couvrez et laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à ce que les roulés soient légèrement dorés."
-  ice: "Battez {le icing} avec [{le frosting}//quelques gouttes d'eau] et nappez les roulés tièdes."
-  tips: "Tranchez avec un fil pour ne pas écraser la spirale."
+  ice: "Battez {le icing} avec [{le frosting}//quelques gouttes d'eau] et nappez de ce glaçage les roulés encore tièdes."
+  tips: "Tranchez le rouleau de pâte avec un fil pour ne pas écraser la spirale."
 de:
   title: Cinnamon Rolls
   aka: [amerikanische Zimtschnecken]

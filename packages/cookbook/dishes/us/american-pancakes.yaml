@@ -23,9 +23,9 @@ en:
 es:
   title: Tortitas americanas
   aka: [tortitas, hot cakes, panqueques americanos, panquecas]
-  mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs}, luego casi {butter=todo} {el butter}, remueve lo justo para unir y deja reposar {time2}."
-  fry: "Engrasa una sartén a fuego medio con el resto {del butter} y vierte porciones pequeñas de masa. Dales la vuelta cuando revienten las burbujas y dora el otro lado.[ Sirve con {el maple-syrup}.]"
-  tips: "No deshagas los grumos: si bates de más, las tortitas no suben."
+  mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs} y, a continuación, casi {butter=todo} {el butter}. Remueve lo justo para unir los ingredientes y deja reposar la masa {time2}."
+  fry: "Calienta una sartén a fuego medio, engrásala con el resto {del butter} y vierte porciones pequeñas de masa. Dales la vuelta cuando revienten las burbujas y dóralas por el otro lado.[ Sirve con {el maple-syrup}.]"
+  tips: "No te preocupes por los grumos: si bates de más, la masa no subirá."
 es-419: { title: Hot cakes (pancakes americanos) }
 pt:
   title: Panqueca americana

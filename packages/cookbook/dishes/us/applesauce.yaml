@@ -24,7 +24,7 @@ es:
   aka: [compota de manzana con canela, salsa de manzana]
   simmer: "Lleva a ebullición {el apple+water+lemon+salt} en una olla de fondo grueso. Tapa y cuece {time2} a fuego suave, removiendo de vez en cuando, hasta que la fruta se deshaga."
   mash: "Aplástala si quieres el puré con trozos, o tritúrala si lo prefieres fino. Incorpora {el cinnamon}.[ Prueba y endulza al gusto con {el sugar}.]"
-  cool: "Deja templar {time}: espesa al reposar. Sirve tibio o frío."
+  cool: "Deja templar el puré {time}; espesará al reposar. Sírvelo tibio o frío."
   tips: "Dura cinco días en la nevera y se congela bien."
   serve: "De merienda o con {pork-chop.pl}."
 pt:

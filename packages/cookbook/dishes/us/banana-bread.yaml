@@ -25,10 +25,10 @@ en:
 es:
   title: "Pan de {banana.sg} (banana bread)"
   aka: [pan de plátano, pan de banana, budín de banana, panqué de plátano]
-  mash: "Aplasta {el banana} con un tenedor y mezcla con {el butter+sugar+egg}."
+  mash: "Aplasta {el banana} con un tenedor y {banana=mézclalo} con {el butter+sugar+egg}."
   fold: "Incorpora {el flour+soda+salt+cinnamon+walnut} sin batir. Vierte la masa en un molde alargado de {pan 23x13} forrado."
-  bake: "Hornea {time}, hasta que un palillo salga limpio. Cubre con papel de aluminio si se dora demasiado."
-  tips: "Cuanto más negra esté la piel de la fruta, más dulce y jugoso queda."
+  bake: "Hornea {time}, hasta que al pinchar el centro el palillo salga limpio. Si la superficie se dora demasiado, cúbrela con papel de aluminio."
+  tips: "Cuanto más negra esté la piel {del banana}, más dulce y jugosa quedará la miga."
 pt:
   title: Banana bread
   aka: [pão de banana]
@@ -40,7 +40,7 @@ fr:
   title: Banana bread
   aka: [pain aux bananes, cake à la banane]
   mash: "Écrasez {le banana} à la fourchette et ajoutez {le butter+sugar+egg}."
-  fold: "Incorporez {le flour+soda+salt+cinnamon+walnut} sans trop travailler. Versez dans un moule à cake chemisé de {pan 23x13}."
+  fold: "Incorporez {le flour+soda+salt+cinnamon+walnut} sans trop travailler la pâte. Versez-la dans un moule à cake chemisé de {pan 23x13}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Couvrez d'aluminium si le dessus brunit trop vite."
   tips: "Plus la peau des fruits est noire, plus le cake est parfumé."
 de:
@@ -54,8 +54,8 @@ it:
   aka: [pane alla banana, plumcake alla banana]
   mash: "Schiacciate {il banana} con una forchetta e unite {il butter+sugar+egg}."
   fold: "Incorporate {il flour+soda+salt+cinnamon+walnut}, mescolando solo finché l'impasto è omogeneo. Versatelo in uno stampo da plumcake da {pan 23x13} foderato di carta forno."
-  bake: "Infornate per {time}, finché uno stecchino esce asciutto. Coprite con alluminio se scurisce troppo."
-  tips: "Più la buccia dei frutti è nera, più il dolce è profumato e umido."
+  bake: "Infornate per {time}, finché uno stecchino infilato al centro esce asciutto. Se il dolce scurisce troppo, copritelo con un foglio di alluminio."
+  tips: "Più la buccia delle banane è nera, più il dolce sarà profumato e umido."
 variants:
   vegan:
     items: { egg: plant-milk 60 ml, banana: "4, core, very-ripe" }

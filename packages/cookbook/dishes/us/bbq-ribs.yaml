@@ -39,10 +39,10 @@ pt-PT: { title: Entrecosto com molho barbecue }
 fr:
   title: Ribs de porc sauce barbecue
   aka: [ribs, travers de porc sauce barbecue, côtes levées]
-  rub: "Retirez la membrane côté os {du rib}. Mélangez {le sugar+paprika+garlic-powder+salt+pepper} et frottez-en la viande."
-  bake: "Enveloppez hermétiquement d'aluminium et enfournez {time}, jusqu'à ce que la viande soit cuite à cœur et se détache des os."
-  glaze: "Montez le four à {temp}. Ouvrez, badigeonnez {de sauce} et laissez caraméliser {time}, en badigeonnant encore à mi-cuisson."
-  tips: "Saisissez la membrane avec du papier absorbant : elle vient d'un seul tenant."
+  rub: "Retirez la membrane qui recouvre les os {du rib}. Mélangez {le sugar+paprika+garlic-powder+salt+pepper}, puis frottez la viande avec ce mélange."
+  bake: "Enveloppez hermétiquement la viande de papier d'aluminium et enfournez-la pour {time}, jusqu'à ce qu'elle soit cuite à cœur et se détache des os."
+  glaze: "Montez la température du four à {temp}. Ouvrez la papillote, badigeonnez la viande {de sauce} et laissez-la caraméliser {time}, en la badigeonnant de nouveau à mi-cuisson."
+  tips: "Attrapez la membrane avec du papier absorbant : elle se retirera d'un seul tenant."
 de:
   title: Spareribs aus dem Ofen
   aka: [Spareribs, BBQ-Rippchen]

@@ -41,10 +41,10 @@ fr:
   tips: "Ne jetez pas la graisse rendue par la viande : c'est la base de la sauce."
 de:
   title: "Biscuits and Gravy"
-  dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Den Teig mehrmals falten, auf {2.5 cm} flach drücken und Kreise ausstechen."
+  dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Den Teig mehrmals falten, auf {2.5 cm} Dicke flach drücken und Kreise ausstechen."
   bake: "Die Biscuits {time} goldbraun backen."
   gravy: "{Den sausage} {time} krümelig braten, bis alles durchgegart ist. {Den thick} für die Sauce einrühren, nach und nach {den milk+pepper} zugeben und {time2} köcheln. Das Gebäck halbieren und mit der Sauce übergießen."
-  tips: "Das Fett nicht abgießen, es ist die Basis der Sauce."
+  tips: "Das Bratfett nicht abgießen, denn es ist die Basis der Sauce."
 it:
   title: "Biscuits and gravy"
   dough: "Lavorate {il butter} con {il flour+powder+salt} finché il composto è sabbioso, poi unite {il buttermilk}. Ripiegate l'impasto più volte, appiattitelo a {2.5 cm} di spessore e ritagliate dei dischi."

@@ -30,9 +30,9 @@ pt:
   tips: "Ponha {o lettuce} entre o pão e {o tomato}, para o sanduíche não ficar encharcado."
 fr:
   title: "Sandwich BLT"
-  fry: "Posez {le bacon} dans une poêle froide et faites dorer {time} à feu moyen, en retournant. Égouttez."
-  build: "Grillez {le bread} et tartinez les tranches {de mayonnaise}. Superposez {le lettuce+tomato+bacon}, ajoutez {du pepper}, refermez et coupez en diagonale."
-  tips: "Placez les feuilles contre le pain pour qu'il reste croustillant."
+  fry: "Posez {le bacon} dans une poêle froide et {bacon=faites-le} dorer {time} à feu moyen, en retournant les tranches. {bacon=Égouttez-le}."
+  build: "Faites griller {le bread} et {bread=tartinez-le} {de mayonnaise}. Sur la moitié des tranches, superposez {le lettuce+tomato+bacon}, puis ajoutez {du pepper}. Refermez les sandwichs et coupez-les en diagonale."
+  tips: "Placez {le lettuce} directement contre le pain pour qu'il reste croustillant."
 de:
   title: "BLT-Sandwich"
   fry: "{Den bacon} in die kalte Pfanne legen und bei mittlerer Hitze {time} unter Wenden knusprig braten. Abtropfen lassen."

@@ -36,10 +36,10 @@ pt:
   tips: "Use a fruta congelada sem descongelar, para não tingir a massa."
 fr:
   title: "Muffins {au blueberry.pl}"
-  mix: "Mélangez {le flour+baking-powder+salt} avec {le sugar}, moins une cuillerée. Ajoutez {le milk+butter+egg+vanilla} et remuez à peine."
+  mix: "Réservez une cuillerée {de sugar} et mélangez le reste avec {le flour+baking-powder+salt}. Ajoutez {le milk+butter+egg+vanilla}, puis remuez juste assez pour amalgamer la pâte."
   fill: "Incorporez {le blueberry}. Remplissez presque à ras les caissettes d'un moule à muffins et saupoudrez du reste {de sugar}."
   bake: "Enfournez {time}, jusqu'à ce que les muffins soient bombés et dorés."
-  tips: "Ajoutez les fruits surgelés sans les décongeler, pour ne pas teinter la pâte."
+  tips: "Si vous utilisez des fruits surgelés, ajoutez-les sans les décongeler, pour ne pas teinter la pâte."
 de:
   title: "{blueberry~muffins}"
   aka: [Blaubeermuffins, Heidelbeermuffins]

@@ -27,8 +27,8 @@ es:
   melt: "Funde {el chocolate+butter} a fuego muy suave y deja templar. Forra un molde de {pan 20x20}."
   whisk: "Bate {el egg+sugar} {time}, hasta que la mezcla blanquee, y añade el chocolate fundido."
   fold: "Incorpora {el flour+cocoa+salt+walnut} con una espátula y vierte la masa en el molde."
-  bake: "Hornea {time}, hasta que se agriete y un palillo salga con migas húmedas. Deja enfriar {time2} antes de cortar."
-  tips: "Batir hasta disolver el azúcar es lo que da la costra brillante."
+  bake: "Hornea el brownie {time}, hasta que la superficie se agriete y, al pincharlo, el palillo salga con migas húmedas. Déjalo enfriar {time2} antes de cortarlo."
+  tips: "Para conseguir una costra brillante, bate hasta que el azúcar se disuelva por completo."
 pt:
   title: Brownie de chocolate
   melt: "Derreta {o chocolate+butter} em fogo bem baixo e deixe amornar. Forre uma forma de {pan 20x20}."
@@ -40,9 +40,9 @@ fr:
   title: Brownie au chocolat
   melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."
   whisk: "Fouettez {le egg+sugar} {time} pour les blanchir, puis ajoutez le mélange fondu."
-  fold: "Incorporez {le flour+cocoa+salt+walnut} à la spatule et versez dans le moule."
-  bake: "Enfournez {time} : le dessus doit craqueler et une lame ressortir avec des miettes humides. Laissez refroidir {time2} avant de couper."
-  tips: "C'est le sucre bien dissous au fouet qui donne la fine croûte brillante."
+  fold: "Incorporez {le flour+cocoa+salt+walnut} à la spatule, puis versez la pâte dans le moule."
+  bake: "Enfournez pour {time} : le dessus doit être craquelé et la lame d'un couteau doit ressortir avec quelques miettes humides. Laissez refroidir le brownie {time2} avant de le découper."
+  tips: "Fouettez jusqu'à ce que {le sugar} soit bien {sugar|dissous|dissoute|dissous|dissoutes} : c'est le secret d'une fine croûte brillante."
 de:
   title: Schoko-Brownies
   aka: [saftige Brownies]

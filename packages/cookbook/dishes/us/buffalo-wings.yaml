@@ -40,10 +40,10 @@ pt:
 fr:
   title: Ailes de poulet Buffalo
   aka: [chicken wings, ailes de poulet épicées]
-  dry: "Séchez bien {le wing}, mélangez avec {le baking-powder+salt} et étalez sur une grille posée sur une plaque."
-  bake: "Enfournez {time} en retournant à mi-cuisson, jusqu'à ce que la peau croustille et que la chair soit cuite à cœur."
-  sauce: "Faites fondre {le butter} à feu doux et fouettez avec {le hot+honey}."
-  toss: "Mélangez le tout dans un saladier et servez aussitôt[, avec {le celery}]."
+  dry: "Séchez bien {le wing} et {wing=mélangez-le} avec {le baking-powder+salt}, puis {wing=disposez-le} sur une grille posée sur une plaque."
+  bake: "{wing=Enfournez-le} pour {time}, en {wing|le|la|les|les} retournant à mi-cuisson, jusqu'à ce que la peau soit croustillante et la chair cuite à cœur."
+  sauce: "Faites fondre {le butter} à feu doux, puis incorporez {le hot+honey} au fouet."
+  toss: "Dans un saladier, enrobez {le wing} de cette sauce et servez aussitôt[, avec {le celery}]."
   tips: "Choisissez une sauce vinaigrée et pas trop forte, ou réduisez la dose."
 de:
   title: Buffalo Wings
@@ -84,8 +84,8 @@ variants:
       roast: "Asse por {time}, virando na metade do tempo, até dourar."
     fr:
       title: Chou-fleur Buffalo
-      dip: "Fouettez {le flour+salt+water}, enrobez-en {le wing} et étalez sur une plaque chemisée."
-      roast: "Faites dorer {time} au four, en retournant à mi-cuisson."
+      dip: "Fouettez {le flour+salt+water}. Enrobez {le wing} de cette pâte, puis disposez les morceaux sur une plaque chemisée."
+      roast: "Faites-les dorer {time} au four, en les retournant à mi-cuisson."
     de:
       title: "Buffalo Wings aus {cauliflower}"
       dip: "{Den flour+salt+water} zu einem glatten Teig verrühren. {Den wing} darin wenden und auf ein mit Backpapier belegtes Blech setzen."

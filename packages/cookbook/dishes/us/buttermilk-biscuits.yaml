@@ -41,7 +41,7 @@ fr:
 de:
   title: Amerikanische Buttermilch-Biscuits
   rub: "{Den flour+baking-powder+sugar+salt} mischen und mit {dem butter} grob verreiben. {Den milk} nur kurz einrühren."
-  fold: "Den Teig mehrmals flach drücken und zusammenklappen. Auf {25 mm} Dicke bringen und Kreise von {6 cm} ausstechen."
+  fold: "Den Teig mehrmals flach drücken und zusammenklappen. Zuletzt {25 mm} dick ausrollen und Kreise von {6 cm} Durchmesser ausstechen."
   bake: "Die Biscuits dicht an dicht auf ein Blech mit Backpapier setzen und {time} goldbraun backen."
   tips: "Den Ausstecher nicht drehen, sonst verkleben die Schichten."
 it:

@@ -46,4 +46,4 @@ it:
   title: "Waffle americani"
   mix: "Scaldate la piastra. Sbattete {il egg+buttermilk+butter} e mescolate con {il flour+sugar+powder+salt}, lasciando qualche grumo."
   cook: "Ungete la piastra e cuocete un mestolo di pastella alla volta, finché il waffle è dorato e non esce quasi più vapore.[ Servite con {il syrup}.]"
-  tips: "Teneteli su una griglia nel forno tiepido; impilati si ammorbidiscono."
+  tips: "Tenete in caldo i waffle su una griglia nel forno tiepido: se li impilate, si ammorbidiscono."

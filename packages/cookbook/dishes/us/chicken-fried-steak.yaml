@@ -21,10 +21,10 @@ en:
   tips: "Keep the browned bits in the pan: they flavour the sauce."
 es:
   title: "Chicken fried steak"
-  coat: "Mezcla {el flour+paprika+salt+pepper} y aparta unas cucharadas. Pasa {el steak} por el resto, por {el egg} y otra vez por la mezcla, apretando."
-  fry: "Calienta {1 cm} de {oil} a {temp} y fríe la carne por tandas, unos minutos por lado, hasta que esté bien dorada. Escurre."
-  gravy: "Deja una capa fina de grasa y tuesta la mezcla apartada. Añade {el milk} batiendo, cuece hasta que espese y sirve la salsa sobre la carne."
-  tips: "No limpies el fondo tostado: da sabor a la salsa."
+  coat: "Mezcla {el flour+paprika+salt+pepper} y reserva unas cucharadas para la salsa. Pasa {el steak} por {el flour}, luego por {el egg} y de nuevo por {el flour}, apretando bien."
+  fry: "Calienta {1 cm} de {oil} a {temp} y fríe la carne por tandas, unos minutos por cada lado, hasta que esté bien dorada. Escúrrela."
+  gravy: "Deja solo una capa fina de grasa en la sartén y tuesta en ella {el flour} que reservaste. Añade {el milk} sin dejar de batir, cuece hasta que espese y sirve la salsa sobre la carne."
+  tips: "No limpies la sartén después de freír: los restos tostados del fondo dan sabor a la salsa."
 pt:
   title: "Chicken fried steak"
   coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres para o molho. Passe {o steak} na farinha temperada, depois {no egg} e de novo na farinha, apertando bem."

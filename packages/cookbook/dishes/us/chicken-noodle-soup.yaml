@@ -44,7 +44,7 @@ fr:
   aka: [soupe au poulet et aux nouilles]
   soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter}, à feu moyen."
   poach: "Ajoutez {le stock+chicken+thyme} et laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la."
-  noodles: "Ajoutez {le noodles} et faites cuire environ {time}, le temps d'effilocher la viande."
+  noodles: "Ajoutez {le noodles} et {noodles=faites-le} cuire environ {time}. Pendant ce temps, effilochez la viande."
   finish: "Remettez la viande et assaisonnez avec {le salt+pepper+parsley}."
   tips: "Si vous préparez la soupe à l'avance, faites cuire {le noodles} à part."
 de:
@@ -58,7 +58,7 @@ it:
   title: Zuppa americana di pollo e noodles
   aka: [zuppa di pollo americana]
   soften: "Fate appassire {il onion+carrot+celery} {nel butter} per {time} a fuoco medio."
-  poach: "Unite {il stock+chicken+thyme} e fate sobbollire per {time}, finché la carne è ben cotta. Toglietela."
+  poach: "Unite {il stock+chicken+thyme} e fate sobbollire per {time}, finché la carne è ben cotta, poi toglietela dalla pentola."
   noodles: "Buttate {il noodles} e cuocete per circa {time}; intanto sfilacciate la carne."
   finish: "Rimettete la carne in pentola e completate con {salt+pepper+parsley}."
-  tips: "Se la preparate in anticipo, cuocete {il noodles} a parte."
+  tips: "Se preparate la zuppa in anticipo, cuocete {il noodles} a parte."

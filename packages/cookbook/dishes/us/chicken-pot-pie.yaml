@@ -56,7 +56,7 @@ de:
   sauce: "Nach und nach {den stock+milk} angießen und {time} einkochen. {Den filling+pea+salt+pepper} unterrühren und {time2} abkühlen lassen."
   fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen. Die Füllung hineingeben, mit dem übrigen Teig bedecken, den Rand andrücken und den Deckel einschneiden."
   bake: "Unten im Ofen {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Heiße Füllung weicht den Boden auf."
+  tips: "Die Füllung gut abkühlen lassen, sonst weicht sie den Boden auf."
 it:
   title: Chicken pot pie
   aka: [torta salata di pollo americana]
@@ -64,7 +64,7 @@ it:
   sauce: "Versate {il stock+milk} a poco a poco e fate addensare per {time}. Unite {il filling+pea+salt+pepper} e lasciate intiepidire per {time2}."
   fill: "Foderate uno stampo da {pan 23} con metà {del pastry}. Versate il ripieno, coprite con il resto della pasta e sigillate il bordo. Fate qualche taglio in superficie, per far uscire il vapore."
   bake: "Fate dorare nella parte bassa del forno per {time}. Attendete {time2} prima di tagliare."
-  tips: "Il ripieno caldo ammolla la base: lasciatelo intiepidire."
+  tips: "Lasciate intiepidire il ripieno prima di versarlo nello stampo: da caldo renderebbe molle la base."
 variants:
   vegan:
     items: { filling: "chickpea or white-bean 480 g, core, drained-rinsed" }

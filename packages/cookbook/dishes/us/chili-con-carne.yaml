@@ -66,7 +66,7 @@ it:
   brown: "Scaldate {il oil} in una casseruola e rosolate {il meat} a fuoco vivo per {time}, sgranando con un cucchiaio."
   soften: "Unite {il onion+bell-pepper} e fate appassire per {time}. Aggiungete {il garlic+cumin+paprika+chilli} e mescolate per {time2}."
   simmer: "Unite {il tomato+water+salt} e fate sobbollire per {time} con il coperchio socchiuso."
-  finish: "Aggiungete {il beans} e cuocete per {time} senza coperchio, finché è tutto denso e ben cotto."
+  finish: "Aggiungete {il beans} e cuocete per {time} senza coperchio, finché il chili è denso e ben cotto."
   tips: "Il giorno dopo è ancora più buono."
   serve: "Con {rice} o {tortilla-chips}."
 variants:

@@ -31,8 +31,8 @@ es:
       galletitas con chips de chocolate,
     ]
   cream: "Bate {el butter+sugar} {time}, hasta obtener una crema, y añade {el egg+vanilla}."
-  mix: "Incorpora {el flour+soda+salt} y después {el chips}. Forma bolas como nueces y sepáralas {6 cm} en bandejas con papel de horno."
-  bake: "Hornea {time}, hasta que el borde se dore y el centro siga blando. Déjalas {time2} en la bandeja para que se asienten."
+  mix: "Incorpora {el flour+soda+salt} y después {el chips}. Forma bolas del tamaño de una nuez y colócalas en bandejas con papel de horno, a {6 cm} unas de otras."
+  bake: "Hornea las galletas {time}, hasta que el borde esté dorado y el centro, todavía blando. Déjalas {time2} en la bandeja para que se asienten."
   tips: "Si enfrías la masa toda la noche, quedan más gruesas y tiernas."
 pt:
   title: "Cookies com {chocolate-chip}"

@@ -60,5 +60,5 @@ it:
   soften: "Fate appassire {il bacon+onion+celery} {nel butter} per {time} a fuoco medio, poi unite {il flour}."
   simmer: "Versate {il stock} a poco a poco, aggiungete {il potato} e cuocete per {time}, finché tutto è tenero."
   finish: "Unite {il cream+clams}, scaldate per {time} senza far bollire e regolate di {salt+pepper}."
-  tips: "Usate anche il liquido di conserva per la zuppa."
+  tips: "Aggiungete alla zuppa anche il liquido di conservazione {del clams}."
   serve: "Con {cracker.pl} da sbriciolare sopra."

@@ -25,8 +25,8 @@ en:
 es:
   title: "Ensalada Cobb"
   fry: "Dora {el bacon} a fuego medio, {bacon=escúrrelo} y {bacon=desmenúzalo}."
-  build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad con {el romaine}. Pica {el egg} y coloca los trozos encima, en filas, con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto."
-  tips: "Corta todo del mismo tamaño y mezcla en la mesa."
+  build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad de esta vinagreta con {el romaine}. Pica {el egg} y {egg=colócalo} encima, en filas, junto con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto de la vinagreta."
+  tips: "Corta todos los ingredientes del mismo tamaño y mezcla la ensalada en la mesa."
 pt:
   title: "Salada Cobb"
   fry: "Doure {o bacon} em fogo médio, escorra e esfarele."

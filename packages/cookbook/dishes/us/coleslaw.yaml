@@ -23,10 +23,10 @@ en:
 es:
   title: Coleslaw (ensalada americana)
   aka: [ensalada de col, ensalada de repollo americana]
-  draw: "Frota {el cabbage} con {el salt}, deja reposar {time} y escurre apretando."
+  draw: "Frota {el cabbage} con {el salt}, {cabbage=déjalo} reposar {time} y {cabbage=escúrrelo} apretando con las manos."
   dress: "Bate {el mayonnaise+vinegar+mustard+sugar} en un bol grande."
-  toss: "Añade {el cabbage+carrot+onion}, mezcla bien y guarda en frío hasta servir."
-  tips: "Salar antes evita que la salsa quede aguada."
+  toss: "Añade {el cabbage+carrot+onion}, mezcla bien y guarda la ensalada en la nevera hasta el momento de servirla."
+  tips: "Salar antes {el cabbage} evita que la salsa quede aguada."
 pt:
   title: Salada coleslaw
   aka: [salada de repolho americana]
@@ -37,10 +37,10 @@ pt:
 fr:
   title: Salade coleslaw
   aka: [salade de chou crémeuse]
-  draw: "Malaxez {le cabbage} avec {le salt}, laissez dégorger {time} et pressez."
+  draw: "Malaxez {le cabbage} avec {le salt}, {cabbage=laissez-le} dégorger {time}, puis {cabbage=pressez-le} entre vos mains."
   dress: "Fouettez {le mayonnaise+vinegar+mustard+sugar} dans un saladier."
   toss: "Ajoutez {le cabbage+carrot+onion}, mélangez bien et gardez au frais jusqu'au service."
-  tips: "Faire dégorger évite que la sauce ne devienne liquide."
+  tips: "Prenez le temps de faire dégorger {le cabbage} : la sauce restera ainsi bien onctueuse."
 de:
   title: Coleslaw
   aka: [amerikanischer Krautsalat]
@@ -51,7 +51,7 @@ de:
 it:
   title: Insalata coleslaw
   aka: [insalata di cavolo americana]
-  draw: "Massaggiate {il cabbage} con {il salt}, lasciate riposare per {time} e strizzate."
+  draw: "Massaggiate {il cabbage} con {il salt}, {cabbage=lasciatelo} riposare per {time} e {cabbage=strizzatelo}."
   dress: "Mescolate {il mayonnaise+vinegar+mustard+sugar} in una ciotola capiente."
   toss: "Unite {il cabbage+carrot+onion}, mescolate bene e tenete al fresco fino al momento di servire."
-  tips: "Salare prima evita che la salsa si annacqui."
+  tips: "Salare {il cabbage} in anticipo evita che la salsa si annacqui."

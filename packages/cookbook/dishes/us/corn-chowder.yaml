@@ -51,5 +51,5 @@ it:
   title: Chowder di mais
   soften: "Fate appassire {il bacon+onion} {nel butter} per {time} a fuoco medio."
   simmer: "Unite {il potato+corn+stock+thyme} e fate sobbollire per {time}, finché tutto è tenero."
-  blend: "Frullate un terzo della zuppa e riunitelo al resto con {il cream}. Scaldate e regolate di {salt+pepper}."
+  blend: "Frullate un terzo della zuppa e rimettetelo in pentola insieme {al cream}. Scaldate e regolate di {salt+pepper}."
   tips: "Se sgranate pannocchie fresche, cuocete nella zuppa anche i tutoli."

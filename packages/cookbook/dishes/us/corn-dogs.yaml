@@ -44,6 +44,6 @@ de:
   tips: "Auf feuchter Oberfläche hält der Teig nicht, also {den sausage} gut abtupfen."
 it:
   title: "Corn dog"
-  batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."
+  batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} fino a ottenere una pastella densa e versatela in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."
   fry: "Immergete gli spiedini nella pastella, ruotandoli per ricoprirli bene, e friggetene pochi alla volta finché sono dorati. Scolateli su una gratella."
   tips: "Su una superficie umida la pastella scivola: asciugate bene gli spiedini prima di immergerli."

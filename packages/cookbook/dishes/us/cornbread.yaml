@@ -38,8 +38,8 @@ fr:
   title: Cornbread (pain de maïs)
   aka: [pain de maïs]
   melt: "Faites fondre {le butter} au four dans une poêle en fonte ou un moule de {pan 24}, et enduisez-en les parois."
-  mix: "Mélangez {le cornmeal+flour+sugar+baking-powder+salt}. Ajoutez {le milk+egg}, puis l'essentiel {du butter}, sans trop remuer."
-  bake: "Versez dans le récipient brûlant et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Servez tiède."
+  mix: "Mélangez {le cornmeal+flour+sugar+baking-powder+salt}. Ajoutez {le milk+egg}, puis la plus grande partie {du butter}, sans trop remuer."
+  bake: "Versez la pâte dans le récipient brûlant et enfournez pour {time}, jusqu'à ce que la lame d'un couteau ressorte sèche. Servez tiède."
   tips: "La pâte doit grésiller quand vous la versez : c'est ce qui fait la croûte."
 de:
   title: Amerikanisches Maisbrot
@@ -53,5 +53,5 @@ it:
   aka: [pane di mais]
   melt: "Sciogliete {il butter} in forno, in una padella di ghisa o in uno stampo da {pan 24}, e ungete le pareti."
   mix: "Mescolate {il cornmeal+flour+sugar+baking-powder+salt}. Unite {il milk+egg}, poi gran parte {del butter}, amalgamando appena."
-  bake: "Versate nel recipiente rovente e infornate per {time}, finché uno stecchino esce asciutto. Servite tiepido."
+  bake: "Versate l'impasto nel recipiente rovente e infornate per {time}, finché uno stecchino esce asciutto. Servite il cornbread tiepido."
   tips: "L'impasto deve sfrigolare quando lo versate: così si forma la crosta."

@@ -28,7 +28,7 @@ es:
   title: Cowboy caviar (ensalada texana)
   dress: "Bate {el lime+oil+cumin+salt} en un bol grande."
   toss: "Añade {el beans+peas+corn+tomato+peppers+onion+jalapeno}, mezcla y deja reposar {time}.[ Incorpora al final {el avocado+cilantro}.]"
-  tips: "Corta todo del tamaño de los granos."
+  tips: "Corta las verduras muy pequeñas, más o menos del tamaño de las legumbres."
   serve: "Con {tortilla-chips}."
 pt:
   title: Cowboy caviar (salada texana)

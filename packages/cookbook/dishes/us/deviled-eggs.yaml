@@ -39,7 +39,7 @@ de:
   title: Deviled Eggs (Teufelseier)
   aka: [Teufelseier]
   mash: "{Den egg} längs halbieren. Das Eigelb herauslösen und mit {dem mayonnaise+mustard+vinegar+salt} fein zerdrücken."
-  fill: "Die Masse in die Mulden spritzen oder löffeln[ und mit {dem paprika} bestäuben]. Kalt stellen."
+  fill: "Die Creme mit einem Spritzbeutel oder Löffel in die Eihälften füllen[ und mit {dem paprika} bestäuben]. Kalt stellen."
   tips: "Durch ein Sieb gestrichen wird die Füllung besonders fein."
 it:
   title: Uova alla diavola

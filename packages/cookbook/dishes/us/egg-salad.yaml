@@ -34,7 +34,7 @@ fr:
   serve: "Entre des tranches {de sandwich-bread}, avec {du lettuce}."
 de:
   title: Eiersalat
-  mix: "Die erkalteten Dotter mit {dem mayo+mustard} zerdrücken. Das Weiße hacken, mit {dem celery+chives+pepper} unterheben und mit {salt} abschmecken. Kühl aufbewahren."
+  mix: "Das abgekühlte Eigelb herauslösen und mit {dem mayo+mustard} zerdrücken. Das Eiweiß hacken und mit {dem celery+chives+pepper} unterheben. Den Salat mit {salt} abschmecken und kühl aufbewahren."
   serve: "Auf {sandwich-bread}, mit {lettuce}."
 it:
   title: Insalata di uova

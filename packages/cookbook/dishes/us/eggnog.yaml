@@ -31,8 +31,8 @@ pt:
   tips: "Não deixe ferver, ou a mistura talha."
 fr:
   title: "Lait de poule"
-  temper: "Blanchissez {le yolk+sugar} au fouet. Faites frémir {le milk+nutmeg} et versez peu à peu en fouettant."
-  cook: "Remuez à feu doux jusqu'à {temp} : le mélange doit napper la cuillère. Filtrez et ajoutez {le cream+rum+vanilla}."
+  temper: "Fouettez {le yolk+sugar} jusqu'à ce que le mélange blanchisse. Faites frémir {le milk} avec {le nutmeg}, puis {milk=versez-le} peu à peu sur ce mélange en fouettant."
+  cook: "Faites chauffer le mélange à feu doux en remuant, jusqu'à ce qu'il atteigne {temp} et nappe la cuillère. Filtrez-le et ajoutez {le cream+rum+vanilla}."
   tips: "Ne laissez jamais bouillir le mélange : il tournerait."
 de:
   title: "Eggnog"

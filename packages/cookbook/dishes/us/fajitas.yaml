@@ -60,16 +60,16 @@ de:
   char: "{Den peppers+onion} im Rest {vom oil} bei sehr starker Hitze {time} braten, bis die Ränder dunkel werden, und herausnehmen."
   sear: "{Den filling} {time} scharf braten, bis alles gebräunt und durchgegart ist. Das Gemüse und den Saft {vom lime} zugeben."
   wrap: "{Den tortilla} in einer trockenen Pfanne erwärmen und am Tisch füllen[, dazu {den sour-cream} reichen]."
-  tips: "Die Pfanne nicht überladen, sonst dünstet alles nur."
+  tips: "Die Pfanne nicht zu voll machen, sonst dünsten die Zutaten, statt zu braten."
   serve: "Mit {guacamole}."
 it:
   title: Fajitas tex-mex
   aka: [fajitas di pollo]
   season: "Mescolate {il filling} con {il cumin+paprika+garlic+salt}, unendo metà {del oil}."
   char: "Saltate {il peppers+onion} nel resto {del oil} a fuoco vivissimo per {time}, poi togliete le verdure dalla padella."
-  sear: "Rosolate {il filling} per {time}, finché tutto è dorato e ben cotto. Rimettete le verdure e bagnate con il succo {del lime}."
-  wrap: "Scaldate {il tortilla} in una padella asciutta e farcite a tavola[, completando con {il sour-cream}]."
-  tips: "Non riempite troppo la padella: il tutto deve rosolare, non lessarsi."
+  sear: "Rosolate {il filling} per {time}, finché {filling=è/sono} {filling=dorato} e ben {filling=cotto}. Rimettete in padella le verdure e bagnate con il succo {del lime}."
+  wrap: "Scaldate {il tortilla} in una padella senza condimento e {tortilla=farcitelo} a tavola[, completando con {il sour-cream}]."
+  tips: "Non riempite troppo la padella: gli ingredienti devono rosolare, non lessarsi."
   serve: "Con {guacamole}."
 variants:
   vegan:

@@ -34,10 +34,10 @@ pt:
   tips: "Pode montar o prato na véspera, sem a cobertura."
 fr:
   title: "Gratin américain de haricots verts"
-  blanch: "Blanchissez {le beans} {time}, rafraîchissez et égouttez."
+  blanch: "Blanchissez {le beans} {time}, {beans=passez-le} sous l'eau froide et {beans=égouttez-le}."
   sauce: "Faites dorer {le mushroom} {time} dans {le butter}. Ajoutez {le flour}, puis peu à peu {le stock+milk+salt}, et laissez épaissir {time2}."
-  bake: "Mélangez avec {le beans} dans un plat et enfournez {time}. Couvrez avec {le onion} et poursuivez {time2}."
-  tips: "Le plat se monte la veille, sans la garniture."
+  bake: "Dans un plat à gratin, mélangez cette sauce avec {le beans}, puis enfournez pour {time}. Parsemez {de onion} et poursuivez la cuisson {time2}."
+  tips: "Vous pouvez préparer le gratin la veille, mais n'ajoutez {le onion} qu'en fin de cuisson."
 de:
   title: "Amerikanischer Bohnenauflauf"
   blanch: "{Den beans} {time} kochen, abschrecken und abtropfen lassen."

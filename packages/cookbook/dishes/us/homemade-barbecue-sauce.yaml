@@ -35,9 +35,9 @@ pt:
 fr:
   title: Sauce barbecue maison
   aka: [sauce barbecue, sauce BBQ]
-  mix: "Fouettez {le ketchup+sugar+vinegar+worcester+water} dans une casserole, ajoutez {le paprika+mustard+garlic-powder+pepper} et portez à frémissement."
+  mix: "Fouettez {le ketchup+sugar+vinegar+worcester+water} dans une casserole. Ajoutez {le paprika+mustard+garlic-powder+pepper}, puis portez à frémissement."
   simmer: "Laissez réduire {time} à feu doux en remuant souvent, jusqu'à ce que la sauce soit sombre et brillante."
-  tips: "Ne l'appliquez qu'en fin de cuisson : elle brûle vite."
+  tips: "Ne badigeonnez vos grillades de cette sauce qu'en fin de cuisson : elle brûle vite."
 de:
   title: Selbstgemachte BBQ-Sauce
   aka: [Barbecuesauce]

@@ -31,9 +31,9 @@ pt:
 fr:
   title: "Citronnade maison"
   aka: [citronnade, limonade]
-  syrup: "Chauffez {le sugar} {time} avec un verre {de water}, jusqu'à dissolution. Laissez refroidir {time2}."
+  syrup: "Faites chauffer {le sugar} {time} avec un verre {de water}, jusqu'à dissolution complète. Laissez refroidir ce sirop {time2}."
   mix: "Filtrez le jus {du lemon} dans une carafe, ajoutez le sirop et le reste de l'eau, bien froide.[ Ajoutez {le ice+mint}.]"
-  tips: "Quelques zestes infusés dans le sirop chaud parfument davantage."
+  tips: "Pour une citronnade plus parfumée, faites infuser quelques zestes dans le sirop chaud."
 de:
   title: "Hausgemachte Zitronenlimonade"
   aka: [Limonade, Zitronenlimonade]

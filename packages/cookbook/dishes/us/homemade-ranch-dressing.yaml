@@ -24,9 +24,9 @@ en:
 es:
   title: Aderezo ranch casero
   aka: [salsa ranch, aderezo ranch]
-  mix: "Bate {el mayonnaise+cream+lemon} y aligera con {el milk}."
+  mix: "Bate {el mayonnaise+cream+lemon} y aligera la mezcla con {el milk}."
   herbs: "Incorpora {el garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "Si es para mojar, usa solo un chorrito de líquido."
+  tips: "Si lo quieres más espeso, como salsa para mojar, añade solo un chorrito de {milk}."
 pt:
   title: Molho ranch caseiro
   aka: [molho ranch]
@@ -49,4 +49,4 @@ it:
   aka: [salsa ranch]
   mix: "Mescolate {il mayonnaise+cream+lemon} con la frusta finché la salsa è liscia, poi diluitela con {il milk}."
   herbs: "Incorporate {il garlic-powder+onion-powder+dill+chives+salt+pepper}."
-  tips: "Per una salsa più densa, da usare come intingolo, usate solo un goccio di liquido."
+  tips: "Per una salsa più densa, in cui intingere le verdure, aggiungete solo un goccio di {milk}."

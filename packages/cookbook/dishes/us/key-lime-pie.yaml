@@ -37,11 +37,11 @@ pt:
 fr:
   title: Key lime pie
   aka: [tarte au citron vert, tarte à la lime]
-  base: "Mélangez {le biscuit+butter}, tassez sur le fond et les bords d'un moule de {pan 23} et enfournez {time}."
-  fill: "Fouettez {le yolk} avec une cuillerée de zeste. Ajoutez {le milk}, puis le jus {du lime}, et versez sur le fond."
-  bake: "Faites cuire {time}, jusqu'à ce que ce soit juste pris, et laissez refroidir {time2}."
-  cool: "Réfrigérez au moins {time}.[ Fouettez {le cream} pour décorer.]"
-  tips: "Ne râpez que la peau verte : le blanc est amer."
+  base: "Mélangez {le biscuit+butter}. Tassez cette préparation sur le fond et les bords d'un moule de {pan 23}, puis enfournez pour {time}."
+  fill: "Fouettez {le yolk} avec une cuillerée de zeste. Ajoutez {le milk}, puis le jus {du lime}, et versez cette garniture dans le moule."
+  bake: "Faites cuire {time}, jusqu'à ce que la garniture soit tout juste prise, puis laissez refroidir {time2}."
+  cool: "Placez la tarte au moins {time} au réfrigérateur.[ Fouettez {le cream} et décorez-en la tarte.]"
+  tips: "Ne râpez que la partie verte de l'écorce : la peau blanche est amère."
 de:
   title: Key Lime Pie
   aka: [Limettentarte]
@@ -53,8 +53,8 @@ de:
 it:
   title: Key lime pie
   aka: [torta al lime]
-  base: "Mescolate {il biscuit+butter}, pressate su fondo e bordi di uno stampo da {pan 23} e infornate per {time}."
-  fill: "Montate {il yolk} con un cucchiaio di scorza. Unite {il milk} e il succo {del lime} e versate nel guscio."
+  base: "Mescolate {il biscuit+butter}, pressate il composto sul fondo e sui bordi di uno stampo da {pan 23} e infornate per {time}."
+  fill: "Montate {il yolk} con un cucchiaio di scorza di {lime.sg} grattugiata. Unite {il milk} e il succo {del lime} e versate la crema nel guscio."
   bake: "Cuocete per {time}, finché la crema è appena rappresa, e fate raffreddare per {time2}."
   cool: "Lasciate la torta in frigorifero per almeno {time}.[ Prima di servire, montate {il cream} e decorate la superficie.]"
-  tips: "Grattugiate solo la parte verde: quella bianca è amara."
+  tips: "Grattugiate solo la parte verde della scorza: quella bianca è amara."

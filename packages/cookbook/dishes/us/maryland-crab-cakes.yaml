@@ -42,7 +42,7 @@ de:
   aka: [Krabbenküchlein]
   mix: "{Den egg+mayonnaise+mustard+sauce+paprika} verquirlen. {Den crab+crumbs} unterheben und {2.5 cm} dicke Taler formen."
   fry: "Die Taler {im oil} bei mittlerer Hitze {time} braten, wenden und in {time2} goldbraun fertig braten.[ Mit {dem lemon} servieren.]"
-  tips: "Behutsam mischen, damit die Stücke ganz bleiben."
+  tips: "Die Masse nur behutsam mischen, damit {der crab} schön stückig {crab=bleibt/bleiben}."
 it:
   title: "Crab cakes del Maryland"
   aka: [polpette di granchio]

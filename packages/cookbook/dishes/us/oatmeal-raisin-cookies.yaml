@@ -23,8 +23,8 @@ es:
   title: "Galletas de avena y {raisin.pl}"
   aka: [galletas de avena]
   mix: "Bate {el butter+sugar} hasta que la mezcla esté esponjosa y añade {el egg}. Incorpora {el flour+soda+cinnamon+salt} y luego {el oats+raisin}."
-  bake: "Pon cucharadas de masa a {5 cm} de distancia sobre papel de horno y hornea {time}, hasta que se dore el borde. Deja reposar las galletas {time2} en la bandeja."
-  tips: "Hidrata antes la fruta en agua caliente y sécala bien."
+  bake: "Pon cucharadas de masa en una bandeja con papel de horno, a {5 cm} unas de otras, y hornéalas {time}, hasta que se doren los bordes. Deja reposar las galletas {time2} en la bandeja."
+  tips: "Remoja antes {el raisin} en agua caliente y {raisin=sécalo} bien."
 pt:
   title: Cookies de aveia e passas
   aka: [cookies de aveia, bolachas de aveia]
@@ -42,7 +42,7 @@ de:
   aka: [Hafercookies]
   mix: "{Den butter+sugar} luftig schlagen und {den egg} zugeben. {Den flour+soda+cinnamon+salt}, dann {den oats+raisin} unterrühren."
   bake: "Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech abkühlen lassen."
-  tips: "Die Früchte vorher in heißem Wasser quellen lassen und abtrocknen."
+  tips: "{Den raisin} vorher in heißem Wasser quellen lassen und gut trocken tupfen."
 it:
   title: Cookies con avena e uvetta
   aka: [biscotti d'avena e uvetta]

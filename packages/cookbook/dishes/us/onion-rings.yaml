@@ -38,7 +38,7 @@ fr:
 de:
   title: Frittierte Zwiebelringe
   aka: [Zwiebelringe]
-  batter: "{Den onion} in einigen Löffeln {vom flour} wenden. Den Rest mit {dem cornstarch+baking-powder+paprika+salt} mischen und {den fizz} kurz einrühren."
+  batter: "{Den onion} in einigen Löffeln {flour} wenden. Den Rest {vom flour} mit {dem cornstarch+baking-powder+paprika+salt} mischen und {den fizz} kurz einrühren."
   fry: "Die Ringe in den Teig tauchen und portionsweise {time} goldbraun frittieren, einmal wenden. Auf einem Gitter abtropfen lassen."
   tips: "Je kälter der Teig, desto knuspriger die Hülle."
 it:

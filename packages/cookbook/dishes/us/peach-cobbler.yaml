@@ -43,10 +43,10 @@ de:
   fruit: "{Den peach+cinnamon} mit einem Drittel {vom sugar} {time} erwärmen, bis Saft austritt."
   batter: "{Den butter} im Ofen in einer Form ({pan 20x30}) zerlassen. {Den flour+baking-powder+salt+milk} mit dem Rest {vom sugar} verrühren, in die Form gießen und die Früchte daraufgeben. Nicht umrühren."
   bake: "{time} backen, bis der Teig aufgegangen und goldbraun ist. {time2} ruhen lassen."
-  tips: "Dosenfrüchte abtropfen lassen und dann nur den Teig süßen."
+  tips: "Wer Dosenfrüchte verwendet, lässt sie gut abtropfen und süßt nur den Teig."
 it:
   title: Cobbler di pesche
   fruit: "Scaldate {il peach+cinnamon} con un terzo {del sugar} per {time}, finché esce il succo."
-  batter: "Sciogliete {il butter} in forno in una pirofila da {pan 20x30}. Mescolate {il flour+baking-powder+salt+milk} con il resto {del sugar}, versate nella pirofila e distribuite sopra la frutta, senza mescolare."
+  batter: "Sciogliete {il butter} in forno in una pirofila da {pan 20x30}. Mescolate {il flour+baking-powder+salt+milk} con il resto {del sugar}, versate l'impasto nella pirofila e distribuitevi sopra la frutta, senza mescolare."
   bake: "Infornate per {time}, finché l'impasto è gonfio e dorato. Fate riposare per {time2}."
   tips: "Se usate frutta sciroppata, scolatela e zuccherate solo l'impasto."

@@ -23,8 +23,8 @@ pt:
   close: "Espalhe {o jam} sobre metade delas, feche com as outras e corte na diagonal."
 fr:
   title: "Sandwich {au peanut-butter} et {au jam}"
-  spread: "Tartinez toutes les tranches {de bread} avec {le spread}, jusqu'aux bords : elles ne se détremperont pas."
-  close: "Étalez {le jam} sur la moitié d'entre elles, refermez et coupez en diagonale."
+  spread: "Tartinez toutes les tranches {de bread} avec {le spread}, jusqu'aux bords, pour que {le jam} ne les détrempe pas."
+  close: "Étalez {le jam} sur la moitié des tranches, couvrez avec les autres et coupez les sandwichs en diagonale."
 de:
   title: "Sandwich mit {peanut-butter} und {jam}"
   spread: "{Den bread} Scheibe für Scheibe bis zum Rand mit {dem spread} bestreichen, so weicht nichts durch."

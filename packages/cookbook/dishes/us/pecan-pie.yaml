@@ -51,5 +51,5 @@ it:
   aka: [crostata di noci pecan]
   line: "Foderate uno stampo da {pan 23} con {il pastry}, pizzicate il bordo e tenete in frigorifero per {time2}."
   fill: "Mescolate {il egg+syrup+sugar+butter+vanilla+salt} senza fare schiuma. Distribuite {il pecan} nel guscio e versate il composto."
-  bake: "Cuocete in basso per {time}, finché il ripieno è gonfio e trema appena. Fate raffreddare per {time2}."
-  tips: "Coprite con alluminio a metà cottura se scurisce."
+  bake: "Cuocete nella parte bassa del forno per {time}, finché il ripieno è gonfio e trema appena. Fate raffreddare per {time2}."
+  tips: "Se a metà cottura la torta scurisce troppo, copritela con un foglio di alluminio."

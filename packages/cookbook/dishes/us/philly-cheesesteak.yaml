@@ -22,8 +22,8 @@ es:
   title: Philly cheesesteak
   aka: [sándwich de carne y queso estilo Filadelfia]
   soften: "Dora {el onion} en la mitad {del oil} {time} a fuego medio y {onion=apártalo} a un lado."
-  sear: "Sube el fuego, añade el resto {del oil} y saltea {el steak} {time}, troceando con la espátula. Sazona con {el salt+pepper} y mézclalo todo."
-  melt: "Divide la mezcla en montones, cúbrelos con {el cheese} y deja fundir {time}. Abre {el roll} y rellena."
+  sear: "Sube el fuego, añade el resto {del oil} y saltea {el steak} {time}, {steak=troceándolo} con la espátula. Sazona con {el salt+pepper} y mézclalo todo."
+  melt: "Divide la carne en montones, uno por persona, cúbrelos con {el cheese} y deja que se funda durante {time}. Abre {el roll} y {roll=rellénalo}."
   tips: "Con la carne medio congelada es fácil cortarla finísima."
 pt:
   title: Philly cheesesteak
@@ -33,10 +33,10 @@ pt:
   tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
 fr:
   title: Philly cheesesteak
-  soften: "Faites dorer {le onion} {time} à feu moyen dans la moitié {du oil}, puis poussez sur le côté."
-  sear: "Montez le feu, ajoutez le reste {du oil} et saisissez {le steak} {time} en hachant à la spatule. Assaisonnez avec {le salt+pepper} et mélangez."
-  melt: "Formez des tas, couvrez avec {le cheese} et laissez fondre {time}. Fendez {le roll} et garnissez."
-  tips: "À demi congelée, la viande se tranche très finement."
+  soften: "Faites dorer {le onion} {time} à feu moyen dans la moitié {du oil}, puis {onion=poussez-le} sur le côté de la poêle."
+  sear: "Montez le feu, ajoutez le reste {du oil} et saisissez {le steak} {time}, en morcelant la viande avec la spatule. Assaisonnez {de salt+pepper}, puis mélangez le tout."
+  melt: "Dans la poêle, divisez la viande en autant de portions que de sandwichs. Posez {le cheese} dessus et {cheese=laissez-le} fondre {time}. Fendez {le roll} et {roll=garnissez-le} de cette préparation."
+  tips: "La viande est plus facile à trancher finement quand elle est à demi congelée."
 de:
   title: Philly Cheesesteak
   soften: "{Den onion} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."

@@ -51,8 +51,8 @@ de:
   sear: "{Den beef} mit {dem salt+pepper} würzen und im Bräter {im oil} {time} rundum anbraten. Gegen Ende {den onion} zugeben."
   braise: "{Den paste+stock+thyme} zugeben, den Bratsatz lösen und zugedeckt {time} im Ofen schmoren."
   veg: "{Den carrot+potato} dazulegen und zugedeckt weitere {time} schmoren, bis das Fleisch zerfällt."
-  finish: "Alles auf eine Platte heben und den Sud entfetten. Den Sud {time} einkochen[, {den cornstarch} kalt anrühren, den Sud damit binden] und darübergießen."
-  tips: "Ein durchwachsenes Stück wählen, magere werden trocken."
+  finish: "Fleisch und Gemüse auf eine Platte heben. Den Sud entfetten und {time} einkochen.[ {Den cornstarch} kalt anrühren und den Sud damit binden.] Die Sauce über den Braten gießen."
+  tips: "Ein durchwachsenes Stück wählen, denn mageres Fleisch wird trocken."
 it:
   title: Brasato all'americana
   sear: "Condite {il beef} con {il salt+pepper} e {beef=rosolatelo} {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."

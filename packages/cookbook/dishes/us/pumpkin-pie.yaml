@@ -42,16 +42,16 @@ pt-PT: { title: Tarte de abóbora americana }
 fr:
   title: Pumpkin pie
   aka: [tarte à la citrouille, tarte au potiron sucrée]
-  roast: "Faites rôtir {le pumpkin.sg} {time} sous une feuille d'aluminium, jusqu'à ce que la chair s'écrase."
-  blind: "Foncez un moule de {pan 23} avec {le pastry}. Faites cuire à blanc {time} sous du papier lesté, puis {time2} à découvert."
-  blend: "Laissez tiédir {le pumpkin.sg}, mixez avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt} et versez sur le fond."
-  bake: "Enfournez {time} à {temp} : seul le centre doit trembloter. Laissez refroidir {time2}, puis gardez au frais."
-  tips: "Des fissures trahissent une cuisson trop longue : la garniture finit de prendre en refroidissant."
+  roast: "Faites rôtir {le pumpkin.sg} {time} sous une feuille d'aluminium, jusqu'à ce que sa chair s'écrase facilement."
+  blind: "Foncez un moule de {pan 23} avec {le pastry}. {pastry=Couvrez-le} de papier cuisson et de billes de cuisson, puis {pastry=faites-le} cuire à blanc {time}. Retirez le papier et les billes, et poursuivez la cuisson {time2}."
+  blend: "Laissez tiédir {le pumpkin.sg}, puis {pumpkin.sg=mixez-le} avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt}. Versez cette garniture sur la pâte précuite."
+  bake: "Enfournez pour {time} à {temp} : seul le centre doit encore trembloter. Laissez refroidir la tarte {time2}, puis gardez-la au frais."
+  tips: "Ne prolongez pas la cuisson, sinon la garniture se fissurera : elle finit de prendre en refroidissant."
 de:
   title: Pumpkin Pie
   aka: [amerikanischer Kürbiskuchen]
   roast: "{Den pumpkin.sg} unter Alufolie {time} sehr weich backen."
-  blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. Den Boden {time} mit Backpapier und Backkugeln blindbacken, beides entfernen und weitere {time2} backen."
+  blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. Den Boden {time} mit Backpapier und Backkugeln blindbacken. Papier und Kugeln entfernen und den Boden weitere {time2} backen."
   blend: "{Den pumpkin.sg} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und auf den Boden gießen."
   bake: "Bei {temp} {time} backen, bis nur noch die Mitte wackelt. {time2} abkühlen lassen und kalt stellen."
   tips: "Risse entstehen durch zu langes Backen. Die Füllung wird beim Abkühlen fester."

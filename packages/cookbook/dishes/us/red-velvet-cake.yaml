@@ -59,6 +59,6 @@ de:
 it:
   title: "Torta red velvet"
   mix: "Sbattete {il sugar+oil+egg+buttermilk+vinegar} e tingete di rosso intenso con {il colour}. Setacciatevi {il flour+cocoa+soda} e mescolate appena."
-  bake: "Dividete in due stampi foderati da {pan 22} e infornate per {time}, facendo la prova stecchino. Fate raffreddare per {time2}."
+  bake: "Dividete l'impasto in due stampi da {pan 22} foderati di carta forno e infornate per {time}, verificando la cottura con uno stecchino. Fate raffreddare per {time2}."
   frost: "Montate {il butter+icing} finché la crema è chiara, poi incorporate brevemente {il cheese}. Livellate le basi, farcitele con una parte della crema e usate il resto per ricoprire la torta."
-  tips: "Sbriciolate i ritagli in superficie."
+  tips: "Sbriciolate i ritagli delle basi e usateli per decorare la superficie della torta."

@@ -26,7 +26,7 @@ es:
   title: "{shrimp.pl} con grits al estilo sureño"
   simmer: "Hierve {el water} con {el salt}, añade {el grits} en forma de lluvia y cuece {time} a fuego suave, removiendo. Incorpora {el cheddar} y la mitad {del butter}."
   sear: "Derrite el resto {del butter} a fuego medio-alto[ y dora {el bacon}]. Añade {el shrimp+garlic+spice} y saltea {time}, hasta que {shrimp=esté opaco}."
-  plate: "Despega el fondo con un chorrito de agua[ y {el lemon}] y sirve todo sobre {el grits}.[ Termina con {el spring-onion}.]"
+  plate: "Desglasa la sartén con un chorrito de agua[ y {el lemon}] y sirve el salteado con su jugo sobre {el grits}.[ Termina con {el spring-onion}.]"
   tips: "Si encuentras grits auténticos, cuécelos el tiempo que indique el paquete."
 pt:
   title: Camarão com grits
@@ -37,8 +37,8 @@ pt:
 fr:
   title: Crevettes et grits à la mode du Sud
   simmer: "Faites bouillir {le water} avec {le salt}, versez {le grits} en pluie et laissez cuire {time} à feu doux en remuant. Incorporez {le cheddar} et la moitié {du butter}."
-  sear: "Faites fondre le reste {du butter} à feu assez vif[ et dorez-y {le bacon}]. Ajoutez {le shrimp+garlic+spice} et faites sauter {time}, jusqu'à ce que la chair soit opaque."
-  plate: "Déglacez avec un trait d'eau[ et {le lemon}] et servez sur {le grits}.[ Parsemez {de spring-onion}.]"
+  sear: "Faites fondre le reste {du butter} dans une poêle à feu assez vif[ et faites-y dorer {le bacon}]. Ajoutez {le shrimp+garlic+spice}, puis faites sauter {time}, jusqu'à ce que la chair {du shrimp} soit opaque."
+  plate: "Déglacez avec un trait d'eau[ et {le lemon}], puis servez {le shrimp} et la sauce sur {le grits}.[ Parsemez {de spring-onion}.]"
   tips: "Si vous trouvez de vrais grits, suivez le temps indiqué sur le paquet."
 de:
   title: Shrimp and Grits

@@ -44,8 +44,8 @@ fr:
 de:
   title: Sloppy Joes
   brown: "{Den meat+onion+peppers} {im oil} bei kräftiger Hitze {time} unter Rühren braten."
-  simmer: "{Den ketchup+sugar+mustard+worcester+water+salt} einrühren und {time} köcheln, bis alles durchgegart und dick ist."
-  fill: "{Den bun} rösten und großzügig füllen."
+  simmer: "{Den ketchup+sugar+mustard+worcester+water+salt} einrühren und {time} köcheln lassen, bis das Fleisch durchgegart und die Sauce eingedickt ist."
+  fill: "{Den bun} rösten und die Füllung großzügig darin verteilen."
   tips: "Die Füllung lässt sich gut einfrieren."
 it:
   title: Sloppy joes

@@ -26,7 +26,7 @@ pt:
 fr:
   title: "S'mores"
   lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."
-  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. {marshmallow=Posez-le} dessus, refermez avec le reste {du biscuit} et retirez les piques."
+  toast: "Enfilez {le marshmallow} sur des brochettes et {marshmallow=faites-le} dorer au-dessus des braises, en tournant régulièrement. {marshmallow=Posez-le} sur {le chocolate}, couvrez avec le reste {du biscuit} et retirez les brochettes."
   tips: "Patientez avant de croquer : le cœur est brûlant."
 de:
   title: "S'mores"

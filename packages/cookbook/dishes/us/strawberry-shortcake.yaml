@@ -39,7 +39,7 @@ fr:
   tips: "Enfoncez l'emporte-pièce sans le tourner, pour que la pâte gonfle régulièrement."
 de:
   title: "Erdbeer-Shortcake"
-  dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. Den Teig auf {2.5 cm} flach drücken und Kreise ausstechen."
+  dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben und {den milk} einrühren. Den Teig auf {2.5 cm} Dicke flach drücken und Kreise ausstechen."
   bake: "Die Küchlein auf einem Blech mit Backpapier {time} goldbraun backen und {time2} abkühlen lassen."
   fill: "{Den cream} halbsteif schlagen. Das Gebäck halbieren und mit den Früchten samt Saft und {dem cream} füllen."
   tips: "Den Ausstecher nicht drehen, so gehen die Küchlein gerade auf."
@@ -47,5 +47,5 @@ it:
   title: "Shortcake alle fragole"
   dough: "Mescolate {il strawberry} con metà {del sugar}. In un'altra ciotola unite {il flour+powder+salt} al resto {del sugar} e incorporate {il butter} con la punta delle dita, poi versate {il milk}. Appiattite l'impasto a {2.5 cm} di spessore e ritagliate dei dischi."
   bake: "Infornate su una teglia foderata per {time}, fino a doratura, e fate intiepidire per {time2}."
-  fill: "Montate {il cream} finché forma dei picchi morbidi. Tagliate i dischi a metà e farciteli con la frutta, il suo succo e {il cream}."
+  fill: "Montate {il cream} lasciando una consistenza morbida. Tagliate i dischi a metà e farciteli con la frutta, il suo succo e {il cream}."
   tips: "Affondate il tagliapasta senza ruotarlo, così i dischi crescono dritti."

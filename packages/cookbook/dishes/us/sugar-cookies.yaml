@@ -23,10 +23,10 @@ en:
 es:
   title: "Galletas de azúcar"
   aka: [galletas para decorar]
-  mix: "Bate {el butter+sugar} a punto de pomada y añade {el egg+vanilla}. Integra {el flour+powder+salt} y estira la masa a {6 mm} entre papeles de horno."
-  cut: "Corta figuras y ponlas separadas en bandejas forradas.[ Decora con {el sprinkles}.]"
-  bake: "Hornea {time}, hasta que los bordes apenas tomen color. Deja que se endurezcan en la bandeja."
-  tips: "Enfría los recortes antes de volver a cortar, para que no se deformen."
+  mix: "Bate {el butter+sugar} hasta obtener una crema y añade {el egg+vanilla}. Incorpora {el flour+powder+salt}. Estira la masa entre dos hojas de papel de horno hasta que tenga {6 mm} de grosor."
+  cut: "Corta figuras y ponlas separadas en bandejas forradas.[ Decóralas con {el sprinkles}.]"
+  bake: "Hornea las galletas {time}, solo hasta que los bordes empiecen a tomar color. Deja que se endurezcan en la bandeja."
+  tips: "Enfría los recortes de masa antes de volver a usarlos, para que las galletas no se deformen."
 pt:
   title: "Biscoitos de açúcar"
   aka: [biscoitos para decorar]
@@ -37,10 +37,10 @@ pt:
 fr:
   title: "Biscuits au sucre"
   aka: [sablés à décorer]
-  mix: "Crémez {le butter+sugar}, puis ajoutez {le egg+vanilla}. Incorporez {le flour+powder+salt} et étalez sur {6 mm} entre des feuilles de papier cuisson."
-  cut: "Découpez des formes et espacez-les sur des plaques chemisées.[ Décorez avec {le sprinkles}.]"
-  bake: "Enfournez {time}, jusqu'à ce que les bords colorent à peine. Laissez durcir sur la plaque."
-  tips: "Remettez les chutes au froid avant de les redécouper."
+  mix: "Battez {le butter+sugar} en crème, puis ajoutez {le egg+vanilla}. Incorporez {le flour+powder+salt}, puis étalez la pâte sur {6 mm} d'épaisseur entre deux feuilles de papier cuisson."
+  cut: "Découpez des formes à l'emporte-pièce et disposez-les, bien espacées, sur des plaques tapissées de papier cuisson.[ Décorez-les avec {le sprinkles}.]"
+  bake: "Enfournez pour {time}, jusqu'à ce que les bords soient à peine colorés. Laissez durcir les biscuits sur la plaque."
+  tips: "Remettez les chutes de pâte au frais avant de les étaler et de les découper à nouveau."
 de:
   title: "Amerikanische Zuckerkekse"
   mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und den Teig zwischen Backpapier {6 mm} dick ausrollen."

@@ -40,6 +40,6 @@ de:
   tips: "{Den potato} vor dem Stampfen gut ausdampfen lassen."
 it:
   title: "Sformato americano di patate dolci"
-  mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete in una pirofila da {pan 20x30}."
+  mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete il purè in una pirofila da {pan 20x30}."
   bake: "Cospargete con {il pecan} e infornate per {time}.[ Aggiungete {il marshmallow} negli ultimi minuti, giusto il tempo di dorare la superficie.]"
-  tips: "Fate asciugare bene i pezzi prima di schiacciarli, o lo sformato risulterà acquoso."
+  tips: "Fate asciugare bene {il potato} prima di {potato=schiacciarlo}, altrimenti lo sformato risulterà acquoso."

@@ -27,9 +27,9 @@ es:
   title: Relleno de Acción de Gracias
   dry: "Seca {el bread} en el horno {time}."
   soften: "Sofríe {el onion+celery} en {el butter} {time} a fuego medio y añade {el sage+parsley+salt+pepper}."
-  mix: "Mézclalo todo y agrega {el stock+egg} poco a poco, hasta que quede húmedo sin deshacerse. Extiende en una fuente engrasada de {pan 23x33}."
-  bake: "Hornea {time} con papel de aluminio y {time2} sin él, hasta que se tueste."
-  tips: "Puedes montarlo la víspera y refrigerarlo."
+  mix: "Mezcla el sofrito con {el bread} y agrega {el stock+egg} poco a poco, hasta que el relleno quede húmedo, pero sin deshacerse. Extiéndelo en una fuente engrasada de {pan 23x33}."
+  bake: "Cúbrelo con papel de aluminio y hornéalo {time}. Destápalo y hornéalo {time2} más, hasta que se tueste."
+  tips: "Puedes dejarlo preparado la víspera, sin hornear, y guardarlo en la nevera."
 pt:
   title: Recheio de Ação de Graças
   dry: "Seque {o bread} no forno por {time}."
@@ -42,7 +42,7 @@ fr:
   aka: [farce au pain]
   dry: "Faites sécher {le bread} {time} au four."
   soften: "Faites fondre {le onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le sage+parsley+salt+pepper}."
-  mix: "Mélangez le tout en versant peu à peu {le stock+egg}, sans réduire en bouillie. Étalez dans un plat graissé de {pan 23x33}."
+  mix: "Mélangez {le bread} et les légumes en versant peu à peu {le stock+egg}, sans réduire le tout en bouillie. Étalez la farce dans un plat graissé de {pan 23x33}."
   bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert pour faire dorer."
   tips: "Assemblez la farce la veille et gardez-la au réfrigérateur."
 de:
@@ -58,5 +58,5 @@ it:
   dry: "Fate asciugare {il bread} in forno per {time}."
   soften: "Fate appassire {il onion+celery} {nel butter} per {time} a fuoco medio e unite {il sage+parsley+salt+pepper}."
   mix: "Riunite tutto in una ciotola e versate a poco a poco {il stock+egg}, mescolando finché il composto è umido ma non sfatto. Distribuitelo in una pirofila unta da {pan 23x33}."
-  bake: "Infornate per {time} con un foglio di alluminio e per {time2} senza, finché si forma la crosta."
-  tips: "Potete prepararlo il giorno prima e tenerlo in frigorifero."
+  bake: "Coprite con un foglio di alluminio e infornate per {time}, poi scoprite e proseguite per {time2}, finché si forma una crosticina."
+  tips: "Potete preparare il ripieno il giorno prima e tenerlo in frigorifero."

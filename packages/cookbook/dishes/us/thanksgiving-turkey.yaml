@@ -27,11 +27,11 @@ en:
 es:
   title: Pavo de Acción de Gracias
   aka: [pavo de Thanksgiving]
-  cure: "Frota {el turkey} con {el salt} y refrigera sin tapar al menos {time}."
+  cure: "Frota {el turkey} con {el salt} y {turkey=refrigéralo} sin tapar al menos {time}."
   dress: "Mezcla {el butter+sage+pepper} y unta la mezcla por debajo y por encima de la piel. Mete {el onion} dentro, ata las patas y coloca el ave en una rejilla, sobre una fuente con un tercio {del stock}."
-  roast: "Asa {time} y luego unas {time2} a {temp}, hasta que la carne esté bien cocida y el muslo suelte un líquido transparente."
-  gravy: "Deja reposar {time}. Mientras, tuesta {el flour} en unas cucharadas de su grasa, añade el fondo desgrasado y el resto {del stock} y deja espesar."
-  tips: "Si es congelado, necesita varios días de descongelación en frío."
+  roast: "Asa {el turkey} {time}. Baja la temperatura a {temp} y {turkey=ásalo} unas {time2} más, hasta que la carne esté bien cocida y, al pinchar el muslo, el jugo salga transparente."
+  gravy: "Deja reposar {el turkey} {time}. Mientras, tuesta {el flour} en unas cucharadas de la grasa del asado. Añade los jugos de la fuente, ya desgrasados, y el resto {del stock}, y deja que la salsa espese."
+  tips: "Si compras {el turkey} congelado, necesitará varios días en la nevera para descongelarse."
 pt:
   title: Peru de Ação de Graças
   cure: "Esfregue {o turkey} com {o salt} e deixe na geladeira, sem cobrir, por pelo menos {time}."
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Dinde de Thanksgiving
   aka: [dinde de l'Action de grâce]
-  cure: "Frottez {le turkey} avec {le salt} et laissez reposer au moins {time} au réfrigérateur, à découvert."
-  dress: "Mélangez {le butter+sage+pepper} et étalez sur la peau et en dessous. Glissez {le onion} à l'intérieur, ficelez les pattes et posez sur une grille, dans un plat, avec un tiers {du stock}."
-  roast: "Faites rôtir {time}, puis environ {time2} à {temp}, jusqu'à ce que la volaille soit cuite à cœur et que le jus de la cuisse soit clair."
+  cure: "Frottez {le turkey} avec {le salt} et {turkey=laissez-le} reposer au moins {time} au réfrigérateur, à découvert."
+  dress: "Mélangez {le butter+sage+pepper}, puis étalez ce mélange sur et sous la peau. Glissez {le onion} à l'intérieur de la volaille et ficelez les pattes. Posez-la sur une grille, dans un plat à rôtir, et versez un tiers {du stock} au fond."
+  roast: "Faites rôtir la volaille {time}, puis baissez le four à {temp} et poursuivez la cuisson environ {time2}, jusqu'à ce qu'elle soit cuite à cœur et que le jus qui s'écoule de la cuisse soit clair."
   gravy: "Laissez reposer {time}. Pendant ce temps, faites blondir {le flour} dans un peu de graisse de cuisson, ajoutez le jus dégraissé et le reste {du stock}, et laissez épaissir."
   tips: "Une volaille surgelée demande plusieurs jours de décongélation au réfrigérateur."
 de:
@@ -56,8 +56,8 @@ de:
   tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."
 it:
   title: Tacchino del Ringraziamento
-  cure: "Strofinate {il turkey} con {il salt} e lasciate in frigorifero, senza coprire, per almeno {time}."
-  dress: "Mescolate {il butter+sage+pepper} e spalmate sotto e sopra la pelle. Inserite {il onion}, legate le cosce e adagiate su una griglia, in una teglia con un terzo {del stock}."
-  roast: "Arrostite per {time}, poi per circa {time2} a {temp}, finché l'arrosto è ben cotto e dalla coscia esce un liquido limpido."
+  cure: "Strofinate {il turkey} con {il salt} e {turkey=lasciatelo} in frigorifero, senza {turkey=coprirlo}, per almeno {time}."
+  dress: "Mescolate {il butter+sage+pepper} e spalmate il composto sotto e sopra la pelle. Inserite {il onion} nella cavità, legate le cosce e adagiate {il turkey} su una griglia, dentro una teglia in cui avrete versato un terzo {del stock}."
+  roast: "Infornate per {time}, poi abbassate la temperatura a {temp} e proseguite per circa {time2}, finché la carne è ben cotta e, pungendo la coscia, esce un liquido limpido."
   gravy: "Fate riposare l'arrosto per {time}. Intanto tostate {il flour} in qualche cucchiaio del suo grasso, unite il fondo di cottura sgrassato e il resto {del stock} e cuocete finché la salsa si addensa."
-  tips: "Se è surgelato, servono alcuni giorni per scongelarlo in frigorifero."
+  tips: "Se {il turkey} è {turkey=surgelato}, servono alcuni giorni per {turkey=scongelarlo} in frigorifero."

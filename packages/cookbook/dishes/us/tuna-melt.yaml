@@ -38,9 +38,9 @@ fr:
 de:
   title: "Tuna Melt"
   aka: [Thunfischtoast]
-  build: "{Den tuna+mayonnaise+celery+gherkin} mischen. Mit {dem cheddar} zwischen {den bread} geben und die Sandwiches außen mit {dem butter} bestreichen."
+  build: "{Den tuna+mayonnaise+celery+gherkin} mischen. Die Hälfte {vom bread} mit der Masse bestreichen, mit {dem cheddar} belegen und die übrigen Scheiben auflegen. Die Sandwiches außen mit {dem butter} bestreichen."
   toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten."
-  tips: "Den Fisch gut ausdrücken, sonst weicht alles durch."
+  tips: "Den Fisch gut ausdrücken, sonst weichen die Sandwiches durch."
 it:
   title: "Tuna melt"
   aka: [toast al tonno]

@@ -23,8 +23,8 @@ en:
 es:
   title: Cupcakes de vainilla
   mix: "Bate {el butter} de la masa con {el sugar} hasta que blanquee y añade poco a poco {el egg} y la mitad {del vanilla}. Incorpora {el flour+baking-powder}, alternando con {el milk}."
-  bake: "Llena las cápsulas hasta algo más de la mitad y hornea {time} en su molde, hasta que un palillo salga limpio. Deja enfriar {time2}."
-  frost: "Para el glaseado, bate {el soft+icing} con el resto {del vanilla} hasta que quede esponjoso y decora con una manga."
+  bake: "Coloca cápsulas de papel en un molde para cupcakes y llénalas de masa hasta algo más de la mitad. Hornea los cupcakes {time}, hasta que al pincharlos el palillo salga limpio, y déjalos enfriar {time2}."
+  frost: "Para el glaseado, bate {el soft+icing} con el resto {del vanilla} hasta que quede esponjoso. Decora con él los cupcakes, usando una manga pastelera."
   tips: "Decóralos solo cuando estén fríos del todo."
 pt:
   title: Cupcakes de baunilha
@@ -47,6 +47,6 @@ de:
 it:
   title: Cupcake alla vaniglia
   mix: "Montate {il butter} per l'impasto con {il sugar} finché il composto è chiaro, poi unite a poco a poco {il egg} e metà {del vanilla}. Incorporate {il flour+baking-powder}, alternando con {il milk}."
-  bake: "Riempite i pirottini poco oltre la metà e infornate nel loro stampo per {time}, finché uno stecchino esce asciutto. Fate raffreddare per {time2}."
+  bake: "Sistemate i pirottini in uno stampo da muffin, riempiteli poco oltre la metà e infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare per {time2}."
   frost: "Montate {il soft} per la glassa con {il icing} e il resto {del vanilla}, finché la crema è molto soffice. Decorate i cupcake con una tasca da pasticciere."
-  tips: "Decorate solo quando sono del tutto freddi."
+  tips: "Decorate i cupcake solo quando sono del tutto freddi."

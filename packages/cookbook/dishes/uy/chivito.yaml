@@ -44,7 +44,7 @@ fr:
   serve: "Avec {du potato.pl} frites et {du olive.pl}."
 de:
   title: Chivito aus Uruguay
-  fry: "{Den oil} in einer großen Pfanne erhitzen.[ {Den bacon} knusprig braten und herausnehmen.] {Den egg} hineinschlagen, stocken lassen und warm halten."
+  fry: "{Den oil} in einer großen Pfanne erhitzen.[ {Den bacon} knusprig braten und herausnehmen.] {Den egg} in die Pfanne schlagen, stocken lassen, herausnehmen und warm halten."
   sear: "{Den beef} mit {salt} würzen und {time} scharf anbraten. Wenden, mit {dem ham+mozzarella} belegen und zugedeckt {time2} weiterbraten, bis der Belag schmilzt."
   build: "{Den roll} aufschneiden, rösten und mit {dem mayonnaise} bestreichen. Erst {den lettuce+tomato}, dann das Fleisch, zuletzt {den bacon+egg} einschichten."
   serve: "Mit {fries} und {olive.pl}."

@@ -41,7 +41,7 @@ fr:
 de:
   title: Tortas fritas
   dough: "{Den flour+baking-powder+salt} mischen, {den fat+water} zugeben und {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  shape: "Den Teig {4 mm} dick zu Fladen von {14 cm} ausrollen und diese in der Mitte einschneiden."
+  shape: "Den Teig zu {4 mm} dicken Fladen von {14 cm} Durchmesser ausrollen und jeden Fladen in der Mitte einschneiden."
   fry: "Die Fladen einzeln je Seite {time} goldbraun ausbacken und abtropfen lassen.[ Heiß mit {dem sugar} bestreuen.]"
   tips: "Durch den Schlitz blähen sich die Fladen nicht auf und garen gleichmäßig."
 it:

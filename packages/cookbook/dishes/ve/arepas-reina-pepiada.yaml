@@ -54,12 +54,12 @@ de:
   cook: "Eine Pfanne mit {dem oil} fetten und die Fladen bei mittlerer Hitze je Seite {time} backen, bis sie hohl klingen."
   filling: "Inzwischen {den avocado} zerdrücken und mit {dem chicken+mayonnaise+onion+cilantro} sowie dem übrigen Salz mischen."
   fill: "Jede Arepa wie eine Tasche aufschneiden und üppig füllen."
-  tips: "Sind die Arepas innen noch klitschig, ein paar Minuten im heißen Ofen nachbacken."
+  tips: "Sind die Arepas innen noch teigig, kann man sie ein paar Minuten im heißen Ofen nachbacken."
 it:
   title: Arepas reina pepiada
   aka: [arepas venezuelane]
   dough: "Sciogliete due terzi {del salt} {nel water}, versate {il meal} a pioggia e impastate. Attendete un momento e formate per ogni persona un disco spesso {15 mm}."
-  cook: "Ungete una piastra con {il oil} e cuocete {time} per lato a fuoco medio, finché le arepas suonano vuote."
-  filling: "Intanto schiacciate {il avocado} e mescolate con {il chicken+mayonnaise+onion+cilantro}, poi unite il sale rimasto."
+  cook: "Ungete una piastra con {il oil} e cuocete le arepas a fuoco medio, {time} per lato, finché, picchiettandole, suonano vuote."
+  filling: "Intanto schiacciate {il avocado} e {avocado=mescolatelo} con {il chicken+mayonnaise+onion+cilantro}, poi unite il sale rimasto."
   fill: "Aprite ogni arepa a tasca e farcitela bene."
   tips: "Se dentro sono ancora umide, passatele qualche minuto in forno caldo."

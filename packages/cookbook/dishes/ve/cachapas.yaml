@@ -36,13 +36,13 @@ pt:
 fr:
   title: Cachapas
   batter: "Mixez brièvement {le corn+meal+egg+milk+sugar+salt} en une pâte épaisse et granuleuse. Laissez reposer {time}."
-  cook: "Graissez une poêle avec un peu {de butter} à feu moyen. Étalez une grosse louche de pâte sur {1 cm} d'épaisseur et dorez {time} par face."
-  fill: "Tartinez avec le reste {du butter}, posez {le cheese} sur une moitié et repliez."
+  cook: "Faites chauffer une poêle à feu moyen et graissez-la avec un peu {de butter}. Pour chaque galette, étalez une grosse louche de pâte sur {1 cm} d'épaisseur et faites-la dorer {time} par face."
+  fill: "Tartinez les galettes avec le reste {du butter}, posez {le cheese} sur une moitié de chacune et repliez-les."
   tips: "Attendez que le dessus soit sec pour retourner la galette, sinon elle casse."
 de:
   title: Cachapas
   batter: "{Den corn+meal+egg+milk+sugar+salt} kurz zu einem dicken, groben Teig mixen. {time} ruhen lassen."
-  cook: "Eine Pfanne mit etwas {butter} fetten. Je eine große Kelle Teig {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
+  cook: "Eine Pfanne mit etwas {butter} fetten. Pro Fladen eine große Kelle Teig hineingeben, {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
   fill: "Die Fladen mit dem übrigen Fett bestreichen, jeweils eine Hälfte mit {dem cheese} belegen und zusammenklappen."
   tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen die Fladen."
 it:

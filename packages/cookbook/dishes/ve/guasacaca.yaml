@@ -44,5 +44,5 @@ de:
 it:
   title: Guasacaca
   blend: "Frullate molto finemente {il onion+bell+garlic+cilantro+parsley+vinegar+salt}."
-  finish: "Unite {il avocado} e frullate ancora, versando {il oil} a filo e l'acqua che serve per una salsa cremosa."
+  finish: "Unite {il avocado} e frullate ancora, versando {il oil} a filo e tanta acqua quanta ne serve per ottenere una salsa cremosa."
   serve: "Con le grigliate o con {cassava} lessa."

@@ -29,10 +29,10 @@ en:
 es:
   title: Pabellón criollo
   aka: [pabellón venezolano]
-  boil: "Cubre {el beef} con agua, agrega la mitad {del salt} y cocina {time} a fuego bajo, hasta que la carne se deshaga. Desméchala y guarda el caldo."
-  base: "Sofríe {el onion+bell+garlic+cumin} con el resto de la sal en la mitad {del oil} {time}. Pasa un tercio a una olla pequeña."
-  stew: "Agrega a la parte mayor la carne, {el tomato} y dos cucharones de caldo; a la menor, {el beans} y un cucharón. Cocina ambas {time}, hasta que espesen."
-  plate: "Fríe las tajadas {del plantain} en el aceite restante, {time} por lado. Sirve todo junto, sin mezclar."
+  boil: "Cubre {el beef} con agua, agrega la mitad {del salt} y cocina {time} a fuego bajo, hasta que la carne esté muy tierna. Deshiláchala y guarda el caldo."
+  base: "En una sartén, sofríe {el onion+bell+garlic+cumin} durante {time} con la mitad {del oil} y el resto de la sal. Pasa un tercio del sofrito a una olla pequeña."
+  stew: "Agrega a la sartén la carne, {el tomato} y dos cucharones de caldo. Pon en la olla {el beans} con otro cucharón de caldo. Cocina los dos guisos {time}, hasta que espesen."
+  plate: "Fríe las tajadas de {plantain.sg} en el aceite restante, {time} por cada lado. Sirve todas las preparaciones en el mismo plato, sin mezclarlas."
   tips: "Con un {egg.sg} frito encima se llama «a caballo»."
 pt:
   title: Pabellón criollo
@@ -50,11 +50,11 @@ fr:
   tips: "Surmonté d'un {egg.sg} au plat, le pabellón est dit « a caballo »."
 de:
   title: Pabellón criollo
-  boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis {beef=er} zerfällt. Zerzupfen, den Sud aufheben."
-  base: "{Den onion+bell+garlic+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} dünsten. Ein Drittel in einen kleinen Topf geben."
-  stew: "Zum größeren Teil das Fleisch, {den tomato} und zwei Kellen Sud geben, zum kleineren {den beans} und eine Kelle. Beides {time} einkochen."
+  boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis {beef=er} zerfällt. Das Fleisch zerzupfen und den Sud aufbewahren."
+  base: "{Den onion+bell+garlic+cumin} mit dem übrigen Salz in einer Pfanne in der Hälfte {vom oil} {time} dünsten. Ein Drittel davon in einen kleinen Topf umfüllen."
+  stew: "Das Fleisch, {den tomato} und zwei Kellen Sud in die Pfanne geben. {Den beans} und eine Kelle Sud in den kleinen Topf geben. Beides {time} einkochen."
   plate: "{Den plantain} im restlichen Öl je Seite {time} braun braten. Alles nebeneinander anrichten."
-  tips: "Mit einem Spiegelei obenauf heißt es „a caballo“."
+  tips: "Mit einem Spiegelei obendrauf heißt das Gericht „Pabellón a caballo“."
 it:
   title: Pabellón criollo
   boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate la carne e tenete da parte il brodo."

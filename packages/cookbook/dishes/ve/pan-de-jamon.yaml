@@ -44,10 +44,10 @@ fr:
   tips: "Laissez tiédir avant de trancher, pour que la spirale tienne."
 de:
   title: "Pan de jamón (Schinkenbrot aus Venezuela)"
-  knead: "{Den flour+milk+yeast+sugar+butter+salt} mit der Hälfte {vom egg} {time} elastisch kneten."
+  knead: "{Den flour+milk+yeast+sugar+butter+salt} mit der Hälfte {vom egg} {time} zu einem elastischen Teig kneten."
   roll: "[{Den bacon} leicht anbraten. ]Den Teig {5 mm} dick rechteckig ausrollen und mit {ham+bacon+raisin+olive} belegen. Aufrollen, die Enden verschließen und mit der Naht nach unten {time2} auf Backpapier gehen lassen."
-  bake: "Einstechen, mit dem übrigen Ei bestreichen und {time} backen, bis die Rolle goldbraun und durchgegart ist."
-  tips: "Erst lauwarm anschneiden, dann hält die Spirale."
+  bake: "Die Rolle mehrmals einstechen, mit dem übrigen Ei bestreichen und {time} backen, bis sie goldbraun und durchgebacken ist."
+  tips: "Die Rolle vor dem Anschneiden lauwarm abkühlen lassen, dann fallen die Scheiben nicht auseinander."
 it:
   title: "Pan de jamón venezuelano"
   knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} con metà {del egg} per {time}, finché l'impasto è elastico."

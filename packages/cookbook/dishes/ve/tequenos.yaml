@@ -25,9 +25,9 @@ en:
 es:
   title: Tequeños
   dough: "Amasa {el flour+sugar+salt+butter+egg+water} {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
-  wind: "Estira la masa a {2 mm} y corta tiras de {2 cm} de ancho. Envuelve cada bastón de {cheese} en espiral, solapando los bordes, y sella las puntas."
-  fry: "Fríe pocos a la vez {time}, hasta que estén dorados, y escurre."
-  tips: "No dejes rendijas, o el relleno se escapa al aceite."
+  wind: "Estira la masa hasta que tenga {2 mm} de grosor y córtala en tiras de {2 cm} de ancho. Enrolla una tira en espiral alrededor de cada bastón de {cheese}, solapando los bordes, y sella las puntas."
+  fry: "Fríe los tequeños en tandas pequeñas durante {time}, hasta que estén dorados, y escúrrelos."
+  tips: "No dejes huecos en la masa, o el queso se saldrá al freír los tequeños."
   serve: "Con guasacaca."
 pt:
   title: Tequeños
@@ -39,16 +39,16 @@ pt:
 fr:
   title: Tequeños
   dough: "Pétrissez {le flour+sugar+salt+butter+egg+water} {time}. Couvrez et laissez reposer {time2}."
-  wind: "Étalez la pâte sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les faisant se chevaucher, et soudez les bouts."
-  fry: "Faites dorer {time} par petites quantités et égouttez."
-  tips: "Ne laissez aucun jour, sinon la garniture coule dans l'huile."
+  wind: "Étalez la pâte sur {2 mm} d'épaisseur et taillez-y des bandes de {2 cm} de large. Enroulez une bande en spirale autour de chaque bâtonnet {de cheese}, en faisant se chevaucher les tours, et soudez les extrémités."
+  fry: "Faites dorer les tequeños {time}, par petites quantités, puis égouttez-les."
+  tips: "La pâte doit recouvrir entièrement les bâtonnets, sinon la garniture s'échappera à la friture."
   serve: "Avec de la guasacaca."
 de:
   title: Tequeños
   dough: "{Den flour+sugar+salt+butter+egg+water} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  wind: "Den Teig {2 mm} dünn ausrollen und in {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück überlappend damit umwickeln und die Enden verschließen."
+  wind: "Den Teig {2 mm} dünn ausrollen und in {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück so mit den Streifen umwickeln, dass sich die Windungen leicht überlappen. Den Teig an beiden Enden gut zudrücken."
   fry: "Die Tequeños portionsweise {time} goldbraun frittieren und abtropfen lassen."
-  tips: "Keine Lücken lassen, sonst läuft die Füllung ins Öl."
+  tips: "Beim Umwickeln keine Lücken lassen, sonst läuft die Füllung ins Öl."
   serve: "Mit Guasacaca."
 it:
   title: Tequeños

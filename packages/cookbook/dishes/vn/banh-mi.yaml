@@ -46,10 +46,10 @@ pt:
 fr:
   title: "Bánh mì"
   aka: [sandwich vietnamien]
-  pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez mariner {time} et égouttez."
+  pickle: "Faites dissoudre la plus grande partie {du sugar} dans {le vinegar}. Ajoutez {le carrot+daikon}, laissez-les mariner {time}, puis égouttez-les."
   marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic}, ainsi que le reste du sucre."
-  fry: "Saisissez les tranches dans {le oil} {time} à feu vif, jusqu'à ce qu'elles soient caramélisées et cuites à cœur."
-  build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches et les légumes marinés, puis {le cucumber+cilantro+chilli}."
+  fry: "Saisissez {le meat} dans {le oil} {time} à feu vif, jusqu'à ce que les tranches soient caramélisées et cuites à cœur."
+  build: "Réchauffez {le bread}, {bread=coupez-le} en tronçons et ouvrez ceux-ci en deux. Tartinez-les {de mayo}, garnissez-les {de meat} et de légumes marinés, puis ajoutez {le cucumber+cilantro+chilli}."
   tips: "Choisissez un pain léger, à croûte fine, et ôtez un peu de mie."
 de:
   title: "Bánh mì"
@@ -65,5 +65,5 @@ it:
   pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate marinare per {time} e scolate."
   marinate: "Intanto marinate {il meat} con {il soy+garlic}, unendo lo zucchero rimasto."
   fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivo, finché sono caramellate e ben cotte."
-  build: "Scaldate {il bread}, {bread=dividetelo} in porzioni e apritele. Spalmatevi {il mayo} e farcite con le fettine e le verdure marinate, poi con {il cucumber+cilantro+chilli}."
+  build: "Scaldate {il bread}, {bread=dividetelo} in porzioni e aprite ciascuna per il lungo. Spalmate l'interno con {il mayo} e farcite con {il meat} e le verdure marinate, poi con {il cucumber+cilantro+chilli}."
   tips: "Scegliete un pane leggero, dalla crosta sottile, e togliete un po' di mollica."

@@ -39,10 +39,10 @@ pt:
 fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]
-  sauce: "Fouettez {le hoisin+peanut} avec {le water} pour la sauce."
-  fill: "Trempez {le paper.pl} un instant dans l'eau tiède, une à une, et posez-les sur une planche humide. Disposez près de vous un peu {de lettuce+noodles+carrot+mint} et, plus haut, une rangée {de shrimp}."
-  roll: "Rabattez le bord sur la garniture, repliez les côtés et roulez serré. Gardez les rouleaux espacés sous un linge humide et servez avec la sauce."
-  tips: "Sortez chaque feuille encore un peu raide : elle s'assouplit ensuite."
+  sauce: "Pour la sauce, fouettez {le hoisin+peanut} avec {le water}."
+  fill: "Trempez {le paper.pl} un instant dans de l'eau tiède, une à une, et posez-les sur une planche humide. Sur le bas de chacune, disposez un peu {de lettuce+noodles+carrot+mint}, puis ajoutez une rangée {de shrimp} un peu plus haut."
+  roll: "Rabattez le bord inférieur sur la garniture, repliez les côtés et roulez serré. Gardez les rouleaux espacés sous un linge humide et servez-les avec la sauce."
+  tips: "Sortez {le paper.pl} de l'eau quand elles sont encore un peu raides : elles continueront de s'assouplir."
 de:
   title: "Sommerrollen"
   aka: [vietnamesische Sommerrollen, Glücksrollen]

@@ -34,12 +34,12 @@ en:
 es:
   title: "Pho bo"
   aka: [sopa pho, sopa vietnamita]
-  blanch: "Cubre {el bones+brisket} con agua fría y dales un hervor. Escurre y enjuaga bien."
-  char: "Tuesta {el onion+ginger} en una sartén seca hasta ver manchas negras; después, tuesta un momento {el anise+cinnamon}."
-  simmer: "Pon todo en una olla limpia con {el water} y cuece {time} a fuego muy suave, espumando. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
-  strain: "Cuela, sazona con {el fish+sugar+salt} y vuelve a hervir. Corta la carne en láminas."
+  blanch: "Cubre {el bones+brisket} con agua fría y dales un hervor. Escúrrelos y enjuágalos bien."
+  char: "Tuesta {el onion+ginger} en una sartén seca hasta que tengan manchas negras; después, tuesta un momento {el anise+cinnamon}."
+  simmer: "Pon todo en una olla limpia con {el water} y cuece {time} a fuego muy suave, retirando la espuma. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
+  strain: "Cuela el caldo, sazónalo con {el fish+sugar+salt} y ponlo a hervir de nuevo. Corta la carne cocida en láminas."
   bowl: "Reparte en cuencos {el noodles} y la carne cocida.[{?steak} Coloca encima la carne cruda, en láminas finísimas.] Cubre con el caldo hirviendo y termina con {el green+cilantro}."
-  tips: "No dejes que hierva fuerte o el caldo se enturbiará."
+  tips: "No dejes que el caldo hierva con fuerza, porque se enturbiará."
   serve: "Con {lime.sg}, {thai-basil} y {chilli.sg}."
 pt:
   title: "Pho bo"
@@ -54,10 +54,10 @@ pt:
 fr:
   title: "Phở au bœuf"
   aka: [soupe pho, soupe tonkinoise]
-  blanch: "Couvrez {le bones+brisket} d'eau froide et donnez un bouillon. Égouttez et rincez bien."
+  blanch: "Couvrez {le bones+brisket} d'eau froide et portez à ébullition. Égouttez-les et rincez-les bien."
   char: "Faites noircir {le onion+ginger} par endroits dans une poêle sèche, puis torréfiez {le anise+cinnamon}."
-  simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Retirez la viande, une fois tendre, et gardez-la au frais. Poursuivez la cuisson {time2}."
-  strain: "Filtrez, assaisonnez avec {le fish+sugar+salt} et refaites bouillir. Émincez la viande."
+  simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Quand la viande est tendre, retirez-la et gardez-la au frais. Poursuivez la cuisson du bouillon pendant {time2}."
+  strain: "Filtrez le bouillon, assaisonnez-le avec {le fish+sugar+salt}, puis portez-le de nouveau à ébullition. Émincez la viande."
   bowl: "Garnissez des bols avec {le noodles} et la viande cuite.[{?steak} Posez dessus la viande crue, en très fines tranches.] Couvrez de bouillon brûlant et parsemez {de green+cilantro}."
   tips: "Évitez la forte ébullition, qui trouble le bouillon."
   serve: "Avec {du lime.sg}, {du thai-basil} et {du chilli.sg}."
@@ -66,8 +66,8 @@ de:
   aka: [Pho-Suppe, vietnamesische Nudelsuppe]
   blanch: "{Den bones+brisket} mit kaltem Wasser aufsetzen und kurz aufkochen. Abgießen und gut abspülen."
   char: "{Den onion+ginger} in einer trockenen Pfanne dunkel rösten, danach kurz {den anise+cinnamon}."
-  simmer: "Alles mit {dem water} in einem sauberen Topf {time} leise sieden lassen und abschäumen. Das weiche Fleisch herausnehmen und kalt stellen, den Rest noch {time2} sieden lassen."
-  strain: "Abseihen, mit {dem fish+sugar+salt} würzen und wieder aufkochen. Das Fleisch dünn aufschneiden."
+  simmer: "{Den bones+brisket} mit den gerösteten Zutaten und {dem water} in einem sauberen Topf {time} leise sieden lassen, dabei abschäumen. Das weiche Fleisch herausnehmen und kalt stellen. Die Suppe noch {time2} weitersieden lassen."
+  strain: "Die Suppe abseihen, mit {dem fish+sugar+salt} würzen und wieder aufkochen. Das Fleisch dünn aufschneiden."
   bowl: "{Den noodles} und das gekochte Fleisch auf Schalen verteilen.[ {Den steak} roh und hauchdünn darauflegen.] Mit der kochenden Suppe übergießen und mit {dem green+cilantro} bestreuen."
   tips: "Nie sprudelnd kochen, sonst wird die Suppe trüb."
   serve: "Mit {lime.sg}, {thai-basil} und {chilli.sg}."

@@ -53,10 +53,10 @@ fr:
 de:
   title: Bobotie
   aka: [südafrikanischer Hackauflauf]
-  soften: "{Den bread} {im milk} einweichen und ausdrücken, die Flüssigkeit aufheben."
+  soften: "{Den bread} {im milk} einweichen und ausdrücken. {Den milk} aufbewahren."
   fry: "{Den onion} {im oil} dünsten und {den curry} mitrösten. {Den meat} zugeben und krümelig durchbraten."
-  fill: "{Den bread+chutney+raisin+vinegar+salt} untermischen und in eine Auflaufform drücken."
-  bake: "{Den egg} mit der Flüssigkeit verquirlen und darübergießen.[ {Den bay} auflegen.] {time} backen, bis der Guss fest und goldbraun ist."
+  fill: "{Den bread+chutney+raisin+vinegar+salt} untermischen und die Masse in eine Auflaufform drücken."
+  bake: "{Den egg} mit {dem milk} verquirlen und darübergießen.[ {Den bay} auflegen.] {time} backen, bis der Guss fest und goldbraun ist."
   serve: "Dazu {rice}, mit {turmeric} gelb gefärbt."
 it:
   title: Bobotie

@@ -53,7 +53,7 @@ it:
   fry: "Dorate {il onion+leaf} {nel oil} per {time}. Unite {il paste+curry+cayenne}, poi {il meat}, e rosolate {time2}."
   simmer: "Aggiungete {il tomato+water+salt}, coprite e cuocete {time}. Unite {il potato} e proseguite {time2}, finché tutto è tenero."
   fill: "Tagliate {il bread} in blocchi, uno a persona, e svuotateli lasciando il fondo. Riempiteli di curry e appoggiate sopra la mollica, da intingere."
-  tips: "Usate un filone bianco in cassetta, non affettato."
+  tips: "Usate un pane bianco in cassetta intero, non affettato."
 variants:
   vegan:
     aka: [beans bunny]

@@ -26,10 +26,10 @@ en-US:
   plait: "Roll out the dough {5 mm} thick and cut it into strips {8 cm} long and {1 cm} wide. Braid the strips in threes, pinching the ends together firmly."
 es:
   title: Koeksisters
-  syrup: "Hierve {el sugar+water+ginger+lemon} {time}. Deja enfriar y refrigera {time2}."
-  dough: "Frota {el butter} con {el flour+powder}, añade {el milk} y amasa hasta que la masa quede lisa. Tapa y deja reposar {time2}."
-  plait: "Estira la masa a {5 mm} y corta tiras de {8 cm} de largo y {1 cm} de ancho. Trénzalas de tres en tres y sella las puntas."
-  fry: "Fríe pocas cada vez durante {time}, hasta dorarlas bien, y sumérgelas enseguida en el almíbar frío. Deja que se empapen un momento y escúrrelas en una rejilla."
+  syrup: "Hierve {el sugar+water+ginger+lemon} {time}. Deja enfriar el almíbar y refrigéralo {time2}."
+  dough: "Mezcla {el butter} con {el flour+powder}, frotando con los dedos. Añade {el milk} y amasa hasta que la masa quede lisa. Tápala y déjala reposar {time2}."
+  plait: "Estira la masa hasta que tenga {5 mm} de grosor y corta tiras de {8 cm} de largo y {1 cm} de ancho. Trénzalas de tres en tres y sella las puntas."
+  fry: "Fríe las trenzas en tandas pequeñas durante {time}, hasta que estén bien doradas, y sumérgelas enseguida en el almíbar frío. Deja que se empapen un momento y escúrrelas en una rejilla."
   tips: "Mantén el almíbar sobre hielo: no debe calentarse."
 pt:
   title: Koeksisters
@@ -40,17 +40,17 @@ pt:
   tips: "Mantenha a calda sobre gelo: não pode aquecer."
 fr:
   title: Koeksisters
-  syrup: "Faites bouillir {le sugar+water+ginger+lemon} {time}. Laissez refroidir, puis réfrigérez {time2}."
-  dough: "Sablez {le butter} avec {le flour+powder}, ajoutez {le milk} et pétrissez en une pâte lisse. Laissez reposer {time2} à couvert."
+  syrup: "Faites bouillir {le sugar+water+ginger+lemon} pendant {time}. Laissez refroidir ce sirop, puis réfrigérez-le {time2}."
+  dough: "Sablez {le butter} avec {le flour+powder}, ajoutez {le milk} et pétrissez jusqu'à obtenir une pâte lisse. Couvrez-la et laissez-la reposer {time2}."
   plait: "Abaissez la pâte à {5 mm} et taillez des lanières de {8 cm} de long et {1 cm} de large. Tressez-les par trois en soudant les bouts."
-  fry: "Faites-les bien dorer {time} par petites fournées et plongez-les aussitôt dans le sirop froid. Laissez-les s'imbiber un instant, puis égouttez-les sur une grille."
-  tips: "Gardez le sirop sur des glaçons : il doit rester froid."
+  fry: "Faites bien dorer les tresses {time}, par petites quantités, et plongez-les aussitôt dans le sirop froid. Laissez-les s'imbiber un instant, puis égouttez-les sur une grille."
+  tips: "Posez le récipient de sirop sur des glaçons pour qu'il reste bien froid."
 de:
   title: Koeksisters
-  syrup: "{Den sugar+water+ginger+lemon} {time} kochen. Abkühlen lassen und {time2} kalt stellen."
+  syrup: "{Den sugar+water+ginger+lemon} {time} zu einem Sirup kochen. Abkühlen lassen und {time2} kalt stellen."
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} glatt kneten. Zugedeckt {time2} ruhen lassen."
   plait: "Den Teig {5 mm} dick ausrollen und in {8 cm} lange, {1 cm} breite Streifen schneiden. Je drei Streifen zu einem Zopf flechten und die Enden festdrücken."
-  fry: "Die Zöpfe portionsweise {time} goldbraun frittieren und sofort in den kalten Sirup tauchen. Kurz ziehen und auf einem Gitter abtropfen lassen."
+  fry: "Die Zöpfe portionsweise {time} goldbraun frittieren und sofort in den kalten Sirup tauchen. Kurz darin ziehen lassen, dann zum Abtropfen auf ein Gitter legen."
   tips: "Den Sirup ins Eiswasserbad stellen, er muss kalt bleiben."
 it:
   title: Koeksisters

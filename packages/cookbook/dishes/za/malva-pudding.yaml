@@ -24,8 +24,8 @@ en:
   tips: "Pour on the sauce a little at a time. It looks like too much, but the hot pudding soaks it all up."
 es:
   title: Pudin malva sudafricano
-  mix: "Bate {el egg+jam} con la mitad {del sugar} hasta que espume. Añade {el milk+vinegar} y luego {el flour+soda}."
-  bake: "Hornea {time} en una fuente engrasada de {pan 20x25}, hasta que esté oscuro y esponjoso."
+  mix: "Bate {el egg+jam} con la mitad {del sugar} hasta que la mezcla esté espumosa. Añade {el milk+vinegar} y luego {el flour+soda}."
+  bake: "Vierte la masa en una fuente engrasada de {pan 20x25} y hornea {time}, hasta que el pudin esté oscuro y esponjoso."
   drench: "Calienta {el cream+butter} con el resto {del sugar} hasta que se disuelva. Pincha el pudin caliente, báñalo con la salsa y deja que la absorba {time2}."
   tips: "Vierte la salsa poco a poco. Parece demasiada, pero el pudin caliente la absorbe toda."
 pt:

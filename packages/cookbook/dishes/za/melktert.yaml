@@ -22,9 +22,9 @@ en:
   tips: "Let the filling really bubble, or it will not set. If it turns lumpy, press it through a sieve."
 es:
   title: Melktert (tarta de leche sudafricana)
-  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos, hasta que se dore."
-  thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y añade el líquido a la mezcla poco a poco. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
-  set: "Vierte el relleno en la base y espolvorea con {el cinnamon}. Deja enfriar y refrigera {time}."
+  blind: "Forra un molde de {pan 23} con {el pastry}. Cubre la base con papel de horno, ponle peso encima y hornéala {time}. Retira el peso y el papel y hornéala {time2} más, hasta que se dore."
+  thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y {milk=añádelo} poco a poco a la mezcla. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
+  set: "Vierte el relleno en la base y espolvoréalo con {el cinnamon}. Deja enfriar la tarta y refrigérala {time}."
   tips: "Deja que el relleno llegue a hervir, o no cuajará. Si hace grumos, pásalo por un colador."
 pt:
   title: Melktert (torta de leite sul-africana)
@@ -40,10 +40,10 @@ fr:
   tips: "Veillez à ce que la garniture atteigne l'ébullition, sinon elle ne prendra pas. En cas de grumeaux, passez-la au tamis."
 de:
   title: Melktert (südafrikanische Milchtarte)
-  blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} goldgelb backen."
+  blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Papier und Kugeln entfernen und den Boden weitere {time2} goldgelb backen."
   thicken: "{Den egg+sugar+starch} verquirlen. {Den milk} erhitzen und nach und nach einrühren. Bei mäßiger Hitze {time2} rühren, bis die Masse dick ist und blubbert. {Den butter+vanilla} zugeben."
   set: "Die Creme auf den Boden gießen und mit {dem cinnamon} bestäuben. Abkühlen lassen und {time} kalt stellen."
-  tips: "Die Füllung muss wirklich aufkochen, sonst wird sie nicht fest. Bei Klümpchen durch ein Sieb streichen."
+  tips: "Die Füllung muss richtig aufkochen, sonst wird sie nicht fest. Bilden sich Klümpchen, die Creme durch ein Sieb streichen."
 it:
   title: Melktert (crostata al latte sudafricana)
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete {time} con carta e pesi, poi dorate {time2} senza."

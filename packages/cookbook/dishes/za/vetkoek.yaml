@@ -21,9 +21,9 @@ en:
 es:
   title: Vetkoek
   knead: "Amasa {el flour+yeast+sugar+salt} con {el water} {time}, hasta obtener una masa blanda y elástica."
-  shape: "Con las manos engrasadas, forma bolas de {6 cm} y aplánalas a {2 cm}. Deja reposar {time2}."
-  fry: "Fríe por tandas {time} por lado, hasta que estén bien dorados y suenen huecos. Escurre."
-  tips: "Abre el primero: si está crudo por dentro, baja el fuego y aplana un poco más los demás."
+  shape: "Con las manos engrasadas, forma bolas de {6 cm} y aplánalas hasta que tengan {2 cm} de grosor. Déjalas reposar {time2}."
+  fry: "Fríe los vetkoek por tandas, {time} por cada lado, hasta que estén bien dorados y suenen a hueco. Escúrrelos."
+  tips: "Abre el primer vetkoek que frías: si está crudo por dentro, baja el fuego y aplana un poco más los demás."
   serve: "Abiertos y rellenos de {ground-beef} al curry o de {apricot-jam}."
 pt:
   title: Vetkoek
@@ -49,7 +49,7 @@ de:
 it:
   title: Vetkoek
   knead: "Lavorate {il flour+yeast+sugar+salt} con {il water} per {time}, finché l'impasto è morbido ed elastico."
-  shape: "Con le mani unte formate palline di {6 cm} e appiattitele a {2 cm}. Fate riposare {time2}."
+  shape: "Con le mani unte formate delle palline di {6 cm} e appiattitele fino a uno spessore di {2 cm}. Fatele riposare per {time2}."
   fry: "Friggete pochi vetkoek alla volta, {time} per lato, finché sono ben dorati e suonano vuoti. Scolate."
-  tips: "Aprite il primo: se dentro è crudo, abbassate il fuoco e appiattite un po' di più gli altri."
+  tips: "Aprite il primo vetkoek che friggete: se dentro è crudo, abbassate il fuoco e appiattite un po' di più gli altri."
   serve: "Aperti e farciti con {ground-beef} al curry o con {apricot-jam}."
