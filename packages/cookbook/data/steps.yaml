@@ -14,9 +14,9 @@ boil-pasta:
   en-US: "Bring a large pot of salted water to a boil and cook {the x} for the shortest time on the package. Save a cup of the cooking water in case you need it, then drain."
   es: "Cuece {el x} en abundante agua hirviendo con sal durante el tiempo mínimo que indique el paquete. {x=Escúrrelo} y guarda un vaso del agua de cocción por si hace falta."
   pt: "Cozinhe {o x} em bastante água fervente com sal, pelo tempo mínimo indicado na embalagem. Reserve um copo da água do cozimento, caso seja preciso, e escorra."
-  fr: "Faites cuire {le x} dans un grand volume d'eau bouillante salée pendant le temps minimum indiqué sur le paquet. Prélevez un verre d'eau de cuisson, qui pourra servir, puis {x=égouttez-le}."
+  fr: "Faites cuire {le x} dans un grand volume d'eau bouillante salée pendant le temps minimum indiqué sur le paquet. {x=Égouttez-le} en réservant un verre d'eau de cuisson."
   de: "{Den x} in reichlich kochendem Salzwasser nach Packungsangabe bissfest garen. Abgießen und dabei eine Tasse Kochwasser auffangen."
-  it: "Cuocete {il x} in abbondante acqua bollente salata per il tempo minimo indicato sulla confezione. {x=Scolatelo} tenendo da parte un bicchiere di acqua di cottura, che potrà servire."
+  it: "Cuocete {il x} in abbondante acqua bollente salata per il tempo minimo indicato sulla confezione. {x=Scolatelo} tenendo da parte un bicchiere di acqua di cottura."
 boil-noodles:
   en: "Cook {the x} according to the packet instructions until just tender. Drain and rinse briefly."
   es: "Prepara {el x} según indique el paquete, sin que {x=se pase/pasen}. {x=Escúrrelo} y {x=enjuágalo} brevemente."
@@ -40,7 +40,7 @@ boil-until-tender:
   it: "Coprite {il x} di acqua fredda salata, portate a bollore e cuocete per {time}, finché la punta di un coltello entra facilmente. {x=Scolatelo} bene."
 hard-boil:
   en: "Boil {the x} for {time}, cool in cold water and peel."
-  es: "Cuece {el x} {time} en agua hirviendo, {x=enfríalo} en agua fría y {x=pélalo}."
+  es: "Cuece {el x} {time} en agua hirviendo, {x=pásalo} a agua fría y {x=pélalo}."
   pt: "Cozinhe {o x} por {time} em água fervente, passe por água fria e descasque."
   fr: "Faites cuire {le x} {time} à l'eau bouillante, {x=refroidissez-le} à l'eau froide et {x=écalez-le}."
   de: "{Den x} in {time} hart kochen, abschrecken und pellen."

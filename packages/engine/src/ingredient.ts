@@ -19,6 +19,7 @@ import { type Amount, measure, weight } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { isSeveral } from "./plural";
 import { about, brandNote, productName } from "./product";
+import { hasAnd, joinList } from "./text/articles";
 import { type Scope, writePhrase } from "./text/sentence";
 
 // A note agrees with these units, not with the food: "2 dientes de ajo, picados".
@@ -122,8 +123,17 @@ export function writeIngredient(
     // Half a tomato is not halved again.
     const isMoot = (id: string): boolean =>
       (id.startsWith("halved") && (count ?? 1) < 1) || (id === adjective && Boolean(described));
-    const preps = item.preps.filter((id) => !isMoot(id)).map((id) => prepText(id, subject));
-    return [...preps, brandNote(product, diets, subject)].filter(Boolean).join(", ") || null;
+    const ids = item.preps.filter((id) => !isMoot(id));
+    const preps = ids.flatMap((id) => prepText(id, subject) || []);
+    const isPair =
+      preps.length === 2 &&
+      ids.every((id) => !/^(?:for|to)-/.test(id)) &&
+      preps.every((prep) => !hasAnd(prep, place.language));
+    return (
+      [...(isPair ? [joinList(preps, place.language)] : preps), brandNote(product, diets, subject)]
+        .filter(Boolean)
+        .join(", ") || null
+    );
   };
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;

@@ -81,9 +81,10 @@ function volume(ml: number, food: Food, country: string): Amount {
 
 /** Whole eggs and sausages, but half an onion or a quarter of a habanero. */
 function pieces(count: number, { id, group, pieceG = 0, is = id }: Food): Amount {
-  const cuttable =
-    PRODUCE.includes(group) && (pieceG >= 60 || (count < 0.75 && is.endsWith("chilli")));
-  const step = cuttable && count < 1 ? (count < 0.4 ? 0.25 : 0.5) : 1;
+  const isChilli = count < 0.75 && is.endsWith("chilli");
+  const cuttable = PRODUCE.includes(group) && (pieceG >= 60 || isChilli);
+  const inQuarters = count < 0.4 && (pieceG >= 200 || isChilli);
+  const step = cuttable && count < 1 ? (inQuarters ? 0.25 : 0.5) : 1;
   return { quantity: toStep(count, step), unit: null };
 }
 

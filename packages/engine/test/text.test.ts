@@ -128,7 +128,8 @@ describe("facts", () => {
     [[90, 90], "fr", "1 h 30"],
     [[105, 105], "es", "1 hora y 45 minutos"],
     [[100, 100], "en", "1 hour 40 minutes"],
-    [[90, 120], "pt", "90–120 minutos"],
+    [[90, 120], "pt", "1½–2 horas"],
+    [[210, 240], "fr", "3 h 30 à 4 h"],
     [[4320, 4320], "de", "3 Tage"],
     [[480, 480], "it", "8 ore"],
   ])("%j minutes in %s", (range, language, expected) => {

@@ -18,7 +18,7 @@ const PARTS = ["¼", "⅓", "⅔", "¾"];
 /** The word between a unit and its food: "200 g de riz", "2 gousses d'ail". */
 function linkTo(name: string, language: Language): string {
   if (language === "fr" && elidesInFrench(name)) return "d'";
-  if (language === "it" && name.startsWith("aglio")) return "d'";
+  if (language === "it" && name === "aglio") return "d'";
   return { en: "", de: "", es: "de ", pt: "de ", fr: "de ", it: "di " }[language];
 }
 

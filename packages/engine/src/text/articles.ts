@@ -90,7 +90,10 @@ const AND: Record<Language, string> = { en: "and", es: "y", fr: "et", pt: "e", d
 /** Whether a text is just the "and" that leads to one more food. */
 export const isAnd = (text: string, language: Language): boolean => text === ` ${AND[language]} `;
 
-function joinList(parts: string[], language: Language): string {
+export const hasAnd = (text: string, language: Language): boolean =>
+  text.includes(` ${AND[language]} `);
+
+export function joinList(parts: string[], language: Language): string {
   const last = parts.at(-1) ?? "";
   if (parts.length < 2) return last;
   let and = AND[language];

@@ -88,12 +88,11 @@ export function formatDuration([from, to]: [number, number], language: Language)
   if (from >= 2 * DAY && allFill(DAY)) return inUnit(range, "day", 1 / DAY, language);
   if (allFill(60)) return inUnit(range, "hour", 1 / 60, language);
   if (from < 60 || to < 90) return inUnit(range, "minute", 1, language);
-  // Only English and German write "1½ hours".
-  if (["en", "de"].includes(language) && allFill(15))
-    return inUnit(range, "hour", 1 / 60, language);
-  const isShortRange = from < to && to <= 150 && language !== "fr";
-  if (isShortRange) return inUnit(range, "minute", 1, language);
-  return range.map((minutes) => onTheClock(minutes, language)).join("–");
+  // English and German write "1½ hours". The others do so only to keep a range short.
+  const takesFractions = ["en", "de"].includes(language) || (from < to && language !== "fr");
+  if (takesFractions && allFill(15)) return inUnit(range, "hour", 1 / 60, language);
+  if (from < to && language !== "fr") return inUnit(range, "minute", 1, language);
+  return range.map((minutes) => onTheClock(minutes, language)).join(" à ");
 }
 
 /** Ovens and frying oil go by the dial's steps of 25 °F; lower readings are a thermometer's. */

@@ -81,7 +81,7 @@ export const PHRASES: Record<Language, Phrases> = {
       glutenFree: "sans gluten",
       lactoseFree: "sans lactose",
     },
-    brand: "vérifiez la mention « % »",
+    brand: "vérifiez {x=qu'il est} %",
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
     smallestBatch:
       "Cette recette ne se prête pas à de plus petites quantités : vous obtiendrez environ % parts.",
@@ -130,7 +130,7 @@ export const PHRASES: Record<Language, Phrases> = {
       glutenFree: "glutenfrei",
       lactoseFree: "laktosefrei",
     },
-    brand: "auf „%“ achten",
+    brand: "darauf achten, dass {x=er} % {x=ist}",
     extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
     smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
     roundedUp:
@@ -156,7 +156,7 @@ export const PHRASES: Record<Language, Phrases> = {
     },
     brand: "verificate che {x=sia} %",
     extras: "Viene ancora meglio con {x}, se ne avete.",
-    smallestBatch: "È la dose minima per una buona riuscita ed è sufficiente per circa % porzioni.",
+    smallestBatch: "Questa è la dose minima per una buona riuscita: basta per circa % porzioni.",
     roundedUp:
       "Le dosi sono arrotondate per rispettare le proporzioni e bastano per circa % porzioni.",
     otherTime:
