@@ -150,7 +150,7 @@ pt:
     cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
     merengue, disco, discos, bechamel, molho branco, molho bechamel, purê, puré, espinhas, asa,
     asas, tinta, língua, orelha, papel-manteiga, osso, ossos, gelados, gelada, geladas, frios,
-    caracol, espirais, folha, folhas
+    caracol, espirais, folha, folhas, purês, purés
   inedible: >-
     óleo de bebê, óleo baby, sabão, sabonete, detergente, amaciante, alvejante, lixívia,
     desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,

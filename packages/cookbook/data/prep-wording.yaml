@@ -11,7 +11,7 @@ sliced:
   - { for: [onion], es: en juliana, es-419: en tiras, fr: "{x=émincé}", it: "{x=affettato}", de: in Streifen }
   - { for: [leek, spring-onion], es: en rodajas, pt: em rodelas, fr: "{x=émincé}", it: a rondelle, de: in Ringen }
   - { for: [mushrooms, garlic, cabbage, fennel, celery], fr: "{x=émincé}" }
-  - { for: [carrot, zucchini, cucumber, banana, sausage, smoked-sausage, frankfurter, chorizo], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
+  - { for: [carrot, zucchini, cucumber, banana, sausage, smoked-sausage, frankfurter, chorizo, black-pudding], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
   - { for: [tomato, eggplant, potato, lemon, lime, orange], es: en rodajas }
   - { for: [bell-pepper], es: en tiras, pt: em tiras, fr: en lanières, it: a listarelle, de: in Streifen }
   - { for: [cheeses, charcuterie], es: en lonchas, es-419: en rebanadas, es-AR: en fetas }
@@ -32,13 +32,14 @@ diced:
   - { for: [lardons], en: "", es: "", pt: "", fr: "", de: "", it: "" }
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 sliced-thick:
-  - { for: [sausage, smoked-sausage, frankfurter, chorizo], es: en rodajas gruesas, pt: em rodelas grossas, fr: en grosses rondelles, it: a rondelle spesse }
+  - { for: [sausage, smoked-sausage, frankfurter, chorizo, black-pudding], es: en rodajas gruesas, pt: em rodelas grossas, fr: en grosses rondelles, it: a rondelle spesse }
   - { for: [cheeses, charcuterie], es: en lonchas gruesas, es-419: en rebanadas gruesas }
   - { for: [meat, tofu], es: en filetes gruesos }
   - { for: [breads], es: en rebanadas gruesas }
 peeled:
   - { for: [almond], en: blanched, fr: "{x=mondé}", it: "{x=pelato}" }
   - { for: [seafood], fr: "{x=décortiqué}", it: "{x=sgusciato}" }
+  - { for: [asparagus, white-asparagus], it: "{x=pelato}" }
   - { for: [tomato, peach], fr: "{x=pelé}", it: "{x=pelato}" }
 shelled:
   - { for: [shrimp], en-US: peeled }
@@ -54,7 +55,7 @@ pitted:
 rings:
   - { for: [onion, leek, spring-onion, chilli], fr: en rondelles }
 for-frying:
-  - { for: [butter], fr: pour la cuisson, de: zum Braten }
+  - { for: [butter], fr: pour la cuisson, de: zum Braten, it: per la padella }
   - { for: [fats], fr: pour la friture }
 for-coating:
   - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }
@@ -64,3 +65,19 @@ for-batter:
   - { for: [butter], it: per l'impasto }
 pulled:
   - { for: [meat], es-MX: "{x=deshebrado}" }
+chunks:
+  - { for: [garlic-chives, spring-onion, green-bean, runner-bean, asparagus], en: cut into short lengths, fr: en tronçons, de: in Stücken }
+washed:
+  - { for: [tomatillo], en: husked and rinsed, es: "sin cáscara y {x=lavado}", pt: "sem a palha e {x=lavado}", fr: "sans l'enveloppe et {x=rincé}", de: ohne Hülle und gewaschen, it: "senza involucro e {x=lavato}" }
+whole:
+  - { for: [clove], en: "" }
+  - { for: [stewing-beef, beef-roast, beef-brisket, beef-fillet, pork-shoulder, pork-loin, pork-neck, pork-belly], en: in one piece, es: en una pieza, pt: em peça inteira, fr: en un seul morceau, de: am Stück, it: in un solo pezzo }
+leaves:
+  - { for: [rosemary], de: nur die Nadeln }
+  - { for: [cabbage], en: leaves separated, es: con las hojas separadas, pt: com as folhas separadas, de: in Blätter zerteilt, it: a foglie intere }
+grated:
+  - { for: [desiccated-coconut], en: "", es: "", pt: "", fr: "", de: "", it: "" }
+crumbled:
+  - { for: [plant-mince], en-US: "" }
+for-topping:
+  - { for: [puff-pastry], en: for the top, es: para tapar, de: zum Abdecken }

@@ -29,7 +29,7 @@ pulled: { en: shredded, es: "{x=desmenuzado}", pt: "{x=desfiado}", fr: "{x=effil
 torn: { en: torn, es: "{x=troceado} a mano", pt: "{x=rasgado}", fr: "{x=déchiré} en morceaux", de: zerpflückt, it: "{x=spezzettato}" }
 grated: { en: grated, es: "{x=rallado}", pt: "{x=ralado}", fr: "{x=râpé}", de: gerieben, it: "{x=grattugiato}" }
 grated-fine: { en: finely grated, es: "{x=rallado} {x=fino}", pt: "finamente {x=ralado}", fr: "finement {x=râpé}", de: fein gerieben, it: "{x=grattugiato} finemente" }
-grated-coarse: { en: coarsely grated, es: "{x=rallado} {x=grueso}", pt: "{x=ralado} no ralo grosso", fr: "grossièrement {x=râpé}", de: grob geraspelt, it: "{x=grattugiato} grossolanamente", pt-PT: "{x=ralado} grosseiramente" }
+grated-coarse: { en: coarsely grated, es: "{x=rallado} {x=grueso}", pt: "{x=ralado} grosso", fr: "grossièrement {x=râpé}", de: grob geraspelt, it: "{x=grattugiato} grossolanamente", pt-PT: "{x=ralado} grosseiramente" }
 shaved: { en: shaved, es: en lascas, pt: em lascas, fr: en copeaux, de: gehobelt, it: a scaglie }
 crumbled: { en: crumbled, es: "{x=desmenuzado}", pt: "{x=esfarelado}", fr: "{x=émietté}", de: zerbröselt, it: "{x=sbriciolato}" }
 crushed: { en: crushed, es: "{x=machacado}", pt: "{x=amassado}", fr: "{x=écrasé}", de: zerdrückt, it: "{x=schiacciato}", pt-PT: "{x=esmagado}" }
@@ -44,6 +44,7 @@ peeled-sliced-thin: { en: peeled and thinly sliced, es: "{x=pelado} y en lámina
 peeled-grated: { en: peeled and grated, es: "{x=pelado} y {x=rallado}", pt: "{x=descascado} e {x=ralado}", fr: "{x=épluché} et {x=râpé}", de: geschält und gerieben, it: "{x=sbucciato} e {x=grattugiato}" }
 peeled-halved: { en: peeled and halved, es: "{x=pelado} y {x=cortado} por la mitad", pt: "{x=descascado} e {x=cortado} ao meio", fr: "{x=épluché} et {x=coupé} en deux", de: geschält und halbiert, it: "{x=sbucciato} e {x=tagliato} a metà" }
 peeled-wedges: { en: peeled and cut into wedges, es: "{x=pelado} y en gajos", pt: "{x=descascado} e em gomos", fr: "{x=épluché} et {x=coupé} en quartiers", de: geschält und in Spalten geschnitten, it: "{x=sbucciato} e a spicchi" }
+peeled-segmented: { en: peeled and segmented, es: "{x=pelado} y en gajos", pt: "{x=descascado} e em gomos", fr: "{x=épluché} et en quartiers", de: geschält und in Spalten geteilt, it: "{x=sbucciato} e a spicchi" }
 pared-sliced: { en: trimmed to the heart and thinly sliced, es: "sin las hojas duras, en láminas finas", pt: "só o coração, em fatias finas", fr: "{x=tourné} et finement {x=émincé}", de: "geputzt, das Herz in dünnen Scheiben", it: "{x=pulito} e a fettine" }
 pulp-only: { en: pulp only, es: solo la pulpa, pt: só a polpa, fr: pulpe seulement, de: nur das Mark, it: solo la polpa }
 pared-quartered: { en: trimmed to the heart and quartered, es: "sin las hojas duras, en cuartos", pt: "só o coração, em quartos", fr: "{x=tourné} et {x=coupé} en quatre", de: "geputzt, das Herz geviertelt", it: "{x=pulito} e a spicchi" }
@@ -71,13 +72,13 @@ leaves: { en: leaves only, es: solo las hojas, pt: só as folhas, fr: "{x=effeui
 drained: { en: drained, es: "{x=escurrido}", pt: "{x=escorrido}", fr: "{x=égoutté}", de: abgetropft, it: "{x=sgocciolato}" }
 rinsed: { en: rinsed, es: "{x=enjuagado}", pt: "{x=lavado}", fr: "{x=rincé}", de: abgespült, it: "{x=sciacquato}" }
 drained-rinsed: { en: drained and rinsed, es: "{x=escurrido} y {x=enjuagado}", pt: "{x=escorrido} e {x=lavado}", fr: "{x=égoutté} et {x=rincé}", de: abgespült und abgetropft, it: "{x=sgocciolato} e {x=sciacquato}" }
-patted-dry: { en: patted dry, es: "{x=secado} con papel de cocina", pt: "{x=seco} com papel-toalha", fr: "{x=épongé}", de: trocken getupft, it: "ben {x=asciugato}", pt-PT: "{x=seco} com papel de cozinha" }
+patted-dry: { en: patted dry, es: "{x=secado} con papel de cocina", pt: "{x=enxuto} com papel-toalha", fr: "{x=épongé}", de: trocken getupft, it: "ben {x=asciugato}", pt-PT: "{x=seco} com papel de cozinha" }
 squeezed-dry: { en: squeezed dry, es: "bien {x=escurrido}", pt: "bem {x=espremido}", fr: "bien {x=essoré}", de: gut ausgedrückt, it: "ben {x=strizzato}" }
 thawed: { en: defrosted, es: "{x=descongelado}", pt: "{x=descongelado}", fr: "{x=décongelé}", de: aufgetaut, it: "{x=scongelato}", en-US: thawed }
 frozen: { en: frozen, es: "{x=congelado}", pt: "{x=congelado}", fr: "{x=surgelé}", de: tiefgekühlt, it: "{x=surgelato}" }
 desalted: { en: soaked to remove the salt, es: "{x=desalado}", pt: "{x=dessalgado}", fr: "{x=dessalé}", de: gewässert, it: "{x=dissalato}", pt-PT: "{x=demolhado}" }
 beaten: { en: beaten, es: "{x=batido}", pt: "{x=batido}", fr: "{x=battu}", de: verquirlt, it: "{x=sbattuto}" }
-separated: { en: separated, es: con la clara y la yema separadas, pt: com clara e gema separadas, fr: blanc et jaune séparés, de: getrennt, it: con tuorlo e albume separati }
+separated: { en: separated, es: separando la clara de la yema, pt: com clara e gema separadas, fr: blanc et jaune séparés, de: getrennt, it: con tuorlo e albume separati }
 hard-boiled: { en: hard-boiled, es: "{x=duro}", pt: "{x=cozido}", fr: "{x=dur}", de: hart gekocht, it: "{x=sodo}" }
 softened: { en: softened, es: "{x=ablandado}", pt: "{x=amolecido}", fr: "{x=ramolli}", de: weich, it: "{x=ammorbidito}" }
 melted: { en: melted, es: "{x=derretido}", pt: "{x=derretido}", fr: "{x=fondu}", de: geschmolzen, it: "{x=fuso}" }
@@ -101,7 +102,7 @@ whole:
   { en: whole, es: "{x=entero}", pt: "{x=inteiro}", fr: "{x=entier}", de: ganz, it: "{x=intero}" }
 juiced: { en: juiced, es: "{x=exprimido}", pt: "{x=espremido}", fr: "{x=pressé}", de: ausgepresst, it: "{x=spremuto}" }
 zested: { en: zested, es: solo la ralladura, pt: só as raspas, fr: pour le zeste, de: nur die abgeriebene Schale, it: solo la scorza grattugiata, pt-PT: só a raspa }
-zested-juiced: { en: zested and juiced, es: ralladura y zumo, pt: raspas e suco, fr: zeste et jus, de: Abrieb und Saft, it: scorza e succo, es-419: ralladura y jugo, pt-PT: raspa e sumo }
+zested-juiced: { en: zested and juiced, es: la ralladura y el zumo, pt: raspas e suco, fr: pour le zeste et le jus, de: Abrieb und Saft, it: scorza e succo, es-419: la ralladura y el jugo, pt-PT: raspa e sumo }
 to-taste: { en: to taste, es: al gusto, pt: a gosto, fr: selon le goût, de: nach Geschmack, it: quanto basta }
 to-serve: { en: to serve, es: para servir, pt: para servir, fr: pour servir, de: zum Servieren, it: per servire, en-US: for serving }
 to-garnish: { en: to garnish, es: para decorar, pt: para decorar, fr: pour décorer, de: zum Garnieren, it: per guarnire, en-US: for garnish }
@@ -112,8 +113,11 @@ for-brushing: { en: for brushing, es: para pincelar, pt: para pincelar, fr: pour
 for-coating: { en: for coating, es: para rebozar, pt: para empanar, fr: pour enrober, de: zum Wenden, it: per impanare, pt-PT: para panar }
 for-dough: { en: for the dough, es: para la masa, pt: para a massa, fr: pour la pâte, de: für den Teig, it: per l'impasto }
 for-filling: { en: for the filling, es: para el relleno, pt: para o recheio, fr: pour la garniture, de: für die Füllung, it: per il ripieno }
-for-sauce: { en: for the sauce, es: para la salsa, pt: para o molho, fr: pour la sauce, de: für die Soße, it: per la salsa }
+for-sauce: { en: for the sauce, es: para la salsa, pt: para o molho, fr: pour la sauce, de: für die Sauce, it: per la salsa }
 for-topping: { en: for the topping, es: para cubrir, pt: para a cobertura, fr: pour le dessus, de: für den Belag, it: per la copertura }
+for-crosses: { en: for the crosses, es: para las cruces, pt: para as cruzes, fr: pour les croix, de: für die Kreuze, it: per le croci }
+for-crumble: { en: for the crumb topping, es: para las migas, pt: para a farofa, fr: pour le streusel, de: für die Streusel, it: per le briciole, pt-PT: para a cobertura }
+for-buttercream: { en: for the buttercream, es: para la crema, pt: para o creme, fr: pour la crème, de: für die Creme, it: per la crema, en-US: for the frosting }
 for-marinade: { en: for the marinade, es: para el adobo, pt: para a marinada, fr: pour la marinade, de: für die Marinade, it: per la marinata }
 for-syrup: { en: for the syrup, es: para el almíbar, pt: para a calda, fr: pour le sirop, de: für den Sirup, it: per lo sciroppo }
 for-caramel: { en: for the caramel, es: para el caramelo, pt: para o caramelo, fr: pour le caramel, de: für den Karamell, it: per il caramello }

@@ -195,6 +195,28 @@ en-US:
   tin of hot water: pan of hot water
   tin of boiling water: pan of boiling water
   roasting tin of: roasting pan of
+  lowest shelf: lowest rack
+  towards: toward
+  outwards: outward
+  upwards: upward
+  inwards: inward
+  downwards: downward
+  straight away: right away
+  in a tin or jar: in a can or jar
+  pastry cases: pastry shells
+  pudding basin: pudding mold
+  plait: braid
+  plaited: braided
+  a casserole over: a Dutch oven over
+  with the icing: with the frosting
+  nozzle: tip
+  topping up with: adding more
+  topping up the: replenishing the
+  topping up as: adding more as
+  topping up if: adding more if
+  top up slowly: top off slowly
+  top up only: add more only
+  mugful: cupful
 
 en-AU:
   cling film: plastic wrap
@@ -288,6 +310,33 @@ es-419:
   meloso: cremoso
   cerilla: fósforo
   una cerilla: un fósforo
+  remuévelo: revuélvelo
+  remuévela: revuélvela
+  remuévelas: revuélvelas
+  removiéndolo: revolviéndolo
+  removiéndola: revolviéndola
+  removiéndolos: revolviéndolos
+  removiéndolas: revolviéndolas
+  removerlo: revolverlo
+  removerla: revolverla
+  removerlos: revolverlos
+  removerlas: revolverlas
+  rehógalo: sofríelo
+  rehógala: sofríela
+  rehógalos: sofríelos
+  rehógalas: sofríelas
+  riégalo: rocíalo
+  riégala: rocíala
+  riégalos: rocíalos
+  riégalas: rocíalas
+  fúndelo: derrítelo
+  fúndela: derrítela
+  fúndelos: derrítelos
+  fúndelas: derrítelas
+  déjalo templar: déjalo entibiar
+  déjala templar: déjala entibiar
+  déjalos templar: déjalos entibiar
+  déjalas templar: déjalas entibiar
 
 es-MX:
   bandeja de horno: charola para hornear
@@ -308,6 +357,15 @@ es-MX:
   tritura: muele
   cerilla: cerillo
   una cerilla: un cerillo
+  tritúralo: muélelo
+  tritúrala: muélela
+  tritúralos: muélelos
+  tritúralas: muélelas
+  píntalo: barnízalo
+  píntala: barnízala
+  píntalas: barnízalas
+  empanado: empanizado
+  empanados: empanizados
 
 es-AR:
   la nevera: la heladera
@@ -342,7 +400,7 @@ es-AR:
   un paño: un repasador
   el paño: el repasador
   gratinador: grill
-  palillo: palito
+  palillo: escarbadientes
   bandeja: placa
   bandejas: placas
   bandeja paisa: bandeja paisa
@@ -350,6 +408,15 @@ es-AR:
   en lonchas: en fetas
   al gusto: a gusto
   el grill: el grill
+  cuécelo: cocínalo
+  cuécela: cocínala
+  cuécelos: cocínalos
+  cuécelas: cocínalas
+  rehógalo: rehógalo
+  rehógala: rehógala
+  rehógalos: rehógalos
+  rehógalas: rehógalas
+  a ebullición: a hervor
 
 es-CL:
   bol: bol
@@ -375,6 +442,10 @@ es-CO:
   en la nevera: en la nevera
   cuece: cocina
   cuecen: cocinan
+  cuécelo: cocínalo
+  cuécela: cocínala
+  cuécelos: cocínalos
+  cuécelas: cocínalas
 
 es-PE:
   la nevera: la refrigeradora
@@ -385,6 +456,10 @@ es-PE:
   cuecen: cocinan
   papel de horno: papel manteca
   papel vegetal: papel manteca
+  cuécelo: cocínalo
+  cuécela: cocínala
+  cuécelos: cocínalos
+  cuécelas: cocínalas
 
 pt-PT:
   no pilão: no almofariz
@@ -808,6 +883,7 @@ de-AT:
   Pellkartoffeln: Erdäpfel in der Schale
   jedes Brötchen: jedes Weckerl
   Schweinebauch: Schweinsbauch
+  Panade: Panier
 
 de-CH:
   Pfanne: Bratpfanne
@@ -854,3 +930,12 @@ de-CH:
   Spätzle: Spätzli
   Brötchen: Brötli
   Schweinebauch: Schweinsbauch
+  Plätzchen: Guetzli
+  Küchengarn: Küchenschnur
+  das Baiser: die Meringue
+  mit Baiser: mit Meringue
+  das Küchengarn: die Küchenschnur
+  dem Küchengarn: der Küchenschnur
+  den Karamell: das Caramel
+  bis der Karamell: bis das Caramel
+  sich der Karamell: sich das Caramel

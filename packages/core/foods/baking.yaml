@@ -15,7 +15,7 @@ brown-sugar:
   es: azúcar moreno m > azúcar m | azúcar integral, azúcar moscovado
   es-419: azúcar morena f > azúcar m
   es-MX: azúcar mascabado m > azúcar m
-  es-AR: azúcar negra f > azúcar m | azúcar mascabo
+  es-AR: azúcar negro m > azúcar m | azúcar mascabo, azúcar negra
   es-CL: azúcar rubia f > azúcar m
   es-PE: azúcar rubia f > azúcar m
   pt: açúcar mascavo m > açúcar m
@@ -149,7 +149,7 @@ golden-syrup:
   en: golden syrup | light treacle
   es: sirope dorado m | golden syrup
   es-419: jarabe dorado m
-  pt: xarope dourado m | golden syrup
+  pt: golden syrup m | xarope dourado
   fr: golden syrup m | sirop doré, mélasse claire
   de: heller Zuckersirup m | Golden Syrup, heller Sirup
   it: golden syrup m | melassa chiara
@@ -201,9 +201,7 @@ caramel:
   es: caramelo líquido m | salsa de caramelo
   pt: calda de caramelo f | caramelo líquido
   fr: caramel liquide m > caramel m | sauce caramel
-  de: Karamellsoße f | Karamellsauce, Karamellsirup, Karamell
-  de-AT: Karamellsauce f
-  de-CH: Karamellsauce f
+  de: Karamellsauce f | Karamellsirup, Karamell, Karamellsoße
   it: caramello m | caramello liquido, salsa al caramello
 dark-chocolate:
   contains: []
@@ -233,14 +231,14 @@ white-chocolate:
   es: chocolate blanco m
   pt: chocolate branco m
   fr: chocolat blanc m
-  de: weiße Schokolade f | weiße Kuvertüre
+  de: weiße Schokolade f ^Schokoladen | weiße Kuvertüre
   it: cioccolato bianco m
 chocolate-chip:
   is: dark-chocolate
   contains: []
   maybe: [milk]
   cupG: 170
-  en: chocolate chips p | choc chips, dark chocolate chips, chocolate chunks, semisweet chocolate chips
+  en: chocolate chips p = chocolate chip/chocolate chips | choc chips, dark chocolate chips, chocolate chunks, semisweet chocolate chips
   es: pepitas de chocolate fp | gotas de chocolate
   es-419: chispas de chocolate fp
   es-AR: chips de chocolate mp
@@ -264,13 +262,13 @@ drinking-chocolate:
   contains: []
   maybe: [milk, gluten]
   cupG: 120
-  en: drinking chocolate | hot chocolate powder, Nesquik
-  en-US: hot cocoa mix
-  es: cacao soluble m | Cola Cao, ColaCao, Nesquik, chocolate en polvo
-  pt: chocolate em pó m | achocolatado, achocolatado em pó, Nescau, Toddy
-  fr: chocolat en poudre m | Nesquik, poudre chocolatée
-  de: Trinkschokolade f | Kaba, Nesquik, Trinkkakao, Schokoladenpulver
-  it: cacao zuccherato m | cacao dolce, Nesquik, cioccolato in polvere
+  en: drinking chocolate = chocolate | hot chocolate powder, Nesquik
+  en-US: hot cocoa mix = chocolate
+  es: cacao soluble m = chocolate m | Cola Cao, ColaCao, Nesquik, chocolate en polvo
+  pt: chocolate em pó m = chocolate m | achocolatado, achocolatado em pó, Nescau, Toddy
+  fr: chocolat en poudre m = chocolat m | Nesquik, poudre chocolatée
+  de: Trinkschokolade f = Schokolade f ^Schokoladen | Kaba, Nesquik, Trinkkakao, Schokoladenpulver
+  it: cacao zuccherato m = cioccolato m | cacao dolce, Nesquik, cioccolato in polvere
 cacao-nib:
   contains: []
   cupG: 120
@@ -285,13 +283,13 @@ chocolate-spread:
   maybe: [gluten]
   soldAs: [vegan]
   cupG: 296
-  en: chocolate hazelnut spread > chocolate spread | Nutella, hazelnut spread
+  en: chocolate hazelnut spread > chocolate spread = chocolate hazelnut | Nutella, hazelnut spread
   es: crema de cacao y avellanas f > crema de cacao f | Nutella, Nocilla
   pt: creme de avelã com cacau m > creme de avelã m | Nutella
   fr: pâte à tartiner f | Nutella, pâte à tartiner au chocolat
   fr-CA: tartinade choco-noisette f
-  de: Nuss-Nougat-Creme f ^Nuss-Nougat | Nutella, Schokocreme, Schokoaufstrich
-  it: crema spalmabile alle nocciole f > crema alle nocciole f | Nutella, crema gianduia
+  de: Nuss-Nougat-Creme f = Nuss-Nougat n ^Nuss-Nougat | Nutella, Schokocreme, Schokoaufstrich
+  it: crema spalmabile alle nocciole f > crema alle nocciole f = gianduia f | Nutella, crema gianduia
 jam:
   contains: []
   alike: true
@@ -594,13 +592,13 @@ vanilla-pod:
   it: baccello di vaniglia/baccelli di vaniglia m | bacca di vaniglia, stecca di vaniglia
 vanilla-sugar:
   contains: []
-  en: vanilla sugar
-  es: azúcar avainillado m | azúcar vainillado, azúcar de vainilla
-  pt: açúcar de baunilha m | açúcar vanille
-  pt-PT: açúcar baunilhado m
-  fr: sucre vanillé m | sucre vanilliné
-  de: Vanillezucker m | Vanillinzucker, Bourbon-Vanillezucker
-  it: zucchero vanigliato m | zucchero vanillinato
+  en: vanilla sugar = vanilla
+  es: azúcar avainillado m = vainilla f | azúcar vainillado, azúcar de vainilla
+  pt: açúcar de baunilha m = baunilha f | açúcar vanille
+  pt-PT: açúcar baunilhado m = baunilha f
+  fr: sucre vanillé m = vanille f | sucre vanilliné
+  de: Vanillezucker m = Vanille f | Vanillinzucker, Bourbon-Vanillezucker
+  it: zucchero vanigliato m = vaniglia f | zucchero vanillinato
 almond-extract:
   contains: []
   en: almond extract | almond essence
@@ -677,7 +675,7 @@ sprinkles:
   pt: granulado colorido m > granulado m | confeitos
   fr: vermicelles en sucre mp | vermicelles colorés, perles de sucre
   de: Zuckerstreusel p | bunte Streusel, Zuckerperlen
-  it: codette di zucchero fp > codette fp | zuccherini, confettini, codette colorate
+  it: zuccherini colorati mp > zuccherini mp | zuccherini, confettini, codette colorate, codette di zucchero
 chocolate-sprinkles:
   is: sprinkles
   contains: []
@@ -750,6 +748,7 @@ meringue:
   pt: suspiro/suspiros m | merengue
   fr: meringue/meringues f
   de: Baiser/Baisers n | Meringue
+  de-CH: Meringue/Meringues f | Baiser, Baisers
   it: meringa/meringhe f | meringhette
 nougat:
   contains: [egg, honey]

@@ -27,9 +27,9 @@ lardons:
   is: bacon
   contains: [meat]
   safety: cook
-  en: lardons p | bacon lardons, smoked lardons, bacon pieces
-  en-US: diced bacon > bacon
-  en-AU: diced bacon > bacon
+  en: lardons p = bacon | bacon lardons, smoked lardons, bacon pieces
+  en-US: diced bacon > bacon = bacon
+  en-AU: diced bacon > bacon = bacon
   es: taquitos de beicon mp > beicon m | tiras de bacon, taquitos de bacon, bacon en tiras
   es-419: tocino en cubos m > tocino m
   es-AR: panceta en cubos f > panceta f
@@ -52,14 +52,14 @@ salt-pork:
   contains: [meat]
   safety: cook
   en: salt pork | salted pork belly
-  es: tocino salado m > tocino m | tocino, tocino ibérico, tocino blanco
-  pt: toucinho salgado m > toucinho m | carne de porco salgada
+  es: tocino salado m > tocino m = tocino salado m | tocino, tocino ibérico, tocino blanco
+  pt: toucinho salgado m > toucinho m = toucinho salgado m | carne de porco salgada
   fr: petit salé m | lard salé, porc demi-sel, palette demi-sel
   fr-CA: lard salé m
-  de: gepökelter Schweinebauch m > Schweinebauch m | Pökelfleisch, Surfleisch
-  de-AT: gepökelter Schweinsbauch m > Schweinsbauch m
-  de-CH: gepökelter Schweinsbauch m > Schweinsbauch m
-  it: maiale sotto sale m > maiale m
+  de: gepökelter Schweinebauch m > Schweinebauch m ^Schweinebauch | Pökelfleisch, Surfleisch
+  de-AT: gepökelter Schweinsbauch m > Schweinsbauch m ^Schweinsbauch
+  de-CH: gepökelter Schweinsbauch m > Schweinsbauch m ^Schweinsbauch
+  it: maiale sotto sale m > maiale m = maiale sotto sale m
 ham:
   contains: [meat]
   pieceG: 25
@@ -77,37 +77,37 @@ cured-ham:
   contains: [meat]
   alike: true
   pieceG: 15
-  en: cured ham > ham | dry-cured ham, air-dried ham, country ham
+  en: cured ham > ham = cured ham | dry-cured ham, air-dried ham, country ham
   es: jamón curado m > jamón m
   es-419: jamón crudo m > jamón m
-  pt: presunto cru m > presunto m | presunto curado
+  pt: presunto cru m > presunto m = presunto cru m | presunto curado
   pt-PT: presunto m
-  fr: jambon cru m > jambon m | jambon sec, jambon de Bayonne, jambon de pays, jambon fumé cru
-  de: Rohschinken m > Schinken m | roher Schinken, luftgetrockneter Schinken, Landschinken, Lachsschinken
-  it: prosciutto crudo m > prosciutto m | culatello
+  fr: jambon cru m > jambon m = jambon cru m | jambon sec, jambon de Bayonne, jambon de pays, jambon fumé cru
+  de: Rohschinken m > Schinken m = Rohschinken m | roher Schinken, luftgetrockneter Schinken, Landschinken, Lachsschinken
+  it: prosciutto crudo m > prosciutto m = prosciutto crudo m | culatello
 serrano-ham:
   is: cured-ham
   contains: [meat]
   pieceG: 15
-  en: Serrano ham > ham | jamón, jamón serrano, Iberico ham, jamón ibérico
+  en: Serrano ham > ham = Serrano ham | jamón, jamón serrano, Iberico ham, jamón ibérico
   es: jamón serrano m > jamón m | jamón, jamón ibérico, taquitos de jamón, paleta ibérica, jamón de bellota, jamón en tacos, tacos de jamón, virutas de jamón
   pt: presunto serrano m > presunto m | jamón, presunto ibérico, pata negra
-  fr: jambon serrano m > jambon m | jambon ibérique
-  de: Serranoschinken m > Schinken m | Serrano, Ibérico-Schinken
-  it: prosciutto serrano m > prosciutto m | jamón serrano, prosciutto iberico
+  fr: jambon serrano m > jambon m = jambon serrano m | jambon ibérique
+  de: Serranoschinken m > Schinken m = Serranoschinken m | Serrano, Ibérico-Schinken
+  it: prosciutto serrano m > prosciutto m = prosciutto serrano m | jamón serrano, prosciutto iberico
 parma-ham:
   is: cured-ham
   contains: [meat]
   pieceG: 15
-  en: Parma ham > ham | prosciutto crudo, prosciutto di Parma
+  en: Parma ham > ham = Parma ham | prosciutto crudo, prosciutto di Parma
   en-US: prosciutto
   en-AU: prosciutto
   es: jamón de Parma m > jamón m | prosciutto
   pt: presunto de Parma m > presunto m | presunto Parma, prosciutto
-  fr: jambon de Parme m > jambon m | jambon italien
+  fr: jambon de Parme m > jambon m = jambon de Parme m | jambon italien
   fr-CA: prosciutto m
-  de: Parmaschinken m > Schinken m | Prosciutto, San-Daniele-Schinken
-  it: prosciutto di Parma m > prosciutto m | San Daniele, crudo di Parma, prosciutto San Daniele
+  de: Parmaschinken m > Schinken m = Parmaschinken m | Prosciutto, San-Daniele-Schinken
+  it: prosciutto di Parma m > prosciutto m = prosciutto di Parma m | San Daniele, crudo di Parma, prosciutto San Daniele
 speck:
   is: cured-ham
   contains: [meat]
@@ -126,7 +126,7 @@ gammon:
   es: lacón salado m > lacón m | lacón crudo
   pt: pernil curado m > pernil m
   fr: jambon à cuire m > jambon m | jambon demi-sel
-  de: gepökelter Schinkenbraten m > Schinken m | Rollschinken, Rollschinkli
+  de: gepökelter Schinkenbraten m > Schinken m ^Schinken | Rollschinken, Rollschinkli
   it: prosciutto da cuocere m > prosciutto m
 ham-hock:
   contains: [meat]
@@ -153,16 +153,16 @@ ham-bone:
 smoked-pork-loin:
   contains: [meat]
   safety: cook
-  en: smoked pork loin > pork | kassler, smoked pork chops, Canadian bacon
-  es: lomo de Sajonia m > lomo m | chuletas de Sajonia, lomo ahumado
-  es-419: chuleta ahumada/chuletas ahumadas f > chuleta/chuletas f | chuleta kassler
-  pt: lombo defumado m > lombo m | lombo canadense, kassler
-  pt-PT: lombo fumado m > lombo m
-  fr: filet de porc fumé m > porc m | kassler, palette fumée
+  en: smoked pork loin > pork = smoked pork loin | kassler, smoked pork chops, Canadian bacon
+  es: lomo de Sajonia m > lomo m = lomo de Sajonia m | chuletas de Sajonia, lomo ahumado
+  es-419: chuleta ahumada/chuletas ahumadas f > chuleta/chuletas f = chuleta ahumada/chuletas ahumadas f | chuleta kassler
+  pt: lombo defumado m > lombo m = lombo defumado m | lombo canadense, kassler
+  pt-PT: lombo fumado m > lombo m = lombo fumado m
+  fr: filet de porc fumé m > porc m = porc fumé m | kassler, palette fumée
   de: Kasseler n | Kassler, Kasselernacken, Kasseler Kotelett
   de-AT: Selchfleisch n | Geselchtes, Selchkarree
   de-CH: Rippli n
-  it: carré di maiale affumicato m > carré m | carré affumicato, kassler
+  it: carré di maiale affumicato m > carré m = carré affumicato m | carré affumicato, kassler
 smoked-pork-rib:
   contains: [meat]
   safety: cook
@@ -171,7 +171,7 @@ smoked-pork-rib:
   pt: costelinha defumada/costelinhas defumadas f | costela defumada
   pt-PT: entrecosto fumado m
   fr: travers de porc fumé/travers de porc fumés m
-  de: geräuchertes Rippchen/geräucherte Rippchen n | Selchripperl
+  de: geräuchertes Rippchen/geräucherte Rippchen n ^Rippchen | Selchripperl
   it: costina affumicata/costine affumicate f
 turkey-ham:
   is: ham
@@ -184,7 +184,7 @@ turkey-ham:
   pt: peito de peru defumado m > peito de peru m | peito de peru, blanquet de peru, presunto de peru
   pt-PT: fiambre de peru m > fiambre m | fiambre de frango
   fr: blanc de dinde m | jambon de dinde, jambon de poulet, jambon de volaille
-  de: Putenschinken m > Schinken m | Putenaufschnitt, Geflügelaufschnitt, Hähnchenaufschnitt, geräucherte Putenbrust, Putenbrustaufschnitt, Hähnchenbrustaufschnitt
+  de: Putenschinken m > Schinken m = Putenschinken m | Putenaufschnitt, Geflügelaufschnitt, Hähnchenaufschnitt, geräucherte Putenbrust, Putenbrustaufschnitt, Hähnchenbrustaufschnitt
   it: affettato di tacchino m > tacchino m | fesa di tacchino arrosto, affettato di pollo
 sausage:
   contains: [meat]
@@ -230,13 +230,13 @@ sausage-meat:
   contains: [meat]
   maybe: [gluten]
   safety: done
-  en: sausage meat | sausagemeat, sausage mince
-  en-US: bulk sausage > sausage | ground sausage
-  es: carne de salchicha f > carne f
-  pt: carne de linguiça f > linguiça f | linguiça sem pele
-  pt-PT: carne de salsicha fresca f > carne f
+  en: sausage meat = sausage | sausagemeat, sausage mince
+  en-US: bulk sausage > sausage = sausage | ground sausage
+  es: carne de salchicha f > carne f = salchicha f
+  pt: carne de linguiça f = linguiça f | linguiça sem pele
+  pt-PT: carne de salsicha fresca f > carne f = salsicha fresca f
   fr: chair à saucisse f | farce de porc
-  de: Bratwurstbrät n > Brät n | Brät, Wurstbrät
+  de: Bratwurstbrät n > Brät n = Bratwurstbrät n | Brät, Wurstbrät
   it: pasta di salsiccia f > salsiccia f | impasto di salsiccia, tastasal
 merguez:
   contains: [meat]
@@ -245,7 +245,7 @@ merguez:
   safety: done
   en: merguez sausage/merguez sausages > merguez | merguez, lamb sausage
   es: salchicha merguez/salchichas merguez f > merguez/merguez f | merguez
-  pt: linguiça merguez/linguiças merguez f > linguiça/linguiças f | merguez, linguiça de cordeiro
+  pt: linguiça merguez/linguiças merguez f > linguiça/linguiças f = linguiça merguez/linguiças merguez f | merguez, linguiça de cordeiro
   fr: merguez/merguez f
   de: Merguez/Merguez f | Lammbratwurst
   it: salsiccia merguez/salsicce merguez f > merguez/merguez f | merguez
@@ -256,16 +256,16 @@ smoked-sausage:
   pieceG: 150
   byWeight: true
   safety: cook
-  en: smoked sausage/smoked sausages > sausage/sausages | kielbasa, Polish sausage, andouille sausage, kransky, smoked pork sausage
-  es: salchicha ahumada/salchichas ahumadas f > salchicha/salchichas f | longaniza ahumada, salchicha polaca
-  es-CL: longaniza ahumada/longanizas ahumadas f > longaniza/longanizas f
+  en: smoked sausage/smoked sausages > sausage/sausages = smoked sausage | kielbasa, Polish sausage, andouille sausage, kransky, smoked pork sausage
+  es: salchicha ahumada/salchichas ahumadas f > salchicha/salchichas f = salchicha ahumada/salchichas ahumadas f | longaniza ahumada, salchicha polaca
+  es-CL: longaniza ahumada/longanizas ahumadas f > longaniza/longanizas f = longaniza ahumada/longanizas ahumadas f
   pt: linguiça defumada/linguiças defumadas f > linguiça/linguiças f
   pt-PT: linguiça/linguiças f | salsicha fumada
-  fr: saucisse fumée/saucisses fumées f > saucisse/saucisses f | saucisse de Morteau, saucisse de Montbéliard, saucisses de Montbéliard, Morteau
-  de: Mettwurst/Mettwürste f > Wurst/Würste f | Mettenden, Mettwürstchen, Räucherwurst, geräucherte Wurst, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
-  de-AT: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f
-  de-CH: Rauchwurst/Rauchwürste f > Wurst/Würste f
-  it: salsiccia affumicata/salsicce affumicate f > salsiccia/salsicce f
+  fr: saucisse fumée/saucisses fumées f > saucisse/saucisses f = saucisse fumée/saucisses fumées f | saucisse de Morteau, saucisse de Montbéliard, saucisses de Montbéliard, Morteau
+  de: Mettwurst/Mettwürste f > Wurst/Würste f = Mettwurst/Mettwürste f | Mettenden, Mettwürstchen, Räucherwurst, geräucherte Wurst, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
+  de-AT: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f = geräucherte Wurst/geräucherte Würste f ^Wurst
+  de-CH: Rauchwurst/Rauchwürste f > Wurst/Würste f = Rauchwurst/Rauchwürste f
+  it: salsiccia affumicata/salsicce affumicate f > salsiccia/salsicce f = salsiccia affumicata/salsicce affumicate f
 calabresa:
   is: smoked-sausage
   contains: [meat]
@@ -302,9 +302,10 @@ frankfurter:
   es: salchicha de Frankfurt/salchichas de Frankfurt f > salchicha/salchichas f | salchicha, frankfurt, salchichas tipo Frankfurt
   es-419: salchicha/salchichas f | salchicha de Viena, salchichas de Viena, salchicha de pavo
   es-CL: vienesa/vienesas f
+  es-MX: salchicha tipo Viena/salchichas tipo Viena f > salchicha/salchichas f
   pt: salsicha/salsichas f | salsicha de cachorro-quente, salsicha Viena, salsicha Frankfurt, vina
-  fr: saucisse de Strasbourg/saucisses de Strasbourg f > saucisse/saucisses f | knack, knacki, saucisse de Francfort, saucisses de Francfort
-  fr-CA: saucisse à hot-dog/saucisses à hot-dog f > saucisse/saucisses f
+  fr: saucisse de Strasbourg/saucisses de Strasbourg f > saucisse/saucisses f = saucisse de Strasbourg/saucisses de Strasbourg f | knack, knacki, saucisse de Francfort, saucisses de Francfort
+  fr-CA: saucisse à hot-dog/saucisses à hot-dog f > saucisse/saucisses f = saucisse à hot-dog/saucisses à hot-dog f
   de: Wiener Würstchen/Wiener Würstchen n > Würstchen/Würstchen n | Würstchen, Wiener, Bockwurst, Frankfurter Würstchen, Saitenwürstle, Knackwurst
   de-AT: Frankfurter Würstel/Frankfurter Würstel n > Würstel/Würstel n | Frankfurter, Würstel
   de-CH: Wienerli/Wienerli n
@@ -314,14 +315,14 @@ chorizo:
   maybe: [milk, gluten]
   pieceG: 200
   byWeight: true
-  en: chorizo/chorizos | Spanish chorizo, cured chorizo, chorizo sausage, chorizo ring, chourico
+  en: chorizo/chorizos = chorizo | Spanish chorizo, cured chorizo, chorizo sausage, chorizo ring, chourico
   es: chorizo/chorizos m | chorizo curado, chorizo ibérico, chorizo dulce, chorizo picante, chorizo de sarta, chorizo asturiano
   es-CO: chorizo español/chorizos españoles m > chorizo m
   es-MX: chorizo español/chorizos españoles m > chorizo/chorizos m
   es-AR: chorizo colorado/chorizos colorados m > chorizo/chorizos m
   pt: chorizo espanhol/chorizos espanhóis m > chorizo/chorizos m | chorizo
   pt-PT: chouriço/chouriços m | chouriço de carne, chouriça
-  fr: chorizo/chorizos m | chorizo doux, chorizo fort
+  fr: chorizo/chorizos m = chorizo m | chorizo doux, chorizo fort
   de: Chorizo/Chorizos f | Paprikawurst
   it: chorizo/chorizo m
 portuguese-chorizo:
@@ -331,12 +332,12 @@ portuguese-chorizo:
   pieceG: 200
   byWeight: true
   sold: [BR]
-  en: Portuguese chorizo/Portuguese chorizos > chorizo/chorizos
+  en: Portuguese chorizo/Portuguese chorizos > chorizo/chorizos = chorizo
   es: chorizo portugués/chorizos portugueses m > chorizo/chorizos m
   pt: linguiça portuguesa/linguiças portuguesas f > linguiça/linguiças f | chouriço português
   pt-PT: chouriço português/chouriços portugueses m > chouriço/chouriços m
-  fr: chorizo portugais/chorizos portugais m > chorizo/chorizos m
-  de: portugiesische Chorizo/portugiesische Chorizos f > Chorizo/Chorizos f
+  fr: chorizo portugais/chorizos portugais m > chorizo/chorizos m = chorizo m
+  de: portugiesische Chorizo/portugiesische Chorizos f > Chorizo/Chorizos f ^Chorizo
   it: chorizo portoghese/chorizo portoghesi m > chorizo/chorizo m
 fresh-chorizo:
   contains: [meat]
@@ -349,7 +350,7 @@ fresh-chorizo:
   es: chorizo fresco/chorizos frescos m > chorizo/chorizos m | chistorra, picadillo de chorizo, chorizo para freír
   es-MX: chorizo/chorizos m | longaniza
   pt: chorizo fresco/chorizos frescos m > chorizo/chorizos m
-  fr: chorizo à cuire/chorizos à cuire m > chorizo/chorizos m | chorizo à griller
+  fr: chorizo à cuire/chorizos à cuire m > chorizo/chorizos m = chorizo m | chorizo à griller
   de: Bratchorizo/Bratchorizos f > Chorizo/Chorizos f | Chorizo-Bratwurst
   it: chorizo fresco/chorizo freschi m > chorizo/chorizo m
 criollo-sausage:
@@ -364,7 +365,7 @@ criollo-sausage:
   es-CO: chorizo/chorizos m
   pt: linguiça argentina/linguiças argentinas f > linguiça/linguiças f
   fr: saucisse argentine/saucisses argentines f > saucisse/saucisses f
-  de: argentinische Bratwurst/argentinische Bratwürste f > Bratwurst/Bratwürste f
+  de: argentinische Bratwurst/argentinische Bratwürste f > Bratwurst/Bratwürste f ^Bratwurst
   it: salsiccia argentina/salsicce argentine f > salsiccia/salsicce f
 black-pudding:
   contains: [meat]
@@ -373,15 +374,15 @@ black-pudding:
   byWeight: true
   safety: cook
   en: black pudding | morcilla, boudin noir
-  en-US: blood sausage/blood sausages
+  en-US: blood sausage/blood sausages = blood sausage
   es: morcilla/morcillas f | morcilla de Burgos, morcilla de arroz, morcilla de cebolla, morcilla asturiana
   es-MX: moronga/morongas f
   es-CL: prieta/prietas f
   pt: morcela/morcelas f | chouriço de sangue, morcilha, chouriço mouro
-  fr: boudin noir/boudins noirs m > boudin/boudins m | boudin
+  fr: boudin noir/boudins noirs m > boudin/boudins m = boudin noir/boudins noirs m | boudin
   de: Blutwurst/Blutwürste f | Rotwurst, Flönz
   de-AT: Blunze/Blunzen f
-  it: sanguinaccio salato m | biroldo, sanguinaccio
+  it: sanguinaccio salato m > sanguinaccio m = sanguinaccio salato m | biroldo, sanguinaccio
 boudin-blanc:
   contains: [meat, milk, egg]
   maybe: [gluten]
@@ -400,7 +401,7 @@ weisswurst:
   pieceG: 70
   safety: cook
   sold: [DE, AT, CH]
-  en: weisswurst/weisswursts | Bavarian white sausage
+  en: weisswurst sausage/weisswurst sausages > sausage/sausages | Bavarian white sausage, weisswurst
   es: salchicha blanca alemana/salchichas blancas alemanas f > salchicha/salchichas f
   pt: salsicha branca/salsichas brancas f > salsicha/salsichas f
   fr: saucisse blanche/saucisses blanches f > saucisse/saucisses f
@@ -495,7 +496,7 @@ mortadella:
 bologna:
   contains: [meat]
   maybe: [gluten, milk]
-  en: bologna sausage > sausage | polony, baloney
+  en: bologna sausage > sausage = bologna | polony, baloney
   en-US: bologna
   es: chóped m | chopped de cerdo, salchichón cervecero
   es-419: mortadela de Bolonia f
@@ -536,9 +537,9 @@ cured-pork-loin:
   es: lomo embuchado m > lomo m | caña de lomo, lomo curado
   pt: lombo curado m > lombo m | paio do lombo
   fr: lonzo m | lomo, lonzu
-  de: luftgetrockneter Schweinerücken m | Lomo
-  de-AT: luftgetrockneter Schweinsrücken m
-  de-CH: luftgetrockneter Schweinsrücken m
+  de: luftgetrockneter Schweinerücken m ^Schinken | Lomo
+  de-AT: luftgetrockneter Schweinsrücken m ^Schinken
+  de-CH: luftgetrockneter Schweinsrücken m ^Schinken
   it: lonzino m | lonza stagionata
 bresaola:
   contains: [meat]
@@ -562,11 +563,11 @@ pastrami:
 corned-beef:
   contains: [meat]
   en: corned beef | tinned corned beef, canned corned beef, bully beef
-  es: carne en conserva f > carne f | corned beef
-  pt: carne em conserva f > carne f | corned beef, carne enlatada
+  es: carne en conserva f > carne f = carne en conserva f | corned beef
+  pt: carne em conserva f > carne f = carne em conserva f | corned beef, carne enlatada
   fr: corned-beef m
   de: Corned Beef n
-  it: carne in scatola f > carne f | corned beef
+  it: carne in scatola f > carne f = carne in scatola f | corned beef
 luncheon-meat:
   contains: [meat]
   maybe: [gluten]
@@ -575,29 +576,29 @@ luncheon-meat:
   pt: fiambre enlatado m > fiambre m | presuntada
   fr: jambon en conserve m > jambon m
   de: Frühstücksfleisch n | Dosenfleisch
-  it: carne di maiale in scatola f > carne f
+  it: carne di maiale in scatola f > carne f = carne in scatola f
 carne-seca:
   contains: [meat]
   alike: true
   safety: cook
   sold: [BR]
-  en: salted dried beef > beef | carne seca, charque
-  es: carne seca f > carne f | tasajo, charqui
+  en: salted dried beef > beef = dried beef | carne seca, charque
+  es: carne seca f > carne f = carne seca f | tasajo, charqui
   pt: carne-seca f | charque, jabá, jerked beef
-  fr: bœuf salé séché m > bœuf m | carne seca
-  de: gesalzenes Trockenfleisch n > Fleisch n ^Rindfleisch | Carne seca
-  it: carne secca salata f > carne f | carne seca
+  fr: bœuf salé séché m > bœuf m = bœuf séché m | carne seca
+  de: gesalzenes Trockenfleisch n > Fleisch n = Trockenfleisch n ^Rindfleisch | Carne seca
+  it: carne secca salata f > carne f = carne secca f | carne seca
 carne-de-sol:
   is: carne-seca
   contains: [meat]
   safety: cook
   sold: [BR]
-  en: carne de sol > beef
-  es: carne de sol f > carne f
+  en: carne de sol > beef = carne de sol
+  es: carne de sol f > carne f = carne de sol f
   pt: carne de sol f
-  fr: carne de sol f > viande f
+  fr: carne de sol f > viande f = carne de sol f
   de: Carne de Sol f > Fleisch n ^Rindfleisch
-  it: carne de sol f > carne f
+  it: carne de sol f > carne f = carne de sol f
 pate:
   contains: [meat]
   maybe: [gluten, milk, egg]
@@ -644,7 +645,7 @@ chinese-sausage:
   es: salchicha china/salchichas chinas f > salchicha/salchichas f
   pt: linguiça chinesa/linguiças chinesas f > linguiça/linguiças f
   fr: saucisse chinoise/saucisses chinoises f > saucisse/saucisses f
-  de: chinesische Wurst/chinesische Würste f > Wurst/Würste f | Lap Cheong
+  de: chinesische Wurst/chinesische Würste f > Wurst/Würste f ^Wurst | Lap Cheong
   it: salsiccia cinese/salsicce cinesi f > salsiccia/salsicce f
 sucuk:
   contains: [meat]

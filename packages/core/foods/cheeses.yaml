@@ -180,7 +180,7 @@ raclette:
   pt: queijo raclette m > raclette m | raclette
   fr: fromage à raclette m > raclette f | raclette
   de: Raclettekäse m | Raclette
-  it: formaggio da raclette m > raclette f | raclette
+  it: formaggio da raclette m > formaggio m = raclette f | raclette
 tilsit:
   is: cheese
   contains: [milk]
@@ -368,14 +368,14 @@ processed-cheese:
   contains: [milk]
   soldAs: [lactoseFree]
   pieceG: 20
-  en: cheese slice/cheese slices | processed cheese, burger cheese, cheese singles
-  en-US: American cheese slice/American cheese slices | American cheese
-  es: loncha de queso fundido/lonchas de queso fundido f | tranchetes, queso en lonchas, lonchas de queso
-  es-419: rebanada de queso americano/rebanadas de queso americano f | queso americano, queso amarillo
-  es-AR: feta de queso fundido/fetas de queso fundido f | queso en fetas
-  pt: fatia de queijo processado/fatias de queijo processado f | queijo processado
-  fr: tranche de fromage fondu/tranches de fromage fondu f | toastinette, fromage à burger, fromage pour croque-monsieur
-  de: Schmelzkäsescheibe/Schmelzkäsescheiben f | Scheibletten, Scheiblettenkäse, Toastkäse
+  en: cheese slice/cheese slices = cheese | processed cheese, burger cheese, cheese singles
+  en-US: American cheese slice/American cheese slices = American cheese | American cheese
+  es: loncha de queso fundido/lonchas de queso fundido f = queso fundido m | tranchetes, queso en lonchas, lonchas de queso
+  es-419: rebanada de queso americano/rebanadas de queso americano f = queso americano m | queso americano, queso amarillo
+  es-AR: feta de queso fundido/fetas de queso fundido f = queso fundido m | queso en fetas
+  pt: fatia de queijo processado/fatias de queijo processado f = queijo processado m | queijo processado
+  fr: tranche de fromage fondu/tranches de fromage fondu f = fromage fondu m | toastinette, fromage à burger, fromage pour croque-monsieur
+  de: Schmelzkäsescheibe/Schmelzkäsescheiben f = Schmelzkäse m | Scheibletten, Scheiblettenkäse, Toastkäse
   it: sottiletta/sottilette f | formaggio fuso a fette
 cheese-spread:
   contains: [milk]
@@ -394,7 +394,7 @@ hard-cheese:
   es: queso duro vegetariano m > queso m | queso curado vegetariano, parmesano vegetariano, queso duro vegetariano sin lactosa
   pt: queijo duro vegetariano m > queijo m | parmesão vegetariano, queijo duro vegetariano sem lactose
   fr: fromage à pâte dure végétarien m > fromage m | parmesan végétarien, fromage à pâte dure végétarien sans lactose
-  de: vegetarischer Hartkäse m > Hartkäse m | vegetarischer Parmesan, Montello, laktosefreier vegetarischer Hartkäse
+  de: vegetarischer Hartkäse m > Hartkäse m ^Hartkäse | vegetarischer Parmesan, Montello, laktosefreier vegetarischer Hartkäse
   it: formaggio stagionato a caglio vegetale m > formaggio m | parmigiano vegetariano
 parmesan:
   contains: [milk, rennet]
@@ -683,7 +683,7 @@ quark:
   soldAs: [lactoseFree]
   cupG: 245
   en: quark | fromage frais, fromage blanc, curd cheese
-  es: queso fresco batido m > queso batido m | quark, queso quark
+  es: queso fresco batido m > queso m = queso batido m | quark, queso quark
   es-419: queso quark m
   es-AR: queso blanco descremado m > queso blanco m
   pt: queijo quark m > quark m | queijo fresco batido

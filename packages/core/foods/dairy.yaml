@@ -15,7 +15,7 @@ egg-yolk:
   es: yema de huevo/yemas de huevo f > yema/yemas f
   pt: gema/gemas f | gema de ovo, gemas de ovo
   fr: jaune d'œuf/jaunes d'œufs m | jaune d'oeuf, jaunes d'oeufs, jaunes d'œuf
-  de: Eigelb/Eigelb n | Eigelbe, Eidotter
+  de: Eigelb/Eigelb n > Eigelb/Eigelbe n | Eigelbe, Eidotter
   de-AT: Dotter/Dotter m
   it: tuorlo/tuorli m | tuorlo d'uovo, tuorli d'uovo, rosso d'uovo, rossi d'uovo
 egg-white:
@@ -25,7 +25,7 @@ egg-white:
   es: clara de huevo/claras de huevo f > clara/claras f | claras pasteurizadas
   pt: clara/claras f | clara de ovo, claras de ovo, claras em neve
   fr: blanc d'œuf/blancs d'œufs m | blanc d'oeuf, blancs d'oeufs, blancs d'œuf, blancs en neige
-  de: Eiweiß/Eiweiß n | Eiweiße, Eischnee, Hühnereiweiß
+  de: Eiweiß/Eiweiß n > Eiweiß/Eiweiße n | Eiweiße, Eischnee, Hühnereiweiß
   de-AT: Eiklar/Eiklar n
   it: albume/albumi m | albume d'uovo, bianco d'uovo, chiara d'uovo
 quail-egg:
@@ -72,7 +72,7 @@ buttermilk:
   contains: [milk]
   en: buttermilk | cultured buttermilk
   es: suero de mantequilla m | buttermilk, mazada
-  es-AR: suero de manteca m
+  es-AR: buttermilk m | suero de manteca
   pt: leitelho m | buttermilk
   fr: lait fermenté m | lait ribot, buttermilk, lben
   fr-CA: babeurre m | lait de beurre
@@ -137,7 +137,7 @@ dulce-de-leche:
   es-PE: manjar blanco m | manjarblanco
   pt: doce de leite m | doce de leite cremoso
   fr: confiture de lait f | dulce de leche
-  de: Dulce de Leche f | Milchkaramell
+  de: Dulce de Leche f ^Karamell | Milchkaramell
   it: dulce de leche m
 cream:
   contains: [milk]
@@ -190,7 +190,7 @@ sour-cream:
   pt-PT: natas ácidas fp | natas azedas
   fr: crème aigre f | smetana
   fr-CA: crème sure f
-  de: saure Sahne f | Sour Cream
+  de: saure Sahne f ^Sauerrahm | Sour Cream
   de-AT: Sauerrahm m
   de-CH: Sauerrahm m | saurer Halbrahm
   it: panna acida f
@@ -206,7 +206,7 @@ mexican-crema:
   es-MX: crema f | crema de rancho, crema de mesa, crema entera
   pt: creme de leite mexicano m > creme de leite m
   fr: crème mexicaine f > crème f
-  de: mexikanische Crema f > Crema f
+  de: mexikanische Crema f > Crema f ^Crema
   it: panna acida messicana f > panna acida f
 creme-fraiche:
   is: sour-cream
@@ -269,7 +269,7 @@ greek-yogurt:
   pt: iogurte grego m > iogurte m | iogurte grego natural
   fr: yaourt grec m > yaourt m | yaourt à la grecque
   fr-CA: yogourt grec m > yogourt m
-  de: griechischer Joghurt m > Joghurt m | Joghurt griechischer Art, Sahnejoghurt, türkischer Joghurt
+  de: griechischer Joghurt m > Joghurt m ^Joghurt | Joghurt griechischer Art, Sahnejoghurt, türkischer Joghurt
   it: yogurt greco m > yogurt m | yogurt alla greca, yogurt colato
 skyr:
   is: yogurt
@@ -343,9 +343,7 @@ custard:
   es-419: crema inglesa f
   pt: creme inglês m | creme de baunilha
   fr: crème anglaise f
-  de: Vanillesoße f | Vanillesauce, Vanillepudding
-  de-AT: Vanillesauce f
-  de-CH: Vanillesauce f
+  de: Vanillesauce f | Vanillepudding, Vanillesoße
   it: crema inglese f | salsa alla vaniglia
 sheep-milk:
   is: milk

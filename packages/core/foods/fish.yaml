@@ -18,7 +18,7 @@ white-fish:
   pt: filé de peixe branco/filés de peixe branco m > peixe m | peixe branco, filé de peixe, filés de peixe, posta de peixe, postas de peixe, maruca, peixe-espada, peixe-espada preto, namorado, tambaqui, pirarucu
   pt-PT: filete de peixe branco/filetes de peixe branco m > peixe m | filetes de peixe
   fr: filet de poisson blanc/filets de poisson blanc m > poisson m | poisson blanc, filet de poisson, filets de poisson, lieu, dos de lieu, lingue, julienne de poisson, saint-pierre
-  de: weißes Fischfilet/weiße Fischfilets n > Fisch m | Fischfilet, Weißfisch, weißer Fisch, Weißfischfilet, Hecht, Felchen, Lengfisch
+  de: weißes Fischfilet/weiße Fischfilets n > Fisch m ^Fisch | Fischfilet, Weißfisch, weißer Fisch, Weißfischfilet, Hecht, Felchen, Lengfisch
   it: filetto di pesce bianco/filetti di pesce bianco m > pesce m | pesce bianco, filetto di pesce, filetti di pesce, gallinella, ricciola, cefalo, pesce San Pietro
 cod:
   is: white-fish
@@ -344,7 +344,7 @@ whole-fish:
   es: pescado entero/pescados enteros m > pescado m | dorada entera, lubina entera
   pt: peixe inteiro/peixes inteiros m > peixe m | robalo inteiro, dourada inteira, tainha
   fr: poisson entier/poissons entiers m > poisson m | daurade entière, dorade entière, bar entier
-  de: ganzer Fisch/ganze Fische m > Fisch m | ganze Dorade, ganzer Wolfsbarsch
+  de: ganzer Fisch/ganze Fische m > Fisch m ^Fisch | ganze Dorade, ganzer Wolfsbarsch
   it: pesce intero/pesci interi m > pesce m | orata intera, branzino intero
 skate:
   contains: [fish]
@@ -468,7 +468,7 @@ fresh-sardine:
   es: sardina fresca/sardinas frescas f > sardina/sardinas f | parrochas
   pt: sardinha fresca/sardinhas frescas f > sardinha/sardinhas f | petinga
   fr: sardine fraîche/sardines fraîches f > sardine/sardines f
-  de: frische Sardine/frische Sardinen f > Sardine/Sardinen f
+  de: frische Sardine/frische Sardinen f > Sardine/Sardinen f ^Sardinen
   it: sarda/sarde f | sardine fresche, sarde fresche
 fresh-anchovy:
   contains: [fish]
@@ -479,7 +479,7 @@ fresh-anchovy:
   pt: manjuba/manjubas f
   pt-PT: biqueirão/biqueirões m
   fr: anchois frais/anchois frais m > anchois/anchois m
-  de: frische Sardelle/frische Sardellen f > Sardelle/Sardellen f
+  de: frische Sardelle/frische Sardellen f > Sardelle/Sardellen f ^Sardellen
   it: alice fresca/alici fresche f > alice/alici f | alici, acciughe fresche
 herring:
   contains: [fish]
@@ -512,46 +512,47 @@ fish-bone:
 smoked-salmon:
   contains: [fish]
   pieceG: 25
-  en: smoked salmon > salmon | lox, gravlax, gravadlax, hot-smoked salmon, smoked salmon trimmings
-  es: salmón ahumado m > salmón m | salmón marinado
-  pt: salmão defumado m > salmão m
-  pt-PT: salmão fumado m > salmão m
-  fr: saumon fumé m > saumon m | gravlax, lardons de saumon
-  de: Räucherlachs m > Lachs m | geräucherter Lachs, Graved Lachs, Stremellachs
-  de-CH: Rauchlachs m > Lachs m
-  it: salmone affumicato m > salmone m
+  en: smoked salmon > salmon = smoked salmon | lox, gravlax, gravadlax, hot-smoked salmon, smoked salmon trimmings
+  es: salmón ahumado m > salmón m = salmón ahumado m | salmón marinado
+  pt: salmão defumado m > salmão m = salmão defumado m
+  pt-PT: salmão fumado m > salmão m = salmão fumado m
+  fr: saumon fumé m > saumon m = saumon fumé m | gravlax, lardons de saumon
+  de: Räucherlachs m > Lachs m = Räucherlachs m | geräucherter Lachs, Graved Lachs, Stremellachs
+  de-CH: Rauchlachs m > Lachs m = Rauchlachs m
+  it: salmone affumicato m > salmone m = salmone affumicato m
 smoked-trout:
   is: smoked-salmon
   contains: [fish]
-  en: smoked trout > trout
-  es: trucha ahumada f > trucha f
-  pt: truta defumada f > truta f
-  pt-PT: truta fumada f > truta f
-  fr: truite fumée f > truite f
-  de: Räucherforelle f > Forelle f ^Forellen | geräucherte Forelle, geräuchertes Forellenfilet
-  it: trota affumicata f > trota f
+  en: smoked trout > trout = smoked trout
+  es: trucha ahumada f > trucha f = trucha ahumada f
+  pt: truta defumada f > truta f = truta defumada f
+  pt-PT: truta fumada f > truta f = truta fumada f
+  fr: truite fumée f > truite f = truite fumée f
+  de: Räucherforelle f > Forelle f = Räucherforelle f ^Räucherforellen | geräucherte Forelle, geräuchertes Forellenfilet
+  it: trota affumicata f > trota f = trota affumicata f
 smoked-mackerel:
   contains: [fish]
   pieceG: 80
-  en: smoked mackerel > mackerel | smoked mackerel fillets, peppered mackerel
-  es: caballa ahumada f > caballa f
-  pt: cavalinha defumada f > cavalinha f
-  pt-PT: cavala fumada f > cavala f
-  fr: maquereau fumé m > maquereau m
-  de: Räuchermakrele f > Makrele f ^Makrelen | geräucherte Makrele, Pfeffermakrele
-  it: sgombro affumicato m > sgombro m
+  en: smoked mackerel > mackerel = smoked mackerel | smoked mackerel fillets, peppered mackerel
+  es: caballa ahumada f > caballa f = caballa ahumada f
+  pt: cavalinha defumada f > cavalinha f = cavalinha defumada f
+  pt-PT: cavala fumada f > cavala f = cavala fumada f
+  fr: maquereau fumé m > maquereau m = maquereau fumé m
+  de: Räuchermakrele f > Makrele f = Räuchermakrele f ^Räuchermakrelen | geräucherte Makrele, Pfeffermakrele
+  it: sgombro affumicato m > sgombro m = sgombro affumicato m
 smoked-haddock:
   contains: [fish]
   pieceG: 150
   safety: cook
-  en: smoked haddock > haddock | smoked haddock fillet, finnan haddie, smoked cod
-  es: eglefino ahumado m > eglefino m | bacalao ahumado
-  pt: hadoque defumado m > hadoque m | haddock defumado
-  pt-PT: arinca fumada f > arinca f
+  en: smoked haddock > haddock = smoked haddock | smoked haddock fillet, finnan haddie, smoked cod
+  es: eglefino ahumado m > eglefino m = eglefino ahumado m | bacalao ahumado
+  es-MX: bacalao ahumado m > bacalao m = bacalao ahumado m
+  pt: hadoque defumado m > hadoque m = hadoque defumado m | haddock defumado
+  pt-PT: arinca fumada f > arinca f = arinca fumada f
   fr: haddock m | églefin fumé
-  fr-CA: aiglefin fumé m > aiglefin m
-  de: geräucherter Schellfisch m > Schellfisch m
-  it: eglefino affumicato m > eglefino m
+  fr-CA: aiglefin fumé m > aiglefin m = aiglefin fumé m
+  de: geräucherter Schellfisch m > Schellfisch m = geräucherter Schellfisch m ^Schellfisch
+  it: eglefino affumicato m > eglefino m = eglefino affumicato m
 smoked-herring:
   contains: [fish]
   pieceG: 100
@@ -574,8 +575,8 @@ pickled-herring:
 salt-cod:
   contains: [fish]
   safety: cook
-  en: salt cod > cod | salted cod, saltfish, bacalao, bacalhau, baccalà
-  es: bacalao salado m > bacalao m | bacalao, bacalao desalado, bacalao en salazón, migas de bacalao, bacalao seco
+  en: salt cod > cod = salt cod | salted cod, saltfish, bacalao, bacalhau, baccalà
+  es: bacalao salado m > bacalao m = bacalao salado m | bacalao, bacalao desalado, bacalao en salazón, migas de bacalao, bacalao seco
   pt: bacalhau salgado m > bacalhau m | bacalhau, bacalhau dessalgado, bacalhau demolhado, bacalhau desfiado, lombo de bacalhau, postas de bacalhau, bacalhau seco
   fr: morue salée f > morue f | morue, morue dessalée, morue séchée
   de: Klippfisch m | Stockfisch, Bacalhau, gesalzener Kabeljau

@@ -36,16 +36,16 @@ lemon-juice:
   it: succo di limone m | limone spremuto
 lemon-zest:
   contains: []
-  en: lemon zest | lemon peel, lemon rind, zest of a lemon
-  es: ralladura de limón f | piel de limón, cáscara de limón, corteza de limón
-  es-MX: ralladura de limón amarillo f > ralladura de limón f
-  es-CO: ralladura de limón amarillo f > ralladura de limón f
-  es-PE: ralladura de limón amarillo f > ralladura de limón f
-  pt: raspas de limão-siciliano fp > raspas de limão fp | casca de limão-siciliano
-  pt-PT: raspa de limão f | casca de limão
-  fr: zeste de citron m | écorce de citron
-  de: Zitronenabrieb m | Zitronenschale, Zitronenzeste, abgeriebene Zitronenschale
-  it: scorza di limone f | buccia di limone, zeste di limone
+  en: lemon zest = lemon | lemon peel, lemon rind, zest of a lemon
+  es: ralladura de limón f = limón m | piel de limón, cáscara de limón, corteza de limón
+  es-MX: ralladura de limón amarillo f > ralladura de limón f = limón m
+  es-CO: ralladura de limón amarillo f > ralladura de limón f = limón m
+  es-PE: ralladura de limón amarillo f > ralladura de limón f = limón m
+  pt: raspas de limão-siciliano fp > raspas de limão fp = limão m | casca de limão-siciliano
+  pt-PT: raspa de limão f = limão m | casca de limão
+  fr: zeste de citron m = citron m | écorce de citron
+  de: Zitronenabrieb m = Zitrone f ^Zitronen | Zitronenschale, Zitronenzeste, abgeriebene Zitronenschale
+  it: scorza di limone f = limone m | buccia di limone, zeste di limone
 lime:
   contains: []
   covers: [lime-juice, lime-zest]
@@ -145,7 +145,7 @@ mandarin:
 grapefruit:
   contains: []
   pieceG: 330
-  en: grapefruit/grapefruits | pink grapefruit, ruby grapefruit, red grapefruit
+  en: grapefruit/grapefruits = grapefruit | pink grapefruit, ruby grapefruit, red grapefruit
   es: pomelo/pomelos m | pomelo rosa, pomelo rosado
   es-MX: toronja/toronjas f
   es-CO: toronja/toronjas f
@@ -183,7 +183,7 @@ tart-apple:
   es-419: manzana verde/manzanas verdes f > manzana/manzanas f
   pt: maçã verde/maçãs verdes f > maçã/maçãs f | maçã reineta, maçã granny smith
   fr: pomme acidulée/pommes acidulées f > pomme/pommes f | pomme verte, granny smith, reinette, pommes à cuire
-  de: säuerlicher Apfel/säuerliche Äpfel m > Apfel/Äpfel m | Boskoop, Boskop, Granny Smith, grüner Apfel
+  de: säuerlicher Apfel/säuerliche Äpfel m > Apfel/Äpfel m ^Apfel | Boskoop, Boskop, Granny Smith, grüner Apfel
   it: mela acidula/mele acidule f > mela/mele f | mela verde, mela renetta, granny smith
 pear:
   contains: []
@@ -217,7 +217,7 @@ quince:
 banana:
   contains: []
   pieceG: 120
-  en: banana/bananas | ripe bananas, overripe bananas
+  en: banana/bananas = banana | ripe bananas, overripe bananas
   es: plátano/plátanos m | plátano de Canarias, banana, guineo, cambur
   es-AR: banana/bananas f
   es-CO: banano/bananos m
@@ -299,7 +299,7 @@ blackcurrant:
   pt: groselha-negra/groselhas-negras f | cassis
   fr: cassis m | baies de cassis
   de: schwarze Johannisbeere/schwarze Johannisbeeren f ^Johannisbeer | Cassis
-  de-AT: schwarze Ribisel/schwarze Ribiseln f
+  de-AT: schwarze Ribisel/schwarze Ribiseln f ^Ribisel
   it: ribes nero m | ribes neri
 gooseberry:
   contains: []
@@ -436,7 +436,7 @@ watermelon:
 kiwi:
   contains: []
   pieceG: 75
-  en: kiwi/kiwis | kiwi fruit, kiwifruit, golden kiwi
+  en: kiwi/kiwis = kiwi | kiwi fruit, kiwifruit, golden kiwi
   es: kiwi/kiwis m
   pt: kiwi/kiwis m | quivi
   fr: kiwi/kiwis m
@@ -455,17 +455,17 @@ pomegranate:
 pomegranate-seed:
   contains: []
   cupG: 170
-  en: pomegranate seeds p | pomegranate arils
-  es: granos de granada mp | semillas de granada
-  pt: sementes de romã fp
-  pt-PT: bagos de romã mp
-  fr: graines de grenade fp | grains de grenade, arilles de grenade
-  de: Granatapfelkerne p ^Granatapfel
-  it: chicchi di melagrana mp | chicchi di melograno
+  en: pomegranate seeds p = pomegranate | pomegranate arils
+  es: granos de granada mp = granada f | semillas de granada
+  pt: sementes de romã fp = romã f
+  pt-PT: bagos de romã mp = romã f
+  fr: graines de grenade fp = grenade f | grains de grenade, arilles de grenade
+  de: Granatapfelkerne p = Granatapfel m ^Granatapfel
+  it: chicchi di melagrana mp = melagrana f | chicchi di melograno
 persimmon:
   contains: []
   pieceG: 170
-  en: persimmon/persimmons | sharon fruit, kaki
+  en: persimmon/persimmons = persimmon | sharon fruit, kaki
   es: caqui/caquis m | kaki, persimón, pérsimo
   pt: caqui/caquis m
   pt-PT: dióspiro/dióspiros m
@@ -476,7 +476,7 @@ mango:
   contains: []
   pieceG: 300
   cupG: 165
-  en: mango/mangoes | mangos, Alphonso mango, mango chunks
+  en: mango/mangoes = mango | mangos, Alphonso mango, mango chunks
   es: mango/mangos m | mango ataulfo, mango manila
   pt: manga/mangas f | manga palmer, manga tommy, manga rosa
   fr: mangue/mangues f
@@ -507,7 +507,7 @@ papaya:
   contains: []
   pieceG: 500
   cupG: 145
-  en: papaya/papayas | pawpaw
+  en: papaya/papayas = papaya | pawpaw
   es: papaya/papayas f | lechosa, fruta bomba
   pt: mamão/mamões m | mamão papaia, mamão formosa
   pt-PT: papaia/papaias f
@@ -527,8 +527,8 @@ green-papaya:
 passion-fruit:
   contains: []
   pieceG: 40
-  en: passion fruit/passion fruits | passion fruit pulp
-  en-AU: passionfruit/passionfruit
+  en: passion fruit/passion fruits = passion fruit | passion fruit pulp
+  en-AU: passionfruit/passionfruit = passionfruit
   es: maracuyá/maracuyás m | fruta de la pasión, parchita, chinola, pulpa de maracuyá
   pt: maracujá/maracujás m | polpa de maracujá
   fr: fruit de la passion/fruits de la passion m | maracuja
@@ -537,7 +537,7 @@ passion-fruit:
 guava:
   contains: []
   pieceG: 100
-  en: guava/guavas
+  en: guava/guavas = guava
   es: guayaba/guayabas f
   pt: goiaba/goiabas f | goiaba vermelha, goiaba branca
   fr: goyave/goyaves f
@@ -556,7 +556,7 @@ lychee:
 dragon-fruit:
   contains: []
   pieceG: 350
-  en: dragon fruit/dragon fruits | pitaya, dragonfruit
+  en: dragon fruit/dragon fruits = dragon fruit | pitaya, dragonfruit
   es: pitahaya/pitahayas f | pitaya, fruta del dragón
   pt: pitaia/pitaias f | pitaya
   fr: fruit du dragon/fruits du dragon m | pitaya
@@ -600,7 +600,7 @@ acai:
   es: pulpa de açaí f > açaí m | asaí
   pt: polpa de açaí f > açaí m
   fr: purée d'açaï f > açaï m | pulpe d'açaï
-  de: Açaí-Püree n | Açaí
+  de: Açaí-Püree n = Açaí f | Açaí
   it: polpa di açaí f > açaí m
 young-jackfruit:
   contains: []
@@ -608,7 +608,7 @@ young-jackfruit:
   es: jackfruit verde en conserva m > jackfruit m | yaca verde, yaca, jaca
   pt: jaca verde f | carne de jaca
   fr: jacquier vert en conserve m > jacquier m | fruit du jacquier, jackfruit
-  de: junge Jackfruit f > Jackfruit f | Jackfrucht
+  de: junge Jackfruit f > Jackfruit f ^Jackfruit | Jackfrucht
   it: jackfruit verde in scatola m > jackfruit m | giaca
 dried-fruit:
   contains: []
@@ -690,8 +690,8 @@ dried-apricot:
   pt: damasco seco/damascos secos m
   pt-PT: alperce seco/alperces secos m
   fr: abricot sec/abricots secs m | abricots séchés, abricots moelleux
-  de: getrocknete Aprikose/getrocknete Aprikosen f | Softaprikosen, Dörraprikosen
-  de-AT: getrocknete Marille/getrocknete Marillen f
+  de: getrocknete Aprikose/getrocknete Aprikosen f ^Aprikosen | Softaprikosen, Dörraprikosen
+  de-AT: getrocknete Marille/getrocknete Marillen f ^Marillen
   it: albicocca secca/albicocche secche f | albicocche disidratate
 dried-fig:
   contains: []
@@ -701,7 +701,7 @@ dried-fig:
   es: higo seco/higos secos m
   pt: figo seco/figos secos m
   fr: figue sèche/figues sèches f | figues séchées
-  de: getrocknete Feige/getrocknete Feigen f | Softfeigen
+  de: getrocknete Feige/getrocknete Feigen f ^Feigen | Softfeigen
   it: fico secco/fichi secchi m
 dried-cranberry:
   contains: []
@@ -711,7 +711,7 @@ dried-cranberry:
   pt: cranberry seco/cranberries secos m | cranberry desidratado
   pt-PT: arando seco/arandos secos m
   fr: canneberge séchée/canneberges séchées f | cranberries séchées
-  de: getrocknete Cranberry/getrocknete Cranberrys f | getrocknete Cranberries
+  de: getrocknete Cranberry/getrocknete Cranberrys f ^Cranberry | getrocknete Cranberries
   it: mirtillo rosso secco/mirtilli rossi secchi m | mirtilli rossi disidratati
 dried-apple:
   contains: []
@@ -765,7 +765,7 @@ candied-fruit:
   es-AR: fruta abrillantada f
   pt: frutas cristalizadas fp | fruta cristalizada
   fr: fruits confits mp
-  de: kandierte Früchte p
+  de: kandierte Früchte p ^Früchte
   it: canditi mp | frutta candita
 glace-cherry:
   contains: []
@@ -779,10 +779,10 @@ glace-cherry:
   it: ciliegia candita/ciliegie candite f | ciliegine candite
 canned-peach:
   contains: []
-  en: tinned peaches p > peaches p | peaches in syrup, peach halves
-  en-US: canned peaches p > peaches p
+  en: tinned peaches p > peaches p = peach/peaches | peaches in syrup, peach halves
+  en-US: canned peaches p > peaches p = peach/peaches
   es: melocotón en almíbar m > melocotón m | melocotones en almíbar, melocotón en lata
-  es-419: duraznos en almíbar mp > duraznos mp | duraznos en lata, duraznos en conserva
+  es-419: duraznos en almíbar mp > duraznos mp = durazno m | duraznos en lata, duraznos en conserva
   pt: pêssego em calda m > pêssego m | pêssego em lata
   fr: pêches au sirop fp > pêches fp | pêches en conserve, pêches en boîte
   de: Dosenpfirsich/Dosenpfirsiche m > Pfirsich/Pfirsiche m | Pfirsiche aus der Dose, Pfirsichhälften
@@ -801,21 +801,21 @@ canned-pineapple:
   it: ananas sciroppato m > ananas m | ananas in scatola
 canned-pear:
   contains: []
-  en: tinned pears p > pears p | pears in syrup, pear halves
-  en-US: canned pears p > pears p
-  es: peras en almíbar fp > peras fp
+  en: tinned pears p > pears p = pear/pears | pears in syrup, pear halves
+  en-US: canned pears p > pears p = pear/pears
+  es: peras en almíbar fp > peras fp = pera f
   pt: pera em calda f > pera f
   fr: poires au sirop fp > poires fp | poires en conserve
   de: Dosenbirne/Dosenbirnen f > Birne/Birnen f | Birnen aus der Dose, Birnenhälften
   it: pere sciroppate fp > pere fp
 canned-apricot:
   contains: []
-  en: tinned apricots p > apricots p | apricots in syrup
-  en-US: canned apricots p > apricots p
-  es: albaricoques en almíbar mp > albaricoques mp | damascos en almíbar, chabacanos en almíbar
-  es-MX: chabacanos en almíbar mp > chabacanos mp
-  es-AR: damascos en almíbar mp > damascos mp
-  es-CL: damascos en almíbar mp > damascos mp
+  en: tinned apricots p > apricots p = apricot/apricots | apricots in syrup
+  en-US: canned apricots p > apricots p = apricot/apricots
+  es: albaricoques en almíbar mp > albaricoques mp = albaricoque m | damascos en almíbar, chabacanos en almíbar
+  es-MX: chabacanos en almíbar mp > chabacanos mp = chabacano m
+  es-AR: damascos en almíbar mp > damascos mp = damasco m
+  es-CL: damascos en almíbar mp > damascos mp = damasco m
   pt: damasco em calda m > damasco m
   pt-PT: alperce em calda m > alperce m
   fr: abricots au sirop mp > abricots mp | oreillons d'abricots

@@ -6,7 +6,7 @@ parsley:
   pt: salsinha f | salsa, salsinha seca, salsa desidratada, cheiro-verde
   pt-PT: salsa f
   fr: persil m | persil plat, persil frisé, persil séché
-  de: Petersilie f | glatte Petersilie, krause Petersilie, Blattpetersilie, getrocknete Petersilie
+  de: Petersilie f ^Petersilien | glatte Petersilie, krause Petersilie, Blattpetersilie, getrocknete Petersilie
   de-CH: Peterli m
   it: prezzemolo m | prezzemolo secco, prezzemolo riccio
 cilantro:
@@ -80,6 +80,7 @@ garlic-chives:
   contains: []
   en: garlic chives p > chives p | Chinese chives
   es: cebollino chino m
+  es-AR: nirá m
   pt: nirá m
   fr: ciboulette chinoise f | ciboule de Chine
   de: Schnittknoblauch m
@@ -209,12 +210,12 @@ lavender:
   it: lavanda f
 mixed-herbs:
   contains: []
-  en: dried mixed herbs p > herbs p | mixed herbs, herbs, dried herbs, Italian seasoning, Italian herbs
+  en: dried mixed herbs p > herbs p = herb/herbs | mixed herbs, herbs, dried herbs, Italian seasoning, Italian herbs
   en-US: Italian seasoning
   es: mezcla de hierbas f > hierbas fp | hierbas, hierbas aromáticas, hierbas secas, hierbas italianas, finas hierbas, hierbas de olor
   pt: ervas secas fp > ervas fp | ervas, ervas finas, ervas aromáticas, mix de ervas
   fr: mélange d'herbes séchées m > herbes fp | herbes, herbes aromatiques, fines herbes, herbes italiennes, herbes séchées
-  de: getrocknete Kräuter p > Kräuter p | Kräuter, gemischte Kräuter, italienische Kräuter, Kräutermischung, TK-Kräuter
+  de: getrocknete Kräuter p > Kräuter p ^Kräuter | Kräuter, gemischte Kräuter, italienische Kräuter, Kräutermischung, TK-Kräuter
   it: erbe aromatiche miste fp > erbe aromatiche fp | erbe aromatiche, erbe miste, aromi misti
 herbes-de-provence:
   is: mixed-herbs

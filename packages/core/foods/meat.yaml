@@ -117,7 +117,7 @@ chicken-thigh:
   pt: sobrecoxa de frango desossada/sobrecoxas de frango desossadas f > frango m | sobrecoxa, sobrecoxa de frango, filé de sobrecoxa, filé de coxa
   pt-PT: coxa de frango desossada/coxas de frango desossadas f > frango m
   fr: haut de cuisse de poulet désossé/hauts de cuisse de poulet désossés m > poulet m | hauts de cuisse de poulet, haut de cuisse de poulet, filet de cuisse de poulet
-  de: ausgelöste Hähnchenkeule/ausgelöste Hähnchenkeulen f > Hähnchen n | Pollo fino, Hähnchenoberkeule, Hähnchenoberschenkel, Hähnchenschenkelfilet
+  de: ausgelöste Hähnchenkeule/ausgelöste Hähnchenkeulen f > Hähnchen n ^Hähnchen | Pollo fino, Hähnchenoberkeule, Hähnchenoberschenkel, Hähnchenschenkelfilet
   de-AT: ausgelöste Hühnerkeule/ausgelöste Hühnerkeulen f > Hühnerfleisch n ^Hühner
   de-CH: Pouletschenkelsteak/Pouletschenkelsteaks n > Poulet n
   it: sovracoscia di pollo disossata/sovracosce di pollo disossate f > pollo m | sovracosce di pollo, sovracoscia di pollo, sovracosce
@@ -205,9 +205,9 @@ whole-chicken:
   es: pollo entero/pollos enteros m > pollo m | pollo de corral, pollo campero, capón
   pt: frango inteiro/frangos inteiros m > frango m | frango caipira, frango do campo, capão
   fr: poulet entier/poulets entiers m > poulet m | poulet fermier, poulet à rôtir, chapon
-  de: ganzes Hähnchen/ganze Hähnchen n > Hähnchen n | ganzes Huhn, Poularde, Maishähnchen, Kapaun
+  de: ganzes Hähnchen/ganze Hähnchen n > Hähnchen n ^Hähnchen | ganzes Huhn, Poularde, Maishähnchen, Kapaun
   de-AT: ganzes Huhn/ganze Hühner n > Huhn n ^Hühner
-  de-CH: ganzes Poulet/ganze Poulets n > Poulet n
+  de-CH: ganzes Poulet/ganze Poulets n > Poulet n ^Poulet
   it: pollo intero/polli interi m > pollo m | pollo ruspante, cappone
 stewing-hen:
   contains: [meat]
@@ -241,9 +241,9 @@ cooked-chicken:
   es: pollo cocido m > pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado
   pt: frango cozido m > frango m | frango desfiado, frango assado, sobras de frango
   fr: poulet cuit m > poulet m | poulet rôti, restes de poulet, reste de poulet, poulet effiloché
-  de: gegartes Hähnchenfleisch n > Hähnchen n | Hähnchenreste, Brathähnchen, Grillhähnchen, gekochtes Hähnchen, gekochtes Hühnerfleisch
+  de: gegartes Hähnchenfleisch n > Hähnchen n ^Hähnchen | Hähnchenreste, Brathähnchen, Grillhähnchen, gekochtes Hähnchen, gekochtes Hühnerfleisch
   de-AT: gegartes Hühnerfleisch n > Hühnerfleisch n ^Hühner | Brathendl
-  de-CH: gegartes Pouletfleisch n > Poulet n
+  de-CH: gegartes Pouletfleisch n > Poulet n ^Poulet
   it: pollo cotto m > pollo m | pollo arrosto, avanzi di pollo, pollo lesso, pollo allo spiedo
 cooked-turkey:
   is: cooked-chicken
@@ -291,22 +291,22 @@ duck-breast:
   pieceG: 300
   byWeight: true
   safety: done
-  en: duck breast/duck breasts > duck | duck fillet
-  es: magret de pato/magrets de pato m > pato m | pechuga de pato, magret
-  pt: peito de pato/peitos de pato m > pato m | magret de pato
-  fr: magret de canard/magrets de canard m > magret/magrets m | magret, filet de canard, aiguillettes de canard, poitrine de canard
+  en: duck breast/duck breasts > duck = duck breast | duck fillet
+  es: magret de pato/magrets de pato m > pato m = magret de pato/magrets de pato m | pechuga de pato, magret
+  pt: peito de pato/peitos de pato m > pato m = peito de pato/peitos de pato m | magret de pato
+  fr: magret de canard/magrets de canard m > magret/magrets m = magret de canard/magrets de canard m | magret, filet de canard, aiguillettes de canard, poitrine de canard
   de: Entenbrust/Entenbrüste f | Entenbrustfilet
-  it: petto d'anatra/petti d'anatra m > anatra f | petto di anatra
+  it: petto d'anatra/petti d'anatra m > anatra f = petto d'anatra/petti d'anatra m | petto di anatra
 duck-leg:
   contains: [meat]
   pieceG: 250
   safety: done
-  en: duck leg/duck legs > duck
-  es: muslo de pato/muslos de pato m > pato m | pierna de pato
-  pt: coxa de pato/coxas de pato f > pato m | perna de pato
-  fr: cuisse de canard/cuisses de canard f > canard m
+  en: duck leg/duck legs > duck = duck leg/duck legs
+  es: muslo de pato/muslos de pato m > pato m = muslo de pato/muslos de pato m | pierna de pato
+  pt: coxa de pato/coxas de pato f > pato m = coxa de pato/coxas de pato f | perna de pato
+  fr: cuisse de canard/cuisses de canard f > canard m = cuisse de canard/cuisses de canard f
   de: Entenkeule/Entenkeulen f | Entenschenkel
-  it: coscia d'anatra/cosce d'anatra f > anatra f | cosce di anatra
+  it: coscia d'anatra/cosce d'anatra f > anatra f = coscia d'anatra/cosce d'anatra f | cosce di anatra
 goose:
   contains: [meat]
   pieceG: 4500
@@ -365,7 +365,7 @@ ground-meat:
   alike: true
   safety: done
   en: mince | minced meat
-  en-US: ground meat > meat
+  en-US: ground meat > meat = ground meat
   es: carne picada f | carne para hamburguesa, carne de hamburguesa
   es-419: carne molida f
   es-AR: carne picada f
@@ -374,12 +374,12 @@ ground-meat:
   fr: viande hachée f
   de: Hackfleisch n | Hack, Gehacktes
   de-AT: Faschiertes n
-  it: carne macinata f > carne f | macinato, carne trita, carne tritata, macinato di carne, trito di carne
+  it: carne macinata f > carne f = carne macinata f | macinato, carne trita, carne tritata, macinato di carne, trito di carne
 ground-beef:
   is: ground-meat
   contains: [meat]
   safety: done
-  en: beef mince > mince | minced beef, lean beef mince, steak mince, lean mince
+  en: beef mince > mince = beef | minced beef, lean beef mince, steak mince, lean mince
   en-US: ground beef > beef | hamburger meat, ground chuck, lean ground beef, ground sirloin
   es: carne picada de ternera f > carne picada f | ternera picada, carne picada de vacuno, carne de ternera picada, carne de vacuno picada, carne de res molida, carne de vaca picada, carne de vacuno molida, picadillo de res
   es-419: carne molida de res f > carne molida f | molida de res, res molida
@@ -391,12 +391,12 @@ ground-beef:
   de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind, Rindertatar, Beefhack, gehacktes Rindfleisch, Rindfleisch gehackt
   de-AT: Rinderfaschiertes n > Faschiertes n
   de-CH: Rindshackfleisch n > Hackfleisch n
-  it: macinato di manzo m > carne f | carne macinata di manzo, manzo macinato, macinato di bovino, trita di manzo, carne di manzo macinata, carne di manzo tritata, carne bovina macinata, carne trita di manzo, macinato scelto, manzo tritato
+  it: macinato di manzo m > carne f = carne macinata f | carne macinata di manzo, manzo macinato, macinato di bovino, trita di manzo, carne di manzo macinata, carne di manzo tritata, carne bovina macinata, carne trita di manzo, macinato scelto, manzo tritato
 ground-pork:
   is: ground-meat
   contains: [meat]
   safety: done
-  en: pork mince | minced pork
+  en: pork mince = pork | minced pork
   en-US: ground pork > pork
   es: carne picada de cerdo f > carne picada f | cerdo picado, carne de cerdo picada, carne de cerdo molida, carne de puerco molida
   es-419: carne molida de cerdo f > carne molida f | cerdo molido, molida de cerdo, carne molida de puerco
@@ -407,7 +407,7 @@ ground-pork:
   de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
   de-AT: Schweinsfaschiertes n > Faschiertes n
   de-CH: Schweinshackfleisch n > Hackfleisch n
-  it: macinato di maiale m > carne f | carne macinata di maiale, maiale macinato, macinato di suino, carne di maiale macinata, carne di maiale tritata, carne di suino macinata, carne trita di maiale, maiale tritato
+  it: macinato di maiale m > carne f = carne macinata f | carne macinata di maiale, maiale macinato, macinato di suino, carne di maiale macinata, carne di maiale tritata, carne di suino macinata, carne trita di maiale, maiale tritato
 ground-mixed:
   is: ground-meat
   contains: [meat]
@@ -420,9 +420,9 @@ ground-mixed:
   pt: carne moída mista f > carne moída f
   pt-PT: carne picada mista f > carne picada f
   fr: viande hachée porc et bœuf f > viande hachée f | haché porc et bœuf, viande hachée mixte, haché mixte
-  de: gemischtes Hackfleisch n > Hackfleisch n | gemischtes Hack, Hackfleisch gemischt, Hackfleisch halb und halb
-  de-AT: gemischtes Faschiertes n > Faschiertes n
-  it: macinato misto m > carne f | carne macinata mista, trita mista
+  de: gemischtes Hackfleisch n > Hackfleisch n ^Hackfleisch | gemischtes Hack, Hackfleisch gemischt, Hackfleisch halb und halb
+  de-AT: gemischtes Faschiertes n > Faschiertes n ^Faschiertes
+  it: macinato misto m > carne f = carne macinata f | carne macinata mista, trita mista
 ground-veal:
   is: ground-meat
   contains: [meat]
@@ -437,21 +437,21 @@ ground-veal:
   fr: veau haché m > viande hachée f | haché de veau, viande hachée de veau, viande de veau hachée
   de: Kalbshackfleisch n > Hackfleisch n | Kalbshack, Hackfleisch vom Kalb
   de-AT: Kalbsfaschiertes n > Faschiertes n
-  it: macinato di vitello m > carne f | carne macinata di vitello, vitello macinato, carne di vitello macinata
+  it: macinato di vitello m > carne f = carne macinata f | carne macinata di vitello, vitello macinato, carne di vitello macinata
 ground-lamb:
   contains: [meat]
   safety: done
   en: lamb mince > lamb | minced lamb, mutton mince
   en-US: ground lamb > lamb
-  es: carne picada de cordero f > carne picada f | cordero picado, carne de cordero picada, carne de cordero molida
-  es-419: carne molida de cordero f > carne molida f | cordero molido
-  es-AR: carne picada de cordero f > carne picada f
-  pt: carne de cordeiro moída f > carne moída f | cordeiro moído, carne moída de cordeiro
-  pt-PT: carne de borrego picada f > carne picada f | borrego picado
-  fr: agneau haché m > viande hachée f | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
-  de: Lammhackfleisch n > Hackfleisch n | Lammhack, Hackfleisch vom Lamm
-  de-AT: Lammfaschiertes n > Faschiertes n
-  it: macinato di agnello m > carne f | agnello macinato, carne macinata di agnello, carne di agnello macinata
+  es: carne picada de cordero f > carne picada f = cordero m | cordero picado, carne de cordero picada, carne de cordero molida
+  es-419: carne molida de cordero f > carne molida f = cordero m | cordero molido
+  es-AR: carne picada de cordero f > carne picada f = cordero m
+  pt: carne de cordeiro moída f > carne moída f = cordeiro m | cordeiro moído, carne moída de cordeiro
+  pt-PT: carne de borrego picada f > carne picada f = borrego m | borrego picado
+  fr: agneau haché m > viande hachée f = agneau m | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
+  de: Lammhackfleisch n > Hackfleisch n = Lammhackfleisch n | Lammhack, Hackfleisch vom Lamm
+  de-AT: Lammfaschiertes n > Faschiertes n = Lammfaschiertes n
+  it: macinato di agnello m > carne f = agnello m | agnello macinato, carne macinata di agnello, carne di agnello macinata
 ground-chicken:
   contains: [meat]
   alike: true
@@ -464,9 +464,9 @@ ground-chicken:
   pt: frango moído m > frango m | carne moída de frango, carne de frango moída
   pt-PT: carne de frango picada f > frango m | frango picado
   fr: poulet haché m > poulet m | haché de poulet, haché de volaille, viande de poulet hachée, viande hachée de poulet
-  de: Hähnchenhackfleisch n > Hackfleisch n | Hähnchenhack, Geflügelhack, Geflügelhackfleisch
-  de-AT: Hühnerfaschiertes n > Faschiertes n
-  de-CH: Poulethackfleisch n > Hackfleisch n
+  de: Hähnchenhackfleisch n > Hackfleisch n = Hähnchenhackfleisch n | Hähnchenhack, Geflügelhack, Geflügelhackfleisch
+  de-AT: Hühnerfaschiertes n > Faschiertes n = Hühnerfaschiertes n
+  de-CH: Poulethackfleisch n > Hackfleisch n = Poulethackfleisch n
   it: macinato di pollo m > pollo m | pollo macinato, carne macinata di pollo, carne di pollo macinata
 ground-turkey:
   is: ground-chicken
@@ -480,8 +480,8 @@ ground-turkey:
   pt: peru moído m > peru m | carne de peru moída
   pt-PT: carne de peru picada f > peru m | peru picado
   fr: dinde hachée f > dinde f | haché de dinde, viande de dinde hachée
-  de: Putenhackfleisch n > Hackfleisch n | Putenhack
-  de-AT: Putenfaschiertes n > Faschiertes n
+  de: Putenhackfleisch n > Hackfleisch n = Putenhackfleisch n | Putenhack
+  de-AT: Putenfaschiertes n > Faschiertes n = Putenfaschiertes n
   it: macinato di tacchino m > tacchino m | tacchino macinato, carne di tacchino macinata
 stewing-beef:
   contains: [meat]
@@ -489,33 +489,32 @@ stewing-beef:
   safety: cook
   en: stewing beef > beef | stewing steak, braising steak, diced beef, casserole steak, beef for stew
   en-US: beef stew meat > beef | stew meat, stew beef
-  es: ternera para guisar f > carne f | carne para guisar, carne para estofar, carne de guiso, ragú de ternera
+  es: ternera para guisar f > carne f = ternera f | carne para guisar, carne para estofar, carne de guiso, ragú de ternera
   es-419: carne de res para guisar f > carne f | carne para guiso
   es-AR: carne para guiso f > carne f
   es-CL: carne de vacuno para guisar f > carne f
   pt: carne bovina para ensopado f > carne f | carne para panela, carne em cubos, carne de segunda, carne para cozinhar, cupim
   pt-PT: carne de vaca para estufar f > carne f | carne para guisar, carne para estufar
   fr: bœuf à braiser m > bœuf m | bœuf à mijoter, bœuf à bourguignon, viande à bourguignon, viande à pot-au-feu, cubes de bœuf, bœuf à ragoût, pot-au-feu de bœuf
-  de: Rindergulasch n > Fleisch n ^Rindfleisch | Gulaschfleisch, Gulasch, Schmorfleisch, Suppenfleisch, Gulasch halb und halb, gemischtes Gulasch
-  de-AT: Gulaschfleisch vom Rind n > Fleisch n ^Rindfleisch
-  de-CH: Rindsragout n > Fleisch n ^Rindfleisch | Rindsvoressen, Siedfleisch
+  de: Rindergulasch n > Fleisch n = Rindfleisch n ^Rindfleisch | Gulaschfleisch, Gulasch, Schmorfleisch, Suppenfleisch, Gulasch halb und halb, gemischtes Gulasch
+  de-AT: Gulaschfleisch vom Rind n > Fleisch n = Rindfleisch n ^Rindfleisch
+  de-CH: Rindsragout n > Fleisch n = Rindfleisch n ^Rindfleisch | Rindsvoressen, Siedfleisch
   it: manzo per spezzatino m > manzo m | spezzatino di manzo, spezzatino, bocconcini di manzo, carne per spezzatino, polpa di manzo
 beef-chuck:
   is: stewing-beef
   contains: [meat]
   safety: cook
-  en: chuck steak > beef | beef chuck, chuck, chuck roast, blade steak, beef shoulder, feather blade
-  en-US: beef chuck > beef
-  es: aguja de ternera f > carne f | espaldilla de ternera
+  en: beef chuck > beef | chuck, chuck roast, blade steak, beef shoulder, feather blade, chuck steak
+  es: aguja de ternera f > carne f = ternera f | espaldilla de ternera
   es-419: paleta de res f > carne f
   es-MX: diezmillo m > carne f
   es-AR: roast beef m > carne f | aguja
   es-CL: huachalomo m > carne f | sobrecostilla
   pt: acém m > carne f | paleta bovina, miolo de acém
   fr: paleron de bœuf m > bœuf m | paleron, macreuse, basses côtes, rôti de palette
-  de: Rinderschulter f > Fleisch n ^Rindfleisch | Rindernacken, Schaufelbraten, Rinderbug, Schulterscherzel
-  de-AT: Rindsschulter f > Fleisch n ^Rindfleisch
-  de-CH: Rindsschulter f > Fleisch n ^Rindfleisch
+  de: Rinderschulter f > Fleisch n = Rindfleisch n ^Rindfleisch | Rindernacken, Schaufelbraten, Rinderbug, Schulterscherzel
+  de-AT: Rindsschulter f > Fleisch n = Rindfleisch n ^Rindfleisch
+  de-CH: Rindsschulter f > Fleisch n = Rindfleisch n ^Rindfleisch
   it: reale di manzo m > manzo m | cappello del prete, spalla di manzo
 beef-shin:
   is: stewing-beef
@@ -524,7 +523,7 @@ beef-shin:
   en: beef shin > beef | shin of beef
   en-US: beef shank > beef
   en-AU: gravy beef > beef
-  es: morcillo de ternera m > carne f | morcillo, zancarrón, jarrete de ternera
+  es: morcillo de ternera m > carne f = ternera f | morcillo, zancarrón, jarrete de ternera
   es-MX: chambarete m > carne f | chamberete
   es-419: osobuco de res m > carne f
   es-AR: osobuco de vaca m > carne f
@@ -532,9 +531,9 @@ beef-shin:
   pt: músculo bovino m > carne f | músculo
   pt-PT: chambão m > carne f
   fr: jarret de bœuf m > bœuf m | gîte de bœuf
-  de: Rinderwade f > Fleisch n ^Rindfleisch | Rinderhesse, Beinscheibe, Rinderbeinscheibe
-  de-AT: Wadschinken m > Fleisch n ^Rindfleisch | Wadschunken
-  de-CH: Rindshaxe f > Fleisch n ^Rindfleisch
+  de: Rinderwade f > Fleisch n = Rindfleisch n ^Rindfleisch | Rinderhesse, Beinscheibe, Rinderbeinscheibe
+  de-AT: Wadschinken m > Fleisch n = Rindfleisch n ^Rindfleisch | Wadschunken
+  de-CH: Rindshaxe f > Fleisch n = Rindfleisch n ^Rindfleisch
   it: muscolo di manzo m > manzo m | geretto di manzo
 beef-cheek:
   is: stewing-beef
@@ -544,6 +543,7 @@ beef-cheek:
   en: beef cheek/beef cheeks > beef | ox cheek
   es: carrillera de ternera/carrilleras de ternera f > carne f | carrillada de ternera
   es-419: cachete de res/cachetes de res m > carne f
+  es-AR: carrillera de vaca/carrilleras de vaca f > carne f
   pt: bochecha bovina/bochechas bovinas f > carne f | bochecha de boi, bochechas de vaca
   pt-PT: bochecha de vaca/bochechas de vaca f > carne f
   fr: joue de bœuf/joues de bœuf f > bœuf m
@@ -555,7 +555,7 @@ beef-brisket:
   contains: [meat]
   safety: cook
   en: beef brisket > beef | brisket
-  es: pecho de ternera m > carne f | brisket
+  es: pecho de ternera m > carne f = ternera f | brisket
   es-419: pecho de res m > carne f
   es-AR: tapa de asado f > carne f
   es-CL: tapapecho m > carne f
@@ -570,12 +570,12 @@ beef-short-rib:
   contains: [meat]
   safety: cook
   en: beef short rib/beef short ribs | short ribs, beef ribs, flanken
-  es: costilla de ternera/costillas de ternera f > costilla/costillas f | churrasco de ternera
-  es-419: costilla de res/costillas de res f > costilla/costillas f
-  es-AR: tira de asado/tiras de asado f > carne f | asado de tira
-  es-CL: asado de tira m > carne f
-  pt: costela bovina f > costela f | costela, costela de boi, costela ripa, costela minga
-  pt-PT: costela de vaca f > costela f
+  es: costilla de ternera/costillas de ternera f > costilla/costillas f = costilla de ternera/costillas de ternera f | churrasco de ternera
+  es-419: costilla de res/costillas de res f > costilla/costillas f = costilla de res/costillas de res f
+  es-AR: tira de asado/tiras de asado f > carne f = tira de asado/tiras de asado f | asado de tira
+  es-CL: asado de tira m > carne f = asado de tira m
+  pt: costela bovina f > costela f = costela bovina f | costela, costela de boi, costela ripa, costela minga
+  pt-PT: costela de vaca f > costela f = costela de vaca f
   fr: plat de côtes m > bœuf m | plat de côtes de bœuf, bouts de côtes de bœuf
   de: Querrippe/Querrippen f > Fleisch n ^Rindfleisch | Rinderrippen, Short Ribs, Beinfleisch
   de-CH: Federstück n > Fleisch n ^Rindfleisch
@@ -601,13 +601,13 @@ beef-steak:
   pieceG: 220
   byWeight: true
   safety: cook
-  en: beef steak/beef steaks > beef | steak, frying steak, beef strips, stir-fry beef
-  es: filete de ternera/filetes de ternera m > ternera f | bistec de ternera, bistec, tiras de ternera, carne para asar
-  es-419: bistec de res/bistecs de res m > carne f | bisteces, bisté
-  es-AR: bife/bifes m > carne f | churrasco
-  es-CL: bistec de vacuno/bistecs de vacuno m > carne f
-  pt: bife/bifes m > carne f | bife bovino, bife de vaca, bifes de vaca, iscas de carne
-  pt-PT: bife de vaca/bifes de vaca m > carne f
+  en: beef steak/beef steaks > beef = steak | steak, frying steak, beef strips, stir-fry beef
+  es: filete de ternera/filetes de ternera m > carne f = ternera f | bistec de ternera, bistec, tiras de ternera, carne para asar
+  es-419: bistec de res/bistecs de res m > carne f = bistec m | bisteces, bisté
+  es-AR: bife/bifes m > carne f = bife m | churrasco
+  es-CL: bistec de vacuno/bistecs de vacuno m > carne f = bistec m
+  pt: bife/bifes m > carne f = bife m | bife bovino, bife de vaca, bifes de vaca, iscas de carne
+  pt-PT: bife de vaca/bifes de vaca m > carne f = bife m
   fr: steak de bœuf/steaks de bœuf m > bœuf m | steak, bifteck, pavé de bœuf, émincé de bœuf
   de: Rindersteak/Rindersteaks n > Fleisch n ^Rindfleisch | Steak, Rindergeschnetzeltes, Rindfleischstreifen
   de-CH: Rindssteak/Rindssteaks n > Fleisch n ^Rindfleisch | Rindsgeschnetzeltes
@@ -619,99 +619,99 @@ sirloin-steak:
   pieceG: 230
   byWeight: true
   safety: cook
-  en: sirloin steak/sirloin steaks > steak/steaks | sirloin, striploin
-  en-US: strip steak/strip steaks > steak/steaks | New York strip
-  en-AU: porterhouse steak/porterhouse steaks > steak/steaks
-  es: entrecot/entrecots m > carne f | lomo bajo, entrecot de ternera, lomo de ternera
-  es-AR: bife de chorizo/bifes de chorizo m > bife/bifes m | bife angosto
-  es-CL: lomo liso m > carne f
-  pt: bife de contrafilé/bifes de contrafilé m > bife/bifes m | contrafilé, contra filé
+  en: sirloin steak/sirloin steaks > steak/steaks = steak | sirloin, striploin
+  en-US: strip steak/strip steaks > steak/steaks = steak | New York strip
+  en-AU: porterhouse steak/porterhouse steaks > steak/steaks = steak
+  es: entrecot/entrecots m > carne f = entrecot m | lomo bajo, entrecot de ternera, lomo de ternera
+  es-AR: bife de chorizo/bifes de chorizo m > bife/bifes m = bife de chorizo m | bife angosto
+  es-CL: lomo liso m > carne f = lomo liso m
+  pt: bife de contrafilé/bifes de contrafilé m > bife/bifes m = contrafilé m | contrafilé, contra filé
   pt-PT: bife da vazia/bifes da vazia m > bife/bifes m | vazia
   fr: faux-filet/faux-filets m > steak/steaks m | contre-filet
   de: Rumpsteak/Rumpsteaks n > Fleisch n ^Rindfleisch
   de-AT: Beiriedschnitte/Beiriedschnitten f > Fleisch n ^Rindfleisch | Beiried
-  it: controfiletto di manzo m > carne f | controfiletto
+  it: controfiletto di manzo m > carne f = controfiletto m | controfiletto
 ribeye-steak:
   is: beef-steak
   contains: [meat]
   pieceG: 280
   byWeight: true
   safety: cook
-  en: ribeye steak/ribeye steaks > steak/steaks | ribeye, rib eye, rib eye steak
-  en-AU: scotch fillet/scotch fillets > steak/steaks
-  es: filete de lomo alto/filetes de lomo alto m > carne f | lomo alto, rib eye
-  es-AR: ojo de bife/ojos de bife m > bife/bifes m | bife ancho
-  es-CL: lomo vetado m > carne f
-  es-419: bistec de rib eye/bistecs de rib eye m > carne f
+  en: ribeye steak/ribeye steaks > steak/steaks = steak | ribeye, rib eye, rib eye steak
+  en-AU: scotch fillet/scotch fillets > steak/steaks = steak
+  es: filete de lomo alto/filetes de lomo alto m > carne f = lomo alto m | lomo alto, rib eye
+  es-AR: ojo de bife/ojos de bife m > bife/bifes m = ojo de bife m | bife ancho
+  es-CL: lomo vetado m > carne f = lomo vetado m
+  es-419: bistec de rib eye/bistecs de rib eye m > carne f = rib eye m
   pt: bife ancho/bifes ancho m > bife/bifes m | entrecôte, filé de costela
   pt-PT: bife de entrecôte/bifes de entrecôte m > bife/bifes m
   fr: entrecôte/entrecôtes f
   de: Entrecôte/Entrecôtes n > Fleisch n ^Rindfleisch | Ribeye, Rib-Eye-Steak
-  it: entrecôte/entrecôte f > carne f | cuberoll
+  it: entrecôte/entrecôte f > carne f = entrecôte f | cuberoll
 rump-steak:
   is: beef-steak
   contains: [meat]
   pieceG: 220
   byWeight: true
   safety: cook
-  en: rump steak/rump steaks > steak/steaks | rump
-  en-US: top sirloin steak/top sirloin steaks > steak/steaks | top sirloin, sirloin steak, sirloin
-  es: filete de cadera/filetes de cadera m > carne f | cadera de ternera
-  es-MX: bistec de aguayón/bistecs de aguayón m > carne f | aguayón, sirloin
-  es-AR: bife de cuadril/bifes de cuadril m > bife/bifes m | cuadril
-  es-419: bistec de cadera/bistecs de cadera m > carne f
-  es-CL: bistec de asiento/bistecs de asiento m > carne f
-  pt: bife de alcatra/bifes de alcatra m > bife/bifes m | alcatra, miolo de alcatra
+  en: rump steak/rump steaks > steak/steaks = steak | rump
+  en-US: top sirloin steak/top sirloin steaks > steak/steaks = steak | top sirloin, sirloin steak, sirloin
+  es: filete de cadera/filetes de cadera m > carne f = ternera f | cadera de ternera
+  es-MX: bistec de aguayón/bistecs de aguayón m > carne f = bistec m | aguayón, sirloin
+  es-AR: bife de cuadril/bifes de cuadril m > bife/bifes m = cuadril m | cuadril
+  es-419: bistec de cadera/bistecs de cadera m > carne f = bistec m
+  es-CL: bistec de asiento/bistecs de asiento m > carne f = bistec m
+  pt: bife de alcatra/bifes de alcatra m > bife/bifes m = alcatra f | alcatra, miolo de alcatra
   fr: pavé de rumsteck/pavés de rumsteck m > steak/steaks m | rumsteck, rumsteak, surlonge
   de: Hüftsteak/Hüftsteaks n > Fleisch n ^Rindfleisch | Rinderhüfte, Rinderhüftsteak, Huftsteak
-  it: bistecca di scamone/bistecche di scamone f > carne f | scamone
+  it: bistecca di scamone/bistecche di scamone f > carne f = manzo m | scamone
 flank-steak:
   pieceG: 700
   is: beef-steak
   contains: [meat]
   safety: cook
-  en: flank steak/flank steaks > steak/steaks | bavette, bavette steak, beef flank
-  es: falda de ternera f > carne f | vacío de ternera, carne para deshebrar
-  es-419: falda de res f > carne f | falda
-  es-AR: vacío m > carne f
-  es-CO: sobrebarriga f > carne f
-  es-CL: tapabarriga f > carne f
-  pt: fraldinha f > carne f
-  pt-PT: aba de vaca f > carne f
+  en: flank steak/flank steaks > steak/steaks = steak | bavette, bavette steak, beef flank
+  es: falda de ternera f > carne f = falda de ternera f | vacío de ternera, carne para deshebrar
+  es-419: falda de res f > carne f = falda de res f | falda
+  es-AR: vacío m > carne f = vacío m
+  es-CO: sobrebarriga f > carne f = sobrebarriga f
+  es-CL: tapabarriga f > carne f = tapabarriga f
+  pt: fraldinha f > carne f = fraldinha f
+  pt-PT: aba de vaca f > carne f = aba de vaca f
   fr: bavette/bavettes f | bavette d'aloyau, bavette de bœuf, bifteck de flanc
   de: Flanksteak/Flanksteaks n > Fleisch n ^Rindfleisch | Flank Steak
-  it: bavetta di manzo f > carne f
+  it: bavetta di manzo f > carne f = manzo m
 skirt-steak:
   pieceG: 600
   is: beef-steak
   contains: [meat]
   safety: cook
-  en: skirt steak/skirt steaks > steak/steaks | beef skirt, hanger steak, onglet
-  es: entraña de ternera f > carne f
-  es-419: entraña f > carne f
-  es-MX: arrachera f > carne f
-  pt: entranha bovina f > carne f | entranha
-  pt-PT: entranha de vaca f > carne f
-  fr: hampe de bœuf f > bœuf m | hampe, onglet, onglet de bœuf
-  de: Kronfleisch n > Fleisch n ^Rindfleisch | Skirt Steak, Nierenzapfen
-  it: diaframma di manzo m > carne f | lombatello
+  en: skirt steak/skirt steaks > steak/steaks = steak | beef skirt, hanger steak, onglet
+  es: entraña de ternera f > carne f = entraña de ternera f
+  es-419: entraña f > carne f = entraña f
+  es-MX: arrachera f > carne f = arrachera f
+  pt: fraldinha do diafragma f > carne f = fraldinha f | entranha, entranha bovina
+  pt-PT: entranha de vaca f > carne f = entranha f
+  fr: hampe de bœuf f > bœuf m = hampe de bœuf f | hampe, onglet, onglet de bœuf
+  de: Kronfleisch n > Fleisch n = Rindfleisch n ^Rindfleisch | Skirt Steak, Nierenzapfen
+  it: diaframma di manzo m > carne f = manzo m | lombatello
 t-bone-steak:
   contains: [meat]
   pieceG: 700
   safety: cook
   en: T-bone steak/T-bone steaks > steak/steaks | T-bone, tomahawk steak, bone-in ribeye
   es: chuletón/chuletones m | chuletón de ternera, chuleta de ternera, T-bone
-  pt: bisteca bovina/bistecas bovinas f > carne f | chuleta, T-bone
-  pt-PT: costeleta de novilho/costeletas de novilho f > carne f
-  fr: côte de bœuf/côtes de bœuf f > viande f | T-bone
+  pt: bisteca bovina/bistecas bovinas f > carne f = bisteca bovina/bistecas bovinas f | chuleta, T-bone
+  pt-PT: costeleta de novilho/costeletas de novilho f > carne f = costeleta de novilho/costeletas de novilho f
+  fr: côte de bœuf/côtes de bœuf f > viande f = côte de bœuf/côtes de bœuf f | T-bone
   de: T-Bone-Steak/T-Bone-Steaks n > Steak/Steaks n | Porterhouse-Steak, Tomahawk-Steak, Rinderkotelett
   it: costata di manzo/costate di manzo f > costata/costate f | costata, fiorentina, bistecca alla fiorentina
 thin-beef-steak:
   contains: [meat]
   pieceG: 130
   safety: cook
-  en: thin beef steak/thin beef steaks > steak/steaks | minute steak, sandwich steak, sizzle steak
-  en-US: thin round steak/thin round steaks > steak/steaks | round steak, cube steak, top round steak
+  en: thin beef steak/thin beef steaks > steak/steaks = steak | minute steak, sandwich steak, sizzle steak
+  en-US: thin round steak/thin round steaks > steak/steaks = steak | round steak, cube steak, top round steak
   es: filete fino de ternera/filetes finos de ternera m > filete/filetes m | babilla, tapa de ternera, milanesa de res
   es-MX: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | cecina
   es-419: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | carne para milanesa, pulpa de res, posta negra, posta rosada
@@ -719,11 +719,11 @@ thin-beef-steak:
   es-CL: bistec delgado de vacuno/bistecs delgados de vacuno m > bistec/bistecs m
   pt: bife de coxão mole/bifes de coxão mole m > bife/bifes m | coxão mole, patinho, bife de patinho, chã de dentro
   pt-PT: bife fino de vaca/bifes finos de vaca m > bife/bifes m | pojadouro
-  fr: fine tranche de bœuf/fines tranches de bœuf f > viande f | steak minute, tende de tranche
-  de: dünnes Rinderschnitzel/dünne Rinderschnitzel n > Fleisch n ^Rindfleisch | Rouladenfleisch, Rouladen, Rinderoberschale, Rinderroulade
-  de-AT: Rindsschnitzel/Rindsschnitzel n > Fleisch n ^Rindfleisch
-  de-CH: Rindsplätzli/Rindsplätzli n > Fleisch n ^Rindfleisch
-  it: fettina di manzo/fettine di manzo f > fettina/fettine f | fettine, fesa di manzo
+  fr: fine tranche de bœuf/fines tranches de bœuf f > viande f = bœuf m | steak minute, tende de tranche
+  de: dünnes Rinderschnitzel/dünne Rinderschnitzel n > Fleisch n = Rindfleisch n ^Rindfleisch | Rouladenfleisch, Rouladen, Rinderoberschale, Rinderroulade
+  de-AT: Rindsschnitzel/Rindsschnitzel n > Fleisch n = Rindfleisch n ^Rindfleisch
+  de-CH: Rindsplätzli/Rindsplätzli n > Fleisch n = Rindfleisch n ^Rindfleisch
+  it: fettina di manzo/fettine di manzo f > fettina/fettine f = fettina di manzo/fettine di manzo f | fettine, fesa di manzo
 beef-fillet:
   is: beef-steak
   contains: [meat]
@@ -732,13 +732,13 @@ beef-fillet:
   en-US: beef tenderloin > beef | filet mignon
   en-AU: beef eye fillet > beef | eye fillet
   es: solomillo de ternera m > solomillo m | solomillo de buey, solomillo de vacuno
-  es-419: lomo de res m > carne f
-  es-MX: filete de res m > carne f
+  es-419: lomo de res m > carne f = lomo de res m
+  es-MX: filete de res m > carne f = filete de res m
   es-AR: lomo m | bife de lomo
-  es-CL: filete de vacuno m > carne f
+  es-CL: filete de vacuno m > carne f = filete m
   es-PE: lomo fino m > lomo m
-  pt: filé-mignon m > carne f | filé-mignon bovino, medalhão de filé-mignon
-  pt-PT: lombo de vaca m > carne f | bife do lombo, lombo de novilho
+  pt: filé-mignon m > carne f = filé-mignon m | filé-mignon bovino, medalhão de filé-mignon
+  pt-PT: lombo de vaca m > carne f = lombo de vaca m | bife do lombo, lombo de novilho
   fr: filet de bœuf m > bœuf m | tournedos, chateaubriand
   de: Rinderfilet n > Fleisch n ^Rindfleisch | Filetsteak, Rinderlende
   de-AT: Rindslungenbraten m > Fleisch n ^Rindfleisch | Lungenbraten
@@ -758,11 +758,11 @@ beef-roast:
   es-CO: muchacho m > carne f
   pt: carne bovina para assar f > carne f | lagarto, maminha, coxão duro, carne para assar
   pt-PT: carne de vaca para assar f > carne f | rabadilha
-  fr: rôti de bœuf/rôtis de bœuf m > rôti/rôtis m | rosbif, bœuf à rôtir
-  de: Rinderbraten/Rinderbraten m > Fleisch n ^Rindfleisch | Roastbeef, Tafelspitz, Rinderschmorbraten, Rinderkeule, Rindsbraten, Sauerbraten
-  de-AT: Rindsbraten/Rindsbraten m > Fleisch n ^Rindfleisch
-  de-CH: Rindsbraten/Rindsbraten m > Fleisch n ^Rindfleisch
-  it: manzo per arrosto m > carne f | arrosto di manzo, girello di manzo, girello, magatello, noce di manzo
+  fr: rôti de bœuf/rôtis de bœuf m > rôti/rôtis m = bœuf m | rosbif, bœuf à rôtir
+  de: Rinderbraten/Rinderbraten m > Fleisch n = Rindfleisch n ^Rindfleisch | Roastbeef, Tafelspitz, Rinderschmorbraten, Rinderkeule, Rindsbraten, Sauerbraten
+  de-AT: Rindsbraten/Rindsbraten m > Fleisch n = Rindfleisch n ^Rindfleisch
+  de-CH: Rindsbraten/Rindsbraten m > Fleisch n = Rindfleisch n ^Rindfleisch
+  it: manzo per arrosto m > carne f = manzo m | arrosto di manzo, girello di manzo, girello, magatello, noce di manzo
 picanha:
   is: beef-steak
   contains: [meat]
@@ -786,14 +786,14 @@ cooked-beef:
   es-CL: carne de vacuno cocida f > carne f
   pt: carne cozida f > carne f | sobras de carne, carne desfiada, carne assada, rosbife
   fr: bœuf cuit m > bœuf m | restes de bœuf, restes de pot-au-feu, restes de rôti
-  de: gegartes Rindfleisch n > Fleisch n ^Rindfleisch | Bratenreste, gekochtes Rindfleisch, kalter Braten
-  it: manzo cotto m > carne f | lesso, bollito, avanzi di bollito, avanzi di arrosto, roast beef
+  de: gegartes Rindfleisch n > Fleisch n = Rindfleisch n ^Rindfleisch | Bratenreste, gekochtes Rindfleisch, kalter Braten
+  it: manzo cotto m > carne f = manzo m | lesso, bollito, avanzi di bollito, avanzi di arrosto, roast beef
 veal-escalope:
   contains: [meat]
   pieceG: 130
   safety: cook
-  en: veal escalope/veal escalopes > veal | veal schnitzel, veal steak
-  en-US: veal cutlet/veal cutlets > veal | veal scallopini
+  en: veal escalope/veal escalopes > veal = veal escalope/veal escalopes | veal schnitzel, veal steak
+  en-US: veal cutlet/veal cutlets > veal = veal cutlet/veal cutlets | veal scallopini
   es: escalope de ternera/escalopes de ternera m | escalopines de ternera, escalopines
   pt: escalope de vitela/escalopes de vitela m | bife de vitela, bifes de vitela
   fr: escalope de veau/escalopes de veau f | émincé de veau
@@ -863,22 +863,22 @@ pork-chop:
 pork-loin:
   contains: [meat]
   safety: done
-  en: pork loin > pork | pork loin joint, pork roast, pork loin roast, pork joint, loin of pork
-  es: lomo de cerdo m > lomo m | cinta de lomo, lomo, lomo de puerco, lomo de chancho, lomo adobado, cinta de lomo adobada
-  es-AR: carré de cerdo m > cerdo m
-  pt: lombo de porco m > lombo m | lombo, lombo suíno
+  en: pork loin > pork = pork loin | pork loin joint, pork roast, pork loin roast, pork joint, loin of pork
+  es: lomo de cerdo m > lomo m = lomo de cerdo m | cinta de lomo, lomo, lomo de puerco, lomo de chancho, lomo adobado, cinta de lomo adobada
+  es-AR: carré de cerdo m > cerdo m = carré de cerdo m
+  pt: lombo de porco m > lombo m = lombo de porco m | lombo, lombo suíno
   fr: rôti de porc m > porc m | filet de porc, carré de porc
   fr-CA: longe de porc f > porc m
   de: Schweinerücken m > Fleisch n ^Schweine | Schweinelachs, Schweinebraten, Lachsbraten
   de-AT: Schweinskarree n > Fleisch n ^Schweins | Karree, Schweinsbraten
   de-CH: Schweinsnierstück n > Fleisch n ^Schweins
-  it: lonza di maiale f > lonza f | lonza, arista, arista di maiale, lombo di maiale, carré di maiale
+  it: lonza di maiale f > lonza f = lonza di maiale f | lonza, arista, arista di maiale, lombo di maiale, carré di maiale
 pork-escalope:
   contains: [meat]
   pieceG: 140
   safety: done
-  en: pork escalope/pork escalopes > pork | pork steak, pork loin steak, pork strips
-  en-US: pork cutlet/pork cutlets > pork
+  en: pork escalope/pork escalopes > pork = pork escalope/pork escalopes | pork steak, pork loin steak, pork strips
+  en-US: pork cutlet/pork cutlets > pork = pork cutlet/pork cutlets
   es: filete de cerdo/filetes de cerdo m | filetes de lomo, escalope de cerdo
   es-419: bistec de cerdo/bistecs de cerdo m
   es-AR: bife de cerdo/bifes de cerdo m
@@ -893,17 +893,17 @@ pork-tenderloin:
   contains: [meat]
   pieceG: 450
   safety: done
-  en: pork fillet/pork fillets > pork | pork medallions
-  en-US: pork tenderloin/pork tenderloins > pork
-  es: solomillo de cerdo/solomillos de cerdo m > solomillo m | solomillo, solomillo ibérico
-  es-MX: filete de cerdo/filetes de cerdo m > cerdo m
-  es-CL: filete de cerdo/filetes de cerdo m > cerdo m
-  es-CO: solomito de cerdo m > cerdo m
-  es-PE: lomo fino de cerdo m > cerdo m
-  pt: filé-mignon suíno/filés-mignons suínos m > carne f | filé-mignon de porco, filé suíno
-  pt-PT: lombinho de porco/lombinhos de porco m > lombinho/lombinhos m | lombinho
-  fr: filet mignon de porc/filets mignons de porc m > filet mignon m | filet mignon, médaillons de porc
-  fr-CA: filet de porc/filets de porc m > porc m
+  en: pork fillet/pork fillets > pork = pork fillet | pork medallions
+  en-US: pork tenderloin/pork tenderloins > pork = pork tenderloin
+  es: solomillo de cerdo/solomillos de cerdo m > solomillo m = solomillo de cerdo m | solomillo, solomillo ibérico
+  es-MX: filete de cerdo/filetes de cerdo m > cerdo m = filete de cerdo m
+  es-CL: filete de cerdo/filetes de cerdo m > cerdo m = filete de cerdo m
+  es-CO: solomito de cerdo m > cerdo m = solomito de cerdo m
+  es-PE: lomo fino de cerdo m > cerdo m = lomo fino de cerdo m
+  pt: filé-mignon suíno/filés-mignons suínos m > carne f = filé-mignon suíno m | filé-mignon de porco, filé suíno
+  pt-PT: lombinho de porco/lombinhos de porco m > lombinho/lombinhos m = lombinho de porco m | lombinho
+  fr: filet mignon de porc/filets mignons de porc m > filet mignon m = filet mignon de porc m | filet mignon, médaillons de porc
+  fr-CA: filet de porc/filets de porc m > porc m = filet de porc m
   de: Schweinefilet/Schweinefilets n > Fleisch n ^Schweine | Schweinelende, Schweinemedaillons, Schweinelendchen
   de-AT: Schweinslungenbraten/Schweinslungenbraten m > Fleisch n ^Schweins
   de-CH: Schweinsfilet/Schweinsfilets n > Fleisch n ^Schweins
@@ -914,12 +914,12 @@ pork-shoulder:
   safety: done
   en: pork shoulder > pork | pork butt, Boston butt, diced pork, stewing pork, pork stew meat, shoulder of pork
   es: paleta de cerdo f > cerdo m | magro de cerdo, magro, paletilla de cerdo, cerdo para guisar
-  es-MX: espaldilla de cerdo f > carne f | maciza de cerdo
+  es-MX: espaldilla de cerdo f > carne f = cerdo m | maciza de cerdo
   es-CL: pulpa de cerdo f > cerdo m
   es-CO: brazuelo de cerdo m > cerdo m
   es-PE: brazuelo de cerdo m > cerdo m
-  pt: paleta de porco f > carne f | paleta suína, carne de porco em cubos
-  pt-PT: pá de porco f > carne f | rojões
+  pt: paleta de porco f > carne f = carne de porco f | paleta suína, carne de porco em cubos
+  pt-PT: pá de porco f > carne f = carne de porco f | rojões
   fr: épaule de porc f > porc m | sauté de porc, palette de porc
   de: Schweineschulter f > Fleisch n ^Schweine | Schweinegulasch, Krustenbraten, Schweinsschulter
   de-AT: Schweinsschulter f > Fleisch n ^Schweins
@@ -935,8 +935,8 @@ pork-neck:
   es-419: cabeza de lomo de cerdo f > cerdo m
   es-CO: bondiola de cerdo f > bondiola f
   es-PE: bondiola de cerdo f > bondiola f
-  pt: copa-lombo f > carne f | sobrepaleta, secretos de porco
-  pt-PT: cachaço de porco m > carne f | cachaço
+  pt: copa-lombo f > carne f = carne de porco f | sobrepaleta, secretos de porco
+  pt-PT: cachaço de porco m > carne f = carne de porco f | cachaço
   fr: échine de porc f > porc m | échine
   de: Schweinenacken m > Fleisch n ^Schweine | Schweinekamm, Nackensteak, Nackenbraten, Schweinehals
   de-AT: Schopfbraten m > Fleisch n ^Schweins | Schweinsschopf
@@ -958,18 +958,18 @@ pork-leg:
 pork-belly:
   contains: [meat]
   safety: done
-  en: pork belly > pork | belly pork, pork belly slices, side pork
-  es: panceta de cerdo f > panceta f | panceta, panceta fresca, tocino fresco
-  es-MX: panceta de cerdo f > panceta f | pork belly
-  es-CO: tocino carnudo m > tocino m
-  pt: barriga de porco f > carne f | panceta, pancetta suína, toucinho fresco
+  en: pork belly > pork = pork belly | belly pork, pork belly slices, side pork
+  es: panceta de cerdo f > panceta f = panceta f | panceta, panceta fresca, tocino fresco
+  es-MX: panceta de cerdo f > panceta f = panceta f | pork belly
+  es-CO: tocino carnudo m > tocino m = tocino carnudo m
+  pt: barriga de porco f > carne f = barriga de porco f | panceta, pancetta suína, toucinho fresco
   pt-PT: entremeada f
-  fr: poitrine de porc f > porc m | poitrine fraîche, lard frais
-  fr-CA: flanc de porc m > porc m
+  fr: poitrine de porc f > porc m = poitrine de porc f | poitrine fraîche, lard frais
+  fr-CA: flanc de porc m > porc m = flanc de porc m
   de: Schweinebauch m | Bauchfleisch, Schweinebauchscheiben, Schweinsbauch
   de-AT: Schweinsbauch m | Schweinebauch
   de-CH: Schweinsbauch m | Schweinebauch
-  it: pancia di maiale f > maiale m | pancetta fresca
+  it: pancia di maiale f > maiale m = pancia di maiale f | pancetta fresca
 pork-rib:
   contains: [meat]
   safety: done
@@ -1100,13 +1100,13 @@ lamb-shank:
   contains: [meat]
   pieceG: 400
   safety: cook
-  en: lamb shank/lamb shanks > lamb
-  es: jarrete de cordero/jarretes de cordero m > cordero m | garrón de cordero
-  pt: jarrete de cordeiro/jarretes de cordeiro m > cordeiro m | stinco de cordeiro
-  pt-PT: jarrete de borrego/jarretes de borrego m > borrego m
-  fr: souris d'agneau/souris d'agneau f > agneau m | jarret d'agneau
+  en: lamb shank/lamb shanks > lamb = lamb shank/lamb shanks
+  es: jarrete de cordero/jarretes de cordero m > cordero m = jarrete de cordero/jarretes de cordero m | garrón de cordero
+  pt: jarrete de cordeiro/jarretes de cordeiro m > cordeiro m = jarrete de cordeiro/jarretes de cordeiro m | stinco de cordeiro
+  pt-PT: jarrete de borrego/jarretes de borrego m > borrego m = jarrete de borrego/jarretes de borrego m
+  fr: souris d'agneau/souris d'agneau f > agneau m = souris d'agneau/souris d'agneau f | jarret d'agneau
   de: Lammhaxe/Lammhaxen f | Lammstelze
-  it: stinco di agnello/stinchi di agnello m > agnello m
+  it: stinco di agnello/stinchi di agnello m > agnello m = stinco di agnello/stinchi di agnello m
 lamb-fillet:
   contains: [meat]
   safety: cook
@@ -1144,8 +1144,8 @@ venison:
   safety: cook
   en: venison | deer meat, diced venison, venison steak, venison haunch
   es: carne de venado f > venado m | venado, ciervo, corzo, carne de ciervo
-  pt: carne de veado f > carne f | carne de cervo
-  fr: viande de cerf f > viande f | cerf, chevreuil, biche, venaison
+  pt: carne de veado f > carne f = veado m | carne de cervo
+  fr: viande de cerf f > viande f = cerf m | cerf, chevreuil, biche, venaison
   de: Hirschfleisch n > Fleisch n ^Hirsch | Hirsch, Reh, Rehfleisch, Hirschgulasch, Rehkeule, Rehrücken, Wildfleisch, Wildgulasch
   it: carne di cervo f > cervo m | cervo, capriolo
 wild-boar:
@@ -1256,12 +1256,12 @@ chicken-heart:
 chicken-gizzard:
   contains: [meat]
   safety: done
-  en: chicken gizzard/chicken gizzards > gizzard/gizzards | gizzards
-  es: molleja de pollo/mollejas de pollo f > molleja/mollejas f
-  pt: moela de frango/moelas de frango f > moela/moelas f | moela
-  fr: gésier de volaille/gésiers de volaille m > gésier/gésiers m | gésiers, gésiers de poulet
-  de: Hühnermagen/Hühnermägen m | Hähnchenmägen
-  it: durello di pollo/durelli di pollo m > durello/durelli m | ventrigli di pollo
+  en: chicken gizzard/chicken gizzards > gizzard/gizzards = chicken gizzard/chicken gizzards | gizzards
+  es: molleja de pollo/mollejas de pollo f > molleja/mollejas f = molleja de pollo/mollejas de pollo f
+  pt: moela de frango/moelas de frango f > moela/moelas f = moela de frango/moelas de frango f | moela
+  fr: gésier de volaille/gésiers de volaille m > gésier/gésiers m = gésier de volaille/gésiers de volaille m | gésiers, gésiers de poulet
+  de: Hühnermagen/Hühnermägen m ^Hühnermagen | Hähnchenmägen
+  it: durello di pollo/durelli di pollo m > durello/durelli m = durello di pollo/durelli di pollo m | ventrigli di pollo
 sweetbread:
   contains: [meat]
   safety: cook
@@ -1301,7 +1301,7 @@ pork-bone:
   safety: done
   en: pork bone/pork bones | pork neck bones
   es: hueso de cerdo/huesos de cerdo m | espinazo de cerdo, espinazo
-  pt: osso de porco/ossos de porco m | suã
+  pt: osso de porco/ossos de porco m | suã de porco
   fr: os de porc/os de porc m
   de: Schweineknochen/Schweineknochen m
   de-AT: Schweinsknochen/Schweinsknochen m

@@ -18,7 +18,7 @@ chestnut-mushroom:
   es: champiñón marrón/champiñones marrones m > champiñón/champiñones m | cremini
   pt: cogumelo marrom/cogumelos marrons m > cogumelo/cogumelos m | cogumelos castanhos
   fr: champignon brun/champignons bruns m > champignon/champignons m | champignons rosés
-  de: brauner Champignon/braune Champignons m > Champignon/Champignons m | Egerlinge
+  de: brauner Champignon/braune Champignons m > Champignon/Champignons m ^Champignon | Egerlinge
   it: champignon crema/champignon crema m > fungo/funghi m | funghi cremini
 portobello:
   is: mushroom
@@ -34,16 +34,16 @@ oyster-mushroom:
   is: mushroom
   contains: []
   safety: cook
-  en: oyster mushroom/oyster mushrooms > mushroom/mushrooms
-  es: seta de ostra/setas de ostra f > seta/setas f | pleurotus
+  en: oyster mushroom/oyster mushrooms > mushroom/mushrooms = oyster mushroom/oyster mushrooms
+  es: seta de ostra/setas de ostra f > seta/setas f = seta de ostra/setas de ostra f | pleurotus
   es-MX: seta/setas f
   es-AR: gírgola/gírgolas f
   es-CO: orellana/orellanas f
   es-CL: champiñón ostra/champiñones ostra m
-  pt: cogumelo-ostra/cogumelos-ostra m > cogumelo/cogumelos m | pleurotus, hiratake
+  pt: cogumelo-ostra/cogumelos-ostra m > cogumelo/cogumelos m = cogumelo-ostra/cogumelos-ostra m | pleurotus, hiratake
   fr: pleurote/pleurotes m
-  de: Austernpilz/Austernpilze m > Pilz/Pilze m | Austernseitlinge
-  it: fungo pleurotus/funghi pleurotus m > fungo/funghi m | pleurotus, orecchioni
+  de: Austernpilz/Austernpilze m > Pilz/Pilze m = Austernpilz/Austernpilze m | Austernseitlinge
+  it: fungo pleurotus/funghi pleurotus m > fungo/funghi m = fungo pleurotus/funghi pleurotus m | pleurotus, orecchioni
 king-oyster-mushroom:
   is: mushroom
   contains: []
@@ -60,19 +60,19 @@ shiitake:
   contains: []
   pieceG: 18
   safety: cook
-  en: shiitake mushroom/shiitake mushrooms > mushroom/mushrooms | shiitake, shitake
-  es: seta shiitake/setas shiitake f > seta/setas f | shiitake, hongos shiitake
-  es-419: hongo shiitake/hongos shiitake m > hongo/hongos m
+  en: shiitake mushroom/shiitake mushrooms > mushroom/mushrooms = shiitake | shiitake, shitake
+  es: seta shiitake/setas shiitake f > seta/setas f = shiitake m | shiitake, hongos shiitake
+  es-419: hongo shiitake/hongos shiitake m > hongo/hongos m = shiitake m
   pt: shiitake/shiitakes m | shitake, cogumelo shiitake
-  pt-PT: cogumelo shiitake/cogumelos shiitake m > cogumelo/cogumelos m
+  pt-PT: cogumelo shiitake/cogumelos shiitake m > cogumelo/cogumelos m = shiitake m
   fr: shiitaké/shiitakés m | lentin du chêne
-  de: Shiitakepilz/Shiitakepilze m > Pilz/Pilze m | Shiitake
-  it: fungo shiitake/funghi shiitake m > fungo/funghi m | shiitake
+  de: Shiitakepilz/Shiitakepilze m > Pilz/Pilze m = Shiitake m | Shiitake
+  it: fungo shiitake/funghi shiitake m > fungo/funghi m = shiitake mp | shiitake
 shimeji:
   is: mushroom
   contains: []
   safety: cook
-  en: shimeji mushrooms p > mushrooms p | shimeji, beech mushrooms
+  en: shimeji mushrooms p > mushrooms p = mushroom/mushrooms | shimeji, beech mushrooms
   es: setas shimeji fp > setas fp | shimeji
   es-419: hongos shimeji mp > hongos mp
   pt: shimeji m | cogumelo shimeji
@@ -93,21 +93,21 @@ wild-mushroom:
   is: mushroom
   contains: []
   safety: cook
-  en: mixed wild mushrooms p > mushrooms p | wild mushrooms, mixed mushrooms, exotic mushrooms
+  en: mixed wild mushrooms p > mushrooms p = wild mushroom/wild mushrooms | wild mushrooms, mixed mushrooms, exotic mushrooms
   es: setas variadas fp > setas fp | setas, setas silvestres, mezcla de setas
   es-419: hongos variados mp > hongos mp
   pt: cogumelos variados mp > cogumelos mp | mix de cogumelos, cogumelos silvestres
-  fr: champignons des bois mp > champignons mp | mélange forestier, champignons sauvages, trompettes de la mort, pieds de mouton
-  de: Waldpilz/Waldpilze m > Pilz/Pilze m | Mischpilze, gemischte Pilze
+  fr: champignons des bois mp > champignons mp = champignons des bois mp | mélange forestier, champignons sauvages, trompettes de la mort, pieds de mouton
+  de: Waldpilz/Waldpilze m > Pilz/Pilze m = Waldpilz/Waldpilze m | Mischpilze, gemischte Pilze
   it: funghi misti mp > funghi mp | misto funghi, funghi di bosco, chiodini
 porcini:
   is: mushroom
   contains: []
   pieceG: 60
   safety: cook
-  en: porcini mushroom/porcini mushrooms > mushroom/mushrooms | porcini, ceps
+  en: porcini mushroom/porcini mushrooms > mushroom/mushrooms = porcini | porcini, ceps
   es: boletus/boletus m | boletus edulis, boletos
-  pt: cogumelo porcini/cogumelos porcini m > cogumelo/cogumelos m | porcini
+  pt: cogumelo porcini/cogumelos porcini m > cogumelo/cogumelos m = porcini m | porcini
   fr: cèpe/cèpes m | bolets
   de: Steinpilz/Steinpilze m | Herrenpilze
   it: fungo porcino/funghi porcini m > porcino/porcini m
@@ -138,7 +138,7 @@ pioppino:
   is: mushroom
   contains: []
   safety: cook
-  en: pioppino mushrooms p > mushrooms p
+  en: pioppino mushrooms p > mushrooms p = mushroom/mushrooms
   es: seta de chopo/setas de chopo f > seta/setas f
   pt: cogumelo pioppino/cogumelos pioppino m > cogumelo/cogumelos m
   fr: pholiote du peuplier/pholiotes du peuplier f > pholiote/pholiotes f

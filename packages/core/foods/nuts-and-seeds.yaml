@@ -22,28 +22,28 @@ almond:
 flaked-almond:
   contains: []
   cupG: 90
-  en: flaked almonds p > almonds p | almond flakes, slivered almonds
-  en-US: sliced almonds p > almonds p
+  en: flaked almonds p > almonds p = almond/almonds | almond flakes, slivered almonds
+  en-US: sliced almonds p > almonds p = almond/almonds
   es: almendras laminadas fp > almendras fp | almendra laminada
   es-419: almendras fileteadas fp > almendras fp
   pt: amêndoas laminadas fp > amêndoas fp | amêndoas em lascas, lascas de amêndoa
   fr: amandes effilées fp > amandes fp
-  de: Mandelblättchen p ^Mandel | gehobelte Mandeln, Mandelstifte, Mandelsplitter
+  de: Mandelblättchen p = Mandel/Mandeln f ^Mandel | gehobelte Mandeln, Mandelstifte, Mandelsplitter
   it: mandorle a lamelle fp > mandorle fp | lamelle di mandorle, mandorle a scaglie
 ground-almond:
   contains: []
   cupG: 100
-  en: ground almonds p
-  en-US: almond flour
-  en-AU: almond meal
-  es: almendra molida f | harina de almendra, almendras molidas, almendra en polvo
-  es-419: harina de almendras f
-  pt: farinha de amêndoas f | farinha de amêndoa
-  pt-PT: amêndoa moída f
-  fr: poudre d'amandes f | poudre d'amande, amandes en poudre, farine d'amande, amandes moulues
-  de: gemahlene Mandeln p ^Mandel | Mandelmehl
-  de-AT: geriebene Mandeln p ^Mandel
-  it: farina di mandorle f | mandorle macinate, mandorle in polvere
+  en: ground almonds p = almond/almonds
+  en-US: almond flour = almond/almonds
+  en-AU: almond meal = almond/almonds
+  es: almendra molida f = almendra/almendras f | harina de almendra, almendras molidas, almendra en polvo
+  es-419: harina de almendras f = almendra/almendras f
+  pt: farinha de amêndoas f = amêndoa/amêndoas f | farinha de amêndoa
+  pt-PT: amêndoa moída f = amêndoa/amêndoas f
+  fr: poudre d'amandes f = amande/amandes f | poudre d'amande, amandes en poudre, farine d'amande, amandes moulues
+  de: gemahlene Mandeln p = Mandel/Mandeln f ^Mandel | Mandelmehl
+  de-AT: geriebene Mandeln p = Mandel/Mandeln f ^Mandel
+  it: farina di mandorle f = mandorla/mandorle f | mandorle macinate, mandorle in polvere
 walnut:
   contains: []
   cupG: 110
@@ -78,15 +78,15 @@ hazelnut:
 ground-hazelnut:
   contains: []
   cupG: 100
-  en: ground hazelnuts p
-  en-US: hazelnut flour
-  en-AU: hazelnut meal
-  es: avellana molida f | harina de avellana, avellanas molidas
-  pt: farinha de avelã f | avelã moída
-  fr: poudre de noisettes f | poudre de noisette, noisettes en poudre, noisettes moulues
-  de: gemahlene Haselnüsse p ^Haselnuss | gemahlene Nüsse, Haselnussmehl
-  de-AT: geriebene Haselnüsse p ^Haselnuss
-  it: farina di nocciole f | nocciole macinate
+  en: ground hazelnuts p = hazelnut/hazelnuts
+  en-US: hazelnut flour = hazelnut/hazelnuts
+  en-AU: hazelnut meal = hazelnut/hazelnuts
+  es: avellana molida f = avellana/avellanas f | harina de avellana, avellanas molidas
+  pt: farinha de avelã f = avelã/avelãs f | avelã moída
+  fr: poudre de noisettes f = noisette/noisettes f | poudre de noisette, noisettes en poudre, noisettes moulues
+  de: gemahlene Haselnüsse p = Haselnuss/Haselnüsse f ^Haselnuss | gemahlene Nüsse, Haselnussmehl
+  de-AT: geriebene Haselnüsse p = Haselnuss/Haselnüsse f ^Haselnuss
+  it: farina di nocciole f = nocciola/nocciole f | nocciole macinate
 cashew:
   contains: []
   cupG: 135
@@ -186,7 +186,7 @@ cooked-chestnut:
   pt: castanha portuguesa cozida/castanhas portuguesas cozidas f > castanha/castanhas f
   pt-PT: castanha cozida/castanhas cozidas f > castanha/castanhas f
   fr: marron cuit/marrons cuits m > marron/marrons m | châtaignes cuites, marrons sous vide, marrons en bocal
-  de: gegarte Marone/gegarte Maronen f > Marone/Maronen f | vorgegarte Maronen, Maroni, Marroni
+  de: gegarte Marone/gegarte Maronen f > Marone/Maronen f ^Maronen | vorgegarte Maronen, Maroni, Marroni
   it: castagna lessata/castagne lessate f > castagna/castagne f | castagne cotte, castagne precotte, caldarroste
 coconut:
   contains: []
@@ -206,7 +206,7 @@ desiccated-coconut:
   es: coco rallado m > coco m | coco deshidratado
   pt: coco ralado m > coco m | coco ralado seco
   fr: noix de coco râpée f > noix de coco f | coco râpée, coco râpé, poudre de coco, noix de coco en poudre, coco en poudre
-  de: Kokosraspel p ^Kokos | Kokosraspeln, Kokosflocken, Kokos
+  de: Kokosraspel p = Kokos n ^Kokos | Kokosraspeln, Kokosflocken, Kokos
   de-AT: Kokosette n ^Kokos
   it: cocco rapé m > cocco m | cocco grattugiato, cocco disidratato, farina di cocco, cocco in polvere, cocco rapè
 coconut-flake:
@@ -239,7 +239,7 @@ almond-butter:
   es: crema de almendras f | mantequilla de almendras
   pt: pasta de amêndoas f | manteiga de amêndoa
   fr: purée d'amandes f | purée d'amande, beurre d'amande
-  de: Mandelmus n | Mandelbutter, weißes Mandelmus
+  de: Mandelmus n ^Mandel | Mandelbutter, weißes Mandelmus
   it: burro di mandorle m | crema di mandorle
 cashew-butter:
   contains: []
@@ -299,12 +299,12 @@ black-sesame-seed:
   pt: gergelim preto m
   pt-PT: sésamo preto m
   fr: graines de sésame noir fp > sésame noir m
-  de: schwarzer Sesam m
+  de: schwarzer Sesam m ^Sesam
   it: semi di sesamo nero mp > sesamo nero m
 sunflower-seed:
   contains: []
   cupG: 140
-  en: sunflower seeds p | sunflower kernels
+  en: sunflower seeds p = sunflower seed/sunflower seeds | sunflower kernels
   es: pipas de girasol fp | pipas, pipas peladas
   es-419: semillas de girasol fp
   es-CL: semillas de maravilla fp
@@ -315,7 +315,7 @@ sunflower-seed:
 pumpkin-seed:
   contains: []
   cupG: 130
-  en: pumpkin seeds p | pepitas
+  en: pumpkin seeds p = pumpkin seed/pumpkin seeds | pepitas
   es: pipas de calabaza fp
   es-419: semillas de calabaza fp | semillas de zapallo
   es-MX: pepitas de calabaza fp > pepitas fp
@@ -369,7 +369,7 @@ hemp-seed:
 poppy-seed:
   contains: []
   cupG: 140
-  en: poppy seeds p | poppyseed
+  en: poppy seeds p = poppy seed/poppy seeds | poppyseed
   es: semillas de amapola fp
   pt: sementes de papoula fp
   pt-PT: sementes de papoila fp

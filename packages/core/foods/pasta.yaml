@@ -369,9 +369,9 @@ korean-rice-cakes:
   contains: []
   maybe: [gluten]
   en: Korean rice cakes p > rice cakes p | tteok, tteokbokki
-  es: pasteles de arroz coreanos mp > tteok m | tteok, tteokbokki
-  pt: massa de arroz coreana f > tteok m | tteok, topokki
-  fr: gâteaux de riz coréens mp > tteok mp | tteok, tteokbokki
+  es: pasteles de arroz tteok mp > tteok m | tteok, tteokbokki, pasteles de arroz coreanos
+  pt: massa de arroz tteok f > tteok m | tteok, topokki, massa de arroz coreana
+  fr: gâteaux de riz tteok mp > tteok mp | tteok, tteokbokki, gâteaux de riz coréens
   de: koreanische Reiskuchen p > Reiskuchen p | Tteok, Tteokbokki
   it: gnocchi di riso mp | tteok, tteokbokki
 rice-paper:

@@ -93,7 +93,7 @@ plant-yogurt:
   pt: iogurte vegetal m | iogurte de soja, iogurte vegano
   fr: yaourt végétal m | yaourt de soja, yaourt au soja, yaourt au lait de coco
   fr-CA: yogourt végétal m | yogourt de soya
-  de: pflanzlicher Joghurt m | Sojajoghurt, veganer Joghurt, Haferjoghurt, Pflanzenjoghurt, Joghurtalternative, Sojaquark, Kokosjoghurt
+  de: pflanzlicher Joghurt m ^Pflanzenjoghurt | Sojajoghurt, veganer Joghurt, Haferjoghurt, Pflanzenjoghurt, Joghurtalternative, Sojaquark, Kokosjoghurt
   it: yogurt vegetale m | yogurt di soia, yogurt vegano
 vegan-cheese:
   contains: []
@@ -133,13 +133,13 @@ smoked-tofu:
   is: tofu
   contains: []
   maybe: [gluten]
-  en: smoked tofu > tofu
-  es: tofu ahumado m > tofu m
-  pt: tofu defumado m > tofu m
-  pt-PT: tofu fumado m > tofu m
-  fr: tofu fumé m > tofu m
-  de: Räuchertofu m > Tofu m | geräucherter Tofu
-  it: tofu affumicato m > tofu m
+  en: smoked tofu > tofu = smoked tofu
+  es: tofu ahumado m > tofu m = tofu ahumado m
+  pt: tofu defumado m > tofu m = tofu defumado m
+  pt-PT: tofu fumado m > tofu m = tofu fumado m
+  fr: tofu fumé m > tofu m = tofu fumé m
+  de: Räuchertofu m > Tofu m = Räuchertofu m | geräucherter Tofu
+  it: tofu affumicato m > tofu m = tofu affumicato m
 silken-tofu:
   contains: []
   en: silken tofu > tofu | soft tofu
@@ -187,7 +187,7 @@ plant-mince:
   maybe: [gluten, egg]
   safety: cook
   en: plant mince | vegan mince, veggie mince, meat-free mince, vegetarian mince, plant-based mince
-  en-US: plant protein crumbles p | veggie crumbles, meatless crumbles, plant-based ground meat
+  en-US: plant protein crumbles p = plant protein | veggie crumbles, meatless crumbles, plant-based ground meat
   es: picada vegetal f | carne picada vegetal, carne vegetal
   es-419: carne molida vegetal f
   es-AR: carne picada vegetal f

@@ -1,18 +1,18 @@
 canned-tomato:
   contains: []
   alike: true
-  en: tinned tomatoes p > tomatoes p | tinned chopped tomatoes, chopped tomatoes, tinned plum tomatoes, peeled tomatoes, crushed tomatoes, whole peeled tomatoes, San Marzano tomatoes
-  en-US: canned tomatoes p > tomatoes p | diced tomatoes, canned diced tomatoes, fire-roasted tomatoes, stewed tomatoes
-  en-AU: canned tomatoes p > tomatoes p
-  es: tomate en conserva m > tomate m | tomate en lata, tomate de lata, tomate de bote, tomate pelado, tomate entero pelado, tomate troceado en lata
-  es-419: tomate en lata m > tomate m | tomate enlatado, tomate perita en lata
-  es-MX: jitomate en lata m > jitomate m | jitomate enlatado
-  pt: tomate pelado m > tomate m | tomate em lata, tomate enlatado, tomate pelado em cubos, tomate em conserva
-  fr: tomates concassées fp > tomates fp | tomates pelées, tomates en boîte, tomates en conserve, pulpe de tomate, chair de tomate
-  fr-CA: tomates en conserve fp > tomates fp | tomates en dés, tomates broyées
-  de: gehackte Dosentomaten p > Tomaten p | Dosentomaten, Tomaten aus der Dose, stückige Tomaten, gehackte Tomaten, geschälte Tomaten, Pizzatomaten, Schältomaten
+  en: tinned tomatoes p > tomatoes p = tomato/tomatoes | tinned chopped tomatoes, chopped tomatoes, tinned plum tomatoes, peeled tomatoes, crushed tomatoes, whole peeled tomatoes, San Marzano tomatoes
+  en-US: canned tomatoes p > tomatoes p = tomato/tomatoes | diced tomatoes, canned diced tomatoes, fire-roasted tomatoes, stewed tomatoes
+  en-AU: canned tomatoes p > tomatoes p = tomato/tomatoes
+  es: tomate en conserva m > tomate m = tomate m | tomate en lata, tomate de lata, tomate de bote, tomate pelado, tomate entero pelado, tomate troceado en lata
+  es-419: tomate en lata m > tomate m = tomate m | tomate enlatado, tomate perita en lata
+  es-MX: jitomate en lata m > jitomate m = jitomate m | jitomate enlatado
+  pt: tomate pelado m > tomate m = tomate m | tomate em lata, tomate enlatado, tomate pelado em cubos, tomate em conserva
+  fr: tomates concassées fp > tomates fp = tomates fp | tomates pelées, tomates en boîte, tomates en conserve, pulpe de tomate, chair de tomate
+  fr-CA: tomates en conserve fp > tomates fp = tomates fp | tomates en dés, tomates broyées
+  de: gehackte Dosentomaten p > Tomaten p = Tomaten p | Dosentomaten, Tomaten aus der Dose, stückige Tomaten, gehackte Tomaten, geschälte Tomaten, Pizzatomaten, Schältomaten
   de-CH: Pelati p
-  it: pomodori pelati mp > pelati mp | polpa di pomodoro, pomodori in scatola, pomodori a pezzettoni, pomodorini in scatola
+  it: pomodori pelati mp > pelati mp = pomodoro/pomodori m | polpa di pomodoro, pomodori in scatola, pomodori a pezzettoni, pomodorini in scatola
 passata:
   is: canned-tomato
   contains: []
@@ -39,9 +39,8 @@ tomato-sauce:
   es-CO: salsa napolitana f | salsa de tomate para pasta
   pt: molho de tomate m | molho de tomate pronto, molho ao sugo, molho para pizza, pomarola
   fr: sauce tomate f | sauce tomate basilic, sauce napolitaine, sauce à pizza, sauce marinara
-  de: Tomatensoße f | Tomatensauce, Pastasauce, Pizzasoße, Nudelsoße, Sugo
+  de: Tomatensauce f | Pastasauce, Pizzasoße, Nudelsoße, Sugo, Tomatensoße
   de-AT: Tomatensauce f | Paradeissauce
-  de-CH: Tomatensauce f
   it: sugo di pomodoro m > sugo m | salsa di pomodoro, sugo pronto, sugo al pomodoro, sugo al basilico
 tomato-paste:
   contains: []
@@ -69,7 +68,7 @@ sun-dried-tomato:
   es-MX: jitomate deshidratado/jitomates deshidratados m
   pt: tomate seco/tomates secos m
   fr: tomate séchée/tomates séchées f | tomates confites, tomates séchées à l'huile
-  de: getrocknete Tomate/getrocknete Tomaten f | Softtomaten, Dörrtomaten, sonnengetrocknete Tomaten, getrocknete Tomaten in Öl
+  de: getrocknete Tomate/getrocknete Tomaten f ^Tomaten | Softtomaten, Dörrtomaten, sonnengetrocknete Tomaten, getrocknete Tomaten in Öl
   it: pomodoro secco/pomodori secchi m | pomodori secchi sott'olio, pomodorini secchi
 olive:
   contains: []
@@ -91,7 +90,7 @@ black-olive:
   es: aceituna negra/aceitunas negras f > aceituna/aceitunas f | olivas negras, aceitunas kalamata, aceitunas de botija
   pt: azeitona preta/azeitonas pretas f > azeitona/azeitonas f | azeitona kalamata, azeitona azapa
   fr: olive noire/olives noires f > olive/olives f | olives de Kalamata, olives de Nice, olives à la grecque
-  de: schwarze Olive/schwarze Oliven f > Olive/Oliven f | Kalamata-Oliven
+  de: schwarze Olive/schwarze Oliven f > Olive/Oliven f ^Oliven | Kalamata-Oliven
   it: oliva nera/olive nere f > oliva/olive f | olive taggiasche, olive di Gaeta, olive kalamata
 green-olive:
   is: olive
@@ -102,7 +101,7 @@ green-olive:
   es: aceituna verde/aceitunas verdes f > aceituna/aceitunas f | olivas verdes, aceitunas manzanilla, aceitunas gordal
   pt: azeitona verde/azeitonas verdes f > azeitona/azeitonas f
   fr: olive verte/olives vertes f > olive/olives f | picholines
-  de: grüne Olive/grüne Oliven f > Olive/Oliven f
+  de: grüne Olive/grüne Oliven f > Olive/Oliven f ^Oliven
   it: oliva verde/olive verdi f > oliva/olive f | olive di Cerignola, olive di Castelvetrano
 caper:
   contains: []
@@ -137,7 +136,7 @@ pickled-onion:
   it: cipollina sott'aceto/cipolline sott'aceto f | cipolline sottaceto
 pickled-vegetable:
   contains: []
-  en: pickled vegetables p | mixed pickles, giardiniera
+  en: pickled vegetables p = pickled vegetable/pickled vegetables | mixed pickles, giardiniera
   es: encurtidos mp | verduras encurtidas, variantes
   es-AR: pickles mp
   pt: legumes em conserva mp | picles mistos
@@ -149,7 +148,7 @@ pickled-chilli:
   contains: []
   pieceG: 12
   en: pickled chilli/pickled chillies | pickled jalapeños, jarred jalapeños, pepperoncini
-  en-US: pickled jalapeño/pickled jalapeños
+  en-US: pickled chile/pickled chiles | pickled jalapeño
   es: guindilla en vinagre/guindillas en vinagre f | piparras, jalapeños en vinagre, jalapeños encurtidos
   es-419: ají en vinagre/ajíes en vinagre m
   es-MX: chile en vinagre/chiles en vinagre m | chiles en escabeche, jalapeños en escabeche
@@ -209,8 +208,8 @@ roasted-pepper:
   pt: pimentão assado/pimentões assados m | pimentão em conserva
   pt-PT: pimento assado/pimentos assados m | pimentos em conserva
   fr: poivron grillé/poivrons grillés m | poivrons marinés, poivrons en bocal, piquillos, poivrons rôtis
-  de: geröstete Paprika/geröstete Paprika f | eingelegte Paprika, gegrillte Paprika, Paprika aus dem Glas
-  de-CH: geröstete Peperoni/geröstete Peperoni f
+  de: geröstete Paprika/geröstete Paprika f ^Paprika | eingelegte Paprika, gegrillte Paprika, Paprika aus dem Glas
+  de-CH: geröstete Peperoni/geröstete Peperoni f ^Peperoni
   it: peperone arrostito/peperoni arrostiti m | peperoni sott'olio, peperoni grigliati
 artichoke-heart:
   contains: []

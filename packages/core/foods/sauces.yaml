@@ -10,8 +10,6 @@ soy-sauce:
   fr: sauce soja f | sauce de soja, sauce soja salée, sauce soja claire, sauce soja foncée
   fr-CA: sauce soya f
   de: Sojasauce f | Sojasoße, helle Sojasoße, dunkle Sojasoße, helle Sojasauce, dunkle Sojasauce, Shoyu
-  de-AT: Sojasauce f
-  de-CH: Sojasauce f
   it: salsa di soia f | salsa soia, shoyu, salsa di soia chiara, salsa di soia scura
 tamari:
   is: soy-sauce
@@ -511,7 +509,7 @@ wholegrain-mustard:
   es: mostaza a la antigua f > mostaza f | mostaza antigua
   pt: mostarda à l'ancienne f > mostarda f | mostarda à antiga
   fr: moutarde à l'ancienne f > moutarde f | moutarde de Meaux
-  de: körniger Senf m > Senf m | grober Senf, grobkörniger Senf
+  de: körniger Senf m > Senf m ^Senf | grober Senf, grobkörniger Senf
   it: senape in grani f > senape f | senape rustica, senape all'antica
 sweet-mustard:
   contains: []
@@ -573,6 +571,8 @@ ketchup:
   pt: ketchup m | catchup
   fr: ketchup m
   de: Ketchup m | Tomatenketchup, Ketschup, Curryketchup
+  de-AT: Ketchup n
+  de-CH: Ketchup n
   it: ketchup m
 barbecue-sauce:
   contains: []

@@ -51,6 +51,7 @@ king-prawn:
   es-PE: langostino grande/langostinos grandes m > langostino/langostinos m
   pt: camarão grande/camarões grandes m > camarão/camarões m | camarão-rosa, camarão-tigre, camarão VG, gambas
   fr: gambas/gambas f | grosses crevettes, crevettes tigrées
+  fr-CA: grosse crevette/grosses crevettes f > crevette/crevettes f
   de: Riesengarnele/Riesengarnelen f > Garnele/Garnelen f | Gambas, King Prawns, Black-Tiger-Garnelen
   de-CH: Riesencrevette/Riesencrevetten f > Crevette/Crevetten f
   it: gamberone/gamberoni m | mazzancolle, code di mazzancolle
@@ -63,8 +64,8 @@ cooked-shrimp:
   es-419: camarón cocido/camarones cocidos m > camarón/camarones m | camarón pacotilla
   pt: camarão cozido/camarões cozidos m > camarão/camarões m
   fr: crevette cuite/crevettes cuites f > crevette/crevettes f | crevettes roses, crevettes grises, crevettes nordiques
-  de: gekochte Garnele/gekochte Garnelen f > Garnele/Garnelen f | Krabben, Nordseekrabben, Eismeergarnelen, Cocktailgarnelen, Partygarnelen
-  de-CH: gekochte Crevette/gekochte Crevetten f > Crevette/Crevetten f
+  de: gekochte Garnele/gekochte Garnelen f > Garnele/Garnelen f ^Garnelen | Krabben, Nordseekrabben, Eismeergarnelen, Cocktailgarnelen, Partygarnelen
+  de-CH: gekochte Crevette/gekochte Crevetten f > Crevette/Crevetten f ^Crevetten
   it: gamberetto cotto/gamberetti cotti m > gamberetto/gamberetti m | gamberetti precotti, gamberetti in salamoia
 dried-shrimp:
   contains: [fish]
@@ -181,7 +182,7 @@ cooked-octopus:
   es: pulpo cocido m > pulpo m | pata de pulpo cocida
   pt: polvo cozido m > polvo m
   fr: poulpe cuit m > poulpe m
-  de: gekochter Oktopus m > Oktopus m
+  de: gekochter Oktopus m > Oktopus m ^Oktopus
   it: polpo cotto m > polpo m | polpo precotto
 squid-ink:
   contains: [fish]
@@ -211,7 +212,7 @@ canned-mussel:
   es: mejillón en conserva/mejillones en conserva m > mejillón/mejillones m | mejillones en escabeche, mejillones en lata
   pt: mexilhão em conserva/mexilhões em conserva m > mexilhão/mexilhões m
   fr: moule en conserve/moules en conserve f > moule/moules f | moules à l'escabèche
-  de: eingelegte Muschel/eingelegte Muscheln f > Muschel/Muscheln f
+  de: eingelegte Muschel/eingelegte Muscheln f > Muschel/Muscheln f ^Muschel
   it: cozza in conserva/cozze in conserva f > cozza/cozze f
 clam:
   contains: [fish]

@@ -123,11 +123,11 @@ cumin:
   pt: cominho em pó m > cominho m | cominho moído
   pt-PT: cominhos moídos mp > cominhos mp
   fr: cumin moulu m > cumin m | cumin en poudre
-  de: gemahlener Kreuzkümmel m > Kreuzkümmel m | Kumin, Cumin, Kreuzkümmelpulver
+  de: gemahlener Kreuzkümmel m > Kreuzkümmel m ^Kreuzkümmel | Kumin, Cumin, Kreuzkümmelpulver
   it: cumino in polvere m > cumino m | cumino macinato
 cumin-seed:
   contains: []
-  en: cumin seeds p | whole cumin
+  en: cumin seeds p = cumin | whole cumin
   es: comino en grano m > comino m | semillas de comino, comino entero
   pt: sementes de cominho fp > cominho m | cominho em grão
   pt-PT: sementes de cominhos fp > cominhos mp
@@ -142,7 +142,7 @@ ground-coriander:
   pt: coentro em pó m | coentro moído
   pt-PT: coentros moídos mp | coentros em pó
   fr: coriandre moulue f | coriandre en poudre
-  de: gemahlener Koriander m | Korianderpulver, Koriander gemahlen
+  de: gemahlener Koriander m ^Koriander | Korianderpulver, Koriander gemahlen
   it: coriandolo in polvere m | coriandolo macinato
 coriander-seed:
   contains: []
@@ -226,7 +226,7 @@ mace:
 clove:
   contains: []
   covers: [ground-clove]
-  en: clove/cloves | whole cloves
+  en: whole clove/whole cloves > clove/cloves | clove
   es: clavo/clavos m | clavo de especia
   es-419: clavo de olor/clavos de olor m
   pt: cravo-da-índia/cravos-da-índia m > cravo/cravos m
@@ -261,7 +261,7 @@ cardamom:
   es: cardamomo molido m > cardamomo m | cardamomo en polvo
   pt: cardamomo em pó m > cardamomo m
   fr: cardamome moulue f > cardamome f | cardamome en poudre
-  de: gemahlener Kardamom m > Kardamom m | Kardamompulver
+  de: gemahlener Kardamom m > Kardamom m ^Kardamom | Kardamompulver
   it: cardamomo in polvere m > cardamomo m
 cardamom-pod:
   contains: []
@@ -275,9 +275,9 @@ star-anise:
   contains: []
   en: star anise/star anise
   es: anís estrellado/anises estrellados m | anís estrella
-  pt: anis-estrelado/anises-estrelados m
+  pt: estrela de anis/estrelas de anis f > anis-estrelado m | anis-estrelado
   fr: étoile de badiane/étoiles de badiane f > badiane f | anis étoilé
-  de: Sternanis/Sternanis m
+  de: Sternanis/Sternanis m > Sternanis m
   it: anice stellato/anici stellati m
 aniseed:
   contains: []
@@ -372,21 +372,21 @@ sumac:
   it: sommacco m
 ground-ginger:
   contains: []
-  en: ground ginger | ginger powder, dried ginger, powdered ginger
-  es: jengibre molido m | jengibre en polvo
-  pt: gengibre em pó m | gengibre moído
-  fr: gingembre moulu m | gingembre en poudre
-  de: gemahlener Ingwer m | Ingwerpulver, Ingwer gemahlen
-  it: zenzero in polvere m | zenzero macinato
+  en: ground ginger = ginger | ginger powder, dried ginger, powdered ginger
+  es: jengibre molido m = jengibre m | jengibre en polvo
+  pt: gengibre em pó m = gengibre m | gengibre moído
+  fr: gingembre moulu m = gingembre m | gingembre en poudre
+  de: gemahlener Ingwer m = Ingwer m | Ingwerpulver, Ingwer gemahlen
+  it: zenzero in polvere m = zenzero m | zenzero macinato
 garlic-powder:
   contains: []
-  en: garlic powder | garlic granules, granulated garlic, dried garlic
-  es: ajo en polvo m | ajo granulado, ajo molido, ajo deshidratado
-  pt: alho em pó m | alho granulado, alho desidratado
-  fr: ail en poudre m | ail semoule, ail moulu, ail déshydraté
-  fr-CA: poudre d'ail f
-  de: Knoblauchpulver n | Knoblauchgranulat
-  it: aglio in polvere m | aglio granulare, aglio disidratato
+  en: garlic powder = garlic | garlic granules, granulated garlic, dried garlic
+  es: ajo en polvo m = ajo m | ajo granulado, ajo molido, ajo deshidratado
+  pt: alho em pó m = alho m | alho granulado, alho desidratado
+  fr: ail en poudre m = ail m | ail semoule, ail moulu, ail déshydraté
+  fr-CA: poudre d'ail f = ail m
+  de: Knoblauchpulver n = Knoblauch m | Knoblauchgranulat
+  it: aglio in polvere m = aglio m | aglio granulare, aglio disidratato
 onion-powder:
   contains: []
   en: onion powder | onion granules, dried onion, onion flakes
@@ -398,8 +398,8 @@ onion-powder:
   it: cipolla in polvere f | cipolla disidratata
 chilli-flakes:
   contains: []
-  en: chilli flakes p | chili flakes, dried chilli flakes, crushed chillies, Aleppo pepper, pul biber
-  en-US: red pepper flakes p | crushed red pepper, chile flakes
+  en: chilli flakes p = chilli | chili flakes, dried chilli flakes, crushed chillies, Aleppo pepper, pul biber
+  en-US: red pepper flakes p = chile | crushed red pepper, chile flakes
   es: copos de guindilla mp | guindilla en copos, chile en copos, copos de chile
   es-419: ají en hojuelas m | hojuelas de ají
   es-MX: hojuelas de chile fp | chile quebrado, chile en hojuelas
@@ -408,7 +408,7 @@ chilli-flakes:
   pt-PT: malagueta em flocos f | flocos de malagueta
   fr: flocons de piment mp | piment en flocons, piment concassé
   fr-CA: flocons de piment fort mp | piment broyé
-  de: Chiliflocken p | Pul Biber, geschroteter Chili
+  de: Chiliflocken p = Chili m | Pul Biber, geschroteter Chili
   it: peperoncino in fiocchi m > peperoncino m | fiocchi di peperoncino, peperoncino frantumato
 chilli-powder:
   contains: []

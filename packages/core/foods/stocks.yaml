@@ -10,7 +10,7 @@ stock:
   fr: bouillon m | cube de bouillon, bouillon cube, bouillon en poudre, kub or
   de: Brühe f ^Brühe | Brühwürfel, Brühpulver, gekörnte Brühe, Instantbrühe, Suppenwürfel, Fond, Vegeta, Fondor
   de-CH: Bouillon f | Bouillonwürfel
-  de-AT: klare Suppe f > Suppe f | Brühe
+  de-AT: klare Suppe f > Suppe f ^Suppe | Brühe
   it: brodo m | dado, dado da brodo, brodo granulare, brodo in polvere, dado Star
 chicken-stock:
   is: stock
@@ -59,12 +59,23 @@ fish-stock:
   contains: [fish]
   maybe: [gluten]
   twin: { vegetarian: vegetable-stock }
-  en: fish stock > stock | fish stock cube, fish broth, seafood stock, shellfish stock, clam juice
+  en: fish stock > stock | fish stock cube, fish broth, seafood stock, shellfish stock
   es: caldo de pescado m > caldo m | fumet, fumet de pescado, caldo de marisco, pastilla de caldo de pescado, caldo de camarón
   pt: caldo de peixe m > caldo m | caldo de camarão, caldo de marisco, cubo de caldo de peixe
   fr: fumet de poisson m > fumet m | bouillon de poisson, fumet de crustacés
   de: Fischfond m > Fond m | Fischbrühe, Fischbouillon, Krustentierfond
   it: fumetto di pesce m > fumetto m | brodo di pesce, dado di pesce
+clam-juice:
+  is: fish-stock
+  contains: [fish]
+  sold: [US, CA]
+  en: clam juice
+  es: caldo de almejas m | jugo de almeja
+  pt: caldo de vôngole m
+  pt-PT: caldo de amêijoa m
+  fr: jus de palourdes m
+  de: Muschelfond m
+  it: brodo di vongole m
 dashi:
   contains: [fish]
   maybe: [gluten]
@@ -83,9 +94,7 @@ gravy-granules:
   es: salsa de carne en polvo f | gravy en polvo
   pt: molho de carne em pó m
   fr: sauce brune en poudre f | sauce brune déshydratée
-  de: Bratensoßenpulver n | Bratensoße, Bratensauce
-  de-AT: Bratensaucenpulver n
-  de-CH: Bratensaucenpulver n
+  de: Bratensaucenpulver n | Bratensoße, Bratensauce, Bratensoßenpulver
   it: preparato per salsa gravy m
 onion-soup-mix:
   contains: []

@@ -17,7 +17,7 @@ red-onion:
   es-PE: cebolla roja/cebollas rojas f > cebolla/cebollas f
   pt: cebola roxa/cebolas roxas f > cebola/cebolas f | cebola vermelha
   fr: oignon rouge/oignons rouges m > oignon/oignons m
-  de: rote Zwiebel/rote Zwiebeln f > Zwiebel/Zwiebeln f
+  de: rote Zwiebel/rote Zwiebeln f > Zwiebel/Zwiebeln f ^Zwiebel
   it: cipolla rossa/cipolle rosse f > cipolla/cipolle f | cipolla di Tropea, cipolle di Tropea
 shallot:
   is: onion
@@ -79,7 +79,7 @@ green-garlic:
   es: ajo tierno/ajos tiernos m | ajetes
   pt: alho verde m | broto de alho
   fr: aillet m | ail vert
-  de: junger Knoblauch m | Knoblauchsprossen
+  de: junger Knoblauch m ^Knoblauch | Knoblauchsprossen
   it: aglio novello m | aglietto
 leek:
   contains: []
@@ -109,12 +109,12 @@ cherry-tomato:
   contains: []
   pieceG: 15
   cupG: 150
-  en: cherry tomato/cherry tomatoes > tomato/tomatoes | grape tomatoes, baby plum tomatoes, baby tomatoes, cocktail tomatoes
-  es: tomate cherry/tomates cherry m > tomate/tomates m | tomatitos, tomate cereza, tomates cherri
-  es-MX: jitomate cherry/jitomates cherry m > jitomate/jitomates m
-  pt: tomate-cereja/tomates-cereja m > tomate/tomates m | tomatinho, tomate grape, tomate cherry
-  fr: tomate cerise/tomates cerises f > tomate/tomates f | tomates cocktail
-  de: Kirschtomate/Kirschtomaten f > Tomate/Tomaten f | Cherrytomate, Cocktailtomate, Datteltomate, Minitomate, Snacktomate
+  en: cherry tomato/cherry tomatoes > tomato/tomatoes = cherry tomato/cherry tomatoes | grape tomatoes, baby plum tomatoes, baby tomatoes, cocktail tomatoes
+  es: tomate cherry/tomates cherry m > tomate/tomates m = tomate cherry/tomates cherry m | tomatitos, tomate cereza, tomates cherri
+  es-MX: jitomate cherry/jitomates cherry m > jitomate/jitomates m = jitomate cherry/jitomates cherry m
+  pt: tomate-cereja/tomates-cereja m > tomate/tomates m = tomate-cereja/tomates-cereja m | tomatinho, tomate grape, tomate cherry
+  fr: tomate cerise/tomates cerises f > tomate/tomates f = tomate cerise/tomates cerises f | tomates cocktail
+  de: Kirschtomate/Kirschtomaten f > Tomate/Tomaten f = Kirschtomate/Kirschtomaten f | Cherrytomate, Cocktailtomate, Datteltomate, Minitomate, Snacktomate
   it: pomodorino/pomodorini m | ciliegini, datterini, pomodori ciliegini, pomodorini ciliegini, pomodori datterini, pachino
 green-tomato:
   contains: []
@@ -158,10 +158,10 @@ waxy-potato:
   en: waxy potato/waxy potatoes > potato/potatoes | salad potatoes, red potatoes, Yukon Gold, Yukon Gold potatoes, Charlotte potatoes
   es: patata para cocer/patatas para cocer f > patata/patatas f | patata roja, patata monalisa
   es-419: papa de pulpa firme/papas de pulpa firme f > papa/papas f | papa roja
-  pt: batata para cozinhar/batatas para cozinhar f > batata/batatas f | batata monalisa, batata ágata
+  pt: batata de polpa firme/batatas de polpa firme f > batata/batatas f | batata monalisa, batata ágata, batata para cozinhar
   pt-PT: batata para cozer/batatas para cozer f > batata/batatas f
   fr: pomme de terre à chair ferme/pommes de terre à chair ferme f > pomme de terre/pommes de terre f | pommes de terre charlotte, pommes de terre amandine, ratte
-  de: festkochende Kartoffel/festkochende Kartoffeln f > Kartoffel/Kartoffeln f | vorwiegend festkochende Kartoffeln, Salatkartoffeln, Kartoffeln festkochend, Kartoffeln vorwiegend festkochend
+  de: festkochende Kartoffel/festkochende Kartoffeln f > Kartoffel/Kartoffeln f ^Kartoffel | vorwiegend festkochende Kartoffeln, Salatkartoffeln, Kartoffeln festkochend, Kartoffeln vorwiegend festkochend
   de-AT: festkochender Erdapfel/festkochende Erdäpfel m > Erdapfel/Erdäpfel m ^Erdäpfel | speckige Erdäpfel, Kipfler
   it: patata a pasta gialla/patate a pasta gialla f > patata/patate f | patate rosse
 new-potato:
@@ -193,7 +193,7 @@ andean-yellow-potato:
   es-PE: papa amarilla/papas amarillas f > papa/papas f
   pt: batata amarela andina/batatas amarelas andinas f > batata/batatas f
   fr: pomme de terre jaune des Andes/pommes de terre jaunes des Andes f > pomme de terre/pommes de terre f
-  de: gelbe Andenkartoffel/gelbe Andenkartoffeln f > Kartoffel/Kartoffeln f
+  de: gelbe Andenkartoffel/gelbe Andenkartoffeln f > Kartoffel/Kartoffeln f ^Kartoffel
   it: patata gialla andina/patate gialle andine f > patata/patate f
 sweet-potato:
   contains: []
@@ -225,7 +225,7 @@ yam:
   contains: []
   pieceG: 500
   safety: cook
-  en: yam/yams | white yam, puna yam, African yam
+  en: yam/yams = yam | white yam, puna yam, African yam
   es: ñame/ñames m
   pt: cará/carás m | inhame-da-costa
   pt-PT: inhame africano/inhames africanos m
@@ -307,8 +307,8 @@ turnip:
 swede:
   contains: []
   pieceG: 600
-  en: swede/swedes | neeps, yellow turnip
-  en-US: rutabaga/rutabagas
+  en: swede/swedes = swede | neeps, yellow turnip
+  en-US: rutabaga/rutabagas = rutabaga
   es: colinabo/colinabos m | nabicol, rutabaga
   pt: rutabaga/rutabagas f | couve-nabo
   fr: rutabaga/rutabagas m | chou-navet
@@ -333,7 +333,7 @@ celeriac:
   contains: []
   pieceG: 600
   en: celeriac
-  en-US: celery root/celery roots
+  en-US: celery root/celery roots = celery root
   es: apionabo/apionabos m | raíz de apio
   pt: raiz de aipo/raízes de aipo f | aipo-rábano
   pt-PT: aipo-rábano m
@@ -349,8 +349,8 @@ celery:
   pt-PT: aipo m
   fr: céleri branche m > céleri m | céleri, branche de céleri, branches de céleri
   de: Staudensellerie m | Stangensellerie, Bleichsellerie, Selleriestange
-  de-AT: Stangensellerie m
-  de-CH: Stangensellerie m
+  de-AT: Stangensellerie m > Sellerie m = Stangensellerie m
+  de-CH: Stangensellerie m > Sellerie m = Stangensellerie m
   it: sedano m | costa di sedano, coste di sedano, gambo di sedano, gambi di sedano
 radish:
   contains: []
@@ -394,12 +394,12 @@ horseradish-root:
 kohlrabi:
   contains: []
   pieceG: 300
-  en: kohlrabi/kohlrabis
+  en: kohlrabi/kohlrabis = kohlrabi
   es: colirrábano/colirrábanos m
   pt: couve-rábano/couves-rábano f
-  fr: chou-rave/choux-raves m
+  fr: chou-rave/choux-raves m = chou-rave m
   de: Kohlrabi/Kohlrabi m
-  it: cavolo rapa/cavoli rapa m
+  it: cavolo rapa/cavoli rapa m = cavolo rapa m
 jerusalem-artichoke:
   contains: []
   pieceG: 60
@@ -423,7 +423,7 @@ jicama:
   contains: []
   pieceG: 500
   sold: [MX, US]
-  en: jicama/jicamas | yam bean root
+  en: jicama/jicamas = jicama | yam bean root
   es: jícama/jícamas f
   pt: jacatupé/jacatupés m | jicama
   fr: jicama/jicamas m
@@ -511,9 +511,9 @@ red-pepper:
   pt: pimentão vermelho/pimentões vermelhos m > pimentão/pimentões m
   pt-PT: pimento vermelho/pimentos vermelhos m > pimento/pimentos m
   fr: poivron rouge/poivrons rouges m > poivron/poivrons m
-  de: rote Paprika/rote Paprika f > Paprika/Paprika f | rote Paprikaschote, rote Spitzpaprika
-  de-AT: roter Paprika/rote Paprika m > Paprika/Paprika m
-  de-CH: rote Peperoni/rote Peperoni f > Peperoni/Peperoni f
+  de: rote Paprika/rote Paprika f > Paprika/Paprika f ^Paprika | rote Paprikaschote, rote Spitzpaprika
+  de-AT: roter Paprika/rote Paprika m > Paprika/Paprika m ^Paprika
+  de-CH: rote Peperoni/rote Peperoni f > Peperoni/Peperoni f ^Peperoni
   it: peperone rosso/peperoni rossi m > peperone/peperoni m
 green-pepper:
   is: bell-pepper
@@ -529,9 +529,9 @@ green-pepper:
   pt: pimentão verde/pimentões verdes m > pimentão/pimentões m
   pt-PT: pimento verde/pimentos verdes m > pimento/pimentos m
   fr: poivron vert/poivrons verts m > poivron/poivrons m
-  de: grüne Paprika/grüne Paprika f > Paprika/Paprika f | grüne Paprikaschote
-  de-AT: grüner Paprika/grüne Paprika m > Paprika/Paprika m
-  de-CH: grüne Peperoni/grüne Peperoni f > Peperoni/Peperoni f
+  de: grüne Paprika/grüne Paprika f > Paprika/Paprika f ^Paprika | grüne Paprikaschote
+  de-AT: grüner Paprika/grüne Paprika m > Paprika/Paprika m ^Paprika
+  de-CH: grüne Peperoni/grüne Peperoni f > Peperoni/Peperoni f ^Peperoni
   it: peperone verde/peperoni verdi m > peperone/peperoni m
 yellow-pepper:
   is: bell-pepper
@@ -547,9 +547,9 @@ yellow-pepper:
   pt: pimentão amarelo/pimentões amarelos m > pimentão/pimentões m
   pt-PT: pimento amarelo/pimentos amarelos m > pimento/pimentos m
   fr: poivron jaune/poivrons jaunes m > poivron/poivrons m
-  de: gelbe Paprika/gelbe Paprika f > Paprika/Paprika f | gelbe Paprikaschote
-  de-AT: gelber Paprika/gelbe Paprika m > Paprika/Paprika m
-  de-CH: gelbe Peperoni/gelbe Peperoni f > Peperoni/Peperoni f
+  de: gelbe Paprika/gelbe Paprika f > Paprika/Paprika f ^Paprika | gelbe Paprikaschote
+  de-AT: gelber Paprika/gelbe Paprika m > Paprika/Paprika m ^Paprika
+  de-CH: gelbe Peperoni/gelbe Peperoni f > Peperoni/Peperoni f ^Peperoni
   it: peperone giallo/peperoni gialli m > peperone/peperoni m
 padron-pepper:
   contains: []
@@ -599,7 +599,7 @@ green-chilli:
   pt-PT: malagueta verde/malaguetas verdes f > malagueta/malaguetas f
   fr: piment vert/piments verts m > piment/piments m
   de: grüne Chilischote/grüne Chilischoten f > Chili/Chilis f ^Chili | grüne Chili, grüne Peperoni
-  de-CH: grüner Peperoncino/grüne Peperoncini m > Peperoncino/Peperoncini m
+  de-CH: grüner Peperoncino/grüne Peperoncini m > Peperoncino/Peperoncini m ^Peperoncino
   it: peperoncino verde/peperoncini verdi m > peperoncino/peperoncini m
 red-chilli:
   is: chilli
@@ -614,7 +614,7 @@ red-chilli:
   pt-PT: malagueta vermelha/malaguetas vermelhas f > malagueta/malaguetas f
   fr: piment rouge/piments rouges m > piment/piments m
   de: rote Chilischote/rote Chilischoten f > Chili/Chilis f ^Chili | rote Chili, rote Peperoni
-  de-CH: roter Peperoncino/rote Peperoncini m > Peperoncino/Peperoncini m
+  de-CH: roter Peperoncino/rote Peperoncini m > Peperoncino/Peperoncini m ^Peperoncino
   it: peperoncino rosso/peperoncini rossi m > peperoncino/peperoncini m
 jalapeno:
   is: chilli
@@ -740,7 +740,7 @@ round-zucchini:
   pt: abobrinha redonda/abobrinhas redondas f > abobrinha/abobrinhas f
   pt-PT: curgete redonda/curgetes redondas f > curgete/curgetes f
   fr: courgette ronde/courgettes rondes f > courgette/courgettes f
-  de: runde Zucchini/runde Zucchini f > Zucchini/Zucchini f | Rondini
+  de: runde Zucchini/runde Zucchini f > Zucchini/Zucchini f ^Zucchini | Rondini
   it: zucchina tonda/zucchine tonde f > zucchina/zucchine f
 zucchini-flower:
   contains: []
@@ -761,7 +761,7 @@ eggplant:
   pieceG: 300
   safety: cook
   en: aubergine/aubergines | brinjal, baby aubergine
-  en-US: eggplant/eggplants | Japanese eggplant, Chinese eggplant
+  en-US: eggplant/eggplants = eggplant | Japanese eggplant, Chinese eggplant
   en-AU: eggplant/eggplants | Japanese eggplant, Chinese eggplant
   es: berenjena/berenjenas f
   pt: berinjela/berinjelas f
@@ -779,12 +779,12 @@ scarlet-eggplant:
   es: berenjena africana/berenjenas africanas f
   pt: jiló/jilós m
   fr: aubergine africaine/aubergines africaines f
-  de: afrikanische Aubergine/afrikanische Auberginen f
+  de: afrikanische Aubergine/afrikanische Auberginen f ^Auberginen
   it: melanzana rossa/melanzane rosse f
 cucumber:
   contains: []
   pieceG: 300
-  en: cucumber/cucumbers | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber
+  en: cucumber/cucumbers = cucumber | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber
   es: pepino/pepinos m | pepino holandés, pepino cohombro
   pt: pepino/pepinos m | pepino japonês, pepino caipira
   fr: concombre/concombres m
@@ -810,8 +810,8 @@ butternut-squash:
   is: pumpkin
   contains: []
   pieceG: 1000
-  en: butternut squash/butternut squashes > squash/squashes | butternut
-  en-AU: butternut pumpkin/butternut pumpkins > pumpkin/pumpkins
+  en: butternut squash/butternut squashes > squash/squashes = butternut squash/butternut squashes | butternut
+  en-AU: butternut pumpkin/butternut pumpkins > pumpkin/pumpkins = butternut pumpkin/butternut pumpkins
   es: calabaza cacahuete/calabazas cacahuete f > calabaza/calabazas f | calabaza violín, calabaza butternut
   es-AR: zapallo anco/zapallos anco m > zapallo/zapallos m | anco
   es-MX: calabaza mantequilla/calabazas mantequilla f > calabaza/calabazas f
@@ -819,7 +819,7 @@ butternut-squash:
   es-PE: zapallo butternut/zapallos butternut m > zapallo/zapallos m
   es-CO: ahuyama butternut/ahuyamas butternut f > ahuyama/ahuyamas f
   pt: abóbora-manteiga/abóboras-manteiga f > abóbora/abóboras f | abóbora butternut, abóbora paulista, abóbora de pescoço
-  fr: courge butternut/courges butternut f > courge/courges f | butternut, doubeurre
+  fr: courge butternut/courges butternut f > courge/courges f = courge butternut f | butternut, doubeurre
   de: Butternutkürbis/Butternutkürbisse m > Kürbis/Kürbisse m | Butternut, Butternusskürbis
   it: zucca butternut/zucche butternut f > zucca/zucche f | zucca violina
 red-kuri-squash:
@@ -865,8 +865,8 @@ spaghetti-squash:
 chayote:
   contains: []
   pieceG: 250
-  en: chayote/chayotes | chow chow, mirliton, christophene
-  en-AU: choko/chokos
+  en: chayote/chayotes = chayote | chow chow, mirliton, christophene
+  en-AU: choko/chokos = choko
   es: chayote/chayotes m | güisquil, papa del aire
   es-CO: guatila/guatilas f | cidra papa
   pt: chuchu/chuchus m
@@ -897,7 +897,7 @@ okra:
   contains: []
   pieceG: 12
   en: okra | bhindi, okro
-  es: okra/okras f | quimbombó, ocra, molondrón
+  es: okra f | quimbombó, ocra, molondrón
   pt: quiabo/quiabos m
   fr: gombo/gombos m | okra
   de: Okraschote/Okraschoten f ^Okra | Okra
@@ -905,7 +905,7 @@ okra:
 avocado:
   contains: []
   pieceG: 170
-  en: avocado/avocados | avo, Hass avocado
+  en: avocado/avocados = avocado | avo, Hass avocado
   es: aguacate/aguacates m | aguacate hass
   es-AR: palta/paltas f
   es-CL: palta/paltas f
@@ -918,8 +918,8 @@ plantain:
   contains: []
   pieceG: 250
   safety: cook
-  en: plantain/plantains | ripe plantain, cooking banana
-  es: plátano macho/plátanos macho m | plátano para freír, plátano macho maduro
+  en: plantain/plantains = plantain | ripe plantain, cooking banana
+  es: plátano macho/plátanos machos m | plátano para freír, plátano macho maduro
   es-CO: plátano maduro/plátanos maduros m > plátano/plátanos m | plátano, plátano hartón
   es-PE: plátano bellaco/plátanos bellacos m | plátano de freír
   pt: banana-da-terra/bananas-da-terra f | banana comprida
@@ -931,22 +931,22 @@ green-plantain:
   contains: []
   pieceG: 250
   safety: cook
-  en: green plantain/green plantains > plantain/plantains | unripe plantain
-  es: plátano macho verde/plátanos macho verdes m > plátano/plátanos m | plátano verde
-  es-CO: plátano verde/plátanos verdes m > plátano/plátanos m
-  es-PE: plátano verde/plátanos verdes m > plátano/plátanos m
-  pt: banana-da-terra verde/bananas-da-terra verdes f > banana-da-terra/bananas-da-terra f
-  pt-PT: banana-pão verde/bananas-pão verdes f > banana-pão/bananas-pão f
+  en: green plantain/green plantains > plantain/plantains = green plantain | unripe plantain
+  es: plátano macho verde/plátanos machos verdes m > plátano/plátanos m = plátano macho verde/plátanos machos verdes m | plátano verde
+  es-CO: plátano verde/plátanos verdes m > plátano/plátanos m = plátano verde/plátanos verdes m
+  es-PE: plátano verde/plátanos verdes m > plátano/plátanos m = plátano verde/plátanos verdes m
+  pt: banana-da-terra verde/bananas-da-terra verdes f > banana-da-terra/bananas-da-terra f = banana-da-terra verde/bananas-da-terra verdes f
+  pt-PT: banana-pão verde/bananas-pão verdes f > banana-pão/bananas-pão f = banana-pão verde/bananas-pão verdes f
   fr: banane plantain verte/bananes plantains vertes f
-  de: grüne Kochbanane/grüne Kochbananen f > Kochbanane/Kochbananen f
-  it: platano verde/platani verdi m > platano/platani m
+  de: grüne Kochbanane/grüne Kochbananen f > Kochbanane/Kochbananen f = grüne Kochbanane/grüne Kochbananen f ^Kochbananen
+  it: platano verde/platani verdi m > platano/platani m = platano verde/platani verdi m
 nopal:
   contains: []
   pieceG: 80
   sold: [MX, US]
   en: cactus paddle/cactus paddles | nopales, nopal, nopalitos
   es: nopal/nopales m | nopalitos
-  pt: nopal/nopais m | palma de cacto
+  pt: folha de nopal/folhas de nopal f = nopal m | palma de cacto, nopal
   fr: nopal/nopals m | raquette de cactus
   de: Kaktusblatt/Kaktusblätter n | Nopal, Nopales
   it: pala di fico d'India/pale di fico d'India f | nopal
@@ -969,13 +969,13 @@ savoy-cabbage:
   is: cabbage
   contains: []
   pieceG: 800
-  en: Savoy cabbage/Savoy cabbages > cabbage/cabbages
-  es: col rizada/coles rizadas f > col/coles f | col de Milán, repollo rizado
-  es-AR: repollo crespo/repollos crespos m > repollo/repollos m
-  pt: repolho crespo/repolhos crespos m > repolho/repolhos m
-  pt-PT: couve-lombarda/couves-lombardas f > couve/couves f | lombardo
-  fr: chou vert/choux verts m > chou/choux m | chou de Milan, chou vert frisé
-  fr-CA: chou de Savoie/choux de Savoie m > chou/choux m
+  en: Savoy cabbage/Savoy cabbages > cabbage/cabbages = Savoy cabbage/Savoy cabbages
+  es: col rizada/coles rizadas f | col de Milán, repollo rizado
+  es-AR: repollo crespo/repollos crespos m > repollo/repollos m = repollo crespo/repollos crespos m
+  pt: repolho crespo/repolhos crespos m > repolho/repolhos m = repolho crespo/repolhos crespos m
+  pt-PT: couve-lombarda/couves-lombardas f > couve/couves f = couve-lombarda/couves-lombardas f | lombardo
+  fr: chou vert/choux verts m > chou/choux m = chou vert/choux verts m | chou de Milan, chou vert frisé
+  fr-CA: chou de Savoie/choux de Savoie m > chou/choux m = chou de Savoie/choux de Savoie m
   de: Wirsing m | Wirsingkohl
   de-CH: Wirz m
   it: verza/verze f | cavolo verza
@@ -993,32 +993,32 @@ pointed-cabbage:
 red-cabbage:
   contains: []
   pieceG: 1000
-  en: red cabbage/red cabbages > cabbage/cabbages | purple cabbage
+  en: red cabbage/red cabbages > cabbage/cabbages = red cabbage/red cabbages | purple cabbage
   es: lombarda/lombardas f | col lombarda
-  es-419: repollo morado/repollos morados m > repollo/repollos m
-  es-MX: col morada/coles moradas f > col/coles f
-  es-PE: col morada/coles moradas f > col/coles f
-  es-AR: repollo colorado/repollos colorados m > repollo/repollos m
-  pt: repolho roxo/repolhos roxos m > repolho/repolhos m
-  pt-PT: couve-roxa/couves-roxas f > couve/couves f
-  fr: chou rouge/choux rouges m > chou/choux m
+  es-419: repollo morado/repollos morados m > repollo/repollos m = repollo morado/repollos morados m
+  es-MX: col morada/coles moradas f > col/coles f = col morada/coles moradas f
+  es-PE: col morada/coles moradas f > col/coles f = col morada/coles moradas f
+  es-AR: repollo colorado/repollos colorados m > repollo/repollos m = repollo colorado/repollos colorados m
+  pt: repolho roxo/repolhos roxos m > repolho/repolhos m = repolho roxo/repolhos roxos m
+  pt-PT: couve-roxa/couves-roxas f > couve/couves f = couve-roxa/couves-roxas f
+  fr: chou rouge/choux rouges m > chou/choux m = chou rouge/choux rouges m
   de: Rotkohl m | Blaukraut, Apfelrotkohl
   de-AT: Rotkraut n
   de-CH: Rotkabis m
-  it: cavolo rosso/cavoli rossi m > cavolo/cavoli m | cavolo viola, cavolo cappuccio viola, cavolo cappuccio rosso
+  it: cavolo rosso/cavoli rossi m > cavolo/cavoli m = cavolo rosso/cavoli rossi m | cavolo viola, cavolo cappuccio viola, cavolo cappuccio rosso
 napa-cabbage:
   is: cabbage
   contains: []
   pieceG: 800
-  en: Chinese cabbage/Chinese cabbages > cabbage/cabbages | Chinese leaf
-  en-US: napa cabbage/napa cabbages > cabbage/cabbages
+  en: Chinese cabbage/Chinese cabbages > cabbage/cabbages = Chinese cabbage/Chinese cabbages | Chinese leaf
+  en-US: napa cabbage/napa cabbages > cabbage/cabbages = napa cabbage/napa cabbages
   en-AU: wombok/womboks
-  es: col china/coles chinas f > col/coles f | repollo chino, akusay
+  es: col china/coles chinas f > col/coles f = col china/coles chinas f | repollo chino, akusay
   pt: acelga chinesa/acelgas chinesas f | repolho chinês
-  pt-PT: couve-chinesa/couves-chinesas f > couve/couves f
-  fr: chou chinois/choux chinois m > chou/choux m | pé-tsaï, chou nappa
+  pt-PT: couve-chinesa/couves-chinesas f > couve/couves f = couve-chinesa/couves-chinesas f
+  fr: chou chinois/choux chinois m > chou/choux m = chou chinois/choux chinois m | pé-tsaï, chou nappa
   de: Chinakohl m
-  it: cavolo cinese/cavoli cinesi m > cavolo/cavoli m
+  it: cavolo cinese/cavoli cinesi m > cavolo/cavoli m = cavolo cinese/cavoli cinesi m
 pak-choi:
   contains: []
   pieceG: 130
@@ -1069,7 +1069,7 @@ collard-greens:
   is: kale
   contains: []
   en: spring greens p > greens p | sukuma wiki
-  en-US: collard greens p > collards p
+  en-US: collard greens p > collards p = collard greens p
   es: berza/berzas f | col gallega
   pt: couve f | couve-manteiga, couve mineira, folhas de couve
   pt-PT: couve-galega f > couve f | couve portuguesa, couve para caldo verde
@@ -1144,7 +1144,7 @@ spinach:
   contains: []
   en: spinach | baby spinach, spinach leaves, leaf spinach, frozen spinach, English spinach, palak
   es: espinacas fp | espinaca, espinacas baby, brotes de espinaca, hojas de espinaca
-  es-AR: espinaca f
+  es-AR: espinacas fp = espinaca f | espinaca
   es-CO: espinaca f
   es-PE: espinaca f
   es-CL: espinaca f
@@ -1232,19 +1232,19 @@ lettuce:
   alike: true
   pieceG: 400
   cupG: 50
-  en: lettuce/lettuces | lettuce leaves, green lettuce, leaf lettuce, oak leaf lettuce, lollo rosso, batavia
+  en: lettuce/lettuces = lettuce | lettuce leaves, green lettuce, leaf lettuce, oak leaf lettuce, lollo rosso, batavia
   es: lechuga/lechugas f | hojas de lechuga, lechuga batavia, lechuga hoja de roble, lechuga crespa, lechuga criolla
   pt: alface/alfaces f | alface crespa, alface roxa, folhas de alface, pé de alface
   fr: laitue/laitues f | salade, salade verte, batavia, feuille de chêne, feuilles de salade
-  de: grüner Salat/grüne Salate m > Salat/Salate m | Salat, Blattsalat, Salatblätter, Eichblattsalat, Lollo rosso, Lollo bionda, Bataviasalat
+  de: grüner Salat/grüne Salate m > Salat/Salate m ^Salat | Salat, Blattsalat, Salatblätter, Eichblattsalat, Lollo rosso, Lollo bionda, Bataviasalat
   it: lattuga/lattughe f | insalata, insalata verde, foglie di lattuga, insalata gentile
 romaine:
   is: lettuce
   contains: []
   pieceG: 400
   cupG: 50
-  en: romaine lettuce/romaine lettuces > lettuce/lettuces | romaine, romaine hearts
-  en-AU: cos lettuce/cos lettuces > lettuce/lettuces
+  en: romaine lettuce/romaine lettuces > lettuce/lettuces = lettuce | romaine, romaine hearts
+  en-AU: cos lettuce/cos lettuces > lettuce/lettuces = lettuce
   es: lechuga romana/lechugas romanas f > lechuga/lechugas f | lechuga orejona, lechuga costina
   pt: alface-romana/alfaces-romanas f > alface/alfaces f
   fr: laitue romaine/laitues romaines f > romaine/romaines f
@@ -1266,7 +1266,8 @@ little-gem:
   is: lettuce
   contains: []
   pieceG: 120
-  en: Little Gem lettuce/Little Gem lettuces > lettuce/lettuces | Little Gem, gem lettuce, baby gem
+  byWeight: true
+  en: Little Gem lettuce/Little Gem lettuces > lettuce/lettuces = lettuce | Little Gem, gem lettuce, baby gem
   es: cogollo de lechuga/cogollos de lechuga m > cogollo/cogollos m
   pt: minialface/minialfaces f > alface/alfaces f
   fr: sucrine/sucrines f | cœur de laitue
@@ -1276,7 +1277,7 @@ butter-lettuce:
   is: lettuce
   contains: []
   pieceG: 250
-  en: round lettuce/round lettuces > lettuce/lettuces | butterhead lettuce
+  en: round lettuce/round lettuces > lettuce/lettuces = lettuce | butterhead lettuce
   en-US: butter lettuce > lettuce | Bibb lettuce, Boston lettuce
   es: lechuga trocadero/lechugas trocadero f > lechuga/lechugas f | lechuga mantecosa, lechuga francesa
   pt: alface lisa/alfaces lisas f > alface/alfaces f | alface manteiga
@@ -1393,19 +1394,19 @@ asparagus:
   pt: aspargo/aspargos m | aspargos verdes
   pt-PT: espargo/espargos m
   fr: asperge verte/asperges vertes f > asperge/asperges f | asperges, pointes d'asperges
-  de: grüner Spargel m > Spargel m | Grünspargel, Spargelspitzen
+  de: grüner Spargel m > Spargel m ^Spargel | Grünspargel, Spargelspitzen
   it: asparago/asparagi m | asparagi verdi, punte di asparagi, asparagina
 white-asparagus:
   contains: []
   pieceG: 45
   safety: cook
-  en: white asparagus > asparagus
-  es: espárrago blanco/espárragos blancos m > espárrago/espárragos m
-  pt: aspargo branco/aspargos brancos m > aspargo/aspargos m
-  pt-PT: espargo branco/espargos brancos m > espargo/espargos m
-  fr: asperge blanche/asperges blanches f > asperge/asperges f
-  de: weißer Spargel m > Spargel m | Spargel, Bleichspargel
-  it: asparago bianco/asparagi bianchi m > asparago/asparagi m
+  en: white asparagus > asparagus = white asparagus
+  es: espárrago blanco/espárragos blancos m > espárrago/espárragos m = espárrago blanco/espárragos blancos m
+  pt: aspargo branco/aspargos brancos m > aspargo/aspargos m = aspargo branco/aspargos brancos m
+  pt-PT: espargo branco/espargos brancos m > espargo/espargos m = espargo branco/espargos brancos m
+  fr: asperge blanche/asperges blanches f > asperge/asperges f = asperge blanche/asperges blanches f
+  de: weißer Spargel m > Spargel m = weißer Spargel m ^Spargel | Spargel, Bleichspargel
+  it: asparago bianco/asparagi bianchi m > asparago/asparagi m = asparago bianco/asparagi bianchi m
 artichoke:
   contains: []
   pieceG: 200
@@ -1493,7 +1494,7 @@ green-bean:
   pt: vagem f | vagem macarrão, vagens
   pt-PT: feijão-verde m
   fr: haricot vert/haricots verts m | haricots beurre, haricots verts extra-fins
-  de: grüne Bohne/grüne Bohnen f > Bohne/Bohnen f | Brechbohnen, Prinzessbohnen, Buschbohnen, Keniabohnen, Wachsbohnen
+  de: grüne Bohne/grüne Bohnen f > Bohne/Bohnen f = grüne Bohne/grüne Bohnen f ^Bohnen | Brechbohnen, Prinzessbohnen, Buschbohnen, Keniabohnen, Wachsbohnen
   de-AT: Fisole/Fisolen f
   it: fagiolino/fagiolini m | cornetti verdi, tegoline
 runner-bean:
@@ -1508,11 +1509,11 @@ runner-bean:
   es-CL: poroto verde plano/porotos verdes planos m
   es-CO: habichuela plana/habichuelas planas f > habichuela/habichuelas f
   es-PE: vainita plana/vainitas planas f > vainita/vainitas f
-  pt: vagem-manteiga/vagens-manteiga f > vagem/vagens f
-  pt-PT: feijão-verde largo m > feijão-verde m
+  pt: vagem-manteiga f > vagem f = vagem-manteiga f
+  pt-PT: feijão-verde largo m > feijão-verde m = feijão-verde largo m
   fr: haricot plat/haricots plats m | cocos plats
-  de: Stangenbohne/Stangenbohnen f > Bohne/Bohnen f | breite Bohnen, Schnittbohnen
-  de-AT: Stangenfisole/Stangenfisolen f > Fisole/Fisolen f
+  de: Stangenbohne/Stangenbohnen f > Bohne/Bohnen f = Stangenbohne/Stangenbohnen f | breite Bohnen, Schnittbohnen
+  de-AT: Stangenfisole/Stangenfisolen f > Fisole/Fisolen f = Stangenfisole/Stangenfisolen f
   it: fagiolino piatto/fagiolini piatti m | piattoni, fagioli corallo
 yardlong-bean:
   is: green-bean
@@ -1601,9 +1602,9 @@ bean-sprout:
   contains: []
   cupG: 100
   safety: cook
-  en: beansprouts p | bean sprouts, mung bean sprouts, soybean sprouts
-  en-US: bean sprouts p
-  en-AU: bean sprouts p
+  en: beansprouts p = beansprout/beansprouts | bean sprouts, mung bean sprouts, soybean sprouts
+  en-US: bean sprouts p = bean sprout/bean sprouts
+  en-AU: bean sprouts p = bean sprout/bean sprouts
   es: brotes de soja mp | germinados de soja, brotes de judía mungo
   es-419: brotes de soya mp
   es-AR: brotes de soja mp
@@ -1649,7 +1650,7 @@ mixed-vegetables:
   contains: []
   cupG: 140
   safety: cook
-  en: frozen mixed vegetables p > vegetables p | mixed vegetables, mixed veg, frozen vegetables, frozen veg, peas and carrots
+  en: frozen mixed vegetables p > vegetables p = vegetable/vegetables | mixed vegetables, mixed veg, frozen vegetables, frozen veg, peas and carrots
   es: menestra de verduras f > verduras fp | menestra, verduras congeladas, mezcla de verduras
   es-419: verduras mixtas fp > verduras fp | verduras mixtas congeladas
   pt: seleta de legumes f > legumes mp | seleta, legumes congelados, mix de legumes, jardineira de legumes
@@ -1661,7 +1662,7 @@ stir-fry-vegetables:
   is: mixed-vegetables
   contains: []
   safety: cook
-  en: stir-fry vegetables p > vegetables p | stir-fry veg, stir-fry mix
+  en: stir-fry vegetables p > vegetables p = vegetable/vegetables | stir-fry veg, stir-fry mix
   es: verduras para wok fp > verduras fp | salteado de verduras
   pt: legumes para yakisoba mp > legumes mp | legumes para wok
   fr: légumes pour wok mp > légumes mp | mélange wok
@@ -1670,21 +1671,21 @@ stir-fry-vegetables:
 soup-greens:
   contains: []
   pieceG: 500
-  en: soup vegetables p > vegetables p | soup greens, soup mix vegetables, mirepoix, stew pack
+  en: soup vegetables p > vegetables p = vegetable/vegetables | soup greens, soup mix vegetables, mirepoix, stew pack
   es: verduras para caldo fp > verduras fp | verduras para sopa, verduras para cocido
   pt: legumes para sopa mp > legumes mp
   fr: légumes pour pot-au-feu mp > légumes mp | légumes pour soupe, légumes pour potage, mirepoix
   de: Suppengrün n | Suppengemüse, Wurzelwerk
-  it: misto per soffritto m | soffritto, verdure per brodo, odori
+  it: misto per soffritto m = verdure fp | soffritto, verdure per brodo, odori
 coleslaw-mix:
   contains: []
   cupG: 70
-  en: coleslaw mix | slaw mix
-  es: mezcla de col y zanahoria f
-  pt: mix de repolho e cenoura m
-  fr: mélange chou et carotte m
-  de: Coleslaw-Mischung f
-  it: misto di cavolo e carote m
+  en: coleslaw mix = cabbage | slaw mix
+  es: mezcla de col y zanahoria f = col f
+  pt: mix de repolho e cenoura m = repolho m
+  fr: mélange chou et carotte m = chou m
+  de: Coleslaw-Mischung f = Kohl m
+  it: misto di cavolo e carote m = cavolo m
 nori:
   contains: []
   pieceG: 3
@@ -1754,3 +1755,15 @@ corn-husk:
   fr: feuille de maïs/feuilles de maïs f
   de: Maisblatt/Maisblätter n
   it: foglia di mais/foglie di mais f
+fresh-corn-husk:
+  contains: []
+  pieceG: 8
+  en: fresh corn husk/fresh corn husks > corn husk/corn husks
+  es: hoja de maíz fresca/hojas de maíz frescas f > hoja de maíz/hojas de maíz f
+  es-AR: chala fresca/chalas frescas f > chala/chalas f
+  es-CL: hoja de choclo fresca/hojas de choclo frescas f > hoja de choclo/hojas de choclo f
+  es-PE: panca fresca/pancas frescas f > panca/pancas f
+  pt: palha de milho fresca/palhas de milho frescas f > palha de milho/palhas de milho f
+  fr: feuille de maïs fraîche/feuilles de maïs fraîches f > feuille de maïs/feuilles de maïs f
+  de: frisches Maisblatt/frische Maisblätter n > Maisblatt/Maisblätter n
+  it: foglia di mais fresca/foglie di mais fresche f > foglia di mais/foglie di mais f
