@@ -79,9 +79,9 @@ function writeNode(nodes: Node[], at: number, scope: Scope, before: string): str
   if (terms.length === 0) return undefined;
   switch (node.type) {
     case "agree":
-      return agree(node.words, jointFeatures(terms), language);
+      return scope.reword(agree(node.words, jointFeatures(terms), language));
     case "pick":
-      return pickForm(node.forms, jointFeatures(terms), language);
+      return scope.reword(pickForm(node.forms, jointFeatures(terms), language));
     case "compound":
       return compound(
         node.of.keys.flatMap((key) => scope.foods(key).map(({ name }) => name)),
