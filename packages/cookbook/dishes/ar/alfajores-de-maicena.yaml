@@ -46,8 +46,8 @@ de:
   title: Alfajores
   dough: "{Den butter} mit {dem sugar} cremig schlagen, {den yolk+zest} einrühren. {Den starch+flour+baking-powder} darübersieben und alles nur kurz zu einem Teig zusammendrücken."
   bake: "Den Teig {6 mm} dick ausrollen und Kreise von {5 cm} ausstechen. Auf Backpapier {time2} backen; sie sollen hell bleiben."
-  fill: "Auskühlen lassen und je zwei mit {dem dulce} zusammensetzen.[ Die Ränder {im coconut} rollen.]"
-  tips: "Nach einer Nacht in der Dose sind sie noch zarter."
+  fill: "Die Kekse auskühlen lassen und je zwei mit {dem dulce} zusammensetzen.[ Die Ränder {im coconut} rollen.]"
+  tips: "Nach einer Nacht in der Dose sind die Alfajores noch zarter."
 it:
   title: Alfajores
   dough: "Montate {il butter} con {il sugar} e unite {il yolk+zest}. Setacciate sopra {il starch+flour+baking-powder} e compattate senza impastare."

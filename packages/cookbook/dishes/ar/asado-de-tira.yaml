@@ -14,7 +14,7 @@ steps: { fire: 35, bone: 40-45, turn: 15-20 + 5 }
 en:
   title: Argentine asado
   aka: [Argentine barbecue]
-  fire: "Burn wood or charcoal down to grey embers and spread a thin layer under the grate, leaving a {15 cm} gap; keep the rest alight to one side. Rub {the ribs}, cut across the bone in strips, with {the salt}."
+  fire: "Burn wood or charcoal down to grey embers and spread a thin layer of them {15 cm} below the grate, keeping the rest burning to one side. Rub {the ribs}, which should be cut across the bone into strips, with {the salt}."
   bone: "Cook bone side down for {time}, adding embers to keep up a gentle sizzle, until juices bead on top."
   turn: "Turn once and brown for {time}. Rest for {time2} and cut between the bones.[ Serve with {the chimichurri}.]"
   tips: "The heat is right when you can hold your hand just above the grate for a slow count of ten."

@@ -41,9 +41,9 @@ fr:
 de:
   title: "Eingelegte {eggplant.pl} auf argentinische Art"
   drain: "{Den eggplant} mit {dem salt} in ein Sieb schichten und {time} beschweren. Abspülen und ausdrücken."
-  simmer: "{Den vinegar+water+bay-leaf} aufkochen und die Scheiben portionsweise {time} glasig, aber noch fest garen. Abtropfen und abkühlen lassen."
+  simmer: "{Den vinegar+water+bay-leaf} aufkochen. Die {eggplant~scheiben} darin portionsweise {time} garen, bis sie glasig, aber noch fest sind. Abtropfen und abkühlen lassen."
   pack: "Mit {dem garlic+oregano+chilli-flakes} in ein sauberes Glas schichten, mit {dem oil} bedecken und {time} kalt stellen."
-  tips: "Keine Vorratskonserve: gekühlt lagern und binnen vier Tagen essen."
+  tips: "So eingelegt ist das Gemüse nicht lange haltbar. Deshalb im Kühlschrank lagern und innerhalb von vier Tagen essen."
 it:
   title: Melanzane in escabeche
   drain: "Fate spurgare {il eggplant} con {il salt} in uno scolapasta, sotto un peso, per {time}. Sciacquate e strizzate."

@@ -29,7 +29,7 @@ es:
 pt:
   title: Molho chimichurri
   steep: "Coloque {o oregano+chilli-flakes+salt} em um pote, junte {o water} e deixe hidratar por {time}."
-  mix: "Misture {o parsley+garlic+vinegar} e, por último, {o oil}. Deixe descansar ao menos {time}; dura até quatro dias na geladeira."
+  mix: "Junte {o parsley+garlic+vinegar}. Por último, misture {o oil}. Deixe descansar por pelo menos {time}. O molho dura até quatro dias na geladeira."
   tips: "Pique tudo com a faca: triturado, o molho fica pastoso e amargo."
 fr:
   title: Sauce chimichurri
@@ -39,8 +39,8 @@ fr:
 de:
   title: Argentinisches Chimichurri
   steep: "{Den oregano+chilli-flakes+salt} in einem Glas mit {dem water} übergießen und {time} quellen lassen."
-  mix: "{Den parsley+garlic+vinegar} einrühren, zuletzt {den oil}. Mindestens {time} ziehen lassen; gekühlt hält es bis zu vier Tage."
-  tips: "Von Hand hacken, im Mixer wird es bitter."
+  mix: "{Den parsley+garlic+vinegar} einrühren, zuletzt {den oil}. Mindestens {time} ziehen lassen. Im Kühlschrank hält sich das Chimichurri bis zu vier Tage."
+  tips: "Die Zutaten von Hand hacken, denn im Mixer wird das Chimichurri bitter."
 it:
   title: Salsa chimichurri
   steep: "Mettete {il oregano+chilli-flakes+salt} in un vasetto, versate {il water} e lasciate reidratare {time}."

@@ -23,10 +23,10 @@ es:
   tips: "No pinches {el sausage} durante la cocción, para que no se escape el jugo."
 pt:
   title: Choripán
-  grill: "Asse {o sausage} na grelha ou na chapa, em fogo moderado, por {time}, virando sempre, até cozinhar por completo, sem partes rosadas."
-  split: "Corte ao meio, ao comprido, e doure o lado do corte por {time}. Abra {o roll} e ponha a tostar ao lado."
-  fill: "Recheie, regue com {o chimichurri} e sirva na hora."
-  tips: "Não fure a pele, para não ressecar."
+  grill: "Asse {o sausage} na grelha ou na chapa, em fogo moderado, por {time}, virando sempre, até {sausage=ficar/ficarem} bem {sausage=cozido}, sem partes rosadas."
+  split: "{sausage=Abra-o} ao meio, ao comprido, e doure o lado do corte por {time}. Enquanto isso, abra {o roll} e {roll=toste-o} na grelha."
+  fill: "Recheie {o roll} com {o sausage}, regue com {o chimichurri} e sirva na hora."
+  tips: "Não fure {o sausage} ao grelhar, para que não {sausage=fique/fiquem} {sausage=seco}."
 fr:
   title: Choripán
   grill: "Faites griller {le sausage} {time} à feu modéré, en {sausage|le|la|les|les} retournant souvent, jusqu'à ce que la chair soit cuite à cœur, sans trace rosée."

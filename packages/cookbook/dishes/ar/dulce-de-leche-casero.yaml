@@ -12,10 +12,10 @@ items:
 steps: { dissolve: 10, reduce: 90-120, cool: 20 }
 en:
   title: Homemade dulce de leche
-  dissolve: "Heat {the milk+sugar} in a tall, heavy pot, stirring to dissolve. Just before it boils, add {the soda}; it will foam."
+  dissolve: "Heat {the milk+sugar} in a tall, heavy pot, stirring until {the sugar} {sugar=has/have} dissolved. Just before the mixture boils, add {the soda}; it will foam up."
   reduce: "Simmer uncovered for {time}, stirring now and then at first and constantly once it thickens. It is ready when it is toffee brown and a drop on a cold saucer does not run."
   cool: "Off the heat,[ add {the vanilla} and] stir until lukewarm. Keep in a clean jar in the fridge for up to two weeks."
-  tips: "Stop while it still pours: it thickens a lot as it cools."
+  tips: "Take it off the heat while it is still pourable, as it thickens a lot as it cools."
 es:
   title: "{Dulce-de-leche} casero"
   dissolve: "Calienta {el milk} con {el sugar} en una olla alta de fondo grueso, removiendo hasta que {sugar=se disuelva/disuelvan}. Justo antes de que hierva, agrega {el soda}; verás que se forma espuma."

@@ -35,9 +35,9 @@ pt:
   title: Empanadas argentinas de carne
   aka: [empanada argentina]
   fry: "Refogue {o onion} {no fat} em fogo médio por {time}. Junte {o beef+paprika+cumin+salt} e cozinhe por {time2}, até a carne perder o tom rosado, sem secar."
-  cool: "Espalhe em uma travessa e leve à geladeira por {time}.[ Pique {o egg} e misture.][ Junte {o olive}.]"
+  cool: "Espalhe o recheio em uma travessa e leve à geladeira por {time}.[ Pique {o egg} e {egg=misture-o} ao recheio.][ Junte {o olive}.]"
   fill: "Distribua o recheio sobre {o discs}. Umedeça a borda, dobre ao meio e feche com pequenas pregas."
-  bake: "Asse em assadeira untada por {time}, até dourar e formar bolhas."
+  bake: "Asse as empanadas em uma assadeira untada por {time}, até a massa dourar e formar bolhas."
   tips: "O recheio frio não encharca a massa e volta a ficar suculento no forno."
 fr:
   title: Empanadas argentines au bœuf

@@ -33,9 +33,9 @@ pt:
   title: Humita en olla
   aka: [creme de milho argentino]
   fry: "Refogue {o onion+bell} {no oil} por {time} e junte {o paprika}. Enquanto isso, triture grosseiramente {o corn} com {o milk}."
-  simmer: "Acrescente esse purê com {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
+  simmer: "Acrescente esse purê ao refogado, com {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
   finish: "Tire do fogo[, misture {o cheese}] e sirva em tigelas[ com {o basil}]."
-  tips: "Com espigas frescas, rale os grãos e raspe bem o sabugo."
+  tips: "Se usar espigas frescas, rale-as e raspe bem o sabugo."
 fr:
   title: Humita en olla
   fry: "Faites fondre {le onion+bell} dans {le oil} {time} et ajoutez {le paprika}. Mixez grossièrement {le corn} avec {le milk}."

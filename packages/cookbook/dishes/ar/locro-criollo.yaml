@@ -23,7 +23,7 @@ en:
   boil: "Put in a large pot with {the water}, boil hard for {time} and skim.[ Add {the pork+bacon}.] Simmer for {time2}."
   stew: "Add {the pumpkin+chorizo} and simmer for {time}, stirring often, until everything is cooked through and tender and the stew is thick and creamy. Season with {the salt}."
   sauce: "Soften {the scallion} in {the oil} for {time}, stir in {the paprika+chilli-flakes} off the heat and spoon some over each serving."
-  tips: "It catches easily near the end: scrape the bottom and add hot water as needed."
+  tips: "The stew sticks easily near the end of cooking, so keep scraping the bottom of the pot and add hot water as needed."
 es:
   title: Locro criollo
   aka: [locro patrio]
@@ -35,10 +35,10 @@ es:
 pt:
   title: Locro argentino
   steep: "Deixe {o corn+beans} de molho em bastante água fria por {time} e escorra."
-  boil: "Leve a uma panela grande com {o water}, ferva em fogo alto por {time} e retire a espuma.[ Junte {o pork+bacon}.] Cozinhe em fogo baixo por {time2}."
+  boil: "Ponha os grãos em uma panela grande com {o water}, ferva em fogo alto por {time} e retire a espuma.[ Junte {o pork+bacon}.] Cozinhe em fogo baixo por {time2}."
   stew: "Acrescente {o pumpkin+chorizo} e cozinhe por {time}, mexendo sempre, até tudo estar bem cozido e o caldo, cremoso. Tempere com {o salt}."
-  sauce: "Refogue {o scallion} {no oil} por {time}, junte {o paprika+chilli-flakes} fora do fogo e regue cada prato."
-  tips: "No final, gruda com facilidade: raspe o fundo e junte água quente se precisar."
+  sauce: "Refogue {o scallion} {no oil} por {time} e, fora do fogo, junte {o paprika+chilli-flakes}. Sirva o locro regado com esse molho."
+  tips: "No final do cozimento, o locro gruda com facilidade: raspe o fundo da panela e junte água quente, se for preciso."
 fr:
   title: Locro argentin
   steep: "Faites tremper {le corn+beans} {time} dans beaucoup d'eau froide, puis égouttez."

@@ -29,9 +29,9 @@ pt:
   title: "Matambre a la pizza"
   aka: [matambre à pizzaiolo]
   simmer: "Ponha {o beef} em uma panela larga com {o milk+salt} e junte água até cobrir. Cozinhe em fogo baixo por {time}, até o garfo entrar com facilidade."
-  brown: "Escorra, seque e asse por {time} com a gordura para cima."
-  top: "Vire, espalhe {o sauce} e cubra com {o cheese+oregano+olive}. Asse por {time}, até borbulhar."
-  tips: "Fatie contra as fibras."
+  brown: "Escorra e seque a carne. Ponha-a em uma assadeira, com a gordura para cima, e asse por {time}."
+  top: "Vire a carne, espalhe {o sauce} por cima e cubra com {o cheese+oregano+olive}. Asse por {time}, até a cobertura borbulhar."
+  tips: "Fatie a carne no sentido contrário ao das fibras."
 fr:
   title: "Matambre a la pizza"
   simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt}, puis versez de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."

@@ -31,10 +31,10 @@ es:
 pt:
   title: "Matambre recheado"
   aka: [matambre enrolado]
-  roll: "Abra {o beef} em manta fina. Cubra com {o salt+oregano+garlic+parsley+gelatine}, depois com {o carrot+roasted}, e alinhe {o egg} em uma ponta. Enrole apertado e amarre."
-  simmer: "Cubra com água salgada e cozinhe em fogo baixo por {time}, até um espeto entrar com facilidade."
-  press: "Escorra, deixe amornar por {time} e leve à geladeira por {time2} sob uma tábua com peso. Desamarre e fatie fino."
-  tips: "Enrole com as fibras no sentido do comprimento, para depois fatiar contra elas."
+  roll: "Abra {o beef} em uma manta fina e polvilhe com {o salt+oregano+garlic+parsley+gelatine}. Espalhe {o carrot+roasted} por cima e enfileire {o egg} em uma das pontas. Enrole, apertando bem, e amarre com barbante."
+  simmer: "Ponha o rolo em uma panela, cubra-o com água salgada e cozinhe em fogo baixo por {time}, até um espeto entrar com facilidade."
+  press: "Escorra o matambre, deixe-o amornar por {time} e leve-o à geladeira por {time2}, sob uma tábua com um peso em cima. Desamarre e corte em fatias finas."
+  tips: "Enrole a carne com as fibras no sentido do comprimento do rolo: assim, as fatias ficam mais macias."
 fr:
   title: "Matambre roulé"
   roll: "Ouvrez {le beef} en une grande tranche fine. Répartissez {le salt+oregano+garlic+parsley+gelatine}, puis {le carrot+roasted}, et alignez {le egg} à un bout. Roulez serré et ficelez."

@@ -17,8 +17,8 @@ en:
   title: "Argentine beef milanesas"
   dip: "Beat {the egg} with {the garlic+parsley+salt}. Turn {the beef} in the mixture and leave for {time}."
   coat: "Coat each piece in {the crumbs}, pressing hard with your palm."
-  fry: "Heat {the oil} in two wide pans over a medium-high heat and fry for {time}, turning once, until deep golden. Drain on kitchen paper."
-  tips: "Snip the edges so that they do not curl."
+  fry: "Heat {the oil} in two wide pans over a medium-high heat and fry the milanesas for {time}, turning once, until deep golden. Drain on kitchen paper."
+  tips: "Snip the edges of the meat so that it does not curl up in the pan."
   serve: "With {lemon.sg} and {mashed-potato}."
 es:
   title: "Milanesas de carne"

@@ -49,7 +49,7 @@ de:
   brown: "{Den chicken} in einer sehr weiten Pfanne {im oil} scharf anbraten und an den Rand schieben."
   fry: "{Den onion+red-pepper+carrot+garlic} in der Mitte {time} braten. Mit {dem wine} ablöschen und aufkochen."
   simmer: "{Den tomato+potato+paprika+salt} sowie ein Glas Wasser zugeben. Zugedeckt {time} schmoren, bis das Fleisch durchgegart ist[, gegen Ende {den pea} zufügen]."
-  tips: "Aus der Pfanne servieren, mit {bread} für die Sauce."
+  tips: "Direkt aus der Pfanne servieren und {bread} zum Auftunken der Sauce dazu reichen."
 it:
   title: "Pollo al disco"
   brown: "Rosolate bene {il chicken} {nel oil} a fuoco vivo, nel tegame più largo che avete. Spostate la carne verso il bordo."

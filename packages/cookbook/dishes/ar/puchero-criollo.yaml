@@ -42,8 +42,8 @@ fr:
   serve: "Avec {du mustard} et un filet d'huile."
 de:
   title: "Puchero (argentinischer Suppentopf)"
-  simmer: "{Den water} mit {dem salt} aufkochen, {den beef} einlegen und abschäumen. {Den onion+leek} zugeben und halb zugedeckt {time} köcheln lassen."
-  veg: "{Den carrot+corn+potato} {time} mitkochen, dann {den sweet+pumpkin} weitere {time2}, bis alles weich ist. Auf einer Platte anrichten."
+  simmer: "{Den water} mit {dem salt} aufkochen, {den beef} hineinlegen und den Schaum abschöpfen. {Den onion+leek} zugeben und halb zugedeckt {time} köcheln lassen."
+  veg: "{Den carrot+corn+potato} {time} mitkochen. Dann {den sweet+pumpkin} zugeben und weitere {time2} garen, bis alles weich ist. Fleisch und Gemüse auf einer Platte anrichten."
   tips: "Den Sud abseihen und mit {soup-pasta} vorweg servieren."
   serve: "Mit {mustard} und etwas Öl."
 it:

@@ -14,8 +14,8 @@ steps: { spread: 6, stack: 6 }
 en:
   title: "Sándwiches de miga (Argentine tea sandwiches)"
   spread: "Cut the crusts from {the bread} and roll each slice thin. Spread right to the edges with {the mayo+butter}."
-  stack: "Stack in threes, with {the ham} in one layer and {the cheese} in the other. Press, trim and cut in half."
-  tips: "Keep them chilled under a barely damp cloth."
+  stack: "Make sandwiches of three slices each, with {the ham} in one layer and {the cheese} in the other. Press gently, trim the edges and cut in half."
+  tips: "Keep the sandwiches in the fridge under a barely damp cloth until you serve them."
 es:
   title: "Sándwiches de miga"
   spread: "Quita la corteza {al bread} y aplana las rebanadas con el rodillo. Úntalas hasta los bordes con {el mayo+butter}."
@@ -34,8 +34,8 @@ fr:
 de:
   title: "Sándwiches de miga"
   spread: "{Den bread} entrinden und jede Scheibe mit dem Nudelholz flach rollen. Bis zum Rand mit {mayo+butter} bestreichen."
-  stack: "Je drei Scheiben stapeln, eine Lage mit {dem ham}, die andere mit {dem cheese} belegen. Andrücken, die Ränder gerade schneiden und die Sandwiches halbieren."
-  tips: "Unter einem leicht feuchten Tuch kühl halten."
+  stack: "Je drei Scheiben zu einem Sandwich stapeln, dabei die untere mit {dem ham} und die mittlere mit {dem cheese} belegen. Andrücken, die Ränder gerade schneiden und die Sandwiches halbieren."
+  tips: "Die Sandwiches bis zum Servieren mit einem leicht feuchten Tuch abdecken und kühl stellen."
 it:
   title: "Sándwiches de miga (tramezzini argentini)"
   spread: "Togliete la crosta {al bread} e assottigliate le fette con il matterello. Spalmatele fino ai bordi con {il mayo+butter}."

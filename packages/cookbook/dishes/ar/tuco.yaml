@@ -31,9 +31,9 @@ es:
   serve: "Sobre {gnocchi} o {tagliatelle}."
 pt:
   title: "Tuco (molho de tomate argentino)"
-  fry: "Aqueça {o oil} em uma panela grossa[ e doure {o beef}]. Junte {o onion+red-pepper+carrot} e refogue por {time} em fogo médio."
-  simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
-  tips: "Junte um pouco de água quente se começar a pegar."
+  fry: "Aqueça {o oil} em uma panela de fundo grosso[ e doure {o beef}]. Junte {o onion+red-pepper+carrot} e refogue por {time} em fogo médio."
+  simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
+  tips: "Se o molho começar a pegar no fundo da panela, junte um pouco de água quente."
   serve: "Sobre {gnocchi} ou {tagliatelle}."
 fr:
   title: "Tuco (sauce tomate argentine)"
@@ -45,7 +45,7 @@ de:
   title: "Tuco (argentinische Tomatensauce)"
   fry: "{Den oil} in einem schweren Topf erhitzen[ und {den beef} anbraten]. {Den onion+red-pepper+carrot} zugeben und {time} bei mittlerer Hitze dünsten."
   simmer: "[Mit {dem wine} ablöschen. ]{Den tomato+oregano+bay+salt} sowie ein Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick ist[ und {der beef} {beef=zerfällt/zerfallen}]."
-  tips: "Heißes Wasser nachgießen, falls etwas ansetzt."
+  tips: "Falls die Sauce ansetzt, etwas heißes Wasser nachgießen."
   serve: "Zu {gnocchi} oder {tagliatelle}."
 it:
   title: "Tuco (sugo argentino)"

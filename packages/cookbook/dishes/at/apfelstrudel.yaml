@@ -22,7 +22,7 @@ en:
   knead: "Knead {the flour+water+oil+salt} for {time}, until silky. Rest under a warm bowl for {time2}."
   filling: "Toast {the crumbs} in half of {the butter} until golden. Toss {the apple} with {the sugar+cinnamon+raisin}."
   stretch: "Roll out the dough on a floured cloth, then stretch it over the backs of your hands until you can see through it. Trim the thick edges."
-  roll: "Brush with some of {the butter} and heap {the crumbs}, then the filling, along one end. Fold in the sides and lift the cloth to roll it up."
+  roll: "Brush the dough with some of {the butter} and heap {the crumbs}, then the filling, along one end. Fold in the sides, then lift the cloth to roll up the strudel."
   bake: "Lay seam down on a lined tray, brush with the rest of {the butter} and bake for {time}, until golden."
   serve: "Warm, dusted with {icing-sugar}."
 es:

@@ -18,10 +18,10 @@ en:
   title: Buchteln
   aka: [Austrian jam buns]
   knead: "Knead {the flour+milk+yeast+sugar+egg+salt} with the softened {butter} for {time}, until soft and glossy."
-  fill: "Roll out {1 cm} thick and cut {7 cm} squares. Put a little of {the jam} on each and pinch shut."
+  fill: "Roll out the dough until {1 cm} thick and cut it into {7 cm} squares. Put a little of {the jam} on each square and pinch the edges together to seal."
   pack: "Turn the buns in the melted {dip} and pack them seam side down in a {pan 20x30} dish. Cover and leave for {time}."
   bake: "Bake for {time}, until golden brown."
-  serve: "Warm, pulled apart, with {custard}."
+  serve: "Warm, with {custard}, pulling the buns apart at the table."
 es:
   title: Buchteln
   aka: [bollos austriacos rellenos]

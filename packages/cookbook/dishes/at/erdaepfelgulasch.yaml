@@ -22,7 +22,7 @@ en:
   fry: "Fry {the onion} in {the oil} over a medium heat for {time}, until golden."
   spice: "Off the heat, stir in {the paprika}, then immediately add {the vinegar+stock}."
   simmer: "Add {the potato+garlic+marjoram+caraway} and simmer with the lid ajar for {time}, until soft."
-  finish: "Crush a few pieces to thicken the sauce[, add {the sausage}] and simmer for {time}. Season with {salt}."
+  finish: "Crush a few of the chunks against the side of the pot to thicken the sauce[, add {the sausage}] and simmer for {time}. Season with {salt}."
   serve: "With {rye-bread} and {gherkin.pl}."
 es:
   title: "Gulash de {potato.pl}"

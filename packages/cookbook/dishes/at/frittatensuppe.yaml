@@ -32,9 +32,9 @@ es:
 pt:
   title: Sopa austríaca de tiras de panqueca
   aka: [sopa de panqueca]
-  batter: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time2}."
-  fry: "Unte uma frigideira com um pouco {do butter}, em fogo médio-alto, e doure discos finos de massa dos dois lados, um de cada vez."
-  slice: "Deixe amornar, enrole e corte em tiras de {5 mm}. Distribua nos pratos."
+  batter: "Bata {o flour+milk+salt} até obter uma massa lisa, junte {o egg} e deixe descansar por {time2}."
+  fry: "Aqueça uma frigideira em fogo médio-alto e unte-a com um pouco {do butter}. Faça panquecas finas, uma de cada vez, dourando-as dos dois lados."
+  slice: "Espere as panquecas amornarem, enrole-as e corte-as em tiras de {5 mm}. Distribua nos pratos."
   ladle: "Ferva {o stock} e despeje por cima.[ Polvilhe com {o chives}.]"
   tips: "Junte as tiras só no prato, ou elas amolecem."
 fr:

@@ -19,10 +19,10 @@ en:
   title: Germknödel
   aka: [Austrian yeast dumplings]
   knead: "Knead {the flour+milk+yeast+salt} with a quarter of {the butter+sugar} for {time}, until smooth."
-  fill: "Flatten a piece of dough for each person, put a spoonful of {the jam} in the middle and pinch shut. Leave seam down on squares of baking paper, covered, for {time2}."
-  steam: "Steam well apart on their papers, tightly covered, for {time}, until doubled and springy. Prick at once with a skewer, so that they do not collapse."
-  top: "Pour over the rest of {the butter}. Mix {the poppy} with the rest of {the sugar} and scatter on thickly."
-  tips: "Wrap the lid in a cloth, so that no water drips on them."
+  fill: "Divide the dough into one piece per person. Flatten each piece, put a spoonful of {the jam} in the middle and pinch it shut. Set the dumplings seam side down on squares of baking paper, cover and leave to rise for {time2}."
+  steam: "Place the dumplings, still on their paper, well apart in a steamer. Cover tightly and steam for {time}, until springy and doubled in size. Prick them at once with a skewer so that they do not collapse."
+  top: "Pour the rest of {the butter} over the dumplings. Mix {the poppy} with the rest of {the sugar} and sprinkle generously on top."
+  tips: "Wrap the lid in a cloth so that no water drips onto the dumplings."
 es:
   title: Germknödel
   aka: [bollos austriacos al vapor]

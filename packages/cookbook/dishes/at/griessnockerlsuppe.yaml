@@ -15,10 +15,10 @@ steps: { mix: 4 + 15, shape: 5, poach: 10 + 15, ladle: 2 }
 en:
   title: Austrian semolina dumpling soup
   mix: "Beat {the butter} until fluffy, then mix in {the egg+semolina+salt+nutmeg}. Rest for {time2}."
-  shape: "Shape small ovals between two wet teaspoons."
+  shape: "Using two wet teaspoons, shape the mixture into small oval dumplings."
   poach: "Simmer gently in salted water for {time}, then cover and leave off the heat for {time2} to swell."
   ladle: "Heat {the stock} and ladle it over the dumplings.[ Scatter with {the chives}.]"
-  tips: "Cut one open: it should have no hard yellow core."
+  tips: "To check that the dumplings are done, cut one open: it should not have a hard yellow core."
 es:
   title: Sopa de bolitas de sémola
   mix: "Bate {el butter} hasta que {butter=esté cremoso} y añade {el egg+semolina+salt+nutmeg}. Deja reposar la masa {time2}."

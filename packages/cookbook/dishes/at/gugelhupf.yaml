@@ -22,9 +22,9 @@ en:
   aka: [Austrian bundt cake]
   beat: "Beat {the butter+sugar+zest+salt} for {time}, until pale and fluffy, then beat in {the egg} one by one."
   fold: "Stir in {the flour+baking} alternately with {the milk}.[ Fold in {the raisin}.] Spoon into a well greased and floured {pan 22} fluted ring tin."
-  bake: "Bake low in the oven for {time}, until a skewer comes out clean."
+  bake: "Bake in the lower part of the oven for {time}, until a skewer comes out clean."
   dust: "Leave to cool for {time} more.[ Dust with {the icing}.]"
-  tips: "If it sticks, wrap the upturned tin in a cold wet cloth."
+  tips: "If the cake sticks, turn the tin upside down and wrap it in a cold, wet cloth."
 es:
   title: Gugelhupf vienés
   aka: [bizcocho vienés de corona]

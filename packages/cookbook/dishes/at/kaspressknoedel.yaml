@@ -18,7 +18,7 @@ en:
   title: Tyrolean cheese dumplings
   aka: [pressed cheese dumplings]
   moisten: "Soften {the onion} in a third of {the butter} for {time}. Warm {the milk} in the pan, pour everything over the diced {bread.pl} and leave for {time2}."
-  shape: "Knead in {the cheese+egg+parsley+salt+pepper}. With wet hands, shape into balls and flatten them to {2 cm}."
+  shape: "Knead in {the cheese+egg+parsley+salt+pepper}. With wet hands, shape the mixture into balls and flatten them until {2 cm} thick."
   fry: "Fry in the rest of {the butter} over a medium heat for {time}, turn and fry for {time2}, until crusty and firm."
   serve: "In hot {vegetable-stock} with {chives}, or with {sauerkraut}."
 es:

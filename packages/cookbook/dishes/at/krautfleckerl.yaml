@@ -19,7 +19,7 @@ en:
   caramel: "Melt {the sugar} in {the fat} in a wide pot until light brown, then fry {the onion} in it until golden."
   braise: "Add {the cabbage+salt+caraway} and cook over a medium heat for {time}, stirring often, until soft and brown. Add a splash of water if it catches."
   toss: "Add {the pasta} to {the cabbage}, toss over the heat for {time} and season with plenty of {pepper}."
-  tips: "Small pasta squares are the traditional shape; broken wide ribbons come close."
+  tips: "Small pasta squares are the traditional shape, but wide ribbons broken into pieces are a good substitute."
 es:
   title: Krautfleckerl
   aka: [pasta con col a la vienesa]
@@ -30,10 +30,10 @@ es:
 pt:
   title: Krautfleckerl
   aka: [macarrão com repolho]
-  caramel: "Caramelize {o sugar} {no fat} em uma panela larga e doure ali {o onion}."
+  caramel: "Caramelize {o sugar} {no fat} em uma panela larga, junte {o onion} e deixe dourar."
   braise: "Junte {o cabbage+salt+caraway} e refogue por {time} em fogo médio, mexendo, até amaciar e dourar bem. Junte um pouco de água se pegar no fundo."
-  toss: "Salteie com {o pasta} por {time} e tempere com bastante {pepper}."
-  tips: "O formato tradicional é em quadradinhos; fitas largas quebradas também servem."
+  toss: "Junte {o pasta} {ao cabbage}, salteie por {time} e tempere com bastante {pepper}."
+  tips: "A massa tradicional deste prato tem o formato de quadradinhos, mas também se podem usar fitas largas, quebradas em pedaços."
 fr:
   title: Krautfleckerl
   aka: [pâtes au chou]

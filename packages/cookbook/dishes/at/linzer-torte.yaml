@@ -47,10 +47,10 @@ fr:
 de:
   title: Linzer Torte
   knead: "{Den flour+nuts+butter+sugar+egg+cinnamon+clove} rasch verkneten."
-  fill: "Zwei Drittel des Teigs in eine ausgelegte Springform ({pan 26}) drücken und mit {dem jam} bestreichen, dabei einen schmalen Rand frei lassen."
-  lattice: "Den Rest zu dünnen Rollen formen und als Gitter und Rand auflegen.[ Den Rand mit {dem flakes} bestreuen.]"
+  fill: "Zwei Drittel des Teigs in eine mit Backpapier ausgelegte Springform ({pan 26}) drücken und mit {dem jam} bestreichen, dabei einen schmalen Rand frei lassen."
+  lattice: "Den übrigen Teig zu dünnen Rollen formen und als Gitter und Rand auflegen.[ Den Rand mit {dem flakes} bestreuen.]"
   bake: "{time} braun backen und {time2} in der Form auskühlen lassen."
-  tips: "Eingepackt ein paar Tage durchziehen lassen, dann wird sie mürb."
+  tips: "Die Torte gut einpacken und ein paar Tage durchziehen lassen, dann wird sie schön mürbe."
 it:
   title: Torta Linzer
   aka: [torta di Linz]

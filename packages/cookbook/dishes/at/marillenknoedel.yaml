@@ -35,8 +35,8 @@ pt:
   title: "Knödel de {apricot.sg}"
   dough: "Misture {o quark+butter+egg+flour+semolina+salt} até obter uma massa macia."
   wrap: "Abra {o apricot} só o bastante para tirar o caroço. Envolva cada fruta em uma camada fina de massa e feche bem."
-  poach: "Cozinhe por {time} em fervura branda, até boiarem."
-  toast: "Doure {o crumbs+sugar} {no fat} por {time} e passe nessa mistura as bolas escorridas."
+  poach: "Cozinhe os bolinhos por {time} em água, em fervura branda, até subirem à superfície."
+  toast: "Doure {o crumbs+sugar} {no fat} por {time}. Escorra os bolinhos e passe-os nessa mistura."
   tips: "Se a fruta for ácida, ponha um cubo de {sugar} no lugar do caroço."
 fr:
   title: Knödel aux abricots
@@ -53,7 +53,7 @@ de:
   wrap: "{Den apricot} nur so weit aufschneiden, dass sich der Kern lösen lässt. Jede Frucht dünn und lückenlos mit Teig umhüllen."
   poach: "Die Knödel in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen und sich drehen."
   toast: "{Den crumbs+sugar} {im fat} {time} goldbraun rösten und die abgetropften Knödel darin wälzen."
-  tips: "Bei sauren Früchten den Kern durch einen Würfel {sugar} ersetzen."
+  tips: "Bei sauren Früchten den Kern durch ein Stück Würfelzucker ersetzen."
 it:
   title: Canederli alle albicocche
   dough: "Lavorate {il quark+butter+egg+flour+semolina+salt} fino a ottenere un impasto morbido."

@@ -19,7 +19,7 @@ en:
   mix: "Whisk {the flour+milk+salt} until smooth, beat in {the egg} and rest for {time}."
   fry: "Heat a little of {the butter} in a frying pan over a medium-high heat and swirl in a very thin layer of batter. Cook for {time}, flip and cook for {time2}."
   fill: "Repeat with the remaining batter, then spread each pancake with {the jam} and roll up.[ Dust with {the icing}.]"
-  tips: "Slice unfilled leftovers into ribbons for a clear soup."
+  tips: "Slice any leftover unfilled pancakes into ribbons and serve them in a clear soup."
 es:
   title: Palatschinken
   aka: [crepes austriacas]

@@ -36,10 +36,10 @@ es:
 pt:
   title: Torta Sacher
   aka: [bolo Sacher]
-  batter: "Bata {o butter} com metade {do sugar} e junte {o chocolate} {chocolate=derretido} e as gemas {do egg}. Bata as claras em neve com a outra metade e incorpore com {o flour}."
+  batter: "Bata {o butter} com metade {do sugar}. Junte {o chocolate} {chocolate=derretido} e as gemas {do egg}. Bata as claras em neve com o resto {do sugar} e incorpore-as à massa, com {o flour}."
   bake: "Asse por {time} em uma forma forrada de {pan 24}, até um palito sair limpo. Deixe esfriar o bolo, virado para baixo, por {time2}."
-  fill: "Corte ao meio. Aqueça e peneire {o jam}, recheie, cubra e deixe secar por {time}."
-  ice: "Ferva {o syrup+water} por {time}, deixe amornar e misture aos poucos {ao glaze}, até brilhar. Despeje de uma vez, alise as laterais e deixe firmar por {time2}."
+  fill: "Corte o bolo ao meio, na horizontal. Aqueça {o jam}, {jam=passe-o} por uma peneira e use para rechear e cobrir o bolo. Deixe secar por {time}."
+  ice: "Ferva {o syrup+water} por {time}. Deixe a calda amornar e misture-a aos poucos {ao glaze}, até obter uma cobertura brilhante. Despeje-a de uma só vez sobre o bolo, alise as laterais e deixe firmar por {time2}."
   serve: "Com {whipped-cream} sem adoçar."
 fr:
   title: Sachertorte

@@ -18,7 +18,7 @@ steps: { heat-oven: 180C, boil-pasta: "12, of pasta", fry: "5, during", mix: 3, 
 en:
   title: Austrian ham and pasta bake
   aka: [ham noodle casserole]
-  fry: "Meanwhile soften {the onion+ham} in {the butter} for {time}."
+  fry: "Meanwhile, gently fry {the onion+ham} in {the butter} for {time}."
   mix: "Whisk {the egg+cream+nutmeg+salt+pepper}, fold in {the pasta} and the contents of the pan, and spread in a greased {pan 20x30} dish."
   bake: "[Scatter with {the cheese}. ]Bake for {time}, until set and golden."
   tips: "Small, flat pasta squares are the traditional shape."

@@ -18,7 +18,7 @@ en:
   title: Spinatknödel (spinach dumplings)
   aka: [spinach dumplings]
   wilt: "Soften {the onion} in a little of {the butter} in a large pan. Add {the spinach} and let the leaves wilt, then cool a little, squeeze dry and blend with {the milk+egg}."
-  mix: "Knead with {the bread+flour+salt} and leave for {time}."
+  mix: "Knead the purée with {the bread+flour+salt} and leave to stand for {time}."
   poach: "With wet hands, shape into firm {5 cm} balls. Poach in barely simmering salted water for {time}."
   finish: "Brown the rest of {the butter} and spoon it over the drained dumplings.[ Sprinkle with {the cheese}.]"
   tips: "Poach one first as a test; if it falls apart, work in some {breadcrumbs}."

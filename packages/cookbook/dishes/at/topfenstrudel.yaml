@@ -33,9 +33,9 @@ es:
 pt:
   title: Strudel de queijo austríaco
   aka: [strudel de ricota]
-  mix: "Separe {o egg}. Misture as gemas com {o quark+cream+semolina+raisin+zest}. Bata as claras em neve com {o sugar} e incorpore."
-  roll: "Empilhe {o filo} sobre um pano, pincelando cada camada com {o butter}. Espalhe o recheio no primeiro terço, dobre as laterais e enrole sem apertar."
-  bake: "Ponha em uma travessa untada com a emenda para baixo, pincele de novo e asse por {time}, até dourar e firmar. Espere {time2} antes de cortar."
+  mix: "Separe as claras das gemas {do egg}. Misture as gemas com {o quark+cream+semolina+raisin+zest}. Bata as claras em neve com {o sugar} e incorpore-as ao recheio."
+  roll: "Empilhe as folhas {do filo} sobre um pano, pincelando cada uma com {o butter}. Espalhe o recheio sobre o primeiro terço da massa, dobre as laterais para dentro e enrole sem apertar."
+  bake: "Ponha o strudel, com a emenda para baixo, em uma travessa untada. Pincele-o de novo e asse por {time}, até ficar dourado e firme. Espere {time2} antes de cortar."
   tips: "Deixe uma folga ao enrolar: o recheio cresce."
   serve: "Morno, com {custard}."
 fr:

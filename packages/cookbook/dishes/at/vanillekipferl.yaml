@@ -32,10 +32,10 @@ pt:
   title: Vanillekipferl
   aka: [meias-luas de baunilha]
   knead: "Amasse rapidamente {o flour+butter+nuts+sugar+salt} até a massa ficar lisa."
-  shape: "Faça rolinhos de {6 cm} com pontas finas e curve-os sobre assadeiras forradas."
-  bake: "Asse por {time}, até só as pontas corarem."
-  toss: "Espere {time} e passe-os com cuidado por uma mistura de {coat+vanilla}."
-  tips: "Ficam melhores depois de uma semana em lata fechada."
+  shape: "Faça rolinhos de {6 cm}, com as pontas finas, e disponha-os em assadeiras forradas, curvando-os em forma de meia-lua."
+  bake: "Asse por {time}, só até as pontas começarem a dourar."
+  toss: "Espere {time} e passe os biscoitos com cuidado por uma mistura de {coat+vanilla}."
+  tips: "Os biscoitos ficam ainda melhores depois de uma semana em uma lata bem fechada."
 fr:
   title: Vanillekipferl
   aka: [croissants de lune à la vanille]

@@ -32,10 +32,10 @@ es:
 pt:
   title: Schnitzel vienense
   aka: [escalope vienense]
-  pound: "Bata {o meat} entre folhas de papel até chegar a {4 mm} e tempere com {o salt}."
-  coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no breadcrumbs}, sem apertar."
-  fry: "Aqueça {o fat} em uma frigideira funda até uma migalha chiar. Frite um pedaço por {time}, balançando a frigideira para a gordura o cobrir, vire e deixe mais {time2}, até dourar e cozinhar por completo."
-  drain: "Escorra em papel absorvente e frite os outros. Sirva na hora[ com {o lemon}]."
+  pound: "Bata {o meat} entre duas folhas de papel-manteiga até {meat=ficar/ficarem} com {4 mm} de espessura e tempere com {o salt}."
+  coat: "Passe cada bife {no flour}, depois {no egg} e por fim {no breadcrumbs}, sem apertar."
+  fry: "Aqueça {o fat} em uma frigideira funda, até que uma migalha chie ao cair na gordura. Frite um bife por {time}, balançando a frigideira para que a gordura passe por cima dele. Vire-o e deixe por mais {time2}, até ficar dourado e cozido por dentro."
+  drain: "Escorra-o em papel absorvente e repita com o resto da carne. Sirva na hora[, com {o lemon}]."
   tips: "Empane só no último momento e use bastante gordura: assim a crosta fica ondulada."
 fr:
   title: Escalope viennoise
@@ -51,7 +51,7 @@ de:
   coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und locker mit {dem breadcrumbs} panieren, nicht andrücken."
   fry: "{Den fat} in einer tiefen Pfanne erhitzen, bis ein Krümel sofort zischt. Ein Schnitzel {time} backen und die Pfanne schwenken, damit Fett darüberschwappt. Wenden und in {time2} goldbraun durchgaren."
   drain: "Auf Küchenpapier abtropfen lassen und die übrigen Schnitzel ebenso ausbacken. Sofort[ mit {dem lemon}] servieren."
-  tips: "Erst kurz vorher panieren und schwimmend backen, dann wirft die Panade Wellen."
+  tips: "Die Schnitzel erst kurz vor dem Ausbacken panieren und im Fett schwimmend backen, dann wirft die Panade Wellen."
 it:
   title: Wiener Schnitzel
   aka: [cotoletta viennese]

@@ -15,7 +15,7 @@ en:
   title: Apricot chicken
   brown: "Brown {the chicken} in {the oil} in a flameproof casserole for {time}. Add {the onion} and fry for {time2}."
   simmer: "Drain {the apricot}, keeping the liquid. Blend half of the fruit with that liquid, stir in {the mix+water} and pour over the meat. Cover and simmer for {time}, until cooked through."
-  reduce: "Add the remaining fruit and reduce uncovered for {time}."
+  reduce: "Add the remaining fruit and simmer uncovered for {time} to reduce the sauce."
   tips: "If the sauce is too sweet, sharpen it with a few drops of {vinegar}."
   serve: "Over {rice}."
 es:

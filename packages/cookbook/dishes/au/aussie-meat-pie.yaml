@@ -24,8 +24,8 @@ en:
   aka: [meat pie, beef mince pie, Australian meat pie]
   brown: "Brown {the onion+meat} in {the oil} over a high heat for {time}, then stir in {the flour}."
   simmer: "Add {the stock+paste+worcester+extract+pepper}. Simmer for {time}, until thick and cooked through, and cool for {time2}."
-  fill: "Line greased individual pie tins with {the base} and fill. Top with {the lid}, seal with a fork and cut a slit in each pie[, then brush with {the egg}]."
-  bake: "Bake low in the oven for {time}, until puffed and deep golden."
+  fill: "Line greased individual pie tins with {the base} and spoon in the filling. Top with {the lid}, seal with a fork and cut a slit in each pie[, then brush with {the egg}]."
+  bake: "Bake in the lower part of the oven for {time}, until puffed and deep golden."
   tips: "Stand the tins on a preheated tray for crisp bases."
   serve: "With {ketchup}."
 es:

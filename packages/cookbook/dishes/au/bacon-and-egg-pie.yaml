@@ -15,9 +15,9 @@ steps: { heat-oven: 200C, fill: 8, close: 4, bake: 35-40 + 10 }
 en:
   title: "Bacon and egg pie"
   aka: [egg and bacon pie]
-  fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg}, prick each yolk, without stirring, and season with {pepper}."
+  fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg} and prick each yolk, but do not stir. Season with {pepper}."
   close: "Cover with the remaining {pastry}, seal, cut a few slits in the top and brush with {the milk}."
-  bake: "Bake low in the oven for {time}, until deep golden and set. Rest for {time2}."
+  bake: "Bake in the lower part of the oven for {time}, until the top is deep golden and the filling is set. Rest for {time2}."
   tips: "It travels well, and is traditionally eaten cold at picnics."
 es:
   title: "Pastel neozelandés de huevo y {bacon}"

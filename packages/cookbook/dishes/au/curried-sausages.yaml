@@ -30,9 +30,9 @@ es:
 pt:
   title: "{sausage} à australiana com {curry}"
   brown: "Doure {o sausage} {no oil} por {time}, retire e corte em rodelas grossas."
-  fry: "Refogue {o onion+carrot} na gordura por {time}. Misture {o curry+flour} e, aos poucos, {o stock}."
-  simmer: "Junte de novo as rodelas e deixe por {time}, até cozinhar por completo. Junte {o pea} e deixe mais {time2}."
-  tips: "Tempere só no fim: a carne e o líquido já são salgados."
+  fry: "Refogue {o onion+carrot} na mesma gordura por {time}. Misture {o curry+flour} e junte {o stock} aos poucos."
+  simmer: "Devolva {o sausage} à panela e cozinhe por {time}, até {sausage=ficar/ficarem} bem {sausage=cozido}. Junte {o pea} e deixe por mais {time2}."
+  tips: "Acerte o sal só no fim, pois {o sausage+stock} já têm bastante."
   serve: "Sobre {mashed-potato} ou {rice}."
 fr:
   title: Saucisses au curry à l'australienne
@@ -45,8 +45,8 @@ de:
   title: Australisches Bratwurstcurry
   brown: "{Den sausage} {im oil} {time} bräunen, herausnehmen und in dicke Scheiben schneiden."
   fry: "{Den onion+carrot} im Bratfett {time} dünsten. {Den curry+flour} einrühren, dann nach und nach {den stock}."
-  simmer: "Die Scheiben darin {time} köcheln, bis sie durchgegart sind. {Den pea} {time2} mitgaren."
-  tips: "Erst am Ende abschmecken, Fleisch und Flüssigkeit sind schon salzig."
+  simmer: "Die Wurstscheiben in der Sauce {time} köcheln lassen, bis sie durchgegart sind. {Den pea} {time2} mitgaren."
+  tips: "Erst am Ende abschmecken, denn {der sausage} und {der stock} sind schon salzig."
   serve: "Mit {mashed-potato} oder {rice}."
 it:
   title: Salsicce al curry australiane

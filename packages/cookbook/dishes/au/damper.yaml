@@ -13,7 +13,7 @@ steps: { heat-oven: 200C, mix: 6, bake: 30-35 }
 en:
   title: Australian damper
   mix: "Mix {the flour+baking-powder+salt}, rub in {the butter} and stir in {the milk} with a knife. Knead briefly and pat into a round {5 cm} high on a lined tray."
-  bake: "Score into wedges and bake for {time}, until golden and hollow-sounding underneath."
+  bake: "Score the top into wedges and bake for {time}, until the loaf is golden and sounds hollow when tapped underneath."
   tips: "Eat it warm, on the day it is baked."
   serve: "With {golden-syrup}."
 es:

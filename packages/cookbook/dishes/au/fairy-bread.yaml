@@ -33,7 +33,7 @@ de:
   title: Australisches Feenbrot
   spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
   press: "{Den sprinkles} auf einen Teller geben, die Scheiben mit der bestrichenen Seite hineindrücken und in Dreiecke schneiden."
-  tips: "Am besten winzige Perlen nehmen und die Brote erst kurz vor dem Servieren bestreuen, sonst verlaufen die Farben."
+  tips: "Am besten winzige Zuckerperlen nehmen und die Brote erst kurz vor dem Servieren bestreuen, sonst verlaufen die Farben."
 it:
   title: Pane delle fate australiano
   spread: "Spalmate {il butter} {sul bread} fino ai bordi."

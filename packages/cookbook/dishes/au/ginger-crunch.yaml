@@ -25,7 +25,7 @@ es:
   tips: "Prepara la cobertura mientras se hornea la base: solo se unen si ambas están calientes."
 pt:
   title: Ginger crunch neozelandês
-  base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Aperte em uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
+  base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Pressione a massa no fundo de uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
   top: "Derreta {o fat+syrup} com {o icing} e o restante {do ginger}. Despeje sobre a base quente, corte em barrinhas e deixe firmar por {time2}."
   tips: "Faça a cobertura enquanto a base assa: para aderirem, ambas devem estar quentes."
 fr:

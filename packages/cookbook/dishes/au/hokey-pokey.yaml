@@ -11,9 +11,9 @@ items:
 steps: { boil: "4 + 4, 150C", foam: 45 }
 en:
   title: Hokey pokey
-  boil: "Line a tray with baking paper. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
+  boil: "Line a tray with baking paper. Melt {the sugar+syrup} in a deep pan over a low heat, then boil until the mixture reaches {temp}. It should be amber, and a drop should turn brittle in cold water."
   foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Pour it onto the paper without spreading it, leave for {time} and break it into pieces."
-  tips: "Store in an airtight container, or it turns sticky."
+  tips: "Store the pieces in an airtight container, or they will turn sticky."
 es:
   title: Hokey pokey
   boil: "Forra una bandeja con papel de horno. Funde {el sugar+syrup} a fuego suave en una olla honda y deja hervir el caramelo hasta que alcance {temp} o hasta que, al echar una gota en agua fría, quede dura y quebradiza."

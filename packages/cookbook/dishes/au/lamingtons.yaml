@@ -21,7 +21,7 @@ en:
   title: Lamingtons
   batter: "Beat {the butter+sugar} until pale and gradually beat in {the egg}. Fold in {the flour+baking-powder} alternately with {the milk}."
   bake: "Bake in a lined {pan 20x30} tin for {time}, until springy. Cool for {time2} and cut into {5 cm} squares."
-  dip: "Whisk {the icing+cocoa+water} until smooth. Dip each square with forks, let it drip, roll in {the coconut} and leave on a rack for {time2}."
+  dip: "Whisk {the icing+cocoa+water} until smooth. Using two forks, dip each square in the mixture and let the excess drip off. Roll in {the coconut} and leave to set on a rack for {time2}."
   tips: "Briefly freeze the squares and they will not crumble as you dip them."
 es:
   title: "Lamingtons"

@@ -13,7 +13,7 @@ steps: { mix: 3, fry: 12 }
 en:
   title: Pikelets
   mix: "Whisk {the egg+milk} into {the flour+sugar} to make a thick, smooth batter."
-  fry: "Grease a pan with {the butter} over a medium heat and drop in spoonfuls. Turn when bubbles burst on top, and cook until golden underneath."
+  fry: "Set a pan over a medium heat, grease it with {the butter} and drop in spoonfuls of the batter. Turn the pikelets when bubbles burst on top, then cook until golden underneath."
   tips: "Drop the batter from the tip of the spoon for neat rounds, and wrap the cooked ones in a cloth to keep them soft."
   serve: "With {strawberry-jam} and {whipped-cream}."
 es:

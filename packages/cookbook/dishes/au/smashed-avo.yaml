@@ -41,7 +41,7 @@ de:
   title: Avocado-Toast
   aka: [Avocadobrot]
   toast: "{Den bread} knusprig rösten und mit {dem oil} beträufeln."
-  smash: "{Den avocado} schälen, entkernen und mit {dem lemon+salt} grob zerdrücken. Auf die Scheiben häufen und mit {dem feta+chilli-flakes+pepper} bestreuen."
+  smash: "{Den avocado} schälen, entkernen und mit {dem lemon+salt} grob zerdrücken. Das Mus auf {dem bread} verteilen und mit {dem feta+chilli-flakes+pepper} bestreuen."
   tips: "Das Mus stückig lassen und erst kurz vor dem Essen zubereiten, damit es grün bleibt."
 it:
   title: Avocado toast

@@ -24,8 +24,8 @@ es:
 pt:
   title: "{asparagus} à flamenga"
   boil: "Apare {o asparagus} e cozinhe em água com sal por {time}, até a faca entrar com facilidade na base. Escorra em um pano."
-  sauce: "Derreta {o butter} em fogo baixo e amasse aí {o egg} com um garfo. Junte {o parsley+nutmeg+salt} e espalhe por cima, sem cobrir as pontas."
-  tips: "Descasque bem, começando logo abaixo da ponta."
+  sauce: "Derreta {o butter} em fogo baixo, junte {o egg} e {egg=amasse-o} com um garfo. Misture {o parsley+nutmeg+salt} e espalhe esse molho sobre {o asparagus}, sem cobrir as pontas."
+  tips: "Descasque bem {o asparagus}, começando logo abaixo da ponta."
 fr:
   title: "Asperges à la flamande"
   boil: "Parez {le asparagus} et {asparagus=faites-le} cuire {time} à l'eau salée, jusqu'à ce que la pointe d'un couteau s'enfonce facilement dans le pied. {asparagus=Égouttez-le} sur un linge."

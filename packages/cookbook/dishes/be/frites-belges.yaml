@@ -27,8 +27,8 @@ pt:
   title: Batata frita belga
   aka: [batata frita, batatas fritas, fritas]
   cut: "Corte {o potato} em palitos de {1 cm}, passe por água e seque muito bem com um pano."
-  blanch: "Frite aos poucos, por cerca de {time} de cada vez, até amaciar sem dourar. Espalhe e deixe esfriar por {time2}."
-  crisp: "Aumente para {temp} e frite de novo em pequenas porções, por cerca de {time} cada, até dourar e ficar crocante. Escorra e tempere com {salt}."
+  blanch: "Frite os palitos aos poucos, por cerca de {time} de cada vez, até ficarem macios, sem dourar. Espalhe-os em uma travessa e deixe esfriar por {time2}."
+  crisp: "Aqueça o óleo a {temp} e frite os palitos de novo, em pequenas porções, por cerca de {time} de cada vez, até ficarem dourados e crocantes. Escorra e tempere com {salt}."
   tips: "Use uma variedade farinhenta, como a asterix ou a agria."
 fr:
   title: Frites belges

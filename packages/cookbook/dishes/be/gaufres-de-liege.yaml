@@ -19,7 +19,7 @@ en:
   aka: [Belgian waffles, Belgian sugar waffles]
   knead: "Knead {the flour+yeast+milk+egg+vanilla+salt} until smooth, then work in {the butter} bit by bit to make a sticky, elastic dough."
   shape: "Fold in {the pearl}, divide into one ball per serving and rest for {time}."
-  cook: "Cook in a waffle iron at medium heat for a few minutes each, until caramelised. Lift out with a fork and cool a little: the coating is scalding."
+  cook: "Cook each ball in a waffle iron on a medium setting for a few minutes, until caramelised. Lift the waffles out with a fork and let them cool a little, as the coating will be scalding hot."
   tips: "Lower the heat as you go, or the syrup left on the plates will burn."
 es:
   title: Gofres de Lieja

@@ -17,7 +17,7 @@ en:
   boil: "Boil {the potato+bean} in salted water for {time}, until tender, and drain."
   fry: "Brown {the lardons} in {the oil}, add {the onion} and fry until soft. Spoon it all over the vegetables."
   toss: "Swirl {the vinegar} in the hot pan, pour it over the salad and toss with {pepper}. Serve warm."
-  tips: "Dress while everything is hot, so that the dressing soaks in."
+  tips: "Dress the salad while everything is still hot so that the flavours soak in."
 es:
   title: "Ensalada de Lieja"
   boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
@@ -26,9 +26,9 @@ es:
   tips: "Aliña las verduras cuando aún estén calientes para que absorban bien el sabor."
 pt:
   title: "Salada de Liège"
-  boil: "Cozinhe {o potato+bean} em água com sal por {time}, até amaciar, e escorra."
+  boil: "Cozinhe {o potato+bean} em água com sal por {time}, até os legumes ficarem macios, e escorra."
   fry: "Doure {o lardons} {no oil}, junte {o onion} e refogue até murchar. Despeje sobre os legumes."
-  toss: "Solte o fundo da frigideira com {o vinegar}, regue a salada e tempere com {pepper}. Sirva morna."
+  toss: "Despeje {o vinegar} na frigideira e raspe bem o fundo. Regue a salada com esse molho, tempere com {pepper} e sirva-a morna."
   tips: "Tempere a salada ainda quente, para absorver bem o molho."
 fr:
   title: "Salade liégeoise"

@@ -16,7 +16,7 @@ steps: { mix: 8, chill: 8h, heat-oven: 170C, cut: 12, bake: 14 }
 en:
   title: "Belgian speculoos"
   mix: "Beat {the butter+sugar}, add {the milk}, then work in {the flour+cinnamon+spice+soda} just until the dough holds together."
-  cut: "Roll out {4 mm} thick and cut into rectangles, or press into floured wooden moulds. Space out on lined trays."
+  cut: "Roll out the dough until {4 mm} thick and cut it into rectangles, or press it into floured wooden moulds. Space the speculoos apart on lined trays."
   bake: "Bake for {time}, until evenly brown, and cool on a rack."
   tips: "They come out of the oven soft but crisp up as they cool."
 es:
@@ -28,9 +28,9 @@ es:
 pt:
   title: "Speculoos caseiros"
   mix: "Bata {o butter+sugar}, junte {o milk} e incorpore {o flour+cinnamon+spice+soda} só até formar uma massa."
-  cut: "Estenda com {4 mm} de espessura e corte retângulos, ou use moldes de madeira enfarinhados. Disponha-os, afastados, em assadeiras forradas."
-  bake: "Asse por {time}, até dourar por igual, e deixe esfriar em uma grade."
-  tips: "Saem macios e ficam crocantes ao esfriar."
+  cut: "Estenda a massa com {4 mm} de espessura e corte-a em retângulos, ou use moldes de madeira enfarinhados. Disponha os speculoos em assadeiras forradas, deixando espaço entre eles."
+  bake: "Asse por {time}, até dourarem por igual, e deixe esfriar sobre uma grade."
+  tips: "Os speculoos saem do forno ainda macios e ficam crocantes ao esfriar."
 fr:
   title: "Spéculoos maison"
   mix: "Crémez {le butter+sugar}, ajoutez {le milk}, puis incorporez {le flour+cinnamon+spice+soda} sans trop travailler la pâte."
@@ -42,7 +42,7 @@ de:
   mix: "{Den butter+sugar} cremig rühren, {den milk} zugeben und {den flour+cinnamon+spice+soda} nur kurz unterkneten."
   cut: "Den Teig {4 mm} dick ausrollen und in Rechtecke schneiden oder in bemehlte Holzmodel drücken. Mit Abstand auf Backpapier legen."
   bake: "{time} gleichmäßig braun backen und auf einem Gitter auskühlen lassen."
-  tips: "Sie werden erst beim Abkühlen knusprig."
+  tips: "Die Speculoos werden erst beim Abkühlen knusprig."
 it:
   title: "Speculoos fatti in casa"
   mix: "Lavorate {il butter+sugar}, unite {il milk} e incorporate {il flour+cinnamon+spice+soda} senza impastare troppo."

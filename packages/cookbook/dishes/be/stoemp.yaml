@@ -30,9 +30,9 @@ es:
 pt:
   title: Stoemp
   aka: [purê belga]
-  stew: "Refogue {o leek+carrot} em metade {do butter}. Junte um pouco de água, tampe e cozinhe em fogo baixo até amaciar."
+  stew: "Refogue {o leek+carrot} em metade {do butter}. Junte um pouco de água, tampe e cozinhe em fogo baixo até os legumes ficarem macios."
   mash: "Junte {o potato}, {o milk} e o restante {do butter} e amasse grosseiramente, em fogo baixo. Tempere com {salt+pepper+nutmeg}."
-  tips: "Deixe rústico, com pedaços de legumes à vista."
+  tips: "Não amasse demais: o stoemp deve ficar rústico, com pedaços de legumes à vista."
   serve: "Com {sausage} ou {bacon}."
 fr:
   title: Stoemp aux carottes

@@ -26,7 +26,7 @@ en:
   simmer: "Add the purée, the remaining water and {the salt}. Simmer for {time}, stirring often, as the soup tends to foam up and stick."
   finish: "Cut two thirds of {the potato} into wedges and add with {the pasta+pea}. Cook for {time}, until everything is tender."
   straws: "Cut the rest of {the potato} into matchsticks and fry in the remaining oil until crisp. Ladle the soup into bowls and scatter the matchsticks on top[, along with {the parsley}]."
-  tips: "Toast {the macaroni} in a little oil first, as in Cochabamba."
+  tips: "Toast {the macaroni} in a little oil first, as cooks do in Cochabamba."
 es:
   title: Sopa de maní
   aka: [sopa de maní boliviana]

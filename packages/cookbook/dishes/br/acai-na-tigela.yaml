@@ -26,7 +26,7 @@ pt:
   aka: [creme de açaí, açaí com banana]
   blend: "Quebre {o acai} em pedaços e triture, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
   top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva na hora."
-  tips: "Se as lâminas não rodarem, junte água às colheradas, o mínimo possível."
+  tips: "Se o liquidificador travar, junte água às colheradas, na menor quantidade possível."
 fr:
   title: Bol d'açaï
   blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."

@@ -18,7 +18,7 @@ steps: { peel: 8h, beat: 15, filling: 5, fry: "5 + 15, 170C" }
 en:
   title: "Acarajé"
   aka: [black-eyed pea fritters]
-  peel: "Crack {the beans} in a food processor and soak in plenty of water for {time} in the fridge. Rub off the skins, float them away and drain well."
+  peel: "Pulse {the beans} in a food processor just until cracked, then soak in plenty of water for {time} in the fridge. Rub off the skins and skim them away as they float to the surface, then drain well."
   beat: "Grind to a smooth paste with {the salt} and half of {the onion}, then beat hard until light and fluffy."
   filling: "[Fry {the shrimp} briefly in a little of {the palm}. ]Mix the remaining {onion} with {the tomato+cilantro}."
   fry: "Heat {the palm} to {temp}. Shape the batter into ovals with a large spoon and fry in batches for about {time}, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
@@ -34,9 +34,9 @@ pt:
   title: "Acarajé"
   aka: [acarajé baiano]
   peel: "Quebre {o beans} no processador e deixe de molho por {time} na geladeira. Esfregue para soltar as cascas, retire-as e escorra bem."
-  beat: "Triture com {o salt} e metade {do onion} até obter uma pasta lisa e bata com força até ficar bem aerada."
-  filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Misture o restante {do onion} com {o tomato+cilantro}."
-  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas de cada vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."
+  beat: "Triture {o beans} com {o salt} e metade {do onion} até obter uma massa lisa. Bata-a com força até ficar bem aerada."
+  filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Para a salada, misture o restante {do onion} com {o tomato+cilantro}."
+  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas de cada vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra os acarajés ao meio e recheie-os com a salada[ e {o shrimp}]."
   tips: "Bata a massa de novo antes de cada fritura. Para o acarajé completo, recheie também com vatapá."
 fr:
   title: "Acarajé"

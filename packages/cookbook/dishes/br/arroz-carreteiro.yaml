@@ -48,8 +48,8 @@ de:
   aka: [brasilianischer Fuhrmannsreis]
   brown: "{Den meat+sausage} in einem schweren Topf {im oil} {time} scharf anbraten."
   soften: "{Den onion+garlic+tomato} {time} mitbraten und den Bratensatz lösen, dann {den rice} einrühren."
-  cook: "{Den water} angießen und mit {salt} abschmecken. Zugedeckt bei kleiner Hitze {time} weich und saftig garen, dann {time2} ruhen lassen.[ {Den parsley} untermischen.]"
-  tips: "Ideal sind Reste vom Grillen oder {carne-seca}, über Nacht gewässert und weich gekocht."
+  cook: "{Den water} angießen und mit {salt} abschmecken. Zugedeckt bei kleiner Hitze {time} garen, bis {der rice} weich, aber noch saftig ist. Dann {time2} ruhen lassen.[ {Den parsley} untermischen.]"
+  tips: "Ideal sind Fleischreste vom Grillen. Auch {carne-seca} eignet sich, muss aber über Nacht gewässert und weich gekocht werden."
 it:
   title: Arroz carreteiro
   aka: [riso del carrettiere]

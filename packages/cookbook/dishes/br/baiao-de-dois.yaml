@@ -50,7 +50,7 @@ de:
   fry: "{Den butter} bei mittlerer Hitze zerlassen[ und {den sausage} anbraten]. {Den onion+garlic+pepper} darin weich dünsten."
   cook: "{Den rice} einrühren, dann {den beans+water+salt} zugeben. Zugedeckt bei kleiner Hitze {time} garen, bis die Körner weich und noch saftig sind."
   rest: "[{Den cheese} unterheben. ]Zugedeckt {time} ruhen lassen und auflockern.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Wer die Hülsenfrüchte selbst kocht, nimmt ihren Sud statt Wasser."
+  tips: "Wer {den beans} selbst kocht, nimmt statt Wasser den Kochsud."
 it:
   title: Baião de dois
   aka: [riso e fagioli del Nordeste]

@@ -32,7 +32,7 @@ pt:
   aka: [bife com cebola, contrafilé acebolado]
   season: "Seque {o steak} e tempere com {o garlic+salt+pepper}."
   sear: "Aqueça bem {o oil} em uma frigideira pesada. Frite a carne aos poucos, sem mexer, por {time} de cada lado. Reserve em um prato quente."
-  onions: "Junte {o onion+butter+vinegar}, mais um pouco de água. Mexa por {time}, raspando o fundo, até dourar. Acrescente o líquido que ficou no prato e espalhe sobre a carne."
+  onions: "Ponha {o onion+butter+vinegar} na mesma frigideira, com um pouco de água. Mexa por {time}, raspando o fundo, até {o onion} {onion=dourar/dourarem}. Acrescente o líquido que ficou no prato e espalhe tudo sobre a carne."
   serve: "Com {rice}, {beans} e {fries}."
 fr:
   title: Steak aux oignons à la brésilienne

@@ -18,8 +18,8 @@ steps: { boil-until-tender: "30, of cassava", blend: 4, sear: 3 + 7, finish: 6 }
 en:
   title: Bobó de camarão
   aka: [Brazilian shrimp and cassava stew, shrimp bobó]
-  blend: "Remove the woody cores from {the cassava} and blend with {the coconut} and enough hot water to make a thick purée."
-  sear: "Sear {the main} in {the oil} over a high heat for {time} and lift out. Add {the onion+garlic+pepper+tomato} and cook for {time2}, until collapsed."
+  blend: "Remove and discard the woody cores from {the cassava}, then blend the flesh with {the coconut} and enough hot water to make a thick purée."
+  sear: "Sear {the main} in {the oil} over a high heat for {time}, then transfer to a plate. Add {the onion+garlic+pepper+tomato} to the pan and cook for {time2}, until very soft."
   finish: "Add the purée and {the salt} and stir until bubbling. Return {the main} to the pan and simmer gently until cooked through.[ Finish with {the cilantro}.]"
   tips: "It thickens as it stands, so loosen it with hot water."
   serve: "With {rice}."
@@ -35,7 +35,7 @@ pt:
   title: Bobó de camarão
   aka: [bobó baiano]
   blend: "Retire o fio central {do cassava} e triture com {o coconut} e um copo de água quente até obter um creme grosso."
-  sear: "Sele {o main} {no oil} em fogo alto por {time} e reserve. Refogue {o onion+garlic+pepper+tomato} por {time2}, até desmanchar."
+  sear: "Sele {o main} {no oil} em fogo alto por {time} e reserve. Na mesma panela, refogue {o onion+garlic+pepper+tomato} por {time2}, até os legumes se desfazerem."
   finish: "Junte o creme e {o salt} e mexa até ferver. Ponha {o main} de novo na panela e termine de cozinhar em fogo baixo.[ Finalize com {o cilantro}.]"
   tips: "O bobó engrossa ao descansar: acerte o ponto com água quente."
   serve: "Com {rice}."

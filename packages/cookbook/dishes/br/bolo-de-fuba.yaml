@@ -32,9 +32,9 @@ es:
 pt:
   title: Bolo de fubá
   aka: [bolo de fubá fofinho, bolo de fubá com erva-doce, bolo de fubá simples]
-  blend: "Triture {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até ficar liso."
+  blend: "Bata {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até obter uma mistura lisa."
   mix: "Passe para uma tigela, misture {o flour} e, por último, {o powder+aniseed}. A massa é bem líquida."
-  bake: "Asse em uma forma com furo no meio de {pan 24}, bem untada, por {time}, até dourar e o palito sair limpo."
+  bake: "Despeje a massa em uma forma de {pan 24} com furo no meio, bem untada, e asse por {time}, até o bolo dourar e um palito sair limpo."
   tips: "Espalhe cubinhos de {guava-paste} enfarinhados sobre a massa antes de assar."
 fr:
   title: Bolo de fubá
@@ -47,9 +47,9 @@ de:
   title: Bolo de fubá
   aka: [brasilianischer Maismehlkuchen]
   blend: "{Den egg+sugar+milk+oil+cornmeal+salt} im Mixer {time} glatt mixen."
-  mix: "In eine Schüssel gießen, {den flour} und zuletzt {den powder+aniseed} unterrühren. Der Teig ist dünnflüssig."
+  mix: "Die Masse in eine Schüssel gießen. Zuerst {den flour}, dann {den powder+aniseed} unterrühren. Der Teig ist recht dünnflüssig."
   bake: "In einer gut gefetteten Kranzform ({pan 24}) {time} goldbraun backen, bis ein Holzstäbchen sauber bleibt."
-  tips: "Vor dem Backen {guava-paste} in bemehlten Würfeln auf den Teig streuen."
+  tips: "Nach Belieben etwas {guava-paste} würfeln, in {flour} wenden und vor dem Backen auf dem Teig verteilen."
 it:
   title: Bolo de fubá
   aka: [ciambella di mais brasiliana]

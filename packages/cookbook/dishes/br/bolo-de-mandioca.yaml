@@ -15,7 +15,7 @@ items:
 steps: { heat-oven: 180C, mix: "8, during", bake: 55-60, cool-in-tin: 30 }
 en:
   title: "Brazilian cassava cake"
-  mix: "Squeeze {the cassava} in a cloth. Whisk {the egg+sugar+butter+milk+salt} and stir in {the cassava+coconut}."
+  mix: "Wrap {the cassava} in a cloth and squeeze out the liquid. Whisk together {the egg+sugar+butter+milk+salt}, then stir in {the cassava+coconut}."
   bake: "Bake in a greased {pan 20x30} tin for {time}, until deep golden and set in the middle."
   tips: "It is meant to be moist and cuts best when cold."
 es:
@@ -37,7 +37,7 @@ de:
   title: "Brasilianischer Maniokkuchen"
   mix: "{Den cassava} in einem Tuch ausdrücken. {Den egg+sugar+butter+milk+salt} verquirlen und {den cassava+coconut} einrühren."
   bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis der Kuchen goldbraun und in der Mitte fest ist."
-  tips: "Er bleibt saftig und lässt sich kalt am besten schneiden."
+  tips: "Der Kuchen bleibt innen saftig und lässt sich kalt am besten schneiden."
 it:
   title: "Torta brasiliana di manioca"
   mix: "Strizzate {il cassava} in un canovaccio. Sbattete {il egg+sugar+butter+milk+salt} e unite {il cassava+coconut}."

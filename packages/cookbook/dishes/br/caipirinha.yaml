@@ -23,7 +23,7 @@ es:
 pt:
   title: "Caipirinha"
   aka: [caipirinha de limão, caipiroska]
-  muddle: "Retire o miolo branco {do lime}. Distribua em copos baixos com {o sugar} e pressione com um pilão, só até soltar o suco."
+  muddle: "Retire o miolo branco {do lime}. Distribua os gomos em copos baixos, junte {o sugar} e amasse com um pilão, só até soltarem o suco."
   stir: "Complete com {ice}, junte {o cachaca} e mexa bem."
   tips: "Esmagar demais a casca deixa a bebida amarga."
 fr:

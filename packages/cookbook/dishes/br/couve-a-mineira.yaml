@@ -40,8 +40,8 @@ de:
   title: Brasilianischer Knoblauchkohl
   shred: "{Den greens} von den dicken Stielen befreien. Die Blätter stapeln, fest aufrollen und in feinste Streifen schneiden."
   fry: "{Den garlic} in einer großen Pfanne {im oil} {time} hellgelb braten."
-  toss: "{Den greens} bei starker Hitze {time} schwenken, bis die Blätter gerade zusammenfallen. Neben dem Herd mit {dem salt} würzen."
-  tips: "Die Blätter gut trocknen, damit sie braten und nicht dämpfen."
+  toss: "{Den greens} zugeben und bei starker Hitze {time} schwenken, bis die Blätter gerade zusammenfallen. Vom Herd nehmen und mit {dem salt} würzen."
+  tips: "Die Blätter gut trocknen, damit sie in der Pfanne braten, statt zu dünsten."
 it:
   title: Cavolo saltato alla brasiliana
   shred: "Togliete le coste grosse {al greens}. Impilate le foglie, arrotolatele strette e tagliatele a nastri sottilissimi."

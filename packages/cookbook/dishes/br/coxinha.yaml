@@ -31,10 +31,10 @@ en:
   aka: [Brazilian chicken croquettes]
   poach: "Simmer {the chicken} in {the stock}, covered, for {time}, until cooked through. Shred finely and keep the liquid."
   filling: "Soften {the onion} in half of {the butter}. Stir in the meat with {the salt+cheese+parsley}, moisten with a little of the liquid and leave to cool."
-  dough: "Boil the remaining poaching liquid with the rest of {the butter}. Add {the flour} all at once and beat over a low heat for {time}, until the dough leaves the pan. Cool for {time2} and knead until smooth."
-  shape: "Flatten pieces the size of a golf ball, fill them and pinch shut into teardrops. Coat in {the egg}, then in {the crumbs}."
+  dough: "Bring the remaining poaching liquid to the boil with the rest of {the butter}. Add {the flour} all at once and beat over a low heat for {time}, until the dough pulls away from the sides of the pan. Cool for {time2} and knead until smooth."
+  shape: "Take pieces of dough the size of a golf ball and flatten them. Put some filling on each and pinch it closed into a teardrop shape. Coat in {the egg}, then in {the crumbs}."
   fry: "Fry a few at a time for {time}, until deep golden, and drain on kitchen paper."
-  tips: "Seal every crack, or they will burst in the pan."
+  tips: "Seal every crack in the dough, or the coxinhas will burst as they fry."
 es:
   title: Coxinhas de pollo
   aka: [croquetas de pollo brasileñas]
@@ -51,7 +51,7 @@ pt:
   filling: "Refogue {o onion} em metade {do butter}. Junte a carne com {o salt+cheese+parsley}, umedeça com um pouco do líquido e deixe esfriar."
   dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até a massa se soltar da panela. Deixe amornar por {time2} e sove até a massa ficar lisa."
   shape: "Achate porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
-  fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel absorvente."
+  fry: "Frite poucas coxinhas de cada vez por {time}, até dourarem bem, e escorra em papel absorvente."
   tips: "Feche bem qualquer fenda, senão as coxinhas abrem ao fritar."
 fr:
   title: Coxinhas au poulet

@@ -17,7 +17,7 @@ en:
   mix: "Beat {the egg+starch+water+salt} with a fork until no lumps remain."
   cook: "Wipe a small non-stick frying pan with {the oil}, pour in one portion of batter at a time and cook over a medium-low heat for {time}, until set."
   fold: "Flip[, add {the cheese}] and fold in half. Cover and cook for {time} more."
-  tips: "Stir again just before pouring, as the starch sinks."
+  tips: "Stir the batter again just before pouring, as the starch sinks to the bottom."
 es:
   title: Crepioca
   aka: [crepe de huevo y tapioca]
@@ -31,7 +31,7 @@ pt:
   mix: "Bata {o egg+starch+water+salt} com um garfo até não haver grumos."
   cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje uma porção de massa de cada vez e cozinhe em fogo médio-baixo por {time}, até firmar."
   fold: "Vire[, recheie com {o cheese}] e dobre ao meio. Tampe e deixe por mais {time}."
-  tips: "Mexa de novo antes de despejar, pois a massa assenta no fundo."
+  tips: "Mexa a massa de novo antes de despejá-la, pois {o starch} se deposita no fundo da tigela."
 fr:
   title: Crepioca
   aka: [omelette au tapioca]
@@ -44,8 +44,8 @@ de:
   aka: [Tapioka-Omelett]
   mix: "{Den egg+starch+water+salt} mit einer Gabel klümpchenfrei verquirlen."
   cook: "Eine kleine beschichtete Pfanne mit {dem oil} ausreiben, jeweils eine Portion Teig hineingießen und bei mäßiger Hitze {time} stocken lassen."
-  fold: "Wenden[, mit {dem cheese} belegen] und zusammenklappen. Zugedeckt noch {time} backen."
-  tips: "Kurz vor dem Eingießen noch einmal rühren, der Teig setzt sich ab."
+  fold: "Die Crepioca wenden[, mit {dem cheese} belegen] und zusammenklappen. Zugedeckt noch {time} backen."
+  tips: "Den Teig kurz vor dem Eingießen noch einmal umrühren, denn {der starch} setzt sich am Boden ab."
 it:
   title: Crepioca
   aka: [omelette di tapioca]

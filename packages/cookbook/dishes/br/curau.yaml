@@ -14,10 +14,10 @@ steps: { blend: 7, cook: 18, pour: 2 }
 en:
   title: Curau
   aka: [Brazilian sweetcorn pudding]
-  blend: "Blend {the corn} with {the milk} until very fine. Press hard through a sieve into a pan."
+  blend: "Blend {the corn} with {the milk} until very smooth. Strain through a sieve into a pan, pressing hard on the pulp."
   cook: "Add {the sugar+salt+butter} and stir over a medium-low heat for {time}, until thick and no longer raw-tasting."
   pour: "Pour into bowls[ and dust with {the cinnamon}]. Eat warm, or chill until set."
-  tips: "Very sweet or canned kernels have little starch: help them along with two spoonfuls of {cornstarch}, slaked in cold water."
+  tips: "Very sweet or canned kernels contain little starch, so if you use them, add two spoonfuls of {cornstarch} mixed with a little cold water."
 es:
   title: Curau
   aka: [crema dulce de maíz brasileña]
@@ -31,7 +31,7 @@ pt:
   blend: "Triture muito bem {o corn} com {o milk} no liquidificador. Passe pela peneira para uma panela, apertando o bagaço."
   cook: "Junte {o sugar+salt+butter} e mexa em fogo médio-baixo por {time}, até engrossar e perder o gosto de cru."
   pour: "Distribua em tigelinhas[ e polvilhe com {o cinnamon}]. Sirva morno ou bem frio."
-  tips: "Grãos muito novos ou de lata engrossam pouco: ajude com duas colheres de {cornstarch} em um pouco de água fria."
+  tips: "Com grãos muito novos ou de lata, o curau engrossa pouco. Nesse caso, dissolva duas colheres de {cornstarch} em um pouco de água fria e junte à panela."
 fr:
   title: Curau
   aka: [entremets au maïs brésilien]

@@ -14,7 +14,7 @@ en:
   title: Cuscuz nordestino
   aka: [Brazilian corn couscous, Brazilian couscous]
   wet: "Mix {the corn+salt} with {the water} until it feels like damp sand. Leave for {time} to swell."
-  steam: "Spoon it loosely into a steamer, or a cloth-lined sieve over boiling water, without pressing. Cover and steam for {time}, until soft and fragrant."
+  steam: "Spoon the mixture loosely into a steamer, or into a cloth-lined sieve set over boiling water, without pressing it down. Cover and steam for {time}, until soft and fragrant."
   finish: "Turn out and top with {the butter} while hot."
   serve: "For breakfast, with {egg} or fried {coalho-cheese}."
 es:
@@ -42,8 +42,8 @@ de:
   title: Cuscuz nordestino
   aka: [brasilianischer Maiscouscous]
   wet: "{Den corn+salt} mit {dem water} mischen, bis sich alles wie feuchter Sand anfühlt. {time} quellen lassen."
-  steam: "Locker in einen Dämpfeinsatz oder ein mit einem Tuch ausgelegtes Sieb füllen. Zugedeckt über kochendem Wasser {time} weich dämpfen."
-  finish: "Stürzen und {den butter} darauf schmelzen lassen."
+  steam: "Die Masse locker in einen Dämpfeinsatz oder in ein mit einem Tuch ausgelegtes Sieb füllen. Zugedeckt über kochendem Wasser {time} weich dämpfen."
+  finish: "Den Cuscuz auf einen Teller stürzen und {den butter} darauf schmelzen lassen."
   serve: "Zum Frühstück, mit {egg} oder {coalho-cheese} aus der Pfanne."
 it:
   title: Cuscuz nordestino

@@ -37,8 +37,8 @@ es:
 pt:
   title: Empadão de palmito
   dough: "Esfarele {o butter} com {o flour} e dois terços {do salt}. Bata {o egg}, guarde uma colherada para pincelar e ligue a massa com o restante, sem sovar. Leve à geladeira por {time2}."
-  fry: "Refogue {o onion+tomato} {no oil} e junte {o filling+olive}. Dissolva {o starch} {no milk}, acrescente e mexa até engrossar. Ponha o resto {do salt} e deixe esfriar."
-  line: "Forre com dois terços da massa uma forma de fundo removível de {pan 24} e recheie. Estenda o restante entre duas folhas de plástico, cubra, feche as bordas e pincele."
+  fry: "Refogue {o onion+tomato} {no oil} e junte {o filling+olive}. Dissolva {o starch} {no milk}, despeje na panela e mexa até engrossar. Tempere com o resto {do salt} e deixe esfriar."
+  line: "Forre uma forma de fundo removível de {pan 24} com dois terços da massa e espalhe o recheio. Estenda a massa restante entre duas folhas de plástico, cubra o empadão e feche as bordas. Pincele com a colherada de {egg.sg} que reservou."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para desenformar."
   tips: "É normal esta massa rachar: remende-a com os dedos."
 fr:

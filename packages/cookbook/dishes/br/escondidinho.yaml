@@ -33,8 +33,8 @@ pt:
   title: Escondidinho de carne
   aka: [escondidinho de macaxeira, escondidinho de aipim, escondidinho de batata]
   filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato} com metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
-  mash: "Amasse {o root} ainda quente, retirando as fibras duras. Misture {o butter+milk}, mais o resto {do salt}."
-  bake: "Espalhe metade do purê em uma travessa de forno, ponha o recheio e cubra com o restante.[ Cubra com {o cheese}.] Asse por {time}, até dourar."
+  mash: "Amasse {o root} ainda {root=quente/quentes}, retirando as fibras duras. Misture {o butter+milk} e tempere com o resto {do salt}."
+  bake: "Espalhe metade do purê em uma travessa de forno, ponha o recheio e cubra com o purê restante.[ Polvilhe com {o cheese}.] Asse por {time}, até dourar."
   tips: "Deixe o purê bem cremoso, pois fica mais firme no forno."
 fr:
   title: Escondidinho

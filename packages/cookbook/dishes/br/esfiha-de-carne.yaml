@@ -20,9 +20,9 @@ steps: { knead: 10, rise: 60, fill: 20, heat-oven: "240C, during", bake: 12-15 }
 en:
   title: "Brazilian beef esfihas"
   knead: "Knead {the flour+yeast+sugar+water+oil} with half of {the salt} for {time}, until smooth."
-  fill: "Mix {the meat+onion+tomato+lime+spice} with the remaining {salt} and drain in a sieve. Press small balls of dough into {10 cm} rounds with a rim and cover thinly with the filling."
-  bake: "Bake on trays for {time}, until the rims are golden and the meat is cooked through."
-  tips: "Squeeze the filling well, or the bases will be soggy."
+  fill: "Mix {the meat+onion+tomato+lime+spice} with the remaining {salt} and drain in a sieve. Divide the dough into small balls and press each into a {10 cm} round with a raised rim. Cover with a thin layer of the filling."
+  bake: "Arrange on trays and bake for {time}, until the rims are golden and the meat is cooked through."
+  tips: "Squeeze as much liquid as you can out of the filling, or the bases will be soggy."
 es:
   title: "Esfihas de carne"
   aka: [fatay, empanadas árabes]

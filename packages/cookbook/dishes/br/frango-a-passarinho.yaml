@@ -30,8 +30,8 @@ pt:
   title: "Frango a passarinho"
   marinate: "Tempere {o chicken} com {o lime+salt} e junte metade {do garlic}. Deixe na geladeira por {time} e seque bem.[ Polvilhe {o starch}.]"
   fry: "Frite aos poucos, por cerca de {time}, até a carne ficar dourada e bem cozida junto ao osso. Escorra."
-  top: "Doure à parte o restante {do garlic} em uma colher do óleo e espalhe por cima[ com {o parsley}]."
-  tips: "Pedaços pequenos e iguais cozinham enquanto douram."
+  top: "À parte, doure o restante {do garlic} em uma colher do óleo e espalhe sobre a carne[, com {o parsley}]."
+  tips: "Corte {o chicken} em pedaços pequenos e do mesmo tamanho, para que cozinhem por dentro enquanto douram."
 fr:
   title: "Poulet frit à l'ail à la brésilienne"
   marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Laissez mariner {time} au frais, puis épongez la viande[ et saupoudrez-la {de starch}]."

@@ -19,7 +19,7 @@ en:
   aka: [Brazilian chicken with okra, chicken and okra stew]
   pods: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, stirring only occasionally, until browned and no longer sticky. Set aside."
   brown: "Season {the chicken} with {the salt} and brown well in the rest of {the oil} for {time}."
-  simmer: "Add {the onion+garlic+annatto} and fry for {time}. Add {the water}, cover and simmer for {time2}, until tender and cooked through."
+  simmer: "Add {the onion+garlic+annatto} and fry for {time}. Add {the water}, cover and simmer for {time2}, until the meat is tender and cooked through."
   finish: "Add {the okra} and simmer uncovered for {time}, without stirring.[ Scatter with {the parsley}.]"
   tips: "Dry the pods completely before slicing: water is what makes them slimy."
   serve: "With soft {polenta} or {rice}."
@@ -35,7 +35,7 @@ es:
 pt:
   title: Frango com quiabo
   aka: [frango com quiabo mineiro, galinha com quiabo]
-  pods: "Frite {o okra} em metade {do oil}, em fogo médio-alto, por {time}, mexendo pouco, até dourar e perder a baba. Reserve."
+  pods: "Frite {o okra} em metade {do oil}, em fogo médio-alto, por {time}, mexendo pouco, até {okra=dourar/dourarem} e {okra=perder/perderem} a baba. Reserve."
   brown: "Tempere {o chicken} com {o salt} e doure bem no resto {do oil} por {time}."
   simmer: "Junte {o onion+garlic+annatto} e refogue por {time}. Acrescente {o water}, tampe e cozinhe por {time2}, até a carne ficar macia e bem cozida."
   finish: "Junte de novo {o okra} e cozinhe sem tampa por {time}, sem mexer.[ Finalize com {o parsley}.]"

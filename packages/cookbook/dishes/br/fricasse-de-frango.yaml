@@ -19,7 +19,7 @@ en:
   aka: [Brazilian chicken fricassee]
   blend: "Blend two thirds of {the corn} with {the cream+spread+salt} until smooth."
   fry: "Soften {the onion} in {the oil} for {time}. Add {the chicken}, the rest of {the corn} and the sauce, and stir over a medium heat for {time2}, until thick."
-  bake: "Spread in an ovenproof dish[, cover with {the cheese}] and bake for {time}, until bubbling.[ Top with {the sticks} at the table, to keep the crunch.]"
+  bake: "Spread in an ovenproof dish[, cover with {the cheese}] and bake for {time}, until bubbling.[ Top with {the sticks} just before serving so that {sticks=it/they} {sticks=stays/stay} crunchy.]"
   serve: "With {rice}."
 es:
   title: Fricasé de pollo brasileño
@@ -44,8 +44,8 @@ de:
   title: "Brasilianisches Frikassee mit {corn}"
   aka: [brasilianisches Hühnerfrikassee]
   blend: "Zwei Drittel {vom corn} mit {dem cream+spread+salt} glatt pürieren."
-  fry: "{Den onion} {im oil} {time} dünsten. {Den chicken}, den Rest {vom corn} und die Sauce zugeben und bei mittlerer Hitze {time2} dicklich rühren."
-  bake: "In eine Auflaufform füllen[, mit {dem cheese} bestreuen] und {time} backen, bis es blubbert.[ {Den sticks} erst bei Tisch daraufgeben.]"
+  fry: "{Den onion} {im oil} {time} dünsten. {Den chicken}, den Rest {vom corn} und die pürierte Sauce zugeben und bei mittlerer Hitze {time2} unter Rühren eindicken lassen."
+  bake: "Das Frikassee in eine Auflaufform füllen[, mit {dem cheese} bestreuen] und {time} backen, bis es blubbert.[ {Den sticks} erst bei Tisch daraufgeben.]"
   serve: "Mit {rice}."
 it:
   title: Fricassea di pollo brasiliana

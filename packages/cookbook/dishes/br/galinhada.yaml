@@ -20,7 +20,7 @@ en:
   title: Galinhada
   aka: [Brazilian chicken and rice]
   brown: "Season {the chicken} with {the salt} and brown deeply in {the oil} over a medium-high heat for {time}."
-  braise: "Stir in {the onion+garlic+turmeric+tomato} and cook for {time}. Add a quarter of {the water}, scrape the base, cover and simmer for {time2}."
+  braise: "Stir in {the onion+garlic+turmeric+tomato} and cook for {time}. Add a quarter of {the water}, scrape up the browned bits from the bottom of the pot, then cover and simmer for {time2}."
   rice: "Stir in {the rice+corn}, plus the rest of {the water}. Cover and cook over a low heat for {time}, until the grains are tender and the meat is cooked through. Rest for {time2}.[ Scatter with {the parsley}.]"
   tips: "The brown crust on the base of the pot is where the flavour comes from."
 es:

@@ -23,7 +23,7 @@ es:
 pt:
   title: Limonada suíça
   trim: "Corte {o lime} em quartos, com casca. Retire as pontas e o miolo branco, que amargam."
-  blend: "Triture com {o water+sugar}, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora com {o ice}, pois amarga se esperar."
+  blend: "Bata {o lime} no liquidificador com {o water+sugar}, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora, com {o ice}, pois a limonada amarga com o tempo."
 fr:
   title: Limonada suíça
   trim: "Coupez {le lime} en quartiers, en gardant l'écorce. Retirez les extrémités et le cœur blanc, qui sont amers."
@@ -31,7 +31,7 @@ fr:
 de:
   title: Brasilianische Limonade
   trim: "{Den lime} ungeschält vierteln. Die Enden und die bittere weiße Mitte wegschneiden."
-  blend: "Mit {dem water+sugar} nur wenige Sekunden mixen und durch ein Sieb gießen.[ {Den condensed} einrühren.] Mit {dem ice} sofort servieren, beim Stehen wird das Getränk bitter."
+  blend: "{Den lime} mit {dem water+sugar} nur wenige Sekunden mixen und die Limonade durch ein Sieb gießen.[ {Den condensed} einrühren.] Sofort mit {dem ice} servieren, denn beim Stehen wird das Getränk bitter."
 it:
   title: Limonata brasiliana
   trim: "Tagliate {il lime} in quarti, con la buccia. Eliminate le estremità e il cuore bianco, che sono amari."

@@ -18,7 +18,7 @@ en:
   cook: "Off the heat, whisk {the milk+coconut+starch} with just over half of {the sugar}. Stir over a medium heat until thick, let it bubble for a few minutes and pour into a wet ring mould."
   syrup: "Melt the remaining {sugar} until amber. Stand back, add {the water+prune} and simmer to a thin syrup."
   turn: "Turn the pudding out onto a plate and spoon the cold syrup over it."
-  tips: "Do not cut the boiling short, or it will not set."
+  tips: "Give the mixture its full few minutes of boiling, or the pudding will not set."
 es:
   title: "Manjar de coco brasileño"
   cook: "Bate en frío {el milk+coconut+starch} con algo más de la mitad {del sugar}. Cocina la mezcla a fuego medio, removiendo, hasta que espese. Déjala hervir unos minutos y viértela en un molde de corona humedecido con agua."
@@ -28,9 +28,9 @@ es:
 pt:
   title: "Manjar de coco"
   aka: [manjar, manjar com calda de ameixa]
-  cook: "Misture a frio {o milk+coconut+starch} com pouco mais da metade {do sugar}. Mexa em fogo médio até engrossar, ferva por alguns minutos e despeje em uma forma com furo no meio, passada por água."
+  cook: "Ainda fora do fogo, misture {o milk+coconut+starch} com pouco mais da metade {do sugar}. Mexa em fogo médio até engrossar, ferva por alguns minutos e despeje em uma forma com furo no meio, molhada com água."
   syrup: "Derreta o restante {do sugar} até dourar. Junte {o water+prune} com cuidado, pois pode respingar, e cozinhe até formar uma calda leve."
-  turn: "Desenforme e regue com a calda fria."
+  turn: "Desenforme o manjar e regue-o com a calda fria."
   tips: "Não encurte a fervura, senão o manjar não fica firme."
 fr:
   title: "Blanc-manger coco brésilien"

@@ -26,7 +26,7 @@ pt:
   title: "Misto-quente"
   build: "Recheie {o bread} com {o ham+cheese} e passe {o butter} por fora."
   toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até o recheio derreter."
-  tips: "Com a tampa, o recheio derrete sem o pão queimar."
+  tips: "Tampe a frigideira: assim, o recheio derrete sem que o pão queime."
 fr:
   title: "Misto quente"
   aka: [sandwich grillé jambon-fromage]

@@ -52,8 +52,8 @@ de:
   title: Moqueca baiana
   aka: [brasilianischer Fischeintopf]
   season: "{Den fish} mit {dem garlic+salt} sowie dem Saft {vom lime} einreiben und {time} ziehen lassen."
-  layer: "Die Hälfte {vom oil} in einen weiten Topf geben und {den onion+pepper+tomato} zur Hälfte einschichten. {Den fish} darauflegen und mit dem übrigen Gemüse bedecken."
-  simmer: "{Den coconut} angießen und zugedeckt {time} sanft köcheln lassen, bis alles gar ist. Den Topf nur rütteln, damit die Stücke ganz bleiben."
+  layer: "Die Hälfte {vom oil} in einen weiten Topf geben und jeweils die Hälfte {vom onion+pepper+tomato} einschichten. {Den fish} darauflegen und mit dem übrigen Gemüse bedecken."
+  simmer: "{Den coconut} angießen und zugedeckt {time} sanft köcheln lassen, bis alles gar ist. Nicht umrühren, sondern den Topf nur rütteln, damit {der fish} nicht {fish=zerfällt/zerfallen}."
   finish: "Den Rest {vom oil} zugeben und {time} köcheln lassen.[ Mit {dem cilantro} bestreuen.]"
   serve: "Mit {rice} und {farofa}."
 it:

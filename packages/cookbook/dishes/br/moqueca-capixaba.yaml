@@ -17,7 +17,7 @@ steps: { season: 15, layer: 5, simmer: 20 }
 en:
   title: "Moqueca capixaba"
   season: "Season {the fish} with {the lime+garlic+salt} and leave for {time}."
-  layer: "Warm {the oil+annatto} in a wide clay pot or heavy pan. Add half of {the onion+tomato+cilantro}, lay the fish on top in a single layer and cover with the other half."
+  layer: "Warm {the oil+annatto} in a wide clay pot or heavy pan. Add half of {the onion+tomato+cilantro}, lay the fish on top in a single layer and cover it with the remaining vegetables and herbs."
   simmer: "Cover and simmer for {time}, with no added water, until the fish flakes."
   tips: "Shake the pot instead of stirring, so that the pieces stay whole."
 es:

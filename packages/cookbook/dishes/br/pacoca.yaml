@@ -39,7 +39,7 @@ de:
   aka: [brasilianisches Erdnusskonfekt]
   grind: "{Den peanut+sugar+salt+flour} im Blitzhacker etwa {time} mahlen, bis Öl austritt und die Masse beim Drücken zusammenhält."
   press: "Die Masse sehr fest in einen kleinen Ausstecher pressen oder {2 cm} hoch in eine ausgelegte Form drücken und in Würfel schneiden."
-  tips: "Bröselt die Masse, etwas länger mahlen, aber nicht bis zum Mus."
+  tips: "Wenn die Masse bröselt, etwas länger mahlen. Sie darf aber nicht zu Mus werden."
 it:
   title: Paçoca
   aka: [dolcetti di arachidi brasiliani]

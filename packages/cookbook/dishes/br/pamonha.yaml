@@ -14,10 +14,10 @@ items:
 steps: { blend: 12, wrap: 20, boil: 45 }
 en:
   title: "Pamonha"
-  blend: "Husk {the corn} and scald the widest leaves in boiling water. Cut off the kernels and blend with {the milk+sugar+butter+salt} to a thick paste."
-  wrap: "Roll a leaf into a cup, fold up the bottom and fill it with the paste. Close with another leaf and tie tightly with string. Repeat with the rest."
-  boil: "Lower the parcels into a large pot of boiling water and cook for {time}, until they feel firm and the leaves have turned yellow. Drain and let them cool a little before opening."
-  tips: "Use starchy, mature ears: very juicy ones will not set."
+  blend: "Shuck {the corn} and scald the widest husks in boiling water. Cut off the kernels and blend them with {the milk+sugar+butter+salt} to a thick paste."
+  wrap: "Roll a husk into a cup, fold up the bottom and fill it with some of the paste. Cover with a second husk and tie tightly with string. Repeat with the remaining husks and paste."
+  boil: "Lower the parcels into a large pot of boiling water and cook for {time}, until they feel firm and the husks have turned yellow. Drain and let them cool a little before opening."
+  tips: "Use starchy, mature ears: if the kernels are very juicy, the filling will not set."
 es:
   title: "Pamonha"
   blend: "Quita las hojas {al corn} y escalda las más anchas. Separa los granos con un cuchillo y tritúralos con {el milk+sugar+butter+salt} hasta obtener una masa espesa."

@@ -20,7 +20,7 @@ en:
   aka: [panquecas, Brazilian savoury pancakes]
   batter: "Blend {the milk+egg+flour} with a third each of {the oil+salt}, until smooth."
   filling: "Brown {the meat} in a little of {the oil}. Add {the onion+garlic}, the rest of {the salt} and a quarter of {the sauce}, and simmer until thick and cooked through."
-  fry: "Grease a {20 cm} frying pan and swirl in a small ladleful of batter. Cook over a medium heat for a minute a side, and repeat."
+  fry: "Grease a {20 cm} frying pan and swirl in a small ladleful of batter. Cook over a medium heat for a minute on each side, then repeat with the remaining batter."
   bake: "Fill the pancakes, roll them up and arrange in an ovenproof dish. Cover with the rest of {the sauce}[ and {the cheese}] and bake for {time}, until bubbling."
   serve: "With {rice}."
 es:

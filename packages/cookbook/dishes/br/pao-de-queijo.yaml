@@ -16,7 +16,7 @@ en:
   title: Pão de queijo
   aka: [Brazilian cheese bread, Brazilian cheese balls, cheese bread]
   scald: "Bring {the milk+oil+salt} to the boil, pour over {the starch} and stir until damp and lumpy. Leave to cool for {time2}."
-  knead: "Beat {the egg} and knead in a little at a time, stopping when the dough is soft and slightly sticky. Work in {the cheese}."
+  knead: "Beat {the egg} and knead {egg=it/them} into the mixture a little at a time, stopping when the dough is soft and slightly sticky. Work in {the cheese}."
   bake: "With oiled hands, roll into {4 cm} balls and space them out on a baking tray. Bake for {time}, until puffed and speckled with gold."
   tips: "Freeze the balls raw and bake them straight from the freezer, for a few minutes longer."
 es:

@@ -40,7 +40,7 @@ de:
   aka: [Erdnusskrokant]
   melt: "Ein Blech mit {dem oil} fetten. {Den sugar+water} ohne Rühren bernsteinfarben kochen."
   spread: "Vom Herd nehmen, {den peanut+soda} einrühren und die Masse {1 cm} dick auf dem Blech verstreichen. Noch warm in Stücke schneiden und {time2} aushärten lassen."
-  tips: "Die Masse ist extrem heiß, nur mit dem Spatel verstreichen."
+  tips: "Vorsicht, die Masse ist extrem heiß und darf nur mit dem Spatel verstrichen werden."
 it:
   title: "Pé de moleque"
   aka: [croccante di arachidi]

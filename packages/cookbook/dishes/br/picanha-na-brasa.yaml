@@ -49,10 +49,10 @@ de:
   title: Picanha vom Grill
   aka: [brasilianisches Churrasco, gegrillte Picanha]
   fire: "Den Grill anzünden und etwa {time} warten, bis die Glut weiß ist. Eine kühlere Zone frei lassen."
-  cut: "Die Fettschicht {vom meat} einritzen. Das Fleisch längs zur Faser in Stücke von {4 cm} schneiden und mit {dem salt} bestreuen, am besten mit grobem."
-  grill: "Den Fettrand in der kühleren Zone {time} bräunen. Dann über der Glut pro Seite {time2} grillen, innen soll das Fleisch rosa bleiben."
+  cut: "Die Fettschicht {vom meat} einritzen. Das Fleisch längs zur Faser in {4 cm} dicke Stücke schneiden und mit {dem salt} bestreuen. Am besten eignet sich grobes Salz."
+  grill: "Den Fettrand in der kühleren Zone {time} bräunen. Dann das Fleisch über der Glut pro Seite {time2} grillen. Innen soll es rosa bleiben."
   rest: "{time} ruhen lassen, überschüssiges Salz abklopfen und das Fleisch quer zur Faser dünn aufschneiden."
-  tips: "Tropfendes Fett flammt auf: Das Fleisch dann kurz zur Seite ziehen."
+  tips: "Wenn Fett in die Glut tropft und Flammen hochschlagen, das Fleisch kurz zur Seite ziehen."
   serve: "Mit {farofa} und {rice}."
 it:
   title: Picanha alla brace

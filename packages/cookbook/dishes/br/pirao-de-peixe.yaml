@@ -26,8 +26,8 @@ es:
   tips: "Déjalo algo líquido, porque espesa al enfriarse."
 pt:
   title: "Pirão de peixe"
-  fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. Umedeça {o flour} com um copo {do stock}; junte o restante à panela e ferva."
-  thicken: "Acrescente a mistura, batendo bem, e mexa em fogo baixo por {time}, até ficar brilhante. Finalize com {salt+cilantro}."
+  fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. À parte, umedeça {o flour} com um copo {do stock}. Junte o resto {do stock} ao refogado e deixe ferver."
+  thicken: "Acrescente {o flour} à panela, batendo bem, e mexa em fogo baixo por {time}, até o pirão ficar brilhante. Finalize com {salt+cilantro}."
   tips: "Deixe o pirão um pouco mais mole, pois engrossa ao esfriar."
 fr:
   title: "Pirão"
@@ -36,9 +36,9 @@ fr:
   tips: "Le pirão épaissit en refroidissant : arrêtez la cuisson quand il est encore un peu coulant."
 de:
   title: "Pirão"
-  fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren, den Rest im Topf aufkochen."
+  fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren. Den Rest {vom stock} in den Topf gießen und aufkochen."
   thicken: "Die angerührte Masse zugeben und bei schwacher Hitze {time} rühren, bis der Brei glänzt. Mit {salt+cilantro} abschmecken."
-  tips: "Der Pirão dickt nach, deshalb lieber etwas flüssiger halten."
+  tips: "Der Pirão dickt noch nach und sollte deshalb etwas flüssiger vom Herd kommen."
 it:
   title: "Pirão"
   fry: "Soffriggete {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate in pentola il resto {del stock} e portate a bollore."

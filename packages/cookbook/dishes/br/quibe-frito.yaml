@@ -31,9 +31,9 @@ es:
 pt:
   title: "Quibe frito"
   aka: [kibe frito]
-  swell: "Cubra {o bulgur} com {o water} por {time} e esprema bem em um pano."
+  swell: "Cubra {o bulgur} com {o water}, deixe de molho por {time} e esprema bem em um pano."
   shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogênea. Com as mãos molhadas, molde quibes pequenos e firmes, com as pontas afinadas."
-  fry: "Frite poucos de cada vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
+  fry: "Frite poucos quibes de cada vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
   tips: "Alise qualquer fenda, para os quibes não se abrirem ao fritar."
 fr:
   title: "Kebbés frits"

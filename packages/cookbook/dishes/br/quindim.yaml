@@ -46,11 +46,11 @@ fr:
 de:
   title: Quindim
   aka: [brasilianische Kokostörtchen]
-  mix: "{Den yolk} durch ein Sieb laufen lassen. {Den coconut+liquid}, den Großteil {vom sugar} und die Hälfte {vom butter} einrühren und {time2} ruhen lassen."
+  mix: "{Den yolk} durch ein Sieb laufen lassen. {Den coconut+liquid} sowie den Großteil {vom sugar} und die Hälfte {vom butter} einrühren. Die Masse {time2} ruhen lassen."
   fill: "Förmchen dick mit dem Rest {vom butter} fetten und mit dem Rest {vom sugar} ausstreuen. Die Masse umrühren und einfüllen."
-  bake: "Im Wasserbad {time} backen, bis sie fest und oben goldbraun ist."
+  bake: "Die Masse im Wasserbad {time} backen, bis sie fest und oben goldbraun ist."
   turn: "Die Quindins lauwarm vom Rand lösen, stürzen und {time} kalt stellen."
-  tips: "Nur rühren, nicht schlagen: Luftblasen nehmen den Glanz."
+  tips: "Die Masse nur rühren und nicht aufschlagen, denn Luftblasen nehmen den Quindins ihren Glanz."
 it:
   title: Quindim
   aka: [budino al cocco brasiliano]

@@ -33,9 +33,9 @@ pt:
   title: Salpicão de frango
   aka: [salpicão de Natal, salpicão simples]
   dress: "Misture {o mayo} com o suco {do lime} e tempere com {salt+pepper}."
-  mix: "Esprema {o carrot} para tirar a água e envolva no molho, com {o chicken+corn+apple+raisin}."
+  mix: "Esprema {o carrot} para tirar a água e {carrot=misture-o} ao molho, com {o chicken+corn+apple+raisin}."
   top: "Leve à geladeira por pelo menos {time} e cubra com {o sticks} na hora de servir."
-  tips: "Pode ser feito de véspera, mas só junte a cobertura à mesa."
+  tips: "O salpicão pode ser feito na véspera, mas só junte {o sticks} na hora de servir."
 fr:
   title: Salpicão
   aka: [salade de poulet brésilienne]

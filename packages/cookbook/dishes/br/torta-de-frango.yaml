@@ -47,10 +47,10 @@ fr:
 de:
   title: Torta de frango
   aka: [brasilianischer Hähnchenkuchen]
-  fry: "{Den onion+tomato} in einem Löffel {vom oil} dünsten. {Den filling} hineinzupfen, eine Prise {vom salt}[ und {den corn}] zugeben und fast trocken einkochen."
+  fry: "Für die Füllung {den onion+tomato} in einem Löffel {oil} dünsten. {Den filling} hineinzupfen, eine Prise {salt}[ und {den corn}] zugeben und köcheln lassen, bis die Flüssigkeit fast verdampft ist."
   batter: "{Den egg+milk+flour} mit dem Rest {vom oil+salt} glatt mixen, zuletzt {den powder} untermischen."
   bake: "Die Hälfte des Teigs in eine gefettete Form ({pan 20x30}) gießen, die Füllung darauf verteilen und mit dem übrigen Teig[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Mit nasser Füllung bleibt die Mitte teigig."
+  tips: "Die Füllung darf nicht zu feucht sein, sonst bleibt die Torta in der Mitte teigig."
 it:
   title: Torta de frango
   aka: [torta salata di pollo brasiliana]

@@ -20,7 +20,7 @@ en:
   blend: "Blend {the beans} with {the water} until almost smooth."
   fry: "Fry {the bacon+onion+garlic} in {the oil} over a medium heat for {time}, until golden. Add the purée and bring to a simmer."
   thicken: "Sprinkle in {the flour}, stirring constantly, and cook over a low heat for {time}, until the mixture drops softly from the spoon. Season with {salt}.[ Scatter with {the parsley}.]"
-  tips: "Stop while it is a little loose, as it firms up on the plate."
+  tips: "Take the tutu off the heat while it is still a little loose, as it firms up on the plate."
   serve: "With {rice} and shredded {collard-greens}."
 es:
   title: Tutu de feijão

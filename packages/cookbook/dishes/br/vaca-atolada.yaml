@@ -33,7 +33,7 @@ pt:
   brown: "Doure {o ribs} {no oil} em fogo alto por {time}. Junte {o onion+garlic+tomato} e refogue por {time2}."
   simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar quase macia. Retire a gordura da superfície."
   thicken: "Junte {o cassava} e cozinhe por {time}, até começar a desmanchar e engrossar o caldo.[ Finalize com {o parsley}.]"
-  tips: "Mexa sempre no final, porque o caldo grosso pega no fundo."
+  tips: "No final do cozimento, mexa com frequência, porque o caldo grosso pega no fundo da panela."
 fr:
   title: "Vaca atolada"
   brown: "Faites dorer {le ribs} {time} à feu vif dans {le oil}. Ajoutez {le onion+garlic+tomato} et faites revenir {time2}."

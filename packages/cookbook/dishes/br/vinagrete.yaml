@@ -30,7 +30,7 @@ pt:
   title: Vinagrete
   aka: [vinagrete para churrasco, molho vinagrete, vinagrete simples]
   rinse: "Deixe {o onion} em água fria por {time}, para tirar o ardor, e escorra bem."
-  mix: "Dissolva {o salt} {no vinegar}, bata com {o oil} e misture {o tomato+onion+pepper+parsley}."
+  mix: "Dissolva {o salt} {no vinegar} e bata com {o oil}. Junte {o tomato+onion+pepper+parsley} e misture."
   rest: "Deixe descansar por {time}, até formar caldo, e mexa de novo."
   serve: "No churrasco, ou com {rice} e {farofa}."
 fr:

@@ -18,8 +18,8 @@ en:
   title: Canadian butter tarts
   line: "Cut {10 cm} rounds from {the pastry}, press into a greased muffin tin and chill for {time2}."
   fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the pastry shells. ]Pour in the mixture, filling each shell a little over halfway."
-  bake: "Bake low in the oven for {time}, until domed and bubbling. Loosen the edges and cool in the tin for {time2}."
-  tips: "The shorter time gives a runny centre, the longer a set one."
+  bake: "Bake in the lower part of the oven for {time}, until domed and bubbling. Loosen the edges and cool in the tin for {time2}."
+  tips: "Bake the tarts for the shorter time if you like a runny centre, or the longer time if you prefer it set."
 es:
   title: Butter tarts canadienses
   line: "Corta {el pastry} en discos de {10 cm}, forra con ellos los huecos de un molde de muffins engrasado y refrigéralo {time2}."

@@ -36,7 +36,7 @@ fr:
   tips: "Mélangez le cocktail à la cuillère : au shaker, il devient mousseux et se dilue trop."
 de:
   title: Bloody Caesar
-  edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} in die Gläser geben."
+  edge: "Die Ränder hoher Gläser mit {dem lime} anfeuchten und in {den rim} tauchen. {Den ice} in die Gläser geben."
   stir: "{Den vodka+juice+sauce+hot} zugießen. {Den clam} abseihen und nur den Sud zugeben. Gut umrühren[ und mit {dem celery} garnieren]."
   tips: "Rühren statt schütteln, sonst wird der Drink schaumig und wässrig."
 it:

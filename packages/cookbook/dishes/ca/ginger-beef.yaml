@@ -20,9 +20,9 @@ steps: { heat-frying-oil: "5, 185C, of oil", fry: 3 + 9, glaze: 2 + 2 }
 en:
   title: Calgary ginger beef
   aka: [ginger beef]
-  fry: "Beat {the egg+starch} to a batter and stir in {the beef}. Fry in batches for {time}, separating the strips, until very crisp. Drain."
+  fry: "Beat {the egg+starch} together to make a batter and stir in {the beef}. Fry in batches for {time}, separating the strips, until very crisp. Drain."
   glaze: "Stir-fry {the ginger+garlic+carrot+capsicum} in a little of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
-  tips: "Cut the meat across the grain while half frozen, and fry it a second time for a crust that survives the sauce."
+  tips: "Slice the meat across the grain while it is half frozen, and fry it a second time so that the coating stays crisp in the sauce."
 es:
   title: "Carne al {ginger} estilo Calgary"
   fry: "Bate {el egg} con {el starch} y reboza {el beef} en esta mezcla. Fríe la carne por tandas durante {time}, separando las tiras, hasta que estén crujientes, y escúrrelas."

@@ -17,7 +17,7 @@ en:
   title: Quebec hot chicken sandwich
   sauce: "Cook {the flour} in {the butter} for {time}, stirring, until brown. Whisk in {the stock+ketchup+paprika} and simmer for {time2}."
   warm: "Heat {the chicken} in a third of the sauce until piping hot. Boil {the pea} for {time} and drain."
-  build: "Sandwich the meat in {the bread}, pour the remaining sauce over and top with {the pea}."
+  build: "Sandwich the meat between slices of {the bread}, pour the remaining sauce over the sandwiches and top with {the pea}."
   tips: "Use leftovers from a roast, and add their juices to the sauce. Serve on warm plates."
 es:
   title: Hot chicken de Quebec

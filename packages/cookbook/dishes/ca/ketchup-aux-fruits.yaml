@@ -29,9 +29,9 @@ es:
   serve: "Con tourtière o pâté chinois."
 pt:
   title: Ketchup de frutas do Quebec
-  simmer: "Ferva {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cozinhe sem tampa por {time}, mexendo mais no fim, até o líquido evaporar."
+  simmer: "Ponha {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} em uma panela e deixe ferver. Cozinhe sem tampa por {time}, até o líquido evaporar, mexendo com mais frequência no fim."
   pot: "Passe para potes escaldados e deixe esfriar. Guarde na geladeira por até um mês."
-  tips: "Espere alguns dias antes de provar: a acidez suaviza."
+  tips: "Espere alguns dias antes de provar: a acidez diminui com o tempo."
   serve: "Com tourtière ou pâté chinois."
 fr:
   title: Ketchup aux fruits

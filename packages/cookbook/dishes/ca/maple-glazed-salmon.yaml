@@ -25,7 +25,7 @@ es:
 pt:
   title: "Salmão com {maple-syrup}"
   glaze: "Reduza {o syrup+soy+mustard+garlic} em fogo baixo por {time}. Ponha {o salmon} em uma assadeira forrada, tempere com {pepper} e pincele com metade do molho."
-  bake: "Asse por {time}, até o peixe se separar em lascas, e regue com o restante."
+  bake: "Asse por {time}, até o peixe se separar em lascas, e regue com o restante do molho."
   tips: "Seque bem o peixe para o molho aderir."
 fr:
   title: Saumon laqué à l'érable

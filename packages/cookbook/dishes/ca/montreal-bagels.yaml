@@ -33,10 +33,10 @@ es:
 pt:
   title: Bagels de Montreal
   knead: "Sove {o flour+yeast+sugar+egg+oil+warm+salt} por {time}, até obter uma massa firme. Cubra e deixe descansar por {time2}."
-  shape: "Faça cordões de {23 cm} de comprimento e {2 cm} de espessura. Una as pontas, rolando, e deixe um furo grande."
-  poach: "Ferva {o water+honey}. Escalde as argolas por {time} de cada lado, escorra e passe {no sesame}."
-  bake: "Asse em assadeira forrada por {time}, virando na metade do tempo, até dourar bem."
-  tips: "Endurecem em um dia. Congele os que sobrarem já abertos e toste sem descongelar."
+  shape: "Faça cordões de massa com {23 cm} de comprimento e {2 cm} de espessura. Una as pontas de cada um e role a emenda sob a mão, formando uma argola com um furo grande."
+  poach: "Ferva {o water} com {o honey}. Escalde as argolas por {time} de cada lado, escorra-as e passe-as {no sesame}."
+  bake: "Asse os bagels em uma assadeira forrada por {time}, virando-os na metade do tempo, até dourarem bem."
+  tips: "Os bagels endurecem de um dia para o outro. Congele os que sobrarem já cortados ao meio e toste-os sem descongelar."
 fr:
   title: Bagels de Montréal
   knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time}, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."

@@ -21,7 +21,7 @@ en:
   brown: "Fry {the onion+meat} in a third of {the butter} over a high heat for {time}, until browned and cooked through. Season with {pepper} and half of {the salt} and press into a {pan 20x30} dish."
   mash: "Blend half of {the corn} with half of {the milk}, stir in the whole kernels and spread this in the dish as a second layer. Mash {the potato} with the remaining {milk+butter+salt} and spread over the top."
   bake: "[Dust with {the paprika}. ]Bake for {time}, until golden and bubbling, and rest for {time2}."
-  tips: "Resting keeps the layers distinct when you cut it."
+  tips: "Letting the pie rest helps the layers hold together when you cut it."
   serve: "With {ketchup}."
 es:
   title: Pâté chinois de Quebec

@@ -31,8 +31,8 @@ es:
 pt:
   title: Pouding chômeur do Quebec
   boil: "Aqueça {o syrup+cream} até ferver e reserve."
-  batter: "Bata {o butter+sugar}, junte {o egg} e depois {o flour+baking-powder+salt}, alternando com {o milk}. Espalhe em uma travessa funda de {pan 23x23} untada."
-  bake: "Despeje a calda quente por cima, sem mexer. Asse por {time}, até dourar e firmar, e espere {time2}."
+  batter: "Bata {o butter+sugar} e junte {o egg}. Acrescente {o flour+baking-powder+salt}, alternando com {o milk}. Espalhe a massa em uma travessa funda de {pan 23x23}, untada."
+  bake: "Despeje a calda quente por cima, sem mexer. Asse por {time}, até a massa ficar dourada e firme. Espere {time2} antes de servir."
   tips: "Ponha uma assadeira por baixo: a calda pode transbordar."
 fr:
   title: "Pouding chômeur"

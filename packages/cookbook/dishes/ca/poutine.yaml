@@ -28,7 +28,7 @@ en:
   rinse: "Soak {the potato} in cold water for {time}, then dry thoroughly."
   gravy: "Cook {the butter+flour} over a medium heat for {time}, stirring, until nut-brown. Whisk in {the stock+soy}, simmer for {time2} and season with {pepper}."
   fry: "Fry {the potato} in batches for {time}, until soft but pale. Heat the oil to {temp}, fry again for {time2}, until crisp, and sprinkle with {salt}."
-  build: "Pile into bowls, scatter with {the curd} in rough pieces and ladle the boiling-hot sauce over."
+  build: "Pile into bowls, tear {the curd} into rough pieces over the top and ladle on the piping-hot sauce."
   tips: "The cheese should soften but keep its shape, so never grate it."
 es:
   title: "Poutine"
@@ -57,9 +57,9 @@ de:
   title: "Poutine"
   rinse: "{Den potato} {time} in kaltes Wasser legen und gründlich abtrocknen."
   gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln lassen und mit {pepper} würzen."
-  fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, die Stifte nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
-  build: "In Schalen häufen, {den curd} in groben Stücken darauf verteilen und die kochend heiße Sauce darübergießen."
-  tips: "Der Käse soll weich werden, aber stückig bleiben, also nicht reiben."
+  fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, die Pommes nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
+  build: "Die Pommes auf Schalen verteilen, {den curd} in groben Stücken daraufgeben und die kochend heiße Sauce darübergießen."
+  tips: "Den Käse nicht reiben, denn er soll weich werden, aber stückig bleiben."
 it:
   title: "Poutine"
   rinse: "Lasciate {il potato} in acqua fredda per {time} e {potato=asciugatelo} con cura."

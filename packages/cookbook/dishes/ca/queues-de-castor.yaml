@@ -28,7 +28,7 @@ es:
 pt:
   title: Caudas de castor canadenses
   knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até a massa ficar lisa."
-  fry: "Estique porções de massa em ovais finas de {18 cm} e frite uma de cada vez, por {time} de cada lado. Escorra e passe-as ainda quentes {no cinnamon} com o restante {do sugar}."
+  fry: "Misture {o cinnamon} com o restante {do sugar}. Estique porções de massa em formato oval, bem finas e com {18 cm} de comprimento, e frite uma de cada vez, por {time} de cada lado. Escorra-as e passe-as ainda quentes nessa mistura."
   tips: "Mantenha a massa submersa com uma pinça, para ficar plana e dourar por igual."
   serve: "Com gotas de {lemon.sg}."
 fr:

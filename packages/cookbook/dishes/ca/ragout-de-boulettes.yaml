@@ -48,7 +48,7 @@ de:
   toast: "{Den flour} ohne Fett bei mittlerer Hitze {time} unter Rühren nussbraun rösten. Abkühlen lassen."
   brown: "{Den pork+onion+cinnamon+allspice+nutmeg+salt} verkneten, Bällchen von {3 cm} rollen und im Bräter mit {dem butter} {time2} anbraten."
   simmer: "{Den flour} mit {dem stock} glatt rühren und angießen. {time} köcheln lassen und ab und zu rühren, bis die Sauce sämig und das Fleisch durchgegart ist."
-  tips: "Je dunkler das Mehl geröstet wird, desto kräftiger und dünner die Sauce. Bei schwarzen Punkten neu anfangen, sie schmecken bitter."
+  tips: "Je dunkler das Mehl geröstet wird, desto kräftiger, aber auch dünner wird die Sauce. Zeigen sich schwarze Punkte, ist es verbrannt und schmeckt bitter. Dann besser neu anfangen."
   serve: "Mit {potato} und {pickled-beetroot}."
 it:
   title: Polpette in umido del Québec

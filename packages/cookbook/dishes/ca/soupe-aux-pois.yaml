@@ -22,7 +22,7 @@ en:
   soften: "Soften {the pork+onion+carrot+celery} in {the butter} over a medium heat for {time}."
   simmer: "Add {the peas+savory+bay+water}. Boil hard for {time}, skim, then half cover and simmer for {time2}, stirring now and then, until the peas are falling apart."
   finish: "[Remove {the bay}. ]Stir vigorously to thicken and season with {salt+pepper}."
-  tips: "It sets firm overnight: thin it with water to reheat."
+  tips: "The soup sets firm overnight, so thin it with water when you reheat it."
 es:
   title: "Sopa quebequense de {pea.pl}"
   soften: "Sofríe {el pork+onion+carrot+celery} en {el butter} {time} a fuego medio."

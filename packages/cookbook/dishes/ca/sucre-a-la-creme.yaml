@@ -27,10 +27,10 @@ es:
   tips: "Si queda granuloso o no se endurece, fúndelo con un chorrito de {cream} y vuelve a hervirlo."
 pt:
   title: Sucre à la crème do Quebec
-  boil: "Aqueça {o brown+sugar+cream} em uma panela funda, até dissolver. Ferva sem mexer até {temp}, quando uma gota formar uma bola mole em água fria."
+  boil: "Aqueça {o brown+sugar+cream} em uma panela funda, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
   cool: "Junte {o butter+vanilla} e deixe amornar por {time}, sem mexer."
   beat: "Bata até engrossar e perder o brilho. Espalhe logo em uma forma forrada de {pan 10x20}, espere {time2} e corte em quadrados."
-  tips: "Se açucarar ou não endurecer, derreta com um pouco de {cream} e ferva de novo."
+  tips: "Se o doce açucarar ou não endurecer, derreta-o com um pouco de {cream} e ferva de novo."
 fr:
   title: Sucre à la crème
   boil: "Chauffez {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre les cristaux. Faites bouillir sans remuer jusqu'à {temp} : une goutte forme une boule molle dans l'eau froide."

@@ -15,8 +15,8 @@ steps: { heat-oven: 180C, fill: 5, bake: 40-45 + 2h }
 en:
   title: Quebec sugar pie
   aka: [sugar pie]
-  fill: "Line a {pan 23} pie dish with {the pastry}. Mix {the sugar+flour}, whisk in {the cream+egg+vanilla} until smooth and pour in."
-  bake: "Bake on the lowest shelf for {time}, until bubbling at the edge with a slight wobble in the middle. Leave to set for {time2}."
+  fill: "Line a {pan 23} pie dish with {the pastry}. Mix {the sugar+flour}, whisk in {the cream+egg+vanilla} until smooth and pour the filling into the dish."
+  bake: "Bake on the bottom shelf for {time}, until the filling is bubbling at the edge but still wobbles slightly in the middle. Leave to set for {time2}."
   tips: "Do not prick the base, or the filling seeps under it. Bake on a preheated tray to crisp the bottom and catch drips."
 es:
   title: Tarta de azúcar de Quebec

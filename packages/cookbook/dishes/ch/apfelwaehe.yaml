@@ -18,7 +18,7 @@ en:
   line: "Line a {pan 28} tart tin with {the pastry} and prick all over.[ Scatter with {the nuts}.] Arrange {the apple} on top in tight circles."
   custard: "Whisk {the egg+cream+sugar+cinnamon} and pour over the fruit."
   bake: "Bake on the bottom shelf for {time}, until the filling is set and browned in patches. Slide onto a rack and cool for {time2}."
-  tips: "In summer make it with {apricot.pl} or {plum.pl}, cut side up."
+  tips: "In summer, make the tart with halved {apricot.pl} or {plum.pl}, arranged cut side up."
 es:
   title: "Tarta suiza de manzana (Apfelwähe)"
   line: "Forra un molde de {pan 28} con {el pastry} y pincha el fondo.[ Espolvorea con {el nuts}.] Coloca {el apple} en círculos apretados."

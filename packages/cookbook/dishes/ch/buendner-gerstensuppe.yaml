@@ -51,7 +51,7 @@ de:
   sweat: "{Den onion+carrot+leek+celeriac+cured} {im butter} bei mittlerer Hitze {time} andünsten. {Den barley} einrühren."
   simmer: "{Den stock+bay} zugeben. Zugedeckt bei kleiner Hitze {time} köcheln lassen, bis die Körner weich sind und die Suppe sämig ist. Ab und zu rühren."
   finish: "{Den cream} einrühren, erhitzen und mit {salt} abschmecken.[ Mit {dem chives} bestreuen.]"
-  tips: "Sie dickt beim Abkühlen nach, deshalb beim Aufwärmen mit Wasser verdünnen."
+  tips: "Die Suppe dickt beim Abkühlen nach. Beim Aufwärmen deshalb etwas Wasser zugeben."
 it:
   title: "Zuppa d'orzo grigionese"
   aka: [minestra d'orzo dei Grigioni, zuppa d'orzo]

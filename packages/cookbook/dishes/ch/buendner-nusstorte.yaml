@@ -21,7 +21,7 @@ en:
   filling: "Melt {the caramel} for the caramel in a heavy pan until amber. Carefully add {the cream}, simmer until smooth, stir in {the walnut+honey} and cool."
   fill: "Line a {pan 24} springform tin with two thirds of the dough, bringing it {4 cm} up the sides. Spread the filling inside, fold the edge in over it, moisten the edge and cover with the remaining dough. Seal and prick with a fork."
   bake: "Bake for {time}, until golden, and cool completely in the tin."
-  tips: "It is best after a couple of days, well wrapped."
+  tips: "The tart is at its best after a couple of days, so wrap it well and make it ahead."
 es:
   title: "Tarta de nueces de Engadina"
   dough: "Mezcla {el butter} con {el flour+sugar} con la punta de los dedos, hasta obtener una textura arenosa. Añade {el egg}, une la masa y refrigérala {time2}."

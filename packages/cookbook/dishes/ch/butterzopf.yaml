@@ -17,9 +17,9 @@ en:
   title: "Swiss Zopf"
   aka: [Swiss braided bread, Swiss plaited loaf]
   knead: "Mix {the flour+yeast+sugar+salt} with {the milk}. Work in {the butter} and knead for {time}, until soft and smooth."
-  plait: "Roll into two long ropes, thinner at the ends, and lay them in a cross. Swap the ends of the lower rope over, then those of the other, and repeat to the tip. Tuck the ends under."
+  plait: "Roll the dough into two long ropes, thinner at the ends, and lay one over the other in a cross. Cross the two ends of the lower rope over the centre so that they change places, then do the same with the upper rope. Repeat until the whole loaf is braided, then tuck the ends under."
   prove: "Set on a lined baking tray, cover and leave for {time}.[ Brush twice with {the egg}.]"
-  bake: "Bake low in the oven for {time}, until golden and hollow-sounding when tapped underneath. Cool on a rack."
+  bake: "Bake in the lower part of the oven for {time}, until the loaf is golden and sounds hollow when tapped underneath. Cool on a rack."
   tips: "For Sunday breakfast, let the dough rise overnight in the fridge."
 es:
   title: "Trenza suiza Zopf"
@@ -33,10 +33,10 @@ pt:
   title: "Trança suíça Zopf"
   aka: [pão trançado suíço]
   knead: "Misture {o flour+yeast+sugar+salt} com {o milk}. Incorpore {o butter} e amasse por {time}, até a massa ficar macia e lisa."
-  plait: "Faça dois rolos compridos, mais finos nas pontas, e ponha-os em cruz. Cruze as pontas do rolo de baixo, depois as do outro, e repita até o fim. Esconda as pontas."
-  prove: "Passe para uma assadeira forrada, cubra e espere {time}.[ Pincele duas vezes com {o egg}.]"
-  bake: "Asse na parte baixa do forno por {time}, até dourar e soar oco ao bater na base. Passe para uma grade."
-  tips: "Para a manhã de domingo, deixe a massa crescer durante a noite na geladeira."
+  plait: "Faça dois cordões compridos de massa, mais finos nas pontas, e ponha um sobre o outro, em cruz. Cruze as pontas do cordão de baixo, depois as do outro, e repita até completar a trança. Dobre as extremidades para baixo."
+  prove: "Passe a trança para uma assadeira forrada, cubra e deixe descansar por {time}.[ Pincele duas vezes com {o egg}.]"
+  bake: "Asse na parte baixa do forno por {time}, até a trança ficar dourada e soar oca quando se bate na base. Deixe esfriar sobre uma grade."
+  tips: "Para assar a trança logo de manhã, deixe a massa crescer durante a noite na geladeira."
 fr:
   title: "Tresse au beurre"
   aka: [tresse du dimanche, tresse suisse]

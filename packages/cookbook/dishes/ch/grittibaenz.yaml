@@ -18,9 +18,9 @@ steps: { knead: 10, rise: 90, shape: 15 + 20, heat-oven: 180C, bake: 25 }
 en:
   title: "Grittibänz (St Nicholas bread men)"
   knead: "Knead {the flour+milk+yeast+butter+sugar+salt} for {time}, until smooth and elastic."
-  shape: "Roll into one thick log per person and pinch in a neck. Place on a lined tray, snip to make arms and legs and spread these apart.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
+  shape: "Roll the dough into one thick log per person and pinch each near one end to form a head and neck. Place on a lined tray, then snip with scissors to make arms and legs and spread them apart.[ Press in {the raisin} for eyes and buttons.] Leave to rise for {time2}."
   bake: "Brush with {the egg}[, sprinkle with {the pearl}] and bake for {time}, until golden."
-  tips: "Shape them slim: they fatten in the oven."
+  tips: "Keep the figures slim when you shape them, as they plump up in the oven."
 es:
   title: "Grittibänz (muñecos de San Nicolás)"
   knead: "Amasa {el flour+milk+yeast+butter+sugar+salt} {time}, hasta tener una masa lisa y elástica."

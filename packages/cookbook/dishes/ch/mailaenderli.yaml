@@ -16,9 +16,9 @@ steps: { mix: 8, chill: 2h, heat-oven: 200C, cut: 20, bake: 10 }
 en:
   title: "Mailänderli (Swiss Christmas biscuits)"
   mix: "Beat {the butter+sugar+salt}, then beat in {the egg} until pale. Add {the flour} and the zest of {the lemon} and press together without kneading."
-  cut: "Roll out {7 mm} thick, cut out shapes and put on lined trays. Chill briefly, then brush with {the yolk}."
+  cut: "Roll out the dough until {7 mm} thick, cut out shapes and put them on lined trays. Chill briefly, then brush with {the yolk}."
   bake: "Bake for {time}, until pale gold, and cool on a rack."
-  tips: "Roll out a little at a time and keep the rest cold."
+  tips: "Roll out a little of the dough at a time and keep the rest in the fridge."
 en-US: { title: "Mailänderli (Swiss Christmas cookies)" }
 es:
   title: "Mailänderli (galletas suizas de Navidad)"

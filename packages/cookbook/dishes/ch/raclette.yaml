@@ -42,7 +42,7 @@ de:
   aka: [Schweizer Raclette]
   table: "Das Raclettegerät auf dem Tisch aufheizen und {den cheese+gherkin+onion+ham} bereitstellen. {Den potato} in einem Korb mit Tuch warm halten."
   melt: "Je eine Scheibe Käse im Pfännchen {time} schmelzen, bis sie Blasen wirft. Über {den potato} schieben und mit {pepper+paprika} würzen."
-  tips: "Ohne Gerät die Scheiben in einer kleinen Form unter dem Backofengrill schmelzen."
+  tips: "Wer kein Raclettegerät hat, schmilzt den Käse in einer kleinen Form unter dem Backofengrill."
 it:
   title: "Raclette"
   aka: [raclette svizzera]

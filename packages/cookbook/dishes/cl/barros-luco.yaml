@@ -41,7 +41,7 @@ de:
   toast: "{Den roll} aufschneiden[, mit {dem butter} bestreichen] und in der Pfanne anrösten."
   sear: "{Den beef} {im oil} {time} scharf braten, einmal wenden und mit {salt} würzen."
   melt: "Pro Sandwich einen Stapel Fleisch bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Die Stapel zwischen die Brötchenhälften legen."
-  tips: "Ein Löffel Wasser unter dem Deckel beschleunigt das Schmelzen."
+  tips: "Gibt man vor dem Zudecken einen Löffel Wasser in die Pfanne, schmilzt der Käse schneller."
 it:
   title: "Barros Luco"
   toast: "Aprite {il roll}[, {roll=spalmatelo} con {il butter}] e {roll=tostatelo} in padella dal lato della mollica."

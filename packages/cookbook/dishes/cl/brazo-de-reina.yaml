@@ -16,7 +16,7 @@ en:
   whisk: "Whisk {the egg} with {the sugar} until tripled in volume. Sift {the flour} over the top and fold it in gently."
   bake: "Spread the batter in a shallow, lined {pan 30x40} tin and bake for {time}, until springy. Turn out onto a damp cloth, peel off the paper, roll up and cool for {time2}."
   fill: "Unroll, spread with {the filling} and roll up again. Trim the ends[ and dust with {the icing}]."
-  tips: "Do not overbake, or it will crack as you roll."
+  tips: "Do not overbake the cake, or it will crack as you roll it."
 es:
   title: "Brazo de reina"
   whisk: "Bate {el egg} con {el sugar} hasta que la mezcla triplique su volumen. Tamiza {el flour} e {flour=incorpóralo} con movimientos envolventes."
@@ -25,8 +25,8 @@ es:
   tips: "No hornees de más el bizcocho, o se quebrará al enrollarlo."
 pt:
   title: "Rocambole de doce de leite"
-  whisk: "Bata {o egg} com {o sugar} até triplicar de volume. Peneire {o flour} e envolva com delicadeza."
-  bake: "Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire sobre um pano úmido, tire o papel, enrole e deixe esfriar por {time2}."
+  whisk: "Bata {o egg} com {o sugar} até a mistura triplicar de volume. Peneire {o flour} por cima e incorpore com delicadeza."
+  bake: "Espalhe a massa em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire-a sobre um pano úmido, tire o papel, enrole-a com o pano e deixe esfriar por {time2}."
   fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe com {o icing}]."
   tips: "Não asse demais, senão a massa racha ao enrolar."
 pt-PT: { title: "Torta enrolada de doce de leite" }

@@ -48,7 +48,7 @@ de:
   base: "{Den onion+carrot+garlic} {im oil} {time} dünsten. {Den tomato+paprika+wine} zugeben und {time2} kochen."
   simmer: "{Den potato+stock} zufügen und in {time} fast weich köcheln."
   poach: "{Den fish} mit {salt} würzen und {time} in der Suppe gar ziehen lassen.[ Mit {dem cream+cilantro} verfeinern.]"
-  tips: "Sich beim Kauf Kopf und Gräten mitgeben lassen: Sie ergeben den besten Fond."
+  tips: "Am besten lässt man sich beim Kauf Kopf und Gräten mitgeben, denn sie ergeben einen besonders guten Fond."
 it:
   title: Caldillo de congrio
   base: "Fate appassire {il onion+carrot+garlic} {nel oil} per {time}. Unite {il tomato+paprika+wine} e fate bollire {time2}."

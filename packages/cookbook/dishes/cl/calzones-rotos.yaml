@@ -29,8 +29,8 @@ es:
 pt:
   title: Calzones rotos
   dough: "Amasse {o flour+baking-powder+sugar+zest+butter+egg}, juntando {o milk} aos poucos até a massa ficar lisa e firme. Cubra e espere {time2}."
-  shape: "Estenda com {5 mm} de espessura e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro e passe uma ponta por ele."
-  fry: "Frite aos poucos, por {time} de cada lado, até dourar. Escorra e polvilhe com {o icing}."
+  shape: "Estenda a massa com {5 mm} de espessura e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro de cada tira e passe uma das pontas por ele, formando um nó."
+  fry: "Frite poucas tiras de cada vez, por {time} de cada lado, até dourarem. Escorra e polvilhe com {o icing}."
   tips: "Não aqueça demais o óleo, senão o nó fica cru."
 fr:
   title: Calzones rotos

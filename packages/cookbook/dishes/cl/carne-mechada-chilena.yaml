@@ -53,10 +53,10 @@ fr:
 de:
   title: "Carne mechada (chilenischer Spickbraten)"
   stud: "{Den beef} rundum tief einstechen, mit {dem garlic} und der Hälfte {vom carrot} spicken und mit {dem salt} einreiben."
-  brown: "{Im oil} rundum scharf anbraten, dann {den onion} und das übrige Gemüse zugeben."
+  brown: "Den Braten {im oil} rundum scharf anbraten, dann {den onion} und den Rest {vom carrot} zugeben."
   braise: "{Den wine+stock+oregano+bay} zugeben. Zugedeckt {time} sehr weich schmoren, ab und zu wenden."
   slice: "Das Fleisch ruhen lassen und die Sauce einkochen. Den Braten aufschneiden und in der Sauce erwärmen."
-  tips: "Reste zerzupfen und mit {avocado.sg} ins Sandwich legen."
+  tips: "Übriges Fleisch zerzupfen und mit {avocado.sg} als Belag für ein Sandwich verwenden."
   serve: "Mit {mashed-potato} oder {spaghetti}."
 it:
   title: "Carne mechada cilena"

@@ -27,7 +27,7 @@ es:
   tips: "Seca bien las verduras para no mojar el pan."
 pt:
   title: "Chacarero"
-  boil: "Cozinhe {o bean} em água com sal até amaciar, passe por água fria e escorra."
+  boil: "Cozinhe {o bean} em água com sal até {bean=ficar/ficarem} {bean=macio}, passe por água fria e escorra."
   sear: "Sele {o beef} {no oil} em fogo alto por {time}, virando uma vez, e tempere com {salt}."
   build: "Abra e aqueça {o roll}. Recheie com a carne e depois com {o tomato+bean+chilli+mayo}."
   tips: "Seque bem os legumes para não molhar o pão."

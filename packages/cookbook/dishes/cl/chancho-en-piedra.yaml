@@ -26,8 +26,8 @@ es:
 pt:
   title: "Chancho en piedra"
   pound: "Soque {o garlic+chilli+salt} em um pilão grande até obter uma pasta."
-  crush: "Pele e pique {o tomato}, junte aos poucos e amasse até obter um molho rústico. Misture {o oil+oregano}."
-  tips: "Triturado, fica pálido e espumoso: prefira o pilão."
+  crush: "Tire a pele {do tomato} e {tomato=pique-o}. {tomato=Junte-o} aos poucos à pasta, amassando até obter um molho rústico. Misture {o oil+oregano}."
+  tips: "Prefira o pilão: no liquidificador, o molho fica pálido e espumoso."
   serve: "No próprio pilão, com {bread}."
 pt-PT:
   pound: "Pise {o garlic+chilli+salt} num almofariz grande até obter uma pasta."

@@ -27,7 +27,7 @@ pt:
   title: "Cola de mono"
   heat: "Aqueça {o milk+sugar+cinnamon+clove} em fogo baixo por {time}, sem ferver. Dissolva {o coffee} e deixe esfriar."
   mix: "Coe, junte {o pisco+vanilla} e engarrafe."
-  tips: "Só junte a bebida com a mistura fria, ou pode talhar."
+  tips: "Só junte {o pisco} quando a mistura estiver fria, senão ela pode talhar."
 fr:
   title: "Cola de mono"
   heat: "Chauffez {le milk+sugar+cinnamon+clove} {time} à feu doux, sans faire bouillir. Dissolvez-y {le coffee} et laissez refroidir."

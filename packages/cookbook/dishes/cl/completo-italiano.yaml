@@ -42,9 +42,9 @@ de:
   title: Completo italiano
   aka: [chilenischer Hotdog]
   heat: "{Den sausage} {time} in siedendem Wasser erhitzen und {den bun} erwärmen."
-  mash: "{Den avocado} mit der Hälfte {vom salt} zerdrücken. {Den tomato} mit dem Rest würzen und abtropfen lassen."
-  build: "Jedes Brötchen mit {dem sausage.sg} füllen, darauf {den tomato}, reichlich {avocado.sg} und einen Streifen {mayonnaise} geben."
-  tips: "Beim klassischen Completo ersetzt {sauerkraut} die grüne Schicht."
+  mash: "{Den avocado} mit der Hälfte {vom salt} zerdrücken. {Den tomato} mit dem Rest {vom salt} würzen und abtropfen lassen."
+  build: "{Den sausage} in {den bun} legen. {Den tomato}, reichlich {avocado.sg} und je einen Streifen {mayonnaise} daraufgeben."
+  tips: "Beim klassischen Completo nimmt man {sauerkraut} statt {avocado.sg}."
 it:
   title: Completo italiano
   aka: [hot dog cileno]

@@ -36,9 +36,9 @@ es:
   tips: "El pino queda mejor si lo haces el día anterior."
 pt:
   title: Empanadas de pino
-  pino: "Doure {o beef} {no oil} por {time}. Junte {o onion+paprika+cumin}, metade {do salt} e um pouco de água e cozinhe por {time2}, até o recheio estar bem cozido e úmido."
+  pino: "Doure {o beef} {no oil} por {time}. Junte {o onion+paprika+cumin}, com metade {do salt} e um pouco de água, e cozinhe por {time2}, até o recheio estar bem cozido, mas ainda úmido."
   dough: "Sove {o flour+fat+water} com o resto do sal por {time}. Faça duas bolas por pessoa e estenda-as em discos de {20 cm}."
-  bake: "[Corte {o egg} em quartos. ]Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele com {o glaze} e asse por {time2}, até dourar."
+  bake: "[Corte {o egg} em quartos. ]Distribua o recheio frio pelos discos[ e junte {o egg+olive+raisin}]. Umedeça as bordas, feche as empanadas e dobre os três lados para dentro. Pincele com {o glaze} e asse por {time2}, até dourarem."
   tips: "O recheio fica melhor feito na véspera."
 fr:
   title: Empanadas de pino

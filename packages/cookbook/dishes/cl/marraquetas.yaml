@@ -40,7 +40,7 @@ de:
   title: "Marraquetas aus Chile"
   knead: "{Den flour+water+yeast+salt} {time} glatt und elastisch kneten."
   shape: "Kugeln von {6 cm} formen und paarweise aneinandersetzen. Mit {dem oil} bestreichen und längs mit einem Kochlöffelstiel fast durchdrücken. Mit der Kerbe nach unten {time2} auf einem Tuch gehen lassen."
-  bake: "Umgedreht auf ein Blech setzen und über einer Schale mit kochendem Wasser {time} goldbraun backen."
+  bake: "Die Teiglinge mit der Kerbe nach oben auf ein Blech setzen. Eine Schale mit kochendem Wasser unten in den Ofen stellen und die Marraquetas {time} goldbraun backen."
   tips: "Das Wasser nach der Hälfte der Backzeit herausnehmen, dann wird die Kruste knuspriger."
 it:
   title: "Marraquetas (pane cileno)"

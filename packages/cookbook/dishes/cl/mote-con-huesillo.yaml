@@ -40,11 +40,11 @@ fr:
   tips: "Servez avec une cuillère : c'est à la fois une boisson et un dessert."
 de:
   title: Mote con huesillo
-  steep: "{Den peach} abspülen und {im water} {time} gekühlt einweichen."
+  steep: "{Den peach} abspülen und {im water} {time} im Kühlschrank einweichen."
   simmer: "Im Einweichwasser mit {dem panela+stick} {time} köcheln lassen, bis die Früchte prall und weich sind."
   grain: "{Den wheat} separat in reichlich Wasser etwa {time} weich kochen. Abgießen und kalt abspülen."
-  cool: "Beides {time} kalt stellen. Körner und Früchte in hohe Gläser geben und mit dem kalten Sirup auffüllen."
-  tips: "Mit einem Löffel servieren, denn es ist halb Getränk, halb Dessert."
+  cool: "{Den wheat} und die Früchte samt Sirup {time} kalt stellen. Dann {den wheat} und die Früchte in hohe Gläser geben und mit dem kalten Sirup auffüllen."
+  tips: "Einen Löffel dazu reichen, denn Mote con huesillo ist halb Getränk, halb Dessert."
 it:
   title: Mote con huesillo
   steep: "Sciacquate {il peach} e {peach=lasciatelo} in ammollo {nel water} per {time} in frigorifero."

@@ -15,8 +15,8 @@ en:
   title: Pan amasado
   aka: [Chilean country rolls]
   knead: "Mix {the flour+yeast+sugar+salt}, add {the water+fat} and knead for {time} to make a firm, smooth dough."
-  shape: "Shape into {6 cm} balls, flatten to {2 cm} and prick with a fork. Leave covered on a baking tray for {time2}."
-  bake: "Bake for {time}, until lightly golden and hollow-sounding. Wrap in a cloth to keep soft."
+  shape: "Shape the dough into {6 cm} balls, flatten them until {2 cm} thick and prick with a fork. Place on a baking tray, cover and leave for {time2}."
+  bake: "Bake for {time}, until the rolls are lightly golden and sound hollow when tapped. Wrap them in a cloth to keep them soft."
   serve: "Warm, with pebre or mashed {avocado.sg}."
 es:
   title: Pan amasado
@@ -28,8 +28,8 @@ pt:
   title: Pan amasado
   aka: [pão caseiro chileno]
   knead: "Misture {o flour+yeast+sugar+salt}, junte {o water+fat} e sove por {time}, até a massa ficar firme e lisa."
-  shape: "Faça bolas de {6 cm}, achate até {2 cm} e fure com um garfo. Cubra e deixe na assadeira por {time2}."
-  bake: "Asse por {time}, até dourarem de leve e soarem ocos. Embrulhe em um pano para ficarem macios."
+  shape: "Faça bolas de {6 cm}, achate-as até ficarem com {2 cm} de espessura e fure-as com um garfo. Disponha-as em uma assadeira, cubra e deixe descansar por {time2}."
+  bake: "Asse por {time}, até os pães dourarem de leve e soarem ocos quando se bate na base. Embrulhe-os em um pano, para ficarem macios."
   serve: "Quente, com pebre ou {avocado.sg}."
 fr:
   title: Pan amasado
@@ -41,7 +41,7 @@ de:
   title: Pan amasado
   knead: "{Den flour+yeast+sugar+salt} mischen, {den water+fat} zugeben und {time} zu einem festen, glatten Teig kneten."
   shape: "Kugeln von {6 cm} formen, auf {2 cm} flach drücken und einstechen. Zugedeckt {time2} auf dem Blech gehen lassen."
-  bake: "{time} backen, bis sie hellgolden sind und hohl klingen. In ein Tuch wickeln, damit sie weich bleiben."
+  bake: "Die kleinen Brote {time} backen, bis sie goldgelb sind und beim Klopfen hohl klingen. In ein Tuch wickeln, damit sie weich bleiben."
   serve: "Warm, mit Pebre oder {avocado.sg}."
 it:
   title: Pan amasado

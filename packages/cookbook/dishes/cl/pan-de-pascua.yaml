@@ -46,8 +46,8 @@ de:
   title: "Pan de Pascua (chilenischer Weihnachtskuchen)"
   cream: "{Den butter+sugar+honey} schaumig schlagen und {den egg} nach und nach einrühren."
   fold: "{Den flour+powder+spice} abwechselnd mit {milk+rum} unterheben, dann {den fruit+raisin+walnut}."
-  bake: "In einer hohen Form ({pan 22}) mit Backpapier {time} backen, bis ein Stäbchen sauber bleibt. Abdecken, falls der Kuchen zu schnell bräunt."
-  tips: "Eingewickelt zwei Tage durchziehen lassen."
+  bake: "Den Teig in eine hohe, mit Backpapier ausgelegte Form ({pan 22}) füllen und {time} backen, bis ein Stäbchen sauber bleibt. Den Kuchen abdecken, falls er zu schnell bräunt."
+  tips: "Den Kuchen gut einwickeln und vor dem Anschneiden zwei Tage durchziehen lassen."
 it:
   title: "Pan de Pascua (dolce di Natale cileno)"
   cream: "Montate {il butter+sugar+honey} e unite {il egg} poco alla volta."

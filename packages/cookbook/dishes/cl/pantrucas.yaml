@@ -42,7 +42,7 @@ fr:
   tips: "Servez aussitôt, avant que les pantrucas n'absorbent tout le bouillon."
 de:
   title: "Pantrucas"
-  knead: "{Den flour+water+salt} glatt kneten und zudecken."
+  knead: "{Den flour+water+salt} zu einem glatten Teig kneten und zudecken."
   fry: "{Den onion+carrot+beef+oregano} {im oil} {time} braten, bis alles gebräunt und durchgegart ist. {Den stock+potato} zugeben und {time2} köcheln lassen."
   cook: "Den Teig {2 mm} dünn ausrollen, in Quadrate von {3 cm} schneiden und diese einzeln in die Suppe geben. {time2} gar köcheln[ und mit {parsley} bestreuen]."
   tips: "Sofort servieren, bevor der Teig die Suppe aufsaugt."

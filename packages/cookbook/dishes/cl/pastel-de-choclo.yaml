@@ -25,7 +25,7 @@ en:
   title: Pastel de choclo
   aka: [Chilean corn pie]
   pino: "Soften {the onion} in {the oil} for {time}. Add {the beef+paprika+cumin} with half {the salt} and fry for {time2}, until cooked through."
-  paste: "Blend {the corn+basil+milk} to a coarse purée. Stir in a pan with {the butter} and the remaining salt over a medium heat for {time}, until thick."
+  paste: "Blend {the corn+basil+milk} to a coarse purée. Pour it into a pan, add {the butter} and the remaining salt and stir over a medium heat for {time}, until thick."
   bake: "[Cut {the egg} into quarters. ]Spread the filling in a {pan 20x30} dish[ and dot with {the chicken+egg+olive+raisin}]. Cover with the purée, sprinkle with {the sugar} and bake for {time}, until well browned."
   tips: "Sweet varieties of corn make a runny topping: thicken it with a few spoonfuls of {polenta}."
 es:

@@ -27,8 +27,8 @@ es:
   serve: "Con {bread} o sobre unas sopaipillas."
 pt:
   title: Pebre chileno
-  rinse: "Cubra {o onion} com água quente por {time} para tirar o ardor, passe por água fria e escorra bem."
-  mix: "Misture com {o tomato+cilantro+chilli+garlic}, tempere com {o salt+vinegar+oil} e deixe descansar por {time}."
+  rinse: "Deixe {o onion} de molho em água quente por {time} para tirar o ardor, passe por água fria e escorra bem."
+  mix: "Misture {o onion} com {o tomato+cilantro+chilli+garlic}. Tempere com {o salt+vinegar+oil} e deixe descansar por {time}."
   serve: "Com {bread} ou sobre sopaipillas."
 fr:
   title: Pebre chilien
@@ -38,7 +38,7 @@ fr:
 de:
   title: Chilenisches Pebre
   rinse: "{Den onion} {time} in heißes Wasser legen, um die Schärfe zu mildern. Kalt abspülen und abtropfen lassen."
-  mix: "Mit {dem tomato+cilantro+chilli+garlic} mischen, mit {dem salt+vinegar+oil} anmachen und {time} ziehen lassen."
+  mix: "{Den onion} mit {dem tomato+cilantro+chilli+garlic} mischen, mit {dem salt+vinegar+oil} anmachen und {time} ziehen lassen."
   serve: "Zu {bread} oder Sopaipillas."
 it:
   title: Pebre cileno

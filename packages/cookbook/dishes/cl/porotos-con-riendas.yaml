@@ -35,8 +35,8 @@ pt:
   title: Porotos con riendas
   boil: "Ponha {o beans} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}."
   fry: "Enquanto isso, refogue {o onion+garlic+sausage} {no oil} por {time} e junte {o paprika+oregano}."
-  stew: "Passe para a panela com {o pumpkin+salt}. Cozinhe por {time}, amassando parte {do pumpkin} para engrossar."
-  finish: "Quebre {o pasta} ao meio, junte e cozinhe por {time}, mexendo; ponha água quente se grudar."
+  stew: "Junte o refogado {ao beans}, com {o pumpkin+salt}. Cozinhe por {time}, amassando parte {do pumpkin} para engrossar o caldo."
+  finish: "Quebre {o pasta} ao meio, {pasta=junte-o} à panela e cozinhe por {time}, mexendo. Se começar a grudar no fundo, acrescente água quente."
   serve: "Com pebre."
 fr:
   title: Porotos con riendas
@@ -49,7 +49,7 @@ de:
   title: Porotos con riendas
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann {time2} köcheln lassen."
   fry: "Inzwischen {den onion+garlic+sausage} {im oil} {time} braten und {den paprika+oregano} einrühren."
-  stew: "Die Mischung mit {dem pumpkin+salt} in den Topf geben. {time} köcheln lassen und einen Teil {vom pumpkin} zum Binden zerdrücken."
+  stew: "Diese Mischung mit {dem pumpkin+salt} zu {dem beans} geben. {time} köcheln lassen und einen Teil {vom pumpkin} zerdrücken, um den Eintopf zu binden."
   finish: "{Den pasta} in der Mitte durchbrechen und unter Rühren {time} mitkochen; bei Bedarf heißes Wasser zugießen."
   serve: "Mit Pebre."
 it:

@@ -33,9 +33,9 @@ es:
 pt:
   title: Porotos granados
   base: "Refogue {o onion+garlic} {no oil} por {time} e junte {o paprika}."
-  simmer: "Acrescente {o pumpkin+beans+water+salt} e cozinhe por {time}, até tudo amaciar."
+  simmer: "Acrescente {o pumpkin+beans+water+salt} e cozinhe por {time}, até tudo ficar macio."
   thicken: "Triture {o corn+basil} com uma concha do líquido e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso."
-  tips: "No verão, use grãos recém-debulhados, fervidos antes até amaciar."
+  tips: "No verão, prefira {o beans} {beans=fresco}; nesse caso, {beans=cozinhe-o} antes, até os grãos ficarem macios."
   serve: "Com salada chilena."
 fr:
   title: Porotos granados
@@ -48,7 +48,7 @@ de:
   title: Porotos granados
   base: "{Den onion+garlic} {im oil} {time} dünsten und {den paprika} einrühren."
   simmer: "{Den pumpkin+beans+water+salt} zugeben und in {time} weich köcheln."
-  thicken: "{Den corn+basil} mit einer Kelle Sud pürieren und einrühren. Unter häufigem Rühren {time} sanft cremig kochen."
+  thicken: "{Den corn+basil} mit einer Kelle Sud pürieren und einrühren. Unter häufigem Rühren {time} sanft köcheln lassen, bis der Eintopf cremig ist."
   tips: "Im Sommer frisch gepalte Bohnenkerne nehmen und vorher weich kochen."
   serve: "Mit Ensalada chilena."
 it:

@@ -27,7 +27,7 @@ es:
 pt:
   title: Tomaticán
   fry: "Aqueça {o oil} em uma panela larga.[ Doure {o beef} em fogo alto.] Junte {o onion+garlic} e refogue por {time}."
-  simmer: "Acrescente {o tomato+corn+paprika+oregano+salt}. Cozinhe com a panela meio tampada por {time}, até engrossar sem secar."
+  simmer: "Acrescente {o tomato+corn+paprika+oregano+salt}. Cozinhe com a panela semitampada por {time}, até o molho engrossar, sem deixar secar."
   serve: "Com {potato.pl} cozidas ou {rice}."
 fr:
   title: Tomaticán

@@ -49,8 +49,8 @@ fr:
 de:
   title: "Chow Mein"
   aka: [chinesische Bratnudeln, gebratene Nudeln, Chinanudeln]
-  fry: "{Den oil} zur Hälfte im Wok stark erhitzen.[ {Den chicken} darin unter Rühren durchgaren.] {Den garlic+carrot+cabbage} knackig anbraten und alles herausnehmen."
-  crisp: "Das übrige Öl zugeben, {den noodles} im Wok verteilen und {time} stellenweise knusprig braten, einmal wenden."
+  fry: "Die Hälfte {vom oil} im Wok stark erhitzen.[ {Den chicken} darin unter Rühren durchgaren.] {Den garlic+carrot+cabbage} knackig anbraten und alles herausnehmen."
+  crisp: "Das übrige Öl zugeben, {den noodles} im Wok verteilen und {time} braten, bis sie stellenweise knusprig sind. Dabei einmal wenden."
   toss: "Alles zurück in den Wok geben, {den sprout+green+soy+oyster+sugar+sesame} zufügen und {time} schwenken, bis die Nudeln gleichmäßig gefärbt sind."
   tips: "Die Nudeln vor dem Braten ausdampfen lassen, dann klumpen sie nicht."
 it:

@@ -52,10 +52,10 @@ de:
   title: "Char Siu"
   aka: [kantonesisches Grillfleisch]
   marinate: "{Den pork} in lange, {4 cm} dicke Streifen schneiden. Mit {dem hoisin+soy+wine+spice+garlic} sowie der Hälfte {vom honey} mischen und {time} kalt stellen."
-  roast: "Das Fleisch auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd kochen, bis sie dicklich ist."
+  roast: "Das Fleisch auf den Rost legen, ein Blech mit etwas Wasser darunterschieben und das Fleisch {time} braten, dabei einmal wenden. Inzwischen die Marinade mit dem Rest {vom honey} sprudelnd kochen, bis sie dicklich ist."
   glaze: "Den Ofen auf {temp} stellen. Das Fleisch noch {time} braten und oft mit der Marinade bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
   rest: "{time} ruhen lassen und quer zur Faser aufschneiden."
-  tips: "Reste gewürfelt im Wok mitbraten."
+  tips: "Übriges Fleisch kann man würfeln und in Wokgerichten mitbraten."
   serve: "Auf {rice}."
 it:
   title: "Char siu"

@@ -35,9 +35,9 @@ es:
 pt:
   title: "Rolinho primavera"
   aka: [rolinhos primavera, harumaki, crepes chineses]
-  fill: "Salteie {o pork+mushroom+ginger} em fogo alto com uma colher {do oil} e junte {o cabbage+carrot+soy}. Deixe por {time} ao todo, até cozinhar e secar. Espere {time2}, em um escorredor."
-  roll: "Dissolva {o starch} em um pouco de água. Distribua o recheio sobre {o wrapper}, perto de uma ponta; enrole até o meio, dobre os lados, termine de enrolar e cole com essa mistura."
-  fry: "Frite aos poucos por {time}, virando, até dourar. Escorra em pé."
+  fill: "Salteie {o pork+mushroom+ginger} em fogo alto com uma colher {do oil}. Junte {o cabbage+carrot+soy} e mexa até o recheio ficar cozido e seco, o que leva {time} no total. Passe-o para um escorredor e deixe esfriar por {time2}."
+  roll: "Dissolva {o starch} em um pouco de água. Distribua o recheio sobre {o wrapper}, perto de uma das pontas. Enrole até o meio, dobre as laterais para dentro, termine de enrolar e cole a ponta com {o starch} {starch=dissolvido}."
+  fry: "Frite poucos rolinhos de cada vez por {time}, virando-os, até dourarem. Deixe-os escorrer em pé."
   tips: "Recheio quente ou molhado faz os rolinhos abrirem ao fritar."
   serve: "Com {sweet-and-sour-sauce}."
 fr:

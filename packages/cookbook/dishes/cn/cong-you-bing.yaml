@@ -31,9 +31,9 @@ pt:
   title: "Panqueca chinesa de {green.sg}"
   aka: [pão chinês de cebolinha]
   dough: "Misture {o water} com {o flour}. Quando amornar, sove por {time}, cubra e deixe descansar por {time2}."
-  coil: "Faça uma porção por pessoa e estenda-a até ficar bem fina. Pincele com metade {do oil}, espalhe {o salt+green}, enrole e feche em espiral."
-  flatten: "Deixe descansar por {time} e estenda com {5 mm} de espessura."
-  fry: "Frite uma de cada vez no resto do óleo por {time} em fogo médio, virando uma vez, até dourar."
+  coil: "Divida a massa em uma porção por pessoa e estenda cada uma até ficar bem fina. Pincele com metade {do oil} e espalhe {o salt+green}. Enrole como um charuto e depois em espiral, formando um caracol."
+  flatten: "Deixe descansar por {time} e estenda cada espiral até ficar com {5 mm} de espessura."
+  fry: "Frite uma panqueca de cada vez no resto do óleo por {time} em fogo médio, virando-a na metade do tempo, até dourar."
   tips: "Aperte de leve as panquecas prontas dentro de um pano, para soltar as camadas."
 fr:
   title: "Galettes chinoises à la ciboule"
@@ -48,9 +48,9 @@ de:
   aka: [Frühlingszwiebelpfannkuchen]
   dough: "{Den water} unter {den flour} rühren. Den Teig etwas abkühlen lassen, {time} glatt kneten und zugedeckt {time2} ruhen lassen."
   coil: "Pro Person ein Stück Teig sehr dünn ausrollen. Mit der Hälfte {vom oil} bestreichen, mit {dem salt+green} bestreuen, aufrollen und zur Spirale legen."
-  flatten: "{time} ruhen lassen, dann {5 mm} dick ausrollen."
+  flatten: "Die Spiralen {time} ruhen lassen, dann zu {5 mm} dicken Fladen ausrollen."
   fry: "Die Fladen nacheinander im übrigen Öl bei mittlerer Hitze je {time} goldbraun braten, einmal wenden."
-  tips: "Die fertigen Fladen in einem Tuch kurz zusammenknautschen, damit sich die Schichten lösen."
+  tips: "Die fertigen Fladen in einem Tuch kurz von den Seiten her zusammendrücken, damit sich die Schichten lösen."
 it:
   title: "Focaccine cinesi al cipollotto"
   aka: [pancake cinesi al cipollotto]

@@ -29,10 +29,10 @@ es:
 pt:
   title: "Sopa chinesa de ovo"
   aka: [sopa de flor de ovo]
-  thicken: "Aqueça {o stock} até ferver de leve. Dissolva {o starch} em um pouco de água fria e junte, mexendo até encorpar."
+  thicken: "Aqueça {o stock} até começar a ferver. Dissolva {o starch} em um pouco de água fria e junte à panela, mexendo até a sopa encorpar."
   drop: "Reduza o fogo, mexa em círculo e despeje {o egg} em fio. Deixe firmar por {time}."
   finish: "Tempere com {o salt+white+sesame}.[ Finalize com {o green}.]"
-  tips: "Mexa devagar para ter fitas largas, e depressa para fios finos."
+  tips: "Para que {o egg} {egg=forme/formem} fitas largas, mexa a sopa devagar; para obter fios finos, mexa depressa."
 fr:
   title: "Soupe chinoise aux œufs"
   aka: [soupe aux fleurs d'œuf]

@@ -57,10 +57,10 @@ fr:
 de:
   title: "Kung-Pao-Huhn"
   aka: [Kung Pao Hähnchen, Hühnchen Gong Bao]
-  marinate: "{Den chicken} mit jeweils der Hälfte von {soy+starch} mischen und {time} ziehen lassen. Den Rest mit {dem vinegar+sugar+water} zur Sauce verrühren."
+  marinate: "{Den chicken} mit jeweils der Hälfte {vom soy+starch} mischen und {time} ziehen lassen. Den Rest {vom soy+starch} mit {dem vinegar+sugar+water} zu einer Sauce verrühren."
   sizzle: "{Den chilli+sichuan} im heißen Wok {time} {im oil} anrösten, nicht verbrennen lassen."
   fry: "{Den chicken} zugeben und bei starker Hitze {time} unter Rühren durchgaren. Nach der halben Zeit {den garlic+ginger+green} zufügen."
-  finish: "Die Sauce angießen, schwenken, bis sie glänzt, und {den peanut} untermischen."
+  finish: "Die Sauce angießen und alles schwenken, bis sie glänzt. Zuletzt {den peanut} untermischen."
   tips: "Alles bereitstellen, bevor der Wok heiß wird."
   serve: "Mit {rice}."
 it:

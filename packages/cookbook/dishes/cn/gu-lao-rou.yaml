@@ -23,7 +23,7 @@ en:
   title: "Sweet and sour pork"
   coat: "Mix {the meat} with {the soy+egg} and leave for {time}. Set aside a little of {the starch} and roll the pieces in the rest."
   fry: "Fry in batches for {time}, until cooked through. Let the oil reheat and fry again for {time2}, until crisp."
-  sauce: "Stir-fry {the bell+onion+pineapple} in a little of the oil for {time}. Mix the reserved {starch} with {the water+ketchup+vinegar+sugar}, pour in and boil for {time2}, until glossy."
+  sauce: "Stir-fry {the bell+onion+pineapple} in a little of the oil for {time}. Mix the reserved {starch} with {the water+ketchup+vinegar+sugar}, pour this into the pan and boil for {time2}, until glossy."
   toss: "Toss the meat in the sauce just to coat and serve at once."
   tips: "The second frying keeps the crust crisp under the sauce."
   serve: "With {rice}."
@@ -57,9 +57,9 @@ fr:
 de:
   title: "Schweinefleisch süßsauer"
   aka: [Schwein süß-sauer]
-  coat: "{Den meat} mit {dem soy+egg} mischen und {time} ziehen lassen. Einen Löffel {starch} beiseitestellen, die Stücke im Rest wälzen."
-  fry: "Die Stücke portionsweise {time} frittieren, bis sie durchgegart sind. Das Öl wieder erhitzen und die Stücke nochmals {time2} knusprig frittieren."
-  sauce: "{Den bell+onion+pineapple} in einem Löffel Öl {time} anbraten. Den Rest {starch} mit {dem water+ketchup+vinegar+sugar} verrühren, angießen und {time2} kochen, bis die Sauce glänzt."
+  coat: "{Den meat} mit {dem soy+egg} mischen und {time} ziehen lassen. Einen Löffel {starch} beiseitestellen und das Fleisch im Rest {vom starch} wälzen."
+  fry: "Die Fleischstücke portionsweise {time} frittieren, bis sie durchgegart sind. Das Öl wieder erhitzen und das Fleisch nochmals {time2} knusprig frittieren."
+  sauce: "{Den bell+onion+pineapple} in einem Löffel Öl {time} anbraten. Den zurückbehaltenen Löffel {starch} mit {dem water+ketchup+vinegar+sugar} verrühren, angießen und {time2} kochen, bis die Sauce glänzt."
   toss: "Das Fleisch kurz in der Sauce schwenken und sofort servieren."
   tips: "Das zweite Frittieren hält die Kruste unter der Sauce knusprig."
   serve: "Mit {rice}."

@@ -37,10 +37,10 @@ pt:
   title: "Porco caramelizado à chinesa"
   aka: [porco vermelho chinês]
   blanch: "Cubra {o pork} com água fria, ferva e retire a espuma. Escorra, lave e seque."
-  caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar âmbar. Junte a carne, com cuidado porque salpica, e doure por {time2}."
+  caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar cor de âmbar. Junte a carne, com cuidado para não respingar, e doure por {time2}."
   braise: "Acrescente {o wine+soy+ginger+anise+green+water}. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
-  reduce: "Retire os aromáticos e reduza sem tampa por {time}, virando os pedaços, até o molho ficar como uma calda."
-  tips: "Mantenha a pele: ela dá corpo ao molho."
+  reduce: "Retire {o ginger+anise+green} e cozinhe sem tampa por {time}, virando a carne, até o molho ficar com consistência de calda."
+  tips: "Não tire a pele da carne: é ela que dá corpo ao molho."
   serve: "Com {rice} e {pak-choi}."
 fr:
   title: "Porc braisé à la chinoise"

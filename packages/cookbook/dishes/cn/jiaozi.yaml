@@ -21,7 +21,7 @@ en:
   aka: [Chinese dumplings, pork dumplings]
   dough: "Knead {the flour} with {the water} for {time} to make a firm, smooth dough. Cover and rest for {time2}."
   fill: "Toss {the cabbage} with {the salt}, let it wilt and squeeze dry. Stir {the pork+soy+ginger+sesame} in one direction until sticky, then add {the cabbage+green}."
-  shape: "Roll the dough into ropes, cut into cherry-sized pieces and roll each into a round {8 cm} across, thinner at the rim. Fill, fold and pinch firmly shut."
+  shape: "Roll the dough into ropes, cut into cherry-sized pieces and roll each into a round {8 cm} across, thinner at the rim. Put a little filling on each round, fold it in half and pinch the edges firmly together."
   boil: "Boil in batches in plenty of water for {time}, stirring at first, until puffed and cooked through."
   tips: "Add a splash of cold water when the pot comes back to the boil, so that the skins do not tear."
   serve: "With {black-vinegar} for dipping."

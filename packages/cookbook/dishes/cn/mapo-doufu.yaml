@@ -55,10 +55,10 @@ fr:
 de:
   title: "Mapo-Tofu"
   steep: "{Den tofu} {time} in sehr heißem Wasser ziehen lassen und vorsichtig abgießen."
-  fry: "{Den meat} {im oil} bei starker Hitze {time} bräunen und durchgaren. Bei milder Hitze {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
+  fry: "{Den meat} {im oil} bei starker Hitze {time} braun und gar braten. Die Hitze reduzieren und {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
   simmer: "{Den stock+soy+tofu} zugeben und {time} köcheln lassen, dabei kaum rühren."
   thicken: "{Den starch} kalt anrühren und nach und nach zugeben, bis die Sauce bindet. Mit {dem sichuan+green} bestreuen."
-  tips: "Durch das Ziehen im heißen Wasser bleiben die Würfel ganz."
+  tips: "Durch das Ziehen im heißen Wasser zerfällt {der tofu} später nicht so leicht."
   serve: "Mit {rice}."
 it:
   title: "Mapo tofu"

@@ -32,8 +32,8 @@ pt:
   title: "Sopa agripicante"
   aka: [sopa ácida e picante]
   simmer: "Ferva {o stock}. Junte {o mushroom+bamboo+tofu+soy} e cozinhe por {time2}."
-  thicken: "Dissolva {o starch} em um pouco de água fria, misture à sopa e deixe engrossar.[ Despeje {o egg} em fio e espere firmar antes de mexer.]"
-  finish: "Fora do fogo, junte {o vinegar+white} e prove: deve ficar ácida e picante.[ Finalize com {o green}.]"
+  thicken: "Dissolva {o starch} em um pouco de água fria, misture à sopa e deixe engrossar.[ Despeje {o egg} em fio e espere que {egg=firme/firmem} antes de mexer.]"
+  finish: "Fora do fogo, junte {o vinegar+white} e prove: a sopa deve ficar ácida e picante.[ Finalize com {o green}.]"
   tips: "Tempere só no fim: a fervura atenua a acidez e o ardor."
 fr:
   title: "Potage pékinois"

@@ -54,9 +54,9 @@ fr:
 de:
   title: "Chinesisches Rindfleisch mit {broccoli}"
   aka: [Rindfleisch mit Brokkoli]
-  marinate: "{Den beef} mit {dem soy} und der Hälfte {vom starch} mischen und {time} ziehen lassen. Den Rest mit {dem oyster+sugar+water} verrühren."
+  marinate: "{Den beef} mit {dem soy} und der Hälfte {vom starch} mischen und {time} ziehen lassen. Den Rest {vom starch} mit {dem oyster+sugar+water} zu einer Sauce verrühren."
   blanch: "{Den broccoli} {time} in kochendem Wasser blanchieren und gut abtropfen lassen."
-  sear: "{Den oil} im Wok sehr stark erhitzen. Das Fleisch portionsweise nebeneinander scharf anbraten."
+  sear: "{Den oil} im Wok sehr stark erhitzen. Das Fleisch portionsweise darin ausbreiten und scharf anbraten."
   finish: "Das gesamte Fleisch mit {dem garlic+ginger} in den Wok geben, dann {den broccoli} und die Sauce zufügen. {time} schwenken, bis alles glänzt."
   tips: "Quer zur Faser geschnitten bleibt das Fleisch zart."
   serve: "Mit {rice}."

@@ -21,9 +21,9 @@ en:
   aka: [yu xiang eggplant, Sichuan aubergine, Chinese eggplant]
   mix: "Stir together {the soy+vinegar+sugar+starch+water}."
   fry: "Fry {the eggplant} in batches in most of {the oil} over a medium-high heat, until golden and soft right through. Lift out."
-  base: "Add the remaining oil and stir {the paste+garlic+ginger} over a medium heat for {time}, until the oil is red."
+  base: "Add the remaining oil and stir-fry {the paste+garlic+ginger} over a medium heat for {time}, until the oil turns red."
   simmer: "Pour in the sauce, return {the eggplant} to the pan and simmer for {time}, until glossy.[ Fold in {the green}.]"
-  tips: "Get the oil properly hot first, so that less is soaked up."
+  tips: "Make sure the oil is really hot before you start frying, so that less of it is absorbed."
   serve: "With {rice}."
 es:
   title: "Berenjenas al estilo de Sichuan"

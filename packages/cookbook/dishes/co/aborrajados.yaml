@@ -41,7 +41,7 @@ de:
   fry: "{Den plantain} schälen, in dicke Stücke schneiden und {time} goldgelb und weich frittieren."
   fill: "Zwischen Backpapier flach drücken. Je zwei Stücke mit {cheese} dazwischen aufeinanderlegen und die Ränder zusammendrücken."
   coat: "{Den flour+egg+milk+sugar} zu einem dicken Teig verrühren. Die Taler eintauchen und {time} goldbraun frittieren, einmal wenden."
-  tips: "Die Schale sollte fast schwarz sein."
+  tips: "Die Schale {vom plantain} sollte fast schwarz sein."
 it:
   title: "Aborrajados"
   fry: "Sbucciate {il plantain}, {plantain=tagliatelo} a tocchi e friggete i pezzi per {time}, fino a doratura."

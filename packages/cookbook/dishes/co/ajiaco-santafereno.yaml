@@ -47,9 +47,9 @@ fr:
 de:
   title: Kolumbianischer Ajiaco
   poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Das Fleisch herausnehmen und zerzupfen, {den scallion} entfernen."
-  thicken: "{Den potato+criolla} zugeben und offen {time} kochen, dabei oft rühren, bis ein guter Teil zerfällt und die Suppe bindet."
-  finish: "{Den guascas} noch {time} mitkochen. Mit dem Fleisch anrichten.[ {Den cream+caper+avocado} dazu reichen.]"
-  tips: "Bleibt die Suppe dünn, eine Kelle davon zerstampfen und wieder einrühren."
+  thicken: "{Den potato+criolla} zugeben und offen {time} kochen, dabei oft rühren, bis ein guter Teil davon zerfallen und die Suppe sämig ist."
+  finish: "{Den guascas} noch {time} mitkochen. Die Suppe mit dem Fleisch anrichten.[ {Den cream+caper+avocado} dazu reichen.]"
+  tips: "Ist die Suppe zu dünn, einen Teil {vom potato} herausnehmen, zerstampfen und wieder einrühren."
 it:
   title: Ajiaco colombiano
   poach: "Fate sobbollire {il chicken+corn+scallion+garlic+salt} {nel water} per {time}, finché la carne è ben cotta. Toglietela e sfilacciatela; eliminate {il scallion}."

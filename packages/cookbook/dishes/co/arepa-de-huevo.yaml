@@ -15,9 +15,9 @@ steps: { dough: 8, heat-frying-oil: "5, 180C, of oil", puff: 6, fill: 4 + 4 }
 en:
   title: "Arepa de huevo (egg-stuffed arepas)"
   dough: "Knead {the flour+water+salt} until smooth. Keep a small piece back and pat the rest into discs {5 mm} thick, one for each egg."
-  puff: "Fry one at a time, spooning oil over the top, until puffed but still pale. Drain and cool a little."
+  puff: "Fry the arepas one at a time, spooning oil over the top, until puffed but still pale. Drain and let them cool a little."
   fill: "Cut a slit in the side of each arepa. Crack {the egg} into a cup, one at a time, pour one into each pocket and patch the slit with the spare dough. Fry again for {time}, turning once, until golden and set inside."
-  tips: "Smooth over every crack, or they will not puff."
+  tips: "Smooth over any cracks in the dough, or the arepas will not puff up."
 es:
   title: "Arepa de huevo"
   dough: "Amasa {el flour+water+salt} hasta obtener una masa lisa, sin grietas. Reserva un poco y forma con el resto discos de {5 mm} de grosor, uno por cada huevo."
@@ -40,7 +40,7 @@ de:
   title: "Arepa de huevo (Arepa mit Ei)"
   dough: "{Den flour+water+salt} glatt kneten. Etwas Teig zurückbehalten und pro Ei einen {5 mm} dicken Fladen formen."
   puff: "Die Fladen einzeln frittieren und mit Öl begießen, bis sie sich aufblähen, aber noch hell sind. Etwas abkühlen lassen."
-  fill: "Seitlich aufschlitzen, {den egg} einzeln aus einer Tasse hineingießen und die Öffnung mit dem Teigrest verschließen. {time} goldbraun frittieren, bis das Innere gestockt ist, einmal wenden."
+  fill: "Die Fladen seitlich aufschlitzen, je ein Ei aus einer Tasse hineingleiten lassen und die Öffnung mit dem übrigen Teig verschließen. {time} goldbraun frittieren, bis {der egg} gestockt {egg=ist/sind}, dabei einmal wenden."
   tips: "Alle Risse glatt streichen, sonst gehen die Arepas nicht auf."
 it:
   title: "Arepa de huevo (arepa all'uovo)"

@@ -15,7 +15,7 @@ en:
   title: Colombian coconut rice
   reduce: "Boil {the coconut} in a heavy pot for {time}, stirring more often as it reduces, until it splits into oil and nut-brown crumbs."
   boil: "Stir in {the sugar+raisin}, then carefully add {the water+salt+rice}. Boil uncovered for {time}, until holes appear on the surface."
-  steam: "Cover and cook over the lowest heat for {time}. Rest for {time2} and fluff."
+  steam: "Cover and cook over the lowest heat for {time}. Leave to rest for {time2}, then fluff with a fork."
   tips: "Use full-fat {coconut-milk} without thickeners, or it will not split."
   serve: "With patacones and fried {fish}."
 es:

@@ -20,7 +20,7 @@ en:
   aka: [Colombian cheese fritters]
   dough: "Mix {the cheese+cornstarch+tapioca+sugar+baking-powder} with {the egg}. Add {the milk} by the spoonful, just until the dough is soft and free of cracks, and roll into {3 cm} balls."
   fry: "Fry a few at a time for {time}, until round and golden; they turn over by themselves. Drain."
-  tips: "Hold the temperature and stand back: in oil that is too hot they burst. A test ball should sink and rise after a slow count of ten."
+  tips: "Keep the temperature steady and stand back, as the buñuelos can burst if the oil is too hot. A test ball should sink, then rise after a slow count of ten."
 es:
   title: Buñuelos colombianos
   aka: [buñuelos navideños]
@@ -30,8 +30,8 @@ es:
 pt:
   title: Buñuelos colombianos
   dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem fendas, e faça bolas de {3 cm}."
-  fry: "Frite poucos de cada vez por {time}, até dourarem; os bolinhos giram sozinhos no óleo. Escorra."
-  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir enquanto conta até dez."
+  fry: "Frite poucos bolinhos de cada vez, por {time}, até dourarem; eles giram sozinhos no óleo. Retire-os e deixe escorrer."
+  tips: "Controle a temperatura e mantenha distância, pois os bolinhos estouram em óleo muito quente. Faça um teste com uma bolinha de massa: ela deve afundar e subir em cerca de dez segundos."
 fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."

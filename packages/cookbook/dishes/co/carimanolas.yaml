@@ -16,9 +16,9 @@ steps: { boil-until-tender: "25, of cassava", filling: "15, during", shape: 20, 
 en:
   title: "Carimañolas"
   filling: "Brown {the beef} in a pan, add {the onion+tomato+garlic+cumin} and cook for {time}, until dry and no longer pink."
-  shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Shape into egg-sized balls, hollow them out, fill and close into pointed ovals."
+  shape: "Remove the woody cores from {the cassava}, then mash the flesh while it is warm and knead it with {the salt}. Shape into egg-sized balls, make a hollow in each and spoon in some filling. Pinch closed and shape into ovals with pointed ends."
   fry: "Fry the fritters in batches, turning them, until golden and crisp all over. Drain on kitchen paper."
-  tips: "Let {the cassava} steam dry well: a wet dough bursts in the oil."
+  tips: "Let {the cassava} steam dry thoroughly, as wet dough will burst in the oil."
 es:
   title: "Carimañolas"
   filling: "Dora {el beef} en una sartén, añade {el onion+tomato+garlic+cumin} y cocina {time}, hasta que la carne esté seca y bien cocida."

@@ -35,8 +35,8 @@ pt:
   title: Empanadas colombianas
   filling: "Refogue {o scallion+tomato} {no fat} com {o cumin} e metade {do salt}.[ Junte {o beef} e frite até cozinhar por completo.] Misture {o potato}, amassando um pouco, e deixe esfriar."
   dough: "Amasse {o meal+water+annatto} com o resto do sal e deixe descansar por {time}."
-  shape: "Achate bolinhas de massa até {3 mm} entre dois plásticos. Recheie, dobre com a ajuda do plástico e, depois, corte e feche com a borda de uma xícara."
-  fry: "Frite aos poucos por {time}, até ficarem douradas e crocantes, e escorra."
+  shape: "Faça bolinhas de massa e achate-as entre dois plásticos até ficarem com {3 mm} de espessura. Recheie cada disco e dobre-o com a ajuda do plástico. Pressione com a borda de uma xícara para fechar e cortar o excesso de massa."
+  fry: "Frite poucas empanadas de cada vez, por {time}, até ficarem douradas e crocantes, e escorra-as."
   serve: "Com ají colombiano e {lime.sg}."
 fr:
   title: Empanadas colombiennes

@@ -47,7 +47,7 @@ de:
   title: Kolumbianischer Bohnentopf
   boil: "{Den beans+pork+carrot} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt {time2} köcheln lassen."
   hogao: "Inzwischen {den scallion+garlic+tomato+cumin} {im oil} {time} zu einer dicken Sauce schmoren."
-  finish: "Die Sauce mit {dem plantain+salt} in den Topf geben. Offen {time} köcheln lassen, bis alles weich und sämig ist."
+  finish: "Die Sauce mit {dem plantain+salt} zu {dem beans} geben. Offen {time} köcheln lassen, bis alles weich und der Eintopf sämig ist."
   serve: "Mit {rice}, {avocado.sg} und einer Arepa."
 it:
   title: Fagioli alla colombiana

@@ -25,7 +25,7 @@ es:
 pt:
   title: Hogao
   soften: "Refogue {o scallion+garlic} {no oil} em fogo médio por {time}."
-  reduce: "Junte {o tomato+cumin+salt} e cozinhe em fogo baixo por {time}, mexendo às vezes, até ficar espesso e brilhante."
+  reduce: "Junte {o tomato+cumin+salt} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho ficar espesso e brilhante."
   serve: "Sobre patacones ou arepas, ou como base de ensopados."
 fr:
   title: Hogao

@@ -25,7 +25,7 @@ pt:
   title: Huevos pericos
   aka: [ovos mexidos colombianos]
   soften: "Derreta {o butter} em fogo médio e refogue {o scallion+tomato} por {time}, até o líquido secar."
-  scramble: "Bata de leve {o egg} com {o salt}, despeje e mexa em fogo baixo por {time}, só até firmar."
+  scramble: "Bata de leve {o egg} com {o salt}, despeje sobre o refogado e mexa em fogo baixo por {time}, só até {egg=firmar/firmarem}."
   serve: "Com uma arepa quente."
 fr:
   title: Huevos pericos

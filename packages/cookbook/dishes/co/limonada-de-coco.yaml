@@ -14,7 +14,7 @@ en:
   aka: [coconut lemonade]
   squeeze: "Squeeze {the lime} into a blender and add {the coconut+sugar+ice}."
   blend: "Blend for {time}, until smooth and frothy, and serve at once."
-  tips: "Squeeze at the last moment, as the juice turns bitter on standing."
+  tips: "Squeeze the fruit at the last moment, as the juice turns bitter if it is left to stand."
 es:
   title: Limonada de coco
   squeeze: "Exprime {el lime} y pon el zumo en la batidora de vaso con {el coconut+sugar+ice}."

@@ -13,8 +13,8 @@ steps: { crush: 5, stir: 2 }
 en:
   title: "Lulada"
   crush: "Halve {the lulo}, scoop the pulp into a jug and crush with a fork, leaving some chunks."
-  stir: "Stir in {the water+sugar} with the juice of {the lime} until dissolved. Add {the ice} and serve with spoons."
-  tips: "Do not blend it: it is meant to be chunky."
+  stir: "Add {the water+sugar} with the juice of {the lime} and stir until {the sugar} {sugar=has/have} dissolved. Add {the ice} and serve in glasses, with spoons."
+  tips: "Do not use a blender, as this drink is meant to be chunky."
 es:
   title: "Lulada"
   crush: "Parte {el lulo}, saca la pulpa a una jarra y machácala con un tenedor, dejando trozos."

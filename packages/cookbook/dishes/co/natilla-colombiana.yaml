@@ -15,9 +15,9 @@ steps: { infuse: 10, thicken: 12-15, set: 3h }
 en:
   title: Colombian natilla
   aka: [Colombian Christmas custard]
-  infuse: "Stir {the cornstarch} into a quarter of {the milk}. Heat the rest gently with {the panela+stick} for {time}, until dissolved, and remove the spice."
-  thicken: "Pour in the cold mixture and stir over a medium-low heat for {time}, until very thick and you can see the bottom of the pan as you stir. Beat in {the butter+coconut}."
-  set: "Pour into a wetted dish, cool and refrigerate for {time}.[ Dust with {the cinnamon}.]"
+  infuse: "Stir {the cornstarch} into a quarter of {the milk}. Gently heat the rest with {the panela+stick} for {time}, until {the panela} {panela=has/have} dissolved, then remove {the stick}."
+  thicken: "Pour the cold mixture into the pan and stir over a medium-low heat for {time}, until it is very thick and you can see the bottom of the pan as you stir. Beat in {the butter+coconut}."
+  set: "Rinse a dish with water and pour in the natilla. Let it cool, then refrigerate for {time}.[ Dust with {the cinnamon}.]"
   serve: "In squares, with buñuelos."
 es:
   title: Natilla colombiana
@@ -28,8 +28,8 @@ es:
   serve: "En cuadrados, con buñuelos."
 pt:
   title: Natilla colombiana
-  infuse: "Dissolva {o cornstarch} em um quarto {do milk}. Aqueça o resto com {o panela+stick} por {time}, até dissolver, e retire a especiaria."
-  thicken: "Despeje a mistura fria e mexa em fogo baixo por {time}, até engrossar e aparecer o fundo da panela. Junte {o butter+coconut}."
+  infuse: "Dissolva {o cornstarch} em um quarto {do milk}. Aqueça o resto {do milk} com {o panela+stick} por {time}, até {o panela} se dissolver, e retire {o stick}."
+  thicken: "Despeje na panela {o cornstarch} {cornstarch=dissolvido} e mexa em fogo baixo por {time}, até o creme engrossar e se soltar do fundo. Junte {o butter+coconut}."
   set: "Passe para uma travessa molhada, deixe esfriar e leve à geladeira por {time}.[ Polvilhe com {o cinnamon}.]"
   serve: "Em quadrados, com buñuelos."
 fr:

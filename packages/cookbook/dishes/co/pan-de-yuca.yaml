@@ -23,9 +23,9 @@ es:
   tips: "Si hace calor, enfría los rollitos antes de hornearlos para que no pierdan la forma."
 pt:
   title: "Pan de yuca"
-  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até a massa ficar lisa, juntando uma colher de água se esfarelar."
-  bake: "Faça rolinhos da grossura de um dedo e curve-os em ferradura em uma assadeira forrada. Asse por {time}, até crescer e dourar."
-  tips: "Em dia quente, leve à geladeira antes de assar para manter a forma."
+  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até obter uma massa lisa. Se ela esfarelar, junte uma colher de água."
+  bake: "Faça rolinhos da grossura de um dedo, curve-os em forma de ferradura e disponha-os em uma assadeira forrada. Asse por {time}, até crescerem e dourarem."
+  tips: "Em dias quentes, leve os pãezinhos à geladeira antes de assá-los, para que não percam o formato."
 fr:
   title: "Pan de yuca"
   knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en une pâte lisse, avec une cuillerée d'eau si elle s'effrite."

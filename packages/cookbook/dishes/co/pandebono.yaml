@@ -37,8 +37,8 @@ fr:
 de:
   title: Pandebono
   dough: "{Den starch+meal+cheese+sugar+butter+egg} verkneten und {den milk} löffelweise zugeben, bis der Teig weich ist. Kugeln von {4 cm} oder kleine Ringe formen."
-  bake: "Mit Abstand auf Backpapier {time} backen, bis sie aufgehen und goldene Flecken haben. Warm essen."
-  tips: "In jeder Kugel einen Würfel {guava-paste} verstecken."
+  bake: "Die Pandebonos mit Abstand auf Backpapier setzen und {time} backen, bis sie aufgegangen sind und goldbraune Flecken haben. Warm essen."
+  tips: "Nach Belieben jede Kugel vor dem Backen mit einem Würfel {guava-paste} füllen."
 it:
   title: Pandebono
   dough: "Impastate {il starch+meal+cheese+sugar+butter+egg}, unendo {il milk} a cucchiaiate finché l'impasto è morbido. Formate palline di {4 cm} o ciambelline."

@@ -37,7 +37,7 @@ de:
   title: Papas chorreadas
   base: "Inzwischen {den scallion+tomato+cumin+salt} {im butter} {time} sanft dünsten."
   sauce: "{Den cream+cheese} zugeben und {time} rühren, ohne dass die Sauce kocht. Über {den potato} gießen."
-  tips: "In Bogotá schält man die Knollen nur streifenweise."
+  tips: "In Bogotá schält man {den potato} für dieses Gericht nur streifenweise."
 it:
   title: Papas chorreadas
   base: "Intanto stufate {il scallion+tomato+cumin+salt} {nel butter} per {time} a fuoco dolce."

@@ -26,10 +26,10 @@ es:
   tips: "Para pelar {el plantain}, corta las puntas, haz un corte a lo largo de la cáscara y levántala con una cuchara."
 pt:
   title: Patacones
-  soften: "Corte {o plantain} em pedaços de {4 cm} e frite por {time}, até amaciar sem dourar. Escorra."
-  smash: "Ainda quentes, achate-os até {5 mm} entre duas tábuas untadas.[ Esfregue com {o garlic}.]"
-  crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes. Escorra e polvilhe com {o salt}."
-  tips: "Para descascar, corte as pontas, faça um corte na casca ao comprido e solte-a com uma colher."
+  soften: "Corte {o plantain} em pedaços de {4 cm} e frite-os por {time}, até ficarem macios, sem dourar. Escorra."
+  smash: "Achate os pedaços ainda quentes entre duas tábuas untadas, até ficarem com {5 mm} de espessura.[ Esfregue-os com {o garlic}.]"
+  crisp: "Aqueça o óleo a {temp} e frite os patacones de novo por {time}, até ficarem crocantes. Escorra e polvilhe com {o salt}."
+  tips: "Para descascar {o plantain}, retire as pontas, faça um corte na casca ao comprido e solte-a com uma colher."
 fr:
   title: Patacones
   aka: [bananes pesées]

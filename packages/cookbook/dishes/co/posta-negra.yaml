@@ -34,9 +34,9 @@ pt:
   title: "Posta negra de Cartagena"
   marinate: "Esfregue {o beef} com {o garlic+worcester+salt} e deixe na geladeira por {time}."
   brown: "Derreta {o panela} {no oil} em fogo médio. Seque a carne e sele no caramelo por {time}, até escurecer bem."
-  braise: "Junte {o onion+tomato+cola+clove}, com a marinada e água até a metade. Tampe e cozinhe em fogo baixo por {time}, virando às vezes, até amaciar."
-  reduce: "Fatie a carne. Coe o molho, reduza por {time} até brilhar e regue."
-  tips: "Deixe escurecer sem queimar, ou o molho amarga."
+  braise: "Junte {o onion+tomato+cola+clove}, com a marinada, e acrescente água até a metade da altura da carne. Tampe e cozinhe em fogo baixo por {time}, virando de vez em quando, até a carne ficar macia."
+  reduce: "Fatie a carne. Coe o molho, deixe-o reduzir por {time}, até ficar brilhante, e despeje-o sobre as fatias."
+  tips: "Deixe o caramelo escurecer, mas sem queimar, senão o molho fica amargo."
 fr:
   title: "Posta negra de Carthagène"
   marinate: "Frottez {le beef} avec {le garlic+worcester+salt} et laissez mariner {time} au frais."

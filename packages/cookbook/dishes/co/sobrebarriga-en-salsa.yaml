@@ -15,11 +15,11 @@ items:
   salt: 2 tsp
 steps: { simmer: 120, fry: "12, during", finish: 25 }
 en:
-  title: "Sobrebarriga (Colombian braised flank)"
+  title: "Sobrebarriga (Colombian braised flank steak)"
   simmer: "Cut {the beef} into portions and simmer covered with {the water+garlic+salt} for {time}, until a fork twists easily in the meat."
   fry: "Soften {the onion} in {the oil}, add {the tomato+cumin+annatto} and cook for {time} to make a thick sauce."
   finish: "Add the meat and some of its cooking liquid. Simmer for {time}, basting often."
-  tips: "Leave a thin layer of fat on, to keep it juicy."
+  tips: "Leave a thin layer of fat on the meat to keep it juicy."
   serve: "With {rice}, {potato} and {avocado.sg}."
 es:
   title: "Sobrebarriga en salsa criolla"

@@ -21,9 +21,9 @@ es:
   tips: "Deja madurar {el plantain} hasta que la cáscara esté casi negra."
 pt:
   title: Tajadas colombianas
-  cut: "Descasque {o plantain} e corte na diagonal em fatias compridas de {1 cm}."
-  fry: "Aqueça {o oil} em fogo médio e frite aos poucos, virando uma vez, até amaciar e dourar bem nas bordas. Escorra em papel."
-  tips: "Espere a casca ficar quase preta."
+  cut: "Descasque {o plantain} e {plantain=corte-o} na diagonal, em fatias compridas com {1 cm} de espessura."
+  fry: "Aqueça {o oil} em fogo médio e frite as fatias aos poucos, virando-as uma vez, até ficarem macias e bem douradas nas bordas. Escorra em papel absorvente."
+  tips: "Só use {o plantain} quando a casca estiver quase preta."
 fr:
   title: Tajadas (plantains mûrs frits)
   cut: "Pelez {le plantain} et {plantain=coupez-le} en biais, en longues tranches de {1 cm} d'épaisseur."

@@ -51,9 +51,9 @@ fr:
   tips: "Si une feuille se fend, enveloppez le paquet de papier d'aluminium."
 de:
   title: "Kolumbianische Tamales"
-  marinate: "{Den onion+garlic+cumin+annatto+salt} mit etwas Wasser pürieren. {Den pork+chicken} in zwei Dritteln davon {time} im Kühlschrank marinieren."
+  marinate: "{Den onion+garlic+cumin+annatto+salt} mit etwas Wasser zu einer Marinade pürieren. {Den pork+chicken} mit zwei Dritteln davon mischen und {time} im Kühlschrank ziehen lassen."
   dough: "{Den flour} mit {dem stock} und der zurückbehaltenen Marinade zu einem weichen Teig rühren."
-  wrap: "{Den leaf} über einer Flamme geschmeidig machen. Jeweils Teig und Fleisch sowie {potato+carrot+pea} daraufgeben, mit Teig bedecken, fest einschlagen und verschnüren."
+  wrap: "{Den leaf} kurz über einer Flamme erhitzen, bis {leaf|er|sie|es|sie} geschmeidig {leaf=ist/sind}. Jeweils etwas Teig und Fleisch daraufgeben und {den potato+carrot+pea} darauf verteilen. Mit Teig bedecken, fest einschlagen und verschnüren."
   steam: "Die Päckchen zugedeckt {time} dämpfen, bis der Teig fest und das Fleisch durchgegart ist. Zwischendurch Wasser nachfüllen."
   tips: "Eingerissene Päckchen zusätzlich in Alufolie wickeln."
 it:

@@ -44,7 +44,7 @@ fr:
 de:
   title: Gallo pinto
   base: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten."
-  warm: "{Den beans+sauce} mit einer Kelle Kochflüssigkeit zugeben und {time} fast trocken köcheln."
+  warm: "{Den beans+sauce} mit einer Kelle Bohnensud zugeben und {time} köcheln lassen, bis die Flüssigkeit fast verdampft ist."
   toss: "{Den rice} {time} mitbraten, bis alles gleichmäßig gefärbt und dampfend heiß ist. Mit {salt} abschmecken und {den cilantro} unterheben."
   serve: "Zum Frühstück, mit gebratener {plantain.sg} und {egg.sg}."
 it:

@@ -37,10 +37,10 @@ es:
 pt:
   title: "Moros y cristianos"
   aka: [arroz com feijão cubano]
-  sofrito: "Refogue {o bacon+onion+bell} {no oil} por {time} em fogo médio. Junte {o garlic+cumin+oregano} e depois {o rice}."
+  sofrito: "Refogue {o bacon+onion+bell} {no oil} por {time} em fogo médio. Junte {o garlic+cumin+oregano}. Em seguida, acrescente {o rice} e mexa."
   boil: "Acrescente {o beans+bay+salt+water}, trocando parte da água pelo caldo escuro do feijão. Ferva até o líquido chegar ao nível do arroz."
-  cook: "Tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2} e solte com um garfo."
-  tips: "Não descarte o caldo do feijão: é ele que dá a cor."
+  cook: "Tampe e cozinhe em fogo bem baixo por {time}. Deixe descansar por {time2} e solte os grãos com um garfo."
+  tips: "Não descarte o caldo do feijão: é ele que dá cor ao prato."
   serve: "Com {plantain.sg} frita."
 fr:
   title: "Moros y cristianos"
@@ -56,8 +56,8 @@ de:
   sofrito: "{Den bacon+onion+bell} {im oil} bei mittlerer Hitze {time} anbraten. {Den garlic+cumin+oregano} einrühren, dann {den rice}."
   boil: "{Den beans+bay+salt+water} zugeben, dabei einen Teil des Wassers durch den Sud aus der Dose ersetzen. Kochen, bis die Flüssigkeit nur noch so hoch steht wie der Reis."
   cook: "Zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
-  tips: "Den Sud nicht weggießen, er gibt die Farbe."
-  serve: "Mit {plantain} aus der Pfanne."
+  tips: "Die Flüssigkeit aus der Dose nicht weggießen, denn sie gibt dem Gericht seine dunkle Farbe."
+  serve: "Mit gebratenen {plantain.pl}."
 it:
   title: "Moros y cristianos"
   aka: [riso e fagioli alla cubana]

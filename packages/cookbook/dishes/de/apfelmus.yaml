@@ -38,8 +38,8 @@ de:
   title: Selbst gemachtes Apfelmus
   aka: [Apfelbrei, Apfelmark]
   stew: "{Den apple+water+lemon+cinnamon} aufkochen und zugedeckt bei kleiner Hitze {time} dünsten, bis die Stücke zerfallen. Ab und zu umrühren."
-  mash: "[{Den cinnamon} entfernen. ]Zerstampfen oder fein pürieren.[ Nach Geschmack mit {dem sugar} süßen.] Warm oder kalt servieren."
-  tips: "Am aromatischsten wird es mit einer Mischung aus säuerlichen und süßen Sorten."
+  mash: "[{Den cinnamon} entfernen. ]{Den apple} zerstampfen oder fein pürieren.[ Nach Geschmack mit {dem sugar} süßen.] Warm oder kalt servieren."
+  tips: "Am aromatischsten wird das Mus mit einer Mischung aus säuerlichen und süßen Sorten."
 it:
   title: Purea di mele fatta in casa
   aka: [purea di mele, mousse di mele]

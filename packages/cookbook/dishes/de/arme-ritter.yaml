@@ -14,7 +14,7 @@ items:
   salt: 1 pinch
 steps: { dip: 5, fry: 3 + 9, finish: 1 }
 en:
-  title: Arme Ritter
+  title: "Arme Ritter (German French toast)"
   aka: [German French toast, poor knights]
   dip: "Whisk {the milk+egg+salt} with a third of {the sugar} in a shallow dish. Soak {the bread} on both sides, until moist right through."
   fry: "Fry in batches in {the butter} over a medium heat for {time} a side, until golden and set."

@@ -53,7 +53,7 @@ de:
   shape: "Den Teig zu einer straffen Kugel wirken und mit dem Schluss nach unten in einer Schüssel mit bemehltem Tuch {time2} gehen lassen. Einen Gusstopf mit Deckel in den Ofen stellen."
   bake: "Den Teigling in den heißen Topf stürzen und zugedeckt {time} backen. Offen bei {temp} noch {time2} backen, bis der Laib dunkel ist und beim Klopfen hohl klingt."
   cool: "Vor dem Anschneiden {time} auf einem Gitter auskühlen lassen."
-  tips: "Lieber mit nassen Händen arbeiten als mehr {flour} unterkneten."
+  tips: "Lieber mit nassen Händen arbeiten, als noch mehr Mehl unterzukneten."
 it:
   title: Pane contadino tedesco
   aka: [pane di segale tedesco]

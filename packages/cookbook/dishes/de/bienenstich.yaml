@@ -63,7 +63,7 @@ de:
   knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
   top: "Den Teig in eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und die Masse lauwarm aufstreichen. {time2} gehen lassen."
   bake: "{time} backen, bis der Belag bernsteinfarben ist. {time2} auskühlen lassen."
-  custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren dick aufkochen. Folie direkt auflegen und kalt werden lassen."
+  custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren aufkochen, bis eine dicke Creme entsteht. Folie direkt auf die Oberfläche legen und die Creme kalt werden lassen."
   fill: "{Den cream} steif schlagen und unter die glatt gerührte Creme heben. Den Kuchen waagerecht teilen und füllen. Den Deckel in Stücke schneiden und auflegen."
   tips: "Ist der Deckel vorgeschnitten, quillt die Füllung nicht heraus."
 it:

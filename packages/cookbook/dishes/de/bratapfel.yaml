@@ -30,9 +30,9 @@ es:
 pt:
   title: Maçãs assadas recheadas à alemã
   aka: [maçã assada recheada]
-  fill: "Corte uma tampa {do apple} e retire o miolo sem furar a base. Misture {o almond+raisin+marzipan+honey+cinnamon} e recheie."
-  bake: "Ponha em uma travessa pequena, distribua {o butter}, recoloque as tampas e despeje {o juice}. Asse por {time}, até a fruta amaciar."
-  tips: "Faça um corte leve em volta da casca, para não rachar no forno."
+  fill: "Corte uma tampa no topo {do apple} e retire o miolo sem furar a base. Misture {o almond+raisin+marzipan+honey+cinnamon} e recheie as frutas."
+  bake: "Ponha {o apple} em uma travessa pequena, distribua {o butter} sobre o recheio e recoloque as tampas. Despeje {o juice} na travessa e asse por {time}, até a polpa ficar macia."
+  tips: "Faça um corte superficial em volta de cada fruta, para a casca não rachar no forno."
   serve: "Ainda quentes, com {custard}."
 fr:
   title: Pommes au four à l'allemande

@@ -19,7 +19,7 @@ en:
   slice: "Let {the potato} cool for {time}, then peel and cut into {5 mm} slices."
   fry: "Heat {the oil} in your widest frying pan over a medium-high heat and spread out the slices. Leave untouched for {time}, then turn and fry for {time2} more, until crisp."
   finish: "Add {the onion+bacon} and fry for {time}, until golden. Only then season with {the salt+pepper+marjoram}."
-  tips: "They are crispest when boiled the day before. Never cover the pan."
+  tips: "For the crispest result, do the boiling the day before, and never cover the pan while frying."
 es:
   title: Bratkartoffeln
   aka: [patatas salteadas alemanas, papas salteadas alemanas]

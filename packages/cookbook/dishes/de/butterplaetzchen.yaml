@@ -17,8 +17,8 @@ en:
   title: German Christmas cut-out cookies
   aka: [German butter cookies]
   knead: "Knead {the flour+butter+sugar+yolk+vanilla+salt} quickly into a smooth dough."
-  cut: "Roll out {4 mm} thick, a portion at a time, cut out shapes and lay them on lined trays."
-  bake: "Bake for {time}, until pale gold at the edges, and cool for {time2}.[ Stir {the icing} with {the lemon} and brush over the biscuits.]"
+  cut: "Working with one portion at a time, roll out the dough until {4 mm} thick. Cut out shapes and lay them on lined trays."
+  bake: "Bake for {time}, until pale gold at the edges, and cool for {time2}.[ Mix {the icing} with {the lemon} and brush this glaze over the tops.]"
   tips: "Keep the rest of the dough in the fridge while you roll each portion."
 es:
   title: Galletas alemanas de Navidad

@@ -43,13 +43,13 @@ es:
 pt:
   title: Donauwelle
   aka: [bolo ondas do Danúbio]
-  batter: "Bata {o butter} {butter=amolecido} com três quartos {do sugar} até ficar fofo. Junte {o egg} e depois {o flour+baking}."
-  layer: "Espalhe metade em uma forma forrada de {pan 20x30}. Misture o resto com {o cocoa} e um pouco {do milk}, espalhe por cima e afunde {o cherry}."
+  batter: "Bata {o butter} {butter=amolecido} com três quartos {do sugar} até obter um creme fofo. Junte {o egg} e, em seguida, incorpore {o flour+baking}."
+  layer: "Espalhe metade da massa em uma forma forrada de {pan 20x30}. Misture a outra metade com {o cocoa} e um pouco {do milk} e espalhe-a por cima. Distribua {o cherry}, pressionando de leve."
   bake: "Asse por {time}, até um palito sair limpo. Deixe esfriar na forma por {time2}."
-  custard: "Enquanto isso, misture {o powder} com o resto {do milk+sugar} e ferva, mexendo, até engrossar. Cubra a superfície e deixe chegar à temperatura ambiente."
-  spread: "Bata {o fat} para o recheio até clarear e junte a mistura às colheradas. Espalhe sobre o bolo e leve à geladeira por {time2}."
-  glaze: "Derreta {o chocolate} com {o oil}, deixe amornar, espalhe e desenhe ondas com um garfo. Deixe firmar por {time2}."
-  tips: "As duas partes do recheio devem estar à mesma temperatura, ou ele talha."
+  custard: "Enquanto isso, misture {o powder} com o resto {do milk+sugar} e ferva, mexendo, até engrossar. Cubra o creme com filme plástico, rente à superfície, e deixe-o chegar à temperatura ambiente."
+  spread: "Bata {o fat} do recheio até clarear e junte o creme às colheradas. Espalhe sobre o bolo e leve à geladeira por {time2}."
+  glaze: "Derreta {o chocolate} com {o oil} e deixe amornar. Espalhe sobre o creme e desenhe ondas com um garfo. Deixe firmar por {time2}."
+  tips: "O creme e {o fat} devem estar à mesma temperatura, senão o recheio talha."
 fr:
   title: Donauwelle
   aka: [vagues du Danube]

@@ -15,7 +15,7 @@ steps: { simmer: 150, kraut: "30, during" }
 en:
   title: Eisbein with sauerkraut
   simmer: "Cover {the hock} with cold water, bring to the boil and skim. Add {the onion+bay+allspice} and simmer very gently, covered, for {time}, until the meat is tender and comes away from the bone. The meat is cured, so the water needs no seasoning."
-  kraut: "Towards the end, stew {the kraut} for {time} with a ladleful of the cooking liquid. Serve the meat on top."
+  kraut: "Towards the end of the cooking time, simmer {the kraut} in a separate pan for {time} with a ladleful of the cooking liquid. Serve the meat on top."
   serve: "With {boiled-potato} and {mustard}."
 es:
   title: Eisbein (codillo cocido con chucrut)

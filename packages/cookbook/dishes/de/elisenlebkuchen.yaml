@@ -20,7 +20,7 @@ en:
   whisk: "Whisk {the egg+sugar+salt} for {time}, until thick and pale. Fold in {the hazelnut+almond+peel+spice}."
   shape: "Spoon onto lined trays and smooth with a wet knife into domes {7 cm} wide and {1 cm} high. Leave to dry for {time2}."
   bake: "Bake for {time}, until dry on top but still soft inside. Cool on the paper for {time2}."
-  glaze: "[Brush with {the chocolate} and leave to set. ]Store in an airtight tin."
+  glaze: "[Brush with {the chocolate} and leave to set. ]Store in an airtight container."
   tips: "They are at their best after a week."
 es:
   title: Lebkuchen de Núremberg
@@ -32,9 +32,9 @@ es:
   tips: "Están en su punto al cabo de una semana."
 pt:
   title: Lebkuchen de Nuremberg
-  whisk: "Bata {o egg+sugar+salt} por {time}, até ficar claro e volumoso. Incorpore {o hazelnut+almond+peel+spice}."
-  shape: "Ponha colheradas em assadeiras forradas e alise com uma faca molhada em discos de {7 cm} por {1 cm} de altura. Deixe secar por {time2}."
-  bake: "Asse por {time}, até ficarem secos por fora e macios por dentro. Deixe esfriar no papel por {time2}."
+  whisk: "Bata {o egg+sugar+salt} por {time}, até obter um creme claro e volumoso. Incorpore {o hazelnut+almond+peel+spice}."
+  shape: "Ponha colheradas de massa em assadeiras forradas e alise-as com uma faca molhada, formando discos de {7 cm} de diâmetro e {1 cm} de altura. Deixe secar por {time2}."
+  bake: "Asse por {time}, até os discos ficarem secos por fora e macios por dentro. Deixe-os esfriar sobre o papel por {time2}."
   glaze: "[Pincele com {o chocolate} e deixe firmar. ]Guarde em uma lata bem fechada."
   tips: "Ficam melhores depois de uma semana."
 fr:

@@ -21,7 +21,7 @@ en:
   stuff: "Rub {the duck} inside and out with {the salt+marjoram}. Fill with {the apple+onion}, skewer shut and prick the skin under the legs. Any leftover filling can go into the roasting tin."
   roast: "Set the bird breast side down in the tin with {the stock}. Roast for {time}, turning halfway and basting, until the legs are tender and the juices run clear."
   crisp: "Pour the juices into a saucepan. Roast {the duck} breast side up at {temp} for {time}, until the skin is crisp, then leave to rest."
-  gravy: "Skim the fat from the juices and bring to the boil. Thicken with {the starch}, mixed with cold water. Carve and serve with the gravy."
+  gravy: "Skim the fat from the juices and bring them to the boil. Mix {the starch} with a little cold water and stir it in to thicken the gravy. Carve the bird and serve with the gravy."
   serve: "With {red-cabbage} and {potato-dumpling}."
 es:
   title: Pato asado a la alemana
@@ -34,10 +34,10 @@ es:
 pt:
   title: Pato assado à alemã
   aka: [pato assado]
-  stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. Recheie com {o apple+onion}, feche com palitos e fure a pele sob as coxas. Coloque na assadeira o recheio que não couber."
-  roast: "Coloque de peito para baixo em uma assadeira com {o stock}. Asse por {time}, virando na metade do tempo e regando, até as coxas amaciarem e o líquido sair claro."
-  crisp: "Passe o líquido para uma panela. Asse {o duck} a {temp} por {time}, até a pele ficar crocante, e deixe descansar."
-  gravy: "Tire a gordura do líquido, ferva e engrosse com {o starch} {starch=dissolvido} em água fria. Corte e sirva com o molho."
+  stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. Recheie com {o apple+onion}, feche com palitos e fure a pele sob as coxas. Coloque em uma assadeira o recheio que não couber."
+  roast: "Ponha {o duck} na assadeira, com o peito para baixo, e junte {o stock}. Asse por {time}, virando na metade do tempo e regando de vez em quando, até as coxas ficarem macias e soltarem um líquido claro ao serem furadas."
+  crisp: "Passe o caldo da assadeira para uma panela. Asse {o duck} a {temp} por {time}, até a pele ficar crocante, e deixe descansar."
+  gravy: "Retire a gordura do caldo, ferva-o e engrosse-o com {o starch} {starch=dissolvido} em água fria. Corte {o duck} em pedaços e sirva com o molho."
   serve: "Com {red-cabbage} e {potato-dumpling}."
 fr:
   title: Canard rôti à l'allemande

@@ -16,9 +16,9 @@ steps: { dust: 3, fry: 6-7 + 6, sauce: 3 }
 en:
   title: Trout meunière
   aka: [pan-fried whole trout]
-  dust: "Pat {the trout} dry, season inside and out with {the salt+pepper} and turn in {the flour}."
-  fry: "Fry in {the oil} in a large frying pan over a medium heat for {time}. Turn carefully and fry for {time2}, until crisp and opaque at the bone."
-  sauce: "Move to warm plates and wipe the pan. Let {the butter} foam in it until nut-brown, add {the lemon+parsley} and spoon over."
+  dust: "Pat {the trout} dry, season inside and out with {the salt+pepper} and coat in {the flour}."
+  fry: "Fry in {the oil} in a large frying pan over a medium heat for {time}. Turn carefully and fry for another {time2}, until the skin is crisp and the flesh is opaque at the bone."
+  sauce: "Transfer the fish to warm plates and wipe out the pan. Add {the butter} and let it foam until nut-brown, then stir in {the lemon+parsley} and spoon over the fish."
   tips: "The fish is done when the back fin pulls out easily."
 es:
   title: Trucha a la molinera

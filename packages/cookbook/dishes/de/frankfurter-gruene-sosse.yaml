@@ -31,8 +31,8 @@ es:
 pt:
   title: Molho verde de Frankfurt
   blend: "Pique {o parsley+chives+chervil+sorrel+cress} e triture rapidamente com {o yogurt}."
-  stir: "Misture à mão com {o cream+mustard+vinegar}, acerte {o salt} e leve à geladeira por {time}."
-  finish: "Sirva frio[, com {o egg} em metades]."
+  stir: "Passe para uma tigela e misture {o cream+mustard+vinegar} com uma colher. Acerte {o salt} e leve à geladeira por {time}."
+  finish: "Sirva o molho frio[, com {o egg} {egg=cortado} ao meio]."
   serve: "Com {potato.pl} cozidas."
 fr:
   title: Sauce verte de Francfort

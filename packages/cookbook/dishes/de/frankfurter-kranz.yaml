@@ -50,12 +50,12 @@ fr:
   tips: "Ce gâteau se découpe plus facilement le lendemain."
 de:
   title: Frankfurter Kranz
-  bake: "{Den butter+sugar} je zur Hälfte schaumig schlagen. {Den egg}, dann {den flour+powder} unterrühren. In einer gefetteten Kranzform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Stürzen und auskühlen lassen."
-  cook: "{Den custard} und die Hälfte des übrigen Zuckers in {den milk} rühren und unter Rühren dick kochen. Folie direkt auflegen und auf Zimmertemperatur abkühlen lassen."
+  bake: "Jeweils die Hälfte {vom butter+sugar} schaumig schlagen. {Den egg}, dann {den flour+powder} unterrühren. Den Teig in einer gefetteten Kranzform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Stürzen und auskühlen lassen."
+  cook: "{Den custard} und die Hälfte des übrigen Zuckers in {den milk} geben und unter Rühren zu einem dicken Pudding kochen. Folie direkt auf die Oberfläche legen und den Pudding auf Zimmertemperatur abkühlen lassen."
   brittle: "Den restlichen Zucker goldbraun schmelzen und {den nuts} einrühren. Auf Backpapier erkalten lassen und zerstoßen."
   whip: "Den Rest {vom butter} hell aufschlagen und den Pudding löffelweise unterrühren. Beides muss gleich warm sein, sonst gerinnt die Creme."
-  fill: "Den Kranz zweimal durchschneiden und mit {dem jelly} und der Hälfte der Creme füllen. Mit dem Rest einstreichen und den Krokant andrücken."
-  tips: "Am nächsten Tag lässt er sich am besten schneiden."
+  fill: "Den Kranz zweimal waagerecht durchschneiden und mit {dem jelly} und der Hälfte der Creme füllen. Mit der übrigen Creme einstreichen und den Krokant andrücken."
+  tips: "Am nächsten Tag lässt sich der Kranz am besten schneiden."
 it:
   title: Corona di Francoforte
   bake: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour+powder}. Infornate per {time} in uno stampo a ciambella unto da {pan 24}, finché uno stecchino esce asciutto. Sformate e fate raffreddare."

@@ -49,7 +49,7 @@ de:
   soften: "{Den roll} in warmem Wasser einweichen. Inzwischen {den onion} in etwas {oil} {time} glasig dünsten."
   shape: "{Den roll} gut ausdrücken und mit {dem meat+onion+egg+mustard+marjoram+salt+pepper} verkneten, bis die Masse bindet. Mit nassen Händen {2 cm} dicke Frikadellen formen."
   fry: "Im übrigen Öl bei mittlerer Hitze {time} braten, wenden und weitere {time2} braten, bis sie durchgegart und innen nicht mehr rosa sind."
-  tips: "Erst wenden, wenn sich eine Kruste gebildet hat, dann zerfallen sie nicht."
+  tips: "Die Frikadellen erst wenden, wenn sich eine Kruste gebildet hat, dann zerfallen sie nicht."
 it:
   title: Frikadellen
   aka: [polpette tedesche]

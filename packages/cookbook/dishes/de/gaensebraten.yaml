@@ -20,9 +20,9 @@ en:
   title: German Christmas goose
   aka: [roast goose]
   stuff: "Remove the giblets and loose fat from {the goose}. Rub inside and out with {the salt+pepper}, fill with {the apple+onion+marjoram} and skewer shut. Prick the skin under the legs."
-  roast: "Roast breast down in a deep tin with {the stock} for {time}. Turn and roast for {time2}, ladling off the fat now and then, until cooked through and the thigh juices run clear."
+  roast: "Place breast side down in a deep roasting tin with {the stock} and roast for {time}. Turn and roast for another {time2}, ladling off the fat now and then, until the meat is cooked through and the thigh juices run clear."
   crisp: "Move to a rack over a tray and roast at {temp} for {time}, until the skin is crisp."
-  sauce: "Rest for {time} before carving. Meanwhile skim and strain the juices, and boil with {the starch} mixed with cold water until glossy."
+  sauce: "Let the bird rest for {time} before carving. Meanwhile, skim the fat from the juices and strain them into a saucepan. Mix {the starch} with a little cold water, stir it in and boil until the gravy is glossy."
   tips: "Keep the fat in a jar for frying {potato.pl}."
   serve: "With {red-cabbage} and {potato-dumpling}."
 es:

@@ -29,8 +29,8 @@ pt:
   title: "Mingau de {semolina}"
   aka: [papas de sêmola]
   boil: "Leve {o milk+sugar+salt} ao fogo até ferver."
-  cook: "Junte {o semolina} em chuva e mexa por {time} em fogo baixo. Tampe e deixe {time2} fora do fogo."
-  finish: "Bata bem[ com {o butter}] e distribua em tigelas.[ Polvilhe com {o cinnamon}.]"
+  cook: "Junte {o semolina} aos poucos e mexa por {time} em fogo baixo. Tampe e deixe descansar por {time2} fora do fogo."
+  finish: "[Junte {o butter}. ]Mexa vigorosamente e distribua em tigelas.[ Polvilhe com {o cinnamon}.]"
   serve: "Com {apple-sauce} ou fruta cozida."
 pt-PT:
   title: Papas de sêmola

@@ -18,7 +18,7 @@ en:
   title: German cucumber salad
   draw: "Toss {the cucumber} with {the salt}, leave for {time} and pour off the liquid."
   dress: "Whisk {the vinegar+sugar+oil+cream+pepper} and stir in {the onion+dill}."
-  toss: "Toss with the slices and leave for {time} before serving."
+  toss: "Toss the drained slices in the dressing and leave the salad for {time} before serving."
   tips: "Use a mandoline: the slices should be almost see-through."
 es:
   title: Ensalada alemana de pepino

@@ -31,9 +31,9 @@ pt:
   title: Himmel und Erde
   aka: [céu e terra]
   stew: "Enquanto isso, cozinhe {o apple} com {o sugar} e um pouco de água por {time}, com tampa, até a fruta ficar macia, sem se desfazer."
-  fry: "Doure {o onion} em metade {do butter} por {time}, em fogo médio.[ Afaste para o lado e doure {o pudding} dos dois lados, até cozinhar por completo.]"
-  mash: "Esmague {o potato} com {o milk+salt}, mais o resto {do butter}. Misture de leve com a fruta e cubra com {o onion+pudding}."
-  tips: "Uma variedade ácida de {apple.sg} evita que fique doce demais."
+  fry: "Doure {o onion} em metade {do butter} por {time}, em fogo médio.[ {onion=Afaste-o} para a borda da frigideira e doure {o pudding} dos dois lados, até cozinhar por completo.]"
+  mash: "Amasse {o potato} com {o milk} e o resto {do butter} e tempere com {o salt}. Misture de leve com a fruta e cubra com {o onion+pudding}."
+  tips: "Prefira uma variedade ácida de {apple.sg}, para o prato não ficar doce demais."
 fr:
   title: Himmel und Erde
   aka: [ciel et terre]

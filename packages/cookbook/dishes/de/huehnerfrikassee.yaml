@@ -30,9 +30,9 @@ es:
   serve: "Con {rice}."
 pt:
   title: Fricassê de frango alemão
-  poach: "Deixe {o chicken+carrot+asparagus} {no stock} por {time} em fogo baixo, até a carne cozinhar por completo. Coe, guarde o líquido e desfie a carne em pedaços."
-  roux: "Refogue {o mushroom} {no butter} por {time}. Junte {o flour}, depois o líquido aos poucos, e cozinhe por {time2}."
-  finish: "Acrescente {o pea+cream}, a carne e os legumes e aqueça por {time}. Tempere com {o lemon+salt}."
+  poach: "Cozinhe {o chicken+carrot+asparagus} {no stock} por {time} em fogo baixo, até a carne ficar bem cozida. Coe, reserve o caldo e desfie a carne em pedaços."
+  roux: "Refogue {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos o caldo reservado e cozinhe por {time2}."
+  finish: "Acrescente {o pea+cream}. Devolva a carne e os legumes à panela e aqueça por {time}. Tempere com {o lemon+salt}."
   serve: "Com {rice}."
 fr:
   title: Fricassée de poulet à l'allemande
@@ -45,7 +45,7 @@ de:
   aka: [Frikassee, Hähnchenfrikassee]
   poach: "{Den chicken+carrot+asparagus} {im stock} {time} sanft köcheln lassen, bis das Fleisch durchgegart ist. Abgießen, den Sud auffangen und das Fleisch in Stücke zupfen."
   roux: "{Den mushroom} {im butter} {time} dünsten. Mit {dem flour} bestäuben, nach und nach den Sud einrühren und {time2} köcheln lassen."
-  finish: "{Den pea+cream}, Fleisch und Gemüse zugeben und {time} erhitzen. Mit {lemon+salt} abschmecken."
+  finish: "{Den pea+cream} sowie das Fleisch und das gegarte Gemüse zugeben und {time} erhitzen. Mit {lemon+salt} abschmecken."
   serve: "Mit {rice}."
 it:
   title: Fricassea di pollo alla tedesca

@@ -50,7 +50,7 @@ fr:
 de:
   title: Jägerschnitzel
   aka: [Schnitzel mit Jägersoße, Champignonschnitzel]
-  sear: "{Den pork} mit {salt+pepper} würzen und {im flour} wenden. In der halben Menge {oil} bei kräftiger Hitze pro Seite {time} braten und durchgaren. Warm stellen."
+  sear: "{Den pork} mit {salt+pepper} würzen und {im flour} wenden. In der Hälfte {vom oil} bei kräftiger Hitze pro Seite {time} braten, bis das Fleisch durchgegart ist. Warm stellen."
   brown: "{Den mushroom+onion} im übrigen Öl bei starker Hitze {time} bräunen.[ {Den paste} kurz mitrösten.]"
   sauce: "Mit {dem stock+cream} ablöschen, den Bratensatz lösen und {time} sämig einkochen."
   finish: "Das Fleisch samt Saft in der Sauce erwärmen.[ Mit {dem parsley} bestreuen.]"

@@ -21,8 +21,8 @@ en:
   aka: [German cheesecake, quark cheesecake]
   dough: "For the dough, quickly knead {the flour+butter+sugar+yolk} together. Press it over the base and {4 cm} up the sides of a {pan 26} springform tin."
   fill: "For the filling, stir {the quark+egg+sweet+cream+starch+zest} until just smooth, without beating in air, and pour into the tin."
-  bake: "Bake low in the oven for {time}, until golden at the edge with a slight wobble in the middle."
-  cool: "Leave in the switched-off oven with the door ajar for {time}, then cool for {time2} before unmoulding."
+  bake: "Bake in the lower part of the oven for {time}, until the filling is golden at the edge but still wobbles slightly in the middle."
+  cool: "Turn off the oven and leave the cheesecake inside with the door ajar for {time}. Take it out and let it cool for {time2} before removing it from the tin."
   tips: "Run a knife around the edge halfway through baking, and the top will not crack."
 es:
   title: Käsekuchen
@@ -35,11 +35,11 @@ es:
 pt:
   title: Käsekuchen
   aka: [cheesecake alemão, torta de queijo alemã]
-  dough: "Amasse rapidamente {o flour+butter+sugar+yolk}. Forre o fundo e {4 cm} da lateral de uma forma de aro removível de {pan 26}."
-  fill: "Misture {o quark+egg+sweet+cream+starch+zest} sem incorporar ar e despeje na forma."
-  bake: "Asse na parte baixa do forno por {time}, até a borda dourar e o centro tremer de leve."
-  cool: "Deixe {time} no forno desligado e entreaberto e espere mais {time2} antes de desenformar."
-  tips: "Passe uma faca pela borda na metade do tempo, para não rachar."
+  dough: "Amasse rapidamente {o flour+butter+sugar+yolk}. Forre com essa massa o fundo de uma forma de aro removível de {pan 26} e a lateral, até {4 cm} de altura."
+  fill: "Misture {o quark+egg+sweet+cream+starch+zest}, sem bater, e despeje o creme sobre a massa."
+  bake: "Asse na parte baixa do forno por {time}, até a borda dourar; o centro ainda deve tremer de leve."
+  cool: "Deixe o bolo por {time} no forno desligado, com a porta entreaberta. Retire-o e espere mais {time2} antes de desenformar."
+  tips: "Na metade do tempo de forno, passe uma faca entre a massa e o recheio, para a superfície não rachar."
 fr:
   title: Käsekuchen
   aka: [gâteau au fromage blanc allemand, cheesecake allemand]

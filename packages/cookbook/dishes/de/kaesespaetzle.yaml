@@ -18,10 +18,10 @@ en:
   title: Käsespätzle
   aka: [cheese spaetzle]
   beat: "Beat {the flour+egg+water+salt} with a wooden spoon for {time}, until the batter blisters. Rest for {time2}."
-  brown: "Meanwhile fry {the onion} in {the butter} over a medium heat for {time}, until deep brown."
+  brown: "Meanwhile, fry {the onion} in {the butter} over a medium heat for {time}, until deep brown."
   boil: "Press the batter in batches through a spätzle maker or a large-holed colander into boiling salted water. Lift out each batch when it floats."
-  layer: "Layer at once in a hot dish with {the cheese+pepper}, cover for {time} to melt the cheese and top with {the onion}."
-  tips: "A spoonful of the cooking water between the layers makes it creamier."
+  layer: "Immediately layer the spätzle in a hot dish with {the cheese+pepper}. Cover for {time} to melt the cheese, then top with {the onion}."
+  tips: "A spoonful of the cooking water between the layers makes the dish creamier."
 es:
   title: Käsespätzle
   aka: [spätzle con queso]
@@ -51,7 +51,7 @@ de:
   beat: "{Den flour+egg+water+salt} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft. {time2} ruhen lassen."
   brown: "Inzwischen {den onion} {im butter} bei mittlerer Hitze {time} kräftig bräunen."
   boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
-  layer: "Sofort abwechselnd mit {dem cheese+pepper} in eine heiße Form schichten, zugedeckt {time} schmelzen lassen und {den onion} darauf verteilen."
+  layer: "Die Spätzle sofort abwechselnd mit {dem cheese+pepper} in eine heiße Form schichten. Zugedeckt {time} stehen lassen, bis der Käse geschmolzen ist, und {den onion} darauf verteilen."
   tips: "Ein Löffel Kochwasser zwischen den Schichten macht alles cremiger."
 it:
   title: Spätzle al formaggio

@@ -16,7 +16,7 @@ en:
   aka: [potato dumplings]
   press: "Peel {the potato} while hot, press through a ricer and spread out to steam dry for {time}."
   shape: "Knead briefly with {the starch+yolk+butter+nutmeg+salt} and shape into smooth {6 cm} balls without cracks."
-  poach: "Slide into boiling salted water, turn the heat right down and poach uncovered for {time}, until they float."
+  poach: "Slide the dumplings into boiling salted water, turn the heat right down and poach uncovered for {time}, until they float."
   tips: "Use a floury variety, and never let the water boil once the dumplings are in."
 es:
   title: "Knödel de {potato}"

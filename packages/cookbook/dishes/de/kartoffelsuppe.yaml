@@ -22,7 +22,7 @@ en:
   sweat: "Soften {the leek+carrot+celeriac} in {the butter} in a large pot over a medium heat for {time}."
   simmer: "Add {the potato+stock+marjoram}, cover and simmer for {time}, until everything is soft."
   finish: "Mash about half of the vegetables in the pot and season with {salt+pepper+nutmeg}.[ Warm {the sausage} through in the soup.]"
-  tips: "Use a masher: a blender makes it gluey."
+  tips: "Use a masher rather than a blender, which would make the soup gluey."
 es:
   title: "Sopa alemana de {potato}"
   sweat: "Rehoga {el leek+carrot+celeriac} en una olla con {el butter} {time} a fuego medio."
@@ -46,7 +46,7 @@ de:
   aka: [Erdäpfelsuppe, Kartoffeleintopf]
   sweat: "{Den leek+carrot+celeriac} in einem großen Topf {im butter} bei mittlerer Hitze {time} andünsten."
   simmer: "{Den potato+stock+marjoram} zugeben und zugedeckt {time} köcheln lassen, bis alles weich ist."
-  finish: "Etwa die Hälfte im Topf zerstampfen und mit {salt+pepper+nutmeg} abschmecken.[ {Den sausage} in der Suppe erwärmen.]"
+  finish: "Etwa die Hälfte des Gemüses im Topf zerstampfen und die Suppe mit {salt+pepper+nutmeg} abschmecken.[ {Den sausage} darin erwärmen.]"
   tips: "Stampfen statt mixen, sonst wird die Suppe kleistrig."
 it:
   title: Zuppa di patate tedesca

@@ -22,7 +22,7 @@ en:
   title: Königsberger Klopse
   aka: [meatballs in caper sauce]
   shape: "Soak {the roll} in water and squeeze dry. Knead with {the meat+onion+egg+anchovy+salt} and shape into {5 cm} balls."
-  poach: "Poach in {the stock} at a bare simmer for {time}, until cooked through. Lift out."
+  poach: "Poach the meatballs in {the stock} at a bare simmer for {time}, until cooked through, then lift them out."
   sauce: "Cook {the flour} in {the butter} without browning, whisk in a little over half of the poaching liquid and simmer for {time}."
   finish: "Add {the cream+caper+lemon} and warm the meatballs in the sauce."
   tips: "A spoonful of the brine from the jar sharpens the sauce."

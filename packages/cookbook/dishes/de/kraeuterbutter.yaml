@@ -26,9 +26,9 @@ es:
 pt:
   title: Manteiga de ervas caseira
   aka: [manteiga temperada]
-  mix: "Bata {o butter} com {o salt+garlic+lemon} até ficar leve. Misture {o parsley+chives}, com as folhas bem secas."
-  roll: "Forme um rolo em filme plástico e torça as pontas."
-  tips: "Congele em rodelas e tire só as que for usar."
+  mix: "Bata {o butter} com {o salt+garlic+lemon} até obter um creme leve. Seque bem {o parsley+chives} e misture."
+  roll: "Ponha {o butter} sobre um pedaço de filme plástico, forme um rolo e torça as pontas."
+  tips: "Congele {o butter} em rodelas e tire só as que for usar."
 fr:
   title: Beurre aux herbes maison
   aka: [beurre maître d'hôtel, beurre persillé]

@@ -44,8 +44,8 @@ de:
   aka: [Weißkrautsalat, Weißkohlsalat, Speckkrautsalat]
   knead: "{Den cabbage} mit {dem salt} {time} kräftig kneten, bis Saft austritt."
   dress: "{Den onion+bacon} {im oil} {time} anbraten. {Den vinegar+water+sugar+caraway} zugeben und aufkochen."
-  steep: "Heiß über den Salat gießen, mischen und mindestens {time} ziehen lassen."
-  tips: "Nach einer Nacht im Kühlschrank schmeckt er noch runder."
+  steep: "Die Marinade heiß über {den cabbage} gießen, alles mischen und mindestens {time} ziehen lassen."
+  tips: "Nach einer Nacht im Kühlschrank schmeckt der Salat noch besser."
 it:
   title: Insalata di cavolo alla bavarese
   knead: "Massaggiate con forza {il cabbage} con {il salt} per {time}, finché le foglie si ammorbidiscono."

@@ -17,7 +17,7 @@ steps: { boil-until-tender: "17, of potato", fry: "5 + 4, during", mash: 3, eggs
 en:
   title: Hamburg labskaus
   aka: [German sailor's hash]
-  fry: "Meanwhile soften {the onion} in half of {the butter} for {time}. Add {the beef} and stir for {time2}, until it falls apart and is cooked through."
+  fry: "Meanwhile, soften {the onion} in half of {the butter} for {time}. Add {the beef} and stir for {time2}, until it falls apart and is cooked through."
   mash: "Mash {the potato} coarsely and stir in the meat with {the beet+pepper}. Loosen with a little brine from {the gherkin} and heat through."
   eggs: "Fry {the egg} in the rest of {the butter} for {time} and set on top. Serve with {the gherkin+herring}."
   tips: "Taste before seasoning further: the meat and the brine are salty."
@@ -43,9 +43,9 @@ de:
   title: Hamburger Labskaus
   aka: [Seemannslabskaus]
   fry: "Inzwischen {den onion} in der halben Menge {butter} {time} glasig dünsten. {Den beef} zugeben und {time2} rühren, bis das Fleisch zerfällt und durchgegart ist."
-  mash: "{Den potato} grob stampfen und das Fleisch mit {dem beet+pepper} unterrühren. Mit Lake {vom gherkin} geschmeidig rühren und erhitzen."
+  mash: "{Den potato} grob stampfen. Das Fleisch sowie {den beet+pepper} untermischen. Das Labskaus mit etwas Einlegesud {vom gherkin} geschmeidig rühren und erhitzen."
   eggs: "{Den egg} im Rest {butter} {time} braten und daraufsetzen. Mit {dem gherkin+herring} anrichten."
-  tips: "Vor dem Nachwürzen probieren, Fleisch und Lake sind schon salzig."
+  tips: "Vor dem Nachwürzen probieren, denn Fleisch und Einlegesud sind schon salzig."
 it:
   title: Labskaus di Amburgo
   fry: "Intanto fate appassire {il onion} in metà {del butter} per {time}. Unite {il beef} e mescolate per {time2}, finché si {beef=sfalda/sfaldano} e {beef=risulta/risultano} ben {beef=cotto}."

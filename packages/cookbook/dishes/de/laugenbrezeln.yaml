@@ -19,7 +19,7 @@ en:
   title: German soft pretzels
   aka: [pretzels, soft pretzels]
   knead: "Knead {the flour+yeast+butter+sugar} with the lukewarm {water} and most of {the salt} for {time} to make a firm, smooth dough."
-  shape: "Roll portions into {55 cm} ropes, thick in the middle. Curve each into a loop, twist the ends around each other and press them onto the thick part. Refrigerate uncovered for {time2}, until a skin forms."
+  shape: "Divide the dough into portions and roll each into a {55 cm} rope that is thicker in the middle. Curve each rope into a loop, twist the ends around each other and press them onto the thick part. Refrigerate uncovered for {time2}, until a skin forms."
   dip: "Pour the boiling {bath} into a tall pot and add {the soda} a little at a time, because it foams up. Simmer each piece for {time} and lift onto a lined tray."
   bake: "Slash the thick part, sprinkle with the remaining salt and bake for {time}, until deep brown."
   tips: "Do not use an aluminium pot or a bare tray: the soda solution corrodes them."

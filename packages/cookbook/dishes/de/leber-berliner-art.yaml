@@ -49,8 +49,8 @@ de:
   title: Leber Berliner Art
   aka: [Leber mit Apfel und Zwiebeln, Kalbsleber Berliner Art, gebratene Leber]
   onions: "{Den onion} in der halben Menge {butter} bei mittlerer Hitze {time} goldbraun braten. Warm stellen."
-  apples: "{Den apple} im Rest {butter} {time} knapp weich braten, einmal wenden. Ebenfalls warm stellen."
-  fry: "{Den liver} trocken tupfen, {im flour} wenden und {im oil} bei mittlerer Hitze pro Seite {time} gerade eben durchgaren."
+  apples: "{Den apple} im Rest {vom butter} {time} nicht zu weich braten, dabei einmal wenden. Ebenfalls warm stellen."
+  fry: "{Den liver} trocken tupfen, {im flour} wenden und {im oil} bei mittlerer Hitze pro Seite {time} braten, bis sie gerade durchgegart ist."
   finish: "Erst jetzt mit {salt+pepper} würzen und mit {dem apple+onion} belegen."
   serve: "Mit {mashed-potato}."
 it:

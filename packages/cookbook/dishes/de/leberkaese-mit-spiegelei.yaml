@@ -28,7 +28,7 @@ fr:
 de:
   title: "{Leberkaese} mit Spiegelei"
   brown: "{Den loaf} am Rand einschneiden, damit sich die Scheiben nicht wölben. {Im oil} bei mittlerer Hitze pro Seite {time} braten und warm halten."
-  eggs: "{Den egg} in die Pfanne schlagen und {time} braten, bis das Weiße fest ist. Auf die Scheiben setzen und mit {dem mustard} servieren."
+  eggs: "{Den egg} in die Pfanne schlagen und {time} braten, bis das Weiße fest ist. Auf {den loaf} setzen und mit {dem mustard} servieren."
 it:
   title: Leberkäse con uovo al tegamino
   brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolatele {nel oil} a fuoco medio, {time} per lato, e tenetele in caldo."

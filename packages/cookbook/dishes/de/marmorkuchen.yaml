@@ -19,7 +19,7 @@ en:
   aka: [marble cake]
   beat: "Beat {the butter+sugar+vanilla+salt} for {time}, until fluffy, then beat in {the egg} one by one."
   mix: "Briefly stir in {the flour+powder} with two thirds of {the milk}."
-  swirl: "Spoon two thirds of the batter into a greased {pan 24} ring tin. Stir {the cocoa} and the remaining {milk} into the rest, spread on top and draw a fork through in spirals."
+  swirl: "Spoon two thirds of the batter into a greased {pan 24} ring tin. Stir {the cocoa} and the remaining {milk} into the rest of the batter and spread it on top. Swirl a fork through both layers to marble them."
   bake: "Bake for {time}, until a skewer comes out clean."
   tips: "Have everything at room temperature, so the batter does not curdle."
 es:
@@ -33,9 +33,9 @@ es:
 pt:
   title: Bolo mármore
   aka: [bolo mesclado]
-  beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até ficar fofo, e junte {o egg} aos poucos."
-  mix: "Misture rapidamente {o flour+powder} com dois terços {do milk}."
-  swirl: "Ponha dois terços da massa em uma forma untada de {pan 24}, com furo no meio. Misture o resto com {o cocoa} e o resto {do milk}, espalhe por cima e faça movimentos circulares com um garfo."
+  beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até obter um creme fofo, e junte {o egg} aos poucos."
+  mix: "Acrescente {o flour+powder}, com dois terços {do milk}, e misture rapidamente."
+  swirl: "Ponha dois terços da massa em uma forma untada de {pan 24}, com furo no meio. Misture a massa restante com {o cocoa} e o resto {do milk}, espalhe-a por cima e faça movimentos circulares com um garfo, para marmorizar."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Use tudo à temperatura ambiente, para a massa não talhar."
 fr:

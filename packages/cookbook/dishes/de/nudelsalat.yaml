@@ -32,7 +32,7 @@ pt:
   aka: [macarronese alemã]
   boil: "Cozinhe {o pasta} em água com sal por {time}, junte {o pea} e deixe mais {time2}. Escorra e passe por água fria."
   dress: "Misture {o mayo+yogurt+mustard} com um pouco do líquido {do gherkin} e tempere com {salt+pepper}."
-  toss: "Misture tudo com {o gherkin+sausage}.[ Pique e junte {o egg}.]"
+  toss: "Misture {o pasta} com o molho e junte {o gherkin+sausage}.[ Pique {o egg} e {egg=acrescente-o} à salada.]"
   tips: "A salada absorve o molho: junte mais líquido da conserva antes de servir."
 fr:
   title: Salade de pâtes à l'allemande
@@ -44,9 +44,9 @@ de:
   title: Klassischer Nudelsalat
   aka: [Nudelsalat mit Mayo, Omas Nudelsalat]
   boil: "{Den pasta} {time} in Salzwasser kochen, {den pea} zugeben und {time2} mitgaren. Abgießen und kalt abschrecken."
-  dress: "{Den mayo+yogurt+mustard} mit einem guten Schuss Lake {vom gherkin} verrühren und mit {salt+pepper} würzen."
+  dress: "{Den mayo+yogurt+mustard} mit einem guten Schuss Einlegesud {vom gherkin} verrühren und mit {salt+pepper} würzen."
   toss: "Alles mit {dem gherkin+sausage} mischen.[ {Den egg} hacken und unterheben.]"
-  tips: "Der Salat zieht nach: vor dem Servieren mit etwas Gurkenwasser lockern."
+  tips: "Beim Durchziehen wird der Salat fester. Vor dem Servieren deshalb noch etwas Gurkenwasser unterrühren."
 it:
   title: Insalata di pasta alla tedesca
   boil: "Lessate {il pasta} in acqua salata per {time}, unite {il pea} e cuocete altri {time2}. Scolate e raffreddate sotto l'acqua."

@@ -48,11 +48,11 @@ fr:
   tips: "Découpez les nussecken encore tièdes : une fois froid, le dessus se brise."
 de:
   title: Nussecken
-  base: "{Den flour+baking+milk} mit der halben Menge {butter} und einem Drittel {vom sugar} verkneten. In eine ausgelegte Form ({pan 20x30}) drücken und mit {dem jam} bestreichen."
+  base: "{Den flour+baking+milk} mit der halben Menge {butter} und einem Drittel {vom sugar} verkneten. Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x30}) drücken und mit {dem jam} bestreichen."
   top: "Den Rest von {butter+sugar} mit {dem water} kurz aufkochen, {den hazelnut} einrühren und die Masse gleichmäßig aufstreichen."
   bake: "In {time} goldbraun backen. {time2} abkühlen lassen, in Quadrate und diese in Dreiecke schneiden."
   dip: "Nach dem Erkalten die spitzen Ecken in {den chocolate} tauchen und auf Backpapier {time2} fest werden lassen."
-  tips: "Lauwarm schneiden, kalt splittert der Belag."
+  tips: "Die Nussecken lauwarm schneiden, denn kalt splittert der Belag."
 it:
   title: Nussecken
   aka: [triangoli alle nocciole]

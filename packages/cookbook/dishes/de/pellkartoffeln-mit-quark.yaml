@@ -43,8 +43,8 @@ de:
   aka: [Kartoffeln mit Quark, Quark mit Leinöl]
   boil: "{Den potato} mit Schale in Salzwasser {time} weich kochen."
   stir: "Inzwischen {den quark+milk} cremig rühren und {den onion+chives+salt+pepper} untermischen."
-  peel: "Die Knollen abgießen, ausdampfen lassen und bei Tisch pellen. Mit {dem quark} servieren[ und {den oil} darüberträufeln]."
-  tips: "Gleich große Knollen wählen, damit alle gleichzeitig gar sind."
+  peel: "{Den potato} abgießen, ausdampfen lassen und bei Tisch pellen. Mit {dem quark} servieren[ und {den oil} darüberträufeln]."
+  tips: "Möglichst gleich große {potato.pl} wählen, damit alle zur selben Zeit gar sind."
 it:
   title: Patate lesse con quark alle erbe
   boil: "Lessate {il potato} con la buccia in acqua salata per {time}, finché una lama entra facilmente."

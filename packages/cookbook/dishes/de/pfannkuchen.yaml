@@ -51,7 +51,7 @@ de:
   mix: "{Den flour+milk+sugar+salt} mit dem Schneebesen glatt rühren, dann {den egg} unterschlagen."
   rest: "Den Teig {time} quellen lassen."
   fry: "Etwas {butter} in einer großen Pfanne bei mittlerer Hitze heiß werden lassen und eine Kelle Teig darin verteilen. {time} backen, bis die Oberfläche stockt, wenden und noch {time2} backen."
-  repeat: "Den übrigen Teig ebenso ausbacken und unter einem Teller warm halten."
+  repeat: "Den übrigen Teig ebenso ausbacken und die fertigen Pfannkuchen zugedeckt warm halten."
   tips: "Ein Schuss {sparkling-water} macht den Teig lockerer."
   serve: "Mit {apple-sauce} oder mit {cinnamon} und {sugar}."
 it:

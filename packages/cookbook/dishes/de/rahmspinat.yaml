@@ -16,7 +16,7 @@ items:
 steps: { wilt: 6, sauce: 4 + 3, finish: 3 }
 en:
   title: German creamed spinach
-  wilt: "Wilt {the spinach} in a large covered pot over a high heat. Cool under the tap, squeeze out and chop finely."
+  wilt: "Wilt {the spinach} in a large covered pot over a high heat. Cool under cold running water, squeeze dry and chop finely."
   sauce: "Soften {the onion+garlic} in {the butter} for {time}. Stir in {the flour}, then {the cream} and a little water, and simmer for {time2}."
   finish: "Add the leaves, heat for {time} and season with {the salt+pepper+nutmeg}. Blend briefly for a smoother finish."
   serve: "With boiled {potato.pl} and fried {egg.pl}."

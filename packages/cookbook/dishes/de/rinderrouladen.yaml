@@ -39,11 +39,11 @@ es:
 pt:
   title: Rouladen alemães
   aka: [bife à rolê alemão]
-  roll: "Bata {o beef} para afinar e alongar, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
+  roll: "Bata {o beef} até {beef=ficar/ficarem} bem {beef=fino}, tempere com {o salt+pepper} e espalhe {o mustard} por cima. Recheie com metade {do onion} e com {o bacon+gherkin}. Enrole e amarre com barbante."
   sear: "Doure os rolos {no oil} por {time} em fogo alto e retire. Refogue o resto {do onion} com {o carrot+paste} por {time2}."
   braise: "Regue com {o wine+stock}, raspe o fundo, junte de novo os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
-  sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar. Sirva a carne com o molho."
-  tips: "Doure muito bem: é daí que vem o sabor do molho."
+  sauce: "Retire os rolos da panela e desamarre-os. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar. Sirva a carne com o molho."
+  tips: "Doure muito bem a carne: é daí que vem o sabor do molho."
 fr:
   title: Roulades de bœuf à l'allemande
   roll: "Aplatissez {le beef} en longues tranches, assaisonnez-les avec {le salt+pepper} et tartinez-les {de mustard}. Répartissez dessus {le bacon+gherkin}, puis la moitié {du onion}. Roulez les tranches bien serré et ficelez-les."

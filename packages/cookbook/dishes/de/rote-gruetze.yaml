@@ -31,7 +31,7 @@ pt:
   title: Rote Grütze
   aka: [compota alemã de frutas vermelhas]
   mix: "Dissolva {o starch} em um pouco {do juice}. Ferva o resto com {o sugar+vanilla}."
-  thicken: "Junte a mistura fria, mexendo, e ferva por {time}, até engrossar."
+  thicken: "Junte {o starch} {starch=dissolvido}, mexendo, e ferva por {time}, até engrossar."
   fruit: "Acrescente {o berries}, espere voltar a ferver e passe para uma tigela."
   pour: "Sirva bem frio[, com {o cream} por cima]."
   tips: "Se usar fruta congelada, junte-a sem descongelar e deixe ferver bem."

@@ -35,11 +35,11 @@ es:
 pt:
   title: Schnitzel de porco
   aka: [bife de porco empanado]
-  pound: "Bata {o pork} sob uma folha de papel até chegar a {5 mm} e tempere com {o salt+pepper}."
-  coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no crumbs}, tirando o excesso."
-  fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto. Frite metade dos pedaços por {time}, vire e deixe mais {time2}, até dourar e cozinhar por completo."
-  finish: "Escorra em papel absorvente e frite o restante.[ Sirva com {o lemon}.]"
-  tips: "Não aperte a crosta e balance a frigideira para a gordura passar por cima."
+  pound: "Cubra {o pork} com papel-manteiga e {pork=bata-o} até {pork=ficar/ficarem} com {5 mm} de espessura. Tempere com {o salt+pepper}."
+  coat: "Passe cada bife {no flour}, depois {no egg} e por fim {no crumbs}, tirando o excesso."
+  fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto. Frite metade dos bifes por {time}, vire-os e deixe por mais {time2}, até ficarem dourados e cozidos por dentro."
+  finish: "Escorra-os em papel absorvente e frite os outros.[ Sirva com {o lemon}.]"
+  tips: "Não aperte a carne ao empanar. Durante a fritura, balance a frigideira para que a gordura quente passe por cima dos bifes."
   serve: "Com {potato.pl} salteadas ou {fries}."
 fr:
   title: Schnitzel de porc

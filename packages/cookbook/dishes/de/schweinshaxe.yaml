@@ -20,9 +20,9 @@ en:
   title: Bavarian pork knuckle
   aka: [German pork knuckle, roast pork hock]
   rub: "Score the rind of {the pork} in diamonds and rub in {the salt}. Rub the bare meat with {the garlic+caraway}."
-  roast: "Stand the meat upright, with the bone pointing up, in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin a little at a time, until cooked through and loose on the bone."
+  roast: "Stand the meat upright, with the bone pointing up, in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin a little at a time, until the meat is cooked through and coming away from the bone."
   crisp: "Move the meat to a rack over a tray and roast at {temp} for {time}, until the rind blisters all over."
-  sauce: "Meanwhile strain and skim the juices and boil them down for gravy."
+  sauce: "Meanwhile, strain the juices, skim off the fat and boil them down to make a gravy."
   tips: "Keep the rind dry: basting makes it leathery."
 es:
   title: Codillo asado a la bávara

@@ -18,8 +18,8 @@ en:
   aka: [bread dumplings]
   steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over the diced {roll.pl}. Cover and leave for {time2}."
   shape: "Work in {the egg+parsley+nutmeg+salt} lightly, and shape into firm {6 cm} balls with wet hands."
-  poach: "Slide into barely simmering salted water and poach uncovered for {time}, until they float and feel springy."
-  tips: "Test a small one first; if it falls apart, add some {breadcrumbs}."
+  poach: "Slide the dumplings into barely simmering salted water and poach uncovered for {time}, until they float and feel springy."
+  tips: "Poach one small dumpling first as a test; if it falls apart, add some {breadcrumbs} to the mixture."
 es:
   title: Semmelknödel
   aka: [albóndigas de pan, knödel de pan]
@@ -46,7 +46,7 @@ de:
   aka: [Semmelklöße, Brotknödel, Knödel]
   steep: "{Den onion} {im butter} {time} glasig dünsten. {Den milk} darin erhitzen und über {den roll} gießen. Zugedeckt {time2} ziehen lassen."
   shape: "{Den egg+parsley+nutmeg+salt} locker untermengen und mit nassen Händen feste Knödel von {6 cm} formen."
-  poach: "In leise siedendem Salzwasser offen {time} ziehen lassen, bis sie oben schwimmen und federn."
+  poach: "Die Knödel in leicht siedendem Salzwasser offen {time} ziehen lassen, bis sie oben schwimmen und sich elastisch anfühlen."
   tips: "Erst einen kleinen Probeknödel kochen. Zerfällt er, etwas {breadcrumbs} einarbeiten."
 it:
   title: Canederli di pane

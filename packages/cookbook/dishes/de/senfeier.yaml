@@ -47,7 +47,7 @@ de:
   aka: [Eier in Senfsauce]
   boil: "{Den egg} {time} kochen und kalt abschrecken."
   roux: "Inzwischen {den flour} {im butter} hell anschwitzen, {den stock+milk} einrühren und {time} köcheln lassen."
-  season: "Vom Herd ziehen, {den mustard+sugar} einrühren und mit {salt} abschmecken."
+  season: "Die Sauce vom Herd ziehen, {den mustard+sugar} einrühren und mit {salt} abschmecken."
   finish: "{Den egg} pellen und in der Sauce erwärmen.[ Mit {dem chives} bestreuen.]"
   serve: "Mit gekochten {potato.pl}."
 it:

@@ -23,7 +23,7 @@ en:
   fry: "Add {the onion+bell} and fry for {time}, stirring in {the paste+paprika} towards the end."
   simmer: "Add {the stock+gherkin} with some of the brine, cover and simmer for {time}."
   finish: "Season with {sugar+salt}, adding more brine until the soup tastes sweet and sour.[ Top with {the cream}.]"
-  tips: "Any leftover cold cuts can go in, and it is better the next day."
+  tips: "You can add any leftover cold cuts to the soup, and it tastes even better the next day."
 es:
   title: Solianka alemana
   aka: [solianka]

@@ -28,7 +28,7 @@ es:
 pt:
   title: Spätzle caseiro
   beat: "Bata {o flour+egg+water+salt+nutmeg} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
-  boil: "Aos poucos, ponha a massa em uma tábua molhada e, com uma faca, deixe cair tiras finas em água fervente com sal. Retire assim que boiarem."
+  boil: "Ponha um pouco de massa de cada vez em uma tábua molhada e, com uma faca, corte tiras finas, deixando-as cair em água fervente com sal. Retire-as assim que subirem à superfície."
   toss: "Escorra bem e salteie {no butter} por {time}, em fogo médio."
   tips: "Lave os utensílios com água fria: a quente faz a massa colar."
 fr:

@@ -16,7 +16,7 @@ steps: { cook: 12-15, whisk: "4, during", mount: 3 }
 en:
   title: White asparagus with hollandaise
   cook: "Trim the woody ends from {the asparagus}. Simmer in water with {the sugar} and most of {the salt} for {time}, until a knife slides in."
-  whisk: "Meanwhile whisk {the yolk+wine} in a bowl over barely simmering water for {time}, until thick and foamy."
+  whisk: "Meanwhile, whisk {the yolk+wine} in a bowl over barely simmering water for {time}, until thick and foamy."
   mount: "Off the heat, whisk in {the butter}, first drop by drop, then in a thin stream. Season with {the lemon} and the remaining salt, and spoon over the drained spears."
   tips: "If the sauce splits, whisk in a spoonful of ice-cold water."
 es:

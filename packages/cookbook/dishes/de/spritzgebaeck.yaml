@@ -20,6 +20,9 @@ en:
   pipe: "Pipe {6 cm} sticks, rings and S shapes through a large star nozzle onto lined trays. Refrigerate for {time2}."
   bake: "Bake for {time}, until golden at the edges, and cool on a rack for {time2}.[ Dip the ends in {the chocolate} and leave to set.]"
   tips: "Put only a little dough in the bag at a time: it is much easier to squeeze."
+en-US:
+  title: "German spritz cookies"
+  pipe: "Using a large star tip, pipe {6 cm} sticks, rings and S shapes onto lined baking sheets. Refrigerate for {time2}."
 es:
   title: Pastas rizadas alemanas
   aka: [galletas spritz]

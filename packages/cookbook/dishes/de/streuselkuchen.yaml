@@ -38,7 +38,7 @@ pt:
   crumbs: "Para a cobertura, esfarele com os dedos {o top+fat+sweet+cinnamon} e aperte para formar grumos grandes."
   spread: "Estenda a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar de leve."
-  tips: "Fica mais úmida com uma camada de {apple.pl} sob a cobertura."
+  tips: "A cuca fica mais úmida com uma camada de {apple.pl} sob a cobertura."
 fr:
   title: Gâteau au streusel
   aka: [streusel]

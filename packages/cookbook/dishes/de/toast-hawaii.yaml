@@ -16,7 +16,7 @@ en:
   title: Toast Hawaii
   aka: [Hawaiian toast]
   build: "Lightly toast {the bread}, spread with {the butter} and lay on a lined tray. Top each slice with {the ham}, a ring of {pineapple} and {the cheese}."
-  bake: "Bake for {time}, until melted and lightly browned.[ Set {the cherry} in the hollows.]"
+  bake: "Bake for {time}, until the topping has melted and is lightly browned.[ Set {the cherry} in the centres of the rings.]"
   tips: "Pat the fruit dry, so that the base stays crisp."
 es:
   title: Tostada Hawái

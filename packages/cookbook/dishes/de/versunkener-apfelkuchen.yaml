@@ -20,9 +20,9 @@ en:
   aka: [German apple cake]
   beat: "Beat {the butter+sugar+zest+salt} for {time}, until pale, then beat in {the egg} one by one."
   mix: "Stir in {the flour+powder+milk} and spread in a greased {pan 26} springform tin."
-  top: "Core {the apple}, score each rounded side closely and press lightly into the batter, scored side up."
-  bake: "Bake for {time}, until golden and a skewer comes out clean."
-  tips: "Brush with warm {apricot-jam} for a shine."
+  top: "Core {the apple} and make several closely spaced cuts in the rounded side of each piece. Press the pieces lightly into the batter, scored side up."
+  bake: "Bake for {time}, until the cake is golden and a skewer comes out clean."
+  tips: "Brush the cake with warm {apricot-jam} for a glossy finish."
 es:
   title: "Tarta de manzana alemana"
   aka: [kuchen de manzana, tarta de manzana alemana]

@@ -12,7 +12,7 @@ steps: { boil: 8, steep: 12-15 }
 en:
   title: Weisswurst with pretzels
   boil: "Bring a large pot of lightly salted water to the boil, take it off the heat and let the bubbling stop."
-  steep: "Add {the wurst}, cover and leave for {time}, until piping hot and cooked through; boiling would split the skins. Slit lengthwise, peel and eat with {the mustard+pretzel}."
+  steep: "Add {the wurst}, cover and leave for {time}, until piping hot and cooked through. Do not let the water boil, or the skins will split. To eat, slit each one lengthways, peel off the skin and enjoy with {the mustard+pretzel}."
 es:
   title: Weisswurst con pretzels
   boil: "Hierve abundante agua ligeramente salada, retírala del fuego y espera a que deje de burbujear."
@@ -20,7 +20,7 @@ es:
 pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
-  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele se rompe. Corte ao comprido, tire a pele e sirva com {o mustard+pretzel}."
+  steep: "Junte {o wurst}, tampe e deixe por {time}, até {wurst=ficar/ficarem} bem {wurst=quente/quentes} por dentro; a água não deve voltar a ferver, senão a pele se rompe. {wurst=Corte-o} ao comprido, tire a pele e sirva com {o mustard+pretzel}."
 fr:
   title: Weisswurst et bretzels
   boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."

@@ -33,7 +33,7 @@ pt:
   title: Wurstsalat
   aka: [salada alemã de salsichão]
   dress: "Bata {o vinegar+oil+mustard} com um pouco do líquido {do gherkin} e tempere com {salt+pepper}."
-  toss: "Misture com {o sausage+cheese+gherkin+onion} e deixe descansar por pelo menos {time}.[ Polvilhe com {o chives}.]"
+  toss: "Misture o molho com {o sausage+cheese+gherkin+onion} e deixe descansar por pelo menos {time}.[ Polvilhe com {o chives}.]"
   tips: "Corte as tiras bem finas, para absorverem o molho."
   serve: "Com {rye-bread}."
 fr:
@@ -46,8 +46,8 @@ fr:
 de:
   title: Wurstsalat
   aka: [Wurst-Käse-Salat, Straßburger Wurstsalat, saure Wurst]
-  dress: "{Den vinegar+oil+mustard} mit einem guten Schuss Lake {vom gherkin} verrühren und mit {salt+pepper} würzen."
-  toss: "Mit {dem sausage+cheese+gherkin+onion} mischen und mindestens {time} durchziehen lassen.[ Mit {dem chives} bestreuen.]"
+  dress: "{Den vinegar+oil+mustard} mit einem guten Schuss Einlegesud {vom gherkin} verrühren und mit {salt+pepper} würzen."
+  toss: "Die Marinade mit {dem sausage+cheese+gherkin+onion} mischen und den Salat mindestens {time} durchziehen lassen.[ Mit {dem chives} bestreuen.]"
   tips: "Je feiner die Streifen, desto besser nehmen sie die Marinade auf."
   serve: "Mit {rye-bread}."
 it:

@@ -34,8 +34,8 @@ pt:
   title: Torta de cebola alemã
   knead: "Sove {o flour+yeast+milk} com metade {do butter+salt} por {time}. Cubra e deixe crescer por {time2}."
   soften: "Enquanto isso, refogue {o onion+bacon} no resto {do butter} por {time}, sem dourar. Deixe amornar."
-  fill: "Forre uma forma de {pan 28} com a massa. Misture o refogado com {o cream+egg+caraway}, mais o sal restante, e recheie."
-  bake: "Asse por {time}, até firmar e dourar."
+  fill: "Forre uma forma de {pan 28} com a massa. Misture o refogado com {o cream+egg+caraway}, tempere com o sal restante e espalhe sobre a massa."
+  bake: "Asse por {time}, até o recheio ficar firme e dourado."
   serve: "Morna, com um copo de {white-wine}."
 fr:
   title: Tarte à l'oignon allemande

@@ -30,8 +30,8 @@ pt:
   title: Smørrebrød dinamarquês
   aka: [sanduíche aberto dinamarquês]
   spread: "Espalhe {o butter} {no bread}, até as bordas."
-  pile: "[Fatie {o egg} e distribua. ]Disponha {o top} com fartura, até esconder a base."
-  finish: "Ponha pingos de {mayo} e finalize com {o onion+dill+pepper}."
+  pile: "[Fatie {o egg} e distribua as rodelas sobre {o bread}. ]Disponha {o top} por cima, em quantidade generosa, até esconder {o bread}."
+  finish: "Distribua pequenas porções de {mayo} por cima e finalize com {o onion+dill+pepper}."
   tips: "Monte na hora de servir e coma com garfo e faca."
 fr:
   title: Smørrebrød danois

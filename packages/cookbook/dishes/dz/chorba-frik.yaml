@@ -24,7 +24,7 @@ en:
   fry: "Fry {the lamb+onion+spice+salt} in {the oil} over a medium heat for {time}. Add {the tomato+paste} with half of {the cilantro} and cook for {time2}."
   simmer: "Add {the water}, cover and simmer for {time}."
   finish: "Add {the frik+chickpea} and simmer for {time}, stirring often, until tender. Finish with the rest of {the cilantro}[ and {the mint}]."
-  tips: "Use finely cracked grain, or pulse it briefly first."
+  tips: "Use finely cracked grain, or pulse it briefly in a food processor first."
 es:
   title: "Chorba frik"
   aka: [sopa argelina]

@@ -46,7 +46,7 @@ de:
   title: "Ecuadorianisches Ceviche mit {shrimp}"
   pickle: "{Den onion} abspülen, mit {dem salt} mischen, {den lime} darüber auspressen und {time} ziehen lassen."
   poach: "Inzwischen {den shrimp} in wenig Wasser {time} rosa garen. Rasch abkühlen lassen und eine Kelle Sud aufheben."
-  mix: "Alles mit {dem tomato+orange+ketchup+mustard+cilantro+oil} sowie dem kalten Sud mischen. Mindestens {time} kalt stellen."
+  mix: "{Den shrimp+onion} mit {dem tomato+orange+ketchup+mustard+cilantro+oil} sowie dem kalten Sud mischen. Mindestens {time} kalt stellen."
   serve: "In Schalen, mit Patacones oder {popcorn}."
 it:
   title: Ceviche di gamberi ecuadoriano

@@ -36,10 +36,10 @@ es:
 pt:
   title: Encebollado equatoriano
   base: "Refogue um quarto {do onion} com {o tomato+garlic+cumin+paprika} {no oil} por {time}."
-  poach: "Junte {o water} e quase todo {o salt}. Cozinhe ali {o fish} por {time}, retire e separe em lascas."
-  roots: "Ferva {o cassava} no caldo por {time}, até amaciar. Retire, tire o fio e pique; triture alguns pedaços com o caldo."
-  pickle: "Enquanto isso, lave o resto {do onion}, esprema {o lime} por cima e misture {o cilantro} e o sal restante."
-  plate: "Distribua {o cassava+fish} em tigelas, cubra com o caldo fervente e finalize com a conserva."
+  poach: "Junte {o water} e quase todo {o salt}. Cozinhe {o fish} nesse caldo por {time}; depois, {fish=retire-o} e {fish=separe-o} em lascas."
+  roots: "Cozinhe {o cassava} no caldo por {time}, até ficar {cassava=macio}. {cassava=Retire-o} da panela, descarte a fibra central e corte em cubos. Triture alguns deles com o caldo, para engrossá-lo."
+  pickle: "Enquanto isso, lave o resto {do onion}, esprema {o lime} por cima e misture com {o cilantro} e o sal restante."
+  plate: "Distribua {o cassava+fish} em tigelas, cubra com o caldo fervente e finalize com {o onion} {onion=marinado}."
 fr:
   title: Encebollado équatorien
   base: "Faites revenir {time} dans {le oil} un quart {du onion} avec {le tomato+garlic+cumin+paprika}."

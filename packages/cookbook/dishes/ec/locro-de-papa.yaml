@@ -22,7 +22,7 @@ en:
   base: "Soften {the onion+garlic+annatto+cumin} in {the oil} for {time}. Add {the potato} and stir for {time2}."
   simmer: "Add {the water+salt} and simmer for {time}, until the potato is falling apart. Mash about half in the pot."
   finish: "Stir in {the milk+cheese} and heat gently for {time}.[ Serve topped with {the avocado}.]"
-  tips: "Cut some pieces small to melt into the soup, and some large to stay whole."
+  tips: "Cut some of the chunks small, so that they melt into the soup, and leave others large enough to hold their shape."
 es:
   title: Locro de papa
   aka: [locro ecuatoriano]
@@ -33,9 +33,9 @@ es:
 pt:
   title: Locro de papa
   base: "Refogue {o onion+garlic+annatto+cumin} {no oil} por {time}. Junte {o potato} e mexa por {time2}."
-  simmer: "Acrescente {o water+salt} e cozinhe por {time}, até desmanchar. Amasse metade na panela."
+  simmer: "Acrescente {o water+salt} e cozinhe por {time}, até {o potato} {potato=começar/começarem} a se desfazer. Amasse metade dos pedaços na própria panela."
   finish: "Misture {o milk+cheese} e aqueça em fogo baixo por {time}.[ Sirva com {o avocado} por cima.]"
-  tips: "Corte pedaços pequenos, para engrossar, e outros grandes, para ficarem inteiros."
+  tips: "Corte {o potato} em tamanhos diferentes: os pedaços pequenos engrossam o caldo e os grandes ficam inteiros."
 fr:
   title: Locro de papa
   base: "Faites revenir {le onion+garlic+annatto+cumin} {time} dans {le oil}. Ajoutez {le potato} et remuez {time2}."

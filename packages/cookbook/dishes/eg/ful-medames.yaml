@@ -44,8 +44,8 @@ fr:
 de:
   title: Ful medames
   simmer: "{Den beans} mit {water+cumin+salt} {time} sehr weich köcheln."
-  mash: "Vom Herd nehmen und mit {garlic+lemon} grob zerdrücken. In Schalen füllen und {den oil+tomato+parsley} darübergeben."
-  tips: "Das Mus dickt nach, deshalb lieber etwas flüssiger halten."
+  mash: "{Den beans} vom Herd nehmen und mit {garlic+lemon} grob zerdrücken. In Schalen füllen und {den oil+tomato+parsley} darübergeben."
+  tips: "Das Mus dickt noch nach und sollte deshalb etwas flüssiger vom Herd kommen."
   serve: "Zum Frühstück, mit {pitta.sg}."
 it:
   title: Ful medames

@@ -19,7 +19,7 @@ en:
   simmer: "Add {the rice} and cook over a very low heat for {time}, stirring often, until the grains are completely soft."
   sweeten: "Stir in {the sugar} and cook for {time} more. It should still be loose, as it thickens on cooling."
   cool: "Remove the aromatics and spoon into bowls[, then dust with {the cinnamon}]. Serve warm, or chill promptly."
-  tips: "Sweeten only at the end, or it will catch on the bottom."
+  tips: "Sweeten the pudding only at the end, or it will catch on the bottom of the pan."
 es:
   title: Arroz con leche
   infuse: "Calienta {el milk} con {el stick}[ y unas tiras de piel {del lemon}] hasta que empiece a hervir."

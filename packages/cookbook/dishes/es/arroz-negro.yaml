@@ -51,7 +51,7 @@ de:
   fry: "{Den cuttlefish} in einer Paellapfanne {im oil} {time} anbraten. {Den onion+garlic+tomato} {time2} sanft mitschmoren."
   cook: "{Den rice} einrühren, {den stock} mit {dem ink+salt} angießen. Ohne Rühren {time} bei starker und {time2} bei schwacher Hitze garen."
   rest: "Mit einem Tuch bedeckt {time} ruhen lassen."
-  tips: "Die Farbe verbirgt Angebranntes, daher auf leises Knistern achten."
+  tips: "Wegen der dunklen Farbe sieht man nicht, ob {der rice} anbrennt. Deshalb gut hinhören: Am Pfannenboden darf es nur leise knistern."
   serve: "Mit {aioli}."
 it:
   title: "Arroz negro"

@@ -15,11 +15,9 @@ en:
   title: "Bacalao al pil pil"
   aka: [cod pil pil]
   infuse: "Fry {the garlic+chilli} gently in {the oil} for {time}, until pale gold, and lift out. Let the oil cool for {time2}."
-  confit: "Add {the cod}, skin up, and poach over the lowest heat for {time}, until the flakes part. Move to a plate and pour the oil into a jug, leaving the white juices in the pan."
-  emulsify: "Off the heat, move the base of a small sieve in circles through the juices, trickling in the lukewarm oil until thick. Return the fish to the pan and top with {the garlic+chilli}."
-  tips:
-    - "Buy the fish with the skin on, which binds the sauce. If it is still salted, soak it in the fridge for two days first, changing the water often."
-    - "If the sauce splits, work in a spoonful of cold water."
+  confit: "Add {the cod}, skin side up, and poach over the lowest heat for {time}, until the flesh flakes easily. Transfer the fish to a plate and pour the oil into a jug, leaving the white juices in the pan."
+  emulsify: "Off the heat, stir the juices in circles with the base of a small sieve while you trickle in the lukewarm oil, until you have a thick sauce. Return the fish to the pan and top with {the garlic+chilli}."
+  tips: ["Buy the fish with the skin on, as the skin helps to bind the sauce. If the fish is still salted, soak it in the fridge for two days first, changing the water often.", "If the sauce splits, work in a spoonful of cold water."]
 es:
   title: "Bacalao al pil pil"
   infuse: "Dora {el garlic+chilli} en una cazuela con {el oil} durante {time}, a fuego suave, y resérvalos. Deja templar el aceite {time2}."
@@ -29,11 +27,9 @@ es:
 pt:
   title: "Bacalhau ao pil pil"
   infuse: "Doure {o garlic+chilli} {no oil} em fogo baixo por {time} e retire. Deixe o azeite amornar por {time2}."
-  confit: "Cozinhe {o cod} com a pele para cima no fogo mínimo por {time}, até as lascas se soltarem. Retire e passe o azeite para uma jarra, deixando o líquido branco na panela."
-  emulsify: "Fora do fogo, gire o fundo de uma peneira sobre o líquido, juntando o azeite morno em fio até engrossar. Junte de novo o peixe e cubra com {o garlic+chilli}."
-  tips:
-    - "Compre o peixe com pele, que é o que liga o molho. Se não vier dessalgado, deixe antes de molho na geladeira por dois dias, trocando a água várias vezes."
-    - "Se o molho talhar, misture uma colher de água fria."
+  confit: "Cozinhe {o cod} no azeite, com a pele para cima, em fogo bem baixo por {time}, até as lascas se soltarem. Retire o peixe e passe o azeite para uma jarra, deixando na panela o líquido esbranquiçado que ele soltou."
+  emulsify: "Fora do fogo, mexa esse líquido em círculos com o fundo de uma peneira, juntando o azeite morno em fio, até o molho engrossar. Devolva o peixe à panela e cubra com {o garlic+chilli}."
+  tips: ["Compre o peixe com pele, pois é ela que dá liga ao molho. Se ele não vier dessalgado, deixe-o antes de molho na geladeira por dois dias, trocando a água várias vezes.", "Se o molho talhar, misture uma colher de água fria."]
 fr:
   title: "Morue au pil-pil"
   infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux, puis retirez le tout à l'écumoire et réservez. Laissez tiédir l'huile {time2}."

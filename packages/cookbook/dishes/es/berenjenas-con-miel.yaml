@@ -12,7 +12,7 @@ items:
 steps: { steep: 15, heat-frying-oil: "5, 180C, of oil, during", fry: 9 }
 en:
   title: Berenjenas con miel
-  steep: "Leave {the eggplant} in cold water with {the salt} for {time}, so that less fat soaks in. Pat dry, toss in {the flour} and shake off the excess."
+  steep: "Soak {the eggplant} in cold water with {the salt} for {time} so that the slices absorb less fat when fried. Pat dry, toss in {the flour} and shake off the excess."
   fry: "Fry a few slices at a time until golden and crisp on both sides. Drain, drizzle with {the syrup} and serve at once."
 es:
   title: Berenjenas con miel

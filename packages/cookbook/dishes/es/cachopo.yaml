@@ -26,9 +26,9 @@ es:
   tips: "Empana los bordes otra vez para que no se salga el relleno."
 pt:
   title: "Cachopo asturiano"
-  fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem. Cubra com o restante e aperte as bordas."
-  coat: "Passe {no flour}, {no egg} e {no breadcrumbs}."
-  fry: "Aqueça {2 cm} de {oil} a {temp} em uma frigideira larga e funda. Frite um de cada vez, por {time} de cada lado, até dourar e derreter por dentro. Escorra."
+  fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem livre. Cubra com a carne restante e aperte as bordas."
+  coat: "Passe cada cachopo {no flour}, depois {no egg} e por fim {no breadcrumbs}."
+  fry: "Aqueça {2 cm} de {oil} a {temp} em uma frigideira larga e funda. Frite um cachopo de cada vez, por {time} de cada lado, até ficar dourado e {o cheese} derreter. Escorra."
   tips: "Empane as bordas de novo para o recheio não escapar."
 fr:
   title: "Cachopo asturien"

@@ -15,7 +15,7 @@ steps: { batter: 3, heat-frying-oil: "5, 185C, of oil", fry: 2 + 7, drain: 1 }
 en:
   title: Calamares a la romana
   aka: [fried calamari, battered squid rings, calamari]
-  batter: "Toss {the squid} in a little of {the flour}. Whisk the rest with {the powder+salt+fizz} to make a batter thick enough to coat."
+  batter: "Toss {the squid} in a little of {the flour}. Whisk the rest with {the powder+salt+fizz} to make a batter thick enough to cling to the rings."
   fry: "Dip the rings in the batter and fry a few at a time for {time}, until puffed and golden."
   drain: "Drain on a rack and serve at once[, with {the lemon}]."
   tips: "Dry the rings very well, or they spit and shed their coating."
@@ -45,7 +45,7 @@ fr:
 de:
   title: Calamares a la romana
   aka: [frittierte Tintenfischringe, Calamari]
-  batter: "{Den squid} in einem Löffel {vom flour} wenden. Den Rest mit {dem powder+salt+fizz} zu einem dicklichen Teig verrühren."
+  batter: "{Den squid} in einem Löffel {flour} wenden. Den Rest {vom flour} mit {dem powder+salt+fizz} zu einem dicklichen Teig verrühren."
   fry: "Die Ringe durch den Teig ziehen und portionsweise {time} goldgelb frittieren."
   drain: "Auf einem Gitter abtropfen lassen und sofort[ mit {dem lemon}] servieren."
   tips: "Die Ringe gut trocknen, sonst spritzt es und der Teig hält nicht."

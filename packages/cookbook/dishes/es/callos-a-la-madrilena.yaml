@@ -21,9 +21,9 @@ steps: { blanch: 10 + 3h, fry: 12, finish: 40 }
 en:
   title: "Callos a la madrileña"
   aka: [Madrid tripe stew]
-  blanch: "Boil {the tripe+trotter} for {time} and drain. Just cover with fresh water, add {the bay} and simmer for {time2}, until tender and cooked through. Bone and chop {the trotter}."
+  blanch: "Boil {the tripe+trotter} for {time} and drain. Add just enough fresh water to cover, along with {the bay}, and simmer for {time2}, until tender and cooked through. Remove the bones from {the trotter} and chop the meat."
   fry: "Soften {the onion+garlic+ham} in {the oil} for {time}. Stir in {the paprika} off the heat."
-  finish: "Tip into the pot with {the chorizo+pudding} and simmer uncovered for {time}, until the sauce is sticky. Lift out the sausages, slice them and stir them back in, then season with {salt}."
+  finish: "Tip this mixture into the pot, add {the chorizo+pudding} and simmer uncovered for {time}, until the sauce is sticky. Lift out the sausages, slice them and stir them back in, then season with {salt}."
   tips: "Make it a day ahead for a richer sauce."
 es:
   title: "Callos a la madrileña"

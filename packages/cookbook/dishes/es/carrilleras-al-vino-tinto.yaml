@@ -33,10 +33,10 @@ es:
   serve: "Con {mashed-potato}."
 pt:
   title: Bochechas ao vinho tinto à espanhola
-  brown: "Passe {o cheek} {no flour+salt}, doure {no oil} por {time} e reserve."
+  brown: "Tempere {o cheek} com {o salt} e {cheek=passe-o} {no flour}. Doure {no oil} por {time} e reserve."
   fry: "Refogue {o onion+carrot+garlic} na mesma panela por {time}. Junte {o wine} e ferva por {time2}."
   braise: "Ponha a carne de novo na panela com {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, até ficar macia a ponto de cortar com colher."
-  sauce: "Retire {o cheek+bay}, triture o molho e reduza até brilhar. Aqueça a carne nele."
+  sauce: "Retire {o cheek+bay}, triture o molho e deixe-o reduzir até ficar brilhante. Aqueça a carne nele."
   serve: "Com {mashed-potato}."
 fr:
   title: Joues braisées au vin rouge à l'espagnole

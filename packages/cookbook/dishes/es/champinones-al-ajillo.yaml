@@ -29,9 +29,9 @@ pt:
   title: Cogumelos al ajillo
   aka: [cogumelos ao alho]
   fry: "Doure de leve {o garlic} {no oil} por {time} e reserve."
-  brown: "Salteie {o mushroom} em fogo alto por {time}, até a água secar e dourarem."
+  brown: "Na mesma frigideira, salteie {o mushroom} em fogo alto por {time}, até {mushroom=perder/perderem} a água e {mushroom=dourar/dourarem}."
   finish: "Junte {o garlic+chilli+wine+salt}, mexa por {time} e polvilhe com {o parsley}."
-  tips: "Salgue só no fim, senão cozinham na própria água."
+  tips: "Ponha o sal só no fim, senão {o mushroom} {mushroom=solta/soltam} muita água e não {mushroom=doura/douram}."
 fr:
   title: Champignons à l'ail à l'espagnole
   fry: "Faites blondir {le garlic} {time} dans {le oil} et réservez."

@@ -20,6 +20,9 @@ en:
   fry: "Fry a few at a time for {time}, turning once and standing well back, until golden and crisp."
   coat: "Drain on kitchen paper and roll in {the sugar+cinnamon}."
   tips: "Always use a star nozzle: smooth churros trap steam and can burst in the oil."
+en-US:
+  pipe: "Pack the dough into a churro press or a strong pastry bag fitted with a star tip, squeezing out all the air. Pipe {12 cm} lengths onto a board."
+  tips: "Always use a star tip: smooth churros trap steam and can burst in the oil."
 es:
   title: Churros
   aka: [churros con chocolate, churros caseros]
@@ -47,7 +50,7 @@ de:
   title: Churros
   dough: "{Den water} mit {dem salt} aufkochen. Vom Herd nehmen, {den flour} auf einmal zugeben und zu einem festen, glatten Teig rühren. {time2} abkühlen lassen."
   pipe: "Den Teig ohne Luftblasen in einen stabilen Spritzbeutel mit Sterntülle füllen. Streifen von {12 cm} auf ein Brett spritzen."
-  fry: "Die Churros portionsweise {time} goldbraun und knusprig frittieren, einmal wenden und Abstand halten."
+  fry: "Die Churros portionsweise {time} goldbraun und knusprig frittieren, dabei einmal wenden. Abstand zum Topf halten, denn das Öl kann spritzen."
   coat: "Auf Küchenpapier abtropfen lassen und in {sugar+cinnamon} wälzen."
   tips: "Immer eine Sterntülle nehmen: Glatte Churros können im Öl platzen."
 it:

@@ -41,7 +41,7 @@ pt:
   roots: "Acrescente {o chicken+potato+carrot} e cozinhe por {time}, até tudo ficar macio e bem cozido. Acerte {o salt}."
   greens: "Enquanto isso, cozinhe {o cabbage+chorizo} em outra panela com água por {time} e escorra."
   soup: "Coe o caldo[ e cozinhe nele {o vermicelli} por {time}]. Sirva primeiro a sopa, depois os legumes e as carnes em uma travessa."
-  tips: "Complete só com água fervente: a fria endurece os grãos."
+  tips: "Se precisar de mais água, junte-a fervente: a água fria endurece os grãos."
 fr:
   title: Cocido madrilène
   aka: [cocido, pot-au-feu espagnol]

@@ -16,8 +16,8 @@ steps: { heat-oven: 160C, roast: "60 + 90, by-size", crisp: "15, 220C" }
 en:
   title: "Castilian roast lamb"
   aka: [Spanish roast lamb]
-  roast: "Rub {the lamb} with {the lard+salt+garlic} and lay skin down in a roasting dish with {the water+wine}. Roast for {time}, turn and roast for {time2}, basting, until the meat pulls away from the bone."
-  crisp: "Raise the oven to {temp} and roast for {time}, until the skin is crisp. Serve with the juices."
+  roast: "Rub {the lamb} with {the lard+salt+garlic} and lay skin side down in a roasting dish with {the water+wine}. Roast for {time}, then turn and roast for another {time2}, basting now and then, until the meat pulls away from the bone."
+  crisp: "Turn the oven up to {temp} and roast for {time}, until the skin is crisp. Serve with the juices."
   tips: "Add water whenever the dish looks dry."
 es:
   title: "Cordero asado a la castellana"

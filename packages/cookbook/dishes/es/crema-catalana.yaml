@@ -46,7 +46,7 @@ de:
   aka: [katalanische Creme]
   infuse: "{Den milk} mit {dem stick} und Schalenstreifen {vom lemon} aufkochen. Zugedeckt {time2} ziehen lassen."
   whisk: "{Den yolk+cornstarch} mit zwei Dritteln {vom sugar} verquirlen und die warme Flüssigkeit durch ein Sieb zugießen."
-  thicken: "Die Creme bei schwacher Hitze {time} dicklich rühren, nicht kochen. In flache Schälchen füllen."
+  thicken: "Die Creme bei schwacher Hitze {time} unter Rühren eindicken, aber nicht kochen lassen. In flache Schälchen füllen."
   burn: "Kurz vor dem Servieren mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."
   tips: "Die Oberfläche vorher trocken tupfen, dann wird die Kruste knackiger."
 it:

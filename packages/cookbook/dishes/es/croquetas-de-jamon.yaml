@@ -39,8 +39,8 @@ pt:
   roux: "Derreta {o butter} em fogo baixo[ e refogue {o onion} por {time}]. Junte {o ham+flour} e mexa por {time2}."
   sauce: "Acrescente {o milk} aos poucos e mexa por {time}, até a massa se soltar da panela. Tempere com {salt+nutmeg} e espalhe em uma travessa."
   shape: "Molde os croquetes e passe-os {no egg} e depois {no breadcrumbs}, sem deixar falhas."
-  fry: "Frite poucos de cada vez por {time}, até dourar, e escorra em papel absorvente."
-  tips: "Com muitos de uma vez, o óleo esfria e os croquetes abrem."
+  fry: "Frite poucos croquetes de cada vez por {time}, até dourarem, e escorra em papel absorvente."
+  tips: "Não frite muitos croquetes de uma vez, senão o óleo esfria e eles se abrem."
 fr:
   title: Croquetas espagnoles
   aka: [croquettes au jambon, croquettes espagnoles]

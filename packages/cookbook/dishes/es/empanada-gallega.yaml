@@ -23,7 +23,7 @@ en:
   aka: [Spanish tuna pie]
   fry: "Soften {the onion+red-pepper} in {the oil} over a low heat for {time}. Drain off the oil and save it for the dough. Add {the passata} to the pan and cook for {time2}, then stir in {the tuna} and leave to cool."
   knead: "Knead {the flour+yeast+paprika+salt+water} with two thirds of the cooled oil until smooth."
-  fill: "Roll into two thin {pan 30x35} sheets. Lay one on a lined baking tray, spread with the filling, cover with the other and twist the edges shut."
+  fill: "Roll the dough into two thin {pan 30x35} sheets. Lay one on a lined baking tray and spread it with the filling. Cover with the second sheet and twist the edges together to seal."
   bake: "Cut a hole in the centre[, brush with {the egg}] and bake for {time}, until golden. Serve warm or cold."
   tips: "Let the filling cool completely, or it will make the base soggy."
 es:

@@ -16,9 +16,9 @@ en:
   title: Fabada asturiana
   aka: [Asturian bean stew]
   boil: "Put {the beans} in a wide pot with {the water}. Boil hard for {time} and skim."
-  simmer: "Add {the chorizo+black-pudding+pork+saffron} and barely simmer for {time}, until the beans are creamy and the meat is tender. Add a splash of cold water two or three times to keep them covered."
+  simmer: "Add {the chorizo+black-pudding+pork+saffron} and cook at a bare simmer for {time}, until the beans are creamy and the meat is tender. Add a splash of cold water two or three times to keep everything covered."
   rest: "Season with {salt} and rest for {time}. Slice the meats and serve on top."
-  tips: "Shake the pot instead of stirring, so that nothing breaks."
+  tips: "Shake the pot instead of stirring so that the beans stay whole."
 es:
   title: Fabada asturiana
   aka: [fabes, alubias con chorizo]

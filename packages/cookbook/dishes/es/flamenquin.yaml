@@ -15,7 +15,7 @@ en:
   title: Flamenquín
   roll: "Lay out {the pork}, overlapping the slices to make one thin rectangle per person. Arrange {the ham} along each and roll up tightly into a log about {3 cm} thick."
   coat: "Coat the rolls in {the flour}, then {the egg}, then {the crumbs}, sealing the ends."
-  fry: "Fry for {time}, turning, until golden and cooked through, with no pink in the fresh meat. Drain and slice at an angle."
+  fry: "Fry the rolls for {time}, turning them, until they are golden and the outer layer of meat is cooked through and no longer pink. Drain and slice at an angle."
   serve: "With {fries} and {mayonnaise}."
   tips: "Chilling the coated rolls for half an hour keeps them from opening."
 es:

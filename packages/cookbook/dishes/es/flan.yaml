@@ -17,8 +17,8 @@ en:
   aka: [flan, caramel flan]
   caramel: "Melt {the burnt} for the caramel over a medium heat, swirling rather than stirring, until amber. Pour carefully into a {pan 18} mould and tilt to coat the base."
   mix: "Warm {the milk+vanilla}. Stir {the egg} with the remaining {sugar} without frothing, whisk in the warm liquid and strain into the mould."
-  bake: "Cover with foil, stand in a roasting tin of hot water and bake for {time}, until a knife comes out clean."
-  cool: "Cool, then chill for {time}. Run a knife round the edge and turn out onto a deep plate."
+  bake: "Cover the mould with foil, set it in a roasting tin of hot water and bake for {time}, until a knife inserted in the centre comes out clean."
+  cool: "Let the flan cool, then chill it for {time}. Run a knife around the edge and turn it out onto a deep plate."
   tips: "The water must never boil, or the flan will be full of holes."
 es:
   title: Flan de huevo

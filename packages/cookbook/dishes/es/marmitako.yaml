@@ -52,9 +52,9 @@ de:
   aka: [baskischer Thunfischeintopf]
   fry: "{Den onion+green-pepper+garlic} {im oil} {time} dünsten. {Den paprika+tomato} zugeben und {time2} einkochen."
   crack: "{Den potato} einschneiden, in Stücke brechen und unterrühren."
-  simmer: "{Den stock} zugießen und {time} weich köcheln. Einige Stücke zum Binden zerdrücken."
+  simmer: "{Den stock} zugießen und {den potato} {time} weich köcheln. Einige {potato~stücke} zerdrücken, um den Eintopf zu binden."
   finish: "{Den fish+salt} zugeben, den Herd ausschalten und zugedeckt {time} gar ziehen lassen."
-  tips: "Beim Aufwärmen nicht kochen, sonst wird der Fisch trocken."
+  tips: "Den Eintopf beim Aufwärmen nicht kochen lassen, sonst wird der Fisch trocken."
 it:
   title: Marmitako
   aka: [stufato basco di tonno]

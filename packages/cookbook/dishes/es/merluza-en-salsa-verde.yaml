@@ -35,7 +35,7 @@ pt:
   sauce: "Acrescente {o wine}, {o stock}[, {o pea}] e metade {do parsley}. Cozinhe por {time}, mexendo."
   poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até o peixe se separar em lascas.[ Descarte as conchas fechadas{?clam}.]"
   finish: "Ponha o restante {do parsley} e balance a panela para ligar o molho."
-  tips: "Deixe a pele, que dá corpo ao molho."
+  tips: "Não tire a pele do peixe: é ela que dá corpo ao molho."
 fr:
   title: Merlu en sauce verte
   aka: [merlu koskera]

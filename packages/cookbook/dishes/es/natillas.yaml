@@ -17,9 +17,9 @@ en:
   aka: [Spanish custard]
   warm: "Heat {the milk+vanilla} until steaming."
   whisk: "Whisk {the yolk+sugar+cornstarch} until smooth, then whisk in the hot liquid little by little."
-  thicken: "Stir over a low heat for {time}, without boiling, until it coats the spoon thickly."
+  thicken: "Return the mixture to the pan and stir over a low heat for {time}, without letting it boil, until it thickly coats the spoon."
   top: "Pour into bowls[, lay {the biscuit} on top] and dust with {the cinnamon}."
-  tips: "If lumps form, a quick blitz with a hand blender saves it."
+  tips: "If lumps form, smooth them out with a hand blender."
 es:
   title: Natillas caseras
   warm: "Calienta {el milk} con {el vanilla} hasta que empiece a humear."

@@ -41,8 +41,8 @@ pt:
   sear: "Aqueça {o oil} em uma paellera larga, sele {o shrimp} por {time} e reserve."
   fry: "Refogue {o squid} por {time}. Junte {o garlic+paprika}, depois {o tomato}, e cozinhe por {time2}, até apurar."
   cook: "Misture {o rice}, acrescente {o stock+saffron} e acerte {o salt}. Ferva por {time} sem mexer."
-  finish: "Disponha {o shrimp+mussel} por cima e cozinhe em fogo baixo por {time}, até secar. Deixe descansar por {time2} sob um pano[ e descarte as conchas fechadas{?mussel}]."
-  tips: "Ferva antes as cabeças e as cascas no caldo para dar mais sabor."
+  finish: "Disponha {o shrimp+mussel} por cima e cozinhe em fogo baixo por {time}, até o caldo secar. Deixe descansar por {time2} sob um pano[ e descarte as conchas fechadas{?mussel}]."
+  tips: "Para dar mais sabor ao caldo, ferva nele as cabeças e as cascas {do shrimp} antes de começar."
 pt-PT: { title: Paella de marisco }
 fr:
   title: Paella aux fruits de mer

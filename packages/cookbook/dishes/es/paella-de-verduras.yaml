@@ -55,7 +55,7 @@ de:
   brown: "{Den green+red-pepper+artichoke} in einer weiten Paellapfanne {im oil} {time} anbraten."
   fry: "{Den garlic+paprika}, dann {den tomato} einrühren und {time} einkochen."
   cook: "{Den rice+stock+saffron} unterrühren und mit {salt} abschmecken. Ohne Rühren {time} bei starker, dann {time2} bei schwacher Hitze garen."
-  rest: "Wenn alles aufgesogen ist und der Boden knistert, {time} ruhen lassen."
+  rest: "Wenn die Flüssigkeit aufgesogen ist und es am Pfannenboden knistert, die Paella vom Herd nehmen und {time} ruhen lassen."
   tips: "Das Gemüse kräftig bräunen, davon lebt der Geschmack."
 it:
   title: Paella di verdure

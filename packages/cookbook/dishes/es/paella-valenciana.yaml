@@ -25,7 +25,7 @@ en:
   brown: "Heat {the oil} in a wide paella pan. Season {the chicken+rabbit} with {the salt} and brown deeply over a medium heat for {time}."
   fry: "Push the meat to the edge and fry {the green} for {time}. Stir in {the paprika}, then immediately add {the tomato} and cook for {time2}."
   broth: "Add {the water+saffron+butter-bean} and simmer for {time}, until the meat is cooked through and a third of the liquid has gone."
-  cook: "Spread {the rice} evenly and do not stir again. Cook over a high heat for {time}, then over a low heat for {time2}, until dry and crackling underneath."
+  cook: "Spread {the rice} evenly in the pan and do not stir again. Cook over a high heat for {time}, then over a low heat for {time2}, until the liquid has been absorbed and you can hear the bottom crackling."
   rest: "Rest off the heat for {time}."
   tips: "The layer of rice should be no deeper than a finger, so use two pans if need be."
 es:
@@ -59,11 +59,11 @@ de:
   title: Paella valenciana
   aka: [valencianische Paella, Hähnchenpaella]
   brown: "{Den oil} in einer weiten Paellapfanne erhitzen. {Den chicken+rabbit} mit {dem salt} würzen und bei mittlerer Hitze {time} kräftig anbraten."
-  fry: "Das Fleisch an den Rand schieben und {den green} {time} braten. {Den paprika} und sofort {den tomato} einrühren, {time2} schmoren."
+  fry: "Das Fleisch an den Rand schieben und {den green} {time} braten. {Den paprika} einrühren, sofort {den tomato} zugeben und {time2} schmoren."
   broth: "{Den water+saffron+butter-bean} zugeben und {time} köcheln lassen, bis das Fleisch durchgegart und ein Drittel des Suds verkocht ist."
   cook: "{Den rice} gleichmäßig einstreuen und nicht mehr rühren. {time} bei starker, dann {time2} bei schwacher Hitze garen, bis es am Boden knistert."
   rest: "Neben dem Herd {time} ruhen lassen."
-  tips: "Der Reis soll höchstens fingerdick liegen, notfalls zwei Pfannen nehmen."
+  tips: "Der Reis soll höchstens fingerhoch in der Pfanne liegen. Notfalls zwei Pfannen nehmen."
 it:
   title: Paella valenciana
   aka: [paella di carne, paella di pollo]

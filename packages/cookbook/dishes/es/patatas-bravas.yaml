@@ -32,9 +32,9 @@ es:
   tips: "Añade las especias fuera del fuego: se queman y amargan en segundos."
 pt:
   title: Batatas bravas
-  poach: "Frite {o potato} devagar por {time}, até amaciar sem dourar, e retire."
-  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Fora do fogo, junte {o flour+paprika+cayenne}. Acrescente {o stock} aos poucos, leve de novo ao fogo, cozinhe por {time2} e triture."
-  crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até dourar bem."
+  poach: "Frite {o potato} lentamente por {time}, até {potato=ficar/ficarem} {potato=macio}, sem dourar, e {potato=retire-o} do óleo."
+  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Fora do fogo, junte {o flour+paprika+cayenne}. Acrescente {o stock} aos poucos, leve de novo ao fogo e cozinhe por {time2}. Triture o molho."
+  crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até {potato=dourar/dourarem} bem."
   dress: "Escorra, tempere com {salt} e cubra com o molho."
   tips: "Junte as especiarias fora do fogo: elas amargam em segundos."
 fr:
@@ -50,7 +50,7 @@ de:
   sauce: "Inzwischen {den onion} {im olive} {time} dünsten. Den Topf vom Herd nehmen und {den flour+paprika+cayenne} einrühren. Nach und nach {den stock} zugießen, alles {time2} köcheln lassen und pürieren."
   crisp: "Das Frittieröl auf {temp} erhitzen und {den potato} in {time} knusprig frittieren."
   dress: "Abtropfen lassen, mit {salt} bestreuen und die Sauce darübergeben."
-  tips: "Vor dem Würzen der Sauce die Pfanne vom Herd nehmen: Die Gewürze werden schnell bitter."
+  tips: "Die Gewürze für die Sauce unbedingt abseits vom Herd einrühren, denn bei großer Hitze werden sie schnell bitter."
 it:
   title: Patatas bravas
   aka: [patate bravas]

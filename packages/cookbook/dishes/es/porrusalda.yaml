@@ -15,8 +15,8 @@ steps: { sweat: 7, simmer: 25, finish: 4 }
 en:
   title: Porrusalda
   sweat: "Soften {the leek+carrot} in {the oil} over a low heat for {time}, without browning."
-  simmer: "Cut partway into {the potato} and snap off chunks; the rough edges thicken the soup. Add with {the stock} and simmer for {time}, until tender."
-  finish: "[Add {the cod}. ]Crush a few chunks, simmer for {time} more and season with {salt}."
+  simmer: "Cut partway into {the potato} and snap off chunks, as the rough edges help to thicken the soup. Add the chunks to the pot with {the stock} and simmer for {time}, until tender."
+  finish: "[Add {the cod}. ]Crush a few of the vegetable chunks, simmer for {time} more and season with {salt}."
 es:
   title: Porrusalda
   sweat: "Rehoga {el leek+carrot} en {el oil} {time} a fuego suave, sin que se doren."
@@ -35,8 +35,8 @@ fr:
 de:
   title: Baskische Porrusalda
   sweat: "{Den leek+carrot} {im oil} bei milder Hitze {time} farblos dünsten."
-  simmer: "{Den potato} anschneiden und in Stücke brechen, so bindet die Suppe besser. Mit {dem stock} zugeben und {time} weich köcheln."
-  finish: "[{Den cod} zugeben. ]Ein paar Stücke zerdrücken, noch {time} köcheln lassen und mit {salt} abschmecken."
+  simmer: "{Den potato} einschneiden und in Stücke brechen, so wird die Porrusalda sämiger. Mit {dem stock} in den Topf geben und {time} weich köcheln."
+  finish: "[{Den cod} zugeben. ]Ein paar {potato~stücke} zerdrücken, alles noch {time} köcheln lassen und mit {salt} abschmecken."
 it:
   title: Porrusalda basca
   sweat: "Fate appassire {il leek+carrot} {nel oil} per {time} a fuoco dolce."

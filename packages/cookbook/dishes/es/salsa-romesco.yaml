@@ -17,7 +17,7 @@ steps: { heat-oven: 200C, roast: 25, blend: 8 }
 en:
   title: "Romesco sauce"
   roast: "Soak {the nora} in hot water. Meanwhile, roast {the tomato+garlic} for {time}, until soft, then peel."
-  blend: "Scrape the flesh from {the nora} and blend with {the tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Trickle in {the oil}, keeping a little texture."
+  blend: "Scrape the flesh from {the nora} and blend with {the tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Trickle in {the oil} as you blend, stopping while the sauce still has a little texture."
   tips: "It is better after a few hours in the fridge."
 es:
   title: "Salsa romesco"

@@ -40,8 +40,8 @@ fr:
   tips: "Préférez un rouge jeune et fruité à un rouge boisé."
 de:
   title: Sangria
-  dissolve: "Ein Drittel {vom orange} in Scheiben schneiden. Den Rest in einen Krug pressen und {den sugar} darin auflösen."
-  mix: "Die Scheiben sowie {den wine+lemon+peach+brandy+stick} zugeben."
+  dissolve: "Ein Drittel {vom orange} in Scheiben schneiden und den Rest auspressen. Den Saft in einen Krug gießen und {den sugar} darin auflösen."
+  mix: "Die {orange~scheiben} sowie {den wine+lemon+peach+brandy+stick} zugeben."
   pour: "Erst zum Servieren {den soda+ice} unterrühren."
   tips: "Ein junger, fruchtiger Wein passt besser als einer aus dem Holzfass."
 it:

@@ -16,9 +16,9 @@ en:
   aka: [Spanish almond cake]
   mix: "Whisk {the egg} with {the sugar} just until blended, without beating in air."
   fold: "Fold in {the almond+zest+cinnamon} and scrape into a lined {pan 24} tin."
-  bake: "Bake for {time}, until golden and a skewer comes out moist but clean."
-  cool: "Cool in the tin and unmould.[ Lay a paper cross in the centre, dust with {the icing} and lift the cross off.]"
-  tips: "Wrapped, it stays moist for four days."
+  bake: "Bake for {time}, until the cake is golden and a skewer comes out moist but clean."
+  cool: "Let the cake cool in the tin, then turn it out.[ Lay a paper cross in the centre, dust with {the icing} and lift the cross off.]"
+  tips: "Well wrapped, the cake stays moist for four days."
 es:
   title: Tarta de Santiago
   aka: [tarta de almendra]

@@ -52,7 +52,7 @@ de:
   steep: "{Den bread} in eine Form legen, die Milch durch ein Sieb darübergießen und {time} einziehen lassen, einmal wenden."
   fry: "{Den oil} gut erhitzen. Die Scheiben durch {den egg} ziehen und je Seite {time} goldbraun ausbacken."
   coat: "Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und die Scheiben darin wenden."
-  tips: "Nach einer Nacht im Kühlschrank sind sie noch saftiger."
+  tips: "Nach einer Nacht im Kühlschrank sind die Torrijas noch saftiger."
 it:
   title: Torrijas
   infuse: "Scaldate {il milk+stick} con metà {del sugar}[ e qualche striscia di scorza {del lemon}]. Fate intiepidire {time2}."

@@ -51,11 +51,11 @@ fr:
 de:
   title: Spanische Tortilla
   aka: [Kartoffeltortilla, spanisches Omelett, Tortilla]
-  poach: "{Den oil} in einer beschichteten Pfanne ({pan 24}) erhitzen. {Den potato+onion} darin bei milder Hitze {time} weich garen, ab und zu wenden und nicht bräunen."
+  poach: "{Den oil} in einer beschichteten Pfanne ({pan 24}) erhitzen. {Den potato+onion} darin bei milder Hitze {time} weich garen, aber nicht bräunen. Ab und zu wenden."
   mix: "Abgießen und das Öl auffangen. {Den egg} mit {dem salt} verquirlen, {den potato+onion} unterheben und {time} ruhen lassen."
   set: "Einen Löffel vom Öl in derselben Pfanne erhitzen, die Masse hineingeben und bei mäßiger Hitze {time} stocken lassen. Dabei den Rand mit dem Pfannenwender rund formen."
   flip: "Die Tortilla auf einen großen Teller stürzen, zurück in die Pfanne gleiten lassen und noch {time} backen, bis die Mitte gerade fest ist."
-  tips: "Über der Spüle und mit Schwung wenden."
+  tips: "Die Tortilla am besten über der Spüle und mit Schwung wenden."
   serve: "Lauwarm mit {bread} und {tomato~salat}."
 it:
   title: Tortilla di patate

@@ -17,7 +17,7 @@ en:
   title: "Tortillitas de camarones"
   aka: [Spanish shrimp fritters]
   batter: "Whisk {the gram+flour+salt} with {the water} to make a thin batter. Stir in {the shrimp+onion+parsley}."
-  fry: "Heat {1 cm} of {the oil} to {temp}. Pour in spoonfuls, spreading them thin, and fry on both sides until lacy and golden. Drain on a rack."
+  fry: "Heat {1 cm} of {the oil} to {temp} in a frying pan. Pour in spoonfuls of the batter, spreading them thinly, and fry on both sides until lacy and golden. Drain on a rack."
   tips: "If no holes form, thin the batter with more water."
 es:
   title: "Tortillitas de camarones"

@@ -24,8 +24,8 @@ es:
 pt:
   title: "Aligot"
   mash: "Passe {o potato} pelo espremedor sobre a panela. Misture {o butter+cream+garlic} e tempere com {salt}."
-  stretch: "Em fogo baixo, junte {o cheese} aos punhados. Bata e levante com uma colher de pau por {time}, até formar fios longos."
-  tips: "Use um queijo bem jovem e pare assim que formar fios."
+  stretch: "Em fogo baixo, junte {o cheese} aos punhados. Bata o purê com uma colher de pau por {time}, puxando-o para cima, até formar fios longos."
+  tips: "Use um queijo pouco curado e pare de bater assim que o purê formar fios."
 fr:
   title: "Aligot"
   aka: [aligot de l'Aubrac]
@@ -36,7 +36,7 @@ de:
   title: "Aligot"
   mash: "{Den potato} durch die Presse in den Topf drücken. {Den butter+cream+garlic} einrühren und mit {salt} würzen."
   stretch: "Bei milder Hitze {den cheese} nach und nach zugeben. Das Püree mit dem Holzlöffel {time} schlagen und hochziehen, bis lange Fäden entstehen."
-  tips: "Möglichst jungen Käse nehmen und aufhören, sobald er Fäden zieht."
+  tips: "Möglichst jungen Käse nehmen und nicht mehr weiterrühren, sobald das Püree Fäden zieht."
 it:
   title: "Aligot"
   mash: "Passate {il potato} allo schiacciapatate nella pentola. Incorporate {il butter+cream+garlic} e regolate di {salt}."

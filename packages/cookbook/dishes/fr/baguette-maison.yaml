@@ -28,9 +28,9 @@ pt:
   title: Baguete caseira
   aka: [baguete]
   mix: "Misture {o flour+yeast+salt+water} e cubra. Ao longo de {time2}, estique e dobre a massa sobre si mesma três vezes."
-  shape: "Divida em um pedaço para cada duas porções e espere {time}. Achate, enrole apertando e alongue até o tamanho da assadeira. Deixe crescer por {time2} nas dobras de um pano enfarinhado."
-  bake: "Passe para uma assadeira quente e faça cortes. Despeje uma xícara de água quente em uma forma de metal no fundo do forno, com cuidado com o vapor, e asse por {time}, até dourar bem."
-  tips: "Ganha sabor se a primeira fermentação durar a noite toda na geladeira."
+  shape: "Divida a massa conforme o número de baguetes (cada uma serve duas pessoas) e deixe descansar por {time}. Achate cada porção, enrole-a bem apertada e alongue-a até o comprimento da assadeira. Deixe crescer por {time2} entre as dobras de um pano enfarinhado."
+  bake: "Passe as baguetes para uma assadeira quente e faça cortes na superfície. Despeje uma xícara de água quente em uma forma de metal no fundo do forno, tomando cuidado com o vapor, e asse por {time}, até dourarem bem."
+  tips: "A baguete fica mais saborosa se a primeira fermentação for feita na geladeira, de um dia para o outro."
 fr:
   title: Baguettes maison
   aka: [baguette tradition, pain français]

@@ -35,7 +35,7 @@ es:
   serve: "Con {rice}."
 pt:
   title: Blanquette de vitela
-  poach: "Ferva {o veal} com {o water} e retire a espuma. Junte {o carrot+onion+herbs+salt}, tampe e cozinhe em fogo baixo por {time2}, até amaciar. Coe e guarde o caldo."
+  poach: "Ferva {o veal} com {o water} e retire a espuma. Junte {o carrot+onion+herbs+salt}, tampe e cozinhe em fogo baixo por {time2}, até a carne ficar macia. Coe e reserve o caldo."
   sauce: "Derreta {o butter}, misture {o flour} sem dourar e junte dois terços do caldo, batendo.[ Acrescente {o mushroom}.] Cozinhe por {time}."
   finish: "[Descarte {o herbs}. ]Aqueça a carne e os legumes no molho. Bata {o cream+yolk+lemon} com uma concha do molho e junte a mistura à panela, fora do fogo."
   tips: "Não ferva o molho pronto, pois pode talhar."

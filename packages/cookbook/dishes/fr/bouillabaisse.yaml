@@ -26,7 +26,7 @@ en:
   boil: "Add {the potato}, {the saffron} and the remaining oil to the broth and boil briskly for {time}."
   poach: "Lower the heat, add {the fish} and poach for {time}, until opaque."
   tips: "Use several kinds of fish, ideally with gurnard or scorpion fish among them."
-  serve: "The broth comes first, with toasted {bread} and rouille, and the fish follows."
+  serve: "In two courses: first the broth, with toasted {bread} and rouille, then the fish."
 es:
   title: Bullabesa
   base: "Sofríe {el onion+fennel+garlic} con la mitad {del oil}. Añade {el tomato+bones} y remueve a fuego fuerte hasta que se deshagan."

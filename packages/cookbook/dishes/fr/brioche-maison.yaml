@@ -50,9 +50,9 @@ de:
   title: Selbst gebackene Brioche
   knead: "{Den flour+sugar+yeast+salt+egg+milk} {time} kneten, am besten mit der Maschine. {Den butter} stückweise zugeben und {time2} weiterkneten, bis sich der Teig von der Schüssel löst."
   cold: "Den Teig zusammendrücken und zugedeckt mindestens {time} kalt stellen."
-  shape: "Straffe Kugeln formen und in eine gefettete Kastenform ({pan 25}) setzen. Zugedeckt {time2} bis zum Rand gehen lassen."
+  shape: "Den Teig zu straffen Kugeln formen und diese in eine gefettete Kastenform ({pan 25}) setzen. Zugedeckt {time2} gehen lassen, bis der Teig den Rand der Form erreicht."
   bake: "Mit {dem yolk} bestreichen und {time} goldbraun backen, bis ein Stäbchen trocken bleibt."
-  tips: "Anfangs klebt der Teig stark: weiterkneten und kein Mehl zugeben."
+  tips: "Anfangs klebt der Teig stark. Trotzdem kein Mehl zugeben, sondern einfach weiterkneten."
 it:
   title: Pan brioche francese
   aka: [pan brioche]

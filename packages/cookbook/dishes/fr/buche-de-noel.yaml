@@ -30,11 +30,11 @@ es:
   tips: "Corta un extremo al bies y pégalo a un lado a modo de rama."
 pt:
   title: "Tronco de Natal"
-  ganache: "Aqueça {o cream}, despeje sobre {o chocolate} e misture. Leve à geladeira por {time2}, até dar para espalhar."
-  bake: "Separe {o egg}. Bata as claras em neve com {o sugar} e envolva as gemas e {o flour}. Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time2}, até firmar."
-  roll: "Vire sobre um pano úmido, tire o papel, enrole com o pano e deixe esfriar."
-  fill: "Bata um pouco a ganache. Desenrole, espalhe metade e enrole de novo. Cubra com o resto e risque com um garfo[; polvilhe com {o icing}]."
-  tips: "Corte uma ponta na diagonal e cole ao lado, como um ramo."
+  ganache: "Para a ganache, aqueça {o cream}, despeje sobre {o chocolate} e misture. Leve à geladeira por {time2}, até ficar firme o bastante para espalhar."
+  bake: "Separe as claras das gemas {do egg}. Bata as claras em neve com {o sugar} e incorpore delicadamente as gemas e {o flour}. Espalhe a massa em uma assadeira forrada de {pan 30x40} e asse por {time2}, até firmar."
+  roll: "Vire o bolo sobre um pano úmido, tire o papel, enrole-o com o pano e deixe esfriar."
+  fill: "Bata um pouco a ganache. Desenrole o bolo, espalhe metade dela por cima e enrole-o de novo. Cubra com a ganache restante e risque com um garfo, imitando a casca de uma árvore.[ Polvilhe com {o icing}.]"
+  tips: "Corte uma ponta do tronco na diagonal e encoste-a na lateral, para imitar um ramo."
 fr:
   title: "Bûche de Noël au chocolat"
   aka: [bûche, bûche au chocolat, bûche roulée]

@@ -16,7 +16,7 @@ en:
   aka: [glazed carrots]
   simmer: "Put {the carrot} in a wide pan with {the water+butter+sugar+salt}. Simmer, half covered, for {time}, until almost tender."
   glaze: "Uncover and boil for {time}, shaking the pan, until the liquid is a shiny glaze.[ Toss with {the parsley}.]"
-  tips: "Watch the last minutes closely: the glaze should shine, not brown."
+  tips: "Watch the pan closely for the last few minutes, as the glaze should turn shiny but not brown."
 es:
   title: Zanahorias Vichy
   aka: [zanahorias glaseadas]

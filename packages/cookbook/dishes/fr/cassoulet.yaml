@@ -51,10 +51,10 @@ fr:
 de:
   title: Cassoulet
   simmer: "{Den beans} {im water} {time} sprudelnd kochen. {Den carrot+herbs} zugeben und {time2} köcheln lassen. Abgießen und den Sud auffangen."
-  brown: "{Den duck} in einer Pfanne erwärmen, bis das Fett austritt, und herausnehmen. {Den pork+sausage} darin bräunen, herausnehmen und {den onion+garlic+paste} andünsten."
-  layer: "{Den beans} mit dem Pfanneninhalt und {salt} mischen. Mit dem Fleisch in eine tiefe Form schichten und knapp mit Sud bedecken."
+  brown: "{Den duck} in einer Pfanne erwärmen, bis das Fett austritt, und herausnehmen. {Den pork+sausage} im Fett bräunen und ebenfalls herausnehmen. Dann {den onion+garlic+paste} darin andünsten."
+  layer: "{Den beans} mit der {onion~mischung} und {salt} vermengen. Mit dem Fleisch in eine tiefe Form schichten und knapp mit Sud bedecken."
   bake: "Offen {time} backen, bis das Fleisch weich ist. Die Kruste immer wieder hinunterdrücken und bei Bedarf Sud nachgießen."
-  tips: "Am nächsten Tag mit etwas Sud aufgewärmt schmeckt es noch besser."
+  tips: "Am nächsten Tag mit etwas Sud aufgewärmt schmeckt das Cassoulet noch besser."
 it:
   title: Cassoulet
   simmer: "Fate bollire forte {il beans} {nel water} per {time}. Unite {il carrot+herbs} e fate sobbollire {time2}. Scolate conservando il brodo."

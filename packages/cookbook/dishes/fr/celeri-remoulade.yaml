@@ -16,6 +16,8 @@ en:
   rest: "Toss {the celeriac} at once with {the salt} and the juice of {the lemon}. Leave for {time} to soften, then squeeze lightly."
   mix: "Stir together {the mayo+mustard} and mix this dressing into the salad[, then scatter with {the parsley}]."
   tips: "It is better still after a few hours in the fridge."
+en-US:
+  title: "Celery root remoulade"
 es:
   title: "{celeriac} en rémoulade"
   rest: "En cuanto ralles {el celeriac}, {celeriac=mézclalo} con {el salt} y el zumo {del lemon}. Deja que se ablande {time} y {celeriac=escúrrelo} apretando un poco."

@@ -17,7 +17,7 @@ steps: { base: 5, simmer: 10 + 4, cool: 5 }
 en:
   title: Mushrooms à la grecque
   base: "Soften {the onion+coriander} in {the oil} for {time}. Add {the wine+paste+lemon+bay+salt} and bring to the boil."
-  simmer: "Add {the mushroom}, cover and simmer for {time}. Uncover and boil for {time2}, until the sauce clings."
+  simmer: "Add {the mushroom}, cover and simmer for {time}. Uncover and boil for {time2}, until the sauce is thick enough to coat {mushroom=it/them}."
   cool: "Spread in a dish and serve warm, or chill."
   tips: "They are better still served cold the next day."
 es:

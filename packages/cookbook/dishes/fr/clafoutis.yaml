@@ -28,8 +28,8 @@ pt:
   title: "Clafoutis de {cherry.pl}"
   dish: "Unte uma travessa de {pan 26} com metade {do butter} e espalhe {o cherry}."
   batter: "Bata {o egg} com {o sugar}, junte {o flour} e, aos poucos, {o milk}[, {o vanilla}] e o restante {do butter}."
-  bake: "Despeje sobre a fruta e asse por {time}, até crescer, dourar e firmar. Deixe amornar por {time2}."
-  tips: "É normal baixar ao esfriar."
+  bake: "Despeje a massa sobre a fruta e asse por {time}, até o clafoutis crescer e ficar dourado e firme. Deixe amornar por {time2}."
+  tips: "É normal que o clafoutis murche um pouco ao esfriar."
 fr:
   title: "Clafoutis {au cherry.pl}"
   dish: "Badigeonnez un plat de {pan 26} avec la moitié {du butter} et répartissez-y {le cherry}."

@@ -15,7 +15,7 @@ en:
   title: "Duck confit"
   cure: "Rub {the duck} with {the salt+thyme}. Cover and chill for {time}, then wipe dry."
   cook: "Melt {the fat} in an ovenproof pot just large enough for the legs, and submerge the meat with {the garlic}. Cook in the oven for {time}, until the meat comes away from the bone."
-  crisp: "Drain and crisp skin side down in a frying pan over a medium heat for {time}."
+  crisp: "Drain the legs, then fry them skin side down in a frying pan over a medium heat for {time}, until crisp."
   tips: "Strain the fat and keep it chilled for frying {potato}."
 es:
   title: "Confit de pato"
@@ -27,9 +27,9 @@ es:
 pt:
   title: "Confit de pato"
   aka: [pato confitado]
-  cure: "Esfregue {o duck} com {o salt+thyme}. Cubra, leve à geladeira por {time} e seque bem."
-  cook: "Derreta {o fat} em uma panela não muito larga e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até a carne se soltar do osso."
-  crisp: "Escorra e doure com a pele para baixo em uma frigideira, por {time} em fogo médio."
+  cure: "Esfregue {o duck} com {o salt+thyme}. Cubra e leve à geladeira por {time}. Depois, seque bem a carne."
+  cook: "Derreta {o fat} em uma panela não muito larga e mergulhe nela a carne, com {o garlic}. Leve ao forno por {time}, até a carne se soltar do osso."
+  crisp: "Escorra {o duck} e {duck=doure-o} em uma frigideira, com a pele para baixo, por {time} em fogo médio."
   tips: "Coe a gordura e guarde-a na geladeira para dourar {potato}."
 fr:
   title: "Confit de canard"

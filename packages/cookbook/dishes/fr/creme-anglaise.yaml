@@ -14,9 +14,9 @@ en:
   aka: [pouring custard, vanilla sauce]
   warm: "Bring {the milk+vanilla} just to a simmer."
   whisk: "Whisk {the yolk} with {the sugar} until pale."
-  cook: "Stir in the hot liquid, return to the pan and stir over a low heat, without boiling, until a finger drawn across the spoon leaves a clear line."
+  cook: "Stir in the hot liquid, then pour everything back into the pan. Stir over a low heat, without letting it boil, until a finger drawn across the back of the spoon leaves a clear line."
   cool: "Strain at once into a bowl set in iced water and stir now and then until cool."
-  tips: "If it turns grainy, blend it straight away."
+  tips: "If the sauce turns grainy, blitz it straight away to make it smooth again."
 es:
   title: Crema inglesa
   aka: [salsa de vainilla]
@@ -45,8 +45,8 @@ de:
   aka: [englische Creme, echte Vanillesauce]
   warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
   whisk: "{Den yolk} mit {dem sugar} hell aufschlagen."
-  cook: "Die heiße Flüssigkeit einrühren und bei kleiner Hitze rühren, ohne die Creme kochen zu lassen, bis ein Finger auf dem Löffelrücken eine Spur hinterlässt."
-  cool: "Sofort durch ein Sieb in eine Schüssel im Eiswasser gießen und kalt rühren."
+  cook: "Die heiße Flüssigkeit einrühren und alles bei kleiner Hitze unter Rühren eindicken, aber nicht kochen lassen. Die Creme ist fertig, wenn ein Finger auf dem Löffelrücken eine Spur hinterlässt."
+  cool: "Die Creme sofort durch ein Sieb in eine Schüssel gießen, diese in Eiswasser stellen und die Creme kalt rühren."
   tips: "Wird die Creme grießig, sofort kurz pürieren."
 it:
   title: Crema inglese

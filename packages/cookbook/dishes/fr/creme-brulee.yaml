@@ -14,9 +14,9 @@ items:
 steps: { heat-oven: 150C, mix: 7, bake: 35-40 + 30, chill: 4h, burn: 5 }
 en:
   title: Crème brûlée
-  mix: "Heat {the cream+vanilla} until steaming. Stir {the yolk} with {the sugar}, then stir in the hot liquid without frothing."
+  mix: "Heat {the cream+vanilla} until steaming. Mix {the yolk} with {the sugar}, then stir in the hot liquid gently so that it does not froth."
   bake: "Strain into ramekins, stand them in a roasting tin with enough hot water to come halfway up their sides and bake for {time}, until set with a slight wobble. Cool for {time2}."
-  burn: "Blot the tops, sprinkle evenly with {the top} for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
+  burn: "Blot the surface of each custard dry, sprinkle evenly with {the top} for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
   tips: "Caramelise just before serving: the crust softens in the fridge."
 es:
   title: Crème brûlée
@@ -39,7 +39,7 @@ fr:
   tips: "Caramélisez au dernier moment : la croûte ramollit au froid."
 de:
   title: Crème brûlée
-  mix: "{Den cream+vanilla} erhitzen, nicht kochen. {Den yolk} mit {dem sugar} verrühren und die heiße Flüssigkeit einrühren, ohne Schaum zu schlagen."
+  mix: "{Den cream+vanilla} erhitzen, aber nicht kochen lassen. {Den yolk} mit {dem sugar} verrühren und die heiße Flüssigkeit langsam einrühren, ohne dass Schaum entsteht."
   bake: "Durch ein Sieb in Förmchen gießen und im heißen Wasserbad im Ofen {time} stocken lassen, bis nur die Mitte leicht wackelt. {time2} abkühlen lassen."
   burn: "Die Oberfläche trocken tupfen, mit {dem top} für die Kruste bestreuen und mit dem Brenner oder unter dem Grill karamellisieren. Fest werden lassen."
   tips: "Erst kurz vor dem Servieren karamellisieren, sonst weicht die Kruste auf."

@@ -17,7 +17,7 @@ en:
   whisk: "Whisk {the yolk} with {the sugar} until pale, then whisk in {the starch}."
   cook: "Whisk in the hot liquid, return to the pan and bring to the boil over a medium heat, whisking hard. Let it bubble for {time2}, until thick and glossy."
   cool: "Spread in a dish, press cling film onto the surface and chill for {time}. Whisk until smooth before using."
-  tips: "It must really boil, or it will turn runny as it cools."
+  tips: "Make sure the mixture comes to a full boil, or it will turn runny as it cools."
 es:
   title: Crema pastelera
   warm: "Calienta {el milk+vanilla} hasta que el líquido empiece a hervir."
@@ -47,7 +47,7 @@ de:
   warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
   whisk: "{Den yolk} mit {dem sugar} hell aufschlagen und {den starch} unterrühren."
   cook: "Die heiße Flüssigkeit einrühren, alles zurück in den Topf geben und bei mittlerer Hitze unter kräftigem Rühren aufkochen. {time2} kochen, bis die Creme dick ist und glänzt."
-  cool: "In eine flache Form füllen, Folie direkt auflegen und {time} kühlen. Vor Gebrauch glatt rühren."
+  cool: "Die Creme in eine flache Form füllen, Folie direkt auf die Oberfläche legen und {time} kühlen. Vor Gebrauch glatt rühren."
   tips: "Die Creme muss richtig kochen, sonst wird sie wieder flüssig."
 it:
   title: Crema pasticcera

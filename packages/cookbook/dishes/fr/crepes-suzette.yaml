@@ -32,7 +32,7 @@ fr:
   tips: "Si le caramel durcit, continuez de remuer : il va refondre."
 de:
   title: "Crêpes Suzette"
-  sauce: "{Den sugar} in einer großen Pfanne bei mittlerer Hitze hell karamellisieren. {Den butter} und vorsichtig Abrieb und Saft {vom orange} zugeben. {time2} sirupartig einkochen."
+  sauce: "{Den sugar} in einer großen Pfanne bei mittlerer Hitze hell karamellisieren. {Den butter} zugeben, dann vorsichtig den Abrieb und den Saft {vom orange} einrühren. {time2} sirupartig einkochen."
   fold: "{Den crepe} einzeln in der Sauce wenden und zu Vierteln falten.[ Vom Herd nehmen, den Dunstabzug ausschalten, {den liqueur} angießen und mit einem langen Streichholz entzünden.]"
   tips: "Wird der Karamell hart, weiterrühren: Er löst sich wieder."
 it:

@@ -34,12 +34,12 @@ es:
   tips: "Deja levar la masa lejos de cualquier fuente de calor, para que {el butter} no se derrita entre las capas."
 pt:
   title: Croissants caseiros
-  knead: "Sove {o flour+sugar+yeast+salt+milk+water} por {time}. Achate, embrulhe e leve à geladeira por {time2}."
-  lock: "Bata {o butter} entre folhas de papel até formar um quadrado maleável com {1 cm} de espessura. Estenda a massa com o dobro do comprimento, envolva o quadrado e feche."
-  turns: "Estenda até ficar três vezes mais comprida que larga, dobre em três, embrulhe e refrigere por {time2}. Repita duas vezes, girando um quarto de volta."
+  knead: "Sove {o flour+sugar+yeast+salt+milk+water} por {time}. Achate a massa, embrulhe-a e leve-a à geladeira por {time2}."
+  lock: "Com o rolo, bata {o butter} entre duas folhas de papel-manteiga até formar um quadrado maleável com {1 cm} de espessura. Estenda a massa com o dobro do comprimento desse quadrado, ponha-o no centro, dobre a massa por cima e feche bem as bordas."
+  turns: "Estenda a massa até ficar três vezes mais comprida do que larga, dobre-a em três, embrulhe e leve à geladeira por {time2}. Repita mais duas vezes, girando a massa um quarto de volta antes de estendê-la."
   shape: "Estenda a massa com {4 mm} de espessura, corte triângulos compridos com {10 cm} de base e enrole-os. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
-  bake: "Pincele com {o egg} e asse por {time}, até dourarem bem."
-  tips: "Deixe crescer longe do calor, que derrete as camadas."
+  bake: "Pincele os croissants com {o egg} e asse por {time}, até dourarem bem."
+  tips: "Deixe os croissants crescerem longe de fontes de calor, para que {o butter} não derreta entre as camadas."
 fr:
   title: Croissants maison
   aka: [croissants au beurre]

@@ -40,7 +40,7 @@ fr:
 de:
   title: Croque Monsieur
   sauce: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick einkochen und mit {pepper} würzen."
-  build: "{Den bread} mit der Hälfte der Sauce bestreichen, mit {dem ham} und der Hälfte {vom cheese} füllen und zusammenklappen. Übrige Sauce und übrigen Käse daraufgeben."
+  build: "{Den bread} mit der Hälfte der Sauce bestreichen. Je zwei Scheiben mit {dem ham} und der Hälfte {vom cheese} dazwischen zusammensetzen. Die übrige Sauce und den übrigen Käse daraufgeben."
   bake: "Auf einem Blech mit Backpapier {time} goldbraun überbacken."
   tips: "Mit einem gebratenen {egg.sg} obendrauf wird daraus ein Croque Madame."
 it:
@@ -60,5 +60,5 @@ variants:
     es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y pon uno sobre cada sándwich.", tips: "Deja la yema líquida: hace de segunda salsa." }
     pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole, para que ela escorra como um segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
-    de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, es ist die zweite Sauce." }
+    de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, dann läuft es beim Anschneiden wie eine Sauce über das Brot." }
     it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il tuorlo morbido: fa da seconda salsa." }

@@ -35,10 +35,10 @@ es:
 pt:
   title: "Éclair de chocolate"
   aka: [bomba de chocolate]
-  custard: "Bata {o yolk+sugar+starch}, junte {o milk} e ferva, mexendo, até engrossar. Derreta aí metade {do chocolate}, cubra a superfície do creme e leve à geladeira."
+  custard: "Bata {o yolk+sugar+starch}, junte {o milk} e ferva, mexendo, até engrossar. Acrescente metade {do chocolate} e mexa até derreter. Cubra o creme com filme plástico, rente à superfície, e leve à geladeira."
   choux: "Ferva {o water} com {o butter}. Junte {o flour} de uma vez e mexa no fogo até formar uma bola. Deixe amornar e incorpore {o egg} aos poucos."
-  bake: "Com o saco de confeitar, faça tiras de {12 cm} em uma assadeira forrada. Asse por {time} sem abrir o forno, até dourar e firmar, e deixe esfriar por {time2}."
-  fill: "Fure a base e recheie. Aqueça {o cream}, junte o chocolate restante, mexa até derreter e banhe a parte de cima."
+  bake: "Com o saco de confeitar, faça tiras de massa de {12 cm} em uma assadeira forrada. Asse por {time} sem abrir o forno, até ficarem douradas e firmes, e deixe esfriar por {time2}."
+  fill: "Fure a base de cada éclair e recheie com o creme. Aqueça {o cream}, junte o chocolate restante e mexa até derreter. Mergulhe a parte de cima de cada éclair nessa cobertura."
   tips: "Guarde na geladeira e coma no mesmo dia."
 fr:
   title: "Éclairs au chocolat"

@@ -28,8 +28,8 @@ es:
 pt:
   title: "Escargots à moda da Borgonha"
   mix: "Amasse {o butter} com {o garlic+shallot+parsley+salt}."
-  fill: "Use {o snail} em conserva. Distribua em conchas limpas ou em um prato com cavidades e feche com a mistura."
-  bake: "Asse por {time} com a abertura para cima, até borbulhar sem escurecer."
+  fill: "Distribua {o snail} em conserva por conchas limpas ou pelas cavidades de um prato próprio e cubra com a mistura de {butter}."
+  bake: "Asse por {time}, com a abertura das conchas para cima, até {o butter} borbulhar, sem escurecer."
   tips: "Uma cama de sal grosso mantém as conchas em pé."
   serve: "Com {baguette.sg}."
 fr:

@@ -42,7 +42,7 @@ de:
   title: "Far breton"
   mix: "{Den egg+sugar+salt} verquirlen, {den flour} und nach und nach {den milk+rum} einrühren, bis ein dünner Teig entsteht."
   bake: "Eine Form ({pan 20x30}) mit {dem butter} fetten, {den prune} darin verteilen und den Teig angießen. {time} backen, bis er gebräunt und gestockt ist."
-  cool: "{time} in der Form abkühlen lassen, dabei sinkt er ein und wird fest."
+  cool: "Den Kuchen {time} in der Form abkühlen lassen, dabei sinkt er ein und wird fest."
   tips: "Die Früchte in Mehl wenden, dann bleiben sie gut verteilt."
 it:
   title: "Far bretone"

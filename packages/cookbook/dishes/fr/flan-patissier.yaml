@@ -40,7 +40,7 @@ fr:
 de:
   title: "Pariser Flan"
   line: "Eine hohe Form ({pan 22}) bis zum Rand mit {dem pastry} auslegen und ins Gefrierfach stellen."
-  cook: "{Den milk+cream+vanilla} erhitzen. {Den egg+sugar+starch} verquirlen, die Flüssigkeit durch ein Sieb zugießen und bei mittlerer Hitze unter Rühren dick aufkochen."
+  cook: "{Den milk+cream} mit {dem vanilla} erhitzen. {Den egg+sugar+starch} verquirlen und die heiße Flüssigkeit durch ein Sieb zugießen. Bei mittlerer Hitze unter Rühren aufkochen, bis eine dicke Creme entsteht."
   bake: "Die Creme einfüllen und {time} backen, bis der Flan braune Flecken hat und noch wackelt. {time2} abkühlen lassen."
   tips: "Den Flan erst aus der Form lösen, wenn er ganz kalt ist."
 it:

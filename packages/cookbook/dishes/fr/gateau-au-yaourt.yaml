@@ -30,9 +30,9 @@ es-MX:
 pt:
   title: Bolo de iogurte francês
   whisk: "Bata {o egg} com {o sugar} até espumar e junte {o yogurt+zest}."
-  fold: "Misture {o flour+baking-powder} e depois {o oil}, só até ficar liso."
+  fold: "Incorpore {o flour+baking-powder}. Junte {o oil} e mexa só até a massa ficar lisa."
   bake: "Despeje em uma forma untada de {pan 22} e asse por {time}, até uma faca sair seca."
-  tips: "Fica mais úmido com cubos de {apple.sg}."
+  tips: "Para um bolo mais úmido, junte cubos de {apple.sg} à massa."
 fr:
   title: "Gâteau {au yogurt}"
   whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange mousse, puis ajoutez {le yogurt+zest}."

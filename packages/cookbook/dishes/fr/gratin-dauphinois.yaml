@@ -42,7 +42,7 @@ de:
   aka: [französisches Kartoffelgratin]
   simmer: "{Den milk+cream+garlic+nutmeg+salt} aufkochen. {Den potato} darin {time} sanft köcheln lassen und rühren, damit nichts ansetzt."
   bake: "Eine Form ({pan 20x30}) mit {dem butter} fetten, alles einfüllen und glatt streichen. {time} backen, bis das Gratin goldbraun und weich ist. {time2} ruhen lassen."
-  tips: "Die Scheiben nicht abspülen: Ihre Stärke bindet die Sauce."
+  tips: "Die {potato~scheiben} nicht abspülen, denn ihre Stärke bindet die Sauce."
 it:
   title: Gratin dauphinois
   aka: [patate alla delfinese, patate dauphinoise]

@@ -35,7 +35,7 @@ pt:
   title: Hachis parmentier
   aka: [escondidinho francês, empadão francês]
   meat: "Refogue {o onion+garlic} em um terço {do butter}. Junte {o meat} e frite até perder o tom rosado. Acrescente {o stock}, cozinhe por {time2} e tempere com {salt+pepper}."
-  mash: "Aqueça {o milk} e amasse com {o potato} e o restante {do butter}. Tempere com {salt+nutmeg}."
+  mash: "Aqueça {o milk}. Amasse {o potato} com {o milk} e o restante {do butter}, até obter um purê. Tempere com {salt+nutmeg}."
   bake: "Espalhe a carne em uma travessa, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Asse por {time}, até dourar."
   tips: "Fica ótimo com sobras de carne cozida ou assada, picadas com a faca."
 fr:

@@ -30,10 +30,10 @@ es:
 pt:
   title: "Ovos nevados"
   aka: [ilha flutuante]
-  custard: "Aqueça {o milk} com {o vanilla}. Despeje sobre {o yolk} com dois terços {do sugar}, batendo, e mexa em fogo baixo até cobrir a colher, sem ferver. Coe."
-  poach: "Bata {o white} em neve firme com o açúcar restante. Cozinhe colheradas em água quase fervente por {time2}, virando uma vez, e escorra em um pano."
-  finish: "Derreta {o caramel} até ficar âmbar. Ponha as ilhas sobre o creme e regue com a calda[, depois polvilhe com {o almond}]."
-  tips: "Se a água ferver, as ilhas incham e murcham."
+  custard: "Aqueça {o milk} com {o vanilla}. Misture {o yolk} com dois terços {do sugar} e junte {o milk} quente, batendo. Leve ao fogo baixo e mexa, sem deixar ferver, até o creme cobrir as costas da colher. Coe."
+  poach: "Bata {o white} em neve firme com o açúcar restante. Cozinhe colheradas desse merengue em água quase fervente por {time2}, virando-as uma vez, e escorra-as sobre um pano."
+  finish: "Derreta {o caramel} até obter uma calda cor de âmbar. Disponha as claras cozidas sobre o creme e regue com a calda.[ Polvilhe com {o almond}.]"
+  tips: "Não deixe a água ferver, senão as claras incham e depois murcham."
 fr:
   title: "Île flottante"
   custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans laisser bouillir. Filtrez."

@@ -45,7 +45,7 @@ fr:
 de:
   title: "Kaninchen in Senfsauce"
   brown: "{Den rabbit} {im oil} {time} kräftig anbraten. Herausnehmen und mit der Hälfte {vom mustard} bestreichen."
-  braise: "{Den shallot} andünsten, {den wine+thyme}, ein Glas Wasser und das Fleisch zugeben. Zugedeckt {time} schmoren, bis es durchgegart ist und sich vom Knochen löst."
+  braise: "{Den shallot} andünsten. {Den wine+thyme} sowie ein Glas Wasser und das Fleisch zugeben. Zugedeckt {time} schmoren, bis das Fleisch durchgegart ist und sich vom Knochen löst."
   sauce: "{Den cream} und den übrigen Senf einrühren. {time} erwärmen, nicht kochen, und mit {salt} abschmecken."
   tips: "Den Rücken früher herausnehmen, er wird schneller trocken als die Keulen."
   serve: "Mit {tagliatelle}."

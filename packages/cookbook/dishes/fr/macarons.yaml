@@ -58,7 +58,7 @@ de:
   aka: [Schoko-Macarons]
   sift: "{Den almond+icing} kurz fein mixen und sieben."
   whip: "{Den white} schaumig schlagen, {den sugar} einrieseln lassen und weiterschlagen, bis der Schnee steif ist und glänzt."
-  fold: "Die trockene Mischung unterheben und am Schüsselrand ausstreichen, bis die Masse gerade als zähes Band fließt."
+  fold: "Die gesiebte Mischung unterheben und die Masse am Schüsselrand ausstreichen, bis sie als zähes Band vom Spatel fließt."
   pipe: "{3 cm} große Tupfen auf Backpapier spritzen, das Blech auf die Arbeitsfläche klopfen und die Tupfen {time2} antrocknen lassen."
   bake: "{time} backen, bis die Schalen beim Antippen nicht mehr wackeln. Auf dem Papier abkühlen lassen."
   fill: "{Den cream} erhitzen, {den chocolate} darin schmelzen und abkühlen lassen, bis die Creme dicklich ist. Je zwei Schalen damit zusammensetzen."

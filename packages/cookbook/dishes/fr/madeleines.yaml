@@ -41,7 +41,7 @@ fr:
   tips: "C'est le choc thermique entre la pâte froide et le four chaud qui fait apparaître la bosse."
 de:
   title: Madeleines
-  mix: "{Den egg} mit {dem sugar+honey+zest} hell aufschlagen. {Den flour+baking-powder} und dann {den butter} bis auf einen Löffel unterheben."
+  mix: "{Den egg} mit {dem sugar+honey+zest} hell aufschlagen. {Den flour+baking-powder} unterheben. Einen Löffel {butter} für die Form zurückbehalten und den Rest unter den Teig ziehen."
   fill: "Eine Madeleineform mit dem Rest {vom butter} auspinseln und die Mulden zu drei Vierteln mit Teig füllen."
   bake: "{time} backen, bis sich ein Buckel wölbt und die Ränder bräunen. Sofort aus der Form lösen."
   tips: "Der Buckel entsteht, wenn kalter Teig in den heißen Ofen kommt."

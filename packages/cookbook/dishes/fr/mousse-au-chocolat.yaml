@@ -41,7 +41,7 @@ de:
   melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen. {Den egg} trennen und die Eigelbe unterrühren."
   whip: "Das Eiweiß mit {salt+sugar} cremig-steif schlagen."
   fold: "Ein Drittel des Schnees unter die Schokolade rühren, den Rest behutsam unterheben. In Gläser füllen."
-  tips: "Die Mousse ist roh: binnen eines Tages essen und für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
+  tips: "Die Mousse enthält rohe {egg.pl} und sollte innerhalb eines Tages gegessen werden. Für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
 it:
   title: Mousse al cioccolato
   melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire. Incorporate i tuorli {del egg}."
@@ -57,5 +57,5 @@ variants:
     es: { title: Mousse de chocolate vegana, melt: "Funde {el chocolate} al baño maría y déjalo entibiar.", whip: "Con una batidora de varillas, bate {el aquafaba} con {el salt+sugar} hasta obtener una espuma muy firme.", tips: "La espuma debe estar a temperatura ambiente para que no salgan grumos.", fold: "Mezcla un tercio de la espuma con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte la mousse en vasos." }
     pt: { title: Mousse de chocolate vegana, melt: "Derreta {o chocolate} em banho-maria e deixe amornar.", whip: "Bata {o aquafaba} com {o salt+sugar} na batedeira até ficar bem firme.", tips: "A espuma deve estar em temperatura ambiente, senão o chocolate forma grumos." }
     fr: { title: Mousse au chocolat végane, melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir.", whip: "Au batteur, montez {le aquafaba} en neige très ferme avec {le salt+sugar}.", tips: "Utilisez {le aquafaba} à température ambiante, sinon la mousse deviendra granuleuse.", fold: "Détendez le chocolat avec un tiers {du aquafaba} en neige, puis incorporez le reste délicatement à la maryse. Répartissez la mousse dans des ramequins." }
-    de: { title: Vegane Mousse au Chocolat, melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen.", whip: "{Den aquafaba} mit {salt+sugar} mit dem Mixer zu sehr steifem Schnee schlagen.", tips: "Der Schnee soll zimmerwarm sein, sonst wird die Masse grießig." }
+    de: { title: Vegane Mousse au Chocolat, melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen.", whip: "{Den aquafaba+salt+sugar} mit dem Mixer zu sehr steifem Schnee schlagen.", tips: "Der Schnee soll zimmerwarm sein, sonst wird die Masse grießig." }
     it: { title: Mousse al cioccolato vegana, melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire.", whip: "Con le fruste elettriche montate {il aquafaba} a neve fermissima con {il salt+sugar}.", tips: "La spuma deve essere a temperatura ambiente, altrimenti si formano grumi." }

@@ -32,8 +32,8 @@ es:
 pt:
   title: "Navarin à francesa"
   brown: "Doure {o lamb} aos poucos {no oil} em fogo alto. Junte {o onion+flour+paste} e mexa até corar."
-  simmer: "Acrescente {o stock+bouquet}, tampe e cozinhe em fogo baixo por {time}. Retire a gordura."
-  veg: "Junte {o carrot+turnip+potato} e cozinhe por {time}, até tudo amaciar[, juntando {o pea} nos últimos minutos]. Acerte {o salt}."
+  simmer: "Acrescente {o stock+bouquet}, tampe e cozinhe em fogo baixo por {time}. Retire a gordura da superfície."
+  veg: "Junte {o carrot+turnip+potato} e cozinhe por {time}, até tudo ficar macio[; acrescente {o pea} nos últimos minutos]. Acerte {o salt}."
   tips: "Legumes novos e pequenos podem ir inteiros."
 fr:
   title: "Navarin d'agneau"

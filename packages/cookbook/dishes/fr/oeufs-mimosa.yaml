@@ -23,8 +23,8 @@ es:
 pt:
   title: "Ovos mimosa"
   mix: "Corte os ovos ao comprido e retire as gemas. Amasse dois terços delas com {o mayo+mustard+salt}."
-  fill: "Recheie as claras e passe as gemas restantes por uma peneira, por cima[; polvilhe com {o chives}]."
-  tips: "Apare a base para que não tombem."
+  fill: "Recheie as claras com esse creme. Passe as gemas restantes por uma peneira, deixando-as cair sobre o recheio[, e polvilhe com {o chives}]."
+  tips: "Corte uma lasca fina da base de cada clara, para que não tombe no prato."
 fr:
   title: "Œufs mimosa"
   mix: "Coupez les œufs en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."

@@ -28,10 +28,10 @@ es-419: { title: Omelette francés, roll: "Extiende la mezcla por la sartén y d
 pt:
   title: Omelete francesa
   aka: [omelete simples]
-  beat: "Bata {o egg} com {o chives+salt+pepper} até ficar uniforme."
-  stir: "Faça uma omelete por pessoa, dividindo {o butter} e a mistura. Aqueça a gordura em uma frigideira antiaderente pequena, em fogo médio. Despeje a mistura e mexa depressa até começar a firmar, ainda cremosa."
-  roll: "Espalhe e deixe a base firmar sem dourar. Incline a frigideira, enrole e passe para o prato."
-  tips: "Retire com a superfície ainda úmida: ela termina de firmar no prato."
+  beat: "Bata {o egg} com {o chives+salt+pepper} até obter uma mistura homogênea."
+  stir: "Faça uma omelete por pessoa. Para cada uma, aqueça um pouco {do butter} em uma frigideira antiaderente pequena, em fogo médio. Despeje uma porção da mistura e mexa depressa, até ela começar a firmar, mas ainda estar cremosa."
+  roll: "Espalhe a mistura pela frigideira e deixe a base firmar, sem dourar. Incline a frigideira, enrole a omelete e passe-a para o prato."
+  tips: "Tire a omelete do fogo com a superfície ainda úmida: ela termina de firmar no prato."
 fr:
   title: "Omelette nature"
   aka: [omelette baveuse, omelette roulée, omelette aux fines herbes]
@@ -43,7 +43,7 @@ de:
   title: Französisches Omelett
   aka: [Omelett natur, klassisches Omelett]
   beat: "{Den egg} mit {chives+salt+pepper} gleichmäßig verquirlen."
-  stir: "Pro Person ein Omelett backen, {den butter} und die Masse entsprechend aufteilen. Das Fett in einer kleinen beschichteten Pfanne bei mittlerer Hitze erwärmen. Die Masse hineingießen und zügig rühren, bis sie cremig stockt."
+  stir: "Pro Person wird ein Omelett gebacken, deshalb {den butter} und die Eimasse entsprechend aufteilen. Jeweils eine Portion {butter} in einer kleinen beschichteten Pfanne bei mittlerer Hitze erwärmen. Die Eimasse hineingießen und zügig rühren, bis sie cremig stockt."
   roll: "Glatt streichen und die Unterseite fest werden lassen, ohne dass sie bräunt. Die Pfanne schräg halten, das Omelett aufrollen und auf den Teller stürzen."
   tips: "Die Oberfläche darf noch feucht sein, sie gart auf dem Teller nach."
 it:

@@ -19,7 +19,7 @@ en:
   warm: "Warm {the honey+milk+butter+sugar} until melted, without boiling."
   mix: "Mix {the flour+soda+spice+aniseed} and gradually whisk in the liquid until smooth."
   bake: "Pour into a lined {pan 24} loaf tin and bake for {time}, until a skewer comes out clean."
-  tips: "Wrap it and wait a day or two: it softens."
+  tips: "Wrap the loaf and keep it for a day or two before slicing, as it softens with time."
 es:
   title: "Pan de especias francés"
   aka: [pan de especias]
@@ -29,10 +29,10 @@ es:
   tips: "Envuélvelo y espera un par de días antes de comerlo: estará más tierno."
 pt:
   title: "Pão de especiarias francês"
-  warm: "Aqueça {o honey+milk+butter+sugar} até derreter, sem ferver."
-  mix: "Misture {o flour+soda+spice+aniseed} e junte o líquido aos poucos, batendo até a massa ficar lisa."
+  warm: "Aqueça {o honey+milk+butter+sugar} até obter uma mistura homogênea, sem deixar ferver."
+  mix: "Misture {o flour+soda+spice+aniseed}. Junte aos poucos o líquido quente, batendo até a massa ficar lisa."
   bake: "Despeje em uma forma retangular forrada de {pan 24} e asse por {time}, até o palito sair limpo."
-  tips: "Embrulhe e espere um ou dois dias: fica mais macio."
+  tips: "Embrulhe o pão e espere um ou dois dias antes de servir: ele fica mais macio."
 fr:
   title: "Pain d'épices"
   warm: "Faites chauffer {le honey+milk+butter+sugar} à feu doux, sans faire bouillir, jusqu'à ce que tout soit fondu."

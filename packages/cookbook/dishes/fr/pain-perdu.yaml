@@ -15,7 +15,7 @@ en:
   title: French toast
   aka: [eggy bread]
   mix: "Whisk {the egg} with {the milk}[, {the vanilla}] and half of {the sugar} in a shallow dish."
-  dip: "Soak {the bread} on both sides, until soaked through but still holding together."
+  dip: "Lay {the bread} in the mixture and turn once, leaving the slices until they are soaked through but still hold together."
   fry: "Fry in batches in {the butter} over a medium heat, until golden on both sides. Sprinkle with the rest of {the sugar} and turn once more to caramelise."
   tips: "The drier the slices, the longer they need to soak."
 es:

@@ -50,7 +50,7 @@ de:
   beat: "Etwas abkühlen lassen und {den egg} nach und nach einrühren, bis der Teig glänzt und in Spitzen vom Löffel hängt."
   pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.[ Für Chouquettes mit {dem pearl} bestreuen.]"
   bake: "{time} backen, bis die Windbeutel aufgegangen, gebräunt und fest sind. Auf einem Gitter abkühlen lassen."
-  tips: "Den Ofen erst öffnen, wenn sie Farbe haben, sonst fallen sie zusammen."
+  tips: "Den Ofen erst öffnen, wenn die Windbeutel gebräunt sind, sonst fallen sie zusammen."
 it:
   title: Bignè di pasta choux
   aka: [pasta choux, bignè]

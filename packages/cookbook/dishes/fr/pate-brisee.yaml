@@ -14,7 +14,7 @@ en:
   aka: [shortcrust pastry, pie crust, pie dough, quiche pastry]
   rub: "Rub {the butter} into {the flour+salt} with your fingertips, until the mixture looks like coarse sand."
   bind: "Add {the water} and bring together without kneading. Smear the dough once with the heel of your hand and shape into a disc."
-  roll: "Roll out {3 mm} thick, line a {pan 26} tart tin and prick the base. Fill and bake as your recipe says."
+  roll: "Roll out the dough until {3 mm} thick, use it to line a {pan 26} tart tin and prick the base. Fill and bake according to your recipe."
   tips: "The less you work the dough, the less it shrinks in the oven."
 es:
   title: Masa quebrada casera

@@ -16,7 +16,7 @@ en:
   aka: [sweet shortcrust pastry, sweet pastry, tart shell]
   rub: "Rub {the butter} into {the flour+sugar+salt} until the mixture looks like fine sand."
   bind: "Add {the egg}, mix just until the dough holds together and flatten into a disc."
-  bake: "Roll out {3 mm} thick, line a {pan 26} tart tin and prick. Bake under baking paper and weights for {time}, then uncovered for {time2}, until golden."
+  bake: "Roll out the dough until {3 mm} thick, use it to line a {pan 26} tart tin and prick the base. Cover with baking paper, fill with weights and bake for {time}. Remove the paper and weights and bake for another {time2}, until golden."
   tips: "The dough is fragile: roll it between sheets of baking paper, and patch cracks with your fingers."
 es:
   title: Masa sablé
@@ -28,9 +28,9 @@ es:
 pt:
   title: Massa sablée
   aka: [massa areada, massa para torta doce]
-  rub: "Esfregue {o butter} com {o flour+sugar+salt} até obter uma areia fina."
+  rub: "Com a ponta dos dedos, misture {o butter} com {o flour+sugar+salt} até obter uma textura de areia fina."
   bind: "Junte {o egg}, misture só até ligar e forme um disco."
-  bake: "Estenda com {3 mm} de espessura, forre uma forma de {pan 26} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
+  bake: "Estenda a massa com {3 mm} de espessura, forre com ela uma forma de {pan 26} e fure o fundo com um garfo. Cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}, até dourar."
   tips: "A massa é frágil: estenda-a entre folhas de papel-manteiga e remende com os dedos."
 fr:
   title: Pâte sablée maison

@@ -28,10 +28,10 @@ es:
   tips: "Deja que {el onion} {onion=se confite/confiten} sin llegar a tostarse y {onion=repártelo} en una capa tan gruesa como la masa."
 pt:
   title: Pissaladière
-  stew: "Cozinhe {o onion} com {o oil+thyme+salt} em fogo baixo, por {time} com tampa e {time2} sem, até amaciar e secar."
+  stew: "Cozinhe {o onion} com {o oil+thyme+salt} em fogo baixo por {time}, com a panela tampada. Destampe e cozinhe por mais {time2}, até {onion=ficar/ficarem} bem {onion=macio} e o líquido secar."
   spread: "Estenda {o dough} com {5 mm} de espessura em uma assadeira untada, espere {time} e cubra com o refogado."
-  bake: "Distribua {o anchovy+olive} e asse por {time}, até a base dourar por baixo."
-  tips: "A cobertura deve amaciar sem tostar e ficar tão alta quanto a base."
+  bake: "Distribua {o anchovy+olive} por cima e asse por {time}, até a massa dourar por baixo."
+  tips: "{O onion} {onion=deve/devem} amolecer sem dourar. A camada de cobertura deve ficar tão grossa quanto a massa."
 fr:
   title: Pissaladière
   stew: "Faites compoter {le onion} à feu doux avec {le oil+thyme+salt}, {time} à couvert puis {time2} à découvert, jusqu'à évaporation du jus."

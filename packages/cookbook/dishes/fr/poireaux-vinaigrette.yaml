@@ -16,7 +16,7 @@ en:
   title: "Leeks vinaigrette"
   boil: "Wash {the leek} well, tie in a bundle and simmer in salted water for {time}, until a knife slides in."
   dress: "Whisk {the mustard+vinegar+salt}, then slowly whisk in {the oil}[, and add {the shallot}]."
-  finish: "Drain the leeks, press out the water in a cloth and split lengthways. Dress while still warm[ and scatter with {the parsley}]."
+  finish: "Drain the leeks, press them in a cloth to remove the excess water and split them lengthways. Spoon the dressing over them while they are still warm[ and scatter with {the parsley}]."
   tips: "Slim leeks are the most tender."
 es:
   title: "{leek} a la vinagreta"

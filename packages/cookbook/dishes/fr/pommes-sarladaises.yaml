@@ -39,7 +39,7 @@ fr:
 de:
   title: "{potato} nach Sarlat-Art"
   fry: "{Den potato} abspülen und gut trocknen. In einer weiten Pfanne {im fat} {time} kräftig braten und erst wenden, wenn die Unterseite goldbraun ist."
-  cover: "{Den salt} zugeben und zugedeckt bei kleiner Hitze {time} weich garen."
+  cover: "{Den potato} mit {dem salt} würzen und zugedeckt bei kleiner Hitze {time} weich garen."
   finish: "{Den garlic+parsley} zugeben und offen bei mittlerer Hitze {time} schwenken."
   serve: "Zu {duck-confit} oder grünem Salat."
 it:

@@ -28,10 +28,10 @@ es:
   tips: "No hace falta salar el relleno, porque {el lardons} ya {lardons=aporta/aportan} bastante sal."
 pt:
   title: Quiche lorraine
-  blind: "Forre uma forma de {pan 26} com {o pastry} e fure o fundo. Cubra com papel-manteiga e um peso, asse por {time2} e retire ambos."
+  blind: "Forre uma forma de {pan 26} com {o pastry} e fure o fundo. Cubra com papel-manteiga, ponha pesos por cima e asse por {time2}. Retire o papel e os pesos."
   fry: "Doure {o lardons} por {time} em uma frigideira seca e escorra. Bata {o egg} com {o cream+milk+nutmeg+pepper}."
   bake: "Espalhe {o lardons} sobre a base, despeje a mistura e asse por {time}, até firmar e dourar."
-  tips: "A carne curada já salga bem o recheio."
+  tips: "Não é preciso pôr sal no recheio: {o lardons} já {lardons=tem/têm} o suficiente."
 fr:
   title: Quiche lorraine
   aka: [quiche aux lardons]

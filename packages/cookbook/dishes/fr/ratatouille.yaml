@@ -49,7 +49,7 @@ de:
   title: Ratatouille
   fry: "Erst {den eggplant.pl}, dann {den zucchini} in einem weiten Topf in je einem Drittel {vom oil} kräftig anbraten. Beiseitestellen."
   base: "{Den onion+bell} im übrigen Öl {time} dünsten, dann {den garlic+tomato+herbs+salt} zugeben."
-  stew: "Alles Gemüse in den Topf geben und halb zugedeckt {time} sanft schmoren, bis es weich und der Saft eingekocht ist."
+  stew: "Das angebratene Gemüse wieder in den Topf geben und alles halb zugedeckt {time} sanft schmoren, bis das Gemüse weich und der Saft eingekocht ist."
   tips: "Getrennt angebraten zerfällt das Gemüse nicht."
   serve: "Warm mit {rice} oder am nächsten Tag kalt."
 it:

@@ -25,9 +25,9 @@ es:
 pt:
   title: "Arroz-doce francês"
   blanch: "Ferva rapidamente {o rice} em água e escorra."
-  simmer: "Aqueça {o milk} com {o vanilla}. Junte os grãos e cozinhe em fogo bem baixo por {time}, mexendo sempre, até amaciar."
+  simmer: "Aqueça {o milk} com {o vanilla}. Junte {o rice} e cozinhe em fogo bem baixo por {time}, mexendo sempre, até os grãos ficarem macios."
   finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou bem frio."
-  tips: "Retire do fogo ainda bem cremoso, pois engrossa ao esfriar."
+  tips: "Retire o doce do fogo ainda bem cremoso, pois ele engrossa ao esfriar."
 fr:
   title: "Riz au lait"
   blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez."

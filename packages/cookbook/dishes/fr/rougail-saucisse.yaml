@@ -20,7 +20,7 @@ en:
   aka: [Réunion sausage stew]
   blanch: "Prick {the sausage}, simmer in water for {time}, drain and slice thickly."
   brown: "Brown in {the oil} over a medium-high heat for {time}. Add {the onion+garlic+ginger+chilli+turmeric+thyme} and fry for {time2}."
-  simmer: "Add {the tomato}, cover and simmer for {time}, until the meat is cooked through. Uncover at the end so that the sauce clings."
+  simmer: "Add {the tomato}, cover and simmer for {time}, until the meat is cooked through. Remove the lid for the last few minutes so that the sauce thickens."
   tips: "Taste before adding any salt."
   serve: "With {rice} and {lentil}."
 es:
@@ -50,7 +50,7 @@ de:
   blanch: "{Den sausage} einstechen, {time} in Wasser köcheln lassen und in dicke Scheiben schneiden."
   brown: "Die Scheiben {im oil} {time} kräftig anbraten. {Den onion+garlic+ginger+chilli+turmeric+thyme} {time2} mitbraten."
   simmer: "{Den tomato} zugeben und zugedeckt {time} schmoren, bis alles durchgegart ist. Zuletzt offen einkochen."
-  tips: "Vor dem Salzen probieren."
+  tips: "Vor dem Salzen probieren, denn {der sausage} {sausage=bringt/bringen} schon viel Würze mit."
   serve: "Mit {rice} und {lentil}."
 it:
   title: "Rougail di salsiccia della Riunione"

@@ -17,7 +17,7 @@ en:
   title: "{Endive.sg} and walnut salad"
   dress: "Whisk {the mustard+vinegar+salt} in a salad bowl, then slowly whisk in {the oil}."
   toss: "Add {the endive+apple+walnut+cheese} and toss just before serving."
-  tips: "Cut out the cone at the base, which is the bitter part."
+  tips: "Cut out the cone-shaped core at the base of each head, as this is the bitter part."
 es:
   title: "Ensalada de {endive} con nueces"
   dress: "Bate {el mustard+vinegar+salt} en una ensaladera y añade {el oil} en un hilo fino, sin dejar de batir."
@@ -37,7 +37,7 @@ de:
   title: "{Endive~salat} mit Walnüssen"
   dress: "{Den mustard+vinegar+salt} in einer Schüssel verrühren und {den oil} langsam unterschlagen."
   toss: "{Den endive+apple+walnut+cheese} zugeben und erst kurz vor dem Servieren mischen."
-  tips: "Den bitteren Strunk keilförmig herausschneiden."
+  tips: "Den bitteren Strunk {vom endive} keilförmig herausschneiden."
 it:
   title: Insalata di indivia belga e noci
   dress: "Sbattete {il mustard+vinegar+salt} in un'insalatiera e versate {il oil} a filo."

@@ -45,7 +45,7 @@ de:
   roux: "{Den butter} bei mittlerer Hitze zerlassen und {den flour} darin {time} farblos anschwitzen."
   whisk: "{Den milk} nach und nach zugießen und jedes Mal mit dem Schneebesen glatt rühren."
   simmer: "Unter Rühren {time} sanft köcheln lassen, bis die Sauce den Löffel überzieht. Mit {salt+nutmeg} würzen."
-  tips: "Klümpchen verschwinden mit dem Stabmixer."
+  tips: "Falls sich Klümpchen bilden, die Sauce kurz mit dem Stabmixer pürieren."
 it:
   title: Besciamella
   aka: [salsa besciamella]

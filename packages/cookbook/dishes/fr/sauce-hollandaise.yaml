@@ -29,9 +29,9 @@ es:
 pt:
   title: Molho holandês
   melt: "Derreta {o butter} em fogo baixo e retire a espuma."
-  whisk: "Bata {o yolk+water} em banho-maria brando até engrossar e o batedor deixar marcas."
+  whisk: "Bata {o yolk} com {o water} em banho-maria, em fogo baixo, até a mistura engrossar e o batedor deixar marcas."
   mount: "Fora do fogo, junte {o butter} em fio, batendo. Tempere com {o lemon+salt} e sirva morno."
-  tips: "Se talhar, bata-o aos poucos sobre uma colher de água morna."
+  tips: "Se o molho talhar, ponha uma colher de água morna em outra tigela e junte-o aos poucos, batendo sempre."
   serve: "Com {asparagus}."
 fr:
   title: Sauce hollandaise

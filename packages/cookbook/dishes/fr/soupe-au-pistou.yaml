@@ -21,10 +21,10 @@ en:
   title: Soupe au pistou
   aka: [pistou soup, Provençal vegetable soup]
   simmer: "Simmer {the green+zucchini+potato+tomato} in {the water} with {the salt} for {time}."
-  pound: "Pound {the garlic+basil} to a paste, then slowly work in {the oil+cheese}."
-  add: "Add {the beans+pasta} to the soup and cook for {time}, until tender. Crush a few vegetables to thicken it."
+  pound: "To make the pistou, pound {the garlic+basil} to a paste, then slowly work in {the oil+cheese}."
+  add: "Add {the beans+pasta} to the pot and cook for {time}, until tender. Crush a few of the vegetables to thicken the soup."
   finish: "Off the heat, stir in half of the pistou and serve the rest at the table."
-  tips: "Never boil the pistou, or it loses its scent."
+  tips: "Never let the pistou boil, or it will lose its aroma."
 es:
   title: Sopa al pistou
   aka: [sopa provenzal]
@@ -37,7 +37,7 @@ pt:
   title: Sopa ao pistou
   aka: [sopa provençal]
   simmer: "Cozinhe {o green+zucchini+potato+tomato} {no water} com {o salt} por {time}."
-  pound: "Esmague {o garlic+basil} até formar uma pasta e incorpore aos poucos {o oil+cheese}."
+  pound: "Para o pistou, esmague {o garlic+basil} até formar uma pasta e incorpore aos poucos {o oil+cheese}."
   add: "Junte {o beans+pasta} à sopa e cozinhe por {time}. Amasse alguns legumes para engrossar."
   finish: "Fora do fogo, misture metade do pistou e sirva o restante à mesa."
   tips: "O pistou não deve ferver, ou perde o perfume."

@@ -51,7 +51,7 @@ de:
   aka: [Steak mit Pfeffersauce, Pfeffersauce]
   coat: "{Den steak} trocken tupfen, mit {salt} würzen und {den corns} auf beiden Seiten andrücken."
   sear: "{Den oil+butter} in einer schweren Pfanne aufschäumen lassen. Das Fleisch je Seite etwa {time} rosa braten."
-  rest: "Auf einem warmen Teller ruhen lassen und das Fett aus der Pfanne abgießen.[ Abseits vom Herd mit {dem brandy} ablöschen, Abstand halten: Es kann aufflammen.]"
+  rest: "Das Fleisch auf einem warmen Teller ruhen lassen und das Fett aus der Pfanne abgießen.[ Die Pfanne vom Herd nehmen und den Bratensatz mit {dem brandy} ablöschen. Dabei Abstand halten, denn der Alkohol kann sich entzünden.]"
   sauce: "{Den stock} angießen und bei kräftiger Hitze auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und die Sauce über das Fleisch geben."
   serve: "Mit {fries}."
 it:

@@ -22,7 +22,7 @@ en:
   cut: "Trim the outside off {the beef} and cut the rest into {4 mm} dice with a clean, sharp knife."
   dress: "Whisk {the yolk+mustard+worcester}, trickle in {the oil}, then add {the shallot+caper+gherkin}."
   mix: "Fold in the meat, season with {salt+pepper}, shape on cold plates and serve at once."
-  tips: "This is eaten raw: buy the meat on the day, check that it is fit for eating raw, and do not serve it to children or anyone pregnant, elderly or frail."
+  tips: "This dish is eaten raw, so buy the meat on the day you serve it and check that it is suitable for eating raw. Do not serve it to children or to anyone who is pregnant, elderly or frail."
 es:
   title: "Steak tartar"
   aka: [tartar de ternera]
@@ -33,10 +33,10 @@ es:
 pt:
   title: "Steak tartare"
   aka: [bife tártaro]
-  cut: "Apare a superfície {do beef} e corte o resto em cubos de {4 mm} com uma faca limpa e afiada."
+  cut: "Com uma faca limpa e afiada, retire a camada externa {do beef} e corte o interior em cubos de {4 mm}."
   dress: "Bata {o yolk+mustard+worcester}, junte {o oil} em fio e depois {o shallot+caper+gherkin}."
-  mix: "Misture a carne, tempere com {salt+pepper}, molde em pratos frios e sirva na hora."
-  tips: "Come-se cru: compre no dia carne própria para isso e não sirva a crianças, grávidas, idosos ou pessoas com imunidade baixa."
+  mix: "Misture a carne com esse molho, tempere com {salt+pepper}, molde as porções em pratos frios e sirva na hora."
+  tips: "Como o prato é servido cru, compre a carne no mesmo dia e confirme que ela é própria para esse consumo. Não o sirva a crianças, grávidas, idosos ou pessoas com imunidade baixa."
 fr:
   title: "Steak tartare"
   aka: [tartare]

@@ -20,7 +20,7 @@ en:
   blind: "Line a {pan 24} tart tin with {the pastry} and prick the base. Cover with baking paper, fill with weights and bake for {time}, then remove the paper and weights and bake for {time2} more, until golden."
   curd: "Whisk {the egg+sugar+starch} with {the lemon+zest} in a saucepan. Cook over a medium-low heat, whisking, until thick and just bubbling."
   fill: "Strain, cool a little and whisk in {the butter} until glossy. Pour into the case, level and leave to cool."
-  tips: "A minute with a stick blender makes the filling silkier."
+  tips: "For a silkier filling, give it a minute with a stick blender before you pour it in."
 es:
   title: Tarta de limón francesa
   aka: [tarta de limón]
@@ -31,10 +31,10 @@ es:
 pt:
   title: Torta de limão francesa
   aka: [tarte de limão]
-  blind: "Forre uma forma de {pan 24} com {o pastry} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
+  blind: "Forre uma forma de {pan 24} com {o pastry} e fure o fundo com um garfo. Cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}, até dourar."
   curd: "Bata {o egg+sugar+starch} com {o lemon+zest}. Cozinhe em fogo baixo, batendo, até engrossar e começar a borbulhar."
-  fill: "Coe, deixe amornar e incorpore {o butter}, batendo. Despeje na base, alise e deixe esfriar."
-  tips: "Triturado por um minuto, o recheio fica mais sedoso."
+  fill: "Coe o creme, deixe amornar e incorpore {o butter}, batendo. Despeje sobre a massa assada, alise e deixe esfriar."
+  tips: "Para um recheio mais sedoso, bata-o por um minuto no liquidificador."
 pt-PT: { title: Tarte de limão francesa }
 fr:
   title: Tarte au citron
@@ -68,15 +68,15 @@ variants:
       title: French lemon meringue tart
       aka: [lemon meringue tart]
       whip: "Whisk {the whites+sweet} over simmering water for {time}, until hot and no longer gritty. Beat off the heat for {time2}, until stiff and glossy."
-      top: "Pipe over the tart and brown with a blowtorch, or briefly under a hot grill."
+      top: "Pipe the meringue over the tart and brown it with a blowtorch, or briefly under a hot grill."
     es:
       title: Tarta francesa de limón con merengue
       whip: "Bate {el whites+sweet} {time} al baño maría, hasta que la mezcla esté caliente y no se noten los cristales. Retírala del fuego y sigue batiendo {time2}, hasta obtener un merengue firme y brillante."
       top: "Cubre la tarta con el merengue con ayuda de una manga pastelera y dóralo con un soplete o unos instantes bajo el grill."
     pt:
       title: Torta francesa de limão com merengue
-      whip: "Mexa {o whites+sweet} em banho-maria por {time}, até a mistura aquecer bem e os grãos se dissolverem. Bata fora do fogo por {time2}, até ficar firme e brilhante."
-      top: "Espalhe por cima, formando picos, e doure com maçarico ou rapidamente sob o grill."
+      whip: "Mexa {o whites+sweet} em banho-maria por {time}, até a mistura ficar bem quente e {o sweet} se dissolver. Bata fora do fogo por {time2}, até obter um merengue firme e brilhante."
+      top: "Espalhe o merengue sobre o recheio, formando picos, e doure-o com um maçarico ou rapidamente sob o grill."
     pt-PT: { title: Tarte de limão merengada }
     fr:
       title: Tarte au citron meringuée

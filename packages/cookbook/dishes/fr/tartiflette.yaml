@@ -16,7 +16,7 @@ steps: { boil-until-tender: "18, of potato", fry: "10, during", heat-oven: 200C,
 en:
   title: Tartiflette
   fry: "Fry {the onion+lardons} in {the oil} over a medium heat for {time}, until golden and cooked through.[ Add {the wine} and boil it away.]"
-  layer: "Mix with {the potato+cream+pepper} in an ovenproof dish. Split {the cheese} into thick slabs and lay on top, rind up."
+  layer: "Tip the contents of the pan into an ovenproof dish and mix with {the potato+cream+pepper}. Cut {the cheese} into thick slabs and lay them on top, rind side up."
   bake: "Bake for {time}, until bubbling and browned."
   tips: "Leave the rind on: it turns crisp while the inside melts down."
 es:

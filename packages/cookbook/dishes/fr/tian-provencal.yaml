@@ -29,8 +29,8 @@ es:
 pt:
   title: Tian de legumes provençal
   base: "Refogue {o onion+garlic} em um terço {do oil} por {time} e espalhe em uma travessa."
-  arrange: "Disponha em pé {o zucchini+eggplant+tomato}, alternando em fileiras apertadas. Tempere com {o herbs}, {o salt} e o azeite restante."
-  bake: "Asse por {time} com papel-alumínio e mais {time2} sem ele, até ficar bem macio e dourado nas bordas."
+  arrange: "Disponha por cima as fatias {do zucchini+eggplant+tomato}, em pé e alternadas, em fileiras bem juntas. Tempere com {o herbs}, {o salt} e o azeite restante."
+  bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até os legumes ficarem bem macios e dourados nas bordas."
   tips: "Escolha legumes de diâmetro parecido."
 fr:
   title: Tian de légumes provençal

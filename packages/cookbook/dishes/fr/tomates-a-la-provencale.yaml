@@ -16,7 +16,7 @@ en:
   title: Provençal tomatoes
   sear: "Squeeze the seeds from {the tomato}. Fry cut side down in {the oil} over a medium heat for {time}, until browned."
   finish: "Turn, sprinkle with {the salt+garlic+parsley+crumbs} and baste with the pan juices. Cook gently, half covered, for {time}, until soft and wrinkled."
-  tips: "Out of season, a pinch of sugar helps."
+  tips: "If you make this out of season, a pinch of sugar will improve the flavour."
 es:
   title: "{Tomato.pl} a la provenzal"
   sear: "Quita las semillas {del tomato} y dora las mitades en {el oil} {time} a fuego medio, con el corte hacia abajo."
@@ -35,8 +35,8 @@ fr:
 de:
   title: "{Tomato.pl} auf provenzalische Art"
   sear: "{Den tomato} entkernen und auf der Schnittfläche {im oil} bei mittlerer Hitze {time} bräunen."
-  finish: "Wenden, mit {salt+garlic+parsley+crumbs} bestreuen und mit dem Bratensaft beträufeln. Halb zugedeckt {time} sanft weich schmoren."
-  tips: "Außerhalb der Saison hilft eine Prise Zucker."
+  finish: "{Den tomato} wenden, mit {salt+garlic+parsley+crumbs} bestreuen und mit dem Saft aus der Pfanne beträufeln. Halb zugedeckt {time} sanft schmoren, bis sie weich sind."
+  tips: "Außerhalb der Saison schmecken {der tomato.pl} mit einer Prise Zucker aromatischer."
 it:
   title: Pomodori alla provenzale
   sear: "Private {il tomato} dei semi e {tomato=rosolatelo} {nel oil} per {time} a fuoco medio, con il taglio verso il basso."

@@ -30,9 +30,9 @@ es:
 pt:
   title: Tomates recheados à francesa
   aka: [tomate recheado com carne]
-  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe o interior com {salt} e deixe escorrer com a abertura para baixo."
+  hollow: "Corte uma tampa no topo {do tomato} e retire a polpa, reservando-a. Polvilhe o interior com {salt} e deixe escorrer com a abertura para baixo."
   mix: "Molhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
-  bake: "Recheie, tampe e arrume em uma travessa sobre a polpa picada. Regue com o azeite restante e asse por {time}, até a carne cozinhar por dentro."
+  bake: "Recheie {o tomato}, recoloque as tampas e {tomato=arrume-o} em uma travessa, sobre a polpa picada. Regue com o azeite restante e asse por {time}, até o recheio ficar bem cozido."
   serve: "Com {rice}, para aproveitar o molho."
 fr:
   title: Tomates farcies

@@ -26,8 +26,8 @@ pt:
   title: Vinagrete francês
   aka: [molho de mostarda para salada, molho para salada]
   mix: "Dissolva {o salt} {no vinegar} e junte {o mustard+shallot+pepper}."
-  whisk: "Acrescente {o oil} em fio, batendo até ficar cremoso."
-  tips: "Seque bem as folhas e tempere só na hora de servir."
+  whisk: "Acrescente {o oil} em fio, batendo até o molho ficar cremoso."
+  tips: "Seque bem as folhas da salada e tempere-as só na hora de servir."
 fr:
   title: Vinaigrette classique
   aka: [vinaigrette, vinaigrette à la moutarde, sauce salade]

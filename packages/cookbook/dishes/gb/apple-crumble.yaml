@@ -30,9 +30,9 @@ es:
 pt:
   title: Crumble de maçã
   fruit: "Misture {o apple+cinnamon} com um quarto {do sugar} em uma travessa de forno de {pan 20x25}."
-  rub: "Esfregue {o butter} com {o flour+salt} até formar grumos e junte o resto do açúcar."
-  bake: "Espalhe sobre a fruta sem apertar e asse por {time}, até dourar e borbulhar nas bordas."
-  tips: "As variedades ácidas dão o recheio mais macio."
+  rub: "Com a ponta dos dedos, misture {o butter} com {o flour+salt} até formar grumos. Junte o resto do açúcar."
+  bake: "Espalhe essa mistura sobre a fruta, sem apertar, e asse por {time}, até a cobertura dourar e o recheio borbulhar nas bordas."
+  tips: "Prefira uma variedade ácida de {apple.sg}, que deixa o recheio mais macio."
   serve: "Quente, com {custard}."
 fr:
   title: Crumble aux pommes
@@ -46,7 +46,7 @@ de:
   aka: [Apfel-Crumble, Apfelcrumble]
   fruit: "{Den apple+cinnamon} in einer Auflaufform ({pan 20x25}) mit einem Viertel {vom sugar} mischen."
   rub: "{Den butter} mit {dem flour}, {dem salt} und dem übrigen Zucker zu Streuseln reiben."
-  bake: "Locker auf dem Obst verteilen und {time} backen, bis die Streusel goldbraun sind und der Rand blubbert."
+  bake: "Die Streusel locker auf dem Obst verteilen und {time} backen, bis sie goldbraun sind und der Saft am Rand blubbert."
   tips: "Säuerliche Sorten wie Boskoop werden besonders weich."
   serve: "Heiß mit {custard}."
 it:

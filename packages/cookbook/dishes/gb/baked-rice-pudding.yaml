@@ -27,7 +27,7 @@ es:
 pt:
   title: Arroz-doce de forno inglês
   mix: "Unte uma travessa de forno com {o butter}, misture nela {o rice+sugar+milk+cream} e polvilhe com {o nutmeg}."
-  bake: "Asse por {time}, mexa e deixe mais {time2}, até formar uma película dourada e ainda tremer."
+  bake: "Asse por {time}, mexa e deixe no forno por mais {time2}, até se formar uma película dourada. O centro ainda deve tremer um pouco."
   tips: "Não lave os grãos: o amido engrossa o doce, que ainda encorpa ao esfriar."
   serve: "Com uma colher de {strawberry-jam}."
 fr:

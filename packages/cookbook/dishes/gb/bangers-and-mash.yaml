@@ -32,7 +32,7 @@ es:
 pt:
   title: Bangers and mash
   aka: [linguiça com purê]
-  fry: "Frite {o sausage} {no oil} em fogo médio por {time}, virando sempre, até dourar e cozinhar por dentro. Reserve."
+  fry: "Frite {o sausage} {no oil} em fogo médio por {time}, virando sempre, até {sausage=ficar/ficarem} {sausage=dourado} por fora e {sausage=cozido} por dentro. Reserve."
   gravy: "Doure {o onion} na mesma frigideira por {time}. Junte {o flour}, depois {o stock}, e deixe engrossar por {time2}."
   mash: "Amasse {o potato} com {o butter+milk} e acerte {o salt}. Sirva o purê com {o sausage} e o molho por cima."
   serve: "Com {pea.pl} e {mustard}."

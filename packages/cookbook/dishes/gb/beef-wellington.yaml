@@ -21,7 +21,7 @@ en:
   paste: "Fry {the mushroom} in the same pan for {time}, until quite dry. Cool for {time2}."
   roll: "Overlap {the ham} on cling film and spread with the mushroom paste. Roll tightly around the meat and chill for {time2}."
   wrap: "Unwrap the roll and enclose it in {the pastry}, sealing well. Set it seam side down on a lined tray, brush with {the egg} and score lightly."
-  bake: "Bake for {time}, until deep golden, for a pink centre. Rest for {time2} and slice thickly."
+  bake: "Bake for {time}, until deep golden; this will leave the meat pink in the centre. Rest for {time2}, then slice thickly."
   tips: "Any moisture left in the paste makes the base soggy."
 es:
   title: Solomillo Wellington
@@ -56,10 +56,10 @@ de:
   aka: [Filet Wellington]
   sear: "{Den beef} mit {dem salt} würzen und {im oil} {time} rundum scharf anbraten. Mit {dem mustard} bestreichen."
   paste: "{Den mushroom} in derselben Pfanne {time} braten, bis alle Flüssigkeit verdampft ist, und {time2} abkühlen lassen."
-  roll: "{Den ham} überlappend auf Frischhaltefolie legen und mit der Masse bestreichen. Das Fleisch straff darin einrollen und {time2} kalt stellen."
+  roll: "{Den ham} überlappend auf Frischhaltefolie legen und {den mushroom} darauf verteilen. Das Fleisch straff darin einrollen und {time2} kalt stellen."
   wrap: "Die Rolle ohne Folie in {den pastry} einschlagen und gut verschließen. Mit der Naht nach unten auf ein Blech legen und mit {dem egg} bestreichen."
-  bake: "{time} goldbraun backen, der Kern bleibt rosa. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Restfeuchte in der Füllung weicht den Boden auf."
+  bake: "{time} backen, bis der Teig goldbraun ist. Das Fleisch soll im Kern rosa bleiben. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "{Den mushroom} wirklich trocken braten, sonst weicht der Teig unten durch."
 it:
   title: Filetto alla Wellington
   aka: [filetto in crosta]

@@ -15,7 +15,7 @@ en:
   title: Bubble and squeak
   soften: "Fry {the onion+cabbage} in {the butter} in a non-stick frying pan for {time}, until soft. Crush with {the potato} in a bowl and season with {salt}."
   fry: "Heat {the oil} in the pan, press in the mixture and fry undisturbed for {time}, until crusty. Turn with the help of a plate and fry for {time2} more."
-  tips: "Any vegetables left from a roast can go in."
+  tips: "You can add any vegetables left over from a roast dinner."
 es:
   title: Bubble and squeak
   soften: "Sofríe {el onion+cabbage} en {el butter} {time} en una sartén antiadherente. Pasa el sofrito a un bol, aplástalo con {el potato} y ajusta de {salt}."
@@ -23,9 +23,9 @@ es:
   tips: "Admite cualquier verdura que haya sobrado de un asado."
 pt:
   title: Bubble and squeak
-  soften: "Refogue {o onion+cabbage} {no butter} por {time} em uma frigideira antiaderente. Amasse com {o potato} em uma tigela e acerte {o salt}."
-  fry: "Aqueça {o oil}, aperte a mistura na frigideira e deixe por {time} sem mexer, até criar crosta. Vire com um prato e doure por mais {time2}."
-  tips: "Aceita qualquer legume que tenha sobrado do assado."
+  soften: "Refogue {o onion+cabbage} {no butter} por {time} em uma frigideira antiaderente. Passe o refogado para uma tigela, amasse-o com {o potato} e acerte {o salt}."
+  fry: "Aqueça {o oil} na frigideira, espalhe nela a mistura, pressionando bem, e deixe fritar por {time} sem mexer, até formar uma crosta. Vire com a ajuda de um prato e doure o outro lado por {time2}."
+  tips: "Aproveite nesta receita os legumes que sobrarem de um assado."
 fr:
   title: Bubble and squeak
   soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez en {salt}."

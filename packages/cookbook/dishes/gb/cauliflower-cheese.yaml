@@ -42,8 +42,8 @@ fr:
 de:
   title: Cauliflower Cheese
   boil: "{Den cauliflower} {time} vorkochen, gut abtropfen lassen und in eine Auflaufform ({pan 20x25}) geben."
-  sauce: "{Den butter} schmelzen und {den flour} darin {time} anschwitzen. {Den milk} einrühren und {time2} köcheln lassen. Abseits vom Herd[ {den mustard} und] den größten Teil {vom cheese} einrühren, mit {salt} abschmecken."
-  bake: "Die Sauce darübergießen, mit dem Rest {cheese} bestreuen und {time} goldbraun überbacken."
+  sauce: "{Den butter} schmelzen und {den flour} darin {time} anschwitzen. {Den milk} einrühren und {time2} köcheln lassen. Die Sauce vom Herd nehmen,[ {den mustard} und] den größten Teil {vom cheese} einrühren und mit {salt} abschmecken."
+  bake: "Die Sauce über {den cauliflower} gießen, mit dem Rest {vom cheese} bestreuen und {time} goldbraun überbacken."
   tips: "Die Röschen gut ausdampfen lassen, sonst wird die Sauce wässrig."
 it:
   title: Cauliflower cheese (cavolfiore gratinato all'inglese)

@@ -18,7 +18,7 @@ en:
   simmer: "Bring {the lamb} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}, until tender. Lift out and take the meat off the bone."
   roots: "Skim off the fat, add {the potato+swede+carrot} and simmer for {time}."
   finish: "Return the meat to the pot with {the leek+parsley} and cook for {time}."
-  tips: "Chill it overnight: the flavour deepens and the fat lifts off in one piece."
+  tips: "Chill the cawl overnight: the flavour deepens and the fat lifts off in one piece."
   serve: "With {bread} and a wedge of {cheese}, ideally the next day."
 es:
   title: Cawl galés

@@ -47,10 +47,10 @@ fr:
 de:
   title: Englischer Weihnachtskuchen
   steep: "{Den fruit+cherry} {time} in zwei Dritteln {vom brandy} ziehen lassen."
-  mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. Den Teig in eine hohe, doppelt ausgelegte Form ({pan 20}) streichen."
+  mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. Den Teig in eine hohe, doppelt mit Backpapier ausgelegte Form ({pan 20}) streichen."
   bake: "{time} backen, bis ein Stäbchen sauber bleibt, bei Bedarf abdecken."
   feed: "Den Kuchen einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
-  tips: "Einige Tage vor dem Fest mit {marzipan} und Guss überziehen."
+  tips: "Den Kuchen einige Tage vor dem Fest mit {marzipan} und Zuckerguss überziehen."
 it:
   title: Torta di Natale inglese
   steep: "Fate macerare {il fruit+cherry} per {time} in due terzi {del brandy}."

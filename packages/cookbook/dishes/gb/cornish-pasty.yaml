@@ -42,7 +42,7 @@ fr:
 de:
   title: Cornish Pasty
   fill: "{Den pastry} {4 mm} dick ausrollen und Kreise von {22 cm} ausschneiden. {Den potato+swede+onion+beef} jeweils auf eine Hälfte schichten und mit {salt+pepper} würzen.[ {Den butter} daraufsetzen.]"
-  crimp: "Den Rand befeuchten, den Teig zuklappen und die Naht zur Kordel drehen. Oben einschneiden und mit {dem egg} bestreichen."
+  crimp: "Die Ränder befeuchten, den Teig über die Füllung klappen und die Naht kordelartig einrollen. Die Teigtaschen oben einschneiden und mit {dem egg} bestreichen."
   bake: "Auf Backpapier {time} backen, bis der Teig goldbraun und die Füllung weich ist. {time2} ruhen lassen."
   tips: "Die Füllung kommt roh hinein und gart im eigenen Saft."
 it:

@@ -52,5 +52,5 @@ variants:
     es: { title: "Ensalada inglesa de garbanzos al curry" }
     pt: { title: "Salada inglesa de grão-de-bico ao curry" }
     fr: { title: Salade de pois chiches façon coronation }
-    de: { title: Coronation-Kichererbsen }
+    de: { title: "Kichererbsensalat nach Coronation-Art" }
     it: { title: "Insalata di ceci al curry all'inglese" }

@@ -27,9 +27,9 @@ es:
 pt:
   title: Folhados de Eccles
   mix: "Misture {o currant+peel+butter+spice} com três quartos {do sugar}."
-  shape: "Corte {o pastry} em discos finos de {12 cm}, recheie e feche juntando as bordas. Vire e achate até entrever as frutas."
-  bake: "Faça cortes, pincele com {o milk} e polvilhe com o restante {do sugar}. Asse por {time}, até dourar bem, e deixe esfriar."
-  tips: "Leve um pouco à geladeira antes de assar: perdem menos recheio e ficam mais folhados."
+  shape: "Estenda {o pastry} até ficar bem {pastry=fino} e corte discos de {12 cm}. Ponha um pouco de recheio no centro de cada um e feche, juntando as bordas. Vire-os com a emenda para baixo e achate-os até o recheio aparecer sob a massa."
+  bake: "Faça pequenos cortes nos folhados, pincele-os com {o milk} e polvilhe com o restante {do sugar}. Asse por {time}, até dourarem bem, e deixe esfriar."
+  tips: "Deixe os folhados alguns minutos na geladeira antes de assá-los: assim, o recheio escapa menos e a massa fica mais leve."
 fr:
   title: Eccles cakes
   mix: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}."
@@ -39,8 +39,8 @@ fr:
 de:
   title: Eccles Cakes
   mix: "{Den currant+peel+butter+spice} mit drei Vierteln {vom sugar} mischen."
-  shape: "Aus {dem pastry} dünne Kreise von {12 cm} ausstechen, füllen und zusammenraffen. Umdrehen und flach rollen, bis die Früchte durchscheinen."
-  bake: "Einschneiden, mit {dem milk} bestreichen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen und abkühlen lassen."
+  shape: "{Den pastry} dünn ausrollen und Kreise von {12 cm} ausstechen. Die Füllung in die Mitte geben und die Ränder darüber zusammendrücken. Die Küchlein umdrehen und flach rollen, bis die Früchte durchscheinen."
+  bake: "Die Küchlein oben einschneiden, mit {dem milk} bestreichen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen und abkühlen lassen."
   tips: "Vor dem Backen kurz kühlen, dann laufen die Küchlein weniger aus und werden blättriger."
 it:
   title: Eccles cakes

@@ -23,7 +23,7 @@ pt:
   title: Eton mess
   crush: "Amasse metade {do strawberry} com {o sugar} e corte o resto em pedaços."
   fold: "Bata {o cream} até formar picos suaves. Esfarele {o meringue} por cima, junte a fruta sem misturar muito e distribua em taças."
-  tips: "Monte pouco antes de servir, para continuar crocante."
+  tips: "Monte a sobremesa pouco antes de servir, para que {o meringue} não {meringue=amoleça/amoleçam}."
 fr:
   title: Eton mess
   crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."

@@ -35,11 +35,11 @@ es:
 pt:
   title: Fish and chips
   aka: [peixe com batata frita]
-  blanch: "Aqueça {o oil} a {temp} em uma panela funda, cheia só até um terço. Lave e seque {o potato} e frite aos poucos, por {time} ao todo, sem dourar. Escorra."
-  batter: "Passe {o fish} em um pouco {do flour}. Bata o restante com {o powder}, {o beer} e metade {do salt}."
-  fry: "Suba a temperatura para {temp}. Mergulhe os filés na massa e frite aos poucos, por {time} ao todo, até dourar bem. Escorra em uma grade."
-  crisp: "Frite {o potato} de novo por {time}, até dourar, e tempere com o resto {do salt}."
-  tips: "Faça a massa no último momento, para não perder o gás."
+  blanch: "Aqueça {o oil} a {temp} em uma panela funda, cheia só até um terço. Lave e seque {o potato} e {potato=frite-o} aos poucos, por {time} no total, sem deixar dourar. Escorra."
+  batter: "Passe {o fish} em um pouco {do flour}. Para a massa, bata o restante {do flour} com {o powder}, {o beer} e metade {do salt}."
+  fry: "Aumente a temperatura do óleo para {temp}. Mergulhe os filés na massa e frite-os aos poucos, por {time} no total, até dourarem bem. Escorra sobre uma grade."
+  crisp: "Frite {o potato} de novo por {time}, até {potato=dourar/dourarem}, e tempere com o resto {do salt}."
+  tips: "Prepare a massa só na hora de fritar, para que {o beer} não perca o gás."
   serve: "Com {malt-vinegar} e {tartare-sauce}."
 fr:
   title: Fish and chips

@@ -31,9 +31,9 @@ pt:
   title: Flapjacks de aveia
   aka: [barrinhas de aveia]
   melt: "Derreta {o butter+sugar+syrup} em fogo baixo e junte {o oats+raisin+salt}."
-  bake: "Aperte bem em uma forma forrada de {pan 20x30} e asse por {time}, até as bordas dourarem, com o centro ainda macio."
+  bake: "Espalhe a mistura em uma forma forrada de {pan 20x30}, pressionando bem, e asse por {time}, até as bordas dourarem; o centro deve continuar macio."
   cool: "Marque os quadrados com a massa ainda morna e deixe firmar na forma por {time}."
-  tips: "Para ficarem crocantes, asse mais alguns minutos."
+  tips: "Se preferir os flapjacks crocantes, asse-os por mais alguns minutos."
 fr:
   title: Flapjacks à l'avoine
   aka: [barres à l'avoine]

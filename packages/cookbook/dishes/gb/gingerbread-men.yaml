@@ -19,9 +19,9 @@ en:
   title: Gingerbread men
   aka: [gingerbread cookies, gingerbread biscuits, gingerbread people]
   dough: "Melt {the butter+sugar+syrup} over a low heat and cool until just warm. Beat in {the egg}, then work in {the flour+ginger+cinnamon+soda}."
-  cut: "Roll out {5 mm} thick, cut out figures and space them on lined trays."
+  cut: "Roll out the dough until {5 mm} thick, cut out the figures and space them apart on lined trays."
   bake: "Bake for {time}, until the edges darken, and leave to cool.[ Mix {the icing} with a few drops of water to make a stiff paste and pipe on faces and buttons.]"
-  tips: "Roll between sheets of baking paper, so that the arms stay on."
+  tips: "Roll out the dough between sheets of baking paper so that the figures lift off without losing their arms."
 es:
   title: Muñecos de jengibre
   aka: [galletas de jengibre, hombres de jengibre]

@@ -16,8 +16,8 @@ en:
   title: Haggis, neeps and tatties
   poach: "Wrap {the haggis} in foil and keep at a bare simmer in a pan of water for {time}, until piping hot and cooked through."
   boil: "Meanwhile, in separate pans of salted water, boil {the swede} for {time} and {the potato} for {time2}, until tender. Drain and let them steam dry."
-  mash: "Mash each with half of {the butter}, adding {the milk} to {the potato}, and season with {salt+pepper}. Slit the casing and spoon the filling out alongside."
-  tips: "Never prick the casing or let the water boil hard, or it bursts. If the pack gives a longer time, follow it."
+  mash: "Mash the two vegetables separately, each with half of {the butter}, adding {the milk} to {the potato}. Season with {salt+pepper}. Slit the casing open, spoon out the filling and serve it alongside."
+  tips: "Never prick the casing or let the water boil hard, or the casing will burst. If the packet gives a longer cooking time, follow that instead."
 es:
   title: Haggis con purés escoceses
   poach: "Envuelve {el haggis} en papel de aluminio y cuécelo {time} en agua que apenas hierva, hasta que esté bien hecho y muy caliente."

@@ -52,9 +52,9 @@ de:
   title: Hot Cross Buns
   knead: "{Den flour+yeast+sugar+spice+salt+milk+egg+butter} {time} zu einem elastischen Teig kneten, dann {den fruit} einarbeiten."
   shape: "Straffe Kugeln von {6 cm} formen und dicht an dicht auf Backpapier setzen. Zugedeckt {time2} gehen lassen."
-  cross: "{Den paste} für den Belag mit {dem water} glatt rühren und Kreuze aufspritzen."
+  cross: "{Den paste} für den Belag mit {dem water} glatt rühren und damit auf jede Teigkugel ein Kreuz spritzen."
   bake: "{time} goldbraun backen.[ Noch heiß mit {dem jam} bestreichen.]"
-  serve: "Aufgeschnitten und geröstet mit {butter}."
+  serve: "Aufgeschnitten, geröstet und mit {butter} bestrichen."
 it:
   title: Hot cross buns
   knead: "Impastate {il flour+yeast+sugar+spice+salt+milk+egg+butter} per {time}, finché l'impasto è elastico, poi incorporate {il fruit}."

@@ -15,7 +15,7 @@ en:
   title: Jacket potatoes
   aka: [jacket potato, baked potato]
   rub: "Dry {the potato}, prick all over with a fork and rub with {the oil+salt}."
-  bake: "Bake directly on the oven shelf for {time}, until the skin is crisp and a knife slides to the centre."
+  bake: "Bake directly on the oven shelf for {time}, until the skin is crisp and a knife slides easily into the centre."
   fill: "Cut a deep cross in the top at once, squeeze open and fill with {the butter+cheese}."
   tips: "Choose large, floury potatoes, and do not wrap them: foil makes the skin soft."
   serve: "With {baked-beans} or {tuna}."

@@ -17,7 +17,7 @@ steps: { heat-oven: 160C, brown: 8, soften: 5, layer: 90, crisp: "30, 200C" }
 en:
   title: Lancashire hotpot
   brown: "Season {the lamb} with {salt} and brown in a flameproof casserole in half of {the butter} for {time}."
-  soften: "Add {the onion+carrot} and soften for {time}. Stir in {the flour}, then gradually add {the stock+sauce}, scraping the bottom."
+  soften: "Add {the onion+carrot} and soften for {time}. Stir in {the flour}, then gradually add {the stock+sauce}, scraping up the browned bits from the bottom."
   layer: "Overlap {the potato} on top like tiles and brush with the rest of {the butter}. Cover and bake for {time}."
   crisp: "Uncover and bake at {temp} for {time}, until the top is crisp and the meat tender."
   tips: "The liquid should stop just below the top layer, or the slices boil instead of crisping."
@@ -48,12 +48,12 @@ fr:
   serve: "Avec {du red-cabbage} au vinaigre."
 de:
   title: Lancashire Hotpot
-  brown: "{Den butter} zur Hälfte im Bräter erhitzen, {den lamb} mit {salt} würzen und {time} anbraten."
+  brown: "Die Hälfte {vom butter} im Bräter erhitzen. {Den lamb} mit {salt} würzen und darin {time} anbraten."
   soften: "{Den onion+carrot} {time} mitbraten, {den flour} und zuletzt {den stock+sauce} einrühren."
   layer: "{Den potato} dachziegelartig darauflegen und mit dem restlichen Fett bestreichen. Zugedeckt {time} im Ofen schmoren."
   crisp: "Offen bei {temp} noch {time} backen, bis die oberste Schicht knusprig und das Fleisch zart ist."
   tips: "Die Flüssigkeit soll knapp unter der obersten Schicht enden, sonst kochen die Scheiben, statt zu bräunen."
-  serve: "Mit {red-cabbage}, sauer eingelegt."
+  serve: "Mit sauer eingelegtem {red-cabbage}."
 it:
   title: Hotpot del Lancashire
   brown: "Condite {il lamb} con {salt} e {lamb=rosolatelo} per {time} in casseruola con metà {del butter}."

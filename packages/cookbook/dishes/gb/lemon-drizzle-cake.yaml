@@ -42,9 +42,9 @@ de:
   title: Lemon Drizzle Cake
   aka: [englischer Zitronenkuchen]
   mix: "Ein Drittel {vom sugar} beiseitestellen. Den Rest mit {dem butter} und der {lemon~schale} {time} cremig schlagen. Nach und nach {den egg} einrühren, {den flour+powder} unterheben."
-  bake: "In einer ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
-  drizzle: "Den Saft mit dem übrigen Zucker verrühren. Den heißen Kuchen einstechen, damit tränken und {time} in der Form abkühlen lassen."
-  tips: "Der Zucker soll sich nicht auflösen, er bildet die Kruste."
+  bake: "Den Teig in einer mit Backpapier ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
+  drizzle: "Den {lemon~saft} mit dem übrigen Zucker verrühren. Den heißen Kuchen mehrmals einstechen, mit der Mischung tränken und {time} in der Form abkühlen lassen."
+  tips: "Der Zucker soll sich im Saft nicht auflösen, denn er bildet später die Kruste."
 it:
   title: Lemon drizzle cake
   aka: [plumcake inglese al limone]

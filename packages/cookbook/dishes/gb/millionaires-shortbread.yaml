@@ -27,10 +27,10 @@ es:
   tips: "Para que la cobertura no se agriete, marca los cuadrados antes de que se endurezca del todo y córtalos a temperatura ambiente."
 pt:
   title: Shortbread milionário
-  base: "Esfarele {o butter} com {o flour+sugar}. Aperte em uma forma forrada de {pan 20x20}, fure e asse por {time2}, até dourar de leve."
-  boil: "Derreta {o fat+brown} com {o milk} e ferva em fogo baixo por {time2}, mexendo sempre, até engrossar e dourar. Espalhe na base e deixe esfriar."
+  base: "Esfarele {o butter} com {o flour+sugar}. Pressione a massa no fundo de uma forma forrada de {pan 20x20}, fure-a com um garfo e asse por {time2}, até dourar de leve."
+  boil: "Derreta {o fat+brown} com {o milk} e ferva em fogo baixo por {time2}, mexendo sempre, até obter um caramelo espesso e dourado. Espalhe-o sobre a massa assada e deixe esfriar."
   top: "Cubra com {o chocolate} e deixe firmar por {time}. Corte em quadrados com uma faca quente."
-  tips: "Marque a cobertura antes de endurecer por completo e corte à temperatura ambiente, para não rachar."
+  tips: "Para a cobertura não rachar, marque os quadrados antes que ela endureça por completo e corte o doce à temperatura ambiente."
 fr:
   title: "Shortbread du millionnaire"
   base: "Sablez {le butter} avec {le flour+sugar}. Tassez la pâte dans un moule chemisé de {pan 20x20}, piquez-la à la fourchette et faites-la blondir {time2} au four."

@@ -39,8 +39,8 @@ fr:
   tips: "Ne remplissez pas trop les tartelettes : elles déborderaient et colleraient au moule."
 de:
   title: Mince Pies
-  simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einkochen.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
-  fill: "{Den pastry} {3 mm} dick ausrollen und ein Muffinblech mit Kreisen von {8 cm} auslegen. Die Fruchtmasse einfüllen und mit Sternen aus den Resten belegen."
+  simmer: "{Den fruit+apple+sugar+butter+spice} mit Abrieb und Saft {vom orange} {time} dicklich einkochen.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
+  fill: "{Den pastry} {3 mm} dick ausrollen, Kreise von {8 cm} ausstechen und die Mulden eines Muffinblechs damit auslegen. Die Fruchtmasse einfüllen. Aus den Teigresten Sterne ausstechen und darauflegen."
   bake: "Die Pies {time} goldbraun backen."
   tips: "Nicht zu viel Füllung nehmen, sonst kleben die Pies in der Form."
 it:

@@ -13,7 +13,7 @@ steps: { boil: 6, mash: 3 }
 en:
   title: Quick mushy peas
   boil: "Boil {the pea} for {time}, until soft. Drain, keeping some of the cooking water."
-  mash: "Mash roughly with {the butter+mint+lemon+salt}, loosening with the water until the mixture drops from a spoon."
+  mash: "Mash roughly with {the butter+mint+lemon+salt}, adding a little of the cooking water until the mixture drops easily from a spoon."
   tips: "Blend half and stir it back in for a creamier texture."
 es:
   title: Mushy peas

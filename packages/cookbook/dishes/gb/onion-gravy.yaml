@@ -27,7 +27,7 @@ pt:
   title: Gravy inglês de cebola
   aka: [molho gravy]
   brown: "Refogue {o onion+sugar} {no butter} em fogo médio por {time}, mexendo sempre, até dourar bem."
-  simmer: "Junte {o flour}, mexa por {time} e acrescente {o stock+vinegar} aos poucos. Cozinhe por {time2}, até cobrir a colher, e tempere com {pepper}."
+  simmer: "Junte {o flour}, mexa por {time} e acrescente {o stock+vinegar} aos poucos. Cozinhe por {time2}, até o molho cobrir as costas da colher, e tempere com {pepper}."
   serve: "Sobre {mashed-potato}."
 fr:
   title: Gravy anglais aux oignons

@@ -30,7 +30,7 @@ fr:
   tips: "Ce sont les chipolatas fines qui conviennent le mieux."
 de:
   title: Englische Pigs in Blankets
-  wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Stück damit umwickeln."
+  wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Würstchen damit umwickeln."
   bake: "Die Würstchen mit der Naht nach unten {time} backen, bis sie knusprig und durchgegart sind[, kurz vor Schluss mit {dem honey} bestreichen]."
   tips: "Dünne Chipolatas eignen sich am besten."
 it:

@@ -18,10 +18,10 @@ steps: { heat-oven: 230C, rub: 3, roast: "15 + 40-50, 180C, 55C, by-size", rest:
 en:
   title: Roast beef with gravy
   rub: "Rub {the beef} with {the oil+mustard+salt+pepper} and sit it on {the onion} in a roasting tin."
-  roast: "Roast for {time}, then lower the oven to {temp} and roast for {time2}, until the centre reads {temp2} for pink meat."
+  roast: "Roast for {time}, then turn the oven down to {temp} and roast for another {time2}. For pink meat, a thermometer pushed into the centre should read {temp2}."
   rest: "Move to a board, cover loosely and rest for {time} before carving thinly."
   gravy: "Meanwhile, set the tin over a medium heat and stir in {the flour}, then {the stock}. Simmer for {time} and strain."
-  tips: "A joint's shape changes its timing, so trust a thermometer over the clock."
+  tips: "The cooking time depends on the shape of the meat, so trust a thermometer rather than the clock."
 es:
   title: Rosbif con su salsa
   aka: [rosbif]

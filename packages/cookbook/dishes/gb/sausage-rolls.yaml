@@ -27,10 +27,10 @@ es:
 pt:
   title: Sausage rolls ingleses
   aka: [folhados de linguiça]
-  fill: "Misture {o meat} com {o sage+pepper}. Corte {o pastry} em tiras de {12 cm} de largura e ponha um cordão de recheio em cada uma."
-  cut: "Pincele uma borda com {o egg}, dobre e feche com um garfo. Corte pedaços de {6 cm}, dê uns golpes por cima e pincele-os também."
-  bake: "Asse em uma assadeira forrada por {time}, até dourar e cozinhar por dentro."
-  tips: "Ficam mais fáceis de cortar depois de um tempo no congelador."
+  fill: "Misture {o meat} com {o sage+pepper}. Corte {o pastry} em tiras de {12 cm} de largura e disponha o recheio ao longo de cada uma."
+  cut: "Pincele uma das bordas com {o egg}, dobre a massa sobre o recheio e feche com um garfo. Corte em rolinhos de {6 cm}, faça alguns talhos por cima e pincele-os também."
+  bake: "Asse os rolinhos em uma assadeira forrada por {time}, até ficarem dourados por fora e cozidos por dentro."
+  tips: "Deixe os rolos alguns minutos no congelador: fica mais fácil cortá-los."
 fr:
   title: Sausage rolls (friands à l'anglaise)
   fill: "Mélangez {le meat} avec {le sage+pepper}. Coupez {le pastry} en bandes de {12 cm} de large et déposez un cordon de farce sur chacune."
@@ -40,9 +40,9 @@ fr:
 de:
   title: Sausage Rolls
   fill: "{Den meat} mit {dem sage+pepper} mischen. {Den pastry} in {12 cm} breite Bahnen schneiden und die Füllung als Strang darauflegen."
-  cut: "Einen Rand mit {dem egg} bestreichen, den Teig zuklappen und mit einer Gabel andrücken. In {6 cm} lange Stücke teilen, einritzen und ebenfalls bestreichen."
+  cut: "Jeweils einen Teigrand mit {dem egg} bestreichen, den Teig über die Füllung klappen und mit einer Gabel andrücken. In {6 cm} lange Stücke teilen, diese einritzen und mit dem Rest {vom egg} bestreichen."
   bake: "Die Rollen auf Backpapier {time} backen, bis sie goldbraun und durchgegart sind."
-  tips: "Kurz angefroren lassen sie sich sauberer schneiden."
+  tips: "Kurz angefroren lassen sich die Rollen sauberer schneiden."
 it:
   title: Sausage rolls
   aka: [rotolini di sfoglia e salsiccia]

@@ -17,7 +17,7 @@ items:
 steps: { simmer: 10 + 60, veg: 30, finish: 8 }
 en:
   title: Scotch broth
-  simmer: "Boil {the lamb+barley+peas} in {the stock} for {time}, skimming. Cover and simmer for {time2}."
+  simmer: "Boil {the lamb+barley+peas} in {the stock} for {time}, skimming off any foam. Cover and simmer for {time2}."
   veg: "Add {the carrot+swede+leek} and simmer for {time}, until everything is soft."
   finish: "[Lift out {the lamb}, shred and return to the pot. ][Add {the kale}. ]Simmer for a final {time} and season with {salt}."
   tips: "It thickens a lot overnight, so loosen it with water when reheating."

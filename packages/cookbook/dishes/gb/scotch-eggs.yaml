@@ -16,7 +16,7 @@ en:
   title: Scotch eggs
   boil: "Lower {the egg} into boiling water and cook for {time}, cool in iced water for {time2} and peel."
   wrap: "Flatten {the meat} into thin patties and mould one around each boiled {egg.sg}, leaving no gaps. Roll in {the flour}, dip in the beaten {wash} and coat in {the crumbs}."
-  fry: "Fry for {time}, turning, until deep golden and the meat is cooked through."
+  fry: "Fry for {time}, turning, until the crumbs are deep golden and the meat is cooked through."
   serve: "Warm or cold, with {mustard}."
 es:
   title: Huevos a la escocesa

@@ -23,7 +23,7 @@ en:
   simmer: "Stir in {the paste+worcester+stock} and simmer for {time}, until thick. Season with {salt}."
   top: "Mash {the potato} with {the butter+milk}. Put the filling in a {pan 20x25} baking dish, cover with the mash and rough it up with a fork."
   bake: "Bake for {time}, until browned and bubbling at the edges."
-  tips: "Let the filling cool a little first, and the topping will not sink."
+  tips: "Let the filling cool a little before you add the topping, so that the topping does not sink."
 es:
   title: Shepherd's pie (pastel del pastor)
   aka: [pastel de cordero]

@@ -45,7 +45,7 @@ fr:
 de:
   title: Steak and Ale Pie
   brown: "{Den beef} in {flour+salt} wenden und portionsweise {im oil} anbraten, insgesamt {time}. {Den onion+mushroom} {time2} mitbraten."
-  simmer: "{Den ale+stock} angießen und zugedeckt {time} weich schmoren, zuletzt offen einkochen. In einer Auflaufform ({pan 20x25}) {time2} abkühlen lassen."
+  simmer: "{Den ale+stock} angießen und das Fleisch zugedeckt {time} weich schmoren. Zuletzt die Sauce offen einkochen. Die Füllung in einer Auflaufform ({pan 20x25}) {time2} abkühlen lassen."
   bake: "Die Füllung mit {dem pastry} bedecken, den Rand andrücken, ein Loch für den Dampf hineinschneiden und den Deckel mit {dem egg} bestreichen. {time} goldbraun backen."
   tips: "Die Füllung am Vortag kochen, dann wird der Deckel knuspriger."
 it:

@@ -44,7 +44,7 @@ de:
   brown: "{Den beef+kidney} portionsweise {im oil} {time} anbraten. {Den onion} {time2} mitbraten."
   stew: "{Den flour}, dann {den stock+sauce} einrühren. Halb zugedeckt {time} weich schmoren. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
   bake: "Die Füllung mit {dem pastry} bedecken, den Rand andrücken und den Deckel einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
-  tips: "Für milderen Geschmack {den kidney} von allem Weißen befreien und vorher kalt wässern."
+  tips: "{Den kidney} vor dem Anbraten von allen weißen Teilen befreien und in kaltes Wasser legen, dann wird der Geschmack milder."
 it:
   title: Pasticcio di manzo e rognone
   brown: "Rosolate {il beef+kidney} {nel oil} in più riprese, per {time}. Unite {il onion} e cuocete per {time2}."

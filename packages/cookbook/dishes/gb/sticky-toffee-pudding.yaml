@@ -35,8 +35,8 @@ pt:
   title: Sticky toffee pudding
   aka: [bolo de tâmaras]
   soften: "Despeje {o water} sobre {o date+soda}, espere {time} e amasse."
-  mix: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e incorpore {o flour}, {o powder} e a fruta."
-  bake: "Asse em uma forma untada de {pan 20x20} por {time}, até o centro firmar."
+  mix: "Bata metade {do butter} com metade {do sugar}. Junte {o egg}. Incorpore {o flour+powder} e, por fim, a pasta de {date.pl}."
+  bake: "Despeje a massa em uma forma untada de {pan 20x20} e asse por {time}, até o centro firmar."
   sauce: "Derreta o resto {do butter+sugar} com {o cream} e ferva por {time}. Fure o bolo quente, regue com metade da calda e sirva o resto à parte."
   serve: "Morno, com {ice-cream}."
 fr:

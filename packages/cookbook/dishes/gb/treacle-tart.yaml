@@ -26,10 +26,10 @@ es:
 pt:
   title: Treacle tart inglesa
   aka: [torta de melaço]
-  blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
-  fill: "Amorne {o syrup}. Fora do fogo, junte as raspas e o suco {do lemon}, depois {o breadcrumbs+egg}."
-  bake: "Despeje na base e asse por {time}, até dourar e firmar. Espere {time2} para cortar."
-  tips: "Rale o miolo de um pão branco da véspera: a versão seca, de pacote, endurece o recheio."
+  blind: "Forre uma forma de {pan 23} com {o pastry}. Cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}."
+  fill: "Aqueça ligeiramente {o syrup}. Fora do fogo, junte as raspas e o suco {do lemon}. Em seguida, misture {o breadcrumbs+egg}."
+  bake: "Despeje o recheio sobre a massa e asse por {time}, até ficar dourado e firme. Espere {time2} antes de cortar."
+  tips: "Faça {o breadcrumbs} em casa, ralando o miolo de um pão branco da véspera: a versão seca, de pacote, endurece o recheio."
 fr:
   title: Tarte anglaise au golden syrup
   aka: [tarte à la mélasse]
@@ -42,7 +42,7 @@ de:
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} backen."
   fill: "{Den syrup} erwärmen und vom Herd nehmen. Abrieb und Saft {vom lemon}, dann {den breadcrumbs+egg} einrühren."
   bake: "Die Masse auf den Boden gießen und {time} backen, bis die Füllung goldbraun und gerade fest ist. Vor dem Anschneiden {time2} abkühlen lassen."
-  tips: "Die Brösel aus Weißbrot vom Vortag reiben, mit trockenen aus der Packung wird die Füllung hart."
+  tips: "Die Brösel am besten selbst aus Weißbrot vom Vortag reiben. Mit trockenen Bröseln aus der Packung wird die Füllung hart."
 it:
   title: Crostata inglese al golden syrup
   aka: [torta di melassa]

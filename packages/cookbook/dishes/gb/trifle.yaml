@@ -47,12 +47,10 @@ fr:
     - "Montez le trifle la veille et ajoutez la dernière couche au moment de servir."
 de:
   title: Englisches Trifle
-  base: "{Den sponge} mit {dem jam} bestreichen, in Stücken in eine Glasschüssel legen und mit {dem sherry} tränken."
+  base: "{Den sponge} mit {dem jam} bestreichen, in Stücke schneiden, in eine Glasschüssel legen und mit {dem sherry} tränken."
   layer: "{Den raspberry} darauf verteilen, mit {dem custard} bedecken und {time2} kalt stellen."
   top: "{Den cream} halbsteif schlagen und daraufgeben.[ Mit {dem almond} bestreuen.]"
-  tips:
-    - "{Der custard} muss puddingdick sein, sonst sinkt die oberste Schicht ein."
-    - "Am Vortag schichten und die oberste Lage erst vor dem Servieren zugeben."
+  tips: ["{Der custard} muss puddingdick sein, sonst sinkt die oberste Schicht ein.", "Das Trifle am besten am Vortag einschichten und {den cream} erst kurz vor dem Servieren daraufgeben."]
 it:
   title: Trifle inglese
   base: "Spalmate {il jam} {sul sponge}, {sponge=spezzettatelo} in una coppa di vetro e bagnate con {il sherry}."

@@ -33,7 +33,7 @@ es:
   serve: "Con fufu o bolas de {rice}."
 pt:
   title: Sopa de amendoim ganesa
-  steam: "Cozinhe {o chicken+ginger+salt} com um pouco {do water} por {time}, com tampa."
+  steam: "Em uma panela tampada, cozinhe {o chicken} com {o ginger+salt} e um pouco {do water} por {time}."
   boil: "Junte {o onion+tomato+hot} com o restante da água e ferva por {time}."
   blend: "Retire os legumes e triture-os com uma concha do líquido até obter um creme liso. Junte {o paste+puree}, triture de novo e devolva à panela."
   simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e um óleo avermelhado subir à superfície."
@@ -51,9 +51,9 @@ de:
   title: Ghanaische Erdnusssuppe
   steam: "{Den chicken+ginger+salt} mit einem Schuss {water} zugedeckt {time} dünsten."
   boil: "{Den onion+tomato+hot} sowie das übrige Wasser zugeben und {time} kochen."
-  blend: "Das Gemüse herausheben und mit einer Kelle Sud fein pürieren. {Den paste+puree} untermixen und alles zurückgießen."
+  blend: "Das Gemüse herausheben und mit einer Kelle Sud fein pürieren. {Den paste+puree} untermixen und alles zurück in den Topf gießen."
   simmer: "Unter häufigem Rühren {time} köcheln lassen, bis das Fleisch durchgegart ist und rotes Öl aufsteigt."
-  tips: "Ungesüßtes Mus verwenden und beim Rühren über den Topfboden schaben, die Suppe brennt leicht an."
+  tips: "{Den paste} ohne Zuckerzusatz kaufen. Beim Rühren gut über den Topfboden schaben, denn die Suppe brennt leicht an."
   serve: "Mit Fufu oder {rice~bällchen}."
 it:
   title: Zuppa di arachidi ghanese

@@ -19,7 +19,7 @@ steps: { fry: 5 + 8, simmer: 10, brown: "8, during" }
 en:
   title: Red red
   aka: [Ghanaian bean stew]
-  fry: "Soften {the onion+ginger+hot} in {the palm} over a medium heat for {time}. Add {the tomato+salt} and cook for {time2}, until the oil rises."
+  fry: "Soften {the onion+ginger+hot} in {the palm} over a medium heat for {time}. Add {the tomato+salt} and cook for {time2}, until the oil rises to the surface."
   simmer: "Add {the beans+water} and simmer for {time}, crushing some of the beans to thicken the stew."
   brown: "Meanwhile, fry {the plantain} in {the oil} for {time}, until golden on both sides, and serve alongside."
   tips: "Choose plantain with a mostly black skin: it turns soft and sweet when fried, which balances the spicy stew."
@@ -32,9 +32,9 @@ es:
 pt:
   title: Red red ganês
   fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir à superfície."
-  simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando algumas colheradas para engrossar."
-  brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até dourar dos dois lados, e sirva como acompanhamento."
-  tips: "Escolha frutas de casca quase preta: fritas, ficam macias e doces, em contraste com o picante."
+  simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando parte dos grãos para engrossar o caldo."
+  brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até {plantain=dourar/dourarem} dos dois lados, e sirva como acompanhamento."
+  tips: "Escolha {plantain.pl} de casca quase preta: depois de frita, a fruta fica macia e doce, em contraste com o molho picante."
 fr:
   title: Red red ghanéen
   fry: "Faites revenir {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt}, puis laissez cuire {time2}, jusqu'à ce que l'huile remonte à la surface."

@@ -35,11 +35,11 @@ es:
 pt:
   title: "Gemista"
   aka: [legumes recheados à grega, tomates recheados à grega]
-  hollow: "Corte o topo {do tomato+sweet}, para servir de tampa, e retire o miolo. Descarte as sementes secas e triture a polpa."
+  hollow: "Corte o topo {do tomato+sweet}, para servir de tampa, e retire o miolo. Descarte as sementes {do sweet} e triture a polpa {do tomato}."
   filling: "Refogue {o onion+garlic} em metade {do oil} por {time}. Junte {o rice}, quase toda a polpa, metade {do water} e quase todo {o salt}. Cozinhe por {time2} e misture {o parsley+mint}."
   stuff: "Recheie os legumes até três quartos, recoloque as tampas e disponha-os em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
-  bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio amaciar e o topo dourar."
-  tips: "Ficam melhores em temperatura ambiente ou no dia seguinte."
+  bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio ficar macio e as tampas dourarem."
+  tips: "Os legumes recheados ficam melhores em temperatura ambiente ou no dia seguinte."
 fr:
   title: "Gemista"
   aka: [légumes farcis à la grecque, tomates farcies au riz]

@@ -28,7 +28,7 @@ en:
   roast: "Brush {the eggplant+potato} with most of {the oil} and season with a third of {the salt}. Roast on baking trays for {time}, turning once, until soft and golden."
   sauce: "Meanwhile, fry {the onion+garlic+mince} in the remaining oil for {time}, until browned with no pink left. Add {the tomato}, {the cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, then take off the heat and add the remaining salt[ and {the yolk}]."
-  bake: "In a {pan 20x30} dish, layer [{the potato}, ]half of {the eggplant}, the filling and the remaining slices. Cover with the sauce[ and {the cheese}]. Bake at {temp} for {time}, until browned, and rest for {time2}."
+  bake: "In a {pan 20x30} dish, layer [{the potato}, ]half of {the eggplant}, the filling and the rest of {the eggplant}. Cover with the white sauce[ and {the cheese}]. Bake at {temp} for {time}, until browned, and rest for {time2}."
   tips: "Do not skip the resting time: the moussaka only cuts into neat squares when warm rather than hot."
 es:
   title: "Musaka"
@@ -58,9 +58,9 @@ de:
   title: "Moussaka"
   aka: [griechischer Auberginenauflauf]
   roast: "{Den eggplant+potato} mit dem Großteil {vom oil} bestreichen und mit einem Drittel {vom salt} würzen. Auf Blechen in {time} weich und goldbraun backen, einmal wenden."
-  sauce: "Inzwischen {den onion+garlic+mince} im übrigen Öl {time} braten, bis nichts mehr rosa ist. {Den tomato}, {den cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
+  sauce: "Inzwischen für die Füllung {den onion+garlic+mince} im übrigen Öl {time} braten, bis das Fleisch nicht mehr rosa ist. {Den tomato}, {den cinnamon} und ein weiteres Drittel {vom salt} zugeben und {time2} einkochen, bis die Flüssigkeit fast verdampft ist."
   white: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick einkochen, vom Herd nehmen und das übrige Salz[ und {den yolk}] unterrühren."
-  bake: "In eine Form ({pan 20x30}) [{den potato}, ]die Hälfte {vom eggplant}, die Füllung und die zweite Hälfte schichten. Mit der Sauce[ und {dem cheese}] bedecken. Bei {temp} in {time} goldbraun backen und {time2} ruhen lassen."
+  bake: "Nacheinander [{den potato}, ]die Hälfte {vom eggplant}, die Füllung und den Rest {vom eggplant} in eine Form ({pan 20x30}) schichten. Mit der Sauce[ und {dem cheese}] bedecken. Bei {temp} in {time} goldbraun backen und {time2} ruhen lassen."
   tips: "Die Ruhezeit einhalten: Erst lauwarm lässt sich die Moussaka sauber schneiden."
 it:
   title: "Moussaka"
@@ -88,7 +88,7 @@ variants:
       sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince}, {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
     de:
       title: "Linsenmoussaka"
-      sauce: "Inzwischen {den onion+garlic} im übrigen Öl {time} dünsten. {Den mince}, {den tomato}, {den cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
+      sauce: "Inzwischen für die Füllung {den onion+garlic} im übrigen Öl {time} dünsten. {Den mince}, {den tomato}, {den cinnamon} und ein weiteres Drittel {vom salt} zugeben und {time2} einkochen, bis die Flüssigkeit fast verdampft ist."
     it:
       title: "Moussaka di lenticchie"
       sauce: "Intanto fate appassire {il onion+garlic} nell'olio rimasto per {time}. Unite {il mince}, {il tomato}, {il cinnamon} e un altro terzo del sale e fate asciugare {time2}."

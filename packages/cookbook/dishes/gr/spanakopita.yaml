@@ -21,7 +21,7 @@ en:
   wilt: "Soften {the onion} in a little of {the oil} for {time}. Wilt {the spinach} in the same pan, cool in a colander and squeeze dry."
   fill: "Mix the greens with {the cheese+binder+dill+pepper}."
   layer: "Line an oiled {pan 23x33} tin with half of {the filo}, oiling each sheet and letting the edges overhang. Add the filling, fold in the edges and cover with the other sheets, oiling each."
-  bake: "Score the top into squares and sprinkle with water. Bake low in the oven for {time}, until deep gold, and rest uncovered for {time2}."
+  bake: "Score the top into squares and sprinkle with water. Bake in the lower part of the oven for {time}, until deep golden, then leave to rest, uncovered, for {time2}."
   tips: "Keep the unused sheets under a damp cloth, as they dry out in moments."
 es:
   title: "Spanakopita"
@@ -52,8 +52,8 @@ de:
   aka: [griechischer Spinatkuchen, Spinat-Feta-Pita]
   wilt: "{Den onion} in etwas {oil} {time} dünsten. {Den spinach} darin zusammenfallen lassen, im Sieb abkühlen lassen und gut ausdrücken."
   fill: "Das Gemüse mit {dem cheese+binder+dill+pepper} mischen."
-  layer: "Eine geölte Form ({pan 23x33}) mit der Hälfte {vom filo} überhängend auslegen, jedes Blatt ölen. Die Füllung darauf verteilen, die Ränder einschlagen und alles mit den übrigen geölten Blättern bedecken."
-  bake: "Die Oberfläche in Quadraten einritzen und mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und offen {time2} ruhen lassen."
+  layer: "Eine geölte Form ({pan 23x33}) so mit der Hälfte {vom filo} auslegen, dass die Ränder überhängen, dabei jedes Blatt mit Öl bestreichen. Die Füllung darauf verteilen, die Ränder einschlagen und alles mit den übrigen geölten Blättern bedecken."
+  bake: "Quadrate in die Oberfläche ritzen und den Teig mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und dann offen {time2} ruhen lassen."
   tips: "Die Teigblätter unter einem feuchten Tuch bereithalten, sie trocknen schnell aus."
 it:
   title: "Spanakopita"

@@ -14,11 +14,11 @@ items:
 steps: { boil: 15 + 15, paste: "10, during", shape: 12, fry: 8 }
 en:
   title: "Rellenitos (Guatemalan stuffed plantain)"
-  boil: "Cut {the plantain} into chunks and boil in the skin for {time}. Peel, mash and cool."
+  boil: "Cut {the plantain} into chunks and boil them in their skins for {time}. Peel and mash them, then leave to cool."
   paste: "Blend {the beans} with {the cinnamon} and two thirds of {the sugar}. Stir over a medium heat[ with {the chocolate}] until it forms a stiff paste."
   shape: "Flatten balls of the mash, put a spoonful of filling on each and close them into ovals."
   fry: "Fry in {the oil} over a medium heat for {time}, turning, until golden. Sprinkle with the remaining sugar."
-  tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
+  tips: "Choose yellow fruit with black spots; if it is any riper, the dough will be too soft."
 es:
   title: "Rellenitos guatemaltecos"
   boil: "Trocea {el plantain} y hierve los trozos con cáscara {time}. Pélalos, aplástalos hasta obtener una masa y déjala enfriar."
@@ -28,11 +28,11 @@ es:
   tips: "Elige {plantain.pl} de cáscara amarilla con pintas negras: si están más maduros, la masa queda blanda."
 pt:
   title: "Rellenitos da Guatemala"
-  boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."
-  paste: "Triture {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até obter uma pasta firme."
+  boil: "Corte {o plantain} em pedaços e cozinhe-os em água, com a casca, por {time}. Descasque, amasse até formar uma massa e deixe esfriar."
+  paste: "Para o recheio, triture {o beans} com {o cinnamon} e dois terços {do sugar}. Leve ao fogo médio[, com {o chocolate},] e mexa até obter uma pasta firme."
   shape: "Faça bolas com a massa, achate-as, ponha uma colherinha de recheio e feche em formato oval."
-  fry: "Frite {no oil} em fogo médio por {time}, virando, até dourar. Polvilhe o açúcar restante."
-  tips: "Escolha fruta amarela com pintas: se estiver mais madura, a massa fica mole."
+  fry: "Frite os rellenitos {no oil} em fogo médio por {time}, virando-os, até dourarem. Polvilhe com o açúcar restante."
+  tips: "Escolha {plantain.pl} de casca amarela com pintas pretas: se a fruta estiver madura demais, a massa fica mole."
 fr:
   title: "Rellenitos du Guatemala"
   boil: "Tronçonnez {le plantain} et faites bouillir les morceaux {time} avec la peau. Pelez, écrasez et laissez refroidir."

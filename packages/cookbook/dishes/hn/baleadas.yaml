@@ -31,9 +31,9 @@ es:
 pt:
   title: Baleadas
   dough: "Sove {o flour+baking-powder+salt+water+oil} por {time}, até a massa ficar macia. Faça duas bolas por pessoa, cubra e espere {time2}."
-  cook: "Estenda cada uma em um disco de {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde os discos em um pano."
+  cook: "Estenda cada bola em um disco de {20 cm} e cozinhe em uma chapa quente por {time} de cada lado, até formar bolhas. Mantenha os discos prontos embrulhados em um pano."
   fill: "Aqueça {o beans} e espalhe em metade de cada disco. Junte {o cream+cheese+avocado} e dobre."
-  tips: "De manhã, acrescente {egg.pl} mexidos."
+  tips: "Se for servir as baleadas de manhã, acrescente {egg.pl} mexidos ao recheio."
 fr:
   title: Baleadas
   dough: "Pétrissez {le flour+baking-powder+salt+water+oil} {time}. Formez deux boules par personne, couvrez et laissez reposer {time2}."

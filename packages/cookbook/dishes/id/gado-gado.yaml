@@ -22,7 +22,7 @@ steps: { boil-until-tender: "15, of potato", blanch: "5 + 1, during", fry: "8, d
 en:
   title: "Gado-gado"
   aka: [Indonesian salad with peanut sauce]
-  blanch: "Boil {the bean} for {time}, then add {the cabbage+sprout} and boil for {time2} more. Cool under the tap and drain well."
+  blanch: "Boil {the bean} for {time}, then add {the cabbage+sprout} and boil for {time2} more. Cool under cold running water and drain well."
   fry: "Fry {the tofu} in {the oil} over a medium-high heat for {time}, until golden all over."
   sauce: "Whisk {the peanut+garlic+chilli+sugar+lime+salt} with {the water} to make a thick, pourable sauce. Arrange the vegetables and {the tofu} on plates[ with {the egg}, halved,] and pour the sauce over."
   tips: "The sauce thickens as it stands: loosen it with more hot water."

@@ -22,7 +22,7 @@ en:
   pound: "Pound or blend {the shallot+garlic+chilli+paste+salt} to a rough paste."
   fry: "Fry it in {the oil} in a wok over a medium heat until fragrant.[ Add {the chicken} and stir-fry until cooked through.]"
   toss: "Turn the heat to high, add {the rice+kecap} and toss for {time}, until evenly brown and piping hot."
-  top: "Leave the grains to catch a little, then pile onto plates.[ Fry {the egg} and set on top.]"
+  top: "Let the grains brown a little on the bottom of the wok, then pile onto plates.[ Fry {the egg} and serve on top.]"
   tips: "Cold rice from the fridge stays separate; freshly cooked rice turns mushy."
   serve: "With slices of {cucumber.sg} and {tomato.sg}."
 es:

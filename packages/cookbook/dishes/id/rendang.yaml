@@ -39,9 +39,9 @@ es:
 pt:
   title: "Rendang de carne"
   paste: "Triture {o shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Frite a pasta {no oil} por {time} em uma panela larga e pesada."
-  simmer: "Junte {o beef+coconut+grass+leaf+salt}. Cozinhe sem tampa em fogo baixo por {time}, mexendo às vezes, até engrossar e soltar o óleo."
-  dry-fry: "[Toste bem {o dry}, soque e misture. ]Cozinhe por mais {time}, mexendo sempre, até a carne ficar macia e o molho, escuro e quase seco."
-  tips: "Se secar antes de a carne amaciar, junte um pouco de água quente."
+  simmer: "Junte {o beef+coconut+grass+leaf+salt}. Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando, até o molho engrossar e a gordura se separar."
+  dry-fry: "[Toste bem {o dry}, {dry=soque-o} no pilão e {dry=junte-o} à panela. ]Cozinhe por mais {time}, mexendo sempre, até a carne ficar macia e o molho, escuro e quase seco."
+  tips: "Se o molho secar antes de a carne ficar macia, junte um pouco de água quente."
   serve: "Com {rice}."
 fr:
   title: "Bœuf rendang"

@@ -27,10 +27,10 @@ es:
   tips: "Si la pieza es muy salada, remójala en agua fría toda la noche, y prueba el agua de cocción antes de añadirla a la salsa."
 pt:
   title: "Porco curado irlandês com {cabbage.sg}"
-  simmer: "Cubra {o joint} com água fria, ferva e escorra. Cubra com água limpa e deixe em fogo baixo por {time2}, até cozinhar por completo, e retire."
-  greens: "Ferva {o cabbage} na mesma água por {time} e escorra, guardando uma concha."
-  sauce: "Cozinhe {o flour} {no butter}, junte {o milk} e o líquido reservado, batendo, e deixe engrossar. Misture {o parsley} e sirva sobre a carne fatiada."
-  tips: "Se a peça for muito salgada, deixe-a de molho na geladeira durante a noite, e prove a água antes de a juntar ao molho."
+  simmer: "Cubra {o joint} com água fria, deixe ferver e escorra. Cubra de novo com água limpa e cozinhe em fogo baixo por {time2}, até a carne ficar bem cozida. Retire-a da panela."
+  greens: "Cozinhe {o cabbage} na mesma água por {time} e escorra, reservando uma concha do líquido."
+  sauce: "Cozinhe {o flour} {no butter}, junte {o milk} e o líquido reservado, batendo, e deixe engrossar. Misture {o parsley} e sirva o molho sobre a carne fatiada, com {o cabbage} ao lado."
+  tips: "Se a carne for muito salgada, deixe-a de molho na geladeira durante a noite. Prove a água do cozimento antes de usá-la no molho."
 fr:
   title: Porc salé au chou à l'irlandaise
   simmer: "Couvrez {le joint} d'eau froide, portez à ébullition, puis jetez l'eau. Couvrez de nouveau la viande d'eau et laissez-la frémir {time2}, jusqu'à ce qu'elle soit cuite à cœur, puis réservez-la."
@@ -39,9 +39,9 @@ fr:
   tips: "Si la viande est très salée, faites-la dessaler une nuit au frais, et goûtez l'eau de cuisson avant de l'ajouter à la sauce."
 de:
   title: Irisches Pökelfleisch mit Kohl
-  simmer: "{Den joint} kalt aufsetzen, aufkochen und abgießen. In frischem Wasser {time2} köcheln, bis das Fleisch durchgegart ist. Herausheben."
+  simmer: "{Den joint} in kaltem Wasser aufsetzen, aufkochen und abgießen. In frischem Wasser {time2} köcheln lassen, bis das Fleisch durchgegart ist, dann herausheben."
   greens: "{Den cabbage} im Sud {time} kochen und abgießen, dabei eine Kelle Sud aufheben."
-  sauce: "{Den flour} mit {dem butter} anschwitzen, {den milk} und den Sud einrühren und sämig köcheln. {Den parsley} zugeben und die Sauce über das aufgeschnittene Fleisch gießen."
+  sauce: "{Den flour} {im butter} anschwitzen, {den milk} und den Sud einrühren und sämig köcheln lassen. {Den parsley} zugeben. Das Fleisch aufschneiden, mit {dem cabbage} anrichten und mit der Sauce übergießen."
   tips: "Ein sehr salziges Stück über Nacht im Kühlschrank wässern und den Sud kosten, bevor er in die Sauce kommt."
 it:
   title: Maiale salato e cavolo all'irlandese

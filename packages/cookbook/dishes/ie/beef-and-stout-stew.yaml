@@ -29,8 +29,8 @@ es:
   tips: "Si la salsa queda demasiado amarga, añade una pizca de {brown-sugar}."
 pt:
   title: Ensopado irlandês de carne com cerveja preta
-  brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."
-  base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste}, depois {o stout}, raspando o fundo."
+  brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, por {time} no total. Retire e reserve."
+  base: "Refogue {o onion} na mesma panela por {time}. Misture {o flour+paste} e regue com {o stout}, raspando o fundo."
   simmer: "Devolva a carne à panela e junte {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia, e por mais {time2} sem tampa."
   tips: "Se o molho ficar muito amargo, junte uma pitada de {brown-sugar}."
 fr:

@@ -34,8 +34,8 @@ de:
   title: Champ
   aka: [irisches Kartoffelpüree]
   infuse: "Inzwischen {den spring-onion} {time} {im milk} sanft köcheln und ziehen lassen."
-  mash: "{Den potato} fein stampfen, die heiße Mischung unterrühren und mit {salt} abschmecken. {Den butter} in einer Mulde in der Mitte schmelzen lassen."
-  tips: "Von außen nach innen essen und jeden Bissen in die Mulde tunken."
+  mash: "{Den potato} fein stampfen, {den milk} samt {spring-onion} heiß unterrühren und mit {salt} abschmecken. Eine Mulde in die Mitte drücken und {den butter} darin schmelzen lassen."
+  tips: "Champ isst man von außen nach innen und tunkt dabei jeden Bissen in {den butter}."
 it:
   title: Champ irlandese
   infuse: "Intanto fate sobbollire {il spring-onion} {nel milk} per {time} e lasciate in infusione."

@@ -16,8 +16,8 @@ en:
   title: Dublin coddle
   brown: "Fry {the bacon+sausage} in a heavy pot for {time}, until lightly coloured, and lift out."
   layer: "Layer {the onion}, the meats and {the potato} in the pot, seasoning with {pepper}. Pour in {the stock}."
-  simmer: "Cover tightly and simmer very gently for {time}, until tender and the broth has thickened.[ Scatter with {the parsley}.]"
-  tips: "Many Dubliners skip the browning and keep it pale."
+  simmer: "Cover tightly and simmer very gently for {time}, until everything is tender and the broth has thickened.[ Scatter with {the parsley}.]"
+  tips: "Many Dubliners skip the browning, as they prefer their coddle pale."
 es:
   title: Coddle de Dublín
   brown: "Dora ligeramente {el bacon+sausage} {time} en una olla de fondo grueso. Retira las carnes y resérvalas."

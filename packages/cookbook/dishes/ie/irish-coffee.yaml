@@ -31,9 +31,9 @@ fr:
   tips: "N'omettez pas {le sugar} : la boisson sucrée est plus dense et {le cream} y flotte mieux. Pour un goût authentique, choisissez un {whisky} irlandais."
 de:
   title: Irish Coffee
-  stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen und {den whisky} zugeben."
-  float: "{Den cream} dickflüssig anschlagen und über einen Löffelrücken daraufgleiten lassen. Nicht umrühren."
-  tips: "Unbedingt süßen: Nur so schwimmt die Haube obenauf. Am besten schmeckt es mit {whisky} aus Irland."
+  stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen, {den whisky} zugeben und alles auf die Gläser verteilen."
+  float: "{Den cream} nur leicht anschlagen und über einen Löffelrücken auf {den coffee} gleiten lassen. Nicht umrühren."
+  tips: "{Den coffee} unbedingt süßen, denn nur so bleibt {der cream} an der Oberfläche. Am besten schmeckt der Drink mit {whisky} aus Irland."
 it:
   title: Irish coffee
   stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."

@@ -41,9 +41,9 @@ de:
   title: Irisches Sodabrot
   aka: [Sodabrot]
   mix: "{Den flour+soda+salt} mischen. {Den buttermilk} mit der Hand nur so lange einarbeiten, bis ein weicher Teig entsteht."
-  shape: "Ohne Kneten auf einem bemehlten Blech zu einem {4 cm} hohen Laib formen und tief über Kreuz einschneiden."
+  shape: "Den Teig, ohne ihn zu kneten, auf einem bemehlten Blech zu einem {4 cm} hohen Laib formen und tief über Kreuz einschneiden."
   bake: "Das Brot {time} backen, bis der Boden beim Klopfen hohl klingt. Auf einem Gitter {time2} abkühlen lassen."
-  tips: "In ein Tuch gewickelt bleibt die Kruste weicher."
+  tips: "Wickelt man das Brot zum Abkühlen in ein Tuch, bleibt die Kruste weicher."
 it:
   title: Soda bread irlandese
   aka: [pane irlandese]

@@ -51,7 +51,7 @@ de:
   brown: "{Den potato+cauliflower} in einer weiten Pfanne in der Hälfte {vom oil} {time} anbraten und herausnehmen."
   spice: "{Den cumin+onion} im übrigen Öl {time} braten. {Den ginger+hot+turmeric+tomato+salt} zugeben und {time2} mitschmoren."
   steam: "Das Gemüse wieder in die Pfanne geben und zugedeckt bei kleiner Hitze {time} weich garen, ab und zu wenden. Mit {dem masala} bestreuen."
-  tips: "Das Gericht bleibt trocken: nur einen Löffel Wasser zugeben, falls es ansetzt."
+  tips: "Aloo Gobi ist ein Gericht ohne Sauce. Nur wenn das Gemüse ansetzt, einen Löffel Wasser zugeben."
 it:
   title: Aloo gobi
   aka: [curry di cavolfiore]

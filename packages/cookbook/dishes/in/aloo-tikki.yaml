@@ -28,7 +28,7 @@ es:
 pt:
   title: Aloo tikki
   shape: "Amasse {o potato+starch+hot+ginger+masala+cilantro+salt} e modele discos de {15 mm} de espessura."
-  fry: "Frite {no oil} em fogo médio, {time} de cada lado e sem mexer, até formar uma crosta dourada."
+  fry: "Frite os discos {no oil} em fogo médio, por {time} de cada lado e sem mexer, até formarem uma crosta dourada."
   tips: "Cozinhe {o potato} com casca na véspera: a massa seca e fria não se desfaz e doura melhor."
   serve: "Com chutney verde, chutney de tamarindo e {yogurt}."
 fr:

@@ -19,7 +19,7 @@ en:
   title: Indian egg curry
   aka: [egg curry, egg masala]
   fry: "Brown {the onion} in {the oil} over a medium-high heat for {time}. Add {the paste+turmeric+masala+cayenne}, then {the tomato+salt}, and cook for {time2}, until the oil separates."
-  simmer: "Cut shallow slits in {the egg}, add with {the water} and simmer for {time}, spooning the sauce over."
+  simmer: "Cut shallow slits in {the egg}, add {egg=it/them} to the pan with {the water} and simmer for {time}, basting with the sauce."
   tips: "For more flavour, prick {the egg} after peeling and fry until blistered before adding to the sauce."
 es:
   title: Curry indio de huevos

@@ -31,9 +31,9 @@ es:
 pt:
   title: Baingan bharta
   aka: [curry de berinjela]
-  char: "Fure {o eggplant} e toste na chama ou no grill por {time}, virando, até a casca ficar preta. Deixe amornar, descasque e pique a polpa."
+  char: "Fure {o eggplant} e {eggplant=toste-o} na chama ou no grill por {time}, virando de vez em quando, até a casca ficar preta. Deixe amornar, descasque e pique a polpa."
   fry: "Refogue {o cumin+onion+garlic+hot} {no oil} por {time}. Junte {o tomato+salt} e cozinhe por {time2}."
-  finish: "Acrescente a polpa[ e {o masala}] e refogue por {time}, amassando enquanto mexe."
+  finish: "Acrescente a polpa {do eggplant}[ e {o masala}] e refogue por {time}, amassando enquanto mexe."
   tips: "Quanto mais preta a casca, mais intenso o sabor de brasa."
 fr:
   title: Baingan bharta
@@ -45,9 +45,9 @@ fr:
 de:
   title: Baingan Bharta
   aka: [Auberginencurry]
-  char: "{Den eggplant} einstechen und über der Flamme oder unter dem Grill {time} rundum schwarz rösten. Etwas abkühlen lassen, häuten und das Innere hacken."
+  char: "{Den eggplant} einstechen und über der Flamme oder unter dem Grill {time} rundum schwarz rösten. Etwas abkühlen lassen, häuten und das Fruchtfleisch hacken."
   fry: "{Den cumin+onion+garlic+hot} {time} {im oil} braten. {Den tomato+salt} zugeben und {time2} einkochen."
-  finish: "Das Mus[ und {den masala}] zugeben und {time} unter Rühren und Zerdrücken braten."
+  finish: "{Den eggplant}[ und {den masala}] zugeben und {time} unter Rühren braten, dabei alles zu einem Mus zerdrücken."
   tips: "Je schwärzer die Haut, desto rauchiger der Geschmack."
 it:
   title: Baingan bharta

@@ -16,7 +16,7 @@ en:
   roast: "Melt {the ghee}, add {the besan} and stir constantly over a low heat for {time}, until runny, deep gold and fragrant."
   cool: "Scrape into a bowl and leave for {time}, until barely warm."
   shape: "Work in {the sugar+cardamom+nuts} and press into {3 cm} balls. If they slump, chill briefly and roll again."
-  tips: "Taste a cooled pinch before you stop roasting: any raw taste will remain in the finished ladoos. They keep for two weeks in an airtight container."
+  tips: "Before you take the pan off the heat, cool a pinch of the mixture and taste it, as any raw flavour will remain in the finished ladoos. They keep for two weeks in an airtight container."
 es:
   title: Besan ladoo
   roast: "Funde {el ghee}, añade {el besan} y tuesta {time} a fuego suave sin dejar de remover, hasta que la mezcla esté fluida, dorada y fragante."

@@ -23,8 +23,8 @@ en:
   title: Chole bhature
   knead: "Knead {the flour+yogurt+powder} with a third of {the salt} for {time}, adding a splash of water if the dough is dry. Cover and rest for {time2}."
   chole: "Brown {the onion} well in a little of {the oil} for {time}. Stir in {the paste+masala}, then {the tomato+chickpea+tamarind+water} with the rest of {the salt}. Simmer for {time2}, until thick."
-  fry: "Roll the dough into ovals {15 cm} long. Fry one at a time, pressing gently until they balloon, and turn once. Serve hot with the curry."
-  tips: "Roll on a greased board to an even thickness: thin patches and creases stop them puffing."
+  fry: "Roll the dough into ovals {15 cm} long. Fry them one at a time, pressing each gently until it puffs up and turning it once. Serve hot with the curry."
+  tips: "Roll out the dough evenly on a greased board, as thin patches and creases stop the bhature from puffing up."
 es:
   title: Chole bhature
   knead: "Amasa {el flour+yogurt+powder} con un tercio {del salt} durante {time}; añade un chorrito de agua si hace falta. Tapa la masa y déjala reposar {time2}."

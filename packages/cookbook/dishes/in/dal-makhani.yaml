@@ -29,10 +29,10 @@ es:
   tips: "Este plato debe su cremosidad a la cocción lenta, y al día siguiente está aún mejor."
 pt:
   title: Dal makhani
-  boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até amaciar bem."
+  boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até os grãos ficarem bem macios."
   base: "Refogue {o garlic+ginger} {no butter} por {time}. Junte {o tomato+masala+salt} e reduza por {time2}."
-  simmer: "Passe o refogado para a panela[ com {o beans}]. Cozinhe em fogo baixo por {time}, mexendo e amassando sempre, com mais água quente se precisar. Incorpore {o cream}."
-  tips: "A cremosidade vem das horas ao fogo; no dia seguinte fica ainda melhor."
+  simmer: "Junte o refogado {ao dal}[ e acrescente {o beans}]. Cozinhe em fogo baixo por {time}, mexendo sempre e amassando os grãos; se for preciso, ponha mais água quente. Incorpore {o cream}."
+  tips: "Quanto mais tempo o dal cozinhar em fogo baixo, mais cremoso fica. No dia seguinte, ele está ainda melhor."
 fr:
   title: Dal makhani
   boil: "Faites cuire {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que les grains soient fondants."

@@ -36,8 +36,8 @@ es:
 pt:
   title: Dal tadka de lentilha vermelha
   aka: [dal de lentilha, curry de lentilha]
-  simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até obter um creme. Junte {o salt} e bata."
-  tadka: "Enquanto isso, deixe chiar {o cumin+hot} {no ghee}. Doure {o onion+garlic} por {time}, junte {o tomato} e cozinhe por {time2}."
+  simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até obter um creme. Junte {o salt} e mexa vigorosamente."
+  tadka: "Enquanto isso, frite {o cumin+hot} {no ghee} por alguns segundos. Acrescente {o onion+garlic} e deixe dourar por {time}. Junte {o tomato} e cozinhe por {time2}."
   finish: "Despeje o refogado bem quente no dal e abafe por {time}.[ Finalize com {o cilantro}.]"
   tips: "O dal engrossa ao descansar: dilua-o com água quente."
   serve: "Com {basmati-rice} ou {chapati}."

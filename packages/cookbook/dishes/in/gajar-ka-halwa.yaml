@@ -27,8 +27,8 @@ es:
 pt:
   title: Gajar ka halwa
   aka: [halwa de cenoura]
-  simmer: "Cozinhe {o carrot} {no milk}, em uma panela larga, por {time}, mexendo sempre, até secar."
-  fry: "Junte {o sugar+ghee} e mexa em fogo médio por {time}, até brilhar e soltar da panela. Misture {o cardamom+cashew+raisin} e sirva morno."
+  simmer: "Cozinhe {o carrot} {no milk}, em uma panela larga, por {time}, mexendo sempre, até o líquido secar."
+  fry: "Junte {o sugar+ghee} e mexa em fogo médio por {time}, até o doce ficar brilhante e se soltar da panela. Misture {o cardamom+cashew+raisin} e sirva morno."
   tips: "Use o lado grosso do ralador, para manter alguma textura."
 fr:
   title: Gajar ka halwa

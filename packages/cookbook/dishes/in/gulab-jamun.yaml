@@ -22,9 +22,9 @@ en:
   title: Gulab jamun
   syrup: "Boil {the sugar+cardamom} in {the water} for {time}, until slightly sticky.[ Add {the rose}.] Keep warm."
   shape: "Rub {the ghee} into {the powder+flour+raising} and bind with just enough of {the milk} for a soft dough. Roll into {25 mm} balls with no cracks."
-  fry: "Fry for {time}, turning them constantly, until evenly deep brown."
+  fry: "Fry the balls for {time}, turning them constantly, until deep brown all over."
   steep: "Drop into the warm syrup and leave for {time} to swell."
-  tips: "If they brown quickly, the heat is too high and the centres will be raw."
+  tips: "If the balls brown quickly, the heat is too high and the centres will be raw."
 es:
   title: Gulab jamun
   syrup: "Hierve {el sugar+cardamom} en {el water} {time}, hasta obtener un almíbar ligero.[ Añade {el rose}.] Mantén el almíbar caliente."
@@ -34,11 +34,11 @@ es:
   tips: "Si las bolas se doran enseguida, el aceite está demasiado caliente y quedarán crudas por dentro."
 pt:
   title: Gulab jamun
-  syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha-a morna."
-  shape: "Esfregue {o ghee} com {o powder+flour+raising} e junte {o milk} aos poucos, até a massa ficar macia. Faça bolinhas de {25 mm} bem lisas."
-  fry: "Frite por {time}, virando sempre, até dourarem bem por igual."
+  syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha a calda morna."
+  shape: "Com a ponta dos dedos, misture {o ghee} com {o powder+flour+raising}. Junte {o milk} aos poucos, até a massa ficar macia. Faça bolinhas bem lisas de {25 mm}."
+  fry: "Frite as bolinhas por {time}, virando-as sempre, até ficarem bem douradas por igual."
   steep: "Passe-as para a calda morna e deixe-as de molho por {time}, para incharem."
-  tips: "Se dourarem depressa, o calor está forte demais e as bolinhas ficarão cruas por dentro."
+  tips: "Se as bolinhas dourarem muito depressa, o óleo está quente demais e elas ficarão cruas por dentro."
 fr:
   title: Gulab jamun
   syrup: "Faites bouillir {le sugar+cardamom} {time} dans {le water}.[ Ajoutez {le rose}.] Gardez ce sirop au chaud."
@@ -49,7 +49,7 @@ fr:
 de:
   title: Gulab Jamun
   syrup: "{Den sugar+cardamom} {time} {im water} zu einem leichten Sirup kochen.[ {Den rose} zugeben.] Warm halten."
-  shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig binden. Daraus Kugeln von {25 mm} ohne Risse rollen."
+  shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig verarbeiten. Daraus glatte, {25 mm} große Kugeln rollen, die keine Risse haben."
   fry: "Die Kugeln unter ständigem Wenden {time} tiefbraun frittieren."
   steep: "In den warmen Sirup legen und {time} quellen lassen."
   tips: "Bräunen die Kugeln zu schnell, ist die Hitze zu hoch und der Kern bleibt roh."

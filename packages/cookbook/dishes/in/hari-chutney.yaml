@@ -29,7 +29,7 @@ pt:
   title: Chutney verde
   aka: [chutney de hortelã, chutney de coentro]
   pack: "Ponha {o lemon+water+hot+ginger+cumin+salt} no liquidificador e, por cima, {o cilantro+mint}."
-  blend: "Triture em impulsos curtos, raspando as laterais, até ficar liso. Guarde na geladeira."
+  blend: "Bata usando a função pulsar e raspando as laterais do copo, até obter um molho liso. Guarde na geladeira."
   serve: "Com samosas, pakoras ou kebabs."
 fr:
   title: Chutney vert

@@ -49,7 +49,7 @@ fr:
 de:
   title: Jalebi
   batter: "{Den flour+starch+yogurt+warm} zu einem dickflüssigen Teig rühren. Zugedeckt {time} stehen lassen, bis er Blasen wirft."
-  syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
+  syrup: "{Den sugar+water+saffron+lemon} {time} zu einem Sirup kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
   fry: "{Den soda} unter den Teig schlagen und diesen in einen Spritzbeutel mit feiner Tülle füllen. Portionsweise Spiralen von innen nach außen ins Öl spritzen und beidseitig knusprig frittieren."
   dip: "Jede Portion abtropfen lassen, kurz im warmen Sirup wenden und gleich essen."
   tips: "Den Sirup nur warm halten: Ist er heiß, weichen die Spiralen auf, ist er kalt, zieht er nicht ein."

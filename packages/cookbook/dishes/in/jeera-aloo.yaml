@@ -16,7 +16,7 @@ steps: { boil-until-tender: "12, of potato", temper: 1, fry: 8 }
 en:
   title: Jeera aloo (Bombay potatoes)
   aka: [Bombay potatoes, cumin potatoes]
-  temper: "Heat {the oil} in a wide pan and let {the cumin} darken for {time}. Lower the heat and add {the turmeric+coriander+cayenne}."
+  temper: "Heat {the oil} in a wide pan and fry {the cumin} for {time}, until a shade darker. Lower the heat and add {the turmeric+coriander+cayenne}."
   fry: "Add {the potato+salt} at once and fry over a medium heat for {time}, turning only occasionally, until crisp at the edges.[ Sprinkle with {the lemon}.]"
   serve: "With {chapati} and dal."
 es:

@@ -32,7 +32,7 @@ es:
 pt:
   title: Kadhi
   whisk: "Bata {o yogurt+besan+turmeric+ginger+salt} sem deixar grumos e dilua com {o water}."
-  simmer: "Deixe ferver, mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
+  simmer: "Leve ao fogo e deixe ferver, mexendo sempre para não talhar. Cozinhe em fogo baixo por {time2}, até o kadhi cobrir as costas da colher."
   temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
   tips: "O kadhi deve ficar bem ácido. Se estiver suave, junte umas gotas de {lemon.sg} no fim."
   serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."

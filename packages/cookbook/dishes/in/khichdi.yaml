@@ -36,7 +36,7 @@ fr:
 de:
   title: Khichdi
   fry: "{Den cumin+ginger} in der Hälfte {vom ghee} anrösten, {den rice+lentil+turmeric} {time} mitrösten."
-  simmer: "{Den water+salt} zugeben und halb zugedeckt {time} weich und breiig köcheln, ab und zu rühren. Den Rest {ghee} darübergeben."
+  simmer: "{Den water+salt} zugeben und halb zugedeckt {time} köcheln lassen, bis ein weicher Brei entsteht. Ab und zu umrühren. Den Rest {vom ghee} darübergeben."
   serve: "Mit {yogurt} und Pickles."
 it:
   title: Khichdi

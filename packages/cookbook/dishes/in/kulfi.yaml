@@ -38,7 +38,7 @@ fr:
   tips: "De petits gobelets font de bons moules. Plantez les bâtonnets quand le mélange est à demi pris."
 de:
   title: Kulfi
-  reduce: "{Den milk+cream} in einem weiten Topf {time} auf ein Drittel einkochen, dabei rühren und den Rand abschaben."
+  reduce: "{Den milk+cream} in einem weiten Topf {time} auf ein Drittel einkochen. Dabei oft rühren und immer wieder abschaben, was sich am Topfrand absetzt."
   sweeten: "{Den sugar+cardamom+pistachio+saffron} {time} mitköcheln, dann ganz abkühlen lassen."
   freeze: "Die Masse in abgedeckten Förmchen {time} gefrieren lassen. Zum Stürzen kurz in warmes Wasser tauchen."
   tips: "Kleine Becher eignen sich als Förmchen. Die Stiele einstecken, wenn die Masse halb gefroren ist."

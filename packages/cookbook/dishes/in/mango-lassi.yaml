@@ -25,7 +25,7 @@ pt:
   title: Lassi de manga
   blend: "Triture {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
   pour: "Dilua com {o milk}, triture até espumar e sirva em copos frios."
-  tips: "Fora de época, a polpa congelada tem mais sabor do que a fruta dura."
+  tips: "Fora da época {do mango.sg}, prefira a polpa congelada, que tem mais sabor do que a fruta ainda verde."
 fr:
   title: Lassi à la mangue
   blend: "Mixez {le mango+yogurt+sugar+cardamom} {time}, jusqu'à ce que le mélange soit bien lisse."

@@ -42,7 +42,7 @@ de:
   title: Masala Chai
   aka: [Chai-Tee]
   spice: "{Den ginger+cardamom+cinnamon+clove} {time} {im water} köcheln lassen. {Den tea} zugeben und {time2} mitkochen."
-  boil: "{Den milk+sugar} zugeben, aufwallen lassen, {time} sanft köcheln und in Tassen abseihen."
+  boil: "{Den milk+sugar} zugeben, aufwallen und {time} sanft köcheln lassen. Den Chai durch ein Sieb in Tassen gießen."
   tips: "Kräftiger Assam passt am besten zu den Gewürzen."
 it:
   title: Masala chai

@@ -17,9 +17,9 @@ steps: { knead: 10, rise: 75, shape: 8, cook: 18 }
 en:
   title: Naan bread
   knead: "Mix {the flour+yeast+sugar+salt} with {the yogurt+water} and knead for {time}, until soft and smooth."
-  shape: "Divide into one ball per person and roll each into a teardrop {5 mm} thick."
+  shape: "Divide the dough into one ball per person and roll each into a teardrop shape {5 mm} thick."
   cook: "Cook one at a time in a very hot, dry, heavy frying pan, turning when big bubbles rise and the underside is spotted brown. Brush with {the butter}[, mixed with {the garlic}]."
-  tips: "Stack them in a cloth to keep them soft."
+  tips: "Stack the cooked naans and wrap them in a cloth to keep them soft."
 es:
   title: Pan naan
   knead: "Mezcla {el flour+yeast+sugar+salt} con {el yogurt+water} y amasa {time}, hasta tener una masa suave."

@@ -19,8 +19,8 @@ en:
   title: Onion pakoras (bhajis)
   draw: "Scrunch {the onion} with {the salt} and leave for {time} to draw out the juice."
   batter: "Mix in {the flour+cumin+turmeric+hot+cilantro} and just enough of {the water} to make a thick coating."
-  fry: "Drop in loose spoonfuls and fry in batches, turning once, until deep golden, about {time} in all. Drain on a rack."
-  tips: "Keep them ragged: tight balls stay doughy inside."
+  fry: "Drop loose spoonfuls of the mixture into the oil and fry in batches, turning once, until deep golden. This will take about {time} in all. Drain on a rack."
+  tips: "Keep the pakoras loose and ragged, as tightly packed balls stay doughy inside."
 es:
   title: Pakoras de cebolla
   draw: "Estruja {el onion} con {el salt} y {onion=déjalo} reposar {time} para que {onion=suelte/suelten} su jugo."

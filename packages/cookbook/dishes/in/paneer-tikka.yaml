@@ -18,8 +18,8 @@ steps: { marinate: 30, heat-oven: 240C, bake: 12-15 }
 en:
   title: Paneer tikka
   marinate: "Mix {the yogurt+besan+paste+masala+lemon+salt}. Gently coat {the paneer+capsicum+onion} in it and leave for {time}."
-  bake: "Thread onto skewers, rest them across a tin and brush with {the oil}. Roast near the top of the oven for {time}, turning once, until charred at the edges."
-  tips: "Go for high heat and a short time, or the cubes turn rubbery."
+  bake: "Thread onto skewers, lay them across a roasting tin and brush with {the oil}. Roast near the top of the oven for {time}, turning once, until charred at the edges."
+  tips: "Keep the heat high and the cooking time short, or the cubes will turn rubbery."
 es:
   title: Paneer tikka
   marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Incorpora con cuidado {el paneer+capsicum+onion}, hasta que todo quede bien cubierto, y deja marinar {time}."

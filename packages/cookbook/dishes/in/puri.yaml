@@ -14,8 +14,8 @@ steps: { knead: 5 + 15, roll: 10, heat-frying-oil: "5, 190C, of oil, during", fr
 en:
   title: Puri
   knead: "Knead {the flour+semolina+salt+water} for {time} to make a stiff, smooth dough. Cover and rest for {time2}."
-  roll: "Shape into small balls and roll each out to {10 cm} on a greased board, without dusting."
-  fry: "Fry one at a time, pressing gently with a slotted spoon until it balloons. Turn, fry for a few seconds until golden and drain."
+  roll: "Shape the dough into small balls and roll each into a {10 cm} round on a greased board, without dusting it."
+  fry: "Fry one puri at a time, pressing it gently with a slotted spoon until it puffs up. Turn it over, fry for a few seconds until golden and drain."
   tips: "Test the heat with a scrap of dough, which should rise at once. If it stays at the bottom, the puris will come out flat and greasy."
   serve: "Piping hot, with aloo sabzi or chana masala."
 es:

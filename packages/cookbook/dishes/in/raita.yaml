@@ -35,7 +35,7 @@ de:
   title: Gurken-Raita
   aka: [Joghurt-Raita]
   toast: "{Den cumin} ohne Fett bei kleiner Hitze {time} anrösten."
-  mix: "{Den yogurt} mit {dem salt} und dem größten Teil {vom cumin} glatt rühren. {Den cucumber} leicht ausdrücken,[ mit {dem mint}] unterheben und mit dem übrigen Gewürz bestreuen."
+  mix: "{Den yogurt} mit {dem salt} und dem größten Teil {vom cumin} glatt rühren. {Den cucumber} leicht ausdrücken und[ mit {dem mint}] unterheben. Mit dem Rest {vom cumin} bestreuen."
   serve: "Kalt zu Biryani oder scharfen Gerichten."
 it:
   title: Raita di cetrioli

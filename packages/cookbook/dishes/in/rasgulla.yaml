@@ -14,10 +14,10 @@ items:
 steps: { curdle: 12 + 45, knead: 8, boil: 15, cool: 3h }
 en:
   title: Rasgulla
-  curdle: "Bring {the milk} to the boil, take off the heat and stir in {the lemon} until it splits. Strain through muslin, rinse, squeeze and hang for {time2}."
+  curdle: "Bring {the milk} to the boil, take it off the heat and add {the lemon}, stirring until it curdles. Strain through muslin, then rinse the curds, squeeze them and hang them in the cloth to drain for {time2}."
   knead: "Knead the curds with the heel of your hand for {time}, until smooth. Roll into {25 mm} balls with no cracks."
   boil: "Boil {the sugar+water+cardamom} in a wide pan. Add the balls, cover and boil for {time}, until doubled."
-  cool: "Cool and chill in the syrup for {time}."
+  cool: "Let the rasgullas cool, then chill them in the syrup for {time}."
   tips: "The curds should be moist but not dripping: too wet and the balls break up, too dry and they turn rubbery."
 es:
   title: Rasgulla
@@ -28,7 +28,7 @@ es:
   tips: "La cuajada debe estar húmeda sin gotear: si está muy mojada, las bolas se deshacen, y si está muy seca, quedan gomosas."
 pt:
   title: Rasgulla
-  curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
+  curdle: "Ferva {o milk}, tire do fogo e junte {o lemon}, mexendo até talhar. Coe em um pano, enxágue a massa que ficou nele e esprema. Amarre o pano e deixe-o pendurado por {time2}, para escorrer."
   knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm} sem fendas."
   boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem de tamanho."
   cool: "Deixe esfriar e leve à geladeira, na calda, por {time}."

@@ -49,7 +49,7 @@ de:
   title: Rogan Josh mit Lamm
   aka: [Lammcurry]
   brown: "{Den lamb}[ mit {dem cardamom}] {time} {im oil} anbraten. {Den onion+garlic} {time2} goldgelb mitbraten."
-  spice: "Bei kleiner Hitze {den paprika+ginger+fennel+salt} einrühren. {Den yogurt} löffelweise zugeben und jeweils einkochen lassen."
+  spice: "Bei kleiner Hitze {den paprika+ginger+fennel+salt} einrühren. {Den yogurt} löffelweise zugeben und nach jedem Löffel kurz einkochen lassen."
   simmer: "{Den water} angießen und zugedeckt {time} schmoren, bis das Fleisch zart ist und sich rotes Öl absetzt. {Den masala} einrühren."
   serve: "Mit {basmati-rice}."
 it:

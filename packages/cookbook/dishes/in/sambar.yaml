@@ -22,8 +22,8 @@ en:
   title: Sambar
   boil: "Boil {the dal+turmeric} hard in {the water} for {time}, then simmer, half covered, for {time2}, until soft. Whisk until smooth."
   veg: "Add {the onion+carrot+tomato+spice+salt} and simmer for {time}, until tender. Add {the tamarind}, thin with hot water until pourable, and simmer for {time2}."
-  temper: "Heat {the oil} in a small pan, let {the mustard+hot+leaf} crackle and tip into the pot."
-  tips: "If you can buy the South Indian sambar spice blend, use it in the same amount."
+  temper: "Heat {the oil} in a small pan, fry {the mustard+hot+leaf} until they crackle, then tip everything into the pot."
+  tips: "If you can find South Indian sambar powder, use it as the spice blend, in the same amount."
 es:
   title: Sambar
   boil: "Hierve {el dal+turmeric} en {el water} {time} a fuego fuerte y cuece {time2} más con la olla medio tapada. Bate hasta que {el dal} se {dal=deshaga/deshagan}."

@@ -53,7 +53,7 @@ de:
   title: Gemüse-Samosas
   dough: "{Den flour} mit {dem fat} und einem Drittel {vom salt} verreiben. Mit {dem water} zu einem festen Teig verkneten und zugedeckt {time2} ruhen lassen."
   fill: "{Den cumin+ginger} in einem Löffel {oil} anrösten. {Den potato}[, {den pea}], {den masala}[, {den lemon}] und das übrige Salz zugeben, grob zerdrücken und {time} braten. Abkühlen lassen."
-  shape: "Den Teig zu dünnen Ovalen von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
+  shape: "Den Teig portionsweise zu dünnen, {18 cm} langen Ovalen ausrollen und diese halbieren. Die Hälften zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
   fry: "Die Samosas portionsweise {time} goldbraun und knusprig frittieren."
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:

@@ -27,10 +27,10 @@ es:
   tips: "Tuesta bien {el semolina} para que el halwa no quede pegajoso. Retíralo del fuego cuando aún esté blando, porque se endurece al reposar."
 pt:
   title: Sooji halwa
-  roast: "Toste {o semolina+cashew} {no ghee} em fogo baixo por {time}, mexendo, até dourar e perfumar."
-  syrup: "Enquanto isso, ferva {o water+sugar+cardamom+saffron+raisin}."
-  cook: "Despeje a calda devagar, porque salpica. Mexa por {time}, até soltar da panela. Tampe e deixe descansar por {time2}."
-  tips: "Toste sem pressa, ou o doce fica pegajoso. Retire-o ainda mole, pois endurece ao descansar."
+  roast: "Toste {o semolina+cashew} {no ghee} em fogo baixo por {time}, mexendo, até a mistura ficar dourada e perfumada."
+  syrup: "Enquanto isso, faça uma calda, fervendo {o water} com {o sugar+cardamom+saffron+raisin}."
+  cook: "Despeje a calda sobre {o semolina}, devagar, pois pode respingar. Mexa por {time}, até o doce se soltar da panela. Tampe e deixe descansar por {time2}."
+  tips: "Toste {o semolina} sem pressa, senão o doce fica pegajoso. Retire-o do fogo ainda mole, pois ele endurece ao descansar."
 fr:
   title: Sooji halwa
   roast: "Faites blondir {le semolina+cashew} {time} dans {le ghee} à feu moyen-doux, en remuant."

@@ -18,8 +18,8 @@ steps: { rub: 5, marinate: 4h, heat-oven: 230C, roast: 35-40 }
 en:
   title: Tandoori chicken
   rub: "Slash {the chicken} to the bone and rub with {the lemon+salt}."
-  marinate: "Mix {the yogurt+masala+paprika+garlic+ginger+oil}, work it into the cuts and chill for at least {time}."
-  roast: "Roast on a rack over a lined tray for {time}, turning once, until charred at the edges and the juices run clear."
+  marinate: "Mix {the yogurt+masala+paprika+garlic+ginger+oil}. Rub this marinade all over the meat and into the cuts, then chill for at least {time}."
+  roast: "Roast on a rack over a lined tray for {time}, turning once, until the edges are charred and the juices run clear."
   serve: "With {naan} and rings of {red-onion.sg}."
 es:
   title: Pollo tandoori

@@ -18,7 +18,7 @@ items:
 steps: { toast: 4, fry: 4, cook: 3 + 5 }
 en:
   title: Upma
-  toast: "Stir {the semolina} in a dry pan over a medium heat for {time}, until fragrant but still pale. Tip out."
+  toast: "Stir {the semolina} in a dry pan over a medium heat for {time}, until fragrant but still pale. Tip into a bowl."
   fry: "Let {the seed} pop in {the oil}, then fry {the cashew+onion+ginger+hot+leaf} for {time}. Add {the water+salt} and bring to the boil."
   cook: "Pour in {the semolina} in a thin stream, stirring constantly. Cover and cook over a low heat for {time}, rest for {time2} and fluff up."
   tips: "Roast a large batch of semolina and store it in an airtight container once cool: upma then takes only minutes."

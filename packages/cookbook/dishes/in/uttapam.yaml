@@ -19,9 +19,9 @@ en:
   title: Uttapam
   steep: "Rinse {the rice+dal} and soak in plenty of water for {time}. Drain."
   grind: "Blend with {the water+salt} to a thick, smooth batter. Cover and leave somewhere warm for {time2}, until risen and bubbly."
-  spread: "Grease a pan with a little of {the oil} and spread a ladleful {1 cm} thick. Press in some of {the onion+tomato+chilli+cilantro} and cook over a medium heat until golden underneath."
-  turn: "Drizzle with more oil, turn and cook until the topping browns and the middle is set. Repeat with the rest."
-  tips: "Leftover dosa batter, a little sour, is ideal."
+  spread: "Grease a pan with a little of {the oil}, pour in a ladleful of batter and spread it {1 cm} thick. Press in some of {the onion+tomato+chilli+cilantro} and cook over a medium heat until golden underneath."
+  turn: "Drizzle with more oil, turn and cook until the topping browns and the middle is set. Repeat with the remaining batter and toppings."
+  tips: "Leftover dosa batter that has turned a little sour is ideal for uttapam."
 es:
   title: Uttapam
   steep: "Lava {el rice+dal}, déjalos en remojo {time} en abundante agua y escúrrelos."
@@ -46,10 +46,10 @@ fr:
 de:
   title: Uttapam
   steep: "{Den rice+dal} waschen, {time} in reichlich Wasser einweichen und abgießen."
-  grind: "Mit {dem water+salt} zu einem dicken, glatten Teig mixen. Zugedeckt {time2} warm stellen, bis er aufgeht und Blasen wirft."
+  grind: "Beides mit {dem water+salt} zu einem dicken, glatten Teig mixen. Zugedeckt {time2} warm stellen, bis er aufgeht und Blasen wirft."
   spread: "Eine Pfanne mit etwas {oil} fetten und eine Kelle Teig {1 cm} dick verstreichen. Etwas {onion+tomato+chilli+cilantro} hineindrücken und die Unterseite bei mittlerer Hitze goldbraun backen."
-  turn: "Mit Öl beträufeln, wenden und backen, bis der Belag bräunt und die Mitte fest ist. Mit dem Rest ebenso verfahren."
-  tips: "Übriger, leicht säuerlicher Dosa-Teig ist ideal."
+  turn: "Den Fladen mit Öl beträufeln, wenden und backen, bis der Belag bräunt und die Mitte fest ist. Mit dem übrigen Teig ebenso verfahren."
+  tips: "Uttapam ist ideal, um übrig gebliebenen, schon leicht säuerlichen Dosa-Teig zu verwerten."
 it:
   title: Uttapam
   steep: "Sciacquate {il rice+dal}, lasciateli in ammollo per {time} in abbondante acqua e scolateli."

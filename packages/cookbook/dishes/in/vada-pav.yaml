@@ -31,9 +31,9 @@ es:
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
   title: Vada pav
-  fill: "Deixe estalar {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
+  fill: "Frite {o seed} em uma colher {do oil} até {seed=estalar/estalarem} e junte {o garlic+hot+turmeric}. Amasse esse refogado com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
   batter: "Misture {o besan} com o restante {do salt} e junte {o water} aos poucos, até obter uma massa grossa e lisa."
-  fry: "Passe as bolas na massa e frite por {time}, até dourar. Sirva dentro {do roll}."
+  fry: "Passe as bolas na massa e frite-as por {time}, até dourarem. Sirva-as dentro {do roll}."
   tips: "A massa deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte-os ao recheio, para dar um toque crocante."
   serve: "Com chutney verde e chutney seco de alho."
 fr:

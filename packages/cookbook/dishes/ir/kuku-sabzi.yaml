@@ -53,7 +53,7 @@ de:
   aka: [persisches Kräuteromelett]
   mix: "{Den egg} mit {dem turmeric+salt} verquirlen und {den parsley+cilantro+dill+green+walnut+barberry} unterheben. Die Masse soll mehr grün als gelb sein."
   set: "Den Großteil {vom oil} in einer beschichteten Pfanne ({pan 24}) erhitzen. Die Masse darin zugedeckt bei mäßiger Hitze {time} stocken lassen."
-  flip: "In Stücke teilen, wenden, das übrige Öl zugeben und offen {time} braten."
+  flip: "Das Kuku in Stücke teilen und diese wenden. Das übrige Öl zugeben und die Stücke offen {time} braten."
   tips: "Die Kräuter vor dem Hacken gut trocknen, sonst wird das Kuku wässrig."
   serve: "Warm oder kalt mit {yogurt}."
 it:

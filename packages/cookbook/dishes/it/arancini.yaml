@@ -61,9 +61,9 @@ fr:
 de:
   title: "Sizilianische Arancini"
   aka: [sizilianische Reisbällchen]
-  boil: "{Den rice} {im stock}[ mit {dem saffron}] {time} köcheln lassen, bis alles aufgesogen ist. {Den butter} einrühren, die Masse flach ausbreiten und {time2} kalt stellen."
+  boil: "{Den rice} {im stock}[ mit {dem saffron}] {time} köcheln lassen, bis die Flüssigkeit aufgesogen ist. {Den butter} einrühren, die Masse flach ausbreiten und {time2} kalt stellen."
   filling: "Inzwischen {den onion+mince} in einem Löffel {oil} braten, bis nichts mehr rosa ist. {Den tomato+pea+salt} zugeben, {time2} sehr dick einkochen und abkühlen lassen."
-  shape: "Mit nassen Händen je eine Handvoll {rice} zur Mulde formen. Mit einem Löffel Sauce und etwas {cheese} füllen, schließen und zur festen Kugel drücken."
+  shape: "Mit nassen Händen je eine Handvoll {rice} flach drücken und eine Mulde hineinformen. Einen Löffel Sauce und etwas {cheese} hineingeben, die Füllung mit {dem rice} umschließen und eine feste Kugel formen."
   coat: "{Den flour+water} glatt rühren. Jede Kugel hineintauchen und {im crumbs} wälzen."
   fry: "Die Kugeln portionsweise {time} frittieren, bis sie goldbraun und innen heiß sind. Auf Küchenpapier abtropfen lassen."
   tips: "Jeden Riss gut verschließen, sonst platzen die Kugeln im Öl."

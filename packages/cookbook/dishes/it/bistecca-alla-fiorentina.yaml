@@ -26,9 +26,9 @@ es:
   tips: "Compra piezas gruesas para compartir: las finas se pasan antes de dorarse."
 pt:
   title: "Bisteca à fiorentina"
-  temper: "Tire {o steak}, com {5 cm} de espessura, da geladeira {time} antes. Prepare um braseiro bem forte."
-  sear: "Grelhe sem temperar nem mexer por {time}, vire com a pinça e grelhe por mais {time2}."
-  stand: "Deixe a carne em pé sobre o osso por {time}; deve ficar vermelha por dentro. Deixe descansar por {time2}, fatie e finalize com {o salt+pepper+oil}."
+  temper: "Tire {o steak} da geladeira {time} antes de grelhar; a peça deve ter {5 cm} de espessura. Prepare um braseiro bem forte."
+  sear: "Grelhe a carne, ainda sem tempero, por {time}, sem mexer nela. Vire-a com uma pinça e grelhe por mais {time2}."
+  stand: "Ponha a carne em pé, apoiada no osso, e grelhe por {time}; o interior deve continuar vermelho. Deixe descansar por {time2}, fatie e finalize com {o salt+pepper+oil}."
   tips: "Compre peças grossas para dividir: as finas passam do ponto antes de dourar."
 fr:
   title: "Bifteck à la florentine"

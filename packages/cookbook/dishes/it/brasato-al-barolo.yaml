@@ -22,7 +22,7 @@ en:
   brown: "Lift out the meat and strain the marinade, keeping both the liquid and the vegetables. Dry the meat and brown it in {the oil} in a heavy pot for {time}, then add the vegetables and cook for {time2}."
   braise: "Add the marinade and {the salt}, bring to the boil, cover and simmer for {time}, turning now and then, until fork-tender."
   sauce: "Lift out the meat and discard any herbs and whole spices. Blend the vegetables with the cooking liquid and boil until the sauce thickens. Slice the meat thickly and spoon the sauce over it."
-  tips: "It slices more neatly once cooled."
+  tips: "The meat slices more neatly once it has cooled."
   serve: "With {polenta}."
 es:
   title: "Brasato al Barolo"
@@ -35,9 +35,9 @@ es:
 pt:
   title: "Brasato al Barolo"
   marinate: "Deixe marinar {o beef} {no wine} com {o onion+carrot+celery+rosemary+clove} por {time} na geladeira."
-  brown: "Escorra e guarde tudo. Seque a carne, doure-a {no oil} por {time} e refogue os legumes por {time2}."
+  brown: "Escorra a carne, reservando os legumes e o líquido da marinada. Seque-a e doure-a {no oil} por {time}. Junte os legumes e refogue por {time2}."
   braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até a carne ficar bem macia."
-  sauce: "Retire a carne e os aromáticos. Triture o molho, deixe-o reduzir e sirva-o sobre fatias grossas."
+  sauce: "Retire a carne[ e descarte {o rosemary+clove}]. Triture o molho, deixe-o reduzir e sirva-o sobre a carne cortada em fatias grossas."
   tips: "Depois de fria, a carne é mais fácil de fatiar."
   serve: "Com polenta."
 fr:

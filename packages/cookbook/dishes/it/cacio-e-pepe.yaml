@@ -13,10 +13,10 @@ steps: { boil: 13, toast: "2, during", paste: "2, during", toss: 4 }
 en:
   title: "Cacio e pepe"
   aka: [cheese and pepper pasta]
-  boil: "Boil {the pasta} in half the usual amount of barely salted water, so that the water turns starchy. Stop just short of al dente and keep the water."
+  boil: "Boil {the pasta} in half the usual amount of water, very lightly salted, so that the water turns starchy. Drain when just short of al dente, saving the cooking water."
   toast: "Toast {the pepper} in a large dry frying pan over a medium heat for {time}, then add a ladleful of the cooking water."
-  paste: "Let another ladleful cool until just warm, and stir enough into {the cheese} to make a thick paste."
-  toss: "Finish cooking {the pasta} in the frying pan. Take off the heat, wait for the sizzling to stop, then toss hard with the paste, adding cooking water until creamy."
+  paste: "Let another ladleful of the water cool until just warm, then stir enough of it into {the cheese} to make a thick paste."
+  toss: "Finish cooking {the pasta} in the frying pan. Take the pan off the heat and wait for the sizzling to stop, then add the paste and toss vigorously, adding more cooking water until the sauce is creamy."
   tips: "If the pan is too hot the sauce will clump, so give it a little time to cool."
 es:
   title: "Pasta cacio e pepe"
@@ -45,9 +45,9 @@ de:
   title: "Cacio e pepe"
   boil: "{Den pasta} in halb so viel Wasser wie sonst und mit wenig Salz knapp bissfest kochen. Das stärkehaltige Wasser aufheben."
   toast: "{Den pepper} in einer großen Pfanne bei mittlerer Hitze {time} rösten und mit einer Kelle Kochwasser ablöschen."
-  paste: "Eine weitere Kelle lauwarm abkühlen lassen und so viel davon unter {den cheese} rühren, dass eine dicke Paste entsteht."
+  paste: "Eine weitere Kelle Kochwasser lauwarm abkühlen lassen und so viel davon unter {den cheese} rühren, dass eine dicke Paste entsteht."
   toss: "{Den pasta} in der Pfanne fertig garen. Vom Herd ziehen, kurz abkühlen lassen und kräftig mit der Paste schwenken. Kochwasser zugeben, bis die Sauce cremig ist."
-  tips: "In einer zu heißen Pfanne klumpt die Sauce, also lieber etwas länger warten."
+  tips: "In einer zu heißen Pfanne klumpt die Sauce. Deshalb lieber etwas länger warten, bevor die Paste dazukommt."
 it:
   title: "Spaghetti cacio e pepe"
   boil: "Lessate {il pasta} in metà dell'acqua che usate di solito, poco salata, perché risulti ricca di amido. {pasta=Scolatelo} molto al dente, conservando l'acqua di cottura."

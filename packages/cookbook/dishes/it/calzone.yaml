@@ -30,8 +30,8 @@ pt:
   title: "Calzone"
   aka: [pizza fechada]
   stretch: "Divida {o dough} em uma porção por pessoa e estenda cada uma em um disco de {24 cm}."
-  fill: "Esmague {o ricotta} com {pepper} e espalhe em metade de cada disco, deixando uma borda. Junte {o mozzarella+ham} e depois uma colher {do tomato}, dobre e feche bem."
-  bake: "Passe para uma assadeira forrada, fure o topo e pincele com {o oil} e o resto {do tomato}. Asse por {time}, até crescer e dourar bem."
+  fill: "Amasse {o ricotta} com {pepper} e espalhe sobre metade de cada disco, deixando a borda livre. Distribua {o mozzarella+ham} por cima e regue com uma colher {do tomato}. Dobre a massa sobre o recheio e feche bem."
+  bake: "Passe os calzones para uma assadeira forrada, fure a parte de cima e pincele com {o oil} e o resto {do tomato}. Asse por {time}, até crescerem e dourarem bem."
   tips: "Mantenha a borda limpa e seca, senão o calzone abre no forno."
 fr:
   title: "Calzone"

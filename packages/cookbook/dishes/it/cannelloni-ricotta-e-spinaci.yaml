@@ -20,9 +20,9 @@ en:
   aka: [spinach cannelloni, manicotti]
   sauce: "Sizzle {the garlic} in {the oil}. Add {the tomato}, half of {the salt} and a little water, and simmer for {time}."
   filling: "Wilt {the spinach} in a covered pan, cool, squeeze dry and chop. Mix with {the ricotta+egg+nutmeg}, half of {the cheese} and the remaining salt."
-  fill: "Pipe the filling into {the tubes}, uncooked. Lay in one layer on a third of the sauce in a {pan 20x30} dish, and cover with the rest of the sauce and {the cheese}."
+  fill: "Spread a third of the sauce in a {pan 20x30} dish. Pipe the filling into the uncooked {tubes} and arrange in the dish in a single layer. Cover with the rest of the sauce and {the cheese}."
   bake: "Bake under foil for {time}, then uncovered for {time2}, until browned and tender when pierced with a knife."
-  tips: "Cover the ends well with sauce, or they will stay hard."
+  tips: "Make sure the ends of the tubes are well covered with sauce, or they will stay hard."
 es:
   title: "Canelones de {ricotta} y {spinach}"
   aka: [canelones de espinacas, canelones de ricota]

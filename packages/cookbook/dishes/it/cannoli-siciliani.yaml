@@ -20,8 +20,8 @@ en:
   title: "Sicilian cannoli"
   knead: "Knead {the flour+lard+marsala+cocoa} with a little of {the sugar} for {time} to make a firm dough. Wrap and rest for {time2}."
   cream: "Sieve {the ricotta}, mix with the remaining {sugar}[ and {the chips}] and chill."
-  roll: "Roll the dough {1 mm} thick and cut out {10 cm} rounds. Wrap around metal cannoli tubes, wetting and pressing the overlap firmly."
-  fry: "Fry a few at a time until blistered and brown. Cool for {time2} and slide off the tubes."
+  roll: "Roll out the dough until {1 mm} thick and cut out {10 cm} rounds. Wrap each around a metal cannoli tube, then wet the overlapping edges and press them firmly together."
+  fry: "Fry the shells a few at a time until blistered and brown. Let them cool for {time2}, then slide them off the tubes."
   fill: "Pipe in the filling from both ends[ and decorate with {the peel}]."
   tips: "Fill just before serving to keep the shells crisp."
 es:

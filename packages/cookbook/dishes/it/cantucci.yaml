@@ -51,7 +51,7 @@ de:
   dough: "{Den egg+sugar+salt}[ mit {dem butter+zest}] verrühren. {Den flour+powder}, dann {den almond} einarbeiten, bis ein fester, klebriger Teig entsteht."
   logs: "Mit feuchten Händen {4 cm} breite Rollen formen und mit Abstand auf ein Blech mit Backpapier legen. In {time} goldgelb und fest backen."
   slice: "{time} abkühlen lassen, dann mit dem Sägemesser schräg in {15 mm} dicke Scheiben schneiden."
-  dry: "Mit der Schnittfläche nach oben bei {temp} {time} trocknen. Beim Abkühlen werden sie hart."
+  dry: "Die Scheiben mit der Schnittfläche nach oben bei {temp} noch {time} im Ofen trocknen. Beim Abkühlen werden sie hart."
   tips: "In einer dichten Dose halten sich die Cantuccini wochenlang."
 it:
   title: "Cantucci alle mandorle"

@@ -35,9 +35,9 @@ es:
 pt:
   title: "Caponata siciliana"
   aka: [caponata de berinjela, antepasto de berinjela]
-  fry: "Frite {o eggplant} aos poucos em quase todo {o oil}, em fogo médio-alto, até dourar e amaciar. Escorra e tempere com {o salt}."
+  fry: "Frite {o eggplant} aos poucos em quase todo {o oil}, em fogo médio-alto, até {eggplant=ficar/ficarem} {eggplant=dourado} e {eggplant=macio}. Escorra e tempere com {o salt}."
   sauce: "Refogue {o onion+celery} no azeite restante por {time}. Junte {o olive+caper+tomato} e cozinhe por {time2}."
-  sour: "Acrescente {o sugar+vinegar} e deixe evaporar um pouco. Envolva {o eggplant} e cozinhe em fogo baixo por {time}."
+  sour: "Acrescente {o sugar+vinegar} e deixe evaporar um pouco. Misture {o eggplant} com cuidado e cozinhe em fogo baixo por {time}."
   cool: "Deixe descansar por {time} e sirva em temperatura ambiente[, com {o nuts+basil}]."
   tips: "Fica ainda melhor depois de uma noite na geladeira."
 fr:

@@ -27,9 +27,9 @@ es:
   tips: "Pon una hoja de papel de horno bajo la tapa para que no se escape el vapor."
 pt:
   title: "Alcachofras à romana"
-  trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire o feno. Reserve em água com {o lemon}."
-  stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro."
-  braise: "Disponha com o talo para cima em uma panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
+  trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire os pelos do miolo. Reserve em água com o suco {do lemon}."
+  stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro {do artichoke}."
+  braise: "Disponha {o artichoke} em uma panela estreita, com o talo para cima, e junte {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até uma faca entrar com facilidade na base."
   tips: "Uma folha de papel-manteiga sob a tampa segura o vapor."
 fr:
   title: "Artichauts à la romaine"

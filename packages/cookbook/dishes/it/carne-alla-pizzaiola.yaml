@@ -25,8 +25,8 @@ es:
   tips: "Haz unos cortes en los bordes para que la carne no se encoja."
 pt:
   title: "Bife à pizzaiola"
-  sauce: "Doure {o garlic} {no oil} em uma frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até encorpar."
-  meat: "Ponha {o beef} no molho e cozinhe por {time}, virando uma vez, só até perder o tom vermelho."
+  sauce: "Doure {o garlic} {no oil} em uma frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até o molho encorpar."
+  meat: "Ponha {o beef} no molho e cozinhe por {time}, virando uma vez, só até a carne perder o tom vermelho."
   tips: "Faça uns cortes nas bordas para a carne não enrolar."
 fr:
   title: "Bœuf à la pizzaiola"

@@ -31,9 +31,9 @@ pt:
   title: "Chiacchiere"
   aka: [grostoli]
   knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
-  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um golpe no meio de cada um."
-  fry: "Frite aos poucos por {time}, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
-  tips: "Quanto mais fina a massa, mais bolhas."
+  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um talho no meio de cada um."
+  fry: "Frite poucos retângulos de cada vez, por {time}, virando-os, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe com {o icing}."
+  tips: "Quanto mais fina ficar a massa, mais bolhas se formam na fritura."
 fr:
   title: "Chiacchiere"
   aka: [oreillettes, bugnes italiennes]

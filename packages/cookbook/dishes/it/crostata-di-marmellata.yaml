@@ -20,7 +20,7 @@ en:
   dough: "Rub {the butter} into {the flour+salt} until sandy. Add {the sugar+egg+yolk+zest} and press together quickly into a disc."
   line: "Roll two-thirds of the dough to {5 mm} thick and line a greased {pan 24} tart tin. Prick the base and spread with {the jam}."
   lattice: "Roll out the rest, cut into strips and lay on top in a diamond lattice, pressing the ends to the rim."
-  bake: "Bake low in the oven for {time}, until golden. Cool for {time2} before lifting out."
+  bake: "Bake in the lower part of the oven for {time}, until golden. Let the tart cool for {time2} before lifting it out of the tin."
   tips: "If the strips go soft, chill them briefly before moving them."
 es:
   title: "Crostata de mermelada"
@@ -49,9 +49,9 @@ fr:
 de:
   title: "Crostata mit {jam}"
   aka: [italienischer Marmeladenkuchen]
-  dough: "{Den butter} mit {dem flour+salt} sandig reiben. {Den sugar+egg+yolk+zest} zugeben und rasch zu einer Scheibe zusammendrücken."
+  dough: "{Den butter} mit {dem flour+salt} zu feinen Krümeln verreiben. {Den sugar+egg+yolk+zest} zugeben, rasch zu einem Teig verkneten und diesen zu einer Scheibe flach drücken."
   line: "Zwei Drittel des Teigs {5 mm} dick ausrollen und eine gefettete Tarteform ({pan 24}) damit auslegen. Den Boden einstechen und mit {dem jam} bestreichen."
-  lattice: "Den Rest ausrollen, in Streifen schneiden und als Rautengitter auflegen. Die Enden am Rand andrücken."
+  lattice: "Den restlichen Teig ausrollen, in Streifen schneiden und als Rautengitter auflegen. Die Enden der Streifen am Rand andrücken."
   bake: "Unten im Ofen in {time} goldgelb backen. {time2} in der Form abkühlen lassen."
   tips: "Weich gewordene Streifen vor dem Auflegen kurz kühlen."
 it:

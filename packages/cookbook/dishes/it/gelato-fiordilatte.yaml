@@ -16,7 +16,7 @@ en:
   aka: [homemade ice cream]
   cook: "Whisk {the sugar+starch+powder} into {the milk} and stir over a medium heat until it just bubbles and thickens slightly. Stir in {the cream} and leave to cool."
   churn: "Churn in a machine for about {time}, until thick, then firm up in the freezer for {time2}."
-  tips: "Without a machine, freeze in a shallow tub and beat every half hour."
+  tips: "If you do not have a machine, freeze the mixture in a shallow container and beat it every half hour."
 es:
   title: "Helado fior di latte"
   aka: [helado casero, helado de nata]

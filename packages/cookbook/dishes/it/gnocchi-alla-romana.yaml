@@ -45,7 +45,7 @@ de:
   cook: "{Den milk+salt+nutmeg} mit der Hälfte {vom butter} aufkochen. {Den semolina} einrieseln lassen und bei schwacher Hitze {time2} zu einem dicken Brei rühren."
   spread: "Vom Herd nehmen, {den yolk} und die Hälfte {vom parmesan} einrühren. Die Masse {1 cm} dick auf ein nasses Blech streichen und {time2} abkühlen lassen."
   bake: "Taler von {5 cm} ausstechen und überlappend in eine gefettete Form legen. Mit dem Rest {vom butter+parmesan} {time} goldbraun überbacken."
-  tips: "Die Reste unter den Talern verstecken."
+  tips: "Die Reste vom Ausstechen zuunterst in die Form legen und mit den Talern bedecken."
 it:
   title: "Gnocchi alla romana"
   cook: "Portate a bollore {il milk+salt+nutmeg} con metà {del butter}. Versate {il semolina} a pioggia e mescolate per {time2} a fuoco basso, finché il composto è ben sodo."

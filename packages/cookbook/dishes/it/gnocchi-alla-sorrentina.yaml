@@ -31,7 +31,7 @@ pt:
   title: "Nhoque à sorrentina"
   aka: [nhoque gratinado]
   sauce: "Doure {o garlic} {no oil}, junte {o tomato+salt+basil} e cozinhe por {time}. Retire {o garlic}."
-  boil: "Enquanto isso, cozinhe {o gnocchi} em água com sal e passe para o molho o que for subindo."
+  boil: "Enquanto isso, cozinhe {o gnocchi} em água com sal e {gnocchi=passe-o} para o molho assim que {gnocchi=subir/subirem} à superfície."
   bake: "Disponha em uma travessa, em camadas alternadas com {o mozzarella+cheese}. Gratine na parte alta do forno por {time}, até borbulhar e dourar."
   tips: "Escorra bem {o mozzarella.sg}, para o molho não ficar aguado."
 fr:

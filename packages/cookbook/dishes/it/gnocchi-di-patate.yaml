@@ -53,8 +53,8 @@ de:
   aka: [selbstgemachte Gnocchi]
   rice: "{Den potato} heiß pellen und durch die Presse auf die Arbeitsfläche drücken. Ausbreiten und {time} ausdampfen lassen."
   dough: "{Den egg+salt+nutmeg} sowie den Großteil {vom flour} zugeben. Rasch zu einem weichen Teig zusammenfügen, nicht kneten."
-  shape: "Den Teig auf dem Rest {vom flour} zu {2 cm} dicken Rollen formen und in kurze Stücke schneiden. Jedes über einen Gabelrücken rollen."
-  cook: "Portionsweise in siedendes Salzwasser geben und kurz nach dem Aufsteigen herausheben."
+  shape: "Die Arbeitsfläche mit dem Rest {vom flour} bestäuben. Den Teig darauf zu {2 cm} dicken Rollen formen und in kurze Stücke schneiden. Jedes Stück über einen Gabelrücken rollen."
+  cook: "Die Gnocchi portionsweise in siedendes Salzwasser geben und herausheben, kurz nachdem sie an die Oberfläche gestiegen sind."
   tips: "Eine mehligkochende Sorte macht den Teig locker."
   serve: "Mit {butter} und {sage} oder mit {tomato-sauce}."
 it:

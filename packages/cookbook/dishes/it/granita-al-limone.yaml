@@ -22,8 +22,8 @@ es:
 pt:
   title: "Granita de limão"
   aka: [raspadinha de limão]
-  syrup: "Aqueça {o water+sugar} até dissolver e deixe esfriar por {time2}. Junte o suco {do lemon}, coado."
-  freeze: "Congele em um recipiente raso por cerca de {time}, batendo a cada meia hora, até parecer neve fina."
+  syrup: "Aqueça {o water} com {o sugar} até {o sugar} se dissolver e deixe esfriar por {time2}. Junte o suco {do lemon}, coado."
+  freeze: "Congele em um recipiente raso por cerca de {time}, mexendo bem a cada meia hora, até a granita ficar com textura de neve fina."
   tips: "Se a granita endurecer, parta-a em pedaços e triture-a por alguns segundos."
 fr:
   title: "Granité sicilien au citron"

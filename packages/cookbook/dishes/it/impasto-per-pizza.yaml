@@ -16,7 +16,7 @@ en:
   aka: [pizza dough, pizza base, pizza crust]
   mix: "Stir {the yeast} into {the water} and mix in {the flour} until no dry patches remain. Cover and leave for {time}."
   knead: "Add {the salt+oil} and knead for {time}, until the dough is smooth and stretches without tearing."
-  ball: "Divide into one tight ball per person, cover and rest for {time}."
+  ball: "Divide the dough into one piece per person and shape each into a tight ball. Cover and leave to rest for {time}."
   bake: "Stretch by hand from the centre outwards and add your toppings. Bake on a preheated tray at {temp} for {time}, until the rim is brown."
   tips: "For more flavour, let the dough rise overnight in the fridge."
 es:

@@ -64,7 +64,7 @@ de:
   brown: "{Den onion+carrot+celery} {im oil} bei mittlerer Hitze {time} dünsten. {Den meat} zugeben und {time2} braun braten, bis nichts mehr rosa ist."
   simmer: "[Mit {dem wine} ablöschen und einkochen lassen. ]{Den tomato}, ein Glas Wasser und die Hälfte {vom salt} zugeben. Halb zugedeckt {time} köcheln lassen."
   white: "Für die Béchamelsauce {den butter} zerlassen, {den flour} darin anschwitzen und {den milk} nach und nach einrühren. Sämig kochen und mit dem Rest {vom salt}[ und {nutmeg}] würzen."
-  layer: "Etwas Ragù in einer Form ({pan 20x30}) verteilen. {Den sheets}, Ragù, Béchamelsauce und {den cheese} abwechselnd einschichten, mit Béchamelsauce und Käse abschließen."
+  layer: "Etwas Ragù in einer Form ({pan 20x30}) verteilen. Abwechselnd {sheets}, Ragù, Béchamelsauce und {cheese} einschichten, mit Béchamelsauce und Käse abschließen."
   bake: "In {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
   tips: "Beide Saucen eher flüssig halten, denn trockene Nudelplatten saugen viel auf."
 it:
@@ -119,7 +119,7 @@ variants:
       aka: [vegetarische Lasagne]
       brown: "{Den onion+carrot} in einer weiten Pfanne {im oil} bei mittlerer Hitze {time} dünsten. {Den zucchini+eggplant+sweet} zugeben und bei starker Hitze {time2} goldbraun braten."
       simmer: "{Den tomato}, ein Glas Wasser und die Hälfte {vom salt} zugeben. Halb zugedeckt {time} köcheln lassen, bis das Gemüse weich ist.[ {Den basil} unterrühren.]"
-      layer: "Etwas Gemüsesauce in einer Form ({pan 20x30}) verteilen. {Den sheets}, Gemüse, Béchamelsauce und {den cheese} abwechselnd einschichten, mit Béchamelsauce und {cheese} abschließen."
+      layer: "Etwas Gemüsesauce in einer Form ({pan 20x30}) verteilen. Abwechselnd {sheets}, Gemüsesauce, Béchamelsauce und {cheese} einschichten, mit Béchamelsauce und {cheese} abschließen."
     it:
       title: "Lasagne alle verdure"
       aka: [lasagna vegetariana, lasagne di verdure, lasagne all'ortolana]

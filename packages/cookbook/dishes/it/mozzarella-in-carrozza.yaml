@@ -27,9 +27,9 @@ es:
   tips: "Con un doble rebozado no se escapa el relleno."
 pt:
   title: Mozzarella in carrozza
-  fill: "Tire a crosta {do bread}. Ponha {o mozzarella} entre as fatias, sem chegar à borda, aperte e corte em triângulos."
-  coat: "Bata {o egg} com {o milk}. Passe os triângulos {no flour}, nessa mistura e {no crumbs}, fechando bem os lados."
-  fry: "Frite poucos de cada vez, dos dois lados, até dourar. Escorra e sirva quente."
+  fill: "Tire a casca {do bread}. Junte as fatias duas a duas, com {o mozzarella} no meio, deixando as bordas livres. Aperte bem e corte em triângulos."
+  coat: "Bata {o egg} com {o milk}. Passe os triângulos primeiro {no flour}, depois {no egg} e por fim {no crumbs}, cobrindo bem as laterais."
+  fry: "Frite poucos triângulos de cada vez, até dourarem dos dois lados. Escorra-os e sirva-os quentes."
   tips: "Se os triângulos forem empanados duas vezes, o recheio não escapa."
 fr:
   title: Mozzarella in carrozza

@@ -45,7 +45,7 @@ de:
   aka: [Orecchiette mit Stängelkohl, Orecchiette mit Brokkoli]
   boil: "{Den greens} in reichlich Salzwasser kurz vorkochen. {Den pasta} zugeben und alles zusammen bissfest garen. Abgießen und eine Kelle Wasser aufheben."
   sizzle: "Inzwischen [{den crumbs} in einer großen Pfanne rösten und herausnehmen, dann ]{den garlic+anchovy+chilli} {im oil} sanft hellgolden dünsten."
-  toss: "Alles mit etwas Kochwasser bei starker Hitze im Öl schwenken, bis das Gemüse zur Sauce zerfällt.[ Mit {dem crumbs} bestreuen.]"
+  toss: "{Den pasta+greens} mit etwas Kochwasser bei starker Hitze im Öl schwenken, bis das Gemüse zu einer Sauce zerfällt.[ Mit {dem crumbs} bestreuen.]"
   tips: "Nur Blätter, Knospen und dünne Stiele verwenden, dicke bleiben faserig."
 it:
   title: "Orecchiette alle cime di rapa"

@@ -37,9 +37,9 @@ es:
 pt:
   title: "Panetone caseiro"
   sponge: "Misture {o yeast+milk} com um terço {do flour}. Cubra e deixe descansar por {time2}."
-  knead: "Junte o restante {do flour} com {o egg+sugar+salt} e sove na batedeira por {time}, até a massa ficar elástica. Incorpore {o butter} aos poucos e depois {o zest+vanilla+raisin+peel}. Cubra e leve à geladeira por {time2}."
+  knead: "Junte o restante {do flour} com {o egg+sugar+salt} e sove na batedeira por {time}, até a massa ficar elástica. Incorpore {o butter} aos poucos. Acrescente {o zest+vanilla+raisin+peel}, cubra e leve à geladeira por {time2}."
   shape: "Molde uma bola, ponha-a em uma forma alta de papel de {pan 18} e deixe crescer por cerca de {time2}, quase até a borda."
-  bake: "Faça um corte em cruz no topo e asse na parte baixa do forno por {time}, até o palito sair seco. Atravesse a base com espetos e pendure de cabeça para baixo por {time2}."
+  bake: "Faça um corte em cruz no topo e asse na parte baixa do forno por {time}, até um palito sair seco. Atravesse a base do panetone com espetos e deixe-o pendurado de cabeça para baixo por {time2}."
   tips: "Cubra com papel-alumínio se escurecer cedo demais."
 fr:
   title: "Panettone maison"
@@ -53,7 +53,7 @@ de:
   sponge: "{Den yeast+milk} mit einem Drittel {vom flour} verrühren. Abgedeckt {time2} gehen lassen."
   knead: "Den Rest {vom flour} mit {dem egg+sugar+salt} zugeben und {time} in der Maschine elastisch kneten. Nach und nach {den butter}, dann {den zest+vanilla+raisin+peel} einarbeiten. Abgedeckt {time2} kühlen."
   shape: "Den Teig zu einer straffen Kugel formen und in einer hohen Papierform ({pan 18}) etwa {time2} bis knapp zum Rand gehen lassen."
-  bake: "Kreuzweise einschneiden und unten im Ofen {time} backen, dann die Stäbchenprobe machen. Spieße durch den Boden stecken und den Panettone {time2} kopfüber aufhängen."
+  bake: "Die Oberfläche kreuzweise einschneiden und den Panettone unten im Ofen {time} backen, dann die Stäbchenprobe machen. Knapp über dem Boden Spieße hindurchstecken und den Panettone daran {time2} kopfüber aufhängen."
   tips: "Den Panettone mit Alufolie abdecken, wenn er zu früh bräunt."
 it:
   title: "Panettone fatto in casa"

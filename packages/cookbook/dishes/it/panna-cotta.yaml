@@ -48,7 +48,7 @@ fr:
 de:
   title: "Panna cotta"
   bloom: "{Den gelatine} {time} {im water} quellen lassen."
-  heat: "{Den cream+sugar+vanilla} sanft erhitzen, bis es dampft. Nicht kochen."
+  heat: "{Den cream+sugar+vanilla} sanft erhitzen, bis die Flüssigkeit dampft. Sie darf nicht kochen."
   pour: "Vom Herd nehmen und {den gelatine} darin auflösen. {time} abkühlen lassen, umrühren und in Förmchen füllen."
   turn: "Die Förmchen kurz in heißes Wasser tauchen und die Creme auf Teller stürzen.[ Mit {dem berries} servieren.]"
   tips: "Wer die Creme in Gläser füllt, spart sich das Stürzen."

@@ -45,9 +45,9 @@ de:
   title: "Panzanella"
   aka: [toskanischer Brotsalat, italienischer Brotsalat, Brotsalat]
   steep: "{Den onion} {time} {im vinegar} ziehen lassen. {Den tomato} in einer großen Schüssel mit {dem salt} mischen."
-  wet: "{Den bread} mit kaltem Wasser tränken und gerade eben weich werden lassen, gut ausdrücken und grob in die Schüssel zupfen."
-  toss: "{Den onion} samt Sud, {den cucumber+basil+oil} untermischen und mindestens {time} durchziehen lassen."
-  tips: "Ein fester Laib eignet sich am besten, weiche Krume wird breiig."
+  wet: "{Den bread} kurz in kaltem Wasser einweichen, gut ausdrücken und grob in die Schüssel zupfen."
+  toss: "{Den onion} samt {vinegar} sowie {den cucumber+basil+oil} untermischen. Den Salat mindestens {time} durchziehen lassen."
+  tips: "Am besten eignet sich {bread} mit fester Krume, denn weiche Sorten werden breiig."
 it:
   title: "Panzanella toscana"
   steep: "Lasciate {il onion} {nel vinegar} per {time}. Condite {il tomato} con {il salt} in un'insalatiera."

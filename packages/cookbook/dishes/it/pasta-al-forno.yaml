@@ -34,10 +34,10 @@ es:
 pt:
   title: "Massa ao forno à italiana"
   aka: [macarrão de forno, massa no forno]
-  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato+salt} e cozinhe por {time2}."
+  sauce: "Refogue {o onion+mince} {no oil} por {time}, até a carne perder a cor rosada. Junte {o tomato+salt} e cozinhe por {time2}."
   boil: "Cozinhe {o pasta} em água com sal por dois terços do tempo indicado na embalagem. Escorra e misture com quase todo o molho."
-  layer: "Espalhe metade em uma travessa de {pan 23x33} e distribua {o mozzarella.sg}[ e {o egg} em rodelas]. Cubra com a outra metade, o molho restante e {o cheese}."
-  bake: "Asse por {time}, até as pontas ficarem crocantes. Espere {time2}."
+  layer: "Espalhe metade {do pasta} em uma travessa de {pan 23x33} e distribua por cima {o mozzarella.sg}[ e {o egg} em rodelas]. Cubra com a outra metade, o molho restante e {o cheese}."
+  bake: "Asse por {time}, até a superfície ficar crocante. Espere {time2} antes de servir."
   tips: "Pode montar o prato na véspera, guardá-lo na geladeira e assá-lo por mais tempo."
 fr:
   title: "Pâtes au four à l'italienne"

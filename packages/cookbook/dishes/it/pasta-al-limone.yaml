@@ -14,8 +14,8 @@ en:
   title: Pasta al limone
   aka: [lemon pasta, lemon spaghetti]
   infuse: "Melt {the butter} in a wide pan over a low heat and warm the zest of {the lemon} in it for {time}, without browning."
-  toss: "Add {the pasta} and a ladleful of cooking water, and toss for {time}, until glossy. Off the heat, stir in half of the juice with {the cheese+pepper}. Taste before adding more."
-  tips: "Grate only the yellow skin; the white beneath is bitter."
+  toss: "Add {the pasta} and a ladleful of the cooking water, and toss for {time}, until glossy. Off the heat, stir in half of the squeezed juice with {the cheese+pepper}. Taste before adding any more juice."
+  tips: "Grate only the yellow zest, as the white pith beneath it is bitter."
 es:
   title: Pasta al limón
   infuse: "Funde {el butter} a fuego suave en una sartén amplia, añade la ralladura {del lemon} y caliéntala {time}, sin que se dore."
@@ -36,7 +36,7 @@ de:
   title: Pasta al limone
   aka: [Zitronenpasta, Zitronenspaghetti, Zitronennudeln]
   infuse: "{Den butter} in einer großen Pfanne bei milder Hitze zerlassen und den {lemon~abrieb} darin {time} ziehen lassen."
-  toss: "{Den pasta} und eine Kelle Kochwasser zugeben und {time} cremig schwenken. Vom Herd nehmen und die Hälfte des Safts mit {dem cheese+pepper} unterrühren. Mit dem übrigen Saft abschmecken."
+  toss: "{Den pasta} und eine Kelle Kochwasser zugeben und {time} schwenken, bis die Sauce cremig ist. Vom Herd nehmen und die Hälfte des {lemon~safts} mit {dem cheese+pepper} unterrühren. Mit dem übrigen Saft abschmecken."
   tips: "Nur die gelbe Schale abreiben, das Weiße ist bitter."
 it:
   title: Pasta al limone

@@ -43,8 +43,8 @@ de:
   aka: [Nudeln mit Pesto, Pestonudeln, Spaghetti mit Pesto]
   boil: "Reichlich Salzwasser aufkochen.[ {Den potato+beans} darin einige Minuten vorgaren.] {Den pasta} zugeben und bissfest kochen."
   loosen: "{Den pesto} in einer Schüssel mit ein paar Löffeln Kochwasser cremig rühren."
-  toss: "Den Topfinhalt abgießen, dabei noch etwas Wasser auffangen und alles in der Schüssel mischen, bis es glänzt.[ Mit {dem cheese} servieren.]"
-  tips: "Nicht auf dem Herd mischen, so bleiben Farbe und Duft erhalten."
+  toss: "{Den pasta} abgießen und dabei noch etwas Kochwasser auffangen. Alles in der Schüssel mit {dem pesto} mischen, bis die Sauce glänzt.[ Mit {dem cheese} servieren.]"
+  tips: "{Den pesto} nicht auf dem Herd untermischen, so bleiben Farbe und Duft erhalten."
 it:
   title: "Pasta al pesto"
   aka: [pasta con pesto patate e fagiolini, linguine al pesto]

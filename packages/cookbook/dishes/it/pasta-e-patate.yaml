@@ -20,8 +20,8 @@ en:
   title: "Neapolitan pasta e patate"
   aka: [pasta and potatoes]
   soften: "Soften {the onion+carrot+celery+pork} in {the oil} over a medium heat for {time}."
-  simmer: "Stir in {the potato+paste+salt}, then half of {the water}. Cover and simmer for {time}, and crush some of the pieces."
-  cook: "Add the remaining water, bring to the boil and add {the pasta}. Cook for about {time}, stirring often, until al dente and creamy rather than soupy."
+  simmer: "Stir in {the potato+paste+salt}, then half of {the water}. Cover and simmer for {time}, then crush some of {the potato} with a spoon."
+  cook: "Add the remaining water, bring to the boil and add {the pasta}. Cook for about {time}, stirring often, until al dente. The sauce should be creamy rather than soupy."
   finish: "Take off the heat[, stir in {the cheese}] and rest covered for {time}."
   tips: "Simmer a rind of {parmesan} in the pot, as they do in Naples."
 es:

@@ -22,8 +22,8 @@ en:
   aka: [Neapolitan Easter pie]
   grain: "Boil {the wheat} in plenty of water for {time}, until burst and soft. Drain, simmer in {the milk} for {time2}, until creamy, and cool."
   dough: "Rub {the butter} into {the flour} with a third of {the sugar}. Beat {the egg} and add just enough of them to bind the dough. Chill for {time2}."
-  fill: "Sieve {the ricotta} and mix with the remaining {sugar+egg}, the grain and {the peel+blossom+cinnamon}. Line a deep {pan 26} tin with most of the dough, add the filling and lay strips of the remaining dough on top in a diamond lattice."
-  bake: "Bake low in the oven for {time}, until amber and set. Cool in the tin for {time2}."
+  fill: "Press {the ricotta} through a sieve and mix with the remaining {sugar+egg}. Stir in the cooked grain, then {the peel+blossom+cinnamon}. Line a deep {pan 26} tin with most of the dough, add the filling and lay strips of the remaining dough on top in a diamond lattice."
+  bake: "Bake in the lower part of the oven for {time}, until amber and set. Cool in the tin for {time2}."
   tips: "It is best after a day or so in the fridge."
 es:
   title: "Pastiera napolitana"

@@ -19,7 +19,7 @@ en:
   soften: "Soften {the onion+garlic} in {the oil} over a medium-low heat for {time}."
   stew: "Add {the sweet+salt}, cover and cook for {time}, stirring now and then."
   simmer: "Add {the tomato} and simmer uncovered for {time}, until silky and thick.[ Stir in {the vinegar+basil}.] Serve warm or cold."
-  tips: "Choose red and yellow ones, as green ones turn bitter."
+  tips: "Choose red and yellow varieties for this dish, as green ones turn bitter."
 es:
   title: "Peperonata"
   aka: [pimientos guisados a la italiana]

@@ -20,7 +20,7 @@ en:
   rest: "Shape into one ball per person, cover and rest for {time}."
   roll: "Roll each into a round {2 mm} thick. Heat a wide dry pan over a medium-high heat."
   cook: "Cook for about {time} a side, pricking the bubbles, until spotted brown but still pliable.[ Fill with {the ham+cheese+rocket} and fold in half.]"
-  tips: "Stack them under a cloth as you go, to keep them soft."
+  tips: "Stack the cooked piadinas under a cloth as you go to keep them soft."
 es:
   title: "Piadina romañola"
   aka: [piadinas]

@@ -21,7 +21,7 @@ en:
   knead: "Mix {the flour+yeast+water}, then add most of {the salt} and a third of {the oil}. Knead for {time}, until smooth and elastic."
   shape: "Divide into one ball per person, cover and rest for {time}. Put an upturned baking tray on the top shelf of the oven."
   top: "Crush {the tomato} with the remaining salt. On baking paper, press each ball out from the centre until {28 cm} across, leaving the rim puffy. Spread thinly with sauce and scatter with {the mozzarella.sg}."
-  bake: "Slide onto the hot tray, one at a time, and bake for {time}, until the rim is blistered and brown. Finish with the remaining oil[ and {the herb}]."
+  bake: "Slide the pizzas onto the hot tray, one at a time, and bake for {time}, until the rim is blistered and brown. Finish with the remaining oil[ and {the herb}]."
   tips: "Drain {the mozzarella} well first, or the middle will be wet."
 es:
   title: "Pizza margarita"

@@ -17,7 +17,7 @@ en:
   whisk: "Bring {the water+salt} to the boil in a heavy pan. Pour in {the polenta} in a thin stream, whisking until it thickens."
   cook: "Cook over a very low heat for {time}, stirring well every few minutes, until it pulls away from the sides and is no longer gritty. Add boiling water if it gets too stiff."
   finish: "[Beat in {the butter+cheese}. ]Serve soft straight away, or turn out onto a board to set and slice."
-  tips: "Slice what is left the next day and grill or fry it."
+  tips: "The next day, slice any leftovers and grill or fry them."
 es:
   title: "Polenta italiana"
   aka: [polenta cremosa]

@@ -23,7 +23,7 @@ en:
   filling: "Meanwhile, wilt {the spinach} in a covered pan, cool, squeeze very dry and chop. Mix with {the ricotta+nutmeg+salt}, plus half of {the cheese}."
   roll: "Roll the dough into long sheets {1 mm} thick. Set teaspoons of filling {4 cm} apart on half of them."
   seal: "Dampen the dough between the mounds and cover with the other sheets. Press out the air around each mound and cut into squares."
-  cook: "Simmer in salted water for {time}. Melt {the butter}[ with {the sage}], turn the parcels in it and serve with the rest of {the cheese}."
+  cook: "Simmer the ravioli in salted water for {time}, then drain. Melt {the butter}[ with {the sage}], gently toss the ravioli in it and serve with the rest of {the cheese}."
   tips: "Roll and fill one sheet at a time: once dry, the dough will not seal."
 es:
   title: "Raviolis de {ricotta} y {spinach}"

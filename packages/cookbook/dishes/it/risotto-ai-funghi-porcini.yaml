@@ -23,9 +23,9 @@ en:
   aka: [mushroom risotto, porcini risotto]
   brown: "[Soak the dried {dried} in a little of {the stock} until soft, then chop. ]Fry the fresh {mushroom} in half of {the oil} over a high heat for {time}, until golden, adding {the garlic} near the end. Set aside."
   toast: "Soften {the onion} in the remaining oil over a low heat for {time}. Add {the rice}[ with the soaked {dried}] and stir for {time2}.[ Add {the wine} and let it evaporate.]"
-  ladle: "Add {the stock} a ladleful at a time, stirring often at a lively simmer, for {time}, until just tender. Return the fried {mushroom} to the pan halfway through."
+  ladle: "Add {the stock} a ladleful at a time, keeping the risotto at a lively simmer and stirring often, for {time}, until the grains are just tender. Return the fried {mushroom} to the pan halfway through."
   finish: "Off the heat, beat in {the butter+cheese+parsley}. Season with {salt}, cover and rest for {time}."
-  tips: "Keep the liquid simmering in a second pan, so that the cooking never stops."
+  tips: "Keep the liquid simmering in a second pan so that it does not cool the risotto each time you add a ladleful."
 es:
   title: "Risotto ai funghi"
   aka: [risotto de setas, risotto de hongos, risotto de boletus, risotto de champiñones]
@@ -53,11 +53,11 @@ fr:
 de:
   title: "Risotto ai funghi"
   aka: [Pilzrisotto, Steinpilzrisotto]
-  brown: "[{Den dried} in einer Kelle {stock} einweichen und hacken. ]Die frischen {mushroom.pl} in der Hälfte {vom oil} bei starker Hitze {time} goldbraun braten, zuletzt {den garlic} zugeben. Herausnehmen."
+  brown: "[Die getrockneten Pilze{?dried} in einer Kelle {stock} einweichen und hacken. ]Die frischen {mushroom.pl} in der Hälfte {vom oil} bei starker Hitze {time} goldbraun braten, zuletzt {den garlic} zugeben. Herausnehmen."
   toast: "{Den onion} im übrigen Öl {time} glasig dünsten. {Den rice}[ und die eingeweichten Pilze{?dried}] {time2} mitdünsten.[ Mit {dem wine} ablöschen.]"
   ladle: "{Den stock} kellenweise zugießen und unter häufigem Rühren {time} köcheln lassen, bis die Körner bissfest sind. Nach der halben Zeit die gebratenen {mushroom.pl} zugeben."
   finish: "Vom Herd nehmen und {den butter+cheese+parsley} kräftig unterrühren. Mit {salt} abschmecken und zugedeckt {time} ruhen lassen."
-  tips: "Die Flüssigkeit in einem zweiten Topf heiß halten, damit das Risotto ohne Unterbrechung köchelt."
+  tips: "{Den stock} in einem zweiten Topf heiß halten, damit das Risotto ohne Unterbrechung köchelt."
 it:
   title: "Risotto ai funghi"
   aka: [risotto ai funghi porcini]

@@ -31,10 +31,10 @@ es:
 pt:
   title: "Risoto à milanesa"
   aka: [risoto de açafrão, risoto milanês]
-  toast: "Deixe {o saffron} em uma concha {do stock}. Refogue {o onion} em metade {do butter} por {time}, em fogo baixo, junte {o rice} e mexa por {time2}."
+  toast: "Deixe {o saffron} de molho em uma concha {do stock}. Refogue {o onion} em metade {do butter} por {time}, em fogo baixo, junte {o rice} e mexa por {time2}."
   ladle: "[Regue com {o wine} e deixe evaporar. ]Junte o caldo concha a concha por {time}, em fogo médio e mexendo, até o grão ficar al dente. Na metade do tempo, acrescente {o saffron}."
   finish: "Fora do fogo, misture com vigor o resto {do butter}[ e {o cheese}]. Acerte {o salt}, tampe e espere {time}."
-  tips: "O risoto deve ondular quando se sacode a panela; se não, junte mais um pouco de líquido."
+  tips: "O risoto deve ondular quando se sacode a panela; se estiver firme demais, junte mais um pouco de caldo."
 fr:
   title: "Risotto à la milanaise"
   aka: [risotto au safran, risotto milanais]
@@ -48,7 +48,7 @@ de:
   toast: "{Den saffron} in einer Kelle {stock} ziehen lassen. {Den onion} in der Hälfte {vom butter} {time} glasig dünsten, dann {den rice} {time2} mitdünsten."
   ladle: "[Mit {dem wine} ablöschen. ]{Den stock} kellenweise zugießen und unter häufigem Rühren {time} köcheln lassen, bis die Körner bissfest sind. Nach der halben Zeit {den saffron} zugeben."
   finish: "Vom Herd nehmen und den Rest {vom butter}[ und {den cheese}] kräftig unterrühren. Mit {salt} abschmecken und zugedeckt {time} ruhen lassen."
-  tips: "Beim Rütteln am Topf soll eine Welle entstehen; sonst noch etwas Flüssigkeit zugeben."
+  tips: "Rüttelt man am Topf, soll das fertige Risotto eine Welle schlagen. Ist es zu fest, noch etwas {stock} zugeben."
 it:
   title: "Risotto alla milanese"
   aka: [risotto giallo]

@@ -16,7 +16,7 @@ items:
   parsley: 1 handful, optional, chopped
 steps: { open: 5, toast: 5 + 3, cook: 14 + 3 }
 en:
-  title: "Seafood risotto alla pescatora"
+  title: "Risotto alla pescatora (seafood risotto)"
   aka: [seafood risotto]
   open: "Steam {the mussel} in a covered pan until open, discarding any that stay shut. Shell most of them and strain the juices."
   toast: "Fry {the garlic+squid} in half of {the oil} for {time}. Stir in {the rice} to toast it briefly, then add {the wine} and let it evaporate."
@@ -46,7 +46,7 @@ fr:
 de:
   title: "Risotto alla pescatora"
   aka: [Meeresfrüchterisotto]
-  open: "{Den mussel} zugedeckt dämpfen, geschlossene Exemplare wegwerfen. Die meisten übrigen auslösen, den Sud abseihen."
+  open: "{Den mussel} zugedeckt dämpfen, bis sie sich öffnen. Geschlossene Exemplare wegwerfen. Den Großteil {vom mussel} aus den Schalen lösen und den Sud abseihen."
   toast: "{Den garlic+squid} in der Hälfte {vom oil} {time} braten. {Den rice} mitdünsten, mit {dem wine} ablöschen."
   cook: "Erst den Sud, dann {den stock} innerhalb von {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} sowie den Rest {vom oil} unterrühren."
   tips: "Der Sud ist salzig, also vor dem Würzen probieren."

@@ -17,7 +17,7 @@ en:
   melt: "Melt {the chocolate+butter} with {the milk} over a very low heat. Stir in most of {the sugar} and cool to lukewarm."
   shape: "Break {the biscuit} into small pieces and fold in[ with {the hazelnut}]. Roll tightly in baking paper into a log {6 cm} thick."
   slice: "Unwrap, rub with the remaining {sugar} and slice."
-  tips: "Leave real chunks rather than crumbs for a marbled slice."
+  tips: "For nicely marbled slices, keep the broken pieces chunky rather than crushing them to crumbs."
 es:
   title: "Salchichón de chocolate"
   aka: [salame de chocolate]

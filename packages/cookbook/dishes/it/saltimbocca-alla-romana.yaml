@@ -30,10 +30,10 @@ es:
 pt:
   title: "Saltimbocca à romana"
   aka: [saltimboca]
-  pin: "Bata {o meat} até {meat=ficar/ficarem} com {4 mm} de espessura e tempere com {pepper}. Ponha {o ham} e {o sage} sobre cada fatia, prenda com um palito e passe a base {no flour}."
-  fry: "Doure em metade {do butter}, em fogo médio-alto, por {time} do lado enfarinhado. Vire, deixe por {time2}, até cozinhar por dentro, e passe para um prato quente."
+  pin: "Bata {o meat} até {meat=ficar/ficarem} com {4 mm} de espessura e tempere com {pepper}. Ponha {o ham} e {o sage} sobre cada bife, prenda com um palito e passe só o lado de baixo {no flour}."
+  fry: "Doure os bifes em metade {do butter}, em fogo médio-alto, por {time} do lado enfarinhado. Vire-os, deixe por {time2}, até cozinharem por dentro, e passe-os para um prato quente."
   sauce: "Despeje {o wine} na frigideira e reduza à metade. Incorpore o resto {do butter} e regue a carne."
-  tips: "Não ponha sal: a cobertura já tem o suficiente."
+  tips: "Não é preciso salgar a carne: {o ham} já tem sal suficiente."
 fr:
   title: "Saltimbocca à la romaine"
   aka: [saltimbocca de veau]

@@ -20,7 +20,7 @@ en:
   purge: "Soak {the clam} in cold, well-salted water for {time} to release the sand, then rinse. Discard any that are broken or stay open when tapped."
   boil: "Boil {the pasta} in lightly salted water until just short of al dente. Drain, saving a cup of the water."
   open: "Meanwhile, sizzle {the garlic+chilli} in {the oil} for {time}. Add {the clam+wine}, cover and cook over a high heat for {time2}, until the shells open. Lift them out, discarding any that stay shut."
-  toss: "Finish {the pasta} in the pan juices, tossing with a little cooking water until creamy. Return {the clam} to the pan and add {the parsley}."
+  toss: "Finish cooking {the pasta} in the pan juices, tossing with a little of the cooking water until the sauce is creamy. Return {the clam} to the pan and add {the parsley}."
   tips: "If the juices look gritty, pour them through a fine sieve first."
 es:
   title: "{pasta} alle vongole"

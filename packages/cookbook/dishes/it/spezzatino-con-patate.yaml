@@ -36,10 +36,10 @@ es:
 pt:
   title: "Spezzatino (ensopado italiano)"
   aka: [ensopado italiano de carne]
-  brown: "Envolva {o meat} {no flour} com {o salt} e doure aos poucos {no oil}, em fogo alto. Retire."
+  brown: "Tempere {o meat} com {o salt}, {meat=passe-o} {no flour} e doure aos poucos {no oil}, em fogo alto. Retire e reserve."
   soften: "Refogue {o onion+carrot+celery} na mesma panela, em fogo médio, e junte a carne.[ Regue com {o wine} e deixe evaporar.]"
   simmer: "Acrescente {o paste+stock+rosemary}. Tampe e cozinhe em fogo baixo por {time}."
-  finish: "Junte {o potato} e cozinhe por {time} com a tampa entreaberta, até tudo amaciar e o molho encorpar."
+  finish: "Junte {o potato} e cozinhe por {time} com a tampa entreaberta, até tudo ficar macio e o molho encorpar."
   tips: "Mantenha a fervura bem branda, para a carne não secar."
 fr:
   title: "Spezzatino (ragoût italien)"

@@ -45,11 +45,11 @@ fr:
   tips: "Les œufs restent crus : prenez-les pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: "Tiramisu"
-  cream: "{Den egg} trennen und das Eiweiß mit der Hälfte {vom sugar} steif schlagen. Das Eigelb mit dem Rest hell und dickschaumig aufschlagen."
+  cream: "{Den egg} trennen und das Eiweiß mit der Hälfte {vom sugar} steif schlagen. Das Eigelb mit dem Rest {vom sugar} zu einer hellen, dicken Creme aufschlagen."
   fold: "{Den mascarpone} kurz unter die Creme rühren, dann den Eischnee unterheben."
-  layer: "[{Den marsala} in {den coffee} rühren. ]{Den ladyfinger} kurz in {den coffee} tauchen und eine Form ({pan 20x30}) mit der Hälfte auslegen. Die Hälfte der Creme daraufstreichen und alles wiederholen."
+  layer: "[{Den marsala} in {den coffee} rühren. ]Die Hälfte {vom ladyfinger} kurz in {den coffee} tauchen und eine Form ({pan 20x30}) damit auslegen. Die Hälfte der Creme daraufstreichen und beide Schichten wiederholen."
   dust: "Erst vor dem Servieren {den cocoa} darübersieben."
-  tips: "Die Eier bleiben roh: Für Kinder, Schwangere, Ältere und Kranke pasteurisierte verwenden."
+  tips: "Die Eier bleiben roh. Für Kinder, Schwangere, Ältere und Kranke deshalb pasteurisierte Eier verwenden."
 it:
   title: "Tiramisù"
   aka: [tiramisù classico]

@@ -16,7 +16,7 @@ en:
   title: "Torta caprese"
   aka: [flourless chocolate almond cake, Capri chocolate cake]
   melt: "Melt {the chocolate+butter} in a bowl over barely simmering water, and let it cool a little."
-  whisk: "Separate {the egg}. Whisk the whites with {the salt} and half of {the sugar} to soft peaks, then the yolks with the rest until pale."
+  whisk: "Separate {the egg}. Whisk the whites with {the salt} and half of {the sugar} to soft peaks. In another bowl, whisk the yolks with the remaining {sugar} until pale."
   fold: "Stir the melted mixture and {the almond} into the yolks, and fold in the whites. Spread in a lined {pan 24} springform tin."
   bake: "Bake for {time}, until the top has a thin crust and a skewer comes out with moist crumbs on it. Cool in the tin for {time2} and turn out upside down.[ Dust with {the icing}.]"
   tips: "It is fragile while warm, so do not hurry it out of the tin."

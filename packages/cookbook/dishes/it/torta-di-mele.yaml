@@ -35,10 +35,10 @@ pt:
   title: "Bolo italiano de maçã"
   aka: [bolo de maçã da nonna]
   cut: "Corte metade {do apple} em cubos e o resto em fatias finas.[ Esprema {o lemon} por cima.]"
-  batter: "Bata {o egg+salt} com {o sugar}, reservando uma colher, por {time}, até clarear. Junte {o butter+milk}[ com as raspas {do lemon}] e envolva {o flour+powder} e, por fim, os cubos de fruta."
-  top: "Espalhe em uma forma de aro removível de {pan 24}, forrada. Disponha as fatias em leque e polvilhe com o resto {do sugar}."
+  batter: "Reserve uma colher {do sugar} e bata o restante com {o egg+salt} por {time}, até obter um creme claro. Junte {o butter+milk}[, com as raspas {do lemon}]. Incorpore delicadamente {o flour+powder} e, por fim, os cubos de {apple.sg}."
+  top: "Espalhe a massa em uma forma de aro removível de {pan 24}, forrada. Disponha por cima as fatias de {apple.sg}, em leque, e polvilhe com o resto {do sugar}."
   bake: "Asse por {time}, até um palito sair limpo."
-  tips: "Se dourar cedo demais, cubra com papel-alumínio."
+  tips: "Se o bolo dourar cedo demais, cubra-o com papel-alumínio."
 fr:
   title: "Gâteau aux pommes à l'italienne"
   aka: [gâteau italien aux pommes]

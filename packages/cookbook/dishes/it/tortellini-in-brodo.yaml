@@ -31,8 +31,8 @@ es:
 pt:
   title: "Tortellini in brodo"
   aka: [sopa de capeletti, capeletti in brodo]
-  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe em fogo bem baixo por {time2}, até a carne ficar bem cozida e se desfazer."
-  strain: "Coe, retire a gordura e junte {o salt}."
+  broth: "Ponha {o beef+chicken+onion+carrot+celery} em uma panela, cubra com {o water} e aqueça lentamente até ferver. Retire a espuma e cozinhe em fogo bem baixo por {time2}, até a carne ficar bem cozida e se desfazer."
+  strain: "Coe o caldo, retire a gordura e junte {o salt}."
   cook: "Cozinhe {o tortellini} no caldo por {time}, em fervura leve. Sirva em pratos quentes[ com {o parmesan}]."
   tips: "Sirva a carne cozida como segundo prato."
 fr:

@@ -30,9 +30,9 @@ pt:
   title: "Zabaione"
   aka: [creme zabaione]
   whisk: "Bata {o yolk+sugar} em uma tigela resistente ao calor por {time}, até clarear, e junte {o marsala}."
-  cook: "Leve ao banho-maria brando, sem a tigela tocar na água. Bata sem parar por {time}, até aquecer, triplicar de volume e formar fita."
+  cook: "Leve a tigela ao banho-maria, em fogo baixo, sem deixar que o fundo toque na água. Bata sem parar por {time}, até o creme ficar quente, triplicar de volume e cair do batedor em fita."
   pour: "Distribua em taças e sirva morno[, com {o biscuits}]."
-  tips: "Se começar a talhar na borda, retire a tigela e continue a bater."
+  tips: "Se o creme começar a talhar nas bordas, retire a tigela do banho-maria e continue a bater."
 fr:
   title: "Sabayon italien"
   aka: [sabayon, sabayon au marsala]

@@ -33,9 +33,9 @@ es:
 pt:
   title: Frango ensopado jamaicano
   marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
-  brown: "Separe e guarde a marinada. Frite a carne {no oil} em fogo alto por {time}, até ficar bem escura."
-  stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até a carne cozinhar por completo e o molho engrossar."
-  tips: "Seque os pedaços e doure poucos de cada vez: a cor do molho vem dessa crosta."
+  brown: "Retire a carne da marinada e reserve o líquido e os legumes. Frite a carne {no oil} em fogo alto por {time}, até ficar bem corada."
+  stew: "Junte a marinada reservada, refogue por {time} e acrescente {o ketchup+water}. Cozinhe por {time2} com a panela semitampada, até a carne ficar bem cozida e o molho engrossar."
+  tips: "Seque bem a carne e doure poucos pedaços de cada vez: é a crosta dourada que dá cor ao molho."
 fr:
   title: Ragoût de poulet jamaïcain
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."

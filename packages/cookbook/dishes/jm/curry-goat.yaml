@@ -57,10 +57,10 @@ de:
   title: "Jamaikanisches Ziegencurry"
   aka: [Ziegencurry]
   marinate: "{Den meat} mit {dem garlic+ginger+allspice+salt} sowie dem Großteil {vom curry} einreiben. Mindestens {time} kalt stellen."
-  brown: "Den Rest {curry} einige Sekunden {im oil} rösten. Das Fleisch zugeben und bei kräftiger Hitze {time} bräunen."
+  brown: "Den Rest {vom curry} einige Sekunden {im oil} rösten. Das Fleisch zugeben und bei kräftiger Hitze {time} bräunen."
   simmer: "{Den onion+thyme+chilli+water} zufügen. Zugedeckt {time} sanft schmoren, bei Bedarf Wasser nachgießen."
   thicken: "{Den potato} zugeben und offen {time} köcheln, bis das Fleisch weich und die Sauce sämig ist. {Den chilli} entfernen."
-  tips: "Mit Knochen wird die Sauce am kräftigsten."
+  tips: "Am kräftigsten wird die Sauce, wenn man Fleisch mit Knochen verwendet."
   serve: "Mit {rice}."
 it:
   title: "Curry di capra giamaicano"

@@ -38,10 +38,10 @@ es:
 pt:
   title: Pastéis de forno jamaicanos
   dough: "Esfarele {o butter} com {o flour+turmeric}, juntando metade {do salt}. Ligue a massa com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e espere esfriar."
+  filling: "Refogue {o beef+onion+hot} por {time}, até a carne perder a cor rosada. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e espere esfriar."
   shape: "Estenda a massa com {3 mm} de espessura e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
   bake: "Fure os pastéis por cima e asse-os em uma assadeira forrada por {time}, até ficarem crocantes."
-  tips: "Para uma massa mais folhada, estenda-a e dobre-a como uma carta algumas vezes antes de a levar à geladeira."
+  tips: "Para uma massa mais folhada, estenda-a e dobre-a em três algumas vezes antes de levá-la à geladeira."
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."

@@ -25,7 +25,7 @@ en:
   fold: "Put a teaspoon of filling on each of {the wrapper}. Wet the rim, fold in half and pleat one side to seal."
   fry: "Fry flat side down in {the oil} in a large non-stick pan for {time}, until golden. Add {the water}, cover and steam over a medium heat for {time2}, until cooked through."
   crisp: "Uncover and cook for {time}, until the pan is dry and the bases are crisp."
-  tips: "They freeze well uncooked and can go straight into the pan."
+  tips: "The gyoza freeze well uncooked and can go straight from the freezer into the pan."
   serve: "With a dip of equal parts {soy-sauce} and {rice-vinegar}."
 es:
   title: "Gyozas"

@@ -32,10 +32,10 @@ es:
 pt:
   title: "Gyudon"
   aka: [guiudon]
-  steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
-  base: "Ferva {o dashi+soy+mirin+sugar} em uma panela larga. Junte {o onion} e cozinhe por {time}, até murchar."
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} em uma panela, sem sal, com uma medida e um quarto de água para cada medida de {rice}. Quando ferver, tampe e cozinhe por {time} em fogo bem baixo. Deixe descansar por {time2} fora do fogo, sem destampar."
+  base: "Ferva {o dashi+soy+mirin+sugar} em uma panela larga. Junte {o onion} e cozinhe por {time}, até {onion=murchar/murcharem}."
   simmer: "Acrescente {o beef}, separando as fatias. Retire a espuma e cozinhe por {time} em fogo baixo."
-  bowl: "Sirva sobre tigelas de {rice} e regue com um pouco do caldo.[ Finalize com {o pickle}.]"
+  bowl: "Distribua {o rice} em tigelas, cubra com a carne e regue com um pouco do caldo.[ Finalize com {o pickle}.]"
   tips: "A carne meio congelada é fácil de cortar em fatias bem finas."
 fr:
   title: "Gyudon"
@@ -51,7 +51,7 @@ de:
   steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   base: "{Den dashi+soy+mirin+sugar} in einer weiten Pfanne aufkochen. {Den onion} darin {time} glasig köcheln."
   simmer: "{Den beef} Scheibe für Scheibe zugeben, abschäumen und {time} sanft köcheln lassen."
-  bowl: "In Schalen auf {dem rice} anrichten und mit etwas Sud beträufeln.[ Mit {dem pickle} garnieren.]"
+  bowl: "{Den rice} auf Schalen verteilen, das Fleisch und {den onion} darauf anrichten und mit etwas Sud beträufeln.[ Mit {dem pickle} garnieren.]"
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
 it:
   title: "Gyudon"

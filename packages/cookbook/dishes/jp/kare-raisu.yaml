@@ -20,8 +20,8 @@ en:
   fry: "Soften {the onion} in {the oil} over a medium heat for {time}. Add {the meat} and brown for {time2}."
   simmer: "Add {the potato+carrot+water}. Bring to the boil, skim and simmer, partly covered, for {time}, until everything is tender and cooked through."
   steam: "Meanwhile, wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
-  thicken: "Off the heat, dissolve {the roux} in the pot. Simmer gently for {time}, stirring, until thick, and ladle beside {the rice}."
-  tips: "A little grated {apple.sg} gives the mellow sweetness of a home curry."
+  thicken: "Take the curry off the heat and stir in {the roux} until dissolved. Simmer gently for {time}, stirring, until thick, then ladle onto plates alongside {the rice}."
+  tips: "A little grated {apple.sg} adds the mellow sweetness typical of Japanese home cooking."
 es:
   title: "Curry japonés"
   aka: [arroz con curry japonés]

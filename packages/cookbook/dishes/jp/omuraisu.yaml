@@ -18,8 +18,8 @@ en:
   aka: [Japanese omelette rice]
   fry: "Fry {the onion+chicken} in half of {the butter} over a medium heat for {time}, until cooked through."
   season: "Add most of {the ketchup} and let it sizzle for {time}. Add {the rice+pea} and toss for {time2}, until piping hot, and set aside."
-  wrap: "Beat {the egg} with {the salt}. For each serving, melt a little more {butter}, swirl in a thin omelette and, when just set, put rice along the middle and fold both sides over."
-  plate: "Roll onto a plate, seam down, and finish with the remaining {ketchup}."
+  wrap: "Beat {the egg} with {the salt}. For each serving, melt a little more {butter} and swirl in enough of the mixture to make a thin omelette. When it is just set, spoon some rice along the middle and fold both sides over it."
+  plate: "Roll each omelette onto a plate, seam side down, and top with the remaining {ketchup}."
   tips: "To neaten each omelette, cover it with kitchen paper and pat it into an oval."
 es:
   title: "Omurice"

@@ -20,7 +20,7 @@ en:
   simmer: "Simmer {the onion} with {the dashi+soy+mirin+sugar} for {time}, in a frying pan wide enough to hold everything in a shallow layer. Add {the chicken} and simmer for {time2}, until cooked through."
   set: "Beat {the egg} very lightly. Pour most of the mixture into the simmering pan and cook for {time}, then add the rest, cover and leave for {time2}, until softly set."
   bowl: "Divide {the rice} between bowls and slide the topping over with its broth."
-  tips: "Leave streaks of white and yolk: they give the topping its silky texture."
+  tips: "Leave streaks of white and yolk when you beat the eggs, as they give the topping its silky texture."
 es:
   title: "Oyakodon"
   aka: [arroz japonés con pollo y huevo]
@@ -32,11 +32,11 @@ es:
 pt:
   title: "Oyakodon"
   aka: [oyako don]
-  steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} em uma panela, sem sal, com uma medida e um quarto de água para cada medida de {rice}. Quando ferver, tampe e cozinhe por {time} em fogo bem baixo. Deixe descansar por {time2} fora do fogo, sem destampar."
   simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira onde tudo caiba em uma camada rasa. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
   set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
-  bowl: "Distribua {o rice} por tigelas e faça deslizar a cobertura por cima, com o caldo."
-  tips: "Bata pouco, deixando fios de clara e gema: a textura fica mais sedosa."
+  bowl: "Distribua {o rice} por tigelas e cubra com o conteúdo da frigideira, incluindo o caldo."
+  tips: "Bata pouco {o egg}, sem misturar por completo a clara e a gema: a textura fica mais sedosa."
 fr:
   title: "Oyakodon"
   aka: [donburi au poulet]
@@ -49,10 +49,10 @@ de:
   title: "Oyakodon"
   aka: [japanische Reisschale mit Huhn und Ei]
   steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
-  simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} {time} in einer Pfanne köcheln, in der alles flach liegen kann. {Den chicken} zugeben und {time2} durchgaren."
-  set: "{Den egg} nur leicht verquirlen. Den Großteil angießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
-  bowl: "{Den rice} auf Schalen verteilen und den Pfanneninhalt samt Sud daraufgleiten lassen."
-  tips: "Nur so kurz verquirlen, dass noch Schlieren zu sehen sind, so wird der Belag seidig."
+  simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} in einer weiten Pfanne {time} köcheln lassen. {Den chicken} zugeben und in {time2} gar ziehen lassen."
+  set: "{Den egg} nur leicht verquirlen. Den Großteil davon in die Pfanne gießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
+  bowl: "{Den rice} auf Schalen verteilen und das Fleisch mit der Eimasse und dem Sud daraufgleiten lassen."
+  tips: "{Den egg} nur so kurz verquirlen, dass noch Schlieren zu sehen sind. So wird die Eimasse seidig."
 it:
   title: "Oyakodon"
   aka: [riso giapponese con pollo e uova]

@@ -18,10 +18,10 @@ en:
   title: "Tamagoyaki"
   aka: [Japanese rolled omelette]
   beat: "Beat {the egg} with {the dashi+sugar+soy+salt}, without frothing. Make one roll for every two servings, dividing the mixture as needed."
-  first: "Wipe a small non-stick pan with some of {the oil} and set over a medium heat. Pour in a thin layer and, when almost set, roll it up to one side."
+  first: "Wipe a small non-stick pan with some of {the oil} and set it over a medium heat. Pour in a thin layer of the mixture and, when it is almost set, roll it up to one side of the pan."
   layers: "Oil the pan again and add another layer, lifting the roll so that the egg runs underneath. Roll this layer around the first and repeat until the mixture is used up."
   rest: "Wrap in a sushi mat or paper for {time} to set the shape, then slice thickly."
-  tips: "Tears in the early layers do not matter: only the last one shows."
+  tips: "It does not matter if the first layers tear, as only the last one shows."
 es:
   title: "Tamagoyaki"
   aka: [tortilla japonesa]
@@ -49,10 +49,10 @@ fr:
 de:
   title: "Tamagoyaki"
   aka: [japanisches Omelett]
-  beat: "{Den egg} mit {dem dashi+sugar+soy+salt} verrühren, ohne Schaum zu schlagen. Für je zwei Portionen wird eine Rolle gebacken, größere Mengen daher aufteilen."
+  beat: "{Den egg} mit {dem dashi+sugar+soy+salt} verrühren, ohne dass Schaum entsteht. Für je zwei Portionen wird eine Rolle gebacken, größere Mengen daher aufteilen."
   first: "Eine kleine beschichtete Pfanne mit etwas {oil} auswischen und auf mittlerer Stufe erhitzen. Eine dünne Schicht der Masse eingießen, fast stocken lassen und zum Rand hin aufrollen."
   layers: "Die Pfanne erneut fetten, die nächste Schicht eingießen und unter die Rolle laufen lassen. Wieder aufrollen und so die ganze Masse verbrauchen."
-  rest: "Die Rolle {time} in eine Sushimatte oder in Papier gewickelt ruhen lassen, dann dick aufschneiden."
+  rest: "Die Rolle in eine Sushimatte oder in Papier wickeln und {time} ruhen lassen, dann in dicke Scheiben schneiden."
   tips: "Risse in den ersten Schichten stören nicht, man sieht nur die letzte."
 it:
   title: "Tamagoyaki"

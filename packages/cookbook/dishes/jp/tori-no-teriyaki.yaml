@@ -31,7 +31,7 @@ pt:
   title: "Frango teriyaki"
   mix: "Misture {o soy+mirin+sugar+ginger}. Faça cortes nas partes grossas {do chicken} para igualar a espessura."
   fry: "Doure a carne {no oil} por {time} em fogo médio-alto. Vire, tampe e cozinhe por mais {time2}, até não estar mais rosada por dentro."
-  glaze: "Retire a gordura, junte o molho e reduza por {time}, regando a carne, até engrossar e brilhar. Fatie e cubra com o molho."
+  glaze: "Retire a gordura da frigideira, junte o molho e deixe-o reduzir por {time}, regando a carne, até ficar espesso e brilhante. Fatie a carne e cubra-a com o molho."
   tips: "Atenção ao último minuto: o molho queima depressa."
   serve: "Com {rice} e {cabbage} em tiras finas."
 fr:

@@ -35,9 +35,9 @@ es:
 pt:
   title: "Yakisoba"
   aka: [yakissoba]
-  mix: "Misture {o worcester+soy+ketchup+sugar}."
-  fry: "Doure {o meat} {no oil} em uma wok por {time} em fogo alto, até cozinhar por completo. Junte {o onion+carrot+cabbage} e salteie por {time2}."
-  toss: "Acrescente {o noodles} e deixe tostar um pouco por {time}. Regue com o molho e mexa por {time2}, até ser absorvido."
+  mix: "Para o molho, misture {o worcester+soy+ketchup+sugar}."
+  fry: "Em uma wok, doure {o meat} {no oil} por {time} em fogo alto, até {meat=ficar/ficarem} bem {meat=cozido}. Junte {o onion+carrot+cabbage} e salteie por {time2}."
+  toss: "Acrescente {o noodles} e deixe tostar de leve por {time}. Regue com o molho e mexa por {time2}, até o líquido ser absorvido."
   tips: "Escorra tudo muito bem: com água na panela, nada doura."
   serve: "Com {pickled-ginger}."
 fr:

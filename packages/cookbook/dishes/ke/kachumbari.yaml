@@ -38,8 +38,8 @@ fr:
 de:
   title: Kachumbari
   tame: "{Den onion} mit der Hälfte {vom salt} kneten, {time} ziehen lassen, abspülen und ausdrücken."
-  toss: "Kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} mischen und das übrige Salz zugeben."
-  tips: "Bei viel Saft {den tomato} entkernen, damit der Salat nicht verwässert."
+  toss: "{Den onion} kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} mischen und das übrige Salz zugeben."
+  tips: "Sehr saftige {tomato.pl} entkernen, damit der Salat nicht verwässert."
   serve: "Zu Pilau oder Ugali."
 it:
   title: Kachumbari

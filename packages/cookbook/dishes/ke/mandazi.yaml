@@ -17,7 +17,7 @@ en:
   knead: "Knead {the flour+sugar+yeast+cardamom} with {the milk} for {time}, until soft and smooth."
   cut: "Divide into balls, roll into rounds {6 mm} thick and cut each into quarters. Rest under a cloth for {time2}."
   fry: "Fry a few at a time, spooning oil over the top so that they puff. Turn when golden, brown the other side and drain."
-  tips: "Brush off any loose flour before frying, and start spooning oil over them at once: they only puff before the top sets."
+  tips: "Brush off any loose flour before frying, and start spooning oil over the mandazi at once, as they can only puff up before the top sets."
 es:
   title: Mandazi
   knead: "Amasa {el flour+sugar+yeast+cardamom} con {el milk} {time}, hasta obtener una masa suave y lisa."

@@ -12,9 +12,9 @@ en:
   title: Ugali
   aka: [pap, stiff maize porridge]
   start: "Bring {the water} to the boil, whisk in a quarter of {the meal} and let it bubble for {time2}."
-  beat: "Over a medium heat, add the rest a handful at a time, pressing out lumps against the pot with a wooden spoon, until very stiff."
+  beat: "Over a medium heat, add the rest a handful at a time, pressing out any lumps against the side of the pot with a wooden spoon, until the mixture is very stiff."
   steam: "Cover and cook over a low heat for {time}, turning once, until it smells toasted. Turn out and shape into a dome."
-  serve: "Pinch off pieces to scoop up greens or stew."
+  serve: "With greens or stew, pinching off pieces of ugali to scoop them up."
 es:
   title: Ugali
   start: "Pon a hervir {el water}, añade un cuarto {del meal} sin dejar de batir y deja que hierva {time2}."

@@ -38,10 +38,10 @@ es:
 pt:
   title: "Bibimbap"
   aka: [arroz coreano misturado]
-  steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} em uma panela, sem sal, com uma medida e um quarto de água para cada medida de {rice}. Quando ferver, tampe e cozinhe por {time} em fogo bem baixo. Deixe descansar por {time2} fora do fogo, sem destampar."
   blanch: "Escalde {o spinach+sprout} em água fervente. Passe por água fria, esprema e tempere com metade {do garlic+soy+sesame}."
-  fry: "Salteie {no oil}, em fogo alto, primeiro {o carrot} e depois {o mushroom+beef} com o resto {do garlic+soy}, até cozinhar por completo. Reserve separadamente.[ Frite {o egg}.]"
-  bowl: "Dilua {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Disponha tudo em montinhos sobre {o rice} e junte uma colher do molho."
+  fry: "Salteie {o carrot} {no oil}, em fogo alto, e reserve. Na mesma frigideira, salteie {o mushroom+beef}, com o resto {do garlic+soy}, até tudo estar bem cozido, e reserve à parte.[ Frite {o egg}.]"
+  bowl: "Para o molho, misture {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Distribua {o rice} em tigelas, disponha por cima os outros ingredientes, em montinhos, e junte uma colher do molho."
   tips: "Misture tudo muito bem à mesa antes de comer."
 fr:
   title: "Bibimbap"

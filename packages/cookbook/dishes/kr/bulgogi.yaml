@@ -21,9 +21,9 @@ en:
   title: "Beef bulgogi"
   aka: [Korean barbecue beef, Korean BBQ beef]
   marinate: "Mix {the soy+pear+sugar+garlic+sesame+pepper}. Massage into {the beef} with {the onion} and chill for at least {time}."
-  sear: "Heat {the oil} in a heavy pan until very hot. Sear in small batches for {time} each, until the juices evaporate and the edges caramelise."
+  sear: "Heat {the oil} in a heavy pan until very hot. Sear the meat in small batches, for {time} per batch, until the juices evaporate and the edges caramelise."
   finish: "Return everything to the pan[ with {the green}] and toss once.[ Sprinkle with {the seeds}.]"
-  tips: "Half-freeze the meat to slice it very thinly."
+  tips: "Partly freezing the meat makes it easier to slice very thinly."
   serve: "Wrapped in {lettuce.sg} leaves, with {rice} and {kimchi}."
 es:
   title: "Bulgogi"

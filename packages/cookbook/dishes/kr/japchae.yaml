@@ -34,8 +34,8 @@ es:
 pt:
   title: "Japchae"
   aka: [macarrão coreano]
-  dress: "Misture {o soy+sugar+sesame+garlic}. Corte um pouco {o noodles} com uma tesoura e tempere em uma tigela grande com metade desse molho."
-  fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em fogo alto, passando tudo para a tigela. Por último, deixe murchar {o spinach} e esprema."
+  dress: "Misture {o soy+sugar+sesame+garlic}. Ponha {o noodles} em uma tigela grande, corte os fios algumas vezes com uma tesoura e tempere com metade desse molho."
+  fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em fogo alto, e passe tudo para a tigela. Por último, refogue {o spinach} até {spinach=murchar/murcharem}, {spinach=esprema-o} e junte à tigela."
   toss: "Misture tudo com o resto do molho[ e {o seeds}]. Sirva morno."
   tips: "Procure a massa coreana (dangmyeon), que fica mais elástica."
 fr:

@@ -22,7 +22,7 @@ en:
   fry: "Fry {the pork+kimchi+onion} in {the oil} over a medium-high heat for {time}, until softened."
   simmer: "Add {the garlic+chilli+sugar+water}, plus any juice from the jar. Cover and simmer for {time}, until everything is tender."
   finish: "Lay {the tofu+green} on top and simmer for {time}, spooning the broth over."
-  tips: "The older and sourer the {kimchi}, the better the stew."
+  tips: "The older and more sour the {kimchi}, the better the stew."
   serve: "Bubbling hot, with {rice}."
 es:
   title: "Kimchi jjigae"

@@ -21,9 +21,9 @@ en:
   aka: [cabbage kimchi]
   brine: "Wet {the cabbage}, toss with {the salt} and leave under a weighted plate for {time}, turning now and then, until the ribs bend without snapping."
   rinse: "Rinse in several changes of water and drain for {time}."
-  pack: "Mix {the chilli+garlic+ginger+fish+sugar} to a paste. Wearing gloves, rub it through {the cabbage+daikon+green}. Pack into a very clean jar, pressing until juice covers it and leaving room at the top."
+  pack: "Mix {the chilli+garlic+ginger+fish+sugar} to a paste. Wearing gloves, massage it into {the cabbage+daikon+green}. Pack into a very clean jar, pressing down until the juices cover the vegetables, and leave some room at the top."
   ferment: "Leave loosely covered at cool room temperature for {time}, pressing down daily, until bubbly and tangy. Then refrigerate."
-  tips: "It keeps for a month in the fridge, under its juice. Throw it away if mould appears."
+  tips: "It keeps for a month in the fridge as long as it stays covered by its juices. Throw it away if mould appears."
 es:
   title: "Kimchi casero"
   aka: [kimchi coreano]

@@ -18,9 +18,9 @@ en:
   title: "Tteokbokki"
   aka: [spicy Korean rice cakes]
   steep: "Soak {the cakes} in warm water for {time}, separate and drain."
-  sauce: "Bring {the stock} to the boil in a wide pan and dissolve {the paste+chilli+sugar+soy+garlic} in it."
-  simmer: "Add {the cakes+cabbage} and simmer for {time}, stirring often, until soft and chewy in a thick, glossy sauce.[ Stir in {the green}.]"
-  tips: "Eat straight away, as they harden when cold."
+  sauce: "Bring {the stock} to the boil in a wide pan and stir in {the paste+chilli+sugar+soy+garlic}."
+  simmer: "Add {the cakes+cabbage} and simmer for {time}, stirring often, until {the cakes} {cakes=is/are} soft and chewy and the sauce is thick and glossy.[ Stir in {the green}.]"
+  tips: "Eat the tteokbokki straight away, as it hardens when it cools."
 es:
   title: "Tteokbokki"
   aka: [pasteles de arroz picantes]
@@ -48,7 +48,7 @@ de:
   steep: "{Den cakes} {time} in warmem Wasser einweichen, trennen und abgießen."
   sauce: "{Den stock} in einer weiten Pfanne aufkochen und {den paste+chilli+sugar+soy+garlic} einrühren."
   simmer: "{Den cakes+cabbage} zugeben und unter häufigem Rühren {time} köcheln, bis alles weich und die Sauce dick ist.[ {Den green} untermischen.]"
-  tips: "Sofort essen, denn kalt werden die Tteokbokki hart."
+  tips: "Die Tteokbokki sofort essen, denn beim Abkühlen werden sie hart."
 it:
   title: "Tteokbokki"
   aka: [gnocchi di riso piccanti]

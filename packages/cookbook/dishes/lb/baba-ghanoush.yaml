@@ -33,8 +33,8 @@ pt:
   title: "Babaganuche"
   aka: [pasta de berinjela]
   char: "Fure {o eggplant} e asse por {time} na chama do fogão, virando, até a casca queimar e a polpa murchar."
-  drain: "Abra, passe a polpa para uma peneira e deixe escorrer por {time}."
-  mash: "Amasse com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe em um prato e finalize com {o oil+seeds}."
+  drain: "Abra {o eggplant} ao meio, passe a polpa para uma peneira e deixe escorrer por {time}."
+  mash: "Amasse a polpa com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe em um prato e finalize com {o oil+seeds}."
   tips: "Queime bem a casca: é dela que vem o sabor defumado."
   serve: "Com {pitta.sg}."
 fr:

@@ -53,7 +53,7 @@ de:
   grind: "{Den chickpea} gut abtrocknen. Mit {dem onion+garlic+parsley+cumin+coriander+salt} im Mixer körnig zerkleinern, bis die Masse beim Drücken zusammenhält. {time2} kalt stellen."
   shape: "[{Den powder} untermischen. ]Die Masse locker zu kleinen, {2 cm} dicken Talern formen."
   fry: "Die Taler portionsweise {time} unter Wenden frittieren, bis sie tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
-  tips: "Nur einweichen, nicht kochen: Dosenware zerfällt im Öl."
+  tips: "{Den chickpea} nur einweichen und nicht kochen. Mit Dosenware zerfallen die Falafel im Öl."
   serve: "In {pitta}, mit {tomato} und {tahini}."
 it:
   title: "Falafel di ceci"

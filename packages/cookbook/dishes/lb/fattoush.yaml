@@ -22,7 +22,7 @@ en:
   aka: [Lebanese bread salad]
   crisp: "Fry {the bread} in half of {the oil} over a medium heat for {time}, turning, until golden and brittle."
   dress: "Whisk the remaining oil with {the lemon+molasses+garlic+sumac+salt}."
-  toss: "Toss {the lettuce+tomato+cucumber+radish+mint} with the dressing and add the crisp pieces at the last moment."
+  toss: "Toss {the lettuce+tomato+cucumber+radish+mint} with the dressing and add the crisp fried pieces just before serving so that they stay crunchy."
   tips: "Split the bread into its thin layers first, so that it fries up crisper."
 es:
   title: "Fattoush"
@@ -36,8 +36,8 @@ pt:
   aka: [salada fatuche, salada libanesa]
   crisp: "Doure {o bread} em metade {do oil} por {time}, em fogo médio, até os pedaços ficarem crocantes."
   dress: "Bata o resto do azeite com {o lemon+molasses+garlic+sumac+salt}."
-  toss: "Tempere {o lettuce+tomato+cucumber+radish+mint} com o molho e junte os pedaços crocantes só na hora de servir."
-  tips: "Separe antes as camadas do pão, para ficar mais crocante."
+  toss: "Tempere {o lettuce+tomato+cucumber+radish+mint} com o molho. Junte {o bread} {bread=tostado} só na hora de servir."
+  tips: "Separe as duas camadas do pão antes de dourá-lo, para que fique mais crocante."
 fr:
   title: "Fattouche"
   aka: [salade libanaise]

@@ -20,9 +20,9 @@ en:
   steep: "Soak {the bulgur} in cold water for {time} and squeeze dry."
   filling: "Brown a third of {the meat} with half of {the onion+spice+salt} in a little of {the oil} for {time}.[ Stir in {the pine}.]"
   knead: "Knead the raw meat with {the bulgur+mint}, plus the remaining {onion+spice+salt}, wetting your hands with iced water, until smooth."
-  layer: "Press half into an oiled {pan 20x30} tin, spread with the filling and cover with the rest, in flattened pieces. Smooth, score into diamonds and pour on the remaining oil."
+  layer: "Press half of the kibbeh mixture into an oiled {pan 20x30} tin and spread the filling over it. Flatten the other half, a handful at a time, and lay it on top. Smooth the surface, score it into diamonds and drizzle with the remaining oil."
   bake: "Bake for {time}, until browned and cooked through. Rest for {time2} before cutting."
-  tips: "Use the finest grade of grain, or the layers crumble."
+  tips: "Use the most finely ground grain you can find, or the layers will crumble."
   serve: "With {yogurt} and {cucumber.sg}."
 es:
   title: "Kibbeh al horno"
@@ -38,11 +38,11 @@ pt:
   title: "Quibe assado"
   aka: [quibe, kibe, quibe de forno, kibe assado]
   steep: "Deixe {o bulgur} de molho em água fria por {time} e esprema."
-  filling: "Doure por {time} um terço {do meat} com metade {do onion+spice+salt} em uma colher {do oil}.[ Junte {o pine}.]"
-  knead: "Sove a carne crua com {o bulgur+mint} e junte o resto {do onion+spice+salt}, molhando as mãos em água gelada, até ficar uniforme."
-  layer: "Aperte metade em uma assadeira untada de {pan 20x30}, espalhe o recheio e cubra com o resto. Alise, risque losangos e regue com o azeite restante."
+  filling: "Para o recheio, aqueça uma colher {do oil} e doure um terço {do meat} por {time}, com metade {do onion+spice+salt}.[ Junte {o pine}.]"
+  knead: "Junte à carne crua {o bulgur+mint}, com o resto {do onion+spice+salt}. Amasse bem, molhando as mãos em água gelada, até obter uma massa homogênea."
+  layer: "Pressione metade da massa em uma assadeira untada de {pan 20x30}, espalhe o recheio e cubra com a outra metade. Alise, risque losangos com uma faca e regue com o azeite restante."
   bake: "Asse por {time}, até dourar e cozinhar por completo. Espere {time2} antes de cortar."
-  tips: "Use o grão mais fino, ou as camadas se esfarelam."
+  tips: "Use {o bulgur} mais fino que encontrar, senão as camadas se esfarelam."
   serve: "Com {yogurt} e {cucumber.sg}."
 fr:
   title: "Kebbé au four"

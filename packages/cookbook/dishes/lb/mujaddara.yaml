@@ -33,9 +33,9 @@ es:
 pt:
   title: "Mjadra"
   aka: [arroz com lentilha, arroz com lentilha e cebola]
-  simmer: "Cozinhe {o lentil} {no water} por {time}, com tampa, até começar a amaciar."
-  fry: "Enquanto isso, frite {o onion} {no oil} por {time} em fogo médio, mexendo, até dourar bem. Escorra metade em papel."
-  cook: "Junte à panela a outra metade, com o azeite, e depois {o rice+cumin+salt}. Tampe e cozinhe em fogo baixo por {time}, até amaciar e secar."
+  simmer: "Cozinhe {o lentil} {no water} por {time}, com tampa, até os grãos começarem a amolecer."
+  fry: "Enquanto isso, frite {o onion} {no oil} por {time} em fogo médio, mexendo, até {onion=dourar/dourarem} bem. Retire metade e deixe escorrer em papel absorvente."
+  cook: "Junte a outra metade {ao lentil}, com o azeite da fritura. Acrescente {o rice+cumin+salt}, tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e a água secar."
   rest: "Deixe descansar por {time}, solte com um garfo e cubra com o resto {do onion}."
   tips: "Deixe o refogado escurecer bem: é dele que vem o sabor."
   serve: "Com {yogurt} e {cucumber.sg}."
@@ -53,9 +53,9 @@ de:
   aka: [Linsenreis, Linsen mit Reis]
   simmer: "{Den lentil} {im water} zugedeckt {time} halb gar köcheln."
   fry: "Inzwischen {den onion} {im oil} bei mittlerer Hitze unter Rühren {time} tiefbraun braten. Die Hälfte auf Küchenpapier abtropfen lassen."
-  cook: "Den Rest samt Öl mit {dem rice+cumin+salt} in den Topf geben. Zugedeckt bei milder Hitze {time} garen, bis alles weich und trocken ist."
+  cook: "Den Rest {vom onion} samt Öl mit {dem rice+cumin+salt} zu {dem lentil} geben. Zugedeckt bei milder Hitze {time} garen, bis alles weich und die Flüssigkeit aufgesogen ist."
   rest: "{time} ruhen lassen und auflockern, dann {den onion} vom Küchenpapier nehmen und darüberstreuen."
-  tips: "Ruhig richtig dunkel braten, denn die Röstaromen geben den ganzen Geschmack."
+  tips: "{Den onion} ruhig richtig dunkel braten, denn das Gericht lebt von den Röstaromen."
   serve: "Mit {yogurt} und {cucumber.sg}."
 it:
   title: "Mujaddara"

@@ -34,10 +34,10 @@ pt:
   title: "Tabule"
   aka: [tabule libanês]
   swell: "Misture {o bulgur} com {o lemon+tomato} e deixe hidratar por {time}."
-  chop: "Lave e seque muito bem {o parsley+mint}. Junte em maços firmes e corte bem fino com uma faca afiada."
+  chop: "Lave e seque muito bem {o parsley+mint}. Junte as folhas em maços apertados e pique-as bem fino com uma faca afiada."
   toss: "Misture tudo com {o green+oil+salt} na hora de servir."
-  tips: "Use o grão fino; o grosso tem de ficar primeiro de molho em água fervente."
-  serve: "Com folhas de {romaine} para servir de colher."
+  tips: "Prefira {o bulgur} de grão fino; o de grão grosso precisa ficar antes de molho em água fervente."
+  serve: "Com folhas de {romaine}, que fazem as vezes de colher."
 fr:
   title: "Taboulé libanais"
   aka: [taboulé au persil]

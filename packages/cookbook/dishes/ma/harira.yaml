@@ -51,10 +51,10 @@ fr:
 de:
   title: Harira
   aka: [marokkanische Linsensuppe]
-  base: "{Den lamb+onion+celery} {im oil} bei mittlerer Hitze {time} anbraten, dann {ginger+turmeric+salt} einrühren."
+  base: "{Den lamb+onion+celery} {im oil} bei mittlerer Hitze {time} anbraten, dann {den ginger+turmeric+salt} einrühren."
   simmer: "{Den tomato}, {den lentil}, {den chickpea}, {den water} und die Hälfte {vom cilantro} zugeben. Zugedeckt {time} köcheln lassen, bis alles weich ist."
-  thicken: "{Den flour} in einem Glas kaltem Wasser anrühren und langsam in die Suppe geben.[ {Den vermicelli} zugeben.] {time} sämig kochen und die übrigen Kräuter zufügen."
-  serve: "Mit {lemon.sg} zum Beträufeln und {date}."
+  thicken: "{Den flour} in einem Glas mit kaltem Wasser anrühren und langsam in die Suppe gießen.[ {Den vermicelli} zugeben.] Die Suppe {time} sämig kochen und den Rest {vom cilantro} zufügen."
+  serve: "Mit {date} und etwas {lemon.sg} zum Beträufeln."
 it:
   title: Harira
   aka: [zuppa marocchina]

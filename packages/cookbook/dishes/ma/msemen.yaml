@@ -33,8 +33,8 @@ pt:
   aka: [pão folhado marroquino]
   knead: "Sove {o flour}, três quartos {do semolina}, {o salt} e {o water} por {time}, até a massa ficar bem macia e elástica."
   rest: "Forme porções do tamanho de uma bola de golfe, unte-as com parte {do oil}, cubra e deixe descansar por {time}."
-  fold: "Na bancada untada, estique cada bola até ficar transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
-  cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, por {time}, virando várias vezes."
+  fold: "Na bancada untada, estique cada bola até a massa ficar quase transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
+  cook: "Achate cada quadrado até ficar com o dobro da largura e doure-o em uma frigideira, em fogo médio, por {time}, virando várias vezes."
   serve: "Quente, com {honey} ou {jam}."
 fr:
   title: Msemen

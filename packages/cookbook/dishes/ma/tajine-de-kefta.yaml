@@ -34,7 +34,7 @@ pt:
   title: "Tagine de kefta"
   sauce: "Cozinhe {o tomato+garlic+oil} com metade {do cumin+paprika+salt} por {time} em uma tagine ou panela larga."
   shape: "Amasse {o meat+onion+herb} com o resto do tempero e faça bolinhas de {3 cm}."
-  simmer: "Junte-as ao molho, tampe e cozinhe por {time}, virando uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
+  simmer: "Junte as almôndegas ao molho, tampe e cozinhe por {time}, virando-as uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
   tips: "Esprema bem a cebola para as bolinhas não se desfazerem."
   serve: "Com {bread}."
 fr:

@@ -37,9 +37,9 @@ pt:
   title: "Acras de bacalhau"
   aka: [bolinhos de bacalhau antilhanos]
   desalt: "Dessalgue {o cod} por {time} em água fria, na geladeira, trocando a água várias vezes."
-  poach: "Cozinhe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie bem."
+  poach: "Cozinhe o peixe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie bem."
   batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
-  fry: "Frite colherinhas de massa, poucas de cada vez, por {time}, virando, até crescer e dourar. Escorra em papel."
+  fry: "Frite pequenas colheradas de massa, poucas de cada vez, por {time}, virando, até os bolinhos crescerem e dourarem. Escorra em papel absorvente."
   tips: "Prove o primeiro bolinho antes de salgar a massa: talvez nem seja preciso."
 fr:
   title: "Accras de morue"

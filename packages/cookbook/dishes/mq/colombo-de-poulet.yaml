@@ -36,11 +36,11 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Colombo de frango"
-  marinate: "Esfregue {o chicken} com {o garlic+salt}, metade {do curry} e metade do suco {do lime}. Leve à geladeira por {time}."
-  brown: "Doure {no oil} por {time} em fogo médio, juntando no fim {o onion} e o resto do tempero."
+  marinate: "Tempere {o chicken} com {o garlic+salt} e esfregue com metade {do curry} e metade do suco {do lime}. Leve à geladeira por {time}."
+  brown: "Doure a carne {no oil} por {time} em fogo médio, juntando no fim {o onion} e o resto {do curry}."
   simmer: "Acrescente {o water+potato+thyme}, tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o zucchini+chilli} e cozinhe por {time}, até a carne estar cozida junto ao osso. Misture o suco restante[ e retire {o chilli} com cuidado]."
-  tips: "Se encontrar, use a mistura antilhana chamada colombo."
+  tips: "Se encontrar colombo, a mistura de especiarias das Antilhas, use-o no lugar {do curry}."
   serve: "Com {rice}."
 fr:
   title: "Colombo de poulet"

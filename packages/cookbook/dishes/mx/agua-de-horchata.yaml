@@ -28,9 +28,9 @@ es:
   tips: "Se asienta al reposar: mézclala antes de servir."
 pt:
   title: "Horchata mexicana"
-  steep: "Despeje metade {do water}, fervente, sobre {o rice+cinnamon}. Deixe esfriar e mantenha de molho na geladeira por {time}."
-  blend: "Triture até ficar bem fino e coe em um pano sobre uma jarra."
-  finish: "Misture o restante da água com {o milk+sugar+vanilla}. Sirva bem gelada[ com {ice}]."
+  steep: "Ferva metade {do water} e despeje-a sobre {o rice+cinnamon}. Deixe esfriar e mantenha de molho na geladeira por {time}."
+  blend: "Bata tudo no liquidificador até os grãos ficarem bem moídos e coe com um pano para uma jarra."
+  finish: "Junte à jarra o restante da água, com {o milk+sugar+vanilla}, e misture. Sirva a horchata bem fria[, com {ice}]."
   tips: "Mexa antes de servir, porque se forma um depósito no fundo."
 fr:
   title: "Horchata mexicaine"

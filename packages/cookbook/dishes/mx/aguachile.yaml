@@ -30,7 +30,7 @@ pt:
   poach: "Abra {o shrimp} em borboleta e cozinhe em água por {time}, até a carne ficar opaca. Passe para água bem fria e escorra."
   blend: "Triture no liquidificador {o lime+chilli+cilantro+salt} com algumas fatias de {cucumber.sg}."
   dress: "Disponha {o shrimp+cucumber+onion} em uma travessa, regue com o molho e leve à geladeira por {time}."
-  serve: "Com {avocado} e {tortilla-chips}."
+  serve: "Com fatias de {avocado.sg} e {tortilla-chips}."
 fr:
   title: Aguachile mexicain
   poach: "Ouvrez {le shrimp} en papillon et {shrimp=faites-le} pocher {time} à l'eau frémissante, jusqu'à ce que la chair soit opaque. {shrimp=Plongez-le} dans de l'eau très froide, puis {shrimp=égouttez-le}."

@@ -24,7 +24,7 @@ es:
 pt:
   title: "Atole de baunilha"
   warm: "Aqueça {o milk+cinnamon+sugar} até soltar vapor. Dissolva {o masa} {no water}."
-  thicken: "Coe sobre a panela e mexa em fogo baixo por {time}, até encorpar. Junte {o vanilla}."
+  thicken: "Despeje essa mistura na panela, passando-a por uma peneira, e mexa em fogo baixo por {time}, até o atole encorpar. Junte {o vanilla}."
   tips: "O atole conserva bem o calor: cuidado no primeiro gole."
 fr:
   title: "Atole à la vanille"

@@ -48,8 +48,8 @@ de:
   fry: "{Den onion+garlic+chilli+corn} {im oil} bei mittlerer Hitze {time} anbraten."
   base: "{Den tomato} zugeben und {time} schmoren."
   stew: "{Den zucchini+salt} unterrühren und zugedeckt {time} sanft garen, bis die Würfel weich sind, aber nicht zerfallen."
-  finish: "Vom Herd nehmen[, mit {dem cheese} bestreuen] und mit dem Saft servieren."
-  tips: "Kein Wasser zugeben, das Gemüse gibt genug ab."
+  finish: "Das Gemüse vom Herd nehmen[, mit {dem cheese} bestreuen] und samt Schmorsaft servieren."
+  tips: "Kein Wasser zugeben, denn das Gemüse gibt genug Flüssigkeit ab."
 it:
   title: Zucchine alla messicana
   fry: "Soffriggete {il onion+garlic+chilli+corn} {nel oil} per {time}, a fuoco medio."

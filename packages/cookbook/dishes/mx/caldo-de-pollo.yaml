@@ -56,7 +56,7 @@ de:
   roots: "{Den carrot+potato+corn} zugeben und {time} mitgaren."
   soft: "{Den zucchini+cilantro} zugeben und {time} köcheln, bis das Gemüse weich und das Fleisch durchgegart ist."
   finish: "{Den onion+garlic} entfernen und die Suppe in tiefen Tellern servieren[, {den lime} dazu reichen]."
-  serve: "Mit einem Löffel {rice} und {avocado.sg} im Teller."
+  serve: "Mit etwas {rice} und {avocado.sg} als Einlage."
 it:
   title: Zuppa di pollo messicana
   aka: [caldo de pollo]

@@ -22,8 +22,8 @@ en:
   title: "Caldo de res"
   aka: [Mexican beef soup]
   simmer: "Bring {the beef+onion+garlic+salt} to the boil in {the water}. Skim and simmer, half covered, for {time}, until almost tender."
-  veg: "Add {the corn+carrot+potato} and cook for {time}, then add {the zucchini+cabbage+cilantro} and cook for {time2}, until tender but whole.[ Serve with {the lime}.]"
-  tips: "A marrow bone in the pot gives more body."
+  veg: "Add {the corn+carrot+potato} and cook for {time}, then add {the zucchini+cabbage+cilantro} and cook for {time2}, until the vegetables are tender but still hold their shape.[ Serve with {the lime}.]"
+  tips: "Adding a marrow bone to the pot gives the soup more body."
 es:
   title: "Caldo de res"
   simmer: "Hierve {el beef+onion+garlic+salt} en {el water}. Retira la espuma y cuece {time} a fuego suave, con la olla medio tapada, hasta que la carne esté casi tierna."

@@ -42,8 +42,8 @@ fr:
 de:
   title: "Capirotada"
   toast: "{Den bread} mit {dem butter} bestreichen und {time} im Ofen rösten."
-  syrup: "{Den panela+cinnamon+clove} {time} {im water} köcheln und abseihen."
-  bake: "Die Scheiben mit {dem raisin+peanut+cheese} in eine tiefe Form schichten, jede Lage mit Sirup tränken. {time} abgedeckt und {time2} offen backen."
+  syrup: "{Den panela+cinnamon+clove} {time} {im water} köcheln lassen und den Sirup durch ein Sieb gießen."
+  bake: "Die gerösteten Scheiben mit {dem raisin+peanut+cheese} in eine tiefe Form schichten, dabei jede Lage mit Sirup tränken. {time} abgedeckt und {time2} offen backen."
   tips: "Den Sirup langsam angießen, damit sich auch die obere Lage vollsaugt."
 it:
   title: "Capirotada"

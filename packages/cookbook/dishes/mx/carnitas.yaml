@@ -19,7 +19,7 @@ en:
   brown: "Heat {the fat} in a heavy pot. Rub {the pork} with {the salt} and brown lightly for {time}."
   simmer: "Cool a little off the heat, then carefully add {the water+onion+garlic+bay} with the juice of {the orange}. Simmer, half covered, for {time}, until cooked through and very tender."
   crisp: "Discard the aromatics and raise the heat. Once the water has gone, let the meat fry for {time}, turning, until deep gold."
-  chop: "Drain and chop roughly."
+  chop: "Drain the meat and chop it roughly."
   serve: "In {corn-tortilla}, with {onion.sg}, {cilantro} and {salsa-verde}."
 es:
   title: Carnitas estilo Michoacán

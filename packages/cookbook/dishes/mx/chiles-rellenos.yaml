@@ -35,12 +35,12 @@ es:
   tips: "Seca bien {el poblano} antes de {poblano=enharinarlo}; de lo contrario, el huevo batido no se adhiere."
 pt:
   title: Chiles rellenos
-  char: "Queime a pele {do poblano} na chama e abafe em uma tigela tampada por {time2}."
-  sauce: "Triture {o tomato+onion+garlic+salt} com um copo de água e cozinhe em uma colher {do oil} por {time}."
-  stuff: "Pele {o poblano}, abra de um lado e tire as sementes. Recheie com {o cheese}, feche e passe {no flour}."
-  whip: "Bata as claras {do egg} em neve e envolva as gemas."
-  fry: "Passe nessa massa e frite no restante do óleo quente por {time} de cada lado, até dourar. Escorra e sirva com o molho."
-  tips: "Seque bem antes de empanar, senão a massa escorrega."
+  char: "Queime a pele {do poblano} na chama e {poblano=deixe-o} em uma tigela tampada por {time2}."
+  sauce: "Triture {o tomato+onion+garlic+salt} com um copo de água. Aqueça uma colher {do oil} em uma panela, junte esse molho e cozinhe por {time}."
+  stuff: "Tire a pele {do poblano}, faça um corte lateral e retire as sementes. {poblano=Recheie-o} com {o cheese}, feche e passe {no flour}."
+  whip: "Separe as claras {do egg}, bata-as em neve e incorpore as gemas delicadamente."
+  fry: "Aqueça o restante do óleo. Passe {o poblano} nessa massa e {poblano=frite-o} por {time} de cada lado, até {poblano=dourar/dourarem}. Escorra e sirva com o molho."
+  tips: "Seque bem {o poblano} antes de empanar, senão a massa não adere."
 fr:
   title: Chiles rellenos
   aka: [piments farcis mexicains]

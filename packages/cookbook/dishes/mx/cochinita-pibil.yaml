@@ -18,10 +18,10 @@ steps: { marinate: 4h, heat-oven: "160C, during", bake: 3h, pickle: "30, during"
 en:
   title: Cochinita pibil
   aka: [Yucatan pulled pork]
-  marinate: "Blend {the achiote+orange+garlic+oregano+salt} with half of {the vinegar}. Coat {the pork} and refrigerate for {time}."
+  marinate: "Blend {the achiote+orange+garlic+oregano+salt} with half of {the vinegar}. Coat {the pork} in this marinade and refrigerate for {time}."
   bake: "[Line a heavy pot with {the leaf}, add the meat with its marinade and fold the overhang over the top.//Put the meat in a heavy pot with its marinade.] Cover tightly and bake for {time}, until cooked through and falling apart."
   pickle: "Steep {the onion+chilli} in the rest of {the vinegar} for {time}."
-  shred: "Shred the meat into its juices and top with the pickle."
+  shred: "Shred the meat, mix it with its juices and spoon the pickled vegetables on top."
   serve: "In warm {corn-tortilla}."
 es:
   title: Cochinita pibil

@@ -16,7 +16,7 @@ en:
   title: "Mexican street corn"
   boil: "Boil {the corn} for {time}, until tender. Drain and push a stick into each piece."
   dress: "Spread with {the mayonnaise}, roll in {the cheese} and sprinkle with {the chilli+salt}. Squeeze {the lime} over."
-  tips: "Let them steam dry for a moment so that the coating clings."
+  tips: "Let the ears steam dry for a moment so that the coating clings."
 es:
   title: "Elotes preparados"
   boil: "Hierve {el corn} {time}, hasta que los granos estén tiernos. {corn=Escúrrelo} y {corn=ensártalo} en palitos."

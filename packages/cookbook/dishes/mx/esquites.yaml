@@ -48,8 +48,8 @@ de:
   aka: [mexikanischer Maissalat]
   fry: "{Den onion+chilli} {im butter} {time} dünsten. {Den corn} {time2} mitbraten."
   simmer: "{Den water+epazote+salt} zugeben und zugedeckt {time} weich köcheln."
-  dress: "Mit etwas Sud in Becher füllen. {Den mayonnaise+cheese+powder} daraufgeben und {den lime} darüber auspressen."
-  tips: "Die traditionellen weißen Körner brauchen dreimal so lange."
+  dress: "{Den corn} mit etwas Sud in Becher füllen. {Den mayonnaise+cheese+powder} daraufgeben und {den lime} darüber auspressen."
+  tips: "Die weißen Maiskörner, die man in Mexiko traditionell verwendet, müssen dreimal so lange garen."
 it:
   title: Esquites
   aka: [mais alla messicana]

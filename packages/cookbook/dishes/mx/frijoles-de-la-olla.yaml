@@ -18,7 +18,7 @@ en:
   boil: "Put {the beans+onion+garlic+oil} in a pot with {the water} and boil hard for {time}."
   simmer: "Simmer, half covered, for {time}, until soft, adding hot water to keep everything covered."
   season: "Add {the salt+epazote} and simmer for {time}, until the broth has some body. Remove the aromatics."
-  tips: "Freeze some with their broth, ready to mash and fry."
+  tips: "Freeze a few portions in their broth, ready to mash and fry another day."
 es:
   title: Frijoles de la olla
   boil: "Pon {el beans+onion+garlic+oil} en una olla con {el water} y hierve {time} a fuego fuerte."
@@ -43,8 +43,8 @@ de:
   aka: [mexikanische Bohnen]
   boil: "{Den beans+onion+garlic+oil} mit {dem water} in einem Topf {time} sprudelnd kochen."
   simmer: "Halb zugedeckt {time} weich köcheln. Heißes Wasser nachgießen, damit alles bedeckt bleibt."
-  season: "{Den salt+epazote} zugeben und {time} köcheln, bis der Sud sämig ist. Die Würzzutaten entfernen."
-  tips: "Einen Teil mit Sud einfrieren und später zerstampfen und braten."
+  season: "{Den salt+epazote} zugeben und alles {time} köcheln lassen, bis der Sud sämig ist. Zum Schluss {den onion+garlic+epazote} herausnehmen."
+  tips: "Einen Teil {vom beans} mit etwas Sud einfrieren und später für Frijoles refritos zerstampfen und anbraten."
 it:
   title: Frijoles de la olla
   aka: [fagioli in pentola alla messicana]

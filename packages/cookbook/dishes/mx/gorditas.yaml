@@ -15,10 +15,10 @@ steps: { dough: 5, shape: 5, cook: 12, fill: 4 }
 en:
   title: Gorditas
   dough: "Knead {the masa+salt} with {the water} to make a soft dough that does not crack when pressed."
-  shape: "Make two balls per person and pat them out {8 mm} thick."
+  shape: "Divide the dough into two balls per person and pat each into a round {8 mm} thick."
   cook: "Cook in a wide dry pan over a medium heat for {time}, turning a few times, until speckled and slightly puffed. Meanwhile heat {the beans}."
-  fill: "Slit each one halfway round while hot, and fill with {the beans+cheese+salsa}."
-  tips: "Keep them wrapped in a cloth, so that they open without breaking."
+  fill: "While the gorditas are hot, slit each one halfway around its edge to make a pocket, and fill with {the beans+cheese+salsa}."
+  tips: "Keep the cooked gorditas wrapped in a cloth so that they open without breaking."
 es:
   title: Gorditas
   aka: [gorditas de masa, gorditas rellenas]
@@ -30,10 +30,10 @@ es:
 pt:
   title: Gorditas mexicanas
   dough: "Amasse {o masa+salt} com {o water} até obter uma massa macia, que não rache ao apertar."
-  shape: "Faça duas bolas por pessoa e achate-as com {8 mm} de espessura."
-  cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e incharem um pouco. Enquanto isso, aqueça {o beans}."
-  fill: "Abra-as de lado ainda quentes e recheie com {o beans+cheese+salsa}."
-  tips: "Guarde-as em um pano, para que não rachem ao abrir."
+  shape: "Faça duas bolas por pessoa e achate-as até ficarem com {8 mm} de espessura."
+  cook: "Asse as gorditas em uma chapa sem gordura, em fogo médio, por {time}, virando-as algumas vezes, até ganharem manchas douradas e incharem um pouco. Enquanto isso, aqueça {o beans}."
+  fill: "Abra as gorditas ainda quentes pela lateral e recheie-as com {o beans+cheese+salsa}."
+  tips: "Mantenha as gorditas embrulhadas em um pano, para que não rachem na hora de abrir."
 fr:
   title: Gorditas mexicaines
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."
@@ -44,7 +44,7 @@ fr:
 de:
   title: Mexikanische Gorditas
   dough: "{Den masa+salt} mit {dem water} zu einem weichen Teig kneten, der beim Drücken nicht reißt."
-  shape: "Pro Person zwei Kugeln formen und {8 mm} dick flach drücken."
+  shape: "Aus dem Teig pro Person zwei Kugeln formen und zu {8 mm} dicken Fladen flach drücken."
   cook: "Die Fladen in einer großen Pfanne ohne Fett bei mittlerer Hitze {time} unter mehrmaligem Wenden backen, bis sie Flecken bekommen und leicht aufgehen. Inzwischen {den beans} erhitzen."
   fill: "Die Gorditas noch heiß seitlich aufschneiden und mit {beans+cheese+salsa} füllen."
   tips: "In ein Tuch gewickelt lassen sich die Gorditas öffnen, ohne zu brechen."

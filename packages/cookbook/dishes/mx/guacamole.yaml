@@ -18,7 +18,7 @@ en:
   pound: "Pound {the onion+chilli} with {the salt} in a mortar until juicy."
   mash: "Scoop in the flesh of {the avocado} and mash roughly, leaving some chunks."
   finish: "[Fold in {the tomato+cilantro}. ]Squeeze in {the lime} little by little, tasting as you go, and serve at once."
-  tips: "If it has to wait, press cling film onto the surface to keep it green."
+  tips: "If you are not serving it right away, press cling film onto the surface to keep it green."
 es:
   title: Guacamole
   pound: "Machaca {el onion+chilli} con {el salt} en un molcajete o mortero hasta que la mezcla suelte jugo."
@@ -27,7 +27,7 @@ es:
   tips: "Si no vas a servirlo enseguida, cúbrelo con film pegado a la superficie para que no se oscurezca."
 pt:
   title: Guacamole
-  pound: "Soque {o onion+chilli} com {o salt} em um pilão até soltar líquido."
+  pound: "Em um pilão, soque {o onion+chilli} com {o salt} até obter uma pasta úmida."
   mash: "Junte a polpa {do avocado} e amasse, deixando alguns pedaços."
   finish: "[Misture {o tomato+cilantro}. ]Esprema {o lime} aos poucos, provando, e sirva em seguida."
   tips: "Se não for servir logo, cubra com filme plástico rente à superfície para não escurecer."

@@ -43,7 +43,7 @@ de:
   title: "Menudo"
   aka: [mexikanische Kuttelsuppe]
   boil: "{Den tripe} {time} blanchieren und abspülen. {Im water} mit {dem salt} und der Hälfte {vom onion} {time2} weich köcheln, dabei abschäumen."
-  sauce: "{Den chilli} {time} in einer Kelle heißem Sud einweichen und mit {dem garlic} pürieren."
+  sauce: "{Den chilli} {time} in etwas heißem Sud einweichen und dann mit {dem garlic} pürieren."
   finish: "Das Püree durch ein Sieb in den Topf streichen[, {den hominy} zugeben] und {time} köcheln. Mit {dem oregano}, {dem lime} und dem Rest {vom onion} servieren."
   tips: "Am nächsten Morgen aufgewärmt schmeckt die Suppe noch besser."
 it:

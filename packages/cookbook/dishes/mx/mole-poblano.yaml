@@ -68,10 +68,10 @@ de:
   poach: "{Den chicken} mit {dem salt} {im water} {time} köcheln, bis das Fleisch durchgegart ist. Den Sud aufheben."
   chillies: "{Den ancho+pasilla} in der Hälfte {vom fat} wenige Sekunden braten, {time2} in heißem Wasser einweichen und abgießen."
   fry: "In derselben Pfanne nacheinander {den almond+raisin+tortilla} bräunen, dann {den onion+garlic+tomato}."
-  blend: "Alles Gebratene mit {dem cinnamon+aniseed}, dem Großteil {vom sesame} und der Hälfte des Suds sehr fein pürieren und passieren."
-  simmer: "Das Püree im Rest {vom fat} {time} unter Rühren braten. {Den chocolate+sugar} zugeben und {time2} köcheln lassen, mit Sud sämig verdünnen."
+  blend: "Alle gebratenen Zutaten mit {dem cinnamon+aniseed}, dem Großteil {vom sesame} und der Hälfte des Suds sehr fein pürieren und passieren."
+  simmer: "Das Püree im Rest {vom fat} {time} unter Rühren braten. {Den chocolate+sugar} zugeben und {time2} köcheln lassen. Dabei so viel Sud zugießen, dass eine sämige Sauce entsteht."
   finish: "Das Fleisch {time} in der Sauce erhitzen und mit dem Rest {vom sesame} bestreuen."
-  tips: "Angebranntes wegwerfen, es macht die ganze Sauce bitter."
+  tips: "Angebrannte Zutaten aussortieren, denn sie machen die ganze Sauce bitter."
 it:
   title: Pollo al mole poblano
   poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Tenete da parte il brodo."

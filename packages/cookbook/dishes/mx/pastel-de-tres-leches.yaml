@@ -33,11 +33,11 @@ es:
   tips: "Mezcla con suavidad: el aire de la masa es lo que retiene el líquido."
 pt:
   title: Bolo três leites
-  whisk: "Bata as claras {do egg} em neve e junte {o sugar} aos poucos. Acrescente as gemas e {o vanilla} e envolva {o flour+powder}."
-  bake: "Asse em uma forma forrada de {pan 23x33} por {time}, até ficar fofo. Deixe amornar por {time2} e fure toda a superfície."
+  whisk: "Bata as claras em neve e junte {o sugar} aos poucos. Acrescente as gemas {do egg} e {o vanilla}. Por fim, incorpore delicadamente {o flour+powder}."
+  bake: "Despeje a massa em uma forma forrada de {pan 23x33} e asse por {time}, até o bolo ficar fofo. Deixe amornar por {time2} e fure toda a superfície."
   drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue o bolo devagar, incluindo as bordas."
   top: "Bata o restante {do cream} até formar picos e cubra o bolo[; polvilhe {o cinnamon}]."
-  tips: "Misture com delicadeza: é o ar da massa que retém a calda."
+  tips: "Misture a massa com delicadeza: quanto mais aerado ficar o bolo, mais calda ele absorve."
 fr:
   title: Gâteau tres leches
   aka: [gâteau aux trois laits]

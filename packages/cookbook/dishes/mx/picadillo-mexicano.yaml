@@ -20,8 +20,8 @@ en:
   title: Mexican picadillo
   brown: "Fry {the meat+onion} in {the oil} over a high heat for {time}, breaking up any lumps, until well browned."
   blend: "Blend {the tomato+garlic+chilli+salt} with {the water}."
-  simmer: "Add to the pan with {the potato+carrot}. Cover and simmer for {time}, until tender and cooked through."
-  finish: "[Add {the pea}. ]Cook uncovered for {time}, until the sauce clings."
+  simmer: "Pour the sauce into the pan and add {the potato+carrot}. Cover and simmer for {time}, until everything is tender and cooked through."
+  finish: "[Add {the pea}. ]Cook uncovered for {time}, until the sauce is thick enough to coat everything."
   serve: "With {rice} and warm {corn-tortilla}."
 es:
   title: Picadillo a la mexicana

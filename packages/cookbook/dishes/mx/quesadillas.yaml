@@ -28,7 +28,7 @@ pt:
   aka: [quesadilha]
   warm: "Aqueça {o tortilla} em uma frigideira seca, em fogo médio, até ficarem maleáveis."
   fill: "Ponha {o cheese+epazote} sobre metade de cada uma e dobre."
-  melt: "Doure aos poucos por {time} de cada lado, apertando de leve, até o recheio derreter."
+  melt: "Doure as quesadillas, poucas de cada vez, por {time} de cada lado, apertando de leve, até o recheio derreter."
   serve: "Com {salsa} ou {guacamole}."
 fr:
   title: Quesadillas

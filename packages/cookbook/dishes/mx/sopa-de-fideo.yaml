@@ -33,8 +33,8 @@ pt:
   aka: [sopa mexicana de macarrão]
   blend: "Triture {o tomato+onion+garlic} com uma concha {do stock}."
   toast: "Frite {o pasta} {no oil} em fogo médio por {time}, mexendo, até dourar."
-  fry: "Coe o molho sobre a panela e deixe apurar por {time}."
-  simmer: "Junte o restante {do stock} e cozinhe por {time}, até amaciar. Acerte {o salt}."
+  fry: "Despeje o molho na panela, passando-o por uma peneira, e deixe apurar por {time}."
+  simmer: "Junte o restante {do stock} e cozinhe por {time}, até {o pasta} {pasta=ficar/ficarem} {pasta=macio}. Acerte {o salt}."
   serve: "Com {avocado.sg} e umas gotas de {lime.sg}."
 fr:
   title: Soupe mexicaine aux vermicelles

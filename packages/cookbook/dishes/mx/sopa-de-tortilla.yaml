@@ -18,11 +18,11 @@ steps: { fry: 6, base: 5, simmer: 10, assemble: 1 }
 en:
   title: Tortilla soup
   aka: [Aztec soup]
-  fry: "Fry {the tortilla} in {the oil} in batches until crisp, then {the chilli} for a few seconds. Drain."
+  fry: "Fry {the tortilla} in {the oil} in batches until crisp, then fry {the chilli} for a few seconds. Drain."
   base: "Blend {the tomato+onion+garlic} with half of {the chilli}. Fry in a little of the oil for {time}, until darker."
   simmer: "Add {the stock}, simmer for {time} and season with {salt}."
-  assemble: "Ladle over the strips[, add {the avocado+cheese}] and crumble the rest of {the chilli} on top."
-  tips: "Day-old tortillas fry crisper and take up less oil."
+  assemble: "Ladle the soup over the fried strips in bowls[, add {the avocado+cheese}] and crumble the rest of {the chilli} on top."
+  tips: "Day-old tortillas crisp up better and absorb less oil."
 es:
   title: Sopa de tortilla
   fry: "Fríe {el tortilla} por tandas en {el oil}, hasta que las tiras estén crujientes. Después, fríe {el chilli} unos segundos. Escúrrelo todo."

@@ -42,7 +42,7 @@ fr:
 de:
   title: "Sopes"
   knead: "{Den masa+water+salt} zu einem weichen Teig verkneten und diesen zu {8 cm} großen, {6 mm} dicken Fladen drücken."
-  griddle: "Portionsweise ohne Fett bei mittlerer Hitze backen, bis beide Seiten Flecken haben. Noch warm rundum mit den Fingern einen Rand hochziehen."
+  griddle: "Die Fladen portionsweise in einer Pfanne ohne Fett bei mittlerer Hitze backen, bis beide Seiten braune Flecken haben. Solange sie noch warm sind, rundum mit den Fingern einen Rand hochziehen."
   top: "Die Böden {im oil} knusprig braten. Mit {dem beans} bestreichen und {den salsa+lettuce+cheese+cream} daraufgeben."
   tips: "Reißen die Ränder, etwas mehr Wasser einkneten."
 it:

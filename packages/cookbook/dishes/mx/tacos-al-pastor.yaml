@@ -52,7 +52,7 @@ de:
   paste: "{Den chilli} {time} in heißem Wasser einweichen. Mit {dem achiote}, {dem garlic}, {dem vinegar}, {dem salt}[, {dem oregano}] und etwas Einweichwasser zu einer Paste pürieren."
   marinate: "{Den pork} damit einreiben und {time} kalt stellen."
   sear: "Das Fleisch portionsweise {im oil} {time} scharf braten, bis es durchgegart und am Rand kross ist. {Den pineapple} {time2} bräunen und alles klein schneiden."
-  fill: "{Den tortilla} in der Pfanne erwärmen, füllen und mit {dem onion+cilantro} bestreuen."
+  fill: "{Den tortilla} in der Pfanne erwärmen, mit dem Fleisch und {dem pineapple} füllen und mit {dem onion+cilantro} bestreuen."
   serve: "Mit {lime~spalten} und {salsa-verde}."
 it:
   title: Tacos al pastor

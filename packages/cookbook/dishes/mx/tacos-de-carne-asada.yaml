@@ -52,8 +52,8 @@ de:
   aka: [Steak-Tacos]
   season: "{Den steak} mit {dem garlic+oil+salt} einreiben und ein Drittel {vom lime} darüber auspressen. {time} ziehen lassen."
   sear: "Das Fleisch trocken tupfen und über der Glut oder in einer sehr heißen Pfanne je Seite {time} braten."
-  rest: "{time} ruhen lassen und inzwischen {den tortilla} erwärmen. Das Fleisch quer zur Faser klein schneiden."
-  fill: "Die Fladen damit füllen, mit {dem onion+cilantro+sauce} belegen und den Rest {vom lime} darüber auspressen."
+  rest: "Das Fleisch {time} ruhen lassen und inzwischen {den tortilla} erwärmen. Dann das Fleisch quer zur Faser klein schneiden."
+  fill: "{Den tortilla} mit dem Fleisch füllen, {den onion+cilantro+sauce} daraufgeben und den Rest {vom lime} darüber auspressen."
   serve: "Mit {guacamole} und {spring-onion} vom Rost."
 it:
   title: Tacos di carne asada

@@ -44,7 +44,7 @@ fr:
 de:
   title: "Flautas mit {chicken}"
   warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."
-  roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, die Fladen fest aufrollen und mit Zahnstochern feststecken."
+  roll: "{Den filling} mit {dem salt} würzen und auf {dem tortilla} verteilen. Diese fest aufrollen und mit Zahnstochern feststecken."
   fry: "{Den oil} in einer tiefen Pfanne gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, zuerst mit der Naht nach unten."
   top: "Abtropfen lassen, die Zahnstocher entfernen und mit {dem lettuce+cheese+sauce} servieren."
   tips: "Die Rollen aufrecht abtropfen lassen, dann läuft das Öl heraus."

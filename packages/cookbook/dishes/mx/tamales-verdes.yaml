@@ -34,12 +34,12 @@ es:
   tips: "Los tamales se pueden congelar; para recalentarlos, cuécelos de nuevo al vapor."
 pt:
   title: Tamales mexicanos de frango
-  husks: "Deixe {o husk} em água quente por {time} ou, se não tiver, corte quadrados de papel-manteiga."
+  husks: "Deixe {o husk} de molho em água quente por {time}. Se não {husk=o} encontrar, use quadrados de papel-manteiga."
   beat: "Bata {o fat} por {time}, até obter um creme fofo. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha de massa flutuar na água."
-  wrap: "Espalhe uma colherada em cada palha e recheie com {o filling+sauce}. Dobre as laterais e depois a ponta."
-  steam: "Cozinhe os tamales em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa se soltar da palha."
+  wrap: "Espalhe uma colherada de massa em cada palha e recheie com {o filling+sauce}. Dobre as laterais e depois a ponta."
+  steam: "Cozinhe os tamales no vapor, em pé e com a panela tampada, por {time}, até a massa se soltar da palha. Junte mais água fervente sempre que for preciso."
   rest: "Deixe firmar por {time}."
-  tips: "Podem ser congelados e reaquecidos no vapor."
+  tips: "Os tamales podem ser congelados e reaquecidos no vapor."
 fr:
   title: Tamales mexicains au poulet
   husks: "Faites tremper {le husk} {time} dans l'eau chaude ou, à défaut, découpez des carrés de papier cuisson."
@@ -52,7 +52,7 @@ de:
   title: "Mexikanische Tamales mit {chicken}"
   husks: "{Den husk} {time} in heißem Wasser einweichen oder ersatzweise Backpapier zuschneiden."
   beat: "{Den fat} {time} luftig schlagen. {Den masa+powder+salt+stock} {time2} unterschlagen, bis ein Klümpchen Teig in Wasser schwimmt."
-  wrap: "Je einen gehäuften Löffel Teig auf die Blätter streichen und mit {dem filling+sauce} belegen. Die Seiten und das untere Ende einschlagen."
+  wrap: "Je einen gehäuften Löffel Teig auf die Blätter streichen und {den filling+sauce} daraufgeben. Die Seiten und das untere Ende der Blätter einschlagen."
   steam: "Die Päckchen aufrecht und zugedeckt {time} dämpfen, bis sich das Blatt sauber löst. Zwischendurch kochendes Wasser nachfüllen."
   rest: "Die Tamales {time} ruhen lassen, damit sie fest werden."
   tips: "Tamales lassen sich gut einfrieren und im Dampf aufwärmen."

@@ -14,7 +14,7 @@ en:
   title: Flour tortillas
   aka: [wheat tortillas, tortilla wraps]
   knead: "Rub {the fat} into {the flour+powder+salt}. Add {the water} and knead for {time}, until smooth."
-  rest: "Shape into balls the size of a golf ball, cover and rest for {time}."
+  rest: "Divide the dough into pieces the size of a golf ball and roll them until smooth. Cover and leave to rest for {time}."
   roll: "Roll each into a round {20 cm} across, almost thin enough to see through."
   cook: "Cook in a hot, dry pan for about {time} a side, until blistered and spotted. Stack in a cloth."
   tips: "If the dough springs back, let it rest longer."
@@ -28,10 +28,10 @@ es:
   tips: "Si la masa se encoge al estirarla, le falta reposo."
 pt:
   title: Tortilhas de trigo caseiras
-  knead: "Esfregue {o fat} com {o flour+powder+salt}. Junte {o water} e sove por {time}, até a massa ficar lisa."
+  knead: "Com a ponta dos dedos, misture {o fat} com {o flour+powder+salt}. Junte {o water} e sove por {time}, até a massa ficar lisa."
   rest: "Faça bolinhas do tamanho de uma bola de golfe, cubra e deixe descansar por {time}."
   roll: "Estenda cada uma em um disco de {20 cm}, quase transparente."
-  cook: "Cozinhe em uma frigideira seca e quente por {time} de cada lado, até formar bolhas e pintas. Empilhe em um pano."
+  cook: "Cozinhe cada disco em uma frigideira quente, sem gordura, por {time} de cada lado, até surgirem bolhas e manchas douradas. Empilhe-os dentro de um pano."
   tips: "Se a massa encolher ao ser estendida, deixe-a descansar mais."
 fr:
   title: Tortillas de blé maison
@@ -47,7 +47,7 @@ de:
   rest: "Golfballgroße Kugeln formen und zugedeckt {time} ruhen lassen."
   roll: "Jede Kugel hauchdünn zu einem Kreis von {20 cm} ausrollen."
   cook: "Die Fladen in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen und braune Flecken zeigen. In einem Tuch stapeln."
-  tips: "Zieht sich der Teig zusammen, braucht er mehr Ruhe."
+  tips: "Zieht sich der Teig beim Ausrollen wieder zusammen, muss er noch etwas ruhen."
 it:
   title: Tortillas di farina fatte in casa
   knead: "Sabbiate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a ottenere una pasta liscia."

@@ -12,9 +12,9 @@ steps: { knead: 3 + 5, press: 5, cook: 14, wrap: 1 }
 en:
   title: Corn tortillas
   knead: "Knead {the masa+salt} with {the water} for {time}, until soft but not sticky. Cover and rest for {time2}."
-  press: "Roll into balls the size of a golf ball. Press each between sheets of plastic, in a tortilla press or under a pan, to {2 mm} thick."
-  cook: "Lay on a hot, dry griddle and turn as soon as the edges dry. Turn again when brown spots show underneath, and press lightly so that it puffs."
-  wrap: "Stack in a cloth, where the steam keeps them supple."
+  press: "Roll the dough into pieces the size of a golf ball. Put each one between two sheets of plastic and flatten it in a tortilla press or under a pan until {2 mm} thick."
+  cook: "Lay each tortilla on a hot, dry griddle and turn it as soon as the edges look dry. Turn it again when brown spots appear underneath, and press lightly so that it puffs up."
+  wrap: "Stack the tortillas and wrap them in a cloth so that the steam keeps them soft."
   tips: "If the edges crack as you press, knead in a little more water."
 es:
   title: Tortillas de maíz
@@ -43,9 +43,9 @@ fr:
 de:
   title: Maistortillas
   knead: "{Den masa+salt} mit {dem water} {time} zu einem weichen, nicht klebrigen Teig kneten. Zugedeckt {time2} ruhen lassen."
-  press: "Golfballgroße Kugeln formen und zwischen Folie mit einer Presse oder einem Topf {2 mm} dünn drücken."
+  press: "Aus dem Teig golfballgroße Kugeln formen und zwischen zwei Lagen Folie mit einer Presse oder einem Topf zu {2 mm} dünnen Fladen drücken."
   cook: "Die Fladen in eine heiße, trockene Pfanne legen und wenden, sobald der Rand antrocknet. Zeigen sich braune Flecken, erneut wenden und leicht andrücken, damit sie sich aufblähen."
-  wrap: "In einem Tuch stapeln, so bleiben sie biegsam."
+  wrap: "Die fertigen Fladen stapeln und in ein Tuch einschlagen, so bleiben sie biegsam."
   tips: "Reißt der Rand beim Pressen ein, braucht der Teig mehr Wasser."
 it:
   title: Tortillas di mais

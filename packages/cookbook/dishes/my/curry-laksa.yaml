@@ -27,7 +27,7 @@ en:
   fry: "Blend {the shallot+garlic+chilli+grass+ginger+paste+curry} with a splash of water until smooth. Fry in {the oil} over a medium-low heat for {time}, until the oil separates."
   simmer: "Add {the stock} and simmer for {time}. Add {the coconut+sugar+salt+shrimp+sprout} and simmer gently for {time2}, until cooked through."
   bowl: "Divide {the noodles} between deep bowls and ladle the soup over."
-  tips: "Do not hurry the paste: until it splits it tastes raw."
+  tips: "Do not rush frying the paste, as it will taste raw until the oil separates."
   serve: "With {lime.sg} and {mint}."
 es:
   title: "Laksa"

@@ -11,9 +11,9 @@ steps: { cut: 2, fry: 2-3 + 7 }
 en:
   title: Dodo (Nigerian fried plantain)
   aka: [Nigerian fried plantain]
-  cut: "Peel {the plantain}, cut on the slant into {1 cm} slices and sprinkle with {the salt}."
+  cut: "Peel {the plantain}, cut on the diagonal into {1 cm} slices and sprinkle with {the salt}."
   fry: "Heat {the oil} in a frying pan over a medium heat. Fry the slices in a single layer for {time} a side, until deep gold. Drain on kitchen paper."
-  tips: "The skins should be yellow with plenty of black patches."
+  tips: "Choose fruit with yellow skins and plenty of black patches."
 es:
   title: Dodo (plátano frito nigeriano)
   cut: "Pela {el plantain}, {plantain=córtalo} al bies en rodajas de {1 cm} y espolvoréalas con {el salt}."

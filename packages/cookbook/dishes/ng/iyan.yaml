@@ -35,8 +35,8 @@ fr:
 de:
   title: Iyan (gestampfter Yams)
   boil: "{Den yam} {im water} ungesalzen {time} ganz weich kochen. Abgießen und etwas Kochwasser aufheben."
-  pound: "Heiß im Mörser stampfen oder im Zerkleinerer mixen und löffelweise Kochwasser zugeben, bis die Masse glatt und zäh ist. Mit nassen Händen Kugeln formen."
-  tips: "Alle Klümpchen zerstampfen, bevor Flüssigkeit dazukommt. In nasser Masse lösen sie sich nicht mehr."
+  pound: "{Den yam} noch heiß im Mörser stampfen oder im Zerkleinerer mixen und löffelweise Kochwasser zugeben, bis die Masse glatt und zäh ist. Mit nassen Händen Kugeln formen."
+  tips: "Alle Klümpchen zerstampfen, bevor das Kochwasser dazukommt, denn danach lösen sie sich nicht mehr auf."
   serve: "Zu Egusi oder Efo Riro."
 it:
   title: Iyan (igname pestato)

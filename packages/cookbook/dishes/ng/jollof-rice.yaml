@@ -23,8 +23,8 @@ en:
   aka: [Nigerian jollof, party rice]
   blend: "Blend {the tomato+bell+chilli} with half of {the onion} until smooth."
   fry: "Soften the rest of {the onion} in {the oil} in a heavy pot. Add {the paste+curry+thyme+bay} and fry until brick red."
-  reduce: "Pour in the blended mixture and cook over a medium heat for {time}, until it thickens and the oil rises."
-  steam: "Add {the stock+salt+rice} and bring to the boil. Seal with foil and the lid and cook over a low heat for {time}, stirring once, until tender."
+  reduce: "Pour in the blended mixture and cook over a medium heat for {time}, until it thickens and the oil rises to the surface."
+  steam: "Add {the stock+salt+rice} and bring to the boil. Cover the pot tightly with foil, put the lid on and cook over a low heat for {time}, stirring once, until the grains are tender."
   finish: "Raise the heat for {time} to scorch the bottom lightly, then rest, covered, for {time2}."
   serve: "With fried {plantain}."
 es:
@@ -55,10 +55,10 @@ fr:
 de:
   title: Jollof-Reis
   blend: "{Den tomato+bell+chilli} mit der Hälfte {vom onion} fein pürieren."
-  fry: "Den Rest {vom onion} in einem schweren Topf {im oil} dünsten. {Den paste+curry+thyme+bay} ziegelrot mitrösten."
+  fry: "Den Rest {vom onion} in einem schweren Topf {im oil} dünsten. {Den paste+curry+thyme+bay} mitrösten, bis die Mischung ziegelrot ist."
   reduce: "Das pürierte Gemüse zugießen und bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
   steam: "{Den stock+salt+rice} zugeben und aufkochen. Mit Alufolie und Deckel verschließen und bei kleiner Hitze {time} garen, einmal wenden."
-  finish: "Die Hitze für {time} erhöhen, damit der Boden leicht anröstet. Zugedeckt {time2} ruhen lassen."
+  finish: "Die Hitze für {time} erhöhen, damit {der rice} am Topfboden leicht anröstet. Zugedeckt {time2} ruhen lassen."
   serve: "Mit gebratenen {plantain.pl}."
 it:
   title: Riso jollof

@@ -32,9 +32,9 @@ es:
 pt:
   title: Moi moi
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas, trocando a água várias vezes."
-  blend: "Triture com {o capsicum+onion+hot+shrimp+water} até ficar bem liso. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
-  steam: "Cubra com alumínio e ponha em uma panela com água fervente até um terço da altura. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até uma faca sair limpa."
-  tips: "Deixe espaço nas forminhas, pois a massa cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
+  blend: "Triture {o beans} com {o capsicum+onion+hot+shrimp+water} até obter uma massa bem lisa. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
+  steam: "Cubra as forminhas com papel-alumínio e ponha-as em uma panela com água fervente até um terço da altura delas. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até que uma faca espetada no centro saia limpa."
+  tips: "Não encha as forminhas até a borda, pois a massa cresce. Espere um pouco antes de desenformar: o moi moi fica mais firme ao amornar."
 fr:
   title: Moi moi
   peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."

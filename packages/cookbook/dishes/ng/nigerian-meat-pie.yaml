@@ -24,7 +24,7 @@ en:
   filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the reserved {flour}, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
   shape: "Roll the dough out to {4 mm} and cut out {15 cm} rounds. Spoon the cold filling onto one half of each, fold over, seal with a fork and prick the tops."
   bake: "Set the pies on a lined baking tray, brush with {the egg} and bake for {time}, until pale gold."
-  tips: "The filling should be moist but fully cold, or it melts the dough and the seams open."
+  tips: "The filling should be moist but completely cold, or it will soften the dough and the seams will open."
 es:
   title: Empanadas nigerianas
   dough: "Aparta una cucharada {del flour}. Mezcla el resto con {el butter} y la mitad {del salt}, usando la punta de los dedos. Añade {el cold}, une la masa y refrigérala {time2}."

@@ -19,7 +19,7 @@ en:
   title: Nigerian red stew
   boil: "Simmer {the chicken} with {the curry+thyme+salt+water}, covered, for {time}. Meanwhile, blend {the tomato+capsicum+hot+onion}."
   brown: "Lift out the meat, keeping the cooking liquid, and pat dry. Brown in {the oil} for {time} and set aside, leaving the oil in the pan."
-  fry: "Carefully pour the purée into the oil and fry over a medium heat for {time}, stirring, until dark red with the oil on top."
+  fry: "Carefully pour the purée into the oil and fry over a medium heat for {time}, stirring, until it is dark red and the oil rises to the top."
   finish: "Add the meat and its liquid and simmer for {time}, until cooked through."
   tips: "If the sauce still tastes sour, it needs more frying. Half cover the pot, as it spits."
 es:

@@ -46,7 +46,7 @@ de:
   title: Suya (nigerianische Spieße)
   spice: "{Den peanut} in kurzen Intervallen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
   coat: "{Den beef} wellenförmig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
-  grill: "Über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
+  grill: "Die Spieße über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden. Holzspieße wässern, damit sie nicht verbrennen."
   serve: "Mit rohen {onion~ringen} und {tomato~scheiben}."
 it:

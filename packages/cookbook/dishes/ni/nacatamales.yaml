@@ -39,8 +39,8 @@ pt:
   title: "Nacatamales"
   marinate: "Tempere {o pork} com {o achiote+salt} e junte metade do suco {do orange}. Leve à geladeira por {time}."
   dough: "Cozinhe {o masa+stock+lard} com o suco restante por {time} em fogo médio, mexendo, até engrossar."
-  wrap: "Passe {o leaf} pela chama para amolecer. Ponha um pouco de massa em cada folha e, por cima, carne com {o rice+potato+tomato+onion+mint}. Dobre, embrulhe em alumínio e amarre."
-  boil: "Empilhe sobre uma grade na panela, junte água fervente até a metade e cozinhe com tampa por {time}, repondo a água, até a carne ficar macia e bem cozida."
+  wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}. Ponha um pouco de massa em cada folha e distribua por cima a carne, com {o rice+potato+tomato+onion+mint}. Dobre as folhas, embrulhe em papel-alumínio e amarre."
+  boil: "Empilhe os nacatamales sobre uma grade dentro de uma panela e junte água fervente até a metade da altura deles. Tampe e cozinhe por {time}, repondo a água, até a carne ficar macia e bem cozida."
   tips: "Espere um pouco antes de abrir, para a massa firmar."
 fr:
   title: "Nacatamales"

@@ -18,7 +18,7 @@ en:
   title: "Vigorón"
   slaw: "Toss {the cabbage+tomato+onion+chilli} with {the vinegar+salt} and leave for {time}."
   plate: "Discard the woody cores from {the cassava} and pile the pieces on plates. Top with {the crackling}, then the salad and its juices."
-  tips: "Assemble at the last moment, to keep the crunch."
+  tips: "Assemble the dish at the last moment so that the topping stays crunchy."
 es:
   title: "Vigorón"
   slaw: "Mezcla {el cabbage+tomato+onion+chilli} con {el vinegar+salt} y deja reposar {time}."

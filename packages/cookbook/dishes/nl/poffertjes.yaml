@@ -45,8 +45,8 @@ de:
   title: Poffertjes
   aka: [holländische Minipfannkuchen]
   mix: "{Den flour+buckwheat+yeast+salt} mit {dem milk+egg} zu einem glatten, dicken Teig verrühren."
-  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden nicht ganz voll mit Teig füllen. Die Poffertjes {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
-  finish: "Den übrigen Teig ebenso backen. Heiß mit dem Rest {butter} anrichten und dick mit {dem icing} bestäuben."
+  fry: "Eine Poffertjespfanne auf mittlerer Stufe erhitzen, mit etwas {butter} fetten und die Mulden nicht ganz voll mit Teig füllen. Die Poffertjes {time} backen, mit einer Gabel wenden, solange sie oben noch feucht sind, und {time2} fertig backen."
+  finish: "Den übrigen Teig ebenso backen. Die Poffertjes heiß mit dem Rest {vom butter} anrichten und dick mit {dem icing} bestäuben."
   tips: "Ohne Spezialpfanne den Teig teelöffelweise in einer normalen Pfanne backen."
 it:
   title: Poffertjes

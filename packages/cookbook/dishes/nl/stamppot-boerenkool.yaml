@@ -18,7 +18,7 @@ en:
   title: Dutch kale stamppot
   aka: [Dutch kale mash]
   boil: "Barely cover {the potato} with water in a large pot, add {the salt} and pile {the kale} on top[, then {the sausage}]. Cover and boil for {time}, until tender."
-  mash: "Drain[, set {the sausage} aside] and mash coarsely with {the milk+butter+vinegar+pepper}.[ Top with {the sausage} in thick slices.]"
+  mash: "Drain[, set {the sausage} aside] and mash the vegetables coarsely with {the milk+butter+vinegar+pepper}.[ Slice {the sausage} thickly and arrange on top.]"
   serve: "With {mustard} and {gherkin.pl}."
 es:
   title: Stamppot holandés

@@ -32,10 +32,10 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
-  sweat: "Tempere {o chicken} com {o garlic+salt} e junte metade {do culantro}. Refogue {no oil} com {o onion}, com tampa, por {time}."
+  sweat: "Tempere {o chicken} com {o garlic+salt} e junte metade {do culantro}. Refogue {no oil} com {o onion} por {time}, com a panela tampada."
   simmer: "Junte {o water} e metade {do yam}, retire a espuma e cozinhe em fogo baixo por {time}."
-  finish: "Acrescente o resto {do yam} e cozinhe por {time}, até a carne ficar bem cozida e a sopa encorpar. Finalize com {o oregano} e a erva restante."
-  tips: "Corte a primeira metade em pedaços pequenos, para se desfazer e engrossar a sopa."
+  finish: "Acrescente o resto {do yam} e cozinhe por {time}, até a carne ficar bem cozida e a sopa encorpar. Finalize com {o oregano} e o resto {do culantro}."
+  tips: "Corte a primeira metade {do yam} em pedaços pequenos, para que se desfaçam e engrossem a sopa."
   serve: "Com {rice}."
 fr:
   title: "Sancocho panaméen"

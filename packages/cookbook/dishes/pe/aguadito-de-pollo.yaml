@@ -32,9 +32,9 @@ es:
   tips: "El aguadito espesa al reposar; si hace falta, aligéralo con agua caliente."
 pt:
   title: "Aguadito (canja verde peruana)"
-  brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, adicione {o onion+garlic+amarillo} e refogue por {time2}, juntando o purê verde no fim."
+  brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, adicione {o onion+garlic+amarillo} e refogue por {time2}. No fim, junte {o cilantro} {cilantro=triturado}."
   simmer: "Acrescente a água restante e {o salt} e cozinhe por {time}."
-  finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até tudo amaciar e a carne ficar bem cozida."
+  finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até os legumes ficarem macios e a carne, bem cozida."
   tips: "A sopa engrossa ao descansar: dilua com água quente."
 fr:
   title: "Aguadito (soupe verte péruvienne)"

@@ -24,7 +24,7 @@ en:
   poach: "Simmer {the chicken} in {the water} with {the salt} for {time}, until cooked through. Shred the meat and keep the broth."
   base: "Meanwhile, soften {the onion+garlic} in {the oil} for {time}. Add {the paste} and fry gently for {time2}, until the oil separates."
   blend: "Blend {the bread+milk+nuts} with half of the broth until smooth."
-  finish: "Pour into the pan and stir over a low heat for {time}, until thick. Fold in the meat[ and {the parmesan}], loosening with more broth.[ Top with {the olive}.]"
+  finish: "Pour the mixture into the pan and stir over a low heat for {time}, until thick. Fold in the meat[ and {the parmesan}], thinning the sauce with more broth if needed.[ Top with {the olive}.]"
   serve: "Over sliced boiled {potato}, with {rice} and hard-boiled {egg}."
 es:
   title: Ají de gallina
@@ -39,7 +39,7 @@ pt:
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   base: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o paste} e frite em fogo baixo por {time2}, até o óleo se separar."
   blend: "Triture {o bread+milk+nuts} com metade do caldo no liquidificador."
-  finish: "Despeje no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste a consistência com mais caldo.[ Decore com {o olive}.]"
+  finish: "Despeje esse creme no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste a consistência com mais caldo.[ Decore com {o olive}.]"
   serve: "Sobre rodelas de {potato.sg} cozida, com {rice} e {egg.sg} cozido."
 fr:
   title: Ají de gallina
@@ -53,7 +53,7 @@ de:
   poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis das Fleisch durchgegart ist. Zerzupfen und den Sud aufheben."
   base: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den paste} {time2} sanft mitbraten, bis sich das Öl absetzt."
   blend: "{Den bread+milk+nuts} mit der Hälfte des Suds fein pürieren."
-  finish: "Das Püree in die Pfanne gießen und bei milder Hitze {time} dicklich rühren. Das Fleisch[ und {den parmesan}] unterheben und mit Sud verdünnen.[ Mit {dem olive} garnieren.]"
+  finish: "Das Püree in die Pfanne gießen und bei milder Hitze {time} unter Rühren eindicken lassen. Das Fleisch[ und {den parmesan}] unterheben und die Sauce mit etwas Sud verdünnen.[ Mit {dem olive} garnieren.]"
   serve: "Auf gekochten {potato~scheiben}, mit {rice} und hart gekochtem {egg.sg}."
 it:
   title: Ají de gallina

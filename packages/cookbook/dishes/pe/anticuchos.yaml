@@ -16,8 +16,8 @@ steps: { marinate: 4h, thread: 10, grill: 2-3 + 3 }
 en:
   title: Anticuchos
   aka: [Peruvian beef heart skewers]
-  marinate: "Mix {the panca+vinegar+garlic+cumin+oregano+oil+salt} and set a quarter aside. Cut {the heart} into {4 cm} pieces, {1 cm} thick, and refrigerate in the rest for {time}."
-  thread: "Thread three or four pieces flat on each soaked wooden skewer."
+  marinate: "Mix {the panca+vinegar+garlic+cumin+oregano+oil+salt} and set aside a quarter of this marinade. Cut {the heart} into {4 cm} pieces, {1 cm} thick, toss them in the remaining marinade and refrigerate for {time}."
+  thread: "Thread the meat onto soaked wooden skewers, three or four pieces on each, keeping them flat."
   grill: "Grill over a fierce heat for {time} a side, brushing with the reserved marinade, until charred at the edges but still juicy."
   serve: "With browned slices of {potato.sg} and {corn-cob}."
 es:

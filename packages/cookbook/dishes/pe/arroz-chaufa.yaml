@@ -22,7 +22,7 @@ en:
   first: "Heat {the oil} in a wok.[ Cook {the egg} as a thin omelette, lift out and chop.] Stir-fry {the chicken} over a high heat for {time2}, until browned and cooked through."
   fry: "Add {the ginger+garlic+bell} and fry for {time}, then add {the rice}. Toss for {time2}, pressing out lumps, until piping hot."
   finish: "Pour {the soy-sauce} down the side of the wok and toss with {the egg+scallion+sesame-oil}."
-  tips: "Let the grains sit against the hot metal between tosses, for the smoky taste of a chifa."
+  tips: "Let the grains sit against the hot metal between tosses to get the smoky flavour you find in Peru's Chinese restaurants."
 es:
   title: Arroz chaufa
   aka: [arroz frito peruano]

@@ -24,7 +24,7 @@ en:
   fry: "Soften {the onion+garlic+red-pepper} in {the oil} over a medium heat. Add {the amarillo+panca} and fry until the oil separates."
   cook: "Raise the heat, add {the seafood+wine+stock+pea} and cook for {time}, until opaque and cooked through."
   mix: "Fold in {the rice} and cook for {time}, until moist but not soupy. Season with {salt}[ and add {the cilantro}]."
-  tips: "Keep the rice firm, since it soaks up the sauce."
+  tips: "Keep the rice slightly firm when you boil it, as it will soften as it soaks up the sauce."
 es:
   title: "Arroz con mariscos peruano"
   fry: "Sofríe {el onion+garlic+red-pepper} en {el oil} a fuego medio. Añade {el amarillo+panca} y cocina hasta que el aceite se separe del sofrito."

@@ -25,7 +25,7 @@ en:
   base: "Fry {the onion+garlic+paste} in the same pot for {time}, then add the green purée and let it darken."
   simmer: "Return the meat to the pot with the remaining water and salt.[ Add {the beer}.] Cover and simmer for {time}, until cooked through, then lift the meat out."
   steam: "Add {the rice+carrot+pea+bell}; the liquid should just cover them. Cook covered over a low heat for {time}, lay the meat on top and rest for {time2}."
-  serve: "With sarza criolla."
+  serve: "With sarza criolla, the Peruvian relish."
 es:
   title: Arroz con pollo peruano
   aka: [arroz verde con pollo]

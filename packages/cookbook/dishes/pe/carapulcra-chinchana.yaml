@@ -49,7 +49,7 @@ de:
   brown: "{Den pork} {im oil} {time} kräftig anbraten. {Den onion+garlic+panca+cumin+clove} bei mittlerer Hitze {time2} mitbraten."
   simmer: "{Den stock} angießen und zugedeckt {time} schmoren."
   add: "{Den potato} zugeben und {time} köcheln, bis das Fleisch weich und durchgegart ist. {Den peanut} mahlen, einrühren und {time2} unter Rühren kochen. Mit {salt} abschmecken."
-  tips: "So kocht man in Chincha, mit frischen {potato.pl}; in Lima nimmt man getrocknete."
+  tips: "In Chincha kocht man das Gericht wie hier mit frischen {potato.pl}, in Lima nimmt man getrocknete."
   serve: "Mit {rice}."
 it:
   title: "Carapulcra"

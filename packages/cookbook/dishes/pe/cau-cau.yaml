@@ -32,10 +32,10 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Cau cau"
-  boil: "Cozinhe {o tripe} em bastante água com metade {do mint} por {time}, até amaciar. Escorra e corte em quadradinhos de {1 cm}."
+  boil: "Cozinhe {o tripe} em bastante água com metade {do mint} por {time}, até {tripe=ficar/ficarem} {tripe=macio}. Escorra e corte em quadradinhos de {1 cm}."
   fry: "Refogue {o onion+garlic+amarillo+turmeric} {no oil} por {time} em fogo médio."
   simmer: "Junte {o tripe+potato+pea+water+salt} e cozinhe por {time}, até tudo ficar macio e o molho engrossar. Pique o resto {do mint} e misture."
-  tips: "Corte tudo do mesmo tamanho."
+  tips: "Corte {o tripe+potato} em pedaços do mesmo tamanho."
   serve: "Com {rice}."
 fr:
   title: "Cau cau"
@@ -48,8 +48,8 @@ de:
   title: "Cau cau"
   boil: "{Den tripe} in reichlich Wasser mit etwas {mint} {time} weich köcheln. Abgießen und in Quadrate von {1 cm} schneiden."
   fry: "{Den onion+garlic+amarillo+turmeric} {im oil} bei mittlerer Hitze {time} braten."
-  simmer: "{Den tripe+potato+pea+water+salt} zugeben und {time} weich und sämig köcheln. Den Rest {vom mint} hacken und einrühren."
-  tips: "Alles gleich klein schneiden."
+  simmer: "{Den tripe+potato+pea+water+salt} zugeben und {time} köcheln lassen, bis alles weich und die Sauce sämig ist. Den Rest {vom mint} hacken und einrühren."
+  tips: "{Den tripe+potato} in gleich kleine Würfel schneiden."
   serve: "Mit {rice}."
 it:
   title: "Cau cau"

@@ -32,10 +32,10 @@ es:
 pt:
   title: Causa limeña
   aka: [causa peruana]
-  mash: "Descasque e esprema {o potato} sem deixar esfriar. Quando o purê estiver frio, amasse-o com {o paste+oil+salt}, espremendo {o lime} por cima, até ficar liso."
-  layer: "Misture {o filling} com {o mayonnaise}. Aperte metade da massa em um aro untado de {pan 20}, ponha {o avocado}, depois o recheio, e cubra com o resto."
+  mash: "Descasque {o potato} ainda {potato=quente/quentes} e {potato=passe-o} pelo espremedor. Quando o purê estiver frio, junte {o paste+oil+salt}, esprema {o lime} por cima e amasse até obter uma massa lisa."
+  layer: "Para o recheio, misture {o filling} com {o mayonnaise}. Pressione metade da massa dentro de um aro untado de {pan 20}. Distribua {o avocado} por cima, espalhe o recheio e cubra com o resto da massa."
   set: "Leve à geladeira por {time} e desenforme.[ Decore com {o olive}.]"
-  tips: "Nunca triture a massa no processador: fica como cola."
+  tips: "Nunca bata {o potato} no processador, senão a massa fica pegajosa."
 fr:
   title: Causa limeña
   aka: [causa péruvienne]
@@ -45,10 +45,10 @@ fr:
   tips: "Ne mixez jamais la purée : elle deviendrait collante."
 de:
   title: Causa limeña
-  mash: "{Den potato} pellen und heiß durchpressen. Abgekühlt mit {dem paste+oil+salt} glatt kneten und {den lime} dazupressen."
-  layer: "{Den filling} mit {dem mayonnaise} mischen. Die Hälfte der Masse in einen geölten Ring ({pan 20}) drücken, {den avocado} und die Füllung daraufgeben und mit dem Rest bedecken."
+  mash: "{Den potato} pellen, heiß durchpressen und abkühlen lassen. Mit {dem paste+oil+salt} glatt kneten und {den lime} darüber auspressen."
+  layer: "Für die Füllung {den filling} mit {dem mayonnaise} mischen. Die Hälfte {vom potato} in einen geölten Ring ({pan 20}) drücken, {den avocado} und die Füllung daraufgeben und mit dem Rest {vom potato} bedecken."
   set: "Die Causa {time} kalt stellen und den Ring abziehen.[ Mit {dem olive} garnieren.]"
-  tips: "Die Masse nie mixen, sonst wird sie zäh."
+  tips: "{Den potato} nie im Mixer pürieren, sonst wird die Masse zäh."
 it:
   title: Causa limeña
   aka: [causa peruviana]

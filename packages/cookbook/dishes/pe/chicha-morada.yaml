@@ -17,7 +17,7 @@ steps: { boil: 50 + 45, chill: 2h, finish: 3 }
 en:
   title: "Chicha morada"
   boil: "Scrub and chop {the pineapple}, skin and all. Simmer with {the corn+cinnamon+clove+water}, plus half of {the apple}, for {time}, until the kernels split. Strain, stir in {the sugar} and cool."
-  finish: "Stir in the juice of {the lime}. Dice the rest of {the apple} finely and share among the glasses."
+  finish: "Stir in the juice of {the lime}. Finely dice the rest of {the apple}, divide among the glasses and pour in the drink."
   tips: "Put the bare cobs in too: they hold most of the colour."
 es:
   title: "Chicha morada"

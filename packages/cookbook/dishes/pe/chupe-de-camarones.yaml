@@ -25,7 +25,7 @@ en:
   aka: [Peruvian prawn chowder]
   base: "Fry {the onion+garlic+panca+oregano} gently in {the oil} for {time}."
   simmer: "Add {the stock+potato+rice+corn} and simmer for {time}, until tender."
-  poach: "Add {the shrimp+pea}.[ Crack in {the egg}, well apart.] Simmer without stirring for {time}, until everything is just cooked through."
+  poach: "Add {the shrimp+pea}.[ Crack in {the egg}, spacing {egg=it/them} well apart.] Simmer without stirring for {time}, until everything is just cooked through."
   finish: "Stir in {the milk+cheese}, heat without boiling and season with {salt}."
   tips: "If you have the heads and shells, simmer them in the stock first for a deeper flavour."
 es:

@@ -25,10 +25,10 @@ es:
   turn: "Para servir, pasa un cuchillo por el borde del molde y vuelca la crema sobre un plato hondo."
 pt:
   title: "Crema volteada (pudim peruano)"
-  caramel: "Derreta {o sugar} em fogo médio até ficar âmbar e espalhe em uma forma de {pan 20}."
-  mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e coe sobre a forma."
-  bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar e tremer só de leve. Deixe esfriar por {time2}."
-  turn: "Para servir, passe uma faca na borda e vire em um prato fundo."
+  caramel: "Derreta {o sugar} em fogo médio até obter um caramelo cor de âmbar e espalhe-o em uma forma de {pan 20}."
+  mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e despeje na forma, passando por uma peneira."
+  bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até o pudim ficar firme, tremendo só um pouco no centro. Deixe esfriar por {time2}."
+  turn: "Para servir, passe uma faca pela borda e desenforme o pudim em um prato fundo."
 fr:
   title: "Crema volteada (flan péruvien)"
   caramel: "Faites fondre {le sugar} à feu moyen jusqu'à obtenir un caramel ambré et nappez-en un moule de {pan 20}."

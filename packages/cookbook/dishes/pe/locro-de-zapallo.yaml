@@ -35,7 +35,7 @@ pt:
   title: Locro de zapallo
   base: "Refogue {o onion+garlic+paste} {no oil} por {time}."
   stew: "Junte {o pumpkin+potato+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até {o pumpkin} se desfazer."
-  finish: "Amasse um pouco, acrescente {o corn+pea+huacatay} e cozinhe por {time}, mexendo.[ Fora do fogo, misture {o milk+cheese}.]"
+  finish: "Amasse um pouco os legumes, acrescente {o corn+pea+huacatay} e cozinhe por {time}, mexendo.[ Fora do fogo, misture {o milk+cheese}.]"
   serve: "Com {rice}."
 fr:
   title: Locro de zapallo
@@ -47,7 +47,7 @@ de:
   title: Locro de zapallo
   base: "{Den onion+garlic+paste} {im oil} {time} dünsten."
   stew: "{Den pumpkin+potato+water+salt} zugeben und zugedeckt {time} köcheln lassen, bis {der pumpkin} zerfällt."
-  finish: "Grob zerdrücken, {den corn+pea+huacatay} zufügen und unter Rühren {time} garen.[ Vom Herd nehmen und {den milk+cheese} unterheben.]"
+  finish: "Das Gemüse grob zerdrücken, {den corn+pea+huacatay} zufügen und unter Rühren {time} garen.[ Vom Herd nehmen und {den milk+cheese} unterheben.]"
   serve: "Mit {rice}."
 it:
   title: Locro de zapallo

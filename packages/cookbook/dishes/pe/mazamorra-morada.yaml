@@ -19,8 +19,8 @@ items:
 steps: { boil: 50, fruit: 12, thicken: 5 }
 en:
   title: "Mazamorra morada"
-  boil: "Scrub and peel {the pineapple}. Boil the skin with {the corn+cinnamon+clove+water} for {time}, until deep purple, then strain."
-  fruit: "Dice the flesh and simmer in the liquid with {the apple+prune+sugar} for {time}."
+  boil: "Scrub and peel {the pineapple}. Boil the peel with {the corn+cinnamon+clove+water} for {time}, until the liquid is deep purple, then strain."
+  fruit: "Dice the peeled fruit and simmer it in the strained liquid with {the apple+prune+sugar} for {time}."
   thicken: "Mix {the starch} with a little cold water, pour it into the pan and stir for {time}, until thick and glossy. Add the juice of {the lime} and serve warm or cold."
   tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
 es:
@@ -32,9 +32,9 @@ es:
 pt:
   title: "Mazamorra morada"
   boil: "Lave e descasque {o pineapple}. Ferva a casca com {o corn+cinnamon+clove+water} por {time}, até o líquido ficar bem roxo, e coe."
-  fruit: "Pique a polpa e cozinhe no líquido com {o apple+prune+sugar} por {time}."
-  thicken: "Dissolva {o starch} em água fria, junte e mexa por {time}, até engrossar e brilhar. Acrescente o suco {do lime} e sirva morna ou fria."
-  tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use-a, se a encontrar."
+  fruit: "Pique a polpa {do pineapple} e cozinhe-a no líquido coado, com {o apple+prune+sugar}, por {time}."
+  thicken: "Dissolva {o starch} em água fria, despeje na panela e mexa por {time}, até o creme ficar espesso e brilhante. Acrescente o suco {do lime} e sirva a mazamorra morna ou fria."
+  tips: "No Peru, este doce é engrossado com fécula de {sweet-potato.sg}; se a encontrar, vale a pena usá-la."
 fr:
   title: "Mazamorra morada"
   boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à ce que le liquide soit d'un violet profond, puis filtrez."

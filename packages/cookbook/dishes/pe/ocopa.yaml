@@ -32,9 +32,9 @@ es:
 pt:
   title: "Ocopa"
   fry: "Doure {o aji+onion+garlic} {no oil} por {time} em fogo médio. Junte {o huacatay} fora do fogo."
-  blend: "Triture com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso e acerte {o salt}."
+  blend: "Triture o refogado com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso. Acerte {o salt}."
   plate: "Descasque {o potato}, corte em rodelas e cubra com o molho[; decore com {o olive}]."
-  tips: "Use só as folhas da erva: os talos amargam."
+  tips: "Use só as folhas {do huacatay}, pois os talos deixam o molho amargo."
 fr:
   title: "Ocopa"
   fry: "Faites dorer {le aji+onion+garlic} {time} dans {le oil} à feu moyen. Ajoutez {le huacatay} hors du feu."
@@ -44,9 +44,9 @@ fr:
 de:
   title: "Ocopa"
   fry: "{Den aji+onion+garlic} {im oil} bei mittlerer Hitze {time} bräunen. Vom Herd nehmen und {den huacatay} einrühren."
-  blend: "Mit {peanut+cheese+milk+cracker} zu einer dicken Sauce pürieren und mit {salt} abschmecken."
-  plate: "{Den potato} pellen, in Scheiben schneiden und mit der Sauce überziehen[, mit {olive} garnieren]."
-  tips: "Nur die Blätter des Krauts nehmen, die Stiele sind bitter."
+  blend: "Die Mischung mit {dem peanut+cheese+milk+cracker} zu einer dicken Sauce pürieren und mit {salt} abschmecken."
+  plate: "{Den potato} pellen, in Scheiben schneiden und mit der Sauce überziehen.[ Mit {dem olive} garnieren.]"
+  tips: "Nur die Blätter {vom huacatay} verwenden, denn die Stiele sind bitter."
 it:
   title: "Ocopa"
   fry: "Dorate {il aji+onion+garlic} {nel oil} per {time} a fuoco medio. Unite {il huacatay} fuori dal fuoco."

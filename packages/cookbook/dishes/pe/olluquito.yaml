@@ -29,8 +29,8 @@ es:
 pt:
   title: "Olluquito"
   fry: "Aqueça {o oil}[ e doure {o beef}]. Junte {o onion+garlic+panca+cumin} e refogue por {time} em fogo médio."
-  simmer: "Lave {o ulluco} e acrescente com {o salt} e um pouco de água. Tampe e cozinhe em fogo baixo por {time}, até amaciar.[ Misture {o parsley}.]"
-  tips: "Use pouca água: o tubérculo solta bastante."
+  simmer: "Lave {o ulluco} e {ulluco=junte-o} ao refogado, com {o salt} e um pouco de água. Tampe e cozinhe em fogo baixo por {time}, até {ulluco=ficar/ficarem} {ulluco=macio}.[ Misture {o parsley}.]"
+  tips: "Use pouca água, pois {o ulluco} {ulluco=solta/soltam} bastante líquido ao cozinhar."
   serve: "Com {rice}."
 fr:
   title: "Olluquito"

@@ -31,8 +31,8 @@ pt:
   title: Papa a la huancaína
   aka: [batata à huancaína]
   blend: "Refogue {o aji+garlic} {no oil} em fogo médio por {time}. Triture com {o cheese+milk+cracker} até obter um molho liso e espesso e acerte {o salt}."
-  plate: "Deixe {o potato} amornar, corte em rodelas grossas e disponha nos pratos[ sobre {o lettuce}]. Cubra com o molho.[ Corte {o egg} em quartos.][ Decore com {o egg+olive}.]"
-  tips: "Para o molho ficar menos picante, retire bem as nervuras e as sementes."
+  plate: "Espere que {o potato} {potato=amorne/amornem}, {potato=corte-o} em rodelas grossas e disponha nos pratos[, sobre {o lettuce}]. Cubra com o molho.[ Corte {o egg} em quartos.][ Decore com {o egg+olive}.]"
+  tips: "Para o molho ficar menos picante, retire bem as nervuras e as sementes {do aji}."
 fr:
   title: Papa a la huancaína
   blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez le tout avec {le cheese+milk+cracker}, jusqu'à obtenir une sauce lisse et onctueuse. Goûtez et ajoutez {du salt} si nécessaire."

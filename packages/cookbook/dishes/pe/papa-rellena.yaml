@@ -21,9 +21,9 @@ en:
   title: Papa rellena
   aka: [Peruvian stuffed potatoes]
   filling: "Soften {the onion+garlic+panca} in {the fat} for {time}. Add {the beef} and half {the salt} and fry for {time2}, until cooked through.[ Stir in {the raisin+olive}.]"
-  shape: "Peel and rice {the potato}, cool and knead with the remaining salt until smooth. Flatten handfuls on your palm, fill, close into ovals and roll in {the flour}."
+  shape: "Peel {the potato} and press through a ricer. Leave to cool, then knead with the remaining salt until smooth. Flatten a handful at a time on your palm, add some filling, close into an oval and roll in {the flour}."
   fry: "Heat {2 cm} of {oil} over a medium-high heat. Fry two at a time for {time}, turning gently, until crusted and golden."
-  tips: "Shape them just before frying, as the mash softens while it waits."
+  tips: "Shape the ovals just before frying, as the mash softens if it is left to stand."
 es:
   title: Papa rellena
   filling: "Sofríe {el onion+garlic+panca} en {el fat} {time}. Agrega {el beef} y la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Añade {el raisin+olive}.]"

@@ -48,11 +48,11 @@ fr:
   tips: "Pendant la friture, faites tourner le manche d'une cuillère en bois dans le trou pour qu'il ne se referme pas."
 de:
   title: Picarones
-  boil: "{Den pumpkin+sweet+aniseed} in {time} weich kochen. Abgießen und das Kochwasser auffangen. Das Gemüse stampfen und lauwarm abkühlen lassen."
+  boil: "{Den pumpkin+sweet+aniseed} in reichlich Wasser {time} kochen, bis das Gemüse weich ist. Abgießen und das Kochwasser auffangen. Das Gemüse stampfen und lauwarm abkühlen lassen."
   dough: "{Den yeast+flour+salt} mit so viel lauwarmem Kochwasser unterschlagen, dass ein klebriger, elastischer Teig entsteht."
   syrup: "{Den panela+stick+clove} {im water} {time} zu Sirup kochen und durch ein Sieb gießen."
   fry: "Mit feuchten Fingern etwas Teig abnehmen, ein Loch hineindrücken und den Ring vorsichtig ins Öl gleiten lassen. Je Seite {time} ausbacken und mit Sirup übergießen."
-  tips: "Einen Kochlöffelstiel im Loch kreisen lassen, damit es offen bleibt."
+  tips: "Beim Ausbacken einen Kochlöffelstiel in der Mitte des Rings kreisen lassen, damit das Loch offen bleibt."
 it:
   title: Picarones
   boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate tenendo da parte il liquido, schiacciate e fate intiepidire."

@@ -25,8 +25,8 @@ es:
 pt:
   title: Pisco sour
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
-  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.] Se a coqueteleira ficar cheia além da metade, prepare em mais de uma vez."
-  tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
+  shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe para copos frios.[ Polvilhe {o cinnamon}.] Não encha a coqueteleira além da metade: se for preciso, prepare a bebida por etapas."
+  tips: "Como a clara não é cozida, prefira a pasteurizada. Em Lima, a bebida é finalizada com gotas de angostura."
 fr:
   title: Pisco sour
   syrup: "Faites dissoudre {le sugar} dans {le water} et laissez refroidir ce sirop."
@@ -35,7 +35,7 @@ fr:
 de:
   title: Pisco Sour
   syrup: "{Den sugar} {im water} auflösen und abkühlen lassen."
-  shake: "Den Sirup mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.] Wäre der Shaker mehr als halb voll, portionsweise arbeiten."
+  shake: "Den Sirup mit {dem pisco+lime+white} im Shaker schaumig schütteln. Der Shaker sollte höchstens halb voll sein, größere Mengen daher portionsweise mixen. {Den ice} zugeben, erneut schütteln und den Drink in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.]"
   tips: "Das Eiweiß bleibt roh, daher pasteurisiertes nehmen. In Lima kommen ein paar Tropfen Angostura auf den Schaum."
 it:
   title: Pisco sour

@@ -16,8 +16,8 @@ steps: { simmer: 20, finish: 3 }
 en:
   title: Peruvian quinoa and apple drink
   simmer: "Simmer {the quinoa+apple+cinnamon+clove} in {the water} for {time}, until the grains burst."
-  finish: "Remove the spices and stir in {the sugar}.[ Mix {the starch} with a little cold water, add and boil until slightly thick.] Serve hot, in glasses."
-  tips: "Rinse the grains until they stop foaming, or they taste bitter."
+  finish: "Remove the spices and stir in {the sugar}.[ Mix {the starch} with a little cold water, stir it into the pan and boil until the drink thickens slightly.] Serve hot, in glasses."
+  tips: "Rinse the grains until the water stops foaming, or they will taste bitter."
 es:
   title: Quinua con manzana
   simmer: "Hierve {el quinoa+apple+cinnamon+clove} en {el water} {time} a fuego suave, hasta que el grano reviente."

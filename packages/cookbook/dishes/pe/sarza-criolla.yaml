@@ -16,7 +16,7 @@ en:
   aka: [Peruvian onion relish]
   crisp: "Soak {the onion} in very cold water for {time}, then drain and dry well."
   dress: "Toss with {the salt+chilli+cilantro+oil}, squeeze {the lime} over the top and serve while crunchy."
-  tips: "Slice from root to tip, so that the slivers stay crisp."
+  tips: "Slice from root to tip rather than into rings so that the slivers stay crisp."
 es:
   title: Sarza criolla
   crisp: "Deja {el onion} {time} en agua muy fría; después, {onion=escúrrelo} y {onion=sécalo} bien."

@@ -36,7 +36,7 @@ pt:
   title: Seco de res
   brown: "Tempere {o beef} com {o salt}, doure {no oil} em fogo alto por {time} e retire. Triture {o cilantro} com {o water}."
   base: "Refogue {o onion+garlic+paste+cumin} na mesma panela por {time}. Junte {o beer} e ferva por {time2}."
-  stew: "Acrescente a carne e o purê verde. Tampe e cozinhe em fogo baixo por {time}."
+  stew: "Acrescente a carne e {o cilantro} {cilantro=triturado}. Tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o carrot+pea} e cozinhe sem tampa por {time}, até a carne ficar bem macia e o molho engrossar."
   serve: "Com {rice} e {white-bean}."
 fr:

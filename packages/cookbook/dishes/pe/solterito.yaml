@@ -28,8 +28,8 @@ es:
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Solterito
-  boil: "Ferva {o beans+corn} por {time}, até amaciar. Passe por água fria e tire as peles duras."
-  toss: "Misture com {o tomato+onion+rocoto+cheese+olive+parsley}, tempere com {o vinegar+oil+salt} e espere {time}."
+  boil: "Cozinhe {o beans+corn} em água fervente por {time}, até os grãos ficarem macios. Passe por água fria e tire a pele dura {do beans}."
+  toss: "Misture os grãos com {o tomato+onion+rocoto+cheese+olive+parsley}. Tempere com {o vinegar+oil+salt} e espere {time} antes de servir."
   serve: "Com {potato.pl} cozidas."
 fr:
   title: Solterito

@@ -18,7 +18,7 @@ en:
   reduce: "Stir {the condensed+evaporated} over a low heat for {time}, until the mixture is pale gold and you can see the bottom of the pan as you stir."
   yolks: "Beat the yolks from {the egg} with a spoonful of the hot mixture, pour them into the pan and stir for {time} without boiling.[ Add {the vanilla}.] Divide among small glasses."
   top: "Boil {the sugar+port} for {time}, until the syrup reaches {temp}. Whip half of the whites to soft peaks, pour in the syrup in a thin stream and whisk until cool. Pipe on top.[ Dust with {the cinnamon}.]"
-  tips: "It is very sweet, so keep the glasses small."
+  tips: "This dessert is very sweet, so serve it in small glasses."
 es:
   title: Suspiro a la limeña
   reduce: "Cocina {el condensed+evaporated} {time} a fuego bajo, sin dejar de remover, hasta que la mezcla tome color y se vea el fondo de la olla al pasar la cuchara."

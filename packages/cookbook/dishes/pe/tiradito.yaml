@@ -17,7 +17,7 @@ en:
   title: "Tiradito"
   blend: "Blend the juice of {the lime} with {the amarillo+garlic+ginger+oil}, plus half of {the salt}. Strain and keep cold."
   slice: "Slice {the fish} on the slant, {3 mm} thick, and lay on cold plates. Sprinkle with the remaining salt, pour over the sauce[, add {the cilantro}] and serve at once."
-  tips: "The fish stays raw: buy it previously frozen and suitable for eating raw, and do not serve it to children or anyone pregnant or frail."
+  tips: "The fish is served raw, so buy fish that has been frozen and is suitable for eating raw. Do not serve it to children or to anyone who is pregnant or frail."
 es:
   title: "Tiradito de pescado"
   blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil}, más la mitad {del salt}. Cuela la salsa y guárdala en la nevera."

@@ -35,8 +35,8 @@ pt:
   title: "Adobo filipino de frango"
   aka: [frango adobo, adobo filipino]
   brown: "Doure {o chicken} {no oil} por {time} em fogo médio-alto. Junte {o garlic} e refogue por {time2}."
-  simmer: "Acrescente {o soy+vinegar+water+bay+peppercorn} e ferva por {time} sem tampar nem mexer. Tampe e deixe em fogo baixo por {time2}, até amaciar e cozinhar por completo."
-  reduce: "Destampe[, junte {o sugar}] e reduza por {time}, regando a carne, até o molho brilhar."
+  simmer: "Acrescente {o soy+vinegar+water+bay+peppercorn} e ferva por {time} sem tampar nem mexer. Tampe e deixe em fogo baixo por {time2}, até a carne ficar macia e bem cozida."
+  reduce: "Destampe[, junte {o sugar}] e deixe o molho reduzir por {time}, regando a carne com ele, até ficar brilhante."
   tips: "No dia seguinte fica ainda melhor."
   serve: "Com bastante {rice}."
 fr:
@@ -52,8 +52,8 @@ de:
   aka: [Hähnchen Adobo]
   brown: "{Den chicken} {im oil} bei kräftiger Hitze {time} anbraten. {Den garlic} {time2} mitbraten."
   simmer: "{Den soy+vinegar+water+bay+peppercorn} zugeben und offen ohne Rühren {time} kochen. Zugedeckt {time2} schmoren, bis das Fleisch weich und durchgegart ist."
-  reduce: "Den Deckel abnehmen[, {den sugar} zufügen] und die Sauce {time} glänzend einkochen, dabei das Fleisch begießen."
-  tips: "Am nächsten Tag schmeckt es noch besser."
+  reduce: "Den Deckel abnehmen[, {den sugar} zufügen] und die Sauce {time} einkochen, bis sie glänzt. Dabei das Fleisch immer wieder damit begießen."
+  tips: "Am nächsten Tag schmeckt das Adobo noch besser."
   serve: "Mit reichlich {rice}."
 it:
   title: "Pollo adobo"

@@ -21,7 +21,7 @@ en:
   aka: [Filipino noodles]
   fry: "Soak {the noodles} in warm water until just pliable and drain. Soften {the onion+garlic} in {the oil} in a wok.[ Add {the meat} and fry until cooked through.]"
   veg: "Add {the carrot+bean+cabbage} and stir-fry over a high heat for {time}, then tip everything onto a plate."
-  simmer: "Boil {the stock+soy} in the wok. Add {the noodles} and toss for {time}, until tender and the liquid is absorbed."
+  simmer: "Bring {the stock+soy} to the boil in the wok. Add {the noodles} and toss for {time}, until {noodles=it/they} {noodles=is/are} tender and the liquid has been absorbed."
   toss: "Return the stir-fried mixture to the wok, toss it through {the noodles} and season well with {pepper}."
   tips: "Use the thinnest {noodles} you can find. At Filipino birthdays they are left uncut, as a wish for a long life."
   serve: "With {lime.sg} to squeeze over."

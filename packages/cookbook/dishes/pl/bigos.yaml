@@ -22,10 +22,10 @@ en:
   title: Bigos
   aka: [Polish hunter's stew]
   boil: "Simmer {the kraut+cabbage+porcini+bay} in {the water} in a large covered pot for {time}."
-  brown: "Meanwhile brown {the pork} in {the fat} for {time}. Add {the sausage+onion} and fry for {time2}."
-  stew: "Tip into the pot[ with {the prune}] and stew gently for {time}, stirring often, until the meat is cooked through and very tender."
+  brown: "Meanwhile, brown {the pork} in {the fat} for {time}. Add {the sausage+onion} and fry for {time2}."
+  stew: "Tip the contents of the pan into the pot[, add {the prune}] and stew gently for {time}, stirring often, until the meat is cooked through and very tender."
   finish: "Stir in {the paste}, cook uncovered for {time} until thick, and season with {salt+pepper}."
-  tips: "Make it a day ahead: it darkens and mellows."
+  tips: "Make the stew a day ahead, as it darkens and mellows overnight."
 es:
   title: Bigos
   aka: [guiso polaco del cazador]
@@ -39,7 +39,7 @@ pt:
   aka: [ensopado polonês do caçador]
   boil: "Cozinhe {o kraut+cabbage+porcini+bay} {no water} por {time}, em uma panela tampada."
   brown: "Enquanto isso, doure {o pork} {no fat} por {time}. Junte {o sausage+onion} e frite por {time2}."
-  stew: "Passe para a panela[ com {o prune}] e deixe por {time} em fogo baixo, mexendo, até a carne cozinhar por completo e amaciar."
+  stew: "Passe tudo para a panela {do kraut}[, junte {o prune}] e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até a carne ficar macia e bem cozida."
   finish: "Misture {o paste}, apure sem tampa por {time} e tempere com {salt+pepper}."
   tips: "Faça o bigos na véspera: fica mais escuro e suave."
 fr:

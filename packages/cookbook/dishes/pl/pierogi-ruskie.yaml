@@ -21,8 +21,8 @@ en:
   aka: [Polish dumplings, potato and cheese pierogi, perogies]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}."
   fill: "Fry {the onion} gently in {the butter} for {time}, until golden. Mash {the potato} with half of the fried onion, then mix in {the cheese+pepper}, plus the remaining salt, and leave to cool."
-  shape: "Roll the dough {2 mm} thick and cut out {8 cm} rounds. Put a spoonful of filling on each, fold and pinch firmly shut."
-  boil: "Simmer in batches in salted water for {time} after they float. Spoon over the rest of {the onion}."
+  shape: "Roll out the dough until {2 mm} thick and cut out {8 cm} rounds. Put a spoonful of filling on each, fold in half and pinch the edges firmly together."
+  boil: "Cook the pierogi in batches in simmering salted water, allowing {time} from the moment they float. Drain and spoon the rest of {the onion} over the top."
   tips: "Fry leftovers until crisp the next day."
 es:
   title: Pierogi ruskie

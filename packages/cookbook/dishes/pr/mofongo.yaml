@@ -32,8 +32,8 @@ pt:
   aka: [mofongo porto-riquenho]
   fry: "Frite {o plantain} por {time}, até os pedaços ficarem macios e só um pouco dourados. Escorra."
   pound: "Soque {o garlic+salt} em um pilão grande e junte {o olive}."
-  mash: "Soque no pilão os pedaços quentes, aos poucos[, com {o crackling}], juntando colheradas de {stock} até ficar homogêneo. Aperte em tigelinhas, desenforme e sirva com o caldo restante."
-  tips: "Soque os pedaços ainda quentes e coma logo: o mofongo endurece ao esfriar."
+  mash: "Junte ao pilão, aos poucos, {o plantain} ainda {plantain=quente/quentes}[, com {o crackling},] e soque, acrescentando colheradas de {stock}, até obter uma massa homogênea. Pressione-a em tigelinhas, desenforme e sirva com o caldo restante."
+  tips: "Soque {o plantain} logo depois de fritar e sirva em seguida: o mofongo endurece ao esfriar."
 fr:
   title: "Mofongo"
   aka: [purée de plantain portoricaine]

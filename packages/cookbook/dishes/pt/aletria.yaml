@@ -17,8 +17,8 @@ en:
   title: "Aletria"
   aka: [Portuguese vermicelli pudding]
   cook: "Bring {the milk+sugar+zest+butter} to a simmer. Break {the pasta} into the pan and stir over a low heat for {time2}, until soft and creamy."
-  finish: "[Loosen {the yolk} with a ladle of the hot liquid, stir in and thicken without boiling. ]Spread on a platter, cool for {time2} and decorate with {the cinnamon}."
-  tips: "Stop while it is still runny: it sets as it cools."
+  finish: "[Whisk {the yolk} with a ladleful of the hot liquid, stir the mixture into the pan and let it thicken without boiling. ]Spread the pudding on a platter, leave to cool for {time2} and decorate with {the cinnamon}."
+  tips: "Take the pudding off the heat while it is still runny, as it sets as it cools."
 es:
   title: "Aletria portuguesa"
   cook: "Calienta {el milk+sugar+zest+butter} hasta que la mezcla empiece a hervir. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta obtener una textura cremosa."

@@ -33,9 +33,9 @@ pt:
   aka: [vôngole à Bulhão Pato]
   check: "Lave {o clam} em várias águas. Descarte as conchas partidas e as que não fecharem ao toque."
   fry: "Aqueça {o garlic} {no oil} por {time}, em uma frigideira larga, sem deixar dourar."
-  steam: "Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time}, agitando; descarte as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon}."
+  steam: "Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time}, sacudindo a frigideira; descarte as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon} por cima."
   tips: "Se as conchas tiverem areia, deixe-as antes umas duas horas em água fria com sal."
-  serve: "Com {bread} para o molho."
+  serve: "Com {bread}, para aproveitar o molho."
 fr:
   title: Palourdes à la Bulhão Pato
   aka: [palourdes à la portugaise]

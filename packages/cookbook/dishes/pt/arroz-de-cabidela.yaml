@@ -36,10 +36,10 @@ es:
 pt:
   title: Arroz de cabidela
   aka: [cabidela de galinha, arroz de frango ao molho pardo]
-  brown: "Misture {o blood} com {o vinegar} e guarde no frio. Refogue {o onion+garlic+bay} {no oil} por {time} e doure {o chicken} por {time2}."
+  brown: "Misture {o blood} com {o vinegar} e reserve na geladeira. Refogue {o onion+garlic+bay} {no oil} por {time}, junte {o chicken} e deixe dourar por {time2}."
   stew: "Junte {o wine+water+salt}, tampe e cozinhe por {time}, até a carne ficar bem cozida."
   grains: "Acrescente {o rice} e cozinhe por {time}, até ficar quase no ponto e ainda com bastante caldo."
-  finish: "Junte a mistura reservada e ferva por {time}, mexendo, até o molho escurecer por igual. Sirva logo."
+  finish: "Junte {o blood} {blood=reservado} e ferva por {time}, mexendo, até o molho escurecer por igual. Sirva logo."
   tips: "Encomende o sangue com antecedência. Se já vier avinagrado, junte vinagre só a gosto."
 fr:
   title: Arroz de cabidela (riz au poulet et au sang)
@@ -53,7 +53,7 @@ de:
   brown: "{Den blood} mit {dem vinegar} verrühren und kalt stellen. {Den onion+garlic+bay} {im oil} {time} dünsten, dann {den chicken} {time2} anbraten."
   stew: "{Den wine+water+salt} zugeben und zugedeckt {time} köcheln, bis das Fleisch durchgegart ist."
   grains: "{Den rice} zugeben und {time} köcheln, bis er fast gar und noch suppig ist."
-  finish: "Die gekühlte Mischung einrühren und {time} sanft kochen, bis die Sauce durchgehend dunkelbraun ist. Sofort servieren."
+  finish: "{Den blood} einrühren und alles {time} sanft kochen, bis die Sauce durchgehend dunkelbraun ist. Sofort servieren."
   tips: "Das Blut beim Metzger vorbestellen. Ist es schon gesäuert, Essig nur nach Geschmack zugeben."
 it:
   title: Arroz de cabidela (riso con pollo e sangue)

@@ -22,8 +22,8 @@ en:
   broth: "Peel {the shrimp}. Simmer the heads and shells in {the water} for {time}, crush them and strain."
   base: "Soften {the onion+garlic} in {the oil}, add {the tomato+wine} and cook down to a thick sauce."
   rice: "Stir in {the rice+salt} with the hot broth. Simmer for {time}, stirring now and then."
-  finish: "Add {the clam+shrimp}, cover and cook for {time}, until the shells open; discard any that stay shut.[ Stir in {the cilantro}.] Serve at once, while soupy."
-  tips: "Call everyone to the table first: the broth vanishes in minutes."
+  finish: "Add {the clam+shrimp}, cover and cook for {time}, until the shells open; discard any that stay shut.[ Stir in {the cilantro}.] Serve at once, while the dish is still soupy."
+  tips: "Call everyone to the table before it is ready, as the grains soak up the broth within minutes."
 es:
   title: "Arroz de {seafood} portugués"
   aka: [arroz caldoso portugués]
@@ -49,10 +49,10 @@ fr:
   tips: "Servez sans attendre : {le rice} absorbe le jus en quelques minutes."
 de:
   title: Portugiesischer Meeresfrüchtereis
-  broth: "{Den shrimp} schälen. Köpfe und Schalen {im water} {time} auskochen, zerdrücken und abseihen."
+  broth: "{Den shrimp} schälen. Die Köpfe und Schalen {im water} {time} auskochen und zerdrücken, dann den Sud abseihen."
   base: "{Den onion+garlic} {im oil} dünsten, {den tomato+wine} zugeben und dick einkochen."
   rice: "{Den rice+salt} mit dem heißen Sud einrühren. {time} köcheln lassen, ab und zu rühren."
-  finish: "{Den clam+shrimp} zugeben und zugedeckt {time} garen, ungeöffnete Exemplare wegwerfen.[ {Den cilantro} einrühren.] Sofort und noch suppig servieren."
+  finish: "{Den clam+shrimp} zugeben und zugedeckt {time} garen. {clam.pl}, die sich nicht geöffnet haben, wegwerfen.[ {Den cilantro} einrühren.] Sofort servieren, solange {der rice} noch suppig ist."
   tips: "Die Gäste rechtzeitig zu Tisch bitten, denn der Sud ist in wenigen Minuten aufgesogen."
 it:
   title: Riso ai frutti di mare alla portoghese

@@ -19,7 +19,7 @@ steps: { simmer: 75, shred: 15, heat-oven: 220C, rice: 5 + 12, bake: 15 }
 en:
   title: Arroz de pato
   aka: [Portuguese duck rice, duck rice]
-  simmer: "Simmer {the duck+chorizo+bay} with half of {the onion}, plus {the water+salt}, covered, for {time}, until the meat comes away from the bone."
+  simmer: "Put {the duck+chorizo+bay} in a large pot with half of {the onion}. Add {the water+salt}, cover and simmer for {time}, until the meat comes away from the bone."
   shred: "Strain the broth and spoon off the fat, keeping both. Shred the meat and slice {the chorizo}."
   rice: "Chop the rest of {the onion} and soften with {the garlic} in a little of the fat. Stir in {the rice}, add twice its volume of broth, cover and cook gently for {time2}."
   bake: "Spread the meat between two layers of {rice} in an ovenproof dish. Top with {the chorizo} and bake for {time}, until the top is crisp."

@@ -32,8 +32,8 @@ pt:
   aka: [arroz de tomate à portuguesa]
   soften: "Refogue {o onion+garlic+bay} {no oil} em fogo médio por {time}."
   sauce: "Junte {o tomato+salt} e deixe apurar por {time}, esmagando com a colher."
-  cook: "Adicione {o rice+water}. Cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o grão estar no ponto e ainda com caldo. Sirva logo."
-  tips: "Não lave o arroz: é a goma que torna o caldo cremoso."
+  cook: "Adicione {o rice+water}. Cozinhe em fogo baixo por {time}, mexendo de vez em quando, até {o rice} estar no ponto, mas ainda com bastante caldo. Sirva logo."
+  tips: "Não lave o arroz: é o amido dos grãos que deixa o caldo cremoso."
 fr:
   title: Riz à la tomate à la portugaise
   aka: [arroz de tomate]
@@ -46,8 +46,8 @@ de:
   aka: [arroz de tomate]
   soften: "{Den onion+garlic+bay} {im oil} bei mittlerer Hitze {time} dünsten."
   sauce: "{Den tomato+salt} zugeben, zerdrücken und {time} einkochen."
-  cook: "{Den rice+water} einrühren. Halb zugedeckt {time} köcheln lassen und ab und zu rühren, bis die Körner gar sind und noch in Sauce schwimmen. Sofort servieren."
-  tips: "Die Körner nicht waschen, ihre Stärke bindet den Sud."
+  cook: "{Den rice+water} einrühren. Halb zugedeckt {time} köcheln lassen und ab und zu umrühren, bis {der rice} gar, aber noch leicht suppig ist. Sofort servieren."
+  tips: "{Den rice} nicht waschen, denn die Stärke bindet den Sud."
 it:
   title: Riso al pomodoro alla portoghese
   aka: [arroz de tomate]

@@ -11,7 +11,7 @@ steps: { mix: 10, chill: 4h }
 en:
   title: "Baba de camelo"
   aka: [Portuguese caramel mousse]
-  mix: "Separate {the egg} and beat the yolks into {the dulce}. Whisk the whites until stiff, fold in gently and spoon into glasses.[ Scatter with {the almond}.]"
+  mix: "Separate {the egg} and beat the yolks into {the dulce}. Whisk the whites until stiff and gently fold them in, then spoon the mousse into glasses.[ Scatter with {the almond}.]"
   tips: "The dessert is not cooked, so use pasteurised {egg.pl} and eat it within a day."
 es:
   title: "Baba de camelo"

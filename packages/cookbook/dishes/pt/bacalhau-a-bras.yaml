@@ -32,9 +32,9 @@ es:
 pt:
   title: Bacalhau à Brás
   soften: "Refogue {o onion+garlic} {no oil} em fogo médio-baixo por {time}, sem deixar dourar. Desfie {o cod}, sem pele nem espinhas."
-  fish: "Junte {o cod}, deixe cozinhar por {time} e envolva {o sticks}."
+  fish: "Junte {o cod} ao refogado, deixe cozinhar por {time} e misture {o sticks} delicadamente."
   eggs: "Adicione {o egg} e mexa em fogo baixo por {time}, até a mistura firmar, mas continuar cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
-  tips: "Para tirar o sal {do salt-cod}, deixe-o de molho um ou dois dias na geladeira, trocando a água várias vezes."
+  tips: "Para dessalgar {o cod}, deixe-o de molho por um ou dois dias na geladeira, trocando a água várias vezes."
 fr:
   title: Morue à Brás
   aka: [morue à la Brás, morue à la portugaise]
@@ -77,7 +77,7 @@ variants:
     pt:
       title: "{leek.sg} à Brás"
       soften: "Refogue {o onion+garlic} {no oil} em fogo médio por {time}."
-      fish: "Junte {o leek+salt}, deixe amolecer por {time} e envolva {o sticks}."
+      fish: "Junte {o leek+salt}, deixe murchar por {time} e misture {o sticks} delicadamente."
     fr:
       title: Poireaux à Brás
       soften: "Faites revenir {le onion+garlic} {time} dans {le oil} à feu moyen."

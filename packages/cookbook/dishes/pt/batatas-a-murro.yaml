@@ -27,10 +27,10 @@ es:
 pt:
   title: Batatas a murro
   aka: [batatas a murro no forno]
-  roast: "Envolva {o potato}, sem cortar nem secar, {no salt}. Asse por {time}, até uma faca entrar sem esforço."
-  punch: "Sacuda o sal solto. Cubra com um pano dobrado e dê um murro leve em cada uma, só para abrir."
+  roast: "Passe {o potato} {no salt}, {potato=inteiro} e ainda {potato=molhado}. Asse por {time}, até uma faca entrar sem esforço."
+  punch: "Sacuda o excesso de sal. Cubra {o potato} com um pano dobrado e dê um murro leve em cada uma, só para que se abra."
   finish: "Junte {o garlic+bay}, regue com {o oil} e leve ao forno por mais {time}, até tostar nas pontas."
-  tips: "Escolha-as pequenas e do mesmo tamanho, para assarem por igual."
+  tips: "Escolha {potato.pl} pequenas e do mesmo tamanho, para que assem por igual."
 fr:
   title: Batatas a murro
   aka: [pommes de terre au coup de poing]

@@ -51,7 +51,7 @@ de:
   sear: "{Den steak} mit {dem salt} würzen. In der Hälfte {vom oil} mit {dem garlic+bay} auf jeder Seite {time} scharf braten und anrichten."
   sauce: "Den Bratsatz mit {dem wine} ablöschen[, {den mustard} einrühren], auf die Hälfte einkochen und {den butter} einschwenken."
   fry: "{Den egg} im Rest {vom oil} braten, auf das Fleisch setzen und die Sauce angießen."
-  tips: "Die Beilagen vorher fertig machen."
+  tips: "Die Beilagen schon vorher zubereiten, denn das Fleisch ist in wenigen Minuten fertig."
   serve: "Mit {fries} und {rice}."
 it:
   title: "Bitoque"

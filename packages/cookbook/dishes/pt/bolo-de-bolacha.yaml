@@ -15,7 +15,7 @@ en:
   beat: "Beat {the butter+sugar} for {time}, until very pale and fluffy, then beat in a little of {the coffee}, drop by drop."
   layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat until all the layers are stacked."
   cover: "Coat the top and sides with the remaining filling, and crumble the reserved {biscuit.pl} over the cake."
-  tips: "Dip for barely a second, or the layers will slump."
+  tips: "Dip each one for barely a second, or the layers will go soggy and collapse."
 es:
   title: Bolo de bolacha
   aka: [tarta de galletas portuguesa]
@@ -27,9 +27,9 @@ pt:
   title: Bolo de bolacha
   aka: [bolo de bolacha tradicional]
   beat: "Bata {o butter+sugar} por {time}, até obter um creme claro e fofo, e junte gota a gota duas colheres {do coffee}."
-  layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em flor em um prato. Cubra com uma camada fina de creme e repita."
-  cover: "Revista o bolo com o creme restante e esfarele por cima o que reservou."
-  tips: "Molhe cada unidade só por um segundo, ou as camadas desabam."
+  layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em um prato, formando uma flor. Cubra com uma camada fina de creme e repita as camadas até acabar."
+  cover: "Cubra o bolo com o creme restante e esfarele por cima {o biscuit} que reservou."
+  tips: "Molhe {o biscuit} {no coffee} só por um segundo, senão as camadas se desfazem."
 fr:
   title: Bolo de bolacha
   aka: [gâteau de biscuits portugais]

@@ -47,7 +47,7 @@ fr:
 de:
   title: "Bolo-rei"
   aka: [portugiesischer Königskuchen]
-  knead: "Die Hälfte {vom fruit} hacken und mit {dem raisin+port} mischen. {Den flour+yeast+milk+sugar+salt} mit dem Großteil {vom egg} elastisch kneten. {Den butter}, die Mischung und den Großteil {vom nuts} einarbeiten."
+  knead: "Die Hälfte {vom fruit} hacken und mit {dem raisin+port} mischen. {Den flour+yeast+milk+sugar+salt} mit dem Großteil {vom egg} zu einem elastischen Teig kneten. {Den butter}, die Fruchtmischung und den Großteil {vom nuts} einarbeiten."
   shape: "Den Teig auf einem Blech zu einem weiten Kranz formen und {time2} gehen lassen. Mit dem Rest {vom egg} bestreichen und mit dem Rest {vom fruit+nuts} belegen."
   bake: "Den Kranz {time} goldbraun backen."
   tips: "Ein gefettetes Förmchen in der Mitte hält das Loch offen."

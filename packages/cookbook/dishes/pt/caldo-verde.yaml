@@ -37,7 +37,7 @@ pt:
   shred: "Retire os talos {do greens}, enrole as folhas bem apertadas e corte-as em fios finíssimos."
   blend: "[Retire {o chorizo} e corte em rodelas. ]Triture a sopa até ficar lisa e deixe levantar fervura de novo."
   finish: "Junte {o greens} e cozinhe sem tampa por {time}. Sirva com o resto {do oil}[ e as rodelas de {chorizo}]."
-  tips: "Não tampe a panela no fim, para o verde se manter vivo."
+  tips: "Não tampe a panela depois de juntar {o greens}, para que as folhas fiquem bem verdes."
 fr:
   title: Caldo verde
   aka: [soupe au chou portugaise, soupe portugaise]

@@ -30,8 +30,8 @@ pt:
   title: "Cataplana de marisco"
   aka: [cataplana algarvia]
   base: "Refogue {o onion+pepper+garlic} {no oil} por {time}, na cataplana ou em uma panela com tampa. Junte {o tomato+wine+salt} e cozinhe por {time2}."
-  steam: "Disponha por cima {o fish+shrimp+clam}, feche e cozinhe em fogo médio por {time}. Descarte as conchas fechadas.[ Finalize com {o cilantro}.]"
-  tips: "Abra à mesa, com cuidado com o vapor."
+  steam: "Disponha por cima {o fish+shrimp+clam}, tampe e cozinhe em fogo médio por {time}. Descarte as conchas que não abrirem.[ Finalize com {o cilantro}.]"
+  tips: "Abra a cataplana só à mesa, tomando cuidado com o vapor."
 fr:
   title: "Cataplana de fruits de mer"
   base: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, dans une cataplana ou une cocotte. Ajoutez {le tomato+wine+salt} et cuisez {time2}."

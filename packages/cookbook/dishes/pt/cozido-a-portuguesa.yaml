@@ -39,7 +39,7 @@ es:
 pt:
   title: Cozido à portuguesa
   aka: [cozido]
-  meats: "Leve {o beef+pork} a ferver {no water}, com {o salt}. Retire a espuma, tampe e cozinhe em fogo baixo por {time}."
+  meats: "Ponha {o beef+pork} em uma panela com {o water+salt} e deixe ferver. Retire a espuma, tampe e cozinhe em fogo baixo por {time}."
   links: "Fure {o chorizo+blood+farinheira} com um palito e cozinhe na panela por {time}. Retire as carnes à medida que ficarem tenras e reserve com um pouco de caldo."
   veg: "Cozinhe {o carrot+turnip+potato} no caldo por {time}, juntando {o cabbage} na metade do tempo."
   finish: "[Cozinhe {o rice} por {time}, com tampa, no dobro do volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo em uma travessa, regado com caldo."
@@ -58,7 +58,7 @@ de:
   meats: "{Den beef+pork} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} köcheln lassen."
   links: "{Den chorizo+blood+farinheira} einstechen und {time} mitziehen lassen. Jedes Stück herausnehmen, sobald es weich ist, und mit etwas Sud warm halten."
   veg: "{Den carrot+turnip+potato} {time} im Sud garen, {den cabbage} nach der halben Zeit zugeben."
-  finish: "[{Den rice} zugedeckt im doppelten Volumen Sud {time} garen. ]Das Fleisch aufschneiden, im Topf erwärmen und alles mit etwas Sud auf einer Platte anrichten."
+  finish: "[{Den rice} zugedeckt in der doppelten Menge Sud (nach Volumen) {time} garen. ]Das Fleisch aufschneiden, im Topf erwärmen und alles mit etwas Sud auf einer Platte anrichten."
   tips: "Der übrige Sud ergibt die Suppe für den nächsten Tag."
 it:
   title: Cozido à portuguesa

@@ -23,7 +23,7 @@ en:
   aka: [Portuguese Easter bread]
   knead: "Set aside a spoonful of the beaten {egg} for the glaze. Mix the rest with {the flour+yeast+milk+sugar+aniseed+cinnamon+salt}, then work in {the butter} and knead for {time}, until elastic."
   shape: "Set a piece of dough aside and shape the rest into a round on a lined tray. Press the hard-boiled {whole} into the top, unpeeled, and hold in place with crossed strips of the spare dough. Leave to rise for {time2}."
-  bake: "Brush with the glaze and bake for {time}, until deep brown and hollow-sounding."
+  bake: "Brush with the glaze and bake for {time}, until the loaf is deep brown and sounds hollow when tapped."
   tips: "A rich dough rises slowly, so go by its size rather than the clock."
 es:
   title: Folar (pan de Pascua portugués)

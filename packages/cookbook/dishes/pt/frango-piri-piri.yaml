@@ -54,11 +54,11 @@ fr:
 de:
   title: "Piri-Piri-{chicken}"
   aka: [Piri-Piri-Hähnchen, Peri-Peri-Hähnchen]
-  paste: "{Den chilli+garlic+paprika+salt+oil} mit dem Saft {vom lemon} pürieren. Ein Drittel für den Schluss kalt stellen."
+  paste: "{Den chilli+garlic+paprika+salt+oil} mit dem Saft {vom lemon} zu einer Paste pürieren. Ein Drittel davon zum späteren Bestreichen kalt stellen."
   marinate: "{Den chicken} am Rückgrat aufschneiden, flach drücken und die Keulen einritzen. Mit der übrigen Paste einreiben[, {den bay} zugeben] und {time} kalt stellen."
   grill: "Das Fleisch über mittlerer Glut {time} grillen, bis an der Keule klarer Saft austritt. Mit der Knochenseite beginnen und oft wenden."
-  brush: "Die beiseitegestellte Paste eine Minute kochen und mit einem sauberen Pinsel auftragen. {time} ruhen lassen und zerteilen."
-  tips: "Ohne Grill mit der Haut nach oben etwa ebenso lange im heißen Ofen braten."
+  brush: "Die beiseitegestellte Paste eine Minute kochen und mit einem sauberen Pinsel auf das Fleisch streichen. {Den chicken} {time} ruhen lassen und zerteilen."
+  tips: "Wer keinen Grill hat, brät {den chicken} mit der Haut nach oben etwa ebenso lange im heißen Ofen."
   serve: "Mit {fries} und {tomato~salat}."
 it:
   title: Pollo piri-piri

@@ -16,8 +16,8 @@ en:
   aka: [Portuguese crème brûlée, Portuguese burnt custard]
   infuse: "Heat {the milk+stick} with a few strips of peel from {the lemon} until steaming, then strain."
   mix: "Whisk {the yolk+starch} with two thirds of {the sugar}, and slowly whisk in the hot liquid."
-  thicken: "Stir over a low heat for {time}, until thick and just starting to bubble. Pour into shallow dishes and cool for {time2}."
-  burn: "Sprinkle with the rest of {the sugar} and caramelise with a blowtorch or a hot iron."
+  thicken: "Return the mixture to the pan and stir over a low heat for {time}, until thick and just starting to bubble. Pour into shallow dishes and cool for {time2}."
+  burn: "Sprinkle with the rest of {the sugar} and caramelise with a blowtorch or a traditional caramelising iron."
   tips: "Caramelise the top just before serving, as it softens within the hour."
 es:
   title: Leite-creme

@@ -16,7 +16,7 @@ en:
   blanch: "Boil {the greens} for {time}, until just tender, and drain. Crumble {the bread} coarsely."
   fry: "Warm {the garlic} in {the oil} in a wide pan, add the crumbs and stir over a medium heat for {time}, until lightly toasted."
   toss: "Add {the greens+beans+salt} and toss for {time}, until hot, moist and loose."
-  tips: "Broa, the dense Portuguese maize loaf, is the one to use if you can find it."
+  tips: "If you can find it, use broa, the dense Portuguese country loaf."
 es:
   title: Migas portuguesas con verdura
   blanch: "Hierve {el greens} {time} y {greens=escúrrelo}. Desmenuza {el bread} en migas gruesas."
@@ -27,9 +27,9 @@ pt:
   title: Migas de couve
   aka: [migas, migas de couve e feijão]
   blanch: "Escalde {o greens} por {time} e escorra. Esfarele {o bread} grosseiramente."
-  fry: "Aqueça {o garlic} {no oil} em uma frigideira larga, junte as migalhas e mexa em fogo médio por {time}, até tostarem de leve."
-  toss: "Envolva {o greens+beans+salt} e salteie por {time}, até as migas ficarem quentes, úmidas e soltas."
-  tips: "O ideal é broa de milho da véspera, só o miolo."
+  fry: "Aqueça {o garlic} {no oil} em uma frigideira larga, junte {o bread} {bread=esfarelado} e mexa em fogo médio por {time}, até tostar de leve."
+  toss: "Junte {o greens+beans+salt} e salteie por {time}, até as migas ficarem quentes, úmidas e soltas."
+  tips: "O ideal é usar o miolo de uma broa de milho da véspera."
 fr:
   title: Migas portugaises au chou
   blanch: "Faites bouillir {le greens} {time} et égouttez. Émiettez grossièrement {le bread}."

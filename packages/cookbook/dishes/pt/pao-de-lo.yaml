@@ -27,9 +27,9 @@ es:
   tips: "No abras el horno hasta el final, o el bizcocho se hundirá."
 pt:
   title: "Pão de ló"
-  whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar de volume e fazer fita."
-  fold: "Peneire {o flour} aos poucos, envolvendo com delicadeza. Passe para uma forma forrada de {pan 24}."
-  bake: "Asse por {time}, até dourar e ficar fofo e elástico ao toque."
+  whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até a mistura triplicar de volume e cair do batedor em fita."
+  fold: "Peneire {o flour} por cima, aos poucos, incorporando com delicadeza. Passe a massa para uma forma forrada de {pan 24}."
+  bake: "Asse por {time}, até o bolo ficar dourado, fofo e elástico ao toque."
   tips: "Não abra o forno antes do fim, ou o bolo afunda."
 fr:
   title: "Pão de ló"

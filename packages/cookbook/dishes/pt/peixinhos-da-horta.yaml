@@ -29,9 +29,9 @@ pt:
   title: Peixinhos da horta
   aka: [feijão-verde frito, vagem empanada]
   blanch: "Cozinhe {o beans} em água por {time}, sem deixar amolecer demais. Passe por água fria e seque bem."
-  batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter um polme que cubra a colher."
-  fry: "Passe as tiras pelo polme, uma a uma ou aos pares, e frite poucas de cada vez por {time}, até dourarem. Escorra em papel-toalha."
-  tips: "O polme não agarra se houver umidade: seque tudo em um pano."
+  batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter uma massa fluida que cubra a colher."
+  fry: "Passe {o beans} pela massa e frite em pequenas porções por {time}, até {beans=dourar/dourarem}. Escorra em papel-toalha."
+  tips: "Seque bem {o beans} com um pano, senão a massa não adere."
 fr:
   title: Peixinhos da horta
   aka: [beignets de haricots verts]

@@ -48,10 +48,10 @@ de:
   title: Rabanadas
   aka: [portugiesische Arme Ritter]
   warm: "{Den milk} mit einem Drittel {vom sugar}[ und einem Streifen Schale {vom lemon.sg}] erwärmen und in eine flache Schale gießen."
-  dip: "{Den bread} in Scheiben von {2 cm} schneiden. Kurz einweichen, abtropfen lassen und in {dem egg} wenden."
+  dip: "{Den bread} in {2 cm} dicke Scheiben schneiden. Die Scheiben kurz {im milk} einweichen, abtropfen lassen und durch {den egg} ziehen."
   fry: "Die Scheiben portionsweise {im oil} bei mittlerer Hitze pro Seite {time} goldbraun ausbacken. Auf Küchenpapier abtropfen lassen."
   coat: "Den Rest {vom sugar} mit {dem cinnamon} mischen und die Scheiben darin wenden."
-  tips: "Zwei Tage alte Scheiben saugen sich voll, ohne zu zerfallen."
+  tips: "Ideal ist zwei Tage altes {bread}: Die Scheiben saugen sich voll, ohne zu zerfallen."
 it:
   title: Rabanadas
   aka: [pane fritto dolce portoghese]

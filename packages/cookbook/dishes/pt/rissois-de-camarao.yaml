@@ -51,9 +51,9 @@ fr:
   tips: "Les rissoles se congèlent bien avant friture."
 de:
   title: "Portugiesische Rissóis"
-  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Den Teig noch warm kneten und abdecken."
-  filling: "{Den onion} im Rest {vom butter} dünsten. {Den thick+milk} einrühren und dick kochen. {Den shrimp+parsley} mit dem Rest {vom salt} darin garen, {time2} abkühlen lassen."
-  shape: "Den Teig {3 mm} dünn ausrollen, über je einen Löffel Füllung klappen und Halbmonde ausstechen. Die Ränder andrücken, die Taschen {im egg} und {im breadcrumbs} wenden."
+  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal zugeben und rühren, bis sich ein Kloß bildet. Den Teig noch warm kneten und abdecken."
+  filling: "{Den onion} im Rest {vom butter} dünsten. {Den thick+milk} einrühren und zu einer dicken Sauce kochen. {Den shrimp+parsley} mit dem Rest {vom salt} darin garen. Die Füllung {time2} abkühlen lassen."
+  shape: "Den Teig {3 mm} dünn ausrollen. Jeweils einen Löffel Füllung daraufsetzen, den Teig darüberklappen und einen Halbmond ausstechen. Die Ränder andrücken und die Taschen erst {im egg}, dann {im breadcrumbs} wenden."
   fry: "Die Rissóis portionsweise etwa {time} goldbraun frittieren und abtropfen lassen."
   tips: "Vor dem Frittieren lassen sich die Rissóis gut einfrieren."
 it:

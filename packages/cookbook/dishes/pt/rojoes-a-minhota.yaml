@@ -19,7 +19,7 @@ en:
   marinate: "Marinate {the pork} with {the wine+garlic+bay+paprika+salt} for {time} in the fridge."
   cook: "Put the meat and its marinade in a heavy pan with {the lard} and simmer for {time}, until the meat is tender and cooked through and the liquid has gone. Let the meat brown in the fat for {time2} and lift out."
   fry: "Fry {the potato} in the same fat for {time}, until golden and tender. Return the meat to the pan and sprinkle with {the cumin}."
-  tips: "Choose a marbled piece: lean meat dries out."
+  tips: "Choose a well-marbled cut, as lean meat dries out."
 es:
   title: "Rojões à minhota"
   marinate: "Marina {el pork} con {el wine+garlic+bay+paprika+salt} {time} en la nevera."
@@ -30,7 +30,7 @@ pt:
   title: "Rojões à minhota"
   aka: [rojões à moda do Minho]
   marinate: "Tempere {o pork} com {o wine+garlic+bay+paprika+salt} e deixe por {time} na geladeira."
-  cook: "Cozinhe tudo com {o lard} por {time}, até a carne ficar macia e bem cozida e o líquido secar. Deixe dourar na gordura por {time2} e retire."
+  cook: "Cozinhe a carne com a marinada e {o lard} por {time}, até ficar macia e bem cozida e o líquido secar. Deixe-a dourar na gordura por {time2} e retire-a da panela."
   fry: "Frite {o potato} na mesma gordura por {time}. Volte a juntar a carne e polvilhe {o cumin}."
   tips: "Escolha uma peça com gordura: a magra fica seca."
 fr:
@@ -42,9 +42,9 @@ fr:
 de:
   title: "Rojões à minhota"
   marinate: "{Den pork} mit {dem wine+garlic+bay+paprika+salt} {time} im Kühlschrank marinieren."
-  cook: "Alles mit {dem lard} {time} köcheln, bis das Fleisch durchgegart und die Flüssigkeit verdampft ist. {time2} im Fett bräunen und herausnehmen."
-  fry: "{Den potato} im selben Fett {time} goldbraun braten. Das Fleisch zugeben und mit {dem cumin} bestreuen."
-  tips: "Ein durchwachsenes Stück wählen, mageres wird trocken."
+  cook: "Das Fleisch samt Marinade mit {dem lard} {time} köcheln lassen, bis es durchgegart und die Flüssigkeit verdampft ist. Dann {time2} im Fett bräunen und herausnehmen."
+  fry: "{Den potato} im selben Fett {time} goldbraun braten. Das Fleisch wieder zugeben und alles mit {dem cumin} bestreuen."
+  tips: "Ein durchwachsenes Stück wählen, denn mageres Fleisch wird trocken."
 it:
   title: "Rojões à minhota"
   marinate: "Marinate {il pork} con {il wine+garlic+bay+paprika+salt} per {time} in frigorifero."

@@ -31,10 +31,10 @@ es:
 pt:
   title: Salada de feijão-frade
   aka: [salada de feijão-frade com atum]
-  steep: "Deixe {o onion} {no vinegar}, com {o salt}, por {time}.[ Nesse tempo, cozinhe {o egg} até endurecer, passe por água fria e descasque.]"
-  mix: "Junte {o oil} e um pouco de {pepper} e misture {o beans+parsley}.[ Acrescente {o tuna} em lascas.]"
-  rest: "Deixe tomar gosto por {time}.[ Decore com {o egg} em quartos.]"
-  tips: "Aguenta bem uma noite na geladeira, mas sirva-a em temperatura ambiente."
+  steep: "Deixe {o onion} de molho {no vinegar}, com {o salt}, por {time}.[ Enquanto isso, cozinhe {o egg} até a gema ficar firme, {egg=passe-o} por água fria e descasque.]"
+  mix: "Junte {ao onion} {o oil} e um pouco de {pepper}. Misture {o beans+parsley}.[ Acrescente {o tuna} em lascas.]"
+  rest: "Deixe a salada descansar por {time}, para apurar o sabor.[ Decore com {o egg} em quartos.]"
+  tips: "A salada pode passar a noite na geladeira, mas sirva-a em temperatura ambiente."
 fr:
   title: Salade de cornilles à la portugaise
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide et {egg=écalez-le}.]"

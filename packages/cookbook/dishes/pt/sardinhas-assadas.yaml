@@ -32,8 +32,8 @@ pt:
   aka: [sardinha na brasa, sardinhas grelhadas]
   season: "Tempere {o sardine} com {o salt} e deixe por {time}."
   char: "Asse {o pepper} na brasa, tire a pele e corte em tiras. Misture com {o onion+oil+vinegar}."
-  grill: "Asse o peixe sobre brasas sem chama, {time} de um lado e {time2} do outro, até se soltar da espinha. Sirva[ sobre {o bread}] com a salada."
-  tips: "Não tire as escamas: evitam que o peixe grude na grelha."
+  grill: "Asse o peixe sobre brasas sem chama, por {time} de um lado e {time2} do outro, até se soltar da espinha. Sirva[ sobre {o bread},] com a salada."
+  tips: "Não tire as escamas: elas evitam que o peixe grude na grelha."
 fr:
   title: "Sardines grillées à la portugaise"
   aka: [sardines grillées]

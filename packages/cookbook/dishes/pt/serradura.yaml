@@ -14,7 +14,7 @@ en:
   aka: [sawdust pudding]
   crush: "Grind {the biscuit} until as fine as sawdust."
   whip: "Whip {the cream} to firm peaks and fold in {the condensed}."
-  layer: "Layer the mixture and the crumbs in glasses, ending with crumbs."
+  layer: "Spoon the whipped mixture and the crumbs into glasses in alternating layers, finishing with crumbs."
 es:
   title: Serradura portuguesa
   crush: "Tritura {el biscuit} hasta obtener un polvo fino."
@@ -24,8 +24,8 @@ pt:
   title: Serradura
   aka: [doce de serradura]
   crush: "Triture {o biscuit} até obter um pó fino."
-  whip: "Bata {o cream} em picos firmes e envolva {o condensed}."
-  layer: "Alterne em taças camadas da mistura e do pó, terminando com o pó."
+  whip: "Bata {o cream} até formar picos firmes e incorpore delicadamente {o condensed}."
+  layer: "Em taças, alterne camadas de creme e de {biscuit} {biscuit=triturado}, terminando com {o biscuit}."
 fr:
   title: Serradura
   crush: "Mixez {le biscuit} en une poudre aussi fine que de la sciure."

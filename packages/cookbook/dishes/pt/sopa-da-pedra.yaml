@@ -34,7 +34,7 @@ es:
 pt:
   title: Sopa da pedra
   meats: "Cozinhe {o pork+onion+garlic+bay} {no water} por {time}, com tampa. Junte {o chorizo+morcela} e cozinhe por mais {time2}, até a carne amaciar. Retire todas as carnes."
-  simmer: "Amasse um terço {do beans}. Junte à panela com o restante e {o potato} e cozinhe por {time}, até amaciar."
+  simmer: "Amasse um terço {do beans} e junte à panela, com os grãos inteiros e {o potato}. Cozinhe por {time}, até tudo ficar macio."
   finish: "Corte as carnes, deixe-as apurar na sopa por {time} e finalize com {salt+cilantro}."
   tips: "Fure os embutidos para não estourarem."
 fr:

@@ -43,7 +43,7 @@ fr:
 de:
   title: Portugiesische Gemüsesuppe
   boil: "{Den potato+carrot+pumpkin+onion+turnip} {im water} mit {dem salt} zugedeckt {time} sehr weich kochen."
-  blend: "Samtig pürieren, bei Bedarf mit heißem Wasser verdünnen und wieder aufkochen."
+  blend: "Die Suppe fein pürieren, bei Bedarf mit heißem Wasser verdünnen und wieder aufkochen."
   finish: "{Den greens} darin höchstens {time} weich garen. Vom Herd nehmen und {den oil} einrühren."
   tips: "Das Öl kommt erst zum Schluss dazu, damit man es schmeckt."
 it:

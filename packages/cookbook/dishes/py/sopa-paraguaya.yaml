@@ -43,7 +43,7 @@ de:
   soften: "{Den onion} mit {dem salt} {im fat} {time} glasig dünsten. {time2} abkühlen lassen."
   mix: "{Den egg} schaumig schlagen und {den onion+cheese} einrühren. Abwechselnd {den cornmeal+milk} zugeben."
   bake: "Den Teig in einer gefetteten Form ({pan 20x30}) {time} goldbraun backen. {time2} ruhen lassen und in Stücke schneiden."
-  tips: "Der Teig soll zu flüssig wirken, dann bleibt die Sopa saftig."
+  tips: "Der Teig darf ruhig sehr flüssig wirken, so bleibt die Sopa saftig."
 it:
   title: Sopa paraguaya
   soften: "Stufate {il onion} {nel fat} con {il salt} per {time}, senza far colorire. Fate intiepidire {time2}."

@@ -16,8 +16,8 @@ en:
   title: Buckwheat blini
   mix: "Whisk {the flour+buckwheat+yeast+salt+milk} with the {egg=yolk/yolks} of {the egg} and half of {the butter}."
   fold: "Beat the {egg=white/whites} to soft peaks and fold into the bubbly batter."
-  fry: "Grease a frying pan with some of {the butter} over a medium heat. Cook spoonfuls for {time}, until holes appear, then turn and cook for {time2}."
-  repeat: "Cook the rest, keeping them warm under a cloth."
+  fry: "Set a frying pan over a medium heat and grease it with some of {the butter}. Drop in spoonfuls of the batter and cook for {time}, until holes appear, then turn and cook for {time2}."
+  repeat: "Repeat with the remaining batter, keeping the cooked blini warm under a cloth."
   serve: "With {sour-cream} and {smoked-salmon}, or with {jam}."
 es:
   title: Blinis rusos
@@ -28,10 +28,10 @@ es:
   serve: "Con {sour-cream} y {smoked-salmon}, o con {jam}."
 pt:
   title: Blinis russos
-  mix: "Bata {o flour+buckwheat+yeast+salt+milk} com {egg|a gema|a gema|as gemas|as gemas} {do egg} e metade {do butter}."
-  fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e incorpore na massa."
-  fry: "Unte uma frigideira com parte {do butter}, em fogo médio. Cozinhe colheradas por {time}, até surgirem furinhos; vire e deixe por mais {time2}."
-  repeat: "Faça os restantes blinis, mantendo-os quentes sob um pano."
+  mix: "Bata {o flour+buckwheat+yeast+salt+milk} com {egg|a gema|a gema|as gemas|as gemas} e metade {do butter}."
+  fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e {egg|incorpore-a|incorpore-a|incorpore-as|incorpore-as} à massa."
+  fry: "Aqueça uma frigideira em fogo médio e unte-a com parte {do butter}. Ponha nela colheradas de massa e cozinhe por {time}, até surgirem furinhos; vire os blinis e deixe por mais {time2}."
+  repeat: "Repita com o resto da massa, mantendo os blinis prontos aquecidos sob um pano."
   serve: "Com {sour-cream} e {smoked-salmon}, ou com {jam}."
 fr:
   title: Blinis maison

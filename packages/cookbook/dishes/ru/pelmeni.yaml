@@ -20,9 +20,9 @@ en:
   aka: [Russian dumplings]
   knead: "Knead {the flour+egg+water} with half of {the salt} for {time} to make a firm dough. Cover and rest for {time2}."
   filling: "Mix {the meat+onion+pepper} with the remaining salt and a splash of cold water."
-  shape: "Roll the dough {2 mm} thick and cut out {6 cm} rounds. Fill each with a small spoonful, seal into a half-moon and pinch the tips together."
-  boil: "Boil in salted water for {time} after they float, until cooked through. Toss with {the butter}.[ Serve with {the cream}.]"
-  tips: "Freeze extras on a tray and boil them from frozen for a little longer."
+  shape: "Roll out the dough until {2 mm} thick and cut out {6 cm} rounds. Put a small spoonful of filling on each, fold into a half-moon, seal the edge and pinch the two tips together."
+  boil: "Drop the pelmeni into boiling salted water. Once they float, boil for {time}, until cooked through. Drain and toss with {the butter}.[ Serve with {the cream}.]"
+  tips: "Freeze any extra pelmeni on a tray. Boil them straight from the freezer, allowing a little longer."
 es:
   title: Pelmeni
   aka: [raviolis rusos]
@@ -53,7 +53,7 @@ de:
   knead: "{Den flour+egg+water} mit der halben Menge {salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
   filling: "{Den meat+onion+pepper} mit dem übrigen Salz und einem Schuss kaltem Wasser vermengen."
   shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {6 cm} ausstechen. Je einen kleinen Löffel Füllung daraufgeben, zu Halbmonden schließen und die Spitzen zusammendrücken."
-  boil: "Die Pelmeni in Salzwasser nach dem Aufsteigen noch {time} kochen, bis sie durchgegart sind. {Im butter} schwenken.[ {Den cream} dazu reichen.]"
+  boil: "Die Pelmeni in kochendes Salzwasser geben und nach dem Aufsteigen noch {time} kochen, bis sie durchgegart sind. {Im butter} schwenken.[ {Den cream} dazu reichen.]"
   tips: "Übrige Pelmeni roh einfrieren und unaufgetaut etwas länger kochen."
 it:
   title: Pelmeni

@@ -33,8 +33,8 @@ es:
 pt:
   title: Almôndegas suecas
   shape: "Deixe {o crumbs} de molho {no milk} por {time}. Misture com {o meat+onion+egg+allspice+salt} e faça bolinhas de {3 cm} com as mãos molhadas."
-  fry: "Doure {no butter} por {time} em fogo médio, agitando a frigideira, até cozinharem por completo. Retire."
-  sauce: "Misture {o flour} com a gordura, junte {o stock+cream+soy} mexendo sempre e cozinhe por {time}. Devolva as bolinhas ao molho."
+  fry: "Doure as almôndegas {no butter} por {time} em fogo médio, sacudindo a frigideira, até ficarem cozidas por dentro. Retire-as e reserve."
+  sauce: "Misture {o flour} com a gordura que ficou na frigideira. Junte {o stock+cream+soy}, mexendo sempre, e cozinhe por {time}. Ponha as almôndegas no molho."
   serve: "Com {mashed-potato} e {jam} de {cranberry.sg}."
 fr:
   title: Boulettes suédoises

@@ -36,7 +36,7 @@ pt:
   aka: [ensopado de amendoim, caldo de mancarra]
   brown: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+paste} e refogue até escurecer."
   simmer: "Acrescente {o water+salt}, tampe e cozinhe por {time}."
-  thicken: "Dilua {o peanut} em uma concha de caldo e misture. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo amaciar e o óleo subir à superfície.[ Retire {o chilli} antes de servir.]"
+  thicken: "Dilua {o peanut} em uma concha do caldo e despeje na panela. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo ficar macio e o óleo subir à superfície.[ Retire {o chilli} antes de servir.]"
   serve: "Sobre {rice}."
 fr:
   title: Mafé

@@ -27,8 +27,8 @@ es:
   tips: "El curtido sabe mejor al día siguiente y se conserva cinco días en la nevera."
 pt:
   title: Curtido salvadorenho
-  scald: "Cubra {o cabbage} com água fervente por {time} e escorra bem."
-  steep: "Misture com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aperte em um frasco e leve à geladeira por pelo menos {time}."
+  scald: "Cubra {o cabbage} com água fervente, espere {time} e escorra bem."
+  steep: "Misture {o cabbage} com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Ponha tudo em um frasco, pressionando bem, e leve à geladeira por pelo menos {time}."
   tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
 fr:
   title: Curtido salvadorien

@@ -19,8 +19,8 @@ steps: { fry: 4, coat: 2, simmer: 12, finish: 1 }
 en:
   title: "Thai green curry"
   aka: [green curry, Thai green chicken curry, Thai curry]
-  fry: "Boil a little of {the coconut} with {the oil} until thick. Add {the paste} and fry over a medium heat until fragrant and the fat separates, about {time} in all."
-  coat: "Add {the chicken} and turn for {time} to coat."
+  fry: "Boil a little of {the coconut} with {the oil} until thick. Add {the paste} and fry over a medium heat until it is fragrant and the fat separates. This will take about {time} in all."
+  coat: "Add {the chicken} and stir for {time}, until well coated."
   simmer: "Add the remaining {coconut}, then {the water+eggplant+leaf}. Simmer gently for {time}, until tender and cooked through."
   finish: "Season with {the fish+sugar}.[ Stir in {the basil} off the heat.]"
   tips: "Pastes vary in heat and saltiness, so taste before seasoning."

@@ -58,7 +58,7 @@ de:
   braise: "{Den beef} darin wenden, {den water} und den Rest {coconut} angießen und halb zugedeckt {time} schmoren."
   simmer: "{Den potato+onion+peanut+fish+sugar} zugeben und {time} köcheln, bis alles weich ist."
   finish: "Mit {dem tamarind} abschmecken: Die Sauce soll vollmundig, süß und leicht säuerlich sein."
-  tips: "Mit fertiger Massaman-Paste entfallen die trockenen Gewürze."
+  tips: "Wer fertige Massaman-Paste verwendet, kann die trockenen Gewürze weglassen."
   serve: "Mit {jasmine-rice}."
 it:
   title: "Curry massaman"

@@ -58,7 +58,7 @@ de:
   fry: "{Den paste} {im oil} bei mittlerer Hitze {time} braten und nach und nach eine Kelle {coconut} zugeben, bis rotes Öl austritt."
   coat: "{Den chicken} {time} darin wenden."
   simmer: "Den Rest {coconut} sowie {den water+bamboo+bell+leaf} zufügen und {time} köcheln, bis alles durchgegart ist."
-  finish: "Mit {dem fish+sugar} würzig und nur leicht süß abschmecken.[ {Den basil} unterrühren.]"
+  finish: "Das Curry mit {dem fish+sugar} abschmecken. Es soll würzig und nur leicht süß sein.[ {Den basil} unterrühren.]"
   tips: "Die Sauce soll so dünn sein, dass sie in den Reis einzieht."
   serve: "Mit {jasmine-rice}."
 it:

@@ -16,9 +16,9 @@ en:
   title: "Mango sticky rice"
   aka: [sticky rice with mango]
   steam: "Steam {the rice} in a cloth-lined steamer for {time}, until translucent and tender."
-  warm: "Warm {the coconut} with {the sugar+salt} until dissolved, without boiling. Keep a little back for the sauce."
-  absorb: "Stir the rest into the hot rice, cover and leave for {time} to absorb the liquid."
-  plate: "[Simmer the sauce with {the starch}, mixed with a little water, until it thickens. ]Serve the rice with {the mango} and spoon the sauce over.[ Sprinkle with {the seeds}.]"
+  warm: "Warm {the coconut} with {the sugar+salt}, without letting it boil, until {the sugar} {sugar=has/have} dissolved. Set a little of this liquid aside for the sauce."
+  absorb: "Stir the rest of the liquid into the hot rice, cover and leave for {time}, until it has been absorbed."
+  plate: "[Mix {the starch} with a little water, stir it into the reserved sauce and simmer until thickened. ]Serve the rice with {the mango} and spoon the sauce over.[ Sprinkle with {the seeds}.]"
   tips: "Serve it just warm: chilling turns the grains hard."
 es:
   title: "Arroz glutinoso con mango"

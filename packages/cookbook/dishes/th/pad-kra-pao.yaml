@@ -35,10 +35,10 @@ es:
 pt:
   title: "Pad kra pao"
   aka: [salteado tailandês com manjericão]
-  pound: "Soque {o garlic+chilli} em um pilão. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até dourar nas bordas e retire. Escorra com cuidado cerca de metade da gordura.]"
+  pound: "Soque {o garlic+chilli} em um pilão até formar uma pasta. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até as bordas dourarem e {egg=retire-o}. Escorra com cuidado cerca de metade da gordura.]"
   fry: "Frite a pasta por alguns segundos, junte {o meat} e salteie por {time}, desfazendo os grumos, até cozinhar por completo."
   finish: "Acrescente {o oyster+soy+fish+sugar} com um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
-  tips: "Se encontrar, use a variedade sagrada (kaphrao), mais picante."
+  tips: "Se encontrar, use o manjericão-sagrado (kaphrao), que é mais picante."
   serve: "Sobre {jasmine-rice}."
 pt-PT:
   pound: "Pise {o garlic+chilli} num almofariz. Aqueça {o oil} num wok em lume forte.[ Frite {o egg} até dourar nas bordas e retire. Escorra com cuidado cerca de metade da gordura.]"

@@ -31,8 +31,8 @@ es:
 pt:
   title: "Pad see ew"
   aka: [macarrão tailandês com shoyu]
-  fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat+garlic} por {time}, até cozinhar por completo, e depois {o greens} por {time2}.[ Junte {o egg} e mexa até firmar.] Retire."
-  char: "Aqueça ao máximo o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
+  fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat} com {o garlic} por {time}, até cozinhar por completo. Acrescente {o greens} e salteie por {time2}.[ Junte {o egg} e mexa até {egg=firmar/firmarem}.] Retire tudo e reserve."
+  char: "Aqueça muito bem o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
   toss: "Ponha tudo de novo na panela e salteie[ com {o vinegar}]."
   tips: "Compre a massa mais larga que encontrar e mexa-a o mínimo possível."
 fr:
@@ -46,7 +46,7 @@ de:
   title: "Pad See Ew"
   aka: [breite Thai-Nudeln]
   fry: "Die Hälfte {vom oil} im Wok stark erhitzen. {Den meat+garlic} {time} durchgaren, dann {den greens} {time2} mitbraten.[ {Den egg} darin stocken lassen.] Herausnehmen."
-  char: "Das übrige Öl sehr stark erhitzen. {Den noodles+soy+sweet} zugeben, einmal schwenken und {time} ungestört anrösten."
+  char: "Das übrige Öl sehr stark erhitzen. {Den noodles+soy+sweet} zugeben, einmal schwenken und {time} ohne Rühren anrösten."
   toss: "Alles zurück in den Wok geben und[ mit {dem vinegar}] durchschwenken."
   tips: "Möglichst breite Nudeln kaufen und wenig rühren."
 it:

@@ -39,10 +39,10 @@ es:
 pt:
   title: "Pad thai"
   aka: [macarrão tailandês]
-  steep: "Deixe {o noodles} em água quente por {time}, sem amolecer de todo, e escorra. Misture {o tamarind+fish+sugar} com algumas colheres de água."
-  fry: "Aqueça {o oil} em uma wok em fogo alto. Salteie {o shallot+tofu+shrimp} por {time}, até cozinhar por completo."
-  toss: "Junte {o noodles} e o molho e mexa por {time}, até o molho ser absorvido; junte umas gotas de água se precisar."
-  finish: "[Abra um espaço, mexa ali {o egg} e misture. ]Salteie mais um instante[ com {o sprout+green}].[ Finalize com {o peanut}.]"
+  steep: "Deixe {o noodles} de molho em água quente por {time}, sem que {noodles=amoleça/amoleçam} por completo, e escorra. Para o molho, misture {o tamarind+fish+sugar} com algumas colheres de água."
+  fry: "Aqueça {o oil} em uma wok em fogo alto. Salteie {o shallot+tofu+shrimp} por {time}, até tudo estar cozido."
+  toss: "Junte {o noodles} e o molho e mexa por {time}, até o líquido ser absorvido. Se for preciso, acrescente um pouco de água."
+  finish: "[Afaste tudo para um lado, quebre {o egg} no espaço livre, mexa até {egg=firmar/firmarem} e misture. ][Junte {o sprout+green}. ]Salteie por mais alguns instantes.[ Finalize com {o peanut}.]"
   tips: "Para mais gente, prepare uma parte de cada vez: com a panela cheia, a massa fica empapada."
   serve: "Com gomos de {lime.sg} e {chilli-flakes}."
 fr:

@@ -19,8 +19,8 @@ en:
   aka: [green papaya salad, Thai papaya salad]
   pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Boil {the bean} for a few minutes, then add to the mortar and bruise.]"
   dress: "Work in {the sugar+fish+lime} until dissolved, then add and lightly crush {the tomato}."
-  toss: "Add {the papaya}, pounding lightly and turning with a spoon until coated but still crunchy.[ Scatter with {the peanut}.]"
-  tips: "A bowl and the end of a rolling pin do the job of a mortar."
+  toss: "Add {the papaya} and pound lightly, turning with a spoon, until the shreds are coated in the dressing but still crunchy.[ Scatter with {the peanut}.]"
+  tips: "If you do not have a mortar, use a sturdy bowl and the end of a rolling pin."
   serve: "With {glutinous-rice}."
 es:
   title: "Som tam"
@@ -33,10 +33,10 @@ es:
 pt:
   title: "Som tam"
   aka: [salada de mamão verde, salada de papaia verde]
-  pound: "Soque {o garlic+chilli} em um pilão grande.[ Cozinhe {o bean} por alguns minutos, junte e amasse de leve.]"
-  dress: "Misture {o sugar+fish+lime} até dissolver e amasse um pouco {o tomato}."
+  pound: "Soque {o garlic+chilli} em um pilão grande.[ Cozinhe {o bean} por alguns minutos, {bean=ponha-o} no pilão e amasse de leve.]"
+  dress: "Junte {o sugar+fish+lime} e mexa até {o sugar} se dissolver. Acrescente {o tomato} e {tomato=amasse-o} um pouco."
   toss: "Junte {o papaya} e soque de leve, virando com uma colher, para manter a textura crocante.[ Salpique {o peanut}.]"
-  tips: "Uma tigela e a ponta de um rolo substituem o pilão."
+  tips: "Se não tiver pilão, use uma tigela e a ponta de um rolo de massa."
   serve: "Com {glutinous-rice}."
 fr:
   title: "Som tam"

@@ -35,8 +35,8 @@ pt:
   title: "Tom kha gai"
   aka: [sopa tailandesa de coco]
   infuse: "Ferva {o stock} com {o galangal+grass+leaf+chilli} por {time}."
-  simmer: "Junte {o coconut+chicken+mushroom} e deixe em fogo bem baixo por {time}, até cozinhar por completo."
-  finish: "Fora do fogo, tempere com {o fish+sugar+lime}.[ Salpique {o cilantro}.] Os aromáticos fibrosos não se comem."
+  simmer: "Junte {o coconut+chicken+mushroom} e deixe em fogo bem baixo por {time}, até tudo estar bem cozido."
+  finish: "Fora do fogo, tempere com {o fish+sugar+lime}.[ Salpique {o cilantro}.] Os temperos fibrosos servem só para perfumar a sopa e não devem ser comidos."
   tips: "Se ferver com força, a sopa talha."
 fr:
   title: "Tom kha kaï"

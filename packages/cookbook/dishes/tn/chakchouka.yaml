@@ -31,8 +31,8 @@ es:
 pt:
   title: Shakshuka
   soften: "Refogue {o onion+bell} {no oil} por {time}, em fogo médio, e misture {o garlic+cumin+harissa}."
-  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até a colher deixar um rastro."
-  poach: "Abra cavidades e quebre nelas {o egg}. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem."
+  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até o molho engrossar e a colher deixar um rastro no fundo da frigideira."
+  poach: "Abra cavidades no molho e quebre nelas {o egg}. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem."
   serve: "Na própria frigideira, com {bread}."
 fr:
   title: Chakchouka

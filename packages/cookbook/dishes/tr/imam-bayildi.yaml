@@ -51,9 +51,9 @@ de:
   aka: [türkische gefüllte Auberginen]
   fry: "{Den eggplant} längs streifenweise schälen und im Ganzen in der Hälfte {vom oil} bei mittlerer Hitze {time} rundum anbraten."
   filling: "{Den onion+garlic} im übrigen Öl {time} glasig dünsten. {Den tomato+sugar+salt} zugeben und {time2} schmoren."
-  simmer: "{Den eggplant} längs einschneiden, aufdrücken und füllen. Mit {dem water} in einem weiten Topf zugedeckt {time} sanft ganz weich schmoren."
+  simmer: "{Den eggplant} längs einschneiden, etwas auseinanderdrücken und mit dem geschmorten Gemüse füllen. Mit {dem water} in einen weiten Topf geben und zugedeckt bei milder Hitze {time} ganz weich schmoren."
   cool: "Im Topf abkühlen lassen und zimmerwarm[ mit {dem parsley}] servieren."
-  tips: "Kleine, schlanke Früchte wählen und möglichst am Vortag kochen."
+  tips: "Kleine, schlanke {eggplant.pl} wählen und das Gericht möglichst am Vortag zubereiten."
 it:
   title: "İmam bayıldı"
   aka: [melanzane ripiene alla turca]

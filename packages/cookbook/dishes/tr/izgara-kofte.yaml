@@ -19,10 +19,10 @@ steps: { knead: 5, shape: 5 + 30, grill: 8-10 }
 en:
   title: "Turkish köfte"
   aka: [Turkish meatballs, lamb kofta, koftas]
-  knead: "Squeeze the juice out of {the onion}. Knead with {the meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} for {time}, until sticky."
+  knead: "Squeeze {the onion} dry and discard the juice, then knead with {the meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} for {time}, until sticky."
   shape: "With wet hands, shape into small, flat ovals {1.5 cm} thick. Chill for {time2}."
   grill: "Brush with {the oil} and cook on a hot griddle or barbecue for {time}, turning once, until well browned and cooked through."
-  tips: "Long kneading makes them springy and stops them cracking."
+  tips: "Thorough kneading makes the köfte springy and stops them from cracking."
   serve: "With {bulgur}, {tomato} and {yogurt}."
 es:
   title: "Köfte turco"

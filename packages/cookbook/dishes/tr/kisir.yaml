@@ -22,7 +22,7 @@ en:
   aka: [Turkish bulgur salad]
   swell: "Pour {the water} over {the bulgur+salt}, cover and leave for {time}, until tender."
   knead: "Add {the paste+red+cumin+oil} and rub through with your hands until every grain is red."
-  fold: "Once cooled a little, fold in {the green+parsley+cucumber+lemon+molasses}."
+  fold: "Let the mixture cool a little, then fold in {the green+parsley+cucumber+lemon+molasses}."
   tips: "Buy fine bulgur, sold as köftelik: coarse grains need boiling."
   serve: "Scooped up in {lettuce.sg} leaves."
 es:

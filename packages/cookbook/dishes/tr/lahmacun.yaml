@@ -26,7 +26,7 @@ en:
   topping: "Chop {the onion+tomato+bell+garlic+parsley} very finely and drain off the juice. Work into {the meat} with {the paste+flakes}, plus the remaining salt, to make a spreadable paste."
   shape: "Heat a baking tray in the oven. Roll egg-sized pieces of dough out to {2 mm} thick on baking paper and spread the topping thinly, right to the edge."
   bake: "Bake in batches on the hot tray for {time} each, until the meat is cooked through and the rim is spotted. Stack under a cloth."
-  tips: "Take them out while they still bend."
+  tips: "Take the lahmacuns out of the oven while they are still soft enough to roll up."
   serve: "Rolled around {parsley}, {onion.sg} and a squeeze of {lemon.sg}."
 es:
   title: "Lahmacun"
@@ -43,8 +43,8 @@ pt:
   dough: "Sove {o flour+yeast+water} com metade {do salt} por {time}, até a massa ficar lisa."
   topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Junte o resto do sal e misture com {o meat+paste+flakes} até formar uma pasta."
   shape: "Aqueça uma assadeira no forno. Sobre papel-manteiga, estenda bolinhas de massa até ficarem com {2 mm} de espessura e espalhe uma camada fina de carne até a borda."
-  bake: "Asse poucos de cada vez na assadeira quente por {time}, até a carne cozinhar por completo. Empilhe sob um pano."
-  tips: "Tire-os do forno enquanto ainda estão flexíveis."
+  bake: "Asse poucos discos de cada vez na assadeira quente por {time}, até a carne cozinhar por completo. Empilhe-os e cubra com um pano."
+  tips: "Tire os discos do forno enquanto ainda estiverem flexíveis."
   serve: "Enrolado com {parsley}, {onion.sg} e gotas de {lemon.sg}."
 fr:
   title: "Lahmacun"

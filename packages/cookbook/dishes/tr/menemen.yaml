@@ -34,8 +34,8 @@ pt:
   aka: [ovos mexidos turcos]
   soften: "Refogue {o bell+onion} {no oil} por {time} em fogo médio."
   simmer: "Junte {o tomato+salt} e cozinhe por {time}, até obter um molho, sem deixar secar."
-  set: "Quebre {o egg} na frigideira e mexa devagar por {time} em fogo baixo, até firmar de leve.[ Polvilhe com {o flakes}.]"
-  tips: "Tire do fogo um pouco antes: o calor da frigideira faz o resto."
+  set: "Quebre {o egg} na frigideira e mexa devagar por {time} em fogo baixo, até {egg=começar/começarem} a firmar.[ Polvilhe com {o flakes}.]"
+  tips: "Tire o menemen do fogo um pouco antes do ponto: o calor da frigideira termina de cozinhá-lo."
   serve: "Na frigideira, com {bread}."
 fr:
   title: "Menemen"

@@ -23,10 +23,10 @@ en:
   title: Ukrainian borscht
   aka: [beetroot soup]
   fry: "Soften {the onion+carrot} in {the oil} for {time}. Add {the beet+paste+vinegar}, plus a little water, cover and stew gently for {time2}."
-  simmer: "Meanwhile simmer {the potato} in {the stock} for {time}. Add {the cabbage} and cook for {time2}."
+  simmer: "Meanwhile, simmer {the potato} in {the stock} for {time}. Add {the cabbage} and cook for {time2}."
   join: "Tip in the stewed vegetables and simmer very gently for {time}. Stir in {the garlic} and season with {salt}."
   rest: "Cover and leave off the heat for {time}.[ Serve with {the cream+dill}.]"
-  tips: "Do not let it boil hard at the end, or the red turns brown."
+  tips: "Do not let the soup boil hard at the end, or it will lose its red colour and turn brown."
 es:
   title: Borsch ucraniano
   aka: [sopa de remolacha]

@@ -24,7 +24,7 @@ en:
   close: "Roll out the other disc, lay it on top, crimp the edge and cut a few steam vents."
   bake: "Bake on the bottom shelf for {time}, then at {temp} for {time2}, until golden with the juices bubbling through the vents."
   rest: "Cool for {time}, so that the filling sets."
-  tips: "Mix tart and sweet varieties, and put a tray underneath for the drips."
+  tips: "Use a mix of tart and sweet varieties, and put a tray under the pie to catch any drips."
 es:
   title: Apple pie (pastel de manzana americano)
   aka: [tarta de manzana americana, pay de manzana, pie de manzana]

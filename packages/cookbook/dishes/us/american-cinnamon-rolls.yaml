@@ -23,7 +23,7 @@ en:
   roll: "Roll into a rectangle {5 mm} thick, spread with the remaining {butter+sugar} and dust with {the cinnamon}. Roll up, cut into {4 cm} slices and leave, covered, in a greased {pan 23x33} tin for {time2}."
   bake: "Bake for {time}, until lightly golden."
   ice: "Beat {the icing} with [{the frosting}//a few drops of water] until smooth and spread over the warm rolls."
-  tips: "Slice with a loop of thread, which does not squash the spiral."
+  tips: "Slice the log with a loop of thread rather than a knife so that you do not squash the spiral."
 es:
   title: Rollos de canela americanos
   aka: [rollos de canela, roles de canela]

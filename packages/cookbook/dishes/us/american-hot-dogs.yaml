@@ -16,8 +16,8 @@ steps: { soften: 10, brown: 6, build: 3 }
 en:
   title: "American hot dogs"
   soften: "Soften {the onion} in {the oil} over a medium heat for {time}, until golden. Push to one side."
-  brown: "Add {the sausage} and turn for {time}, until browned and piping hot."
-  build: "Warm {the bun} in the pan, fill and top with {the onion+mustard+ketchup+relish}."
+  brown: "Add {the sausage} and fry for {time}, turning often, until browned and piping hot."
+  build: "Warm {the bun} in the pan, then assemble and top with {the onion+mustard+ketchup+relish}."
   tips: "For crisper edges, make a few shallow slashes in each sausage before frying."
 es:
   title: "Hot dogs americanos"
@@ -44,8 +44,8 @@ de:
   aka: [Hotdog]
   soften: "{Den onion} {im oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
   brown: "{Den sausage} {time} rundum braun braten und gut erhitzen."
-  build: "{Den bun} in der Pfanne erwärmen, füllen und {den onion+mustard+ketchup+relish} daraufgeben."
-  tips: "Ein paar flache Einschnitte sorgen für mehr Röstaroma."
+  build: "{Den bun} in der Pfanne erwärmen, {den sausage} hineinlegen und {den onion+mustard+ketchup+relish} daraufgeben."
+  tips: "{Den sausage} vor dem Braten ein paarmal flach einschneiden, das sorgt für mehr Röstaroma."
 it:
   title: "Hot dog americani"
   soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e {onion=spostatelo} di lato."

@@ -21,8 +21,8 @@ en:
   title: Classic American meatloaf
   mix: "Soak {the breadcrumbs} in {the milk} for {time}. Add {the meat+egg+onion+worcester+salt+pepper} and mix lightly by hand."
   bake: "Shape into a loaf {6 cm} high on a lined baking tray and bake for {time}."
-  glaze: "Mix {the ketchup+sugar+mustard} and spread on top. Bake for {time} more, until cooked through and the juices run clear, then rest for {time2} before slicing."
-  tips: "Baked free-form, it gets more crust than in a tin."
+  glaze: "Mix {the ketchup+sugar+mustard} and spread on top. Bake for {time} more, until the loaf is cooked through and the juices run clear, then rest for {time2} before slicing."
+  tips: "Shaping the loaf by hand gives it more crust than baking it in a loaf tin."
   serve: "With {mashed-potato} and {green-bean}."
 es:
   title: Meatloaf (pastel de carne americano)

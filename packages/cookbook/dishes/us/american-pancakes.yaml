@@ -31,8 +31,8 @@ pt:
   title: Panqueca americana
   aka: [panquecas americanas, panquecas fofas]
   mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs}, depois a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
-  fry: "Unte uma frigideira em fogo médio com o restante {do butter} e despeje pequenas conchas de massa. Vire quando as bolhas se abrirem e doure o outro lado.[ Empilhe e regue com {o maple-syrup}.]"
-  tips: "Deixe os grumos: se a massa for muito batida, não cresce."
+  fry: "Aqueça uma frigideira em fogo médio, unte-a com o restante {do butter} e despeje pequenas conchas de massa. Vire as panquecas quando as bolhas se abrirem e doure o outro lado.[ Empilhe-as e regue com {o maple-syrup}.]"
+  tips: "Não se preocupe com os grumos: se a massa for muito batida, as panquecas não crescem."
 fr:
   title: Pancakes américains
   aka: [pancakes moelleux, crêpes américaines]

@@ -17,7 +17,7 @@ en:
   title: Oven-baked BBQ ribs
   aka: [sticky ribs]
   rub: "Pull the thin membrane off the bone side of {the rib}. Mix {the sugar+paprika+garlic-powder+salt+pepper} and rub all over."
-  bake: "Wrap tightly in foil and bake on a tray for {time}, until cooked through and the meat shrinks back from the bones."
+  bake: "Wrap tightly in foil, place on a tray and bake for {time}, until the meat is cooked through and has shrunk back from the bones."
   glaze: "Turn the oven up to {temp}. Unwrap, brush with {the sauce} and bake for {time}, brushing again halfway through, until sticky."
   tips: "Grip the membrane with kitchen paper and it comes off in one piece."
 es:

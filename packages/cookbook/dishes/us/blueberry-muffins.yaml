@@ -20,7 +20,7 @@ en:
   mix: "Mix {the flour+baking-powder+salt} with all but a little of {the sugar}. Add {the milk+butter+egg+vanilla} and stir just until moistened."
   fill: "Fold in {the blueberry}. Fill paper cases in a muffin tin almost to the top and sprinkle with the remaining {sugar}."
   bake: "Bake for {time}, until domed, golden and springy."
-  tips: "Add frozen fruit straight from the freezer, so that it does not stain the batter."
+  tips: "If you use frozen berries, add them straight from the freezer so that they do not stain the batter."
 es:
   title: "Muffins de {blueberry.pl}"
   mix: "Reserva una cucharada {del sugar} y mezcla el resto con {el flour+baking-powder+salt}. Añade {el milk+butter+egg+vanilla} y remueve solo hasta integrar los ingredientes."
@@ -30,10 +30,10 @@ es:
 pt:
   title: "Muffins de {blueberry.sg}"
   aka: [muffin de blueberry]
-  mix: "Misture {o flour+baking-powder+salt} com {o sugar}, reservando uma colherada. Junte {o milk+butter+egg+vanilla} e mexa só até ligar."
+  mix: "Reserve uma colherada {do sugar} e misture o restante com {o flour+baking-powder+salt}. Junte {o milk+butter+egg+vanilla} e mexa só até ligar a massa."
   fill: "Incorpore {o blueberry}. Encha forminhas de muffin quase até a borda e polvilhe o restante {do sugar}."
-  bake: "Asse por {time}, até crescerem e dourarem."
-  tips: "Use a fruta congelada sem descongelar, para não tingir a massa."
+  bake: "Asse por {time}, até os muffins crescerem e dourarem."
+  tips: "Se usar fruta congelada, não a descongele, para não tingir a massa."
 fr:
   title: "Muffins {au blueberry.pl}"
   mix: "Réservez une cuillerée {de sugar} et mélangez le reste avec {le flour+baking-powder+salt}. Ajoutez {le milk+butter+egg+vanilla}, puis remuez juste assez pour amalgamer la pâte."

@@ -20,7 +20,7 @@ en:
   bake: "Bake for {time}, turning halfway, until crisp and cooked through."
   sauce: "Melt {the butter} over a low heat and whisk in {the hot+honey}."
   toss: "Toss everything together in a large bowl and serve at once[, with {the celery}]."
-  tips: "A mild, vinegary sauce is the one to use; cut the amount if yours is fiery."
+  tips: "Choose a mild, vinegary sauce, and use less if yours is very hot."
 es:
   title: Alitas búfalo
   aka: [alitas buffalo, alitas picantes, alitas de pollo picantes]

@@ -28,7 +28,7 @@ es:
 pt:
   title: Biscuits americanos
   aka: [pãezinhos americanos]
-  rub: "Misture {o flour+baking-powder+sugar+salt} e esfregue com {o butter}, deixando pedacinhos. Junte {o milk} sem sovar."
+  rub: "Misture {o flour+baking-powder+sugar+salt}. Incorpore {o butter} com a ponta dos dedos, deixando alguns pedacinhos inteiros. Junte {o milk} e misture, sem sovar."
   fold: "Achate a massa, dobre-a ao meio e repita algumas vezes. Deixe-a com {25 mm} de altura e corte discos de {6 cm}."
   bake: "Disponha-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
   tips: "Corte sem girar o cortador, para não selar as camadas."

@@ -19,7 +19,7 @@ steps: { shape: 4, toast: 2, fry: 4 + 4, build: 2 }
 en:
   title: Classic cheeseburger
   aka: [beef burger, homemade burgers]
-  shape: "Without kneading, shape {the beef} into one patty per person, {15 mm} thick, and dent the centre. Season the outside with {the salt+pepper}."
+  shape: "Without kneading, shape {the beef} into one patty per person, {15 mm} thick, and press a dimple into the centre of each. Season the outside with {the salt+pepper}."
   toast: "Toast the cut sides of {the bun} in a heavy frying pan and set aside."
   fry: "Heat {the oil} over a high heat and sear the patties for {time}. Flip, top with {the cheese}, cover and cook over a medium heat for {time2}, until cooked through with no pink inside."
   build: "Spread {the bun} with {the ketchup} and fill with the patties[, adding {the lettuce+tomato+gherkin}]."

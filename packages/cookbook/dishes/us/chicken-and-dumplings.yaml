@@ -32,10 +32,10 @@ es:
 pt:
   title: "Ensopado de frango com dumplings"
   soften: "Refogue {o onion+carrot+celery} em metade {do butter} por {time}. Misture algumas colheres {do flour}."
-  simmer: "Junte {o stock+chicken} e cozinhe por {time}, até a carne ficar bem cozida. Desfie e devolva à panela."
+  simmer: "Junte {o stock+chicken} e cozinhe por {time}, até a carne ficar bem cozida. Retire-a, desfie-a e devolva-a à panela."
   dough: "Derreta o restante {do butter}, misture com {o milk+powder+salt} e incorpore o restante {do flour}, sem sovar."
-  steam: "Ponha pequenas colheradas de massa na panela, tampe e cozinhe em fogo baixo por {time}, até crescerem e secarem por dentro."
-  tips: "Não destampe: o vapor cozinha a parte de cima."
+  steam: "Ponha pequenas colheradas de massa sobre o caldo, tampe e cozinhe em fogo baixo por {time}, até os bolinhos crescerem e ficarem cozidos por dentro."
+  tips: "Não destampe a panela: é o vapor que cozinha a parte de cima dos bolinhos."
 fr:
   title: "Poulet aux dumplings"
   soften: "Faites suer {le onion+carrot+celery} {time} dans la moitié {du butter}. Ajoutez quelques cuillerées {de flour}."

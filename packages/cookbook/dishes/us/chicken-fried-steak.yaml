@@ -15,10 +15,10 @@ items:
 steps: { coat: 8, fry: "12, 175C", gravy: 6 }
 en:
   title: "Chicken-fried steak"
-  coat: "Mix {the flour+paprika+salt+pepper} and set a little aside for the sauce. Dip {the steak} in the rest, then in {the egg}, then in the dry mix again, pressing hard."
+  coat: "Mix {the flour+paprika+salt+pepper} and set a little aside for the gravy. Dredge {the steak} in the remaining {flour} mixture, dip in {the egg}, then dredge again, pressing the coating on firmly."
   fry: "Heat {1 cm} of {the oil} to {temp} in a deep frying pan and fry the meat in batches, turning once, until golden and crisp. Drain on a rack."
-  gravy: "Pour off all but a thin layer of fat and stir in the reserved mix. Whisk in {the milk}, simmer until thick and spoon over the meat."
-  tips: "Keep the browned bits in the pan: they flavour the sauce."
+  gravy: "Pour off all but a thin layer of fat and stir in the reserved dry mixture. Whisk in {the milk} and simmer until thick, then spoon the gravy over the meat."
+  tips: "Leave the browned bits in the pan, as they add flavour to the gravy."
 es:
   title: "Chicken fried steak"
   coat: "Mezcla {el flour+paprika+salt+pepper} y reserva unas cucharadas para la salsa. Pasa {el steak} por {el flour}, luego por {el egg} y de nuevo por {el flour}, apretando bien."

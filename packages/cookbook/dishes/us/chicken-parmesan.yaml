@@ -18,7 +18,7 @@ items:
 steps: { heat-oven: 220C, coat: 8, fry: 3 + 6, bake: 10-12 }
 en:
   title: Chicken parmesan
-  coat: "Pound {the chicken} to {1 cm} and season with {the salt}. Coat in {the flour}, then {the egg}, then {the breadcrumbs}[ mixed with {the parmesan}]."
+  coat: "Pound {the chicken} until {1 cm} thick and season with {the salt}. Coat in {the flour}, then {the egg}, then {the breadcrumbs}[ mixed with {the parmesan}]."
   fry: "Fry in {the oil} over a medium-high heat for {time} a side, until golden, and move to a baking tray."
   bake: "Top with {the sauce+mozzarella} and bake for {time}, until bubbling and cooked through.[ Scatter with {the basil}.]"
   tips: "Keep the sauce away from the edges, so that they stay crisp."
@@ -36,7 +36,7 @@ pt:
   title: Chicken parmesan ítalo-americano
   coat: "Bata {o chicken} até {chicken=ficar/ficarem} com {1 cm} de espessura e tempere com {o salt}. Passe {no flour}, {no egg} e {no breadcrumbs}[ com {o parmesan}]."
   fry: "Frite {no oil} bem quente por {time} de cada lado e passe para uma assadeira."
-  bake: "Cubra com {o sauce+mozzarella} e asse por {time}, até borbulhar e a carne estar bem cozida.[ Finalize com {o basil}.]"
+  bake: "Cubra com {o sauce+mozzarella} e asse por {time}, até a cobertura borbulhar e a carne estar bem cozida.[ Finalize com {o basil}.]"
   tips: "Deixe as bordas descobertas para continuarem crocantes."
   serve: "Com {spaghetti} ou {fries}."
 fr:

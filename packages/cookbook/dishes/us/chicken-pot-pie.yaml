@@ -22,9 +22,9 @@ en:
   title: Chicken pot pie
   soften: "Soften {the onion+carrot+celery} in {the butter} over a medium heat for {time}, then stir in {the flour}."
   sauce: "Gradually add {the stock+milk} and simmer for {time}, until thick. Stir in {the filling+pea+salt+pepper} and cool for {time2}."
-  fill: "Line a {pan 23} pie dish with half of {the pastry}. Fill, cover with the rest, crimp the edge and cut a few vents."
+  fill: "Line a {pan 23} pie dish with half of {the pastry} and spoon in the filling. Cover with the remaining {pastry}, crimp the edge and cut a few steam vents."
   bake: "Bake on the bottom shelf for {time}, until golden and bubbling. Rest for {time2} before cutting."
-  tips: "A hot filling softens the base, so let it cool."
+  tips: "Let the filling cool before you add it, or it will make the base soggy."
 es:
   title: Chicken pot pie (pastel de pollo americano)
   aka: [pay de pollo]

@@ -38,8 +38,8 @@ pt:
   title: "Cookies com {chocolate-chip}"
   aka: [cookies com gotas de chocolate, cookie americano, bolachas com pepitas de chocolate]
   cream: "Bata {o butter+sugar} por {time}, até formar um creme, e junte {o egg+vanilla}."
-  mix: "Misture {o flour+soda+salt} e depois {o chips}. Faça bolas do tamanho de uma noz e disponha-as em assadeiras forradas, a {6 cm} umas das outras."
-  bake: "Asse por {time}, até a borda dourar, com o centro ainda macio. Deixe por {time2} na assadeira para firmar."
+  mix: "Incorpore {o flour+soda+salt}. Em seguida, misture {o chips}. Faça bolas do tamanho de uma noz e disponha-as em assadeiras forradas, a {6 cm} umas das outras."
+  bake: "Asse por {time}, até os cookies ficarem dourados nas bordas, mas ainda macios no centro. Deixe-os na assadeira por {time2}, para firmarem."
   tips: "Se a massa passar a noite na geladeira, os cookies ficam mais altos e macios."
 fr:
   title: "Cookies {au chocolate-chip}"

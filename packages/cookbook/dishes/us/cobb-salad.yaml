@@ -20,7 +20,7 @@ steps: { hard-boil: "10, of egg", fry: "8, during", build: 5 }
 en:
   title: "Cobb salad"
   fry: "Fry {the bacon} over a medium heat until crisp, then drain and crumble."
-  build: "Whisk {the oil+vinegar+mustard} with {salt} and toss half with {the romaine}. Chop {the egg} and lay on top in rows with {the chicken+bacon+avocado+tomato+cheese}. Spoon over the remaining dressing."
+  build: "Whisk {the oil+vinegar+mustard} with {salt} and toss {the romaine} in half of this dressing. Chop {the egg} and arrange on top in rows with {the chicken+bacon+avocado+tomato+cheese}. Spoon the remaining dressing over the salad."
   tips: "Cut everything to the same size and toss at the table."
 es:
   title: "Ensalada Cobb"

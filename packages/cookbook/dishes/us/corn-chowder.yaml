@@ -20,7 +20,9 @@ en:
   soften: "Cook {the bacon+onion} in {the butter} over a medium heat for {time}."
   simmer: "Add {the potato+corn+stock+thyme} and simmer for {time}, until tender."
   blend: "Blend about a third of the soup and stir it back in with {the cream}. Heat through and season with {salt+pepper}."
-  tips: "If you cut the kernels fresh, simmer the bare cobs in the soup too."
+  tips: "If you cut the kernels from fresh cobs, simmer the stripped cobs in the soup too, then remove them before blending."
+en-US:
+  title: "Corn chowder"
 es:
   title: "Chowder de {sweetcorn}"
   aka: [sopa cremosa de maíz]
@@ -31,9 +33,9 @@ es:
 pt:
   title: Chowder de milho
   soften: "Refogue {o bacon+onion} {no butter} por {time}, em fogo médio."
-  simmer: "Junte {o potato+corn+stock+thyme} e cozinhe por {time}, até amaciar."
+  simmer: "Junte {o potato+corn+stock+thyme} e cozinhe por {time}, até os legumes ficarem macios."
   blend: "Triture um terço da sopa e devolva à panela com {o cream}. Aqueça e tempere com {salt+pepper}."
-  tips: "Se debulhar as espigas, cozinhe-as depois na sopa, para dar sabor."
+  tips: "Se usar espigas frescas, debulhe-as e cozinhe os sabugos na sopa, para dar mais sabor. Retire-os antes de triturar."
 fr:
   title: Chaudrée de maïs
   soften: "Faites revenir {le bacon+onion} {time} dans {le butter}, à feu moyen."

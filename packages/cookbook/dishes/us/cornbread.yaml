@@ -19,7 +19,7 @@ en:
   aka: [southern cornbread, skillet cornbread]
   melt: "Melt {the butter} in the oven in a {pan 24} cast-iron pan or cake tin, and swirl to coat."
   mix: "Mix {the cornmeal+flour+sugar+baking-powder+salt}. Stir in {the milk+egg}, then most of {the butter}, just until combined."
-  bake: "Pour into the hot pan and bake for {time}, until golden and a skewer comes out clean. Serve warm, in wedges."
+  bake: "Pour the batter into the hot pan and bake for {time}, until the top is golden and a skewer comes out clean. Serve warm, cut into wedges."
   tips: "The batter should sizzle as it hits the pan: that makes the crust."
 es:
   title: Cornbread (pan de maíz americano)

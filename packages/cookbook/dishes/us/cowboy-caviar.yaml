@@ -33,7 +33,7 @@ es:
 pt:
   title: Cowboy caviar (salada texana)
   dress: "Misture {o lime+oil+cumin+salt} em uma tigela grande."
-  toss: "Junte {o beans+peas+corn+tomato+peppers+onion+jalapeno}, envolva e espere {time}.[ Por último, acrescente {o avocado+cilantro}.]"
+  toss: "Junte {o beans+peas+corn+tomato+peppers+onion+jalapeno}, misture bem e deixe descansar por {time}.[ Por último, acrescente {o avocado+cilantro}.]"
   tips: "Corte tudo do tamanho dos grãos."
   serve: "Com {tortilla-chips}."
 fr:

@@ -13,7 +13,7 @@ steps: { syrup: 3, simmer: 10-12, cool: 10 }
 en:
   title: Cranberry sauce
   syrup: "Bring {the sugar+water+cinnamon} to the boil[ with the zest and juice of {the orange}]."
-  simmer: "Add {the cranberry} and simmer for {time}, stirring now and then, until burst and jammy."
+  simmer: "Add {the cranberry} and simmer for {time}, stirring now and then, until the fruit has burst and the sauce is jammy."
   cool: "Pour into a bowl and cool for at least {time}: it thickens as it stands."
   tips: "It keeps for a week in the fridge."
 es:
@@ -41,7 +41,7 @@ de:
   aka: [Cranberry-Soße]
   syrup: "{Den sugar+water+cinnamon}[ mit Schale und Saft {vom orange}] aufkochen."
   simmer: "{Den cranberry} zugeben und {time} köcheln, bis die Früchte platzen."
-  cool: "In einer Schüssel mindestens {time} abkühlen lassen, dabei dickt die Sauce nach."
+  cool: "Die Sauce in einer Schüssel mindestens {time} abkühlen lassen, dabei dickt sie nach."
   tips: "Im Kühlschrank hält sich die Sauce eine Woche."
 it:
   title: Salsa di mirtilli rossi

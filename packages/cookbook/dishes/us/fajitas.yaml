@@ -24,7 +24,7 @@ en:
   char: "Fry {the peppers+onion} in the rest of {the oil} over a very high heat for {time}, until charred at the edges, and lift out."
   sear: "Sear {the filling} for {time}, until browned and cooked through. Return the vegetables to the pan and add the juice of {the lime}."
   wrap: "Warm {the tortilla} in a dry pan and fill at the table[, topping with {the sour-cream}]."
-  tips: "Cook in batches if the pan is crowded: it should sizzle, not steam."
+  tips: "Cook in batches if the pan is crowded, so that the filling sizzles rather than steams."
   serve: "With {guacamole}."
 es:
   title: Fajitas tex-mex

@@ -19,10 +19,10 @@ steps: { knead: 12, rise: 75, cut: 10 + 35, heat-frying-oil: "8, 175C, during, o
 en:
   title: Glazed doughnuts
   knead: "Mix {the flour+yeast+sugar+salt+milk+egg}, work in {the butter} and knead for {time}, until smooth and elastic."
-  cut: "Roll out {12 mm} thick and cut out {8 cm} rings. Set each on a square of baking paper, cover and leave for {time2}, until puffy."
+  cut: "Roll out the dough until {12 mm} thick and cut out {8 cm} rings. Set each on a square of baking paper, cover and leave for {time2}, until puffy."
   fry: "Slide a few at a time into the hot oil and fry for {time} a side, until golden. Drain on a rack."
-  glaze: "Whisk {the icing+water}, dip the warm rings and leave to set for {time2}."
-  tips: "A pale band round the middle shows that they rose enough."
+  glaze: "Whisk {the icing+water} to make a glaze, dip the warm rings in it and leave to set for {time2}."
+  tips: "A pale band around the middle of each ring shows that the dough rose for long enough."
 en-US: { title: Glazed donuts }
 es:
   title: Donuts glaseados

@@ -54,11 +54,11 @@ fr:
   serve: "Sur {du rice}."
 de:
   title: Gumbo aus Louisiana
-  roux: "{Den oil+flour} in einem schweren Topf bei mäßiger Hitze {time} ständig rühren, bis die Masse dunkelbraun ist."
+  roux: "{Den oil+flour} in einem schweren Topf bei mäßiger Hitze {time} unter ständigem Rühren anschwitzen, bis eine dunkelbraune Mehlschwitze entsteht."
   soften: "Vorsichtig {den onion+peppers+celery} zugeben, {time} rühren, dann {den garlic+spice} zufügen."
   simmer: "Nach und nach {den stock} einrühren. {Den chicken+sausage} darin {time} köcheln, bis das Fleisch durchgegart ist, dabei das Fett abschöpfen."
   finish: "{Den chicken} zerzupfen und[ mit {dem okra}] zurück in den Topf geben. {time} köcheln und mit {salt} abschmecken."
-  tips: "Zeigen sich schwarze Pünktchen, ist die Masse verbrannt und muss neu angesetzt werden."
+  tips: "Zeigen sich schwarze Pünktchen, ist die Mehlschwitze verbrannt und muss neu angesetzt werden."
   serve: "Auf {rice}."
 it:
   title: Gumbo della Louisiana

@@ -30,8 +30,8 @@ pt:
   title: Molho barbecue caseiro
   aka: [molho barbecue]
   mix: "Misture {o ketchup+sugar+vinegar+worcester+water} em uma panela, junte {o paprika+mustard+garlic-powder+pepper} e deixe ferver."
-  simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar escuro e brilhante."
-  tips: "Pincele com o molho só no final, pois queima com facilidade."
+  simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até o molho ficar escuro e brilhante."
+  tips: "No churrasco, pincele o molho só nos últimos minutos, pois ele queima com facilidade."
 fr:
   title: Sauce barbecue maison
   aka: [sauce barbecue, sauce BBQ]
@@ -42,8 +42,8 @@ de:
   title: Selbstgemachte BBQ-Sauce
   aka: [Barbecuesauce]
   mix: "{Den ketchup+sugar+vinegar+worcester+water} in einem Topf verrühren, {den paprika+mustard+garlic-powder+pepper} zugeben und aufkochen."
-  simmer: "Bei kleiner Hitze unter häufigem Rühren {time} dunkel und glänzend einkochen."
-  tips: "Die Sauce erst gegen Ende der Garzeit aufstreichen, sie verbrennt leicht."
+  simmer: "Die Sauce bei kleiner Hitze unter häufigem Rühren {time} einkochen, bis sie dunkel ist und glänzt."
+  tips: "Die Sauce erst gegen Ende der Garzeit auf das Grillgut streichen, denn sie verbrennt leicht."
 it:
   title: Salsa barbecue fatta in casa
   aka: [salsa barbecue, salsa BBQ]

@@ -43,7 +43,7 @@ de:
   title: Selbstgemachtes Ranch-Dressing
   mix: "{Den mayonnaise+cream+lemon} glatt rühren und mit {dem milk} verdünnen."
   herbs: "{Den garlic-powder+onion-powder+dill+chives+salt+pepper} einrühren."
-  tips: "Für einen Dip nur einen Schuss Flüssigkeit nehmen."
+  tips: "Für einen Dip nur einen Schuss {milk} nehmen, damit er schön dick bleibt."
 it:
   title: Salsa ranch fatta in casa
   aka: [salsa ranch]

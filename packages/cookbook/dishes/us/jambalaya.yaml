@@ -25,7 +25,7 @@ en:
   soften: "Add {the onion+peppers+celery} and cook for {time}, scraping up the browned bits. Stir in {the garlic+spice+rice}."
   simmer: "Add {the tomato+stock}, bring to the boil, cover and cook over a low heat for {time}."
   finish: "[Tuck in {the shrimp} and cover again. ]Cook for {time} more, until everything is cooked through. Rest for {time2}, fluff up and season with {salt}."
-  tips: "Do not stir once the lid is on, or it turns gluey."
+  tips: "Do not stir once the lid is on, or the jambalaya will turn gluey."
 es:
   title: Jambalaya
   aka: [arroz cajún]

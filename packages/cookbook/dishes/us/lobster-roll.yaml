@@ -30,10 +30,10 @@ es:
 pt:
   title: "Lobster roll"
   aka: [sanduíche de lagosta]
-  poach: "Cozinhe {o lobster} em água salgada por {time}, ou mais se for grande, até o centro ficar opaco. Deixe esfriar em água gelada por {time2}."
-  dress: "Retire a casca, corte em pedaços grandes e misture com {o mayonnaise+celery+lemon}. Acerte {o salt}."
-  toast: "Doure {o bun} {no butter} e recheie.[ Finalize com {o chives}.]"
-  tips: "Seque bem os pedaços para o molho aderir."
+  poach: "Cozinhe {o lobster} em água salgada por {time}, ou um pouco mais, conforme o tamanho, até a carne ficar opaca no centro. Deixe esfriar em água gelada por {time2}."
+  dress: "Retire a casca, corte a carne em pedaços grandes e misture-a com {o mayonnaise+celery+lemon}. Acerte {o salt}."
+  toast: "Doure {o bun} {no butter} e {bun=recheie-o} com a salada.[ Finalize com {o chives}.]"
+  tips: "Seque bem a carne {do lobster}, para o molho aderir."
 fr:
   title: "Lobster roll"
   aka: [guédille au homard]
@@ -44,10 +44,10 @@ fr:
 de:
   title: "Lobster Roll"
   aka: [Hummerbrötchen]
-  poach: "{Den lobster} in Salzwasser {time} garen, große Exemplare länger, bis nichts mehr glasig ist. {time2} in Eiswasser abkühlen."
-  dress: "Das Innere auslösen, grob würfeln und mit {dem mayonnaise+celery+lemon} mischen. Mit {salt} abschmecken."
+  poach: "{Den lobster} in Salzwasser {time} garen, bis das Fleisch nicht mehr glasig ist. Große Exemplare brauchen etwas länger. {time2} in Eiswasser abkühlen lassen."
+  dress: "Das Fleisch aus den Schalen lösen, grob würfeln und mit {dem mayonnaise+celery+lemon} mischen. Mit {salt} abschmecken."
   toast: "{Den bun} {im butter} goldbraun rösten und mit der Mischung füllen.[ Mit {chives} bestreuen.]"
-  tips: "Die Stücke gut trocken tupfen, damit die Sauce haftet."
+  tips: "Das ausgelöste Fleisch gut trocken tupfen, damit {der mayonnaise} daran haftet."
 it:
   title: "Lobster roll"
   aka: [panino all'astice]

@@ -33,7 +33,7 @@ pt:
   aka: [macarrão com queijo, macarrão com cheddar]
   sauce: "Derreta {o butter} em fogo médio e cozinhe {o flour} por {time}. Junte {o milk} aos poucos, mexendo, e cozinhe por {time2}, até o molho cobrir a colher."
   melt: "Fora do fogo, junte {o cheddar} aos punhados e tempere com {mustard+paprika+salt}."
-  toss: "Misture {o macaroni} e espere {time} para encorpar."
+  toss: "Misture {o macaroni} ao molho e espere {time}, para que encorpe."
   tips: "Não ferva o molho depois de juntar o queijo, senão ele talha."
 pt-PT: { title: Mac and cheese (massa com queijo) }
 fr:

@@ -28,9 +28,9 @@ es:
 pt:
   title: "Crab cakes de Maryland"
   aka: [bolinho de caranguejo]
-  mix: "Bata {o egg+mayonnaise+mustard+sauce+paprika}. Envolva {o crab+crumbs} e modele discos com {2.5 cm} de espessura."
-  fry: "Doure {no oil} em fogo médio, {time} de um lado e {time2} do outro, até aquecer bem por dentro.[ Sirva com {o lemon}.]"
-  tips: "Misture com cuidado para manter os pedaços inteiros."
+  mix: "Bata {o egg+mayonnaise+mustard+sauce+paprika}. Incorpore delicadamente {o crab+crumbs} e modele bolinhos achatados, com {2.5 cm} de espessura."
+  fry: "Doure os bolinhos {no oil} em fogo médio, por {time} de um lado e {time2} do outro, até ficarem bem quentes por dentro.[ Sirva com {o lemon}.]"
+  tips: "Misture com cuidado, para não desfazer os pedaços {do crab}."
 fr:
   title: "Crab cakes du Maryland"
   aka: [galettes de crabe]

@@ -44,7 +44,7 @@ fr:
 de:
   title: "New York Bagels"
   knead: "{Den flour+yeast+salt+water} mit der Hälfte {vom syrup} {time} zu einem festen, glatten Teig kneten."
-  shape: "Faustgroße Kugeln formen, durchstechen und das Loch auf {4 cm} weiten. Abgedeckt {time2} ruhen lassen."
+  shape: "Aus dem Teig faustgroße Kugeln formen, jeweils mit dem Finger ein Loch in die Mitte drücken und es auf {4 cm} weiten. Abgedeckt {time2} ruhen lassen."
   boil: "Wasser mit dem Rest {vom syrup} aufkochen. Die Ringe je Seite eine Minute darin sieden und abtropfen lassen.[ Mit {sesame} bestreuen.]"
   bake: "Die Bagels auf einem Blech mit Backpapier {time} goldbraun backen."
   tips: "Die Ringe sind genug gegangen, wenn einer davon in kaltem Wasser schwimmt."

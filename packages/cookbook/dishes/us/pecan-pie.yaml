@@ -17,7 +17,7 @@ en:
   title: Pecan pie
   line: "Line a {pan 23} pie dish with {the pastry}, crimp the edge and chill for {time2}."
   fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without frothing. Scatter {the pecan} in the pastry case and pour the mixture over the top."
-  bake: "Bake on the bottom shelf for {time}, until puffed with only a slight wobble. Cool for {time2} before slicing."
+  bake: "Bake on the bottom shelf for {time}, until the filling has puffed up and wobbles only slightly. Cool for {time2} before slicing."
   tips: "Cover loosely with foil halfway through if the top is darkening."
 es:
   title: "Pecan pie (pastel de {pecan.pl})"
@@ -42,8 +42,8 @@ fr:
 de:
   title: Pecan Pie
   aka: [Pekannusskuchen]
-  line: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen, den Rand wellen und {time2} kühlen."
-  fill: "{Den egg+syrup+sugar+butter+vanilla+salt} verrühren, ohne Schaum zu schlagen. {Den pecan} auf dem Boden verteilen und mit der Masse übergießen."
+  line: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen und den Rand wellenförmig eindrücken. Die Form {time2} kalt stellen."
+  fill: "{Den egg+syrup+sugar+butter+vanilla+salt} verrühren, ohne dass Schaum entsteht. {Den pecan} auf dem Boden verteilen und mit der Masse übergießen."
   bake: "Unten im Ofen {time} backen, bis sich die Füllung wölbt und kaum noch wackelt. {time2} auskühlen lassen."
   tips: "Nach der Hälfte der Zeit abdecken, falls die Oberfläche zu dunkel wird."
 it:

@@ -52,7 +52,7 @@ de:
   title: Pulled Pork aus dem Ofen
   rub: "{Den pork} mit {dem sugar+paprika+cumin+salt+pepper} einreiben. In einem Bräter auf {den onion} setzen und {den juice+vinegar} angießen."
   braise: "Zugedeckt {time} im Ofen garen, dann offen {time2}, bis das Fleisch dunkel und durchgegart ist und zerfällt."
-  pull: "{time} ruhen lassen und mit Gabeln zerzupfen. Den Sud entfetten und einen Teil davon mit {dem sauce} untermischen."
+  pull: "Das Fleisch {time} ruhen lassen und mit zwei Gabeln zerzupfen. Den Sud entfetten und einen Teil davon zusammen mit {dem sauce} unter das Fleisch mischen."
   tips: "Lässt sich das Fleisch schwer zupfen, braucht es einfach noch Zeit."
   serve: "In {burger-bun} mit Coleslaw."
 it:

@@ -21,7 +21,7 @@ en:
   title: Louisiana red beans and rice
   fry: "Fry {the sausage+onion+peppers+celery} in {the oil} over a medium-high heat for {time}, until lightly browned."
   simmer: "Add {the garlic+spice+thyme+beans+stock} and simmer briskly for {time}, mashing a quarter of the beans against the side of the pot until creamy."
-  mash: "Season with {salt} and ladle over {the rice}."
+  mash: "Season the stew with {salt} and ladle it over {the rice}."
   tips: "Pass {hot-sauce} at the table."
 es:
   title: Red beans and rice de Luisiana

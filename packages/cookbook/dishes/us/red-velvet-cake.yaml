@@ -54,8 +54,8 @@ de:
   aka: [Red Velvet Kuchen]
   mix: "{Den sugar+oil+egg+buttermilk+vinegar} verquirlen und mit {dem colour} tiefrot färben. {Den flour+cocoa+soda} darübersieben und kurz glatt rühren."
   bake: "Den Teig in zwei mit Backpapier ausgelegten Formen ({pan 22}) {time} backen, dann die Stäbchenprobe machen. {time2} auskühlen lassen."
-  frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen, mit der Creme füllen und einstreichen."
-  tips: "Die Abschnitte darüberbröseln."
+  frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen und mit einem Teil der Creme zusammensetzen. Die Torte mit der übrigen Creme einstreichen."
+  tips: "Die Kuchenreste vom Begradigen zerbröseln und über die Torte streuen."
 it:
   title: "Torta red velvet"
   mix: "Sbattete {il sugar+oil+egg+buttermilk+vinegar} e tingete di rosso intenso con {il colour}. Setacciatevi {il flour+cocoa+soda} e mescolate appena."

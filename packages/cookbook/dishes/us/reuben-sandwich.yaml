@@ -16,7 +16,7 @@ steps: { build: 4, toast: 4 }
 en:
   title: "Reuben sandwich"
   build: "Mix {the mayonnaise+ketchup+gherkin} and spread on {the bread}. Fill with {the cheese+beef+sauerkraut}, close and spread the outsides with {the butter}."
-  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, pressing, until crisp and melting."
+  toast: "Toast the sandwiches in a frying pan over a medium-low heat for {time} on each side, pressing them down, until crisp outside and melted inside."
   tips: "Cover the pan at first so that the middle heats through."
 es:
   title: "Sándwich Reuben"

@@ -30,9 +30,9 @@ es:
   tips: "Si encuentras grits auténticos, cuécelos el tiempo que indique el paquete."
 pt:
   title: Camarão com grits
-  simmer: "Ferva {o water} com {o salt}, junte {o grits} em chuva e cozinhe em fogo baixo por {time}, mexendo. Misture {o cheddar} e metade {do butter}."
+  simmer: "Ferva {o water} com {o salt}, junte {o grits} aos poucos e cozinhe em fogo baixo por {time}, mexendo. Misture {o cheddar} e metade {do butter}."
   sear: "Derreta o restante {do butter} em fogo médio[ e doure {o bacon}]. Junte {o shrimp+garlic+spice} e salteie por {time}, até {shrimp=ficar/ficarem} {shrimp=rosado}."
-  plate: "Solte os resíduos do fundo com um pouco de água[ e {o lemon}] e sirva tudo sobre {o grits}.[ Finalize com {o spring-onion}.]"
+  plate: "Junte um pouco de água[ e {o lemon}], raspe o fundo da frigideira para formar um molho e sirva tudo sobre {o grits}.[ Finalize com {o spring-onion}.]"
   tips: "Se encontrar grits de verdade, siga o tempo indicado na embalagem."
 fr:
   title: Crevettes et grits à la mode du Sud

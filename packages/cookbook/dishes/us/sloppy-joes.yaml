@@ -19,7 +19,7 @@ steps: { brown: 8, simmer: 12, fill: 3 }
 en:
   title: Sloppy joes
   brown: "Fry {the meat+onion+peppers} in {the oil} over a medium-high heat for {time}, stirring often."
-  simmer: "Stir in {the ketchup+sugar+mustard+worcester+water+salt} and simmer for {time}, until cooked through and thick enough to mound."
+  simmer: "Stir in {the ketchup+sugar+mustard+worcester+water+salt} and simmer for {time}, until the mixture is cooked through and thick enough to mound on a spoon."
   fill: "Toast {the bun} and heap the filling inside."
   tips: "The filling freezes well, so make extra."
 es:

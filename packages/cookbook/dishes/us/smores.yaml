@@ -12,7 +12,7 @@ en:
   title: "S'mores"
   lay: "Lay out half of {the biscuit} and divide {the chocolate} between them."
   toast: "Toast {the marshmallow} on skewers over embers, turning, until golden and soft. Set them on {the chocolate}, cover with the remaining {biscuit} and press gently as you pull out the skewers."
-  tips: "Wait a minute before biting: the middle is very hot."
+  tips: "Wait a minute before taking a bite, as the middle will be very hot."
 es:
   title: "S'mores"
   lay: "Coloca la mitad {del biscuit} en un plato y reparte encima {el chocolate}."
@@ -31,7 +31,7 @@ fr:
 de:
   title: "S'mores"
   lay: "Die Hälfte {vom biscuit} auslegen und {den chocolate} darauf verteilen."
-  toast: "{Den marshmallow} auf Spießen über der Glut unter Drehen goldbraun rösten. Darauflegen, mit dem Rest {vom biscuit} bedecken und den Spieß herausziehen."
+  toast: "{Den marshmallow} auf Spieße stecken und über der Glut rundum goldbraun rösten. Auf {den chocolate} legen, mit dem Rest {vom biscuit} bedecken und die Spieße herausziehen."
   tips: "Vor dem Abbeißen kurz warten, die Mitte ist sehr heiß."
 it:
   title: "S'mores"

@@ -22,7 +22,7 @@ en:
   aka: [buttermilk fried chicken, crispy fried chicken]
   marinate: "Cover {the chicken} with {the buttermilk} and half of {the salt} and refrigerate for at least {time}."
   coat: "Mix {the flour+cornstarch+paprika+garlic-powder+cayenne+pepper} with the remaining {salt} and rub in a little of the marinade. Press each piece firmly into this shaggy coating."
-  fry: "Fry in batches for {time} each, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack."
+  fry: "Fry in batches for {time} per batch, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack."
   tips: "Let the oil come back up to temperature between batches."
 es:
   title: Pollo frito americano
@@ -49,8 +49,8 @@ de:
   title: Southern Fried Chicken
   aka: [frittiertes Hähnchen, amerikanisches Backhähnchen]
   marinate: "{Den chicken} mit {dem buttermilk} und der Hälfte {vom salt} mischen und mindestens {time} kalt stellen."
-  coat: "{Den flour+cornstarch+paprika+garlic-powder+cayenne+pepper} mit dem Rest {vom salt} und einigen Löffeln Marinade krümelig reiben. Jedes Stück fest hineindrücken."
-  fry: "Die Stücke portionsweise je {time} frittieren, bis sie goldbraun und bis zum Knochen durchgegart sind, dabei einmal wenden. Auf einem Gitter abtropfen lassen."
+  coat: "{Den flour+cornstarch+paprika+garlic-powder+cayenne+pepper} mit dem Rest {vom salt} und einigen Löffeln Marinade zu Krümeln verreiben. Jedes Fleischstück darin wenden und die Panade fest andrücken."
+  fry: "Die Fleischstücke portionsweise je {time} frittieren, bis sie goldbraun und bis zum Knochen durchgegart sind, dabei einmal wenden. Auf einem Gitter abtropfen lassen."
   tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
 it:
   title: Pollo fritto all'americana

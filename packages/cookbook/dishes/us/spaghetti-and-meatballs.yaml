@@ -54,7 +54,7 @@ de:
   brown: "Die Kugeln in einer weiten Pfanne {im oil} {time} kräftig anbraten, zuletzt {den garlic} zugeben."
   simmer: "{Den tomato+oregano} sowie den Rest {vom salt} zufügen. Halb zugedeckt {time} köcheln, bis die Kugeln durchgegart sind."
   toss: "{Den spaghetti} mit dem Großteil der Sauce mischen und die übrige Sauce samt Bällchen daraufgeben."
-  tips: "Mit nassen Händen und ohne Druck rollen."
+  tips: "Die Bällchen mit nassen Händen und ohne Druck rollen."
 it:
   title: Spaghetti con le polpette
   aka: [pasta con le polpette]

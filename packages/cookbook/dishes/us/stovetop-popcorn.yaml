@@ -24,8 +24,8 @@ es:
 pt:
   title: "{Popcorn} de panela"
   aka: [pipoca, pipocas]
-  test: "Aqueça {o oil} em fogo médio em uma panela grande tampada, com alguns grãos {do kernels}, até estourarem."
-  pop: "Junte o restante e deixe por {time} com a tampa entreaberta, sacudindo sempre, até os estouros ficarem espaçados."
+  test: "Ponha {o oil} e alguns grãos {do kernels} em uma panela grande, tampe e aqueça em fogo médio até eles estourarem."
+  pop: "Junte o restante {do kernels} e deixe por {time} com a tampa entreaberta, sacudindo sempre a panela, até os estouros ficarem espaçados."
   season: "Passe logo para uma tigela e misture com {o butter+salt}."
 fr:
   title: "{Popcorn} à la casserole"

@@ -30,7 +30,7 @@ es:
 pt:
   title: "Biscoitos de açúcar"
   aka: [biscoitos para decorar]
-  mix: "Bata {o butter+sugar} até ficar cremoso e junte {o egg+vanilla}. Misture {o flour+powder+salt} e estenda a massa com {6 mm} de espessura entre folhas de papel-manteiga."
+  mix: "Bata {o butter+sugar} até obter um creme e junte {o egg+vanilla}. Incorpore {o flour+powder+salt}. Estenda a massa entre duas folhas de papel-manteiga até ficar com {6 mm} de espessura."
   cut: "Corte os biscoitos e disponha-os, bem espaçados, em assadeiras forradas.[ Decore com {o sprinkles}.]"
   bake: "Asse por {time}, até as bordas começarem a corar. Deixe firmar na assadeira."
   tips: "Leve as sobras de massa à geladeira antes de as cortar de novo, para os biscoitos não se deformarem."
@@ -44,7 +44,7 @@ fr:
 de:
   title: "Amerikanische Zuckerkekse"
   mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und den Teig zwischen Backpapier {6 mm} dick ausrollen."
-  cut: "Formen ausstechen und mit Abstand auf Bleche mit Backpapier setzen.[ Mit {dem sprinkles} verzieren.]"
+  cut: "Aus dem Teig Kekse ausstechen und mit Abstand auf Bleche mit Backpapier setzen.[ Mit {dem sprinkles} verzieren.]"
   bake: "{time} backen, bis die Ränder gerade Farbe annehmen. Auf dem Blech fest werden lassen."
   tips: "Teigreste vor dem nächsten Ausstechen wieder kühlen."
 it:

@@ -26,8 +26,8 @@ es:
 pt:
   title: "Gratinado americano de batata-doce"
   mash: "Amasse {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe em um refratário de {pan 20x30}."
-  bake: "Salpique {o pecan} e asse por {time}, até tostar.[ Junte {o marshmallow} nos últimos minutos, só para dourar.]"
-  tips: "Deixe os pedaços secarem no vapor antes de amassar, ou o purê fica aguado."
+  bake: "Espalhe {o pecan} por cima e asse por {time}, até a superfície tostar.[ Junte {o marshmallow} nos últimos minutos, só para {marshmallow=dourar/dourarem}.]"
+  tips: "Depois de escorrer {o potato}, espere o vapor sair antes de amassar, senão o purê fica aguado."
 fr:
   title: "Gratin américain de patates douces"
   mash: "Écrasez {le potato} avec {le butter+sugar+milk+cinnamon+salt}, puis étalez la purée dans un plat de {pan 20x30}."

@@ -43,11 +43,11 @@ fr:
   tips: "Repérez le sens des fibres avant que la croûte ne le cache."
 de:
   title: "Texas-Brisket aus dem Ofen"
-  rub: "Das Fett {vom beef} bis auf {6 mm} abschneiden, alles mit {dem salt+pepper+paprika+garlic} einreiben."
+  rub: "Die Fettschicht {vom beef} bis auf {6 mm} abschneiden. Das Fleisch rundum mit {dem salt+pepper+paprika+garlic} einreiben."
   roast: "Das Fleisch mit der Fettseite nach oben auf dem Rost über einem Blech {time} garen, bis die Kruste dunkel ist."
-  wrap: "Fest in Alufolie wickeln und etwa {time} weitergaren, bis der Kern {temp} hat und ein Spieß ohne Widerstand hineingleitet."
+  wrap: "Fest in Alufolie wickeln und etwa {time} weitergaren, bis die Kerntemperatur {temp} beträgt und ein Spieß ohne Widerstand hineingleitet."
   rest: "Eingewickelt {time} ruhen lassen. Quer zur Faser aufschneiden und mit dem Saft beträufeln."
-  tips: "Sich den Faserverlauf merken, bevor die Kruste ihn verdeckt."
+  tips: "Am besten merkt man sich schon vor dem Garen, wie die Fasern verlaufen, denn später verdeckt sie die Kruste."
 it:
   title: "Brisket texano al forno"
   rub: "Rifilate il grasso {del beef}, lasciandone uno strato di {6 mm}, e massaggiate tutta la carne con {il salt+pepper+paprika+garlic}."

@@ -23,7 +23,7 @@ es:
 pt:
   title: Salada Waldorf
   toast: "Toste {o walnut} em uma frigideira seca por {time}, em fogo médio. Deixe esfriar e parta em pedaços."
-  mix: "Regue {o apple} com {o lemon} para não escurecer. Misture {o celery+grape+mayo}, acerte {o salt} e junte {o walnut} na hora de servir."
+  mix: "Regue {o apple} com {o lemon}, para que não {apple=escureça/escureçam}. Misture {o celery+grape+mayo} e acerte {o salt}. Junte {o walnut} na hora de servir."
 fr:
   title: Salade Waldorf
   toast: "Faites griller {le walnut} {time} à sec, à feu moyen. Laissez refroidir et concassez."

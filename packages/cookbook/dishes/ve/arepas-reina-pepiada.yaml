@@ -19,10 +19,10 @@ en:
   title: Arepas reina pepiada
   aka: [Venezuelan arepas]
   dough: "Stir two thirds of {the salt} into {the water}, sprinkle in {the meal} and knead until smooth. Rest briefly and shape into one disc per person, {15 mm} thick."
-  cook: "Grease a griddle with {the oil} and cook over a medium heat for {time} a side, until crusty and hollow-sounding."
+  cook: "Grease a griddle with {the oil} and cook the arepas over a medium heat for {time} on each side, until they are crusty and sound hollow when tapped."
   filling: "Meanwhile, mash {the avocado} and mix with {the chicken+mayonnaise+onion+cilantro}, then season with the remaining salt."
-  fill: "Split each arepa like a pocket and fill generously."
-  tips: "If they are still gummy inside, give them a few minutes in a hot oven."
+  fill: "Split each arepa open to make a pocket and fill it generously."
+  tips: "If the arepas are still gummy inside, give them a few minutes in a hot oven."
 es:
   title: Arepas reina pepiada
   aka: [reina pepeada]

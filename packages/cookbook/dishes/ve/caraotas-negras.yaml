@@ -20,8 +20,8 @@ en:
   aka: [Venezuelan black beans]
   boil: "Put {the beans} in a pot with {the water}. Boil hard for {time}, then simmer half covered for {time2}, until tender."
   base: "Meanwhile, fry {the onion+sweet+garlic+cumin} gently in {the oil} for {time}, until golden."
-  finish: "Stir into the pot with {the salt+panela}. Simmer uncovered for {time}, until the broth is thick.[ Finish with {the cilantro}.]"
-  tips: "Fry the leftovers until dry, to fill arepas."
+  finish: "Stir this mixture into the pot with {the salt+panela}. Simmer uncovered for {time}, until the broth is thick.[ Finish with {the cilantro}.]"
+  tips: "Fry any leftovers until the liquid has evaporated and use them as a filling for arepas."
 es:
   title: Caraotas negras
   boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que {beans=esté tierno}."
@@ -30,10 +30,10 @@ es:
   tips: "Si te sobran {beans}, puedes {beans=sofreírlo} y {beans=usarlo} para rellenar arepas."
 pt:
   title: Caraotas negras
-  boil: "Ponha {o beans} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até amaciar."
+  boil: "Ponha {o beans} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até os grãos ficarem macios."
   base: "Enquanto isso, refogue {o onion+sweet+garlic+cumin} {no oil} por {time}, até dourar."
-  finish: "Junte à panela com {o salt+panela}. Cozinhe sem tampa por {time}, até o caldo engrossar.[ Finalize com {o cilantro}.]"
-  tips: "Frite as sobras até secarem, para rechear arepas."
+  finish: "Junte o refogado {ao beans}, com {o salt+panela}. Cozinhe sem tampa por {time}, até o caldo engrossar.[ Finalize com {o cilantro}.]"
+  tips: "Refogue as sobras até o caldo secar e use-as para rechear arepas."
 fr:
   title: Caraotas negras
   boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce que les grains soient tendres."
@@ -44,8 +44,8 @@ de:
   title: Caraotas negras
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt in {time2} weich köcheln."
   base: "Inzwischen {den onion+sweet+garlic+cumin} {im oil} {time} goldgelb braten."
-  finish: "Die Mischung mit {dem salt+panela} in den Topf geben und offen {time} sämig einkochen.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Reste braten, bis die Flüssigkeit verdampft ist, und in Arepas füllen."
+  finish: "Das gebratene Gemüse mit {dem salt+panela} in den Topf geben und alles offen {time} sämig einkochen.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Reste kann man in der Pfanne braten, bis die Flüssigkeit verdampft ist, und als Füllung für Arepas verwenden."
 it:
   title: Caraotas negras
   boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi lasciate sobbollire per {time2}."

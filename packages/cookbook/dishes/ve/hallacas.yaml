@@ -42,11 +42,11 @@ es:
 pt:
   title: "Hallacas"
   colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até ganhar cor."
-  stew: "Refogue {o onion+red-pepper+garlic} em um quarto desse óleo. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Tampe e cozinhe em fogo baixo por {time}, juntando um pouco de água se secar, até engrossar e a carne ficar bem cozida, e deixe esfriar."
+  stew: "Refogue {o onion+red-pepper+garlic} em um quarto desse óleo. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Tampe e cozinhe em fogo baixo por {time}, até o molho engrossar e a carne ficar bem cozida; se secar, junte um pouco de água. Deixe esfriar."
   dough: "Amasse {o flour} com o resto {do stock} e do óleo até obter uma massa macia."
-  wrap: "Amoleça {o leaf} na chama, corte em quadrados e unte. Estenda em cada um uma bola de massa, bem fina, e ponha um pouco de recheio com {o raisin+olive}. Dobre, embrulhe em outro pedaço e amarre."
-  boil: "Ferva em água com sal por {time} e escorra antes de abrir."
-  tips: "Faça o recheio na véspera: frio, embrulha-se melhor."
+  wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}, corte em quadrados e unte-os. Sobre cada quadrado, estenda uma bola de massa até ficar bem fina e ponha um pouco de recheio[, com {o raisin+olive}]. Dobre, embrulhe em outro pedaço de folha e amarre."
+  boil: "Cozinhe as hallacas em água fervente com sal por {time} e escorra-as antes de abrir."
+  tips: "Faça o recheio na véspera: com ele frio, fica mais fácil montar as hallacas."
 fr:
   title: "Hallacas"
   colour: "Faites chauffer doucement {le oil} avec {le annatto}, jusqu'à obtenir une couleur orangée soutenue."
@@ -58,9 +58,9 @@ fr:
 de:
   title: "Hallacas"
   colour: "{Den oil} mit {dem annatto} sanft erwärmen, bis es tieforange ist."
-  stew: "{Den onion+red-pepper+garlic} in einem Viertel davon dünsten. {Den beef+pork+wine+caper+salt} sowie ein Viertel {vom stock} zugeben. Zugedeckt bei milder Hitze {time} schmoren, bis das Fleisch durchgegart und die Sauce dick ist, dabei nach Bedarf etwas Wasser zugießen. Abkühlen lassen."
-  dough: "{Den flour} mit dem Rest von {stock} und Öl weich verkneten."
-  wrap: "{Den leaf} über einer Flamme geschmeidig machen, in Quadrate schneiden und ölen. Je eine Teigkugel dünn daraufdrücken und Füllung mit {raisin+olive} daraufgeben. Zufalten, nochmals einwickeln und verschnüren."
+  stew: "{Den onion+red-pepper+garlic} in einem Viertel des Öls dünsten. {Den beef+pork+wine+caper+salt} sowie ein Viertel {vom stock} zugeben. Zugedeckt bei milder Hitze {time} schmoren, bis das Fleisch durchgegart und die Sauce dick ist, dabei nach Bedarf etwas Wasser zugießen. Die Füllung abkühlen lassen."
+  dough: "{Den flour} mit dem Rest {vom stock} und dem übrigen Öl zu einem weichen Teig verkneten."
+  wrap: "{Den leaf} kurz über einer Flamme erhitzen, bis sie geschmeidig sind, dann in Quadrate schneiden und ölen. Je eine Teigkugel darauf flach drücken und etwas Füllung sowie {raisin+olive} daraufgeben. Zu Päckchen falten, in ein zweites Blatt wickeln und verschnüren."
   boil: "Die Päckchen in Salzwasser {time} köcheln und vor dem Öffnen abtropfen lassen."
   tips: "Die Füllung am Vortag kochen, kalt lässt sie sich besser einpacken."
 it:

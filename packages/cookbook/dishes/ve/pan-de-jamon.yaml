@@ -23,7 +23,7 @@ en:
   knead: "Knead {the flour+milk+yeast+sugar+butter+salt} with half of {the egg} for {time}, until smooth and elastic."
   roll: "[Fry {the bacon} lightly. ]Roll the dough into a rectangle {5 mm} thick and cover with {the ham+bacon+raisin+olive}. Roll up, seal the ends and leave seam down on a lined tray for {time2}."
   bake: "Prick all over, brush with the rest of {the egg} and bake for {time}, until deep golden and cooked through."
-  tips: "Let it cool a little before slicing, so that the spiral holds."
+  tips: "Let the loaf cool a little before slicing so that the spiral holds together."
 es:
   title: "Pan de jamón"
   knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} con la mitad {del egg} durante {time}, hasta obtener una masa lisa y elástica."

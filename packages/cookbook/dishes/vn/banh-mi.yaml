@@ -40,8 +40,8 @@ pt:
   aka: [sanduíche vietnamita]
   pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe por {time} e escorra."
   marinate: "Enquanto isso, polvilhe {o meat} com o resto do açúcar e deixe marinar com {o soy+garlic}."
-  fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
-  build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias e a conserva; finalize com {o cucumber+cilantro+chilli}."
+  fry: "Doure {o meat} {no oil} por {time} em fogo alto, até {meat=ficar/ficarem} {meat=caramelizado} e bem {meat=cozido}."
+  build: "Aqueça {o bread}, corte em porções e abra-as ao meio. Espalhe {o mayo} e recheie com {o meat} e os legumes marinados. Finalize com {o cucumber+cilantro+chilli}."
   tips: "Escolha um pão leve, de crosta fina, e retire um pouco do miolo."
 fr:
   title: "Bánh mì"
@@ -56,8 +56,8 @@ de:
   aka: [vietnamesisches Sandwich]
   pickle: "Den Großteil {vom sugar} {im vinegar} auflösen. Mit {dem carrot+daikon} mischen, {time} ziehen lassen und abgießen."
   marinate: "Inzwischen {den meat} mit {dem soy+garlic} sowie dem übrigen Zucker marinieren."
-  fry: "Die Scheiben {im oil} bei starker Hitze {time} braten, bis sie karamellisiert und durchgegart sind."
-  build: "{Den bread} aufbacken, teilen und aufschneiden. Mit {dem mayo} bestreichen und mit den gebratenen Scheiben, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
+  fry: "{Den meat} {im oil} bei starker Hitze {time} braten, bis {meat|er|sie|es|sie} karamellisiert und durchgegart {meat=ist/sind}."
+  build: "{Den bread} aufbacken, in Portionen teilen und längs aufschneiden. Mit {dem mayo} bestreichen und mit {dem meat}, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
   tips: "Ein luftiges Brot mit dünner Kruste wählen und etwas Krume herauszupfen."
 it:
   title: "Bánh mì"

@@ -50,7 +50,7 @@ fr:
 de:
   title: "Bún bò Nam Bộ"
   aka: [vietnamesischer Reisnudelsalat]
-  marinate: "{Den beef} mit {dem grass}, dem Großteil {vom garlic} und einem Löffel {fish} mischen und {time} ziehen lassen. Den Rest der Würzzutaten mit {dem sugar+water+lime} zur Sauce verrühren."
+  marinate: "{Den beef} mit {dem grass}, dem Großteil {vom garlic} und einem Löffel {fish} mischen und {time} ziehen lassen. Den Rest {vom garlic+fish} mit {dem sugar+water+lime} zu einer Sauce verrühren."
   sear: "{Den onion} und das Fleisch {im oil} bei sehr starker Hitze {time} anbraten."
   bowl: "{Den lettuce+noodles+carrot+mint} auf Schalen verteilen. Das heiße Fleisch[ und {den peanut}] daraufgeben und mit der Sauce übergießen."
   tips: "Das Fleisch portionsweise braten, damit es bräunt und kein Wasser zieht."

@@ -42,9 +42,9 @@ pt:
   title: "Rolinhos vietnamitas fritos"
   aka: [crepes vietnamitas]
   fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper} e junte uma colher {do fish}."
-  roll: "Umedeça de leve {o paper.pl}, uma de cada vez. Ponha um cordão de recheio, dobre os lados e enrole com firmeza."
-  fry: "Frite aos poucos por {time}, sem que se toquem, até cozinharem por completo. Misture o resto {do fish} com {o sugar+water+lime} para o molho."
-  crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes."
+  roll: "Umedeça de leve {o paper.pl}, uma de cada vez. Ponha uma faixa de recheio em cada uma, dobre as laterais para dentro e enrole com firmeza."
+  fry: "Frite poucos rolinhos de cada vez por {time}, sem que se toquem, até cozinharem por completo. Para o molho, misture o resto {do fish} com {o sugar+water+lime}."
+  crisp: "Aqueça o óleo a {temp} e frite os rolinhos de novo por {time}, até ficarem crocantes."
   tips: "Deixe os rolinhos secar um pouco antes de os fritar, para formarem menos bolhas."
   serve: "Enrolados em {lettuce} com {mint}."
 fr:

@@ -19,9 +19,9 @@ en:
   title: "Vietnamese summer rolls"
   aka: [summer rolls, rice paper rolls, fresh spring rolls]
   sauce: "Whisk {the hoisin+peanut} with {the water} for the dip."
-  fill: "Dip {the paper.pl} briefly in warm water, one at a time, and lay on a damp board. Pile a little of {the lettuce+noodles+carrot+mint} near you and set a row of {shrimp} beyond it."
+  fill: "Dip {the paper.pl} briefly in warm water, one at a time, and lay on a damp board. Pile a little of {the lettuce+noodles+carrot+mint} along the edge nearest you and arrange a row of {shrimp} just above the pile."
   roll: "Fold the near edge over the filling, tuck in the sides and roll up snugly. Keep the rolls apart under a damp cloth and serve with the dip."
-  tips: "Take each sheet out while still a little stiff: it softens as you fill it."
+  tips: "Take each sheet out of the water while it is still a little stiff, as it keeps softening while you fill it."
 es:
   title: "Rollitos vietnamitas"
   aka: [rollitos de verano, rollitos de papel de arroz]
@@ -47,9 +47,9 @@ de:
   title: "Sommerrollen"
   aka: [vietnamesische Sommerrollen, Glücksrollen]
   sauce: "{Den hoisin+peanut} mit {dem water} zum Dip verrühren."
-  fill: "{Den paper.pl} einzeln kurz in lauwarmes Wasser tauchen und auf ein feuchtes Brett legen. Vorn etwas {lettuce+noodles+carrot+mint} aufhäufen, dahinter eine Reihe {shrimp} legen."
+  fill: "{Den paper.pl} einzeln kurz in lauwarmes Wasser tauchen und auf ein feuchtes Brett legen. Auf das vordere Drittel etwas {lettuce+noodles+carrot+mint} geben und dahinter eine Reihe {shrimp} legen."
   roll: "Den vorderen Rand über die Füllung schlagen, die Seiten einklappen und straff aufrollen. Die Rollen mit Abstand unter einem feuchten Tuch aufbewahren und mit dem Dip servieren."
-  tips: "Die Blätter noch etwas steif aus dem Wasser nehmen, sie weichen nach."
+  tips: "Die Blätter aus dem Wasser nehmen, solange sie noch etwas steif sind. Sie werden auf dem Brett von selbst weich."
 it:
   title: "Involtini vietnamiti"
   aka: [involtini estivi, involtini di carta di riso]

@@ -21,7 +21,7 @@ steps: { heat-oven: 180C, soften: 3, fry: 15, fill: 3, bake: 35 }
 en:
   title: Bobotie
   aka: [South African curried mince bake]
-  soften: "Soak {the bread} in {the milk}, then squeeze out, keeping the liquid."
+  soften: "Soak {the bread} in {the milk}, then squeeze out the liquid and save it for the topping."
   fry: "Soften {the onion} in {the oil} and stir in {the curry}. Add {the meat} and fry until no longer pink."
   fill: "Mix in {the bread+chutney+raisin+vinegar+salt} and press into an ovenproof dish."
   bake: "Beat {the egg} with the saved liquid and pour over.[ Lay {the bay} on top.] Bake for {time}, until set and golden."
@@ -39,7 +39,7 @@ pt:
   aka: [bolo de carne sul-africano]
   soften: "Molhe {o bread} {no milk} e esprema, guardando o líquido."
   fry: "Refogue {o onion} {no oil} e misture {o curry}. Junte {o meat} e frite até perder o tom rosado."
-  fill: "Misture {o bread+chutney+raisin+vinegar+salt} e aperte em uma travessa."
+  fill: "Junte {o bread+chutney+raisin+vinegar+salt} ao refogado e misture. Passe para uma travessa, pressionando bem."
   bake: "Bata {o egg} com o líquido reservado e despeje por cima.[ Decore com {o bay}.] Asse por {time}, até firmar e dourar."
   serve: "Com {rice} cozido com {turmeric}."
 fr:

@@ -18,7 +18,7 @@ steps: { base: 4, veg: 4 + 8, finish: 3 }
 en:
   title: Chakalaka
   base: "Soften {the onion} in {the oil} over a medium heat, then stir in {the garlic+chilli+curry}."
-  veg: "Add {the carrot+bell} and fry for {time}. Add {the tomato+salt} and cook for {time2}, until thick but still a little crunchy."
+  veg: "Add {the carrot+bell} and fry for {time}. Add {the tomato+salt} and cook for {time2}, until the relish is thick but the vegetables still have a little crunch."
   finish: "Stir in {the beans} and heat through."
   serve: "Hot or cold, with stiff maize porridge (pap) or {bread}."
 es:

@@ -33,11 +33,11 @@ es:
   tips: "Mantén el almíbar sobre hielo: no debe calentarse."
 pt:
   title: Koeksisters
-  syrup: "Ferva {o sugar+water+ginger+lemon} por {time}. Deixe esfriar e leve à geladeira por {time2}."
+  syrup: "Para a calda, ferva {o sugar+water+ginger+lemon} por {time}. Deixe esfriar e leve à geladeira por {time2}."
   dough: "Esfarele {o butter} com {o flour+powder}, junte {o milk} e sove até a massa ficar lisa. Cubra e deixe descansar por {time2}."
-  plait: "Estenda-a com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Entrelace-as de três em três e aperte as pontas."
-  fry: "Frite poucas tranças de cada vez por {time}, até dourarem bem, e mergulhe-as logo na calda gelada. Deixe absorver um pouco e escorra em uma grade."
-  tips: "Mantenha a calda sobre gelo: não pode aquecer."
+  plait: "Estenda a massa com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Faça tranças com três tiras cada uma e aperte as pontas."
+  fry: "Frite poucas tranças de cada vez por {time}, até dourarem bem, e mergulhe-as logo na calda gelada. Espere que absorvam um pouco da calda e deixe-as escorrer sobre uma grade."
+  tips: "Mantenha a tigela da calda sobre gelo, para que ela continue bem fria."
 fr:
   title: Koeksisters
   syrup: "Faites bouillir {le sugar+water+ginger+lemon} pendant {time}. Laissez refroidir ce sirop, puis réfrigérez-le {time2}."

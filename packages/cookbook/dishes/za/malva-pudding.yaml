@@ -20,7 +20,7 @@ en:
   title: Malva pudding
   mix: "Whisk {the egg+jam} with half of {the sugar} until fluffy. Stir in {the milk+vinegar}, then {the flour+soda}."
   bake: "Bake in a greased {pan 20x25} dish for {time}, until deep brown and springy."
-  drench: "Heat {the cream+butter} with the rest of {the sugar} until dissolved. Prick the hot pudding all over, pour on the sauce and let it soak in for {time2}."
+  drench: "For the sauce, heat {the cream+butter} with the rest of {the sugar}, stirring until smooth. Prick the hot pudding all over, pour on the sauce and let it soak in for {time2}."
   tips: "Pour on the sauce a little at a time. It looks like too much, but the hot pudding soaks it all up."
 es:
   title: Pudin malva sudafricano
