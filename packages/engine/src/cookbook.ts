@@ -83,6 +83,8 @@ export type Formula = {
   slots: Slot[];
   /** At least one of these slots must be filled. */
   needs: string[];
+  /** With fewer foods than this, staples aside, it is hardly a recipe and comes last. */
+  fewest: number;
   /** Pairs of slots, tags or foods that never go together. */
   apart: [string, string][];
   palettes: string[];

@@ -92,6 +92,7 @@ export function compileFormula(
     family,
     classic,
     serves,
+    fewest: source.fewest,
     needs,
     apart,
     palettes,

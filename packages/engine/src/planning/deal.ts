@@ -9,7 +9,7 @@ type Gate = { cardsBelow: number; passes: (candidate: Candidate) => boolean };
 export const GATES: Gate[] = [
   {
     cardsBelow: MAX_RECIPES,
-    passes: (it) => it.anchored && it.missingCore === 0 && it.missing <= 2,
+    passes: (it) => it.anchored && it.missingCore === 0 && it.missing <= 2 && !isBare(it),
   },
   { cardsBelow: 2, passes: (it) => it.anchored && it.missingCore <= 1 && it.missing <= 3 },
   { cardsBelow: 2, passes: (it) => it.used !== 0 && it.missing <= 3 && it.hardToGet === 0 },
@@ -35,6 +35,7 @@ export function deal(
   /** An entry that is on no card yet is worth one everyday purchase: eggs for the tuna. */
   const isRescue = (it: Candidate): boolean =>
     it.anchored &&
+    !isBare(it) &&
     (it.used & ~shown) !== 0 &&
     it.missingCore === 1 &&
     it.missing <= 2 &&

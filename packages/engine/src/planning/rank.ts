@@ -47,9 +47,9 @@ export function countBits(bits: number): number {
   return count;
 }
 
-/** One food with oil and salt can be eaten, but is hardly a recipe. */
+/** Mince with onion and water can be eaten, but is no stew. */
 export const isBare = ({ plan, used, missing }: Candidate): boolean =>
-  plan?.formula.kind === "technique" && countBits(used) + missing < 2;
+  plan?.formula.kind === "technique" && countBits(used) + missing < plan.formula.fewest;
 
 export function scoreOf(fit: Fit, { entries, isSweet }: Pantry): number {
   const { formula, has, lacks } = fit;
