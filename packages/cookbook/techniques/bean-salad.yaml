@@ -85,6 +85,7 @@ palettes:
     argentine,
     brazilian,
   ]
+fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, minor

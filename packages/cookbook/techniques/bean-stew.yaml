@@ -4,6 +4,7 @@ prep: 2
 apart:
   - [soaked, green-bean]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
+fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   liquid: water or stock 500 ml, minor

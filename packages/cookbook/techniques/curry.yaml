@@ -14,6 +14,7 @@ apart:
   - [thai, rich]
   - [sea, cabbage]
   - [coconut-cream, rich]
+fewest: 3
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
   liquid: water or stock 250 ml, minor

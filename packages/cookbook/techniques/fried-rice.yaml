@@ -24,6 +24,7 @@ apart:
   - [canned-pineapple, asparagus]
   - [pineapple, canned-pineapple]
 palettes: [chinese, japanese, korean, thai]
+fewest: 3
 items:
   oil: 3 tbsp, minor
   soy-sauce: or tamari 3 tbsp, optional

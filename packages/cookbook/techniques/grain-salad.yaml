@@ -90,6 +90,7 @@ palettes:
     argentine,
     brazilian,
   ]
+fewest: 3
 items:
   oil: olive-oil or oil 3 tbsp, minor
   acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, minor

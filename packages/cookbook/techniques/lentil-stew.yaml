@@ -25,6 +25,7 @@ apart:
   - [coconut-milk, herbes-de-provence]
   - [coconut-milk, mixed-herbs]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   base: onion or shallot 1, minor, chopped

@@ -24,6 +24,7 @@ apart:
   - [coconut-milk, herbes-de-provence]
   - [coconut-milk, dill]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
+fewest: 3
 items:
   oil: olive-oil or oil 2 tbsp, minor
   egg: 1, optional

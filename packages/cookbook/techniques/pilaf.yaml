@@ -22,6 +22,7 @@ apart:
   - [squid, buckwheat]
   - [sea, sage]
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+fewest: 3
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 600 ml, hot, minor

@@ -23,6 +23,7 @@ apart:
   - [sweet, hoisin-sauce]
   - [sweet, teriyaki-sauce]
 palettes: [chinese, japanese, korean, thai]
+fewest: 3
 items:
   oil: 3 tbsp, minor
   soy: soy-sauce or tamari or teriyaki-sauce or oyster-sauce 4 tbsp

@@ -26,6 +26,7 @@ apart:
   - [chipotle-in-adobo, chilli]
   - [chipotle-in-adobo, chilli-powder]
   - [avocado, guacamole]
+fewest: 3
 items:
   oil: 2 tbsp, minor
   sour: lime 2, optional, wedges

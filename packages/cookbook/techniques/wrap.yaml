@@ -51,6 +51,7 @@ apart:
   - [caesar-dressing, mozzarella]
   - [caesar-dressing, smoked-salmon]
   - [avocado, guacamole]
+fewest: 3
 items:
   salt: to-taste
   pepper: to-taste
