@@ -32,6 +32,10 @@ pt:
   bone: "Asse a carne com o osso para baixo por {time}, repondo as brasas, até começar a surgir líquido na superfície."
   turn: "Vire uma só vez e doure por {time}. Deixe descansar {time2} e corte entre os ossos.[ Sirva com {o chimichurri}.]"
   tips: "O calor está no ponto quando você consegue manter a mão acima da grelha enquanto conta até dez."
+pt-PT:
+  bone: "Asse a carne com o osso para baixo durante {time}, repondo as brasas, até começar a surgir líquido à superfície."
+  turn: "Vire a carne uma só vez e deixe-a alourar durante {time}. Deixe repousar {time2} e corte entre os ossos.[ Sirva com {o chimichurri}.]"
+  tips: "O calor está no ponto quando conseguir manter a mão por cima da grelha enquanto conta até dez."
 fr:
   title: Asado argentin
   aka: [barbecue argentin]

@@ -17,9 +17,9 @@ steps: { drain: 60, simmer: 5-7, pack: 12h }
 en:
   title: "Argentine pickled {eggplant.pl}"
   drain: "Layer {the eggplant} with {the salt} in a colander, weigh down and leave for {time}. Rinse and squeeze."
-  simmer: "Boil {the vinegar+water+bay-leaf} and simmer the slices in batches for {time}, until translucent but still firm. Drain and cool."
+  simmer: "Bring {the vinegar+water+bay-leaf} to the boil, add the slices in batches and simmer for {time}, until translucent but still firm. Drain and cool."
   pack: "Layer in a clean jar with {the garlic+oregano+chilli-flakes}, cover with {the oil} and refrigerate for {time}."
-  tips: "This is not a store-cupboard preserve: keep it in the fridge and eat within four days."
+  tips: "This pickle cannot be stored at room temperature: keep it in the fridge and eat it within four days."
 es:
   title: Berenjenas en escabeche
   drain: "Pon {el eggplant} con {el salt} en un colador, con un peso encima, durante {time}. Enjuaga las rodajas y exprímelas."
@@ -32,6 +32,11 @@ pt:
   simmer: "Ferva {o vinegar+water+bay-leaf} e cozinhe as fatias aos poucos por {time}, até ficarem translúcidas, mas firmes. Escorra e deixe esfriar."
   pack: "Arrume em um pote limpo com {o garlic+oregano+chilli-flakes}, cubra com {o oil} e leve à geladeira por {time}."
   tips: "Este escabeche não pode ficar na despensa: mantenha-o na geladeira e consuma em até quatro dias."
+pt-PT:
+  drain: "Polvilhe {o eggplant} com {o salt} e {eggplant=deixe-o} durante {time} num escorredor, com um peso por cima. {eggplant=Passe-o} por água e {eggplant=esprema-o}."
+  simmer: "Ferva {o vinegar+water+bay-leaf} e coza as fatias, poucas de cada vez, durante {time}, até ficarem translúcidas, mas firmes. Escorra-as e deixe-as arrefecer."
+  pack: "Disponha as fatias num frasco limpo com {o garlic+oregano+chilli-flakes}, cubra-as com {o oil} e leve ao frigorífico durante {time}."
+  tips: "Este escabeche não pode ficar na despensa: guarde-o no frigorífico e consuma-o no prazo de quatro dias."
 fr:
   title: Aubergines en escabèche
   drain: "Faites dégorger {le eggplant} {time} avec {le salt} dans une passoire, sous un poids. Rincez les tranches et pressez-les."

@@ -18,10 +18,10 @@ items:
 steps: { sear: 5, layer: 5, simmer: 40 }
 en:
   title: "Bifes a la criolla"
-  sear: "Sear {the beef} quickly in {the oil} in a wide, heavy pan and lift out."
+  sear: "Sear {the beef} quickly in {the oil} in a wide, heavy pan, then transfer to a plate."
   layer: "Layer {the onion+red-pepper} in the pan, then the meat, then {the potato+tomato}, seasoning with {the garlic+oregano+salt} as you go."
   simmer: "Add {the stock}, cover and simmer for {time}, until everything is tender[, adding {the pea} near the end]."
-  tips: "Shake the pan instead of stirring, to keep the layers."
+  tips: "Shake the pan instead of stirring, so that the layers stay intact."
 es:
   title: "Bifes a la criolla"
   sear: "Calienta {el oil} en una cazuela ancha, sella {el beef} por ambos lados y {beef=retíralo}."
@@ -48,7 +48,7 @@ de:
   tips: "Den Topf nur rütteln und nicht umrühren, so bleiben die Schichten erhalten."
 it:
   title: "Bifes a la criolla"
-  sear: "Scottate {il beef} {nel oil} in un tegame largo e tenete da parte."
+  sear: "In un tegame largo scottate {il beef} {nel oil} e {beef=tenetelo} da parte."
   layer: "Disponete a strati {il onion+red-pepper}, la carne, poi {il potato+tomato}, condendo con {garlic+oregano+salt}."
-  simmer: "Versate {il stock}, coprite e stufate {time}, finché tutto è tenero[, unendo {il pea} verso la fine]."
+  simmer: "Versate {il stock}, coprite e stufate per {time}, finché tutto è tenero[, unendo {il pea} verso la fine]."
   tips: "Scuotete il tegame invece di mescolare, per mantenere gli strati."

@@ -19,7 +19,7 @@ en:
   aka: [caramel bread pudding]
   steep: "For the pudding, soak {the bread} in {the milk} for {time}. Mash well and beat in {the egg+sugar+vanilla+zest}.[ Add {the raisin}.]"
   melt: "For the caramel, melt {the burnt} over a medium heat until amber and carefully swirl it around a {pan 24} ring mould."
-  bake: "Pour in the mixture, stand the mould in a tray of hot water and bake for {time}, until a knife comes out clean."
+  bake: "Pour in the pudding mixture, stand the mould in a roasting tin of hot water and bake for {time}, until a knife comes out clean."
   set: "Cool, refrigerate for {time} and turn out onto a deep plate."
   serve: "With a spoonful of {dulce-de-leche}."
 es:

@@ -13,9 +13,9 @@ steps: { mix: 4, layer: 15, set: 6h }
 en:
   title: Chocotorta
   mix: "Whisk {the dulce} with {the cheese} just until smooth and even in colour."
-  layer: "Dip {the biscuit} briefly in {the coffee} and cover the base of a {pan 20x20} dish. Spread with a thin layer of the filling and repeat, ending with filling."
+  layer: "Dip {the biscuit} briefly in {the coffee} and arrange a layer of them over the base of a {pan 20x20} dish. Spread with a thin layer of the filling, then repeat the layers, ending with filling."
   set: "Refrigerate for at least {time}.[ Dust with {the cocoa} before cutting.]"
-  tips: "Dip for a second only, or the layers collapse."
+  tips: "Keep the dipping very brief, just a second each time, or the layers will turn soggy and collapse."
 es:
   title: Chocotorta
   mix: "Bate {el dulce} con {el cheese} solo hasta obtener una crema de color uniforme."
@@ -28,6 +28,8 @@ pt:
   layer: "Molhe rapidamente {o biscuit} {no coffee} e use uma parte para forrar uma travessa de {pan 20x20}. Espalhe por cima uma camada fina do creme e repita as camadas, terminando com o creme."
   set: "Leve à geladeira por pelo menos {time}.[ Polvilhe com {o cocoa} antes de cortar.]"
   tips: "Molhe {o biscuit} só por um segundo, senão as camadas se desmancham."
+pt-PT:
+  tips: "Molhe {o biscuit} apenas um segundo, senão as camadas desfazem-se."
 fr:
   title: Chocotorta
   mix: "Fouettez {le dulce} avec {le cheese}, juste assez pour obtenir une garniture de couleur uniforme."

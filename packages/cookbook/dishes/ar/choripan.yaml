@@ -27,6 +27,8 @@ pt:
   split: "{sausage=Abra-o} ao meio, ao comprido, e doure o lado do corte por {time}. Enquanto isso, abra {o roll} e {roll=toste-o} na grelha."
   fill: "Recheie {o roll} com {o sausage}, regue com {o chimichurri} e sirva na hora."
   tips: "Não fure {o sausage} ao grelhar, para que não {sausage=fique/fiquem} {sausage=seco}."
+pt-PT:
+  grill: "Asse {o sausage} na grelha ou na chapa, em lume moderado, durante {time}, {sausage=virando-o} com frequência, até {sausage=ficar/ficarem} bem {sausage=cozido}, sem partes rosadas."
 fr:
   title: Choripán
   grill: "Faites griller {le sausage} {time} à feu modéré, en {sausage|le|la|les|les} retournant souvent, jusqu'à ce que la chair soit cuite à cœur, sans trace rosée."

@@ -29,6 +29,8 @@ pt:
   reduce: "Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando; quando começar a engrossar, mexa sem parar. O doce está pronto quando fica castanho e uma gota posta em um pires frio já não escorre."
   cool: "Fora do fogo,[ junte {o vanilla} e] mexa até amornar. Guardado em um pote limpo, o doce dura duas semanas na geladeira."
   tips: "Retire o doce do fogo ainda um pouco mole, porque ele engrossa muito ao esfriar."
+pt-PT:
+  tips: "Retire o doce do lume ainda um pouco mole, porque engrossa muito ao arrefecer."
 fr:
   title: Dulce de leche maison
   aka: [confiture de lait]
@@ -46,6 +48,6 @@ de:
 it:
   title: Dulce de leche fatto in casa
   dissolve: "Scaldate {il milk+sugar} in una pentola alta e pesante, mescolando. Poco prima del bollore unite {il soda}: farà schiuma."
-  reduce: "Fate sobbollire {time} senza coperchio, mescolando ogni tanto e poi di continuo quando si addensa. È pronto quando è bruno e una goccia non cola su un piattino freddo."
-  cool: "Fuori dal fuoco[ unite {il vanilla} e] mescolate finché intiepidisce. In un vasetto pulito dura due settimane in frigorifero."
+  reduce: "Fate sobbollire per {time} senza coperchio, mescolando prima ogni tanto e poi, quando il composto si addensa, di continuo. È pronto quando è bruno e una goccia versata su un piattino freddo non cola."
+  cool: "Fuori dal fuoco[ unite {il vanilla} e] mescolate finché il composto si intiepidisce. In un vasetto pulito si conserva in frigorifero per due settimane."
   tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa molto."

@@ -22,7 +22,7 @@ en:
   cool: "Spread out in a dish and refrigerate for {time}.[ Chop {the egg} and fold in.][ Add {the olive}.]"
   fill: "Put a spoonful of filling on each of {the discs}. Dampen the edge, fold in half and crimp in small overlapping pleats."
   bake: "Bake on a greased tray for {time}, until blistered and golden."
-  tips: "A cold filling does not soak the pastry, and turns juicy again in the oven."
+  tips: "Make sure the filling is cold, so that it does not soak the pastry; it will turn juicy again in the oven."
 es:
   title: Empanadas de carne argentinas
   aka: [empanadas de carne al horno]
@@ -39,6 +39,10 @@ pt:
   fill: "Distribua o recheio sobre {o discs}. Umedeça a borda, dobre ao meio e feche com pequenas pregas."
   bake: "Asse as empanadas em uma assadeira untada por {time}, até a massa dourar e formar bolhas."
   tips: "O recheio frio não encharca a massa e volta a ficar suculento no forno."
+pt-PT:
+  cool: "Espalhe o recheio numa travessa e leve-o ao frigorífico durante {time}.[ Pique {o egg} e {egg=envolva-o} no recheio.][ Junte {o olive}.]"
+  fill: "Distribua o recheio {pelo discs}. Humedeça a borda de cada um, dobre-o ao meio e feche-o com pequenas pregas."
+  bake: "Leve as empanadas ao forno, num tabuleiro untado, durante {time}, até a massa dourar e formar bolhas."
 fr:
   title: Empanadas argentines au bœuf
   aka: [empanadas à la viande]
@@ -58,8 +62,8 @@ de:
 it:
   title: Empanadas argentine di carne
   aka: [empanadas di carne]
-  fry: "Fate appassire {il onion} {nel fat} per {time} a fuoco medio. Unite {il beef+paprika+cumin+salt} e cuocete {time2}, finché la carne non è più rosa ma resta succosa."
+  fry: "Fate appassire {il onion} {nel fat} per {time} a fuoco medio. Unite {il beef+paprika+cumin+salt} e cuocete per {time2}, finché la carne non è più rosa ma resta succosa."
   cool: "Allargate il ripieno in un piatto e tenetelo in frigorifero per {time}.[ Tritate e incorporate {il egg}.][ Unite {il olive}.]"
-  fill: "Distribuite il ripieno {sul discs}. Inumidite il bordo, piegate a metà e chiudete a cordoncino."
+  fill: "Distribuite il ripieno {sul discs}. Inumidite i bordi, piegate le empanadas a mezzaluna e sigillatele formando un cordoncino."
   bake: "Infornate su una teglia unta per {time}, fino a doratura."
   tips: "Il ripieno freddo non inzuppa la pasta."

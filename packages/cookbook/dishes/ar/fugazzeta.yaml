@@ -14,7 +14,7 @@ steps: { steep: 20, heat-oven: 240C, fill: 10, bake: 22-25 + 5 }
 en:
   title: Fugazzeta
   aka: [Argentine stuffed onion pizza]
-  steep: "Cover {the onion} with hot water and {the salt} for {time}. Drain, dry and toss with {the oregano} and half {the oil}."
+  steep: "Soak {the onion} in hot water with {the salt} for {time}. Drain, pat dry and toss with {the oregano} and half {the oil}."
   fill: "Grease a {pan 30} tin with the remaining oil. Stretch two thirds of {the dough} over it, pile on {the mozzarella}, cover with the rest of the dough, rolled thin, and seal well."
   bake: "Prick the top, spread with {the onion} and bake low in the oven for {time}, until the base is crisp and the topping is charred at the tips. Wait {time2} before slicing."
 es:

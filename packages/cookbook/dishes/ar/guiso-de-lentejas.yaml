@@ -37,11 +37,15 @@ pt:
   simmer: "Junte {o paprika} e, em seguida, {o passata+lentil+bay-leaf+stock}. Cozinhe com a panela meio tampada por {time}."
   finish: "Acrescente {o potato+pumpkin} e cozinhe por {time}, até tudo ficar macio e o caldo engrossar. Acerte {o salt} e espere {time2} antes de servir."
   tips: "O caldo engrossa de um dia para o outro: junte um pouco de água ao reaquecer."
+pt-PT:
+  title: "Guisado de lentilhas argentino"
+  fry: "Aqueça {o oil} num tacho grande e refogue {o bacon+chorizo+onion+bell+carrot} em lume médio durante {time}, até dourar ligeiramente."
+  simmer: "Junte {o paprika} e, de seguida, {o passata+lentil+bay-leaf+stock}. Cozinhe com o tacho meio tapado durante {time}."
 fr:
   title: Ragoût de lentilles argentin
   fry: "Chauffez {le oil} dans une cocotte et faites revenir {le bacon+chorizo+onion+bell+carrot} {time} à feu moyen."
   simmer: "Ajoutez {le paprika}, puis {le passata+lentil+bay-leaf+stock}. Laissez mijoter {time} à demi couvert."
-  finish: "Ajoutez {le potato+pumpkin} et poursuivez {time}, jusqu'à ce que tout soit tendre et lié. Rectifiez en {salt} et laissez reposer {time2}."
+  finish: "Ajoutez {le potato+pumpkin} et poursuivez {time}, jusqu'à ce que tout soit tendre et lié. Rectifiez l'assaisonnement en {salt} et laissez reposer {time2}."
   tips: "Il épaissit pendant la nuit : allongez-le d'eau en le réchauffant."
 de:
   title: Argentinischer Linseneintopf
@@ -52,6 +56,6 @@ de:
 it:
   title: Stufato di lenticchie argentino
   fry: "Scaldate {il oil} in una pentola e rosolate {il bacon+chorizo+onion+bell+carrot} per {time} a fuoco medio."
-  simmer: "Unite {il paprika}, poi {il passata+lentil+bay-leaf+stock}. Fate sobbollire {time} con il coperchio socchiuso."
-  finish: "Aggiungete {il potato+pumpkin} e cuocete {time}, finché tutto è tenero e denso. Regolate di {salt} e fate riposare {time2}."
-  tips: "Riposando una notte si addensa: allungatelo con acqua quando lo scaldate."
+  simmer: "Unite {il paprika}, poi {il passata+lentil+bay-leaf+stock}. Fate sobbollire per {time} con il coperchio socchiuso."
+  finish: "Aggiungete {il potato+pumpkin} e cuocete per {time}, finché le verdure sono tenere e lo stufato è denso. Regolate di {salt} e fate riposare per {time2}."
+  tips: "Dopo una notte di riposo lo stufato si addensa: allungatelo con un po' d'acqua quando lo scaldate."

@@ -19,9 +19,9 @@ en:
   title: Humita en olla
   aka: [Argentine creamed corn]
   fry: "Soften {the onion+bell} in {the oil} for {time} and stir in {the paprika}. Meanwhile, blend {the corn} with {the milk} to a coarse purée."
-  simmer: "Add the purée with {the pumpkin+salt}. Cook over a low heat for {time}, stirring often, until thick and no longer raw-tasting."
+  simmer: "Add the purée with {the pumpkin+salt}. Cook over a low heat for {time}, stirring often, until the mixture is thick and no longer tastes raw."
   finish: "Take off the heat[, fold in {the cheese}] and serve in bowls[ with {the basil}]."
-  tips: "With fresh cobs, grate them and scrape out all the juice."
+  tips: "If you are using fresh cobs, grate them and scrape out all the juice."
 es:
   title: Humita en olla
   aka: [humita norteña, humita al plato]
@@ -36,6 +36,8 @@ pt:
   simmer: "Acrescente esse purê ao refogado, com {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
   finish: "Tire do fogo[, misture {o cheese}] e sirva em tigelas[ com {o basil}]."
   tips: "Se usar espigas frescas, rale-as e raspe bem o sabugo."
+pt-PT:
+  tips: "Se usar maçarocas frescas, rale-as e raspe bem o carolo."
 fr:
   title: Humita en olla
   fry: "Faites fondre {le onion+bell} dans {le oil} {time} et ajoutez {le paprika}. Mixez grossièrement {le corn} avec {le milk}."

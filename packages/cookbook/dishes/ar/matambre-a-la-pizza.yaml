@@ -32,6 +32,8 @@ pt:
   brown: "Escorra e seque a carne. Ponha-a em uma assadeira, com a gordura para cima, e asse por {time}."
   top: "Vire a carne, espalhe {o sauce} por cima e cubra com {o cheese+oregano+olive}. Asse por {time}, até a cobertura borbulhar."
   tips: "Fatie a carne no sentido contrário ao das fibras."
+pt-PT:
+  tips: "Corte a carne em fatias no sentido contrário ao das fibras."
 fr:
   title: "Matambre a la pizza"
   simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt}, puis versez de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."

@@ -35,6 +35,11 @@ pt:
   simmer: "Ponha o rolo em uma panela, cubra-o com água salgada e cozinhe em fogo baixo por {time}, até um espeto entrar com facilidade."
   press: "Escorra o matambre, deixe-o amornar por {time} e leve-o à geladeira por {time2}, sob uma tábua com um peso em cima. Desamarre e corte em fatias finas."
   tips: "Enrole a carne com as fibras no sentido do comprimento do rolo: assim, as fatias ficam mais macias."
+pt-PT:
+  roll: "Abra {o beef} numa manta fina e polvilhe-a com {o salt+oregano+garlic+parsley+gelatine}. Espalhe {o carrot+roasted} por cima e alinhe {o egg} numa das pontas. Enrole a carne, apertando bem, e ate-a com fio de cozinha."
+  simmer: "Ponha o rolo numa panela, cubra-o com água temperada com sal e deixe cozer em lume brando durante {time}, até um espeto entrar com facilidade."
+  press: "Escorra o matambre, deixe-o amornar durante {time} e leve-o ao frigorífico durante {time2}, sob uma tábua com um peso em cima. Retire o fio e corte-o em fatias finas."
+  tips: "Enrole a carne com as fibras no sentido do comprimento do rolo: assim, as fatias ficam mais tenras."
 fr:
   title: "Matambre roulé"
   roll: "Ouvrez {le beef} en une grande tranche fine. Répartissez {le salt+oregano+garlic+parsley+gelatine}, puis {le carrot+roasted}, et alignez {le egg} à un bout. Roulez serré et ficelez."

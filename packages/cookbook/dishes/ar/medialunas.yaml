@@ -22,7 +22,7 @@ en:
   fold: "Beat {the butter} into a flat square and wrap it in the dough. Roll out into a long rectangle and fold like a letter, three times in all, chilling for half an hour after each fold."
   shape: "Roll out {5 mm} thick and cut into long triangles. Roll up, curve the tips and set close together on a lined tray."
   bake: "Bake for {time}, until golden. Meanwhile, for the syrup, briefly boil {the syrup} with an equal volume of water, and brush it over the pastries as soon as they leave the oven."
-  tips: "Let them rise somewhere mild, or the layers will melt."
+  tips: "Do not let the pastries rise anywhere too warm, or the fat between the layers will melt."
 es:
   title: "Medialunas de {butter}"
   knead: "Amasa {el flour+milk+yeast+sugar+honey+egg+salt} {time}, hasta obtener una masa lisa. Tápala y refrigérala {time2}."

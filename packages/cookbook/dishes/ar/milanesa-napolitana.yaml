@@ -19,7 +19,7 @@ items:
 steps: { marinate: 30, coat: 5, heat-oven: 220C, fry: 2 + 10, top: 6-8 }
 en:
   title: Milanesa napolitana
-  marinate: "Beat {the egg} with {the garlic+parsley+salt}. Turn {the beef} in the mixture and refrigerate for {time}."
+  marinate: "Beat {the egg} with {the garlic+parsley+salt}. Add {the beef}, turn to coat and refrigerate for {time}."
   coat: "Coat each slice in {the breadcrumbs}, pressing hard with your palm."
   fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Fry for {time} a side, until golden, and drain."
   top: "Lay on a baking tray and top with {the sauce+ham+mozzarella+oregano}, in that order. Bake for {time}, until bubbling."
@@ -38,6 +38,10 @@ pt:
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Frite por {time} de cada lado, até dourar, e escorra."
   top: "Passe as milanesas para uma assadeira e cubra com {o sauce+ham+mozzarella+oregano}, nessa ordem. Gratine por {time}, até a cobertura borbulhar."
   tips: "Para a milanesa simples, sirva logo depois de fritar, com {lemon.sg}."
+pt-PT:
+  coat: "Passe a carne {pelo breadcrumbs}, pressionando bem com a palma da mão."
+  fry: "Aqueça {1 cm} de {oil} em lume médio-forte. Frite as milanesas durante {time} de cada lado, até dourarem, e escorra-as."
+  top: "Passe as milanesas para um tabuleiro e cubra-as com {o sauce+ham+mozzarella+oregano}, por esta ordem. Gratine durante {time}, até a cobertura borbulhar."
 fr:
   title: Milanesa napolitana
   marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et laissez mariner {time} au réfrigérateur."
@@ -57,5 +61,5 @@ it:
   marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero per {time}."
   coat: "Passate ogni fetta {nel breadcrumbs}, premendo forte con il palmo."
   fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate le fette {time} per lato e scolatele."
-  top: "Disponetele su una teglia e copritele con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate {time}."
-  tips: "Per la milanesa semplice, servitela appena fritta con {lemon.sg}."
+  top: "Disponetele su una teglia e copritele con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate per {time}."
+  tips: "Per una milanesa semplice, servite la carne appena fritta, con qualche spicchio di {lemon.sg}."

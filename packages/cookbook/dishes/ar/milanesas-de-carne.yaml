@@ -35,6 +35,9 @@ pt:
   fry: "Aqueça {o oil} em duas frigideiras, em fogo médio-alto, e frite as milanesas por {time}, virando uma vez, até dourarem bem. Escorra em papel-toalha."
   tips: "Faça pequenos cortes nas bordas, para a carne não encolher."
   serve: "Com {lemon.sg} e {mashed-potato}."
+pt-PT:
+  coat: "Passe {o beef} {pelo crumbs}, pressionando bem com a palma da mão."
+  fry: "Aqueça {o oil} em duas frigideiras, em lume médio-forte, e frite as milanesas durante {time}, virando-as uma vez, até ficarem bem douradas. Escorra-as em papel de cozinha."
 fr:
   title: "Milanesas argentines"
   dip: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et laissez reposer {time}."
@@ -81,6 +84,9 @@ variants:
       dip: "Bata {o egg} com {o garlic+parsley}. Mergulhe cada fatia nessa mistura e passe-a {no crumbs}, apertando bem."
       sizzle: "Frite as fatias {no oil}, em fogo médio, por {time}, virando uma vez, até ficarem douradas e macias."
       tips: "Corte fatias finas, para que fiquem macias antes de a crosta escurecer."
+    pt-PT:
+      sweat: "Polvilhe {o eggplant} com {o salt}, deixe repousar durante {time} e seque as fatias."
+      dip: "Bata {o egg} com {o garlic+parsley}. Mergulhe cada fatia nessa mistura e passe-a {pelo crumbs}, pressionando bem."
     fr:
       title: "Milanesas d'aubergine"
       sweat: "Faites dégorger {le eggplant} {time} avec {le salt}, puis {eggplant=épongez-le}."

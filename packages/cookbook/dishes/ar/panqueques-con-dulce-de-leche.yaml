@@ -16,8 +16,8 @@ en:
   aka: [Argentine pancakes]
   batter: "Whisk {the egg+flour+salt}, adding {the milk} little by little, then half {the butter}. Rest for {time}."
   cook: "Heat a frying pan about {22 cm} wide over a medium heat and grease it with the remaining butter. Swirl in a small ladleful of batter and cook for about {time} a side, until freckled. Repeat."
-  roll: "Spread with {the dulce} while warm and roll up."
-  tips: "Restaurants sprinkle them with {sugar} and scorch it with a blowtorch."
+  roll: "Spread the pancakes with {the dulce} while they are still warm and roll them up."
+  tips: "In restaurants, the pancakes are sprinkled with {sugar}, which is then caramelised with a blowtorch."
 es:
   title: "Panqueques con {dulce-de-leche}"
   aka: [panqueques celestinos]
@@ -31,6 +31,10 @@ pt:
   cook: "Aqueça uma frigideira de {22 cm} em fogo médio e unte-a com o restante {do butter}. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita até a massa acabar."
   roll: "Recheie as panquecas ainda mornas com {o dulce} e enrole."
   tips: "Nos restaurantes, as panquecas são polvilhadas com {sugar} e caramelizadas com um maçarico."
+pt-PT:
+  title: "Crepes de doce de leite"
+  roll: "Recheie os crepes ainda mornos com {o dulce} e enrole-os."
+  tips: "Nos restaurantes, os crepes são polvilhados com {sugar} e caramelizados com um maçarico."
 fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]
@@ -47,7 +51,7 @@ de:
   tips: "Im Restaurant werden die Panqueques mit {sugar} bestreut und mit dem Brenner karamellisiert."
 it:
   title: Crêpe al dulce de leche
-  batter: "Sbattete {il egg+flour+salt} versando {il milk} poco alla volta, poi metà {del butter}. Fate riposare {time}."
-  cook: "Scaldate a fuoco medio una padella da {22 cm} e ungetela con il resto {del butter}. Distribuitevi un mestolino di pastella e dorate {time} per lato. Ripetete fino a esaurire la pastella."
+  batter: "Sbattete {il egg+flour+salt} versando {il milk} poco alla volta, poi metà {del butter}. Fate riposare per {time}."
+  cook: "Scaldate a fuoco medio una padella da {22 cm} e ungetela con il resto {del butter}. Distribuitevi un mestolino di pastella e fate dorare la crêpe {time} per lato. Ripetete fino a esaurire la pastella."
   roll: "Spalmate le crêpe ancora tiepide con {il dulce} e arrotolatele."
-  tips: "Al ristorante si cospargono di {sugar} e si passano al cannello."
+  tips: "Al ristorante le crêpe vengono cosparse di {sugar} e caramellate con il cannello."

@@ -37,6 +37,9 @@ pt:
   bake: "Faça tiras finas com o restante da massa e disponha-as sobre o recheio, formando um quadriculado. Asse por {time}, até dourar de leve.[ Polvilhe a borda com {o coconut}.]"
   cool: "Deixe esfriar na forma por pelo menos {time} antes de cortar."
   tips: "Se as tiras quebrarem, leve a massa de novo à geladeira."
+pt-PT:
+  fill: "Esmague {o quince} com {o water} até obter uma pasta fácil de espalhar. Forre uma forma untada de {pan 26} com dois terços da massa e recheie com essa pasta."
+  tips: "Se as tiras se partirem, leve a massa de novo ao frigorífico."
 fr:
   title: Pastafrola
   dough: "Crémez {le butter+sugar+zest} et ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."

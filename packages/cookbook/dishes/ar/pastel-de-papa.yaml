@@ -38,6 +38,10 @@ pt:
   mash: "Amasse {o potato} com {o butter+milk}. Tempere com o resto do sal."
   bake: "Espalhe o recheio em uma travessa de {pan 20x30}, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Gratine por {time} e espere {time2} para servir."
   tips: "No noroeste da Argentina, é costume polvilhar o purê com {sugar} antes de levar ao forno."
+pt-PT:
+  mash: "Esmague {o potato} com {o butter+milk}. Tempere com o resto do sal."
+  bake: "Espalhe o recheio numa travessa de {pan 20x30}, cubra com o puré e risque-o com um garfo.[ Polvilhe com {o cheese}.] Gratine durante {time} e espere {time2} antes de servir."
+  tips: "No noroeste da Argentina, é costume polvilhar o puré com {sugar} antes de o levar ao forno."
 fr:
   title: Pastel de papa argentin
   aka: [parmentier argentin]

@@ -38,6 +38,8 @@ pt:
   fry: "Refogue no centro {o onion+red-pepper+carrot+garlic} por {time}. Regue com {o wine} e deixe ferver."
   simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, juntando {o pea} no fim]."
   tips: "Sirva no próprio disco, com {bread} para mergulhar no molho."
+pt-PT:
+  brown: "Aloure bem {o chicken} {no oil}, em lume forte, num disco de arado ou num tacho bem largo. Depois, {chicken=afaste-o} para os lados."
 fr:
   title: "Pollo al disco"
   brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre sauteuse la plus large. Poussez les morceaux vers le bord."

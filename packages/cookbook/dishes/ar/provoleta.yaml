@@ -29,6 +29,8 @@ pt:
   sear: "Doure as fatias por {time}, sem mexer, até formarem uma crosta. Vire-as, tempere com {o oregano+chilli-flakes+oil} e deixe por mais {time2}, até amolecerem por dentro."
   tips: "Para o queijo não se desmanchar, corte fatias de {2 cm} e deixe-as descobertas na geladeira de um dia para o outro."
   serve: "Na própria frigideira, com {bread}."
+pt-PT:
+  tips: "Para o queijo não se desfazer, corte fatias de {2 cm} e deixe-as destapadas no frigorífico de um dia para o outro."
 fr:
   title: Provoleta
   dust: "Épongez {le provolone} et {provolone=saupoudrez-le} {de flour} sur les deux faces. Chauffez une poêle en fonte à feu vif."

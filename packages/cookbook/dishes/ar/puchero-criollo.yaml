@@ -19,7 +19,7 @@ steps: { simmer: 100, veg: 15 + 25 }
 en:
   title: "Puchero (Argentine boiled dinner)"
   simmer: "Bring {the water+salt} to the boil, add {the beef} and skim. Add {the onion+leek} and simmer half covered for {time}."
-  veg: "Add {the carrot+corn+potato} and cook for {time}, then {the sweet+pumpkin} for {time2} more, until everything is tender. Lift onto a platter."
+  veg: "Add {the carrot+corn+potato} and cook for {time}, then add {the sweet+pumpkin} and cook for {time2} more, until everything is tender. Lift the meat and vegetables onto a platter."
   tips: "Strain the liquid and cook {soup-pasta} in it for a first course."
   serve: "With {mustard} and a drizzle of oil."
 es:
@@ -34,6 +34,9 @@ pt:
   veg: "Junte {o carrot+corn+potato} e cozinhe por {time}; ponha {o sweet+pumpkin} e cozinhe por mais {time2}, até tudo amaciar. Passe para uma travessa."
   tips: "Coe o caldo, cozinhe nele um pouco de {soup-pasta} e sirva como entrada."
   serve: "Com {mustard} e um fio de óleo."
+pt-PT:
+  veg: "Junte {o carrot+corn+potato} e deixe cozer durante {time}; acrescente {o sweet+pumpkin} e coza durante mais {time2}, até estar tudo tenro. Passe para uma travessa."
+  tips: "Coe o caldo, coza nele um punhado de {soup-pasta} e sirva-o como entrada."
 fr:
   title: "Puchero (pot-au-feu argentin)"
   simmer: "Portez {le water+salt} à ébullition, plongez-y {le beef} et écumez. Ajoutez {le onion+leek} et laissez frémir {time} à demi couvert."

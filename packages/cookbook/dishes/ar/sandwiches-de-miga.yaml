@@ -26,6 +26,10 @@ pt:
   spread: "Tire a casca {do bread} e achate cada fatia com um rolo. Espalhe {o mayo+butter} nas fatias, até as bordas."
   stack: "Monte cada sanduíche com três fatias, pondo {o ham} entre a primeira e a segunda e {o cheese} entre a segunda e a terceira. Aperte de leve, apare as bordas e corte ao meio."
   tips: "Até a hora de servir, guarde os sanduíches na geladeira, cobertos com um pano levemente úmido."
+pt-PT:
+  spread: "Tire a côdea {do bread} e achate cada fatia com um rolo. Barre as fatias com {o mayo+butter}, até às bordas."
+  stack: "Monte cada sanduíche com três fatias, pondo {o ham} entre a primeira e a segunda e {o cheese} entre a segunda e a terceira. Aperte-a ligeiramente, apare as bordas e corte-a ao meio."
+  tips: "Até ao momento de servir, guarde as sanduíches no frigorífico, tapadas com um pano ligeiramente húmido."
 fr:
   title: "Sandwichs de miga"
   spread: "Retirez la croûte {du bread} et aplatissez chaque tranche au rouleau. Tartinez les tranches jusqu'aux bords avec {le mayo+butter}."

@@ -34,6 +34,10 @@ pt:
   stack: "Empilhe os discos com {o filling} entre eles."
   top: "Bata {o white} com {o sugar} em banho-maria até a mistura ficar bem quente. Tire do fogo e continue a bater até obter um merengue firme e frio. Cubra a torta com o merengue, formando picos."
   tips: "Use {filling} bem firme, do tipo usado em confeitaria, para o recheio não escorrer."
+pt-PT:
+  bake: "Divida a massa em oito partes e estenda-as até ficarem bem finas. Corte discos de {pan 22}, pique-os com um garfo e leve-os ao forno, poucos de cada vez, durante {time}, até ficarem dourados e estaladiços. Deixe arrefecer."
+  top: "Bata {o white} com {o sugar} em banho-maria até a mistura ficar bem quente. Tire do lume e continue a bater até obter um merengue firme e frio. Cubra o bolo com o merengue, formando picos."
+  tips: "Use {filling} bem firme, próprio para pastelaria, para o recheio não escorrer."
 fr:
   title: "Rogel (millefeuille argentin)"
   knead: "Pétrissez {le flour+yolk+butter+water} en une pâte lisse et ferme."

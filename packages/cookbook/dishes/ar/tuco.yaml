@@ -19,8 +19,8 @@ steps: { fry: 12, simmer: 90 }
 en:
   title: "Tuco (Argentine tomato sauce)"
   fry: "Heat {the oil} in a heavy pan[ and brown {the beef}]. Add {the onion+red-pepper+carrot} and soften over a medium heat for {time}."
-  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} with a little water. Simmer half covered for {time}, until thick[ and {the beef} {beef=falls/fall} apart]."
-  tips: "Add hot water whenever it starts to catch."
+  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} with a little water. Simmer, partly covered, for {time}, until the sauce is thick[ and {the beef} {beef=falls/fall} apart]."
+  tips: "Add a splash of hot water whenever the sauce starts to stick."
   serve: "Over {gnocchi} or {tagliatelle}."
 es:
   title: "Tuco casero"
@@ -35,6 +35,9 @@ pt:
   simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
   tips: "Se o molho começar a pegar no fundo da panela, junte um pouco de água quente."
   serve: "Sobre {gnocchi} ou {tagliatelle}."
+pt-PT:
+  simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em lume brando durante {time}, com a tampa entreaberta, até o molho engrossar[ e {o beef} se {beef=desfazer/desfazerem}]."
+  tips: "Se o molho começar a pegar ao fundo do tacho, junte um pouco de água quente."
 fr:
   title: "Tuco (sauce tomate argentine)"
   fry: "Chauffez {le oil} dans une cocotte[ et faites dorer {le beef}]. Ajoutez {le onion+red-pepper+carrot} et faites revenir {time} à feu moyen."

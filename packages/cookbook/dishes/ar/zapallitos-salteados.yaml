@@ -15,8 +15,8 @@ steps: { soften: 6, fry: 10 }
 en:
   title: Zapallitos salteados (Argentine sautéed squash)
   soften: "Soften {the onion+pepper+garlic} in {the oil} in a wide pan over a medium heat for {time}."
-  fry: "Raise the heat, add {the squash} and toss for {time}, until tender and the juices have cooked away. Season with {the oregano+salt}."
-  tips: "Add salt only at the end, or the pan fills with water."
+  fry: "Raise the heat, add {the squash} and cook for {time}, tossing often, until the vegetables are tender and their juices have evaporated. Season with {the oregano+salt}."
+  tips: "Add the salt only at the end, or the vegetables will release too much water."
 es:
   title: Zapallitos salteados
   soften: "Rehoga {el onion+pepper+garlic} en {el oil} {time} a fuego medio, en una sartén amplia."
@@ -27,7 +27,7 @@ pt:
   soften: "Refogue {o onion+pepper+garlic} {no oil} por {time} em fogo médio, em uma frigideira larga."
   fry: "Aumente o fogo, junte {o squash} e salteie por {time}, até os cubos ficarem macios e o líquido secar. Tempere com {o oregano+salt}."
   tips: "Salgue só no fim, para os legumes não soltarem água."
-pt-PT: { title: Curgetes salteadas à argentina }
+pt-PT: { title: Curgetes salteadas à argentina, tips: "Junte o sal só no fim, para os legumes não largarem água." }
 fr:
   title: Courgettes sautées à l'argentine
   soften: "Dans une grande poêle, faites fondre {le onion+pepper+garlic} {time} dans {le oil}, à feu moyen."

@@ -41,6 +41,9 @@ pt:
   roll: "Pincele a massa com parte {do butter}. Espalhe {o crumbs} ao longo de uma das bordas e ponha o recheio por cima. Dobre as laterais e enrole com a ajuda do pano."
   bake: "Passe para uma assadeira forrada, com a emenda para baixo, pincele com o resto {do butter} e asse por {time}, até dourar."
   serve: "Morno, polvilhado com {icing-sugar}."
+pt-PT:
+  stretch: "Estenda a massa sobre um pano enfarinhado e estique-a com as costas das mãos até ficar transparente. Apare as bordas grossas."
+  bake: "Passe o strudel para um tabuleiro forrado, com a união virada para baixo, pincele-o com o resto {do butter} e leve-o ao forno durante {time}, até dourar."
 fr:
   title: Strudel aux pommes
   knead: "Pétrissez {le flour+water+oil+salt} {time}, jusqu'à obtenir une pâte soyeuse. Laissez reposer {time2} sous un saladier tiède."

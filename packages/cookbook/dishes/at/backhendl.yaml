@@ -18,9 +18,9 @@ en:
   title: Viennese fried chicken
   aka: [Austrian fried chicken]
   season: "Slash the thickest parts of {the chicken} to the bone, rub with {the salt} and leave for {time}."
-  coat: "Turn each piece in {the flour}, then in {the egg} and finally in {the crumbs}."
+  coat: "Coat each piece first in {the flour}, then in {the egg} and finally in {the crumbs}."
   fry: "Fry in two batches for {time} each, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack.[ Serve with {the lemon}.]"
-  tips: "Keep the heat moderate, or the crust browns before the inside is done."
+  tips: "Keep the heat moderate, or the crust will brown before the inside is cooked."
 es:
   title: Pollo frito vienés
   aka: [pollo empanado vienés]
@@ -35,6 +35,11 @@ pt:
   coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no crumbs}."
   fry: "Frite {o chicken} em duas levas, por {time} cada uma, virando uma vez, até dourar bem e cozinhar por completo, sem partes rosadas. Escorra sobre uma grade.[ Sirva com {o lemon}.]"
   tips: "Mantenha o calor moderado, ou a crosta doura antes de o interior ficar pronto."
+pt-PT:
+  season: "Faça golpes até ao osso nas partes mais grossas {do chicken}, {chicken=esfregue-o} com {o salt} e deixe repousar durante {time}."
+  coat: "Passe cada pedaço {pelo flour}, depois {pelo egg} e, por fim, {pelo crumbs}."
+  fry: "Frite metade {do chicken} de cada vez, durante {time}, virando os pedaços uma vez, até ficarem bem dourados e cozinhados, sem partes rosadas. Escorra-os sobre uma grelha.[ Sirva com {o lemon}.]"
+  tips: "Mantenha o lume moderado, senão a crosta aloura antes de o interior estar pronto."
 fr:
   title: Poulet frit à la viennoise
   aka: [poulet pané viennois]

@@ -16,10 +16,10 @@ steps: { mix: 3, boil: 3, toss: 12, set: 2 }
 en:
   title: Viennese egg dumplings
   mix: "Briefly stir {the flour+milk+salt} with {the egg} for the dough, until the mixture is soft and sticky."
-  boil: "Scrape small pieces from a wet board into boiling salted water, in batches. Cook for {time}, until they float, then drain and rinse."
+  boil: "Working in batches, scrape small pieces of dough from a wet board into boiling salted water. Cook for {time}, until the dumplings float, then drain and rinse."
   toss: "Toss them in {the butter} in a large frying pan until hot."
   set: "Pour in the beaten {more} and stir over a medium heat for {time}, until softly set. Finish with {the pepper+chives}."
-  serve: "With {lettuce} in a sweet-sour dressing."
+  serve: "With {lettuce} in a sweet-and-sour dressing."
 es:
   title: Eiernockerl
   aka: [ñoquis vieneses con huevo]
@@ -36,6 +36,9 @@ pt:
   toss: "Em uma frigideira grande, salteie os Nockerl {no butter}."
   set: "Despeje {o more} e mexa por {time} em fogo médio, até firmar. Finalize com {o pepper+chives}."
   serve: "Com salada de {lettuce.sg}."
+pt-PT:
+  boil: "Ponha a massa numa tábua molhada e, com uma faca, deixe cair pedacinhos em água a ferver com sal. Coza-os durante {time}, até subirem à superfície, escorra-os e passe-os por água fria."
+  set: "Deite {o more} e mexa durante {time} em lume médio, até {more=prender/prenderem}. Termine com {o pepper+chives}."
 fr:
   title: Nockerl viennois aux œufs
   mix: "Mélangez brièvement {le flour+milk+egg+salt} en une pâte molle et collante."

@@ -43,7 +43,7 @@ fr:
   fry: "Faites dorer {le onion} {time} dans {le oil}, à feu moyen."
   spice: "Hors du feu, ajoutez {le paprika}, puis aussitôt {le vinegar+stock}."
   simmer: "Ajoutez {le potato+garlic+marjoram+caraway} et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre."
-  finish: "Écrasez quelques morceaux {de potato} pour lier la sauce[, ajoutez {le sausage}] et poursuivez la cuisson {time}. Rectifiez en {salt}."
+  finish: "Écrasez quelques morceaux {de potato} pour lier la sauce[, ajoutez {le sausage}] et poursuivez la cuisson {time}. Rectifiez l'assaisonnement en {salt}."
   serve: "Avec {du rye-bread} et {du gherkin.pl}."
 de:
   title: "{Potato~gulasch}"
@@ -56,6 +56,6 @@ it:
   title: Gulasch di patate
   fry: "Dorate {il onion} {nel oil} per {time} a fuoco medio."
   spice: "Fuori dal fuoco unite {il paprika} e subito dopo {il vinegar+stock}."
-  simmer: "Aggiungete {il potato+garlic+marjoram+caraway} e cuocete {time} con il coperchio socchiuso, finché tutto è tenero."
-  finish: "Schiacciate qualche pezzo per addensare[, unite {il sausage}] e cuocete altri {time}. Regolate di {salt}."
+  simmer: "Aggiungete {il potato+garlic+marjoram+caraway} e cuocete per {time} con il coperchio socchiuso, finché tutto è tenero."
+  finish: "Schiacciate qualche pezzo di {potato.sg} per addensare il sugo[, unite {il sausage}] e cuocete per altri {time}. Regolate di {salt}."
   serve: "Con {rye-bread} e {gherkin.pl}."

@@ -33,6 +33,8 @@ pt:
   dress: "Misture {o stock+vinegar+sugar+mustard+salt}, despeje sobre {o potato} e mexa por {time}, até a salada ficar cremosa. Deixe descansar por {time2}."
   finish: "Junte {o oil} e sirva a salada morna[, sobre {o leaves}]."
   tips: "O sabor deve ser bem agridoce."
+pt-PT:
+  slice: "Descasque {o potato} ainda {potato=quente}, {potato=corte-o} às rodelas e junte {o onion}."
 fr:
   title: Salade de pommes de terre viennoise
   slice: "Pelez {le potato} encore {potato=chaud}, {potato=coupez-le} en rondelles et ajoutez {le onion}."

@@ -18,9 +18,9 @@ en:
   aka: [German pancake soup]
   batter: "Whisk {the flour+milk+salt} until smooth, beat in {the egg} and rest for {time2}."
   fry: "Grease a frying pan with a little of {the butter} over a medium-high heat and cook thin pancakes, one after another, until golden on both sides."
-  slice: "Cool a little, roll up and slice into ribbons {5 mm} wide. Share among the bowls."
+  slice: "Let the pancakes cool a little, then roll them up and slice them into ribbons {5 mm} wide. Divide these among soup bowls."
   ladle: "Bring {the stock} to the boil and ladle over.[ Scatter with {the chives}.]"
-  tips: "Add the ribbons only in the bowl, or they go soggy."
+  tips: "Put the ribbons straight into the bowls rather than into the pot, or they will go soggy."
 es:
   title: Sopa austriaca de tiras de crepe
   aka: [sopa de crepes]
@@ -37,6 +37,10 @@ pt:
   slice: "Espere as panquecas amornarem, enrole-as e corte-as em tiras de {5 mm}. Distribua nos pratos."
   ladle: "Ferva {o stock} e despeje por cima.[ Polvilhe com {o chives}.]"
   tips: "Junte as tiras só no prato, ou elas amolecem."
+pt-PT:
+  slice: "Deixe amornar as panquecas, enrole-as e corte-as em tiras de {5 mm}. Distribua-as pelos pratos."
+  ladle: "Ferva {o stock} e {stock=deite-o} por cima.[ Polvilhe com {o chives}.]"
+  tips: "Junte as tiras só no prato, senão amolecem."
 fr:
   title: Consommé célestine à l'autrichienne
   aka: [consommé célestine, soupe aux crêpes]

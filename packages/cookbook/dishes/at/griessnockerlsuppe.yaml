@@ -33,6 +33,8 @@ pt:
   poach: "Cozinhe os bolinhos em água com sal por {time}, em fogo baixo. Tampe a panela e deixe-os inchar por {time2}, fora do fogo."
   ladle: "Aqueça {o stock} e sirva com os bolinhos.[ Polvilhe com {o chives}.]"
   tips: "Para ver se os bolinhos estão prontos, corte um ao meio: o centro não deve estar duro."
+pt-PT:
+  poach: "Coza os bolinhos em água com sal durante {time}, em lume brando. Tape a panela e deixe-os inchar durante {time2}, fora do lume."
 fr:
   title: Potage aux quenelles de semoule
   mix: "Travaillez {le butter} en pommade, puis ajoutez {le egg+semolina+salt+nutmeg}. Laissez reposer {time2}."

@@ -41,6 +41,8 @@ pt:
   bake: "Asse na parte baixa do forno por {time}, até um palito sair limpo."
   dust: "Deixe esfriar por mais {time}.[ Polvilhe com {o icing}.]"
   tips: "Se o bolo não se soltar, envolva a forma, virada para baixo, em um pano frio e molhado."
+pt-PT:
+  fold: "Envolva {o flour+baking}, alternando com {o milk}.[ Acrescente {o raisin}.] Deite a massa numa forma de chaminé de {pan 22}, bem untada e enfarinhada."
 fr:
   title: Gugelhupf viennois
   beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."
@@ -60,7 +62,7 @@ it:
   title: Gugelhupf viennese
   aka: [ciambella viennese]
   beat: "Montate {il butter+sugar+zest+salt} per {time}, poi unite {il egg} poco per volta."
-  fold: "Incorporate {il flour+baking} alternando con {il milk}.[ Aggiungete {il raisin}.] Versate in uno stampo a ciambella da {pan 22}, ben unto e infarinato."
-  bake: "Cuocete {time} nella parte bassa del forno, finché uno stecchino esce asciutto."
+  fold: "Incorporate {il flour+baking}, alternandoli {al milk}.[ Aggiungete {il raisin}.] Versate l'impasto in uno stampo a ciambella da {pan 22}, ben unto e infarinato."
+  bake: "Cuocete per {time} nella parte bassa del forno, finché uno stecchino esce asciutto."
   dust: "Fate raffreddare per {time}.[ Spolverate con {il icing}.]"
-  tips: "Se non si stacca, avvolgete lo stampo capovolto in un telo freddo e bagnato."
+  tips: "Se il dolce non si stacca, avvolgete lo stampo capovolto in un telo freddo e bagnato."

@@ -19,9 +19,9 @@ en:
   aka: [Austrian shredded pancake]
   mix: "Whisk {the flour+milk} with the yolks until smooth."
   fold: "Beat the {egg.sg} whites with {the salt} and half of {the sugar} to firm peaks, and fold in."
-  cook: "Melt half of {the butter} in a large frying pan (use two for more than two servings) and pour in the batter[, then scatter with {the raisin}]. Cover and cook over a medium-low heat for {time}, then cut into quarters, turn and cook for {time2}."
+  cook: "Melt half of {the butter} in a large frying pan (use two pans if you are serving more than two people) and pour in the batter[, then scatter with {the raisin}]. Cover and cook over a medium-low heat for {time}, then cut into quarters, turn them over and cook for another {time2}."
   tear: "Tear into pieces with forks. Add the rest of {the butter+sugar} and toss over a high heat for {time} to caramelise.[ Dust with {the icing-sugar}.]"
-  tips: "Keep the heat gentle at first, or the base burns before the middle sets."
+  tips: "Keep the heat gentle at first, or the underside will burn before the middle sets."
 es:
   title: Kaiserschmarrn
   aka: [tortitas del emperador]
@@ -38,6 +38,9 @@ pt:
   cook: "Derreta metade {do butter} em uma frigideira grande e despeje a massa[, com {o raisin} por cima]. Tampe e cozinhe por {time} em fogo baixo; corte em quartos, vire e deixe mais {time2}."
   tear: "Com dois garfos, parta a panqueca em pedaços. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
   tips: "Comece em fogo baixo, senão a base queima antes de o centro firmar."
+pt-PT:
+  fold: "Bata as claras em castelo com {o salt} e metade {do sugar} e envolva-as delicadamente na massa."
+  cook: "Derreta metade {do butter} numa frigideira grande e deite a massa[, com {o raisin} por cima]. Tape e cozinhe durante {time} em lume brando; corte a panqueca em quartos, vire-os e deixe cozinhar mais {time2}."
 fr:
   title: Kaiserschmarrn
   aka: [crêpe de l'empereur]

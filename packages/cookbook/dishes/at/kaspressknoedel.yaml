@@ -33,6 +33,9 @@ pt:
   shape: "Junte {o cheese+egg+parsley+salt+pepper} e amasse bem. Com as mãos molhadas, faça bolas e achate-as até ficarem com {2 cm} de espessura."
   fry: "Doure os bolinhos no resto {do butter} por {time}, em fogo médio. Vire-os e deixe por mais {time2}, até ficarem firmes e com uma crosta dourada."
   serve: "Em {vegetable-stock} quente com {chives}, ou com {sauerkraut}."
+pt-PT:
+  moisten: "Refogue {o onion} num terço {do butter} durante {time}. Aqueça {o milk} no mesmo tacho, deite tudo sobre {o bread} e espere {time2}."
+  fry: "Aloure os bolinhos no resto {do butter} durante {time}, em lume médio. Vire-os e deixe-os fritar durante mais {time2}, até ficarem firmes e com uma crosta dourada."
 fr:
   title: Knödel tyroliens au fromage
   moisten: "Faites fondre {le onion} {time} dans un tiers {du butter}. Chauffez-y {le milk}, versez sur {le bread} et laissez gonfler {time2}."
@@ -49,7 +52,7 @@ de:
 it:
   title: Canederli pressati al formaggio
   aka: [canederli pressati, canederli al formaggio]
-  moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldate {il milk} nella stessa padella, versate tutto {sul bread} e fate riposare {time2}."
-  shape: "Impastate con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate palline e schiacciatele a uno spessore di {2 cm}."
-  fry: "Doratele nel resto {del butter} per {time} a fuoco medio e {time2} sull'altro lato, finché hanno una bella crosta."
+  moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldate {il milk} nella stessa padella, versate tutto {sul bread} e fate riposare per {time2}."
+  shape: "Impastate il tutto con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate delle palline e schiacciatele a uno spessore di {2 cm}."
+  fry: "Dorate i canederli nel resto {del butter} a fuoco medio, {time} da un lato e {time2} dall'altro, finché hanno una bella crosticina."
   serve: "In {vegetable-stock} caldo con {chives}, oppure con {sauerkraut}."

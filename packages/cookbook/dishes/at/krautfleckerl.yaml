@@ -34,6 +34,9 @@ pt:
   braise: "Junte {o cabbage+salt+caraway} e refogue por {time} em fogo médio, mexendo, até amaciar e dourar bem. Junte um pouco de água se pegar no fundo."
   toss: "Junte {o pasta} {ao cabbage}, salteie por {time} e tempere com bastante {pepper}."
   tips: "A massa tradicional deste prato tem o formato de quadradinhos, mas também se podem usar fitas largas, quebradas em pedaços."
+pt-PT:
+  braise: "Junte {o cabbage+salt+caraway} e refogue durante {time} em lume médio, mexendo, até amolecer e alourar bem. Junte um pouco de água se pegar ao fundo."
+  tips: "A massa tradicional deste prato tem o formato de quadradinhos, mas também se podem usar fitas largas, partidas em pedaços."
 fr:
   title: Krautfleckerl
   aka: [pâtes au chou]

@@ -19,9 +19,9 @@ en:
   aka: [Linzer tart]
   knead: "Knead {the flour+nuts+butter+sugar+egg+cinnamon+clove} quickly into a dough."
   fill: "Press two thirds of the dough into a lined {pan 26} springform tin and spread with {the jam}, leaving a narrow border."
-  lattice: "Roll the rest into thin ropes and lay them on top to form a lattice and a rim.[ Scatter {the flakes} around the edge.]"
+  lattice: "Roll the remaining dough into thin ropes and lay them on top to form a lattice and a rim.[ Scatter {the flakes} around the edge.]"
   bake: "Bake for {time}, until browned, and cool in the tin for {time2}."
-  tips: "Wrap it and wait a couple of days: it softens and the spices come out."
+  tips: "Wrap the torte and keep it for a couple of days before serving: it will soften and the spices will develop."
 es:
   title: Tarta Linzer
   knead: "Amasa rápido {el flour+nuts+butter+sugar+egg+cinnamon+clove}."
@@ -36,6 +36,11 @@ pt:
   lattice: "Faça cordões finos com o resto da massa e disponha-os sobre o recheio, formando uma treliça, e ao redor da borda.[ Espalhe {o flakes} pela borda.]"
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma por {time2}."
   tips: "Embrulhe a torta e espere alguns dias para servir: ela fica mais macia e perfumada."
+pt-PT:
+  title: "Tarte de Linz"
+  fill: "Calque dois terços da massa numa forma forrada de {pan 26} e espalhe por cima {o jam}, sem chegar à borda."
+  lattice: "Faça rolinhos finos com o resto da massa e disponha-os em grelha sobre o recheio e a toda a volta da tarte.[ Espalhe {o flakes} pela borda.]"
+  tips: "Embrulhe a tarte e espere alguns dias antes de a servir: fica mais macia e perfumada."
 fr:
   title: Tarte de Linz
   aka: [tarte Linzer]
@@ -55,7 +60,7 @@ it:
   title: Torta Linzer
   aka: [torta di Linz]
   knead: "Impastate in fretta {il flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Premete due terzi dell'impasto in uno stampo foderato da {pan 26} e spalmate {il jam}, lasciando libero il bordo."
-  lattice: "Con il resto formate cordoncini e disponeteli a griglia e tutto intorno.[ Cospargete il bordo con {il flakes}.]"
-  bake: "Dorate in forno {time} e fate raffreddare {time2} nello stampo."
+  fill: "Premete due terzi dell'impasto in uno stampo da {pan 26} foderato di carta forno e spalmate {il jam}, lasciando libero il bordo."
+  lattice: "Con l'impasto rimasto formate dei cordoncini e disponeteli a griglia sulla torta e lungo il bordo.[ Cospargete il bordo con {il flakes}.]"
+  bake: "Infornate la torta per {time}, fino a doratura, e fatela raffreddare nello stampo per {time2}."
   tips: "Avvolgetela e aspettate un paio di giorni: sarà più morbida e profumata."

@@ -36,7 +36,7 @@ fr:
   title: Liptauer
   aka: [tartinade au paprika]
   beat: "Fouettez {le butter} en pommade, puis ajoutez {le quark+paprika+mustard+caraway}."
-  mix: "Incorporez {le onion+gherkin+caper}, rectifiez en {salt} et réfrigérez {time}."
+  mix: "Incorporez {le onion+gherkin+caper}, rectifiez l'assaisonnement en {salt} et réfrigérez {time}."
   serve: "Sur {du rye-bread}, avec {du chives}."
 de:
   title: Liptauer

@@ -21,7 +21,7 @@ en:
   aka: [apricot dumplings]
   dough: "For the dough, work {the quark+butter+egg+flour+semolina+salt} together until soft and smooth."
   wrap: "Slit {the apricot} just enough to remove the stones. Wrap each fruit in a thin layer of dough and seal without gaps."
-  poach: "Poach in gently simmering water for {time}, until they float and turn over."
+  poach: "Poach the dumplings in gently simmering water for {time}, until they float and roll over by themselves."
   toast: "Meanwhile, melt the remaining {fat} in a wide pan. Add {the crumbs+sugar} and stir over a medium heat for {time}, until golden. Drain the dumplings and roll them in the crumbs."
   tips: "If the fruit is tart, put a lump of {sugar} in place of each stone."
 es:
@@ -38,6 +38,9 @@ pt:
   poach: "Cozinhe os bolinhos por {time} em água, em fervura branda, até subirem à superfície."
   toast: "Doure {o crumbs+sugar} {no fat} por {time}. Escorra os bolinhos e passe-os nessa mistura."
   tips: "Se a fruta for ácida, ponha um cubo de {sugar} no lugar do caroço."
+pt-PT:
+  poach: "Coza os bolinhos durante {time} em água a fervilhar, até subirem à superfície."
+  toast: "Aloure {o crumbs+sugar} {no fat} durante {time}. Escorra os bolinhos e passe-os por esta mistura."
 fr:
   title: Knödel aux abricots
   aka: [quenelles aux abricots]

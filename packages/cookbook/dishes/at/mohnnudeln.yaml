@@ -17,7 +17,7 @@ en:
   title: Mohnnudeln
   aka: [poppy seed noodles]
   dough: "Mash {the potato} finely and cool for {time}. Knead briefly with {the flour+semolina+yolk+salt}, and roll small pieces into tapered fingers."
-  poach: "Simmer in lightly salted water for {time}, until they float. Lift out."
+  poach: "Simmer the dumplings in lightly salted water for {time}, until they float, then lift them out with a slotted spoon."
   toss: "Melt {the butter}, stir in {the poppy} and half of {the sugar}, and toss the dumplings in it. Dust with the remaining sugar."
   tips: "Cook them straight away, since the dough softens as it stands."
 es:
@@ -32,6 +32,11 @@ pt:
   poach: "Cozinhe os rolinhos em água com pouco sal por {time}, até subirem à superfície. Retire-os da água."
   toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e passe os rolinhos nessa mistura. Polvilhe com o restante {do sugar}."
   tips: "Cozinhe os rolinhos logo depois de modelados, pois a massa amolece com o tempo."
+pt-PT:
+  dough: "Reduza {o potato} a puré e deixe-o arrefecer durante {time}. Amasse-o rapidamente com {o flour+semolina+yolk+salt} e faça rolinhos do tamanho de um dedo, com as pontas finas."
+  poach: "Coza os rolinhos em água com pouco sal durante {time}, até subirem à superfície. Retire-os da água."
+  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e envolva os rolinhos nesta mistura. Polvilhe com o resto {do sugar}."
+  tips: "Coza os rolinhos logo depois de os moldar, pois a massa amolece com o tempo."
 fr:
   title: Mohnnudeln
   dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement cette purée avec {le flour+semolina+yolk+salt}, puis façonnez la pâte en petits fuseaux."

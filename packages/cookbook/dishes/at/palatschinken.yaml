@@ -51,7 +51,7 @@ de:
 it:
   title: Palatschinken
   aka: [palacinche]
-  mix: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time}."
-  fry: "Scaldate un po' di {butter} in padella a fuoco medio-alto e distribuite un velo di pastella. Cuocete {time}, girate e cuocete ancora {time2}."
+  mix: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare per {time}."
+  fry: "Scaldate un po' di {butter} in padella a fuoco medio-alto e distribuitevi un velo di pastella. Cuocete la crespella per {time}, giratela e cuocetela ancora per {time2}."
   fill: "Cuocete le altre crespelle, spalmatele con {il jam} e arrotolatele.[ Spolverate con {il icing}.]"
-  tips: "Tagliate a striscioline quelle avanzate senza ripieno e servitele in brodo."
+  tips: "Se avanzano delle crespelle non farcite, tagliatele a striscioline e servitele in brodo."

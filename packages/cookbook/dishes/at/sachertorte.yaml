@@ -20,7 +20,7 @@ steps: { heat-oven: 170C, batter: 15, bake: 50-55 + 90, fill: 30, ice: 5 + 3h }
 en:
   title: Sachertorte
   aka: [Sacher cake]
-  batter: "Beat {the butter} with half of {the sugar} for the cake, then beat in the melted {chocolate} and the {egg.sg} yolks. Whisk the whites with the other half until stiff and fold in with {the flour}."
+  batter: "Beat {the butter} with half of {the sugar} for the cake, then beat in the melted {chocolate} and the {egg.sg} yolks. Whisk the whites with the remaining half of {the sugar} until stiff and fold them into the batter with {the flour}."
   bake: "Bake in a lined {pan 24} springform tin for {time}, until a skewer comes out clean. Cool upside down for {time2}."
   fill: "Split the cake. Warm and sieve {the jam}, use it to fill and coat the cake, and let it dry for {time}."
   ice: "For the icing, boil {the syrup+water} for {time}, cool slightly and stir gradually into {the glaze} until thick and glossy. Pour it over the cake in one go, smooth the sides and leave to set for {time2}."
@@ -41,6 +41,12 @@ pt:
   fill: "Corte o bolo ao meio, na horizontal. Aqueça {o jam}, {jam=passe-o} por uma peneira e use para rechear e cobrir o bolo. Deixe secar por {time}."
   ice: "Ferva {o syrup+water} por {time}. Deixe a calda amornar e misture-a aos poucos {ao glaze}, até obter uma cobertura brilhante. Despeje-a de uma só vez sobre o bolo, alise as laterais e deixe firmar por {time2}."
   serve: "Com {whipped-cream} sem adoçar."
+pt-PT:
+  title: "Bolo Sacher (Sachertorte)"
+  batter: "Bata {o butter} com metade {do sugar}. Junte {o chocolate} {chocolate=derretido} e as gemas {do egg}. Bata as claras em castelo com o resto {do sugar} e envolva-as na massa, com {o flour}."
+  fill: "Corte o bolo ao meio, na horizontal. Aqueça {o jam}, {jam=passe-o} por um passador e {jam=use-o} para rechear e cobrir o bolo. Deixe secar durante {time}."
+  ice: "Ferva {o syrup+water} durante {time}. Deixe a calda amornar e junte-a aos poucos {ao glaze}, até obter uma cobertura brilhante. Deite-a de uma só vez sobre o bolo, alise os lados e deixe solidificar durante {time2}."
+  serve: "Com {whipped-cream} sem açúcar."
 fr:
   title: Sachertorte
   aka: [gâteau Sacher]
@@ -58,8 +64,8 @@ de:
   serve: "Dazu {whipped-cream} ohne Zucker."
 it:
   title: Torta Sacher
-  batter: "Montate {il butter} con metà {del sugar}, poi unite {il chocolate} {chocolate=fuso} e i tuorli {del egg}. Montate gli albumi con l'altra metà e incorporateli con {il flour}."
-  bake: "Cuocete {time} in uno stampo foderato da {pan 24}, finché uno stecchino esce asciutto. Fate raffreddare la torta capovolta per {time2}."
-  fill: "Tagliatela in due dischi. Scaldate e setacciate {il jam}, farcite e rivestite la torta e lasciate asciugare {time}."
-  ice: "Bollite {il syrup+water} per {time}, fate intiepidire e unite lo sciroppo a filo {al glaze}, finché la glassa è lucida. Versatela sulla torta in una sola volta, lisciate i lati e fate rapprendere {time2}."
+  batter: "Montate {il butter} con metà {del sugar}, poi unite {il chocolate} {chocolate=fuso} e i tuorli {del egg}. Montate gli albumi con l'altra metà {del sugar} e incorporateli al composto insieme {al flour}."
+  bake: "Cuocete per {time} in uno stampo da {pan 24} foderato di carta forno, finché uno stecchino esce asciutto. Fate raffreddare la torta capovolta per {time2}."
+  fill: "Tagliatela in due dischi. Scaldate e setacciate {il jam}, farcite e rivestite la torta e lasciate asciugare per {time}."
+  ice: "Fate bollire {il syrup+water} per {time}. Lasciate intiepidire lo sciroppo e unitelo a filo {al glaze}, mescolando finché la glassa è lucida. Versatela sulla torta in una sola volta, lisciate i lati e fatela rapprendere per {time2}."
   serve: "Con {whipped-cream} senza zucchero."

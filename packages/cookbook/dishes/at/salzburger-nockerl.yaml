@@ -20,9 +20,9 @@ en:
   title: Salzburger Nockerl
   aka: [Salzburg soufflé]
   whisk: "Grease a {pan 18x26} baking dish with {the butter} and cover the base with {the milk+jam}. Whisk {the white}, adding {the sugar} gradually, until stiff and glossy."
-  fold: "Stir {the yolk+vanilla} together and fold in with {the flour} in a few strokes. Heap into the dish as three tall peaks."
+  fold: "Stir {the yolk+vanilla} together, then fold into the whites with {the flour}, using just a few strokes. Heap the mixture into the dish in three tall peaks."
   bake: "Bake for {time}, until golden outside and creamy within.[ Dust with {the icing}.] Serve at once."
-  tips: "Keep the oven shut, and have everyone at the table: it sinks within minutes."
+  tips: "Keep the oven door shut, and have everyone ready at the table, as the soufflé sinks within minutes."
 es:
   title: Salzburger Nockerl
   aka: [suflé de Salzburgo]
@@ -37,6 +37,9 @@ pt:
   fold: "Misture {o yolk} com {o vanilla}. Incorpore essa mistura e {o flour} {ao white} em neve, com poucos movimentos. Forme três montes altos de massa na travessa."
   bake: "Asse por {time}, até ficar dourado por fora e cremoso por dentro.[ Polvilhe com {o icing}.] Sirva na hora."
   tips: "Não abra o forno enquanto o doce assa e leve-o logo à mesa, pois ele murcha em poucos minutos."
+pt-PT:
+  tips: "Não abra o forno durante a cozedura e leve o doce logo para a mesa, pois abate em poucos minutos."
+  bake: "Leve ao forno durante {time}, até ficar dourado por fora e cremoso por dentro.[ Polvilhe com {o icing}.] Sirva de imediato."
 fr:
   title: Soufflé de Salzbourg
   aka: [nockerl de Salzbourg]

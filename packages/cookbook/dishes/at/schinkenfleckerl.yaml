@@ -37,6 +37,9 @@ pt:
   bake: "[Polvilhe com {o cheese}. ]Asse por {time}, até firmar e dourar."
   tips: "A receita tradicional leva uma massa cortada em quadradinhos."
   serve: "Com salada de {lettuce}."
+pt-PT:
+  title: "Massa no forno com fiambre à vienense"
+  mix: "Bata {o egg+cream+nutmeg+salt+pepper}, junte {o pasta} e o refogado e espalhe tudo numa travessa untada de {pan 20x30}."
 fr:
   title: Gratin viennois de pâtes au jambon
   fry: "Pendant ce temps, faites revenir {le onion+ham} {time} dans {le butter}."

@@ -36,6 +36,10 @@ pt:
   poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Cozinhe por {time} em água com sal, sem deixar borbulhar."
   finish: "Aqueça o resto {do butter} até dourar e despeje sobre as bolas já escorridas.[ Polvilhe com {o cheese}.]"
   tips: "Cozinhe primeiro uma bola, para testar; se desmanchar, junte um pouco de {breadcrumbs}."
+pt-PT:
+  wilt: "Refogue {o onion} num pouco {do butter}. Junte {o spinach} e {spinach=deixe-o} murchar; {spinach=esprema-o} bem e {spinach=triture-o} com {o milk+egg}."
+  poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Coza-as durante {time} em água com sal, sem deixar borbulhar."
+  tips: "Coza primeiro uma bola, para testar; caso se desfaça, junte um pouco de {breadcrumbs} à massa."
 fr:
   title: Knödel aux épinards
   wilt: "Faites fondre {le onion} dans une partie {du butter}. Faites-y tomber {le spinach}, puis pressez bien le tout et mixez-le avec {le milk+egg}."

@@ -40,6 +40,9 @@ pt:
   cabbage: "Junte {o kraut} e cozinhe por mais {time}, até a carne ficar macia e bem cozida."
   bind: "Bata {o cream+flour} com uma concha do molho, despeje na panela e cozinhe por {time}."
   serve: "Com {potato.pl} cozidas ou {bread-dumpling}."
+pt-PT:
+  cabbage: "Junte {o kraut} e cozinhe durante mais {time}, até a carne ficar tenra e bem cozida."
+  bind: "Bata {o cream+flour} com uma concha do molho, deite a mistura no tacho e cozinhe durante {time}."
 fr:
   title: Goulasch de Szeged
   aka: [goulasch à la choucroute]

@@ -46,6 +46,9 @@ pt:
   relish: "Para o molho, misture {o apple+kren+lemon}."
   carve: "Fatie a carne contra as fibras, regue com o caldo e sirva com os legumes e o molho."
   tips: "Sirva o caldo coado como entrada."
+pt-PT:
+  veg: "Junte {o carrot+celeriac+leek+salt} e deixe cozer durante {time}, até a carne ficar bem tenra."
+  carve: "Corte a carne em fatias, no sentido contrário ao das fibras, regue-a com o caldo e sirva-a com os legumes e o molho."
 fr:
   title: Tafelspitz
   aka: [bœuf bouilli à la viennoise]

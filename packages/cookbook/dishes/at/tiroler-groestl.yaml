@@ -33,6 +33,9 @@ pt:
   add: "Junte {o onion+meat} e frite por {time}, até tudo estar dourado e bem cozido. Tempere com {o marjoram+caraway+salt+pepper}."
   top: "[À parte, frite {o egg} no restante {do oil} por {time} e {egg=ponha-o} por cima. ]Sirva o gröstl na própria frigideira."
   tips: "Este prato é ótimo para aproveitar qualquer sobra de assado."
+pt-PT:
+  add: "Junte {o onion+meat} e frite durante {time}, até tudo estar dourado e bem cozinhado. Tempere com {o marjoram+caraway+salt+pepper}."
+  top: "[À parte, estrele {o egg} no resto {do oil} durante {time} e {egg=ponha-o} por cima. ]Sirva o gröstl na própria frigideira."
 fr:
   title: Gröstl tyrolien
   aka: [poêlée tyrolienne]

@@ -32,6 +32,9 @@ pt:
   poach: "Molde bolas de {5 cm} com as mãos molhadas e cozinhe por {time} em água quase fervendo, até boiarem."
   toast: "Doure {o crumbs} {no butter} por {time}. Junte o resto {do sugar}[ e {o cinnamon}] e passe nessa mistura as bolas escorridas."
   serve: "Com {plum.pl} em calda."
+pt-PT:
+  poach: "Molde bolas de {5 cm} com as mãos molhadas e coza-as durante {time} em água quase a ferver, até virem à superfície."
+  toast: "Aloure {o crumbs} {no butter} durante {time}. Junte o resto {do sugar}[ e {o cinnamon}] e passe por essa mistura as bolas escorridas."
 fr:
   title: Knödel au fromage blanc
   mix: "Mélangez {le quark+egg+semolina+zest+salt} avec la moitié {du sugar}."

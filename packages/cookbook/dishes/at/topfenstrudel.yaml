@@ -38,6 +38,8 @@ pt:
   bake: "Ponha o strudel, com a emenda para baixo, em uma travessa untada. Pincele-o de novo e asse por {time}, até ficar dourado e firme. Espere {time2} antes de cortar."
   tips: "Deixe uma folga ao enrolar: o recheio cresce."
   serve: "Morno, com {custard}."
+pt-PT:
+  mix: "Parta {o egg} e separe as claras das gemas. Misture as gemas com {o quark+cream+semolina+raisin+zest}. Bata as claras em castelo com {o sugar} e envolva-as no recheio."
 fr:
   title: Strudel au fromage blanc
   mix: "Séparez les blancs et les jaunes {du egg}. Mélangez les jaunes avec {le quark+cream+semolina+raisin+zest}. Montez les blancs avec {le sugar} et incorporez-les."
@@ -56,8 +58,8 @@ de:
 it:
   title: Strudel di quark
   aka: [strudel di ricotta]
-  mix: "Separate {il egg}. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli al composto."
-  roll: "Sovrapponete i fogli di {filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno sul primo terzo, ripiegate i lati e arrotolate senza stringere."
+  mix: "Sgusciate {il egg} separando i tuorli dagli albumi. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli al composto."
+  roll: "Sovrapponete i fogli di {filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno su un terzo della superficie, dalla parte più vicina a voi, ripiegate i lati e arrotolate senza stringere."
   bake: "Adagiate lo strudel in una pirofila unta, con la chiusura verso il basso, spennellatelo ancora e fatelo dorare in forno per {time}. Aspettate {time2} prima di affettare."
-  tips: "Lasciate un po' di spazio nel rotolo: il ripieno si gonfia."
+  tips: "Non stringete troppo il rotolo: in cottura il ripieno si gonfia."
   serve: "Tiepido, con {custard}."

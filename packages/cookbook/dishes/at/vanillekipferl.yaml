@@ -19,7 +19,7 @@ en:
   shape: "Roll walnut-sized pieces into {6 cm} lengths with tapered ends, and bend into crescents on lined trays."
   bake: "Bake for {time}, until only the tips colour."
   toss: "Let them firm up for {time}, then turn gently in {the coat} mixed with {the vanilla}."
-  tips: "They are most tender after a week in a tin."
+  tips: "They are at their most tender after a week in an airtight container."
 es:
   title: Vanillekipferl
   aka: [medialunas de vainilla]
@@ -56,7 +56,7 @@ it:
   title: Vanillekipferl
   aka: [cornetti alla vaniglia]
   knead: "Impastate in fretta {il flour+butter+nuts+sugar+salt} fino a ottenere un panetto liscio."
-  shape: "Formate rotolini di {6 cm} con le punte sottili e curvateli su teglie foderate."
-  bake: "Cuocete {time}: solo le punte devono colorire."
+  shape: "Formate dei rotolini lunghi {6 cm}, con le punte sottili, curvateli a mezzaluna e disponeteli su teglie foderate di carta forno."
+  bake: "Cuocete per {time}: solo le punte devono colorire."
   toss: "Aspettate {time}, poi passate i biscotti con delicatezza in un misto di {coat+vanilla}."
   tips: "Dopo una settimana in una scatola di latta sono più friabili."

@@ -16,11 +16,11 @@ steps: { pound: 5, coat: 5, fry: 2 + 2, drain: 8 }
 en:
   title: Wiener Schnitzel
   aka: [Viennese schnitzel, veal schnitzel]
-  pound: "Pound {the meat} between sheets of baking paper to {4 mm} thick and season with {the salt}."
-  coat: "Turn each piece in {the flour}, then {the egg}, then {the breadcrumbs}, without pressing the coating on."
-  fry: "Heat {the fat} in a deep frying pan until a crumb sizzles at once. Fry a schnitzel for {time}, swirling the pan so that the fat washes over the top, then turn and fry for {time2}, until golden and cooked through."
-  drain: "Drain on kitchen paper and fry the rest. Serve at once[ with {the lemon}]."
-  tips: "Coat them at the last moment and let them float: that makes the crust puff up in waves."
+  pound: "Pound {the meat} between sheets of baking paper to a thickness of {4 mm} and season with {the salt}."
+  coat: "Dip each piece in {the flour}, then {the egg}, then {the breadcrumbs}, without pressing the coating on."
+  fry: "Heat {the fat} in a deep frying pan until a crumb dropped in sizzles at once. Fry one schnitzel for {time}, swirling the pan so that the fat washes over the top, then turn it over and fry for another {time2}, until golden and cooked through."
+  drain: "Drain on kitchen paper and fry the remaining schnitzels in the same way. Serve at once[ with {the lemon}]."
+  tips: "Coat the schnitzels at the last moment and use enough fat for them to float, so that the crust puffs up and ripples."
 es:
   title: Schnitzel vienés
   aka: [escalope vienés, milanesa vienesa]

@@ -17,7 +17,7 @@ en:
   aka: [Afghan cookies]
   mix: "Beat {the butter+sugar} until pale, stir in {the flour+cocoa} and fold in {the cornflakes}. Squeeze spoonfuls into mounds on a lined tray and flatten slightly."
   bake: "Bake for {time}, until set, and cool on the tray for {time2}.[ Spoon {the chocolate} on top[ and crown with {the walnut}].]"
-  tips: "They are fragile while warm, so do not move them early."
+  tips: "The Afghans are fragile while warm, so do not move them until they have cooled."
 es:
   title: Galletas Afghan de Nueva Zelanda
   mix: "Bate {el butter} con {el sugar}, añade {el flour+cocoa} e incorpora {el cornflakes}. Forma montoncitos compactos en una bandeja con papel de horno y aplánalos un poco."
@@ -28,6 +28,9 @@ pt:
   mix: "Bata {o butter} com {o sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Faça montinhos compactos de massa, disponha-os em uma assadeira forrada e achate-os um pouco."
   bake: "Asse por {time}, até firmar, e deixe esfriar na assadeira por {time2}.[ Cubra com {o chocolate}[ e enfeite com {o walnut}].]"
   tips: "Enquanto estão quentes, os biscoitos são frágeis: não mexa neles antes de esfriarem."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até os biscoitos ficarem firmes, e deixe-os arrefecer no tabuleiro durante {time2}.[ Cubra-os com {o chocolate}[ e decore com {o walnut}].]"
+  tips: "Enquanto estão quentes, os biscoitos são frágeis: não lhes mexa antes de arrefecerem."
 fr:
   title: "Biscuits afghans de Nouvelle-Zélande"
   mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez-les un peu."

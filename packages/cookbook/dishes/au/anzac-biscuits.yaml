@@ -17,8 +17,8 @@ steps: { heat-oven: 170C, melt: 3, shape: 4, bake: 12-14 }
 en:
   title: Anzac biscuits
   aka: [Anzac cookies]
-  melt: "Melt {the butter+syrup} over a low heat. Dissolve {the soda} in {the water} and stir in: it will froth."
-  shape: "Mix with {the oats+flour+coconut+sugar}. Space spoonfuls {5 cm} apart on lined trays and flatten slightly."
+  melt: "Melt {the butter+syrup} over a low heat. Dissolve {the soda} in {the water} and stir it into the pan; the mixture will froth up."
+  shape: "Mix in {the oats+flour+coconut+sugar}. Drop spoonfuls of the mixture {5 cm} apart on lined trays and flatten them slightly."
   bake: "Bake for {time}, until deep golden, and leave to firm up on the trays."
   tips: "Bake for a little less time if you like them chewy, or a little longer if you like them crunchy."
 es:
@@ -33,6 +33,9 @@ pt:
   shape: "Junte {o oats+flour+coconut+sugar} e misture. Disponha colheradas de massa em assadeiras forradas, a {5 cm} umas das outras, e achate-as um pouco."
   bake: "Asse por {time}, até dourar bem, e deixe firmar na assadeira."
   tips: "Com menos tempo de forno, os biscoitos ficam macios; com mais, ficam crocantes."
+pt-PT:
+  melt: "Derreta {o butter} com {o syrup} num tacho, em lume brando. Dissolva {o soda} {no water} e deite no tacho; a mistura vai fazer espuma."
+  bake: "Leve ao forno durante {time}, até os biscoitos ficarem bem dourados, e deixe-os endurecer no tabuleiro."
 fr:
   title: Biscuits Anzac
   melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et versez dans la casserole : le mélange mousse."

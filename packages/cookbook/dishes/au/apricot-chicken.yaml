@@ -32,6 +32,9 @@ pt:
   reduce: "Junte o restante da fruta e deixe o molho reduzir, sem tampa, por {time}."
   tips: "Se o molho ficar doce demais, equilibre com gotas de {vinegar}."
   serve: "Sobre {rice}."
+pt-PT:
+  simmer: "Escorra {o apricot} e guarde a calda. Triture metade da fruta com essa calda, junte {o mix+water} e deite sobre a carne. Tape e deixe ao lume durante {time}, até a carne estar bem cozinhada."
+  tips: "Se o molho ficar demasiado doce, corrija-o com umas gotas de {vinegar}."
 fr:
   title: Poulet aux abricots à l'australienne
   brown: "Dans une cocotte, faites dorer {le chicken} {time} dans {le oil}. Ajoutez {le onion} et {onion=faites-le} revenir {time2}."
@@ -49,7 +52,7 @@ de:
 it:
   title: Pollo alle albicocche australiano
   brown: "Rosolate {il chicken} {nel oil} per {time} in casseruola. Unite {il onion} e cuocete per {time2}."
-  simmer: "Scolate {il apricot} tenendo lo sciroppo. Frullate metà della frutta con lo sciroppo, unite {il mix+water} e versate sulla carne. Coprite e cuocete {time}, finché la carne è ben cotta."
-  reduce: "Unite la frutta rimasta e fate restringere {time}."
+  simmer: "Scolate {il apricot}, tenendo da parte lo sciroppo. Frullate metà della frutta con lo sciroppo, unite {il mix+water} e versate la salsa sulla carne. Coprite e cuocete per {time}, finché la carne è ben cotta."
+  reduce: "Unite la frutta rimasta e fate restringere per {time}."
   tips: "Se il sugo è troppo dolce, correggetelo con qualche goccia di {vinegar}."
   serve: "Con {rice}."

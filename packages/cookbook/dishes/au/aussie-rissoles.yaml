@@ -18,7 +18,7 @@ en:
   aka: [rissoles]
   shape: "Mix {the onion+carrot+breadcrumbs}, then work in {the meat+egg+ketchup+worcester+salt}. Shape into small patties {2 cm} thick."
   fry: "Fry in {the oil} over a medium heat for {time} a side, until well browned and cooked through."
-  tips: "Dent the centres, so that they stay flat."
+  tips: "Press a dent into the centre of each patty, so that it stays flat as it cooks."
   serve: "With {mashed-potato} and {pea}."
 es:
   title: Rissoles australianos de carne

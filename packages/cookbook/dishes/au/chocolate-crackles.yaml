@@ -15,7 +15,7 @@ en:
   title: Chocolate crackles
   mix: "Mix {the puffed+cocoa+sugar+coconut} in a large bowl. Melt {the fat} gently and stir in until everything is coated."
   spoon: "Spoon into paper cases, stirring from the bottom as you go."
-  tips: "Copha is the traditional fat. Keep them in the fridge, as they soften in the warmth."
+  tips: "Copha is the traditional fat for this recipe. Keep the crackles in the fridge, as they soften in a warm room."
 es:
   title: "Bocaditos crujientes australianos de cacao"
   mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave, {fat=viértelo} por encima y remueve hasta que todo quede bien impregnado."
@@ -38,6 +38,6 @@ de:
   tips: "Die Crackles kühl lagern, denn in der Wärme werden sie weich."
 it:
   title: Croccantini australiani al cacao
-  mix: "Mescolate {il puffed+cocoa+sugar+coconut} in una ciotola grande. Sciogliete {il fat} a fuoco dolce e amalgamate bene."
-  spoon: "Distribuite il composto nei pirottini, mescolando dal fondo."
+  mix: "Mescolate {il puffed+cocoa+sugar+coconut} in una ciotola grande. Sciogliete {il fat} a fuoco dolce, {fat=versatelo} nella ciotola e amalgamate bene."
+  spoon: "Distribuite il composto nei pirottini, rimescolandolo ogni tanto dal fondo della ciotola."
   tips: "Teneteli in frigorifero: al caldo si ammorbidiscono."

@@ -35,6 +35,8 @@ pt:
   fry: "Aqueça {o oil} em uma frigideira, em fogo médio. Ponha colheradas cheias de massa e achate-as um pouco. Frite poucas de cada vez, por {time} de cada lado, até dourarem."
   tips: "Seque bem {o corn}, para os grãos não estourarem na frigideira."
   serve: "Com {avocado.sg} e {sweet-chilli-sauce}."
+pt-PT:
+  title: "Pataniscas de milho australianas"
 fr:
   title: Galettes de maïs australiennes
   aka: [beignets de maïs]
@@ -63,6 +65,8 @@ variants:
     es-MX:
       title: "Tortitas veganas de elote"
     pt: { title: Panquequinhas veganas de milho }
+    pt-PT:
+      title: "Pataniscas de milho veganas"
     fr: { title: Galettes de maïs véganes }
     de: { title: "Vegane Maispuffer" }
     it: { title: Frittelle vegane di mais }

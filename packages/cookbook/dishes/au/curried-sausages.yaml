@@ -18,7 +18,7 @@ en:
   brown: "Brown {the sausage} in {the oil} for {time}, lift out and slice thickly."
   fry: "Soften {the onion+carrot} in the fat for {time}. Stir in {the curry+flour}, then gradually add {the stock}."
   simmer: "Return the slices to the pan and simmer for {time}, until cooked through. Add {the pea} and cook for {time2}."
-  tips: "Season only at the end: the meat and the liquid are salty already."
+  tips: "Wait until the end to season, as the meat and the cooking liquid are already salty."
   serve: "Over {mashed-potato} or {rice}."
 es:
   title: "{sausage} al curry a la australiana"

@@ -42,7 +42,7 @@ de:
   serve: "Mit {golden-syrup}."
 it:
   title: Damper (pane australiano)
-  mix: "Mescolate {il flour+baking-powder+salt}, sabbiate con {il butter} e unite {il milk}. Impastate appena e formate una pagnotta alta {5 cm} su una teglia foderata."
-  bake: "Incidetela a spicchi e infornatela per {time}, finché è dorata e suona a vuoto."
+  mix: "Mescolate {il flour+baking-powder+salt}, incorporate {il butter} con la punta delle dita e unite {il milk}. Impastate brevemente e formate una pagnotta alta {5 cm} su una teglia foderata di carta forno."
+  bake: "Incidetela a spicchi e infornatela per {time}, finché è dorata e, battuta sul fondo, suona vuota."
   tips: "Mangiatelo tiepido, in giornata."
   serve: "Con {golden-syrup}."

@@ -12,7 +12,7 @@ steps: { spread: 2, press: 2 }
 en:
   title: Fairy bread
   spread: "Spread {the bread} right to the edges with {the butter}."
-  press: "Tip {the sprinkles} onto a plate, press each slice in face down and cut into triangles."
+  press: "Pour {the sprinkles} onto a plate. Press each slice into them, face down, then cut it into triangles."
   tips: "Use the tiny round kind of {sprinkles}, and add them at the last minute so that the colours do not run."
 es:
   title: Pan de hadas australiano
@@ -24,6 +24,10 @@ pt:
   spread: "Passe {o butter} {no bread} até as bordas."
   press: "Espalhe {o sprinkles} em um prato e pressione sobre {sprinkles|ele|ela|eles|elas} o lado untado de cada fatia. Corte em triângulos."
   tips: "Prefira confeitos redondos e bem pequenos, e prepare as fatias pouco antes de servir, para que eles não soltem a cor."
+pt-PT:
+  spread: "Barre {o bread} com {o butter} até às bordas."
+  press: "Espalhe {o sprinkles} num prato e pressione sobre {sprinkles|ele|ela|eles|elas} o lado barrado de cada fatia. Corte em triângulos."
+  tips: "Prefira confeitos redondos e bem pequenos e prepare as fatias pouco antes de servir, para que os confeitos não larguem cor."
 fr:
   title: Pain des fées australien
   spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."

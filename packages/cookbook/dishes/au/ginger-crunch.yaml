@@ -28,6 +28,8 @@ pt:
   base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Pressione a massa no fundo de uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
   top: "Derreta {o fat+syrup} com {o icing} e o restante {do ginger}. Despeje sobre a base quente, corte em barrinhas e deixe firmar por {time2}."
   tips: "Faça a cobertura enquanto a base assa: para aderirem, ambas devem estar quentes."
+pt-PT:
+  tips: "Faça a cobertura enquanto a base está no forno: para aderirem, ambas devem estar quentes."
 fr:
   title: Ginger crunch néo-zélandais
   base: "Battez {le butter+sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez dans un moule chemisé de {pan 20x30} et faites dorer {time2} au four."

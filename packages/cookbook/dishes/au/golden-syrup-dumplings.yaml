@@ -29,6 +29,9 @@ pt:
   sauce: "Ferva {o syrup+sugar+water} com o restante {do butter} em uma panela larga."
   poach: "Junte as bolinhas, tampe e cozinhe em fogo baixo por {time}, até dobrarem de tamanho e um palito sair limpo. Sirva com a calda."
   tips: "Deixe espaço entre as bolinhas e não abra a panela: é o vapor que cozinha a parte de cima."
+pt-PT:
+  poach: "Junte as bolinhas, tape e deixe cozer em lume brando durante {time}, até dobrarem de tamanho e um palito sair limpo. Sirva com a calda."
+  tips: "Deixe espaço entre as bolinhas e não destape o tacho: é o vapor que coze a parte de cima."
 fr:
   title: Dumplings australiens au sirop
   dough: "Sablez la moitié {du butter} avec {le flour}, puis ajoutez {le milk}. Façonnez la pâte en boules de {3 cm}, sans les tasser."

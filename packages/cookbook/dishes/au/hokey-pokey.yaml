@@ -24,6 +24,9 @@ pt:
   boil: "Forre uma assadeira. Em uma panela funda, derreta {o sugar} com {o syrup} em fogo baixo. Deixe ferver até a calda chegar a {temp}: nesse ponto, uma gota pingada em água fria fica dura e quebradiça."
   foam: "Fora do fogo, misture rapidamente {o soda}, com cuidado, pois a calda sobe e está muito quente. Despeje na assadeira, sem espalhar, deixe endurecer por {time} e quebre em pedaços."
   tips: "Guarde o doce em um recipiente bem fechado, para que não fique pegajoso."
+pt-PT:
+  boil: "Forre um tabuleiro. Num tacho fundo, derreta {o sugar} com {o syrup} em lume brando. Deixe ferver até a calda chegar a {temp}: nesse ponto, uma gota deitada em água fria fica dura e quebradiça."
+  foam: "Fora do lume, misture rapidamente {o soda}, com cuidado, pois a calda sobe e está muito quente. Deite-a no tabuleiro, sem a espalhar, deixe-a endurecer durante {time} e parta-a em pedaços."
 fr:
   title: Hokey pokey
   boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir jusqu'à {temp} : une goutte doit devenir cassante dans l'eau froide."
@@ -36,6 +39,6 @@ de:
   tips: "Das Hokey Pokey luftdicht lagern, sonst wird es klebrig."
 it:
   title: Hokey pokey
-  boil: "Foderate una teglia. Sciogliete {il sugar+syrup} a fuoco basso in una pentola alta e portate a {temp}, quando una goccia si spezza in acqua fredda."
-  foam: "Fuori dal fuoco unite in fretta {il soda}: il composto si gonfia e scotta molto. Versatelo senza stenderlo, fatelo indurire per {time} e spezzatelo."
-  tips: "Conservatelo ben chiuso, o diventa appiccicoso."
+  boil: "Foderate una teglia con carta forno. Sciogliete {il sugar+syrup} a fuoco basso in una pentola alta e portate il composto a {temp}: è pronto quando una goccia, versata in acqua fredda, indurisce e si spezza."
+  foam: "Fuori dal fuoco unite in fretta {il soda}, facendo attenzione: il composto si gonfia ed è rovente. Versatelo sulla teglia senza stenderlo, fatelo indurire per {time} e spezzatelo."
+  tips: "Conservatelo in un contenitore ermetico, altrimenti diventa appiccicoso."

@@ -35,6 +35,9 @@ pt:
   bake: "Asse em uma forma forrada de {pan 20x30} por {time}, até um palito sair limpo. Deixe esfriar por {time2} e corte quadrados de {5 cm}."
   dip: "Para a cobertura, misture {o icing+cocoa+water}. Com a ajuda de dois garfos, mergulhe nela cada quadrado e deixe escorrer o excesso. Passe {no coconut} e deixe secar sobre uma grade por {time2}."
   tips: "Congele um pouco os quadrados, para não se desfazerem na cobertura."
+pt-PT:
+  batter: "Bata {o butter+sugar} até obter um creme esbranquiçado e junte {o egg} aos poucos. Envolva {o flour+baking-powder}, alternando com {o milk}."
+  dip: "Para a cobertura, misture {o icing+cocoa+water}. Com a ajuda de dois garfos, mergulhe nela os quadrados, um a um, e deixe escorrer o excesso. Passe-os {pelo coconut} e deixe-os secar sobre uma grelha durante {time2}."
 fr:
   title: "Lamingtons"
   batter: "Battez {le butter+sugar} en crème et ajoutez peu à peu {le egg}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."

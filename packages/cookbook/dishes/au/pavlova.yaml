@@ -19,10 +19,10 @@ steps: { heat-oven: 120C, whisk: 12, shape: 4, bake: 90 + 2h, top: 8 }
 en:
   title: Pavlova
   whisk: "Whisk {the white} to soft peaks. Add {the sugar} a spoonful at a time and whisk until stiff, glossy and no longer gritty. Fold in {the cornstarch+vinegar}."
-  shape: "Heap into a {pan 20} round on a lined tray, flatten the top and sweep the sides upwards."
-  bake: "Bake for {time}, until dry to the touch. Leave in the switched-off oven for {time2}."
+  shape: "Heap the mixture onto a lined tray in a {pan 20} round, flatten the top and smooth the sides with upward strokes."
+  bake: "Bake for {time}, until dry to the touch. Turn off the oven and leave the pavlova inside for {time2}."
   top: "Just before serving, whip {the cream}, pile on top and cover with {the berry+kiwi}.[ Spoon over the pulp of {the passion-fruit}.]"
-  tips: "Rub a little of the mixture between your fingers: any undissolved sugar will weep."
+  tips: "Rub a little of the mixture between your fingers to check that it is smooth: undissolved sugar makes a pavlova weep."
 es:
   title: Pavlova
   aka: [tarta pavlova]

@@ -27,6 +27,8 @@ pt:
   mix: "Misture {o biscuit+cocoa+milk+rum} com metade {do coconut}. Deixe firmar na geladeira por {time2}."
   roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe-as no restante {do coconut}."
   tips: "As bolinhas ficam melhores no dia seguinte e duram uma semana na geladeira. Como o álcool não evapora, sirva-as só a adultos."
+pt-PT:
+  roll: "Com as mãos húmidas, faça bolinhas de {3 cm} e passe-as pelo resto {do coconut}."
 fr:
   title: Boules au rhum australiennes
   mix: "Mélangez {le biscuit+cocoa+milk+rum} avec la moitié {du coconut}. Laissez raffermir {time2} au frais."

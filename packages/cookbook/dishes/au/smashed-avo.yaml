@@ -18,7 +18,7 @@ en:
   title: Smashed avocado on toast
   toast: "Toast {the bread} until crisp and drizzle with {the oil}."
   smash: "Roughly crush the flesh of {the avocado} with {the lemon+salt}, pile on top and finish with {the feta+chilli-flakes+pepper}."
-  tips: "Keep it chunky, and make it at the last moment so that it stays green."
+  tips: "Keep the topping chunky, and make it at the last moment so that it stays green."
 es:
   title: "Tostada de {avocado.sg}"
   aka: [tostada de aguacate, tostada con palta]

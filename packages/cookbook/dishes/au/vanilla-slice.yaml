@@ -19,7 +19,7 @@ items:
 steps: { heat-oven: 200C, bake: 25, thicken: 10, set: 5h, glaze: 20 }
 en:
   title: Vanilla slice
-  bake: "Cut {the pastry} into two sheets to fit a {pan 22x22} tin. Prick and bake between two trays for {time}, until deep gold."
+  bake: "Cut {the pastry} into two sheets to fit a {pan 22x22} tin. Prick them all over, sandwich them between two trays and bake for {time}, until deep golden."
   thicken: "Whisk {the yolk+sugar+starch} with {the cream} until smooth, then add {the milk+vanilla}. Whisk over a medium heat for {time}, until very thick and bubbling."
   set: "Lay one sheet in the lined tin, spread with the hot filling and press the other on top. Cool, then chill for {time}."
   glaze: "Mix {the icing} with [the pulp of {the passion}//a little water] and spread on top. Once set, cut with a serrated knife."
@@ -38,6 +38,9 @@ pt:
   set: "Ponha uma placa na forma forrada, espalhe o recheio quente e cubra com a outra. Deixe esfriar e leve à geladeira por {time}."
   glaze: "Misture {o icing} com [a polpa {do passion}//um pouco de água] e espalhe por cima. Quando secar, corte com faca de serra."
   tips: "Corte a placa de cima em porções antes de a colocar, para o recheio não escapar ao servir."
+pt-PT:
+  bake: "Corte {o pastry} em duas placas do tamanho de uma forma de {pan 22x22}. Pique-as com um garfo e leve-as ao forno entre dois tabuleiros durante {time}, até ficarem bem douradas."
+  glaze: "Misture {o icing} com [a polpa {do passion}//um pouco de água] e espalhe por cima. Quando secar, corte com uma faca de serrilha."
 fr:
   title: Millefeuille australien à la vanille
   bake: "Découpez dans {le pastry} deux abaisses aux dimensions d'un moule de {pan 22x22}. Piquez-les et faites-les bien dorer {time} au four, entre deux plaques."

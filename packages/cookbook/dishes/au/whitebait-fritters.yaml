@@ -13,8 +13,8 @@ steps: { mix: 3, fry: 2 + 6 }
 en:
   title: Whitebait fritters
   mix: "Beat {the egg+flour+salt} until smooth and fold in {the whitebait}."
-  fry: "Fry large spoonfuls in {the butter} over a medium heat for {time} a side, until set and the fish turn white."
-  tips: "Use the tiny, translucent kind, no thicker than a matchstick."
+  fry: "Fry large spoonfuls of the mixture in {the butter} over a medium heat for {time} on each side, until the fritters are set and the fish have turned white."
+  tips: "Use tiny, translucent whitebait, no thicker than a matchstick."
 es:
   title: Tortitas neozelandesas de pescaditos
   mix: "Bate {el egg+flour+salt} e incorpora {el whitebait}."
@@ -25,6 +25,9 @@ pt:
   mix: "Bata {o egg+flour+salt}. Junte {o whitebait} e misture com cuidado."
   fry: "Frite colheradas da massa {no butter}, em fogo médio, por {time} de cada lado, até a massa firmar e o peixe ficar branco."
   tips: "Use peixinhos minúsculos e translúcidos."
+pt-PT:
+  title: "Pataniscas de peixinhos da Nova Zelândia"
+  fry: "Frite colheradas da massa {no butter}, em lume médio, durante {time} de cada lado, até a massa prender e o peixe ficar branco."
 fr:
   title: Galettes de blanchaille néo-zélandaises
   mix: "Battez {le egg+flour+salt} et incorporez {le whitebait}."

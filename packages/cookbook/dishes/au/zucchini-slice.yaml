@@ -30,6 +30,8 @@ pt:
   mix: "Bata {o egg+flour+baking-powder+oil+salt}. Esprema bem {o zucchini} e misture à massa com {o onion+bacon+cheese}."
   bake: "Despeje em uma forma forrada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
   tips: "Também fica ótima servida fria e pode ser congelada."
+pt-PT:
+  mix: "Bata {o egg+flour+baking-powder+oil+salt}. Esprema bem {o zucchini} e {zucchini=envolva-o} na massa, com {o onion+bacon+cheese}."
 fr:
   title: Carrés australiens aux courgettes
   mix: "Fouettez {le egg+flour+baking-powder+oil+salt}. Pressez bien {le zucchini} et {zucchini=incorporez-le} à la pâte avec {le onion+bacon+cheese}."

@@ -17,7 +17,7 @@ en:
   aka: [Balkan meat pie]
   filling: "Mix {the meat+onion+salt+pepper}. In a cup, whisk {the oil+water}."
   roll: "Lay out {the filo} in double layers, brushing each with the liquid. Run a thin line of filling along one long edge, roll up loosely and coil the rolls in a greased {pan 30} tin."
-  bake: "Brush the top and bake for {time}, until deep golden and cooked through. Sprinkle with a little hot water and cover with a cloth for {time2}."
+  bake: "Brush the top with the remaining liquid and bake for {time}, until deep golden and cooked through. Sprinkle with a little hot water and cover with a cloth for {time2}."
   serve: "With {yogurt} to drink."
 es:
   title: Burek bosnio
@@ -31,6 +31,8 @@ pt:
   roll: "Estenda {o filo} em camadas duplas, pincelando cada uma com a mistura líquida. Faça uma faixa de recheio ao longo do lado mais comprido e enrole sem apertar. Disponha os rolos em espiral em uma forma untada de {pan 30}."
   bake: "Pincele o burek com o líquido que sobrou e asse por {time}, até a massa dourar e o recheio cozinhar por completo. Borrife com água quente e cubra com um pano por {time2}."
   serve: "Com {yogurt} para beber."
+pt-PT:
+  bake: "Pincele o burek com o líquido que sobrou e leve ao forno durante {time}, até a massa dourar e o recheio cozer por completo. Borrife-o com água quente e tape-o com um pano durante {time2}."
 fr:
   title: Burek bosniaque
   filling: "Mélangez {le meat+onion+salt+pepper}. À part, fouettez {le oil+water}."

@@ -19,7 +19,7 @@ en:
   title: Ćevapi
   aka: [Balkan grilled sausages]
   knead: "Knead {the meat+garlic+water+soda+paprika+salt+pepper} for {time}, until sticky."
-  shape: "With wet hands, roll into fingers {8 cm} long and {2 cm} thick, and brush with {the oil}."
+  shape: "With wet hands, roll the mixture into logs {8 cm} long and {2 cm} thick, and brush with {the oil}."
   grill: "Cook on a barbecue or griddle over a medium-high heat for {time}, turning often, until cooked through. Serve with {the onion}."
   serve: "In warm {pitta}, with {ajvar}."
 es:
@@ -34,6 +34,9 @@ pt:
   shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele com {o oil}."
   grill: "Grelhe por {time} em fogo médio-alto, virando sempre, até cozinharem por completo. Sirva com {o onion}."
   serve: "Com {pitta} e {ajvar}."
+pt-PT:
+  shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele-os com {o oil}."
+  grill: "Grelhe-os durante {time} em lume médio-forte, virando-os com frequência, até ficarem bem passados. Sirva-os com {o onion}."
 fr:
   title: Ćevapi
   knead: "Malaxez {le meat+garlic+water+soda+paprika+salt+pepper} pendant {time}, jusqu'à ce que la farce devienne collante."

@@ -15,7 +15,7 @@ en:
   title: "Flemish asparagus"
   boil: "Trim {the asparagus} and simmer in salted water for {time}, until a knife slides into the base. Drain on a cloth."
   sauce: "Melt {the butter} gently and crush {the egg} into it with a fork. Add {the parsley+nutmeg+salt} and spoon over the spears, leaving the tips bare."
-  tips: "Peel generously, from just below the tip."
+  tips: "Peel the spears thickly, starting just below the tip."
 es:
   title: "Espárragos a la flamenca"
   boil: "Corta la base {del asparagus} y {asparagus=hiérvelo} {time} en agua con sal, hasta que un cuchillo entre con facilidad. {asparagus=Escúrrelo} sobre un paño."
@@ -38,6 +38,6 @@ de:
   tips: "{Den asparagus} großzügig schälen und dabei knapp unter dem Kopf ansetzen."
 it:
   title: "Asparagi alla fiamminga"
-  boil: "Spuntate alla base {il asparagus} e {asparagus=lessatelo} per {time} in acqua salata, finché la lama entra nel gambo. Scolate su un telo."
+  boil: "Eliminate la base dura {del asparagus} e {asparagus=lessatelo} per {time} in acqua salata, finché la punta di un coltello entra facilmente nel gambo. {asparagus=Fatelo} scolare su un telo."
   sauce: "Sciogliete {il butter} a fuoco dolce e schiacciatevi {il egg} con la forchetta. Unite {il parsley+nutmeg+salt} e distribuite il composto sui gambi, lasciando libere le punte."
   tips: "Pelate generosamente i gambi, partendo da sotto la punta."

@@ -42,6 +42,11 @@ pt:
   simmer: "Devolva as almôndegas à panela e cozinhe por {time}, com a tampa entreaberta, até ficarem bem cozidas e o molho ganhar brilho."
   tips: "Prove o molho no fim: deve ser agridoce."
   serve: "Com {fries}."
+pt-PT:
+  shape: "Deixe {o bread} de molho {no milk} e depois {bread=amasse-o} com {o meat+egg+salt}. Faça duas almôndegas grandes por pessoa e passe-as {pelo flour}."
+  brown: "Aloure as almôndegas {no butter}, em lume médio, e retire-as do tacho."
+  sauce: "Aloure {o onion} no mesmo tacho e junte {o vinegar+beer+syrup+raisin} com um copo de água."
+  simmer: "Volte a pôr as almôndegas no tacho e cozinhe durante {time}, com a tampa entreaberta, até ficarem bem cozidas e o molho ganhar brilho."
 fr:
   title: "Boulets à la liégeoise"
   aka: [boulets, boulets frites]

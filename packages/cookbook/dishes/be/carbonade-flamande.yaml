@@ -40,6 +40,10 @@ pt:
   stew: "Passe {o mustard} {no bread} e coloque sobre a carne. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a carne ficar macia."
   finish: "Cozinhe sem tampa por {time}, até o molho engrossar.[ Finalize com {o vinegar}.]"
   tips: "Prefira uma cerveja belga maltada, pois as que têm muito lúpulo deixam o molho amargo."
+pt-PT:
+  brown: "Num tacho de fundo grosso, aloure {o beef} {no butter}, aos poucos, e reserve."
+  onions: "No mesmo tacho, refogue {o onion} com {o sugar} durante {time}, até {onion=alourar/alourarem}. Volte a pôr a carne no tacho e junte {o beer+herbs+salt}."
+  stew: "Barre {o bread} com {o mustard} e {bread=coloque-o} sobre a carne. Tape e cozinhe em lume brando durante {time}, mexendo de vez em quando, até a carne ficar tenra."
 fr:
   title: Carbonade flamande
   aka: [carbonnades à la flamande, bœuf à la bière]

@@ -14,12 +14,12 @@ items:
   salt: to-taste
 steps: { braise: 30, sauce: "10, during", heat-oven: 200C, bake: 25 }
 en:
-  title: "{endive} and ham gratin"
+  title: "{endive.sg} and ham gratin"
   aka: [chicory gratin, endives with ham]
   braise: "Brown {the endive} in a third of {the butter}, add a splash of water, cover and braise for {time}, until tender. Drain and press out the liquid."
   sauce: "Cook {the flour} in the rest of {the butter}, whisk in {the milk} and simmer until thick. Add {the salt}[, {the nutmeg}] and half of {the cheese}."
   bake: "Wrap each {endive.sg} in a slice of {ham}, lay them in a baking dish and cover with the sauce and the remaining cheese. Bake for {time}, until browned."
-  tips: "Drain the heads thoroughly, or the sauce turns watery."
+  tips: "Drain the braised vegetables thoroughly, or the sauce will turn watery."
 es:
   title: "{endive} gratinadas con jamón"
   braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. {endive=Escúrrelo} presionando bien."
@@ -32,6 +32,9 @@ pt:
   sauce: "Cozinhe {o flour} no restante {do butter}, junte {o milk}, batendo sempre, e deixe engrossar. Misture {o salt}[, {o nutmeg}] e metade {do cheese}."
   bake: "Enrole cada {endive.sg} em uma fatia de {ham}, arrume em uma travessa e cubra com o molho e o queijo restante. Asse por {time}, até gratinar."
   tips: "Escorra muito bem {o endive}, senão o molho fica aguado."
+pt-PT:
+  braise: "Aloure {o endive} num terço {do butter}, junte um pouco de água, tape e cozinhe durante {time}. {endive=Escorra-o}, espremendo bem."
+  bake: "Enrole cada {endive.sg} numa fatia de {ham}, disponha os rolos numa travessa e cubra-os com o molho e o queijo restante. Leve ao forno durante {time}, até gratinar."
 fr:
   title: Endives au jambon
   aka: [gratin d'endives, gratin de chicons]

@@ -30,6 +30,9 @@ pt:
   blanch: "Frite os palitos aos poucos, por cerca de {time} de cada vez, até ficarem macios, sem dourar. Espalhe-os em uma travessa e deixe esfriar por {time2}."
   crisp: "Aqueça o óleo a {temp} e frite os palitos de novo, em pequenas porções, por cerca de {time} de cada vez, até ficarem dourados e crocantes. Escorra e tempere com {salt}."
   tips: "Use uma variedade farinhenta, como a asterix ou a agria."
+pt-PT:
+  title: "Batatas fritas belgas"
+  cut: "Corte {o potato} em palitos de {1 cm}, passe-os por água e seque-os muito bem com um pano."
 fr:
   title: Frites belges
   aka: [frites maison, pommes frites]

@@ -17,8 +17,8 @@ steps: { mix: 10, rise: 45, cook: 25 }
 en:
   title: "Brussels waffles"
   mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then whisk in {the butter}. Whisk the whites with {the salt} until stiff and fold in."
-  cook: "Ladle into a very hot, greased, deep waffle iron and cook each waffle for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
-  tips: "Rest them on a rack: they go soft if stacked."
+  cook: "Grease a deep waffle iron and heat it until very hot. Ladle in the batter and cook each waffle for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
+  tips: "Set the cooked waffles on a wire rack, as they go soft if stacked."
 es:
   title: "Gofres de Bruselas"
   aka: [waffles de Bruselas]
@@ -45,6 +45,6 @@ de:
   tips: "Die Waffeln auf ein Gitter legen, denn gestapelt werden sie weich."
 it:
   title: "Gaufre di Bruxelles"
-  mix: "Separate {il egg}. Sbattete i tuorli con {flour+yeast+milk+water}, poi unite {il butter}. Montate gli albumi con {il salt} e incorporateli."
+  mix: "Sgusciate {il egg} separando {egg|il tuorlo dall'albume|il tuorlo dall'albume|i tuorli dagli albumi|i tuorli dagli albumi}. Sbattete {egg|il tuorlo|il tuorlo|i tuorli|i tuorli} con {il flour+yeast+milk+water}, poi unite {il butter}. Montate {egg|l'albume|l'albume|gli albumi|gli albumi} con {il salt} e {egg|incorporatelo|incorporatelo|incorporateli|incorporateli} alla pastella."
   cook: "Versate la pastella nella piastra unta e ben calda e cuocete ogni gaufre per qualche minuto, finché è dorata e croccante.[ Spolverate con {il icing}.]"
-  tips: "Posatele su una griglia: impilate si ammorbidiscono."
+  tips: "Posate le gaufre su una gratella senza impilarle, altrimenti si ammorbidiscono."

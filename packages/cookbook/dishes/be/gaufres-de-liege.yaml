@@ -36,6 +36,8 @@ pt:
   shape: "Misture {o pearl}, forme uma bola por porção e deixe descansar por {time}."
   cook: "Asse cada bola por alguns minutos na máquina de waffles, em temperatura média, até caramelizar. Retire com um garfo e deixe amornar: o caramelo fica muito quente."
   tips: "Baixe a temperatura aos poucos, para não queimar a calda que fica nas placas."
+pt-PT:
+  cook: "Coza cada bola durante alguns minutos na máquina de waffles, a temperatura média, até caramelizar. Retire-a com um garfo e deixe amornar: o caramelo fica muito quente."
 fr:
   title: Gaufres de Liège
   aka: [gaufres liégeoises, gaufres au sucre]
@@ -54,6 +56,6 @@ it:
   title: Gaufre di Liegi
   aka: [waffle belgi, gaufre]
   knead: "Impastate {il flour+yeast+milk+egg+vanilla+salt}, poi incorporate {il butter} poco alla volta, fino a ottenere un impasto appiccicoso ed elastico."
-  shape: "Incorporate {il pearl}, formate una pallina a porzione e fate riposare {time}."
-  cook: "Cuocete ogni pallina qualche minuto nella piastra a calore medio, finché caramella. Prelevatela con una forchetta e fatela intiepidire: la superficie scotta."
-  tips: "Abbassate man mano la temperatura, o lo sciroppo sulle piastre brucia."
+  shape: "Incorporate {il pearl}, dividete l'impasto in palline, una per porzione, e fatele riposare per {time}."
+  cook: "Cuocete ogni pallina per qualche minuto nella piastra per gaufre, a calore medio, finché la superficie è caramellata. Prelevate la gaufre con una forchetta e fatela intiepidire, perché scotta."
+  tips: "Abbassate man mano la temperatura, altrimenti il caramello rimasto sulla piastra brucerà."

@@ -30,6 +30,8 @@ pt:
   fry: "Doure {o lardons} {no oil}, junte {o onion} e refogue até murchar. Despeje sobre os legumes."
   toss: "Despeje {o vinegar} na frigideira e raspe bem o fundo. Regue a salada com esse molho, tempere com {pepper} e sirva-a morna."
   tips: "Tempere a salada ainda quente, para absorver bem o molho."
+pt-PT:
+  boil: "Coza {o potato+bean} em água com sal durante {time}, até os legumes ficarem tenros, e escorra-os."
 fr:
   title: "Salade liégeoise"
   boil: "Cuisez {le potato+bean} {time} à l'eau bouillante salée, jusqu'à ce que tout soit tendre, puis égouttez."

@@ -20,7 +20,7 @@ steps: { heat-oven: 200C, cases: 8 + 20, poach: "25, during", sauce: 15, fill: 3
 en:
   title: "Chicken vol-au-vent"
   cases: "Cut {10 cm} rounds from {the pastry}, two per person. Cut half of them into rings, stick these onto the other rounds with water and bake for {time2}, until risen and golden."
-  poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add them halfway through, simmering until everything is cooked through. Strain, keeping the liquid, and shred {the chicken}."
+  poach: "Simmer {the chicken} in {the stock} for {time}. Meanwhile, roll {the mince} into tiny balls and add them to the pan halfway through. When everything is cooked through, strain, keeping the liquid, and shred {the chicken}."
   sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then gradually add the liquid and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
   fill: "Warm the pastry shells briefly in the oven and spoon the filling generously into and over them."
   tips: "Fill the shells at the last moment, to keep them crisp."
@@ -39,6 +39,8 @@ pt:
   sauce: "Doure {o mushroom} {no butter}. Junte {o flour} e, aos poucos, o caldo, mexendo até engrossar. Acrescente as carnes e {o cream} e tempere com {salt}[ e o suco {do lemon}]."
   fill: "Recheie generosamente os vol-au-vents ainda quentes."
   tips: "Recheie só no momento de servir, para a massa continuar crocante."
+pt-PT:
+  poach: "Coza {o chicken} {no stock} durante {time}. Faça bolinhas com {o mince} e junte-as ao tacho a meio do tempo. Quando tudo estiver bem cozido, coe, guarde o caldo e desfie {o chicken}."
 fr:
   title: "Vol-au-vent"
   aka: [bouchée à la reine]

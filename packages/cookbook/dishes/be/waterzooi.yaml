@@ -35,6 +35,8 @@ pt:
   poach: "Junte {o stock+potato+chicken}, tampe e cozinhe por {time}, até a carne cozinhar por dentro. Retire-a e corte em pedaços."
   enrich: "Bata {o cream+yolk} com uma concha de caldo, despeje na panela e aqueça sem deixar ferver. Junte a carne e tempere com {salt+parsley}."
   serve: "Em prato fundo, com {bread}."
+pt-PT:
+  poach: "Junte {o stock+potato+chicken}, tape e deixe cozer durante {time}, até a carne estar bem cozida. Retire-a e corte-a em pedaços."
 fr:
   title: Waterzooi de poulet
   aka: [waterzooi à la gantoise]

@@ -19,7 +19,7 @@ en:
   aka: [Bulgarian salad]
   toss: "Toss {the tomato+cucumber+bell+onion} with {the oil+vinegar}, plus a little {salt}, and heap into bowls."
   top: "Grate {the feta} over the top in a thick white layer, and do not stir.[ Top with {the parsley}.]"
-  tips: "Dress it at the last moment, or it turns watery."
+  tips: "Dress the salad at the last moment, or it will turn watery."
 es:
   title: Ensalada shopska
   aka: [ensalada búlgara]

@@ -19,8 +19,8 @@ en:
   title: Silpancho
   pound: "Season {the beef} with most of {the salt}. Pound on a bed of {the breadcrumbs}, turning often, until very thin and nearly as wide as a plate."
   fry: "Slice {the potato} and brown in some of {the oil}. Fry the meat in a little more oil over a high heat for {time} a side, then fry {the egg}."
-  plate: "Mix {the tomato+onion+rocoto} with the remaining salt. Lay the meat over {the rice+potato} and top with {the egg} and the relish."
-  tips: "Stuffed into a roll, it becomes a trancapecho."
+  plate: "Mix {the tomato+onion+rocoto} with the remaining salt to make a relish. Lay the meat over {the rice+potato} and top with {the egg} and the relish."
+  tips: "Stuff everything into a bread roll and you have a trancapecho, the street-food version of this dish."
 es:
   title: Silpancho
   pound: "Sazona {el beef} con la mayor parte {del salt}. Golpea la carne sobre {el breadcrumbs}, dándole la vuelta a menudo, hasta que quede muy fina y casi del tamaño del plato."
@@ -33,6 +33,9 @@ pt:
   fry: "Fatie {o potato} e doure em parte {do oil}. No óleo restante, frite a carne em fogo alto por {time} de cada lado. Por último, frite {o egg}."
   plate: "Misture {o tomato+onion+rocoto} com o resto do sal. Ponha a carne sobre {o rice+potato} e cubra com {o egg} e a salada."
   tips: "Quando é servido dentro de um pão, o silpancho recebe o nome de trancapecho."
+pt-PT:
+  pound: "Tempere {o beef} com quase todo {o salt}. Ponha a carne sobre {o breadcrumbs} e bata-a com um martelo, virando-a várias vezes, até ficar bem fina e quase do tamanho do prato."
+  fry: "Corte {o potato} em rodelas e aloure-as em parte {do oil}. No óleo restante, frite a carne em lume forte durante {time} de cada lado. Por último, estrele {o egg}."
 fr:
   title: Silpancho
   pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez la viande sur {le breadcrumbs} en la retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."

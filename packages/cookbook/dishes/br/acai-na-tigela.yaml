@@ -27,6 +27,11 @@ pt:
   blend: "Quebre {o acai} em pedaços e triture, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
   top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva na hora."
   tips: "Se o liquidificador travar, junte água às colheradas, na menor quantidade possível."
+pt-PT:
+  title: "Taça de açaí"
+  blend: "Parta {o acai} em pedaços e {acai=triture-o}, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
+  top: "Distribua por taças bem frias. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva de imediato."
+  tips: "Se a liquidificadora encravar, junte água às colheradas, na menor quantidade possível."
 fr:
   title: Bol d'açaï
   blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."

@@ -38,6 +38,10 @@ pt:
   filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Para a salada, misture o restante {do onion} com {o tomato+cilantro}."
   fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas de cada vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra os acarajés ao meio e recheie-os com a salada[ e {o shrimp}]."
   tips: "Bata a massa de novo antes de cada fritura. Para o acarajé completo, recheie também com vatapá."
+pt-PT:
+  peel: "Parta {o beans} no robô de cozinha e {beans=deixe-o} de molho no frigorífico durante {time}. Esfregue os grãos para soltar as peles, retire-as e escorra bem."
+  beat: "Triture {o beans} com {o salt} e metade {do onion} até obter uma massa lisa. Bata-a energicamente até ficar bem fofa."
+  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas de cada vez, durante cerca de {time}, virando-as, até ficarem douradas e cozidas por dentro. Abra os acarajés ao meio e recheie-os com a salada[ e {o shrimp}]."
 fr:
   title: "Acarajé"
   aka: [beignets de Bahia]

@@ -50,7 +50,7 @@ de:
 it:
   title: Riso bianco alla brasiliana
   aka: [riso brasiliano]
-  fry: "Soffriggete {il onion+garlic} {nel oil} a fuoco medio. Unite {il rice} e tostate finché i chicchi sono lucidi e bianchi."
-  cook: "Aggiungete {il water+salt} e mescolate una volta. Cuocete {time} a fuoco basso, con il coperchio socchiuso, finché sul fondo non resta liquido."
-  rest: "Coprite, fate riposare {time} a fuoco spento e sgranate con una forchetta."
-  tips: "Non mescolate in cottura, o i chicchi si incollano."
+  fry: "Soffriggete {il onion+garlic} {nel oil} a fuoco medio. Unite {il rice} e tostatelo finché i chicchi sono lucidi e bianchi."
+  cook: "Aggiungete {il water+salt} e mescolate una volta. Cuocete per {time} a fuoco basso, con il coperchio socchiuso, finché sul fondo non resta liquido."
+  rest: "Coprite, fate riposare per {time} a fuoco spento e sgranate con una forchetta."
+  tips: "Non mescolate in cottura, altrimenti i chicchi si incollano."

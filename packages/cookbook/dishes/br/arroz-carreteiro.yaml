@@ -36,6 +36,10 @@ pt:
   soften: "Junte {o onion+garlic+tomato} e refogue por {time}, raspando o fundo. Misture {o rice}."
   cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até o arroz ficar macio, mas ainda úmido. Deixe descansar com a panela tampada por {time2}.[ Misture {o parsley}.]"
   tips: "Use sobras de churrasco. Se preferir {carne-seca}, dessalgue de véspera e cozinhe até amaciar."
+pt-PT:
+  brown: "Aloure {o meat+sausage} {no oil} em lume forte durante {time}, num tacho de fundo grosso."
+  cook: "Acrescente {o water}, prove e retifique {o salt}. Tape e deixe cozer em lume brando durante {time}, até o arroz estar cozido, mas ainda húmido. Deixe repousar com o tacho tapado durante {time2}.[ Misture {o parsley}.]"
+  tips: "Use sobras de churrasco. Se preferir {carne-seca}, demolhe-a de véspera e coza-a até ficar tenra."
 fr:
   title: Arroz carreteiro
   aka: [riz du charretier]
@@ -53,7 +57,7 @@ de:
 it:
   title: Arroz carreteiro
   aka: [riso del carrettiere]
-  brown: "Rosolate {il meat+sausage} {nel oil} per {time} a fuoco vivo, in una pentola pesante."
-  soften: "Soffriggete {il onion+garlic+tomato} per {time}, staccando il fondo, poi unite {il rice}."
-  cook: "Versate {il water}, assaggiate e regolate di {salt}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e umidi. Fate riposare {time2}.[ Unite {il parsley}.]"
-  tips: "Sono ideali gli avanzi di grigliata, o {il carne-seca} dopo una notte di ammollo e una lunga bollitura."
+  brown: "Rosolate {il meat+sausage} {nel oil} per {time} a fuoco vivo, in una pentola dal fondo spesso."
+  soften: "Aggiungete {il onion+garlic+tomato} e soffriggete per {time}, raschiando il fondo della pentola, poi unite {il rice}."
+  cook: "Versate {il water}, assaggiate e regolate di {salt}. Coprite e cuocete per {time} a fuoco basso, finché i chicchi sono teneri e umidi. Fate riposare per {time2}.[ Unite {il parsley}.]"
+  tips: "Per questo piatto sono ideali gli avanzi di una grigliata. Potete usare anche {il carne-seca}, dopo una notte di ammollo e una lunga bollitura."

@@ -37,6 +37,10 @@ pt:
   cook: "Acrescente {o rice}, mexa e junte {o beans+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios, mas ainda úmidos."
   rest: "[Junte {o cheese} e misture. ]Deixe descansar por {time} fora do fogo, com a panela tampada, e solte os grãos com um garfo.[ Finalize com {o cilantro}.]"
   tips: "Se cozinhar o feijão em casa, use o caldo dele no lugar da água."
+pt-PT:
+  fry: "Derreta {o butter} em lume médio[ e aloure {o sausage}]. Junte {o onion+garlic+pepper} e refogue até amolecerem."
+  rest: "[Junte {o cheese} e misture. ]Deixe repousar durante {time} fora do lume, com o tacho tapado, e solte os grãos com um garfo.[ Termine com {o cilantro}.]"
+  tips: "Se cozer o feijão em casa, use o caldo da cozedura em vez da água."
 fr:
   title: Baião de dois
   aka: [riz aux haricots du Nordeste]
@@ -55,6 +59,6 @@ it:
   title: Baião de dois
   aka: [riso e fagioli del Nordeste]
   fry: "Sciogliete {il butter} a fuoco medio[ e rosolate {il sausage}]. Fate appassire {il onion+garlic+pepper}."
-  cook: "Tostate {il rice} e unite {il beans+water+salt}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e ancora umidi."
-  rest: "[Incorporate {il cheese}. ]Fate riposare {time} con il coperchio e sgranate.[ Completate con {il cilantro}.]"
+  cook: "Tostate {il rice} e unite {il beans+water+salt}. Coprite e cuocete per {time} a fuoco basso, finché i chicchi sono teneri e ancora umidi."
+  rest: "[Incorporate {il cheese}. ]Fate riposare per {time} con il coperchio e sgranate il riso con una forchetta.[ Completate con {il cilantro}.]"
   tips: "Se lessate voi i legumi, usate il loro liquido al posto dell'acqua."

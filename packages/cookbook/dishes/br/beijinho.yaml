@@ -30,6 +30,9 @@ pt:
   cool: "Espalhe em um prato untado, cubra e deixe esfriar por {time}."
   roll: "Com as mãos untadas, enrole bolinhas de {3 cm} e passe-as no resto {do coconut}."
   tips: "O enfeite tradicional é um {clove.sg}, que se tira antes de comer."
+pt-PT:
+  cook: "Leve a lume médio-brando {o milk+butter} com metade {do coconut} durante {time}, mexendo sempre, até a massa se soltar do fundo do tacho."
+  roll: "Com as mãos untadas, molde bolinhas de {3 cm} e passe-as pelo resto {do coconut}."
 fr:
   title: Beijinhos
   aka: [bouchées brésiliennes à la noix de coco]

@@ -19,7 +19,7 @@ en:
   title: Bife à parmegiana
   aka: [Brazilian steak parmigiana]
   sauce: "Fry {the garlic} in a little of {the oil}, add {the sauce} and a pinch of {the salt}, and simmer for {time}."
-  coat: "Beat {the meat} to {1 cm} thick and season with the rest of {the salt}. Coat in {the flour}, then {the egg}, then {the crumbs}."
+  coat: "Pound {the meat} until {1 cm} thick and season with the rest of {the salt}. Coat in {the flour}, then {the egg}, then {the crumbs}."
   fry: "Fry in batches in the rest of {the oil} over a medium-high heat for {time} a side, until golden and cooked through. Drain."
   bake: "Lay in an ovenproof dish on a little of the sauce. Top with the remaining sauce, then {the cheese+oregano}, and bake for {time}, until bubbling."
   serve: "With {rice} and {fries}."
@@ -39,6 +39,9 @@ pt:
   fry: "Frite aos poucos no resto {do oil}, em fogo médio-alto, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra."
   bake: "Espalhe um pouco do molho em uma travessa de forno e disponha a carne por cima. Cubra com o restante do molho, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
   serve: "Com {rice} e {fries}."
+pt-PT:
+  coat: "Bata {o meat} até {meat=ficar/ficarem} com {1 cm} de espessura e {meat=tempere-o} com o resto {do salt}. {meat=Passe-o} {pelo flour}, {pelo egg} e {pelo crumbs}."
+  fry: "Frite os panados, poucos de cada vez, no resto {do oil}, em lume médio-forte, durante {time} de cada lado, até ficarem dourados e cozinhados por dentro. Escorra-os."
 fr:
   title: Steak à la parmegiana
   sauce: "Faites revenir {le garlic} dans une cuillerée {de oil}, ajoutez {le sauce} et une pincée {de salt} et laissez mijoter {time}."

@@ -34,6 +34,10 @@ pt:
   sear: "Aqueça bem {o oil} em uma frigideira pesada. Frite a carne aos poucos, sem mexer, por {time} de cada lado. Reserve em um prato quente."
   onions: "Ponha {o onion+butter+vinegar} na mesma frigideira, com um pouco de água. Mexa por {time}, raspando o fundo, até {o onion} {onion=dourar/dourarem}. Acrescente o líquido que ficou no prato e espalhe tudo sobre a carne."
   serve: "Com {rice}, {beans} e {fries}."
+pt-PT:
+  title: "Bife de cebolada à brasileira"
+  season: "Seque {o steak} e {steak=tempere-o} com {o garlic+salt+pepper}."
+  sear: "Aqueça bem {o oil} numa frigideira de fundo grosso. Frite a carne por partes, sem lhe mexer, durante {time} de cada lado. Reserve-a num prato quente."
 fr:
   title: Steak aux oignons à la brésilienne
   season: "Épongez {le steak} et frottez avec {le garlic+salt+pepper}."

@@ -60,7 +60,7 @@ it:
   blend: "Togliete la fibra centrale {al cassava} e {cassava=frullatelo} con {il coconut} e un bicchiere d'acqua calda fino a ottenere una crema densa."
   sear: "Scottate {il main} {nel oil} per {time} a fuoco vivo e {main=tenetelo} da parte. Stufate {il onion+garlic+pepper+tomato} per {time2}."
   finish: "Unite la crema e {il salt} e mescolate fino al bollore. Rimettete {il main} e finite la cottura a fuoco basso.[ Completate con {il cilantro}.]"
-  tips: "Riposando si addensa: allungatelo con acqua calda."
+  tips: "Riposando, il bobó si addensa: allungatelo con un po' di acqua calda."
   serve: "Con {rice}."
 variants:
   vegan:

@@ -31,6 +31,10 @@ pt:
   mix: "Amasse de leve {o rice} com {o egg}. Junte {o flour+salt+cheese+parsley+powder} e misture até obter uma massa firme, que não escorra da colher."
   fry: "Molde bolinhos com duas colheres e frite poucos de cada vez por {time}, virando, até dourarem e aquecerem por dentro. Escorra em papel absorvente."
   tips: "Frite primeiro um bolinho para testar: se ele se desmanchar, junte mais uma colher de {flour} à massa."
+pt-PT:
+  title: "Bolinhos de arroz"
+  mix: "Esmague ligeiramente {o rice} com {o egg}. Junte {o flour+salt+cheese+parsley+powder} e misture até obter uma massa firme, que não escorra da colher."
+  tips: "Frite primeiro um bolinho para experimentar: caso se desfaça, junte mais uma colher de {flour} à massa."
 fr:
   title: Beignets de riz brésiliens
   mix: "Écrasez grossièrement {le rice} avec {le egg}. Ajoutez {le flour+salt+cheese+parsley+powder} : la pâte doit tenir sur la cuillère."

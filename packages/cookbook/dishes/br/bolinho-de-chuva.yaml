@@ -34,6 +34,10 @@ pt:
   fry: "Forme os bolinhos com duas colheres e frite-os aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
   roll: "Escorra em papel absorvente e passe-os, ainda quentes, no resto {do sugar} com {o cinnamon}."
   tips: "Faça bolinhos pequenos e frite-os em fogo moderado, senão douram por fora e ficam crus por dentro."
+pt-PT:
+  title: "Bolinhos de chuva"
+  fry: "Forme os bolinhos com duas colheres e frite-os aos poucos durante {time}, virando-os, até dourarem e cozerem por dentro."
+  roll: "Escorra-os em papel absorvente e passe-os, ainda quentes, pelo resto {do sugar} com {o cinnamon}."
 fr:
   title: Bolinhos de chuva
   aka: [beignets de pluie, beignets brésiliens]

@@ -20,7 +20,7 @@ en:
   mix: "Pour into a bowl, whisk in {the flour} just until combined, then fold in {the powder}."
   bake: "Bake in a greased {pan 20x30} tin for {time}, until a skewer comes out clean."
   top: "Leave to cool for {time}.[ Melt {the chocolate+cream} over a very low heat and spread over the top.]"
-  tips: "Weigh {the carrot}, as using too much makes the cake sink."
+  tips: "Weigh {the carrot}, as too large a quantity will make the cake sink."
 es:
   title: Bizcocho de zanahoria brasileño
   aka: [pastel de zanahoria brasileño, torta de zanahoria brasileña]
@@ -42,6 +42,10 @@ pt:
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
   top: "Deixe o bolo amornar por {time}.[ Derreta {o chocolate} com {o cream} em fogo bem baixo e espalhe a cobertura por cima.]"
   tips: "Pese {o carrot}: se passar da quantidade indicada, o bolo fica pesado e não cresce."
+pt-PT:
+  blend: "Triture {o carrot+egg+oil+sugar} na liquidificadora durante {time}, até obter um creme bem liso."
+  mix: "Passe o creme para uma tigela e incorpore {o flour} com uma espátula, sem bater demasiado. Por último, junte {o powder}."
+  tips: "Pese {o carrot}: se ultrapassar a quantidade indicada, o bolo fica pesado e não cresce."
 fr:
   title: Gâteau à la carotte brésilien
   blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."

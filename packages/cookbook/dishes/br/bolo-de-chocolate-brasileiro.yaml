@@ -36,6 +36,10 @@ pt:
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
   top: "Cozinhe {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, mexendo sempre, até atingir o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
   tips: "Antes de espalhar a cobertura, fure o bolo com um garfo, para que ela penetre na massa."
+pt-PT:
+  bake: "Leve ao forno, numa forma untada de {pan 20x30}, durante {time}, até um palito sair limpo."
+  top: "Cozinhe {o condensed+butter} com o resto {do cocoa} em lume brando durante {time}, mexendo sempre, até atingir o ponto de brigadeiro mole. Espalhe-o sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
+  tips: "Antes de espalhar a cobertura, pique o bolo com um garfo, para que esta penetre na massa."
 fr:
   title: Gâteau au chocolat brésilien
   aka: [gâteau brigadeiro]

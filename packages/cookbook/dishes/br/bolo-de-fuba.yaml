@@ -20,7 +20,7 @@ en:
   aka: [Brazilian cornmeal cake]
   blend: "Blend {the egg+sugar+milk+oil+cornmeal+salt} for {time}, until smooth."
   mix: "Pour into a bowl, whisk in {the flour}, then fold in {the powder+aniseed}. The batter will be runny."
-  bake: "Bake in a well-greased {pan 24} ring tin for {time}, until golden and a skewer comes out clean."
+  bake: "Bake in a well-greased {pan 24} ring tin for {time}, until the cake is golden and a skewer comes out clean."
   tips: "For a traditional variation, drop floured cubes of {guava-paste} into the batter just before baking."
 es:
   title: Bolo de fubá

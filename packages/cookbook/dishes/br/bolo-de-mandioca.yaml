@@ -28,6 +28,8 @@ pt:
   mix: "Esprema {o cassava} em um pano. Bata {o egg+sugar+butter+milk+salt} e misture {o cassava+coconut}."
   bake: "Asse em forma untada de {pan 20x30} por {time}, até dourar bem e firmar no centro."
   tips: "É normal o bolo ficar úmido. Depois de frio, fica mais fácil de cortar."
+pt-PT:
+  bake: "Leve ao forno numa forma untada de {pan 20x30} durante {time}, até o bolo ficar bem dourado e firme no centro."
 fr:
   title: "Gâteau de manioc brésilien"
   mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."

@@ -16,9 +16,9 @@ steps: { heat-oven: 180C, blend: 4, mix: 2, bake: 45, cool-in-tin: 20 }
 en:
   title: Bolo de milho
   aka: [Brazilian corn cake, sweetcorn cake]
-  blend: "Blend {the corn+egg+milk+oil+sugar} for {time}, until no skins show."
+  blend: "Blend {the corn+egg+milk+oil+sugar} for {time}, until completely smooth, with no bits of skin left."
   mix: "Blend in {the cornmeal}, then stir in {the powder+coconut}. The batter will be very thin."
-  bake: "Bake in a well-greased {pan 22} ring tin for {time}, until golden and a skewer comes out moist but clean."
+  bake: "Bake in a well-greased {pan 22} ring tin for {time}, until the cake is golden and a skewer comes out moist but clean."
   tips: "It is fragile while hot, so do not rush to turn it out."
 es:
   title: Bolo de milho
@@ -34,6 +34,10 @@ pt:
   mix: "Junte {o cornmeal} e bata de novo. Acrescente {o powder+coconut} e misture com uma colher. A massa fica bem líquida."
   bake: "Despeje a massa em uma forma de {pan 22} com furo no meio, bem untada, e asse por {time}, até o bolo dourar e um palito sair úmido, mas limpo."
   tips: "Enquanto está quente, o bolo é frágil: não tenha pressa de desenformar."
+pt-PT:
+  blend: "Triture {o corn+egg+milk+oil+sugar} na liquidificadora durante {time}, até não se notarem as peles dos grãos."
+  bake: "Deite a massa numa forma de chaminé de {pan 22}, bem untada, e leve ao forno durante {time}, até o bolo ficar dourado e um palito sair húmido, mas limpo."
+  tips: "Enquanto está quente, o bolo é frágil: não tenha pressa de o desenformar."
 fr:
   title: Bolo de milho
   aka: [gâteau de maïs brésilien]

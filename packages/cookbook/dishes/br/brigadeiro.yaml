@@ -17,7 +17,7 @@ en:
   cook: "Stir {the milk+cocoa+butter} in a heavy pan over a medium-low heat for about {time}, scraping the base, until the mixture slides away in one piece when you tilt the pan."
   cool: "Spread on a greased plate, press cling film onto the surface and leave to cool for {time}."
   roll: "With greased hands, roll into {3 cm} balls[, coat in {the sprinkles}] and set in paper cases."
-  tips: "To eat it with a spoon, stop cooking as soon as the spatula leaves a trail."
+  tips: "For a soft brigadeiro to eat with a spoon, take the pan off the heat as soon as the spatula leaves a trail."
 es:
   title: Brigadeiros
   aka: [trufas brasileñas, brigadeiro de chocolate]

@@ -18,7 +18,7 @@ en:
   aka: [Brazilian bean soup]
   fry: "Heat {the oil} in a large saucepan.[ Fry {the bacon} in it until crisp, then lift out.] Add {the onion+garlic} and fry until golden."
   simmer: "Blend {the beans+stock} until smooth, pour into the pan and simmer for {time}. Season with {salt} and serve in cups[ with {the bacon+green}]."
-  tips: "Sieve it for the silky texture served in bars."
+  tips: "For the silky texture you get in Brazilian bars, pass the soup through a sieve."
 es:
   title: "Caldinho de feijão"
   fry: "Calienta {el oil}[, dora {el bacon} y {bacon=retíralo}]. Sofríe {el onion+garlic} hasta que tomen color."
@@ -29,10 +29,13 @@ pt:
   fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."
   simmer: "Triture {o beans+stock} até obter um creme liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
   tips: "Passe o caldinho pela peneira para que fique bem liso, como o de boteco."
+pt-PT:
+  simmer: "Triture {o beans+stock} até obter um creme liso, deite-o no tacho e cozinhe durante {time}. Retifique {o salt} e sirva em copinhos[ com {o bacon+green}]."
+  tips: "Coe o caldinho por um passador, para que fique bem liso, como o dos bares brasileiros."
 fr:
   title: "Caldinho de feijão"
   fry: "Faites chauffer {le oil} dans une casserole[, faites-y dorer {le bacon}, puis {bacon=réservez-le}]. Faites blondir {le onion+garlic} dans cette casserole."
-  simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez en {salt} et servez dans des tasses[ avec {le bacon+green}]."
+  simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez l'assaisonnement en {salt} et servez dans des tasses[ avec {le bacon+green}]."
   tips: "Passez la soupe au tamis pour obtenir une texture soyeuse."
 de:
   title: "Caldinho de feijão"
@@ -41,6 +44,6 @@ de:
   tips: "Durch ein Sieb gestrichen wird die Suppe samtig."
 it:
   title: "Caldinho de feijão"
-  fry: "Scaldate {il oil}[, rosolate {il bacon} e tenete da parte]. Dorate {il onion+garlic}."
-  simmer: "Frullate {il beans+stock}, versate in pentola e cuocete {time}. Regolate di {salt} e servite in tazza[ con {il bacon+green}]."
+  fry: "Scaldate {il oil} in una pentola[, rosolate {il bacon} e {bacon=tenetelo} da parte]. Dorate {il onion+garlic}."
+  simmer: "Frullate {il beans} con {il stock}, versate la crema nella pentola e cuocete per {time}. Regolate di {salt} e servite in tazza[ con {il bacon+green}]."
   tips: "Passatelo al colino per renderlo vellutato."

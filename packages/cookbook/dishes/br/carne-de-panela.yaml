@@ -20,9 +20,9 @@ en:
   title: Carne de panela
   aka: [Brazilian pot roast, Brazilian beef stew]
   brown: "Season {the beef} with {the salt} and brown in batches in {the oil} over a high heat for {time}."
-  base: "Add {the onion+garlic}, then {the tomato+annatto+bay}, and cook for {time}, scraping the base."
+  base: "Add {the onion+garlic}, then {the tomato+annatto+bay}, and cook for {time}, scraping up the browned bits from the bottom of the pot."
   simmer: "Add {the water}, cover and simmer for {time}, until the meat is nearly tender."
-  finish: "Add {the potato+carrot} and simmer half covered for {time}, until soft and the gravy is thick."
+  finish: "Add {the potato+carrot} and simmer, partly covered, for {time}, until the vegetables are soft and the gravy is thick."
   tips: "In a pressure cooker the meat needs only about half an hour."
 es:
   title: Carne de panela

@@ -15,8 +15,8 @@ en:
   title: Brazilian cocada
   aka: [Brazilian coconut candy, cocada]
   syrup: "Dissolve {the sugar} in {the water}[ with {the clove}], then boil without stirring for {time}, until the syrup falls from the spoon in a thread."
-  cook: "Add {the coconut} and stir over a medium heat for {time}, until the base of the pan shows and the edges turn white."
-  set: "Off the heat, beat for a minute until it loses its shine. Drop spoonfuls onto a tray greased with {the oil} and leave to harden for {time}."
+  cook: "Add {the coconut} and stir over a medium heat for {time}, until the spoon leaves a clear trail on the bottom of the pan and the mixture turns white at the edges."
+  set: "Off the heat, beat the mixture for a minute, until it loses its shine. Drop spoonfuls onto a tray greased with {the oil} and leave to harden for {time}."
   tips: "The syrup is scalding and sets fast: have the tray ready, and use two spoons."
 es:
   title: Cocada brasileña
@@ -31,6 +31,9 @@ pt:
   cook: "Junte {o coconut} e mexa em fogo médio por {time}, até aparecer o fundo da panela e as bordas açucararem."
   set: "Fora do fogo, bata o doce por um minuto, até perder o brilho. Ponha colheradas em uma assadeira untada com {o oil} e deixe endurecer por {time}."
   tips: "A calda fica muito quente e endurece depressa: deixe tudo pronto e use duas colheres."
+pt-PT:
+  syrup: "Dissolva {o sugar} {no water}[, com {o clove},] e deixe ferver sem mexer durante {time}, até atingir o ponto de fio."
+  cook: "Junte {o coconut} e mexa em lume médio durante {time}, até se ver o fundo do tacho e o doce começar a cristalizar nas bordas."
 fr:
   title: Cocada brésilienne
   syrup: "Faites dissoudre {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."

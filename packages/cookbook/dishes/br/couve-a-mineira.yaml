@@ -30,6 +30,9 @@ pt:
   fry: "Doure de leve {o garlic} {no oil} por {time}, em uma frigideira larga."
   toss: "Junte {o greens} e mexa em fogo alto por {time}, só até murchar e ganhar um tom verde-vivo. Tempere com {o salt} fora do fogo."
   tips: "Seque bem as folhas, para que não soltem água ao refogar."
+pt-PT:
+  shred: "Retire os talos grossos {do greens}. Sobreponha as folhas, enrole-as como um charuto e corte-as em tiras o mais finas possível."
+  tips: "Seque bem as folhas, para que não larguem água ao saltear."
 fr:
   title: Chou sauté à la brésilienne
   shred: "Ôtez les grosses côtes {du greens}. Empilez les feuilles, roulez-les serré et taillez-les en très fins rubans."
@@ -46,5 +49,5 @@ it:
   title: Cavolo saltato alla brasiliana
   shred: "Togliete le coste grosse {al greens}. Impilate le foglie, arrotolatele strette e tagliatele a nastri sottilissimi."
   fry: "Fate imbiondire {il garlic} {nel oil} per {time}, in una padella larga."
-  toss: "Unite {il greens} e saltate {time} a fuoco vivo, finché le foglie sono appena appassite. Aggiungete {il salt} fuori dal fuoco."
+  toss: "Unite {il greens} e saltate per {time} a fuoco vivo, finché le foglie sono appena appassite. Aggiungete {il salt} fuori dal fuoco."
   tips: "Asciugate bene le foglie, altrimenti in padella si lessano."

@@ -76,7 +76,7 @@ it:
   aka: [crocchette di pollo brasiliane]
   poach: "Lessate {il chicken} {nel stock} per {time} con il coperchio, fino a completa cottura. Sfilacciate la carne e tenete da parte il liquido."
   filling: "Fate appassire {il onion} in metà {del butter}. Unite la carne con {il salt+cheese+parsley}, bagnate con poco liquido, poi fate raffreddare."
-  dough: "Bollite il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo solo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
+  dough: "Portate a bollore il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo solo e mescolate per {time} a fuoco basso, finché l'impasto si stacca dalle pareti della pentola. Fatelo intiepidire per {time2} e lavoratelo con le mani."
   shape: "Appiattite porzioni di impasto grandi come una grossa noce, farcitele e chiudetele a goccia. Passatele {nel egg} e poi {nel crumbs}."
-  fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
-  tips: "Sigillate ogni crepa, o si apriranno in frittura."
+  fry: "Friggete poche coxinhas alla volta per {time}, finché sono ben dorate, e scolatele su carta da cucina."
+  tips: "Sigillate ogni crepa, altrimenti le coxinhas si apriranno in frittura."

@@ -32,6 +32,9 @@ pt:
   cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje uma porção de massa de cada vez e cozinhe em fogo médio-baixo por {time}, até firmar."
   fold: "Vire[, recheie com {o cheese}] e dobre ao meio. Tampe e deixe por mais {time}."
   tips: "Mexa a massa de novo antes de despejá-la, pois {o starch} se deposita no fundo da tigela."
+pt-PT:
+  fold: "Vire a crepioca[, recheie-a com {o cheese}] e dobre-a ao meio. Tape e deixe cozinhar durante mais {time}."
+  tips: "Mexa a massa de novo antes de a deitar na frigideira, porque {o starch} assenta no fundo da tigela."
 fr:
   title: Crepioca
   aka: [omelette au tapioca]

@@ -32,6 +32,11 @@ pt:
   cook: "Junte {o sugar+salt+butter} e mexa em fogo médio-baixo por {time}, até engrossar e perder o gosto de cru."
   pour: "Distribua em tigelinhas[ e polvilhe com {o cinnamon}]. Sirva morno ou bem frio."
   tips: "Com grãos muito novos ou de lata, o curau engrossa pouco. Nesse caso, dissolva duas colheres de {cornstarch} em um pouco de água fria e junte à panela."
+pt-PT:
+  blend: "Triture muito bem {o corn} com {o milk} na liquidificadora. Coe para um tacho, espremendo bem a polpa no passador."
+  cook: "Junte {o sugar+salt+butter} e mexa em lume médio-brando durante {time}, até o creme engrossar e perder o sabor a cru."
+  pour: "Distribua por tacinhas[ e polvilhe com {o cinnamon}]. Sirva morno ou bem frio."
+  tips: "Com grãos muito novos ou de lata, o curau engrossa pouco. Nesse caso, dissolva duas colheres de {cornstarch} num pouco de água fria e junte ao creme."
 fr:
   title: Curau
   aka: [entremets au maïs brésilien]

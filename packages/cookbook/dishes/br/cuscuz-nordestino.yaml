@@ -31,6 +31,8 @@ pt:
   steam: "Ponha água no fundo da cuscuzeira e encha o cesto com a massa, sem apertar. Tampe e cozinhe no vapor por {time}, até a massa ficar macia e perfumada."
   finish: "Desenforme ainda quente e espalhe {o butter} por cima."
   serve: "De manhã, com {egg.sg} ou {coalho-cheese} na chapa."
+pt-PT:
+  steam: "Ponha água no fundo da cuscuzeira e encha o cesto com a massa, sem apertar. Tape e coza a vapor durante {time}, até a massa ficar macia e perfumada."
 fr:
   title: Cuscuz nordestino
   aka: [couscous de maïs brésilien]

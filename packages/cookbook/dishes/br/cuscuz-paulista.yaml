@@ -21,7 +21,7 @@ steps: { base: 5 + 5, thicken: 6, mould: 8 + 60 }
 en:
   title: "Cuscuz paulista"
   base: "Soften {the onion} in {the oil} for {time}. Add {the sauce+stock+pea+salt}, then most of {the palm+sardine}, and simmer for {time2}."
-  thicken: "Stir in {the meal} gradually and cook for {time}, until it leaves the sides of the pan."
+  thicken: "Gradually stir in {the meal} and cook for {time}, until the mixture comes away from the sides of the pan."
   mould: "Line a greased ring mould with slices of {tomato.sg}[ and {egg.sg}] and with the remaining {palm+sardine}. Press in the mixture, cool for {time2} and turn out."
   tips: "Fill the mould while the mixture is hot, so that the decoration sticks."
 es:

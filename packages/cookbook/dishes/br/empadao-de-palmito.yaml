@@ -23,7 +23,7 @@ en:
   aka: [Brazilian heart of palm pie]
   dough: "Rub {the butter} into {the flour} with two thirds of {the salt}. Beat {the egg}, save a little for glazing and press the rest in to make a dough, without kneading. Chill for {time2}."
   fry: "Soften {the onion+tomato} in {the oil} and add {the filling+olive}. Stir {the starch} into {the milk}, pour in and simmer until thick. Add the rest of {the salt} and cool."
-  line: "Press two thirds of the dough over the base and sides of a {pan 24} springform tin, and fill. Roll out the remaining dough between sheets of cling film, lay on top, seal and glaze."
+  line: "Press two thirds of the dough over the base and sides of a {pan 24} springform tin and spoon in the filling. Roll out the remaining dough between sheets of cling film and lay it on top, then seal the edge and brush with the reserved glaze."
   bake: "Bake for {time}, until deep golden. Wait {time2} before removing the tin."
   tips: "The dough should be crumbly: patch any cracks with your fingers."
 es:
@@ -41,6 +41,10 @@ pt:
   line: "Forre uma forma de fundo removível de {pan 24} com dois terços da massa e espalhe o recheio. Estenda a massa restante entre duas folhas de plástico, cubra o empadão e feche as bordas. Pincele com a colherada de {egg.sg} que reservou."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para desenformar."
   tips: "É normal esta massa rachar: remende-a com os dedos."
+pt-PT:
+  title: "Empada grande de palmito"
+  line: "Forre uma forma de fundo amovível de {pan 24} com dois terços da massa e espalhe o recheio. Estenda a massa restante entre duas folhas de película aderente, cubra a empada e feche as bordas. Pincele com a colherada de {egg.sg} que reservou."
+  bake: "Leve ao forno durante {time}, até a empada ficar bem dourada. Espere {time2} antes de a desenformar."
 fr:
   title: Empadão de palmito
   aka: [tourte aux cœurs de palmier]
@@ -76,6 +80,8 @@ variants:
       title: Empadão de frango
     pt:
       title: Empadão de frango
+    pt-PT:
+      title: "Empada grande de frango"
     fr:
       title: Empadão de frango
     de:

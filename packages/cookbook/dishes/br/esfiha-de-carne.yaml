@@ -52,6 +52,6 @@ de:
 it:
   title: "Sfiha di carne"
   knead: "Impastate {il flour+yeast+sugar+water+oil} con metà {del salt} per {time}."
-  fill: "Mescolate {il meat+onion+tomato+lime+spice} con il resto {del salt} e scolate. Schiacciate palline di impasto in dischi di {10 cm} con il bordo rialzato e copriteli con poco ripieno."
+  fill: "Mescolate {il meat+onion+tomato+lime+spice} con il resto {del salt} e fate scolare il ripieno in un colino. Dividete l'impasto in palline, schiacciatele in dischi di {10 cm} con il bordo rialzato e copriteli con un sottile strato di ripieno."
   bake: "Infornate per {time}, finché il bordo è dorato e la carne è ben cotta."
-  tips: "Strizzate bene il ripieno, o bagnerà la base."
+  tips: "Strizzate bene il ripieno, altrimenti bagnerà la base."

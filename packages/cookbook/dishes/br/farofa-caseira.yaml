@@ -52,7 +52,7 @@ de:
 it:
   title: Farofa brasiliana
   aka: [farina di manioca tostata]
-  fry: "Sciogliete {il butter} in una padella larga a fuoco medio[ e rosolate {il bacon}]. Fate dorare {il onion+garlic}.[ Unite {il egg} e strapazzate fino a far rapprendere.]"
-  toast: "Abbassate la fiamma, versate {il flour} a pioggia e mescolate {time}, finché il composto è sabbioso e profuma di tostato."
-  finish: "Unite {il salt+parsley} e trasferite subito in una ciotola, perché non bruci."
+  fry: "Sciogliete {il butter} in una padella larga a fuoco medio[ e rosolate {il bacon}]. Fate dorare {il onion+garlic}.[ Unite {il egg} e {egg=strapazzatelo} finché {egg=si rapprende/rapprendono}.]"
+  toast: "Abbassate la fiamma, versate {il flour} a pioggia e mescolate per {time}, finché il composto è sabbioso e profuma di tostato."
+  finish: "Unite {il salt+parsley} e trasferite subito la farofa in una ciotola, perché non bruci."
   serve: "Su {rice} e {beans}."

@@ -18,7 +18,7 @@ en:
   aka: [Brazilian beans, Brazilian rice and beans]
   boil: "Put {the beans+bay} in a pot with {the water}. Boil hard for {time}, then simmer half covered for about {time2}, until soft enough to crush between two fingers."
   fry: "Fry {the onion} in {the oil} over a medium heat for {time}, until golden, adding {the garlic} for the last minute."
-  finish: "Mash a few of {the beans} into the frying pan, then add it all to the pot with {the salt}. Simmer uncovered for {time}, until the broth is creamy."
+  finish: "Add a few of {the beans} to the frying pan and mash them, then scrape everything into the pot and add {the salt}. Simmer uncovered for {time}, until the broth is creamy."
   tips: "A pressure cooker cuts the simmering time to a third."
   serve: "Ladled over {rice}."
 es:
@@ -37,6 +37,9 @@ pt:
   finish: "Amasse uma concha de grãos no refogado e passe tudo para a panela, com {o salt}. Ferva sem tampa por {time}, até o caldo encorpar."
   tips: "Na panela de pressão, basta um terço do tempo."
   serve: "Com {rice} soltinho."
+pt-PT:
+  boil: "Coloque {o beans+bay} na panela com {o water}. Ferva em lume forte durante {time} e depois deixe cozer em lume brando durante cerca de {time2}, até o feijão se desfazer entre os dedos."
+  finish: "Esmague uma concha de feijão no refogado e passe tudo para a panela, com {o salt}. Ferva sem tampa durante {time}, até o caldo engrossar."
 fr:
   title: Haricots à la brésilienne
   aka: [haricots brésiliens]
@@ -81,6 +84,8 @@ variants:
       title: Feijão rápido
       tips: "Congele o que sobrar em porções, com o caldo."
       finish: "Junte {o beans+bay+water+salt} e ferva por {time}, amassando uma concha de grãos para encorpar o caldo."
+    pt-PT:
+      finish: "Junte {o beans+bay+water+salt} e ferva durante {time}, esmagando uma concha de feijão para engrossar o caldo."
     fr:
       title: Haricots à la brésilienne express
       tips: "Congelez les restes en portions, avec leur jus."

@@ -20,8 +20,8 @@ en:
   aka: [Brazilian cattle drover's beans]
   meats: "Fry {the bacon+sausage} in {the oil} in a wide pan for {time}, until well browned."
   soften: "Add {the onion+garlic} and cook until golden. Push to one side, crack in {the egg} and scramble into large, firm curds."
-  beans: "Fold in {the beans+greens} and heat for {time}, without crushing."
-  finish: "Sprinkle in {the flour}, tossing over a low heat for {time}, until loose but still moist. Season with {salt}."
+  beans: "Fold in {the beans+greens} and heat through for {time}, taking care not to crush the beans."
+  finish: "Sprinkle in {the flour} and toss over a low heat for {time}, until the mixture is crumbly but still moist. Season with {salt}."
   serve: "With {rice} and {pork-crackling}."
 es:
   title: Feijão tropeiro
@@ -39,13 +39,17 @@ pt:
   beans: "Junte {o beans+greens} e aqueça por {time}, sem amassar os grãos."
   finish: "Acrescente {o flour} aos poucos e misture em fogo baixo por {time}, até o tropeiro ficar soltinho, mas ainda úmido. Acerte {o salt}."
   serve: "Com {rice} e {pork-crackling}."
+pt-PT:
+  meats: "Num tacho largo, frite {o bacon+sausage} {no oil} durante {time}, até alourarem bem."
+  soften: "No mesmo tacho, refogue {o onion+garlic}. Afaste tudo para o lado, parta {o egg} no espaço livre e {egg=mexa-o} até {egg=prender/prenderem}, deixando pedaços grandes."
+  beans: "Junte {o beans+greens} e aqueça durante {time}, sem esmagar os grãos."
 fr:
   title: Feijão tropeiro
   aka: [haricots des muletiers]
   meats: "Faites rissoler {le bacon+sausage} {time} dans {le oil}, dans une grande sauteuse."
   soften: "Faites-y dorer {le onion+garlic}. Poussez le tout sur le côté, cassez {le egg} et brouillez en gros morceaux bien pris."
   beans: "Ajoutez {le beans+greens} et chauffez {time}, sans écraser les grains."
-  finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Rectifiez en {salt}."
+  finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Rectifiez l'assaisonnement en {salt}."
   serve: "Avec {du rice} et {du pork-crackling}."
 de:
   title: Feijão tropeiro
@@ -81,6 +85,8 @@ variants:
       title: Feijão tropeiro vegano
       meats: "Doure bem {o sausage} {no oil} por {time}, em uma panela larga."
       soften: "Junte {o onion+garlic} e refogue por {time}."
+    pt-PT:
+      title: "Feijão tropeiro vegan"
     fr:
       title: Feijão tropeiro végan
       meats: "Faites rissoler {le sausage} {time} dans {le oil}, dans une grande sauteuse."

@@ -25,7 +25,7 @@ en:
   boil: "Put {the beans+cured+ribs+bay} in a large pot with {the water}. Boil hard for {time}, skim, then simmer half covered for {time2}."
   meats: "Add {the sausage} and simmer for {time} more, until the beans and meat are tender. Top up with hot water whenever they are no longer covered."
   fry: "Fry {the bacon} for {time}, until the fat runs. Add {the onion+garlic} and cook for {time2}, until golden."
-  finish: "Mash a ladleful of the beans into the frying pan and scrape it all into the pot. Simmer uncovered for {time}, until thick, and only then season with {salt}."
+  finish: "Add a ladleful of the beans to the frying pan and mash them, then scrape everything into the pot. Simmer uncovered for {time}, until thick, and only then season with {salt}."
   tips: "It is even better the next day."
   serve: "With {rice}, shredded {collard-greens}, {farofa} and slices of {orange.sg}."
 es:
@@ -49,6 +49,8 @@ pt:
   serve: "Com {rice}, {collard-greens} refogada, {farofa} e rodelas de {orange.sg}."
 pt-PT:
   title: Feijoada à brasileira
+  boil: "Coloque {o beans+cured+ribs+bay} numa panela grande com {o water}. Ferva em lume forte durante {time}, retire a espuma e deixe cozer em lume brando durante {time2}, com a tampa entreaberta."
+  meats: "Junte {o sausage} e deixe cozer durante mais {time}, até o feijão e as carnes ficarem tenros. Acrescente água quente sempre que o caldo baixar."
 fr:
   title: Feijoada brésilienne
   steep: "Faites tremper {le beans}[ et {le cured}, séparément,] {time} au réfrigérateur dans beaucoup d'eau froide[, en changeant trois fois l'eau {du cured}]. Égouttez."

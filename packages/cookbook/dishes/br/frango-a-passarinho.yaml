@@ -18,8 +18,8 @@ en:
   aka: [Brazilian garlic fried chicken]
   marinate: "Mix {the chicken} with {the lime+salt}, plus half of {the garlic}. Chill for {time}, then pat dry[ and dust with {the starch}]."
   fry: "Fry in batches for about {time}, until deep golden and cooked through at the bone. Drain on a rack."
-  top: "In a small pan, fry the remaining {garlic} in a little of the oil until golden and scatter over[ with {the parsley}]."
-  tips: "Small, even pieces cook through as they crisp."
+  top: "In a small pan, fry the remaining {garlic} in a little of the oil until golden, then scatter it over the fried meat[, along with {the parsley}]."
+  tips: "Keep the pieces small and even, so that they are cooked through by the time they are crisp."
 es:
   title: "Pollo a passarinho"
   marinate: "Mezcla {el chicken} con {el lime+salt} y añade la mitad {del garlic}. Refrigera {time} y después seca bien la carne.[ Espolvoréala con {el starch}.]"
@@ -45,8 +45,8 @@ de:
   top: "Den Rest {vom garlic} separat in einem Löffel Öl goldgelb braten und[ mit {dem parsley}] darüberstreuen."
   tips: "Das Fleisch in kleine, gleich große Stücke teilen, dann ist es gar, sobald es braun ist."
 it:
-  title: "Pollo fritto all'aglio brasiliano"
-  marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."
+  title: "Pollo fritto all'aglio alla brasiliana"
+  marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Lasciate marinare la carne in frigorifero per {time}, poi asciugatela[ e spolveratela con {il starch}]."
   fry: "Friggete pochi pezzi alla volta per circa {time}, finché la carne è dorata e ben cotta vicino all'osso. Scolate."
   top: "Dorate a parte il resto {del garlic} in un cucchiaio d'olio e distribuite il tutto sulla carne[ con {il parsley}]."
-  tips: "Se sono piccoli e regolari, i pezzi cuociono nel tempo che serve a dorarli."
+  tips: "Tagliate la carne a pezzi piccoli e regolari: così, quando saranno dorati fuori, saranno cotti anche dentro."

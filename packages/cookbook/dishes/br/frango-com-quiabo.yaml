@@ -41,6 +41,10 @@ pt:
   finish: "Junte de novo {o okra} e cozinhe sem tampa por {time}, sem mexer.[ Finalize com {o parsley}.]"
   tips: "Seque muito bem {o okra} antes de cortar: é a água que faz soltar a baba."
   serve: "Com angu ou {rice}."
+pt-PT:
+  title: "Frango com quiabos"
+  brown: "Tempere {o chicken} com {o salt} e {chicken=aloure-o} bem no resto {do oil} durante {time}."
+  tips: "Seque muito bem {o okra} antes de {okra|o|a|os|as} cortar: é a água que faz soltar a baba."
 fr:
   title: "Poulet aux {okra.pl} à la brésilienne"
   aka: [poulet aux gombos]
@@ -62,9 +66,9 @@ de:
 it:
   title: Frango com quiabo
   aka: [pollo con okra, pollo con gombo]
-  pods: "Rosolate {il okra} in metà {del oil} per {time} a fuoco medio-alto, mescolando poco, finché non ci sono più fili. Tenete da parte."
+  pods: "Rosolate {il okra} in metà {del oil} per {time} a fuoco medio-alto, mescolando poco, finché la mucillagine scompare. {okra=Tenetelo} da parte."
   brown: "Condite {il chicken} con {il salt} e {chicken=rosolatelo} bene nel resto {del oil} per {time}."
-  simmer: "Soffriggete {il onion+garlic+annatto} per {time}. Versate {il water}, coprite e cuocete {time2}, finché la carne è tenera e ben cotta."
-  finish: "Unite {il okra} e cuocete {time} senza coperchio e senza mescolare.[ Completate con {il parsley}.]"
+  simmer: "Soffriggete {il onion+garlic+annatto} per {time}. Versate {il water}, coprite e cuocete per {time2}, finché la carne è tenera e ben cotta."
+  finish: "Unite {il okra} e cuocete per {time} senza coperchio e senza mescolare.[ Completate con {il parsley}.]"
   tips: "Asciugate bene i baccelli prima di tagliarli: è l'acqua a renderli viscidi."
   serve: "Con polenta morbida o {rice}."

@@ -34,6 +34,10 @@ pt:
   fry: "Refogue {o onion} {no oil} por {time}. Junte {o chicken}, o resto {do corn} e o creme e mexa em fogo médio por {time2}, até engrossar."
   bake: "Passe para uma travessa de forno[, cubra com {o cheese}] e asse por {time}, até borbulhar.[ Espalhe {o sticks} só na hora de servir, para não murchar.]"
   serve: "Com {rice}."
+pt-PT:
+  title: "Fricassé de frango à brasileira"
+  blend: "Triture na liquidificadora dois terços {do corn} com {o cream+spread+salt}, até obter um creme liso."
+  bake: "Passe tudo para uma travessa de forno[, cubra com {o cheese}] e leve ao forno durante {time}, até borbulhar.[ Espalhe {o sticks} só no momento de servir, para não {sticks=amolecer/amolecerem}.]"
 fr:
   title: Fricassée de poulet brésilienne
   blend: "Mixez les deux tiers {du corn} avec {le cream+spread+salt}."

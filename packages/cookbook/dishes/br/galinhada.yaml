@@ -37,6 +37,11 @@ pt:
   braise: "Refogue na mesma panela {o onion+garlic+turmeric+tomato} por {time}. Regue com um quarto {do water}, raspe o fundo, tampe e cozinhe por {time2}."
   rice: "Junte {o rice+corn}. Acrescente o resto {do water}, tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e a carne, bem cozida. Deixe descansar por {time2}, com a panela tampada.[ Finalize com {o parsley}.]"
   tips: "É a crostinha do fundo da panela que dá cor e sabor."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt} e {chicken=aloure-o} muito bem {no oil}, em lume médio-forte, durante {time}."
+  braise: "Refogue no mesmo tacho {o onion+garlic+turmeric+tomato} durante {time}. Regue com um quarto {do water}, raspe o fundo, tape e cozinhe durante {time2}."
+  rice: "Junte {o rice+corn}. Acrescente o resto {do water}, tape e cozinhe em lume brando durante {time}, até o arroz e a carne estarem bem cozidos. Deixe repousar durante {time2}, com o tacho tapado.[ Termine com {o parsley}.]"
+  tips: "É a crosta que se forma no fundo do tacho que dá cor e sabor."
 fr:
   title: Galinhada
   aka: [riz au poulet brésilien]

@@ -14,7 +14,7 @@ steps: { trim: 3, blend: 2 }
 en:
   title: Brazilian lemonade
   trim: "Quarter {the lime}, unpeeled. Cut away the ends and the white core, which are bitter."
-  blend: "Pulse the pieces in a blender with {the water+sugar} for just a few seconds, then strain.[ Stir in {the condensed}.] Pour over {the ice} and drink at once, since it turns bitter on standing."
+  blend: "Pulse the pieces in a blender with {the water+sugar} for just a few seconds, then strain.[ Stir in {the condensed}.] Pour over {the ice} and serve at once, since the drink turns bitter if left to stand."
 es:
   title: Limonada brasileña
   aka: [limonada suiza]
@@ -24,6 +24,9 @@ pt:
   title: Limonada suíça
   trim: "Corte {o lime} em quartos, com casca. Retire as pontas e o miolo branco, que amargam."
   blend: "Bata {o lime} no liquidificador com {o water+sugar}, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora, com {o ice}, pois a limonada amarga com o tempo."
+pt-PT:
+  trim: "Corte {o lime} em quartos, com casca. Retire as pontas e a parte branca do centro, que amargam."
+  blend: "Triture {o lime} na liquidificadora com {o water+sugar}, só durante alguns segundos, e coe.[ Misture {o condensed}.] Sirva de imediato, com {o ice}, pois a limonada amarga com o tempo."
 fr:
   title: Limonada suíça
   trim: "Coupez {le lime} en quartiers, en gardant l'écorce. Retirez les extrémités et le cœur blanc, qui sont amers."

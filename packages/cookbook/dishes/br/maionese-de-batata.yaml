@@ -18,8 +18,8 @@ en:
   title: Brazilian potato salad
   boil: "Boil {the potato+carrot+egg} in water with {the salt} for {time}, until the vegetables are tender but hold their shape."
   cool: "Drain, sprinkle with {the vinegar} and spread out to cool for {time}.[ Peel and chop {the egg}.]"
-  mix: "Mash a few spoonfuls of the vegetables into {the mayo}, then fold in the rest[ with {the egg+corn+onion+parsley}]."
-  tips: "Dress it only when cold, or the sauce turns oily."
+  mix: "Mash a few spoonfuls of the vegetables into {the mayo}, then fold in the rest of the vegetables[ with {the egg+corn+onion+parsley}]."
+  tips: "Let the vegetables cool completely before you dress them, or the dressing will turn oily."
 es:
   title: "Ensalada de {potato} brasileña"
   aka: [maionese brasileña]
@@ -34,6 +34,12 @@ pt:
   cool: "Escorra os legumes, regue com {o vinegar}, espalhe em uma travessa e deixe esfriar por {time}.[ Descasque e pique {o egg}.]"
   mix: "Amasse algumas colheradas dos legumes com {o mayo} e envolva o restante nesse creme.[ Junte {o egg+corn+onion+parsley}.]"
   tips: "Só junte {o mayo} depois que os legumes esfriarem, senão o molho talha."
+pt-PT:
+  title: "Salada de batata com maionese"
+  boil: "Coza {o potato+carrot+egg} em água com {o salt} durante {time}, até os legumes ficarem macios, sem se desfazerem."
+  cool: "Escorra os legumes, regue-os com {o vinegar}, espalhe-os numa travessa e deixe-os arrefecer durante {time}.[ Descasque e pique {o egg}.]"
+  mix: "Esmague algumas colheradas dos legumes com {o mayo} e envolva os restantes nesse creme.[ Junte {o egg+corn+onion+parsley}.]"
+  tips: "Só junte {o mayo} depois de os legumes arrefecerem, senão o molho talha."
 fr:
   title: Salade de pommes de terre brésilienne
   boil: "Faites cuire {le potato+carrot+egg} {time} à l'eau bouillante avec {le salt} : les dés doivent être tendres mais entiers."

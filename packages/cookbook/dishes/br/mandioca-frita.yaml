@@ -25,6 +25,8 @@ pt:
   cut: "Deixe {o cassava} secar por {time}. Abra os pedaços ao meio, no sentido do comprimento, retire a fibra central e corte-os em palitos grossos."
   fry: "Frite os palitos aos poucos, por {time}, até ficarem dourados e crocantes. Escorra em papel absorvente e tempere com {o salt}."
   tips: "Cozinhe {o cassava} até começar a rachar: as partes rachadas são as que ficam mais crocantes na fritura."
+pt-PT:
+  tips: "Coza {o cassava} até começar a abrir: as partes abertas são as que ficam mais estaladiças na fritura."
 fr:
   title: Manioc frit à la brésilienne
   aka: [frites de manioc]

@@ -13,8 +13,8 @@ steps: { build: 2, toast: 3 + 3 }
 en:
   title: "Misto quente"
   aka: [ham and cheese toastie]
-  build: "Fill {the bread} with {the ham+cheese} and spread the outsides with {the butter}."
-  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, pressing, until golden and melting."
+  build: "Make sandwiches with {the bread}, filling them with {the ham+cheese}, and spread the outsides with {the butter}."
+  toast: "Toast the sandwiches in a frying pan over a medium-low heat for {time} on each side, pressing them down, until golden outside and melted inside."
   tips: "A lid helps the middle to melt before the outside darkens."
 es:
   title: "Sándwich mixto"
@@ -42,5 +42,5 @@ it:
   title: "Toast prosciutto e formaggio"
   build: "Farcite {il bread} con {il ham+cheese} e spalmate {il butter} all'esterno."
   toast: "Dorate il toast in padella a fuoco medio-basso, {time} per lato, premendo."
-  tips: "Con il coperchio il centro fonde prima."
-pt-PT: { title: Tosta mista }
+  tips: "Se coprite la padella con un coperchio, {il cheese} fonde prima."
+pt-PT: { title: Tosta mista, build: "Recheie {o bread} com {o ham+cheese} e {bread=barre-o} por fora com {o butter}.", toast: "Aloure as tostas na frigideira em lume brando durante {time} de cada lado, pressionando-as, até o recheio derreter." }

@@ -32,6 +32,9 @@ pt:
   layer: "Aqueça {o oil+annatto} em uma panela de barro larga. Faça uma cama com metade {do onion+tomato+cilantro}, arrume o peixe por cima e cubra com a outra metade."
   simmer: "Tampe e cozinhe em fogo baixo por {time}, sem juntar água, até o peixe se separar em lascas."
   tips: "Balance a panela em vez de mexer, para as postas ficarem inteiras."
+pt-PT:
+  layer: "Aqueça {o oil+annatto} num tacho de barro largo. Faça uma cama com metade {do onion+tomato+cilantro}, disponha o peixe por cima e cubra-o com a outra metade."
+  tips: "Agite o tacho em vez de mexer, para o peixe não se desfazer."
 fr:
   title: "Moqueca capixaba"
   season: "Assaisonnez {le fish} avec {le lime+garlic+salt} et laissez mariner {time}."
@@ -47,6 +50,6 @@ de:
 it:
   title: "Moqueca capixaba"
   season: "Condite {il fish} con {il lime+garlic+salt} e lasciate insaporire per {time}."
-  layer: "Scaldate {il oil+annatto} in un tegame largo. Disponete metà {del onion+tomato+cilantro}, il pesce e poi il resto."
-  simmer: "Coprite e cuocete piano per {time}, senza acqua, finché il pesce si sfalda."
+  layer: "Scaldate {il oil+annatto} in un tegame largo. Disponete sul fondo metà {del onion+tomato+cilantro}, adagiatevi il pesce e coprite con l'altra metà."
+  simmer: "Mettete il coperchio e cuocete a fuoco dolce per {time}, senza aggiungere acqua, finché il pesce si sfalda."
   tips: "Scuotete il tegame invece di mescolare."

@@ -13,7 +13,7 @@ en:
   aka: [passion fruit mousse]
   juice: "Scoop out the pulp of {the fruit} and set a little aside for the top. Pulse the rest just enough to free the seeds, then press through a sieve."
   blend: "Blend {the condensed+cream} with the juice for {time}, until thick and airy. Pour into glasses and spoon on the reserved pulp."
-  tips: "It is the acid that sets it, so never dilute the juice."
+  tips: "The acid in the juice is what sets the mousse, so never dilute it."
 es:
   title: "Mousse de {fruit.sg}"
   aka: [mousse de maracuyá, mousse de fruta de la pasión, mousse de parchita]
@@ -26,6 +26,10 @@ pt:
   juice: "Retire a polpa {do fruit} e reserve duas colheradas. Triture rapidamente o restante no liquidificador, só para soltar as sementes, e passe pela peneira."
   blend: "Bata {o condensed+cream} com o suco por {time}, até ficar espesso e aerado. Distribua em taças e decore com a polpa reservada."
   tips: "É a acidez que firma a mousse: não dilua o suco."
+pt-PT:
+  juice: "Retire a polpa {do fruit} e reserve duas colheradas. Triture rapidamente o resto na liquidificadora, só para soltar as sementes, e coe por um passador."
+  blend: "Bata {o condensed+cream} com o sumo durante {time}, até obter um creme espesso e fofo. Distribua por taças e decore com a polpa reservada."
+  tips: "É a acidez que dá consistência à mousse: não dilua o sumo."
 fr:
   title: Mousse aux fruits de la passion
   aka: [mousse passion]

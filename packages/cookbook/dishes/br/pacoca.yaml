@@ -13,8 +13,8 @@ steps: { grind: 5, press: 12 }
 en:
   title: Paçoca
   aka: [Brazilian peanut candy]
-  grind: "Grind {the peanut+sugar+salt+flour} in a food processor for about {time}, scraping down, until the oil starts to come out and a pinch holds together."
-  press: "Press very firmly into a small cutter to make cork shapes, or into a lined tin, {2 cm} deep, and cut into squares."
+  grind: "Grind {the peanut+sugar+salt+flour} in a food processor for about {time}, scraping down the sides, until the oil starts to come out and the mixture holds together when pinched."
+  press: "Press the mixture very firmly into a small round cutter to make cork shapes. Alternatively, press it into a lined tin in a layer {2 cm} deep and cut it into squares."
   tips: "If it crumbles, grind a little longer, but stop before it turns into a paste."
 es:
   title: Paçoca
@@ -28,6 +28,9 @@ pt:
   grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até a mistura começar a soltar óleo e dar liga ao ser apertada na mão."
   press: "Aperte a mistura com força em um aro pequeno, para moldar paçocas em formato de rolha. Se preferir, compacte-a em uma forma forrada, em uma camada de {2 cm}, e corte em quadrados."
   tips: "Se a paçoca se esfarelar, triture a mistura um pouco mais, mas pare antes que se forme uma pasta."
+pt-PT:
+  grind: "Triture {o peanut+sugar+salt+flour} no robô de cozinha durante cerca de {time}, raspando as paredes do copo, até a mistura começar a libertar óleo e ficar ligada quando a aperta na mão."
+  press: "Calque bem a mistura num aro pequeno, para moldar paçocas em forma de rolha. Se preferir, calque-a numa forma forrada, numa camada de {2 cm}, e corte-a em quadrados."
 fr:
   title: Paçoca
   aka: [confiserie brésilienne aux cacahuètes]
@@ -44,5 +47,5 @@ it:
   title: Paçoca
   aka: [dolcetti di arachidi brasiliani]
   grind: "Tritate {il peanut+sugar+salt+flour} nel mixer per circa {time}, finché inizia a uscire l'olio e il composto si compatta tra le dita."
-  press: "Pressatelo con forza in un piccolo coppapasta, o in uno stampo foderato a {2 cm} di altezza, e tagliate a quadretti."
-  tips: "Se si sbriciola, tritate ancora un po', senza arrivare a una crema."
+  press: "Pressatelo con forza in un piccolo coppapasta, oppure compattatelo in uno stampo foderato, in uno strato di {2 cm}, e tagliatelo a quadretti."
+  tips: "Se il composto si sbriciola, tritatelo ancora un po', senza però ridurlo in crema."

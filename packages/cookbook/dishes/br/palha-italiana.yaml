@@ -14,7 +14,7 @@ steps: { cook: 10, press: 3, chill: 3h, cut: 5 }
 en:
   title: Palha italiana
   cook: "Stir {the condensed+cocoa+butter} over a medium-low heat for {time}, until the mixture pulls away from the bottom of the pan."
-  press: "Off the heat, fold in {the biscuit}. Press {2 cm} thick into a lined tin."
+  press: "Off the heat, fold in {the biscuit}. Press the mixture into a lined tin in a layer {2 cm} thick."
   cut: "Cut into squares and toss in {the sugar}."
 es:
   title: Palha italiana
@@ -26,6 +26,10 @@ pt:
   cook: "Cozinhe {o condensed+cocoa+butter} em fogo baixo por {time}, mexendo sempre, até a massa se soltar do fundo da panela."
   press: "Fora do fogo, misture {o biscuit}. Espalhe em uma forma forrada, em uma camada de {2 cm} de altura."
   cut: "Corte em quadrados e passe-os {no sugar}."
+pt-PT:
+  cook: "Cozinhe {o condensed+cocoa+butter} em lume brando durante {time}, mexendo sempre, até a massa se soltar do fundo do tacho."
+  press: "Fora do lume, misture {o biscuit}. Espalhe o doce numa forma forrada, numa camada de {2 cm} de altura."
+  cut: "Corte em quadrados e passe-os {pelo sugar}."
 fr:
   title: Palha italiana
   cook: "Dans une casserole, faites chauffer {le condensed+cocoa+butter} {time} à feu assez doux, en remuant, jusqu'à ce que le mélange se détache du fond."

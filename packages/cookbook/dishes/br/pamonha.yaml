@@ -31,6 +31,11 @@ pt:
   wrap: "Enrole uma palha em forma de copo, dobre o fundo e encha com a massa. Feche com outra palha e amarre bem."
   boil: "Cozinhe as pamonhas em água fervente por {time}, até firmarem e a palha amarelar. Escorra e deixe amornar antes de abrir."
   tips: "Use espigas de grãos bem formados: se estiverem muito aguados, a massa não firma."
+pt-PT:
+  blend: "Retire as folhas {do corn} e escalde as mais largas. Corte os grãos e triture-os com {o milk+sugar+butter+salt} até obter uma pasta grossa."
+  wrap: "Enrole uma folha em forma de copo, dobre o fundo e encha-a com a massa. Feche com outra folha e ate bem."
+  boil: "Coza as pamonhas em água a ferver durante {time}, até ficarem firmes e as folhas amarelecerem. Escorra-as e deixe-as amornar antes de as abrir."
+  tips: "Use maçarocas de grãos bem formados: se estiverem muito aguados, a massa não ganha consistência."
 fr:
   title: "Pamonha"
   blend: "Épluchez {le corn} et ébouillantez les feuilles les plus larges. Détachez les grains et mixez-les avec {le milk+sugar+butter+salt}, jusqu'à obtenir une pâte épaisse."

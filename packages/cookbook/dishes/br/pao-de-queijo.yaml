@@ -33,6 +33,10 @@ pt:
   knead: "Bata {o egg} e {egg=junte-o} aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
   bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha em uma assadeira, com espaço entre elas. Asse por {time}, até crescerem e ganharem pintinhas douradas."
   tips: "Congele as bolinhas cruas e asse sem descongelar, por alguns minutos a mais."
+pt-PT:
+  scald: "Ferva {o milk+oil+salt}, deite tudo sobre {o starch} para escaldar e mexa até obter uma mistura húmida e granulosa. Deixe amornar durante {time2}."
+  bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha-as num tabuleiro, com espaço entre elas. Leve ao forno durante {time}, até crescerem e ganharem pintinhas douradas."
+  tips: "Congele as bolinhas cruas e leve-as ao forno sem as descongelar, contando com mais alguns minutos de cozedura."
 fr:
   title: Pão de queijo
   aka: [petits pains au fromage brésiliens, pain au fromage brésilien]

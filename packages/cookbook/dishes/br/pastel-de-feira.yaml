@@ -18,7 +18,7 @@ en:
   title: Pastel de feira
   aka: [Brazilian pastel, Brazilian fried pastries]
   dough: "Knead {the flour+salt+fat+spirit+water} for {time} to make a firm, smooth dough. Cover and rest for {time2}."
-  shape: "Roll out to {1 mm} and cut into {15 cm} squares. Put {the cheese+oregano} on one half of each, wet the edges, fold and seal with a fork."
+  shape: "Roll the dough out to a thickness of {1 mm} and cut it into {15 cm} squares. Put {the cheese+oregano} on one half of each, wet the edges, fold over and seal with a fork."
   fry: "Fry one or two at a time for {time}, spooning hot oil over the top, until blistered and golden. Drain upright."
   tips: "Any filling will do, provided that it is cooked, dry and cold."
 es:
@@ -52,7 +52,7 @@ de:
 it:
   title: Pastel de feira
   aka: [fagottini fritti brasiliani]
-  dough: "Impastate {il flour+salt+fat+spirit+water} per {time}, fino ad avere un panetto sodo e liscio. Coprite e fate riposare {time2}."
-  shape: "Stendete a {1 mm} e tagliate quadrati di {15 cm}. Mettete {il cheese+oregano} su una metà, bagnate i bordi, piegate e sigillate con una forchetta."
+  dough: "Impastate {il flour+salt+fat+spirit+water} per {time}, fino ad avere un panetto sodo e liscio. Coprite e fate riposare per {time2}."
+  shape: "Stendete l'impasto a uno spessore di {1 mm} e tagliatelo a quadrati di {15 cm}. Mettete {il cheese+oregano} su una metà di ogni quadrato, inumidite i bordi, ripiegate l'altra metà sul ripieno e sigillate con una forchetta."
   fry: "Friggete i fagottini uno alla volta per {time}, irrorandoli di olio, finché sono dorati e pieni di bolle. Scolateli in verticale."
   tips: "Va bene qualsiasi ripieno, purché cotto, asciutto e freddo."

@@ -16,7 +16,7 @@ steps: { thicken: 10 + 10, layer: 10, top: 5, chill: 5h }
 en:
   title: Pavê
   aka: [Brazilian layered dessert, Brazilian trifle]
-  thicken: "Whisk {the starch} into two thirds of {the milk}, add {the condensed+yolk} and stir over a medium heat for {time}, until thick and bubbling. Cool for {time2}."
+  thicken: "For the filling, whisk {the starch} into two thirds of {the milk}, add {the condensed+yolk} and stir over a medium heat for {time}, until thick and bubbling. Cool for {time2}."
   layer: "Dip {the biscuit} briefly in the rest of {the milk} and layer with the filling in a {pan 20x20} dish, ending with filling."
   top: "Heat {the cream} until steaming, pour over {the chocolate} and stir until glossy. Spread on top."
   tips: "It slices best after a night in the fridge."
@@ -34,6 +34,8 @@ pt:
   layer: "Molhe rapidamente {o biscuit} no restante {do milk}. Em uma travessa de {pan 20x20}, alterne camadas de {biscuit} e de creme, terminando com o creme."
   top: "Aqueça {o cream}, despeje sobre {o chocolate} e mexa até ficar brilhante. Espalhe por cima."
   tips: "Fica mais fácil de cortar depois de uma noite na geladeira."
+pt-PT:
+  top: "Aqueça {o cream}, {cream=deite-o} sobre {o chocolate} e mexa até obter um creme brilhante. Espalhe-o por cima do doce."
 fr:
   title: Pavê brésilien
   thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."

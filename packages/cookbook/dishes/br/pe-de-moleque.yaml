@@ -29,6 +29,10 @@ pt:
   melt: "Unte uma assadeira com {o oil}. Em uma panela, ferva {o sugar+water}, sem mexer, até obter uma calda cor de âmbar."
   spread: "Fora do fogo, junte {o peanut+soda} e mexa. Espalhe o doce na assadeira, com {1 cm} de espessura. Corte-o ainda morno e deixe endurecer por {time2}."
   tips: "A calda fica muito quente: espalhe com espátula, nunca com as mãos."
+pt-PT:
+  melt: "Unte um tabuleiro com {o oil}. Num tacho, ferva {o sugar+water}, sem mexer, até obter uma calda cor de âmbar."
+  spread: "Fora do lume, junte {o peanut+soda} e mexa. Espalhe o doce no tabuleiro, com {1 cm} de espessura. Corte-o ainda morno e deixe-o endurecer durante {time2}."
+  tips: "A calda fica muito quente: espalhe-a com uma espátula, nunca com as mãos."
 fr:
   title: "Pé de moleque"
   aka: [nougatine aux cacahuètes]
@@ -44,6 +48,6 @@ de:
 it:
   title: "Pé de moleque"
   aka: [croccante di arachidi]
-  melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} senza mescolare fino a ottenere un colore ambrato."
-  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete il composto a {1 cm} di spessore. Tagliate il croccante ancora tiepido e fatelo indurire per {time2}."
-  tips: "Il composto ustiona: stendetelo con la spatola, mai con le mani."
+  melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} in un pentolino, senza mescolare, fino a ottenere un caramello ambrato."
+  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete il composto sulla teglia a uno spessore di {1 cm}. Tagliate il croccante ancora tiepido e fatelo indurire per {time2}."
+  tips: "Il caramello è rovente: stendetelo con la spatola, mai con le mani."

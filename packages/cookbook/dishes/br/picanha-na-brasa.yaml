@@ -13,7 +13,7 @@ en:
   title: Barbecued picanha
   aka: [Brazilian barbecue, grilled picanha, picanha steak]
   fire: "Light the barbecue and wait about {time}, until the coals are white with ash. Keep one side cooler."
-  cut: "Score the fat of {the meat} without cutting the flesh. Cut into {4 cm} steaks, along the grain, and sprinkle with {the salt}, coarse if you have it."
+  cut: "Score the fat on {the meat} without cutting into the flesh. Cut along the grain into steaks {4 cm} thick and sprinkle them with {the salt}, preferably coarse."
   grill: "Brown the fat edge for {time} on the cooler side. Then grill over the coals for {time2} a side, for a dark crust and a rosy centre."
   rest: "Rest for {time}, knock off any excess salt and slice thinly across the grain, with a rim of fat on every slice."
   tips: "Dripping fat flares up: move the steaks aside until the flames die down."

@@ -18,7 +18,7 @@ en:
   title: "Pirão"
   fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. In a bowl, stir {the flour} to a paste with some of {the stock}. Pour the remaining {stock} into the pan and bring to the boil."
   thicken: "Whisk in the paste and stir over a low heat for {time}, until glossy and soft. Finish with {salt+cilantro}."
-  tips: "It thickens as it cools, so leave it loose."
+  tips: "Pirão thickens as it cools, so take it off the heat while it is still a little runny."
 es:
   title: "Pirão"
   fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto {del stock} en la olla y lleva a ebullición."
@@ -29,6 +29,8 @@ pt:
   fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. À parte, umedeça {o flour} com um copo {do stock}. Junte o resto {do stock} ao refogado e deixe ferver."
   thicken: "Acrescente {o flour} à panela, batendo bem, e mexa em fogo baixo por {time}, até o pirão ficar brilhante. Finalize com {salt+cilantro}."
   tips: "Deixe o pirão um pouco mais mole, pois engrossa ao esfriar."
+pt-PT:
+  thicken: "Acrescente {o flour} ao refogado, batendo bem, e mexa em lume brando durante {time}, até o pirão ficar brilhante. Tempere com {salt+cilantro}."
 fr:
   title: "Pirão"
   fry: "Faites fondre {le onion+tomato+garlic+annatto} {time} dans {le oil}. Délayez {le flour} dans un verre {de stock} ; versez le reste dans la casserole et faites bouillir."

@@ -18,9 +18,9 @@ en:
   aka: [condensed milk flan, Brazilian condensed milk pudding]
   caramel: "Melt {the sugar} over a medium-low heat until amber. Add {the water}, standing back as it spits, and stir until smooth. Coat a {pan 20} ring mould with the caramel."
   mix: "Blend {the condensed+milk+egg} briefly and strain into the mould."
-  bake: "Cover with foil, stand in a roasting tin half full of hot water and bake for {time}, until set with a slight wobble."
+  bake: "Cover the mould with foil, stand it in a roasting tin half full of hot water and bake for {time}, until the flan is set but still wobbles slightly."
   set: "Cool, then chill for {time}. Dip the base in hot water, loosen the edge and turn out onto a deep plate."
-  tips: "For a flan without holes, keep the water from boiling."
+  tips: "For a smooth flan with no holes, do not let the water bath boil."
 es:
   title: Flan brasileño de leche condensada
   aka: [pudín de leche condensada, flan brasileño]
@@ -37,6 +37,11 @@ pt:
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar, com o centro ainda tremendo de leve."
   set: "Deixe esfriar e leve à geladeira por {time}. Mergulhe o fundo da forma em água quente, solte as bordas do pudim e desenforme-o em um prato fundo."
   tips: "Para um pudim sem furinhos, não deixe a água do banho-maria ferver."
+pt-PT:
+  caramel: "Derreta {o sugar} em lume médio-brando até ficar cor de âmbar. Junte {o water} com cuidado, pois pode salpicar, e mexa até o caramelo se dissolver. Barre com ele uma forma de pudim de {pan 20}."
+  mix: "Bata rapidamente {o condensed+milk+egg}. Coe a mistura por um passador e deite-a na forma."
+  bake: "Tape com papel de alumínio e leve ao forno em banho-maria durante {time}, até o pudim estar firme, mas com o centro ainda a tremer ligeiramente."
+  set: "Deixe arrefecer e leve ao frigorífico durante {time}. Mergulhe o fundo da forma em água quente, solte as bordas do pudim e desenforme-o para um prato fundo."
 fr:
   title: Flan brésilien au lait concentré
   aka: [flan brésilien, flan au lait concentré]

@@ -20,7 +20,7 @@ en:
   swell: "Soak {the bulgur} in {the water} for {time}, then squeeze dry in a cloth."
   shape: "Knead with {the meat+onion+garlic+mint+allspice+salt} until sticky. With wet hands, shape into small, firm ovals with pointed ends."
   fry: "Fry a few at a time for about {time}, until dark brown and cooked through, with no pink inside. Drain on a rack."
-  tips: "Smooth over any cracks, or they will burst in the pan."
+  tips: "Smooth over any cracks, or the kibbeh will burst in the pan."
 es:
   title: "Kibbeh frito"
   aka: [quipe, kepe]
@@ -35,6 +35,9 @@ pt:
   shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogênea. Com as mãos molhadas, molde quibes pequenos e firmes, com as pontas afinadas."
   fry: "Frite poucos quibes de cada vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
   tips: "Alise qualquer fenda, para os quibes não se abrirem ao fritar."
+pt-PT:
+  swell: "Cubra {o bulgur} com {o water}, {bulgur=deixe-o} de molho durante {time} e {bulgur=esprema-o} bem num pano."
+  shape: "{bulgur=Amasse-o} com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogénea. Com as mãos molhadas, molde quibes pequenos e firmes, com as pontas afiladas."
 fr:
   title: "Kebbés frits"
   aka: [kebbé, kibbé]

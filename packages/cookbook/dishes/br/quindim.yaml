@@ -35,6 +35,9 @@ pt:
   bake: "Asse em banho-maria por {time}, até firmar e dourar por cima."
   turn: "Deixe amornar, solte as bordas e desenforme. Leve à geladeira por {time}."
   tips: "Misture sem bater: as bolhas de ar tiram o brilho."
+pt-PT:
+  mix: "Passe {o yolk} por um passador, sem raspar. Junte quase todo {o sugar}, metade {do butter}, {o coconut+liquid}. Misture e deixe repousar durante {time2}."
+  bake: "Leve ao forno em banho-maria durante {time}, até os quindins ficarem firmes e dourados por cima."
 fr:
   title: Quindim
   aka: [flan coco brésilien]

@@ -36,6 +36,10 @@ pt:
   mix: "Esprema {o carrot} para tirar a água e {carrot=misture-o} ao molho, com {o chicken+corn+apple+raisin}."
   top: "Leve à geladeira por pelo menos {time} e cubra com {o sticks} na hora de servir."
   tips: "O salpicão pode ser feito na véspera, mas só junte {o sticks} na hora de servir."
+pt-PT:
+  title: "Salada de frango à brasileira (salpicão)"
+  mix: "Esprema {o carrot} para retirar a água e {carrot=envolva-o} no molho, com {o chicken+corn+apple+raisin}."
+  tips: "A salada pode ser feita de véspera, mas junte {o sticks} só no momento de servir."
 fr:
   title: Salpicão
   aka: [salade de poulet brésilienne]
@@ -55,5 +59,5 @@ it:
   aka: [insalata di pollo brasiliana]
   dress: "Mescolate {il mayo} con il succo {del lime} e insaporite con {salt+pepper}."
   mix: "Strizzate {il carrot} e {carrot=unitelo} alla salsa con {il chicken+corn+apple+raisin}."
-  top: "Tenete in frigorifero almeno {time} e coprite con {il sticks} al momento di servire."
-  tips: "Si può preparare il giorno prima, ma la parte croccante va aggiunta in tavola."
+  top: "Tenete in frigorifero per almeno {time} e coprite con {il sticks} al momento di servire."
+  tips: "Potete preparare l'insalata il giorno prima, ma aggiungete {il sticks} solo al momento di servire."

@@ -43,6 +43,11 @@ pt:
   finish: "Reduza o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
   tips: "Não encha demais a panela, senão a carne solta água, não doura e o molho fica ralo."
   serve: "Com {rice} bem soltinho."
+pt-PT:
+  brown: "Tempere {o meat} com {o salt} e {meat=aloure-o} {no oil}, em lume forte, durante {time}, metade de cada vez. Reserve."
+  soften: "No mesmo tacho, refogue {o onion+garlic+mushroom} em lume médio durante {time}, até amolecerem."
+  simmer: "Volte a pôr a carne no tacho e junte {o ketchup}, {o mustard} e um pouco de água. Cozinhe durante {time}, até a carne estar cozida por dentro."
+  tips: "Não encha demasiado o tacho, senão a carne larga água, não aloura e o molho fica aguado."
 fr:
   title: Stroganoff de poulet brésilien
   aka: [poulet stroganoff, stroganoff brésilien]
@@ -104,6 +109,9 @@ variants:
       title: Strogonoff de grão-de-bico
       tips: "Seque bem {o meat} antes de dourar, para a gordura não espirrar."
       simmer: "Devolva {o meat} à panela e junte {o ketchup}, {o mustard} e um copo de água. Cozinhe por {time}."
+    pt-PT:
+      tips: "Seque bem {o meat} antes de {meat|o|a|os|as} alourar, para a gordura não salpicar."
+      simmer: "Volte a pôr {o meat} no tacho e junte {o ketchup}, {o mustard} e um copo de água. Cozinhe durante {time}."
     fr:
       title: Stroganoff de pois chiches
       tips: "Séchez bien {le meat} avant la cuisson, pour éviter les projections."

@@ -14,10 +14,10 @@ steps: { wet: 5, set: 2, fill: 1 + 3 }
 en:
   title: Brazilian tapioca crêpes
   aka: [tapioca crepes, tapioca pancakes, Brazilian tapioca]
-  wet: "Rub {the water} into {the starch+salt} a little at a time, until it clumps when squeezed but crumbles at a touch."
-  set: "Heat a dry non-stick frying pan over a medium heat. Sift in an even {4 mm} layer and leave for {time}, until it holds together and the edge lifts."
+  wet: "Rub {the water} into {the starch+salt} a little at a time, until the mixture clumps when squeezed but crumbles at a touch."
+  set: "Heat a dry non-stick frying pan over a medium heat. Sift in enough of the mixture to make an even {4 mm} layer and cook for {time}, until it holds together and the edge lifts."
   fill: "Flip[, scatter with {the cheese+coconut}] and fold in half. Warm for {time}, brush with {the butter} and repeat with the rest."
-  tips: "It should stay white: browning makes it hard. With {hydrated-tapioca}, skip the water."
+  tips: "The crêpe should stay white, as it turns hard if it browns. If you use {hydrated-tapioca}, leave out the water."
 es:
   title: Tapioca brasileña
   aka: [crepe de tapioca, tortilla de tapioca]
@@ -32,6 +32,9 @@ pt:
   set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire a goma sobre ela, em uma camada de {4 mm}, e espere {time}, até os grãos se unirem e a borda se soltar."
   fill: "Vire[, recheie com {o cheese+coconut}] e dobre ao meio. Aqueça por {time}, passe {o butter} e repita com o restante."
   tips: "A tapioca deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
+pt-PT:
+  fill: "Vire a tapioca[, recheie-a com {o cheese+coconut}] e dobre-a ao meio. Aqueça-a durante {time}, barre-a com {o butter} e repita com o resto da goma."
+  tips: "A tapioca deve ficar branquinha: se alourar, endurece. Se usar {hydrated-tapioca} pronta, não precisa de juntar água."
 fr:
   title: Crêpes de tapioca brésiliennes
   aka: [crêpe de tapioca]

@@ -11,9 +11,9 @@ items:
 steps: { render: 35-40, cool: 30, crisp: "3-4, 200C" }
 en:
   title: Torresmo (Brazilian crackling)
-  render: "Rub {the pork}, skin on, with {the salt}. Cook with {the fat} in a deep pot over a medium-low heat for {time}, stirring now and then, until pale gold and cooked through."
+  render: "Leaving the skin on, rub {the pork} with {the salt}. Cook with {the fat} in a deep pot over a medium-low heat for {time}, stirring now and then, until pale gold and cooked through."
   cool: "Lift out and leave to cool and dry for {time}."
-  crisp: "Heat the fat to {temp} and fry in small batches for {time}, until the skin puffs. It spits, so use a splatter guard and stand back. Drain."
+  crisp: "Heat the fat to {temp} and fry the pieces in small batches for {time}, until the skin puffs up. The fat will spit, so use a splatter guard and stand back. Drain well."
 es:
   title: Torresmo brasileño
   render: "Frota {el pork} con {el salt}, sin quitar la piel. {pork=Cocínalo} con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo de vez en cuando, hasta que la carne esté bien hecha y apenas dorada."

@@ -22,7 +22,7 @@ en:
   fry: "Soften {the onion+tomato} in a little of {the oil}. Shred {the filling} into the pan, add a pinch of {the salt}[ and {the corn}] and cook until almost dry."
   batter: "Blend {the egg+milk+flour} with the rest of {the oil+salt} until smooth, then pulse in {the powder}."
   bake: "Pour half of the batter into a greased {pan 20x30} tin, spread with the filling and cover with the rest of the batter.[ Sprinkle with {the cheese}.] Bake for {time}, until golden and set, and wait {time2} before cutting."
-  tips: "A wet filling leaves the middle doughy."
+  tips: "Make sure that the filling is fairly dry, or the middle of the pie will stay doughy."
 es:
   title: Torta de frango
   aka: [pastel de pollo de licuadora, pastel salado brasileño]
@@ -37,6 +37,12 @@ pt:
   batter: "Bata no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
   bake: "Despeje metade da massa em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante da massa[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
   tips: "Recheio com muito caldo deixa a massa crua no centro."
+pt-PT:
+  title: "Tarte de frango na liquidificadora"
+  fry: "Refogue {o onion+tomato} numa colherada {do oil}. Desfie {o filling} e {filling=junte-o} ao refogado[, com {o corn}]. Tempere com uma pitada {do salt} e cozinhe até quase secar."
+  batter: "Triture na liquidificadora {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
+  bake: "Deite metade da massa numa forma untada de {pan 20x30}, espalhe o recheio e cubra com o resto da massa[ e {o cheese}]. Leve ao forno durante {time}, até dourar e ganhar firmeza, e espere {time2} antes de cortar."
+  tips: "Se o recheio tiver muito líquido, a massa fica crua no centro."
 fr:
   title: Torta de frango
   aka: [tourte brésilienne au poulet]
@@ -54,7 +60,7 @@ de:
 it:
   title: Torta de frango
   aka: [torta salata di pollo brasiliana]
-  fry: "Fate appassire {il onion+tomato} in un cucchiaio {del oil}. Aggiungete {il filling} a sfilacci, unite un pizzico {del salt}[ e {il corn}] e fate quasi asciugare."
+  fry: "Fate appassire {il onion+tomato} in un cucchiaio di {oil}. Aggiungete {il filling} {filling=sfilacciato}[, {il corn}] e un pizzico di {salt} e cuocete finché il ripieno è quasi asciutto."
   batter: "Frullate {il egg+milk+flour} con il resto {del oil+salt}, poi unite {il powder}."
-  bake: "Versate metà della pastella in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate per {time}, fino a doratura, e aspettate {time2} prima di tagliare."
-  tips: "Un ripieno umido lascia il centro crudo."
+  bake: "Versate metà della pastella in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con la pastella rimasta[, poi cospargete con {il cheese}]. Infornate per {time}, fino a doratura, e aspettate {time2} prima di tagliare la torta."
+  tips: "Fate asciugare bene il ripieno: se è troppo umido, la torta resta cruda al centro."

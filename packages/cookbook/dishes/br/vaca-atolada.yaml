@@ -20,7 +20,7 @@ en:
   brown: "Brown {the ribs} in {the oil} over a high heat for {time}. Add {the onion+garlic+tomato} and fry for {time2}."
   simmer: "Add {the water+salt}, cover and simmer for {time}, until almost tender. Skim off the fat."
   thicken: "Add {the cassava} and cook for {time}, until very soft and melting into the broth.[ Scatter with {the parsley}.]"
-  tips: "Stir often towards the end, as the thick broth catches easily."
+  tips: "Stir often towards the end, as the thick broth can easily stick to the pot."
 es:
   title: "Vaca atolada"
   brown: "Dora {el ribs} en {el oil} {time} a fuego fuerte. Añade {el onion+garlic+tomato} y sofríe {time2}."
@@ -34,6 +34,10 @@ pt:
   simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar quase macia. Retire a gordura da superfície."
   thicken: "Junte {o cassava} e cozinhe por {time}, até começar a desmanchar e engrossar o caldo.[ Finalize com {o parsley}.]"
   tips: "No final do cozimento, mexa com frequência, porque o caldo grosso pega no fundo da panela."
+pt-PT:
+  simmer: "Acrescente {o water+salt}, tape e deixe cozer em lume brando durante {time}, até a carne ficar quase tenra. Retire a gordura da superfície."
+  thicken: "Junte {o cassava} e deixe cozer durante {time}, até começar a desfazer-se e a engrossar o caldo.[ Termine com {o parsley}.]"
+  tips: "No final da cozedura, mexa com frequência, porque o caldo grosso pega ao fundo da panela."
 fr:
   title: "Vaca atolada"
   brown: "Faites dorer {le ribs} {time} à feu vif dans {le oil}. Ajoutez {le onion+garlic+tomato} et faites revenir {time2}."

@@ -20,8 +20,8 @@ en:
   aka: [Bahian shrimp and peanut purée]
   steep: "Tear {the bread} into {the coconut+water} and leave for {time}."
   blend: "Grind {the peanut+cashew+dried} finely, add {the onion+ginger} with the soaked mixture, and blend until smooth."
-  cook: "Cook in a heavy pan over a medium-low heat for {time}, stirring constantly and adding {the palm} gradually, until glossy and pulling away from the base of the pan. Taste before adding {salt}."
-  tips: "It spits as it thickens, so use a long spoon."
+  cook: "Cook in a heavy pan over a medium-low heat for {time}, stirring constantly and adding {the palm} gradually, until the mixture is glossy and pulls away from the base of the pan. Taste before adding {salt}."
+  tips: "The mixture spits as it thickens, so use a long-handled spoon."
   serve: "With {rice}, or inside acarajé."
 es:
   title: Vatapá

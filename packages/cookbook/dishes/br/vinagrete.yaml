@@ -15,9 +15,9 @@ steps: { rinse: 5, mix: 2, rest: 10 }
 en:
   title: Brazilian vinagrete salsa
   aka: [Brazilian salsa, vinagrete]
-  rinse: "Soak {the onion} in cold water for {time} to soften the bite, then drain well."
+  rinse: "Soak {the onion} in cold water for {time} to mellow the flavour, then drain well."
   mix: "Dissolve {the salt} in {the vinegar}, whisk in {the oil} and stir in {the tomato+onion+pepper+parsley}."
-  rest: "Leave for {time}, until juicy, and stir again."
+  rest: "Leave to stand for {time} to draw out the juices, then stir again."
   serve: "With anything from the barbecue, or with {rice} and {farofa}."
 es:
   title: Vinagrete brasileño
@@ -33,6 +33,10 @@ pt:
   mix: "Dissolva {o salt} {no vinegar} e bata com {o oil}. Junte {o tomato+onion+pepper+parsley} e misture."
   rest: "Deixe descansar por {time}, até formar caldo, e mexa de novo."
   serve: "No churrasco, ou com {rice} e {farofa}."
+pt-PT:
+  title: "Vinagrete à brasileira"
+  rinse: "Deixe {o onion} em água fria durante {time}, para suavizar o sabor, e {onion=escorra-o} bem."
+  rest: "Deixe repousar durante {time}, até os legumes largarem sumo, e mexa de novo."
 fr:
   title: Vinagrete brésilien
   aka: [salsa brésilienne]

@@ -34,6 +34,9 @@ pt:
   mash: "Refogue {o onion+garlic} na mesma frigideira por {time}. Junte {o beans}, {o water} e o restante do sal, amasse um pouco os grãos e deixe ferver. Acrescente {o meal} aos poucos e mexa por {time2}, até o virado engrossar, sem ficar seco."
   sides: "Em outra frigideira, com a gordura restante, refogue {o greens} e depois frite {o banana+egg}. Monte os pratos com um pouco de tudo."
   serve: "Com {rice}."
+pt-PT:
+  chops: "Tempere {o pork} com metade {do salt} e {pork=frite-o} em parte {do oil} durante {time}, em lume médio-forte, {pork=virando-o} uma vez, até a carne ficar cozinhada por dentro. Reserve num local quente."
+  mash: "Refogue {o onion+garlic} na mesma frigideira durante {time}. Junte {o beans}, {o water} e o resto do sal, esmague um pouco os grãos e deixe ferver. Acrescente {o meal} aos poucos e mexa durante {time2}, até o virado engrossar, sem ficar seco."
 fr:
   title: Virado à paulista
   chops: "Assaisonnez {le pork} avec la moitié {du salt} et {pork=faites-le} dorer {time} des deux côtés dans une partie {du oil}, jusqu'à ce que la viande soit cuite à cœur. Gardez au chaud."

@@ -28,6 +28,8 @@ pt:
   fry: "Fure a massa com um garfo e doure-a no restante {do oil}, em uma frigideira de fundo grosso, em fogo baixo, por {time} de cada lado, até o bannock soar oco."
   tips: "Quanto menos você trabalhar a massa, mais macio fica o bannock."
   serve: "Morno, com {jam}."
+pt-PT:
+  tips: "Quanto menos trabalhar a massa, mais macio fica o bannock."
 fr:
   title: Bannique
   aka: [banique]

@@ -16,7 +16,7 @@ items:
 steps: { edge: 2, stir: 2 }
 en:
   title: Bloody Caesar
-  edge: "Wet the rims of tall glasses with {the lime}, dip in {the rim} and fill with {the ice}."
+  edge: "Rub the rims of tall glasses with {the lime} and dip them in {the rim}, then fill the glasses with {the ice}."
   stir: "Drain {the clam} over a bowl and keep the meat for another dish. Divide the liquid among the glasses with {the vodka+juice+sauce+hot}. Stir well[ and garnish with {the celery}]."
   tips: "Stir rather than shake: shaking makes it frothy and thin."
 es:
@@ -29,6 +29,9 @@ pt:
   edge: "Escolha copos altos, molhe as bordas com {o lime} e passe-as {no rim}. Encha os copos com {o ice}."
   stir: "Junte {o vodka+juice+sauce+hot}. Coe a conserva {do clam} e acrescente só o líquido. Mexa bem[ e decore com {o celery}]."
   tips: "Misture com uma colher: se for batida na coqueteleira, a bebida fica espumosa e aguada."
+pt-PT:
+  edge: "Escolha copos altos, molhe as bordas com {o lime} e passe-as {pelo rim}. Encha os copos com {o ice}."
+  tips: "Misture com uma colher: se for batida no shaker, a bebida fica espumosa e aguada."
 fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
@@ -41,6 +44,6 @@ de:
   tips: "Rühren statt schütteln, sonst wird der Drink schaumig und wässrig."
 it:
   title: Bloody Caesar
-  edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite i bicchieri con {il ice}."
-  stir: "Versate {il vodka+juice+sauce+hot}, poi solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
+  edge: "Prendete dei bicchieri alti, inumiditene il bordo con {il lime} e passatelo {nel rim}, poi riempiteli con {il ice}."
+  stir: "Versate {il vodka+juice+sauce+hot}, poi aggiungete il liquido di conservazione {del clam}, filtrato, senza i molluschi. Mescolate bene[ e decorate con {il celery}]."
   tips: "Mescolate con il cucchiaio: nello shaker il cocktail diventa schiumoso e acquoso."

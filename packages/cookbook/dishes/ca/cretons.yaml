@@ -32,6 +32,10 @@ pt:
   thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, distribua em tigelinhas, apertando, e deixe esfriar."
   tips: "Tempere bem, pois o frio atenua o sabor. Consuma em até quatro dias ou congele em porções."
   serve: "De manhã, sobre {bread} com {mustard}."
+pt-PT:
+  title: "Cretons do Quebeque"
+  thicken: "Junte {o breadcrumbs} e cozinhe sem tampa durante {time}. Esmague bem o preparado, distribua-o por tigelinhas, calcando, e deixe arrefecer."
+  tips: "Tempere bem, pois o frio atenua o sabor. Consuma no prazo de quatro dias ou congele em porções."
 fr:
   title: Cretons
   simmer: "Dans une casserole, mélangez à froid {le pork+onion+cinnamon+allspice+salt+pepper} avec {le milk}, en égrenant bien la viande. Couvrez et laissez mijoter {time} à feu très doux en remuant souvent, jusqu'à ce qu'elle soit cuite à cœur, sans coloration."
@@ -46,7 +50,7 @@ de:
   serve: "Zum Frühstück auf {bread} mit {mustard}."
 it:
   title: Cretons del Québec
-  simmer: "Stemperate a freddo {il pork+onion+cinnamon+allspice+salt+pepper} {nel milk}. Coprite e cuocete {time} al minimo, mescolando spesso, finché la carne è ben cotta ma non rosolata."
-  thicken: "Unite {il breadcrumbs} e cuocete {time} senza coperchio. Schiacciate bene, pressate in vasetti e fate raffreddare."
+  simmer: "Stemperate a freddo {il pork+onion+cinnamon+allspice+salt+pepper} {nel milk}. Coprite e cuocete per {time} a fuoco minimo, mescolando spesso, finché la carne è ben cotta ma non rosolata."
+  thicken: "Unite {il breadcrumbs} e cuocete per {time} senza coperchio. Schiacciate bene il composto, pressatelo nei vasetti e fatelo raffreddare."
   tips: "Condite bene, perché il freddo smorza il sapore. Consumate entro quattro giorni o congelate in porzioni."
   serve: "A colazione, su {bread} con {mustard}."

@@ -47,6 +47,6 @@ de:
 it:
   title: Quadrotti ai datteri
   stew: "Cuocete {il date+water+lemon} per {time}, schiacciando fino a ottenere una purea densa."
-  layer: "Sabbiate {il butter} con {il oats+flour+sugar+soda}. Pressatene poco più di metà in uno stampo foderato da {pan 20x20}, spalmate la purea e sbriciolate sopra il resto."
-  bake: "Fate dorare in forno per {time}. Lasciate raffreddare {time2} e tagliate a quadrotti."
-  tips: "Ben freddi si tagliano meglio."
+  layer: "Lavorate {il butter} con {il oats+flour+sugar+soda} fino a ottenere un composto a briciole. Pressatene poco più di metà in uno stampo da {pan 20x20} foderato di carta forno, spalmatevi la purea e coprite con le briciole rimaste."
+  bake: "Fate dorare in forno per {time}. Lasciate raffreddare per {time2} e tagliate a quadrotti."
+  tips: "I quadrotti si tagliano meglio quando il dolce è ben freddo."

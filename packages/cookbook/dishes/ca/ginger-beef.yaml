@@ -33,6 +33,9 @@ pt:
   fry: "Bata {o egg+starch} e passe {o beef} nessa massa. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."
   glaze: "Salteie {o ginger+garlic+carrot+capsicum} em uma colher do óleo por {time}. Junte {o soy+vinegar+sugar+flakes}, reduza até encorpar e misture a carne."
   tips: "Corte a carne ainda meio congelada, no sentido contrário ao das fibras. Frite as tiras duas vezes, para que continuem crocantes no molho."
+pt-PT:
+  fry: "Bata {o egg+starch} e passe {o beef} por este polme. Frite as tiras, poucas de cada vez, durante {time}, separando-as, até ficarem estaladiças. Escorra-as."
+  glaze: "Salteie {o ginger+garlic+carrot+capsicum} numa colher do óleo durante {time}. Junte {o soy+vinegar+sugar+flakes}, deixe reduzir até engrossar e envolva a carne no molho."
 fr:
   title: Bœuf au gingembre de Calgary
   fry: "Battez {le egg} avec {le starch}, puis enrobez {le beef} de cette pâte. Faites frire les lanières en plusieurs fois, en les séparant bien, {time} à chaque fois, jusqu'à ce qu'elles soient croustillantes. Égouttez-les."

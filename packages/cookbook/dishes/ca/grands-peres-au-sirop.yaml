@@ -27,6 +27,9 @@ pt:
   dough: "Com a ponta dos dedos, misture {o butter} com {o flour+powder}. Junte {o milk} e mexa até obter uma massa pegajosa."
   poach: "Ferva {o syrup+water} em uma panela larga e funda e junte a massa às colheradas. Tampe e cozinhe em fogo baixo por {time2}, sem abrir a panela, até os bolinhos crescerem. Sirva-os com a calda."
   tips: "Misture a massa só até ligar, ou os bolinhos ficam pesados. Mantenha o fogo baixo: a calda transborda com facilidade."
+pt-PT:
+  poach: "Ferva {o syrup+water} num tacho largo e fundo e junte a massa às colheradas. Tape e deixe cozer em lume brando durante {time2}, sem destapar, até os bolinhos crescerem. Sirva-os com a calda."
+  tips: "Misture a massa só até ligar, senão os bolinhos ficam pesados. Mantenha o lume brando: a calda transborda com facilidade."
 fr:
   title: Grands-pères au sirop d'érable
   dough: "Sablez {le butter} avec {le flour+powder} et ajoutez {le milk} pour obtenir une pâte collante."

@@ -39,6 +39,10 @@ pt:
   sear: "Fatie a carne fria o mais fino que puder e doure em uma frigideira bem quente, até as bordas ficarem crocantes."
   build: "Umedeça e aqueça {o pitta}, recheie com a carne, junte {o tomato+onion}, regue com o molho e enrole."
   tips: "Asse a carne na véspera, pois bem fria ela é mais fácil de cortar em fatias finas. Não bata o molho, senão ele fica ralo."
+pt-PT:
+  sear: "Fatie a carne fria o mais fino que puder e aloure-a numa frigideira bem quente, até as bordas ficarem crocantes."
+  build: "Humedeça e aqueça {o pitta}, {pitta=recheie-o} com a carne, junte {o tomato+onion}, regue com o molho e {pitta=enrole-o}."
+  tips: "Asse a carne na véspera, porque bem fria é mais fácil de cortar em fatias finas. Não bata o molho, senão fica demasiado líquido."
 fr:
   title: Donair d'Halifax
   loaf: "Malaxez {le beef+breadcrumbs+oregano+paprika+cayenne+salt} {time} avec les trois quarts {du garlic}. Façonnez un cylindre serré et enfournez {time2}, jusqu'à cuisson à cœur."

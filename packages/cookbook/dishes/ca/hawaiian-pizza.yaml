@@ -45,6 +45,6 @@ de:
 it:
   title: Pizza hawaiana
   aka: [pizza all'ananas]
-  top: "Stendete {il dough} su una teglia foderata e distribuite {il sauce}. Asciugate {il pineapple} e farcite con {il cheese+ham+pineapple+oregano}."
-  bake: "Infornate per {time} sul ripiano più basso, finché il bordo è dorato e la superficie sobbolle."
-  tips: "Scottate prima la frutta in padella: la pizza resta più croccante."
+  top: "Stendete {il dough} su una teglia foderata di carta forno e distribuitevi {il sauce}. Asciugate bene {il pineapple}, poi farcite la pizza con {il cheese+ham+pineapple+oregano}."
+  bake: "Infornate per {time} sul ripiano più basso, finché il bordo è dorato e {il cheese} fa le bolle."
+  tips: "Scottate prima {il pineapple} in padella: la pizza resterà più croccante."

@@ -31,6 +31,10 @@ pt:
   warm: "Aqueça bem {o chicken} em um terço do molho. Ferva {o pea} por {time} e escorra."
   build: "Monte os sanduíches com {o bread+chicken}, cubra com o restante do molho e finalize com {o pea}."
   tips: "Aproveite as sobras de um assado e junte o líquido dele ao molho. Sirva em pratos aquecidos."
+pt-PT:
+  title: "Hot chicken do Quebeque"
+  build: "Monte as sanduíches com {o bread+chicken}, cubra-as com o resto do molho e termine com {o pea}."
+  tips: "Aproveite as sobras de um assado e junte os seus sucos ao molho. Sirva em pratos aquecidos."
 fr:
   title: Hot chicken québécois
   aka: [hot chicken]

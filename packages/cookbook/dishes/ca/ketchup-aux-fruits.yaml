@@ -47,7 +47,7 @@ de:
   serve: "Zu Tourtière oder Pâté chinois."
 it:
   title: Ketchup di frutta del Québec
-  simmer: "Portate a bollore {il tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Fate addensare {time} senza coperchio, mescolando più spesso alla fine."
-  pot: "Versate in vasetti sbollentati e fate raffreddare. Conservate in frigorifero al massimo per un mese."
+  simmer: "Riunite in una pentola {il tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} e portate a bollore. Fate addensare per {time} senza coperchio, mescolando più spesso verso fine cottura."
+  pot: "Versate la salsa in vasetti sterilizzati e fatela raffreddare. Conservatela in frigorifero al massimo per un mese."
   tips: "Aspettate qualche giorno prima di aprire un vasetto: l'acidità si attenua."
   serve: "Con tourtière o pâté chinois."

@@ -27,6 +27,8 @@ pt:
   glaze: "Reduza {o syrup+soy+mustard+garlic} em fogo baixo por {time}. Ponha {o salmon} em uma assadeira forrada, tempere com {pepper} e pincele com metade do molho."
   bake: "Asse por {time}, até o peixe se separar em lascas, e regue com o restante do molho."
   tips: "Seque bem o peixe para o molho aderir."
+pt-PT:
+  glaze: "Reduza {o syrup+soy+mustard+garlic} em lume brando durante {time}. Ponha {o salmon} num tabuleiro forrado, {salmon=tempere-o} com {pepper} e {salmon=pincele-o} com metade do molho."
 fr:
   title: Saumon laqué à l'érable
   aka: [saumon à l'érable]
@@ -40,6 +42,6 @@ de:
   tips: "Den Fisch trocken tupfen, damit die Glasur haftet."
 it:
   title: Salmone glassato all'acero
-  glaze: "Fate ridurre {il syrup+soy+mustard+garlic} per {time}. Adagiate {il salmon} su una teglia foderata, condite con {pepper} e spennellate con metà della glassa."
-  bake: "Infornate per {time}, finché la polpa si sfalda, e irrorate con il resto."
+  glaze: "Per la glassa, fate ridurre in un pentolino {il syrup+soy+mustard+garlic} per {time}. Adagiate {il salmon} su una teglia foderata di carta forno, {salmon=insaporitelo} con {il pepper} e {salmon=spennellatelo} con metà della glassa."
+  bake: "Infornate per {time}, finché la polpa si sfalda, e irrorate il pesce con la glassa rimasta."
   tips: "Asciugate bene il pesce perché la glassa aderisca."

@@ -19,7 +19,7 @@ steps: { knead: 12 + 40, shape: 15, heat-oven: 240C, poach: 45s + 10, bake: 16-1
 en:
   title: Montreal bagels
   knead: "For the dough, knead {the flour+yeast+sugar+egg+oil+warm+salt} for {time}, until firm and smooth. Cover and rest for {time2}."
-  shape: "Roll pieces into ropes {23 cm} long and {2 cm} thick. Loop each one around your hand and roll the ends together, leaving a large hole."
+  shape: "Divide the dough into pieces and roll them into ropes {23 cm} long and {2 cm} thick. Loop each one around your hand and roll the ends together, leaving a large hole."
   poach: "Bring {the water+honey} to the boil in a wide pot. Poach the rings for {time} a side, drain and press both sides into {the sesame}."
   bake: "Bake on a lined tray for {time}, turning halfway, until well browned."
   tips: "They go stale within a day. Slice and freeze any left over, then toast from frozen."
@@ -37,6 +37,10 @@ pt:
   poach: "Ferva {o water} com {o honey}. Escalde as argolas por {time} de cada lado, escorra-as e passe-as {no sesame}."
   bake: "Asse os bagels em uma assadeira forrada por {time}, virando-os na metade do tempo, até dourarem bem."
   tips: "Os bagels endurecem de um dia para o outro. Congele os que sobrarem já cortados ao meio e toste-os sem descongelar."
+pt-PT:
+  shape: "Faça rolos de massa com {23 cm} de comprimento e {2 cm} de espessura. Una as pontas de cada um e role a união sob a palma da mão, formando uma argola com um buraco grande."
+  poach: "Ferva {o water} com {o honey}. Escalde as argolas durante {time} de cada lado, escorra-as e passe-as {pelo sesame}."
+  bake: "Leve os bagels ao forno num tabuleiro forrado durante {time}, virando-os a meio do tempo, até ficarem bem dourados."
 fr:
   title: Bagels de Montréal
   knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time}, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."

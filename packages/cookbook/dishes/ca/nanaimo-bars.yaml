@@ -20,10 +20,10 @@ items:
 steps: { base: 4 + 20, fill: 6 + 30, top: 5, chill: 60 }
 en:
   title: Nanaimo bars
-  base: "For the base, melt the first measure of {butter} with {the cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press into a lined {pan 20x20} tin and chill for {time2}."
+  base: "For the base, melt the first quantity of {butter} with {the cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press the mixture into a lined {pan 20x20} tin and chill for {time2}."
   fill: "Beat the softened {soft} with {the icing+custard+milk} until fluffy, spread over the base and chill for {time2}."
   top: "Melt {the chocolate} with {the oil}, leave to cool until barely warm and spread quickly on top."
-  tips: "Cut with a hot, dry knife, so that the top does not crack."
+  tips: "Cut the bars with a hot, dry knife so that the top does not crack."
 es:
   title: Barritas de Nanaimo
   base: "Derrite {el butter} con {el cocoa+sugar} a fuego suave. Añade {el egg} sin dejar de batir y cocina hasta que la mezcla espese. Incorpora {el biscuit+coconut}, presiona la masa en un molde forrado de {pan 20x20} y refrigérala {time2}."
@@ -36,6 +36,8 @@ pt:
   fill: "Para o recheio, bata {o soft+icing+custard+milk} até obter um creme fofo. Espalhe-o sobre a base e leve de novo à geladeira por {time2}."
   top: "Derreta {o chocolate} com {o oil}, deixe amornar e espalhe depressa por cima."
   tips: "Corte as barras com uma faca quente e seca, para não rachar a cobertura."
+pt-PT:
+  top: "Derreta {o chocolate} com {o oil}, {chocolate=deixe-o} amornar e {chocolate=espalhe-o} depressa por cima."
 fr:
   title: Barres Nanaimo
   aka: [carrés Nanaimo]
@@ -51,7 +53,7 @@ de:
   tips: "Mit einem heißen, trockenen Messer schneiden, dann bricht der Guss nicht."
 it:
   title: Barrette Nanaimo
-  base: "Sciogliete {il butter+cocoa+sugar} a fuoco dolce. Unite {il egg} e cuocete finché il composto si addensa. Incorporate {il biscuit+coconut}, pressate in uno stampo foderato da {pan 20x20} e fate raffreddare per {time2}."
-  fill: "Montate {il soft+icing+custard+milk}, spalmate sulla base e tenete in frigorifero per {time2}."
-  top: "Fondete {il chocolate} con {il oil}, fate intiepidire e stendete rapidamente in superficie."
+  base: "Sciogliete a fuoco dolce {il butter} con {il cocoa+sugar}. Unite {il egg} e cuocete finché il composto si addensa. Incorporate {il biscuit+coconut}, pressate il tutto in uno stampo da {pan 20x20} foderato di carta forno e fate raffreddare per {time2}."
+  fill: "Montate {il soft+icing+custard+milk}, spalmate la crema sulla base e tenete in frigorifero per {time2}."
+  top: "Fondete {il chocolate} con {il oil}, fate intiepidire la glassa e stendetela rapidamente sulla crema."
   tips: "Tagliate con una lama calda e asciutta per non rompere la copertura."

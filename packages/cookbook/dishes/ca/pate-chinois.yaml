@@ -37,6 +37,10 @@ pt:
   bake: "[Polvilhe com {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "O descanso ajuda a manter as camadas no lugar na hora de cortar."
   serve: "Com {ketchup}."
+pt-PT:
+  title: "Pâté chinois do Quebeque"
+  mash: "Triture metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe na travessa. Esmague {o potato} com o resto {do milk+butter+salt} e cubra tudo com este puré."
+  tips: "O repouso ajuda a manter as camadas no sítio ao cortar."
 fr:
   title: Pâté chinois
   brown: "Faites revenir {le onion+meat} {time} à feu vif dans le tiers {du butter}, jusqu'à ce que tout soit bien cuit. Ajoutez {du pepper} et la moitié {du salt}, puis tassez cette préparation dans un plat de {pan 20x30}."
@@ -64,6 +68,8 @@ variants:
     en: { title: Lentil pâté chinois }
     es: { title: Pâté chinois de lentejas }
     pt: { title: Pâté chinois de lentilha }
+    pt-PT:
+      title: "Pâté chinois de lentilhas"
     fr: { title: Pâté chinois aux lentilles }
     de: { title: Pâté chinois mit Linsen }
     it: { title: Pâté chinois di lenticchie }

@@ -21,7 +21,7 @@ en:
   boil: "Bring {the syrup+cream} just to the boil and set aside."
   batter: "Beat {the butter+sugar}, beat in {the egg}, then add {the flour+baking-powder+salt} alternately with {the milk}. Spread in a deep, greased {pan 23x23} dish."
   bake: "Gently pour the hot sauce over the batter, without stirring. Bake for {time}, until golden and springy, and rest for {time2}."
-  tips: "Put a tray underneath, as the sauce bubbles up."
+  tips: "Put a tray under the dish in case the sauce bubbles over."
 es:
   title: Pouding chômeur (pudin de arce)
   boil: "Lleva {el syrup+cream} a ebullición y retira la salsa del fuego."
@@ -49,6 +49,6 @@ de:
 it:
   title: Pouding chômeur all'acero
   boil: "Portate a bollore {il syrup+cream} e tenete da parte."
-  batter: "Montate {il butter+sugar}, unite {il egg}, poi {il flour+baking-powder+salt} alternando con {il milk}. Stendete in una pirofila alta e unta da {pan 23x23}."
-  bake: "Versate sopra la salsa calda senza mescolare. Infornate per {time}, finché il dolce è dorato e sodo, e fate riposare {time2}."
-  tips: "Mettete sotto una teglia: la salsa può traboccare."
+  batter: "Montate {il butter+sugar} e unite {il egg}, poi incorporate {il flour+baking-powder+salt}, alternandoli {al milk}. Stendete l'impasto in una pirofila unta da {pan 23x23}, dai bordi alti."
+  bake: "Versate sopra la salsa calda senza mescolare. Infornate per {time}, finché il dolce è dorato e sodo, e fate riposare per {time2}."
+  tips: "Mettete una teglia sotto la pirofila: la salsa può traboccare."

@@ -46,8 +46,9 @@ de:
 it:
   title: Code di castoro canadesi
   knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
-  fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolateli e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
+  fry: "Stendete l'impasto in ovali sottili lunghi {18 cm} e friggeteli uno alla volta, {time} per lato, finché sono dorati. Scolateli e passateli ancora caldi nel resto {del sugar} mescolato con {il cinnamon}."
   tips: "Tenete le frittelle immerse con una pinza, perché restino piatte e si dorino in modo uniforme."
   serve: "Con qualche goccia di {lemon.sg}."
 pt-PT:
   title: Caudas de castor canadianas
+  fry: "Misture {o cinnamon} com o resto {do sugar}. Estique porções de massa em forma oval, bem finas e com {18 cm} de comprimento, e frite uma de cada vez, durante {time} de cada lado. Escorra-as e passe-as, ainda quentes, por essa mistura."

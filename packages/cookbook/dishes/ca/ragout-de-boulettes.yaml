@@ -19,8 +19,8 @@ en:
   title: Quebec meatball ragoût
   toast: "Stir {the flour} in a dry pan over a medium heat for {time}, until nut brown. Cool."
   brown: "Mix {the pork+onion+cinnamon+allspice+nutmeg+salt}, roll into {3 cm} balls and brown in {the butter} in a flameproof casserole for {time2}."
-  simmer: "Whisk {the stock} gradually into {the flour} and pour into the casserole. Simmer for {time}, stirring now and then, until the sauce is thick and the meat is cooked through."
-  tips: "The deeper the toasting, the richer and thinner the sauce. If black specks appear, start again: they taste bitter."
+  simmer: "Whisk {the stock} gradually into {the flour} and pour this over the meatballs. Simmer for {time}, stirring now and then, until the sauce is thick and the meat is cooked through."
+  tips: "The darker you toast the flour, the richer but thinner the sauce will be. If black specks appear, start again, as they taste bitter."
   serve: "With boiled {potato} and {pickled-beetroot}."
 es:
   title: Guiso de albóndigas de Quebec
@@ -36,6 +36,10 @@ pt:
   simmer: "Dissolva {o flour} {no stock} e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho engrossar e a carne cozinhar por completo."
   tips: "Quanto mais tostada a farinha, mais saboroso e menos espesso fica o molho. Se surgirem pontos pretos, recomece, porque a farinha queimada amarga."
   serve: "Com {potato} e {pickled-beetroot}."
+pt-PT:
+  title: "Guisado de almôndegas do Quebeque"
+  brown: "Misture {o pork+onion+cinnamon+allspice+nutmeg+salt}. Molde bolinhas de {3 cm} e aloure-as {no butter}, num tacho, durante {time2}."
+  simmer: "Dissolva {o flour} {no stock} e deite a mistura no tacho. Cozinhe em lume brando durante {time}, mexendo de vez em quando, até o molho engrossar e a carne cozer por completo."
 fr:
   title: Ragoût de boulettes québécois
   toast: "Faites griller {le flour} à sec {time} à feu moyen, en remuant, jusqu'à obtenir une teinte brun clair. Laissez refroidir."
@@ -54,6 +58,6 @@ it:
   title: Polpette in umido del Québec
   toast: "Tostate {il flour} a secco per {time} a fuoco medio, mescolando, fino a ottenere un colore bruno chiaro. Fate raffreddare."
   brown: "Impastate {il pork+onion+cinnamon+allspice+nutmeg+salt}, formate polpette di {3 cm} e rosolatele {nel butter} per {time2}."
-  simmer: "Stemperate {il flour} con {il stock} e versate il tutto sulle polpette. Cuocete {time}, mescolando ogni tanto, finché il sugo è denso e la carne ben cotta."
-  tips: "Più è scura la tostatura, più il sugo è saporito e fluido. Se compaiono puntini neri, ricominciate: sono amari."
+  simmer: "Stemperate {il flour} con {il stock} e versate il tutto sulle polpette. Cuocete per {time}, mescolando ogni tanto, finché il sugo è denso e la carne ben cotta."
+  tips: "Più {il flour} è {flour=tostato}, più il sugo sarà saporito e fluido. Se durante la tostatura compaiono dei puntini neri, ricominciate da capo: darebbero un sapore amaro."
   serve: "Con {potato} e {pickled-beetroot}."

@@ -35,6 +35,10 @@ pt:
   simmer: "Junte {o peas+savory+bay+water}. Ferva em fogo alto por {time}, retire a espuma e cozinhe em fogo baixo por {time2}, mexendo às vezes, até os grãos desmancharem."
   finish: "[Retire {o bay}. ]Mexa com vigor para engrossar e tempere com {salt+pepper}."
   tips: "A sopa engrossa muito ao esfriar: junte água ao reaquecer."
+pt-PT:
+  title: "Sopa de ervilhas do Quebeque"
+  simmer: "Junte {o peas+savory+bay+water}. Ferva em lume forte durante {time}, retire a espuma e deixe cozer em lume brando durante {time2}, mexendo às vezes, até {o peas} se {peas=desfazer/desfazerem}."
+  tips: "A sopa engrossa muito ao arrefecer: junte água quando a reaquecer."
 fr:
   title: "Soupe aux pois"
   soften: "Faites suer {le pork+onion+carrot+celery} {time} dans {le butter}, à feu moyen."

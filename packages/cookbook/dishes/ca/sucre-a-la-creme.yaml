@@ -15,9 +15,9 @@ items:
 steps: { boil: "15, 114C", cool: 30, beat: 5 + 60 }
 en:
   title: Sucre à la crème (Quebec fudge)
-  boil: "Stir {the brown+sugar+cream} in a deep pan until dissolved. Boil without stirring to {temp}, when a drop forms a soft ball in cold water."
+  boil: "Heat {the brown+sugar+cream} in a deep pan, stirring, until the sugar has dissolved. Boil without stirring until the mixture reaches {temp}, or a drop forms a soft ball in cold water."
   cool: "Add {the butter+vanilla} and leave undisturbed for {time}, until just warm."
-  beat: "Beat until it thickens and loses its shine. Spread at once in a lined {pan 10x20} tin, leave for {time2} and cut into squares."
+  beat: "Beat the mixture until it thickens and loses its shine. Spread it at once in a lined {pan 10x20} tin, leave to set for {time2} and cut into squares."
   tips: "If it turns grainy or will not set, melt it again with a splash of {cream} and boil once more."
 es:
   title: Sucre à la crème de Quebec
@@ -31,6 +31,11 @@ pt:
   cool: "Junte {o butter+vanilla} e deixe amornar por {time}, sem mexer."
   beat: "Bata até engrossar e perder o brilho. Espalhe logo em uma forma forrada de {pan 10x20}, espere {time2} e corte em quadrados."
   tips: "Se o doce açucarar ou não endurecer, derreta-o com um pouco de {cream} e ferva de novo."
+pt-PT:
+  title: "Sucre à la crème do Quebeque"
+  boil: "Aqueça {o brown+sugar+cream} num tacho fundo, até os cristais se dissolverem. Ferva sem mexer até a calda atingir {temp}; nesse ponto, uma gota forma uma bolinha mole em água fria."
+  beat: "Bata até engrossar e perder o brilho. Espalhe logo o doce numa forma forrada de {pan 10x20}, espere {time2} e corte-o em quadrados."
+  tips: "Se o doce cristalizar ou não endurecer, derreta-o com um pouco de {cream} e ferva-o de novo."
 fr:
   title: Sucre à la crème
   boil: "Chauffez {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre les cristaux. Faites bouillir sans remuer jusqu'à {temp} : une goutte forme une boule molle dans l'eau froide."

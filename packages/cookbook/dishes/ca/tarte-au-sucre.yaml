@@ -28,6 +28,10 @@ pt:
   fill: "Forre uma forma de {pan 23} com {o pastry}. Misture {o sugar+flour}, junte {o cream+egg+vanilla} e mexa até obter um creme liso. Despeje-o sobre a massa."
   bake: "Asse na parte baixa do forno por {time}, até o recheio borbulhar nas bordas e tremer só de leve no centro. Deixe firmar por {time2}."
   tips: "Não fure a massa, senão o recheio vaza. Para o fundo ficar crocante, coloque a forma sobre uma assadeira já quente."
+pt-PT:
+  title: "Tarte de açúcar do Quebeque"
+  fill: "Forre uma tarteira de {pan 23} com {o pastry}. Misture {o sugar+flour}, junte {o cream+egg+vanilla} e mexa até obter um creme liso. Deite-o sobre a massa."
+  tips: "Não pique a massa, senão o recheio escorre. Para a base ficar estaladiça, coloque a tarteira sobre um tabuleiro já quente."
 fr:
   title: Tarte au sucre québécoise
   fill: "Foncez un moule de {pan 23} avec {le pastry}. Mélangez {le sugar+flour}, incorporez {le cream+egg+vanilla} au fouet et versez sur la pâte."

@@ -21,7 +21,7 @@ en:
   fold: "Whisk the whites with {the salt} until stiff and fold in gently. Spread in a lined {pan 24} springform tin."
   bake: "Bake for {time}, until a skewer comes out clean. Cool on a rack for {time2}."
   ice: "Stir {the icing} with just enough of the juice to make a thick glaze, and spread over the cake."
-  tips: "It is at its moistest after a day or two."
+  tips: "The cake is even moister after a day or two."
 es:
   title: "Pastel suizo de zanahoria (Rüeblitorte)"
   aka: [tarta de zanahoria suiza]
@@ -38,6 +38,8 @@ pt:
   bake: "Asse por {time}, até um palito sair limpo. Deixe esfriar sobre uma grade por {time2}."
   ice: "Esprema {o lemon} aos poucos sobre {o icing}, mexendo, só até obter uma cobertura espessa. Espalhe-a sobre o bolo."
   tips: "Fica ainda melhor depois de um ou dois dias."
+pt-PT:
+  cream: "Parta {o egg} e separe as claras das gemas. Bata as gemas com {o sugar} até obter um creme esbranquiçado e junte {o carrot}, {o almond}, {o flour}, {o powder} e a raspa {do lemon}."
 fr:
   title: "Gâteau aux carottes d'Argovie"
   aka: [tourte aux carottes, gâteau suisse aux carottes]

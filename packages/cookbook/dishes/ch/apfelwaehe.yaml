@@ -34,6 +34,8 @@ pt:
   tips: "No verão, faça a torta com metades de {apricot.pl} ou de {plum.pl}, dispostas com o lado cortado para cima."
 pt-PT:
   title: "Tarte suíça de maçã (Apfelwähe)"
+  line: "Forre uma tarteira baixa de {pan 28} com {o pastry} e pique o fundo.[ Polvilhe com {o nuts}.] Disponha {o apple} em círculos apertados."
+  tips: "No verão, faça a tarte com metades de {apricot.pl} ou de {plum.pl}, dispostas com o lado cortado para cima."
 fr:
   title: "Tarte aux pommes suisse"
   aka: [gâteau aux pommes suisse]

@@ -15,9 +15,9 @@ items:
 steps: { mix: 8, cut: 20 + 5h, heat-oven: 240C, bake: 5 }
 en:
   title: "Basler Brunsli"
-  mix: "Mix {the almond+sugar+cocoa+cinnamon}. Whisk {the white} to a foam and work in with {the chocolate+kirsch}."
+  mix: "Mix {the almond+sugar+cocoa+cinnamon}. Whisk {the white} until foamy and work {white=it/them} into the dry ingredients with {the chocolate+kirsch} to make a dough."
   cut: "Roll out {1 cm} thick between sheets of baking paper and cut out shapes. Leave to dry on lined trays for {time2}."
-  bake: "Bake for just {time}, so that they stay moist inside, and cool on the tray."
+  bake: "Bake for just {time}, so that the Brunsli stay moist inside, and let them cool on the tray."
   tips: "Dip the cutter in sugar so that it does not stick."
 es:
   title: "Brunsli de Basilea"
@@ -31,6 +31,10 @@ pt:
   cut: "Abra a massa com {1 cm} de espessura entre duas folhas de papel-manteiga e corte os brunsli com cortadores. Deixe secar por {time2} em assadeiras forradas."
   bake: "Asse só por {time}, para ficarem úmidos por dentro, e deixe esfriar na assadeira."
   tips: "Passe o cortador no açúcar, para a massa não grudar nele."
+pt-PT:
+  mix: "Misture {o almond+sugar+cocoa+cinnamon}. Bata {o white} até {white=fazer/fazerem} espuma e {white=envolva-o} nos ingredientes secos, juntamente com {o chocolate+kirsch}."
+  bake: "Leve-os ao forno só durante {time}, para ficarem húmidos por dentro, e deixe-os arrefecer no tabuleiro."
+  tips: "Passe o cortador por açúcar, para a massa não se colar."
 fr:
   title: "Bruns de Bâle"
   mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et {white=incorporez-le} avec {le chocolate+kirsch}."

@@ -52,7 +52,7 @@ de:
 it:
   title: "Bircher muesli"
   aka: [muesli svizzero]
-  steep: "Mescolate {il oats} con {il milk} e lasciate gonfiare {time}, o tutta la notte in frigorifero."
+  steep: "Mescolate {il oats} con {il milk} e lasciate gonfiare per {time}, o tutta la notte in frigorifero."
   grate: "Unite {il yogurt+lemon+honey}. Grattugiatevi {il apple} con la buccia, mescolando subito perché la polpa non annerisca."
   finish: "Distribuite nelle ciotole[ e completate con {il nuts+berries}]."
-  tips: "Riposando si addensa: allungatelo con poco altro liquido."
+  tips: "Riposando, il muesli si addensa: allungatelo con un goccio di {milk}."

@@ -38,6 +38,8 @@ pt:
   simmer: "Acrescente {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os grãos ficarem macios e a sopa encorpar."
   finish: "Junte {o cream}, deixe aquecer e acerte {o salt}.[ Polvilhe com {o chives}.]"
   tips: "A sopa engrossa ao esfriar; junte um pouco de água quando for reaquecê-la."
+pt-PT:
+  tips: "A sopa engrossa ao arrefecer; junte um pouco de água quando a voltar a aquecer."
 fr:
   title: "Soupe à l'orge des Grisons"
   aka: [soupe d'orge, potage des Grisons]

@@ -36,6 +36,9 @@ pt:
   fill: "Forre uma forma de aro removível de {pan 24} com dois terços da massa, formando uma borda de {4 cm} de altura. Espalhe o recheio, dobre a borda sobre ele e umedeça-a. Abra o resto da massa, cubra a torta, aperte a borda para fechar e fure a superfície com um garfo."
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma."
   tips: "A torta fica ainda melhor depois de uns dois dias; guarde-a bem embrulhada."
+pt-PT:
+  fill: "Forre uma forma de aro amovível de {pan 24} com dois terços da massa, formando um rebordo de {4 cm} de altura. Espalhe o recheio, dobre o rebordo sobre ele e humedeça-o. Estenda o resto da massa, cubra a tarte, aperte a toda a volta para fechar e pique a superfície com um garfo."
+  tips: "A tarte fica ainda melhor ao fim de uns dois dias; guarde-a bem embrulhada."
 fr:
   title: "Tourte aux noix des Grisons"
   aka: [tourte de l'Engadine]
@@ -55,8 +58,8 @@ de:
 it:
   title: "Torta di noci engadinese"
   aka: [torta di noci grigionese]
-  dough: "Sabbiate {il butter} con {il flour+sugar}, legate con {il egg} e tenete in frigo per {time2}."
-  filling: "Sciogliete {il caramel} fino a ottenere un colore ambrato. Versate con cautela {il cream}, fate bollire finché il composto è liscio, unite {il walnut+honey} e fate raffreddare."
-  fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, formando un bordo di {4 cm}. Farcite, ripiegate il bordo, inumiditelo e coprite con il resto. Sigillate e bucherellate."
+  dough: "Lavorate {il butter} con {il flour+sugar} fino a ottenere un composto sabbioso. Unite {il egg}, impastate brevemente e lasciate riposare l'impasto in frigo per {time2}."
+  filling: "Fate fondere {il caramel} in un pentolino finché diventa ambrato. Versate con cautela {il cream} e fate bollire finché il composto è liscio, poi unite {il walnut+honey} e lasciate raffreddare."
+  fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, formando un bordo di {4 cm}. Distribuite il ripieno, ripiegatevi sopra il bordo e inumiditelo. Coprite con l'impasto rimasto, steso in un disco, sigillate bene e bucherellate la superficie."
   bake: "Infornate per {time}, fino a doratura, e fate raffreddare nello stampo."
-  tips: "È più buona dopo un paio di giorni, ben avvolta."
+  tips: "La torta è ancora più buona dopo un paio di giorni: conservatela ben avvolta."

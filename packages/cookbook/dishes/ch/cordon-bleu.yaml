@@ -17,7 +17,7 @@ items:
 steps: { fill: 5, coat: 5, fry: 6 + 6 }
 en:
   title: Cordon bleu
-  fill: "Season {the meat} with {the salt}. Wrap {the cheese} in {the ham}, lay a parcel on each piece, fold over and pin shut with toothpicks."
+  fill: "Season {the meat} with {the salt}. Wrap {the cheese} in {the ham} and lay one bundle on each piece of meat. Fold the meat over and secure with toothpicks."
   coat: "Coat in {the flour}, then {the egg}, then {the crumbs}, sealing the edges."
   fry: "Fry in {1 cm} of {oil} over a medium heat for {time} a side, until golden and cooked through. Drain and remove the toothpicks."
 es:
@@ -30,6 +30,9 @@ pt:
   fill: "Tempere {o meat} com {o salt}. Embrulhe {o cheese} {no ham} e ponha um desses embrulhos sobre cada bife. Dobre a carne ao meio e feche com palitos."
   coat: "Passe os bifes recheados {no flour}, {no egg} e {no crumbs}, cobrindo bem as bordas."
   fry: "Frite em {1 cm} de {oil} em fogo médio, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra e tire os palitos."
+pt-PT:
+  coat: "Passe os bifes recheados {pelo flour}, {pelo egg} e {pelo crumbs}, cobrindo bem as bordas."
+  fry: "Frite-os em {1 cm} de {oil}, em lume médio, durante {time} de cada lado, até ficarem dourados e bem cozinhados por dentro. Escorra-os e retire os palitos."
 fr:
   title: Cordon bleu
   fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham} et répartissez le tout sur les escalopes. Repliez-les et fermez-les avec des cure-dents."

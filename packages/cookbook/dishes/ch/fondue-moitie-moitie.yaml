@@ -18,9 +18,9 @@ steps: { warm: 3, melt: 10, finish: 1 }
 en:
   title: "Swiss cheese fondue"
   aka: [cheese fondue, Swiss fondue]
-  warm: "Rub a fondue pot with {the garlic}. Stir {the starch} into {the wine}, pour in and bring to a simmer."
-  melt: "Add {the gruyere} and melt over a medium heat, stirring constantly. Turn the heat low, add {the soft}, which melts faster, and stir until smooth, without boiling."
-  finish: "Season with {pepper}[ and {the kirsch}]. Keep warm over a burner and dip {the bread}, stirring right to the bottom."
+  warm: "Rub the inside of a fondue pot with {the garlic}. Stir {the starch} into {the wine}, pour the mixture into the pot and bring to a simmer."
+  melt: "Add {the gruyere} and melt over a medium heat, stirring constantly. Turn the heat down to low, add {the soft}, which melts faster, and stir until smooth, without letting the fondue boil."
+  finish: "Season with {pepper}[ and stir in {the kirsch}]. Keep the fondue warm over a burner at the table and dip in {the bread}, stirring right to the bottom of the pot each time."
   tips: "For a true moitié-moitié, use Vacherin Fribourgeois as the second cheese."
 es:
   title: "Fondue suiza de queso"
@@ -36,6 +36,11 @@ pt:
   melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Reduza o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até obter um creme liso, sem deixar ferver."
   finish: "Tempere com {pepper}[ e junte {o kirsch}]. Mantenha a panela sobre o réchaud e mergulhe {o bread} no creme, aproveitando para mexer até o fundo."
   tips: "No verdadeiro moitié-moitié, o segundo queijo é o Vacherin Fribourgeois."
+pt-PT:
+  title: "Fondue de queijo suíço"
+  warm: "Esfregue o tacho de fondue com {o garlic}. Dissolva {o starch} {no wine}, deite a mistura no tacho e deixe levantar fervura."
+  melt: "Junte {o gruyere} e deixe derreter em lume médio, mexendo sempre. Baixe o lume, acrescente {o soft}, que derrete mais depressa, e mexa até obter um creme liso, sem deixar ferver."
+  finish: "Tempere com {pepper}[ e junte {o kirsch}]. Mantenha o tacho sobre a lamparina e mergulhe {o bread} no creme, aproveitando para mexer até ao fundo."
 fr:
   title: "Fondue au fromage"
   aka: [fondue suisse, fondue fribourgeoise, fondue savoyarde]

@@ -36,6 +36,8 @@ pt:
   simmer: "Regue com {o wine+stock} e cozinhe em fogo baixo por {time}, até o molho encorpar. Tempere com {salt+pepper}."
   plate: "Sirva o molho sobre {o pasta}[ e polvilhe com {o cheese}].[ Acompanhe com {o apple}.]"
   tips: "Deixe {o beef} dourar bem antes de mexer: assim o molho fica mais escuro."
+pt-PT:
+  brown: "Aloure {o beef} {no oil} em lume forte, até {beef=estar} bem {beef=cozinhado}. Junte {o onion+paste+paprika} e refogue um pouco."
 fr:
   title: "Cornettes à la viande hachée"
   brown: "Saisissez {le beef} dans {le oil} à feu vif, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+paste+paprika} et faites revenir un instant."

@@ -33,6 +33,10 @@ pt:
   shape: "Faça um rolo de massa por pessoa e aperte-o perto de uma das pontas, para formar a cabeça do boneco. Passe para uma assadeira forrada e, com uma tesoura, corte os braços e as pernas, afastando-os do corpo.[ Faça os olhos e os botões com {o raisin}.] Deixe crescer por {time2}."
   bake: "Pincele com {o egg}[, polvilhe com {o pearl}] e asse por {time}, até dourar."
   tips: "Modele bonecos bem finos, pois eles crescem bastante no forno."
+pt-PT:
+  shape: "Faça um rolo de massa por pessoa e aperte-o perto de uma das pontas, para formar a cabeça do boneco. Passe os bonecos para um tabuleiro forrado e, com uma tesoura, corte os braços e as pernas, afastando-os do corpo.[ Faça os olhos e os botões com {o raisin}.] Deixe levedar durante {time2}."
+  bake: "Pincele os bonecos com {o egg}[, polvilhe-os com {o pearl}] e leve-os ao forno durante {time}, até dourarem."
+  tips: "Molde bonecos bem finos, porque crescem bastante no forno."
 fr:
   title: "Bonshommes de Saint-Nicolas"
   aka: [mannele, manala]

@@ -16,8 +16,8 @@ steps: { heat-oven: 220C, line: 5, mix: 3, bake: 30 }
 en:
   title: "Swiss cheese tart"
   line: "Line a {pan 28} tart tin with {the pastry}, prick all over and scatter with {the cheese}."
-  mix: "Whisk {the flour+milk+cream+egg+nutmeg} until smooth and pour over."
-  bake: "Bake low in the oven for {time}, until puffed and well browned."
+  mix: "Whisk {the flour+milk+cream+egg+nutmeg} until smooth and pour the mixture into the tin."
+  bake: "Bake on the lowest shelf for {time}, until puffed and well browned."
   tips: "Mix a mature cheese with a mild one."
 es:
   title: "Tarta salada suiza de queso"
@@ -31,6 +31,9 @@ pt:
   mix: "Bata {o flour+milk+cream+egg+nutmeg} até obter uma mistura lisa e despeje-a sobre {o cheese}."
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar bem."
   tips: "Combine um queijo curado com outro suave."
+pt-PT:
+  line: "Forre uma forma de {pan 28} com {o pastry}, pique o fundo e espalhe {o cheese}."
+  bake: "Leve ao forno, na prateleira de baixo, durante {time}, até crescer e dourar bem."
 fr:
   title: "Gâteau au fromage suisse"
   aka: [ramequins au fromage]

@@ -32,6 +32,9 @@ pt:
   cut: "Estenda a massa com {7 mm} de espessura, corte-a com cortadores de vários formatos e ponha os biscoitos em assadeiras forradas. Leve-os à geladeira por alguns minutos e pincele-os com {o yolk}."
   bake: "Asse por {time}, até dourar de leve, e deixe esfriar em uma grade."
   tips: "Estenda a massa aos poucos e mantenha o resto na geladeira."
+pt-PT:
+  mix: "Bata {o butter+sugar+salt} e junte {o egg}, batendo até obter um creme esbranquiçado. Incorpore, sem amassar, {o flour} e a raspa {do lemon}."
+  bake: "Leve-os ao forno durante {time}, até dourarem ligeiramente, e deixe-os arrefecer numa grelha."
 fr:
   title: "Milanais de Noël"
   aka: [milanais]

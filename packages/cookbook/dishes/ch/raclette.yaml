@@ -17,7 +17,7 @@ en:
   title: "Raclette"
   aka: [Swiss raclette]
   table: "Heat the raclette machine at the table and set out {the cheese+gherkin+onion+ham}. Keep {the potato} hot in a basket lined with a cloth."
-  melt: "Melt a slice at a time in the little pans for {time}, until bubbling. Scrape over {the potato} and season with {pepper+paprika}."
+  melt: "Melt the cheese in the little pans, one slice at a time, for {time}, until bubbling. Scrape it over {the potato} and season with {pepper+paprika}."
   tips: "If you have no machine, melt the slices in a small ovenproof dish under a hot grill."
 es:
   title: "Raclette"

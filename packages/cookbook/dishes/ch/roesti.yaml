@@ -13,11 +13,11 @@ steps: { boil: 15 + 2h, grate: 8, fry: 5 + 12, flip: 12 }
 en:
   title: "Rösti"
   aka: [potato rösti, Swiss rösti]
-  boil: "Boil {the potato} for {time}, so that the centres stay firm. Drain and chill for at least {time2}, or overnight."
+  boil: "Parboil {the potato} for {time}; the centres should still be firm. Drain and chill for at least {time2}, or overnight."
   grate: "Peel, grate coarsely and toss lightly with {the salt}."
-  fry: "Heat half of {the butter} in a {pan 28} non-stick frying pan. Fry the shreds for {time}, turning, then pat into a cake and leave over a medium heat for {time2}, until golden underneath."
+  fry: "Heat half of {the butter} in a {pan 28} non-stick frying pan. Fry the grated potato for {time}, turning it, then pat it into a cake and cook undisturbed over a medium heat for {time2}, until golden underneath."
   flip: "Turn out onto a plate, melt the rest of {the butter} and slide the rösti back in. Fry for {time}, until crisp."
-  tips: "Once it is shaped, do not stir: that is how the crust forms."
+  tips: "Once the rösti is shaped, leave it undisturbed so that a crust can form."
 es:
   title: "Rösti"
   aka: [rosti de patata, papas rosti]
@@ -34,6 +34,12 @@ pt:
   fry: "Aqueça metade {do butter} em uma frigideira antiaderente de {pan 28}. Salteie a batata por {time}, forme um disco e deixe em fogo médio por {time2}, até dourar por baixo."
   flip: "Vire o disco sobre um prato, derreta o resto {do butter} na frigideira e deslize-o de volta para ela. Doure o outro lado por {time}, até ficar crocante."
   tips: "Depois de moldar o disco, não mexa mais: é assim que se forma a crosta."
+pt-PT:
+  title: "Rösti de batata"
+  boil: "Coza {o potato} durante {time}, de modo que o centro continue firme. {potato=Escorra-o} e {potato=leve-o} ao frigorífico durante pelo menos {time2}, ou de um dia para o outro."
+  grate: "Descasque {o potato}, {potato=rale-o} no ralador grosso e {potato=misture-o} delicadamente com {o salt}."
+  flip: "Vire o disco para um prato, derreta na frigideira o resto {do butter} e faça deslizar o disco de novo lá para dentro. Aloure o outro lado durante {time}, até ficar estaladiço."
+  tips: "Depois de moldar o disco, não lhe mexa mais: é assim que se forma a crosta."
 fr:
   title: "Rösti"
   aka: [röstis, rösti de pommes de terre]
@@ -73,6 +79,9 @@ variants:
     pt:
       title: "Rösti de batata crua"
       grate: "Esprema bem {o potato} em um pano e misture com {o salt}."
+    pt-PT:
+      grate: "Esprema bem {o potato} num pano e {potato=misture-o} com {o salt}."
+      title: "Rösti de batata crua"
     fr:
       title: "Rösti de pommes de terre crues"
       grate: "Pressez bien {le potato} dans un torchon et mélangez avec {le salt}."

@@ -16,8 +16,8 @@ en:
   title: "Barros Luco (Chilean steak and cheese sandwich)"
   toast: "Split {the roll}[, spread with {the butter}] and toast cut side down in a frying pan."
   sear: "Sear {the beef} in {the oil} over a high heat for {time}, turning once, and season with {salt}."
-  melt: "Stack into one pile per sandwich, top with {the cheese} and cover for {time}, until melted. Lift into the bread."
-  tips: "A spoonful of water under the lid speeds the melting."
+  melt: "Stack the meat in the pan in one pile per sandwich and top with {the cheese}. Cover and cook for {time}, until melted, then transfer each pile to the toasted bread."
+  tips: "Add a spoonful of water to the pan before covering it: the steam speeds up the melting."
 es:
   title: "Barros Luco"
   toast: "Abre {el roll}[, {roll=úntalo} con {el butter}] y {roll=tuéstalo} por dentro en una sartén."
@@ -30,6 +30,9 @@ pt:
   sear: "Sele {o beef} {no oil} em fogo alto por {time}, virando uma vez, e tempere com {salt}."
   melt: "Na própria frigideira, empilhe a carne em porções, uma para cada sanduíche. Cubra com {o cheese} e tampe por {time}, até derreter. Recheie {o roll} com essas porções."
   tips: "Ponha uma colher de água na frigideira antes de tampar: o vapor ajuda a derreter {o cheese}."
+pt-PT:
+  toast: "Abra {o roll}[, {roll=barre-o} com {o butter}] e {roll=toste-o} do lado de dentro numa frigideira."
+  melt: "Ainda na frigideira, divida a carne em montinhos, um para cada sanduíche. Cubra-os com {o cheese} e tape durante {time}, até derreter. Recheie {o roll} com a carne e o queijo."
 fr:
   title: "Barros Luco"
   toast: "Ouvrez {le roll}[, {roll=tartinez-le} {de butter}] et {roll=faites-le} dorer à la poêle, côté mie."

@@ -17,9 +17,9 @@ steps: { dough: 6 + 15, shape: 10, heat-frying-oil: "5, 170C, of oil", fry: 1-2 
 en:
   title: Calzones rotos
   dough: "Knead {the flour+baking-powder+sugar+zest+butter+egg} with enough of {the milk} to make a smooth, firm dough. Cover and rest for {time2}."
-  shape: "Roll out {5 mm} thick and cut into strips measuring {5 cm} by {10 cm}. Slit each down the middle and pull one end through."
+  shape: "Roll the dough out {5 mm} thick and cut it into strips measuring {5 cm} by {10 cm}. Cut a slit in the middle of each strip and pull one end through it to make a knot."
   fry: "Fry in batches for {time} a side, until golden. Drain and dust with {the icing}."
-  tips: "Do not let the oil get any hotter, or the knots will stay raw."
+  tips: "Do not let the oil get any hotter, or the knots will brown while they are still raw inside."
 es:
   title: Calzones rotos
   dough: "Amasa {el flour+baking-powder+sugar+zest+butter+egg}, agregando {el milk} poco a poco, hasta obtener una masa lisa y firme. Tápala y déjala reposar {time2}."
@@ -32,6 +32,10 @@ pt:
   shape: "Estenda a massa com {5 mm} de espessura e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro de cada tira e passe uma das pontas por ele, formando um nó."
   fry: "Frite poucas tiras de cada vez, por {time} de cada lado, até dourarem. Escorra e polvilhe com {o icing}."
   tips: "Não aqueça demais o óleo, senão o nó fica cru."
+pt-PT:
+  dough: "Amasse {o flour+baking-powder+sugar+zest+butter+egg}, juntando {o milk} aos poucos até a massa ficar lisa e firme. Tape e espere {time2}."
+  fry: "Frite poucas tiras de cada vez, durante {time} de cada lado, até dourarem. Escorra-as e polvilhe-as com {o icing}."
+  tips: "Não aqueça demasiado o óleo, senão o nó fica cru."
 fr:
   title: Calzones rotos
   dough: "Pétrissez {le flour+baking-powder+sugar+zest+butter+egg} en ajoutant {le milk} peu à peu, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
@@ -46,7 +50,7 @@ de:
   tips: "Das Öl nicht zu heiß werden lassen, sonst bleibt das Gebäck in der Mitte roh."
 it:
   title: Calzones rotos
-  dough: "Impastate {il flour+baking-powder+sugar+zest+butter+egg}, unendo {il milk} poco alla volta finché l'impasto è liscio e sodo. Coprite e fate riposare {time2}."
-  shape: "Stendete a {5 mm} e tagliate strisce di {5 cm} per {10 cm}. Incidetele al centro e fate passare un'estremità nel taglio."
-  fry: "Friggetene poche alla volta, {time} per lato. Scolate e spolverate con {il icing}."
+  dough: "Impastate {il flour+baking-powder+sugar+zest+butter+egg}, unendo {il milk} poco alla volta finché l'impasto è liscio e sodo. Coprite e fate riposare per {time2}."
+  shape: "Stendete l'impasto a uno spessore di {5 mm} e tagliatelo a strisce di {5 cm} per {10 cm}. Incidetele al centro e fate passare un'estremità nel taglio, formando un nodo."
+  fry: "Friggete i calzones pochi alla volta, {time} per lato. Scolateli e spolverateli con {il icing}."
   tips: "Se l'olio è troppo caldo il nodo resta crudo."

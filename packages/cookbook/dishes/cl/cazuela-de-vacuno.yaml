@@ -25,7 +25,7 @@ en:
   brown: "Brown {the beef} in {the oil} in a large pot for {time}, then stir in {the onion+carrot+oregano}."
   simmer: "Add {the water+salt}, bring to the boil and skim. Cover and simmer for {time}, until nearly tender."
   veg: "Add {the potato+pumpkin+corn} and simmer for {time}."
-  finish: "Add {the rice+green} and cook for {time}, until everything is tender. Give each bowl a piece of everything and plenty of broth.[ Scatter with {the cilantro}.]"
+  finish: "Add {the rice+green} and cook for {time}, until tender. Serve in bowls, with a piece of everything and plenty of broth in each.[ Scatter with {the cilantro}.]"
   tips: "Keep to a gentle simmer so that the broth stays clear."
 es:
   title: Cazuela de vacuno
@@ -41,6 +41,10 @@ pt:
   veg: "Junte {o potato+pumpkin+corn} e cozinhe por {time}."
   finish: "Adicione {o rice+green} e cozinhe por mais {time}, até tudo ficar macio. Sirva em cada prato um pedaço de carne e um de cada legume, com bastante caldo.[ Finalize com {o cilantro}.]"
   tips: "Mantenha a fervura branda para o caldo ficar claro."
+pt-PT:
+  simmer: "Acrescente {o water+salt}, deixe ferver e retire a espuma. Tape e deixe cozer em lume brando durante {time}."
+  veg: "Junte {o potato+pumpkin+corn} e deixe cozer durante {time}."
+  finish: "Adicione {o rice+green} e deixe cozer durante mais {time}, até tudo ficar macio. Sirva em cada prato um pedaço de carne e um de cada legume, com bastante caldo.[ Termine com {o cilantro}.]"
 fr:
   title: Cazuela chilienne
   aka: [pot-au-feu chilien]
@@ -59,7 +63,7 @@ de:
 it:
   title: Cazuela cilena
   brown: "Rosolate {il beef} {nel oil} per {time} in una pentola capiente, poi unite {il onion+carrot+oregano}."
-  simmer: "Aggiungete {il water+salt}, portate a bollore e schiumate. Coprite e fate sobbollire {time}."
-  veg: "Unite {il potato+pumpkin+corn} e cuocete {time}."
-  finish: "Aggiungete {il rice+green} e proseguite la cottura per {time}, finché tutto è tenero. Servite un pezzo di ogni cosa per piatto, con molto brodo.[ Completate con {il cilantro}.]"
+  simmer: "Aggiungete {il water+salt}, portate a bollore e schiumate. Coprite e fate sobbollire per {time}."
+  veg: "Unite {il potato+pumpkin+corn} e cuocete per {time}."
+  finish: "Aggiungete {il rice+green} e proseguite la cottura per {time}, finché tutto è tenero. Mettete in ogni piatto un pezzo di carne e un po' di ogni verdura, con abbondante brodo.[ Completate con {il cilantro}.]"
   tips: "Un bollore leggero mantiene limpido il brodo."

@@ -31,6 +31,9 @@ pt:
   sear: "Sele {o beef} {no oil} em fogo alto por {time}, virando uma vez, e tempere com {salt}."
   build: "Abra e aqueça {o roll}. Recheie com a carne e depois com {o tomato+bean+chilli+mayo}."
   tips: "Seque bem os legumes para não molhar o pão."
+pt-PT:
+  boil: "Coza {o bean} em água com sal até {bean=ficar/ficarem} {bean=tenro}, {bean=passe-o} por água fria e {bean=escorra-o}."
+  build: "Abra e aqueça {o roll}. {roll=Recheie-o} com a carne e depois com {o tomato+bean+chilli+mayo}."
 fr:
   title: "Chacarero"
   boil: "Cuisez {le bean} à l'eau bouillante salée, rafraîchissez et égouttez."

@@ -31,8 +31,8 @@ pt:
   serve: "No próprio pilão, com {bread}."
 pt-PT:
   pound: "Pise {o garlic+chilli+salt} num almofariz grande até obter uma pasta."
-  crush: "Pele e pique {o tomato}, junte aos poucos e esmague até obter um molho rústico. Misture {o oil+oregano}."
-  tips: "Triturado na máquina, fica pálido e espumoso: prefira o almofariz."
+  crush: "Pele {o tomato} e {tomato=pique-o}. {tomato=Junte-o} aos poucos à pasta, esmagando até obter um molho rústico. Misture {o oil+oregano}."
+  tips: "Prefira o almofariz: triturado na máquina, o molho fica pálido e espumoso."
   serve: "No próprio almofariz, com {bread}."
 fr:
   title: "Chancho en piedra"

@@ -29,6 +29,9 @@ pt:
   soften: "Enquanto isso, doure {o onion} em metade {do oil} por {time} e reserve. Sele {o beef} no restante {do oil}, em fogo alto, por {time2}. Tempere tudo com {o salt}."
   pile: "Frite {o egg}. Empilhe {o fries} em uma travessa e cubra com {o onion}, a carne e, por fim, {o egg}."
   tips: "Em Valparaíso, {o egg.pl} são mexidos com {o onion.sg}."
+pt-PT:
+  crisp: "Leve {o fries} ao forno, numa só camada, durante {time}, até {fries=dourar/dourarem}."
+  pile: "Estrele {o egg}. Amontoe {o fries} numa travessa e cubra com {o onion}, a carne e, por fim, {o egg}."
 fr:
   title: Chorrillana
   crisp: "Faites dorer {le fries} {time} au four, en une seule couche."

@@ -15,8 +15,8 @@ items:
 steps: { heat: 10 + 45, mix: 2, chill: 4h }
 en:
   title: "Cola de mono"
-  heat: "Heat {the milk+sugar+cinnamon+clove} gently for {time}, without boiling. Dissolve {the coffee} in it and leave to go cold."
-  mix: "Strain, stir in {the pisco+vanilla} and bottle."
+  heat: "Heat {the milk+sugar+cinnamon+clove} gently for {time}, without letting the mixture boil. Stir in {the coffee} until dissolved and leave to cool completely."
+  mix: "Strain, stir in {the pisco+vanilla} and pour into a bottle."
   tips: "Add the spirit only once the mixture is cold, or it may curdle."
 es:
   title: "Cola de mono"
@@ -28,6 +28,8 @@ pt:
   heat: "Aqueça {o milk+sugar+cinnamon+clove} em fogo baixo por {time}, sem ferver. Dissolva {o coffee} e deixe esfriar."
   mix: "Coe, junte {o pisco+vanilla} e engarrafe."
   tips: "Só junte {o pisco} quando a mistura estiver fria, senão ela pode talhar."
+pt-PT:
+  tips: "Junte {o pisco} só quando a mistura estiver fria, senão pode talhar."
 fr:
   title: "Cola de mono"
   heat: "Chauffez {le milk+sugar+cinnamon+clove} {time} à feu doux, sans faire bouillir. Dissolvez-y {le coffee} et laissez refroidir."

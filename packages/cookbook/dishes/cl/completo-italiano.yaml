@@ -31,6 +31,10 @@ pt:
   mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o sal restante e escorra o líquido que se formar."
   build: "Recheie cada pão com {o sausage.sg} e cubra com {o tomato}, uma camada farta de {avocado.sg} e um pouco de {mayonnaise}."
   tips: "No completo clássico, usa-se {sauerkraut} no lugar {do avocado.sg}."
+pt-PT:
+  heat: "Aqueça {o sausage} em água quase a ferver durante {time} e aqueça ligeiramente {o bun}."
+  mash: "Esmague {o avocado} com metade {do salt}. Tempere {o tomato} com o sal restante e escorra o líquido que se formar."
+  tips: "No completo clássico, usa-se {sauerkraut} em vez {do avocado.sg}."
 fr:
   title: Completo italiano
   aka: [hot-dog chilien]
@@ -49,6 +53,6 @@ it:
   title: Completo italiano
   aka: [hot dog cileno]
   heat: "Scaldate {il sausage} per {time} in acqua che sobbolle appena e intiepidite {il bun}."
-  mash: "Schiacciate {il avocado} con metà {del salt}. Condite {il tomato} con il resto e scolate."
+  mash: "Schiacciate {il avocado} con metà {del salt}. Condite {il tomato} con il sale rimasto e {tomato=fatelo} scolare."
   build: "Farcite ogni panino con {il sausage.sg}, poi {il tomato}, uno strato generoso di {avocado.sg} e una striscia di {mayonnaise}."
-  tips: "Nel completo classico lo strato verde lascia il posto {al sauerkraut}."
+  tips: "Nel completo classico, al posto {del avocado.sg} si usano {il sauerkraut}."

@@ -27,6 +27,9 @@ pt:
   mellow: "Esfregue {o onion} com metade {do salt} e {onion=deixe-o} de molho em água quente por {time}. Enxágue e esprema."
   toss: "Descasque e fatie {o tomato}. Misture com {o onion+cilantro+chilli+oil}. Tempere com o resto do sal na hora de servir."
   serve: "Com humitas ou churrasco."
+pt-PT:
+  mellow: "Esfregue {o onion} com metade {do salt} e {onion=deixe-o} de molho em água quente durante {time}. {onion=Passe-o} por água e {onion=esprema-o}."
+  toss: "Pele {o tomato}, {tomato=corte-o} às rodelas e {tomato=misture-o} com {o onion+cilantro+chilli+oil}. Tempere com o resto do sal no momento de servir."
 fr:
   title: Salade chilienne
   mellow: "Frottez {le onion} avec la moitié {du salt} et {onion=faites-le} tremper {time} dans de l'eau chaude. {onion=Rincez-le} à l'eau froide et {onion=pressez-le} bien."

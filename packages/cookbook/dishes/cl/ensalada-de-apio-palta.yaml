@@ -27,6 +27,8 @@ pt:
   crisp: "Tire os fios {do celery} e fatie fino. Deixe em água bem fria por {time}, escorra e seque."
   toss: "Tempere com {o lemon+oil+salt}, junte {o avocado} e misture com cuidado."
   tips: "Os talos claros do centro são os mais doces."
+pt-PT:
+  crisp: "Retire os fios {do celery} e {celery=corte-o} em fatias finas. Deixe-as em água bem fria durante {time}, escorra-as e seque-as."
 fr:
   title: Salade chilienne de céleri et d'avocat
   crisp: "Retirez les fils {du celery} et {celery=émincez-le} finement. {celery=Laissez-le} tremper {time} dans de l'eau très froide, puis {celery=égouttez-le} et {celery=séchez-le}."

@@ -19,8 +19,8 @@ en:
   title: "Chilean humitas"
   fry: "Soften {the onion} in {the fat} for {time} and stir in {the paprika}. Scald {the husk} until supple."
   grind: "Cut the kernels from {the corn} and grind with {the basil} to a thick paste. Mix with the fried onion and {the salt}."
-  wrap: "Overlap the husks in pairs, spoon in the paste, fold in the sides and ends and tie round the middle."
-  boil: "Boil in salted water for {time}, until firm, and drain well."
+  wrap: "Overlap the husks in pairs and spoon some of the paste onto each pair. Fold in the sides and ends to make parcels and tie them around the middle."
+  boil: "Boil the parcels in salted water for {time}, until firm, and drain well."
   tips: "Mature, starchy cobs set best; thicken a runny paste with {polenta}."
 es:
   title: "Humitas chilenas"

@@ -14,9 +14,9 @@ en:
   title: Leche asada
   aka: [Chilean baked custard]
   melt: "For the caramel, melt {the burnt} in a small pan over a medium heat until amber, and pour into a {pan 20x30} baking dish."
-  mix: "Whisk {the egg+sugar+vanilla} without frothing, stir in {the milk} and strain into the dish."
+  mix: "Whisk {the egg+sugar+vanilla} gently, so that the mixture does not froth. Stir in {the milk} and strain into the dish."
   bake: "Bake uncovered, with no water bath, for {time}, until the top has dark patches and the centre barely wobbles. Let it cool."
-  tips: "Small holes and a toasted skin are the mark of the dish, not a fault."
+  tips: "Don't worry about small holes or a browned top: both are typical of this dessert."
 es:
   title: Leche asada
   melt: "Para el caramelo, derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y viértelo en una fuente de {pan 20x30}."
@@ -29,6 +29,9 @@ pt:
   mix: "Bata {o egg+sugar+vanilla} sem fazer espuma, junte {o milk} e coe sobre a travessa."
   bake: "Asse sem cobrir e sem banho-maria por {time}, até ganhar manchas tostadas e o centro ficar quase firme. Deixe esfriar."
   tips: "Os furinhos e a película tostada são característicos deste doce."
+pt-PT:
+  melt: "Para o caramelo, derreta {o burnt} em lume médio até ficar cor de âmbar e deite-o numa travessa de {pan 20x30}."
+  bake: "Leve ao forno, sem tapar e sem banho-maria, durante {time}, até o doce ganhar manchas tostadas e o centro ficar quase firme. Deixe arrefecer."
 fr:
   title: Leche asada
   melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée, puis versez-le dans un plat de {pan 20x30}."
@@ -45,5 +48,5 @@ it:
   title: Leche asada
   melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e versatelo in una pirofila da {pan 20x30}."
   mix: "Sbattete {il egg+sugar+vanilla} senza fare schiuma, unite {il milk} e filtrate nella pirofila."
-  bake: "Infornate per {time}, senza bagnomaria, finché la superficie è chiazzata di bruno e il centro trema appena. Fate raffreddare."
-  tips: "I forellini e la pellicina tostata sono il suo tratto distintivo."
+  bake: "Infornate per {time}, senza bagnomaria, finché la superficie presenta delle macchie brune e il centro trema appena. Fate raffreddare."
+  tips: "I forellini e la pellicina brunita sono il tratto distintivo di questo dolce."

@@ -15,8 +15,8 @@ steps: { knead: 12, rise: 75, shape: 10 + 35, heat-oven: 230C, bake: 20 }
 en:
   title: "Marraquetas (Chilean rolls)"
   knead: "Knead {the flour+water+yeast+salt} for {time}, until smooth and elastic."
-  shape: "Shape into {6 cm} balls and join in pairs. Brush with {the oil} and press a wooden spoon handle along each pair, almost cutting through. Rest groove down on a cloth for {time2}."
-  bake: "Turn groove up onto a tray. Bake for {time} above a dish of boiling water, until golden and crackling."
+  shape: "Shape the dough into {6 cm} balls and join them in pairs. Brush with {the oil} and press the handle of a wooden spoon along the length of each pair to make a deep groove, almost cutting through. Lay them groove side down on a cloth and leave to rest for {time2}."
+  bake: "Turn the marraquetas over onto a tray, groove side up. Put a dish of boiling water in the bottom of the oven and bake them above it for {time}, until golden and crusty."
   tips: "Take the water out halfway through for a crisper crust."
 es:
   title: "Marraquetas"
@@ -30,6 +30,9 @@ pt:
   shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele com {o oil} e pressione o cabo de uma colher de pau ao longo de cada par, formando um sulco bem fundo. Deixe os pães crescerem por {time2} sobre um pano, com o sulco para baixo."
   bake: "Passe os pães para uma assadeira, com o sulco para cima. Ponha uma forma com água fervente na parte de baixo do forno e asse por {time}, até dourarem bem."
   tips: "Na metade do tempo, tire do forno a forma com água, para a casca ficar mais crocante."
+pt-PT:
+  shape: "Faça bolas de {6 cm} e una-as aos pares. Pincele-as com {o oil} e pressione o cabo de uma colher de pau ao longo de cada par, formando um sulco bem fundo. Deixe os pães levedar durante {time2} sobre um pano, com o sulco para baixo."
+  tips: "A meio da cozedura, tire do forno a forma com água, para a côdea ficar mais estaladiça."
 fr:
   title: "Marraquetas (petits pains chiliens)"
   knead: "Pétrissez {le flour+water+yeast+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."
@@ -45,6 +48,6 @@ de:
 it:
   title: "Marraquetas (pane cileno)"
   knead: "Impastate {il flour+water+yeast+salt} per {time}, finché l'impasto è liscio ed elastico."
-  shape: "Formate palline di {6 cm} e unitele a coppie. Spennellate con {il oil} e affondate per il lungo il manico di un cucchiaio, quasi fino in fondo. Lasciate lievitare i panini per {time2} su un telo, con il solco verso il basso."
-  bake: "Capovolgeteli su una teglia. Infornateli per {time} sopra una pirofila d'acqua bollente, fino a doratura."
+  shape: "Formate delle palline di {6 cm} e unitele a coppie. Spennellatele con {il oil} e, con il manico di un cucchiaio, imprimete su ogni coppia un solco per il lungo, premendo quasi fino in fondo. Lasciate lievitare i panini per {time2} su un telo, con il solco verso il basso."
+  bake: "Capovolgete i panini su una teglia. Mettete sul fondo del forno una pirofila di acqua bollente e cuoceteli per {time}, fino a doratura."
   tips: "Togliete l'acqua a metà cottura per una crosta più croccante."

@@ -15,7 +15,7 @@ en:
   steep: "Rinse {the peach} and soak in {the water} in the fridge for {time}."
   simmer: "Simmer in the soaking water with {the panela+stick} for {time}, until plump and soft."
   grain: "Separately, boil {the wheat} in plenty of water for about {time}, until tender. Drain and rinse in cold water."
-  cool: "Refrigerate both for {time}. Spoon the grains into tall glasses, add the fruit and fill with the cold syrup."
+  cool: "Refrigerate the grains and the fruit in its syrup separately for {time}. Spoon the grains into tall glasses, add the fruit and fill the glasses with the cold syrup."
   tips: "Serve with a spoon: it is half drink, half dessert."
 es:
   title: Mote con huesillo
@@ -31,6 +31,11 @@ pt:
   grain: "À parte, ferva {o wheat} em bastante água por cerca de {time}, até amaciar. Escorra e passe por água fria."
   cool: "Leve tudo à geladeira por {time}. Ponha os grãos em copos altos, junte a fruta e complete com a calda gelada."
   tips: "Sirva com colher: é meio bebida, meio sobremesa."
+pt-PT:
+  steep: "Lave {o peach} e {peach=deixe-o} de molho {no water} durante {time}, no frigorífico."
+  simmer: "Coza {o peach} nessa mesma água, com {o panela+stick}, durante {time}, até a fruta inchar e ficar macia."
+  grain: "À parte, coza {o wheat} em bastante água durante cerca de {time}, até {wheat=ficar/ficarem} {wheat=macio}. {wheat=Escorra-o} e {wheat=passe-o} por água fria."
+  tips: "Sirva com uma colher: é meio bebida, meio sobremesa."
 fr:
   title: Mote con huesillo
   steep: "Rincez {le peach} et {peach=faites-le} tremper {time} au frais dans {le water}."

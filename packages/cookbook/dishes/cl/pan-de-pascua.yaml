@@ -22,8 +22,8 @@ en:
   title: "Pan de Pascua (Chilean Christmas cake)"
   cream: "Beat {the butter+sugar+honey} until fluffy, then beat in {the egg} gradually."
   fold: "Fold in {the flour+powder+spice} alternately with {the milk+rum}, then {the fruit+raisin+walnut}."
-  bake: "Spread in a deep, lined {pan 22} tin and bake for {time}, until a skewer comes out clean. Cover if it darkens early."
-  tips: "Wrap it and wait two days before cutting."
+  bake: "Spread the batter in a deep, lined {pan 22} tin and bake for {time}, until a skewer comes out clean. Cover the cake if the top browns too quickly."
+  tips: "Wrap the cake and keep it for two days before cutting it."
 es:
   title: "Pan de Pascua"
   cream: "Bate {el butter+sugar+honey} hasta obtener una mezcla esponjosa y añade {el egg} poco a poco."
@@ -36,6 +36,8 @@ pt:
   fold: "Incorpore {o flour+powder+spice}, alternando com {o milk+rum}. Por último, junte {o fruit+raisin+walnut}."
   bake: "Passe a massa para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Se o bolo escurecer depressa demais, cubra-o com papel-alumínio."
   tips: "Depois de frio, embrulhe o bolo e espere dois dias antes de cortá-lo."
+pt-PT:
+  tips: "Depois de frio, embrulhe o bolo e espere dois dias antes de o cortar."
 fr:
   title: "Pan de Pascua (gâteau de Noël chilien)"
   cream: "Battez {le butter+sugar+honey} en mousse, puis ajoutez {le egg} peu à peu."

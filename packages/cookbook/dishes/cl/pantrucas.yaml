@@ -34,6 +34,10 @@ pt:
   fry: "Refogue {o onion+carrot+beef+oregano} {no oil} por {time}, até tudo ficar dourado e bem cozido. Junte {o stock+potato} e cozinhe por {time2}."
   cook: "Estenda a massa com {2 mm} de espessura, corte-a em quadrados de {3 cm} e junte-os à sopa, um a um. Cozinhe por {time2}, até ficarem macios[, e polvilhe com {o parsley}]."
   tips: "Sirva logo, antes que a massa absorva o caldo."
+pt-PT:
+  knead: "Amasse {o flour+water+salt} até a massa ficar lisa e deixe-a tapada."
+  fry: "Refogue {o onion+carrot+beef+oregano} {no oil} durante {time}, até tudo ficar dourado e bem cozido. Junte {o stock+potato} e deixe cozer durante {time2}."
+  cook: "Estenda a massa com {2 mm} de espessura, corte-a em quadrados de {3 cm} e junte-os à sopa, um a um. Deixe cozer durante {time2}, até ficarem macios[, e polvilhe com {o parsley}]."
 fr:
   title: "Pantrucas"
   knead: "Pétrissez {le flour+water+salt} jusqu'à obtenir une pâte lisse, puis couvrez-la."
@@ -49,6 +53,6 @@ de:
 it:
   title: "Pantrucas"
   knead: "Impastate {il flour+water+salt} fino a ottenere un impasto liscio e copritelo."
-  fry: "Rosolate {il onion+carrot+beef+oregano} {nel oil} per {time}, finché tutto è dorato e ben cotto. Unite {il stock+potato} e fate sobbollire {time2}."
-  cook: "Stendete l'impasto a {2 mm}, tagliate quadrati di {3 cm} e tuffateli nella zuppa uno a uno. Cuocete {time2}[ e unite {il parsley}]."
-  tips: "Servite subito, prima che l'impasto assorba la zuppa."
+  fry: "Rosolate {il onion+carrot+beef+oregano} {nel oil} per {time}, finché tutto è dorato e ben cotto. Unite {il stock+potato} e fate sobbollire per {time2}."
+  cook: "Stendete l'impasto a uno spessore di {2 mm}, tagliatelo a quadrati di {3 cm} e tuffateli nella zuppa uno a uno. Cuocete per {time2}[ e unite {il parsley}]."
+  tips: "Servite subito, prima che le pantrucas assorbano il brodo."

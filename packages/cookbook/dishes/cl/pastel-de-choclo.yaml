@@ -42,6 +42,9 @@ pt:
   paste: "Triture {o corn+basil+milk} grosseiramente. Cozinhe com {o butter} e o resto do sal em fogo médio por {time}, mexendo, até engrossar."
   bake: "[Corte {o egg} em quartos. ]Espalhe o recheio em uma travessa de {pan 20x30}[ e distribua por cima {o chicken+egg+olive+raisin}]. Cubra com o creme de {corn}, polvilhe com {o sugar} e asse por {time}, até dourar bem."
   tips: "Se a cobertura ficar rala, engrosse com algumas colheres de {polenta}."
+pt-PT:
+  paste: "Triture {o corn+basil+milk} grosseiramente. Cozinhe este creme com {o butter} e o resto do sal em lume médio durante {time}, mexendo, até engrossar."
+  tips: "Se a cobertura ficar demasiado líquida, engrosse-a com algumas colheres de {polenta}."
 fr:
   title: Pastel de choclo
   aka: [gratin de maïs chilien]

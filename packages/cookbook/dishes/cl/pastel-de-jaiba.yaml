@@ -22,7 +22,7 @@ en:
   fry: "Soak {the bread} in {the milk}. Soften {the onion+garlic+merken} in {the butter} for {time}[, then add {the wine} and let it boil away]."
   simmer: "Mash the soaked {bread} and add it to the pan with {the crab+cream}. Stir over a low heat for {time}, until thick, and season with {salt}."
   bake: "Divide among small ovenproof dishes, cover with {the cheese} and bake for {time}, until browned."
-  tips: "Feel through the meat for bits of shell first."
+  tips: "Before you start, pick through the meat with your fingers and remove any bits of shell."
 es:
   title: "Pastel de jaiba"
   fry: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic+merken} en {el butter} {time}[, añade {el wine} y deja evaporar]."
@@ -35,10 +35,14 @@ pt:
   simmer: "Desmanche {o bread} e {bread=junte-o} ao refogado, com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
   bake: "Distribua em tigelinhas que possam ir ao forno, cubra com {o cheese} e gratine por {time}."
   tips: "Verifique antes se não ficaram pedaços de casca na carne."
+pt-PT:
+  simmer: "Desfaça {o bread} e {bread=junte-o} ao refogado, com {o crab+cream}. Mexa em lume brando durante {time}, até engrossar, e retifique {o salt}."
+  bake: "Distribua o preparado por tigelinhas que possam ir ao forno, cubra com {o cheese} e gratine durante {time}."
+  tips: "Comece por confirmar que não ficaram pedaços de casca na carne."
 fr:
   title: "Pastel de jaiba (gratin de crabe chilien)"
   fry: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic+merken} {time} dans {le butter}[, puis versez {le wine} et laissez évaporer]."
-  simmer: "Écrasez {le bread} {bread=trempé} et {bread=ajoutez-le} dans la poêle avec {le crab+cream}. Faites épaissir {time} à feu doux en remuant et rectifiez en {salt}."
+  simmer: "Écrasez {le bread} {bread=trempé} et {bread=ajoutez-le} dans la poêle avec {le crab+cream}. Faites épaissir {time} à feu doux en remuant et rectifiez l'assaisonnement en {salt}."
   bake: "Répartissez dans des cassolettes, couvrez avec {le cheese} et faites gratiner {time}."
   tips: "Triez d'abord la chair pour ôter les éclats de carapace."
 de:

@@ -17,7 +17,7 @@ steps: { rinse: 5, mix: 10 }
 en:
   title: Chilean pebre
   aka: [Chilean salsa]
-  rinse: "Soak {the onion} in hot water for {time} to take away the sting, then rinse in cold water and drain well."
+  rinse: "Soak {the onion} in hot water for {time} to mellow the flavour, then rinse in cold water and drain well."
   mix: "Mix with {the tomato+cilantro+chilli+garlic}, dress with {the salt+vinegar+oil} and leave for {time}."
   serve: "With warm {bread}, or over sopaipillas."
 es:
@@ -30,6 +30,8 @@ pt:
   rinse: "Deixe {o onion} de molho em água quente por {time} para tirar o ardor, passe por água fria e escorra bem."
   mix: "Misture {o onion} com {o tomato+cilantro+chilli+garlic}. Tempere com {o salt+vinegar+oil} e deixe descansar por {time}."
   serve: "Com {bread} ou sobre sopaipillas."
+pt-PT:
+  rinse: "Deixe {o onion} de molho em água quente durante {time}, para suavizar o sabor, {onion=passe-o} por água fria e {onion=escorra-o} bem."
 fr:
   title: Pebre chilien
   rinse: "Faites tremper {le onion} {time} dans de l'eau chaude pour en atténuer le piquant, puis {onion=rincez-le} à l'eau froide et {onion=égouttez-le} bien."
@@ -42,6 +44,6 @@ de:
   serve: "Zu {bread} oder Sopaipillas."
 it:
   title: Pebre cileno
-  rinse: "Coprite {il onion} di acqua calda per {time} per addolcirne il sapore, sciacquate e scolate bene."
-  mix: "{onion=Mescolatelo} con {il tomato+cilantro+chilli+garlic}, condite con {il salt+vinegar+oil} e fate riposare {time}."
+  rinse: "Lasciate {il onion} in acqua calda per {time} per addolcirne il sapore, poi {onion=sciacquatelo} e {onion=scolatelo} bene."
+  mix: "{onion=Mescolatelo} con {il tomato+cilantro+chilli+garlic}, condite con {il salt+vinegar+oil} e fate riposare per {time}."
   serve: "Con {bread} o sulle sopaipillas."

@@ -21,8 +21,8 @@ en:
   aka: [Chilean beans with spaghetti]
   boil: "Put {the beans} in a pot with {the water}. Boil hard for {time}, then simmer for {time2}, until nearly tender."
   fry: "Meanwhile, fry {the onion+garlic+sausage} in {the oil} for {time} and stir in {the paprika+oregano}."
-  stew: "Add to the pot with {the pumpkin+salt}. Simmer for {time}, crushing some of {the pumpkin} to thicken the broth."
-  finish: "Break {the pasta} in half, add and cook for {time}, stirring and adding hot water if it sticks."
+  stew: "Add the fried mixture to the pot with {the pumpkin+salt}. Simmer for {time}, crushing some of {the pumpkin} to thicken the broth."
+  finish: "Break {the pasta} in half, add it to the pot and cook for {time}, stirring often. Add a little hot water if the stew starts to stick."
   serve: "With pebre."
 es:
   title: Porotos con riendas
@@ -38,6 +38,9 @@ pt:
   stew: "Junte o refogado {ao beans}, com {o pumpkin+salt}. Cozinhe por {time}, amassando parte {do pumpkin} para engrossar o caldo."
   finish: "Quebre {o pasta} ao meio, {pasta=junte-o} à panela e cozinhe por {time}, mexendo. Se começar a grudar no fundo, acrescente água quente."
   serve: "Com pebre."
+pt-PT:
+  boil: "Ponha {o beans} numa panela com {o water}. Ferva em lume forte durante {time} e deixe cozer em lume brando durante {time2}."
+  finish: "Parta {o pasta} ao meio, {pasta=junte-o} à panela e deixe cozer durante {time}, mexendo. Se começar a pegar ao fundo, acrescente água quente."
 fr:
   title: Porotos con riendas
   boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."

@@ -54,7 +54,7 @@ de:
 it:
   title: Porotos granados
   base: "Fate appassire {il onion+garlic} {nel oil} per {time} e unite {il paprika}."
-  simmer: "Aggiungete {il pumpkin+beans+water+salt} e fate sobbollire {time}, finché tutto è tenero."
-  thicken: "Frullate {il corn+basil} con un mestolo di liquido e versate in pentola. Fate addensare {time} a fuoco basso, mescolando spesso."
+  simmer: "Aggiungete {il pumpkin+beans+water+salt} e fate sobbollire per {time}, finché tutto è tenero."
+  thicken: "Frullate {il corn+basil} con un mestolo di liquido di cottura e versate la crema in pentola. Fate addensare per {time} a fuoco basso, mescolando spesso."
   tips: "D'estate usate legumi freschi appena sgranati, lessandoli prima finché sono teneri."
   serve: "Con ensalada chilena."

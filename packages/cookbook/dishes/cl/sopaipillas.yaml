@@ -27,6 +27,9 @@ pt:
   dough: "Amasse {o pumpkin}, junte {o fat+flour+baking-powder+salt} e misture até obter uma massa macia; acrescente água morna só se ela estiver seca. Abra a massa com {5 mm} de espessura, corte discos de {9 cm} e fure-os com um garfo."
   fry: "Frite as sopaipillas aos poucos, por {time} de cada lado, até incharem e dourarem. Escorra em papel absorvente."
   serve: "Quentes, com pebre ou {mustard}."
+pt-PT:
+  dough: "Esmague {o pumpkin}, junte {o fat+flour+baking-powder+salt} e misture até obter uma massa macia; acrescente água morna só se estiver seca. Estenda a massa com {5 mm} de espessura, corte discos de {9 cm} e pique-os com um garfo."
+  fry: "Frite as sopaipillas, poucas de cada vez, durante {time} de cada lado, até incharem e dourarem. Escorra-as em papel absorvente."
 fr:
   title: Sopaipillas chiliennes
   dough: "Écrasez {le pumpkin} et incorporez {le fat+flour+baking-powder+salt} pour obtenir une pâte souple, avec un peu d'eau tiède si elle est sèche. Étalez-la sur {5 mm}, découpez des disques de {9 cm} et piquez-les."
@@ -39,6 +42,6 @@ de:
   serve: "Heiß, mit Pebre oder {mustard}."
 it:
   title: Sopaipillas cilene
-  dough: "Schiacciate {il pumpkin} e impastate con {il fat+flour+baking-powder+salt}, unendo acqua tiepida solo se serve. Stendete a {5 mm}, ritagliate dischi di {9 cm} e bucherellateli."
-  fry: "Friggetene pochi alla volta, {time} per lato, finché sono gonfi e dorati. Scolate su carta da cucina."
+  dough: "Schiacciate {il pumpkin} e {pumpkin=impastatelo} con {il fat+flour+baking-powder+salt}, unendo acqua tiepida solo se serve. Stendete l'impasto a uno spessore di {5 mm}, ritagliate dei dischi di {9 cm} e bucherellateli."
+  fry: "Friggete poche sopaipillas alla volta, {time} per lato, finché sono gonfie e dorate. Scolatele su carta da cucina."
   serve: "Calde, con pebre o {mustard}."

@@ -17,7 +17,7 @@ steps: { fry: 7, simmer: 13 }
 en:
   title: Tomaticán
   fry: "Heat {the oil} in a wide pan.[ Sear {the beef} over a high heat.] Add {the onion+garlic} and soften over a medium heat for {time}."
-  simmer: "Add {the tomato+corn+paprika+oregano+salt}. Simmer half covered for {time}, until thick but still juicy."
+  simmer: "Add {the tomato+corn+paprika+oregano+salt}. Simmer, partly covered, for {time}, until the stew is thick but not dry."
   serve: "With boiled {potato.pl} or {rice}."
 es:
   title: Tomaticán
@@ -29,6 +29,8 @@ pt:
   fry: "Aqueça {o oil} em uma panela larga.[ Doure {o beef} em fogo alto.] Junte {o onion+garlic} e refogue por {time}."
   simmer: "Acrescente {o tomato+corn+paprika+oregano+salt}. Cozinhe com a panela semitampada por {time}, até o molho engrossar, sem deixar secar."
   serve: "Com {potato.pl} cozidas ou {rice}."
+pt-PT:
+  simmer: "Acrescente {o tomato+corn+paprika+oregano+salt}. Cozinhe com o tacho meio tapado durante {time}, até o molho engrossar, sem deixar secar."
 fr:
   title: Tomaticán
   fry: "Chauffez {le oil} dans une sauteuse.[ Saisissez {le beef} à feu vif.] Ajoutez {le onion+garlic} et faites fondre {time} à feu moyen."

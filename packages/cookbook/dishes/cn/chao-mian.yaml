@@ -21,7 +21,7 @@ steps: { boil-noodles: "6, of noodles", fry: 7, crisp: 3, toss: 2 }
 en:
   title: "Chow mein"
   aka: [chicken chow mein, vegetable chow mein, Chinese fried noodles]
-  fry: "Heat half of {the oil} in a wok over a high heat.[ Stir-fry {the chicken} until cooked through.] Add {the garlic+carrot+cabbage}, toss until just wilted and tip everything out."
+  fry: "Heat half of {the oil} in a wok over a high heat.[ Stir-fry {the chicken} until cooked through.] Add {the garlic+carrot+cabbage}, toss until just wilted and transfer everything to a plate."
   crisp: "Add the remaining oil, spread {the noodles} over the wok and fry for {time}, turning once, until crisp in places."
   toss: "Return everything to the wok with {the sprout+green+soy+oyster+sugar+sesame} and toss for {time}, until evenly coloured and piping hot."
   tips: "Let the noodles steam dry before frying, so that they do not clump."
@@ -39,6 +39,9 @@ pt:
   crisp: "Ponha o resto do óleo, espalhe {o noodles} e frite por {time}, virando uma vez, até tostar em alguns pontos."
   toss: "Devolva o refogado à wok, junte {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até o molho cobrir tudo por igual."
   tips: "Deixe a massa secar antes de fritar, para não grudar."
+pt-PT:
+  toss: "Volte a pôr no wok o que reservou, junte {o sprout+green+soy+oyster+sugar+sesame} e salteie durante {time}, até o molho envolver tudo por igual."
+  tips: "Deixe secar a massa antes de a fritar, para não se pegar."
 fr:
   title: "Chow mein"
   aka: [nouilles sautées chinoises, nouilles chinoises]

@@ -39,6 +39,11 @@ pt:
   rest: "Deixe descansar por {time} e fatie contra as fibras."
   tips: "As sobras, em cubinhos, dão um ótimo salteado."
   serve: "Sobre {rice}."
+pt-PT:
+  marinate: "Corte {o pork} em tiras compridas de {4 cm} de espessura. Tempere-as com {o hoisin+soy+wine+spice+garlic}. Junte metade {do honey}, misture e deixe marinar no frigorífico durante {time}."
+  roast: "Ponha a carne numa grelha, sobre um tabuleiro com um pouco de água, e asse-a durante {time}, virando-a a meio do tempo. Entretanto, ferva bem a marinada com o restante {do honey}, até engrossar."
+  glaze: "Aumente a temperatura do forno para {temp} e deixe assar durante mais {time}, pincelando a carne várias vezes com a marinada fervida, até tostar nas bordas e cozer por completo."
+  rest: "Deixe a carne repousar durante {time} e corte-a em fatias, no sentido contrário ao das fibras."
 fr:
   title: "Porc laqué char siu"
   aka: [porc laqué]
@@ -60,9 +65,9 @@ de:
 it:
   title: "Char siu"
   aka: [maiale laccato cantonese]
-  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey}, e lasciate marinare per {time} in frigorifero."
+  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Conditele con {il hoisin+soy+wine+spice+garlic}, aggiungete metà {del honey} e lasciatele marinare in frigorifero per {time}."
   roast: "Arrostite la carne per {time} su una griglia, sopra una teglia con poca acqua, girandola a metà cottura. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
-  glaze: "Alzate il forno a {temp} e proseguite la cottura per {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
-  rest: "Fate riposare {time} e affettate controfibra."
+  glaze: "Alzate il forno a {temp} e proseguite la cottura per {time}, spennellando spesso la carne con la marinata ristretta, finché è caramellata e ben cotta."
+  rest: "Fate riposare la carne per {time} e affettatela controfibra."
   tips: "Gli avanzi, a dadini, sono ottimi saltati nel wok."
   serve: "Con {rice}."

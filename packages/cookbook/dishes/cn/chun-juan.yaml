@@ -59,8 +59,8 @@ de:
 it:
   title: "Involtini primavera"
   aka: [involtini cinesi]
-  fill: "Saltate {il pork+mushroom+ginger} a fuoco vivo in un cucchiaio di {oil}, poi unite {il cabbage+carrot+soy}. Calcolate {time} in tutto, finché il ripieno è cotto e asciutto. Fate raffreddare {time2} in un colino."
-  roll: "Stemperate {il starch} in poca acqua. Distribuite il ripieno {sul wrapper}, vicino a un angolo; arrotolate a metà, ripiegate i lati, finite di arrotolare e sigillate con la pastella."
-  fry: "Friggete pochi involtini alla volta per {time}, finché sono dorati. Scolateli in piedi."
-  tips: "Un ripieno caldo o umido li fa scoppiare."
+  fill: "Saltate {il pork+mushroom+ginger} a fuoco vivo in un cucchiaio di {oil}, poi unite {il cabbage+carrot+soy}. Cuocete per {time} in tutto, finché il ripieno è cotto e asciutto, quindi fatelo raffreddare in un colino per {time2}."
+  roll: "Stemperate {il starch} in poca acqua, in modo da ottenere una pastella. Distribuite il ripieno {sul wrapper}, vicino a un angolo; arrotolate fino a metà, ripiegate i lati, finite di arrotolare e sigillate gli involtini con la pastella."
+  fry: "Friggete pochi involtini alla volta per {time}, finché sono dorati. Fateli scolare in verticale."
+  tips: "Se il ripieno è caldo o umido, gli involtini scoppiano in frittura."
   serve: "Con {sweet-and-sour-sauce}."

@@ -15,10 +15,10 @@ en:
   title: "Chinese {green.sg} pancakes"
   aka: [scallion pancakes, spring onion pancakes]
   dough: "Stir {the water} into {the flour}. When cool enough to touch, knead for {time}, until smooth, then cover and rest for {time2}."
-  coil: "Divide into one piece per person and roll very thin. Brush with half of {the oil}, scatter with {the salt+green}, roll up into a rope and coil it into a spiral."
+  coil: "Divide the dough into one piece per person and roll each piece out very thinly. Brush with half of {the oil} and scatter with {the salt+green}, then roll each one up into a rope and coil it into a spiral."
   flatten: "Rest the coils for {time}, then roll out to {5 mm} thick."
   fry: "Fry one at a time in the remaining oil over a medium heat for {time} each, turning once, until crisp and golden."
-  tips: "Scrunch each one between your hands, in a cloth, to loosen the layers."
+  tips: "Wrap each cooked pancake in a cloth and scrunch it between your hands to loosen the layers."
 es:
   title: "Tortas chinas de {green.sg}"
   aka: [panqueques chinos de cebollín]

@@ -19,7 +19,7 @@ en:
   aka: [Chinese fried rice, Cantonese rice, Yangzhou fried rice]
   scramble: "Heat half of {the oil} in a wok over a high heat. Scramble {the egg} for {time}, until barely set, and lift out."
   fry: "Add the remaining oil, then {the rice+pea+ham}. Stir-fry for {time}, pressing out lumps, until the grains are separate and piping hot."
-  finish: "Return {the egg} to the wok, add {the salt} and pour {the soy} around the side of the wok. Toss with {the green} for {time}."
+  finish: "Return {the egg} to the wok, add {the salt} and pour in {the soy} around the edge. Add {the green} and toss for {time}."
   tips: "Rice that was cooled quickly and chilled overnight fries best."
 es:
   title: "Arroz frito tres delicias"
@@ -35,6 +35,9 @@ pt:
   fry: "Junte o resto do óleo e depois {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
   finish: "Junte de novo {o egg}, acrescente {o salt} e despeje {o soy} pela lateral da wok. Adicione {o green} e salteie por {time}."
   tips: "O prato fica melhor com arroz cozido na véspera e levado à geladeira logo depois de pronto."
+pt-PT:
+  scramble: "Aqueça metade {do oil} num wok, em lume forte. Junte {o egg} e mexa durante {time}, só até {egg=prender/prenderem}. Retire e reserve."
+  finish: "Junte de novo {o egg}, acrescente {o salt} e deite {o soy} pelas paredes do wok. Adicione {o green} e salteie durante {time}."
 fr:
   title: "Riz cantonais"
   aka: [riz sauté aux œufs, riz frit chinois]

@@ -15,8 +15,8 @@ steps: { thicken: 7, drop: 1, finish: 1 }
 en:
   title: "Egg drop soup"
   aka: [egg flower soup]
-  thicken: "Bring {the stock} to a simmer. Mix {the starch} with a little cold water and stir it in until slightly thickened."
-  drop: "Lower the heat, stir the soup in a slow circle and pour in {the egg} in a thin stream. Leave for {time} to set into ribbons."
+  thicken: "Bring {the stock} to a simmer. Mix {the starch} with a little cold water, add it to the pan and stir until the soup thickens slightly."
+  drop: "Lower the heat, stir the soup in a slow circle and pour in {the egg} in a thin stream. Leave undisturbed for {time}, until the ribbons have set."
   finish: "Season with {the salt+white+sesame}.[ Scatter with {the green}.]"
   tips: "Stir slowly for wide ribbons and quickly for fine threads."
 es:
@@ -33,6 +33,9 @@ pt:
   drop: "Reduza o fogo, mexa em círculo e despeje {o egg} em fio. Deixe firmar por {time}."
   finish: "Tempere com {o salt+white+sesame}.[ Finalize com {o green}.]"
   tips: "Para que {o egg} {egg=forme/formem} fitas largas, mexa a sopa devagar; para obter fios finos, mexa depressa."
+pt-PT:
+  thicken: "Aqueça {o stock} até começar a ferver. Dissolva {o starch} num pouco de água fria e {starch=junte-o} à panela, mexendo até a sopa engrossar."
+  drop: "Baixe o lume, mexa em círculos e deite {o egg} em fio. Deixe cozer durante {time}."
 fr:
   title: "Soupe chinoise aux œufs"
   aka: [soupe aux fleurs d'œuf]

@@ -15,9 +15,9 @@ steps: { scramble: 1, soften: 4, finish: 1 }
 en:
   title: "Chinese {tomato.sg} and egg stir-fry"
   aka: [tomato egg stir-fry, tomato and egg]
-  scramble: "Beat {the egg} with half of {the salt}. Heat most of {the oil} in a wok until shimmering, pour in the mixture and push it into large, soft curds for {time}. Lift out."
-  soften: "Fry {the tomato} in the remaining oil with {the sugar} and the rest of the salt for {time}, until slumped and juicy."
-  finish: "Fold {the egg} through the sauce for {time}.[ Scatter with {the green}.]"
+  scramble: "Beat {the egg} with half of {the salt}. Heat most of {the oil} in a wok until shimmering, pour in the mixture and cook for {time}, pushing it into large, soft curds. Transfer to a plate."
+  soften: "Fry {the tomato} in the remaining oil with {the sugar} and the rest of the salt for {time}, until soft and juicy."
+  finish: "Return {the egg} to the wok and cook for {time}, folding gently into the sauce.[ Scatter with {the green}.]"
   tips: "Add a splash of water if the pan looks dry: the juices are the best part."
   serve: "Over {rice}."
 es:
@@ -36,6 +36,9 @@ pt:
   finish: "Devolva {o egg} à wok e misture com cuidado por {time}.[ Finalize com {o green}.]"
   tips: "Se o molho secar, junte um pouco de água, pois ele é a melhor parte do prato."
   serve: "Sobre {rice}."
+pt-PT:
+  finish: "Volte a pôr {o egg} no wok e envolva com cuidado durante {time}.[ Termine com {o green}.]"
+  tips: "Se o molho secar, junte um pouco de água, pois é a melhor parte do prato."
 fr:
   title: "Œufs sautés à la tomate à la chinoise"
   aka: [œufs à la tomate chinois]

@@ -21,9 +21,9 @@ items:
 steps: { marinate: 10, sizzle: 20s, fry: 5, finish: 1 }
 en:
   title: "Kung pao chicken"
-  marinate: "Mix {the chicken} with half of {the soy+starch} and leave for {time}. For the sauce, stir the rest of {the soy+starch} together with {the vinegar+sugar+water}."
-  sizzle: "Sizzle {the chilli+sichuan} in {the oil} in a hot wok for {time}, without burning."
-  fry: "Add {the chicken} and stir-fry over a high heat for {time}, until cooked through, adding {the garlic+ginger+green} halfway."
+  marinate: "Mix {the chicken} with half each of {the soy+starch} and leave for {time}. For the sauce, stir the rest of {the soy+starch} together with {the vinegar+sugar+water}."
+  sizzle: "Fry {the chilli+sichuan} in {the oil} in a hot wok for {time}, taking care that nothing burns."
+  fry: "Add {the chicken} and stir-fry over a high heat for {time}, until cooked through, adding {the garlic+ginger+green} halfway through."
   finish: "Pour in the sauce, toss until glossy and stir in {the peanut}."
   tips: "Have everything beside the wok before you heat it."
   serve: "With {rice}."
@@ -45,6 +45,10 @@ pt:
   finish: "Despeje o molho, mexa até ele engrossar e ficar brilhante e misture {o peanut}."
   tips: "Deixe tudo à mão antes de aquecer a panela."
   serve: "Com {rice}."
+pt-PT:
+  sizzle: "Frite {o chilli+sichuan} {no oil} durante {time} num wok quente, sem deixar queimar."
+  finish: "Deite o molho, mexa até engrossar e ficar brilhante e misture {o peanut}."
+  tips: "Tenha tudo à mão antes de aquecer o wok."
 fr:
   title: "Poulet kung pao"
   aka: [poulet impérial]

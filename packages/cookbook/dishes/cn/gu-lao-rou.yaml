@@ -45,6 +45,9 @@ pt:
   toss: "Envolva a carne no molho e sirva na hora."
   tips: "A segunda fritura mantém a casquinha crocante sob o molho."
   serve: "Com {rice}."
+pt-PT:
+  sauce: "Salteie {o bell+onion+pineapple} durante {time} numa colher do óleo. Misture a colher reservada de {starch} com {o water+ketchup+vinegar+sugar}. Deite a mistura sobre os legumes e ferva durante {time2}, até o molho engrossar e ficar brilhante."
+  tips: "A segunda fritura mantém a crosta crocante sob o molho."
 fr:
   title: "Porc à la sauce aigre-douce"
   aka: [porc aigre-doux, porc sauce aigre-douce]

@@ -19,7 +19,7 @@ en:
   title: "Red-braised pork belly"
   aka: [Chinese braised pork belly]
   blanch: "Cover {the pork} with cold water, bring to the boil and skim. Drain, rinse and pat dry."
-  caramel: "Melt {the sugar} in {the oil} over a low heat for {time}, until amber. Add the meat, standing back as it spits, and turn for {time2}, until browned."
+  caramel: "Melt {the sugar} in {the oil} over a low heat for {time}, until amber. Add the meat, standing back as it will spit, and cook for {time2}, turning it until browned all over."
   braise: "Add {the wine+soy+ginger+anise+green+water}. Cover and simmer very gently for {time}, until a chopstick slides through the tender meat."
   reduce: "Remove the aromatics and boil uncovered for {time}, turning the pieces, until the sauce is a sticky glaze."
   tips: "Leave the skin on: it gives the sauce its body."
@@ -42,6 +42,10 @@ pt:
   reduce: "Retire {o ginger+anise+green} e cozinhe sem tampa por {time}, virando a carne, até o molho ficar com consistência de calda."
   tips: "Não tire a pele da carne: é ela que dá corpo ao molho."
   serve: "Com {rice} e {pak-choi}."
+pt-PT:
+  blanch: "Cubra {o pork} com água fria, deixe levantar fervura e retire a espuma. Escorra a carne, lave-a e seque-a."
+  caramel: "Derreta {o sugar} {no oil} durante {time} em lume brando, até ficar cor de âmbar. Junte a carne, com cuidado por causa dos salpicos, e aloure-a durante {time2}."
+  braise: "Acrescente {o wine+soy+ginger+anise+green+water}. Tape e cozinhe em lume muito brando durante {time}, até a carne ficar tenra."
 fr:
   title: "Porc braisé à la chinoise"
   aka: [poitrine de porc braisée à la chinoise, porc braisé au rouge]

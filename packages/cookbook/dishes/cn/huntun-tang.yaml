@@ -38,6 +38,11 @@ pt:
   broth: "Ferva {o stock} por {time} com o resto {do ginger}, em fatias, e o resto {do soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
   tips: "Cozinhe os wontons à parte para não turvar o caldo."
+pt-PT:
+  fill: "Rale metade {do ginger} e misture-a com {o pork+shrimp+sesame}. Junte metade {do soy+green} e amasse até o recheio ficar homogéneo."
+  fold: "Distribua o recheio {pelo wrapper}, uma colherzinha para cada wonton. Humedeça as bordas, dobre a massa ao meio, apertando para tirar o ar, e una as pontas."
+  boil: "Coza os wontons à parte, em água a ferver, durante {time}, até virem à superfície e estarem bem cozidos. Sirva-os no caldo, com o resto {do green}."
+  tips: "Coza os wontons à parte, para não turvar o caldo."
 fr:
   title: "Soupe wonton"
   aka: [soupe de raviolis chinois, soupe won-ton]

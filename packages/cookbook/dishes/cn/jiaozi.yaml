@@ -43,6 +43,10 @@ pt:
   boil: "Cozinhe os jiaozi aos poucos em bastante água fervente por {time}, mexendo no início, até incharem e o recheio cozinhar por completo."
   tips: "Junte um pouco de água fria quando a fervura subir, para a massa não rasgar."
   serve: "Com {black-vinegar} à parte, para mergulhar os jiaozi."
+pt-PT:
+  fill: "Misture {o cabbage} com {o salt}, {cabbage=deixe-o} murchar e {cabbage=esprema-o}. À parte, misture {o pork+soy+ginger+sesame}, mexendo sempre no mesmo sentido, até o recheio ficar ligado. Junte {o cabbage+green}."
+  shape: "Faça rolos com a massa, corte-os em pedacinhos e estenda cada um num disco de {8 cm}, mais fino na borda. Recheie os discos, dobre-os ao meio e feche-os bem."
+  boil: "Coza os jiaozi, poucos de cada vez, em bastante água a ferver durante {time}, mexendo no início, até incharem e o recheio estar bem cozido."
 fr:
   title: "Jiaozi"
   aka: [raviolis chinois]

@@ -21,8 +21,8 @@ en:
   title: "Mapo tofu"
   steep: "Steep {the tofu} in very hot water for {time}, then drain gently."
   fry: "Fry {the meat} in {the oil} over a high heat for {time}, until browned and cooked through. Lower the heat, add {the paste+garlic+ginger} and stir for {time2}, until the oil is red."
-  simmer: "Add {the stock+soy}, slide in {the tofu} and simmer for {time}, nudging rather than stirring."
-  thicken: "Mix {the starch} with a little cold water and add gradually, until the sauce clings. Sprinkle with {the sichuan+green}."
+  simmer: "Add {the stock+soy}, slide in {the tofu} and simmer for {time}, nudging the cubes gently rather than stirring."
+  thicken: "Mix {the starch} with a little cold water and add it gradually, until the sauce is thick enough to coat the cubes. Sprinkle with {the sichuan+green}."
   tips: "The hot-water soak helps the cubes to stay whole."
   serve: "With {rice}."
 es:
@@ -43,6 +43,10 @@ pt:
   thicken: "Dissolva {o starch} em um pouco de água fria e junte aos poucos, até o molho engrossar. Polvilhe com {o sichuan+green}."
   tips: "Deixar {o tofu} em água quente ajuda a manter os cubos inteiros durante o cozimento."
   serve: "Com {rice}."
+pt-PT:
+  steep: "Deixe {o tofu} em água bem quente durante {time} e {tofu=escorra-o} com cuidado."
+  fry: "Aloure {o meat} {no oil} durante {time}, em lume forte, até {meat=estar} bem {meat=cozinhado}. Baixe o lume, junte {o paste+garlic+ginger} e mexa durante {time2}, até o óleo ficar vermelho."
+  thicken: "Dissolva {o starch} num pouco de água fria e {starch=junte-o} aos poucos, até o molho engrossar. Polvilhe com {o sichuan+green}."
 fr:
   title: "Mapo tofu"
   aka: [tofu mapo]

@@ -16,9 +16,9 @@ steps: { smash: 2, drain: 15, dress: 2 }
 en:
   title: "Smashed cucumber salad"
   aka: [Chinese cucumber salad]
-  smash: "Hit {the cucumber} with a rolling pin until split along the length, then cut into rough pieces."
+  smash: "Smash {the cucumber} with a rolling pin until split lengthways, then cut into rough pieces."
   drain: "Toss with {the salt}, leave for {time} and pour off the liquid."
-  dress: "Stir together {the garlic+vinegar+soy+sugar+sesame+chilli} and toss through just before serving."
+  dress: "Stir together {the garlic+vinegar+soy+sugar+sesame+chilli}, and toss the salad with this dressing just before serving."
   tips: "The ragged edges hold far more dressing than neat slices would."
 es:
   title: "Ensalada china de pepino"
@@ -34,6 +34,8 @@ pt:
   drain: "Misture os pedaços com {o salt}, deixe descansar por {time} e descarte o líquido que se formar."
   dress: "Misture {o garlic+vinegar+soy+sugar+sesame+chilli} e tempere a salada na hora de servir."
   tips: "Os pedaços irregulares absorvem muito mais molho que as rodelas."
+pt-PT:
+  tips: "Os pedaços irregulares absorvem muito mais molho do que as rodelas."
 fr:
   title: "Salade chinoise de concombre"
   aka: [concombre écrasé, concombre frappé]

@@ -52,7 +52,7 @@ de:
 it:
   title: "Zuppa agropiccante"
   aka: [zuppa pechinese]
-  simmer: "Portate a bollore {il stock}. Unite {il mushroom+bamboo+tofu+soy} e fate sobbollire {time2}."
-  thicken: "Stemperate {il starch} in poca acqua fredda, versate in pentola e fate addensare.[ Aggiungete {il egg} a filo e lasciate rapprendere prima di mescolare.]"
+  simmer: "Portate a bollore {il stock}. Unite {il mushroom+bamboo+tofu+soy} e fate sobbollire per {time2}."
+  thicken: "Stemperate {il starch} in poca acqua fredda, {starch=versatelo} in pentola e fate addensare la zuppa.[ Aggiungete {il egg} a filo e {egg=lasciatelo} rapprendere prima di mescolare.]"
   finish: "Fuori dal fuoco unite {il vinegar+white} e assaggiate: la zuppa deve essere acidula e piccante.[ Completate con {il green}.]"
   tips: "Condite solo alla fine: il bollore spegne acidità e piccantezza."

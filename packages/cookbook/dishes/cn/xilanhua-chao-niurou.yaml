@@ -18,10 +18,10 @@ steps: { marinate: 12, blanch: "2, during", sear: 4, finish: 2 }
 en:
   title: "Beef and broccoli"
   aka: [beef in oyster sauce]
-  marinate: "Mix {the beef} with {the soy} and half of {the starch} and leave for {time}. Mix the rest with {the oyster+sugar+water}."
+  marinate: "Mix {the beef} with {the soy} and half of {the starch} and leave for {time}. For the sauce, mix the rest of {the starch} with {the oyster+sugar+water}."
   blanch: "Blanch {the broccoli} in boiling water for {time} and drain well."
   sear: "Heat {the oil} in a wok until almost smoking. Sear the meat in batches, in a single layer, until browned."
-  finish: "Return it all to the wok with {the garlic+ginger}, then add {the broccoli} and the sauce. Toss for {time}, until glossy."
+  finish: "Return all the meat to the wok with {the garlic+ginger}, then add {the broccoli} and the sauce. Toss for {time}, until glossy."
   tips: "Slice the meat across the grain to keep it tender."
   serve: "With {rice}."
 es:

@@ -43,6 +43,8 @@ pt:
   simmer: "Despeje o molho, junte de novo {o eggplant} e cozinhe por {time}, até o molho engrossar e ficar brilhante.[ Misture {o green}.]"
   tips: "Aqueça bem o óleo antes de fritar, para {o eggplant} não {eggplant=ficar/ficarem} {eggplant=encharcado}."
   serve: "Com {rice}."
+pt-PT:
+  fry: "Frite {o eggplant}, por partes, em quase todo {o oil}, em lume médio-forte, até que {eggplant=fique/fiquem} {eggplant=dourado} e {eggplant=macio}. Retire e reserve."
 fr:
   title: "Aubergines à la sichuanaise"
   aka: [aubergines yu xiang, aubergines à la chinoise]

@@ -19,7 +19,7 @@ en:
   simmer: "Bring {the water} to the boil with {the rice} and half of {the ginger}. Simmer with the lid ajar for {time}, stirring now and then, until the grains have burst."
   whisk: "Whisk hard until creamy and season with {the salt}.[ Add {the chicken} slice by slice and simmer until cooked through.]"
   bowl: "Ladle into bowls and top with the remaining {ginger}, then {the soy+sesame+green}."
-  tips: "It thickens as it stands: loosen it with boiling water."
+  tips: "Congee thickens as it stands, so thin it with boiling water if needed."
 es:
   title: "Congee"
   aka: [gachas chinas de arroz]
@@ -34,6 +34,8 @@ pt:
   whisk: "Mexa vigorosamente até o congee ficar cremoso e junte {o salt}.[ Acrescente {o chicken}, fatia por fatia, e deixe cozinhar por completo.]"
   bowl: "Sirva em tigelas com o resto {do ginger} e finalize com {o soy+sesame+green}."
   tips: "O congee engrossa com o tempo; se precisar, dilua-o com água fervente."
+pt-PT:
+  whisk: "Mexa vigorosamente até o congee ficar cremoso e junte {o salt}.[ Acrescente {o chicken}, fatia a fatia, e deixe cozer bem.]"
 fr:
   title: "Congee"
   aka: [bouillie de riz chinoise, porridge de riz]

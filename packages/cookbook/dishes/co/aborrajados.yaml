@@ -30,6 +30,9 @@ pt:
   fill: "Achate os pedaços entre duas folhas de papel-manteiga. Una-os dois a dois, com {o cheese} no meio, e aperte as bordas para fechar."
   coat: "Bata {o flour+egg+milk+sugar} até obter uma massa grossa. Mergulhe nela os bolinhos e frite-os por {time}, virando uma vez, até dourarem."
   tips: "Use {plantain.pl} com a casca já quase preta, sinal de que a polpa está doce e macia."
+pt-PT:
+  fry: "Descasque {o plantain}, {plantain=corte-o} em pedaços grossos e frite-os durante {time}, até ficarem dourados e macios."
+  coat: "Bata {o flour+egg+milk+sugar} até obter um polme grosso. Passe os bolinhos pelo polme e frite-os durante {time}, virando-os uma vez, até ficarem dourados."
 fr:
   title: "Aborrajados"
   fry: "Pelez {le plantain}, {plantain=coupez-le} en gros tronçons et faites dorer ceux-ci {time} dans l'huile chaude."

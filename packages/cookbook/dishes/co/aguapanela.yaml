@@ -14,7 +14,7 @@ en:
   title: "Aguapanela"
   boil: "Simmer {the panela+water+cinnamon} for {time}, stirring, until dissolved."
   finish: "Strain[, stir in the juice of {the lime}] and serve hot or well chilled."
-  tips: "Break the block up first and it melts in half the time."
+  tips: "Break the block into small pieces first, so that it dissolves in half the time."
 es:
   title: "Aguapanela"
   boil: "Hierve {el water} con {el panela+cinnamon} {time} a fuego medio, removiendo, hasta que {el panela} se disuelva."

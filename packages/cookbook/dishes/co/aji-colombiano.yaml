@@ -28,6 +28,8 @@ pt:
   pound: "Amasse {o chilli} com {o salt}. Junte {o vinegar+water} e misture.[ Esprema {o lime} por cima.]"
   mix: "Junte {o scallion+cilantro+tomato} e deixe descansar por {time}. O molho deve ficar líquido, bom para regar empanadas."
   tips: "Dura três dias em pote fechado na geladeira."
+pt-PT:
+  pound: "Esmague {o chilli} com {o salt}. Junte {o vinegar+water} e misture.[ Esprema {o lime} por cima.]"
 fr:
   title: Ají colombien
   pound: "Pilez {le chilli} avec {le salt} et délayez avec {le vinegar+water}.[ Pressez-y {le lime}.]"

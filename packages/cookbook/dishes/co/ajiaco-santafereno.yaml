@@ -38,6 +38,10 @@ pt:
   thicken: "Junte {o potato+criolla} e cozinhe sem tampa por {time}, mexendo sempre, até boa parte desmanchar e engrossar a sopa."
   finish: "Acrescente {o guascas} e ferva mais {time}. Sirva com a carne por cima.[ Leve à mesa {o cream+caper+avocado}.]"
   tips: "Se a sopa ficar rala, retire uma concha, amasse bem e devolva à panela."
+pt-PT:
+  poach: "Coza {o chicken+corn+scallion+garlic+salt} {no water} durante {time}, até a carne estar bem cozida. Retire-a e desfie-a; deite fora {o scallion}."
+  thicken: "Junte {o potato+criolla} e deixe cozer sem tampa durante {time}, mexendo sempre, até boa parte se desfazer e engrossar a sopa."
+  tips: "Se a sopa ficar muito líquida, retire uma concha, esmague bem e volte a deitar na panela."
 fr:
   title: Ajiaco de Bogota
   poach: "Faites frémir {le chicken+corn+scallion+garlic+salt} dans {le water} {time}, jusqu'à ce que la viande soit cuite à cœur. Sortez-la et effilochez-la ; jetez {le scallion}."

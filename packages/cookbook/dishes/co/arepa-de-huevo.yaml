@@ -30,6 +30,10 @@ pt:
   puff: "Frite as arepas uma a uma, regando com o óleo, até incharem sem dourar. Escorra e deixe amornar."
   fill: "Faça uma abertura na lateral de cada arepa, despeje dentro um {egg.sg} com a ajuda de uma xícara e feche com a massa reservada. Frite por {time}, virando uma vez, até a massa dourar e o recheio ficar firme."
   tips: "Alise bem as rachaduras da massa, senão as arepas não incham."
+pt-PT:
+  puff: "Frite as arepas uma a uma, regando-as com o óleo, até incharem sem dourar. Escorra-as e deixe-as amornar."
+  fill: "Faça uma abertura de lado em cada arepa, deite dentro um {egg.sg} com a ajuda de uma chávena e feche-a com a massa reservada. Frite as arepas durante {time}, virando-as uma vez, até a massa dourar e o recheio ficar firme."
+  tips: "Alise bem as fendas da massa, senão as arepas não incham."
 fr:
   title: "Arepa de huevo (arepa à l'œuf)"
   dough: "Pétrissez {le flour+water+salt} jusqu'à obtenir une pâte lisse. Réservez-en un peu et façonnez le reste en disques de {5 mm} d'épaisseur, à raison d'un par œuf."
@@ -44,7 +48,7 @@ de:
   tips: "Alle Risse glatt streichen, sonst gehen die Arepas nicht auf."
 it:
   title: "Arepa de huevo (arepa all'uovo)"
-  dough: "Impastate {il flour+water+salt} fino a ottenere un impasto liscio. Tenetene un po' da parte e formate dischi di {5 mm}, uno per uovo."
-  puff: "Friggeteli uno alla volta irrorandoli d'olio, finché si gonfiano senza colorire. Scolate e fate intiepidire."
-  fill: "Incidete un lato, versate {il egg} con una tazza, uno per arepa, e sigillate con l'impasto tenuto da parte. Friggete le arepas per {time}, girandole una volta, finché sono dorate e l'interno è rappreso."
-  tips: "Lisciate ogni crepa, o non si gonfiano."
+  dough: "Lavorate {il flour+water+salt} fino a ottenere un impasto liscio. Tenetene un po' da parte e con il resto formate dei dischi spessi {5 mm}, uno per ogni uovo."
+  puff: "Friggete i dischi uno alla volta, irrorandoli d'olio, finché si gonfiano senza colorire. Scolateli e fateli intiepidire."
+  fill: "Incidete ogni arepa su un lato, fatevi scivolare dentro un {egg.sg} aiutandovi con una tazza e sigillate l'apertura con l'impasto tenuto da parte. Friggete le arepas per {time}, girandole una volta, finché sono dorate e l'interno è rappreso."
+  tips: "Richiudete bene ogni crepa dell'impasto, altrimenti le arepas non si gonfiano."

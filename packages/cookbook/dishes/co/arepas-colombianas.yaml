@@ -31,6 +31,8 @@ pt:
   shape: "Amasse com {o butter+cheese} até obter uma massa lisa. Faça duas bolas por pessoa e achate-as até ficarem com {1 cm} de espessura."
   cook: "Doure as arepas em uma chapa untada, em fogo médio, por {time} de cada lado, até formarem uma casquinha."
   tips: "Se as bordas racharem, molhe as mãos e amasse de novo."
+pt-PT:
+  cook: "Aloure as arepas numa chapa untada, em lume médio, durante {time} de cada lado, até formarem uma crosta."
 fr:
   title: Arepas colombiennes
   mix: "Dissolvez {le salt} dans {le water}, versez {le meal} en pluie et laissez gonfler {time}."

@@ -40,6 +40,6 @@ de:
   tips: "Erst wenden, wenn die Oberfläche trocken aussieht."
 it:
   title: "Arepas de choclo (arepas di mais dolce)"
-  blend: "Frullate grossolanamente {il corn+milk+sugar+salt}. Unite {il flour} e fate addensare qualche minuto."
+  blend: "Frullate grossolanamente {il corn+milk+sugar+salt}. Unite {il flour} e lasciate riposare la pastella per qualche minuto, finché si addensa."
   cook: "Sciogliete {il butter} in due padelle a fuoco medio-basso. Versate la pastella a mestoli, formando frittelle alte {1 cm}, e doratele per {time}, girandole una volta.[ Completatele ancora calde con {il cheese}.]"
   tips: "Giratele solo quando la superficie è asciutta."

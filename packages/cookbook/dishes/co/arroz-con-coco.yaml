@@ -33,6 +33,8 @@ pt:
   steam: "Tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2} e solte os grãos com um garfo."
   tips: "Use {coconut-milk} integral e sem espessantes, ou o óleo não se separa."
   serve: "Com patacones e {fish} frito."
+pt-PT:
+  tips: "Use {coconut-milk} com toda a gordura e sem espessantes, senão o óleo não se separa."
 fr:
   title: Riz coco colombien
   reduce: "Faites réduire {le coconut} {time} dans une cocotte en remuant, jusqu'à ce que l'huile se sépare et qu'il reste de petits grains couleur noisette."

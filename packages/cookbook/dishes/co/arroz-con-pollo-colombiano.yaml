@@ -24,7 +24,7 @@ en:
   poach: "Simmer {the chicken} in {the water} with {the salt} for {time}, until cooked through. Shred, keeping the broth."
   base: "Soften {the onion+bell+garlic} in {the oil} for {time} and stir in {the paste+annatto}."
   boil: "Add {the rice+carrot+green} with twice as much broth as rice by volume. Boil uncovered for {time}, until the surface is dry."
-  steam: "Add {the pea}, cover and cook over the lowest heat for {time}. Fork in the meat and leave covered for {time2}."
+  steam: "Add {the pea}, cover and cook over the lowest heat for {time}. Stir in the meat with a fork and leave covered for {time2}."
   serve: "With {crisps} and {ketchup}, as it is served at Colombian birthday parties."
 es:
   title: Arroz con pollo colombiano
@@ -40,6 +40,9 @@ pt:
   boil: "Acrescente {o rice+carrot+green}. Junte o caldo reservado, na proporção de duas medidas de caldo para uma de arroz. Ferva sem tampa por {time}, até a superfície secar."
   steam: "Junte {o pea}, tampe e cozinhe em fogo mínimo por {time}. Acrescente a carne desfiada, misture com um garfo e deixe descansar por {time2}, com a panela tampada."
   serve: "Com {crisps} e {ketchup}, como nas festas de aniversário."
+pt-PT:
+  title: "Arroz de frango colombiano"
+  poach: "Coza {o chicken} {no water} com {o salt} durante {time}, até a carne estar bem cozida. Desfie-a e guarde o caldo."
 fr:
   title: Riz au poulet colombien
   poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez la viande et gardez le bouillon."
@@ -58,6 +61,6 @@ it:
   title: Riso con pollo colombiano
   poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   base: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} e unite {il paste+annatto}."
-  boil: "Aggiungete {il rice+carrot+green} con due volumi di brodo per uno di riso. Fate bollire {time} senza coperchio, finché la superficie è asciutta."
-  steam: "Unite {il pea}, coprite e cuocete {time} al minimo. Incorporate la carne e lasciate coperto {time2}."
-  serve: "Con {crisps} e {ketchup}, come a ogni compleanno."
+  boil: "Aggiungete {il rice+carrot+green}, poi versate una quantità di brodo pari al doppio del volume del riso. Fate bollire per {time} senza coperchio, finché la superficie è asciutta."
+  steam: "Unite {il pea}, coprite e cuocete per {time} a fuoco minimo. Incorporate la carne e lasciate coperto per {time2}."
+  serve: "Con {crisps} e {ketchup}, come alle feste di compleanno in Colombia."

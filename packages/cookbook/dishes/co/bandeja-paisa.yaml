@@ -42,6 +42,10 @@ pt:
   meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, por {time} ao todo, até a carne perder todo o tom rosado."
   plate: "Doure {o plantain} no óleo restante e frite {o egg}. Arrume tudo lado a lado em pratos grandes[, com {o avocado+arepa}]."
   tips: "A pele espirra ao fritar, por isso deixe a panela semitampada."
+pt-PT:
+  crackling: "Faça golpes {no belly} até chegar ao courato, {belly=tempere-o} com um terço {do salt} e {belly=leve-o} ao lume com um pouco de água. Deixe a água evaporar e a carne fritar na própria gordura, durante cerca de {time} ao todo, até ficar estaladiça e bem cozinhada."
+  plate: "Aloure {o plantain} no óleo restante e estrele {o egg}. Disponha tudo lado a lado em pratos grandes[, com {o avocado+arepa}]."
+  tips: "O courato salpica ao fritar, por isso deixe o tacho meio tapado."
 fr:
   title: Bandeja paisa
   crackling: "Entaillez {le belly} jusqu'à la couenne, {belly=frottez-le} avec un tiers {du salt} et {belly=couvrez-le} à peine d'eau. Faites cuire jusqu'à évaporation, puis laissez rissoler la viande, qui doit être croustillante et cuite à cœur : comptez {time} en tout."

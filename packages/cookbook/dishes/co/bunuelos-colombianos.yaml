@@ -45,5 +45,5 @@ de:
 it:
   title: Buñuelos colombiani
   dough: "Mescolate {il cheese+cornstarch+tapioca+sugar+baking-powder} con {il egg}. Unite {il milk} a cucchiaiate, finché l'impasto è morbido e liscio, e formate palline di {3 cm}."
-  fry: "Friggetene poche alla volta per {time}, finché sono dorate; si girano da sole. Scolate."
-  tips: "Controllate la temperatura e state a distanza: nell'olio troppo caldo scoppiano. Una pallina di prova deve affondare e risalire nel tempo di contare fino a dieci."
+  fry: "Friggete poche palline alla volta per {time}, finché sono dorate: si gireranno da sole. Scolatele su carta da cucina."
+  tips: "Controllate la temperatura e tenetevi a distanza: nell'olio troppo caldo i buñuelos scoppiano. Fate una prova con una pallina: deve affondare e tornare a galla in una decina di secondi."

@@ -18,7 +18,7 @@ en:
   simmer: "Bring {the rib+water} to the boil and skim. Add {the garlic+salt} with half of {the onion}, and simmer covered for {time}."
   cook: "Remove the cooked {onion}, add {the potato} and cook for {time}, until the slices start to break up."
   finish: "Chop the rest of {the onion} finely, put in the bowls with {the cilantro} and ladle the soup over."
-  tips: "Cook the meat the night before, and it is ready for breakfast."
+  tips: "Cook the meat the night before, and the soup will be quick to finish for breakfast."
   serve: "With {arepa}."
 es:
   title: "Caldo de costilla"
@@ -35,6 +35,10 @@ pt:
   finish: "Pique o resto {do onion}, distribua nos pratos com {o cilantro} e sirva a sopa por cima."
   tips: "Cozinhe a carne na véspera para poder servir o caldo logo de manhã."
   serve: "Com {arepa}."
+pt-PT:
+  cook: "Retire {o onion} da panela, acrescente {o potato} e deixe cozer durante {time}, até {potato=começar/começarem} a desfazer-se."
+  finish: "Pique o resto {do onion}, distribua pelos pratos com {o cilantro} e deite a sopa por cima."
+  tips: "Coza a carne de véspera, para poder servir o caldo logo de manhã."
 fr:
   title: "Caldo de costilla"
   simmer: "Mettez {le rib} dans {le water}, portez à ébullition et écumez. Ajoutez {le garlic+salt} avec la moitié {du onion} et laissez frémir {time} à couvert."

@@ -29,10 +29,13 @@ pt:
   hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até formar um molho."
   heat: "Junte {o beans}, com um pouco do seu caldo, e depois {o rice}. Mexa por {time}, até tudo ficar bem quente, mas ainda úmido, e acerte {o salt}.[ Frite {o egg} à parte e sirva por cima.]"
   tips: "Use sobras de no máximo um dia, que tenham ido para a geladeira logo depois do preparo."
+pt-PT:
+  heat: "Junte {o beans}, com um pouco do seu caldo, e depois {o rice}. Mexa durante {time}, até tudo ficar bem quente, mas ainda húmido, e retifique {o salt}.[ Frite {o egg} à parte e {egg=sirva-o} por cima.]"
+  tips: "Use sobras com um dia, no máximo, que tenham ido para o frigorífico logo depois de feitas."
 fr:
   title: Calentado colombien
   hogao: "Faites compoter {le scallion+tomato+cumin} dans {le oil} {time} à feu moyen."
-  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez en {salt}.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
+  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez l'assaisonnement en {salt}.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
   tips: "Utilisez des restes de la veille, vite mis au frais."
 de:
   title: Kolumbianischer Calentado
@@ -42,5 +45,5 @@ de:
 it:
   title: Calentado colombiano
   hogao: "Stufate {il scallion+tomato+cumin} {nel oil} per {time} a fuoco medio."
-  heat: "Unite {il beans} con un po' del liquido di cottura, poi {il rice}. Mescolate {time}, finché tutto è bollente e ancora umido, e regolate di {salt}.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.]"
-  tips: "Usate avanzi del giorno prima, messi subito in frigorifero."
+  heat: "Unite {il beans} con un po' del liquido di cottura, poi {il rice}. Mescolate per {time}, finché tutto è bollente e ancora umido, e regolate di {salt}.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.]"
+  tips: "Usate gli avanzi del giorno prima, purché siano stati riposti subito in frigorifero."

@@ -31,6 +31,9 @@ pt:
   shape: "Tire a fibra central {do cassava}, {cassava=amasse-o} ainda {cassava=quente} e sove com {o salt}. Faça bolas, abra uma cavidade em cada uma e recheie. Feche, formando bolinhos alongados, de pontas finas."
   fry: "Frite as carimañolas aos poucos, virando-as, até ficarem douradas e crocantes."
   tips: "Depois de escorrer {o cassava}, deixe sair bem o vapor: se a massa ficar úmida, os bolinhos estouram no óleo."
+pt-PT:
+  shape: "Retire o fio central {do cassava}, {cassava=esmague-o} ainda {cassava=quente} e {cassava=amasse-o} com {o salt}. Faça bolas, abra uma cavidade em cada uma e recheie-as. Feche-as, formando bolinhos alongados, de pontas finas."
+  tips: "Depois de escorrer {o cassava}, deixe sair bem o vapor: se a massa ficar húmida, os bolinhos rebentam no óleo."
 fr:
   title: "Carimañolas"
   filling: "Faites dorer {le beef} à la poêle, ajoutez {le onion+tomato+garlic+cumin}, puis laissez cuire {time}, jusqu'à ce que la farce soit sèche et cuite à cœur."

@@ -21,7 +21,7 @@ en:
   title: "Cazuela de mariscos"
   aka: [Colombian seafood stew]
   fry: "Soften {the onion+red-pepper+carrot+garlic} in {the oil} over a medium heat for {time}."
-  simmer: "Add {the paste+stock+coconut} and simmer for {time}. Blend half and return it to the pan to thicken the broth."
+  simmer: "Add {the paste+stock+coconut} and simmer for {time}. Blend half of the soup and return it to the pan to thicken the broth."
   finish: "Add {the seafood+fish} and simmer gently for {time}, until opaque and cooked through. Season with {salt}[ and scatter with {the cilantro}]."
   tips: "Do not let it boil hard, or the seafood will toughen."
 es:
@@ -36,6 +36,9 @@ pt:
   simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Para engrossar o caldo, triture metade dele com os legumes e devolva à panela."
   finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e polvilhe com {o cilantro}]."
   tips: "Evite a fervura forte, senão {o seafood} {seafood=fica/ficam} {seafood=borrachudo}."
+pt-PT:
+  simmer: "Junte {o paste+stock+coconut} e cozinhe durante {time}. Para engrossar o caldo, triture metade com os legumes e volte a deitar tudo no tacho."
+  tips: "Não deixe ferver em cachão, senão {o seafood} {seafood=fica/ficam} {seafood=rijo}."
 fr:
   title: "Cazuela de mariscos"
   aka: [cassolette colombienne]

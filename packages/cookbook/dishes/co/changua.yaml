@@ -29,6 +29,9 @@ pt:
   simmer: "Aqueça {o milk+water+scallion+salt} e cozinhe em fogo baixo por {time}, sem deixar transbordar."
   poach: "Quebre {o egg} na panela e cozinhe sem mexer por {time}, até a clara firmar. Sirva[ sobre {o bread}] com {o cilantro} por cima."
   tips: "Se quiser, ponha alguns cubos de {fresh-cheese} em cada prato: eles amolecem com o calor da sopa."
+pt-PT:
+  poach: "Parta {o egg} para dentro do tacho e deixe escalfar, sem mexer, durante {time}, até a clara prender. Sirva[ sobre {o bread},] com {o cilantro} por cima."
+  tips: "Se quiser, ponha alguns cubos de {fresh-cheese} em cada prato: vão amolecer com o calor da sopa."
 fr:
   title: Changua
   simmer: "Faites frémir {le milk+water+scallion+salt} {time}, sans laisser déborder."

@@ -15,8 +15,8 @@ en:
   title: "Chicharrón (crisp fried pork belly)"
   score: "Cut into the flesh side of {the pork} every {2 cm}, stopping short of the skin. Rub the skin with {the salt+soda}."
   simmer: "Put in a deep, heavy pan with {the water} and simmer uncovered for {time}, until the water has gone."
-  fry: "Let it fry in its own fat over a medium heat for {time}, turning, until cooked through and the skin blisters. Drain[ and serve with {the lime}]."
-  tips: "It spits: use a splatter guard."
+  fry: "Let the meat fry in its own fat over a medium heat for {time}, turning it now and then, until it is cooked through and the skin has blistered. Drain[ and serve with {the lime}]."
+  tips: "The fat spits as the meat fries, so use a splatter guard."
   serve: "With {arepa} or {cassava}."
 es:
   title: "Chicharrón casero"
@@ -33,6 +33,8 @@ pt:
   fry: "Deixe fritar na própria gordura por {time} em fogo médio, virando, até a carne ficar bem cozida e a pele, crocante. Escorra[ e sirva com {o lime}]."
   tips: "A gordura espirra muito, por isso cubra a panela com uma tela antirrespingos."
   serve: "Com {arepa} ou {cassava}."
+pt-PT:
+  tips: "A gordura salpica muito, por isso tape a panela com uma rede antissalpicos."
 fr:
   title: "Chicharrón (porc frit croustillant)"
   score: "Entaillez {le pork} tous les {2 cm} côté chair, sans couper la couenne. Frottez celle-ci avec {le salt+soda}."
@@ -51,6 +53,6 @@ it:
   title: "Chicharrón (pancia di maiale croccante)"
   score: "Incidete {il pork} ogni {2 cm} dal lato della carne, senza tagliare la cotenna. Strofinate quest'ultima con {salt+soda}."
   simmer: "Mettete la carne in una pentola alta con {il water} e fate sobbollire senza coperchio per {time}, finché il liquido evapora."
-  fry: "Fatela friggere nel suo grasso per {time} a fuoco medio, girando, finché la carne è ben cotta e la cotenna si gonfia. Scolate[ e servite con {il lime}]."
+  fry: "Fate friggere la carne nel suo grasso per {time} a fuoco medio, girandola, finché è ben cotta e la cotenna si gonfia. Scolatela[ e servitela con {il lime}]."
   tips: "Il grasso schizza molto: usate un paraspruzzi."
   serve: "Con {arepa} o {cassava}."

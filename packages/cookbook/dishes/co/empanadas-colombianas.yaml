@@ -21,7 +21,7 @@ en:
   title: Colombian empanadas
   filling: "Soften {the scallion+tomato} in {the fat} with {the cumin} and half {the salt}.[ Add {the beef} and fry until cooked through.] Mash in {the potato} roughly and cool."
   dough: "Knead {the meal+water+annatto} with the remaining salt and rest for {time}."
-  shape: "Press small balls of dough to {3 mm} between sheets of plastic. Fill, fold over using the plastic, and trim and seal with the rim of a cup."
+  shape: "Flatten small balls of dough between sheets of cling film until they are {3 mm} thick. Put some filling on each round and use the cling film to fold it in half, then trim and seal the edge with the rim of a cup."
   fry: "Fry in batches for {time}, until crisp and golden, and drain."
   serve: "With Colombian ají and wedges of {lime.sg}."
 es:
@@ -38,6 +38,8 @@ pt:
   shape: "Faça bolinhas de massa e achate-as entre dois plásticos até ficarem com {3 mm} de espessura. Recheie cada disco e dobre-o com a ajuda do plástico. Pressione com a borda de uma xícara para fechar e cortar o excesso de massa."
   fry: "Frite poucas empanadas de cada vez, por {time}, até ficarem douradas e crocantes, e escorra-as."
   serve: "Com ají colombiano e {lime.sg}."
+pt-PT:
+  filling: "Refogue {o scallion+tomato} {no fat} com {o cumin} e metade {do salt}.[ Junte {o beef} e frite até cozer por completo.] Misture {o potato}, {potato=esmagando-o} um pouco, e deixe arrefecer."
 fr:
   title: Empanadas colombiennes
   filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et {beef=faites-le} cuire à cœur.] Incorporez {le potato} en les écrasant grossièrement, puis laissez refroidir."

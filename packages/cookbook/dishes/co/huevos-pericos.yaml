@@ -27,6 +27,8 @@ pt:
   soften: "Derreta {o butter} em fogo médio e refogue {o scallion+tomato} por {time}, até o líquido secar."
   scramble: "Bata de leve {o egg} com {o salt}, despeje sobre o refogado e mexa em fogo baixo por {time}, só até {egg=firmar/firmarem}."
   serve: "Com uma arepa quente."
+pt-PT:
+  scramble: "Bata ligeiramente {o egg} com {o salt}, {egg=deite-o} sobre o refogado e mexa em lume brando durante {time}, só até {egg=prender/prenderem}."
 fr:
   title: Huevos pericos
   aka: [œufs brouillés colombiens]

@@ -25,6 +25,9 @@ pt:
   squeeze: "Esprema {o lime} no liquidificador e junte {o coconut+sugar+ice}."
   blend: "Bata por {time}, até a limonada ficar cremosa e espumante, e sirva na hora."
   tips: "Só esprema {o lime} na hora de servir, porque a limonada amarga com o tempo."
+pt-PT:
+  squeeze: "Esprema {o lime} para o copo da liquidificadora e junte {o coconut+sugar+ice}."
+  blend: "Triture durante {time}, até a limonada ficar cremosa e com espuma, e sirva de imediato."
 fr:
   title: Limonada de coco
   squeeze: "Pressez {le lime} et versez le jus dans un blender. Ajoutez {le coconut+sugar+ice}."

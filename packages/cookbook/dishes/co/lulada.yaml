@@ -39,4 +39,4 @@ it:
   title: "Lulada"
   crush: "Aprite {il lulo}, raccogliete la polpa in una caraffa e schiacciatela con la forchetta, lasciando dei pezzi."
   stir: "Unite {il water+sugar} con il succo {del lime} e mescolate per sciogliere lo zucchero. Aggiungete {il ice} e servite con il cucchiaio."
-  tips: "Non frullatela: il bello sono i pezzi."
+  tips: "Non frullate la lulada: il bello è proprio sentire i pezzetti di frutta."

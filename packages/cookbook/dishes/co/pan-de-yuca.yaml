@@ -13,7 +13,7 @@ items:
 steps: { heat-oven: 230C, knead: 5, bake: 14 }
 en:
   title: "Pan de yuca"
-  knead: "Knead {the starch+cheese+egg+butter+powder+salt} until smooth, adding a spoonful of water if it crumbles."
+  knead: "Knead {the starch+cheese+egg+butter+powder+salt} until smooth, adding a spoonful of water if the dough is crumbly."
   bake: "Roll into finger-thick ropes and bend into horseshoes on a lined tray. Bake for {time}, until puffed and golden."
   tips: "In a warm kitchen, chill them before baking so that they keep their shape."
 es:
@@ -26,6 +26,9 @@ pt:
   knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até obter uma massa lisa. Se ela esfarelar, junte uma colher de água."
   bake: "Faça rolinhos da grossura de um dedo, curve-os em forma de ferradura e disponha-os em uma assadeira forrada. Asse por {time}, até crescerem e dourarem."
   tips: "Em dias quentes, leve os pãezinhos à geladeira antes de assá-los, para que não percam o formato."
+pt-PT:
+  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até obter uma massa lisa. Se se esfarelar, junte uma colher de água."
+  tips: "Em dias quentes, leve os pãezinhos ao frigorífico antes de os cozer, para que não percam a forma."
 fr:
   title: "Pan de yuca"
   knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en une pâte lisse, avec une cuillerée d'eau si elle s'effrite."

@@ -17,7 +17,7 @@ en:
   aka: [Colombian cheese bread]
   dough: "Knead {the starch+meal+cheese+sugar+butter+egg}, adding {the milk} by the spoonful until soft and smooth. Shape into {4 cm} balls or small rings."
   bake: "Space out on a lined tray and bake for {time}, until puffed and speckled with gold. Eat warm."
-  tips: "Hide a cube of {guava-paste} in each ball."
+  tips: "For a sweet version, tuck a cube of {guava-paste} into each ball before baking."
 es:
   title: Pandebono
   aka: [pandebono valluno]
@@ -29,6 +29,8 @@ pt:
   dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas, até obter uma massa macia. Molde bolas de {4 cm} ou roscas pequenas."
   bake: "Asse-as bem espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
   tips: "Para variar, recheie cada bola com um cubo de {guava-paste}."
+pt-PT:
+  bake: "Leve-as ao forno, bem espaçadas, num tabuleiro forrado, durante {time}, até crescerem e ganharem pintas douradas. Sirva-as quentes."
 fr:
   title: Pandebono
   dough: "Pétrissez {le starch+meal+cheese+sugar+butter+egg} en ajoutant {le milk} par cuillerées, jusqu'à obtenir une pâte souple. Formez des boules de {4 cm} ou de petites couronnes."

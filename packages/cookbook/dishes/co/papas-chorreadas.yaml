@@ -28,6 +28,8 @@ pt:
   base: "Enquanto isso, refogue {o scallion+tomato+cumin+salt} {no butter} em fogo baixo por {time}."
   sauce: "Junte {o cream+cheese} e mexa por {time}, sem deixar ferver, até {o cheese} começar a derreter. Despeje o molho sobre {o potato}."
   tips: "Em Bogotá, costuma-se descascar {o potato} só em parte, deixando faixas de casca."
+pt-PT:
+  tips: "Em Bogotá, é costume descascar {o potato} só em parte, deixando tiras de casca."
 fr:
   title: Papas chorreadas
   base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."
@@ -41,5 +43,5 @@ de:
 it:
   title: Papas chorreadas
   base: "Intanto stufate {il scallion+tomato+cumin+salt} {nel butter} per {time} a fuoco dolce."
-  sauce: "Unite {il cream+cheese} e mescolate {time} senza far bollire. Versate {sul potato}."
+  sauce: "Unite {il cream+cheese} e mescolate per {time} senza far bollire. Versate la salsa {sul potato}."
   tips: "A Bogotà le patate si sbucciano solo in parte, a strisce."

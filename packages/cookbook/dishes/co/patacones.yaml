@@ -14,9 +14,9 @@ en:
   title: Patacones
   aka: [twice-fried plantains, fried green plantains]
   soften: "Cut {the plantain} into {4 cm} lengths and fry for {time}, until tender and yellow but not browned. Drain."
-  smash: "While hot, flatten each piece to {5 mm} between two oiled boards.[ Rub with {the garlic}.]"
+  smash: "While the pieces are still hot, flatten each one between two oiled boards until it is {5 mm} thick.[ Rub with {the garlic}.]"
   crisp: "Heat the oil to {temp} and fry again for {time}, until crisp and golden. Drain and sprinkle with {the salt}."
-  tips: "To peel, cut off the ends, score the skin lengthways and prise it off with a spoon."
+  tips: "To peel the fruit, cut off the ends, score the skin lengthways and prise it off with a spoon."
 es:
   title: Patacones
   aka: [plátano verde frito, tostón]
@@ -30,6 +30,8 @@ pt:
   smash: "Achate os pedaços ainda quentes entre duas tábuas untadas, até ficarem com {5 mm} de espessura.[ Esfregue-os com {o garlic}.]"
   crisp: "Aqueça o óleo a {temp} e frite os patacones de novo por {time}, até ficarem crocantes. Escorra e polvilhe com {o salt}."
   tips: "Para descascar {o plantain}, retire as pontas, faça um corte na casca ao comprido e solte-a com uma colher."
+pt-PT:
+  crisp: "Aqueça o óleo a {temp} e frite os patacones de novo durante {time}, até ficarem estaladiços. Escorra-os e polvilhe-os com {o salt}."
 fr:
   title: Patacones
   aka: [bananes pesées]

@@ -37,6 +37,9 @@ pt:
   braise: "Junte {o onion+tomato+cola+clove}, com a marinada, e acrescente água até a metade da altura da carne. Tampe e cozinhe em fogo baixo por {time}, virando de vez em quando, até a carne ficar macia."
   reduce: "Fatie a carne. Coe o molho, deixe-o reduzir por {time}, até ficar brilhante, e despeje-o sobre as fatias."
   tips: "Deixe o caramelo escurecer, mas sem queimar, senão o molho fica amargo."
+pt-PT:
+  brown: "Derreta {o panela} {no oil} em lume médio. Seque a carne e sele-a no caramelo durante {time}, até escurecer bem."
+  braise: "Junte {o onion+tomato+cola+clove}, com a marinada, e acrescente água até meia altura da carne. Tape e deixe estufar em lume brando durante {time}, virando a carne de vez em quando, até ficar tenra."
 fr:
   title: "Posta negra de Carthagène"
   marinate: "Frottez {le beef} avec {le garlic+worcester+salt} et laissez mariner {time} au frais."

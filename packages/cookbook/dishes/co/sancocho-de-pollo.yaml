@@ -40,6 +40,10 @@ pt:
   finish: "Junte {o cilantro}, tampe e espere {time} fora do fogo."
   tips: "Retire a fibra dura do centro {do cassava} antes de cozinhar."
   serve: "Com {rice} e {avocado.sg}."
+pt-PT:
+  broth: "Ferva {o water} com {o chicken+scallion+garlic+cumin+annatto+salt} e retire a espuma. Junte {o plantain+corn} e deixe cozer durante {time2}."
+  roots: "Acrescente {o cassava+potato} e deixe cozer durante {time}, com a tampa entreaberta, até a carne ficar bem cozida, os legumes amolecerem e o caldo engrossar."
+  tips: "Retire a fibra dura do centro {do cassava} antes de {cassava|o|a|os|as} cozer."
 fr:
   title: Sancocho colombien
   broth: "Portez {le water} à ébullition avec {le chicken+scallion+garlic+cumin+annatto+salt}, puis écumez. Ajoutez {le plantain+corn} et laissez frémir {time2}."

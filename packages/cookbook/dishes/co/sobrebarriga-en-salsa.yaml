@@ -35,6 +35,9 @@ pt:
   finish: "Acrescente a carne e duas conchas do caldo do cozimento. Cozinhe por {time}, regando-a com o molho de vez em quando."
   tips: "Deixe uma camada fina de gordura, para a carne ficar suculenta."
   serve: "Com {rice}, {potato} e {avocado.sg}."
+pt-PT:
+  title: "Sobrebarriga com molho crioulo"
+  simmer: "Corte {o beef} em porções e coza-as com {o water+garlic+salt} durante {time}, em lume brando e com o tacho tapado, até um garfo entrar com facilidade."
 fr:
   title: "Sobrebarriga en sauce créole"
   simmer: "Détaillez {le beef} en portions et faites-les mijoter {time} à couvert avec {le water+garlic+salt}, jusqu'à ce que la viande cède sous la fourchette."

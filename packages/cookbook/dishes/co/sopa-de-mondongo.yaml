@@ -22,9 +22,9 @@ steps: { boil: 120, fry: "10, during", simmer: 45 }
 en:
   title: "Mondongo (Colombian tripe soup)"
   boil: "Rub {the tripe} with the juice of {the lime} and rinse. Simmer covered in {the water} for {time}, until tender, then dice finely and return to the pan."
-  fry: "Soften {the onion+tomato+cumin} in {the oil} for {time} and add to the pan."
+  fry: "In a frying pan, cook {the onion+tomato+cumin} in {the oil} for {time}, until soft, then add the mixture to the soup."
   simmer: "Add {the pork+potato+carrot+salt}. Simmer for {time}, until the meat is cooked through and the soup thickens.[ Finish with {the cilantro}.]"
-  tips: "A pressure cooker cuts the time for the first stage to a third."
+  tips: "A pressure cooker will cut the first simmering time by two thirds."
   serve: "With {rice}, {avocado.sg} and {banana.sg}."
 es:
   title: "Sopa de mondongo"
@@ -40,6 +40,9 @@ pt:
   simmer: "Acrescente {o pork+potato+carrot+salt}. Cozinhe por {time}, até a carne ficar bem cozida e a sopa engrossar.[ Finalize com {o cilantro}.]"
   tips: "Na panela de pressão, o primeiro cozimento leva um terço do tempo."
   serve: "Com {rice}, {avocado.sg} e {banana.sg}."
+pt-PT:
+  boil: "Esfregue {o tripe} com o sumo {do lime} e {tripe=passe-o} por água. {tripe=Coza-o} {no water} durante {time}, com a panela tapada, até {tripe=ficar tenro}. {tripe=Corte-o} em cubinhos e volte a {tripe|pô-lo|pô-la|pô-los|pô-las} na panela."
+  tips: "Na panela de pressão, a primeira cozedura demora um terço do tempo."
 fr:
   title: "Mondongo (soupe de tripes colombienne)"
   boil: "Frottez {le tripe} avec le jus {du lime} et rincez. Laissez frémir {time} à couvert dans {le water}, puis coupez en petits dés et remettez dans la marmite."

@@ -24,6 +24,8 @@ pt:
   cut: "Descasque {o plantain} e {plantain=corte-o} na diagonal, em fatias compridas com {1 cm} de espessura."
   fry: "Aqueça {o oil} em fogo médio e frite as fatias aos poucos, virando-as uma vez, até ficarem macias e bem douradas nas bordas. Escorra em papel absorvente."
   tips: "Só use {o plantain} quando a casca estiver quase preta."
+pt-PT:
+  fry: "Aqueça {o oil} em lume médio e frite as fatias aos poucos, virando-as uma vez, até ficarem macias e bem douradas nas bordas. Escorra-as em papel absorvente."
 fr:
   title: Tajadas (plantains mûrs frits)
   cut: "Pelez {le plantain} et {plantain=coupez-le} en biais, en longues tranches de {1 cm} d'épaisseur."

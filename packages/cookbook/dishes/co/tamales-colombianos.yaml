@@ -26,8 +26,8 @@ en:
   marinate: "Blend {the onion+garlic+cumin+annatto+salt} with a little water. Coat {the pork+chicken} in two thirds of this marinade and chill for {time}."
   dough: "Stir {the flour} into {the stock} with the remaining marinade to make a soft, spreadable dough."
   wrap: "Pass {the leaf} over a flame until supple. Spread some dough on each piece, add some meat with {the potato+carrot+pea}, cover with more dough, fold into a tight parcel and tie."
-  steam: "Steam, covered, for {time}, topping up the water, until the dough is firm and the meat cooked through."
-  tips: "A layer of foil saves any parcel that splits."
+  steam: "Steam the parcels in a covered pot for {time}, adding more water as needed, until the dough is firm and the meat is cooked through."
+  tips: "If a parcel splits, wrap it in a layer of foil."
 es:
   title: "Tamales colombianos"
   marinate: "Tritura {el onion+garlic+cumin+annatto+salt} con un poco de agua. Adoba {el pork+chicken} con dos tercios de este aliño y refrigera {time}."
@@ -42,6 +42,10 @@ pt:
   wrap: "Passe {o leaf} pela chama para amolecer. Espalhe um pouco de massa em cada folha, ponha por cima uma porção das carnes, {do potato+carrot+pea} e cubra com mais massa. Feche bem e amarre."
   steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até a massa firmar e a carne ficar bem cozida."
   tips: "Se alguma folha rasgar, reforce o embrulho com papel-alumínio."
+pt-PT:
+  wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}. Espalhe um pouco de massa em cada folha, ponha por cima uma porção das carnes, {do potato+carrot+pea} e cubra com mais massa. Feche bem os embrulhos e ate-os."
+  steam: "Coza os tamales a vapor durante {time}, com tampa e repondo a água, até a massa ficar firme e a carne ficar bem cozida."
+  tips: "Se alguma folha se rasgar, reforce o embrulho com papel de alumínio."
 fr:
   title: "Tamales colombiens"
   marinate: "Mixez {le onion+garlic+cumin+annatto+salt} avec un peu d'eau. Enrobez {le pork+chicken} des deux tiers de ce mélange et laissez mariner {time} au frais."

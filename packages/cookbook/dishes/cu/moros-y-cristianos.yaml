@@ -62,7 +62,7 @@ it:
   title: "Moros y cristianos"
   aka: [riso e fagioli alla cubana]
   sofrito: "Soffriggete {il bacon+onion+bell} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}, poi {il rice}."
-  boil: "Aggiungete {il beans+bay+salt+water}, sostituendo parte dell'acqua con il liquido di conservazione. Fate bollire finché il liquido scende a filo del riso."
-  cook: "Coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
+  boil: "Aggiungete {il beans+bay+salt+water}, sostituendo parte dell'acqua con il liquido di conservazione dei legumi. Fate bollire finché il liquido scende al livello del riso."
+  cook: "Coprite e cuocete per {time} a fuoco minimo. Fate riposare per {time2} e sgranate il riso con una forchetta."
   tips: "Non buttate il liquido dei fagioli: è quello che dà il colore."
   serve: "Con {plantain.sg} fritto."

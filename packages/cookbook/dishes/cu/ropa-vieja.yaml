@@ -44,6 +44,8 @@ pt:
   simmer: "Acrescente a carne, {o tomato+wine+olive}. Junte o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até o líquido ser absorvido e a carne ficar suculenta."
   tips: "Aproveite o resto do caldo em uma sopa."
   serve: "Com {rice} e {black-bean}."
+pt-PT:
+  boil: "Cubra {o beef} com água, junte {o bay} e metade {do salt+onion}, tape e deixe cozer durante {time}, até a carne se desfazer."
 fr:
   title: "Ropa vieja cubaine"
   aka: [bœuf effiloché à la cubaine]

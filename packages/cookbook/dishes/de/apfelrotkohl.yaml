@@ -40,6 +40,8 @@ pt:
   braise: "Junte {o cabbage+juice+bay+clove}, tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até amaciar."
   finish: "Deixe o líquido secar e retire as especiarias.[ Misture {o jelly}.]"
   tips: "Este prato fica ainda melhor no dia seguinte e pode ser congelado."
+pt-PT:
+  braise: "Junte {o cabbage+juice+bay+clove}, tape e cozinhe em lume brando durante {time}, mexendo às vezes, até {o cabbage} {cabbage=ficar/ficarem} {cabbage=tenro}."
 fr:
   title: Chou rouge aux pommes
   aka: [chou rouge braisé]

@@ -37,6 +37,8 @@ pt:
   finish: "Misture o resto {do sugar} com {o cinnamon} e polvilhe as fatias ainda quentes."
   tips: "Quanto mais secas estiverem as fatias, mais líquido absorvem sem se desmanchar."
   serve: "Com {apple-sauce} ou {custard}."
+pt-PT:
+  title: "Rabanadas alemãs (Arme Ritter)"
 fr:
   title: Arme Ritter
   aka: [pain perdu allemand]

@@ -18,8 +18,8 @@ en:
   title: German farmhouse bread
   aka: [German rye bread]
   knead: "Knead {the flour+rye+yeast+water+vinegar+caraway+salt} for {time}. The dough stays sticky."
-  shape: "Fold into a tight ball and leave seam down in a bowl lined with a floured cloth for {time2}. Put a lidded cast-iron pot in the oven."
-  bake: "Tip into the hot pot, seam up, cover and bake for {time}. Uncover and bake at {temp} for {time2}, until dark and hollow-sounding."
+  shape: "Fold the dough into a tight ball, put it seam side down in a bowl lined with a floured cloth and leave to rise for {time2}. Put a lidded cast-iron pot in the oven."
+  bake: "Turn the loaf into the hot pot, seam side up, then cover and bake for {time}. Uncover and bake at {temp} for {time2}, until it is dark and sounds hollow when tapped."
   cool: "Cool on a rack for {time} before slicing."
   tips: "Shape it with wet or floured hands rather than working in more {flour}."
 es:
@@ -38,6 +38,9 @@ pt:
   bake: "Vire a massa para dentro da panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até a crosta escurecer e fazer um som oco quando se bate nela."
   cool: "Deixe esfriar sobre uma grade por {time} antes de cortar."
   tips: "Trabalhe com as mãos molhadas em vez de juntar mais {flour}."
+pt-PT:
+  shape: "Forme uma bola firme e deixe-a levedar durante {time2}, com a união virada para baixo, numa tigela forrada com um pano enfarinhado. Ponha no forno uma panela de ferro com tampa."
+  bake: "Vire a massa para dentro da panela quente, tape e leve ao forno durante {time}. Destape e deixe cozer a {temp} durante {time2}, até a crosta escurecer e fazer um som oco quando se bate nela."
 fr:
   title: Pain paysan allemand
   aka: [pain de seigle allemand]

@@ -32,6 +32,8 @@ pt:
   set: "Bata {o egg} com {o salt+pepper} e despeje na frigideira. Cozinhe em fogo baixo por {time}, puxando as bordas para o centro, até a omelete firmar."
   fold: "Dobre a omelete e passe-a para um prato.[ Sirva com {o chives+gherkin}.]"
   serve: "Com {rye-bread}."
+pt-PT:
+  set: "Bata {o egg} com {o salt+pepper} e {egg=deite-o} na frigideira. Cozinhe em lume brando durante {time}, puxando as bordas para o centro, até a omelete ficar firme."
 fr:
   title: Omelette paysanne allemande
   fry: "Préparez une omelette pour deux portions, dans une grande poêle. Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} et poursuivez {time2}."

@@ -22,8 +22,8 @@ en:
   knead: "Knead {the flour+milk+yeast+sugar+egg+salt} with {the butter} for {time}, until soft and glossy."
   shape: "Shape into smooth {6 cm} balls, flatten slightly and leave under a cloth for {time2}, until very puffy."
   fry: "Fry a few at a time, top side down first, for {time} a side, until golden with a pale band. Drain."
-  fill: "Pipe {the jam} into the side through a long nozzle and dust with {the icing}."
-  tips: "The pale band shows that they rose for long enough to float high."
+  fill: "Using a piping bag with a long nozzle, pipe {the jam} into the side of each doughnut, then dust with {the icing}."
+  tips: "A pale band around the middle shows that the doughnuts rose for long enough to float high in the oil."
 es:
   title: Berlinesas
   aka: [berlinas, berlines, bolas de fraile]
@@ -40,6 +40,10 @@ pt:
   fry: "Frite poucas bolas de cada vez, por {time} de cada lado, até ficarem douradas, com uma faixa clara no meio. Escorra."
   fill: "Com um saco de confeitar de bico longo, recheie as bolas pela lateral com {o jam}. Polvilhe com {o icing}."
   tips: "A faixa clara que se forma no meio, ao fritar, é sinal de que a massa cresceu o suficiente."
+pt-PT:
+  title: "Bolas de Berlim à alemã (Berliner)"
+  shape: "Molde bolas lisas de {6 cm}, achate-as um pouco e deixe-as levedar bem, tapadas com um pano, durante {time2}."
+  fill: "Com um saco de pasteleiro de bico comprido, recheie as bolas de lado com {o jam}. Polvilhe-as com {o icing}."
 fr:
   title: Boules de Berlin
   aka: [beignets à la confiture]

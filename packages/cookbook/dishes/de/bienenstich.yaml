@@ -25,11 +25,11 @@ en:
   title: Bee sting cake
   aka: [German bee sting cake]
   knead: "For the dough, knead {the flour+milk+yeast+sugar+butter+salt} for {time}, until smooth."
-  top: "Press into a lined {pan 26} springform tin. For the topping, boil {the fat+honey} briefly, stir in {the almond}, cool until lukewarm and spread over the dough. Leave for {time2}."
+  top: "Press the dough into a lined {pan 26} springform tin. For the topping, boil {the fat+honey} briefly and stir in {the almond}. Cool until lukewarm, then spread over the dough. Leave to rise for {time2}."
   bake: "Bake for {time}, until the top is amber. Cool for {time2}."
-  custard: "Meanwhile whisk {the base+powder+sweet} for the filling over a medium heat until boiling and thick. Cover the surface and leave until cold."
+  custard: "Meanwhile, for the filling, whisk {the base+powder+sweet} over a medium heat until the mixture boils and thickens. Cover the surface and leave until cold."
   fill: "Beat the cold filling until smooth. Whip {the cream} until stiff and fold it in. Split the cake and spread the filling over the bottom half. Cut the top half into wedges and lay them on the filling."
-  tips: "Cutting the top first stops the filling from squeezing out."
+  tips: "Cutting the top into wedges beforehand stops the filling from being squeezed out when you slice the cake."
 es:
   title: Bienenstich
   aka: [pastel picadura de abeja]

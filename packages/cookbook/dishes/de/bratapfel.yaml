@@ -16,8 +16,8 @@ steps: { heat-oven: 180C, fill: 6, bake: 30-35 }
 en:
   title: German baked apples
   aka: [stuffed baked apples]
-  fill: "Cut a lid from the top of each {apple.sg} and hollow out the core, leaving the base whole. Mix {the almond+raisin+marzipan+honey+cinnamon} and pack inside."
-  bake: "Stand in a small dish, dot with {the butter}, replace the lids and pour in {the juice}. Bake for {time}, until soft and just splitting."
+  fill: "Cut a lid from the top of each {apple.sg} and hollow out the core, leaving the base intact. Mix {the almond+raisin+marzipan+honey+cinnamon} and pack the mixture into the hollows."
+  bake: "Stand the stuffed fruit in a small ovenproof dish, dot with {the butter}, replace the lids and pour in {the juice}. Bake for {time}, until soft and just starting to split."
   tips: "Score the skin around the middle, so that the fruit does not burst."
   serve: "Hot, with {custard}."
 es:

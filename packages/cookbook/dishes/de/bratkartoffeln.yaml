@@ -33,6 +33,10 @@ pt:
   fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto, e espalhe as rodelas. Não mexa por {time}; vire e doure por mais {time2}."
   finish: "Junte {o onion+bacon} e frite por {time}, até dourar. Tempere só no fim com {o salt+pepper+marjoram}."
   tips: "Para um resultado mais crocante, cozinhe {o potato} na véspera e não tampe a frigideira."
+pt-PT:
+  slice: "Deixe {o potato} arrefecer durante {time}, {potato=descasque-o} e {potato=corte-o} em rodelas de {5 mm}."
+  fry: "Aqueça {o oil} numa frigideira larga, em lume médio-forte, e espalhe as rodelas. Não mexa durante {time}; vire-as e aloure-as durante mais {time2}."
+  tips: "Para um resultado mais crocante, coza {o potato} na véspera e não tape a frigideira."
 fr:
   title: Pommes de terre sautées à l'allemande
   slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles de {5 mm}."
@@ -59,6 +63,8 @@ variants:
     en: { title: German fried potatoes from leftovers, cut: "Peel {the potato} and cut into {5 mm} slices." }
     es: { title: Bratkartoffeln de aprovechamiento, cut: "Pela {el potato} y {potato=córtalo} en rodajas de {5 mm}." }
     pt: { title: Batatas salteadas alemãs com sobras, cut: "Descasque {o potato} e corte em rodelas de {5 mm}." }
+    pt-PT:
+      cut: "Descasque {o potato} e {potato=corte-o} em rodelas de {5 mm}."
     fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et {potato=coupez-le} en rondelles de {5 mm}." }
     de: { title: Schnelle Bratkartoffeln, cut: "{Den potato} pellen und in {5 mm} dicke Scheiben schneiden." }
     it: { title: "Patate saltate alla tedesca veloci", cut: "Pelate {il potato} e {potato=tagliatelo} a fette di {5 mm}." }

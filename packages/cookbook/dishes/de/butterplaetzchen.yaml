@@ -33,6 +33,11 @@ pt:
   cut: "Estenda uma parte da massa de cada vez, com {4 mm} de espessura. Corte os biscoitos com cortadores e passe-os para assadeiras forradas."
   bake: "Asse por {time}, até as bordas dourarem, e deixe esfriar por {time2}.[ Misture {o icing} com {o lemon} e pincele os biscoitos com esse glacê.]"
   tips: "Mantenha na geladeira a massa que ainda não for estender."
+pt-PT:
+  title: "Bolachas de manteiga alemãs de Natal"
+  cut: "Estenda uma parte da massa de cada vez, com {4 mm} de espessura. Corte as bolachas com cortadores e passe-as para tabuleiros forrados."
+  bake: "Leve ao forno durante {time}, até as bordas dourarem, e deixe arrefecer durante {time2}.[ Misture {o icing} com {o lemon} e pincele as bolachas com esta cobertura.]"
+  tips: "Mantenha no frigorífico a massa que não estiver a estender."
 fr:
   title: Sablés de Noël allemands
   aka: [sablés de Noël]
@@ -50,6 +55,6 @@ de:
 it:
   title: Frollini di Natale tedeschi
   knead: "Impastate in fretta {il flour+butter+sugar+yolk+vanilla+salt} fino a ottenere un panetto liscio."
-  cut: "Stendetene un po' per volta a {4 mm}, ritagliate le forme e mettetele su teglie foderate."
-  bake: "Cuocete {time}, finché i bordi sono appena dorati, e fate raffreddare {time2}.[ Stemperate {il icing} con {il lemon} e glassate i biscotti.]"
+  cut: "Stendete l'impasto, un po' per volta, a uno spessore di {4 mm}. Ritagliate i biscotti con le formine e disponeteli su teglie foderate di carta forno."
+  bake: "Cuocete per {time}, finché i bordi sono appena dorati, e fate raffreddare per {time2}.[ Stemperate {il icing} con {il lemon} e glassate i biscotti.]"
   tips: "Tenete in frigorifero l'impasto che non state stendendo."

@@ -24,7 +24,7 @@ en:
   steep: "Steep {the raisin} in {the rum} for {time}."
   knead: "Knead {the flour+yeast+milk+sugar+cardamom+salt} with the softened {butter} for {time}. Cover and let rise for {time2}."
   shape: "Briefly work in {the raisin+peel+almond}. Roll out into a thick oval, fold one long side just past the middle and leave on a lined tray for {time2}."
-  bake: "Bake for {time}, until a skewer comes out clean, covering it if it darkens."
+  bake: "Bake for {time}, until a skewer comes out clean. Cover the loaf with foil if it browns too quickly."
   coat: "Brush the hot loaf all over with the melted {brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
   tips: "Wrap it well and let it mature somewhere cool for a couple of weeks."
 es:
@@ -64,8 +64,8 @@ de:
 it:
   title: Stollen di Natale
   steep: "Fate macerare {il raisin} {nel rum} per {time}."
-  knead: "Impastate {il flour+yeast+milk+sugar+cardamom+salt} con {il butter} per {time}. Coprite e fate lievitare {time2}."
-  shape: "Incorporate {il raisin+peel+almond}. Stendete un ovale spesso, ripiegate un lato lungo oltre la metà e lasciate lievitare per {time2} su una teglia foderata."
-  bake: "Cuocete {time}, finché uno stecchino esce asciutto; coprite se scurisce."
-  coat: "Spennellate il dolce ancora caldo con {il brush} {brush=fuso} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
+  knead: "Impastate {il flour+yeast+milk+sugar+cardamom+salt} con {il butter} per {time}. Coprite e fate lievitare per {time2}."
+  shape: "Incorporate {il raisin+peel+almond}. Stendete l'impasto in un ovale spesso, ripiegatene un lato lungo poco oltre la metà e lasciate lievitare per {time2} su una teglia foderata di carta forno."
+  bake: "Cuocete lo stollen per {time}, finché uno stecchino esce asciutto; copritelo se scurisce troppo."
+  coat: "Spennellate il dolce ancora caldo con {il brush} {brush=fuso} e spolveratelo con metà {del icing}. Fatelo raffreddare per {time} e ricopritelo con il resto {del icing}."
   tips: "Avvolgetelo bene e fatelo maturare un paio di settimane al fresco."

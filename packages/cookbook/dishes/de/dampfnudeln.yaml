@@ -19,8 +19,8 @@ en:
   knead: "Knead {the flour+milk+yeast+salt} with half of {the butter+sugar} for {time}, until smooth and elastic."
   shape: "Shape into smooth {5 cm} balls and leave under a cloth for {time2}."
   steam: "Bring {the water} to a simmer with the rest of {the butter+sugar} in a wide, heavy pan and place the balls in it. Cover tightly and cook over a low heat for {time}, until you hear the base crackle. Leave covered off the heat for {time2}."
-  tips: "Do not lift the lid while they cook, or they collapse."
-  serve: "Crust up, with warm {custard}."
+  tips: "Do not lift the lid while the dumplings are cooking, or they will collapse."
+  serve: "Crust side up, with warm {custard}."
 es:
   title: Dampfnudeln
   aka: [bollos alemanes al vapor]
@@ -37,6 +37,9 @@ pt:
   steam: "Em uma panela larga de fundo grosso, ferva {o water} com o restante {do butter+sugar} e arrume nela as bolas. Tampe bem e cozinhe em fogo baixo por {time}, até ouvir estalos no fundo da panela. Deixe descansar por {time2} fora do fogo, sem destampar."
   tips: "Não levante a tampa durante o cozimento, senão os pãezinhos murcham."
   serve: "Com a crosta virada para cima, acompanhados de {custard}."
+pt-PT:
+  steam: "Num tacho largo de fundo grosso, ferva {o water} com o resto {do butter+sugar} e disponha lá dentro as bolas. Tape bem e deixe cozer em lume brando durante {time}, até ouvir estalidos no fundo do tacho. Deixe repousar durante {time2} fora do lume, sem destapar."
+  tips: "Não levante a tampa durante a cozedura, senão os pãezinhos abatem."
 fr:
   title: Dampfnudeln
   aka: [dampfnudle]

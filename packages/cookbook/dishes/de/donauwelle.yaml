@@ -24,7 +24,7 @@ en:
   title: Donauwelle
   aka: [Danube wave cake]
   batter: "Beat the softened {butter} with three quarters of {the sugar} until fluffy. Beat in {the egg}, then {the flour+baking}."
-  layer: "Spread half in a lined {pan 20x30} tin. Stir {the cocoa} and a splash of {the milk} into the rest, spread on top and press in {the cherry}."
+  layer: "Spread half of the batter in a lined {pan 20x30} tin. Stir {the cocoa} and a splash of {the milk} into the rest, spread it on top and press in {the cherry}."
   bake: "Bake for {time}, until a skewer comes out clean. Cool in the tin for {time2}."
   custard: "Meanwhile whisk {the powder} with the rest of {the milk+sugar} and boil until thick. Cover the surface and cool to room temperature."
   spread: "Beat {the fat} for the filling until pale, then beat in the cooled mixture a spoonful at a time. Spread on the cake and chill for {time2}."
@@ -74,9 +74,9 @@ it:
   title: Donauwelle
   aka: [torta onde del Danubio]
   batter: "Montate {il butter} {butter=ammorbidito} con tre quarti {del sugar}. Unite {il egg}, poi {il flour+baking}."
-  layer: "Stendete metà dell'impasto in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuitelo sopra e affondatevi {il cherry}."
-  bake: "Cuocete {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} nella teglia."
-  custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare mescolando. Coprite con pellicola a contatto e portate a temperatura ambiente."
-  spread: "Montate {il fat} per il ripieno e incorporate il composto a cucchiaiate. Spalmate sulla torta e tenete in frigorifero per {time2}."
-  glaze: "Sciogliete {il chocolate} con {il oil}, fate intiepidire, stendete e disegnate onde con una forchetta. Fate rapprendere {time2}."
-  tips: "Le due parti del ripieno devono avere la stessa temperatura, o la crema si separa."
+  layer: "Stendete metà dell'impasto in una teglia da {pan 20x30} foderata di carta forno. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuitelo sopra e affondatevi {il cherry}."
+  bake: "Cuocete per {time}, finché uno stecchino esce asciutto. Fate raffreddare per {time2} nella teglia."
+  custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare sul fuoco, mescolando. Coprite la crema con pellicola a contatto e lasciatela raffreddare a temperatura ambiente."
+  spread: "Montate {il fat} per il ripieno e incorporate la crema a cucchiaiate. Spalmate il composto sulla torta e tenetela in frigorifero per {time2}."
+  glaze: "Sciogliete {il chocolate} con {il oil}. Fate intiepidire la glassa, stendetela sulla torta e disegnate delle onde con una forchetta. Lasciate rapprendere per {time2}."
+  tips: "La crema e {il fat} devono avere la stessa temperatura, altrimenti il composto si separa."

@@ -28,6 +28,8 @@ pt:
   simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e cozinhe com tampa por {time} em fogo baixo, até a carne se soltar do osso. Por ser curada, a carne dispensa mais tempero."
   kraut: "Perto do fim, cozinhe {o kraut} por {time} com uma concha do líquido da panela. Sirva a carne por cima."
   serve: "Com {boiled-potato} e {mustard}."
+pt-PT:
+  simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e deixe cozer, com tampa, durante {time} em lume brando, até a carne se soltar do osso. Por ser curada, a carne dispensa mais tempero."
 fr:
   title: Eisbein (jarret à la berlinoise)
   simmer: "Couvrez {le hock} d'eau froide, portez à ébullition et écumez. Ajoutez {le onion+bay+allspice} et laissez frémir {time} à couvert, sans saler, jusqu'à ce que la viande se détache de l'os."
@@ -41,6 +43,6 @@ de:
   serve: "Dazu passen {boiled-potato} und {mustard}."
 it:
   title: Eisbein (stinco bollito con crauti)
-  simmer: "Coprite {il hock} di acqua fredda, portate a bollore e schiumate. Unite {il onion+bay+allspice} e fate sobbollire {time} con il coperchio, senza salare, finché la carne si stacca dall'osso."
-  kraut: "Verso la fine stufate {il kraut} per {time} con un mestolo del liquido di cottura. Servite la carne sopra."
+  simmer: "Coprite {il hock} di acqua fredda, portate a bollore e schiumate. Unite {il onion+bay+allspice} e fate sobbollire per {time} con il coperchio, senza salare, finché la carne si stacca dall'osso."
+  kraut: "Verso fine cottura stufate a parte {il kraut} per {time} con un mestolo di brodo della carne. Servite la carne {sul kraut}."
   serve: "Con {boiled-potato} e {mustard}."

@@ -37,6 +37,9 @@ pt:
   bake: "Asse por {time}, até os discos ficarem secos por fora e macios por dentro. Deixe-os esfriar sobre o papel por {time2}."
   glaze: "[Pincele com {o chocolate} e deixe firmar. ]Guarde em uma lata bem fechada."
   tips: "Ficam melhores depois de uma semana."
+pt-PT:
+  title: "Lebkuchen de Nuremberga"
+  glaze: "[Pincele-os com {o chocolate} e deixe solidificar. ]Guarde-os numa lata bem fechada."
 fr:
   title: Lebkuchen de Nuremberg
   aka: [pains d'épices de Nuremberg]

@@ -39,6 +39,9 @@ pt:
   crisp: "Passe o caldo da assadeira para uma panela. Asse {o duck} a {temp} por {time}, até a pele ficar crocante, e deixe descansar."
   gravy: "Retire a gordura do caldo, ferva-o e engrosse-o com {o starch} {starch=dissolvido} em água fria. Corte {o duck} em pedaços e sirva com o molho."
   serve: "Com {red-cabbage} e {potato-dumpling}."
+pt-PT:
+  stuff: "Esfregue {o duck} por dentro e por fora com {o salt+marjoram}. {duck=Recheie-o} com {o apple+onion}, {duck=feche-o} com palitos e pique a pele por baixo das coxas. Coloque num tabuleiro o recheio que não couber."
+  roast: "Ponha {o duck} no tabuleiro, com o peito para baixo, e junte {o stock}. Asse durante {time}, {duck=virando-o} a meio do tempo e {duck=regando-o} de vez em quando, até as coxas ficarem tenras e largarem um líquido claro quando picadas."
 fr:
   title: Canard rôti à l'allemande
   aka: [canard rôti]

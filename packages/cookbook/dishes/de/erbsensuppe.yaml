@@ -22,7 +22,7 @@ en:
   simmer: "Add {the pea+stock}, boil hard for {time} and skim. Cover and simmer for {time2}."
   veg: "Add {the potato+carrot+celeriac+marjoram} and cook for {time}, stirring often, until thick and soft."
   finish: "[Warm {the sausage} through in the soup. ]Season with {salt}."
-  tips: "It sets overnight: loosen it with water to reheat."
+  tips: "The soup thickens a lot overnight, so thin it with water when you reheat it."
 es:
   title: "Sopa alemana de {pea}"
   fry: "Sofríe {el bacon+leek} en una olla con {el oil} {time}."
@@ -37,6 +37,10 @@ pt:
   veg: "Acrescente {o potato+carrot+celeriac+marjoram} e cozinhe por {time}, mexendo com frequência, até a sopa engrossar."
   finish: "[Aqueça {o sausage} na sopa. ]Acerte {o salt}."
   tips: "A sopa engrossa muito ao esfriar: reaqueça-a com um pouco de água."
+pt-PT:
+  title: "Sopa de ervilhas alemã"
+  simmer: "Junte {o pea+stock}, ferva em lume forte durante {time} e retire a espuma. Tape e deixe cozer em lume brando durante {time2}."
+  veg: "Acrescente {o potato+carrot+celeriac+marjoram} e deixe cozer durante {time}, mexendo com frequência, até a sopa engrossar."
 fr:
   title: Soupe de pois cassés à l'allemande
   fry: "Faites revenir {le bacon+leek} {time} dans {le oil}."
@@ -54,7 +58,7 @@ de:
 it:
   title: Zuppa di piselli secchi alla tedesca
   fry: "Rosolate {il bacon+leek} {nel oil} per {time}."
-  simmer: "Unite {il pea+stock}, fate bollire {time} a fuoco vivo e schiumate. Coprite e fate sobbollire {time2}."
-  veg: "Aggiungete {il potato+carrot+celeriac+marjoram} e cuocete {time}, mescolando spesso, finché la zuppa è densa."
+  simmer: "Unite {il pea+stock}, fate bollire per {time} a fuoco vivo e schiumate. Coprite e fate sobbollire per {time2}."
+  veg: "Aggiungete {il potato+carrot+celeriac+marjoram} e cuocete per {time}, mescolando spesso, finché la zuppa è densa."
   finish: "[Scaldate {il sausage} nella zuppa. ]Regolate di {salt}."
   tips: "Raffreddandosi si addensa: scaldatela con un po' d'acqua."

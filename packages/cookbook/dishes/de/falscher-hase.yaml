@@ -22,7 +22,7 @@ en:
   title: German meatloaf
   mix: "Soak {the roll} in water and squeeze dry. Knead with {the meat+onion+egg+mustard+paprika+salt+pepper} until sticky."
   shape: "With wet hands, shape into a smooth loaf in a roasting tin.[ Peel the hard-boiled {boiled} and bury in a row down the middle, sealing well.]"
-  bake: "Bake for {time}, pour {the stock} around it and bake for {time2}, basting, until cooked through with no pink inside."
+  bake: "Bake the loaf for {time}, then pour {the stock} around it and bake for {time2} more, basting, until cooked through with no pink inside."
   sauce: "Lift out the loaf and let it rest for {time}. Mix {the starch} with a little cold water, stir it into the juices[ along with {the cream}] and boil until thickened. Cut the loaf into thick slices and serve with the sauce."
   serve: "With {mashed-potato}, {pea} and {carrot.pl}."
 es:

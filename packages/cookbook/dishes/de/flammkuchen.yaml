@@ -20,7 +20,7 @@ en:
   aka: [Alsatian tarte flambée]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}. Put a baking tray in the oven to preheat."
   top: "Divide the dough into one piece for every two people and roll each out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, then spread it thinly over the dough and scatter with {the onion+bacon}."
-  bake: "Bake one tart at a time: slide it onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through."
+  bake: "Working with one tart at a time, slide it onto the hot tray and bake on the lowest shelf for {time}, until the edges are dark and the topping is cooked through."
   tips: "Keep the topping sparse, so that the base turns crisp."
 es:
   title: Flammkuchen
@@ -36,6 +36,9 @@ pt:
   top: "Divida a massa em porções, uma para cada duas pessoas, e abra cada uma sobre papel-manteiga, até ficar com {2 mm} de espessura. Tempere {o cream} com o sal restante, {o pepper+nutmeg}. Espalhe uma camada fina sobre a massa e distribua por cima {o onion+bacon}."
   bake: "Deslize uma base de cada vez para a assadeira quente e asse na parte baixa do forno por {time}, até a borda tostar e a cobertura cozinhar por completo."
   tips: "Use pouca cobertura, para a base ficar crocante."
+pt-PT:
+  top: "Divida a massa em porções, uma para cada duas pessoas, e estenda cada uma sobre papel vegetal, até ficar com {2 mm} de espessura. Tempere {o cream} com o sal restante, {o pepper+nutmeg}. Espalhe uma camada fina sobre a massa e distribua por cima {o onion+bacon}."
+  bake: "Faça deslizar uma base de cada vez para o tabuleiro quente e leve-a à parte de baixo do forno durante {time}, até as bordas tostarem e a cobertura cozer por completo."
 fr:
   title: Tarte flambée
   aka: [flammekueche alsacienne, flamme]
@@ -53,7 +56,7 @@ de:
 it:
   title: Flammkuchen
   aka: [tarte flambée alsaziana]
-  knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}. Mettete una teglia nel forno."
-  top: "Dividete l'impasto in un panetto ogni due persone e stendete ciascuno a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmatene un velo sulle basi e distribuite {il onion+bacon}."
-  bake: "Fatene scivolare una alla volta sulla teglia calda e cuocete per {time} nella parte bassa del forno, finché il bordo è bruno e il condimento ben cotto."
+  knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare per {time2}. Mettete una teglia nel forno."
+  top: "Dividete l'impasto in panetti, calcolandone uno ogni due persone, e stendeteli su carta forno a uno spessore di {2 mm}. Condite {il cream} con {il pepper}[, {il nutmeg}] e il sale rimasto, spalmatene un velo sulle basi e distribuitevi sopra {il onion+bacon}."
+  bake: "Fate scivolare una base alla volta sulla teglia calda e cuocetela per {time} nella parte bassa del forno, finché il bordo è brunito e il condimento ben cotto."
   tips: "Usate poco condimento, così la base diventa croccante."

@@ -34,6 +34,9 @@ pt:
   fry: "Frite o peixe {no oil} por {time}, em uma frigideira grande, em fogo médio. Vire com cuidado e frite por mais {time2}, até a pele ficar crocante e a carne ficar opaca junto à espinha."
   sauce: "Passe o peixe para pratos aquecidos e limpe a frigideira. Doure nela {o butter}, junte {o lemon+parsley} e regue o peixe com esse molho."
   tips: "O peixe está no ponto quando a barbatana dorsal se solta com facilidade."
+pt-PT:
+  dust: "Seque {o trout}, {trout=tempere-o} por dentro e por fora com {o salt+pepper} e {trout=passe-o} {pelo flour}."
+  fry: "Frite o peixe {no oil} durante {time}, numa frigideira grande, em lume médio. Vire-o com cuidado e frite-o durante mais {time2}, até a pele ficar crocante e a carne ficar opaca junto à espinha."
 fr:
   title: Truite meunière
   dust: "Épongez {le trout}, {trout=assaisonnez-le} {de salt+pepper} à l'intérieur comme à l'extérieur, puis {trout=passez-le} dans {le flour}."
@@ -51,5 +54,5 @@ it:
   title: Trota alla mugnaia
   dust: "Asciugate {il trout}, {trout=conditelo} dentro e fuori con {il salt+pepper} e {trout=passatelo} {nel flour}."
   fry: "Rosolate il pesce {nel oil} in una padella larga per {time} a fuoco medio. Giratelo con delicatezza e proseguite per {time2}, finché la pelle è croccante e la polpa è opaca fino alla lisca."
-  sauce: "Trasferite il pesce su piatti caldi e pulite la padella. Fatevi imbiondire {il butter}, unite {il lemon+parsley} e versate sul pesce."
+  sauce: "Trasferite il pesce su piatti caldi e pulite la padella. Fatevi imbiondire {il butter}, unite {il lemon+parsley} e versate il condimento sul pesce."
   tips: "Il pesce è cotto quando la pinna dorsale si sfila facilmente."

@@ -20,9 +20,9 @@ en:
   title: Frankfurter Kranz
   bake: "Beat half each of {the butter+sugar} until fluffy. Mix in {the egg}, then {the flour+powder}. Bake in a greased {pan 24} ring tin for {time}, until a skewer comes out clean. Turn out and cool."
   cook: "Whisk {the custard} and half of the remaining sugar into {the milk} and boil, stirring, until thick. Cover the surface and cool to room temperature."
-  brittle: "Melt the last of the sugar until amber and stir in {the nuts}. Cool on baking paper and crush."
-  whip: "Beat the rest of {the butter} until pale, then add the cooled mixture a spoonful at a time. Both must be at the same temperature, or the filling will curdle."
-  fill: "Cut the ring into three layers and sandwich with {the jelly} and half of the filling. Coat with the rest and press on the brittle."
+  brittle: "For the brittle, melt the last of the sugar until amber and stir in {the nuts}. Leave to cool on baking paper, then crush."
+  whip: "For the filling, beat the rest of {the butter} until pale, then beat in the cooled milk mixture a spoonful at a time. Both must be at the same temperature, or the filling will curdle."
+  fill: "Cut the cake into three layers and sandwich them together with {the jelly} and half of the filling. Coat the cake with the remaining filling and press the brittle all over it."
   tips: "It slices best the next day."
 es:
   title: Corona de Fráncfort
@@ -40,6 +40,9 @@ pt:
   whip: "Bata o restante {do butter} até clarear e junte o creme cozido às colheradas. Os dois devem estar à mesma temperatura, senão a mistura talha."
   fill: "Corte o bolo em três camadas e recheie-o com {o jelly} e metade do creme. Cubra-o com o restante do creme e espalhe o crocante por toda a superfície."
   tips: "O bolo fica mais fácil de cortar no dia seguinte."
+pt-PT:
+  bake: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e depois {o flour+powder}. Leve ao forno durante {time}, numa forma de chaminé de {pan 24}, untada, até um palito sair limpo. Desenforme e deixe arrefecer."
+  whip: "Bata o resto {do butter} até esbranquiçar e junte o creme cozido às colheradas. Devem estar ambos à mesma temperatura, senão a mistura talha."
 fr:
   title: Couronne de Francfort
   bake: "Fouettez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder}. Versez la pâte dans un moule à savarin graissé de {pan 24} et enfournez pour {time} : la lame d'un couteau doit ressortir sèche. Démoulez le gâteau et laissez-le refroidir."
@@ -60,7 +63,7 @@ it:
   title: Corona di Francoforte
   bake: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour+powder}. Infornate per {time} in uno stampo a ciambella unto da {pan 24}, finché uno stecchino esce asciutto. Sformate e fate raffreddare."
   cook: "Sciogliete {il custard} e metà dello zucchero rimasto {nel milk} e fate addensare sul fuoco, mescolando. Coprite con pellicola a contatto e portate a temperatura ambiente."
-  brittle: "Fate imbiondire lo zucchero restante e unite {il nuts}. Lasciate indurire su carta forno e tritate."
+  brittle: "Fate caramellare lo zucchero restante e unite {il nuts}. Lasciate indurire il croccante su carta forno, poi tritatelo."
   whip: "Montate il resto {del butter} e incorporate la crema a cucchiaiate. Tutto deve avere la stessa temperatura, altrimenti la crema impazzisce."
-  fill: "Tagliate la ciambella in tre strati e farcite con {il jelly} e metà della crema. Rivestite con il resto e fate aderire il croccante."
+  fill: "Tagliate la ciambella in tre strati e farcitela con {il jelly} e metà della crema. Rivestitela con la crema rimasta e fatevi aderire il croccante."
   tips: "Si taglia meglio il giorno dopo."

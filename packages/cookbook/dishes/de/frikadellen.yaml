@@ -21,7 +21,7 @@ en:
   soften: "Soak {the roll} in warm water. Meanwhile soften {the onion} in a little of {the oil} for {time}."
   shape: "Squeeze out the bread and knead with {the meat+onion+egg+mustard+marjoram+salt+pepper} until sticky. With wet hands, shape into patties {2 cm} thick."
   fry: "Fry in the remaining oil over a medium heat for {time}, turn and fry for {time2} more, until well browned and cooked through, with no pink inside."
-  tips: "Turn them only once a crust has formed, and they will hold together."
+  tips: "Wait until a crust has formed before turning the patties, so that they hold together."
 es:
   title: Frikadellen
   aka: [albóndigas alemanas, hamburguesas alemanas]

@@ -43,6 +43,9 @@ pt:
   sauce: "Deixe descansar por {time} antes de trinchar. Enquanto isso, tire a gordura do molho, coe e ferva com {o starch} {starch=dissolvido} em água fria."
   tips: "Guarde a gordura para dourar {potato.pl}."
   serve: "Com {red-cabbage} e {potato-dumpling}."
+pt-PT:
+  stuff: "Retire os miúdos e a gordura solta {do goose}. Esfregue a ave por dentro e por fora com {o salt+pepper}, recheie-a com {o apple+onion+marjoram} e feche-a com palitos. Pique a pele abaixo das coxas."
+  sauce: "Deixe a ave repousar durante {time} antes de a trinchar. Entretanto, retire a gordura do molho, coe-o e ferva-o com {o starch} {starch=dissolvido} em água fria."
 fr:
   title: Oie rôtie de Noël
   aka: [oie rôtie aux pommes, oie de la Saint-Martin]
@@ -65,8 +68,8 @@ it:
   title: Oca arrosto alla tedesca
   aka: [oca di San Martino, oca di Natale]
   stuff: "Togliete le frattaglie e il grasso in eccesso {dal goose}. {goose=Strofinatelo} dentro e fuori con {il salt+pepper}, {goose=farcitelo} con {il apple+onion+marjoram} e chiudete con stecchini. Bucate la pelle sotto le cosce."
-  roast: "{goose=Infornatelo} per {time} con il dorso verso l'alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
-  crisp: "Trasferite su una griglia sopra una leccarda e rendete croccante la pelle a {temp} per {time}."
-  sauce: "Fate riposare {time} prima di tagliare. Sgrassate e filtrate il fondo e fatelo bollire con {il starch} {starch=sciolto} in acqua fredda."
+  roast: "{goose=Infornatelo} per {time} con il dorso verso l'alto, in una teglia fonda con {il stock}. {goose=Giratelo} e proseguite la cottura per {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
+  crisp: "Trasferite {il goose} su una griglia posta sopra una leccarda e {goose=rimettetelo} in forno a {temp} per {time}, finché la pelle è croccante."
+  sauce: "Fate riposare l'arrosto per {time} prima di tagliarlo. Sgrassate il fondo di cottura, filtratelo e fatelo bollire con {il starch} {starch=sciolto} in acqua fredda."
   tips: "Conservate il grasso per rosolare {il potato.pl}."
   serve: "Con {red-cabbage} e {potato-dumpling}."

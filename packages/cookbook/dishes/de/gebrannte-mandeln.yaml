@@ -14,8 +14,8 @@ en:
   title: German candied almonds
   aka: [candied almonds, sugared almonds]
   boil: "Bring {the water+sugar+cinnamon} to the boil in a frying pan. Add {the almond} and stir over a fairly high heat for {time}, until the coating turns dry and sandy."
-  glaze: "Lower the heat and stir for {time}, until it partly melts again and shines."
-  cool: "Tip onto baking paper and pull apart with forks; the coating is scalding hot. Cool for {time}."
+  glaze: "Lower the heat and stir for {time}, until the coating partly melts again and turns glossy."
+  cool: "Spread the nuts out on baking paper and separate them with two forks, as the coating is scalding hot. Leave to cool for {time}."
   tips: "To clean the pan, boil water in it."
 es:
   title: Almendras garrapiñadas

@@ -33,6 +33,8 @@ pt:
   braise: "Solte {o kraut} com um garfo e junte ao refogado. Acrescente {o apple+stock+bay+juniper+caraway}. Tampe e cozinhe em fogo baixo por {time}."
   finish: "Deixe secar quase todo o líquido, corrija a acidez com {o sugar} e retire {o bay}."
   serve: "Com {sausage.pl} e {mashed-potato}."
+pt-PT:
+  braise: "Solte {o kraut} com um garfo e {kraut=junte-o} ao refogado. Acrescente {o apple+stock+bay+juniper+caraway}. Tape e cozinhe em lume brando durante {time}."
 fr:
   title: Choucroute braisée à l'allemande
   fry: "Faites blondir {le onion+bacon} {time} dans {le fat}, à feu moyen."

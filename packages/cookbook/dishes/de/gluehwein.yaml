@@ -32,6 +32,8 @@ pt:
   steep: "Tampe e deixe em infusão por {time}, fora do fogo."
   strain: "Aqueça de novo e coe para canecas."
   tips: "Para uma versão sem álcool, faça com {grape-juice} e não adoce."
+pt-PT:
+  tips: "Para uma versão sem álcool, use {grape-juice} e não adoce."
 fr:
   title: Vin chaud de Noël
   aka: [vin chaud]

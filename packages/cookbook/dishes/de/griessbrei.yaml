@@ -16,7 +16,7 @@ en:
   aka: [semolina porridge]
   boil: "Bring {the milk+sugar+salt} just to the boil."
   cook: "Sprinkle in {the semolina}, whisking, and stir over a low heat for {time}. Cover and leave off the heat for {time2}."
-  finish: "Beat until creamy[ with {the butter}] and spoon into bowls.[ Dust with {the cinnamon}.]"
+  finish: "Beat[ in {the butter} and keep beating] until creamy, then spoon into bowls.[ Dust with {the cinnamon}.]"
   serve: "With {apple-sauce} or stewed fruit."
 es:
   title: Crema dulce de sémola

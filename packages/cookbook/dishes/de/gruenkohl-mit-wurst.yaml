@@ -19,7 +19,7 @@ en:
   wilt: "Soften {the onion} in {the fat} in a large pot for {time}. Add {the kale} a handful at a time and wilt for {time2}."
   stew: "Pour in {the stock}, cover and stew gently for {time}."
   meats: "Lay {the sausage+pork} on top, cover and cook for {time}, until cooked through. Lift out and slice."
-  finish: "Stir in {the mustard+oats}, simmer for {time} until thick and season with {salt}. Serve with the slices on top."
+  finish: "Stir {the mustard+oats} into the stew, simmer for {time}, until thick, and season with {salt}. Arrange the slices on top and serve."
   serve: "With boiled or fried {potato.pl}."
 es:
   title: "Guiso alemán de {kale}"
@@ -35,12 +35,16 @@ pt:
   meats: "Ponha por cima {o sausage+pork}, tampe e deixe no fogo por {time}, até que cozinhem por completo. Retire-os e corte em fatias."
   finish: "Junte {o mustard+oats} à panela, deixe engrossar por {time} e acerte {o salt}. Sirva com {o sausage+pork} por cima."
   serve: "Com {potato.pl} cozidas ou salteadas."
+pt-PT:
+  title: "Estufado alemão de {kale}"
+  meats: "Ponha por cima {o sausage+pork}, tape e deixe ao lume durante {time}, até cozerem por completo. Retire-os e corte-os em fatias."
+  finish: "Junte {o mustard+oats} ao tacho, deixe engrossar durante {time} e retifique {o salt}. Sirva com {o sausage+pork} por cima."
 fr:
   title: Potée de chou kale à l'allemande
   wilt: "Faites fondre {le onion} {time} dans {le fat}. Ajoutez {le kale} par poignées et {kale=faites-le} tomber {time2}."
   stew: "Versez {le stock}, couvrez et laissez mijoter {time}."
   meats: "Posez {le sausage+pork} par-dessus, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit cuit à cœur. Retirez {le sausage+pork} de la marmite pour en faire des tranches."
-  finish: "Incorporez {le mustard+oats}, laissez épaissir {time} et rectifiez en {salt}. Disposez les tranches sur la potée et servez."
+  finish: "Incorporez {le mustard+oats}, laissez épaissir {time} et rectifiez l'assaisonnement en {salt}. Disposez les tranches sur la potée et servez."
   serve: "Avec {du potato.pl} à l'eau ou à la poêle."
 de:
   title: "{Kale} auf norddeutsche Art"

@@ -32,6 +32,8 @@ pt:
   dress: "Bata {o vinegar+sugar+oil+cream+pepper}. Junte {o onion+dill}."
   toss: "Misture {o cucumber} com o molho e espere {time} antes de servir."
   tips: "Fatie {o cucumber} com um fatiador de legumes: as rodelas devem ficar quase transparentes."
+pt-PT:
+  tips: "Corte {o cucumber} com uma mandolina: as rodelas devem ficar quase transparentes."
 fr:
   title: Salade de concombre à l'allemande
   draw: "Faites dégorger {le cucumber} {time} avec {le salt}, puis égouttez."

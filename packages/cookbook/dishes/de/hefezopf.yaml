@@ -41,6 +41,9 @@ pt:
   plait: "Faça três cordões de massa de {40 cm}, trance-os sem apertar e dobre as pontas para baixo. Ponha a trança em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até a trança dourar e fazer um som oco quando se bate no fundo. Deixe esfriar sobre uma grade por {time2}."
   tips: "Não aperte demais a trança, senão a massa rasga ao crescer."
+pt-PT:
+  plait: "Faça três cordões de massa de {40 cm}, entrance-os sem apertar e dobre as pontas para baixo. Ponha a trança num tabuleiro forrado, tape-a e deixe-a levedar durante {time2}."
+  tips: "Não aperte demasiado a trança, senão a massa rasga-se ao crescer."
 fr:
   title: Tresse briochée allemande
   aka: [tresse de Pâques]

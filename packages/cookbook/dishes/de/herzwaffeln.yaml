@@ -55,7 +55,7 @@ de:
 it:
   title: Waffel tedeschi a cuore
   beat: "Montate {il butter+sugar+vanilla+salt}, poi unite {il egg} poco per volta."
-  mix: "Incorporate {il flour+powder} alternando con {il milk}, fino a ottenere una pastella densa."
-  bake: "Ungete la piastra calda con {il oil}, versate un mestolino e dorate per {time}."
+  mix: "Incorporate {il flour+powder}, alternandoli {al milk}, fino a ottenere una pastella densa."
+  bake: "Ungete la piastra calda con {il oil}, versatevi un mestolino di pastella e fate dorare il waffel per {time}."
   repeat: "Cuocete gli altri waffel e allineateli su una gratella, così restano croccanti."
   serve: "Con {icing-sugar}, oppure con {sour-cherry.pl} e {whipped-cream}."

@@ -34,6 +34,10 @@ pt:
   roux: "Refogue {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos o caldo reservado e cozinhe por {time2}."
   finish: "Acrescente {o pea+cream}. Devolva a carne e os legumes à panela e aqueça por {time}. Tempere com {o lemon+salt}."
   serve: "Com {rice}."
+pt-PT:
+  title: "Fricassé de frango à alemã"
+  poach: "Coza {o chicken+carrot+asparagus} {no stock} durante {time}, em lume brando, até a carne ficar bem cozida. Coe o caldo, reserve-o e desfie a carne em pedaços."
+  finish: "Acrescente {o pea+cream}. Volte a pôr a carne e os legumes no tacho e deixe aquecer durante {time}. Tempere com {o lemon+salt}."
 fr:
   title: Fricassée de poulet à l'allemande
   poach: "Pochez {le chicken+carrot+asparagus} {time} dans {le stock}, jusqu'à ce que la viande soit cuite à cœur. Égouttez le tout en gardant le bouillon, puis effilochez grossièrement la viande."
@@ -49,7 +53,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: Fricassea di pollo alla tedesca
-  poach: "Lessate {il chicken+carrot+asparagus} {nel stock} per {time} a fuoco dolce, finché la carne è ben cotta. Scolate tenendo il liquido e spezzettate la carne."
-  roux: "Fate appassire {il mushroom} {nel butter} per {time}. Unite {il flour}, poi il liquido poco per volta, e fate sobbollire {time2}."
-  finish: "Aggiungete {il pea+cream}, la carne e le verdure e scaldate {time}. Regolate con {il lemon+salt}."
+  poach: "Lessate {il chicken+carrot+asparagus} {nel stock} per {time} a fuoco dolce, finché la carne è ben cotta. Scolate tutto, tenendo da parte il brodo, e spezzettate la carne."
+  roux: "Fate appassire {il mushroom} {nel butter} per {time}. Unite {il flour}, poi versate il brodo poco per volta e fate sobbollire per {time2}."
+  finish: "Aggiungete {il pea+cream}, poi unite la carne e le verdure lessate e scaldate per {time}. Insaporite con {il lemon+salt}."
   serve: "Con {rice}."

@@ -24,7 +24,7 @@ en:
   pick: "Lift out the meat and strain the broth. Discard the skin and bones and cut the meat into small pieces."
   veg: "Simmer {the carrot+celeriac+leek} in the broth for {time}, until tender.[ Add {the pasta} halfway through.]"
   finish: "Return the meat to the pot, heat through and finish with {the pepper+parsley}."
-  tips: "Start with cold water and never let it boil hard, and the broth stays clear."
+  tips: "For a clear broth, start with cold water and never let it boil hard."
 es:
   title: Sopa de pollo alemana
   simmer: "Pon en una olla {el chicken+onion+bay+water+salt}, lleva a ebullición lentamente y retira la espuma. Cuece {time2} a fuego mínimo, con la olla medio tapada, hasta que la carne esté bien hecha y se separe del hueso."

@@ -40,6 +40,8 @@ pt:
   sauce: "Junte {o stock+cream}, raspe o fundo e ferva por {time}, até encorpar."
   finish: "Aqueça a carne no molho.[ Polvilhe com {o parsley}.]"
   serve: "Com {spaetzle} ou {fries}."
+pt-PT:
+  sear: "Tempere {o pork} com {o salt+pepper} e {pork=passe-o} {pelo flour}. {pork=Frite-o} em metade {do oil} durante {time} de cada lado, em lume médio-forte, até a carne estar bem cozinhada. Reserve."
 fr:
   title: Escalope chasseur à l'allemande
   sear: "Assaisonnez {le pork} avec {le salt+pepper} et {pork=passez-le} dans {le flour}. Poêlez la viande {time} par face dans la moitié {du oil}, à feu assez vif, jusqu'à ce qu'elle soit cuite à cœur. Réservez-la."
@@ -58,8 +60,8 @@ de:
 it:
   title: Jägerschnitzel
   aka: [scaloppina del cacciatore]
-  sear: "Condite {il pork} con {il salt+pepper} e {pork=passatelo} {nel flour}. Rosolate in metà {del oil}, {time} per lato a fuoco medio-alto, finché la carne è ben cotta. Tenete in caldo."
+  sear: "Condite {il pork} con {il salt+pepper} e {pork=passatelo} {nel flour}. {pork=Rosolatelo} in metà {del oil}, {time} per lato a fuoco medio-alto, finché la carne è ben cotta, poi {pork=tenetelo} in caldo."
   brown: "Dorate {il mushroom+onion} nell'olio rimasto per {time} a fuoco vivo.[ Unite {il paste}.]"
-  sauce: "Versate {il stock+cream}, staccate il fondo e fate restringere {time}."
+  sauce: "Versate {il stock+cream}, raschiate bene il fondo della padella e fate restringere la salsa per {time}."
   finish: "Scaldate nella salsa la carne con il suo succo.[ Cospargete con {il parsley}.]"
   serve: "Con {spaetzle} o {fries}."

@@ -19,7 +19,7 @@ en:
   brown: "Brown {the meat} in {the oil} in a large pot over a high heat for {time}, until crumbly and cooked through."
   simmer: "Add {the leek} and stir for {time}. Pour in {the stock}, cover and simmer for {time2}."
   melt: "Over a low heat, stir in {the cheese+cream} until melted. Season with {salt+pepper+nutmeg}."
-  serve: "With {baguette.sg}."
+  serve: "With slices of {baguette.sg}."
 es:
   title: "Sopa alemana de queso y {leek.sg}"
   brown: "Dora {el meat} en una olla con {el oil} {time} a fuego fuerte, hasta que no quede nada rosado."
@@ -32,6 +32,8 @@ pt:
   simmer: "Junte {o leek} e refogue por {time}. Acrescente {o stock}, tampe e cozinhe por {time2}."
   melt: "Em fogo baixo, junte {o cheese+cream} e mexa até {o cheese} derreter. Tempere com {salt+pepper+nutmeg}."
   serve: "Com {baguette.sg}."
+pt-PT:
+  brown: "Aloure {o meat} {no oil} durante {time}, em lume forte, até {meat=estar} bem {meat=cozinhado}."
 fr:
   title: Soupe allemande aux poireaux et au fromage
   brown: "Faites dorer {le meat} {time} dans {le oil} à feu vif, en émiettant, jusqu'à cuisson à cœur."
@@ -47,7 +49,7 @@ de:
   serve: "Mit {baguette.sg}."
 it:
   title: Zuppa tedesca di porri e formaggio
-  brown: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, sgranando, fino a completa cottura."
-  simmer: "Unite {il leek} e mescolate {time}. Versate {il stock}, coprite e fate sobbollire {time2}."
-  melt: "A fuoco dolce fatevi sciogliere {il cheese+cream}. Regolate di {salt+pepper+nutmeg}."
+  brown: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, {meat=sgranandolo}, fino a completa cottura."
+  simmer: "Unite {il leek} e mescolate per {time}. Versate {il stock}, coprite e fate sobbollire per {time2}."
+  melt: "Abbassate la fiamma, unite {il cheese+cream} e mescolate finché la zuppa è cremosa. Regolate di {salt+pepper+nutmeg}."
   serve: "Con {baguette.sg}."

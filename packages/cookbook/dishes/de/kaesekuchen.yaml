@@ -40,6 +40,9 @@ pt:
   bake: "Asse na parte baixa do forno por {time}, até a borda dourar; o centro ainda deve tremer de leve."
   cool: "Deixe o bolo por {time} no forno desligado, com a porta entreaberta. Retire-o e espere mais {time2} antes de desenformar."
   tips: "Na metade do tempo de forno, passe uma faca entre a massa e o recheio, para a superfície não rachar."
+pt-PT:
+  dough: "Amasse rapidamente {o flour+butter+sugar+yolk}. Forre com esta massa o fundo e os lados de uma forma de aro amovível de {pan 26}, até {4 cm} de altura."
+  bake: "Leve a cozer na parte inferior do forno durante {time}, até o rebordo ficar dourado; o centro ainda deve tremer ligeiramente."
 fr:
   title: Käsekuchen
   aka: [gâteau au fromage blanc allemand, cheesecake allemand]

@@ -38,6 +38,8 @@ pt:
   boil: "Passe a massa aos poucos por um escorredor de furos grandes, deixando-a cair em uma panela de água fervente com sal. Retire os spätzle à medida que boiarem."
   layer: "Disponha logo os spätzle em uma travessa quente, em camadas alternadas com {o cheese+pepper}. Tampe por {time}, para {o cheese} derreter, e cubra com {o onion}."
   tips: "Uma colher da água do cozimento entre as camadas dá mais cremosidade."
+pt-PT:
+  boil: "Passe a massa aos poucos por um escorredor de furos grandes, deixando-a cair numa panela de água a ferver com sal. Retire os spätzle à medida que vierem à superfície."
 fr:
   title: Spätzle au fromage
   beat: "Battez {le flour+egg+water+salt} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
@@ -55,8 +57,8 @@ de:
   tips: "Ein Löffel Kochwasser zwischen den Schichten macht alles cremiger."
 it:
   title: Spätzle al formaggio
-  beat: "Sbattete {il flour+egg+water+salt} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
+  beat: "Sbattete {il flour+egg+water+salt} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare per {time2}."
   brown: "Intanto fate brunire {il onion} {nel butter} per {time} a fuoco medio."
   boil: "Fate cadere l'impasto, poco per volta, dall'apposita grattugia in acqua bollente salata. Scolate gli spätzle man mano che vengono a galla."
-  layer: "Alternateli subito in una pirofila calda con {il cheese+pepper}, tenete coperto per {time}, perché il formaggio fonda, e completate con {il onion}."
+  layer: "Disponeteli subito in una pirofila calda, alternandoli a strati con {il cheese+pepper}. Coprite per {time}, perché il formaggio fonda, e completate con {il onion}."
   tips: "Un cucchiaio di acqua di cottura tra gli strati li rende più cremosi."

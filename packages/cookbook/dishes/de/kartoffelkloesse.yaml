@@ -31,6 +31,9 @@ pt:
   shape: "Junte {o starch+yolk+butter+nutmeg+salt} e amasse rapidamente. Molde bolas lisas de {6 cm}."
   poach: "Ponha as bolas em água fervente com sal, reduza o fogo ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
   tips: "Use uma variedade farinhenta de {potato.sg}. Depois de pôr as bolas na panela, não deixe a água voltar a ferver."
+pt-PT:
+  press: "Descasque {o potato} ainda {potato=quente}, {potato=passe-o} pelo passe-vite, espalhe o puré e deixe o vapor sair durante {time}."
+  poach: "Ponha as bolas em água a ferver com sal, reduza o lume para o mínimo e deixe-as cozer sem tampa durante {time}, até subirem à superfície."
 fr:
   title: Knödel de pommes de terre
   aka: [quenelles de pommes de terre]

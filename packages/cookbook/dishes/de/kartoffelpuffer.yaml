@@ -18,7 +18,7 @@ en:
   aka: [potato pancakes, potato fritters]
   mix: "Wring out {the potato} in a cloth, then mix with {the onion+egg+flour+salt+nutmeg}."
   fry: "Heat half of {the oil} in a large frying pan over a medium-high heat. Drop in heaped spoonfuls, flatten and fry for {time} a side, until crisp and golden."
-  drain: "Drain on kitchen paper and fry the rest, topping up the oil as needed."
+  drain: "Drain on kitchen paper and fry the rest of the mixture in the same way, adding more oil as needed."
   tips: "Save the liquid you wring out and let it settle, then pour it off and stir the starch left behind back into the mixture."
   serve: "With {apple-sauce}."
 es:
@@ -36,6 +36,8 @@ pt:
   drain: "Escorra-as em papel absorvente e frite o restante da massa, juntando mais {oil} conforme for preciso."
   tips: "Deixe assentar o líquido espremido, escorra-o e junte à massa o amido que ficar no fundo."
   serve: "Com {apple-sauce}."
+pt-PT:
+  mix: "Esprema {o potato} num pano e {potato=misture-o} com {o onion+egg+flour+salt+nutmeg}."
 fr:
   title: Galettes de pommes de terre allemandes
   aka: [galettes de pommes de terre, grumbeerekiechle]

@@ -19,7 +19,7 @@ en:
   slice: "Let {the potato} cool for {time}, then peel and slice."
   dress: "Stir {the mayo+yogurt+mustard+salt+pepper} with a good splash of the brine from {the gherkin}."
   fold: "Gently fold in the slices with {the gherkin+onion}.[ Chop and add {the egg}.]"
-  serve: "With {frankfurter.pl}, as on Christmas Eve."
+  serve: "With {frankfurter.pl}, as is traditional in Germany on Christmas Eve."
 es:
   title: "Ensalada alemana de {potato} con mayonesa"
   slice: "Deja enfriar {el potato} {time}, {potato=pélalo} y {potato=córtalo} en rodajas."

@@ -51,6 +51,6 @@ de:
 it:
   title: Zuppa di patate tedesca
   sweat: "Fate appassire {il leek+carrot+celeriac} {nel butter} per {time} a fuoco medio."
-  simmer: "Unite {il potato+stock+marjoram}, coprite e fate sobbollire {time}, finché tutto è tenero."
-  finish: "Schiacciatene circa metà nella pentola e regolate di {salt+pepper+nutmeg}.[ Scaldate {il sausage} nella zuppa.]"
-  tips: "Schiacciate a mano: se frullata, la zuppa diventa collosa."
+  simmer: "Unite {il potato+stock+marjoram}, coprite e fate sobbollire per {time}, finché tutto è tenero."
+  finish: "Schiacciate circa metà delle verdure direttamente nella pentola e regolate di {salt+pepper+nutmeg}.[ Scaldate {il sausage} nella zuppa.]"
+  tips: "Schiacciate le verdure a mano: se la frullate, la zuppa diventa collosa."

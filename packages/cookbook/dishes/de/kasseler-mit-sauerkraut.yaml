@@ -16,7 +16,7 @@ steps: { brown: 4, kraut: 4 + 15, braise: 25 }
 en:
   title: Kassler with sauerkraut
   aka: [smoked pork chops with sauerkraut]
-  brown: "Brown {the pork} lightly in {the fat} in a wide pot for {time} and lift out."
+  brown: "Brown {the pork} lightly in {the fat} in a wide pot for {time}, then transfer to a plate."
   kraut: "Soften {the onion+apple} in the pot for {time}. Add {the kraut+juice+bay+juniper}, cover and simmer for {time2}."
   braise: "Lay the meat on top, cover and cook over a low heat for {time}, until cooked through. Remove the whole spices."
   tips: "The meat is cured, so taste before adding any {salt}."
@@ -55,7 +55,7 @@ it:
   title: Kassler con crauti
   aka: [carré affumicato con crauti]
   brown: "Rosolate appena {il pork} in un tegame largo {nel fat} per {time} e {pork=tenetelo} da parte."
-  kraut: "Nello stesso tegame fate appassire {il onion+apple} per {time}. Unite {il kraut+juice+bay+juniper}, coprite e stufate {time2}."
+  kraut: "Nello stesso tegame fate appassire {il onion+apple} per {time}. Unite {il kraut+juice+bay+juniper}, coprite e stufate per {time2}."
   braise: "Adagiate sopra la carne, coprite e proseguite per {time} a fuoco dolce, finché è ben cotta. Eliminate le spezie."
   tips: "La carne è già sapida: assaggiate prima di aggiungere {salt}."
   serve: "Con {mashed-potato} e {mustard}."

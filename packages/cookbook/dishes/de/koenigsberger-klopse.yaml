@@ -63,6 +63,6 @@ it:
   aka: [polpette in salsa di capperi]
   shape: "Ammollate {il roll} in acqua e {roll=strizzatelo}. {roll=Impastatelo} con {il meat+onion+egg+anchovy+salt} e formate palline di {5 cm}."
   poach: "Lessatele {nel stock} per {time} a bollore appena accennato, finché sono ben cotte. Scolatele."
-  sauce: "Cuocete {il flour} {nel butter} senza far colorire, stemperate con poco più di metà del brodo e fate sobbollire {time}."
+  sauce: "Cuocete {il flour} {nel butter} senza {flour=farlo} colorire, stemperate con poco più di metà del brodo e fate sobbollire per {time}."
   finish: "Unite {il cream+caper+lemon} e scaldate le polpette nella salsa."
-  tips: "Un cucchiaio del liquido del vasetto ravviva la salsa."
+  tips: "Per ravvivare la salsa, aggiungete un cucchiaio del liquido di conservazione {del caper}."

@@ -20,9 +20,9 @@ steps: { blanch: 4, roll: 15, braise: 10 + 45, sauce: 3 }
 en:
   title: German cabbage rolls
   aka: [stuffed cabbage rolls]
-  blanch: "Blanch the largest leaves of {the cabbage} for {time}, until pliable, and pare down the ribs. Chop the rest."
+  blanch: "Blanch the largest leaves of {the cabbage} for {time}, until pliable, and pare down the ribs. Chop the remaining leaves."
   roll: "Knead together {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions of the mixture in overlapping leaves, tucking in the sides, and tie with kitchen string."
-  braise: "Brown well in {the oil} in a wide pot for {time}. Add the chopped leaves and {the stock}, cover and braise for {time2}, until cooked through."
+  braise: "Brown the rolls well in {the oil} in a wide pot for {time}. Add the chopped leaves and {the stock}, cover and braise for {time2}, until cooked through."
   sauce: "Lift out the rolls. Mix {the starch} with a little cold water, stir it into the sauce and boil for {time}, until thickened. Serve the rolls with the sauce."
   tips: "Let the leaves go dark brown in places, for a richer gravy."
 es:
@@ -59,7 +59,7 @@ de:
 it:
   title: Involtini di cavolo alla tedesca
   blanch: "Sbollentate le foglie più grandi {del cabbage} per {time} e assottigliate le coste. Tritate il resto."
-  roll: "Impastate {il meat+crumbs+egg+onion+mustard+caraway+salt}. Avvolgete le porzioni in foglie sovrapposte, ripiegando i lati, e legate."
-  braise: "Rosolate bene gli involtini {nel oil} per {time}. Unite le foglie tritate e {il stock}, coprite e stufate {time2}, finché il ripieno è ben cotto."
+  roll: "Impastate {il meat+crumbs+egg+onion+mustard+caraway+salt}. Dividete il ripieno in porzioni e avvolgete ciascuna in foglie sovrapposte, ripiegando i lati, poi legate gli involtini."
+  braise: "Rosolate bene gli involtini {nel oil} per {time}. Unite le foglie tritate e {il stock}, coprite e stufate per {time2}, finché il ripieno è ben cotto."
   sauce: "Togliete gli involtini. Addensate il fondo con {il starch} {starch=sciolto} in acqua fredda, facendolo bollire per {time}."
   tips: "Lasciate brunire le foglie: il sugo sarà più saporito."

@@ -15,8 +15,8 @@ steps: { mix: 3, roll: 2, chill: 1h }
 en:
   title: Homemade herb butter
   aka: [herb butter, garlic butter]
-  mix: "Beat {the butter} with {the salt+garlic+lemon} until light. Work in {the parsley+chives}, which must be dry."
-  roll: "Roll into a log in baking paper and twist the ends."
+  mix: "Beat {the butter} with {the salt+garlic+lemon} until light and fluffy. Pat {the parsley+chives} dry and stir in."
+  roll: "Spoon the mixture onto baking paper, roll it into a log and twist the ends of the paper to seal."
   tips: "Freeze it in slices, to take out as needed."
 es:
   title: "{Butter} de hierbas casera"
@@ -29,6 +29,8 @@ pt:
   mix: "Bata {o butter} com {o salt+garlic+lemon} até obter um creme leve. Seque bem {o parsley+chives} e misture."
   roll: "Ponha {o butter} sobre um pedaço de filme plástico, forme um rolo e torça as pontas."
   tips: "Congele {o butter} em rodelas e tire só as que for usar."
+pt-PT:
+  mix: "Bata {o butter} com {o salt+garlic+lemon} até obter um creme leve. Seque bem {o parsley+chives} e {parsley+chives=junte-o} ao creme."
 fr:
   title: Beurre aux herbes maison
   aka: [beurre maître d'hôtel, beurre persillé]
@@ -44,5 +46,5 @@ it:
   title: Burro alle erbe fatto in casa
   aka: [burro aromatizzato]
   mix: "Lavorate {il butter} a crema con {il salt+garlic+lemon}. Asciugate bene {il parsley+chives} e incorporate il tutto."
-  roll: "Formate un cilindro nella carta forno e chiudete le estremità."
+  roll: "Avvolgete il composto nella carta forno, dandogli la forma di un cilindro, e chiudete le estremità."
   tips: "Congelatelo a rondelle, da usare all'occorrenza."

@@ -33,6 +33,8 @@ pt:
   dress: "Refogue {o onion+bacon} {no oil} por {time}. Junte {o vinegar+water+sugar+caraway} e deixe ferver."
   steep: "Despeje o molho ainda quente sobre {o cabbage}, misture e deixe descansar por pelo menos {time}."
   tips: "A salada fica ainda melhor depois de uma noite na geladeira."
+pt-PT:
+  dress: "Refogue {o onion+bacon} {no oil} durante {time}. Junte {o vinegar+water+sugar+caraway} e deixe levantar fervura."
 fr:
   title: Salade de chou bavaroise
   knead: "Malaxez vigoureusement {le cabbage} {time} avec {le salt}, pour l'attendrir."

@@ -31,6 +31,8 @@ pt:
   fry: "Refogue {o onion+bacon} no restante {do oil} por {time}. Junte {o kraut+stock+caraway} e cozinhe por {time2}, até o líquido secar e tudo começar a dourar."
   toss: "Devolva {o noodles} à frigideira, salteie por {time} e tempere com {pepper}."
   tips: "Para um sabor mais suave, lave antes {o kraut}."
+pt-PT:
+  toss: "Volte a pôr {o noodles} na frigideira, salteie durante {time} e tempere com {pepper}."
 fr:
   title: Schupfnudeln à la choucroute
   brown: "Faites dorer {le noodles} {time} à feu assez vif dans la plus grande partie {du oil}, puis {noodles=réservez-le}."

@@ -19,7 +19,7 @@ en:
   onions: "Fry {the onion} in half of {the butter} over a medium heat for {time}, until golden brown. Keep warm."
   apples: "Fry {the apple} in the rest of {the butter} for {time}, turning once, until just soft. Keep warm too."
   fry: "Pat {the liver} dry, dust with {the flour} and fry in {the oil} over a medium heat for {time} a side, until just cooked through."
-  finish: "Only then season with {the salt+pepper}, and top with {the apple+onion}."
+  finish: "Once the meat is cooked, season it with {the salt+pepper} and top with {the apple+onion}."
   serve: "With {mashed-potato}."
 es:
   title: Hígado a la berlinesa
@@ -37,6 +37,9 @@ pt:
   fry: "Seque {o liver}, passe {no flour} e frite {no oil} por {time} de cada lado, em fogo médio, só até cozinhar por completo."
   finish: "Tempere só agora com {o salt+pepper} e cubra com {o apple+onion}."
   serve: "Com {mashed-potato}."
+pt-PT:
+  apples: "Aloure {o apple} no resto {do butter} durante {time}, {apple=virando-o} uma vez, e {apple=reserve-o} também."
+  fry: "Seque {o liver}, {liver=passe-o} {pelo flour} e {liver=frite-o} {no oil} durante {time} de cada lado, em lume médio, apenas até {liver=estar cozinhado} por dentro."
 fr:
   title: Foie à la berlinoise
   aka: [foie de veau aux pommes et aux oignons]

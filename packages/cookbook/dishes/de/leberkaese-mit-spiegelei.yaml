@@ -21,6 +21,9 @@ pt:
   title: Leberkäse com ovo
   brown: "Faça pequenos cortes na borda {do loaf} para as fatias não encurvarem. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."
   eggs: "Frite {o egg} na mesma frigideira por {time}, até a clara firmar. Coloque sobre as fatias e sirva com {o mustard}."
+pt-PT:
+  brown: "Faça pequenos golpes na borda {do loaf}, para as fatias não encurvarem. Aloure-as {no oil}, em lume médio, durante {time} de cada lado e mantenha-as quentes."
+  eggs: "Estrele {o egg} na mesma frigideira durante {time}, até a clara prender. {egg=Coloque-o} sobre as fatias e sirva com {o mustard}."
 fr:
   title: Leberkäse et œuf au plat
   brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites-les dorer dans {le oil} à feu moyen, {time} par face, puis gardez-les au chaud."

@@ -24,8 +24,8 @@ en:
   fry: "Fry {the bacon+leek} in {the oil} in a large pot over a medium heat for {time}."
   simmer: "Add {the lentil+stock}, cover and simmer for {time}."
   veg: "Add {the potato+carrot+celeriac} and cook for {time}, until everything is soft."
-  finish: "[Warm {the sausage} through in the stew. ]Season boldly with {the vinegar+sugar+salt}."
-  tips: "Add {the vinegar} last, since acid keeps the vegetables hard."
+  finish: "[Warm {the sausage} through in the stew. ]Season generously with {the vinegar+sugar+salt}."
+  tips: "Add {the vinegar} last, since acid stops the vegetables from softening."
 es:
   title: Guiso alemán de lentejas
   fry: "Sofríe {el bacon+leek} en una olla con {el oil} {time} a fuego medio."
@@ -58,7 +58,7 @@ de:
 it:
   title: Zuppa di lenticchie alla tedesca
   fry: "Rosolate {il bacon+leek} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il lentil+stock}, coprite e fate sobbollire {time}."
-  veg: "Aggiungete {il potato+carrot+celeriac} e cuocete {time}, finché tutto è tenero."
+  simmer: "Unite {il lentil+stock}, coprite e fate sobbollire per {time}."
+  veg: "Aggiungete {il potato+carrot+celeriac} e cuocete per {time}, finché tutto è tenero."
   finish: "[Scaldate {il sausage} nella zuppa. ]Insaporite con {il vinegar+sugar+salt}."
   tips: "Aggiungete {il vinegar} solo alla fine: l'acidità indurisce le verdure."

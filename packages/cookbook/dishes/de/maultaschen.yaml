@@ -22,8 +22,8 @@ en:
   aka: [German ravioli]
   knead: "Knead {the flour+egg} for {time}, adding a spoonful of water if the dough is dry. Wrap and rest for {time2}."
   filling: "Fry {the onion} in {the butter} for {time}, until golden. Cool half and mix with {the meat+spinach+crumbs+bind+nutmeg+salt}."
-  shape: "Roll the dough into thin strips {15 cm} wide. Spread with the filling, wet the edge and fold over lengthwise in three. Press down every {6 cm} with a spoon handle and cut there."
-  poach: "Poach in {the stock} for {time}, until cooked through. Serve in the broth, topped with the rest of {the onion}."
+  shape: "Roll the dough into thin strips {15 cm} wide. Spread them with the filling, wet the edges and fold each strip lengthwise into thirds. Press down with a spoon handle every {6 cm}, then cut along these marks to make parcels."
+  poach: "Poach the parcels in {the stock} for {time}, until cooked through. Serve them in the broth, topped with the rest of {the onion}."
   tips: "Slice leftovers and fry them with beaten {egg}."
 es:
   title: Maultaschen
@@ -41,6 +41,9 @@ pt:
   shape: "Estenda a massa em tiras finas de {15 cm} de largura. Espalhe o recheio, molhe a borda e dobre em três, no sentido do comprimento. Aperte a cada {6 cm} com o cabo de uma colher e corte."
   poach: "Cozinhe os Maultaschen {no stock} por {time}, sem deixar ferver, até o recheio ficar bem cozido. Sirva no caldo, com o resto {do onion}."
   tips: "Fatie as sobras e salteie com {egg.sg}."
+pt-PT:
+  poach: "Coza os Maultaschen {no stock} durante {time}, sem deixar ferver, até o recheio ficar bem cozido. Sirva-os no caldo, com o resto {do onion}."
+  tips: "Corte as sobras em fatias e salteie-as com {egg.sg}."
 fr:
   title: Maultaschen
   aka: [ravioles souabes]

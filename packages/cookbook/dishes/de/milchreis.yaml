@@ -31,6 +31,8 @@ pt:
   swell: "Tampe e cozinhe no fogo mínimo por {time}, raspando o fundo de vez em quando, até ficar macio e cremoso."
   top: "Misture o resto {do sugar} com {o cinnamon} e polvilhe sobre cada porção."
   serve: "Quente, com {apple-sauce} ou {sour-cherry.pl} em calda."
+pt-PT:
+  top: "Misture o resto {do sugar} com {o cinnamon} e polvilhe cada dose com esta mistura."
 fr:
   title: Riz au lait à l'allemande
   boil: "Dans une casserole à fond épais, portez à ébullition {le milk+butter+vanilla+salt} avec la moitié {du sugar}, puis versez {le rice}."

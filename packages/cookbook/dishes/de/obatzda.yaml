@@ -35,11 +35,13 @@ pt:
   season: "Junte {o paprika+caraway+beer}, acerte {o salt} e deixe descansar por {time}."
   finish: "Espalhe {o onion+chives} por cima na hora de servir."
   tips: "Não junte {o onion} com antecedência, senão a pasta fica amarga."
+pt-PT:
+  mash: "Com um garfo, esmague {o camembert}, sem tirar a casca. Junte {o butter+soft} e misture, deixando alguns pedacinhos."
 fr:
   title: Obatzda
   aka: [tartinade bavaroise au camembert]
   mash: "Écrasez {le camembert} à la fourchette, avec la croûte, puis incorporez {le butter+soft} sans trop lisser."
-  season: "Ajoutez {le paprika+caraway+beer}, rectifiez en {salt} et laissez reposer {time}."
+  season: "Ajoutez {le paprika+caraway+beer}, rectifiez l'assaisonnement en {salt} et laissez reposer {time}."
   finish: "Parsemez {de onion+chives} au moment de servir."
   tips: "N'ajoutez pas {le onion} à l'avance : la préparation deviendrait amère."
 de:

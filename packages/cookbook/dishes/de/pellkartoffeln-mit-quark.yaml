@@ -17,8 +17,8 @@ en:
   title: Boiled potatoes with herb quark
   boil: "Boil {the potato} unpeeled in salted water for {time}, until tender."
   stir: "Meanwhile beat {the quark+milk} until creamy and stir in {the onion+chives+salt+pepper}."
-  peel: "Drain the potatoes, let them steam dry and peel at the table. Serve with the dip[ and a drizzle of {the oil}]."
-  tips: "Choose {potato.pl} of the same size, so that they cook in the same time."
+  peel: "Drain the potatoes and let them steam dry. Serve them in their skins, to be peeled at the table, with the dip[ and a drizzle of {the oil}]."
+  tips: "Choose {potato.pl} of a similar size, so that they cook evenly."
 es:
   title: "{Potato.pl} con quark a las hierbas"
   boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
@@ -31,6 +31,10 @@ pt:
   stir: "Enquanto isso, bata {o quark+milk} até obter um molho cremoso. Junte {o onion+chives+salt+pepper}."
   peel: "Escorra {o potato}, deixe o vapor sair e leve à mesa ainda com casca, para descascar na hora de comer. Sirva com o molho[ e um fio de {oil}]."
   tips: "Escolha {potato.pl} do mesmo tamanho, para cozinharem por igual."
+pt-PT:
+  boil: "Coza {o potato} com a pele em água com sal durante {time}, até que {potato=fique/fiquem} {potato=macio}."
+  peel: "Escorra {o potato}, deixe sair o vapor e {potato=leve-o} à mesa ainda com a pele, que cada um tira no prato. Sirva com o molho[ e um fio de {oil}]."
+  tips: "Escolha {potato.pl} do mesmo tamanho, para cozerem por igual."
 fr:
   title: Pommes de terre au fromage blanc et aux herbes
   aka: [bibeleskaes]

@@ -18,7 +18,7 @@ en:
   aka: [quark doughnuts]
   mix: "Whisk {the egg+sugar} until frothy. Stir in {the quark}, then {the flour+powder}, to make a sticky dough."
   fry: "Drop heaped teaspoonfuls into the hot oil, a few at a time, and fry for {time}, turning, until deep golden. Split one to check that the middle is dry."
-  coat: "Drain the balls and, while they are still warm, roll them in {the coat} for coating[, mixed with {the cinnamon}]."
+  coat: "Drain the balls and, while they are still warm, roll them in the remaining {coat}[ mixed with {the cinnamon}]."
 es:
   title: Quarkbällchen (buñuelos alemanes)
   mix: "Bate {el egg+sugar} hasta que la mezcla esté espumosa. Añade {el quark} y luego {el flour+powder}; la masa quedará pegajosa."

@@ -23,7 +23,7 @@ steps: { roll: 10, sear: 8 + 5, braise: 90-105, sauce: 5 }
 en:
   title: German beef rouladen
   aka: [beef olives, beef roulades]
-  roll: "Flatten {the beef} into long slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, roll up tightly and tie."
+  roll: "Pound {the beef} into long, flat slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, then roll up tightly and tie with kitchen string."
   sear: "Brown the rolls in {the oil} in a heavy pot over a high heat for {time} and lift out. Fry the rest of {the onion} with {the carrot+paste} for {time2}."
   braise: "Pour in {the wine+stock} and scrape up the browned bits. Return the rolls to the pot, cover and braise gently for {time}, until a fork slides in easily."
   sauce: "Lift out the rolls and untie them. Strain the sauce, whisk in {the starch} mixed with a little cold water and boil until glossy. Serve the rolls in the sauce."
@@ -44,6 +44,9 @@ pt:
   braise: "Regue com {o wine+stock}, raspe o fundo, junte de novo os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
   sauce: "Retire os rolos da panela e desamarre-os. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar. Sirva a carne com o molho."
   tips: "Doure muito bem a carne: é daí que vem o sabor do molho."
+pt-PT:
+  roll: "Bata {o beef} até {beef=ficar/ficarem} bem {beef=fino}, {beef=tempere-o} com {o salt+pepper} e {beef=barre-o} com {o mustard}. Recheie com metade {do onion} e com {o bacon+gherkin}. Enrole e ate os rolos com fio de cozinha."
+  sauce: "Retire os rolos da panela e tire-lhes o fio. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar. Sirva a carne com o molho."
 fr:
   title: Roulades de bœuf à l'allemande
   roll: "Aplatissez {le beef} en longues tranches, assaisonnez-les avec {le salt+pepper} et tartinez-les {de mustard}. Répartissez dessus {le bacon+gherkin}, puis la moitié {du onion}. Roulez les tranches bien serré et ficelez-les."
@@ -61,8 +64,8 @@ de:
   tips: "Die Rouladen richtig dunkel anbraten, davon lebt die Sauce."
 it:
   title: Involtini di manzo alla tedesca
-  roll: "Battete {il beef} per allungare e assottigliare la carne, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."
+  roll: "Battete {il beef} per assottigliare la carne, conditela con {il salt+pepper} e spalmatela con {il mustard}. Distribuitevi sopra {il bacon}, {il gherkin} e metà {del onion}, poi arrotolate gli involtini e legateli."
   sear: "Rosolate gli involtini in casseruola {nel oil} per {time} a fuoco vivo e toglieteli. Soffriggete il resto {del onion} con {il carrot+paste} per {time2}."
-  braise: "Bagnate con {il wine+stock}, rimettete la carne, coprite e stufate {time} a fuoco dolce, finché è tenerissima."
+  braise: "Bagnate con {il wine+stock}, rimettete la carne, coprite e stufate per {time} a fuoco dolce, finché è tenerissima."
   sauce: "Togliete gli involtini e slegateli. Filtrate il fondo, unite {il starch} {starch=sciolto} in acqua fredda e fate addensare. Servite gli involtini con la salsa."
-  tips: "Rosolate a fondo: il sapore del sugo viene da lì."
+  tips: "Rosolate molto bene gli involtini: è la rosolatura a dare sapore al sugo."

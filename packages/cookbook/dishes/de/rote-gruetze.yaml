@@ -14,8 +14,8 @@ steps: { mix: 3, thicken: 1, fruit: 2, chill: 2h, pour: 1 }
 en:
   title: Rote Grütze
   aka: [red berry pudding]
-  mix: "Stir {the starch} with a little of {the juice}. Bring the rest to the boil with {the sugar+vanilla}."
-  thicken: "Whisk in the cold mixture and boil for {time}, until clear and thick."
+  mix: "Mix {the starch} with a little of {the juice} until smooth. Bring the rest of {the juice} to the boil with {the sugar+vanilla}."
+  thicken: "Whisk the cold mixture into the boiling liquid and boil for {time}, until clear and thick."
   fruit: "Fold in {the berries}, bring just back to the boil and pour into a bowl."
   pour: "Serve cold[, with {the cream} poured over]."
   tips: "Frozen fruit can go in without thawing; just boil it briefly."

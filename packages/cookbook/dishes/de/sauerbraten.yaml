@@ -46,6 +46,9 @@ pt:
   braise: "Despeje a marinada até a metade da altura da carne. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne ficar macia."
   sauce: "Retire a carne. Coe o líquido e ferva com {o cake+sugar+raisin} por {time}, mexendo até engrossar. Sirva a carne fatiada com o molho."
   serve: "Com {potato-dumpling.pl} e {red-cabbage}."
+pt-PT:
+  braise: "Deite a marinada até meia altura da carne. Tape e deixe estufar em lume brando durante {time}, virando a carne uma vez, até ficar tenra."
+  sauce: "Retire a carne. Coe o líquido e ferva-o com {o cake+sugar+raisin} durante {time}, mexendo até engrossar. Sirva a carne fatiada com o molho."
 fr:
   title: Sauerbraten
   aka: [rôti de bœuf mariné à l'allemande]
@@ -64,8 +67,8 @@ de:
 it:
   title: Sauerbraten
   aka: [brasato agrodolce tedesco]
-  marinate: "Fate bollire {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e fate raffreddare. Versate {sul beef} e tenete in frigorifero per {time}, girando ogni giorno."
-  sear: "Scolate conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure e cuocete per {time2}."
-  braise: "Bagnate fino a metà altezza con la marinata, coprite e stufate {time} a fuoco dolce, girando una volta, finché la carne è tenera."
+  marinate: "Fate bollire {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e lasciate raffreddare. Versate la marinata {sul beef} e tenete in frigorifero per {time}, girando la carne ogni giorno."
+  sear: "Scolate la carne e le verdure, conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure e cuocete per {time2}."
+  braise: "Versate la marinata fino a metà altezza della carne, coprite e stufate per {time} a fuoco dolce, girando la carne una volta, finché è tenera."
   sauce: "Togliete la carne. Filtrate il fondo e fatelo addensare per {time} con {il cake+sugar+raisin}, mescolando. Servite la carne a fette con la salsa."
   serve: "Con {potato-dumpling.pl} e {red-cabbage}."

@@ -21,7 +21,7 @@ en:
   slice: "Peel {the potato} while still warm and slice thinly into a bowl."
   dress: "Simmer {the onion} in {the stock} for {time}. Stir in {the vinegar+mustard+salt+pepper}, pour the hot dressing over the slices and turn gently."
   steep: "Leave for {time} to soak up the liquid, and only then fold in {the oil+chives}."
-  tips: "The salad should be glossy and squelch when stirred; if it looks dry, add a little hot water."
+  tips: "The salad should be glossy and very moist; if it looks dry, add a little hot water."
 es:
   title: "Ensalada alemana de {potato}"
   aka: [ensalada alemana]
@@ -35,6 +35,9 @@ pt:
   dress: "Ferva {o onion} {no stock} por {time}. Junte {o vinegar+mustard+salt+pepper}, despeje bem quente sobre as rodelas e misture com cuidado."
   steep: "Deixe a salada absorver o tempero por {time} e só então acrescente {o oil+chives}."
   tips: "A salada deve ficar brilhante e cremosa; se parecer seca, junte um pouco de água quente."
+pt-PT:
+  slice: "Descasque {o potato} ainda {potato=quente} e {potato=corte-o} em rodelas finas para uma taça."
+  dress: "Ferva {o onion} {no stock} durante {time}. Junte {o vinegar+mustard+salt+pepper}, deite este molho bem quente sobre {o potato} e envolva com cuidado."
 fr:
   title: Salade de pommes de terre souabe
   aka: [salade de pommes de terre allemande]

@@ -27,7 +27,7 @@ en:
   bake: "Bake in a {pan 26} springform tin, its base lined with baking paper, for {time}, until springy. Cool for {time2} and cut into three layers."
   fruit: "Set aside a few of {the cherry}. Stir {the starch} into {the juice}, add the rest of the fruit and simmer for {time}, until thick. Leave to cool."
   layer: "Whip {the cream+icing} until stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of {the cream}, the second with another quarter, and top with the third."
-  coat: "Coat the cake with most of the remaining cream and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
+  coat: "Coat the cake with most of the remaining cream and press on {the chocolate}. Pipe the last of the cream in rosettes on top and decorate them with the reserved fruit."
   tips: "Fruit from a jar works well: use its juice for the filling."
 es:
   title: Tarta Selva Negra

@@ -20,7 +20,7 @@ en:
   title: Bavarian roast pork
   aka: [German roast pork with crackling]
   start: "Rub {the pork} with {the garlic+caraway}, along with half of {the salt}. Lay it rind side down in a roasting tin, add {the onion+carrot+stock} and roast for {time}."
-  roast: "Turn, score the softened rind in diamonds and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin a little at a time]."
+  roast: "Turn the meat over, score the softened rind in a diamond pattern and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin a little at a time]."
   crisp: "Raise the heat to {temp} and roast for {time}, until the rind crackles."
   gravy: "Rest the meat uncovered for {time}. Strain and skim the juices, and boil them down for gravy."
   tips: "Ask for a piece with the rind on, and never baste the top, or it will not crisp."
@@ -38,6 +38,11 @@ pt:
   crisp: "Aumente a temperatura do forno para {temp} e asse por {time}, até a pele ficar crocante."
   gravy: "Deixe a carne descansar por {time}, sem cobrir. Coe o molho, retire a gordura e ferva-o até reduzir."
   tips: "Compre a peça com pele e evite molhá-la ao regar o assado, para que fique crocante."
+pt-PT:
+  title: "Porco assado à bávara"
+  roast: "Vire a carne, faça golpes em losango na pele e esfregue-a com o sal restante. Asse durante {time}, até a carne ficar tenra e bem passada[, juntando {o beer} ao tabuleiro aos poucos]."
+  crisp: "Aumente a temperatura do forno para {temp} e asse durante {time}, até a pele ficar estaladiça."
+  gravy: "Deixe a carne repousar durante {time}, sem a tapar. Coe o molho, retire a gordura e ferva-o até reduzir."
 fr:
   title: Porc rôti à la bavaroise
   start: "Frottez {le pork} avec {le garlic+caraway}, puis avec la moitié {du salt}. Posez le rôti dans un plat, couenne vers le bas, avec {le onion+carrot+stock}. Enfournez {time}."

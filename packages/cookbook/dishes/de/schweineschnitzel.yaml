@@ -17,11 +17,11 @@ steps: { pound: 4, coat: 6, fry: 3 + 3, finish: 7 }
 en:
   title: German pork schnitzel
   aka: [pork schnitzel]
-  pound: "Pound {the pork} under baking paper to {5 mm} thick and season with {the salt+pepper}."
-  coat: "Turn each piece in {the flour}, then in {the egg} and finally in {the crumbs}, shaking off any excess."
+  pound: "Pound {the pork} between sheets of baking paper to a thickness of {5 mm} and season with {the salt+pepper}."
+  coat: "Dip each piece in {the flour}, then in {the egg} and finally in {the crumbs}, shaking off any excess."
   fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Fry half of the schnitzels for {time}, turn and fry for {time2}, until golden and cooked through."
-  finish: "Drain on kitchen paper and fry the rest.[ Serve with {the lemon}.]"
-  tips: "Do not press the coating on, and rock the pan so that the fat washes over it."
+  finish: "Drain on kitchen paper and fry the remaining schnitzels in the same way.[ Serve with {the lemon}.]"
+  tips: "Do not press the coating on, and rock the pan as you fry so that the hot fat washes over the schnitzels."
   serve: "With fried {potato.pl} or {fries}."
 es:
   title: Schnitzel de cerdo
@@ -41,6 +41,9 @@ pt:
   finish: "Escorra-os em papel absorvente e frite os outros.[ Sirva com {o lemon}.]"
   tips: "Não aperte a carne ao empanar. Durante a fritura, balance a frigideira para que a gordura quente passe por cima dos bifes."
   serve: "Com {potato.pl} salteadas ou {fries}."
+pt-PT:
+  coat: "Passe cada bife {pelo flour}, depois {pelo egg} e, por fim, {pelo crumbs}, sacudindo o excesso."
+  tips: "Não pressione a carne ao panar. Durante a fritura, agite a frigideira para que a gordura quente passe por cima dos bifes."
 fr:
   title: Schnitzel de porc
   aka: [escalope de porc panée]

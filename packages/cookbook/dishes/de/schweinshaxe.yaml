@@ -40,6 +40,9 @@ pt:
   crisp: "Passe a carne para uma grade apoiada sobre outra assadeira e asse a {temp} por {time}, até a pele formar bolhas e ficar crocante."
   sauce: "Enquanto isso, coe o molho, retire a gordura e ferva-o até reduzir."
   tips: "Não regue a pele, ou ela fica dura."
+pt-PT:
+  roast: "Ponha a carne num tabuleiro, com o osso para cima, e junte {o onion+carrot+water}. Leve ao forno durante {time}, deitando {o beer} aos poucos no fundo do tabuleiro, até a carne estar bem assada e se soltar do osso."
+  tips: "Não regue a pele, senão fica dura."
 fr:
   title: Jarret de porc rôti à la bavaroise
   aka: [jarret de porc à la bière, jambonneau grillé]
@@ -60,7 +63,7 @@ it:
   title: Stinco di maiale alla bavarese
   aka: [stinco alla birra, stinco di maiale al forno]
   rub: "Incidete a rombi la cotenna {del pork} e strofinatela con {il salt}. Insaporite la polpa scoperta con {il garlic+caraway}."
-  roast: "Mettete la carne in teglia, con l'osso verso l'alto, insieme con {il onion+carrot+water}. Arrostite {time}, versando man mano {il beer} sul fondo, finché la carne è ben cotta e si stacca dall'osso."
-  crisp: "Trasferite su una griglia sopra una leccarda e infornate a {temp} per {time}, finché la cotenna fa le bolle."
+  roast: "Mettete la carne in teglia, con l'osso verso l'alto, insieme con {il onion+carrot+water}. Arrostite per {time}, versando man mano {il beer} sul fondo, finché la carne è ben cotta e si stacca dall'osso."
+  crisp: "Trasferite la carne su una griglia posta sopra una leccarda e infornatela a {temp} per {time}, finché la cotenna fa le bolle."
   sauce: "Intanto filtrate il fondo, sgrassatelo e fatelo restringere."
-  tips: "Non bagnate la cotenna, o resterà gommosa."
+  tips: "Non bagnate la cotenna, altrimenti resterà gommosa."

@@ -51,7 +51,7 @@ de:
 it:
   title: Canederli di pane
   aka: [canederli]
-  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza far bollire e versate {sul roll}. Coprite e fate riposare per {time2}."
-  shape: "Amalgamate con {il egg+parsley+nutmeg+salt} e formate palle compatte di {6 cm} con le mani bagnate."
-  poach: "Cuocetele {time} senza coperchio in acqua salata che freme appena, finché galleggiano e sono elastiche."
-  tips: "Provatene prima una piccola: se si sfalda, aggiungete {breadcrumbs}."
+  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza far bollire e versate il tutto {sul roll}. Coprite e fate riposare per {time2}."
+  shape: "Amalgamate il composto con {il egg+parsley+nutmeg+salt} e, con le mani bagnate, formate dei canederli compatti di {6 cm}."
+  poach: "Cuoceteli per {time} senza coperchio, in acqua salata che sobbolle appena, finché vengono a galla e sono elastici al tatto."
+  tips: "Cuocete prima un piccolo canederlo di prova: se si sfalda, aggiungete all'impasto un po' di {breadcrumbs}."

@@ -35,6 +35,11 @@ pt:
   season: "Fora do fogo, incorpore ao molho {o mustard+sugar}. Acerte {o salt}."
   finish: "Descasque {o egg} e aqueça no molho.[ Polvilhe com {o chives}.]"
   serve: "Com {potato.pl} cozidas."
+pt-PT:
+  title: "Ovos com molho de mostarda"
+  boil: "Coza {o egg} durante {time} e {egg=passe-o} por água fria."
+  season: "Fora do lume, incorpore no molho {o mustard+sugar}. Retifique {o salt}."
+  finish: "Descasque {o egg} e {egg=aqueça-o} no molho.[ Polvilhe com {o chives}.]"
 fr:
   title: Œufs sauce moutarde
   boil: "Faites cuire {le egg} {time} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide."

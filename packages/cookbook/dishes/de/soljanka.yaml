@@ -40,6 +40,8 @@ pt:
   simmer: "Acrescente {o stock+gherkin} com uma concha do líquido da conserva, tampe e cozinhe por {time}."
   finish: "Tempere com {sugar+salt} e junte mais líquido da conserva, até a sopa ficar agridoce.[ Sirva com {o cream}.]"
   tips: "Esta sopa é ótima para aproveitar sobras de frios e fica ainda melhor no dia seguinte."
+pt-PT:
+  tips: "Esta sopa é ótima para aproveitar sobras de charcutaria e fica ainda melhor no dia seguinte."
 fr:
   title: Solianka à l'allemande
   aka: [solianka]

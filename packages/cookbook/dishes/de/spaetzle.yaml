@@ -15,8 +15,8 @@ steps: { beat: 5 + 10, boil: 10, toss: 2 }
 en:
   title: Homemade spätzle
   aka: [spaetzle, German egg noodles]
-  beat: "Beat {the flour+egg+water+salt+nutmeg} with a wooden spoon for {time}, until the batter blisters and drops slowly. Rest for {time2}."
-  boil: "In batches, scrape thin strips from a wet board into boiling salted water, or use a press. Lift out as soon as they float."
+  beat: "Beat {the flour+egg+water+salt+nutmeg} with a wooden spoon for {time}, until the batter forms bubbles and drops slowly from the spoon. Let it rest for {time2}."
+  boil: "Working in batches, scrape thin strips of batter from a wet board into boiling salted water, or use a spätzle press. Lift out the spätzle as soon as they float."
   toss: "Drain well and toss in {the butter} over a medium heat for {time}."
   tips: "Rinse the board and tools in cold water: hot water cooks the batter onto them."
 es:

@@ -31,6 +31,9 @@ pt:
   whisk: "Enquanto isso, bata {o yolk+wine} em banho-maria por {time}, até formar uma espuma espessa."
   mount: "Fora do fogo, junte {o butter} em fio, batendo sempre. Tempere com {o lemon} e o sal restante. Escorra {o asparagus} e cubra com o molho."
   tips: "Se o molho talhar, junte uma colherada de água bem fria e volte a bater."
+pt-PT:
+  cook: "Corte a base dura {do asparagus}. {asparagus=Coza-o} durante {time} em água com {o sugar} e a maior parte {do salt}, até uma faca entrar com facilidade."
+  mount: "Fora do lume, junte {o butter} em fio, batendo sempre. Tempere com {o lemon} e o sal restante. Escorra {o asparagus} e {asparagus=cubra-o} com o molho."
 fr:
   title: Asperges blanches sauce hollandaise
   cook: "Coupez le talon {du asparagus}. Faites-les cuire {time} à l'eau frémissante avec {le sugar} et presque tout {le salt}, jusqu'à ce que la pointe d'un couteau s'y enfonce sans résistance."

@@ -24,6 +24,9 @@ pt:
   aka: [ovo frito, ovo estrelado, ovos estrelados]
   heat: "Aqueça {o fat} em uma frigideira antiaderente, em fogo médio. Quebre {o egg} bem perto da frigideira, para não romper as gemas."
   fry: "Frite por {time}, até as claras firmarem; tampe no fim se quiser a gema mais firme. Tempere com {salt+pepper}."
+pt-PT:
+  title: "Ovos estrelados"
+  heat: "Aqueça {o fat} numa frigideira antiaderente, em lume médio. Parta {o egg} bem perto da frigideira, para não rebentar as gemas."
 fr:
   title: Œufs au plat
   aka: [œuf au plat, œuf miroir]

@@ -39,6 +39,9 @@ pt:
   pipe: "Ponha a massa em um saco de confeitar com bico estrela grande e faça biscoitos de {6 cm}, em forma de bastão, de argola ou de S, sobre assadeiras forradas. Leve à geladeira por {time2}."
   bake: "Asse por {time}, até as bordas dourarem, e deixe esfriar sobre uma grade por {time2}.[ Mergulhe as pontas {no chocolate} e deixe firmar.]"
   tips: "Ponha pouca massa no saco de cada vez: fica mais fácil apertar."
+pt-PT:
+  pipe: "Ponha a massa num saco de pasteleiro com uma boquilha grande em estrela e faça biscoitos de {6 cm}, em forma de bastão, de argola ou de S, sobre tabuleiros forrados. Leve ao frigorífico durante {time2}."
+  bake: "Leve ao forno durante {time}, até as bordas dourarem, e deixe os biscoitos arrefecer sobre uma grelha durante {time2}.[ Mergulhe as pontas {no chocolate} e deixe solidificar.]"
 fr:
   title: Sablés spritz
   aka: [spritz de Noël, spritzbredele]

@@ -30,6 +30,10 @@ pt:
   toast: "Doure {o bread} em metade {do butter} por {time}, em fogo médio, virando uma vez. Ponha nos pratos e cubra com {o ham}."
   fry: "Frite {o egg} no resto {do butter} por {time}, até a clara firmar, e ponha por cima. Finalize com {o pepper+chives}.[ Sirva com {o gherkin}.]"
   tips: "Deixe a gema mole: ela faz as vezes de molho."
+pt-PT:
+  toast: "Aloure {o bread} em metade {do butter} durante {time}, em lume médio, {bread=virando-o} uma vez. {bread=Ponha-o} nos pratos e {bread=cubra-o} com {o ham}."
+  fry: "Estrele {o egg} no resto {do butter} durante {time}, até a clara prender, e {egg=ponha-o} por cima. Termine com {o pepper+chives}.[ Sirva com {o gherkin}.]"
+  tips: "Deixe a gema mole, pois faz as vezes de molho."
 fr:
   title: Strammer Max
   aka: [tartine allemande au jambon et à l'œuf]

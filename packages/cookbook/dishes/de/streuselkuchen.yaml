@@ -39,6 +39,10 @@ pt:
   spread: "Estenda a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar de leve."
   tips: "A cuca fica mais úmida com uma camada de {apple.pl} sob a cobertura."
+pt-PT:
+  title: "Bolo alemão com crumble (Streuselkuchen)"
+  spread: "Estenda a massa numa forma forrada de {pan 25x35}, pincele-a com água e cubra-a com os grumos. Deixe levedar durante {time2}."
+  tips: "O bolo fica mais húmido com uma camada de {apple.pl} sob a cobertura."
 fr:
   title: Gâteau au streusel
   aka: [streusel]

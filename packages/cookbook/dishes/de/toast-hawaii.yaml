@@ -30,6 +30,10 @@ pt:
   build: "Toste de leve {o bread}, passe {o butter} nas fatias e ponha-as em uma assadeira forrada. Cubra cada uma com {o ham}, uma rodela de {pineapple} e {o cheese}."
   bake: "Asse por {time}, até {o cheese} derreter e começar a dourar.[ Decore o centro das torradas com {o cherry}.]"
   tips: "Seque bem a fruta para a base continuar crocante."
+pt-PT:
+  title: "Tosta havaiana"
+  build: "Torre ligeiramente {o bread}, barre as fatias com {o butter} e ponha-as num tabuleiro forrado. Cubra cada uma com {o ham}, uma rodela de {pineapple} e {o cheese}."
+  bake: "Leve ao forno durante {time}, até {o cheese} derreter e começar a dourar.[ Decore o centro das tostas com {o cherry}.]"
 fr:
   title: Toast Hawaï
   aka: [croque hawaïen, croque Hawaï]

@@ -29,6 +29,7 @@ pt:
   tips: "Mexa de vez em quando enquanto esfria, para não formar película."
 pt-PT:
   title: "Molho de baunilha"
+  cook: "Ferva o resto {do milk} com {o vanilla}. Fora do lume, junte a mistura de {starch}. Leve de novo a lume brando e mexa durante {time2}, até o molho cobrir as costas da colher."
 fr:
   title: Sauce à la vanille
   mix: "Délayez {le starch+sugar+yolk} avec quelques cuillerées {de milk}."

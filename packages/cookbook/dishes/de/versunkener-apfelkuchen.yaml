@@ -40,6 +40,9 @@ pt:
   top: "Tire o miolo {do apple} e faça vários cortes finos no lado arredondado de cada pedaço. Afunde os pedaços de leve na massa, com os cortes para cima."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
   tips: "Pincele com {apricot-jam} quente para dar brilho."
+pt-PT:
+  top: "Retire o caroço {do apple} e faça vários cortes finos no lado arredondado de cada quarto. Enterre ligeiramente os quartos na massa, com os cortes virados para cima."
+  bake: "Leve ao forno durante {time}, até o bolo estar dourado e um palito sair limpo."
 fr:
   title: Gâteau aux pommes allemand
   beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} petit à petit."

@@ -21,6 +21,9 @@ pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
   steep: "Junte {o wurst}, tampe e deixe por {time}, até {wurst=ficar/ficarem} bem {wurst=quente/quentes} por dentro; a água não deve voltar a ferver, senão a pele se rompe. {wurst=Corte-o} ao comprido, tire a pele e sirva com {o mustard+pretzel}."
+pt-PT:
+  boil: "Ferva bastante água com um pouco de sal, retire-a do lume e espere que pare de borbulhar."
+  steep: "Junte {o wurst}, tape e {wurst=deixe-o} na água durante {time}, até {wurst=ficar/ficarem} bem {wurst=quente/quentes} por dentro; a água não deve voltar a ferver, senão a pele rebenta. {wurst=Corte-o} ao comprido, retire a pele e {wurst=sirva-o} com {o mustard+pretzel}."
 fr:
   title: Weisswurst et bretzels
   boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."

@@ -19,7 +19,7 @@ en:
   title: German sausage salad
   aka: [Swiss sausage salad]
   dress: "Whisk {the vinegar+oil+mustard} with a good splash of the brine from {the gherkin} and season with {salt+pepper}."
-  toss: "Toss with {the sausage+cheese+gherkin+onion} and leave for at least {time}.[ Scatter with {the chives}.]"
+  toss: "Toss the dressing with {the sausage+cheese+gherkin+onion} and leave to stand for at least {time}.[ Scatter with {the chives}.]"
   tips: "Cut the strips as thin as you can, so that they soak up the dressing."
   serve: "With {rye-bread}."
 es:

@@ -16,8 +16,8 @@ en:
   aka: [cinnamon stars]
   whisk: "Whisk {the white+salt} until stiff, then gradually whisk in {the icing} until glossy. Set a quarter aside for the glaze."
   mix: "Fold {the almond+cinnamon} into the rest to make a firm dough."
-  cut: "Roll out {1 cm} thick between sheets of baking paper. Cut out stars with a wet cutter, set on lined trays and paint with the glaze."
-  bake: "Bake low in the oven for {time}: the tops should stay white and the middles soft."
+  cut: "Roll the dough out between sheets of baking paper to a thickness of {1 cm}. Cut out stars with a wet cutter, set them on lined trays and brush with the glaze."
+  bake: "Bake on the lowest shelf for {time}: the tops should stay white and the centres soft."
   tips: "If the dough is too sticky to roll, work in a little more {almond}."
 es:
   title: Estrellas de canela
@@ -33,6 +33,10 @@ pt:
   cut: "Abra a massa com {1 cm} de espessura entre duas folhas de papel-manteiga. Corte estrelas com um cortador molhado, passe-as para assadeiras forradas e pincele com a cobertura."
   bake: "Asse na parte baixa do forno por {time}. As estrelas devem ficar brancas por cima e macias por dentro."
   tips: "Se a massa ficar muito pegajosa, junte mais {almond}."
+pt-PT:
+  whisk: "Bata {o white} em castelo com {o salt} e junte aos poucos {o icing}, até obter um merengue brilhante. Reserve um quarto para a cobertura."
+  cut: "Estenda a massa com {1 cm} de espessura entre duas folhas de papel vegetal. Corte estrelas com um cortador molhado, passe-as para tabuleiros forrados e pincele-as com a cobertura."
+  bake: "Coza na parte de baixo do forno durante {time}. As estrelas devem ficar brancas por cima e macias por dentro."
 fr:
   title: Étoiles à la cannelle
   whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."

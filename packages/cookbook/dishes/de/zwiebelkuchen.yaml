@@ -18,8 +18,8 @@ steps: { knead: 8 + 45, soften: "20, during", heat-oven: 200C, fill: 8, bake: 35
 en:
   title: German onion tart
   aka: [German onion pie]
-  knead: "Knead {the flour+yeast+milk} with half of {the butter+salt} for {time}. Cover and let rise for {time2}."
-  soften: "Meanwhile cook {the onion+bacon} gently in the rest of {the butter} for {time}, until soft but pale. Cool a little."
+  knead: "Knead {the flour+yeast+milk} with half each of {the butter+salt} for {time}. Cover and let rise for {time2}."
+  soften: "Meanwhile, for the filling, cook {the onion+bacon} gently in the rest of {the butter} for {time}, until soft but not browned. Leave to cool a little."
   fill: "Line a {pan 28} springform tin with the dough. Stir {the cream+egg+caraway}, plus the remaining salt, into the filling and spread it over the dough."
   bake: "Bake for {time}, until set and golden."
   serve: "Warm, with a glass of young {white-wine}."
@@ -53,8 +53,8 @@ de:
   serve: "Lauwarm, mit Federweißem."
 it:
   title: Torta di cipolle tedesca
-  knead: "Impastate {il flour+yeast+milk} con metà {del butter+salt} per {time}. Coprite e fate lievitare {time2}."
+  knead: "Impastate {il flour+yeast+milk} con metà {del butter+salt} per {time}. Coprite e fate lievitare per {time2}."
   soften: "Intanto stufate {il onion+bacon} nel resto {del butter} per {time}, senza far colorire. Fate intiepidire."
-  fill: "Rivestite con l'impasto uno stampo da {pan 28}. Unite al ripieno {il cream+egg+caraway}, più il sale rimasto, e versate il tutto nel guscio."
-  bake: "Cuocete {time}, finché la torta è rappresa e dorata."
+  fill: "Rivestite con l'impasto uno stampo da {pan 28}. Unite al ripieno {il cream}, {il egg}[, {il caraway}] e il sale rimasto, poi versate il tutto nel guscio."
+  bake: "Cuocete per {time}, finché la torta è rappresa e dorata."
   serve: "Tiepida, con un bicchiere di {white-wine} giovane."

@@ -17,9 +17,9 @@ en:
   title: Danish smørrebrød
   aka: [Danish open sandwiches]
   spread: "Spread {the bread} with {the butter}, right to the edges."
-  pile: "[Slice {the egg} and lay on top in overlapping rows. ]Arrange {the top} generously, so that the base is hidden."
+  pile: "[Slice {the egg} and lay the slices on the bread in overlapping rows. ]Pile {the top} generously on top, so that the bread is hidden."
   finish: "Dot with {the mayo} and finish with {the onion+dill+pepper}."
-  tips: "Build them just before serving, and eat with a knife and fork."
+  tips: "Assemble the sandwiches just before serving, and eat them with a knife and fork."
 es:
   title: Smørrebrød danés
   spread: "Unta {el bread} con {el butter} hasta los bordes."

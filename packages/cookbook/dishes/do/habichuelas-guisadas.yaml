@@ -23,7 +23,7 @@ en:
   sofrito: "Soften {the onion+bell+garlic} in {the oil} over a medium heat for {time}, then stir in {the paste+oregano}."
   simmer: "Add {the beans+pumpkin+water+salt} and simmer for {time}, until everything is tender."
   finish: "Mash some of the beans against the side of the pot and simmer until creamy. Stir in {the cilantro+vinegar}."
-  tips: "Keep them saucy, since they are meant to soak into the rice."
+  tips: "Keep the stew fairly loose, as the sauce is meant to soak into the rice."
   serve: "Over {rice}, with {avocado.sg}."
 es:
   title: "Habichuelas guisadas"

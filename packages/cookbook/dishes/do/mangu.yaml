@@ -16,7 +16,7 @@ steps: { boil-until-tender: "20, of plantain", onions: "10, during", mash: 4 }
 en:
   title: "Mangú"
   aka: [Dominican mashed plantains]
-  onions: "Steep {the onion} in {the vinegar} with a pinch of {salt}, then soften in {the oil} over a low heat, adding the liquid at the end."
+  onions: "Steep {the onion} in {the vinegar} with a pinch of {salt}, then lift out and soften in {the oil} over a low heat, adding the steeping liquid at the end."
   mash: "Mash {the plantain} while hot with {the butter}, working in {the water} gradually until very smooth. Season and top with {the onion} and the pan juices."
   tips: "Cold water keeps the mash soft as it cools."
   serve: "For breakfast, with fried {egg} and {salami}."
@@ -34,6 +34,10 @@ pt:
   mash: "Amasse {o plantain} ainda {plantain=quente} com {o butter} e junte {o water} aos poucos, até obter um purê bem liso. Acerte o sal e cubra com {o onion} e o molho da frigideira."
   tips: "A água fria evita que o purê endureça ao esfriar."
   serve: "De manhã, com {egg.sg} frito e {salami}."
+pt-PT:
+  onions: "Deixe {o onion} a marinar um pouco {no vinegar}, com uma pitada de {salt}. {onion=Escorra-o} e {onion=refogue-o} {no oil}, em lume brando. No fim, junte o líquido da marinada."
+  mash: "Esmague {o plantain} ainda {plantain=quente} com {o butter} e junte {o water} aos poucos, até obter um puré bem liso. Retifique o sal e cubra com {o onion} e o molho da frigideira."
+  serve: "De manhã, com {egg.sg} estrelado e {salami}."
 fr:
   title: "Mangú"
   aka: [purée de plantain dominicaine]
@@ -51,7 +55,7 @@ de:
 it:
   title: "Mangú"
   aka: [purè di platano dominicano]
-  onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi {onion=stufatelo} {nel oil} a fuoco dolce, unendo il liquido alla fine."
-  mash: "Schiacciate {il plantain} ancora {plantain=caldo} con {il butter}, versando a poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il fondo."
-  tips: "L'acqua fredda lo mantiene morbido mentre si raffredda."
+  onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi {onion=stufatelo} {nel oil} a fuoco dolce, unendo alla fine il liquido della marinata."
+  mash: "Schiacciate {il plantain} ancora {plantain=caldo} con {il butter}, versando a poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il {onion|suo|suo|loro|loro} fondo di cottura."
+  tips: "Grazie all'acqua fredda il mangú resta morbido anche quando si intiepidisce."
   serve: "A colazione, con {egg} al tegamino e {salami}."

@@ -56,10 +56,10 @@ de:
 it:
   title: "Chorba frik"
   aka: [zuppa algerina]
-  fry: "Rosolate {il lamb+onion+spice+salt} {nel oil} per {time} a fuoco medio. Unite {il tomato+paste} con metà {del cilantro} e cuocete {time2}."
-  simmer: "Versate {il water}, coprite e fate sobbollire {time}."
-  finish: "Aggiungete {il frik+chickpea} e cuocete {time} mescolando spesso, finché tutto è tenero. Completate con il resto {del cilantro}[ e {il mint}]."
-  tips: "Usate grano spezzato fine, o frullatelo un attimo."
+  fry: "Rosolate {il lamb+onion} {nel oil} con {il spice+salt} per {time} a fuoco medio. Unite {il tomato+paste} con metà {del cilantro} e cuocete per {time2}."
+  simmer: "Versate {il water}, coprite e fate sobbollire per {time}."
+  finish: "Aggiungete {il frik+chickpea} e cuocete per {time} mescolando spesso, finché tutto è tenero. Completate con il resto {del cilantro}[ e {il mint}]."
+  tips: "Usate {il frik} a grana fine; se i chicchi sono interi, frullateli per un attimo."
 variants:
   vegan:
     drop: [lamb]

@@ -36,6 +36,8 @@ pt:
   poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até {shrimp=ficar/ficarem} {shrimp=opaco}. Escorra, reservando uma concha da água do cozimento, e deixe esfriar."
   mix: "Misture {o shrimp+onion} com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte a água reservada, já fria. Leve à geladeira por pelo menos {time}."
   serve: "Em tigelas, com patacones ou {popcorn}."
+pt-PT:
+  serve: "Em taças, com patacones ou {popcorn}."
 fr:
   title: Ceviche de crevettes équatorien
   pickle: "Rincez {le onion}, ajoutez {le salt} et le jus {du lime}, et laissez mariner {time}."

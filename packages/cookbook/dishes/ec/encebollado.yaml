@@ -22,10 +22,10 @@ en:
   title: Encebollado
   aka: [Ecuadorian fish soup]
   base: "Soften a quarter of {the onion} with {the tomato+garlic+cumin+paprika} in {the oil} for {time}."
-  poach: "Add {the water} and most of {the salt}. Simmer {the fish} in it for {time}, lift out and break into large flakes."
+  poach: "Add {the water} and most of {the salt}. Simmer {the fish} in this broth for {time}, then lift out and break into large flakes."
   roots: "Boil {the cassava} in the broth for {time}, until soft. Lift out and dice, discarding the cores; blend a few pieces into the broth."
   pickle: "Meanwhile, rinse the rest of {the onion} and steep in the juice of {the lime} with {the cilantro} and the remaining salt."
-  plate: "Divide {the cassava+fish} among bowls, cover with boiling broth and heap the pickle on top."
+  plate: "Divide {the cassava+fish} among bowls, cover with the boiling broth and heap the pickled mixture on top."
 es:
   title: Encebollado ecuatoriano
   base: "Sofríe un cuarto {del onion} con {el tomato+garlic+cumin+paprika} en {el oil} {time}."

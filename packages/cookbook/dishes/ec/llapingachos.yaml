@@ -16,10 +16,10 @@ steps: { boil-until-tender: "20, of potato", base: "5 + 5, during", shape: 30 + 
 en:
   title: Llapingachos
   aka: [Ecuadorian potato cakes]
-  base: "Soften {the scallion+annatto} in half {the oil} for {time} and set half aside. Add {the peanut+milk} to the pan and stir for {time2} to make a pouring sauce."
+  base: "Soften {the scallion} with {the annatto} in half of {the oil} for {time}, then set half of this mixture aside. Add {the peanut+milk} to the pan and stir for {time2} to make a pourable sauce."
   shape: "Mash {the potato} with the reserved mixture and {the salt}, and cool for {time}. Shape into balls, stuff with {the cheese} and flatten."
   cook: "Cook in the remaining oil over a medium-high heat for {time} a side, until crusty. Serve with the warm sauce."
-  tips: "They are fragile: turn them only once."
+  tips: "The patties are fragile, so turn them only once."
   serve: "With a fried {egg.sg} and {avocado.sg}."
 es:
   title: Llapingachos
@@ -35,6 +35,9 @@ pt:
   cook: "Doure os llapingachos no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
   tips: "Os llapingachos são frágeis: vire-os uma só vez."
   serve: "Com {egg.sg} frito e {avocado.sg}."
+pt-PT:
+  shape: "Esmague {o potato} com o refogado reservado e {o salt} e deixe arrefecer durante {time}. Faça bolas, recheie-as com {o cheese} e achate-as."
+  serve: "Com {egg.sg} estrelado e {avocado.sg}."
 fr:
   title: Llapingachos
   base: "Faites fondre {le scallion+annatto} {time} dans la moitié {du oil} et réservez-en la moitié. Ajoutez dans la poêle {le peanut+milk} et remuez {time2} pour obtenir une sauce."

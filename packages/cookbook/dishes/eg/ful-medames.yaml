@@ -20,7 +20,7 @@ en:
   aka: [Egyptian fava beans]
   simmer: "Simmer {the beans} with {the water+cumin+salt} for {time}, until very soft."
   mash: "Off the heat, mash roughly with {the garlic+lemon}. Spoon into bowls and top with {the oil+tomato+parsley}."
-  tips: "It thickens as it stands, so keep it loose."
+  tips: "Leave the ful a little runny, as it thickens on standing."
   serve: "For breakfast, with warm {pitta.sg}."
 es:
   title: Ful medames
@@ -50,6 +50,6 @@ de:
 it:
   title: Ful medames
   simmer: "Fate sobbollire {il beans} con {il water+cumin+salt} per {time}, finché tutto è morbidissimo."
-  mash: "Fuori dal fuoco schiacciate grossolanamente con {il garlic+lemon}. Dividete nelle ciotole e completate con {il oil+tomato+parsley}."
-  tips: "Riposando il composto si addensa: tenetelo morbido."
+  mash: "Fuori dal fuoco schiacciate grossolanamente {il beans} con {il garlic+lemon}. Distribuite il ful nelle ciotole e completate con {il oil+tomato+parsley}."
+  tips: "Riposando, il ful si addensa: lasciatelo piuttosto morbido."
   serve: "A colazione, con {pitta.sg}."

@@ -23,7 +23,7 @@ en:
   title: "Koshari"
   boil: "Boil {the lentil} in plenty of water for {time}, until nearly tender, and drain."
   fry: "Fry {the onion} in {the oil} over a medium heat until deep brown. Drain on kitchen paper, keeping the oil."
-  steam: "Put {the rice+lentil+water} in a pan with a little of that oil and half of {the cumin+salt}. Cover and cook gently for {time}."
+  steam: "Put {the rice+lentil+water} in a pan with a little of that oil and half each of {the cumin+salt}. Cover and cook gently for {time}."
   sauce: "Fry {the garlic} in a little more of the oil. Add {the vinegar+tomato+chilli} with the rest of {the cumin+salt} and simmer for {time}."
   plate: "Warm {the chickpea}. Spoon the {rice} mixture into bowls, add {the pasta+chickpea} and top with the sauce and the fried {onion.pl}."
   tips: "Spread the fried onions out so that they crisp as they cool."
@@ -43,6 +43,10 @@ pt:
   sauce: "Para o molho, refogue {o garlic} em outra colher do óleo. Junte {o vinegar+tomato+chilli}, tempere com o restante {do cumin+salt} e cozinhe por {time}."
   plate: "Aqueça {o chickpea}. Distribua o arroz nos pratos, ponha por cima {o pasta+chickpea} e cubra com o molho e {o onion}."
   tips: "Espalhe bem a cebola frita sobre o papel: ela fica crocante ao esfriar."
+pt-PT:
+  boil: "Coza {o lentil} em bastante água durante {time}, até {lentil=ficar/ficarem} quase {lentil=tenro}, e {lentil=escorra-o}."
+  plate: "Aqueça {o chickpea}. Distribua o arroz pelos pratos, ponha por cima {o pasta+chickpea} e cubra com o molho e {o onion}."
+  tips: "Espalhe bem a cebola frita sobre o papel: fica estaladiça ao arrefecer."
 fr:
   title: "Koshari"
   aka: [kochari]

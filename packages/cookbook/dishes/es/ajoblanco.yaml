@@ -16,8 +16,8 @@ steps: { steep: 15, blend: 4, thin: 2, cool: 2h }
 en:
   title: Ajoblanco
   aka: [white gazpacho, chilled almond soup]
-  steep: "Soak {the bread}, soft part only, and {the almond} in half of {the water} for {time}."
-  blend: "Blend with {the garlic+vinegar+salt} for {time}, until very fine, then trickle in {the oil}."
+  steep: "Cut the crusts off {the bread}, then soak it with {the almond} in half of {the water} for {time}."
+  blend: "Add {the garlic+vinegar+salt} and blend for {time}, until very smooth, then trickle in {the oil} with the motor running."
   thin: "Blend in the remaining water and sieve."
   cool: "Chill for {time} and serve very cold[, with {the grape}]."
   tips: "Remove the green shoot from {the garlic} for a gentler soup."
@@ -37,6 +37,9 @@ pt:
   thin: "Acrescente o restante da água e coe."
   cool: "Leve à geladeira por {time} e sirva bem frio[, com {o grape}]."
   tips: "Tire o germe {do garlic} para um sabor mais suave."
+pt-PT:
+  steep: "Deixe {o bread}, sem côdea, e {o almond} de molho em metade {do water} durante {time}."
+  tips: "Retire o gérmen {do garlic} para obter um sabor mais suave."
 fr:
   title: Ajoblanco
   aka: [gaspacho blanc, soupe froide aux amandes]

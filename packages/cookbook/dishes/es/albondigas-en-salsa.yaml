@@ -40,6 +40,8 @@ pt:
   sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine} e ferva por {time2}. Acrescente {o stock} e triture tudo, até obter um molho liso."
   simmer: "Junte as almôndegas ao molho, tampe e cozinhe por {time}, até ficarem bem cozidas por dentro."
   serve: "Com {fries} ou {rice}."
+pt-PT:
+  shape: "Misture {o meat+breadcrumbs+egg+garlic+parsley+salt}. Faça bolas do tamanho de uma noz e passe-as {pelo flour}."
 fr:
   title: Albóndigas à l'espagnole
   aka: [boulettes espagnoles]

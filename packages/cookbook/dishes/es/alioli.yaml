@@ -15,9 +15,9 @@ en:
   title: Spanish alioli
   aka: [garlic mayonnaise]
   load: "Put {the egg+garlic+lemon+salt} in a tall, narrow container and pour {the oil} on top."
-  blend: "Stand a hand blender on the bottom and run it without moving it for {time}, until the mixture at the bottom turns white."
-  lift: "Raise it slowly to draw in the rest of the oil. Keep chilled and use within a day."
-  tips: "It is not cooked, so use pasteurised {egg.pl} for children and anyone pregnant or frail."
+  blend: "Rest a hand blender on the base of the container and blend, holding it still, for {time}, until the mixture at the bottom turns white."
+  lift: "Slowly raise the blender to draw in the rest of the oil. Keep the alioli chilled and use it within a day."
+  tips: "The sauce is not cooked, so use pasteurised {egg.pl} for children and anyone who is pregnant or frail."
 es:
   title: Alioli
   aka: [mayonesa de ajo, alioli casero]
@@ -32,6 +32,9 @@ pt:
   blend: "Apoie o mixer no fundo do copo e bata por {time}, sem movê-lo, até a mistura emulsionar."
   lift: "Levante o mixer devagar, sem parar de bater, para incorporar o restante do óleo. Guarde na geladeira e use no mesmo dia."
   tips: "Como o molho não vai ao fogo, use {egg.pl} pasteurizados se for servi-lo a crianças, grávidas ou pessoas de saúde frágil."
+pt-PT:
+  blend: "Apoie a varinha mágica no fundo do copo e triture durante {time}, sem a mover, até a mistura emulsionar."
+  tips: "Como o molho não vai ao lume, use {egg.pl} pasteurizados se o for servir a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: Allioli espagnol
   aka: [mayonnaise à l'ail]

@@ -19,7 +19,7 @@ en:
   aka: [Cuban-style rice]
   cook: "Fry {the garlic} in a little of {the oil}. Stir in {the rice}, add {the water+salt}, cover and cook gently for {time}. Rest for {time2}."
   fry: "Warm {the sauce}. In the remaining {oil},[ brown {the banana}, then] fry {the egg} until the whites are set and lacy."
-  plate: "Turn out cupfuls of {the rice}, spoon over {the sauce} and add {the egg+banana}."
+  plate: "For each serving, pack some of {the rice} into a cup and turn it out onto a plate. Spoon {the sauce} over the top and add {the egg+banana}."
   tips: "Wet the cup so that the rice turns out cleanly."
 es:
   title: "Arroz a la cubana"
@@ -33,6 +33,9 @@ pt:
   fry: "Aqueça {o sauce}. No restante {do oil},[ doure {o banana} e] frite {o egg} até a clara firmar."
   plate: "Molde {o rice} em uma xícara, cubra com {o sauce} e sirva com {o egg+banana}."
   tips: "Molhe a xícara antes de enchê-la, para o arroz se soltar com facilidade."
+pt-PT:
+  fry: "Aqueça {o sauce}. No resto {do oil},[ aloure {o banana} e] estrele {o egg} até a clara prender."
+  tips: "Molhe a chávena antes de a encher, para o arroz se soltar com facilidade."
 fr:
   title: "Riz à la cubaine"
   cook: "Faites blondir {le garlic} dans une cuillerée {de oil}. Nacrez {le rice}, ajoutez {le water+salt}, couvrez et cuisez {time} à feu doux. Laissez reposer {time2}."

@@ -21,7 +21,7 @@ en:
   fry: "Brown {the cuttlefish} in {the oil} in a paella pan for {time}. Add {the onion+garlic+tomato} and fry gently for {time2}, until jammy."
   cook: "Stir in {the rice}, then {the stock} mixed with {the ink+salt}. Boil for {time}, then cook over a low heat for {time2} without stirring."
   rest: "Cover with a cloth and rest off the heat for {time}."
-  tips: "The colour hides any scorching, so listen for a light crackle."
+  tips: "The dark colour makes it hard to see whether the bottom is scorching, so listen instead: a light crackle means that it is ready."
   serve: "With {aioli}."
 es:
   title: "Arroz negro"
@@ -37,6 +37,8 @@ pt:
   rest: "Cubra com um pano e deixe descansar por {time}."
   tips: "A cor escura não deixa ver se o arroz está queimando: retire-o do fogo quando ouvir leves estalos no fundo."
   serve: "Com {aioli}."
+pt-PT:
+  tips: "A cor escura não deixa ver se o arroz se está a queimar: retire-o do lume quando ouvir ligeiros estalidos no fundo."
 fr:
   title: "Arroz negro"
   aka: [riz noir à l'encre de seiche, paella noire]

@@ -30,6 +30,10 @@ pt:
   confit: "Cozinhe {o cod} no azeite, com a pele para cima, em fogo bem baixo por {time}, até as lascas se soltarem. Retire o peixe e passe o azeite para uma jarra, deixando na panela o líquido esbranquiçado que ele soltou."
   emulsify: "Fora do fogo, mexa esse líquido em círculos com o fundo de uma peneira, juntando o azeite morno em fio, até o molho engrossar. Devolva o peixe à panela e cubra com {o garlic+chilli}."
   tips: ["Compre o peixe com pele, pois é ela que dá liga ao molho. Se ele não vier dessalgado, deixe-o antes de molho na geladeira por dois dias, trocando a água várias vezes.", "Se o molho talhar, misture uma colher de água fria."]
+pt-PT:
+  confit: "Cozinhe {o cod} no azeite, com a pele para cima, em lume muito brando durante {time}, até as lascas se soltarem. Retire o peixe e passe o azeite para um jarro, deixando no tacho o líquido esbranquiçado que o peixe largou."
+  emulsify: "Fora do lume, mexa esse líquido em círculos com o fundo de um passador, juntando o azeite morno em fio, até o molho engrossar. Volte a pôr o peixe no tacho e cubra-o com {o garlic+chilli}."
+  tips: ["Compre o peixe com pele, pois é ela que liga o molho. Se não vier demolhado, deixe-o primeiro de molho no frigorífico durante dois dias, mudando a água várias vezes.", "Se o molho talhar, misture uma colher de água fria."]
 fr:
   title: "Morue au pil-pil"
   infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux, puis retirez le tout à l'écumoire et réservez. Laissez tiédir l'huile {time2}."

@@ -23,6 +23,9 @@ pt:
   title: Berenjenas con miel
   steep: "Deixe {o eggplant} de molho em água fria com {o salt} por {time}, para que as fatias não encharquem na fritura. Seque-as, passe {no flour} e sacuda o excesso."
   fry: "Frite poucas fatias de cada vez, até ficarem douradas e crocantes. Escorra, regue com {o syrup} e sirva na hora."
+pt-PT:
+  steep: "Deixe {o eggplant} de molho em água fria com {o salt} durante {time}, para que as fatias não fiquem ensopadas em gordura ao fritar. Seque-as, passe-as {pelo flour} e sacuda o excesso."
+  fry: "Frite poucas fatias de cada vez, até ficarem douradas e crocantes. Escorra-as, regue-as com {o syrup} e sirva de imediato."
 fr:
   title: Aubergines frites à l'andalouse
   aka: [aubergines au miel]

@@ -16,7 +16,7 @@ en:
   aka: [fried anchovies]
   coat: "Dry {the fish}, season with {the salt} and toss in {the flour}. Shake in a sieve to leave only a fine coat."
   fry: "Fry a handful at a time until crisp and pale gold. Drain and eat at once.[ Serve with {the lemon}.]"
-  tips: "Let the pan heat up again between batches."
+  tips: "Let the oil heat up again between batches."
 es:
   title: "Boquerones fritos"
   coat: "Seca {el fish}, {fish=sazónalo} con {el salt} y {fish=pásalo} por {el flour}. {fish=Sacúdelo} en un colador para dejar una capa fina."
@@ -28,6 +28,9 @@ pt:
   coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda os peixes em uma peneira, para tirar o excesso."
   fry: "Frite um punhado de cada vez, até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
   tips: "Deixe a gordura voltar a aquecer entre uma fritura e outra."
+pt-PT:
+  coat: "Seque {o fish}, {fish=tempere-o} com {o salt} e {fish=passe-o} {pelo flour}. Sacuda os peixes numa peneira, para tirar o excesso."
+  fry: "Frite um punhado de cada vez, até a crosta ficar crocante e dourada. Escorra o peixe e sirva-o de imediato[ com {o lemon}]."
 fr:
   title: "Friture d'anchois à l'andalouse"
   aka: [anchois frits]

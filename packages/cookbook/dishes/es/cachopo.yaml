@@ -16,7 +16,7 @@ en:
   title: "Asturian cachopo"
   fill: "Lay {the ham+cheese} on half of {the beef}, leaving a border. Cover with the other slices and press the edges together."
   coat: "Coat in {the flour}, then {the egg}, then {the breadcrumbs}."
-  fry: "Heat {2 cm} of {the oil} to {temp} in a wide, deep frying pan. Fry them one at a time for {time} a side, until golden outside and melting inside. Drain on kitchen paper."
+  fry: "Heat {2 cm} of {the oil} to {temp} in a wide, deep frying pan. Fry the cachopos one at a time for {time} on each side, until the outside is golden and the filling has melted. Drain on kitchen paper."
   tips: "Coat the edges a second time so that nothing leaks."
 es:
   title: "Cachopo asturiano"
@@ -30,6 +30,8 @@ pt:
   coat: "Passe cada cachopo {no flour}, depois {no egg} e por fim {no breadcrumbs}."
   fry: "Aqueça {2 cm} de {oil} a {temp} em uma frigideira larga e funda. Frite um cachopo de cada vez, por {time} de cada lado, até ficar dourado e {o cheese} derreter. Escorra."
   tips: "Empane as bordas de novo para o recheio não escapar."
+pt-PT:
+  coat: "Passe cada cachopo {pelo flour}, depois {pelo egg} e, por fim, {pelo breadcrumbs}."
 fr:
   title: "Cachopo asturien"
   fill: "Répartissez {le ham+cheese} sur la moitié des tranches {de beef}, en laissant les bords libres. Couvrez avec les autres tranches et pressez les bords pour les souder."

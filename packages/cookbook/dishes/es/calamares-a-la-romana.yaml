@@ -34,7 +34,10 @@ pt:
   drain: "Escorra sobre uma grade e sirva logo[, com {o lemon}]."
   tips: "Seque muito bem os anéis, senão a gordura espirra e a massa se solta."
 pt-PT:
-  tips: "Seque muito bem os anéis, senão a gordura salta e a massa não agarra."
+  tips: "Seque muito bem as argolas, senão a gordura salta e o polme não agarra."
+  batter: "Passe {o squid} por uma colher {do flour}. Bata o resto {do flour} com {o powder+salt+fizz} até obter um polme espesso."
+  fry: "Mergulhe as argolas no polme e frite-as, poucas de cada vez, durante {time}, até ficarem douradas."
+  drain: "Escorra-as sobre uma grelha e sirva-as de imediato[, com {o lemon}]."
 fr:
   title: Calamars à la romaine
   aka: [beignets de calamars, calamars frits]

@@ -30,6 +30,10 @@ pt:
   boil: "Ferva {o beans+hock+fat} {no water} em fogo alto por {time}. Retire a espuma e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido."
   finish: "Junte {o potato+chorizo+greens} e cozinhe sem tampa por {time}. Pique a carne, amasse uns pedaços de {potato.sg} para engrossar e acerte {o salt}."
   tips: "Se {o greens} {greens=estiver/estiverem} muito {greens=amargo}, {greens=escalde-o} antes de usar."
+pt-PT:
+  boil: "Ferva {o beans+hock+fat} {no water} em lume forte durante {time}. Retire a espuma e deixe cozer em lume brando durante {time2}, até tudo ficar tenro e bem cozido."
+  finish: "Junte {o potato+chorizo+greens} e deixe cozer sem tampa durante {time}. Corte a carne em pedacinhos, esmague uns pedaços de {potato.sg} para engrossar o caldo e retifique {o salt}."
+  tips: "Se {o greens} {greens=for/forem} muito {greens=amargo}, {greens=escalde-o} antes de {greens|o|a|os|as} usar."
 fr:
   title: "Soupe galicienne"
   boil: "Faites cuire {le beans+hock+fat} {time} à gros bouillons dans {le water}. Écumez et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur."

@@ -37,6 +37,10 @@ pt:
   fry: "Refogue {o onion+garlic+ham} {no oil} por {time}. Misture {o paprika} fora do fogo."
   finish: "Despeje o refogado na panela {do tripe}, junte {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Corte os embutidos em rodelas e acerte {o salt}."
   tips: "Fica ainda melhor no dia seguinte."
+pt-PT:
+  title: "Dobrada à madrilena"
+  blanch: "Ferva {o tripe+trotter} durante {time} e escorra. Cubra com água limpa, junte {o bay} e deixe cozer em lume brando durante {time2}, até tudo ficar tenro e bem cozido. Desosse e pique {o trotter}."
+  finish: "Deite o refogado na panela {do tripe}, junte {o chorizo+pudding} e cozinhe sem tampa durante {time}, até o molho engrossar. Corte os enchidos em rodelas e retifique {o salt}."
 fr:
   title: "Tripes à la madrilène"
   blanch: "Faites blanchir {le tripe+trotter} {time}, puis égouttez-les. Couvrez-les d'eau à hauteur dans une marmite, ajoutez {le bay} et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur. Désossez {le trotter} et coupez la chair en morceaux."
@@ -51,7 +55,7 @@ de:
   tips: "Am nächsten Tag schmecken die Kutteln noch besser."
 it:
   title: "Trippa alla madrilena"
-  blanch: "Sbollentate {il tripe+trotter} per {time} e scolate. Coprite a filo con acqua pulita, unite {il bay} e fate sobbollire {time2}, finché tutto è tenero e ben cotto. Disossate e tagliate {il trotter}."
+  blanch: "Sbollentate {il tripe+trotter} per {time} e scolateli. Copriteli a filo con acqua pulita, unite {il bay} e fate sobbollire per {time2}, finché tutto è tenero e ben cotto. Disossate {il trotter} e {trotter=tagliatelo} a pezzetti."
   fry: "Soffriggete {il onion+garlic+ham} {nel oil} per {time}. Unite {il paprika} fuori dal fuoco."
-  finish: "Versate il soffritto in pentola con {il chorizo+pudding} e fate restringere {time}. Affettate gli insaccati e regolate di {salt}."
+  finish: "Versate il soffritto nella pentola, aggiungete {il chorizo+pudding} e fate restringere il sugo per {time}. Affettate gli insaccati, rimetteteli in pentola e regolate di {salt}."
   tips: "Il giorno dopo è ancora più buona."

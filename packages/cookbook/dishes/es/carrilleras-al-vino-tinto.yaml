@@ -38,6 +38,10 @@ pt:
   braise: "Ponha a carne de novo na panela com {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, até ficar macia a ponto de cortar com colher."
   sauce: "Retire {o cheek+bay}, triture o molho e deixe-o reduzir até ficar brilhante. Aqueça a carne nele."
   serve: "Com {mashed-potato}."
+pt-PT:
+  title: "Bochechas em vinho tinto à espanhola"
+  brown: "Tempere {o cheek} com {o salt} e {cheek=passe-o} {pelo flour}. {cheek=Aloure-o} {no oil} durante {time} e reserve."
+  braise: "Volte a pôr a carne na panela, com {o stock+bay}. Tape e deixe estufar em lume brando durante {time}, até ficar tão tenra que se corte com uma colher."
 fr:
   title: Joues braisées au vin rouge à l'espagnole
   aka: [joues de porc au vin rouge]

@@ -15,8 +15,8 @@ steps: { fry: 2, brown: 8, finish: 2 }
 en:
   title: Spanish garlic mushrooms
   aka: [garlic mushrooms]
-  fry: "Fry {the garlic} gently in {the oil} for {time}, until pale gold, and lift out."
-  brown: "Fry {the mushroom} over a high heat for {time}, until the juices have gone and the edges brown."
+  fry: "Fry {the garlic} gently in {the oil} for {time}, until pale gold, then remove from the pan and set aside."
+  brown: "Fry {the mushroom} over a high heat for {time}, until the juices have evaporated and the edges are brown."
   finish: "Add {the garlic+chilli+wine+salt}, toss for {time} and scatter with {the parsley}."
   tips: "Add salt only at the end, or the mushrooms will stew."
 es:

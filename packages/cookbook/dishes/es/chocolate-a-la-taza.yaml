@@ -15,7 +15,7 @@ en:
   aka: [hot chocolate]
   warm: "Dissolve {the starch} in a splash of {the milk}. Heat the rest with {the sugar} until steaming."
   thicken: "Whisk in {the chocolate} until melted, add the starch mixture and stir over a low heat for {time}, until it coats a spoon."
-  tips: "It thickens as it stands, so stop while it still pours easily."
+  tips: "The drink thickens as it stands, so take it off the heat while it still pours easily."
 es:
   title: "Chocolate a la taza"
   aka: [chocolate caliente]
@@ -28,6 +28,8 @@ pt:
   warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
   thicken: "Junte {o chocolate} à panela e mexa até derreter. Acrescente {o starch} {starch=dissolvido} e cozinhe em fogo baixo por {time}, mexendo sempre, até a bebida engrossar e cobrir as costas da colher."
   tips: "O chocolate engrossa ao descansar: retire-o do fogo ainda fluido."
+pt-PT:
+  warm: "Dissolva {o starch} num pouco {do milk}. Aqueça o restante com {o sugar} até começar a fumegar."
 fr:
   title: "Chocolat chaud à l'espagnole"
   aka: [chocolat chaud]

@@ -55,8 +55,8 @@ de:
   tips: "Immer eine Sterntülle nehmen: Glatte Churros können im Öl platzen."
 it:
   title: Churros
-  dough: "Fate bollire {il water} con {il salt}. Fuori dal fuoco versate {il flour} in una sola volta e mescolate fino a ottenere un impasto sodo e liscio. Fate intiepidire {time2}."
-  pipe: "Riempite con l'impasto una tasca robusta con bocchetta a stella, senza lasciare aria. Formate bastoncini di {12 cm} su un tagliere."
+  dough: "Fate bollire {il water} con {il salt}. Fuori dal fuoco versate {il flour} in una sola volta e mescolate fino a ottenere un impasto sodo e liscio. Fate intiepidire per {time2}."
+  pipe: "Trasferite l'impasto in una robusta tasca da pasticciere con bocchetta a stella, senza lasciare bolle d'aria. Formate su un tagliere dei bastoncini di {12 cm}."
   fry: "Friggetene pochi alla volta per {time}, tenendovi a distanza, finché sono dorati e croccanti."
   coat: "Scolateli su carta da cucina e passateli {nel sugar+cinnamon}."
   tips: "Usate sempre la bocchetta a stella: i churros lisci possono scoppiare nell'olio."

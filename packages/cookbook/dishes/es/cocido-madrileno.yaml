@@ -26,7 +26,7 @@ en:
   roots: "Add {the chicken+potato+carrot} and simmer for {time}, until everything is tender and cooked through. Season with {salt}."
   greens: "Meanwhile, simmer {the cabbage+chorizo} in a separate pan of water for {time} and drain."
   soup: "Strain the broth[ and cook {the vermicelli} in it for {time}]. Serve the soup first, then the vegetables and sliced meats on a platter."
-  tips: "Top up only with boiling water, as cold water toughens the pulses."
+  tips: "If the pot needs more liquid, add only boiling water, as cold water toughens the pulses."
 es:
   title: Cocido madrileño
   aka: [cocido, cocido de garbanzos]
@@ -46,7 +46,7 @@ fr:
   title: Cocido madrilène
   aka: [cocido, pot-au-feu espagnol]
   boil: "Portez à ébullition {le beef+bone+pork} dans {le water} et écumez. Ajoutez {le chickpeas}, faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
-  roots: "Ajoutez {le chicken+potato+carrot} et poursuivez {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Rectifiez en {salt}."
+  roots: "Ajoutez {le chicken+potato+carrot} et poursuivez {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Rectifiez l'assaisonnement en {salt}."
   greens: "Pendant ce temps, cuisez {le cabbage+chorizo} {time} dans une autre casserole d'eau et égouttez."
   soup: "Filtrez le bouillon[ et cuisez-y {le vermicelli} {time}]. Servez-le d'abord, puis apportez les légumes et les viandes tranchées."
   tips: "Ne complétez qu'à l'eau bouillante : l'eau froide durcit les légumes secs."

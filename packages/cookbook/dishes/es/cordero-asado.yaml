@@ -43,6 +43,6 @@ de:
   tips: "Etwas Wasser nachgießen, sobald die Flüssigkeit im Bräter verdampft ist."
 it:
   title: "Agnello arrosto alla castigliana"
-  roast: "Massaggiate {il lamb} con {il lard+salt+garlic} e {lamb=mettetelo} in teglia con la pelle in giù, con {il water+wine}. Infornate per {time}, girate e cuocete ancora {time2}, bagnando con il fondo, finché la carne si stacca dall'osso."
-  crisp: "Alzate il forno a {temp} per {time}, finché la pelle è croccante. Servite con il fondo."
+  roast: "Massaggiate {il lamb} con {il lard+salt+garlic}, {lamb=mettetelo} in una teglia con la pelle verso il basso e aggiungete {il water+wine}. Infornate per {time}, poi girate la carne e cuocetela ancora per {time2}, bagnandola con il fondo, finché si stacca dall'osso."
+  crisp: "Alzate il forno a {temp} e cuocete ancora per {time}, finché la pelle è croccante. Servite la carne con il suo fondo di cottura."
   tips: "Aggiungete acqua quando la teglia si asciuga."

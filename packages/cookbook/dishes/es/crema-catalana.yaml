@@ -18,7 +18,7 @@ en:
   whisk: "Whisk {the yolk+cornstarch} with two thirds of {the sugar}, then strain in the warm liquid."
   thicken: "Stir over a low heat for {time}, until thick, without letting it boil. Pour into shallow dishes."
   burn: "Just before serving, sprinkle with the rest of {the sugar} and caramelise with a blowtorch."
-  tips: "Blot the surface dry first for a crisper crust."
+  tips: "For a crisper crust, blot the surface dry before adding the sugar."
 es:
   title: Crema catalana
   infuse: "Calienta {el milk} con {el stick} y unas tiras de piel {del lemon}. Cuando vaya a hervir, apaga el fuego, tapa y deja reposar {time2}."
@@ -34,6 +34,9 @@ pt:
   thicken: "Mexa em fogo baixo por {time}, sem ferver, até engrossar. Distribua em tigelas rasas."
   burn: "Na hora de servir, polvilhe com o restante {do sugar} e queime com um maçarico."
   tips: "Seque a superfície do creme antes de polvilhar, para a crosta ficar mais crocante."
+pt-PT:
+  thicken: "Mexa em lume brando durante {time}, sem deixar ferver, até engrossar. Distribua por taças baixas."
+  burn: "No momento de servir, polvilhe com o resto {do sugar} e queime com um maçarico."
 fr:
   title: Crème catalane
   infuse: "Portez {le milk} à frémissement avec {le stick} et des rubans de zeste {de lemon.sg}. Couvrez et laissez infuser {time2}."

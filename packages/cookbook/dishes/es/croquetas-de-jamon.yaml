@@ -22,9 +22,9 @@ en:
   aka: [ham croquettes, Spanish croquettes]
   roux: "Melt {the butter} over a low heat[ and soften {the onion} for {time}]. Add {the ham+flour} and stir for {time2}."
   sauce: "Gradually beat in {the milk} and stir for {time}, until the mixture comes away from the pan. Season with {salt+nutmeg} and spread in a dish."
-  shape: "Shape spoonfuls into short logs. Coat in {the egg}, then {the breadcrumbs}, leaving no gaps."
+  shape: "Shape spoonfuls of the chilled mixture into short logs. Coat them in {the egg}, then in {the breadcrumbs}, leaving no gaps."
   fry: "Fry a few at a time for {time}, until golden, and drain on kitchen paper."
-  tips: "Crowding the pan cools the oil and makes them burst."
+  tips: "Do not crowd the pan, or the oil will cool and the croquetas will burst."
 es:
   title: Croquetas caseras
   aka: [croquetas de jamón serrano, croquetas de pollo]
@@ -41,6 +41,9 @@ pt:
   shape: "Molde os croquetes e passe-os {no egg} e depois {no breadcrumbs}, sem deixar falhas."
   fry: "Frite poucos croquetes de cada vez por {time}, até dourarem, e escorra em papel absorvente."
   tips: "Não frite muitos croquetes de uma vez, senão o óleo esfria e eles se abrem."
+pt-PT:
+  shape: "Molde os croquetes e passe-os {pelo egg} e depois {pelo breadcrumbs}, sem deixar falhas."
+  tips: "Não frite muitos de uma vez, senão o óleo arrefece e os croquetes abrem-se."
 fr:
   title: Croquetas espagnoles
   aka: [croquettes au jambon, croquettes espagnoles]

@@ -40,6 +40,9 @@ pt:
   fill: "Divida a massa ao meio e abra dois retângulos finos de {pan 30x35}. Ponha um deles na assadeira forrada, espalhe o recheio, cubra com o outro e feche, torcendo a borda."
   bake: "Faça um furo no centro[, pincele com {o egg}] e asse por {time}, até dourar. Sirva morna ou fria."
   tips: "Espere o recheio esfriar bem: se estiver quente, ele encharca a massa de baixo."
+pt-PT:
+  fill: "Divida a massa ao meio e estenda dois retângulos finos de {pan 30x35}. Ponha um deles no tabuleiro forrado, espalhe o recheio, cubra com o outro e feche, torcendo a borda."
+  tips: "Deixe o recheio arrefecer bem: se estiver quente, encharca a massa de baixo."
 fr:
   title: Empanada galicienne au thon
   fry: "Faites fondre {le onion+red-pepper} {time} dans {le oil}. Égouttez les légumes en gardant l'huile, puis faites-les cuire {time2} avec {le passata}. Ajoutez {le tuna} et laissez refroidir."

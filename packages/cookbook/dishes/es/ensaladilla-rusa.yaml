@@ -18,9 +18,9 @@ en:
   title: Ensaladilla rusa
   aka: [Spanish potato salad]
   boil: "Simmer {the potato+carrot} whole in water for {time}, until tender[, adding {the pea} for the last {time2}]."
-  dice: "Drain and leave to cool. Peel {the potato}, finely dice {the potato+carrot} and crush lightly with a fork."
+  dice: "Drain and leave to cool. Peel {the potato}, then finely dice {the potato+carrot} and crush them lightly with a fork."
   mix: "Fold in {the egg+tuna+green-olive+mayonnaise} and season with {salt}."
-  tips: "Dress the vegetables only when cold, or the sauce will split."
+  tips: "Let the vegetables cool completely before you dress them, or the dressing will split."
 es:
   title: Ensaladilla rusa
   boil: "Cuece {el potato+carrot} en agua, sin trocear, durante {time}, hasta que todo esté tierno[; añade {el pea} cuando falten {time2}]."
@@ -34,12 +34,16 @@ pt:
   dice: "Escorra, deixe esfriar, descasque e corte em cubinhos, amassando um pouco com o garfo."
   mix: "Misture {o egg+tuna+green-olive+mayonnaise} e acerte {o salt}."
   tips: "Só junte {o mayonnaise} quando os legumes estiverem frios, senão o molho talha."
+pt-PT:
+  title: "Salada russa à espanhola"
+  boil: "Coza {o potato+carrot} em água, sem {potato+carrot|o|a|os|as} cortar, durante {time}, até {potato+carrot=ficar/ficarem} {potato+carrot=tenro}[; junte {o pea} nos últimos {time2}]."
+  dice: "Escorra os legumes e deixe-os arrefecer. Descasque {o potato} e corte tudo em cubinhos, esmagando um pouco com o garfo."
 fr:
   title: Ensaladilla rusa
   aka: [salade russe espagnole]
   boil: "Faites cuire {le potato+carrot} à l'eau {time}, sans les couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
   dice: "Égouttez les légumes et laissez-les refroidir. Pelez {le potato}, taillez {le potato+carrot} en petits dés et écrasez-les légèrement à la fourchette."
-  mix: "Incorporez {le egg+tuna+green-olive+mayonnaise} et rectifiez en {salt}."
+  mix: "Incorporez {le egg+tuna+green-olive+mayonnaise} et rectifiez l'assaisonnement en {salt}."
   tips: "Attendez que les légumes soient froids pour ajouter {le mayonnaise}, sinon la sauce tourne."
 de:
   title: Ensaladilla rusa
@@ -52,6 +56,6 @@ it:
   title: Ensaladilla spagnola
   aka: [insalata russa spagnola]
   boil: "Lessate {il potato+carrot} intere per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
-  dice: "Scolate, fate raffreddare, pelate e tagliate a dadini, schiacciando un poco con la forchetta."
+  dice: "Scolate le verdure e fatele raffreddare. Pelate {il potato}, poi {potato=tagliatelo} a dadini insieme {al carrot} e schiacciate leggermente il tutto con la forchetta."
   mix: "Incorporate {il egg+tuna+green-olive+mayonnaise} e regolate di {salt}."
-  tips: "Condite solo quando le verdure sono fredde, o la salsa si separa."
+  tips: "Condite solo quando le verdure sono fredde, altrimenti la salsa si separa."

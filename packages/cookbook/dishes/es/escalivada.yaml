@@ -14,10 +14,10 @@ steps: { heat-oven: 200C, roast: 50-60, sweat: 20, dress: 10 }
 en:
   title: Escalivada
   aka: [Catalan roasted vegetables]
-  roast: "Prick {the eggplant}. Rub with a little of {the oil}, along with {the red-pepper+onion}, and roast whole for {time}, turning once, until charred and soft."
+  roast: "Prick {the eggplant} and put on a tray with {the red-pepper+onion}. Rub the vegetables with a little of {the oil} and roast them whole for {time}, turning once, until charred and soft."
   sweat: "Put in a bowl, cover and leave for {time} to loosen the skins."
-  dress: "Peel, seed and tear into strips. Dress with {the salt}[, {the garlic}], the remaining oil and the roasting juices."
-  tips: "Never peel under the tap, which washes off the flavour."
+  dress: "Peel the vegetables, remove the seeds and tear the flesh into strips. Dress with {the salt}[, {the garlic}], the remaining oil and the roasting juices."
+  tips: "Do not peel the vegetables under running water, as it washes away their flavour."
 es:
   title: Escalivada
   roast: "Pincha {el eggplant}. {eggplant=Úntalo} con un poco {del oil}, igual que {el red-pepper+onion}, y asa las verduras enteras {time}, dándoles la vuelta una vez, hasta que todo esté tostado y tierno."
@@ -30,6 +30,10 @@ pt:
   sweat: "Deixe descansar em uma tigela tampada por {time}."
   dress: "Tire a pele e as sementes dos legumes e rasgue-os em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido que eles soltaram."
   tips: "Não descasque os legumes em água corrente, para que não percam sabor."
+pt-PT:
+  roast: "Pique {o eggplant} com um garfo. Unte {o eggplant+red-pepper+onion} com um pouco {do oil} e asse os legumes inteiros durante {time}, virando-os uma vez, até ficarem tostados e macios."
+  sweat: "Deixe-os repousar numa tigela tapada durante {time}."
+  dress: "Tire a pele e as sementes dos legumes e rasgue-os em tiras. Tempere-os com {o salt}[, {o garlic}], o resto do azeite e o líquido que largaram."
 fr:
   title: Escalivade
   roast: "Piquez {le eggplant} et {eggplant=posez-le} sur une plaque avec {le red-pepper+onion}. Enduisez les légumes d'un peu {de oil} et enfournez-les pour {time}, en les retournant une fois, jusqu'à ce qu'ils soient tendres et que leur peau ait noirci."

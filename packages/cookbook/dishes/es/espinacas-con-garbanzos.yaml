@@ -19,7 +19,7 @@ en:
   title: Seville spinach with chickpeas
   aka: [Spanish chickpeas and spinach]
   fry: "Fry {the garlic+bread} in {the oil} for {time}, until golden, and lift out."
-  pound: "Pound to a paste with {the cumin}, {vinegar}, {salt} and a little of {the water}."
+  pound: "Pound the fried ingredients to a paste with {the cumin}, {vinegar}, {salt} and a little of {the water}."
   wilt: "Stir {the paprika} into the warm oil, add {the spinach} at once and wilt for {time}."
   simmer: "Add {the chickpea}, the paste and the remaining water. Simmer for {time}, until thick and juicy."
   serve: "With fingers of fried {bread}."
@@ -37,6 +37,8 @@ pt:
   wilt: "Ponha {o paprika} no azeite morno, junte logo {o spinach} e refogue por {time}."
   simmer: "Acrescente {o chickpea}, a pasta e o restante da água. Cozinhe por {time}, até encorpar."
   serve: "Com fatias de {bread} frito."
+pt-PT:
+  title: "Grão com espinafres à sevilhana"
 fr:
   title: Épinards aux pois chiches à la sévillane
   fry: "Faites dorer {le garlic+bread} {time} dans {le oil}, puis retirez-les de la poêle."

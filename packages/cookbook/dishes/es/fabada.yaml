@@ -32,11 +32,14 @@ pt:
   simmer: "Junte {o chorizo+black-pudding+pork+saffron} e cozinhe em fogo baixo por {time}, até tudo ficar macio. Acrescente um pouco de água fria duas ou três vezes."
   rest: "Acerte {o salt} e deixe descansar por {time}. Corte as carnes em pedaços e sirva-as sobre {o beans}."
   tips: "Balance a panela em vez de mexer, para os grãos não se desfazerem."
+pt-PT:
+  simmer: "Junte {o chorizo+black-pudding+pork+saffron} e deixe cozer em lume brando durante {time}, até tudo ficar tenro. Acrescente um pouco de água fria duas ou três vezes."
+  tips: "Agite o tacho em vez de mexer, para o feijão não se desfazer."
 fr:
   title: Fabada asturienne
   boil: "Mettez {le beans} dans une cocotte avec {le water}. Faites bouillir {time} à gros bouillons et écumez."
   simmer: "Ajoutez {le chorizo+black-pudding+pork+saffron} et laissez à peine frémir {time}, jusqu'à ce que tout soit tendre. Mouillez deux ou trois fois d'un peu d'eau froide."
-  rest: "Rectifiez en {salt} et laissez reposer {time}. Tranchez les viandes et disposez-les sur le dessus pour servir."
+  rest: "Rectifiez l'assaisonnement en {salt} et laissez reposer {time}. Tranchez les viandes et disposez-les sur le dessus pour servir."
   tips: "Secouez la cocotte au lieu de remuer, pour ne rien écraser."
 de:
   title: Fabada asturiana

@@ -19,9 +19,9 @@ steps: { toast: 2 + 3, fry: 5 + 5, cook: 8, rest: 4 }
 en:
   title: Fideuà
   aka: [noodle paella]
-  toast: "If necessary, break {the noodles} into short pieces. Sear {the shrimp} in half of {the oil} in a paella pan for {time} and lift out. Toast {the noodles} for {time2}, until golden, and lift out too."
+  toast: "If necessary, break {the noodles} into short pieces. Sear {the shrimp} in half of {the oil} in a paella pan for {time}, then transfer to a plate. Toast {the noodles} in the same pan for {time2}, until golden, and set aside."
   fry: "Fry {the squid} in the remaining oil for {time}. Add {the garlic+paprika+tomato} and cook for {time2}."
-  cook: "Return {the noodles} to the pan, add {the stock+saffron} and season with {salt}. Boil without stirring for {time}, until dry, laying {the shrimp} on top halfway through."
+  cook: "Return {the noodles} to the pan, add {the stock+saffron} and season with {salt}. Boil without stirring for {time}, until the liquid is absorbed, laying {the shrimp} on top halfway through."
   rest: "Cover with a cloth and rest off the heat for {time}."
   serve: "With {aioli}."
 es:
@@ -40,12 +40,14 @@ pt:
   cook: "Acrescente {o noodles+stock+saffron} e acerte {o salt}. Ferva sem mexer por {time}, até o líquido secar; na metade do tempo, ponha {o shrimp} por cima."
   rest: "Cubra com um pano e deixe descansar por {time}."
   serve: "Com {aioli}."
+pt-PT:
+  toast: "Se necessário, parta {o noodles} em pedaços curtos. Sele {o shrimp} em metade {do oil} durante {time}, numa frigideira para paella, e reserve. Aloure {o noodles} durante {time2} e reserve também."
 fr:
   title: Fideuà
   aka: [paella de pâtes]
   toast: "Au besoin, cassez {le noodles} en petits tronçons. Saisissez {le shrimp} {time} dans la moitié {du oil}, dans une poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
   fry: "Faites revenir {le squid} {time} dans le reste d'huile. Ajoutez {le garlic+paprika+tomato} et cuisez {time2}."
-  cook: "Ajoutez {le noodles+stock+saffron} et rectifiez en {salt}. Laissez bouillir {time} sans remuer, jusqu'à absorption ; posez {le shrimp} dessus à mi-cuisson."
+  cook: "Ajoutez {le noodles+stock+saffron} et rectifiez l'assaisonnement en {salt}. Laissez bouillir {time} sans remuer, jusqu'à absorption ; posez {le shrimp} dessus à mi-cuisson."
   rest: "Laissez reposer {time} sous un linge."
   serve: "Avec {du aioli}."
 de:

@@ -32,6 +32,10 @@ pt:
   fry: "Frite por {time}, virando, até ficarem dourados e bem cozidos por dentro. Escorra e corte na diagonal."
   serve: "Com {fries} e {mayonnaise}."
   tips: "Deixe os rolos meia hora na geladeira antes de fritar, para que não se abram."
+pt-PT:
+  coat: "Passe os rolos {pelo flour}, {pelo egg} e {pelo crumbs}, fechando bem as pontas."
+  fry: "Frite-os durante {time}, virando-os, até ficarem dourados e bem cozinhados por dentro. Escorra-os e corte-os na diagonal."
+  tips: "Deixe os rolos meia hora no frigorífico antes de os fritar, para que não se abram."
 fr:
   title: Flamenquín de Cordoue
   roll: "Disposez {le pork} de façon à former un fin rectangle par personne. Répartissez {le ham} dessus et formez des rouleaux bien serrés de {3 cm} de diamètre."
@@ -48,8 +52,8 @@ de:
   tips: "Die panierten Rollen eine halbe Stunde kalt stellen, dann öffnen sie sich beim Ausbacken nicht."
 it:
   title: Flamenquín di Cordova
-  roll: "Sovrapponete {il pork} formando un rettangolo sottile a persona. Distribuite {il ham} e arrotolate stretto, a circa {3 cm} di spessore."
+  roll: "Sovrapponete leggermente {il pork} in modo da formare un rettangolo sottile per ogni commensale. Distribuitevi sopra {il ham} e arrotolate stringendo bene, per ottenere dei rotoli spessi circa {3 cm}."
   coat: "Passate i rotoli {nel flour}, {nel egg} e {nel crumbs}, sigillando le estremità."
-  fry: "Friggeteli per {time}, girandoli, finché sono dorati e ben cotti al centro. Scolate e tagliate di sbieco."
+  fry: "Friggete i rotoli per {time}, girandoli, finché sono dorati e ben cotti al centro. Scolateli e tagliateli in diagonale."
   serve: "Con {fries} e {mayonnaise}."
-  tips: "Mezz'ora in frigorifero prima di friggerli evita che si aprano."
+  tips: "Tenete i rotoli in frigorifero per mezz'ora prima di friggerli: così non si apriranno."

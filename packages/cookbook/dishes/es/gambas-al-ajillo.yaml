@@ -33,6 +33,8 @@ pt:
   cook: "Aumente o fogo, junte {o shrimp+salt} e cozinhe por {time}, virando uma vez, até {o shrimp} {shrimp=ficar/ficarem} {shrimp=opaco}."
   finish: "[Polvilhe com {o parsley}. ]Leve à mesa com o azeite ainda borbulhando."
   serve: "Com {bread} para molhar no azeite."
+pt-PT:
+  cook: "Aumente o lume, junte {o shrimp+salt} e cozinhe durante {time}, {shrimp=virando-o} uma vez, até {shrimp=ficar/ficarem} {shrimp=opaco}."
 fr:
   title: Gambas al ajillo
   aka: [gambas à l'ail, crevettes à l'ail]

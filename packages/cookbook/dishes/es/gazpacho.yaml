@@ -20,7 +20,7 @@ en:
   aka: [cold tomato soup]
   blend: "Blend {the tomato+cucumber+green-pepper+garlic+bread} with {the vinegar+salt} at full speed for {time}."
   emulsify: "With the motor running, trickle in {the oil}, until the soup turns orange and creamy."
-  strain: "Press through a sieve and thin to your liking with {the water}."
+  strain: "Press the soup through a sieve and thin it to your liking with {the water}."
   tips: "Taste again once cold, as chilling dulls the seasoning."
 es:
   title: Gazpacho andaluz

@@ -17,7 +17,7 @@ en:
   title: Huevos a la flamenca
   aka: [flamenco eggs]
   sauce: "Fry {the onion+ham} in {the oil} for {time}. Add {the tomato+pea}, simmer for {time2}, until thick, and season with {salt}."
-  bake: "Divide between small baking dishes, make hollows and crack in {the egg}.[ Tuck {the chorizo} around the edges.] Bake for {time}, until the whites are set."
+  bake: "Divide the sauce between small baking dishes, make hollows in it and crack in {the egg}.[ Tuck {the chorizo} around the edges.] Bake for {time}, until the whites are set."
 es:
   title: Huevos a la flamenca
   sauce: "Sofríe {el onion+ham} en {el oil} {time}. Añade {el tomato+pea} y cocina {time2}, hasta que la salsa espese. Ajusta de {salt}."
@@ -26,6 +26,8 @@ pt:
   title: Ovos à flamenca
   sauce: "Refogue {o onion+ham} {no oil} por {time}. Junte {o tomato+pea}, cozinhe por {time2}, até engrossar, e acerte {o salt}."
   bake: "Distribua o molho em travessas de forno individuais, abra cavidades e quebre {o egg} dentro delas.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
+pt-PT:
+  bake: "Distribua o molho por recipientes individuais, abra umas covas e parta {o egg} lá para dentro.[ Disponha {o chorizo} à volta.] Leve ao forno durante {time}, até as claras ficarem firmes."
 fr:
   title: Œufs à la flamenca
   sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, puis laissez réduire {time2}. Goûtez et ajoutez {du salt} si nécessaire."

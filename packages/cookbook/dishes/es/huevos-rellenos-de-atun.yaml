@@ -12,7 +12,7 @@ items:
 steps: { hard-boil: "10, of egg", fill: 10 }
 en:
   title: "Spanish tuna-stuffed eggs"
-  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna}, {sauce} and a little of {the mayonnaise}. Fill the whites, coat with the remaining {mayonnaise} and grate the last yolks on top.[ Finish with {the olive}.]"
+  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna}, {sauce} and a little of {the mayonnaise}. Fill the whites with this mixture, coat them with the rest of {the mayonnaise} and grate the remaining yolks on top.[ Finish with {the olive}.]"
   tips: "Shave a sliver off each base so that the halves sit flat."
 es:
   title: "Huevos rellenos de atún"
@@ -22,6 +22,8 @@ pt:
   title: "Ovos recheados com atum"
   fill: "Corte {o egg} ao meio, no sentido do comprimento, e retire as gemas. Reserve um pouco delas e amasse o restante com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima a gema reservada.[ Decore com {o olive}.]"
   tips: "Corte uma lasquinha da base de cada clara, para que não tombe no prato."
+pt-PT:
+  fill: "Corte {o egg} ao meio, no sentido do comprimento, e retire as gemas. Reserve um pouco delas e esmague o resto com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra-as com o restante {do mayonnaise} e rale por cima a gema reservada.[ Decore com {o olive}.]"
 fr:
   title: "Œufs farcis au thon"
   fill: "Coupez {le egg} en deux dans la longueur et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs de cette farce, nappez-les du reste {du mayonnaise} et râpez par-dessus les jaunes restants.[ Décorez avec {le olive}.]"

@@ -16,7 +16,7 @@ en:
   fry: "Fry {the potato} in {the oil} in a deep frying pan over a medium heat for {time}, until tender, then over a high heat for {time2} to brown. Lift onto a plate and sprinkle with {salt}."
   eggs: "Carefully pour off most of the oil and fry {the egg} in the rest, until lacy at the edges and still runny in the middle."
   break: "Lay {the egg} on top of {the potato}[, add {the ham}] and cut through everything at the table, so that the runny centres spill out."
-  tips: "Warm the plate first, as this cools fast."
+  tips: "Warm the plate first, as this dish cools quickly."
 es:
   title: Huevos rotos
   aka: [huevos rotos con jamón]
@@ -30,6 +30,8 @@ pt:
   eggs: "Retire com cuidado quase todo o azeite e frite {o egg} no que sobrar, deixando a borda crocante e a gema mole."
   break: "Ponha {o egg} sobre {o potato}[ e junte {o ham}]. À mesa, corte {o egg} em pedaços, para a gema escorrer."
   tips: "Aqueça a travessa antes, pois o prato esfria depressa."
+pt-PT:
+  eggs: "Retire com cuidado quase todo o azeite e estrele {o egg} no que sobrar, deixando a borda estaladiça e a gema mole."
 fr:
   title: Huevos rotos
   aka: [œufs cassés à l'espagnole]

@@ -29,6 +29,8 @@ pt:
   cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante {do milk} com {o zest} e a maior parte {do sugar}. Junte {o starch} {starch=dissolvido} e mexa em fogo baixo por cerca de {time}, até engrossar bem. Espalhe o creme em uma travessa untada, formando uma camada de {2 cm}."
   fry: "Corte o creme em quadrados e passe-os {no flour} e {no egg}. Frite-os {no oil} a {temp} por cerca de {time}, até dourarem. Escorra e passe-os {no cinnamon} {cinnamon=misturado} com o restante {do sugar}."
   tips: "Frite os quadrados bem frios, para não se desfazerem."
+pt-PT:
+  fry: "Corte o creme em quadrados e passe-os {pelo flour} e {pelo egg}. Frite-os {no oil} a {temp} durante cerca de {time}, até ficarem dourados. Escorra-os e passe-os {pelo cinnamon} {cinnamon=misturado} com o resto {do sugar}."
 fr:
   title: "Leche frita"
   aka: [lait frit]
@@ -44,6 +46,6 @@ de:
 it:
   title: "Latte fritto spagnolo"
   aka: [latte fritto]
-  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e fate addensare bene a fuoco dolce per circa {time}, mescolando. Stendete uno strato di {2 cm} in una pirofila unta."
-  fry: "Tagliate a quadrati e passateli {nel flour} e {nel egg}. Dorateli {nel oil} a {temp} per circa {time}, scolateli e rotolateli {nel cinnamon} con il resto {del sugar}."
+  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto {del milk} con {il zest} e gran parte {del sugar}, unite {il starch} {starch=stemperato} e fate addensare bene a fuoco dolce per circa {time}, mescolando. Stendete la crema in una pirofila unta, in uno strato di {2 cm}."
+  fry: "Tagliate la crema a quadrati e passateli {nel flour} e {nel egg}. Dorateli {nel oil} a {temp} per circa {time}, scolateli e passateli nel resto {del sugar} mescolato con {il cinnamon}."
   tips: "Friggete i quadrati ben freddi, così non si rompono."

@@ -24,7 +24,7 @@ en:
   fry: "Soften {the onion+green-pepper+garlic+carrot} in {the oil} in a large pan for {time}. Stir in {the paprika} off the heat."
   start: "Add {the lentil+chorizo+bay+water}. Bring to the boil, skim and simmer, half covered, for {time}."
   simmer: "Add {the potato+salt} and simmer for {time} more, until everything is tender. Top up with water if it looks dry."
-  rest: "Mash a ladleful, stir it back in to thicken the stew and rest for {time}."
+  rest: "Mash a ladleful of the stew and stir it back in to thicken the rest. Leave to stand for {time} before serving."
   tips: "A few drops of {vinegar} in each bowl lift the flavour."
 es:
   title: Lentejas estofadas
@@ -49,6 +49,10 @@ pt:
   simmer: "Junte {o potato+salt} e cozinhe por mais {time}, até tudo ficar macio. Ponha mais água se secar."
   rest: "Amasse uma concha das lentilhas, junte de novo à panela para engrossar o caldo e deixe descansar por {time}."
   tips: "Umas gotas de {vinegar} no prato realçam o sabor."
+pt-PT:
+  start: "Acrescente {o lentil+chorizo+bay+water}. Deixe levantar fervura, retire a espuma e coza em lume brando durante {time}, com a tampa entreaberta."
+  simmer: "Junte {o potato+salt} e deixe cozer durante mais {time}, até tudo ficar tenro. Acrescente água se começar a secar."
+  rest: "Esmague uma concha das lentilhas, volte a juntá-las à panela para engrossar o caldo e deixe repousar durante {time}."
 fr:
   title: Lentilles à l'espagnole
   aka: [lentilles au chorizo, ragoût de lentilles]
@@ -69,9 +73,9 @@ it:
   title: Lenticchie alla spagnola
   aka: [lenticchie con chorizo]
   fry: "Soffriggete {il onion+green-pepper+garlic+carrot} {nel oil} per {time}. Unite {il paprika} fuori dal fuoco."
-  start: "Aggiungete {il lentil+chorizo+bay+water}. Portate a bollore, schiumate e cuocete {time} a fuoco basso con il coperchio socchiuso."
-  simmer: "Unite {il potato+salt} e cuocete altri {time}, finché tutto è tenero. Se si asciuga, aggiungete acqua."
-  rest: "Schiacciate un mestolo di zuppa, rimettetelo in pentola per addensare e fate riposare {time}."
+  start: "Aggiungete {il lentil+chorizo+bay+water}. Portate a bollore, schiumate e cuocete per {time} a fuoco basso con il coperchio socchiuso."
+  simmer: "Unite {il potato+salt} e cuocete per altri {time}, finché tutto è tenero. Se la zuppa si asciuga troppo, aggiungete un po' d'acqua."
+  rest: "Per addensare la zuppa, prelevatene un mestolo, schiacciatelo e rimettetelo in pentola. Fate riposare per {time}."
   tips: "Qualche goccia di {vinegar} nel piatto ravviva il sapore."
 variants:
   quick:
@@ -85,7 +89,7 @@ variants:
     en:
       {
         title: Quick Spanish lentil stew,
-        warm: "Add {the lentil+chorizo+bay+water} and simmer for {time}. Mash a ladleful to thicken and season with {the salt}.",
+        warm: "Add {the lentil+chorizo+bay+water} and simmer for {time}. Mash a ladleful of the stew, stir it back in to thicken the rest and season with {the salt}.",
       }
     es:
       {
@@ -110,5 +114,5 @@ variants:
     it:
       {
         title: Lenticchie veloci alla spagnola,
-        warm: "Unite {il lentil+chorizo+bay+water} e cuocete {time}. Schiacciatene un mestolo per addensare e aggiungete {il salt}.",
+        warm: "Unite {il lentil+chorizo+bay+water} e cuocete per {time}. Schiacciate un mestolo di legumi per addensare la zuppa e aggiungete {il salt}.",
       }

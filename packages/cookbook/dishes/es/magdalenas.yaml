@@ -18,7 +18,7 @@ en:
   whisk: "Set aside a little of {the sugar}. Whisk the rest with {the egg} for {time}, until pale and tripled in volume."
   mix: "Whisk in {the oil+milk+zest}, then sift in {the flour+powder} and fold until smooth."
   bake: "Fill paper cases in a muffin tin three quarters full and sprinkle with the reserved {sugar}. Bake for {time}, until domed and golden."
-  tips: "Cold batter in a hot oven is what makes the peak."
+  tips: "Putting cold batter into a hot oven is what gives magdalenas their domed tops."
 es:
   title: Magdalenas caseras
   whisk: "Aparta una cucharada {del sugar}. Bate el resto con {el egg} {time}, hasta que la mezcla blanquee y triplique su volumen."
@@ -31,6 +31,10 @@ pt:
   mix: "Junte {o oil+milk+zest}, peneire {o flour+powder} por cima e misture com delicadeza."
   bake: "Encha as forminhas até três quartos da altura e polvilhe com {o sugar} que reservou. Asse por {time}, até os bolinhos crescerem e dourarem."
   tips: "É o choque da massa bem fria com o forno quente que deixa as magdalenas altas no centro."
+pt-PT:
+  title: "Madalenas espanholas"
+  whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} durante {time}, até a mistura ficar esbranquiçada e triplicar de volume."
+  tips: "É o choque da massa bem fria com o forno quente que deixa as madalenas altas no centro."
 fr:
   title: Magdalenas espagnoles
   aka: [madeleines espagnoles]

@@ -21,8 +21,8 @@ en:
   fry: "Soften {the onion+green-pepper+garlic} in {the oil} for {time}. Add {the paprika+tomato} and cook for {time2}."
   crack: "Cut partway into {the potato}, snap off chunks and stir them in."
   simmer: "Add {the stock} and simmer for {time}, until tender. Crush a few chunks to thicken the broth."
-  finish: "Stir in {the fish+salt}, cover and turn off the heat. Leave for {time}, until just opaque."
-  tips: "When reheating, stop short of a boil or the fish dries out."
+  finish: "Stir in {the fish+salt}, cover and turn off the heat. Leave to stand for {time}, until the fish is just opaque."
+  tips: "When reheating the stew, do not let it boil, or the fish will dry out."
 es:
   title: Marmitako
   aka: [marmitako de atún]
@@ -39,6 +39,9 @@ pt:
   simmer: "Cubra com {o stock} e cozinhe por {time}, até {o potato} {potato=ficar macio}. Amasse alguns pedaços para engrossar o caldo."
   finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta para cozinhar o peixe."
   tips: "Ao reaquecer, não deixe ferver, senão o peixe fica seco."
+pt-PT:
+  simmer: "Cubra com {o stock} e deixe cozer durante {time}, até {o potato} {potato=ficar tenro}. Esmague alguns pedaços para engrossar o caldo."
+  finish: "Junte {o fish+salt}, tape e apague o lume. Espere {time}: o calor do tacho basta para cozer o peixe."
 fr:
   title: Marmitako
   aka: [ragoût de thon basque]
@@ -58,8 +61,8 @@ de:
 it:
   title: Marmitako
   aka: [stufato basco di tonno]
-  fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il paprika+tomato} e cuocete {time2}."
-  crack: "Incidete {il potato}, staccate dei pezzi facendo leva e uniteli."
-  simmer: "Coprite con {il stock} e cuocete {time}, finché tutto è tenero. Schiacciate qualche pezzo per addensare."
+  fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il paprika+tomato} e cuocete per {time2}."
+  crack: "Riducete {il potato} a pezzi irregolari, {potato=incidendolo} con il coltello e facendo leva per {potato=spezzarlo}, poi {potato=unitelo} al soffritto."
+  simmer: "Coprite con {il stock} e cuocete per {time}, finché tutto è tenero. Schiacciate qualche pezzo di {potato.sg} per addensare il sugo."
   finish: "Aggiungete {il fish+salt}, coprite e spegnete. Lasciate riposare per {time}: basta il calore della pentola."
-  tips: "Riscaldatelo senza far bollire, o il pesce si asciuga."
+  tips: "Riscaldatelo senza far bollire, altrimenti il pesce si asciuga."

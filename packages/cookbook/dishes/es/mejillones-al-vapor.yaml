@@ -23,6 +23,9 @@ pt:
   title: Mexilhões ao vapor
   sort: "Retire as barbas {do mussel}. Descarte os que estiverem com a concha quebrada e os que não se fecharem com uma leve batida."
   steam: "Ferva {o wine+bay} em uma panela larga. Junte {o mussel}, tampe e cozinhe por {time} em fogo alto, sacudindo a panela uma vez. Descarte os que não abrirem e sirva com {o lemon}."
+pt-PT:
+  sort: "Retire as barbas {ao mussel}. Rejeite os que tiverem a concha partida e os que não se fecharem com uma ligeira pancada."
+  steam: "Ferva {o wine+bay} num tacho largo. Junte {o mussel}, tape e deixe cozer durante {time} em lume forte, agitando o tacho uma vez. Rejeite os que não abrirem e sirva com {o lemon}."
 fr:
   title: Moules à la vapeur
   sort: "Ébarbez {le mussel}. Jetez celles qui sont cassées ou qui restent ouvertes quand on les tapote."

@@ -36,6 +36,8 @@ pt:
   poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até o peixe se separar em lascas.[ Descarte as conchas fechadas{?clam}.]"
   finish: "Ponha o restante {do parsley} e balance a panela para ligar o molho."
   tips: "Não tire a pele do peixe: é ela que dá corpo ao molho."
+pt-PT:
+  finish: "Junte o resto {do parsley} e agite o tacho para ligar o molho."
 fr:
   title: Merlu en sauce verte
   aka: [merlu koskera]

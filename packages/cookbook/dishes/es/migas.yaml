@@ -19,7 +19,7 @@ en:
   aka: [Spanish fried breadcrumbs]
   damp: "Dissolve {the salt} in {the water} and sprinkle over {the bread}, which should be damp, never wet. Leave under a cloth for {time}."
   fry: "Brown {the garlic+pancetta+chorizo} in {the oil} in a deep frying pan for {time}. Lift out, leaving the fat."
-  stir: "Off the heat add {the paprika}, then {the bread}. Turn and chop over a medium-low heat for {time}, until the crumbs are loose and golden."
+  stir: "Off the heat, add {the paprika}, then {the bread}. Cook over a medium-low heat for {time}, turning the pieces and breaking them up with a spatula, until the crumbs are loose and golden."
   finish: "Stir {the garlic+pancetta+chorizo} back in and serve hot[, with {the grape}]."
   tips: "Use a dense country loaf, two or three days old."
 es:

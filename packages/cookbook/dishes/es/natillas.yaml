@@ -34,6 +34,10 @@ pt:
   thicken: "Leve ao fogo baixo e mexa por {time}, sem deixar ferver, até o creme cobrir bem as costas da colher."
   top: "Distribua em tigelas[, ponha {o biscuit} por cima] e polvilhe com {o cinnamon}."
   tips: "Se o creme formar grumos, passe-o por uma peneira."
+pt-PT:
+  warm: "Aqueça {o milk+vanilla} até começar a fumegar."
+  top: "Distribua o creme por taças[, ponha {o biscuit} por cima] e polvilhe com {o cinnamon}."
+  tips: "Se o creme formar grumos, passe-o por um passador."
 fr:
   title: Natillas
   warm: "Chauffez {le milk+vanilla} sans faire bouillir."

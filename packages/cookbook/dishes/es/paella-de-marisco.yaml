@@ -24,7 +24,7 @@ en:
   sear: "Heat {the oil} in a wide paella pan, sear {the shrimp} for {time} and lift out."
   fry: "Fry {the squid} for {time}. Stir in {the garlic+paprika}, then {the tomato}, and cook for {time2}, until dark and thick."
   cook: "Stir in {the rice}, add {the stock+saffron} and season with {salt}. Boil for {time} without stirring."
-  finish: "Arrange {the shrimp+mussel} on top and cook over a low heat for {time}, until dry. Rest under a cloth for {time2}[ and discard any shells that stay shut{?mussel}]."
+  finish: "Arrange {the shrimp+mussel} on top and cook over a low heat for {time}, until the liquid has been absorbed. Cover with a cloth and leave to rest for {time2}[, then discard any shells that have stayed shut{?mussel}]."
   tips: "Simmer the heads and shells in the stock first for a deeper flavour."
 es:
   title: Paella de marisco
@@ -43,7 +43,7 @@ pt:
   cook: "Misture {o rice}, acrescente {o stock+saffron} e acerte {o salt}. Ferva por {time} sem mexer."
   finish: "Disponha {o shrimp+mussel} por cima e cozinhe em fogo baixo por {time}, até o caldo secar. Deixe descansar por {time2} sob um pano[ e descarte as conchas fechadas{?mussel}]."
   tips: "Para dar mais sabor ao caldo, ferva nele as cabeças e as cascas {do shrimp} antes de começar."
-pt-PT: { title: Paella de marisco }
+pt-PT: { title: Paella de marisco, sear: "Aqueça {o oil} numa frigideira larga para paella, sele {o shrimp} durante {time} e reserve." }
 fr:
   title: Paella aux fruits de mer
   aka: [paella de la mer]

@@ -23,8 +23,8 @@ en:
   brown: "Brown {the green+red-pepper+artichoke} in {the oil} in a wide paella pan for {time}."
   fry: "Stir in {the garlic+paprika}, then {the tomato}, and cook for {time}, until dry."
   cook: "Stir in {the rice+stock+saffron} and season with {salt}. Without stirring again, cook over a high heat for {time}, then over a low heat for {time2}."
-  rest: "When the liquid has gone and the base crackles, rest off the heat for {time}."
-  tips: "Brown the vegetables well, as all the depth comes from them."
+  rest: "When the liquid has been absorbed and you can hear the bottom crackling, take the pan off the heat and let the paella rest for {time}."
+  tips: "Brown the vegetables well, as they give the paella its depth of flavour."
 es:
   title: Paella de verduras
   aka: [paella vegetariana, paella vegana]
@@ -46,7 +46,7 @@ fr:
   aka: [paella végétarienne]
   brown: "Faites dorer {le green+red-pepper+artichoke} {time} dans {le oil}, dans une grande poêle à paella."
   fry: "Ajoutez {le garlic+paprika}, puis {le tomato}, et laissez réduire {time}."
-  cook: "Incorporez {le rice+stock+saffron} et rectifiez en {salt}. Sans plus remuer, cuisez {time} à feu vif, puis {time2} à feu doux."
+  cook: "Incorporez {le rice+stock+saffron} et rectifiez l'assaisonnement en {salt}. Sans plus remuer, cuisez {time} à feu vif, puis {time2} à feu doux."
   rest: "Quand le fond est sec et crépite, laissez reposer {time} hors du feu."
   tips: "Colorez bien les légumes, tout le goût vient de là."
 de:

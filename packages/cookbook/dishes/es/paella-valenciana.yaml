@@ -69,7 +69,7 @@ it:
   aka: [paella di carne, paella di pollo]
   brown: "Scaldate {il oil} in un'ampia paellera. Condite {il chicken+rabbit} con {il salt} e rosolate bene la carne per {time} a fuoco medio."
   fry: "Spostate la carne sul bordo e saltate {il green} per {time}. Unite {il paprika} e, subito dopo, {il tomato}; cuocete per {time2}."
-  broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire {time}, finché la carne è ben cotta e il brodo si è ridotto di un terzo."
-  cook: "Distribuite {il rice} e non mescolate più. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, finché il fondo è asciutto e sfrigola."
-  rest: "Fate riposare {time} fuori dal fuoco."
+  broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire per {time}, finché la carne è ben cotta e il brodo si è ridotto di un terzo."
+  cook: "Distribuite {il rice} e non mescolate più. Cuocete per {time} a fuoco vivo e per {time2} a fuoco basso, finché il fondo è asciutto e sfrigola."
+  rest: "Fate riposare per {time} fuori dal fuoco."
   tips: "Lo strato di riso non deve superare un dito: se serve, usate due padelle."

@@ -17,8 +17,8 @@ en:
   title: Papas arrugadas with mojo picón
   aka: [Canarian potatoes, wrinkly potatoes]
   boil: "Barely cover {the potato} with water, add a big handful of {salt} and boil for {time}, until tender."
-  mojo: "Pound {the garlic+chilli+cumin} with a pinch of {salt}. Work in {the paprika+vinegar}, then {the oil}."
-  dry: "Drain the pan and shake it over a low heat for {time}, until the skins wrinkle and turn white. Serve with the sauce."
+  mojo: "For the sauce, pound {the garlic+chilli+cumin} with a pinch of {salt}. Work in {the paprika+vinegar}, then {the oil}."
+  dry: "Pour off the water and shake the pan over a low heat for {time}, until the skins wrinkle and turn white. Serve with the sauce."
   tips: "Choose small potatoes of equal size, with unbroken skins."
 es:
   title: "{potato} arrugadas con mojo picón"
@@ -33,6 +33,9 @@ pt:
   mojo: "Para o molho, esmague {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e incorpore {o oil} aos poucos."
   dry: "Escorra a água e deixe {o potato} em fogo baixo por {time}, sacudindo a panela, até a casca enrugar e ficar esbranquiçada. Sirva com o molho."
   tips: "Escolha batatas pequenas, do mesmo tamanho e com a casca intacta."
+pt-PT:
+  boil: "Ponha {o potato} num tacho, só com a água suficiente para {potato|o|a|os|as} cobrir. Junte um bom punhado de {salt} e deixe cozer durante {time}, até que {potato=fique/fiquem} {potato=macio}."
+  dry: "Escorra a água e deixe {o potato} em lume brando durante {time}, agitando o tacho, até a casca enrugar e ficar esbranquiçada. Sirva com o molho."
 fr:
   title: Papas arrugadas au mojo picón
   aka: [pommes de terre canariennes]

@@ -18,9 +18,9 @@ steps: { fry: 8 + 2, crack: 4, simmer: 30, rest: 10 }
 en:
   title: Rioja potato and chorizo stew
   fry: "Soften {the onion+green-pepper+garlic} in {the oil} for {time}. Add {the chorizo} and fry for {time2}."
-  crack: "Cut partway into {the potato} and snap off chunks: the rough edges thicken the stew. Stir in with {the paprika}."
+  crack: "Cut partway into {the potato} and snap off chunks, as the rough edges will thicken the stew. Add the chunks to the pan and stir in {the paprika}."
   simmer: "Add {the water+bay+salt} and simmer, half covered, for {time}, until very tender."
-  rest: "Crush a few pieces into the broth and rest for {time}."
+  rest: "Crush a few of the chunks into the broth, then let the stew rest for {time}."
   serve: "With {pickled-chilli}."
 es:
   title: "{potato} a la riojana"

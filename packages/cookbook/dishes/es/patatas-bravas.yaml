@@ -37,6 +37,9 @@ pt:
   crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até {potato=dourar/dourarem} bem."
   dress: "Escorra, tempere com {salt} e cubra com o molho."
   tips: "Junte as especiarias fora do fogo: elas amargam em segundos."
+pt-PT:
+  dress: "Escorra {o potato}, {potato=tempere-o} com {salt} e {potato=cubra-o} com o molho."
+  tips: "Junte as especiarias fora do lume, pois amargam em segundos."
 fr:
   title: Patatas bravas
   poach: "Faites frire doucement {le potato} {time}, pour attendrir les morceaux sans les colorer, puis égouttez."
@@ -55,7 +58,7 @@ it:
   title: Patatas bravas
   aka: [patate bravas]
   poach: "Friggete dolcemente {il potato} per {time}, finché sono tenere ma chiare, e scolatele."
-  sauce: "Intanto fate appassire {il onion} {nel olive} per {time}. Fuori dal fuoco, unite {il flour+paprika+cayenne}. Versate poco alla volta {il stock}, rimettete sul fuoco, cuocete {time2} e frullate."
+  sauce: "Intanto fate appassire {il onion} {nel olive} per {time}. Fuori dal fuoco, unite {il flour+paprika+cayenne}. Versate poco alla volta {il stock}, rimettete sul fuoco, cuocete per {time2} e frullate."
   crisp: "Portate l'olio di frittura a {temp} e friggete di nuovo {il potato} per {time}, finché sono croccanti."
-  dress: "Scolate, cospargete di {salt} e versate sopra la salsa."
-  tips: "Unite le spezie fuori dal fuoco: diventano amare in un attimo."
+  dress: "Scolate {il potato}, {potato=cospargetelo} di {salt} e {potato=conditelo} con la salsa."
+  tips: "Unite le spezie fuori dal fuoco, perché se bruciano diventano amare in un attimo."

@@ -26,6 +26,8 @@ pt:
   fry: "Frite {o padron} por {time}, mexendo, até a pele formar bolhas e murchar."
   finish: "Escorra, tempere com {o salt} e sirva quente."
   tips: "Quase todos são suaves, mas um ou outro é picante."
+pt-PT:
+  finish: "{padron=Escorra-o}, {padron=tempere-o} com {o salt} e sirva de imediato."
 fr:
   title: Piments de Padrón poêlés
   heat: "Chauffez bien {le oil} dans une grande poêle."
@@ -42,5 +44,5 @@ it:
   title: Peperoncini di Padrón fritti
   heat: "Scaldate bene {il oil} in una padella ampia."
   fry: "Saltate {il padron} per {time}, finché la pelle fa le bolle e raggrinzisce."
-  finish: "Scolate, cospargete con {il salt} e servite subito."
+  finish: "{padron=Scolatelo}, {padron=cospargetelo} con {il salt} e {padron=servitelo} subito."
   tips: "Quasi tutti sono dolci, ma qualcuno è molto piccante."

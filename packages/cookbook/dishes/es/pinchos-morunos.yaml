@@ -30,6 +30,9 @@ pt:
   marinate: "Misture {o pork} com {o paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e leve à geladeira por {time}."
   grill: "Monte os espetos e grelhe em chapa quente por {time}, virando, até a carne ficar dourada e bem cozida."
   tips: "Corte cubos pequenos, para cozinharem antes de o tempero queimar."
+pt-PT:
+  grill: "Monte as espetadas e grelhe-as numa chapa quente durante {time}, virando-as, até a carne ficar dourada e bem cozida."
+  tips: "Corte cubos pequenos, para ficarem cozinhados antes de o tempero se queimar."
 fr:
   title: "Pinchos morunos"
   marinate: "Mélangez {le pork} avec {le paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt}. Laissez mariner {time} au frais."

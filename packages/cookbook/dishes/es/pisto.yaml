@@ -36,6 +36,8 @@ pt:
   stew: "Acrescente {o tomato+sugar} e cozinhe sem tampa por {time}, até o líquido secar e o azeite aparecer."
   tips: "Fica melhor no dia seguinte, quente ou frio."
   serve: "Com um {egg.sg} frito por cima."
+pt-PT:
+  serve: "Com um {egg.sg} estrelado por cima."
 fr:
   title: Pisto manchego
   aka: [ratatouille espagnole]

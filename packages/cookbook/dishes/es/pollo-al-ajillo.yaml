@@ -15,9 +15,9 @@ steps: { infuse: 4, brown: 15, simmer: 15, reduce: 3 }
 en:
   title: Pollo al ajillo
   aka: [Spanish garlic chicken]
-  infuse: "Fry {the garlic} gently in {the oil} for {time}, until golden, and lift out."
+  infuse: "Fry {the garlic} gently in {the oil} for {time}, until golden, then remove from the pan and set aside."
   brown: "Season {the chicken} with {the salt} and fry over a medium-high heat for {time}, until deeply browned."
-  simmer: "Add {the garlic+wine+bay}, cover and simmer for {time}, until cooked through to the bone."
+  simmer: "Add {the garlic+wine+bay}, cover and simmer for {time}, until the meat is cooked through to the bone."
   reduce: "Uncover and boil for {time}, shaking the pan, until the sauce is glossy.[ Scatter with {the parsley}.]"
   tips: "Small pieces brown better and take up more sauce."
 es:
@@ -35,6 +35,10 @@ pt:
   simmer: "Junte {o garlic+wine+bay}, tampe e cozinhe por {time}, até a carne estar bem cozida junto ao osso."
   reduce: "Destampe e deixe o molho reduzir por {time}, balançando a panela para que ele encorpe.[ Polvilhe com {o parsley}.]"
   tips: "Pedaços pequenos douram melhor e ganham mais sabor."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt} e {chicken=frite-o} em lume forte durante {time}, até {chicken=ficar} bem {chicken=dourado}."
+  reduce: "Destape e deixe o molho reduzir durante {time}, agitando o tacho para que engrosse.[ Polvilhe com {o parsley}.]"
+  tips: "Os pedaços pequenos alouram melhor e ganham mais sabor."
 fr:
   title: Poulet à l'ail à l'espagnole
   infuse: "Dans une sauteuse, faites blondir {le garlic} {time} dans {le oil}, à feu doux, puis {garlic=réservez-le}."

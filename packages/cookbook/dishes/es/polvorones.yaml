@@ -13,8 +13,8 @@ items:
 steps: { heat-oven: 150C, toast: 30 + 30, shape: 12 + 30, bake: "10, 190C", cool: 60 }
 en:
   title: "Spanish polvorones"
-  toast: "Toast {the flour+almond} on a tray for {time}, stirring often, until ivory. Cool for {time2}."
-  shape: "Press together with {the lard}, {cinnamon} and most of {the sugar}. Pat {1.5 cm} thick, cut out {4 cm} rounds and chill on a lined tray for {time2}."
+  toast: "Toast {the flour+almond} on a tray for {time}, stirring often, until very lightly coloured. Leave to cool for {time2}."
+  shape: "Add {the lard}, {cinnamon} and most of {the sugar} to the toasted mixture and press together into a dough. Pat it out {1.5 cm} thick, cut out {4 cm} rounds and chill them on a lined tray for {time2}."
   bake: "Bake at {temp} for {time}, until barely coloured."
   cool: "Cool completely on the tray and dust with the remaining {sugar}."
   tips: "Do not touch them while warm, or they will fall apart."
@@ -32,6 +32,9 @@ pt:
   bake: "Asse os polvorones a {temp} por {time}, até dourarem de leve."
   cool: "Deixe esfriar por completo na assadeira e polvilhe com o restante {do sugar}."
   tips: "Não mexa nos polvorones enquanto estiverem quentes, pois eles se desfazem."
+pt-PT:
+  bake: "Leve os polvorones ao forno a {temp} durante {time}, até dourarem ligeiramente."
+  tips: "Não mexa nos polvorones enquanto estiverem quentes, porque se desfazem."
 fr:
   title: "Polvorones espagnols"
   toast: "Étalez {le flour+almond} sur une plaque et faites-les griller {time} au four, en remuant souvent. Laissez refroidir {time2}."

@@ -14,7 +14,7 @@ steps: { dip: 10, simmer: "35-40 + 15, by-size", slice: 4, dress: 1 }
 en:
   title: Galician-style octopus
   aka: [Galician octopus]
-  dip: "Bring a large pan of unsalted water to the boil. Using tongs, dip {the octopus} in three times, so that the tentacles curl."
+  dip: "Bring a large pan of unsalted water to the boil. Using tongs, dip {the octopus} into the water three times, so that the tentacles curl."
   simmer: "Lower it in and simmer for {time}, until a skewer slides into the thickest part[, adding {the potato} halfway through]. Leave in the water for {time2}."
   slice: "Snip into {1 cm} slices and lay on a warm plate[, over thick slices of {the potato}]."
   dress: "Sprinkle with {the salt+paprika} and pour {the oil} over."
@@ -33,6 +33,9 @@ pt:
   slice: "Com uma tesoura, corte os tentáculos em rodelas de {1 cm} e arrume-as em um prato quente[, sobre {o potato} em fatias]."
   dress: "Polvilhe com {o salt+paprika} e regue com {o oil}."
   tips: "Se comprar {o octopus} fresco, congele-o por dois dias antes de cozinhar, para que fique mais macio."
+pt-PT:
+  simmer: "Coza {o octopus} durante {time}, até um palito entrar com facilidade na parte mais grossa[; junte {o potato} a meio da cozedura]. Apague o lume e deixe repousar na água durante {time2}."
+  tips: "Se comprar {o octopus} fresco, congele-o durante dois dias antes de o cozer, para que fique mais tenro."
 fr:
   title: Poulpe à la galicienne
   dip: "Faites bouillir une marmite d'eau non salée. À l'aide d'une pince, plongez-y {le octopus} trois fois de suite, pour que les tentacules s'enroulent."

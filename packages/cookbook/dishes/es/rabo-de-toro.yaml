@@ -40,6 +40,10 @@ pt:
   braise: "Devolva a carne à panela, junte {o wine} e ferva por {time}. Acrescente {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até a carne se soltar do osso."
   sauce: "Retire a carne e descarte a gordura da superfície. Coe o molho, deixe reduzir e despeje sobre a carne."
   tips: "Depois de uma noite na geladeira, a gordura sai com facilidade."
+pt-PT:
+  title: "Rabo de boi à espanhola"
+  brown: "Tempere {o oxtail} com {o salt}, {oxtail=passe-o} {pelo flour}, {oxtail=aloure-o} bem {no oil} e {oxtail=retire-o}."
+  sauce: "Retire a carne e elimine a gordura da superfície. Coe o molho, deixe-o reduzir e deite-o sobre a carne."
 fr:
   title: "Queue de taureau à la cordouane"
   brown: "Passez {le oxtail} dans {le flour+salt}. Dans une cocotte, faites dorer la viande dans {le oil}, puis réservez-la."
@@ -59,6 +63,6 @@ it:
   title: "Coda di toro alla cordovese"
   brown: "Passate {il oxtail} {nel flour+salt}, {oxtail=rosolatelo} bene {nel oil} e {oxtail=toglietelo} dalla pentola."
   soften: "Fate appassire {il onion+carrot+garlic+tomato} nella stessa pentola per {time}."
-  braise: "Rimettete la carne con {il wine} e fate bollire {time}. Unite {il water+bay}, coprite e cuocete piano per {time2}, finché la polpa si stacca dall'osso."
+  braise: "Rimettete la carne con {il wine} e fate bollire per {time}. Unite {il water+bay}, coprite e cuocete piano per {time2}, finché la polpa si stacca dall'osso."
   sauce: "Togliete la carne. Sgrassate il fondo, passatelo al passaverdure, fatelo restringere e versatelo sulla carne."
-  tips: "Dopo una notte al freddo il grasso si toglie facilmente."
+  tips: "Dopo una notte in frigorifero, il grasso in superficie si toglie facilmente."

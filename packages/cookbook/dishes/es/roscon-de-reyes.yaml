@@ -23,7 +23,7 @@ en:
   knead: "Beat {the egg} and save a little for glazing, along with a little of {the sugar}. Knead the remaining {egg.sg} and {sugar} with {the flour+yeast+milk+zest+blossom+salt} for {time}, then work in {the butter} for {time2}, until elastic."
   shape: "Shape into a ball, push a hole through the middle and stretch into a wide ring on a lined baking tray. Cover and leave for {time}, until doubled."
   bake: "Brush the ring with the saved {egg.sg}[, decorate with {the fruit+almond}] and scatter with the saved {sugar}, slightly dampened. Bake for {time}, until golden."
-  tips: "Make the hole far bigger than looks right, as it closes up."
+  tips: "Make the hole much bigger than you think it needs to be, as it closes up while the dough rises."
 es:
   title: Roscón de Reyes
   knead: "Bate {el egg} y reserva un poco para pintar la masa; aparta también una cucharada {del sugar}. Amasa el resto de ambos ingredientes con {el flour+yeast+milk+zest+blossom+salt} durante {time}. Añade {el butter} y sigue amasando {time2}, hasta que la masa esté elástica."
@@ -38,6 +38,11 @@ pt:
   shape: "Faça uma bola com a massa, abra um furo no centro e estique até formar uma argola larga. Coloque-a na assadeira forrada, cubra e deixe crescer por {time}, até dobrar de volume."
   bake: "Pincele a rosca com o que reservou {do egg}[, decore com {o fruit+almond}] e espalhe por cima o restante {do sugar}, umedecido com umas gotas de água. Asse por {time}, até dourar."
   tips: "Faça o furo bem grande, pois ele fecha ao crescer."
+pt-PT:
+  title: "Bolo-rei espanhol (roscón de Reyes)"
+  knead: "Bata {o egg} e reserve um pouco para pincelar. Separe também uma colherada {do sugar}. Misture o resto de ambos com {o flour+yeast+milk+zest+blossom+salt} e amasse durante {time}. Junte {o butter} e amasse durante mais {time2}, até a massa ficar elástica."
+  shape: "Faça uma bola com a massa, abra um buraco no centro e alargue-o até formar uma argola larga. Coloque-a no tabuleiro forrado, tape-a e deixe-a levedar durante {time}, até duplicar de volume."
+  tips: "Faça o buraco bem grande, porque tende a fechar quando a massa cresce."
 fr:
   title: Roscón de Reyes
   aka: [couronne des rois espagnole]

@@ -30,6 +30,8 @@ pt:
   blend: "Triture de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
   cool: "Leve à geladeira por {time} e sirva em tigelas[, com {o egg+ham} por cima]."
   tips: "O salmorejo não leva água: se ficar muito grosso, junte mais {tomato.sg}."
+pt-PT:
+  puree: "Triture {o tomato}, coe o puré sobre {o bread} e deixe amolecer durante {time2}."
 fr:
   title: Salmorejo
   puree: "Mixez {le tomato}, passez ce coulis au tamis et versez-le sur {le bread}. Laissez tremper {time2}."

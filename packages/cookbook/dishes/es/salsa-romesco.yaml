@@ -30,6 +30,9 @@ pt:
   roast: "Hidrate {o nora} em água quente. Enquanto isso, asse {o tomato+garlic} por {time} e tire a pele."
   blend: "Raspe a polpa {do nora} e triture com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, sem deixar o molho ficar totalmente liso."
   tips: "Fica melhor depois de algumas horas na geladeira."
+pt-PT:
+  roast: "Hidrate {o nora} em água quente. Entretanto, asse {o tomato+garlic} durante {time} e retire-lhes a pele."
+  blend: "Raspe a polpa {do nora} e triture-a com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, sem deixar o molho ficar totalmente liso."
 fr:
   title: "Sauce romesco"
   roast: "Faites tremper {le nora} dans l'eau chaude. Faites rôtir {le tomato+garlic} {time} au four, puis pelez-les."

@@ -32,6 +32,10 @@ pt:
   mix: "Junte à jarra as fatias de {orange.sg}, {o wine+lemon+peach+brandy+stick}."
   pour: "Acrescente {o soda+ice} na hora de servir."
   tips: "Um tinto jovem e frutado funciona melhor que um amadeirado."
+pt-PT:
+  dissolve: "Corte um terço {do orange} às rodelas. Esprema o resto para um jarro e dissolva {o sugar} no sumo."
+  mix: "Junte ao jarro as rodelas de {orange.sg}, {o wine+lemon+peach+brandy+stick}."
+  tips: "Um tinto jovem e frutado resulta melhor do que um com estágio em madeira."
 fr:
   title: Sangria
   dissolve: "Coupez un tiers {du orange} en tranches et pressez le reste. Versez le jus dans un pichet et faites-y dissoudre {le sugar}."

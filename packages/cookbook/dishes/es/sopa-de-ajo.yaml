@@ -17,10 +17,10 @@ en:
   title: Castilian garlic soup
   aka: [Spanish garlic soup]
   fry: "Fry {the garlic+ham} gently in {the oil} for {time}, until pale gold."
-  toast: "Add {the bread} and turn for {time} to soak up the oil. Stir in {the paprika} off the heat."
+  toast: "Add {the bread} and fry for {time}, turning the slices so that they soak up the oil. Take the pan off the heat and stir in {the paprika}."
   simmer: "Pour in {the stock} and simmer for {time}, breaking up the slices with a spoon."
   finish: "[Trickle in {the egg}, stirring until set in threads. ]Season with {salt} and serve very hot."
-  tips: "A dense loaf turns silky, whereas a soft one dissolves."
+  tips: "Use a dense loaf, which turns silky in the soup; a soft one simply dissolves."
 es:
   title: Sopa de ajo castellana
   fry: "Dora ligeramente {el garlic+ham} {time} en {el oil}, a fuego suave."
@@ -35,12 +35,15 @@ pt:
   simmer: "Despeje {o stock} e cozinhe por {time}, desfazendo {o bread} com a colher."
   finish: "[Junte {o egg} em fio, mexendo até formar fiapos. ]Acerte {o salt} e sirva bem quente."
   tips: "Prefira {bread} de miolo denso, que fica aveludado na sopa; se for muito fofo, ele se desmancha."
+pt-PT:
+  finish: "[Junte {o egg} em fio, mexendo até se formarem farripas. ]Retifique {o salt} e sirva bem quente."
+  tips: "Prefira {bread} de miolo denso, que fica aveludado na sopa; se for muito fofo, desfaz-se."
 fr:
   title: Soupe à l'ail castillane
   fry: "Faites blondir {le garlic+ham} {time} dans {le oil}, à feu doux."
   toast: "Ajoutez {le bread} et remuez {time}. Incorporez {le paprika} hors du feu."
   simmer: "Versez {le stock} et laissez frémir {time}, en brisant les tranches à la cuillère."
-  finish: "[Versez {le egg} en filet et remuez pour former des filaments. ]Rectifiez en {salt} et servez brûlant."
+  finish: "[Versez {le egg} en filet et remuez pour former des filaments. ]Rectifiez l'assaisonnement en {salt} et servez brûlant."
   tips: "Une mie dense devient fondante, une mie légère se délite."
 de:
   title: Kastilische Knoblauchsuppe

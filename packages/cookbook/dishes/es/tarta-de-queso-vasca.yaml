@@ -34,6 +34,9 @@ pt:
   bake: "Despeje a massa na forma e asse por {time}, até a superfície ficar bem tostada, com o centro ainda mole."
   cool: "Deixe esfriar na forma por {time} e leve à geladeira por {time2}. É normal que o centro afunde."
   tips: "Tire o cheesecake da geladeira uma hora antes de servir, para que fique mais cremoso."
+pt-PT:
+  line: "Molhe e amarrote uma folha de papel vegetal e forre com ela uma forma de fundo amovível de {pan 20}, deixando o papel ultrapassar a borda."
+  cool: "Deixe arrefecer na forma durante {time} e leve ao frigorífico durante {time2}. É normal que o centro abata."
 fr:
   title: Cheesecake basque
   line: "Mouillez et froissez du papier cuisson, puis chemisez-en un moule à charnière de {pan 20} en le laissant dépasser."
@@ -50,8 +53,8 @@ de:
   tips: "Den Kuchen eine Stunde vor dem Servieren aus dem Kühlschrank nehmen, dann ist er am cremigsten."
 it:
   title: Cheesecake basca
-  line: "Bagnate e strizzate un foglio di carta forno e foderate uno stampo a cerniera da {pan 20}, lasciandolo sporgere."
+  line: "Bagnate e strizzate un foglio di carta forno e usatelo per foderare uno stampo a cerniera da {pan 20}, lasciando sporgere la carta dai bordi."
   mix: "Lavorate {il cheese+sugar} fino a ottenere un composto liscio. Unite {il egg} poco alla volta, poi {il cream+flour}."
   bake: "Versate nello stampo e infornate per {time}, finché la superficie è scura e il centro trema ancora."
-  cool: "Fate raffreddare {time} nello stampo e tenete in frigo per {time2}. È normale che si abbassi."
-  tips: "Toglietela dal frigo un'ora prima: sarà più cremosa."
+  cool: "Fate raffreddare la cheesecake nello stampo per {time}, poi tenetela in frigo per {time2}. È normale che si abbassi."
+  tips: "Toglietela dal frigo un'ora prima di servirla: sarà più cremosa."

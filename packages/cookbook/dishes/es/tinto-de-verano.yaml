@@ -19,6 +19,8 @@ es:
 pt:
   title: Tinto de verano
   pour: "Distribua {o ice+lemon} em copos altos. Despeje {o wine}, complete com {o soda} e mexa uma só vez, para não perder o gás."
+pt-PT:
+  pour: "Distribua {o ice+lemon} por copos altos. Deite {o wine}, acabe de encher com {o soda} e mexa uma só vez, para não perder o gás."
 fr:
   title: Tinto de verano
   pour: "Répartissez {le ice+lemon} dans de grands verres. Versez {le wine}, complétez avec {le soda} et remuez une seule fois, pour garder les bulles."

@@ -19,7 +19,7 @@ en:
   infuse: "Heat {the milk+stick} with half of {the sugar}[ and strips of peel from {the lemon}]. Leave to cool for {time2}."
   steep: "Strain over {the bread} in a deep dish and soak for {time}, turning once."
   fry: "Heat {the oil} over a medium-high heat. Dip each slice in {the egg} and fry for {time} a side, until golden."
-  coat: "Drain, then turn in the rest of {the sugar} mixed with {the cinnamon}."
+  coat: "Mix the rest of {the sugar} with {the cinnamon}. Drain the torrijas and coat them in the mixture."
   tips: "They are even creamier after a night in the fridge."
 es:
   title: Torrijas
@@ -37,6 +37,9 @@ pt:
   fry: "Aqueça bem {o oil}. Passe cada fatia {no egg} e frite por {time} de cada lado, até dourar."
   coat: "Escorra as torrijas e passe-as no restante {do sugar} misturado com {o cinnamon}."
   tips: "Depois de uma noite na geladeira, as torrijas ficam ainda mais cremosas."
+pt-PT:
+  fry: "Aqueça bem {o oil}. Passe cada fatia {pelo egg} e frite-a durante {time} de cada lado, até dourar."
+  coat: "Escorra as torrijas e passe-as pelo resto {do sugar} misturado com {o cinnamon}."
 fr:
   title: Torrijas
   aka: [pain perdu espagnol]

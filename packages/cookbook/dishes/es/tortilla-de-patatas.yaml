@@ -19,7 +19,7 @@ en:
   mix: "Drain, keeping the oil. Beat {the egg} with {the salt}, fold in {the potato+onion} and leave for {time}."
   set: "Heat a spoonful of the oil in the same pan, pour in the mixture and cook over a medium-low heat for {time}, tucking in the edge with a spatula."
   flip: "Cover with a wide plate, turn the omelette out and slide it back into the pan. Cook for {time} more, until the centre is just firm."
-  tips: "Flip it over the sink, in one confident movement."
+  tips: "Flip the omelette over the sink, in one confident movement, in case of spills."
   serve: "Warm, with {bread} and a {tomato.sg} salad."
 es:
   title: "Tortilla de {potato}"
@@ -39,6 +39,8 @@ pt:
   flip: "Vire a tortilha com um prato largo e deslize-a de volta para a frigideira. Cozinhe por mais {time}, até o centro firmar."
   tips: "Vire a tortilha sobre a pia, com um movimento rápido e firme."
   serve: "Morna, com {bread} e salada de {tomato.sg}."
+pt-PT:
+  flip: "Vire a tortilha com um prato largo e faça-a deslizar de volta para a frigideira. Cozinhe durante mais {time}, até o centro ficar firme."
 fr:
   title: Tortilla espagnole
   aka: [omelette espagnole, tortilla, tortilla de pommes de terre]

@@ -42,5 +42,5 @@ de:
 it:
   title: "Frittelle di gamberetti andaluse"
   batter: "Sbattete {il gram+flour+salt} con {il water} fino a ottenere una pastella fluida. Unite {il shrimp+onion+parsley}."
-  fry: "Scaldate {1 cm} di {oil} a {temp}. Versate la pastella a cucchiaiate, allargandole bene, e friggete sui due lati finché le frittelle sono dorate e traforate. Scolate."
+  fry: "Scaldate {1 cm} di {oil} a {temp}. Versate la pastella a cucchiaiate, allargandola bene, e friggete le frittelle da entrambi i lati finché sono dorate e traforate, poi scolatele."
   tips: "Se non si formano i buchi, allungate la pastella con acqua."

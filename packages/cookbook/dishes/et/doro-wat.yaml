@@ -40,6 +40,11 @@ pt:
   simmer: "Faça alguns cortes {no chicken} e {chicken=junte-o} à panela, com {o water+salt}. Tampe e cozinhe por {time}, até a carne ficar macia."
   finish: "[Faça furinhos {no egg} e {egg=junte-o} à panela. ]Cozinhe sem tampa por {time}, até o molho ficar espesso e brilhante.[ Acrescente {o cardamom} e mexa.]"
   serve: "Sobre injera ou com {rice}."
+pt-PT:
+  sweat: "Num tacho de fundo grosso, cozinhe {o onion} sem gordura durante {time}, em lume brando, mexendo com frequência, até {onion=ficar dourado} e {onion=começar/começarem} a desfazer-se."
+  fry: "Junte {o fat+spice+garlic+ginger} e refogue durante {time}, deitando um pouco de água de vez em quando, até o refogado escurecer."
+  simmer: "Faça alguns golpes {no chicken} e {chicken=junte-o} ao tacho, com {o water+salt}. Tape e cozinhe durante {time}, até a carne ficar tenra."
+  finish: "[Faça furinhos {no egg} e {egg=junte-o} ao tacho. ]Cozinhe sem tampa durante {time}, até o molho ficar espesso e brilhante.[ Acrescente {o cardamom} e mexa.]"
 fr:
   title: Doro wat
   aka: [poulet à l'éthiopienne]

@@ -52,7 +52,7 @@ de:
 it:
   title: Misir wot
   aka: [lenticchie all'etiope]
-  sweat: "Fate asciugare {il onion} senza grassi a fuoco medio-basso, mescolando. Unite {il oil} e fate dorare."
+  sweat: "Fate appassire {il onion} in un tegame senza grassi, a fuoco medio-basso, mescolando. Unite {il oil} e {onion=fatelo} dorare."
   fry: "Aggiungete {il garlic+ginger+spice+paste} e soffriggete piano per {time}, con un goccio d'acqua se il soffritto si attacca."
-  simmer: "Unite {il lentil+water+salt} e cuocete {time}, mescolando spesso, fino a ottenere uno stufato morbido e denso."
-  serve: "Su injera o con {rice}."
+  simmer: "Unite {il lentil+water+salt} e cuocete per {time}, mescolando spesso, fino a ottenere uno stufato morbido e denso."
+  serve: "Sull'injera o con {rice}."

@@ -48,6 +48,6 @@ de:
 it:
   title: Zuppa finlandese di salmone
   soften: "Fate appassire {il leek} {nel butter} per {time} a fuoco medio."
-  simmer: "Unite {il potato+carrot+stock} e fate sobbollire {time}, finché tutto è tenero."
-  poach: "Aggiungete {il cream+salmon} e cuocete {time} senza far bollire, finché il pesce si sfalda. Unite {il dill} e regolate di {salt+pepper}."
+  simmer: "Unite {il potato+carrot+stock} e fate sobbollire per {time}, finché tutto è tenero."
+  poach: "Aggiungete {il cream+salmon} e cuocete per {time} senza far bollire, finché il pesce si sfalda. Unite {il dill} e regolate di {salt+pepper}."
   serve: "Con {rye-bread}."

@@ -26,6 +26,8 @@ pt:
   mash: "Passe {o potato} pelo espremedor sobre a panela. Misture {o butter+cream+garlic} e tempere com {salt}."
   stretch: "Em fogo baixo, junte {o cheese} aos punhados. Bata o purê com uma colher de pau por {time}, puxando-o para cima, até formar fios longos."
   tips: "Use um queijo pouco curado e pare de bater assim que o purê formar fios."
+pt-PT:
+  mash: "Passe {o potato} pelo passe-vite, para dentro do tacho. Misture {o butter+cream+garlic} e tempere com {salt}."
 fr:
   title: "Aligot"
   aka: [aligot de l'Aubrac]

@@ -14,9 +14,9 @@ en:
   title: Homemade baguettes
   aka: [French bread, French stick]
   mix: "Mix {the flour+yeast+salt+water} to make a sticky dough. Cover and leave for {time2}, stretching the dough and folding it over itself three times as it rests."
-  shape: "Divide into one piece for every two servings and rest for {time}. Flatten each piece, roll it up tightly, then roll it under your hands to the length of your tray. Prove in the folds of a floured cloth for {time2}."
+  shape: "Divide the dough into pieces, allowing one for every two people, and let them rest for {time}. Flatten each piece, roll it up tightly, then roll it under your hands to the length of your tray. Lay the loaves in the folds of a floured cloth and leave to rise for {time2}."
   bake: "Move the loaves to a hot baking tray and slash the tops. Pour a cup of hot water into a metal tin on the oven floor, keeping clear of the steam, and bake for {time}, until deep golden. Cool on a rack."
-  tips: "For more flavour, let the first rise happen overnight in the fridge."
+  tips: "For more flavour, give the dough its first rise overnight in the fridge."
 es:
   title: Baguette casera
   aka: [pan francés, barra de pan]
@@ -31,6 +31,9 @@ pt:
   shape: "Divida a massa conforme o número de baguetes (cada uma serve duas pessoas) e deixe descansar por {time}. Achate cada porção, enrole-a bem apertada e alongue-a até o comprimento da assadeira. Deixe crescer por {time2} entre as dobras de um pano enfarinhado."
   bake: "Passe as baguetes para uma assadeira quente e faça cortes na superfície. Despeje uma xícara de água quente em uma forma de metal no fundo do forno, tomando cuidado com o vapor, e asse por {time}, até dourarem bem."
   tips: "A baguete fica mais saborosa se a primeira fermentação for feita na geladeira, de um dia para o outro."
+pt-PT:
+  mix: "Misture {o flour+yeast+salt+water} e tape. Ao longo de {time2}, estique e dobre a massa sobre si mesma três vezes."
+  shape: "Divida a massa conforme o número de baguetes (cada uma serve duas pessoas) e deixe repousar durante {time}. Achate cada porção, enrole-a bem apertada e alongue-a até ao comprimento do tabuleiro. Deixe levedar durante {time2} entre as dobras de um pano enfarinhado."
 fr:
   title: Baguettes maison
   aka: [baguette tradition, pain français]
@@ -49,6 +52,6 @@ it:
   title: Baguette fatte in casa
   aka: [pane francese]
   mix: "Mescolate {il flour+yeast+salt+water} e coprite. Nell'arco di {time2} fate tre giri di pieghe."
-  shape: "Dividete l'impasto calcolando un pezzo ogni due porzioni e fate riposare per {time}. Appiattite i pezzi, arrotolateli stretti e allungateli quanto la teglia. Fate lievitare {time2} tra le pieghe di un telo infarinato."
-  bake: "Trasferite i filoni su una teglia calda e incideteli. Versate una tazza di acqua calda in un recipiente di metallo sul fondo del forno, facendo attenzione al vapore, e cuocete {time}, fino a piena doratura."
-  tips: "Per più sapore fate la prima lievitazione in frigo, tutta la notte."
+  shape: "Dividete l'impasto calcolando un pezzo ogni due porzioni e fate riposare per {time}. Appiattite i pezzi, arrotolateli stretti e allungateli quanto la teglia. Fate lievitare per {time2} tra le pieghe di un telo infarinato."
+  bake: "Trasferite i filoni su una teglia calda e incideteli. Versate una tazza di acqua calda in un recipiente di metallo sul fondo del forno, facendo attenzione al vapore, e cuocete per {time}, fino a piena doratura."
+  tips: "Per un sapore più intenso, fate la prima lievitazione in frigo per tutta la notte."

@@ -47,6 +47,10 @@ pt:
   garnish: "Doure bem {o lardons+mushroom} em uma frigideira por {time} e junte à panela."
   finish: "Cozinhe sem tampa por {time}, até o molho cobrir a colher. Tempere com {pepper}."
   tips: "Fica ainda melhor no dia seguinte."
+pt-PT:
+  brown: "Num tacho de fundo grosso, aloure {o beef} {no oil}, por partes, em lume forte, e reserve."
+  soften: "No mesmo tacho, refogue {o onion+carrot+garlic} durante {time}. Junte de novo a carne e envolva {o flour}."
+  garnish: "Aloure bem {o lardons+mushroom} numa frigideira durante {time} e junte tudo ao tacho."
 fr:
   title: Bœuf bourguignon
   aka: [bœuf à la bourguignonne, bœuf au vin rouge]
@@ -70,7 +74,7 @@ it:
   aka: [manzo alla borgognona]
   brown: "In una casseruola rosolate {il beef} {nel oil} a fuoco vivo, in più riprese, e {beef=tenetelo} da parte."
   soften: "Nella stessa casseruola soffriggete {il onion+carrot+garlic} per {time}. Rimettete la carne e incorporate {il flour}."
-  stew: "Unite {il wine+water+herbs+salt}. Coprite e cuocete {time} al minimo, finché la carne è tenera."
-  garnish: "Dorate {il lardons+mushroom} in padella per {time} e versate nella casseruola."
-  finish: "Fate restringere {time} senza coperchio, finché il sugo vela il cucchiaio. Completate con {pepper}."
+  stew: "Unite {il wine+water+herbs+salt}. Coprite e cuocete per {time} a fuoco minimo, finché la carne è tenera."
+  garnish: "Dorate {il lardons+mushroom} in padella per {time} e trasferite il tutto nella casseruola."
+  finish: "Fate restringere per {time} senza coperchio, finché il sugo vela il cucchiaio. Completate con {pepper}."
   tips: "Riscaldato il giorno dopo è ancora più buono."

@@ -44,6 +44,9 @@ pt:
   poach: "Abaixe o fogo, junte {o fish} e cozinhe por {time}, até os pedaços ficarem opacos no centro."
   tips: "Se puder, combine várias espécies de peixe e inclua algum peixe de rocha."
   serve: "Primeiro o caldo, com {bread} torrado e molho rouille, depois o peixe."
+pt-PT:
+  base: "Refogue {o onion+fennel+garlic} em metade {do oil}. Junte {o tomato+bones} e mexa em lume forte até {o tomato} se {tomato=desfazer/desfazerem}."
+  broth: "Acrescente {o water+salt} e deixe cozer durante {time}. Coe o caldo por um passador fino, espremendo bem."
 fr:
   title: Bouillabaisse
   aka: [bouillabaisse marseillaise]

@@ -15,8 +15,8 @@ steps: { desalt: 24h, boil-until-tender: "20, of potato", poach: "10, during", h
 en:
   title: "Salt cod brandade"
   desalt: "Soak {the cod} in cold water in the fridge for {time}, changing the water several times."
-  poach: "Poach the fish with {the garlic} in {the milk} for {time}, barely simmering. Keep the liquid, and flake the flesh, removing skin and bones."
-  beat: "Pound the fish and garlic over a low heat, trickling in {the oil}. Mash in {the potato}, with enough of the liquid to make it creamy, and season with {pepper}."
+  poach: "Poach the fish with {the garlic} in {the milk} at a bare simmer for {time}. Drain, reserving the liquid, and flake the fish, removing the skin and bones."
+  beat: "Mash the fish and garlic in a pan over a low heat, trickling in {the oil}. Mash in {the potato} with enough of the poaching liquid to make the mixture creamy, and season with {pepper}."
   bake: "Spread in a dish[, scatter with {the crumbs}] and bake for {time}, until golden."
   tips: "Taste before adding any salt."
 es:
@@ -34,6 +34,10 @@ pt:
   beat: "Em uma panela em fogo baixo, amasse o peixe e o alho, juntando {o oil} em fio. Acrescente {o potato} e continue a amassar. Junte o líquido reservado aos poucos, até obter um purê cremoso, e tempere com {pepper}."
   bake: "Espalhe em uma travessa de forno[, polvilhe com {o crumbs}] e asse por {time}, até dourar."
   tips: "Prove antes de salgar."
+pt-PT:
+  poach: "Coza o peixe com {o garlic} {no milk} durante {time}, sem deixar ferver. Escorra-o e reserve o líquido. Retire a pele e as espinhas e desfie o peixe."
+  beat: "Num tacho, em lume brando, esmague o peixe e o alho, juntando {o oil} em fio. Acrescente {o potato} e continue a esmagar. Junte o líquido reservado aos poucos, até obter um puré cremoso, e tempere com {pepper}."
+  tips: "Prove antes de juntar sal."
 fr:
   title: "Brandade de morue"
   aka: [brandade parmentière]

@@ -20,7 +20,7 @@ en:
   knead: "Knead {the flour+sugar+yeast+salt+egg+milk} for {time}, ideally in a mixer. Add {the butter} bit by bit and knead for {time2}, until the dough comes away from the sides of the bowl."
   cold: "Knock back, cover and chill for at least {time}."
   shape: "Shape into tight balls and set side by side in a greased {pan 25} loaf tin. Cover and leave for {time2}, until level with the rim."
-  bake: "Brush with {the yolk} and bake for {time}, until deep golden and a skewer comes out dry."
+  bake: "Brush with {the yolk} and bake for {time}, until the brioche is deep golden and a skewer comes out dry."
   tips: "The dough is very sticky at first. Keep kneading rather than adding more flour."
 es:
   title: Brioche casero
@@ -38,6 +38,8 @@ pt:
   shape: "Forme bolas firmes e arrume-as lado a lado em uma forma retangular de {pan 25}, untada. Cubra e deixe crescer por {time2}, até a massa chegar à borda."
   bake: "Pincele com {o yolk} e asse por {time}, até dourar bem e um palito sair seco."
   tips: "No início a massa é muito pegajosa: continue a sovar, sem acrescentar mais farinha."
+pt-PT:
+  cold: "Calque a massa para lhe tirar o ar, tape-a e leve-a ao frigorífico durante pelo menos {time}."
 fr:
   title: Brioche maison
   aka: [brioche Nanterre, brioche au beurre]

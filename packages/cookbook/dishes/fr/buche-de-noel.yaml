@@ -35,6 +35,10 @@ pt:
   roll: "Vire o bolo sobre um pano úmido, tire o papel, enrole-o com o pano e deixe esfriar."
   fill: "Bata um pouco a ganache. Desenrole o bolo, espalhe metade dela por cima e enrole-o de novo. Cubra com a ganache restante e risque com um garfo, imitando a casca de uma árvore.[ Polvilhe com {o icing}.]"
   tips: "Corte uma ponta do tronco na diagonal e encoste-a na lateral, para imitar um ramo."
+pt-PT:
+  ganache: "Para a ganache, aqueça {o cream}, {cream=deite-o} sobre {o chocolate} e misture. Leve ao frigorífico durante {time2}, até ficar suficientemente firme para barrar."
+  bake: "Parta {o egg} e separe as gemas das claras. Bata as claras em castelo com {o sugar} e envolva delicadamente as gemas e {o flour}. Espalhe a massa num tabuleiro forrado de {pan 30x40} e leve ao forno durante {time2}, até ficar firme."
+  tips: "Corte uma ponta do tronco na diagonal e encoste-a a um dos lados, para imitar um ramo."
 fr:
   title: "Bûche de Noël au chocolat"
   aka: [bûche, bûche au chocolat, bûche roulée]
@@ -54,7 +58,7 @@ de:
 it:
   title: "Tronchetto di Natale"
   ganache: "Scaldate {il cream}, {cream=versatelo} {sul chocolate} e mescolate. Tenete in frigo per {time2}, finché la ganache è spalmabile."
-  bake: "Separate {il egg}. Montate gli albumi con {il sugar}, poi incorporate i tuorli e {il flour}. Stendete in una teglia foderata da {pan 30x40} e infornate per {time2}: la base deve restare soffice."
-  roll: "Capovolgete su un telo umido, togliete la carta, arrotolate nel telo e fate raffreddare."
-  fill: "Montate brevemente la ganache. Srotolate la base, spalmatevi metà della ganache e riarrotolatela. Coprite con il resto e rigate con una forchetta[, poi spolverate con {il icing}]."
+  bake: "Sgusciate {il egg} separando i tuorli dagli albumi. Montate gli albumi con {il sugar}, poi incorporate i tuorli e {il flour}. Stendete l'impasto in una teglia da {pan 30x40} foderata di carta forno e infornate per {time2}: la base deve restare soffice."
+  roll: "Capovolgete la base su un telo umido e togliete la carta. Arrotolate la base insieme al telo e fatela raffreddare."
+  fill: "Montate brevemente la ganache. Srotolate la base, spalmatevi metà della ganache e riarrotolatela. Ricoprite il tronchetto con la ganache rimasta e rigatelo con una forchetta[, poi spolveratelo con {il icing}]."
   tips: "Tagliate un'estremità di sbieco e attaccatela di lato come un ramo."

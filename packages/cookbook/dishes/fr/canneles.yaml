@@ -18,8 +18,8 @@ steps: { mix: 10, chill: 24h, heat-oven: 240C, bake: "10 + 50, 180C" }
 en:
   title: "Canelés"
   mix: "Bring {the milk+butter+vanilla} to a simmer and leave to cool a little. Stir {the flour+sugar+egg+yolk} together in a bowl. Gradually stir in the warm liquid, without making it froth, then add {the rum}."
-  bake: "Grease canelé moulds with {the grease}. Stir the batter and fill them almost to the top. Bake for {time}, then lower the oven to {temp} and bake for {time2} more, until mahogany brown. Turn out while hot."
-  tips: "Let them cool on a rack, which is when the crust hardens."
+  bake: "Grease canelé moulds with {the grease}. Stir the batter and fill the moulds almost to the top. Bake for {time}, then lower the oven to {temp} and bake for {time2} more, until mahogany brown. Turn the canelés out while they are still hot."
+  tips: "Let the canelés cool on a rack: the crust hardens as they cool."
 es:
   title: "Canelés de Burdeos"
   mix: "Calienta {el milk} con {el butter+vanilla} hasta que rompa a hervir y deja templar. Mezcla {el flour+sugar+egg+yolk}, añade {el milk} poco a poco, sin hacer espuma, y por último {el rum}."
@@ -30,6 +30,9 @@ pt:
   mix: "Aqueça {o milk+butter+vanilla} até ferver e deixe amornar. Misture {o flour+sugar+egg+yolk} e junte aos poucos o líquido morno, sem fazer espuma. Por último, acrescente {o rum}."
   bake: "Unte forminhas de canelé com {o grease}. Mexa a massa e encha as forminhas quase até a borda. Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até os canelés ficarem bem escuros. Desenforme-os ainda quentes."
   tips: "Deixe esfriar sobre uma grade, para a casca endurecer."
+pt-PT:
+  bake: "Unte forminhas de canelé com {o grease}. Mexa a massa e encha as forminhas quase até à borda. Leve ao forno durante {time}, baixe a temperatura para {temp} e deixe cozer durante mais {time2}, até os canelés ficarem bem escuros. Desenforme-os ainda quentes."
+  tips: "Deixe-os arrefecer sobre uma grelha, para a crosta endurecer."
 fr:
   title: "Cannelés bordelais"
   mix: "Faites frémir {le milk+butter+vanilla}, puis laissez tiédir. Mélangez {le flour+sugar+egg+yolk}, délayez peu à peu avec {le milk} tiède sans faire mousser, puis ajoutez {le rum}."
@@ -42,6 +45,6 @@ de:
   tips: "Die Cannelés auf einem Gitter abkühlen lassen, erst dann wird die Kruste knusprig."
 it:
   title: "Cannelés di Bordeaux"
-  mix: "Portate a bollore {il milk+butter+vanilla} e fate intiepidire. Mescolate {il flour+sugar+egg+yolk}, unite il liquido poco alla volta senza fare schiuma, poi {il rum}."
-  bake: "Ungete gli stampini da cannelé con {il grease}, mescolate la pastella e riempiteli quasi fino all'orlo. Infornate per {time}, poi {time2} a {temp}, fino a ottenere un color mogano. Sformate i cannelé ancora caldi."
-  tips: "Fateli raffreddare su una griglia: è allora che la crosta si indurisce."
+  mix: "Portate a bollore {il milk} con {il butter+vanilla} e fate intiepidire. Mescolate {il flour+sugar+egg+yolk}, unite poco alla volta {il milk}, senza fare schiuma, e infine aggiungete {il rum}."
+  bake: "Ungete gli stampini da cannelé con {il grease}. Mescolate la pastella e versatela negli stampini quasi fino all'orlo. Infornate per {time}, poi abbassate il forno a {temp} e proseguite per {time2}, finché i cannelé sono color mogano. Sformateli ancora caldi."
+  tips: "Fateli raffreddare su una gratella: è raffreddandosi che la crosta diventa croccante."

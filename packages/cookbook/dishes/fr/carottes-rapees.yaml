@@ -27,6 +27,8 @@ pt:
   dress: "Bata {o lemon+mustard+salt} em uma saladeira e incorpore {o oil}."
   toss: "Misture o molho com {o carrot+parsley} e deixe descansar por {time}."
   tips: "Quanto mais fino ralar, mais suculenta fica a salada."
+pt-PT:
+  tips: "Quanto mais finamente ralar {o carrot}, mais suculenta fica a salada."
 fr:
   title: Carottes râpées
   aka: [salade de carottes râpées]
@@ -41,5 +43,5 @@ de:
 it:
   title: Insalata di carote alla francese
   dress: "Sbattete {il lemon+mustard+salt} in un'insalatiera ed emulsionate con {il oil}."
-  toss: "Mescolate con {il carrot+parsley} e lasciate riposare {time}."
-  tips: "Più finemente grattugiate, più succosa è l'insalata."
+  toss: "Unite {il carrot+parsley} al condimento, mescolate e lasciate riposare per {time}."
+  tips: "Più finemente grattugiate {il carrot}, più l'insalata risulterà succosa."

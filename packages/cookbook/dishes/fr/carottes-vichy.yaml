@@ -29,6 +29,9 @@ pt:
   simmer: "Coloque {o carrot} em uma panela larga com {o water+butter+sugar+salt}. Cozinhe por {time} com a tampa entreaberta."
   glaze: "Tire a tampa e ferva por {time}, sacudindo a panela, até restar uma calda brilhante.[ Junte {o parsley}.]"
   tips: "Preste atenção nos minutos finais: a calda deve ficar brilhante, sem chegar a dourar."
+pt-PT:
+  glaze: "Tire a tampa e ferva durante {time}, agitando o tacho, até restar uma calda brilhante.[ Junte {o parsley}.]"
+  tips: "Tenha cuidado nos minutos finais: a calda deve ficar brilhante, sem chegar a dourar."
 fr:
   title: Carottes Vichy
   aka: [carottes glacées]

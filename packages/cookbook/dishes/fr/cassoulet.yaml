@@ -23,7 +23,7 @@ en:
   simmer: "Boil {the beans} hard in {the water} for {time}. Add {the carrot+herbs} and simmer for {time2}, until almost tender. Drain, keeping the liquid."
   brown: "Warm {the duck} in a frying pan to release the fat and lift out. Brown {the pork+sausage} in the fat, set aside, then soften {the onion+garlic+paste} in the same pan."
   layer: "Mix {the beans} with the contents of the pan and {the salt}. Layer with the meats in a deep dish and barely cover with the liquid."
-  bake: "Bake uncovered for {time}, until the meats are tender. Push the crust under each time it forms, adding liquid if it looks dry."
+  bake: "Bake uncovered for {time}, until the meats are tender. Each time a crust forms, push it down into the cassoulet, and add more liquid if the dish looks dry."
   tips: "It improves when reheated the next day with a little more liquid."
 es:
   title: Cassoulet

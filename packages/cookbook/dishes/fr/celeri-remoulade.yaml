@@ -28,6 +28,8 @@ pt:
   rest: "Logo depois de ralar {o celeriac}, {celeriac=misture-o} com {o salt} e o suco {do lemon}. Deixe amaciar por {time} e esprema de leve."
   mix: "Misture {o mayo+mustard} e envolva {o celeriac} nesse molho.[ Polvilhe com {o parsley}.]"
   tips: "Fica ainda melhor após algumas horas na geladeira."
+pt-PT:
+  rest: "Logo depois de ralar {o celeriac}, {celeriac=misture-o} com {o salt} e o sumo {do lemon}. {celeriac=Deixe-o} amolecer durante {time} e {celeriac=esprema-o} ligeiramente."
 fr:
   title: "Céleri rémoulade"
   rest: "Mélangez aussitôt {le celeriac} avec {le salt} et le jus {du lemon}. Laissez dégorger {time}, puis pressez légèrement."

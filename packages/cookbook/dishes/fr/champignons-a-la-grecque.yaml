@@ -32,6 +32,8 @@ pt:
   simmer: "Acrescente {o mushroom}, tampe e cozinhe por {time}. Destampe e deixe o molho reduzir por {time2}, até encorpar."
   cool: "Passe para uma travessa e sirva morno, ou leve à geladeira."
   tips: "O prato fica ainda melhor no dia seguinte, servido frio."
+pt-PT:
+  simmer: "Acrescente {o mushroom}, tape e cozinhe durante {time}. Destape e deixe o molho reduzir durante {time2}, até engrossar."
 fr:
   title: Champignons à la grecque
   base: "Faites revenir {le onion+coriander} {time} dans {le oil}. Ajoutez {le wine+paste+lemon+bay+salt} et portez à ébullition."
@@ -47,6 +49,6 @@ de:
 it:
   title: Funghi alla greca
   base: "Fate appassire {il onion+coriander} {nel oil} per {time}. Unite {il wine+paste+lemon+bay+salt} e portate a bollore."
-  simmer: "Aggiungete {il mushroom}, coprite e cuocete {time}. Scoprite e fate restringere {time2}."
-  cool: "Versate in un piatto e serviteli tiepidi, o metteteli in frigo."
+  simmer: "Aggiungete {il mushroom}, coprite e cuocete per {time}. Togliete il coperchio e fate restringere per {time2}."
+  cool: "Trasferite {il mushroom} in un piatto e serviteli tiepidi, oppure fateli raffreddare in frigo."
   tips: "Freddi, il giorno dopo, sono ancora più buoni."

@@ -54,7 +54,7 @@ de:
 it:
   title: "Choucroute alsaziana"
   layer: "Fate appassire {il onion} {nel fat} in una casseruola. Unite {il kraut+juniper} e affondate {il pork} al centro."
-  braise: "Bagnate con {il wine} e due bicchieri d'acqua. Coprite e fate sobbollire {time}."
+  braise: "Bagnate con {il wine} e due bicchieri d'acqua. Coprite e fate sobbollire per {time}."
   add: "Adagiate sopra {il smoked+potato} e cuocete con il coperchio per {time}, finché tutto è tenero e ben cotto."
   warm: "Scaldate {il frankfurter} per {time} in acqua che sobbolle appena. Affettate le carni e servite su un vassoio."
-  tips: "Non salate: bastano le carni."
+  tips: "Non salate: le carni sono già abbastanza saporite."

@@ -31,6 +31,10 @@ pt:
   cook: "Derreta {o fat} em uma panela não muito larga e mergulhe nela a carne, com {o garlic}. Leve ao forno por {time}, até a carne se soltar do osso."
   crisp: "Escorra {o duck} e {duck=doure-o} em uma frigideira, com a pele para baixo, por {time} em fogo médio."
   tips: "Coe a gordura e guarde-a na geladeira para dourar {potato}."
+pt-PT:
+  cook: "Derreta {o fat} num tacho não muito largo e mergulhe nele a carne, com {o garlic}. Leve ao forno durante {time}, até a carne se soltar do osso."
+  crisp: "Escorra {o duck} e {duck=aloure-o} numa frigideira, com a pele para baixo, durante {time} em lume médio."
+  tips: "Coe a gordura e guarde-a no frigorífico para alourar {potato}."
 fr:
   title: "Confit de canard"
   aka: [cuisses de canard confites, canard confit]

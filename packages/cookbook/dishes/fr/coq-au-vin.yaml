@@ -19,10 +19,10 @@ steps: { garnish: 8, brown: 10, braise: 45, finish: 15 }
 en:
   title: Coq au vin
   aka: [chicken in red wine]
-  garnish: "Brown {the lardons+onion+mushroom} in {the oil} in a heavy pot for {time}, then lift out."
+  garnish: "Brown {the lardons+onion+mushroom} in {the oil} in a heavy pot for {time}, then transfer to a plate."
   brown: "Season {the chicken} with {the salt+pepper} and brown on all sides in the pot. Stir in {the garlic+flour}."
   braise: "Add {the wine+herbs} and bring to the boil. Cover and simmer gently for {time}."
-  finish: "Return the browned ingredients to the pot and simmer uncovered for {time}, until the meat is tender and the sauce glossy."
+  finish: "Return everything on the plate to the pot and simmer uncovered for {time}, until the meat is tender and the sauce is glossy."
   tips: "For a deeper flavour, marinate the meat in the wine overnight in the fridge, and dry it well before browning."
 es:
   title: Coq au vin
@@ -40,6 +40,10 @@ pt:
   braise: "Junte {o wine+herbs} e deixe ferver. Tampe e cozinhe em fogo baixo por {time}."
   finish: "Devolva {o lardons+onion+mushroom} à panela e cozinhe sem tampa por {time}, até a carne ficar macia e o molho, brilhante."
   tips: "Para mais sabor, marine a carne no vinho de véspera, na geladeira, e seque bem antes de dourar."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt+pepper} e {chicken=aloure-o} de todos os lados no mesmo tacho. Misture {o garlic+flour}."
+  finish: "Volte a pôr {o lardons+onion+mushroom} no tacho e cozinhe sem tampa durante {time}, até a carne ficar tenra e o molho brilhante."
+  tips: "Para dar mais sabor, deixe a carne a marinar no vinho de véspera, no frigorífico, e seque-a bem antes de a alourar."
 fr:
   title: Coq au vin
   aka: [poulet au vin rouge]
@@ -59,8 +63,8 @@ de:
 it:
   title: Coq au vin
   aka: [pollo al vino rosso, gallo al vino]
-  garnish: "In una casseruola dorate {il lardons+onion+mushroom} {nel oil} per {time} e tenete da parte."
+  garnish: "In una casseruola dorate {il lardons+onion+mushroom} {nel oil} per {time}, poi togliete tutto e tenete da parte."
   brown: "Condite {il chicken} con {salt+pepper} e {chicken=rosolatelo} su tutti i lati. Incorporate {il garlic+flour}."
-  braise: "Unite {il wine+herbs} e portate a bollore. Coprite e cuocete {time} a fuoco dolce."
-  finish: "Rimettete gli ingredienti tenuti da parte e cuocete {time} senza coperchio, finché la carne è tenera e il sugo lucido."
-  tips: "Per più sapore marinate la carne nel vino una notte in frigo e asciugatela bene prima di rosolarla."
+  braise: "Unite {il wine+herbs} e portate a bollore. Coprite e cuocete per {time} a fuoco dolce."
+  finish: "Rimettete gli ingredienti tenuti da parte e cuocete per {time} senza coperchio, finché la carne è tenera e il sugo lucido."
+  tips: "Per un sapore più intenso, fate marinare la carne nel vino per una notte in frigo e asciugatela bene prima di rosolarla."

@@ -15,7 +15,7 @@ en:
   aka: [lava cake, chocolate lava cake, molten chocolate cake]
   melt: "Grease one ramekin per person with a little of {the butter}. Gently melt the rest with {the chocolate}."
   mix: "Whisk {the egg} with {the sugar} until frothy. Fold in the melted mixture and {the flour}, and fill the ramekins three quarters full."
-  bake: "Bake for {time}, until the edges are set and the centre still wobbles. Wait {time2}, loosen and turn out."
+  bake: "Bake for {time}, until the edges are set and the centre still wobbles. Wait {time2}, then loosen the edges with a knife and turn out onto plates."
   tips: "Ovens vary and a minute matters, so bake one as a test if you can."
 en-US: { title: Chocolate lava cake }
 es:
@@ -33,6 +33,8 @@ pt:
   mix: "Bata {o egg} com {o sugar} até espumar. Incorpore {o chocolate} {chocolate=derretido} e {o flour}. Encha as forminhas até três quartos da altura."
   bake: "Asse por {time}, até as bordas ficarem firmes, mas com o centro ainda mole. Espere {time2} e desenforme."
   tips: "Um minuto de forno faz diferença: se puder, asse primeiro um só bolinho, para testar."
+pt-PT:
+  tips: "Um minuto de forno faz diferença: se puder, leve primeiro ao forno um só bolinho, para testar."
 fr:
   title: "Fondant au chocolat"
   aka: [moelleux au chocolat, mi-cuit au chocolat, cœur coulant au chocolat]

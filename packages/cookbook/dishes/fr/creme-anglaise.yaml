@@ -33,6 +33,8 @@ pt:
   cook: "Junte {o milk} quente e mexa em fogo baixo, sem deixar ferver, até o creme cobrir as costas da colher: ao passar o dedo, deve ficar um risco."
   cool: "Coe logo o creme para uma tigela apoiada em um recipiente com água gelada e mexa de vez em quando, até esfriar."
   tips: "Se o creme começar a talhar, bata-o imediatamente no liquidificador."
+pt-PT:
+  whisk: "Bata {o yolk} com {o sugar} até obter um creme esbranquiçado."
 fr:
   title: Crème anglaise
   warm: "Portez {le milk+vanilla} à frémissement."

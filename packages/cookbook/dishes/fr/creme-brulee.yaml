@@ -31,6 +31,10 @@ pt:
   bake: "Coe o creme, distribua-o em ramequins e asse em banho-maria por {time}, até ficar firme nas bordas, mas ainda trêmulo no centro. Deixe esfriar por {time2}."
   burn: "Seque a superfície, polvilhe com {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
   tips: "Só queime a cobertura na hora de servir, porque a crosta amolece na geladeira."
+pt-PT:
+  mix: "Aqueça {o cream+vanilla}, sem deixar ferver. Misture {o yolk} com {o sugar} e junte {o cream} {cream=quente/quentes}, mexendo sem fazer espuma."
+  bake: "Coe o creme, distribua-o por ramequins e leve-os ao forno, em banho-maria, durante {time}, até o creme ficar firme nas bordas, mas ainda a tremer no centro. Deixe arrefecer durante {time2}."
+  burn: "Seque a superfície, polvilhe com {o top} {top=reservado} e {top=queime-o} com um maçarico ou no grelhador do forno. Espere que a crosta endureça."
 fr:
   title: Crème brûlée
   mix: "Chauffez {le cream+vanilla} sans faire bouillir. Mélangez {le yolk} avec {le sugar}, puis versez le liquide chaud sans faire mousser."
@@ -45,7 +49,7 @@ de:
   tips: "Erst kurz vor dem Servieren karamellisieren, sonst weicht die Kruste auf."
 it:
   title: Crème brûlée
-  mix: "Scaldate {il cream+vanilla} senza far bollire. Mescolate {il yolk} con {il sugar} e versate il liquido caldo senza fare schiuma."
-  bake: "Filtrate nelle cocotte e cuocete in forno a bagnomaria per {time}, finché il centro trema appena. Fate raffreddare {time2}."
-  burn: "Tamponate la superficie, cospargete con {il top} {top=tenuto} da parte e caramellate con il cannello o sotto il grill. Fate indurire."
+  mix: "Scaldate {il cream+vanilla} senza far bollire. Mescolate {il yolk} con {il sugar} e versatevi sopra {il cream} {cream=caldo}, mescolando piano per non fare schiuma."
+  bake: "Filtrate la crema nelle cocotte e cuocetela in forno a bagnomaria per {time}, finché il centro trema appena. Fatela raffreddare per {time2}."
+  burn: "Tamponate la superficie della crema, cospargetela con {il top} {top=tenuto} da parte e caramellatela con il cannello o sotto il grill. Lasciate indurire la crosticina."
   tips: "Caramellate all'ultimo: in frigo la crosticina si ammorbidisce."

@@ -33,7 +33,7 @@ pt:
   cook: "Junte {o milk} quente aos poucos, batendo sempre. Devolva tudo à panela e leve ao fogo médio, sem parar de bater, até ferver. Cozinhe por {time2}, até o creme ficar espesso e brilhante."
   cool: "Passe para uma travessa, cubra com filme plástico rente ao creme e leve à geladeira por {time}. Bata antes de usar."
   tips: "O creme precisa mesmo ferver; caso contrário, amolece depois de frio."
-pt-PT: { title: Creme de pasteleiro }
+pt-PT: { title: Creme de pasteleiro, whisk: "Bata {o yolk} com {o sugar} até obter um creme esbranquiçado e misture {o starch}.", cook: "Junte {o milk} quente aos poucos, batendo sempre. Volte a deitar tudo no tacho e leve a lume médio, sem parar de bater, até ferver. Cozinhe durante {time2}, até o creme ficar espesso e brilhante.", cool: "Passe o creme para uma travessa, cubra-o com película aderente rente à superfície e leve-o ao frigorífico durante {time}. Bata-o antes de o usar.", tips: "O creme tem mesmo de ferver; caso contrário, amolece depois de frio." }
 fr:
   title: Crème pâtissière
   warm: "Portez {le milk+vanilla} à frémissement."

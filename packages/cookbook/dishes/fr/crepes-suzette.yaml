@@ -25,6 +25,10 @@ pt:
   sauce: "Derreta {o sugar} em uma frigideira larga em fogo médio até dourar de leve. Junte {o butter} e, com cuidado, as raspas e o suco {do orange}. Ferva por {time2}, até formar uma calda."
   fold: "Passe {o crepe} pela calda e dobre em quatro.[ Fora do fogo e com o exaustor desligado, regue com {o liqueur} e flambe com um fósforo longo.]"
   tips: "Se a calda endurecer, continue a mexer: ela derrete de novo."
+pt-PT:
+  title: "Crepes Suzette"
+  fold: "Passe {o crepe} pela calda e {crepe=dobre-o} em quatro.[ Fora do lume e com o exaustor desligado, regue com {o liqueur} e flameje com um fósforo comprido.]"
+  tips: "Se a calda endurecer, continue a mexer, que volta a derreter."
 fr:
   title: "Crêpes Suzette"
   sauce: "Faites blondir {le sugar} à feu moyen dans une grande poêle. Ajoutez {le butter}, puis avec précaution le zeste et le jus {du orange}. Faites réduire {time2} en sirop."

@@ -18,7 +18,7 @@ en:
   aka: [crepe batter, French pancakes, thin pancakes]
   mix: "Put {the flour+sugar+salt} in a bowl, add {the egg} and a third of {the milk} and whisk until smooth."
   thin: "Gradually whisk in the rest of {the milk}, then {the butter}. The batter should barely coat the ladle."
-  cook: "Wipe a frying pan with {the oil} and set over a medium-high heat. Swirl in a small ladle of batter, cook until the edge browns and lifts, then flip briefly. Repeat, stacking as you go."
+  cook: "Wipe a frying pan with {the oil} and set it over a medium-high heat. Swirl in a small ladleful of batter and cook until the edge browns and lifts, then flip and cook the other side briefly. Repeat, stacking the crêpes as you go."
   tips: "If you have time, rest the batter for an hour in the fridge for softer crêpes."
 es:
   title: "{crepe.pl} al estilo francés"
@@ -34,6 +34,9 @@ pt:
   thin: "Acrescente aos poucos o restante {do milk} e {o butter}. A massa deve ficar bem fluida."
   cook: "Unte uma frigideira com {o oil} e aqueça bem. Espalhe uma concha pequena de massa e espere a borda dourar e se soltar. Vire o crepe e deixe o outro lado cozinhar por alguns segundos. Repita com o restante da massa."
   tips: "Se tiver tempo, deixe a massa uma hora na geladeira: os crepes ficam mais macios."
+pt-PT:
+  title: "Crepes franceses"
+  cook: "Unte uma frigideira com {o oil} e aqueça-a bem. Espalhe uma concha pequena de massa e espere que as bordas alourem e se soltem. Vire o crepe e deixe cozinhar o outro lado durante alguns segundos. Repita com o resto da massa."
 fr:
   title: Crêpes
   aka: [pâte à crêpes, crêpes sucrées, crêpes de la Chandeleur]

@@ -22,7 +22,7 @@ en:
   turns: "Roll out until three times as long as it is wide, fold in three, wrap and chill for {time2}. Do this twice more, giving it a quarter turn each time."
   shape: "Roll out {4 mm} thick, cut long triangles {10 cm} wide at the base and roll them up. Prove, covered, on lined trays for {time2}, until puffy and wobbly."
   bake: "Brush with {the egg} and bake for {time}, until deep golden."
-  tips: "Prove at cool room temperature: warmth melts the layers."
+  tips: "Let the croissants rise at cool room temperature, or the fat between the layers will melt."
 es:
   title: "{croissant.pl} de hojaldre"
   aka: [cruasán, cuernitos]
@@ -40,6 +40,9 @@ pt:
   shape: "Estenda a massa com {4 mm} de espessura, corte triângulos compridos com {10 cm} de base e enrole-os. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
   bake: "Pincele os croissants com {o egg} e asse por {time}, até dourarem bem."
   tips: "Deixe os croissants crescerem longe de fontes de calor, para que {o butter} não derreta entre as camadas."
+pt-PT:
+  turns: "Estenda a massa até ficar três vezes mais comprida do que larga, dobre-a em três, embrulhe-a e leve-a ao frigorífico durante {time2}. Repita mais duas vezes, rodando a massa um quarto de volta antes de a estender."
+  tips: "Deixe os croissants levedar longe de fontes de calor, para que {o butter} não derreta entre as camadas."
 fr:
   title: Croissants maison
   aka: [croissants au beurre]

@@ -47,7 +47,7 @@ it:
   title: Croque monsieur
   sauce: "Sciogliete {il butter}, unite {il flour} e poi {il milk} a filo, mescolando con la frusta. Fate addensare e condite con {pepper}."
   build: "Spalmate {il bread} con metà della salsa, farcite con {il ham} e metà {del cheese} e chiudete. Coprite con la salsa e il formaggio rimasti."
-  bake: "Infornate per {time} su una teglia foderata, fino a gratinatura."
+  bake: "Infornate per {time} su una teglia foderata di carta forno, fino a gratinatura."
   tips: "Con sopra un {egg.sg} al tegamino diventa un croque madame."
 variants:
   madame:
@@ -61,4 +61,4 @@ variants:
     pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole, para que ela escorra como um segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
     de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, dann läuft es beim Anschneiden wie eine Sauce über das Brot." }
-    it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il tuorlo morbido: fa da seconda salsa." }
+    it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e adagiatene uno su ogni toast.", tips: "Lasciate il tuorlo morbido: colando, condirà il toast come una salsa." }

@@ -19,10 +19,10 @@ items:
 steps: { custard: 10, heat-oven: 180C, choux: 10, bake: 35 + 60, fill: 20 }
 en:
   title: "Chocolate éclairs"
-  custard: "Whisk {the yolk+sugar+starch}, add {the milk} and bring to the boil, whisking, until thick. Stir in half of {the chocolate} until melted, cover the surface and chill."
-  choux: "Boil {the water} with {the butter}. Off the heat, tip in {the flour}, then stir over the heat until the paste forms a ball. Cool a little and gradually beat in {the egg}."
-  bake: "Pipe {12 cm} fingers on a lined tray. Bake for {time} without opening the door, until brown and firm, and cool for {time2}."
-  fill: "Pierce the bases and pipe in the filling. Heat {the cream}, melt the remaining chocolate in it and dip the tops."
+  custard: "For the filling, whisk {the yolk+sugar+starch} in a pan, add {the milk} and bring to the boil, whisking until thick. Stir in half of {the chocolate} until melted, cover the surface and chill."
+  choux: "Bring {the water} to the boil with {the butter}. Off the heat, add {the flour} all at once, then return to the heat and stir until the paste forms a ball. Cool a little and gradually beat in {the egg}."
+  bake: "Pipe the paste onto a lined tray in strips {12 cm} long. Bake for {time} without opening the oven door, until brown and firm, then leave to cool for {time2}."
+  fill: "Pierce the underside of each éclair and pipe in the filling. Heat {the cream}, melt the remaining chocolate in it and dip the tops of the éclairs in this glaze."
   tips: "Keep chilled and eat the same day."
 es:
   title: "Éclairs de chocolate"
@@ -40,6 +40,13 @@ pt:
   bake: "Com o saco de confeitar, faça tiras de massa de {12 cm} em uma assadeira forrada. Asse por {time} sem abrir o forno, até ficarem douradas e firmes, e deixe esfriar por {time2}."
   fill: "Fure a base de cada éclair e recheie com o creme. Aqueça {o cream}, junte o chocolate restante e mexa até derreter. Mergulhe a parte de cima de cada éclair nessa cobertura."
   tips: "Guarde na geladeira e coma no mesmo dia."
+pt-PT:
+  title: "Éclairs de chocolate"
+  custard: "Bata {o yolk+sugar+starch}, junte {o milk} e ferva, mexendo, até engrossar. Acrescente metade {do chocolate} e mexa até derreter. Cubra o creme com película aderente, rente à superfície, e leve-o ao frigorífico."
+  choux: "Ferva {o water} com {o butter}. Junte {o flour} de uma vez e mexa ao lume até formar uma bola. Deixe amornar e incorpore {o egg} aos poucos."
+  bake: "Com o saco de pasteleiro, faça tiras de massa de {12 cm} num tabuleiro forrado. Leve-as ao forno durante {time}, sem abrir a porta, até ficarem douradas e firmes, e deixe-as arrefecer durante {time2}."
+  fill: "Fure a base de cada éclair e recheie-o com o creme. Aqueça {o cream}, junte o chocolate restante e mexa até derreter. Mergulhe a parte de cima de cada éclair nessa cobertura."
+  tips: "Guarde os éclairs no frigorífico e coma-os no próprio dia."
 fr:
   title: "Éclairs au chocolat"
   aka: [éclair au chocolat]

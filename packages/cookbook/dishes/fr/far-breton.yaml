@@ -17,7 +17,7 @@ en:
   title: "Far breton (prune flan)"
   mix: "Whisk {the egg+sugar+salt}, add {the flour}, then gradually whisk in {the milk+rum} to make a thin, smooth batter."
   bake: "Grease a {pan 20x30} dish with {the butter}, scatter in {the prune} and pour the batter over the top. Bake for {time}, until browned and just set."
-  cool: "Cool in the dish for {time}: it will sink and firm up."
+  cool: "Let the flan cool in the dish for {time}; it will sink and firm up."
   tips: "Dust the fruit with flour so that it stays evenly distributed."
 es:
   title: "Far bretón"
@@ -31,6 +31,10 @@ pt:
   bake: "Unte uma travessa de forno de {pan 20x30} com {o butter}, espalhe {o prune} e despeje a massa. Asse por {time}, até dourar e firmar."
   cool: "Deixe amornar por {time}; nesse tempo, o doce murcha um pouco e fica mais firme."
   tips: "Passe {o prune} em um pouco de {flour} antes de usar, para que não se {prune=acumule/acumulem} no fundo."
+pt-PT:
+  mix: "Bata {o egg+sugar+salt}. Junte {o flour} e acrescente aos poucos {o milk+rum}, mexendo até obter uma massa líquida e lisa."
+  cool: "Deixe amornar durante {time}; entretanto, o doce abate um pouco e fica mais firme."
+  tips: "Passe {o prune} por um pouco de {flour} antes de {prune|o|a|os|as} usar, para que não se {prune=acumule/acumulem} no fundo."
 fr:
   title: "Far breton aux pruneaux"
   aka: [far]

@@ -13,7 +13,7 @@ steps: { heat-oven: 200C, brown: 6, mix: 4, bake: 12 }
 en:
   title: "Financiers"
   brown: "Cook {the butter} over a medium heat for {time}, until nut brown. Pour into a bowl to cool a little."
-  mix: "Mix {the almond+sugar+flour}, stir in {the white} without whipping, then add {the butter}."
+  mix: "Mix {the almond+sugar+flour}, stir in {the white} (there is no need to whisk), then add {the butter}."
   bake: "Fill greased financier moulds three-quarters full and bake for {time}, until brown at the edges."
   tips: "A small muffin tin works too."
 es:
@@ -44,7 +44,7 @@ de:
   tips: "Statt der Förmchen eignet sich auch ein Blech für Mini-Muffins."
 it:
   title: "Financier"
-  brown: "Scaldate {il butter} per {time} a fuoco medio, fino a ottenere un colore ambrato. Versate in una ciotola e fate intiepidire."
-  mix: "Mescolate {il almond+sugar+flour}, unite {il white} senza montare, poi {il butter}."
+  brown: "Scaldate {il butter} per {time} a fuoco medio, finché prende un colore ambrato. {butter=Versatelo} in una ciotola e {butter=fatelo} intiepidire."
+  mix: "Mescolate {il almond+sugar+flour}, unite {il white} senza {white=montarlo}, poi incorporate {il butter}."
   bake: "Riempite per tre quarti gli stampini unti e infornate per {time}, finché i bordi si dorano."
   tips: "Vanno bene anche stampi da mini muffin."

@@ -18,7 +18,7 @@ en:
   line: "Line the base and sides of a deep {pan 22} tin with {the pastry}, right up to the rim, and keep it in the freezer while you make the filling."
   cook: "Heat {the milk+cream+vanilla} in a saucepan until steaming. Whisk {the egg+sugar+starch} in a bowl and strain in the hot liquid, whisking as you pour. Return to the saucepan and whisk over a medium heat until thick and bubbling."
   bake: "Pour into the case and bake for {time}, until blotched with brown but still wobbly. Cool for {time2}."
-  tips: "Unmould only when completely cold."
+  tips: "Wait until the flan is completely cold before taking it out of the tin."
 es:
   title: "Flan parisino"
   line: "Forra un molde alto de {pan 22} con {el pastry}, hasta el borde, y guárdalo en el congelador."
@@ -46,6 +46,6 @@ de:
 it:
   title: "Flan parigino"
   line: "Foderate uno stampo alto da {pan 22} con {il pastry} fino al bordo e mettetelo in freezer."
-  cook: "Scaldate {il milk+cream+vanilla}. Sbattete {il egg+sugar+starch}, versate il liquido filtrato e mescolate a fuoco medio finché la crema si addensa e sobbolle."
-  bake: "Versate nel guscio e infornate per {time}, finché il flan è macchiato di bruno e ancora tremolante. Fate raffreddare {time2}."
-  tips: "Sformate solo quando è ben freddo."
+  cook: "Scaldate {il milk+cream+vanilla}. Sbattete {il egg+sugar+starch}, versatevi sopra il liquido caldo filtrandolo e cuocete a fuoco medio, mescolando, finché la crema si addensa e sobbolle."
+  bake: "Versate la crema nel guscio e infornate per {time}, finché il flan presenta delle macchie brune in superficie ed è ancora tremolante. Fatelo raffreddare per {time2}."
+  tips: "Sformate il flan solo quando è ben freddo."

@@ -57,7 +57,7 @@ it:
   title: Galette des rois
   aka: [torta dei re magi]
   beat: "Lavorate {il butter} con {il sugar}, poi incorporate {il almond+egg+rum}."
-  fill: "Ricavate {dal pastry} due dischi da {pan 28}. Su una teglia foderata farcitene uno lasciando {2 cm} di bordo. Inumidite il bordo, coprite con l'altro e sigillate."
-  score: "Spennellate con {il yolk} senza toccare il taglio e tenete in frigo per {time2}. Incidete un disegno e fate qualche foro."
+  fill: "Ricavate {dal pastry} due dischi da {pan 28}. Adagiatene uno su una teglia foderata di carta forno e spalmatevi la crema, lasciando libero un bordo di {2 cm}. Inumidite il bordo, coprite con l'altro disco e sigillate."
+  score: "Spennellate la superficie con {il yolk}, senza bagnare i lati della sfoglia, e tenete in frigo per {time2}. Incidete un motivo decorativo e praticate qualche foro."
   bake: "Infornate per {time}, finché la galette è gonfia e ben dorata. Servitela tiepida."
-  tips: "Se nascondete una statuina, avvisate tutti e controllate le fette dei bambini."
+  tips: "Se nascondete nel ripieno la tradizionale statuina, avvisate tutti e controllate le fette dei bambini."

@@ -17,7 +17,7 @@ en:
   title: Breton buckwheat galettes
   aka: [buckwheat crepes, savoury crepes]
   mix: "Beat {the flour+salt} hard with half of {the water} until smooth and stretchy, then thin with the rest."
-  cook: "Grease a large, very hot frying pan with a little of {the butter}. Swirl in a ladle of batter, cook until lacy and lifting at the edge, then flip briefly. Repeat."
+  cook: "Grease a large, very hot frying pan with a little of {the butter}. Swirl in a ladleful of batter and cook until it is lacy and lifting at the edge, then flip it and cook the other side briefly. Repeat with the remaining batter."
   fill: "Return the galettes to the pan one at a time and crisp each in a little of the remaining {butter}.[ Top each with its share of {the egg+ham+cheese} and leave over the heat until the filling is cooked.] Fold the sides in to make a square."
   tips: "If the batter does not form small holes at once, thin it and get the pan hotter."
 es:
@@ -34,6 +34,10 @@ pt:
   cook: "Unte uma frigideira grande bem quente com um pouco {do butter}. Espalhe uma concha de massa e espere a borda se soltar. Vire e deixe o outro lado cozinhar por alguns instantes. Repita com o restante da massa."
   fill: "Doure cada galette no restante {do butter}.[ Distribua por cima {o egg+ham+cheese} e deixe no fogo até o recheio cozinhar.] Dobre as bordas para dentro, formando um quadrado."
   tips: "Se não surgirem furinhos assim que espalhar a massa, dilua-a um pouco e aqueça mais a frigideira."
+pt-PT:
+  mix: "Bata vigorosamente {o flour+salt} com metade {do water}, até a massa ficar lisa e elástica. Dilua-a com o restante {do water}."
+  cook: "Unte uma frigideira grande bem quente com um pouco {do butter}. Espalhe uma concha de massa e espere que a borda se solte. Vire a galette e deixe cozinhar o outro lado durante uns instantes. Repita com o resto da massa."
+  fill: "Aloure cada galette no restante {do butter}.[ Distribua por cima {o egg+ham+cheese} e deixe ao lume até o recheio estar cozinhado.] Dobre as bordas para dentro, formando um quadrado."
 fr:
   title: Galettes de sarrasin
   aka: [galettes de blé noir, crêpes salées, crêpes au sarrasin]

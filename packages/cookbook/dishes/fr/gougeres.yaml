@@ -33,6 +33,10 @@ pt:
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado de queijo."
   bake: "Faça montinhos espaçados em uma assadeira forrada e polvilhe com o queijo reservado. Asse por {time}, até crescerem e dourarem bem."
   tips: "Não abra o forno enquanto as gougères assam, senão elas murcham."
+pt-PT:
+  paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma só vez e mexa em lume brando até a massa se descolar do tacho."
+  bake: "Faça montinhos espaçados num tabuleiro forrado e polvilhe-os com o queijo reservado. Leve ao forno durante {time}, até crescerem e ficarem bem dourados."
+  tips: "Não abra o forno enquanto as gougères cozem, senão abatem."
 fr:
   title: "Gougères au fromage"
   paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup, puis desséchez la pâte à feu doux en remuant, jusqu'à ce qu'elle se détache des parois."

@@ -16,8 +16,8 @@ steps: { heat-oven: 160C, simmer: 10, bake: 60 + 10 }
 en:
   title: Dauphinoise potatoes
   aka: [potatoes dauphinoise, potatoes au gratin]
-  simmer: "Bring {the milk+cream+garlic+nutmeg+salt} to a simmer. Add {the potato} and cook gently for {time}, stirring so that nothing catches."
-  bake: "Grease a {pan 20x30} dish with {the butter}, tip everything in and level. Bake for {time}, until golden and a knife meets no resistance. Rest for {time2}."
+  simmer: "Bring {the milk+cream+garlic+nutmeg+salt} to a simmer. Add {the potato} and cook gently for {time}, stirring so that nothing sticks to the pan."
+  bake: "Grease a {pan 20x30} dish with {the butter}, pour in the contents of the pan and level the surface. Bake for {time}, until the top is golden and a knife meets no resistance. Leave to rest for {time2}."
   tips: "Do not rinse the slices: their starch thickens the sauce."
 es:
   title: Gratin dauphinois
@@ -31,6 +31,9 @@ pt:
   simmer: "Aqueça {o milk+cream+garlic+nutmeg+salt} até ferver. Junte {o potato} e cozinhe em fogo baixo por {time}, mexendo para não pegar no fundo."
   bake: "Unte uma travessa de {pan 20x30} com {o butter}, despeje {o potato} com o molho e nivele. Asse por {time}, até a superfície dourar e uma faca entrar sem resistência. Espere {time2} para servir."
   tips: "Não lave {o potato} depois de fatiar: é o amido que engrossa o molho."
+pt-PT:
+  bake: "Unte uma travessa de {pan 20x30} com {o butter}, deite {o potato} com o molho e alise. Leve ao forno durante {time}, até a superfície dourar e uma faca entrar sem resistência. Espere {time2} antes de servir."
+  tips: "Não lave {o potato} depois de {potato|o|a|os|as} cortar: é o amido que engrossa o molho."
 fr:
   title: Gratin dauphinois
   aka: [pommes de terre dauphinoises]

@@ -22,7 +22,7 @@ en:
   aka: [French cottage pie]
   meat: "Soften {the onion+garlic} in a third of {the butter}. Add {the meat} and fry until no longer pink, then add {the stock}, simmer for {time2} and season with {salt+pepper}."
   mash: "Warm {the milk} and mash into {the potato} with the rest of {the butter}. Season with {salt+nutmeg}."
-  bake: "Spread the meat in an ovenproof dish, cover with the mash and ridge with a fork.[ Scatter over {the cheese}.] Bake for {time}, until golden."
+  bake: "Spread the meat in an ovenproof dish, cover with the mash and rough up the surface with a fork.[ Scatter with {the cheese}.] Bake for {time}, until golden."
   tips: "This dish was invented to use up leftovers: chopped meat from a stew or roast works very well."
 es:
   title: Hachis parmentier
@@ -55,7 +55,7 @@ de:
 it:
   title: Hachis parmentier
   aka: [parmentier di carne]
-  meat: "Fate appassire {il onion+garlic} in un terzo {del butter}. Unite {il meat} e rosolate finché perde il colore rosa. Bagnate con {il stock}, cuocete {time2} e regolate di {salt+pepper}."
+  meat: "Fate appassire {il onion+garlic} in un terzo {del butter}. Unite {il meat} e {meat=rosolatelo} finché perde il colore rosa. Bagnate con {il stock}, cuocete per {time2} e regolate di {salt+pepper}."
   mash: "Scaldate {il milk} e schiacciatevi {il potato} con il resto {del butter}. Condite con {salt+nutmeg}."
-  bake: "Stendete la carne in una pirofila, coprite con il purè e rigate con la forchetta.[ Cospargete con {il cheese}.] Infornate per {time}, fino a doratura."
+  bake: "Stendete la carne in una pirofila, copritela con il purè e rigate la superficie con la forchetta.[ Cospargete con {il cheese}.] Infornate per {time}, fino a doratura."
   tips: "È ottimo con avanzi di bollito o arrosto tritati al coltello."

@@ -25,6 +25,10 @@ pt:
   boil: "Cozinhe {o beans} em água fervente com sal por {time}, sem tampa, até {beans=ficar/ficarem} {beans=macio}. Passe por água fria e escorra."
   toss: "Aqueça {o garlic} {no oil} sem dourar. Junte {o beans}, salteie por {time} em fogo médio e finalize com {o parsley+salt}."
   tips: "Cozinhe {o beans} em bastante água, em fervura forte, para manter a cor viva."
+pt-PT:
+  boil: "Coza {o beans} em água a ferver com sal durante {time}, sem tapar, até {beans=ficar/ficarem} {beans=tenro}. {beans=Passe-o} por água fria e {beans=escorra-o}."
+  toss: "Aqueça {o garlic} {no oil}, sem deixar alourar. Junte {o beans}, salteie durante {time} em lume médio e termine com {o parsley+salt}."
+  tips: "Coza {o beans} em bastante água, a ferver em cachão, para manter a cor viva."
 fr:
   title: Haricots verts persillés
   aka: [haricots verts en persillade]
@@ -39,5 +43,5 @@ de:
 it:
   title: Fagiolini aglio e prezzemolo
   boil: "Lessate {il beans} per {time} in acqua salata, senza coperchio. {beans=Passatelo} in acqua fredda e {beans=scolatelo}."
-  toss: "Scaldate {il garlic} {nel oil} senza far colorire. Unite {il beans}, saltate {time} a fuoco medio e completate con {il parsley+salt}."
-  tips: "Tanta acqua a bollore vivace mantiene il colore."
+  toss: "Scaldate {il garlic} {nel oil} senza {garlic=farlo} colorire. Unite {il beans}, {beans=saltatelo} per {time} a fuoco medio e completate con {il parsley+salt}."
+  tips: "Lessate {il beans} in abbondante acqua a bollore vivace: così il colore resterà brillante."

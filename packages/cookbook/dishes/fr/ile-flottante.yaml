@@ -16,10 +16,10 @@ items:
 steps: { custard: 10, poach: 5 + 4, chill: 2h, finish: 6 }
 en:
   title: "Floating islands"
-  custard: "Heat {the milk} with {the vanilla}. Beat {the yolk} with two thirds of {the sugar}, leaving the amount for the caramel aside, and whisk in the hot liquid. Stir over a low heat, without boiling, until the custard coats the spoon, then strain."
+  custard: "Heat {the milk} with {the vanilla}. Setting aside the amount listed for the caramel, beat two thirds of {the sugar} with {the yolk}, then whisk in the hot liquid. Stir over a low heat, without letting it boil, until the custard coats the spoon, then strain."
   poach: "Whisk {the white} with the remaining sugar until stiff. Poach large spoonfuls in barely simmering water for {time2}, turning once, and drain on a cloth."
   finish: "Melt {the caramel} for the caramel in a dry pan until amber. Float the islands on the custard and drizzle the caramel over them[, then scatter with {the almond}]."
-  tips: "If the water boils, the islands swell and collapse."
+  tips: "Do not let the water boil, or the islands will swell and then collapse."
 es:
   title: "Isla flotante"
   aka: [huevos a la nieve]
@@ -34,6 +34,11 @@ pt:
   poach: "Bata {o white} em neve firme com o açúcar restante. Cozinhe colheradas desse merengue em água quase fervente por {time2}, virando-as uma vez, e escorra-as sobre um pano."
   finish: "Derreta {o caramel} até obter uma calda cor de âmbar. Disponha as claras cozidas sobre o creme e regue com a calda.[ Polvilhe com {o almond}.]"
   tips: "Não deixe a água ferver, senão as claras incham e depois murcham."
+pt-PT:
+  title: "Farófias à francesa (île flottante)"
+  poach: "Bata {o white} em castelo firme com o açúcar restante. Coza colheradas deste merengue em água quase a ferver durante {time2}, virando-as uma vez, e escorra-as sobre um pano."
+  finish: "Derreta {o caramel} até obter um caramelo cor de âmbar. Disponha as farófias sobre o creme e regue-as com o caramelo.[ Polvilhe com {o almond}.]"
+  tips: "Não deixe a água ferver, senão as farófias incham e depois abatem."
 fr:
   title: "Île flottante"
   custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans laisser bouillir. Filtrez."

@@ -35,11 +35,15 @@ pt:
   sauce: "Incorpore ao molho {o cream} e a mostarda restante. Aqueça por {time}, sem deixar ferver, e acerte {o salt}."
   tips: "Retire os pedaços do lombo da panela um pouco antes, pois ressecam mais depressa do que as coxas."
   serve: "Com {tagliatelle}."
+pt-PT:
+  brown: "Aloure {o rabbit} {no oil} durante {time}, em lume médio-forte. {rabbit=Retire-o} e {rabbit=pincele-o} com metade {do mustard}."
+  braise: "No mesmo tacho, refogue {o shallot}. Junte um copo de água, {o wine+thyme} e volte a pôr a carne no tacho. Tape e deixe estufar em lume brando durante {time}, até a carne ficar bem cozida e se soltar do osso."
+  tips: "Retire os pedaços do lombo do tacho um pouco mais cedo, pois secam mais depressa do que as pernas."
 fr:
   title: "Lapin à la moutarde"
   brown: "Faites dorer {le rabbit} {time} dans {le oil} à feu assez vif. Retirez les morceaux et badigeonnez-les de la moitié {du mustard}."
   braise: "Faites fondre {le shallot}, ajoutez {le wine+thyme} avec un verre d'eau, puis remettez la viande. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur et se détache de l'os."
-  sauce: "Incorporez {le cream} et le reste de moutarde. Chauffez {time} sans laisser bouillir et rectifiez en {salt}."
+  sauce: "Incorporez {le cream} et le reste de moutarde. Chauffez {time} sans laisser bouillir et rectifiez l'assaisonnement en {salt}."
   tips: "Sortez le râble plus tôt : il sèche plus vite que les cuisses."
   serve: "Avec {du tagliatelle}."
 de:

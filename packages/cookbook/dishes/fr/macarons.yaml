@@ -43,6 +43,10 @@ pt:
   bake: "Asse por {time}, até os discos ficarem firmes ao toque. Deixe-os esfriar sobre o papel."
   fill: "Aqueça {o cream}, junte {o chocolate} e mexa até derreter. Espere o recheio ganhar consistência e use-o para unir os discos dois a dois."
   tips: "Pese todos os ingredientes: nesta receita, qualquer diferença altera o resultado."
+pt-PT:
+  whip: "Bata {o white} até {white=fazer/fazerem} espuma, junte {o sugar} aos poucos e continue a bater até obter picos firmes e brilhantes."
+  fold: "Envolva os ingredientes secos com uma espátula, pressionando a massa contra as paredes da taça, só até escorrer devagar, como uma fita contínua."
+  fill: "Aqueça {o cream}, junte {o chocolate} e mexa até derreter. Espere que o recheio ganhe consistência e use-o para unir os discos dois a dois."
 fr:
   title: Macarons parisiens
   aka: [macarons au chocolat]

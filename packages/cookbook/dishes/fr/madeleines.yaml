@@ -32,6 +32,11 @@ pt:
   fill: "Unte forminhas de madeleine com o restante {do butter} e encha-as até três quartos da altura, sem espalhar a massa."
   bake: "Asse por {time}, até as madeleines formarem uma barriguinha no centro e dourarem nas bordas. Desenforme logo."
   tips: "A barriguinha vem do choque da massa fria com o forno quente."
+pt-PT:
+  title: "Madalenas"
+  fill: "Unte forminhas de madalena com o restante {do butter} e encha-as até três quartos da altura, sem espalhar a massa."
+  bake: "Leve ao forno durante {time}, até as madalenas formarem uma bossa no centro e dourarem nas bordas. Desenforme-as logo."
+  tips: "A bossa resulta do choque da massa fria com o forno quente."
 fr:
   title: Madeleines
   aka: [madeleines de Commercy]

@@ -15,7 +15,7 @@ en:
   title: "Duck breast with honey"
   render: "Score the skin of {the duck} in a lattice and season with {salt+pepper}. Lay skin down in a cold pan and cook over a medium heat for {time}, pouring off the fat, until crisp."
   turn: "Turn and cook for {time}, or longer for well done. Rest for {time2}."
-  sauce: "Empty the pan of fat and boil {the honey+vinegar} in it until syrupy. Slice the meat and spoon the sauce over it."
+  sauce: "Pour the fat out of the pan, then add {the honey+vinegar} and boil until syrupy. Slice the meat and spoon the sauce over it."
   tips: "Keep the fat for frying {potato}."
 es:
   title: "Magret de pato con miel"
@@ -31,6 +31,10 @@ pt:
   turn: "Vire e cozinhe por {time}, ou mais se quiser a carne bem cozida. Deixe descansar por {time2}."
   sauce: "Tire a gordura da frigideira, junte {o honey+vinegar} e deixe reduzir. Fatie a carne e regue com esse molho."
   tips: "Guarde a gordura para dourar {potato}."
+pt-PT:
+  render: "Faça cortes em losango na pele {do duck} e tempere com {salt+pepper}. Ponha a carne numa frigideira fria, com a pele para baixo, e cozinhe-a durante {time} em lume médio, escorrendo a gordura, até a pele ficar estaladiça."
+  turn: "Vire a carne e cozinhe-a durante {time}, ou mais, se a preferir bem passada. Deixe-a repousar durante {time2}."
+  sauce: "Retire a gordura da frigideira, junte {o honey+vinegar} e deixe reduzir. Corte a carne em fatias e regue-a com este molho."
 fr:
   title: "Magret de canard au miel"
   render: "Quadrillez la peau {du duck} et assaisonnez {de salt+pepper}. Posez côté peau dans une poêle froide et cuisez {time} à feu moyen, en retirant la graisse, jusqu'à ce que la peau croustille."

@@ -32,6 +32,8 @@ pt:
   whisk: "Junte {o oil} gota a gota, batendo sempre. Quando engrossar, acrescente o restante em fio."
   finish: "Misture {o vinegar}. Guarde na geladeira e consuma no mesmo dia."
   tips: ["Se a maionese talhar, ponha uma colherada de água morna em outra tigela e junte-a gota a gota, batendo sempre.", "Como o molho não vai ao fogo, use {egg.pl} pasteurizados se for servi-lo a crianças, grávidas ou pessoas de saúde frágil."]
+pt-PT:
+  tips: ["Se a maionese talhar, ponha uma colherada de água morna noutra taça e junte-lhe a maionese gota a gota, batendo sempre.", "Como o molho não vai ao lume, use {egg.pl} pasteurizados se o for servir a crianças, grávidas ou pessoas de saúde frágil."]
 fr:
   title: Mayonnaise maison
   aka: [mayonnaise]

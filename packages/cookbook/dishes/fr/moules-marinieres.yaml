@@ -32,6 +32,11 @@ pt:
   sweat: "Refogue {o shallot} {no butter} em uma panela grande, junte {o wine} e deixe ferver."
   steam: "Junte {o mussel}, tampe e cozinhe em fogo alto por {time}, sacudindo a panela, até as conchas se abrirem. Descarte as que continuarem fechadas e acrescente {o parsley+pepper}."
   serve: "No próprio caldo, com batata frita."
+pt-PT:
+  clean: "Raspe {o mussel} e {mussel=retire-lhe/retire-lhes} as barbas. Deite fora as conchas partidas e as que não se fecharem com um ligeiro toque."
+  sweat: "Refogue {o shallot} {no butter} num tacho grande, junte {o wine} e deixe ferver."
+  steam: "Junte {o mussel}, tape e cozinhe em lume forte durante {time}, agitando o tacho, até as conchas se abrirem. Deite fora as que continuarem fechadas e acrescente {o parsley+pepper}."
+  serve: "No próprio caldo, com batatas fritas."
 fr:
   title: Moules marinières
   aka: [moules au vin blanc]

@@ -39,7 +39,7 @@ fr:
   title: "Navarin d'agneau"
   brown: "Saisissez {le lamb} en plusieurs fois dans {le oil} à feu vif. Ajoutez {le onion+flour+paste} et remuez jusqu'à légère coloration."
   simmer: "Ajoutez {le stock+bouquet}, couvrez et laissez mijoter {time}. Dégraissez."
-  veg: "Ajoutez {le carrot+turnip+potato} et laissez cuire {time}, jusqu'à ce que tout soit tendre[ ; incorporez {le pea} quelques minutes avant la fin]. Rectifiez en {salt}."
+  veg: "Ajoutez {le carrot+turnip+potato} et laissez cuire {time}, jusqu'à ce que tout soit tendre[ ; incorporez {le pea} quelques minutes avant la fin]. Rectifiez l'assaisonnement en {salt}."
   tips: "Laissez entiers les petits légumes nouveaux."
 de:
   title: "Lamm-Navarin"

@@ -25,6 +25,9 @@ pt:
   mix: "Corte os ovos ao comprido e retire as gemas. Amasse dois terços delas com {o mayo+mustard+salt}."
   fill: "Recheie as claras com esse creme. Passe as gemas restantes por uma peneira, deixando-as cair sobre o recheio[, e polvilhe com {o chives}]."
   tips: "Corte uma lasca fina da base de cada clara, para que não tombe no prato."
+pt-PT:
+  mix: "Corte os ovos ao comprido e retire as gemas. Esmague dois terços delas com {o mayo+mustard+salt}."
+  fill: "Recheie as claras com esse creme. Passe as gemas restantes por um passador, deixando-as cair sobre o recheio[, e polvilhe com {o chives}]."
 fr:
   title: "Œufs mimosa"
   mix: "Coupez les œufs en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."
@@ -39,4 +42,4 @@ it:
   title: "Uova mimosa"
   mix: "Tagliate le uova per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."
   fill: "Riempite gli albumi e setacciatevi sopra i tuorli rimasti[, poi cospargete di {chives}]."
-  tips: "Pareggiate la base perché le uova stiano ferme."
+  tips: "Tagliate una fettina sottile alla base degli albumi, così resteranno fermi nel piatto."

@@ -32,6 +32,9 @@ pt:
   dip: "Molhe {o bread} nessa mistura, dos dois lados, até as fatias ficarem bem embebidas, mas sem se desmancharem."
   fry: "Doure poucas fatias de cada vez {no butter}, em fogo médio. Polvilhe-as com o restante {do sugar} e vire-as mais uma vez, para caramelizar."
   tips: "Quanto mais secas as fatias, mais tempo precisam ficar de molho."
+pt-PT:
+  dip: "Molhe {o bread} nessa mistura, dos dois lados, até as fatias ficarem bem embebidas, mas sem se desfazerem."
+  tips: "Quanto mais secas estiverem as fatias, mais tempo precisam de ficar de molho."
 fr:
   title: Pain perdu
   aka: [pain doré, brioche perdue]

@@ -19,7 +19,7 @@ en:
   beat: "Cool a little, then gradually beat in {the egg}, stopping when the paste is glossy and hangs from the spoon in a point."
   pipe: "Pipe {3 cm} mounds well apart on lined trays.[ For chouquettes, sprinkle with {the pearl}.]"
   bake: "Bake for {time}, until puffed, browned and firm. Cool on a rack."
-  tips: "Keep the oven shut until the buns have coloured, or they collapse."
+  tips: "Keep the oven door shut until the buns have browned, or they will collapse."
 es:
   title: Pasta choux
   aka: [masa choux, masa bomba, petisús]

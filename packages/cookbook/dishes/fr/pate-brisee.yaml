@@ -30,6 +30,10 @@ pt:
   bind: "Junte {o water} e misture sem sovar. Esmague a massa uma vez com a palma da mão e forme um disco."
   roll: "Estenda a massa com {3 mm} de espessura, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita que escolher."
   tips: "Quanto menos trabalhar a massa, menos ela encolhe no forno."
+pt-PT:
+  title: "Massa quebrada caseira"
+  roll: "Estenda a massa com {3 mm} de espessura, forre uma tarteira de {pan 26} e pique o fundo. Recheie e leve ao forno conforme a receita que escolher."
+  tips: "Quanto menos trabalhar a massa, menos encolherá no forno."
 fr:
   title: Pâte brisée maison
   aka: [pâte à tarte, pâte à quiche]

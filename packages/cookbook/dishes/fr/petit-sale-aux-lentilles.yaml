@@ -17,8 +17,8 @@ steps: { desalt: 2h, simmer: "90, by-size", finish: 35 }
 en:
   title: "Petit salé (salt pork with lentils)"
   desalt: "Soak {the pork} in cold water in the fridge for {time}, changing the water once."
-  simmer: "Cover with fresh water, bring to the boil and skim. Add {the onion+clove+bouquet} and simmer for {time}."
-  finish: "Ladle off all but enough liquid to cover, and add {the lentil+carrot+sausage}. Simmer for {time}, until tender and cooked through, topping up as needed. Season with {pepper} and serve the meat sliced on top."
+  simmer: "Drain the meat, put it in a large pot and cover with fresh water. Bring to the boil and skim off the foam. Add {the onion+clove+bouquet} and simmer for {time}."
+  finish: "Ladle off some of the liquid, leaving just enough to cover the meat, and add {the lentil+carrot+sausage}. Simmer for {time}, until everything is tender and cooked through, adding more liquid as needed. Season with {pepper}, then slice the meat and serve it on top."
   tips: "If the broth tastes very salty, replace half with water before the lentils go in."
 es:
   title: "Petit salé (lentejas con cerdo salado)"
@@ -32,6 +32,9 @@ pt:
   simmer: "Escorra a carne, cubra-a com água limpa, deixe ferver e retire a espuma. Junte {o onion+clove+bouquet} e cozinhe em fogo baixo por {time}."
   finish: "Deixe na panela apenas caldo suficiente para cobrir os ingredientes e acrescente {o lentil+carrot+sausage}. Cozinhe por {time}, até tudo ficar macio e bem cozido, juntando mais caldo se precisar. Tempere com {pepper} e sirva com a carne fatiada por cima."
   tips: "Se o caldo estiver muito salgado, troque metade dele por água antes de juntar as lentilhas."
+pt-PT:
+  simmer: "Escorra a carne, cubra-a com água limpa, deixe ferver e retire a espuma. Junte {o onion+clove+bouquet} e deixe cozer em lume brando durante {time}."
+  tips: "Se o caldo estiver muito salgado, substitua metade por água antes de juntar as lentilhas."
 fr:
   title: "Petit salé aux lentilles"
   desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en changeant l'eau une fois."
@@ -77,6 +80,9 @@ variants:
       brown: "Doure {o sausage} em uma panela em fogo médio e refogue {o onion+carrot} na gordura."
       stew: "Junte {o lentil+bouquet+water}, tampe e cozinhe por {time}, até tudo ficar macio e bem cozido. Tempere com {pepper}."
       tips: "Prove antes de salgar."
+    pt-PT:
+      brown: "Aloure {o sausage} num tacho em lume médio e refogue {o onion+carrot} na gordura."
+      tips: "Prove antes de juntar sal."
     fr:
       title: "Saucisses aux lentilles express"
       brown: "Faites dorer {le sausage} dans une cocotte à feu moyen, puis faites revenir {le onion+carrot} dans la graisse rendue."

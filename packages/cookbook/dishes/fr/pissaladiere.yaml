@@ -18,7 +18,7 @@ en:
   stew: "Cook {the onion} with {the oil+thyme+salt}, covered, over a low heat for {time}, then uncovered for {time2}, until soft, pale gold and dry."
   spread: "Press {the dough} out {5 mm} thick on an oiled baking tray, leave for {time} and cover with the topping."
   bake: "Arrange {the anchovy+olive} on top and bake for {time}, until the crust is golden underneath."
-  tips: "The topping should melt rather than brown, and be as thick as the base."
+  tips: "Cook the topping until it is meltingly soft rather than brown, and spread it in a layer as thick as the base."
 es:
   title: Pissaladière
   aka: [coca de cebolla de Niza]
@@ -32,6 +32,8 @@ pt:
   spread: "Estenda {o dough} com {5 mm} de espessura em uma assadeira untada, espere {time} e cubra com o refogado."
   bake: "Distribua {o anchovy+olive} por cima e asse por {time}, até a massa dourar por baixo."
   tips: "{O onion} {onion=deve/devem} amolecer sem dourar. A camada de cobertura deve ficar tão grossa quanto a massa."
+pt-PT:
+  tips: "{O onion} {onion=deve/devem} amolecer sem alourar. A cobertura deve ficar tão grossa como a massa."
 fr:
   title: Pissaladière
   stew: "Faites compoter {le onion} à feu doux avec {le oil+thyme+salt}, {time} à couvert puis {time2} à découvert, jusqu'à évaporation du jus."
@@ -48,6 +50,6 @@ de:
 it:
   title: Pissaladière
   stew: "Stufate {il onion} con {il oil+thyme+salt} a fuoco basso, {time} con il coperchio e {time2} senza, finché il fondo è asciutto."
-  spread: "Stendete {il dough} a {5 mm} in una teglia unta, fate riposare {time} e coprite con il condimento."
+  spread: "Stendete {il dough} in una teglia unta, a uno spessore di {5 mm}. Fate riposare la base per {time} e copritela con {il onion}."
   bake: "Distribuite {il anchovy+olive} e infornate per {time}, finché la base è dorata sotto."
-  tips: "Il condimento deve imbiondire senza scurire ed essere alto quanto la base."
+  tips: "Fate imbiondire {il onion} senza {onion=lasciarlo} scurire e stendetene uno strato alto quanto la base."

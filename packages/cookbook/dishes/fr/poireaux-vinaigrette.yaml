@@ -30,6 +30,11 @@ pt:
   dress: "Para o vinagrete, bata {o mustard+vinegar+salt}. Junte {o oil} em fio[ e, por último, {o shallot}]."
   finish: "Escorra {o leek}, {leek=aperte-o} de leve em um pano e {leek=corte-o} ao meio, no sentido do comprimento. Regue com o vinagrete antes que {leek=esfrie/esfriem}[ e polvilhe com {o parsley}]."
   tips: "Escolha {leek.pl} de talo fino, que ficam mais macios."
+pt-PT:
+  title: "{leek.sg} com vinagrete"
+  boil: "Lave bem {o leek}, {leek=ate-o} com fio de cozinha e {leek=coza-o} em água com sal durante {time}, até uma faca entrar com facilidade."
+  finish: "Escorra {o leek}, {leek=aperte-o} ligeiramente num pano e {leek=corte-o} ao meio, no sentido do comprimento. {leek=Regue-o} com o vinagrete antes que {leek=arrefeça/arrefeçam}[ e polvilhe com {o parsley}]."
+  tips: "Escolha {leek.pl} finos, que ficam mais tenros."
 fr:
   title: "Poireaux vinaigrette"
   boil: "Lavez bien {le leek}, {leek=ficelez-le} en botte et {leek=faites-le} cuire {time} à l'eau salée, jusqu'à ce qu'une lame s'y enfonce sans résistance."
@@ -44,7 +49,7 @@ de:
   tips: "Dünne Stangen sind am zartesten."
 it:
   title: "Porri in vinaigrette"
-  boil: "Lavate bene {il leek}, {leek=legatelo} a mazzo e {leek=lessatelo} per {time} in acqua salata, finché la lama entra facilmente."
+  boil: "Lavate bene {il leek}, {leek=legatelo} a mazzo e {leek=lessatelo} per {time} in acqua salata, finché la punta di un coltello entra facilmente."
   dress: "Sbattete {il mustard+vinegar+salt}, versate {il oil} a filo[ e unite {il shallot}]."
-  finish: "{leek=Scolatelo}, {leek=premetelo} in un telo e {leek=apritelo} per il lungo. {leek=Conditelo} ancora {leek=caldo}[ e cospargete di {parsley}]."
-  tips: "I più sottili sono i più teneri."
+  finish: "Scolate {il leek}, {leek=tamponatelo} bene con un telo e {leek=apritelo} per il lungo. {leek=Conditelo} ancora {leek=caldo} con la vinaigrette[ e cospargete di {parsley}]."
+  tips: "Scegliete {leek.pl} sottili: sono i più teneri."

@@ -23,7 +23,7 @@ en:
   simmer: "Add {the onion+clove+herbs+salt} and keep at a bare simmer, half covered, for {time}."
   veg: "Add {the carrot+leek+turnip} and simmer for {time} more, until the meat is very tender."
   plate: "Slice the meat, arrange with all the vegetables and moisten with broth."
-  serve: "The broth first, then the meat with {mustard} and {gherkin}."
+  serve: "In two courses: first the broth, then the meat with {mustard} and {gherkin}."
 es:
   title: Pot-au-feu
   aka: [cocido francés, puchero francés]
@@ -40,6 +40,10 @@ pt:
   veg: "Acrescente {o carrot+leek+turnip} e cozinhe por mais {time}, até a carne ficar bem macia."
   plate: "Fatie a carne, arrume com todos os legumes e regue com caldo."
   serve: "Primeiro o caldo, depois a carne com {mustard} e {gherkin}."
+pt-PT:
+  simmer: "Junte {o onion+clove+herbs+salt} e deixe cozer em lume brando durante {time}, com a tampa entreaberta."
+  veg: "Acrescente {o carrot+leek+turnip} e deixe cozer durante mais {time}, até a carne ficar bem tenra."
+  plate: "Corte a carne em fatias, disponha-a numa travessa com todos os legumes e regue com caldo."
 fr:
   title: Pot-au-feu
   skim: "Mettez {le beef} dans un faitout avec {le water}, portez lentement à ébullition et écumez avec soin."
@@ -59,7 +63,7 @@ it:
   title: Pot-au-feu
   aka: [bollito alla francese]
   skim: "Mettete {il beef} in una pentola con {il water}, portate lentamente a bollore e schiumate con cura."
-  simmer: "Unite {il onion+clove+herbs+salt} e fate sobbollire {time} a pentola semicoperta."
-  veg: "Aggiungete {il carrot+leek+turnip} e cuocete ancora {time}, finché la carne è tenerissima."
+  simmer: "Unite {il onion+clove+herbs+salt} e fate sobbollire per {time} a pentola semicoperta."
+  veg: "Aggiungete {il carrot+leek+turnip} e cuocete ancora per {time}, finché la carne è tenerissima."
   plate: "Affettate la carne, disponetela con tutte le verdure e bagnate con il brodo."
   serve: "Prima il brodo, poi la carne con {mustard} e {gherkin}."

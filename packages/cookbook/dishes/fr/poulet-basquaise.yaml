@@ -18,7 +18,7 @@ steps: { brown: 10, soften: 10, braise: 35 + 10 }
 en:
   title: Basque chicken
   aka: [chicken basquaise]
-  brown: "Season {the chicken} with {the salt}, brown all over in {the oil} in a heavy pot and lift out."
+  brown: "Season {the chicken} with {the salt} and brown all over in {the oil} in a heavy pot. Transfer to a plate."
   soften: "Cook {the onion+bell+garlic+ham} in the pot over a medium heat for {time}, then add {the wine+tomato+spice}."
   braise: "Return the meat to the pot, cover and simmer for {time}, until cooked through. Uncover and reduce the sauce for {time2}."
   serve: "With {rice}."

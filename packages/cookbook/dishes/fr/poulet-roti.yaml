@@ -19,7 +19,7 @@ en:
   sides: "Roast for {time}, turning onto the other side halfway through and basting."
   breast: "Turn breast up and roast for {time} more, until the juices run clear from the thickest part of the thigh."
   jus: "Move the bird to a board and rest it for {time}. Spoon some of the fat out of the tin, pour in {the water} and bring to the boil, scraping up the browned bits. Serve this jus with the carved meat."
-  tips: "Squeeze the soft roasted cloves into the jus."
+  tips: "Squeeze the soft roasted cloves out of their skins and stir them into the jus."
 es:
   title: Pollo asado a la francesa
   rub: "Unta {el chicken} con {el butter+salt+pepper} y {chicken=colócalo} de lado en una fuente donde quepa justo, junto con {el garlic+thyme}."
@@ -34,6 +34,8 @@ pt:
   breast: "Vire {o chicken} com o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa."
   jus: "Deixe {o chicken} descansar por {time}. Retire parte da gordura da assadeira, junte {o water}, raspe bem o fundo e ferva para fazer o molho."
   tips: "Esprema a polpa {do garlic} {garlic=assado} no molho."
+pt-PT:
+  sides: "Asse durante {time}; a meio do tempo, vire {o chicken} para o outro lado e {chicken=regue-o} com o molho do tabuleiro."
 fr:
   title: "Poulet rôti"
   aka: [poulet au four]

@@ -31,6 +31,9 @@ pt:
   fold: "Bata as claras em neve com {o salt} e incorpore-as delicadamente à massa."
   bake: "Despeje em uma forma retangular untada de {pan 26} e asse por {time}, até o palito sair limpo."
   tips: "Pese os ovos com casca e use o mesmo peso de cada um dos outros três ingredientes principais."
+pt-PT:
+  beat: "Parta {o egg} e separe as gemas das claras. Bata as gemas com {o sugar} até obter um creme esbranquiçado. Junte {o butter+flour+powder}."
+  fold: "Bata as claras em castelo com {o salt} e envolva-as delicadamente na massa."
 fr:
   title: "Quatre-quarts"
   beat: "Cassez {le egg} en séparant les blancs des jaunes. Fouettez les jaunes avec {le sugar} jusqu'à ce que le mélange blanchisse, puis ajoutez {le butter+flour+powder}."

@@ -32,6 +32,8 @@ pt:
   fry: "Doure {o lardons} por {time} em uma frigideira seca e escorra. Bata {o egg} com {o cream+milk+nutmeg+pepper}."
   bake: "Espalhe {o lardons} sobre a base, despeje a mistura e asse por {time}, até firmar e dourar."
   tips: "Não é preciso pôr sal no recheio: {o lardons} já {lardons=tem/têm} o suficiente."
+pt-PT:
+  blind: "Forre uma tarteira de {pan 26} com {o pastry} e pique o fundo. Cubra com papel vegetal, ponha pesos por cima e leve ao forno durante {time2}. Retire o papel e os pesos."
 fr:
   title: Quiche lorraine
   aka: [quiche aux lardons]

@@ -17,7 +17,7 @@ items:
 steps: { fry: 15, base: 8, stew: 30 }
 en:
   title: Ratatouille
-  fry: "Brown {the eggplant.pl}, then {the zucchini}, in a wide pot over a fairly high heat, each in a third of {the oil}. Set aside."
+  fry: "In a wide pot over a fairly high heat, brown {the eggplant} in a third of {the oil}, then brown {the zucchini} in another third. Set both aside."
   base: "Soften {the onion+bell} in the remaining oil for {time}, then add {the garlic+tomato+herbs+salt}."
   stew: "Return all the vegetables to the pot and simmer gently, half covered, for {time}, until soft and no longer watery."
   tips: "Browning the vegetables separately keeps them from turning to mush."

@@ -15,7 +15,7 @@ en:
   blanch: "Boil {the rice} in water briefly and drain."
   simmer: "Bring {the milk} to a simmer with {the vanilla}. Add {the rice} and cook very gently for {time}, stirring often, until soft."
   finish: "Stir in {the sugar} and cook for {time} more. Serve warm or chilled."
-  tips: "Stop while it is still runny, as it thickens on cooling."
+  tips: "Take the pudding off the heat while it is still runny, as it thickens as it cools."
 es:
   title: "Riz au lait francés"
   blanch: "Da un hervor corto {al rice} en agua y {rice=escúrrelo}."

@@ -37,6 +37,9 @@ pt:
   simmer: "Acrescente {o tomato}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida. Destampe no fim para apurar."
   tips: "Prove antes de salgar."
   serve: "Com {rice} e {lentil}."
+pt-PT:
+  blanch: "Pique {o sausage} com um garfo, {sausage=ferva-o} durante {time}, {sausage=escorra-o} e {sausage=corte-o} em rodelas grossas."
+  tips: "Prove antes de juntar sal."
 fr:
   title: "Rougail saucisse"
   aka: [rougail]

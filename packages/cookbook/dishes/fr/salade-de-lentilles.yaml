@@ -33,6 +33,8 @@ pt:
   dress: "Bata {o mustard+vinegar+salt} com {o oil} e junte {o shallot}."
   toss: "Misture o molho com {o lentil} ainda {lentil=quente}.[ Junte {o parsley}.] Sirva a salada morna ou fria."
   tips: "As lentilhas verdes de Puy são as que melhor mantêm a forma."
+pt-PT:
+  simmer: "Coza {o lentil+carrot+bay} {no water} durante {time}, até os grãos ficarem macios, mas inteiros. Escorra.[ Retire {o bay}.]"
 fr:
   title: Salade de lentilles à l'échalote
   aka: [salade de lentilles du Puy, lentilles vinaigrette]

@@ -18,7 +18,7 @@ steps: { reduce: 5, whisk: 5, mount: 5 }
 en:
   title: Béarnaise sauce
   reduce: "Simmer {the shallot+vinegar} with half of {the tarragon} until only a little liquid is left. Strain into a bowl."
-  whisk: "Add {the yolk+water} and whisk over barely simmering water until thick and the whisk leaves trails."
+  whisk: "Add {the yolk+water}, set the bowl over barely simmering water and whisk until the mixture is thick and the whisk leaves a trail."
   mount: "Off the heat, whisk in {the butter} in a thin stream. Add the rest of {the tarragon}, season with {salt+pepper} and serve warm."
   tips: "If it starts to split, whisk in a spoonful of cold water."
 es:
@@ -39,7 +39,7 @@ fr:
   title: Sauce béarnaise
   reduce: "Faites réduire {le shallot+vinegar} avec la moitié {du tarragon}, jusqu'à ce qu'il reste une cuillerée de liquide. Filtrez dans un bol."
   whisk: "Ajoutez {le yolk+water} et fouettez au bain-marie doux, jusqu'à ce que le fouet laisse des traces."
-  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez le reste {du tarragon}, rectifiez en {salt+pepper} et servez tiède."
+  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez le reste {du tarragon}, rectifiez l'assaisonnement en {salt+pepper} et servez tiède."
   tips: "Si elle commence à trancher, fouettez avec une cuillerée d'eau froide."
 de:
   title: Sauce béarnaise

@@ -32,6 +32,9 @@ pt:
   whisk: "Acrescente {o milk} aos poucos, batendo bem a cada adição para não formar grumos."
   simmer: "Cozinhe em fogo baixo por {time}, mexendo, até o molho cobrir as costas de uma colher. Tempere com {o salt+nutmeg}."
   tips: "Se o molho não ficar liso, passe-o por uma peneira."
+pt-PT:
+  title: "Molho béchamel"
+  tips: "Se o molho não ficar liso, passe-o por um passador."
 fr:
   title: Sauce béchamel
   aka: [sauce blanche]

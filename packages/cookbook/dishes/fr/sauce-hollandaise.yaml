@@ -15,7 +15,7 @@ steps: { melt: 3, whisk: 5, mount: 5 }
 en:
   title: Hollandaise sauce
   melt: "Melt {the butter} gently and skim off the foam."
-  whisk: "Whisk {the yolk+water} in a bowl over barely simmering water, until thick and the whisk leaves trails."
+  whisk: "Whisk {the yolk+water} in a bowl over barely simmering water, until the mixture is thick and the whisk leaves trails."
   mount: "Off the heat, whisk in {the butter} in a thin stream. Season with {the lemon+salt} and serve warm."
   tips: "If it splits, whisk it slowly into a spoonful of warm water in a clean bowl."
   serve: "With {asparagus}."

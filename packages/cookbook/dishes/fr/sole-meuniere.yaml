@@ -32,6 +32,9 @@ pt:
   fry: "Aqueça bem {o oil} com um terço {do butter} em uma frigideira grande. Doure o peixe por {time} de cada lado, regando-o com a gordura, até o centro ficar opaco. Passe para pratos quentes."
   sauce: "Limpe a frigideira e aqueça o restante {do butter} até dourar. Fora do fogo, junte {o lemon+parsley}. Despeje o molho sobre o peixe."
   tips: "Enfarinhe o peixe só na hora de fritar, para a crosta não ficar pastosa."
+pt-PT:
+  coat: "Seque {o fish}, {fish=tempere-o} com {o salt} e {fish=passe-o} {pelo flour}, sacudindo o excesso."
+  tips: "Enfarinhe o peixe só no momento de o fritar, para a crosta não ficar pastosa."
 fr:
   title: Sole meunière
   aka: [poisson meunière]

@@ -20,7 +20,7 @@ en:
   enrich: "Separate {the egg}. Off the heat, beat the yolks into the sauce, followed by {the cheese+nutmeg}. Cool until just warm."
   fold: "Whisk the whites with {the salt} to firm peaks. Stir a third of them into the sauce, gently fold in the rest and fill the dish three quarters full."
   bake: "Bake low in the oven for {time}, without opening the door, until tall and browned. Serve at once."
-  tips: "Grease the sides in upward strokes to help it climb."
+  tips: "Grease the sides of the dish with upward strokes to help the soufflé rise."
 es:
   title: Suflé de queso
   aka: [soufflé de queso]
@@ -37,7 +37,7 @@ pt:
   fold: "Bata as claras em neve firme com {o salt}. Misture um terço delas ao creme e incorpore o restante delicadamente. Encha a forma até três quartos da altura."
   bake: "Asse na parte baixa do forno por {time}, sem abrir a porta, até crescer e dourar. Sirva logo."
   tips: "Unte as laterais da forma com pinceladas de baixo para cima: isso ajuda a massa a crescer."
-pt-PT: { title: Soufflé de queijo }
+pt-PT: { title: Soufflé de queijo, base: "Unte uma forma alta de {pan 18} com um pouco {do butter}. Derreta o resto num tacho, junte {o flour} e mexa. Acrescente {o milk}, batendo sempre, e cozinhe até engrossar bem.", fold: "Bata as claras em castelo firme com {o salt}. Misture um terço no creme e envolva delicadamente as restantes. Encha a forma até três quartos da altura." }
 fr:
   title: Soufflé au fromage
   base: "Graissez un moule à soufflé de {pan 18} avec un peu {de butter}. Préparez un roux avec le reste {du butter} et {le flour}, puis versez {le milk} en fouettant et laissez bien épaissir."

@@ -41,6 +41,9 @@ pt:
   add: "Junte {o beans+pasta} à sopa e cozinhe por {time}. Amasse alguns legumes para engrossar."
   finish: "Fora do fogo, misture metade do pistou e sirva o restante à mesa."
   tips: "O pistou não deve ferver, ou perde o perfume."
+pt-PT:
+  title: "Sopa com pistou"
+  simmer: "Coza {o green+zucchini+potato+tomato} {no water} com {o salt} durante {time}."
 fr:
   title: Soupe au pistou
   simmer: "Faites mijoter {le green+zucchini+potato+tomato} {time} dans {le water} avec {le salt}."

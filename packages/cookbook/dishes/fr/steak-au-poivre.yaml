@@ -18,7 +18,7 @@ en:
   aka: [pepper steak, steak with peppercorn sauce, peppercorn sauce]
   coat: "Dry {the steak}, season with {the salt} and press {the corns} into both sides."
   sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear the meat for about {time} a side for medium-rare."
-  rest: "Rest the meat on a warm plate and pour off the fat.[ Off the heat, add {the brandy}, standing back as it may flare.]"
+  rest: "Transfer the meat to a warm plate to rest, and pour the fat out of the pan.[ Off the heat, add {the brandy}, standing back as it may flare up.]"
   sauce: "Set the pan over a medium-high heat, add {the stock} and boil it down by half, scraping up the browned bits. Add {the cream} and the resting juices, simmer until thick and spoon over the meat."
   serve: "With frites."
 es:
@@ -37,7 +37,7 @@ pt:
   rest: "Passe a carne para um prato quente e descarte a gordura da frigideira.[ Fora do fogo, despeje {o brandy} na frigideira e afaste-se, pois o álcool pode pegar fogo.]"
   sauce: "Com a frigideira em fogo médio-alto, junte {o stock} e deixe reduzir à metade, raspando o fundo. Acrescente {o cream} e o líquido que a carne soltou no prato. Deixe o molho engrossar e despeje-o sobre a carne."
   serve: "Com batata frita."
-pt-PT: { title: Bife pimenta }
+pt-PT: { title: Bife pimenta, coat: "Seque {o steak}, {steak=tempere-o} com {o salt} e cubra os dois lados com {o corns}, pressionando bem.", sauce: "Com a frigideira em lume médio-forte, junte {o stock} e deixe reduzir para metade, raspando o fundo. Acrescente {o cream} e os sucos que a carne largou no prato. Deixe o molho engrossar e deite-o sobre a carne." }
 fr:
   title: Steak au poivre
   aka: [pavé au poivre, sauce au poivre]
@@ -58,7 +58,7 @@ it:
   title: Bistecca al pepe
   aka: [filetto al pepe]
   coat: "Asciugate {il steak}, {steak=conditelo} con {il salt} e fate aderire {il corns} sui due lati."
-  sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne per circa {time} per lato, per averla al sangue."
-  rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
-  sauce: "A fuoco medio-alto, versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare e nappate."
+  sear: "Scaldate {il oil+butter} in una padella dal fondo spesso. Quando il condimento spumeggia, rosolate la carne circa {time} per lato, per una cottura al sangue."
+  rest: "Trasferite la carne su un piatto caldo ed eliminate il grasso dalla padella.[ Fuori dal fuoco versatevi {il brandy}, tenendovi a distanza perché può infiammarsi.]"
+  sauce: "Versate {il stock} nella padella e fatelo ridurre della metà a fuoco medio-alto, raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare la salsa e versatela sulla carne."
   serve: "Con patatine fritte."

@@ -37,6 +37,8 @@ pt:
   dress: "Bata {o yolk+mustard+worcester}, junte {o oil} em fio e depois {o shallot+caper+gherkin}."
   mix: "Misture a carne com esse molho, tempere com {salt+pepper}, molde as porções em pratos frios e sirva na hora."
   tips: "Como o prato é servido cru, compre a carne no mesmo dia e confirme que ela é própria para esse consumo. Não o sirva a crianças, grávidas, idosos ou pessoas com imunidade baixa."
+pt-PT:
+  tips: "Como o prato é servido cru, compre a carne no mesmo dia e confirme que é própria para comer crua. Não o sirva a crianças, grávidas, idosos ou pessoas com o sistema imunitário debilitado."
 fr:
   title: "Steak tartare"
   aka: [tartare]

@@ -35,7 +35,7 @@ pt:
   curd: "Bata {o egg+sugar+starch} com {o lemon+zest}. Cozinhe em fogo baixo, batendo, até engrossar e começar a borbulhar."
   fill: "Coe o creme, deixe amornar e incorpore {o butter}, batendo. Despeje sobre a massa assada, alise e deixe esfriar."
   tips: "Para um recheio mais sedoso, bata-o por um minuto no liquidificador."
-pt-PT: { title: Tarte de limão francesa }
+pt-PT: { title: Tarte de limão francesa, blind: "Forre uma forma de {pan 24} com {o pastry} e pique o fundo com um garfo. Cubra com papel vegetal, ponha pesos por cima e leve ao forno durante {time}. Retire o papel e os pesos e deixe no forno durante mais {time2}, até dourar.", fill: "Coe o creme, deixe-o amornar e incorpore {o butter}, batendo. Deite-o sobre a massa cozida, alise-o e deixe arrefecer." }
 fr:
   title: Tarte au citron
   blind: "Foncez un moule de {pan 24} avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez de billes en céramique et enfournez {time}. Retirez le papier et les billes, puis poursuivez la cuisson {time2}, jusqu'à ce que le fond soit doré."
@@ -50,12 +50,12 @@ de:
   fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Die Creme auf dem Boden glatt streichen und auskühlen lassen."
   tips: "Die Creme wird noch seidiger, wenn man sie kurz mit dem Stabmixer aufmixt."
 it:
-  title: Crostata al limone francese
+  title: "Crostata al limone alla francese"
   aka: [crostata al limone]
-  blind: "Foderate uno stampo da {pan 24} con {il pastry} e bucherellate. Cuocete {time} con carta e pesi, poi {time2} senza, fino a doratura."
+  blind: "Foderate uno stampo da {pan 24} con {il pastry} e bucherellate il fondo. Cuocete la base in bianco per {time}, coperta con carta forno e pesi, poi togliete carta e pesi e proseguite per {time2}, fino a doratura."
   curd: "Sbattete {il egg+sugar+starch} con {il lemon+zest}. Fate addensare a fuoco medio-basso, mescolando, fino al primo bollore."
-  fill: "Filtrate, fate intiepidire e incorporate {il butter} con la frusta. Versate nel guscio, livellate e fate raffreddare."
-  tips: "Un minuto di frullatore a immersione rende la crema più setosa."
+  fill: "Filtrate la crema, fatela intiepidire e incorporate {il butter} con la frusta. Versatela nel guscio, livellatela e fatela raffreddare."
+  tips: "Per una crema più vellutata, frullatela per un minuto con il frullatore a immersione."
 variants:
   meringue:
     aka: [tarte au citron meringuée]
@@ -77,7 +77,7 @@ variants:
       title: Torta francesa de limão com merengue
       whip: "Mexa {o whites+sweet} em banho-maria por {time}, até a mistura ficar bem quente e {o sweet} se dissolver. Bata fora do fogo por {time2}, até obter um merengue firme e brilhante."
       top: "Espalhe o merengue sobre o recheio, formando picos, e doure-o com um maçarico ou rapidamente sob o grill."
-    pt-PT: { title: Tarte de limão merengada }
+    pt-PT: { title: Tarte de limão merengada, top: "Espalhe o merengue sobre o recheio, formando picos, e aloure-o com um maçarico ou rapidamente no grelhador do forno." }
     fr:
       title: Tarte au citron meringuée
       whip: "Fouettez {le whites+sweet} {time} au bain-marie, jusqu'à ce que le mélange soit chaud et lisse. Continuez de fouetter {time2} hors du feu, pour obtenir une meringue ferme et brillante."
@@ -89,4 +89,4 @@ variants:
     it:
       title: Crostata meringata al limone
       whip: "Mescolate {il whites+sweet} a bagnomaria per {time}, finché il composto è caldo e liscio. Montate per {time2} fuori dal fuoco, finché è sodo e lucido."
-      top: "Distribuite a ciuffi sulla crostata e dorate con il cannello o brevemente sotto il grill."
+      top: "Distribuite la meringa a ciuffi sulla crostata e doratela con il cannello, oppure passandola brevemente sotto il grill."

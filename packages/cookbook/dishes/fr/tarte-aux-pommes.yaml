@@ -14,9 +14,9 @@ items:
 steps: { stew: 15, heat-oven: 200C, fill: 10, bake: 35-40 }
 en:
   title: French apple tart
-  stew: "Core {the apple}. Dice a third and cook, covered, with {the water} and half of {the sugar} for {time}. Mash and leave to cool."
+  stew: "Core {the apple}. Dice a third of the fruit and cook it, covered, with {the water} and half of {the sugar} for {time}. Mash to a purée and leave to cool."
   fill: "Line a {pan 26} tart tin with {the pastry}, prick and spread with the purée. Thinly slice the remaining fruit and arrange in tight, overlapping circles."
-  bake: "Scatter with {the butter} and the rest of {the sugar}. Bake low in the oven for {time}, until the edges brown.[ Warm {the jam} and brush over the top.]"
+  bake: "Scatter with {the butter} and the rest of {the sugar}. Bake on the lowest shelf for {time}, until the edges brown.[ Warm {the jam} and brush it over the top.]"
   tips: "Overlap the slices more than seems necessary, as they shrink."
 es:
   title: "Tarta francesa de {apple.sg}"
@@ -32,7 +32,7 @@ pt:
   fill: "Forre uma forma de {pan 26} com {o pastry}, fure o fundo com um garfo e espalhe o purê. Corte o restante da fruta em fatias finas e arrume-as por cima, sobrepostas, formando círculos."
   bake: "Distribua por cima {o butter} e o restante {do sugar}. Asse na parte baixa do forno por {time}, até as bordas dourarem.[ Aqueça {o jam} e pincele a fruta com {jam|ele|ela|eles|elas}.]"
   tips: "Sobreponha bem as fatias, pois elas encolhem."
-pt-PT: { title: Tarte de maçã francesa }
+pt-PT: { title: Tarte de maçã francesa, stew: "Retire o caroço {ao apple}. Pique um terço da fruta e coza-a durante {time}, num tacho tapado, com {o water} e metade {do sugar}. Reduza-a a puré e deixe arrefecer.", fill: "Forre uma tarteira de {pan 26} com {o pastry}, pique o fundo com um garfo e espalhe o puré. Corte o resto da fruta em fatias finas e disponha-as por cima, sobrepostas, formando círculos.", tips: "Sobreponha bem as fatias, pois encolhem no forno." }
 fr:
   title: "Tarte aux pommes"
   stew: "Épépinez {le apple}. Coupez-en un tiers en dés et faites-les cuire {time} à couvert avec {le water} et la moitié {du sugar}. Écrasez-les en compote et laissez tiédir."
@@ -48,7 +48,7 @@ de:
   tips: "Die {apple~spalten} weit überlappen lassen, denn sie schrumpfen beim Backen."
 it:
   title: Crostata di mele alla francese
-  stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuoceteli per {time}, a tegame coperto, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."
+  stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuoceteli per {time}, a tegame coperto, con {il water} e metà {del sugar}. Schiacciateli in purea e fate intiepidire."
   fill: "Foderate uno stampo da {pan 26} con {il pastry}, bucherellate e stendete la purea. Affettate sottilmente la frutta rimasta e disponetela a raggiera."
-  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi sono dorati.[ Scaldate {il jam} e spennellate la crostata.]"
-  tips: "Sovrapponete bene le fettine, perché si ritirano."
+  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete per {time} nella parte bassa del forno, finché i bordi sono dorati.[ Scaldate {il jam} e spennellate la crostata.]"
+  tips: "Sovrapponete bene le fettine, perché in cottura si ritirano."

@@ -15,8 +15,8 @@ en:
   aka: [upside-down apple tart]
   caramel: "Melt {the sugar} in a {pan 24} ovenproof frying pan over a medium heat, without stirring, until amber. Off the heat, stir in {the butter}."
   stew: "Pack in {the apple} very tightly and cook over a medium-low heat for {time}, until the juices are syrupy."
-  bake: "Cover with a round of {the pastry}, tuck in the edge and prick. Bake for {time}, until deep golden."
-  turn: "Wait for {time}, then cover with a rimmed plate and turn over, wearing oven gloves: the syrup is scalding."
+  bake: "Cut {the pastry} into a round, lay it over the fruit, tuck in the edge and prick it with a fork. Bake for {time}, until deep golden."
+  turn: "Let the tart stand for {time}, then cover the pan with a rimmed plate and turn it over. Wear oven gloves, as the syrup is scalding hot."
   tips: "Choose a firm variety that keeps its shape, such as Golden Delicious."
 es:
   title: Tarta Tatin
@@ -34,6 +34,8 @@ pt:
   bake: "Cubra a fruta com um disco {do pastry}, dobre a borda para dentro e faça alguns furos com um garfo. Asse por {time}, até dourar bem."
   turn: "Espere {time}, cubra a frigideira com um prato e vire para desenformar. Use luvas, porque a calda quente pode causar queimaduras."
   tips: "Escolha {apple.pl} de polpa firme, que não se desmanchem no cozimento."
+pt-PT:
+  tips: "Escolha {apple.pl} de polpa firme, que não se desfaçam na cozedura."
 fr:
   title: Tarte Tatin
   aka: [tatin de pommes, tarte renversée aux pommes]

@@ -31,6 +31,8 @@ pt:
   layer: "Em uma travessa, misture o refogado com {o potato+cream+pepper}. Corte {o cheese} em fatias grossas e cubra tudo com elas, deixando a casca virada para cima."
   bake: "Asse por {time}, até borbulhar e dourar."
   tips: "Não tire a casca {do cheese}: ela fica crocante enquanto o interior derrete."
+pt-PT:
+  tips: "Não tire a casca {do cheese}: fica crocante enquanto o interior derrete."
 fr:
   title: Tartiflette
   aka: [tartiflette savoyarde, tartiflette au reblochon]

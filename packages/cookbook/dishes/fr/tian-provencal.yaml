@@ -32,6 +32,9 @@ pt:
   arrange: "Disponha por cima as fatias {do zucchini+eggplant+tomato}, em pé e alternadas, em fileiras bem juntas. Tempere com {o herbs}, {o salt} e o azeite restante."
   bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até os legumes ficarem bem macios e dourados nas bordas."
   tips: "Escolha legumes de diâmetro parecido."
+pt-PT:
+  arrange: "Disponha por cima as rodelas {do zucchini+eggplant+tomato}, ao alto e alternadas, em filas bem juntas. Tempere com {o herbs}, {o salt} e o azeite restante."
+  bake: "Tape com papel de alumínio e leve ao forno durante {time}. Destape e asse durante mais {time2}, até os legumes ficarem bem tenros e dourados nas bordas."
 fr:
   title: Tian de légumes provençal
   aka: [tian de légumes]

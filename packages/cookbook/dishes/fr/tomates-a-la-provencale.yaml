@@ -40,5 +40,5 @@ de:
 it:
   title: Pomodori alla provenzale
   sear: "Private {il tomato} dei semi e {tomato=rosolatelo} {nel oil} per {time} a fuoco medio, con il taglio verso il basso."
-  finish: "Girate, distribuite {il salt+garlic+parsley+crumbs} e irrorate con il fondo. Cuocete {time} a fuoco dolce, con il coperchio socchiuso, finché la buccia raggrinzisce."
-  tips: "Fuori stagione aiuta un pizzico di zucchero."
+  finish: "{tomato=Giratelo}, {tomato=cospargetelo} con {il salt+garlic+parsley+crumbs} e {tomato=irroratelo} con il fondo di cottura. Cuocete per {time} a fuoco dolce, con il coperchio socchiuso, finché la buccia raggrinzisce."
+  tips: "Se {il tomato.pl} non sono di stagione, aggiungete un pizzico di zucchero."

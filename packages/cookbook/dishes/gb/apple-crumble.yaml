@@ -17,8 +17,8 @@ en:
   title: Apple crumble
   fruit: "Toss {the apple+cinnamon} with a quarter of {the sugar} in a {pan 20x25} baking dish."
   rub: "Rub {the butter} into {the flour+salt} to make rough crumbs, then stir in the remaining sugar."
-  bake: "Scatter over the fruit without pressing and bake for {time}, until golden and bubbling at the edges."
-  tips: "Sharp cooking varieties collapse into the softest filling."
+  bake: "Scatter the crumble over the fruit without pressing it down and bake for {time}, until golden and bubbling at the edges."
+  tips: "Tart cooking varieties break down well and make the softest filling."
   serve: "Hot, with {custard}."
 es:
   title: Crumble de manzana

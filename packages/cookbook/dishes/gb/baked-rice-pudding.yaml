@@ -14,8 +14,8 @@ steps: { heat-oven: 150C, mix: 3, bake: 30 + 90 }
 en:
   title: Baked rice pudding
   aka: [rice pudding]
-  mix: "Grease a baking dish with {the butter}, stir in {the rice+sugar+milk+cream} and dust with {the nutmeg}."
-  bake: "Bake for {time}, stir once, then bake for {time2} more, until it has a brown skin and still wobbles."
+  mix: "Grease a baking dish with {the butter}. Add {the rice+sugar+milk+cream}, stir together and dust with {the nutmeg}."
+  bake: "Bake for {time}, stir once, then bake for {time2} more, until the pudding has a brown skin but still wobbles."
   tips: "Do not rinse the grains: their starch thickens the pudding, which firms up further as it cools."
   serve: "With a spoonful of {strawberry-jam}."
 es:
@@ -30,6 +30,9 @@ pt:
   bake: "Asse por {time}, mexa e deixe no forno por mais {time2}, até se formar uma película dourada. O centro ainda deve tremer um pouco."
   tips: "Não lave os grãos: o amido engrossa o doce, que ainda encorpa ao esfriar."
   serve: "Com uma colher de {strawberry-jam}."
+pt-PT:
+  bake: "Leve ao forno durante {time}, mexa e deixe cozer durante mais {time2}, até se formar uma película dourada. O centro ainda deve tremer um pouco."
+  tips: "Não lave os grãos: o amido engrossa o doce, que fica ainda mais espesso ao arrefecer."
 fr:
   title: Riz au lait au four à l'anglaise
   mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."

@@ -16,7 +16,7 @@ items:
 steps: { heat-oven: 180C, blind: 15 + 5, fill: 8, bake: 35 }
 en:
   title: Bakewell tart
-  blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}."
+  blind: "Line a {pan 23} tart tin with {the pastry}. Cover with baking paper, fill with baking beans and bake for {time}, then remove both and bake for {time2} more."
   fill: "Beat {the butter+sugar} until pale, then add {the egg+almond+extract}. Spread {the jam} over the base and cover right to the edge with the mixture."
   bake: "[Scatter with {the flakes}. ]Bake for {time}, until golden and springy. Cool in the tin."
   tips: "Dot the filling over the jam in small spoonfuls and spread it from the edge inwards, so that the layers do not mix."
@@ -32,6 +32,8 @@ pt:
   fill: "Bata {o butter} com {o sugar} e junte {o egg+almond+extract}. Espalhe {o jam} sobre a massa e cubra com esse creme, até a borda."
   bake: "[Polvilhe com {o flakes}. ]Asse por {time}, até dourar e firmar. Deixe esfriar na forma."
   tips: "Distribua o recheio em pequenas colheradas e espalhe da borda para o centro, para as camadas não se misturarem."
+pt-PT:
+  title: "Tarte Bakewell"
 fr:
   title: Tarte Bakewell
   blind: "Foncez un moule de {pan 23} avec {le pastry}. {pastry=Couvrez-le} de papier cuisson et de billes de cuisson, puis {pastry=faites-le} cuire à blanc {time}. Retirez le papier et les billes, et poursuivez la cuisson {time2}."

@@ -26,6 +26,8 @@ pt:
   warm: "Aqueça {o beans} em fogo baixo por {time}, mexendo, até o molho engrossar."
   toast: "Toste bem {o bread} e passe {o butter}. Cubra com {o beans} e finalize com {o cheese+pepper}."
   tips: "Deixe o molho engrossar bem, para não encharcar as torradas."
+pt-PT:
+  toast: "Torre bem {o bread} e {bread=barre-o} com {o butter}. Cubra com {o beans} e termine com {o cheese+pepper}."
 fr:
   title: Beans on toast
   warm: "Faites frémir {le beans} {time} en remuant, jusqu'à ce que la sauce épaississe."

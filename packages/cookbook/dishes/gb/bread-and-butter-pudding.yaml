@@ -15,10 +15,10 @@ items:
 steps: { layer: 5, steep: 3 + 30, heat-oven: 170C, bake: 35-40 }
 en:
   title: Bread and butter pudding
-  layer: "Spread {the bread} with {the butter}, cut into triangles and overlap in a {pan 20x25} dish[, tucking {the sultana} between them]."
+  layer: "Spread {the bread} with {the butter} and cut into triangles. Overlap the triangles in a {pan 20x25} dish[, tucking {the sultana} between them]."
   steep: "Whisk {the egg+milk+nutmeg} with most of {the sugar}, pour the mixture into the dish and leave for {time2}."
   bake: "Sprinkle with the remaining sugar and bake for {time}, until golden on top and just set."
-  tips: "Leave the points sticking up so that they turn crisp."
+  tips: "Leave the points of the triangles sticking up, so that they turn crisp."
 es:
   title: Bread and butter pudding
   aka: [pudin inglés de pan]

@@ -28,7 +28,7 @@ pt:
   tips: "Aproveite nesta receita os legumes que sobrarem de um assado."
 fr:
   title: Bubble and squeak
-  soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez en {salt}."
+  soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez l'assaisonnement en {salt}."
   fry: "Chauffez {le oil}, tassez le mélange dans la poêle et laissez une croûte se former pendant {time}, sans remuer. Retournez la galette à l'aide d'une assiette et faites dorer encore {time2}."
   tips: "Tous les restes de légumes d'un rôti y trouvent leur place."
 de:

@@ -33,6 +33,9 @@ pt:
   sauce: "Derreta {o butter}, junte {o flour} e cozinhe por {time}. Acrescente {o milk}, mexendo sem parar, e deixe engrossar por {time2}. Fora do fogo, misture[ {o mustard} e] a maior parte {do cheese}. Acerte {o salt}."
   bake: "Cubra {o cauliflower} com o molho e o resto {do cheese} e asse por {time}, até dourar."
   tips: "Deixe os floretes secarem bem para o molho não ficar aguado."
+pt-PT:
+  boil: "Coza {o cauliflower} durante {time}, {cauliflower=escorra-o} bem e {cauliflower=passe-o} para uma travessa de forno de {pan 20x25}."
+  tips: "Deixe secar bem os raminhos, para o molho não ficar aguado."
 fr:
   title: Cauliflower cheese (chou-fleur gratiné à l'anglaise)
   boil: "Faites cuire {le cauliflower} {time} à l'eau bouillante, {cauliflower=égouttez-le} bien et {cauliflower=disposez-le} dans un plat de {pan 20x25}."

@@ -34,6 +34,10 @@ pt:
   finish: "Ponha a carne de novo na panela com {o leek+parsley} e cozinhe por {time}."
   tips: "Deixe o cawl na geladeira de um dia para o outro: ele ganha sabor, e a gordura endurece e fica fácil de retirar."
   serve: "No dia seguinte, com {bread} e {cheese}."
+pt-PT:
+  simmer: "Ferva {o lamb} {no water} com {o salt}. Retire a espuma, tape e deixe cozer durante {time}, até a carne ficar tenra. Tire-a da panela e desosse-a."
+  roots: "Retire a gordura da superfície do caldo, junte {o potato+swede+carrot} e deixe cozer durante {time}."
+  tips: "Deixe o cawl no frigorífico de um dia para o outro: ganha sabor, e a gordura endurece e fica fácil de retirar."
 fr:
   title: Cawl gallois
   simmer: "Portez {le lamb} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit tendre. Sortez-la et désossez-la."

@@ -18,7 +18,7 @@ steps: { fry: 6 + 6, sauce: 5 + 30, heat-oven: 200C, bake: 30 }
 en:
   title: Chicken and leek pie
   fry: "Brown {the chicken} in {the butter} for {time}. Add {the leek} and soften for {time2}."
-  sauce: "Stir in {the flour}, then {the stock+cream+mustard}. Simmer for {time}, until thick and the meat is cooked through. Season with {salt} and cool in a pie dish for {time2}."
+  sauce: "Stir in {the flour}, then {the stock+cream+mustard}. Simmer for {time}, until the sauce is thick and the meat is cooked through. Season with {salt}, transfer to a pie dish and leave to cool for {time2}."
   bake: "Cover the dish with {the pastry}, crimp the edge and cut a vent.[ Brush with {the egg}.] Bake for {time}, until risen and deep gold."
   tips: "Keep the pastry in the fridge until the filling has cooled: on a hot filling it melts instead of rising."
 es:
@@ -33,6 +33,9 @@ pt:
   sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em uma travessa de forno por {time2}."
   bake: "Cubra o recheio com {o pastry}, aperte a borda e faça um corte no centro.[ Pincele com {o egg}.] Asse por {time}, até a massa crescer e dourar."
   tips: "Deixe a massa na geladeira até o recheio esfriar: se ele estiver quente, a massa amolece e não cresce."
+pt-PT:
+  title: "Empada inglesa de frango e {leek.sg}"
+  tips: "Deixe a massa no frigorífico até o recheio arrefecer: se este estiver quente, a massa amolece e não cresce."
 fr:
   title: Tourte anglaise au poulet et aux poireaux
   fry: "Dorez {le chicken} {time} dans {le butter}. Ajoutez {le leek} et faites fondre {time2}."

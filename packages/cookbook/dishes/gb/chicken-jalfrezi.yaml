@@ -18,7 +18,7 @@ items:
 steps: { char: 4, brown: 5, simmer: 9 + 2 }
 en:
   title: Chicken jalfrezi
-  char: "Stir-fry {the capsicum+onion+hot} in half of {the oil} over a high heat for {time}, until blistered. Lift out."
+  char: "Stir-fry {the capsicum+onion+hot} in half of {the oil} over a high heat for {time}, until blistered. Transfer to a plate."
   brown: "Brown {the chicken} in the remaining oil for {time}, adding {the paste+cumin+turmeric} for the last minute."
   simmer: "Add {the tomato+salt} and simmer briskly for {time}, until the sauce clings and the meat is cooked through. Return the vegetables to the pan, add {the masala} and toss for {time2}."
   tips: "Use your widest pan and keep it very hot: the vegetables should char and stay crunchy, not stew."
@@ -48,7 +48,7 @@ de:
   tips: "Die größte Pfanne nehmen und stark erhitzen: Das Gemüse soll rösten und knackig bleiben."
 it:
   title: Pollo jalfrezi
-  char: "Saltate {il capsicum+onion+hot} per {time} a fuoco vivo in metà {del oil} e tenete da parte."
+  char: "Saltate {il capsicum+onion+hot} per {time} a fuoco vivo in metà {del oil}, poi tenete le verdure da parte."
   brown: "Rosolate {il chicken} nell'olio rimasto per {time}, unendo {il paste+cumin+turmeric} all'ultimo minuto."
-  simmer: "Aggiungete {il tomato+salt} e fate restringere {time}, finché la carne è ben cotta. Unite le verdure e {il masala} e saltate {time2}."
-  tips: "Usate la padella più larga, rovente: le verdure devono abbrustolirsi e restare croccanti."
+  simmer: "Aggiungete {il tomato+salt} e fate restringere per {time}, finché la carne è ben cotta. Unite le verdure e {il masala} e saltate per {time2}."
+  tips: "Usate la padella più larga che avete e scaldatela finché è rovente: le verdure devono abbrustolirsi ma restare croccanti."

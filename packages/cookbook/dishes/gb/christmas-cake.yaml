@@ -19,9 +19,9 @@ steps: { steep: 12h, heat-oven: 140C, mix: 12, bake: 210-240, feed: 2h }
 en:
   title: Christmas cake
   steep: "Steep {the fruit+cherry} in two thirds of {the brandy} for {time}."
-  mix: "Beat {the butter+sugar+treacle} until light and add {the egg} gradually. Fold in {the flour+spice} with the steeped mixture. Spread evenly in a deep, double-lined {pan 20} tin."
+  mix: "Beat {the butter+sugar+treacle} until light, then gradually beat in {the egg}. Fold in {the flour+spice}, along with the soaked fruit. Spread the batter evenly in a deep, double-lined {pan 20} tin."
   bake: "Bake for {time}, until a skewer comes out clean, covering the top if it darkens."
-  feed: "Prick, spoon over the rest of {the brandy} and cool in the tin."
+  feed: "Prick the cake all over, spoon the rest of {the brandy} over it and leave to cool in the tin."
   tips: "Cover with {marzipan} and icing a few days before serving."
 es:
   title: Pastel de Navidad inglés
@@ -37,6 +37,10 @@ pt:
   bake: "Asse por {time}, até um palito sair limpo. Se o bolo escurecer demais, cubra-o com papel-alumínio."
   feed: "Faça furinhos no bolo, regue-o com o restante {do brandy} e deixe esfriar na forma."
   tips: "Cubra com {marzipan} e glacê alguns dias antes de servir."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até um palito sair limpo. Se o bolo escurecer demasiado, cubra-o com papel de alumínio."
+  feed: "Faça furinhos no bolo, regue-o com o restante {do brandy} e deixe-o arrefecer na forma."
+  tips: "Cubra o bolo com {marzipan} e glacé alguns dias antes de o servir."
 fr:
   title: Gâteau de Noël anglais
   steep: "Faites macérer {le fruit+cherry} {time} dans les deux tiers {du brandy}."
@@ -54,7 +58,7 @@ de:
 it:
   title: Torta di Natale inglese
   steep: "Fate macerare {il fruit+cherry} per {time} in due terzi {del brandy}."
-  mix: "Montate {il butter+sugar+treacle} e unite {il egg} poco alla volta. Incorporate {il flour+spice} con la frutta. Livellate in uno stampo alto da {pan 20} foderato con un doppio strato di carta forno."
+  mix: "Montate {il butter+sugar+treacle} e unite {il egg} poco alla volta. Incorporate {il flour+spice}, poi la frutta macerata. Versate l'impasto in uno stampo alto da {pan 20}, foderato con un doppio strato di carta forno, e livellatelo."
   bake: "Infornate per {time}, finché uno stecchino esce pulito, coprendo la torta se scurisce."
-  feed: "Bucherellate, bagnate con il resto {del brandy} e fate raffreddare nello stampo."
-  tips: "Ricoprite con {marzipan} e glassa qualche giorno prima di servire."
+  feed: "Bucherellate la torta, bagnatela con il resto {del brandy} e fatela raffreddare nello stampo."
+  tips: "Ricoprite la torta con {marzipan} e glassa qualche giorno prima di servirla."

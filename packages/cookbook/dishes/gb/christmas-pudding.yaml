@@ -23,7 +23,7 @@ en:
   steep: "Steep {the fruit+peel+apple} in {the brandy} for {time}."
   mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding basin, cover with pleated baking paper and foil, and tie tightly."
   steam: "Stand the pudding on an upturned saucer in a deep pot and pour in boiling water to come halfway up its sides. Cover and simmer for {time}, topping up the water, until dark and firm. Turn out."
-  tips: "Make it weeks ahead, keep it in the fridge, and steam again until piping hot."
+  tips: "You can make the pudding weeks ahead and keep it in the fridge. To serve, steam it again until piping hot."
 en-US:
   mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding mold or deep heatproof bowl, cover with pleated parchment paper and foil, and tie tightly."
 es:
@@ -38,6 +38,10 @@ pt:
   mix: "Junte às frutas {o fat+sugar+breadcrumbs+flour+spice+egg} e misture bem. Aperte a massa em uma tigela refratária untada de {pan 18}. Cubra com papel-manteiga e papel-alumínio, fazendo uma prega no meio, e amarre com barbante."
   steam: "Apoie a tigela sobre um pires virado, dentro de uma panela, e despeje água fervente até a metade da altura da tigela. Tampe e cozinhe por {time}, repondo a água, até o pudim ficar escuro e firme. Desenforme."
   tips: "Você pode fazer o pudim com semanas de antecedência: guarde-o na geladeira e reaqueça-o bem no vapor."
+pt-PT:
+  mix: "Junte à fruta {o fat+sugar+breadcrumbs+flour+spice+egg} e misture bem. Calque a massa numa tigela de {pan 18}, untada e resistente ao calor. Cubra com papel vegetal e papel de alumínio, fazendo uma prega ao meio, e ate com fio de cozinha."
+  steam: "Pouse a tigela sobre um pires virado ao contrário, dentro de uma panela, e deite água a ferver até meia altura da tigela. Tape e deixe cozer durante {time}, repondo a água, até o pudim ficar escuro e firme. Desenforme."
+  tips: "Pode fazer o pudim com semanas de antecedência: guarde-o no frigorífico e reaqueça-o bem a vapor."
 fr:
   title: Christmas pudding
   aka: [pudding de Noël]
@@ -56,6 +60,6 @@ it:
   title: Christmas pudding
   aka: [pudding di Natale]
   steep: "Fate macerare {il fruit+peel+apple} {nel brandy} per {time}."
-  mix: "Incorporate {il fat+sugar+breadcrumbs+flour+spice+egg}. Pressate in uno stampo a cupola unto da {pan 18}, coprite con carta forno e alluminio, facendo una piega al centro, e legate."
-  steam: "Ponetelo su un piattino capovolto in una pentola con acqua bollente fino a metà altezza. Coprite e cuocete {time}, rabboccando l'acqua, finché il dolce è scuro e sodo. Sformate."
-  tips: "Preparatelo settimane prima, tenetelo in frigorifero e riscaldatelo bene a vapore."
+  mix: "Incorporate {il fat+sugar+breadcrumbs+flour+spice+egg}. Pressate il composto in uno stampo a cupola unto da {pan 18}. Copritelo con un foglio di carta forno e uno di alluminio, facendo una piega al centro, e fissateli con lo spago."
+  steam: "Ponete lo stampo in una pentola, su un piattino capovolto, e versate acqua bollente fino a metà della sua altezza. Coprite e cuocete per {time}, rabboccando l'acqua, finché il dolce è scuro e sodo, quindi sformatelo."
+  tips: "Potete prepararlo con qualche settimana di anticipo: conservatelo in frigorifero e riscaldatelo bene a vapore prima di servirlo."

@@ -17,9 +17,9 @@ items:
 steps: { heat-oven: 180C, fill: 12, crimp: 8, bake: 50-55 + 10 }
 en:
   title: Cornish pasties
-  fill: "Roll {the pastry} {4 mm} thick and cut out {22 cm} rounds. Layer {the potato+swede+onion+beef} on half of each, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
-  crimp: "Dampen the edge, fold over and crimp into a rope along the side. Cut a vent and brush with {the egg}."
-  bake: "Bake on a lined tray for {time}, until golden and the filling is tender. Rest for {time2}."
+  fill: "Roll out {the pastry} to a thickness of {4 mm} and cut out {22 cm} rounds. Layer {the potato+swede+onion+beef} on one half of each, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
+  crimp: "Dampen the edges, fold each round over the filling and crimp along the side to form a rope-like seam. Cut a vent in each pasty and brush with {the egg}."
+  bake: "Bake on a lined tray for {time}, until the pasties are golden and the filling is tender. Leave to rest for {time2}."
   tips: "The filling goes in raw and makes its own juices."
 es:
   title: Cornish pasty (empanada de Cornualles)
@@ -33,6 +33,9 @@ pt:
   crimp: "Umedeça a borda, dobre a massa sobre o recheio e feche, torcendo a borda como uma corda. Faça um pequeno corte na parte de cima e pincele com {o egg}."
   bake: "Asse em uma assadeira forrada por {time}, até a massa dourar e o recheio ficar macio. Espere {time2} antes de servir."
   tips: "Não é preciso refogar o recheio: ele cozinha no próprio vapor, dentro da massa."
+pt-PT:
+  bake: "Leve ao forno, num tabuleiro forrado, durante {time}, até a massa dourar e o recheio ficar macio. Espere {time2} antes de servir."
+  tips: "Não é preciso refogar o recheio, porque coze no próprio vapor, dentro da massa."
 fr:
   title: Cornish pasty (chausson de Cornouailles)
   fill: "Étalez {le pastry} sur {4 mm} et découpez des disques de {22 cm}. Superposez {le potato+swede+onion+beef} sur la moitié de chacun et assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"

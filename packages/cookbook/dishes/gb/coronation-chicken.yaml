@@ -29,11 +29,13 @@ pt:
   toast: "Toste {o curry} em uma frigideira seca por {time} e bata com {o mayonnaise+yogurt+chutney}."
   mix: "Junte ao molho {o main+sultana}, misture e acerte {o salt}.[ Finalize com {o almond}.]"
   serve: "Em sanduíches ou sobre uma {potato.sg} assada."
+pt-PT:
+  toast: "Toste {o curry} numa frigideira sem gordura durante {time} e {curry=misture-o} com {o mayonnaise+yogurt+chutney}."
 fr:
   title: Coronation chicken
   aka: [poulet du couronnement]
   toast: "Chauffez {le curry} {time} à sec, puis fouettez avec {le mayonnaise+yogurt+chutney}."
-  mix: "Incorporez {le main+sultana} et rectifiez en {salt}.[ Parsemez {de almond}.]"
+  mix: "Incorporez {le main+sultana} et rectifiez l'assaisonnement en {salt}.[ Parsemez {de almond}.]"
   serve: "En sandwich ou sur une {potato.sg} au four."
 de:
   title: Coronation Chicken
@@ -51,6 +53,8 @@ variants:
     en: { title: Coronation chickpeas }
     es: { title: "Ensalada inglesa de garbanzos al curry" }
     pt: { title: "Salada inglesa de grão-de-bico ao curry" }
+    pt-PT:
+      title: "Salada inglesa de grão com caril"
     fr: { title: Salade de pois chiches façon coronation }
     de: { title: "Kichererbsensalat nach Coronation-Art" }
     it: { title: "Insalata di ceci al curry all'inglese" }

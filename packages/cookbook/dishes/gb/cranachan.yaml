@@ -28,6 +28,11 @@ pt:
   whip: "Bata {o cream} até formar picos suaves e incorpore {o honey+whisky}. À parte, amasse metade {do raspberry}."
   layer: "Em taças, alterne camadas de fruta amassada, creme batido e {oats}. Termine com as frutas inteiras. Sirva logo, enquanto {o oats} {oats=está/estão} {oats=crocante}."
   tips: "Não bata demais {o cream}, porque ainda vai encorpar quando receber os outros ingredientes."
+pt-PT:
+  toast: "Toste {o oats} numa frigideira sem gordura, em lume médio, durante {time}, até libertar o aroma. Deixe arrefecer."
+  whip: "Bata {o cream} até obter picos suaves e envolva {o honey+whisky}. À parte, esmague metade {do raspberry}."
+  layer: "Em taças, alterne camadas de fruta esmagada, de creme e de {oats}. Termine com a fruta inteira. Sirva logo, enquanto {o oats} {oats=está/estão} {oats=crocante}."
+  tips: "Não bata demasiado {o cream}, porque o creme ainda engrossa ao juntar os outros ingredientes."
 fr:
   title: Cranachan
   toast: "Faites griller {le oats} à sec {time} à feu moyen, puis {oats=laissez-le} refroidir."
@@ -44,5 +49,5 @@ it:
   title: Cranachan
   toast: "Tostate {il oats} a secco per {time} a fuoco medio e fate raffreddare."
   whip: "Montate leggermente {il cream} e incorporate {il honey+whisky}. Schiacciate metà {del raspberry}."
-  layer: "Alternate nei bicchieri la frutta schiacciata, il composto montato e {il oats}, e finite con i frutti interi. Servite subito, finché il dolce è croccante."
-  tips: "Smettete presto di montare: il composto si rassoda ancora mentre incorporate il resto."
+  layer: "Alternate nei bicchieri la frutta schiacciata, {il cream} e {il oats}, poi completate con i frutti interi. Servite subito, prima che {il oats} {oats=perda/perdano} croccantezza."
+  tips: "Non montate troppo {il cream}: si rassoderà ancora mentre incorporate gli altri ingredienti."

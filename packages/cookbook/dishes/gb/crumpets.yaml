@@ -41,5 +41,5 @@ de:
 it:
   title: Crumpets
   beat: "Sbattete {il flour+yeast+sugar+salt} con {il water} per {time}. Coprite e lasciate riposare per {time2} al caldo, finché la pastella fa la schiuma, poi unite {il powder}."
-  cook: "Ungete una padella e degli anelli da {9 cm} con {il oil}. Riempiteli fino a {15 mm} di altezza e cuocete a fuoco medio-basso per {time}, finché la superficie è asciutta e bucherellata; sformate e girate i crumpets per un attimo. Ripetete."
+  cook: "Ungete con {il oil} una padella e degli anelli da {9 cm}. Disponete gli anelli in padella, riempiteli di pastella fino a {15 mm} di altezza e cuocete a fuoco medio-basso per {time}, finché la superficie è asciutta e bucherellata. Sformate i crumpets, girateli e cuoceteli ancora un attimo. Ripetete fino a esaurire la pastella."
   tips: "Se i buchi non compaiono, allungate la pastella con un cucchiaio d'acqua."

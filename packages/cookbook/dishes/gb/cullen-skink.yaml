@@ -32,6 +32,10 @@ pt:
   poach: "Enquanto isso, cozinhe {o fish} {no milk} em fogo baixo por {time}. Retire o peixe e desfaça-o em lascas, descartando a pele e as espinhas."
   finish: "Amasse parte {do potato} na panela, junte {o fish} com {o milk} do cozimento e aqueça sem deixar ferver. Tempere com {pepper}.[ Finalize com {o chives}.]"
   tips: "Prove antes de salgar: o peixe já é bem salgado."
+pt-PT:
+  simmer: "Refogue {o onion} {no butter} durante {time}. Junte {o potato+water}, tape e deixe cozer durante {time2}."
+  poach: "Entretanto, coza {o fish} {no milk}, em lume brando, durante {time}. Retire o peixe, limpe-o de pele e espinhas e desfaça-o em lascas."
+  tips: "Prove antes de juntar sal: o peixe já é bastante salgado."
 fr:
   title: Cullen skink
   aka: [soupe écossaise au haddock]
@@ -48,7 +52,7 @@ de:
   tips: "Vor dem Salzen probieren, denn der geräucherte Fisch bringt schon viel Würze mit."
 it:
   title: Cullen skink
-  simmer: "Fate appassire {il onion} {nel butter} per {time}. Unite {il potato+water}, coprite e cuocete {time2}."
+  simmer: "Fate appassire {il onion} {nel butter} per {time}. Unite {il potato+water}, coprite e cuocete per {time2}."
   poach: "Intanto fate sobbollire {il fish} {nel milk} per {time}. Sfaldate la polpa, eliminando pelle e lische."
-  finish: "Schiacciate parte delle verdure, unite {il fish} con il suo liquido e scaldate senza far bollire. Condite con {pepper}.[ Completate con {il chives}.]"
-  tips: "Assaggiate prima di salare: l'affumicatura dà già sapore."
+  finish: "Schiacciate parte delle verdure, unite {il fish} con il suo liquido di cottura e scaldate la zuppa senza farla bollire. Insaporite con {il pepper}.[ Completate con {il chives}.]"
+  tips: "Assaggiate prima di salare: l'affumicatura rende la zuppa già sapida."

@@ -30,6 +30,10 @@ pt:
   shape: "Estenda {o pastry} até ficar bem {pastry=fino} e corte discos de {12 cm}. Ponha um pouco de recheio no centro de cada um e feche, juntando as bordas. Vire-os com a emenda para baixo e achate-os até o recheio aparecer sob a massa."
   bake: "Faça pequenos cortes nos folhados, pincele-os com {o milk} e polvilhe com o restante {do sugar}. Asse por {time}, até dourarem bem, e deixe esfriar."
   tips: "Deixe os folhados alguns minutos na geladeira antes de assá-los: assim, o recheio escapa menos e a massa fica mais leve."
+pt-PT:
+  shape: "Estenda {o pastry} até ficar bem {pastry=fino} e corte discos de {12 cm}. Ponha um pouco de recheio no centro de cada um e feche-o, juntando as bordas. Vire-os com a união para baixo e achate-os até o recheio aparecer sob a massa."
+  bake: "Faça pequenos cortes nos folhados, pincele-os com {o milk} e polvilhe-os com o restante {do sugar}. Leve-os ao forno durante {time}, até dourarem bem, e deixe-os arrefecer."
+  tips: "Deixe os folhados alguns minutos no frigorífico antes de os levar ao forno: assim, o recheio escapa menos e a massa fica mais leve."
 fr:
   title: Eccles cakes
   mix: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}."
@@ -46,5 +50,5 @@ it:
   title: Eccles cakes
   mix: "Mescolate {il currant+peel+butter+spice} con tre quarti {del sugar}."
   shape: "Ricavate {dal pastry} dischi sottili di {12 cm}, farciteli e chiudeteli a fagotto. Capovolgeteli e appiattiteli finché si intravede la frutta."
-  bake: "Incidete, spennellate con {il milk} e cospargete con il resto {del sugar}. Fate dorare in forno per {time} e lasciate raffreddare."
-  tips: "Passateli in frigorifero prima di infornare: perdono meno ripieno e sfogliano meglio."
+  bake: "Incidete la superficie dei dolcetti, spennellateli con {il milk} e cospargeteli con il resto {del sugar}. Fateli dorare in forno per {time} e lasciateli raffreddare."
+  tips: "Passate i dolcetti in frigorifero prima di infornarli: perderanno meno ripieno e sfoglieranno meglio."

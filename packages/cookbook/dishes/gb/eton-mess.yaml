@@ -11,7 +11,7 @@ items:
 steps: { crush: 4, fold: 5 }
 en:
   title: Eton mess
-  crush: "Crush half of {the strawberry} with {the sugar} and halve the rest."
+  crush: "Crush half of {the strawberry} with {the sugar} and cut the rest in two."
   fold: "Whip {the cream} to soft peaks. Break in {the meringue}, gently fold in all of the fruit and its juice to make a ripple, and spoon into glasses."
   tips: "Put it together at the last minute, so that it keeps its crunch."
 es:
@@ -24,6 +24,8 @@ pt:
   crush: "Amasse metade {do strawberry} com {o sugar} e corte o resto em pedaços."
   fold: "Bata {o cream} até formar picos suaves. Esfarele {o meringue} por cima, junte a fruta sem misturar muito e distribua em taças."
   tips: "Monte a sobremesa pouco antes de servir, para que {o meringue} não {meringue=amoleça/amoleçam}."
+pt-PT:
+  crush: "Esmague metade {do strawberry} com {o sugar} e corte o resto em pedaços."
 fr:
   title: Eton mess
   crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."

@@ -41,6 +41,10 @@ pt:
   crisp: "Frite {o potato} de novo por {time}, até {potato=dourar/dourarem}, e tempere com o resto {do salt}."
   tips: "Prepare a massa só na hora de fritar, para que {o beer} não perca o gás."
   serve: "Com {malt-vinegar} e {tartare-sauce}."
+pt-PT:
+  batter: "Passe {o fish} por um pouco {do flour}. Para o polme, bata o resto {do flour} com {o powder}, {o beer} e metade {do salt}."
+  fry: "Aumente a temperatura do óleo para {temp}. Mergulhe os filetes no polme e frite-os, poucos de cada vez, durante {time} no total, até ficarem bem dourados. Escorra-os sobre uma grelha."
+  tips: "Prepare o polme só no momento de fritar, para que {o beer} não perca o gás."
 fr:
   title: Fish and chips
   aka: [poisson-frites]
@@ -61,8 +65,8 @@ de:
   serve: "Mit {malt-vinegar} und {tartare-sauce}."
 it:
   title: Fish and chips
-  blanch: "Scaldate {il oil} a {temp} in una pentola piena per un terzo. Sciacquate e asciugate {il potato} e {potato=friggetelo} in più riprese, {time} in tutto, senza {potato=farlo} colorire. Scolate."
-  batter: "Passate {il fish} in un po' {del flour}. Sbattete il resto con metà {del salt}, poi unite {il powder+beer}."
+  blanch: "Riempite una pentola per un terzo con {il oil} e scaldatelo a {temp}. Sciacquate e asciugate {il potato} e {potato=friggetelo} in più riprese, {time} in tutto, senza {potato=farlo} colorire, poi {potato=scolatelo}."
+  batter: "Passate {il fish} in un po' di {flour}. Per la pastella, mescolate il resto {del flour} con metà {del salt}, poi unite {il powder+beer} sbattendo con la frusta."
   fry: "Portate {il oil} a {temp}. Immergete i filetti nella pastella e friggeteli pochi alla volta, {time} in tutto, finché sono ben dorati. Scolateli su una griglia."
   crisp: "Friggete di nuovo {il potato} per {time}, fino a doratura, e condite con il resto {del salt}."
   tips: "Preparate la pastella all'ultimo, così resta frizzante."

@@ -34,6 +34,10 @@ pt:
   top: "Misture {o fish+smoked+shrimp+parsley} com o molho em uma travessa de forno de {pan 20x25}. Amasse {o potato} com o resto {do butter+milk} e espalhe por cima.[ Polvilhe com {o cheese}.]"
   bake: "Asse por {time}, até dourar e borbulhar."
   serve: "Com {pea.pl}."
+pt-PT:
+  title: "Fish pie (empadão inglês de peixe)"
+  sauce: "Derreta metade {do butter} num tacho e cozinhe nela {o flour} durante {time}. Reserve um pouco {do milk} e junte o resto ao tacho, mexendo sem parar. Deixe engrossar durante {time2} e retifique {o salt}."
+  top: "Misture {o fish+smoked+shrimp+parsley} com o molho numa travessa de forno de {pan 20x25}. Esmague {o potato} com o resto {do butter+milk} e espalhe o puré por cima.[ Polvilhe com {o cheese}.]"
 fr:
   title: Fish pie (parmentier de poisson à l'anglaise)
   sauce: "Faites fondre la moitié {du butter} et faites-y cuire {le flour} {time}. Réservez quelques cuillerées {de milk}, versez le reste en fouettant et laissez épaissir {time2}. Goûtez et ajoutez {du salt} si nécessaire."

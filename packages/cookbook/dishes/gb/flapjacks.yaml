@@ -34,6 +34,9 @@ pt:
   bake: "Espalhe a mistura em uma forma forrada de {pan 20x30}, pressionando bem, e asse por {time}, até as bordas dourarem; o centro deve continuar macio."
   cool: "Marque os quadrados com a massa ainda morna e deixe firmar na forma por {time}."
   tips: "Se preferir os flapjacks crocantes, asse-os por mais alguns minutos."
+pt-PT:
+  bake: "Espalhe a mistura numa forma forrada de {pan 20x30}, pressionando bem, e leve ao forno durante {time}, até as bordas dourarem; o centro deve continuar macio."
+  tips: "Se preferir os flapjacks estaladiços, deixe-os no forno mais alguns minutos."
 fr:
   title: Flapjacks à l'avoine
   aka: [barres à l'avoine]

@@ -35,7 +35,7 @@ pt:
   warm: "Enquanto isso, aqueça {o beans} em fogo baixo."
   eggs: "Frite {o egg} no óleo restante por {time}, até a clara firmar. Sirva tudo em seguida, com {o bread}."
   serve: "Com {brown-sauce} e um chá forte."
-pt-PT: { title: Pequeno-almoço inglês }
+pt-PT: { title: Pequeno-almoço inglês, eggs: "Estrele {o egg} no óleo restante durante {time}, até a clara prender. Sirva tudo de imediato, com {o bread}." }
 fr:
   title: Petit-déjeuner anglais
   aka: [breakfast anglais]
@@ -55,7 +55,7 @@ it:
   title: Colazione all'inglese
   aka: [colazione inglese]
   start: "Rosolate {il sausage} con metà {del oil} in una padella ampia per {time} a fuoco medio."
-  more: "Unite {il bacon+mushroom+tomato} e cuocete {time}, finché tutto è dorato e ben cotto. Trasferite su piatti caldi."
+  more: "Unite {il bacon+mushroom+tomato} e cuocete per {time}, finché tutto è dorato e ben cotto. Trasferite su piatti caldi."
   warm: "Intanto scaldate {il beans} a fuoco dolce."
   eggs: "Friggete {il egg} nell'olio rimasto per {time}, finché l'albume è rappreso. Servite subito con {il bread}."
   serve: "Con {brown-sauce} e un tè forte."

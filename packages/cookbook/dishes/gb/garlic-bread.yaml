@@ -32,6 +32,11 @@ pt:
   fill: "Faça cortes {no bread} a cada {2 cm}, sem chegar à base, e recheie com a pasta."
   bake: "Embrulhe em papel-alumínio e asse por {time}. Abra o papel e asse por mais {time2}, até dourar."
   tips: "Você pode congelar o pão já recheado e levá-lo direto ao forno, deixando um pouco mais de tempo."
+pt-PT:
+  title: "Pão de alho no forno"
+  fill: "Faça cortes {no bread} a cada {2 cm}, sem chegar à base, e recheie-os com a pasta."
+  bake: "Embrulhe o pão em papel de alumínio e leve-o ao forno durante {time}. Abra o papel e deixe tostar durante mais {time2}, até dourar."
+  tips: "Pode congelar o pão já recheado e levá-lo diretamente ao forno, contando com um pouco mais de tempo."
 fr:
   title: Pain à l'ail
   aka: [baguette à l'ail]
@@ -50,5 +55,5 @@ it:
   title: Pane all'aglio
   mix: "Lavorate {il butter} con {il garlic+parsley+salt}."
   fill: "Incidete {il bread} ogni {2 cm} senza arrivare in fondo e spalmate il composto nei tagli."
-  bake: "Avvolgete nell'alluminio e infornate per {time}. Aprite il cartoccio e fate dorare per altri {time2}."
-  tips: "Congelatelo già farcito e infornatelo senza scongelare, un po' più a lungo."
+  bake: "Avvolgete {il bread} nell'alluminio e {bread=infornatelo} per {time}. Aprite il cartoccio e fate dorare per altri {time2}."
+  tips: "Potete congelare il pane già farcito e infornarlo senza scongelarlo, prolungando un po' la cottura."

@@ -30,6 +30,11 @@ pt:
   boil: "Cozinhe separadamente {o swede} por {time} e {o potato} por {time2}. Escorra bem."
   mash: "Amasse {o swede} com metade {do butter}. À parte, amasse {o potato} com {o milk} e o restante {do butter}. Tempere tudo com {salt+pepper}. Abra {o haggis} e sirva o recheio ao lado dos legumes amassados."
   tips: "Não fure {o haggis} nem deixe a água ferver com força, senão a tripa se rompe. Se a embalagem indicar mais tempo, siga as instruções dela."
+pt-PT:
+  poach: "Embrulhe {o haggis} em papel de alumínio e {haggis=deixe-o} em água quase a ferver durante {time}, até aquecer e cozer por completo."
+  boil: "Coza separadamente {o swede} durante {time} e {o potato} durante {time2}. Escorra bem."
+  mash: "Esmague {o swede} com metade {do butter}. À parte, esmague {o potato} com {o milk} e o restante {do butter}. Tempere tudo com {salt+pepper}. Abra {o haggis} e sirva o recheio ao lado dos legumes esmagados."
+  tips: "Não fure {o haggis} nem deixe a água ferver com força, senão a tripa rebenta. Se a embalagem indicar mais tempo, siga essas instruções."
 fr:
   title: Haggis et ses deux purées
   poach: "Emballez {le haggis} dans du papier d'aluminium et pochez-le {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."

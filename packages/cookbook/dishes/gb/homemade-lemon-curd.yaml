@@ -13,7 +13,7 @@ steps: { melt: 5, thicken: 10-12, chill: 2h }
 en:
   title: Lemon curd
   melt: "Stir the zest and juice of {the lemon} with {the sugar+butter} in a bowl over simmering water until melted."
-  thicken: "Whisk in {the egg} and stir for {time}, without boiling, until it thickly coats the spoon. Sieve into clean jars and cool."
+  thicken: "Whisk in {the egg} and stir for {time}, without letting it boil, until the curd thickly coats the spoon. Sieve into clean jars and leave to cool."
   tips: "Keep it in the fridge and use it within a week."
 es:
   title: Lemon curd

@@ -23,7 +23,7 @@ en:
   knead: "Knead {the flour+yeast+sugar+spice+salt+milk+egg+butter} for {time}, until elastic, then work in {the fruit}."
   shape: "Shape into tight {6 cm} balls and set in rows on a lined tray, almost touching. Cover and leave for {time2}."
   cross: "For the topping, mix {the paste} with {the water} until smooth and pipe a cross on each bun."
-  bake: "Bake for {time}, until deep golden.[ Warm {the jam} and brush over while hot.]"
+  bake: "Bake for {time}, until deep golden.[ Warm {the jam} and brush it over the buns while they are still hot.]"
   serve: "Split and toasted, with {butter}."
 es:
   title: Hot cross buns
@@ -40,6 +40,8 @@ pt:
   cross: "Para a cobertura, misture {o paste} com {o water}, ponha em um saco de confeitar e desenhe uma cruz sobre cada pãozinho."
   bake: "Asse por {time}, até dourar bem.[ Pincele os pães ainda quentes com {o jam}.]"
   serve: "Abertos e tostados, com {butter}."
+pt-PT:
+  cross: "Para a cobertura, misture {o paste} com {o water}, ponha a mistura num saco de pasteleiro e desenhe uma cruz sobre cada pãozinho."
 fr:
   title: Hot cross buns
   aka: [brioches du Vendredi saint]

@@ -29,6 +29,10 @@ pt:
   bake: "Embrulhe o rolo, sem apertar, em papel-manteiga untado e depois em papel-alumínio. Ponha-o na grade do forno, acima de uma assadeira com água fervente, e asse por {time}, até firmar. Espere {time2} antes de fatiar."
   tips: "Umedeça a borda antes de enrolar e asse com a emenda para baixo, para o recheio não escapar."
   serve: "Quente, com {custard}."
+pt-PT:
+  roll: "Amasse {o flour+fat+sugar+milk}. Estenda a massa num quadrado de {25 cm} e espalhe {o jam}, deixando as bordas livres. Enrole-a e aperte as pontas para fechar."
+  bake: "Embrulhe o rolo, sem apertar, em papel vegetal untado e depois em papel de alumínio. Ponha-o na grelha do forno, acima de um tabuleiro com água a ferver, e deixe cozer durante {time}, até ganhar firmeza. Espere {time2} antes de o cortar em fatias."
+  tips: "Humedeça a borda antes de enrolar e leve o rolo ao forno com a união virada para baixo, para o recheio não escapar."
 fr:
   title: Roly-poly à la confiture
   roll: "Amalgamez {le flour+fat+sugar+milk}, puis abaissez la pâte en un carré de {25 cm}. Étalez {le jam} dessus en laissant les bords libres, roulez la pâte et soudez-la."

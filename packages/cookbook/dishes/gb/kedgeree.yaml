@@ -31,6 +31,9 @@ pt:
   steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry}, {o rice} e a água reservada. Tampe e cozinhe em fogo baixo por {time2}."
   fold: "Acrescente {o fish}[ e {o parsley}], misture e deixe descansar por {time}, com a panela tampada. Sirva com {o egg} em quartos."
   serve: "Com gomos de {lemon.sg}."
+pt-PT:
+  poach: "Entretanto, coza {o fish} {no water} em lume brando durante {time}. Retire o peixe e desfaça-o em lascas. Reserve a água da cozedura."
+  fold: "Acrescente {o fish}[ e {o parsley}], misture e deixe repousar durante {time}, com o tacho tapado. Sirva com {o egg} em quartos."
 fr:
   title: Kedgeree
   poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez la chair et conservez l'eau de cuisson."

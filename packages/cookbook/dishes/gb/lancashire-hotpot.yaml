@@ -38,6 +38,10 @@ pt:
   crisp: "Destampe e asse a {temp} por {time}, até a cobertura ficar crocante e a carne macia."
   tips: "O líquido deve ficar logo abaixo da camada de {potato.pl}, senão as fatias cozinham em vez de dourar."
   serve: "Com {red-cabbage} em conserva."
+pt-PT:
+  brown: "Tempere {o lamb} com {salt} e {lamb=aloure-o} durante {time} numa caçarola, com metade {do butter}."
+  crisp: "Destape e deixe assar a {temp} durante {time}, até a cobertura ficar estaladiça e a carne tenra."
+  tips: "O líquido deve ficar logo abaixo da camada de {potato.pl}, senão as rodelas cozem em vez de alourarem."
 fr:
   title: Hotpot du Lancashire
   brown: "Assaisonnez {le lamb} {de salt}. Dans une cocotte, faites dorer la viande {time} dans la moitié {du butter}."
@@ -59,6 +63,6 @@ it:
   brown: "Condite {il lamb} con {salt} e {lamb=rosolatelo} per {time} in casseruola con metà {del butter}."
   soften: "Fate appassire {il onion+carrot} per {time}, unite {il flour} e infine {il stock+sauce}."
   layer: "Coprite con {il potato} a fette sovrapposte e spennellate con il resto {del butter}. Infornate con il coperchio per {time}."
-  crisp: "Scoprite e cuocete {time} a {temp}, finché la superficie è croccante e la carne tenera."
-  tips: "Il liquido deve fermarsi appena sotto l'ultimo strato, o le fette si lessano invece di dorare."
+  crisp: "Togliete il coperchio e cuocete per {time} a {temp}, finché la superficie è croccante e la carne tenera."
+  tips: "Il liquido deve arrivare appena sotto lo strato di {potato.pl} in superficie, altrimenti le fette si lessano invece di dorarsi."
   serve: "Con {red-cabbage} sott'aceto."

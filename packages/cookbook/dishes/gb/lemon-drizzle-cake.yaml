@@ -16,7 +16,7 @@ en:
   title: Lemon drizzle cake
   mix: "Set aside a third of {the sugar}. Beat the rest with {the butter} and the zest of {the lemon} for {time}. Beat in {the egg} gradually and fold in {the flour+powder}."
   bake: "Bake in a lined {pan 11x21} loaf tin for {time}, until a skewer comes out clean."
-  drizzle: "Stir the juice into the reserved sugar. Prick the hot cake all over, spoon the mixture over it and cool in the tin for {time}."
+  drizzle: "Stir the juice into the reserved sugar. Prick the hot cake all over, spoon the mixture over it and let the cake cool in the tin for {time}."
   tips: "Do not let the sugar dissolve: it is what makes the crunchy top."
 es:
   title: Lemon drizzle cake
@@ -31,6 +31,11 @@ pt:
   bake: "Asse em uma forma forrada de {pan 11x21} por {time}, até o palito sair limpo."
   drizzle: "Esprema {o lemon} sobre o açúcar reservado. Fure o bolo quente, regue com a mistura e deixe esfriar na forma por {time}."
   tips: "Não deixe o açúcar se dissolver na calda: são os cristais que formam a casquinha."
+pt-PT:
+  mix: "Reserve um terço {do sugar}. Bata o resto com {o butter} e a raspa {do lemon} durante {time}. Junte {o egg} aos poucos e envolva {o flour+powder}."
+  bake: "Leve ao forno numa forma forrada de {pan 11x21} durante {time}, até um palito sair limpo."
+  drizzle: "Esprema {o lemon} sobre o açúcar reservado. Pique o bolo ainda quente, regue-o com esta calda e deixe-o arrefecer na forma durante {time}."
+  tips: "Não deixe que o açúcar se dissolva na calda: são os cristais que formam a crosta."
 fr:
   title: Lemon drizzle cake
   aka: [cake anglais au citron]

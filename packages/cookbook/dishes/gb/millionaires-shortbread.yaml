@@ -31,6 +31,10 @@ pt:
   boil: "Derreta {o fat+brown} com {o milk} e ferva em fogo baixo por {time2}, mexendo sempre, até obter um caramelo espesso e dourado. Espalhe-o sobre a massa assada e deixe esfriar."
   top: "Cubra com {o chocolate} e deixe firmar por {time}. Corte em quadrados com uma faca quente."
   tips: "Para a cobertura não rachar, marque os quadrados antes que ela endureça por completo e corte o doce à temperatura ambiente."
+pt-PT:
+  base: "Esfarele {o butter} com {o flour+sugar}. Pressione a massa no fundo de uma forma forrada de {pan 20x20}, pique-a com um garfo e leve-a ao forno durante {time2}, até dourar ligeiramente."
+  boil: "Derreta {o fat+brown} com {o milk} e ferva em lume brando durante {time2}, mexendo sempre, até obter um caramelo espesso e dourado. Espalhe-o sobre a massa cozida e deixe arrefecer."
+  tips: "Para a cobertura não rachar, marque os quadrados antes de esta endurecer por completo e corte o doce à temperatura ambiente."
 fr:
   title: "Shortbread du millionnaire"
   base: "Sablez {le butter} avec {le flour+sugar}. Tassez la pâte dans un moule chemisé de {pan 20x20}, piquez-la à la fourchette et faites-la blondir {time2} au four."

@@ -31,6 +31,9 @@ pt:
   fill: "Estenda {o pastry} com {3 mm} de espessura, corte discos de {8 cm} e forre as forminhas com eles. Recheie e cubra com estrelas recortadas das aparas."
   bake: "Asse por {time}, até dourar."
   tips: "Não encha demais as tortinhas, senão ficam presas nas forminhas."
+pt-PT:
+  simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com a raspa e o sumo {do orange} durante {time}, até apurar.[ Junte {o brandy}.] Deixe arrefecer durante {time2}."
+  tips: "Não encha demasiado as tarteletes, senão ficam presas às forminhas."
 fr:
   title: Mince pies de Noël
   simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."

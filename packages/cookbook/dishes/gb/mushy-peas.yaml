@@ -27,6 +27,9 @@ pt:
   boil: "Ferva {o pea} por {time}. Escorra e guarde um pouco da água."
   mash: "Amasse {o pea} com {o butter+mint+lemon+salt}, juntando aos poucos a água reservada, até obter um purê rústico."
   tips: "Se quiser um purê mais cremoso, triture metade {do pea}."
+pt-PT:
+  boil: "Coza {o pea} em água a ferver durante {time}. {pea=Escorra-o} e reserve um pouco da água."
+  mash: "Esmague {o pea} com {o butter+mint+lemon+salt}, juntando aos poucos a água reservada, até obter um puré rústico."
 fr:
   title: Mushy peas
   aka: [écrasée de petits pois]

@@ -10,7 +10,7 @@ items:
 steps: { heat-oven: 190C, wrap: "10, during", bake: 25-30 }
 en:
   title: Pigs in blankets
-  wrap: "Twist and snip {the sausage} into {5 cm} lengths. Stretch {the bacon} with the back of a knife, cut to fit and wrap each piece."
+  wrap: "Twist and snip {the sausage} into {5 cm} lengths. Stretch {the bacon} with the back of a knife, cut it into shorter strips and wrap one around each piece."
   bake: "Arrange seam side down on a baking tray and roast for {time}, until crisp and cooked through[, brushing with {the honey} near the end]."
   tips: "Thin chipolatas work best."
 es:

@@ -28,6 +28,10 @@ pt:
   sauce: "Misture {o mayonnaise+ketchup+lemon+hot} e envolva {o prawn} nesse molho."
   build: "Distribua {o lettuce} em taças e ponha {o prawn} por cima.[ Polvilhe com {o paprika}.] Sirva gelado."
   tips: "Seque tudo bem e monte só na hora de servir, ou o molho fica aguado."
+pt-PT:
+  title: "Cocktail de camarão"
+  build: "Distribua {o lettuce} por taças e ponha {o prawn} por cima.[ Polvilhe com {o paprika}.] Sirva bem fresco."
+  tips: "Seque tudo bem e monte as taças só no momento de servir, senão o molho fica aguado."
 fr:
   title: Cocktail de crevettes
   sauce: "Mélangez {le mayonnaise+ketchup+lemon+hot} et incorporez {le prawn}."
@@ -44,4 +48,4 @@ it:
   aka: [cocktail di gamberi]
   sauce: "Mescolate {il mayonnaise+ketchup+lemon+hot} e incorporate {il prawn}."
   build: "Distribuite {il lettuce} nelle coppe e adagiatevi il composto.[ Spolverate con {il paprika}.] Servite freddo."
-  tips: "Asciugate bene tutto e componete all'ultimo, o la salsa si annacqua."
+  tips: "Asciugate bene tutti gli ingredienti e componete le coppe all'ultimo momento, altrimenti la salsa si annacqua."

@@ -38,6 +38,9 @@ pt:
   rest: "Passe a carne para uma tábua, cubra-a e espere {time} antes de cortar em fatias finas."
   gravy: "Enquanto isso, faça o molho: leve a assadeira ao fogo médio, junte {o flour}, mexa e acrescente {o stock}. Ferva por {time} e coe."
   tips: "O tempo varia com o formato da peça: confie mais no termômetro do que no relógio."
+pt-PT:
+  rub: "Esfregue {o beef} com {o oil+mustard+salt+pepper} e {beef=coloque-o} num tabuleiro, sobre {o onion}."
+  rest: "Passe a carne para uma tábua, tape-a e espere {time} antes de a cortar em fatias finas."
 fr:
   title: Rosbif à l'anglaise
   aka: [rosbif]

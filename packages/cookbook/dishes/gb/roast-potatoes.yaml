@@ -15,7 +15,7 @@ en:
   aka: [roast potatoes]
   parboil: "Boil {the potato} in salted water for {time}, until the edges soften. Drain, leave to steam dry for {time2} and shake hard to roughen the surfaces."
   coat: "Heat {the fat} in a large roasting tin in the oven until shimmering. Carefully add the pieces and turn to coat, leaving space between them."
-  roast: "Roast for {time}, turning twice, until deep golden and crunchy.[ Add {the rosemary} at the last turn.] Sprinkle with {the salt}."
+  roast: "Roast for {time}, turning twice, until deep golden and crunchy.[ Add {the rosemary} when you turn them for the second time.] Sprinkle with {the salt}."
   tips: "Floury varieties give the thickest crust."
 es:
   title: "{Potato.pl} asadas crujientes a la inglesa"
@@ -44,7 +44,7 @@ de:
   tips: "Mehligkochende Sorten bekommen die dickste Kruste."
 it:
   title: Patate arrosto croccanti all'inglese
-  parboil: "Sbollentate {il potato} in acqua salata per {time}. Scolate, fate asciugare {time2} e scuotete con forza per irruvidire la superficie."
-  coat: "Scaldate bene {il fat} in una teglia nel forno. Unite i pezzi con cautela, rigirateli e distanziateli."
-  roast: "Arrostite {time}, girando ogni tanto, finché sono dorati e croccanti.[ Verso la fine unite {il rosemary}.] Cospargete con {il salt}."
+  parboil: "Sbollentate {il potato} in acqua salata per {time}. {potato=Scolatelo}, {potato=fatelo} asciugare per {time2} e {potato=scuotetelo} con forza nello scolapasta per irruvidirne la superficie."
+  coat: "Scaldate bene {il fat} in una teglia nel forno. Unite con cautela {il potato}, {potato=rigiratelo} nel condimento e {potato=distanziatelo}."
+  roast: "Arrostite {il potato} per {time}, {potato=girandolo} ogni tanto, finché si forma una crosticina dorata e croccante.[ Verso la fine unite {il rosemary}.] Cospargete con {il salt}."
   tips: "Le varietà farinose fanno la crosta migliore."

@@ -14,9 +14,9 @@ steps: { heat-oven: 200C, fill: 6, cut: 5, bake: 25-30 }
 en:
   title: Sausage rolls
   fill: "Mix {the meat} with {the sage+pepper}. Cut {the pastry} into strips {12 cm} wide and lay a log of filling along each."
-  cut: "Brush one edge with {the egg}, fold over and crimp with a fork. Cut into {6 cm} lengths, slash the tops and brush again."
+  cut: "Brush one long edge of each strip with {the egg}, fold the strip over the filling and crimp with a fork. Cut into {6 cm} lengths, slash the tops and brush them with more of the glaze."
   bake: "Bake on a lined tray for {time}, until puffed, deep golden and cooked through."
-  tips: "They cut more neatly after a short spell in the freezer."
+  tips: "The rolls cut more neatly if you chill them briefly in the freezer first."
 es:
   title: Sausage rolls ingleses
   aka: [rollitos de salchicha]
@@ -31,6 +31,10 @@ pt:
   cut: "Pincele uma das bordas com {o egg}, dobre a massa sobre o recheio e feche com um garfo. Corte em rolinhos de {6 cm}, faça alguns talhos por cima e pincele-os também."
   bake: "Asse os rolinhos em uma assadeira forrada por {time}, até ficarem dourados por fora e cozidos por dentro."
   tips: "Deixe os rolos alguns minutos no congelador: fica mais fácil cortá-los."
+pt-PT:
+  title: "Folhados de salsicha ingleses"
+  cut: "Pincele uma das bordas com {o egg}, dobre a massa sobre o recheio e feche com um garfo. Corte em rolinhos de {6 cm}, faça alguns golpes por cima e pincele-os também."
+  bake: "Leve os rolinhos ao forno num tabuleiro forrado durante {time}, até ficarem dourados por fora e cozidos por dentro."
 fr:
   title: Sausage rolls (friands à l'anglaise)
   fill: "Mélangez {le meat} avec {le sage+pepper}. Coupez {le pastry} en bandes de {12 cm} de large et déposez un cordon de farce sur chacune."

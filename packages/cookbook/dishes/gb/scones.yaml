@@ -36,6 +36,9 @@ pt:
   bake: "Ponha os discos em uma assadeira forrada, pincele com {o milk} que reservou e asse por {time}, até crescerem e dourarem."
   tips: "Não gire o cortador, para os scones crescerem por igual."
   serve: "Mornos, com {jam} e {clotted-cream}."
+pt-PT:
+  bake: "Ponha os discos num tabuleiro forrado, pincele-os com {o milk} que reservou e leve-os ao forno durante {time}, até crescerem e dourarem."
+  tips: "Não rode o cortador, para os scones crescerem por igual."
 fr:
   title: Scones
   rub: "Mélangez {le flour+powder+salt} et sablez du bout des doigts avec {le butter}. Ajoutez {le sugar+sultana}."

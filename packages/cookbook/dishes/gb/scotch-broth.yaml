@@ -37,7 +37,7 @@ fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
   veg: "Ajoutez {le carrot+swede+leek} et cuisez {time}, jusqu'à ce que tout soit tendre."
-  finish: "[Sortez {le lamb}, effilochez la viande et remettez-la dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez en {salt}."
+  finish: "[Sortez {le lamb}, effilochez la viande et remettez-la dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez l'assaisonnement en {salt}."
   tips: "La soupe épaissit beaucoup en une nuit : allongez-la d'eau en la réchauffant."
 de:
   title: Schottische Graupensuppe
@@ -46,8 +46,8 @@ de:
   finish: "[{Den lamb} herausheben, zerzupfen und wieder in die Suppe geben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
   tips: "Über Nacht dickt die Suppe stark nach, deshalb beim Aufwärmen mit Wasser verdünnen."
 it:
-  title: Zuppa scozzese d'orzo
-  simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."
-  veg: "Unite {il carrot+swede+leek} e cuocete {time}, finché tutto è tenero."
-  finish: "[Prelevate {il lamb}, sfilacciate la carne e rimettetela in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."
+  title: "Zuppa d'orzo scozzese"
+  simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire per {time2}."
+  veg: "Unite {il carrot+swede+leek} e cuocete per {time}, finché tutto è tenero."
+  finish: "[Prelevate {il lamb}, sfilacciate la carne e rimettetela in pentola. ][Unite {il kale}. ]Cuocete per altri {time} e regolate di {salt}."
   tips: "Durante la notte la zuppa si addensa molto: allungatela con acqua quando la scaldate."

@@ -32,6 +32,10 @@ pt:
   wrap: "Achate {o meat} em discos finos e envolva cada {egg.sg} em um disco, sem deixar falhas. Passe as bolas {no flour}, {no wash} {wash=batido} e {no crumbs}."
   fry: "Frite por {time}, virando, até dourar bem e a carne cozinhar por completo."
   serve: "Mornos ou frios, com {mustard}."
+pt-PT:
+  boil: "Coza {o egg} em água a ferver durante {time}, {egg=deixe-o} em água gelada durante {time2} e {egg=descasque-o}."
+  wrap: "Achate {o meat} em discos finos e envolva cada {egg.sg} num disco, sem deixar falhas. Passe as bolas {pelo flour}, {pelo wash} {wash=batido} e {pelo crumbs}."
+  fry: "Frite-as durante {time}, virando-as, até ficarem bem douradas e a carne estar bem cozinhada."
 fr:
   title: Œufs à l'écossaise
   boil: "Plongez {le egg} {time} dans l'eau bouillante, {egg=faites-le} refroidir {time2} dans de l'eau glacée, puis {egg=écalez-le}."

@@ -44,7 +44,7 @@ fr:
   title: Shepherd's pie (parmentier d'agneau)
   aka: [tourte du berger]
   fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le meat} et saisissez {time2} à feu vif, jusqu'à ce que la viande ne soit plus rosée."
-  simmer: "Ajoutez {le paste+worcester+stock} et laissez épaissir {time} à feu doux. Rectifiez en {salt}."
+  simmer: "Ajoutez {le paste+worcester+stock} et laissez épaissir {time} à feu doux. Rectifiez l'assaisonnement en {salt}."
   top: "Écrasez {le potato} avec {le butter+milk}. Étalez la garniture dans un plat de {pan 20x25}, couvrez de purée et striez à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré."
   tips: "Laissez tiédir la garniture : la purée ne s'y enfoncera pas."
@@ -59,11 +59,11 @@ de:
 it:
   title: Shepherd's pie
   aka: [torta del pastore]
-  fry: "Fate appassire {il onion+carrot} {nel oil} per {time}. Unite {il meat} e rosolate {time2} a fuoco vivo, finché non restano parti rosa."
-  simmer: "Aggiungete {il paste+worcester+stock} e fate addensare {time} a fuoco basso. Regolate di {salt}."
+  fry: "Fate appassire {il onion+carrot} {nel oil} per {time}. Unite {il meat} e rosolate per {time2} a fuoco vivo, finché non restano parti rosa."
+  simmer: "Aggiungete {il paste+worcester+stock} e fate addensare per {time} a fuoco basso. Regolate di {salt}."
   top: "Schiacciate {il potato} con {il butter+milk}. Mettete il ripieno in una pirofila da {pan 20x25}, coprite con il purè e rigatelo con una forchetta."
   bake: "Infornate per {time}, finché la superficie è dorata."
-  tips: "Fate intiepidire il ripieno e il purè non affonderà."
+  tips: "Fate intiepidire il ripieno prima di coprirlo, così il purè non affonderà."
 variants:
   beef:
     aka: [cottage pie]

@@ -30,6 +30,8 @@ pt:
   shape: "Pressione a massa em uma forma forrada de {pan 20x20}, fure com um garfo e leve à geladeira por {time2}."
   bake: "Asse por {time}, até dourar de leve. Corte o shortbread ainda quente em barras e deixe esfriar na forma por {time2}."
   tips: "Trabalhe a massa o mínimo possível, para o shortbread não ficar duro."
+pt-PT:
+  shape: "Calque a massa numa forma forrada de {pan 20x20}, pique-a com um garfo e leve-a ao frigorífico durante {time2}."
 fr:
   title: Shortbreads écossais
   aka: [sablés écossais]

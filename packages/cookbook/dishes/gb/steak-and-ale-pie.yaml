@@ -20,7 +20,7 @@ steps: { brown: 12 + 6, simmer: 2h + 45, heat-oven: 200C, bake: 35 }
 en:
   title: Steak and ale pie
   brown: "Toss {the beef} in {the flour+salt} and brown in batches in {the oil}, about {time} in all. Add {the onion+mushroom} and fry for {time2}."
-  simmer: "Add {the ale+stock}, cover and simmer gently for {time}, until tender, uncovering near the end to thicken the sauce. Cool for {time2} in a {pan 20x25} pie dish."
+  simmer: "Add {the ale+stock}, cover and simmer gently for {time}, until the meat is tender, taking off the lid near the end to thicken the sauce. Transfer to a {pan 20x25} pie dish and leave to cool for {time2}."
   bake: "Cover with {the pastry}, crimp the edge, cut a vent and brush with {the egg}. Bake for {time}, until risen and golden."
   tips: "Make the filling the day before: a cold filling gives a crisper lid."
 es:
@@ -35,6 +35,10 @@ pt:
   simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe o molho engrossar sem tampa. Passe para um refratário de {pan 20x25} e deixe esfriar por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda, faça um furo no centro e pincele com {o egg}. Asse por {time}, até dourar."
   tips: "Faça o recheio na véspera: com ele bem frio, a massa fica mais crocante."
+pt-PT:
+  brown: "Tempere {o beef} com {o salt}, {beef=passe-o} {pelo flour} e {beef=aloure-o} {no oil}, por partes, durante {time} ao todo. Junte {o onion+mushroom} e refogue durante {time2}."
+  simmer: "Acrescente {o ale+stock}, tape e deixe estufar em lume brando durante {time}, até a carne ficar tenra; no fim, destape e deixe o molho engrossar. Passe para um recipiente de forno de {pan 20x25} e deixe arrefecer durante {time2}."
+  tips: "Faça o recheio de véspera: se estiver bem frio, a massa fica mais estaladiça."
 fr:
   title: Steak and ale pie
   aka: [tourte au bœuf et à la bière]

@@ -19,8 +19,8 @@ en:
   title: Steak and kidney pie
   brown: "Brown {the beef+kidney} in batches in {the oil} for {time}. Add {the onion} and fry for {time2}."
   stew: "Stir in {the flour}, then {the stock+sauce}. Simmer half covered for {time}, until tender. Season with {salt} and cool in a pie dish for {time2}."
-  bake: "Cover with {the pastry}, crimp and cut a vent.[ Brush with {the egg}.] Bake for {time}, until golden and bubbling."
-  tips: "For a milder taste, cut out every white core from {the kidney} and soak in cold water first."
+  bake: "Cover the filling with {the pastry}, crimp the edge and cut a steam vent in the top.[ Brush with {the egg}.] Bake for {time}, until golden and bubbling."
+  tips: "For a milder taste, cut all the white core out of {the kidney} and soak {kidney=it/them} in cold water before cooking."
 es:
   title: Pastel inglés de carne y riñones
   brown: "Dora {el beef+kidney} por tandas en {el oil} {time}. Añade {el onion} y rehoga {time2}."
@@ -33,10 +33,15 @@ pt:
   stew: "Misture {o flour} e depois {o stock+sauce}. Cozinhe com a panela semitampada por {time}, até a carne ficar macia. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda e faça um corte no centro.[ Pincele com {o egg}.] Asse por {time}, até a massa dourar e o recheio borbulhar."
   tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e {kidney=deixe-o} de molho em água fria antes de cozinhar."
+pt-PT:
+  title: "Empada inglesa de vaca e rim"
+  brown: "Aloure {o beef+kidney} {no oil}, por partes, durante {time}. Junte {o onion} e refogue durante {time2}."
+  stew: "Misture {o flour} e depois {o stock+sauce}. Deixe estufar com o tacho meio tapado durante {time}, até a carne ficar tenra. Retifique {o salt} e deixe arrefecer num recipiente de forno durante {time2}."
+  tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e {kidney=deixe-o} de molho em água fria antes de {kidney|o|a|os|as} cozinhar."
 fr:
   title: Tourte au bœuf et aux rognons
   brown: "Colorez {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."
-  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit tendre. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
+  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit tendre. Rectifiez l'assaisonnement en {salt} et laissez refroidir {time2} dans un plat."
   bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
   tips: "Pour un goût plus doux, ôtez toute la partie blanche {du kidney} et faites d'abord dégorger les morceaux à l'eau froide."
 de:

@@ -39,6 +39,9 @@ pt:
   bake: "Despeje a massa em uma forma untada de {pan 20x20} e asse por {time}, até o centro firmar."
   sauce: "Derreta o resto {do butter+sugar} com {o cream} e ferva por {time}. Fure o bolo quente, regue com metade da calda e sirva o resto à parte."
   serve: "Morno, com {ice-cream}."
+pt-PT:
+  soften: "Deite {o water} sobre {o date+soda}, espere {time} e esmague tudo."
+  sauce: "Derreta o resto {do butter+sugar} com {o cream} e ferva durante {time}. Pique o bolo ainda quente, regue-o com metade da calda e sirva o resto à parte."
 fr:
   title: Sticky toffee pudding
   aka: [gâteau aux dattes]

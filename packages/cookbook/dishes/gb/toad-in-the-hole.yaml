@@ -17,7 +17,7 @@ en:
   title: Toad in the hole
   brown: "Roast {the sausage} with {the oil} in a {pan 20x30} metal tin for {time}, until starting to brown."
   batter: "Meanwhile, whisk {the flour+salt+egg+mustard}, adding {the milk} gradually, until smooth."
-  bake: "Pour the batter into the sizzling tin and bake for {time} without opening the door, until risen, golden and cooked through."
+  bake: "Pour the batter into the sizzling hot tin and bake for {time} without opening the oven door, until risen, golden and cooked through."
   serve: "With {onion.sg} gravy and {pea.pl}."
 es:
   title: Toad in the hole

@@ -15,7 +15,7 @@ en:
   blind: "Line a {pan 23} tart tin with {the pastry}. Cover with baking paper, fill with weights and bake for {time}, then remove the paper and weights and bake for {time2} more."
   fill: "Warm {the syrup} until runny. Off the heat, stir in the zest and juice of {the lemon}, then {the breadcrumbs+egg}."
   bake: "Pour into the case and bake for {time}, until golden and just set. Cool for {time2} before slicing."
-  tips: "Grate the crumbs from a day-old white loaf: the dried, packet kind sets hard."
+  tips: "Make the crumbs from a day-old white loaf, as dried ones from a packet make the filling set hard."
 es:
   title: "Tarta de melaza inglesa (treacle tart)"
   aka: [tarta de melaza]
@@ -30,6 +30,9 @@ pt:
   fill: "Aqueça ligeiramente {o syrup}. Fora do fogo, junte as raspas e o suco {do lemon}. Em seguida, misture {o breadcrumbs+egg}."
   bake: "Despeje o recheio sobre a massa e asse por {time}, até ficar dourado e firme. Espere {time2} antes de cortar."
   tips: "Faça {o breadcrumbs} em casa, ralando o miolo de um pão branco da véspera: a versão seca, de pacote, endurece o recheio."
+pt-PT:
+  blind: "Forre uma tarteira de {pan 23} com {o pastry}. Cubra com papel vegetal, ponha pesos por cima e leve ao forno durante {time}. Retire o papel e os pesos e deixe cozer durante mais {time2}."
+  fill: "Aqueça ligeiramente {o syrup}. Fora do lume, junte a raspa e o sumo {do lemon}. De seguida, misture {o breadcrumbs+egg}."
 fr:
   title: Tarte anglaise au golden syrup
   aka: [tarte à la mélasse]

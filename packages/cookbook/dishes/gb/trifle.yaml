@@ -15,12 +15,10 @@ items:
 steps: { base: 6, layer: 3 + 4h, top: 6 }
 en:
   title: English trifle
-  base: "Spread {the sponge} with {the jam}, break into a glass bowl and sprinkle with {the sherry}."
+  base: "Spread {the sponge} with {the jam}, break it into pieces and put them in a glass bowl. Sprinkle with {the sherry}."
   layer: "Scatter with {the raspberry}, cover with {the custard} and chill for {time2}."
   top: "Whip {the cream} to soft peaks and spoon on top.[ Finish with {the almond}.]"
-  tips:
-    - "The {custard} must be thick enough to hold the top layer."
-    - "Build it the day before and add the top layer just before serving."
+  tips: ["The {custard} must be thick enough to hold the top layer.", "You can assemble the trifle the day before and add the top layer just before serving."]
 es:
   title: Trifle inglés
   base: "Unta {el sponge} con {el jam}, {sponge=córtalo} en trozos, ponlos en un bol de cristal y rocíalos con {el sherry}."
@@ -37,6 +35,10 @@ pt:
   tips:
     - "A camada de {custard} precisa ser grossa para sustentar a cobertura."
     - "Monte na véspera e ponha a última camada só antes de servir."
+pt-PT:
+  base: "Barre {o sponge} com {o jam}, {sponge=parta-o} em pedaços, distribua-os pelo fundo de uma taça de vidro e regue com {o sherry}."
+  top: "Bata {o cream} até obter picos suaves e {cream=espalhe-o} por cima.[ Termine com {o almond}.]"
+  tips: ["A camada de {custard} tem de ser espessa para aguentar a cobertura.", "Monte na véspera e ponha a última camada só antes de servir."]
 fr:
   title: Trifle anglais
   base: "Tartinez {le sponge} avec {le jam}, disposez le tout en morceaux dans une coupe en verre et arrosez avec {le sherry}."
@@ -54,8 +56,8 @@ de:
 it:
   title: Trifle inglese
   base: "Spalmate {il jam} {sul sponge}, {sponge=spezzettatelo} in una coppa di vetro e bagnate con {il sherry}."
-  layer: "Distribuite {il raspberry}, coprite con {il custard} e lasciate in frigorifero {time2}."
-  top: "Semimontate {il cream} e {cream=distribuitelo} sopra.[ Completate con {il almond}.]"
+  layer: "Distribuite {il raspberry}, coprite con {il custard} e lasciate in frigorifero per {time2}."
+  top: "Montate {il cream} senza {cream=renderlo} troppo {cream=sodo} e {cream=distribuitelo} sul dolce.[ Completate con {il almond}.]"
   tips:
     - "Lo strato di {custard} deve essere ben denso per reggere la copertura."
     - "Preparatelo il giorno prima e aggiungete l'ultimo strato prima di servire."

@@ -18,7 +18,7 @@ en:
   title: Victoria sponge
   mix: "Beat {the butter+sugar} for {time}, until pale and fluffy. Beat in {the egg} gradually, then fold in {the flour+powder}."
   bake: "Divide between a pair of lined {pan 20} tins and bake for {time}, until golden and springy. Turn out and cool for {time2}."
-  fill: "Spread {the jam} over one sponge[, then {the cream}, softly whipped,] and set the other on top.[ Dust with {the icing}.]"
+  fill: "Spread {the jam} over one sponge.[ Softly whip {the cream} and spread it on top.] Cover with the second sponge.[ Dust with {the icing}.]"
   tips: "Have everything at room temperature so that the batter does not curdle."
 es:
   title: Bizcocho Victoria
@@ -33,6 +33,11 @@ pt:
   bake: "Divida a massa entre duas formas forradas de {pan 20} e asse por {time}, até os bolos dourarem e ficarem elásticos ao toque. Desenforme e deixe esfriar por {time2}."
   fill: "Cubra um dos discos com {o jam}[ e {o cream} {cream=batido} em ponto de chantili] e ponha o outro disco por cima.[ Polvilhe com {o icing}.]"
   tips: "Use os ingredientes da massa em temperatura ambiente, para que ela não talhe."
+pt-PT:
+  mix: "Bata {o butter+sugar} durante {time}, até obter um creme esbranquiçado. Junte {o egg} aos poucos e envolva delicadamente {o flour+powder}."
+  bake: "Divida a massa por duas formas forradas de {pan 20} e leve ao forno durante {time}, até os bolos dourarem e ficarem elásticos ao toque. Desenforme-os e deixe-os arrefecer durante {time2}."
+  fill: "Cubra um dos discos com {o jam}[ e {o cream} {cream=batido} em chantilly] e ponha o outro disco por cima.[ Polvilhe com {o icing}.]"
+  tips: "Use os ingredientes da massa à temperatura ambiente, para que esta não talhe."
 fr:
   title: Victoria sponge cake
   aka: [gâteau Victoria]

@@ -14,7 +14,7 @@ steps: { dough: 8, cut: 5, griddle: 3 + 9 }
 en:
   title: Welsh cakes
   dough: "Rub {the butter} into {the flour+spice}. Add {the currant} and most of {the sugar}, and bind with {the egg}."
-  cut: "Roll out to {7 mm} and cut out {6 cm} rounds."
+  cut: "Roll the dough out to a thickness of {7 mm} and cut out {6 cm} rounds."
   griddle: "Cook in batches in a lightly greased heavy pan over a medium-low heat for {time} a side, until brown and set. Dust with the rest of {the sugar}."
   tips: "Cook one first and break it open: if it is dark outside and doughy inside, lower the heat."
 es:

@@ -27,6 +27,10 @@ pt:
   sauce: "Derreta {o butter}, junte {o flour} e cozinhe por {time}. Despeje {o beer}, acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até obter um creme grosso e liso."
   toast: "Deixe amornar, espalhe sobre {o bread} e gratine por {time}, até borbulhar e dourar."
   tips: "Espalhe o creme até as bordas, para a casca do pão não queimar."
+pt-PT:
+  sauce: "Derreta {o butter}, junte {o flour} e cozinhe durante {time}. Deite {o beer}, acrescente {o cheese+mustard+worcester} e mexa em lume brando até obter um creme espesso e liso."
+  toast: "Deixe amornar o creme, espalhe-o sobre {o bread} e gratine durante {time}, até borbulhar e dourar."
+  tips: "Espalhe o creme até às bordas, para a côdea do pão não se queimar."
 fr:
   title: Welsh rarebit
   aka: [welsh]
@@ -41,5 +45,5 @@ de:
 it:
   title: Welsh rarebit
   sauce: "Sciogliete {il butter}, tostate {il flour} per {time} e versate {il beer}. Unite {il cheese+mustard+worcester} e mescolate a fuoco dolce finché il composto è denso e liscio."
-  toast: "Fate intiepidire, spalmate {sul bread} e gratinate {time} sotto il grill."
-  tips: "Coprite bene i bordi perché la crosta non bruci."
+  toast: "Fate intiepidire il composto, spalmatelo {sul bread} e gratinate sotto il grill per {time}."
+  tips: "Spalmate il composto fino ai bordi delle fette, perché la crosta non bruci."

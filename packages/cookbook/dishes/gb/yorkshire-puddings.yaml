@@ -45,7 +45,7 @@ de:
   tips: "Der Teig muss beim Eingießen zischen, sonst geht er nicht auf."
 it:
   title: Yorkshire pudding
-  batter: "Sbattete {il egg} con {il flour+salt} e unite {il milk} a filo. Fate riposare {time2} in una caraffa."
+  batter: "Sbattete {il egg} con {il flour+salt} e unite {il milk} a filo. Fate riposare per {time2} in una caraffa."
   heat: "Distribuite {il fat} in uno stampo da muffin, circa un cucchiaino per cavità, e scaldatelo in forno per {time}."
-  bake: "In fretta e con cautela riempite le cavità a metà. Infornate {time} senza aprire, finché i pudding sono gonfi e ben dorati."
+  bake: "Con cautela, ma rapidamente, riempite le cavità fino a metà con la pastella. Infornate per {time}, senza aprire il forno, finché i pudding sono gonfi e ben dorati."
   tips: "La pastella deve sfrigolare nello stampo, altrimenti non si gonfia."

@@ -17,7 +17,7 @@ en:
   aka: [spicy fried plantain]
   coat: "Pound {the ginger+onion+cayenne+nutmeg+salt} to a paste, toss with {the plantain} and leave for {time}."
   fry: "Fry in batches, turning, until deep brown and caramelised at the edges. Drain on kitchen paper."
-  tips: "The skins should be yellow and heavily spotted with black."
+  tips: "Choose very ripe fruit, with yellow skins that are heavily spotted with black."
   serve: "Hot, with a handful of {peanut}."
 es:
   title: Kelewele

@@ -21,7 +21,7 @@ en:
   boil: "Add {the onion+tomato+hot} with the remaining water and boil for {time}."
   blend: "Lift out the vegetables and blend with a ladleful of the liquid until smooth. Blend in {the paste+puree} and pour back into the pot."
   simmer: "Simmer for {time}, stirring often, until the meat is cooked through and red oil rises to the top."
-  tips: "Use unsweetened {peanut-butter}, and scrape the bottom of the pot as you stir: it catches easily."
+  tips: "Use unsweetened {peanut-butter}, and scrape the bottom of the pot as you stir, because the soup sticks easily."
   serve: "With fufu or balls of soft {rice}."
 es:
   title: Sopa ghanesa nkatenkwan
@@ -39,6 +39,8 @@ pt:
   simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e um óleo avermelhado subir à superfície."
   tips: "Use {peanut-butter} sem açúcar e raspe o fundo da panela ao mexer: a sopa queima com facilidade."
   serve: "Com fufu ou bolinhos de {rice}."
+pt-PT:
+  blend: "Retire os legumes e triture-os com uma concha do líquido até obter um creme liso. Junte {o paste+puree}, triture de novo e volte a deitar tudo na panela."
 fr:
   title: Soupe d'arachide ghanéenne
   steam: "Étuvez {le chicken+ginger+salt} {time} à couvert avec un peu {de water}."

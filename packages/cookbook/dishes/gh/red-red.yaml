@@ -49,7 +49,7 @@ de:
   tips: "Am besten {plantain.pl} mit fast schwarzer Schale wählen: Gebraten sind sie weich und süß und mildern die Schärfe."
 it:
   title: Red red ghanese
-  fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete {time2}, finché l'olio affiora."
-  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, schiacciando qualche cucchiaiata per addensare."
-  brown: "Intanto friggete {il plantain} {nel oil} per {time}, dorando i due lati, e servite come contorno."
-  tips: "Scegliete frutti dalla buccia quasi nera: fritti sono morbidi e dolci, e smorzano il piccante."
+  fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete per {time2}, finché l'olio affiora."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire per {time}, schiacciando qualche cucchiaiata di legumi per addensare il sugo."
+  brown: "Intanto friggete {il plantain} {nel oil} per {time}, {plantain=facendolo} dorare da entrambi i lati, e {plantain=servitelo} come contorno."
+  tips: "Scegliete {plantain.pl} dalla buccia quasi nera: con la frittura la polpa diventa morbida e dolce e smorza il piccante."

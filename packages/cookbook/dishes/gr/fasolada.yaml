@@ -19,7 +19,7 @@ en:
   aka: [Greek bean soup, Greek white bean soup]
   boil: "Cover {the beans} with fresh water, boil hard for {time} and drain."
   simmer: "Return to the pan with {the water+carrot+celery+onion}. Simmer half covered for {time}, until soft."
-  thicken: "Add {the paste+oil+salt+chilli}. Let it bubble uncovered over a medium heat for {time}, stirring now and then, until the soup turns creamy."
+  thicken: "Add {the paste+oil+salt+chilli}. Let the soup bubble uncovered over a medium heat for {time}, stirring now and then, until it turns creamy."
   tips: "Add {tomato-paste} only once everything is soft, as acid slows the cooking."
   serve: "With {olive}, {feta} and {bread}."
 es:
@@ -38,6 +38,9 @@ pt:
   thicken: "Junte {o paste+oil+salt+chilli}. Deixe ferver sem tampa por {time} em fogo médio, mexendo de vez em quando, até a sopa ficar cremosa."
   tips: "Só junte {o tomato-paste} no fim: com a acidez, os grãos demoram a amaciar."
   serve: "Com {olive}, {feta} e {bread}."
+pt-PT:
+  simmer: "Volte a pôr {o beans} na panela, com {o water+carrot+celery+onion}. Deixe cozer em lume brando durante {time}, com a tampa entreaberta, até o feijão ficar tenro."
+  tips: "Junte {o tomato-paste} só no fim: com a acidez, o feijão demora mais a cozer."
 fr:
   title: "Fasolada"
   aka: [soupe grecque aux haricots blancs]

@@ -60,7 +60,7 @@ it:
   title: "Gemista"
   aka: [verdure ripiene alla greca, ghemistà]
   hollow: "Tagliate la calotta {al tomato+sweet} e svuotate le verdure. Frullate la polpa succosa e scartate i semi rimasti."
-  filling: "Fate appassire {il onion+garlic} in metà {del oil} per {time}. Unite {il rice}, quasi tutta la polpa, metà {del water} e quasi tutto {il salt}. Cuocete {time2} e aggiungete {il parsley+mint}."
+  filling: "Fate appassire {il onion+garlic} in metà {del oil} per {time}. Unite {il rice}, quasi tutta la polpa, metà {del water} e quasi tutto {il salt}. Cuocete per {time2} e aggiungete {il parsley+mint}."
   stuff: "Riempite le verdure per tre quarti, richiudetele e sistematele in teglia[ con {il potato} negli spazi]. Distribuite sopra la polpa, l'acqua, l'olio e il sale rimasti."
-  bake: "Coprite con alluminio e infornate per {time}. Scoprite e proseguite {time2}, finché il ripieno è tenero e la superficie colorita."
-  tips: "Sono più buone a temperatura ambiente, o il giorno dopo."
+  bake: "Coprite con alluminio e infornate per {time}. Togliete il coperchio e proseguite per {time2}, finché il ripieno è tenero e la superficie colorita."
+  tips: "Le verdure ripiene sono più buone a temperatura ambiente o il giorno dopo."

@@ -22,7 +22,7 @@ en:
   title: "Gyros"
   aka: [pork gyros, chicken gyros, gyro wrap]
   marinate: "Mix {the meat} with {the garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cover and chill for {time}."
-  fry: "Fry in two batches in a very hot pan, {time} each, until crisp at the edges and cooked through. Cut into thin shreds."
+  fry: "Fry the meat in two batches in a very hot pan for {time} per batch, until crisp at the edges and cooked through. Cut it into thin shreds."
   warm: "Warm {the pitta} on both sides in the fat left in the pan."
   wrap: "Spread with {the tzatziki}, fill with the meat and {the tomato+onion}, and roll up tightly in paper."
   tips: "Half-frozen meat is much easier to slice thinly."
@@ -42,6 +42,9 @@ pt:
   warm: "Aqueça {o pitta} dos dois lados na gordura da frigideira."
   wrap: "Espalhe {o tzatziki} sobre {o pitta}, recheie com a carne e junte {o tomato+onion}. Enrole bem apertado e embrulhe em papel-manteiga."
   tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
+pt-PT:
+  fry: "Frite a carne numa frigideira bem quente, metade de cada vez, durante {time}, até as bordas tostarem e não restar nenhuma parte rosada. Corte-a em tiras finas."
+  wrap: "Espalhe {o tzatziki} sobre {o pitta}, {pitta=recheie-o} com a carne e junte {o tomato+onion}. {pitta=Enrole-o}, apertando bem, e {pitta=embrulhe-o} em papel vegetal."
 fr:
   title: "Gyros"
   aka: [gyros de porc, gyros de poulet]

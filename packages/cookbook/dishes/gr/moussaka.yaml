@@ -46,6 +46,9 @@ pt:
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, tire do fogo e acrescente o sal restante[ e {o yolk}]."
   bake: "Em uma travessa de {pan 20x30}, faça camadas com [{o potato}, ]metade {do eggplant}, o recheio e o restante {do eggplant}. Cubra com o molho branco[ e {o cheese}]. Asse a {temp} por {time}, até dourar, e deixe descansar por {time2}."
   tips: "Respeite o descanso: a moussaka só se corta bem quando está morna."
+pt-PT:
+  roast: "Pincele {o eggplant+potato} com quase todo {o oil} e tempere com um terço {do salt}. Leve ao forno durante {time}, virando as fatias uma vez, até ficarem macias e douradas."
+  tips: "Respeite o tempo de repouso: a moussaka só se corta bem quando está morna."
 fr:
   title: "Moussaka"
   aka: [moussaka grecque]
@@ -83,6 +86,8 @@ variants:
     pt:
       title: "Moussaka de lentilha"
       sauce: "Enquanto isso, refogue {o onion+garlic} no azeite restante por {time}. Junte {o mince}, {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
+    pt-PT:
+      title: "Moussaka de lentilhas"
     fr:
       title: "Moussaka aux lentilles"
       sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince}, {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."

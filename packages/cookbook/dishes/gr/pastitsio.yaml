@@ -27,7 +27,7 @@ en:
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, cool a little and whisk in {the egg}, the remaining salt and half of {the cheese}."
   layer: "Mix {the pasta} with a ladleful of this sauce. In a {pan 23x33} dish, layer half of the pasta, then the meat, then the remaining pasta. Cover with the rest of the sauce and cheese."
   bake: "Bake for {time}, until set and browned. Rest for {time2} before cutting into squares."
-  tips: "Cook the meat sauce until nearly dry, and the layers will hold."
+  tips: "Cook the meat sauce until it is nearly dry, so that the layers hold together."
 es:
   title: "Pastitsio"
   aka: [pasticho griego, lasaña griega]

@@ -18,7 +18,7 @@ en:
   aka: [lemon potatoes, Greek potatoes, Greek roast potatoes]
   dress: "Lay {the potato} in a single layer in a roasting tin. Whisk {the lemon+oil+garlic+oregano+mustard+water+salt} and pour over."
   cover: "Cover with foil and bake for {time}, until almost tender."
-  brown: "Uncover, turn and roast for {time}, basting once, until only oil is left and the edges are golden."
+  brown: "Remove the foil, turn the wedges over and roast for {time}, basting once, until the liquid has cooked down to just the oil and the edges are golden."
   tips: "A metal tin browns better than a ceramic dish."
 es:
   title: "{potato.pl} griegas al limón"

@@ -17,7 +17,7 @@ en:
   title: "Souvlaki"
   aka: [pork souvlaki, chicken souvlaki, Greek skewers, Greek kebabs]
   marinate: "Whisk the juice of {the lemon} with {the oil+oregano+pepper} and set a third aside. Mix the rest with {the meat+garlic} and chill for {time}."
-  thread: "Thread snugly onto skewers and season with {the salt}. Get a griddle pan or barbecue very hot."
+  thread: "Thread the meat snugly onto skewers and season with {the salt}. Heat a griddle pan or barbecue until very hot."
   grill: "Cook for {time}, turning often, until charred at the edges and cooked through with no pink inside."
   finish: "Spoon over the reserved dressing and rest for {time}."
   tips: "Soak wooden skewers in water so that they do not burn."

@@ -39,6 +39,9 @@ pt:
   layer: "Forre uma forma untada de {pan 23x33} com metade {do filo}, pincelando cada folha com azeite e deixando a massa ultrapassar as bordas. Espalhe o recheio, dobre as sobras de massa sobre ele e cubra com as outras folhas, também pinceladas."
   bake: "Risque quadrados na superfície e borrife com água. Asse na parte baixa do forno por {time}, até dourar bem, e espere {time2} sem cobrir."
   tips: "Mantenha as folhas de massa sob um pano úmido, porque elas secam depressa."
+pt-PT:
+  bake: "Risque quadrados na superfície e borrife com água. Leve ao forno, na prateleira de baixo, durante {time}, até dourar bem, e espere {time2} sem tapar."
+  tips: "Mantenha as folhas de massa sob um pano húmido, porque secam depressa."
 fr:
   title: "Spanakopita"
   aka: [feuilleté grec aux épinards, tourte épinards feta]

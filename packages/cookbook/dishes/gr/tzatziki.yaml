@@ -34,6 +34,8 @@ pt:
   mix: "Misture {o cucumber} com {o yogurt}, {o garlic}, {o vinegar}[, {o dill}] e metade {do oil}."
   finish: "Leve à geladeira por pelo menos {time} e regue com o azeite restante."
   tips: "O sabor fica mais forte no dia seguinte; se preparar o tzatziki com antecedência, use menos {garlic}."
+pt-PT:
+  drain: "Misture {o cucumber} com {o salt} e {cucumber=deixe-o} escorrer durante {time} num passador. {cucumber=Esprema-o} muito bem num pano."
 fr:
   title: "Tzatziki"
   aka: [sauce tzatziki]
@@ -50,7 +52,7 @@ de:
 it:
   title: "Tzatziki"
   aka: [salsa tzatziki, salsa greca]
-  drain: "Mescolate {il cucumber} con {il salt} e fate scolare {time} in un colino. Strizzate molto bene in un canovaccio."
-  mix: "Amalgamate con {il yogurt}, {il garlic}, {il vinegar}[, {il dill}] e metà {del oil}."
-  finish: "Lasciate in frigorifero almeno {time} e completate con l'olio rimasto."
-  tips: "Il giorno dopo è più intenso: se lo preparate in anticipo, usate meno {garlic}."
+  drain: "Mescolate {il cucumber} con {il salt} e {cucumber=fatelo} scolare in un colino per {time}, poi {cucumber=strizzatelo} molto bene in un canovaccio."
+  mix: "{cucumber=Amalgamatelo} con {il yogurt}, {il garlic}, {il vinegar}[, {il dill}] e metà {del oil}."
+  finish: "Lasciate in frigorifero per almeno {time} e completate con l'olio rimasto."
+  tips: "Il giorno dopo il sapore è più intenso: se preparate lo tzatziki in anticipo, usate meno {garlic}."

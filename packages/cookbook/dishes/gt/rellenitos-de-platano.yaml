@@ -33,6 +33,10 @@ pt:
   shape: "Faça bolas com a massa, achate-as, ponha uma colherinha de recheio e feche em formato oval."
   fry: "Frite os rellenitos {no oil} em fogo médio por {time}, virando-os, até dourarem. Polvilhe com o açúcar restante."
   tips: "Escolha {plantain.pl} de casca amarela com pintas pretas: se a fruta estiver madura demais, a massa fica mole."
+pt-PT:
+  boil: "Corte {o plantain} em pedaços e coza-os em água, com a casca, durante {time}. Descasque-os, esmague-os até obter uma massa e deixe arrefecer."
+  shape: "Faça bolas com a massa, achate-as, ponha uma colherzinha de recheio em cada uma e feche-as, dando-lhes uma forma oval."
+  tips: "Escolha {plantain.pl} de casca amarela com pintas pretas: se a fruta estiver demasiado madura, a massa fica mole."
 fr:
   title: "Rellenitos du Guatemala"
   boil: "Tronçonnez {le plantain} et faites bouillir les morceaux {time} avec la peau. Pelez, écrasez et laissez refroidir."

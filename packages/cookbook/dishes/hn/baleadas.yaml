@@ -18,8 +18,8 @@ steps: { dough: 8 + 30, cook: 1 + 14, fill: 5 }
 en:
   title: Baleadas
   dough: "Knead {the flour+baking-powder+salt+water+oil} for {time}, until soft. Shape into two balls per person, cover and rest for {time2}."
-  cook: "Stretch each to {20 cm} and cook on a hot, dry griddle for {time} a side, until blistered. Stack in a cloth."
-  fill: "Heat {the beans} and spread over one half of each. Add {the cream+cheese+avocado} and fold."
+  cook: "Stretch each ball into a round {20 cm} across and cook on a hot, dry griddle for {time} a side, until blistered. Stack the rounds and keep them wrapped in a cloth."
+  fill: "Heat {the beans} and spread over one half of each round. Add {the cream+cheese+avocado} and fold in half."
   tips: "Add scrambled {egg.pl} for breakfast."
 es:
   title: Baleadas

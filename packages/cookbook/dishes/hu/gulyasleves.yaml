@@ -42,6 +42,8 @@ pt:
   simmer: "Acrescente {o tomato+bell+salt+water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
   veg: "Junte {o carrot+potato} e cozinhe por {time}, até os legumes ficarem macios."
   tips: "Tire sempre a panela do fogo antes de juntar {o paprika}, pois {paprika=ele} fica {paprika=amargo} se queimar."
+pt-PT:
+  tips: "Retire sempre a panela do lume antes de juntar {o paprika}, pois fica {paprika=amargo} se queimar."
 fr:
   title: Soupe goulasch hongroise
   aka: [goulasch hongrois]

@@ -38,6 +38,8 @@ pt:
   fry: "Frite um disco de cada vez, por {time} de cada lado, até inchar e dourar. Escorra."
   top: "Misture {o garlic} com um pouco de água e pincele os lángos.[ Cubra com {o cream+cheese}.]"
   tips: "Sirva os lángos na hora, enquanto estão crocantes."
+pt-PT:
+  tips: "Sirva os lángos de imediato, enquanto estão estaladiços."
 fr:
   title: Lángos hongrois
   knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, jusqu'à obtenir une pâte molle et collante."

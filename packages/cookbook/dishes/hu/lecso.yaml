@@ -17,7 +17,7 @@ en:
   aka: [Hungarian pepper stew]
   fry: "Soften {the onion+sausage} in {the oil} in a wide pot for {time}. Off the heat, stir in {the paprika}."
   soften: "Add {the bell+salt}, cover and cook over a medium heat for {time}."
-  stew: "Add {the tomato} and simmer uncovered for {time}, until saucy."
+  stew: "Add {the tomato} and simmer uncovered for {time}, until a thick sauce has formed."
   serve: "With {bread} or {rice}."
 es:
   title: Lecsó húngaro
@@ -49,6 +49,6 @@ it:
   title: Lecsó ungherese
   aka: [peperonata ungherese]
   fry: "Fate appassire {il onion+sausage} {nel oil} per {time}. Fuori dal fuoco unite {il paprika}."
-  soften: "Aggiungete {il bell+salt}, coprite e cuocete {time} a fuoco medio."
-  stew: "Unite {il tomato} e fate restringere {time} senza coperchio."
+  soften: "Aggiungete {il bell+salt}, coprite e cuocete per {time} a fuoco medio."
+  stew: "Unite {il tomato} e fate restringere per {time} senza coperchio."
   serve: "Con {bread} o {rice}."

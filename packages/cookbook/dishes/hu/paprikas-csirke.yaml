@@ -18,7 +18,7 @@ steps: { soften: 8 + 5, stew: 40, finish: 3 }
 en:
   title: Chicken paprikash
   aka: [paprika chicken]
-  soften: "Soften {the onion} in {the fat} over a medium heat for {time}. Add {the chicken} and turn for {time2}, until lightly coloured."
+  soften: "Soften {the onion} in {the fat} over a medium heat for {time}. Add {the chicken} and cook for {time2}, turning, until lightly browned."
   stew: "Off the heat, stir in {the paprika}, then {the bell+tomato+water+salt}. Cover and simmer for {time}, until tender and cooked through."
   finish: "Whisk {the cream+flour} with a ladleful of the hot sauce, stir into the pot and simmer for {time}."
   serve: "With {spaetzle} and {cucumber.sg} salad."
@@ -36,6 +36,8 @@ pt:
   stew: "Fora do fogo, misture {o paprika}. Junte {o bell+tomato+water+salt}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia e bem cozida."
   finish: "Bata {o cream+flour} com uma concha do molho quente, despeje na panela e cozinhe por {time}."
   serve: "Com {spaetzle} e salada de {cucumber.sg}."
+pt-PT:
+  finish: "Bata {o cream+flour} com uma concha do molho quente, deite a mistura no tacho e cozinhe durante {time}."
 fr:
   title: Poulet au paprika à la hongroise
   aka: [poulet au paprika]

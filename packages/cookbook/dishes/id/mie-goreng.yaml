@@ -37,6 +37,9 @@ pt:
   veg: "[Abra um espaço no centro da panela, despeje {o egg} e mexa até firmar. ]Acrescente {o cabbage+carrot} e salteie por {time} em fogo alto."
   toss: "Junte {o noodles} e mexa por {time}, até o molho caramelizar um pouco."
   tips: "Tempere a massa antes de salteá-la, para que fique com uma cor uniforme."
+pt-PT:
+  veg: "[Abra um espaço no centro do wok, deite {o egg} e mexa até ganhar firmeza. ]Acrescente {o cabbage+carrot} e salteie durante {time} em lume forte."
+  tips: "Tempere a massa antes de a saltear, para que fique com uma cor uniforme."
 fr:
   title: "Mie goreng"
   aka: [nouilles sautées indonésiennes]
@@ -55,6 +58,6 @@ it:
   title: "Mie goreng"
   aka: [noodles fritti indonesiani]
   fry: "Mescolate {il noodles} con {il kecap+soy}. Dorate {il shallot+garlic+chilli} nel wok con {il oil}.[ Unite {il chicken} e saltate fino a cottura completa.]"
-  veg: "[Fate spazio e strapazzate {il egg}. ]Aggiungete {il cabbage+carrot} e saltate {time} a fuoco vivo."
-  toss: "Unite {il noodles} e saltate {time}, finché la salsa caramella un poco."
-  tips: "Condita prima di andare nel wok, la pasta si colora in modo uniforme."
+  veg: "[Spostate tutto su un lato del wok e strapazzate {il egg} nello spazio libero. ]Aggiungete {il cabbage+carrot} e saltate per {time} a fuoco vivo."
+  toss: "Unite {il noodles} e saltate per {time}, finché la salsa caramella un poco."
+  tips: "Se condite {il noodles} prima di {noodles=saltarlo} nel wok, il colore risulterà più uniforme."

@@ -43,6 +43,9 @@ pt:
   top: "Deixe tostar um pouco e distribua nos pratos.[ Frite {o egg} e sirva por cima.]"
   tips: "Use arroz frio, que fica soltinho; o recém-cozido fica empapado."
   serve: "Com rodelas de {cucumber.sg} e {tomato.sg}."
+pt-PT:
+  fry: "Frite a pasta {no oil}, num wok, em lume médio, até libertar o aroma.[ Junte {o chicken} e salteie até estar bem {chicken=cozinhado}.]"
+  top: "Deixe tostar um pouco e distribua pelos pratos.[ Estrele {o egg} e {egg=sirva-o} por cima.]"
 fr:
   title: "Nasi goreng"
   aka: [riz frit indonésien]
@@ -66,7 +69,7 @@ it:
   aka: [riso fritto indonesiano]
   pound: "Pestate o frullate {il shallot+garlic+chilli+paste+salt}."
   fry: "Soffriggete il trito nel wok con {il oil}, a fuoco medio, finché profuma.[ Unite {il chicken} e saltate fino a cottura completa.]"
-  toss: "Alzate la fiamma, aggiungete {il rice+kecap} e saltate {time}, finché tutto è bruno e bollente."
+  toss: "Alzate la fiamma, aggiungete {il rice+kecap} e saltate per {time}, finché il riso è ben caldo e uniformemente colorito."
   top: "Lasciate tostare un poco e impiattate.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
-  tips: "Il riso freddo di frigorifero resta sgranato; appena cotto si impasta."
+  tips: "Usate il riso freddo di frigorifero, che resta sgranato: quello appena cotto diventa colloso."
   serve: "Con fette di {cucumber.sg} e {tomato.sg}."

@@ -24,8 +24,8 @@ steps: { paste: 8, simmer: 2h, dry-fry: 40 }
 en:
   title: "Beef rendang"
   paste: "Blend {the shallot+garlic+chilli+ginger+galangal+coriander+turmeric} to a paste. Fry in {the oil} in a wide, heavy pot for {time}, until fragrant."
-  simmer: "Add {the beef+coconut+grass+leaf+salt}. Simmer uncovered over a low heat for {time}, stirring now and then, until thick and the oil separates."
-  dry-fry: "[Toast {the dry} until deep brown, pound and stir in. ]Cook for {time} more, turning often, until the tender meat is frying in its own oil under a dark, almost dry coating."
+  simmer: "Add {the beef+coconut+grass+leaf+salt}. Simmer uncovered over a low heat for {time}, stirring now and then, until the sauce is thick and the oil separates."
+  dry-fry: "[Toast {the dry} until deep brown, pound to a paste and stir into the pot. ]Cook for {time} more, turning often, until the meat is tender, coated in a dark, almost dry sauce and frying in the oil that has separated out."
   tips: "If the pot dries out before the meat is soft, add a little hot water and carry on."
   serve: "With {rice}."
 es:
@@ -43,6 +43,9 @@ pt:
   dry-fry: "[Toste bem {o dry}, {dry=soque-o} no pilão e {dry=junte-o} à panela. ]Cozinhe por mais {time}, mexendo sempre, até a carne ficar macia e o molho, escuro e quase seco."
   tips: "Se o molho secar antes de a carne ficar macia, junte um pouco de água quente."
   serve: "Com {rice}."
+pt-PT:
+  paste: "Triture {o shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Frite a pasta {no oil} durante {time}, num tacho largo de fundo grosso."
+  dry-fry: "[Toste bem {o dry}, {dry=pise-o} no almofariz e {dry=junte-o} ao tacho. ]Cozinhe durante mais {time}, mexendo sempre, até a carne ficar tenra e o molho, escuro e quase seco."
 fr:
   title: "Bœuf rendang"
   aka: [rendang de bœuf]
@@ -62,7 +65,7 @@ de:
 it:
   title: "Rendang di manzo"
   paste: "Frullate {il shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Soffriggete il composto {nel oil} per {time} in una casseruola larga."
-  simmer: "Unite {il beef+coconut+grass+leaf+salt}. Fate sobbollire {time} senza coperchio, mescolando ogni tanto, finché l'olio si separa."
-  dry-fry: "[Tostate bene {il dry}, {dry=pestatelo} e {dry=unitelo} al resto. ]Proseguite {time}, mescolando spesso, finché la carne è tenera e la salsa scura e quasi asciutta."
-  tips: "Se asciuga troppo presto, aggiungete poca acqua calda."
+  simmer: "Unite {il beef+coconut+grass+leaf+salt}. Fate sobbollire per {time} senza coperchio, mescolando ogni tanto, finché l'olio si separa."
+  dry-fry: "[Tostate bene {il dry}, {dry=pestatelo} e {dry=unitelo} alla carne. ]Proseguite la cottura per {time}, mescolando spesso, finché la carne è tenera e la salsa scura e quasi asciutta."
+  tips: "Se la salsa si asciuga troppo presto, aggiungete poca acqua calda."
   serve: "Con {rice}."

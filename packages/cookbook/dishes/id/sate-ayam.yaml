@@ -20,8 +20,8 @@ steps: { marinate: 30, sauce: "3 + 5, during", grill: 10 }
 en:
   title: "Chicken satay"
   aka: [satay chicken, satay skewers]
-  marinate: "Mix {the chicken} with {the coriander+salt}, plus half of {the kecap+garlic+oil}. Chill for {time}, and soak some wooden skewers."
-  sauce: "Fry {the shallot+chilli} with the remaining {garlic+oil} for {time}. Add {the peanut+water}, plus the remaining {kecap}, simmer for {time2}, until creamy, and sharpen with {the lime}."
+  marinate: "Mix {the chicken} with {the coriander+salt}, plus half each of {the kecap+garlic+oil}. Chill for {time}. Meanwhile, soak some wooden skewers in water."
+  sauce: "For the sauce, fry {the shallot+chilli} with the remaining {garlic+oil} for {time}. Add {the peanut+water}, plus the remaining {kecap}, and simmer for {time2}, until creamy. Stir in {the lime}."
   grill: "Thread the meat onto the skewers and cook over hot coals or on a griddle for {time}, turning often, until charred and cooked through. Serve with the sauce."
   tips: "Small pieces stay juiciest, because they cook so quickly."
   serve: "With {rice} and {cucumber.sg}."
@@ -41,6 +41,9 @@ pt:
   grill: "Monte os espetos e grelhe-os por {time} na brasa ou na chapa, virando, até a carne ficar tostada e bem cozida. Sirva com o molho."
   tips: "Pedaços pequenos ficam mais suculentos, porque grelham depressa."
   serve: "Com {rice} e {cucumber.sg}."
+pt-PT:
+  grill: "Monte as espetadas e grelhe-as durante {time} nas brasas ou na chapa, virando-as, até a carne ficar tostada e bem cozinhada. Sirva com o molho."
+  tips: "Os pedaços pequenos ficam mais suculentos, porque grelham depressa."
 fr:
   title: "Poulet satay"
   aka: [brochettes satay, poulet saté]

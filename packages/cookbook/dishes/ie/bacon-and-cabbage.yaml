@@ -18,7 +18,7 @@ en:
   simmer: "Cover {the joint} with cold water, bring to the boil and drain. Cover with fresh water and simmer for {time2}, until cooked through. Lift out to rest."
   greens: "Boil {the cabbage} in the same water for {time} and drain, keeping a little of the water."
   sauce: "Cook {the flour} briefly in {the butter}, whisk in {the milk} and the reserved water, and simmer until thick. Add {the parsley} and pour over the sliced meat."
-  tips: "Soak a very salty piece of meat overnight in the fridge, and taste the cooking water before it goes into the sauce."
+  tips: "If the meat is very salty, soak it overnight in the fridge. Always taste the cooking water before adding it to the sauce."
 es:
   title: "Lacón irlandés con {cabbage.sg}"
   simmer: "Cubre {el joint} con agua fría, dale un hervor y {joint=escúrrelo}. Cuece la carne {time2} a fuego suave en agua limpia, hasta que esté bien hecha, y sácala."
@@ -31,6 +31,10 @@ pt:
   greens: "Cozinhe {o cabbage} na mesma água por {time} e escorra, reservando uma concha do líquido."
   sauce: "Cozinhe {o flour} {no butter}, junte {o milk} e o líquido reservado, batendo, e deixe engrossar. Misture {o parsley} e sirva o molho sobre a carne fatiada, com {o cabbage} ao lado."
   tips: "Se a carne for muito salgada, deixe-a de molho na geladeira durante a noite. Prove a água do cozimento antes de usá-la no molho."
+pt-PT:
+  simmer: "Cubra {o joint} com água fria, deixe ferver e escorra. Cubra de novo com água limpa e coza em lume brando durante {time2}, até a carne ficar bem cozida. Retire-a da panela."
+  greens: "Coza {o cabbage} na mesma água durante {time} e {cabbage=escorra-o}, reservando uma concha do líquido."
+  tips: "Se a carne for muito salgada, deixe-a de molho no frigorífico durante a noite. Prove a água da cozedura antes de a usar no molho."
 fr:
   title: Porc salé au chou à l'irlandaise
   simmer: "Couvrez {le joint} d'eau froide, portez à ébullition, puis jetez l'eau. Couvrez de nouveau la viande d'eau et laissez-la frémir {time2}, jusqu'à ce qu'elle soit cuite à cœur, puis réservez-la."

@@ -32,6 +32,9 @@ pt:
   mix: "Sem escorrer {o fruit}, junte {o sugar+egg}. Em seguida, incorpore {o flour+powder+spice}."
   bake: "Passe para uma forma forrada de {pan 11x21} e asse por {time}, até o palito sair limpo."
   serve: "Em fatias com {butter}, no Halloween."
+pt-PT:
+  steep: "Deixe {o tea} em infusão {no water} durante {time} e {tea=coe-o} sobre {o fruit}. Tape e deixe repousar durante {time2}."
+  bake: "Deite a massa numa forma forrada de {pan 11x21} e leve ao forno durante {time}, até um palito sair limpo."
 fr:
   title: Barmbrack irlandais
   steep: "Faites infuser {le tea} {time} dans {le water}, puis versez l'infusion sur {le fruit} en la filtrant. Couvrez et laissez gonfler {time2}."

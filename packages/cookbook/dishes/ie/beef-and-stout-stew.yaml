@@ -17,7 +17,7 @@ items:
 steps: { brown: 12, base: 6, simmer: 2h + 20 }
 en:
   title: Irish beef and stout stew
-  brown: "Season {the beef} with {the salt} and brown in batches in {the oil} in a heavy pot, about {time} in all. Lift out."
+  brown: "Season {the beef} with {the salt} and brown in batches in {the oil} in a heavy pot, allowing about {time} in all. Transfer to a plate."
   base: "Soften {the onion} in the pot for {time}. Stir in {the flour+paste}, then {the stout}, scraping the bottom clean."
   simmer: "Return the meat to the pot with {the carrot+stock+thyme}. Cover and simmer very gently for {time}, until tender, then simmer uncovered for {time2} to thicken the sauce."
   tips: "If it tastes too bitter, add a pinch of {brown-sugar}."
@@ -33,6 +33,11 @@ pt:
   base: "Refogue {o onion} na mesma panela por {time}. Misture {o flour+paste} e regue com {o stout}, raspando o fundo."
   simmer: "Devolva a carne à panela e junte {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia, e por mais {time2} sem tampa."
   tips: "Se o molho ficar muito amargo, junte uma pitada de {brown-sugar}."
+pt-PT:
+  title: "Estufado irlandês de vaca com cerveja preta"
+  brown: "Tempere {o beef} com {o salt} e {beef=aloure-o} {no oil}, por partes, durante {time} no total. Retire e reserve."
+  base: "Refogue {o onion} no mesmo tacho durante {time}. Misture {o flour+paste} e regue com {o stout}, raspando o fundo."
+  simmer: "Volte a pôr a carne no tacho e junte {o carrot+stock+thyme}. Tape e deixe estufar em lume brando durante {time}, até a carne ficar tenra; depois, destape e deixe apurar durante mais {time2}."
 fr:
   title: Ragoût de bœuf irlandais à la stout
   aka: [bœuf à la Guinness]

@@ -28,6 +28,9 @@ pt:
   mix: "Esprema {o potato} em um pano. Misture com {o mash+flour+powder+salt} e junte {o milk} até obter uma massa grossa."
   fry: "Derreta {o butter} em uma frigideira grande, em fogo médio. Coloque colheradas de massa, achate-as até ficarem com {1 cm} de espessura e frite por {time} de cada lado, até dourarem bem e o centro firmar."
   serve: "Com {bacon} e {egg.pl}."
+pt-PT:
+  mix: "Esprema {o potato} num pano. {potato=Misture-o} com {o mash+flour+powder+salt} e junte {o milk} até obter uma massa espessa."
+  fry: "Derreta {o butter} numa frigideira grande, em lume médio. Coloque colheradas de massa, achate-as até ficarem com {1 cm} de espessura e frite-as durante {time} de cada lado, até dourarem bem e o centro ficar firme."
 fr:
   title: Boxty irlandais
   aka: [galettes irlandaises]
@@ -42,6 +45,6 @@ de:
   serve: "Mit {bacon} und {egg.sg}."
 it:
   title: Boxty irlandesi
-  mix: "Strizzate {il potato} in un telo. Mescolate con {il mash+flour+powder+salt} e unite {il milk} fino a ottenere una pastella densa."
-  fry: "Fate sciogliere {il butter} in un'ampia padella a fuoco medio. Versate grosse cucchiaiate di impasto, appiattitele a {1 cm} e cuocetele {time} per lato, finché sono ben dorate e il centro è cotto."
+  mix: "Strizzate {il potato} in un telo. {potato=Mescolatelo} con {il mash+flour+powder+salt} e unite {il milk}, fino a ottenere una pastella densa."
+  fry: "Fate sciogliere {il butter} in un'ampia padella a fuoco medio. Versate la pastella a cucchiaiate abbondanti, appiattite le frittelle a uno spessore di {1 cm} e cuocetele {time} per lato, finché sono ben dorate e cotte al centro."
   serve: "Con {bacon} e {egg.pl} al tegamino."

@@ -25,10 +25,13 @@ pt:
   infuse: "Enquanto isso, cozinhe {o spring-onion} {no milk} em fogo baixo por {time} e deixe em infusão."
   mash: "Amasse bem {o potato}, incorpore {o milk} quente com {o spring-onion} e acerte {o salt}. Para servir, abra uma cavidade no centro do purê e ponha nela {o butter}."
   tips: "Coma das bordas para o centro, molhando cada garfada {no butter} {butter=derretido}."
+pt-PT:
+  infuse: "Entretanto, coza {o spring-onion} {no milk} em lume brando durante {time} e deixe em infusão."
+  mash: "Esmague bem {o potato}, incorpore {o milk} quente com {o spring-onion} e retifique {o salt}. Para servir, abra uma cavidade no centro do puré e ponha nela {o butter}."
 fr:
   title: Champ irlandais
   infuse: "Pendant ce temps, faites frémir {le spring-onion} {time} dans {le milk} et laissez infuser."
-  mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Creusez un puits au centre, déposez-y {le butter} et servez."
+  mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez l'assaisonnement en {salt}. Creusez un puits au centre, déposez-y {le butter} et servez."
   tips: "Cette purée se déguste du bord vers le centre, en trempant chaque bouchée dans {le butter} {butter=fondu}."
 de:
   title: Champ

@@ -29,11 +29,13 @@ pt:
   greens: "Enquanto isso, cozinhe {o kale} por {time} em uma panela tampada, com um terço {do butter} e um pouco de água. Junte {o milk+spring-onion} e deixe aquecer."
   mash: "Amasse {o potato}, incorpore {o kale} com o líquido da panela e acerte {o salt}. Faça uma cavidade no centro do purê e ponha nela o resto {do butter}, para derreter."
   serve: "Com {ham}."
+pt-PT:
+  mash: "Esmague {o potato}, envolva {o kale} com o líquido da panela e retifique {o salt}. Faça uma cova no centro do puré e ponha lá o resto {do butter}, para derreter."
 fr:
   title: Colcannon
   aka: [purée irlandaise]
   greens: "Pendant ce temps, faites étuver {le kale} {time} à couvert avec un tiers {du butter} et un peu d'eau. Ajoutez {le milk+spring-onion} et faites chauffer."
-  mash: "Écrasez {le potato}, incorporez les légumes avec leur liquide et rectifiez en {salt}. Creusez un puits et laissez-y fondre le reste {du butter}."
+  mash: "Écrasez {le potato}, incorporez les légumes avec leur liquide et rectifiez l'assaisonnement en {salt}. Creusez un puits et laissez-y fondre le reste {du butter}."
   serve: "Avec {du ham}."
 de:
   title: Colcannon

@@ -30,6 +30,9 @@ pt:
   layer: "Na mesma panela, faça camadas com {o onion}, as carnes e {o potato}, temperando com {pepper}. Junte {o stock}."
   simmer: "Tampe bem e cozinhe em fogo baixo por {time}, até tudo ficar macio e o caldo engrossar.[ Finalize com {o parsley}.]"
   tips: "Em Dublin, muita gente prefere não dourar as carnes, e o prato fica bem claro."
+pt-PT:
+  brown: "Aloure ligeiramente {o bacon+sausage} durante {time}, num tacho de fundo grosso. Retire e reserve."
+  layer: "No mesmo tacho, faça camadas com {o onion}, as carnes e {o potato}, temperando com {pepper}. Junte {o stock}."
 fr:
   title: Coddle de Dublin
   brown: "Faites légèrement dorer {le bacon+sausage} {time} dans une cocotte, puis réservez."

@@ -24,6 +24,9 @@ pt:
   stir: "Aqueça as taças com água quente e esvazie-as. Dissolva {o sugar} {no coffee} e junte {o whisky}."
   float: "Bata {o cream} só até encorpar e despeje devagar em cada taça, sobre as costas de uma colher, para que fique na superfície. Não mexa."
   tips: "Não deixe de adoçar: assim a bebida fica mais densa e o creme não afunda. Para um sabor autêntico, escolha um {whisky} irlandês."
+pt-PT:
+  stir: "Aqueça os copos com água quente e esvazie-os. Dissolva {o sugar} {no coffee} e junte {o whisky}."
+  float: "Bata {o cream} só até {cream=engrossar/engrossarem} e {cream=deite-o} devagar em cada copo, sobre as costas de uma colher, para que {cream=fique/fiquem} à superfície. Não mexa."
 fr:
   title: Irish coffee
   stir: "Réchauffez des verres à pied en les remplissant d'eau chaude, puis videz-les. Faites dissoudre {le sugar} dans {le coffee}, ajoutez {le whisky} et répartissez le tout dans les verres."
@@ -37,5 +40,5 @@ de:
 it:
   title: Irish coffee
   stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."
-  float: "Montate appena {il cream} e {cream=versatelo} sul dorso di un cucchiaio, perché galleggi. Non mescolate."
-  tips: "Zuccherate sempre: così la bevanda diventa più densa e lo strato superiore galleggia. Per il sapore autentico, scegliete un {whisky} irlandese."
+  float: "Montate leggermente {il cream} e {cream=versatelo} nei calici {cream=facendolo} scivolare sul dorso di un cucchiaio, perché resti a galla. Non mescolate."
+  tips: "Non rinunciate {al sugar}: rende la bevanda più densa e aiuta {il cream} a restare a galla. Per un sapore autentico, scegliete un {whisky} irlandese."

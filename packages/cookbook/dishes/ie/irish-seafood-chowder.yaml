@@ -35,6 +35,8 @@ pt:
   simmer: "Junte {o stock} aos poucos. Acrescente {o potato} e cozinhe por {time}, até que {potato=fique/fiquem} {potato=macio}."
   poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até o peixe se separar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
   tips: "Mexa o mínimo possível, para os pedaços de peixe não se desfazerem."
+pt-PT:
+  simmer: "Junte {o stock} aos poucos. Acrescente {o potato} e deixe cozer durante {time}, até que {potato=fique/fiquem} {potato=tenro}."
 fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."

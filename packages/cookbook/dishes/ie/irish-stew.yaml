@@ -35,12 +35,15 @@ pt:
   simmer: "Junte {o onion}[, {o thyme}], {o stock} e um terço {do potato}. Cozinhe com tampa, em fogo baixo, por {time}."
   finish: "Acrescente {o carrot} e o resto {do potato} e cozinhe por {time}, até a carne ficar macia. Retire a gordura e acerte {o salt}.[ Finalize com {o parsley}.]"
   tips: "Os pedaços de {potato.sg} que entram primeiro na panela servem para engrossar o caldo, por isso deixe que se desfaçam."
+pt-PT:
+  title: "Guisado irlandês de borrego"
+  tips: "Os pedaços de {potato.sg} que entram primeiro no tacho servem para engrossar o caldo, por isso deixe que se desfaçam."
 fr:
   title: Irish stew (ragoût irlandais)
   aka: [ragoût irlandais]
   brown: "Faites dorer {le lamb} {time} à feu vif dans une cocotte avec {le oil}."
   simmer: "Ajoutez {le onion}[, {le thyme}], {le stock} et un tiers {du potato}. Couvrez et laissez frémir {time}."
-  finish: "Ajoutez {le carrot} et le reste {du potato}, puis laissez mijoter {time}, jusqu'à ce que la viande soit tendre. Dégraissez et rectifiez en {salt}.[ Parsemez {de parsley}.]"
+  finish: "Ajoutez {le carrot} et le reste {du potato}, puis laissez mijoter {time}, jusqu'à ce que la viande soit tendre. Dégraissez et rectifiez l'assaisonnement en {salt}.[ Parsemez {de parsley}.]"
   tips: "Les premiers morceaux {de potato.sg} doivent fondre et lier le bouillon."
 de:
   title: Irish Stew

@@ -12,7 +12,7 @@ steps: { boil-until-tender: "12, of potato", dough: 5, cook: 8 }
 en:
   title: Potato farls
   aka: [Irish potato bread, potato scones]
-  dough: "Mash {the potato} with {the butter+salt} and work in {the flour} while still warm. Roll into rounds {8 mm} thick and cut into quarters."
+  dough: "Mash {the potato} with {the butter+salt} and work in {the flour} while the mixture is still warm. Roll the dough into rounds {8 mm} thick and cut each one into quarters."
   cook: "Cook in a dry heavy frying pan over a medium heat for {time}, turning once, until browned in patches."
   tips: "They are even better fried the next morning."
 es:
@@ -37,6 +37,6 @@ de:
   tips: "Am nächsten Morgen in der Pfanne aufgebraten, schmecken die Farls noch besser."
 it:
   title: Farls irlandesi di patate
-  dough: "Schiacciate {il potato} con {il butter+salt} e incorporate {il flour} a caldo. Stendete dei dischi spessi {8 mm} e tagliateli in quarti."
-  cook: "Dorateli in una padella pesante senza grassi per {time} a fuoco medio, girando una volta."
+  dough: "Schiacciate {il potato} con {il butter+salt} e incorporate {il flour} quando la purea è ancora calda. Stendete l'impasto in dischi spessi {8 mm} e tagliateli in quarti."
+  cook: "Dorateli in una padella dal fondo spesso, senza grassi, per {time} a fuoco medio, girandoli una volta."
   tips: "Sono ancora più buoni ripassati in padella il mattino dopo."

@@ -15,7 +15,7 @@ en:
   mix: "Stir {the flour+soda+salt} together. Add {the buttermilk} and mix with one hand just until a soft dough forms."
   shape: "Without kneading, pat into a round {4 cm} high on a floured tray and cut a deep cross in the top."
   bake: "Bake for {time}, until the base sounds hollow when tapped. Cool on a rack for {time2}."
-  tips: "Wrap it in a cloth as it cools for a softer crust."
+  tips: "For a softer crust, wrap the loaf in a tea towel while it cools."
 es:
   title: Pan de soda irlandés
   aka: [pan de soda]
@@ -30,6 +30,9 @@ pt:
   shape: "Sem sovar, molde um disco de {4 cm} de altura, ponha-o em uma assadeira enfarinhada e faça um corte fundo em cruz."
   bake: "Asse por {time}, até o pão soar oco quando se bate na base. Deixe esfriar sobre uma grade por {time2}."
   tips: "Embrulhe o pão ainda quente em um pano, para a casca ficar mais macia."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até o pão soar a oco quando se bate na base. Deixe-o arrefecer sobre uma grelha durante {time2}."
+  tips: "Embrulhe o pão ainda quente num pano, para a côdea ficar mais macia."
 fr:
   title: Soda bread irlandais
   aka: [pain irlandais]

@@ -20,7 +20,7 @@ steps: { brown: 8, spice: 5 + 3, steam: 15 }
 en:
   title: Aloo gobi
   aka: [potato and cauliflower curry, cauliflower curry]
-  brown: "Fry {the potato+cauliflower} in half of {the oil} in a wide pan for {time}, until flecked with brown. Lift out."
+  brown: "Fry {the potato+cauliflower} in half of {the oil} in a wide pan for {time}, until flecked with brown. Transfer to a plate."
   spice: "Fry {the cumin+onion} in the remaining oil for {time}. Add {the ginger+hot+turmeric+tomato+salt} and cook for {time2}."
   steam: "Return the vegetables to the pan, cover and cook over a low heat for {time}, stirring now and then, until tender. Sprinkle with {the masala}."
   tips: "This is a dry curry: add a spoonful of water only if it sticks."

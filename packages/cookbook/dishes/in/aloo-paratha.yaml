@@ -19,7 +19,7 @@ en:
   title: Aloo paratha
   dough: "Knead {the flour} with {the water} and half of {the salt} for {time}. Cover and rest for {time2}."
   fill: "Mash {the potato} with {the masala}[, {the hot}][, {the cilantro}] and the remaining salt, and cool. Roll pieces of the dough into small rounds, wrap each around a ball of filling and pinch shut. Gently roll out until {18 cm} across."
-  cook: "Cook each on a hot dry pan until spotted on both sides, then brush with {the ghee} and fry each side until golden."
+  cook: "Cook each paratha in a hot, dry pan until both sides have brown spots, then brush with {the ghee} and fry on each side until golden."
   serve: "With {yogurt} and pickle."
 es:
   title: Aloo paratha
@@ -33,6 +33,8 @@ pt:
   fill: "Esmague {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Abra a massa em discos, ponha uma bola de recheio no centro de cada um e feche. Estenda com cuidado, até obter pães de {18 cm}."
   cook: "Toste cada pão em uma frigideira seca e quente, de ambos os lados. Pincele com {o ghee} e deixe dourar."
   serve: "Com {yogurt} e picles."
+pt-PT:
+  serve: "Com {yogurt} e pickles."
 fr:
   title: Aloo paratha
   dough: "Pétrissez {le flour} {time} avec {le water} et la moitié {du salt}. Couvrez et laissez reposer {time2}."
@@ -47,7 +49,7 @@ de:
   serve: "Mit {yogurt} und Pickles."
 it:
   title: Aloo paratha
-  dough: "Impastate {il flour} con {il water} e metà {del salt} per {time}. Coprite e fate riposare {time2}."
-  fill: "Schiacciate {il potato} con {il masala}[, {il hot}][, {il cilantro}] e il sale rimasto e fate raffreddare. Chiudete palline di ripieno in dischi di impasto e stendeteli con delicatezza a {18 cm}."
-  cook: "Cuoceteli a secco in una padella calda su entrambi i lati, poi spennellate con {il ghee} e fate dorare."
+  dough: "Impastate {il flour} con {il water} e metà {del salt} per {time}. Coprite e fate riposare per {time2}."
+  fill: "Schiacciate {il potato} con {il masala}[, {il hot}][, {il cilantro}] e il sale rimasto e fate raffreddare il ripieno. Dividete l'impasto in dischetti, racchiudete in ciascuno una pallina di ripieno e stendeteli con delicatezza fino a un diametro di {18 cm}."
+  cook: "Cuocete i paratha da entrambi i lati in una padella calda senza grassi, poi spennellateli con {il ghee} e fateli dorare."
   serve: "Con {yogurt} e sottaceti."

@@ -31,6 +31,8 @@ pt:
   fry: "Frite os discos {no oil} em fogo médio, por {time} de cada lado e sem mexer, até formarem uma crosta dourada."
   tips: "Cozinhe {o potato} com casca na véspera: a massa seca e fria não se desfaz e doura melhor."
   serve: "Com chutney verde, chutney de tamarindo e {yogurt}."
+pt-PT:
+  tips: "Coza {o potato} com casca na véspera: a massa seca e fria não se desfaz e aloura melhor."
 fr:
   title: Aloo tikki
   shape: "Malaxez {le potato+starch+hot+ginger+masala+cilantro+salt} et façonnez des palets de {15 mm} d'épaisseur."

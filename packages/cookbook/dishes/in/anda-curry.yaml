@@ -32,6 +32,10 @@ pt:
   fry: "Doure {o onion} {no oil} por {time}. Junte {o paste+turmeric+masala+cayenne}, depois {o tomato+salt}, e cozinhe por {time2}, até o óleo se separar."
   simmer: "Faça cortes rasos {no egg}, {egg=junte-o} à panela com {o water} e cozinhe por {time}, regando com o molho."
   tips: "Para mais sabor, fure {o egg} depois de descascar e doure na frigideira antes de juntar ao molho."
+pt-PT:
+  title: "Anda curry (caril indiano de ovos)"
+  simmer: "Faça golpes superficiais {no egg}, {egg=junte-o} ao tacho com {o water} e cozinhe durante {time}, regando com o molho."
+  tips: "Para dar mais sabor, pique com um garfo {o egg} já {egg=descascado} e {egg=aloure-o} na frigideira antes de {egg|o|a|os|as} juntar ao molho."
 fr:
   title: Curry d'œufs à l'indienne
   fry: "Dorez {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le paste+turmeric+masala+cayenne}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."

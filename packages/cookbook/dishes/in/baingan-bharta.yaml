@@ -35,6 +35,10 @@ pt:
   fry: "Refogue {o cumin+onion+garlic+hot} {no oil} por {time}. Junte {o tomato+salt} e cozinhe por {time2}."
   finish: "Acrescente a polpa {do eggplant}[ e {o masala}] e refogue por {time}, amassando enquanto mexe."
   tips: "Quanto mais preta a casca, mais intenso o sabor de brasa."
+pt-PT:
+  char: "Pique {o eggplant} com um garfo e {eggplant=toste-o} na chama ou no grelhador durante {time}, {eggplant=virando-o} de vez em quando, até a casca ficar preta. {eggplant=Deixe-o} amornar, retire a casca e pique a polpa."
+  finish: "Acrescente a polpa {do eggplant}[ e {o masala}] e refogue durante {time}, esmagando-a enquanto mexe."
+  tips: "Quanto mais preta ficar a casca, mais intenso será o sabor fumado."
 fr:
   title: Baingan bharta
   aka: [curry d'aubergines]

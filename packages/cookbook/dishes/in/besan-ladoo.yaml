@@ -29,6 +29,9 @@ pt:
   cool: "Passe para uma tigela e deixe amornar por {time}."
   shape: "Junte {o sugar+cardamom+nuts}, misture e faça bolinhas de {3 cm}. Se perderem a forma, deixe a massa esfriar um pouco e enrole-as de novo."
   tips: "Antes de desligar o fogo, deixe esfriar um pouquinho da mistura e prove: se ainda tiver gosto de farinha crua, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
+pt-PT:
+  shape: "Junte {o sugar+cardamom+nuts}, misture e faça bolinhas de {3 cm}. Se perderem a forma, deixe a massa arrefecer um pouco e volte a moldá-las."
+  tips: "Antes de apagar o lume, deixe arrefecer um bocadinho da mistura e prove: se ainda souber a farinha crua, toste-a mais. Os ladoos conservam-se duas semanas num recipiente bem fechado."
 fr:
   title: Laddus au besan
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et {besan=faites-le} griller {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."

@@ -34,6 +34,8 @@ pt:
   fry: "Doure {o onion} no restante do óleo por {time}. Junte {o paste+coriander+turmeric+cayenne}, depois {o tomato}, e cozinhe por {time2}."
   finish: "Acrescente {o okra+masala+salt} e salteie sem tampa por {time}, até tudo ficar macio."
   tips: "Seque muito bem {o okra} antes de cortar, não junte água e não tampe a panela: é o contato com a água que faz soltar a baba."
+pt-PT:
+  tips: "Seque muito bem {o okra} antes de {okra|o|a|os|as} cortar, não junte água e não tape a frigideira: é o contacto com a água que faz soltar a baba."
 fr:
   title: Bhindi masala
   sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce qu'il ne reste plus de filaments. Réservez."

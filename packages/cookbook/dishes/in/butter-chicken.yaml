@@ -23,7 +23,7 @@ en:
   marinate: "Mix {the main} with {the yogurt}, {the salt} and half of {the masala+paprika+garlic+ginger}. Chill for {time}."
   sear: "Sear the pieces in a third of {the butter} in a wide pan over a high heat for {time}, until charred in spots. Lift out."
   sauce: "Melt the rest of {the butter} in the pan and fry the remaining {masala+paprika+garlic+ginger} for {time}. Add {the tomato}[, {the cashew}] and a splash of water, simmer for {time2} and blend until silky."
-  finish: "Return the sauce and the pieces to the pan with {the cream+methi}. Simmer gently for {time}, until cooked through."
+  finish: "Return the sauce and the seared pieces to the pan with {the cream+methi}. Simmer gently for {time}, until cooked through."
   serve: "With {naan} or {basmati-rice}."
 es:
   title: Butter chicken (murgh makhani)
@@ -41,6 +41,9 @@ pt:
   sauce: "Refogue os temperos restantes no resto {do butter} por {time}. Junte {o tomato}[, {o cashew}] e um pouco de água, cozinhe por {time2} e triture até ficar bem liso."
   finish: "Devolva o molho e {o main} à panela. Junte {o cream+methi} e deixe em fogo baixo por {time}, até tudo ficar bem cozido."
   serve: "Com {naan} ou {basmati-rice}."
+pt-PT:
+  sauce: "Refogue os temperos restantes no resto {do butter} durante {time}. Junte {o tomato}[, {o cashew}] e um pouco de água, cozinhe durante {time2} e triture até obter um molho bem liso."
+  finish: "Volte a pôr o molho e {o main} no tacho. Junte {o cream+methi} e deixe em lume brando durante {time}, até tudo ficar bem cozido."
 fr:
   title: Butter chicken (poulet au beurre)
   aka: [poulet au beurre, poulet makhani]

@@ -14,9 +14,9 @@ en:
   title: Chapati
   aka: [roti]
   knead: "Knead {the flour+salt} with {the water} for {time} to make a soft dough. Cover and rest for {time2}."
-  roll: "Divide into pieces the size of a golf ball and roll out {2 mm} thick on a lightly dusted surface."
-  cook: "Lay each on a very hot dry pan and turn when small bubbles appear. Once spotted, turn again and press with a cloth until it puffs.[ Brush with {the ghee}.]"
-  tips: "Finely milled atta makes the softest ones."
+  roll: "Divide the dough into pieces the size of a golf ball and roll each one out on a lightly floured surface to a thickness of {2 mm}."
+  cook: "Lay one chapati at a time in a very hot, dry pan and turn it when small bubbles appear. Once the underside has brown spots, turn it again and press with a cloth until it puffs up.[ Brush with {the ghee}.]"
+  tips: "Finely milled atta makes the softest chapatis."
 es:
   title: Chapati
   knead: "Amasa {el flour+salt} con {el water} {time}, hasta tener una masa blanda. Tapa y deja reposar {time2}."
@@ -29,6 +29,8 @@ pt:
   roll: "Divida a massa em porções do tamanho de uma bola de golfe e, em uma superfície enfarinhada, abra-as em discos de {2 mm} de espessura."
   cook: "Ponha cada disco em uma frigideira bem quente, sem gordura, e vire-o quando surgirem bolhas. Quando ganhar manchas douradas, vire-o de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
   tips: "Os chapatis ficam mais macios se forem feitos com atta, uma farinha integral indiana de moagem bem fina."
+pt-PT:
+  roll: "Divida a massa em porções do tamanho de uma bola de golfe e, numa superfície enfarinhada, estenda-as em discos de {2 mm} de espessura."
 fr:
   title: Chapatis
   knead: "Pétrissez {le flour+salt} {time} avec {le water} jusqu'à obtenir une pâte souple. Couvrez et laissez reposer {time2}."

@@ -41,6 +41,11 @@ pt:
   parboil: "Enquanto isso, ferva {o rice+cardamom} em bastante água com sal por {time}: o grão deve ficar firme. Escorra."
   dum: "Espalhe {o rice} na panela, sobre {o main}, e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} diluído em um pouco de água quente.] Tampe bem e deixe em fogo baixo por {time}, até tudo cozinhar por completo. Espere {time2} antes de destampar."
   tips: "Uma folha de papel-alumínio sob a tampa segura o vapor."
+pt-PT:
+  fry: "Num tacho de fundo grosso, frite {o onion} {no ghee} durante {time}, até {onion=alourar/alourarem} bem. Retire metade e reserve. Junte ao tacho {o main} com a marinada e cozinhe durante {time2}."
+  parboil: "Entretanto, coza {o rice+cardamom} em bastante água com sal durante {time}: o bago deve ficar firme. Escorra."
+  dum: "Espalhe {o rice} no tacho, sobre {o main}, e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} diluído num pouco de água quente.] Tape bem e deixe em lume brando durante {time}, até estar tudo cozido. Espere {time2} antes de destapar."
+  tips: "Uma folha de papel de alumínio por baixo da tampa retém o vapor."
 fr:
   title: Biryani au poulet
   aka: [poulet biryani]
@@ -60,10 +65,10 @@ de:
 it:
   title: Biryani di pollo
   aka: [pollo biryani]
-  marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate in frigorifero {time}."
-  fry: "Fate brunire {il onion} {nel ghee} per {time} in una pentola pesante e tenetene da parte metà. Unite il composto marinato e cuocete {time2}."
+  marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate in frigorifero per {time}."
+  fry: "Fate brunire {il onion} {nel ghee} per {time} in una pentola dal fondo spesso e tenetene da parte metà. Unite {il main} con la marinata e cuocete per {time2}."
   parboil: "Intanto lessate {il rice+cardamom} in abbondante acqua salata per {time}: il chicco deve restare sodo. Scolate."
-  dum: "Stendete {il rice} nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} {saffron=sciolto} in poca acqua calda.] Chiudete bene e lasciate sul fuoco al minimo per {time}, fino a cottura completa. Fate riposare {time2}."
+  dum: "Stendete {il rice} nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} {saffron=sciolto} in poca acqua calda.] Chiudete bene e lasciate sul fuoco al minimo per {time}, fino a cottura completa. Fate riposare per {time2}."
   tips: "Un foglio di alluminio sotto il coperchio trattiene il vapore."
 variants:
   vegetarian:
@@ -87,4 +92,4 @@ variants:
       marinate: "{Den main} mit {dem yogurt+garlic+ginger+masala+cayenne+salt} mischen und {time} ziehen lassen."
     it:
       title: Biryani di verdure
-      marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate riposare {time}."
+      marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate riposare per {time}."

@@ -21,7 +21,7 @@ en:
   title: Chicken curry
   aka: [Indian chicken curry]
   fry: "Heat {the oil} in a deep pan and fry {the onion} over a medium heat for {time}, until deep golden."
-  masala: "Stir in {the garlic+ginger+hot+curry} and cook for {time}. Add {the tomato+salt} and cook for {time2}, until thick and the fat separates."
+  masala: "Stir in {the garlic+ginger+hot+curry} and cook for {time}. Add {the tomato+salt} and cook for {time2}, until the sauce is thick and the fat separates."
   simmer: "Turn {the main} in the sauce, add {the water}, cover and simmer for {time}, until cooked through.[ Scatter with {the cilantro}.]"
   tips: "Do not rush the first step: it gives the sauce its colour and sweetness."
   serve: "With {basmati-rice} or {chapati}."
@@ -41,7 +41,7 @@ pt:
   simmer: "Acrescente {o main} e misture bem com o molho. Junte {o water}, tampe e deixe em fogo baixo por {time}, até cozinhar por completo.[ Finalize com {o cilantro}.]"
   tips: "Não apresse o refogado: é ele que dá cor e doçura ao molho."
   serve: "Com {basmati-rice} ou {chapati}."
-pt-PT: { title: Caril de frango }
+pt-PT: { title: Caril de frango, fry: "Aqueça {o oil} num tacho e refogue {o onion} em lume médio durante {time}, até dourar bem." }
 fr:
   title: Poulet au curry
   aka: [curry de poulet, cari de poulet, poulet curry]

@@ -22,7 +22,7 @@ en:
   blend: "Blend the fried {onion} with {the cashew+yogurt+water} until smooth."
   sear: "Fry {the main+cardamom+garlic+ginger} in the same pan for {time}, without browning."
   simmer: "Lower the heat, stir in the paste with {the masala+salt}, cover and simmer for {time}, until cooked through."
-  tips: "Keep it below a boil, or the sauce may split."
+  tips: "Do not let the sauce boil, or it may split."
 es:
   title: Pollo korma
   fry: "Dora {el onion} en {el ghee} {time} y {onion=retíralo}, dejando la grasa en la sartén."
@@ -57,8 +57,8 @@ it:
   fry: "Dorate {il onion} {nel ghee} per {time} e {onion=toglietelo} dal tegame, lasciandovi il condimento."
   blend: "Frullate finemente {il onion} con {il cashew+yogurt+water}."
   sear: "Rosolate {il main+cardamom+garlic+ginger} nello stesso tegame per {time}, senza far colorire."
-  simmer: "Abbassate il fuoco, unite la crema con {il masala+salt}, coprite e fate sobbollire {time}, fino a cottura completa."
-  tips: "Non fate bollire forte, o la salsa si separa."
+  simmer: "Abbassate il fuoco, unite la crema con {il masala+salt}, coprite e fate sobbollire per {time}, fino a cottura completa."
+  tips: "Non fate bollire forte, altrimenti la salsa si separa."
 variants:
   vegetarian:
     aka: [navratan korma]

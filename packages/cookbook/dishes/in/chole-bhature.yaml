@@ -37,6 +37,10 @@ pt:
   chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}. Em seguida, acrescente {o tomato+chickpea+tamarind+water}. Tempere com o restante {do salt} e deixe o ensopado engrossar por {time2}."
   fry: "Divida a massa em porções e abra-as em formas ovais de {15 cm}. Frite um pão de cada vez, pressionando-o com a escumadeira até inflar, e vire para dourar o outro lado. Sirva na hora com o ensopado."
   tips: "Abra a massa em uma tábua untada, com espessura uniforme: se houver partes finas ou dobras, os pães não inflam."
+pt-PT:
+  chole: "Aloure bem {o onion} em algumas colheres {do oil} durante {time}. Junte {o paste+masala}. Em seguida, acrescente {o tomato+chickpea+tamarind+water}. Tempere com o restante {do salt} e deixe o guisado engrossar durante {time2}."
+  fry: "Divida a massa em porções e estenda-as em ovais de {15 cm}. Frite um pão de cada vez, pressionando-o com a escumadeira até inchar, e vire-o para dourar o outro lado. Sirva de imediato com o guisado."
+  tips: "Estenda a massa numa tábua untada, com espessura uniforme: se houver partes finas ou dobras, os pães não incham."
 fr:
   title: Chole bhature
   knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."

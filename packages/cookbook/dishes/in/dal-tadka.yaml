@@ -41,6 +41,8 @@ pt:
   finish: "Despeje o refogado bem quente no dal e abafe por {time}.[ Finalize com {o cilantro}.]"
   tips: "O dal engrossa ao descansar: dilua-o com água quente."
   serve: "Com {basmati-rice} ou {chapati}."
+pt-PT:
+  title: "Dal tadka de lentilhas vermelhas"
 fr:
   title: "Dal tadka {au lentil.pl}"
   aka: [dahl de lentilles corail, dahl de lentilles, curry de lentilles]
@@ -60,8 +62,8 @@ de:
 it:
   title: Dal tadka di lenticchie rosse
   aka: [dahl di lenticchie, curry di lenticchie]
-  simmer: "Portate a bollore {il lentil+turmeric} con {il water}. Schiumate e cuocete {time} a fuoco basso, finché tutto si disfa. Unite {il salt} e sbattete."
-  tadka: "Intanto fate sfrigolare {il cumin+hot} {nel ghee}. Dorate {il onion+garlic} per {time}, unite {il tomato} e cuocete {time2}."
-  finish: "Versate il soffritto bollente sul dal e coprite per {time}.[ Completate con {il cilantro}.]"
-  tips: "Riposando si addensa: allungatelo con acqua calda."
+  simmer: "Portate a bollore {il lentil+turmeric} con {il water}. Schiumate e cuocete per {time} a fuoco basso, finché {il lentil} {lentil=si sfalda/sfaldano}. Unite {il salt} e mescolate energicamente con una frusta."
+  tadka: "Intanto fate sfrigolare {il cumin+hot} {nel ghee}. Dorate {il onion+garlic} per {time}, unite {il tomato} e cuocete per {time2}."
+  finish: "Versate il soffritto bollente sul dal, coprite e lasciate insaporire per {time}.[ Completate con {il cilantro}.]"
+  tips: "Riposando, il dal si addensa: allungatelo con un po' di acqua calda."
   serve: "Con {basmati-rice} o {chapati}."

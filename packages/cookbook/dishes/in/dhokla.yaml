@@ -19,9 +19,9 @@ steps: { mix: 5, steam: 18, temper: 4 }
 en:
   title: Khaman dhokla
   mix: "Set up a steamer and bring it to the boil. Whisk {the besan+lemon+salt} with two thirds of {the water} and half of {the oil}, until smooth."
-  steam: "Stir in {the soda} and, as it foams, pour into a greased {pan 18} tin. Steam, covered, for {time}, until a skewer comes out clean."
+  steam: "Stir in {the soda} and, as soon as the batter foams, pour it into a greased {pan 18} tin. Steam, covered, for {time}, until a skewer comes out clean."
   temper: "Let {the seed+hot+leaf} crackle in the remaining oil. Off the heat, carefully add {the sugar} and the remaining water, then bring to the boil. Spoon over the dhokla and cut into squares."
-  tips: "Grease the tin before the batter foams, and wrap the lid in a cloth, ends tied on top, so that nothing drips on the dhokla."
+  tips: "Have the tin greased before the batter starts to foam. Wrap the steamer lid in a cloth and tie the ends on top, so that no water drips onto the dhokla."
 es:
   title: Khaman dhokla
   mix: "Pon agua a hervir en una vaporera. Bate {el besan+lemon+salt} con dos tercios {del water} y la mitad {del oil}, sin dejar grumos."

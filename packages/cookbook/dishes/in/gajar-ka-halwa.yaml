@@ -30,6 +30,9 @@ pt:
   simmer: "Cozinhe {o carrot} {no milk}, em uma panela larga, por {time}, mexendo sempre, até o líquido secar."
   fry: "Junte {o sugar+ghee} e mexa em fogo médio por {time}, até o doce ficar brilhante e se soltar da panela. Misture {o cardamom+cashew+raisin} e sirva morno."
   tips: "Use o lado grosso do ralador, para manter alguma textura."
+pt-PT:
+  simmer: "Coza {o carrot} {no milk}, num tacho largo, durante {time}, mexendo sempre, até o líquido evaporar."
+  fry: "Junte {o sugar+ghee} e mexa em lume médio durante {time}, até o doce ficar brilhante e se soltar do tacho. Misture {o cardamom+cashew+raisin} e sirva morno."
 fr:
   title: Gajar ka halwa
   aka: [halwa de carottes]

@@ -39,6 +39,9 @@ pt:
   fry: "Frite as bolinhas por {time}, virando-as sempre, até ficarem bem douradas por igual."
   steep: "Passe-as para a calda morna e deixe-as de molho por {time}, para incharem."
   tips: "Se as bolinhas dourarem muito depressa, o óleo está quente demais e elas ficarão cruas por dentro."
+pt-PT:
+  syrup: "Ferva {o sugar+cardamom} {no water} durante {time}, até obter uma calda leve.[ Junte {o rose}.] Mantenha a calda morna."
+  tips: "Se as bolinhas dourarem muito depressa, é sinal de que o óleo está demasiado quente e vão ficar cruas por dentro."
 fr:
   title: Gulab jamun
   syrup: "Faites bouillir {le sugar+cardamom} {time} dans {le water}.[ Ajoutez {le rose}.] Gardez ce sirop au chaud."
@@ -57,6 +60,6 @@ it:
   title: Gulab jamun
   syrup: "Fate bollire {il sugar+cardamom} {nel water} per {time}.[ Unite {il rose}.] Tenete in caldo lo sciroppo."
   shape: "Sabbiate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a ottenere un impasto morbido. Formate palline di {25 mm} senza crepe."
-  fry: "Friggetele {time} girandole di continuo, finché sono ben brunite."
-  steep: "Immergetele nello sciroppo tiepido e lasciatele gonfiare {time}."
-  tips: "Se scuriscono subito, il fuoco è troppo alto e resteranno crude."
+  fry: "Friggete le palline per {time}, girandole di continuo, finché sono ben brunite."
+  steep: "Immergetele nello sciroppo tiepido e lasciatele gonfiare per {time}."
+  tips: "Se le palline scuriscono subito, il fuoco è troppo alto e resteranno crude all'interno."

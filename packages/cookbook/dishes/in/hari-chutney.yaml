@@ -31,6 +31,9 @@ pt:
   pack: "Ponha {o lemon+water+hot+ginger+cumin+salt} no liquidificador e, por cima, {o cilantro+mint}."
   blend: "Bata usando a função pulsar e raspando as laterais do copo, até obter um molho liso. Guarde na geladeira."
   serve: "Com samosas, pakoras ou kebabs."
+pt-PT:
+  blend: "Triture por impulsos, raspando os lados do copo, até obter um molho liso. Guarde no frigorífico."
+  serve: "Com chamuças, pakoras ou kebabs."
 fr:
   title: Chutney vert
   aka: [chutney à la menthe, chutney de coriandre]

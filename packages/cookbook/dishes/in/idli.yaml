@@ -15,10 +15,10 @@ items:
 steps: { grind: 5h + 15, ferment: 10h, steam: 12 }
 en:
   title: Idli
-  grind: "Soak {the rice+dal} separately for {time} and drain. Blend {the dal} with half of {the water} until fluffy, then {the rice} with the rest until finely grainy."
+  grind: "Soak {the rice+dal} separately for {time} and drain. Blend {the dal} with half of {the water} until fluffy, then blend {the rice} with the other half to a slightly grainy paste."
   ferment: "Mix the two pastes together by hand with {the salt}. Cover and leave somewhere warm for {time}, until bubbly and nearly doubled."
   steam: "Grease idli moulds or ramekins with {the oil}, fill them two thirds full and steam for {time}, until a skewer comes out clean. Unmould with a wet spoon."
-  tips: "In a cool kitchen, ferment in the oven with only its light on. Stir the risen batter as little as you can."
+  tips: "If your kitchen is cool, let the batter ferment in the oven with only the light on. Once it has risen, stir it as little as you can."
   serve: "With sambar and coconut chutney."
 es:
   title: Idli
@@ -34,6 +34,8 @@ pt:
   steam: "Unte forminhas com {o oil}, encha dois terços de cada uma com a massa e cozinhe no vapor por {time}, até um palito sair limpo. Desenforme os idlis com uma colher molhada."
   tips: "Em dias frios, deixe fermentar no forno só com a luz acesa. Depois, mexa a massa o mínimo possível."
   serve: "Com sambar e chutney de coco."
+pt-PT:
+  grind: "Demolhe separadamente {o rice+dal} durante {time} e escorra. Triture {o dal} com metade {do water} até fazer espuma. Depois, triture {o rice} com o resto {do water}, até obter uma pasta ligeiramente granulosa."
 fr:
   title: Idli
   grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez-les. Mixez {le dal} avec la moitié {du water} jusqu'à obtenir une pâte mousseuse. Mixez ensuite {le rice} avec le reste {du water} pour obtenir une pâte finement granuleuse."

@@ -20,10 +20,10 @@ items:
 steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 10, dip: 5 }
 en:
   title: Jalebi
-  batter: "For the batter, whisk {the flour+starch+yogurt+warm} until thick, smooth and flowing. Cover and leave for {time}, until bubbly and slightly sour."
+  batter: "For the batter, whisk {the flour+starch+yogurt+warm} until thick and smooth but still pourable. Cover and leave for {time}, until bubbly and slightly sour."
   syrup: "For the syrup, boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
-  fry: "Beat {the soda} into the batter and fill a piping bag with a fine tip. Pipe a few spirals at a time into the oil, from the centre outwards, and fry until crisp on both sides."
-  dip: "Drain each batch, turn briefly in the warm syrup and eat straight away."
+  fry: "Beat {the soda} into the batter and spoon it into a piping bag fitted with a fine tip. Pipe a few spirals at a time into the oil, working from the centre outwards, and fry until crisp on both sides."
+  dip: "Drain each batch of jalebi, dip them briefly in the warm syrup and serve straight away."
   tips: "Keep the syrup warm, not hot: hot syrup softens the spirals, and cold syrup does not soak in."
 es:
   title: Jalebi
@@ -39,6 +39,8 @@ pt:
   fry: "Misture {o soda} com a massa e passe-a para uma bisnaga de bico fino. Desenhe poucas espirais de cada vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
   dip: "Escorra as espirais à medida que ficarem prontas, passe-as rapidamente pela calda morna e sirva logo."
   tips: "Mantenha a calda morna: se estiver muito quente, amolece as espirais; se estiver fria, não é absorvida."
+pt-PT:
+  syrup: "Ferva {o sugar+water+saffron+lemon} durante {time}, até atingir o ponto de fio. Mantenha a calda morna."
 fr:
   title: Jalebi
   batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle fasse des bulles."

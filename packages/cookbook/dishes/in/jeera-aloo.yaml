@@ -31,6 +31,8 @@ pt:
   temper: "Aqueça {o oil} em uma frigideira larga e toste {o cumin} por {time}. Em fogo baixo, junte {o turmeric+coriander+cayenne}."
   fry: "Acrescente logo {o potato+salt} e frite em fogo médio por {time}, mexendo pouco, até dourar nas pontas.[ Regue com {o lemon}.]"
   serve: "Com {chapati} e dal."
+pt-PT:
+  fry: "Acrescente logo {o potato+salt} e frite em lume médio durante {time}, mexendo pouco, até as arestas ficarem douradas.[ Regue com {o lemon}.]"
 fr:
   title: Jeera aloo
   aka: [pommes de terre à l'indienne]
@@ -47,5 +49,5 @@ it:
   title: Jeera aloo
   aka: [patate all'indiana]
   temper: "Scaldate {il oil} in una padella ampia e tostate {il cumin} per {time}. Abbassate il fuoco e unite {il turmeric+coriander+cayenne}."
-  fry: "Aggiungete subito {il potato+salt} e rosolate {time} a fuoco medio, girando poco.[ Spruzzate con {il lemon}.]"
+  fry: "Aggiungete subito {il potato+salt} e rosolate per {time} a fuoco medio, girando poco.[ Spruzzate con {il lemon}.]"
   serve: "Con {chapati} e dal."

@@ -41,5 +41,5 @@ de:
 it:
   title: Riso jeera al cumino
   fry: "Fate sfrigolare {il cumin+bay} {nel fat} a fuoco medio, poi tostate delicatamente {il rice}."
-  cook: "Unite {il water+salt} e portate a bollore. Coprite e cuocete {time} al minimo. Fate riposare {time2} senza scoprire e sgranate."
-  tips: "Sciacquate finché l'acqua è limpida e scolate bene, perché i chicchi restino sgranati."
+  cook: "Unite {il water+salt} e portate a bollore. Coprite e cuocete per {time} a fuoco minimo. Fate riposare per {time2} senza togliere il coperchio, poi sgranate {il rice} con una forchetta."
+  tips: "Sciacquate {il rice} finché l'acqua è limpida e scolatelo bene, perché i chicchi restino sgranati."

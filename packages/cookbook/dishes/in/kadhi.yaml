@@ -18,8 +18,8 @@ steps: { whisk: 3, simmer: 8 + 30, temper: 2 }
 en:
   title: Kadhi
   whisk: "Whisk {the yogurt+besan+turmeric+ginger+salt} until free of lumps, then thin with {the water}."
-  simmer: "Bring to the boil, stirring all the time so that it does not split. Simmer gently for {time2}, until it coats the spoon."
-  temper: "Sizzle {the cumin+fenugreek+hot} in {the fat} and pour over."
+  simmer: "Bring the mixture to the boil, stirring all the time so that it does not split. Simmer gently for {time2}, until it coats the spoon."
+  temper: "Sizzle {the cumin+fenugreek+hot} in {the fat} and pour everything over the kadhi."
   tips: "It should taste distinctly sour. If it is mild, add a squeeze of {lemon.sg} at the end."
   serve: "Over {rice}. For kadhi pakora, drop in pakoras shortly before serving."
 es:

@@ -17,7 +17,7 @@ en:
   aka: [Indian rice pudding]
   simmer: "Bring {the milk} to the boil in a heavy pan and add {the rice}. Simmer gently for {time}, scraping the base and sides often, until the grains are very soft."
   sweeten: "Add {the sugar+cardamom+saffron} and cook for {time}. Serve warm or chilled[, topped with {the nuts}]."
-  tips: "Stop while it still pours: it thickens as it cools."
+  tips: "Take the kheer off the heat while it is still pourable, as it thickens as it cools."
 es:
   title: Kheer (arroz con leche indio)
   aka: [arroz con leche indio]
@@ -30,6 +30,8 @@ pt:
   simmer: "Ferva {o milk} em uma panela de fundo grosso e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando com frequência o fundo e as laterais, até os grãos ficarem bem macios."
   sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
   tips: "Retire o doce do fogo ainda um pouco ralo, porque ele engrossa ao esfriar."
+pt-PT:
+  tips: "Retire o doce do lume ainda um pouco líquido, porque engrossa ao arrefecer."
 fr:
   title: Kheer (riz au lait indien)
   aka: [riz au lait indien]

@@ -16,7 +16,7 @@ steps: { fry: 2, simmer: 25 }
 en:
   title: Khichdi
   fry: "Let {the cumin+ginger} sizzle in half of {the ghee}, then add {the rice+lentil+turmeric} and stir for {time}."
-  simmer: "Add {the water+salt} and simmer, half covered, for {time}, stirring now and then, until soft enough to slump from the spoon. Top with the rest of {the ghee}."
+  simmer: "Add {the water+salt} and simmer, partly covered, for {time}, stirring now and then, until the khichdi is soft enough to drop easily from the spoon. Top with the rest of {the ghee}."
   serve: "With {yogurt} and pickle."
 es:
   title: Khichdi
@@ -28,6 +28,8 @@ pt:
   fry: "Frite {o cumin+ginger} em metade {do ghee} até começarem a chiar. Junte {o rice+lentil+turmeric} e mexa por {time}."
   simmer: "Acrescente {o water+salt} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os grãos ficarem bem macios e o khichdi, cremoso. Regue com o resto {do ghee}."
   serve: "Com {yogurt} e picles."
+pt-PT:
+  serve: "Com {yogurt} e pickles."
 fr:
   title: Khichdi
   fry: "Faites grésiller {le cumin+ginger} dans la moitié {du ghee}, ajoutez {le rice+lentil+turmeric} et remuez {time}."

@@ -30,6 +30,8 @@ pt:
   sweeten: "Junte {o sugar+cardamom+pistachio+saffron}, cozinhe por {time} e deixe esfriar."
   freeze: "Congele em forminhas tampadas por {time}. Passe-as por água morna para desenformar."
   tips: "Se não tiver forminhas, use copinhos. Espete os palitos quando a mistura estiver meio congelada."
+pt-PT:
+  reduce: "Ferva {o milk+cream} num tacho largo, em lume brando, durante {time}, mexendo e raspando as paredes do tacho, até reduzir a um terço."
 fr:
   title: Kulfi
   reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce qu'il en reste un tiers."
@@ -45,6 +47,6 @@ de:
 it:
   title: Kulfi
   reduce: "Fate sobbollire {il milk+cream} per {time} in una pentola larga, mescolando e raschiando i bordi, finché ne resta un terzo."
-  sweeten: "Unite {il sugar+cardamom+pistachio+saffron}, cuocete {time} e fate raffreddare."
-  freeze: "Congelate {time} in stampini coperti. Per sformare i kulfi, immergete gli stampini un attimo in acqua tiepida."
-  tips: "Dei bicchierini vanno bene come stampi. Infilate gli stecchi quando il composto è semicongelato."
+  sweeten: "Unite {il sugar+cardamom+pistachio+saffron}, cuocete per {time} e fate raffreddare."
+  freeze: "Versate il composto negli stampini, copriteli e metteteli in congelatore per {time}. Per sformare i kulfi, immergete un attimo gli stampini in acqua tiepida."
+  tips: "Come stampi vanno bene anche dei bicchierini. Infilate gli stecchi quando il composto è congelato a metà."

@@ -32,6 +32,10 @@ pt:
   temper: "Aqueça {o oil}, junte {o mustard} e deixe estalar.[ Frite {o peanut+leaf+hot} até soltar o aroma.] Junte {o turmeric}."
   toss: "Acrescente {o rice+salt} e mexa por {time}, até ficar amarelo e bem quente. Desligue e misture {o lemon}."
   tips: "Junte o suco só no fim, porque ele fica amargo com o calor."
+pt-PT:
+  temper: "Aqueça {o oil}, junte {o mustard} e deixe estalar.[ Frite {o peanut+leaf+hot} até se libertar o aroma.] Junte {o turmeric}."
+  toss: "Acrescente {o rice+salt} e mexa durante {time}, até o arroz ficar amarelo e bem quente. Apague o lume e misture {o lemon}."
+  tips: "Junte o sumo só no fim, porque fica amargo com o calor."
 fr:
   title: Riz au citron de l'Inde du Sud
   aka: [riz au citron]
@@ -48,5 +52,5 @@ it:
   title: Riso al limone dell'India del Sud
   aka: [riso al limone]
   temper: "Scaldate {il oil} e fate scoppiettare {il mustard}.[ Tostate un attimo {il peanut+leaf+hot}.] Unite {il turmeric}."
-  toss: "Aggiungete {il rice+salt} e saltate {time}, finché il tutto è giallo e ben caldo. A fuoco spento incorporate {il lemon}."
-  tips: "In cottura il succo diventa amaro: unitelo per ultimo."
+  toss: "Aggiungete {il rice+salt} e saltate per {time}, finché il tutto è giallo e ben caldo. A fuoco spento incorporate {il lemon}."
+  tips: "Unite {il lemon} per ultimo, perché in cottura diventa amaro."

@@ -47,6 +47,6 @@ de:
 it:
   title: Masala chai
   aka: [tè chai]
-  spice: "Fate sobbollire {il ginger+cardamom+cinnamon+clove} {nel water} per {time}. Unite {il tea} e fate bollire {time2}."
-  boil: "Aggiungete {il milk+sugar}. Quando il liquido sale, abbassate il fuoco, cuocete {time} e filtrate nelle tazze."
-  tips: "Un Assam robusto regge meglio le spezie."
+  spice: "Fate sobbollire {il ginger+cardamom+cinnamon+clove} {nel water} per {time}. Unite {il tea} e fate bollire per {time2}."
+  boil: "Aggiungete {il milk+sugar}. Quando il liquido sale, abbassate il fuoco, cuocete per {time} e filtrate nelle tazze."
+  tips: "Scegliete una varietà dal gusto deciso, come l'Assam, che non si lascia coprire dalle spezie."

@@ -21,11 +21,9 @@ steps: { grind: 6h + 12h, boil-until-tender: "18, of potato", fill: 6 + 4, cook:
 en:
   title: Masala dosa
   grind: "Soak {the rice+dal} for {time} and drain. Blend with {the water} and half of {the salt} until smooth. Cover and leave somewhere warm for {time2}, until bubbly."
-  fill: "Pop {the mustard} in a third of {the oil}, add {the onion+hot+leaf} and soften for {time}. Roughly crush {the potato} into the pan with {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
-  cook: "Spread a ladleful of batter thinly, in a spiral, over a medium-hot flat pan. Drizzle with oil, cook until crisp, golden and cooked through, and fold around some filling. Repeat."
-  tips:
-    - "Use the white, skinned kind of {dal}."
-    - "Wipe the pan with a wet cloth each time, or the batter will not spread."
+  fill: "For the filling, fry {the mustard} in a third of {the oil} until the seeds pop, then add {the onion+hot+leaf} and soften for {time}. Roughly crush {the potato} into the pan, add {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
+  cook: "Pour a ladleful of batter onto a medium-hot flat pan and spread it thinly in a spiral. Drizzle with oil and cook until crisp, golden and cooked through, then fold the dosa around some of the filling. Repeat with the remaining batter."
+  tips: ["Use the white, skinned kind of {dal}.", "Wipe the pan with a wet cloth before making each dosa, or the batter will not spread."]
 es:
   title: Masala dosa
   grind: "Remoja {el rice+dal} {time} y escúrrelos. Tritúralos con {el water} y la mitad {del salt}. Tapa la masa y déjala reposar {time2} en un lugar cálido, hasta que burbujee."
@@ -38,6 +36,9 @@ pt:
   fill: "Aqueça {o mustard} em um terço {do oil} até {mustard=estalar/estalarem}. Junte {o onion+hot+leaf} e refogue por {time}. Acrescente {o potato}, {o turmeric}, o restante do sal e um pouco de água, amasse e cozinhe por {time2}."
   cook: "Despeje uma concha de massa em uma frigideira quente e espalhe-a em espiral, formando um disco bem fino. Regue com óleo e deixe dourar até ficar crocante. Ponha um pouco do recheio no centro e dobre a dosa. Repita com o restante da massa."
   tips: ["Use a variedade branca de {dal}, sem casca.", "Passe um pano molhado na frigideira entre uma dosa e outra, senão a massa não se espalha."]
+pt-PT:
+  grind: "Demolhe {o rice+dal} durante {time} e escorra. Triture tudo com {o water} e metade {do salt}. Tape e deixe a massa num local morno durante {time2}, até fazer bolhas."
+  fill: "Aqueça {o mustard} num terço {do oil} até {mustard=estalar/estalarem}. Junte {o onion+hot+leaf} e refogue durante {time}. Acrescente {o potato}, {o turmeric}, o resto do sal e um pouco de água, esmague tudo e cozinhe durante {time2}."
 fr:
   title: Masala dosa
   grind: "Faites tremper {le rice+dal} {time}, puis égouttez-les. Mixez-les finement avec {le water} et la moitié {du salt}. Couvrez la pâte et laissez-la fermenter {time2} au chaud."

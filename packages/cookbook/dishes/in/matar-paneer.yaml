@@ -19,7 +19,7 @@ items:
 steps: { brown: 4, fry: 6 + 5, simmer: 6 + 3 }
 en:
   title: Matar paneer
-  brown: "Heat {the oil} in a wide pan over a medium heat, brown {the paneer} lightly for {time} and lift out."
+  brown: "Heat {the oil} in a wide pan over a medium heat and brown {the paneer} lightly for {time}. Transfer to a plate."
   fry: "Fry {the onion} in the same pan for {time}. Add {the paste+cumin+turmeric}, then {the tomato+salt}, and cook for {time2}, until the oil separates."
   simmer: "Add {the pea+water} and simmer for {time}. Stir in {the paneer+masala+cream} and heat gently for {time2}."
   tips: "To keep the browned cubes soft, leave them in warm water while you make the sauce."

@@ -18,7 +18,7 @@ en:
   title: Medu vada
   grind: "Grind {the dal} to a thick, smooth paste with just a little {water}. Beat until a blob floats in a bowl of water, then add {the hot+ginger+leaf+peppercorn+salt}."
   fry: "With wet hands, flatten a ball of batter, poke a hole through it and slide it into the oil. Fry in batches for {time}, turning, until crisp and golden."
-  tips: "If the batter will not hold a ring shape, beat in a spoonful of {rice-flour}. Always make the hole, or they can burst in the pan."
+  tips: "If the batter will not hold a ring shape, beat in a spoonful of {rice-flour}. Always make the hole, or the vadas may burst in the hot oil."
   serve: "With sambar and coconut chutney."
 es:
   title: Medu vada
@@ -32,6 +32,8 @@ pt:
   fry: "Com as mãos molhadas, achate uma bola de massa, faça um furo no centro e coloque-a com cuidado no óleo. Frite poucos bolinhos de cada vez, por {time}, virando-os, até dourarem."
   tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, ou os bolinhos podem estourar ao fritar."
   serve: "Com sambar e chutney de coco."
+pt-PT:
+  tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, senão os bolinhos podem rebentar ao fritar."
 fr:
   title: Medu vada
   grind: "Mixez {le dal} avec quelques cuillerées {de water} pour obtenir une pâte épaisse et lisse. Battez-la jusqu'à ce qu'une petite boule de pâte flotte dans un verre d'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."

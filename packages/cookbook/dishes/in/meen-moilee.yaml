@@ -34,6 +34,10 @@ pt:
   fry: "Refogue {o onion+ginger+hot+leaf} {no oil} em fogo médio por {time}, sem dourar."
   poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe por {time2}, agitando a panela sem mexer, até o peixe se separar em lascas."
   tips: "Escolha pedaços de peixe grossos e firmes. Não deixe o molho ferver com força, pois ele pode talhar."
+pt-PT:
+  fry: "Refogue {o onion+ginger+hot+leaf} {no oil} em lume médio durante {time}, sem deixar alourar."
+  poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe durante {time2}, agitando o tacho sem mexer, até o peixe se separar em lascas."
+  tips: "Escolha pedaços de peixe grossos e firmes. Não deixe o molho ferver com força, porque pode talhar."
 fr:
   title: Moilee de poisson du Kerala
   rub: "Frottez {le fish} avec {le turmeric+lime+salt}."

@@ -33,6 +33,8 @@ pt:
   shape: "Divida a massa em bolas, uma por pessoa, e abra cada uma em forma de gota, com {5 mm} de espessura."
   cook: "Doure um pão de cada vez em uma frigideira de fundo grosso bem quente, sem gordura, virando-o quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
   tips: "Empilhe os pães e embrulhe-os em um pano, para continuarem macios."
+pt-PT:
+  shape: "Divida a massa em bolas, uma por pessoa, e estenda cada uma em forma de gota, com {5 mm} de espessura."
 fr:
   title: Naans
   aka: [pain naan, pain indien]

@@ -17,7 +17,7 @@ en:
   title: Coconut chutney
   blend: "Blend {the coconut+hot+ginger+salt} with {the water} to a fine, spoonable paste."
   temper: "Heat {the oil} in a small pan, add {the seed+leaf} and let the spices crackle. Pour over the chutney and stir."
-  tips: "If you use dried flakes, soak them in the measured water before blending, or the chutney is gritty."
+  tips: "If you use dried coconut, soak it in the measured water before blending, or the chutney will be gritty."
   serve: "With idli or dosa, on the day it is made."
 es:
   title: Chutney de coco
@@ -31,6 +31,8 @@ pt:
   temper: "Aqueça {o oil}, junte {o seed+leaf} e deixe estalar. Despeje sobre o chutney e misture."
   tips: "Se usar {coconut} desidratado, deixe-o de molho na água da receita antes de triturar, para o chutney não ficar arenoso."
   serve: "Com idli ou dosa, no dia em que for preparado."
+pt-PT:
+  tips: "Se usar {coconut} desidratado, deixe-o de molho na água da receita antes de o triturar, para o chutney não ficar arenoso."
 fr:
   title: Chutney de coco
   blend: "Mixez {le coconut+hot+ginger+salt} avec {le water}, jusqu'à obtenir une purée fine."

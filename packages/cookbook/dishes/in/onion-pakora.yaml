@@ -33,6 +33,9 @@ pt:
   batter: "Junte {o flour+cumin+turmeric+hot+cilantro} e, aos poucos, {o water}, até obter uma massa grossa."
   fry: "Ponha colheradas de massa no óleo, sem compactá-las, e frite poucas de cada vez, até dourarem bem. A fritura leva cerca de {time} ao todo. Escorra sobre uma grade."
   tips: "Não aperte as pakoras, ou ficam cruas por dentro."
+pt-PT:
+  draw: "Misture {o onion} com {o salt}, apertando com as mãos, e espere {time}, para que {onion=largue/larguem} líquido."
+  fry: "Deite colheradas de massa no óleo, sem as compactar, e frite poucas de cada vez, até ficarem bem douradas. A fritura demora cerca de {time} ao todo. Escorra-as sobre uma grelha."
 fr:
   title: Pakoras aux oignons
   aka: [beignets d'oignon indiens]

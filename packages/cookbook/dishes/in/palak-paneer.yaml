@@ -22,7 +22,7 @@ en:
   blanch: "Drop {the spinach} into boiling water for {time} and cool in cold water. Blend[ with {the hot}] to a purée, adding a splash of water."
   fry: "Let {the cumin} sizzle in {the ghee}, add {the onion} and fry for {time}, until golden. Stir in {the garlic+ginger} and cook for {time2}."
   simmer: "Add the purée with {the main+masala+salt} and simmer gently for {time}.[ Swirl in {the cream}.]"
-  tips: "Leave the pan uncovered and the sauce stays bright green."
+  tips: "Leave the pan uncovered so that the sauce stays bright green."
 es:
   title: Palak paneer
   blanch: "Escalda {el spinach} {time} y {spinach=refréscalo} en agua fría. {spinach=Tritúralo}[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
@@ -35,6 +35,9 @@ pt:
   fry: "Frite {o cumin} {no ghee} até chiar, acrescente {o onion} e doure por {time}. Junte {o garlic+ginger} e mexa por {time2}."
   simmer: "Acrescente o purê, junte {o main+masala+salt} e cozinhe em fogo baixo por {time}.[ Finalize com {o cream}.]"
   tips: "Cozinhe sem tampa para o molho continuar bem verde."
+pt-PT:
+  blanch: "Escalde {o spinach} durante {time} e {spinach=passe-o} por água fria. {spinach=Triture-o}[ com {o hot}] até obter um puré, juntando um pouco de água."
+  fry: "Frite {o cumin} {no ghee} até {cumin=crepitar/crepitarem}, acrescente {o onion} e deixe alourar durante {time}. Junte {o garlic+ginger} e mexa durante {time2}."
 fr:
   title: Palak paneer
   blanch: "Faites blanchir {le spinach} {time}, puis {spinach=rafraîchissez-le} à l'eau froide. {spinach=Mixez-le} en purée[ avec {le hot}], en ajoutant un peu d'eau."

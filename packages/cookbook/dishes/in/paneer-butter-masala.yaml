@@ -37,6 +37,8 @@ pt:
   simmer: "Junte {o paprika+tomato+cashew+water+salt} e cozinhe por {time}. Triture até ficar bem liso e devolva à panela."
   finish: "Acrescente {o main+masala+cream} e aqueça em fogo baixo por {time}."
   serve: "Com {naan.sg}."
+pt-PT:
+  simmer: "Junte {o paprika+tomato+cashew+water+salt} e cozinhe durante {time}. Triture até obter um molho bem liso e volte a deitá-lo no tacho."
 fr:
   title: Paneer butter masala
   fry: "Faites fondre {le onion+garlic+ginger} {time} dans {le butter}."

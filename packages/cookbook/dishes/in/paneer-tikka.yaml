@@ -30,6 +30,9 @@ pt:
   marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Junte {o paneer+capsicum+onion}, mexa com cuidado e deixe marinar por {time}."
   bake: "Monte os espetos, apoie-os sobre uma assadeira e pincele com {o oil}. Asse no alto do forno por {time}, virando uma vez, até tostar as bordas."
   tips: "Asse em forno bem quente e por pouco tempo, senão {o paneer} fica {paneer=borrachudo}."
+pt-PT:
+  bake: "Monte as espetadas, apoie-as num tabuleiro e pincele-as com {o oil}. Asse-as na parte de cima do forno durante {time}, virando-as uma vez, até as pontas ficarem tostadas."
+  tips: "Asse em forno bem quente e durante pouco tempo, senão {o paneer} fica com textura de borracha."
 fr:
   title: Paneer tikka
   marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."

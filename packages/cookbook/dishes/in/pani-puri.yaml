@@ -25,7 +25,7 @@ en:
   knead: "Knead {the semolina} with the lukewarm {warm} for {time} to make a stiff, elastic dough. Rest under a damp cloth for {time2}."
   pani: "Blend {the mint+cilantro+hot+tamarind+cumin} with the ice-cold {water} and most of {the salt}. Strain and chill."
   roll: "Roll the dough to {1 mm} and cut out {4 cm} rounds."
-  fry: "Fry a few at a time, pressing them under so that they puff, until crisp. Cool."
+  fry: "Fry the rounds a few at a time until crisp, pressing them down into the oil so that they puff up. Leave to cool."
   fill: "Mix {the potato+chickpea} with the rest of {the salt}. Crack a hole in each shell, add a little filling, dip in the spiced water and eat whole."
   tips: "Keep the cut rounds under a damp cloth: once dry, they will not puff. Fill each shell only as you eat it."
 es:
@@ -44,6 +44,9 @@ pt:
   fry: "Frite poucos discos de cada vez, afundando-os no óleo para que inflem, até ficarem crocantes. Deixe esfriar."
   fill: "Misture {o potato+chickpea} com o restante {do salt}. Abra um furo em cada puri, recheie, mergulhe na água temperada e coma em uma só bocada."
   tips: "Deixe os discos sob um pano úmido: se secarem, não incham. Recheie cada um só na hora de comer."
+pt-PT:
+  fry: "Frite poucos discos de cada vez, mergulhando-os bem no óleo para que inchem, até ficarem crocantes. Deixe-os arrefecer."
+  fill: "Misture {o potato+chickpea} com o restante {do salt}. Abra um buraco em cada puri, recheie-o, mergulhe-o na água temperada e coma-o de uma só vez."
 fr:
   title: Pani puri
   knead: "Pétrissez {le semolina+warm} {time} jusqu'à obtenir une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."

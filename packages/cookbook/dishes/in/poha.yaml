@@ -20,7 +20,7 @@ en:
   rinse: "Rinse {the poha} briefly in a sieve, sprinkle with {the salt} and leave for {time} to soften."
   fry: "Fry {the mustard+peanut} in {the oil} until the seeds pop. Add {the onion+leaf+hot} and soften for {time2}."
   steam: "Stir in {the turmeric}, fold in {the poha}, cover and steam over a low heat for {time}. Finish with {the lemon}."
-  tips: "Buy thick flakes: thin ones turn to paste."
+  tips: "Buy the thick variety of {poha}, as the thin kind turns to paste."
 es:
   title: Kanda poha
   rinse: "Enjuaga {el poha} en un colador, añade {el salt} y deja que se {poha=ablande/ablanden} durante {time}."

@@ -53,7 +53,7 @@ de:
 it:
   title: Pulao (riso pilaf indiano)
   aka: [riso pilaf]
-  fry: "Scaldate {il ghee} in una casseruola e fate sfrigolare {il cumin+cardamom+cinnamon}. Unite {il onion} e fate dorare {time}."
-  toast: "Aggiungete {il rice+pea} e tostate {time}, mescolando con delicatezza."
-  steam: "Unite {il water+salt} e portate a bollore. Coprite e cuocete {time} al minimo. Lasciate riposare {time2} senza scoprire, poi sgranate con una forchetta."
-  tips: "Sciacquate i chicchi finché l'acqua è limpida: resteranno ben separati."
+  fry: "Scaldate {il ghee} in una casseruola e fate sfrigolare {il cumin+cardamom+cinnamon}. Unite {il onion} e fate dorare per {time}."
+  toast: "Aggiungete {il rice+pea} e tostate per {time}, mescolando con delicatezza."
+  steam: "Unite {il water+salt} e portate a bollore. Coprite e cuocete per {time} a fuoco minimo. Lasciate riposare per {time2} senza togliere il coperchio, poi sgranate con una forchetta."
+  tips: "Sciacquate {il rice} finché l'acqua è limpida: i chicchi resteranno ben separati."

@@ -32,6 +32,9 @@ pt:
   fry: "Frite um disco de cada vez, pressionando-o com a escumadeira até inflar. Vire, deixe dourar por alguns segundos e escorra."
   tips: "Teste a temperatura do óleo com um pedacinho de massa, que deve subir logo à superfície. Se demorar, os puris saem achatados e gordurosos."
   serve: "Na hora, com aloo sabzi ou chana masala."
+pt-PT:
+  fry: "Frite um disco de cada vez, pressionando-o com a escumadeira até inchar. Vire-o, deixe-o dourar durante alguns segundos e escorra-o."
+  serve: "Acabados de fritar, com aloo sabzi ou chana masala."
 fr:
   title: Puri (pain frit indien)
   knead: "Pétrissez {le flour+semolina+salt+water} {time} jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
@@ -48,8 +51,8 @@ de:
   serve: "Sofort zu Aloo Sabzi oder Chana Masala reichen."
 it:
   title: Puri (pane fritto indiano)
-  knead: "Lavorate {il flour+semolina+salt+water} per {time} fino a ottenere un impasto sodo e liscio. Coprite e fate riposare {time2}."
+  knead: "Lavorate {il flour+semolina+salt+water} per {time} fino a ottenere un impasto sodo e liscio. Coprite e fate riposare per {time2}."
   roll: "Formate delle palline e stendetele in dischi di {10 cm} su un piano unto, senza infarinare."
-  fry: "Friggeteli uno alla volta, premendo con la schiumarola finché si gonfiano. Girate, dorate pochi secondi e scolate."
+  fry: "Friggete i puri uno alla volta, premendoli con la schiumarola finché si gonfiano. Girateli, fateli dorare per pochi secondi e scolateli."
   tips: "Controllate la temperatura con un pezzetto di impasto: deve salire subito a galla. Altrimenti i puri verranno piatti e unti."
   serve: "Appena fritti, con aloo sabzi o chana masala."

@@ -26,6 +26,8 @@ pt:
   toast: "Toste {o cumin} em uma frigideira seca, em fogo baixo, por {time}."
   mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, junte {ao yogurt}[ com {o mint}] e polvilhe com o restante {do cumin}."
   serve: "Bem fria, com biryani ou qualquer prato picante."
+pt-PT:
+  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema ligeiramente {o cucumber}, {cucumber=junte-o} {ao yogurt}[ com {o mint}] e polvilhe com o restante {do cumin}."
 fr:
   title: Raïta de concombre
   toast: "Faites griller {le cumin} {time} à sec, à feu doux."

@@ -38,6 +38,8 @@ pt:
   reduce: "Acrescente {o garlic+ginger+masala+cayenne}, depois {o tomato+salt}. Cozinhe por {time}, até o óleo se separar."
   simmer: "Junte {o beans+water} e cozinhe por {time}, amassando parte dos grãos, até o molho ficar cremoso."
   serve: "Sobre {basmati-rice}."
+pt-PT:
+  fry: "Frite {o cumin} {no oil} até {cumin=começar/começarem} a crepitar. Junte {o onion} e deixe alourar durante {time}."
 fr:
   title: Rajma
   aka: [curry de haricots rouges]
@@ -55,7 +57,7 @@ de:
 it:
   title: Rajma
   aka: [curry di fagioli]
-  fry: "Fate sfrigolare {il cumin} {nel oil}, unite {il onion} e dorate {time}."
-  reduce: "Aggiungete {il garlic+ginger+masala+cayenne}, poi {il tomato+salt}. Cuocete {time}, finché l'olio affiora."
-  simmer: "Unite {il beans+water} e fate sobbollire {time}, schiacciando un mestolo di legumi, finché la salsa è cremosa."
+  fry: "Fate sfrigolare {il cumin} {nel oil}, unite {il onion} e {onion=fatelo} dorare per {time}."
+  reduce: "Aggiungete {il garlic+ginger+masala+cayenne}, poi {il tomato+salt}. Cuocete per {time}, finché l'olio affiora."
+  simmer: "Unite {il beans+water} e fate sobbollire per {time}, schiacciando un mestolo di legumi, finché la salsa è cremosa."
   serve: "Su {basmati-rice}."

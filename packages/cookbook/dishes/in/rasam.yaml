@@ -20,7 +20,7 @@ steps: { temper: 3, soften: 6, heat: 6 }
 en:
   title: Rasam
   temper: "Pound {the peppercorn+cumin+garlic} coarsely. Let {the seed+leaf} crackle in {the oil} over a medium heat, then stir in the pounded spices."
-  soften: "Add {the tomato+turmeric+salt} and cook for {time}, crushing to a pulp."
+  soften: "Add {the tomato+turmeric+salt} and cook for {time}, crushing everything to a pulp with the spoon."
   heat: "Add {the tamarind+water} and heat for {time}, until frothy. Take off the heat just before it boils[ and add {the cilantro}]."
   tips: "Tamarind pastes vary a lot in strength: add half, taste, then add the rest as needed."
   serve: "Over {rice}, or sipped from a cup."
@@ -38,6 +38,8 @@ pt:
   heat: "Junte {o tamarind+water} e aqueça por {time}, até espumar. Desligue o fogo antes que ferva[ e adicione {o cilantro}]."
   tips: "A acidez da pasta de tamarindo varia muito: junte metade, prove e ajuste."
   serve: "Sobre {rice} ou em canecas, para beber."
+pt-PT:
+  temper: "Pise {o peppercorn+cumin+garlic} no almofariz. Frite {o seed+leaf} {no oil}, em lume médio, até as sementes estalarem, e junte os temperos pisados."
 fr:
   title: Rasam
   temper: "Pilez grossièrement {le peppercorn+cumin+garlic}. Faites crépiter {le seed+leaf} dans {le oil} à feu moyen, puis ajoutez les épices pilées."

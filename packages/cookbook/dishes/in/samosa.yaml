@@ -22,7 +22,7 @@ en:
   title: Vegetable samosas
   dough: "Rub {the fat} into {the flour} with a third of {the salt}. Add {the water}, knead to a stiff dough and rest, covered, for {time2}."
   fill: "Fry {the cumin+ginger} in a little of {the oil}. Add {the potato}[, {the pea}], {the masala}[, {the lemon}] and the remaining salt, crush roughly and cook for {time}. Cool."
-  shape: "Roll out thin {18 cm} ovals and halve them. Form each half into a cone, fill, then wet the edges and seal."
+  shape: "Roll the dough out into thin ovals {18 cm} long and cut them in half. Form each half into a cone and fill it, then wet the edges and seal."
   fry: "Fry in batches for {time}, turning, until golden and crisp."
   tips: "Keep the heat moderate, or the crust blisters and goes soft."
 es:
@@ -40,7 +40,7 @@ pt:
   shape: "Divida a massa em porções, abra-as em formas ovais finas de {18 cm} e corte cada uma ao meio. Forme um cone com cada metade, recheie, umedeça as bordas e aperte para fechar."
   fry: "Frite as samosas aos poucos por {time}, virando-as, até ficarem douradas e crocantes."
   tips: "Não deixe o óleo aquecer demais, senão a massa cria bolhas e depois amolece."
-pt-PT: { title: Chamuças de legumes }
+pt-PT: { title: Chamuças de legumes, fill: "Frite {o cumin+ginger} numa colher de {oil}. Junte {o potato}[, {o pea}], {o masala}[, {o lemon}] e o resto do sal, esmague um pouco e cozinhe durante {time}. Deixe arrefecer.", shape: "Divida a massa em porções, estenda-as em formas ovais finas de {18 cm} e corte cada uma ao meio. Forme um cone com cada metade, recheie-o, humedeça as bordas e aperte para fechar.", fry: "Frite as chamuças, poucas de cada vez, durante {time}, virando-as, até ficarem douradas e estaladiças.", tips: "Não deixe o óleo aquecer demasiado, senão a massa cria bolhas e depois amolece." }
 fr:
   title: Samoussas aux légumes
   aka: [samoussa, samossas]
@@ -58,8 +58,8 @@ de:
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:
   title: Samosa di verdure
-  dough: "Sabbiate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate fino a ottenere un impasto sodo e lasciatelo coperto {time2}."
-  fill: "Soffriggete {il cumin+ginger} in un cucchiaio di {oil}. Unite {il potato}[, {il pea}], {il masala}[, {il lemon}] e il sale rimasto, schiacciate un po' e cuocete {time}. Fate raffreddare."
-  shape: "Stendete degli ovali sottili di {18 cm} e tagliateli a metà. Formate dei coni, farciteli e sigillate i bordi inumiditi."
-  fry: "Friggeteli pochi alla volta per {time}, finché sono dorati e croccanti."
-  tips: "Tenete il fuoco moderato, o l'involucro fa le bolle e si ammolla."
+  dough: "Sabbiate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate fino a ottenere un impasto sodo e lasciatelo coperto per {time2}."
+  fill: "Soffriggete {il cumin+ginger} in un cucchiaio di {oil}. Unite {il potato}[, {il pea}], {il masala}[, {il lemon}] e il sale rimasto, schiacciate grossolanamente il tutto e cuocete per {time}. Fate raffreddare il ripieno."
+  shape: "Stendete l'impasto in ovali sottili lunghi {18 cm} e tagliateli a metà. Formate dei coni, farciteli, poi inumidite i bordi e sigillateli."
+  fry: "Friggete i samosa pochi alla volta per {time}, finché sono dorati e croccanti."
+  tips: "Friggete a fuoco moderato, altrimenti la sfoglia si riempie di bolle e perde croccantezza."

@@ -17,8 +17,8 @@ en:
   title: Sooji halwa
   roast: "Stir {the semolina+cashew} in {the ghee} over a medium-low heat for {time}, until sandy gold and fragrant."
   syrup: "Meanwhile, bring {the water+sugar+cardamom+saffron+raisin} to the boil."
-  cook: "Pour in the syrup slowly, as it spits. Stir for {time}, until the halwa leaves the sides of the pan. Cover and rest for {time2}."
-  tips: "Do not hurry the roasting, or the halwa turns gluey. Take it off the heat while still soft, as it firms up on standing."
+  cook: "Slowly pour the hot syrup over the toasted mixture, taking care, as it will spit. Stir for {time}, until the halwa comes away from the sides of the pan. Cover and leave to rest for {time2}."
+  tips: "Do not rush the toasting, or the halwa will turn gluey. Take it off the heat while it is still soft, as it firms up on standing."
 es:
   title: Sooji halwa
   roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que la mezcla se dore y desprenda su aroma."
@@ -31,6 +31,9 @@ pt:
   syrup: "Enquanto isso, faça uma calda, fervendo {o water} com {o sugar+cardamom+saffron+raisin}."
   cook: "Despeje a calda sobre {o semolina}, devagar, pois pode respingar. Mexa por {time}, até o doce se soltar da panela. Tampe e deixe descansar por {time2}."
   tips: "Toste {o semolina} sem pressa, senão o doce fica pegajoso. Retire-o do fogo ainda mole, pois ele endurece ao descansar."
+pt-PT:
+  cook: "Deite a calda sobre {o semolina}, devagar, pois pode salpicar. Mexa durante {time}, até o doce se descolar do tacho. Tape e deixe repousar durante {time2}."
+  tips: "Toste {o semolina} sem pressa, senão o doce fica pegajoso. Retire-o do lume ainda mole, pois endurece ao repousar."
 fr:
   title: Sooji halwa
   roast: "Faites blondir {le semolina+cashew} {time} dans {le ghee} à feu moyen-doux, en remuant."

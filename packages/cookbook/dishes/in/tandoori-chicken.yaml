@@ -33,6 +33,8 @@ pt:
   marinate: "Misture {o yogurt+masala+paprika+garlic+ginger+oil}, espalhe bem na carne e leve à geladeira por pelo menos {time}."
   roast: "Asse em uma grade sobre uma assadeira por {time}, virando uma vez, até as pontas tostarem e a carne perder o tom rosado por dentro."
   serve: "Com {naan} e rodelas de {red-onion.sg}."
+pt-PT:
+  rub: "Dê golpes fundos {no chicken} e {chicken=esfregue-o} com {o lemon+salt}."
 fr:
   title: Poulet tandoori
   rub: "Entaillez {le chicken} jusqu'à l'os et frottez la viande avec {le lemon+salt}."

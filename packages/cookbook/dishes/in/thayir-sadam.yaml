@@ -29,6 +29,9 @@ pt:
   mash: "Em uma tigela, amasse de leve {o rice} com {o milk}. Junte {o yogurt+salt} e misture até ficar cremoso."
   temper: "Aqueça {o seed} {no oil} até {seed=estalar/estalarem}.[ Junte {o hot+ginger+leaf} e frite rapidamente.] Despeje sobre {o rice}, misture e sirva frio."
   tips: "Cozinhe os grãos até ficarem bem macios, deixe-os esfriar depressa e guarde-os na geladeira."
+pt-PT:
+  mash: "Numa tigela, esmague ligeiramente {o rice} com {o milk}. Junte {o yogurt+salt} e misture até ficar cremoso."
+  tips: "Coza o arroz até ficar bem macio, deixe-o arrefecer depressa e guarde-o no frigorífico."
 fr:
   title: "Thayir sadam (riz {au yogurt})"
   mash: "Écrasez légèrement {le rice} avec {le milk}, puis incorporez {le yogurt+salt}."
@@ -42,5 +45,5 @@ de:
 it:
   title: Thayir sadam (riso allo yogurt)
   mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché il composto è cremoso."
-  temper: "Fate scoppiettare {il seed} {nel oil}[ e soffriggete un attimo {il hot+ginger+leaf}]. Unite al resto e servite fresco."
-  tips: "Cuocete bene i chicchi, raffreddateli in fretta e teneteli in frigorifero."
+  temper: "Fate scoppiettare {il seed} {nel oil}[ e soffriggete un attimo {il hot+ginger+leaf}]. Unite il condimento {al rice} e servite il piatto fresco."
+  tips: "Cuocete bene {il rice}, raffreddatelo in fretta e conservatelo in frigorifero."

@@ -36,6 +36,11 @@ pt:
   fry: "Passe as bolas na massa e frite-as por {time}, até dourarem. Sirva-as dentro {do roll}."
   tips: "A massa deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte-os ao recheio, para dar um toque crocante."
   serve: "Com chutney verde e chutney seco de alho."
+pt-PT:
+  fill: "Frite {o seed} numa colher {do oil} até {seed=estalar/estalarem} e junte {o garlic+hot+turmeric}. Esmague {o potato} com este refogado e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
+  batter: "Misture {o besan} com o resto {do salt} e junte {o water} aos poucos, até obter um polme grosso e liso."
+  fry: "Passe as bolas pelo polme e frite-as durante {time}, até ficarem douradas. Sirva-as dentro {do roll}."
+  tips: "O polme deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte-os ao recheio, para dar um toque estaladiço."
 fr:
   title: Vada pav
   fill: "Faites éclater {le seed} dans une cuillerée {de oil} et ajoutez {le garlic+hot+turmeric}. Écrasez avec {le potato} et les deux tiers {du salt}, laissez tiédir et formez des boules de {6 cm}."

@@ -24,7 +24,7 @@ en:
   marinate: "Blend {the garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} with {the vinegar}. Coat {the pork} and chill for {time2}."
   fry: "Brown {the onion} in {the oil} for {time}. Add the meat with its marinade and fry for {time2}."
   simmer: "Add {the water+sugar}, cover and simmer for {time}, until tender, uncovering near the end to thicken the sauce."
-  tips: "The sharpness mellows overnight."
+  tips: "The curry is even better the next day, as its sharpness mellows overnight."
 es:
   title: Vindaloo de Goa
   aka: [cerdo vindaloo]
@@ -39,6 +39,8 @@ pt:
   fry: "Doure {o onion} {no oil} por {time}. Junte a carne com a marinada e refogue por {time2}."
   simmer: "Acrescente {o water+sugar} e cozinhe com tampa por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa."
   tips: "A acidez fica mais suave de um dia para o outro."
+pt-PT:
+  marinate: "Triture {o garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} com {o vinegar}. Tempere {o pork} com essa pasta e {pork=deixe-o} marinar no frigorífico durante {time2}."
 fr:
   title: Porc vindaloo de Goa
   marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} de cette marinade et réservez {time2} au frais."

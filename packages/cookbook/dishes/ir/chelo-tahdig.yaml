@@ -18,8 +18,8 @@ en:
   steep: "Wash {the rice} until the water runs clear and soak for {time}. Steep {the saffron} in a few spoonfuls of hot water."
   parboil: "Boil the rice in plenty of water with {salt} for {time}, until soft outside but firm in the centre. Drain and rinse."
   mound: "Put {the oil} and half of the {saffron} water in a non-stick pot. Press in a layer of rice, heap the rest loosely on top and poke a few steam holes."
-  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining {saffron} water, wrap the lid in a cloth, tied up clear of the flame, and cook over a low heat for {time2}."
-  turn: "Stand the pot in cold water for a moment and turn out, crust up."
+  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour in {the butter} and the remaining {saffron} water. Wrap the lid in a cloth, tying the ends on top to keep them clear of the flame, then cover again and cook over a low heat for {time2}."
+  turn: "Stand the pot in cold water for a moment, then turn the rice out onto a platter, crust side up."
   tips: "Turn the pot now and then, so that the crust browns evenly."
 es:
   title: "Arroz persa con tahdig"
@@ -39,6 +39,12 @@ pt:
   steam: "Tampe e cozinhe por {time} em fogo médio. Regue com {o butter} e o resto da infusão. Embrulhe a tampa em um pano, prendendo as pontas longe da chama, volte a tampar e cozinhe por {time2} em fogo mínimo."
   turn: "Mergulhe o fundo da panela por um instante em água fria e desenforme com a crosta para cima."
   tips: "Gire a panela de vez em quando, para a crosta dourar por igual."
+pt-PT:
+  steep: "Lave {o rice} até a água sair limpa e {rice=deixe-o} de molho durante {time}. Ponha {o saffron} em algumas colheres de água quente."
+  parboil: "Coza o arroz durante {time} em bastante água com {salt}, até ficar macio por fora e firme no centro. Escorra-o e passe-o por água."
+  mound: "Ponha {o oil} e metade da infusão de {saffron} num tacho antiaderente. Calque uma camada de arroz no fundo, amontoe o resto por cima e faça alguns furos para o vapor sair."
+  turn: "Mergulhe o fundo do tacho por um instante em água fria e desenforme o arroz com a crosta para cima."
+  tips: "Rode o tacho de vez em quando, para a crosta dourar por igual."
 fr:
   title: "Riz iranien au tahdig"
   aka: [riz iranien, riz persan]
@@ -60,9 +66,9 @@ de:
 it:
   title: "Riso persiano con tahdig"
   aka: [riso persiano]
-  steep: "Lavate {il rice} finché l'acqua è limpida e {rice=lasciatelo} in ammollo {time}. Mettete {il saffron} in infusione in poca acqua calda."
-  parboil: "Lessate il riso per {time} in abbondante acqua con {salt}: il cuore deve restare sodo. Scolate e sciacquate."
-  mound: "Versate {il oil} e metà dell'infuso in una pentola antiaderente. Pressate uno strato di riso, ammucchiate sopra il resto e fate qualche foro."
-  steam: "Coprite e cuocete {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto, annodate un telo sul coperchio, lontano dalla fiamma, e cuocete per {time2} al minimo."
-  turn: "Posate la pentola un attimo in acqua fredda e capovolgete."
+  steep: "Lavate {il rice} finché l'acqua è limpida e {rice=lasciatelo} in ammollo per {time}. Mettete {il saffron} in infusione in poca acqua calda."
+  parboil: "Lessate il riso per {time} in abbondante acqua con {il salt}: il cuore del chicco deve restare sodo. Scolatelo e sciacquatelo."
+  mound: "Versate {il oil} e metà dell'infuso in una pentola antiaderente. Pressate sul fondo uno strato di riso, ammucchiatevi sopra il resto e praticate qualche foro con il manico di un cucchiaio."
+  steam: "Coprite e cuocete per {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto. Avvolgete il coperchio in un telo, annodandone i lembi in alto, lontano dalla fiamma, poi coprite di nuovo e cuocete per {time2} a fuoco minimo."
+  turn: "Immergete per un attimo il fondo della pentola in acqua fredda, poi capovolgete il riso su un piatto da portata."
   tips: "Ruotate ogni tanto la pentola per una crosta uniforme."

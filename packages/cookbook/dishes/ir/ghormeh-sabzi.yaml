@@ -25,7 +25,7 @@ en:
   brown: "Fry {the onion} in a third of {the oil} for {time}, until golden. Add {the meat+turmeric} and brown for {time2}."
   herbs: "In a wide pan, fry {the parsley+cilantro+green} in the remaining oil over a medium heat for {time}, stirring, until dry and very dark green. Stir in {the fenugreek}."
   simmer: "Add the herbs and {the water} to the meat. Cover and simmer very gently for {time}, until tender."
-  finish: "Add {the beans+lime+salt} and simmer for {time}, until thick, with green oil on top."
+  finish: "Add {the beans+lime+salt} and simmer for {time}, until the stew is thick and green-tinted oil rises to the surface."
   tips: "If you find dried Persian limes, pierce a few and simmer them in place of the juice."
   serve: "With {basmati-rice}."
 es:

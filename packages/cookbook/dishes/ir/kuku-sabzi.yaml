@@ -19,10 +19,10 @@ steps: { mix: 2, set: 10, flip: 5 }
 en:
   title: "Kuku sabzi"
   aka: [Persian herb frittata, Persian herb omelette]
-  mix: "Beat {the egg} with {the turmeric+salt} and fold in {the parsley+cilantro+dill+green+walnut+barberry}. It should be more green than yellow."
+  mix: "Beat {the egg} with {the turmeric+salt} and fold in {the parsley+cilantro+dill+green+walnut+barberry}. The mixture should be more green than yellow."
   set: "Heat most of {the oil} in a {pan 24} non-stick pan. Spread the mixture in it, cover and cook over a medium-low heat for {time}, until set."
   flip: "Cut into wedges, turn each over, add the remaining oil and cook uncovered for {time}."
-  tips: "Dry the herbs thoroughly before chopping, or it turns soggy."
+  tips: "Dry the herbs thoroughly before chopping them, or the kuku will be soggy."
   serve: "Warm or cold, with {yogurt}."
 es:
   title: "Kuku sabzi"

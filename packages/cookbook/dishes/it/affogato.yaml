@@ -21,6 +21,8 @@ pt:
   title: Affogato
   scoop: "Faça bolas com {o gelato}, distribua-as em xícaras pequenas e leve ao freezer por {time}, para que derretam mais devagar."
   pour: "À mesa, despeje {o espresso} por cima[, espalhe {o amaretti}] e sirva na hora."
+pt-PT:
+  scoop: "Faça bolas com {o gelato}, distribua-as por chávenas pequenas e leve-as ao congelador durante {time}, para que derretam mais devagar."
 fr:
   title: Affogato
   scoop: "Répartissez {le gelato} en boules dans de petites tasses et placez-les {time} au congélateur."
@@ -31,5 +33,5 @@ de:
   pour: "Am Tisch mit {dem espresso} übergießen[, mit {dem amaretti} bestreuen] und sofort löffeln."
 it:
   title: Affogato al caffè
-  scoop: "Distribuite {il gelato} a palline nelle tazze e lasciate {time} in congelatore, così si scioglierà più piano."
+  scoop: "Distribuite {il gelato} a palline nelle tazze e mettetele in congelatore per {time}: così si scioglierà più lentamente."
   pour: "A tavola versate sopra {il espresso}[, cospargete con {il amaretti}] e servite subito."

@@ -27,10 +27,10 @@ en:
   aka: [Sicilian rice balls, risotto balls]
   boil: "Simmer {the rice} in {the stock}[ with {the saffron}] for {time}, until the liquid is absorbed. Stir in {the butter}, spread on a tray and cool in the fridge for {time2}."
   filling: "Meanwhile, fry {the onion+mince} in a little of {the oil} until no pink is left. Add {the tomato+pea+salt}, simmer for {time2}, until very thick, and cool."
-  shape: "With wet hands, make a hollow in a handful of {the rice} in your palm. Fill with a spoonful of sauce and a little of {the cheese}, close and press into a firm ball."
+  shape: "With wet hands, take a handful of {the rice} and make a hollow in it. Fill with a spoonful of the sauce and a little of {the cheese}, then close it up and press it into a firm ball. Repeat with the rest."
   coat: "Whisk {the flour+water} to make a smooth batter. Dip each ball in it, then roll in {the crumbs}."
   fry: "Fry a few at a time for {time}, until deep gold and hot right through. Drain on kitchen paper."
-  tips: "Seal every crack with batter, or they will burst in the oil."
+  tips: "Seal every crack with batter, or the arancini will burst in the oil."
 es:
   title: "Arancini sicilianos"
   aka: [bolas de arroz sicilianas]

@@ -12,7 +12,7 @@ steps: { poach: 15, melt: 20 }
 en:
   title: Bagna cauda
   poach: "Simmer {the garlic} in {the milk} for {time}, until soft. Drain and mash."
-  melt: "Add {the anchovy+oil} and stir over the lowest heat for {time}, until melted to a smooth sauce. It must never sizzle. Keep hot at the table."
+  melt: "Add {the anchovy+oil} and stir over the lowest heat for {time}, until everything has melted into a smooth sauce. Do not let it sizzle. Keep it hot at the table."
   serve: "With {bell-pepper+celery+boiled-potato+bread} for dipping."
 es:
   title: Bagna cauda
@@ -37,6 +37,6 @@ de:
   serve: "Zum Eintunken {bell-pepper+celery+boiled-potato+bread} reichen."
 it:
   title: Bagna cauda
-  poach: "Fate sobbollire {il garlic} {nel milk} per {time}. Scolate e schiacciate."
-  melt: "Unite {il anchovy+oil} e mescolate {time} a fuoco bassissimo, senza mai far friggere, finché tutto si scioglie in una salsa. Tenetela in caldo a tavola."
+  poach: "Fate sobbollire {il garlic} {nel milk} per {time}, poi {garlic=scolatelo} e {garlic=schiacciatelo}."
+  melt: "Unite {il anchovy+oil} e cuocete per {time} a fuoco bassissimo, mescolando e senza mai far friggere, fino a ottenere una salsa omogenea. Portatela in tavola e tenetela in caldo."
   serve: "Con {bell-pepper+celery+boiled-potato+bread} da intingere."

@@ -14,9 +14,9 @@ steps: { temper: 60, sear: 5 + 5, stand: 5 + 5 }
 en:
   title: "Bistecca alla fiorentina"
   aka: [Florentine steak]
-  temper: "Take {the steak}, cut {5 cm} thick, out of the fridge {time} ahead. Burn a wood or charcoal fire down to very hot embers."
-  sear: "Grill, unseasoned, for {time} without moving it, then turn with tongs and grill for {time2}."
-  stand: "Stand the meat on its bone for {time}; it should stay rare inside. Rest for {time2}, carve and finish with {the salt+pepper+oil}."
+  temper: "Take {the steak}, which should be {5 cm} thick, out of the fridge {time} before cooking. Light a wood or charcoal fire and let it burn down to very hot embers."
+  sear: "Grill the meat, unseasoned, for {time} without moving it, then turn it with tongs and grill for another {time2}."
+  stand: "Stand the meat upright on its bone and cook for {time} more; it should stay rare inside. Let it rest for {time2}, then carve and finish with {the salt+pepper+oil}."
   tips: "Buy thick cuts to share rather than one each: thin ones overcook before they brown."
 es:
   title: "Bistec a la florentina"
@@ -30,6 +30,12 @@ pt:
   sear: "Grelhe a carne, ainda sem tempero, por {time}, sem mexer nela. Vire-a com uma pinça e grelhe por mais {time2}."
   stand: "Ponha a carne em pé, apoiada no osso, e grelhe por {time}; o interior deve continuar vermelho. Deixe descansar por {time2}, fatie e finalize com {o salt+pepper+oil}."
   tips: "Compre peças grossas para dividir: as finas passam do ponto antes de dourar."
+pt-PT:
+  title: "Costeleta à florentina"
+  temper: "Tire {o steak} do frigorífico {time} antes de grelhar; a peça deve ter {5 cm} de espessura. Prepare umas brasas bem fortes."
+  sear: "Grelhe a carne, ainda sem tempero, durante {time}, sem lhe mexer. Vire-a com uma pinça e grelhe-a durante mais {time2}."
+  stand: "Ponha a carne ao alto, apoiada no osso, e grelhe-a durante {time}; o interior deve continuar vermelho. Deixe-a repousar durante {time2}, corte-a em fatias e tempere-a com {o salt+pepper+oil}."
+  tips: "Compre peças grossas para dividir: as finas passam do ponto antes de alourarem."
 fr:
   title: "Bifteck à la florentine"
   temper: "Sortez {le steak} du réfrigérateur {time} à l'avance ; la pièce doit faire {5 cm} d'épaisseur. Préparez des braises très vives."

@@ -40,6 +40,8 @@ pt:
   sauce: "Retire a carne[ e descarte {o rosemary+clove}]. Triture o molho, deixe-o reduzir e sirva-o sobre a carne cortada em fatias grossas."
   tips: "Depois de fria, a carne é mais fácil de fatiar."
   serve: "Com polenta."
+pt-PT:
+  braise: "Junte a marinada e {o salt}, deixe levantar fervura, tape e estufe em lume brando durante {time}, virando a carne de vez em quando, até ficar bem tenra."
 fr:
   title: "Bœuf braisé au barolo"
   marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."

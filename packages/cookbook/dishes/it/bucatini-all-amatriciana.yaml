@@ -32,6 +32,10 @@ pt:
   sauce: "[Regue com {o wine} e deixe evaporar. ]Junte {o tomato}, esmague com um garfo e cozinhe por {time}, até o molho encorpar."
   toss: "Envolva {o pasta} e {o guanciale} no molho com um pouco da água do cozimento. Fora do fogo, misture {o cheese}."
   tips: "Prove antes de salgar: os outros ingredientes já têm bastante sal."
+pt-PT:
+  crisp: "Frite {o guanciale}[ com {o chilli}] numa frigideira sem óleo durante {time}, em lume médio-brando, até ficar crocante. {guanciale=Retire-o} e reserve, deixando a gordura na frigideira."
+  sauce: "[Regue com {o wine} e deixe evaporar. ]Junte {o tomato}, {tomato=esmague-o} com um garfo e cozinhe durante {time}, até o molho engrossar."
+  tips: "Prove antes de temperar: os outros ingredientes já têm bastante sal."
 fr:
   title: "Pâtes à l'amatriciana"
   aka: [sauce amatriciana]

@@ -15,10 +15,10 @@ steps: { heat-oven: 240C, stretch: 8, fill: 8, bake: 14-16 }
 en:
   title: "Calzone"
   aka: [folded pizza]
-  stretch: "Divide {the dough} into one piece per person and stretch each until {24 cm} across."
+  stretch: "Divide {the dough} into one piece per person and stretch each piece into a round {24 cm} across."
   fill: "Mash {the ricotta} with {pepper} and spread over half of each round, leaving a border. Add {the mozzarella+ham}, then a spoonful of {the tomato}, fold over and crimp tightly."
   bake: "Set on a lined baking tray, prick the tops and brush with {the oil} and the rest of {the tomato}. Bake for {time}, until puffed and well browned."
-  tips: "Keep the border dry and clean, or it will open in the oven."
+  tips: "Keep the edges of the dough clean and dry, or the calzones will open up in the oven."
 es:
   title: "Calzone"
   aka: [pizza cerrada]
@@ -33,6 +33,8 @@ pt:
   fill: "Amasse {o ricotta} com {pepper} e espalhe sobre metade de cada disco, deixando a borda livre. Distribua {o mozzarella+ham} por cima e regue com uma colher {do tomato}. Dobre a massa sobre o recheio e feche bem."
   bake: "Passe os calzones para uma assadeira forrada, fure a parte de cima e pincele com {o oil} e o resto {do tomato}. Asse por {time}, até crescerem e dourarem bem."
   tips: "Mantenha a borda limpa e seca, senão o calzone abre no forno."
+pt-PT:
+  fill: "Esmague {o ricotta} com {pepper} e {ricotta=espalhe-o} sobre metade de cada disco, deixando a borda livre. Distribua {o mozzarella+ham} por cima e regue com uma colher {do tomato}. Dobre a massa sobre o recheio e feche bem."
 fr:
   title: "Calzone"
   aka: [pizza chausson, pizza soufflée]

@@ -39,6 +39,10 @@ pt:
   fill: "Recheie {o tubes} ainda {tubes|cru|crua|crus|cruas}. Espalhe um terço do molho em uma travessa de {pan 20x30}, disponha {o tubes} por cima e cubra com o restante do molho e {do cheese}."
   bake: "Cubra com papel-alumínio e asse por {time}. Retire o papel e asse por mais {time2}, até a superfície dourar e a massa ficar macia."
   tips: "Cubra bem as pontas {do tubes} com molho, senão elas ficam duras."
+pt-PT:
+  title: "Canelones de {ricotta} e espinafres"
+  filling: "Cozinhe {o spinach} num tacho tapado até {spinach=murchar/murcharem}, deixe amornar, {spinach=esprema-o} e {spinach=pique-o}. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
+  tips: "Cubra bem as pontas {do tubes} com molho, senão ficam duras."
 fr:
   title: "Cannellonis ricotta-épinards"
   aka: [cannellonis aux épinards]
@@ -61,5 +65,5 @@ it:
   sauce: "Soffriggete {il garlic} {nel oil}. Unite {il tomato}, metà {del salt} e un bicchiere d'acqua e cuocete per {time}."
   filling: "Fate appassire {il spinach} per qualche minuto in un tegame coperto. Lasciate intiepidire, strizzate bene le foglie e tritatele. Mescolatele con {il ricotta+egg+nutmeg}, poi unite metà {del cheese} e il sale rimasto."
   fill: "Farcite {il tubes} a crudo con una tasca da pasticciere. Versate un terzo del sugo sul fondo di una pirofila da {pan 20x30}, adagiatevi la pasta in un solo strato e coprite con il resto del sugo e {del cheese}."
-  bake: "Infornate per {time} con un foglio di alluminio e {time2} senza, finché i cannelloni sono gratinati e teneri."
-  tips: "Coprite bene di sugo le estremità, o resteranno dure."
+  bake: "Coprite con un foglio di alluminio e infornate per {time}, poi togliete l'alluminio e proseguite per {time2}, finché i cannelloni sono gratinati e teneri."
+  tips: "Coprite bene di sugo le estremità dei cannelloni, altrimenti resteranno dure."

@@ -37,6 +37,9 @@ pt:
   slice: "Deixe os rolos amornarem por {time} e, com uma faca de serra, corte-os na diagonal em fatias de {15 mm}."
   dry: "Disponha as fatias deitadas na assadeira e asse a {temp} por {time}, até secarem. Elas endurecem ao esfriar."
   tips: "Os cantucci duram semanas em um frasco bem fechado."
+pt-PT:
+  slice: "Deixe amornar os rolos durante {time} e, com uma faca de serrilha, corte-os na diagonal em fatias de {15 mm}."
+  dry: "Disponha as fatias deitadas no tabuleiro e leve-as ao forno a {temp} durante {time}, até secarem. Vão endurecer ao arrefecer."
 fr:
   title: "Cantucci aux amandes"
   aka: [croquants italiens aux amandes, biscotti]

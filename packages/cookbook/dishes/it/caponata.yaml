@@ -22,8 +22,8 @@ en:
   fry: "Fry {the eggplant} in batches in most of {the oil} over a medium-high heat, until deep gold and soft. Drain and season with {the salt}."
   sauce: "Soften {the onion+celery} in the remaining oil for {time}. Add {the olive+caper+tomato} and simmer for {time2}."
   sour: "Stir in {the sugar+vinegar} and boil briefly to soften the sharpness. Fold in {the eggplant} and cook gently for {time}."
-  cool: "Leave for {time} and serve at room temperature[, with {the nuts+basil}]."
-  tips: "It is better still after a night in the fridge."
+  cool: "Leave to cool for {time} and serve at room temperature[, scattered with {the nuts+basil}]."
+  tips: "Caponata tastes even better after a night in the fridge."
 es:
   title: "Caponata siciliana"
   aka: [caponata de berenjenas]

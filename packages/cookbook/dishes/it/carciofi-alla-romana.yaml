@@ -18,7 +18,7 @@ en:
   trim: "Snap the tough leaves off {the artichoke}, cut off the tips, peel the stems and scoop out any choke. Keep in a bowl of water with {the lemon}."
   stuff: "Mix {the garlic+mint+parsley+salt} and push into the centres."
   braise: "Pack {the artichoke} close together, stems up, in a narrow pan with {the oil+water}. Cover tightly and simmer for {time}, until a knife slides into the base."
-  tips: "Baking paper under the lid keeps the steam in."
+  tips: "A sheet of baking paper under the lid keeps the steam in."
 es:
   title: "{Artichoke} a la romana"
   trim: "Quita las hojas duras {del artichoke}, corta las puntas, pela los tallos y retira la pelusa del centro. Ve {artichoke=dejándolo} en un bol de agua con el zumo {del lemon}."
@@ -31,6 +31,10 @@ pt:
   stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro {do artichoke}."
   braise: "Disponha {o artichoke} em uma panela estreita, com o talo para cima, e junte {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até uma faca entrar com facilidade na base."
   tips: "Uma folha de papel-manteiga sob a tampa segura o vapor."
+pt-PT:
+  trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire os pelos do miolo. {artichoke=Reserve-o} em água com o sumo {do lemon}."
+  braise: "Disponha {o artichoke} num tacho estreito, com o talo para cima, e junte {o oil+water}. Tape e cozinhe em lume brando durante {time}, até uma faca entrar com facilidade na base."
+  tips: "Uma folha de papel vegetal sob a tampa retém o vapor."
 fr:
   title: "Artichauts à la romaine"
   trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez dans de l'eau avec {le lemon}."

@@ -34,6 +34,9 @@ pt:
   roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um talho no meio de cada um."
   fry: "Frite poucos retângulos de cada vez, por {time}, virando-os, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe com {o icing}."
   tips: "Quanto mais fina ficar a massa, mais bolhas se formam na fritura."
+pt-PT:
+  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um golpe no meio de cada um."
+  fry: "Frite poucos retângulos de cada vez, durante {time}, virando-os, até formarem bolhas e dourarem ligeiramente. Escorra-os, deixe-os arrefecer e polvilhe-os com {o icing}."
 fr:
   title: "Chiacchiere"
   aka: [oreillettes, bugnes italiennes]
@@ -50,6 +53,6 @@ de:
 it:
   title: "Chiacchiere di Carnevale"
   knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare per {time2}."
-  roll: "Stendete, ripiegate e tirate di nuovo a {1 mm}. Ritagliate con la rotella rettangoli larghi {5 cm} e incideteli al centro."
-  fry: "Friggetene poche alla volta per {time}, girandole, finché sono bollose e appena dorate. Scolate, fate raffreddare e spolverate con {il icing}."
+  roll: "Stendete l'impasto, ripiegatelo e tiratelo di nuovo in una sfoglia spessa {1 mm}. Ritagliate con la rotella dei rettangoli larghi {5 cm} e incideteli al centro."
+  fry: "Friggete poche chiacchiere alla volta per {time}, girandole, finché sono piene di bolle e appena dorate. Scolatele, fatele raffreddare e spolveratele con {il icing}."
   tips: "Più la sfoglia è sottile, più bolle farà."

@@ -19,7 +19,7 @@ en:
   whisk: "Whisk {the egg+sugar+salt+zest} for {time}, until pale and tripled in volume."
   batter: "Trickle in {the oil+milk}, still whisking, then sift in {the flour+powder} and fold until smooth."
   bake: "Pour into a well-greased and floured {pan 24} ring tin. Bake for {time}, until a skewer comes out clean."
-  tips: "To marble it, stir a little {cocoa} into a third of the batter."
+  tips: "For a marbled cake, stir a little {cocoa} into a third of the batter and swirl it through the rest."
 es:
   title: "Ciambellone"
   aka: [rosca italiana, bizcocho italiano de desayuno]
@@ -34,6 +34,9 @@ pt:
   batter: "Junte {o oil+milk} em fio, batendo sempre. Peneire por cima {o flour+powder} e misture delicadamente até a massa ficar lisa."
   bake: "Despeje a massa em uma forma com furo no meio, de {pan 24}, untada e enfarinhada. Asse por {time}, até um palito sair limpo."
   tips: "Para marmorizar, misture um pouco de {cocoa} a um terço da massa."
+pt-PT:
+  whisk: "Bata {o egg+sugar+salt+zest} durante {time}, até a mistura ficar esbranquiçada e triplicar de volume."
+  tips: "Para fazer um bolo mármore, misture um pouco de {cocoa} num terço da massa."
 fr:
   title: "Ciambellone"
   aka: [gâteau couronne italien]

@@ -14,7 +14,7 @@ steps: { flatten: 5, coat: 5, fry: 4 + 10, finish: 2 }
 en:
   title: "Cotoletta alla milanese"
   aka: [veal Milanese, Milanese veal cutlet]
-  flatten: "Snip the edges of {the veal}, leaving the bone in, and pound to {15 mm} thick."
+  flatten: "Snip the edges of {the veal}, leaving the bone in, and pound to a thickness of {15 mm}."
   coat: "Dip in {the egg}, then in {the crumbs}, pressing firmly with your palm."
   fry: "Heat {the butter} in a wide pan over a medium heat. Fry in batches for {time} a side, spooning the fat over the bone, until deep gold and just cooked through."
   finish: "Drain on a rack and sprinkle with {salt}.[ Serve with {the lemon}.]"
@@ -35,6 +35,12 @@ pt:
   fry: "Aqueça {o butter} em uma frigideira larga, em fogo médio. Frite a carne aos poucos, por {time} de cada lado, regando a parte junto ao osso com a gordura quente, até dourar e cozinhar por dentro."
   finish: "Escorra sobre uma grade e tempere com {salt}.[ Sirva com {o lemon}.]"
   tips: "Só salgue depois de fritar, senão a crosta se solta."
+pt-PT:
+  flatten: "Dê pequenos golpes na borda {do veal}, sem tirar o osso, e bata a carne até ficar com {15 mm} de espessura."
+  coat: "Passe a carne {pelo egg} e depois {pelo crumbs}, apertando bem com a palma da mão."
+  fry: "Aqueça {o butter} numa frigideira larga, em lume médio. Frite a carne aos poucos, durante {time} de cada lado, regando a parte junto ao osso com a gordura quente, até ficar dourada e cozinhada por dentro."
+  finish: "Escorra a carne sobre uma grelha e tempere-a com {salt}.[ Sirva com {o lemon}.]"
+  tips: "Só tempere com sal depois de fritar, senão a crosta solta-se."
 fr:
   title: "Côte de veau à la milanaise"
   aka: [côtelette milanaise, escalope milanaise]

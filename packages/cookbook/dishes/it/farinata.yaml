@@ -16,8 +16,8 @@ en:
   aka: [Ligurian chickpea pancake, chickpea flatbread]
   whisk: "Gradually whisk {the water} into {the flour} until smooth and thin. Cover and leave somewhere cool for {time}."
   pour: "Skim off the foam and stir in {the salt}. Coat a {pan 30x40} metal tin with {the oil}, pour in the batter and swirl lightly with a fork.[ Scatter with {the rosemary}.]"
-  bake: "Bake for {time}, low in the oven at first and then near the top, until set with a golden crust. Rest for {time2} and serve with plenty of {pepper}."
-  tips: "Make sure that the tin sits level, as the layer is very thin."
+  bake: "Bake for {time}, first on the lowest shelf and then near the top of the oven, until set with a golden crust. Leave to rest for {time2} and serve with plenty of {pepper}."
+  tips: "Make sure that the tin sits level in the oven, as the layer of batter is very thin."
 es:
   title: "Farinata genovesa"
   aka: [torta de garbanzos italiana]
@@ -32,6 +32,9 @@ pt:
   pour: "Retire a espuma e misture {o salt}. Espalhe {o oil} em uma forma de metal de {pan 30x40}, despeje a massa e mexa de leve com um garfo.[ Espalhe {o rosemary}.]"
   bake: "Asse por {time}, primeiro na parte baixa do forno e depois na alta, até firmar e dourar. Espere {time2} e sirva com bastante {pepper}."
   tips: "A forma deve ficar bem nivelada, porque a camada é muito fina."
+pt-PT:
+  whisk: "Junte {o water} aos poucos {ao flour}, batendo até obter uma massa lisa. Tape e deixe repousar num local fresco durante {time}."
+  bake: "Leve ao forno durante {time}, primeiro na parte de baixo e depois na de cima, até a farinata ficar firme e dourada. Espere {time2} e sirva com bastante {pepper}."
 fr:
   title: "Farinata génoise"
   aka: [galette de pois chiches ligure]

@@ -16,10 +16,10 @@ en:
   title: "Focaccia"
   aka: [rosemary focaccia, focaccia bread]
   knead: "Mix {the flour+yeast+water}, then work in a third of {the oil} and most of {the salt}. Knead the soft dough for {time}, until elastic."
-  spread: "Oil a {pan 30x40} tin generously and press the dough towards the corners. Cover and leave for {time}, then stretch to fill the tin."
-  dimple: "Dissolve the remaining salt in a little water and pour over with the remaining oil. Press deep dimples all over with your fingers[, scatter with {the rosemary}] and leave for {time}."
-  bake: "Bake low in the oven for {time}, until golden. Move to a rack so that the base stays crisp."
-  tips: "The pools of brine look like too much, but they keep the dimples soft."
+  spread: "Oil a {pan 30x40} tin generously, add the dough and press it out towards the corners. Cover and leave for {time}, then stretch it to fill the tin."
+  dimple: "Dissolve the remaining salt in a little water and pour this brine over the dough, along with the remaining oil. Press deep dimples all over with your fingers[, scatter with {the rosemary}] and leave for {time}."
+  bake: "Bake on the lowest shelf for {time}, until golden. Transfer to a wire rack so that the base stays crisp."
+  tips: "It will look as if there is too much brine, but it keeps the dimples soft."
 es:
   title: "Focaccia"
   aka: [focaccia de romero, pan focaccia]
@@ -36,6 +36,9 @@ pt:
   dimple: "Dissolva o sal restante em meio copo pequeno de água e regue a massa com essa salmoura e com o resto do azeite. Afunde os dedos por toda a superfície[, espalhe {o rosemary}] e deixe crescer por {time}."
   bake: "Asse na parte baixa do forno por {time}, até dourar. Passe para uma grade, para a base continuar crocante."
   tips: "Parece salmoura demais, mas é ela que deixa as covinhas macias."
+pt-PT:
+  spread: "Unte bem um tabuleiro de {pan 30x40} e espalhe nele a massa. Tape, espere {time} e estique-a até aos cantos."
+  tips: "A salmoura parece demasiada, mas é ela que deixa as covinhas macias."
 fr:
   title: "Focaccia"
   aka: [focaccia au romarin]

@@ -41,6 +41,6 @@ de:
 it:
   title: "Gattò di patate"
   aka: [gâteau di patate napoletano, sformato di patate]
-  layer: "Schiacciate {il potato} con gran parte {del butter} e unite {il egg+parmesan+ham+salt}. Stendete metà del composto in una teglia unta da {pan 24}, distribuite {il mozzarella} e coprite con il resto."
+  layer: "Schiacciate {il potato} con gran parte {del butter} e unite {il egg+parmesan+ham+salt}. Stendete metà del composto in una teglia unta da {pan 24}, distribuitevi sopra {il mozzarella} e coprite con il composto rimasto."
   bake: "Completate con {il breadcrumbs} e il resto {del butter} a fiocchetti. Infornate per {time} e fate riposare per {time2}."
-  tips: "Fate scolare bene {il mozzarella}, o il gattò risulterà acquoso."
+  tips: "Fate scolare bene {il mozzarella}, altrimenti il gattò risulterà acquoso."

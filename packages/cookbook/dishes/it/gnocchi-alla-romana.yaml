@@ -16,7 +16,7 @@ en:
   title: "Gnocchi alla romana"
   aka: [semolina gnocchi]
   cook: "Bring {the milk+salt+nutmeg} to the boil with half of {the butter}. Whisk in {the semolina} and stir over a low heat for {time2}, until very thick."
-  spread: "Off the heat, beat in {the yolk} and half of {the parmesan}. Spread {1 cm} thick on a wet tray and cool for {time2}."
+  spread: "Off the heat, beat in {the yolk} and half of {the parmesan}. Spread the mixture on a wet tray in a layer {1 cm} thick and leave to cool for {time2}."
   bake: "Cut out {5 cm} rounds and overlap in a greased dish. Top with the remaining {butter+parmesan} and bake for {time}, until golden."
   tips: "Tuck the trimmings under the rounds."
 es:
@@ -33,6 +33,9 @@ pt:
   spread: "Fora do fogo, misture {o yolk} e metade {do parmesan}. Espalhe a massa com {1 cm} de espessura em uma assadeira molhada e deixe esfriar por {time2}."
   bake: "Corte discos de {5 cm} e sobreponha-os em um refratário untado. Cubra com o restante {do butter+parmesan} e gratine por {time}."
   tips: "Aproveite as aparas de massa: coloque-as no fundo do refratário, por baixo dos discos."
+pt-PT:
+  title: "Gnocchi à romana"
+  spread: "Fora do lume, misture {o yolk} e metade {do parmesan}. Espalhe a massa com {1 cm} de espessura num tabuleiro molhado e deixe arrefecer durante {time2}."
 fr:
   title: "Gnocchis à la romaine"
   cook: "Faites bouillir {le milk+salt+nutmeg} avec la moitié {du butter}. Versez {le semolina} en pluie et remuez {time2} à feu doux."

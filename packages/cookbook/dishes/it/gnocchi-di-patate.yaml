@@ -17,10 +17,10 @@ en:
   aka: [homemade gnocchi]
   rice: "Peel {the potato} while hot and press through a ricer onto the worktop. Spread out and let the steam escape for {time}."
   dough: "Add {the egg+salt+nutmeg}, plus most of {the flour}. Bring together quickly into a soft dough, without kneading."
-  shape: "Using the rest of {the flour}, roll into ropes {2 cm} thick and cut into short pieces. Roll each down the back of a fork."
+  shape: "Dust the worktop with the rest of {the flour}, roll the dough into ropes {2 cm} thick and cut them into short pieces. Roll each piece down the back of a fork."
   cook: "Drop the gnocchi in batches into gently boiling salted water, and lift out shortly after they float."
   tips: "Old, floury {potato.pl} make the lightest dough."
-  serve: "With {butter} and {sage}, or {tomato-sauce}."
+  serve: "With {butter} and {sage}, or with {tomato-sauce}."
 es:
   title: "Ñoquis de {potato.sg}"
   aka: [ñoquis, ñoquis caseros, ñoquis de papa]
@@ -39,6 +39,11 @@ pt:
   cook: "Cozinhe os nhoques aos poucos em água com sal, em fervura branda, e retire-os assim que subirem à superfície."
   tips: "Batatas mais secas deixam a massa mais leve."
   serve: "Com {butter} e {sage}, ou com {tomato-sauce}."
+pt-PT:
+  title: "Gnocchi de batata"
+  rice: "Descasque {o potato} ainda {potato=quente} e {potato=passe-o} pelo passe-vite. Espalhe o puré e deixe sair o vapor durante {time}."
+  shape: "Com a ajuda do resto {do flour}, faça rolos de {2 cm} de espessura e corte-os em pedacinhos. Marque cada um com um garfo."
+  cook: "Coza os gnocchi, poucos de cada vez, em água com sal a fervilhar e retire-os assim que subirem à superfície."
 fr:
   title: "Gnocchis de pommes de terre"
   aka: [gnocchis, gnocchis maison]

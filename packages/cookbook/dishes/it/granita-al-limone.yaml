@@ -10,7 +10,7 @@ items:
 steps: { syrup: 4 + 30, freeze: 3h }
 en:
   title: "Sicilian lemon granita"
-  syrup: "Warm {the water+sugar} until dissolved and cool for {time2}. Strain in the juice of {the lemon}."
+  syrup: "Warm {the water+sugar} until the sugar has dissolved, then leave to cool for {time2}. Strain in the juice of {the lemon}."
   freeze: "Freeze in a shallow tub for about {time}, whisking hard every half hour, until fine and slushy."
   tips: "If it freezes solid, break it up and pulse in a blender."
 es:
@@ -25,6 +25,10 @@ pt:
   syrup: "Aqueça {o water} com {o sugar} até {o sugar} se dissolver e deixe esfriar por {time2}. Junte o suco {do lemon}, coado."
   freeze: "Congele em um recipiente raso por cerca de {time}, mexendo bem a cada meia hora, até a granita ficar com textura de neve fina."
   tips: "Se a granita endurecer, parta-a em pedaços e triture-a por alguns segundos."
+pt-PT:
+  title: "Granizado de limão"
+  freeze: "Congele num recipiente baixo durante cerca de {time}, mexendo bem de meia em meia hora, até o granizado ficar com textura de neve fina."
+  tips: "Se o granizado endurecer, parta-o em pedaços e triture-o durante alguns segundos."
 fr:
   title: "Granité sicilien au citron"
   aka: [granité au citron]

@@ -35,6 +35,10 @@ pt:
   ball: "Forme uma bola bem firme por pessoa, cubra e deixe descansar por {time}."
   bake: "Estenda a massa com as mãos, do centro para fora, e cubra a gosto. Asse a {temp} por {time}, em uma assadeira já quente, até a borda dourar."
   tips: "A massa fica mais saborosa se crescer na geladeira de um dia para o outro."
+pt-PT:
+  mix: "Dissolva {o yeast} {no water} e misture {o flour} até não restarem partes secas. Tape e espere {time}."
+  bake: "Estenda a massa com as mãos, do centro para fora, e cubra-a a gosto. Leve ao forno a {temp} durante {time}, num tabuleiro já quente, até o rebordo dourar."
+  tips: "A massa fica mais saborosa se levedar no frigorífico de um dia para o outro."
 fr:
   title: "Pâte à pizza maison"
   aka: [pâte à pizza, pâte à pizza italienne]

@@ -16,7 +16,7 @@ en:
   title: "Caprese salad"
   aka: [tomato and mozzarella salad]
   drain: "Slice {the mozzarella.sg} and drain on kitchen paper for {time}. Meanwhile, sprinkle {the tomato} with {the salt}."
-  plate: "Overlap the slices alternately on a plate and tuck in {the basil}. Finish with {the oil+oregano}."
+  plate: "Arrange the slices on a plate, alternating and overlapping them, and tuck in {the basil}. Finish with {the oil+oregano}."
   tips: "Serve at room temperature, as cold dulls the flavour."
 es:
   title: "Ensalada caprese"

@@ -36,6 +36,10 @@ pt:
   cut: "Enquanto isso, pique {o pickles+olive+egg} e ponha em uma tigela grande com {o tomato+tuna+cheese}."
   toss: "Junte {o rice+oil}, misture e acerte {o salt}."
   tips: "Guarde na geladeira e consuma até o dia seguinte."
+pt-PT:
+  boil: "Coza {o rice} em bastante água com sal até ficar al dente[, juntando {o pea} nos últimos minutos]. Passe por água fria e escorra bem."
+  cut: "Entretanto, pique {o pickles+olive+egg} e ponha tudo numa taça grande com {o tomato+tuna+cheese}."
+  tips: "Guarde a salada no frigorífico e consuma-a até ao dia seguinte."
 fr:
   title: "Salade de riz à l'italienne"
   aka: [salade de riz italienne]

@@ -26,7 +26,7 @@ en:
   simmer: "Add {the potato+cabbage+tomato+water+salt}. Bring to the boil and simmer half covered for {time}."
   more: "Add {the zucchini+beans+pasta} and cook for {time}, stirring often, until everything is tender and the soup is thick."
   finish: "Rest for {time}, then serve with the remaining oil[ and {the cheese}]."
-  tips: "Simmer a rind of {parmesan} in the pot for a deeper flavour."
+  tips: "Simmer a {parmesan} rind in the soup for a deeper flavour."
 es:
   title: "Minestrone"
   aka: [sopa minestrone, menestrón italiano, sopa italiana de verduras]

@@ -18,7 +18,7 @@ en:
   fill: "Trim the crusts from {the bread}. Sandwich {the mozzarella} between the slices, leaving a border, then press shut and cut into triangles."
   coat: "Beat {the egg} with {the milk}. Dip the triangles in {the flour}, the beaten mixture and {the crumbs}, sealing every edge."
   fry: "Fry a few at a time, turning once, until golden. Drain and eat hot."
-  tips: "Coat them twice and nothing will leak out."
+  tips: "Coat the triangles twice so that nothing leaks out."
 es:
   title: Mozzarella in carrozza
   fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin que llegue al borde, presiónalas bien y córtalas en triángulos."
@@ -31,6 +31,9 @@ pt:
   coat: "Bata {o egg} com {o milk}. Passe os triângulos primeiro {no flour}, depois {no egg} e por fim {no crumbs}, cobrindo bem as laterais."
   fry: "Frite poucos triângulos de cada vez, até dourarem dos dois lados. Escorra-os e sirva-os quentes."
   tips: "Se os triângulos forem empanados duas vezes, o recheio não escapa."
+pt-PT:
+  fill: "Tire a côdea {do bread}. Junte as fatias duas a duas, com {o mozzarella} no meio, deixando as bordas livres. Aperte bem e corte-as em triângulos."
+  coat: "Bata {o egg} com {o milk}. Passe os triângulos primeiro {pelo flour}, depois {pelo egg} e por fim {pelo crumbs}, cobrindo bem os lados."
 fr:
   title: Mozzarella in carrozza
   fill: "Retirez la croûte {du bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez bien et coupez les sandwichs en triangles."

@@ -33,6 +33,10 @@ pt:
   sizzle: "Enquanto isso, [toste {o crumbs} em uma frigideira grande, reserve e ]refogue {o garlic+anchovy+chilli} {no oil} em fogo baixo, sem deixar escurecer."
   toss: "Salteie a massa e {o greens} no azeite, em fogo alto, com um pouco da água reservada, até a verdura se desfazer e formar um molho.[ Polvilhe com {o crumbs}.]"
   tips: "Use só folhas, flores e talos finos; os grossos ficam fibrosos."
+pt-PT:
+  title: "Orecchiette com grelos"
+  boil: "Coza {o greens} durante uns minutos em bastante água com sal. Junte {o pasta} e deixe cozer tudo até a massa ficar al dente. Reserve uma concha da água e escorra."
+  toss: "Salteie a massa e {o greens} no azeite, em lume forte, com um pouco da água reservada, até {o greens} se {greens=desfazer/desfazerem} e {greens=formar/formarem} um molho.[ Polvilhe com {o crumbs}.]"
 fr:
   title: "Orecchiette aux cime di rapa"
   aka: [orecchiette aux brocolis]
@@ -51,6 +55,6 @@ it:
   title: "Orecchiette alle cime di rapa"
   aka: [pasta con le cime di rapa, orecchiette con i broccoli]
   boil: "Lessate {il greens} per un paio di minuti in abbondante acqua salata. Buttate {il pasta} e cuocete tutto insieme al dente. Scolate tenendo da parte un mestolo d'acqua."
-  sizzle: "Intanto [tostate {il crumbs} in una padella larga, tenete da parte e ]soffriggete dolcemente {il garlic+anchovy+chilli} {nel oil}."
-  toss: "Saltate il tutto nel soffritto a fuoco vivo con poca acqua di cottura, finché la verdura diventa cremosa.[ Cospargete con {il crumbs}.]"
+  sizzle: "Intanto, in una padella larga, [tostate {il crumbs} e {crumbs=tenetelo} da parte, poi ]soffriggete dolcemente {il garlic+anchovy+chilli} {nel oil}."
+  toss: "Saltate {il pasta+greens} nel soffritto a fuoco vivo con poca acqua di cottura, finché la verdura diventa cremosa.[ Cospargete con {il crumbs}.]"
   tips: "Usate solo foglie, cimette e gambi sottili: quelli grossi restano fibrosi."

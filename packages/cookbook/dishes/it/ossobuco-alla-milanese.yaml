@@ -46,6 +46,11 @@ pt:
   gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata sobre a carne na hora de servir."
   tips: "Vire as peças com uma espátula larga, para não perder o tutano."
   serve: "Com risoto de açafrão ou polenta."
+pt-PT:
+  brown: "Dê pequenos golpes na borda {do veal}, para a carne não enrolar. Tempere-a com {o salt}, passe-a {pelo flour} e aloure-a dos dois lados {no butter}, em lume médio-forte. Retire-a."
+  soften: "Refogue {o onion+carrot} no mesmo tacho durante {time}. Disponha a carne numa só camada, regue com {o wine} e deixe reduzir."
+  gremolata: "Pique bem {o parsley+garlic} com a raspa {do lemon}. Espalhe essa gremolata sobre a carne no momento de servir."
+  tips: "Vire as rodelas de carne com uma espátula larga, para não perder o tutano."
 fr:
   title: "Osso buco à la milanaise"
   aka: [osso buco de veau]

@@ -24,7 +24,7 @@ en:
   sponge: "Mix {the yeast+milk} with a third of {the flour}. Cover and leave for {time2}."
   knead: "Add the remaining {flour} with {the egg+sugar+salt} and knead in a mixer for {time}, until elastic. Work in {the butter} bit by bit, then {the zest+vanilla+raisin+peel}. Cover and chill for {time2}."
   shape: "Shape into a tight ball, put in a tall {pan 18} paper mould and leave somewhere warm for about {time2}, until the dough has risen almost to the rim."
-  bake: "Cut a cross on top and bake low in the oven for {time}, until a skewer comes out dry. Push long skewers through the base and hang upside down for {time2}."
+  bake: "Cut a cross in the top and bake on the lowest shelf for {time}, until a skewer comes out clean. Push long skewers through the base of the panettone and hang it upside down to cool for {time2}."
   tips: "Cover with foil if the top darkens early."
 es:
   title: "Panettone casero"
@@ -60,5 +60,5 @@ it:
   sponge: "Mescolate {il yeast+milk} con un terzo {del flour}. Coprite la ciotola e lasciate lievitare per {time2}."
   knead: "Unite il resto {del flour} con {il egg+sugar+salt} e incordate in planetaria per {time}. Incorporate {il butter} poco alla volta, poi {il zest+vanilla+raisin+peel}. Coprite e tenete per {time2} in frigorifero."
   shape: "Arrotondate l'impasto sul piano di lavoro finché è una palla ben tesa. Mettetelo in un pirottino alto da {pan 18} e fatelo lievitare per circa {time2}, finché arriva quasi al bordo."
-  bake: "Incidete a croce e infornate in basso per {time}, finché uno stecco esce asciutto. Infilzate la base con i ferri e appendete il panettone capovolto per {time2}."
+  bake: "Incidete la superficie a croce e cuocete nella parte bassa del forno per {time}, finché uno stecco esce asciutto. Infilzate la base con due ferri da calza e appendete il panettone capovolto per {time2}."
   tips: "Copritelo con l'alluminio se scurisce presto."

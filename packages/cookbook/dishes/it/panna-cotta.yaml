@@ -20,7 +20,7 @@ en:
   heat: "Heat {the cream+sugar+vanilla} gently until steaming, without boiling."
   pour: "Off the heat, stir in {the gelatine} until dissolved. Cool for {time}, stir again and pour into small moulds."
   turn: "Dip the moulds briefly in hot water and turn out onto plates.[ Serve with {the berries}.]"
-  tips: "Set it in glasses and there is nothing to turn out."
+  tips: "If you would rather not turn the panna cotta out, let it set in glasses and serve it in them."
 es:
   title: "Panna cotta"
   aka: [panacota, panna cotta de vainilla]
@@ -37,6 +37,8 @@ pt:
   pour: "Fora do fogo, dissolva bem {o gelatine} na mistura. Deixe amornar por {time}, mexa e distribua em forminhas."
   turn: "Mergulhe as forminhas rapidamente em água quente e desenforme.[ Sirva com {o berries}.]"
   tips: "Se usar copos, não é preciso desenformar."
+pt-PT:
+  heat: "Aqueça {o cream+sugar+vanilla} em lume brando até a mistura começar a fumegar, sem deixar ferver."
 fr:
   title: "Panna cotta"
   aka: [panna cotta à la vanille]
@@ -59,7 +61,7 @@ it:
   heat: "Scaldate {il cream+sugar+vanilla} in un pentolino a fuoco dolce, finché il composto sfiora il bollore."
   pour: "Fuori dal fuoco scioglietevi {il gelatine}, mescolando bene. Fate intiepidire per {time}, mescolate ancora e versate negli stampini."
   turn: "Per sformare, immergete un attimo gli stampini in acqua calda e capovolgeteli sui piatti.[ Servite con {il berries}.]"
-  tips: "Nei bicchierini non c'è bisogno di sformarla."
+  tips: "Se preparate il dolce nei bicchierini, non c'è bisogno di sformarlo."
 variants:
   vegan:
     drop: [water]
@@ -70,7 +72,7 @@ variants:
     en:
       title: "Coconut panna cotta"
       heat: "Whisk {the gelatine} into {the cream+sugar+vanilla} while cold. Bring to the boil, stirring, and simmer for {time2}."
-      pour: "Pour straight into small moulds, as it sets while still warm."
+      pour: "Pour the mixture into small moulds straight away, as it starts to set while still warm."
     es:
       title: "Panna cotta de coco"
       heat: "Mezcla en frío {el gelatine} con {el cream+sugar+vanilla}. Lleva a ebullición removiendo y cuece {time2}."
@@ -79,6 +81,9 @@ variants:
       title: "Panna cotta de coco"
       heat: "Misture a frio {o gelatine} com {o cream+sugar+vanilla}. Leve ao fogo, mexendo, e deixe ferver por {time2}."
       pour: "Distribua logo em forminhas, porque a mistura começa a firmar enquanto ainda está morna."
+    pt-PT:
+      heat: "Misture a frio {o gelatine} com {o cream+sugar+vanilla}. Leve ao lume, mexendo, e deixe ferver durante {time2}."
+      pour: "Distribua logo por forminhas, porque a mistura começa a solidificar enquanto ainda está morna."
     fr:
       title: "Panna cotta à la noix de coco"
       heat: "Fouettez à froid {le gelatine} avec {le cream+sugar+vanilla}. Portez à ébullition en remuant et laissez frémir {time2}."
@@ -90,4 +95,4 @@ variants:
     it:
       title: "Panna cotta al cocco"
       heat: "Stemperate a freddo {il gelatine} con {il cream+sugar+vanilla}. Portate a bollore mescolando e cuocete per {time2}."
-      pour: "Versate subito negli stampini, perché si rapprende già da tiepida."
+      pour: "Versate subito il composto negli stampini, perché si rapprende già da tiepido."

@@ -18,7 +18,7 @@ en:
   aka: [Tuscan bread salad, tomato and bread salad]
   steep: "Steep {the onion} in {the vinegar} for {time}. Toss {the tomato} with {the salt} in a large bowl."
   wet: "Dampen {the bread} with cold water until just soft, squeeze well and crumble coarsely into the bowl."
-  toss: "Add {the onion} with the marinade, then {the cucumber+basil+oil}. Toss and leave for at least {time}."
+  toss: "Add {the onion} and the soaking liquid, then {the cucumber+basil+oil}. Toss and leave to stand for at least {time}."
   tips: "Use a firm country loaf, as a soft one turns to paste."
 es:
   title: "Panzanella"
@@ -34,6 +34,9 @@ pt:
   wet: "Molhe {o bread} com água fria, só até amolecer. Esprema bem, desfaça em pedaços e junte à tigela."
   toss: "Junte {o onion} com {o vinegar}. Acrescente {o cucumber+basil+oil}, misture e deixe descansar por pelo menos {time}."
   tips: "Prefira um pão rústico, de miolo firme, pois os pães macios se desmancham."
+pt-PT:
+  wet: "Molhe {o bread} com água fria, só até amolecer. {bread=Esprema-o} bem, {bread=desfaça-o} em pedaços e {bread=junte-o} à tigela."
+  tips: "Prefira um pão rústico, de miolo firme, pois os pães macios desfazem-se."
 fr:
   title: "Panzanella"
   aka: [salade de pain toscane]

@@ -30,6 +30,10 @@ pt:
   fill: "Abra as bolinhas em discos de {15 cm} e ponha uma colherada de recheio em cada um. Dobre ao meio, pressione para tirar o ar e feche bem as bordas."
   fry: "Frite os panzerotti aos poucos, virando-os, até inflarem e dourarem. Escorra."
   tips: "Mantenha as bordas secas, senão os panzerotti abrem durante a fritura."
+pt-PT:
+  balls: "Divida {o dough} em bolinhas, tape-as e deixe-as repousar durante {time2}. Entretanto, escorra {o mozzarella+tomato} e {mozzarella+tomato=misture-o} com {o oregano+salt}."
+  fill: "Estenda as bolinhas em discos de {15 cm} e ponha uma colherada de recheio em cada um. Dobre-os ao meio, pressione para tirar o ar e feche bem as bordas."
+  fry: "Frite os panzerotti aos poucos, virando-os, até incharem e dourarem. Escorra-os."
 fr:
   title: "Panzerotti des Pouilles"
   balls: "Divisez {le dough} en petites boules, couvrez-les et laissez-les reposer {time2}. Égouttez {le mozzarella+tomato}, puis mélangez-les avec {le oregano+salt}."
@@ -44,7 +48,7 @@ de:
   tips: "Die Ränder trocken halten, sonst platzen die Taschen auf und es spritzt."
 it:
   title: "Panzerotti pugliesi"
-  balls: "Dividete {il dough} in palline, coprite e fate riposare per {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
-  fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata di ripieno. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
-  fry: "Friggetene pochi alla volta, girandoli, finché sono gonfi e dorati. Scolate."
-  tips: "Tenete i bordi asciutti, o i panzerotti si apriranno e faranno schizzare l'olio."
+  balls: "Dividete {il dough} in palline, copritele e fatele riposare per {time2}. Intanto, per il ripieno, scolate {il mozzarella+tomato} e conditeli con {il oregano+salt}."
+  fill: "Stendete le palline in dischi di {15 cm} e farciteli con una cucchiaiata di ripieno. Chiudeteli a mezzaluna, facendo uscire l'aria, e sigillate bene i bordi."
+  fry: "Friggete pochi panzerotti alla volta, girandoli, finché sono gonfi e dorati, poi scolateli."
+  tips: "Tenete i bordi asciutti, altrimenti i panzerotti si apriranno e faranno schizzare l'olio."

@@ -15,10 +15,10 @@ steps: { sauce: 12, pap: 10, finish: 4 }
 en:
   title: "Pappa al pomodoro"
   aka: [Tuscan tomato and bread soup]
-  sauce: "Sizzle {the garlic} in half of {the oil} without browning. Add {the tomato+salt}, crush and simmer for {time}."
-  pap: "Slice {the bread} thinly and add to the pan with {the stock}. Cook over a low heat for {time}, beating with a whisk until it is a thick, soft mush."
+  sauce: "Gently fry {the garlic} in half of {the oil}, without letting it brown. Add {the tomato+salt}, crush with a spoon and simmer for {time}."
+  pap: "Slice {the bread} thinly and add to the pan with {the stock}. Cook over a low heat for {time}, beating with a whisk until the soup is thick and soft."
   finish: "Stir in {the basil}, cover and rest for {time}. Serve warm with the remaining oil."
-  tips: "It needs a dense country loaf, a few days old."
+  tips: "Use a dense country loaf that is a few days old."
 es:
   title: "Pappa al pomodoro"
   aka: [sopa toscana de tomate y pan]

@@ -44,6 +44,11 @@ pt:
   layer: "Espalhe um pouco de molho em uma travessa de {pan 20x30}. Monte camadas alternadas de {eggplant.sg} e molho, distribuindo entre elas {o mozzarella+cheese+basil}. Termine com uma camada de molho e polvilhe com {o cheese}."
   bake: "Asse por {time}, até dourar e borbulhar. Espere {time2} antes de cortar."
   tips: "Para uma versão mais leve, pincele as fatias com azeite e asse-as em vez de fritar."
+pt-PT:
+  title: "{eggplant.sg} à parmigiana"
+  drain: "Polvilhe {o eggplant} com quase todo {o salt} e {eggplant=deixe-o} durante {time} num escorredor, com um peso em cima. {eggplant=Lave-o} e {eggplant=seque-o} muito bem."
+  fry: "Aqueça {o frying} numa frigideira larga, em lume médio-forte, e frite as fatias aos poucos até dourarem dos dois lados. Escorra-as bem."
+  tips: "Para uma versão mais leve, pincele as fatias com azeite e asse-as em vez de as fritar."
 fr:
   title: "Aubergines à la parmigiana"
   aka: [aubergines à la parmesane, parmigiana d'aubergines]

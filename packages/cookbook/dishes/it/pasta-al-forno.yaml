@@ -39,6 +39,10 @@ pt:
   layer: "Espalhe metade {do pasta} em uma travessa de {pan 23x33} e distribua por cima {o mozzarella.sg}[ e {o egg} em rodelas]. Cubra com a outra metade, o molho restante e {o cheese}."
   bake: "Asse por {time}, até a superfície ficar crocante. Espere {time2} antes de servir."
   tips: "Pode montar o prato na véspera, guardá-lo na geladeira e assá-lo por mais tempo."
+pt-PT:
+  title: "Massa no forno à italiana"
+  boil: "Coza {o pasta} em água com sal durante dois terços do tempo indicado na embalagem. {pasta=Escorra-o} e {pasta=envolva-o} em quase todo o molho."
+  tips: "Pode montar o prato de véspera e guardá-lo no frigorífico; nesse caso, deixe-o mais tempo no forno."
 fr:
   title: "Pâtes au four à l'italienne"
   aka: [pâtes au four, gratin de pâtes à l'italienne]

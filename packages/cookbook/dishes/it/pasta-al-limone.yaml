@@ -27,6 +27,9 @@ pt:
   infuse: "Derreta {o butter} em fogo baixo em uma frigideira larga e aqueça nela as raspas {do lemon} por {time}, sem dourar."
   toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até o molho ficar cremoso. Fora do fogo, acrescente metade do suco {do lemon}, {o cheese+pepper} e misture. Prove e, se quiser, ponha mais suco."
   tips: "Rale só a superfície da casca, pois a parte branca é amarga."
+pt-PT:
+  title: "Massa com limão"
+  infuse: "Derreta {o butter} em lume brando numa frigideira larga e aqueça nela a raspa {do lemon} durante {time}, sem deixar alourar."
 fr:
   title: Pâtes au citron
   infuse: "Faites fondre {le butter} à feu doux dans une sauteuse et laissez-y infuser le zeste {du lemon} {time}."

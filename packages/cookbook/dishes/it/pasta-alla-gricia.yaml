@@ -11,7 +11,7 @@ items:
 steps: { boil-pasta: "15, of pasta", render: "10, during", toss: 3 }
 en:
   title: "Pasta alla gricia"
-  render: "Meanwhile, fry {the guanciale} in a dry pan over a medium-low heat for {time}, until crisp. Lift out, and toast {the pepper} in the fat."
+  render: "Meanwhile, fry {the guanciale} in a dry pan over a medium-low heat for {time}, until crisp. Transfer to a plate, then toast {the pepper} in the fat left in the pan."
   toss: "Toss {the pasta} in the fat with a ladle of cooking water until glossy. Off the heat, stir in {the pecorino} until creamy, then return {the guanciale} to the pan."
   tips: "Let the pan cool slightly before you finish the sauce, or it will turn stringy."
 es:
@@ -24,6 +24,8 @@ pt:
   render: "Enquanto isso, doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. {guanciale=Retire-o} e toste {o pepper} na gordura que ficou."
   toss: "Salteie {o pasta} nessa gordura com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
   tips: "Deixe a frigideira amornar um pouco antes de juntar o queijo, senão o molho forma grumos."
+pt-PT:
+  title: "Massa alla gricia"
 fr:
   title: "Pâtes alla gricia"
   render: "Pendant ce temps, faites dorer {le guanciale} {time} dans une poêle sans matière grasse, à feu moyen-doux. {guanciale=Réservez-le}, puis faites revenir {le pepper} dans la graisse rendue."
@@ -36,6 +38,6 @@ de:
   tips: "Die Pfanne kurz abkühlen lassen, bevor der Käse dazukommt, sonst klumpt die Sauce."
 it:
   title: "Pasta alla gricia"
-  render: "Intanto rosolate {il guanciale} senza grassi per {time} a fuoco medio-basso. Tenete da parte e tostate {il pepper} nel grasso rimasto."
-  toss: "Saltatevi {il pasta} con un mestolo di acqua di cottura. Fuori dal fuoco mantecate con {il pecorino} e unite {il guanciale}."
-  tips: "Lasciate intiepidire la padella prima di mantecare, o si formeranno grumi."
+  render: "Intanto rosolate {il guanciale} in padella, senza aggiungere grassi, per {time} a fuoco medio-basso. {guanciale=Tenetelo} da parte e tostate {il pepper} nel grasso rimasto."
+  toss: "Saltate {il pasta} nella stessa padella con un mestolo di acqua di cottura. Fuori dal fuoco mantecate con {il pecorino} e unite {il guanciale}."
+  tips: "Lasciate intiepidire la padella prima di mantecare, altrimenti si formeranno grumi."

@@ -34,6 +34,8 @@ pt:
   fry: "Enquanto isso, frite {o eggplant} aos poucos no azeite restante, em fogo médio-alto, até dourar e amaciar. Escorra bem e tempere com o resto do sal."
   toss: "Misture {o pasta} com o molho, metade {do eggplant} e um pouco da água do cozimento. Cubra com a outra metade[ e finalize com {o basil+cheese}]."
   tips: "Com o azeite bem quente, {o eggplant} {eggplant=absorve/absorvem} muito menos gordura."
+pt-PT:
+  fry: "Entretanto, frite {o eggplant}, por partes, no azeite restante, em lume médio-forte, até {eggplant=ficar dourado} e {eggplant=macio}. {eggplant=Escorra-o} bem e tempere com o resto do sal."
 fr:
   title: "Pâtes alla Norma"
   aka: [pâtes à la norma, pâtes siciliennes aux aubergines]

@@ -21,7 +21,7 @@ en:
   infuse: "Warm {the garlic+rosemary+anchovy} in most of {the oil} over a low heat for {time}. Stir in {the paste}."
   simmer: "Add {the chickpea+water+salt} and simmer for {time}. Remove {the garlic+rosemary}, then crush about a third of {the chickpea} against the side of the pan."
   cook: "Add {the pasta} and cook for about {time}, stirring often, until al dente in a thick, creamy broth."
-  finish: "Rest for {time} and serve with the remaining oil and {pepper}."
+  finish: "Leave to stand for {time}, then serve drizzled with the remaining oil and seasoned with {pepper}."
   tips: "It is a good way to use up leftover bits of pasta, broken into small pieces."
 es:
   title: "Pasta e ceci"

@@ -25,7 +25,7 @@ en:
   simmer: "Add {the beans+tomato+rosemary+water+salt} and simmer for {time}. [Remove {the rosemary}. ]Blend or mash about a third of the soup and stir it back in."
   cook: "Add {the pasta} and cook for about {time}, stirring often, until al dente. Add hot water if it gets too thick."
   finish: "Serve with the remaining oil and plenty of {pepper}."
-  tips: "Stop while it is still a little soupy, as it thickens fast in the bowl."
+  tips: "Take the pan off the heat while the dish is still a little soupy, as it thickens quickly in the bowl."
 es:
   title: "Pasta e fagioli"
   aka: [pasta con alubias, sopa de pasta y frijoles]
@@ -42,6 +42,9 @@ pt:
   cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até ficar al dente. Junte água quente se engrossar demais."
   finish: "Sirva com o azeite restante e bastante {pepper}."
   tips: "Deixe a sopa um pouco mais líquida, porque engrossa depressa no prato."
+pt-PT:
+  simmer: "Junte {o beans+tomato+rosemary+water+salt} e cozinhe durante {time}. [Retire {o rosemary}. ]Triture um terço da sopa e volte a deitá-lo na panela."
+  cook: "Acrescente {o pasta} e deixe cozer durante cerca de {time}, mexendo, até {pasta=ficar/ficarem} al dente. Junte água quente se a sopa engrossar demasiado."
 fr:
   title: "Pasta e fagioli"
   aka: [soupe de pâtes aux haricots]

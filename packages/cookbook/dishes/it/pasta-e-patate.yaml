@@ -40,6 +40,8 @@ pt:
   cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até a massa ficar al dente e o caldo, cremoso."
   finish: "Tire a panela do fogo[, incorpore {o cheese}] e deixe descansar, com tampa, por {time}."
   tips: "Ponha na panela uma casca de {parmesan}, como em Nápoles."
+pt-PT:
+  cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Deixe cozer durante cerca de {time}, mexendo, até a massa ficar al dente e o caldo cremoso."
 fr:
   title: "Pasta e patate napolitaine"
   aka: [pâtes aux pommes de terre]

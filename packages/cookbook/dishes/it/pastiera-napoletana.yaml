@@ -40,6 +40,11 @@ pt:
   fill: "Passe {o ricotta} por uma peneira e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa e despeje o recheio. Corte a massa restante em tiras e cruze-as por cima, formando losangos."
   bake: "Asse na parte baixa do forno por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
   tips: "Fica melhor depois de um dia na geladeira."
+pt-PT:
+  grain: "Coza {o wheat} em bastante água durante {time}, até os grãos abrirem. {wheat=Escorra-o}, {wheat=coza-o} {no milk} durante {time2} e {wheat=deixe-o} arrefecer."
+  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} à parte e junte só o suficiente para ligar a massa. Leve-a ao frigorífico durante {time2}."
+  fill: "Passe {o ricotta} por um passador e {ricotta=misture-o} com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa e deite o recheio. Corte a massa restante em tiras e cruze-as por cima, formando losangos."
+  bake: "Leve ao forno, na prateleira de baixo, durante {time}, até ganhar firmeza e dourar. Deixe arrefecer na forma durante {time2}."
 fr:
   title: "Pastiera napolitaine"
   grain: "Faites cuire {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez-les, faites-les mijoter {time2} dans {le milk}, puis laissez refroidir."

@@ -35,6 +35,8 @@ pt:
   sauce: "Junte {o tomato+salt} e esmague com um garfo. Cozinhe em fogo médio por {time}, até o azeite se separar do molho."
   toss: "Salteie {o pasta} no molho com um pouco da água do cozimento.[ Finalize com {o parsley+cheese}.]"
   tips: "O molho fica mais picante à medida que apura; prove antes de acrescentar mais {chilli}."
+pt-PT:
+  title: "Penne all'arrabbiata"
 fr:
   title: "Penne all'arrabbiata"
   aka: [pâtes à l'arrabiata, sauce arrabiata]

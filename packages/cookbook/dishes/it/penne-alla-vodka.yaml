@@ -33,7 +33,7 @@ pt:
 fr:
   title: Penne à la vodka
   fry: "Faites fondre {le onion+chilli} {time} dans {le oil}. Versez {le vodka} hors du feu, loin de toute flamme, puis laissez réduire {time2}."
-  sauce: "Ajoutez {le tomato} et laissez épaissir {time}. Incorporez {le cream} et rectifiez en {salt}."
+  sauce: "Ajoutez {le tomato} et laissez épaissir {time}. Incorporez {le cream} et rectifiez l'assaisonnement en {salt}."
   toss: "Mélangez {le pasta+cheese} à la sauce, avec un peu d'eau de cuisson."
 de:
   title: Penne alla vodka
@@ -42,6 +42,6 @@ de:
   toss: "{Den pasta+cheese} mit einem Schuss Kochwasser in der Sauce schwenken."
 it:
   title: Penne alla vodka
-  fry: "Fate appassire {il onion+chilli} {nel oil} per {time}. Versate {il vodka} lontano dalla fiamma, poi fate sfumare {time2}."
-  sauce: "Unite {il tomato} e fate restringere {time}. Incorporate {il cream} e regolate di {salt}."
+  fry: "Fate appassire {il onion+chilli} {nel oil} per {time}. Versate {il vodka} lontano dalla fiamma, poi fate sfumare per {time2}."
+  sauce: "Unite {il tomato} e fate restringere per {time}. Incorporate {il cream} e regolate di {salt}."
   toss: "Saltate {il pasta+cheese} nel sugo con un goccio di acqua di cottura."

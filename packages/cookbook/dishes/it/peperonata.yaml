@@ -53,5 +53,5 @@ it:
   aka: [peperoni in umido]
   soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio-basso."
   stew: "Unite {il sweet+salt}, coprite e cuocete per {time}, mescolando ogni tanto."
-  simmer: "Aggiungete {il tomato} e fate restringere per {time} senza coperchio, finché tutto è morbido.[ Completate con {il vinegar+basil}.] Servite tiepida o fredda."
-  tips: "Scegliete le varietà rosse e gialle: quelle verdi diventano amare."
+  simmer: "Aggiungete {il tomato} e fate restringere per {time} senza coperchio, finché le verdure sono morbide.[ Completate con {il vinegar+basil}.] Servite la peperonata tiepida o fredda."
+  tips: "Scegliete {sweet.pl} rossi e gialli: quelli verdi in cottura diventano amari."

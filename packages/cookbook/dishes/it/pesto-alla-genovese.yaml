@@ -17,7 +17,7 @@ en:
   title: "Pesto alla genovese"
   aka: [basil pesto, green pesto, pesto sauce]
   pound: "Pound {the garlic+nuts+salt} to a paste in a mortar, or pulse in a food processor."
-  leaves: "Add {the basil}, well dried, a handful at a time. Grind or pulse in short bursts to a bright green purée."
+  leaves: "Dry {the basil} well and add a handful at a time, grinding or pulsing in short bursts until you have a bright green purée."
   finish: "Stir in {the cheese+sharp}, then {the oil} in a thin stream. Do not heat the pesto."
   tips: "Chill the blade and bowl first, as warmth turns the leaves dark."
 es:
@@ -34,6 +34,8 @@ pt:
   leaves: "Seque bem {o basil} e junte aos punhados. Continue a esmagar, ou triture na função pulsar, até obter um creme bem verde."
   finish: "Misture {o cheese+sharp} e depois {o oil} em fio. Não aqueça o pesto."
   tips: "Antes de começar, leve a lâmina e o copo do processador à geladeira: o calor escurece as folhas."
+pt-PT:
+  leaves: "Seque bem {o basil} e {basil=junte-o} aos punhados. Continue a esmagar, ou triture por impulsos, até obter um creme bem verde."
 fr:
   title: "Pesto à la génoise"
   aka: [pesto au basilic, sauce pesto, pesto vert]

@@ -39,6 +39,10 @@ pt:
   top: "Esmague {o tomato} com o sal restante. Sobre papel-manteiga, abra cada bola do centro para fora, até obter um disco de {28 cm}, sem achatar a borda. Espalhe uma camada fina de molho e distribua {o mozzarella.sg}."
   bake: "Asse uma pizza de cada vez na assadeira quente por {time}, até a borda crescer e dourar. Finalize com o azeite restante[ e {o herb}]."
   tips: "Escorra bem {o mozzarella.sg} para o centro não ficar encharcado."
+pt-PT:
+  shape: "Forme uma bola por pessoa, tape e deixe repousar durante {time}. Ponha um tabuleiro virado ao contrário na parte de cima do forno."
+  top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola do centro para fora, até obter um disco de {28 cm}, sem achatar a borda. Espalhe uma camada fina de molho e distribua {o mozzarella.sg}."
+  bake: "Leve ao forno uma pizza de cada vez, no tabuleiro quente, durante {time}, até o rebordo crescer e dourar. Termine com o azeite restante[ e {o herb}]."
 fr:
   title: "Pizza margherita"
   aka: [pizza marguerite, pizza maison, pizza tomate mozzarella]
@@ -79,6 +83,8 @@ variants:
     pt:
       title: "Pizza marinara"
       top: "Esmague {o tomato} com o sal restante. Sobre papel-manteiga, abra cada bola até obter um disco de {28 cm}, sem achatar a borda. Espalhe o molho e distribua {o garlic+oregano}."
+    pt-PT:
+      top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola até obter um disco de {28 cm}, sem achatar a borda. Espalhe o molho e distribua {o garlic+oregano}."
     fr:
       title: "Pizza marinara"
       top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule en un disque de {28 cm}, sans aplatir le bord. Étalez-y la sauce et répartissez {le garlic+oregano} par-dessus."

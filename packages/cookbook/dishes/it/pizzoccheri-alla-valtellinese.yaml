@@ -31,6 +31,8 @@ pt:
   melt: "Derreta {o butter} com {o garlic} em fogo baixo até dourar."
   layer: "Com uma escumadeira, passe {o pasta} e os legumes para uma travessa quente, alternando camadas com {o cheese+grana}. Retire {o garlic} e regue com {o butter} bem quente."
   tips: "Depois de montar o prato, não mexa: cubra a travessa por alguns instantes, para o queijo derreter."
+pt-PT:
+  boil: "Coza {o potato+cabbage} em bastante água com {salt} durante {time}. Junte {o pasta} e deixe cozer durante mais {time2}."
 fr:
   title: "Pizzoccheri de la Valteline"
   boil: "Faites cuire {le potato+cabbage} {time} dans un grand volume d'eau bouillante additionnée {de salt}. Ajoutez {le pasta} et poursuivez la cuisson {time2}."

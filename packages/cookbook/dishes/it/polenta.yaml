@@ -32,6 +32,11 @@ pt:
   cook: "Cozinhe em fogo bem baixo por {time}, mexendo com frequência, até a polenta se soltar das laterais da panela e perder a textura arenosa. Se ficar dura demais, junte água fervente."
   finish: "[Incorpore {o butter+cheese}. ]Sirva na hora ou despeje sobre uma tábua e corte quando firmar."
   tips: "No dia seguinte, fatie o que sobrar e grelhe ou frite."
+pt-PT:
+  whisk: "Ferva {o water} com {o salt} num tacho de fundo grosso. Junte {o polenta} aos poucos, mexendo sem parar, até engrossar."
+  cook: "Cozinhe em lume muito brando durante {time}, mexendo com frequência, até a polenta se soltar das paredes do tacho e perder a textura arenosa. Se ficar demasiado dura, junte água a ferver."
+  finish: "[Incorpore {o butter+cheese}. ]Sirva de imediato ou deite a polenta sobre uma tábua e corte-a quando estiver firme."
+  tips: "No dia seguinte, corte as sobras em fatias e grelhe-as ou frite-as."
 fr:
   title: "Polenta à l'italienne"
   aka: [polenta crémeuse]

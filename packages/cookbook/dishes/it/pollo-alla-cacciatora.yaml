@@ -44,6 +44,8 @@ pt:
   reduce: "[Junte {o olive}. ]Cozinhe sem tampa por {time}, até o molho encorpar."
   tips: "As coxas ficam mais suculentas do que o peito."
   serve: "Com polenta ou {bread}."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt} e {chicken=aloure-o} bem {no oil} durante {time}, em lume médio-forte, começando com a pele virada para baixo."
 fr:
   title: "Poulet alla cacciatora"
   aka: [poulet cacciatore, poulet chasseur à l'italienne]

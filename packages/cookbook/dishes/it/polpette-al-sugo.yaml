@@ -21,7 +21,7 @@ en:
   title: "Italian meatballs in tomato sauce"
   aka: [Italian meatballs, meatballs in tomato sauce]
   shape: "Soak {the bread} in {the milk} for {time} and squeeze. Mix with {the mince+egg+cheese+parsley}, plus half of {the garlic+salt}, and roll into balls {4 cm} across."
-  brown: "Brown all over in {the oil} in a wide pan over a medium-high heat, then add the rest of {the garlic}."
+  brown: "Brown the meatballs all over in {the oil} in a wide pan over a medium-high heat, then add the rest of {the garlic}."
   simmer: "Add {the tomato}, the remaining salt and a little water. Simmer half covered for {time}, until the sauce is thick and no pink is left inside the meatballs.[ Finish with {the basil}.]"
   tips: "Shape them with wet hands and a light touch, and they will stay tender."
 es:

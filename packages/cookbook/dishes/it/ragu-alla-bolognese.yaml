@@ -107,6 +107,8 @@ variants:
     pt:
       title: "Bolonhesa de lentilha"
       toast: "Junte {o lentil} e refogue por {time}.[ Regue com {o wine} e deixe evaporar.]"
+    pt-PT:
+      title: "Bolonhesa de lentilhas"
     fr:
       title: "Bolognaise de lentilles"
       toast: "Ajoutez {le lentil} et remuez {time}.[ Versez {le wine} et {wine=laissez-le} s'évaporer.]"

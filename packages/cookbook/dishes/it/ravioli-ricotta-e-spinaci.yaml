@@ -45,6 +45,10 @@ pt:
   seal: "Molhe a massa entre os montinhos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
   cook: "Cozinhe os raviólis por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa nesse molho e sirva com o resto {do cheese}."
   tips: "Estenda e recheie uma folha de cada vez: depois de seca, a massa não cola."
+pt-PT:
+  title: "Raviólis de {ricotta} e espinafres"
+  filling: "Entretanto, cozinhe {o spinach} num tacho tapado até {spinach=murchar/murcharem}, deixe amornar, {spinach=esprema-o} bem e {spinach=pique-o}. Misture com {o ricotta+nutmeg+salt} e junte metade {do cheese}."
+  cook: "Coza os raviólis durante {time} em água com sal, a ferver suavemente. Derreta {o butter}[ com {o sage}], envolva a massa neste molho e sirva com o resto {do cheese}."
 fr:
   title: "Raviolis ricotta-épinards"
   aka: [raviolis maison]

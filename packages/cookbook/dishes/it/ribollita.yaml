@@ -25,7 +25,7 @@ en:
   simmer: "Blend half of {the beans} with {the water} and add with {the kale+cabbage+potato+salt}. Simmer covered for {time}."
   steep: "Add the rest of {the beans}, then {the bread} in thin slices. Leave off the heat for {time}."
   reboil: "Bring back to a simmer and cook for {time}, stirring, until thick enough to stand a spoon in. Serve with the remaining oil and {pepper}."
-  tips: "The name means reboiled: it is best chilled overnight and reheated."
+  tips: "The name means “reboiled”, and the soup is best chilled overnight and then reheated."
 es:
   title: "Ribollita"
   aka: [sopa toscana de pan y verduras]

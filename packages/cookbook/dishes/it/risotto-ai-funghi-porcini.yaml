@@ -42,13 +42,17 @@ pt:
   ladle: "Acrescente {o stock}, uma concha de cada vez, e cozinhe em fogo médio por {time}, mexendo sempre, até os grãos ficarem al dente. Na metade do tempo, junte {o mushroom} {mushroom=salteado}."
   finish: "Fora do fogo, junte {o butter+cheese+parsley} e mexa vigorosamente. Acerte {o salt}, tampe e espere {time}."
   tips: "Mantenha {o stock} bem quente em outra panela, para não interromper a fervura do risoto."
+pt-PT:
+  title: "Risotto de cogumelos porcini"
+  brown: "[Hidrate {o dried} {dried=seco} numa concha {do stock} e {dried=pique-o}. ]Aloure {o mushroom} {mushroom=fresco} em metade {do oil} durante {time}, em lume forte, juntando {o garlic} no fim. Reserve."
+  tips: "Mantenha {o stock} bem quente noutro tacho, para não interromper a fervura do risotto."
 fr:
   title: "Risotto ai funghi"
   aka: [risotto aux champignons, risotto aux cèpes]
   brown: "[Faites tremper {le dried} {dried=séché} dans une louche {de stock}, puis {dried=hachez-le}. ]Faites dorer {le mushroom} {mushroom|frais|fraîche|frais|fraîches} {time} à feu vif dans la moitié {du oil}, en ajoutant {le garlic} à la fin. Réservez."
   toast: "Faites fondre {le onion} {time} à feu doux dans le reste d'huile. Ajoutez {le rice}[ avec {le dried} {dried=réhydraté}] et remuez {time2}.[ Versez {le wine} et laissez évaporer.]"
   ladle: "Ajoutez {le stock} louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Remettez {le mushroom} {mushroom=poêlé} à mi-cuisson."
-  finish: "Hors du feu, incorporez vivement {le butter+cheese+parsley}. Rectifiez en {salt}, couvrez et laissez reposer {time}."
+  finish: "Hors du feu, incorporez vivement {le butter+cheese+parsley}. Rectifiez l'assaisonnement en {salt}, couvrez et laissez reposer {time}."
   tips: "Gardez {le stock} à frémissement dans une autre casserole, pour ne pas interrompre la cuisson à chaque louche."
 de:
   title: "Risotto ai funghi"
@@ -61,7 +65,7 @@ de:
 it:
   title: "Risotto ai funghi"
   aka: [risotto ai funghi porcini]
-  brown: "[Ammollate {il dried} in un mestolo di {stock} e {dried=tritatelo}. ]Rosolate {il mushroom} {mushroom|fresco|fresca|freschi|fresche} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. Tenete da parte."
+  brown: "[Ammollate {il dried} {dried|secco|secca|secchi|secche} in un mestolo di {stock} e {dried=tritatelo}. ]Rosolate {il mushroom} {mushroom|fresco|fresca|freschi|fresche} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. {mushroom=Tenetelo} da parte."
   toast: "Fate appassire {il onion} nell'olio rimasto per {time} a fuoco dolce. Unite {il rice}[ con {il dried} {dried=ammollato}] e tostate per {time2}.[ Sfumate con {il wine}.]"
   ladle: "Cuocete per {time} a fuoco medio, aggiungendo {il stock} un mestolo alla volta, finché il chicco è al dente. A metà cottura unite {il mushroom} {mushroom=rosolato}."
   finish: "Fuori dal fuoco mantecate con {il butter+cheese+parsley}. Regolate di {salt}, coprite e fate riposare per {time}."

@@ -35,12 +35,14 @@ pt:
   ladle: "[Regue com {o wine} e deixe evaporar. ]Junte o caldo concha a concha por {time}, em fogo médio e mexendo, até o grão ficar al dente. Na metade do tempo, acrescente {o saffron}."
   finish: "Fora do fogo, misture com vigor o resto {do butter}[ e {o cheese}]. Acerte {o salt}, tampe e espere {time}."
   tips: "O risoto deve ondular quando se sacode a panela; se estiver firme demais, junte mais um pouco de caldo."
+pt-PT:
+  tips: "O risotto deve ondular quando se agita o tacho; se estiver demasiado firme, junte mais um pouco de caldo."
 fr:
   title: "Risotto à la milanaise"
   aka: [risotto au safran, risotto milanais]
   toast: "Faites infuser {le saffron} dans une louche {de stock}. Faites fondre {le onion} {time} à feu doux dans la moitié {du butter}, puis nacrez {le rice} {time2}."
   ladle: "[Versez {le wine} et laissez évaporer. ]Ajoutez le bouillon louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Incorporez {le saffron} à mi-cuisson."
-  finish: "Hors du feu, incorporez vivement le reste {du butter}[ et {le cheese}]. Rectifiez en {salt}, couvrez et laissez reposer {time}."
+  finish: "Hors du feu, incorporez vivement le reste {du butter}[ et {le cheese}]. Rectifiez l'assaisonnement en {salt}, couvrez et laissez reposer {time}."
   tips: "Le risotto doit onduler quand on secoue la casserole ; sinon, ajoutez un peu de liquide."
 de:
   title: "Risotto alla milanese"

@@ -36,6 +36,9 @@ pt:
   toast: "Refogue {o garlic+squid} em metade {do oil} por {time}. Junte {o rice}, regue com {o wine} e deixe evaporar."
   cook: "Acrescente o líquido reservado e depois {o stock}, aos poucos, e cozinhe por {time}, mexendo sempre. Junte {o shrimp} e cozinhe por mais {time2}. Finalize com o restante {do oil}, {o mussel+parsley}."
   tips: "O líquido {do mussel} já é salgado: prove antes de temperar."
+pt-PT:
+  title: "Risotto de marisco"
+  open: "Leve {o mussel} ao lume num tacho tapado até as conchas abrirem e deite fora as que ficarem fechadas. Retire o miolo de quase todas as outras. Coe o líquido do tacho e reserve-o."
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]

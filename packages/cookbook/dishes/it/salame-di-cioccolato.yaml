@@ -31,6 +31,9 @@ pt:
   shape: "Quebre {o biscuit} em pedacinhos e {biscuit=misture-o} ao creme[, junto com {o hazelnut}]. Embrulhe a massa em papel-manteiga, formando um rolo bem apertado com {6 cm} de espessura."
   slice: "Desembrulhe, passe no restante {do sugar} e corte em fatias."
   tips: "Não triture {o biscuit}: os pedacinhos devem aparecer nas fatias."
+pt-PT:
+  shape: "Parta {o biscuit} em pedacinhos e {biscuit=envolva-o} no creme[, juntamente com {o hazelnut}]. Embrulhe a massa em papel vegetal, formando um rolo bem apertado com {6 cm} de espessura."
+  slice: "Desembrulhe o rolo, passe-o pelo resto {do sugar} e corte-o em fatias."
 fr:
   title: "Saucisson au chocolat"
   melt: "Faites fondre {le chocolate+butter} avec {le milk} à feu très doux. Ajoutez l'essentiel {du sugar} et laissez tiédir."

@@ -18,7 +18,7 @@ en:
   aka: [veal saltimbocca, chicken saltimbocca]
   pin: "Pound {the meat} to {4 mm} thick and season with {pepper}. Lay {the ham} and {the sage} on the slices, pin with cocktail sticks and dust the underside with {the flour}."
   fry: "Fry in half of {the butter} over a medium-high heat, floured side down, for {time}. Turn and cook for {time2}, until just cooked through, and move to a warm plate."
-  sauce: "Pour {the wine} into the pan and boil down by half. Swirl in the rest of {the butter} and spoon over the meat."
+  sauce: "Pour {the wine} into the pan and boil until reduced by half. Swirl in the rest of {the butter} and spoon the sauce over the meat."
   tips: "Add no salt: the ham is salty enough."
 es:
   title: "Saltimbocca a la romana"
@@ -34,6 +34,10 @@ pt:
   fry: "Doure os bifes em metade {do butter}, em fogo médio-alto, por {time} do lado enfarinhado. Vire-os, deixe por {time2}, até cozinharem por dentro, e passe-os para um prato quente."
   sauce: "Despeje {o wine} na frigideira e reduza à metade. Incorpore o resto {do butter} e regue a carne."
   tips: "Não é preciso salgar a carne: {o ham} já tem sal suficiente."
+pt-PT:
+  pin: "Bata {o meat} até {meat=ficar/ficarem} com {4 mm} de espessura e {meat=tempere-o} com {pepper}. Ponha {o ham} e {o sage} sobre cada bife, prenda tudo com um palito e passe só o lado de baixo {pelo flour}."
+  fry: "Aloure os bifes em metade {do butter}, em lume médio-forte, durante {time} do lado enfarinhado. Vire-os, deixe-os fritar durante {time2}, até ficarem cozinhados por dentro, e passe-os para um prato quente."
+  sauce: "Deite {o wine} na frigideira e deixe reduzir para metade. Incorpore o resto {do butter} e regue a carne."
 fr:
   title: "Saltimbocca à la romaine"
   aka: [saltimbocca de veau]
@@ -50,7 +54,7 @@ de:
   tips: "Nicht salzen, der Belag ist würzig genug."
 it:
   title: "Saltimbocca alla romana"
-  pin: "Battete {il meat} a {4 mm} di spessore e insaporite con {pepper}. Fermate su ogni fetta {il ham} e {il sage} con uno stecchino e passate il lato di sotto {nel flour}."
-  fry: "Rosolate in metà {del butter} a fuoco vivace, {time} dal lato infarinato. Girate e proseguite per {time2}, finché la carne è cotta, e tenete in caldo."
+  pin: "Battete {il meat} fino a uno spessore di {4 mm} e insaporite con {il pepper}. Fermate su ogni fetta {il ham} e {il sage} con uno stecchino e passate {nel flour} solo il lato inferiore."
+  fry: "Rosolate i saltimbocca in metà {del butter} a fuoco vivace per {time}, dal lato infarinato. Girateli e proseguite per {time2}, finché la carne è cotta, poi teneteli in caldo."
   sauce: "Sfumate il fondo di cottura con {il wine} e fatelo ridurre della metà. Unite il resto {del butter} per legare la salsa e versatela sulla carne."
-  tips: "Non salate: sono già saporiti."
+  tips: "Non salate i saltimbocca: sono già saporiti."

@@ -16,9 +16,9 @@ steps: { dust: 5, fry: 2 + 5, sauce: 3 }
 en:
   title: "Scaloppine al limone"
   aka: [lemon veal escalopes, veal piccata, veal scallopini]
-  dust: "Pound {the meat} to {5 mm} thick, season with {the salt} and coat in {the flour}, shaking off the excess."
+  dust: "Pound {the meat} to a thickness of {5 mm}, season with {the salt} and coat in {the flour}, shaking off the excess."
   fry: "Fry in batches in {the oil} and half of {the butter} over a medium-high heat for {time} a side, until golden and cooked through. Lift out."
-  sauce: "Add {the lemon+water}, scrape the pan and swirl in the rest of {the butter}. Turn the slices in the sauce until it thickens[, and scatter with {the parsley}]."
+  sauce: "Add {the lemon+water}, scrape up the browned bits and swirl in the rest of {the butter}. Return the slices to the pan and turn them in the sauce until it thickens[, then scatter with {the parsley}]."
   tips: "Flour the slices at the last moment, or they turn gluey."
 es:
   title: "Escalopines al limón"

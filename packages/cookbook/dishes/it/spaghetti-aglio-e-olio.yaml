@@ -16,7 +16,7 @@ en:
   aka: [garlic and oil pasta, garlic spaghetti]
   infuse: "Meanwhile, put {the oil+garlic+chilli} in a cold frying pan. Cook over a low heat for {time}, until pale gold, then take off the heat."
   toss: "Add {the pasta} and half of the saved water. Toss over a high heat for {time}, until the sauce turns creamy[, and finish with {the parsley}]."
-  tips: "Stop before {the garlic} browns, or the whole dish will be bitter."
+  tips: "Take the pan off the heat before {the garlic} browns, or the whole dish will be bitter."
 es:
   title: "{pasta} aglio e olio"
   aka: [espaguetis al ajillo, pasta al ajillo, pasta con ajo y aceite, fideos al ajo]

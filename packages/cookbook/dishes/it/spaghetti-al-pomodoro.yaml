@@ -34,6 +34,9 @@ pt:
   sauce: "Junte {o tomato+salt} e esmague os pedaços maiores. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar, e retire {o garlic}."
   toss: "Salteie {o pasta} no molho com um pouco da água do cozimento.[ Finalize com {o basil+cheese}.]"
   tips: "Se o molho estiver ácido, deixe apurar mais e junte um fio de azeite."
+pt-PT:
+  title: "{pasta} com molho de tomate"
+  tips: "Se o molho estiver ácido, deixe-o apurar mais e junte um fio de azeite."
 fr:
   title: "Spaghettis al pomodoro"
   aka: [pâtes à la sauce tomate, spaghettis à la napolitaine, spaghettis sauce tomate]

@@ -33,6 +33,8 @@ pt:
   tips: "Tire do fogo assim que o molho envolver a massa, para não talhar."
 pt-PT:
   title: "Esparguete à carbonara"
+  crisp: "Entretanto, frite {o guanciale} numa frigideira sem óleo durante {time}, em lume médio-brando, até ficar {guanciale=estaladiço}. Tire do lume, sem deitar fora a gordura."
+  beat: "Bata {o yolk} com {o cheese+pepper} até obter uma pasta e dilua-a com uma colher da água da cozedura."
 fr:
   title: "Spaghettis à la carbonara"
   aka: [pâtes carbonara, pâtes à la carbonara, pâtes carbo]

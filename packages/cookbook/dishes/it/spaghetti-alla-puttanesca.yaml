@@ -34,6 +34,8 @@ pt:
   sauce: "Junte {o olive+caper}, mexa e acrescente {o tomato}. Cozinhe em fogo médio por {time}, até encorpar."
   toss: "Salteie {o pasta} no molho com um pouco da água do cozimento[ e polvilhe com {o parsley}]."
   tips: "Ponha pouco sal na água, porque o molho já é salgado."
+pt-PT:
+  sauce: "Junte {o olive+caper}, mexa e acrescente {o tomato}. Cozinhe em lume médio durante {time}, até o molho engrossar."
 fr:
   title: "Spaghettis alla puttanesca"
   aka: [pâtes à la puttanesca]

@@ -26,6 +26,9 @@ pt:
   pour: "Encha taças grandes com {o ice}. Despeje {o wine} e depois {o bitter}."
   stir: "Complete com {o soda} e mexa uma vez, de leve.[ Junte {o orange}.]"
   tips: "Despeje as bebidas pela parede da taça, para não perder as bolhas."
+pt-PT:
+  pour: "Encha copos de balão com {o ice}. Deite {o wine} e depois {o bitter}."
+  tips: "Deite as bebidas pela parede do copo, para não perderem o gás."
 fr:
   title: "Spritz vénitien"
   pour: "Remplissez de grands verres {de ice}. Versez {le wine}, puis {le bitter}."

@@ -17,10 +17,10 @@ items:
 steps: { cook: 20 + 60, shape: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: "Roman supplì"
-  cook: "Toast {the rice} in {the butter}, add {the passata} and stir in {the stock} a ladleful at a time, cooking for {time}, until al dente and stiff. Add {the parmesan}, spread out and cool for {time2}, moving it to the fridge once it stops steaming."
+  cook: "Toast {the rice} in {the butter}, then add {the passata}. Cook for {time}, stirring in {the stock} a ladleful at a time, until the grains are al dente and the mixture is stiff. Stir in {the parmesan}, spread the mixture out and leave to cool for {time2}, moving it to the fridge once it stops steaming."
   shape: "Shape into ovals with {the mozzarella} sealed inside. Dip in {the egg}, then in {the breadcrumbs}."
   fry: "Fry a few at a time until deep golden, and drain."
-  tips: "Eat at once, while the middle is still stringy."
+  tips: "Eat the supplì at once, while the centre is still melted and stretchy."
 es:
   title: "Supplì romanos"
   cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que {el rice} quede al dente y seco. Incorpora {el parmesan}, extiende la mezcla en una fuente y enfríala {time2} en la nevera."
@@ -33,6 +33,9 @@ pt:
   shape: "Modele croquetes ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
   fry: "Frite poucos de cada vez, até dourarem bem, e escorra."
   tips: "Sirva na hora, enquanto o queijo do recheio ainda está derretido."
+pt-PT:
+  shape: "Molde croquetes ovais com {o mozzarella} no centro. Passe-os {pelo egg} e {pelo breadcrumbs}."
+  fry: "Frite os croquetes, poucos de cada vez, até ficarem bem dourados, e escorra-os."
 fr:
   title: "Supplì romains"
   cook: "Nacrez {le rice} dans {le butter} et ajoutez {le passata}. Versez {le stock} louche par louche et laissez cuire {time}, jusqu'à ce que les grains soient al dente et aient absorbé tout le liquide. Incorporez {le parmesan}, étalez la préparation dans un plat et réservez-la {time2} au frais."
@@ -47,7 +50,7 @@ de:
   tips: "Die Supplì sofort essen, solange {der mozzarella} noch Fäden zieht."
 it:
   title: "Supplì al telefono"
-  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché il risotto è al dente e asciutto. Mantecate con {il parmesan}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
+  cook: "Tostate {il rice} {nel butter}, unite {il passata} e cuocete per {time}, aggiungendo {il stock} un mestolo alla volta, finché il risotto è al dente e asciutto. Mantecatelo con {il parmesan}, allargatelo su un vassoio e fatelo raffreddare in frigorifero per {time2}."
   shape: "Con le mani umide formate delle crocchette ovali, racchiudendo al centro {il mozzarella}. Per impanarle, passatele prima {nel egg} e poi {nel breadcrumbs}."
   fry: "Friggete pochi supplì alla volta, finché sono ben dorati, e scolateli."
   tips: "Mangiateli subito, finché filano."

@@ -16,9 +16,9 @@ items:
 steps: { cream: 8, fold: 5, layer: 10, chill: 6h, dust: 1 }
 en:
   title: "Tiramisu"
-  cream: "Separate {the egg} and whisk the whites with half of {the sugar} to firm peaks. In another bowl, whisk the yolks with the rest until pale and thick."
+  cream: "Separate {the egg} and whisk the whites with half of {the sugar} to firm peaks. In another bowl, whisk the yolks with the remaining sugar until pale and thick."
   fold: "Beat {the mascarpone} into the yolks just until smooth, then fold in the whites."
-  layer: "Dip {the ladyfinger} briefly in {the coffee}[ mixed with {the marsala}] and lay half of them in a {pan 20x30} dish. Spread with half of the mixture, then repeat both layers."
+  layer: "Dip {the ladyfinger} briefly in {the coffee}[ mixed with {the marsala}] and lay half of them in a {pan 20x30} dish. Spread with half of the creamy mixture, then repeat both layers."
   dust: "Sift {the cocoa} over the top just before serving."
   tips: "The eggs stay raw, so use pasteurised ones for children and anyone pregnant, elderly or unwell."
 es:
@@ -35,6 +35,8 @@ pt:
   layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ misturado com {o marsala}] e use metade {ladyfinger|dele|dela|deles|delas} para forrar uma travessa de {pan 20x30}. Espalhe por cima metade do creme e repita as camadas."
   dust: "Peneire {o cocoa} por cima na hora de servir."
   tips: "A receita leva ovos crus: use ovos pasteurizados se for servir a crianças, grávidas, idosos ou pessoas doentes."
+pt-PT:
+  fold: "Junte {o mascarpone} ao creme de gemas, mexa só até ficar liso e envolva as claras delicadamente."
 fr:
   title: "Tiramisu"
   aka: [tiramisu au café]

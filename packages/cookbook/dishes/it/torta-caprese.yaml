@@ -36,6 +36,10 @@ pt:
   fold: "Junte às gemas {o chocolate} {chocolate=derretido} e {o almond}. Incorpore as claras delicadamente e espalhe a massa em uma forma de aro removível de {pan 24}, forrada."
   bake: "Asse por {time}, até se formar uma crosta fina e o palito sair com algumas migalhas. Espere {time2} e desenforme com o fundo virado para cima.[ Polvilhe com {o icing}.]"
   tips: "Enquanto está quente, a torta é frágil: não tenha pressa de desenformar."
+pt-PT:
+  title: "Bolo caprese"
+  fold: "Junte às gemas {o chocolate} {chocolate=derretido} e {o almond}. Envolva delicadamente as claras e espalhe a massa numa forma de aro amovível de {pan 24}, forrada."
+  tips: "Enquanto está quente, o bolo é frágil: não tenha pressa de o desenformar."
 fr:
   title: "Torta caprese"
   aka: [gâteau caprese, gâteau chocolat amandes sans farine]

@@ -20,7 +20,7 @@ en:
   aka: [nonna's apple cake]
   cut: "Dice half of {the apple} and thinly slice the rest.[ Toss with the juice of {the lemon}.]"
   batter: "Whisk {the egg+salt} with all but a little of {the sugar} for {time}, until pale and thick. Stir in {the butter+milk}[ with the zest of {the lemon}], then fold in {the flour+powder}, followed by the diced fruit."
-  top: "Spread in a lined {pan 24} springform tin. Fan the slices on top and sprinkle with the last of {the sugar}."
+  top: "Spread the batter in a lined {pan 24} springform tin. Fan the fruit slices out on top and sprinkle with the rest of {the sugar}."
   bake: "Bake for {time}, until a skewer comes out clean."
   tips: "If the top browns early, cover it loosely with foil."
 es:

@@ -25,7 +25,7 @@ en:
   cool: "Cool in the liquid for {time}, then lift out and chill for {time2}. Keep some of the liquid."
   sauce: "Blend {the tuna+anchovy+lemon} with half of {the caper} and a little of the liquid until smooth. Fold in {the mayonnaise}."
   plate: "Slice the meat as thinly as you can and lay on a platter. Cover with the sauce and the rest of {the caper}."
-  tips: "It improves after a few hours in the fridge under its sauce."
+  tips: "The dish tastes even better if the meat is left in its sauce in the fridge for a few hours."
 es:
   title: "Vitello tonnato"
   aka: [ternera con salsa de atún]

@@ -33,6 +33,10 @@ pt:
   cook: "Leve a tigela ao banho-maria, em fogo baixo, sem deixar que o fundo toque na água. Bata sem parar por {time}, até o creme ficar quente, triplicar de volume e cair do batedor em fita."
   pour: "Distribua em taças e sirva morno[, com {o biscuits}]."
   tips: "Se o creme começar a talhar nas bordas, retire a tigela do banho-maria e continue a bater."
+pt-PT:
+  whisk: "Bata {o yolk+sugar} numa taça resistente ao calor durante {time}, até obter um creme esbranquiçado, e junte {o marsala}."
+  cook: "Leve a taça a banho-maria, em lume brando, sem deixar que o fundo toque na água. Bata sem parar durante {time}, até o creme ficar quente, triplicar de volume e cair do batedor em fita."
+  tips: "Se o creme começar a talhar nas bordas, retire a taça do banho-maria e continue a bater."
 fr:
   title: "Sabayon italien"
   aka: [sabayon, sabayon au marsala]

@@ -33,6 +33,8 @@ pt:
   fry: "Refogue {o onion+capsicum+hot+thyme} {no oil} em fogo médio por {time}. Junte {o tomato} e o peixe e cozinhe por {time2}."
   fold: "Ponha {o ackee} por cima, tampe e aqueça em fogo baixo por {time}. Misture uma só vez, para a fruta não se desfazer, e tempere com {pepper}."
   tips: "Use apenas ackee em conserva: a fruta fresca é tóxica se não estiver bem madura e limpa."
+pt-PT:
+  desalt: "Demolhe {o cod} no frigorífico durante {time}, mudando a água duas vezes. {cod=Coza-o} em água limpa durante {time2}, {cod=escorra-o} e {cod=desfie-o}, retirando a pele e as espinhas."
 fr:
   title: Akée à la morue
   desalt: "Dessalez {le cod} {time} au réfrigérateur en changeant l'eau deux fois. Pochez le poisson {time2}, égouttez-le et effeuillez-le en retirant la peau et les arêtes."

@@ -22,8 +22,8 @@ en:
   title: Jamaican brown stew chicken
   marinate: "Toss {the chicken} with {the onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} and chill for {time}."
   brown: "Lift out the meat, scraping the vegetables back into the marinade. Fry the pieces in {the oil} in a heavy pot over a medium-high heat for {time}, until very dark brown all over."
-  stew: "Add the marinade with its vegetables and fry for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
-  tips: "Pat the pieces dry and brown only a few at a time: the colour of the sauce comes from this crust."
+  stew: "Add the marinade with its vegetables and fry for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until the meat is cooked through and the sauce is thick."
+  tips: "Pat the pieces of meat dry and brown only a few at a time, as a dark crust is what gives the sauce its colour."
 es:
   title: Pollo guisado jamaicano
   marinate: "Mezcla {el chicken} con {el onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} y refrigera {time}."
@@ -36,6 +36,8 @@ pt:
   brown: "Retire a carne da marinada e reserve o líquido e os legumes. Frite a carne {no oil} em fogo alto por {time}, até ficar bem corada."
   stew: "Junte a marinada reservada, refogue por {time} e acrescente {o ketchup+water}. Cozinhe por {time2} com a panela semitampada, até a carne ficar bem cozida e o molho engrossar."
   tips: "Seque bem a carne e doure poucos pedaços de cada vez: é a crosta dourada que dá cor ao molho."
+pt-PT:
+  title: "Frango guisado à jamaicana"
 fr:
   title: Ragoût de poulet jamaïcain
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."

@@ -44,6 +44,10 @@ pt:
   thicken: "Junte {o potato} e cozinhe sem tampa por {time}, até a carne ficar macia e o molho engrossar. Retire {o chilli}."
   tips: "Se usar carne com osso, o molho fica mais saboroso."
   serve: "Com {rice}."
+pt-PT:
+  brown: "Toste o resto {do curry} {no oil} durante alguns segundos. Junte a carne e aloure-a durante {time} em lume médio-forte."
+  simmer: "Acrescente {o onion+thyme+chilli+water}. Tape e cozinhe em lume brando durante {time}, juntando mais água se for preciso."
+  thicken: "Junte {o potato} e cozinhe sem tampa durante {time}, até a carne ficar tenra e o molho engrossar. Retire {o chilli}."
 fr:
   title: "Curry de cabri jamaïcain"
   aka: [curry de chèvre, curry de cabri]
@@ -66,8 +70,8 @@ it:
   title: "Curry di capra giamaicano"
   aka: [capra al curry]
   marinate: "Massaggiate {il meat} con {il garlic+ginger+allspice+salt}, unendo gran parte {del curry}. Lasciate almeno {time} in frigorifero."
-  brown: "Tostate il resto {del curry} {nel oil} per pochi secondi. Unite la carne e rosolatela {time} a fuoco vivace."
-  simmer: "Aggiungete {il onion+thyme+chilli+water}. Coprite e fate sobbollire {time}, bagnando se serve."
-  thicken: "Unite {il potato} e cuocete {time} senza coperchio, finché la carne è tenera e il sugo denso. Togliete {il chilli}."
-  tips: "Con l'osso il sugo viene più ricco."
+  brown: "Tostate il resto {del curry} {nel oil} per pochi secondi. Unite la carne e rosolatela per {time} a fuoco vivace."
+  simmer: "Aggiungete {il onion+thyme+chilli+water}. Coprite e fate sobbollire per {time}, unendo altra acqua se serve."
+  thicken: "Unite {il potato} e cuocete per {time} senza coperchio, finché la carne è tenera e il sugo denso. Togliete {il chilli}."
+  tips: "Se usate carne con l'osso, il sugo viene più saporito."
   serve: "Con {rice}."

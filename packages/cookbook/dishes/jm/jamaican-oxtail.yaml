@@ -39,6 +39,10 @@ pt:
   stew: "Acrescente {o onion+thyme+hot+water}. Tampe e cozinhe em fogo baixo por {time}, até a carne se soltar do osso."
   finish: "Retire a gordura[ e {o hot}]. Junte {o beans+carrot} e ferva sem tampa por {time}, até o molho encorpar."
   tips: "Cuidado para não romper {o hot} ao mexer, ou o molho fica picante demais."
+pt-PT:
+  marinate: "Tempere {o oxtail} com {o garlic+allspice+soy+salt} e {oxtail=leve-o} ao frigorífico durante {time}."
+  brown: "Num tacho de fundo grosso, derreta {o sugar} {no oil} até escurecer. Junte a carne com cuidado e aloure-a durante {time}."
+  tips: "Tenha cuidado para não rebentar {o hot} ao mexer, senão o molho fica demasiado picante."
 fr:
   title: Queue de bœuf à la jamaïcaine
   marinate: "Frottez {le oxtail} avec {le garlic+allspice+soy+salt} et réfrigérez {time}."

@@ -25,7 +25,7 @@ en:
   title: Jamaican beef patties
   dough: "Rub {the butter} roughly into {the flour+turmeric} with half of {the salt}. Bind with {the cold} and chill for {time2}."
   filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+thyme+breadcrumbs+stock} with the rest of {the salt}, simmer for {time2} until thick, and cool."
-  shape: "Roll the dough out to {3 mm} and cut out {15 cm} rounds. Fill, dampen the edges, fold over and seal with a fork."
+  shape: "Roll the dough out to a thickness of {3 mm} and cut out {15 cm} rounds. Spoon some filling onto each, dampen the edges, fold over and seal with a fork."
   bake: "Prick the tops and bake on a lined tray for {time}, until crisp."
   tips: "For a flakier crust, roll the dough out and fold it like a letter a few times before chilling."
 es:
@@ -42,6 +42,12 @@ pt:
   shape: "Estenda a massa com {3 mm} de espessura e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
   bake: "Fure os pastéis por cima e asse-os em uma assadeira forrada por {time}, até ficarem crocantes."
   tips: "Para uma massa mais folhada, estenda-a e dobre-a em três algumas vezes antes de levá-la à geladeira."
+pt-PT:
+  dough: "Esfarele {o butter} com {o flour+turmeric}, juntando metade {do salt}. Ligue a massa com {o cold} e leve-a ao frigorífico durante {time2}."
+  filling: "Refogue {o beef+onion+hot} durante {time}, até a carne perder a cor rosada. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar durante {time2} e espere que arrefeça."
+  shape: "Estenda a massa com {3 mm} de espessura e corte discos de {15 cm}. Recheie-os, humedeça a borda, dobre-os e feche-os com um garfo."
+  bake: "Pique os pastéis por cima e leve-os ao forno, num tabuleiro forrado, durante {time}, até ficarem crocantes."
+  tips: "Para uma massa mais folhada, estenda-a e dobre-a em três algumas vezes antes de a levar ao frigorífico."
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."

@@ -23,7 +23,7 @@ en:
   marinate: "Blend {the chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} to a paste. Slash {the chicken}, rub the paste in, wearing gloves, and chill for at least {time}."
   roast: "Arrange the pieces skin side up in a roasting tin and roast for {time}, basting once, until cooked through at the bone."
   char: "Finish over hot coals or under a hot grill for {time}, until blackened in places. Rest for {time2}."
-  tips: "Leave the seeds in for the full Jamaican heat."
+  tips: "For the full Jamaican heat, leave the seeds in when you make the marinade."
   serve: "With {rice} and fried {plantain.sg}."
 es:
   title: "Pollo jerk jamaicano"
@@ -41,6 +41,9 @@ pt:
   char: "Termine na brasa ou sob o grill por {time}, até chamuscar em alguns pontos. Deixe descansar por {time2}."
   tips: "Se quiser o prato tão picante quanto na Jamaica, não retire as sementes {do chilli}."
   serve: "Com {rice} e {plantain.sg} frita."
+pt-PT:
+  char: "Termine nas brasas ou sob o grill do forno durante {time}, até a pele ficar tostada aqui e ali. Deixe repousar durante {time2}."
+  tips: "Se quiser o prato tão picante como na Jamaica, não retire as sementes {do chilli}."
 fr:
   title: "Poulet jerk"
   aka: [poulet jamaïcain]

@@ -36,6 +36,8 @@ pt:
   cook: "Junte {o rice}[ e ponha {o chilli} por cima, sem {chilli=furá-lo}]. Tampe bem e cozinhe em fogo mínimo por {time}, até o líquido secar."
   rest: "Deixe descansar por {time} fora do fogo. Retire os temperos inteiros e solte o arroz com um garfo."
   tips: "Para dar mais cor ao arroz, troque parte da água pelo caldo {do beans}."
+pt-PT:
+  cook: "Junte {o rice}[ e ponha {o chilli} por cima, sem {chilli|o|a|os|as} furar]. Tape bem e deixe cozer em lume mínimo durante {time}, até o líquido secar."
 fr:
   title: "Riz jamaïcain aux haricots rouges"
   aka: [riz jamaïcain]

@@ -19,7 +19,7 @@ en:
   drain: "Wrap {the tofu} in kitchen paper, set a plate on top and drain for {time}. Cut into large cubes."
   sauce: "Bring {the dashi+soy+mirin} to a simmer and keep hot."
   fry: "Coat the cubes in {the starch} and fry at once for {time}, turning gently, until crisp and barely coloured."
-  bowl: "Put in bowls and pour the broth around them.[ Top with {the daikon+green}.]"
+  bowl: "Divide the fried cubes among bowls and pour the broth around them.[ Top with {the daikon+green}.]"
   tips: "Keep the pieces apart in the oil, or they stick together."
 es:
   title: "Tofu agedashi"
@@ -37,6 +37,10 @@ pt:
   fry: "Passe os cubos {no starch} e frite-os em seguida, por {time}, virando com cuidado, até ficarem crocantes, mas ainda claros."
   bowl: "Distribua {o tofu} em tigelas e despeje o caldo em volta.[ Finalize com {o daikon+green}.]"
   tips: "Mantenha os cubos afastados no óleo, para não colarem."
+pt-PT:
+  fry: "Passe os cubos {pelo starch} e frite-os de imediato durante {time}, virando-os com cuidado, até ficarem estaladiços, mas ainda claros."
+  bowl: "Distribua {o tofu} por tigelas e deite o caldo à volta.[ Termine com {o daikon+green}.]"
+  tips: "Mantenha os cubos afastados no óleo, para não se colarem."
 fr:
   title: "Tofu agedashi"
   aka: [tofu frit japonais]

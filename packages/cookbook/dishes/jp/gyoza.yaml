@@ -66,10 +66,10 @@ de:
 it:
   title: "Gyoza"
   aka: [ravioli giapponesi]
-  fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e strizzate. Impastate con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno è ben legato."
-  fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino alla volta. Inumidite il bordo, piegate a metà e chiudete formando delle piegoline."
-  fry: "Dorate la base {nel oil} per {time} in un'ampia padella antiaderente. Versate {il water}, coprite e lasciate {time2} a fuoco medio, finché il ripieno è ben cotto."
-  crisp: "Scoprite e proseguite {time}, finché la padella è asciutta e la base croccante."
+  fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e {cabbage=strizzatelo}. {cabbage=Impastatelo} con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno è ben legato."
+  fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino per ogni gyoza. Inumidite i bordi, piegate a mezzaluna e sigillate formando delle piegoline."
+  fry: "In un'ampia padella antiaderente fate dorare la base dei gyoza {nel oil} per {time}. Versate {il water}, coprite e cuocete per {time2} a fuoco medio, finché il ripieno è ben cotto."
+  crisp: "Togliete il coperchio e proseguite la cottura per {time}, finché l'acqua è evaporata e la base dei gyoza è croccante."
   tips: "I gyoza si congelano crudi e si cuociono senza scongelarli."
   serve: "Con {soy-sauce} e {rice-vinegar} in parti uguali."
 variants:

@@ -19,7 +19,7 @@ en:
   steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   base: "Bring {the dashi+soy+mirin+sugar} to the boil in a wide pan. Add {the onion} and simmer for {time}, until translucent."
   simmer: "Add {the beef} slice by slice. Skim and simmer gently for {time}."
-  bowl: "Pile onto bowls of {rice} and spoon over some broth.[ Top with {the pickle}.]"
+  bowl: "Divide {the rice} between bowls, pile the meat on top and spoon over some of the broth.[ Top with {the pickle}.]"
   tips: "Half-frozen meat is easy to slice paper-thin."
 es:
   title: "Gyudon"

@@ -16,7 +16,7 @@ en:
   title: "Chicken karaage"
   aka: [Japanese fried chicken]
   marinate: "Mix {the chicken} with {the soy+sake+ginger+garlic} and marinate in the fridge for {time}."
-  fry: "Drain and roll each piece in {the starch}. Fry in batches for {time}, until pale gold, then rest on a rack for {time2}."
+  fry: "Drain the meat and roll each piece in {the starch}. Fry in batches for {time}, until pale gold, then rest on a rack for {time2}."
   crisp: "Heat the oil to {temp} and fry again for {time}, until deep golden and cooked through."
   tips: "Coat the pieces just before frying, so that the crust stays light."
   serve: "With wedges of {lemon.sg}."
@@ -36,6 +36,10 @@ pt:
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até dourar e cozinhar por completo."
   tips: "Empane só na hora de fritar, para a crosta ficar leve."
   serve: "Com gomos de {lemon.sg}."
+pt-PT:
+  fry: "Escorra {o chicken} e passe os pedaços {pelo starch}. Frite-os, poucos de cada vez, durante {time}, sem alourar muito, e deixe-os repousar durante {time2} sobre uma grelha."
+  crisp: "Aqueça o óleo a {temp} e frite-os de novo durante {time}, até ficarem dourados e bem cozinhados."
+  tips: "Passe os pedaços {pelo starch} só no momento de os fritar, para a crosta ficar leve."
 fr:
   title: "Poulet karaage"
   aka: [poulet frit japonais]
@@ -55,8 +59,8 @@ de:
 it:
   title: "Pollo karaage"
   aka: [pollo fritto giapponese]
-  marinate: "Mescolate {il chicken} con {il soy+sake+ginger+garlic} e fate marinare {time} in frigorifero."
-  fry: "Sgocciolate e passate ogni pezzo {nel starch}. Friggete pochi pezzi alla volta per {time}, poi fate riposare {time2} su una griglia."
-  crisp: "Portate l'olio a {temp} e friggete ancora {time}, finché la carne è dorata e ben cotta."
+  marinate: "Mescolate {il chicken} con {il soy+sake+ginger+garlic} e fate marinare per {time} in frigorifero."
+  fry: "Sgocciolate i bocconcini e passateli {nel starch}. Friggeteli pochi alla volta per {time}, poi fateli riposare per {time2} su una griglia."
+  crisp: "Portate l'olio a {temp} e friggete di nuovo i bocconcini per {time}, finché sono dorati e ben cotti."
   tips: "Impanate all'ultimo momento: la crosta resta leggera."
   serve: "Con spicchi di {lemon.sg}."

@@ -38,6 +38,12 @@ pt:
   steam: "Enquanto isso, lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   thicken: "Tire do fogo a panela dos legumes e dissolva {o roux} no caldo. Volte ao fogo baixo e mexa por {time}, até engrossar. Sirva ao lado {do rice}."
   tips: "Rale um pouco de {apple.sg} no molho para dar a doçura do karê caseiro."
+pt-PT:
+  title: "Caril japonês"
+  fry: "Refogue {o onion} {no oil} durante {time}, em lume médio. Junte {o meat} e deixe alourar durante {time2}."
+  steam: "Entretanto, lave {o rice} até a água sair limpa e {rice=coloque-o} num tacho, sem sal, com uma vez e um quarto o seu volume de água. Quando ferver, tape e deixe cozer durante {time} em lume mínimo; deixe repousar durante {time2} fora do lume, sem destapar."
+  thicken: "Retire do lume a panela dos legumes e dissolva {o roux} no caldo. Leve de novo a lume brando e mexa durante {time}, até engrossar. Sirva com {o rice}."
+  tips: "Rale um pouco de {apple.sg} para o molho, para lhe dar a doçura da versão caseira."
 fr:
   title: "Curry japonais"
   aka: [riz au curry japonais]
@@ -57,10 +63,10 @@ de:
 it:
   title: "Curry giapponese"
   aka: [riso al curry giapponese]
-  fry: "Fate appassire {il onion} {nel oil} per {time} a fuoco medio. Unite {il meat} e rosolate {time2}."
-  simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete {time} con il coperchio socchiuso, finché tutto è tenero e ben cotto."
-  steam: "Intanto lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
-  thicken: "Fuori dal fuoco sciogliete {il roux} nella pentola. Fate addensare {time} a fuoco dolce, mescolando, e servite accanto {al rice}."
+  fry: "Fate appassire {il onion} {nel oil} per {time} a fuoco medio. Unite {il meat} e {meat=fatelo} rosolare per {time2}."
+  simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete per {time} con il coperchio socchiuso, finché tutto è tenero e ben cotto."
+  steam: "Intanto lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con una volta e un quarto il suo volume di acqua, senza sale. Quando bolle, coprite e cuocete per {time} a fuoco minimo, poi lasciate riposare per {time2} a fuoco spento, senza togliere il coperchio."
+  thicken: "Fuori dal fuoco sciogliete {il roux} nella pentola delle verdure. Fate addensare per {time} a fuoco dolce, mescolando, e servite con {il rice}."
   tips: "Grattugiate un po' di {apple.sg} nella salsa per addolcirla."
 variants:
   vegan:
@@ -69,6 +75,8 @@ variants:
     en: { title: "Japanese vegetable curry" }
     es: { title: "Curry japonés de verduras" }
     pt: { title: "Karê de legumes" }
+    pt-PT:
+      title: "Caril japonês de legumes"
     fr: { title: "Curry japonais aux légumes" }
     de: { title: "Japanisches Gemüsecurry" }
     it: { title: "Curry giapponese di verdure" }

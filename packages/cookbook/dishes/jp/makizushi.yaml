@@ -22,8 +22,8 @@ en:
   cook: "Wash {the rice} until the water runs clear. Bring to the boil with {the water}, cover and cook on the lowest heat for {time}, then rest off the heat for {time2}."
   season: "Dissolve {the sugar+salt} in {the vinegar}. Fold through the hot rice in a wide dish and cool for {time} under a damp cloth."
   roll: "[{?fish}Raw fish must be sushi-grade and have been frozen; keep it chilled until the last moment. ]Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the fish+cucumber+avocado} across it and roll firmly."
-  cut: "Rest seam side down, then slice with a sharp, wet knife."
-  tips: "Eat them straight away: chilling hardens the rice."
+  cut: "Let the rolls rest seam side down, then slice them with a sharp, wet knife."
+  tips: "Eat the rolls straight away, as chilling hardens the rice."
   serve: "With {soy-sauce}, {wasabi} and {pickled-ginger}."
 es:
   title: "Sushi maki"
@@ -43,6 +43,9 @@ pt:
   cut: "Deixe os rolos descansarem um pouco com a emenda para baixo e fatie-os com uma faca afiada e molhada."
   tips: "Coma logo: o frio endurece o arroz."
   serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
+pt-PT:
+  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido previamente congelado; mantenha-o no frio até ao último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fila de {fish+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
+  cut: "Deixe repousar um pouco os rolos, com a união virada para baixo, e corte-os às rodelas com uma faca afiada e molhada."
 fr:
   title: "Makis"
   aka: [sushis, sushis maison, makis au saumon]
@@ -95,6 +98,7 @@ variants:
       roll: "Posate un foglio di {nori} sulla stuoia, con il lato ruvido verso l'alto. Con le mani bagnate stendetevi uno strato sottile di riso, lasciando libero un bordo di {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate ben stretto e preparate allo stesso modo gli altri rotoli."
     pt-PT:
       title: "Sushi maki de salmão fumado"
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fila de {smoked+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
   surimi:
     drop: [fish]
     items:
@@ -108,6 +112,8 @@ variants:
     pt:
       title: "Sushi maki com {surimi}"
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fileira de {surimi+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
+    pt-PT:
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres na borda de cima. Faça uma fila de {surimi+cucumber+avocado} e enrole com firmeza. Repita com as outras folhas."
     fr:
       title: "Makis {au surimi}"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse vers le haut. Les mains mouillées, étalez une fine couche de riz en laissant une bande libre de {2 cm}. Alignez un peu {de surimi+cucumber+avocado} et roulez bien serré. Formez les autres rouleaux de la même façon."

@@ -22,7 +22,7 @@ en:
   fry: "Heat {the oil} in a large frying pan over a medium heat. Shape the mixture into rounds {2 cm} thick[, lay {the bacon} on top] and cook for {time}, until browned underneath."
   flip: "Flip, cover and cook for {time}, until cooked through. Flip back and cook uncovered for {time2}."
   top: "Mix {the ketchup+worcester} and brush over the top.[ Drizzle with {the mayo} in a zigzag.]"
-  tips: "Do not press with the spatula, or they turn dense."
+  tips: "Do not press down on the okonomiyaki with the spatula, or they will turn out dense."
 es:
   title: "Okonomiyaki"
   aka: [tortilla japonesa de col]
@@ -39,6 +39,9 @@ pt:
   flip: "Vire, tampe e cozinhe por {time}, até firmar por dentro. Vire de novo e deixe por {time2} sem tampa."
   top: "Misture {o ketchup+worcester} e pincele os discos com esse molho.[ Decore com {o mayo}, em zigue-zague.]"
   tips: "Não aperte com a espátula, ou a massa fica pesada."
+pt-PT:
+  flip: "Vire os discos, tape e cozinhe durante {time}, até ficarem firmes por dentro. Vire-os de novo e deixe-os ao lume durante {time2}, sem tampa."
+  tips: "Não calque os discos com a espátula, senão a massa fica pesada."
 fr:
   title: "Okonomiyaki"
   aka: [galette japonaise au chou]

@@ -37,6 +37,9 @@ pt:
   wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina de ovo; quando firmar, ponha arroz no centro e dobre os lados."
   plate: "Vire a omelete no prato, com a emenda para baixo, e decore com o restante {do ketchup}."
   tips: "Já no prato, cubra a omelete com papel absorvente e ajeite-a com as mãos, para lhe dar um formato oval."
+pt-PT:
+  wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina de ovo; quando prender, ponha arroz no centro e dobre os lados."
+  plate: "Vire a omelete para o prato, com a união para baixo, e decore com o restante {do ketchup}."
 fr:
   title: "Omurice"
   aka: [omelette japonaise au riz]

@@ -37,6 +37,11 @@ pt:
   shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Tire um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
   wrap: "Na hora de comer, envolva cada onigiri em uma tira de {nori}."
   tips: "Modele o arroz ainda morno: depois de frio, ele não dá liga."
+pt-PT:
+  cook: "Lave bem {o rice} e {rice=leve-o} ao lume com {o water}. Quando ferver, tape, deixe cozer durante {time} em lume mínimo e depois repousar durante {time2}."
+  cool: "Solte os grãos[, junte {o sesame}] e espere até lhes conseguir tocar.[ Esmague {o tuna}[ com {o mayo}].]"
+  shape: "Molhe as mãos e esfregue-as com um pouco de {salt}. Pegue num punhado de arroz[, ponha no centro uma colherzinha de {tuna}] e aperte-o ligeiramente, rodando-o, até formar um triângulo."
+  tips: "Molde o arroz ainda morno: depois de frio, já não liga."
 fr:
   title: "Onigiri"
   aka: [boulettes de riz japonaises]

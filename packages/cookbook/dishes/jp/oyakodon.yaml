@@ -37,6 +37,9 @@ pt:
   set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
   bowl: "Distribua {o rice} por tigelas e cubra com o conteúdo da frigideira, incluindo o caldo."
   tips: "Bata pouco {o egg}, sem misturar por completo a clara e a gema: a textura fica mais sedosa."
+pt-PT:
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} num tacho, sem sal, com uma medida e um quarto de água por cada medida de {rice}. Quando ferver, tape e deixe cozer durante {time} em lume muito brando. Deixe repousar durante {time2} fora do lume, sem destapar."
+  simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} durante {time}, numa frigideira onde tudo caiba numa camada fina. Junte {o chicken} e deixe ao lume durante {time2}, até a carne estar bem cozinhada."
 fr:
   title: "Oyakodon"
   aka: [donburi au poulet]

@@ -16,7 +16,7 @@ steps: { mix: 2, fry: 4, glaze: 3 + 1 }
 en:
   title: "Shogayaki"
   aka: [Japanese ginger pork, ginger pork]
-  mix: "Stir together {the ginger+soy+mirin+sugar}. Dust {the pork} lightly with {the starch}."
+  mix: "For the sauce, stir together {the ginger+soy+mirin+sugar}. Dust {the pork} lightly with {the starch}."
   fry: "Fry the slices in {the oil} over a medium-high heat for {time}, turning once, until no longer pink. Lift out."
   glaze: "Soften {the onion} in the pan for {time}. Put the meat back in, add the sauce and toss for {time2}, until glazed."
   tips: "Nick the edges of the slices so that they do not curl."

@@ -38,6 +38,11 @@ pt:
   layers: "Unte de novo e despeje outra camada, levantando o rolo para ela escorrer por baixo. Enrole-a sobre a primeira e repita até a mistura acabar."
   rest: "Embrulhe o rolo em uma esteira de bambu ou em papel absorvente e espere {time}, para que firme. Corte em fatias grossas."
   tips: "Não faz mal se as primeiras camadas rasgarem: só a última aparece."
+pt-PT:
+  first: "Unte uma frigideira antiaderente pequena com parte {do oil} e leve-a a lume médio. Deite uma camada fina da mistura e, quando estiver quase firme, enrole-a até à borda da frigideira."
+  layers: "Unte de novo e deite outra camada, levantando o rolo para que escorra por baixo. Enrole-a sobre a primeira e repita até a mistura acabar."
+  rest: "Embrulhe o rolo numa esteira de bambu ou em papel absorvente e espere {time}, para que ganhe firmeza. Corte-o em fatias grossas."
+  tips: "Não faz mal se as primeiras camadas se rasgarem: só a última fica à vista."
 fr:
   title: "Tamagoyaki"
   aka: [omelette japonaise]
@@ -57,8 +62,8 @@ de:
 it:
   title: "Tamagoyaki"
   aka: [frittata giapponese]
-  beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma. Si prepara un rotolo ogni due porzioni, quindi dividete il composto se ne cucinate di più."
-  first: "Ungete un padellino antiaderente con parte {del oil}, a fuoco medio. Versate uno strato sottile e, quando è quasi rappreso, arrotolatelo verso un lato."
-  layers: "Ungete ancora e versate un altro strato, sollevando il rotolo perché il composto scorra sotto. Avvolgete il nuovo strato sul primo e ripetete fino alla fine."
-  rest: "Stringete il rotolo per {time} in una stuoia o nella carta per fissare la forma, poi tagliate a fette spesse."
+  beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma. Calcolate un rotolo ogni due persone: se i commensali sono di più, dividete il composto in più parti."
+  first: "Scaldate a fuoco medio un padellino antiaderente e ungetelo con parte {del oil}. Versate uno strato sottile di composto e, quando è quasi rappreso, arrotolatelo verso un lato del padellino."
+  layers: "Ungete ancora il padellino e versate un altro strato, sollevando il rotolo perché il composto scorra sotto. Avvolgete il nuovo strato sul primo e ripetete fino a esaurire il composto."
+  rest: "Stringete il rotolo in una stuoia di bambù o nella carta da cucina e lasciatelo così per {time} per fissarne la forma, poi tagliatelo a fette spesse."
   tips: "Non importa se i primi strati si rompono: si vede solo l'ultimo."

@@ -19,7 +19,7 @@ steps: { heat-frying-oil: "5, 175C, of oil", batter: "2, during", dust: "2, duri
 en:
   title: "Tempura"
   aka: [vegetable tempura, prawn tempura]
-  batter: "Stir {the water+yolk} into {the flour} with a few strokes of chopsticks, leaving lumps."
+  batter: "For the batter, stir {the water+yolk} into {the flour} with chopsticks, using just a few strokes so that it stays lumpy."
   dust: "Pat {the sweet+eggplant+bell+shrimp} very dry and dust with {the starch}."
   fry: "Dip a few pieces at a time in the batter and fry for {time}, until crisp, pale and cooked through. Drain on a rack and sprinkle with {salt}."
   tips: "Keep the batter cold and barely mixed, or the coating turns heavy."
@@ -40,6 +40,12 @@ pt:
   fry: "Passe poucos pedaços de cada vez na massa e frite por {time}, até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
   tips: "Mantenha a massa gelada e mexa-a o mínimo possível, ou ela fica pesada."
   serve: "Na hora, com um molho de {dashi}, {soy-sauce} e {mirin} para mergulhar os pedaços."
+pt-PT:
+  title: "Tempura"
+  dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e {sweet+eggplant+bell+shrimp=polvilhe-o} com {o starch}."
+  fry: "Passe poucos pedaços de cada vez pelo polme e frite-os durante {time}, até ficarem crocantes, claros e cozidos por dentro. Escorra-os numa grelha e tempere-os com {salt}."
+  tips: "Mantenha o polme bem frio e mexa-o o mínimo possível, senão fica pesado."
+  serve: "De imediato, com um molho de {dashi}, {soy-sauce} e {mirin} para mergulhar os pedaços."
 fr:
   title: "Tempura"
   aka: [tempura de légumes, tempura de crevettes]

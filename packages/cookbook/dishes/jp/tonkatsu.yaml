@@ -19,7 +19,7 @@ en:
   coat: "Snip the fatty edge of {the pork}, pound lightly and season with {the salt}. Coat in {the flour}, then {the egg}, then {the panko}, pressing firmly."
   fry: "Fry for {time}, turning once, until golden and cooked through."
   rest: "Rest on a rack for {time}, then cut into strips. Stir {the ketchup+worcester} together and serve alongside."
-  tips: "Stand the cutlets on edge to drain and they stay crisp underneath."
+  tips: "Stand the cutlets on their edges to drain, so that they stay crisp on both sides."
   serve: "With {rice} and finely shredded {cabbage}."
 es:
   title: "Tonkatsu"
@@ -37,6 +37,11 @@ pt:
   rest: "Deixe descansar por {time} sobre uma grade e corte em tiras. Para o molho, misture {o ketchup+worcester}."
   tips: "Depois de fritar, deixe as fatias escorrerem em pé, para a crosta não amolecer por baixo."
   serve: "Com {rice} e {cabbage} em tiras bem finas."
+pt-PT:
+  coat: "Dê pequenos golpes na gordura {do pork}, bata ligeiramente as fatias com um martelo e tempere-as com {o salt}. Passe-as {pelo flour}, {pelo egg} e, por fim, {pelo panko}, pressionando bem."
+  fry: "Frite os panados durante {time}, virando-os uma vez, até ficarem dourados e bem cozinhados."
+  rest: "Deixe-os repousar durante {time} sobre uma grelha e corte-os em tiras. Para o molho, misture {o ketchup+worcester}."
+  tips: "Depois de fritos, deixe os panados escorrer ao alto, para a crosta não amolecer por baixo."
 fr:
   title: "Tonkatsu"
   aka: [porc pané japonais]

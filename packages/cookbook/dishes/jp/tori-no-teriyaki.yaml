@@ -17,7 +17,7 @@ en:
   aka: [chicken teriyaki]
   mix: "Stir together {the soy+mirin+sugar+ginger}. Slash the thick parts of {the chicken} so that the meat lies flat."
   fry: "Fry the meat in {the oil} over a medium-high heat for {time}, until well browned. Turn, cover and cook for {time2} more, until no longer pink inside."
-  glaze: "Wipe out the fat, add the sauce and let it bubble for {time}, basting, until thick and glossy. Slice and spoon the glaze on top."
+  glaze: "Wipe the fat out of the pan, add the sauce and let it bubble for {time}, basting the meat, until thick and glossy. Slice the meat and spoon the glaze over it."
   tips: "Watch closely for the last minute: the glaze burns quickly."
   serve: "With {rice} and shredded {cabbage}."
 es:
@@ -34,6 +34,8 @@ pt:
   glaze: "Retire a gordura da frigideira, junte o molho e deixe-o reduzir por {time}, regando a carne, até ficar espesso e brilhante. Fatie a carne e cubra-a com o molho."
   tips: "Atenção ao último minuto: o molho queima depressa."
   serve: "Com {rice} e {cabbage} em tiras finas."
+pt-PT:
+  fry: "Aloure a carne {no oil} durante {time} em lume médio-forte. Vire-a, tape e cozinhe durante mais {time2}, até deixar de estar rosada por dentro."
 fr:
   title: "Poulet teriyaki"
   mix: "Mélangez {le soy+mirin+sugar+ginger}. Entaillez les parties épaisses {du chicken} pour égaliser l'épaisseur."

@@ -60,8 +60,8 @@ it:
   title: "Yakisoba"
   aka: [noodles saltati giapponesi]
   mix: "Mescolate {il worcester+soy+ketchup+sugar}."
-  fry: "Rosolate {il meat} nel wok con {il oil} per {time} a fuoco vivo, fino a cottura completa. Unite {il onion+carrot+cabbage} e saltate {time2}."
-  toss: "Aggiungete {il noodles} e lasciate tostare {time}. Versate la salsa e saltate {time2}, finché è assorbita."
+  fry: "Rosolate {il meat} nel wok con {il oil} per {time} a fuoco vivo, fino a cottura completa. Unite {il onion+carrot+cabbage} e saltate per {time2}."
+  toss: "Aggiungete {il noodles} e {noodles=lasciatelo} rosolare per {time}. Versate la salsa e saltate per {time2}, finché si è assorbita."
   tips: "Scolate tutto con cura: l'umidità impedisce la rosolatura."
   serve: "Con {pickled-ginger}."
 variants:

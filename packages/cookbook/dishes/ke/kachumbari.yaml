@@ -14,7 +14,7 @@ steps: { tame: 10, toss: 2 }
 en:
   title: Kachumbari
   tame: "Rub {the onion} with half of {the salt}, leave for {time}, then rinse and squeeze dry."
-  toss: "Toss with {the tomato+hot+cilantro+lime} just before serving, adding the remaining salt."
+  toss: "Just before serving, toss with {the tomato+hot+cilantro+lime} and season with the remaining salt."
   tips: "If {the tomato} {tomato=is/are} very juicy, scoop out the seeds so that the salad stays crisp."
   serve: "With pilau or ugali."
 es:

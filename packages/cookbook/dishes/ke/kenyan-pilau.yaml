@@ -34,6 +34,11 @@ pt:
   fry: "Frite {o onion} {no oil} por {time}, até escurecer bem, pois é isso que dá cor ao prato. Junte a carne, {o cumin+cardamom+cinnamon+clove+paste} e refogue por {time2}."
   cook: "Acrescente {o rice} e cubra com o caldo reservado, até ficar {15 mm} acima dos grãos. Quando ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
   tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
+pt-PT:
+  boil: "Coza {o beef} {no water} com {o salt} durante {time}, com a panela tapada, até a carne ficar tenra. Escorra-a e reserve o caldo."
+  fry: "Frite {o onion} {no oil} durante {time}, até {onion=escurecer/escurecerem} bem, pois é isso que dá cor ao prato. Junte a carne, {o cumin+cardamom+cinnamon+clove+paste} e refogue durante {time2}."
+  cook: "Acrescente {o rice} e cubra com o caldo reservado, até ficar {15 mm} acima dos bagos. Quando ferver, tape e deixe cozer com o lume no mínimo durante {time}. Deixe repousar durante {time2}."
+  tips: "Se faltar líquido, acrescente água quente. Depois de tapar, não mexa, senão os bagos partem-se."
 fr:
   title: Pilau kényan
   boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que la viande soit tendre. Égouttez-la en gardant le jus de cuisson."

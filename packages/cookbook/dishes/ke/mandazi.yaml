@@ -30,6 +30,9 @@ pt:
   cut: "Divida a massa em bolas, estenda-as em discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
   fry: "Frite poucos mandazis de cada vez, regando-os com o óleo quente para que inchem. Doure dos dois lados e escorra."
   tips: "Antes de fritar, sacuda o excesso de {flour}. Regue os mandazis com o óleo desde o início, pois eles só incham antes de criar crosta."
+pt-PT:
+  cut: "Divida a massa em bolas, estenda-as em discos de {6 mm} de espessura e corte-os em quartos. Deixe-os repousar, tapados com um pano, durante {time2}."
+  tips: "Antes de fritar, sacuda o excesso de {flour}. Regue os mandazis com o óleo desde o início, pois só incham antes de ganharem crosta."
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."
@@ -45,6 +48,6 @@ de:
 it:
   title: Mandazi
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."
-  cut: "Dividete in palline, stendete dischi spessi {6 mm} e tagliateli in quarti. Fate riposare {time2} sotto un telo."
-  fry: "Friggetene pochi alla volta, irrorandoli d'olio perché si gonfino. Dorate i due lati e scolate."
-  tips: "Scuotete bene i pezzi prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."
+  cut: "Dividete l'impasto in palline, stendetele in dischi spessi {6 mm} e tagliate ogni disco in quattro spicchi. Fateli riposare per {time2} sotto un telo."
+  fry: "Friggete pochi mandazi alla volta, irrorandoli d'olio perché si gonfino. Fateli dorare da entrambi i lati e scolateli."
+  tips: "Prima di friggere i mandazi, scuoteteli per eliminare {il flour} in eccesso. Irrorateli subito d'olio: una volta formata la crosta, non si gonfiano più."

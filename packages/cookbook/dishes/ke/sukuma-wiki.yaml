@@ -30,6 +30,8 @@ pt:
   wilt: "Acrescente {o greens} aos punhados e refogue sem tampa por {time}, até {greens=ficar macio}, sem perder a cor."
   tips: "Enrole bem as folhas para cortá-las fininhas."
   serve: "Com ugali."
+pt-PT:
+  tips: "Enrole bem as folhas para as cortar bem fininhas."
 fr:
   title: Sukuma wiki
   base: "Faites dorer {le onion} dans {le oil} à feu moyen. Ajoutez {le garlic+tomato+salt} et laissez compoter {time2}."
@@ -44,7 +46,7 @@ de:
   serve: "Mit Ugali."
 it:
   title: Sukuma wiki
-  base: "Dorate {il onion} {nel oil} a fuoco medio. Unite {il garlic+tomato+salt} e cuocete {time2}, fino a ottenere un sugo."
-  wilt: "Aggiungete {il greens} a manciate e saltate {time} senza coperchio, finché le foglie sono tenere e ancora verdi."
+  base: "Dorate {il onion} {nel oil} a fuoco medio. Unite {il garlic+tomato+salt} e cuocete per {time2}, fino a ottenere un sugo."
+  wilt: "Aggiungete {il greens} a manciate e saltate per {time} senza coperchio, finché le foglie sono tenere e ancora verdi."
   tips: "Arrotolate strette le foglie per tagliarle a striscioline sottili."
   serve: "Con l'ugali."

@@ -27,6 +27,8 @@ pt:
   beat: "Em fogo médio, acrescente o restante {do meal} aos punhados, desfazendo os grumos com uma colher de pau, até a massa ficar bem firme."
   steam: "Tampe e cozinhe em fogo baixo por {time}, virando a massa uma vez, até sentir um aroma tostado. Passe o ugali para um prato e molde-o em forma de cúpula."
   serve: "Com verduras ou guisados, para comer com as mãos."
+pt-PT:
+  serve: "Com legumes ou guisados, para comer com as mãos."
 fr:
   title: Ugali
   aka: [ougali]
@@ -43,7 +45,7 @@ de:
   serve: "Mit den Fingern kleine Stücke abzupfen und damit Gemüse oder Eintopf auftunken."
 it:
   title: Ugali
-  start: "Portate a bollore {il water}, versate un quarto {del meal} mescolando e fate sobbollire {time2}."
-  beat: "A fuoco medio unite il resto a manciate, schiacciando i grumi con un cucchiaio di legno, finché l'impasto è molto sodo."
-  steam: "Coprite e cuocete {time} a fuoco basso, girando una volta, finché l'impasto profuma di tostato. Rovesciate e formate una cupola."
-  serve: "A bocconi, con le mani, insieme a verdure o stufati."
+  start: "Portate a bollore {il water}, versate un quarto {del meal} mescolando e fate sobbollire per {time2}."
+  beat: "A fuoco medio unite il resto {del meal} a manciate, schiacciando i grumi con un cucchiaio di legno, finché l'impasto è molto sodo."
+  steam: "Coprite e cuocete per {time} a fuoco basso, rigirando l'impasto una volta, finché profuma di tostato. Rovesciatelo su un piatto e modellatelo a cupola."
+  serve: "Con verdure o stufati: si mangia con le mani, staccandone un boccone alla volta."

@@ -23,7 +23,7 @@ en:
   title: "Bibimbap"
   aka: [Korean rice bowl]
   steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
-  blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half of {the garlic+soy+sesame}."
+  blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half each of {the garlic+soy+sesame}."
   fry: "Heat {the oil} in a frying pan over a high heat. Stir-fry {the carrot} until just tender and lift out. Stir-fry {the mushroom+beef} with the remaining {garlic+soy} until cooked through, keeping each topping separate.[ Fry {the egg} sunny side up.]"
   bowl: "Loosen {the paste} with {the sugar}, the remaining {sesame} and a splash of water. Arrange the toppings in separate heaps on {the rice} and add a spoonful of sauce."
   tips: "Mix everything thoroughly at the table before the first bite."
@@ -43,6 +43,11 @@ pt:
   fry: "Salteie {o carrot} {no oil}, em fogo alto, e reserve. Na mesma frigideira, salteie {o mushroom+beef}, com o resto {do garlic+soy}, até tudo estar bem cozido, e reserve à parte.[ Frite {o egg}.]"
   bowl: "Para o molho, misture {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Distribua {o rice} em tigelas, disponha por cima os outros ingredientes, em montinhos, e junte uma colher do molho."
   tips: "Misture tudo muito bem à mesa antes de comer."
+pt-PT:
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} num tacho, sem sal, com uma medida e um quarto de água para cada medida de {rice}. Quando ferver, tape e deixe cozer durante {time} em lume muito brando. Deixe repousar durante {time2} fora do lume, sem destapar."
+  blanch: "Escalde {o spinach+sprout} em água a ferver. {spinach+sprout=Passe-o} por água fria, {spinach+sprout=esprema-o} e {spinach+sprout=tempere-o} com metade {do garlic+soy+sesame}."
+  fry: "Salteie {o carrot} {no oil}, em lume forte, e reserve. Na mesma frigideira, salteie {o mushroom+beef}, com o resto {do garlic+soy}, até tudo estar bem cozido, e reserve à parte.[ Estrele {o egg}.]"
+  bowl: "Para o molho, misture {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Distribua {o rice} por tigelas, disponha por cima os outros ingredientes, em montinhos, e junte uma colher do molho."
 fr:
   title: "Bibimbap"
   aka: [bol de riz coréen]

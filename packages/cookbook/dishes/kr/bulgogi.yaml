@@ -41,6 +41,9 @@ pt:
   finish: "Devolva tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
   tips: "Congele ligeiramente a carne para conseguir cortá-la em fatias bem finas."
   serve: "Em folhas de {lettuce}, com {rice} e {kimchi}."
+pt-PT:
+  finish: "Volte a pôr toda a carne na frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
+  tips: "Congele ligeiramente a carne para a conseguir cortar em fatias bem finas."
 fr:
   title: "Bœuf bulgogi"
   aka: [barbecue coréen, bœuf coréen]

@@ -38,6 +38,9 @@ pt:
   fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em fogo alto, e passe tudo para a tigela. Por último, refogue {o spinach} até {spinach=murchar/murcharem}, {spinach=esprema-o} e junte à tigela."
   toss: "Misture tudo com o resto do molho[ e {o seeds}]. Sirva morno."
   tips: "Procure a massa coreana (dangmyeon), que fica mais elástica."
+pt-PT:
+  dress: "Misture {o soy+sugar+sesame+garlic}. Ponha {o noodles} numa tigela grande, corte os fios algumas vezes com uma tesoura e tempere-os com metade desse molho."
+  fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em lume forte, e passe tudo para a tigela. Por último, refogue {o spinach} até {spinach=murchar/murcharem}, {spinach=esprema-o} e {spinach=junte-o} à tigela."
 fr:
   title: "Japchae"
   aka: [nouilles coréennes sautées]

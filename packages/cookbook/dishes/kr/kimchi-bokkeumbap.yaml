@@ -32,6 +32,8 @@ pt:
   toss: "Junte {o soy+paste} com algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
   crust: "Misture {o sesame}, aperte o arroz contra o fundo da frigideira e deixe por {time} sem mexer, para formar uma crosta.[ Frite {o egg} à parte e sirva por cima.][ Finalize com {o nori}.]"
   tips: "Uma pitada de {sugar} equilibra o excesso de acidez."
+pt-PT:
+  crust: "Misture {o sesame}, calque o arroz contra o fundo da frigideira e deixe-o durante {time} sem mexer, para formar uma crosta.[ Frite {o egg} à parte e {egg=sirva-o} por cima.][ Termine com {o nori}.]"
 fr:
   title: "Riz sauté au kimchi"
   aka: [riz frit au kimchi]

@@ -40,6 +40,8 @@ pt:
   finish: "Disponha {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
   tips: "Quanto mais fermentado e ácido estiver o {kimchi}, mais saboroso fica o ensopado."
   serve: "Bem quente, com {rice}."
+pt-PT:
+  tips: "Quanto mais fermentado e ácido estiver o {kimchi}, mais saboroso fica o guisado."
 fr:
   title: "Kimchi jjigae"
   aka: [ragoût de kimchi, soupe au kimchi]

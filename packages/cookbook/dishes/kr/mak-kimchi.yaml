@@ -40,6 +40,11 @@ pt:
   pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. Usando luvas, misture essa pasta com {o cabbage+daikon+green}. Passe para um frasco bem limpo, sem encher até a boca, e aperte até o líquido cobrir tudo."
   ferment: "Deixe fermentar por {time} em lugar fresco, com a tampa apenas apoiada, até o kimchi borbulhar e ficar ácido. Pressione os legumes todos os dias, para que fiquem submersos. Depois, leve à geladeira."
   tips: "O kimchi dura um mês na geladeira, desde que fique coberto pelo líquido. Descarte-o se aparecer bolor."
+pt-PT:
+  brine: "Molhe {o cabbage}, {cabbage=misture-o} com {o salt} e {cabbage=deixe-o} durante {time} debaixo de um prato com um peso, {cabbage=virando-o} de vez em quando, até os talos dobrarem sem partir."
+  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. Usando luvas, misture essa pasta com {o cabbage+daikon+green}. Passe tudo para um frasco bem limpo, sem o encher até acima, e calque até o líquido cobrir os legumes."
+  ferment: "Deixe fermentar durante {time} num local fresco, com a tampa apenas pousada, até o kimchi borbulhar e ficar ácido. Pressione os legumes todos os dias, para que fiquem submersos. Depois, guarde no frigorífico."
+  tips: "O kimchi dura um mês no frigorífico, desde que fique coberto pelo líquido. Deite-o fora se aparecer bolor."
 fr:
   title: "Kimchi maison"
   aka: [kimchi coréen]

@@ -16,7 +16,7 @@ steps: { char: 20-25, drain: 15, mash: 3 }
 en:
   title: "Baba ghanoush"
   aka: [smoky aubergine dip, eggplant dip]
-  char: "Prick {the eggplant} and roast over a gas flame or under a very hot grill for {time}, turning, until black outside and collapsed."
+  char: "Prick {the eggplant} and roast over a gas flame or under a very hot grill for {time}, turning, until the skin is black and the flesh has collapsed."
   drain: "Split open, scoop the flesh into a sieve and drain for {time}."
   mash: "Mash with a fork and beat in {the tahini+lemon+garlic+salt}. Spread on a plate and top with {the oil+seeds}."
   tips: "Char the skin properly: all the smoky flavour comes from it."
@@ -37,6 +37,12 @@ pt:
   mash: "Amasse a polpa com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe em um prato e finalize com {o oil+seeds}."
   tips: "Queime bem a casca: é dela que vem o sabor defumado."
   serve: "Com {pitta.sg}."
+pt-PT:
+  title: "Baba ganoush"
+  char: "Pique {o eggplant} com um garfo e {eggplant=asse-o} durante {time} na chama do fogão, {eggplant=virando-o}, até a pele ficar queimada e a polpa mole."
+  drain: "Abra {o eggplant} ao meio, passe a polpa para um passador e deixe-a escorrer durante {time}."
+  mash: "Esmague a polpa com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe num prato e termine com {o oil+seeds}."
+  tips: "Queime bem a pele: é dela que vem o sabor fumado."
 fr:
   title: "Baba ganoush"
   aka: [caviar d'aubergine libanais]
@@ -56,8 +62,8 @@ de:
 it:
   title: "Baba ganoush"
   aka: [crema di melanzane libanese]
-  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} {time} sulla fiamma o sotto il grill, rigirando, finché la buccia è nera e la polpa cede."
-  drain: "{eggplant=Apritelo}, raccogliete la polpa in un colino e fate sgocciolare {time}."
-  mash: "Schiacciate con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete su un piatto e completate con {il oil+seeds}."
+  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} per {time} sulla fiamma o sotto il grill, {eggplant=rigirandolo}, finché la buccia è nera e la polpa è morbidissima."
+  drain: "{eggplant=Apritelo}, raccogliete la polpa in un colino e fate sgocciolare per {time}."
+  mash: "Schiacciate la polpa con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete la crema su un piatto e completate con {il oil+seeds}."
   tips: "Bruciate bene la buccia: il sapore affumicato viene tutto da lì."
   serve: "Con {pitta.sg}."

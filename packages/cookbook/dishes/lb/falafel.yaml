@@ -39,6 +39,10 @@ pt:
   fry: "Frite aos poucos por {time}, virando, até dourar bem e cozinhar por dentro. Escorra em uma grade."
   tips: "Use {o chickpea} cru, apenas deixado de molho: com o de conserva, os bolinhos se desmancham no óleo."
   serve: "Em {pitta}, com {tomato.sg} e {tahini}."
+pt-PT:
+  grind: "Seque bem {o chickpea}. {chickpea=Triture-o} no robô de cozinha com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma massa granulada, que não se desfaça quando apertada na mão. Leve ao frigorífico durante {time2}."
+  fry: "Frite os bolinhos, poucos de cada vez, durante {time}, virando-os, até ficarem bem dourados e cozinhados por dentro. Escorra-os numa grelha."
+  tips: "Use {o chickpea} cru, apenas demolhado: com o de conserva, os bolinhos desfazem-se no óleo."
 fr:
   title: "Falafels maison"
   aka: [boulettes de pois chiches]

@@ -38,6 +38,8 @@ pt:
   dress: "Bata o resto do azeite com {o lemon+molasses+garlic+sumac+salt}."
   toss: "Tempere {o lettuce+tomato+cucumber+radish+mint} com o molho. Junte {o bread} {bread=tostado} só na hora de servir."
   tips: "Separe as duas camadas do pão antes de dourá-lo, para que fique mais crocante."
+pt-PT:
+  tips: "Separe as duas camadas do pão antes de o alourar, para que fique mais crocante."
 fr:
   title: "Fattouche"
   aka: [salade libanaise]

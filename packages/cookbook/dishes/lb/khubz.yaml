@@ -15,8 +15,8 @@ en:
   title: "Homemade {pitta.sg}"
   aka: [pita bread, Arabic bread]
   knead: "Mix {the flour+yeast+sugar+salt+water+oil} and knead for {time}, until smooth and elastic."
-  shape: "Heat an upturned baking tray in the oven. Shape the dough into one ball per person and roll out evenly to {5 mm} thick. Cover and rest for {time2}."
-  bake: "Flip a few at a time onto the hot tray and bake for {time}, until ballooned and barely coloured. Wrap in a cloth to keep soft."
+  shape: "Heat an upturned baking tray in the oven. Shape the dough into one ball per person and roll each one out evenly to a thickness of {5 mm}. Cover and leave to rest for {time2}."
+  bake: "Flip a few rounds at a time onto the hot tray and bake for {time}, until puffed up and barely coloured. Wrap them in a cloth to keep them soft."
   tips: "A crease or a thin spot stops the pocket from forming."
 es:
   title: "Pan de pita casero"
@@ -32,6 +32,9 @@ pt:
   shape: "Aqueça no forno uma assadeira virada para baixo. Divida a massa em bolas, uma por pessoa, e abra-as em discos uniformes, com {5 mm} de espessura. Cubra e deixe descansar por {time2}."
   bake: "Ponha poucos pães de cada vez na assadeira quente e asse por {time}, até incharem, quase sem dourar. Embrulhe em um pano."
   tips: "Abra a massa por igual: se ficar com dobras ou partes mais finas, o pão não incha."
+pt-PT:
+  shape: "Aqueça no forno um tabuleiro virado ao contrário. Divida a massa em bolas, uma por pessoa, e estenda-as em discos uniformes, com {5 mm} de espessura. Tape e deixe repousar durante {time2}."
+  bake: "Ponha poucos pães de cada vez no tabuleiro quente e coza-os durante {time}, até incharem, quase sem dourar. Embrulhe-os num pano."
 fr:
   title: "Pain pita maison"
   aka: [pain pita, pain libanais]

@@ -44,6 +44,12 @@ pt:
   bake: "Asse por {time}, até dourar e cozinhar por completo. Espere {time2} antes de cortar."
   tips: "Use {o bulgur} mais fino que encontrar, senão as camadas se esfarelam."
   serve: "Com {yogurt} e {cucumber.sg}."
+pt-PT:
+  title: "Quibe no forno"
+  steep: "Demolhe {o bulgur} em água fria durante {time} e {bulgur=esprema-o} bem."
+  layer: "Calque metade da massa num tabuleiro untado de {pan 20x30}, espalhe o recheio e cubra com a outra metade. Alise, marque losangos com uma faca e regue com o azeite restante."
+  bake: "Leve ao forno durante {time}, até o quibe estar dourado e bem cozinhado. Espere {time2} antes de o cortar."
+  tips: "Use {o bulgur} mais fino que encontrar, senão as camadas esfarelam-se."
 fr:
   title: "Kebbé au four"
   aka: [kebbé au plateau]
@@ -66,10 +72,10 @@ de:
   serve: "Mit {yogurt} und {cucumber.sg}."
 it:
   title: "Kibbeh al forno"
-  steep: "Ammollate {il bulgur} per {time} in acqua fredda e strizzate."
+  steep: "Ammollate {il bulgur} per {time} in acqua fredda e {bulgur=strizzatelo}."
   filling: "Rosolate per {time} un terzo {del meat} con metà {del onion+spice+salt} in un cucchiaio di {oil}.[ Unite {il pine}.]"
   knead: "Impastate la carne cruda con {il bulgur+mint}, unendo il resto {del onion+spice+salt}, finché il composto è omogeneo; ogni tanto bagnatevi le mani in acqua gelata."
-  layer: "Pressatene metà in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto. Livellate, incidete a rombi e irrorate con l'olio rimasto."
+  layer: "Pressate metà dell'impasto in una teglia unta da {pan 20x30}, distribuitevi la carne rosolata e coprite con l'impasto rimasto. Livellate la superficie, incidetela a rombi e irroratela con il resto dell'olio."
   bake: "Infornate per {time}, finché il kibbeh è dorato e ben cotto. Attendete {time2} prima di tagliare."
-  tips: "Scegliete la varietà a grana più fine, o gli strati si sbriciolano."
+  tips: "Scegliete {il bulgur} a grana più fine, altrimenti gli strati si sbriciolano."
   serve: "Con {yogurt} e {cucumber.sg}."

@@ -17,9 +17,9 @@ en:
   aka: [lentils and rice, Lebanese lentils and rice]
   simmer: "Simmer {the lentil} in {the water}, covered, for {time}, until half cooked."
   fry: "Meanwhile, fry {the onion} in {the oil} over a medium heat for {time}, stirring often, until deep brown. Lift out half and drain on kitchen paper."
-  cook: "Add the other half and its oil to the pot with {the rice+cumin+salt}. Cover and cook over a low heat for {time}, until tender and dry."
+  cook: "Add the other half to the pot, along with the frying oil, then stir in {the rice+cumin+salt}. Cover and cook over a low heat for {time}, until everything is tender and the liquid is absorbed."
   rest: "Rest, covered, for {time}. Fluff and top with the reserved {onion}."
-  tips: "Go darker than golden when frying: that is where the flavour comes from."
+  tips: "Fry the onions until deep brown, not just golden, as they give the dish most of its flavour."
   serve: "With {yogurt} and {cucumber.sg}."
 es:
   title: "Mujaddara"
@@ -39,6 +39,8 @@ pt:
   rest: "Deixe descansar por {time}, solte com um garfo e cubra com o resto {do onion}."
   tips: "Deixe o refogado escurecer bem: é dele que vem o sabor."
   serve: "Com {yogurt} e {cucumber.sg}."
+pt-PT:
+  simmer: "Coza {o lentil} {no water} durante {time}, num tacho tapado, até {lentil=começar/começarem} a amolecer."
 fr:
   title: "Moujaddara"
   aka: [riz aux lentilles libanais]

@@ -38,6 +38,9 @@ pt:
   toss: "Misture tudo com {o green+oil+salt} na hora de servir."
   tips: "Prefira {o bulgur} de grão fino; o de grão grosso precisa ficar antes de molho em água fervente."
   serve: "Com folhas de {romaine}, que fazem as vezes de colher."
+pt-PT:
+  chop: "Lave e seque muito bem {o parsley+mint}. Junte as folhas em molhos apertados e pique-as finamente com uma faca afiada."
+  tips: "Prefira {o bulgur} de grão fino; o de grão grosso tem de ser previamente demolhado em água a ferver."
 fr:
   title: "Taboulé libanais"
   aka: [taboulé au persil]

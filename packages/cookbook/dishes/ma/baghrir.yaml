@@ -17,8 +17,8 @@ steps: { blend: 3 + 30, cook: 25, dress: 2 }
 en:
   title: "Baghrir (thousand-hole pancakes)"
   blend: "Blend {the semolina+flour+yeast+powder+water+salt} for {time}, until perfectly smooth. Cover and leave for {time2}, until frothy."
-  cook: "Pour small ladlefuls into a dry non-stick pan over a medium heat. Cook on one side only, until covered in holes and dry on top."
-  dress: "Melt {the butter} with {the honey} and spoon over."
+  cook: "Pour small ladlefuls of batter into a dry non-stick pan over a medium heat. Cook the pancakes on one side only, until they are covered in holes and dry on top."
+  dress: "Melt {the butter} with {the honey} and spoon the mixture over the pancakes."
   tips: "If few holes form, thin the batter with a little water."
 es:
   title: "Baghrir (crepes de mil agujeros)"
@@ -32,6 +32,9 @@ pt:
   cook: "Despeje pequenas conchas de massa em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até a massa se encher de furos e secar por cima."
   dress: "Derreta {o butter} com {o honey} e regue as panquecas."
   tips: "Se surgirem poucos furos, dilua a massa com um pouco de água."
+pt-PT:
+  blend: "Triture {o semolina+flour+yeast+powder+water+salt} na liquidificadora durante {time}, até obter uma massa bem lisa. Tape e deixe repousar durante {time2}, até fazer espuma."
+  cook: "Deite pequenas conchas de massa numa frigideira antiaderente sem gordura, em lume médio. Cozinhe só de um lado, até a massa se encher de furos e secar por cima."
 fr:
   title: "Baghrir (crêpes mille trous)"
   aka: [crêpes mille trous]
@@ -50,4 +53,4 @@ it:
   blend: "Frullate {il semolina+flour+yeast+powder+water+salt} per {time}, finché la pastella è liscissima. Coprite e lasciate riposare per {time2}, finché fa la schiuma."
   cook: "Versate un mestolino di pastella alla volta in una padella antiaderente asciutta, a fuoco medio. Cuocete da un solo lato, finché la superficie è bucherellata e asciutta."
   dress: "Sciogliete {il butter} con {il honey} e irrorate le crespelle."
-  tips: "Se si formano pochi buchi, allungate con un po' d'acqua."
+  tips: "Se si formano pochi buchi, allungate la pastella con un po' d'acqua."

@@ -47,6 +47,8 @@ pt:
   steam: "Esfregue {o couscous} com o azeite restante, junte caldo quente só até cobrir e espere {time}. Solte os grãos e cozinhe no vapor por {time2}, em uma peneira sobre a panela."
   plate: "Amontoe os grãos em uma travessa, disponha os legumes por cima e sirva o caldo à parte."
   serve: "Com {harissa} diluída em uma concha de caldo."
+pt-PT:
+  steam: "Esfregue {o couscous} com o azeite restante, junte caldo quente só até cobrir e espere {time}. Solte os grãos e coza-os a vapor durante {time2}, num passador colocado sobre a panela."
 fr:
   title: Couscous aux sept légumes
   aka: [couscous végétarien, couscous aux légumes, couscous marocain]
@@ -69,10 +71,10 @@ it:
   title: Cous cous marocchino alle sette verdure
   aka: [cous cous, cous cous di verdure, cuscus]
   base: "In una pentola capiente fate appassire {il onion} in metà {del oil}. Unite {il tomato+spice+ginger+salt} e fate insaporire."
-  broth: "Aggiungete {il water+carrot+turnip+cabbage}, coprite e cuocete {time}."
-  veg: "Unite {il zucchini+pumpkin+chickpea} e cuocete ancora {time}, finché tutto è tenero."
-  steam: "Lavorate tra le mani {il couscous} con l'olio rimasto, coprite a filo di brodo caldo e fate gonfiare {time}. Sgranate e cuocete {time2} a vapore in un colino sopra la pentola."
-  plate: "Formate una cupola sul piatto, disponetevi lo stufato e servite il brodo a parte."
+  broth: "Aggiungete {il water+carrot+turnip+cabbage}, coprite e cuocete per {time}."
+  veg: "Unite {il zucchini+pumpkin+chickpea} e cuocete ancora per {time}, finché tutto è tenero."
+  steam: "Lavorate tra le mani {il couscous} con l'olio rimasto, copritelo a filo di brodo caldo e fatelo gonfiare per {time}. Sgranatelo e cuocetelo a vapore per {time2}, in un colino posto sopra la pentola."
+  plate: "Sistemate {il couscous} a cupola sul piatto da portata, disponetevi sopra lo stufato e servite il brodo a parte."
   serve: "Con {harissa} da stemperare in un mestolo di brodo."
 variants:
   royal:
@@ -87,6 +89,8 @@ variants:
     en: { title: Couscous royal, aka: [chicken couscous, lamb couscous], meat: "Add {the chicken+lamb}, turn in the sauce, cover and cook gently for {time}.", grill: "Fry {the merguez} for {time}, until browned and cooked through, and serve alongside." }
     es: { title: Cuscús real, aka: [cuscús de pollo, cuscús de cordero], meat: "Añade {el chicken+lamb}, mezcla con la salsa, tapa y cocina {time} a fuego suave.", grill: "Dora {el merguez} {time} en una sartén, hasta que {merguez=esté hecho} por dentro, y {merguez=sírvelo} aparte." }
     pt: { title: Cuscuz royal, aka: [cuscuz marroquino com frango], meat: "Junte {o chicken+lamb}, envolva no molho, tampe e cozinhe em fogo baixo por {time}.", grill: "Doure {o merguez} em uma frigideira por {time}, até {merguez=cozinhar/cozinharem} por dentro, e {merguez=sirva-o} com as outras carnes." }
+    pt-PT:
+      grill: "Aloure {o merguez} numa frigideira durante {time}, até {merguez=estar} bem {merguez=cozinhado} por dentro, e {merguez=sirva-o} com as outras carnes."
     fr: { title: Couscous royal, aka: [couscous poulet merguez, couscous au poulet, couscous à l'agneau], meat: "Ajoutez {le chicken+lamb}, remuez pour enrober les viandes de sauce, couvrez et laissez cuire {time} à feu doux.", grill: "Faites griller {le merguez} {time} à la poêle, jusqu'à ce {merguez=qu'il soit cuit} à cœur, et {merguez=servez-le} à part." }
     de: { title: Couscous royal, aka: [Couscous mit Hähnchen, Couscous mit Lamm], meat: "{Den chicken+lamb} in der Sauce wenden und zugedeckt {time} sanft schmoren.", grill: "{Den merguez} in einer Pfanne {time} rundum braun und gar braten." }
-    it: { title: Cous cous royal, aka: [cous cous di carne, cous cous di pollo], meat: "Unite {il chicken+lamb}, rigirate nel sugo, coprite e cuocete {time} a fuoco dolce.", grill: "Rosolate {il merguez} in padella per {time}, fino a cottura completa, e servite accanto." }
+    it: { title: Cous cous royal, aka: [cous cous di carne, cous cous di pollo], meat: "Unite {il chicken+lamb}, rigirate la carne nel sugo, coprite e cuocete per {time} a fuoco dolce.", grill: "Rosolate {il merguez} in padella per {time}, fino a cottura completa, e {merguez=servitelo} insieme allo stufato." }

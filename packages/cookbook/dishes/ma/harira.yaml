@@ -25,7 +25,7 @@ en:
   aka: [Moroccan lentil soup, Moroccan soup]
   base: "Fry {the lamb+onion+celery} in {the oil} over a medium heat for {time}, then stir in {the ginger+turmeric+salt}."
   simmer: "Add {the tomato}, {the lentil}, {the chickpea}, {the water} and half of {the cilantro}. Cover and simmer for {time}, until everything is tender."
-  thicken: "Whisk {the flour} into a little cold water and trickle it in, stirring.[ Add {the vermicelli}.] Simmer for {time}, until velvety, and add the remaining herbs."
+  thicken: "Whisk {the flour} into a little cold water and trickle this into the soup, stirring.[ Add {the vermicelli}.] Simmer for {time}, until velvety, and add the remaining herbs."
   serve: "With {lemon} to squeeze over and {date} on the side."
 es:
   title: Harira
@@ -41,6 +41,8 @@ pt:
   simmer: "Junte {o tomato}, {o lentil}, {o chickpea}, {o water} e metade {do cilantro}. Tampe e cozinhe por {time}, até tudo ficar macio."
   thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio na panela, mexendo sempre.[ Junte {o vermicelli}.] Cozinhe por {time}, até a sopa ficar aveludada, e acrescente o restante {do cilantro}."
   serve: "Com {date} e gomos de {lemon.sg}."
+pt-PT:
+  thicken: "Dissolva {o flour} num copo de água fria e {flour=deite-o} em fio na panela, mexendo sempre.[ Junte {o vermicelli}.] Deixe cozer durante {time}, até a sopa ficar aveludada, e acrescente o resto {do cilantro}."
 fr:
   title: Harira
   aka: [soupe marocaine, harira marocaine]

@@ -16,7 +16,7 @@ en:
   title: Msemen
   aka: [Moroccan square flatbread, Moroccan pancakes]
   knead: "Knead {the flour}, three quarters of {the semolina}, {the salt} and {the water} for {time}, until very soft and elastic."
-  rest: "Shape into pieces the size of a golf ball, coat with some of {the oil}, cover and rest for {time}."
+  rest: "Shape the dough into pieces the size of a golf ball, coat them with some of {the oil}, cover and leave to rest for {time}."
   fold: "On an oiled surface, press each ball out until you can see through it. Dab with {the butter}, sprinkle with the rest of {the semolina} and fold in thirds both ways to make a square."
   cook: "Flatten each square to twice its width and cook in a frying pan over a medium heat for {time}, turning several times, until golden and flaky."
   serve: "Hot, with {honey} or {jam}."
@@ -36,6 +36,10 @@ pt:
   fold: "Na bancada untada, estique cada bola até a massa ficar quase transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
   cook: "Achate cada quadrado até ficar com o dobro da largura e doure-o em uma frigideira, em fogo médio, por {time}, virando várias vezes."
   serve: "Quente, com {honey} ou {jam}."
+pt-PT:
+  rest: "Forme porções do tamanho de uma bola de golfe, unte-as com parte {do oil}, tape-as e deixe-as repousar durante {time}."
+  fold: "Na bancada untada, estique cada bola até a massa ficar quase transparente. Pincele-a com {o butter}, polvilhe-a com o resto {do semolina} e dobre-a em três nos dois sentidos, formando um quadrado."
+  cook: "Achate cada quadrado até ficar com o dobro da largura e aloure-o numa frigideira, em lume médio, durante {time}, virando-o várias vezes."
 fr:
   title: Msemen
   aka: [crêpes feuilletées marocaines, crêpe marocaine]
@@ -56,7 +60,7 @@ it:
   title: Msemen
   aka: [pane sfogliato marocchino]
   knead: "Impastate {il flour}, tre quarti {del semolina}, {il salt} e {il water} per {time}, finché l'impasto è molto morbido ed elastico."
-  rest: "Formate sfere grandi come palline da golf, ungetele con parte {del oil}, coprite e fate riposare {time}."
-  fold: "Sul piano unto allargate ogni pallina fino a renderla trasparente. Spennellate con {il butter}, spolverate con il resto {del semolina} e piegate in tre nei due sensi, a quadrato."
+  rest: "Formate sfere grandi come palline da golf, ungetele con parte {del oil}, coprite e fate riposare per {time}."
+  fold: "Sul piano di lavoro unto allargate ogni pallina in una sfoglia quasi trasparente. Spennellatela con {il butter}, spolveratela con il resto {del semolina} e piegatela in tre, prima in un senso e poi nell'altro, in modo da ottenere un quadrato."
   cook: "Appiattite ogni quadrato fino a raddoppiarne la larghezza e doratelo in padella a fuoco medio per {time}, girando più volte."
   serve: "Caldi, con {honey} o {jam}."

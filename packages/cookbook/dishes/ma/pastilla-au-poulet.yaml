@@ -21,8 +21,8 @@ steps: { braise: 40, reduce: 15 + 15, heat-oven: 190C, build: 15, bake: 30 }
 en:
   title: "Chicken pastilla"
   braise: "Put {the chicken+onion+cilantro+spice+salt} in a pot with a third of {the butter} and a little water. Cover and simmer for {time}, until cooked through. Lift out the meat and shred it."
-  reduce: "Boil the sauce until almost dry, stir in {the egg} until set and leave to cool. Crush {the almond} with half of {the sugar+cinnamon}."
-  build: "Brush {the pastry} with the remaining butter and overlap the sheets in a {pan 26} tin, letting them overhang and keeping two back. Layer in the meat, egg and nuts, fold the edges over and cover with the last sheets."
+  reduce: "Boil the sauce until almost dry, add {the egg} and stir until set, then leave to cool. Crush {the almond} with half each of {the sugar+cinnamon}."
+  build: "Brush {the pastry} with the remaining butter. Set two sheets aside and overlap the rest in a {pan 26} tin, letting them hang over the sides. Layer in the meat, egg and nuts, fold the edges over and cover with the reserved sheets."
   bake: "Bake for {time}, until golden. Turn out and decorate with the rest of {the sugar+cinnamon}."
   tips: "The filling must be dry, or the base goes soggy."
 es:
@@ -40,6 +40,8 @@ pt:
   build: "Pincele {o pastry} com o resto {do butter}. Reserve duas folhas e forre uma forma de {pan 26} com as outras, sobrepondo-as e deixando a massa sobrar nas bordas. Disponha em camadas a carne, {o egg+almond}. Dobre as sobras de massa para dentro e cubra com as folhas reservadas."
   bake: "Asse por {time}, até dourar. Desenforme e decore com o resto {do sugar+cinnamon}."
   tips: "O recheio deve ficar bem seco, para não amolecer a massa de baixo."
+pt-PT:
+  braise: "Ponha num tacho {o chicken+onion+cilantro+spice+salt}. Junte um terço {do butter} e um copo de água, tape e deixe cozinhar durante {time}, até a carne ficar bem cozida. Retire-a do tacho e desfie-a."
 fr:
   title: "Pastilla au poulet"
   braise: "Faites mijoter {le chicken+onion+cilantro+spice+salt} {time} à couvert, avec un tiers {du butter} et un verre d'eau, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et effilochez-la."

@@ -22,7 +22,7 @@ en:
   brown: "Brown {the lamb} in {the oil} in a heavy pot over a medium heat. Stir in {the onion+ginger+turmeric+salt}."
   braise: "Add {the water}, cover and simmer gently for {time}, until the meat is very tender."
   glaze: "Simmer {the prune} in a small pan with {the honey}, {the cinnamon} and a little of the broth for {time}, until plump and syrupy."
-  finish: "Boil the sauce around the meat until thick, then spoon the fruit on top.[ Scatter with {the almond}.]"
+  finish: "With the meat still in the pot, boil the sauce until thick, then spoon the fruit on top.[ Scatter with {the almond}.]"
   tips: "Glazing the fruit separately keeps it whole and stops the sauce becoming too sweet."
 es:
   title: "Tajine de cordero con {prune}"
@@ -40,7 +40,7 @@ pt:
   glaze: "Cozinhe à parte {o prune} com {o honey}, {o cinnamon} e uma concha do caldo por {time}, até formar uma calda."
   finish: "Deixe o molho da carne reduzir até engrossar e disponha {o prune} por cima.[ Finalize com {o almond}.]"
   tips: "Caramelizada à parte, a fruta fica inteira e não adoça demais o molho."
-pt-PT: { title: Tagine de borrego com ameixas }
+pt-PT: { title: Tagine de borrego com ameixas, braise: "Junte {o water}, tape e cozinhe em lume brando durante {time}, até a carne ficar bem tenra.", tips: "Caramelizada à parte, a fruta fica inteira e não adoça demasiado o molho." }
 fr:
   title: Tajine d'agneau aux pruneaux
   aka: [tajine d'agneau, tajine aux pruneaux]
@@ -61,7 +61,7 @@ it:
   title: Tajine di agnello con prugne
   aka: [tajine di agnello]
   brown: "In una casseruola rosolate {il lamb} {nel oil} a fuoco medio. Unite {il onion+ginger+turmeric+salt}."
-  braise: "Versate {il water}, coprite e cuocete {time} a fuoco dolce, finché la carne è tenerissima."
+  braise: "Versate {il water}, coprite e cuocete per {time} a fuoco dolce, finché la carne è tenerissima."
   glaze: "A parte glassate {il prune} per {time} con {il honey}, {il cinnamon} e un mestolo di brodo."
-  finish: "Fate restringere bene il sugo della carne e disponetevi sopra la frutta.[ Cospargete con {il almond}.]"
+  finish: "Fate restringere bene il sugo, poi disponete {il prune} sulla carne.[ Cospargete con {il almond}.]"
   tips: "Glassata a parte, la frutta resta intera e non addolcisce troppo il sugo."

@@ -18,7 +18,7 @@ items:
 steps: { sauce: 15, shape: "10, during", simmer: 20 }
 en:
   title: "Kefta tagine"
-  sauce: "Simmer {the tomato+garlic+oil} with half of {the cumin+paprika+salt} in a tagine or wide pan for {time}."
+  sauce: "Simmer {the tomato+garlic+oil} with half each of {the cumin+paprika+salt} in a tagine or wide pan for {time}."
   shape: "Knead {the meat+onion+herb} with the remaining spices and salt, and roll into {3 cm} balls."
   simmer: "Add the meatballs to the sauce, cover and simmer for {time}, turning once, until cooked through.[ Towards the end, break in {the egg} and let the whites set.]"
   tips: "Squeeze the onion dry, so that the balls hold together."
@@ -37,6 +37,9 @@ pt:
   simmer: "Junte as almôndegas ao molho, tampe e cozinhe por {time}, virando-as uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
   tips: "Esprema bem a cebola para as bolinhas não se desfazerem."
   serve: "Com {bread}."
+pt-PT:
+  sauce: "Cozinhe {o tomato+garlic+oil} com metade {do cumin+paprika+salt} durante {time}, numa tagine ou num tacho largo."
+  simmer: "Junte as almôndegas ao molho, tape e cozinhe durante {time}, virando-as uma vez, até ficarem bem cozidas.[ Perto do fim, parta {o egg} por cima e deixe as claras prender.]"
 fr:
   title: "Tajine de kefta"
   aka: [tajine de boulettes]

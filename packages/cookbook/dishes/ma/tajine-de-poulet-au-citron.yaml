@@ -22,10 +22,10 @@ en:
   title: Chicken tagine with lemon and olives
   aka: [chicken tagine, Moroccan chicken]
   rub: "Rub {the chicken} with {the garlic+ginger+turmeric+saffron+cilantro+salt} and leave for {time}."
-  brown: "Heat {the oil} in a tagine or heavy pot, add {the onion} and the meat and turn over a medium heat for {time}."
+  brown: "Heat {the oil} in a tagine or heavy pot, add {the onion} and the meat and cook over a medium heat for {time}, turning the pieces."
   braise: "Pour in {the water}, cover and simmer gently for {time}, until the meat is tender."
   finish: "Add {the lemon+olive} and simmer uncovered for {time}, until the sauce is thick and the oil separates."
-  serve: "Straight from the pot, with {bread} for the sauce."
+  serve: "Straight from the pot, with {bread} to mop up the sauce."
 es:
   title: "Tajine de pollo con {lemon.sg} y {olive}"
   aka: [tajín de pollo, tajine de pollo, pollo marroquí]
@@ -42,6 +42,9 @@ pt:
   braise: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia."
   finish: "Junte {o lemon+olive} e cozinhe sem tampa por {time}, até o molho engrossar e soltar o azeite."
   serve: "Na própria panela, com {bread} para passar no molho."
+pt-PT:
+  brown: "Aqueça {o oil} numa tagine ou num tacho de fundo grosso, junte {o onion} e a carne e refogue durante {time}, em lume médio."
+  serve: "No próprio tacho, com {bread} para ensopar no molho."
 fr:
   title: Tajine de poulet au citron et aux olives
   aka: [tajine de poulet, tajine de poulet au citron confit, poulet aux olives]
@@ -61,8 +64,8 @@ de:
 it:
   title: Tajine di pollo con limone e olive
   aka: [tajine di pollo, pollo alla marocchina]
-  rub: "Massaggiate {il chicken} con {garlic+ginger+turmeric+saffron+cilantro+salt} e fate riposare {time}."
-  brown: "Scaldate {il oil} in una tajine o in una casseruola, unite {il onion} e la carne e rosolate {time} a fuoco medio."
-  braise: "Versate {il water}, coprite e cuocete {time} a fuoco dolce, finché la carne è tenera."
-  finish: "Unite {il lemon+olive} e fate restringere {time} senza coperchio, finché l'olio affiora."
-  serve: "Nel tegame, con {bread} per il sugo."
+  rub: "Massaggiate {il chicken} con {garlic+ginger+turmeric+saffron+cilantro+salt} e fate riposare per {time}."
+  brown: "Scaldate {il oil} in una tajine o in una casseruola, unite {il onion} e la carne e rosolate per {time} a fuoco medio."
+  braise: "Versate {il water}, coprite e cuocete per {time} a fuoco dolce, finché la carne è tenera."
+  finish: "Unite {il lemon+olive} e fate restringere per {time} senza coperchio, finché l'olio affiora."
+  serve: "Direttamente nel tegame, con {bread} per raccogliere il sugo."

@@ -33,6 +33,8 @@ pt:
   stew: "Coloque {o eggplant+tomato+garlic} em uma panela larga com {o cumin}, {o paprika}, {o salt}, {o oil} e {o water}. Tampe e cozinhe em fogo médio por {time}, até amaciar bem."
   mash: "Tire a tampa, amasse com um garfo e refogue por {time}, mexendo, até secar.[ Misture {o cilantro+lemon}.]"
   serve: "Morno ou frio, com {bread}."
+pt-PT:
+  stew: "Coloque {o eggplant+tomato+garlic} num tacho largo com {o cumin}, {o paprika}, {o salt}, {o oil} e {o water}. Tape e cozinhe em lume médio durante {time}, até os legumes estarem bem macios."
 fr:
   title: Zaalouk
   aka: [zaalouk d'aubergines, caviar d'aubergine marocain]
@@ -48,6 +50,6 @@ de:
 it:
   title: Zaalouk
   aka: [insalata marocchina di melanzane]
-  stew: "Mettete {il eggplant+tomato+garlic} in un tegame con {cumin+paprika+salt+oil+water}. Coprite e cuocete {time} a fuoco medio, finché tutto è morbidissimo."
-  mash: "Scoprite, schiacciate con la forchetta e fate asciugare {time}, mescolando.[ Unite {il cilantro+lemon}.]"
+  stew: "Mettete {il eggplant+tomato+garlic} in un tegame con {cumin+paprika+salt+oil+water}. Coprite e cuocete per {time} a fuoco medio, finché tutto è morbidissimo."
+  mash: "Togliete il coperchio, schiacciate le verdure con la forchetta e fatele asciugare per {time}, mescolando.[ Unite {il cilantro+lemon}.]"
   serve: "Tiepido o freddo, con {bread}."

@@ -21,7 +21,7 @@ steps: { marinate: 60, brown: 10, simmer: 20, finish: 20 }
 en:
   title: "Chicken colombo"
   marinate: "Rub {the chicken} with {the garlic+salt}, half of {the curry} and half the juice of {the lime}. Chill for {time}."
-  brown: "Brown in {the oil} over a medium heat for {time}, adding {the onion} and the remaining spice towards the end."
+  brown: "Brown the meat in {the oil} over a medium heat for {time}, adding {the onion} and the remaining spice towards the end."
   simmer: "Add {the water+potato+thyme}, cover and simmer for {time}."
   finish: "Add {the zucchini+chilli} and cook for {time}, until the meat is cooked through to the bone. Stir in the remaining juice[ and lift out {the chilli}, taking care not to burst {chilli=it/them}]."
   tips: "Use colombo powder, the mild Antillean blend, if you can find it."
@@ -42,6 +42,9 @@ pt:
   finish: "Junte {o zucchini+chilli} e cozinhe por {time}, até a carne estar cozida junto ao osso. Misture o suco restante[ e retire {o chilli} com cuidado]."
   tips: "Se encontrar colombo, a mistura de especiarias das Antilhas, use-o no lugar {do curry}."
   serve: "Com {rice}."
+pt-PT:
+  marinate: "Tempere {o chicken} com {o garlic+salt} e {chicken=esfregue-o} com metade {do curry} e metade do sumo {do lime}. Leve ao frigorífico durante {time}."
+  tips: "Se encontrar colombo, a mistura de especiarias das Antilhas, use-o em vez {do curry}."
 fr:
   title: "Colombo de poulet"
   marinate: "Frottez {le chicken} avec {le garlic+salt}, ainsi que la moitié {du curry} et la moitié du jus {du lime}. Laissez mariner {time} au frais."
@@ -60,9 +63,9 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Colombo di pollo"
-  marinate: "Strofinate {il chicken} con {garlic+salt}, metà {del curry} e metà del succo {del lime}. Tenete in frigo {time}."
-  brown: "Rosolate {nel oil} per {time} a fuoco medio, unendo alla fine {il onion} e le spezie rimaste."
-  simmer: "Aggiungete {il water+potato+thyme}, coprite e stufate {time}."
-  finish: "Unite {il zucchini+chilli} e cuocete {time}, finché la carne è cotta fino all'osso. Versate il succo rimasto[ e togliete {il chilli} senza {chilli=romperlo}]."
-  tips: "Se la trovate, usate la miscela antillana detta colombo."
+  marinate: "Strofinate {il chicken} con {il garlic}, {il salt}, metà {del curry} e metà del succo {del lime}. Lasciate marinare in frigo per {time}."
+  brown: "Rosolate la carne {nel oil} per {time} a fuoco medio, unendo alla fine {il onion} e il resto {del curry}."
+  simmer: "Aggiungete {il water+potato+thyme}, coprite e stufate per {time}."
+  finish: "Unite {il zucchini+chilli} e cuocete per {time}, finché la carne è cotta fino all'osso. Versate il succo rimasto[ e togliete {il chilli} senza {chilli=romperlo}]."
+  tips: "Se la trovate, usate la miscela di spezie antillana detta colombo."
   serve: "Con {rice}."

@@ -15,7 +15,7 @@ items:
 steps: { steep: 4h, blend: 5, finish: 2 }
 en:
   title: "Mexican horchata"
-  steep: "Pour half of {the water}, boiling hot, over {the rice+cinnamon}. Cool, then soak in the fridge for {time}."
+  steep: "Bring half of {the water} to the boil and pour it over {the rice+cinnamon}. Cool, then leave to soak in the fridge for {time}."
   blend: "Blend until very fine and strain through a cloth into a jug."
   finish: "Stir in the remaining water with {the milk+sugar+vanilla}. Serve very cold[ over {ice}]."
   tips: "It settles as it stands, so stir before pouring."
@@ -32,6 +32,9 @@ pt:
   blend: "Bata tudo no liquidificador até os grãos ficarem bem moídos e coe com um pano para uma jarra."
   finish: "Junte à jarra o restante da água, com {o milk+sugar+vanilla}, e misture. Sirva a horchata bem fria[, com {ice}]."
   tips: "Mexa antes de servir, porque se forma um depósito no fundo."
+pt-PT:
+  blend: "Triture tudo na liquidificadora até os grãos ficarem bem moídos e coe com um pano para um jarro."
+  finish: "Junte ao jarro o resto da água, com {o milk+sugar+vanilla}, e misture. Sirva a horchata bem fresca[, com {ice}]."
 fr:
   title: "Horchata mexicaine"
   steep: "Faites bouillir la moitié {du water} et versez-la sur {le rice+cinnamon}. Laissez refroidir, puis faites tremper {time} au réfrigérateur."

@@ -14,8 +14,8 @@ en:
   aka: [hibiscus iced tea]
   boil: "Bring {the hibiscus} to the boil in a third of {the water} and simmer for {time2}."
   steep: "Off the heat, stir in {the sugar}, cover and steep for {time}."
-  dilute: "Strain into a jug and add the remaining water, cold, with {the ice}."
-  tips: "Boiling for longer makes it bitter."
+  dilute: "Strain into a jug, then add the remaining cold water and {the ice}."
+  tips: "Do not boil the flowers any longer, or the drink will be bitter."
 es:
   title: Agua de jamaica
   aka: [agua fresca de jamaica]

@@ -31,6 +31,8 @@ pt:
   blend: "Triture no liquidificador {o lime+chilli+cilantro+salt} com algumas fatias de {cucumber.sg}."
   dress: "Disponha {o shrimp+cucumber+onion} em uma travessa, regue com o molho e leve à geladeira por {time}."
   serve: "Com fatias de {avocado.sg} e {tortilla-chips}."
+pt-PT:
+  poach: "Abra {o shrimp} em borboleta e {shrimp=coza-o} em água durante {time}, até {shrimp=ficar opaco}. {shrimp=Passe-o} para água bem fria e {shrimp=escorra-o}."
 fr:
   title: Aguachile mexicain
   poach: "Ouvrez {le shrimp} en papillon et {shrimp=faites-le} pocher {time} à l'eau frémissante, jusqu'à ce que la chair soit opaque. {shrimp=Plongez-le} dans de l'eau très froide, puis {shrimp=égouttez-le}."

@@ -39,6 +39,9 @@ pt:
   fry: "Despeje esse molho sobre o arroz e cozinhe por {time}, até o líquido secar."
   steam: "Junte {o stock+carrot+pea}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2} e solte com um garfo."
   tips: "Não mexa depois de tampar, senão o arroz fica empapado."
+pt-PT:
+  toast: "Escorra bem {o rice} e {rice=frite-o} {no oil} durante {time}, mexendo, até alourar ligeiramente."
+  steam: "Junte {o stock+carrot+pea}, tape e deixe cozer em lume brando durante {time}. Deixe repousar durante {time2} e solte o arroz com um garfo."
 fr:
   title: Riz rouge à la mexicaine
   aka: [riz mexicain]

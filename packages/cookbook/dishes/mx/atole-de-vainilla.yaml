@@ -14,8 +14,8 @@ steps: { warm: 6, thicken: 10 }
 en:
   title: "Vanilla atole"
   warm: "Heat {the milk+cinnamon+sugar} until steaming. Whisk {the masa} into {the water} until smooth."
-  thicken: "Strain into the pan and stir over a low heat for {time}, until lightly thickened. Add {the vanilla}."
-  tips: "It holds its heat, so sip with care."
+  thicken: "Strain this mixture into the pan and stir over a low heat for {time}, until slightly thickened. Add {the vanilla}."
+  tips: "Atole stays very hot for a long time, so sip it with care."
 es:
   title: "Atole de vainilla"
   warm: "Calienta {el milk} con {el cinnamon+sugar} hasta que empiece a soltar vapor. Aparte, disuelve {el masa} en {el water}."
@@ -26,6 +26,9 @@ pt:
   warm: "Aqueça {o milk+cinnamon+sugar} até soltar vapor. Dissolva {o masa} {no water}."
   thicken: "Despeje essa mistura na panela, passando-a por uma peneira, e mexa em fogo baixo por {time}, até o atole encorpar. Junte {o vanilla}."
   tips: "O atole conserva bem o calor: cuidado no primeiro gole."
+pt-PT:
+  warm: "Aqueça {o milk+cinnamon+sugar} num tacho até começar a fumegar. Dissolva {o masa} {no water}."
+  thicken: "Deite essa mistura no tacho, através de um passador, e mexa em lume brando durante {time}, até o atole engrossar. Junte {o vanilla}."
 fr:
   title: "Atole à la vanille"
   warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."

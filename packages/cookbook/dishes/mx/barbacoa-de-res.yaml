@@ -19,8 +19,8 @@ steps: { heat-oven: 150C, braise: 4h, shred: 10 }
 en:
   title: "Beef barbacoa"
   aka: [barbacoa]
-  braise: "Put {the beef+garlic+bay+oregano+salt+water} in a heavy pot with half of {the onion}. Seal with foil and the lid, and bake for {time}, until falling apart."
-  shred: "Shred the meat and moisten with the skimmed juices. Warm {the tortilla} and fill with the meat and the remaining {onion}.[ Serve with {the cilantro+lime}.]"
+  braise: "Put {the beef+garlic+bay+oregano+salt+water} in a heavy pot with half of {the onion}. Cover tightly with foil, put on the lid and bake for {time}, until the meat is falling apart."
+  shred: "Skim the fat off the juices, then shred the meat and moisten it with some of them. Warm {the tortilla} and fill with the meat and the remaining {onion}.[ Serve with {the cilantro+lime}.]"
   tips: "Serve the leftover cooking juices in cups, as a broth to sip alongside."
 es:
   title: "Barbacoa de res"
@@ -33,6 +33,9 @@ pt:
   braise: "Ponha {o beef+garlic+bay+oregano+salt+water} em uma panela pesada com metade {do onion}. Vede com papel-alumínio, tampe e asse por {time}, até a carne se desfazer."
   shred: "Desfie a carne, retire a gordura do caldo e regue-a com ele. Aqueça {o tortilla} e recheie com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
   tips: "O caldo que sobrar pode ser servido em xícaras."
+pt-PT:
+  braise: "Ponha {o beef+garlic+bay+oregano+salt+water} num tacho de fundo grosso com metade {do onion}. Vede com papel de alumínio, tape e leve ao forno durante {time}, até a carne se desfazer."
+  shred: "Desfie a carne, retire a gordura do caldo e regue a carne com ele. Aqueça {o tortilla} e {tortilla=recheie-o} com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
 fr:
   title: "Barbacoa de bœuf"
   aka: [barbacoa]

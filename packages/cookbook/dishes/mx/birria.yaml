@@ -22,11 +22,11 @@ en:
   title: Birria
   aka: [beef birria, birria tacos]
   toast: "Char {the tomato+onion+garlic} in a dry pan for {time}. Toast {the guajillo+ancho} for a few seconds and soak in hot water for {time2}."
-  blend: "Drain and blend them all with {the cumin}, {oregano}, {vinegar}[, {cinnamon}] and a third of {the water}. Sieve."
+  blend: "Drain the soaked pods and blend them with the charred vegetables, {the cumin}, {oregano}, {vinegar}[, {cinnamon}] and a third of {the water}. Pass the sauce through a sieve."
   brown: "Season {the meat} with {the salt} and brown in {the oil} in a large pot for {time}."
   simmer: "Add the sauce and remaining water. Cover and simmer for {time}, until the meat is falling apart."
-  finish: "Shred and serve in bowls of the broth."
-  tips: "For tacos, dip {corn-tortilla} in the red fat on top, fill and fry until crisp."
+  finish: "Shred the meat and serve it in bowls with the broth."
+  tips: "For tacos, dip {corn-tortilla} in the red fat that rises to the top of the broth, fill them with the meat and fry until crisp."
 es:
   title: Birria estilo Jalisco
   aka: [birria de chivo]
@@ -44,6 +44,10 @@ pt:
   simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até a carne se desfazer."
   finish: "Desfie a carne e sirva-a no próprio caldo."
   tips: "Para fazer tacos, passe {o corn-tortilla} na gordura vermelha do caldo, recheie com a carne e doure na frigideira."
+pt-PT:
+  toast: "Toste {o tomato+onion+garlic} numa frigideira sem gordura durante {time}. Toste {o guajillo+ancho} durante alguns segundos e ponha de molho em água quente durante {time2}."
+  brown: "Tempere {o meat} com {o salt} e {meat=aloure-o} {no oil} durante {time}, num tacho grande."
+  tips: "Para fazer tacos, passe {o corn-tortilla} pela gordura vermelha do caldo, recheie-as com a carne e aloure-as na frigideira."
 fr:
   title: Birria
   toast: "Faites griller {le tomato+onion+garlic} à sec pendant {time}. Faites griller {le guajillo+ancho} quelques secondes, puis laissez-les tremper {time2} dans de l'eau chaude."

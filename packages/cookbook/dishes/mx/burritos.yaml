@@ -18,7 +18,7 @@ steps: { fry: 5 + 8, roll: 8 }
 en:
   title: "Northern Mexican burritos"
   fry: "Brown {the beef} in {the oil} over a high heat for {time}. Add {the onion+tomato+chilli+salt} and cook for {time2}, until thick."
-  roll: "Warm {the tortilla} on a griddle and spread with {the beans}. Add the filling[ and {the cheese}], fold in the ends, roll up and toast seam down."
+  roll: "Warm {the tortilla} on a griddle and spread with {the beans}. Add the filling[ and {the cheese}], fold in the ends and roll up. Toast the burritos on the griddle, seam side down."
   tips: "Cook the filling until nearly dry so that it does not leak."
 es:
   title: "Burritos norteños"

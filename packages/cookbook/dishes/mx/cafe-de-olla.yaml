@@ -14,7 +14,7 @@ steps: { simmer: 10, steep: 5 }
 en:
   title: Café de olla
   aka: [Mexican coffee]
-  simmer: "Bring {the water} to the boil with {the sugar+cinnamon+clove} and simmer for {time}, until dissolved and fragrant."
+  simmer: "Bring {the water} to the boil with {the sugar+cinnamon+clove} and simmer for {time}, until {the sugar} has dissolved and the liquid is fragrant."
   steep: "Off the heat, stir in {the coffee}. Cover, leave for {time} and pour through a fine sieve. Do not boil again, or it turns bitter."
 es:
   title: Café de olla

@@ -18,9 +18,9 @@ en:
   title: Calabacitas a la mexicana
   fry: "Fry {the onion+garlic+chilli+corn} in {the oil} over a medium heat for {time}."
   base: "Add {the tomato} and cook for {time}, until juicy."
-  stew: "Stir in {the zucchini+salt}, cover and cook gently for {time}, until tender but holding shape."
+  stew: "Stir in {the zucchini+salt}, cover and cook gently for {time}, until the vegetables are tender but still hold their shape."
   finish: "Take off the heat[, scatter with {the cheese}] and serve with the juices."
-  tips: "Add no water, as the vegetables give enough."
+  tips: "Do not add any water, as the vegetables release enough of their own."
 es:
   title: "{zucchini} a la mexicana"
   fry: "Sofríe {el onion+garlic+chilli+corn} {time} en {el oil}, a fuego medio."

@@ -41,6 +41,9 @@ pt:
   soft: "Acrescente {o zucchini+cilantro} e cozinhe por {time}, até os legumes amaciarem e a carne estar bem cozida."
   finish: "Retire {o onion+garlic} e sirva em pratos fundos[, com {o lime} à parte]."
   serve: "Com uma colherada de {rice} e um pouco de {avocado.sg} em cada prato."
+pt-PT:
+  broth: "Leve ao lume uma panela com {o water+chicken+onion+garlic+salt}. Quando ferver, retire a espuma e deixe cozer em lume brando durante {time2}."
+  roots: "Junte {o carrot+potato+corn} e deixe cozer durante {time}."
 fr:
   title: Soupe de poulet mexicaine
   aka: [caldo de pollo]
@@ -60,8 +63,8 @@ de:
 it:
   title: Zuppa di pollo messicana
   aka: [caldo de pollo]
-  broth: "Portate a bollore {il chicken+onion+garlic+salt} {nel water}. Schiumate e fate sobbollire {time2}."
-  roots: "Unite {il carrot+potato+corn} e cuocete {time}."
-  soft: "Aggiungete {il zucchini+cilantro} e cuocete {time}, finché le verdure sono tenere e la carne è ben cotta."
+  broth: "Mettete in una pentola {il chicken+onion+garlic+salt} con {il water} e portate a bollore. Schiumate e fate sobbollire per {time2}."
+  roots: "Unite {il carrot+potato+corn} e cuocete per {time}."
+  soft: "Aggiungete {il zucchini+cilantro} e cuocete per {time}, finché le verdure sono tenere e la carne è ben cotta."
   finish: "Togliete {il onion+garlic} e servite in piatti fondi[, con {il lime} da spremere]."
   serve: "Con un cucchiaio di {rice} e {avocado.sg} in ogni piatto."

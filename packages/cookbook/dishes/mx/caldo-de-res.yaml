@@ -34,6 +34,8 @@ pt:
   simmer: "Ferva {o beef+onion+garlic+salt} {no water}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
   veg: "Junte {o corn+carrot+potato} e cozinhe por {time}; acrescente {o zucchini+cabbage+cilantro} e cozinhe por mais {time2}.[ Sirva com {o lime}.]"
   tips: "Um osso com tutano deixa o caldo mais encorpado."
+pt-PT:
+  simmer: "Ferva {o beef+onion+garlic+salt} {no water}. Retire a espuma e deixe cozer em lume brando durante {time}, até a carne ficar quase tenra."
 fr:
   title: "Caldo de res"
   aka: [pot-au-feu mexicain]
@@ -48,6 +50,6 @@ de:
   tips: "Ein Markknochen macht die Suppe kräftiger."
 it:
   title: "Caldo de res"
-  simmer: "Portate a bollore {il beef+onion+garlic+salt} {nel water}. Schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
+  simmer: "Mettete in una pentola {il beef+onion+garlic+salt} con {il water} e portate a bollore. Schiumate e fate sobbollire per {time}, finché la carne è quasi tenera."
   veg: "Unite {il corn+carrot+potato} e cuocete per {time}, poi aggiungete {il zucchini+cabbage+cilantro} e proseguite per altri {time2}.[ Servite con {il lime}.]"
-  tips: "Un osso con il midollo dà più corpo."
+  tips: "Un osso con il midollo dà più corpo al brodo."

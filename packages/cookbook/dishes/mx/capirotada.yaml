@@ -33,6 +33,9 @@ pt:
   syrup: "Ferva {o panela+cinnamon+clove} {no water} por {time} e coe."
   bake: "Em um refratário fundo, faça camadas com as fatias tostadas, {o raisin+peanut+cheese}, regando cada camada com a calda. Cubra e asse por {time}; descubra e asse por mais {time2}."
   tips: "Despeje a calda devagar, para que as fatias de cima também a absorvam."
+pt-PT:
+  toast: "Pincele {o bread} com {o butter} e {bread=torre-o} no forno durante {time}."
+  bake: "Num recipiente fundo, faça camadas com as fatias torradas, {o raisin+peanut+cheese}, regando cada camada com a calda. Tape e leve ao forno durante {time}; destape e deixe cozer durante mais {time2}."
 fr:
   title: "Capirotada"
   toast: "Badigeonnez les tranches {de bread} avec {le butter} et faites-les griller {time} au four."

@@ -29,6 +29,10 @@ pt:
   blend: "Misture {o condensed+evaporated} no liquidificador. Sem desligar, junte {o lime} em fio; a mistura engrossa na hora."
   layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} com camadas finas do creme, terminando com o creme."
   tips: "Se for feita na véspera, a carlota fica firme e pode ser fatiada como um bolo."
+pt-PT:
+  title: "Carlota de lima"
+  blend: "Misture {o condensed+evaporated} na liquidificadora. Sem a desligar, junte {o lime} em fio; a mistura engrossa de imediato."
+  layer: "Numa travessa funda de {pan 20x20}, alterne camadas de {biscuit} com camadas finas do creme, terminando com o creme."
 fr:
   title: "Carlota de limón"
   blend: "Mixez {le condensed+evaporated}. Sans arrêter l'appareil, versez {le lime} en filet : le mélange épaissit aussitôt."
@@ -41,6 +45,6 @@ de:
   tips: "Über Nacht wird die Carlota schnittfest wie ein Kuchen."
 it:
   title: Carlota messicana al lime
-  blend: "Frullate {il condensed+evaporated}. Senza spegnere, versate {il lime} a filo: il composto si addensa subito."
+  blend: "Frullate {il condensed+evaporated}. Senza spegnere il frullatore, versate {il lime} a filo: il composto si addenserà subito."
   layer: "In una pirofila da {pan 20x20} alternate strati di {biscuit} e strati sottili di crema, finendo con la crema."
-  tips: "Dopo una notte si taglia come una torta."
+  tips: "Dopo una notte in frigorifero, la carlota si taglia a fette come una torta."

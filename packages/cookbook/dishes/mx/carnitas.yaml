@@ -36,6 +36,10 @@ pt:
   crisp: "Retire os temperos e aumente o fogo. Quando a água secar, deixe a carne fritar por {time}, virando os pedaços, até dourar bem."
   chop: "Escorra e pique a carne."
   serve: "Em {corn-tortilla}, com {onion.sg}, {cilantro} e {salsa-verde}."
+pt-PT:
+  brown: "Aqueça {o fat} num tacho de fundo grosso. Esfregue {o pork} com {o salt} e {pork=aloure-o} ligeiramente durante {time}."
+  simmer: "Deixe a gordura arrefecer um pouco e junte com cuidado {o water+onion+garlic+bay}. Esprema {o orange} por cima. Cozinhe em lume brando durante {time}, com a tampa entreaberta, até a carne ficar bem tenra."
+  chop: "Escorra a carne e pique-a."
 fr:
   title: Carnitas
   aka: [porc confit mexicain]
@@ -53,8 +57,8 @@ de:
   serve: "In {corn-tortilla}, mit {onion}, {cilantro} und {salsa-verde}."
 it:
   title: Carnitas
-  brown: "Scaldate {il fat} in una casseruola pesante. Strofinate {il pork} con {il salt} e rosolate la carne {time}."
-  simmer: "Abbassate la fiamma, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete {time} con il coperchio socchiuso, finché la carne è molto tenera."
-  crisp: "Togliete gli aromi e alzate la fiamma. Quando l'acqua è evaporata, lasciate friggere {time}, girando, fino a doratura."
-  chop: "Scolate e tritate grossolanamente."
+  brown: "Scaldate {il fat} in una casseruola dal fondo spesso. Strofinate {il pork} con {il salt} e rosolate la carne {time}."
+  simmer: "Abbassate la fiamma, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete per {time} con il coperchio socchiuso, finché la carne è molto tenera."
+  crisp: "Togliete gli aromi e alzate la fiamma. Quando l'acqua è evaporata, lasciate friggere la carne per {time}, girandola, fino a doratura."
+  chop: "Scolate la carne e tritatela grossolanamente."
   serve: "In {corn-tortilla}, con {onion.sg}, {cilantro} e {salsa-verde}."

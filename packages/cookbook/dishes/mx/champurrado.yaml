@@ -16,8 +16,8 @@ en:
   title: "Champurrado"
   aka: [Mexican hot chocolate]
   infuse: "Simmer {the cinnamon+panela} in half of {the water} for {time}. Whisk {the masa} into the remaining cold water."
-  thicken: "Strain this mixture into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until it coats a spoon, then whisk to a froth."
-  tips: "Keep scraping the bottom, where it tends to stick."
+  thicken: "Strain this mixture into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until the drink is thick enough to coat a spoon, then whisk until frothy."
+  tips: "Keep scraping the bottom of the pan as you stir, because champurrado tends to stick."
 es:
   title: "Champurrado"
   infuse: "Hierve {el cinnamon+panela} en la mitad {del water} durante {time}. Aparte, disuelve {el masa} en el resto del agua, sin calentarla."
@@ -28,6 +28,8 @@ pt:
   infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} na outra metade, ainda fria."
   thicken: "Coe {o masa} {masa=dissolvido} sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para fazer espuma."
   tips: "Raspe sempre o fundo, porque a bebida queima com facilidade."
+pt-PT:
+  thicken: "Coe {o masa} {masa=dissolvido} para dentro do tacho e junte {o milk+chocolate}. Mexa em lume brando durante {time}, até engrossar, e bata para fazer espuma."
 fr:
   title: "Champurrado"
   infuse: "Dans une casserole, faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. À part, délayez {le masa} dans le reste de l'eau froide."

@@ -36,6 +36,10 @@ pt:
   sauce: "Triture {o tomatillo+chilli+garlic} com {o salt} e uma concha da água do cozimento. Despeje com cuidado na frigideira e deixe apurar por {time2}."
   toss: "Envolva {o tortilla} no molho por {time} e sirva em seguida, com {o cream+cheese+onion}."
   serve: "Com um {egg.sg} frito ou {refried-beans}."
+pt-PT:
+  boil: "Coza {o tomatillo+chilli+garlic} em água durante {time}, até amolecerem."
+  fry: "Entretanto, frite {o tortilla} {no oil}, por partes, até {tortilla=ficar/ficarem} {tortilla=estaladiço}. {tortilla=Escorra-o} e deixe apenas uma colherada de óleo na frigideira."
+  serve: "Com um {egg.sg} estrelado ou {refried-beans}."
 fr:
   title: Chilaquiles
   boil: "Faites pocher {le tomatillo+chilli+garlic} {time} dans de l'eau frémissante."

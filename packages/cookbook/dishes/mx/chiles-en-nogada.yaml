@@ -44,6 +44,9 @@ pt:
   nogada: "Escalde {o walnut} e tire a pele. Triture com {o cheese+milk+sugar} até obter um molho grosso e liso."
   fill: "Recheie {o poblano} com o refogado, cubra com o molho frio e decore com {o seeds+parsley}."
   tips: "Triture o molho só no último momento, para não escurecer."
+pt-PT:
+  nogada: "Escalde {o walnut} e {walnut=retire-lhe/retire-lhes} a pele. {walnut=Triture-o} com {o cheese+milk+sugar} até obter um molho espesso e liso."
+  fill: "Recheie {o poblano} com o refogado, {poblano=cubra-o} com o molho frio e decore com {o seeds+parsley}."
 fr:
   title: "Chiles en nogada"
   char: "Faites griller {le poblano} {time} sur la flamme et {poblano=laissez-le} reposer {time2} à couvert. {poblano=Pelez-le}, {poblano=fendez-le} d'un côté et retirez les graines."

@@ -24,7 +24,7 @@ en:
   stuff: "Peel {the poblano}, slit one side and remove the seeds. Fill with {the cheese}, close and dust with {the flour}."
   whip: "Separate {the egg}, whisk the whites to stiff peaks and fold in the yolks."
   fry: "Coat the stuffed {poblano.pl} in the batter and fry in the remaining hot oil for {time} a side, until golden. Drain and serve in the sauce."
-  tips: "Dry them well, or the batter slides off."
+  tips: "Dry {the poblano} well before coating {poblano=it/them}, or the batter will slide off."
 es:
   title: Chiles rellenos de queso
   char: "Asa {el poblano} sobre la llama hasta que la piel se queme y {poblano=déjalo} sudar {time2} en un recipiente tapado."
@@ -41,6 +41,10 @@ pt:
   whip: "Separe as claras {do egg}, bata-as em neve e incorpore as gemas delicadamente."
   fry: "Aqueça o restante do óleo. Passe {o poblano} nessa massa e {poblano=frite-o} por {time} de cada lado, até {poblano=dourar/dourarem}. Escorra e sirva com o molho."
   tips: "Seque bem {o poblano} antes de empanar, senão a massa não adere."
+pt-PT:
+  stuff: "Tire a pele {do poblano}, faça um corte lateral e retire as sementes. {poblano=Recheie-o} com {o cheese}, {poblano=feche-o} e {poblano=passe-o} {pelo flour}."
+  fry: "Aqueça o resto do óleo. Passe {o poblano} por este polme e {poblano=frite-o} durante {time} de cada lado, até {poblano=ficar dourado}. {poblano=Escorra-o} e sirva com o molho."
+  tips: "Seque bem {o poblano} antes de {poblano|o|a|os|as} passar pelo polme, senão este não adere."
 fr:
   title: Chiles rellenos
   aka: [piments farcis mexicains]
@@ -60,9 +64,9 @@ de:
   tips: "Die Schoten gut trocken tupfen, sonst haftet der Eischaum nicht."
 it:
   title: Chiles rellenos
-  char: "Annerite {il poblano} sulla fiamma o sotto il grill e {poblano=lasciatelo} {time2} in una ciotola coperta."
-  sauce: "Frullate {il tomato+onion+garlic+salt} con un bicchiere d'acqua e cuocete {time} in un cucchiaio di {oil}."
-  stuff: "Spellate {il poblano}, incidete un lato e togliete i semi. Farcite con {il cheese}, chiudete e passate {nel flour}."
+  char: "Abbrustolite {il poblano} sulla fiamma o sotto il grill finché la pelle annerisce, poi {poblano=lasciatelo} per {time2} in una ciotola coperta."
+  sauce: "Frullate {il tomato+onion+garlic+salt} con un bicchiere d'acqua e cuocete il sugo per {time} in un tegame con un cucchiaio di {oil}."
+  stuff: "Spellate {il poblano}, {poblano=incidetelo} su un lato e togliete i semi. {poblano=Farcitelo} con {il cheese}, {poblano=richiudetelo} e {poblano=passatelo} {nel flour}."
   whip: "Separate {il egg}, montate a neve gli albumi e incorporate i tuorli."
-  fry: "Passate i chiles nella pastella e friggeteli nel resto dell'olio caldo {time} per lato. Scolate e servite con il sugo."
-  tips: "Asciugateli bene, o la pastella scivola via."
+  fry: "Passate i chiles nella pastella e friggeteli nel resto dell'olio ben caldo, {time} per lato. Scolateli e serviteli con il sugo."
+  tips: "Asciugate bene {il poblano} prima di {poblano=infarinarlo}, altrimenti la pastella scivola via."

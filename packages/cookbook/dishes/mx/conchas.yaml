@@ -24,7 +24,7 @@ en:
   knead: "For the dough, knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and comes away from the sides of the bowl."
   shape: "Shape into fist-sized balls on lined trays. For the topping, mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and lay one over each ball. Score a shell pattern and leave for {time2}, until doubled."
   bake: "Bake for {time}, until golden underneath and still pale on top."
-  tips: "Flatten the discs between sheets of plastic."
+  tips: "The discs of topping are easiest to flatten between two sheets of cling film."
 es:
   title: "Conchas de vainilla"
   knead: "Amasa {el flour+yeast+sugar+salt+milk+egg}. Integra {el butter} y sigue amasando hasta que la masa esté elástica y se despegue de las manos."
@@ -37,6 +37,9 @@ pt:
   shape: "Faça bolas do tamanho de um punho e ponha-as em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}. Abra essa pasta em discos finos e ponha um sobre cada bola. Risque com uma faca o desenho de uma concha e deixe crescer por {time2}, até dobrarem de volume."
   bake: "Asse por {time}, até a base dourar; a cobertura deve continuar clara."
   tips: "Estenda os discos entre duas folhas de plástico para não grudarem."
+pt-PT:
+  shape: "Faça bolas do tamanho de um punho e ponha-as em tabuleiros forrados. Para a cobertura, misture {o top+icing+fat+vanilla}. Estenda esta pasta em discos finos e ponha um sobre cada bola. Risque com uma faca o desenho de uma concha e deixe levedar durante {time2}, até duplicarem de volume."
+  tips: "Estenda os discos entre duas folhas de película aderente, para não se colarem."
 fr:
   title: "Conchas mexicaines"
   knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter} et continuez de pétrir jusqu'à ce que la pâte se décolle des parois."

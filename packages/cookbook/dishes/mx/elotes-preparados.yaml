@@ -27,6 +27,10 @@ pt:
   boil: "Cozinhe {o corn} em água por {time}, até os grãos ficarem macios. Escorra e espete um palito em cada espiga."
   dress: "Espalhe {o mayonnaise} nas espigas, passe-as {no cheese} e polvilhe com {o chilli+salt}. Esprema {o lime} por cima."
   tips: "Depois de escorrer as espigas, deixe-as secar um instante, para a cobertura aderir melhor."
+pt-PT:
+  boil: "Coza {o corn} em água durante {time}, até os grãos ficarem tenros. Escorra e enfie um espeto de madeira em cada maçaroca."
+  dress: "Barre as maçarocas com {o mayonnaise}, passe-as {pelo cheese} e polvilhe-as com {o chilli+salt}. Esprema {o lime} por cima."
+  tips: "Depois de escorrer as maçarocas, deixe-as secar um instante, para a cobertura aderir melhor."
 fr:
   title: Épis de maïs à la mexicaine
   boil: "Faites cuire {le corn} {time} à l'eau bouillante. {corn=Égouttez-le} et piquez un bâtonnet dans chaque épi."

@@ -35,6 +35,10 @@ pt:
   sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. À parte, corte {o filling} em pedacinhos e aqueça."
   roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie com {o filling}, enrole e cubra com mais molho. Finalize com {o cheese+onion}."
   tips: "A fritura rápida evita que as enchiladas se rasguem."
+pt-PT:
+  simmer: "Coza {o chilli+tomato} {no water} durante {time}. Triture tudo com {o garlic+salt} e coe."
+  sauce: "Refogue o molho numa colher {do oil} durante {time}, até escurecer. À parte, corte {o filling} em pedacinhos e {filling=aqueça-o}."
+  roll: "Passe {o tortilla} pelo resto {do oil}, bem quente, e depois pelo molho. {tortilla=Recheie-o} com {o filling}, {tortilla=enrole-o} e cubra com mais molho. Termine com {o cheese+onion}."
 fr:
   title: "Enchiladas rouges"
   simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."

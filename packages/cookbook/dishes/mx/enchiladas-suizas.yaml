@@ -26,6 +26,9 @@ pt:
   roll: "Triture {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."
   bake: "Cubra com o molho e {o cheese} e gratine por {time}, até borbulhar."
   tips: "Ponha o molho só na hora de assar, para as enchiladas não se desfazerem."
+pt-PT:
+  roll: "Triture {o salsa+cream}. Passe {o tortilla} {pelo oil} durante alguns segundos, em lume médio, {tortilla=recheie-o} com {o chicken} em pedacinhos, {tortilla=enrole-o} e {tortilla=disponha-o} num recipiente de forno."
+  tips: "Deite o molho só no momento de levar ao forno, para as enchiladas não se desfazerem."
 fr:
   title: "Enchiladas suizas"
   roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, {tortilla=garnissez-le} avec {le chicken} en petits morceaux, puis {tortilla=roulez-le} et {tortilla=rangez-le} dans un plat."

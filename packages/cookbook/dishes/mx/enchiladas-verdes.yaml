@@ -24,7 +24,7 @@ en:
   sauce: "Fry the sauce in a little of {the oil} for {time}. In another pan, warm {the filling} with a few spoonfuls of the sauce."
   soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, so that they bend without tearing."
   roll: "Fill them with {the filling}, roll them up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
-  tips: "Keep the water at a simmer: if the skins burst, the sauce will be bitter."
+  tips: "Keep the water at a gentle simmer: if {the tomatillo} {tomatillo=bursts/burst}, the sauce will be bitter."
 es:
   title: Enchiladas verdes
   aka: [enchiladas de pollo]
@@ -41,6 +41,11 @@ pt:
   soften: "Passe {o tortilla} no restante do óleo quente, por alguns segundos de cada lado, para que não se quebrem ao enrolar."
   roll: "Recheie {o tortilla} com {o filling}, enrole e cubra com o molho quente.[ Espalhe {o cream+cheese} por cima.] Finalize com o restante {do onion}."
   tips: "Cozinhe {o tomatillo} em fogo baixo: se {tomatillo=estourar/estourarem}, o molho fica amargo."
+pt-PT:
+  boil: "Coza {o tomatillo+chilli+garlic} em água durante {time}. Triture tudo com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água da cozedura."
+  soften: "Passe {o tortilla} pelo resto do óleo quente, durante alguns segundos de cada lado, para que não se partam ao enrolar."
+  roll: "Recheie {o tortilla} com {o filling}, {tortilla=enrole-o} e {tortilla=cubra-o} com o molho quente.[ Espalhe {o cream+cheese} por cima.] Termine com o resto {do onion}."
+  tips: "Coza {o tomatillo} em lume brando: se {tomatillo=rebentar/rebentarem}, o molho fica amargo."
 fr:
   title: Enchiladas verdes
   aka: [enchiladas au poulet]

@@ -20,7 +20,7 @@ en:
   blend: "Brown {the garlic} and half of {the onion} in a little of {the oil} for {time}. Blend with {the beans+chipotle+water+salt}."
   simmer: "Return to the pan and simmer for {time}, until the sauce coats a spoon."
   soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side."
-  fold: "Dip each in the sauce, fold onto plates and spoon more over. Top with[ {the cheese+avocado}, then] the rest of {the onion}."
+  fold: "Dip each one in the sauce, fold it in half and put it on a plate, then spoon more sauce on top. Finish with[ {the cheese+avocado}, then] the rest of {the onion}."
   tips: "The sauce thickens fast, so keep hot water at hand."
 es:
   title: Enfrijoladas
@@ -36,6 +36,9 @@ pt:
   soften: "Aqueça o restante do óleo e passe nele {o tortilla}, por alguns segundos de cada lado."
   fold: "Mergulhe {o tortilla} no molho, {tortilla=dobre-o} no prato e regue com mais molho. Finalize com o restante {do onion}[ e sirva com {o cheese+avocado} por cima]."
   tips: "O molho engrossa depressa: tenha água quente à mão para diluí-lo."
+pt-PT:
+  simmer: "Volte a deitar o molho no tacho e cozinhe durante {time}, até ficar suficientemente espesso para cobrir as costas de uma colher."
+  tips: "O molho engrossa depressa: tenha água quente à mão para o diluir."
 fr:
   title: Enfrijoladas
   blend: "Faites dorer {le garlic} et la moitié {du onion} {time} à la poêle, dans une cuillerée {de oil}. Mixez-les avec {le beans+chipotle+water+salt}."

@@ -39,5 +39,5 @@ de:
   mix: "Mit {dem tomato+onion+chilli+cilantro} mischen. Den Salat mit {lime~saft}, {oil+salt} anmachen[ und mit {dem cheese} bestreuen]."
 it:
   title: Insalata di nopales
-  boil: "Lessate {il nopal} in acqua salata per {time}. Sciacquate in acqua fredda finché le strisce non sono più viscide e scolate bene."
-  mix: "Mescolate con {il tomato+onion+chilli+cilantro}. Condite con {il lime+oil+salt}[ e cospargete con {il cheese}]."
+  boil: "Lessate {il nopal} in acqua salata per {time}. {nopal=Sciacquatelo} sotto l'acqua fredda per eliminare tutta la mucillagine e {nopal=scolatelo} bene."
+  mix: "{nopal=Mescolatelo} con {il tomato+onion+chilli+cilantro}. Condite con {il lime+oil+salt}[ e cospargete con {il cheese}]."

@@ -21,7 +21,7 @@ en:
   sauce: "Pour into a pan with a little of {the oil} and simmer for {time}, until the colour deepens."
   soften: "Fry {the tortilla} in the remaining hot oil for a few seconds a side, keeping them soft."
   fold: "Dip each in the sauce, fill with a little of {the cheese} and fold. Cover with the remaining sauce and top with the rest of {the cheese}.[ Finish with {the cream}.]"
-  tips: "Assemble them at the last moment, or they fall apart."
+  tips: "Assemble the entomatadas at the last moment, or they will fall apart."
 es:
   title: Entomatadas
   aka: [enjitomatadas]
@@ -37,6 +37,9 @@ pt:
   soften: "Aqueça bem o restante {do oil} e frite {o tortilla} por alguns segundos de cada lado, sem deixar endurecer."
   fold: "Mergulhe {o tortilla} no molho, recheie com parte {do cheese} e dobre. Cubra com o restante do molho e {do cheese}.[ Finalize com {o cream}.]"
   tips: "Monte as entomatadas na hora de servir, para não se desfazerem."
+pt-PT:
+  boil: "Coza {o tomato+chilli} durante {time}, até a pele abrir. Escorra e triture tudo com {o onion+garlic+salt}."
+  fold: "Mergulhe {o tortilla} no molho, {tortilla=recheie-o} com parte {do cheese} e {tortilla=dobre-o}. Cubra com o resto do molho e {do cheese}.[ Termine com {o cream}.]"
 fr:
   title: Entomatadas
   boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que leur peau se fende. Égouttez-les et mixez-les avec {le onion+garlic+salt}."

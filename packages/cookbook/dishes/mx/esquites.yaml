@@ -22,7 +22,7 @@ en:
   fry: "Soften {the onion+chilli} in {the butter} for {time}. Add {the corn} and fry for {time2}."
   simmer: "Add {the water+epazote+salt}, cover and simmer for {time}, until tender."
   dress: "Spoon into cups with a little broth. Top with {the mayonnaise+cheese+powder} and squeeze {the lime} over."
-  tips: "Starchy white kernels are traditional and need three times as long."
+  tips: "Starchy white kernels are traditional, but they take three times as long to cook."
 es:
   title: Esquites
   fry: "Sofríe {el onion+chilli} {time} en {el butter}. Añade {el corn} y fríe {time2}."

@@ -20,7 +20,7 @@ en:
   title: "Frijoles charros"
   aka: [charro beans]
   fry: "Fry {the bacon+chorizo+sausage} in a large pot over a medium heat for {time}, until browned and cooked through. Add {the onion+tomato+chilli} and cook for {time2}."
-  simmer: "Add {the beans+water} and simmer for {time}, keeping it soupy. Finish with {salt+cilantro}."
+  simmer: "Add {the beans+water} and simmer for {time}; the dish should stay soupy. Finish with {salt+cilantro}."
   tips: "Mash a few of the beans to give the broth body."
 es:
   title: "Frijoles charros"
@@ -32,6 +32,8 @@ pt:
   fry: "Frite {o bacon+chorizo+sausage} por {time}, até tudo ficar dourado e bem cozido. Junte {o onion+tomato+chilli} e refogue por {time2}."
   simmer: "Acrescente {o beans+water} e cozinhe por {time}, sem deixar o caldo secar. Finalize com {salt+cilantro}."
   tips: "Amasse uma colherada dos grãos para encorpar o caldo."
+pt-PT:
+  tips: "Esmague uma colherada dos grãos para engrossar o caldo."
 fr:
   title: "Frijoles charros"
   fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} et poursuivez la cuisson {time2}."
@@ -45,5 +47,5 @@ de:
 it:
   title: "Frijoles charros"
   fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} e cuocete per {time2}."
-  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, senza far asciugare il brodo. Completate con {salt+cilantro}."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire per {time}, senza far asciugare il brodo. Completate con {salt+cilantro}."
   tips: "Schiacciate un cucchiaio di legumi per dare corpo al brodo."

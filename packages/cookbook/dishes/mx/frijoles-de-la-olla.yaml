@@ -31,6 +31,11 @@ pt:
   simmer: "Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até os grãos ficarem macios. Complete com água quente, se precisar."
   season: "Junte {o salt+epazote} e cozinhe por {time}, até o caldo encorpar. Retire {o onion+garlic+epazote}."
   tips: "Congele uma parte com o caldo, para amassar e refogar em outro dia."
+pt-PT:
+  title: "Feijão cozido à mexicana"
+  simmer: "Deixe cozer em lume brando durante {time}, com a tampa entreaberta, até os grãos ficarem macios. Acrescente água quente, se for preciso."
+  season: "Junte {o salt+epazote} e deixe cozer durante {time}, até o caldo engrossar. Retire {o onion+garlic+epazote}."
+  tips: "Congele uma parte com o caldo, para esmagar e refogar noutro dia."
 fr:
   title: Frijoles de la olla
   aka: [haricots mijotés à la mexicaine]

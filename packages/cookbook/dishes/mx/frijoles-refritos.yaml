@@ -31,6 +31,8 @@ pt:
   mash: "Junte {o beans+water} e amasse enquanto aquece, até obter a textura que preferir."
   thicken: "Mexa por {time}, até a pasta se soltar da frigideira. Acerte {o salt}[ e sirva com {o cheese}]."
   tips: "Se tiver o caldo do cozimento, use-o no lugar da água."
+pt-PT:
+  mash: "Junte {o beans+water} e vá esmagando enquanto aquece, até obter a textura que preferir."
 fr:
   title: Frijoles refritos
   aka: [haricots frits mexicains, purée de haricots mexicaine]

@@ -34,6 +34,10 @@ pt:
   cook: "Asse as gorditas em uma chapa sem gordura, em fogo médio, por {time}, virando-as algumas vezes, até ganharem manchas douradas e incharem um pouco. Enquanto isso, aqueça {o beans}."
   fill: "Abra as gorditas ainda quentes pela lateral e recheie-as com {o beans+cheese+salsa}."
   tips: "Mantenha as gorditas embrulhadas em um pano, para que não rachem na hora de abrir."
+pt-PT:
+  cook: "Cozinhe as gorditas numa chapa sem gordura, em lume médio, durante {time}, virando-as algumas vezes, até ganharem manchas douradas e incharem um pouco. Entretanto, aqueça {o beans}."
+  fill: "Abra de lado as gorditas ainda quentes e recheie-as com {o beans+cheese+salsa}."
+  tips: "Mantenha as gorditas embrulhadas num pano, para que não rachem quando as abrir."
 fr:
   title: Gorditas mexicaines
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."

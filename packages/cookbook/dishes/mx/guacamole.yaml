@@ -31,6 +31,10 @@ pt:
   mash: "Junte a polpa {do avocado} e amasse, deixando alguns pedaços."
   finish: "[Misture {o tomato+cilantro}. ]Esprema {o lime} aos poucos, provando, e sirva em seguida."
   tips: "Se não for servir logo, cubra com filme plástico rente à superfície para não escurecer."
+pt-PT:
+  mash: "Junte a polpa {do avocado} e esmague-a, deixando alguns pedaços."
+  finish: "[Misture {o tomato+cilantro}. ]Esprema {o lime} aos poucos, provando, e sirva de imediato."
+  tips: "Se não servir logo o guacamole, cubra-o com película aderente rente à superfície, para não escurecer."
 fr:
   title: Guacamole
   pound: "Pilez {le onion+chilli} avec {le salt} au mortier pour en faire sortir le jus."
@@ -47,7 +51,7 @@ de:
 it:
   title: Guacamole
   aka: [salsa guacamole]
-  pound: "Pestate {il onion+chilli} con {il salt} in un mortaio finché esce il succo."
+  pound: "Pestate {il onion+chilli} con {il salt} in un mortaio, finché rilasciano il loro succo."
   mash: "Unite la polpa {del avocado} e schiacciatela lasciando qualche pezzetto."
   finish: "[Incorporate {il tomato+cilantro}. ]Spremete {il lime} poco alla volta, assaggiando, e servite subito."
-  tips: "Se deve aspettare, copritelo con pellicola a contatto perché resti verde."
+  tips: "Se non lo servite subito, coprite il guacamole con pellicola a contatto perché resti verde."

@@ -30,6 +30,9 @@ pt:
   reduce: "Junte {o tomato} e cozinhe por {time}, até secar."
   scramble: "Bata de leve {o egg} com {o salt}, despeje na frigideira e mexa por {time}, até firmar."
   serve: "Com {refried-beans} e {corn-tortilla} quentes."
+pt-PT:
+  reduce: "Junte {o tomato} e cozinhe durante {time}, até o líquido evaporar."
+  scramble: "Bata ligeiramente {o egg} com {o salt}, {egg=deite-o} na frigideira e mexa durante {time}, até {egg=prender/prenderem}."
 fr:
   title: Œufs brouillés à la mexicaine
   fry: "Faites suer {le onion+chilli} {time} dans {le oil}, à feu moyen."
@@ -45,6 +48,6 @@ de:
 it:
   title: Uova strapazzate alla messicana
   fry: "Fate appassire {il onion+chilli} {nel oil} per {time}, a fuoco medio."
-  reduce: "Unite {il tomato} e fate asciugare {time}."
-  scramble: "Sbattete appena {il egg} con {il salt}, versate in padella e mescolate {time}, finché il composto è rappreso."
+  reduce: "Unite {il tomato} e fate asciugare per {time}."
+  scramble: "Sbattete appena {il egg} con {il salt}, {egg=versatelo} in padella e mescolate per {time}, finché il composto è rappreso."
   serve: "Con {refried-beans} e {corn-tortilla} calde."

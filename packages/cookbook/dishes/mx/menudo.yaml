@@ -33,6 +33,9 @@ pt:
   sauce: "Hidrate {o chilli} por {time} em uma tigela com uma concha do caldo quente e triture com {o garlic}."
   finish: "Coe esse molho sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano}, {o lime} e o restante {do onion}."
   tips: "Reaquecido na manhã seguinte, fica ainda melhor."
+pt-PT:
+  boil: "Ferva {o tripe} durante {time} e {tripe=lave-o}. {tripe=Coza-o} {no water} com {o salt} e metade {do onion} durante {time2}, retirando a espuma, até {tripe=ficar/ficarem} {tripe=tenro}."
+  sauce: "Hidrate {o chilli} durante {time} numa taça com uma concha do caldo quente e {chilli=triture-o} com {o garlic}."
 fr:
   title: "Menudo mexicain"
   boil: "Faites blanchir {le tripe} {time} et {tripe=rincez-le}. {tripe=Laissez-le} mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
@@ -48,7 +51,7 @@ de:
   tips: "Am nächsten Morgen aufgewärmt schmeckt die Suppe noch besser."
 it:
   title: "Menudo messicano"
-  boil: "Sbollentate {il tripe} per {time} e sciacquate. Cuocete {nel water} con {il salt} e metà {del onion} per {time2}, schiumando."
-  sauce: "Ammollate {il chilli} in un mestolo di brodo caldo per {time} e frullate con {il garlic}."
-  finish: "Filtrate nella pentola[, unite {il hominy}] e cuocete {time}. Servite con {il oregano}, {il lime} e il resto {del onion}."
+  boil: "Sbollentate {il tripe} per {time} e {tripe=sciacquatelo}. {tripe=Cuocetelo} {nel water} con {il salt} e metà {del onion} per {time2}, schiumando."
+  sauce: "Ammollate {il chilli} in un mestolo di brodo caldo per {time}, poi {chilli=frullatelo} con il liquido di ammollo e {il garlic}."
+  finish: "Versate la salsa nella pentola filtrandola con un colino[, unite {il hominy}] e cuocete per {time}. Servite con {il oregano}, {il lime} e il resto {del onion}."
   tips: "Riscaldato il mattino dopo è ancora più buono."

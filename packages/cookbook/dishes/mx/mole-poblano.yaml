@@ -54,6 +54,11 @@ pt:
   simmer: "Refogue a pasta no restante {do fat} por {time}, mexendo. Junte {o chocolate+sugar} e cozinhe por {time2}, acrescentando caldo aos poucos, até obter um molho que cubra as costas da colher."
   finish: "Aqueça a carne no molho por {time} e salpique o restante {do sesame}."
   tips: "Se algum ingrediente queimar, descarte-o, senão o molho todo fica amargo."
+pt-PT:
+  poach: "Coza {o chicken} {no water} com {o salt} durante {time}, até a carne estar bem cozida. Guarde o caldo."
+  chillies: "Frite {o ancho+pasilla} durante uns segundos em metade {do fat}. {ancho+pasilla=Deixe-o} em água quente durante {time2} e {ancho+pasilla=escorra-o}."
+  finish: "Aqueça a carne no molho durante {time} e polvilhe com o resto {do sesame}."
+  tips: "Se algum ingrediente se queimar, deite-o fora, senão o molho todo fica amargo."
 fr:
   title: Poulet au mole poblano
   poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce que la chair soit cuite à cœur. Gardez le bouillon."

@@ -17,10 +17,10 @@ items:
 steps: { heat-oven: 200C, toast: 4, melt: 7, top: 2 }
 en:
   title: "Molletes"
-  toast: "Pull a little crumb out of {the bread}, spread with {the butter} and toast in the oven for {time}."
+  toast: "Pull a little of the soft centre out of {the bread}, spread with {the butter} and toast in the oven for {time}."
   melt: "Spread with {the beans}, cover with {the cheese} and bake for {time}, until melted."
   top: "Mix {the tomato+onion+chilli+cilantro} with {salt} and spoon on top."
-  tips: "Cover the bread right to the edges so that they do not burn."
+  tips: "Spread the topping right to the edges of the bread, so that they do not burn."
 es:
   title: "Molletes mexicanos"
   toast: "Quita un poco de miga {al bread}, {bread=úntalo} con {el butter} y {bread=tuéstalo} {time} en el horno."

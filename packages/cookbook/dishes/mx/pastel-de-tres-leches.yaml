@@ -20,9 +20,9 @@ en:
   title: Tres leches cake
   whisk: "Whisk the whites from {the egg} to soft peaks, then whisk in {the sugar} until glossy. Add the yolks and {the vanilla}, and fold in {the flour+powder}."
   bake: "Bake in a lined {pan 23x33} tin for {time}, until springy. Cool for {time2} and prick all over."
-  drench: "Mix {the condensed+evaporated} with a third of {the cream} and pour over slowly, edges included."
+  drench: "Mix {the condensed+evaporated} with a third of {the cream} and pour the mixture slowly over the cake, right to the edges."
   top: "Whip the rest of {the cream} and spread on top[, then dust with {the cinnamon}]."
-  tips: "Fold gently: it is the air in the cake that holds the liquid."
+  tips: "Fold gently, as the cake needs to be airy to soak up the liquid."
 es:
   title: Pastel de tres leches
   aka: [tarta tres leches, torta de tres leches]
@@ -38,6 +38,11 @@ pt:
   drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue o bolo devagar, incluindo as bordas."
   top: "Bata o restante {do cream} até formar picos e cubra o bolo[; polvilhe {o cinnamon}]."
   tips: "Misture a massa com delicadeza: quanto mais aerado ficar o bolo, mais calda ele absorve."
+pt-PT:
+  title: "Bolo de três leites"
+  bake: "Deite a massa numa forma forrada de {pan 23x33} e leve ao forno durante {time}, até o bolo ficar fofo. Deixe amornar durante {time2} e pique toda a superfície."
+  top: "Bata o restante {do cream} até obter picos e cubra o bolo[; polvilhe com {o cinnamon}]."
+  tips: "Envolva a massa delicadamente: quanto mais fofo ficar o bolo, mais calda absorve."
 fr:
   title: Gâteau tres leches
   aka: [gâteau aux trois laits]

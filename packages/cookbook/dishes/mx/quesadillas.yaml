@@ -14,7 +14,7 @@ en:
   aka: [cheese quesadillas]
   warm: "Warm {the tortilla} in a dry pan over a medium heat, until pliable."
   fill: "Put {the cheese+epazote} on one half of each and fold over."
-  melt: "Cook in batches for {time} a side, pressing lightly, until spotted brown and melted inside."
+  melt: "Cook in batches for {time} on each side, pressing lightly, until the outside is flecked with brown and the filling has melted."
   serve: "With {salsa} or {guacamole}."
 es:
   title: Quesadillas

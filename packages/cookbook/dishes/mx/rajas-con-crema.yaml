@@ -30,6 +30,8 @@ pt:
   soften: "Refogue {o onion+corn} {no oil} por {time}."
   finish: "Junte {o poblano+cream+salt} e cozinhe em fogo baixo por {time}.[ Espalhe {o cheese} por cima e deixe derreter.]"
   tips: "Tire a pele {do poblano} sem usar água, para manter o sabor defumado."
+pt-PT:
+  char: "Toste {o poblano} diretamente na chama durante {time} e {poblano=deixe-o} numa tigela tapada durante {time2}. Retire a pele e as sementes e {poblano=corte-o} em tiras."
 fr:
   title: "Rajas con crema"
   char: "Faites griller {le poblano} {time} sur la flamme, puis {poblano=laissez-le} reposer {time2} à couvert. {poblano=Pelez-le}, {poblano=épépinez-le} et {poblano=coupez-le} en lanières."

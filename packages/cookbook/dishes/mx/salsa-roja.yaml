@@ -33,6 +33,9 @@ pt:
   grind: "Descasque {o garlic} e soque com {o chilli+onion+salt} no pilão, ou triture rapidamente no liquidificador."
   finish: "Junte {o tomato} com a pele e amasse, deixando pedacinhos.[ Misture {o cilantro}.]"
   tips: "Dura três dias na geladeira."
+pt-PT:
+  grind: "Descasque {o garlic} e {garlic=pise-o} com {o chilli+onion+salt} no almofariz, ou triture tudo rapidamente na liquidificadora."
+  finish: "Junte {o tomato} com a pele e {tomato=esmague-o}, deixando pedacinhos.[ Misture {o cilantro}.]"
 fr:
   title: Salsa roja
   aka: [sauce salsa, salsa mexicaine]

@@ -18,7 +18,7 @@ en:
   boil: "Simmer {the tomatillo+chilli} in water for {time}, until olive green but not split."
   cool: "Lift out and cool for {time}, keeping the water."
   blend: "Pulse with {the garlic+onion+cilantro+salt}, adding a little of the water to make a spoonable sauce."
-  tips: "For a smoky version, char them in a dry pan instead of boiling."
+  tips: "For a smoky version, char the vegetables in a dry pan instead of boiling them."
 en-US: { title: Salsa verde }
 es:
   title: Salsa verde mexicana
@@ -34,6 +34,9 @@ pt:
   cool: "Escorra, reservando a água do cozimento, e deixe amornar por {time}."
   blend: "Triture rapidamente os legumes cozidos com {o garlic+onion+cilantro+salt}, diluindo o molho com um pouco da água reservada."
   tips: "Para um sabor defumado, toste os legumes em uma frigideira sem gordura, em vez de cozinhá-los na água."
+pt-PT:
+  boil: "Coza {o tomatillo+chilli} em água durante {time}, em lume brando, até mudarem de cor sem rebentar."
+  tips: "Para um sabor fumado, toste os legumes numa frigideira sem gordura, em vez de os cozer em água."
 fr:
   title: Salsa verde mexicaine
   boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, sans les laisser éclater, jusqu'à ce que leur peau devienne vert olive."
@@ -50,6 +53,6 @@ de:
 it:
   title: Salsa verde messicana
   boil: "Fate sobbollire {il tomatillo+chilli} in acqua per {time}, finché cambiano colore senza spaccarsi."
-  cool: "Scolate tenendo da parte l'acqua e fate intiepidire {time}."
-  blend: "Frullate a impulsi con {il garlic+onion+cilantro+salt}, allungando con poca acqua di cottura."
+  cool: "Scolateli, tenendo da parte l'acqua di cottura, e fateli intiepidire per {time}."
+  blend: "Frullateli a impulsi con {il garlic+onion+cilantro+salt}, allungando la salsa con poca acqua di cottura."
   tips: "Per un gusto affumicato, abbrustolite le verdure in padella invece di lessarle."

@@ -12,7 +12,7 @@ steps: { fill: 2, toast: 3 + 3 }
 en:
   title: Sincronizadas
   fill: "Cover half of {the tortilla} with {the cheese+ham} and top with the others."
-  toast: "Toast in a dry pan over a medium-low heat for {time} a side, pressing lightly, until spotted and melted. Cut into quarters[ and serve with {the salsa}]."
+  toast: "Toast in a dry pan over a medium-low heat for {time} on each side, pressing lightly, until the outside is flecked with brown and the filling has melted. Cut into quarters[ and serve with {the salsa}]."
 es:
   title: Sincronizadas
   fill: "Cubre la mitad {del tortilla} con {el cheese+ham} y tapa con las demás."
@@ -21,6 +21,9 @@ pt:
   title: Sincronizadas mexicanas
   fill: "Cubra metade {do tortilla} com {o cheese+ham} e feche com as outras."
   toast: "Doure as sincronizadas em uma frigideira sem gordura, em fogo baixo, por {time} de cada lado, apertando de leve, até o recheio derreter. Corte cada uma em quatro[ e sirva com {o salsa}]."
+pt-PT:
+  fill: "Cubra metade {do tortilla} com {o cheese+ham} e tape-as com as outras."
+  toast: "Aloure as sincronizadas numa frigideira sem gordura, em lume brando, durante {time} de cada lado, pressionando-as ligeiramente, até o recheio derreter. Corte cada uma em quatro[ e sirva com {o salsa}]."
 fr:
   title: Sincronizadas
   fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham} et couvrez avec les autres."

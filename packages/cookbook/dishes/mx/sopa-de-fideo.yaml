@@ -18,7 +18,7 @@ en:
   blend: "Blend {the tomato+onion+garlic} with a little of {the stock}."
   toast: "Fry {the pasta} in {the oil} over a medium heat for {time}, stirring, until golden."
   fry: "Pour the purée into the pan through a sieve and cook for {time}, until it darkens."
-  simmer: "Add the rest of {the stock} and simmer for {time}, until tender. Season with {salt}."
+  simmer: "Add the rest of {the stock} and simmer for {time}, until the strands are tender. Season with {salt}."
   serve: "With {avocado.sg} and a squeeze of {lime.sg}."
 es:
   title: Sopa de fideo mexicana
@@ -36,12 +36,15 @@ pt:
   fry: "Despeje o molho na panela, passando-o por uma peneira, e deixe apurar por {time}."
   simmer: "Junte o restante {do stock} e cozinhe por {time}, até {o pasta} {pasta=ficar/ficarem} {pasta=macio}. Acerte {o salt}."
   serve: "Com {avocado.sg} e umas gotas de {lime.sg}."
+pt-PT:
+  fry: "Deite o molho no tacho, passando-o por um passador, e deixe apurar durante {time}."
+  simmer: "Junte o restante {do stock} e deixe cozer durante {time}, até {o pasta} {pasta=ficar/ficarem} {pasta=macio}. Retifique {o salt}."
 fr:
   title: Soupe mexicaine aux vermicelles
   blend: "Mixez {le tomato+onion+garlic} avec une louche {de stock}."
   toast: "Faites dorer {le pasta} {time} dans {le oil}, à feu moyen, en remuant."
   fry: "Versez le coulis par-dessus à travers une passoire fine et laissez réduire {time}."
-  simmer: "Ajoutez le reste {du stock} et laissez frémir {time}. Rectifiez en {salt}."
+  simmer: "Ajoutez le reste {du stock} et laissez frémir {time}. Rectifiez l'assaisonnement en {salt}."
   serve: "Avec {du avocado.sg} et un filet {de lime.sg}."
 de:
   title: Mexikanische Nudelsuppe

@@ -38,6 +38,8 @@ pt:
   simmer: "Junte {o stock}, cozinhe por {time} e acerte {o salt}."
   assemble: "Distribua as tiras fritas pelos pratos, despeje a sopa[, junte {o avocado+cheese}] e esfarele por cima o restante {do chilli}."
   tips: "As tiras cortadas na véspera ficam mais crocantes e absorvem menos óleo."
+pt-PT:
+  fry: "Frite {o tortilla} {no oil}, por partes, até as tiras ficarem estaladiças. Em seguida, frite {o chilli} durante alguns segundos. Escorra tudo em papel de cozinha."
 fr:
   title: Soupe aztèque
   aka: [soupe de tortillas]

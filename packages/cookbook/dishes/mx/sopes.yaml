@@ -18,8 +18,8 @@ steps: { knead: 8, griddle: 12, top: 6 }
 en:
   title: "Sopes"
   knead: "Knead {the masa+water+salt} to make a soft dough. Pat into rounds {8 cm} wide and {6 mm} thick."
-  griddle: "Cook in batches on a dry griddle over a medium heat until spotted on both sides. While still warm, pinch up a rim around each one."
-  top: "Crisp the bases in {the oil}. Spread with {the beans} and top with {the salsa+lettuce+cheese+cream}."
+  griddle: "Cook in batches on a dry griddle over a medium heat until flecked with brown on both sides. While the sopes are still warm, pinch up a rim around each one."
+  top: "Fry the sopes in {the oil} until crisp underneath. Spread with {the beans} and top with {the salsa+lettuce+cheese+cream}."
   tips: "If the edges crack, work a little more water into the dough."
 es:
   title: "Sopes"
@@ -33,6 +33,8 @@ pt:
   griddle: "Asse os discos aos poucos em uma chapa seca, em fogo médio, até ganharem pintas dos dois lados. Enquanto ainda estão quentes, belisque toda a volta de cada um para formar uma borda."
   top: "Doure a base dos sopes {no oil}. Espalhe {o beans} por cima e cubra com {o salsa+lettuce+cheese+cream}."
   tips: "Se as bordas racharem, junte um pouco mais de água à massa."
+pt-PT:
+  griddle: "Coza os discos, poucos de cada vez, numa chapa sem gordura, em lume médio, até ganharem pintas dos dois lados. Enquanto ainda estão quentes, aperte-os com os dedos a toda a volta, para formar um rebordo."
 fr:
   title: "Sopes mexicains"
   knead: "Pétrissez {le masa+water+salt} en une pâte souple. Formez des disques de {8 cm}, épais de {6 mm}."

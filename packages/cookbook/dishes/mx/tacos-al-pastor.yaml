@@ -22,7 +22,7 @@ en:
   title: Tacos al pastor
   paste: "Soak {the chilli} in hot water for {time}. Blend with {the achiote}, {garlic}, {vinegar}, {salt}[, {oregano}] and enough soaking water to make a paste."
   marinate: "Coat {the pork} in the paste and refrigerate for {time}."
-  sear: "Sear in batches in {the oil} over a high heat for {time}, until cooked through and charred at the edges. Brown {the pineapple} for {time2}, then chop both."
+  sear: "Sear the meat in batches in {the oil} over a high heat for {time}, until cooked through and charred at the edges. Brown {the pineapple} for {time2}, then chop the meat and the fruit."
   fill: "Warm {the tortilla} in the pan and fill with the meat and fruit, then top with {onion+cilantro}."
   serve: "With wedges of {lime.sg} and {salsa-verde}."
 es:
@@ -40,6 +40,9 @@ pt:
   sear: "Sele a carne aos poucos {no oil}, em fogo alto, por {time}, até ficar bem cozida e tostada nas bordas. Doure {o pineapple} por {time2} e pique tudo."
   fill: "Aqueça {o tortilla} na frigideira, recheie com a carne e {o pineapple} e finalize com {o onion+cilantro}."
   serve: "Com {lime.sg} e {salsa-verde}."
+pt-PT:
+  paste: "Demolhe {o chilli} em água quente durante {time}. {chilli=Triture-o} com {o achiote}, {o garlic}, {o vinegar}, {o salt}[, {o oregano}] e água suficiente para formar uma pasta."
+  fill: "Aqueça {o tortilla} na frigideira, {tortilla=recheie-o} com a carne e {o pineapple} e termine com {o onion+cilantro}."
 fr:
   title: Tacos al pastor
   paste: "Faites tremper {le chilli} {time} dans l'eau chaude. {chilli=Mixez-le} avec {le achiote}, {le garlic}, {le vinegar}, {le salt}[, {le oregano}] et juste assez d'eau pour obtenir une pâte."
@@ -56,8 +59,8 @@ de:
   serve: "Mit {lime~spalten} und {salsa-verde}."
 it:
   title: Tacos al pastor
-  paste: "Ammollate {il chilli} in acqua calda per {time}. Frullate con {il achiote}, {il garlic}, {il vinegar}, {il salt}[, {il oregano}] e l'acqua che basta per ottenere una pasta."
-  marinate: "Spalmatela {sul pork} e tenete in frigo {time}."
-  sear: "Rosolate a più riprese {nel oil} per {time} a fuoco vivo, finché la carne è ben cotta e abbrustolita ai bordi. Dorate {il pineapple} per {time2} e sminuzzate tutto."
-  fill: "Scaldate {il tortilla} in padella, farcite e completate con {il onion+cilantro}."
+  paste: "Ammollate {il chilli} in acqua calda per {time}. {chilli=Frullatelo} con {il achiote}, {il garlic}, {il vinegar}, {il salt}[, {il oregano}] e l'acqua necessaria a ottenere una pasta."
+  marinate: "Spalmatela {sul pork} e tenete in frigo per {time}."
+  sear: "Rosolate la carne {nel oil} in più riprese, per {time} a fuoco vivo, finché è ben cotta e abbrustolita ai bordi. Dorate {il pineapple} per {time2} e sminuzzate tutto."
+  fill: "Scaldate {il tortilla} in padella, {tortilla=farcitelo} con la carne e {il pineapple} e completate con {il onion+cilantro}."
   serve: "Con {lime.sg} e {salsa-verde}."

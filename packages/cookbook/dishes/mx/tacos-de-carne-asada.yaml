@@ -18,7 +18,7 @@ steps: { season: 10, sear: 3 + 3, rest: 5, fill: 2 }
 en:
   title: Carne asada tacos
   aka: [steak tacos, carne asada]
-  season: "Rub {the steak} with {the garlic+oil+salt}, then squeeze a third of {the lime} over it. Leave for {time}."
+  season: "Rub {the steak} with {the garlic+oil+salt}, then squeeze over a third of the juice from {the lime}. Leave to marinate for {time}."
   sear: "Pat dry and sear over hot coals or in a very hot pan for {time} a side, until well browned."
   rest: "Let the meat rest for {time} while you warm {the tortilla}, then slice it across the grain and chop it."
   fill: "Fill {the tortilla} with the meat, top with {the onion+cilantro+sauce} and squeeze the rest of {the lime} over them."
@@ -39,6 +39,9 @@ pt:
   rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie a carne contra as fibras e pique-a."
   fill: "Recheie {o tortilla} com a carne, {o onion+cilantro+sauce}. Esprema por cima o restante {do lime}."
   serve: "Com {guacamole} e {spring-onion} na brasa."
+pt-PT:
+  sear: "Seque a carne e grelhe-a nas brasas ou numa frigideira bem quente durante {time} de cada lado."
+  rest: "Deixe a carne repousar durante {time}, enquanto aquece {o tortilla}; corte-a em fatias, no sentido contrário ao das fibras, e pique-a."
 fr:
   title: Tacos de carne asada
   aka: [tacos au bœuf grillé, tacos mexicains]

@@ -14,11 +14,11 @@ items:
 steps: { warm: 4, roll: 5, fry: 4 + 6, top: 2 }
 en:
   title: Chicken flautas
-  warm: "Warm {the tortilla} in a dry pan and keep in a cloth, so that they roll without cracking."
+  warm: "Warm {the tortilla} in a dry pan and keep them wrapped in a cloth, so that they roll up without cracking."
   roll: "Season {the filling} with {the salt}. Put a little on each tortilla, roll up tightly and secure with a cocktail stick."
   fry: "Heat {the oil} in a deep frying pan over a medium-high heat. Fry the rolls in batches for {time}, starting seam side down and turning them, until golden and crisp."
-  top: "Drain, pull out the sticks and top with {the lettuce+cheese+sauce}."
-  tips: "Stand them upright to drain, so that the oil runs out."
+  top: "Drain the flautas, remove the cocktail sticks and top with {the lettuce+cheese+sauce}."
+  tips: "Stand the flautas upright to drain, so that the oil runs out."
 es:
   title: Tacos dorados de pollo
   aka: [flautas de pollo]
@@ -34,6 +34,12 @@ pt:
   fry: "Aqueça {o oil} em uma frigideira funda, em fogo médio-alto, e frite as flautas aos poucos por {time}, começando com a emenda para baixo, até dourarem."
   top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
   tips: "Escorra as flautas em pé, para o óleo sair."
+pt-PT:
+  warm: "Aqueça {o tortilla} numa frigideira sem gordura e {tortilla=embrulhe-o} num pano, para que não se {tortilla=parta/partam}."
+  roll: "Tempere {o filling} com {o salt}. Recheie {o tortilla}, {tortilla=enrole-o}, apertando bem, e prenda cada flauta com um palito."
+  fry: "Aqueça {o oil} numa frigideira funda, em lume médio-forte, e frite as flautas, poucas de cada vez, durante {time}, começando com a união virada para baixo, até dourarem."
+  top: "Escorra-as, retire os palitos e sirva com {o lettuce+cheese+sauce}."
+  tips: "Escorra as flautas ao alto, para o óleo sair."
 fr:
   title: Flautas au poulet
   warm: "Chauffez {le tortilla} à sec et gardez-les dans un linge, pour qu'elles ne cassent pas."

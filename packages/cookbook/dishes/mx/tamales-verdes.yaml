@@ -18,10 +18,10 @@ steps: { husks: 30, beat: "5 + 10, during", wrap: 25, steam: 75, rest: 15 }
 en:
   title: Mexican chicken tamales
   husks: "Soak {the husk} in hot water for {time}, or cut squares of baking paper as wrappers instead."
-  beat: "Whip {the fat} for {time}, until fluffy. Beat in {the masa+powder+salt+stock} for {time2}, until a pinch floats in water."
-  wrap: "Spread a heaped spoonful on each wrapper and top with {the filling+sauce}. Fold the sides over and the bottom up."
-  steam: "Stand the tamales in a steamer, open end up, cover and steam for {time}, topping up with boiling water, until the wrapper peels off cleanly."
-  rest: "Rest for {time} to firm up."
+  beat: "Whip {the fat} for {time}, until fluffy. Add {the masa+powder+salt+stock} and beat for {time2}, until a small piece of the dough floats in water."
+  wrap: "Spread a heaped spoonful of dough on each wrapper and top with {the filling+sauce}. Fold the sides over the filling, then fold up the bottom."
+  steam: "Stand the tamales in a steamer, open end up, cover and steam for {time}, until the wrappers peel away cleanly. Add more boiling water to the steamer as needed."
+  rest: "Let the tamales rest for {time} to firm up."
   tips: "They freeze well and can be steamed again from frozen."
 es:
   title: Tamales verdes de pollo

@@ -17,7 +17,7 @@ en:
   poach: "Simmer {the base} in water for {time}, until cooked through. Shred, keeping the broth."
   fry: "Soften {the onion} in {the oil} for {time}, until translucent."
   blend: "Blend {the tomato+chipotle+garlic+salt} with a little of the broth."
-  simmer: "Add the sauce and {the base} to the pan and simmer for {time}, until juicy but no longer soupy."
+  simmer: "Add the sauce and {the base} to the pan and simmer for {time}, until the mixture is moist but no longer soupy."
   serve: "On crisp-fried {corn-tortilla}, with {lettuce} and {avocado.sg}."
 es:
   title: Tinga de pollo
@@ -34,6 +34,9 @@ pt:
   blend: "Triture {o tomato+chipotle+garlic+salt} com uma concha do caldo."
   simmer: "Junte o molho e {o base} à panela e cozinhe por {time}, até a tinga ficar suculenta, mas sem excesso de líquido."
   serve: "Sobre {corn-tortilla} fritas, com {lettuce} e {avocado.sg}."
+pt-PT:
+  poach: "Coza {o base} em água durante {time}, até a carne estar bem cozida. Desfie-a e guarde o caldo."
+  fry: "Refogue {o onion} {no oil} durante {time}, até {onion=amolecer/amolecerem}."
 fr:
   title: Tinga de poulet
   poach: "Pochez {le base} {time} dans l'eau, jusqu'à ce que la chair soit cuite à cœur. Effilochez-la et gardez le bouillon."
@@ -63,6 +66,8 @@ variants:
     en: { title: Carrot tinga, blend: "Blend {the tomato+chipotle+garlic+salt} with a splash of water." }
     es: { title: Tinga de zanahoria, blend: "Para la salsa, tritura {el tomato+chipotle+garlic+salt} con un chorrito de agua." }
     pt: { title: Tinga de cenoura, blend: "Bata {o tomato+chipotle+garlic+salt} com um pouco de água." }
+    pt-PT:
+      blend: "Triture {o tomato+chipotle+garlic+salt} com um pouco de água."
     fr: { title: Tinga de carottes, blend: "Mixez {le tomato+chipotle+garlic+salt} avec un peu d'eau." }
     de: { title: "Tinga mit {base}", blend: "{Den tomato+chipotle+garlic+salt} mit einem Schuss Wasser pürieren." }
     it: { title: Tinga di carote, blend: "Frullate {il tomato+chipotle+garlic+salt} con un goccio d'acqua." }

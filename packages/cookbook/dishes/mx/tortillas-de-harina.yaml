@@ -33,6 +33,8 @@ pt:
   roll: "Estenda cada uma em um disco de {20 cm}, quase transparente."
   cook: "Cozinhe cada disco em uma frigideira quente, sem gordura, por {time} de cada lado, até surgirem bolhas e manchas douradas. Empilhe-os dentro de um pano."
   tips: "Se a massa encolher ao ser estendida, deixe-a descansar mais."
+pt-PT:
+  rest: "Faça bolinhas do tamanho de uma bola de golfe, tape-as e deixe-as repousar durante {time}."
 fr:
   title: Tortillas de blé maison
   knead: "Sablez {le fat} avec {le flour+powder+salt}. Ajoutez {le water} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
@@ -50,8 +52,8 @@ de:
   tips: "Zieht sich der Teig beim Ausrollen wieder zusammen, muss er noch etwas ruhen."
 it:
   title: Tortillas di farina fatte in casa
-  knead: "Sabbiate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a ottenere una pasta liscia."
-  rest: "Formate delle sfere grandi come palline da golf, coprite e fate riposare {time}."
+  knead: "Sabbiate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate per {time}, fino a ottenere una pasta liscia."
+  rest: "Formate delle sfere grandi come palline da golf, coprite e fate riposare per {time}."
   roll: "Stendete ogni pallina in un disco di {20 cm}, quasi trasparente."
-  cook: "Cuocete le tortillas in una padella asciutta e calda {time} per lato, finché fanno bolle e macchie. Impilatele in un telo."
+  cook: "Cuocete le tortillas in una padella calda, senza grassi, {time} per lato, finché si formano bolle e macchie dorate. Impilatele e avvolgetele in un telo."
   tips: "Se la pasta si ritira, fatela riposare ancora."

@@ -32,6 +32,8 @@ pt:
   cook: "Ponha cada tortilha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inchar."
   wrap: "Empilhe os discos prontos e embrulhe-os em um pano, para continuarem maleáveis."
   tips: "Se a borda rachar ao prensar, falta água na massa."
+pt-PT:
+  cook: "Ponha cada tortilha numa frigideira sem gordura e bem quente e vire-a assim que a borda secar. Vire-a de novo quando surgirem pintas e pressione-a ligeiramente para que inche."
 fr:
   title: Tortillas de maïs
   aka: [galettes de maïs mexicaines]
@@ -50,8 +52,8 @@ de:
 it:
   title: Tortillas di mais
   aka: [tortillas messicane]
-  knead: "Impastate {il masa+salt} con {il water} per {time}, finché la pasta è morbida e non appiccica. Coprite e fate riposare {time2}."
-  press: "Formate delle sfere grandi come palline da golf. Schiacciatele a {2 mm} tra due fogli di plastica, con una pressa o una pentola."
-  cook: "Mettetele in una padella asciutta e ben calda e giratele appena il bordo si asciuga. Giratele ancora quando si macchiano e premete piano perché si gonfino."
+  knead: "Impastate {il masa+salt} con {il water} per {time}, finché la pasta è morbida e non appiccica. Coprite e fate riposare per {time2}."
+  press: "Formate delle sfere grandi come palline da golf. Con una pressa o con il fondo di una pentola, schiacciatele tra due fogli di plastica fino a uno spessore di {2 mm}."
+  cook: "Mettetele una alla volta in una padella ben calda, senza grassi, e giratele appena il bordo si asciuga. Quando compaiono delle macchie dorate, giratele di nuovo e premetele delicatamente perché si gonfino."
   wrap: "Impilatele in un canovaccio, così restano morbide."
-  tips: "Se il bordo si crepa, all'impasto manca acqua."
+  tips: "Se il bordo si crepa, l'impasto è troppo asciutto: aggiungete un po' d'acqua."

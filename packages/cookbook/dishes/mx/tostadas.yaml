@@ -35,6 +35,9 @@ pt:
   warm: "Aqueça {o beans} por {time} com um pouco de água, até obter uma pasta fácil de espalhar."
   top: "Espalhe-a sobre as tostadas, cubra com {o chicken+lettuce+cream+cheese+salsa} e sirva na hora."
   tips: "Com {corn-tortilla} do dia anterior, as tostadas ficam mais crocantes."
+pt-PT:
+  fry: "Aqueça {1 cm} de {oil} em lume médio-forte. Frite {o tortilla} uma a uma, mantendo-as planas, até ficarem douradas e crocantes dos dois lados. Escorra-as."
+  top: "Espalhe-a sobre as tostadas, cubra-as com {o chicken+lettuce+cream+cheese+salsa} e sirva de imediato."
 fr:
   title: Tostadas mexicaines
   aka: [tostadas]

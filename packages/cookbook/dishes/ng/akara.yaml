@@ -16,7 +16,7 @@ steps: { peel: 2h + 15, blend: 5 + 5, heat-frying-oil: "5, 170C, of oil, during"
 en:
   title: Akara
   aka: [Nigerian bean cakes]
-  peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
+  peel: "Soak {the beans} for {time}, then rub them hard between your palms to loosen the skins. Rinse in several changes of water, pouring off the skins as they float to the top."
   blend: "Blend with {the onion+hot}, adding as little {water} as possible, to make a thick, smooth paste. Whisk for {time2}, until fluffy, then add {the salt}."
   fry: "Fry spoonfuls in batches for {time}, turning once, until deep gold and cooked through. Drain on kitchen paper."
   tips: "To loosen the skins faster, pulse {the beans} briefly in a blender with plenty of water."
@@ -32,6 +32,9 @@ pt:
   blend: "Triture com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
   fry: "Frite a massa às colheradas por {time}, virando uma vez, até os bolinhos dourarem e cozinharem por dentro. Escorra em papel absorvente."
   tips: "Para soltar as cascas mais depressa, triture {o beans} rapidamente no liquidificador com bastante água."
+pt-PT:
+  blend: "Triture os grãos com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata-a durante {time2}, até ficar fofa, e junte {o salt}."
+  fry: "Frite colheradas de massa durante {time}, virando-as uma vez, até os bolinhos ficarem dourados e cozidos por dentro. Escorra-os em papel absorvente."
 fr:
   title: Akara
   peel: "Faites tremper {le beans} {time}, puis frottez les grains entre vos paumes et rincez-les plusieurs fois pour éliminer les peaux."

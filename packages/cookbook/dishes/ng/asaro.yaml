@@ -30,6 +30,8 @@ pt:
   boil: "Triture {o capsicum+tomato+onion+hot}. Ponha {o yam} em uma panela e cubra com esse molho. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até os pedaços ficarem macios."
   mash: "Amasse um terço {do yam} no próprio molho.[ Junte {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
   tips: "Prefira {o yam} de polpa branca e casca grossa. Use luvas para descascar, pois a polpa crua pode irritar as mãos."
+pt-PT:
+  mash: "Esmague um terço {do yam} no próprio molho.[ Junte {o fish+spinach}.] Deixe engrossar em lume brando durante {time}."
 fr:
   title: Asaro (ragoût d'igname)
   boil: "Mixez {le capsicum+tomato+onion+hot}, puis versez cette purée sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et faites cuire {time}, jusqu'à ce que les morceaux {de yam} soient tendres."
@@ -42,6 +44,6 @@ de:
   tips: "Am besten eignet sich die weiße westafrikanische Sorte. Beim Schälen Handschuhe tragen, denn die rohe Knolle kann die Haut reizen."
 it:
   title: Asaro (stufato di igname)
-  boil: "Frullate {il capsicum+tomato+onion+hot} e versate in pentola {sul yam}. Unite {il stock+palm+salt}, coprite e cuocete {time}, finché tutto è tenero."
-  mash: "Schiacciate un terzo dei pezzi nel sugo.[ Incorporate {il fish+spinach}.] Fate addensare {time} a fuoco basso."
-  tips: "Usate il tubero bianco dell'Africa occidentale e sbucciatelo con i guanti: crudo può irritare le mani."
+  boil: "Mettete {il yam} in una pentola. Frullate {il capsicum+tomato+onion+hot} e versatevi sopra la salsa ottenuta. Unite {il stock+palm+salt}, coprite e cuocete per {time}, finché tutto è tenero."
+  mash: "Schiacciate nel sugo un terzo {del yam}.[ Incorporate {il fish+spinach}.] Fate addensare per {time} a fuoco basso."
+  tips: "Usate la varietà di {yam.sg} a polpa bianca dell'Africa occidentale e sbucciatela con i guanti: da cruda può irritare le mani."

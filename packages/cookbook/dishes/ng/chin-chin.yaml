@@ -18,7 +18,7 @@ en:
   dough: "Rub {the butter} into {the flour+sugar+nutmeg+powder}. Work in {the milk} to make a stiff dough, cover and rest for {time2}."
   cut: "Roll out to {5 mm} and cut into {1 cm} squares, keeping them apart."
   fry: "Fry in small batches for about {time} each, stirring, until golden. Spread on kitchen paper: they turn crunchy as they cool."
-  tips: "Lift them out a shade lighter than you want, as they keep darkening. Once cold, they keep for weeks in a jar."
+  tips: "Lift the pieces out when they are a shade lighter than you want, as they go on darkening. Once cold, they keep for weeks in a jar."
 es:
   title: Chin chin
   dough: "Mezcla {el flour+sugar+nutmeg+powder} e incorpora {el butter} con la punta de los dedos. Añade {el milk} y forma una masa firme. Tápala y déjala reposar {time2}."

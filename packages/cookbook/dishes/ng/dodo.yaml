@@ -24,6 +24,9 @@ pt:
   cut: "Descasque {o plantain}, corte na diagonal em fatias de {1 cm} e polvilhe com {o salt}."
   fry: "Aqueça {o oil} em uma frigideira, em fogo médio, e frite as fatias em uma só camada, por {time} de cada lado, até dourarem bem. Escorra em papel absorvente."
   tips: "Escolha {plantain.pl} de casca amarela, com muitas manchas pretas."
+pt-PT:
+  cut: "Descasque {o plantain}, {plantain=corte-o} na diagonal em fatias de {1 cm} e polvilhe-as com {o salt}."
+  fry: "Aqueça {o oil} numa frigideira, em lume médio, e frite as fatias numa só camada, durante {time} de cada lado, até dourarem bem. Escorra-as em papel absorvente."
 fr:
   title: Dodo (plantain frit nigérian)
   cut: "Pelez {le plantain}, {plantain=coupez-le} en biais en tranches de {1 cm} et saupoudrez celles-ci {de salt}."
@@ -36,6 +39,6 @@ de:
   tips: "Die Früchte haben die richtige Reife, wenn ihre Schale gelb ist und viele schwarze Flecken hat."
 it:
   title: Dodo (platano fritto nigeriano)
-  cut: "Sbucciate {il plantain}, tagliate in diagonale a fette di {1 cm} e cospargete con {il salt}."
-  fry: "Scaldate {il oil} in una padella a fuoco medio e dorate bene le fette in un solo strato, {time} per lato. Scolate su carta."
-  tips: "La buccia deve essere gialla, con molte macchie nere."
+  cut: "Sbucciate {il plantain}, {plantain=tagliatelo} in diagonale a fette di {1 cm} e cospargete le fette con {il salt}."
+  fry: "Scaldate {il oil} in una padella a fuoco medio e dorate bene le fette in un solo strato, {time} per lato. Scolatele su carta da cucina."
+  tips: "Scegliete {plantain.pl} dalla buccia gialla, con molte macchie nere."

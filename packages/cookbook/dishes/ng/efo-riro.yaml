@@ -20,7 +20,7 @@ en:
   blanch: "Pour boiling water over {the greens}, cool in cold water and squeeze very dry."
   fry: "Blend {the capsicum+onion+hot} coarsely and fry in {the palm} over a medium-high heat for {time}, until the oil separates."
   finish: "Add {the stock+meat+fish+salt} and simmer for {time}. Stir in the leaves and cook uncovered for just {time2}."
-  tips: "A spoonful of iru (fermented locust beans) in the sauce gives the true flavour."
+  tips: "For an authentic flavour, add a spoonful of iru (fermented locust beans) to the sauce."
 es:
   title: Efo riro
   blanch: "Escalda {el greens} con agua hirviendo, {greens=enfríalo} y {greens=escúrrelo} muy bien, apretando con las manos."
@@ -33,6 +33,8 @@ pt:
   fry: "Triture grosseiramente {o capsicum+onion+hot} e refogue {no palm} em fogo alto por {time}, até a gordura se separar."
   finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Acrescente {o greens}, misture e cozinhe só por mais {time2}, sem tampa."
   tips: "Para um sabor mais autêntico, junte uma colher de iru, um tempero nigeriano feito de sementes fermentadas."
+pt-PT:
+  blanch: "Escalde {o greens} com água a ferver, {greens=passe-o} por água fria e {greens=esprema-o} bem."
 fr:
   title: Efo riro
   blanch: "Ébouillantez {le greens}, {greens=passez-le} sous l'eau froide et {greens=pressez-le} fortement."

@@ -10,7 +10,7 @@ steps: { boil: 25, pound: 8 }
 en:
   title: Pounded yam
   boil: "Boil {the yam} in {the water}, unsalted, for {time}, until completely soft. Drain, keeping some of the liquid."
-  pound: "While very hot, pound in a mortar or run in a food processor, adding spoonfuls of the liquid, until smooth and stretchy. Shape into balls with wet hands."
+  pound: "While the pieces are still very hot, pound them in a mortar or blend them in a food processor, adding spoonfuls of the cooking liquid, until smooth and stretchy. Shape into balls with wet hands."
   tips: "Work out every lump before adding any liquid: once the mixture is wet, the lumps will not break down."
   serve: "With egusi or efo riro."
 es:
@@ -25,6 +25,9 @@ pt:
   pound: "Soque {o yam} ainda {yam=quente} no pilão ou triture no processador, juntando colheradas da água reservada, até obter uma massa lisa e elástica. Faça bolas com as mãos molhadas."
   tips: "Desfaça todos os grumos antes de juntar a água, pois depois fica muito difícil eliminá-los."
   serve: "Com egusi ou efo riro."
+pt-PT:
+  boil: "Coza {o yam} {no water} durante {time}, sem sal, até os pedaços ficarem bem macios. Escorra-os e reserve um pouco da água da cozedura."
+  pound: "Pise {o yam} ainda {yam=quente} no almofariz ou {yam=triture-o} no robô de cozinha, juntando colheradas da água reservada, até obter uma massa lisa e elástica. Faça bolas com as mãos molhadas."
 fr:
   title: Igname pilée
   aka: [foutou igname]
@@ -41,6 +44,6 @@ de:
 it:
   title: Iyan (igname pestato)
   boil: "Lessate {il yam} {nel water} per {time}, senza salare, finché la polpa è tenerissima. Scolate tenendo da parte un po' di liquido."
-  pound: "Pestate a caldo nel mortaio o nel mixer, unendo il liquido a cucchiaiate, fino a ottenere un impasto liscio ed elastico. Formate delle palle con le mani bagnate."
+  pound: "Pestate {il yam} ancora {yam=caldo} nel mortaio, oppure {yam=lavoratelo} nel mixer, unendo il liquido di cottura a cucchiaiate, fino a ottenere un impasto liscio ed elastico. Formate delle palle con le mani bagnate."
   tips: "Eliminate tutti i grumi prima di unire il liquido: nell'impasto bagnato non si sciolgono più."
   serve: "Con egusi o efo riro."

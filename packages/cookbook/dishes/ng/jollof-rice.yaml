@@ -64,7 +64,7 @@ it:
   title: Riso jollof
   blend: "Frullate {il tomato+bell+chilli} con metà {del onion}."
   fry: "In una casseruola soffriggete il resto {del onion} {nel oil}. Unite {il paste+curry+thyme+bay} e tostate fino a ottenere un color mattone."
-  reduce: "Versate le verdure frullate e fate restringere {time} a fuoco medio, finché l'olio affiora."
-  steam: "Unite {il stock+salt+rice} e portate a bollore. Sigillate con alluminio e coperchio e cuocete {time} a fuoco basso, girando una volta."
-  finish: "Alzate la fiamma per {time} per abbrustolire appena il fondo e fate riposare {time2} con il coperchio."
-  serve: "Con fette fritte di {plantain.sg}."
+  reduce: "Versate le verdure frullate e fate restringere per {time} a fuoco medio, finché l'olio affiora."
+  steam: "Unite {il stock+salt+rice} e portate a bollore. Sigillate la casseruola con un foglio di alluminio, mettete il coperchio e cuocete per {time} a fuoco basso, mescolando una sola volta."
+  finish: "Alzate la fiamma per {time} per abbrustolire appena il fondo e fate riposare per {time2} con il coperchio."
+  serve: "Con fette di {plantain.sg} fritto."

@@ -19,10 +19,10 @@ items:
 steps: { peel: 60 + 15, blend: 8, steam: 55 + 10 }
 en:
   title: Moi moi
-  peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
+  peel: "Soak {the beans} for {time}, then rub them hard between your palms to loosen the skins. Rinse in several changes of water, pouring off the skins as they float to the top."
   blend: "Blend with {the capsicum+onion+hot+shrimp+water} until perfectly smooth. Beat in {the oil+salt} and pour into greased ramekins[, tucking in {the egg}]."
-  steam: "Cover with foil and stand in a pot with boiling water a third of the way up. Put on the lid and boil hard for {time2}, then steam for {time}, topping up the water, until a knife comes out clean."
-  tips: "Leave room in the moulds for it to swell, and let it stand a little before turning out: it firms as it cools."
+  steam: "Cover the ramekins with foil and stand them in a pot with enough boiling water to come a third of the way up their sides. Put on the lid and boil hard for {time2}, then steam for {time}, adding more water as needed, until a knife comes out clean."
+  tips: "Leave room in the ramekins for the moi moi to swell, and let it stand a little before turning it out, as it firms up as it cools."
 es:
   title: Moi moi
   peel: "Remoja {el beans} {time}, {beans=frótalo} con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
@@ -35,6 +35,10 @@ pt:
   blend: "Triture {o beans} com {o capsicum+onion+hot+shrimp+water} até obter uma massa bem lisa. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
   steam: "Cubra as forminhas com papel-alumínio e ponha-as em uma panela com água fervente até um terço da altura delas. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até que uma faca espetada no centro saia limpa."
   tips: "Não encha as forminhas até a borda, pois a massa cresce. Espere um pouco antes de desenformar: o moi moi fica mais firme ao amornar."
+pt-PT:
+  peel: "Deixe {o beans} de molho durante {time}, {beans=esfregue-o} entre as mãos e retire as cascas, trocando a água várias vezes."
+  blend: "Triture {o beans} com {o capsicum+onion+hot+shrimp+water} até obter uma massa bem lisa. Misture {o oil+salt} e distribua a massa por forminhas untadas[, com {o egg} no meio]."
+  steam: "Cubra as forminhas com papel de alumínio e ponha-as numa panela com água a ferver até um terço da sua altura. Tape, ferva em lume forte durante {time2} e deixe cozer durante mais {time}, repondo a água, até que uma faca espetada no centro saia limpa."
 fr:
   title: Moi moi
   peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."

@@ -17,7 +17,7 @@ items:
 steps: { cook: 18 + 10, fry: "5 + 4, during", toss: 5 }
 en:
   title: Nigerian fried rice
-  cook: "Simmer {the rice} in {the stock} with {the curry+thyme+salt}, covered, for {time}, until dry and just tender. Spread out to cool for {time2}."
+  cook: "Simmer {the rice} in {the stock} with {the curry+thyme+salt}, covered, for {time}, until the liquid is absorbed and the grains are just tender. Spread out and leave to cool for {time2}."
   fry: "Fry {the onion+liver} in {the oil} over a high heat for {time}[, until {the liver} {liver=is/are} cooked through]. Add {the veg+capsicum} and stir-fry for {time2}."
   toss: "Add {the rice} a little at a time and toss for {time}, until hot, with every grain separate."
   tips: "Fry in batches in a wide pan, so that nothing steams. Cool leftovers quickly and chill them: this dish spoils fast."
@@ -33,6 +33,8 @@ pt:
   fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até a carne perder todo o tom rosado]. Junte {o veg+capsicum} e salteie por {time2}."
   toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e bem solto."
   tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato pode azedar depressa."
+pt-PT:
+  cook: "Coza {o rice} {no stock} com {o curry+thyme+salt} durante {time}, com o tacho tapado, até o líquido secar. Espalhe os grãos numa travessa e deixe o vapor sair durante {time2}."
 fr:
   title: Riz sauté nigérian
   cook: "Faites cuire {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à ce que le liquide soit absorbé. {rice=Étalez-le} et {rice=laissez-le} sécher {time2}."
@@ -47,7 +49,7 @@ de:
   tips: "Den Reis portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen lassen und kalt stellen, denn das Gericht verdirbt schnell."
 it:
   title: Riso saltato nigeriano
-  cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché il liquido è assorbito. Allargate i chicchi e fate uscire il vapore per {time2}."
-  fry: "Rosolate {il onion+liver} {nel oil} per {time} a fuoco vivo[{?liver}, finché non restano parti rosa]. Unite {il veg+capsicum} e saltate {time2}."
-  toss: "Aggiungete {il rice} poco alla volta e saltate {time}, finché è caldo e sgranato."
-  tips: "Saltate in più riprese in una padella larga. Mettete presto gli avanzi in frigorifero: si guastano in fretta."
+  cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché il liquido è assorbito. Allargate il riso su un vassoio e lasciatelo asciugare per {time2}."
+  fry: "Rosolate {il onion+liver} {nel oil} per {time} a fuoco vivo[{?liver}, finché non restano parti rosa]. Unite {il veg+capsicum} e saltate per {time2}."
+  toss: "Aggiungete {il rice} poco alla volta e saltate per {time}, finché è caldo e sgranato."
+  tips: "Saltate il riso in più riprese, in una padella larga. Riponete subito gli avanzi in frigorifero, perché si guastano in fretta."

@@ -39,6 +39,10 @@ pt:
   shape: "Estenda a massa com {4 mm} de espessura e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
   bake: "Pincele com {o egg} e asse por {time}, até dourar de leve."
   tips: "O recheio deve estar suculento, mas bem frio, senão a massa amolece e as bordas se abrem."
+pt-PT:
+  title: "Empadas de carne nigerianas"
+  shape: "Estenda a massa com {4 mm} de espessura e corte discos de {15 cm}. Recheie-os, dobre-os, feche-os com um garfo e pique-os por cima."
+  tips: "O recheio deve estar suculento, mas bem frio, senão a massa amolece e as bordas abrem-se."
 fr:
   title: Chaussons à la viande nigérians
   dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, puis ajoutez {le cold} pour former une pâte. Réfrigérez-la {time2}."
@@ -55,8 +59,8 @@ de:
   tips: "Die Füllung soll saftig, aber ganz kalt sein, sonst weicht der Teig auf und die Ränder öffnen sich."
 it:
   title: Fagottini di carne nigeriani
-  dough: "Tenete da parte un cucchiaio {del flour}. Sabbiate il resto con {il butter} e metà {del salt}, legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion} per {time}, finché non restano parti rosa. Unite il cucchiaio di {flour} tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete {time2} e fate raffreddare."
-  shape: "Stendete l'impasto a {4 mm} e ricavate dischi di {15 cm}. Farcite, piegate, sigillate con una forchetta e bucherellate."
+  dough: "Tenete da parte un cucchiaio di {flour}. Lavorate il resto con {il butter} e metà {del salt} fino a ottenere un composto sabbioso. Unite {il cold}, impastate e lasciate riposare l'impasto in frigorifero per {time2}."
+  filling: "Rosolate {il beef+onion} per {time}, finché non restano parti rosa. Unite il cucchiaio di {flour} tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete per {time2} e fate raffreddare."
+  shape: "Stendete l'impasto a uno spessore di {4 mm} e ricavate dei dischi di {15 cm}. Farciteli, piegateli a mezzaluna, sigillate i bordi con una forchetta e bucherellate la superficie."
   bake: "Spennellate con {il egg} e infornate per {time}, finché i fagottini sono appena dorati."
-  tips: "Il ripieno deve essere morbido ma ben freddo, o scioglie l'impasto e i bordi si aprono."
+  tips: "Il ripieno deve essere morbido ma ben freddo, altrimenti ammorbidisce l'impasto e i bordi si aprono."

@@ -36,6 +36,10 @@ pt:
   fry: "Despeje com cuidado os legumes triturados no óleo e refogue em fogo médio por {time}, mexendo, até o molho escurecer e o óleo subir à superfície."
   finish: "Junte a carne e o líquido reservado e deixe no fogo por {time}, até a carne cozinhar por completo."
   tips: "Se o molho ainda estiver ácido, refogue-o por mais tempo. Deixe a tampa entreaberta, porque ele espirra."
+pt-PT:
+  title: "Obe ata (guisado nigeriano)"
+  finish: "Junte a carne e o líquido reservado e deixe ao lume durante {time}, até a carne estar bem cozinhada."
+  tips: "Se o molho ainda estiver ácido, deixe-o apurar mais tempo. Mantenha a tampa entreaberta, porque salpica."
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."

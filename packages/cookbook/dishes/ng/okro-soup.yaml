@@ -29,6 +29,8 @@ pt:
   base: "Refogue {o onion+hot} {no palm} por {time}. Junte {o stock+fish} e cozinhe por {time2}."
   cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa ficar viscosa e tudo estar cozido.[ No final, junte {o spinach} e mexa.]"
   tips: "Quanto mais fino picar {o okra}, mais espessa fica a sopa."
+pt-PT:
+  title: "Sopa de quiabos nigeriana"
 fr:
   title: Sauce gombo nigériane
   aka: [sauce gombo]

@@ -35,6 +35,10 @@ pt:
   simmer: "Junte {o water+ginger+garlic}, deixe ferver e retire a espuma. Cozinhe por {time}, até a carne ficar quase macia."
   spice: "Soque {o peppercorn+nutmeg+allspice} no pilão. Junte à panela essas especiarias e {o hot} e cozinhe por {time}. A sopa deve ficar rala.[ Fora do fogo, acrescente {o basil}.]"
   tips: "Se encontrar, use ehuru e uda, as especiarias nigerianas tradicionais desta sopa."
+pt-PT:
+  simmer: "Junte {o water+ginger+garlic}, deixe levantar fervura e retire a espuma. Coza durante {time}, até a carne ficar quase tenra."
+  spice: "Pise {o peppercorn+nutmeg+allspice} no almofariz. Junte à panela estas especiarias e {o hot} e cozinhe durante {time}. A sopa deve ficar bastante líquida.[ Fora do lume, acrescente {o basil}.]"
+  tips: "Se as encontrar, use ehuru e uda, as especiarias nigerianas tradicionais desta sopa."
 fr:
   title: Pépé soupe nigériane
   aka: [pépé soupe]
@@ -50,7 +54,7 @@ de:
   tips: "Wer die westafrikanischen Gewürze Ehuru und Uda bekommt, würzt die Suppe damit."
 it:
   title: Zuppa piccante nigeriana
-  sweat: "Stufate {il meat+onion+salt} per {time} con il coperchio, a fuoco medio-basso."
-  simmer: "Unite {il water+ginger+garlic}, schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
-  spice: "Pestate {il peppercorn+nutmeg+allspice}, versate in pentola con {il hot} e cuocete {time}. La zuppa deve restare liquida.[ Aggiungete {il basil} a fuoco spento.]"
-  tips: "Se potete, usate ehuru e uda come spezie."
+  sweat: "Stufate {il meat+onion} con {il salt} per {time} a fuoco medio-basso, con il coperchio."
+  simmer: "Unite {il water+ginger+garlic}, schiumate e fate sobbollire per {time}, finché la carne è quasi tenera."
+  spice: "Pestate {il peppercorn+nutmeg+allspice}, versate le spezie in pentola con {il hot} e cuocete per {time}. La zuppa deve restare brodosa.[ Aggiungete {il basil} a fuoco spento.]"
+  tips: "Se le trovate, usate ehuru e uda, le spezie nigeriane della ricetta tradizionale."

@@ -17,7 +17,7 @@ en:
   aka: [Nigerian doughnuts]
   mix: "Beat {the flour+sugar+yeast+nutmeg+salt} with {the water} to make a thick, smooth, stretchy batter."
   fry: "With a wet spoon, drop small balls of batter into the oil from just above the surface. Fry in batches, turning often, until golden brown and cooked in the centre. Drain."
-  tips: "Make sure that the oil is deep enough for them to float, or they come out flat."
+  tips: "Make sure that the oil is deep enough for the balls to float, or they will come out flat."
 es:
   title: Puff-puff
   aka: [buñuelos africanos]
@@ -30,6 +30,8 @@ pt:
   mix: "Bata {o flour+sugar+yeast+nutmeg+salt} com {o water} até obter uma massa grossa, lisa e elástica."
   fry: "Com uma colher úmida, coloque bolinhas de massa no óleo, soltando-as bem perto da superfície. Frite poucas de cada vez, virando sempre, até dourarem e cozinharem por dentro. Escorra."
   tips: "As bolinhas devem flutuar no óleo, senão ficam achatadas."
+pt-PT:
+  fry: "Com uma colher húmida, deite bolinhas de massa no óleo, largando-as bem perto da superfície. Frite poucas de cada vez, virando-as sempre, até ficarem douradas e cozidas por dentro. Escorra-as."
 fr:
   title: Puff-puff
   aka: [beignets africains, gbofloto]

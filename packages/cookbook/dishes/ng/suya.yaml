@@ -35,6 +35,12 @@ pt:
   grill: "Asse os espetos na brasa ou na chapa por {time}, virando-os, até as bordas da carne tostarem. Polvilhe com o tempero reservado."
   tips: "Congele ligeiramente a carne para conseguir cortá-la em fatias bem finas. Deixe os espetos de madeira de molho em água, para não queimarem."
   serve: "Com rodelas de {onion.sg} e {tomato.sg}."
+pt-PT:
+  title: "Suya (espetadas nigerianas)"
+  spice: "Triture {o peanut} no robô de cozinha, por impulsos, e tire o excesso de gordura com papel absorvente. {peanut=Misture-o} com {o cayenne+paprika+ginger+garlic+salt}. Reserve uma colherada desse tempero."
+  coat: "Enfie as fatias {do beef} em espetos, em ziguezague, pincele-as com {o oil} e passe-as pelo tempero. Leve ao frigorífico durante {time}."
+  grill: "Grelhe as espetadas na brasa ou na chapa durante {time}, virando-as, até as bordas da carne tostarem. Polvilhe-as com o tempero reservado."
+  tips: "Congele ligeiramente a carne para a conseguir cortar em fatias bem finas. Deixe os espetos de madeira de molho em água, para não se queimarem."
 fr:
   title: Suya (brochettes nigérianes)
   spice: "Mixez {le peanut} par à-coups, épongez et mélangez avec {le cayenne+paprika+ginger+garlic+salt}. Réservez-en une cuillerée."

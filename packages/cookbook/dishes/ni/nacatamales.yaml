@@ -25,8 +25,8 @@ en:
   title: "Nacatamales"
   marinate: "Rub {the pork} with {the achiote+salt}, plus half the juice of {the orange}. Chill for {time}."
   dough: "Stir {the masa+stock+lard} with the remaining juice over a medium heat for {time}, until thick."
-  wrap: "Pass {the leaf} over a flame until supple. Mound dough on each and top with meat and {the rice+potato+tomato+onion+mint}. Fold up, wrap in foil and tie."
-  boil: "Stack on a rack in a large pan, add boiling water to come halfway up and simmer covered for {time}, topping up the water, until the meat is tender and cooked through."
+  wrap: "Pass {the leaf} over a flame until supple. Put a mound of dough on each one and top it with some of the meat, followed by {the rice+potato+tomato+onion+mint}. Fold into parcels, wrap them in foil and tie with string."
+  boil: "Stack the parcels on a rack in a large pan and add enough boiling water to come halfway up them. Cover and simmer for {time}, adding more water as needed, until the meat is tender and cooked through."
   tips: "Rest them a little before opening, so that the dough firms up."
 es:
   title: "Nacatamales"
@@ -42,6 +42,10 @@ pt:
   wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}. Ponha um pouco de massa em cada folha e distribua por cima a carne, com {o rice+potato+tomato+onion+mint}. Dobre as folhas, embrulhe em papel-alumínio e amarre."
   boil: "Empilhe os nacatamales sobre uma grade dentro de uma panela e junte água fervente até a metade da altura deles. Tampe e cozinhe por {time}, repondo a água, até a carne ficar macia e bem cozida."
   tips: "Espere um pouco antes de abrir, para a massa firmar."
+pt-PT:
+  wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}. Ponha um pouco de massa em cada folha e distribua por cima a carne, com {o rice+potato+tomato+onion+mint}. Dobre as folhas, envolva os embrulhos em papel de alumínio e ate-os."
+  boil: "Empilhe os nacatamales sobre uma grelha dentro de uma panela e junte água a ferver até meia altura. Tape e deixe cozer durante {time}, repondo a água, até a carne ficar tenra e bem cozida."
+  tips: "Espere um pouco antes de os abrir, para a massa ganhar firmeza."
 fr:
   title: "Nacatamales"
   marinate: "Frottez {le pork} avec {le achiote+salt}, puis arrosez la viande de la moitié du jus {du orange}. Laissez mariner {time} au frais."

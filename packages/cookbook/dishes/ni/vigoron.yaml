@@ -29,6 +29,8 @@ pt:
   slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe descansar por {time}."
   plate: "Tire a fibra central {do cassava} e distribua os pedaços nos pratos. Cubra com {o crackling} e, por cima, ponha a salada com o seu molho."
   tips: "Monte os pratos só na hora de servir, para que tudo continue crocante."
+pt-PT:
+  plate: "Tire a fibra central {do cassava} e distribua os pedaços pelos pratos. Cubra-os com {o crackling} e, por cima, ponha a salada com o seu molho."
 fr:
   title: "Vigorón"
   slaw: "Mélangez {le cabbage+tomato+onion+chilli} avec {le vinegar+salt} et laissez reposer {time}."

@@ -17,7 +17,7 @@ en:
   title: Poffertjes
   aka: [Dutch mini pancakes]
   mix: "Whisk {the flour+buckwheat+yeast+salt} with {the milk+egg} to make a smooth, thick batter."
-  fry: "Grease a poffertjes pan with a little of {the butter} over a medium heat and almost fill the hollows. Cook for {time}, flip with a fork while the tops are still wet and cook for {time2}."
+  fry: "Heat a poffertjes pan over a medium heat, grease it with a little of {the butter} and almost fill the hollows with batter. Cook for {time}, then flip the poffertjes with a fork while the tops are still wet and cook for {time2} more."
   finish: "Cook the remaining batter, and serve hot with the rest of {the butter} and a thick dusting of {the icing}."
   tips: "If you have no poffertjes pan, drop teaspoonfuls into a frying pan."
 es:

@@ -16,7 +16,7 @@ steps: { knead: 8 + 60, heat-frying-oil: "5, 185C, of oil", fry: 12 }
 en:
   title: "Hojaldras (Panamanian fry bread)"
   knead: "Knead {the flour+powder+sugar+salt+water+fat} for {time}, until soft and smooth. Divide into small balls, cover and rest for {time2}."
-  fry: "Stretch each ball by hand into a thin round and slit the middle. Fry one at a time, turning once, until blistered and golden."
+  fry: "Stretch each ball by hand into a thin round and cut a slit in the middle. Fry the rounds one at a time, turning once, until blistered and golden."
   tips: "If the dough springs back, let it rest longer."
 es:
   title: "Hojaldras panameñas"
@@ -28,6 +28,8 @@ pt:
   knead: "Sove {o flour+powder+sugar+salt+water+fat} por {time}, até a massa ficar macia. Divida em bolinhas, cubra e deixe descansar por {time2}."
   fry: "Estique cada bolinha com as mãos, até obter um disco fino, e faça um corte no meio. Frite os discos um a um, virando-os, até formarem bolhas e dourarem."
   tips: "Se a massa encolher ao ser esticada, deixe-a descansar mais um pouco."
+pt-PT:
+  knead: "Amasse {o flour+powder+sugar+salt+water+fat} durante {time}, até a massa ficar macia. Divida-a em bolinhas, tape-as e deixe-as repousar durante {time2}."
 fr:
   title: "Hojaldras du Panama"
   knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."

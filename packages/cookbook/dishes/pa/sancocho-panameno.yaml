@@ -20,7 +20,7 @@ en:
   title: "Panamanian sancocho"
   sweat: "Rub {the chicken} with {the garlic}, {the salt} and half of {the culantro}. Put in a pot with {the oil+onion}, cover and cook gently for {time}."
   simmer: "Add {the water} and half of {the yam}, skim and simmer for {time}."
-  finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the rest of {the culantro}."
+  finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has thickened slightly. Stir in {the oregano} and the rest of {the culantro}."
   tips: "Cut the first batch of yam into small pieces, so that it melts into the soup."
   serve: "With {rice}."
 es:

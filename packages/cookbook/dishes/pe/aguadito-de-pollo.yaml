@@ -22,8 +22,8 @@ en:
   title: "Aguadito (Peruvian green chicken soup)"
   brown: "Blend {the cilantro} with a little of {the water}. Brown {the chicken} in {the oil} for {time}, add {the onion+garlic+amarillo} and fry for {time2}, adding the green purée near the end."
   simmer: "Add the remaining water and {the salt}, and simmer for {time}."
-  finish: "Add {the rice+potato+carrot+pea} and simmer for {time}, until tender and the meat is cooked through."
-  tips: "It thickens as it stands: loosen with hot water."
+  finish: "Add {the rice+potato+carrot+pea} and simmer for {time}, until everything is tender and the meat is cooked through."
+  tips: "The soup thickens as it stands, so thin it with hot water if needed."
 es:
   title: "Aguadito de pollo"
   brown: "Tritura {el cilantro} con un poco {del water}. Dora {el chicken} en {el oil} {time}, añade {el onion+garlic+amarillo} y sofríe {time2}. Al final, incorpora {el cilantro} {cilantro=triturado}."
@@ -36,6 +36,10 @@ pt:
   simmer: "Acrescente a água restante e {o salt} e cozinhe por {time}."
   finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até os legumes ficarem macios e a carne, bem cozida."
   tips: "A sopa engrossa ao descansar: dilua com água quente."
+pt-PT:
+  simmer: "Acrescente a água restante e {o salt} e deixe cozer durante {time}."
+  finish: "Junte {o rice+potato+carrot+pea} e deixe cozer durante {time}, até os legumes ficarem macios e a carne, bem cozida."
+  tips: "A sopa engrossa ao repousar: dilua-a com água quente."
 fr:
   title: "Aguadito (soupe verte péruvienne)"
   brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, en incorporant la purée verte à la fin."

@@ -41,6 +41,8 @@ pt:
   blend: "Triture {o bread+milk+nuts} com metade do caldo no liquidificador."
   finish: "Despeje esse creme no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste a consistência com mais caldo.[ Decore com {o olive}.]"
   serve: "Sobre rodelas de {potato.sg} cozida, com {rice} e {egg.sg} cozido."
+pt-PT:
+  poach: "Coza {o chicken} {no water} com {o salt} durante {time}, até a carne estar bem cozida. Desfie-a e guarde o caldo."
 fr:
   title: Ají de gallina
   poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à ce que la viande soit cuite à cœur. Effilochez-la et gardez le bouillon."

@@ -32,6 +32,9 @@ pt:
   thread: "Enfie três ou quatro pedaços em cada espeto umedecido."
   grill: "Grelhe em fogo bem alto por {time} de cada lado, pincelando com o tempero reservado, até tostar as bordas sem secar a carne."
   serve: "Com {corn-cob} de milho e rodelas douradas de {potato.sg}."
+pt-PT:
+  marinate: "Misture {o panca+vinegar+garlic+cumin+oregano+oil+salt} e reserve um quarto desse tempero. Corte {o heart} em pedaços de {4 cm}, com {1 cm} de espessura, e deixe-os marinar no resto do tempero durante {time}, no frigorífico."
+  grill: "Grelhe as espetadas em lume bem forte durante {time} de cada lado, pincelando-as com o tempero reservado, até as bordas tostarem, sem deixar secar a carne."
 fr:
   title: Anticuchos
   marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt}, puis réservez un quart de cette marinade. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste de la marinade."

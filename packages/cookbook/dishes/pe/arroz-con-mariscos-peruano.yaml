@@ -41,7 +41,7 @@ fr:
   title: "Riz péruvien aux fruits de mer"
   fry: "Faites fondre {le onion+garlic+red-pepper} dans {le oil} à feu moyen. Ajoutez {le amarillo+panca} et cuisez jusqu'à ce que l'huile se sépare."
   cook: "Montez le feu, ajoutez {le seafood+wine+stock+pea} et cuisez {time}, jusqu'à ce que tout soit opaque et cuit à cœur."
-  mix: "Incorporez {le rice} et remuez {time} : le plat doit rester moelleux. Rectifiez en {salt}[ et ajoutez {le cilantro}]."
+  mix: "Incorporez {le rice} et remuez {time} : le plat doit rester moelleux. Rectifiez l'assaisonnement en {salt}[ et ajoutez {le cilantro}]."
   tips: "Le riz doit rester un peu ferme après la première cuisson, car il absorbe ensuite la sauce."
 de:
   title: "Peruanischer Meeresfrüchtereis"

@@ -41,6 +41,11 @@ pt:
   simmer: "Devolva a carne à panela com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até a carne estar bem cozida, e retire-a."
   steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir os grãos. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
   serve: "Com salsa criolla."
+pt-PT:
+  title: "Arroz de frango à peruana"
+  brown: "Tempere {o chicken} com metade {do salt}, {chicken=aloure-o} {no oil} durante {time} e {chicken=retire-o}. Triture {o cilantro} com um pouco {do water}."
+  base: "Refogue {o onion+garlic+paste} no mesmo tacho durante {time}, junte {o cilantro} {cilantro=triturado} e cozinhe até escurecer."
+  simmer: "Volte a pôr a carne no tacho com o resto da água e do sal.[ Junte {o beer}.] Tape, cozinhe durante {time}, até a carne estar bem cozida, e retire-a."
 fr:
   title: Riz au poulet péruvien
   brown: "Assaisonnez {le chicken} avec la moitié {du salt}. Dans une cocotte, faites dorer la viande {time} dans {le oil}, puis réservez-la. Mixez {le cilantro} avec un peu {de water}."

@@ -22,7 +22,7 @@ en:
   simmer: "Bring {the hen+water} to the boil and skim. Add {the celery+ginger+salt} and simmer half covered for {time}, until tender and cooked through. Remove the aromatics."
   cook: "Add {the potato} and cook for {time}, then add {the pasta} and cook for {time2} more."
   finish: "Ladle into deep bowls, with a piece of meat in each[, and add {the egg+onion+lime}]."
-  tips: "Leave some of the golden fat: it carries the flavour."
+  tips: "Do not skim off all the golden fat, as it carries much of the flavour."
 es:
   title: "Caldo de gallina peruano"
   simmer: "Pon {el hen} en una olla con {el water}, lleva a ebullición y retira la espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, con la olla medio tapada, hasta que la carne esté tierna y bien cocida. Retira {el celery+ginger}."

@@ -37,11 +37,13 @@ pt:
   add: "Junte {o potato} e cozinhe por {time}, até a carne ficar macia e bem cozida. Moa {o peanut}, junte ao ensopado e cozinhe por mais {time2}, raspando o fundo da panela. Acerte {o salt}."
   tips: "Esta é a versão de Chincha, feita com batata fresca. Em Lima, usa-se batata desidratada."
   serve: "Com {rice}."
+pt-PT:
+  add: "Junte {o potato} e cozinhe durante {time}, até a carne ficar tenra e bem cozida. Moa {o peanut}, {peanut=junte-o} ao guisado e cozinhe durante mais {time2}, raspando o fundo do tacho. Retifique {o salt}."
 fr:
   title: "Carapulcra"
   brown: "Faites bien dorer {le pork} {time} dans {le oil}. Ajoutez {le onion+garlic+panca+cumin+clove} et faites revenir {time2} à feu moyen."
   simmer: "Versez {le stock}, couvrez et laissez mijoter {time}."
-  add: "Ajoutez {le potato} et cuisez {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Broyez {le peanut}, {peanut=incorporez-le} et cuisez {time2} en raclant le fond. Rectifiez en {salt}."
+  add: "Ajoutez {le potato} et cuisez {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Broyez {le peanut}, {peanut=incorporez-le} et cuisez {time2} en raclant le fond. Rectifiez l'assaisonnement en {salt}."
   tips: "Cette version, originaire de Chincha, se prépare avec des pommes de terre fraîches ; à Lima, on les utilise séchées."
   serve: "Avec {du rice}."
 de:

@@ -20,7 +20,7 @@ en:
   title: "Cau cau"
   boil: "Simmer {the tripe} in plenty of water with half of {the mint} for {time}, until tender. Drain and cut into {1 cm} squares."
   fry: "Fry {the onion+garlic+amarillo+turmeric} in {the oil} over a medium heat for {time}."
-  simmer: "Add {the tripe+potato+pea+water+salt} and simmer for {time}, until tender and thick. Chop the remaining mint and stir it in."
+  simmer: "Add {the tripe+potato+pea+water+salt} and simmer for {time}, until everything is tender and the sauce is thick. Chop the remaining mint and stir it in."
   tips: "Cut everything to the same small size."
   serve: "With {rice}."
 es:
@@ -37,6 +37,8 @@ pt:
   simmer: "Junte {o tripe+potato+pea+water+salt} e cozinhe por {time}, até tudo ficar macio e o molho engrossar. Pique o resto {do mint} e misture."
   tips: "Corte {o tripe+potato} em pedaços do mesmo tamanho."
   serve: "Com {rice}."
+pt-PT:
+  boil: "Coza {o tripe} em bastante água com metade {do mint} durante {time}, até {tripe=ficar/ficarem} {tripe=tenro}. {tripe=Escorra-o} e {tripe=corte-o} em quadradinhos de {1 cm}."
 fr:
   title: "Cau cau"
   boil: "Faites cuire {le tripe} {time} dans un grand volume d'eau frémissante, avec la moitié {du mint}. {tripe=Égouttez-le} et {tripe=coupez-le} en carrés de {1 cm}."

@@ -19,7 +19,7 @@ en:
   title: Causa limeña
   aka: [Peruvian layered potato]
   mash: "Peel {the potato} and press through a ricer while hot. Cool, then knead with {the paste+oil+salt}, squeezing in {the lime}, until smooth and pliable."
-  layer: "Mix {the filling} with {the mayonnaise}. Press half the mash into an oiled {pan 20} ring, add {the avocado}, then the filling, and cover with the rest."
+  layer: "Mix {the filling} with {the mayonnaise}. Press half the mash into an oiled {pan 20} ring, add {the avocado}, then the filling, and cover with the rest of the mash."
   set: "Refrigerate for {time} and unmould.[ Garnish with {the olive}.]"
   tips: "Never use a blender for the mash, or it turns to glue."
 es:
@@ -36,6 +36,9 @@ pt:
   layer: "Para o recheio, misture {o filling} com {o mayonnaise}. Pressione metade da massa dentro de um aro untado de {pan 20}. Distribua {o avocado} por cima, espalhe o recheio e cubra com o resto da massa."
   set: "Leve à geladeira por {time} e desenforme.[ Decore com {o olive}.]"
   tips: "Nunca bata {o potato} no processador, senão a massa fica pegajosa."
+pt-PT:
+  mash: "Descasque {o potato} ainda {potato=quente/quentes} e {potato=passe-o} pelo passe-vite. Quando o puré estiver frio, junte {o paste+oil+salt}, esprema {o lime} por cima e amasse até obter uma massa lisa."
+  tips: "Nunca triture {o potato} no robô de cozinha, senão a massa fica pegajosa."
 fr:
   title: Causa limeña
   aka: [causa péruvienne]
@@ -52,9 +55,9 @@ de:
 it:
   title: Causa limeña
   aka: [causa peruviana]
-  mash: "Pelate e schiacciate {il potato} a caldo. Fate raffreddare e impastate con {il paste+oil+salt}, poi unite il succo {del lime}."
-  layer: "Mescolate {il filling} con {il mayonnaise}. Pressate metà dell'impasto in un anello unto da {pan 20}, aggiungete {il avocado}, poi il ripieno, e coprite con il resto."
-  set: "Tenete in frigorifero {time} e sformate.[ Decorate con {il olive}.]"
+  mash: "Pelate e schiacciate {il potato} ancora {potato=caldo}. Fate raffreddare la purea e impastatela con {il paste+oil+salt}, poi unite il succo {del lime}."
+  layer: "Per il ripieno, mescolate {il filling} con {il mayonnaise}. Pressate metà dell'impasto in un anello unto da {pan 20}, disponetevi sopra {il avocado}, poi il ripieno, e coprite con l'impasto rimasto."
+  set: "Tenete in frigorifero per {time} e sformate.[ Decorate con {il olive}.]"
   tips: "Non frullate mai l'impasto: diventa colloso."
 variants:
   vegan:

@@ -18,7 +18,7 @@ en:
   aka: [fish ceviche]
   rinse: "Rinse {the onion} in very cold water and drain well."
   season: "In a chilled bowl, toss {the fish} with {the salt+chilli+garlic} and leave for {time}."
-  cure: "Squeeze {the lime} over the top, gently so that the juice is not bitter. Stir for {time}, until the edges turn white, fold in {the onion+cilantro} and serve at once."
+  cure: "Squeeze {the lime} over the top, pressing gently so that the juice does not turn bitter. Stir for {time}, until the cubes turn white at the edges, then fold in {the onion+cilantro} and serve at once."
   tips: "The fish stays raw, so it should be sushi-grade and have been frozen. Do not serve it to young children or anyone pregnant or frail."
   serve: "With boiled {sweet-potato} and {corn-cob}."
 es:

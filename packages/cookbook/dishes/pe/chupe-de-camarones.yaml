@@ -43,12 +43,15 @@ pt:
   poach: "Acrescente {o shrimp+pea}.[ Quebre {o egg} diretamente na sopa, em pontos diferentes da panela.] Cozinhe sem mexer por {time}, até tudo estar cozido."
   finish: "Misture {o milk+cheese}, aqueça sem ferver e acerte {o salt}."
   tips: "Para dar mais sabor, ferva antes no caldo as cabeças e as cascas {do shrimp}."
+pt-PT:
+  simmer: "Junte {o stock+potato+rice+corn} e deixe cozer durante {time}, até tudo ficar tenro."
+  poach: "Acrescente {o shrimp+pea}.[ Parta {o egg} diretamente para a sopa, em pontos diferentes da panela.] Cozinhe sem mexer durante {time}, até tudo estar cozido."
 fr:
   title: Chupe de camarones
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."
   simmer: "Ajoutez {le stock+potato+rice+corn} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
   poach: "Ajoutez {le shrimp+pea}.[ Cassez {le egg} dans la soupe, en laissant de l'espace autour de chaque jaune.] Laissez pocher {time} sans remuer."
-  finish: "Incorporez {le milk+cheese}, réchauffez sans faire bouillir et rectifiez en {salt}."
+  finish: "Incorporez {le milk+cheese}, réchauffez sans faire bouillir et rectifiez l'assaisonnement en {salt}."
   tips: "Si vous avez gardé les têtes et les carapaces, faites-les d'abord infuser dans le bouillon."
 de:
   title: Chupe de camarones

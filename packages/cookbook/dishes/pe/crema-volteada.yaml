@@ -14,9 +14,9 @@ steps: { heat-oven: 160C, caramel: 8, mix: 4, bake: 60 + 45, chill: 4h, turn: 2 
 en:
   title: "Crema volteada"
   caramel: "Melt {the sugar} over a medium heat until amber and swirl it around a {pan 20} tin."
-  mix: "Stir {the egg+condensed+evaporated+vanilla} together without frothing and strain into the tin."
+  mix: "Stir {the egg+condensed+evaporated+vanilla} together gently, so that the mixture does not froth, and strain it into the tin."
   bake: "Cover with foil and bake in a hot water bath for {time}, until set with a slight wobble. Cool for {time2}."
-  turn: "To serve, run a knife around the edge and turn it out onto a rimmed plate."
+  turn: "To serve, run a knife around the edge and turn the dessert out onto a rimmed plate."
 es:
   title: "Crema volteada"
   caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
@@ -29,6 +29,9 @@ pt:
   mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e despeje na forma, passando por uma peneira."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até o pudim ficar firme, tremendo só um pouco no centro. Deixe esfriar por {time2}."
   turn: "Para servir, passe uma faca pela borda e desenforme o pudim em um prato fundo."
+pt-PT:
+  mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e verta o preparado na forma, através de um passador."
+  bake: "Tape com papel de alumínio e leve ao forno em banho-maria durante {time}, até o pudim ficar firme, a tremer só um pouco no centro. Deixe arrefecer durante {time2}."
 fr:
   title: "Crema volteada (flan péruvien)"
   caramel: "Faites fondre {le sugar} à feu moyen jusqu'à obtenir un caramel ambré et nappez-en un moule de {pan 20}."
@@ -45,5 +48,5 @@ it:
   title: "Crema volteada (flan peruviano)"
   caramel: "Sciogliete {il sugar} a fuoco medio fino a ottenere un caramello ambrato e rivestitene uno stampo da {pan 20}."
   mix: "Mescolate {il egg+condensed+evaporated+vanilla} senza fare schiuma e filtrate nello stampo."
-  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché la crema è appena rappresa. Fate raffreddare {time2}."
-  turn: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."
+  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché la crema è appena rappresa. Fate raffreddare per {time2}."
+  turn: "Per servire, passate la lama di un coltello lungo il bordo dello stampo e capovolgete il dolce su un piatto fondo."

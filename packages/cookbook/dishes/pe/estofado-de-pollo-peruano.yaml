@@ -40,6 +40,11 @@ pt:
   simmer: "Devolva a carne à panela com {o potato+carrot+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
   tips: "Para engrossar o molho, amasse nele um pedaço de {potato.sg}."
   serve: "Com {rice}."
+pt-PT:
+  title: "Frango estufado à peruana"
+  brown: "Aloure {o chicken} {no oil} durante {time} em lume médio-forte e {chicken=retire-o}."
+  simmer: "Volte a pôr a carne no tacho com {o potato+carrot+water+salt}. Tape e cozinhe em lume brando durante {time}, até a carne ficar bem cozida[, juntando {o pea} no fim]."
+  tips: "Para engrossar o molho, esmague nele um pedaço de {potato.sg}."
 fr:
   title: "Ragoût de poulet péruvien"
   brown: "Faites dorer {le chicken} {time} dans {le oil} à feu assez vif et réservez."
@@ -58,6 +63,6 @@ it:
   title: "Stufato di pollo peruviano"
   brown: "Rosolate {il chicken} {nel oil} per {time} a fuoco vivace e togliete la carne dal tegame."
   fry: "Fate appassire {il onion+garlic+panca}, unite {il tomato+bay+mushroom} e fate restringere."
-  simmer: "Rimettete la carne con {potato+carrot+water+salt}. Coprite e stufate {time}, finché è ben cotta[, unendo {il pea} verso la fine]."
+  simmer: "Rimettete la carne nel tegame con {il potato+carrot+water+salt}. Coprite e stufate per {time}, finché la carne è ben cotta[, unendo {il pea} verso la fine]."
   tips: "Schiacciate un pezzo di {potato.sg} nel sugo per addensarlo."
   serve: "Con {rice}."

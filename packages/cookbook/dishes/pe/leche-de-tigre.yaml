@@ -21,7 +21,7 @@ en:
   aka: [tiger's milk]
   blend: "Blend a quarter of {the fish} briefly with {the lime+stock+celery+garlic+ginger+salt}, and strain."
   mix: "Stir in the rest of {the fish}, then {the onion+chilli+cilantro}. Chill for {time} and serve in glasses, with spoons."
-  tips: "The fish stays raw: buy it fit for eating raw and previously frozen."
+  tips: "The fish is not cooked, so buy fish that has been previously frozen and is suitable for eating raw."
 es:
   title: Leche de tigre
   blend: "Tritura unos segundos la cuarta parte {del fish} con {el lime+stock+celery+garlic+ginger+salt}. Cuela el líquido."
@@ -33,6 +33,8 @@ pt:
   blend: "Triture rapidamente um quarto {do fish} com {o lime+stock+celery+garlic+ginger+salt} e coe."
   mix: "Junte ao líquido coado o restante {do fish} e depois {o onion+chilli+cilantro}. Leve à geladeira por {time} e sirva em copos, para comer de colher."
   tips: "Como o peixe não vai ao fogo, compre um que seja próprio para consumo cru e que tenha sido previamente congelado."
+pt-PT:
+  mix: "Junte ao líquido coado o restante {do fish} e depois {o onion+chilli+cilantro}. Leve ao frigorífico durante {time} e sirva em copos, para comer à colher."
 fr:
   title: Leche de tigre
   aka: [lait de tigre]

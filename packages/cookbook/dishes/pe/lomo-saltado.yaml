@@ -40,6 +40,10 @@ pt:
   toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, devolva a carne à wok, com o líquido que ela soltou, e salteie por mais {time2}. Fora do fogo, misture {o fries+cilantro}."
   tips: "Não encha a wok: o sabor defumado vem do calor forte."
   serve: "Com {rice}."
+pt-PT:
+  crisp: "Leve {o fries} ao forno durante {time}, até {fries=dourar/dourarem}."
+  toss: "Salteie {o onion+chilli+garlic} durante {time}. Junte {o tomato+vinegar+soy-sauce}, volte a pôr a carne no wok, com os sucos que largou, e salteie durante mais {time2}. Fora do lume, envolva {o fries+cilantro}."
+  tips: "Não encha o wok: o sabor fumado vem do calor forte."
 fr:
   title: Lomo saltado
   aka: [bœuf sauté péruvien]
@@ -61,6 +65,6 @@ it:
   aka: [manzo saltato peruviano]
   crisp: "Fate dorare {il fries} in forno per {time}."
   sear: "Intanto condite {il beef} con {pepper}. Scaldate molto bene {il oil} nel wok, scottate la carne in più riprese per {time} e toglietela."
-  toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, rimettete la carne con il suo fondo e saltate ancora {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
+  toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, rimettete la carne con il suo fondo e saltate ancora per {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
   tips: "Non riempite troppo il wok: il sapore affumicato nasce dalla fiamma alta."
   serve: "Con {rice}."

@@ -35,6 +35,9 @@ pt:
   fruit: "Pique a polpa {do pineapple} e cozinhe-a no líquido coado, com {o apple+prune+sugar}, por {time}."
   thicken: "Dissolva {o starch} em água fria, despeje na panela e mexa por {time}, até o creme ficar espesso e brilhante. Acrescente o suco {do lime} e sirva a mazamorra morna ou fria."
   tips: "No Peru, este doce é engrossado com fécula de {sweet-potato.sg}; se a encontrar, vale a pena usá-la."
+pt-PT:
+  fruit: "Pique a polpa {do pineapple} e coza-a no líquido coado, com {o apple+prune+sugar}, durante {time}."
+  thicken: "Dissolva {o starch} em água fria, {starch=deite-o} no tacho e mexa durante {time}, até o creme ficar espesso e brilhante. Acrescente o sumo {do lime} e sirva a mazamorra morna ou fria."
 fr:
   title: "Mazamorra morada"
   boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à ce que le liquide soit d'un violet profond, puis filtrez."
@@ -49,7 +52,7 @@ de:
   tips: "In Peru bindet man das Dessert mit Süßkartoffelstärke."
 it:
   title: "Mazamorra morada"
-  boil: "Lavate e sbucciate {il pineapple}. Bollite la buccia con {corn+cinnamon+clove+water} per {time}, finché il liquido è di un viola intenso, e filtrate."
-  fruit: "Tagliate la polpa a dadini e cuocetela {time} nel liquido con {apple+prune+sugar}."
-  thicken: "Stemperate {il starch} in acqua fredda, {starch=versatelo} in pentola e mescolate per {time}, finché la crema è densa e lucida. Unite il succo {del lime} e servite tiepida o fredda."
+  boil: "Lavate e sbucciate {il pineapple}. Fate bollire la buccia {nel water} con {il corn+cinnamon+clove} per {time}, finché il liquido è di un viola intenso, poi filtratelo."
+  fruit: "Tagliate a dadini la polpa {del pineapple} e cuocetela per {time} nel liquido filtrato con {il apple+prune+sugar}."
+  thicken: "Stemperate {il starch} in acqua fredda, {starch=versatelo} in pentola e mescolate per {time}, finché la crema è densa e lucida. Unite il succo {del lime} e servite la mazamorra tiepida o fredda."
   tips: "In Perù si addensa con fecola di {sweet-potato.sg}: usatela se la trovate."

@@ -35,10 +35,12 @@ pt:
   blend: "Triture o refogado com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso. Acerte {o salt}."
   plate: "Descasque {o potato}, corte em rodelas e cubra com o molho[; decore com {o olive}]."
   tips: "Use só as folhas {do huacatay}, pois os talos deixam o molho amargo."
+pt-PT:
+  plate: "Descasque {o potato}, {potato=corte-o} às rodelas e {potato=cubra-o} com o molho[; decore com {o olive}]."
 fr:
   title: "Ocopa"
   fry: "Faites dorer {le aji+onion+garlic} {time} dans {le oil} à feu moyen. Ajoutez {le huacatay} hors du feu."
-  blend: "Mixez avec {le peanut+cheese+milk+cracker} en une sauce épaisse et lisse, puis rectifiez en {salt}."
+  blend: "Mixez avec {le peanut+cheese+milk+cracker} en une sauce épaisse et lisse, puis rectifiez l'assaisonnement en {salt}."
   plate: "Pelez {le potato}, coupez en rondelles et nappez de sauce[, puis décorez avec {le olive}]."
   tips: "Ôtez les tiges de l'herbe, qui sont amères."
 de:
@@ -50,6 +52,6 @@ de:
 it:
   title: "Ocopa"
   fry: "Dorate {il aji+onion+garlic} {nel oil} per {time} a fuoco medio. Unite {il huacatay} fuori dal fuoco."
-  blend: "Frullate con {peanut+cheese+milk+cracker} fino a ottenere una salsa densa e liscia e regolate di {salt}."
+  blend: "Frullate il soffritto con {il peanut+cheese+milk+cracker} fino a ottenere una salsa densa e liscia, poi regolate di {salt}."
   plate: "Pelate {il potato}, {potato=tagliatelo} a fette e {potato=copritelo} di salsa[, poi guarnite con {il olive}]."
-  tips: "Usate solo le foglie dell'erba: i gambi sono amari."
+  tips: "Usate solo le foglie di {huacatay}: i gambi sono amari."

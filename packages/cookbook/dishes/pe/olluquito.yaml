@@ -18,7 +18,7 @@ en:
   title: "Olluquito"
   fry: "Heat {the oil}[ and brown {the beef}]. Add {the onion+garlic+panca+cumin} and fry over a medium heat for {time}."
   simmer: "Rinse {the ulluco} and add with {the salt} and a splash of water. Cover and cook gently for {time}, until tender.[ Stir in {the parsley}.]"
-  tips: "Go easy on the water, as the tubers give off plenty."
+  tips: "Go easy on the water, as the tubers release plenty of liquid as they cook."
   serve: "With {rice}."
 es:
   title: "Olluquito"

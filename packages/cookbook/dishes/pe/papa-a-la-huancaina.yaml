@@ -19,9 +19,9 @@ items:
 steps: { boil-until-tender: "20, of potato", hard-boil: "10, of egg, if egg, during", blend: "5, during", plate: 5 }
 en:
   title: Papa a la huancaína
-  blend: "Fry {the aji+garlic} in {the oil} over a medium heat for {time}. Blend with {the cheese+milk+cracker} to a smooth sauce that coats a spoon, and season with {salt}."
+  blend: "Fry {the aji+garlic} in {the oil} over a medium heat for {time}. Transfer to a blender, add {the cheese+milk+cracker} and blend to a smooth sauce that coats a spoon. Season with {salt}."
   plate: "Cool {the potato} a little, slice thickly and arrange on plates[ over {the lettuce}]. Cover with the sauce.[ Quarter {the egg}.][ Garnish with {the egg+olive}.]"
-  tips: "For a milder sauce, scrape out every white vein along with the seeds."
+  tips: "For a milder sauce, scrape all the white membrane out of {the aji} along with the seeds."
 es:
   title: Papa a la huancaína
   blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa este sofrito con {el cheese+milk+cracker} hasta obtener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
@@ -33,6 +33,8 @@ pt:
   blend: "Refogue {o aji+garlic} {no oil} em fogo médio por {time}. Triture com {o cheese+milk+cracker} até obter um molho liso e espesso e acerte {o salt}."
   plate: "Espere que {o potato} {potato=amorne/amornem}, {potato=corte-o} em rodelas grossas e disponha nos pratos[, sobre {o lettuce}]. Cubra com o molho.[ Corte {o egg} em quartos.][ Decore com {o egg+olive}.]"
   tips: "Para o molho ficar menos picante, retire bem as nervuras e as sementes {do aji}."
+pt-PT:
+  plate: "Deixe amornar {o potato}, {potato=corte-o} em rodelas grossas e distribua-as pelos pratos[, sobre {o lettuce}]. Cubra com o molho.[ Corte {o egg} em quartos.][ Decore com {o egg+olive}.]"
 fr:
   title: Papa a la huancaína
   blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez le tout avec {le cheese+milk+cracker}, jusqu'à obtenir une sauce lisse et onctueuse. Goûtez et ajoutez {du salt} si nécessaire."
@@ -45,6 +47,6 @@ de:
   tips: "Ohne die weißen Trennwände der Schoten wird die Sauce milder."
 it:
   title: Papa a la huancaína
-  blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate con {il cheese+milk+cracker} fino a ottenere una salsa liscia che veli il cucchiaio e regolate di {salt}."
+  blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate il soffritto con {il cheese+milk+cracker} fino a ottenere una salsa liscia che veli il cucchiaio, poi regolate di {salt}."
   plate: "Fate intiepidire {il potato}, {potato=tagliatelo} a fette spesse e disponetele nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Tagliate {il egg} a spicchi.][ Decorate con {il egg+olive}.]"
-  tips: "Per una salsa più delicata eliminate bene i filamenti bianchi."
+  tips: "Per una salsa meno piccante, eliminate con cura i filamenti bianchi {del aji}."

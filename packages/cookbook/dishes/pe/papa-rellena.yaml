@@ -37,6 +37,10 @@ pt:
   shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Achate uma porção de massa na mão, ponha o recheio no centro e feche, formando um bolinho oval. Repita com o restante da massa e passe os bolinhos {no flour}."
   fry: "Aqueça {2 cm} de {oil} em fogo médio-alto. Frite dois bolinhos de cada vez por {time}, virando-os com cuidado, até dourarem."
   tips: "Modele os bolinhos só na hora de fritar, pois a massa amolece com o tempo."
+pt-PT:
+  filling: "Refogue {o onion+garlic+panca} {no fat} durante {time}. Junte {o beef} e metade {do salt} e frite durante {time2}, até estar bem {beef=cozinhado}.[ Misture {o raisin+olive}.]"
+  shape: "Descasque {o potato} e {potato=reduza-o} a puré; deixe-o arrefecer e amasse-o com o resto do sal. Espalme uma porção de massa na mão, ponha o recheio no centro e feche, formando um bolinho oval. Repita com o resto da massa e passe os bolinhos {pelo flour}."
+  tips: "Molde os bolinhos só no momento de os fritar, pois a massa amolece com o tempo."
 fr:
   title: Papa rellena
   filling: "Faites revenir {le onion+garlic+panca} {time} dans {le fat}. Ajoutez {le beef} et la moitié {du salt}, puis faites revenir {time2}, jusqu'à ce que la farce soit cuite à cœur.[ Incorporez {le raisin+olive}.]"
@@ -51,7 +55,7 @@ de:
   tips: "Die Kroketten erst kurz vor dem Ausbacken formen, denn der Teig wird beim Stehen weich."
 it:
   title: Papa rellena
-  filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"
-  shape: "Pelate e schiacciate {il potato}, fate raffreddare e impastate con il sale rimasto. Appiattite delle porzioni sul palmo, farcitele, richiudetele dando una forma ovale e passatele {nel flour}."
-  fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggete due crocchette alla volta per {time}, girando con delicatezza, fino a doratura."
+  filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate per {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"
+  shape: "Pelate e schiacciate {il potato}, fate raffreddare la purea e impastatela con il sale rimasto. Prelevate una porzione d'impasto alla volta e appiattitela sul palmo della mano, poi farcitela, richiudetela dandole una forma ovale e passatela {nel flour}."
+  fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggete due crocchette alla volta per {time}, girandole con delicatezza, fino a doratura."
   tips: "Formatele all'ultimo: con l'attesa l'impasto si ammorbidisce."

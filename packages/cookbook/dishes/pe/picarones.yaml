@@ -24,7 +24,7 @@ en:
   dough: "Beat in {the yeast+flour+salt} by hand, with enough of the lukewarm liquid to make a sticky, stretchy dough."
   syrup: "Simmer {the panela+stick+clove} in {the water} for {time}, until syrupy, and strain."
   fry: "With wet fingers, take a lump of dough, make a hole in it with your thumb and lower it gently into the oil. Fry for {time} a side, until golden, and serve drenched in syrup."
-  tips: "Twirl the handle of a wooden spoon in the hole to keep it open."
+  tips: "As each ring fries, twirl the handle of a wooden spoon in the hole to keep it open."
 es:
   title: Picarones
   boil: "Hierve {el pumpkin+sweet+aniseed} {time}, hasta que todo esté blando. Escurre, guarda el líquido, haz un puré y deja entibiar."
@@ -39,6 +39,9 @@ pt:
   syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até formar uma calda, e coe."
   fry: "Com os dedos úmidos, tire um pouco de massa, abra um furo e ponha-a com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
   tips: "Enquanto o picarón frita, gire o cabo de uma colher de pau dentro do furo, para que ele não se feche."
+pt-PT:
+  boil: "Coza {o pumpkin+sweet+aniseed} em água durante {time}, até os legumes ficarem tenros. Escorra-os, guardando a água da cozedura, esmague-os e deixe amornar."
+  tips: "Enquanto o picarón frita, rode o cabo de uma colher de pau dentro do buraco, para que este não se feche."
 fr:
   title: Picarones
   boil: "Faites cuire {le pumpkin+sweet+aniseed} {time} à l'eau. Égouttez les légumes en gardant l'eau de cuisson, écrasez-les et laissez tiédir."
@@ -55,8 +58,8 @@ de:
   tips: "Beim Ausbacken einen Kochlöffelstiel in der Mitte des Rings kreisen lassen, damit das Loch offen bleibt."
 it:
   title: Picarones
-  boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate tenendo da parte il liquido, schiacciate e fate intiepidire."
-  dough: "Incorporate {il yeast+flour+salt} battendo a mano, con il liquido tiepido che serve per un impasto appiccicoso ed elastico."
+  boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate le verdure tenendo da parte il liquido di cottura, schiacciatele e fate intiepidire la purea."
+  dough: "Incorporate {il yeast+flour+salt}, lavorando energicamente con la mano, e aggiungete tanto liquido di cottura tiepido quanto basta per ottenere un impasto appiccicoso ed elastico."
   syrup: "Fate sobbollire {il panela+stick+clove} {nel water} per {time}, fino a ottenere uno sciroppo, e filtrate."
-  fry: "Con le dita umide prendete un po' di impasto, bucatelo con il pollice e calatelo piano nell'olio. Dorate {time} per lato e irrorate di sciroppo."
-  tips: "Ruotate il manico di un cucchiaio nel foro per tenerlo aperto."
+  fry: "Con le dita umide prendete un po' di impasto, bucatelo con il pollice e calatelo piano nell'olio. Fate dorare i picarones {time} per lato, scolateli e irrorateli con lo sciroppo."
+  tips: "Durante la frittura, ruotate il manico di un cucchiaio nel foro della ciambellina per tenerlo aperto."

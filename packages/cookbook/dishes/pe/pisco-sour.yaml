@@ -16,7 +16,7 @@ en:
   title: Pisco sour
   syrup: "Dissolve {the sugar} in {the water} and cool."
   shake: "Put the syrup in a cocktail shaker with {the pisco+lime+white} and shake hard until frothy. Add {the ice}, shake again until the shaker frosts and strain into cold glasses.[ Dust with {the cinnamon}.] If the shaker would be more than half full, make the drinks in batches."
-  tips: "The white stays raw, so use a pasteurised one. In Lima the foam gets a few drops of aromatic bitters."
+  tips: "The egg white is not cooked, so use a pasteurised one. In Lima, the foam is finished with a few drops of aromatic bitters."
 es:
   title: Pisco sour
   syrup: "Disuelve {el sugar} en {el water} y deja enfriar este almíbar."

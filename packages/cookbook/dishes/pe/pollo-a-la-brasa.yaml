@@ -21,8 +21,8 @@ steps: { marinate: 12h, heat-oven: 200C, roast: "70-80, by-size", rest: 10 }
 en:
   title: Pollo a la brasa
   aka: [Peruvian roast chicken]
-  marinate: "Blend {the panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Rub over {the chicken}, inside and under the breast skin, and refrigerate for {time}."
-  roast: "Roast on a rack over a tray of water for {time}, turning and basting halfway through, until mahogany brown and the juices run clear at the thigh."
+  marinate: "Blend {the panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Rub this marinade all over {the chicken}, including inside the cavity and under the breast skin, and refrigerate for {time}."
+  roast: "Set the bird on a rack over a roasting tin with some water in it. Roast for {time}, turning and basting halfway through, until the skin is mahogany brown and the juices run clear at the thigh."
   rest: "Rest for {time} and cut into quarters."
   tips: "If the skin darkens too fast, cover it loosely with foil."
   serve: "With {fries} and a salad."

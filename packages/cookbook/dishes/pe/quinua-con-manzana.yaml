@@ -28,6 +28,9 @@ pt:
   simmer: "Cozinhe {o quinoa+apple+cinnamon+clove} {no water} por {time} em fogo baixo, até os grãos abrirem."
   finish: "Retire as especiarias e adoce com {o sugar}.[ Dissolva {o starch} em um pouco de água fria, junte à panela e ferva até encorpar.] Sirva quente, em copos."
   tips: "Lave {o quinoa} até a água parar de fazer espuma, senão a bebida fica amarga."
+pt-PT:
+  simmer: "Coza {o quinoa+apple+cinnamon+clove} {no water} durante {time}, em lume brando, até os grãos abrirem."
+  finish: "Retire as especiarias e adoce com {o sugar}.[ Dissolva {o starch} num pouco de água fria, {starch=junte-o} à panela e deixe ferver até engrossar.] Sirva quente, em copos."
 fr:
   title: Boisson péruvienne au quinoa et à la pomme
   simmer: "Faites frémir {le quinoa+apple+cinnamon+clove} {time} dans {le water}, jusqu'à ce que les grains éclatent."

@@ -25,7 +25,7 @@ en:
   blanch: "Slice the top off each of {the rocoto} to make a lid, and scrape out the seeds and veins. Blanch briefly in boiling water with {the vinegar}, then drain. If you are using a hot variety, wear gloves and blanch twice more in fresh water."
   filling: "Soften {the onion+panca} in {the oil}. Add {the beef} and fry until no longer pink, then stir in {the salt+peanut+raisin}."
   bake: "Stand {the rocoto} in an ovenproof dish, fill with the meat, top with {the cheese} and replace the lids. Beat {the egg} with {the milk}, pour the mixture into the dish and bake for {time}, until set and browned."
-  tips: "With a hot variety, each extra blanching in fresh water makes the dish milder."
+  tips: "If you are using a hot variety, each extra blanching in fresh water will make the dish milder."
 es:
   title: "Rocoto relleno"
   blanch: "Corta la parte superior {del rocoto}, resérvala como tapa y retira las semillas y las venas. Da un hervor corto {al rocoto} en agua con {el vinegar}. Si la variedad es picante, usa guantes y repite el hervor dos veces más, cambiando el agua."
@@ -38,6 +38,9 @@ pt:
   filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até tudo ficar bem cozido e misture {o salt+peanut+raisin}."
   bake: "Recheie {o rocoto} com o refogado, cubra com {o cheese}, recoloque as tampas e arrume em um refratário. Bata {o egg} com {o milk}, despeje em volta e asse por {time}, até o creme firmar e dourar."
   tips: "Quanto mais vezes trocar a água ao escaldar, menos picante fica o prato."
+pt-PT:
+  blanch: "Corte o topo {do rocoto}, para servir de tampa, e tire as sementes e as nervuras. {rocoto=Escalde-o} em água com {o vinegar}. Se a variedade for picante, use luvas e {rocoto=escalde-o} mais duas vezes, mudando a água."
+  bake: "Recheie {o rocoto} com o refogado, {rocoto=cubra-o} com {o cheese}, volte a pôr as tampas e {rocoto=disponha-o} num recipiente de forno. Bata {o egg} com {o milk}, deite a mistura à volta e leve ao forno durante {time}, até o creme prender e dourar."
 fr:
   title: "Rocoto relleno"
   blanch: "Découpez un chapeau sur chaque {rocoto.sg} et ôtez les graines et les membranes. Faites blanchir {le rocoto} dans de l'eau additionnée {de vinegar}. S'il s'agit d'une variété piquante, portez des gants et répétez deux fois l'opération en changeant l'eau."

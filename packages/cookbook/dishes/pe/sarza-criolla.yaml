@@ -27,6 +27,9 @@ pt:
   crisp: "Deixe {o onion} em água bem gelada por {time}, escorra e seque."
   dress: "Misture {o onion} com {o salt+chilli+cilantro+oil}. Esprema {o lime} por cima e sirva em seguida."
   tips: "Corte {o onion} no sentido do comprimento, para as fatias ficarem crocantes."
+pt-PT:
+  crisp: "Deixe {o onion} em água bem gelada durante {time}, {onion=escorra-o} e {onion=seque-o}."
+  dress: "Misture {o onion} com {o salt+chilli+cilantro+oil}. Esprema {o lime} por cima e sirva de imediato."
 fr:
   title: Sarza criolla
   crisp: "Plongez {le onion} {time} dans de l'eau très froide, puis {onion=égouttez-le} et {onion=séchez-le}."

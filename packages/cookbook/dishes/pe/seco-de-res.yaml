@@ -39,6 +39,10 @@ pt:
   stew: "Acrescente a carne e {o cilantro} {cilantro=triturado}. Tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o carrot+pea} e cozinhe sem tampa por {time}, até a carne ficar bem macia e o molho engrossar."
   serve: "Com {rice} e {white-bean}."
+pt-PT:
+  brown: "Tempere {o beef} com {o salt}, {beef=aloure-o} {no oil} em lume forte durante {time} e {beef=retire-o}. Triture {o cilantro} com {o water}."
+  base: "Refogue {o onion+garlic+paste+cumin} no mesmo tacho durante {time}. Junte {o beer} e ferva durante {time2}."
+  finish: "Junte {o carrot+pea} e cozinhe sem tampa durante {time}, até a carne ficar bem tenra e o molho engrossar."
 fr:
   title: Seco de res
   brown: "Assaisonnez {le beef} avec {le salt}, dorez {time} à feu vif dans {le oil} et réservez. Mixez {le cilantro} avec {le water}."

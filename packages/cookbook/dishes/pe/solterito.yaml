@@ -31,6 +31,8 @@ pt:
   boil: "Cozinhe {o beans+corn} em água fervente por {time}, até os grãos ficarem macios. Passe por água fria e tire a pele dura {do beans}."
   toss: "Misture os grãos com {o tomato+onion+rocoto+cheese+olive+parsley}. Tempere com {o vinegar+oil+salt} e espere {time} antes de servir."
   serve: "Com {potato.pl} cozidas."
+pt-PT:
+  boil: "Coza {o beans+corn} em água a ferver durante {time}, até os grãos ficarem tenros. Passe-os por água fria e tire a pele dura {do beans}."
 fr:
   title: Solterito
   boil: "Faites cuire {le beans+corn} {time} à l'eau bouillante. Passez-les sous l'eau froide et ôtez la peau {du beans} si elle est épaisse."

@@ -21,7 +21,7 @@ en:
   sear: "Sear {the beef} in {the oil} in a very hot wok, in two batches, until browned and cooked through. Lift out."
   veg: "Stir-fry {the onion+aji+garlic} for {time}, then add {the tomato+vinegar}."
   toss: "Return everything to the wok with {the pasta+soy+spring} and toss for {time}."
-  tips: "Keep the heat fierce so that the vegetables stay crisp."
+  tips: "Keep the heat very high so that the vegetables stay crisp."
 es:
   title: "Tallarín saltado"
   sear: "Calienta muy bien {el oil} en un wok y saltea {el beef} en dos tandas, hasta que {beef=esté dorado} y bien {beef=cocido}. {beef=Retíralo}."
@@ -34,6 +34,9 @@ pt:
   veg: "Salteie {o onion+aji+garlic} por {time} e junte {o tomato+vinegar}."
   toss: "Devolva {o beef} à wok, junte {o pasta+soy+spring} e salteie por {time}."
   tips: "Mantenha o fogo no máximo para os legumes ficarem firmes."
+pt-PT:
+  sear: "Num wok bem quente, salteie {o beef} {no oil}, em duas vezes, até a carne ficar dourada e bem passada. Retire e reserve."
+  toss: "Volte a pôr {o beef} no wok, junte {o pasta+soy+spring} e salteie durante {time}."
 fr:
   title: "Tallarín saltado"
   sear: "Saisissez {le beef} en deux fois dans {le oil}, dans un wok brûlant, jusqu'à ce que tout soit doré et cuit à cœur. Réservez."

@@ -38,6 +38,10 @@ pt:
   simmer: "Devolva {o chicken} à panela e junte {o bay-leaf+porcini}. Cozinhe com a tampa entreaberta por {time}, até a carne ficar bem cozida e o molho engrossar."
   toss: "Envolva {o pasta} no molho e sirva com a carne por cima."
   serve: "Com papa a la huancaína no mesmo prato."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt}, {chicken=aloure-o} {no oil} durante {time} e {chicken=retire-o}."
+  base: "Refogue {o onion+garlic+panca} no mesmo tacho durante {time}. Triture {o tomato+carrot} com um pouco de água e junte ao refogado."
+  simmer: "Volte a pôr {o chicken} no tacho e junte {o bay-leaf+porcini}. Cozinhe com a tampa entreaberta durante {time}, até a carne ficar bem cozida e o molho engrossar."
 fr:
   title: Tallarines rojos
   brown: "Assaisonnez {le chicken} avec {le salt}. Dans une cocotte, faites dorer la viande {time} dans {le oil}, puis réservez-la."

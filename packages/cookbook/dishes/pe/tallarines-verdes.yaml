@@ -19,9 +19,9 @@ en:
   title: Tallarines verdes
   aka: [Peruvian green spaghetti]
   wilt: "Meanwhile, soften {the onion+garlic} in {the oil} for {time}. Add {the spinach+basil} and wilt for {time2}."
-  blend: "Blend with {the cheese+milk+nuts} until smooth and season with {salt}."
-  toss: "Toss with {the pasta} over a low heat for {time}, without letting the sauce boil."
-  serve: "On its own, or under a thin fried {beef-steak.sg}."
+  blend: "Transfer to a blender, add {the cheese+milk+nuts} and blend to a smooth sauce. Season with {salt}."
+  toss: "Toss the sauce with {the pasta} over a low heat for {time}, without letting it boil."
+  serve: "On its own, or topped with a thin pan-fried {beef-steak.sg}."
 es:
   title: Tallarines verdes
   wilt: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el spinach+basil} y saltea {time2}."
@@ -35,10 +35,12 @@ pt:
   blend: "Triture o refogado com {o cheese+milk+nuts} até obter um molho liso. Acerte {o salt}."
   toss: "Misture o molho com {o pasta} e aqueça em fogo baixo por {time}, sem deixar ferver."
   serve: "Sem acompanhamento ou com {beef-steak.sg} feito na frigideira."
+pt-PT:
+  serve: "Sem acompanhamento ou com um {beef-steak.sg} feito na frigideira."
 fr:
   title: Tallarines verdes
   wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et faites tomber les feuilles {time2}."
-  blend: "Mixez finement le tout avec {le cheese+milk+nuts} et rectifiez en {salt}."
+  blend: "Mixez finement le tout avec {le cheese+milk+nuts} et rectifiez l'assaisonnement en {salt}."
   toss: "Mélangez cette sauce avec {le pasta} {time} à feu doux, sans faire bouillir."
   serve: "Nature, ou avec un {beef-steak.sg} poêlé."
 de:

@@ -39,6 +39,8 @@ pt:
   reduce: "Destampe[, junte {o sugar}] e deixe o molho reduzir por {time}, regando a carne com ele, até ficar brilhante."
   tips: "No dia seguinte fica ainda melhor."
   serve: "Com bastante {rice}."
+pt-PT:
+  simmer: "Acrescente {o soy+vinegar+water+bay+peppercorn} e ferva durante {time} sem tapar nem mexer. Tape e deixe em lume brando durante {time2}, até a carne ficar tenra e bem cozida."
 fr:
   title: "Poulet adobo"
   aka: [adobo philippin]

@@ -43,6 +43,10 @@ pt:
   toss: "Devolva o refogado à wok, misture e tempere com {pepper}."
   tips: "Use a massa mais fina que encontrar. Nas Filipinas, este prato é servido nos aniversários com os fios inteiros, símbolo de vida longa."
   serve: "Com {lime.sg} para espremer."
+pt-PT:
+  fry: "Deixe {o noodles} em água morna até {noodles=amolecer/amolecerem} um pouco e {noodles=escorra-o}. Refogue {o onion+garlic} {no oil}, num wok.[ Junte {o meat} e frite até estar bem {meat=cozinhado}.]"
+  simmer: "Ferva {o stock+soy} no mesmo wok. Junte {o noodles} e mexa durante {time}, até o líquido ser absorvido."
+  toss: "Volte a pôr o refogado no wok, misture e tempere com {pepper}."
 fr:
   title: "Pancit bihon"
   aka: [nouilles philippines]

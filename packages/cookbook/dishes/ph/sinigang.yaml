@@ -21,7 +21,7 @@ en:
   aka: [Filipino sour soup]
   simmer: "Bring {the pork} to the boil in {the water} and skim well. Add {the onion+tomato}, cover and simmer for {time}, until tender."
   veg: "Add {the tamarind+daikon+bean+eggplant} and simmer for {time}, until the vegetables are just soft."
-  finish: "Season with {the fish} and taste: it should be distinctly sour. Push in {the greens}, cover and leave off the heat for {time}."
+  finish: "Season with {the fish} and taste the broth: it should be distinctly sour. Stir in {the greens}, cover and leave off the heat for {time}."
   tips: "Tamarind pastes vary in strength, so add half first and taste."
   serve: "With {rice}."
 es:

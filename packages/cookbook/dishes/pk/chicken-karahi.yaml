@@ -21,7 +21,7 @@ en:
   title: Chicken karahi
   sear: "Fry {the chicken} in {the oil} in a wok over a high heat for {time}. Stir in {the garlic}, {the salt} and half of {the ginger}."
   soften: "Add {the tomato+cumin+coriander}, cover and cook over a medium heat for {time}."
-  reduce: "Uncover[, stir in {the yogurt}] and fry hard for {time}, until the sauce clings and the meat is cooked through. Add {the hot}, {the pepper} and the rest of {the ginger}."
+  reduce: "Uncover[, stir in {the yogurt}] and cook over a high heat for {time}, until the meat is cooked through and the sauce clings to it. Add {the hot}, {the pepper} and the rest of {the ginger}."
   serve: "Straight from the pan, with {naan}."
 es:
   title: Pollo karahi
@@ -35,6 +35,8 @@ pt:
   soften: "Acrescente {o tomato+cumin+coriander} e cozinhe com tampa, em fogo médio, por {time}."
   reduce: "Tire a tampa[, misture {o yogurt}] e deixe em fogo alto por {time}, até o molho apurar e a carne cozinhar por completo. Junte {o hot}, {o pepper} e o resto {do ginger}."
   serve: "Na própria wok, com {naan}."
+pt-PT:
+  serve: "No próprio wok, com {naan}."
 fr:
   title: Poulet karahi
   sear: "Saisissez {le chicken} {time} dans un wok avec {le oil}. Ajoutez {le garlic}, {le salt} et la moitié {du ginger}."

@@ -22,7 +22,7 @@ en:
   title: Keema matar
   aka: [mince curry]
   fry: "Brown {the onion} in {the oil} for {time}. Add {the garlic+ginger+hot+meat} and fry over a high heat for {time2}, breaking up the lumps, until no longer pink."
-  simmer: "Stir in {the masala+cayenne+salt}, then {the tomato+pea+water}. Simmer for {time}, until nearly dry and the fat separates."
+  simmer: "Stir in {the masala+cayenne+salt}, then {the tomato+pea+water}. Simmer for {time}, until the mixture is nearly dry and the fat separates."
   serve: "With {chapati}."
 es:
   title: Keema matar
@@ -36,6 +36,8 @@ pt:
   fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+hot+meat} e frite em fogo alto por {time2}, mexendo para soltar bem a carne, até ela perder o tom rosado."
   simmer: "Acrescente {o masala+cayenne+salt}, depois {o tomato+pea+water}. Cozinhe por {time}, até quase secar."
   serve: "Com {chapati}."
+pt-PT:
+  fry: "Aloure {o onion} {no oil} durante {time}. Junte {o garlic+ginger+hot+meat} e frite em lume forte durante {time2}, mexendo para soltar bem a carne, até esta perder o tom rosado."
 fr:
   title: Keema matar
   aka: [curry de viande hachée]

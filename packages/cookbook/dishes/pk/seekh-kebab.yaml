@@ -17,9 +17,9 @@ steps: { knead: 5 + 30, shape: 8, cook: 10-12 }
 en:
   title: Seekh kebabs
   knead: "Knead {the meat} with {the onion+garlic+ginger+hot+cilantro+masala+salt} for {time}, until sticky. Chill for {time2}."
-  shape: "With wet hands, squeeze onto skewers in logs {25 mm} thick and brush with {the oil}."
+  shape: "With wet hands, press the mixture around skewers in logs {25 mm} thick and brush with {the oil}."
   cook: "Cook over coals or under a hot grill for {time}, turning, until charred and cooked through."
-  tips: "Fatty meat and a dry mixture keep them on the skewer."
+  tips: "Use fatty meat and keep the mixture dry, so that the kebabs stay on the skewers."
 es:
   title: Seekh kebab
   knead: "Amasa {el meat} con {el onion+garlic+ginger+hot+cilantro+masala+salt} durante {time}, hasta que la mezcla quede pegajosa. Refrigérala {time2}."
@@ -32,6 +32,8 @@ pt:
   shape: "Com as mãos molhadas, modele a carne em volta de espetos, formando rolos de {25 mm} de espessura. Pincele-os com {o oil}."
   cook: "Asse na brasa ou no grill por {time}, virando, até tostar e cozinhar por dentro."
   tips: "Com carne gorda e uma mistura bem seca, os rolos não caem do espeto."
+pt-PT:
+  cook: "Grelhe as espetadas nas brasas ou no grelhador durante {time}, virando-as, até ficarem tostadas e bem cozinhadas por dentro."
 fr:
   title: Seekh kebab
   knead: "Malaxez {le meat} {time} avec {le onion+garlic+ginger+hot+cilantro+masala+salt}, jusqu'à ce que la farce colle. Réservez {time2} au frais."
@@ -46,7 +48,7 @@ de:
   tips: "Die Kebabs halten am besten am Spieß, wenn das Fleisch nicht zu mager und die Masse nicht zu feucht ist."
 it:
   title: Seekh kebab
-  knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto è ben legato. Lasciate in frigorifero {time2}."
-  shape: "Con le mani bagnate formate sugli spiedi dei cilindri spessi {25 mm} e spennellate con {il oil}."
-  cook: "Cuocete sulla brace o sotto il grill per {time}, girando, finché sono abbrustoliti e ben cotti."
+  knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto è ben legato. Lasciate in frigorifero per {time2}."
+  shape: "Con le mani bagnate modellate il composto attorno agli spiedi, formando dei cilindri spessi {25 mm}, e spennellateli con {il oil}."
+  cook: "Cuocete i kebab sulla brace o sotto il grill per {time}, girandoli, finché sono abbrustoliti e ben cotti."
   tips: "Se la carne è grassa e il composto asciutto, i kebab tengono meglio sullo spiedo."

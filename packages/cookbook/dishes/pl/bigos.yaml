@@ -42,6 +42,8 @@ pt:
   stew: "Passe tudo para a panela {do kraut}[, junte {o prune}] e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até a carne ficar macia e bem cozida."
   finish: "Misture {o paste}, apure sem tampa por {time} e tempere com {salt+pepper}."
   tips: "Faça o bigos na véspera: fica mais escuro e suave."
+pt-PT:
+  boil: "Coza {o kraut+cabbage+porcini+bay} {no water} durante {time}, numa panela tapada."
 fr:
   title: Bigos
   aka: [choucroute polonaise]

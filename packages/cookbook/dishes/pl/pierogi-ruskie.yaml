@@ -40,6 +40,9 @@ pt:
   shape: "Estenda a massa com {2 mm} de espessura e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
   boil: "Cozinhe os pierogi aos poucos em água fervente com sal. Quando subirem à superfície, conte mais {time} e retire-os. Sirva com o resto {do onion}."
   tips: "No dia seguinte, doure as sobras na frigideira."
+pt-PT:
+  fill: "Aloure {o onion} {no butter} durante {time}, em lume brando. Esmague {o potato} com metade desse refogado, junte {o cheese+pepper}, tempere com o sal restante e deixe arrefecer."
+  boil: "Coza os pierogi, poucos de cada vez, em água a ferver com sal. Quando subirem à superfície, conte mais {time} e retire-os. Sirva-os com o resto {do onion}."
 fr:
   title: Pierogi ruskie
   aka: [raviolis polonais, pierogis]

@@ -24,8 +24,8 @@ en:
   aka: [Puerto Rican rice, rice with pigeon peas]
   sofrito: "Blend {the onion+bell+garlic+herb} to a rough sofrito. Fry it in {the oil} with {the annatto+ham} in a heavy pot over a medium heat for {time}."
   boil: "Add {the tomato+peas+olive+water+salt} and bring to the boil. Stir in {the rice} and boil uncovered until the surface liquid has gone."
-  cook: "Fold into a mound, cover and cook over a low heat for {time}, turning once. Rest for {time2}."
-  tips: "Scrape up the crust, the pegao, and share it out."
+  cook: "Gather the grains into a mound, cover and cook over a low heat for {time}, turning them over once. Leave to rest for {time2}."
+  tips: "Scrape the crisp crust, known as pegao, from the bottom of the pot and give everyone a little."
 es:
   title: "Arroz con gandules"
   aka: [arroz con guandules]
@@ -40,6 +40,9 @@ pt:
   boil: "Junte {o tomato+peas+olive+water+salt} e deixe ferver. Acrescente {o rice} e ferva sem tampa até a superfície secar."
   cook: "Junte o arroz no centro da panela, formando um monte, tampe e cozinhe em fogo baixo por {time}, revirando os grãos uma vez. Deixe descansar por {time2}."
   tips: "Raspe a crosta do fundo da panela, chamada pegao, e divida-a entre todos."
+pt-PT:
+  cook: "Junte o arroz no centro do tacho, formando um monte, tape e cozinhe em lume brando durante {time}, revirando os grãos uma vez. Deixe repousar durante {time2}."
+  tips: "Raspe a crosta do fundo do tacho, chamada pegao, e divida-a entre todos."
 fr:
   title: "Arroz con gandules"
   aka: [riz aux pois d'Angole, riz portoricain]
@@ -57,7 +60,7 @@ de:
 it:
   title: "Arroz con gandules"
   aka: [riso portoricano]
-  sofrito: "Frullate grossolanamente {il onion+bell+garlic+herb}. Soffriggete {time} in una casseruola con {il oil+annatto+ham}, a fuoco medio."
+  sofrito: "Frullate grossolanamente {il onion+bell+garlic+herb}. Soffriggete il trito per {time} a fuoco medio in una casseruola con {il oil+annatto+ham}."
   boil: "Unite {il tomato+peas+olive+water+salt} e portate a bollore. Versate {il rice} e fate bollire senza coperchio finché la superficie è asciutta."
-  cook: "Raccogliete i chicchi a cupola, coprite e cuocete {time} a fuoco dolce, rigirando una volta. Fate riposare {time2}."
+  cook: "Raccogliete il riso a cupola al centro della casseruola, coprite e cuocete per {time} a fuoco dolce, rigirandolo una volta. Fate riposare per {time2}."
   tips: "Raschiate la crosta sul fondo, il pegao, e dividetela tra i commensali."

@@ -18,8 +18,8 @@ en:
   aka: [Puerto Rican mashed plantains]
   fry: "Fry {the plantain} for {time}, until golden and tender but not browned. Drain."
   pound: "Pound {the garlic+salt} to a paste in a large mortar and stir in {the olive}."
-  mash: "Pound the hot pieces into it in batches[ with {the crackling}], adding spoonfuls of {stock} until the mash holds together. Pack into cups, turn out and serve the remaining broth alongside."
-  tips: "Mash while hot and eat at once, because it hardens as it cools."
+  mash: "Add the hot fried pieces to the mortar in batches and pound them[ with {the crackling}], adding spoonfuls of {stock} until the mash holds together. Pack it into cups, turn out onto plates and serve the remaining broth alongside."
+  tips: "Mash the pieces while they are hot and serve at once, because mofongo hardens as it cools."
 es:
   title: "Mofongo"
   aka: [mofongo puertorriqueño]
@@ -51,7 +51,7 @@ de:
 it:
   title: "Mofongo"
   aka: [purè di platano portoricano]
-  fry: "Friggete {il plantain} per {time}, finché i pezzi sono teneri e appena dorati. Scolate."
+  fry: "Friggete {il plantain} per {time}, finché i pezzi sono teneri e appena dorati, poi scolateli."
   pound: "Pestate {il garlic+salt} in un grande mortaio e unite {il olive}."
-  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché il composto è ben legato. Pressate in tazze, sformate e servite con il brodo rimasto."
-  tips: "Pestate a caldo e mangiate subito: raffreddandosi il mofongo si indurisce."
+  mash: "Aggiungete poco per volta {il plantain} ancora {plantain=caldo} e {plantain=pestatelo}[ con {il crackling}], bagnando con qualche cucchiaiata di {stock}, finché il composto è ben legato. Pressatelo in alcune tazze, sformatelo e servitelo con il brodo rimasto."
+  tips: "Pestate {il plantain} ancora {plantain=caldo} e servite subito: raffreddandosi, il mofongo si indurisce."

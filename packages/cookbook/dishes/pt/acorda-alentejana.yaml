@@ -17,7 +17,7 @@ en:
   aka: [Portuguese bread and garlic soup]
   pound: "Pound {the garlic+cilantro+salt} to a paste. Scrape into a large serving bowl and stir in {the oil}."
   boil: "Bring {the water} to the boil.[ Lower the heat, poach {the egg} until the whites are set and lift out.]"
-  pour: "Pour the boiling liquid over the paste and stir. Slice {the bread}, push it under, cover and leave for {time}.[ Serve with {the egg} on top.]"
+  pour: "Pour the boiling liquid over the paste and stir. Slice {the bread} and push the slices down into the broth, then cover and leave to stand for {time}.[ Serve with {the egg} on top.]"
   tips: "Use a dense country loaf: a soft one dissolves."
 es:
   title: Açorda alentejana
@@ -33,6 +33,9 @@ pt:
   boil: "Ferva {o water}.[ Baixe o fogo, escalfe {o egg} até a clara firmar e retire.]"
   pour: "Despeje o líquido ainda bem quente na terrina e mexa. Corte {o bread} em fatias, mergulhe-as no caldo, tampe e espere {time}.[ Sirva com {o egg} por cima.]"
   tips: "Prefira um pão de miolo denso, à moda do Alentejo, que não se desfaça."
+pt-PT:
+  pound: "Pise {o garlic+cilantro+salt} até obter uma pasta. Passe-a para uma terrina e misture {o oil}."
+  boil: "Ferva {o water}.[ Baixe o lume, escalfe {o egg} até a clara prender e {egg=retire-o}.]"
 fr:
   title: Açorda alentejana
   aka: [soupe au pain portugaise]

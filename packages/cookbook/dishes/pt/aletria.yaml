@@ -29,6 +29,10 @@ pt:
   cook: "Ferva {o milk+sugar+zest+butter}. Junte {o pasta} em pedaços e mexa em fogo baixo por {time2}, até ficar cremoso."
   finish: "[Misture {o yolk} com uma concha do líquido quente, despeje na panela e mexa até engrossar, sem deixar ferver. ]Espalhe a aletria em uma travessa, deixe esfriar por {time2} e decore com {o cinnamon}."
   tips: "Tire a aletria do fogo ainda com um pouco de líquido, pois ela fica mais firme ao esfriar."
+pt-PT:
+  cook: "Leve ao lume {o milk+sugar+zest+butter}. Quando ferver, junte {o pasta} {pasta=partido} e deixe cozer em lume brando durante {time2}, mexendo, até ficar {pasta=cremoso}."
+  finish: "[Misture {o yolk} com uma concha do líquido quente, verta para o tacho e mexa até engrossar, sem deixar ferver. ]Espalhe a aletria numa travessa, deixe-a arrefecer durante {time2} e decore com {o cinnamon}."
+  tips: "Tire a aletria do lume ainda com um pouco de líquido, pois fica mais firme ao arrefecer."
 fr:
   title: "Aletria"
   aka: [vermicelles au lait portugais]
@@ -42,6 +46,6 @@ de:
   tips: "Die Aletria noch flüssig vom Herd nehmen, sie wird beim Abkühlen fest."
 it:
   title: "Aletria"
-  cook: "Portate a bollore {il milk+sugar+zest+butter}. Spezzatevi {il pasta} e mescolate {time2} a fuoco dolce."
-  finish: "[Stemperate {il yolk} con un mestolo del liquido, versate in pentola e fate addensare senza far bollire. ]Stendete su un vassoio, fate raffreddare {time2} e decorate con {il cinnamon}."
-  tips: "Spegnete quando è ancora fluida: si rassoda raffreddandosi."
+  cook: "Portate a bollore {il milk} con {il sugar+zest+butter}. Unite {il pasta} {pasta=spezzettato} e cuocete per {time2} a fuoco dolce, mescolando."
+  finish: "[Stemperate {il yolk} con un mestolo del liquido di cottura, {yolk=versatelo} in pentola e fate addensare senza far bollire. ]Stendete l'aletria su un vassoio, fatela raffreddare per {time2} e decoratela con {il cinnamon}."
+  tips: "Spegnete il fuoco quando l'aletria è ancora fluida: si rassoderà raffreddandosi."

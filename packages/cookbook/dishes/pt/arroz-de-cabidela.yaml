@@ -25,7 +25,7 @@ en:
   stew: "Add {the wine+water+salt}, cover and simmer for {time}, until the meat is cooked through."
   grains: "Add {the rice} and simmer for {time}, until nearly tender and still soupy."
   finish: "Stir in {the blood} and boil gently for {time}, until the sauce is dark brown all through. Serve at once."
-  tips: "Order the blood from a butcher. If it comes already soured, add vinegar only to taste."
+  tips: "Order the blood from a butcher. If it already has vinegar in it, add more only to taste."
 es:
   title: Arroz de cabidela
   brown: "Mezcla {el blood} con {el vinegar} y {blood=guárdalo} en la nevera. Sofríe {el onion+garlic+bay} en {el oil} {time}. Añade {el chicken} y {chicken=dóralo} {time2}."

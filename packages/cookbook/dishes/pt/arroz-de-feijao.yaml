@@ -33,6 +33,9 @@ pt:
   beans: "Junte {o beans+tomato} e amasse algumas colheradas dos grãos, para engrossar o caldo. Acrescente {o water+salt} e deixe levantar fervura."
   cook: "Adicione {o rice} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até ficar no ponto e ainda com caldo. Sirva logo."
   tips: "Se o caldo começar a secar, junte uma concha de água bem quente."
+pt-PT:
+  beans: "Junte {o beans+tomato} e esmague algumas colheradas de feijão, para engrossar o caldo. Acrescente {o water+salt} e deixe levantar fervura."
+  cook: "Adicione {o rice} e deixe cozer em lume brando durante {time}, mexendo de vez em quando, até ficar no ponto e ainda com caldo. Sirva de imediato."
 fr:
   title: Riz aux haricots à la portugaise
   soften: "Faites revenir {le onion+garlic+bay+chorizo} {time} dans {le oil} à feu moyen."

@@ -39,6 +39,9 @@ pt:
   rice: "Pique o restante {do onion} e refogue com {o garlic} em um pouco da gordura. Junte {o rice} e mexa. Acrescente duas medidas de caldo para cada medida de {rice}, tampe e cozinhe em fogo baixo por {time2}."
   bake: "Em um refratário, disponha a carne entre duas camadas de {rice}. Cubra com {o chorizo} e leve ao forno por {time}, até tostar."
   serve: "Com rodelas de {orange.sg}."
+pt-PT:
+  simmer: "Ponha {o duck+chorizo+bay} numa panela com metade {do onion}, junte {o water+salt}, tape e deixe cozer durante {time}, até a carne se soltar dos ossos."
+  rice: "Pique o resto {do onion} e refogue com {o garlic} num pouco da gordura. Junte {o rice} e mexa. Acrescente duas medidas de caldo por cada medida de {rice}, tape e deixe cozer em lume brando durante {time2}."
 fr:
   title: Riz au canard à la portugaise
   aka: [riz au canard]

@@ -18,7 +18,7 @@ steps: { open: 8, simmer: 25, sweeten: 5, cool: 30 }
 en:
   title: Arroz doce
   aka: [Portuguese rice pudding, Brazilian rice pudding]
-  open: "Pare a few strips of peel from {the lemon}. Simmer them with {the rice+water+salt+stick} for {time}, until almost dry."
+  open: "Pare a few strips of peel from {the lemon}. Simmer them with {the rice+water+salt+stick} for {time}, until almost all the liquid has been absorbed."
   simmer: "Add {the milk} a ladleful at a time and cook over a low heat for {time}, stirring often, until soft and creamy."
   sweeten: "Stir in {the sugar}, cook for {time} and remove the aromatics.[ Beat {the yolk} with a spoonful of the pudding, stir in and thicken for a minute without boiling.]"
   cool: "Pour into shallow dishes while still runny and cool for {time}. Draw a pattern on top with pinches of {the cinnamon}."
@@ -39,6 +39,9 @@ pt:
   sweeten: "Adicione {o sugar}, cozinhe por {time} e retire as cascas[ e {o stick}].[ Bata {o yolk} com uma colherada do doce, junte à panela e deixe engrossar por um minuto, sem ferver.]"
   cool: "Distribua o doce, ainda bem mole, em pratinhos e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
   tips: "Só adoce quando o arroz já estiver macio."
+pt-PT:
+  sweeten: "Adicione {o sugar}, deixe cozer durante {time} e retire as cascas[ e {o stick}].[ Bata {o yolk} com uma colherada do doce, deite a mistura no tacho e deixe engrossar durante um minuto, sem ferver.]"
+  cool: "Distribua o arroz-doce, ainda bem cremoso, por pratinhos e deixe repousar durante {time}. Faça desenhos por cima com {o cinnamon}."
 fr:
   title: Riz au lait portugais
   open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, jusqu'à évaporation presque complète."

@@ -21,6 +21,9 @@ pt:
   title: "Baba de camelo"
   mix: "Separe as claras das gemas {do egg} e bata as gemas com {o dulce}. Bata as claras em neve bem firme, incorpore-as ao creme com cuidado e distribua em taças.[ Polvilhe com {o almond}.]"
   tips: "Como o doce não vai ao fogo, use {egg.pl} pasteurizados e consuma-o em até um dia."
+pt-PT:
+  mix: "Parta {o egg}, separe as claras das gemas e bata as gemas com {o dulce}. Bata as claras em castelo bem firme, envolva-as cuidadosamente no creme e distribua por taças.[ Polvilhe com {o almond}.]"
+  tips: "Como o doce não vai ao lume, use {egg.pl} pasteurizados e consuma-o no prazo de um dia."
 fr:
   title: "Baba de camelo"
   mix: "Séparez les blancs et les jaunes {du egg}, puis battez les jaunes avec {le dulce}. Montez les blancs en neige ferme, incorporez-les délicatement et répartissez la mousse dans des verrines.[ Parsemez {de almond}.]"

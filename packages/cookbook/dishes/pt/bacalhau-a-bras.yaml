@@ -35,6 +35,9 @@ pt:
   fish: "Junte {o cod} ao refogado, deixe cozinhar por {time} e misture {o sticks} delicadamente."
   eggs: "Adicione {o egg} e mexa em fogo baixo por {time}, até a mistura firmar, mas continuar cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
   tips: "Para dessalgar {o cod}, deixe-o de molho por um ou dois dias na geladeira, trocando a água várias vezes."
+pt-PT:
+  eggs: "Adicione {o egg} e mexa em lume brando durante {time}, até a mistura ficar ligada, mas ainda cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
+  tips: "Demolhe {o cod} no frigorífico durante um ou dois dias, mudando a água várias vezes."
 fr:
   title: Morue à Brás
   aka: [morue à la Brás, morue à la portugaise]

@@ -20,7 +20,7 @@ en:
   aka: [Portuguese salt cod and potato bake]
   scald: "Cover {the cod} with boiling water and leave off the heat, lid on, for {time}. Skin, bone and flake the fish.[ Steep in {the milk} for {time2} and drain.]"
   onions: "Cook {the onion+garlic} gently in {the oil} for {time}, until pale gold. Peel and slice {the potato} and fold in with {the cod} and some {pepper}."
-  bake: "Bake in an ovenproof dish for {time}, until sizzling. Slice {the egg} and arrange on top[ with {the olive+parsley}]."
+  bake: "Transfer to an ovenproof dish and bake for {time}, until sizzling. Slice {the egg} and arrange on top[ with {the olive+parsley}]."
   tips: "Never let the fish boil, or the flakes turn dry and stringy."
 es:
   title: Bacalao a la Gomes de Sá
@@ -34,6 +34,11 @@ pt:
   onions: "Doure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e misture ao refogado, junto com {o cod} e um pouco de {pepper}."
   bake: "Asse em um refratário por {time}, até borbulhar. Decore com {o egg} em rodelas[ e finalize com {o olive+parsley}]."
   tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
+pt-PT:
+  scald: "Cubra {o cod} com água a ferver e {cod=deixe-o} tapado, fora do lume, durante {time}. {cod=Limpe-o} de pele e espinhas e {cod=desfaça-o} em lascas.[ Deixe-as {no milk} durante {time2} e escorra-as.]"
+  onions: "Aloure ligeiramente {o onion+garlic} {no oil} durante {time}. Descasque {o potato}, {potato=corte-o} em rodelas e envolva-as no refogado, juntamente com {o cod} e um pouco de {pepper}."
+  bake: "Leve ao forno numa travessa refratária durante {time}, até borbulhar. Decore com {o egg} às rodelas[ e termine com {o olive+parsley}]."
+  tips: "Não deixe o peixe ferver, senão as lascas ficam secas."
 fr:
   title: Morue à la Gomes de Sá
   scald: "Couvrez {le cod} d'eau bouillante et laissez reposer {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"

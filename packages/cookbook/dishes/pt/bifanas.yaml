@@ -40,6 +40,9 @@ pt:
   simmer: "Junte {o wine+bay+hot} e cozinhe em fogo baixo por {time}, até a carne ficar tenra e bem passada e o molho reduzir à metade."
   fill: "Abra {o roll}, passe a parte de dentro no molho e recheie com a carne.[ Junte {o mustard}.]"
   tips: "Se tiver tempo, deixe a carne marinar de véspera na geladeira, com {o wine}."
+pt-PT:
+  season: "Bata {o pork} até {pork=ficar/ficarem} bem {pork=fino}, {pork=tempere-o} com {o garlic+paprika+salt} e deixe repousar durante {time}."
+  fill: "Abra {o roll}, passe a parte de dentro pelo molho e {roll=recheie-o} com a carne.[ Junte {o mustard}.]"
 fr:
   title: Bifanas
   aka: [sandwich au porc portugais]

@@ -38,6 +38,9 @@ pt:
   fry: "Frite {o egg} no restante {do oil}, ponha sobre a carne e regue com o molho."
   tips: "Tenha os acompanhamentos prontos antes de começar."
   serve: "Com {fries} e {rice}."
+pt-PT:
+  sear: "Tempere {o steak} com {o salt}. {steak=Frite-o} em metade {do oil}, com {o garlic+bay}, em lume forte, durante {time} de cada lado, e {steak=passe-o} para os pratos."
+  fry: "Estrele {o egg} no resto {do oil}, {egg=ponha-o} sobre a carne e regue com o molho."
 fr:
   title: "Bitoque"
   aka: [steak à cheval portugais]

@@ -30,6 +30,9 @@ pt:
   layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em um prato, formando uma flor. Cubra com uma camada fina de creme e repita as camadas até acabar."
   cover: "Cubra o bolo com o creme restante e esfarele por cima {o biscuit} que reservou."
   tips: "Molhe {o biscuit} {no coffee} só por um segundo, senão as camadas se desfazem."
+pt-PT:
+  layer: "Reserve uma pequena parte {do biscuit}. Vá passando as restantes {pelo coffee} e disponha sete num prato, em forma de flor. Barre com uma camada fina de creme e repita as camadas até acabarem as bolachas."
+  tips: "Molhe {o biscuit} {no coffee} só por um segundo, senão as camadas desfazem-se."
 fr:
   title: Bolo de bolacha
   aka: [gâteau de biscuits portugais]

@@ -38,6 +38,10 @@ pt:
   blend: "[Retire {o chorizo} e corte em rodelas. ]Triture a sopa até ficar lisa e deixe levantar fervura de novo."
   finish: "Junte {o greens} e cozinhe sem tampa por {time}. Sirva com o resto {do oil}[ e as rodelas de {chorizo}]."
   tips: "Não tampe a panela depois de juntar {o greens}, para que as folhas fiquem bem verdes."
+pt-PT:
+  boil: "Coza {o potato+onion+garlic+chorizo} {no water}, com {o salt} e metade {do oil}, durante {time}, até tudo ficar bem macio."
+  blend: "[Retire {o chorizo} e {chorizo=corte-o} em rodelas. ]Triture a sopa até ficar lisa e deixe levantar fervura de novo."
+  finish: "Junte {o greens} e deixe cozer sem tampa durante {time}. Sirva com o resto {do oil}[ e as rodelas de {chorizo}]."
 fr:
   title: Caldo verde
   aka: [soupe au chou portugaise, soupe portugaise]

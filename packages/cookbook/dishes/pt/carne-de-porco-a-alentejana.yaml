@@ -21,7 +21,7 @@ en:
   aka: [Portuguese pork and clams, pork and clams]
   marinate: "Marinate {the pork} with {the paste+garlic+bay+wine} in the fridge for {time}."
   potatoes: "Fry {the potato} in two thirds of {the fat} over a medium-high heat for {time}, until crisp and golden."
-  brown: "Drain and dry the meat, and brown in the rest of {the fat} for {time}. Add the marinade, bring to the boil and simmer covered for {time2}, until tender and cooked through."
+  brown: "Drain the meat, reserving the marinade. Pat it dry and brown it in the rest of {the fat} for {time}. Add the marinade, bring to the boil, cover and simmer for {time2}, until the meat is tender and cooked through."
   clams: "Add {the clam}, cover and cook for {time}, until open; discard any that stay shut. Taste for {salt} and toss with {the potato+cilantro}."
   tips: "Soak {the clam} in cold salted water while the meat marinates, to draw out the sand."
 es:
@@ -40,13 +40,17 @@ pt:
   brown: "Escorra e seque a carne e doure-a no resto {do fat} por {time}. Junte a marinada, deixe ferver e cozinhe com tampa por {time2}, até ficar tenra e bem passada."
   clams: "Junte {o clam}, tampe e cozinhe por {time}; descarte as conchas que não abrirem. Acerte {o salt}, junte {o potato+cilantro} e misture."
   tips: "Enquanto a carne marina, deixe {o clam} em água fria com sal, para tirar a areia."
+pt-PT:
+  marinate: "Tempere {o pork} com {o paste+garlic+bay+wine} e {pork=deixe-o} marinar no frigorífico durante {time}."
+  potatoes: "Frite {o potato} em dois terços {do fat}, em lume médio-forte, durante {time}, até {potato=alourar/alourarem}."
+  tips: "Enquanto a carne marina, deixe {o clam} em água fria com sal, para {clam=largar/largarem} a areia."
 fr:
   title: Porc à l'alentejana
   aka: [porc aux palourdes]
   marinate: "Faites mariner {le pork} {time} au réfrigérateur avec {le paste+garlic+bay+wine}."
   potatoes: "Faites rissoler {le potato} {time} à feu assez vif dans les deux tiers {du fat}."
   brown: "Égouttez et séchez la viande, puis dorez-la {time} dans le reste {du fat}. Versez la marinade, faites bouillir et laissez mijoter {time2} à couvert, jusqu'à cuisson à cœur."
-  clams: "Ajoutez {le clam}, couvrez et laissez cuire {time} ; jetez les coquilles restées fermées. Rectifiez en {salt} et mélangez avec {le potato+cilantro}."
+  clams: "Ajoutez {le clam}, couvrez et laissez cuire {time} ; jetez les coquilles restées fermées. Rectifiez l'assaisonnement en {salt} et mélangez avec {le potato+cilantro}."
   tips: "Faites dégorger {le clam} dans l'eau froide salée pendant la marinade."
 de:
   title: Porco à alentejana

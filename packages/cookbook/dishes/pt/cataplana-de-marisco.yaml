@@ -20,7 +20,7 @@ en:
   title: "Algarve seafood cataplana"
   base: "Soften {the onion+pepper+garlic} in {the oil} in a cataplana or lidded pot for {time}. Add {the tomato+wine+salt} and simmer for {time2}."
   steam: "Lay {the fish+shrimp+clam} on top, close the lid and cook over a medium heat for {time}, until the fish is opaque. Discard any shells that stay shut.[ Scatter with {the cilantro}.]"
-  tips: "Open it at the table, tilting the lid away from you."
+  tips: "Open the pot at the table, tilting the lid away from you to avoid the steam."
 es:
   title: "Cataplana de marisco"
   base: "Sofríe {el onion+pepper+garlic} en {el oil} {time}, en una cataplana u olla con tapa. Añade {el tomato+wine+salt} y cuece {time2}."

@@ -24,7 +24,7 @@ en:
   title: Cozido à portuguesa
   aka: [Portuguese boiled dinner]
   meats: "Bring {the beef+pork} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}."
-  links: "Prick {the chorizo+blood+farinheira} and simmer in the pot for {time}. Lift out each meat as it becomes tender, and keep covered with a little broth."
+  links: "Prick {the chorizo+blood+farinheira}, add to the pot and simmer for {time}. Lift out each piece of meat as it becomes tender and keep it covered, moistened with a little broth."
   veg: "Cook {the carrot+turnip+potato} in the broth for {time}, adding {the cabbage} halfway through, until tender."
   finish: "[Simmer {the rice}, covered, in twice its volume of the broth for {time}. ]Slice all the meats, warm them in the pot and arrange everything on a platter, moistened with broth."
   tips: "Keep the leftover broth for the next day's soup."
@@ -44,6 +44,11 @@ pt:
   veg: "Cozinhe {o carrot+turnip+potato} no caldo por {time}, juntando {o cabbage} na metade do tempo."
   finish: "[Cozinhe {o rice} por {time}, com tampa, no dobro do volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo em uma travessa, regado com caldo."
   tips: "Guarde o caldo que sobrar para a sopa do dia seguinte."
+pt-PT:
+  meats: "Ponha {o beef+pork} numa panela com {o water+salt} e deixe levantar fervura. Retire a espuma, tape e deixe cozer em lume brando durante {time}."
+  links: "Pique {o chorizo+blood+farinheira} com um palito, junte à panela e deixe cozer durante {time}. Retire as carnes à medida que ficarem tenras e reserve-as com um pouco de caldo."
+  veg: "Coza {o carrot+turnip+potato} no caldo durante {time}, juntando {o cabbage} a meio da cozedura."
+  finish: "[Coza {o rice} durante {time}, num tacho tapado, no dobro do seu volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo numa travessa, regado com caldo."
 fr:
   title: Cozido à portuguesa
   aka: [pot-au-feu portugais]
@@ -63,8 +68,8 @@ de:
 it:
   title: Cozido à portuguesa
   aka: [bollito portoghese]
-  meats: "Portate a bollore {il beef+pork} {nel water} con {il salt}. Schiumate, coprite e fate sobbollire {time}."
-  links: "Bucherellate {il chorizo+blood+farinheira} e cuocete {time} nella pentola. Prelevate le carni man mano che sono tenere e tenetele da parte con poco brodo."
+  meats: "Mettete in una pentola {il beef+pork} con {il water+salt} e portate a bollore. Schiumate, coprite e fate sobbollire per {time}."
+  links: "Bucherellate {il chorizo+blood+farinheira}, unite gli insaccati alla carne e cuocete per {time}. Prelevate le carni man mano che sono tenere e tenetele da parte con poco brodo."
   veg: "Lessate {il carrot+turnip+potato} nel brodo per {time}, unendo {il cabbage} a metà cottura."
   finish: "[Cuocete {il rice} per {time}, con il coperchio, nel doppio del suo volume di brodo. ]Affettate le carni, scaldatele e disponete tutto su un vassoio, bagnando con il brodo."
   tips: "Tenete il brodo avanzato per la minestra del giorno dopo."

@@ -31,6 +31,9 @@ pt:
   fry: "Refogue {o onion+garlic+chorizo} {no oil}, em uma panela larga, por {time} em fogo médio."
   simmer: "Junte {o tomato+pea+water+salt}, tampe e cozinhe por {time}, até {o pea} {pea=ficar macio}."
   poach: "Abra pequenas cavidades com uma colher e quebre {o egg} dentro delas. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem.[ Polvilhe com {o cilantro}.]"
+pt-PT:
+  simmer: "Junte {o tomato+pea+water+salt}, tape e deixe estufar durante {time}, até {o pea} {pea=ficar tenro}."
+  poach: "Abra pequenas covas com uma colher e parta {o egg} lá para dentro. Tape e deixe escalfar em lume brando durante {time}, até as claras ficarem firmes.[ Polvilhe com {o cilantro}.]"
 fr:
   title: "{Pea.pl} aux œufs pochés à la portugaise"
   fry: "Faites revenir {le onion+garlic+chorizo} {time} à feu moyen dans une sauteuse avec {le oil}."

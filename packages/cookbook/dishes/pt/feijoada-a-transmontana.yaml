@@ -47,13 +47,16 @@ pt:
   finish: "Junte {o beans+cumin} e deixe apurar sem tampa por {time}, até o caldo engrossar. Acerte {o salt} e disponha as rodelas de embutidos por cima."
   tips: "A feijoada fica ainda melhor reaquecida no dia seguinte."
   serve: "Com {rice}."
+pt-PT:
+  greens: "Junte {o cabbage+carrot+blood} e deixe cozer durante {time}. Retire {o chorizo+blood} e corte em rodelas."
+  finish: "Junte {o beans+cumin} e deixe apurar sem tampa durante {time}, até o caldo engrossar. Retifique {o salt} e disponha as rodelas de enchidos por cima."
 fr:
   title: Feijoada portugaise
   aka: [cassoulet portugais]
   brown: "Faites dorer {le pork} {time} dans {le oil}, dans un faitout. Ajoutez {le onion+garlic+bay} et laissez fondre {time2}."
   simmer: "Ajoutez {le tomato+water+chorizo}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
   greens: "Ajoutez {le cabbage+carrot+blood} et laissez cuire {time}. Retirez {le chorizo+blood} pour en faire des rondelles."
-  finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez en {salt} et disposez les rondelles dessus."
+  finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez l'assaisonnement en {salt} et disposez les rondelles dessus."
   tips: "La feijoada est meilleure réchauffée le lendemain."
   serve: "Avec {du rice}."
 de:
@@ -95,10 +98,13 @@ variants:
       title: Feijoada de cogumelos
       greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tampe e cozinhe por {time}."
       finish: "Junte {o beans+cumin} e deixe apurar sem tampa por {time}. Acerte {o salt}."
+    pt-PT:
+      greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tape e deixe cozer durante {time}."
+      finish: "Junte {o beans+cumin} e deixe apurar sem tampa durante {time}. Retifique {o salt}."
     fr:
       title: Feijoada portugaise aux champignons
       greens: "Ajoutez {le chorizo+tomato+cabbage+carrot+water}, couvrez et laissez mijoter {time}."
-      finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez en {salt}."
+      finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez l'assaisonnement en {salt}."
     de:
       title: Portugiesische Feijoada mit Pilzen
       greens: "{Den chorizo+tomato+cabbage+carrot+water} zugeben und zugedeckt {time} köcheln lassen."

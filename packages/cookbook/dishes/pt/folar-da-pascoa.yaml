@@ -51,7 +51,7 @@ de:
   tips: "Der schwere Teig geht nur langsam auf, deshalb lieber auf sein Volumen als auf die Uhr achten."
 it:
   title: Folar (pane di Pasqua portoghese)
-  knead: "Tenete da parte un cucchiaio {del egg} per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorporate {il butter}, per {time} in tutto, finché l'impasto è elastico."
-  shape: "Mettete da parte un pezzo d'impasto e formate una pagnotta su una teglia foderata. Affondatevi {il whole} {whole=sodo}, con il guscio, e {whole=fermatelo} con strisce d'impasto a croce. Fate lievitare {time2}."
-  bake: "Spennellate e infornate per {time}, finché il pane è ben dorato e suona vuoto."
-  tips: "Un impasto ricco lievita piano: regolatevi sul volume."
+  knead: "Tenete da parte un cucchiaio di {egg.sg} sbattuto per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt}, poi incorporate {il butter}. Lavorate l'impasto per {time} in tutto, finché è elastico."
+  shape: "Mettete da parte un pezzo d'impasto e con il resto formate una pagnotta su una teglia foderata di carta forno. Affondatevi {il whole} {whole=sodo}, con il guscio, e {whole=fermatelo} con strisce d'impasto disposte a croce. Fate lievitare per {time2}."
+  bake: "Spennellate il folar con {il egg.sg} tenuto da parte e infornatelo per {time}, finché è ben dorato e, battuto sul fondo, suona vuoto."
+  tips: "Un impasto ricco lievita lentamente: regolatevi sul volume più che sul tempo."

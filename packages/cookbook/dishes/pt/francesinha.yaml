@@ -25,7 +25,7 @@ en:
   sauce: "Brown {the onion} in half of {the oil} for {time}. Add {the tomato+beer+stock+port+hot} and simmer for {time2}."
   thicken: "Blend until smooth. Stir in {the starch}, first mixed with a little cold water, and boil until the sauce lightly coats a spoon."
   meats: "Toast {the bread}. Brown {the sausage} in the rest of {the oil}, then sear {the steak} for a minute a side."
-  bake: "Make the sandwiches with {the ham+steak+sausage} in deep ovenproof plates and drape completely with {the cheese}. Bake for {time}, until melted, and pour the boiling sauce over the top."
+  bake: "In deep ovenproof dishes, assemble the sandwiches with {the ham+steak+sausage} and cover them completely with {the cheese}. Bake for {time}, until the topping has melted, then pour the boiling sauce over them."
   serve: "With {fries}, and a fried {egg.sg} on top if you like."
 es:
   title: Francesinha
@@ -43,6 +43,8 @@ pt:
   meats: "Torre {o bread}. Doure {o sausage} no resto {do oil} e sele {o steak} por um minuto de cada lado."
   bake: "Em pratos fundos que possam ir ao forno, monte as francesinhas com {o bread+ham+steak+sausage} e cubra-as por completo com {o cheese}. Leve ao forno por {time}, até {o cheese} derreter, e regue com o molho bem quente."
   serve: "Com {fries} e, se quiser, um {egg.sg} estrelado por cima."
+pt-PT:
+  thicken: "Triture o molho. Dissolva {o starch} em água fria, {starch=junte-o} ao tacho e deixe ferver até o molho cobrir ligeiramente as costas de uma colher."
 fr:
   title: Francesinha
   aka: [croque-monsieur portugais]

@@ -19,11 +19,11 @@ en:
   title: Piri-piri chicken
   aka: [peri-peri chicken, Portuguese chicken]
   paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon} to make a paste. Put a third of it aside in the fridge for glazing."
-  marinate: "Cut {the chicken} along the backbone, press flat and slash the legs. Rub with the larger share of the paste[, add {the bay}] and chill for {time}."
-  grill: "Barbecue over medium coals for {time}, bone side down first and turning often, until the skin is charred in spots and the juices run clear at the thigh."
-  brush: "Simmer the reserved paste for a minute and brush it on with a clean brush. Rest for {time} and chop into pieces."
-  tips: "Without a barbecue, roast skin side up in a hot oven for about as long."
-  serve: "With {fries} and a salad of {tomato}."
+  marinate: "Cut {the chicken} along the backbone, press it flat and slash the legs. Rub it with the remaining two thirds of the paste[, add {the bay}] and chill for {time}."
+  grill: "Barbecue over medium-hot coals for {time}, starting bone side down and turning often, until the skin is charred in spots and the juices run clear when you pierce a thigh."
+  brush: "Simmer the reserved paste for a minute and spread it over the meat with a clean brush. Leave to rest for {time}, then chop into pieces."
+  tips: "If you do not have a barbecue, roast the bird skin side up in a hot oven for about the same length of time."
+  serve: "With {fries} and a {tomato.sg} salad."
 es:
   title: Pollo piri-piri
   aka: [pollo peri peri, pollo a la brasa portugués]

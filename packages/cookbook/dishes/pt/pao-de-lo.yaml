@@ -14,10 +14,10 @@ steps: { heat-oven: 170C, whisk: "15, during", fold: 3, bake: 35, cool-in-tin: 1
 en:
   title: "Pão de ló"
   aka: [Portuguese sponge cake, fatless sponge]
-  whisk: "Whisk {the egg+sugar+salt+zest} at high speed for {time}, until tripled and thick enough to hold a trail."
+  whisk: "Whisk {the egg+sugar+salt+zest} at high speed for {time}, until tripled in volume and thick enough to hold a trail."
   fold: "Sift in {the flour} a little at a time, folding gently. Pour into a lined {pan 24} tin."
   bake: "Bake for {time}, until golden and springy."
-  tips: "Keep the oven door shut until the end, or it will sink."
+  tips: "Keep the oven door shut until the end of baking, or the cake will sink."
 es:
   title: "Pão de ló"
   aka: [bizcocho portugués, bizcochuelo]
@@ -31,6 +31,9 @@ pt:
   fold: "Peneire {o flour} por cima, aos poucos, incorporando com delicadeza. Passe a massa para uma forma forrada de {pan 24}."
   bake: "Asse por {time}, até o bolo ficar dourado, fofo e elástico ao toque."
   tips: "Não abra o forno antes do fim, ou o bolo afunda."
+pt-PT:
+  fold: "Peneire {o flour} por cima, aos poucos, envolvendo delicadamente. Deite a massa numa forma forrada de {pan 24}."
+  tips: "Não abra o forno antes do fim da cozedura, senão o bolo abate."
 fr:
   title: "Pão de ló"
   aka: [génoise, génoise portugaise]
@@ -48,6 +51,6 @@ de:
 it:
   title: "Pan di Spagna"
   whisk: "Montate {il egg+sugar+salt+zest} per {time} ad alta velocità, finché il composto triplica e scrive."
-  fold: "Setacciate {il flour} in più volte, mescolando dal basso verso l'alto. Versate in uno stampo foderato da {pan 24}."
+  fold: "Incorporate {il flour} in più volte, {flour=setacciandolo} sul composto e mescolando dal basso verso l'alto. Versate l'impasto in uno stampo da {pan 24} foderato di carta forno."
   bake: "Infornate per {time}, finché il dolce è dorato ed elastico al tatto."
-  tips: "Non aprite il forno prima della fine, o si sgonfierà."
+  tips: "Non aprite il forno prima della fine della cottura, altrimenti il dolce si sgonfierà."

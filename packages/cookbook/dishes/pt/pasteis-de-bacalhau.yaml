@@ -37,6 +37,10 @@ pt:
   tips: "Deixe sair todo o vapor {do potato} antes de misturar: se a massa ficar úmida, os bolinhos se abrem na fritura."
 pt-PT:
   title: Pastéis de bacalhau
+  poach: "Coza {o cod} em água durante {time}. Retire a pele e as espinhas, embrulhe as lascas num pano e esfregue-as até ficarem bem desfiadas."
+  mix: "Descasque {o potato} e {potato=reduza-o} a puré. Misture-o com {o cod+onion+parsley+pepper}. Junte {o egg} aos poucos, sem deixar a massa amolecer demasiado. Molde os pastéis com duas colheres."
+  fry: "Frite os pastéis, poucos de cada vez, durante {time}, virando-os, até ficarem bem dourados. Escorra-os em papel de cozinha."
+  tips: "Deixe sair todo o vapor {do potato} antes de fazer a massa: se ficar húmida, os pastéis abrem ao fritar."
 fr:
   title: Beignets de morue portugais
   aka: [croquettes de morue]

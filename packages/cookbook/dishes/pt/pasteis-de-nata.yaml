@@ -20,9 +20,9 @@ en:
   aka: [Portuguese custard tarts, Portuguese egg tarts]
   syrup: "Bring {the sugar+water+stick} to the boil and let it bubble for three minutes without stirring, to make a thin syrup."
   custard: "Whisk {the flour+zest} into {the milk} and stir over a medium heat until thickened. Whisk in the syrup, cool for {time2}, then add {the yolk} and strain."
-  line: "Roll {the pastry} into a tight log and cut into {2 cm} slices. Put each cut side down in a greased muffin tin and press it up the sides with wet thumbs."
-  bake: "Fill three quarters full and bake high in the oven for {time}, until the pastry is crisp and the tops have dark blisters."
-  tips: "Heat a baking tray with the oven and stand the tin on it, for crisp bases."
+  line: "Roll {the pastry} into a tight log and cut it into {2 cm} slices. Put the slices, cut side down, in the cups of a greased muffin tin and press them up the sides with wet thumbs."
+  bake: "Fill the shells three quarters full and bake on the top shelf for {time}, until the pastry is crisp and the tops have dark blisters."
+  tips: "For crisp bases, preheat a baking tray in the oven and stand the tin on it."
   serve: "Warm, dusted with {cinnamon}."
 es:
   title: Pastéis de nata
@@ -42,6 +42,10 @@ pt:
   bake: "Encha três quartos de cada forminha com o creme e leve à parte alta do forno por {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
   tips: "Deixe a assadeira no forno enquanto ele aquece, para a base dos pastéis ficar crocante."
   serve: "Mornos, polvilhados com {cinnamon}."
+pt-PT:
+  line: "Faça um rolo bem apertado com {o pastry} e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e, com os polegares molhados, estenda a massa até à borda."
+  bake: "Encha três quartos de cada forminha com o creme e leve a cozer na parte de cima do forno durante {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
+  tips: "Deixe o tabuleiro no forno enquanto este aquece, para a base dos pastéis ficar estaladiça."
 fr:
   title: Pastéis de nata
   aka: [petits flans portugais, flans portugais]
@@ -64,8 +68,8 @@ it:
   title: Pastéis de nata
   aka: [pasticcini portoghesi alla crema]
   syrup: "Fate bollire {il sugar+water+stick} per tre minuti senza mescolare, per ottenere uno sciroppo leggero."
-  custard: "Stemperate {il flour+zest} {nel milk} e fate addensare a fuoco medio, mescolando. Unite lo sciroppo, fate intiepidire {time2}, aggiungete {il yolk} e filtrate."
+  custard: "Stemperate {il flour+zest} {nel milk} e fate addensare a fuoco medio, mescolando. Unite lo sciroppo, fate intiepidire per {time2}, aggiungete {il yolk} e filtrate."
   line: "Arrotolate {il pastry} stringendo bene e tagliate rondelle di {2 cm}. Mettetele di piatto in stampini unti e stendetele fino al bordo con i pollici bagnati."
-  bake: "Riempite per tre quarti e infornate in alto {time}, finché la sfoglia è croccante e la crema ha macchie scure."
+  bake: "Riempite i gusci di crema per tre quarti e cuoceteli nella parte alta del forno per {time}, finché la sfoglia è croccante e sulla crema compaiono delle macchie scure."
   tips: "Scaldate la teglia insieme al forno, per avere il fondo croccante."
   serve: "Tiepidi, con {cinnamon}."

@@ -18,8 +18,8 @@ en:
   title: Pataniscas de bacalhau
   poach: "Simmer {the cod} in a pan of water for {time}. Drain and flake, removing skin and bones."
   batter: "Whisk {the flour+egg+water} to make a thick batter. Stir in the fish with {the onion+parsley+pepper}."
-  fry: "Heat {1 cm} of {oil} over a medium-high heat. Drop in spoonfuls, flatten and fry in batches until golden on both sides and cooked through. Drain."
-  tips: "Taste the first one before salting the batter."
+  fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Drop in spoonfuls of batter, flatten them and fry in batches until golden on both sides and cooked through. Drain."
+  tips: "Taste the first fritter before adding any salt to the batter."
 es:
   title: Pataniscas portuguesas
   poach: "Cuece {el cod} {time} en agua a fuego suave. Escúrrelo, quítale la piel y las espinas y desmenúzalo."
@@ -32,6 +32,10 @@ pt:
   batter: "Bata {o flour+egg+water} até obter uma massa espessa. Junte o peixe, {o onion+parsley+pepper}."
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Coloque colheradas de massa, achate e frite aos poucos, até dourar dos dois lados. Escorra."
   tips: "Prove a primeira patanisca antes de salgar a massa."
+pt-PT:
+  poach: "Coza {o cod} em água durante {time}, em lume brando. {cod=Escorra-o}, retire a pele e as espinhas e {cod=desfie-o}."
+  fry: "Aqueça {1 cm} de {oil} em lume médio-forte. Deite colheradas de massa, poucas de cada vez, espalme-as e frite-as até dourarem dos dois lados. Escorra as pataniscas."
+  tips: "Prove a primeira patanisca antes de juntar sal à massa."
 fr:
   title: Pataniscas de morue
   poach: "Pochez {le cod} {time} à l'eau frémissante. {cod=Égouttez-le} et effeuillez la chair en retirant la peau et les arêtes."
@@ -46,7 +50,7 @@ de:
   tips: "Erst ein Küchlein probieren, dann den Teig nach Bedarf salzen."
 it:
   title: Pataniscas di baccalà
-  poach: "Lessate {il cod} per {time} a fuoco dolce. Scolate e sfaldate, togliendo pelle e lische."
+  poach: "Lessate {il cod} per {time} a fuoco dolce, poi {cod=scolatelo} e {cod=sfaldatelo}, eliminando pelle e lische."
   batter: "Sbattete {il flour+egg+water} fino a ottenere una pastella densa. Unite il pesce con {il onion+parsley+pepper}."
-  fry: "Scaldate {1 cm} di {oil} a fuoco medio-alto. Versate la pastella a cucchiaiate, appiattite e friggete fino a doratura sui due lati. Scolate."
-  tips: "Assaggiate la prima, poi salate la pastella se serve."
+  fry: "Scaldate {1 cm} di {oil} a fuoco medio-alto. Versate la pastella a cucchiaiate, appiattite le frittelle e friggetele finché sono dorate da entrambi i lati, poi scolatele."
+  tips: "Assaggiate la prima frittella e, se serve, salate la pastella."

@@ -32,6 +32,11 @@ pt:
   batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter uma massa fluida que cubra a colher."
   fry: "Passe {o beans} pela massa e frite em pequenas porções por {time}, até {beans=dourar/dourarem}. Escorra em papel-toalha."
   tips: "Seque bem {o beans} com um pano, senão a massa não adere."
+pt-PT:
+  blanch: "Coza {o beans} em água durante {time}, sem {beans|o|a|os|as} deixar amolecer demasiado. {beans=Passe-o} por água fria e {beans=seque-o} bem."
+  batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter um polme fluido que cubra a colher."
+  fry: "Passe {o beans} pelo polme e {beans=frite-o}, em pequenas porções, durante {time}, até {beans=ficar dourado}. {beans=Escorra-o} em papel absorvente."
+  tips: "Seque bem {o beans} com um pano, senão o polme não agarra."
 fr:
   title: Peixinhos da horta
   aka: [beignets de haricots verts]

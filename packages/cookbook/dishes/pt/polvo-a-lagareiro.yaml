@@ -19,7 +19,7 @@ en:
   title: Polvo à lagareiro
   aka: [Portuguese roast octopus]
   simmer: "Lower {the octopus+onion} into unsalted boiling water, cover and simmer for {time}, until a fork slides into the thickest part. Drain and separate the tentacles."
-  potatoes: "Toss {the potato} with {the salt} and roast for {time}, until soft. Press each with your fist, through a cloth, to split it."
+  potatoes: "Toss {the potato} with {the salt} and roast for {time}, until soft. Cover with a cloth and press each one with your fist to split it."
   roast: "Add the tentacles with {the garlic+bay}, pour {the oil} over everything and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
   tips: "Buy the octopus frozen: freezing makes it tender."
 es:
@@ -53,7 +53,7 @@ de:
 it:
   title: Polpo alla lagareiro
   aka: [polpo al forno alla portoghese]
-  simmer: "Lessate {il octopus+onion} in acqua non salata per {time}, con il coperchio, finché una forchetta entra nella parte più spessa. Scolate e separate i tentacoli."
-  potatoes: "Mescolate {il potato} con {il salt} e infornate {time}. Coprite con un telo e {potato=schiacciatelo} con un pugno."
-  roast: "Unite i tentacoli con {il garlic+bay}, irrorate con {il oil} e infornate {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
+  simmer: "Lessate {il octopus+onion} in acqua non salata per {time}, a pentola coperta, finché una forchetta entra facilmente nella parte più spessa dei tentacoli. Scolate {il octopus} e separate i tentacoli."
+  potatoes: "Mescolate {il potato} con {il salt} e {potato=infornatelo} per {time}. {potato=Copritelo} con un telo e {potato=schiacciatelo} leggermente con il pugno."
+  roast: "Unite i tentacoli con {il garlic+bay}, irrorate con {il oil} e infornate per {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
   tips: "Comprate il polpo surgelato: è più tenero."

@@ -16,10 +16,10 @@ en:
   title: Rabanadas
   aka: [Portuguese French toast, Brazilian French toast]
   warm: "Warm {the milk} with a third of {the sugar}[ and a strip of peel from {the lemon.sg}], without boiling, and pour into a wide dish."
-  dip: "Cut {the bread} into {2 cm} slices. Soak each briefly, let it drip, then turn it in {the egg}."
+  dip: "Cut {the bread} into {2 cm} slices. Soak each slice briefly in the dish, let the excess drip off, then dip it in {the egg}."
   fry: "Fry in batches in {the oil} over a medium heat for {time} a side, until golden. Drain on kitchen paper."
-  coat: "Turn in the rest of {the sugar} mixed with {the cinnamon}."
-  tips: "A loaf two days old soaks through without falling apart."
+  coat: "Mix the rest of {the sugar} with {the cinnamon} and coat the slices in the mixture."
+  tips: "Use a two-day-old loaf, which will soak up the liquid without falling apart."
 es:
   title: Rabanadas portuguesas
   aka: [torrijas portuguesas]
@@ -36,6 +36,10 @@ pt:
   fry: "Frite poucas fatias de cada vez {no oil}, em fogo médio, por {time} de cada lado, até dourarem. Escorra em papel-toalha."
   coat: "Misture o resto {do sugar} com {o cinnamon} e passe as rabanadas nessa mistura."
   tips: "Com pão de dois dias, as fatias ensopam sem se desfazer."
+pt-PT:
+  dip: "Corte {o bread} em fatias de {2 cm}. Mergulhe-as rapidamente {no milk}, deixe-as escorrer e passe-as {pelo egg}."
+  coat: "Misture o resto {do sugar} com {o cinnamon} e passe as rabanadas por esta mistura."
+  tips: "Com pão de dois dias, as fatias ficam bem embebidas sem se desfazerem."
 fr:
   title: Rabanadas
   aka: [pain perdu portugais]

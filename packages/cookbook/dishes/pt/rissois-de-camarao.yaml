@@ -22,7 +22,7 @@ steps: { dough: 8, filling: 12 + 40, shape: 30, heat-frying-oil: "5, 175C, of oi
 en:
   title: "Portuguese rissóis"
   aka: [prawn rissoles]
-  dough: "Boil {the water} with half of {the butter+salt}. Tip in {the flour} for the dough and beat until it forms a ball. Knead while warm and cover."
+  dough: "Bring {the water} to the boil with half of {the butter+salt}. Tip in {the flour} for the dough and beat until the mixture forms a ball. Knead it while it is still warm, then cover."
   filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick} for the filling, then {the milk}, and cook until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
   shape: "Roll the dough {3 mm} thick, fold it over spoonfuls of filling and cut out half-moons with a glass. Seal and dip in {the egg}, then {the breadcrumbs}."
   fry: "Fry in batches for about {time}, until golden, and drain."

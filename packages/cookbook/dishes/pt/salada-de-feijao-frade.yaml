@@ -19,7 +19,7 @@ en:
   aka: [black-eyed bean and tuna salad]
   steep: "Steep {the onion} in {the vinegar} with {the salt} for {time}.[ Meanwhile, hard-boil {the egg}, cool and peel.]"
   mix: "Stir in {the oil} and some {pepper}, then fold in {the beans+parsley}.[ Add {the tuna} in large flakes.]"
-  rest: "Leave for {time} to soak up the dressing.[ Quarter {the egg} and arrange on top.]"
+  rest: "Let the salad stand for {time} to soak up the dressing.[ Quarter {the egg} and arrange on top.]"
   tips: "It keeps well overnight in the fridge, but serve it at room temperature."
 es:
   title: Salada de feijão-frade
@@ -35,6 +35,8 @@ pt:
   mix: "Junte {ao onion} {o oil} e um pouco de {pepper}. Misture {o beans+parsley}.[ Acrescente {o tuna} em lascas.]"
   rest: "Deixe a salada descansar por {time}, para apurar o sabor.[ Decore com {o egg} em quartos.]"
   tips: "A salada pode passar a noite na geladeira, mas sirva-a em temperatura ambiente."
+pt-PT:
+  steep: "Deixe {o onion} a marinar {no vinegar}, com {o salt}, durante {time}.[ Entretanto, coza {o egg} até a gema ficar firme, {egg=passe-o} por água fria e {egg=descasque-o}.]"
 fr:
   title: Salade de cornilles à la portugaise
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg} à l'eau bouillante, puis {egg=passez-le} sous l'eau froide et {egg=écalez-le}.]"

@@ -17,7 +17,7 @@ en:
   title: "Portuguese grilled sardines"
   aka: [grilled sardines]
   season: "Sprinkle {the sardine} with {the salt} and leave for {time}."
-  char: "Char {the pepper} on the barbecue, then peel and cut into strips. Dress with {the onion+oil+vinegar}."
+  char: "For the salad, char {the pepper} on the barbecue, then peel and cut into strips. Toss with {the onion+oil+vinegar}."
   grill: "Grill the fish over hot embers, with no flames, for {time}, then turn and grill for {time2}, until the flesh lifts from the bone. Serve[ on {the bread}] with the salad."
   tips: "Leave the scales on: they stop the fish from sticking."
 es:
@@ -34,6 +34,10 @@ pt:
   char: "Asse {o pepper} na brasa, tire a pele e corte em tiras. Misture com {o onion+oil+vinegar}."
   grill: "Asse o peixe sobre brasas sem chama, por {time} de um lado e {time2} do outro, até se soltar da espinha. Sirva[ sobre {o bread},] com a salada."
   tips: "Não tire as escamas: elas evitam que o peixe grude na grelha."
+pt-PT:
+  season: "Tempere {o sardine} com {o salt} e {sardine=deixe-o} repousar durante {time}."
+  char: "Asse {o pepper} na brasa, retire a pele e {pepper=corte-o} em tiras. Tempere as tiras com {o onion+oil+vinegar}."
+  tips: "Não tire as escamas, porque evitam que o peixe se pegue à grelha."
 fr:
   title: "Sardines grillées à la portugaise"
   aka: [sardines grillées]
@@ -51,7 +55,7 @@ de:
 it:
   title: "Sardine alla brace"
   aka: [sarde alla griglia]
-  season: "Cospargete {il sardine} con {il salt} e lasciate riposare {time}."
-  char: "Arrostite {il pepper} sulla griglia, {pepper=spellatelo} e {pepper=tagliatelo} a strisce. Condite con {il onion+oil+vinegar}."
+  season: "Cospargete {il sardine} con {il salt} e lasciate riposare per {time}."
+  char: "Arrostite {il pepper} sulla griglia, {pepper=spellatelo} e {pepper=tagliatelo} a strisce. {pepper=Conditelo} in insalata con {il onion+oil+vinegar}."
   grill: "Grigliate il pesce sulla brace senza fiamma, {time} da un lato e {time2} dall'altro, finché si stacca dalla lisca. Servite[ {sul bread}] con l'insalata."
   tips: "Non squamate il pesce: così non si attacca."

@@ -20,7 +20,7 @@ en:
   boil: "Simmer {the potato+carrot+pumpkin+onion+turnip} in {the water} with {the salt}, covered, for {time}, until very soft."
   blend: "Blend until silky, thinning with hot water if needed, and bring back to the boil."
   finish: "Add {the greens} and cook for up to {time}, until tender. Stir in {the oil} off the heat."
-  tips: "The oil goes in raw, at the end, so that you can taste it."
+  tips: "The oil is added at the very end, so that it keeps its fresh flavour."
 es:
   title: Sopa de verduras portuguesa
   boil: "Pon {el potato+carrot+pumpkin+onion+turnip} en una olla con {el water+salt}. Tapa y cuece {time}, hasta que todo esté muy tierno."

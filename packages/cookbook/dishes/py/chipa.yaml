@@ -19,7 +19,7 @@ en:
   aka: [Paraguayan cheese bread]
   dough: "Beat {the fat+egg+cheese+aniseed+salt} together. Work in {the starch+baking-powder}, adding {the milk} little by little, until smooth and not sticky."
   bake: "Shape into {4 cm} balls or small rings and bake on a tray for {time}, until cracked and lightly golden. Eat warm."
-  tips: "Freeze them raw and bake from frozen, for a few minutes longer."
+  tips: "You can freeze the chipas unbaked and bake them from frozen, allowing a few extra minutes."
 es:
   title: Chipa
   aka: [chipa paraguaya, chipá correntino]
@@ -31,6 +31,9 @@ pt:
   dough: "Bata {o fat+egg+cheese+aniseed+salt}. Incorpore {o starch+baking-powder}, juntando {o milk} aos poucos, até a massa ficar lisa e não grudar."
   bake: "Modele bolinhas de {4 cm} ou ferraduras e asse por {time}, até racharem e dourarem de leve. Sirva quente."
   tips: "Você pode congelar as chipas cruas e assá-las sem descongelar, por alguns minutos a mais."
+pt-PT:
+  bake: "Molde bolinhas de {4 cm} ou ferraduras e leve-as ao forno durante {time}, até racharem e dourarem ligeiramente. Sirva-as quentes."
+  tips: "Pode congelar as chipas cruas e levá-las ao forno sem as descongelar, contando com mais alguns minutos de cozedura."
 fr:
   title: Chipa
   dough: "Battez {le fat+egg+cheese+aniseed+salt}. Incorporez {le starch+baking-powder} en versant {le milk} peu à peu, jusqu'à obtenir une pâte lisse qui ne colle pas."

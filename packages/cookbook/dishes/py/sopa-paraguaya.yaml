@@ -19,7 +19,7 @@ en:
   soften: "Cook {the onion} gently in {the fat} with {the salt} for {time}, until soft but pale. Cool for {time2}."
   mix: "Whisk {the egg} until foamy and stir in {the onion+cheese}. Add {the cornmeal+milk} alternately, to make a loose batter."
   bake: "Pour into a greased {pan 20x30} tin and bake for {time}, until golden and just firm. Rest for {time2} and cut into squares."
-  tips: "The batter should look too runny: that is what keeps it moist."
+  tips: "Don't worry if the batter looks too runny: that is what keeps the sopa moist."
 es:
   title: Sopa paraguaya
   soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin que {onion=se dore/doren}. Deja templar {time2}."

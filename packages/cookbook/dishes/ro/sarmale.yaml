@@ -22,7 +22,7 @@ steps: { blanch: 4, filling: 6, roll: 25, stew: 150 }
 en:
   title: Romanian sarmale
   aka: [Romanian cabbage rolls]
-  blanch: "Blanch the leaves of {the cabbage} for {time}, until pliable. Cut out the ribs and halve the big ones."
+  blanch: "Blanch the leaves of {the cabbage} for {time}, until pliable. Cut out the ribs and cut any large leaves in half."
   filling: "Soften {the onion} in {the oil} for {time}, cool and mix with {the meat+rice+paprika+thyme+salt}."
   roll: "Roll a spoonful of the filling loosely in each leaf, tucking in the ends. Pack into a heavy pot between layers of {the kraut+bacon}."
   stew: "Pour over {the passata+water}, weigh down with a plate, cover and simmer very gently for {time}, until cooked through and meltingly soft."
@@ -41,6 +41,8 @@ pt:
   roll: "Ponha uma colherada de recheio em cada folha e enrole sem apertar, fechando as pontas. Disponha os rolinhos em uma panela, entre camadas de {kraut+bacon}."
   stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e cozinhe em fogo baixo por {time}, até os rolinhos ficarem macios e bem cozidos."
   serve: "Com polenta e {sour-cream}."
+pt-PT:
+  roll: "Ponha uma colherada de recheio em cada folha e enrole-a sem apertar, fechando as pontas. Disponha os rolinhos num tacho, entre camadas de {kraut+bacon}."
 fr:
   title: Sarmale roumains
   blanch: "Blanchissez les feuilles {du cabbage} pendant {time}. Ôtez-en les côtes et coupez les plus grandes feuilles en deux."

@@ -16,8 +16,8 @@ en:
   title: Homemade ajvar
   aka: [Balkan red pepper relish]
   roast: "Pierce {the bell+eggplant} and roast for {time}, turning once, until blackened. Put in a bowl, cover and leave for {time2}."
-  peel: "Peel, deseed and drain for {time}, then chop very finely."
-  cook: "Cook with {the oil+garlic} over a low heat for {time}, stirring often, until a spoon leaves a trail. Season with {the vinegar+salt}."
+  peel: "Peel the vegetables and remove the seeds. Leave to drain for {time}, then chop very finely."
+  cook: "Cook the chopped vegetables with {the oil+garlic} over a low heat for {time}, stirring often, until a spoon drawn through the mixture leaves a trail. Season with {the vinegar+salt}."
   tips: "Keep it in the fridge and eat it within the week, or freeze it."
 es:
   title: Ajvar casero
@@ -47,7 +47,7 @@ de:
   tips: "Das Ajvar im Kühlschrank aufbewahren und innerhalb einer Woche verbrauchen oder einfrieren."
 it:
   title: Ajvar fatto in casa
-  roast: "Bucate {il bell+eggplant} e arrostite le verdure {time}, girando una volta, finché la pelle annerisce. Lasciatele in una ciotola coperta per {time2}."
-  peel: "Spellatele, togliete i semi e fatele scolare {time}. Tritatele molto finemente."
-  cook: "Cuocete con {il oil+garlic} per {time} a fuoco dolce, mescolando, finché il cucchiaio lascia un solco. Condite con {il vinegar+salt}."
+  roast: "Bucherellate {il bell+eggplant} e arrostite le verdure in forno per {time}, girandole una volta, finché la pelle annerisce. Lasciatele in una ciotola coperta per {time2}."
+  peel: "Spellatele, togliete i semi e fatele scolare per {time}. Tritatele molto finemente."
+  cook: "Cuocetele con {il oil+garlic} per {time} a fuoco dolce, mescolando, finché il cucchiaio lascia un solco. Condite con {il vinegar+salt}."
   tips: "Tenetelo in frigorifero e consumatelo entro una settimana, oppure congelatelo."

@@ -17,8 +17,8 @@ en:
   title: Prebranac
   aka: [Serbian baked beans]
   soften: "Cook {the onion} in {the oil} over a medium-low heat for {time}, until golden and sweet. Off the heat, stir in {the paprika+garlic+salt}."
-  layer: "Layer {the onion} with {the beans+bay} in a baking dish and add enough of {the water} to barely cover."
-  bake: "Bake for {time}, until thick, with a brown crust."
+  layer: "Layer {the onion} with {the beans+bay} in a baking dish and add just enough of {the water} to cover them."
+  bake: "Bake for {time}, until the sauce is thick and a brown crust has formed on top."
   serve: "Warm or cold, with {bread}."
 es:
   title: Prebranac serbio
@@ -51,6 +51,6 @@ it:
   title: Prebranac serbo
   aka: [fagioli al forno alla serba]
   soften: "Stufate {il onion} {nel oil} per {time} a fuoco medio-basso, fino a doratura. Fuori dal fuoco unite {il paprika+garlic+salt}."
-  layer: "Alternate in una pirofila con {il beans+bay} e coprite a filo con {il water}."
-  bake: "Infornate {time}, finché si forma una crosticina."
+  layer: "In una pirofila alternate a strati {il onion} e {il beans+bay}, poi coprite a filo con {il water}."
+  bake: "Infornate per {time}, finché si forma una crosticina."
   serve: "Caldo o freddo, con {bread}."

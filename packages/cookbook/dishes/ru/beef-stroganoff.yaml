@@ -41,6 +41,9 @@ pt:
   sauce: "Junte {o flour}, depois {o stock+mustard}, e cozinhe por {time}."
   finish: "Abaixe o fogo, acrescente {o cream} e a carne e aqueça por {time}, sem deixar ferver."
   serve: "Com {mashed-potato} ou {rice}."
+pt-PT:
+  title: "Strogonoff de vaca à russa"
+  sear: "Sele {o beef} {no oil}, por partes, durante {time}, em lume forte. {beef=Retire-o} e {beef=tempere-o} com {o salt+pepper}."
 fr:
   title: Bœuf Stroganoff
   aka: [bœuf strogonoff]

@@ -33,6 +33,8 @@ pt:
   fry: "Aqueça uma frigideira em fogo médio e unte-a com parte {do butter}. Ponha nela colheradas de massa e cozinhe por {time}, até surgirem furinhos; vire os blinis e deixe por mais {time2}."
   repeat: "Repita com o resto da massa, mantendo os blinis prontos aquecidos sob um pano."
   serve: "Com {sour-cream} e {smoked-salmon}, ou com {jam}."
+pt-PT:
+  fold: "Bata {egg|a clara|a clara|as claras|as claras} em castelo e {egg|envolva-a|envolva-a|envolva-as|envolva-as} na massa."
 fr:
   title: Blinis maison
   mix: "Fouettez {le flour+buckwheat+yeast+salt+milk} avec {egg|le jaune|le jaune|les jaunes|les jaunes} {du egg} et la moitié {du butter}."
@@ -52,6 +54,6 @@ it:
   title: Blinis russi
   mix: "Sbattete {il flour+buckwheat+yeast+salt+milk} con {egg|il tuorlo|il tuorlo|i tuorli|i tuorli} {del egg} e metà {del butter}."
   fold: "Montate {egg|l'albume|l'albume|gli albumi|gli albumi} e {egg|incorporatelo|incorporatelo|incorporateli|incorporateli} alla pastella."
-  fry: "Ungete una padella con un po' di {butter} a fuoco medio. Cuocete cucchiaiate di pastella per {time}, finché in superficie si formano dei buchini; girate e cuocete ancora {time2}."
-  repeat: "Proseguite con il resto, tenendo i blinis in caldo sotto un telo."
+  fry: "Scaldate una padella a fuoco medio e ungetela con un po' di {butter}. Versatevi la pastella a cucchiaiate e cuocete i blinis per {time}, finché in superficie si formano dei buchini; girateli e cuoceteli ancora per {time2}."
+  repeat: "Proseguite fino a esaurire la pastella, tenendo i blinis in caldo sotto un telo."
   serve: "Con {sour-cream} e {smoked-salmon}, oppure con {jam}."

@@ -58,8 +58,8 @@ de:
 it:
   title: Pelmeni
   aka: [ravioli russi]
-  knead: "Impastate {il flour+egg+water} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
+  knead: "Impastate {il flour+egg+water} con metà {del salt} per {time}. Coprite e fate riposare per {time2}."
   filling: "Mescolate {il meat+onion+pepper} con il sale rimasto e un goccio d'acqua fredda."
-  shape: "Stendete l'impasto a {2 mm} e ricavate dischi di {6 cm}. Farcite con un cucchiaino di ripieno, chiudete a mezzaluna e unite le punte."
+  shape: "Stendete l'impasto a uno spessore di {2 mm} e ricavate dei dischi di {6 cm}. Farciteli con un cucchiaino di ripieno, chiudeteli a mezzaluna e unite le punte."
   boil: "Lessate i pelmeni in acqua salata per {time} da quando affiorano, finché sono ben cotti. Condite con {il butter}.[ Servite con {il cream}.]"
   tips: "Congelate da crudi quelli in più e lessateli ancora surgelati, un po' più a lungo."

@@ -34,6 +34,10 @@ pt:
   dice: "Escorra, deixe esfriar, descasque e corte {o potato+carrot+egg} em cubinhos."
   mix: "Misture tudo com {o gherkin+ham+mayo} e tempere com {salt+pepper}."
   tips: "Deixe todos os ingredientes esfriarem antes de misturar, senão o molho talha."
+pt-PT:
+  title: "Salada russa (Olivier)"
+  boil: "Coza {o potato+carrot} com a casca durante {time}, juntando {o pea} nos últimos {time2}.[ Coza bem {o egg} à parte.]"
+  tips: "Deixe arrefecer todos os ingredientes antes de os misturar, senão o molho talha."
 fr:
   title: Salade Olivier
   aka: [salade russe]
@@ -52,6 +56,6 @@ it:
   title: Insalata russa Olivier
   aka: [insalata russa]
   boil: "Lessate {il potato+carrot} con la buccia per {time}, unendo {il pea} negli ultimi {time2}.[ Rassodate a parte {il egg}.]"
-  dice: "Scolate, fate raffreddare, pelate e tagliate {il potato+carrot+egg} a dadini."
+  dice: "Scolate tutto e fate raffreddare, poi pelate {il potato+carrot+egg} e tagliate a dadini."
   mix: "Amalgamate tutto con {il gherkin+ham+mayo} e regolate di {salt+pepper}."
-  tips: "Tutto deve essere freddo prima di condire, o la salsa si separa."
+  tips: "Condite l'insalata solo quando tutti gli ingredienti sono freddi, altrimenti la salsa si separa."

@@ -39,6 +39,11 @@ pt:
   twist: "Corte tiras de {2 cm}, torça cada uma e enrole-a, formando um nó. Ponha os pãezinhos em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar."
   tips: "Deixe os pãezinhos esfriarem sob um pano, para continuarem macios."
+pt-PT:
+  fill: "Estenda a massa num retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe-o sobre a massa e dobre-a em três."
+  twist: "Corte tiras de {2 cm}, torça cada uma e enrole-a, formando um nó. Ponha os pãezinhos num tabuleiro forrado, tape-os e deixe-os levedar durante {time2}."
+  bake: "[Pincele os pãezinhos com {o egg}. ][Polvilhe-os com {o pearl}. ]Leve-os ao forno durante {time}, até dourarem."
+  tips: "Deixe os pãezinhos arrefecer sob um pano, para continuarem macios."
 fr:
   title: Roulés suédois à la cannelle
   aka: [brioches suédoises à la cannelle]

@@ -21,7 +21,7 @@ steps: { shape: 5 + 8, fry: 10, sauce: 5 }
 en:
   title: Swedish meatballs
   shape: "Soak {the crumbs} in {the milk} for {time}. Mix with {the meat+onion+egg+allspice+salt} and roll into {3 cm} balls with wet hands."
-  fry: "Fry in {the butter} over a medium heat for {time}, shaking the pan, until browned and cooked through. Lift out."
+  fry: "Fry the meatballs in {the butter} over a medium heat for {time}, shaking the pan, until browned and cooked through. Transfer to a plate."
   sauce: "Stir {the flour} into the fat, whisk in {the stock+cream+soy} and simmer for {time}. Return the meatballs to the sauce."
   serve: "With {mashed-potato} and lingonberries."
 es:
@@ -36,6 +36,8 @@ pt:
   fry: "Doure as almôndegas {no butter} por {time} em fogo médio, sacudindo a frigideira, até ficarem cozidas por dentro. Retire-as e reserve."
   sauce: "Misture {o flour} com a gordura que ficou na frigideira. Junte {o stock+cream+soy}, mexendo sempre, e cozinhe por {time}. Ponha as almôndegas no molho."
   serve: "Com {mashed-potato} e {jam} de {cranberry.sg}."
+pt-PT:
+  shape: "Deixe {o crumbs} de molho {no milk} durante {time}. {crumbs=Misture-o} com {o meat+onion+egg+allspice+salt} e faça bolinhas de {3 cm} com as mãos molhadas."
 fr:
   title: Boulettes suédoises
   shape: "Faites gonfler {le crumbs} {time} dans {le milk}. Mélangez avec {le meat+onion+egg+allspice+salt} et roulez des boules de {3 cm}, les mains mouillées."

@@ -56,8 +56,8 @@ it:
   title: Mafé
   aka: [stufato di arachidi]
   brown: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+paste} e soffriggete finché il fondo scurisce."
-  simmer: "Aggiungete {il water+salt}, coprite e cuocete {time}."
-  thicken: "Stemperate {il peanut} con un mestolo di brodo e versate in pentola. Unite {il sweet+carrot+chilli} e cuocete {time} a fuoco dolce, mescolando spesso, finché tutto è tenero e l'olio affiora.[ Eliminate {il chilli} prima di servire.]"
+  simmer: "Aggiungete {il water+salt}, coprite e cuocete per {time}."
+  thicken: "Stemperate {il peanut} con un mestolo di brodo e {peanut=versatelo} in pentola. Unite {il sweet+carrot+chilli} e cuocete per {time} a fuoco dolce, mescolando spesso, finché tutto è tenero e l'olio affiora.[ Eliminate {il chilli} prima di servire.]"
   serve: "Con {rice}."
 variants:
   vegan:
@@ -72,4 +72,4 @@ variants:
     pt: { title: Mafé de legumes, brown: "Refogue {o onion+garlic} {no oil}, junte {o paste} e frite até escurecer.", simmer: "Acrescente {o cabbage+water+salt}, tampe e cozinhe por {time}." }
     fr: { title: Mafé de légumes, brown: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le paste} et laissez foncer.", simmer: "Ajoutez {le cabbage+water+salt}, couvrez et laissez mijoter {time}." }
     de: { title: Gemüse-Mafé, brown: "{Den onion+garlic} {im oil} dünsten und {den paste} dunkel mitrösten.", simmer: "{Den cabbage+water+salt} zufügen und zugedeckt {time} köcheln lassen." }
-    it: { title: Mafé di verdure, brown: "Soffriggete {il onion+garlic} {nel oil}, unite {il paste} e fate scurire.", simmer: "Aggiungete {il cabbage+water+salt}, coprite e cuocete {time}." }
+    it: { title: Mafé di verdure, brown: "Soffriggete {il onion+garlic} {nel oil}, unite {il paste} e fate scurire.", simmer: "Aggiungete {il cabbage+water+salt}, coprite e cuocete per {time}." }

@@ -38,6 +38,10 @@ pt:
   melt: "Escorra {o onion}, guardando a marinada, e {onion=refogue-o} na mesma panela por {time}, em fogo médio, até {onion=dourar/dourarem}."
   simmer: "Devolva {o chicken} à panela e junte a marinada, {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até a carne ficar cozida por dentro."
   serve: "Com {rice}."
+pt-PT:
+  brown: "Retire {o chicken} da marinada, {chicken=seque-o} e {chicken=aloure-o} bem {no oil}, num tacho de fundo grosso. Reserve."
+  melt: "Escorra {o onion}, guardando a marinada, e {onion=refogue-o} no mesmo tacho durante {time}, em lume médio, até {onion=alourar/alourarem}."
+  simmer: "Volte a pôr {o chicken} no tacho e junte a marinada, {o water+chilli+olive}. Deixe levantar fervura, tape e cozinhe durante {time}, até a carne ficar cozida por dentro."
 fr:
   title: Poulet yassa
   aka: [yassa au poulet]

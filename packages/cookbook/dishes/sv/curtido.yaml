@@ -30,6 +30,9 @@ pt:
   scald: "Cubra {o cabbage} com água fervente, espere {time} e escorra bem."
   steep: "Misture {o cabbage} com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Ponha tudo em um frasco, pressionando bem, e leve à geladeira por pelo menos {time}."
   tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
+pt-PT:
+  scald: "Cubra {o cabbage} com água a ferver, espere {time} e {cabbage=escorra-o} bem."
+  steep: "Misture {o cabbage} com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Ponha tudo num frasco, calcando bem, e leve ao frigorífico durante pelo menos {time}."
 fr:
   title: Curtido salvadorien
   scald: "Couvrez {le cabbage} d'eau bouillante, laissez reposer {time}, puis {cabbage=égouttez-le} bien."

@@ -15,8 +15,8 @@ steps: { dough: 5, shape: 10, cook: 4-5 + 12 }
 en:
   title: Pupusas
   dough: "Knead {the masa+salt} with {the water} to make a very soft dough that does not crack. Rest for {time}."
-  shape: "Wet your hands with water and {the oil}. Make two balls per person, hollow each into a cup and fill with {the beans+cheese}. Pinch shut and pat out {1 cm} thick."
-  cook: "Cook on a griddle over a medium-high heat for {time} a side, until spotted brown and slightly puffed."
+  shape: "Moisten your hands with water and {the oil}. Shape the dough into two balls per person, hollow each into a cup and fill with {the beans+cheese}. Pinch shut and pat into rounds {1 cm} thick."
+  cook: "Cook on a griddle over a medium-high heat for {time} on each side, until flecked with brown and slightly puffed."
   serve: "With curtido and a thin {tomato.sg} sauce."
 es:
   title: Pupusas
@@ -31,6 +31,9 @@ pt:
   shape: "Umedeça as mãos com água e {o oil}. Faça duas bolas de massa por pessoa, abra uma cavidade em cada uma e recheie com {o beans+cheese}. Feche as bolas e achate-as até ficarem com {1 cm} de espessura."
   cook: "Doure as pupusas na chapa, em fogo médio-alto, por {time} de cada lado, até inflarem um pouco."
   serve: "Com {tomato-sauce} e curtido, a conserva de legumes típica de El Salvador."
+pt-PT:
+  shape: "Humedeça as mãos com água e {o oil}. Faça duas bolas de massa por pessoa, abra uma cavidade em cada uma e recheie-a com {o beans+cheese}. Feche as bolas e achate-as até ficarem com {1 cm} de espessura."
+  cook: "Aloure as pupusas na chapa, em lume médio-forte, durante {time} de cada lado, até incharem um pouco."
 fr:
   title: Pupusas
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte très souple qui ne se fend pas. Laissez reposer {time}."

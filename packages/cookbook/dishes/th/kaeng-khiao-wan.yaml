@@ -43,6 +43,8 @@ pt:
   finish: "Tempere com {o fish+sugar}.[ Misture {o basil} fora do fogo.]"
   tips: "Conforme a marca, {o paste} pode ser mais ou menos picante e ter mais ou menos sal; prove o molho antes de temperar."
   serve: "Com {jasmine-rice}."
+pt-PT:
+  title: "Caril verde tailandês"
 fr:
   title: "Curry vert thaï"
   aka: [curry vert, poulet au curry vert, curry thaï]
@@ -78,6 +80,8 @@ variants:
     en: { title: "Thai green curry with tofu" }
     es: { title: "Curry verde con tofu" }
     pt: { title: "Curry verde com tofu" }
+    pt-PT:
+      title: "Caril verde com tofu"
     fr: { title: "Curry vert au tofu" }
     de: { title: "Grünes Thai-Curry mit Tofu" }
     it: { title: "Curry verde con tofu" }

@@ -21,9 +21,9 @@ steps: { fry: 6, braise: 90, simmer: 25, finish: 2 }
 en:
   title: "Beef massaman curry"
   fry: "Boil a little of {the coconut} until thick. Add {the paste+cumin+cinnamon+cardamom} and fry over a medium heat until the oil separates."
-  braise: "Turn {the beef} in the paste, add {the water} and the remaining {coconut}, and simmer, partly covered, for {time}."
+  braise: "Add {the beef} and stir to coat in the paste. Pour in {the water} and the remaining {coconut} and simmer, partly covered, for {time}."
   simmer: "Add {the potato+onion+peanut+fish+sugar} and simmer for {time}, until everything is tender."
-  finish: "Stir in {the tamarind} and taste: it should be rich, sweet and gently sour."
+  finish: "Stir in {the tamarind} and taste the sauce: it should be rich, sweet and slightly sour."
   tips: "If you find a ready-made massaman paste, use it and leave out the dry spices."
   serve: "With {jasmine-rice}."
 es:
@@ -43,6 +43,10 @@ pt:
   finish: "Misture {o tamarind} e prove: o molho deve ficar encorpado, doce e levemente ácido."
   tips: "Se encontrar pasta massaman pronta, use-a e dispense as especiarias."
   serve: "Com {jasmine-rice}."
+pt-PT:
+  title: "Caril massaman"
+  fry: "Ferva uma concha de {coconut} num tacho até reduzir. Junte {o paste+cumin+cinnamon+cardamom} e frite em lume médio até a gordura se separar."
+  braise: "Junte {o beef} e misture bem. Acrescente {o water} e o resto {do coconut} e cozinhe em lume brando durante {time}, com o tacho meio tapado."
 fr:
   title: "Curry massaman"
   aka: [bœuf massaman]

@@ -19,8 +19,8 @@ steps: { fry: 4, coat: 3, simmer: 10, finish: 1 }
 en:
   title: "Thai red curry"
   aka: [red curry]
-  fry: "Fry {the paste} in {the oil} over a medium heat, gradually adding a little of {the coconut}, for {time}, until red oil beads on the surface."
-  coat: "Turn {the chicken} in the paste for {time}."
+  fry: "Fry {the paste} in {the oil} over a medium heat for {time}, gradually adding a little of {the coconut}, until beads of red oil appear on the surface."
+  coat: "Add {the chicken} and cook for {time}, stirring to coat in the paste."
   simmer: "Add the remaining {coconut}, then {the water+bamboo+bell+leaf}. Simmer for {time}, until cooked through."
   finish: "Season with {the fish+sugar}: the curry should taste mainly salty, with a little sweetness.[ Stir in {the basil}.]"
   tips: "The sauce is meant to be thin enough to soak into the rice."
@@ -43,6 +43,10 @@ pt:
   finish: "Tempere com {o fish+sugar}: o prato deve ficar salgado e só um pouco doce.[ Junte {o basil} e mexa.]"
   tips: "O molho deve ficar ralo, para que o arroz o absorva bem."
   serve: "Com {jasmine-rice}."
+pt-PT:
+  title: "Caril vermelho tailandês"
+  simmer: "Deite o resto {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe fervilhar em lume brando durante {time}, até tudo ficar bem cozido."
+  tips: "O molho deve ficar bastante líquido, para que o arroz o absorva bem."
 fr:
   title: "Curry rouge thaï"
   aka: [curry rouge, poulet au curry rouge]
@@ -78,6 +82,8 @@ variants:
     en: { title: "Thai red curry with tofu" }
     es: { title: "Curry rojo con tofu" }
     pt: { title: "Curry vermelho com tofu" }
+    pt-PT:
+      title: "Caril vermelho de tofu"
     fr: { title: "Curry rouge au tofu" }
     de: { title: "Rotes Thai-Curry mit Tofu" }
     it: { title: "Curry rosso con tofu" }

@@ -41,7 +41,8 @@ pt:
   tips: "Se encontrar, use o manjericão-sagrado (kaphrao), que é mais picante."
   serve: "Sobre {jasmine-rice}."
 pt-PT:
-  pound: "Pise {o garlic+chilli} num almofariz. Aqueça {o oil} num wok em lume forte.[ Frite {o egg} até dourar nas bordas e retire. Escorra com cuidado cerca de metade da gordura.]"
+  pound: "Pise {o garlic+chilli} num almofariz até obter uma pasta. Aqueça {o oil} num wok, em lume forte.[ Estrele {o egg} até as bordas dourarem e {egg=retire-o}. Escorra com cuidado cerca de metade da gordura.]"
+  tips: "Se o encontrar, use manjericão-sagrado (kaphrao), que é mais picante."
 fr:
   title: "Pad kra pao"
   aka: [porc au basilic thaï, poulet au basilic thaï]
@@ -62,7 +63,7 @@ it:
   title: "Pad kra pao"
   aka: [maiale al basilico thai, pollo al basilico thai]
   pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e {egg=toglietelo} dal wok. Eliminate con cautela circa metà del grasso di frittura.]"
-  fry: "Soffriggete il trito pochi secondi, unite {il meat} e saltate {time}, sgranando, fino a cottura completa."
+  fry: "Soffriggete per pochi secondi {il garlic+chilli} pestati, unite {il meat} e {meat=saltatelo} per {time}, {meat=sgranandolo}, fino a cottura completa."
   finish: "Aggiungete {il oyster+soy+fish+sugar} con un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
   tips: "Se lo trovate, usate il basilico sacro, più pepato."
   serve: "Con {jasmine-rice}."

@@ -17,8 +17,8 @@ steps: { boil-noodles: "8, of noodles", fry: 4 + 3, char: 2, toss: 1 }
 en:
   title: "Pad see ew"
   aka: [Thai soy sauce noodles]
-  fry: "Heat half of {the oil} in a wok over a high heat. Fry {the meat+garlic} for {time}, until cooked through, then add {the greens} and fry for {time2}.[ Add {the egg} and scramble.] Tip out."
-  char: "Get the wok very hot with the remaining oil. Add {the noodles+soy+sweet}, toss once and leave for {time} to char in places."
+  fry: "Heat half of {the oil} in a wok over a high heat. Fry {the meat+garlic} for {time}, until cooked through, then add {the greens} and fry for {time2}.[ Add {the egg} and scramble.] Transfer everything to a plate."
+  char: "Heat the remaining oil in the wok until very hot. Add {the noodles+soy+sweet}, toss once and leave undisturbed for {time} to char in places."
   toss: "Return everything to the wok and toss[ with {the vinegar}]."
   tips: "Buy the widest noodles that you can find, and stir them as little as possible."
 es:
@@ -35,6 +35,9 @@ pt:
   char: "Aqueça muito bem o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
   toss: "Ponha tudo de novo na panela e salteie[ com {o vinegar}]."
   tips: "Compre a massa mais larga que encontrar e mexa-a o mínimo possível."
+pt-PT:
+  fry: "Aqueça metade {do oil} num wok, em lume forte. Salteie {o meat} com {o garlic} durante {time}, até estar tudo bem cozinhado. Acrescente {o greens} e salteie durante {time2}.[ Junte {o egg} e mexa até {egg=prender/prenderem}.] Retire tudo e reserve."
+  toss: "Volte a pôr tudo no wok e salteie[ com {o vinegar}]."
 fr:
   title: "Pad see ew"
   aka: [nouilles thaïes à la sauce soja]

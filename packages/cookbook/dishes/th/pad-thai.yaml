@@ -45,6 +45,9 @@ pt:
   finish: "[Afaste tudo para um lado, quebre {o egg} no espaço livre, mexa até {egg=firmar/firmarem} e misture. ][Junte {o sprout+green}. ]Salteie por mais alguns instantes.[ Finalize com {o peanut}.]"
   tips: "Para mais gente, prepare uma parte de cada vez: com a panela cheia, a massa fica empapada."
   serve: "Com gomos de {lime.sg} e {chilli-flakes}."
+pt-PT:
+  finish: "[Afaste tudo para um lado, parta {o egg} no espaço livre, mexa até {egg=prender/prenderem} e envolva. ][Junte {o sprout+green}. ]Salteie mais uns instantes.[ Termine com {o peanut}.]"
+  tips: "Para mais pessoas, prepare uma parte de cada vez: com o wok cheio, a massa fica empapada."
 fr:
   title: "Pad thaï"
   aka: [nouilles sautées thaïes]
@@ -68,8 +71,8 @@ it:
   aka: [noodles thailandesi]
   steep: "Ammollate {il noodles} per {time} in acqua calda, senza {noodles=farlo} ammorbidire del tutto, e scolate. Mescolate {il tamarind+fish+sugar} con qualche cucchiaio d'acqua."
   fry: "Scaldate {il oil} nel wok a fuoco vivo. Saltate {il shallot+tofu+shrimp} per {time}, fino a cottura completa."
-  toss: "Unite {il noodles} e la salsa e saltate {time}, finché è assorbita; se serve, aggiungete un goccio d'acqua."
-  finish: "[Fate spazio, strapazzate {il egg} e mescolate. ]Saltate ancora un istante[ con {il sprout+green}].[ Completate con {il peanut}.]"
+  toss: "Unite {il noodles} e la salsa e saltate per {time}, finché la salsa si è assorbita; se serve, aggiungete un goccio d'acqua."
+  finish: "[Spostate tutto su un lato del wok, strapazzate {il egg} nello spazio libero e mescolate. ]Saltate il tutto ancora per un istante[ con {il sprout+green}].[ Completate con {il peanut}.]"
   tips: "Per più persone procedete in più riprese: nel wok troppo pieno la pasta si incolla."
   serve: "Con spicchi di {lime.sg} e {chilli-flakes}."
 variants:

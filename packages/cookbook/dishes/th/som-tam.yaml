@@ -38,6 +38,11 @@ pt:
   toss: "Junte {o papaya} e soque de leve, virando com uma colher, para manter a textura crocante.[ Salpique {o peanut}.]"
   tips: "Se não tiver pilão, use uma tigela e a ponta de um rolo de massa."
   serve: "Com {glutinous-rice}."
+pt-PT:
+  pound: "Pise {o garlic+chilli} num almofariz grande.[ Coza {o bean} durante alguns minutos, {bean=ponha-o} no almofariz e {bean=esmague-o} ligeiramente.]"
+  dress: "Junte {o sugar+fish+lime} e mexa até {o sugar} se dissolver. Acrescente {o tomato} e {tomato=esmague-o} um pouco."
+  toss: "Junte {o papaya} e pise ligeiramente, virando com uma colher, para manter a textura crocante.[ Polvilhe com {o peanut}.]"
+  tips: "Se não tiver almofariz, use uma tigela e a ponta de um rolo da massa."
 fr:
   title: "Som tam"
   aka: [salade de papaye verte]
@@ -59,6 +64,6 @@ it:
   aka: [insalata di papaya verde]
   pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean} per qualche minuto, {bean=unitelo} al trito e {bean=schiacciatelo} appena.]"
   dress: "Incorporate {il sugar+fish+lime}, poi schiacciate leggermente {il tomato}."
-  toss: "Aggiungete {il papaya} e pestate piano, rigirando con un cucchiaio, senza perdere la croccantezza.[ Cospargete con {il peanut}.]"
-  tips: "Una ciotola e la punta di un matterello sostituiscono il mortaio."
+  toss: "Aggiungete {il papaya} e {papaya=pestatelo} delicatamente, {papaya=rigirandolo} con un cucchiaio, in modo che resti croccante.[ Cospargete con {il peanut}.]"
+  tips: "Se non avete un mortaio, usate una ciotola e l'estremità di un matterello."
   serve: "Con {glutinous-rice}."

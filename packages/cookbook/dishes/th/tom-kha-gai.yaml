@@ -22,8 +22,8 @@ en:
   aka: [Thai coconut soup, Thai coconut chicken soup]
   infuse: "Simmer {the stock} with {the galangal+grass+leaf+chilli} for {time}."
   simmer: "Add {the coconut+chicken+mushroom} and simmer very gently for {time}, until cooked through."
-  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] The woody stalks and slices are there only for flavour, and are left in the bowl."
-  tips: "A hard boil makes the soup split."
+  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] The woody aromatics are there only to flavour the soup and are not meant to be eaten."
+  tips: "Do not let the soup boil hard, or it will split."
 es:
   title: "Tom kha gai"
   aka: [sopa tailandesa de coco]
@@ -38,6 +38,8 @@ pt:
   simmer: "Junte {o coconut+chicken+mushroom} e deixe em fogo bem baixo por {time}, até tudo estar bem cozido."
   finish: "Fora do fogo, tempere com {o fish+sugar+lime}.[ Salpique {o cilantro}.] Os temperos fibrosos servem só para perfumar a sopa e não devem ser comidos."
   tips: "Se ferver com força, a sopa talha."
+pt-PT:
+  finish: "Fora do lume, tempere com {o fish+sugar+lime}.[ Polvilhe com {o cilantro}.] Os temperos fibrosos servem só para perfumar a sopa e não devem ser comidos."
 fr:
   title: "Tom kha kaï"
   aka: [soupe thaïe au lait de coco]

@@ -23,7 +23,7 @@ en:
   aka: [Thai hot and sour soup]
   infuse: "Simmer {the stock} with {the grass+galangal+leaf+chilli} for {time}, until fragrant."
   simmer: "Add {the mushroom+tomato} and simmer for {time}. Add {the shrimp} and cook for {time2}, until just opaque."
-  finish: "Off the heat, season with {the fish+sugar+lime}, until boldly sour and salty.[ Add {the cilantro}.] The woody aromatics are not eaten."
+  finish: "Off the heat, season with {the fish+sugar+lime} until the soup tastes boldly sour and salty.[ Add {the cilantro}.] The woody aromatics are there only for flavour and are not meant to be eaten."
   tips: "If you have the heads and shells, simmer them in the broth first and strain."
 es:
   title: "Sopa tom yum"

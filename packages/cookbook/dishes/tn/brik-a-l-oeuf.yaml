@@ -37,6 +37,10 @@ pt:
   fill: "Monte um brik de cada vez: estenda uma folha de massa em um prato fundo e forme um anel de recheio sobre uma das metades. Quebre {o egg.sg} no centro do anel e dobre {o wrapper} em triângulo."
   fry: "Passe o brik imediatamente do prato para o óleo, aperte as bordas e frite dos dois lados, até a massa dourar e a clara firmar. Escorra."
   tips: "Use folhas de brik (malsouka), se encontrar, e recheie só na hora de fritar."
+pt-PT:
+  fill: "Monte um brik de cada vez: estenda uma folha de massa num prato fundo e forme um anel de recheio sobre uma das metades. Parta {o egg.sg} no centro do anel e dobre {o wrapper} em triângulo."
+  fry: "Passe o brik imediatamente do prato para o óleo, aperte as bordas e frite-o dos dois lados, até a massa dourar e a clara prender. Escorra-o."
+  tips: "Use folhas de brik (malsouka), se as encontrar, e recheie-as só no momento de fritar."
 fr:
   title: Brick à l'œuf
   aka: [brick au thon, brick tunisienne, bricks]
@@ -59,5 +63,5 @@ it:
   mix: "Mescolate {il tuna+onion+parsley+caper} e regolate di {salt}."
   heat: "Scaldate bene {il oil} in una padella larga."
   fill: "Preparate un brik alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
-  fry: "Fatelo scivolare subito nell'olio, premete i bordi e doratelo sui due lati, finché l'albume è rappreso. Scolate."
-  tips: "Se li trovate usate i fogli di brik (malsouka), e farciteli solo al momento di friggere."
+  fry: "Fate scivolare subito il brik nell'olio, premetene i bordi e doratelo da entrambi i lati, finché l'albume è rappreso, poi scolatelo."
+  tips: "Se li trovate, usate i fogli di brik (malsouka) e farciteli solo al momento di friggere."

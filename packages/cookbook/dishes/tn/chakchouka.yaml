@@ -34,6 +34,9 @@ pt:
   simmer: "Junte {o tomato+salt} e cozinhe por {time}, até o molho engrossar e a colher deixar um rastro no fundo da frigideira."
   poach: "Abra cavidades no molho e quebre nelas {o egg}. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem."
   serve: "Na própria frigideira, com {bread}."
+pt-PT:
+  simmer: "Junte {o tomato+salt} e cozinhe durante {time}, até o molho engrossar e a colher deixar um rasto no fundo da frigideira."
+  poach: "Abra cavidades no molho e parta {o egg} lá para dentro. Tape e cozinhe em lume brando durante {time}, até as claras ficarem firmes."
 fr:
   title: Chakchouka
   aka: [shakshuka aux œufs]
@@ -51,6 +54,6 @@ de:
 it:
   title: Shakshuka
   soften: "Fate appassire {il onion+bell} {nel oil} per {time} a fuoco medio, poi unite {il garlic+cumin+harissa}."
-  simmer: "Aggiungete {il tomato+salt} e fate restringere {time}, finché il cucchiaio lascia un solco."
-  poach: "Formate degli incavi e rompetevi {il egg}. Coprite e cuocete {time} a fuoco dolce, finché gli albumi sono rappresi."
-  serve: "In padella, con {bread}."
+  simmer: "Aggiungete {il tomato+salt} e fate restringere per {time}, finché il cucchiaio lascia un solco."
+  poach: "Formate degli incavi e rompetevi {il egg}. Coprite e cuocete per {time} a fuoco dolce, finché gli albumi sono rappresi."
+  serve: "Direttamente nella padella, con {bread}."

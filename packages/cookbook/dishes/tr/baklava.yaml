@@ -37,6 +37,10 @@ pt:
   bake: "Corte em losangos até o fundo, regue com o que sobrou {do butter} e asse por {time}, até dourar bem."
   steep: "Despeje a calda fria sobre o doce quente e deixe sem cobrir por pelo menos {time}."
   tips: "Guarde o doce em temperatura ambiente: na geladeira, amolece."
+pt-PT:
+  layer: "Corte {o filo} à medida de uma forma de {pan 20x30}. Empilhe nela metade das folhas, pincelando cada uma com {o butter}. Espalhe {o nuts} e cubra com as folhas restantes, pincelando-as do mesmo modo."
+  bake: "Corte o doce em losangos até ao fundo, regue-o com o que sobrou {do butter} e leve-o ao forno durante {time}, até dourar bem."
+  steep: "Deite a calda fria sobre o doce quente e deixe-o repousar, destapado, durante pelo menos {time}."
 fr:
   title: "Baklava"
   aka: [baklavas, baklava turc]

@@ -23,7 +23,7 @@ en:
   aka: [doner]
   knead: "Squeeze {the onion} dry. Knead with {the meat+cumin+paprika+oregano+salt}, a little of {the yogurt} and most of {the garlic} for {time}, until very sticky."
   bake: "Press into a dense log, wrap tightly in foil and bake in a tin for {time}, until cooked through. Rest for {time2}."
-  crisp: "Shave into thin slices and fry in {the oil} over a high heat until the edges are crisp."
+  crisp: "Shave the log into thin slices and fry them in {the oil} over a high heat until the edges are crisp."
   fill: "Stir the remaining {garlic} into the rest of {the yogurt}. Warm {the bread} and fill with the meat and the sauce, then {the lettuce+tomato}."
   tips: "Chilled overnight, the log slices even more thinly."
 es:
@@ -42,6 +42,8 @@ pt:
   crisp: "Corte o rolo em fatias finas e doure-as {no oil}, em fogo alto, até as bordas ficarem crocantes."
   fill: "Para o molho, misture o restante {do yogurt+garlic}. Aqueça {o bread} e {bread=recheie-o} com a carne e o molho. Finalize com {o lettuce+tomato}."
   tips: "Depois de uma noite na geladeira, a carne pode ser cortada em fatias ainda mais finas."
+pt-PT:
+  bake: "Molde um rolo compacto, embrulhe-o em papel de alumínio e asse-o num tabuleiro durante {time}, até a carne estar bem cozinhada. Deixe repousar durante {time2}."
 fr:
   title: "Kebab maison"
   aka: [sandwich kebab]

@@ -38,6 +38,9 @@ pt:
   simmer: "Faça um corte {no eggplant}, no sentido do comprimento, {eggplant=abra-o} e recheie com o refogado. {eggplant=Disponha-o} em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
   cool: "Deixe esfriar na panela e sirva em temperatura ambiente[, com {o parsley}]."
   tips: "Escolha {eggplant.pl} pequenas e finas e, se puder, faça o prato na véspera."
+pt-PT:
+  simmer: "Faça um golpe {no eggplant}, no sentido do comprimento, {eggplant=abra-o} e {eggplant=recheie-o} com o refogado. {eggplant=Disponha-o} num tacho largo com {o water}, tape e cozinhe em lume brando durante {time}, até tudo ficar bem tenro."
+  cool: "Deixe arrefecer no tacho e sirva à temperatura ambiente[, com {o parsley}]."
 fr:
   title: "İmam bayıldı"
   aka: [aubergines farcies à la turque]

@@ -46,6 +46,9 @@ pt:
   bake: "Asse poucos discos de cada vez na assadeira quente por {time}, até a carne cozinhar por completo. Empilhe-os e cubra com um pano."
   tips: "Tire os discos do forno enquanto ainda estiverem flexíveis."
   serve: "Enrolado com {parsley}, {onion.sg} e gotas de {lemon.sg}."
+pt-PT:
+  topping: "Pique finamente {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Junte o resto do sal e misture com {o meat+paste+flakes} até formar uma pasta."
+  bake: "Leve ao forno poucos discos de cada vez, no tabuleiro quente, durante {time}, até a carne cozer por completo. Empilhe-os e tape-os com um pano."
 fr:
   title: "Lahmacun"
   aka: [pizza turque]

@@ -19,7 +19,7 @@ en:
   soften: "Soften {the bell+onion} in {the oil} over a medium heat for {time}."
   simmer: "Add {the tomato+salt} and cook for {time}, until collapsed but still juicy."
   set: "Break in {the egg} and stir slowly over a low heat for {time}, until softly set.[ Sprinkle with {the flakes}.]"
-  tips: "Take it off the heat a little early: the pan finishes the job."
+  tips: "Take the pan off the heat a little early, as the menemen will go on cooking in it."
   serve: "Straight from the pan, with {bread}."
 es:
   title: "Menemen"
@@ -37,6 +37,9 @@ pt:
   set: "Quebre {o egg} na frigideira e mexa devagar por {time} em fogo baixo, até {egg=começar/começarem} a firmar.[ Polvilhe com {o flakes}.]"
   tips: "Tire o menemen do fogo um pouco antes do ponto: o calor da frigideira termina de cozinhá-lo."
   serve: "Na frigideira, com {bread}."
+pt-PT:
+  set: "Parta {o egg} para a frigideira e mexa devagar durante {time} em lume brando, até {egg=começar/começarem} a prender.[ Polvilhe com {o flakes}.]"
+  tips: "Tire o menemen do lume um pouco antes do ponto: o calor da frigideira acaba de o cozinhar."
 fr:
   title: "Menemen"
   aka: [œufs brouillés à la turque]

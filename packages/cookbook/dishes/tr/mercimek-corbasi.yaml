@@ -40,12 +40,14 @@ pt:
   blend: "Triture até a sopa ficar aveludada, dilua com água quente se precisar e acerte {o salt}."
   sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato de sopa com um pouco dessa mistura.[ Sirva com {o lemon}.]"
   tips: "Também é tradicional juntar {mint} seca {ao butter} quente."
+pt-PT:
+  title: "Sopa turca de lentilhas vermelhas"
 fr:
   title: "Soupe turque aux {lentil}"
   aka: [soupe de lentilles turque]
   soften: "Faites fondre {le onion+carrot} {time} dans la moitié {du butter}, puis ajoutez {le paste+cumin}."
   simmer: "Ajoutez {le lentil+stock}. Portez à ébullition, écumez et laissez frémir {time}, jusqu'à ce que tout se défasse."
-  blend: "Mixez finement, allongez d'eau chaude au besoin et rectifiez en {salt}."
+  blend: "Mixez finement, allongez d'eau chaude au besoin et rectifiez l'assaisonnement en {salt}."
   sizzle: "Faites chauffer le reste {du butter}, ajoutez {le flakes} hors du feu et versez-en un filet sur chaque bol de soupe.[ Servez avec {le lemon}.]"
   tips: "Vous pouvez aussi faire grésiller une pincée {de mint} séchée dans {le butter}."
 de:

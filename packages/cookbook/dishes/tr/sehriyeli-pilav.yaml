@@ -31,6 +31,8 @@ pt:
   simmer: "Acrescente {o stock+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}, até o líquido secar."
   rest: "Ponha um pano sob a tampa e deixe descansar por {time}. Solte com um garfo."
   tips: "Não mexa depois de juntar o líquido, ou os grãos ficam colados."
+pt-PT:
+  rest: "Ponha um pano por baixo da tampa e deixe repousar durante {time}. Solte os grãos com um garfo."
 fr:
   title: "Riz pilaf à la turque"
   aka: [riz turc, riz aux vermicelles, riz libanais]
@@ -48,7 +50,7 @@ de:
 it:
   title: "Riso pilaf alla turca"
   aka: [riso turco, riso pilaf]
-  toast: "Lavate {il rice} finché l'acqua è limpida e scolate. Tostate {il orzo} {nel butter} per {time} a fuoco medio, poi unite il riso e mescolate {time2}."
-  simmer: "Aggiungete {il stock+salt} e portate a bollore. Coprite e cuocete {time} al minimo, finché il liquido è assorbito."
-  rest: "Mettete un telo sotto il coperchio e fate riposare {time}. Sgranate con una forchetta."
-  tips: "Non mescolate dopo aver versato il liquido, o i chicchi si attaccano."
+  toast: "Lavate {il rice} finché l'acqua è limpida e scolatelo. Tostate {il orzo} {nel butter} per {time} a fuoco medio, poi unite il riso e mescolate per {time2}."
+  simmer: "Aggiungete {il stock+salt} e portate a bollore. Coprite e cuocete per {time} a fuoco minimo, finché il liquido è assorbito."
+  rest: "Mettete un telo sotto il coperchio e fate riposare per {time}. Sgranate con una forchetta."
+  tips: "Non mescolate dopo aver versato il liquido, altrimenti i chicchi si attaccano."

@@ -14,8 +14,8 @@ en:
   title: "Sigara böreği"
   aka: [Turkish cheese rolls, cheese börek]
   mix: "Mash {the feta} with {the parsley+pepper}."
-  roll: "Cut {the filo} into long triangles, doubled if very thin. Put a little filling along each wide end, fold in the sides, roll up tightly and seal the tip with water."
-  fry: "Heat {1 cm} of {the oil} over a medium heat and fry in batches for {time}, turning, until golden. Drain on kitchen paper."
+  roll: "Cut {the filo} into long triangles, using two layers if the sheets are very thin. Put a little filling along the wide end of each, fold in the sides, roll up tightly and seal the tip with water."
+  fry: "Heat {1 cm} of {the oil} in a frying pan over a medium heat and fry the rolls in batches for {time}, turning them, until golden. Drain on kitchen paper."
   tips: "Keep the unused sheets under a damp cloth. Turkish yufka is the easiest to roll."
 es:
   title: "Sigara böreği"
@@ -31,6 +31,9 @@ pt:
   roll: "Corte {o filo} em triângulos compridos; se as folhas forem muito finas, use duas sobrepostas. Ponha um pouco de recheio na base de cada triângulo, dobre as laterais, enrole e cole a ponta com água."
   fry: "Aqueça {1 cm} de {oil} em fogo médio e frite os rolinhos aos poucos por {time}, virando-os, até dourarem. Escorra em papel absorvente."
   tips: "Enquanto trabalha, mantenha as folhas cobertas com um pano úmido. Se encontrar yufka, a massa turca, prefira-a, pois é mais fácil de enrolar."
+pt-PT:
+  mix: "Esmague {o feta} e {feta=misture-o} com {o parsley+pepper}."
+  fry: "Aqueça {1 cm} de {oil} em lume médio e frite os rolinhos, poucos de cada vez, durante {time}, virando-os, até dourarem. Escorra-os em papel absorvente."
 fr:
   title: "Böreks au fromage"
   aka: [cigares turcs au fromage]

@@ -22,8 +22,8 @@ steps: { dough: 5, rise: 90, channa: "5 + 25, during", heat-frying-oil: "5, 190C
 en:
   title: Trinidad doubles
   dough: "For the dough, mix {the flour+yeast+turmeric+warm} with half of {the salt} and work until soft and sticky."
-  channa: "For the filling, fry {the onion+garlic+curry} in a little of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some of the chickpeas, until soft and thick."
-  fry: "With greased hands, pat out two very thin {12 cm} rounds per person. Fry one at a time for a few seconds a side, until puffed, and stack under a cloth."
+  channa: "For the filling, fry {the onion+garlic+curry} in a little of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some of the chickpeas, until they are soft and the stew is thick."
+  fry: "With greased hands, pat the dough into very thin {12 cm} rounds, two per person. Fry them one at a time for a few seconds a side, until puffed, and stack them under a cloth."
   build: "Overlap the breads in pairs and top with the stew[ and {the sauce}]."
   tips: "The flatbreads, called bara, should be pale and floppy rather than crisp, so take them out before they brown."
   serve: "With grated {cucumber.sg} and tamarind chutney."
@@ -43,6 +43,8 @@ pt:
   build: "Sobreponha os discos aos pares e cubra com o recheio[ e {o sauce}]."
   tips: "Os discos, chamados bara, devem ficar claros e maleáveis, e não crocantes: retire-os antes de dourarem."
   serve: "Com {cucumber.sg} em tirinhas e chutney de tamarindo."
+pt-PT:
+  title: "Doubles de Trindade e Tobago"
 fr:
   title: "Doubles de Trinité-et-Tobago"
   dough: "Travaillez {le flour+yeast+turmeric+warm} avec la moitié {du salt} en une pâte souple et collante."

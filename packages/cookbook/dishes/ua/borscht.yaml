@@ -43,6 +43,8 @@ pt:
   join: "Junte o refogado e cozinhe em fogo baixo por {time}. Misture {o garlic} e acerte {o salt}."
   rest: "Tampe e deixe descansar por {time} fora do fogo.[ Sirva com {o cream+dill}.]"
   tips: "Não deixe ferver com força no fim, ou a sopa perde a cor vermelha."
+pt-PT:
+  simmer: "Entretanto, coza {o potato} {no stock} durante {time}. Acrescente {o cabbage} e deixe cozer durante mais {time2}."
 fr:
   title: Bortsch ukrainien
   aka: [bortsch, bortch]
@@ -62,8 +64,8 @@ de:
 it:
   title: Borsch ucraino
   aka: [zuppa di barbabietole]
-  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar} con un mestolo d'acqua, coprite e stufate {time2}."
-  simmer: "Intanto lessate {il potato} {nel stock} per {time}. Aggiungete {il cabbage} e cuocete {time2}."
-  join: "Versatevi le verdure stufate e fate appena sobbollire {time}. Unite {il garlic} e regolate di {salt}."
-  rest: "Coprite e lasciate riposare {time} a fuoco spento.[ Servite con {il cream+dill}.]"
-  tips: "Alla fine non fatelo bollire forte, o il rosso vira al marrone."
+  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar} con un mestolo d'acqua, coprite e stufate per {time2}."
+  simmer: "Intanto lessate {il potato} {nel stock} per {time}. Aggiungete {il cabbage} e cuocete per {time2}."
+  join: "Versate nel brodo le verdure stufate e fate sobbollire piano per {time}. Unite {il garlic} e regolate di {salt}."
+  rest: "Coprite e lasciate riposare per {time} a fuoco spento.[ Servite con {il cream+dill}.]"
+  tips: "Alla fine non fatelo bollire forte, altrimenti il rosso vira al marrone."

@@ -33,6 +33,9 @@ pt:
   shape: "Molde discos de {2 cm} de altura e passe no resto {do flour}."
   fry: "Doure os syrniki {no oil} por {time} em fogo baixo. Vire-os, tampe e cozinhe por mais {time2}, até firmarem."
   serve: "Com {sour-cream} e {jam}."
+pt-PT:
+  mix: "Esprema {o quark} num pano e {quark=amasse-o} com {o egg+sugar+salt+raisin}, juntando dois terços {do flour}."
+  shape: "Molde discos de {2 cm} de altura e passe-os pelo resto {do flour}."
 fr:
   title: Syrniki
   aka: [galettes au fromage blanc]

@@ -42,7 +42,7 @@ pt:
   bake: "Asse na parte baixa do forno por {time} e depois a {temp} por {time2}, até dourar e o recheio borbulhar."
   rest: "Deixe esfriar por {time} para o recheio firmar."
   tips: "Misture {apple.pl} ácidas e doces. Ao assar, ponha uma assadeira por baixo da forma, para o caso de o recheio escorrer."
-pt-PT: { title: Tarte de maçã americana }
+pt-PT: { title: Tarte de maçã americana, dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Junte {o water} para ligar a massa, divida-a em dois discos e leve-os ao frigorífico durante {time2}.", fill: "Estenda um dos discos e forre com ele uma tarteira de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e disponha este recheio sobre a massa, sem deixar espaços.", bake: "Coza na parte de baixo do forno durante {time} e depois a {temp} durante {time2}, até a massa dourar e o recheio borbulhar.", tips: "Misture {apple.pl} ácidas e doces. No forno, ponha um tabuleiro por baixo da tarteira, para o caso de o recheio escorrer." }
 fr:
   title: Apple pie américaine
   aka: [tourte aux pommes, tarte aux pommes américaine]

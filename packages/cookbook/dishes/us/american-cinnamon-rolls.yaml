@@ -40,6 +40,10 @@ pt:
   bake: "Asse por {time}, até dourar de leve."
   ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe sobre os rolinhos mornos."
   tips: "Corte as fatias com um fio de linha, para não achatar a espiral."
+pt-PT:
+  roll: "Estenda a massa num retângulo de {5 mm} de espessura, espalhe por cima o restante {do butter+sugar} e polvilhe com {o cinnamon}. Enrole-a, corte fatias de {4 cm} e deixe-as levedar durante {time2}, tapadas, numa forma untada de {pan 23x33}."
+  ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe esta cobertura sobre os rolinhos mornos."
+  tips: "Corte as fatias com uma linha, para não achatar a espiral."
 fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
@@ -71,6 +75,8 @@ variants:
     en: { title: Vegan cinnamon rolls }
     es: { title: Rollos de canela veganos }
     pt: { title: Cinnamon rolls veganos }
+    pt-PT:
+      title: "Cinnamon rolls vegan"
     fr: { title: Cinnamon rolls végans }
     de: { title: Vegane Cinnamon Rolls }
     it: { title: Cinnamon rolls vegani }

@@ -33,6 +33,12 @@ pt:
   brown: "Junte {o sausage} e doure por {time}, virando, até aquecer bem por dentro."
   build: "Aqueça {o bun} na frigideira, recheie com {o sausage} e cubra com {o onion+mustard+ketchup+relish}."
   tips: "Faça cortes rasos {no sausage} antes de dourar, para que {sausage=fique/fiquem} mais {sausage=tostado}."
+pt-PT:
+  title: "Cachorro-quente americano"
+  soften: "Aloure {o onion} {no oil} em lume médio durante {time} e {onion=afaste-o} para um lado da frigideira."
+  brown: "Junte {o sausage} e {sausage=aloure-o} durante {time}, {sausage=virando-o}, até {sausage=estar} bem {sausage=quente} por dentro."
+  build: "Aqueça {o bun} na frigideira, {bun=recheie-o} com {o sausage} e cubra com {o onion+mustard+ketchup+relish}."
+  tips: "Dê uns golpes superficiais {no sausage} antes de {sausage|o|a|os|as} alourar, para que {sausage=fique/fiquem} mais {sausage=tostado}."
 fr:
   title: "Hot-dogs américains"
   soften: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, puis {onion=poussez-le} sur le côté de la poêle."

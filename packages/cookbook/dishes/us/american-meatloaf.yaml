@@ -39,6 +39,10 @@ pt:
   glaze: "Misture {o ketchup+sugar+mustard} e espalhe por cima. Asse por mais {time}, até estar bem cozido por dentro, e espere {time2} para fatiar."
   tips: "Assado fora da forma, o bolo de carne ganha mais crosta."
   serve: "Com {mashed-potato} e {green-bean}."
+pt-PT:
+  title: "Rolo de carne americano"
+  glaze: "Misture {o ketchup+sugar+mustard} e espalhe por cima. Leve ao forno durante mais {time}, até o rolo estar bem cozinhado por dentro, e espere {time2} antes de o cortar em fatias."
+  tips: "Assado sem forma, o rolo de carne ganha mais crosta."
 fr:
   title: Pain de viande américain
   aka: [pain de viande]

@@ -18,7 +18,7 @@ en:
   title: American pancakes
   aka: [fluffy pancakes, hotcakes]
   mix: "Whisk {the flour+sugar+baking-powder+salt}. Add {the milk+eggs}, then most of {the butter}, stir just until no dry patches remain and rest for {time2}."
-  fry: "Grease a frying pan over a medium heat with the rest of {the butter} and drop in small ladlefuls. Flip when bubbles burst on top and cook until golden.[ Stack and drizzle with {the maple-syrup}.]"
+  fry: "Heat a frying pan over a medium heat, grease it with the rest of {the butter} and drop in small ladlefuls of batter. Flip the pancakes when bubbles burst on top and cook until golden.[ Stack and drizzle with {the maple-syrup}.]"
   tips: "Leave the lumps: a smooth batter makes flat, rubbery pancakes."
 es:
   title: Tortitas americanas
@@ -49,8 +49,8 @@ it:
   title: Pancake americani
   aka: [pancake, pancake soffici]
   mix: "Mescolate {il flour+sugar+baking-powder+salt}. Unite {il milk+eggs}, poi gran parte {del butter}, amalgamate appena e lasciate riposare per {time2}."
-  fry: "Ungete una padella a fuoco medio con il resto {del butter} e versatevi dei mestolini di pastella. Girate quando scoppiano le bolle e dorate l'altro lato.[ Impilate e servite con {il maple-syrup}.]"
-  tips: "Lasciate i grumi: una pastella troppo lavorata non si gonfia."
+  fry: "Scaldate una padella a fuoco medio, ungetela con il resto {del butter} e versatevi dei mestolini di pastella. Quando in superficie scoppiano le bolle, girate i pancake e fateli dorare dall'altro lato.[ Impilateli e serviteli con {il maple-syrup}.]"
+  tips: "Non preoccupatevi di qualche grumo: se lavorate troppo la pastella, i pancake non si gonfiano."
 variants:
   vegan:
     drop: [eggs]

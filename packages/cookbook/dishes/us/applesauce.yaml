@@ -35,7 +35,7 @@ pt:
   cool: "Espere {time}, para engrossar um pouco. Sirva morno ou frio."
   tips: "O purê dura cinco dias na geladeira e pode ser congelado."
   serve: "Como lanche ou com {pork-chop.pl}."
-pt-PT: { title: Puré de maçã com canela }
+pt-PT: { title: Puré de maçã com canela, mash: "Esmague a fruta, se quiser um puré com pedaços, ou triture-a, se o preferir liso. Junte {o cinnamon} e misture.[ Prove e adoce a gosto com {o sugar}.]", serve: "Ao lanche ou com {pork-chop.pl}." }
 fr:
   title: "Compote de pommes à la cannelle"
   aka: [compote pomme cannelle]
@@ -57,6 +57,6 @@ it:
   aka: [salsa di mele, purea di mele alla cannella]
   simmer: "Portate a bollore {il apple+water+lemon+salt} in una casseruola dal fondo spesso. Coprite e cuocete a fuoco dolce per {time2}, mescolando di tanto in tanto, finché la frutta si disfa."
   mash: "Schiacciate la frutta per una composta rustica, oppure frullatela se la preferite liscia. Unite {il cinnamon}.[ Assaggiate e addolcite a piacere con {il sugar}.]"
-  cool: "Lasciate intiepidire per {time}: riposando si addensa. Servitela tiepida o fredda."
+  cool: "Lasciate intiepidire la composta per {time}: riposando si addensa. Servitela tiepida o fredda."
   tips: "Si conserva in frigorifero per cinque giorni e si può congelare."
   serve: "A merenda, oppure con {pork-chop.pl}."

@@ -36,6 +36,9 @@ pt:
   fold: "Incorpore {o flour+soda+salt+cinnamon+walnut} sem bater. Despeje em uma forma de bolo inglês de {pan 23x13} forrada."
   bake: "Asse por {time}, até um palito sair limpo. Cubra com papel-alumínio se dourar cedo demais."
   tips: "Quanto mais escura a casca da fruta, mais doce e macio fica o bolo."
+pt-PT:
+  mash: "Esmague {o banana} com um garfo e misture {o butter+sugar+egg}."
+  bake: "Leve ao forno durante {time}, até um palito sair limpo. Tape com papel de alumínio se dourar demasiado depressa."
 fr:
   title: Banana bread
   aka: [pain aux bananes, cake à la banane]
@@ -62,6 +65,8 @@ variants:
     en: { title: Vegan banana bread }
     es: { title: Banana bread vegano }
     pt: { title: Banana bread vegano }
+    pt-PT:
+      title: "Banana bread vegan"
     fr: { title: Banana bread végan }
     de: { title: Veganes Bananenbrot }
     it: { title: Banana bread vegano }

@@ -35,7 +35,7 @@ pt:
   bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e se soltar do osso."
   glaze: "Aumente a temperatura do forno para {temp}. Abra o embrulho, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
   tips: "Segure a membrana com papel de cozinha para que saia inteira."
-pt-PT: { title: Entrecosto com molho barbecue }
+pt-PT: { title: Entrecosto com molho barbecue, bake: "Embrulhe bem a carne em papel de alumínio e leve-a ao forno durante {time}, até a carne estar bem cozida e se soltar do osso.", glaze: "Aumente a temperatura do forno para {temp}. Abra o embrulho, pincele a carne com {o sauce} e leve-a ao forno durante {time}, até caramelizar, pincelando-a mais uma vez durante esse tempo." }
 fr:
   title: Ribs de porc sauce barbecue
   aka: [ribs, travers de porc sauce barbecue, côtes levées]

@@ -17,7 +17,7 @@ items:
 steps: { heat-oven: 220C, dough: 8, bake: 14, gravy: "8 + 5, during" }
 en:
   title: "Biscuits and gravy"
-  dough: "For the dough, mix {the flour+powder+salt} and rub in {the butter}, then stir in {the buttermilk}. Fold the dough over a few times, pat it out to {2.5 cm} thick and cut it into rounds."
+  dough: "For the dough, mix {the flour+powder+salt} and rub in {the butter}, then stir in {the buttermilk}. Fold the dough over a few times, pat it out to a thickness of {2.5 cm} and cut it into rounds."
   bake: "Set the rounds on a baking tray and bake for {time}, until tall and golden."
   gravy: "Meanwhile, brown {the sausage} in a large frying pan for {time}, breaking it up, until cooked through with no pink left. Stir in {the thick} for the sauce, gradually add {the milk+pepper} and simmer for {time2}, until thick. Split the rounds while they are hot and spoon the sauce over them."
   tips: "Do not drain the fat: it is the base of the sauce."

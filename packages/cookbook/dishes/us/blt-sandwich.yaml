@@ -28,6 +28,10 @@ pt:
   fry: "Ponha {o bacon} na frigideira fria e doure em fogo médio por {time}, virando. Escorra."
   build: "Toste {o bread} e espalhe {o mayonnaise} nas fatias. Recheie com {o lettuce+tomato+bacon}, tempere com {pepper}, feche os sanduíches e corte-os na diagonal."
   tips: "Ponha {o lettuce} entre o pão e {o tomato}, para o sanduíche não ficar encharcado."
+pt-PT:
+  fry: "Ponha {o bacon} numa frigideira fria e {bacon=aloure-o} em lume médio durante {time}, {bacon=virando-o}. Escorra a gordura."
+  build: "Torre {o bread} e barre as fatias com {o mayonnaise}. Recheie com {o lettuce+tomato+bacon}, tempere com {pepper}, feche as sanduíches e corte-as na diagonal."
+  tips: "Ponha {o lettuce} entre o pão e {o tomato}, para a sanduíche não ficar ensopada."
 fr:
   title: "Sandwich BLT"
   fry: "Posez {le bacon} dans une poêle froide et {bacon=faites-le} dorer {time} à feu moyen, en retournant les tranches. {bacon=Égouttez-le}."
@@ -42,4 +46,4 @@ it:
   title: "Sandwich BLT"
   fry: "Mettete {il bacon} in una padella fredda e rosolate per {time} a fuoco medio, girando le fette, finché sono croccanti. Scolatele su carta da cucina."
   build: "Tostate {il bread} e spalmate {il mayonnaise} sulle fette. Farcite con {il lettuce+tomato+bacon}, aggiungete un pizzico di {pepper}, poi chiudete i sandwich e tagliateli in diagonale."
-  tips: "Mettete le foglie a contatto con il pane, così resta croccante."
+  tips: "Mettete le foglie di {lettuce} a contatto con il pane, così le fette resteranno croccanti."

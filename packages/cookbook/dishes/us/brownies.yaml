@@ -36,6 +36,8 @@ pt:
   fold: "Incorpore {o flour+cocoa+salt+walnut} com uma espátula e despeje na forma."
   bake: "Asse por {time}, até a superfície rachar e um palito sair com migalhas úmidas. Deixe esfriar por {time2} antes de cortar."
   tips: "Bata {o egg} até o açúcar se dissolver: é isso que dá ao brownie a casquinha fina e brilhante."
+pt-PT:
+  tips: "Bata {o egg} até o açúcar se dissolver: é isso que dá ao brownie a crosta fina e brilhante."
 fr:
   title: Brownie au chocolat
   melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."

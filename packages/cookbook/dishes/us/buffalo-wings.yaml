@@ -37,6 +37,8 @@ pt:
   sauce: "Derreta {o butter} em fogo baixo e misture {o hot+honey}."
   toss: "Em uma tigela grande, envolva {o wing} no molho e sirva na hora[, com {o celery}]."
   tips: "Prefira um molho suave e avinagrado; se o seu for muito forte, use menos."
+pt-PT:
+  dry: "Seque muito bem {o wing}, {wing=misture-o} com {o baking-powder+salt} e {wing=disponha-o} numa grelha sobre o tabuleiro."
 fr:
   title: Ailes de poulet Buffalo
   aka: [chicken wings, ailes de poulet épicées]
@@ -82,6 +84,8 @@ variants:
       title: Couve-flor buffalo
       dip: "Misture {o flour+salt+water}, passe {o wing} nessa massa e espalhe em uma assadeira forrada."
       roast: "Asse por {time}, virando na metade do tempo, até dourar."
+    pt-PT:
+      dip: "Misture {o flour+salt+water}, passe {o wing} por este polme e {wing=espalhe-o} num tabuleiro forrado."
     fr:
       title: Chou-fleur Buffalo
       dip: "Fouettez {le flour+salt+water}. Enrobez {le wing} de cette pâte, puis disposez les morceaux sur une plaque chemisée."

@@ -15,7 +15,7 @@ steps: { heat-oven: 220C, rub: 4, fold: 5, bake: 13-15 }
 en:
   title: Southern buttermilk biscuits
   rub: "Mix {the flour+baking-powder+sugar+salt} and rub in {the butter}, leaving coarse flakes. Stir in {the milk} to make a shaggy dough."
-  fold: "Pat out, fold in half and repeat a few times. Pat to {25 mm} thick and cut out {6 cm} rounds."
+  fold: "Pat the dough out and fold it in half, then repeat a few times. Pat it to a thickness of {25 mm} and cut out {6 cm} rounds."
   bake: "Set close together on a lined tray and bake for {time}, until tall and golden."
   tips: "Push the cutter straight down: twisting seals the layers."
 es:
@@ -32,6 +32,9 @@ pt:
   fold: "Achate a massa, dobre-a ao meio e repita algumas vezes. Deixe-a com {25 mm} de altura e corte discos de {6 cm}."
   bake: "Disponha-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
   tips: "Corte sem girar o cortador, para não selar as camadas."
+pt-PT:
+  tips: "Corte sem rodar o cortador, para não colar as camadas."
+  bake: "Disponha-os juntos num tabuleiro forrado e leve-os ao forno durante {time}, até crescerem e dourarem."
 fr:
   title: Petits pains américains au babeurre
   rub: "Mélangez {le flour+baking-powder+sugar+salt} et sablez grossièrement avec {le butter}. Ajoutez {le milk} sans pétrir."

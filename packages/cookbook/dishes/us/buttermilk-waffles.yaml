@@ -18,8 +18,8 @@ en:
   title: "American buttermilk waffles"
   aka: [waffles]
   mix: "Heat the waffle iron. Whisk {the egg+buttermilk+butter} and stir into {the flour+sugar+powder+salt}, leaving a few lumps."
-  cook: "Grease the iron and cook a ladleful at a time, until golden and the steam dies down.[ Serve with {the syrup}.]"
-  tips: "Keep them on a rack in a low oven; they go soft if stacked."
+  cook: "Grease the iron and cook a ladleful of batter at a time, until the waffle is golden and the steam dies down.[ Serve with {the syrup}.]"
+  tips: "Keep the waffles warm on a rack in a low oven, as they go soft if stacked."
 es:
   title: "Waffles americanos"
   aka: [gofres americanos, wafles]
@@ -31,6 +31,9 @@ pt:
   mix: "Aqueça a máquina de waffles. Bata {o egg+buttermilk+butter}. Junte {o flour+sugar+powder+salt} e misture pouco, deixando alguns grumos."
   cook: "Unte as chapas e asse uma concha de massa de cada vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
   tips: "Mantenha os waffles prontos sobre uma grade, no forno em temperatura baixa; se forem empilhados, eles amolecem."
+pt-PT:
+  cook: "Unte as placas e coza uma concha de massa de cada vez, até o waffle ficar dourado e quase não sair vapor.[ Sirva com {o syrup}.]"
+  tips: "Mantenha os waffles prontos sobre uma grelha, no forno a baixa temperatura; se os empilhar, amolecem."
 fr:
   title: "Gaufres américaines"
   mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."

@@ -22,7 +22,7 @@ en:
   aka: [chicken Caesar salad]
   crisp: "Fry {the bread} in {the oil} over a medium heat for {time}, tossing, until golden."
   dress: "Mash {the anchovy+garlic} to a paste and whisk with {the mayonnaise+lemon+mustard}, half of {the parmesan} and a splash of water."
-  toss: "Toss with {the romaine}. Top with {the bread+chicken}, the remaining {parmesan} and plenty of {pepper}."
+  toss: "Toss the dressing with {the romaine}. Top with {the bread+chicken}, the remaining {parmesan} and plenty of {pepper}."
   tips: "Dry the leaves completely, or the dressing slides off."
 es:
   title: Ensalada César
@@ -38,6 +38,9 @@ pt:
   dress: "Esmague {o anchovy+garlic} e misture com {o mayonnaise+lemon+mustard}. Junte metade {do parmesan} e uma colherada de água."
   toss: "Envolva {o romaine} no molho. Junte {o bread+chicken}. Finalize com o restante {do parmesan} e bastante {pepper}."
   tips: "Seque bem as folhas para o molho aderir."
+pt-PT:
+  title: "Salada César"
+  dress: "Esmague {o anchovy+garlic} e misture {o mayonnaise+lemon+mustard}. Junte metade {do parmesan} e uma colherada de água."
 fr:
   title: Salade César
   aka: [salade César au poulet]
@@ -56,6 +59,6 @@ it:
   title: Caesar salad
   aka: [insalata Caesar]
   crisp: "Dorate {il bread} {nel oil} a fuoco medio per {time}, mescolando."
-  dress: "Pestate {il anchovy+garlic} ed emulsionate con {il mayonnaise+lemon+mustard}, metà {del parmesan} e un cucchiaio d'acqua."
+  dress: "Per la salsa, pestate {il anchovy+garlic}, poi unite {il mayonnaise+lemon+mustard}. Aggiungete metà {del parmesan} e un cucchiaio d'acqua ed emulsionate."
   toss: "Condite {il romaine} con la salsa. Completate con {il bread+chicken}, poi aggiungete il resto {del parmesan} e una generosa macinata di {pepper}."
-  tips: "Asciugate bene le foglie, o la salsa scivola via."
+  tips: "Asciugate bene le foglie, altrimenti la salsa scivola via."

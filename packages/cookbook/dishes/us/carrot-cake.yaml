@@ -22,7 +22,7 @@ en:
   title: Carrot cake
   mix: "Whisk {the egg+sugar+oil} until smooth. Fold in {the flour+baking-powder+cinnamon+salt}, then {the carrot+walnut}."
   bake: "Pour into a lined {pan 23x33} tin and bake for {time}, until a skewer comes out clean. Cool for {time2}."
-  frost: "Beat {the butter+icing} until pale, briefly beat in {the frosting} and swirl over the cold cake."
+  frost: "Beat {the butter+icing} until pale, then briefly beat in {the frosting}. Swirl the topping over the cooled cake."
   tips: "Stop beating as soon as the topping is smooth, or it goes runny."
 es:
   title: Carrot cake (pastel de zanahoria)

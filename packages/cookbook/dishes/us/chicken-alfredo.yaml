@@ -35,6 +35,9 @@ pt:
   sauce: "Refogue {o garlic} {no butter} em fogo baixo. Junte {o cream}, deixe apurar por {time} e misture {o parmesan} fora do fogo."
   toss: "Envolva {o pasta} no molho, com um pouco da água do cozimento, e tempere com {salt+pepper}.[ Sirva com {o breast} por cima.]"
   tips: "Deixe o molho um pouco ralo, porque ele engrossa no prato."
+pt-PT:
+  sear: "Entretanto, tempere {o breast} com {salt} e {breast=aloure-o} {no oil} durante {time} de cada lado, até a carne estar bem cozinhada. Retire-a e corte-a em fatias."
+  tips: "Deixe o molho um pouco líquido, porque engrossa no prato."
 fr:
   title: Pâtes Alfredo au poulet
   aka: [poulet Alfredo]
@@ -51,9 +54,9 @@ de:
   tips: "Die Sauce etwas flüssiger lassen, sie dickt auf dem Teller nach."
 it:
   title: Pasta Alfredo con pollo
-  sear: "Intanto condite {il breast} con {salt} e rosolate {nel oil} {time} per lato, finché la carne è ben cotta. Toglietela e affettatela."
+  sear: "Intanto condite {il breast} con {il salt} e {breast=rosolatelo} {nel oil}, {time} per lato, finché la carne è ben cotta. Toglietela dalla padella e affettatela."
   sauce: "Fate appassire {il garlic} {nel butter} a fuoco dolce. Versate {il cream}, fate sobbollire per {time} e unite {il parmesan} fuori dal fuoco."
-  toss: "Mantecate {il pasta} con un po' d'acqua di cottura e regolate di {salt+pepper}.[ Completate con {il breast}.]"
+  toss: "Mantecate {il pasta} nella salsa con un po' d'acqua di cottura e regolate di {salt+pepper}.[ Completate con {il breast}.]"
   tips: "Tenete la salsa un po' fluida: nel piatto si addensa."
 variants:
   vegetarian:

@@ -20,8 +20,8 @@ en:
   soften: "Soften {the onion+carrot+celery} in half of {the butter} for {time}. Stir in a little of {the flour}."
   simmer: "Stir in {the stock}, add {the chicken} and simmer for {time}, until cooked through. Shred the meat and return it to the pot."
   dough: "Melt the remaining {butter} and stir with {the milk+powder+salt}, plus the rest of {the flour}, just until you have a sticky dough."
-  steam: "Drop in small spoonfuls, cover and simmer gently for {time}, until puffed and dry inside."
-  tips: "Keep the lid on: the steam cooks the tops."
+  steam: "Drop small spoonfuls of the dough into the pot, cover and simmer gently for {time}, until the dumplings are puffed and dry inside."
+  tips: "Keep the lid on, as it is the steam that cooks the tops of the dumplings."
 es:
   title: "Guiso de pollo con dumplings"
   soften: "Sofríe {el onion+carrot+celery} en la mitad {del butter} {time}. Añade unas cucharadas {del flour}."

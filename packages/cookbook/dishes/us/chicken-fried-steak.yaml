@@ -31,6 +31,9 @@ pt:
   fry: "Em uma frigideira, aqueça {1 cm} de {oil} a {temp} e frite a carne aos poucos, até dourar dos dois lados. Escorra."
   gravy: "Deixe só uma camada fina de gordura na frigideira e toste nela a farinha reservada. Junte {o milk}, mexendo sem parar, e cozinhe até engrossar. Sirva o molho sobre a carne."
   tips: "Não limpe a crosta dourada do fundo da frigideira: ela dá sabor ao molho."
+pt-PT:
+  coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres para o molho. Passe {o steak} pela farinha temperada, depois {pelo egg} e de novo pela farinha, pressionando bem."
+  tips: "Não limpe a crosta dourada do fundo da frigideira: é o que dá sabor ao molho."
 fr:
   title: "Chicken fried steak"
   coat: "Mélangez {le flour+paprika+salt+pepper}, puis réservez quelques cuillerées de ce mélange pour la sauce. Passez {le steak} dans {le flour} assaisonnée, dans {le egg}, puis de nouveau dans {le flour}, en pressant bien."

@@ -21,7 +21,7 @@ en:
   title: American chicken noodle soup
   soften: "Soften {the onion+carrot+celery} in {the butter} over a medium heat for {time}."
   poach: "Add {the stock+chicken+thyme} and simmer gently for {time}, until the meat is cooked through. Lift it out."
-  noodles: "Add {the noodles} and simmer for about {time}, while you shred the meat."
+  noodles: "Add {the noodles} and simmer for about {time}. Meanwhile, shred the meat."
   finish: "Return the meat to the pot and season with {salt+pepper+parsley}."
   tips: "If making it ahead, cook {the noodles} separately to avoid a mushy soup."
 es:
@@ -39,6 +39,10 @@ pt:
   noodles: "Acrescente {o noodles} e cozinhe por cerca de {time}, enquanto desfia a carne."
   finish: "Devolva a carne à panela e tempere com {salt+pepper+parsley}."
   tips: "Se fizer a sopa com antecedência, cozinhe {o noodles} à parte."
+pt-PT:
+  noodles: "Acrescente {o noodles} e deixe cozer durante cerca de {time}, enquanto desfia a carne."
+  finish: "Volte a pôr a carne na panela e tempere com {salt+pepper+parsley}."
+  tips: "Se fizer a sopa com antecedência, coza {o noodles} à parte."
 fr:
   title: Soupe au poulet et aux nouilles
   aka: [soupe au poulet et aux nouilles]

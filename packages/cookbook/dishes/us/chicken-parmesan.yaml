@@ -39,6 +39,10 @@ pt:
   bake: "Cubra com {o sauce+mozzarella} e asse por {time}, até a cobertura borbulhar e a carne estar bem cozida.[ Finalize com {o basil}.]"
   tips: "Deixe as bordas descobertas para continuarem crocantes."
   serve: "Com {spaghetti} ou {fries}."
+pt-PT:
+  title: "Frango à parmigiana ítalo-americano"
+  coat: "Bata {o chicken} até {chicken=ficar/ficarem} com {1 cm} de espessura e {chicken=tempere-o} com {o salt}. {chicken=Passe-o} {pelo flour}, {pelo egg} e {pelo breadcrumbs}[ com {o parmesan}]."
+  fry: "Frite os panados {no oil} bem quente durante {time} de cada lado e passe-os para um tabuleiro."
 fr:
   title: Poulet parmigiana
   aka: [poulet parmesan]

@@ -59,7 +59,7 @@ it:
   title: Cookies con gocce di cioccolato
   aka: [cookies americani, biscotti con gocce di cioccolato]
   cream: "Montate {il butter+sugar} per {time}, poi unite {il egg+vanilla}."
-  mix: "Incorporate {il flour+soda+salt} e infine {il chips}. Disponete palline grandi come noci su teglie foderate, a {6 cm} di distanza."
+  mix: "Incorporate {il flour+soda+salt}, quindi aggiungete {il chips}. Formate delle palline grandi come noci e disponetele su teglie foderate di carta forno, a {6 cm} di distanza."
   bake: "Infornate per {time}, finché i bordi sono dorati e il centro ancora morbido. Lasciate rassodare per {time2} sulla teglia."
   tips: "Dopo una notte in frigorifero l'impasto dà biscotti più alti e morbidi."
 variants:

@@ -16,7 +16,7 @@ en:
   title: Club sandwich
   crisp: "Fry {the bacon} over a medium heat for {time}, until crisp."
   toast: "Toast {the bread} and spread with {the mayonnaise}."
-  stack: "For each sandwich, layer a slice with {the lettuce+poultry}, add another slice, then {the tomato+bacon}, plus a little {pepper}, and close. Pin with cocktail sticks and cut into triangles."
+  stack: "For each sandwich, top one slice of toast with {the lettuce+poultry}. Add a second slice, then {the tomato+bacon} and a little {pepper}, and finish with a third slice. Secure with cocktail sticks and cut into triangles."
   tips: "Cut with a serrated knife, without pressing."
 es:
   title: Sándwich club
@@ -31,6 +31,9 @@ pt:
   toast: "Toste {o bread} e espalhe {o mayonnaise} sobre as fatias."
   stack: "Para montar cada sanduíche, cubra uma fatia de pão com {o lettuce+poultry}. Ponha por cima outra fatia, cubra com {o tomato+bacon}, tempere com um pouco de {pepper} e feche com a terceira fatia. Prenda com palitos e corte em triângulos."
   tips: "Corte com faca de serra, sem apertar."
+pt-PT:
+  toast: "Torre {o bread} e barre as fatias com {o mayonnaise}."
+  tips: "Corte com uma faca de serrilha, sem fazer pressão."
 fr:
   title: Club sandwich
   crisp: "Faites griller {le bacon} {time} à la poêle, à feu moyen."

@@ -32,6 +32,8 @@ pt:
   fry: "Doure {o bacon} em fogo médio, escorra e esfarele."
   build: "Bata {o oil+vinegar+mustard} com {salt} e tempere {o romaine} com metade desse molho. Pique {o egg} e {egg=disponha-o} por cima, em fileiras, com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante do molho."
   tips: "Corte tudo do mesmo tamanho e misture à mesa."
+pt-PT:
+  fry: "Aloure {o bacon} em lume médio, {bacon=escorra-o} e {bacon=parta-o} em pedacinhos."
 fr:
   title: "Salade Cobb"
   fry: "Faites dorer {le bacon} à feu moyen, égouttez et émiettez."

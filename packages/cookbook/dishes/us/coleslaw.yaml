@@ -34,6 +34,9 @@ pt:
   dress: "Misture {o mayonnaise+vinegar+mustard+sugar} em uma tigela grande."
   toss: "Junte {o cabbage+carrot+onion}, misture bem e mantenha na geladeira até a hora de servir."
   tips: "Salgar {o cabbage} com antecedência evita que o molho fique aguado."
+pt-PT:
+  draw: "Esfregue {o cabbage} com {o salt}, espere {time} e {cabbage=esprema-o} bem, para tirar o líquido."
+  toss: "Junte {o cabbage+carrot+onion}, misture bem e mantenha no frigorífico até ao momento de servir."
 fr:
   title: Salade coleslaw
   aka: [salade de chou crémeuse]

@@ -31,6 +31,10 @@ pt:
   batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe essa massa grossa para um copo alto. Espete {o sausage} em palitos."
   fry: "Mergulhe {o sausage} na massa, girando o palito para cobrir bem. Frite poucos corn dogs de cada vez, até dourarem por igual. Escorra sobre uma grade."
   tips: "Seque bem {o sausage} antes de empanar, pois a umidade impede a massa de aderir."
+pt-PT:
+  batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe este polme espesso para um copo alto. Espete {o sausage} em palitos."
+  fry: "Mergulhe {o sausage} no polme, rodando o palito para {sausage|o|a|os|as} cobrir bem. Frite poucos corn dogs de cada vez, até dourarem por igual. Escorra-os sobre uma grelha."
+  tips: "Seque bem {o sausage} antes de {sausage|o|a|os|as} passar pelo polme, porque a humidade impede-o de aderir."
 fr:
   title: "Corn dogs"
   aka: [pogos]

@@ -34,6 +34,9 @@ pt:
   mix: "Misture {o cornmeal+flour+sugar+baking-powder+salt}. Junte {o milk+egg}. Acrescente a maior parte {do butter} {butter=derretido} e mexa só até incorporar."
   bake: "Despeje no recipiente quente e asse por {time}, até dourar e um palito sair limpo. Sirva morno."
   tips: "A massa deve chiar ao cair no recipiente quente: é assim que se forma a crosta."
+pt-PT:
+  melt: "Derreta {o butter} no forno, numa frigideira de ferro ou forma de {pan 24}, e {butter=espalhe-o} pelos lados."
+  bake: "Deite a massa no recipiente quente e leve ao forno durante {time}, até dourar e um palito sair limpo. Sirva morno."
 fr:
   title: Cornbread (pain de maïs)
   aka: [pain de maïs]

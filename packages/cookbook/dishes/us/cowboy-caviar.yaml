@@ -22,7 +22,7 @@ en:
   title: Cowboy caviar
   dress: "Whisk {the lime+oil+cumin+salt} in a large bowl."
   toss: "Add {the beans+peas+corn+tomato+peppers+onion+jalapeno}, toss and leave for {time}.[ Fold in {the avocado+cilantro} last.]"
-  tips: "Cut everything as small as the kernels, so that it scoops easily."
+  tips: "Dice all the vegetables to about the size of the kernels, so that the salad is easy to scoop up."
   serve: "With {tortilla-chips}."
 es:
   title: Cowboy caviar (ensalada texana)
@@ -52,5 +52,5 @@ it:
   title: Cowboy caviar (insalata texana)
   dress: "Emulsionate {il lime+oil+cumin+salt} in una ciotola capiente."
   toss: "Unite {il beans+peas+corn+tomato+peppers+onion+jalapeno}, mescolate e fate riposare per {time}.[ Aggiungete alla fine {il avocado+cilantro}.]"
-  tips: "Tagliate tutto a dadini piccoli come i chicchi."
+  tips: "Tagliate tutte le verdure a dadini grandi quanto i chicchi di {corn}."
   serve: "Con {tortilla-chips}."

@@ -29,6 +29,8 @@ pt:
   simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e o molho engrossar."
   cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: o molho engrossa ao descansar."
   tips: "O molho dura uma semana na geladeira."
+pt-PT:
+  title: "Molho de {cranberry.pl}"
 fr:
   title: "Sauce {au cranberry.pl}"
   aka: [sauce aux canneberges, sauce aux atocas]

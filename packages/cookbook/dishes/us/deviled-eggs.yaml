@@ -29,6 +29,10 @@ pt:
   mash: "Corte {o egg} ao meio, no sentido do comprimento. Retire as gemas e amasse-as com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
   fill: "Com uma colher, recheie as claras com esse creme[ e polvilhe com {o paprika}]. Mantenha na geladeira até a hora de servir."
   tips: "Passe o recheio por uma peneira para ficar sedoso."
+pt-PT:
+  mash: "Corte {o egg} ao meio, no sentido do comprimento. Retire as gemas e esmague-as com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
+  fill: "Com uma colher, recheie as claras com este creme[ e polvilhe com {o paprika}]. Guarde no frigorífico até ao momento de servir."
+  tips: "Passe o recheio por um passador, para ficar aveludado."
 fr:
   title: Œufs à la diable
   aka: [œufs farcis]

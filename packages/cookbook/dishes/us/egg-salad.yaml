@@ -30,7 +30,7 @@ pt:
 fr:
   title: Salade aux œufs à l'américaine
   aka: [salade d'œufs]
-  mix: "Écrasez les jaunes refroidis avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez en {salt}. Gardez au frais."
+  mix: "Écrasez les jaunes refroidis avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez l'assaisonnement en {salt}. Gardez au frais."
   serve: "Entre des tranches {de sandwich-bread}, avec {du lettuce}."
 de:
   title: Eiersalat

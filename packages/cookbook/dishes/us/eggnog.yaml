@@ -29,6 +29,9 @@ pt:
   temper: "Bata {o yolk} com {o sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e despeje aos poucos sobre {o yolk}, batendo sempre."
   cook: "Leve ao fogo baixo e mexa até o creme chegar a {temp} e cobrir as costas da colher. Coe e misture {o cream+rum+vanilla}."
   tips: "Não deixe ferver, ou a mistura talha."
+pt-PT:
+  temper: "Bata {o yolk} com {o sugar} até obter um creme esbranquiçado. Aqueça {o milk+nutmeg} até começar a fumegar e {milk=deite-o} aos poucos sobre {o yolk}, batendo sempre."
+  tips: "Não deixe ferver, senão a mistura talha."
 fr:
   title: "Lait de poule"
   temper: "Fouettez {le yolk+sugar} jusqu'à ce que le mélange blanchisse. Faites frémir {le milk} avec {le nutmeg}, puis {milk=versez-le} peu à peu sur ce mélange en fouettant."

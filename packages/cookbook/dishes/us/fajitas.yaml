@@ -44,6 +44,10 @@ pt:
   wrap: "Aqueça {o tortilla} em uma frigideira seca e recheie à mesa[, com {o sour-cream} por cima]."
   tips: "Não encha a frigideira: o recheio deve dourar sem soltar água."
   serve: "Com {guacamole}."
+pt-PT:
+  char: "Salteie {o peppers+onion} no resto {do oil}, em lume forte, durante {time}, até as pontas ficarem tostadas, e reserve."
+  sear: "Aloure {o filling} durante {time}, até {filling=estar/estarem} bem {filling=cozinhado}. Volte a pôr os legumes na frigideira e regue com o sumo {do lime}."
+  wrap: "Aqueça {o tortilla} numa frigideira sem gordura e {tortilla=recheie-o} à mesa[, com {o sour-cream} por cima]."
 fr:
   title: Fajitas tex-mex
   aka: [fajitas au poulet]

@@ -32,6 +32,8 @@ pt:
   sauce: "Doure {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos {o stock+milk+salt} e cozinhe por {time2}, até engrossar."
   bake: "Misture o molho com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
   tips: "Pode montar o prato na véspera, sem a cobertura."
+pt-PT:
+  blanch: "Coza {o beans} durante {time}, {beans=passe-o} por água fria e {beans=escorra-o}."
 fr:
   title: "Gratin américain de haricots verts"
   blanch: "Blanchissez {le beans} {time}, {beans=passez-le} sous l'eau froide et {beans=égouttez-le}."

@@ -26,7 +26,7 @@ pt:
   build: "Passe {o butter} em um dos lados de cada fatia, até a borda. Monte os sanduíches com {o cheese}, deixando o lado untado {do bread} para fora."
   fry: "Doure os sanduíches em uma frigideira, em fogo baixo, por {time}, apertando de leve. Vire-os e doure o outro lado por {time2}, até o recheio derreter."
   tips: "Tampe a frigideira um instante se o pão dourar antes de o recheio derreter."
-pt-PT: { title: Tosta de queijo americana }
+pt-PT: { title: Tosta de queijo americana, build: "Barre um dos lados de cada fatia com {o butter}, até à borda. Monte as sanduíches com {o cheese}, deixando o lado barrado {do bread} para fora.", fry: "Aloure as sanduíches numa frigideira, em lume brando, durante {time}, pressionando ligeiramente. Vire-as e aloure o outro lado durante {time2}, até o recheio derreter." }
 fr:
   title: Grilled cheese
   aka: [sandwich au fromage fondu]

@@ -43,13 +43,15 @@ pt:
   finish: "Desfie {o chicken} e devolva à panela[ com {o okra}]. Cozinhe por {time} e acerte {o salt}."
   tips: "Se aparecerem pontinhos pretos, o roux queimou e é preciso começar de novo."
   serve: "Sobre {rice}."
+pt-PT:
+  finish: "Desfie {o chicken} e volte a {chicken|pô-lo|pô-la|pô-los|pô-las} no tacho[ com {o okra}]. Cozinhe durante {time} e retifique {o salt}."
 fr:
   title: Gumbo de Louisiane
   aka: [gombo louisianais]
   roux: "Remuez sans arrêt {le oil+flour} dans une cocotte, {time} à feu moyen-doux, jusqu'à obtenir un roux brun foncé."
   soften: "Ajoutez prudemment {le onion+peppers+celery}, remuez {time}, puis ajoutez {le garlic+spice}."
   simmer: "Délayez peu à peu avec {le stock}. Ajoutez {le chicken+sausage} et laissez mijoter {time} en dégraissant, jusqu'à ce que la viande soit cuite à cœur."
-  finish: "Effilochez {le chicken} et remettez la viande dans la cocotte[ avec {le okra}]. Laissez mijoter {time} et rectifiez en {salt}."
+  finish: "Effilochez {le chicken} et remettez la viande dans la cocotte[ avec {le okra}]. Laissez mijoter {time} et rectifiez l'assaisonnement en {salt}."
   tips: "Des points noirs signalent un roux brûlé : recommencez."
   serve: "Sur {du rice}."
 de:

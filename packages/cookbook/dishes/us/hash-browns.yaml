@@ -13,7 +13,7 @@ steps: { wring: 5, fry: 7 + 6 }
 en:
   title: Diner hash browns
   wring: "Rinse {the potato} until the water runs clear. Put {the potato+onion} in a tea towel and wring out as much liquid as you can, then toss with {the salt+pepper}."
-  fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Press in a layer {1 cm} thick and leave untouched for {time}, then flip in sections and fry for {time2}, until crisp."
+  fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Press the mixture into the pan in a layer {1 cm} thick and leave it untouched for {time}, then flip it in sections and fry for another {time2}, until crisp."
   tips: "The drier the shreds, the crisper the crust."
 es:
   title: Hash browns

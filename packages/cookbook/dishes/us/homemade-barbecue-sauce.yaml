@@ -32,6 +32,8 @@ pt:
   mix: "Misture {o ketchup+sugar+vinegar+worcester+water} em uma panela, junte {o paprika+mustard+garlic-powder+pepper} e deixe ferver."
   simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até o molho ficar escuro e brilhante."
   tips: "No churrasco, pincele o molho só nos últimos minutos, pois ele queima com facilidade."
+pt-PT:
+  tips: "Nos grelhados, pincele a carne com o molho só nos últimos minutos, pois este queima-se com facilidade."
 fr:
   title: Sauce barbecue maison
   aka: [sauce barbecue, sauce BBQ]

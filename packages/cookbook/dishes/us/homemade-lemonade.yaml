@@ -28,6 +28,9 @@ pt:
   syrup: "Aqueça {o sugar} com um copo {do water} por {time}, até dissolver. Deixe esfriar por {time2}."
   mix: "Coe o suco {do lemon} para uma jarra e misture-o com a calda e o restante da água, bem gelada.[ Junte {o ice+mint}.]"
   tips: "Para dar mais aroma, ponha algumas tiras da casca {do lemon} na calda ainda quente."
+pt-PT:
+  syrup: "Aqueça {o sugar} com um copo {do water} durante {time}, até se dissolver. Deixe arrefecer durante {time2}."
+  mix: "Coe o sumo {do lemon} para um jarro e misture-o com a calda e o resto da água, bem gelada.[ Junte {o ice+mint}.]"
 fr:
   title: "Citronnade maison"
   aka: [citronnade, limonade]

@@ -41,12 +41,15 @@ pt:
   simmer: "Acrescente {o tomato+stock}, deixe ferver, tampe e cozinhe em fogo baixo por {time}."
   finish: "[Junte {o shrimp}, afundando-{shrimp|o|a|os|as} {no rice}, e tampe de novo. ]Cozinhe por mais {time}, até tudo estar bem cozido. Espere {time2}, solte os grãos com um garfo e acerte {o salt}."
   tips: "Não mexa depois de tampar, senão o arroz fica empapado."
+pt-PT:
+  brown: "Num tacho de fundo grosso, aloure {o sausage+chicken} {no oil} durante {time}, em lume forte."
+  soften: "Junte {o onion+peppers+celery} e refogue durante {time}, raspando o fundo do tacho. Acrescente {o garlic+spice+rice} e misture."
 fr:
   title: Jambalaya
   brown: "Faites dorer {le sausage+chicken} {time} dans {le oil}, en cocotte, à feu vif."
   soften: "Ajoutez {le onion+peppers+celery} et faites revenir {time} en grattant les sucs. Ajoutez {le garlic+spice+rice}."
   simmer: "Versez {le tomato+stock}, portez à ébullition, couvrez et laissez cuire {time} à feu doux."
-  finish: "[Enfouissez {le shrimp} dans {le rice} et couvrez de nouveau. ]Poursuivez la cuisson {time}, jusqu'à ce que tout soit cuit à cœur. Laissez reposer {time2}, égrenez à la fourchette et rectifiez en {salt}."
+  finish: "[Enfouissez {le shrimp} dans {le rice} et couvrez de nouveau. ]Poursuivez la cuisson {time}, jusqu'à ce que tout soit cuit à cœur. Laissez reposer {time2}, égrenez à la fourchette et rectifiez l'assaisonnement en {salt}."
   tips: "Ne remuez plus une fois la cocotte couverte."
 de:
   title: Jambalaya

@@ -14,7 +14,7 @@ steps: { heat-oven: 175C, base: 10, fill: 5, bake: 15 + 30, cool: 3h }
 en:
   title: Key lime pie
   base: "Mix {the biscuit+butter}, press over the base and sides of a {pan 23} pie dish and bake for {time}."
-  fill: "Whisk {the yolk} with a little of the zest until thick. Add {the milk}, then the juice of {the lime}, and pour into the crust."
+  fill: "Whisk {the yolk} with a little of the zest until thick. Add {the milk}, then the juice of {the lime}, and pour the filling into the crust."
   bake: "Bake for {time}, until just set, and cool for {time2}."
   cool: "Chill for at least {time}.[ Whip {the cream} and spoon on top.]"
   tips: "Grate only the green skin: the white pith is bitter."
@@ -34,6 +34,11 @@ pt:
   bake: "Asse por {time}, só até firmar, e deixe esfriar por {time2}."
   cool: "Leve à geladeira por pelo menos {time}.[ Bata {o cream} até formar picos suaves e use para decorar.]"
   tips: "Rale só a parte verde da casca, pois a branca é amarga."
+pt-PT:
+  base: "Misture {o biscuit+butter}, calque a mistura no fundo e nos lados de uma tarteira de {pan 23} e leve ao forno durante {time}."
+  fill: "Bata {o yolk} com uma colherada da raspa. Junte {o milk} e o sumo {do lime}, misture e deite sobre a base."
+  bake: "Leve ao forno durante {time}, só até o recheio ficar firme, e deixe arrefecer durante {time2}."
+  cool: "Leve ao frigorífico durante pelo menos {time}.[ Bata {o cream} até obter picos suaves e {cream=use-o} para decorar.]"
 fr:
   title: Key lime pie
   aka: [tarte au citron vert, tarte à la lime]

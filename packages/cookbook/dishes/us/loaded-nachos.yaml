@@ -33,6 +33,8 @@ pt:
   bake: "Asse por {time}, até {o cheese} derreter e borbulhar."
   top: "Cubra com {o tomato+onion+avocado+sour-cream} e sirva na hora."
   tips: "Só junte os ingredientes que soltam líquido depois de tirar os nachos do forno."
+pt-PT:
+  tips: "Só junte os ingredientes que largam líquido depois de tirar os nachos do forno."
 fr:
   title: Nachos gratinés
   layer: "Étalez la moitié {du chips} sur une plaque chemisée et couvrez de la moitié {du beans+cheese+jalapeno}. Recommencez."

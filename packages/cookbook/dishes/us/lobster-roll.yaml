@@ -19,7 +19,7 @@ en:
   poach: "Simmer {the lobster} in a large pot of salted water for {time}, until the meat is opaque to the centre; large ones take longer. Cool in iced water for {time2}."
   dress: "Crack the shells, pull out the meat and cut it into large chunks. Fold it together with {the mayonnaise+celery+lemon} and season with {salt}."
   toast: "Toast {the bun} in {the butter} in a frying pan until golden, then pile in the filling.[ Scatter with {the chives}.]"
-  tips: "Dry the pieces well so that the dressing clings."
+  tips: "Pat the meat dry so that the dressing clings to it."
 es:
   title: "Lobster roll"
   aka: [sándwich de langosta]
@@ -34,11 +34,13 @@ pt:
   dress: "Retire a casca, corte a carne em pedaços grandes e misture-a com {o mayonnaise+celery+lemon}. Acerte {o salt}."
   toast: "Doure {o bun} {no butter} e {bun=recheie-o} com a salada.[ Finalize com {o chives}.]"
   tips: "Seque bem a carne {do lobster}, para o molho aderir."
+pt-PT:
+  poach: "Coza {o lobster} em água com sal durante {time}, ou um pouco mais, conforme o tamanho, até a carne ficar opaca no centro. {lobster=Deixe-o} arrefecer em água gelada durante {time2}."
 fr:
   title: "Lobster roll"
   aka: [guédille au homard]
   poach: "Pochez {le lobster} {time} à l'eau salée, davantage pour une grosse pièce, jusqu'à ce que la chair soit opaque. {lobster=Faites-le} refroidir {time2} dans de l'eau glacée."
-  dress: "Décortiquez {le lobster}, coupez la chair en gros morceaux et mélangez-la avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
+  dress: "Décortiquez {le lobster}, coupez la chair en gros morceaux et mélangez-la avec {le mayonnaise+celery+lemon}. Rectifiez l'assaisonnement en {salt}."
   toast: "Faites dorer {le bun} dans {le butter} et {bun=garnissez-le} de cette préparation.[ Parsemez {de chives}.]"
   tips: "Épongez bien la chair {du lobster} pour que la sauce y adhère."
 de:

@@ -35,7 +35,7 @@ pt:
   melt: "Fora do fogo, junte {o cheddar} aos punhados e tempere com {mustard+paprika+salt}."
   toss: "Misture {o macaroni} ao molho e espere {time}, para que encorpe."
   tips: "Não ferva o molho depois de juntar o queijo, senão ele talha."
-pt-PT: { title: Mac and cheese (massa com queijo) }
+pt-PT: { title: Mac and cheese (massa com queijo), toss: "Envolva {o macaroni} no molho e espere {time}, para que engrosse.", tips: "Não ferva o molho depois de juntar o queijo, senão talha." }
 fr:
   title: Mac and cheese
   aka: [macaroni au fromage, macaronis au cheddar]
@@ -56,4 +56,4 @@ it:
   sauce: "Sciogliete {il butter} a fuoco medio e tostatevi {il flour} per {time}. Versate {il milk} a filo, mescolando con la frusta, e fate addensare per {time2}."
   melt: "Fuori dal fuoco incorporate {il cheddar} poco alla volta e insaporite con {mustard+paprika+salt}."
   toss: "Unite {il macaroni}, mescolate e lasciate riposare per {time}."
-  tips: "Dopo aver unito il formaggio la salsa non deve bollire, o diventa granulosa."
+  tips: "Dopo aver unito il formaggio, non fate più bollire la salsa, altrimenti diventa granulosa."

@@ -17,8 +17,8 @@ steps: { mix: 6, chill: 30, fry: 4 + 4 }
 en:
   title: "Maryland crab cakes"
   mix: "Whisk {the egg+mayonnaise+mustard+sauce+paprika}. Fold in {the crab+crumbs} and shape into patties {2.5 cm} thick."
-  fry: "Fry in {the oil} over a medium heat for {time}, turn and fry for {time2}, until golden and hot through.[ Serve with {the lemon}.]"
-  tips: "Fold gently to keep the lumps whole."
+  fry: "Fry the patties in {the oil} over a medium heat for {time}, then turn them and fry for another {time2}, until golden and hot all the way through.[ Serve with {the lemon}.]"
+  tips: "Fold the mixture gently so that the lumps of meat stay whole."
 es:
   title: "Crab cakes de Maryland"
   aka: [pastelitos de cangrejo]

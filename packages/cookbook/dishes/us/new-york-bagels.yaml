@@ -16,7 +16,7 @@ steps: { knead: 12, rise: 60, shape: 10 + 20, heat-oven: "220C, during", boil: 8
 en:
   title: "New York bagels"
   knead: "Knead {the flour+yeast+salt+water} with half of {the syrup} for {time} to make a stiff, smooth dough."
-  shape: "Shape into tight, fist-sized balls. Poke a hole through each, stretch it to {4 cm} and rest, covered, for {time2}."
+  shape: "Shape the dough into tight, fist-sized balls. Poke a hole through each one and stretch the hole until it is {4 cm} wide. Cover and leave to rest for {time2}."
   boil: "Bring a wide pan of water to the boil with the remaining {syrup}. Poach the rings in batches for a minute on each side and drain.[ Sprinkle with {the sesame}.]"
   bake: "Bake on a lined tray for {time}, until deep golden."
   tips: "They are ready to poach when one floats in cold water."
@@ -34,6 +34,11 @@ pt:
   boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, por um minuto de cada lado, e escorra.[ Polvilhe com {o sesame}.]"
   bake: "Asse em uma assadeira forrada por {time}, até dourarem bem."
   tips: "Os bagels estão prontos para escaldar quando um deles flutua em água fria."
+pt-PT:
+  title: "Bagels de Nova Iorque"
+  shape: "Divida a massa em bolas do tamanho de um punho. Faça um buraco no centro de cada uma, alargue-o até {4 cm} e deixe as argolas repousar, tapadas, durante {time2}."
+  boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, durante um minuto de cada lado, e escorra-as.[ Polvilhe-as com {o sesame}.]"
+  bake: "Leve os bagels ao forno, num tabuleiro forrado, durante {time}, até dourarem bem."
 fr:
   title: "Bagels new-yorkais"
   knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, jusqu'à obtenir une pâte ferme et lisse."

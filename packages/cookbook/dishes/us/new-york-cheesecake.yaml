@@ -21,7 +21,7 @@ en:
   aka: [baked cheesecake]
   base: "Mix {the biscuit+butter}, press into a greased {pan 24} springform tin and bake for {time}."
   fill: "Beat {the cheese+sugar+starch} on low speed until smooth. Add {the cream+vanilla+zest}, then gradually mix in {the egg} and pour over the base."
-  bake: "Lower the oven to {temp} and bake for {time}, until only the centre wobbles. Leave in the switched-off oven, door ajar, for {time2}, then run a knife round the edge."
+  bake: "Lower the oven to {temp} and bake for {time}, until only the centre wobbles. Turn off the oven and leave the cheesecake inside with the door ajar for {time2}, then run a knife around the edge."
   tips: "Beat in as little air as you can, since trapped air makes the top crack."
 es:
   title: Cheesecake estilo Nueva York

@@ -17,7 +17,7 @@ steps: { heat-oven: 180C, mix: 6, bake: 11-13 + 5 }
 en:
   title: Oatmeal raisin cookies
   mix: "Beat {the butter+sugar} until fluffy and add {the egg}. Stir in {the flour+soda+cinnamon+salt}, then {the oats+raisin}."
-  bake: "Space spoonfuls {5 cm} apart on lined trays and bake for {time}, until golden at the edges but soft inside. Leave on the tray for {time2}."
+  bake: "Drop spoonfuls of the dough {5 cm} apart on lined trays and bake for {time}, until golden at the edges but soft in the middle. Leave to cool on the trays for {time2}."
   tips: "Plump the fruit in hot water first, then dry it well."
 es:
   title: "Galletas de avena y {raisin.pl}"
@@ -31,6 +31,10 @@ pt:
   mix: "Bata {o butter+sugar} até obter um creme fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e, por último, {o oats+raisin}."
   bake: "Disponha colheradas de massa em assadeiras forradas, a {5 cm} umas das outras, e asse por {time}, até as bordas dourarem. Deixe os cookies descansarem por {time2} na assadeira."
   tips: "Antes de usar {o raisin}, {raisin=hidrate-o} em água quente e seque bem."
+pt-PT:
+  title: "Bolachas de aveia e passas"
+  bake: "Disponha colheradas de massa em tabuleiros forrados, a {5 cm} umas das outras, e leve ao forno durante {time}, até as bordas ficarem douradas. Deixe as bolachas repousar durante {time2} no tabuleiro."
+  tips: "Antes de usar {o raisin}, {raisin=demolhe-o} em água quente e {raisin=seque-o} bem."
 fr:
   title: Cookies à l'avoine et aux raisins secs
   aka: [biscuits à l'avoine, galettes à l'avoine]

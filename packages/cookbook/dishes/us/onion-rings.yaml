@@ -29,6 +29,11 @@ pt:
   batter: "Passe {o onion} em algumas colheradas {do flour}. Misture o restante {do flour} com {o cornstarch+baking-powder+paprika+salt}. Junte {o fizz}, mexendo pouco."
   fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, virando uma vez, até dourar. Escorra sobre uma grade."
   tips: "Quanto mais gelada a massa, mais crocantes ficam os anéis."
+pt-PT:
+  title: "Aros de cebola fritos"
+  batter: "Passe {o onion} por algumas colheradas {do flour}. Misture o restante {do flour} com {o cornstarch+baking-powder+paprika+salt}. Junte {o fizz}, mexendo pouco."
+  fry: "Mergulhe os aros no polme e frite-os aos poucos durante {time}, virando-os uma vez, até dourarem. Escorra-os sobre uma grelha."
+  tips: "Quanto mais frio estiver o polme, mais estaladiços ficam os aros."
 fr:
   title: Onion rings
   aka: [rondelles d'oignon frites, beignets d'oignon]

@@ -19,7 +19,7 @@ en:
   fruit: "Warm {the peach+cinnamon} with a third of {the sugar} for {time}, until the juices run."
   batter: "Melt {the butter} in a {pan 20x30} dish in the oven. Whisk {the flour+baking-powder+salt+milk} with the remaining {sugar} and pour this batter into the dish. Spoon the fruit on top, without stirring."
   bake: "Bake for {time}, until the batter has risen around the fruit and is golden. Rest for {time2}."
-  tips: "With fruit from a can, drain it and sweeten only the batter."
+  tips: "If you use fruit from a can, drain it and sweeten only the batter."
 es:
   title: "Cobbler de {peach.sg}"
   fruit: "Calienta {el peach+cinnamon} con un tercio {del sugar} {time}, hasta que la fruta suelte líquido."
@@ -32,6 +32,8 @@ pt:
   batter: "Derreta {o butter} no forno, em uma travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, despeje na travessa e espalhe a fruta por cima, sem mexer."
   bake: "Asse por {time}, até a massa subir e dourar. Espere {time2} antes de servir."
   tips: "Se usar fruta em calda, escorra-a e adoce só a massa."
+pt-PT:
+  batter: "Derreta {o butter} no forno, numa travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, deite a massa na travessa e espalhe a fruta por cima, sem mexer."
 fr:
   title: Cobbler aux pêches
   fruit: "Chauffez {le peach+cinnamon} {time} avec le tiers {du sugar}, pour que les fruits rendent leur jus."

@@ -31,5 +31,5 @@ de:
   close: "{Den jam} auf der Hälfte der Scheiben verteilen, die übrigen Scheiben darauflegen und die Sandwiches diagonal durchschneiden."
 it:
   title: "Sandwich con {peanut-butter} e {jam}"
-  spread: "Spalmate {il spread} su tutte le fette {del bread}, fino ai bordi, così non si inzuppano."
+  spread: "Spalmate {il spread} su tutte le fette di {bread}, fino ai bordi, così non si inzupperanno."
   close: "Distribuite {il jam} su metà delle fette, chiudete con le altre e tagliate in diagonale."

@@ -32,7 +32,7 @@ pt:
   fill: "Misture {o egg+syrup+sugar+butter+vanilla+salt}, sem fazer espuma. Espalhe {o pecan} sobre a massa e despeje a mistura por cima."
   bake: "Asse na parte baixa do forno por {time}, até o recheio crescer e ficar quase firme no centro. Deixe esfriar por {time2} antes de cortar."
   tips: "Se a superfície dourar depressa demais, cubra-a com papel-alumínio na metade do tempo de forno."
-pt-PT: { title: "Tarte de {pecan.sg}" }
+pt-PT: { title: "Tarte de {pecan.sg}", bake: "Leve a cozer na parte inferior do forno durante {time}, até o recheio crescer e ficar quase firme no centro. Deixe arrefecer durante {time2} antes de cortar.", tips: "Se a superfície alourar demasiado depressa, cubra-a com papel de alumínio a meio da cozedura." }
 fr:
   title: "Tarte {au pecan.pl}"
   line: "Foncez un moule de {pan 23} avec {le pastry}, pincez le bord et réfrigérez {time2}."

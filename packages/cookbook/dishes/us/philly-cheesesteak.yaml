@@ -17,7 +17,7 @@ en:
   soften: "Fry {the onion} in half of {the oil} over a medium heat for {time}, until golden, and push aside."
   sear: "Turn the heat to high, add the remaining {oil} and sear {the steak} for {time}, chopping with a spatula. Season with {the salt+pepper} and mix everything together."
   melt: "Divide into piles, cover with {the cheese} and leave to melt for {time}. Split {the roll} and scoop a pile into each."
-  tips: "Half-freeze the meat and it slices paper-thin."
+  tips: "Partly freeze the meat first, so that you can slice it paper-thin."
 es:
   title: Philly cheesesteak
   aka: [sándwich de carne y queso estilo Filadelfia]
@@ -31,6 +31,10 @@ pt:
   sear: "Aumente o fogo, junte o restante {do oil} e sele {o steak} por {time}, picando com a espátula. Tempere com {o salt+pepper} e misture tudo."
   melt: "Divida em montinhos, cubra com {o cheese} e deixe derreter por {time}. Abra {o roll} e recheie."
   tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
+pt-PT:
+  soften: "Aloure {o onion} em metade {do oil} durante {time}, em lume médio, e {onion=afaste-o} para o lado."
+  sear: "Aumente o lume, junte o restante {do oil} e sele {o steak} durante {time}, {steak=picando-o} com a espátula. Tempere com {o salt+pepper} e misture tudo."
+  melt: "Divida a carne em montinhos, cubra-os com {o cheese} e deixe derreter durante {time}. Abra {o roll} e {roll=recheie-o}."
 fr:
   title: Philly cheesesteak
   soften: "Faites dorer {le onion} {time} à feu moyen dans la moitié {du oil}, puis {onion=poussez-le} sur le côté de la poêle."
@@ -46,6 +50,6 @@ de:
 it:
   title: Philly cheesesteak
   soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
-  sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando la carne con la paletta. Condite con {il salt+pepper} e mescolate."
-  melt: "Dividete la carne in mucchietti, coprite con {il cheese} e fate fondere per {time}. Aprite {il roll} e farcite ogni porzione con un mucchietto."
+  sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, {steak=spezzettandolo} con la paletta. Condite con {il salt+pepper} e mescolate."
+  melt: "Dividete la carne in mucchietti, uno per panino, copriteli con {il cheese} e lasciate fondere per {time}. Aprite {il roll} e {roll=farcitelo} con la carne."
   tips: "Se è semicongelata, la carne si taglia meglio a fette sottilissime."

@@ -38,6 +38,9 @@ pt:
   veg: "Junte {o carrot+potato} e asse com tampa por mais {time}, até a carne se desfazer com um garfo."
   finish: "Passe tudo para uma travessa e tire a gordura do molho. Ferva-o por {time}[ com {o cornstarch}, {cornstarch=dissolvido} em água fria,] e regue a carne."
   tips: "Escolha uma peça entremeada de gordura: as magras ficam secas."
+pt-PT:
+  title: "Pot roast (carne estufada à americana)"
+  sear: "Tempere {o beef} com {o salt+pepper} e {beef=aloure-o} {no oil} durante {time}, num tacho que possa ir ao forno. Junte {o onion} no final."
 fr:
   title: Rôti de bœuf braisé à l'américaine
   aka: [rôti de palette]

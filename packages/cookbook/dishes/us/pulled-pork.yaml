@@ -19,10 +19,10 @@ items:
 steps: { heat-oven: 150C, rub: 5, braise: "4h + 45, by-size", pull: 20 + 10 }
 en:
   title: Pulled pork
-  rub: "Rub {the pork} with {the sugar+paprika+cumin+salt+pepper}. Set on {the onion} in a heavy ovenproof pot and pour {the juice+vinegar} around."
-  braise: "Cover and cook in the oven for {time}, then uncovered for {time2}, until dark, cooked through and falling apart."
-  pull: "Rest for {time} and shred with forks. Skim the fat off the juices and moisten the meat with some of them and {the sauce}."
-  tips: "If it resists the fork, it simply needs longer."
+  rub: "Rub {the pork} with {the sugar+paprika+cumin+salt+pepper}. Set it on top of {the onion} in a heavy ovenproof pot and pour {the juice+vinegar} around it."
+  braise: "Cover and cook in the oven for {time}, then remove the lid and cook for another {time2}, until the meat is dark, cooked through and falling apart."
+  pull: "Let the meat rest for {time}, then shred it with two forks. Skim the fat off the cooking juices and stir some of them into the meat, along with {the sauce}."
+  tips: "If the meat does not pull apart easily, it simply needs longer in the oven."
   serve: "In {burger-bun}, with coleslaw."
 es:
   title: Pulled pork (cerdo desmenuzado)
@@ -40,6 +40,11 @@ pt:
   pull: "Espere {time} e desfie a carne com dois garfos. Retire a gordura do caldo da panela e misture parte dele à carne, junto com {o sauce}."
   tips: "Se a carne não desfiar com facilidade, basta deixá-la mais tempo no forno."
   serve: "Em {burger-bun}, com coleslaw."
+pt-PT:
+  rub: "Esfregue {o pork} com {o sugar+paprika+cumin+salt+pepper}. {pork=Coloque-o} sobre {o onion}, num tacho que possa ir ao forno, e deite {o juice+vinegar} à volta."
+  braise: "Leve ao forno durante {time} com a tampa e mais {time2} sem ela, até a carne ficar escura, bem cozinhada e a desfazer-se."
+  pull: "Espere {time} e desfie a carne com dois garfos. Retire a gordura do caldo que ficou no tacho e envolva parte dele na carne, juntamente com {o sauce}."
+  tips: "Se a carne não se desfiar com facilidade, basta deixá-la mais tempo no forno."
 fr:
   title: Pulled pork (porc effiloché)
   aka: [porc effiloché, effiloché de porc]

@@ -38,7 +38,7 @@ pt:
   blend: "Deixe {o pumpkin.sg} amornar e triture com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt}. Despeje o creme sobre a massa."
   bake: "Asse a {temp} por {time}, até as bordas firmarem e só o centro tremer de leve. Deixe esfriar por {time2} e guarde na geladeira."
   tips: "Tire a torta do forno com o centro ainda mole, pois o recheio termina de firmar ao esfriar. Se assar demais, ela racha."
-pt-PT: { title: Tarte de abóbora americana }
+pt-PT: { title: Tarte de abóbora americana, blind: "Forre uma tarteira de {pan 23} com {o pastry}, cubra com papel vegetal, ponha pesos por cima e leve ao forno durante {time}. Retire o papel e os pesos e deixe cozer durante mais {time2}.", blend: "Deixe amornar {o pumpkin.sg} e {pumpkin.sg=triture-o} com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt}. Deite o creme sobre a massa.", bake: "Leve ao forno a {temp} durante {time}, até as bordas ficarem firmes e só o centro tremer ligeiramente. Deixe arrefecer durante {time2} e guarde no frigorífico.", tips: "Tire a tarte do forno com o centro ainda mole, pois o recheio acaba de solidificar ao arrefecer. Se cozer demasiado, abre fendas." }
 fr:
   title: Pumpkin pie
   aka: [tarte à la citrouille, tarte au potiron sucrée]

@@ -37,6 +37,8 @@ pt:
   simmer: "Junte {o garlic+spice+thyme+beans+stock} e ferva por {time}, amassando um quarto dos grãos para engrossar o caldo."
   mash: "Acerte {o salt} e sirva {o beans} sobre {o rice}."
   tips: "Sirva com {hot-sauce} à parte, para cada um temperar a gosto."
+pt-PT:
+  title: "Feijão com arroz à moda do Luisiana"
 fr:
   title: Riz aux haricots rouges de Louisiane
   fry: "Faites revenir {le sausage+onion+peppers+celery} {time} dans {le oil}, à feu assez vif."

@@ -24,7 +24,7 @@ en:
   mix: "Whisk {the sugar+oil+egg+buttermilk+vinegar} and tint deep red with {the colour}. Sift in {the flour+cocoa+soda} and stir just until smooth."
   bake: "Divide between two lined {pan 22} tins and bake for {time}, until a skewer comes out clean. Cool on a rack for {time2}."
   frost: "Beat {the butter+icing} until pale, then briefly beat in {the cheese}. Level the cakes, then fill and cover them with the icing."
-  tips: "Crumble the trimmings over the top."
+  tips: "Crumble the cake trimmings over the top to decorate."
 es:
   title: "Tarta red velvet"
   aka: [pastel red velvet, torta red velvet, pastel de terciopelo rojo]
@@ -43,6 +43,9 @@ pt:
   bake: "Divida a massa por duas formas forradas de {pan 22} e asse por {time}, até o palito sair limpo. Deixe esfriar por {time2}."
   frost: "Bata {o butter+icing} até obter um creme claro e incorpore {o cheese}. Nivele os bolos com uma faca, recheie com parte do creme e cubra com o restante."
   tips: "Para decorar, esfarele sobre a cobertura as aparas que sobraram dos bolos."
+pt-PT:
+  mix: "Bata {o sugar+oil+egg+buttermilk+vinegar} e tinja a mistura de vermelho vivo com {o colour}. Peneire por cima {o flour+cocoa+soda} e misture só até a massa ficar lisa."
+  frost: "Bata {o butter+icing} até obter um creme claro e incorpore {o cheese}. Nivele os bolos com uma faca, recheie-os com parte do creme e cubra-os com o restante."
 fr:
   title: "Gâteau red velvet"
   mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar}, puis teintez le mélange en rouge vif avec {le colour}. Tamisez par-dessus {le flour+cocoa+soda} et mélangez sans trop travailler la pâte."

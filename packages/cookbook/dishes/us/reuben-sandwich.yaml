@@ -28,6 +28,9 @@ pt:
   build: "Misture {o mayonnaise+ketchup+gherkin} e passe {no bread}. Recheie com {o cheese+beef+sauerkraut}, feche e passe {o butter} por fora."
   toast: "Doure os sanduíches na frigideira, em fogo baixo, por {time} de cada lado, apertando-os, até o pão tostar e {o cheese} derreter."
   tips: "Tampe a frigideira no início, para o recheio aquecer bem."
+pt-PT:
+  build: "Misture {o mayonnaise+ketchup+gherkin} e barre {o bread} com este molho. Recheie as sanduíches com {o cheese+beef+sauerkraut}, feche-as e barre-as por fora com {o butter}."
+  toast: "Aloure as sanduíches na frigideira, em lume brando, durante {time} de cada lado, apertando-as, até o pão tostar e {o cheese} derreter."
 fr:
   title: "Sandwich Reuben"
   build: "Mélangez {le mayonnaise+ketchup+gherkin} et tartinez-en {le bread}. Garnissez avec {le cheese+beef+sauerkraut}, refermez et étalez {le butter} à l'extérieur."
@@ -40,6 +43,6 @@ de:
   tips: "Anfangs einen Deckel auf die Pfanne legen, damit auch die Füllung heiß wird."
 it:
   title: "Sandwich Reuben"
-  build: "Mescolate {il mayonnaise+ketchup+gherkin} e spalmate {sul bread}. Farcite con {il cheese+beef+sauerkraut}, chiudete e ungete l'esterno con {il butter}."
-  toast: "Dorate in padella a fuoco medio-basso {time} per lato, premendo."
-  tips: "All'inizio coprite, così si scalda anche il centro."
+  build: "Mescolate {il mayonnaise+ketchup+gherkin} e spalmate la salsa {sul bread}. Farcite con {il cheese+beef+sauerkraut}, chiudete i sandwich e ungeteli all'esterno con {il butter}."
+  toast: "Dorate i sandwich in padella a fuoco medio-basso, {time} per lato, premendoli con una paletta."
+  tips: "All'inizio della cottura coprite la padella, così si scalda bene anche il ripieno."

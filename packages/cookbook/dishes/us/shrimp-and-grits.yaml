@@ -34,6 +34,9 @@ pt:
   sear: "Derreta o restante {do butter} em fogo médio[ e doure {o bacon}]. Junte {o shrimp+garlic+spice} e salteie por {time}, até {shrimp=ficar/ficarem} {shrimp=rosado}."
   plate: "Junte um pouco de água[ e {o lemon}], raspe o fundo da frigideira para formar um molho e sirva tudo sobre {o grits}.[ Finalize com {o spring-onion}.]"
   tips: "Se encontrar grits de verdade, siga o tempo indicado na embalagem."
+pt-PT:
+  simmer: "Ferva {o water} com {o salt}, junte {o grits} aos poucos e deixe cozer em lume brando durante {time}, mexendo. Misture {o cheddar} e metade {do butter}."
+  tips: "Se encontrar grits autênticos, siga o tempo indicado na embalagem."
 fr:
   title: Crevettes et grits à la mode du Sud
   simmer: "Faites bouillir {le water} avec {le salt}, versez {le grits} en pluie et laissez cuire {time} à feu doux en remuant. Incorporez {le cheddar} et la moitié {du butter}."
@@ -50,5 +53,5 @@ it:
   title: Gamberi e grits
   simmer: "Fate bollire {il water} con {il salt}, versate {il grits} a pioggia e cuocete per {time} a fuoco basso, mescolando. Incorporate {il cheddar} e metà {del butter}."
   sear: "Sciogliete il resto {del butter} a fuoco medio-alto[ e rosolatevi {il bacon}]. Unite {il shrimp+garlic+spice} e saltate per {time}, finché la polpa è opaca."
-  plate: "Deglassate con un goccio d'acqua[ e {il lemon}] e servite {sul grits}.[ Completate con {il spring-onion}.]"
+  plate: "Deglassate con un goccio d'acqua[ e {il lemon}] e servite {il shrimp} con il fondo di cottura {sul grits}.[ Completate con {il spring-onion}.]"
   tips: "Se trovate i veri grits, seguite i tempi della confezione."

@@ -33,6 +33,9 @@ pt:
   sauce: "Baixe o fogo e refogue {o garlic+chilli}, sem deixar dourar. Junte {o wine} e deixe reduzir à metade."
   finish: "Fora do fogo, incorpore {o butter} ao molho. Junte {o shrimp+lemon+parsley} e misture."
   serve: "Sobre {linguine} ou com {bread}."
+pt-PT:
+  sear: "Tempere {o shrimp} com {o salt} e {shrimp=salteie-o} {no oil} durante {time} em lume forte, até {shrimp=ficar/ficarem} {shrimp=opaco}. Reserve."
+  finish: "Fora do lume, incorpore {o butter} no molho. Junte {o shrimp+lemon+parsley} e misture."
 fr:
   title: "Crevettes à l'ail à l'américaine"
   sear: "Assaisonnez {le shrimp} avec {le salt} et {shrimp=saisissez-le} {time} à feu vif dans {le oil}, jusqu'à ce que la chair soit opaque. Réservez."

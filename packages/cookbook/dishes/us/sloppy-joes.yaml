@@ -50,7 +50,7 @@ de:
 it:
   title: Sloppy joes
   brown: "Rosolate {il meat+onion+peppers} {nel oil} per {time} a fuoco medio-alto, mescolando spesso."
-  simmer: "Unite {il ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire per {time}, finché tutto è ben cotto e denso."
+  simmer: "Unite {il ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire per {time}, finché la carne è ben cotta e il sugo è denso."
   fill: "Tostate {il bun} per qualche istante e {bun=farcitelo} con abbondante ripieno."
   tips: "Il ripieno si congela bene: fatene di più."
 variants:

@@ -38,6 +38,9 @@ pt:
   coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o restante {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço na mistura, apertando bem."
   fry: "Frite poucos pedaços de cada vez por {time}, virando-os na metade do tempo, até ficarem dourados e bem cozidos junto ao osso. Escorra sobre uma grade."
   tips: "Espere o óleo voltar à temperatura certa entre uma fritura e outra."
+pt-PT:
+  coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o resto {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço pela mistura, pressionando bem."
+  tips: "Entre cada fritura, espere que o óleo volte à temperatura certa."
 fr:
   title: Poulet frit à l'américaine
   aka: [poulet frit, poulet frit croustillant]

@@ -21,10 +21,10 @@ en:
   title: Spaghetti and meatballs
   aka: [spaghetti with meatballs]
   shape: "Moisten {the breadcrumbs} with {the milk}. Mix in {the meat+egg+parmesan}, then half of {the salt}, and roll into {4 cm} balls."
-  brown: "Brown them in {the oil} in a wide pan over a medium-high heat for {time}, adding {the garlic} at the end."
-  simmer: "Add {the tomato+oregano}, then the remaining {salt}. Half cover and simmer for {time}, until cooked through."
+  brown: "Brown the meatballs in {the oil} in a wide pan over a medium-high heat for {time}, adding {the garlic} at the end."
+  simmer: "Add {the tomato+oregano}, then the remaining {salt}. Partly cover and simmer for {time}, until the meatballs are cooked through."
   toss: "Toss {the spaghetti} with most of the sauce, then spoon the meatballs and the remaining sauce on top."
-  tips: "Roll with wet hands and a light touch to keep them tender."
+  tips: "Roll the meatballs with wet hands and a light touch to keep them tender."
 es:
   title: "{spaghetti} con albóndigas"
   shape: "Humedece {el breadcrumbs} con {el milk}. Añade la mitad {del salt}, mezcla con {el meat+egg+parmesan} y forma albóndigas de {4 cm}."
@@ -40,6 +40,8 @@ pt:
   simmer: "Acrescente {o tomato+oregano} e tempere com o restante {do salt}. Deixe em fogo baixo por {time}, até as almôndegas estarem bem cozidas."
   toss: "Misture {o spaghetti} com a maior parte do molho. Sirva com as almôndegas e o restante do molho por cima."
   tips: "Molde as almôndegas com as mãos molhadas e sem apertar."
+pt-PT:
+  brown: "Aloure-as {no oil} durante {time}, num tacho largo, em lume médio, juntando {o garlic} no final."
 fr:
   title: Spaghettis aux boulettes
   shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}. Mélangez et façonnez des boulettes de {4 cm}."

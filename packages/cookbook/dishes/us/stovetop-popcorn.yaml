@@ -27,6 +27,11 @@ pt:
   test: "Ponha {o oil} e alguns grãos {do kernels} em uma panela grande, tampe e aqueça em fogo médio até eles estourarem."
   pop: "Junte o restante {do kernels} e deixe por {time} com a tampa entreaberta, sacudindo sempre a panela, até os estouros ficarem espaçados."
   season: "Passe logo para uma tigela e misture com {o butter+salt}."
+pt-PT:
+  title: "{Popcorn} no tacho"
+  test: "Ponha {o oil} e alguns grãos {do kernels} num tacho grande, tape e aqueça em lume médio até os grãos rebentarem."
+  pop: "Junte o restante {do kernels} e deixe ao lume durante {time} com a tampa entreaberta, agitando sempre o tacho, até os estalidos ficarem espaçados."
+  season: "Passe logo tudo para uma taça e misture com {o butter+salt}."
 fr:
   title: "{Popcorn} à la casserole"
   test: "Chauffez {le oil} à feu moyen dans une grande casserole couverte, avec quelques grains {de kernels}, jusqu'à ce qu'ils éclatent."

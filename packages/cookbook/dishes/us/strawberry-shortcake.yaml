@@ -15,7 +15,7 @@ items:
 steps: { heat-oven: 220C, dough: "10, during", bake: 14 + 15, fill: 6 }
 en:
   title: "Strawberry shortcake"
-  dough: "Toss {the strawberry} with half of {the sugar}. Rub {the butter} into {the flour+powder+salt}, plus the remaining {sugar}, then stir in {the milk}. Pat out to {2.5 cm} thick and cut into rounds."
+  dough: "Toss {the strawberry} with half of {the sugar} and set aside. Mix {the flour+powder+salt} with the remaining {sugar}, rub in {the butter}, then stir in {the milk}. Pat the dough out to a thickness of {2.5 cm} and cut it into rounds."
   bake: "Bake the rounds on a lined baking tray for {time}, until golden, and cool for {time2}."
   fill: "Whip {the cream} to soft peaks. Split the rounds and fill with the fruit, its syrup and {the cream}."
   tips: "Press the cutter straight down, without twisting, for an even rise."
@@ -31,6 +31,9 @@ pt:
   bake: "Asse em uma assadeira forrada por {time}, até dourar, e deixe esfriar por {time2}."
   fill: "Bata {o cream} até formar picos moles. Corte os discos ao meio e recheie-os com {o strawberry}, a calda que se formou e o creme batido."
   tips: "Aperte o cortador sem girar, para os discos crescerem por igual."
+pt-PT:
+  fill: "Bata {o cream} até formar picos suaves. Corte os discos ao meio e recheie-os com {o strawberry}, a calda que se formou e {o cream} {cream=batido}."
+  tips: "Carregue no cortador sem o rodar, para os discos crescerem por igual."
 fr:
   title: "Shortcake aux fraises"
   dough: "Mélangez {le strawberry} avec la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt}, ainsi que le reste {du sugar}, puis ajoutez {le milk}. Étalez la pâte sur {2.5 cm} d'épaisseur et découpez-y des disques."

@@ -16,7 +16,7 @@ steps: { mix: 10, chill: 1h, heat-oven: 175C, cut: "12, during", bake: 10-12 }
 en:
   title: "Sugar cookies"
   aka: [cut-out cookies, Christmas cookies]
-  mix: "Beat {the butter+sugar} until creamy, then beat in {the egg+vanilla}. Mix in {the flour+powder+salt} and roll {6 mm} thick between sheets of baking paper."
+  mix: "Beat {the butter+sugar} until creamy, then beat in {the egg+vanilla}. Mix in {the flour+powder+salt}, then roll the dough out {6 mm} thick between sheets of baking paper."
   cut: "Cut out shapes and space them on lined trays.[ Press on {the sprinkles}.]"
   bake: "Bake for {time}, until the edges barely colour. Let them firm up on the tray."
   tips: "Cold dough keeps its shape, so chill the scraps before cutting again."
@@ -34,6 +34,8 @@ pt:
   cut: "Corte os biscoitos e disponha-os, bem espaçados, em assadeiras forradas.[ Decore com {o sprinkles}.]"
   bake: "Asse por {time}, até as bordas começarem a corar. Deixe firmar na assadeira."
   tips: "Leve as sobras de massa à geladeira antes de as cortar de novo, para os biscoitos não se deformarem."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até as bordas começarem a corar. Deixe os biscoitos endurecer no tabuleiro."
 fr:
   title: "Biscuits au sucre"
   aka: [sablés à décorer]
@@ -50,7 +52,7 @@ de:
 it:
   title: "Biscotti americani allo zucchero"
   aka: [biscotti da decorare]
-  mix: "Lavorate a pomata {il butter+sugar} e unite {il egg+vanilla}. Incorporate {il flour+powder+salt} e stendete a {6 mm} tra fogli di carta forno."
+  mix: "Lavorate a crema {il butter+sugar} e unite {il egg+vanilla}. Incorporate {il flour+powder+salt} e stendete l'impasto tra due fogli di carta forno, a uno spessore di {6 mm}."
   cut: "Ritagliate i biscotti con le formine e disponeteli ben distanziati su teglie foderate di carta forno.[ Decorate con {il sprinkles}.]"
   bake: "Infornate per {time}, finché i bordi si colorano appena. Fate rassodare sulla teglia."
-  tips: "Raffreddate i ritagli prima di riusarli, così non si deformano."
+  tips: "Fate raffreddare in frigo i ritagli d'impasto prima di riutilizzarli, così i biscotti non si deformeranno."

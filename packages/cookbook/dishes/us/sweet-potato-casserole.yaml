@@ -16,8 +16,8 @@ steps: { boil-until-tender: "20, of potato", heat-oven: "180C, during", mash: 5,
 en:
   title: "Sweet potato casserole"
   mash: "Mash {the potato} with {the butter+sugar+milk+cinnamon+salt} and spread in a {pan 20x30} dish."
-  bake: "Scatter with {the pecan} and bake for {time}, until hot and toasted.[ Add {the marshmallow} for the last few minutes, just until browned.]"
-  tips: "Let the pieces steam dry before mashing, or it will be watery."
+  bake: "Scatter with {the pecan} and bake for {time}, until heated through and toasted on top.[ Add {the marshmallow} for the last few minutes and bake just until browned.]"
+  tips: "Let the pieces steam dry before mashing them, or the mash will be watery."
 es:
   title: "Cazuela americana de {sweet-potato.sg}"
   mash: "Aplasta {el potato} con {el butter+sugar+milk+cinnamon+salt} y extiende el puré en una fuente de {pan 20x30}."
@@ -28,6 +28,9 @@ pt:
   mash: "Amasse {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe em um refratário de {pan 20x30}."
   bake: "Espalhe {o pecan} por cima e asse por {time}, até a superfície tostar.[ Junte {o marshmallow} nos últimos minutos, só para {marshmallow=dourar/dourarem}.]"
   tips: "Depois de escorrer {o potato}, espere o vapor sair antes de amassar, senão o purê fica aguado."
+pt-PT:
+  mash: "Esmague {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe o puré num recipiente de forno de {pan 20x30}."
+  tips: "Depois de escorrer {o potato}, deixe sair o vapor antes de {potato|o|a|os|as} esmagar, senão o puré fica aguado."
 fr:
   title: "Gratin américain de patates douces"
   mash: "Écrasez {le potato} avec {le butter+sugar+milk+cinnamon+salt}, puis étalez la purée dans un plat de {pan 20x30}."

@@ -21,7 +21,7 @@ en:
   dry: "Dry {the bread} on trays in the oven for {time}."
   soften: "Soften {the onion+celery} in {the butter} over a medium heat for {time}, then add {the sage+parsley+salt+pepper}."
   mix: "Toss {the bread} with the softened vegetables in a large bowl, gradually adding {the stock+egg}, until moist but not mushy. Spread in a greased {pan 23x33} dish."
-  bake: "Bake under foil for {time}, then uncovered for {time2}, until crisp on top."
+  bake: "Cover with foil and bake for {time}, then uncover and bake for another {time2}, until crisp on top."
   tips: "You can assemble it the day before and keep it in the fridge until you are ready to bake."
 es:
   title: Relleno de Acción de Gracias

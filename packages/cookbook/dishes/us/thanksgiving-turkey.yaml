@@ -39,6 +39,10 @@ pt:
   roast: "Asse por {time}. Baixe o forno para {temp} e asse por cerca de {time2}, até a carne ficar bem cozida e sair um líquido claro ao furar a coxa."
   gravy: "Deixe a ave descansar por {time}. Enquanto isso, faça o molho: doure {o flour} em um pouco da gordura do assado, junte o líquido da assadeira e o restante {do stock} e deixe engrossar."
   tips: "Se comprar a ave congelada, lembre-se de que ela leva vários dias para descongelar na geladeira."
+pt-PT:
+  cure: "Esfregue {o turkey} com {o salt} e {turkey=deixe-o} no frigorífico, sem tapar, durante pelo menos {time}."
+  dress: "Misture {o butter+sage+pepper} e barre a ave por baixo e por cima da pele. Ponha {o onion} na cavidade e ate as pernas. Deite um terço {do stock} num tabuleiro, encaixe nele uma grelha e ponha a ave por cima."
+  tips: "Se comprar a ave congelada, lembre-se de que demora vários dias a descongelar no frigorífico."
 fr:
   title: Dinde de Thanksgiving
   aka: [dinde de l'Action de grâce]

@@ -15,7 +15,7 @@ steps: { build: 4, toast: 4 }
 en:
   title: "Tuna melt"
   build: "Mix {the tuna+mayonnaise+celery+gherkin}. Spread over half of {the bread}, top with {the cheddar} and close with the other slices. Spread the outsides with {the butter}."
-  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, until golden and melting."
+  toast: "Toast the sandwiches in a frying pan over a medium-low heat for {time} on each side, until the outside is golden and the filling has melted."
   tips: "Press the fish dry first, or the sandwich will be soggy."
 es:
   title: "Tuna melt"
@@ -29,6 +29,8 @@ pt:
   build: "Misture {o tuna+mayonnaise+celery+gherkin}. Monte os sanduíches, recheando {o bread} com essa pasta e {o cheddar}, e passe {o butter} do lado de fora."
   toast: "Doure os sanduíches em uma frigideira, em fogo baixo, por {time} de cada lado, até {o cheddar} derreter."
   tips: "Escorra muito bem o peixe para não encharcar o pão."
+pt-PT:
+  build: "Misture {o tuna+mayonnaise+celery+gherkin}. Monte as sanduíches, recheando {o bread} com esta pasta e {o cheddar}, e barre-as por fora com {o butter}."
 fr:
   title: "Tuna melt"
   aka: [croque au thon]

@@ -19,7 +19,7 @@ en:
   mix: "For the batter, beat {the butter} with {the sugar} until pale, then gradually beat in {the egg} and half of {the vanilla}. Fold in {the flour+baking-powder} alternately with {the milk}."
   bake: "Fill paper cases in a muffin tin a little over halfway and bake for {time}, until springy. Cool on a rack for {time2}."
   frost: "For the icing, beat {the soft+icing} with the remaining {vanilla} until very fluffy and pipe on top."
-  tips: "Decorate only when completely cold, or the topping slides off."
+  tips: "Let the cupcakes cool completely before decorating them, or the topping will slide off."
 es:
   title: Cupcakes de vainilla
   mix: "Bate {el butter} de la masa con {el sugar} hasta que blanquee y añade poco a poco {el egg} y la mitad {del vanilla}. Incorpora {el flour+baking-powder}, alternando con {el milk}."

@@ -14,7 +14,7 @@ en:
   title: "Vanilla milkshake"
   soften: "Let {the icecream} soften for {time} while the glasses chill in the freezer."
   blend: "Blend briefly with {the milk+vanilla}, until just pourable, and fill the glasses.[ Top with {the top}.]"
-  tips: "Long blending warms it and makes it thin."
+  tips: "Do not blend for too long, or the milkshake will warm up and turn thin."
 es:
   title: "Batido de vainilla"
   aka: [malteada, malteada de vainilla]
@@ -27,6 +27,10 @@ pt:
   soften: "Deixe {o icecream} amolecer por {time} enquanto os copos gelam no congelador."
   blend: "Bata {o icecream} rapidamente no liquidificador com {o milk+vanilla} e distribua pelos copos.[ Cubra com {o top}.] Sirva em seguida."
   tips: "Não bata demais, ou a bebida perde a cremosidade e fica rala."
+pt-PT:
+  title: "Batido de baunilha"
+  blend: "Bata {o icecream} rapidamente na liquidificadora com {o milk+vanilla} e distribua pelos copos.[ Cubra com {o top}.] Sirva de imediato."
+  tips: "Não bata demasiado, senão o batido perde a cremosidade e fica líquido."
 fr:
   title: "Milk-shake à la vanille"
   soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."

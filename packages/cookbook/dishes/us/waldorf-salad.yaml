@@ -24,10 +24,12 @@ pt:
   title: Salada Waldorf
   toast: "Toste {o walnut} em uma frigideira seca por {time}, em fogo médio. Deixe esfriar e parta em pedaços."
   mix: "Regue {o apple} com {o lemon}, para que não {apple=escureça/escureçam}. Misture {o celery+grape+mayo} e acerte {o salt}. Junte {o walnut} na hora de servir."
+pt-PT:
+  toast: "Toste {o walnut} numa frigideira sem gordura durante {time}, em lume médio. {walnut=Deixe-o} arrefecer e {walnut=parta-o} em pedaços."
 fr:
   title: Salade Waldorf
   toast: "Faites griller {le walnut} {time} à sec, à feu moyen. Laissez refroidir et concassez."
-  mix: "Arrosez {le apple} avec {le lemon}. Incorporez {le celery+grape+mayo}, rectifiez en {salt} et ajoutez {le walnut} au moment de servir."
+  mix: "Arrosez {le apple} avec {le lemon}. Incorporez {le celery+grape+mayo}, rectifiez l'assaisonnement en {salt} et ajoutez {le walnut} au moment de servir."
 de:
   title: Waldorfsalat
   toast: "{Den walnut} ohne Fett bei mittlerer Hitze {time} rösten. Abkühlen lassen und in grobe Stücke brechen."

@@ -20,7 +20,7 @@ steps: { fry: 7, sear: 2 + 2, build: 3 }
 en:
   title: Uruguayan chivito
   fry: "Heat {the oil} in a large frying pan.[ Crisp {the bacon} and lift out.] Fry {the egg} until the whites are set, and keep warm."
-  sear: "Season {the beef} with {salt} and sear over a high heat for {time}. Turn, top with {the ham+mozzarella} and cover for {time2}, until melted."
+  sear: "Season {the beef} with {salt} and sear over a high heat for {time}. Turn, top with {the ham+mozzarella}, then cover and cook for {time2}, until the topping has melted."
   build: "Split and toast {the roll} and spread with {the mayonnaise}. Stack with {the lettuce+tomato}, then the meat, then {the bacon+egg}."
   serve: "With {fries} and {olive.pl}."
 es:
@@ -36,6 +36,10 @@ pt:
   sear: "Tempere {o beef} com {salt} e sele em fogo alto por {time}. Vire, cubra com {o ham+mozzarella} e tampe a frigideira por {time2}, até {o mozzarella} derreter."
   build: "Abra {o roll} ao meio, toste as metades e espalhe nelas {o mayonnaise}. Recheie com {o lettuce+tomato}, depois com a carne e, por último, com {o bacon+egg}."
   serve: "Com {potato.pl} fritas e {olive.pl}."
+pt-PT:
+  fry: "Aqueça {o oil} numa frigideira grande.[ Aloure {o bacon} e {bacon=retire-o}.] Estrele {o egg} até a clara prender e reserve."
+  sear: "Tempere {o beef} com {salt} e {beef=sele-o} em lume forte durante {time}. {beef=Vire-o}, cubra com {o ham+mozzarella} e tape a frigideira durante {time2}, até {o mozzarella} derreter."
+  build: "Abra {o roll} ao meio, torre as metades e barre-as com {o mayonnaise}. Recheie com {o lettuce+tomato}, depois com a carne e, por último, com {o bacon+egg}."
 fr:
   title: Chivito uruguayen
   fry: "Chauffez {le oil} dans une grande poêle.[ Faites-y dorer {le bacon} et {bacon=réservez-le}.] Faites cuire {le egg} au plat et {egg=gardez-le} au chaud."
@@ -50,7 +54,7 @@ de:
   serve: "Mit {fries} und {olive.pl}."
 it:
   title: Chivito uruguaiano
-  fry: "Scaldate {il oil} in una padella ampia.[ Rosolate {il bacon} e mettete da parte.] Cuocete {il egg} all'occhio di bue e tenete in caldo."
-  sear: "Condite {il beef} con {salt} e scottate {time} a fuoco vivo. Girate, adagiate sopra {il ham+mozzarella} e fate fondere {time2} con il coperchio."
-  build: "Aprite e tostate {il roll}, poi spalmatevi {il mayonnaise}. Farcite con {il lettuce+tomato}, poi la carne e infine {il bacon+egg}."
+  fry: "Scaldate {il oil} in una padella ampia.[ Rosolate {il bacon} e {bacon=mettetelo} da parte.] Cuocete {il egg} all'occhio di bue e {egg=tenetelo} in caldo."
+  sear: "Condite {il beef} con {il salt} e {beef=scottatelo} per {time} a fuoco vivo. Girate la carne, adagiatevi sopra {il ham+mozzarella}, coprite e cuocete per {time2}, finché {il mozzarella} fonde."
+  build: "Aprite e tostate {il roll}, poi spalmatevi {il mayonnaise}. {roll=Farcitelo} con {il lettuce+tomato}, aggiungete la carne e completate con {il bacon+egg}."
   serve: "Con {potato.pl} fritte e {olive.pl}."

@@ -18,10 +18,10 @@ en:
   title: Uruguayan pascualina
   aka: [chard and egg pie]
   wilt: "Blanch {the chard} for {time}, cool, squeeze very dry and chop."
-  mix: "Soften {the onion+bell} in {the oil} for {time}. Off the heat, mix in {the chard+cheese+nutmeg+salt}, then beat about a third of {the egg} and stir into the filling, keeping the rest whole."
+  mix: "Soften {the onion+bell} in {the oil} for {time}. Off the heat, mix in {the chard+cheese+nutmeg+salt}. Beat about a third of {the egg} and stir into the filling, leaving the rest whole for later."
   fill: "Line a {pan 26} tin with just over half {the pastry} and spoon in the filling. Make hollows and crack one of the remaining eggs into each. Cover with the rest of the pastry, crimp and prick."
   bake: "Bake for {time}, until deep golden. Rest for {time2} before cutting."
-  tips: "Wring the leaves in a tea towel, or the base will be soggy."
+  tips: "Wring the leaves out in a tea towel, or the bottom of the pie will be soggy."
 es:
   title: Pascualina
   aka: [torta pascualina uruguaya, tarta de espinaca]
@@ -37,6 +37,10 @@ pt:
   fill: "Forre uma forma de {pan 26} com pouco mais da metade {do pastry} e espalhe o recheio. Abra cavidades com uma colher e quebre nelas os ovos restantes. Cubra com o resto da massa, feche as bordas e fure a superfície com um garfo."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para cortar."
   tips: "Esprema bem {o chard} em um pano, para a massa de baixo não ficar encharcada."
+pt-PT:
+  wilt: "Escalde {o chard} durante {time}, {chard=deixe-o} arrefecer, {chard=esprema-o} bem e {chard=pique-o}."
+  fill: "Forre uma forma de {pan 26} com pouco mais de metade {do pastry} e espalhe o recheio. Abra umas covas com uma colher e parta lá para dentro os ovos restantes. Cubra com o resto da massa, feche as bordas e pique a superfície com um garfo."
+  bake: "Leve ao forno durante {time}, até a tarte ficar bem dourada. Espere {time2} antes de a cortar."
 fr:
   title: Pascualina uruguayenne
   wilt: "Faites blanchir {le chard} {time}, {chard=passez-le} sous l'eau froide, puis {chard=essorez-le} bien et {chard=hachez-le}."

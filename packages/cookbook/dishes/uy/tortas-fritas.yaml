@@ -32,6 +32,8 @@ pt:
   shape: "Abra a massa em discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro de cada um."
   fry: "Frite um disco de cada vez, por {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe logo com {o sugar}.]"
   tips: "O corte evita que as tortas inchem demais e fiquem cruas."
+pt-PT:
+  tips: "O corte evita que as tortas inchem demasiado e fiquem cruas."
 fr:
   title: Tortas fritas
   dough: "Mélangez {le flour+baking-powder+salt}, ajoutez {le fat+water} et pétrissez {time}. Couvrez et laissez reposer {time2}."

@@ -39,6 +39,9 @@ pt:
   filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
   fill: "Abra cada arepa pela lateral, sem separar as metades, e recheie bem."
   tips: "Se as arepas ainda estiverem úmidas por dentro, leve-as ao forno quente por alguns minutos."
+pt-PT:
+  filling: "Entretanto, esmague {o avocado} e {avocado=misture-o} com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
+  fill: "Abra as arepas de lado, sem separar as metades, e recheie-as bem."
 fr:
   title: Arepas reina pepiada
   aka: [arepas vénézuéliennes]

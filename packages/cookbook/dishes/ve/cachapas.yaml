@@ -18,9 +18,9 @@ en:
   title: Cachapas
   aka: [Venezuelan corn pancakes]
   batter: "Blend {the corn+meal+egg+milk+sugar+salt} briefly to make a thick, coarse batter. Rest for {time}."
-  cook: "Grease a pan with a little of {the butter} over a medium heat. Spread a large ladleful {1 cm} thick and cook for {time} a side, until browned in patches."
+  cook: "Grease a pan with a little of {the butter} and set it over a medium heat. For each cachapa, pour in a large ladleful of batter, spread it to a thickness of {1 cm} and cook for {time} on each side, until browned in patches."
   fill: "Spread with the remaining butter, lay {the cheese} on one half and fold over."
-  tips: "Turn only once the top looks dry, or it will break."
+  tips: "Wait until the top looks dry before turning a cachapa, or it will break."
 es:
   title: Cachapas
   batter: "Licúa brevemente {el corn+meal+egg+milk+sugar+salt}: la mezcla debe quedar espesa y con trocitos. Deja reposar {time}."

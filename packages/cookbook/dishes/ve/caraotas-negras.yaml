@@ -34,6 +34,8 @@ pt:
   base: "Enquanto isso, refogue {o onion+sweet+garlic+cumin} {no oil} por {time}, até dourar."
   finish: "Junte o refogado {ao beans}, com {o salt+panela}. Cozinhe sem tampa por {time}, até o caldo engrossar.[ Finalize com {o cilantro}.]"
   tips: "Refogue as sobras até o caldo secar e use-as para rechear arepas."
+pt-PT:
+  boil: "Ponha {o beans} numa panela com {o water}. Ferva em lume forte durante {time} e depois deixe cozer em lume brando durante {time2}, até {beans=ficar/ficarem} {beans=tenro}."
 fr:
   title: Caraotas negras
   boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce que les grains soient tendres."
@@ -48,7 +50,7 @@ de:
   tips: "Reste kann man in der Pfanne braten, bis die Flüssigkeit verdampft ist, und als Füllung für Arepas verwenden."
 it:
   title: Caraotas negras
-  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi lasciate sobbollire per {time2}."
+  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire per {time} a fuoco vivo, poi lasciate sobbollire per {time2}."
   base: "Intanto fate dorare {il onion+sweet+garlic+cumin} {nel oil} per {time}."
-  finish: "Versate in pentola con {il salt+panela} e fate addensare {time} senza coperchio.[ Completate con {il cilantro}.]"
+  finish: "Versate il soffritto nella pentola, unite {il salt+panela} e fate addensare per {time} senza coperchio.[ Completate con {il cilantro}.]"
   tips: "Ripassate gli avanzi in padella per farcire le arepas."

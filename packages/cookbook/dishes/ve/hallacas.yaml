@@ -28,7 +28,7 @@ en:
   colour: "Warm {the oil} gently with {the annatto} in a small pan, until it turns deep orange."
   stew: "Soften {the onion+red-pepper+garlic} in a pot with a quarter of this oil. Add {the beef+pork+wine+caper+salt}, along with a quarter of {the stock}. Cover and simmer gently for {time}, adding a splash of water if the pot dries out, until the meat is cooked through and the sauce is thick. Leave to cool."
   dough: "Knead {the flour} with the rest of {the stock} and the remaining oil to make a soft dough."
-  wrap: "Soften {the leaf} over a flame, cut into squares and grease. Press a ball of dough out thinly on each and add some stew with {the raisin+olive}. Fold closed, wrap in a second piece and tie."
+  wrap: "Soften {the leaf} over a flame, then cut into squares and grease them. Press a ball of dough out thinly on a square and top it with some of the stew and a few of {the raisin+olive}. Fold into a parcel, wrap in a second square and tie with string. Repeat with the remaining dough and filling."
   boil: "Simmer the parcels in a large pot of salted water for {time}, and drain them well before opening."
   tips: "Make the stew a day ahead: it is easier to wrap when cold."
 es:

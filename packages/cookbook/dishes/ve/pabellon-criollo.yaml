@@ -22,10 +22,10 @@ en:
   title: Pabellón criollo
   aka: [Venezuelan shredded beef]
   boil: "Cover {the beef} with water, add half {the salt} and simmer for {time}, until it pulls apart. Shred, keeping the broth."
-  base: "Soften {the onion+bell+garlic+cumin} with the remaining salt in half {the oil} for {time}. Move a third to a small pan."
+  base: "Soften {the onion+bell+garlic+cumin} with the remaining salt in half of {the oil} for {time}. Transfer a third of this mixture to a small pan."
   stew: "Add the meat, {the tomato} and some of the broth to the larger pan, and {the beans} with a little more broth to the small one. Simmer both for {time}, until thick."
   plate: "Fry {the plantain} in the remaining oil for {time} a side, until caramelised. Serve everything side by side."
-  tips: "With a fried {egg.sg} on top it is called “a caballo”."
+  tips: "Topped with a fried {egg.sg}, the dish is known as “pabellón a caballo”."
 es:
   title: Pabellón criollo
   aka: [pabellón venezolano]
@@ -41,6 +41,11 @@ pt:
   stew: "Na panela maior, junte a carne, {o tomato} e duas conchas do caldo. Na menor, junte {o beans} e uma concha do caldo. Deixe as duas no fogo por {time}, até os molhos engrossarem."
   plate: "Doure {o plantain} no óleo restante por {time} de cada lado. Sirva tudo lado a lado."
   tips: "Com um {egg.sg} frito por cima, o prato passa a se chamar “pabellón a caballo”."
+pt-PT:
+  boil: "Cubra {o beef} com água, junte metade {do salt} e deixe cozer durante {time}, até a carne se desfazer. Desfie-a e guarde o caldo."
+  base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} durante {time}. Passe um terço do refogado para um tacho pequeno."
+  stew: "No tacho maior, junte a carne, {o tomato} e duas conchas do caldo. No mais pequeno, junte {o beans} e uma concha do caldo. Deixe os dois ao lume durante {time}, até os molhos engrossarem."
+  tips: "Com um {egg.sg} estrelado por cima, o prato passa a chamar-se “pabellón a caballo”."
 fr:
   title: Pabellón criollo
   boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez la viande et gardez le bouillon."

@@ -36,6 +36,9 @@ pt:
   roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe crescer por {time2} em uma assadeira forrada, com a emenda para baixo."
   bake: "Fure a massa com um garfo, pincele com o resto {do egg} e asse por {time}, até o pão ficar dourado e bem assado."
   tips: "Deixe o pão amornar antes de fatiar, para que não se desfaça."
+pt-PT:
+  bake: "Pique a massa com um garfo, pincele-a com o resto {do egg} e leve ao forno durante {time}, até o pão ficar dourado e bem cozido."
+  tips: "Deixe o pão amornar antes de o cortar, para que não se desfaça."
 fr:
   title: "Pan de jamón (pain de Noël vénézuélien)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."
@@ -51,6 +54,6 @@ de:
 it:
   title: "Pan de jamón venezuelano"
   knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} con metà {del egg} per {time}, finché l'impasto è elastico."
-  roll: "[Rosolate appena {il bacon}. ]Stendete un rettangolo spesso {5 mm} e coprite con {ham+bacon+raisin+olive}. Arrotolate, sigillate le estremità e lasciate lievitare per {time2} su una teglia foderata, con la chiusura sotto."
-  bake: "Bucherellate, spennellate con il resto {del egg} e infornate per {time}, finché il pane è dorato e ben cotto."
-  tips: "Fate intiepidire prima di affettare, così la spirale tiene."
+  roll: "[Rosolate appena {il bacon}. ]Stendete l'impasto in un rettangolo spesso {5 mm} e copritelo con {il ham+bacon+raisin+olive}. Arrotolatelo, sigillate le estremità e lasciatelo lievitare per {time2} su una teglia foderata di carta forno, con la chiusura verso il basso."
+  bake: "Bucherellate il rotolo, spennellatelo con il resto {del egg} e infornatelo per {time}, finché è dorato e ben cotto."
+  tips: "Fate intiepidire il pane prima di affettarlo, così le fette non si apriranno."

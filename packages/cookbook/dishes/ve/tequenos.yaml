@@ -18,9 +18,9 @@ en:
   title: Tequeños
   aka: [Venezuelan cheese sticks]
   dough: "Knead {the flour+sugar+salt+butter+egg+water} for {time}, until smooth. Cover and rest for {time2}."
-  wind: "Roll out {2 mm} thick and cut into strips {2 cm} wide. Wind them around {the cheese}, one per stick, in overlapping spirals, and seal both ends."
+  wind: "Roll the dough out {2 mm} thick and cut it into strips {2 cm} wide. Wind one strip around each stick of {cheese} in an overlapping spiral, and seal both ends."
   fry: "Fry a few at a time for {time}, until golden and blistered, and drain."
-  tips: "Leave no gaps, or the filling leaks into the oil."
+  tips: "Leave no gaps in the dough, or the filling will leak into the oil."
   serve: "With guasacaca."
 es:
   title: Tequeños
@@ -36,6 +36,8 @@ pt:
   fry: "Frite poucos tequeños de cada vez, por {time}, até dourarem, e escorra."
   tips: "Não deixe frestas, ou o recheio escapa para o óleo."
   serve: "Com guasacaca."
+pt-PT:
+  tips: "Não deixe aberturas, senão o recheio sai para o óleo."
 fr:
   title: Tequeños
   dough: "Pétrissez {le flour+sugar+salt+butter+egg+water} {time}. Couvrez et laissez reposer {time2}."

@@ -40,6 +40,9 @@ pt:
   sear: "Salteie {o onion} e a carne {no oil} por {time} em fogo bem alto, só até dourar."
   bowl: "Disponha {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
   tips: "Salteie a carne aos poucos, para dourar sem soltar água."
+pt-PT:
+  bowl: "Distribua {o lettuce+noodles+carrot+mint} por taças. Junte a carne quente[ e {o peanut}] e regue com o molho."
+  tips: "Salteie pouca carne de cada vez, para que aloure sem largar água."
 fr:
   title: "Bò bún"
   aka: [bobun, bo bun au bœuf]

@@ -25,7 +25,7 @@ en:
   aka: [Vietnamese spring rolls]
   fill: "Soak {the noodles+ear} in hot water for {time}, drain well and chop. Mix with {the pork+carrot+shallot+egg+pepper}, plus a little of {the fish}."
   roll: "Barely dampen {the paper.pl}, one at a time. Add a finger-sized line of filling, fold in the sides and roll up tightly."
-  fry: "Fry in batches, well apart, for {time}, until pale gold and cooked through. Stir the remaining {fish} with {the sugar+water+lime} for dipping."
+  fry: "Fry the rolls in batches for {time}, keeping them well apart, until pale gold and cooked through. For the dipping sauce, stir the remaining {fish} with {the sugar+water+lime}."
   crisp: "Heat the oil to {temp} and fry the rolls again for {time}, until crisp."
   tips: "Let the rolls dry a little before frying and they will blister less."
   serve: "Wrapped in {lettuce} with {mint}."
@@ -47,6 +47,11 @@ pt:
   crisp: "Aqueça o óleo a {temp} e frite os rolinhos de novo por {time}, até ficarem crocantes."
   tips: "Deixe os rolinhos secar um pouco antes de os fritar, para formarem menos bolhas."
   serve: "Enrolados em {lettuce} com {mint}."
+pt-PT:
+  title: "Crepes vietnamitas fritos"
+  fill: "Demolhe {o noodles+ear} em água quente durante {time}, escorra e pique tudo. Misture com {o pork+carrot+shallot+egg+pepper} e junte uma colher {do fish}."
+  roll: "Humedeça ligeiramente {o paper.pl}, uma de cada vez. Ponha uma tira de recheio em cada uma, dobre os lados para dentro e enrole bem apertado."
+  fry: "Frite os rolinhos, poucos de cada vez e sem que se toquem, durante {time}, até estarem bem cozinhados. Para o molho, misture o resto {do fish} com {o sugar+water+lime}."
 fr:
   title: "Nems au porc"
   aka: [nems vietnamiens, pâtés impériaux]

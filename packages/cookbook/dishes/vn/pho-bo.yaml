@@ -26,9 +26,9 @@ en:
   aka: [Vietnamese beef noodle soup]
   blanch: "Cover {the bones+brisket} with cold water, bring to the boil and boil briefly. Drain and rinse well."
   char: "Char {the onion+ginger} in a dry pan until blackened in patches, then toast {the anise+cinnamon}."
-  simmer: "Put it all in a clean pot with {the water} and simmer very gently, skimming, for {time}. Lift out the tender meat and chill it. Simmer the broth for {time2} more."
+  simmer: "Put the blanched meat and bones in a clean pot with the charred aromatics, the spices and {the water}. Simmer very gently for {time}, skimming now and then. Lift out the tender meat and chill it. Simmer the broth for {time2} more."
   strain: "Strain, season with {the fish+sugar+salt} and bring back to the boil. Slice the meat thinly."
-  bowl: "Fill warm bowls with {the noodles} and the cooked meat.[ Lay {the steak} on top, raw and paper-thin.] Ladle over the boiling broth and scatter with {the green+cilantro}."
+  bowl: "Fill warm bowls with {the noodles} and the cooked meat.[ Lay the raw, paper-thin slices of {steak} on top.] Ladle the boiling broth into the bowls and scatter with {the green+cilantro}."
   tips: "Never let the pot boil hard, or the broth turns cloudy."
   serve: "With {lime.sg}, {thai-basil} and {chilli.sg}."
 es:
@@ -76,8 +76,8 @@ it:
   aka: [zuppa pho, zuppa vietnamita]
   blanch: "Coprite {il bones+brisket} di acqua fredda e portate a bollore. Scolate e sciacquate bene."
   char: "Abbrustolite {il onion+ginger} in una padella asciutta, poi tostate brevemente {il anise+cinnamon}."
-  simmer: "Mettete tutto in una pentola pulita con {il water} e fate sobbollire piano per {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
-  strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Tagliate la carne a fette sottili."
+  simmer: "Riunite tutto in una pentola pulita con {il water} e fate sobbollire piano per {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite la cottura del brodo per {time2}."
+  strain: "Filtrate il brodo, insaporitelo con {il fish+sugar+salt} e riportatelo a bollore. Tagliate la carne lessa a fette sottili."
   bowl: "Dividete nelle ciotole {il noodles} e la carne lessa.[{?steak} Adagiate sopra la carne cruda, a fettine sottilissime.] Coprite di brodo bollente e completate con {il green+cilantro}."
   tips: "Evitate il bollore forte, che intorbidisce il brodo."
   serve: "Con {lime.sg}, {thai-basil} e {chilli.sg}."

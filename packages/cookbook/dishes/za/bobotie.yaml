@@ -42,6 +42,9 @@ pt:
   fill: "Junte {o bread+chutney+raisin+vinegar+salt} ao refogado e misture. Passe para uma travessa, pressionando bem."
   bake: "Bata {o egg} com o líquido reservado e despeje por cima.[ Decore com {o bay}.] Asse por {time}, até firmar e dourar."
   serve: "Com {rice} cozido com {turmeric}."
+pt-PT:
+  soften: "Demolhe {o bread} {no milk} e {bread=esprema-o}, reservando o líquido."
+  bake: "Bata {o egg} com o líquido reservado e deite por cima.[ Decore com {o bay}.] Leve ao forno durante {time}, até a cobertura ficar firme e dourada."
 fr:
   title: Bobotie
   aka: [gratin de viande sud-africain]

@@ -22,7 +22,7 @@ en:
   title: Bunny chow
   fry: "Brown {the onion+leaf} in {the oil} for {time}. Stir in {the paste+curry+cayenne}, add {the meat} and fry for {time2}."
   simmer: "Add {the tomato+water+salt}, cover and simmer for {time}. Add {the potato} and cook for {time2}, until everything is tender."
-  fill: "Cut {the bread} into one deep block per person and hollow out, leaving a base. Fill with the curry and put the soft centre on top for dipping."
+  fill: "Cut {the bread} into one deep block per person and hollow each one out, leaving a base. Fill with the curry and put the scooped-out centre on top for dipping."
   tips: "Use a square white loaf, unsliced."
 es:
   title: Bunny chow
@@ -36,6 +36,9 @@ pt:
   simmer: "Acrescente {o tomato+water+salt}, tampe e cozinhe por {time}. Junte {o potato} e cozinhe por mais {time2}, até tudo ficar macio."
   fill: "Corte {o bread} em pedaços grandes, um por pessoa, e retire o miolo sem furar o fundo. Recheie com o ensopado e ponha o miolo por cima."
   tips: "Use um pão branco inteiro, não fatiado, dos que são assados em forma."
+pt-PT:
+  fill: "Corte {o bread} em pedaços grandes, um por pessoa, e retire o miolo sem furar o fundo. Recheie-os com o guisado e ponha o miolo por cima."
+  tips: "Use um pão branco inteiro, por fatiar, dos que são cozidos em forma."
 fr:
   title: Bunny chow
   fry: "Dorez {le onion+leaf} {time} dans {le oil}. Ajoutez {le paste+curry+cayenne}, puis {le meat}, et faites revenir {time2}."

@@ -17,7 +17,7 @@ items:
 steps: { syrup: 8 + 4h, dough: "8 + 60, during", plait: 20, heat-frying-oil: "5, 175C, of oil, during", fry: 3-4 + 16 }
 en:
   title: Koeksisters
-  syrup: "Boil {the sugar+water+ginger+lemon} for {time}. Cool, then chill for {time2}."
+  syrup: "For the syrup, boil {the sugar+water+ginger+lemon} for {time}. Cool, then chill for {time2}."
   dough: "Rub {the butter} into {the flour+powder}, add {the milk} and knead until smooth. Rest, covered, for {time2}."
   plait: "Roll out the dough {5 mm} thick and cut it into strips {8 cm} long and {1 cm} wide. Plait the strips in threes, pinching the ends together firmly."
   fry: "Fry a few at a time for {time}, turning, until deep gold. Plunge them straight into the cold syrup, let them soak briefly and drain on a rack."
@@ -38,6 +38,8 @@ pt:
   plait: "Estenda a massa com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Faça tranças com três tiras cada uma e aperte as pontas."
   fry: "Frite poucas tranças de cada vez por {time}, até dourarem bem, e mergulhe-as logo na calda gelada. Espere que absorvam um pouco da calda e deixe-as escorrer sobre uma grade."
   tips: "Mantenha a tigela da calda sobre gelo, para que ela continue bem fria."
+pt-PT:
+  tips: "Mantenha a taça da calda sobre gelo, para que continue bem fria."
 fr:
   title: Koeksisters
   syrup: "Faites bouillir {le sugar+water+ginger+lemon} pendant {time}. Laissez refroidir ce sirop, puis réfrigérez-le {time2}."

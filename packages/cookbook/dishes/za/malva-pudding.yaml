@@ -34,6 +34,10 @@ pt:
   bake: "Asse em um refratário untado de {pan 20x25} por {time}, até ficar bem corado e firme."
   drench: "Aqueça {o cream+butter} com o restante {do sugar}, até {sugar=ele} se dissolver. Fure o pudim quente, regue com essa calda e deixe absorver por {time2}."
   tips: "Regue com a calda aos poucos. Parece demais, mas o pudim quente absorve tudo."
+pt-PT:
+  bake: "Deite a massa num recipiente untado de {pan 20x25} e leve ao forno durante {time}, até o pudim ficar bem corado e firme."
+  drench: "Aqueça {o cream+butter} com o resto {do sugar}, até {sugar=este} se dissolver. Pique o pudim quente, regue-o com esta calda e deixe-o absorvê-la durante {time2}."
+  tips: "Regue com a calda aos poucos. Parece demasiada, mas o pudim quente absorve-a toda."
 fr:
   title: Malva pudding
   mix: "Faites mousser {le egg+jam} avec la moitié {du sugar}. Ajoutez {le milk+vinegar}, puis {le flour+soda}."

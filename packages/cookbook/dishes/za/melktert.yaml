@@ -16,8 +16,8 @@ items:
 steps: { heat-oven: 190C, blind: 15 + 10, thicken: "5 + 5, during", set: 3h }
 en:
   title: South African milk tart
-  blind: "Roll out {the pastry} and line a {pan 23} tart tin with it. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}, until golden."
-  thicken: "Heat {the milk} until steaming and whisk gradually into {the egg+sugar+starch}, beaten together. Return to a medium-low heat and stir for {time2}, until thick and bubbling. Add {the butter+vanilla}."
+  blind: "Roll out {the pastry} and line a {pan 23} tart tin with it. Cover with baking paper, fill with baking beans and bake for {time}, then remove both and bake for {time2} more, until golden."
+  thicken: "Heat {the milk} until steaming. Beat {the egg+sugar+starch} together and gradually whisk in the hot liquid. Return the mixture to the pan and stir over a medium-low heat for {time2}, until thick and bubbling. Add {the butter+vanilla}."
   set: "Pour the filling into the baked shell and dust with {the cinnamon}. Cool, then chill for {time}."
   tips: "Let the filling really bubble, or it will not set. If it turns lumpy, press it through a sieve."
 es:
@@ -32,6 +32,11 @@ pt:
   thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e junte aos poucos, sem parar de bater. Leve ao fogo baixo e mexa por {time2}, até o creme engrossar e borbulhar. Misture {o butter+vanilla}."
   set: "Despeje o creme sobre a massa assada e polvilhe com {o cinnamon}. Deixe esfriar e leve à geladeira por {time}."
   tips: "Deixe o recheio ferver bem, senão não ganha firmeza. Se formar grumos, passe-o por uma peneira."
+pt-PT:
+  blind: "Forre uma forma de {pan 23} com {o pastry}, cubra com papel vegetal, ponha pesos por cima e leve ao forno durante {time}. Retire o papel e os pesos e deixe cozer durante mais {time2}, até dourar."
+  thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e {milk=junte-o} aos poucos, sem parar de bater. Leve a lume brando e mexa durante {time2}, até o creme engrossar e borbulhar. Misture {o butter+vanilla}."
+  set: "Deite o creme sobre a massa cozida e polvilhe com {o cinnamon}. Deixe arrefecer e leve ao frigorífico durante {time}."
+  tips: "Deixe o recheio ferver bem, senão não ganha firmeza. Se formar grumos, passe-o por um passador."
 fr:
   title: Melktert (tarte au lait sud-africaine)
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Couvrez de papier cuisson lesté de billes et faites cuire à blanc {time}, puis retirez le papier et laissez dorer {time2}."
@@ -46,7 +51,7 @@ de:
   tips: "Die Füllung muss richtig aufkochen, sonst wird sie nicht fest. Bilden sich Klümpchen, die Creme durch ein Sieb streichen."
 it:
   title: Melktert (crostata al latte sudafricana)
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete {time} con carta e pesi, poi dorate {time2} senza."
-  thicken: "Sbattete {il egg+sugar+starch}. Scaldate {il milk} e versate a filo. Mescolate {time2} a fuoco medio-basso, finché la crema si addensa e sobbolle. Unite {il butter+vanilla}."
-  set: "Versate nel guscio e spolverate con {il cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
-  tips: "Fate bollire davvero il ripieno, o non si rassoda. Se fa grumi, passatelo al setaccio."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete la base in bianco per {time}, coperta con carta forno e pesi, poi togliete carta e pesi e fatela dorare per {time2}."
+  thicken: "Sbattete {il egg+sugar+starch}. Scaldate {il milk} e {milk=versatelo} a filo sul composto. Cuocete per {time2} a fuoco medio-basso, mescolando, finché la crema si addensa e sobbolle. Unite {il butter+vanilla}."
+  set: "Versate la crema nel guscio e spolveratela con {il cinnamon}. Fate raffreddare la crostata e lasciatela in frigorifero per {time}."
+  tips: "La crema deve arrivare a bollore, altrimenti non si rassoda. Se si formano dei grumi, passatela al setaccio."

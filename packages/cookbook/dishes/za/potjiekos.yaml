@@ -21,7 +21,7 @@ en:
   brown: "Brown {the meat} in {the oil} in a cast-iron pot, over coals or on the hob, for {time}. Add {the onion+coriander+salt} and fry for {time2}."
   simmer: "Add {the wine+tomato}, cover and keep at the gentlest simmer for {time}."
   layer: "Layer {the carrot+potato+squash} on top in that order. Cover and cook for {time}, until tender. Do not stir until you serve."
-  tips: "Listen to the pot: it should only whisper. If it dries out, pour a little hot water down the side."
+  tips: "The stew should simmer so gently that you can barely hear it. If it starts to dry out, pour a little hot water down the inside of the pot."
 es:
   title: Potjiekos
   brown: "Dora {el meat} en {el oil} {time} en una olla de hierro, sobre brasas o al fuego. Añade {el onion+coriander+salt} y rehoga {time2}."
@@ -34,6 +34,8 @@ pt:
   simmer: "Acrescente {o wine+tomato}, tampe e cozinhe em fogo mínimo por {time}."
   layer: "Disponha por cima, em camadas, {o carrot+potato+squash}. Tampe e cozinhe por {time}, até os legumes ficarem macios. Só mexa na hora de servir."
   tips: "Preste atenção ao som da panela: o ensopado deve apenas borbulhar de leve. Se começar a secar, junte um pouco de água quente pela lateral."
+pt-PT:
+  tips: "Preste atenção ao som da panela: o guisado deve apenas borbulhar ligeiramente. Se começar a secar, junte um pouco de água quente junto à parede da panela."
 fr:
   title: Potjiekos
   brown: "Chauffez {le oil} dans une marmite en fonte, sur la braise ou sur la cuisinière, et faites-y dorer {le meat} {time}. Ajoutez {le onion+coriander+salt}, puis faites revenir {time2}."

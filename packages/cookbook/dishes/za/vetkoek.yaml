@@ -14,7 +14,7 @@ steps: { knead: 8, rise: 60, shape: 5 + 15, heat-frying-oil: "5, 170C, of oil, d
 en:
   title: Vetkoek
   knead: "Knead {the flour+yeast+sugar+salt} with {the water} for {time}, until soft and elastic."
-  shape: "With greased hands, shape into {6 cm} balls and flatten to {2 cm}. Rest for {time2}."
+  shape: "With greased hands, shape the dough into {6 cm} balls and flatten them until they are {2 cm} thick. Leave to rest for {time2}."
   fry: "Fry in batches for {time} a side, until deep gold and hollow-sounding. Drain well."
   tips: "Break the first one open: if it is doughy inside, lower the heat and flatten the rest a little more."
   serve: "Split and filled with curried {ground-beef}, or with {apricot-jam}."
