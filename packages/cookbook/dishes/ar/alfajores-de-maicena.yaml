@@ -36,6 +36,10 @@ pt:
   bake: "Estenda a massa com {6 mm} de espessura e corte discos de {5 cm}. Asse em assadeira forrada por {time2}: devem ficar secos, mas claros."
   fill: "Deixe esfriar e una os discos dois a dois com {o dulce}.[ Passe as laterais {no coconut}.]"
   tips: "Os alfajores ficam mais macios depois de uma noite em um pote fechado."
+pt-PT:
+  bake: "Estenda a massa com {6 mm} de espessura e corte discos de {5 cm}. Leve-os ao forno, num tabuleiro forrado, durante {time2}: devem ficar secos, mas claros."
+  fill: "Deixe arrefecer os discos e una-os dois a dois com {o dulce}.[ Passe os lados {no coconut}.]"
+  tips: "Os alfajores ficam mais macios depois de uma noite numa caixa fechada."
 fr:
   title: Alfajores
   dough: "Battez {le butter} avec {le sugar} jusqu'à obtenir un mélange crémeux, puis ajoutez {le yolk+zest}. Tamisez par-dessus {le starch+flour+baking-powder}, puis rassemblez la pâte sans la pétrir."

@@ -34,6 +34,10 @@ pt:
   layer: "Na mesma panela, faça uma camada com {o onion+red-pepper}, outra com a carne e a última com {o potato+tomato}. Tempere cada camada com {o garlic+oregano+salt}."
   simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar macio.[ Junte {o pea} nos minutos finais.]"
   tips: "Sacuda a panela em vez de mexer, para manter as camadas."
+pt-PT:
+  sear: "Sele {o beef} {no oil} num tacho largo e {beef=retire-o}."
+  layer: "No mesmo tacho, faça uma camada com {o onion+red-pepper}, outra com a carne e a última com {o potato+tomato}. Tempere cada camada com {o garlic+oregano+salt}."
+  tips: "Agite o tacho em vez de mexer, para manter as camadas."
 fr:
   title: "Bifes a la criolla"
   sear: "Dans une large cocotte, saisissez {le beef} dans {le oil}, puis {beef=réservez-le}."

@@ -37,6 +37,10 @@ pt:
   bake: "Despeje a massa do pudim na forma e asse em banho-maria por {time}, até que uma faca espetada no meio saia limpa."
   set: "Deixe esfriar, leve à geladeira por {time} e desenforme."
   serve: "Com uma colherada de {dulce-de-leche}."
+pt-PT:
+  steep: "Deixe {o bread} de molho {no milk} durante {time}. {bread=Esmague-o} bem e {bread=bata-o} com {o egg+sugar+vanilla+zest}.[ Junte {o raisin}.]"
+  bake: "Deite a massa do pudim na forma e leve ao forno, em banho-maria, durante {time}, até que uma faca espetada no meio saia limpa."
+  set: "Deixe arrefecer o pudim, leve-o ao frigorífico durante {time} e desenforme-o."
 fr:
   title: Pudding de pain argentin
   steep: "Faites tremper {le bread} {time} dans {le milk}. Écrasez le tout, puis incorporez au fouet {le egg+sugar+vanilla+zest}.[ Ajoutez {le raisin}.]"

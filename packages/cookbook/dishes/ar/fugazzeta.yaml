@@ -28,6 +28,9 @@ pt:
   steep: "Deixe {o onion} de molho em água quente com {o salt} por {time}. Escorra, seque e misture com {o oregano} e metade {do oil}."
   fill: "Unte uma forma de {pan 30} com o resto {do oil}. Estenda nela dois terços {do dough} e espalhe {o mozzarella}. Abra a massa restante até ficar bem fina, cubra o recheio e feche as bordas."
   bake: "Fure a massa de cima, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas {do onion} tostarem. Espere {time2} para cortar."
+pt-PT:
+  steep: "Deixe {o onion} de molho em água quente com {o salt} durante {time}. {onion=Escorra-o}, {onion=seque-o} e {onion=misture-o} com {o oregano} e metade {do oil}."
+  bake: "Fure a massa de cima, cubra-a com {o onion} e leve à parte de baixo do forno durante {time}, até a base ficar estaladiça e as pontas {do onion} tostarem. Espere {time2} antes de cortar."
 fr:
   title: Fugazzeta
   steep: "Faites tremper {le onion} {time} dans de l'eau chaude avec {le salt}. {onion=Égouttez-le}, {onion=séchez-le} et {onion=mélangez-le} avec {le oregano} et la moitié {du oil}."

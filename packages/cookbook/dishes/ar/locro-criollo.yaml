@@ -39,6 +39,8 @@ pt:
   stew: "Acrescente {o pumpkin+chorizo} e cozinhe por {time}, mexendo sempre, até tudo estar bem cozido e o caldo, cremoso. Tempere com {o salt}."
   sauce: "Refogue {o scallion} {no oil} por {time} e, fora do fogo, junte {o paprika+chilli-flakes}. Sirva o locro regado com esse molho."
   tips: "No final do cozimento, o locro gruda com facilidade: raspe o fundo da panela e junte água quente, se for preciso."
+pt-PT:
+  boil: "Ponha {o corn+beans} numa panela grande com {o water}, ferva em lume forte durante {time} e retire a espuma.[ Junte {o pork+bacon}.] Deixe cozer em lume brando durante {time2}."
 fr:
   title: Locro argentin
   steep: "Faites tremper {le corn+beans} {time} dans beaucoup d'eau froide, puis égouttez."

@@ -37,6 +37,11 @@ pt:
   shape: "Estenda a massa com {5 mm} de espessura e corte triângulos longos. Enrole, curve as pontas e disponha as medialunas bem próximas em uma assadeira forrada."
   bake: "Asse por {time}, até dourar. Enquanto isso, faça uma calda, fervendo {o syrup} com o mesmo volume de água. Pincele as medialunas com a calda assim que saírem do forno."
   tips: "Deixe a massa crescer em um lugar apenas morno, senão {o butter} derrete e as camadas se perdem."
+pt-PT:
+  fold: "Achate {o butter} até formar um quadrado e embrulhe-o na massa. Estenda a massa num retângulo comprido e dobre-a em três, como uma carta. Faça isto três vezes ao todo, deixando-a meia hora no frigorífico após cada dobra."
+  shape: "Estenda a massa com {5 mm} de espessura e corte triângulos compridos. Enrole-os, curve as pontas e disponha as medialunas bem próximas num tabuleiro forrado."
+  bake: "Leve ao forno durante {time}, até as medialunas dourarem. Entretanto, faça uma calda, fervendo {o syrup} com o mesmo volume de água. Pincele-as com a calda assim que saírem do forno."
+  tips: "Deixe a massa levedar num local apenas morno, senão {o butter} derrete e as camadas perdem-se."
 fr:
   title: "Medialunas (croissants argentins)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+honey+egg+salt} {time}, jusqu'à obtenir une pâte lisse. Couvrez et réfrigérez {time2}."

@@ -30,6 +30,10 @@ pt:
   soften: "Deixe uma colher de óleo na frigideira e refogue {o onion+ham+pea} por {time} em fogo médio."
   set: "Junte {o egg} e mexa por {time}, só até firmar. Incorpore {o potato} e tempere com {salt}."
   tips: "Sirva na hora, enquanto {o potato} ainda {potato=está/estão} {potato=crocante}."
+pt-PT:
+  fry: "Lave e seque {o potato}. {potato=Frite-o} {no oil}, em lume forte, durante {time}, até {potato=dourar/dourarem} bem, e {potato=escorra-o}."
+  set: "Junte {o egg} e mexa durante {time}, só até {egg=coalhar/coalharem}. Envolva {o potato} e tempere com {salt}."
+  tips: "Sirva de imediato, enquanto {o potato} ainda {potato=está/estão} {potato=estaladiço}."
 fr:
   title: "Revuelto Gramajo"
   fry: "Rincez et séchez {le potato}. {potato=Faites-le} frire {time} dans {le oil} à feu vif, puis {potato=égouttez-le}."

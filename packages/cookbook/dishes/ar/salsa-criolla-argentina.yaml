@@ -30,6 +30,9 @@ pt:
   steep: "Misture {o onion} com {o salt+vinegar} e espere {time} para tirar o ardor."
   mix: "Junte {o red+green+tomato+oregano+oil} e deixe descansar por pelo menos {time}."
   serve: "Com tudo o que sair da churrasqueira."
+pt-PT:
+  steep: "Misture {o onion} com {o salt+vinegar} e espere {time}, para suavizar o sabor."
+  serve: "Com todo o tipo de grelhados."
 fr:
   title: Salsa criolla argentine
   steep: "Mélangez {le onion} avec {le salt+vinegar} et laissez macérer {time}."

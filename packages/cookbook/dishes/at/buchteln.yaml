@@ -38,6 +38,8 @@ pt:
   pack: "Passe os pãezinhos {no dip} {dip=derretido} e disponha-os bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
   bake: "Asse por {time}, até dourar."
   serve: "Mornos, com {custard}."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até os pãezinhos ficarem dourados."
 fr:
   title: Buchteln
   aka: [brioche Buchty]

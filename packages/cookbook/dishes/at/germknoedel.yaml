@@ -39,6 +39,10 @@ pt:
   steam: "Cozinhe os bolinhos no vapor, sobre o papel e afastados uns dos outros, com a panela tampada, por {time}, até crescerem e ficarem firmes. Fure-os logo com um palito, para não murcharem."
   top: "Regue os bolinhos com o restante {do butter}. Misture {o poppy} com o restante {do sugar} e polvilhe por cima."
   tips: "Envolva a tampa em um pano, para que a água não pingue sobre os bolinhos."
+pt-PT:
+  fill: "Divida a massa em porções, uma por pessoa. Achate cada porção, ponha no centro uma colherada {do jam} e feche-a, formando uma bola. Disponha as bolas sobre quadrados de papel vegetal, com a união virada para baixo, tape-as e deixe-as levedar durante {time2}."
+  steam: "Coza os bolinhos a vapor, sobre o papel e afastados uns dos outros, com a panela tapada, durante {time}, até crescerem e ficarem firmes. Fure-os logo com um palito, para não abaterem."
+  top: "Regue os bolinhos com o resto {do butter}. Misture {o poppy} com o resto {do sugar} e polvilhe-os com esta mistura."
 fr:
   title: Germknödel
   aka: [brioches vapeur au pavot]

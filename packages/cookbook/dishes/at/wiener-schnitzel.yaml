@@ -37,6 +37,10 @@ pt:
   fry: "Aqueça {o fat} em uma frigideira funda, até que uma migalha chie ao cair na gordura. Frite um bife por {time}, balançando a frigideira para que a gordura passe por cima dele. Vire-o e deixe por mais {time2}, até ficar dourado e cozido por dentro."
   drain: "Escorra-o em papel absorvente e repita com o resto da carne. Sirva na hora[, com {o lemon}]."
   tips: "Empane só no último momento e use bastante gordura: assim a crosta fica ondulada."
+pt-PT:
+  pound: "Bata {o meat} entre duas folhas de papel vegetal até {meat=ficar/ficarem} com {4 mm} de espessura e {meat=tempere-o} com {o salt}."
+  fry: "Aqueça {o fat} numa frigideira funda, até que uma migalha chie ao cair na gordura. Frite um bife durante {time}, agitando a frigideira para que a gordura passe por cima dele. Vire-o e deixe-o fritar mais {time2}, até ficar dourado e cozinhado por dentro."
+  tips: "Pane a carne só no último momento e use bastante gordura: assim a crosta fica ondulada."
 fr:
   title: Escalope viennoise
   pound: "Aplatissez {le meat} à {4 mm} entre deux feuilles de papier cuisson et assaisonnez avec {le salt}."

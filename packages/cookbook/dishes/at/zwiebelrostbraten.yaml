@@ -41,6 +41,10 @@ pt:
   sauce: "Na mesma frigideira, doure o restante {do onion} por {time}. Junte {o wine+stock} e ferva por {time2}, até o líquido reduzir à metade."
   finish: "Incorpore {o butter} ao molho e aqueça nele a carne por {time}. Na hora de servir, cubra com {o onion} {onion=frito}."
   serve: "Com {potato.pl} salteadas e {gherkin.pl}."
+pt-PT:
+  onions: "Passe dois terços {do onion} {no flour} e {onion=frite-o} aos poucos {no oil}, em lume médio-forte, até {onion=alourar/alourarem}. {onion=Escorra-o} e deixe só um fio de gordura na frigideira."
+  sear: "Divida {o beef} em porções individuais. Bata a carne ligeiramente, faça pequenos cortes nas bordas, tempere-a com {o salt+pepper} e barre-a com {o mustard}. Sele-a durante {time} de cada lado, em lume forte, e reserve."
+  finish: "Incorpore {o butter} no molho e aqueça nele a carne durante {time}. No momento de servir, cubra-a com {o onion} {onion=frito}."
 fr:
   title: Steak aux oignons à la viennoise
   onions: "Passez les deux tiers {du onion} dans {le flour} et faites frire en plusieurs fois dans {le oil}, à feu assez vif. Égouttez et ne gardez qu'un film de gras dans la poêle."

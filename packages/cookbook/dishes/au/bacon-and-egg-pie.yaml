@@ -31,6 +31,10 @@ pt:
   close: "Cubra com o restante {do pastry}, aperte as bordas para fechar, faça alguns cortes na superfície e pincele com {o milk}."
   bake: "Asse na parte de baixo do forno por {time}, até a massa dourar e o recheio firmar. Espere {time2} antes de cortar."
   tips: "Esta torta é fácil de transportar e costuma ser servida fria em piqueniques."
+pt-PT:
+  fill: "Forre uma forma de {pan 20x30} com pouco mais de metade {do pastry} e espalhe {o bacon+onion+pea}. Parta {o egg} por cima, fure as gemas sem mexer e tempere com {pepper}."
+  bake: "Coza na parte de baixo do forno durante {time}, até a massa dourar e o recheio ficar firme. Espere {time2} antes de cortar."
+  tips: "Esta tarte é fácil de transportar e costuma ser servida fria em piqueniques."
 fr:
   title: "Tourte néo-zélandaise aux œufs et au bacon"
   fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."

@@ -26,6 +26,9 @@ pt:
   mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo, despeje na tigela e mexa bem."
   spoon: "Distribua a mistura em forminhas de papel, mexendo-a de vez em quando para incorporar o que se acumula no fundo da tigela."
   tips: "Guarde os docinhos na geladeira, porque amolecem com o calor."
+pt-PT:
+  mix: "Misture {o puffed+cocoa+sugar+coconut} numa tigela grande. Derreta {o fat} em lume brando, {fat=deite-o} na tigela e mexa bem."
+  spoon: "Distribua a mistura por forminhas de papel, mexendo-a de vez em quando para incorporar o que se acumula no fundo da tigela."
 fr:
   title: Croustillants australiens au cacao
   mix: "Mélangez {le puffed+cocoa+sugar+coconut} dans un grand bol. Faites fondre {le fat} à feu doux et enrobez-en le tout."

@@ -34,6 +34,10 @@ pt:
   simmer: "Devolva {o sausage} à panela e cozinhe por {time}, até {sausage=ficar/ficarem} bem {sausage=cozido}. Junte {o pea} e deixe por mais {time2}."
   tips: "Acerte o sal só no fim, pois {o sausage+stock} já têm bastante."
   serve: "Sobre {mashed-potato} ou {rice}."
+pt-PT:
+  brown: "Aloure {o sausage} {no oil} durante {time}, {sausage=retire-o} e {sausage=corte-o} em rodelas grossas."
+  fry: "Refogue {o onion+carrot} na mesma gordura durante {time}. Envolva {o curry+flour} e junte {o stock} aos poucos."
+  simmer: "Volte a pôr {o sausage} no tacho e cozinhe durante {time}, até {sausage=ficar/ficarem} bem {sausage=cozinhado}. Junte {o pea} e deixe cozer mais {time2}."
 fr:
   title: Saucisses au curry à l'australienne
   brown: "Faites dorer {le sausage} {time} dans {le oil}, puis {sausage=retirez-le} de la poêle et {sausage=coupez-le} en tronçons."

@@ -38,6 +38,11 @@ pt:
   bake: "Asse por {time}, até secar por fora, e deixe {time2} no forno desligado."
   top: "Na hora de servir, bata {o cream} até formar picos suaves e espalhe sobre o merengue. Cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
   tips: "Antes de assar, esfregue um pouco do merengue entre os dedos: se ainda sentir os grãos de açúcar, bata mais."
+pt-PT:
+  whisk: "Bata {o white} em castelo. Junte {o sugar} às colheradas e continue a bater até obter um merengue firme, brilhante e sem cristais. Envolva {o cornstarch+vinegar}."
+  bake: "Leve ao forno durante {time}, até o merengue secar por fora, e deixe-o {time2} no forno desligado."
+  top: "No momento de servir, bata {o cream} até obter picos suaves e {cream=espalhe-o} sobre o merengue. Cubra com {o berry+kiwi}.[ Termine com a polpa {do passion-fruit}.]"
+  tips: "Antes de levar a pavlova ao forno, esfregue um pouco do merengue entre os dedos: se ainda sentir os grãos de açúcar, bata mais."
 fr:
   title: Pavlova
   aka: [pavlova aux fruits rouges]

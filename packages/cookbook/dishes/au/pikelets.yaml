@@ -28,6 +28,8 @@ pt:
   fry: "Aqueça uma frigideira em fogo médio, unte-a com {o butter} e ponha nela colheradas de massa. Quando as bolhas estourarem, vire os pikelets e doure o outro lado."
   tips: "Para os pikelets ficarem redondos, deixe a massa cair da ponta da colher. Cubra com um pano os que já estiverem prontos, para não ressecarem."
   serve: "Com {strawberry-jam} e {whipped-cream}."
+pt-PT:
+  mix: "Bata {o egg+milk+flour+sugar} até obter uma massa espessa e lisa."
 fr:
   title: Pikelets
   mix: "Fouettez {le egg+milk+flour+sugar} en une pâte épaisse et lisse."

@@ -31,6 +31,10 @@ pt:
   toast: "Toste {o bread} e regue com {o oil}."
   smash: "Amasse a polpa {do avocado} com {o lemon+salt}, espalhe sobre as torradas e finalize com {o feta+chilli-flakes+pepper}."
   tips: "Não amasse demais {o avocado.sg} e prepare só na hora de servir, para que não escureça."
+pt-PT:
+  toast: "Toste {o bread} e {bread=regue-o} com {o oil}."
+  smash: "Esmague a polpa {do avocado} com {o lemon+salt}, espalhe-a sobre as torradas e termine com {o feta+chilli-flakes+pepper}."
+  tips: "Não esmague demasiado {o avocado.sg} e {avocado.sg=prepare-o} só no momento de servir, para que não escureça."
 fr:
   title: Avocado toast
   aka: [tartine à l'avocat, toast à l'avocat]

@@ -26,6 +26,9 @@ pt:
   boil: "Apare {o asparagus} e cozinhe em água com sal por {time}, até a faca entrar com facilidade na base. Escorra em um pano."
   sauce: "Derreta {o butter} em fogo baixo, junte {o egg} e {egg=amasse-o} com um garfo. Misture {o parsley+nutmeg+salt} e espalhe esse molho sobre {o asparagus}, sem cobrir as pontas."
   tips: "Descasque bem {o asparagus}, começando logo abaixo da ponta."
+pt-PT:
+  boil: "Apare {o asparagus} e {asparagus=coza-o} em água com sal durante {time}, até a faca entrar com facilidade na base. {asparagus=Escorra-o} sobre um pano."
+  sauce: "Derreta {o butter} em lume brando, junte {o egg} e {egg=esmague-o} com um garfo. Junte {o parsley+nutmeg+salt} e espalhe este molho sobre {o asparagus}, sem cobrir as pontas."
 fr:
   title: "Asperges à la flamande"
   boil: "Parez {le asparagus} et {asparagus=faites-le} cuire {time} à l'eau salée, jusqu'à ce que la pointe d'un couteau s'enfonce facilement dans le pied. {asparagus=Égouttez-le} sur un linge."

@@ -32,6 +32,9 @@ pt:
   mix: "Separe {egg|a gema da clara|a gema da clara|as gemas das claras|as gemas das claras}. Bata {egg|a gema|a gema|as gemas|as gemas} com {o flour+yeast+milk+water}. Junte {o butter}. Bata {egg|a clara|a clara|as claras|as claras} em neve com {o salt} e incorpore delicadamente à massa."
   cook: "Despeje uma porção de massa na máquina de waffles untada e bem quente e asse por alguns minutos, até o waffle ficar dourado e crocante. Repita com o restante da massa.[ Polvilhe com {o icing}.]"
   tips: "Deixe os waffles prontos sobre uma grade, pois amolecem se ficarem empilhados."
+pt-PT:
+  mix: "Separe {egg|a gema da clara|a gema da clara|as gemas das claras|as gemas das claras}. Bata {egg|a gema|a gema|as gemas|as gemas} com {o flour+yeast+milk+water}. Junte {o butter}. Bata {egg|a clara|a clara|as claras|as claras} em castelo com {o salt} e {egg|envolva-a|envolva-a|envolva-as|envolva-as} delicadamente na massa."
+  cook: "Deite uma porção de massa na máquina de waffles untada e bem quente e deixe cozer durante alguns minutos, até o waffle ficar dourado e estaladiço. Repita com o resto da massa.[ Polvilhe com {o icing}.]"
 fr:
   title: "Gaufres de Bruxelles"
   aka: [gaufre bruxelloise]

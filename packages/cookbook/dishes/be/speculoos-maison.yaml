@@ -31,6 +31,9 @@ pt:
   cut: "Estenda a massa com {4 mm} de espessura e corte-a em retângulos, ou use moldes de madeira enfarinhados. Disponha os speculoos em assadeiras forradas, deixando espaço entre eles."
   bake: "Asse por {time}, até dourarem por igual, e deixe esfriar sobre uma grade."
   tips: "Os speculoos saem do forno ainda macios e ficam crocantes ao esfriar."
+pt-PT:
+  bake: "Leve ao forno durante {time}, até dourarem por igual, e deixe-os arrefecer sobre uma grelha."
+  tips: "Os speculoos saem do forno ainda macios e ficam estaladiços ao arrefecer."
 fr:
   title: "Spéculoos maison"
   mix: "Crémez {le butter+sugar}, ajoutez {le milk}, puis incorporez {le flour+cinnamon+spice+soda} sans trop travailler la pâte."

@@ -34,6 +34,8 @@ pt:
   mash: "Junte {o potato}, {o milk} e o restante {do butter} e amasse grosseiramente, em fogo baixo. Tempere com {salt+pepper+nutmeg}."
   tips: "Não amasse demais: o stoemp deve ficar rústico, com pedaços de legumes à vista."
   serve: "Com {sausage} ou {bacon}."
+pt-PT:
+  tips: "Não esmague demasiado: o stoemp deve ficar rústico, com pedaços de legumes à vista."
 fr:
   title: Stoemp aux carottes
   aka: [stoemp bruxellois]

@@ -30,6 +30,9 @@ pt:
   fry: "Refogue {o onion} em metade {do butter} por {time} e junte {o rice+carrot}, mexendo."
   simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até a água secar. Deixe descansar por {time2}."
   saute: "Salteie {o pepper+pea+raisin} no resto {do butter} por {time} e misture {ao rice} com um garfo."
+pt-PT:
+  simmer: "Acrescente {o water+salt}, tape e deixe cozer em lume brando durante {time}, até a água secar. Deixe repousar durante {time2}."
+  saute: "Salteie {o pepper+pea+raisin} no resto {do butter} durante {time} e envolva tudo {no rice} com um garfo."
 fr:
   title: Riz à la grecque brésilien
   fry: "Faites fondre {le onion} {time} dans la moitié {du butter}, puis ajoutez {le rice+carrot} en remuant."

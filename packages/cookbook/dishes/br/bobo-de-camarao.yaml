@@ -39,6 +39,11 @@ pt:
   finish: "Junte o creme e {o salt} e mexa até ferver. Ponha {o main} de novo na panela e termine de cozinhar em fogo baixo.[ Finalize com {o cilantro}.]"
   tips: "O bobó engrossa ao descansar: acerte o ponto com água quente."
   serve: "Com {rice}."
+pt-PT:
+  blend: "Retire o fio central {do cassava} e {cassava=triture-o} com {o coconut} e um copo de água quente até obter um creme espesso."
+  sear: "Sele {o main} {no oil} em lume forte durante {time} e {main=reserve-o}. No mesmo tacho, refogue {o onion+garlic+pepper+tomato} durante {time2}, até os legumes se desfazerem."
+  finish: "Junte o creme e {o salt} e mexa até ferver. Volte a pôr {o main} no tacho e deixe acabar de cozinhar em lume brando.[ Polvilhe com {o cilantro}.]"
+  tips: "O bobó engrossa ao repousar: retifique a consistência com água quente."
 fr:
   title: Bobó de crevettes
   aka: [crevettes au manioc]

@@ -36,6 +36,11 @@ pt:
   mix: "Passe para uma tigela, misture {o flour} e, por último, {o powder+aniseed}. A massa é bem líquida."
   bake: "Despeje a massa em uma forma de {pan 24} com furo no meio, bem untada, e asse por {time}, até o bolo dourar e um palito sair limpo."
   tips: "Espalhe cubinhos de {guava-paste} enfarinhados sobre a massa antes de assar."
+pt-PT:
+  title: "Bolo de milho brasileiro"
+  mix: "Passe a mistura para uma tigela, envolva {o flour} e, por último, {o powder+aniseed}. A massa fica bastante líquida."
+  bake: "Deite a massa numa forma de chaminé de {pan 24}, bem untada, e leve ao forno durante {time}, até o bolo dourar e um palito sair limpo."
+  tips: "Espalhe cubinhos de {guava-paste} enfarinhados sobre a massa antes de a levar ao forno."
 fr:
   title: Bolo de fubá
   aka: [gâteau brésilien à la farine de maïs]

@@ -32,6 +32,12 @@ pt:
   cool: "Espalhe em um prato untado, cubra com filme plástico rente ao doce e deixe esfriar por {time}."
   roll: "Com as mãos untadas, enrole bolinhas de {3 cm}[, passe {no sprinkles}] e coloque em forminhas."
   tips: "Para comer com colher, retire do fogo assim que a espátula abrir um caminho no fundo."
+pt-PT:
+  title: "Brigadeiros"
+  cook: "Leve {o milk+cocoa+butter} a lume médio-brando, num tacho de fundo grosso. Mexa sem parar durante cerca de {time}, até a massa se soltar do fundo ao inclinar o tacho."
+  cool: "Espalhe a massa num prato untado, cubra-a com película aderente, rente à superfície, e deixe-a arrefecer durante {time}."
+  roll: "Com as mãos untadas, molde bolinhas de {3 cm}[, passe-as {no sprinkles}] e coloque-as em forminhas."
+  tips: "Para comer o brigadeiro à colher, retire-o do lume assim que a espátula abrir estrada no fundo do tacho."
 fr:
   title: Brigadeiros
   aka: [truffes brésiliennes]

@@ -26,6 +26,10 @@ pt:
   muddle: "Retire o miolo branco {do lime}. Distribua os gomos em copos baixos, junte {o sugar} e amasse com um pilão, só até soltarem o suco."
   stir: "Complete com {ice}, junte {o cachaca} e mexa bem."
   tips: "Esmagar demais a casca deixa a bebida amarga."
+pt-PT:
+  muddle: "Retire o miolo branco {do lime}. Distribua os gomos por copos baixos, junte {o sugar} e esmague-os com um pilão, só até largarem o sumo."
+  stir: "Encha os copos com {ice}, junte {o cachaca} e mexa bem."
+  tips: "Não esmague demasiado a casca, senão a bebida fica amarga."
 fr:
   title: "Caïpirinha"
   muddle: "Retirez la partie blanche au centre {du lime}. Répartissez les quartiers dans des verres bas avec {le sugar} et pilez-les juste assez pour en extraire le jus."

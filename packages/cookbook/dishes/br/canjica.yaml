@@ -35,6 +35,8 @@ pt:
   simmer: "Junte {o milk+coconut+sugar} e cozinhe sem tampa por {time}, mexendo sempre, até ficar cremoso."
   finish: "Retire as especiarias e sirva o doce morno ou bem frio[, com {o peanut}]."
   tips: "O doce fica ainda mais cremoso se for adoçado com {condensed-milk}."
+pt-PT:
+  boil: "Coza {o corn} {no water}, com {o stick+clove}, durante {time}, com a tampa entreaberta, até os grãos ficarem macios e sobrar pouco líquido. Junte mais água se secar antes."
 fr:
   title: Canjica
   aka: [maïs au lait brésilien]

@@ -40,6 +40,13 @@ pt:
   simmer: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne estar quase macia."
   finish: "Junte {o potato+carrot} e cozinhe por {time}, com a tampa entreaberta, até tudo ficar macio e o molho encorpar."
   tips: "Na panela de pressão, a carne leva cerca de meia hora."
+pt-PT:
+  title: "Carne estufada à brasileira"
+  brown: "Tempere {o beef} com {o salt} e {beef=aloure-o} aos poucos {no oil}, em lume forte, durante {time}."
+  base: "Junte {o onion+garlic}, depois {o tomato+annatto+bay}, e refogue durante {time}, raspando o fundo do tacho."
+  simmer: "Acrescente {o water}, tape e cozinhe em lume brando durante {time}, até a carne estar quase tenra."
+  finish: "Junte {o potato+carrot} e cozinhe durante {time}, com a tampa entreaberta, até tudo ficar macio e o molho engrossar."
+  tips: "Na panela de pressão, a carne demora cerca de meia hora."
 fr:
   title: Carne de panela
   aka: [ragoût de bœuf brésilien]

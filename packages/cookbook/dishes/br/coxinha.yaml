@@ -53,6 +53,13 @@ pt:
   shape: "Achate porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
   fry: "Frite poucas coxinhas de cada vez por {time}, até dourarem bem, e escorra em papel absorvente."
   tips: "Feche bem qualquer fenda, senão as coxinhas abrem ao fritar."
+pt-PT:
+  title: "Coxinhas de frango"
+  poach: "Coza {o chicken} {no stock} durante {time}, com o tacho tapado, até {chicken=perder/perderem} o tom rosado. {chicken=Desfie-o} bem e guarde o líquido."
+  dough: "Ferva o líquido que sobrou da cozedura com o resto {do butter}. Junte {o flour} de uma vez e mexa em lume brando durante {time}, até a massa se soltar do tacho. Deixe amornar durante {time2} e amasse até a massa ficar lisa."
+  shape: "Achate porções de massa na palma da mão, recheie-as e feche-as em forma de gota. Passe as coxinhas {no egg} e {no crumbs}."
+  fry: "Frite poucas coxinhas de cada vez durante {time}, até dourarem bem, e escorra-as em papel absorvente."
+  tips: "Feche bem qualquer fenda, senão as coxinhas abrem-se ao fritar."
 fr:
   title: Coxinhas au poulet
   aka: [croquettes de poulet brésiliennes]

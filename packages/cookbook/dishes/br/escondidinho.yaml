@@ -36,6 +36,9 @@ pt:
   mash: "Amasse {o root} ainda {root=quente/quentes}, retirando as fibras duras. Misture {o butter+milk} e tempere com o resto {do salt}."
   bake: "Espalhe metade do purê em uma travessa de forno, ponha o recheio e cubra com o purê restante.[ Polvilhe com {o cheese}.] Asse por {time}, até dourar."
   tips: "Deixe o purê bem cremoso, pois fica mais firme no forno."
+pt-PT:
+  filling: "Aloure {o meat} {no oil} em lume forte. Junte {o onion+garlic+tomato} com metade {do salt} e refogue até o recheio ficar bem cozinhado e sem líquido."
+  mash: "Esmague {o root} ainda {root=quente/quentes}, retirando as fibras duras. Envolva {o butter+milk} e tempere com o resto {do salt}."
 fr:
   title: Escondidinho
   aka: [parmentier brésilien, parmentier de manioc]

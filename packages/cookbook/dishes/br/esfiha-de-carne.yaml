@@ -37,6 +37,9 @@ pt:
   fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Divida a massa em bolinhas, abra-as em discos de {10 cm}, deixando a borda mais alta, e cubra com uma camada fina de recheio."
   bake: "Asse por {time}, até a borda dourar e a carne ficar bem cozida."
   tips: "Esprema bem o recheio para não encharcar a massa."
+pt-PT:
+  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e deixe escorrer num passador. Divida a massa em bolinhas, estenda-as em discos de {10 cm}, deixando a borda mais alta, e cubra-os com uma camada fina de recheio."
+  bake: "Leve ao forno durante {time}, até à borda dourar e a carne ficar bem cozinhada."
 fr:
   title: "Sfihas à la viande"
   knead: "Pétrissez {le flour+yeast+sugar+water+oil} {time} avec la moitié {du salt}."

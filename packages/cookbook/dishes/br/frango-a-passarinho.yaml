@@ -32,6 +32,12 @@ pt:
   fry: "Frite aos poucos, por cerca de {time}, até a carne ficar dourada e bem cozida junto ao osso. Escorra."
   top: "À parte, doure o restante {do garlic} em uma colher do óleo e espalhe sobre a carne[, com {o parsley}]."
   tips: "Corte {o chicken} em pedaços pequenos e do mesmo tamanho, para que cozinhem por dentro enquanto douram."
+pt-PT:
+  title: "Frango à passarinho"
+  marinate: "Tempere {o chicken} com {o lime+salt} e junte metade {do garlic}. Deixe marinar no frigorífico durante {time} e seque bem a carne.[ Polvilhe-a com {o starch}.]"
+  fry: "Frite a carne aos poucos, durante cerca de {time}, até ficar dourada e bem cozinhada junto ao osso. Escorra-a."
+  top: "À parte, aloure o resto {do garlic} numa colher do óleo e {garlic=espalhe-o} sobre a carne[, com {o parsley}]."
+  tips: "Corte {o chicken} em pedaços pequenos e do mesmo tamanho, para que cozinhem por dentro enquanto alouram."
 fr:
   title: "Poulet frit à l'ail à la brésilienne"
   marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Laissez mariner {time} au frais, puis épongez la viande[ et saupoudrez-la {de starch}]."

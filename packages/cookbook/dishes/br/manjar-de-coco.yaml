@@ -32,6 +32,9 @@ pt:
   syrup: "Derreta o restante {do sugar} até dourar. Junte {o water+prune} com cuidado, pois pode respingar, e cozinhe até formar uma calda leve."
   turn: "Desenforme o manjar e regue-o com a calda fria."
   tips: "Não encurte a fervura, senão o manjar não fica firme."
+pt-PT:
+  cook: "Ainda fora do lume, misture {o milk+coconut+starch} com pouco mais de metade {do sugar}. Mexa em lume médio até engrossar, deixe ferver durante alguns minutos e deite o creme numa forma de chaminé, passada por água."
+  syrup: "Derreta o resto {do sugar} até obter um caramelo dourado. Junte {o water+prune} com cuidado, porque pode salpicar, e deixe ferver até formar uma calda leve."
 fr:
   title: "Blanc-manger coco brésilien"
   cook: "Fouettez à froid {le milk+coconut+starch} avec une bonne moitié {du sugar}. Faites épaissir à feu moyen, laissez bouillir quelques minutes et versez dans un moule à savarin mouillé."

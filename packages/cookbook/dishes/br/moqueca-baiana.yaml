@@ -40,6 +40,10 @@ pt:
   simmer: "Regue com {o coconut}, tampe e cozinhe em fogo médio-baixo por {time}, até tudo ficar macio. Balance a panela em vez de mexer, para não desmanchar {o fish}."
   finish: "Junte o resto {do oil} e deixe ferver por {time}.[ Finalize com {o cilantro}.]"
   serve: "Na própria panela, com {rice} e {farofa}."
+pt-PT:
+  layer: "Ponha metade {do oil} num tacho largo e faça camadas com metade {do onion+pepper+tomato}. Disponha {o fish} por cima e cubra com o resto dos legumes."
+  simmer: "Regue com {o coconut}, tape e cozinhe em lume médio-brando durante {time}, até tudo ficar macio. Agite o tacho em vez de mexer, para não desfazer {o fish}."
+  serve: "No próprio tacho, com {rice} e {farofa}."
 fr:
   title: Moqueca de poisson
   aka: [ragoût de poisson brésilien, moqueca de Bahia]

@@ -39,6 +39,11 @@ pt:
   fry: "Unte uma frigideira de {20 cm} e espalhe uma concha pequena de massa. Doure em fogo médio, um minuto de cada lado, e repita."
   bake: "Recheie as panquecas, enrole-as e disponha-as em uma travessa de forno. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
   serve: "Com {rice}."
+pt-PT:
+  title: "Crepes de carne à brasileira"
+  filling: "Aloure {o meat} numa colher {do oil}. Junte {o onion+garlic}. Acrescente o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozinhado e sem líquido."
+  fry: "Unte uma frigideira de {20 cm} e espalhe nela uma concha pequena de massa. Aloure o crepe em lume médio, um minuto de cada lado, e repita até acabar a massa."
+  bake: "Recheie os crepes, enrole-os e disponha-os numa travessa de forno. Cubra-os com o resto {do sauce}[ e {o cheese}] e leve ao forno durante {time}, até borbulhar."
 fr:
   title: Panquecas à la viande
   aka: [crêpes brésiliennes à la viande]

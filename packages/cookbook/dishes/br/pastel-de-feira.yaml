@@ -35,6 +35,10 @@ pt:
   shape: "Abra a massa com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade de cada quadrado, molhe as bordas, dobre e feche com um garfo."
   fry: "Frite um ou dois pastéis de cada vez por {time}, regando com o óleo quente, até dourarem e formarem bolhas. Deixe-os escorrer em pé."
   tips: "Você pode usar qualquer recheio, desde que esteja cozido, frio e sem líquido."
+pt-PT:
+  shape: "Estenda a massa com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} numa metade de cada quadrado, molhe as bordas, dobre a massa e feche-a com um garfo."
+  fry: "Frite um ou dois pastéis de cada vez durante {time}, regando-os com o óleo quente, até dourarem e formarem bolhas. Deixe-os escorrer ao alto."
+  tips: "Pode usar qualquer recheio, desde que esteja cozinhado, frio e sem líquido."
 fr:
   title: Pastel de feira
   aka: [chaussons frits brésiliens]

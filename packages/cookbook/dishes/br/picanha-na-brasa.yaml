@@ -36,6 +36,12 @@ pt:
   rest: "Deixe descansar por {time}, sacuda o excesso de sal e fatie fino, contra a fibra."
   tips: "A gordura que pinga na brasa levanta labaredas; afaste a carne até que elas baixem."
   serve: "Com {farofa} e {rice}."
+pt-PT:
+  fire: "Acenda o grelhador a carvão e espere cerca de {time}, até as brasas se cobrirem de cinza. Deixe um lado com menos calor."
+  cut: "Faça cortes na gordura {do meat} sem atingir a carne. Corte fatias de {4 cm} no sentido da fibra e tempere-as com {o salt}, de preferência grosso."
+  grill: "Aloure a capa de gordura durante {time} no lado menos quente do grelhador. Depois, grelhe a carne sobre as brasas durante {time2} de cada lado, até ficar tostada por fora e rosada no centro."
+  rest: "Deixe a carne repousar durante {time}, sacuda o excesso de sal e corte-a em fatias finas, no sentido contrário ao das fibras."
+  tips: "A gordura que pinga nas brasas levanta labaredas; afaste a carne até baixarem."
 fr:
   title: Picanha au barbecue
   aka: [picanha grillée, barbecue brésilien]

@@ -25,7 +25,7 @@ pt:
   render: "Tempere {o pork} com {o salt}, sem tirar a pele. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo de vez em quando, até a carne ficar cozida por dentro e começar a dourar."
   cool: "Retire os torresmos e deixe-os esfriar e secar por {time}."
   crisp: "Aqueça a gordura a {temp} e frite os torresmos aos poucos por {time}, até a pele inchar e formar bolhas. A gordura espirra muito: use uma tela antirrespingos e mantenha distância. Escorra."
-pt-PT: { title: Torresmos estaladiços }
+pt-PT: { title: Torresmos estaladiços, render: "Tempere {o pork} com {o salt}, sem tirar a pele. {pork=Cozinhe-o} com {o fat} numa panela funda durante {time} em lume brando, mexendo de vez em quando, até a carne ficar cozinhada por dentro e começar a dourar.", crisp: "Aqueça a gordura a {temp} e frite os torresmos aos poucos durante {time}, até a pele inchar e formar bolhas. A gordura salpica muito: use uma rede antissalpicos e mantenha alguma distância. Escorra-os." }
 fr:
   title: Torresmo (grattons brésiliens)
   render: "Frottez {le pork} avec {le salt}, sans retirer la couenne. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."

@@ -38,6 +38,9 @@ pt:
   cook: "Cozinhe o creme em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e se soltar do fundo da panela. Prove antes de pôr {salt}."
   tips: "O vatapá espirra ao engrossar, por isso use uma colher de cabo longo."
   serve: "Com {rice} ou no acarajé."
+pt-PT:
+  steep: "Pique {o bread} e {bread=deixe-o} de molho {no coconut}, com {o water}, durante {time}."
+  tips: "O vatapá salpica ao engrossar, por isso use uma colher de cabo comprido."
 fr:
   title: Vatapá
   steep: "Déchirez {le bread} en morceaux et faites-les tremper {time} dans {le coconut+water}."

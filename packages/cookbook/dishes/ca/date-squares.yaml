@@ -32,6 +32,9 @@ pt:
   layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até ficar esfarelado. Aperte pouco mais da metade dessa massa em uma forma forrada de {pan 20x20}, cubra com a pasta de {date} e espalhe o restante da massa por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
   tips: "Os quadrados ficam mais fáceis de cortar quando o doce está bem frio."
+pt-PT:
+  stew: "Cozinhe {o date+water+lemon} durante {time}, esmagando a fruta até obter uma pasta."
+  layer: "Com a ponta dos dedos, misture {o butter} com {o oats+flour+sugar+soda}, até obter uma massa areada. Calque pouco mais de metade dessa massa numa forma forrada de {pan 20x20}, cubra-a com a pasta de {date} e espalhe o resto da massa por cima."
 fr:
   title: Carrés aux dattes
   stew: "Faites compoter {le date+water+lemon} {time}, en écrasant pour obtenir une purée épaisse."

@@ -30,6 +30,11 @@ pt:
   boil: "Ferva {o beans} {no water} em fogo alto por {time}, em uma panela que vá ao forno. Tampe e cozinhe em fogo baixo por {time2}."
   bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Tampe e asse por {time}, juntando água quente sempre que preciso, para não secar. Destampe e asse por mais {time2}, até o caldo engrossar."
   tips: "Só junte {o syrup} quando os grãos estiverem quase macios, senão eles ficam duros."
+pt-PT:
+  title: "Feijão no forno à moda do Quebeque"
+  boil: "Ferva {o beans} {no water} em lume forte durante {time}, numa panela que possa ir ao forno. Tape e deixe cozer em lume brando durante {time2}."
+  bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Tape e leve ao forno durante {time}, juntando água quente sempre que for preciso, para não secar. Destape e deixe no forno durante mais {time2}, até o caldo engrossar."
+  tips: "Só junte {o syrup} quando {o beans} {beans=estiver/estiverem} quase {beans=cozido}, senão os grãos ficam rijos."
 fr:
   title: "Fèves au lard"
   aka: [bines, fèves au lard à l'érable]

@@ -33,6 +33,9 @@ pt:
   pot: "Passe para potes escaldados e deixe esfriar. Guarde na geladeira por até um mês."
   tips: "Espere alguns dias antes de provar: a acidez diminui com o tempo."
   serve: "Com tourtière ou pâté chinois."
+pt-PT:
+  title: "Ketchup de fruta do Quebeque"
+  pot: "Passe o ketchup para frascos escaldados e deixe-o arrefecer. Guarde-o no frigorífico, onde se conserva até um mês."
 fr:
   title: Ketchup aux fruits
   simmer: "Portez à ébullition {le tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Laissez mijoter {time} à découvert, en remuant surtout à la fin, jusqu'à épaississement."

@@ -34,6 +34,8 @@ pt:
   batter: "Bata {o butter+sugar} e junte {o egg}. Acrescente {o flour+baking-powder+salt}, alternando com {o milk}. Espalhe a massa em uma travessa funda de {pan 23x23}, untada."
   bake: "Despeje a calda quente por cima, sem mexer. Asse por {time}, até a massa ficar dourada e firme. Espere {time2} antes de servir."
   tips: "Ponha uma assadeira por baixo: a calda pode transbordar."
+pt-PT:
+  title: "Pouding chômeur do Quebeque"
 fr:
   title: "Pouding chômeur"
   boil: "Portez {le syrup+cream} à ébullition et réservez."

@@ -44,7 +44,7 @@ pt:
   fry: "Frite {o potato} aos poucos, por {time} de cada vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe com {salt}."
   build: "Distribua {o potato} em pratos fundos, espalhe por cima {o curd} em pedaços e regue com o molho fervente."
   tips: "O queijo deve amolecer sem perder a forma: não o rale."
-pt-PT: { title: Poutine canadiana }
+pt-PT: { title: Poutine canadiana, rinse: "Deixe {o potato} de molho em água fria durante {time} e {potato=seque-o} muito bem.", fry: "Frite {o potato} aos poucos, durante {time} de cada vez, sem {potato=o} deixar alourar. Aqueça o óleo a {temp}, {potato=frite-o} de novo durante {time2}, até {potato=ficar/ficarem} {potato=dourado}, e {potato=polvilhe-o} com {salt}." }
 fr:
   title: "Poutine"
   aka: [poutine maison]

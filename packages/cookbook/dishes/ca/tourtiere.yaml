@@ -43,6 +43,10 @@ pt:
   bake: "Asse na parte baixa do forno por {time}, até dourar bem."
   tips: "A tourtière pode ser congelada já montada, antes de ir ao forno."
   serve: "Com {ketchup} e {pickled-beetroot}."
+pt-PT:
+  title: "Tourtière do Quebeque"
+  simmer: "Junte {o potato+stock+cinnamon+clove+salt+pepper}. Cozinhe em lume brando durante {time}, até o recheio ficar bem cozinhado e quase seco. Deixe arrefecer durante {time2}."
+  bake: "Coza na parte de baixo do forno durante {time}, até a massa ficar bem dourada."
 fr:
   title: "Tourtière"
   aka: [pâté à la viande]

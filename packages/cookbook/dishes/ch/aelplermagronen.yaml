@@ -35,6 +35,10 @@ pt:
   boil: "Enquanto isso, ferva {o potato} por alguns minutos em água com sal, junte {o pasta} e cozinhe até tudo ficar no ponto. Escorra."
   melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte {o potato+pasta}, misture {o cheese} e deixe a panela tampada até {cheese=ele} derreter. Cubra com {o onion}[ e sirva com {o apple}]."
   tips: "Guarde um pouco da água do cozimento para diluir o molho."
+pt-PT:
+  onions: "Frite {o onion} {no butter} durante {time} em lume médio, mexendo de vez em quando, até {onion=ficar/ficarem} bem {onion=dourado}."
+  boil: "Entretanto, coza {o potato} durante alguns minutos em água com sal, junte {o pasta} e deixe cozer até tudo ficar no ponto. Escorra."
+  melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte {o potato+pasta}, envolva {o cheese} e deixe a panela tapada até o queijo derreter. Cubra com {o onion}[ e sirva com {o apple}]."
 fr:
   title: "Macaronis de l'alpage"
   aka: [macaronis du chalet, macaronis de l'armailli]

@@ -37,6 +37,10 @@ pt:
   prove: "Passe a trança para uma assadeira forrada, cubra e deixe descansar por {time}.[ Pincele duas vezes com {o egg}.]"
   bake: "Asse na parte baixa do forno por {time}, até a trança ficar dourada e soar oca quando se bate na base. Deixe esfriar sobre uma grade."
   tips: "Para assar a trança logo de manhã, deixe a massa crescer durante a noite na geladeira."
+pt-PT:
+  prove: "Passe a trança para um tabuleiro forrado, tape-a e deixe-a repousar durante {time}.[ Pincele-a duas vezes com {o egg}.]"
+  bake: "Coza na parte de baixo do forno durante {time}, até a trança ficar dourada e soar a oco quando se bate na base. Deixe arrefecer sobre uma grelha."
+  tips: "Para cozer a trança logo de manhã, deixe a massa levedar durante a noite no frigorífico."
 fr:
   title: "Tresse au beurre"
   aka: [tresse du dimanche, tresse suisse]

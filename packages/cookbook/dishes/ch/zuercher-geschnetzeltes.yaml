@@ -44,6 +44,9 @@ pt:
   finish: "Junte a carne com o líquido que soltou e aqueça em fogo baixo por {time}, até cozinhar por dentro. Finalize com {pepper+parsley}."
   tips: "Depois de juntar a carne, não deixe ferver, senão ela endurece."
   serve: "Com rösti."
+pt-PT:
+  finish: "Junte a carne com o líquido que largou e aqueça em lume brando durante {time}, até ficar cozinhada por dentro. Termine com {pepper+parsley}."
+  tips: "Depois de juntar a carne, não deixe ferver, senão fica rija."
 fr:
   title: "Émincé à la zurichoise"
   aka: [émincé de veau à la zurichoise, émincé zurichois]

@@ -29,7 +29,7 @@ pt:
   bake: "Espalhe a massa em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire-a sobre um pano úmido, tire o papel, enrole-a com o pano e deixe esfriar por {time2}."
   fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe com {o icing}]."
   tips: "Não asse demais, senão a massa racha ao enrolar."
-pt-PT: { title: "Torta enrolada de doce de leite" }
+pt-PT: { title: "Tarte de doce de leite", whisk: "Bata {o egg} com {o sugar} até a mistura triplicar de volume. Peneire {o flour} por cima e envolva delicadamente.", bake: "Espalhe a massa num tabuleiro forrado de {pan 30x40} e leve ao forno durante {time}, até ganhar firmeza. Vire-a sobre um pano húmido, tire o papel, enrole-a com o pano e deixe-a arrefecer durante {time2}.", fill: "Desenrole a torta, barre-a com {o filling} e volte a enrolá-la. Apare as pontas[ e polvilhe com {o icing}].", tips: "Não deixe a massa cozer demasiado, senão estala ao enrolar." }
 fr:
   title: "Brazo de reina (roulé chilien)"
   whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange triple de volume. Tamisez {le flour} et {flour=incorporez-le} délicatement."

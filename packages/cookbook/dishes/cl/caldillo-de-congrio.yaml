@@ -37,6 +37,10 @@ pt:
   simmer: "Acrescente {o potato+stock} e cozinhe por {time}, até os legumes ficarem quase macios."
   poach: "Tempere {o fish} com {salt}, {fish=ponha-o} na panela e cozinhe em fogo baixo por {time}, até o peixe ficar opaco.[ Finalize com {o cream+cilantro}.]"
   tips: "Peça ao peixeiro a cabeça e as espinhas do peixe: elas rendem um ótimo caldo."
+pt-PT:
+  base: "Refogue {o onion+carrot+garlic} {no oil} durante {time}. Junte {o tomato+paprika+wine} e deixe ferver durante {time2}."
+  simmer: "Acrescente {o potato+stock} e deixe cozer durante {time}, até os legumes ficarem quase macios."
+  tips: "Peça ao peixeiro a cabeça e as espinhas do peixe: dão um ótimo caldo."
 fr:
   title: Caldillo de congrio
   base: "Faites fondre {le onion+carrot+garlic} dans {le oil} {time}. Ajoutez {le tomato+paprika+wine} et faites bouillir {time2}."

@@ -42,6 +42,8 @@ pt:
   slice: "Retire a carne e deixe-a descansar enquanto o molho reduz. Corte-a em fatias e aqueça-as no molho."
   tips: "Desfie as sobras para um sanduíche com {avocado.sg}."
   serve: "Com {mashed-potato} ou {spaghetti}."
+pt-PT:
+  braise: "Acrescente {o wine+stock+oregano+bay}. Tape e cozinhe em lume brando durante {time}, virando a carne de vez em quando, até ficar bem tenra."
 fr:
   title: "Carne mechada chilienne"
   stud: "Incisez profondément {le beef} et glissez-y {le garlic} et la moitié {du carrot}. Frottez avec {le salt}."

@@ -36,6 +36,9 @@ pt:
   simmer: "Acrescente {o potato+pumpkin+water+salt}. Tampe e cozinhe por {time}, até os legumes ficarem bem macios."
   mash: "Junte {o corn+pea}, cozinhe por {time} e amasse grosseiramente.[ Frite {o egg} e sirva por cima.]"
   serve: "Com {pickled-onion.pl} ou pebre."
+pt-PT:
+  simmer: "Acrescente {o potato+pumpkin+water+salt}. Tape e deixe cozer durante {time}, até os legumes ficarem bem macios."
+  mash: "Junte {o corn+pea}, cozinhe durante {time} e esmague tudo grosseiramente.[ Estrele {o egg} e {egg=sirva-o} por cima.]"
 fr:
   title: Charquicán
   base: "Faites fondre {le onion+carrot} dans {le oil} {time} avec {le paprika+cumin}.[ Ajoutez {le beef} et {beef=faites-le} cuire complètement.]"

@@ -36,6 +36,12 @@ pt:
   wrap: "Sobreponha as palhas duas a duas e ponha uma porção da pasta no centro. Dobre as laterais e as pontas, formando um pacotinho, e amarre-o no meio."
   boil: "Cozinhe as humitas em água fervente com sal por {time}, até ficarem firmes, e escorra bem."
   tips: "Com grãos bem maduros, as humitas ficam mais firmes. Se a pasta ficar rala, engrosse-a com {polenta}."
+pt-PT:
+  fry: "Refogue {o onion} {no fat} durante {time} e junte {o paprika}. Escalde {o husk}, para {husk=amolecer/amolecerem}."
+  grind: "Debulhe {o corn} e triture os grãos com {o basil} até obter uma pasta espessa. Misture-a com o refogado e {o salt}."
+  wrap: "Sobreponha as palhas duas a duas e ponha uma porção da pasta no centro. Dobre os lados e as pontas, formando um pequeno embrulho, e ate-o ao meio."
+  boil: "Coza as humitas em água a ferver com sal durante {time}, até ficarem firmes, e escorra-as bem."
+  tips: "Com grãos bem maduros, as humitas ficam mais firmes. Se a pasta ficar líquida, engrosse-a com {polenta}."
 fr:
   title: "Humitas chiliennes"
   fry: "Faites fondre {le onion} {time} dans {le fat} et ajoutez {le paprika}. Ébouillantez {le husk} pour les assouplir."

@@ -31,6 +31,8 @@ pt:
   shape: "Faça bolas de {6 cm}, achate-as até ficarem com {2 cm} de espessura e fure-as com um garfo. Disponha-as em uma assadeira, cubra e deixe descansar por {time2}."
   bake: "Asse por {time}, até os pães dourarem de leve e soarem ocos quando se bate na base. Embrulhe-os em um pano, para ficarem macios."
   serve: "Quente, com pebre ou {avocado.sg}."
+pt-PT:
+  shape: "Faça bolas de {6 cm}, achate-as até ficarem com {2 cm} de espessura e fure-as com um garfo. Disponha-as num tabuleiro, tape-as e deixe-as repousar durante {time2}."
 fr:
   title: Pan amasado
   knead: "Mélangez {le flour+yeast+sugar+salt}, ajoutez {le water+fat} et pétrissez {time}, jusqu'à obtenir une pâte ferme et lisse."

@@ -37,6 +37,9 @@ pt:
   thicken: "Triture {o corn+basil} com uma concha do líquido e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso."
   tips: "No verão, prefira {o beans} {beans=fresco}; nesse caso, {beans=cozinhe-o} antes, até os grãos ficarem macios."
   serve: "Com salada chilena."
+pt-PT:
+  thicken: "Triture {o corn+basil} com uma concha do líquido e deite este puré na panela. Cozinhe em lume brando durante {time}, mexendo sempre, até ficar cremoso."
+  tips: "No verão, prefira {o beans} {beans=fresco}; nesse caso, {beans=coza-o} antes, até os grãos ficarem macios."
 fr:
   title: Porotos granados
   base: "Faites fondre {le onion+garlic} dans {le oil} {time} et ajoutez {le paprika}."

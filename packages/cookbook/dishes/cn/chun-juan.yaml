@@ -40,6 +40,12 @@ pt:
   fry: "Frite poucos rolinhos de cada vez por {time}, virando-os, até dourarem. Deixe-os escorrer em pé."
   tips: "Recheio quente ou molhado faz os rolinhos abrirem ao fritar."
   serve: "Com {sweet-and-sour-sauce}."
+pt-PT:
+  title: "Crepes chineses"
+  fill: "Salteie {o pork+mushroom+ginger} em lume forte com uma colher {do oil}. Junte {o cabbage+carrot+soy} e mexa até o recheio ficar cozinhado e seco, o que demora {time} no total. Passe-o para um escorredor e deixe-o arrefecer durante {time2}."
+  roll: "Dissolva {o starch} num pouco de água. Distribua o recheio sobre {o wrapper}, perto de uma das pontas. Enrole a massa até meio, dobre os lados para dentro, acabe de enrolar e cole a ponta com {o starch} {starch=dissolvido}."
+  fry: "Frite poucos crepes de cada vez durante {time}, virando-os, até dourarem. Deixe-os escorrer ao alto."
+  tips: "Se o recheio estiver quente ou húmido, os crepes abrem-se ao fritar."
 fr:
   title: "Pâtés impériaux chinois"
   aka: [rouleaux de printemps frits, rouleaux impériaux]

@@ -35,6 +35,9 @@ pt:
   thicken: "Dissolva {o starch} em um pouco de água fria, misture à sopa e deixe engrossar.[ Despeje {o egg} em fio e espere que {egg=firme/firmem} antes de mexer.]"
   finish: "Fora do fogo, junte {o vinegar+white} e prove: a sopa deve ficar ácida e picante.[ Finalize com {o green}.]"
   tips: "Tempere só no fim: a fervura atenua a acidez e o ardor."
+pt-PT:
+  thicken: "Dissolva {o starch} num pouco de água fria, {starch=junte-o} à sopa e deixe engrossar.[ Deite {o egg} em fio e espere que {egg=coalhe/coalhem} antes de mexer.]"
+  tips: "Tempere só no fim: a fervura atenua a acidez e o picante."
 fr:
   title: "Potage pékinois"
   aka: [soupe aigre-piquante, soupe pékinoise]

@@ -42,6 +42,10 @@ pt:
   finish: "Devolva toda a carne à panela, com {o garlic+ginger}. Junte {o broccoli} e o molho e salteie por {time}, até o molho ficar brilhante."
   tips: "Fatie a carne contra as fibras, para ficar macia."
   serve: "Com {rice}."
+pt-PT:
+  blanch: "Escalde {o broccoli} durante {time} em água a ferver e {broccoli=escorra-o} bem."
+  finish: "Volte a pôr toda a carne no wok, com {o garlic+ginger}. Junte {o broccoli} e o molho e salteie durante {time}, até o molho ficar brilhante."
+  tips: "Corte a carne no sentido contrário ao das fibras, para ficar tenra."
 fr:
   title: "Bœuf sauté au brocoli à la chinoise"
   aka: [bœuf au brocoli, bœuf sauce huître]

@@ -25,6 +25,9 @@ pt:
   boil: "Ferva {o panela+water+cinnamon} por {time}, mexendo, até dissolver."
   finish: "Coe[, junte o suco {do lime}] e sirva quente ou bem gelada."
   tips: "Quebre {o panela} em pedaços antes de levar ao fogo: assim, {panela=ele} se dissolve na metade do tempo."
+pt-PT:
+  boil: "Ferva {o panela+water+cinnamon} durante {time}, mexendo, até {o panela} se {panela=dissolver/dissolverem}."
+  tips: "Parta {o panela} em pedaços antes de {panela=o} levar ao lume: assim, dissolve-se em metade do tempo."
 fr:
   title: "Aguapanela"
   boil: "Faites frémir {le water} avec {le panela+cinnamon} {time} en remuant, jusqu'à ce que {le panela} {panela|soit dissous|soit dissoute|soient dissous|soient dissoutes}."

@@ -28,6 +28,8 @@ pt:
   knead: "Triture bem {o cheese} e amasse com {o flour+egg+butter+sugar+powder+salt} até obter uma massa macia e lisa."
   bake: "Faça bolas de {5 cm}, coloque-as em uma assadeira forrada e achate-as de leve. Asse por {time}, até crescerem e dourarem."
   tips: "Se a massa rachar, junte uma colher de água."
+pt-PT:
+  knead: "Triture bem {o cheese} e {cheese=amasse-o} com {o flour+egg+butter+sugar+powder+salt} até obter uma massa macia e lisa."
 fr:
   title: "Almojábanas"
   knead: "Mixez finement {le cheese}, puis {cheese=pétrissez-le} avec {le flour+egg+butter+sugar+powder+salt}, jusqu'à obtenir une pâte souple et lisse."

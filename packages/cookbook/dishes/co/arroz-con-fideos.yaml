@@ -29,6 +29,11 @@ pt:
   boil: "Junte {o rice+onion}, depois {o water+salt}, e ferva sem tampa até surgirem furos na superfície."
   steam: "Tampe, cozinhe em fogo baixo por {time} e solte com um garfo."
   tips: "Não pare de mexer enquanto doura {o noodles}, porque os fios queimam em segundos."
+pt-PT:
+  toast: "Parta {o noodles} em pedaços curtos e {noodles=aloure-o} {no oil} durante {time} em lume médio, mexendo."
+  boil: "Junte {o rice+onion}, depois {o water+salt}, e deixe ferver sem tampa até surgirem furos na superfície."
+  steam: "Tape, deixe cozer em lume brando durante {time} e solte {o rice} com um garfo."
+  tips: "Não pare de mexer enquanto aloura {o noodles}, porque os fios se queimam em segundos."
 fr:
   title: Riz colombien aux vermicelles
   toast: "Brisez {le noodles} et faites brunir {time} dans {le oil} à feu moyen, en remuant."

@@ -32,6 +32,9 @@ pt:
   dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem fendas, e faça bolas de {3 cm}."
   fry: "Frite poucos bolinhos de cada vez, por {time}, até dourarem; eles giram sozinhos no óleo. Retire-os e deixe escorrer."
   tips: "Controle a temperatura e mantenha distância, pois os bolinhos estouram em óleo muito quente. Faça um teste com uma bolinha de massa: ela deve afundar e subir em cerca de dez segundos."
+pt-PT:
+  fry: "Frite poucos bolinhos de cada vez, durante {time}, até dourarem; viram-se sozinhos no óleo. Retire-os e deixe-os escorrer."
+  tips: "Controle a temperatura e mantenha distância, pois os bolinhos rebentam em óleo muito quente. Faça um teste com uma bolinha de massa: deve ir ao fundo e subir ao fim de cerca de dez segundos."
 fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."

@@ -27,6 +27,8 @@ pt:
   soften: "Refogue {o scallion+garlic} {no oil} em fogo médio por {time}."
   reduce: "Junte {o tomato+cumin+salt} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o molho ficar espesso e brilhante."
   serve: "Sobre patacones ou arepas, ou como base de ensopados."
+pt-PT:
+  serve: "Sobre patacones ou arepas, ou como base de guisados."
 fr:
   title: Hogao
   soften: "Faites fondre {le scallion+garlic} dans {le oil} {time} à feu moyen."

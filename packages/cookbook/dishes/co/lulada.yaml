@@ -25,6 +25,9 @@ pt:
   crush: "Corte {o lulo} ao meio, passe a polpa para uma jarra e amasse com um garfo, deixando pedaços."
   stir: "Junte o suco {do lime}, {o water+sugar}. Mexa até {o sugar} se dissolver, acrescente {o ice} e sirva com uma colher."
   tips: "Não bata no liquidificador: a graça desta bebida está nos pedacinhos de fruta."
+pt-PT:
+  crush: "Corte {o lulo} ao meio, passe a polpa para um jarro e esmague-a com um garfo, deixando pedaços."
+  tips: "Não use a liquidificadora: a graça desta bebida está nos pedacinhos de fruta."
 fr:
   title: "Lulada"
   crush: "Ouvrez {le lulo}, videz la pulpe dans un pichet et écrasez-la à la fourchette en laissant des morceaux."

@@ -28,6 +28,8 @@ pt:
   stew: "Leve ao fogo {o apple+water+lemon+cinnamon}. Quando ferver, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a fruta se desfazer."
   mash: "[Retire {o cinnamon}. ]Amasse ou triture a fruta até obter um purê liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
   tips: "O purê fica mais saboroso se misturar {apple.pl} de variedades ácidas e doces."
+pt-PT:
+  mash: "[Retire {o cinnamon}. ]Esmague ou triture a fruta até obter um puré liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
 fr:
   title: "Compote de pommes maison"
   aka: [purée de pommes]

@@ -48,6 +48,11 @@ pt:
   custard: "Enquanto isso, prepare o recheio: leve {o base+powder+sweet} ao fogo médio e mexa até ferver e engrossar. Cubra com filme plástico, encostando-o no creme, e deixe esfriar."
   fill: "Bata {o cream} em ponto firme. Mexa bem o recheio frio e incorpore {o cream}. Corte o bolo ao meio na horizontal e espalhe o recheio sobre a base. Divida a parte de cima em fatias e coloque-as sobre o recheio."
   tips: "Com a parte de cima já cortada, o recheio não escapa na hora de servir."
+pt-PT:
+  knead: "Amasse {o flour+milk+yeast+sugar+butter+salt} durante {time}, até obter uma massa lisa."
+  top: "Estenda a massa numa forma forrada de {pan 26}. Para a cobertura, ferva rapidamente {o fat+honey}, junte {o almond}, deixe amornar e espalhe a mistura sobre a massa. Deixe levedar durante {time2}."
+  custard: "Entretanto, prepare o recheio: leve {o base+powder+sweet} a lume médio e mexa até ferver e engrossar. Cubra o creme com película aderente, rente à superfície, e deixe-o arrefecer."
+  fill: "Bata {o cream} até {cream=ficar/ficarem} {cream=firme}. Mexa bem o recheio frio e envolva nele {o cream}. Corte o bolo ao meio na horizontal e espalhe o recheio sobre a base. Divida a parte de cima em fatias e coloque-as sobre o recheio."
 fr:
   title: Nid d'abeille
   aka: [gâteau nid d'abeille]

@@ -34,6 +34,10 @@ pt:
   bake: "Ponha {o apple} em uma travessa pequena, distribua {o butter} sobre o recheio e recoloque as tampas. Despeje {o juice} na travessa e asse por {time}, até a polpa ficar macia."
   tips: "Faça um corte superficial em volta de cada fruta, para a casca não rachar no forno."
   serve: "Ainda quentes, com {custard}."
+pt-PT:
+  fill: "Corte uma tampa no topo {do apple} e retire o caroço sem furar a base. Misture {o almond+raisin+marzipan+honey+cinnamon} e recheie {o apple} com esta mistura."
+  bake: "Ponha {o apple} numa travessa pequena, distribua {o butter} sobre o recheio e volte a pôr as tampas. Deite {o juice} na travessa e leve ao forno durante {time}, até a polpa ficar macia."
+  tips: "Faça um corte superficial à volta de cada peça de fruta, para a casca não rachar no forno."
 fr:
   title: Pommes au four à l'allemande
   aka: [pommes farcies au four]

@@ -38,6 +38,10 @@ pt:
   fry: "Enquanto isso, doure {o sausage} no restante {do oil} por {time}, em fogo médio, até {sausage=ficar/ficarem} bem {sausage=cozido} por dentro."
   dish: "Corte {o sausage} em rodelas grossas, cubra com o molho e polvilhe com o resto {do curry}."
   serve: "Com {fries}."
+pt-PT:
+  soften: "Refogue {o onion} em metade {do oil} durante {time}. Junte a maior parte {do curry} e mexa até libertar o aroma."
+  fry: "Entretanto, aloure {o sausage} no resto {do oil} durante {time}, em lume médio, até {sausage=ficar/ficarem} bem {sausage=cozinhado} por dentro."
+  dish: "Corte {o sausage} em rodelas grossas, cubra-as com o molho e polvilhe com o resto {do curry}."
 fr:
   title: Currywurst
   aka: [saucisse au curry]

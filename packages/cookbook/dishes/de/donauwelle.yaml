@@ -50,6 +50,9 @@ pt:
   spread: "Bata {o fat} do recheio até clarear e junte o creme às colheradas. Espalhe sobre o bolo e leve à geladeira por {time2}."
   glaze: "Derreta {o chocolate} com {o oil} e deixe amornar. Espalhe sobre o creme e desenhe ondas com um garfo. Deixe firmar por {time2}."
   tips: "O creme e {o fat} devem estar à mesma temperatura, senão o recheio talha."
+pt-PT:
+  custard: "Entretanto, misture {o powder} com o resto {do milk+sugar} e leve ao lume, mexendo, até ferver e engrossar. Cubra o creme com película aderente, rente à superfície, e deixe-o chegar à temperatura ambiente."
+  spread: "Bata {o fat} do recheio até {fat=ficar/ficarem} {fat=esbranquiçado} e junte o creme às colheradas. Espalhe sobre o bolo e leve ao frigorífico durante {time2}."
 fr:
   title: Donauwelle
   aka: [vagues du Danube]

@@ -40,6 +40,11 @@ pt:
   bake: "Asse por {time}, despeje {o stock} ao redor e asse por mais {time2}, regando, até cozinhar por completo, sem partes rosadas."
   sauce: "Deixe descansar por {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva com a carne fatiada."
   serve: "Com {mashed-potato}, {pea} e {carrot.pl}."
+pt-PT:
+  title: "Rolo de carne alemão"
+  mix: "Deixe {o roll} de molho em água e {roll=esprema-o}. {roll=Amasse-o} com {o meat+onion+egg+mustard+paprika+salt+pepper} até a mistura ficar homogénea."
+  bake: "Leve ao forno durante {time}, deite {o stock} à volta e deixe assar mais {time2}, regando de vez em quando, até a carne estar bem cozinhada, sem partes rosadas."
+  sauce: "Deixe o rolo repousar durante {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva-o com a carne cortada em fatias."
 fr:
   title: Pain de viande à l'allemande
   mix: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+mustard+paprika+salt+pepper} jusqu'à ce que la farce colle."

@@ -36,6 +36,10 @@ pt:
   shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até a mistura ficar homogênea. Com as mãos molhadas, molde discos de {2 cm} de altura."
   fry: "Frite os bolinhos no restante {do oil} por {time}, em fogo médio. Vire-os e frite por mais {time2}, até cozinharem por completo, sem partes rosadas."
   tips: "Só vire os bolinhos depois que formarem uma crosta, para que não se desfaçam."
+pt-PT:
+  shape: "Esprema o pão e amasse-o com {o meat+onion+egg+mustard+marjoram+salt+pepper} até a mistura ficar homogénea. Com as mãos molhadas, molde discos de {2 cm} de altura."
+  fry: "Frite os discos de carne no resto {do oil} durante {time}, em lume médio. Vire-os e frite-os mais {time2}, até ficarem bem cozinhados, sem partes rosadas."
+  tips: "Só vire os discos de carne depois de formarem uma crosta, para que não se desfaçam."
 fr:
   title: Frikadellen
   aka: [boulettes allemandes, fricadelles allemandes]

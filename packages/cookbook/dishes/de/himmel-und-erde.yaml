@@ -34,6 +34,11 @@ pt:
   fry: "Doure {o onion} em metade {do butter} por {time}, em fogo médio.[ {onion=Afaste-o} para a borda da frigideira e doure {o pudding} dos dois lados, até cozinhar por completo.]"
   mash: "Amasse {o potato} com {o milk} e o resto {do butter} e tempere com {o salt}. Misture de leve com a fruta e cubra com {o onion+pudding}."
   tips: "Prefira uma variedade ácida de {apple.sg}, para o prato não ficar doce demais."
+pt-PT:
+  stew: "Entretanto, cozinhe {o apple} com {o sugar} e um pouco de água durante {time}, com o tacho tapado, até a fruta ficar macia, sem se desfazer."
+  fry: "Aloure {o onion} em metade {do butter} durante {time}, em lume médio.[ {onion=Afaste-o} para a borda da frigideira e aloure {o pudding} dos dois lados, até {pudding=ficar/ficarem} bem {pudding=cozinhado}.]"
+  mash: "Esmague {o potato} com {o milk} e o resto {do butter} e tempere com {o salt}. Envolva delicadamente a fruta no puré e cubra-o com {o onion+pudding}."
+  tips: "Prefira uma variedade ácida de {apple.sg}, para o prato não ficar demasiado doce."
 fr:
   title: Himmel und Erde
   aka: [ciel et terre]

@@ -39,6 +39,9 @@ pt:
   veg: "Cozinhe {o carrot+celeriac+leek} no caldo por {time}, até os legumes ficarem macios.[ Na metade do tempo, junte {o pasta}.]"
   finish: "Junte de novo a carne, aqueça bem e finalize com {o pepper+parsley}."
   tips: "Comece com água fria e evite a fervura forte, para o caldo ficar límpido."
+pt-PT:
+  simmer: "Leve {o chicken+onion+bay+water+salt} ao lume até ferver e retire a espuma. Deixe cozer durante {time2} em lume brando, com a tampa entreaberta, até a carne ficar bem cozida e se soltar do osso."
+  veg: "Coza {o carrot+celeriac+leek} no caldo durante {time}, até os legumes ficarem macios.[ A meio do tempo, junte {o pasta}.]"
 fr:
   title: Soupe de poule à l'allemande
   simmer: "Mettez {le chicken+onion+bay+water+salt} dans une marmite, portez lentement à ébullition et écumez. Laissez à peine frémir {time2} à demi couvert, jusqu'à ce que la chair soit cuite à cœur et se détache des os."

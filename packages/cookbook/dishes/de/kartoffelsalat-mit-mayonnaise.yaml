@@ -32,6 +32,8 @@ pt:
   dress: "Misture {o mayo+yogurt+mustard+salt+pepper} com um pouco do líquido {do gherkin}."
   fold: "Junte ao molho {o potato+gherkin+onion} e misture com cuidado.[ Pique {o egg} e {egg=acrescente-o} à salada.]"
   serve: "Com {frankfurter.pl}, como se faz na Alemanha na véspera de Natal."
+pt-PT:
+  slice: "Deixe arrefecer {o potato} durante {time}, {potato=descasque-o} e {potato=corte-o} às rodelas."
 fr:
   title: Salade de pommes de terre allemande à la mayonnaise
   slice: "Laissez refroidir {le potato} {time}, puis {potato=pelez-le} et {potato=coupez-le} en rondelles."

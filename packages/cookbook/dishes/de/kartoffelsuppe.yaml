@@ -35,6 +35,9 @@ pt:
   simmer: "Junte {o potato+stock+marjoram}, tampe e cozinhe por {time}, até tudo ficar macio."
   finish: "Amasse cerca de metade dos legumes na própria panela e tempere com {salt+pepper+nutmeg}.[ Aqueça {o sausage} na sopa.]"
   tips: "Amasse os legumes à mão: se for batida no liquidificador, a sopa fica pegajosa."
+pt-PT:
+  simmer: "Junte {o potato+stock+marjoram}, tape e deixe cozer durante {time}, até tudo ficar macio."
+  tips: "Esmague os legumes à mão: se for triturada na liquidificadora, a sopa fica pegajosa."
 fr:
   title: Soupe de pommes de terre à l'allemande
   sweat: "Faites suer {le leek+carrot+celeriac} {time} dans {le butter}, à feu moyen."

@@ -36,6 +36,10 @@ pt:
   braise: "Ponha a carne por cima, tampe e deixe {time} em fogo baixo, até cozinhar por completo. Retire as especiarias."
   tips: "A carne já é curada: prove antes de juntar {salt}."
   serve: "Com {mashed-potato} e {mustard}."
+pt-PT:
+  brown: "Aloure ligeiramente {o pork} {no fat} durante {time}, num tacho largo, e {pork=reserve-o}."
+  kraut: "No mesmo tacho, refogue {o onion+apple} durante {time}. Junte {o kraut+juice+bay+juniper}, tape e cozinhe durante {time2}."
+  braise: "Ponha a carne por cima, tape e deixe cozinhar durante {time} em lume brando, até ficar bem cozinhada. Retire as especiarias."
 fr:
   title: Kassler à la choucroute
   brown: "Faites blondir {le pork} {time} en cocotte dans {le fat} et réservez."

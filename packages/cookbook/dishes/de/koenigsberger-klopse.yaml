@@ -42,6 +42,10 @@ pt:
   sauce: "Cozinhe {o flour} {no butter} sem dourar, junte pouco mais de metade do caldo, mexendo sempre, e ferva por {time}."
   finish: "Acrescente {o cream+caper+lemon} e aqueça as almôndegas no molho."
   tips: "Uma colherada do líquido da conserva realça o sabor do molho."
+pt-PT:
+  shape: "Demolhe {o roll} em água e {roll=esprema-o}. {roll=Amasse-o} com {o meat+onion+egg+anchovy+salt} e molde almôndegas de {5 cm}."
+  poach: "Coza as almôndegas {no stock} durante {time}, sem deixar ferver, até estarem cozidas por dentro, e retire-as."
+  sauce: "Cozinhe {o flour} {no butter} sem deixar alourar, junte pouco mais de metade do caldo, mexendo sempre, e deixe ferver durante {time}."
 fr:
   title: Boulettes de Königsberg
   aka: [boulettes sauce aux câpres]

@@ -40,6 +40,11 @@ pt:
   braise: "Doure bem os rolinhos {no oil} por {time}. Junte as folhas picadas e {o stock}, tampe e deixe por {time2} em fogo baixo, até o recheio cozinhar por completo."
   sauce: "Retire os rolinhos. Junte ao molho {o starch} {starch=dissolvido} em água fria e ferva por {time}, até engrossar."
   tips: "Deixe os rolinhos dourarem bem, pois isso dá mais sabor ao molho."
+pt-PT:
+  roll: "Amasse {o meat+crumbs+egg+onion+mustard+caraway+salt}. Sobreponha as folhas escaldadas duas a duas e ponha uma porção de recheio no centro. Dobre os lados, enrole as folhas e ate os rolinhos."
+  braise: "Aloure bem os rolinhos {no oil} durante {time}. Junte as folhas picadas e {o stock}, tape e deixe estufar durante {time2} em lume brando, até o recheio estar bem cozinhado."
+  sauce: "Retire os rolinhos. Junte ao molho {o starch} {starch=dissolvido} em água fria e deixe ferver durante {time}, até engrossar."
+  tips: "Deixe alourar bem os rolinhos, pois isso dá mais sabor ao molho."
 fr:
   title: Roulades de chou à l'allemande
   aka: [feuilles de chou farcies]

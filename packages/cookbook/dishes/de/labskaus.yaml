@@ -33,6 +33,10 @@ pt:
   mash: "Amasse {o potato} grosseiramente e misture com {o beef+beet+pepper}. Junte um pouco do líquido {do gherkin}, até a mistura ficar cremosa, e aqueça bem."
   eggs: "Frite {o egg} no restante {do butter} por {time} e {egg=ponha-o} sobre o labskaus. Sirva com {o gherkin+herring}."
   tips: "Prove antes de acrescentar sal, porque a carne e as conservas já são salgadas."
+pt-PT:
+  fry: "Entretanto, refogue {o onion} em metade {do butter} durante {time}. Junte {o beef} e mexa durante {time2}, até se desfazer e ficar bem {beef=cozinhado}."
+  mash: "Esmague grosseiramente {o potato} e {potato=misture-o} com {o beef+beet+pepper}. Junte um pouco do líquido {do gherkin}, até a mistura ficar cremosa, e aqueça bem."
+  eggs: "Estrele {o egg} no resto {do butter} durante {time} e {egg=ponha-o} sobre o labskaus. Sirva com {o gherkin+herring}."
 fr:
   title: Labskaus de Hambourg
   fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à cuisson à cœur : la viande doit se défaire."

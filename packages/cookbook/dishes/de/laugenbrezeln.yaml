@@ -39,6 +39,11 @@ pt:
   dip: "Em uma panela alta, junte {o soda} {ao bath} fervente, aos poucos, pois a mistura espuma. Escalde cada pretzel por {time} e passe para uma assadeira forrada."
   bake: "Faça um corte na parte grossa, polvilhe com o sal restante e asse por {time}, até dourar bem."
   tips: "Não use panela de alumínio, pois {o soda} corrói o metal."
+pt-PT:
+  shape: "Molde a massa em cordões de {55 cm}, mais grossos no meio. Curve cada um, cruze as pontas e prenda-as na parte grossa, formando um laço. Leve os pretzels ao frigorífico, sem os tapar, durante {time2}."
+  dip: "Numa panela alta, junte {o soda} {ao bath} a ferver, aos poucos, pois a mistura faz espuma. Escalde cada pretzel durante {time} e passe-o para um tabuleiro forrado."
+  bake: "Faça um corte na parte grossa de cada pretzel, polvilhe-os com o sal restante e leve-os ao forno durante {time}, até ficarem bem dourados."
+  tips: "Não use uma panela de alumínio, pois {o soda} corrói o metal."
 fr:
   title: Bretzels maison
   aka: [bretzel]

@@ -40,6 +40,8 @@ pt:
   veg: "Acrescente {o potato+carrot+celeriac} e cozinhe por {time}, até tudo ficar macio."
   finish: "[Aqueça {o sausage} na panela. ]Tempere bem com {o vinegar+sugar+salt}."
   tips: "Deixe {o vinegar} para o fim: a acidez endurece os legumes."
+pt-PT:
+  title: "Guisado alemão de lentilhas"
 fr:
   title: Potée de lentilles à l'allemande
   fry: "Faites revenir {le bacon+leek} {time} dans {le oil}, à feu moyen."

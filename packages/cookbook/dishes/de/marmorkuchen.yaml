@@ -38,6 +38,8 @@ pt:
   swirl: "Ponha dois terços da massa em uma forma untada de {pan 24}, com furo no meio. Misture a massa restante com {o cocoa} e o resto {do milk}, espalhe-a por cima e faça movimentos circulares com um garfo, para marmorizar."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Use tudo à temperatura ambiente, para a massa não talhar."
+pt-PT:
+  swirl: "Ponha dois terços da massa numa forma de chaminé de {pan 24}, untada. Misture a massa restante com {o cocoa} e o resto {do milk}, espalhe-a por cima e faça movimentos circulares com um garfo, para criar o efeito marmoreado."
 fr:
   title: Marbré allemand
   aka: [gâteau marbré]

@@ -34,6 +34,8 @@ pt:
   dress: "Misture {o mayo+yogurt+mustard} com um pouco do líquido {do gherkin} e tempere com {salt+pepper}."
   toss: "Misture {o pasta} com o molho e junte {o gherkin+sausage}.[ Pique {o egg} e {egg=acrescente-o} à salada.]"
   tips: "A salada absorve o molho: junte mais líquido da conserva antes de servir."
+pt-PT:
+  boil: "Coza {o pasta} em água com sal durante {time}, junte {o pea} e deixe cozer mais {time2}. Escorra tudo e passe por água fria."
 fr:
   title: Salade de pâtes à l'allemande
   boil: "Cuisez {le pasta} {time} à l'eau salée, ajoutez {le pea} et comptez encore {time2}. Égouttez et rafraîchissez."

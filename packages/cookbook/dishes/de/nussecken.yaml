@@ -38,6 +38,9 @@ pt:
   bake: "Asse por {time}, até dourar. Deixe amornar por {time2}, corte em quadrados e depois em triângulos."
   dip: "Quando os triângulos estiverem frios, mergulhe as pontas {no chocolate} e deixe-os secar sobre papel-manteiga por {time2}."
   tips: "Corte com a massa ainda morna: depois de fria, a cobertura racha."
+pt-PT:
+  top: "Ferva rapidamente o restante {do butter+sugar} com {o water}, junte {o hazelnut} e espalhe esta cobertura sobre {o jam}."
+  tips: "Corte os triângulos com a massa ainda morna: depois de fria, a cobertura racha."
 fr:
   title: Nussecken
   aka: [triangles aux noisettes]

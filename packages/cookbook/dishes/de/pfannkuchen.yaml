@@ -37,6 +37,8 @@ pt:
   repeat: "Repita com o restante da massa. Empilhe as panquecas prontas e cubra-as com um prato, para mantê-las quentes."
   tips: "Um pouco de {sparkling-water} deixa a massa mais leve."
   serve: "Com {apple-sauce}, ou com {sugar} e {cinnamon}."
+pt-PT:
+  repeat: "Repita com o resto da massa. Empilhe as panquecas prontas e cubra-as com um prato, para as manter quentes."
 fr:
   title: Crêpes allemandes
   mix: "Fouettez {le flour+milk+sugar+salt} en une pâte lisse, puis incorporez {le egg}."

@@ -32,6 +32,10 @@ pt:
   sauce: "Refogue {o onion+garlic} {no butter} por {time}. Junte {o flour}, depois {o cream} e uma concha de água, e cozinhe por {time2}."
   finish: "Acrescente {o spinach}, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Triture um pouco se quiser um creme mais liso."
   serve: "Com {potato.pl} cozidas e {egg.pl} fritos."
+pt-PT:
+  title: "Creme de espinafres à alemã"
+  wilt: "Deixe murchar {o spinach} numa panela grande tapada, em lume forte. {spinach=Passe-o} por água fria, {spinach=esprema-o} e {spinach=pique-o} bem."
+  serve: "Com {potato.pl} cozidas e {egg.pl} estrelados."
 fr:
   title: Épinards à la crème à l'allemande
   wilt: "Faites tomber {le spinach} à feu vif dans une marmite couverte. {spinach=Passez-le} sous l'eau froide, {spinach=pressez-le} et {spinach=hachez-le} finement."

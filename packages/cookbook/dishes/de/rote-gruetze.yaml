@@ -35,6 +35,9 @@ pt:
   fruit: "Acrescente {o berries}, espere voltar a ferver e passe para uma tigela."
   pour: "Sirva bem frio[, com {o cream} por cima]."
   tips: "Se usar fruta congelada, junte-a sem descongelar e deixe ferver bem."
+pt-PT:
+  fruit: "Acrescente {o berries}, deixe levantar fervura de novo e passe o doce para uma tigela."
+  tips: "Se usar fruta congelada, junte-a sem a descongelar e deixe ferver bem."
 fr:
   title: Rote Grütze
   aka: [compotée de fruits rouges à l'allemande]

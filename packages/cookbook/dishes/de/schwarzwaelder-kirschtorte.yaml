@@ -47,6 +47,11 @@ pt:
   layer: "Bata {o cream+icing} em ponto firme. [Regue as camadas de bolo com {o kirsch}. ]Cubra a primeira camada com o recheio de {cherry} e um quarto do creme. Ponha a segunda por cima, espalhe mais um quarto do creme e termine com a terceira."
   coat: "Cubra o bolo com quase todo o creme restante e espalhe {o chocolate} por cima. Decore com rosetas de creme e com {o cherry} que reservou."
   tips: "Você também pode usar {cherry} em conserva; nesse caso, aproveite a calda no recheio."
+pt-PT:
+  sponge: "Bata {o egg+sugar} durante {time}, até obter um creme claro e bem volumoso. Peneire {o flour+cocoa+powder} por cima e envolva delicadamente."
+  bake: "Leve ao forno durante {time}, numa forma de {pan 26} com o fundo forrado, até o bolo ficar firme. Deixe-o arrefecer durante {time2} e corte-o em três camadas."
+  layer: "Bata {o cream} com {o icing} até obter um creme firme. [Regue as camadas de bolo com {o kirsch}. ]Cubra a primeira camada com o recheio de {cherry} e um quarto do creme. Ponha a segunda por cima, espalhe mais um quarto do creme e termine com a terceira."
+  tips: "Também pode usar {cherry} em conserva; nesse caso, aproveite a calda no recheio."
 fr:
   title: Forêt-noire
   aka: [gâteau forêt-noire]

@@ -34,6 +34,10 @@ pt:
   shape: "Junte {o egg+parsley+nutmeg+salt} e misture de leve. Com as mãos molhadas, molde bolas firmes de {6 cm}."
   poach: "Cozinhe as bolas por {time} em água quase fervente com sal, sem tampa, até boiarem e ficarem firmes."
   tips: "Cozinhe primeiro uma bola pequena, para testar; se ela se desmanchar, junte {breadcrumbs} à massa."
+pt-PT:
+  steep: "Refogue {o onion} {no butter} durante {time}. Junte {o milk}, aqueça sem deixar ferver e deite tudo sobre {o roll}. Tape e deixe repousar durante {time2}."
+  poach: "Coza as bolas durante {time} em água com sal quase a ferver, sem tampa, até virem à superfície e ficarem firmes."
+  tips: "Coza primeiro uma bola pequena, para testar; caso se desfaça, junte {breadcrumbs} à massa."
 fr:
   title: Knödel au pain
   aka: [quenelles de pain]

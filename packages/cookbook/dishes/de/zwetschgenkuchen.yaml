@@ -33,6 +33,10 @@ pt:
   top: "Estenda a massa em uma assadeira forrada de {pan 30x40}[ e polvilhe com {o crumbs}]. Abra {o plum} ao meio e {plum=disponha-o} em fileiras bem juntas, com o lado cortado para cima."
   bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe o bolo ainda quente."
   tips: "Prefira {plum.pl} ovais e firmes, pois as redondas encharcam a massa."
+pt-PT:
+  top: "Estenda a massa num tabuleiro forrado de {pan 30x40}[ e polvilhe-a com {o crumbs}]. Abra {o plum} ao meio e {plum=disponha-o} em filas bem juntas, com o lado cortado para cima."
+  bake: "Leve ao forno durante {time}, até as bordas dourarem. Misture o resto {do sugar} com {o cinnamon} e polvilhe com esta mistura o bolo ainda quente."
+  tips: "Prefira {plum.pl} ovais e firmes, pois as redondas ensopam a massa."
 fr:
   title: Gâteau aux quetsches à l'allemande
   knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec la moitié {du sugar}."

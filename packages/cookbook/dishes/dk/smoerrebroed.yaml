@@ -33,6 +33,10 @@ pt:
   pile: "[Fatie {o egg} e distribua as rodelas sobre {o bread}. ]Disponha {o top} por cima, em quantidade generosa, até esconder {o bread}."
   finish: "Distribua pequenas porções de {mayo} por cima e finalize com {o onion+dill+pepper}."
   tips: "Monte na hora de servir e coma com garfo e faca."
+pt-PT:
+  spread: "Barre {o bread} com {o butter}, até às bordas."
+  pile: "[Corte {o egg} às rodelas e distribua-as sobre {o bread}. ]Disponha {o top} por cima, em quantidade generosa, até esconder {o bread}."
+  tips: "Monte o smørrebrød no momento de servir e coma-o de faca e garfo."
 fr:
   title: Smørrebrød danois
   aka: [tartines danoises]

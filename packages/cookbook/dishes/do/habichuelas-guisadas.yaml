@@ -41,6 +41,8 @@ pt:
   finish: "Amasse cerca de uma concha {do beans} contra a lateral da panela e deixe o caldo engrossar. Misture {o cilantro+vinegar}."
   tips: "Deixe bastante caldo, para molhar o arroz."
   serve: "Sobre {rice}, com {avocado.sg}."
+pt-PT:
+  finish: "Esmague cerca de uma concha {do beans} contra a parede do tacho e deixe o caldo engrossar. Envolva {o cilantro+vinegar}."
 fr:
   title: "Habichuelas guisadas"
   aka: [haricots à la dominicaine]

@@ -39,6 +39,8 @@ pt:
   simmer: "Acrescente {o water}, tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o frik+chickpea} e cozinhe por {time}, mexendo sempre, até amaciar. Finalize com o resto {do cilantro}[ e {o mint}]."
   tips: "Use {frik} de grão fino; se só encontrar o grosso, triture-o rapidamente."
+pt-PT:
+  finish: "Junte {o frik+chickpea} e deixe cozer durante {time}, mexendo sempre, até tudo ficar macio. Termine com o resto {do cilantro}[ e {o mint}]."
 fr:
   title: "Chorba frik"
   aka: [chorba algérienne]

@@ -40,6 +40,11 @@ pt:
   roots: "Cozinhe {o cassava} no caldo por {time}, até ficar {cassava=macio}. {cassava=Retire-o} da panela, descarte a fibra central e corte em cubos. Triture alguns deles com o caldo, para engrossá-lo."
   pickle: "Enquanto isso, lave o resto {do onion}, esprema {o lime} por cima e misture com {o cilantro} e o sal restante."
   plate: "Distribua {o cassava+fish} em tigelas, cubra com o caldo fervente e finalize com {o onion} {onion=marinado}."
+pt-PT:
+  poach: "Junte {o water} e quase todo {o salt}. Coza {o fish} nesse caldo durante {time}; depois, {fish=retire-o} e {fish=separe-o} em lascas."
+  roots: "Coza {o cassava} no caldo durante {time}, até ficar {cassava=macio}. {cassava=Retire-o} da panela, deite fora a fibra central e {cassava=corte-o} em cubos. Triture alguns deles com o caldo, para o engrossar."
+  pickle: "Entretanto, lave o resto {do onion}, esprema {o lime} por cima e junte {o cilantro} e o sal restante."
+  plate: "Distribua {o cassava+fish} por tigelas, cubra com o caldo a ferver e termine com {o onion} {onion=marinado}."
 fr:
   title: Encebollado équatorien
   base: "Faites revenir {time} dans {le oil} un quart {du onion} avec {le tomato+garlic+cumin+paprika}."

@@ -36,6 +36,10 @@ pt:
   simmer: "Acrescente {o water+salt} e cozinhe por {time}, até {o potato} {potato=começar/começarem} a se desfazer. Amasse metade dos pedaços na própria panela."
   finish: "Misture {o milk+cheese} e aqueça em fogo baixo por {time}.[ Sirva com {o avocado} por cima.]"
   tips: "Corte {o potato} em tamanhos diferentes: os pedaços pequenos engrossam o caldo e os grandes ficam inteiros."
+pt-PT:
+  simmer: "Acrescente {o water+salt} e deixe cozer durante {time}, até {o potato} {potato=começar/começarem} a desfazer-se. Esmague metade {do potato} na própria panela."
+  finish: "Junte {o milk+cheese} e aqueça em lume brando durante {time}.[ Sirva com {o avocado} por cima.]"
+  tips: "Corte {o potato} em pedaços de tamanhos diferentes: os pequenos engrossam o caldo e os grandes ficam inteiros."
 fr:
   title: Locro de papa
   base: "Faites revenir {le onion+garlic+annatto+cumin} {time} dans {le oil}. Ajoutez {le potato} et remuez {time2}."

@@ -34,6 +34,10 @@ pt:
   mash: "Fora do fogo, amasse grosseiramente com {o garlic+lemon}. Distribua em tigelas e finalize com {o oil+tomato+parsley}."
   tips: "Deixe o ful bem cremoso, pois ele engrossa ao descansar."
   serve: "De manhã, com {pitta.sg}."
+pt-PT:
+  simmer: "Cozinhe {o beans} com {o water+cumin+salt} em lume brando durante {time}, até {beans=ficar/ficarem} bem {beans=macio}."
+  mash: "Fora do lume, esmague grosseiramente {o beans} com {o garlic+lemon}. Distribua por tigelas e termine com {o oil+tomato+parsley}."
+  tips: "Deixe o ful bem cremoso, porque engrossa ao repousar."
 fr:
   title: Foul medames
   aka: [foul égyptien]

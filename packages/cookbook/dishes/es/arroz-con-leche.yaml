@@ -35,6 +35,11 @@ pt:
   sweeten: "Acrescente {o sugar} e cozinhe por mais {time}. O doce deve ficar bem cremoso, pois engrossa ao esfriar."
   cool: "Retire {o stick}[ e as tiras de casca {do lemon}]. Distribua o doce em tigelas[ e polvilhe com {o cinnamon}]. Sirva morno ou leve logo à geladeira."
   tips: "Adoce só no fim, para o doce não pegar no fundo da panela."
+pt-PT:
+  simmer: "Junte {o rice} e deixe cozer em lume brando durante {time}, mexendo com frequência, até os grãos ficarem bem macios."
+  sweeten: "Acrescente {o sugar} e deixe cozer mais {time}. O doce deve ficar bem cremoso, pois engrossa ao arrefecer."
+  cool: "Retire {o stick}[ e as tiras de casca {do lemon}]. Distribua o doce por taças[ e polvilhe-o com {o cinnamon}]. Sirva-o morno ou leve-o logo ao frigorífico."
+  tips: "Adoce só no fim, para o doce não pegar ao fundo do tacho."
 fr:
   title: Arroz con leche
   aka: [riz au lait espagnol, riz au lait à la cannelle]

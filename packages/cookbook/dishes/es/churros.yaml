@@ -38,6 +38,11 @@ pt:
   fry: "Frite os churros aos poucos por {time}, virando-os uma vez, até ficarem dourados e crocantes. Mantenha-se longe da panela, pois pode espirrar."
   coat: "Escorra em papel absorvente e passe-os {no sugar+cinnamon}."
   tips: "Use sempre o bico estrela: churros lisos retêm o vapor e podem estourar."
+pt-PT:
+  dough: "Ferva {o water} com {o salt}. Fora do lume, junte {o flour} de uma vez e mexa até obter uma massa firme e lisa. Deixe amornar durante {time2}."
+  fry: "Frite os churros aos poucos durante {time}, virando-os uma vez, até ficarem dourados e estaladiços. Mantenha alguma distância, porque o óleo pode salpicar."
+  coat: "Escorra-os em papel absorvente e passe-os {no sugar+cinnamon}."
+  tips: "Use sempre o bico de estrela: os churros lisos retêm o vapor e podem rebentar."
 fr:
   title: Churros
   aka: [chichis]

@@ -42,6 +42,12 @@ pt:
   greens: "Enquanto isso, cozinhe {o cabbage+chorizo} em outra panela com água por {time} e escorra."
   soup: "Coe o caldo[ e cozinhe nele {o vermicelli} por {time}]. Sirva primeiro a sopa, depois os legumes e as carnes em uma travessa."
   tips: "Se precisar de mais água, junte-a fervente: a água fria endurece os grãos."
+pt-PT:
+  boil: "Ferva {o beef+bone+pork} com {o water} e retire a espuma. Junte {o chickpeas}, deixe ferver em lume forte durante {time} e depois cozer em lume brando durante {time2}."
+  roots: "Acrescente {o chicken+potato+carrot} e deixe cozer durante {time}, até tudo ficar macio e bem cozido. Retifique {o salt}."
+  greens: "Entretanto, coza {o cabbage+chorizo} noutra panela com água durante {time} e escorra."
+  soup: "Coe o caldo[ e coza nele {o vermicelli} durante {time}]. Sirva primeiro a sopa, depois os legumes e as carnes numa travessa."
+  tips: "Se for preciso de mais água, junte-a a ferver: a água fria endurece os grãos."
 fr:
   title: Cocido madrilène
   aka: [cocido, pot-au-feu espagnol]

@@ -31,6 +31,9 @@ pt:
   roast: "Esfregue {o lamb} com {o lard+salt+garlic}. Ponha a carne em uma assadeira, com a pele para baixo, e despeje em volta {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando de vez em quando, até a carne se soltar do osso."
   crisp: "Aumente a temperatura do forno para {temp} e asse por {time}, até a pele tostar. Sirva com o molho da assadeira."
   tips: "Junte água sempre que a assadeira secar."
+pt-PT:
+  roast: "Esfregue {o lamb} com {o lard+salt+garlic}. Ponha a carne num tabuleiro, com a pele para baixo, e deite à volta {o water+wine}. Leve ao forno durante {time}, vire a carne e deixe-a assar mais {time2}, regando-a de vez em quando, até se soltar do osso."
+  crisp: "Aumente a temperatura do forno para {temp} e deixe assar durante {time}, até a pele tostar. Sirva com o molho do tabuleiro."
 fr:
   title: "Agneau rôti à la castillane"
   roast: "Frottez {le lamb} avec {le lard+salt+garlic} et posez peau dessous dans un plat avec {le water+wine}. Enfournez {time}, retournez et poursuivez {time2} en arrosant, jusqu'à ce que la chair se détache de l'os."

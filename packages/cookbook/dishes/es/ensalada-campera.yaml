@@ -32,6 +32,9 @@ pt:
   dress: "Bata {o oil+vinegar+salt}, despeje sobre {o potato} ainda {potato=morno} e deixe esfriar por {time}."
   mix: "Misture com cuidado {o tomato+pepper+onion+tuna+olive}[ e finalize com {o egg}]."
   tips: "Fica melhor depois de algumas horas na geladeira."
+pt-PT:
+  dress: "Bata {o oil+vinegar+salt}, deite este molho sobre {o potato} ainda {potato=morno} e deixe arrefecer durante {time}."
+  mix: "Envolva com cuidado {o tomato+pepper+onion+tuna+olive}[ e termine com {o egg}]."
 fr:
   title: Salade campera espagnole
   dress: "Fouettez {le oil+vinegar+salt}. Versez cette vinaigrette sur {le potato} encore {potato=chaud} et laissez refroidir {time}."

@@ -36,6 +36,13 @@ pt:
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até uma faca sair limpa."
   cool: "Deixe esfriar e leve à geladeira por {time}. Passe uma faca pela borda e desenforme em um prato fundo."
   tips: "A água do banho-maria não deve ferver, senão o flan fica com furinhos."
+pt-PT:
+  title: "Pudim flan"
+  caramel: "Para o caramelo, derreta {o burnt} em lume médio, sem mexer, até ficar cor de âmbar. Deite-o com cuidado numa forma de {pan 18} e espalhe-o pelo fundo."
+  mix: "Aqueça ligeiramente {o milk+vanilla}. Misture {o egg} com o resto {do sugar}, sem fazer espuma, e junte {o milk}. Passe a mistura por um passador e deite-a na forma."
+  bake: "Cubra com papel de alumínio e leve ao forno, em banho-maria, durante {time}, até uma faca sair limpa."
+  cool: "Deixe arrefecer o pudim e leve-o ao frigorífico durante {time}. Passe uma faca à volta da forma e desenforme-o para um prato fundo."
+  tips: "A água do banho-maria não deve ferver, senão o pudim fica com buraquinhos."
 fr:
   title: Flan aux œufs espagnol
   aka: [flan espagnol]

@@ -35,6 +35,8 @@ pt:
   emulsify: "Sem parar de triturar, junte {o oil} em fio, até a sopa ficar alaranjada e cremosa."
   strain: "Passe por uma peneira e dilua a gosto com {o water}."
   tips: "Prove de novo antes de servir: o frio suaviza o tempero."
+pt-PT:
+  strain: "Passe a sopa por um passador e dilua-a a gosto com {o water}."
 fr:
   title: Gaspacho andalou
   aka: [gaspacho, soupe froide de tomates]

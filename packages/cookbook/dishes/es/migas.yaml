@@ -37,6 +37,9 @@ pt:
   stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Leve ao fogo baixo e mexa por {time}, desfazendo os pedaços, até as migas ficarem soltas e douradas."
   finish: "Devolva {o garlic+pancetta+chorizo} à frigideira, misture e sirva bem quente[, com {o grape}]."
   tips: "Prefira um pão rústico de miolo denso, de dois ou três dias."
+pt-PT:
+  damp: "Dissolva {o salt} {no water} e borrife {o bread} com {water=ele}, só para {bread=o} humedecer. Cubra com um pano e deixe repousar durante {time}."
+  finish: "Volte a pôr {o garlic+pancetta+chorizo} na frigideira, misture e sirva bem quente[, com {o grape}]."
 fr:
   title: Migas espagnoles
   damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans {bread|le|la|les|les} détremper. Laissez reposer {time} sous un linge."

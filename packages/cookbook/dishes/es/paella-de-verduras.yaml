@@ -41,6 +41,9 @@ pt:
   cook: "Misture {o rice+stock+saffron} e acerte {o salt}. Sem mexer mais, cozinhe por {time} em fogo alto e {time2} em fogo baixo."
   rest: "Quando o caldo secar e o arroz começar a estalar no fundo, tire do fogo e deixe descansar por {time}."
   tips: "Doure bem os legumes: é deles que vem o sabor."
+pt-PT:
+  brown: "Aloure {o green+red-pepper+artichoke} {no oil} durante {time}, numa frigideira larga para paella."
+  cook: "Junte {o rice+stock+saffron} e retifique {o salt}. Sem mexer mais, cozinhe durante {time} em lume forte e {time2} em lume brando."
 fr:
   title: Paella aux légumes
   aka: [paella végétarienne]

@@ -46,6 +46,11 @@ pt:
   cook: "Espalhe {o rice} e não mexa mais. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, até o caldo secar e o arroz começar a estalar no fundo."
   rest: "Deixe descansar por {time} fora do fogo."
   tips: "A camada de arroz não deve passar de um dedo de altura; se precisar, use duas frigideiras."
+pt-PT:
+  brown: "Aqueça {o oil} numa frigideira larga para paella. Tempere {o chicken+rabbit} com {o salt} e {chicken+rabbit=aloure-o} bem durante {time} em lume médio."
+  fry: "Afaste a carne para a borda e refogue {o green} durante {time}. Junte {o paprika} e logo a seguir {o tomato}, e cozinhe durante {time2}."
+  broth: "Acrescente {o water+saffron+butter-bean} e deixe cozer durante {time}, até a carne estar bem cozida e o caldo reduzir um terço."
+  cook: "Espalhe {o rice} e não mexa mais. Deixe cozer durante {time} em lume forte e {time2} em lume brando, até o caldo secar e o arroz começar a estalar no fundo."
 fr:
   title: Paella valencienne
   aka: [paella au poulet]

@@ -30,6 +30,8 @@ pt:
   rub: "Esfregue o lado cortado {do tomato} nas torradas, apertando até sobrar só a pele."
   dress: "Tempere com {o salt}, regue com {o oil} e sirva em seguida."
   serve: "Simples ou com {serrano-ham}."
+pt-PT:
+  toast: "Toste {o bread} até {bread=ficar/ficarem} {bread=estaladiço} por fora[ e esfregue ligeiramente {o garlic} nas fatias]."
 fr:
   title: Pan con tomate
   aka: [pain à la tomate]

@@ -36,6 +36,9 @@ pt:
   simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até {o potato} {potato=ficar/ficarem} bem {potato=macio}."
   rest: "Amasse alguns pedaços de {potato.sg} para engrossar o caldo e deixe descansar por {time}."
   serve: "Com {pickled-chilli}."
+pt-PT:
+  crack: "Parta {o potato} em pedaços irregulares: comece o corte com a faca e acabe de partir cada pedaço com um estalo, para que larguem mais amido. Junte os pedaços à panela, acrescente {o paprika} e misture."
+  simmer: "Acrescente {o water+bay+salt} e deixe cozer com a tampa entreaberta durante {time}, até {o potato} {potato=ficar/ficarem} bem {potato=macio}."
 fr:
   title: Pommes de terre à la riojana
   aka: [ragoût de pommes de terre au chorizo]

@@ -31,6 +31,8 @@ pt:
   cook: "Tampe e cozinhe em fogo baixo por {time}, virando com cuidado de vez em quando, até tudo ficar bem macio."
   brown: "Retire quase todo o azeite e doure {o potato} em fogo alto por {time}, sem tampa.[ Regue com {o vinegar}.]"
   serve: "Com {egg.pl} fritos."
+pt-PT:
+  serve: "Com {egg.pl} estrelados."
 fr:
   title: Patatas a lo pobre
   aka: [pommes de terre du pauvre]

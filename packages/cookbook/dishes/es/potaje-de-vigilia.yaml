@@ -37,6 +37,8 @@ pt:
   simmer: "Refogue {o onion} na panela por {time}. Junte {o paprika} e, logo depois, {o water+chickpea}, com a pasta. Cozinhe por {time2} em fogo baixo."
   finish: "Acrescente {o spinach+cod} e cozinhe por {time}, até o peixe se separar em lascas. Só então acerte {o salt}[ e sirva com {o egg}]."
   tips: "Fica melhor no dia seguinte."
+pt-PT:
+  fry: "Aloure {o bread+garlic} {no oil}, numa panela grande. {bread+garlic=Retire-o} e {bread+garlic=esmague-o} até obter uma pasta."
 fr:
   title: Potaje de vigilia
   fry: "Faites dorer {le bread+garlic} dans une cocotte avec {le oil}. Retirez le tout et pilez-le au mortier."

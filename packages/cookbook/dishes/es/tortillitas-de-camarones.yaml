@@ -29,6 +29,9 @@ pt:
   batter: "Bata {o gram+flour+salt} com {o water} até obter uma massa rala. Junte {o shrimp+onion+parsley}."
   fry: "Em uma frigideira, aqueça {1 cm} de {oil} a {temp}. Despeje colheradas de massa, espalhando-as bem, e frite dos dois lados, até as tortillitas ficarem rendadas e douradas. Escorra."
   tips: "Se a massa não formar furinhos ao fritar, dilua-a com mais água."
+pt-PT:
+  batter: "Bata {o gram+flour+salt} com {o water} até obter uma massa fluida. Junte {o shrimp+onion+parsley}."
+  fry: "Numa frigideira, aqueça {1 cm} de {oil} a {temp}. Deite nela colheradas de massa, espalhando-as bem, e frite-as dos dois lados, até as tortillitas ficarem rendilhadas e douradas. Escorra-as."
 fr:
   title: "Galettes de crevettes de Cadix"
   batter: "Fouettez {le gram+flour+salt} avec {le water} en une pâte fluide. Ajoutez {le shrimp+onion+parsley}."

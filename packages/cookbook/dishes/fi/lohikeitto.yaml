@@ -33,6 +33,8 @@ pt:
   simmer: "Junte {o potato+carrot+stock} e cozinhe por {time}, até os legumes ficarem macios."
   poach: "Acrescente {o cream+salmon} e cozinhe por {time}, sem deixar ferver, até o peixe se separar em lascas. Junte {o dill} e tempere com {salt+pepper}."
   serve: "Com {rye-bread}."
+pt-PT:
+  simmer: "Junte {o potato+carrot+stock} e deixe cozer durante {time}, até os legumes ficarem macios."
 fr:
   title: Soupe finlandaise au saumon
   soften: "Faites fondre {le leek} {time} dans {le butter}, à feu moyen."

@@ -40,6 +40,10 @@ pt:
   layer: "Misture {o beans} com o refogado e {o salt}. Em uma travessa funda, alterne camadas dessa mistura e das carnes e junte caldo só até cobrir."
   bake: "Asse sem cobrir por {time}, até as carnes ficarem macias. Sempre que se formar uma crosta, afunde-a com uma colher. Se o cassoulet secar, junte mais caldo."
   tips: "Fica melhor no dia seguinte, aquecido com mais um pouco de caldo."
+pt-PT:
+  simmer: "Ferva {o beans} {no water} em lume forte durante {time}. Junte {o carrot+herbs} e deixe cozer em lume brando durante {time2}. Escorra e guarde o caldo."
+  brown: "Aqueça {o duck} numa frigideira, para largar a gordura, e {duck=reserve-o}. Aloure {o pork+sausage} nessa gordura e {pork+sausage=retire-o}. Na mesma frigideira, refogue {o onion+garlic+paste}."
+  bake: "Leve ao forno, sem tapar, durante {time}, até as carnes ficarem tenras. Sempre que se formar uma crosta, afunde-a com uma colher. Se o cassoulet secar, junte mais caldo."
 fr:
   title: Cassoulet
   aka: [cassoulet toulousain, cassoulet de Castelnaudary]

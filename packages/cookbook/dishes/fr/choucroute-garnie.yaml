@@ -36,6 +36,11 @@ pt:
   add: "Ponha por cima {o smoked+potato} e cozinhe tampado por {time}, até tudo ficar macio e bem cozido."
   warm: "Aqueça {o frankfurter} por {time} em água bem quente, sem deixar ferver. Fatie as carnes e sirva tudo em uma travessa."
   tips: "Não salgue: o sal das carnes já basta."
+pt-PT:
+  layer: "Refogue {o onion} {no fat} numa panela grande. Junte {o kraut+juniper} e coloque {o pork} no meio."
+  add: "Ponha por cima {o smoked+potato} e deixe cozer, com a panela tapada, durante {time}, até tudo ficar macio e bem cozido."
+  warm: "Aqueça {o frankfurter} durante {time} em água bem quente, sem deixar ferver. Corte as carnes em fatias e sirva tudo numa travessa."
+  tips: "Não junte sal: o das carnes já basta."
 fr:
   title: "Choucroute garnie"
   aka: [choucroute]

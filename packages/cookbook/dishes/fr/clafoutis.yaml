@@ -30,6 +30,10 @@ pt:
   batter: "Bata {o egg} com {o sugar}, junte {o flour} e, aos poucos, {o milk}[, {o vanilla}] e o restante {do butter}."
   bake: "Despeje a massa sobre a fruta e asse por {time}, até o clafoutis crescer e ficar dourado e firme. Deixe amornar por {time2}."
   tips: "É normal que o clafoutis murche um pouco ao esfriar."
+pt-PT:
+  dish: "Unte uma travessa de {pan 26} com metade {do butter} e espalhe nela {o cherry}."
+  batter: "Bata {o egg} com {o sugar}, junte {o flour} e, aos poucos, {o milk}[, {o vanilla}] e o resto {do butter}."
+  tips: "É normal que o clafoutis abata um pouco ao arrefecer."
 fr:
   title: "Clafoutis {au cherry.pl}"
   dish: "Badigeonnez un plat de {pan 26} avec la moitié {du butter} et répartissez-y {le cherry}."

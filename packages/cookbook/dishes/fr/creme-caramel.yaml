@@ -32,6 +32,10 @@ pt:
   bake: "Asse em banho-maria por {time}, só até firmar, e deixe esfriar."
   turn: "Para servir, passe uma faca na borda de cada forminha e desenforme sobre um prato."
   tips: "Não deixe a água do banho-maria ferver, ou o pudim ficará cheio de furos."
+pt-PT:
+  bake: "Leve ao forno, em banho-maria, durante {time}, só até os pudins ficarem firmes, e deixe-os arrefecer."
+  turn: "Para servir, passe uma faca à volta de cada forminha e desenforme o pudim para um prato."
+  tips: "Não deixe a água do banho-maria ferver, ou o pudim ficará cheio de buracos."
 fr:
   title: "Crème caramel"
   aka: [œufs au lait, crème aux œufs, flan au caramel]

@@ -31,6 +31,11 @@ pt:
   build: "Passe metade do molho {no bread} e monte sanduíches com {o ham} e metade {do cheese}. Cubra com o restante do molho e do queijo."
   bake: "Asse por {time} em uma assadeira forrada, até gratinar."
   tips: "Com um {egg.sg} frito por cima, o sanduíche se transforma em croque madame."
+pt-PT:
+  sauce: "Derreta {o butter}, junte {o flour} e adicione {o milk} aos poucos, mexendo sempre. Cozinhe até engrossar e tempere com {pepper}."
+  build: "Barre {o bread} com metade do molho e monte sanduíches com {o ham} e metade {do cheese}. Cubra-as com o resto do molho e do queijo."
+  bake: "Leve ao forno durante {time}, num tabuleiro forrado, até gratinar."
+  tips: "Com um {egg.sg} estrelado por cima, a sanduíche transforma-se num croque madame."
 fr:
   title: Croque-monsieur
   sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et ajoutez {du pepper}."
@@ -59,6 +64,9 @@ variants:
     en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the whites are set, and lay one on top of each sandwich.", tips: "Keep the yolk runny: it makes a second sauce." }
     es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y pon uno sobre cada sándwich.", tips: "Deja la yema líquida: hace de segunda salsa." }
     pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole, para que ela escorra como um segundo molho." }
+    pt-PT:
+      top: "Estrele {o egg} {no oil} até a clara prender e {egg=coloque-o} sobre as sanduíches."
+      tips: "Deixe a gema mole, para que escorra como um segundo molho."
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
     de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, dann läuft es beim Anschneiden wie eine Sauce über das Brot." }
     it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e adagiatene uno su ogni toast.", tips: "Lasciate il tuorlo morbido: colando, condirà il toast come una salsa." }

@@ -29,6 +29,10 @@ pt:
   mix: "Misture {o almond+sugar+flour}, junte {o white} sem bater e depois {o butter}."
   bake: "Distribua a massa em forminhas untadas, enchendo três quartos de cada uma, e asse por {time}, até as bordas dourarem."
   tips: "Qualquer forminha pequena serve."
+pt-PT:
+  brown: "Aqueça {o butter} em lume médio durante {time}, até ganhar um tom castanho. {butter=Passe-o} para uma tigela e {butter=deixe-o} amornar."
+  mix: "Misture {o almond+sugar+flour}, junte {o white} sem {white=o} bater e depois {o butter}."
+  bake: "Distribua a massa por forminhas untadas, enchendo três quartos de cada uma, e leve ao forno durante {time}, até as bordas dourarem."
 fr:
   title: "Financiers"
   aka: [financiers aux amandes]

@@ -31,6 +31,9 @@ pt:
   cook: "Aqueça {o milk+cream+vanilla}. Bata {o egg+sugar+starch} e coe o líquido quente por cima. Leve ao fogo médio e mexa até o creme engrossar e borbulhar."
   bake: "Despeje o creme na forma e asse por {time}, até a superfície ganhar manchas tostadas; o centro ainda deve tremer um pouco. Deixe esfriar por {time2}."
   tips: "Só desenforme o flan quando estiver bem frio."
+pt-PT:
+  line: "Forre uma forma alta de {pan 22} com {o pastry}, até à borda, e reserve-a no congelador."
+  cook: "Aqueça {o milk+cream+vanilla}. Bata {o egg+sugar+starch} e coe o líquido quente por cima. Leve a lume médio e mexa até o creme engrossar e borbulhar."
 fr:
   title: "Flan pâtissier"
   line: "Foncez un moule haut de {pan 22} avec {le pastry} et placez-le au congélateur."

@@ -33,6 +33,8 @@ pt:
   fold: "Incorpore {o flour+baking-powder}. Junte {o oil} e mexa só até a massa ficar lisa."
   bake: "Despeje em uma forma untada de {pan 22} e asse por {time}, até uma faca sair seca."
   tips: "Para um bolo mais úmido, junte cubos de {apple.sg} à massa."
+pt-PT:
+  bake: "Deite a massa numa forma untada de {pan 22} e leve ao forno durante {time}, até uma faca sair seca."
 fr:
   title: "Gâteau {au yogurt}"
   whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange mousse, puis ajoutez {le yogurt+zest}."

@@ -38,6 +38,11 @@ pt:
   mash: "Aqueça {o milk}. Amasse {o potato} com {o milk} e o restante {do butter}, até obter um purê. Tempere com {salt+nutmeg}."
   bake: "Espalhe a carne em uma travessa, cubra com o purê e risque com um garfo.[ Polvilhe com {o cheese}.] Asse por {time}, até dourar."
   tips: "Fica ótimo com sobras de carne cozida ou assada, picadas com a faca."
+pt-PT:
+  meat: "Refogue {o onion+garlic} num terço {do butter}. Junte {o meat} e {meat=deixe-o} fritar até perder o tom rosado. Acrescente {o stock}, cozinhe durante {time2} e tempere com {salt+pepper}."
+  mash: "Aqueça {o milk}. Esmague {o potato} com {o milk} e o resto {do butter}, até obter um puré. Tempere com {salt+nutmeg}."
+  bake: "Espalhe a carne numa travessa, cubra-a com o puré e risque a superfície com um garfo.[ Polvilhe com {o cheese}.] Leve ao forno durante {time}, até dourar."
+  tips: "Fica ótimo com sobras de carne cozida ou assada, picadas à faca."
 fr:
   title: Hachis parmentier
   aka: [parmentier de bœuf]

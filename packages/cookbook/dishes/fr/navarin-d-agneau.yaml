@@ -35,6 +35,8 @@ pt:
   simmer: "Acrescente {o stock+bouquet}, tampe e cozinhe em fogo baixo por {time}. Retire a gordura da superfície."
   veg: "Junte {o carrot+turnip+potato} e cozinhe por {time}, até tudo ficar macio[; acrescente {o pea} nos últimos minutos]. Acerte {o salt}."
   tips: "Legumes novos e pequenos podem ir inteiros."
+pt-PT:
+  tips: "Se os legumes forem novos e pequenos, pode deixá-los inteiros."
 fr:
   title: "Navarin d'agneau"
   brown: "Saisissez {le lamb} en plusieurs fois dans {le oil} à feu vif. Ajoutez {le onion+flour+paste} et remuez jusqu'à légère coloration."

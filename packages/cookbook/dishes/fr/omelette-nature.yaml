@@ -32,6 +32,10 @@ pt:
   stir: "Faça uma omelete por pessoa. Para cada uma, aqueça um pouco {do butter} em uma frigideira antiaderente pequena, em fogo médio. Despeje uma porção da mistura e mexa depressa, até ela começar a firmar, mas ainda estar cremosa."
   roll: "Espalhe a mistura pela frigideira e deixe a base firmar, sem dourar. Incline a frigideira, enrole a omelete e passe-a para o prato."
   tips: "Tire a omelete do fogo com a superfície ainda úmida: ela termina de firmar no prato."
+pt-PT:
+  stir: "Faça uma omelete por pessoa. Para cada uma, aqueça um pouco {do butter} numa frigideira antiaderente pequena, em lume médio. Deite uma porção da mistura e mexa depressa, até começar a prender, sem deixar de estar cremosa."
+  roll: "Espalhe a mistura pela frigideira e deixe a base prender, sem alourar. Incline a frigideira, enrole a omelete e passe-a para o prato."
+  tips: "Tire a omelete do lume com a superfície ainda húmida: acaba de cozinhar no prato."
 fr:
   title: "Omelette nature"
   aka: [omelette baveuse, omelette roulée, omelette aux fines herbes]

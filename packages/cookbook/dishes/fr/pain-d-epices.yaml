@@ -33,6 +33,9 @@ pt:
   mix: "Misture {o flour+soda+spice+aniseed}. Junte aos poucos o líquido quente, batendo até a massa ficar lisa."
   bake: "Despeje em uma forma retangular forrada de {pan 24} e asse por {time}, até o palito sair limpo."
   tips: "Embrulhe o pão e espere um ou dois dias antes de servir: ele fica mais macio."
+pt-PT:
+  bake: "Deite a massa numa forma retangular forrada de {pan 24} e leve ao forno durante {time}, até um palito sair limpo."
+  tips: "Embrulhe o pão e espere um ou dois dias antes de servir: fica mais macio."
 fr:
   title: "Pain d'épices"
   warm: "Faites chauffer {le honey+milk+butter+sugar} à feu doux, sans faire bouillir, jusqu'à ce que tout soit fondu."

@@ -36,6 +36,11 @@ pt:
   pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe com {o pearl}.]"
   bake: "Asse por {time}, até os choux ficarem crescidos, dourados e firmes. Deixe esfriar sobre uma grade."
   tips: "Não abra o forno antes de a massa dourar, senão ela murcha."
+pt-PT:
+  panade: "Ferva {o water+butter+salt}. Fora do lume, junte {o flour} de uma vez; leve de novo a lume médio e mexa durante {time2}, até a massa formar uma bola."
+  pipe: "Faça montinhos de {3 cm}, bem afastados, em tabuleiros forrados.[ Para fazer chouquettes, polvilhe-os com {o pearl}.]"
+  bake: "Leve ao forno durante {time}, até os choux ficarem crescidos, dourados e firmes. Deixe-os arrefecer sobre uma grelha."
+  tips: "Não abra o forno antes de a massa dourar, senão os choux abatem."
 fr:
   title: Pâte à choux et chouquettes
   panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à ce que la pâte forme une boule."
@@ -71,6 +76,8 @@ variants:
     en: { title: Profiteroles, pipe: "Pipe {3 cm} mounds well apart on lined trays.", fill: "Heat {the cream} and stir in {the chocolate} until smooth. Split the buns, fill with {the ice} and pour the hot sauce over them." }
     es: { title: Profiteroles, pipe: "Con una manga pastelera, forma montoncitos de {3 cm}, bien separados, en bandejas con papel de horno.", fill: "Calienta {el cream}, añade {el chocolate} y remueve hasta que se derrita. Abre los profiteroles, rellénalos con {el ice} y báñalos con la salsa caliente." }
     pt: { title: Profiteroles, pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.", fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie com {o ice} e regue com a calda quente." }
+    pt-PT:
+      fill: "Aqueça {o cream} e junte {o chocolate}, mexendo até derreter. Abra os profiteroles, recheie-os com {o ice} e regue-os com o molho quente."
     fr: { title: Profiteroles, pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.", fill: "Chauffez {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez avec {le ice} et nappez de sauce chaude." }
     de: { title: Profiteroles, pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.", fill: "{Den cream} erhitzen und {den chocolate} darin schmelzen. Die Windbeutel aufschneiden, mit {dem ice} füllen und mit der heißen Sauce übergießen." }
     it: { title: Profiteroles, pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.", fill: "Scaldate {il cream} e scioglietevi {il chocolate}. Aprite i bignè, farcite con {il ice} e nappate con la salsa calda." }

@@ -32,6 +32,8 @@ pt:
   bind: "Junte {o egg}, misture só até ligar e forme um disco."
   bake: "Estenda a massa com {3 mm} de espessura, forre com ela uma forma de {pan 26} e fure o fundo com um garfo. Cubra com papel-manteiga, ponha pesos por cima e asse por {time}. Retire o papel e os pesos e asse por mais {time2}, até dourar."
   tips: "A massa é frágil: estenda-a entre folhas de papel-manteiga e remende com os dedos."
+pt-PT:
+  tips: "A massa é frágil: estenda-a entre folhas de papel vegetal e remende-a com os dedos."
 fr:
   title: Pâte sablée maison
   aka: [fond de tarte sucré]

@@ -29,6 +29,9 @@ pt:
   cover: "Junte {o salt}, tampe e cozinhe em fogo baixo por {time}, até amaciar."
   finish: "Acrescente {o garlic+parsley} e salteie sem tampa por {time}, em fogo médio."
   serve: "Com {duck-confit} ou salada verde."
+pt-PT:
+  fry: "Lave {o potato} e {potato=seque-o} bem. {potato=Frite-o} {no fat} durante {time}, numa frigideira larga bem quente, {potato=virando-o} só quando {potato=estiver/estiverem} {potato=dourado} por baixo."
+  cover: "Junte {o salt}, tape e cozinhe em lume brando durante {time}, até {o potato} {potato=ficar/ficarem} {potato=macio}."
 fr:
   title: Pommes de terre sarladaises
   aka: [pommes de terre sautées en persillade]

@@ -34,6 +34,10 @@ pt:
   soften: "Na mesma panela, refogue {o onion+bell+garlic+ham} por {time}, em fogo médio, e junte {o wine+tomato+spice}."
   braise: "Devolva {o chicken} à panela, tampe e cozinhe por {time}, até a carne ficar macia. Tire a tampa e reduza o molho por {time2}."
   serve: "Com {rice}."
+pt-PT:
+  brown: "Tempere {o chicken} com {o salt}, {chicken=aloure-o} bem {no oil}, num tacho de fundo grosso, e {chicken=reserve-o}."
+  soften: "No mesmo tacho, refogue {o onion+bell+garlic+ham} durante {time}, em lume médio, e junte {o wine+tomato+spice}."
+  braise: "Volte a pôr {o chicken} no tacho, tape e cozinhe durante {time}, até a carne ficar tenra. Tire a tampa e deixe o molho apurar durante {time2}."
 fr:
   title: Poulet basquaise
   brown: "Assaisonnez {le chicken} avec {le salt}. Dans une cocotte, {chicken=faites-le} dorer dans {le oil}, puis {chicken=réservez-le}."

@@ -37,6 +37,10 @@ pt:
   stew: "Devolva à panela os legumes reservados e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até ficarem macios e o líquido secar."
   tips: "Dourar os legumes separadamente evita que se desmanchem."
   serve: "Quente com {rice}, ou frio no dia seguinte."
+pt-PT:
+  stew: "Volte a pôr no tacho os legumes reservados e cozinhe em lume brando durante {time}, com a tampa entreaberta, até ficarem macios e o líquido secar."
+  tips: "Alourar os legumes em separado evita que se desfaçam."
+  serve: "Quente com {rice}, ou fria no dia seguinte."
 fr:
   title: Ratatouille
   aka: [ratatouille niçoise, ratatouille provençale]

@@ -28,6 +28,11 @@ pt:
   simmer: "Aqueça {o milk} com {o vanilla}. Junte {o rice} e cozinhe em fogo bem baixo por {time}, mexendo sempre, até os grãos ficarem macios."
   finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou bem frio."
   tips: "Retire o doce do fogo ainda bem cremoso, pois ele engrossa ao esfriar."
+pt-PT:
+  blanch: "Dê uma fervura rápida {ao rice} em água e {rice=escorra-o}."
+  simmer: "Aqueça {o milk} com {o vanilla}. Junte {o rice} e deixe cozer em lume muito brando durante {time}, mexendo sempre, até os grãos ficarem macios."
+  finish: "Junte {o sugar} e deixe cozer mais {time}. Sirva morno ou bem frio."
+  tips: "Retire o doce do lume ainda bem cremoso, porque engrossa ao arrefecer."
 fr:
   title: "Riz au lait"
   blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez."

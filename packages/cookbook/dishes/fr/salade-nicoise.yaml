@@ -34,6 +34,8 @@ pt:
   drain: "Tempere {o tomato} com {salt} e deixe escorrer.[ Esfregue uma travessa com {o garlic}.]"
   arrange: "Corte {o egg} em quartos. Arrume {o tomato+bell+onion+radish} na travessa. Cubra com {o tuna+egg+anchovy+olive+basil}. Por fim, regue com {o oil}."
   tips: "Em Nice, a salada só leva legumes crus; em outros lugares, é comum levar também {green-bean} e {potato} {potato=cozido}."
+pt-PT:
+  drain: "Tempere {o tomato} com {salt} e {tomato=deixe-o} escorrer.[ Esfregue uma travessa com {o garlic}.]"
 fr:
   title: Salade niçoise
   drain: "Faites dégorger {le tomato} avec {du salt}.[ Frottez un grand plat avec {le garlic}.]"

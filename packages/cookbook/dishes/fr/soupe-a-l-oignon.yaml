@@ -36,6 +36,10 @@ pt:
   simmer: "Junte {o wine+stock}, raspando o fundo. Cozinhe por {time} e tempere com {salt+pepper}."
   top: "Distribua em tigelas refratárias e coloque {o bread} por cima.[ Cubra com {o cheese} e gratine por {time}.]"
   tips: "O segredo do sabor é dourar {o onion} devagar. Se {onion=começar/começarem} a pegar no fundo, junte um pouco de água."
+pt-PT:
+  brown: "Refogue {o onion} {no butter} em lume brando durante {time}, mexendo com frequência, até {onion=ficar/ficarem} bem {onion=caramelizado}.[ Envolva {o flour}.]"
+  simmer: "Junte {o wine+stock}, raspando o fundo da panela. Deixe ferver durante {time} e tempere com {salt+pepper}."
+  top: "Distribua a sopa por tigelas que possam ir ao forno e coloque {o bread} por cima.[ Cubra com {o cheese} e leve a gratinar durante {time}.]"
 fr:
   title: Soupe à l'oignon
   aka: [gratinée à l'oignon, soupe à l'oignon gratinée, gratinée lyonnaise]

@@ -34,6 +34,10 @@ pt:
   mix: "Molhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
   bake: "Recheie {o tomato}, recoloque as tampas e {tomato=arrume-o} em uma travessa, sobre a polpa picada. Regue com o azeite restante e asse por {time}, até o recheio ficar bem cozido."
   serve: "Com {rice}, para aproveitar o molho."
+pt-PT:
+  hollow: "Corte uma tampa no topo {do tomato} e retire a polpa, reservando-a. Polvilhe o interior com {salt} e {tomato=deixe-o} escorrer com a abertura para baixo."
+  mix: "Demolhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
+  bake: "Recheie {o tomato}, volte a pôr as tampas e {tomato=disponha-o} numa travessa, sobre a polpa picada. Regue com o azeite restante e leve ao forno durante {time}, até o recheio ficar bem cozinhado."
 fr:
   title: Tomates farcies
   hollow: "Découpez un chapeau sur {le tomato} et {tomato=évidez-le} en gardant la pulpe. Saupoudrez l'intérieur {de salt}, puis {tomato=retournez-le} et {tomato=laissez-le} dégorger."

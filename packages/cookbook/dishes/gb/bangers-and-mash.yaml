@@ -36,6 +36,9 @@ pt:
   gravy: "Doure {o onion} na mesma frigideira por {time}. Junte {o flour}, depois {o stock}, e deixe engrossar por {time2}."
   mash: "Amasse {o potato} com {o butter+milk} e acerte {o salt}. Sirva o purê com {o sausage} e o molho por cima."
   serve: "Com {pea.pl} e {mustard}."
+pt-PT:
+  fry: "Frite {o sausage} {no oil} em lume médio durante {time}, {sausage=virando-o} com frequência, até {sausage=ficar/ficarem} {sausage=dourado} por fora e {sausage=cozinhado} por dentro. Reserve."
+  mash: "Esmague {o potato} com {o butter+milk} e retifique {o salt}. Sirva o puré com {o sausage} e o molho por cima."
 fr:
   title: Bangers and mash (saucisses-purée à l'anglaise)
   fry: "Faites dorer {le sausage} {time} dans {le oil} à feu moyen, en {sausage|le|la|les|les} retournant souvent, jusqu'à ce {sausage=qu'il soit cuit} à cœur. {sausage=Gardez-le} au chaud."

@@ -31,6 +31,10 @@ pt:
   fill: "Espalhe {o toffee} sobre a base e leve à geladeira por mais {time2}."
   top: "Cubra com {o banana}. Bata {o cream} até formar picos suaves e espalhe por cima.[ Finalize com {o chocolate}.]"
   tips: "Cubra bem a fruta com o creme, para que ela não escureça."
+pt-PT:
+  base: "Misture {o biscuit} com {o butter}. Forre com essa massa o fundo e os lados de uma forma de aro amovível de {pan 23} e leve ao frigorífico durante {time2}."
+  top: "Cubra com {o banana}. Bata {o cream} até obter picos suaves e {cream=espalhe-o} por cima.[ Termine com {o chocolate}.]"
+  tips: "Cubra bem a fruta com o creme, para que não escureça."
 fr:
   title: Banoffee pie
   aka: [tarte banoffee]

@@ -42,6 +42,10 @@ pt:
   wrap: "Tire o filme e embrulhe a carne {no pastry}, fechando bem. Ponha em uma assadeira, com a emenda para baixo, e pincele com {o egg}."
   bake: "Asse por {time}, até a massa dourar bem; a carne deve ficar rosada no centro. Espere {time2} antes de cortar."
   tips: "Deixe o refogado bem seco, porque qualquer líquido que sobre amolece a massa."
+pt-PT:
+  sear: "Tempere {o beef} com {o salt} e {beef=sele-o} de todos os lados {no oil}, em lume forte, durante {time}. {beef=Pincele-o} com {o mustard}."
+  roll: "Estenda {o ham} sobre película aderente e {ham=cubra-o} com o refogado. Ponha a carne por cima, enrole, apertando bem, e leve o rolo ao frigorífico durante {time2}."
+  wrap: "Retire a película e embrulhe a carne {no pastry}, fechando bem. Ponha o rolo num tabuleiro, com a união virada para baixo, e pincele-o com {o egg}."
 fr:
   title: Bœuf Wellington
   aka: [filet de bœuf en croûte]

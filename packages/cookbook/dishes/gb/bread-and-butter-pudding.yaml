@@ -33,6 +33,10 @@ pt:
   steep: "Bata {o egg+milk+nutmeg} com a maior parte {do sugar}, despeje por cima e espere {time2}."
   bake: "Polvilhe com o resto do açúcar e asse por {time}, até dourar e firmar."
   tips: "Deixe as pontas dos triângulos viradas para cima, para que fiquem crocantes."
+pt-PT:
+  layer: "Barre {o bread} com {o butter}, corte as fatias em triângulos e disponha-os, sobrepostos, num recipiente de forno de {pan 20x25}[, com {o sultana} entre eles]."
+  steep: "Bata {o egg+milk+nutmeg} com a maior parte {do sugar}, deite a mistura por cima e espere {time2}."
+  tips: "Deixe as pontas dos triângulos viradas para cima, para que fiquem estaladiças."
 fr:
   title: Bread and butter pudding
   layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites se chevaucher ceux-ci dans un plat de {pan 20x25}[, en intercalant {le sultana}]."

@@ -26,6 +26,9 @@ pt:
   soften: "Refogue {o onion+cabbage} {no butter} por {time} em uma frigideira antiaderente. Passe o refogado para uma tigela, amasse-o com {o potato} e acerte {o salt}."
   fry: "Aqueça {o oil} na frigideira, espalhe nela a mistura, pressionando bem, e deixe fritar por {time} sem mexer, até formar uma crosta. Vire com a ajuda de um prato e doure o outro lado por {time2}."
   tips: "Aproveite nesta receita os legumes que sobrarem de um assado."
+pt-PT:
+  soften: "Refogue {o onion+cabbage} {no butter} durante {time} numa frigideira antiaderente. Passe o refogado para uma tigela, esmague-o com {o potato} e retifique {o salt}."
+  fry: "Aqueça {o oil} na frigideira, espalhe nela a mistura, pressionando bem, e deixe fritar durante {time} sem mexer, até formar uma crosta. Vire-a com a ajuda de um prato e aloure o outro lado durante {time2}."
 fr:
   title: Bubble and squeak
   soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez l'assaisonnement en {salt}."

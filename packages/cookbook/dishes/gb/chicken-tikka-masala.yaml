@@ -38,6 +38,9 @@ pt:
   char: "Enquanto isso, espalhe os pedaços marinados em uma assadeira e toste no grill do forno por {time}, virando uma vez."
   finish: "Passe-os para o molho, junte {o cream} e cozinhe por {time}, até ficarem cozidos por dentro."
   serve: "Com {basmati-rice} ou {naan}."
+pt-PT:
+  char: "Entretanto, espalhe os pedaços marinados num tabuleiro e toste-os no grill do forno durante {time}, virando-os uma vez."
+  finish: "Passe-os para o molho, junte {o cream} e cozinhe durante {time}, até ficarem cozinhados por dentro."
 fr:
   title: Poulet tikka masala
   marinate: "Mélangez {le main} avec {le yogurt}, {le salt} et la moitié {du masala+garlic+ginger}. Réservez {time} au frais."

@@ -36,6 +36,10 @@ pt:
   cut: "Abra a massa com {5 mm} de espessura, corte os bonecos e distribua-os em assadeiras forradas, deixando espaço entre eles."
   bake: "Asse por {time}, até as bordas escurecerem, e deixe esfriar.[ Misture {o icing} com gotas de água e desenhe rostos e botões.]"
   tips: "Abra a massa entre duas folhas de papel-manteiga, para que os braços dos bonecos não se quebrem."
+pt-PT:
+  cut: "Estenda a massa com {5 mm} de espessura, corte os bonecos e distribua-os por tabuleiros forrados, deixando espaço entre eles."
+  bake: "Leve ao forno durante {time}, até as bordas escurecerem, e deixe arrefecer os bonecos.[ Misture {o icing} com umas gotas de água e desenhe-lhes o rosto e os botões.]"
+  tips: "Estenda a massa entre duas folhas de papel vegetal, para que os braços dos bonecos não se partam."
 fr:
   title: Bonshommes de pain d'épices
   aka: [bonhomme en pain d'épices, biscuits au gingembre]

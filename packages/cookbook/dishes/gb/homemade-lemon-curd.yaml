@@ -27,6 +27,9 @@ pt:
   melt: "Derreta em banho-maria {o sugar+butter} com as raspas e o suco {do lemon}."
   thicken: "Junte {o egg}, batendo sempre, e cozinhe por {time}, sem parar de mexer e sem deixar ferver, até o creme cobrir as costas de uma colher. Coe para frascos limpos e deixe esfriar."
   tips: "Guarde na geladeira e consuma em uma semana."
+pt-PT:
+  melt: "Derreta em banho-maria {o sugar+butter} com a raspa e o sumo {do lemon}."
+  tips: "Guarde no frigorífico e consuma no prazo de uma semana."
 fr:
   title: Lemon curd
   aka: [crème au citron]

@@ -38,6 +38,11 @@ pt:
   fill: "Assim que tirar {o potato} do forno, faça um corte em cruz, aperte as laterais para abrir e recheie com {o butter+cheese}."
   tips: "Escolha {potato.pl} grandes e não use papel-alumínio, que amolece a casca."
   serve: "Com {baked-beans} ou {tuna}."
+pt-PT:
+  title: "Batatas assadas com casca"
+  rub: "Seque {o potato}, fure a casca com um garfo e {potato=esfregue-o} com {o oil+salt}."
+  bake: "Asse {o potato} diretamente na grelha do forno durante {time}, até a casca ficar estaladiça e a faca entrar com facilidade."
+  fill: "Assim que tirar {o potato} do forno, {potato|faça-lhe|faça-lhe|faça-lhes|faça-lhes} um corte em cruz, aperte os lados para {potato=o} abrir e {potato=recheie-o} com {o butter+cheese}."
 fr:
   title: Pommes de terre au four en robe des champs
   aka: [pomme de terre au four, pommes de terre en robe des champs]

@@ -23,6 +23,9 @@ pt:
   wrap: "Torça {o sausage} a cada {5 cm} e corte nos pontos torcidos. Estique {o bacon} com as costas de uma faca e enrole uma tira em volta de cada pedaço."
   bake: "Asse os rolinhos, com a emenda para baixo, por {time}, até dourarem e cozinharem por completo.[ Perto do fim, pincele-os com {o honey}.]"
   tips: "Os rolinhos ficam melhores com {sausage.pl} bem finas."
+pt-PT:
+  wrap: "Torça {o sausage} a cada {5 cm} e {sausage=corte-o} nos pontos torcidos. Estique {o bacon} com as costas de uma faca e enrole uma tira à volta de cada pedaço."
+  bake: "Asse os rolinhos, com a união virada para baixo, durante {time}, até dourarem e ficarem bem cozinhados.[ Perto do fim, pincele-os com {o honey}.]"
 fr:
   title: Pigs in blankets anglais
   wrap: "Tordez {le sausage} tous les {5 cm} et coupez à chaque torsion. Étirez {le bacon} avec le dos d'un couteau et enveloppez-en chaque tronçon."

@@ -29,6 +29,12 @@ pt:
   coat: "Ponha {o fat} em uma assadeira e leve ao forno até aquecer bem. Junte {o potato} com cuidado, vire os pedaços na gordura e deixe espaço entre eles."
   roast: "Asse por {time}, virando de vez em quando, até dourar bem.[ Junte {o rosemary} perto do fim.] Tempere com {o salt}."
   tips: "Quanto mais farinhenta for a variedade de {potato.sg}, mais crocante fica a crosta."
+pt-PT:
+  title: "Batatas assadas estaladiças à inglesa"
+  parboil: "Coza {o potato} em água com sal durante {time}. {potato=Escorra-o}, {potato=deixe-o} secar durante {time2} e sacuda bem a panela, para que a superfície dos pedaços fique áspera."
+  coat: "Ponha {o fat} num tabuleiro e leve-o ao forno até aquecer bem. Junte {o potato} com cuidado, vire os pedaços na gordura e deixe espaço entre eles."
+  roast: "Asse {o potato} durante {time}, {potato=virando-o} de vez em quando, até {potato=ficar/ficarem} bem {potato=dourado}.[ Junte {o rosemary} perto do fim.] Tempere com {o salt}."
+  tips: "Quanto mais farinhenta for a variedade de {potato.sg}, mais estaladiça fica a crosta."
 fr:
   title: Pommes de terre rôties à l'anglaise
   parboil: "Faites cuire {le potato} {time} à l'eau bouillante salée. {potato=Égouttez-le}, {potato=laissez-le} sécher {time2}, puis {potato=secouez-le} vivement pour en effriter la surface."

@@ -33,6 +33,11 @@ pt:
   veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo ficar macio."
   finish: "[Retire {o lamb}, desfie e devolva à panela. ][Junte {o kale}. ]Cozinhe por mais {time} e acerte {o salt}."
   tips: "A sopa engrossa muito de um dia para o outro: junte água ao reaquecer."
+pt-PT:
+  simmer: "Ferva {o lamb+barley+peas} {no stock} durante {time}, retirando a espuma. Tape e deixe cozer em lume brando durante {time2}."
+  veg: "Junte {o carrot+swede+leek} e deixe cozer durante {time}, até tudo ficar macio."
+  finish: "[Retire {o lamb}, {lamb=desfie-o} e volte a pôr a carne na panela. ][Junte {o kale}. ]Deixe cozer mais {time} e retifique {o salt}."
+  tips: "A sopa engrossa muito de um dia para o outro: junte água quando a reaquecer."
 fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."

@@ -27,6 +27,11 @@ pt:
   toast: "Toste {o oats} em uma panela seca, em fogo médio, por {time}."
   simmer: "Junte {o water+milk+salt} e cozinhe por {time}, mexendo, até ficar cremoso. Tampe e deixe descansar por {time2}.[ Finalize com {o syrup}.]"
   tips: "Na Escócia, o porridge é mexido com um bastão de madeira, mas você pode usar o cabo de uma colher de pau."
+pt-PT:
+  title: "Papas de aveia escocesas"
+  toast: "Toste {o oats} num tacho, sem gordura, em lume médio, durante {time}."
+  simmer: "Junte {o water+milk+salt} e cozinhe durante {time}, mexendo, até as papas ficarem cremosas. Tape e deixe repousar durante {time2}.[ Termine com {o syrup}.]"
+  tips: "Na Escócia, as papas mexem-se com uma vareta de madeira, mas pode usar o cabo de uma colher de pau."
 fr:
   title: Porridge écossais
   toast: "Faites griller {le oats} {time} à sec dans une casserole, à feu moyen."

@@ -40,6 +40,10 @@ pt:
   top: "Amasse {o potato} com {o butter+milk}. Ponha o recheio em um refratário de {pan 20x25}, cubra com o purê e risque com um garfo."
   bake: "Asse por {time}, até dourar e borbulhar nas bordas."
   tips: "Deixe o recheio amornar, para a cobertura não afundar."
+pt-PT:
+  title: "Shepherd's pie (empadão inglês)"
+  top: "Esmague {o potato} com {o butter+milk}. Ponha o recheio num recipiente de forno de {pan 20x25}, cubra-o com o puré e risque a superfície com um garfo."
+  tips: "Deixe o recheio amornar, para a cobertura não se afundar."
 fr:
   title: Shepherd's pie (parmentier d'agneau)
   aka: [tourte du berger]
@@ -81,6 +85,8 @@ variants:
     en: { title: Lentil shepherd's pie, fry: "Fry {the onion+carrot} in {the oil} for {time}, until golden, then add {the meat}." }
     es: { title: Shepherd's pie de lentejas, fry: "Dora {el onion+carrot} en {el oil} {time} y añade {el meat}." }
     pt: { title: Shepherd's pie de lentilha, fry: "Doure {o onion+carrot} {no oil} por {time} e junte {o meat}." }
+    pt-PT:
+      title: "Shepherd's pie de lentilhas"
     fr: { title: Shepherd's pie aux lentilles, fry: "Faites dorer {le onion+carrot} {time} dans {le oil}, puis ajoutez {le meat}." }
     de: { title: Shepherd's Pie mit Linsen, fry: "{Den onion+carrot} {time} {im oil} anbraten, dann {den meat} zugeben." }
     it: { title: Shepherd's pie di lenticchie, fry: "Fate dorare {il onion+carrot} {nel oil} per {time}, poi unite {il meat}." }

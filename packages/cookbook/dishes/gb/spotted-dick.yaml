@@ -30,6 +30,9 @@ pt:
   steam: "Cozinhe no vapor por {time}, com a panela tampada, até o rolo crescer e ficar firme; reponha a água quando for preciso. Corte em fatias grossas."
   tips: "Trabalhe pouco a massa e só complete a panela com água fervente, senão o doce fica pesado."
   serve: "Quente, com {custard}."
+pt-PT:
+  steam: "Coza a vapor durante {time}, com a panela tapada, até o rolo crescer e ficar firme; reponha a água quando for preciso. Corte-o em fatias grossas."
+  tips: "Trabalhe pouco a massa e acrescente à panela apenas água a ferver, senão o doce fica pesado."
 fr:
   title: Spotted dick
   mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer dans du papier cuisson puis de l'aluminium, et ficelez les bouts."

@@ -31,6 +31,8 @@ pt:
   batter: "Enquanto isso, bata {o flour+salt+egg+mustard}, juntando {o milk} aos poucos, até obter uma massa lisa."
   bake: "Despeje a massa na forma bem quente e asse por {time} sem abrir o forno, até crescer, dourar e cozinhar por completo."
   serve: "Com {pea.pl} e molho de {onion.sg}."
+pt-PT:
+  bake: "Deite a massa na forma bem quente e deixe cozer durante {time}, sem abrir o forno, até a massa crescer e ficar dourada e bem cozida."
 fr:
   title: Toad in the hole
   brown: "Faites rôtir {le sausage} {time} avec {le oil} dans un moule en métal de {pan 20x30}."

@@ -33,6 +33,9 @@ pt:
   fry: "Frite {o plantain} aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra em papel absorvente."
   tips: "Escolha {plantain.pl} de casca amarela, com muitas manchas pretas."
   serve: "Quente, com um punhado de {peanut}."
+pt-PT:
+  coat: "Pise num almofariz {o ginger+onion+cayenne+nutmeg+salt}, misture esta pasta com {o plantain} e deixe marinar durante {time}."
+  fry: "Frite {o plantain} aos poucos, {plantain=virando-o}, até as bordas escurecerem e caramelizarem. {plantain=Escorra-o} em papel absorvente."
 fr:
   title: Kelewele
   aka: [alloco épicé, bananes plantains frites épicées]

@@ -35,6 +35,8 @@ pt:
   simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando parte dos grãos para engrossar o caldo."
   brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até {plantain=dourar/dourarem} dos dois lados, e sirva como acompanhamento."
   tips: "Escolha {plantain.pl} de casca quase preta: depois de frita, a fruta fica macia e doce, em contraste com o molho picante."
+pt-PT:
+  brown: "Entretanto, frite {o plantain} {no oil} durante {time}, até {plantain=dourar/dourarem} dos dois lados, e {plantain=sirva-o} como acompanhamento."
 fr:
   title: Red red ghanéen
   fry: "Faites revenir {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt}, puis laissez cuire {time2}, jusqu'à ce que l'huile remonte à la surface."

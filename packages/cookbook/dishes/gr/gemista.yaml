@@ -40,6 +40,10 @@ pt:
   stuff: "Recheie os legumes até três quartos, recoloque as tampas e disponha-os em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
   bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio ficar macio e as tampas dourarem."
   tips: "Os legumes recheados ficam melhores em temperatura ambiente ou no dia seguinte."
+pt-PT:
+  filling: "Refogue {o onion+garlic} em metade {do oil} durante {time}. Junte {o rice}, quase toda a polpa, metade {do water} e quase todo {o salt}. Cozinhe durante {time2} e envolva {o parsley+mint}."
+  stuff: "Recheie os legumes até três quartos, volte a pôr as tampas e disponha-os num tabuleiro[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
+  bake: "Cubra com papel de alumínio e leve ao forno durante {time}. Retire o papel e deixe assar mais {time2}, até o recheio ficar macio e as tampas dourarem."
 fr:
   title: "Gemista"
   aka: [légumes farcis à la grecque, tomates farcies au riz]

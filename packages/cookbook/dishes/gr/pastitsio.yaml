@@ -44,6 +44,9 @@ pt:
   layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, espalhe metade da massa, depois a carne e, por fim, a massa restante. Cubra com o resto do molho e do queijo."
   bake: "Asse por {time}, até firmar e dourar. Espere {time2} antes de cortar."
   tips: "Deixe o molho de carne secar bem, para as camadas não se desfazerem."
+pt-PT:
+  sauce: "Refogue {o onion+mince} {no oil} durante {time}, até a carne perder o tom rosado. Junte {o tomato}, {o cinnamon}[, {o allspice}] e metade {do salt}. Cozinhe durante {time2}, até o molho engrossar."
+  white: "Derreta {o butter}, junte {o flour} e adicione {o milk} aos poucos, mexendo sempre. Quando o molho engrossar, deixe-o amornar e acrescente {o egg}, o sal restante e metade {do cheese}."
 fr:
   title: "Pastitsio"
   aka: [gratin de pâtes grec, lasagnes grecques]

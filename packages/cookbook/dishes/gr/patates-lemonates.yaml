@@ -34,6 +34,10 @@ pt:
   cover: "Cubra com papel-alumínio e asse por {time}, até {o potato} {potato=ficar/ficarem} quase {potato=macio}."
   brown: "Retire o papel, vire {o potato} e asse por mais {time}, regando uma vez, até as bordas dourarem e só restar azeite na assadeira."
   tips: "Prefira uma assadeira de metal, na qual {o potato} {potato=doura/douram} melhor do que na cerâmica."
+pt-PT:
+  dress: "Disponha {o potato} num tabuleiro, numa só camada. Bata {o lemon+oil+garlic+oregano+mustard+water+salt} e deite este molho por cima."
+  brown: "Retire o papel, vire {o potato} e deixe assar mais {time}, regando uma vez, até as bordas dourarem e só restar azeite no tabuleiro."
+  tips: "Prefira um tabuleiro de metal, onde {o potato} {potato=aloura/alouram} melhor do que num de cerâmica."
 fr:
   title: "Pommes de terre au citron à la grecque"
   aka: [pommes de terre grecques, patates grecques]

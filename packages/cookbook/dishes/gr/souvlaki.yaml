@@ -40,6 +40,12 @@ pt:
   finish: "Regue com o molho reservado e deixe descansar por {time}."
   tips: "Deixe os espetos de madeira de molho para não queimarem."
   serve: "Com {pitta}, {tzatziki}, {tomato} e {onion}."
+pt-PT:
+  marinate: "Esprema {o lemon} e bata o sumo com {o oil+oregano+pepper}. Reserve um terço desse molho, misture o resto com {o meat+garlic} e leve ao frigorífico durante {time}."
+  thread: "Monte as espetadas e tempere-as com {o salt}. Aqueça bem a grelha."
+  grill: "Grelhe as espetadas durante {time}, virando-as várias vezes, até a carne ficar tostada por fora e sem partes rosadas por dentro."
+  finish: "Regue-as com o molho reservado e deixe-as repousar durante {time}."
+  tips: "Deixe os espetos de madeira de molho em água, para não se queimarem."
 fr:
   title: "Souvlaki"
   aka: [brochettes grecques, souvlaki de porc, souvlaki de poulet]

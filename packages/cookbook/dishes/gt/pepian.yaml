@@ -42,6 +42,10 @@ pt:
   finish: "Despeje o molho na panela e junte {o potato+chayote}. Cozinhe em fogo baixo por {time}, até o molho engrossar e a carne ficar bem cozida."
   tips: "Mexa as sementes sem parar enquanto tostam, pois ficam amargas se queimarem."
   serve: "Com {rice}."
+pt-PT:
+  simmer: "Coza {o chicken} {no water} com {o salt} durante {time}, retirando a espuma."
+  char: "Numa frigideira sem gordura, toste {o pepita+sesame} até {pepita+sesame=alourar/alourarem} e, de seguida, toste rapidamente {o chilli+tortilla}. Chamusque {o tomato+tomatillo+onion}."
+  tips: "Mexa as sementes sem parar enquanto tostam, pois ficam amargas quando se queimam."
 fr:
   title: "Pepián de poulet"
   simmer: "Faites frémir {le chicken} {time} dans {le water} avec {le salt}, en écumant."

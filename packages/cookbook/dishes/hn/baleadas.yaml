@@ -34,6 +34,10 @@ pt:
   cook: "Estenda cada bola em um disco de {20 cm} e cozinhe em uma chapa quente por {time} de cada lado, até formar bolhas. Mantenha os discos prontos embrulhados em um pano."
   fill: "Aqueça {o beans} e espalhe em metade de cada disco. Junte {o cream+cheese+avocado} e dobre."
   tips: "Se for servir as baleadas de manhã, acrescente {egg.pl} mexidos ao recheio."
+pt-PT:
+  dough: "Amasse {o flour+baking-powder+salt+water+oil} durante {time}, até a massa ficar macia. Faça duas bolas por pessoa, tape-as e espere {time2}."
+  cook: "Estenda cada bola num disco de {20 cm} e cozinhe-o numa chapa quente durante {time} de cada lado, até formar bolhas. Mantenha os discos prontos embrulhados num pano."
+  fill: "Aqueça {o beans} e {beans=espalhe-o} sobre metade de cada disco. Junte {o cream+cheese+avocado} e dobre os discos ao meio."
 fr:
   title: Baleadas
   dough: "Pétrissez {le flour+baking-powder+salt+water+oil} {time}. Formez deux boules par personne, couvrez et laissez reposer {time2}."

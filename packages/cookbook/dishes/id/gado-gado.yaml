@@ -40,6 +40,9 @@ pt:
   fry: "Doure {o tofu} {no oil} por {time} em fogo médio-alto."
   sauce: "Triture {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue com o molho."
   tips: "O molho engrossa com o tempo; se precisar, dilua-o com um pouco de água quente."
+pt-PT:
+  blanch: "Coza {o bean} durante {time}, junte {o cabbage+sprout} e deixe cozer mais {time2}. Passe os legumes por água fria e escorra-os bem."
+  sauce: "Triture {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho espesso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} {egg=cortado} ao meio,] e regue com o molho."
 fr:
   title: "Gado-gado"
   aka: [salade indonésienne]

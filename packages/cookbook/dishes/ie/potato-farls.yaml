@@ -25,6 +25,8 @@ pt:
   dough: "Amasse {o potato} com {o butter+salt} e, com a mistura ainda morna, incorpore {o flour}. Abra a massa em discos de {8 mm} de espessura e corte cada um em quatro."
   cook: "Doure os farls em uma frigideira de fundo grosso, sem gordura, em fogo médio, por {time}, virando-os uma vez."
   tips: "Os farls ficam ainda melhores se forem fritos na manhã seguinte."
+pt-PT:
+  dough: "Esmague {o potato} com {o butter+salt} e, com a mistura ainda morna, incorpore {o flour}. Estenda a massa em discos de {8 mm} de espessura e corte cada um em quatro."
 fr:
   title: Farls irlandais à la pomme de terre
   dough: "Écrasez {le potato} avec {le butter+salt} et incorporez {le flour} à chaud. Étalez en disques de {8 mm} d'épaisseur et coupez-les en quartiers."

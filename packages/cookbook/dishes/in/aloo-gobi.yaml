@@ -38,6 +38,9 @@ pt:
   spice: "Refogue {o cumin+onion} no óleo restante por {time}. Junte {o ginger+hot+turmeric+tomato+salt} e cozinhe por {time2}."
   steam: "Devolva {o potato+cauliflower} à frigideira, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até os legumes ficarem macios. Polvilhe com {o masala}."
   tips: "Este é um prato sem molho: só junte uma colher de água se os legumes começarem a pegar no fundo."
+pt-PT:
+  brown: "Aloure {o potato+cauliflower} em metade {do oil}, numa frigideira larga, durante {time}. Retire os legumes e reserve-os."
+  steam: "Volte a pôr {o potato+cauliflower} na frigideira, tape e cozinhe em lume brando durante {time}, mexendo de vez em quando, até os legumes ficarem macios. Polvilhe com {o masala}."
 fr:
   title: Aloo gobi
   aka: [curry de chou-fleur]

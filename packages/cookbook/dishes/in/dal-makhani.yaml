@@ -33,6 +33,11 @@ pt:
   base: "Refogue {o garlic+ginger} {no butter} por {time}. Junte {o tomato+masala+salt} e reduza por {time2}."
   simmer: "Junte o refogado {ao dal}[ e acrescente {o beans}]. Cozinhe em fogo baixo por {time}, mexendo sempre e amassando os grãos; se for preciso, ponha mais água quente. Incorpore {o cream}."
   tips: "Quanto mais tempo o dal cozinhar em fogo baixo, mais cremoso fica. No dia seguinte, ele está ainda melhor."
+pt-PT:
+  boil: "Ferva {o dal} {no water} em lume forte durante {time} e deixe cozer com a panela tapada, em lume brando, durante {time2}, até os grãos ficarem bem macios."
+  base: "Refogue {o garlic+ginger} {no butter} durante {time}. Junte {o tomato+masala+salt} e deixe reduzir durante {time2}."
+  simmer: "Junte o refogado {ao dal}[ e acrescente {o beans}]. Cozinhe em lume brando durante {time}, mexendo sempre e esmagando os grãos; se for preciso, ponha mais água quente. Incorpore {o cream}."
+  tips: "Quanto mais tempo o dal cozinhar em lume brando, mais cremoso fica. No dia seguinte, está ainda melhor."
 fr:
   title: Dal makhani
   boil: "Faites cuire {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que les grains soient fondants."

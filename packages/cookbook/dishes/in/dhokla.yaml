@@ -34,6 +34,10 @@ pt:
   steam: "Junte {o soda} e, assim que a massa espumar, despeje-a em uma forma untada de {pan 18}. Cozinhe no vapor por {time}, até um palito sair limpo."
   temper: "Frite {o seed+hot+leaf} no restante do óleo até começarem a estalar. Fora do fogo, junte com cuidado {o sugar} e a água que sobrou e leve para ferver. Regue o dhokla com essa calda e corte-o em quadrados."
   tips: "Deixe a forma untada antes de começar. Envolva a tampa da panela em um pano, com o nó para cima, para que não pingue água na massa."
+pt-PT:
+  mix: "Ponha água a ferver numa panela de cozer a vapor. Bata {o besan+lemon+salt} com dois terços {do water} e metade {do oil}, até obter uma massa lisa."
+  temper: "Frite {o seed+hot+leaf} no resto do óleo até começarem a estalar. Fora do lume, junte com cuidado {o sugar} e a água que sobrou e deixe levantar fervura. Regue o dhokla com essa calda e corte-o em quadrados."
+  tips: "Unte a forma antes de começar. Envolva a tampa da panela num pano, com o nó para cima, para que não pingue água na massa."
 fr:
   title: Khaman dhokla
   mix: "Faites chauffer un cuit-vapeur. Fouettez {le besan+lemon+salt} avec les deux tiers {du water} et la moitié {du oil}."

@@ -27,6 +27,11 @@ pt:
   fry: "Frite {o cumin+bay} {no fat} em fogo médio, até soltar o aroma. Junte {o rice} e refogue, mexendo com delicadeza."
   cook: "Junte {o water+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} sem destampar e solte com um garfo."
   tips: "Lave o arroz até a água sair limpa e escorra bem, para os grãos ficarem soltos."
+pt-PT:
+  title: "Arroz indiano com cominhos (jeera rice)"
+  fry: "Frite {o cumin+bay} {no fat} em lume médio, até se libertar o aroma. Junte {o rice} e refogue, mexendo delicadamente."
+  cook: "Junte {o water+salt} e deixe ferver. Tape e deixe cozer em lume mínimo durante {time}. Espere {time2} sem destapar e solte {o rice} com um garfo."
+  tips: "Lave o arroz até a água sair limpa e escorra-o bem, para os grãos ficarem soltos."
 fr:
   title: Riz jeera au cumin
   fry: "Faites grésiller {le cumin+bay} dans {le fat} à feu moyen, puis nacrez délicatement {le rice}."

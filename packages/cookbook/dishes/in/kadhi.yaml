@@ -36,6 +36,8 @@ pt:
   temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
   tips: "O kadhi deve ficar bem ácido. Se estiver suave, junte umas gotas de {lemon.sg} no fim."
   serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."
+pt-PT:
+  temper: "Frite {o cumin+fenugreek+hot} {no fat} e deite tudo sobre o kadhi."
 fr:
   title: Kadhi
   whisk: "Fouettez {le yogurt+besan+turmeric+ginger+salt} sans laisser de grumeaux, puis délayez avec {le water}."

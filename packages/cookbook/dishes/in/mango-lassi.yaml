@@ -26,6 +26,8 @@ pt:
   blend: "Triture {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
   pour: "Dilua com {o milk}, triture até espumar e sirva em copos frios."
   tips: "Fora da época {do mango.sg}, prefira a polpa congelada, que tem mais sabor do que a fruta ainda verde."
+pt-PT:
+  blend: "Triture {o mango+yogurt+sugar+cardamom} na liquidificadora durante {time}, até obter um creme bem liso."
 fr:
   title: Lassi à la mangue
   blend: "Mixez {le mango+yogurt+sugar+cardamom} {time}, jusqu'à ce que le mélange soit bien lisse."

@@ -32,6 +32,10 @@ pt:
   beat: "Bata {o egg} com {o turmeric+salt} até espumar e misture {o onion+tomato+chilli+cilantro}."
   fry: "Para cada omelete, aqueça parte {do oil} em uma frigideira, em fogo médio, e despeje uma camada fina da mistura. Quando dourar por baixo, vire, deixe firmar e dobre."
   tips: "Pique tudo bem miúdo, pois a omelete fica pouco tempo no fogo."
+pt-PT:
+  beat: "Bata {o egg} com {o turmeric+salt} até fazer espuma e junte {o onion+tomato+chilli+cilantro}."
+  fry: "Para cada omelete, aqueça parte {do oil} numa frigideira, em lume médio, e deite uma camada fina da mistura. Quando a omelete estiver dourada por baixo, vire-a, deixe-a prender e dobre-a."
+  tips: "Pique tudo muito fino, pois a omelete fica pouco tempo ao lume."
 fr:
   title: Omelette masala
   aka: [omelette indienne]

@@ -35,6 +35,8 @@ pt:
   fry: "Na mesma panela, refogue {o onion} por {time}. Junte {o paste+cumin+turmeric}, depois {o tomato+salt}, e cozinhe por {time2}, até o óleo se separar."
   simmer: "Acrescente {o pea+water} e cozinhe por {time}. Misture {o paneer+masala+cream} e aqueça por {time2} em fogo baixo."
   tips: "Depois de dourar {o paneer}, {paneer=deixe-o} em água morna enquanto faz o molho, para que fique {paneer=macio}."
+pt-PT:
+  simmer: "Acrescente {o pea+water} e cozinhe durante {time}. Envolva {o paneer+masala+cream} e aqueça durante {time2} em lume brando."
 fr:
   title: Matar paneer
   brown: "Dorez légèrement {le paneer} {time} dans {le oil} à feu moyen, puis réservez."

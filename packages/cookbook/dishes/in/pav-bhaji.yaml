@@ -40,6 +40,11 @@ pt:
   mash: "Acrescente os legumes com a água do cozimento e cozinhe por {time}, amassando-os até obter um purê espesso e quase liso."
   toast: "Doure {o roll} na frigideira com o restante {do butter} e sirva ao lado."
   tips: "Se encontrar, use a mistura de especiarias própria para pav bhaji. Finalize o prato com algumas gotas de {lime.sg}."
+pt-PT:
+  boil: "Coza {o potato+cauliflower+pea} {no water} durante {time}, com a panela tapada, até os legumes ficarem bem macios."
+  mash: "Acrescente os legumes com a água da cozedura e cozinhe durante {time}, esmagando-os até obter um puré espesso e quase liso."
+  toast: "Aloure {o roll} na frigideira com o resto {do butter} e {roll=sirva-o} à parte."
+  tips: "Se encontrar a mistura de especiarias própria para pav bhaji, use-a. No fim, regue o prato com umas gotas de {lime.sg}."
 fr:
   title: Pav bhaji
   boil: "Faites cuire {le potato+cauliflower+pea} {time} à couvert dans {le water}, jusqu'à ce que tout soit très tendre."

@@ -33,6 +33,9 @@ pt:
   fry: "Frite {o mustard+peanut} {no oil} até as sementes estalarem. Junte {o onion+leaf+hot} e refogue por {time2}."
   steam: "Acrescente {o turmeric+poha}, misture, tampe e cozinhe em fogo baixo por {time}. Finalize com {o lemon}."
   tips: "Prefira {o poha} de flocos grossos, pois os finos se desmancham."
+pt-PT:
+  rinse: "Lave rapidamente {o poha} num passador, junte {o salt} e deixe repousar durante {time}, para amolecer."
+  tips: "Prefira {o poha} de flocos grossos, porque os finos se desfazem."
 fr:
   title: Kanda poha
   rinse: "Rincez brièvement {le poha} dans une passoire, ajoutez {le salt} et laissez ramollir {time}."

@@ -33,6 +33,12 @@ pt:
   boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem de tamanho."
   cool: "Deixe esfriar e leve à geladeira, na calda, por {time}."
   tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas podem desfazer-se; se estiver seca demais, ficam duras."
+pt-PT:
+  curdle: "Ferva {o milk}, {milk=retire-o} do lume e junte {o lemon}, mexendo até talhar. Coe por um pano, passe por água a coalhada que ficou nele e esprema-a. Ate o pano e deixe-o pendurado durante {time2}, para escorrer."
+  knead: "Amasse a coalhada com a palma da mão durante {time}, até obter uma massa lisa. Faça bolinhas de {25 mm} sem fendas."
+  boil: "Ferva {o sugar+water+cardamom} num tacho largo. Junte as bolinhas, tape e deixe ferver durante {time}, até duplicarem de tamanho."
+  cool: "Deixe arrefecer as bolinhas e leve-as ao frigorífico, na calda, durante {time}."
+  tips: "A massa deve estar húmida, sem pingar: se estiver demasiado molhada, as bolinhas podem desfazer-se; se estiver demasiado seca, ficam duras."
 fr:
   title: Rasgulla
   curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour le faire cailler. Versez-le dans une étamine, rincez et pressez la pâte obtenue, puis suspendez-la {time2} dans le tissu pour qu'elle s'égoutte."

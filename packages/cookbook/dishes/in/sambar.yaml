@@ -36,6 +36,10 @@ pt:
   veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe por {time}, até os legumes ficarem macios. Acrescente {o tamarind}, dilua com água quente e ferva por {time2}."
   temper: "Aqueça {o oil} em uma frigideira, frite {o mustard+hot+leaf} até os temperos estalarem e despeje tudo na panela."
   tips: "Se encontrar a mistura de especiarias própria para sambar, use-a no lugar {do spice}, na mesma quantidade."
+pt-PT:
+  boil: "Ferva {o dal+turmeric} {no water} em lume forte durante {time} e deixe cozer em lume brando mais {time2}. Bata até obter um creme."
+  veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe durante {time}, até os legumes ficarem macios. Acrescente {o tamarind}, dilua com água quente e deixe ferver durante {time2}."
+  tips: "Se encontrar a mistura de especiarias própria para sambar, use-a em vez {do spice}, na mesma quantidade."
 fr:
   title: Sambar
   boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à demi couvert. Fouettez pour lisser."

@@ -34,6 +34,10 @@ pt:
   fry: "Frite {o seed} {no oil} até começarem a estalar. Acrescente {o cashew+onion+ginger+hot+leaf} e refogue por {time}. Junte {o water+salt} e deixe ferver."
   cook: "Despeje {o semolina} aos poucos, mexendo sempre. Tampe, cozinhe em fogo baixo por {time}, espere {time2} e solte com um garfo."
   tips: "Toste uma boa quantidade de {semolina}, deixe esfriar e guarde em um recipiente bem fechado: assim, o próximo upma fica pronto em poucos minutos."
+pt-PT:
+  toast: "Toste {o semolina} a seco em lume médio durante {time}, sem {semolina=o} deixar alourar, e {semolina=reserve-o}."
+  cook: "Deite {o semolina} aos poucos, mexendo sempre. Tape, cozinhe em lume brando durante {time}, espere {time2} e solte o upma com um garfo."
+  tips: "Toste uma boa quantidade de {semolina}, {semolina=deixe-o} arrefecer e {semolina=guarde-o} num recipiente bem fechado: assim, o próximo upma fica pronto em poucos minutos."
 fr:
   title: Upma
   toast: "Torréfiez {le semolina} à sec {time} à feu moyen, sans coloration, puis réservez."

@@ -36,6 +36,12 @@ pt:
   spread: "Unte uma frigideira com um pouco {do oil} e espalhe uma concha de massa, formando um disco de {1 cm} de altura. Cubra com parte {do onion+tomato+chilli+cilantro}, aperte de leve e doure a base em fogo médio."
   turn: "Regue com mais um fio de óleo, vire e deixe dourar e firmar no centro. Repita com o restante da massa."
   tips: "Se tiver sobras de massa de dosa, já um pouco ácida, aproveite: são ideais para esta receita."
+pt-PT:
+  steep: "Lave {o rice+dal} e {rice+dal=deixe-o} de molho em bastante água durante {time}. Escorra."
+  grind: "Triture {o rice+dal} com {o water+salt} até obter uma massa espessa e lisa. Tape-a e deixe-a fermentar num local morno durante {time2}, até crescer e formar bolhas."
+  spread: "Unte uma frigideira com um pouco {do oil} e espalhe nela uma concha de massa, formando um disco de {1 cm} de altura. Cubra-o com parte {do onion+tomato+chilli+cilantro}, aperte ligeiramente e aloure a base em lume médio."
+  turn: "Regue com mais um fio de óleo, vire o uttapam e deixe-o dourar e ganhar firmeza no centro. Repita com o resto da massa."
+  tips: "Se tiver sobras de massa de dosa, já um pouco ácida, aproveite-as: são ideais para esta receita."
 fr:
   title: Uttapam
   steep: "Rincez {le rice+dal}, laissez-les tremper {time} dans un grand volume d'eau, puis égouttez-les."

@@ -40,6 +40,8 @@ pt:
   flip: "Corte em fatias, vire cada uma, junte o resto do óleo e deixe por {time} sem tampa."
   tips: "Seque muito bem as ervas antes de as picar, ou o kuku fica aguado."
   serve: "Morno ou frio, com {yogurt}."
+pt-PT:
+  flip: "Corte em fatias, vire cada uma, junte o resto do óleo e deixe cozinhar durante {time} sem tampa."
 fr:
   title: "Kuku sabzi"
   aka: [omelette iranienne aux herbes]

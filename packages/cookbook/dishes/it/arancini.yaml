@@ -49,6 +49,11 @@ pt:
   coat: "Bata {o flour+water} até obter uma massa lisa. Mergulhe nela cada bola e passe-a {no crumbs}."
   fry: "Frite os arancini aos poucos, por {time}, até ficarem bem dourados e quentes por dentro. Escorra."
   tips: "Feche bem todas as fendas, senão as bolas abrem na fritura."
+pt-PT:
+  boil: "Coza {o rice} {no stock}[ com {o saffron}] durante {time}, até o líquido secar. Incorpore {o butter}, espalhe {o rice} numa travessa e leve ao frigorífico durante {time2}."
+  shape: "Com as mãos molhadas, achate um punhado {do rice} na palma da mão. Recheie-o com uma colher de molho e um pouco {do cheese}, feche-o e aperte-o até formar uma bola."
+  fry: "Frite os arancini aos poucos, durante {time}, até ficarem bem dourados e quentes por dentro. Escorra-os."
+  tips: "Feche bem todas as fendas, senão as bolas abrem-se ao fritar."
 fr:
   title: "Arancini siciliens"
   aka: [boulettes de riz siciliennes]

@@ -25,6 +25,10 @@ pt:
   poach: "Cozinhe {o garlic} {no milk} por {time}, em fogo baixo, até ficar macio. Escorra e amasse."
   melt: "Junte {o anchovy+oil} e mexa por {time} em fogo mínimo, sem deixar fritar, até obter um molho. Mantenha quente à mesa."
   serve: "Com {bell-pepper+celery+boiled-potato+bread} para mergulhar."
+pt-PT:
+  poach: "Coza {o garlic} {no milk} durante {time}, em lume brando, até ficar macio. {garlic=Escorra-o} e {garlic=esmague-o}."
+  melt: "Junte {o anchovy+oil} e mexa durante {time} em lume mínimo, sem deixar fritar, até obter um molho. Mantenha-o quente à mesa."
+  serve: "Com {bell-pepper+celery+boiled-potato+bread}, para mergulhar no molho."
 fr:
   title: Bagna cauda
   poach: "Faites frémir {le garlic} {time} dans {le milk}. {garlic=Égouttez-le} et {garlic=écrasez-le}."

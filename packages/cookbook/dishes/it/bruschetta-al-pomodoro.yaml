@@ -33,6 +33,8 @@ pt:
   toast: "Toste {o bread} em uma grelha quente até ficar crocante e esfregue logo com {o garlic}."
   top: "Distribua {o tomato} sobre as torradas, sem o excesso de líquido. Regue com o azeite restante e sirva na hora."
   tips: "Corte fatias grossas, para o miolo continuar macio."
+pt-PT:
+  toast: "Toste {o bread} numa grelha quente até {bread=ficar/ficarem} {bread=estaladiço} e {bread=esfregue-o} logo com {o garlic}."
 fr:
   title: "Bruschetta à la tomate"
   aka: [bruschettas]

@@ -34,6 +34,10 @@ pt:
   paste: "Deixe amornar outra concha dessa água e junte-a aos poucos {ao cheese}, só até formar um creme espesso."
   toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e junte o creme de queijo. Mexa vigorosamente, acrescentando água do cozimento até o molho ficar cremoso."
   tips: "Espere a frigideira esfriar um pouco antes de juntar o creme: se ela estiver quente demais, o molho forma grumos."
+pt-PT:
+  boil: "Coza {o pasta} em metade da quantidade habitual de água, com pouco sal, para concentrar o amido. {pasta=Retire-o} pouco antes de {pasta=estar/estarem} no ponto e guarde a água."
+  toss: "Acabe de cozinhar {o pasta} na frigideira. Tire do lume, espere que a frigideira deixe de chiar e junte o creme de queijo. Mexa vigorosamente, acrescentando água da cozedura até o molho ficar cremoso."
+  tips: "Deixe a frigideira arrefecer um pouco antes de juntar o creme: se estiver demasiado quente, o molho forma grumos."
 fr:
   title: "Pâtes cacio e pepe"
   boil: "Faites cuire {le pasta} dans deux fois moins d'eau que d'habitude, pour concentrer l'amidon, en la salant à peine. {pasta=Égouttez-le} juste avant {pasta=qu'il soit} al dente, en conservant l'eau de cuisson."

@@ -40,6 +40,13 @@ pt:
   fry: "Frite poucos canudos de cada vez, até dourarem e formarem bolhas. Deixe esfriar por {time2} e retire os tubos."
   fill: "Recheie pelas duas pontas[ e decore com {o peel}]."
   tips: "Recheie os cannoli só na hora de servir, para que continuem crocantes."
+pt-PT:
+  knead: "Amasse {o flour+lard+marsala+cocoa} com uma colher {do sugar} durante {time}, até obter uma massa firme. Embrulhe-a e deixe-a repousar durante {time2}."
+  cream: "Passe {o ricotta} por um passador, {ricotta=misture-o} com o resto {do sugar}[ e {o chips}] e leve ao frigorífico."
+  roll: "Estenda a massa com {1 mm} de espessura e corte discos de {10 cm}. Enrole-os em tubos de metal, humedeça a união e aperte-a bem."
+  fry: "Frite poucos canudos de cada vez, até dourarem e formarem bolhas. Deixe-os arrefecer durante {time2} e retire os tubos."
+  fill: "Recheie os cannoli pelas duas pontas[ e decore-os com {o peel}]."
+  tips: "Recheie os cannoli só no momento de servir, para que continuem estaladiços."
 fr:
   title: "Cannoli siciliens"
   knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, jusqu'à obtenir une pâte ferme. Filmez et laissez reposer {time2}."

@@ -38,6 +38,10 @@ pt:
   lattice: "Estenda o restante da massa, corte-o em tiras e disponha-as sobre o recheio, formando um quadriculado. Aperte as pontas contra a borda."
   bake: "Asse na parte baixa do forno por {time}, até dourar. Espere {time2} antes de desenformar."
   tips: "Se as tiras amolecerem, leve-as um pouco à geladeira."
+pt-PT:
+  dough: "Com a ponta dos dedos, misture {o butter} com {o flour+salt} até obter uma textura de areia. Junte {o sugar+egg+yolk+zest}, amasse rapidamente, só até a massa ligar, e forme um disco."
+  line: "Estenda dois terços da massa com {5 mm} de espessura e forre com ela uma forma baixa untada de {pan 24}. Fure o fundo e espalhe {o jam}."
+  bake: "Coza na parte de baixo do forno durante {time}, até dourar. Espere {time2} antes de desenformar."
 fr:
   title: "Crostata à la confiture"
   aka: [tarte italienne à la confiture, tarte à la confiture]

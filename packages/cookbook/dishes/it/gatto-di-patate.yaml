@@ -28,6 +28,9 @@ pt:
   layer: "Amasse {o potato} com a maior parte {do butter}. Junte {o egg+parmesan+ham+salt} e misture. Espalhe metade do purê em um refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o purê restante."
   bake: "Finalize com {o breadcrumbs} e o restante {do butter}. Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "Escorra bem {o mozzarella} para não soltar água."
+pt-PT:
+  layer: "Esmague {o potato} com a maior parte {do butter}. Junte {o egg+parmesan+ham+salt} e misture. Espalhe metade do puré num recipiente de forno untado de {pan 24}, distribua {o mozzarella} e cubra com o puré restante."
+  tips: "Escorra bem {o mozzarella} para não largar água."
 fr:
   title: "Gâteau de pommes de terre napolitain"
   layer: "Écrasez {le potato} avec l'essentiel {du butter}, puis ajoutez {le egg+parmesan+ham+salt}. Étalez la moitié dans un plat graissé de {pan 24}, répartissez {le mozzarella} et couvrez du reste."

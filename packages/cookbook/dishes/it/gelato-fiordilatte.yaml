@@ -29,6 +29,10 @@ pt:
   cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em fogo médio até começar a ferver e encorpar. Junte {o cream} e deixe esfriar."
   churn: "Bata na sorveteira por cerca de {time}, até firmar, e congele por {time2}."
   tips: "Se não tiver sorveteira, congele a mistura em um recipiente raso e bata-a a cada meia hora."
+pt-PT:
+  cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em lume médio até começar a ferver e a engrossar. Junte {o cream} e deixe arrefecer."
+  churn: "Bata o creme na máquina de gelados durante cerca de {time}, até ganhar firmeza, e leve-o ao congelador durante {time2}."
+  tips: "Se não tiver máquina de gelados, congele a mistura num recipiente raso e bata-a de meia em meia hora."
 fr:
   title: "Glace fior di latte"
   aka: [glace maison, glace au lait]

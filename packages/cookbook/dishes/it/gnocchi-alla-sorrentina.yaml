@@ -34,6 +34,10 @@ pt:
   boil: "Enquanto isso, cozinhe {o gnocchi} em água com sal e {gnocchi=passe-o} para o molho assim que {gnocchi=subir/subirem} à superfície."
   bake: "Disponha em uma travessa, em camadas alternadas com {o mozzarella+cheese}. Gratine na parte alta do forno por {time}, até borbulhar e dourar."
   tips: "Escorra bem {o mozzarella.sg}, para o molho não ficar aguado."
+pt-PT:
+  title: "Gnocchi à sorrentina"
+  boil: "Entretanto, coza {o gnocchi} em água com sal e {gnocchi=passe-o} para o molho assim que {gnocchi=subir/subirem} à superfície."
+  bake: "Disponha {o gnocchi} numa travessa, em camadas alternadas com {o mozzarella+cheese}. Leve a gratinar na parte de cima do forno durante {time}, até borbulhar e dourar."
 fr:
   title: "Gnocchis à la sorrentine"
   aka: [gratin de gnocchis tomate mozzarella]

@@ -30,6 +30,8 @@ pt:
   drain: "Fatie {o mozzarella.sg} e deixe escorrer por {time}. Enquanto isso, tempere {o tomato} com {o salt}."
   plate: "Em um prato, alterne as fatias de {tomato.sg} e de {mozzarella.sg}, intercalando {o basil}. Finalize com {o oil+oregano}."
   tips: "Sirva em temperatura ambiente, porque o frio atenua o sabor."
+pt-PT:
+  drain: "Corte {o mozzarella.sg} em fatias e deixe-as escorrer durante {time}. Entretanto, tempere {o tomato} com {o salt}."
 fr:
   title: "Salade caprese"
   aka: [tomates mozzarella, salade tomate mozzarella, tomate mozza]

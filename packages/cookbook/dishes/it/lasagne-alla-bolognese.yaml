@@ -49,6 +49,10 @@ pt:
   layer: "Espalhe um pouco do molho de carne em uma travessa de {pan 20x30}. Alterne {o sheets}, a carne, o molho branco e {o cheese}, terminando com molho branco e queijo."
   bake: "Asse por {time}, até dourar e borbulhar. Espere {time2} antes de cortar."
   tips: "Deixe os dois molhos mais líquidos, porque a massa seca absorve bastante."
+pt-PT:
+  brown: "Refogue {o onion+carrot+celery} {no oil} durante {time} em lume médio. Junte {o meat} e {meat=deixe-o} alourar durante {time2}, até perder o tom rosado."
+  white: "Para o molho béchamel, derreta {o butter}, junte {o flour} e adicione {o milk} aos poucos, mexendo sempre. Deixe cozinhar até o molho cobrir as costas da colher e tempere com o resto {do salt}[ e {o nutmeg}]."
+  tips: "Deixe os dois molhos um pouco mais fluidos, porque a massa seca absorve bastante líquido."
 fr:
   title: "Lasagnes à la bolognaise"
   aka: [lasagnes, lasagnes bolognaise, lasagnes à la viande]
@@ -108,6 +112,8 @@ variants:
       brown: "Refogue {o onion+carrot} {no oil} por {time} em fogo médio, em uma panela larga. Aumente o fogo, junte {o zucchini+eggplant+sweet} e salteie por {time2}, até dourar."
       simmer: "Acrescente {o tomato}, um copo de água e metade {do salt}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até os legumes ficarem macios.[ Junte {o basil}.]"
       layer: "Espalhe um pouco do molho de legumes em uma travessa de {pan 20x30}. Alterne {o sheets}, os legumes, o molho branco e {o cheese}, terminando com molho branco e queijo."
+    pt-PT:
+      brown: "Refogue {o onion+carrot} {no oil} durante {time} em lume médio, num tacho largo. Aumente o lume, junte {o zucchini+eggplant+sweet} e salteie durante {time2}, até os legumes alourarem."
     fr:
       title: "Lasagnes aux légumes"
       aka: [lasagnes végétariennes, lasagnes de légumes]

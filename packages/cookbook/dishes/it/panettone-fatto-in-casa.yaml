@@ -41,6 +41,10 @@ pt:
   shape: "Molde uma bola, ponha-a em uma forma alta de papel de {pan 18} e deixe crescer por cerca de {time2}, quase até a borda."
   bake: "Faça um corte em cruz no topo e asse na parte baixa do forno por {time}, até um palito sair seco. Atravesse a base do panetone com espetos e deixe-o pendurado de cabeça para baixo por {time2}."
   tips: "Cubra com papel-alumínio se escurecer cedo demais."
+pt-PT:
+  knead: "Junte o resto {do flour} com {o egg+sugar+salt} e amasse na batedeira durante {time}, até a massa ficar elástica. Incorpore {o butter} aos poucos. Acrescente {o zest+vanilla+raisin+peel}, tape e leve ao frigorífico durante {time2}."
+  shape: "Molde uma bola, ponha-a numa forma alta de papel de {pan 18} e deixe levedar durante cerca de {time2}, até a massa chegar quase à borda."
+  tips: "Se o panettone começar a escurecer demasiado cedo, cubra-o com papel de alumínio."
 fr:
   title: "Panettone maison"
   sponge: "Mélangez {le yeast+milk} avec un tiers {du flour}. Couvrez et laissez lever {time2}."

@@ -31,6 +31,10 @@ pt:
   loosen: "Em uma travessa, dilua {o pesto} com algumas colheres da água do cozimento."
   toss: "Escorra, guardando mais um pouco de água, e misture tudo na travessa até o molho ficar cremoso.[ Sirva com {o cheese}.]"
   tips: "Misture fora do fogo, para manter a cor e o perfume."
+pt-PT:
+  title: "Massa com pesto"
+  boil: "Ferva bastante água com sal.[ Junte {o potato+beans} e deixe cozer durante alguns minutos.] Acrescente {o pasta} e deixe cozer até ficar al dente."
+  toss: "Escorra a massa, guardando mais um pouco de água, e misture tudo na travessa até o molho ficar cremoso.[ Sirva com {o cheese}.]"
 fr:
   title: "Pâtes au pesto"
   aka: [spaghettis au pesto]

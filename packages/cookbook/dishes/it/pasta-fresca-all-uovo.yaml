@@ -37,6 +37,12 @@ pt:
   cut: "Deixe as folhas secarem por {time}[ e polvilhe com {o semolina}]. Enrole sem apertar, corte tiras de {7 mm} e forme ninhos."
   boil: "Cozinhe a massa por {time} em bastante água fervente com sal. Escorra e misture logo com o molho que preferir."
   tips: "Se a massa se esfarelar, molhe as mãos e continue a amassar; ela fica mais macia com o descanso."
+pt-PT:
+  rest: "Embrulhe a massa e deixe-a repousar durante {time} à temperatura ambiente."
+  roll: "Estenda um pedaço de massa de cada vez, na máquina ou com o rolo, até ficar com {1 mm} de espessura. Mantenha o resto tapado."
+  cut: "Deixe secar as folhas durante {time}[ e polvilhe-as com {o semolina}]. Enrole-as sem apertar, corte-as em tiras de {7 mm} e forme ninhos."
+  boil: "Coza a massa durante {time} em bastante água a ferver com sal. Escorra-a e envolva-a logo no molho que preferir."
+  tips: "Se a massa se esfarelar, molhe as mãos e continue a amassar; ficará mais macia depois de repousar."
 fr:
   title: "Pâtes fraîches aux œufs"
   aka: [pâtes maison, pâte à pâtes, tagliatelles maison]

@@ -30,6 +30,9 @@ pt:
   fry: "Refogue {o onion+chilli} {no oil} por {time}. Afaste a panela da chama e junte {o vodka}. Leve de volta ao fogo e deixe reduzir por {time2}."
   sauce: "Acrescente {o tomato} e cozinhe por {time}, até engrossar. Misture {o cream} e acerte {o salt}."
   toss: "Envolva {o pasta+cheese} no molho, com um pouco da água do cozimento."
+pt-PT:
+  fry: "Refogue {o onion+chilli} {no oil} durante {time}. Afaste o tacho do lume e junte {o vodka}. Leve de novo ao lume e deixe reduzir durante {time2}."
+  sauce: "Acrescente {o tomato} e cozinhe durante {time}, até engrossar. Junte {o cream} e retifique {o salt}."
 fr:
   title: Penne à la vodka
   fry: "Faites fondre {le onion+chilli} {time} dans {le oil}. Versez {le vodka} hors du feu, loin de toute flamme, puis laissez réduire {time2}."

@@ -37,6 +37,10 @@ pt:
   roll: "Abra cada bola em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
   cook: "Cozinhe cada disco por cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas, sem deixar endurecer.[ Recheie com {o ham+cheese+rocket}. Dobre ao meio.]"
   tips: "Empilhe as piadinas prontas e cubra-as com um pano, para continuarem macias."
+pt-PT:
+  rest: "Forme uma bola por pessoa, tape-as e deixe-as repousar durante {time}."
+  roll: "Estenda cada bola num disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem gordura, em lume médio-forte."
+  cook: "Cozinhe cada disco durante cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas, sem o deixar endurecer.[ Recheie as piadinas com {o ham+cheese+rocket}. Dobre-as ao meio.]"
 fr:
   title: "Piadina romagnole"
   aka: [piadine]

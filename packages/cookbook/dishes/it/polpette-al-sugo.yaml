@@ -38,6 +38,9 @@ pt:
   brown: "Doure as almôndegas {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
   simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e as almôndegas não estarem rosadas no centro.[ Finalize com {o basil}.]"
   tips: "Molde as almôndegas com as mãos molhadas e sem apertar, para que fiquem macias."
+pt-PT:
+  shape: "Deixe {o bread} de molho {no milk} durante {time} e {bread=esprema-o}. {bread=Misture-o} com {o mince+egg+cheese+parsley}, junte metade {do garlic+salt} e molde almôndegas de {4 cm}."
+  simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em lume brando durante {time}, com a tampa entreaberta, até o molho engrossar e as almôndegas não estarem rosadas no centro.[ Termine com {o basil}.]"
 fr:
   title: "Boulettes italiennes à la sauce tomate"
   aka: [boulettes à l'italienne]

@@ -34,6 +34,12 @@ pt:
   fry: "Doure aos poucos {no oil} com metade {do butter}, em fogo médio-alto, por {time} de cada lado, até cozinhar por dentro. Retire."
   sauce: "Junte {o lemon+water}, raspe o fundo da frigideira e incorpore o resto {do butter}. Devolva a carne à frigideira e aqueça até o molho engrossar.[ Polvilhe com {o parsley}.]"
   tips: "Enfarinhe a carne só na hora, para não ficar pegajosa."
+pt-PT:
+  title: "Escalopes com molho de limão"
+  dust: "Bata {o meat} até {meat=ficar/ficarem} com {5 mm} de espessura, {meat=tempere-o} com {o salt} e {meat=passe-o} {no flour}, sacudindo o excesso."
+  fry: "Aloure a carne aos poucos {no oil} com metade {do butter}, em lume médio-forte, durante {time} de cada lado, até ficar cozinhada por dentro. Retire-a."
+  sauce: "Junte {o lemon+water}, raspe o fundo da frigideira e incorpore o resto {do butter}. Volte a pôr a carne na frigideira e aqueça até o molho engrossar.[ Polvilhe com {o parsley}.]"
+  tips: "Enfarinhe a carne só no último momento, para não ficar pegajosa."
 fr:
   title: "Escalopes au citron à l'italienne"
   aka: [escalopes de veau au citron, piccata au citron]

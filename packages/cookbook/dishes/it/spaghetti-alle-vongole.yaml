@@ -38,6 +38,11 @@ pt:
   open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}, em uma frigideira grande. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas se abrirem. Retire-as e descarte as que ficarem fechadas."
   toss: "Termine de cozinhar {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até o molho ficar cremoso. Junte {o clam+parsley}."
   tips: "Se houver areia no líquido da frigideira, passe-o por uma peneira fina antes de juntar a massa."
+pt-PT:
+  purge: "Deixe {o clam} em água fria bem salgada durante {time}, para {clam=largar/largarem} a areia, e {clam=lave-o}. Deite fora as conchas partidas e as que não fecharem ao toque."
+  boil: "Coza {o pasta} em água com pouco sal até ficar quase no ponto. Reserve uma concha da água da cozedura e escorra."
+  toss: "Acabe de cozinhar {o pasta} no líquido da frigideira, {pasta=salteando-o} com um pouco da água reservada até o molho ficar cremoso. Junte {o clam+parsley}."
+  tips: "Se houver areia no líquido da frigideira, passe-o por um passador fino antes de juntar a massa."
 fr:
   title: "Spaghettis alle vongole"
   aka: [spaghettis aux palourdes, pâtes aux palourdes, linguine aux coques]

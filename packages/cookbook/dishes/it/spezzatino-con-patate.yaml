@@ -41,6 +41,9 @@ pt:
   simmer: "Acrescente {o paste+stock+rosemary}. Tampe e cozinhe em fogo baixo por {time}."
   finish: "Junte {o potato} e cozinhe por {time} com a tampa entreaberta, até tudo ficar macio e o molho encorpar."
   tips: "Mantenha a fervura bem branda, para a carne não secar."
+pt-PT:
+  title: "Spezzatino (guisado italiano)"
+  brown: "Tempere {o meat} com {o salt}, {meat=passe-o} {no flour} e {meat=aloure-o} aos poucos {no oil}, em lume forte. Retire a carne e reserve-a."
 fr:
   title: "Spezzatino (ragoût italien)"
   aka: [ragoût de bœuf à l'italienne]

@@ -33,6 +33,10 @@ pt:
   fill: "Forre uma forma de {pan 24} com pouco mais da metade {do pastry} e recheie com o creme. Cubra com o restante da massa, feche as bordas, fure a superfície e espalhe {o pine} por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} antes de desenformar.[ Polvilhe com {o icing}.]"
   tips: "Molhe antes {o pine}, para não {pine=queimar/queimarem}."
+pt-PT:
+  cook: "Aqueça {o milk+zest} e deite a mistura sobre {o yolk+sugar+starch}, batendo sempre. Leve a lume médio e mexa até engrossar e ferver. Cubra o creme com película aderente, rente à superfície, e deixe-o arrefecer durante {time2}."
+  fill: "Forre uma forma de {pan 24} com pouco mais de metade {do pastry} e recheie-a com o creme. Cubra com o resto da massa, feche as bordas, fure a superfície e espalhe {o pine} por cima."
+  tips: "Molhe antes {o pine}, para não se {pine=queimar/queimarem}."
 fr:
   title: "Torta della nonna"
   cook: "Faites chauffer {le milk} avec {le zest}, puis {milk=versez-le} sur {le yolk+sugar+starch} en fouettant. Faites épaissir à feu moyen jusqu'à ébullition, filmez au contact et laissez refroidir {time2}."

@@ -39,6 +39,8 @@ pt:
   top: "Espalhe a massa em uma forma de aro removível de {pan 24}, forrada. Disponha por cima as fatias de {apple.sg}, em leque, e polvilhe com o resto {do sugar}."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Se o bolo dourar cedo demais, cubra-o com papel-alumínio."
+pt-PT:
+  batter: "Reserve uma colher {do sugar} e bata o resto com {o egg+salt} durante {time}, até obter um creme claro. Junte {o butter+milk}[, com a raspa {do lemon}]. Envolva delicadamente {o flour+powder} e, por fim, os cubos de {apple.sg}."
 fr:
   title: "Gâteau aux pommes à l'italienne"
   aka: [gâteau italien aux pommes]

@@ -35,6 +35,9 @@ pt:
   strain: "Coe o caldo, retire a gordura e junte {o salt}."
   cook: "Cozinhe {o tortellini} no caldo por {time}, em fervura leve. Sirva em pratos quentes[ com {o parmesan}]."
   tips: "Sirva a carne cozida como segundo prato."
+pt-PT:
+  broth: "Ponha {o beef+chicken+onion+carrot+celery} numa panela, cubra com {o water} e aqueça lentamente até ferver. Retire a espuma e deixe cozer em lume muito brando durante {time2}, até a carne ficar bem cozida e se desfazer."
+  cook: "Coza {o tortellini} no caldo durante {time}, em fervura branda. Sirva em pratos aquecidos[, com {o parmesan}]."
 fr:
   title: "Tortellini au bouillon"
   broth: "Portez lentement à ébullition {le beef+chicken+onion+carrot+celery} dans {le water}. Écumez et laissez frémir {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."

@@ -42,6 +42,9 @@ pt:
   sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido reservado. Incorpore {o mayonnaise}."
   plate: "Fatie a carne o mais fino possível e disponha-a em uma travessa. Cubra com o molho e o resto {do caper}."
   tips: "Fica melhor depois de algumas horas na geladeira, já com o molho."
+pt-PT:
+  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a carne. Junte {o veal} e deixe cozer em lume muito brando durante {time2}, até a carne ficar firme e só ligeiramente rosada no centro."
+  plate: "Corte a carne em fatias o mais finas possível e disponha-as numa travessa. Cubra-as com o molho e o resto {do caper}."
 fr:
   title: "Vitello tonnato"
   aka: [veau à la sauce au thon]

@@ -45,6 +45,13 @@ pt:
   crisp: "Destampe e deixe por {time}, até a água secar e a base dos guiozas ficar crocante."
   tips: "Os guiozas podem ser congelados crus e ir diretamente para a frigideira."
   serve: "Com {soy-sauce} e {rice-vinegar} em partes iguais."
+pt-PT:
+  title: "Gyozas"
+  fill: "Misture {o cabbage} com {o salt}, espere {time} e {cabbage=esprema-o} bem. Junte {o meat+green+garlic+ginger+soy+sesame} e amasse até obter um recheio homogéneo."
+  fold: "Distribua o recheio {pelo wrapper}, uma colher pequena em cada. Humedeça as bordas, dobre a massa ao meio e feche-a, formando pregas."
+  fry: "Numa frigideira antiaderente grande, aloure a base das gyozas {no oil} durante {time}. Junte {o water}, tape e deixe cozer durante {time2} em lume médio, até o recheio estar bem cozinhado."
+  crisp: "Destape e deixe ao lume durante {time}, até a água secar e a base das gyozas ficar estaladiça."
+  tips: "As gyozas podem ser congeladas cruas e ir diretamente para a frigideira."
 fr:
   title: "Gyozas"
   aka: [raviolis japonais]
@@ -79,6 +86,8 @@ variants:
     en: { title: "Tofu gyoza" }
     es: { title: "Gyozas de tofu" }
     pt: { title: "Guioza de tofu" }
+    pt-PT:
+      title: "Gyozas de tofu"
     fr: { title: "Gyozas au tofu" }
     de: { title: "Gyoza mit Tofu" }
     it: { title: "Gyoza al tofu" }

@@ -37,6 +37,10 @@ pt:
   simmer: "Acrescente {o beef}, separando as fatias. Retire a espuma e cozinhe por {time} em fogo baixo."
   bowl: "Distribua {o rice} em tigelas, cubra com a carne e regue com um pouco do caldo.[ Finalize com {o pickle}.]"
   tips: "A carne meio congelada é fácil de cortar em fatias bem finas."
+pt-PT:
+  steam: "Lave {o rice} até a água sair limpa. {rice=Ponha-o} num tacho, sem sal, com uma medida e um quarto de água para cada medida de {rice}. Quando ferver, tape e deixe cozer durante {time} em lume muito brando. Deixe repousar durante {time2} fora do lume, sem destapar."
+  base: "Ferva {o dashi+soy+mirin+sugar} num tacho largo. Junte {o onion} e cozinhe durante {time}, até {onion=amolecer/amolecerem}."
+  bowl: "Distribua {o rice} por tigelas, {rice=cubra-o} com a carne e regue com um pouco do caldo.[ Termine com {o pickle}.]"
 fr:
   title: "Gyudon"
   aka: [donburi au bœuf]

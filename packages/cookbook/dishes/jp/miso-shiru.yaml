@@ -31,6 +31,10 @@ pt:
   warm: "Junte {o tofu+wakame} e aqueça por {time} em fogo baixo."
   finish: "Desligue o fogo. Dissolva {o miso} em uma concha do caldo e junte à sopa.[ Finalize com {o green}.]"
   tips: "Não deixe a sopa ferver de novo, ou ela perde o aroma."
+pt-PT:
+  title: "Sopa de miso"
+  finish: "Apague o lume. Dissolva {o miso} numa concha do caldo e {miso=junte-o} à sopa.[ Termine com {o green}.]"
+  tips: "Não deixe a sopa ferver de novo, senão perde o aroma."
 fr:
   title: "Soupe miso"
   heat: "Portez {le dashi} à frémissement dans une casserole."

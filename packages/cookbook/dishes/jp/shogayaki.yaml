@@ -37,6 +37,9 @@ pt:
   glaze: "Refogue {o onion} na mesma frigideira por {time}. Devolva a carne à frigideira, junte o molho e mexa por {time2}, até a carne ficar brilhante."
   tips: "Faça pequenos cortes nas bordas para as fatias não enrolarem."
   serve: "Com {rice} e {cabbage} em tiras finas."
+pt-PT:
+  fry: "Aloure as fatias de carne {no oil} durante {time} em lume médio-forte, virando-as uma vez, até deixarem de estar rosadas. Retire-as."
+  glaze: "Refogue {o onion} na mesma frigideira durante {time}. Volte a pôr a carne na frigideira, junte o molho e mexa durante {time2}, até a carne ficar brilhante."
 fr:
   title: "Shogayaki"
   aka: [porc au gingembre]

@@ -38,6 +38,10 @@ pt:
   toppings: "Enquanto isso, aqueça as tigelas.[ Cozinhe {o egg} por {time} em água fervente, para a clara ficar firme e a gema, cremosa. Passe por água fria, descasque e corte ao meio.][ Doure {o pork} em fogo alto até cozinhar por completo.]"
   bowl: "Divida {o soy+mirin} pelas tigelas e coe por cima o caldo fervente. Junte {o noodles} e cubra com {o pork+egg+green+nori}."
   tips: "Deixe tudo pronto antes: a massa amolece depressa no caldo."
+pt-PT:
+  title: "Ramen shoyu"
+  broth: "Refogue {o ginger+garlic} {no sesame} durante {time}. Junte {o stock} e deixe ferver, com o tacho tapado, durante {time2}."
+  toppings: "Entretanto, aqueça as tigelas.[ Coza {o egg} durante {time} em água a ferver, para a clara ficar firme e a gema, cremosa. {egg=Passe-o} por água fria, {egg=descasque-o} e {egg=corte-o} ao meio.][ Aloure {o pork} em lume forte até {pork=ficar/ficarem} bem {pork=cozinhado}.]"
 fr:
   title: "Ramen shoyu"
   aka: [ramen maison, soupe ramen]

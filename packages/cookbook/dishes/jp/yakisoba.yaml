@@ -40,6 +40,9 @@ pt:
   toss: "Acrescente {o noodles} e deixe tostar de leve por {time}. Regue com o molho e mexa por {time2}, até o líquido ser absorvido."
   tips: "Escorra tudo muito bem: com água na panela, nada doura."
   serve: "Com {pickled-ginger}."
+pt-PT:
+  fry: "Num wok, aloure {o meat} {no oil} durante {time} em lume forte, até {meat=ficar/ficarem} bem {meat=cozinhado}. Junte {o onion+carrot+cabbage} e salteie durante {time2}."
+  tips: "Escorra tudo muito bem: com água no wok, nada aloura."
 fr:
   title: "Yakisoba"
   aka: [nouilles sautées japonaises]

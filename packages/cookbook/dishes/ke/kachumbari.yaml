@@ -29,6 +29,8 @@ pt:
   toss: "Na hora de servir, misture {o onion} com {o tomato+hot+cilantro+lime}. Tempere com o restante do sal."
   tips: "Retire as sementes {do tomato} se houver muito líquido, para a salada não ficar aguada."
   serve: "Com pilau ou ugali."
+pt-PT:
+  tame: "Esfregue {o onion} com metade {do salt}, espere {time}, {onion=passe-o} por água e {onion=esprema-o}."
 fr:
   title: Kachumbari
   tame: "Frottez {le onion} avec la moitié {du salt} et {onion=laissez-le} dégorger {time}, puis {onion=rincez-le} et {onion=pressez-le}."

@@ -35,6 +35,9 @@ pt:
   sauce: "Ferva {o stock} em uma panela larga. Junte {o paste+chilli+sugar+soy+garlic} e mexa bem."
   simmer: "Junte {o cakes+cabbage} e cozinhe por {time}, mexendo sempre, até tudo ficar macio e o molho, grosso e brilhante.[ Misture {o green}.]"
   tips: "Sirva na hora, pois {o cakes} {cakes=endurece/endurecem} ao esfriar."
+pt-PT:
+  steep: "Deixe {o cakes} de molho em água morna durante {time}. Separe os pedaços e escorra-os."
+  simmer: "Junte {o cakes+cabbage} e cozinhe durante {time}, mexendo sempre, até tudo ficar macio e o molho, espesso e brilhante.[ Envolva {o green}.]"
 fr:
   title: "Tteokbokki"
   aka: [gâteaux de riz épicés]

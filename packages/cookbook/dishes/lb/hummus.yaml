@@ -40,6 +40,13 @@ pt:
   plate: "Espalhe o homus em um prato fundo, faça um sulco com a colher e regue com {o oil}."
   tips: "Deixe o homus um pouco mole, porque firma ao esfriar."
   serve: "Com {pitta.sg} quente."
+pt-PT:
+  title: "Húmus caseiro"
+  simmer: "Coza {o chickpea} em água durante {time}, até {chickpea=ficar/ficarem} bem {chickpea=macio}. {chickpea=Escorra-o} e deite fora as peles soltas."
+  cream: "Triture {o garlic+lemon+tahini+salt+cumin} com metade {do water}, até obter um creme claro."
+  blend: "Junte {o chickpea} e triture durante {time}, acrescentando o resto da água, até obter uma pasta bem lisa."
+  plate: "Espalhe o húmus num prato fundo, faça um sulco com a colher e regue com {o oil}."
+  tips: "Deixe o húmus um pouco mole, porque ganha consistência ao arrefecer."
 fr:
   title: "Houmous maison"
   aka: [hoummous]

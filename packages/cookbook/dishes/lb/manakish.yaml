@@ -36,6 +36,9 @@ pt:
   bake: "Asse poucos discos de cada vez na assadeira quente, por {time}, até a borda dourar de leve; a massa deve continuar flexível."
   tips: "As marcas dos dedos impedem que a massa inche."
   serve: "Dobrado, com {tomato.sg}, {cucumber.sg} e {mint}."
+pt-PT:
+  top: "Aqueça um tabuleiro no forno. Divida a massa em porções, uma por pessoa, estenda-as em discos de {5 mm} de espessura e faça covinhas com a ponta dos dedos. Misture {o zaatar} com o resto do azeite e espalhe a mistura por cima."
+  bake: "Coza poucos discos de cada vez no tabuleiro quente, durante {time}, até as bordas dourarem ligeiramente; a massa deve continuar flexível."
 fr:
   title: "Manouché au zaatar"
   aka: [galette au zaatar]

@@ -40,6 +40,9 @@ pt:
   crisp: "Corte a carne em fatias finas e salteie-as em fogo alto por {time}, com o líquido da assadeira, até as bordas tostarem."
   roll: "Espalhe o molho {no bread}, recheie com a carne, {o tomato+pickle} e enrole com firmeza. Toste os shawarmas rapidamente na frigideira."
   tips: "Se puder, deixe a carne marinar de um dia para o outro."
+pt-PT:
+  roast: "Ponha {o chicken} num tabuleiro e leve ao forno durante {time}, até a carne dourar e ficar bem cozinhada."
+  roll: "Barre {o bread} com o molho, {bread=recheie-o} com a carne, {o tomato+pickle} e {bread=enrole-o}, apertando bem. Toste os shawarmas rapidamente na frigideira."
 fr:
   title: "Chawarma au poulet"
   aka: [shawarma de poulet]

@@ -41,6 +41,11 @@ pt:
   batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
   fry: "Frite pequenas colheradas de massa, poucas de cada vez, por {time}, virando, até os bolinhos crescerem e dourarem. Escorra em papel absorvente."
   tips: "Prove o primeiro bolinho antes de salgar a massa: talvez nem seja preciso."
+pt-PT:
+  poach: "Coza o peixe durante {time} em água limpa. Escorra-o, retire a pele e as espinhas e desfie-o bem."
+  batter: "Bata {o flour+powder+water} até obter uma massa espessa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe repousar durante {time2}."
+  fry: "Frite pequenas colheradas de massa, poucas de cada vez, durante {time}, virando-as, até os bolinhos crescerem e dourarem. Escorra-os em papel absorvente."
+  tips: "Prove o primeiro bolinho antes de juntar sal à massa: talvez nem seja preciso."
 fr:
   title: "Accras de morue"
   aka: [accras antillais, beignets de morue]

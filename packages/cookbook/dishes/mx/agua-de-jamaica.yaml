@@ -30,6 +30,10 @@ pt:
   steep: "Fora do fogo, junte {o sugar} e mexa até dissolver. Tampe e deixe em infusão por {time}."
   dilute: "Coe a infusão para uma jarra e junte o restante da água, bem fria, e {o ice}."
   tips: "Não deixe ferver por mais tempo, senão a bebida fica amarga."
+pt-PT:
+  boil: "Leve {o hibiscus} ao lume com um terço {do water} e deixe ferver em lume brando durante {time2}."
+  steep: "Fora do lume, junte {o sugar} e mexa até se dissolver. Tape e deixe em infusão durante {time}."
+  dilute: "Coe a infusão para um jarro e junte o resto da água, bem fria, e {o ice}."
 fr:
   title: Agua de jamaica
   aka: [infusion glacée d'hibiscus]

@@ -35,6 +35,10 @@ pt:
   stew: "Misture {o zucchini+salt}, tampe e cozinhe em fogo baixo por {time}, até os legumes ficarem macios, mas inteiros."
   finish: "Tire do fogo[, espalhe {o cheese} por cima] e sirva com o molho que se formou na panela."
   tips: "Não ponha água: os legumes soltam o suficiente."
+pt-PT:
+  base: "Junte {o tomato} e cozinhe durante {time}, até {tomato=largar/largarem} líquido."
+  stew: "Junte {o zucchini+salt}, tape e cozinhe em lume brando durante {time}, até os legumes ficarem macios, mas inteiros."
+  tips: "Não junte água: os legumes largam o suficiente."
 fr:
   title: Courgettes à la mexicaine
   fry: "Faites revenir {le onion+garlic+chilli+corn} {time} dans {le oil}, à feu moyen."

@@ -38,6 +38,9 @@ pt:
   pickle: "Deixe {o onion+chilli} de molho no restante {do vinegar} por {time}."
   shred: "Desfie a carne no próprio molho e sirva com {o onion} em conserva."
   serve: "Em {corn-tortilla} quentes."
+pt-PT:
+  bake: "Ponha a carne e a marinada numa panela que possa ir ao forno[ e embrulhe-as {no leaf}]. Tape bem e leve ao forno durante {time}, até a carne ficar tenra e se desfazer."
+  shred: "Desfie a carne no próprio molho e sirva-a com {o onion} em conserva."
 fr:
   title: Cochinita pibil
   marinate: "Mixez {le achiote+orange+garlic+oregano+salt} avec la moitié {du vinegar}. Enrobez-en {le pork} et réfrigérez {time}."

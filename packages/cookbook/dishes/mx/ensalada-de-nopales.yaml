@@ -28,6 +28,9 @@ pt:
   title: "Salada de nopal"
   boil: "Ferva {o nopal} em água com sal por {time}, até amaciar. Lave em água fria para tirar a baba e escorra bem."
   mix: "Misture com {o tomato+onion+chilli+cilantro}. Tempere com o suco {do lime}, {o oil+salt}[ e espalhe {o cheese} por cima]."
+pt-PT:
+  boil: "Coza {o nopal} em água com sal durante {time}, até {nopal=ficar/ficarem} {nopal=tenro}. {nopal=Passe-o} por água fria, para retirar a goma, e {nopal=escorra-o} bem."
+  mix: "Misture {o nopal} com {o tomato+onion+chilli+cilantro}. Tempere com o sumo {do lime}, {o oil+salt}[ e espalhe {o cheese} por cima]."
 fr:
   title: Salade de nopales
   aka: [salade de cactus]

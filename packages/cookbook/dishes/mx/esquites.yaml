@@ -36,6 +36,9 @@ pt:
   simmer: "Acrescente {o water+epazote+salt}, tampe e cozinhe por {time}, até amaciar."
   dress: "Sirva em copos com um pouco do caldo. Cubra com {o mayonnaise+cheese+powder} e esprema {o lime} por cima."
   tips: "A receita tradicional é feita com grãos brancos, que levam o triplo do tempo para cozinhar."
+pt-PT:
+  simmer: "Acrescente {o water+epazote+salt}, tape e cozinhe durante {time}, até {o corn} {corn=ficar/ficarem} {corn=tenro}."
+  tips: "A receita tradicional é feita com grãos brancos, que demoram o triplo do tempo a cozer."
 fr:
   title: Esquites
   aka: [maïs à la mexicaine]

@@ -35,6 +35,10 @@ pt:
   soften: "Em outra frigideira, aqueça o restante do óleo e passe nele {o tortilla} por alguns segundos. Distribua pelos pratos."
   fry: "Na mesma frigideira, frite {o egg} por {time}, até a clara firmar. {egg=Coloque-o} sobre {o tortilla} e cubra com o molho."
   serve: "Com {refried-beans}."
+pt-PT:
+  char: "Toste {o tomato+chilli} numa frigideira sem gordura durante {time} e {tomato+chilli=triture-o} rapidamente com {o onion+garlic+salt}."
+  soften: "Noutra frigideira, aqueça o resto do óleo e passe nele {o tortilla} durante alguns segundos. {tortilla=Distribua-o} pelos pratos."
+  fry: "Na mesma frigideira, estrele {o egg} durante {time}, até a clara prender. {egg=Coloque-o} sobre {o tortilla} e cubra com o molho."
 fr:
   title: Huevos rancheros
   aka: [œufs rancheros]

@@ -26,6 +26,10 @@ pt:
   rim: "Umedeça a borda das taças com um pouco {do lime} e passe {no salt}."
   shake: "Agite {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até a bebida ficar bem gelada. Coe para as taças, sobre o gelo restante."
   tips: "Antes de começar, ponha as taças no congelador."
+pt-PT:
+  rim: "Humedeça o rebordo dos copos com um pouco {do lime} e passe-o {no salt}."
+  shake: "Agite {o tequila+liqueur+lime} no shaker com metade {do ice}, até a bebida ficar bem gelada. Coe para os copos, sobre o gelo restante."
+  tips: "Antes de começar, ponha os copos no congelador."
 fr:
   title: "Margarita"
   rim: "Humectez le bord des verres avec un peu {de lime} et trempez-le dans {le salt}."

@@ -34,6 +34,11 @@ pt:
   melt: "Espalhe {o beans}, cubra com {o cheese} e asse por {time}, até derreter."
   top: "Misture {o tomato+onion+chilli+cilantro} com {salt} e distribua por cima."
   tips: "Espalhe a cobertura até as bordas do pão, para que elas não queimem."
+pt-PT:
+  toast: "Retire um pouco do miolo {do bread}, {bread=barre-o} com {o butter} e {bread=toste-o} no forno durante {time}."
+  melt: "Espalhe por cima {o beans}, cubra com {o cheese} e leve ao forno durante {time}, até o queijo derreter."
+  top: "Misture {o tomato+onion+chilli+cilantro} com {salt} e distribua a mistura pelos molletes."
+  tips: "Espalhe a cobertura até às bordas do pão, para que estas não se queimem."
 fr:
   title: "Molletes mexicains"
   toast: "Retirez un peu de mie {du bread}, tartinez {de butter} et faites griller {time} au four."

@@ -38,6 +38,11 @@ pt:
   bake: "Asse por {time}, até os pães dourarem e soarem ocos quando se bate na base."
   coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele os pães e cubra-os com o restante {do sugar}."
   tips: "No começo, a massa gruda nas mãos; continue a sovar, sem acrescentar mais {flour}."
+pt-PT:
+  shape: "Separe um quarto da massa e faça duas bolas com o resto; ponha-as num tabuleiro forrado. Com a parte separada, molde ossinhos e duas bolinhas; cruze os ossinhos sobre os pães e ponha uma bolinha no topo de cada um. Deixe levedar durante {time2}."
+  bake: "Leve ao forno durante {time}, até os pães dourarem e soarem a oco quando se bate na base."
+  coat: "Deixe amornar durante {time}. Derreta o resto {do butter}, pincele os pães com {butter=ele} e cubra-os com o resto {do sugar}."
+  tips: "No início, a massa cola-se às mãos; continue a amassar, sem acrescentar mais {flour}."
 fr:
   title: Pan de muerto
   aka: [pain des morts]

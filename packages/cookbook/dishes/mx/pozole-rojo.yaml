@@ -40,6 +40,9 @@ pt:
   simmer: "Coe esse molho para dentro da panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
   finish: "Desfie a carne, devolva-a à panela e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
   tips: "O pozole fica ainda melhor reaquecido no dia seguinte."
+pt-PT:
+  broth: "Coza {o meat} {no water}, com {o onion+garlic+salt}, durante {time}, retirando a espuma."
+  finish: "Desfie a carne, volte a pô-la na panela e sirva em tigelas. Esfarele {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
 fr:
   title: Pozole rouge
   broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."

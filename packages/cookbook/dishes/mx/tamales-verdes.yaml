@@ -40,6 +40,9 @@ pt:
   steam: "Cozinhe os tamales no vapor, em pé e com a panela tampada, por {time}, até a massa se soltar da palha. Junte mais água fervente sempre que for preciso."
   rest: "Deixe firmar por {time}."
   tips: "Os tamales podem ser congelados e reaquecidos no vapor."
+pt-PT:
+  steam: "Coza os tamales a vapor, ao alto e com a panela tapada, durante {time}, até a massa se soltar da palha. Junte mais água a ferver sempre que for preciso."
+  rest: "Deixe-os repousar durante {time}, para ganharem firmeza."
 fr:
   title: Tamales mexicains au poulet
   husks: "Faites tremper {le husk} {time} dans l'eau chaude ou, à défaut, découpez des carrés de papier cuisson."

@@ -45,6 +45,9 @@ pt:
   bowl: "Distribua {o noodles} por tigelas fundas e cubra com a sopa."
   tips: "Não apresse o refogado: enquanto não soltar o óleo, a pasta ainda está crua."
   serve: "Com {lime.sg} e {mint}."
+pt-PT:
+  bowl: "Distribua {o noodles} por tigelas fundas e {noodles=cubra-o} com a sopa."
+  tips: "Não apresse o refogado: enquanto não largar o óleo, a pasta ainda está crua."
 fr:
   title: "Laksa"
   aka: [soupe laksa]

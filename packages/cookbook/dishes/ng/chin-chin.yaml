@@ -31,6 +31,10 @@ pt:
   cut: "Estenda a massa com {5 mm} de espessura e corte-a em quadradinhos de {1 cm}, sem deixar que grudem uns nos outros."
   fry: "Frite um punhado de cada vez, mexendo, por {time}, até os quadradinhos dourarem. Espalhe-os sobre papel absorvente: eles ficam crocantes ao esfriar."
   tips: "Retire os quadradinhos do óleo ainda um pouco claros, pois continuam a dourar. Depois de frios, duram semanas em um recipiente bem fechado."
+pt-PT:
+  dough: "Esfarele {o butter} com {o flour+sugar+nutmeg+powder}. Junte {o milk}, forme uma massa firme, tape-a e deixe-a repousar durante {time2}."
+  cut: "Estenda a massa com {5 mm} de espessura e corte-a em quadradinhos de {1 cm}, sem deixar que se colem uns aos outros."
+  fry: "Frite um punhado de cada vez, mexendo, durante {time}, até os quadradinhos dourarem. Espalhe-os sobre papel absorvente: ficam estaladiços ao arrefecer."
 fr:
   title: Chin chin
   dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} pour obtenir une pâte ferme, couvrez et laissez reposer {time2}."

@@ -42,6 +42,10 @@ pt:
   finish: "Acrescente mais um pouco de caldo, {o meat+shrimp+fish} e cozinhe por {time}. Junte {o spinach} e cozinhe por mais {time2}."
   tips: "A pasta deve ficar firme na colher. Se estiver mole, desfaz-se em vez de formar grumos."
   serve: "Com inhame pilado ou eba."
+pt-PT:
+  boil: "Coza {o meat} com {o water}, {o salt} e metade {do onion} durante {time}, com a panela tapada, até {meat=ficar/ficarem} {meat=tenro}. Guarde o caldo."
+  fry: "Triture {o capsicum+hot} com o resto {do onion} e refogue a mistura {no palm} em lume médio durante {time}. Junte metade do caldo."
+  curds: "Humedeça {o egusi} com um pouco de água até formar uma pasta espessa e junte-a à panela, às colheradas. Tape e cozinhe durante {time}, sem mexer, para que a pasta solidifique em pequenos grumos."
 fr:
   title: Sauce egusi
   aka: [soupe egusi, sauce pistache]

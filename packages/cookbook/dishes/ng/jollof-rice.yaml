@@ -43,6 +43,10 @@ pt:
   steam: "Junte {o stock+salt+rice} e deixe ferver. Vede a panela com papel-alumínio, tampe e cozinhe em fogo baixo por {time}, mexendo uma vez, até os grãos ficarem macios."
   finish: "Aumente o fogo por {time} para tostar de leve o fundo e deixe descansar por {time2}, com tampa."
   serve: "Com fatias fritas de {plantain.sg}."
+pt-PT:
+  fry: "Num tacho de fundo grosso, refogue o resto {do onion} {no oil}. Junte {o paste+curry+thyme+bay} e deixe fritar até escurecer."
+  steam: "Junte {o stock+salt+rice} e deixe ferver. Cubra bem o tacho com papel de alumínio, ponha a tampa e deixe cozer em lume brando durante {time}, mexendo uma vez, até os grãos ficarem macios."
+  finish: "Aumente o lume durante {time} para tostar ligeiramente o fundo e deixe repousar durante {time2}, com o tacho tapado."
 fr:
   title: Riz jollof
   aka: [riz wolof, riz au gras]

@@ -34,6 +34,8 @@ pt:
   fry: "Aqueça uma frigideira própria para poffertjes em fogo médio, unte as cavidades com um pouco {do butter} e encha-as de massa quase até a borda. Cozinhe por {time}, vire os poffertjes com um garfo enquanto ainda estão úmidos por cima e deixe por mais {time2}."
   finish: "Repita até acabar a massa. Sirva os poffertjes quentes, com o resto {do butter} e {o icing}."
   tips: "Se não tiver a frigideira própria, use uma frigideira comum e despeje a massa em pequenas colheradas."
+pt-PT:
+  fry: "Aqueça uma frigideira própria para poffertjes em lume médio, unte as cavidades com um pouco {do butter} e encha-as de massa quase até à borda. Cozinhe durante {time}, vire os poffertjes com um garfo enquanto ainda estão húmidos por cima e deixe-os cozinhar mais {time2}."
 fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]

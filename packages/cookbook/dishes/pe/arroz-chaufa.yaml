@@ -36,6 +36,11 @@ pt:
   fry: "Junte {o ginger+garlic+bell} e, após {time}, {o rice}. Salteie por {time2}, desfazendo os grumos, até ficar bem quente."
   finish: "Despeje {o soy-sauce} pela borda da wok e misture {o egg+scallion+sesame-oil}."
   tips: "Deixe {o rice} alguns instantes no fundo quente da wok, sem mexer, para ganhar um sabor defumado."
+pt-PT:
+  first: "Aqueça {o oil} num wok.[ Frite {o egg} como uma omelete fina, retire-a e pique-a.] Salteie {o chicken} em lume forte durante {time2}, até {chicken=ficar/ficarem} {chicken=dourado} e bem {chicken=cozinhado}."
+  fry: "Junte {o ginger+garlic+bell} e, ao fim de {time}, {o rice}. Salteie durante {time2}, desfazendo os grumos, até ficar bem quente."
+  finish: "Deite {o soy-sauce} pela borda do wok e envolva {o egg+scallion+sesame-oil}."
+  tips: "Deixe {o rice} alguns instantes no fundo quente do wok, sem mexer, para ganhar um sabor a fumado."
 fr:
   title: Arroz chaufa
   aka: [riz sauté péruvien]

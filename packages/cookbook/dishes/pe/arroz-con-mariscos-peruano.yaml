@@ -37,6 +37,10 @@ pt:
   cook: "Aumente o fogo, acrescente {o seafood+wine+stock+pea} e cozinhe por {time}, até {o seafood} {seafood=ficar/ficarem} {seafood=opaco} e bem {seafood=cozido}."
   mix: "Junte {o rice} e misture por {time}, até absorver o molho e ficar úmido. Acerte {o salt}[ e acrescente {o cilantro}]."
   tips: "Cozinhe o arroz de modo que fique bem solto, pois ele ainda vai absorver o molho."
+pt-PT:
+  title: "Arroz de marisco peruano"
+  mix: "Junte {o rice} e envolva durante {time}, até {rice=absorver/absorverem} o molho e ficar húmido. Retifique {o salt}[ e acrescente {o cilantro}]."
+  tips: "Coza o arroz de modo que fique bem solto, porque ainda vai absorver o molho."
 fr:
   title: "Riz péruvien aux fruits de mer"
   fry: "Faites fondre {le onion+garlic+red-pepper} dans {le oil} à feu moyen. Ajoutez {le amarillo+panca} et cuisez jusqu'à ce que l'huile se sépare."

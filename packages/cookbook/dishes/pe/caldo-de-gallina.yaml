@@ -35,6 +35,9 @@ pt:
   cook: "Acrescente {o potato} e cozinhe por {time}; junte {o pasta} e cozinhe por mais {time2}."
   finish: "Sirva em pratos fundos, com um pedaço de carne em cada um[, e complete com {o egg+onion+lime}]."
   tips: "Não tire toda a gordura que sobe à superfície, pois é ela que dá sabor ao caldo."
+pt-PT:
+  simmer: "Leve {o hen} ao lume com {o water} e, quando ferver, retire a espuma. Junte {o celery+ginger+salt} e deixe cozer em lume brando durante {time}, com a tampa entreaberta, até a carne ficar tenra e bem cozida. Retire {o celery+ginger}."
+  cook: "Acrescente {o potato} e deixe cozer durante {time}; junte {o pasta} e deixe cozer mais {time2}."
 fr:
   title: "Caldo de gallina (soupe de poule péruvienne)"
   simmer: "Mettez {le hen} dans une marmite avec {le water}, portez à ébullition et écumez. Ajoutez {le celery+ginger+salt}, couvrez à demi et laissez frémir {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."

@@ -28,6 +28,8 @@ pt:
   blanch: "Escalde {o mushroom} por {time}, passe por água gelada e seque bem. Lave {o onion}."
   marinate: "Misture {o mushroom+celery+chilli+ginger+salt}, esprema {o lime} por cima e leve à geladeira por {time}. Junte {o onion+cilantro} e sirva frio."
   serve: "Com {sweet-potato.sg} cozida."
+pt-PT:
+  blanch: "Escalde {o mushroom} durante {time}, {mushroom=passe-o} por água gelada e {mushroom=seque-o} bem. Lave {o onion}."
 fr:
   title: Ceviche de champignons
   blanch: "Faites blanchir {le mushroom} {time}, passez-les sous l'eau froide et séchez-les bien. Rincez {le onion}."

@@ -37,6 +37,10 @@ pt:
   cure: "Esprema {o lime} por cima sem apertar demais, para o suco não amargar. Mexa por {time}, até o peixe ficar branco nas bordas. Junte {o onion+cilantro} e sirva na hora."
   tips: "Como o peixe não vai ao fogo, deve ser próprio para consumo cru e ter sido congelado antes. Não sirva a crianças pequenas, grávidas ou pessoas de saúde frágil."
   serve: "Com {sweet-potato.sg} e {corn-cob.pl} de milho cozidas."
+pt-PT:
+  rinse: "Lave {o onion} em água bem gelada e {onion=escorra-o}."
+  cure: "Esprema {o lime} por cima, sem apertar demasiado, para o sumo não amargar. Mexa durante {time}, até o peixe ficar branco nas bordas. Junte {o onion+cilantro} e sirva de imediato."
+  tips: "Como o peixe não vai ao lume, deve ser próprio para consumo cru e ter sido congelado antes. Não sirva este prato a crianças pequenas, grávidas ou pessoas de saúde frágil."
 fr:
   title: Ceviche péruvien
   aka: [ceviche de poisson]

@@ -29,6 +29,10 @@ pt:
   boil: "Lave e pique {o pineapple} com casca. Junte metade {do apple} e ferva com {o corn+cinnamon+clove+water} por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."
   finish: "Junte o suco {do lime}. Pique o resto {do apple} em cubinhos e distribua nos copos."
   tips: "Ferva também as espigas debulhadas: são elas que dão quase toda a cor."
+pt-PT:
+  boil: "Lave e pique {o pineapple} com casca. Junte metade {do apple} e ferva tudo com {o corn+cinnamon+clove+water} durante {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe arrefecer."
+  finish: "Junte o sumo {do lime}. Corte o resto {do apple} em cubinhos e distribua-os pelos copos."
+  tips: "Ferva também as maçarocas debulhadas: são elas que dão quase toda a cor."
 fr:
   title: "Chicha morada"
   boil: "Brossez et coupez {le pineapple} avec la peau. Faites frémir {time} avec {le corn+cinnamon+clove+water}, plus la moitié {du apple}, jusqu'à ce que les grains éclatent. Filtrez, ajoutez {le sugar} et laissez refroidir."

@@ -37,6 +37,8 @@ pt:
   stew: "Junte {o pumpkin+potato+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até {o pumpkin} se desfazer."
   finish: "Amasse um pouco os legumes, acrescente {o corn+pea+huacatay} e cozinhe por {time}, mexendo.[ Fora do fogo, misture {o milk+cheese}.]"
   serve: "Com {rice}."
+pt-PT:
+  finish: "Esmague um pouco os legumes, acrescente {o corn+pea+huacatay} e cozinhe durante {time}, mexendo.[ Fora do lume, envolva {o milk+cheese}.]"
 fr:
   title: Locro de zapallo
   base: "Faites revenir {le onion+garlic+paste} {time} dans {le oil}."

@@ -32,6 +32,9 @@ pt:
   simmer: "Lave {o ulluco} e {ulluco=junte-o} ao refogado, com {o salt} e um pouco de água. Tampe e cozinhe em fogo baixo por {time}, até {ulluco=ficar/ficarem} {ulluco=macio}.[ Misture {o parsley}.]"
   tips: "Use pouca água, pois {o ulluco} {ulluco=solta/soltam} bastante líquido ao cozinhar."
   serve: "Com {rice}."
+pt-PT:
+  simmer: "Lave {o ulluco} e {ulluco=junte-o} ao refogado, com {o salt} e um pouco de água. Tape e cozinhe em lume brando durante {time}, até {ulluco=ficar/ficarem} {ulluco=macio}.[ Envolva {o parsley}.]"
+  tips: "Use pouca água, pois {o ulluco} {ulluco=larga/largam} bastante líquido ao cozinhar."
 fr:
   title: "Olluquito"
   fry: "Chauffez {le oil}[ et faites dorer {le beef}]. Ajoutez {le onion+garlic+panca+cumin} et faites revenir {time} à feu moyen."

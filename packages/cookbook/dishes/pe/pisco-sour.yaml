@@ -27,6 +27,9 @@ pt:
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
   shake: "Agite bem essa calda na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe para copos frios.[ Polvilhe {o cinnamon}.] Não encha a coqueteleira além da metade: se for preciso, prepare a bebida por etapas."
   tips: "Como a clara não é cozida, prefira a pasteurizada. Em Lima, a bebida é finalizada com gotas de angostura."
+pt-PT:
+  shake: "Agite bem esta calda no shaker com {o pisco+lime+white} até fazer espuma. Junte {o ice}, agite de novo e coe para copos frios.[ Polvilhe com {o cinnamon}.] Não encha o shaker mais do que até meio: se for preciso, prepare a bebida por etapas."
+  tips: "Como a clara não é cozida, prefira a pasteurizada. Em Lima, termina-se a bebida com umas gotas de angostura."
 fr:
   title: Pisco sour
   syrup: "Faites dissoudre {le sugar} dans {le water} et laissez refroidir ce sirop."

@@ -42,6 +42,11 @@ pt:
   rest: "Deixe descansar por {time} e corte em quartos."
   tips: "Se a pele escurecer depressa demais, cubra com papel-alumínio."
   serve: "Com {potato.pl} fritas e salada."
+pt-PT:
+  marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {o chicken} com este tempero, por fora, por dentro e sob a pele, e {chicken=leve-o} ao frigorífico durante {time}."
+  roast: "Asse {o chicken} durante {time}, numa grelha pousada sobre um tabuleiro com água, {chicken=virando-o} e {chicken=regando-o} a meio do tempo, até a pele ficar bem dourada e o líquido da coxa sair transparente."
+  rest: "Deixe repousar {o chicken} durante {time} e {chicken=corte-o} em quartos."
+  tips: "Se a pele escurecer demasiado depressa, cubra-a com papel de alumínio."
 fr:
   title: Pollo a la brasa
   aka: [poulet rôti péruvien]

@@ -31,6 +31,10 @@ pt:
   yolks: "Separe as gemas das claras {do egg}. Bata as gemas com uma colherada do doce, despeje na panela e mexa por {time}, sem deixar ferver.[ Junte {o vanilla}.] Distribua em taças."
   top: "Ferva {o sugar+port} por {time}, até a calda atingir {temp}. Bata metade das claras em neve, despeje a calda em fio e continue batendo até esfriar. Ponha o merengue sobre o creme.[ Polvilhe com {o cinnamon}.]"
   tips: "Como a sobremesa é bem doce, sirva-a em taças pequenas."
+pt-PT:
+  reduce: "Cozinhe {o condensed+evaporated} em lume brando durante {time}, mexendo sempre, até o doce dourar ligeiramente e se ver o fundo do tacho."
+  yolks: "Separe as gemas das claras {do egg}. Bata as gemas com uma colherada do doce, deite-as no tacho e mexa durante {time}, sem deixar ferver.[ Junte {o vanilla}.] Distribua o creme por taças."
+  top: "Ferva {o sugar+port} durante {time}, até a calda atingir {temp}. Bata metade das claras em castelo, junte a calda em fio e continue a bater até arrefecer. Ponha o merengue sobre o creme.[ Polvilhe com {o cinnamon}.]"
 fr:
   title: Suspiro a la limeña
   aka: [soupir de Lima]

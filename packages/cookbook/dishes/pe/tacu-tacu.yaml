@@ -31,6 +31,9 @@ pt:
   mix: "Junte {o beans} e amasse com um pouco de água. Acrescente {o rice+salt} e misture até formar uma massa firme."
   crust: "Divida a massa em porções de formato oval. Doure cada uma no óleo restante por {time}, em fogo médio-alto, virando uma vez, até criar uma crosta e ficar bem quente por dentro.[ Frite {o egg} e sirva por cima.]"
   serve: "Com sarza criolla e {plantain.sg} frita."
+pt-PT:
+  mix: "Junte {o beans} e {beans=esmague-o} com um pouco de água. Acrescente {o rice+salt} e misture até formar uma massa firme."
+  crust: "Divida a massa em porções ovais. Aloure cada uma no óleo restante durante {time}, em lume médio-forte, virando-a uma vez, até criar uma crosta e ficar bem quente por dentro.[ Estrele {o egg} e {egg=sirva-o} por cima.]"
 fr:
   title: Tacu tacu
   base: "Faites revenir {le onion+garlic+paste} {time} dans un tiers {du oil}."

@@ -28,6 +28,9 @@ pt:
   blend: "Triture o suco {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe e mantenha gelado."
   slice: "Fatie {o fish} na diagonal, com {3 mm} de espessura, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
   tips: "Como o peixe é servido cru, compre-o congelado e próprio para esse tipo de consumo. Não sirva o prato a crianças, grávidas ou pessoas de saúde frágil."
+pt-PT:
+  blend: "Triture o sumo {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe o molho e reserve-o no frigorífico."
+  slice: "Corte {o fish} na diagonal, em fatias com {3 mm} de espessura, e disponha-as em pratos frios. Tempere com o sal restante, regue com o molho[, polvilhe com {o cilantro}] e sirva de imediato."
 fr:
   title: "Tiradito"
   blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, ainsi que la moitié {du salt}. Filtrez cette sauce et gardez-la au frais."

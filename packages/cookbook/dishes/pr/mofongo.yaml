@@ -34,6 +34,10 @@ pt:
   pound: "Soque {o garlic+salt} em um pilão grande e junte {o olive}."
   mash: "Junte ao pilão, aos poucos, {o plantain} ainda {plantain=quente/quentes}[, com {o crackling},] e soque, acrescentando colheradas de {stock}, até obter uma massa homogênea. Pressione-a em tigelinhas, desenforme e sirva com o caldo restante."
   tips: "Soque {o plantain} logo depois de fritar e sirva em seguida: o mofongo endurece ao esfriar."
+pt-PT:
+  fry: "Frite {o plantain} durante {time}, até os pedaços ficarem macios e só um pouco dourados. Escorra-os."
+  mash: "Junte ao almofariz, aos poucos, {o plantain} ainda {plantain=quente/quentes}[, com {o crackling},] e pise, acrescentando colheradas de {stock}, até obter uma massa homogénea. Calque-a em tigelas pequenas, desenforme-a e sirva-a com o caldo restante."
+  tips: "Pise {o plantain} logo depois de {plantain=o} fritar e sirva de imediato: o mofongo endurece ao arrefecer."
 fr:
   title: "Mofongo"
   aka: [purée de plantain portoricaine]

@@ -36,6 +36,8 @@ pt:
   steam: "Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time}, sacudindo a frigideira; descarte as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon} por cima."
   tips: "Se as conchas tiverem areia, deixe-as antes umas duas horas em água fria com sal."
   serve: "Com {bread}, para aproveitar o molho."
+pt-PT:
+  fry: "Aqueça {o garlic} {no oil} durante {time}, numa frigideira larga, sem {garlic=o} deixar alourar."
 fr:
   title: Palourdes à la Bulhão Pato
   aka: [palourdes à la portugaise]

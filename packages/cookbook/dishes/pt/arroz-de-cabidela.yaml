@@ -41,6 +41,11 @@ pt:
   grains: "Acrescente {o rice} e cozinhe por {time}, até ficar quase no ponto e ainda com bastante caldo."
   finish: "Junte {o blood} {blood=reservado} e ferva por {time}, mexendo, até o molho escurecer por igual. Sirva logo."
   tips: "Encomende o sangue com antecedência. Se já vier avinagrado, junte vinagre só a gosto."
+pt-PT:
+  brown: "Misture {o blood} com {o vinegar} e {blood=reserve-o} no frigorífico. Refogue {o onion+garlic+bay} {no oil} durante {time}, junte {o chicken} e {chicken=deixe-o} alourar durante {time2}."
+  stew: "Junte {o wine+water+salt}, tape e deixe cozer durante {time}, até a carne ficar bem cozida."
+  grains: "Acrescente {o rice} e deixe cozer durante {time}, até ficar quase no ponto e ainda com bastante caldo."
+  finish: "Junte {o blood} {blood=reservado} e deixe ferver durante {time}, mexendo, até o molho escurecer por igual. Sirva de imediato."
 fr:
   title: Arroz de cabidela (riz au poulet et au sang)
   brown: "Mélangez {le blood} avec {le vinegar} et gardez au frais. Faites fondre {le onion+garlic+bay} {time} dans {le oil}, puis dorez {le chicken} {time2}."

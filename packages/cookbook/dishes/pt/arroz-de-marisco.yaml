@@ -40,6 +40,10 @@ pt:
   rice: "Adicione {o rice+salt} com o caldo quente. Cozinhe em fogo médio por {time}, mexendo de vez em quando."
   finish: "Junte {o clam+shrimp}, tampe e cozinhe por {time}; descarte as conchas que não abrirem.[ Misture {o cilantro}.] Sirva logo, ainda com bastante caldo."
   tips: "Sirva o arroz assim que ficar pronto, pois ele absorve o caldo em poucos minutos."
+pt-PT:
+  rice: "Adicione {o rice+salt} com o caldo quente. Deixe cozer em lume médio durante {time}, mexendo de vez em quando."
+  finish: "Junte {o clam+shrimp}, tape e cozinhe durante {time}; deite fora as conchas que não abrirem.[ Envolva {o cilantro}.] Sirva logo, ainda com bastante caldo."
+  tips: "Sirva o arroz assim que ficar pronto, porque absorve o caldo em poucos minutos."
 fr:
   title: Riz aux fruits de mer à la portugaise
   broth: "Décortiquez {le shrimp}. Faites frémir les têtes et les carapaces {time} dans {le water}, écrasez-les, puis filtrez le bouillon."

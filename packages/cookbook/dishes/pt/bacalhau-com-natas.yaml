@@ -44,6 +44,9 @@ pt:
   sauce: "Derreta {o butter}, junte {o flour} e, aos poucos, o líquido reservado. Mexa até engrossar, adicione {o cream+nutmeg} e acerte {o salt}."
   bake: "Misture dois terços do molho {ao cod}, passe para um refratário e cubra com o restante do molho[ e {o cheese}]. Leve ao forno por {time}, até gratinar."
   serve: "Com salada de {lettuce.sg}."
+pt-PT:
+  potatoes: "Frite {o potato} em dois terços {do oil}, em lume médio, durante {time}, sem {potato=o} deixar alourar muito."
+  bake: "Envolva dois terços do molho {no cod}, passe tudo para um recipiente de forno e cubra com o resto do molho[ e {o cheese}]. Leve ao forno durante {time}, até gratinar."
 fr:
   title: Bacalhau com natas
   aka: [morue à la crème, gratin de morue portugais]

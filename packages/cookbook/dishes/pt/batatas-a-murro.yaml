@@ -31,6 +31,10 @@ pt:
   punch: "Sacuda o excesso de sal. Cubra {o potato} com um pano dobrado e dê um murro leve em cada uma, só para que se abra."
   finish: "Junte {o garlic+bay}, regue com {o oil} e leve ao forno por mais {time}, até tostar nas pontas."
   tips: "Escolha {potato.pl} pequenas e do mesmo tamanho, para que assem por igual."
+pt-PT:
+  roast: "Passe {o potato} {no salt}, {potato=inteiro} e ainda {potato=molhado}. {potato=Leve-o} ao forno durante {time}, até uma faca entrar sem esforço."
+  punch: "Sacuda o excesso de sal. Cubra {o potato} com um pano dobrado e dê um ligeiro murro em cada uma, só para que se abra."
+  finish: "Junte {o garlic+bay}, regue com {o oil} e leve ao forno durante mais {time}, até as pontas tostarem."
 fr:
   title: Batatas a murro
   aka: [pommes de terre au coup de poing]

@@ -37,6 +37,10 @@ pt:
   shape: "Modele a massa em forma de coroa, com um buraco largo no centro, coloque na assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o que sobrou {do fruit+nuts}."
   bake: "Asse por {time}, até dourar bem."
   tips: "Coloque um aro untado no centro da coroa para que o buraco não se feche."
+pt-PT:
+  knead: "Pique metade {do fruit} e {fruit=misture-o} com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, as frutas maceradas e a maior parte {do nuts}."
+  shape: "Molde a massa em forma de coroa, com um buraco largo no centro, coloque-a num tabuleiro forrado e deixe-a levedar durante {time2}. Pincele-a com o resto {do egg} e decore-a com o que sobrou {do fruit+nuts}."
+  bake: "Leve ao forno durante {time}, até o bolo ficar bem dourado."
 fr:
   title: "Bolo-rei"
   aka: [couronne des rois portugaise]

@@ -36,6 +36,11 @@ pt:
   cook: "Junte {o rice+carrot} e cozinhe por {time} no máximo, até tudo ficar macio."
   finish: "Adicione a carne e deixe aquecer.[ Ponha {o mint} nos pratos e sirva a canja por cima.]"
   tips: "A canja engrossa de um dia para o outro: acrescente água ao aquecer."
+pt-PT:
+  simmer: "Ponha {o chicken+onion} numa panela com {o water+salt}. Aqueça devagar até ferver, retire a espuma e deixe cozer em lume brando durante {time}, até a carne se soltar dos ossos."
+  shred: "Coe o caldo e volte a deitá-lo na panela. Deite fora a pele e os ossos e desfie a carne."
+  cook: "Junte {o rice+carrot} e deixe cozer durante {time} no máximo, até tudo ficar macio."
+  tips: "A canja engrossa de um dia para o outro: acrescente água quando a aquecer."
 fr:
   title: Canja
   aka: [soupe de poule portugaise]

@@ -42,6 +42,10 @@ pt:
   brush: "Ferva o molho reservado por um minuto e espalhe-o sobre {o chicken} com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
   tips: "Se não tiver churrasqueira, asse em forno bem quente, com a pele para cima, por mais ou menos o mesmo tempo."
   serve: "Com {fries} e salada de {tomato.sg}."
+pt-PT:
+  grill: "Asse na brasa, com calor médio, durante {time}, começando pelo lado dos ossos e virando {o chicken} várias vezes, até a pele tostar e sair um líquido transparente ao furar a coxa."
+  brush: "Ferva o molho reservado durante um minuto e espalhe-o sobre {o chicken} com um pincel limpo. Deixe repousar durante {time} e {chicken=corte-o} em pedaços."
+  tips: "Se não tiver grelhador, asse {o chicken} no forno bem quente, com a pele para cima, durante sensivelmente o mesmo tempo."
 fr:
   title: Poulet piri-piri
   aka: [poulet grillé à la portugaise, poulet portugais]

@@ -35,6 +35,9 @@ pt:
   thicken: "Leve ao fogo baixo e mexa por {time}, até o creme engrossar e começar a borbulhar. Distribua em taças rasas e deixe repousar por {time2}."
   burn: "Polvilhe com o resto {do sugar} e queime com um ferro quente ou um maçarico."
   tips: "Só queime {o sugar} na hora de servir, porque a crosta amolece depressa."
+pt-PT:
+  thicken: "Leve a lume brando e mexa durante {time}, até o creme engrossar e começar a borbulhar. Distribua por taças rasas e deixe repousar durante {time2}."
+  burn: "Polvilhe com o resto {do sugar} e queime-o com um ferro quente ou um maçarico."
 fr:
   title: Leite-creme
   aka: [crème brûlée portugaise]

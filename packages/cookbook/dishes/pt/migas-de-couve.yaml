@@ -30,6 +30,8 @@ pt:
   fry: "Aqueça {o garlic} {no oil} em uma frigideira larga, junte {o bread} {bread=esfarelado} e mexa em fogo médio por {time}, até tostar de leve."
   toss: "Junte {o greens+beans+salt} e salteie por {time}, até as migas ficarem quentes, úmidas e soltas."
   tips: "O ideal é usar o miolo de uma broa de milho da véspera."
+pt-PT:
+  blanch: "Escalde {o greens} durante {time} e {greens=escorra-o}. Esfarele {o bread} grosseiramente."
 fr:
   title: Migas portugaises au chou
   blanch: "Faites bouillir {le greens} {time} et égouttez. Émiettez grossièrement {le bread}."

@@ -36,6 +36,10 @@ pt:
   potatoes: "Envolva {o potato} {no salt} e asse por {time}. Com um pano, dê um murro leve em cada uma."
   roast: "Junte à assadeira os tentáculos, {o garlic+bay}. Cubra com {o oil} e leve ao forno por {time}, regando uma vez, até as pontas dos tentáculos tostarem.[ Polvilhe com {o cilantro}.]"
   tips: "Compre o polvo congelado: fica mais tenro."
+pt-PT:
+  simmer: "Coza {o octopus} com {o onion} em água sem sal durante {time}, com a panela tapada, até um garfo entrar com facilidade na parte mais grossa dos tentáculos. Escorra {o octopus} e separe os tentáculos."
+  potatoes: "Envolva {o potato} {no salt} e {potato=leve-o} ao forno, num tabuleiro, durante {time}. Com um pano, dê um ligeiro murro em cada uma."
+  roast: "Junte ao tabuleiro os tentáculos, {o garlic+bay}. Regue com {o oil} e leve ao forno durante {time}, voltando a regar uma vez, até as pontas dos tentáculos tostarem.[ Polvilhe com {o cilantro}.]"
 fr:
   title: Polvo à lagareiro
   aka: [poulpe à la lagareiro, poulpe au four à la portugaise]

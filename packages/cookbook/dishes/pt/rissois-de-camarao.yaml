@@ -42,6 +42,10 @@ pt:
   shape: "Estenda a massa com {3 mm} de espessura e distribua sobre ela colheradas de recheio. Dobre a massa por cima e corte meias-luas com um copo. Aperte bem as bordas e passe os rissóis {no egg} e {no breadcrumbs}."
   fry: "Frite aos poucos, por cerca de {time}, até dourarem, e escorra."
   tips: "Os rissóis podem ser congelados já empanados, antes de fritar."
+pt-PT:
+  dough: "Ferva {o water} com metade {do butter+salt}. Junte de uma vez {o flour} da massa e mexa até formar uma bola. Amasse-a ainda morna e tape-a."
+  fry: "Frite os rissóis aos poucos, durante cerca de {time}, até dourarem, e escorra-os."
+  tips: "Os rissóis podem ser congelados já panados, antes de serem fritos."
 fr:
   title: "Rissoles portugaises aux crevettes"
   dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} prévue pour la pâte et remuez jusqu'à ce qu'une boule se forme. Pétrissez-la encore tiède et couvrez-la."

@@ -33,6 +33,10 @@ pt:
   cook: "Cozinhe a carne com a marinada e {o lard} por {time}, até ficar macia e bem cozida e o líquido secar. Deixe-a dourar na gordura por {time2} e retire-a da panela."
   fry: "Frite {o potato} na mesma gordura por {time}. Volte a juntar a carne e polvilhe {o cumin}."
   tips: "Escolha uma peça com gordura: a magra fica seca."
+pt-PT:
+  marinate: "Tempere {o pork} com {o wine+garlic+bay+paprika+salt} e {pork=deixe-o} marinar durante {time} no frigorífico."
+  cook: "Cozinhe a carne com a marinada e {o lard} durante {time}, até ficar tenra e bem cozinhada e o líquido secar. Deixe-a alourar na gordura durante {time2} e retire-a do tacho."
+  fry: "Frite {o potato} na mesma gordura durante {time}. Volte a juntar a carne e polvilhe com {o cumin}."
 fr:
   title: "Rojões à minhota"
   marinate: "Faites mariner {le pork} {time} au frais avec {le wine+garlic+bay+paprika+salt}."

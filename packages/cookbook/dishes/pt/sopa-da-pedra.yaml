@@ -37,6 +37,10 @@ pt:
   simmer: "Amasse um terço {do beans} e junte à panela, com os grãos inteiros e {o potato}. Cozinhe por {time}, até tudo ficar macio."
   finish: "Corte as carnes, deixe-as apurar na sopa por {time} e finalize com {salt+cilantro}."
   tips: "Fure os embutidos para não estourarem."
+pt-PT:
+  meats: "Coza {o pork} com {o onion+garlic+bay} {no water} durante {time}, com a panela tapada. Junte {o chorizo+morcela} e deixe cozer mais {time2}, até a carne ficar tenra. Retire todas as carnes."
+  simmer: "Esmague um terço {do beans} e junte-o à panela, com os grãos inteiros e {o potato}. Deixe cozer durante {time}, até tudo ficar macio."
+  tips: "Fure os enchidos para não rebentarem."
 fr:
   title: Sopa da pedra
   aka: [soupe à la pierre, soupe au caillou]

@@ -34,6 +34,9 @@ pt:
   blend: "Triture até obter um creme aveludado, junte água quente se for preciso e deixe levantar fervura."
   finish: "Adicione {o greens} e cozinhe por {time} no máximo, até as folhas ficarem tenras. Regue com {o oil} fora do fogo."
   tips: "Junte o azeite só no fim, sem o cozinhar, para realçar o sabor."
+pt-PT:
+  boil: "Coza {o potato+carrot+pumpkin+onion+turnip} {no water}, com {o salt}, durante {time}, com a panela tapada, até tudo ficar bem macio."
+  finish: "Adicione {o greens} e deixe cozer durante {time} no máximo, até as folhas ficarem tenras. Regue com {o oil} fora do lume."
 fr:
   title: Soupe de légumes portugaise
   boil: "Faites cuire {le potato+carrot+pumpkin+onion+turnip} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que tout soit très tendre."

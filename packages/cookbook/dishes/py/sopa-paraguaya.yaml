@@ -32,6 +32,10 @@ pt:
   mix: "Bata {o egg} até espumar e junte {o onion+cheese}. Acrescente {o cornmeal+milk}, alternando, até obter uma massa mole."
   bake: "Despeje em uma assadeira untada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
   tips: "É normal a massa parecer líquida demais: é isso que deixa a sopa paraguaia úmida depois de assada."
+pt-PT:
+  soften: "Refogue {o onion} {no fat} com {o salt} em lume brando durante {time}, sem deixar alourar. Deixe amornar durante {time2}."
+  bake: "Deite a massa num tabuleiro untado de {pan 20x30} e leve ao forno durante {time}, até dourar e ganhar firmeza. Espere {time2} e corte em quadrados."
+  tips: "É normal a massa parecer demasiado líquida: é isso que deixa a sopa paraguaia húmida depois de cozida."
 fr:
   title: Sopa paraguaya
   soften: "Faites fondre {le onion} dans {le fat} avec {le salt} {time}, sans coloration. Laissez tiédir {time2}."

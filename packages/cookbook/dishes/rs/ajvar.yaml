@@ -31,6 +31,11 @@ pt:
   peel: "Tire a pele e as sementes e deixe escorrer por {time}. Pique bem a polpa."
   cook: "Cozinhe a polpa com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro no fundo da panela. Tempere com {o vinegar+salt}."
   tips: "Guarde na geladeira e consuma em até uma semana, ou congele."
+pt-PT:
+  roast: "Fure {o bell+eggplant} e {bell+eggplant=asse-o} durante {time}, {bell+eggplant=virando-o} uma vez, até a pele escurecer. Passe os legumes para uma tigela, tape-a e deixe abafar durante {time2}."
+  peel: "Retire-lhes a pele e as sementes e deixe-os escorrer durante {time}. Pique bem a polpa."
+  cook: "Cozinhe a polpa com {o oil+garlic} durante {time} em lume brando, mexendo, até a colher deixar um rasto no fundo da panela. Tempere com {o vinegar+salt}."
+  tips: "Guarde o ajvar no frigorífico e consuma-o no prazo de uma semana, ou congele-o."
 fr:
   title: Ajvar maison
   aka: [caviar de poivrons]

@@ -39,6 +39,10 @@ pt:
   shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Ponha uma colherinha de recheio em cada um, feche em meia-lua e una as pontas."
   boil: "Ponha os pelmeni em água fervente com sal. Quando subirem à superfície, deixe por mais {time}, até cozinharem por completo. Escorra e misture com {o butter}.[ Sirva com {o cream}.]"
   tips: "Se sobrarem pelmeni, congele-os ainda crus. Depois, cozinhe-os sem descongelar, por um pouco mais de tempo."
+pt-PT:
+  shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Ponha uma colher pequena de recheio em cada um, feche-os em meia-lua e una as pontas."
+  boil: "Ponha os pelmeni em água a ferver com sal. Quando subirem à superfície, deixe-os cozer mais {time}, até o recheio estar bem cozido. Escorra-os e envolva-os {no butter}.[ Sirva com {o cream}.]"
+  tips: "Se sobrarem pelmeni, congele-os ainda crus. Depois, coza-os sem os descongelar, durante um pouco mais de tempo."
 fr:
   title: Pelmeni
   aka: [raviolis russes]

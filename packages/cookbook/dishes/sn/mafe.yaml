@@ -38,6 +38,8 @@ pt:
   simmer: "Acrescente {o water+salt}, tampe e cozinhe por {time}."
   thicken: "Dilua {o peanut} em uma concha do caldo e despeje na panela. Junte {o sweet+carrot+chilli} e cozinhe em fogo baixo por {time}, mexendo sempre, até tudo ficar macio e o óleo subir à superfície.[ Retire {o chilli} antes de servir.]"
   serve: "Sobre {rice}."
+pt-PT:
+  thicken: "Dilua {o peanut} numa concha do caldo e {peanut=deite-o} na panela. Junte {o sweet+carrot+chilli} e cozinhe em lume brando durante {time}, mexendo sempre, até tudo ficar macio e o óleo subir à superfície.[ Retire {o chilli} antes de servir.]"
 fr:
   title: Mafé
   aka: [sauce arachide, mafé de bœuf, poulet mafé]

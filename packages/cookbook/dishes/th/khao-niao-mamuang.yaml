@@ -36,6 +36,10 @@ pt:
   absorb: "Misture o restante {do coconut} com o arroz quente, tampe e deixe descansar por {time}, até o líquido ser absorvido."
   plate: "[Dissolva {o starch} em um pouco de água, junte à calda reservada e leve ao fogo até engrossar. ]Sirva o arroz com {o mango} e regue com a calda.[ Polvilhe com {o seeds}.]"
   tips: "Sirva morno: o frio endurece os grãos."
+pt-PT:
+  steam: "Coza {o rice} a vapor, sobre um pano, durante {time}, até ficar translúcido e macio."
+  warm: "Aqueça {o coconut} com {o sugar+salt}, sem deixar ferver. Reserve uma concha para a calda."
+  plate: "[Dissolva {o starch} num pouco de água, {starch=junte-o} à calda reservada e leve ao lume até engrossar. ]Sirva o arroz com {o mango} e regue-o com a calda.[ Polvilhe com {o seeds}.]"
 fr:
   title: "Riz gluant à la mangue"
   aka: [riz gluant mangue coco]

@@ -37,6 +37,9 @@ pt:
   ladle: "Distribua {o bread} em tigelas e despeje por cima a sopa bem quente."
   top: "Finalize com {o harissa}, {o lemon}[, {o caper}][, {o tuna}], {o oil} e o restante {do cumin}. Misture bem à mesa."
   tips: "Com um {egg.sg} escalfado por pessoa, é uma refeição completa."
+pt-PT:
+  simmer: "Coza {o chickpea} {no water} durante {time}, com {o garlic}, {o salt} e metade {do cumin}, até {chickpea=ficar/ficarem} bem {chickpea=macio}."
+  ladle: "Distribua {o bread} por tigelas e deite por cima a sopa bem quente."
 fr:
   title: Lablabi
   aka: [soupe tunisienne aux pois chiches]

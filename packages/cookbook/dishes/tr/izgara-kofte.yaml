@@ -40,6 +40,9 @@ pt:
   grill: "Pincele os bolinhos com {o oil} e grelhe-os em uma chapa quente por {time}, virando uma vez, até ficarem dourados e bem cozidos por dentro."
   tips: "Amasse bem a mistura, para que os bolinhos fiquem firmes e não rachem."
   serve: "Com {bulgur}, {tomato.sg} e {yogurt}."
+pt-PT:
+  shape: "Com as mãos molhadas, molde bolinhos ovais e achatados, com {1.5 cm} de espessura. Leve-os ao frigorífico durante {time2}."
+  grill: "Pincele os bolinhos com {o oil} e grelhe-os numa chapa quente durante {time}, virando-os uma vez, até ficarem dourados e bem cozinhados por dentro."
 fr:
   title: "Köfte"
   aka: [boulettes turques]

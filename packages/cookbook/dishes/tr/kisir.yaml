@@ -41,6 +41,10 @@ pt:
   fold: "Deixe amornar e misture {o green+parsley+cucumber+lemon+molasses}."
   tips: "Escolha {bulgur} de grão fino, pois o de grão grosso precisa ser cozido."
   serve: "Em folhas de {lettuce}."
+pt-PT:
+  knead: "Junte {o paste+red+cumin+oil} e esfregue tudo com as mãos até todos os grãos ficarem vermelhos."
+  fold: "Deixe amornar e envolva {o green+parsley+cucumber+lemon+molasses}."
+  tips: "Escolha {bulgur} de grão fino, pois o de grão grosso precisa de ser cozido."
 fr:
   title: "Kısır"
   aka: [salade turque de boulgour, taboulé turc]

@@ -33,6 +33,10 @@ pt:
   mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs}, depois a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
   fry: "Aqueça uma frigideira em fogo médio, unte-a com o restante {do butter} e despeje pequenas conchas de massa. Vire as panquecas quando as bolhas se abrirem e doure o outro lado.[ Empilhe-as e regue com {o maple-syrup}.]"
   tips: "Não se preocupe com os grumos: se a massa for muito batida, as panquecas não crescem."
+pt-PT:
+  title: "Panquecas americanas"
+  mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs}, depois a maior parte {do butter}, mexa só até ligar e deixe repousar durante {time2}."
+  fry: "Aqueça uma frigideira em lume médio, unte-a com o resto {do butter} e deite nela pequenas conchas de massa. Vire as panquecas quando as bolhas se abrirem e aloure o outro lado.[ Empilhe-as e regue-as com {o maple-syrup}.]"
 fr:
   title: Pancakes américains
   aka: [pancakes moelleux, crêpes américaines]
@@ -59,6 +63,8 @@ variants:
     es: { title: Tortitas americanas veganas }
     es-419: { title: Hot cakes veganos }
     pt: { title: Panqueca americana vegana }
+    pt-PT:
+      title: "Panquecas americanas vegan"
     fr: { title: Pancakes végans }
     de: { title: Vegane Pancakes }
     it: { title: Pancake vegani }

@@ -31,6 +31,9 @@ pt:
   cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe {o egg} por {time2}, descasque e pique.]"
   mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}. Junte {o potato+egg}, mexa com cuidado e tempere bem com {salt+pepper}."
   tips: "Amasse alguns pedaços de {potato.sg} no molho, para deixá-lo mais cremoso."
+pt-PT:
+  cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e {potato=deixe-o} arrefecer durante {time}.[ Entretanto, coza {o egg} durante {time2}, {egg=descasque-o} e {egg=pique-o}.]"
+  tips: "Esmague alguns pedaços de {potato.sg} no molho, para o tornar mais cremoso."
 fr:
   title: Salade de pommes de terre américaine
   cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg} {time2}, écalez et hachez.]"

@@ -33,6 +33,10 @@ pt:
   bake: "Asse os pãezinhos por {time}, até crescerem e dourarem."
   gravy: "Doure {o sausage} por {time}, até a carne ficar bem cozida. Misture {o thick} do molho, junte aos poucos {o milk+pepper} e cozinhe por {time2}. Abra os pãezinhos e cubra com o molho."
   tips: "Não escorra a gordura que a carne soltar: ela é a base do molho."
+pt-PT:
+  bake: "Leve os pãezinhos ao forno durante {time}, até crescerem e dourarem."
+  gravy: "Aloure {o sausage} durante {time}, até {sausage=ficar/ficarem} bem {sausage=cozinhado}. Envolva {o thick} do molho, junte aos poucos {o milk+pepper} e cozinhe durante {time2}. Abra os pãezinhos e cubra-os com o molho."
+  tips: "Não escorra a gordura que a carne largar: é a base do molho."
 fr:
   title: "Biscuits and gravy"
   dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois la pâte sur elle-même, étalez-la sur {2.5 cm} d'épaisseur et découpez-y des disques."

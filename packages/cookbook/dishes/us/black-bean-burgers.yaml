@@ -37,6 +37,10 @@ pt:
   fry: "Doure os hambúrgueres {no oil}, em fogo médio, por {time} de cada lado, virando uma só vez."
   build: "Toste {o bun} e monte os hambúrgueres[, juntando {o lettuce+tomato}]."
   tips: "Se a mistura ficar pegajosa, junte mais {breadcrumbs}."
+pt-PT:
+  title: "Hambúrgueres de feijão preto"
+  shape: "Seque bem {o beans} e {beans=esmague-o} com um garfo. Junte {o breadcrumbs+onion+ketchup+cumin+paprika+salt} e misture. Molde um hambúrguer firme por pessoa e deixe repousar durante {time2}."
+  fry: "Aloure os hambúrgueres {no oil}, em lume médio, durante {time} de cada lado, virando-os uma só vez."
 fr:
   title: Burgers de haricots noirs
   aka: [burger végétarien]

@@ -34,6 +34,9 @@ pt:
   fill: "Incorpore {o blueberry}. Encha forminhas de muffin quase até a borda e polvilhe o restante {do sugar}."
   bake: "Asse por {time}, até os muffins crescerem e dourarem."
   tips: "Se usar fruta congelada, não a descongele, para não tingir a massa."
+pt-PT:
+  mix: "Reserve uma colherada {do sugar} e misture o resto com {o flour+baking-powder+salt}. Junte {o milk+butter+egg+vanilla} e mexa só até a massa ligar."
+  fill: "Envolva {o blueberry}. Encha forminhas de muffin quase até à borda e polvilhe com o resto {do sugar}."
 fr:
   title: "Muffins {au blueberry.pl}"
   mix: "Réservez une cuillerée {de sugar} et mélangez le reste avec {le flour+baking-powder+salt}. Ajoutez {le milk+butter+egg+vanilla}, puis remuez juste assez pour amalgamer la pâte."
@@ -59,6 +62,8 @@ variants:
     en: { title: Vegan blueberry muffins }
     es: { title: "Muffins veganos de {blueberry.pl}" }
     pt: { title: "Muffins veganos de {blueberry.sg}" }
+    pt-PT:
+      title: "Muffins vegan de {blueberry.sg}"
     fr: { title: "Muffins végans {au blueberry.pl}" }
     de: { title: "Vegane {blueberry~muffins}" }
     it: { title: Muffin vegani ai mirtilli }

@@ -37,6 +37,10 @@ pt:
   bake: "Despeje em uma forma forrada de {pan 23x33} e asse por {time}, até um palito sair limpo. Deixe esfriar por {time2}."
   frost: "Bata {o butter+icing} até clarear, junte {o frosting}, bata rapidamente e espalhe sobre o bolo frio."
   tips: "Pare de bater a cobertura assim que ficar lisa, senão ela amolece."
+pt-PT:
+  bake: "Deite a massa numa forma forrada de {pan 23x33} e leve ao forno durante {time}, até um palito sair limpo. Deixe arrefecer durante {time2}."
+  frost: "Bata {o butter+icing} até obter um creme esbranquiçado, junte {o frosting}, bata rapidamente e espalhe a cobertura sobre o bolo frio."
+  tips: "Pare de bater a cobertura assim que ficar lisa, senão amolece."
 fr:
   title: Carrot cake
   aka: [gâteau aux carottes, gâteau à la carotte]

@@ -40,6 +40,10 @@ pt:
   fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe por {time2} em fogo médio, até a carne perder o tom rosado por dentro."
   build: "Passe {o ketchup} {no bun} e recheie com a carne.[ Complete com {o lettuce+tomato+gherkin}.]"
   tips: "Escolha carne com alguma gordura e não a aperte na frigideira."
+pt-PT:
+  shape: "Sem amassar {o beef}, molde um hambúrguer por pessoa, com {15 mm} de espessura, e faça uma ligeira cavidade no centro. Tempere os hambúrgueres por fora com {o salt+pepper}."
+  fry: "Aqueça {o oil} em lume forte e sele a carne durante {time}. Vire-a, cubra-a com {o cheese}, tape e deixe cozinhar durante {time2} em lume médio, até a carne perder o tom rosado por dentro."
+  build: "Barre {o bun} com {o ketchup} e {bun=recheie-o} com a carne.[ Junte {o lettuce+tomato+gherkin}.]"
 fr:
   title: Cheeseburger maison
   aka: [burger maison, hamburger maison]

@@ -36,6 +36,12 @@ pt:
   dough: "Derreta o restante {do butter}, misture com {o milk+powder+salt} e incorpore o restante {do flour}, sem sovar."
   steam: "Ponha pequenas colheradas de massa sobre o caldo, tampe e cozinhe em fogo baixo por {time}, até os bolinhos crescerem e ficarem cozidos por dentro."
   tips: "Não destampe a panela: é o vapor que cozinha a parte de cima dos bolinhos."
+pt-PT:
+  title: "Guisado de frango com dumplings"
+  soften: "Refogue {o onion+carrot+celery} em metade {do butter} durante {time}. Envolva algumas colheres {do flour}."
+  simmer: "Junte {o stock+chicken} e deixe cozer durante {time}, até a carne ficar bem cozida. Retire-a, desfie-a e volte a pô-la na panela."
+  dough: "Derreta o resto {do butter}, {butter=misture-o} com {o milk+powder+salt} e incorpore o resto {do flour}, sem amassar."
+  tips: "Não destape a panela: é o vapor que coze a parte de cima dos bolinhos."
 fr:
   title: "Poulet aux dumplings"
   soften: "Faites suer {le onion+carrot+celery} {time} dans la moitié {du butter}. Ajoutez quelques cuillerées {de flour}."

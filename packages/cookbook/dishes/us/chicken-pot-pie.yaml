@@ -40,7 +40,7 @@ pt:
   fill: "Forre uma forma de {pan 23} com metade {do pastry}. Espalhe o recheio, cubra com o restante {do pastry}, aperte a borda e faça alguns cortes na superfície."
   bake: "Asse na parte de baixo do forno por {time}, até a massa dourar e o recheio borbulhar. Espere {time2} antes de cortar."
   tips: "Espere o recheio esfriar antes de montar a torta: se estiver quente, ele amolece a massa de baixo."
-pt-PT: { title: Empada de frango americana }
+pt-PT: { title: Empada de frango americana, soften: "Refogue {o onion+carrot+celery} {no butter} durante {time}, em lume médio, e envolva {o flour}.", sauce: "Junte {o stock+milk} aos poucos e deixe engrossar durante {time}. Envolva {o filling+pea+salt+pepper} e deixe arrefecer durante {time2}.", bake: "Coza na parte de baixo do forno durante {time}, até a massa dourar e o recheio borbulhar. Espere {time2} antes de cortar.", tips: "Deixe arrefecer o recheio antes de montar a empada: se estiver quente, amolece a massa de baixo." }
 fr:
   title: Tourte au poulet américaine
   aka: [pâté au poulet, tourte au poulet]
@@ -71,6 +71,8 @@ variants:
     en: { title: Vegetable pot pie }
     es: { title: Pot pie de verduras }
     pt: { title: "Torta americana de legumes" }
+    pt-PT:
+      title: "Empada de legumes americana"
     fr: { title: "Tourte américaine aux légumes" }
     de: { title: Gemüse-Pot-Pie }
     it: { title: Pot pie di verdure }

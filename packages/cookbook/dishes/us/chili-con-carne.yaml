@@ -45,6 +45,8 @@ pt:
   finish: "Junte {o beans} e deixe apurar sem tampa por {time}, até o molho engrossar e tudo estar bem cozido."
   tips: "Fica ainda melhor no dia seguinte."
   serve: "Com {rice} ou {tortilla-chips}."
+pt-PT:
+  finish: "Junte {o beans} e deixe apurar sem tampa durante {time}, até o molho engrossar e tudo estar bem cozinhado."
 fr:
   title: Chili con carne
   brown: "Chauffez {le oil} dans une cocotte et faites-y dorer {le meat} {time} à feu vif, en {meat|l'|l'|les |les }égrenant à la cuillère."

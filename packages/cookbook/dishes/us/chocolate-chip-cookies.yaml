@@ -41,6 +41,9 @@ pt:
   mix: "Incorpore {o flour+soda+salt}. Em seguida, misture {o chips}. Faça bolas do tamanho de uma noz e disponha-as em assadeiras forradas, a {6 cm} umas das outras."
   bake: "Asse por {time}, até os cookies ficarem dourados nas bordas, mas ainda macios no centro. Deixe-os na assadeira por {time2}, para firmarem."
   tips: "Se a massa passar a noite na geladeira, os cookies ficam mais altos e macios."
+pt-PT:
+  cream: "Bata {o butter+sugar} durante {time}, até obter um creme, e junte {o egg+vanilla}."
+  mix: "Incorpore {o flour+soda+salt}. De seguida, envolva {o chips}. Faça bolas do tamanho de uma noz e disponha-as em tabuleiros forrados, a {6 cm} umas das outras."
 fr:
   title: "Cookies {au chocolate-chip}"
   aka: [cookies aux pépites de chocolat, cookies américains, biscuits aux brisures de chocolat]
@@ -68,6 +71,8 @@ variants:
     en: { title: Vegan chocolate chip cookies }
     es: { title: Cookies veganas con chocolate }
     pt: { title: Cookies veganos }
+    pt-PT:
+      title: "Cookies vegan"
     fr: { title: Cookies végans }
     de: { title: Vegane Chocolate Chip Cookies }
     it: { title: Cookies vegani con gocce di cioccolato }

@@ -39,6 +39,10 @@ pt:
   finish: "Acrescente {o cream+clams}, aqueça por {time} sem ferver e tempere com {salt+pepper}."
   tips: "Não descarte o líquido da conserva: junte-o à sopa."
   serve: "Com {cracker.pl} por cima."
+pt-PT:
+  soften: "Refogue {o bacon+onion+celery} {no butter} durante {time}, em lume médio, e envolva {o flour}."
+  simmer: "Deite {o stock} aos poucos, junte {o potato} e deixe cozer durante {time}, até {potato=ficar/ficarem} {potato=macio}."
+  finish: "Acrescente {o cream+clams}, aqueça durante {time}, sem deixar ferver, e tempere com {salt+pepper}."
 fr:
   title: Chaudrée de palourdes
   soften: "Faites suer {le bacon+onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le flour}."

@@ -36,6 +36,10 @@ pt:
   simmer: "Junte {o potato+corn+stock+thyme} e cozinhe por {time}, até os legumes ficarem macios."
   blend: "Triture um terço da sopa e devolva à panela com {o cream}. Aqueça e tempere com {salt+pepper}."
   tips: "Se usar espigas frescas, debulhe-as e cozinhe os sabugos na sopa, para dar mais sabor. Retire-os antes de triturar."
+pt-PT:
+  simmer: "Junte {o potato+corn+stock+thyme} e deixe cozer durante {time}, até os legumes ficarem macios."
+  blend: "Triture um terço da sopa e volte a deitá-lo na panela, com {o cream}. Aqueça e tempere com {salt+pepper}."
+  tips: "Se usar maçarocas frescas, debulhe-as e coza os carolos na sopa, para dar mais sabor. Retire-os antes de triturar."
 fr:
   title: Chaudrée de maïs
   soften: "Faites revenir {le bacon+onion} {time} dans {le butter}, à feu moyen."

@@ -27,6 +27,8 @@ pt:
   aka: [patê de ovo]
   mix: "Amasse as gemas, já frias, com {o mayo+mustard}. Pique as claras e junte-as às gemas, com {o celery+chives+pepper}. Misture, acerte {o salt} e guarde na geladeira."
   serve: "Entre fatias de {sandwich-bread}, com {lettuce}."
+pt-PT:
+  mix: "Esmague as gemas, já frias, com {o mayo+mustard}. Pique as claras e junte-as às gemas, com {o celery+chives+pepper}. Misture, retifique {o salt} e guarde no frigorífico."
 fr:
   title: Salade aux œufs à l'américaine
   aka: [salade d'œufs]

@@ -40,6 +40,11 @@ pt:
   fry: "Frite poucos donuts de cada vez, por {time} de cada lado, até dourarem, e escorra sobre uma grade."
   glaze: "Misture {o icing+water}, banhe os donuts ainda mornos nessa cobertura e deixe secar por {time2}."
   tips: "Uma faixa mais clara em volta dos donuts fritos é sinal de que a massa cresceu bem."
+pt-PT:
+  cut: "Estenda a massa com {12 mm} de espessura e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel vegetal, tape-as e deixe-as levedar durante {time2}."
+  fry: "Frite poucos donuts de cada vez, durante {time} de cada lado, até dourarem, e escorra-os sobre uma grelha."
+  glaze: "Misture {o icing+water}, mergulhe os donuts ainda mornos nessa cobertura e deixe-os secar durante {time2}."
+  tips: "Uma faixa mais clara à volta dos donuts fritos é sinal de que a massa levedou bem."
 fr:
   title: Donuts glacés
   aka: [beignes]

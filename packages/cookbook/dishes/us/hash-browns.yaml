@@ -27,6 +27,10 @@ pt:
   wring: "Lave {o potato} até a água sair limpa. Coloque {o potato+onion} em um pano, torça com força e misture com {o salt+pepper}."
   fry: "Aqueça bem {o oil} em uma frigideira larga. Espalhe {o potato} em uma camada de {1 cm}, aperte bem e frite por {time} em fogo médio, sem mexer. Divida em porções, vire-as e doure por mais {time2}."
   tips: "Quanto mais você espremer {o potato}, mais crocantes ficam os hash browns."
+pt-PT:
+  wring: "Lave {o potato} até a água sair limpa. Coloque {o potato+onion} num pano, torça-o com força e depois tempere com {o salt+pepper}."
+  fry: "Aqueça bem {o oil} numa frigideira larga. Espalhe {o potato} numa camada de {1 cm}, aperte bem e frite durante {time} em lume médio, sem mexer. Divida em porções, vire-as e deixe-as alourar mais {time2}."
+  tips: "Quanto mais espremer {o potato}, mais estaladiços ficam os hash browns."
 fr:
   title: Hash browns
   aka: [pommes de terre rissolées à l'américaine]

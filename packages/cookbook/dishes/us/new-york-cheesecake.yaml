@@ -37,7 +37,7 @@ pt:
   fill: "Bata {o cheese+sugar+starch} em velocidade baixa. Junte {o cream+vanilla+zest} e, aos poucos, {o egg}. Despeje sobre a base."
   bake: "Reduza a temperatura do forno para {temp} e asse por {time}, até as bordas firmarem e só o centro tremer de leve. Deixe o cheesecake por {time2} no forno desligado, com a porta entreaberta, e depois passe uma faca em volta para soltá-lo da forma."
   tips: "Bata o recheio o mínimo possível: o excesso de ar faz a superfície rachar."
-pt-PT: { title: Cheesecake de Nova Iorque }
+pt-PT: { title: Cheesecake de Nova Iorque, base: "Misture {o biscuit+butter}, calque a mistura no fundo de uma forma de aro amovível de {pan 24} untada e leve ao forno durante {time}.", fill: "Bata {o cheese+sugar+starch} em velocidade baixa. Junte {o cream+vanilla+zest} e, aos poucos, {o egg}. Deite o creme sobre a base.", bake: "Reduza a temperatura do forno para {temp} e deixe cozer durante {time}, até as bordas ficarem firmes e só o centro tremer ligeiramente. Deixe o cheesecake durante {time2} no forno desligado, com a porta entreaberta, e depois passe uma faca à volta para o soltar da forma." }
 fr:
   title: Cheesecake new-yorkais
   aka: [gâteau au fromage]

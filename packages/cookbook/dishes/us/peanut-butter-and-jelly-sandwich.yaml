@@ -21,6 +21,9 @@ pt:
   title: "Sanduíche de {peanut-butter} com {jam}"
   spread: "Passe {o spread} em todas as fatias {do bread}, até as bordas, para não encharcarem."
   close: "Espalhe {o jam} sobre metade delas, feche com as outras e corte na diagonal."
+pt-PT:
+  spread: "Barre todas as fatias {do bread} com {o spread}, até às bordas, para não ficarem ensopadas."
+  close: "Espalhe {o jam} sobre metade delas, cubra com as outras e corte as sanduíches na diagonal."
 fr:
   title: "Sandwich {au peanut-butter} et {au jam}"
   spread: "Tartinez toutes les tranches {de bread} avec {le spread}, jusqu'aux bords, pour que {le jam} ne les détrempe pas."

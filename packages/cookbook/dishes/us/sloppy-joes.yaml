@@ -35,6 +35,10 @@ pt:
   simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até a carne estar bem cozida e o molho engrossar."
   fill: "Toste {o bun} e recheie com fartura."
   tips: "O recheio pode ser congelado, então vale a pena fazer uma quantidade maior."
+pt-PT:
+  simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar durante {time}, até a carne estar bem cozinhada e o molho engrossar."
+  fill: "Toste {o bun} e {bun=recheie-o} generosamente."
+  tips: "O recheio pode ser congelado, por isso vale a pena fazer uma quantidade maior."
 fr:
   title: Sloppy joes
   brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en remuant souvent."
@@ -59,6 +63,9 @@ variants:
     en: { title: Lentil sloppy joes, brown: "Soften {the onion+peppers} in {the oil} over a medium heat for {time}, stirring often.", simmer: "Stir in {the meat+ketchup+sugar+mustard+worcester+water+salt} and simmer for {time}, until thick enough to mound on a spoon." }
     es: { title: Sloppy joes de lentejas, brown: "Sofríe {el onion+peppers} en {el oil} {time} a fuego medio, removiendo a menudo.", simmer: "Añade {el meat+ketchup+sugar+mustard+worcester+water+salt} y cuece {time}, hasta que la mezcla esté bien espesa." }
     pt: { title: Sloppy joes de lentilha, brown: "Refogue {o onion+peppers} {no oil} por {time}, em fogo médio, mexendo de vez em quando.", simmer: "Junte {o meat+ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até ficar bem espesso." }
+    pt-PT:
+      title: "Sloppy joes de lentilhas"
+      simmer: "Junte {o meat+ketchup+sugar+mustard+worcester+water+salt} e deixe apurar durante {time}, até o recheio ficar bem espesso."
     fr: { title: Sloppy joes aux lentilles, brown: "Faites revenir {le onion+peppers} {time} dans {le oil} à feu moyen, en remuant souvent.", simmer: "Ajoutez {le meat+ketchup+sugar+mustard+worcester+water+salt} et laissez mijoter {time}, jusqu'à ce que le mélange soit bien épais." }
     de: { title: Sloppy Joes mit Linsen, brown: "{Den onion+peppers} {im oil} bei mittlerer Hitze {time} unter Rühren dünsten.", simmer: "{Den meat+ketchup+sugar+mustard+worcester+water+salt} einrühren und {time} köcheln lassen, bis die Masse dick ist." }
     it: { title: Sloppy joes di lenticchie, brown: "Fate appassire {il onion+peppers} {nel oil} per {time} a fuoco medio, mescolando spesso.", simmer: "Unite {il meat+ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire per {time}, finché il composto è ben denso." }

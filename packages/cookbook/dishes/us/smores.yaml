@@ -23,6 +23,9 @@ pt:
   lay: "Disponha metade {do biscuit} em um prato e distribua {o chocolate} por cima."
   toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até {marshmallow=dourar/dourarem}. {marshmallow=Ponha-o} sobre {o chocolate}, feche com o restante {do biscuit} e puxe o espeto."
   tips: "Espere um minuto antes de morder: o recheio fica muito quente."
+pt-PT:
+  toast: "Toste {o marshmallow} em espetos sobre as brasas, rodando-os, até {marshmallow=dourar/dourarem}. {marshmallow=Ponha-o} sobre {o chocolate}, feche com o resto {do biscuit} e puxe o espeto."
+  tips: "Espere um minuto antes de trincar: o recheio fica muito quente."
 fr:
   title: "S'mores"
   lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."

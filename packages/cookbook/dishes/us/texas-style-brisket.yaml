@@ -34,6 +34,13 @@ pt:
   wrap: "Embrulhe bem em papel-alumínio e asse por mais {time}, até o centro chegar a {temp} e um espeto entrar sem resistência."
   rest: "Deixe a carne descansar por {time}, ainda embrulhada. Fatie no sentido contrário ao das fibras e regue com o líquido que ela soltou."
   tips: "Observe o sentido das fibras antes de assar, pois depois a crosta as esconde."
+pt-PT:
+  title: "Brisket texano no forno"
+  rub: "Apare a gordura {do beef}, deixando uma camada de {6 mm}, e esfregue a peça com {o salt+pepper+paprika+garlic}."
+  roast: "Asse a carne numa grelha pousada sobre um tabuleiro, com a gordura para cima, durante {time}, até a crosta escurecer."
+  wrap: "Embrulhe-a bem em papel de alumínio e deixe-a assar mais {time}, até o centro chegar a {temp} e um espeto entrar sem resistência."
+  rest: "Deixe a carne repousar durante {time}, ainda embrulhada. Corte-a em fatias, no sentido contrário ao das fibras, e regue-a com o líquido que largou."
+  tips: "Observe o sentido das fibras antes de assar a carne, porque depois ficam escondidas pela crosta."
 fr:
   title: "Brisket texan au four"
   rub: "Parez {le beef} en ne laissant que {6 mm} de gras, puis frottez la viande avec {le salt+pepper+paprika+garlic}."

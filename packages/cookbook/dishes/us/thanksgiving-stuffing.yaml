@@ -37,6 +37,8 @@ pt:
   mix: "Misture {o bread} com o refogado e acrescente {o stock+egg} aos poucos, sem encharcar. Espalhe em uma travessa untada de {pan 23x33}."
   bake: "Cubra com papel-alumínio e asse por {time}. Retire o papel e asse por mais {time2}, até tostar."
   tips: "Pode ser montado na véspera e guardado na geladeira."
+pt-PT:
+  mix: "Misture {o bread} com o refogado e acrescente {o stock+egg} aos poucos, sem ensopar demasiado. Espalhe a mistura numa travessa untada de {pan 23x33}."
 fr:
   title: Farce de Thanksgiving
   aka: [farce au pain]

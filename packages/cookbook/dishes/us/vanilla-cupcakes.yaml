@@ -32,6 +32,8 @@ pt:
   bake: "Encha as forminhas até pouco mais da metade e asse por {time}, até um palito sair limpo. Deixe esfriar por {time2}."
   frost: "Para a cobertura, bata {o soft+icing} com o restante {do vanilla} até obter um creme bem fofo. Decore os cupcakes com ele."
   tips: "Só decore os cupcakes quando estiverem completamente frios."
+pt-PT:
+  mix: "Bata {o butter} da massa com {o sugar} até obter um creme esbranquiçado e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
 fr:
   title: Cupcakes à la vanille
   mix: "Pour la pâte, battez en mousse {le butter} avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."

@@ -33,6 +33,11 @@ pt:
   cook: "Aqueça uma frigideira em fogo médio e unte-a com um pouco {do butter}. Espalhe uma concha grande de massa, formando um disco de {1 cm} de espessura, e doure por {time} de cada lado."
   fill: "Passe o restante {do butter} nas cachapas, cubra metade de cada uma com {o cheese} e dobre."
   tips: "Só vire quando a superfície estiver seca, ou a cachapa se parte."
+pt-PT:
+  batter: "Triture rapidamente {o corn+meal+egg+milk+sugar+salt}, deixando a massa espessa e com pedacinhos. Espere {time}."
+  cook: "Aqueça uma frigideira em lume médio e unte-a com um pouco {do butter}. Espalhe nela uma concha grande de massa, formando um disco de {1 cm} de espessura, e aloure-o durante {time} de cada lado."
+  fill: "Barre as cachapas com o resto {do butter}, cubra metade de cada uma com {o cheese} e dobre-as."
+  tips: "Só vire a cachapa quando a superfície estiver seca, senão parte-se."
 fr:
   title: Cachapas
   batter: "Mixez brièvement {le corn+meal+egg+milk+sugar+salt} en une pâte épaisse et granuleuse. Laissez reposer {time}."

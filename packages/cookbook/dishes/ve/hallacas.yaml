@@ -47,6 +47,11 @@ pt:
   wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}, corte em quadrados e unte-os. Sobre cada quadrado, estenda uma bola de massa até ficar bem fina e ponha um pouco de recheio[, com {o raisin+olive}]. Dobre, embrulhe em outro pedaço de folha e amarre."
   boil: "Cozinhe as hallacas em água fervente com sal por {time} e escorra-as antes de abrir."
   tips: "Faça o recheio na véspera: com ele frio, fica mais fácil montar as hallacas."
+pt-PT:
+  stew: "Refogue {o onion+red-pepper+garlic} num quarto desse óleo. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Tape e cozinhe em lume brando durante {time}, até o molho engrossar e a carne ficar bem cozinhada; se secar, junte um pouco de água. Deixe arrefecer."
+  wrap: "Passe {o leaf} pela chama para {leaf=amolecer/amolecerem}, {leaf=corte-o} em quadrados e unte-os. Sobre cada quadrado, estenda uma bola de massa até ficar bem fina e ponha por cima um pouco de recheio[, com {o raisin+olive}]. Dobre a folha, embrulhe a hallaca noutro pedaço de folha e ate-a."
+  boil: "Coza as hallacas em água a ferver com sal durante {time} e escorra-as antes de as abrir."
+  tips: "Faça o recheio na véspera: depois de frio, é mais fácil montar as hallacas."
 fr:
   title: "Hallacas"
   colour: "Faites chauffer doucement {le oil} avec {le annatto}, jusqu'à obtenir une couleur orangée soutenue."

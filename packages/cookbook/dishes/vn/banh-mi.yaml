@@ -43,6 +43,12 @@ pt:
   fry: "Doure {o meat} {no oil} por {time} em fogo alto, até {meat=ficar/ficarem} {meat=caramelizado} e bem {meat=cozido}."
   build: "Aqueça {o bread}, corte em porções e abra-as ao meio. Espalhe {o mayo} e recheie com {o meat} e os legumes marinados. Finalize com {o cucumber+cilantro+chilli}."
   tips: "Escolha um pão leve, de crosta fina, e retire um pouco do miolo."
+pt-PT:
+  pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe marinar durante {time} e escorra."
+  marinate: "Entretanto, polvilhe {o meat} com o resto do açúcar e {meat=deixe-o} marinar com {o soy+garlic}."
+  fry: "Aloure {o meat} {no oil} durante {time} em lume forte, até {meat=ficar/ficarem} {meat=caramelizado} e bem {meat=cozinhado}."
+  build: "Aqueça {o bread}, {bread=corte-o} em porções e abra-as ao meio. Barre-as com {o mayo} e recheie-as com {o meat} e os legumes marinados. Termine com {o cucumber+cilantro+chilli}."
+  tips: "Escolha um pão leve, de côdea fina, e retire um pouco do miolo."
 fr:
   title: "Bánh mì"
   aka: [sandwich vietnamien]

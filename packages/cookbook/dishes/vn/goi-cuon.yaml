@@ -36,6 +36,10 @@ pt:
   fill: "Molhe {o paper.pl} rapidamente em água morna, uma de cada vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
   roll: "Dobre a borda sobre o recheio, feche os lados e enrole, apertando bem. Mantenha os rolinhos separados sob um pano úmido e sirva com o molho."
   tips: "Tire cada folha da água enquanto ainda estiver firme, pois ela termina de amolecer na tábua."
+pt-PT:
+  fill: "Molhe {o paper.pl} rapidamente em água morna, uma de cada vez, e estenda-as numa tábua húmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fila de {shrimp}."
+  roll: "Dobre a borda sobre o recheio, feche os lados e enrole, apertando bem. Mantenha os rolinhos separados sob um pano húmido e sirva-os com o molho."
+  tips: "Tire cada folha da água enquanto ainda estiver firme, porque acaba de amolecer na tábua."
 fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]

@@ -51,6 +51,10 @@ pt:
   bowl: "Distribua em tigelas {o noodles} e a carne cozida.[{?steak} Ponha por cima a carne crua, em fatias finíssimas.] Cubra com o caldo fervente e finalize com {o green+cilantro}."
   tips: "Evite a fervura forte, senão o caldo fica turvo."
   serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."
+pt-PT:
+  char: "Toste {o onion+ginger} numa frigideira sem gordura até ficarem com a superfície chamuscada; depois toste rapidamente {o anise+cinnamon}."
+  simmer: "Ponha tudo numa panela limpa com {o water} e cozinhe em lume mínimo durante {time}, tirando a espuma. Retire a carne, já tenra, e leve-a ao frigorífico. Deixe o caldo ao lume mais {time2}."
+  strain: "Coe o caldo, tempere-o com {o fish+sugar+salt} e deixe-o ferver de novo. Corte a carne cozida em fatias bem finas."
 fr:
   title: "Phở au bœuf"
   aka: [soupe pho, soupe tonkinoise]

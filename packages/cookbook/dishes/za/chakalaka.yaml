@@ -33,6 +33,8 @@ pt:
   veg: "Junte {o carrot+bell} e refogue por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até o molho engrossar; os legumes devem continuar firmes."
   finish: "Misture {o beans} e aqueça bem."
   serve: "Quente ou frio, com {bread} ou pap, uma papa firme típica da África do Sul."
+pt-PT:
+  finish: "Envolva {o beans} e aqueça bem."
 fr:
   title: Chakalaka
   base: "Faites fondre {le onion} dans {le oil} à feu moyen, puis ajoutez {le garlic+chilli+curry}."
