@@ -36,8 +36,10 @@ export const PHRASES: Record<Language, Phrases> = {
     brand: "check that the brand is %",
     extras: "Even better with {x}, if you have some.",
     smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
-    roundedUp: "The amounts are rounded up to keep the proportions, and make about % servings.",
-    otherTime: "The time can change with the size of the batch, so go by how it looks and feels.",
+    roundedUp:
+      "The amounts have been rounded up to keep the proportions right, so this makes about % servings.",
+    otherTime:
+      "Cooking time varies with the size of the batch, so check for doneness rather than relying on the clock.",
     joints:
       "For this many servings, split the total weight into % pieces of equal size. The times given are for that size.",
     crowdedPan:
@@ -139,7 +141,7 @@ export const PHRASES: Record<Language, Phrases> = {
     joints:
       "Für so viele Portionen das Gesamtgewicht auf % gleich große Stücke verteilen. Die Garzeiten gelten für diese Größe.",
     crowdedPan:
-      "Diese Menge passt kaum in eine Pfanne. Am besten zwei Pfannen nehmen oder portionsweise braten.",
+      "Diese Menge passt kaum in eine Pfanne. Am besten zwei Pfannen nehmen oder in zwei Durchgängen arbeiten.",
   },
   it: {
     label: {
